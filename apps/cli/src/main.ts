@@ -1,0 +1,41 @@
+import { messageOf } from '@shootday/core';
+import { Command, InvalidArgumentError, Option } from 'commander';
+import { version } from '../../../package.json';
+
+function portNumber(text: string): number {
+  const port = Number(text);
+  if (!Number.isInteger(port) || port < 1 || port > 65535) throw new InvalidArgumentError('A port is a number from 1 to 65535.');
+  return port;
+}
+
+const data = new Option('--data <dir>', 'the folder that holds the database, files and keys').env('SHOOTDAY_DATA');
+const program = new Command('shootday').description('Runs a film or event shoot day from a phone.').version(version);
+
+// Each command loads its own code, so that a quick one does not wait for the server's.
+program
+  .command('start')
+  .description('serve the API, the planner and the phone app')
+  .addOption(new Option('--port <port>', 'the port to serve on').argParser(portNumber).default(4700))
+  .addOption(data)
+  .option('--lan', 'let other devices on this network connect')
+  .option('--demo', 'use a separate data folder, filled with sample shoots and members')
+  .action(async (options) => (await import('./start')).start(options));
+
+program
+  .command('workspace')
+  .description('print a one-time link that creates another workspace')
+  .addOption(data)
+  .action(async (options) => (await import('./members')).printWorkspaceLink(options));
+
+program
+  .command('code <email>')
+  .description('print a sign-in code for a member, for when mail is down')
+  .addOption(data)
+  .action(async (email, options) => (await import('./members')).printCode(email, options));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(messageOf(error));
+  process.exit(1);
+}

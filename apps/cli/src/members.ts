@@ -1,0 +1,14 @@
+import { CodeRequest, validate } from '@shootday/core';
+import type { DataOptions } from './data-folder';
+import { withInstallation } from './installation';
+
+export function printWorkspaceLink(options: DataOptions): Promise<void> {
+  return withInstallation(options, async ({ settings, folder, signIns }) => {
+    console.log((settings.PUBLIC_URL ?? folder.read('public-url') ?? 'http://localhost:4700') + (await signIns.workspaceLink()));
+  });
+}
+
+export function printCode(email: string, options: DataOptions): Promise<void> {
+  const request = validate(CodeRequest, { email });
+  return withInstallation(options, async ({ signIns }) => console.log((await signIns.issue(request)).code));
+}

@@ -1,0 +1,92 @@
+import type { ActionResult, AnyRecord, CollectionName } from '@shootday/core';
+import { type Collection, type Db, MongoClient } from 'mongodb';
+import { migrate } from './migrate';
+
+/** A record as stored. `shootId` is its scope, where it belongs to a shoot. */
+export type RecordDocument = AnyRecord & { _id: string; workspaceId: string; shootId?: string; version: number };
+
+/** One a workspace. `version` rises with every action, and `epoch` changes only when a backup is restored. */
+export interface CounterDocument {
+  _id: string;
+  workspaceId: string;
+  version: number;
+  epoch: string;
+}
+
+export interface LogDocument {
+  _id: string;
+  workspaceId: string;
+  version: number;
+  type: string;
+  actorId: string;
+  receivedAt: Date;
+  /** The scopes that it changed. */
+  scopes: string[];
+  result: ActionResult;
+  /** An applied action's `Trace`, as JSON. */
+  trace?: string;
+}
+
+export interface JobDocument {
+  _id: string;
+  workspaceId: string;
+  kind: string;
+  payload: unknown;
+  /** When a worker may next take it: its turn, the end of a lease, or a retry. */
+  dueAt: Date;
+  attempts: number;
+}
+
+export interface SignInDocument {
+  purpose: 'sign-in' | 'workspace';
+  email?: string;
+  onlyWorkspaceId?: string;
+  codeHash?: string;
+  linkHash: string;
+  expiresAt: Date;
+}
+
+export interface LimitDocument {
+  _id: string;
+  used: number;
+  expiresAt: Date;
+}
+
+export interface Database {
+  client: MongoClient;
+  db: Db;
+  records(name: CollectionName): Collection<RecordDocument>;
+  counters: Collection<CounterDocument>;
+  log: Collection<LogDocument>;
+  jobs: Collection<JobDocument>;
+  signIns: Collection<SignInDocument>;
+  limits: Collection<LimitDocument>;
+}
+
+/** Connects, and brings the database up to this program's format. */
+export async function connectDatabase(url: string): Promise<Database> {
+  const client = await MongoClient.connect(url, {
+    appName: 'shootday',
+    ignoreUndefined: true,
+    readConcernLevel: 'majority',
+    writeConcern: { w: 'majority', journal: true },
+    serverSelectionTimeoutMS: 15_000,
+  });
+  const db = client.db(client.options.dbName === 'test' ? 'shootday' : undefined);
+  try {
+    await migrate(db);
+  } catch (error) {
+    await client.close();
+    throw error;
+  }
+  return {
+    client,
+    db,
+    records: (name) => db.collection(name),
+    counters: db.collection('counters'),
+    log: db.collection('actionLog'),
+    jobs: db.collection('jobs'),
+    signIns: db.collection('signIns'),
+    limits: db.collection('limits'),
+  };
+}

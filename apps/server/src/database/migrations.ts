@@ -1,0 +1,27 @@
+import type { Db } from 'mongodb';
+
+interface Migration {
+  name: string;
+  /** It must be safe to run twice: two processes may start together, and one may die halfway. */
+  up(db: Db): Promise<unknown>;
+}
+
+/** A migration's number is its place here, from 1. Add to the end, and never change one that was released. */
+export const MIGRATIONS: readonly Migration[] = [
+  {
+    name: 'first indexes',
+    up: (db) =>
+      Promise.all([
+        db.collection('counters').createIndex({ workspaceId: 1 }),
+        db.collection('actionLog').createIndex({ workspaceId: 1, version: 1 }),
+        db.collection('shoots').createIndex({ workspaceId: 1, version: 1 }),
+        db.collection('shoots').createIndex({ workspaceId: 1, shooterIds: 1 }),
+        db.collection('bookings').createIndex({ workspaceId: 1, email: 1 }),
+        db.collection('presence').createIndex({ workspaceId: 1 }),
+        db.collection('members').createIndex({ email: 1 }),
+        db.collection('jobs').createIndex({ dueAt: 1 }),
+        db.collection('signIns').createIndexes([{ key: { email: 1 } }, { key: { linkHash: 1 } }]),
+        db.collection('limits').createIndex({ expiresAt: 1 }),
+      ]),
+  },
+];

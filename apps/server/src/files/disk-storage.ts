@@ -1,0 +1,37 @@
+import { randomUUID } from 'node:crypto';
+import { link, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import type { Storage } from './storage';
+
+const KEY = /^(?:[\w-]+\/)+[\w-]+(?:\.\w+)?$/;
+
+function unless<T>(code: string, value: T): (error: NodeJS.ErrnoException) => T {
+  return (error) => {
+    if (error.code !== code) throw error;
+    return value;
+  };
+}
+
+export function diskStorage(directory: string): Storage {
+  function pathOf(key: string): string {
+    if (!KEY.test(key)) throw new Error('A storage key is malformed.');
+    return join(directory, key);
+  }
+
+  return {
+    async create(key, bytes) {
+      const path = pathOf(key);
+      const partial = `${path}.${randomUUID()}.partial`;
+      await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+      try {
+        await writeFile(partial, bytes, { flush: true, mode: 0o600 });
+        // Unlike a rename, a link fails where the name exists. Either way, no reader sees half a file.
+        return await link(partial, path).then(() => true, unless('EEXIST', false));
+      } finally {
+        await rm(partial, { force: true });
+      }
+    },
+    read: async (key) => readFile(pathOf(key)).catch(unless('ENOENT', undefined)),
+    remove: async (key) => rm(pathOf(key), { force: true }),
+  };
+}

@@ -1,0 +1,33 @@
+import { type ActorRole, notAllowed, WORKSPACE_HEADER } from '@shootday/core';
+import { identify } from '../members/sessions';
+import type { App, Caller, Services } from '../services';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Who may call the route: members with these roles, whoever holds its signed link, or anyone. */
+    access?: readonly ActorRole[] | 'link' | 'public';
+    /** It answers people with pages, so its errors are pages too. */
+    page?: boolean;
+  }
+  interface FastifyRequest {
+    /** Set on routes whose `access` lists roles. */
+    caller: Caller;
+  }
+}
+
+/** No route is open by accident: one that does not state its `access` stops the server from starting. */
+export function guardRoutes(app: App, services: Services): void {
+  app.decorateRequest('caller');
+  app.addHook('onRoute', ({ config, method, url }) => {
+    if (!config?.access) throw new Error(`${method} ${url} does not say who may call it.`);
+  });
+  app.addHook('onRequest', async (request) => {
+    const { access } = request.routeOptions.config;
+    if (typeof access === 'string') return;
+    const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+    // The write path checks membership again as it commits, so it may start from the cache.
+    const cached = request.routeOptions.url === '/actions';
+    request.caller = await identify(services, token, request.headers[WORKSPACE_HEADER]?.toString(), { cached });
+    if (!access?.includes(request.caller.member.role)) throw notAllowed();
+  });
+}

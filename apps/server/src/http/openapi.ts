@@ -1,0 +1,38 @@
+import swagger from '@fastify/swagger';
+import { ACTIONS, COLLECTIONS, EVERYONE } from '@shootday/core';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import type { App, Services } from '../services';
+
+const jsonSchema = (schema: z.ZodType): object => z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any', target: 'openapi-3.0' });
+
+/** Every record, and the `args` of every action that a member may send. */
+function componentSchemas(): Record<string, object> {
+  const records = Object.entries(COLLECTIONS).map(([name, { schema }]) => [`record.${name}`, jsonSchema(schema)]);
+  const actions = [...ACTIONS.values()].flatMap(({ type, args, allowed }) => {
+    const roles = allowed.filter((role) => EVERYONE.includes(role));
+    return roles.length > 0 ? [[`action.${type}`, { ...jsonSchema(args), description: `The args of ${type}. For: ${roles.join(', ')}.` }]] : [];
+  });
+  return Object.fromEntries([...records, ...actions]);
+}
+
+export async function documentApi(app: App, { publicUrl }: Services): Promise<void> {
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Shootday API', version: '1' },
+      servers: [{ url: publicUrl }],
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } } },
+    },
+    transform(route) {
+      const { schema, url } = jsonSchemaTransform(route);
+      const access = route.route.config?.access;
+      return { url, schema: Array.isArray(access) ? { ...schema, security: [{ session: [] }], description: `For: ${access.join(', ')}.` } : schema };
+    },
+    transformObject(document) {
+      if (!('openapiObject' in document)) return document.swaggerObject;
+      const { openapiObject } = document;
+      return { ...openapiObject, components: { ...openapiObject.components, schemas: componentSchemas() } } as typeof openapiObject;
+    },
+  });
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+}

@@ -1,0 +1,11 @@
+export { connectDatabase, type Database } from './database/database';
+export { diskStorage } from './files/disk-storage';
+export type { Storage } from './files/storage';
+export type { Mail, Mailer } from './mail/mailer';
+export { smtpMailer } from './mail/smtp-mailer';
+export { Keys } from './members/keys';
+export { createWorkspace } from './members/workspace-route';
+export { SignIns } from './members/sign-ins';
+export { addSamples, type SampleAction, type SampleCast, type Samples } from './samples/samples';
+export { type Server, startServer } from './server';
+export type { ServerOptions, Services } from './services';

@@ -1,0 +1,14 @@
+import type { JobKind } from '@shootday/core';
+import type { Ledger } from '../sync/ledger';
+
+export interface JobHandler<Payload = never> {
+  kind: string;
+  /** It may run more than once, so it must be safe to repeat. A `Refusal` or a refused mail is final; any other error is retried. */
+  run(payload: Payload, ledger: Ledger): Promise<void>;
+  /** Makes a final failure visible to someone. */
+  giveUp?(payload: Payload, ledger: Ledger, reason: string): Promise<void>;
+}
+
+export function handleJob<Payload>(kind: JobKind<Payload>, handler: Omit<JobHandler<Payload>, 'kind'>): JobHandler {
+  return { ...handler, kind: kind.name };
+}

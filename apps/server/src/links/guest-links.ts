@@ -1,0 +1,40 @@
+import { timingSafeEqual } from 'node:crypto';
+import { Refusal, SECOND } from '@shootday/core';
+import type { Services } from '../services';
+
+/** What a guest's token opens: one record, until it expires or the record's generation moves on. */
+export interface GuestLink {
+  workspaceId: string;
+  shootId: string;
+  recordId: string;
+  generation: number;
+  expiresAt: number;
+}
+
+// Packed as bytes, not as a JWT, to keep a QR code coarse enough to scan from a phone in the sun.
+const ID_BYTES = 16;
+const BODY_BYTES = 3 * ID_BYTES + 4 + 5;
+const SEAL_BYTES = 17;
+
+/** A token is signed when it is needed, so it stands in no record, job or log. */
+export function signGuestLink({ keys }: Pick<Services, 'keys'>, purpose: string, link: GuestLink): string {
+  const body = Buffer.alloc(BODY_BYTES);
+  body.write([link.workspaceId, link.shootId, link.recordId].join('').replaceAll('-', ''), 'hex');
+  body.writeUInt32BE(link.generation, 3 * ID_BYTES);
+  body.writeUIntBE(Math.ceil(link.expiresAt / SECOND), 3 * ID_BYTES + 4, 5);
+  return Buffer.concat([body, keys.hash(`guest ${purpose}`, body).subarray(0, SEAL_BYTES)]).toString('base64url');
+}
+
+/** `advice` tells the guest what to do about a link that does not work. The caller checks the generation. */
+export function openGuestLink({ keys, clock }: Pick<Services, 'keys' | 'clock'>, purpose: string, token: string, advice: string): GuestLink {
+  const bytes = Buffer.from(token, 'base64url');
+  const body = bytes.subarray(0, BODY_BYTES);
+  const seal = keys.hash(`guest ${purpose}`, body).subarray(0, SEAL_BYTES);
+  if (bytes.length !== BODY_BYTES + SEAL_BYTES || !timingSafeEqual(seal, bytes.subarray(BODY_BYTES))) {
+    throw new Refusal('not_found', `This link is not complete, or is not one of ours. ${advice}`);
+  }
+  const expiresAt = body.readUIntBE(3 * ID_BYTES + 4, 5) * SECOND;
+  if (clock() >= expiresAt) throw new Refusal('expired', advice);
+  const id = (index: number): string => body.toString('hex', index * ID_BYTES, (index + 1) * ID_BYTES).replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+  return { workspaceId: id(0), shootId: id(1), recordId: id(2), generation: body.readUInt32BE(3 * ID_BYTES), expiresAt };
+}

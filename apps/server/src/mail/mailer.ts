@@ -1,0 +1,34 @@
+import type { MailContent } from '@shootday/documents';
+
+export interface Mail extends MailContent {
+  to: string;
+  /** The sender's name as the reader sees it. The address is always the installation's. */
+  fromName?: string;
+  replyTo?: string;
+  attachments?: { filename: string; contentType: string; content: Buffer }[];
+}
+
+export interface Mailer {
+  /** Throws a `MailFailure`. */
+  send(mail: Mail): Promise<void>;
+  close(): void;
+}
+
+export class MailFailure extends Error {
+  // Private, so that a logged error leaves it out: a mail server's words often quote the address.
+  readonly #reason: string;
+
+  constructor(
+    code: string,
+    reason: string,
+    /** The mail server said no for good, so trying again would not help. */
+    readonly refused: boolean,
+  ) {
+    super(`The mail was not sent (${code}).`);
+    this.#reason = reason;
+  }
+
+  get reason(): string {
+    return this.#reason;
+  }
+}

@@ -1,0 +1,14 @@
+import type { Subject } from '../services';
+import { sendInvitation } from './invitation';
+import { presenceRoute } from './presence';
+import { signInRoutes } from './sign-in-routes';
+import { workspaceRoute } from './workspace-route';
+
+export const members: Subject = {
+  routes(app, services) {
+    signInRoutes(app, services);
+    workspaceRoute(app, services);
+    presenceRoute(app, services);
+  },
+  jobs: (services) => [sendInvitation(services)],
+};

@@ -1,0 +1,82 @@
+import { randomBytes, randomInt } from 'node:crypto';
+import { DAY, MINUTE, NOT_INVITED, Refusal, type Role, SIGN_IN_MINUTES } from '@shootday/core';
+import type { Filter } from 'mongodb';
+import type { Database, SignInDocument } from '../database/database';
+import type { ServerOptions } from '../services';
+import { countUse, forgetUses, type Limit } from './limits';
+
+// Both count by address, not by network: a whole crew signs in from behind one set's Wi-Fi.
+const SENDS: Limit = { name: 'sign-in sends', most: 8, minutes: 15, message: 'Too many codes were sent to this address.' };
+const TRIES: Limit = { name: 'sign-in tries', most: 8, minutes: 15, message: 'Too many wrong codes. The link in the mail still works.' };
+
+export interface Identity {
+  email: string;
+  /** A set-up link lets its holder type any address, so the sign-in that follows opens the new workspace and no other. */
+  onlyWorkspaceId?: string;
+}
+
+export async function membershipsOf(database: Database, email: string): Promise<{ id: string; workspaceId: string; role: Role }[]> {
+  const members = await database.records('members').find({ email, removed: { $exists: false } }, { sort: { _id: 1 } }).toArray();
+  if (members.length === 0) throw new Refusal('not_invited', NOT_INVITED);
+  return members.map(({ id, workspaceId, role }) => ({ id, workspaceId, role: role as Role }));
+}
+
+/** One-time codes and links: random, short-lived, and stored only as keyed hashes. */
+export class SignIns {
+  constructor(private readonly options: Pick<ServerOptions, 'database' | 'keys' | 'clock'>) {}
+
+  /** For a member who asks by mail. */
+  async request(email: string): Promise<{ code: string; link: string }> {
+    const { database, clock } = this.options;
+    await membershipsOf(database, email);
+    await countUse(database, clock(), SENDS, this.hash(email));
+    return this.create('sign-in', SIGN_IN_MINUTES * MINUTE, { email });
+  }
+
+  /** For a member whom the caller vouches for: someone already signed in, or the server's operator. */
+  async issue({ email, onlyWorkspaceId }: Identity): Promise<{ code: string; link: string }> {
+    await membershipsOf(this.options.database, email);
+    await forgetUses(this.options.database, [TRIES], this.hash(email));
+    return this.create('sign-in', SIGN_IN_MINUTES * MINUTE, { email, onlyWorkspaceId });
+  }
+
+  /** Spends a code or a link, and returns the address that it proves. */
+  async spend({ email, code, link }: { email?: string; code?: string; link?: string }): Promise<Identity> {
+    const { database, clock } = this.options;
+    if (link === undefined) await countUse(database, clock(), TRIES, this.hash(email ?? ''));
+    const spent = await this.take('sign-in', link === undefined ? { email, codeHash: this.hash(`${email} ${code}`) } : { linkHash: this.hash(link) });
+    if (!spent?.email) {
+      throw new Refusal('unauthorized', link === undefined ? 'That code is wrong or has expired.' : 'That link has been used or has expired. Ask for a new code.');
+    }
+    await forgetUses(database, [SENDS, TRIES], this.hash(spent.email));
+    return { email: spent.email, onlyWorkspaceId: spent.onlyWorkspaceId };
+  }
+
+  /** The path of a link that creates a workspace. */
+  async workspaceLink(): Promise<string> {
+    return `/plan/setup#link=${(await this.create('workspace', DAY)).link}`;
+  }
+
+  async spendWorkspaceLink(link: string): Promise<void> {
+    if (!(await this.take('workspace', { linkHash: this.hash(link) }))) {
+      throw new Refusal('expired', 'This link has been used or has expired. Run “shootday workspace” for a new one.');
+    }
+  }
+
+  private async create(purpose: SignInDocument['purpose'], lifetime: number, identity?: Identity): Promise<{ code: string; link: string }> {
+    const { database, clock } = this.options;
+    const code = String(randomInt(100_000_000)).padStart(8, '0');
+    const link = randomBytes(24).toString('base64url');
+    await database.signIns.deleteMany({ expiresAt: { $lte: new Date(clock()) } });
+    await database.signIns.insertOne({ purpose, ...identity, codeHash: identity && this.hash(`${identity.email} ${code}`), linkHash: this.hash(link), expiresAt: new Date(clock() + lifetime) });
+    return { code, link };
+  }
+
+  private take(purpose: SignInDocument['purpose'], proof: Filter<SignInDocument>): Promise<SignInDocument | null> {
+    return this.options.database.signIns.findOneAndDelete({ ...proof, purpose, expiresAt: { $gt: new Date(this.options.clock()) } });
+  }
+
+  private hash(text: string): string {
+    return this.options.keys.hash('sign-in', text).toString('base64url');
+  }
+}

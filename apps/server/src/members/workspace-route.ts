@@ -1,0 +1,26 @@
+import { randomUUID } from 'node:crypto';
+import { NewWorkspace, SignedIn, SYSTEM, step } from '@shootday/core';
+import { addSamples } from '../samples/samples';
+import type { App, Services } from '../services';
+import { openSession } from './sessions';
+import { SignIns } from './sign-ins';
+
+/** Creates a workspace with its owner, and returns its id. */
+export async function createWorkspace(services: Services, { ownerName, email, samples, ...fields }: Omit<NewWorkspace, 'link'>): Promise<string> {
+  const ledger = services.ledgers.of(randomUUID());
+  const actions = [step('workspace.create', { ...fields, id: ledger.workspaceId }), step('member.add', { id: randomUUID(), name: ownerName, email, role: 'owner' })];
+  await ledger.perform(SYSTEM, step('batch', { summary: 'Create the workspace', actions }));
+  if (samples) await addSamples(services, ledger);
+  return ledger.workspaceId;
+}
+
+export function workspaceRoute(app: App, services: Services): void {
+  app.post(
+    '/workspaces',
+    { config: { access: 'link' }, schema: { summary: 'Spends a set-up link to create a workspace and sign its owner in', body: NewWorkspace, response: { 200: SignedIn } } },
+    async ({ body: { link, ...workspace } }) => {
+      await new SignIns(services).spendWorkspaceLink(link);
+      return openSession(services, { email: workspace.email, onlyWorkspaceId: await createWorkspace(services, workspace) });
+    },
+  );
+}

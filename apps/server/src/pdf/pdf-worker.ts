@@ -1,0 +1,26 @@
+import { readFile } from 'node:fs/promises';
+import { html, type Paperwork } from '@shootday/documents';
+import { render } from 'takumi-pdf';
+import { FONTS } from './fonts';
+
+const fonts = FONTS.map(({ family, file, weight, ranges }) => ({
+  key: file,
+  name: family,
+  weight,
+  ranges,
+  data: () => readFile(new URL(`fonts/${file}`, import.meta.url)),
+}));
+
+export default function renderPdf({ title, paper, css, body }: Paperwork): Promise<Uint8Array> {
+  const footer = html`<div style="display:flex;justify-content:space-between;gap:16px;width:100%;padding:0 36px;font-size:8px;font-family:'Noto Sans'"><div>${title}</div><div style="flex-shrink:0">Page <span class="pageNumber"></span> of <span class="totalPages"></span></div></div>`;
+  return render(body, {
+    css,
+    fonts,
+    size: paper,
+    margin: { top: 32, right: 36, bottom: 44, left: 36 },
+    footer: footer.markup,
+    metadata: { title, creator: 'Shootday' },
+    lang: 'en',
+    uncoveredText: 'placeholder',
+  });
+}

@@ -1,0 +1,24 @@
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { MINUTE } from '@shootday/core';
+import type { Paperwork } from '@shootday/documents';
+import Tinypool from 'tinypool';
+
+export const PDF = 'application/pdf';
+
+/** Makes PDFs on a thread of their own: the engine is synchronous, and would stall every live update. */
+export class Printer {
+  private readonly pool: Tinypool;
+
+  constructor(builtDir: string) {
+    this.pool = new Tinypool({ filename: pathToFileURL(join(builtDir, 'pdf-worker.js')).href, minThreads: 0, maxThreads: 1, idleTimeout: 5 * MINUTE });
+  }
+
+  async print(paperwork: Paperwork): Promise<Buffer> {
+    return Buffer.from(await this.pool.run(paperwork));
+  }
+
+  close(): Promise<void> {
+    return this.pool.destroy();
+  }
+}

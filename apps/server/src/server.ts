@@ -1,0 +1,38 @@
+import { createApp, serveApi } from './http/app';
+import { JobWorker } from './jobs/job-worker';
+import { Printer } from './pdf/printer';
+import type { App, ServerOptions, Services } from './services';
+import { SUBJECTS } from './subjects';
+import { Ledgers } from './sync/ledgers';
+
+export interface Server {
+  app: App;
+  services: Services;
+  jobs: JobWorker;
+  /** Finishes the requests and jobs in hand, then stops. The database and the mailer are the caller's to close. */
+  close(): Promise<void>;
+}
+
+export async function startServer(options: ServerOptions): Promise<Server> {
+  const app = createApp(options);
+  const ledgers = new Ledgers({ ...options, log: app.log, onJobs: () => jobs.wake() });
+  const services: Services = { ...options, ledgers, printer: new Printer(options.builtDir), log: app.log };
+  const jobs: JobWorker = new JobWorker(services, SUBJECTS.flatMap((subject) => subject.jobs?.(services) ?? []));
+
+  async function close(): Promise<void> {
+    await app.close();
+    await jobs.stop();
+    await Promise.all([ledgers.close(), services.printer.close()]);
+  }
+
+  try {
+    await serveApi(app, services, SUBJECTS);
+    await app.listen({ host: options.host, port: options.port });
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  ledgers.followOtherProcesses();
+  jobs.start();
+  return { app, services, jobs, close };
+}

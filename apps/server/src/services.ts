@@ -1,0 +1,54 @@
+import type { Member } from '@shootday/core';
+import type { FastifyBaseLogger, FastifyInstance, RawReplyDefaultExpression, RawRequestDefaultExpression, RawServerDefault } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { Database } from './database/database';
+import type { Storage } from './files/storage';
+import type { JobHandler } from './jobs/job-handler';
+import type { Mailer } from './mail/mailer';
+import type { Keys } from './members/keys';
+import type { Printer } from './pdf/printer';
+import type { Samples } from './samples/samples';
+import type { Ledger } from './sync/ledger';
+import type { Ledgers } from './sync/ledgers';
+
+export type Clock = () => number;
+
+export interface ServerOptions {
+  host: string;
+  port: number;
+  /** Where people reach the server, for links in mail and QR codes. No trailing slash. */
+  publicUrl: string;
+  database: Database;
+  mailer: Mailer;
+  /** Mail stays on this computer, and every screen that sends says so. */
+  localMail: boolean;
+  storage: Storage;
+  keys: Keys;
+  clock: Clock;
+  /** The build's output: the two apps, page scripts, fonts and the PDF worker. */
+  builtDir: string;
+  samples?: Samples;
+  logLevel: string;
+}
+
+export interface Services extends ServerOptions {
+  ledgers: Ledgers;
+  printer: Printer;
+  log: FastifyBaseLogger;
+}
+
+/** Who is calling, and their workspace. */
+export interface Caller {
+  member: Member;
+  ledger: Ledger;
+  signedInAt: number;
+  onlyWorkspaceId?: string;
+}
+
+export type App = FastifyInstance<RawServerDefault, RawRequestDefaultExpression, RawReplyDefaultExpression, FastifyBaseLogger, ZodTypeProvider>;
+
+/** What one subject adds to the server. Its actions need nothing here. */
+export interface Subject {
+  routes?(app: App, services: Services): void;
+  jobs?(services: Services): JobHandler[];
+}

@@ -1,0 +1,90 @@
+import { asDay, groupBy, isShootScope, type LiveMessage, type Member, maySee, type Office, OUTBOX, toMs, type View, viewOf } from '@shootday/core';
+import type { CachedScope } from './cached-scope';
+import { toDelta } from './delta';
+import { outboxOf } from './group';
+import type { Settled } from './snapshot';
+import type { Versioned } from './stored-records';
+
+/** A connected device. */
+export interface Viewer {
+  memberId: string;
+  signedInAt: number;
+  view: View;
+  scopes: ReadonlySet<string>;
+  send(message: string | Buffer): void;
+  close(): void;
+}
+
+interface Commit {
+  epoch: string;
+  office: Office;
+  /** What changed in each cached scope. */
+  ranges: { cached: CachedScope; from: number; entries: Versioned[] }[];
+  settled: Settled[];
+}
+
+export function isSignedOut({ signedOutAt }: Member, signedInAt: number): boolean {
+  return signedOutAt !== undefined && signedInAt <= toMs(signedOutAt);
+}
+
+export function mayRead(member: Member, office: Office, { scope, tables }: CachedScope): boolean {
+  if (!isShootScope(scope)) return true;
+  if (member.role !== 'shooter') return tables.shoots.size > 0;
+  const day = asDay(tables);
+  return day !== undefined && maySee(member, office, day);
+}
+
+export function tellStale(viewer: Viewer, scopes: string[]): void {
+  if (scopes.length > 0) viewer.send(JSON.stringify({ type: 'stale', scopes } satisfies LiveMessage));
+}
+
+/** The devices that follow one workspace live. */
+export class Audience {
+  private readonly viewers = new Set<Viewer>();
+
+  get size(): number {
+    return this.viewers.size;
+  }
+
+  join(viewer: Viewer): () => void {
+    this.viewers.add(viewer);
+    return () => this.viewers.delete(viewer);
+  }
+
+  /** Each device then reconnects and pulls. */
+  dismiss(): void {
+    for (const viewer of this.viewers) viewer.close();
+  }
+
+  publish({ epoch, office, ranges, settled }: Commit): void {
+    const settledIn = groupBy(settled.flatMap(({ id, scopes }) => scopes.map((scope) => ({ id, scope }))), ({ scope }) => scope);
+    // Serialised once for all the viewers who share a view and follow the same changes.
+    const messages = new Map<string, Buffer>();
+    const messageFor = (view: View, visible: Commit['ranges']): Buffer => {
+      const key = `${view} ${visible.map(({ cached }) => cached.scope)}`;
+      let message = messages.get(key);
+      if (!message) {
+        const deltas = visible.map(({ cached: { scope, version }, from, entries }) => [
+          scope,
+          toDelta({ epoch, view }, { from, to: version, entries, settled: settledIn.get(scope)?.map(({ id }) => id) }),
+        ]);
+        message = Buffer.from(JSON.stringify({ type: 'deltas', deltas: Object.fromEntries(deltas) } satisfies LiveMessage));
+        messages.set(key, message);
+      }
+      return message;
+    };
+
+    for (const viewer of this.viewers) {
+      const member = office.members.get(viewer.memberId);
+      if (!member || viewOf(member.role) !== viewer.view || isSignedOut(member, viewer.signedInAt)) {
+        this.viewers.delete(viewer);
+        viewer.close();
+        continue;
+      }
+      const visible = ranges.filter(({ cached }) => viewer.scopes.has(cached.scope) && mayRead(member, office, cached));
+      if (visible.length > 0) viewer.send(messageFor(viewer.view, visible));
+      const stale = [...settledIn.keys()].filter((scope) => viewer.scopes.has(scope) && !visible.some(({ cached }) => cached.scope === scope));
+      tellStale(viewer, settledIn.has(outboxOf(member.id)) ? [...stale, OUTBOX] : stale);
+    }
+  }
+}

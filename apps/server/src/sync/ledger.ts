@@ -1,0 +1,194 @@
+import { randomUUID } from 'node:crypto';
+import {
+  type ActionResult, type Actor, asDay, asOffice, type Day, groupBy, Id, noSuchShoot, type Office, Refusal, type Step, toIso, WORKSPACE,
+} from '@shootday/core';
+import type { FastifyBaseLogger } from 'fastify';
+import pLimit from 'p-limit';
+import type { Database, LogDocument } from '../database/database';
+import { Audience } from './audience';
+import { CachedScope } from './cached-scope';
+import { commit, FIRST_EPOCH } from './commit';
+import { Group, Missing, type Submission } from './group';
+import { readSnapshot, type Settled } from './snapshot';
+import { documentId, type Versioned } from './stored-records';
+
+const MOST_ACTIONS_A_GROUP = 4000;
+const MOST_TRIES = 50;
+
+export interface LedgerOptions {
+  database: Database;
+  clock(): number;
+  log: FastifyBaseLogger;
+  onJobs(): void;
+}
+
+interface Waiting extends Submission {
+  resolve(results: ActionResult[]): void;
+  reject(error: unknown): void;
+}
+
+/**
+ * One workspace's write path and cache. Commits, loads and catching up take turns, so every cached scope is always as of
+ * `version`. Requests that arrive during a commit wait, and all go into the next one.
+ */
+export class Ledger {
+  version = 0;
+  epoch = FIRST_EPOCH;
+  readonly audience = new Audience();
+  private readonly scopes = new Map<string, CachedScope>();
+  private readonly inTurn = pLimit(1);
+  private readonly waiting: Waiting[] = [];
+
+  constructor(
+    readonly workspaceId: string,
+    private readonly options: LedgerOptions,
+    private readonly onUse: (scope: CachedScope) => void,
+  ) {}
+
+  /** Resolves once the actions' results are durable. */
+  submit(actor: Actor, actions: Submission['actions']): Promise<ActionResult[]> {
+    return new Promise((resolve, reject) => {
+      if (this.waiting.push({ actor, actions, resolve, reject }) === 1) void this.inTurn(() => this.commitWaiting());
+    });
+  }
+
+  /** One action from a route or a job. It throws the refusal of an action that was not applied. */
+  async perform(actor: Actor, step: Step, id: string = randomUUID()): Promise<ActionResult> {
+    const action = { ...step, id, at: toIso(this.options.clock()) };
+    const [result] = await this.submit({ id: actor.id, role: actor.role }, [action]);
+    if (result?.status !== 'applied') throw new Refusal(result?.code ?? 'unavailable', result?.message ?? '', result?.reasons);
+    return result;
+  }
+
+  /** Read what you need from it before the next `await`: a later commit changes it in place. */
+  async scope(scope: string): Promise<CachedScope> {
+    const cached = this.scopes.get(scope) ?? (await this.inTurn(() => this.load([scope]).then(() => this.scopes.get(scope))));
+    if (!cached) throw new Error('A scope was loaded but not cached.');
+    this.onUse(cached);
+    return cached;
+  }
+
+  async day(shootId: string): Promise<Day> {
+    const day = asDay((await this.scope(shootId)).tables);
+    if (!day) throw noSuchShoot();
+    return day;
+  }
+
+  async office(): Promise<Office> {
+    const office = asOffice((await this.scope(WORKSPACE)).tables);
+    if (!office) throw new Refusal('not_found', 'That workspace is not there.');
+    return office;
+  }
+
+  /** Takes in what other processes have committed, up to `version` if it is known. */
+  async catchUp(version?: number): Promise<void> {
+    const { workspaceId } = this;
+    const latest = version ?? (await this.options.database.counters.findOne({ _id: workspaceId, workspaceId }))?.version ?? 0;
+    if (latest > this.version) await this.inTurn(() => (latest > this.version ? this.refresh([]) : undefined));
+  }
+
+  evict(scope: CachedScope): void {
+    void this.inTurn(() => this.scopes.get(scope.scope) === scope && this.scopes.delete(scope.scope));
+  }
+
+  /** Resolves when all that was submitted so far has been answered. */
+  async idle(): Promise<void> {
+    do await this.inTurn(() => undefined);
+    while (this.waiting.length > 0);
+  }
+
+  private async commitWaiting(): Promise<void> {
+    let actions = 0;
+    const overflow = this.waiting.findIndex((submission, index) => {
+      actions += submission.actions.length;
+      return index > 0 && actions > MOST_ACTIONS_A_GROUP;
+    });
+    const submissions = this.waiting.splice(0, overflow < 0 ? this.waiting.length : overflow);
+    if (this.waiting.length > 0) void this.inTurn(() => this.commitWaiting());
+    try {
+      const results = await this.commitGroup(submissions);
+      for (const [index, { resolve }] of submissions.entries()) resolve(results[index] ?? []);
+    } catch (error) {
+      this.discardDrafts();
+      for (const { reject } of submissions) reject(error);
+    }
+  }
+
+  private async commitGroup(submissions: Submission[]): Promise<ActionResult[][]> {
+    const { database, clock, log, onJobs } = this.options;
+    const { workspaceId, scopes } = this;
+    const actions = submissions.flatMap((submission) => submission.actions);
+    await this.load([...new Set(actions.map(({ shootId }) => shootId))].flatMap((shootId) => Id.safeParse(shootId).data ?? []));
+
+    // Repeats are rare, so the first try assumes that there are none, and the log's unique key catches one.
+    const logged = new Map<string, LogDocument | undefined>();
+    for (let tries = 0; tries < MOST_TRIES; ) {
+      const group = new Group({ workspaceId, scopes, logged, version: this.version, now: clock(), onFault: (err) => log.error({ err }, 'action failed') });
+      try {
+        const results = submissions.map((submission) => group.run(submission));
+        if (group.log.size === 0 || (await commit(database, group))) {
+          this.advance(group.version, [...group.records.values()], [...group.log.values()].map((row) => ({ id: row.result.id, scopes: row.scopes })));
+          if (group.jobs.length > 0) onJobs();
+          return results;
+        }
+        tries += 1;
+        await this.refresh([]);
+        await this.lookUp(logged, actions.map(({ id }) => id));
+      } catch (error) {
+        if (!(error instanceof Missing)) throw error;
+        await (error.kind === 'scope' ? this.load([error.id]) : this.lookUp(logged, [error.id]));
+      }
+      this.discardDrafts();
+    }
+    throw new Refusal('unavailable', 'The server is busy. Try again.');
+  }
+
+  private async lookUp(logged: Map<string, LogDocument | undefined>, ids: string[]): Promise<void> {
+    const { workspaceId } = this;
+    const rows = await this.options.database.log.find({ workspaceId, _id: { $in: ids.map((id) => documentId(workspaceId, id)) } }).toArray();
+    for (const id of ids) logged.set(id, undefined);
+    for (const row of rows) logged.set(row.result.id, row);
+  }
+
+  private async load(scopes: string[]): Promise<void> {
+    if ([WORKSPACE, ...scopes].some((scope) => !this.scopes.has(scope))) await this.refresh(scopes);
+  }
+
+  private async refresh(wanted: string[]): Promise<void> {
+    const whole = [...new Set([WORKSPACE, ...wanted])].filter((scope) => !this.scopes.has(scope));
+    const held = [...this.scopes.keys()];
+    const since = held.length > 0 || this.audience.size > 0 ? this.version : undefined;
+    const { counter, records, settled } = await readSnapshot(this.options.database, this.workspaceId, { whole, held, since });
+
+    const loaded = new Map(whole.map((scope) => [scope, new CachedScope(scope)]));
+    for (const entry of records) loaded.get(entry.scope)?.absorb(entry);
+    for (const [scope, cached] of loaded) {
+      this.scopes.set(scope, cached);
+      this.onUse(cached);
+    }
+    if (!counter || counter.version === this.version) return;
+    this.epoch = counter.epoch;
+    this.discardDrafts();
+    this.advance(counter.version, records.filter(({ scope }) => !loaded.has(scope)), settled);
+  }
+
+  /** Brings the cache to a committed version, and tells the devices that are watching. */
+  private advance(version: number, records: Versioned[], settled: Settled[]): void {
+    this.version = version;
+    const ranges = [...groupBy(records, ({ scope }) => scope)].flatMap(([scope, entries]) => {
+      const cached = this.scopes.get(scope);
+      if (!cached) return [];
+      const from = cached.version;
+      for (const entry of entries) cached.absorb(entry);
+      this.onUse(cached);
+      return [{ cached, from, entries }];
+    });
+    const tables = this.scopes.get(WORKSPACE)?.tables;
+    const office = this.audience.size > 0 && tables && asOffice(tables);
+    if (office) this.audience.publish({ epoch: this.epoch, office, ranges, settled });
+  }
+
+  private discardDrafts(): void {
+    for (const cached of this.scopes.values()) cached.discardDraft();
+  }
+}

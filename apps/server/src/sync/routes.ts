@@ -1,0 +1,67 @@
+import { ActionResult, EVERYONE, Id, MOST_ACTIONS_A_REQUEST, MOST_BYTES_A_REQUEST, textUpTo, WORKSPACE } from '@shootday/core';
+import { z } from 'zod';
+import { IdParams } from '../http/params';
+import type { App, Services } from '../services';
+import { pullOutbox, pullScope, pullShootList } from './pulls';
+
+const Since = z.object({ since: textUpTo(100).optional().describe('The cursor of your last pull. Leave it out to get everything.') });
+const Records = z.array(z.looseObject({ id: Id })).describe('See the record.* schemas.');
+const Range = z.object({
+  from: z.string().optional().describe('Your cursor, if it was followed. Without it, the reply is whole and replaces what you hold.'),
+  cursor: z.string(),
+  version: z.int(),
+});
+const Pull = Range.extend({
+  records: z.record(z.string(), Records.optional()),
+  removed: z.record(z.string(), z.array(Id).optional()),
+  settled: z.array(Id).describe('Your own actions that this range includes.'),
+});
+
+// Only the id is checked here. The rest is checked action by action, so that a bad one never blocks those behind it.
+const Actions = z.object({
+  actions: z
+    .array(
+      z.object({
+        id: Id,
+        type: z.unknown().optional().describe('Such as shot.extend. See the action.* schemas.'),
+        at: z.unknown().optional().describe('When it happened, as an ISO instant.'),
+        shootId: z.unknown().optional().describe('The shoot’s id. Workspace actions have none.'),
+        args: z.unknown().optional(),
+      }),
+    )
+    .max(MOST_ACTIONS_A_REQUEST, `must be at most ${MOST_ACTIONS_A_REQUEST} in one request`),
+});
+
+export function syncRoutes(app: App, { database }: Services): void {
+  const config = { access: EVERYONE };
+  const pull = { querystring: Since, response: { 200: Pull } };
+
+  app.get('/workspace', { config, schema: { ...pull, summary: 'The workspace, its members and all else that belongs to no shoot' } }, ({ caller, query }) =>
+    pullScope(database, caller, WORKSPACE, query.since),
+  );
+
+  app.get('/outbox', { config, schema: { ...pull, summary: 'Your notices' } }, ({ caller, query }) => pullOutbox(database, caller, query.since));
+
+  app.get('/shoots/:id', { config, schema: { ...pull, params: IdParams, summary: 'A shoot’s records' } }, ({ caller, params, query }) =>
+    pullScope(database, caller, params.id, query.since),
+  );
+
+  app.get(
+    '/shoots',
+    { config, schema: { summary: 'The shoots that you may see', querystring: Since, response: { 200: Range.extend({ shoots: Records, removed: z.array(Id) }) } } },
+    async ({ caller, query }) => {
+      const { from, cursor, version, records, removed } = await pullShootList(database, caller, query.since);
+      return { from, cursor, version, shoots: records.shoots ?? [], removed: removed.shoots ?? [] };
+    },
+  );
+
+  app.post(
+    '/actions',
+    {
+      config,
+      bodyLimit: MOST_BYTES_A_REQUEST,
+      schema: { summary: 'Applies actions in order. A repeated id gets its first result.', body: Actions, response: { 200: z.object({ results: z.array(ActionResult) }) } },
+    },
+    async ({ caller, body }) => ({ results: await caller.ledger.submit(caller.member, body.actions) }),
+  );
+}

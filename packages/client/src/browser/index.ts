@@ -1,0 +1,2 @@
+export * from './browser-platform';
+export * from './indexed-db-store';

@@ -1,0 +1,31 @@
+import { openDB } from 'idb';
+import type { Store } from '../store/store';
+
+const SHELVES = 'shelves';
+const FORMAT = 1;
+
+// An array sorts after every string, so this spans all of one shelf's keys.
+const wholeShelf = (shelf: string): IDBKeyRange => IDBKeyRange.bound([shelf], [shelf, []]);
+
+export async function openIndexedDbStore(name: string): Promise<Store> {
+  const database = await openDB(name, FORMAT, { upgrade: (upgrading) => void upgrading.createObjectStore(SHELVES) });
+  return {
+    async transact(work) {
+      const transaction = database.transaction(SHELVES, 'readwrite');
+      const { store, done } = transaction;
+      const working = work({
+        get: (shelf, key) => store.get([shelf, key]),
+        list: (shelf) => store.getAll(wholeShelf(shelf)),
+        put: async (shelf, key, value) => void (await store.put(value, [shelf, key])),
+        delete: (shelf, key) => store.delete([shelf, key]),
+        clear: (shelf) => store.delete(wholeShelf(shelf)),
+      }).catch((error: unknown) => {
+        if (!transaction.error) transaction.abort();
+        throw error;
+      });
+      const [result] = await Promise.all([working, done]);
+      return result;
+    },
+    close: async () => database.close(),
+  };
+}

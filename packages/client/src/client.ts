@@ -1,0 +1,215 @@
+import {
+  type Actor, asDay, asOffice, type Day, type Envelope, idFromBytes, MOST_BYTES_A_REQUEST, type Notice, type Office, OUTBOX, Refusal, rowsOf,
+  SHOOT_LIST, type Shoot, STANDING_SCOPES, type Step, shootsBySection, stampedFields, step, type Tables, toIso, toMs, DAY, WORKSPACE,
+} from '@shootday/core';
+import { Api } from './api/api';
+import { membershipOf, type Session } from './members/session';
+import type { Store } from './store/store';
+import { Device } from './sync/device';
+import type { SocketFactory } from './sync/live-socket';
+import type { NotApplied, Waiting } from './sync/queue';
+import { ServerClock } from './sync/server-clock';
+import { type Connection, SyncLoop } from './sync/sync-loop';
+
+const SHOOTS_KEPT_READY = 12;
+const NONE: readonly never[] = [];
+
+export interface ClientOptions {
+  session: Session;
+  store: Store;
+  randomBytes(length: number): Uint8Array;
+  deviceNow?(): number;
+  fetch?: typeof fetch;
+}
+
+/** What a screen keeps of an action, to offer Undo or to correct its time. */
+export interface Receipt {
+  action: Envelope;
+  summary: string;
+  undoable: boolean;
+  /** It recorded when something happened, so that time can be corrected. */
+  timed: boolean;
+}
+
+/** Remembers a result for as long as its argument lives, so that React sees the same object until the data changes. */
+function remembered<From extends object, To>(derive: (from: From) => To): (from: From) => To {
+  const results = new WeakMap<From, To>();
+  return (from) => {
+    if (!results.has(from)) results.set(from, derive(from));
+    return results.get(from) as To;
+  };
+}
+
+// Every shoot has a wrap block, so tables without one are only the outline of a shoot that was never downloaded.
+const dayOf = remembered((tables: Tables) => (tables.blocks.where('type', 'wrap').length > 0 ? asDay(tables) : undefined));
+const officeOf = remembered(asOffice);
+const unsentOf = remembered((waiting: readonly Waiting[]) => waiting.filter(({ version }) => version === undefined));
+
+/** One person's view of one workspace on one device. Reading never waits, and nothing waits for the network. */
+export class Client {
+  readonly api: Api;
+  readonly session: Session;
+  readonly store: Store;
+  private readonly clock: ServerClock;
+  private readonly device: Device;
+  private readonly sync: SyncLoop;
+  private readonly listeners = new Set<() => void>();
+  private readonly watched: string[] = [];
+  private list: { parts: unknown[]; shoots: readonly Shoot[] } = { parts: [], shoots: NONE };
+
+  private constructor(private readonly options: ClientOptions) {
+    const { session, store, fetch, deviceNow = () => Date.now() } = options;
+    const onChange = (): void => {
+      for (const listener of this.listeners) listener();
+    };
+    this.session = session;
+    this.store = store;
+    this.clock = new ServerClock(store, deviceNow);
+    this.api = new Api({ ...session, fetch, onServerTime: (time, roundTrip) => this.clock.measure(time, roundTrip) });
+    this.device = new Device(store, membershipOf(session), onChange);
+    this.sync = new SyncLoop({ api: this.api, device: this.device, session, onChange, wanted: () => [...STANDING_SCOPES, ...this.shootsInUse()] });
+  }
+
+  /** Opens from the disk alone. */
+  static async open(options: ClientOptions): Promise<Client> {
+    const client = new Client(options);
+    await client.clock.load();
+    await client.device.open();
+    await client.device.load(client.shootsInUse());
+    return client;
+  }
+
+  /** Keeps the device in sync from now on. */
+  connect(openSocket: SocketFactory = (url) => new WebSocket(url)): void {
+    this.sync.start(openSocket);
+  }
+
+  refresh(): Promise<void> {
+    return this.sync.refresh();
+  }
+
+  async close(): Promise<void> {
+    await this.sync.stop();
+    await this.store.close();
+  }
+
+  /** For signing out. The queue and "Not applied" stay, for this person's next sign-in. */
+  async eraseShootData(): Promise<void> {
+    await this.sync.stop();
+    await this.device.erase();
+  }
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Fetches a shoot's latest records, and follows it until the returned function is called. */
+  watch(shootId: string): () => void {
+    this.watched.push(shootId);
+    void this.device.load([shootId]);
+    this.sync.nudge([shootId]);
+    return () => void this.watched.splice(this.watched.indexOf(shootId), 1);
+  }
+
+  get connection(): Connection {
+    return this.sync.connection;
+  }
+
+  get actor(): Actor {
+    return this.device.actor;
+  }
+
+  /** Actions that the server has not answered yet. */
+  get waiting(): readonly Waiting[] {
+    return unsentOf(this.device.queue.waiting);
+  }
+
+  get notApplied(): readonly NotApplied[] {
+    return this.device.queue.notApplied;
+  }
+
+  now(): number {
+    return this.clock.now();
+  }
+
+  newId(): string {
+    return idFromBytes(this.options.randomBytes(16));
+  }
+
+  day(shootId: string): Day | undefined {
+    const tables = this.device.replay.tables(shootId);
+    return tables && dayOf(tables);
+  }
+
+  isGone(shootId: string): boolean {
+    return this.sync.gone.has(shootId);
+  }
+
+  /** Undefined until the first pull. */
+  office(): Office | undefined {
+    const tables = this.device.replay.tables(WORKSPACE);
+    return tables && officeOf(tables);
+  }
+
+  notices(): readonly Notice[] {
+    const tables = this.device.replay.tables(OUTBOX);
+    return tables ? rowsOf(tables, 'notices').all() : NONE;
+  }
+
+  /** The server's list, with what this device has changed since. */
+  shoots(): readonly Shoot[] {
+    const listed = this.device.replicas.get(SHOOT_LIST)?.tables;
+    const changed = [...this.device.replay.changed].map(([id, tables]) => [id, rowsOf(tables, 'shoots').get(id)] as const);
+    const parts = [listed, ...changed.flat()];
+    if (parts.length !== this.list.parts.length || parts.some((part, index) => part !== this.list.parts[index])) {
+      const byId = new Map([...(listed ? rowsOf(listed, 'shoots').all() : NONE).map((shoot) => [shoot.id, shoot] as const), ...changed]);
+      this.list = { parts, shoots: [...byId.values()].filter((shoot) => shoot !== undefined) };
+    }
+    return this.list.shoots;
+  }
+
+  /** The shoots that are open, and today's and the coming ones, which must work offline without having been opened. */
+  shootsInUse(): string[] {
+    const now = this.now();
+    const since = toIso(now - 3 * DAY);
+    const ready = shootsBySection(this.shoots().filter(({ date }) => date > since), now)
+      .flatMap(({ section, shoots }) => (section === 'Earlier' ? [] : shoots))
+      .slice(0, SHOOTS_KEPT_READY);
+    return [...new Set([...this.watched, ...ready.map(({ id }) => id)])];
+  }
+
+  /** Applies an action here at once and queues it for the server. It throws a `Refusal` if the action cannot apply. */
+  async dispatch({ type, args, shootId }: Step): Promise<Receipt> {
+    // Through JSON, so that the device runs exactly what the server will.
+    const json = JSON.stringify({ id: this.newId(), type, at: toIso(this.clock.stamp()), shootId, args });
+    if (json.length > MOST_BYTES_A_REQUEST / 3) throw new Refusal('too_large', 'That is too much for one change. Do it in smaller parts.');
+    const action: Envelope = JSON.parse(json);
+    const { summary, trace } = await this.device.dispatch(action);
+    this.sync.nudge();
+    const undoable = trace !== undefined && !trace.final && trace.changes.length > 0;
+    return { action, summary, undoable, timed: undoable && trace.changes.some((change) => stampedFields(change, action.at).length > 0) };
+  }
+
+  undo({ action }: Receipt): Promise<Receipt> {
+    return this.dispatch(step('undo', { actionId: action.id }, action.shootId));
+  }
+
+  retime({ action }: Receipt, to: string): Promise<Receipt> {
+    if (toMs(to) > this.now()) return Promise.reject(new Refusal('invalid', 'That time has not come yet.'));
+    return this.dispatch(step('retime', { actionId: action.id, to }, action.shootId));
+  }
+
+  /** "Apply mine again": the same change at its own time, over the values that stand now. */
+  async applyAgain({ key, action }: NotApplied): Promise<void> {
+    const again: Envelope = JSON.parse(JSON.stringify({ ...action, id: this.newId() }, (field, value) => (field === 'was' ? undefined : value)));
+    await this.device.load([action.shootId ?? WORKSPACE]);
+    await this.device.dispatch(again);
+    await this.dismiss(key);
+    this.sync.nudge();
+  }
+
+  dismiss(key: string): Promise<void> {
+    return this.device.dismiss(key);
+  }
+}

@@ -1,0 +1,57 @@
+import { type ActorRole, type Day, MINUTE, type Office, type ServerInfo, type Shoot } from '@shootday/core';
+import { useEffect, useReducer, useState, useSyncExternalStore } from 'react';
+import type { Client } from '../client';
+import { serverInfo } from '../members/sign-in';
+import { useAccount } from './account';
+
+export function useClient(): Client {
+  const { client } = useAccount();
+  if (!client) throw new Error('useClient is for screens behind sign-in.');
+  return client;
+}
+
+/** Reads from the client, and renders again when that value changes. `read` must not make a new object. */
+export function useLive<T>(read: (client: Client) => T): T {
+  const client = useClient();
+  return useSyncExternalStore(client.subscribe, () => read(client));
+}
+
+export function useShoots(): readonly Shoot[] {
+  return useLive((client) => client.shoots());
+}
+
+export function useOffice(): Office | undefined {
+  return useLive((client) => client.office());
+}
+
+export function useIsOneOf(roles: readonly ActorRole[]): boolean {
+  return useLive((client) => roles.includes(client.actor.role));
+}
+
+/** Opens a shoot: fetches what is new, and follows it while the screen is up. */
+export function useWatchedDay(shootId: string): Day | undefined {
+  const client = useClient();
+  useEffect(() => client.watch(shootId), [client, shootId]);
+  return useLive(() => client.day(shootId));
+}
+
+/** The corrected time, rounded down to `step`. Only the component that calls it renders on each tick. */
+export function useNow(step: number = MINUTE): number {
+  const client = useClient();
+  const [, tick] = useReducer((ticks: number) => ticks + 1, 0);
+  const now = useLive(() => Math.floor(client.now() / step) * step);
+  useEffect(() => {
+    const timer = setTimeout(tick, now + step - client.now());
+    return () => clearTimeout(timer);
+  });
+  return now;
+}
+
+export function useServerInfo(serverUrl: string | undefined): ServerInfo | undefined {
+  const [info, setInfo] = useState<ServerInfo>();
+  useEffect(() => {
+    // It only adds hints, which can be missed while offline.
+    if (serverUrl) serverInfo(serverUrl).then(setInfo, () => undefined);
+  }, [serverUrl]);
+  return info;
+}

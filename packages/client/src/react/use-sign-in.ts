@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { requestCode, signIn } from '../members/sign-in';
+import { useAccount } from './account';
+import { useTask } from './use-task';
+
+export interface SignInFlow {
+  email: string;
+  setEmail(email: string): void;
+  /** Whether the form is asking for the code. */
+  askingCode: boolean;
+  setAskingCode(asking: boolean): void;
+  busy: boolean;
+  error?: string;
+  sendCode(): void;
+  enterCode(code: string): void;
+  followLink(link: string): void;
+}
+
+/** Signing in, without its look. `serverUrl` may throw, to say what is wrong with a typed address. */
+export function useSignIn(app: 'phone' | 'planner', serverUrl: () => string, invitedEmail?: string): SignInFlow {
+  const { enter, ended } = useAccount();
+  const [email, setEmail] = useState(invitedEmail ?? ended?.session?.email ?? '');
+  const [askingCode, setAskingCode] = useState(false);
+  const { busy, error, run } = useTask();
+  return {
+    email,
+    setEmail,
+    askingCode,
+    setAskingCode: (asking) => run(() => setAskingCode(asking)),
+    busy,
+    error,
+    sendCode: () => run(() => requestCode(serverUrl(), email, app).then(() => setAskingCode(true))),
+    enterCode: (code) => run(() => signIn(serverUrl(), { email, code }).then(enter)),
+    followLink: (link) => run(() => signIn(serverUrl(), { link }).then(enter)),
+  };
+}

@@ -1,0 +1,138 @@
+import { type ActionResult, type Actor, type Delta, type Envelope, isShootScope, type Outcome, rowsOf, SHOOT_LIST, STANDING_SCOPES, WORKSPACE } from '@shootday/core';
+import pLimit from 'p-limit';
+import type { Shelves, Store } from '../store/store';
+import { dequeue, dismiss, enqueue, fileResults, homeScope, loadQueue, type Queue } from './queue';
+import { Replay } from './replay';
+import { advance, eraseReplica, loadReplica, type Replica, saveDelta, shelvedScopes } from './replica';
+
+/** Replicas that a transaction replaces. `undefined` is a scope that the device does not hold. */
+type Replaced = Map<string, Replica | undefined>;
+
+const keysOf = ({ waiting, notApplied }: Queue): string => [...waiting, { key: '|' }, ...notApplied].map(({ key }) => key).join();
+
+/** All that a device holds. Each change reaches the disk first and the screen second, one change at a time. */
+export class Device {
+  queue: Queue = { waiting: [], notApplied: [] };
+  readonly replicas: Replaced = new Map();
+  readonly replay = new Replay(this.replicas);
+  private readonly inTurn = pLimit(1);
+
+  constructor(
+    private readonly store: Store,
+    private readonly signedInAs: Actor,
+    private readonly onChange: () => void,
+  ) {}
+
+  /** The role may have changed since sign-in. */
+  get actor(): Actor {
+    const { id, role } = this.signedInAs;
+    const tables = this.replicas.get(WORKSPACE)?.tables;
+    return { id, role: (tables && rowsOf(tables, 'members').get(id)?.role) ?? role };
+  }
+
+  async open(): Promise<void> {
+    await this.load(STANDING_SCOPES);
+    await this.rereadQueue();
+  }
+
+  async load(scopes: readonly string[]): Promise<void> {
+    if (scopes.every((scope) => this.replicas.has(scope))) return;
+    await this.change(async (shelves, replaced) => {
+      for (const scope of new Set(scopes)) if (!this.replicas.has(scope)) replaced.set(scope, await loadReplica(shelves, scope));
+      return this.queue;
+    });
+  }
+
+  /** The queue on disk is the true one: another tab may have added to it. */
+  async rereadQueue(): Promise<void> {
+    await this.change(async (shelves, replaced) => {
+      const queue = await loadQueue(shelves);
+      if (keysOf(queue) === keysOf(this.queue)) return this.queue;
+      // The tab that changed the queue stored the records that go with it.
+      const scopes = [...this.queue.waiting, ...queue.waiting].flatMap((entry) => entry.scopes);
+      for (const scope of new Set(scopes)) replaced.set(scope, await loadReplica(shelves, scope));
+      return queue;
+    });
+  }
+
+  /** Throws the refusal of an action that cannot apply, and then nothing is queued. */
+  dispatch(action: Envelope): Promise<Outcome> {
+    return this.inTurn(async () => {
+      const { outcome, target, show } = this.replay.tryOut(action, this.actor);
+      if (outcome.refusal) throw outcome.refusal;
+      const scopes = [...new Set([action.shootId ?? WORKSPACE, ...outcome.changes.map(({ scope }) => scope)])];
+      const entry = await this.store.transact((shelves) => enqueue(shelves, { action, summary: outcome.summary, scopes, target }));
+      this.queue = { ...this.queue, waiting: [...this.queue.waiting, entry] };
+      show();
+      this.onChange();
+      return outcome;
+    });
+  }
+
+  /** Stores deltas, and in the same transaction drops the actions that they include. Returns the scopes with a gap. */
+  async receive(deltas: Record<string, Delta>): Promise<string[]> {
+    const gaps: string[] = [];
+    await this.change(async (shelves, replaced) => {
+      const settled = new Set<string>();
+      for (const [scope, delta] of Object.entries(deltas)) {
+        const held = this.replicas.get(scope);
+        if (held?.cursor === delta.cursor) continue;
+        const next = !delta.from || delta.from === held?.cursor ? advance(held, delta) : undefined;
+        if (next && (await saveDelta(shelves, scope, delta, next))) {
+          replaced.set(scope, next);
+          for (const id of delta.settled) settled.add(`${scope}/${id}`);
+          if (scope === SHOOT_LIST) await this.eraseUnlisted(shelves, replaced, delta, next);
+        } else {
+          gaps.push(scope);
+          if (next) replaced.set(scope, await loadReplica(shelves, scope));
+        }
+      }
+      const queue = gaps.some((scope) => replaced.has(scope)) ? await loadQueue(shelves) : this.queue;
+      return dequeue(shelves, queue, (entry) => settled.has(`${homeScope(entry)}/${entry.action.id}`));
+    });
+    return gaps;
+  }
+
+  settle(results: readonly ActionResult[]): Promise<void> {
+    return this.change((shelves) => fileResults(shelves, this.queue, results));
+  }
+
+  dismiss(key: string): Promise<void> {
+    return this.change((shelves) => dismiss(shelves, this.queue, key));
+  }
+
+  /** Removes server records: those of the given scopes, or all. Unsent actions and "Not applied" stay. */
+  erase(scopes?: readonly string[]): Promise<void> {
+    return this.change(async (shelves, replaced) => {
+      await this.eraseScopes(shelves, replaced, scopes ?? (await shelvedScopes(shelves)));
+      return dequeue(shelves, this.queue, (entry) => entry.version !== undefined && replaced.has(homeScope(entry)));
+    });
+  }
+
+  private async eraseUnlisted(shelves: Shelves, replaced: Replaced, delta: Delta, list: Replica): Promise<void> {
+    const doubtful = delta.from ? (delta.removed.shoots ?? []) : (await shelvedScopes(shelves)).filter(isShootScope);
+    await this.eraseScopes(shelves, replaced, doubtful.filter((id) => !list.tables.shoots.get(id)));
+  }
+
+  private async eraseScopes(shelves: Shelves, replaced: Replaced, scopes: readonly string[]): Promise<void> {
+    for (const scope of scopes) {
+      await eraseReplica(shelves, scope);
+      replaced.set(scope, undefined);
+    }
+  }
+
+  private change(work: (shelves: Shelves, replaced: Replaced) => Promise<Queue>): Promise<void> {
+    return this.inTurn(async () => {
+      const replaced: Replaced = new Map();
+      const versionOf = (scope: string): number => (replaced.get(scope) ?? this.replicas.get(scope))?.version ?? -1;
+      const queue = await this.store.transact(async (shelves) =>
+        dequeue(shelves, await work(shelves, replaced), (entry) => entry.version !== undefined && entry.version <= versionOf(homeScope(entry))),
+      );
+      if (queue === this.queue && replaced.size === 0) return;
+      this.queue = queue;
+      for (const [scope, replica] of replaced) this.replicas.set(scope, replica);
+      this.replay.rebuild(queue.waiting, this.actor);
+      this.onChange();
+    });
+  }
+}

@@ -1,0 +1,83 @@
+import { type ActionResult, type Envelope, type RefusalCode, type Trace, WORKSPACE } from '@shootday/core';
+import { numberKey, type Shelves } from '../store/store';
+
+/** An action that the device's server records do not include yet. */
+export interface Waiting {
+  key: string;
+  action: Envelope;
+  summary: string;
+  /** Every scope that it changed here. */
+  scopes: string[];
+  /** For an undo or a correction: what the earlier action did, since that one may have left the queue. */
+  target?: Trace;
+  /** Set once the server has applied it: the version that a pull must reach to include it. */
+  version?: number;
+}
+
+/** An action that the server refused or held, kept for its author to read. */
+export interface NotApplied extends Pick<Waiting, 'key' | 'action' | 'summary'> {
+  status: 'refused' | 'held';
+  code: RefusalCode;
+  message: string;
+}
+
+export interface Queue {
+  waiting: readonly Waiting[];
+  notApplied: readonly NotApplied[];
+}
+
+const WAITING = 'queue';
+const NOT_APPLIED = 'not-applied';
+
+/** The scope whose pull settles an action. */
+export function homeScope({ action }: Waiting): string {
+  return action.shootId ?? WORKSPACE;
+}
+
+export async function loadQueue(shelves: Shelves): Promise<Queue> {
+  return { waiting: await shelves.list(WAITING), notApplied: await shelves.list(NOT_APPLIED) };
+}
+
+export async function enqueue(shelves: Shelves, entry: Omit<Waiting, 'key'>): Promise<Waiting> {
+  const position = ((await shelves.get<number>('device', 'queued')) ?? 0) + 1;
+  const waiting = { ...entry, key: numberKey(position) };
+  await Promise.all([shelves.put('device', 'queued', position), shelves.put(WAITING, waiting.key, waiting)]);
+  return waiting;
+}
+
+export async function dequeue(shelves: Shelves, queue: Queue, leaves: (entry: Waiting) => boolean): Promise<Queue> {
+  const leaving = new Set(queue.waiting.filter(leaves));
+  if (leaving.size === 0) return queue;
+  await Promise.all([...leaving].map(({ key }) => shelves.delete(WAITING, key)));
+  return { ...queue, waiting: queue.waiting.filter((entry) => !leaving.has(entry)) };
+}
+
+/** An applied action stays, with its version, until a pull includes it. Any other moves to "Not applied". */
+export async function fileResults(shelves: Shelves, queue: Queue, results: readonly ActionResult[]): Promise<Queue> {
+  const byId = new Map(results.map((result) => [result.id, result]));
+  const waiting: Waiting[] = [];
+  const refused: NotApplied[] = [];
+  const writes: Promise<void>[] = [];
+  for (const entry of queue.waiting) {
+    const { key, action, summary } = entry;
+    const result = byId.get(action.id);
+    if (!result) {
+      waiting.push(entry);
+    } else if (result.status === 'applied') {
+      const applied = { ...entry, version: result.version };
+      waiting.push(applied);
+      writes.push(shelves.put(WAITING, key, applied));
+    } else {
+      const notApplied = { key, action, summary, status: result.status, code: result.code ?? 'invalid', message: result.message ?? '' };
+      refused.push(notApplied);
+      writes.push(shelves.delete(WAITING, key), shelves.put(NOT_APPLIED, key, notApplied));
+    }
+  }
+  await Promise.all(writes);
+  return { waiting, notApplied: refused.length > 0 ? [...queue.notApplied, ...refused] : queue.notApplied };
+}
+
+export async function dismiss(shelves: Shelves, queue: Queue, key: string): Promise<Queue> {
+  await shelves.delete(NOT_APPLIED, key);
+  return { ...queue, notApplied: queue.notApplied.filter((entry) => entry.key !== key) };
+}

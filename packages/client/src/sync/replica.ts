@@ -1,0 +1,77 @@
+import { type CollectionName, type Delta, emptyTables, type Tables } from '@shootday/core';
+import { numberKey, type Shelves } from '../store/store';
+
+/** The server's records of one scope, as of a cursor. */
+export interface Replica {
+  cursor: string;
+  version: number;
+  tables: Tables;
+}
+
+// On disk a scope is one whole delta and the small ones after it: a first pull is one write, and opening is one read.
+interface Shelved {
+  scope: string;
+  cursor: string;
+  deltas: number;
+}
+
+const INDEX = 'scopes';
+const MOST_DELTAS = 300;
+const shelfOf = (scope: string): string => `scope/${scope}`;
+
+function absorb(tables: Tables, { records, removed }: Delta, copy: boolean): void {
+  for (const name of Object.keys({ ...records, ...removed }) as CollectionName[]) {
+    // A newer server may have collections that this app does not know.
+    if (!tables[name]) continue;
+    const table = copy ? tables[name].copy() : tables[name];
+    tables[name] = table;
+    for (const record of records[name] ?? []) table.set(record.id, record);
+    for (const id of removed[name] ?? []) {
+      const record = table.getEvenRemoved(id);
+      table.set(id, record && { ...record, removed: true });
+    }
+  }
+}
+
+/** A new replica. Tables that the delta leaves alone keep their identity. */
+export function advance(replica: Replica | undefined, delta: Delta): Replica {
+  const tables = delta.from && replica ? { ...replica.tables } : emptyTables();
+  absorb(tables, delta, true);
+  return { cursor: delta.cursor, version: delta.version, tables };
+}
+
+function asWholeDelta({ cursor, version, tables }: Replica): Delta {
+  const records = Object.fromEntries(Object.entries(tables).map(([name, table]) => [name, table.all()]));
+  return { cursor, version, records, removed: {}, settled: [] };
+}
+
+export async function loadReplica(shelves: Shelves, scope: string): Promise<Replica | undefined> {
+  const deltas = await shelves.list<Delta>(shelfOf(scope));
+  const tables = emptyTables();
+  for (const delta of deltas) absorb(tables, delta, false);
+  const last = deltas.pop();
+  return last && { cursor: last.cursor, version: last.version, tables };
+}
+
+/** Stores the delta that led to `replica`. False when it does not follow the cursor on disk, which another tab has moved. */
+export async function saveDelta(shelves: Shelves, scope: string, delta: Delta, replica: Replica): Promise<boolean> {
+  const shelved = await shelves.get<Shelved>(INDEX, scope);
+  if (delta.from && shelved?.cursor !== delta.from) return shelved?.cursor === delta.cursor;
+
+  // Rewriting on a removal takes the removed record off the disk.
+  const appends = delta.from && shelved && shelved.deltas < MOST_DELTAS && Object.keys(delta.removed).length === 0;
+  const position = appends ? shelved.deltas : 0;
+  if (!appends) await shelves.clear(shelfOf(scope));
+  await shelves.put(shelfOf(scope), numberKey(position), appends ? { ...delta, settled: [] } : asWholeDelta(replica));
+  await shelves.put(INDEX, scope, { scope, cursor: delta.cursor, deltas: position + 1 } satisfies Shelved);
+  return true;
+}
+
+export async function shelvedScopes(shelves: Shelves): Promise<string[]> {
+  return (await shelves.list<Shelved>(INDEX)).map(({ scope }) => scope);
+}
+
+export async function eraseReplica(shelves: Shelves, scope: string): Promise<void> {
+  await shelves.clear(shelfOf(scope));
+  await shelves.delete(INDEX, scope);
+}

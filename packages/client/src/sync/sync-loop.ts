@@ -1,0 +1,131 @@
+import { type LiveMessage, Refusal, SECOND } from '@shootday/core';
+import type { Api } from '../api/api';
+import type { Session } from '../members/session';
+import type { Device } from './device';
+import { LiveSocket, type SocketFactory } from './live-socket';
+import { pull, push } from './transfer';
+
+/** `expired` needs a new sign-in. `revoked` means that the person is no longer a member. */
+export type Connection = 'connecting' | 'online' | 'offline' | 'expired' | 'revoked';
+
+const POLL_MS = 10 * SECOND;
+const LONGEST_BACKOFF_MS = 15 * SECOND;
+
+interface SyncOptions {
+  api: Api;
+  device: Device;
+  session: Session;
+  /** The scopes to keep current. */
+  wanted(): string[];
+  onChange(): void;
+}
+
+/** Sends the queue, then pulls what is stale, again and again. Online means that the API answered, whatever the network claims. */
+export class SyncLoop {
+  connection: Connection = 'connecting';
+  /** Shoots that the server says are not there. */
+  readonly gone = new Set<string>();
+  private readonly current = new Set<string>();
+  private live: LiveSocket | undefined;
+  private running: Promise<void> | undefined;
+  private again = false;
+  private failures = 0;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(private readonly options: SyncOptions) {}
+
+  /** From now on it syncs by itself. Until then, only `refresh` syncs. */
+  start(connect: SocketFactory): void {
+    const { session, device, wanted } = this.options;
+    const { token, workspaceId, serverUrl } = session;
+    this.live = new LiveSocket(`${serverUrl.replace(/^http/, 'ws')}/live`, connect, {
+      request: () => ({ token, workspaceId, cursors: Object.fromEntries(wanted().map((scope) => [scope, device.replicas.get(scope)?.cursor ?? null])) }),
+      onMessage: (message) => void this.hear(message),
+      onLost: (wasOpen) => this.refreshIn(wasOpen ? Math.random() * SECOND : POLL_MS),
+    });
+    void this.refresh();
+  }
+
+  async stop(): Promise<void> {
+    clearTimeout(this.timer);
+    this.live?.close();
+    this.live = undefined;
+    this.again = false;
+    await this.running;
+  }
+
+  /** Sends and pulls everything now. It never throws: `connection` tells how it went. */
+  refresh(): Promise<void> {
+    this.current.clear();
+    return this.run();
+  }
+
+  /** There is something new to send or to pull. While offline, it waits for the next retry. */
+  nudge(staleScopes: readonly string[] = []): void {
+    for (const scope of staleScopes) this.current.delete(scope);
+    if (this.live && (this.running || this.connection === 'online')) void this.run();
+  }
+
+  private async hear(message: LiveMessage): Promise<void> {
+    if (message.type === 'stale') this.nudge(message.scopes);
+    if (message.type !== 'deltas') return;
+    const gaps = await this.options.device.receive(message.deltas).catch(() => Object.keys(message.deltas));
+    if (gaps.length > 0) this.nudge(gaps);
+  }
+
+  private run(): Promise<void> {
+    this.again = true;
+    this.running ??= this.runUntilCurrent();
+    return this.running;
+  }
+
+  private async runUntilCurrent(): Promise<void> {
+    try {
+      while (this.again) {
+        this.again = false;
+        await this.pass();
+      }
+      this.failures = 0;
+      this.live?.follow();
+      this.report('online');
+    } catch (error) {
+      this.current.clear();
+      const code = error instanceof Refusal ? error.code : undefined;
+      if (code === 'unauthorized' || code === 'not_invited') {
+        this.report(code === 'unauthorized' ? 'expired' : 'revoked');
+      } else {
+        this.refreshIn(Math.min(LONGEST_BACKOFF_MS, SECOND * 2 ** this.failures++) * (0.5 + Math.random() / 2));
+        this.report('offline');
+      }
+    }
+  }
+
+  private async pass(): Promise<void> {
+    const { api, device, wanted, onChange } = this.options;
+    await push(api, device);
+    // What the live socket has not already brought back must be pulled.
+    const unsettled = device.queue.waiting.flatMap(({ version, scopes }) => (version === undefined ? [] : scopes));
+    const stale = [...new Set([...wanted().filter((scope) => !this.current.has(scope)), ...unsettled])];
+    if (stale.length === 0) return;
+
+    for (const scope of stale) this.current.add(scope);
+    const { gaps, gone } = await pull(api, device, stale);
+    for (const scope of gaps) this.current.delete(scope);
+    for (const scope of stale) this.gone[gone.includes(scope) ? 'add' : 'delete'](scope);
+    if (gone.length > 0) onChange();
+    // The list that just arrived may name more shoots to fetch.
+    this.again ||= gaps.length > 0 || wanted().some((scope) => !this.current.has(scope));
+  }
+
+  private report(connection: Connection): void {
+    this.running = undefined;
+    if (connection === this.connection) return;
+    this.connection = connection;
+    this.options.onChange();
+  }
+
+  private refreshIn(delay: number): void {
+    clearTimeout(this.timer);
+    if (this.live) this.timer = setTimeout(() => void this.refresh(), delay);
+  }
+}

@@ -1,0 +1,61 @@
+import { type ActionResult, type AnyRecord, type Delta, type Envelope, isShootScope, MOST_ACTIONS_A_REQUEST, Refusal, SHOOT_LIST } from '@shootday/core';
+import type { Api } from '../api/api';
+import type { Device } from './device';
+
+// Small enough to cross a poor connection before the timeout. One larger action travels alone.
+const CHARACTERS_A_REQUEST = 256 * 1024;
+
+function nextRequest(device: Device): Envelope[] {
+  const actions: Envelope[] = [];
+  let size = 0;
+  for (const { action, version } of device.queue.waiting) {
+    if (version !== undefined) continue;
+    size += JSON.stringify(action).length;
+    if (actions.length === MOST_ACTIONS_A_REQUEST || (actions.length > 0 && size > CHARACTERS_A_REQUEST)) break;
+    actions.push(action);
+  }
+  return actions;
+}
+
+/** Sends the queue from disk, in order, until the server has answered for all of it. */
+export async function push(api: Api, device: Device): Promise<void> {
+  for (;;) {
+    await device.rereadQueue();
+    const actions = nextRequest(device);
+    if (actions.length === 0) return;
+    const { results } = await api.post<{ results: ActionResult[] }>('actions', { actions });
+    await device.settle(results);
+  }
+}
+
+type ShootList = Pick<Delta, 'from' | 'cursor' | 'version'> & { shoots: AnyRecord[]; removed: string[] };
+
+/** Nothing, for a shoot that is gone or no longer this person's to see. */
+async function fetchDelta(api: Api, scope: string, since: string | undefined): Promise<Delta | undefined> {
+  if (scope === SHOOT_LIST) {
+    const { shoots, removed, ...range } = await api.get<ShootList>('shoots', { since });
+    return { ...range, records: { shoots }, removed: removed.length > 0 ? { shoots: removed } : {}, settled: [] };
+  }
+  try {
+    return await api.get<Delta>(isShootScope(scope) ? `shoots/${scope}` : scope, { since });
+  } catch (error) {
+    if (error instanceof Refusal && (error.code === 'not_found' || error.code === 'invalid')) return undefined;
+    throw error;
+  }
+}
+
+/** Pulls scopes and stores them together, so that a shot carried between two is never seen in both or neither. */
+export async function pull(api: Api, device: Device, scopes: readonly string[]): Promise<{ gaps: string[]; gone: string[] }> {
+  await device.load(scopes);
+  const deltas: Record<string, Delta> = {};
+  const gone: string[] = [];
+  await Promise.all(
+    scopes.map(async (scope) => {
+      const delta = await fetchDelta(api, scope, device.replicas.get(scope)?.cursor);
+      if (delta) deltas[scope] = delta;
+      else gone.push(scope);
+    }),
+  );
+  if (gone.length > 0) await device.erase(gone);
+  return { gaps: await device.receive(deltas), gone };
+}

@@ -1,0 +1,139 @@
+import { maySee } from '../members/access';
+import type { Actor } from '../members/roles';
+import type { Notice } from '../outbox/notice';
+import type { Change, Draft } from '../records/draft';
+import { deriveId } from '../records/ids';
+import { WORKSPACE } from '../records/scopes';
+import { checkChange } from './check-change';
+import type { ActionContext, World } from './context';
+import type { Action } from './define-action';
+import type { Envelope, Step } from './envelope';
+import { refuseConflict, type Values, withEmptyAs } from './field-changes';
+import type { Job } from './jobs';
+import { noSuchShoot, notAllowed, Refusal } from './refusal';
+import { ACTIONS } from './registry';
+import { validate } from './validate';
+
+export class DayLocked extends Refusal {
+  constructor(
+    readonly shootId: string,
+    title: string,
+  ) {
+    super('locked', `${title} is locked.`);
+  }
+}
+
+export interface RunOptions {
+  actor: Actor;
+  now: string;
+  /** This is the device where the action starts: write what it sees into each step's `was`. */
+  witness?: boolean;
+}
+
+/** One action as it runs, with the steps inside it and all that they ask for. */
+export class ActionRun {
+  summary: string | undefined;
+  final = false;
+  undoWith: Step | undefined;
+  jobs: Job[] = [];
+  notices: Notice[] = [];
+  private readonly drafts = new Map<string, Draft>();
+
+  constructor(
+    private readonly world: World,
+    private readonly options: RunOptions,
+  ) {}
+
+  perform(action: Envelope, actor: Actor, outermost = false): void {
+    const rules = ACTIONS.get(action.type);
+    if (!rules) throw new Refusal('invalid', `There is no action called “${action.type}”.`);
+    if (!rules.allowed.includes(actor.role)) throw notAllowed();
+    const args = validate(rules.args, action.args) as Values;
+    const state = rules.scope === 'shoot' ? this.open(action.shootId, actor, rules) : this.draft(WORKSPACE).editors;
+
+    try {
+      if (outermost) this.summary = rules.describe(state, args);
+    } finally {
+      // The lock outranks a record that is missing, which may itself be waiting among the held actions.
+      if (rules.scope === 'shoot' && !rules.afterLock) this.refuseLocked(state);
+    }
+    if (outermost && rules.undoWith) this.undoWith = { ...rules.undoWith(args), shootId: action.shootId };
+    if (rules.final) this.final = true;
+    if (rules.seen && args.was) refuseConflict(args.was as Values, rules.seen(state, args), rules.wants?.(args));
+    else if (rules.seen && this.options.witness) action.args.was = withEmptyAs(null, rules.seen(state, args));
+
+    rules.apply(state, args, this.context(action, actor));
+    // A batch runs validated copies of its steps, and those are the ones that gained a `was`.
+    if (this.options.witness && action.type === 'batch') action.args.actions = args.actions;
+  }
+
+  context(action: Envelope, actor: Actor): ActionContext {
+    const { now } = this.options;
+    let steps = 0;
+    return {
+      actor,
+      now,
+      at: action.at,
+      shootId: action.shootId,
+      office: this.draft(WORKSPACE).editors,
+      newId: (name) => deriveId(action.id, name),
+      trace: (actionId) => this.world.trace(actionId),
+      day: (shootId, { evenLocked } = {}) => {
+        const day = this.open(shootId, actor);
+        if (!evenLocked) this.refuseLocked(day);
+        return day;
+      },
+      run: (step) => this.perform({ ...step, shootId: step.shootId ?? action.shootId, id: `${action.id}/${steps++}`, at: action.at }, actor),
+      runAs: (author, earlier) => this.perform(earlier, author),
+      enqueue: (kind, payload) => {
+        this.jobs.push({ kind: kind.name, payload });
+      },
+      notify: (memberIds, { replaces, ...content }) => {
+        for (const memberId of new Set(memberIds)) {
+          if (memberId === actor.id) continue;
+          this.notices.push({ ...content, id: deriveId(memberId, content.kind, replaces ?? action.id), memberId, at: now });
+        }
+      },
+    };
+  }
+
+  /** Checks all that was written and makes it stand. */
+  keep(): Change[] {
+    for (const draft of this.drafts.values()) {
+      const changes = draft.changes();
+      for (const change of changes) checkChange(this.world, change);
+      const { shoot, shoots } = draft.editors;
+      if (shoot && changes.some(({ collection }) => collection === 'shoots')) shoots.update(shoot.id, { updatedAt: this.options.now });
+    }
+    const changes = [...this.drafts.values()].flatMap((draft) => draft.changes());
+    for (const draft of this.drafts.values()) draft.keep();
+    return changes;
+  }
+
+  rollBack(): void {
+    for (const draft of this.drafts.values()) draft.rollBack();
+    this.jobs = [];
+    this.notices = [];
+  }
+
+  private draft(scope: string): Draft {
+    const draft = this.drafts.get(scope) ?? this.world.draft(scope);
+    this.drafts.set(scope, draft);
+    return draft;
+  }
+
+  private open(shootId: string | undefined, actor: Actor, rules?: Action): Draft['editors'] {
+    if (!shootId) throw new Refusal('invalid', 'This action needs a shootId.');
+    const day = this.draft(shootId).editors;
+    if (rules?.missingShoot === 'creates') return day;
+    if (rules?.missingShoot === 'brings back') day.shoots.bringBack(shootId);
+    if (!day.shoots.get(shootId)) throw noSuchShoot();
+    if (!maySee(actor, this.draft(WORKSPACE).editors, day)) throw notAllowed();
+    return day;
+  }
+
+  private refuseLocked({ shoots }: Draft['editors']): void {
+    const [shoot] = shoots.all();
+    if (shoot?.status === 'locked') throw new DayLocked(shoot.id, shoot.title);
+  }
+}

@@ -1,0 +1,27 @@
+import { type CollectionName, collectionNamed } from '../records/collections';
+import type { Change } from '../records/draft';
+import { WORKSPACE } from '../records/scopes';
+import { fieldLabel } from '../text';
+import type { World } from './context';
+import { Refusal } from './refusal';
+
+const idsIn = (value: unknown): string[] => (value === undefined ? [] : Array.isArray(value) ? value : [value as string]);
+
+/** Holds every written record to its collection's rules, so that no action has to remember them. */
+export function checkChange(world: World, { scope, collection, before, after }: Change): void {
+  if (after.removed) return;
+  const rules = collectionNamed(collection);
+  const problem = rules.problem?.(after);
+  if (problem) throw new Refusal('invalid', problem);
+
+  for (const field in rules.references) {
+    if (before?.[field] === after[field]) continue;
+    const name = rules.references[field] as CollectionName;
+    const target = collectionNamed(name);
+    const table = world.draft(target.scope === 'shoot' ? scope : WORKSPACE).tables[name];
+    const known = idsIn(before?.[field]);
+    if (idsIn(after[field]).some((id) => !table.get(id) && !known.includes(id))) {
+      throw new Refusal('not_found', `${fieldLabel(field)}: that ${target.noun} is not in this ${target.scope}.`);
+    }
+  }
+}

@@ -1,0 +1,45 @@
+import type { Actor } from '../members/roles';
+import type { NoticeContent } from '../outbox/notice';
+import type { DayDraft, Draft, OfficeDraft } from '../records/draft';
+import type { Envelope, Step } from './envelope';
+import type { FieldChange } from './field-changes';
+import type { JobKind } from './jobs';
+
+/** What the log keeps of an applied action, so that it can be undone or re-timed. */
+export interface Trace {
+  actor: Actor;
+  at: string;
+  summary: string;
+  changes: FieldChange[];
+  final?: boolean;
+  undoWith?: Step;
+}
+
+/** The state that actions run on. The server and each device supply their own. */
+export interface World {
+  draft(scope: string): Draft;
+  trace(actionId: string): Trace | undefined;
+}
+
+export interface ActionContext {
+  readonly actor: Actor;
+  /** When it happened, by the device. */
+  readonly at: string;
+  /** When it is applied: on the server, by the server's clock. */
+  readonly now: string;
+  readonly shootId: string | undefined;
+  readonly office: OfficeDraft;
+  /** An id for a record that this action makes, the same wherever it runs. */
+  newId(name: string): string;
+  /** Another shoot, to change in the same action. A locked one refuses, unless `evenLocked`. */
+  day(shootId: string, options?: { evenLocked?: boolean }): DayDraft;
+  trace(actionId: string): Trace | undefined;
+  /** Runs another action as part of this one. */
+  run(step: Step): void;
+  /** Runs someone's earlier action as part of this one, with its own author, time and ids. */
+  runAs(actor: Actor, action: Envelope): void;
+  /** Asks for work that follows the commit, such as mail or a PDF. */
+  enqueue<Payload>(kind: JobKind<Payload>, payload: Payload): void;
+  /** Puts a notice in members' outboxes. The actor is never told of their own doing. */
+  notify(memberIds: readonly string[], content: NoticeContent): void;
+}

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import type { ActorRole } from '../members/roles';
+import type { DayDraft, OfficeDraft } from '../records/draft';
+import { Id } from '../records/fields';
+import type { ActionContext } from './context';
+import type { Step } from './envelope';
+import type { Values } from './field-changes';
+
+export interface ActionRules<Type extends string, Schema extends z.ZodType, State> {
+  type: Type;
+  allowed: readonly ActorRole[];
+  args: Schema;
+  /** The action in a person's words, for Undo, "Not applied" and the history. It runs before `apply`. */
+  describe(state: State, args: z.output<Schema>): string;
+  /** Pure. Throw a `Refusal` to refuse: all that it changed is then rolled back. */
+  apply(state: State, args: z.output<Schema>, context: ActionContext): void;
+  /** The values that it would overwrite. A device sends them as `was`, and the server compares. */
+  seen?(state: State, args: z.output<Schema>): Values;
+  /** The values that it aims for. Two people who want the same are not in conflict. */
+  wants?(args: z.output<Schema>): Values;
+  /** It cannot be undone: it sends mail, decides money, signs or locks. */
+  final?: boolean;
+  /** An action that undoes it, where restoring its fields would not be enough. */
+  undoWith?(args: z.output<Schema>): Step;
+  /** It applies on a locked day, where others are held. */
+  afterLock?: boolean;
+  /** What it does when its shoot is not there, in place of being refused. */
+  missingShoot?: 'creates' | 'brings back';
+}
+
+export interface Action<Type extends string = string, Schema extends z.ZodType = z.ZodType>
+  extends ActionRules<Type, Schema, DayDraft & OfficeDraft> {
+  scope: 'shoot' | 'workspace';
+}
+
+/** An action on one shoot. */
+export function defineAction<const Type extends string, Schema extends z.ZodType>(rules: ActionRules<Type, Schema, DayDraft>): Action<Type, Schema> {
+  return { ...rules, scope: 'shoot' };
+}
+
+/** An action on what the workspace keeps apart from its shoots. */
+export function defineOfficeAction<const Type extends string, Schema extends z.ZodType>(rules: ActionRules<Type, Schema, OfficeDraft>): Action<Type, Schema> {
+  return { ...rules, scope: 'workspace' };
+}
+
+export const Was = z.record(z.string(), z.unknown()).optional().describe('The values that you saw. Leave it out to skip the conflict check.');
+export const IdOnly = z.object({ id: Id });
+export const IdAndWas = IdOnly.extend({ was: Was });

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import type { ActorRole } from '../members/roles';
+import { COLLECTIONS, type CollectionIn, type CollectionName, type RecordOf } from '../records/collections';
+import { type DayDraft, editorOf, type OfficeDraft } from '../records/draft';
+import { pick } from '../records/lists';
+import { fieldLabel } from '../text';
+import type { ActionContext } from './context';
+import { type Action, IdAndWas } from './define-action';
+import { type Values, withEmptyAs } from './field-changes';
+
+type StateOf<C extends CollectionName> = C extends CollectionIn<'shoot'> ? DayDraft : OfficeDraft;
+
+/** Any of the fields. `null` clears one that is optional. */
+export type Edit<Fields> = { [F in keyof Fields]?: undefined extends Fields[F] ? Fields[F] | null : Fields[F] };
+type EditArgs<Fields> = { id: string; set: Edit<Fields>; was?: Values };
+type EditSchema<Fields> = z.ZodType<EditArgs<Fields>, EditArgs<Fields>>;
+
+interface EditRules<Type, C extends CollectionName, Fields> {
+  type: Type;
+  allowed: readonly ActorRole[];
+  collection: C;
+  /** The fields that a person may type. */
+  fields: Fields;
+  name(record: RecordOf<C>): string;
+  /** What else must follow from the edit, or forbids it. */
+  follow?(state: StateOf<C>, edit: { before: RecordOf<C>; after: RecordOf<C> }, context: ActionContext): void;
+  final?: boolean;
+}
+
+/** The `{id, set, was}` action of a collection. Only the fields in `set` can conflict. */
+export function defineEdit<const Type extends string, C extends CollectionName, Fields extends z.ZodObject>(
+  rules: EditRules<Type, C, Fields>,
+): Action<Type, EditSchema<z.output<Fields>>> {
+  const { type, allowed, collection, final } = rules;
+  const settable = Object.entries<z.ZodType>(rules.fields.shape).map(([field, schema]) => [
+    field,
+    schema instanceof z.ZodOptional ? schema.nullable().optional() : schema.optional(),
+  ]);
+  return {
+    type,
+    allowed,
+    final,
+    scope: COLLECTIONS[collection].scope === 'shoot' ? 'shoot' : 'workspace',
+    args: IdAndWas.extend({ set: z.strictObject(Object.fromEntries(settable)) }) as unknown as EditSchema<z.output<Fields>>,
+    describe(state, { id, set }) {
+      const name = rules.name(editorOf(state, collection).require(id) as RecordOf<C>);
+      return `Edit ${name}: ${Object.keys(set).map(fieldLabel).join(', ').toLowerCase()}`;
+    },
+    seen: (state, { id, set }) => pick(editorOf(state, collection).require(id), Object.keys(set)),
+    wants: ({ set }) => set,
+    apply(state, { id, set }, context) {
+      const editor = editorOf(state, collection);
+      const before = editor.require(id) as RecordOf<C>;
+      const after = editor.update(id, withEmptyAs(undefined, set)) as RecordOf<C>;
+      rules.follow?.(state as StateOf<C>, { before, after }, context);
+    },
+  };
+}

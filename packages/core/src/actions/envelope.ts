@@ -1,0 +1,14 @@
+import { z } from 'zod';
+import { Id, Instant, Name } from '../records/fields';
+
+/** What to do, and on which shoot. Workspace actions name none. */
+export const Step = z.object({
+  type: Name,
+  shootId: Id.optional(),
+  args: z.record(z.string(), z.unknown()).default({}),
+});
+export type Step = z.infer<typeof Step>;
+
+/** An action as it travels: the device makes its id and says when it happened. */
+export const Envelope = Step.extend({ id: Id, at: Instant });
+export type Envelope = z.infer<typeof Envelope>;

@@ -1,0 +1,53 @@
+import { dequal } from 'dequal/lite';
+import type { CollectionName } from '../records/collections';
+import type { Change } from '../records/draft';
+import { fieldLabel } from '../text';
+import { Refusal } from './refusal';
+
+/** Field values as they travel, where `null` stands for a field that is not set. */
+export type Values = Record<string, unknown>;
+
+/** What an action did to one record. An added record has no `before`. */
+export interface FieldChange {
+  scope: string;
+  collection: CollectionName;
+  id: string;
+  before?: Values;
+  after: Values;
+}
+
+export function sameValue(a: unknown, b: unknown): boolean {
+  return dequal(a ?? null, b ?? null);
+}
+
+// These only ever move forward, so an undo neither restores them nor conflicts on them.
+const BOOKKEEPING = new Set(['id', 'updatedAt', 'shooterIds']);
+
+export function toFieldChange({ scope, collection, before, after }: Change): FieldChange {
+  const change: FieldChange = { scope, collection, id: after.id, before: before && {}, after: {} };
+  for (const field in { ...before, ...after }) {
+    if (BOOKKEEPING.has(field) || sameValue(before?.[field], after[field])) continue;
+    if (change.before) change.before[field] = before?.[field] ?? null;
+    change.after[field] = after[field] ?? null;
+  }
+  return change;
+}
+
+/** The fields that an action set to its own time. */
+export function stampedFields({ after }: FieldChange, at: string): string[] {
+  return Object.keys(after).filter((field) => after[field] === at);
+}
+
+/** Swaps between a record's empty field, `undefined`, and the wire's, `null`. */
+export function withEmptyAs(empty: null | undefined, values: Values): Values {
+  return Object.fromEntries(Object.entries(values).map(([field, value]) => [field, value ?? empty]));
+}
+
+/** The conflict rule: a field that moved since it was seen stays as it is, unless it moved to what was wanted. */
+export function refuseConflict(was: Values, current: Values, wanted: Values = {}): void {
+  for (const field of Object.keys(current)) {
+    if (!(field in was) || sameValue(was[field], current[field])) continue;
+    if (field in wanted && sameValue(wanted[field], current[field])) continue;
+    throw new Refusal('conflict', `“${fieldLabel(field)}” was changed meanwhile, and that change stands.`);
+  }
+}

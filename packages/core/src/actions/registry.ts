@@ -1,0 +1,34 @@
+import type { z } from 'zod';
+import * as checkIn from '../check-in/actions';
+import * as members from '../members/actions';
+import * as schedule from '../schedule/actions';
+import * as shoots from '../shoots/actions';
+import * as takes from '../takes/actions';
+import * as wrap from '../wrap/actions';
+import { batch } from './batch';
+import type { Action } from './define-action';
+import type { Step } from './envelope';
+import { retime, undo } from './undo';
+
+const all = {
+  batch,
+  retime,
+  undo,
+  ...checkIn,
+  ...members,
+  ...schedule,
+  ...shoots,
+  ...takes,
+  ...wrap,
+};
+
+type ArgsByType = { [A in (typeof all)[keyof typeof all] as A['type']]: z.input<A['args']> };
+export type ActionType = keyof ArgsByType;
+export type ArgsOf<Type extends ActionType> = ArgsByType[Type];
+
+export const ACTIONS: ReadonlyMap<string, Action> = new Map(Object.values(all).map((action) => [action.type, action as Action]));
+
+/** A step whose arguments the compiler has checked. */
+export function step<Type extends ActionType>(type: Type, args: ArgsOf<Type>, shootId?: string): Step {
+  return { type, args: args as Step['args'], shootId };
+}

@@ -1,0 +1,97 @@
+import { z } from 'zod';
+import { EVERYONE } from '../members/roles';
+import { type AnyRecord, COLLECTION_NAMES, collectionNamed } from '../records/collections';
+import { type DayDraft, editorOf, type OfficeDraft } from '../records/draft';
+import { Id, Instant } from '../records/fields';
+import { pick } from '../records/lists';
+import { WORKSPACE } from '../records/scopes';
+import { goLive, hasBegun } from '../shoots/going-live';
+import type { ActionContext, Trace } from './context';
+import { defineOfficeAction } from './define-action';
+import { type FieldChange, refuseConflict, stampedFields, type Values, withEmptyAs } from './field-changes';
+import { notAllowed, Refusal } from './refusal';
+
+function ownTrace(context: ActionContext, actionId: string): Trace {
+  const trace = context.trace(actionId);
+  if (!trace) throw new Refusal('not_found', 'That change was never applied.');
+  if (trace.actor.id !== context.actor.id || trace.actor.role !== context.actor.role) throw notAllowed();
+  if (trace.final) throw new Refusal('blocked', `“${trace.summary}” cannot be taken back.`);
+  return trace;
+}
+
+function stateOf(context: ActionContext, scope: string): DayDraft | OfficeDraft {
+  return scope === WORKSPACE ? context.office : context.day(scope);
+}
+
+/** Replaces values that an action wrote, provided that they still stand. */
+function rewrite(context: ActionContext, change: FieldChange, written: Values, values: (record: AnyRecord) => Values): void {
+  const editor = editorOf(stateOf(context, change.scope), change.collection);
+  const record = editor.getEvenRemoved(change.id) ?? editor.require(change.id);
+  refuseConflict(written, pick(record, Object.keys(written)));
+  editor.put({ ...record, ...withEmptyAs(undefined, values(record)) });
+}
+
+function reverse(context: ActionContext, change: FieldChange): void {
+  const { before, after } = change;
+  if (!before) {
+    rewrite(context, change, after, () => ({ removed: true }));
+    return;
+  }
+  // Extensions add up across devices, so one is undone by subtracting it.
+  const { extraMinutes, ...written } = after;
+  rewrite(context, change, written, (record) =>
+    extraMinutes === undefined
+      ? before
+      : { ...before, extraMinutes: Number(record.extraMinutes) - Number(extraMinutes) + Number(before.extraMinutes) },
+  );
+}
+
+function refuseOrphans(context: ActionContext, { scope, collection, id }: FieldChange): void {
+  for (const name of COLLECTION_NAMES) {
+    const { references = {}, noun } = collectionNamed(name);
+    for (const field in references) {
+      if (references[field] === collection && editorOf(stateOf(context, scope), name).where(field, id).length > 0) {
+        throw new Refusal('conflict', `That ${collectionNamed(collection).noun} has been given a ${noun} since.`);
+      }
+    }
+  }
+}
+
+export const undo = defineOfficeAction({
+  type: 'undo',
+  allowed: EVERYONE,
+  args: z.object({ actionId: Id }),
+  describe: () => 'Undo',
+  apply(_, { actionId }, context) {
+    const { changes, undoWith } = ownTrace(context, actionId);
+    if (undoWith) {
+      context.run(undoWith);
+      return;
+    }
+    // A shoot's own record comes back first and goes last, since its other records are reached through it.
+    const rank = ({ collection, before }: FieldChange): number => (collection !== 'shoots' ? 0 : before && !before.removed ? -1 : 1);
+    const ordered = [...changes].sort((a, b) => rank(a) - rank(b));
+    const leaving = new Set(ordered.filter((change) => rank(change) === 1).map(({ scope }) => scope));
+    for (const change of ordered) reverse(context, change);
+    for (const change of ordered.filter(({ scope }) => !leaving.has(scope))) {
+      if (!change.before) refuseOrphans(context, change);
+      if (change.collection === 'shoots' && hasBegun(context.day(change.scope))) goLive(context.day(change.scope));
+    }
+  },
+});
+
+/** "This happened five minutes ago": moves every time that an action stamped. */
+export const retime = defineOfficeAction({
+  type: 'retime',
+  allowed: EVERYONE,
+  args: z.object({ actionId: Id, to: Instant }),
+  describe: () => 'Correct a time',
+  apply(_, { actionId, to }, context) {
+    const { changes, at } = ownTrace(context, actionId);
+    for (const change of changes) {
+      const fields = stampedFields(change, at);
+      if (fields.length === 0) continue;
+      rewrite(context, change, pick(change.after, fields), () => Object.fromEntries(fields.map((field) => [field, to])));
+    }
+  },
+});

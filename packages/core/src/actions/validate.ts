@@ -1,0 +1,19 @@
+import type { z } from 'zod';
+import { fieldLabel } from '../text';
+import { Refusal } from './refusal';
+
+/** "Planned minutes must be a whole number." Our own messages continue the field's name; zod's follow a colon. */
+export function describeIssue(issue: z.core.$ZodIssue, label?: string): string {
+  const field = issue.path.filter((part) => typeof part === 'string').pop();
+  const name = label ?? (field && fieldLabel(field));
+  if (issue.code === 'unrecognized_keys') return `${issue.keys.map(fieldLabel).join(', ')} cannot be set.`;
+  if (!name) return `${issue.message}.`;
+  return /^[a-z]/.test(issue.message) ? `${name} ${issue.message}.` : `${name}: ${issue.message}.`;
+}
+
+export function validate<T>(schema: z.ZodType<T>, input: unknown): T {
+  const parsed = schema.safeParse(input);
+  if (parsed.success) return parsed.data;
+  const messages = parsed.error.issues.slice(0, 5).map((issue) => describeIssue(issue));
+  throw new Refusal('invalid', [...new Set(messages)].join(' '));
+}

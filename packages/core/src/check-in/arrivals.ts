@@ -1,0 +1,28 @@
+import { sortBy } from '../records/lists';
+import type { Day } from '../records/scopes';
+import { minutesBetween } from '../time';
+import type { Booking } from './booking';
+
+/** In the order of the crew list. */
+export function orderedBookings(day: Day): Booking[] {
+  return sortBy(day.bookings.all(), (booking) => booking.order, (booking) => booking.id);
+}
+
+/** Everyone booked eats, whether or not they are in yet. */
+export function lunchCount(day: Day): number {
+  return day.bookings.size;
+}
+
+/** Minutes since the call of someone who is still expected, or 0. */
+export function minutesOverdue({ checkedInAt, absent, callTime }: Booking, now: number): number {
+  return checkedInAt || absent ? 0 : Math.max(0, minutesBetween(callTime, now));
+}
+
+export function headcount(day: Day, now: number): { booked: number; present: number; late: number } {
+  const bookings = day.bookings.all();
+  return {
+    booked: bookings.length,
+    present: bookings.filter((booking) => booking.checkedInAt).length,
+    late: bookings.filter((booking) => minutesOverdue(booking, now) > 0).length,
+  };
+}

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { defineCollection } from '../records/collection';
+import { Email, Flag, Id, Instant, Name, Note, numberBetween, Order, Phone, recordFields } from '../records/fields';
+
+export const BookingFields = z.object({
+  personName: Name,
+  /** The job, or for cast, the character. */
+  role: Name.optional(),
+  department: Name.optional(),
+  order: Order,
+  email: Email.optional(),
+  phone: Phone.optional(),
+  callTime: Instant,
+  /** Where to report, if not at the main location. */
+  locationId: Id.optional(),
+  isTalent: Flag,
+  makeUpTime: Instant.optional(),
+  onSetTime: Instant.optional(),
+  hardOut: Instant.optional(),
+  /** The blocks that they appear in. */
+  blockIds: z.array(Id).max(1000).optional(),
+  keyContact: Flag.optional(),
+  notes: Note.optional(),
+  isMinor: Flag.optional(),
+  /** In years: 0.5 for six months. */
+  age: numberBetween(0, 120).optional(),
+  guardianName: Name.optional(),
+  guardianEmail: Email.optional(),
+  guardianPhone: Phone.optional(),
+});
+
+export const Booking = BookingFields.extend({
+  ...recordFields,
+  checkedInAt: Instant.optional(),
+  /** Check-ins made before this moment were undone, whichever phone still holds them. */
+  checkInCancelledAt: Instant.optional(),
+  checkedOutAt: Instant.optional(),
+  absent: z.literal(true).optional(),
+});
+export type Booking = z.infer<typeof Booking>;
+
+/** Marked as one, or given an age under 18. */
+export function isMinor(booking: Pick<Booking, 'isMinor' | 'age'>): boolean {
+  return booking.isMinor === true || (booking.age !== undefined && booking.age < 18);
+}
+
+export const bookings = defineCollection({
+  scope: 'shoot',
+  noun: 'person',
+  schema: Booking,
+  references: { locationId: 'locations', blockIds: 'blocks' },
+  plannedTimes: ['callTime', 'makeUpTime', 'onSetTime', 'hardOut'],
+  problem: ({ personName, checkedInAt, checkedOutAt }) =>
+    checkedInAt && checkedOutAt && checkedOutAt < checkedInAt ? `${personName} cannot leave before they arrive.` : undefined,
+});

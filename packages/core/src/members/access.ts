@@ -1,0 +1,40 @@
+import { type AnyRecord, type CollectionName, collectionNamed } from '../records/collections';
+import { pick } from '../records/lists';
+import type { Day, Office } from '../records/scopes';
+import type { Member } from './member';
+import type { Actor, ActorRole, Role } from './roles';
+
+/** Which records and fields a device receives. */
+export type View = 'staff' | 'shooter';
+
+export function viewOf(role: Role): View {
+  return role === 'shooter' ? 'shooter' : 'staff';
+}
+
+/** A shooter sees the shoots that they are booked on, or have ever had a shot on. */
+export function maySee(actor: Actor, office: Office, day: Day): boolean {
+  if (actor.role !== 'shooter' || day.shoot.shooterIds?.includes(actor.id)) return true;
+  const email = office.members.get(actor.id)?.email;
+  // A shooter's own device holds no addresses, and only the shoots that the server let it have.
+  return email === undefined || day.bookings.where('email', email).length > 0;
+}
+
+export function viewIncludes(view: View, name: CollectionName): boolean {
+  return view === 'staff' || collectionNamed(name).shooterSees !== undefined;
+}
+
+/** A record of a collection that the view includes, cut down to what may leave the server. */
+export function recordInView(view: View, name: CollectionName, record: AnyRecord): AnyRecord {
+  const { shooterSees = [], serverOnly } = collectionNamed(name);
+  if (view === 'shooter' && shooterSees !== 'all') return pick(record, shooterSees) as AnyRecord;
+  if (!serverOnly) return record;
+  return pick(record, Object.keys(record).filter((field) => !serverOnly.includes(field))) as AnyRecord;
+}
+
+export function membersWith(office: Office, roles: readonly ActorRole[]): Member[] {
+  return office.members.all().filter(({ role }) => roles.includes(role));
+}
+
+export function memberName(office: Office, id: string | undefined): string {
+  return office.members.get(id)?.name ?? 'A former member';
+}

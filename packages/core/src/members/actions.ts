@@ -1,0 +1,115 @@
+import { z } from 'zod';
+import { defineOfficeAction, IdOnly } from '../actions/define-action';
+import { defineEdit } from '../actions/define-edit';
+import { Refusal } from '../actions/refusal';
+import type { OfficeDraft } from '../records/draft';
+import { Id, ShortText } from '../records/fields';
+import type { Office } from '../records/scopes';
+import { invitationJob } from './invitation';
+import { authUserIdOf, type Member, MemberFields } from './member';
+import { EVERYONE, OWNERS } from './roles';
+import { WorkspaceFields } from './workspace';
+
+function requireAnOwner(office: Office): void {
+  if (office.members.where('role', 'owner').length === 0) {
+    throw new Refusal('blocked', 'A workspace needs an owner. Make someone else an owner first.');
+  }
+}
+
+function admit(office: OfficeDraft, member: Omit<Member, 'authUserId'>): void {
+  if (office.members.where('email', member.email).length > 0) throw new Refusal('exists', `${member.email} is already a member.`);
+  office.members.add({ ...member, authUserId: authUserIdOf(member.email) });
+}
+
+export const createWorkspace = defineOfficeAction({
+  type: 'workspace.create',
+  allowed: ['system'],
+  args: WorkspaceFields.extend({ id: Id }),
+  describe: (_, { name }) => `Create ${name}`,
+  apply(office, workspace) {
+    office.workspaces.add(workspace);
+  },
+});
+
+export const editWorkspace = defineEdit({
+  type: 'workspace.edit',
+  allowed: OWNERS,
+  collection: 'workspaces',
+  fields: WorkspaceFields,
+  name: ({ name }) => name,
+});
+
+/** For the first owner and the sample crew, who need no invitation. */
+export const addMember = defineOfficeAction({
+  type: 'member.add',
+  allowed: ['system'],
+  args: MemberFields.extend({ id: Id, sample: z.literal(true).optional() }),
+  describe: (_, { name }) => `Add ${name}`,
+  apply: admit,
+});
+
+export const inviteMember = defineOfficeAction({
+  type: 'member.invite',
+  allowed: OWNERS,
+  final: true,
+  args: MemberFields.partial({ name: true }).extend({ id: Id }),
+  describe: (_, { email }) => `Invite ${email}`,
+  apply(office, member, { actor, enqueue }) {
+    admit(office, { ...member, name: member.name ?? member.email.replace(/@.*/, '') });
+    enqueue(invitationJob, { memberId: member.id, invitedBy: actor.id });
+  },
+});
+
+export const inviteMemberAgain = defineOfficeAction({
+  type: 'member.inviteAgain',
+  allowed: OWNERS,
+  final: true,
+  args: IdOnly,
+  describe: (office, { id }) => `Invite ${office.members.require(id).name} again`,
+  apply: (office, { id }, { actor, enqueue }) => enqueue(invitationJob, { memberId: office.members.require(id).id, invitedBy: actor.id }),
+});
+
+export const editMember = defineEdit({
+  type: 'member.edit',
+  allowed: OWNERS,
+  final: true,
+  collection: 'members',
+  fields: MemberFields.omit({ email: true }),
+  name: ({ name }) => name,
+  follow: requireAnOwner,
+});
+
+export const removeMember = defineOfficeAction({
+  type: 'member.remove',
+  allowed: [...OWNERS, 'system'],
+  final: true,
+  args: IdOnly,
+  describe: (office, { id }) => `Remove ${office.members.require(id).name}`,
+  apply(office, { id }) {
+    office.members.remove(id);
+    requireAnOwner(office);
+  },
+});
+
+/** For a lost phone. */
+export const signOutMember = defineOfficeAction({
+  type: 'member.signOut',
+  allowed: OWNERS,
+  final: true,
+  args: IdOnly,
+  describe: (office, { id }) => `Sign ${office.members.require(id).name} out everywhere`,
+  apply(office, { id }, { now }) {
+    office.members.update(id, { signedOutAt: now, pushToken: undefined });
+  },
+});
+
+export const setPushToken = defineOfficeAction({
+  type: 'member.setPushToken',
+  allowed: EVERYONE,
+  final: true,
+  args: z.object({ pushToken: ShortText }),
+  describe: () => 'Register this phone for notifications',
+  apply(office, { pushToken }, { actor }) {
+    office.members.update(actor.id, { pushToken });
+  },
+});

@@ -1,0 +1,6 @@
+export * from './access';
+export * from './invitation';
+export * from './member';
+export * from './roles';
+export * from './sign-in';
+export * from './workspace';

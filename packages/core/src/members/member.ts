@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { defineCollection } from '../records/collection';
+import { Email, Id, Instant, Name, oneOf, recordFields, ShortText } from '../records/fields';
+import { deriveId } from '../records/ids';
+import { ROLES } from './roles';
+
+export const MemberFields = z.object({ name: Name, email: Email, role: oneOf(ROLES) });
+
+export const Member = MemberFields.extend({
+  ...recordFields,
+  authUserId: Id,
+  pushToken: ShortText.optional(),
+  /** Sign-ins from before this moment no longer count. */
+  signedOutAt: Instant.optional(),
+  /** Came with the sample shoots, and leaves with them. */
+  sample: z.literal(true).optional(),
+});
+export type Member = z.infer<typeof Member>;
+
+/** A person is their email address, in however many workspaces. */
+export function authUserIdOf(email: string): string {
+  return deriveId('user', email);
+}
+
+export const members = defineCollection({
+  scope: 'workspace',
+  noun: 'member',
+  schema: Member,
+  shooterSees: ['id', 'name', 'role'],
+  serverOnly: ['pushToken'],
+});

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { Email, Flag, Id, Name, oneOf, textUpTo } from '../records/fields';
+import { ROLES } from './roles';
+import { WorkspaceFields } from './workspace';
+
+export const NOT_INVITED = 'You need an invitation from your workspace owner.';
+export const CANNOT_SIGN_IN = "Can't sign in right now, retry";
+export const SIGN_IN_MINUTES = 15;
+
+export const SignInCode = textUpTo(20).overwrite((code) => code.replace(/[\s-]/g, '')).regex(/^\d{8}$/, 'must be the 8 digits from the mail');
+const LinkToken = textUpTo(200);
+
+export const CodeRequest = z.object({ email: Email, app: oneOf(['phone', 'planner']).optional().describe('Which app the mailed link opens.') });
+
+export const TokenRequest = z
+  .object({ email: Email.optional(), code: SignInCode.optional(), link: LinkToken.optional() })
+  .refine(({ email, code, link }) => link ?? (email && code), 'Give an email and a code, or a link');
+
+export const SignedIn = z.object({
+  token: z.string(),
+  email: Email,
+  members: z.array(z.object({ id: Id, workspaceId: Id, workspaceName: Name, role: oneOf(ROLES) })),
+});
+export type SignedIn = z.infer<typeof SignedIn>;
+
+export const NewWorkspace = WorkspaceFields.extend({ link: LinkToken, ownerName: Name, email: Email, samples: Flag.optional() });
+export type NewWorkspace = z.infer<typeof NewWorkspace>;
+
+export const ServerInfo = z.object({
+  product: z.literal('shootday'),
+  publicUrl: z.string(),
+  /** Mail goes to an inbox on the server's computer and no further. */
+  localMail: z.boolean(),
+  samples: z.boolean(),
+});
+export type ServerInfo = z.infer<typeof ServerInfo>;
+
+export const LOCAL_MAIL_NOTE = 'Mail is not leaving the computer that runs Shootday. It goes to the local inbox, whose link was printed at start.';

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { defineCollection } from '../records/collection';
+import { Currency, Flag, Name, oneOf, recordFields, TimeZone } from '../records/fields';
+
+export const WorkspaceFields = z.object({
+  name: Name,
+  /** What a new shoot starts with. */
+  timeZone: TimeZone,
+  currency: Currency,
+  paper: oneOf(['letter', 'a4']),
+  /** Paperwork and mail say 6:30 PM, not 18:30. Screens follow their device. */
+  twelveHour: Flag.optional(),
+});
+
+export const Workspace = WorkspaceFields.extend(recordFields);
+export type Workspace = z.infer<typeof Workspace>;
+
+export const workspaces = defineCollection({ scope: 'workspace', noun: 'workspace', schema: Workspace, shooterSees: ['id', 'name', 'timeZone'] });

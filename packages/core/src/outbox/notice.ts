@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { defineCollection } from '../records/collection';
+import { Id, Instant, Name, oneOf, recordFields, ShortText } from '../records/fields';
+
+export const Notice = z.object({
+  ...recordFields,
+  memberId: Id,
+  kind: oneOf(['budget_change_pending', 'budget_change_decided', 'callsheet_confirmed', 'callsheet_problem', 'change_held', 'release_problem', 'shot_reassigned']),
+  title: Name,
+  body: ShortText,
+  shootId: Id,
+  /** The record that a tap opens. */
+  subjectId: Id.optional(),
+  at: Instant,
+});
+export type Notice = z.infer<typeof Notice>;
+
+export interface NoticeContent extends Pick<Notice, 'kind' | 'title' | 'body' | 'shootId' | 'subjectId'> {
+  /** Notices of one kind that share this key take each other's place, so that sixty confirmations make one. */
+  replaces?: string;
+}
+
+export const notices = defineCollection({ scope: 'outbox', noun: 'notice', schema: Notice, shooterSees: 'all' });

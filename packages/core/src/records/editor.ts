@@ -1,0 +1,67 @@
+import { dequal } from 'dequal/lite';
+import { Refusal } from '../actions/refusal';
+import type { StoredRecord } from './fields';
+import type { Rows, Table } from './table';
+
+/** How an action reads and changes one collection. */
+export class Editor<R extends StoredRecord> implements Rows<R> {
+  constructor(
+    private readonly noun: string,
+    private readonly table: () => Table<R>,
+    private readonly write: (record: R, before: R | undefined) => void,
+  ) {}
+
+  get size(): number {
+    return this.table().size;
+  }
+
+  get(id: string | undefined): R | undefined {
+    return this.table().get(id);
+  }
+
+  getEvenRemoved(id: string): R | undefined {
+    return this.table().getEvenRemoved(id);
+  }
+
+  all(): readonly R[] {
+    return this.table().all();
+  }
+
+  where<F extends keyof R>(field: F, value: R[F]): R[] {
+    return this.table().where(field, value);
+  }
+
+  require(id: string): R {
+    const record = this.get(id);
+    if (!record) throw new Refusal('not_found', `That ${this.noun} is not there. It may have been removed.`);
+    return record;
+  }
+
+  /** Like `require`, but a removed record comes back, flagged: what happened on set outranks a removal. */
+  bringBack(id: string): R {
+    const record = this.getEvenRemoved(id);
+    return record?.removed ? this.put({ ...record, removed: undefined, broughtBack: true }) : this.require(id);
+  }
+
+  add(record: R): R {
+    if (this.getEvenRemoved(record.id)) throw new Refusal('exists', `Another ${this.noun} already has that id.`);
+    return this.put(record);
+  }
+
+  /** A field set to `undefined` is cleared. */
+  update(id: string, fields: Partial<R>): R {
+    return this.put({ ...this.require(id), ...fields });
+  }
+
+  remove(id: string): void {
+    this.put({ ...this.require(id), removed: true });
+  }
+
+  put(fields: R): R {
+    const record = {} as R;
+    for (const field in fields) if (fields[field] !== undefined) record[field] = fields[field];
+    const before = this.getEvenRemoved(record.id);
+    if (!dequal(before, record)) this.write(record, before);
+    return record;
+  }
+}

@@ -1,0 +1,33 @@
+export function sum<T>(items: readonly T[], amountOf: (item: T) => number): number {
+  let total = 0;
+  for (const item of items) total += amountOf(item);
+  return total;
+}
+
+/** A sorted copy. Later keys break ties. */
+export function sortBy<T>(items: readonly T[], ...keys: ((item: T) => string | number)[]): T[] {
+  return [...items].sort((a, b) => {
+    for (const key of keys) {
+      const left = key(a);
+      const right = key(b);
+      if (left !== right) return left < right ? -1 : 1;
+    }
+    return 0;
+  });
+}
+
+/** Groups in the order that their keys first appear. Neither Node 20 nor Hermes has `Map.groupBy`. */
+export function groupBy<T, K>(items: Iterable<T>, keyOf: (item: T) => K): Map<K, T[]> {
+  const groups = new Map<K, T[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export function pick<T extends object, K extends keyof T>(record: T, fields: readonly K[]): Pick<T, K> {
+  return Object.fromEntries(fields.map((field) => [field, record[field]])) as Pick<T, K>;
+}

@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import { defineCollection } from '../records/collection';
+import { Flag, Id, Instant, Minutes, Name, Note, Order, oneOf, recordFields, textUpTo, wholeNumber } from '../records/fields';
+
+export const WORK_BLOCK_TYPES = ['crew_call', 'setup', 'talent_call', 'scene', 'lunch', 'travel'] as const;
+
+export const BlockFields = z.object({
+  /** The wrap block is made with the shoot and follows its wrap time, so nobody types one. */
+  type: oneOf(WORK_BLOCK_TYPES),
+  order: Order,
+  plannedStart: Instant,
+  plannedMinutes: Minutes,
+  locationId: Id.optional(),
+  /** The block's title, whatever its type. */
+  sceneLabel: Name.optional(),
+  sceneNumber: textUpTo(20).optional(),
+  setting: oneOf(['INT', 'EXT', 'INT/EXT']).optional(),
+  timeOfDay: textUpTo(40).optional(),
+  pageEighths: wholeNumber(0, 8000).optional(),
+  /** The characters in the scene, as the script names them. */
+  cast: z.array(Name).max(200).optional(),
+  notes: Note.optional(),
+  /** It starts on time whatever runs late before it, as a ceremony does. */
+  fixed: Flag.optional(),
+  mustEndBy: Instant.optional(),
+  endsBySunset: Flag.optional(),
+  /** The least that it may be trimmed to. Without it, it is never trimmed. */
+  shortestMinutes: Minutes.optional(),
+});
+
+export const BlockTimes = z.object({ actualStart: Instant.optional(), actualEnd: Instant.optional() });
+
+export const Block = BlockFields.extend({
+  ...recordFields,
+  ...BlockTimes.shape,
+  type: oneOf([...WORK_BLOCK_TYPES, 'wrap']),
+  extraMinutes: z.int(),
+  /** Its end was taken from a later block's start with others skipped between, so no report prints it as fact. */
+  endInferred: z.literal(true).optional(),
+  /** Its planned start before "Do this next" re-timed it. */
+  originalStart: Instant.optional(),
+  /** It holds the shots carried over from other days, and lasts as long as they do. */
+  holdsCarried: z.literal(true).optional(),
+});
+export type Block = z.infer<typeof Block>;
+
+export const BLOCK_TYPE_LABELS: Record<Block['type'], string> = {
+  crew_call: 'Crew call',
+  setup: 'Setup',
+  talent_call: 'Talent call',
+  scene: 'Scene',
+  lunch: 'Lunch',
+  travel: 'Travel',
+  wrap: 'Wrap',
+};
+
+export function blockTitle(block: Pick<Block, 'type' | 'sceneLabel'>): string {
+  return block.sceneLabel ?? BLOCK_TYPE_LABELS[block.type];
+}
+
+export function isRunning(block: Block): boolean {
+  return block.actualStart !== undefined && block.actualEnd === undefined;
+}
+
+/** Script pages as a breakdown writes them: "1 3/8". */
+export function formatPages(eighths: number): string {
+  return [Math.floor(eighths / 8), eighths % 8 && `${eighths % 8}/8`].filter(Boolean).join(' ') || '0';
+}
+
+export const blocks = defineCollection({
+  scope: 'shoot',
+  noun: 'block',
+  schema: Block,
+  references: { locationId: 'locations' },
+  plannedTimes: ['plannedStart', 'mustEndBy', 'originalStart'],
+  shooterSees: 'all',
+  problem: (block) =>
+    block.actualStart && block.actualEnd && block.actualEnd < block.actualStart ? `${blockTitle(block)} cannot end before it starts.` : undefined,
+});

@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import { Refusal } from '../actions/refusal';
+import { pick } from '../records/lists';
+import { defineCollection } from '../records/collection';
+import { Flag, Id, Instant, Minutes, Name, Note, Order, oneOf, recordFields, ShortText, textUpTo } from '../records/fields';
+
+export const USUAL_SHOT_MINUTES = 10;
+
+export const ShotFields = z.object({
+  blockId: Id,
+  order: Order,
+  label: Name,
+  plannedMinutes: Minutes,
+  mustGet: Flag,
+  shooterId: Id.optional(),
+  description: Note.optional(),
+  size: textUpTo(60).optional(),
+  movement: textUpTo(60).optional(),
+  lens: textUpTo(60).optional(),
+  notes: Note.optional(),
+  /** Who is in the picture. */
+  people: ShortText.optional(),
+  /** The least that it may be trimmed to. Without it, it is never trimmed. */
+  shortestMinutes: Minutes.optional(),
+  lastChance: Instant.optional(),
+});
+
+export const Shot = ShotFields.extend({
+  ...recordFields,
+  status: oneOf(['todo', 'rolling', 'done', 'carried_over', 'dropped']),
+  /** Negative for a trim. */
+  extraMinutes: z.int(),
+  /** Its clock's latest run. Runs before that are summed in `earlierSeconds`. */
+  clockStartedAt: Instant.optional(),
+  clockStoppedAt: Instant.optional(),
+  earlierSeconds: z.int().optional(),
+  firstStartedAt: Instant.optional(),
+  doneAt: Instant.optional(),
+  doneBy: Id.optional(),
+  addedOnSet: z.literal(true).optional(),
+  carriedToShootId: Id.optional(),
+  carriedFromShootId: Id.optional(),
+});
+export type Shot = z.infer<typeof Shot>;
+
+export const SHOT_STATUS_LABELS: Record<Shot['status'], string> = {
+  todo: 'To do',
+  rolling: 'Shooting',
+  done: 'Done',
+  carried_over: 'Carried over',
+  dropped: 'Dropped',
+};
+
+/** What was planned for a shot, without what became of it. */
+export function planOf(shot: Shot): z.infer<typeof ShotFields> {
+  return pick(shot, ShotFields.keyof().options);
+}
+
+export function alreadySettled(shot: Shot): Refusal {
+  return new Refusal('blocked', `${shot.label} is already ${SHOT_STATUS_LABELS[shot.status].toLowerCase()}.`);
+}
+
+export function isUnfinished({ status }: Shot): boolean {
+  return status === 'todo' || status === 'rolling';
+}
+
+/** Carried over or dropped: no longer part of this day. */
+export function isLost({ status }: Shot): boolean {
+  return status === 'carried_over' || status === 'dropped';
+}
+
+export const shots = defineCollection({
+  scope: 'shoot',
+  noun: 'shot',
+  schema: Shot,
+  references: { blockId: 'blocks', shooterId: 'members' },
+  plannedTimes: ['lastChance'],
+  shooterSees: 'all',
+  problem: ({ label, clockStartedAt, clockStoppedAt }) =>
+    clockStartedAt && clockStoppedAt && clockStoppedAt < clockStartedAt ? `${label} cannot end before it starts.` : undefined,
+});

@@ -1,0 +1,5 @@
+export * from './day-time';
+export * from './going-live';
+export * from './location';
+export * from './shoot';
+export * from './shoot-list';

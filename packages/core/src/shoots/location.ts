@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { defineCollection } from '../records/collection';
+import { Name, numberBetween, Phone, recordFields, ShortText } from '../records/fields';
+
+export const LocationFields = z.object({
+  name: Name,
+  address: ShortText.optional(),
+  lat: numberBetween(-90, 90).optional(),
+  lng: numberBetween(-180, 180).optional(),
+  onSiteContactName: Name.optional(),
+  onSiteContactPhone: Phone.optional(),
+  parking: ShortText.optional(),
+  hospital: ShortText.optional(),
+});
+
+export const Location = LocationFields.extend(recordFields);
+export type Location = z.infer<typeof Location>;
+
+/** A link that opens the phone's map app, or a map in the browser. */
+export function mapLink({ address, lat, lng }: Location): string | undefined {
+  const query = address || (lat !== undefined && lng !== undefined ? `${lat},${lng}` : undefined);
+  return query && `https://www.google.com/maps/search/?api=1&query=${encodeURIComponent(query)}`;
+}
+
+export function phoneLink(phone: string): string {
+  return `tel:${phone.replace(/\s*(?:ext\.?|x)\s*(?=\d)/i, ',').replace(/[^\d+,]/g, '')}`;
+}
+
+export const locations = defineCollection({ scope: 'shoot', noun: 'location', schema: Location, shooterSees: 'all' });

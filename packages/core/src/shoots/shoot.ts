@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { defineCollection } from '../records/collection';
+import { CalendarDate, Currency, Id, Instant, Name, oneOf, recordFields, TimeZone, wholeNumber } from '../records/fields';
+
+export const ShootFields = z.object({
+  title: Name,
+  date: CalendarDate,
+  type: oneOf(['production', 'event']),
+  timeZone: TimeZone,
+  currency: Currency,
+  wrapTime: Instant,
+  mainLocationId: Id.optional(),
+  dayNumber: wholeNumber(1, 999).optional(),
+  dayCount: wholeNumber(1, 999).optional(),
+});
+
+export const Shoot = ShootFields.extend({
+  ...recordFields,
+  status: oneOf(['planned', 'live', 'locked']),
+  updatedAt: Instant,
+  lockedAt: Instant.optional(),
+  /** Everyone who has ever had a shot here. They keep the shoot when their last one is moved. */
+  shooterIds: z.array(Id).optional(),
+  sample: z.literal(true).optional(),
+});
+export type Shoot = z.infer<typeof Shoot>;
+
+export const SHOOT_TYPE_LABELS: Record<Shoot['type'], string> = { production: 'Production', event: 'Event' };
+export const SHOOT_STATUS_LABELS: Record<Shoot['status'], string> = { planned: 'Planned', live: 'Live', locked: 'Locked' };
+
+/** "Day 1 of 2". */
+export function dayLabel({ dayNumber, dayCount }: Shoot): string | undefined {
+  return dayNumber === undefined ? undefined : `Day ${dayNumber}${dayCount ? ` of ${dayCount}` : ''}`;
+}
+
+export const shoots = defineCollection({
+  scope: 'shoot',
+  noun: 'shoot',
+  schema: Shoot,
+  references: { mainLocationId: 'locations' },
+  plannedTimes: ['wrapTime'],
+  shooterSees: ['id', 'title', 'date', 'type', 'status', 'timeZone', 'wrapTime', 'mainLocationId', 'dayNumber', 'dayCount', 'updatedAt', 'lockedAt', 'shooterIds', 'sample'],
+});

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { REFUSAL_STATUS, type RefusalCode } from '../actions/refusal';
+import type { AnyRecord, CollectionName } from '../records/collections';
+import { Id, Instant, textUpTo } from '../records/fields';
+
+export const WORKSPACE_HEADER = 'x-workspace-id';
+export const SERVER_TIME_HEADER = 'x-server-time';
+export const MOST_ACTIONS_A_REQUEST = 2000;
+export const MOST_BYTES_A_REQUEST = 12 * 1024 * 1024;
+export const HEARTBEAT_MS = 25_000;
+
+const Code = z.enum(Object.keys(REFUSAL_STATUS) as RefusalCode[]);
+
+export const ErrorReply = z.object({ code: Code, message: z.string(), reasons: z.array(z.string()).optional() });
+export type ErrorReply = z.infer<typeof ErrorReply>;
+
+export const ActionResult = ErrorReply.partial().extend({
+  id: z.string(),
+  status: z.enum(['applied', 'refused', 'held']),
+  version: z.int().describe('A pull of the action’s scope at this version or later shows its effect.'),
+});
+export type ActionResult = z.infer<typeof ActionResult>;
+
+/** What changed in one scope between two cursors. A pull answers with one, and the live socket sends them. */
+export interface Delta {
+  /** The cursor that it follows. Without one, it is the whole scope and replaces what the device holds. */
+  from?: string;
+  cursor: string;
+  version: number;
+  records: { [C in CollectionName]?: AnyRecord[] };
+  removed: { [C in CollectionName]?: string[] };
+  /** The actions that this range includes, so that a device stops replaying them. */
+  settled: string[];
+}
+
+export type LiveMessage =
+  | { type: 'deltas'; deltas: Record<string, Delta> }
+  /** These scopes have changes that must be pulled. */
+  | { type: 'stale'; scopes: string[] }
+  | { type: 'heartbeat' };
+
+/** What a device says on the live socket: who it is, and the cursor of each scope that it wants to follow. */
+export const LiveRequest = z.object({
+  token: textUpTo(2000),
+  workspaceId: Id.optional(),
+  cursors: z.record(textUpTo(36), textUpTo(100).nullable()),
+});
+export type LiveRequest = z.infer<typeof LiveRequest>;
+
+export const Presence = z.object({ members: z.array(z.object({ memberId: Id, lastHeardAt: Instant })) });
+export type Presence = z.infer<typeof Presence>;

@@ -1,0 +1,3 @@
+export * from './on-set';
+export * from './slate';
+export * from './take';

@@ -1,0 +1,30 @@
+import { sortBy } from '../records/lists';
+import type { Day } from '../records/scopes';
+import { toMs } from '../time';
+import type { Take } from './take';
+
+export function takesOf(day: Day, shotId: string): Take[] {
+  return sortBy(day.takes.where('shotId', shotId), (take) => take.number, (take) => take.rolledAt, (take) => take.id);
+}
+
+/** The take that is rolling now. A shoot has at most one. */
+export function openTake(day: Day): Take | undefined {
+  return day.takes.where('cutAt', undefined)[0];
+}
+
+export function approvedTake(day: Day, shotId: string): Take | undefined {
+  return day.takes.where('shotId', shotId).find((take) => take.approved);
+}
+
+export function nextTakeNumber(day: Day, shotId: string): number {
+  return (takesOf(day, shotId).pop()?.number ?? 0) + 1;
+}
+
+/** Two phones slated the same number. Neither is renumbered, because the number is on the slate. */
+export function sharesNumber(day: Day, take: Take): boolean {
+  return day.takes.where('shotId', take.shotId).some(({ id, number }) => id !== take.id && number === take.number);
+}
+
+export function takeLength({ rolledAt, cutAt }: Take, now: number): number {
+  return toMs(cutAt ?? now) - toMs(rolledAt);
+}

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { defineCollection } from '../records/collection';
+import { Flag, Id, Instant, Name, Note, oneOf, recordFields, wholeNumber } from '../records/fields';
+
+export const TakeFields = z.object({
+  note: Note.optional(),
+  /** One clip name for each camera that rolled. */
+  clips: z.array(Name).max(26, 'must be at most 26').optional(),
+  rolledAt: Instant,
+  cutAt: Instant,
+});
+
+export const TakeNumber = wholeNumber(1, 9999);
+export const TakeMark = oneOf(['hold', 'no_good']);
+
+export const Take = TakeFields.extend({
+  ...recordFields,
+  shotId: Id,
+  number: TakeNumber,
+  cutAt: Instant.optional(),
+  approved: Flag,
+  mark: TakeMark.optional(),
+  /** Something else ended it, and its own cut has not arrived. */
+  cutEstimated: z.literal(true).optional(),
+});
+export type Take = z.infer<typeof Take>;
+
+export function takeVerdict({ approved, mark }: Take): string | undefined {
+  return approved ? 'Approved' : mark && { hold: 'Hold', no_good: 'No good' }[mark];
+}
+
+export const takes = defineCollection({
+  scope: 'shoot',
+  noun: 'take',
+  schema: Take,
+  references: { shotId: 'shots' },
+  problem: ({ number, rolledAt, cutAt }) => (cutAt && cutAt < rolledAt ? `Take ${number} cannot be cut before it rolls.` : undefined),
+});

@@ -1,0 +1,3 @@
+export * from './instants';
+export * from './parse-time';
+export * from './set-time';

@@ -1,0 +1,67 @@
+import { tzOffset } from '@date-fns/tz';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { DAY, MINUTE, type Moment, toIso, toMs } from './instants';
+
+function offsetAt(milliseconds: number, timeZone: string): number {
+  return tzOffset(timeZone, new Date(milliseconds)) * MINUTE;
+}
+
+function wallTime(moment: Moment, timeZone: string): string {
+  const milliseconds = toMs(moment);
+  return toIso(milliseconds + offsetAt(milliseconds, timeZone));
+}
+
+/** The date on set, as YYYY-MM-DD. */
+export function dateIn(moment: Moment, timeZone: string): string {
+  return wallTime(moment, timeZone).slice(0, 10);
+}
+
+/** The clock on set, whatever the device's zone: "18:30", or "6:30 PM". */
+export function clockIn(moment: Moment, timeZone: string, twelveHour = false): string {
+  const clock = wallTime(moment, timeZone).slice(11, 16);
+  if (!twelveHour) return clock;
+  const hour = Number(clock.slice(0, 2));
+  return `${hour % 12 || 12}${clock.slice(2)}\u00a0${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+/**
+ * The instant at which a zone's clocks show `clock` on `date`. A time that comes twice is its first,
+ * and one that is skipped moves on with the clocks. TZDate settles both by the device's own zone.
+ */
+export function instantAt(date: string, clock: string, timeZone: string): string {
+  const wall = toMs(`${date}T${clock}:00Z`);
+  const before = wall - offsetAt(wall - DAY, timeZone);
+  const after = wall - offsetAt(wall + DAY, timeZone);
+  return toIso([before, after].find((instant) => instant + offsetAt(instant, timeZone) === wall) ?? before);
+}
+
+export function daysLater(date: string, days: number): string {
+  return toIso(toMs(date) + days * DAY).slice(0, 10);
+}
+
+export function daysBetween(from: string, to: string): number {
+  return (toMs(to) - toMs(from)) / DAY;
+}
+
+/** The first time that the clock shows `clock`, from `moment` on. */
+export function nextInstantAt(moment: Moment, clock: string, timeZone: string): string {
+  const date = dateIn(moment, timeZone);
+  const sameDay = instantAt(date, clock, timeZone);
+  return toMs(sameDay) >= toMs(moment) ? sameDay : instantAt(daysLater(date, 1), clock, timeZone);
+}
+
+const DATE_PATTERNS = { long: 'EEEE d MMMM yyyy', medium: 'EEE d MMM yyyy', short: 'EEE d MMM', month: 'MMM', day: 'd' };
+
+export function formatDate(date: string, style: keyof typeof DATE_PATTERNS = 'medium'): string {
+  return format(parseISO(date), DATE_PATTERNS[style]);
+}
+
+export function isTimeZone(name: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone: name });
+    return true;
+  } catch {
+    return false;
+  }
+}

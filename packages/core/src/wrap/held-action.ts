@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { ACTOR_ROLES } from '../members/roles';
+import { defineCollection } from '../records/collection';
+import { Id, Instant, Order, oneOf, recordFields } from '../records/fields';
+
+/** A permitted change that reached a locked day: not applied, and never dropped. */
+export const HeldAction = z.object({
+  ...recordFields,
+  /** The action as it arrived, kept as text: its arguments may have any shape. */
+  actionJson: z.string(),
+  actor: z.object({ id: Id, role: oneOf(ACTOR_ROLES) }),
+  summary: z.string(),
+  order: Order,
+  arrivedAt: Instant,
+  status: oneOf(['held', 'applied', 'dismissed']),
+});
+export type HeldAction = z.infer<typeof HeldAction>;
+
+export const heldActions = defineCollection({ scope: 'shoot', noun: 'held change', schema: HeldAction });

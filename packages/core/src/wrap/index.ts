@@ -1,0 +1,4 @@
+export * from './day-summary';
+export * from './held-action';
+export * from './warnings';
+export * from './wrap-report';

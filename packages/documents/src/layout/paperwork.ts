@@ -1,0 +1,52 @@
+import { clockIn, type Moment, type Shoot, type Workspace } from '@shootday/core';
+import { type Content, Html, html, htmlDocument } from './html';
+
+/** A printed document, ready for the server's PDF engine, a browser or expo-print. */
+export interface Paperwork {
+  title: string;
+  paper: Workspace['paper'];
+  css: string;
+  body: string;
+}
+
+// Only what all three engines lay out alike: blocks, flex and fixed tables. Black on white, for a cheap printer.
+const PAPER_CSS = `
+.sheet, .sheet * { box-sizing: border-box; }
+.sheet { font-family: 'Noto Sans', system-ui, sans-serif; font-size: 10px; line-height: 1.3; color: #000; width: 100%; }
+.sheet h1, .sheet h2, .sheet p { margin: 0; }
+.sheet h1 { font-size: 20px; font-weight: 700; line-height: 1.15; }
+.sheet h2 { font-size: 10px; font-weight: 700; text-transform: uppercase; letter-spacing: 0.6px; margin: 10px 0 3px; break-after: avoid; }
+.sheet a { color: #000; }
+.sheet table { width: 100%; table-layout: fixed; border-collapse: collapse; font-size: 10px; }
+.sheet tr { break-inside: avoid; }
+.sheet th, .sheet td { border: 0.6px solid #000; padding: 2px 4px; text-align: left; vertical-align: top; overflow-wrap: anywhere; }
+.sheet th { background: #e8e8e8; font-size: 8px; font-weight: 700; text-transform: uppercase; letter-spacing: 0.3px; }
+.sheet .right { text-align: right; }
+.sheet .together { break-inside: avoid; }
+.sheet .masthead { display: flex; justify-content: space-between; align-items: flex-end; gap: 16px; border-bottom: 2px solid #000; padding-bottom: 6px; margin-bottom: 8px; }
+.sheet .masthead .right { flex-shrink: 0; }
+.sheet .label { font-size: 8px; font-weight: 700; text-transform: uppercase; letter-spacing: 0.5px; }
+.sheet .figure { font-size: 14px; font-weight: 700; }
+`;
+
+export function paperwork(workspace: Workspace, title: string, body: Content, css = ''): Paperwork {
+  return { title, paper: workspace.paper, css: PAPER_CSS + css, body: html`<div class="sheet">${body}</div>`.markup };
+}
+
+/** The whole page, for a browser or expo-print. */
+export function printable({ title, paper, css, body }: Paperwork): string {
+  const numbers = '@bottom-right { content: "Page " counter(page) " of " counter(pages); font: 8px sans-serif; }';
+  const page = `@page { size: ${paper}; margin: 10mm; ${numbers} } body { margin: 0; background: #fff; } @media screen { body { padding: 10mm; } }`;
+  return htmlDocument({ title, css: page + css, body: new Html(body) });
+}
+
+/** A title as a file name that every system accepts. */
+export function fileName(title: string, extension: string): string {
+  const safe = [...title.replace(/[\\/:*?"<>|\s]+/g, ' ')].filter((character) => character >= ' ');
+  return `${safe.slice(0, 100).join('').replace(/^[ .]+|[ .]+$/g, '') || 'Untitled'}.${extension}`;
+}
+
+/** Set time, in the workspace's 12- or 24-hour habit. Blank where there is no time. */
+export function paperClock(workspace: Workspace, shoot: Shoot): (moment: Moment | undefined) => string {
+  return (moment) => (moment === undefined ? '' : clockIn(moment, shoot.timeZone, workspace.twelveHour));
+}

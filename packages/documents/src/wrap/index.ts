@@ -1,0 +1,2 @@
+export * from './wrap-mail';
+export * from './wrap-report';

@@ -1,0 +1,2 @@
+export * from './import-steps';
+export * from './read-file';

@@ -1,0 +1,42 @@
+import { readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { glob } from 'tinyglobby';
+import { run } from './run';
+
+/** Browsers offer Brotli only over HTTPS and on localhost, so a phone on a LAN needs the gzip copy. */
+async function precompress(directory: string): Promise<void> {
+  for (const file of await glob(`${directory}/**/*.{js,css}`)) {
+    const bytes = await readFile(file);
+    await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
+    await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
+  }
+}
+
+export async function buildPlanner(): Promise<void> {
+  await run('vite', ['build'], { cwd: 'apps/planner', env: { NODE_ENV: 'production' } });
+  await precompress('dist/plan');
+}
+
+export async function buildPhone(): Promise<void> {
+  // Expo exports only into its own project.
+  await run('expo', ['export', '--platform', 'web', '--output-dir', '.cache/web'], { cwd: 'apps/phone', env: { WEB_BASE_URL: '/app' } });
+  await rm('dist/app', { recursive: true, force: true });
+  await rename('apps/phone/.cache/web', 'dist/app');
+
+  // The service worker is what opens the browser build with no signal.
+  const { generateSW } = await import('workbox-build');
+  await generateSW({
+    globDirectory: 'dist/app',
+    globPatterns: ['**/*.{html,js,css,png,svg,webmanifest}'],
+    swDest: 'dist/app/sw.js',
+    navigateFallback: '/app/index.html',
+    dontCacheBustURLsMatching: /^_expo\//,
+    maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
+    inlineWorkboxRuntime: true,
+    skipWaiting: true,
+    clientsClaim: true,
+    sourcemap: false,
+  });
+  await precompress('dist/app');
+}
