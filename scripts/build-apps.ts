@@ -8,7 +8,10 @@ import { run } from './run';
 async function precompress(directory: string): Promise<void> {
   for (const file of await glob(`${directory}/**/*.{js,css}`)) {
     const bytes = await readFile(file);
-    await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
+    await writeFile(
+      `${file}.br`,
+      await promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+    );
     await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
   }
 }
@@ -20,7 +23,10 @@ export async function buildPlanner(): Promise<void> {
 
 export async function buildPhone(): Promise<void> {
   // Expo exports only into its own project.
-  await run('expo', ['export', '--platform', 'web', '--output-dir', '.cache/web'], { cwd: 'apps/phone', env: { WEB_BASE_URL: '/app' } });
+  await run('expo', ['export', '--platform', 'web', '--output-dir', '.cache/web'], {
+    cwd: 'apps/phone',
+    env: { WEB_BASE_URL: '/app' },
+  });
   await rm('dist/app', { recursive: true, force: true });
   await rename('apps/phone/.cache/web', 'dist/app');
 
@@ -30,6 +36,7 @@ export async function buildPhone(): Promise<void> {
     globDirectory: 'dist/app',
     globPatterns: ['**/*.{html,js,css,png,svg,webmanifest}'],
     swDest: 'dist/app/sw.js',
+    importScripts: ['notification-tap.js'],
     navigateFallback: '/app/index.html',
     dontCacheBustURLsMatching: /^_expo\//,
     maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,

@@ -17,7 +17,11 @@ export async function buildServer(): Promise<void> {
   const pageScripts = await glob('apps/server/src/**/*.page.ts');
   await Promise.all([
     build({
-      entryPoints: { cli: 'apps/cli/src/main.ts', guardian: 'apps/cli/src/mongod/guardian.ts', 'pdf-worker': 'apps/server/src/pdf/pdf-worker.ts' },
+      entryPoints: {
+        cli: 'apps/cli/src/main.ts',
+        guardian: 'apps/cli/src/mongod/guardian.ts',
+        'pdf-worker': 'apps/server/src/pdf/pdf-worker.ts',
+      },
       outdir: 'dist',
       bundle: true,
       splitting: true,

@@ -18,7 +18,9 @@ const TARGETS: Target[] = [
 ];
 
 async function fingerprint({ sources }: Target): Promise<string> {
-  const files = await glob([...sources, 'packages', 'scripts/build*', 'package-lock.json'], { ignore: ['**/node_modules', '**/test', '**/*.test.*'] });
+  const files = await glob([...sources, 'packages', 'scripts/build*', 'package-lock.json'], {
+    ignore: ['**/node_modules', '**/test', '**/*.test.*'],
+  });
   const hash = createHash('sha256');
   for (const bytes of await Promise.all(files.sort().map((file) => readFile(file)))) hash.update(bytes);
   return hash.update(files.join()).digest('hex');
@@ -41,6 +43,9 @@ async function buildIfChanged(target: Target): Promise<void> {
 }
 
 const named = process.argv.slice(2);
-setInterval(() => console.log(`Still building the ${[...building].join(' and the ')} (${seconds()} s)…`), 20_000).unref();
-await mkdir('dist', { recursive: true });
+setInterval(
+  () => console.log(`Still building the ${[...building].join(' and the ')} (${seconds()} s)…`),
+  20_000,
+).unref();
+await mkdir('dist/pages', { recursive: true });
 await Promise.all(TARGETS.filter(({ name }) => named.length === 0 || named.includes(name)).map(buildIfChanged));

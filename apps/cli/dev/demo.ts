@@ -14,10 +14,20 @@ const MEMBERS: { name: string; email: string; role: Role }[] = [
 export async function fillDemo(services: Services): Promise<string[] | undefined> {
   const { database, ledgers } = services;
   if (!(await database.counters.findOne())) {
-    const company = { name: 'Kite String Pictures', timeZone: 'America/Los_Angeles', currency: 'USD', paper: 'letter' } as const;
+    const company = {
+      name: 'Kite String Pictures',
+      timeZone: 'America/Los_Angeles',
+      currency: 'USD',
+      paper: 'letter',
+    } as const;
     const ledger = ledgers.of(await createWorkspace(services, { ...company, ownerName: 'Odile Marsh', email: OWNER }));
-    await ledger.perform(SYSTEM, step('batch', { actions: MEMBERS.map((member) => step('member.add', { ...member, id: randomUUID() })) }));
+    await ledger.perform(
+      SYSTEM,
+      step('batch', { actions: MEMBERS.map((member) => step('member.add', { ...member, id: randomUUID() })) }),
+    );
     await addSamples(services, ledger);
   }
-  return (await database.records('members').findOne({ email: OWNER })) ? [OWNER, ...MEMBERS.map(({ email }) => email)] : undefined;
+  return (await database.records('members').findOne({ email: OWNER }))
+    ? [OWNER, ...MEMBERS.map(({ email }) => email)]
+    : undefined;
 }

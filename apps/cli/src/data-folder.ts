@@ -16,7 +16,9 @@ export class DataFolder {
 
   constructor({ data, demo }: DataOptions) {
     // npm runs scripts from the package's folder, and says in INIT_CWD where the person was.
-    this.root = data ? resolve(process.env.npm_lifecycle_event === 'start' ? (process.env.INIT_CWD ?? '') : '', data) : join(USER_FOLDERS.data, demo ? 'demo' : 'data');
+    this.root = data
+      ? resolve(process.env.npm_lifecycle_event === 'start' ? (process.env.INIT_CWD ?? '') : '', data)
+      : join(USER_FOLDERS.data, demo ? 'demo' : 'data');
     mkdirSync(this.path('keys'), { recursive: true, mode: 0o700 });
   }
 

@@ -16,7 +16,9 @@ export interface Installation {
 export async function openInstallation(options: DataOptions): Promise<Installation> {
   const settings = readSettings();
   const folder = new DataFolder(options);
-  const mongod = settings.MONGODB_URL ? { url: settings.MONGODB_URL, stop: async () => undefined } : await reachMongod(folder);
+  const mongod = settings.MONGODB_URL
+    ? { url: settings.MONGODB_URL, stop: async () => undefined }
+    : await reachMongod(folder);
   const database = await connectDatabase(mongod.url);
   const keys = new Keys(folder.secret('server'));
   return {
@@ -32,7 +34,10 @@ export async function openInstallation(options: DataOptions): Promise<Installati
   };
 }
 
-export async function withInstallation(options: DataOptions, work: (installation: Installation) => Promise<void>): Promise<void> {
+export async function withInstallation(
+  options: DataOptions,
+  work: (installation: Installation) => Promise<void>,
+): Promise<void> {
   const installation = await openInstallation(options);
   try {
     await work(installation);

@@ -4,7 +4,8 @@ import { version } from '../../../package.json';
 
 function portNumber(text: string): number {
   const port = Number(text);
-  if (!Number.isInteger(port) || port < 1 || port > 65535) throw new InvalidArgumentError('A port is a number from 1 to 65535.');
+  if (!Number.isInteger(port) || port < 1 || port > 65535)
+    throw new InvalidArgumentError('A port is a number from 1 to 65535.');
   return port;
 }
 

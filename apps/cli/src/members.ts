@@ -4,7 +4,9 @@ import { withInstallation } from './installation';
 
 export function printWorkspaceLink(options: DataOptions): Promise<void> {
   return withInstallation(options, async ({ settings, folder, signIns }) => {
-    console.log((settings.PUBLIC_URL ?? folder.read('public-url') ?? 'http://localhost:4700') + (await signIns.workspaceLink()));
+    console.log(
+      (settings.PUBLIC_URL ?? folder.read('public-url') ?? 'http://localhost:4700') + (await signIns.workspaceLink()),
+    );
   });
 }
 

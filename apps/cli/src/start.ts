@@ -24,9 +24,21 @@ export async function start(options: StartOptions): Promise<void> {
   await requireFreePort(host, port);
 
   await withInstallation(options, async ({ settings, folder, database, keys, signIns }) => {
-    const publicUrl = folder.write('public-url', settings.PUBLIC_URL ?? `http://${lan ? lanAddress() : 'localhost'}:${port}`);
-    const inbox = settings.SMTP_URL ? undefined : await startLocalInbox({ directory: folder.path('inbox'), secret: folder.secret('inbox'), preferredPort: port + 1 });
-    const mailer = smtpMailer(inbox?.smtpUrl ?? settings.SMTP_URL ?? '', settings.MAIL_FROM ?? 'Shootday <shootday@localhost.test>');
+    const publicUrl = folder.write(
+      'public-url',
+      settings.PUBLIC_URL ?? `http://${lan ? lanAddress() : 'localhost'}:${port}`,
+    );
+    const inbox = settings.SMTP_URL
+      ? undefined
+      : await startLocalInbox({
+          directory: folder.path('inbox'),
+          secret: folder.secret('inbox'),
+          preferredPort: port + 1,
+        });
+    const mailer = smtpMailer(
+      inbox?.smtpUrl ?? settings.SMTP_URL ?? '',
+      settings.MAIL_FROM ?? 'Shootday <shootday@localhost.test>',
+    );
     const server = await startServer({
       host,
       port,

@@ -17,7 +17,10 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   const app = createApp(options);
   const ledgers = new Ledgers({ ...options, log: app.log, onJobs: () => jobs.wake() });
   const services: Services = { ...options, ledgers, printer: new Printer(options.builtDir), log: app.log };
-  const jobs: JobWorker = new JobWorker(services, SUBJECTS.flatMap((subject) => subject.jobs?.(services) ?? []));
+  const jobs: JobWorker = new JobWorker(
+    services,
+    SUBJECTS.flatMap((subject) => subject.jobs?.(services) ?? []),
+  );
 
   async function close(): Promise<void> {
     await app.close();

@@ -1,8 +1,29 @@
 import {
-  type Actor, asDay, asOffice, type Day, type Envelope, idFromBytes, MOST_BYTES_A_REQUEST, type Notice, type Office, OUTBOX, Refusal, rowsOf,
-  SHOOT_LIST, type Shoot, STANDING_SCOPES, type Step, shootsBySection, stampedFields, step, type Tables, toIso, toMs, DAY, WORKSPACE,
+  type Actor,
+  asDay,
+  asOffice,
+  DAY,
+  type Day,
+  type Envelope,
+  idFromBytes,
+  MOST_BYTES_A_REQUEST,
+  type Notice,
+  type Office,
+  OUTBOX,
+  Refusal,
+  rowsOf,
+  SHOOT_LIST,
+  type Shoot,
+  STANDING_SCOPES,
+  type Step,
+  shootsBySection,
+  stampedFields,
+  type Tables,
+  toIso,
+  WORKSPACE,
 } from '@shootday/core';
-import { Api } from './api/api';
+import { Api, NO_CONNECTION } from './api/api';
+import { History, type Receipt } from './history';
 import { membershipOf, type Session } from './members/session';
 import type { Store } from './store/store';
 import { Device } from './sync/device';
@@ -22,15 +43,6 @@ export interface ClientOptions {
   fetch?: typeof fetch;
 }
 
-/** What a screen keeps of an action, to offer Undo or to correct its time. */
-export interface Receipt {
-  action: Envelope;
-  summary: string;
-  undoable: boolean;
-  /** It recorded when something happened, so that time can be corrected. */
-  timed: boolean;
-}
-
 /** Remembers a result for as long as its argument lives, so that React sees the same object until the data changes. */
 function remembered<From extends object, To>(derive: (from: From) => To): (from: From) => To {
   const results = new WeakMap<From, To>();
@@ -41,7 +53,9 @@ function remembered<From extends object, To>(derive: (from: From) => To): (from:
 }
 
 // Every shoot has a wrap block, so tables without one are only the outline of a shoot that was never downloaded.
-const dayOf = remembered((tables: Tables) => (tables.blocks.where('type', 'wrap').length > 0 ? asDay(tables) : undefined));
+const dayOf = remembered((tables: Tables) =>
+  tables.blocks.where('type', 'wrap').length > 0 ? asDay(tables) : undefined,
+);
 const officeOf = remembered(asOffice);
 const unsentOf = remembered((waiting: readonly Waiting[]) => waiting.filter(({ version }) => version === undefined));
 
@@ -50,6 +64,10 @@ export class Client {
   readonly api: Api;
   readonly session: Session;
   readonly store: Store;
+  readonly history = new History(
+    (step) => this.send(step),
+    () => this.now(),
+  );
   private readonly clock: ServerClock;
   private readonly device: Device;
   private readonly sync: SyncLoop;
@@ -67,7 +85,13 @@ export class Client {
     this.clock = new ServerClock(store, deviceNow);
     this.api = new Api({ ...session, fetch, onServerTime: (time, roundTrip) => this.clock.measure(time, roundTrip) });
     this.device = new Device(store, membershipOf(session), onChange);
-    this.sync = new SyncLoop({ api: this.api, device: this.device, session, onChange, wanted: () => [...STANDING_SCOPES, ...this.shootsInUse()] });
+    this.sync = new SyncLoop({
+      api: this.api,
+      device: this.device,
+      session,
+      onChange,
+      wanted: () => [...STANDING_SCOPES, ...this.shootsInUse()],
+    });
   }
 
   /** Opens from the disk alone. */
@@ -86,6 +110,12 @@ export class Client {
 
   refresh(): Promise<void> {
     return this.sync.refresh();
+  }
+
+  /** For what needs the server to have all that was done here. It throws a `Refusal` with no connection. */
+  async flush(): Promise<void> {
+    await this.refresh();
+    if (this.connection !== 'online') throw new Refusal('unavailable', NO_CONNECTION);
   }
 
   async close(): Promise<void> {
@@ -160,10 +190,15 @@ export class Client {
   /** The server's list, with what this device has changed since. */
   shoots(): readonly Shoot[] {
     const listed = this.device.replicas.get(SHOOT_LIST)?.tables;
-    const changed = [...this.device.replay.changed].map(([id, tables]) => [id, rowsOf(tables, 'shoots').get(id)] as const);
+    const changed = [...this.device.replay.changed].map(
+      ([id, tables]) => [id, rowsOf(tables, 'shoots').get(id)] as const,
+    );
     const parts = [listed, ...changed.flat()];
     if (parts.length !== this.list.parts.length || parts.some((part, index) => part !== this.list.parts[index])) {
-      const byId = new Map([...(listed ? rowsOf(listed, 'shoots').all() : NONE).map((shoot) => [shoot.id, shoot] as const), ...changed]);
+      const byId = new Map([
+        ...(listed ? rowsOf(listed, 'shoots').all() : NONE).map((shoot) => [shoot.id, shoot] as const),
+        ...changed,
+      ]);
       this.list = { parts, shoots: [...byId.values()].filter((shoot) => shoot !== undefined) };
     }
     return this.list.shoots;
@@ -173,36 +208,44 @@ export class Client {
   shootsInUse(): string[] {
     const now = this.now();
     const since = toIso(now - 3 * DAY);
-    const ready = shootsBySection(this.shoots().filter(({ date }) => date > since), now)
+    const ready = shootsBySection(
+      this.shoots().filter(({ date }) => date > since),
+      now,
+    )
       .flatMap(({ section, shoots }) => (section === 'Earlier' ? [] : shoots))
       .slice(0, SHOOTS_KEPT_READY);
     return [...new Set([...this.watched, ...ready.map(({ id }) => id)])];
   }
 
   /** Applies an action here at once and queues it for the server. It throws a `Refusal` if the action cannot apply. */
-  async dispatch({ type, args, shootId }: Step): Promise<Receipt> {
+  async dispatch(step: Step): Promise<Receipt> {
+    const receipt = await this.send(step);
+    this.history.record(receipt);
+    return receipt;
+  }
+
+  private async send({ type, args, shootId }: Step): Promise<Receipt> {
     // Through JSON, so that the device runs exactly what the server will.
     const json = JSON.stringify({ id: this.newId(), type, at: toIso(this.clock.stamp()), shootId, args });
-    if (json.length > MOST_BYTES_A_REQUEST / 3) throw new Refusal('too_large', 'That is too much for one change. Do it in smaller parts.');
+    if (json.length > MOST_BYTES_A_REQUEST / 3)
+      throw new Refusal('too_large', 'That is too much for one change. Do it in smaller parts.');
     const action: Envelope = JSON.parse(json);
     const { summary, trace } = await this.device.dispatch(action);
     this.sync.nudge();
     const undoable = trace !== undefined && !trace.final && trace.changes.length > 0;
-    return { action, summary, undoable, timed: undoable && trace.changes.some((change) => stampedFields(change, action.at).length > 0) };
-  }
-
-  undo({ action }: Receipt): Promise<Receipt> {
-    return this.dispatch(step('undo', { actionId: action.id }, action.shootId));
-  }
-
-  retime({ action }: Receipt, to: string): Promise<Receipt> {
-    if (toMs(to) > this.now()) return Promise.reject(new Refusal('invalid', 'That time has not come yet.'));
-    return this.dispatch(step('retime', { actionId: action.id, to }, action.shootId));
+    return {
+      action,
+      summary,
+      undoable,
+      timed: undoable && trace.changes.some((change) => stampedFields(change, action.at).length > 0),
+    };
   }
 
   /** "Apply mine again": the same change at its own time, over the values that stand now. */
   async applyAgain({ key, action }: NotApplied): Promise<void> {
-    const again: Envelope = JSON.parse(JSON.stringify({ ...action, id: this.newId() }, (field, value) => (field === 'was' ? undefined : value)));
+    const again: Envelope = JSON.parse(
+      JSON.stringify({ ...action, id: this.newId() }, (field, value) => (field === 'was' ? undefined : value)),
+    );
     await this.device.load([action.shootId ?? WORKSPACE]);
     await this.device.dispatch(again);
     await this.dismiss(key);

@@ -1,7 +1,10 @@
 export * from './api/api';
 export * from './client';
+export type { Receipt } from './history';
 export * from './members/session';
 export * from './members/sign-in';
 export * from './store/store';
 export type { NotApplied, Waiting } from './sync/queue';
+export * from './sync/status';
 export type { Connection } from './sync/sync-loop';
+export * from './wrap/lock-day';

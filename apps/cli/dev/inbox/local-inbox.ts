@@ -18,7 +18,11 @@ interface InboxOptions {
 }
 
 /** Where mail goes without SMTP_URL. It shows sign-in codes, so it has its own loopback port and a secret address. */
-export async function startLocalInbox({ directory, secret, preferredPort }: InboxOptions): Promise<SmtpSink & { url: string }> {
+export async function startLocalInbox({
+  directory,
+  secret,
+  preferredPort,
+}: InboxOptions): Promise<SmtpSink & { url: string }> {
   const newestFirst = async (): Promise<string[]> => (await readdir(directory)).sort().reverse();
   const open = async (id: string): Promise<ParsedMail> => simpleParser(await readFile(join(directory, id)));
   await mkdir(directory, { recursive: true, mode: 0o700 });
@@ -33,16 +37,28 @@ export async function startLocalInbox({ directory, secret, preferredPort }: Inbo
   web.get(`${base}/`, async (_, reply) => {
     const ids = (await newestFirst()).slice(0, MAILS_KEPT);
     for (const id of ids) if (!seen.get(id)?.subject) seen.set(id, listed(id, await open(id)));
-    return reply.type(PAGE).header('refresh', '5').send(listPage(ids.flatMap((id) => seen.get(id) ?? [])));
+    return reply
+      .type(PAGE)
+      .header('refresh', '5')
+      .send(listPage(ids.flatMap((id) => seen.get(id) ?? [])));
   });
-  web.get<{ Params: { id: string } }>(`${mailPath}/`, async ({ params }, reply) => reply.type(PAGE).send(mailPage(params.id, await open(params.id))));
+  web.get<{ Params: { id: string } }>(`${mailPath}/`, async ({ params }, reply) =>
+    reply.type(PAGE).send(mailPage(params.id, await open(params.id))),
+  );
   web.get<{ Params: { id: string; index: string } }>(`${mailPath}/:index`, async ({ params }, reply) => {
     const file = (await open(params.id)).attachments[Number(params.index)];
     if (!file) return reply.callNotFound();
-    return reply.type(file.contentType).header('content-disposition', contentDisposition(file.filename, { type: 'inline' })).send(file.content);
+    return reply
+      .type(file.contentType)
+      .header('content-disposition', contentDisposition(file.filename, { type: 'inline' }))
+      .send(file.content);
   });
   const port = await getPort({ host: '127.0.0.1', port: preferredPort });
   await web.listen({ host: '127.0.0.1', port });
 
-  return { smtpUrl: sink.smtpUrl, url: `http://localhost:${port}${base}/`, close: async () => void (await Promise.all([web.close(), sink.close()])) };
+  return {
+    smtpUrl: sink.smtpUrl,
+    url: `http://localhost:${port}${base}/`,
+    close: async () => void (await Promise.all([web.close(), sink.close()])),
+  };
 }

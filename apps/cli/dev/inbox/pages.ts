@@ -12,15 +12,30 @@ const CSS = `main { max-width: 760px; } iframe { width: 100%; height: 70vh; bord
 .mail { display: block; padding: 10px 0; border-top: 1px solid var(--rule); color: inherit; text-decoration: none; } .mail span { display: block; font-size: 15px; }`;
 
 export function listed(id: string, { to, subject = '', date }: ParsedMail): Listed {
-  return { id, subject, date, to: [to ?? []].flat().map(({ text }) => text).join(', ') };
+  return {
+    id,
+    subject,
+    date,
+    to: [to ?? []]
+      .flat()
+      .map(({ text }) => text)
+      .join(', '),
+  };
 }
 
-const envelopeLine = ({ to, date }: Listed): Content => html`<span class="soft">To ${to} · ${date?.toLocaleString()}</span>`;
+const envelopeLine = ({ to, date }: Listed): Content =>
+  html`<span class="soft">To ${to} · ${date?.toLocaleString()}</span>`;
 
 export function listPage(mails: Listed[]): string {
-  const rows = mails.map((mail) => html`<a class="mail" href="${mail.id}/"><b>${mail.subject}</b>${envelopeLine(mail)}</a>`);
+  const rows = mails.map(
+    (mail) => html`<a class="mail" href="${mail.id}/"><b>${mail.subject}</b>${envelopeLine(mail)}</a>`,
+  );
   const intro = html`<h1>Local inbox</h1><p class="soft">All that Shootday sends lands here, and goes no further until you set SMTP_URL. <a href="./">Refresh</a></p>`;
-  return guestPage({ title: 'Local inbox', css: CSS, body: [intro, rows.length > 0 ? rows : html`<p class="panel">No mail yet.</p>`] });
+  return guestPage({
+    title: 'Local inbox',
+    css: CSS,
+    body: [intro, rows.length > 0 ? rows : html`<p class="panel">No mail yet.</p>`],
+  });
 }
 
 export function mailPage(id: string, mail: ParsedMail): string {

@@ -9,12 +9,18 @@ export interface SmtpSink {
 }
 
 /** A real SMTP server on loopback that hands each mail to `receive`, and passes none on. */
-export async function startSmtpSink(receive: (raw: Buffer) => Promise<unknown>, options: SMTPServerOptions = {}): Promise<SmtpSink> {
+export async function startSmtpSink(
+  receive: (raw: Buffer) => Promise<unknown>,
+  options: SMTPServerOptions = {},
+): Promise<SmtpSink> {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onData: (stream, _, done) => void buffer(stream).then(receive).then(() => done(), done),
+    onData: (stream, _, done) =>
+      void buffer(stream)
+        .then(receive)
+        .then(() => done(), done),
     ...options,
   });
   // A sender that hangs up is no fault of the sink's.

@@ -14,7 +14,11 @@ function checkInTheMorning(shoot: SampleShoot): void {
   const missing = shoot.person('Umar Corrow').id;
   for (const [index, { id, callTime }] of orderedBookings(shoot.day).entries()) {
     if (id === missing || toMs(callTime) > shoot.script.now) continue;
-    shoot.script.play(shoot.script.member('ad'), step('booking.checkIn', { id }, shoot.id), minutesLater(callTime, ((index * 7) % 16) - 12));
+    shoot.script.play(
+      shoot.script.member('ad'),
+      step('booking.checkIn', { id }, shoot.id),
+      minutesLater(callTime, ((index * 7) % 16) - 12),
+    );
   }
 }
 
@@ -26,7 +30,13 @@ function shootTakes(shoot: SampleShoot, label: string, times: string[], approve:
     const cutAt = toIso(toMs(shoot.time(at)) + (34 + index * 7) * SECOND);
     shoot.act('take.roll', { id, shotId: shoot.shot(label).id }, { at });
     shoot.script.play(ad, step('take.cut', { id }, shoot.id), cutAt);
-    shoot.act('take.edit', { id, set: { clips: [`A001C${String(shoot.day.takes.size).padStart(3, '0')}`], ...(index === 0 && { note: 'Boom in frame' }) } });
+    shoot.act('take.edit', {
+      id,
+      set: {
+        clips: [`A001C${String(shoot.day.takes.size).padStart(3, '0')}`],
+        ...(index === 0 && { note: 'Boom in frame' }),
+      },
+    });
     if (index === 0) shoot.act('take.mark', { id, mark: 'no_good' });
     if (approve && index === times.length - 1) shoot.script.play(ad, step('take.approve', { id }, shoot.id), cutAt);
   }
@@ -36,15 +46,30 @@ function shootTakes(shoot: SampleShoot, label: string, times: string[], approve:
 export function commercial(script: Script): { dayOne: SampleShoot; dayTwo: SampleShoot } {
   const where = somewhereAt('11:40', script.now);
   const heading = { title: 'Morning Kite commercial', type: 'production', dayCount: 2 } as const;
-  const dayOne = planFromFiles(script, where, { ...heading, dayNumber: 1, wrap: '18:30' }, [['locations', locations], ['schedule', schedule], ['shots', shots], ['crew', crew]]);
+  const dayOne = planFromFiles(script, where, { ...heading, dayNumber: 1, wrap: '18:30' }, [
+    ['locations', locations],
+    ['schedule', schedule],
+    ['shots', shots],
+    ['crew', crew],
+  ]);
 
   const adults = crew.split('\n').filter((row) => !/,(Background|Cast support),|,Child,/.test(row));
   const secondCrew = adults.join('\n').replaceAll('Kitchen; Basement; Picnic; Golden hour', 'Bedroom; Porch');
   const tomorrow = { ...where, date: daysLater(where.date, 1), shiftMinutes: 0 };
-  const dayTwo = planFromFiles(script, tomorrow, { ...heading, dayNumber: 2, wrap: '17:30' }, [['locations', locations], ['schedule', secondSchedule], ['shots', secondShots], ['crew', secondCrew]]);
+  const dayTwo = planFromFiles(script, tomorrow, { ...heading, dayNumber: 2, wrap: '17:30' }, [
+    ['locations', locations],
+    ['schedule', secondSchedule],
+    ['shots', secondShots],
+    ['crew', secondCrew],
+  ]);
 
   checkInTheMorning(dayOne);
-  for (const [title, at] of [['Crew call', '07:00'], ['Light the kitchen', '07:30'], ['Talent call', '08:40']] as const) dayOne.act('block.start', dayOne.block(title), { at });
+  for (const [title, at] of [
+    ['Crew call', '07:00'],
+    ['Light the kitchen', '07:30'],
+    ['Talent call', '08:40'],
+  ] as const)
+    dayOne.act('block.start', dayOne.block(title), { at });
   dayOne.act('shot.start', dayOne.shot('2A'), { at: '09:25' });
   shootTakes(dayOne, '2A', ['09:41', '09:52', '10:04', '10:15'], true);
   dayOne.act('shot.start', dayOne.shot('2B'), { at: '10:17' });

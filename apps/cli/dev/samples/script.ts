@@ -1,7 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import {
-  type ActionType, type Actor, type ArgsOf, asDay, type Day, emptyTables, minutesLater, type Office, runAction, ScratchWorld, type Step, step, type Tables, toIso,
-  WORKSPACE, instantAt,
+  type ActionType,
+  type Actor,
+  type ArgsOf,
+  asDay,
+  type Day,
+  emptyTables,
+  instantAt,
+  minutesLater,
+  type Office,
+  runAction,
+  ScratchWorld,
+  type Step,
+  step,
+  type Tables,
+  toIso,
+  WORKSPACE,
 } from '@shootday/core';
 import type { SampleAction } from '@shootday/server';
 

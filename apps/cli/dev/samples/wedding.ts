@@ -16,12 +16,17 @@ const SHOTS_DONE = 9;
 /** A wedding at 16:10, in the middle of the family groups. */
 export function wedding(script: Script): SampleShoot {
   const heading = { title: 'Imogen and Theo’s wedding', type: 'event', wrap: '21:00' } as const;
-  const shoot = planFromFiles(script, somewhereAt('16:10', script.now), heading, [['locations', locations], ['schedule', schedule], ['shots', shots]]);
+  const shoot = planFromFiles(script, somewhereAt('16:10', script.now), heading, [
+    ['locations', locations],
+    ['schedule', schedule],
+    ['shots', shots],
+  ]);
   shoot.act('block.edit', { ...shoot.block('Ceremony'), set: { fixed: true } });
 
   const shooterIds = SHOOTERS.map(({ name, email }) => {
     const id = script.office.members.where('email', email)[0]?.id ?? randomUUID();
-    if (!script.office.members.get(id)) script.play(SYSTEM, step('member.add', { id, name, email, role: 'shooter', sample: true }));
+    if (!script.office.members.get(id))
+      script.play(SYSTEM, step('member.add', { id, name, email, role: 'shooter', sample: true }));
     shoot.act('booking.add', { id: randomUUID(), personName: name, email, role: 'Photographer', department: 'Camera' });
     shoot.act('booking.checkIn', shoot.person(name), { at: '12:24' });
     return id;
@@ -31,7 +36,8 @@ export function wedding(script: Script): SampleShoot {
     const shooterId = shooterIds[index % shooterIds.length] ?? '';
     shoot.act('shot.edit', { id, set: { shooterId } });
     const doneAt = minutesLater(shoot.day.blocks.get(blockId)?.plannedStart ?? script.now, 10 * (order + 1));
-    if (index < SHOTS_DONE) script.play({ id: shooterId, role: 'shooter' }, step('shot.finish', { id }, shoot.id), doneAt);
+    if (index < SHOTS_DONE)
+      script.play({ id: shooterId, role: 'shooter' }, step('shot.finish', { id }, shoot.id), doneAt);
   }
   return shoot;
 }

@@ -79,11 +79,17 @@ async function launch(folder: DataFolder, password: string, builtDir: string): P
   };
   const args = [...Object.entries(options).map(([name, value]) => `--${name}=${value}`), '--quiet', '--logappend'];
   // In its own process group, so that Ctrl-C reaches the server first and the database outlives the last request.
-  const guardian = fork(join(builtDir, 'guardian.js'), [binary.path, ...args], { detached: true, stdio: 'ignore', execArgv: [] });
+  const guardian = fork(join(builtDir, 'guardian.js'), [binary.path, ...args], {
+    detached: true,
+    stdio: 'ignore',
+    execArgv: [],
+  });
   const exited = once(guardian, 'exit');
 
   const failed = exited.then(([code]) => {
-    throw new Error(`The database did not start (exit code ${code}). Another Shootday may be using ${folder.root}. Its log is ${log}`);
+    throw new Error(
+      `The database did not start (exit code ${code}). Another Shootday may be using ${folder.root}. Its log is ${log}`,
+    );
   });
   await Promise.race([configure(port, password), failed]);
   folder.write('mongod-port', String(port));
@@ -101,6 +107,9 @@ export async function reachMongod(folder: DataFolder, builtDir = import.meta.dir
   const password = folder.secret('database');
   const port = folder.read('mongod-port');
   // mongod empties its lock file when it stops cleanly.
-  const running = port && folder.read(join('database', 'mongod.lock')) && (await asAdmin(urlOf(port, password), 500, (admin) => admin.command({ ping: 1 })).catch(() => false));
+  const running =
+    port &&
+    folder.read(join('database', 'mongod.lock')) &&
+    (await asAdmin(urlOf(port, password), 500, (admin) => admin.command({ ping: 1 })).catch(() => false));
   return running ? { url: urlOf(port, password), stop: async () => undefined } : launch(folder, password, builtDir);
 }

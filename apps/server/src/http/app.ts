@@ -15,7 +15,10 @@ import { documentApi } from './openapi';
 export function createApp({ logLevel }: ServerOptions): App {
   return Fastify({
     // Addresses hold guests' tokens, so a request is logged by its route alone.
-    logger: { level: logLevel, serializers: { req: (request) => ({ method: request.method, url: request.routeOptions.url }) } },
+    logger: {
+      level: logLevel,
+      serializers: { req: (request) => ({ method: request.method, url: request.routeOptions.url }) },
+    },
     trustProxy: 'loopback, uniquelocal',
     routerOptions: { maxParamLength: 2000 },
     forceCloseConnections: 'idle',
@@ -43,7 +46,11 @@ export async function serveApi(app: App, services: Services, subjects: readonly 
       },
     },
   });
-  await app.register(compress, { globalDecompression: false, encodings: ['br', 'gzip'], brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } } });
+  await app.register(compress, {
+    globalDecompression: false,
+    encodings: ['br', 'gzip'],
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+  });
   await app.register(formbody);
   await app.register(websocket, { options: { maxPayload: 64 * 1024 } });
   await app.register(async (site) => serveApps(site, services));
@@ -55,10 +62,17 @@ export async function serveApi(app: App, services: Services, subjects: readonly 
       reply.header(SERVER_TIME_HEADER, clock()).header('cache-control', 'no-store');
       done(null, payload);
     });
-    api.get('/health', { config: { access: 'public' }, schema: { summary: 'Answers when the server is ready', response: { 200: ServerInfo } } }, async () => {
-      await database.db.command({ ping: 1 });
-      return { product: 'shootday' as const, publicUrl, localMail, samples: samples !== undefined };
-    });
+    api.get(
+      '/health',
+      {
+        config: { access: 'public' },
+        schema: { summary: 'Answers when the server is ready', response: { 200: ServerInfo } },
+      },
+      async () => {
+        await database.db.command({ ping: 1 });
+        return { product: 'shootday' as const, publicUrl, localMail, samples: samples !== undefined };
+      },
+    );
     for (const subject of subjects) subject.routes?.(api, services);
   });
 }

@@ -27,9 +27,11 @@ export function answerErrors(app: App): void {
   app.setErrorHandler<FastifyError | Refusal>((error, request, reply) => {
     const refusal = asRefusal(error);
     if (!refusal) request.log.error({ err: error }, 'request failed');
-    const { code, message, reasons } = refusal ?? new Refusal('unavailable', 'The server could not do that just now. Try again.');
+    const { code, message, reasons } =
+      refusal ?? new Refusal('unavailable', 'The server could not do that just now. Try again.');
     reply.code(REFUSAL_STATUS[code]);
-    if (request.routeOptions.config.page) return sendPage(reply, messagePage(code === 'expired' ? 'This link has expired' : 'That did not work', message));
+    if (request.routeOptions.config.page)
+      return sendPage(reply, messagePage(code === 'expired' ? 'This link has expired' : 'That did not work', message));
     return reply.send({ code, message, reasons } satisfies ErrorReply);
   });
   app.setNotFoundHandler(() => {

@@ -4,14 +4,17 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { App, Services } from '../services';
 
-const jsonSchema = (schema: z.ZodType): object => z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any', target: 'openapi-3.0' });
+const jsonSchema = (schema: z.ZodType): object =>
+  z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any', target: 'openapi-3.0' });
 
 /** Every record, and the `args` of every action that a member may send. */
 function componentSchemas(): Record<string, object> {
   const records = Object.entries(COLLECTIONS).map(([name, { schema }]) => [`record.${name}`, jsonSchema(schema)]);
   const actions = [...ACTIONS.values()].flatMap(({ type, args, allowed }) => {
     const roles = allowed.filter((role) => EVERYONE.includes(role));
-    return roles.length > 0 ? [[`action.${type}`, { ...jsonSchema(args), description: `The args of ${type}. For: ${roles.join(', ')}.` }]] : [];
+    return roles.length > 0
+      ? [[`action.${type}`, { ...jsonSchema(args), description: `The args of ${type}. For: ${roles.join(', ')}.` }]]
+      : [];
   });
   return Object.fromEntries([...records, ...actions]);
 }
@@ -26,12 +29,20 @@ export async function documentApi(app: App, { publicUrl }: Services): Promise<vo
     transform(route) {
       const { schema, url } = jsonSchemaTransform(route);
       const access = route.route.config?.access;
-      return { url, schema: Array.isArray(access) ? { ...schema, security: [{ session: [] }], description: `For: ${access.join(', ')}.` } : schema };
+      return {
+        url,
+        schema: Array.isArray(access)
+          ? { ...schema, security: [{ session: [] }], description: `For: ${access.join(', ')}.` }
+          : schema,
+      };
     },
     transformObject(document) {
       if (!('openapiObject' in document)) return document.swaggerObject;
       const { openapiObject } = document;
-      return { ...openapiObject, components: { ...openapiObject.components, schemas: componentSchemas() } } as typeof openapiObject;
+      return {
+        ...openapiObject,
+        components: { ...openapiObject.components, schemas: componentSchemas() },
+      } as typeof openapiObject;
     },
   });
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());

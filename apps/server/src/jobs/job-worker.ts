@@ -70,8 +70,12 @@ export class JobWorker {
   private async runLeased(job: JobDocument): Promise<void> {
     const { database, clock, log } = this.services;
     const { _id, kind, attempts } = job;
-    const postpone = (delay: number): Promise<unknown> => database.jobs.updateOne({ _id, attempts }, { $set: { dueAt: new Date(clock() + delay) } });
-    const renewal = setInterval(() => postpone(LEASE_MS).catch((err) => log.warn({ err, kind }, 'could not renew a lease')), LEASE_MS / 3);
+    const postpone = (delay: number): Promise<unknown> =>
+      database.jobs.updateOne({ _id, attempts }, { $set: { dueAt: new Date(clock() + delay) } });
+    const renewal = setInterval(
+      () => postpone(LEASE_MS).catch((err) => log.warn({ err, kind }, 'could not renew a lease')),
+      LEASE_MS / 3,
+    );
     try {
       await this.attempt(job);
       await database.jobs.deleteOne({ _id });
@@ -91,9 +95,11 @@ export class JobWorker {
     } catch (err) {
       if (!isFinal(err) && attempts < MOST_ATTEMPTS) throw err;
       this.services.log.warn({ kind, attempts }, 'job given up');
-      await handler?.giveUp?.(payload as never, ledger, err instanceof MailFailure ? err.reason : messageOf(err)).catch((failure) => {
-        if (!isFinal(failure)) throw failure;
-      });
+      await handler
+        ?.giveUp?.(payload as never, ledger, err instanceof MailFailure ? err.reason : messageOf(err))
+        .catch((failure) => {
+          if (!isFinal(failure)) throw failure;
+        });
     }
   }
 }

@@ -26,7 +26,12 @@ export function signGuestLink({ keys }: Pick<Services, 'keys'>, purpose: string,
 }
 
 /** `advice` tells the guest what to do about a link that does not work. The caller checks the generation. */
-export function openGuestLink({ keys, clock }: Pick<Services, 'keys' | 'clock'>, purpose: string, token: string, advice: string): GuestLink {
+export function openGuestLink(
+  { keys, clock }: Pick<Services, 'keys' | 'clock'>,
+  purpose: string,
+  token: string,
+  advice: string,
+): GuestLink {
   const bytes = Buffer.from(token, 'base64url');
   const body = bytes.subarray(0, BODY_BYTES);
   const seal = keys.hash(`guest ${purpose}`, body).subarray(0, SEAL_BYTES);
@@ -35,6 +40,13 @@ export function openGuestLink({ keys, clock }: Pick<Services, 'keys' | 'clock'>,
   }
   const expiresAt = body.readUIntBE(3 * ID_BYTES + 4, 5) * SECOND;
   if (clock() >= expiresAt) throw new Refusal('expired', advice);
-  const id = (index: number): string => body.toString('hex', index * ID_BYTES, (index + 1) * ID_BYTES).replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
-  return { workspaceId: id(0), shootId: id(1), recordId: id(2), generation: body.readUInt32BE(3 * ID_BYTES), expiresAt };
+  const id = (index: number): string =>
+    body.toString('hex', index * ID_BYTES, (index + 1) * ID_BYTES).replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+  return {
+    workspaceId: id(0),
+    shootId: id(1),
+    recordId: id(2),
+    generation: body.readUInt32BE(3 * ID_BYTES),
+    expiresAt,
+  };
 }

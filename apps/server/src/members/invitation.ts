@@ -9,7 +9,12 @@ export function sendInvitation({ mailer, publicUrl }: Services): JobHandler {
       const office = await ledger.office();
       const member = office.members.get(memberId);
       if (!member) return;
-      const content = invitationMail({ member, publicUrl, workspaceName: office.workspace.name, invitedBy: memberName(office, invitedBy) });
+      const content = invitationMail({
+        member,
+        publicUrl,
+        workspaceName: office.workspace.name,
+        invitedBy: memberName(office, invitedBy),
+      });
       await mailer.send({ to: member.email, replyTo: office.members.get(invitedBy)?.email, ...content });
     },
   });

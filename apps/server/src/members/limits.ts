@@ -17,7 +17,10 @@ export async function countUse(database: Database, now: number, limit: Limit, ke
     { upsert: true, returnDocument: 'after' },
   );
   if (counted && counted.used > limit.most) {
-    throw new Refusal('too_many', `${limit.message} Try again in ${Math.ceil((counted.expiresAt.getTime() - now) / MINUTE)} min.`);
+    throw new Refusal(
+      'too_many',
+      `${limit.message} Try again in ${Math.ceil((counted.expiresAt.getTime() - now) / MINUTE)} min.`,
+    );
   }
 }
 

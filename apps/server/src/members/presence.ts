@@ -7,7 +7,9 @@ import { documentId } from '../sync/stored-records';
 const NOTED_EVERY_MS = 45 * SECOND;
 const lastNoted = new LRUCache<string, number>({ max: 50_000 });
 
-function presence({ database }: Services): Collection<{ _id: string; workspaceId: string; memberId: string; lastHeardAt: string }> {
+function presence({
+  database,
+}: Services): Collection<{ _id: string; workspaceId: string; memberId: string; lastHeardAt: string }> {
   return database.db.collection('presence');
 }
 
@@ -23,13 +25,19 @@ export function notePresence(services: Services, { member, ledger: { workspaceId
 }
 
 export async function lastHeard(services: Services, workspaceId: string): Promise<Presence['members']> {
-  return presence(services).find({ workspaceId }).map(({ memberId, lastHeardAt }) => ({ memberId, lastHeardAt })).toArray();
+  return presence(services)
+    .find({ workspaceId })
+    .map(({ memberId, lastHeardAt }) => ({ memberId, lastHeardAt }))
+    .toArray();
 }
 
 export function presenceRoute(app: App, services: Services): void {
   app.get(
     '/presence',
-    { config: { access: EVERYONE }, schema: { summary: 'When each member was last heard from, to the minute', response: { 200: Presence } } },
+    {
+      config: { access: EVERYONE },
+      schema: { summary: 'When each member was last heard from, to the minute', response: { 200: Presence } },
+    },
     async ({ caller }) => ({ members: await lastHeard(services, caller.ledger.workspaceId) }),
   );
 }

@@ -1,4 +1,14 @@
-import { authUserIdOf, DAY, type Member, NOT_INVITED, Refusal, rowsOf, SECOND, type SignedIn, WORKSPACE } from '@shootday/core';
+import {
+  authUserIdOf,
+  DAY,
+  type Member,
+  NOT_INVITED,
+  Refusal,
+  rowsOf,
+  SECOND,
+  type SignedIn,
+  WORKSPACE,
+} from '@shootday/core';
 import { jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import type { Caller, Services } from '../services';
@@ -22,8 +32,13 @@ interface Claims {
 const verified = new LRUCache<string, { keys: Keys; claims: Claims }>({ max: 10_000 });
 const signInAgain = (): Refusal => new Refusal('unauthorized', 'Sign in to continue.');
 
-export async function openSession({ database, ledgers, keys, clock }: Services, { email, onlyWorkspaceId }: Identity): Promise<SignedIn> {
-  const memberships = (await membershipsOf(database, email)).filter(({ workspaceId }) => workspaceId === (onlyWorkspaceId ?? workspaceId));
+export async function openSession(
+  { database, ledgers, keys, clock }: Services,
+  { email, onlyWorkspaceId }: Identity,
+): Promise<SignedIn> {
+  const memberships = (await membershipsOf(database, email)).filter(
+    ({ workspaceId }) => workspaceId === (onlyWorkspaceId ?? workspaceId),
+  );
   const members = await Promise.all(
     memberships.map(async ({ id, workspaceId, role }) => {
       const { workspace } = await (await ledgers.current(workspaceId)).office();
@@ -43,7 +58,10 @@ async function claimsOf({ keys, clock }: Services, token: string): Promise<Claim
   const known = verified.get(token);
   if (known?.keys === keys && known.claims.exp * SECOND > clock()) return known.claims;
   try {
-    const { payload } = await jwtVerify<Claims>(token, keys.for('session'), { algorithms: ['HS256'], currentDate: new Date(clock()) });
+    const { payload } = await jwtVerify<Claims>(token, keys.for('session'), {
+      algorithms: ['HS256'],
+      currentDate: new Date(clock()),
+    });
     verified.set(token, { keys, claims: payload });
     return payload;
   } catch {
@@ -52,15 +70,22 @@ async function claimsOf({ keys, clock }: Services, token: string): Promise<Claim
 }
 
 /** A token names only the person. Membership and role are looked up on every call, so a removal takes effect at once. */
-export async function identify(services: Services, token: string, workspaceId: string | undefined, { cached = false } = {}): Promise<Caller> {
+export async function identify(
+  services: Services,
+  token: string,
+  workspaceId: string | undefined,
+  { cached = false } = {},
+): Promise<Caller> {
   const claims = await claimsOf(services, token);
   const signedInAt = Math.round(claims.iat * SECOND);
   const named = workspaceId ?? claims.workspaceId;
   const notInvited = (): Refusal => new Refusal('not_invited', NOT_INVITED);
-  if (named !== claims.workspaceId && (claims.onlyWorkspaceId || !(await services.ledgers.exists(named)))) throw notInvited();
+  if (named !== claims.workspaceId && (claims.onlyWorkspaceId || !(await services.ledgers.exists(named))))
+    throw notInvited();
 
   const ledger = services.ledgers.of(named);
-  const find = async (): Promise<Member | undefined> => rowsOf((await ledger.scope(WORKSPACE)).tables, 'members').where('authUserId', claims.sub)[0];
+  const find = async (): Promise<Member | undefined> =>
+    rowsOf((await ledger.scope(WORKSPACE)).tables, 'members').where('authUserId', claims.sub)[0];
   const member = (cached && (await find())) || (await ledger.catchUp().then(find));
   if (!member) throw notInvited();
   if (isSignedOut(member, signedInAt)) throw signInAgain();

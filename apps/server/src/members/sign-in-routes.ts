@@ -8,7 +8,8 @@ import { SignIns } from './sign-ins';
 export function signInRoutes(app: App, services: Services): void {
   const signIns = new SignIns(services);
   // The link is in the fragment, which reaches no server log, and only a tap on its page spends it.
-  const signInUrl = (path: 'app' | 'plan', link: string): string => `${services.publicUrl}/${path}/sign-in#link=${link}`;
+  const signInUrl = (path: 'app' | 'plan', link: string): string =>
+    `${services.publicUrl}/${path}/sign-in#link=${link}`;
 
   app.post(
     '/auth/code',
@@ -16,7 +17,10 @@ export function signInRoutes(app: App, services: Services): void {
     async ({ body, log }, reply) => {
       const { code, link } = await signIns.request(body.email);
       try {
-        await services.mailer.send({ to: body.email, ...signInMail(code, signInUrl(body.app === 'planner' ? 'plan' : 'app', link)) });
+        await services.mailer.send({
+          to: body.email,
+          ...signInMail(code, signInUrl(body.app === 'planner' ? 'plan' : 'app', link)),
+        });
       } catch (err) {
         log.error({ err }, 'could not mail a sign-in code');
         throw new Refusal('unavailable', CANNOT_SIGN_IN);
@@ -27,13 +31,27 @@ export function signInRoutes(app: App, services: Services): void {
 
   app.post(
     '/auth/token',
-    { config: { access: 'public' }, schema: { summary: 'Spends a code or link for a session token', body: TokenRequest, response: { 200: SignedIn } } },
+    {
+      config: { access: 'public' },
+      schema: { summary: 'Spends a code or link for a session token', body: TokenRequest, response: { 200: SignedIn } },
+    },
     async ({ body }) => openSession(services, await signIns.spend(body)),
   );
 
   app.post(
     '/auth/phone-link',
-    { config: { access: EVERYONE }, schema: { summary: 'A one-use link that signs you in on your own phone', response: { 200: z.object({ url: z.string() }) } } },
-    async ({ caller }) => ({ url: signInUrl('app', (await signIns.issue({ email: caller.member.email, onlyWorkspaceId: caller.onlyWorkspaceId })).link) }),
+    {
+      config: { access: EVERYONE },
+      schema: {
+        summary: 'A one-use link that signs you in on your own phone',
+        response: { 200: z.object({ url: z.string() }) },
+      },
+    },
+    async ({ caller }) => ({
+      url: signInUrl(
+        'app',
+        (await signIns.issue({ email: caller.member.email, onlyWorkspaceId: caller.onlyWorkspaceId })).link,
+      ),
+    }),
   );
 }

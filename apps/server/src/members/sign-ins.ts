@@ -6,8 +6,18 @@ import type { ServerOptions } from '../services';
 import { countUse, forgetUses, type Limit } from './limits';
 
 // Both count by address, not by network: a whole crew signs in from behind one set's Wi-Fi.
-const SENDS: Limit = { name: 'sign-in sends', most: 8, minutes: 15, message: 'Too many codes were sent to this address.' };
-const TRIES: Limit = { name: 'sign-in tries', most: 8, minutes: 15, message: 'Too many wrong codes. The link in the mail still works.' };
+const SENDS: Limit = {
+  name: 'sign-in sends',
+  most: 8,
+  minutes: 15,
+  message: 'Too many codes were sent to this address.',
+};
+const TRIES: Limit = {
+  name: 'sign-in tries',
+  most: 8,
+  minutes: 15,
+  message: 'Too many wrong codes. The link in the mail still works.',
+};
 
 export interface Identity {
   email: string;
@@ -15,8 +25,14 @@ export interface Identity {
   onlyWorkspaceId?: string;
 }
 
-export async function membershipsOf(database: Database, email: string): Promise<{ id: string; workspaceId: string; role: Role }[]> {
-  const members = await database.records('members').find({ email, removed: { $exists: false } }, { sort: { _id: 1 } }).toArray();
+export async function membershipsOf(
+  database: Database,
+  email: string,
+): Promise<{ id: string; workspaceId: string; role: Role }[]> {
+  const members = await database
+    .records('members')
+    .find({ email, removed: { $exists: false } }, { sort: { _id: 1 } })
+    .toArray();
   if (members.length === 0) throw new Refusal('not_invited', NOT_INVITED);
   return members.map(({ id, workspaceId, role }) => ({ id, workspaceId, role: role as Role }));
 }
@@ -44,9 +60,17 @@ export class SignIns {
   async spend({ email, code, link }: { email?: string; code?: string; link?: string }): Promise<Identity> {
     const { database, clock } = this.options;
     if (link === undefined) await countUse(database, clock(), TRIES, this.hash(email ?? ''));
-    const spent = await this.take('sign-in', link === undefined ? { email, codeHash: this.hash(`${email} ${code}`) } : { linkHash: this.hash(link) });
+    const spent = await this.take(
+      'sign-in',
+      link === undefined ? { email, codeHash: this.hash(`${email} ${code}`) } : { linkHash: this.hash(link) },
+    );
     if (!spent?.email) {
-      throw new Refusal('unauthorized', link === undefined ? 'That code is wrong or has expired.' : 'That link has been used or has expired. Ask for a new code.');
+      throw new Refusal(
+        'unauthorized',
+        link === undefined
+          ? 'That code is wrong or has expired.'
+          : 'That link has been used or has expired. Ask for a new code.',
+      );
     }
     await forgetUses(database, [SENDS, TRIES], this.hash(spent.email));
     return { email: spent.email, onlyWorkspaceId: spent.onlyWorkspaceId };
@@ -63,17 +87,31 @@ export class SignIns {
     }
   }
 
-  private async create(purpose: SignInDocument['purpose'], lifetime: number, identity?: Identity): Promise<{ code: string; link: string }> {
+  private async create(
+    purpose: SignInDocument['purpose'],
+    lifetime: number,
+    identity?: Identity,
+  ): Promise<{ code: string; link: string }> {
     const { database, clock } = this.options;
     const code = String(randomInt(100_000_000)).padStart(8, '0');
     const link = randomBytes(24).toString('base64url');
     await database.signIns.deleteMany({ expiresAt: { $lte: new Date(clock()) } });
-    await database.signIns.insertOne({ purpose, ...identity, codeHash: identity && this.hash(`${identity.email} ${code}`), linkHash: this.hash(link), expiresAt: new Date(clock() + lifetime) });
+    await database.signIns.insertOne({
+      purpose,
+      ...identity,
+      codeHash: identity && this.hash(`${identity.email} ${code}`),
+      linkHash: this.hash(link),
+      expiresAt: new Date(clock() + lifetime),
+    });
     return { code, link };
   }
 
   private take(purpose: SignInDocument['purpose'], proof: Filter<SignInDocument>): Promise<SignInDocument | null> {
-    return this.options.database.signIns.findOneAndDelete({ ...proof, purpose, expiresAt: { $gt: new Date(this.options.clock()) } });
+    return this.options.database.signIns.findOneAndDelete({
+      ...proof,
+      purpose,
+      expiresAt: { $gt: new Date(this.options.clock()) },
+    });
   }
 
   private hash(text: string): string {

@@ -6,9 +6,15 @@ import { openSession } from './sessions';
 import { SignIns } from './sign-ins';
 
 /** Creates a workspace with its owner, and returns its id. */
-export async function createWorkspace(services: Services, { ownerName, email, samples, ...fields }: Omit<NewWorkspace, 'link'>): Promise<string> {
+export async function createWorkspace(
+  services: Services,
+  { ownerName, email, samples, ...fields }: Omit<NewWorkspace, 'link'>,
+): Promise<string> {
   const ledger = services.ledgers.of(randomUUID());
-  const actions = [step('workspace.create', { ...fields, id: ledger.workspaceId }), step('member.add', { id: randomUUID(), name: ownerName, email, role: 'owner' })];
+  const actions = [
+    step('workspace.create', { ...fields, id: ledger.workspaceId }),
+    step('member.add', { id: randomUUID(), name: ownerName, email, role: 'owner' }),
+  ];
   await ledger.perform(SYSTEM, step('batch', { summary: 'Create the workspace', actions }));
   if (samples) await addSamples(services, ledger);
   return ledger.workspaceId;
@@ -17,10 +23,20 @@ export async function createWorkspace(services: Services, { ownerName, email, sa
 export function workspaceRoute(app: App, services: Services): void {
   app.post(
     '/workspaces',
-    { config: { access: 'link' }, schema: { summary: 'Spends a set-up link to create a workspace and sign its owner in', body: NewWorkspace, response: { 200: SignedIn } } },
+    {
+      config: { access: 'link' },
+      schema: {
+        summary: 'Spends a set-up link to create a workspace and sign its owner in',
+        body: NewWorkspace,
+        response: { 200: SignedIn },
+      },
+    },
     async ({ body: { link, ...workspace } }) => {
       await new SignIns(services).spendWorkspaceLink(link);
-      return openSession(services, { email: workspace.email, onlyWorkspaceId: await createWorkspace(services, workspace) });
+      return openSession(services, {
+        email: workspace.email,
+        onlyWorkspaceId: await createWorkspace(services, workspace),
+      });
     },
   );
 }

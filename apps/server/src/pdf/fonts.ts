@@ -7,20 +7,55 @@ interface Typeface {
 
 const TYPEFACES: Typeface[] = [
   { family: 'Noto Sans', bold: true },
-  { family: 'Noto Sans Arabic', bold: true, ranges: [[0x0600, 0x08ff], [0xfb50, 0xfeff]] },
-  { family: 'Noto Sans Hebrew', bold: true, ranges: [[0x0590, 0x05ff], [0xfb1d, 0xfb4f]] },
+  {
+    family: 'Noto Sans Arabic',
+    bold: true,
+    ranges: [
+      [0x0600, 0x08ff],
+      [0xfb50, 0xfeff],
+    ],
+  },
+  {
+    family: 'Noto Sans Hebrew',
+    bold: true,
+    ranges: [
+      [0x0590, 0x05ff],
+      [0xfb1d, 0xfb4f],
+    ],
+  },
   { family: 'Noto Sans Devanagari', bold: true, ranges: [[0x0900, 0x097f]] },
   { family: 'Noto Sans Bengali', ranges: [[0x0980, 0x09ff]] },
   { family: 'Noto Sans Tamil', ranges: [[0x0b80, 0x0bff]] },
   { family: 'Noto Sans Thai', ranges: [[0x0e00, 0x0e7f]] },
-  { family: 'Noto Sans SC', ranges: [[0x2190, 0x27bf], [0x2e80, 0x9fff], [0xf900, 0xfaff], [0xff00, 0xffef]] },
-  { family: 'Noto Sans KR', ranges: [[0x1100, 0x11ff], [0x3130, 0x318f], [0xac00, 0xd7af]] },
+  {
+    family: 'Noto Sans SC',
+    ranges: [
+      [0x2190, 0x27bf],
+      [0x2e80, 0x9fff],
+      [0xf900, 0xfaff],
+      [0xff00, 0xffef],
+    ],
+  },
+  {
+    family: 'Noto Sans KR',
+    ranges: [
+      [0x1100, 0x11ff],
+      [0x3130, 0x318f],
+      [0xac00, 0xd7af],
+    ],
+  },
 ];
 
 /** Each font file, with the package path that the build copies it from. */
 export const FONTS = TYPEFACES.flatMap(({ family, ranges, bold }) =>
   (bold ? ['400Regular', '700Bold'] : ['400Regular']).map((style) => {
     const file = `${family.replaceAll(' ', '')}_${style}.ttf`;
-    return { family, ranges, file, weight: Number.parseInt(style, 10), source: `@expo-google-fonts/${family.toLowerCase().replaceAll(' ', '-')}/${style}/${file}` };
+    return {
+      family,
+      ranges,
+      file,
+      weight: Number.parseInt(style, 10),
+      source: `@expo-google-fonts/${family.toLowerCase().replaceAll(' ', '-')}/${style}/${file}`,
+    };
   }),
 );

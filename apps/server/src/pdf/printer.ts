@@ -11,7 +11,12 @@ export class Printer {
   private readonly pool: Tinypool;
 
   constructor(builtDir: string) {
-    this.pool = new Tinypool({ filename: pathToFileURL(join(builtDir, 'pdf-worker.js')).href, minThreads: 0, maxThreads: 1, idleTimeout: 5 * MINUTE });
+    this.pool = new Tinypool({
+      filename: pathToFileURL(join(builtDir, 'pdf-worker.js')).href,
+      minThreads: 0,
+      maxThreads: 1,
+      idleTimeout: 5 * MINUTE,
+    });
   }
 
   async print(paperwork: Paperwork): Promise<Buffer> {

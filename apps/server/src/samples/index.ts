@@ -7,19 +7,29 @@ export const samples: Subject = {
   routes(app, services) {
     const config = { access: OWNERS };
     async function clear(ledger: Ledger): Promise<void> {
-      const shootIds = await services.database.records('shoots').distinct('id', { workspaceId: ledger.workspaceId, sample: true, removed: { $exists: false } });
+      const shootIds = await services.database
+        .records('shoots')
+        .distinct('id', { workspaceId: ledger.workspaceId, sample: true, removed: { $exists: false } });
       await removeSamples(ledger, shootIds);
     }
 
-    app.post('/samples', { config, schema: { summary: 'Adds the sample shoots afresh, in place of any that are there' } }, async ({ caller }, reply) => {
-      await clear(caller.ledger);
-      await addSamples(services, caller.ledger);
-      return reply.code(204).send();
-    });
+    app.post(
+      '/samples',
+      { config, schema: { summary: 'Adds the sample shoots afresh, in place of any that are there' } },
+      async ({ caller }, reply) => {
+        await clear(caller.ledger);
+        await addSamples(services, caller.ledger);
+        return reply.code(204).send();
+      },
+    );
 
-    app.delete('/samples', { config, schema: { summary: 'Removes the sample shoots and their crew' } }, async ({ caller }, reply) => {
-      await clear(caller.ledger);
-      return reply.code(204).send();
-    });
+    app.delete(
+      '/samples',
+      { config, schema: { summary: 'Removes the sample shoots and their crew' } },
+      async ({ caller }, reply) => {
+        await clear(caller.ledger);
+        return reply.code(204).send();
+      },
+    );
   },
 };

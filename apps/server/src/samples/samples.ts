@@ -1,4 +1,4 @@
-import { type Actor, type Office, Refusal, type Envelope, SYSTEM, step } from '@shootday/core';
+import { type Actor, type Envelope, type Office, Refusal, SYSTEM, step } from '@shootday/core';
 import type { Storage } from '../files/storage';
 import type { Ledger } from '../sync/ledger';
 
@@ -15,16 +15,23 @@ export interface SampleAction extends Envelope {
 /** Sample shoots are ordinary actions, so they are held to every rule. */
 export type Samples = (cast: SampleCast) => Promise<SampleAction[]>;
 
-export async function addSamples({ samples, clock, storage }: { samples?: Samples; clock(): number; storage: Storage }, ledger: Ledger): Promise<void> {
+export async function addSamples(
+  { samples, clock, storage }: { samples?: Samples; clock(): number; storage: Storage },
+  ledger: Ledger,
+): Promise<void> {
   if (!samples) throw new Refusal('not_found', 'This server has no sample shoots.');
   const actions = await samples({ now: clock(), storage, office: await ledger.office() });
   const results = await Promise.all(actions.map(({ actor, ...action }) => ledger.submit(actor, [action])));
   const failed = results.flat().findIndex(({ status }) => status !== 'applied');
-  if (failed >= 0) throw new Error(`The sample action ${actions[failed]?.type} was refused: ${results[failed]?.[0]?.message}`);
+  if (failed >= 0)
+    throw new Error(`The sample action ${actions[failed]?.type} was refused: ${results[failed]?.[0]?.message}`);
 }
 
 export async function removeSamples(ledger: Ledger, shootIds: string[]): Promise<void> {
   const { members } = await ledger.office();
-  const actions = [...shootIds.map((id) => step('shoot.remove', {}, id)), ...members.where('sample', true).map(({ id }) => step('member.remove', { id }))];
+  const actions = [
+    ...shootIds.map((id) => step('shoot.remove', {}, id)),
+    ...members.where('sample', true).map(({ id }) => step('member.remove', { id })),
+  ];
   await ledger.perform(SYSTEM, step('batch', { summary: 'Remove the samples', actions }));
 }

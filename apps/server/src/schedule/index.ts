@@ -19,7 +19,15 @@ export const schedule: Subject = {
   routes(app, { clock }) {
     app.get(
       '/shoots/:id/schedule',
-      { config: { access: EVERYONE }, schema: { summary: 'The projected schedule and the forecast', params: IdParams, querystring: At, response: { 200: Schedule } } },
+      {
+        config: { access: EVERYONE },
+        schema: {
+          summary: 'The projected schedule and the forecast',
+          params: IdParams,
+          querystring: At,
+          response: { 200: Schedule },
+        },
+      },
       async ({ caller, params, query }) => {
         const day = await readableDay(caller, params.id);
         const { projection, forecast } = standing(day, toMs(query.at ?? clock()));

@@ -1,4 +1,16 @@
-import { asDay, groupBy, isShootScope, type LiveMessage, type Member, maySee, type Office, OUTBOX, toMs, type View, viewOf } from '@shootday/core';
+import {
+  asDay,
+  groupBy,
+  isShootScope,
+  type LiveMessage,
+  type Member,
+  maySee,
+  type Office,
+  OUTBOX,
+  toMs,
+  type View,
+  viewOf,
+} from '@shootday/core';
 import type { CachedScope } from './cached-scope';
 import { toDelta } from './delta';
 import { outboxOf } from './group';
@@ -57,7 +69,10 @@ export class Audience {
   }
 
   publish({ epoch, office, ranges, settled }: Commit): void {
-    const settledIn = groupBy(settled.flatMap(({ id, scopes }) => scopes.map((scope) => ({ id, scope }))), ({ scope }) => scope);
+    const settledIn = groupBy(
+      settled.flatMap(({ id, scopes }) => scopes.map((scope) => ({ id, scope }))),
+      ({ scope }) => scope,
+    );
     // Serialised once for all the viewers who share a view and follow the same changes.
     const messages = new Map<string, Buffer>();
     const messageFor = (view: View, visible: Commit['ranges']): Buffer => {
@@ -68,7 +83,9 @@ export class Audience {
           scope,
           toDelta({ epoch, view }, { from, to: version, entries, settled: settledIn.get(scope)?.map(({ id }) => id) }),
         ]);
-        message = Buffer.from(JSON.stringify({ type: 'deltas', deltas: Object.fromEntries(deltas) } satisfies LiveMessage));
+        message = Buffer.from(
+          JSON.stringify({ type: 'deltas', deltas: Object.fromEntries(deltas) } satisfies LiveMessage),
+        );
         messages.set(key, message);
       }
       return message;
@@ -83,7 +100,9 @@ export class Audience {
       }
       const visible = ranges.filter(({ cached }) => viewer.scopes.has(cached.scope) && mayRead(member, office, cached));
       if (visible.length > 0) viewer.send(messageFor(viewer.view, visible));
-      const stale = [...settledIn.keys()].filter((scope) => viewer.scopes.has(scope) && !visible.some(({ cached }) => cached.scope === scope));
+      const stale = [...settledIn.keys()].filter(
+        (scope) => viewer.scopes.has(scope) && !visible.some(({ cached }) => cached.scope === scope),
+      );
       tellStale(viewer, settledIn.has(outboxOf(member.id)) ? [...stale, OUTBOX] : stale);
     }
   }

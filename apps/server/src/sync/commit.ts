@@ -29,17 +29,28 @@ export async function commit(database: Database, group: Group): Promise<boolean>
     for (const [name, entries] of groupBy(group.records.values(), ({ collection }) => collection)) {
       const writes = entries.map((entry) => {
         const document = toDocument(workspaceId, entry);
-        return entry.isNew ? { insertOne: { document } } : { replaceOne: { filter: { _id: document._id, workspaceId }, replacement: document, upsert: true } };
+        return entry.isNew
+          ? { insertOne: { document } }
+          : { replaceOne: { filter: { _id: document._id, workspaceId }, replacement: document, upsert: true } };
       });
       await database.records(name).bulkWrite(writes, { session, ordered: false });
     }
 
-    const jobs = group.jobs.map((job, index) => ({ ...job, _id: documentId(workspaceId, `${version}`, `${index}`), workspaceId, dueAt: new Date(now), attempts: 0 }));
+    const jobs = group.jobs.map((job, index) => ({
+      ...job,
+      _id: documentId(workspaceId, `${version}`, `${index}`),
+      workspaceId,
+      dueAt: new Date(now),
+      attempts: 0,
+    }));
     if (jobs.length > 0) await database.jobs.insertMany(jobs, { session });
   }
 
   try {
-    await session.withTransaction(write, { readConcern: { level: 'snapshot' }, writeConcern: { w: 'majority', journal: true } });
+    await session.withTransaction(write, {
+      readConcern: { level: 'snapshot' },
+      writeConcern: { w: 'majority', journal: true },
+    });
     return true;
   } catch (error) {
     if (error instanceof Overtaken || (error instanceof MongoServerError && error.code === DUPLICATE_KEY)) return false;

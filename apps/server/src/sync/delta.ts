@@ -25,7 +25,14 @@ interface Range {
 }
 
 export function toDelta(lens: Lens, { from, to, entries, settled = [] }: Range): Delta {
-  const delta: Delta = { from: from === undefined ? undefined : cursorAt(lens, from), cursor: cursorAt(lens, to), version: to, records: {}, removed: {}, settled };
+  const delta: Delta = {
+    from: from === undefined ? undefined : cursorAt(lens, from),
+    cursor: cursorAt(lens, to),
+    version: to,
+    records: {},
+    removed: {},
+    settled,
+  };
   for (const { collection, record } of entries) {
     if (!viewIncludes(lens.view, collection)) continue;
     if (!record.removed) {

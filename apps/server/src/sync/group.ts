@@ -1,6 +1,21 @@
 import {
-  type ActionResult, type Actor, type Change, Envelope, EVERYONE, type Job, notAllowed, OUTBOX, type Outcome, Refusal, runAction, SHOOT_LIST, type Trace,
-  toIso, validate, WORKSPACE, type World,
+  type ActionResult,
+  type Actor,
+  type Change,
+  Envelope,
+  EVERYONE,
+  type Job,
+  notAllowed,
+  OUTBOX,
+  type Outcome,
+  Refusal,
+  runAction,
+  SHOOT_LIST,
+  type Trace,
+  toIso,
+  validate,
+  WORKSPACE,
+  type World,
 } from '@shootday/core';
 import type { LogDocument } from '../database/database';
 import type { CachedScope } from './cached-scope';
@@ -42,7 +57,10 @@ function traceJson(trace: Trace): string {
 
 /** A booking's address decides which shoots a shooter's list holds. */
 function altersShootList({ collection, before, after }: Change): boolean {
-  return collection === 'shoots' || (collection === 'bookings' && (before?.email !== after.email || before?.removed !== after.removed));
+  return (
+    collection === 'shoots' ||
+    (collection === 'bookings' && (before?.email !== after.email || before?.removed !== after.removed))
+  );
 }
 
 export const outboxOf = (memberId: string): string => `${OUTBOX}/${memberId}`;
@@ -83,12 +101,20 @@ export class Group {
       if (error instanceof Missing) throw error;
       // One bad action must not fail its group, or block its device's queue.
       if (!(error instanceof Refusal)) this.start.onFault(error);
-      const { code, message } = error instanceof Refusal ? error : new Refusal('invalid', 'The server could not apply this change.');
-      return this.logResult({ id: input.id, status: 'refused', version: 0, code, message }, { type: 'unreadable', actorId: actor.id, scopes: [] });
+      const { code, message } =
+        error instanceof Refusal ? error : new Refusal('invalid', 'The server could not apply this change.');
+      return this.logResult(
+        { id: input.id, status: 'refused', version: 0, code, message },
+        { type: 'unreadable', actorId: actor.id, scopes: [] },
+      );
     }
   }
 
-  private gather(action: Envelope, actor: Actor, { status, refusal, trace, changes, notices, jobs }: Outcome): ActionResult {
+  private gather(
+    action: Envelope,
+    actor: Actor,
+    { status, refusal, trace, changes, notices, jobs }: Outcome,
+  ): ActionResult {
     const scopes = new Set<string>();
     for (const change of changes) {
       const { scope, collection, before, after } = change;
@@ -106,7 +132,10 @@ export class Group {
     const home = action.shootId ?? WORKSPACE;
     const version = this.scopeVersions.get(home) ?? this.start.scopes.get(home)?.version ?? 0;
     const why = refusal && { code: refusal.code, message: refusal.message, reasons: refusal.reasons };
-    return this.logResult({ id: action.id, status, version, ...why }, { type: action.type, actorId: actor.id, scopes: [...scopes], trace: trace && traceJson(trace) });
+    return this.logResult(
+      { id: action.id, status, version, ...why },
+      { type: action.type, actorId: actor.id, scopes: [...scopes], trace: trace && traceJson(trace) },
+    );
   }
 
   private write(entry: Versioned, isNew: boolean): void {
@@ -114,9 +143,19 @@ export class Group {
     this.records.set(key, { ...entry, isNew: this.records.get(key)?.isNew ?? isNew });
   }
 
-  private logResult(result: ActionResult, row: Pick<LogDocument, 'type' | 'actorId' | 'scopes' | 'trace'>): ActionResult {
+  private logResult(
+    result: ActionResult,
+    row: Pick<LogDocument, 'type' | 'actorId' | 'scopes' | 'trace'>,
+  ): ActionResult {
     const { workspaceId, now } = this.start;
-    this.log.set(result.id, { _id: documentId(workspaceId, result.id), workspaceId, version: this.version, receivedAt: new Date(now), result, ...row });
+    this.log.set(result.id, {
+      _id: documentId(workspaceId, result.id),
+      workspaceId,
+      version: this.version,
+      receivedAt: new Date(now),
+      result,
+      ...row,
+    });
     return result;
   }
 

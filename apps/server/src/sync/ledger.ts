@@ -1,6 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import {
-  type ActionResult, type Actor, asDay, asOffice, type Day, groupBy, Id, noSuchShoot, type Office, Refusal, type Step, toIso, WORKSPACE,
+  type ActionResult,
+  type Actor,
+  asDay,
+  asOffice,
+  type Day,
+  groupBy,
+  Id,
+  noSuchShoot,
+  type Office,
+  Refusal,
+  type Step,
+  toIso,
+  WORKSPACE,
 } from '@shootday/core';
 import type { FastifyBaseLogger } from 'fastify';
 import pLimit from 'p-limit';
@@ -56,13 +68,15 @@ export class Ledger {
   async perform(actor: Actor, step: Step, id: string = randomUUID()): Promise<ActionResult> {
     const action = { ...step, id, at: toIso(this.options.clock()) };
     const [result] = await this.submit({ id: actor.id, role: actor.role }, [action]);
-    if (result?.status !== 'applied') throw new Refusal(result?.code ?? 'unavailable', result?.message ?? '', result?.reasons);
+    if (result?.status !== 'applied')
+      throw new Refusal(result?.code ?? 'unavailable', result?.message ?? '', result?.reasons);
     return result;
   }
 
   /** Read what you need from it before the next `await`: a later commit changes it in place. */
   async scope(scope: string): Promise<CachedScope> {
-    const cached = this.scopes.get(scope) ?? (await this.inTurn(() => this.load([scope]).then(() => this.scopes.get(scope))));
+    const cached =
+      this.scopes.get(scope) ?? (await this.inTurn(() => this.load([scope]).then(() => this.scopes.get(scope))));
     if (!cached) throw new Error('A scope was loaded but not cached.');
     this.onUse(cached);
     return cached;
@@ -83,7 +97,8 @@ export class Ledger {
   /** Takes in what other processes have committed, up to `version` if it is known. */
   async catchUp(version?: number): Promise<void> {
     const { workspaceId } = this;
-    const latest = version ?? (await this.options.database.counters.findOne({ _id: workspaceId, workspaceId }))?.version ?? 0;
+    const latest =
+      version ?? (await this.options.database.counters.findOne({ _id: workspaceId, workspaceId }))?.version ?? 0;
     if (latest > this.version) await this.inTurn(() => (latest > this.version ? this.refresh([]) : undefined));
   }
 
@@ -118,22 +133,38 @@ export class Ledger {
     const { database, clock, log, onJobs } = this.options;
     const { workspaceId, scopes } = this;
     const actions = submissions.flatMap((submission) => submission.actions);
-    await this.load([...new Set(actions.map(({ shootId }) => shootId))].flatMap((shootId) => Id.safeParse(shootId).data ?? []));
+    await this.load(
+      [...new Set(actions.map(({ shootId }) => shootId))].flatMap((shootId) => Id.safeParse(shootId).data ?? []),
+    );
 
     // Repeats are rare, so the first try assumes that there are none, and the log's unique key catches one.
     const logged = new Map<string, LogDocument | undefined>();
-    for (let tries = 0; tries < MOST_TRIES; ) {
-      const group = new Group({ workspaceId, scopes, logged, version: this.version, now: clock(), onFault: (err) => log.error({ err }, 'action failed') });
+    for (let tries = 0; tries < MOST_TRIES;) {
+      const group = new Group({
+        workspaceId,
+        scopes,
+        logged,
+        version: this.version,
+        now: clock(),
+        onFault: (err) => log.error({ err }, 'action failed'),
+      });
       try {
         const results = submissions.map((submission) => group.run(submission));
         if (group.log.size === 0 || (await commit(database, group))) {
-          this.advance(group.version, [...group.records.values()], [...group.log.values()].map((row) => ({ id: row.result.id, scopes: row.scopes })));
+          this.advance(
+            group.version,
+            [...group.records.values()],
+            [...group.log.values()].map((row) => ({ id: row.result.id, scopes: row.scopes })),
+          );
           if (group.jobs.length > 0) onJobs();
           return results;
         }
         tries += 1;
         await this.refresh([]);
-        await this.lookUp(logged, actions.map(({ id }) => id));
+        await this.lookUp(
+          logged,
+          actions.map(({ id }) => id),
+        );
       } catch (error) {
         if (!(error instanceof Missing)) throw error;
         await (error.kind === 'scope' ? this.load([error.id]) : this.lookUp(logged, [error.id]));
@@ -145,7 +176,9 @@ export class Ledger {
 
   private async lookUp(logged: Map<string, LogDocument | undefined>, ids: string[]): Promise<void> {
     const { workspaceId } = this;
-    const rows = await this.options.database.log.find({ workspaceId, _id: { $in: ids.map((id) => documentId(workspaceId, id)) } }).toArray();
+    const rows = await this.options.database.log
+      .find({ workspaceId, _id: { $in: ids.map((id) => documentId(workspaceId, id)) } })
+      .toArray();
     for (const id of ids) logged.set(id, undefined);
     for (const row of rows) logged.set(row.result.id, row);
   }
@@ -158,7 +191,11 @@ export class Ledger {
     const whole = [...new Set([WORKSPACE, ...wanted])].filter((scope) => !this.scopes.has(scope));
     const held = [...this.scopes.keys()];
     const since = held.length > 0 || this.audience.size > 0 ? this.version : undefined;
-    const { counter, records, settled } = await readSnapshot(this.options.database, this.workspaceId, { whole, held, since });
+    const { counter, records, settled } = await readSnapshot(this.options.database, this.workspaceId, {
+      whole,
+      held,
+      since,
+    });
 
     const loaded = new Map(whole.map((scope) => [scope, new CachedScope(scope)]));
     for (const entry of records) loaded.get(entry.scope)?.absorb(entry);
@@ -169,7 +206,11 @@ export class Ledger {
     if (!counter || counter.version === this.version) return;
     this.epoch = counter.epoch;
     this.discardDrafts();
-    this.advance(counter.version, records.filter(({ scope }) => !loaded.has(scope)), settled);
+    this.advance(
+      counter.version,
+      records.filter(({ scope }) => !loaded.has(scope)),
+      settled,
+    );
   }
 
   /** Brings the cache to a committed version, and tells the devices that are watching. */

@@ -26,13 +26,18 @@ export class Ledgers {
   of(workspaceId: string): Ledger {
     const ledger: Ledger =
       this.ledgers.get(workspaceId) ??
-      new Ledger(workspaceId, this.options, (scope) => this.recent.set(scope, { ledger }, { size: Math.min(RECORDS_CACHED, scope.size + SCOPE_OVERHEAD) }));
+      new Ledger(workspaceId, this.options, (scope) =>
+        this.recent.set(scope, { ledger }, { size: Math.min(RECORDS_CACHED, scope.size + SCOPE_OVERHEAD) }),
+      );
     this.ledgers.set(workspaceId, ledger);
     return ledger;
   }
 
   async exists(workspaceId: string): Promise<boolean> {
-    return this.ledgers.has(workspaceId) || (await this.options.database.counters.findOne({ _id: workspaceId, workspaceId })) !== null;
+    return (
+      this.ledgers.has(workspaceId) ||
+      (await this.options.database.counters.findOne({ _id: workspaceId, workspaceId })) !== null
+    );
   }
 
   /** A ledger that holds every commit made before this call, by any process. */

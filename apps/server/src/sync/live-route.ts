@@ -1,4 +1,14 @@
-import { HEARTBEAT_MS, Id, isShootScope, type LiveMessage, LiveRequest, OUTBOX, SHOOT_LIST, validate, viewOf } from '@shootday/core';
+import {
+  HEARTBEAT_MS,
+  Id,
+  isShootScope,
+  type LiveMessage,
+  LiveRequest,
+  OUTBOX,
+  SHOOT_LIST,
+  validate,
+  viewOf,
+} from '@shootday/core';
 import pLimit from 'p-limit';
 import { notePresence } from '../members/presence';
 import { identify } from '../members/sessions';
@@ -22,7 +32,9 @@ async function staleScopes({ ledger }: Caller, viewer: Viewer, cursors: LiveRequ
 
 /** The token comes in the socket's first message, since a browser cannot set a header and an address gets logged. */
 export function liveRoute(app: App, services: Services): void {
-  const schema = { summary: 'A WebSocket of changes. Send {token, cursors}; receive deltas, stale scopes and heartbeats.' };
+  const schema = {
+    summary: 'A WebSocket of changes. Send {token, cursors}; receive deltas, stale scopes and heartbeats.',
+  };
   app.get('/live', { websocket: true, config: { access: 'link' }, schema }, (socket) => {
     const inTurn = pLimit(1);
     let caller: Caller | undefined;
@@ -38,8 +50,13 @@ export function liveRoute(app: App, services: Services): void {
         memberId: caller.member.id,
         signedInAt: caller.signedInAt,
         view: viewOf(caller.member.role),
-        scopes: new Set(Object.keys(cursors).filter((scope) => !isShootScope(scope) || Id.safeParse(scope).success).slice(0, MOST_SCOPES)),
-        send: (message) => (socket.bufferedAmount > MOST_BYTES_UNSENT ? close() : socket.send(message, { binary: false })),
+        scopes: new Set(
+          Object.keys(cursors)
+            .filter((scope) => !isShootScope(scope) || Id.safeParse(scope).success)
+            .slice(0, MOST_SCOPES),
+        ),
+        send: (message) =>
+          socket.bufferedAmount > MOST_BYTES_UNSENT ? close() : socket.send(message, { binary: false }),
         close,
       };
       leave?.();

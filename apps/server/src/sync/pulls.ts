@@ -1,5 +1,14 @@
 import { createHash } from 'node:crypto';
-import { type CollectionName, collectionsIn, type Day, type Delta, isShootScope, noSuchShoot, viewIncludes, viewOf } from '@shootday/core';
+import {
+  type CollectionName,
+  collectionsIn,
+  type Day,
+  type Delta,
+  isShootScope,
+  noSuchShoot,
+  viewIncludes,
+  viewOf,
+} from '@shootday/core';
 import type { Filter } from 'mongodb';
 import type { Database, RecordDocument } from '../database/database';
 import type { Caller } from '../services';
@@ -29,17 +38,31 @@ export async function readableDay(caller: Caller, shootId: string): Promise<Day>
 }
 
 /** The workspace or a shoot, from the cache: records and cursor are read in one step. */
-export async function pullScope(database: Database, caller: Caller, scope: string, since: string | undefined): Promise<Delta> {
+export async function pullScope(
+  database: Database,
+  caller: Caller,
+  scope: string,
+  since: string | undefined,
+): Promise<Delta> {
   const cached = await readable(caller, scope);
   const lens = lensOf(caller);
   const to = cached.version;
   const from = versionOf(lens, since, to);
   const delta = toDelta(lens, { from, to, entries: cached.changedSince(from ?? -1) });
   if (from === undefined) {
-    for (const name of collectionsIn(isShootScope(scope) ? 'shoot' : 'workspace')) if (viewIncludes(lens.view, name)) delta.records[name] ??= [];
+    for (const name of collectionsIn(isShootScope(scope) ? 'shoot' : 'workspace'))
+      if (viewIncludes(lens.view, name)) delta.records[name] ??= [];
   } else if (from < to) {
-    const own = { workspaceId: caller.ledger.workspaceId, version: { $gt: from, $lte: to }, actorId: caller.member.id, scopes: scope };
-    delta.settled = await database.log.find(own, { projection: { 'result.id': 1 } }).map(({ result }) => result.id).toArray();
+    const own = {
+      workspaceId: caller.ledger.workspaceId,
+      version: { $gt: from, $lte: to },
+      actorId: caller.member.id,
+      scopes: scope,
+    };
+    delta.settled = await database.log
+      .find(own, { projection: { 'result.id': 1 } })
+      .map(({ result }) => result.id)
+      .toArray();
   }
   return delta;
 }
@@ -53,16 +76,33 @@ interface Feed {
 }
 
 /** Records across scopes, from the database. The cursor is read first, so a record may come twice but is never missed. */
-async function pullFeed(database: Database, { ledger }: Caller, since: string | undefined, { collection, filter, lens, most = 0 }: Feed): Promise<Delta> {
+async function pullFeed(
+  database: Database,
+  { ledger }: Caller,
+  since: string | undefined,
+  { collection, filter, lens, most = 0 }: Feed,
+): Promise<Delta> {
   const to = ledger.version;
   const from = versionOf(lens, since, to);
   const query = { ...filter, workspaceId: ledger.workspaceId, version: { $gt: from ?? 0 } };
-  const documents = await database.records(collection).find(query, { sort: { version: -1 }, limit: from === undefined ? most : 0 }).toArray();
-  return toDelta(lens, { from, to, entries: documents.map((document) => ({ collection, record: toRecord(collection, document) })) });
+  const documents = await database
+    .records(collection)
+    .find(query, { sort: { version: -1 }, limit: from === undefined ? most : 0 })
+    .toArray();
+  return toDelta(lens, {
+    from,
+    to,
+    entries: documents.map((document) => ({ collection, record: toRecord(collection, document) })),
+  });
 }
 
 export function pullOutbox(database: Database, caller: Caller, since: string | undefined): Promise<Delta> {
-  return pullFeed(database, caller, since, { collection: 'notices', filter: { memberId: caller.member.id }, lens: lensOf(caller), most: NOTICES_IN_A_FIRST_PULL });
+  return pullFeed(database, caller, since, {
+    collection: 'notices',
+    filter: { memberId: caller.member.id },
+    lens: lensOf(caller),
+    most: NOTICES_IN_A_FIRST_PULL,
+  });
 }
 
 export async function pullShootList(database: Database, caller: Caller, since: string | undefined): Promise<Delta> {
@@ -76,6 +116,13 @@ export async function pullShootList(database: Database, caller: Caller, since: s
   ]);
   const shootIds = [...new Set(found.flat())].sort();
   // The set of shoots is part of the epoch, so gaining or losing one reloads the list whole.
-  const epoch = createHash('sha256').update([lens.epoch, ...shootIds].join()).digest('hex').slice(0, 12);
-  return pullFeed(database, caller, since, { collection: 'shoots', filter: { shootId: { $in: shootIds } }, lens: { ...lens, epoch } });
+  const epoch = createHash('sha256')
+    .update([lens.epoch, ...shootIds].join())
+    .digest('hex')
+    .slice(0, 12);
+  return pullFeed(database, caller, since, {
+    collection: 'shoots',
+    filter: { shootId: { $in: shootIds } },
+    lens: { ...lens, epoch },
+  });
 }

@@ -1,13 +1,26 @@
-import { ActionResult, EVERYONE, Id, MOST_ACTIONS_A_REQUEST, MOST_BYTES_A_REQUEST, textUpTo, WORKSPACE } from '@shootday/core';
+import {
+  ActionResult,
+  EVERYONE,
+  Id,
+  MOST_ACTIONS_A_REQUEST,
+  MOST_BYTES_A_REQUEST,
+  textUpTo,
+  WORKSPACE,
+} from '@shootday/core';
 import { z } from 'zod';
 import { IdParams } from '../http/params';
 import type { App, Services } from '../services';
 import { pullOutbox, pullScope, pullShootList } from './pulls';
 
-const Since = z.object({ since: textUpTo(100).optional().describe('The cursor of your last pull. Leave it out to get everything.') });
+const Since = z.object({
+  since: textUpTo(100).optional().describe('The cursor of your last pull. Leave it out to get everything.'),
+});
 const Records = z.array(z.looseObject({ id: Id })).describe('See the record.* schemas.');
 const Range = z.object({
-  from: z.string().optional().describe('Your cursor, if it was followed. Without it, the reply is whole and replaces what you hold.'),
+  from: z
+    .string()
+    .optional()
+    .describe('Your cursor, if it was followed. Without it, the reply is whole and replaces what you hold.'),
   cursor: z.string(),
   version: z.int(),
 });
@@ -36,19 +49,32 @@ export function syncRoutes(app: App, { database }: Services): void {
   const config = { access: EVERYONE };
   const pull = { querystring: Since, response: { 200: Pull } };
 
-  app.get('/workspace', { config, schema: { ...pull, summary: 'The workspace, its members and all else that belongs to no shoot' } }, ({ caller, query }) =>
-    pullScope(database, caller, WORKSPACE, query.since),
+  app.get(
+    '/workspace',
+    { config, schema: { ...pull, summary: 'The workspace, its members and all else that belongs to no shoot' } },
+    ({ caller, query }) => pullScope(database, caller, WORKSPACE, query.since),
   );
 
-  app.get('/outbox', { config, schema: { ...pull, summary: 'Your notices' } }, ({ caller, query }) => pullOutbox(database, caller, query.since));
+  app.get('/outbox', { config, schema: { ...pull, summary: 'Your notices' } }, ({ caller, query }) =>
+    pullOutbox(database, caller, query.since),
+  );
 
-  app.get('/shoots/:id', { config, schema: { ...pull, params: IdParams, summary: 'A shoot’s records' } }, ({ caller, params, query }) =>
-    pullScope(database, caller, params.id, query.since),
+  app.get(
+    '/shoots/:id',
+    { config, schema: { ...pull, params: IdParams, summary: 'A shoot’s records' } },
+    ({ caller, params, query }) => pullScope(database, caller, params.id, query.since),
   );
 
   app.get(
     '/shoots',
-    { config, schema: { summary: 'The shoots that you may see', querystring: Since, response: { 200: Range.extend({ shoots: Records, removed: z.array(Id) }) } } },
+    {
+      config,
+      schema: {
+        summary: 'The shoots that you may see',
+        querystring: Since,
+        response: { 200: Range.extend({ shoots: Records, removed: z.array(Id) }) },
+      },
+    },
     async ({ caller, query }) => {
       const { from, cursor, version, records, removed } = await pullShootList(database, caller, query.since);
       return { from, cursor, version, shoots: records.shoots ?? [], removed: removed.shoots ?? [] };
@@ -60,7 +86,11 @@ export function syncRoutes(app: App, { database }: Services): void {
     {
       config,
       bodyLimit: MOST_BYTES_A_REQUEST,
-      schema: { summary: 'Applies actions in order. A repeated id gets its first result.', body: Actions, response: { 200: z.object({ results: z.array(ActionResult) }) } },
+      schema: {
+        summary: 'Applies actions in order. A repeated id gets its first result.',
+        body: Actions,
+        response: { 200: z.object({ results: z.array(ActionResult) }) },
+      },
     },
     async ({ caller, body }) => ({ results: await caller.ledger.submit(caller.member, body.actions) }),
   );

@@ -20,7 +20,10 @@ export function toDocument(workspaceId: string, { scope, record, version }: Vers
     : { _id: documentId(workspaceId, record.id), workspaceId, version, ...record };
 }
 
-export function toRecord(collection: CollectionName, { _id, workspaceId, version, shootId, ...record }: RecordDocument): AnyRecord {
+export function toRecord(
+  collection: CollectionName,
+  { _id, workspaceId, version, shootId, ...record }: RecordDocument,
+): AnyRecord {
   // Outside a shoot's scope, `shootId` is the record's own field.
   return shootId === undefined || COLLECTIONS[collection].scope === 'shoot' ? record : { ...record, shootId };
 }

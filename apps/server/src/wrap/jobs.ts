@@ -28,7 +28,12 @@ export function mailWrapReport({ mailer, storage }: Services): JobHandler {
       const content = await storage.read(report.pdfKey);
       if (!content) throw new Error('A wrap report’s PDF is missing from storage.');
       const mail = wrapMail(office, shoot, report);
-      await mailer.send({ ...mail, to, fromName: office.workspace.name, attachments: [{ filename: fileName(mail.subject, 'pdf'), contentType: PDF, content }] });
+      await mailer.send({
+        ...mail,
+        to,
+        fromName: office.workspace.name,
+        attachments: [{ filename: fileName(mail.subject, 'pdf'), contentType: PDF, content }],
+      });
       await ledger.perform(SYSTEM, step('wrapReport.markSent', { id: reportId, to }, shootId));
     },
   });

@@ -44,6 +44,11 @@ export class Api {
     return this.options.serverUrl + path;
   }
 
+  /** Asks a route for the short-lived address of a file. */
+  async signedUrl(path: string): Promise<string> {
+    return this.url((await this.get<{ url: string }>(path)).url);
+  }
+
   private async call<T>(path: string, options: Options): Promise<T> {
     const sentAt = performance.now();
     try {
@@ -53,7 +58,10 @@ export class Api {
       return response.status === 204 ? (undefined as T) : await response.json<T>();
     } catch (error) {
       // A captive portal or a proxy also answers with error statuses, but never in our words.
-      const reply = error instanceof HTTPError ? ErrorReply.safeParse(await error.response.json().catch(() => undefined)).data : undefined;
+      const reply =
+        error instanceof HTTPError
+          ? ErrorReply.safeParse(await error.response.json().catch(() => undefined)).data
+          : undefined;
       throw reply ? new Refusal(reply.code, reply.message, reply.reasons) : new Refusal('unavailable', NO_CONNECTION);
     }
   }

@@ -25,7 +25,8 @@ export const browserPlatform: Platform = {
   onWake(listener) {
     const stop = new AbortController();
     const wake = (): void => void (document.hidden || listener());
-    for (const event of ['online', 'offline', 'visibilitychange']) addEventListener(event, wake, { signal: stop.signal });
+    for (const event of ['online', 'offline', 'visibilitychange'])
+      addEventListener(event, wake, { signal: stop.signal });
     return () => stop.abort();
   },
 };

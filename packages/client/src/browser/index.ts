@@ -1,2 +1,3 @@
 export * from './browser-platform';
 export * from './indexed-db-store';
+export * from './save-file';

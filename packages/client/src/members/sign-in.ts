@@ -1,4 +1,13 @@
-import { CANNOT_SIGN_IN, CodeRequest, type NewWorkspace, Refusal, type ServerInfo, type SignedIn, TokenRequest, validate } from '@shootday/core';
+import {
+  CANNOT_SIGN_IN,
+  CodeRequest,
+  type NewWorkspace,
+  Refusal,
+  type ServerInfo,
+  type SignedIn,
+  TokenRequest,
+  validate,
+} from '@shootday/core';
 import { Api } from '../api/api';
 import type { Session } from './session';
 
@@ -23,7 +32,10 @@ export async function requestCode(serverUrl: string, email: string, app: 'phone'
   await ask(new Api({ serverUrl }).post('auth/code', validate(CodeRequest, { email, app })));
 }
 
-export async function signIn(serverUrl: string, proof: { email: string; code: string } | { link: string }): Promise<Session> {
+export async function signIn(
+  serverUrl: string,
+  proof: { email: string; code: string } | { link: string },
+): Promise<Session> {
   return openSession(serverUrl, 'auth/token', validate(TokenRequest, proof));
 }
 

@@ -49,9 +49,17 @@ export function AccountProvider({ platform, children }: { platform: Platform; ch
 
   useEffect(() => {
     if (!session) return;
-    const opening = platform.openStore(storeName(session)).then((store) => Client.open({ session, store, randomBytes: platform.randomBytes }));
-    opening.then(setOpened, (error) => setState({ ended: { session, message: `This device’s storage could not be opened. ${messageOf(error)}` } }));
-    return () => void opening.then((open) => open.close(), () => undefined);
+    const opening = platform
+      .openStore(storeName(session))
+      .then((store) => Client.open({ session, store, randomBytes: platform.randomBytes }));
+    opening.then(setOpened, (error) =>
+      setState({ ended: { session, message: `This device’s storage could not be opened. ${messageOf(error)}` } }),
+    );
+    return () =>
+      void opening.then(
+        (open) => open.close(),
+        () => undefined,
+      );
   }, [platform, session]);
 
   useEffect(() => {

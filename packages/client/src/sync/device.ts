@@ -1,4 +1,15 @@
-import { type ActionResult, type Actor, type Delta, type Envelope, isShootScope, type Outcome, rowsOf, SHOOT_LIST, STANDING_SCOPES, WORKSPACE } from '@shootday/core';
+import {
+  type ActionResult,
+  type Actor,
+  type Delta,
+  type Envelope,
+  isShootScope,
+  type Outcome,
+  rowsOf,
+  SHOOT_LIST,
+  STANDING_SCOPES,
+  WORKSPACE,
+} from '@shootday/core';
 import pLimit from 'p-limit';
 import type { Shelves, Store } from '../store/store';
 import { dequeue, dismiss, enqueue, fileResults, homeScope, loadQueue, type Queue } from './queue';
@@ -8,7 +19,8 @@ import { advance, eraseReplica, loadReplica, type Replica, saveDelta, shelvedSco
 /** Replicas that a transaction replaces. `undefined` is a scope that the device does not hold. */
 type Replaced = Map<string, Replica | undefined>;
 
-const keysOf = ({ waiting, notApplied }: Queue): string => [...waiting, { key: '|' }, ...notApplied].map(({ key }) => key).join();
+const keysOf = ({ waiting, notApplied }: Queue): string =>
+  [...waiting, { key: '|' }, ...notApplied].map(({ key }) => key).join();
 
 /** All that a device holds. Each change reaches the disk first and the screen second, one change at a time. */
 export class Device {
@@ -38,7 +50,8 @@ export class Device {
   async load(scopes: readonly string[]): Promise<void> {
     if (scopes.every((scope) => this.replicas.has(scope))) return;
     await this.change(async (shelves, replaced) => {
-      for (const scope of new Set(scopes)) if (!this.replicas.has(scope)) replaced.set(scope, await loadReplica(shelves, scope));
+      for (const scope of new Set(scopes))
+        if (!this.replicas.has(scope)) replaced.set(scope, await loadReplica(shelves, scope));
       return this.queue;
     });
   }
@@ -61,7 +74,9 @@ export class Device {
       const { outcome, target, show } = this.replay.tryOut(action, this.actor);
       if (outcome.refusal) throw outcome.refusal;
       const scopes = [...new Set([action.shootId ?? WORKSPACE, ...outcome.changes.map(({ scope }) => scope)])];
-      const entry = await this.store.transact((shelves) => enqueue(shelves, { action, summary: outcome.summary, scopes, target }));
+      const entry = await this.store.transact((shelves) =>
+        enqueue(shelves, { action, summary: outcome.summary, scopes, target }),
+      );
       this.queue = { ...this.queue, waiting: [...this.queue.waiting, entry] };
       show();
       this.onChange();
@@ -111,7 +126,11 @@ export class Device {
 
   private async eraseUnlisted(shelves: Shelves, replaced: Replaced, delta: Delta, list: Replica): Promise<void> {
     const doubtful = delta.from ? (delta.removed.shoots ?? []) : (await shelvedScopes(shelves)).filter(isShootScope);
-    await this.eraseScopes(shelves, replaced, doubtful.filter((id) => !list.tables.shoots.get(id)));
+    await this.eraseScopes(
+      shelves,
+      replaced,
+      doubtful.filter((id) => !list.tables.shoots.get(id)),
+    );
   }
 
   private async eraseScopes(shelves: Shelves, replaced: Replaced, scopes: readonly string[]): Promise<void> {
@@ -126,7 +145,11 @@ export class Device {
       const replaced: Replaced = new Map();
       const versionOf = (scope: string): number => (replaced.get(scope) ?? this.replicas.get(scope))?.version ?? -1;
       const queue = await this.store.transact(async (shelves) =>
-        dequeue(shelves, await work(shelves, replaced), (entry) => entry.version !== undefined && entry.version <= versionOf(homeScope(entry))),
+        dequeue(
+          shelves,
+          await work(shelves, replaced),
+          (entry) => entry.version !== undefined && entry.version <= versionOf(homeScope(entry)),
+        ),
       );
       if (queue === this.queue && replaced.size === 0) return;
       this.queue = queue;

@@ -68,7 +68,14 @@ export async function fileResults(shelves: Shelves, queue: Queue, results: reado
       waiting.push(applied);
       writes.push(shelves.put(WAITING, key, applied));
     } else {
-      const notApplied = { key, action, summary, status: result.status, code: result.code ?? 'invalid', message: result.message ?? '' };
+      const notApplied = {
+        key,
+        action,
+        summary,
+        status: result.status,
+        code: result.code ?? 'invalid',
+        message: result.message ?? '',
+      };
       refused.push(notApplied);
       writes.push(shelves.delete(WAITING, key), shelves.put(NOT_APPLIED, key, notApplied));
     }

@@ -1,4 +1,15 @@
-import { type Actor, type Envelope, emptyTables, isShootScope, type Outcome, runAction, ScratchWorld, SHOOT_LIST, type Tables, type Trace } from '@shootday/core';
+import {
+  type Actor,
+  type Envelope,
+  emptyTables,
+  isShootScope,
+  type Outcome,
+  runAction,
+  ScratchWorld,
+  SHOOT_LIST,
+  type Tables,
+  type Trace,
+} from '@shootday/core';
 import type { Waiting } from './queue';
 import type { Replica } from './replica';
 

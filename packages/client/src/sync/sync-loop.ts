@@ -39,7 +39,11 @@ export class SyncLoop {
     const { session, device, wanted } = this.options;
     const { token, workspaceId, serverUrl } = session;
     this.live = new LiveSocket(`${serverUrl.replace(/^http/, 'ws')}/live`, connect, {
-      request: () => ({ token, workspaceId, cursors: Object.fromEntries(wanted().map((scope) => [scope, device.replicas.get(scope)?.cursor ?? null])) }),
+      request: () => ({
+        token,
+        workspaceId,
+        cursors: Object.fromEntries(wanted().map((scope) => [scope, device.replicas.get(scope)?.cursor ?? null])),
+      }),
       onMessage: (message) => void this.hear(message),
       onLost: (wasOpen) => this.refreshIn(wasOpen ? Math.random() * SECOND : POLL_MS),
     });

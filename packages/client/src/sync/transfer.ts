@@ -1,4 +1,13 @@
-import { type ActionResult, type AnyRecord, type Delta, type Envelope, isShootScope, MOST_ACTIONS_A_REQUEST, Refusal, SHOOT_LIST } from '@shootday/core';
+import {
+  type ActionResult,
+  type AnyRecord,
+  type Delta,
+  type Envelope,
+  isShootScope,
+  MOST_ACTIONS_A_REQUEST,
+  Refusal,
+  SHOOT_LIST,
+} from '@shootday/core';
 import type { Api } from '../api/api';
 import type { Device } from './device';
 
@@ -45,7 +54,11 @@ async function fetchDelta(api: Api, scope: string, since: string | undefined): P
 }
 
 /** Pulls scopes and stores them together, so that a shot carried between two is never seen in both or neither. */
-export async function pull(api: Api, device: Device, scopes: readonly string[]): Promise<{ gaps: string[]; gone: string[] }> {
+export async function pull(
+  api: Api,
+  device: Device,
+  scopes: readonly string[],
+): Promise<{ gaps: string[]; gone: string[] }> {
   await device.load(scopes);
   const deltas: Record<string, Delta> = {};
   const gone: string[] = [];

@@ -83,7 +83,11 @@ export class ActionRun {
         if (!evenLocked) this.refuseLocked(day);
         return day;
       },
-      run: (step) => this.perform({ ...step, shootId: step.shootId ?? action.shootId, id: `${action.id}/${steps++}`, at: action.at }, actor),
+      run: (step) =>
+        this.perform(
+          { ...step, shootId: step.shootId ?? action.shootId, id: `${action.id}/${steps++}`, at: action.at },
+          actor,
+        ),
       runAs: (author, earlier) => this.perform(earlier, author),
       enqueue: (kind, payload) => {
         this.jobs.push({ kind: kind.name, payload });
@@ -91,7 +95,12 @@ export class ActionRun {
       notify: (memberIds, { replaces, ...content }) => {
         for (const memberId of new Set(memberIds)) {
           if (memberId === actor.id) continue;
-          this.notices.push({ ...content, id: deriveId(memberId, content.kind, replaces ?? action.id), memberId, at: now });
+          this.notices.push({
+            ...content,
+            id: deriveId(memberId, content.kind, replaces ?? action.id),
+            memberId,
+            at: now,
+          });
         }
       },
     };
@@ -103,7 +112,8 @@ export class ActionRun {
       const changes = draft.changes();
       for (const change of changes) checkChange(this.world, change);
       const { shoot, shoots } = draft.editors;
-      if (shoot && changes.some(({ collection }) => collection === 'shoots')) shoots.update(shoot.id, { updatedAt: this.options.now });
+      if (shoot && changes.some(({ collection }) => collection === 'shoots'))
+        shoots.update(shoot.id, { updatedAt: this.options.now });
     }
     const changes = [...this.drafts.values()].flatMap((draft) => draft.changes());
     for (const draft of this.drafts.values()) draft.keep();

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { EVERYONE } from '../members/roles';
-import { Name } from '../records/fields';
+import { Note } from '../records/fields';
 import { count } from '../text';
 import { defineOfficeAction } from './define-action';
 import { Step } from './envelope';
@@ -12,7 +12,7 @@ const MOST_STEPS = 25_000;
 export const batch = defineOfficeAction({
   type: 'batch',
   allowed: [...EVERYONE, 'system'],
-  args: z.object({ summary: Name.optional(), actions: z.array(Step).max(MOST_STEPS, `must be at most ${MOST_STEPS}`) }),
+  args: z.object({ summary: Note.optional(), actions: z.array(Step).max(MOST_STEPS, `must be at most ${MOST_STEPS}`) }),
   describe: (_, { summary, actions }) => summary ?? count(actions.length, 'change'),
   apply(_, { actions }, context) {
     for (const step of actions) {

@@ -5,7 +5,8 @@ import { fieldLabel } from '../text';
 import type { World } from './context';
 import { Refusal } from './refusal';
 
-const idsIn = (value: unknown): string[] => (value === undefined ? [] : Array.isArray(value) ? value : [value as string]);
+const idsIn = (value: unknown): string[] =>
+  value === undefined ? [] : Array.isArray(value) ? value : [value as string];
 
 /** Holds every written record to its collection's rules, so that no action has to remember them. */
 export function checkChange(world: World, { scope, collection, before, after }: Change): void {

@@ -34,15 +34,22 @@ export interface Action<Type extends string = string, Schema extends z.ZodType =
 }
 
 /** An action on one shoot. */
-export function defineAction<const Type extends string, Schema extends z.ZodType>(rules: ActionRules<Type, Schema, DayDraft>): Action<Type, Schema> {
+export function defineAction<const Type extends string, Schema extends z.ZodType>(
+  rules: ActionRules<Type, Schema, DayDraft>,
+): Action<Type, Schema> {
   return { ...rules, scope: 'shoot' };
 }
 
 /** An action on what the workspace keeps apart from its shoots. */
-export function defineOfficeAction<const Type extends string, Schema extends z.ZodType>(rules: ActionRules<Type, Schema, OfficeDraft>): Action<Type, Schema> {
+export function defineOfficeAction<const Type extends string, Schema extends z.ZodType>(
+  rules: ActionRules<Type, Schema, OfficeDraft>,
+): Action<Type, Schema> {
   return { ...rules, scope: 'workspace' };
 }
 
-export const Was = z.record(z.string(), z.unknown()).optional().describe('The values that you saw. Leave it out to skip the conflict check.');
+export const Was = z
+  .record(z.string(), z.unknown())
+  .optional()
+  .describe('The values that you saw. Leave it out to skip the conflict check.');
 export const IdOnly = z.object({ id: Id });
 export const IdAndWas = IdOnly.extend({ was: Was });

@@ -41,7 +41,9 @@ export function defineEdit<const Type extends string, C extends CollectionName, 
     allowed,
     final,
     scope: COLLECTIONS[collection].scope === 'shoot' ? 'shoot' : 'workspace',
-    args: IdAndWas.extend({ set: z.strictObject(Object.fromEntries(settable)) }) as unknown as EditSchema<z.output<Fields>>,
+    args: IdAndWas.extend({ set: z.strictObject(Object.fromEntries(settable)) }) as unknown as EditSchema<
+      z.output<Fields>
+    >,
     describe(state, { id, set }) {
       const name = rules.name(editorOf(state, collection).require(id) as RecordOf<C>);
       return `Edit ${name}: ${Object.keys(set).map(fieldLabel).join(', ').toLowerCase()}`;

@@ -26,7 +26,9 @@ type ArgsByType = { [A in (typeof all)[keyof typeof all] as A['type']]: z.input<
 export type ActionType = keyof ArgsByType;
 export type ArgsOf<Type extends ActionType> = ArgsByType[Type];
 
-export const ACTIONS: ReadonlyMap<string, Action> = new Map(Object.values(all).map((action) => [action.type, action as Action]));
+export const ACTIONS: ReadonlyMap<string, Action> = new Map(
+  Object.values(all).map((action) => [action.type, action as Action]),
+);
 
 /** A step whose arguments the compiler has checked. */
 export function step<Type extends ActionType>(type: Type, args: ArgsOf<Type>, shootId?: string): Step {

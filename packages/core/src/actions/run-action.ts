@@ -39,12 +39,20 @@ export function runAction(world: World, action: Envelope, options: RunOptions): 
     run.perform(action, actor, true);
     const applied = outcome('applied');
     const changes = applied.changes.map(toFieldChange);
-    applied.trace = { actor, at: action.at, summary: applied.summary, changes, final: run.final || undefined, undoWith: run.undoWith };
+    applied.trace = {
+      actor,
+      at: action.at,
+      summary: applied.summary,
+      changes,
+      final: run.final || undefined,
+      undoWith: run.undoWith,
+    };
     return applied;
   } catch (error) {
     run.rollBack();
     if (!(error instanceof Refusal)) throw error;
-    if (!(error instanceof DayLocked) || error.shootId !== action.shootId || options.witness) return outcome('refused', error);
+    if (!(error instanceof DayLocked) || error.shootId !== action.shootId || options.witness)
+      return outcome('refused', error);
     const context = run.context(action, actor);
     hold(context.day(error.shootId, { evenLocked: true }), action, outcome('held').summary, context);
     return outcome('held', new Refusal('locked', HELD_MESSAGE));

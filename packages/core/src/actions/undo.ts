@@ -24,7 +24,12 @@ function stateOf(context: ActionContext, scope: string): DayDraft | OfficeDraft 
 }
 
 /** Replaces values that an action wrote, provided that they still stand. */
-function rewrite(context: ActionContext, change: FieldChange, written: Values, values: (record: AnyRecord) => Values): void {
+function rewrite(
+  context: ActionContext,
+  change: FieldChange,
+  written: Values,
+  values: (record: AnyRecord) => Values,
+): void {
   const editor = editorOf(stateOf(context, change.scope), change.collection);
   const record = editor.getEvenRemoved(change.id) ?? editor.require(change.id);
   refuseConflict(written, pick(record, Object.keys(written)));
@@ -69,7 +74,8 @@ export const undo = defineOfficeAction({
       return;
     }
     // A shoot's own record comes back first and goes last, since its other records are reached through it.
-    const rank = ({ collection, before }: FieldChange): number => (collection !== 'shoots' ? 0 : before && !before.removed ? -1 : 1);
+    const rank = ({ collection, before }: FieldChange): number =>
+      collection !== 'shoots' ? 0 : before && !before.removed ? -1 : 1;
     const ordered = [...changes].sort((a, b) => rank(a) - rank(b));
     const leaving = new Set(ordered.filter((change) => rank(change) === 1).map(({ scope }) => scope));
     for (const change of ordered) reverse(context, change);
@@ -91,7 +97,9 @@ export const retime = defineOfficeAction({
     for (const change of changes) {
       const fields = stampedFields(change, at);
       if (fields.length === 0) continue;
-      rewrite(context, change, pick(change.after, fields), () => Object.fromEntries(fields.map((field) => [field, to])));
+      rewrite(context, change, pick(change.after, fields), () =>
+        Object.fromEntries(fields.map((field) => [field, to])),
+      );
     }
   },
 });

@@ -3,12 +3,15 @@ import { fieldLabel } from '../text';
 import { Refusal } from './refusal';
 
 /** "Planned minutes must be a whole number." Our own messages continue the field's name; zod's follow a colon. */
+export function describeProblem(label: string, message: string): string {
+  return /^[a-z]/.test(message) ? `${label} ${message}.` : `${label}: ${message}.`;
+}
+
 export function describeIssue(issue: z.core.$ZodIssue, label?: string): string {
   const field = issue.path.filter((part) => typeof part === 'string').pop();
   const name = label ?? (field && fieldLabel(field));
   if (issue.code === 'unrecognized_keys') return `${issue.keys.map(fieldLabel).join(', ')} cannot be set.`;
-  if (!name) return `${issue.message}.`;
-  return /^[a-z]/.test(issue.message) ? `${name} ${issue.message}.` : `${name}: ${issue.message}.`;
+  return name ? describeProblem(name, issue.message) : `${issue.message}.`;
 }
 
 export function validate<T>(schema: z.ZodType<T>, input: unknown): T {

@@ -5,7 +5,11 @@ import type { Booking } from './booking';
 
 /** In the order of the crew list. */
 export function orderedBookings(day: Day): Booking[] {
-  return sortBy(day.bookings.all(), (booking) => booking.order, (booking) => booking.id);
+  return sortBy(
+    day.bookings.all(),
+    (booking) => booking.order,
+    (booking) => booking.id,
+  );
 }
 
 /** Everyone booked eats, whether or not they are in yet. */

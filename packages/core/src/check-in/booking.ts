@@ -51,5 +51,7 @@ export const bookings = defineCollection({
   references: { locationId: 'locations', blockIds: 'blocks' },
   plannedTimes: ['callTime', 'makeUpTime', 'onSetTime', 'hardOut'],
   problem: ({ personName, checkedInAt, checkedOutAt }) =>
-    checkedInAt && checkedOutAt && checkedOutAt < checkedInAt ? `${personName} cannot leave before they arrive.` : undefined,
+    checkedInAt && checkedOutAt && checkedOutAt < checkedInAt
+      ? `${personName} cannot leave before they arrive.`
+      : undefined,
 });

@@ -28,7 +28,10 @@ export function recordInView(view: View, name: CollectionName, record: AnyRecord
   const { shooterSees = [], serverOnly } = collectionNamed(name);
   if (view === 'shooter' && shooterSees !== 'all') return pick(record, shooterSees) as AnyRecord;
   if (!serverOnly) return record;
-  return pick(record, Object.keys(record).filter((field) => !serverOnly.includes(field))) as AnyRecord;
+  return pick(
+    record,
+    Object.keys(record).filter((field) => !serverOnly.includes(field)),
+  ) as AnyRecord;
 }
 
 export function membersWith(office: Office, roles: readonly ActorRole[]): Member[] {

@@ -17,7 +17,8 @@ function requireAnOwner(office: Office): void {
 }
 
 function admit(office: OfficeDraft, member: Omit<Member, 'authUserId'>): void {
-  if (office.members.where('email', member.email).length > 0) throw new Refusal('exists', `${member.email} is already a member.`);
+  if (office.members.where('email', member.email).length > 0)
+    throw new Refusal('exists', `${member.email} is already a member.`);
   office.members.add({ ...member, authUserId: authUserIdOf(member.email) });
 }
 
@@ -66,7 +67,8 @@ export const inviteMemberAgain = defineOfficeAction({
   final: true,
   args: IdOnly,
   describe: (office, { id }) => `Invite ${office.members.require(id).name} again`,
-  apply: (office, { id }, { actor, enqueue }) => enqueue(invitationJob, { memberId: office.members.require(id).id, invitedBy: actor.id }),
+  apply: (office, { id }, { actor, enqueue }) =>
+    enqueue(invitationJob, { memberId: office.members.require(id).id, invitedBy: actor.id }),
 });
 
 export const editMember = defineEdit({

@@ -17,7 +17,12 @@ export const PRODUCERS: readonly ActorRole[] = [...OWNERS, 'producer'];
 export const STAFF: readonly ActorRole[] = [...PRODUCERS, 'ad'];
 export const EVERYONE: readonly ActorRole[] = ROLES;
 
-export const ROLE_LABELS: Record<Role, string> = { owner: 'Owner', producer: 'Producer', ad: 'Assistant director', shooter: 'Shooter' };
+export const ROLE_LABELS: Record<Role, string> = {
+  owner: 'Owner',
+  producer: 'Producer',
+  ad: 'Assistant director',
+  shooter: 'Shooter',
+};
 
 export const ROLE_POWERS: Record<Role, string> = {
   owner: 'Everything, including members and settings',

@@ -7,10 +7,15 @@ export const NOT_INVITED = 'You need an invitation from your workspace owner.';
 export const CANNOT_SIGN_IN = "Can't sign in right now, retry";
 export const SIGN_IN_MINUTES = 15;
 
-export const SignInCode = textUpTo(20).overwrite((code) => code.replace(/[\s-]/g, '')).regex(/^\d{8}$/, 'must be the 8 digits from the mail');
+export const SignInCode = textUpTo(20)
+  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .regex(/^\d{8}$/, 'must be the 8 digits from the mail');
 const LinkToken = textUpTo(200);
 
-export const CodeRequest = z.object({ email: Email, app: oneOf(['phone', 'planner']).optional().describe('Which app the mailed link opens.') });
+export const CodeRequest = z.object({
+  email: Email,
+  app: oneOf(['phone', 'planner']).optional().describe('Which app the mailed link opens.'),
+});
 
 export const TokenRequest = z
   .object({ email: Email.optional(), code: SignInCode.optional(), link: LinkToken.optional() })
@@ -23,7 +28,12 @@ export const SignedIn = z.object({
 });
 export type SignedIn = z.infer<typeof SignedIn>;
 
-export const NewWorkspace = WorkspaceFields.extend({ link: LinkToken, ownerName: Name, email: Email, samples: Flag.optional() });
+export const NewWorkspace = WorkspaceFields.extend({
+  link: LinkToken,
+  ownerName: Name,
+  email: Email,
+  samples: Flag.optional(),
+});
 export type NewWorkspace = z.infer<typeof NewWorkspace>;
 
 export const ServerInfo = z.object({
@@ -35,4 +45,5 @@ export const ServerInfo = z.object({
 });
 export type ServerInfo = z.infer<typeof ServerInfo>;
 
-export const LOCAL_MAIL_NOTE = 'Mail is not leaving the computer that runs Shootday. It goes to the local inbox, whose link was printed at start.';
+export const LOCAL_MAIL_NOTE =
+  'Mail is not leaving the computer that runs Shootday. It goes to the local inbox, whose link was printed at start.';

@@ -15,4 +15,9 @@ export const WorkspaceFields = z.object({
 export const Workspace = WorkspaceFields.extend(recordFields);
 export type Workspace = z.infer<typeof Workspace>;
 
-export const workspaces = defineCollection({ scope: 'workspace', noun: 'workspace', schema: Workspace, shooterSees: ['id', 'name', 'timeZone'] });
+export const workspaces = defineCollection({
+  scope: 'workspace',
+  noun: 'workspace',
+  schema: Workspace,
+  shooterSees: ['id', 'name', 'timeZone'],
+});

@@ -5,7 +5,15 @@ import { Id, Instant, Name, oneOf, recordFields, ShortText } from '../records/fi
 export const Notice = z.object({
   ...recordFields,
   memberId: Id,
-  kind: oneOf(['budget_change_pending', 'budget_change_decided', 'callsheet_confirmed', 'callsheet_problem', 'change_held', 'release_problem', 'shot_reassigned']),
+  kind: oneOf([
+    'budget_change_pending',
+    'budget_change_decided',
+    'callsheet_confirmed',
+    'callsheet_problem',
+    'change_held',
+    'release_problem',
+    'shot_reassigned',
+  ]),
   title: Name,
   body: ShortText,
   shootId: Id,

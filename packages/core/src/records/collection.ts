@@ -20,6 +20,8 @@ export interface Collection<R extends StoredRecord, S extends ScopeKind = ScopeK
   problem?(record: R): string | undefined;
 }
 
-export function defineCollection<R extends StoredRecord, S extends ScopeKind>(collection: Collection<R, S>): Collection<R, S> {
+export function defineCollection<R extends StoredRecord, S extends ScopeKind>(
+  collection: Collection<R, S>,
+): Collection<R, S> {
   return collection;
 }

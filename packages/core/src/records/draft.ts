@@ -1,12 +1,20 @@
-import { Refusal } from '../actions/refusal';
 import type { Workspace } from '../members/workspace';
 import type { Shoot } from '../shoots/shoot';
-import { type AnyRecord, COLLECTION_NAMES, type CollectionIn, type CollectionName, collectionNamed, type RecordOf } from './collections';
+import {
+  type AnyRecord,
+  COLLECTION_NAMES,
+  type CollectionIn,
+  type CollectionName,
+  collectionNamed,
+  type RecordOf,
+} from './collections';
 import { Editor } from './editor';
 import type { Tables } from './scopes';
 
 export type DayDraft = { readonly shoot: Shoot } & { readonly [C in CollectionIn<'shoot'>]: Editor<RecordOf<C>> };
-export type OfficeDraft = { readonly workspace: Workspace } & { readonly [C in CollectionIn<'workspace'>]: Editor<RecordOf<C>> };
+export type OfficeDraft = { readonly workspace: Workspace } & {
+  readonly [C in CollectionIn<'workspace'>]: Editor<RecordOf<C>>;
+};
 
 export function editorOf(state: DayDraft | OfficeDraft, name: CollectionName): Editor<AnyRecord> {
   return (state as unknown as Record<CollectionName, Editor<AnyRecord>>)[name];
@@ -40,7 +48,11 @@ export class Draft {
       },
     };
     for (const name of COLLECTION_NAMES) {
-      editors[name] = new Editor<AnyRecord>(collectionNamed(name).noun, () => tables[name], (record, before) => this.write(name, record, before));
+      editors[name] = new Editor<AnyRecord>(
+        collectionNamed(name).noun,
+        () => tables[name],
+        (record, before) => this.write(name, record, before),
+      );
     }
     this.tables = tables;
     this.editors = editors as unknown as DayDraft & OfficeDraft;

@@ -21,7 +21,10 @@ export function textUpTo(length: number): z.ZodString {
 }
 
 export function wholeNumber(least: number, most: number): z.ZodInt {
-  return z.int(expecting('must be a whole number')).min(least, `must be at least ${least}`).max(most, `must be at most ${most}`);
+  return z
+    .int(expecting('must be a whole number'))
+    .min(least, `must be at least ${least}`)
+    .max(most, `must be at most ${most}`);
 }
 
 export function numberBetween(least: number, most: number): z.ZodNumber {
@@ -40,9 +43,13 @@ export const Flag = z.boolean(expecting('must be true or false'));
 export const Minutes = wholeNumber(0, 1440);
 export const Order = wholeNumber(0, 1_000_000);
 export const Phone = textUpTo(60);
-export const Email = textUpTo(254).toLowerCase().regex(z.regexes.email, 'must be an email address, such as name@example.com');
+export const Email = textUpTo(254)
+  .toLowerCase()
+  .regex(z.regexes.email, 'must be an email address, such as name@example.com');
 export const TimeZone = Name.refine(isTimeZone, 'must be a time zone, such as America/Los_Angeles');
-export const Currency = textUpTo(3).toUpperCase().regex(/^[A-Z]{3}$/, 'must be a currency code, such as USD');
+export const Currency = textUpTo(3)
+  .toUpperCase()
+  .regex(/^[A-Z]{3}$/, 'must be a currency code, such as USD');
 
 /** An amount in the currency's smallest unit. */
 export const Money = wholeNumber(-1e13, 1e13);

@@ -7,3 +7,4 @@ export * from './ids';
 export * from './lists';
 export * from './scopes';
 export * from './table';
+export * from './typed';

@@ -23,7 +23,9 @@ export function emptyTables(): Tables {
 export type Day = { readonly shoot: Shoot } & { readonly [C in CollectionIn<'shoot'>]: Rows<RecordOf<C>> };
 
 /** The production office: what a workspace keeps apart from any shoot. */
-export type Office = { readonly workspace: Workspace } & { readonly [C in CollectionIn<'workspace'>]: Rows<RecordOf<C>> };
+export type Office = { readonly workspace: Workspace } & {
+  readonly [C in CollectionIn<'workspace'>]: Rows<RecordOf<C>>;
+};
 
 export function rowsOf<C extends CollectionName>(tables: Tables, name: C): Rows<RecordOf<C>> {
   return tables[name] as unknown as Rows<RecordOf<C>>;

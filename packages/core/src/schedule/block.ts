@@ -1,6 +1,18 @@
 import { z } from 'zod';
 import { defineCollection } from '../records/collection';
-import { Flag, Id, Instant, Minutes, Name, Note, Order, oneOf, recordFields, textUpTo, wholeNumber } from '../records/fields';
+import {
+  Flag,
+  Id,
+  Instant,
+  Minutes,
+  Name,
+  Note,
+  Order,
+  oneOf,
+  recordFields,
+  textUpTo,
+  wholeNumber,
+} from '../records/fields';
 
 export const WORK_BLOCK_TYPES = ['crew_call', 'setup', 'talent_call', 'scene', 'lunch', 'travel'] as const;
 
@@ -75,5 +87,7 @@ export const blocks = defineCollection({
   plannedTimes: ['plannedStart', 'mustEndBy', 'originalStart'],
   shooterSees: 'all',
   problem: (block) =>
-    block.actualStart && block.actualEnd && block.actualEnd < block.actualStart ? `${blockTitle(block)} cannot end before it starts.` : undefined,
+    block.actualStart && block.actualEnd && block.actualEnd < block.actualStart
+      ? `${blockTitle(block)} cannot end before it starts.`
+      : undefined,
 });

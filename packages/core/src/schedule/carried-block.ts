@@ -10,7 +10,15 @@ export function carriedBlock(day: DayDraft): Block {
   const id = deriveId(day.shoot.id, 'carried over');
   return (
     day.blocks.get(id) ??
-    day.blocks.put({ id, type: 'scene', sceneLabel: 'Carried over', holdsCarried: true, plannedMinutes: 0, extraMinutes: 0, ...nextFreeSlot(day) })
+    day.blocks.put({
+      id,
+      type: 'scene',
+      sceneLabel: 'Carried over',
+      holdsCarried: true,
+      plannedMinutes: 0,
+      extraMinutes: 0,
+      ...nextFreeSlot(day),
+    })
   );
 }
 

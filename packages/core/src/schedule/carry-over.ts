@@ -6,8 +6,8 @@ import { deriveId } from '../records/ids';
 import { carriedBlock, fitCarriedBlock } from './carried-block';
 import { loseShot } from './progress';
 import { shotsOf } from './running-order';
-import { alreadySettled, isUnfinished, planOf } from './shot';
 import { rememberShooter } from './shooters';
+import { alreadySettled, isUnfinished, planOf } from './shot';
 
 export const carryOverShot = defineAction({
   type: 'shot.carryOver',

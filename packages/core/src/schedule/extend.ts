@@ -7,7 +7,9 @@ import { effectiveMinutes } from './projection';
 import { allowedMinutes } from './shot-clock';
 
 // Neither names a `was`: two extensions of five minutes make ten.
-const Extension = IdOnly.extend({ minutes: wholeNumber(-1440, 1440).refine((minutes) => minutes !== 0, 'must not be 0') });
+const Extension = IdOnly.extend({
+  minutes: wholeNumber(-1440, 1440).refine((minutes) => minutes !== 0, 'must not be 0'),
+});
 
 function describeExtension(name: string, minutes: number): string {
   return `${minutes > 0 ? 'Extend' : 'Trim'} ${name} by ${Math.abs(minutes)} min`;

@@ -7,4 +7,5 @@ export * from './projection';
 export * from './running-order';
 export * from './shot';
 export * from './shot-clock';
+export * from './shot-labels';
 export * from './standing';

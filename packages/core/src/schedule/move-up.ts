@@ -31,5 +31,6 @@ export function moveUp(day: DayDraft, block: Block, displaced: readonly Block[])
 
   placeBefore(day.blocks, workBlocks(day), block, first.id);
   retime(block, first.plannedStart);
-  for (const other of displaced) if (!other.fixed) retime(other, minutesLater(other.plannedStart, block.plannedMinutes));
+  for (const other of displaced)
+    if (!other.fixed) retime(other, minutesLater(other.plannedStart, block.plannedMinutes));
 }

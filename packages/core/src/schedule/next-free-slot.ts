@@ -10,5 +10,8 @@ export function nextFreeSlot(day: Day): Pick<Block, 'order' | 'plannedStart'> {
   const last = workBlocks(day).pop();
   if (last) return { order: last.order + 1, plannedStart: minutesLater(last.plannedStart, last.plannedMinutes) };
   const { date, timeZone, wrapTime } = day.shoot;
-  return { order: 0, plannedStart: laterOf(minutesLater(wrapTime, -USUAL_DAY_MINUTES), instantAt(date, '00:00', timeZone)) };
+  return {
+    order: 0,
+    plannedStart: laterOf(minutesLater(wrapTime, -USUAL_DAY_MINUTES), instantAt(date, '00:00', timeZone)),
+  };
 }

@@ -9,7 +9,10 @@ export interface Contact {
 
 /** A block with no location is at the main one. A travel block with none is on the road. */
 export function placeOf(day: Day, block: Block): Location | undefined {
-  return day.locations.get(block.locationId) ?? (block.type === 'travel' ? undefined : day.locations.get(day.shoot.mainLocationId));
+  return (
+    day.locations.get(block.locationId) ??
+    (block.type === 'travel' ? undefined : day.locations.get(day.shoot.mainLocationId))
+  );
 }
 
 /** A travel block never shows the main location's contact, even when it travels there. */

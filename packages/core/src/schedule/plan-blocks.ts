@@ -7,7 +7,8 @@ import { BlockFields, blockTitle } from './block';
 import { nextFreeSlot } from './next-free-slot';
 import { placeBefore, workBlocks } from './running-order';
 
-const wrapIsFixed = (): Refusal => new Refusal('blocked', 'Wrap is always last, at the shoot’s wrap time. Change that time instead.');
+const wrapIsFixed = (): Refusal =>
+  new Refusal('blocked', 'Wrap is always last, at the shoot’s wrap time. Change that time instead.');
 
 export const addBlock = defineAction({
   type: 'block.add',
@@ -19,7 +20,8 @@ export const addBlock = defineAction({
     const { type = 'scene', plannedMinutes = 30, plannedStart = free.plannedStart, order = free.order } = fields;
     const later = workBlocks(day).find((other) => other.plannedStart > plannedStart);
     const block = day.blocks.add({ ...fields, type, plannedMinutes, plannedStart, order, extraMinutes: 0 });
-    if (later && fields.order === undefined && fields.plannedStart) placeBefore(day.blocks, workBlocks(day), block, later.id);
+    if (later && fields.order === undefined && fields.plannedStart)
+      placeBefore(day.blocks, workBlocks(day), block, later.id);
   },
 });
 
@@ -31,7 +33,8 @@ export const editBlock = defineEdit({
   name: blockTitle,
   follow(_, { before, after }) {
     if (before.type !== 'wrap') return;
-    if (after.type !== 'wrap' || after.plannedStart !== before.plannedStart || after.plannedMinutes !== 0) throw wrapIsFixed();
+    if (after.type !== 'wrap' || after.plannedStart !== before.plannedStart || after.plannedMinutes !== 0)
+      throw wrapIsFixed();
   },
 });
 

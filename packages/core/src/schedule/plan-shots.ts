@@ -9,7 +9,9 @@ import { placeBefore, shotsOf } from './running-order';
 import { rememberShooter } from './shooters';
 import { type Shot, ShotFields, USUAL_SHOT_MINUTES } from './shot';
 
-const OnSet = Flag.optional().describe('It happens on set, so the block’s length follows. The default is whether the shoot is live.');
+const OnSet = Flag.optional().describe(
+  'It happens on set, so the block’s length follows. The default is whether the shoot is live.',
+);
 
 function settle(day: DayDraft, shot: Shot): void {
   if (day.blocks.get(shot.blockId)?.type === 'wrap') throw new Refusal('invalid', 'Block: wrap cannot hold shots.');
@@ -20,7 +22,8 @@ function settle(day: DayDraft, shot: Shot): void {
 /** Work that arrives or leaves on set changes its block's length, unless shooters work side by side. */
 function makeRoom(day: DayDraft, blockId: string, minutes: number): void {
   const { extraMinutes, holdsCarried } = day.blocks.require(blockId);
-  if (day.shoot.type === 'production' && !holdsCarried) day.blocks.update(blockId, { extraMinutes: extraMinutes + minutes });
+  if (day.shoot.type === 'production' && !holdsCarried)
+    day.blocks.update(blockId, { extraMinutes: extraMinutes + minutes });
 }
 
 export const addShot = defineAction({
@@ -30,11 +33,26 @@ export const addShot = defineAction({
   describe: (_, { label }) => `Add shot ${label}`,
   apply(day, { onSet = day.shoot.status === 'live', ...fields }, { actor }) {
     const byShooter = actor.role === 'shooter';
-    const { plannedMinutes = USUAL_SHOT_MINUTES, mustGet = false, shooterId = byShooter ? actor.id : undefined } = fields;
+    const {
+      plannedMinutes = USUAL_SHOT_MINUTES,
+      mustGet = false,
+      shooterId = byShooter ? actor.id : undefined,
+    } = fields;
     if (byShooter && (day.shoot.type !== 'event' || shooterId !== actor.id)) throw notAllowed();
 
-    const order = fields.order ?? day.shots.where('blockId', fields.blockId).reduce((next, shot) => Math.max(next, shot.order + 1), 0);
-    const shot = day.shots.add({ ...fields, order, plannedMinutes, mustGet, shooterId, status: 'todo', extraMinutes: 0, addedOnSet: onSet || undefined });
+    const order =
+      fields.order ??
+      day.shots.where('blockId', fields.blockId).reduce((next, shot) => Math.max(next, shot.order + 1), 0);
+    const shot = day.shots.add({
+      ...fields,
+      order,
+      plannedMinutes,
+      mustGet,
+      shooterId,
+      status: 'todo',
+      extraMinutes: 0,
+      addedOnSet: onSet || undefined,
+    });
     if (onSet) makeRoom(day, shot.blockId, plannedMinutes);
     settle(day, shot);
   },

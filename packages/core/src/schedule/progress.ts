@@ -17,7 +17,10 @@ export function stopShot(day: DayDraft, shot: Shot, at: string, fields: Partial<
     if (take.shotId === shot.id && take.rolledAt <= at) day.takes.update(take.id, { cutAt: at, cutEstimated: true });
   }
   const { clockStartedAt, clockStoppedAt } = shot;
-  day.shots.update(shot.id, { clockStoppedAt: clockStoppedAt ?? (clockStartedAt && laterOf(at, clockStartedAt)), ...fields });
+  day.shots.update(shot.id, {
+    clockStoppedAt: clockStoppedAt ?? (clockStartedAt && laterOf(at, clockStartedAt)),
+    ...fields,
+  });
 }
 
 export function completeShot(day: DayDraft, shot: Shot, { at, actor }: ActionContext): void {
@@ -45,7 +48,8 @@ export function openBlock(day: DayDraft, block: Block, at: string): void {
   const [overtakenAt] = workBlocks(day)
     .flatMap(({ id, actualStart }) => (id !== block.id && actualStart && actualStart > at ? [actualStart] : []))
     .sort();
-  if (!overtakenAt && !block.actualEnd && day.shoot.type === 'production') moveUp(day, block, blocksJumped(day, block.id));
+  if (!overtakenAt && !block.actualEnd && day.shoot.type === 'production')
+    moveUp(day, block, blocksJumped(day, block.id));
 
   const blocks = workBlocks(day);
   const position = blocks.findIndex(({ id }) => id === block.id);
@@ -58,7 +62,11 @@ export function openBlock(day: DayDraft, block: Block, at: string): void {
 
   const endedLater = block.actualEnd && block.actualEnd > at ? block.actualEnd : undefined;
   const actualEnd = endedLater ?? overtakenAt;
-  day.blocks.update(block.id, { actualStart: block.actualStart ?? at, actualEnd, endInferred: endedLater ? block.endInferred : undefined });
+  day.blocks.update(block.id, {
+    actualStart: block.actualStart ?? at,
+    actualEnd,
+    endInferred: endedLater ? block.endInferred : undefined,
+  });
 }
 
 /** Starts a shot's clock, and with it the shot's block. A pickup never restarts a block that has ended. */
@@ -69,7 +77,10 @@ export function openShot(day: DayDraft, shot: Shot, at: string): void {
   if (shot.status !== 'todo') return;
 
   const others = day.shoot.type === 'production' ? day.shots.where('status', 'rolling') : [];
-  const [overtaker] = sortBy(others.filter(({ clockStartedAt = at }) => clockStartedAt > at), ({ clockStartedAt = at }) => clockStartedAt);
+  const [overtaker] = sortBy(
+    others.filter(({ clockStartedAt = at }) => clockStartedAt > at),
+    ({ clockStartedAt = at }) => clockStartedAt,
+  );
   if (!overtaker) for (const other of others) stopShot(day, other, at, { status: 'todo' });
   day.shots.update(shot.id, {
     status: overtaker ? 'todo' : 'rolling',

@@ -31,7 +31,10 @@ export function effectiveMinutes(day: Day, block: Block): number {
 }
 
 /** Lays the blocks end to end. `place` is told when the block before ended, if there is one. */
-export function chainBlocks(day: Day, place: (block: Block, previousEnd: number | undefined) => Pick<Slot, 'start' | 'end'>): Timing {
+export function chainBlocks(
+  day: Day,
+  place: (block: Block, previousEnd: number | undefined) => Pick<Slot, 'start' | 'end'>,
+): Timing {
   const wrapTime = floorToMinute(day.shoot.wrapTime);
   let previousEnd: number | undefined;
   const slots = orderedBlocks(day).map((block): Slot => {
@@ -50,7 +53,12 @@ export function chainBlocks(day: Day, place: (block: Block, previousEnd: number 
 export function project(day: Day): Timing {
   return chainBlocks(day, (block, previousEnd) => {
     const start =
-      previousEnd === undefined ? floorToMinute(block.actualStart ?? block.plannedStart) : Math.max(floorToMinute(block.plannedStart), previousEnd);
-    return { start, end: block.actualEnd ? floorToMinute(block.actualEnd) : start + effectiveMinutes(day, block) * MINUTE };
+      previousEnd === undefined
+        ? floorToMinute(block.actualStart ?? block.plannedStart)
+        : Math.max(floorToMinute(block.plannedStart), previousEnd);
+    return {
+      start,
+      end: block.actualEnd ? floorToMinute(block.actualEnd) : start + effectiveMinutes(day, block) * MINUTE,
+    };
   });
 }

@@ -1,5 +1,5 @@
 import { defineAction, IdAndWas, IdOnly } from '../actions/define-action';
-import { notAllowed, Refusal } from '../actions/refusal';
+import { notAllowed } from '../actions/refusal';
 import { EVERYONE, STAFF } from '../members/roles';
 import { pick } from '../records/lists';
 import { completeShot, loseShot, openShot, stopShot } from './progress';

@@ -7,7 +7,13 @@ import { isUnfinished, type Shot } from './shot';
 
 /** Every block in running order. The wrap block is always last. */
 export function orderedBlocks(day: Day): Block[] {
-  return sortBy(day.blocks.all(), (block) => (block.type === 'wrap' ? 1 : 0), (block) => block.order, (block) => block.plannedStart, (block) => block.id);
+  return sortBy(
+    day.blocks.all(),
+    (block) => (block.type === 'wrap' ? 1 : 0),
+    (block) => block.order,
+    (block) => block.plannedStart,
+    (block) => block.id,
+  );
 }
 
 /** The blocks before wrap, in running order. */
@@ -20,7 +26,11 @@ export function runningBlock(day: Day): Block | undefined {
 }
 
 export function shotsOf(day: Day, blockId: string): Shot[] {
-  return sortBy(day.shots.where('blockId', blockId), (shot) => shot.order, (shot) => shot.id);
+  return sortBy(
+    day.shots.where('blockId', blockId),
+    (shot) => shot.order,
+    (shot) => shot.id,
+  );
 }
 
 export function orderedShots(day: Day): Shot[] {
@@ -32,10 +42,16 @@ export function unfinishedShotsOf(day: Day, blockId: string): Shot[] {
 }
 
 /** Puts `record` before `beforeId` among `siblings`, or last, and numbers them all afresh. */
-export function placeBefore<R extends StoredRecord & { order: number }>(editor: Editor<R>, siblings: readonly R[], record: R, beforeId: string | undefined): void {
+export function placeBefore<R extends StoredRecord & { order: number }>(
+  editor: Editor<R>,
+  siblings: readonly R[],
+  record: R,
+  beforeId: string | undefined,
+): void {
   if (beforeId === record.id) return;
   const placed = siblings.filter(({ id }) => id !== record.id);
   const index = placed.findIndex(({ id }) => id === beforeId);
   placed.splice(index < 0 ? placed.length : index, 0, record);
-  for (const [order, { id, order: was }] of placed.entries()) if (order !== was) editor.update(id, { order } as Partial<R>);
+  for (const [order, { id, order: was }] of placed.entries())
+    if (order !== was) editor.update(id, { order } as Partial<R>);
 }

@@ -26,5 +26,8 @@ export function lateAt(shot: Shot): number | undefined {
 /** Whole minutes still to shoot at `minute`, which holds steady while the clock runs on time. */
 export function unspentMinutes(shot: Shot, minute: number): number {
   const due = lateAt(shot);
-  return Math.max(0, Math.floor((due === undefined ? timeLeft(shot, minute) : Math.min(due - minute, timeLeft(shot, minute))) / MINUTE));
+  return Math.max(
+    0,
+    Math.floor((due === undefined ? timeLeft(shot, minute) : Math.min(due - minute, timeLeft(shot, minute))) / MINUTE),
+  );
 }

@@ -1,8 +1,20 @@
 import { z } from 'zod';
 import { Refusal } from '../actions/refusal';
-import { pick } from '../records/lists';
 import { defineCollection } from '../records/collection';
-import { Flag, Id, Instant, Minutes, Name, Note, Order, oneOf, recordFields, ShortText, textUpTo } from '../records/fields';
+import {
+  Flag,
+  Id,
+  Instant,
+  Minutes,
+  Name,
+  Note,
+  Order,
+  oneOf,
+  recordFields,
+  ShortText,
+  textUpTo,
+} from '../records/fields';
+import { pick } from '../records/lists';
 
 export const USUAL_SHOT_MINUTES = 10;
 
@@ -77,5 +89,7 @@ export const shots = defineCollection({
   plannedTimes: ['lastChance'],
   shooterSees: 'all',
   problem: ({ label, clockStartedAt, clockStoppedAt }) =>
-    clockStartedAt && clockStoppedAt && clockStoppedAt < clockStartedAt ? `${label} cannot end before it starts.` : undefined,
+    clockStartedAt && clockStoppedAt && clockStoppedAt < clockStartedAt
+      ? `${label} cannot end before it starts.`
+      : undefined,
 });

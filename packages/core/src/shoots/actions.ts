@@ -18,7 +18,14 @@ export const createShoot = defineAction({
   apply(day, fields, { shootId = '', office, now, newId }) {
     const { currency = office.workspace.currency, timeZone = office.workspace.timeZone, type = 'production' } = fields;
     day.shoots.add({ ...fields, id: shootId, type, currency, timeZone, status: 'planned', updatedAt: now });
-    day.blocks.add({ id: newId('wrap'), type: 'wrap', order: 1_000_000, plannedStart: fields.wrapTime, plannedMinutes: 0, extraMinutes: 0 });
+    day.blocks.add({
+      id: newId('wrap'),
+      type: 'wrap',
+      order: 1_000_000,
+      plannedStart: fields.wrapTime,
+      plannedMinutes: 0,
+      extraMinutes: 0,
+    });
   },
 });
 
@@ -43,7 +50,8 @@ export const removeShoot = defineAction({
   args: z.object({}),
   describe: ({ shoot }) => `Remove ${shoot.title}`,
   apply({ shoot, shoots }) {
-    if (shoot.status === 'locked' && !shoot.sample) throw new Refusal('locked', 'A locked day is a record, and cannot be removed.');
+    if (shoot.status === 'locked' && !shoot.sample)
+      throw new Refusal('locked', 'A locked day is a record, and cannot be removed.');
     shoots.remove(shoot.id);
   },
 });
@@ -85,7 +93,8 @@ export const removeLocation = defineAction({
   apply(day, { id }) {
     day.locations.remove(id);
     for (const block of day.blocks.where('locationId', id)) day.blocks.update(block.id, { locationId: undefined });
-    for (const booking of day.bookings.where('locationId', id)) day.bookings.update(booking.id, { locationId: undefined });
+    for (const booking of day.bookings.where('locationId', id))
+      day.bookings.update(booking.id, { locationId: undefined });
     if (day.shoot.mainLocationId === id) day.shoots.update(day.shoot.id, { mainLocationId: undefined });
   },
 });

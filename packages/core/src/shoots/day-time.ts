@@ -43,7 +43,10 @@ export function movePlan(day: DayDraft, from: DateAndZone): void {
     if (!plannedTimes) continue;
     const editor = editorOf(day, name);
     for (const record of editor.all()) {
-      const moved = plannedTimes.map((field) => [field, record[field] && keepClockTime(String(record[field]), from, to)]);
+      const moved = plannedTimes.map((field) => [
+        field,
+        record[field] && keepClockTime(String(record[field]), from, to),
+      ]);
       editor.update(record.id, Object.fromEntries(moved));
     }
   }

@@ -30,5 +30,9 @@ export function shootsBySection(shoots: readonly Shoot[], now: number): { sectio
 /** The shoots that a shot may be carried to, the nearest first. */
 export function carryTargets(shoots: readonly Shoot[], from: Shoot): Shoot[] {
   const open = shoots.filter((shoot) => shoot.id !== from.id && shoot.status !== 'locked' && shoot.date >= from.date);
-  return sortBy(open, (shoot) => (shoot.date > from.date && shoot.type === from.type ? 0 : 1), (shoot) => shoot.date);
+  return sortBy(
+    open,
+    (shoot) => (shoot.date > from.date && shoot.type === from.type ? 0 : 1),
+    (shoot) => shoot.date,
+  );
 }

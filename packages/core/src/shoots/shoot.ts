@@ -1,6 +1,16 @@
 import { z } from 'zod';
 import { defineCollection } from '../records/collection';
-import { CalendarDate, Currency, Id, Instant, Name, oneOf, recordFields, TimeZone, wholeNumber } from '../records/fields';
+import {
+  CalendarDate,
+  Currency,
+  Id,
+  Instant,
+  Name,
+  oneOf,
+  recordFields,
+  TimeZone,
+  wholeNumber,
+} from '../records/fields';
 
 export const ShootFields = z.object({
   title: Name,
@@ -26,7 +36,11 @@ export const Shoot = ShootFields.extend({
 export type Shoot = z.infer<typeof Shoot>;
 
 export const SHOOT_TYPE_LABELS: Record<Shoot['type'], string> = { production: 'Production', event: 'Event' };
-export const SHOOT_STATUS_LABELS: Record<Shoot['status'], string> = { planned: 'Planned', live: 'Live', locked: 'Locked' };
+export const SHOOT_STATUS_LABELS: Record<Shoot['status'], string> = {
+  planned: 'Planned',
+  live: 'Live',
+  locked: 'Locked',
+};
 
 /** "Day 1 of 2". */
 export function dayLabel({ dayNumber, dayCount }: Shoot): string | undefined {
@@ -39,5 +53,20 @@ export const shoots = defineCollection({
   schema: Shoot,
   references: { mainLocationId: 'locations' },
   plannedTimes: ['wrapTime'],
-  shooterSees: ['id', 'title', 'date', 'type', 'status', 'timeZone', 'wrapTime', 'mainLocationId', 'dayNumber', 'dayCount', 'updatedAt', 'lockedAt', 'shooterIds', 'sample'],
+  shooterSees: [
+    'id',
+    'title',
+    'date',
+    'type',
+    'status',
+    'timeZone',
+    'wrapTime',
+    'mainLocationId',
+    'dayNumber',
+    'dayCount',
+    'updatedAt',
+    'lockedAt',
+    'shooterIds',
+    'sample',
+  ],
 });

@@ -4,7 +4,12 @@ import { toMs } from '../time';
 import type { Take } from './take';
 
 export function takesOf(day: Day, shotId: string): Take[] {
-  return sortBy(day.takes.where('shotId', shotId), (take) => take.number, (take) => take.rolledAt, (take) => take.id);
+  return sortBy(
+    day.takes.where('shotId', shotId),
+    (take) => take.number,
+    (take) => take.rolledAt,
+    (take) => take.id,
+  );
 }
 
 /** The take that is rolling now. A shoot has at most one. */

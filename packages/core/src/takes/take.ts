@@ -34,5 +34,6 @@ export const takes = defineCollection({
   noun: 'take',
   schema: Take,
   references: { shotId: 'shots' },
-  problem: ({ number, rolledAt, cutAt }) => (cutAt && cutAt < rolledAt ? `Take ${number} cannot be cut before it rolls.` : undefined),
+  problem: ({ number, rolledAt, cutAt }) =>
+    cutAt && cutAt < rolledAt ? `Take ${number} cannot be cut before it rolls.` : undefined,
 });

@@ -17,7 +17,8 @@ export function parseClock(text: string): string | undefined {
   return `${twoDigits(half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour % 24)}:${minutes}`;
 }
 
-const HOURS_AND_MINUTES = /^(?:(\d+(?:\.\d+)?)(?:h|hrs?|hours?|std)\.?)?(?:(\d+(?:\.\d+)?)(?:(?:m|mins?|minutes?)\.?|['′])?)?$/;
+const HOURS_AND_MINUTES =
+  /^(?:(\d+(?:\.\d+)?)(?:h|hrs?|hours?|std)\.?)?(?:(\d+(?:\.\d+)?)(?:(?:m|mins?|minutes?)\.?|['′])?)?$/;
 
 /** A length as crews write it ("90", "1h30m", "1.5 hours", "1:30", "00:05:00"), in minutes. */
 export function parseMinutes(text: string): number | undefined {

@@ -51,7 +51,13 @@ export function nextInstantAt(moment: Moment, clock: string, timeZone: string): 
   return toMs(sameDay) >= toMs(moment) ? sameDay : instantAt(daysLater(date, 1), clock, timeZone);
 }
 
-const DATE_PATTERNS = { long: 'EEEE d MMMM yyyy', medium: 'EEE d MMM yyyy', short: 'EEE d MMM', month: 'MMM', day: 'd' };
+const DATE_PATTERNS = {
+  long: 'EEEE d MMMM yyyy',
+  medium: 'EEE d MMM yyyy',
+  short: 'EEE d MMM',
+  month: 'MMM',
+  day: 'd',
+};
 
 export function formatDate(date: string, style: keyof typeof DATE_PATTERNS = 'medium'): string {
   return format(parseISO(date), DATE_PATTERNS[style]);

@@ -22,7 +22,15 @@ export const lockShoot = defineAction({
 
     const recipients = [...new Set(sendTo ?? membersWith(office, PRODUCERS).map(({ email }) => email))];
     const number = day.wrapReports.size + 1;
-    const report = day.wrapReports.add({ id: newId('report'), number, lockedAt: now, lockedBy: actor.id, overrides, recipients, sentTo: [] });
+    const report = day.wrapReports.add({
+      id: newId('report'),
+      number,
+      lockedAt: now,
+      lockedBy: actor.id,
+      overrides,
+      recipients,
+      sentTo: [],
+    });
     day.shoots.update(shootId, { status: 'locked', lockedAt: now });
     enqueue(wrapReportJob, { shootId, reportId: report.id });
   },

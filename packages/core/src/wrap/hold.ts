@@ -5,15 +5,32 @@ import { PRODUCERS } from '../members/roles';
 import type { DayDraft } from '../records/draft';
 import { count } from '../text';
 
-export const HELD_MESSAGE = 'The day was locked first. This is held for the producer, who can reopen the day and apply it.';
+export const HELD_MESSAGE =
+  'The day was locked first. This is held for the producer, who can reopen the day and apply it.';
 
-export function hold(day: DayDraft, action: Envelope, summary: string, { actor, now, office, notify }: ActionContext): void {
-  day.heldActions.put({ id: action.id, actionJson: JSON.stringify(action), actor, summary, order: day.heldActions.size, arrivedAt: now, status: 'held' });
-  notify(membersWith(office, PRODUCERS).map(({ id }) => id), {
-    kind: 'change_held',
-    replaces: day.shoot.id,
-    shootId: day.shoot.id,
-    title: `${count(day.heldActions.where('status', 'held').length, 'change')} arrived after the lock`,
-    body: `${day.shoot.title}: review them in the planner.`,
+export function hold(
+  day: DayDraft,
+  action: Envelope,
+  summary: string,
+  { actor, now, office, notify }: ActionContext,
+): void {
+  day.heldActions.put({
+    id: action.id,
+    actionJson: JSON.stringify(action),
+    actor,
+    summary,
+    order: day.heldActions.size,
+    arrivedAt: now,
+    status: 'held',
   });
+  notify(
+    membersWith(office, PRODUCERS).map(({ id }) => id),
+    {
+      kind: 'change_held',
+      replaces: day.shoot.id,
+      shootId: day.shoot.id,
+      title: `${count(day.heldActions.where('status', 'held').length, 'change')} arrived after the lock`,
+      body: `${day.shoot.title}: review them in the planner.`,
+    },
+  );
 }

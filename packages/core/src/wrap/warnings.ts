@@ -16,11 +16,18 @@ export function wrapWarnings(day: Day): WrapWarning[] {
   const take = openTake(day);
   if (take) {
     const shot = day.shots.get(take.shotId);
-    warnings.push({ kind: 'open_take', message: `Take ${take.number} of ${shot?.label} is still rolling.`, blockId: shot?.blockId });
+    warnings.push({
+      kind: 'open_take',
+      message: `Take ${take.number} of ${shot?.label} is still rolling.`,
+      blockId: shot?.blockId,
+    });
   }
   const owed = orderedShots(day).filter((shot) => shot.mustGet && isUnfinished(shot));
   if (owed.length > 0) {
-    const labels = owed.slice(0, 8).map(({ label }) => label).join(', ');
+    const labels = owed
+      .slice(0, 8)
+      .map(({ label }) => label)
+      .join(', ');
     const message = `${count(owed.length, 'must-get shot')} left: ${labels}${owed.length > 8 ? ' and more' : ''}.`;
     warnings.push({ kind: 'must_get_left', message, blockId: owed[0]?.blockId });
   }

@@ -10,7 +10,9 @@ export type Content = Html | string | number | false | null | undefined | readon
 function markupOf(content: Content): string {
   if (content instanceof Html) return content.markup;
   if (Array.isArray(content)) return content.map(markupOf).join('');
-  return content === false || content === null || content === undefined ? '' : escapeHtml(String(content).normalize('NFC'));
+  return content === false || content === null || content === undefined
+    ? ''
+    : escapeHtml(String(content).normalize('NFC'));
 }
 
 export function html(strings: TemplateStringsArray, ...values: Content[]): Html {
@@ -27,6 +29,17 @@ export function multiline(text: string): Html {
   return new Html(markupOf(text).replace(/\r?\n/g, '<br>'));
 }
 
-export function htmlDocument({ title, css, head, body }: { title: string; css?: string; head?: Content; body: Content }): string {
-  return html`<!doctype html><html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1"><title>${title}</title>${css && html`<style>${new Html(css)}</style>`}${head}</head><body>${body}</body></html>`.markup;
+export function htmlDocument({
+  title,
+  css,
+  head,
+  body,
+}: {
+  title: string;
+  css?: string;
+  head?: Content;
+  body: Content;
+}): string {
+  return html`<!doctype html><html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1"><title>${title}</title>${css && html`<style>${new Html(css)}</style>`}${head}</head><body>${body}</body></html>`
+    .markup;
 }

@@ -31,18 +31,31 @@ function asHtml(part: MailPart): Html {
   }
   if ('facts' in part) {
     const cell = 'padding:8px 16px 8px 0;border-top:1px solid #dcdfe4;vertical-align:top';
-    const rows = part.facts.map(([label, value]) => value && html`<tr><td style="${cell};color:#555b66;width:30%">${label}</td><td style="${cell}">${multiline(value)}</td></tr>`);
+    const rows = part.facts.map(
+      ([label, value]) =>
+        value &&
+        html`<tr><td style="${cell};color:#555b66;width:30%">${label}</td><td style="${cell}">${multiline(value)}</td></tr>`,
+    );
     return html`<table role="presentation" style="width:100%;border-collapse:collapse;margin:0 0 16px">${rows}</table>`;
   }
   if ('button' in part) {
     return html`<p style="margin:0 0 16px"><a href="${part.url}" style="display:inline-block;padding:14px 24px;border-radius:8px;background:#1a47c9;color:#fff;font-weight:600;text-decoration:none">${part.button}</a></p>`;
   }
-  if ('link' in part) return html`<p style="margin:0 0 16px"><a href="${part.url}" style="color:#1a47c9">${part.link}</a></p>`;
+  if ('link' in part)
+    return html`<p style="margin:0 0 16px"><a href="${part.url}" style="color:#1a47c9">${part.link}</a></p>`;
   return html`<p style="margin:0 0 16px;font-size:14px;color:#555b66">${part.small}</p>`;
 }
 
-export function mail(subject: string, heading: string, allParts: readonly (MailPart | false | undefined)[]): MailContent {
+export function mail(
+  subject: string,
+  heading: string,
+  allParts: readonly (MailPart | false | undefined)[],
+): MailContent {
   const parts = allParts.filter((part): part is MailPart => Boolean(part));
   const body = html`<div style="max-width:560px;margin:0 auto;padding:24px 16px;font:16px/1.45 system-ui,-apple-system,'Segoe UI',sans-serif;color:#0b0d10;background:#fff"><h1 style="margin:0 0 16px;padding-bottom:12px;border-bottom:2px solid #0b0d10;font-size:20px">${heading}</h1>${parts.map(asHtml)}</div>`;
-  return { subject: subject.replace(/\s+/g, ' '), text: [heading, ...parts.map(asText)].join('\n\n'), html: htmlDocument({ title: subject, body }) };
+  return {
+    subject: subject.replace(/\s+/g, ' '),
+    text: [heading, ...parts.map(asText)].join('\n\n'),
+    html: htmlDocument({ title: subject, body }),
+  };
 }

@@ -43,7 +43,12 @@ export function printable({ title, paper, css, body }: Paperwork): string {
 /** A title as a file name that every system accepts. */
 export function fileName(title: string, extension: string): string {
   const safe = [...title.replace(/[\\/:*?"<>|\s]+/g, ' ')].filter((character) => character >= ' ');
-  return `${safe.slice(0, 100).join('').replace(/^[ .]+|[ .]+$/g, '') || 'Untitled'}.${extension}`;
+  return `${
+    safe
+      .slice(0, 100)
+      .join('')
+      .replace(/^[ .]+|[ .]+$/g, '') || 'Untitled'
+  }.${extension}`;
 }
 
 /** Set time, in the workspace's 12- or 24-hour habit. Blank where there is no time. */

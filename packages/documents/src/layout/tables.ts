@@ -15,20 +15,35 @@ export function table<Row>(rows: readonly Row[], allColumns: readonly Column<NoI
   const columns = allColumns.filter(({ optional, cell }) => !optional || rows.some((row) => cell(row)));
   const whole = columns.reduce((total, { width }) => total + width, 0);
   const align = ({ right }: Column<Row>): Content => right && html` class="right"`;
-  const heads = columns.map((column) => html`<th${align(column)} style="width:${((100 * column.width) / whole).toFixed(2)}%">${column.head}</th>`);
-  const body = rows.map((row) => html`<tr>${columns.map((column) => html`<td${align(column)}>${column.cell(row)}</td>`)}</tr>`);
+  const heads = columns.map(
+    (column) =>
+      html`<th${align(column)} style="width:${((100 * column.width) / whole).toFixed(2)}%">${column.head}</th>`,
+  );
+  const body = rows.map(
+    (row) => html`<tr>${columns.map((column) => html`<td${align(column)}>${column.cell(row)}</td>`)}</tr>`,
+  );
   return html`<table><thead><tr>${heads}</tr></thead><tbody>${body}</tbody></table>`;
 }
 
 const ROWS_KEPT_TOGETHER = 12;
 
 /** A table under a heading. With no rows it vanishes, and a short one stays on one page. */
-export function tableSection<Row>(heading: string, rows: readonly Row[], columns: readonly Column<NoInfer<Row>>[]): Content {
-  return rows.length > 0 && html`<div class="${rows.length <= ROWS_KEPT_TOGETHER && 'together'}"><h2>${heading}</h2>${table(rows, columns)}</div>`;
+export function tableSection<Row>(
+  heading: string,
+  rows: readonly Row[],
+  columns: readonly Column<NoInfer<Row>>[],
+): Content {
+  return (
+    rows.length > 0 &&
+    html`<div class="${rows.length <= ROWS_KEPT_TOGETHER && 'together'}"><h2>${heading}</h2>${table(rows, columns)}</div>`
+  );
 }
 
 /** A row of boxes, each with a label and a large figure. */
 export function figures(boxes: readonly (readonly [label: string, figure: Content])[]): Html {
-  const cells = boxes.map(([label, figure]) => html`<td><p class="label">${label}</p><p class="figure">${figure === '' ? '–' : figure}</p></td>`);
+  const cells = boxes.map(
+    ([label, figure]) =>
+      html`<td><p class="label">${label}</p><p class="figure">${figure === '' ? '–' : figure}</p></td>`,
+  );
   return html`<table><tbody><tr>${cells}</tr></tbody></table>`;
 }

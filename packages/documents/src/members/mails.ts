@@ -5,7 +5,9 @@ export function signInMail(code: string, url: string): MailContent {
   return mail(`${code} is your Shootday sign-in code`, 'Sign in to Shootday', [
     { label: 'Your code', figure: code },
     { button: 'Sign in', url },
-    { small: `The code and the link work once, for ${SIGN_IN_MINUTES} minutes. If you did not ask for them, ignore this mail.` },
+    {
+      small: `The code and the link work once, for ${SIGN_IN_MINUTES} minutes. If you did not ask for them, ignore this mail.`,
+    },
   ]);
 }
 
@@ -20,7 +22,13 @@ export function invitationMail({ member, workspaceName, invitedBy, publicUrl }: 
   const signIn = `sign-in#email=${encodeURIComponent(member.email)}`;
   return mail(`${invitedBy} invited you to ${workspaceName} on Shootday`, `Join ${workspaceName}`, [
     `${invitedBy} runs shoots on Shootday and has added you. There is no password: you sign in with a code sent to this address.`,
-    { facts: [['Your role', ROLE_LABELS[member.role]], ['Sign in as', member.email], ['Server address', publicUrl]] },
+    {
+      facts: [
+        ['Your role', ROLE_LABELS[member.role]],
+        ['Sign in as', member.email],
+        ['Server address', publicUrl],
+      ],
+    },
     { button: 'Open the phone app', url: `${publicUrl}/app/${signIn}` },
     member.role !== 'shooter' && { link: 'Open the planner on a computer', url: `${publicUrl}/plan/${signIn}` },
   ]);

@@ -1,6 +1,21 @@
 import {
-  approvedTake, blockTitle, type Day, dayLabel, daySummary, formatDate, generalCall, line, memberName, type Office, orderedBookings, orderedShots,
-  SHOT_STATUS_LABELS, type Shoot, takesOf, type WrapReport, workBlocks,
+  approvedTake,
+  blockTitle,
+  type Day,
+  dayLabel,
+  daySummary,
+  formatDate,
+  generalCall,
+  line,
+  memberName,
+  type Office,
+  orderedBookings,
+  orderedShots,
+  SHOT_STATUS_LABELS,
+  type Shoot,
+  takesOf,
+  type WrapReport,
+  workBlocks,
 } from '@shootday/core';
 import { figures, html, isolate, type Paperwork, paperClock, paperwork, tableSection } from '../layout';
 

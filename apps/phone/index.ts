@@ -1,0 +1,5 @@
+import './src/platform/set-up';
+import { registerRootComponent } from 'expo';
+import { App } from './src/app';
+
+registerRootComponent(App);

@@ -1,0 +1,22 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#000000" />
+    <link rel="manifest" href="/app/manifest.webmanifest" />
+    <link rel="icon" href="/app/icon.svg" />
+    <title>Shootday</title>
+    <style>
+      /* Black until the app knows its theme, so that a night set never sees a white flash. */
+      html, body, #root { height: 100%; margin: 0; }
+      body { overflow: hidden; overscroll-behavior: none; background: #000; -webkit-tap-highlight-color: transparent; }
+      #root { display: flex; }
+    </style>
+  </head>
+  <body>
+    <noscript>Shootday needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,30 @@
+import { AccountProvider, useAccount } from '@shootday/client/react';
+import type { ReactNode } from 'react';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { ThemeProvider, ToastProvider, useTheme } from './kit';
+import { SignInScreen } from './members/sign-in-screen';
+import { Navigator } from './navigation/navigator';
+import { platform } from './platform/device';
+
+function Entrance(): ReactNode {
+  const { loading, client } = useAccount();
+  return (
+    <SafeAreaView style={{ flex: 1, backgroundColor: useTheme().ground }}>
+      {client ? <Navigator /> : !loading && <SignInScreen />}
+    </SafeAreaView>
+  );
+}
+
+export function App(): ReactNode {
+  return (
+    <SafeAreaProvider>
+      <ThemeProvider>
+        <AccountProvider platform={platform}>
+          <ToastProvider>
+            <Entrance />
+          </ToastProvider>
+        </AccountProvider>
+      </ThemeProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,89 @@
+import { useNow } from '@shootday/client/react';
+import { type Booking, headcount, lunchCount, minutesOverdue, searchable, sortBy } from '@shootday/core';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { Button, Choice, Empty, List, Screen, SearchField, SPACE, Stack, Text, TitleBar, useSheets } from '../kit';
+import { useDay, useMayChange } from '../shoots/shoot-context';
+import { AddPersonSheet } from './add-person-sheet';
+import { PersonRow } from './person-row';
+
+type Filter = 'all' | 'expected' | 'late' | 'in';
+
+const FILTERS: Record<Filter, (booking: Booking, now: number) => boolean> = {
+  all: () => true,
+  expected: (booking) => !booking.checkedInAt,
+  late: (booking, now) => minutesOverdue(booking, now) > 0,
+  in: (booking) => booking.checkedInAt !== undefined,
+};
+
+export function CheckInScreen(): ReactNode {
+  const day = useDay();
+  const now = useNow();
+  const { open } = useSheets();
+  const mayChange = useMayChange();
+  const [query, setQuery] = useState('');
+  // Whoever a filter has shown stays until another is chosen, so that checking one person in never moves the next.
+  const [view, setView] = useState({ filter: 'all' as Filter, shown: new Set<string>() });
+
+  const bookings = day.bookings.all();
+  const search = useMemo(() => {
+    const byCall = sortBy(
+      bookings,
+      ({ callTime }) => callTime,
+      ({ order }) => order,
+    );
+    return searchable(byCall, ({ personName, role, department }) => [personName, role, department].join(' '));
+  }, [bookings]);
+  const found = search(useDeferredValue(query));
+  const people =
+    view.filter === 'all'
+      ? found
+      : found.filter((booking) => view.shown.has(booking.id) || FILTERS[view.filter](booking, now));
+  const choose = (filter: Filter): void =>
+    setView({
+      filter,
+      shown: new Set(bookings.filter((booking) => FILTERS[filter](booking, now)).map(({ id }) => id)),
+    });
+
+  const { booked, present, late } = headcount(day, now);
+  const add = (): void => open(<AddPersonSheet name={people.length === 0 ? query : ''} />);
+  return (
+    <Screen
+      header={
+        <TitleBar title="Check-in" detail={`${present} of ${booked} in`}>
+          {mayChange && <Button kind="quiet" icon={UserPlus} label="Add" spoken="Add a person" onPress={add} />}
+        </TitleBar>
+      }
+      underToast={<Text colour="soft">Lunch for {lunchCount(day)}</Text>}
+    >
+      <Stack style={{ padding: SPACE.s }}>
+        <SearchField label="Search by name or role" value={query} onChange={setQuery} />
+        <Choice
+          label="Show"
+          value={view.filter}
+          onChange={choose}
+          options={{
+            all: `All ${booked}`,
+            expected: `Not in ${booked - present}`,
+            late: `Late ${late}`,
+            in: `In ${present}`,
+          }}
+        />
+      </Stack>
+      <List
+        data={people}
+        keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => <PersonRow booking={item} overdue={minutesOverdue(item, now)} />}
+        ListEmptyComponent={
+          <Empty
+            icon={Users}
+            title={booked === 0 ? 'Nobody is booked yet.' : 'Nobody matches.'}
+            hint={mayChange ? 'Tap Add for someone who is not on the list.' : undefined}
+          />
+        }
+      />
+    </Screen>
+  );
+}

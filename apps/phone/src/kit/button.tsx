@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { type Glyph, Icon } from './icon';
+import { Across } from './layout';
+import { Text } from './text';
+import { type Colour, RADIUS, SPACE, TARGET, useTheme } from './theme';
+
+export interface ButtonProps {
+  label: string;
+  /** What a screen reader says, where the label alone would not do. */
+  spoken?: string;
+  onPress(): unknown;
+  /** `solid` is a screen's main action. `quiet` has no ground. */
+  kind?: 'solid' | 'plain' | 'quiet';
+  colour?: Colour;
+  icon?: Glyph;
+  iconOnly?: boolean;
+  /** A second line, for what the tap would lead to. */
+  note?: string;
+  noteColour?: Colour;
+  /** The height of Roll, for a tap made without looking. */
+  huge?: boolean;
+  /** Its share of a row's width. */
+  grow?: boolean | number;
+  selected?: boolean;
+  disabled?: boolean;
+  busy?: boolean;
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: TARGET,
+    minWidth: TARGET,
+    borderRadius: RADIUS,
+    paddingHorizontal: SPACE.m,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  grown: { flexBasis: 0, paddingHorizontal: SPACE.xs },
+  huge: { minHeight: 2 * TARGET, borderRadius: 1.5 * RADIUS },
+  content: { maxWidth: '100%', gap: 6 },
+  label: { flexShrink: 1 },
+  note: { fontSize: 12, lineHeight: 14 },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.4 },
+});
+
+export function Button(props: ButtonProps): ReactNode {
+  const { label, spoken = label, onPress, icon, iconOnly, note, huge, grow, selected, disabled, busy } = props;
+  const theme = useTheme();
+  const kind = selected ? 'solid' : (props.kind ?? 'plain');
+  const colour = props.colour ?? (kind === 'plain' ? 'ink' : 'accent');
+  const ink = kind === 'solid' ? 'ground' : colour;
+  const backgroundColor = { solid: theme[colour], plain: theme.panel, quiet: undefined }[kind];
+  return (
+    <Pressable
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-label={note ? `${spoken}. ${note}` : spoken}
+      aria-checked={selected}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      // Android would click, which a microphone hears.
+      android_disableSound
+      style={({ pressed }) => [
+        styles.button,
+        { backgroundColor },
+        !!grow && [styles.grown, { flexGrow: Number(grow) }],
+        huge && styles.huge,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+    >
+      <Across style={styles.content}>
+        {busy ? (
+          <ActivityIndicator color={theme[ink]} aria-hidden />
+        ) : (
+          icon && <Icon of={icon} colour={ink} size={huge ? 28 : iconOnly ? 24 : 20} />
+        )}
+        {!iconOnly && (
+          <Text kind={huge ? 'title' : 'strong'} colour={ink} align="center" numberOfLines={2} style={styles.label}>
+            {label}
+          </Text>
+        )}
+      </Across>
+      {!!note && (
+        <Text
+          kind="smallStrong"
+          colour={kind === 'solid' ? ink : (props.noteColour ?? 'soft')}
+          align="center"
+          numberOfLines={2}
+          style={styles.note}
+        >
+          {note}
+        </Text>
+      )}
+    </Pressable>
+  );
+}

@@ -1,0 +1,160 @@
+import Search from 'lucide-react-native/icons/search';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check-big';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { Pressable, TextInput, type TextInputProps, View } from 'react-native';
+import { Button } from './button';
+import { Icon } from './icon';
+import { Across, Stack } from './layout';
+import { Text } from './text';
+import { DARK, RADIUS, SPACE, TARGET, themedStyles, useTheme } from './theme';
+
+const useStyles = themedStyles((theme) => ({
+  input: {
+    minHeight: TARGET,
+    borderWidth: 1,
+    borderColor: theme.soft,
+    borderRadius: RADIUS,
+    padding: SPACE.m,
+    fontSize: 17,
+    color: theme.ink,
+  },
+  long: { minHeight: 2 * TARGET, textAlignVertical: 'top' },
+  wrong: { borderColor: theme.red },
+  search: {
+    flex: 1,
+    minWidth: 0,
+    borderColor: theme.panel,
+    backgroundColor: theme.panel,
+    paddingHorizontal: TARGET - SPACE.xs,
+  },
+  searchIcon: { position: 'absolute', left: SPACE.m, pointerEvents: 'none' },
+  clear: { position: 'absolute', right: 0 },
+  tick: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m, minHeight: TARGET },
+  tickLabel: { flex: 1 },
+  choice: {
+    flexGrow: 1,
+    minHeight: TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: 10,
+    borderRadius: RADIUS,
+    backgroundColor: theme.panel,
+  },
+  chosen: { backgroundColor: theme.ink },
+  pressed: { opacity: 0.65 },
+}));
+
+function Input(props: TextInputProps): ReactNode {
+  const theme = useTheme();
+  return (
+    <TextInput
+      placeholderTextColor={theme.soft}
+      keyboardAppearance={theme === DARK ? 'dark' : 'light'}
+      {...props}
+      style={[useStyles().input, props.style]}
+    />
+  );
+}
+
+export interface FieldProps extends TextInputProps {
+  label: string;
+  error?: string;
+}
+
+export function Field({ label, error, ...props }: FieldProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Stack gap="xs">
+      <Text kind="smallStrong" colour="soft">
+        {label}
+      </Text>
+      <Input aria-label={label} {...props} style={[props.multiline && styles.long, !!error && styles.wrong]} />
+      {!!error && (
+        <Text kind="small" colour="red" role="alert">
+          {error}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+interface Controlled<Value> {
+  label: string;
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function SearchField({ label, value, onChange }: Controlled<string>): ReactNode {
+  const styles = useStyles();
+  return (
+    <Across>
+      <Input
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChange}
+        autoCorrect={false}
+        autoCapitalize="none"
+        enterKeyHint="search"
+        style={styles.search}
+      />
+      <View style={styles.searchIcon}>
+        <Icon of={Search} colour="soft" />
+      </View>
+      {!!value && (
+        <View style={styles.clear}>
+          <Button label="Clear the search" icon={X} iconOnly kind="quiet" colour="soft" onPress={() => onChange('')} />
+        </View>
+      )}
+    </Across>
+  );
+}
+
+export function TickBox({ label, value, onChange, disabled }: Controlled<boolean> & { disabled?: boolean }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={value}
+      disabled={disabled}
+      android_disableSound
+      onPress={() => onChange(!value)}
+      style={({ pressed }) => [styles.tick, (pressed || disabled) && styles.pressed]}
+    >
+      <Icon of={value ? SquareCheck : Square} colour={value ? 'accent' : 'soft'} size={26} />
+      <Text style={styles.tickLabel}>{label}</Text>
+    </Pressable>
+  );
+}
+
+/** One of a few. `options` gives each value its label. */
+export function Choice<Value extends string>({
+  label,
+  value,
+  onChange,
+  options,
+}: Omit<Controlled<Value>, 'value'> & {
+  value: Value | undefined;
+  options: Partial<Record<Value, string>>;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <Across wrap gap="xs" role="radiogroup" aria-label={label}>
+      {(Object.keys(options) as Value[]).map((option) => (
+        <Pressable
+          key={option}
+          role="radio"
+          aria-checked={option === value}
+          android_disableSound
+          onPress={() => onChange(option)}
+          style={({ pressed }) => [styles.choice, option === value && styles.chosen, pressed && styles.pressed]}
+        >
+          <Text kind="smallStrong" align="center" colour={option === value ? 'ground' : 'ink'}>
+            {options[option]}
+          </Text>
+        </Pressable>
+      ))}
+    </Across>
+  );
+}

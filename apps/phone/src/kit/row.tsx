@@ -1,0 +1,136 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { type Glyph, Icon } from './icon';
+import { Stack } from './layout';
+import { Text } from './text';
+import { type Colour, SPACE, TARGET, themedStyles } from './theme';
+
+export interface RowProps {
+  title: string;
+  detail?: string;
+  colour?: Colour;
+  icon?: Glyph;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** More lines under the detail. */
+  children?: ReactNode;
+  /** Buttons of its own, beside the part that `onPress` covers. */
+  controls?: ReactNode;
+  /** It is what is happening now. */
+  current?: boolean;
+  onPress?(): unknown;
+  onLongPress?(): unknown;
+}
+
+const useStyles = themedStyles((theme) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: theme.rule,
+  },
+  current: { backgroundColor: theme.accentWash },
+  body: {
+    flex: 1,
+    minWidth: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.m,
+    minHeight: TARGET + SPACE.s,
+    paddingVertical: 10,
+    paddingHorizontal: SPACE.l,
+  },
+  pressed: { backgroundColor: theme.pressed },
+  controls: { flexDirection: 'row', gap: SPACE.xs, paddingRight: SPACE.s, marginLeft: -SPACE.s },
+  heading: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: SPACE.m,
+    backgroundColor: theme.panel,
+    paddingVertical: SPACE.s,
+    paddingHorizontal: SPACE.l,
+  },
+  headingTitle: { flexShrink: 1 },
+}));
+
+/** One ruled line of a list. */
+export function Row({
+  title,
+  detail,
+  colour,
+  icon,
+  leading,
+  trailing,
+  children,
+  controls,
+  current,
+  onPress,
+  onLongPress,
+}: RowProps): ReactNode {
+  const styles = useStyles();
+  const content = (
+    <>
+      {icon ? <Icon of={icon} colour={colour} /> : leading}
+      <Stack grow gap="none">
+        <Text kind="strong" colour={colour} numberOfLines={3}>
+          {title}
+        </Text>
+        {!!detail && (
+          <Text kind="small" colour="soft" numberOfLines={4}>
+            {detail}
+          </Text>
+        )}
+        {children}
+      </Stack>
+      {trailing}
+    </>
+  );
+  return (
+    <View style={[styles.row, current && styles.current]}>
+      {onPress ? (
+        <Pressable
+          role="button"
+          android_disableSound
+          onPress={() => onPress()}
+          onLongPress={onLongPress}
+          style={({ pressed }) => [styles.body, pressed && styles.pressed]}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View style={styles.body}>{content}</View>
+      )}
+      {!!controls && <View style={styles.controls}>{controls}</View>}
+    </View>
+  );
+}
+
+export function SectionHeading({ title, aside }: { title: string; aside?: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.heading}>
+      <Text kind="label" colour="soft" role="heading" aria-level={2} numberOfLines={1} style={styles.headingTitle}>
+        {title}
+      </Text>
+      {!!aside && (
+        <Text kind="label" colour="soft">
+          {aside}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** A name with its value at the right. */
+export function Fact({ name, value, colour }: { name: string; value: string | number; colour?: Colour }): ReactNode {
+  return (
+    <Row
+      title={name}
+      trailing={
+        <Text colour={colour} align="right">
+          {value}
+        </Text>
+      }
+    />
+  );
+}

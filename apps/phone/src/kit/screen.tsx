@@ -1,0 +1,38 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Stack } from './layout';
+import { SPACE, TARGET, themedStyles, WIDEST } from './theme';
+import { Toast } from './toast';
+
+interface ScreenProps {
+  header?: ReactNode;
+  children: ReactNode;
+  /** Its controls, under the thumb. */
+  footer?: ReactNode;
+  /** Keeps a place for the toast and shows this there, on a screen where covering a row would cause a wrong tap. */
+  underToast?: ReactNode;
+}
+
+const useStyles = themedStyles((theme) => ({
+  screen: { flex: 1, width: '100%', maxWidth: WIDEST, alignSelf: 'center' },
+  toastPlace: { minHeight: TARGET + 2 * SPACE.xs, justifyContent: 'center', paddingHorizontal: SPACE.l },
+  toast: { position: 'absolute', left: SPACE.s, right: SPACE.s, bottom: SPACE.xs },
+  footer: { padding: SPACE.s, borderTopWidth: StyleSheet.hairlineWidth, borderColor: theme.rule },
+}));
+
+export function Screen({ header, children, footer, underToast }: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const focused = useIsFocused();
+  return (
+    <View style={styles.screen}>
+      {header}
+      <Stack grow gap="none">
+        {children}
+        {underToast !== undefined && <View style={styles.toastPlace}>{underToast}</View>}
+        <View style={styles.toast}>{focused && <Toast />}</View>
+      </Stack>
+      {!!footer && <Stack style={styles.footer}>{footer}</Stack>}
+    </View>
+  );
+}

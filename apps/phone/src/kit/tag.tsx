@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './text';
+import { type Signal, useTheme } from './theme';
+
+const styles = StyleSheet.create({ tag: { borderRadius: 4, paddingHorizontal: 6, paddingVertical: 3 } });
+
+/** A state in a word. */
+export function Tag({ label, colour }: { label: string; colour?: Signal }): ReactNode {
+  const theme = useTheme();
+  return (
+    <View style={[styles.tag, { backgroundColor: colour ? theme[`${colour}Wash`] : theme.panel }]}>
+      <Text kind="label" colour={colour ?? 'soft'} numberOfLines={1}>
+        {label}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet, type TextStyle } from 'react-native';
+import { type Colour, useTheme } from './theme';
+
+const face = (
+  fontSize: number,
+  lineHeight: number,
+  fontWeight: TextStyle['fontWeight'],
+  more?: TextStyle,
+): TextStyle => ({ fontSize, lineHeight, fontWeight, fontVariant: ['tabular-nums'], ...more });
+
+const KINDS = StyleSheet.create({
+  clock: face(60, 64, '700', { letterSpacing: -1.5 }),
+  figure: face(40, 44, '700', { letterSpacing: -1 }),
+  title: face(24, 30, '700', { letterSpacing: -0.3 }),
+  strong: face(17, 22, '600'),
+  body: face(17, 22, '400'),
+  small: face(15, 20, '400'),
+  smallStrong: face(15, 20, '600'),
+  label: face(12, 16, '700', { letterSpacing: 0.6, textTransform: 'uppercase' }),
+});
+
+export interface TextProps extends NativeTextProps {
+  kind?: keyof typeof KINDS;
+  colour?: Colour;
+  align?: 'center' | 'right';
+}
+
+export function Text({ kind = 'body', colour = 'ink', align, style, ...props }: TextProps): ReactNode {
+  const theme = useTheme();
+  // Figures are large already, and would push the controls off the screen.
+  const growth = kind === 'clock' || kind === 'figure' ? 1.1 : 1.8;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={growth}
+      {...props}
+      style={[KINDS[kind], { color: theme[colour], textAlign: align ?? 'left' }, style]}
+    />
+  );
+}

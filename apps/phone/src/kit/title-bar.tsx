@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from './button';
+import { Across, Stack } from './layout';
+import { Text } from './text';
+import { SPACE, TARGET, themedStyles } from './theme';
+
+const useStyles = themedStyles((theme) => ({
+  bar: {
+    minHeight: TARGET + SPACE.s,
+    paddingRight: SPACE.s,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: theme.rule,
+  },
+  first: { paddingLeft: SPACE.l },
+}));
+
+export function BackButton(): ReactNode {
+  const navigation = useNavigation();
+  return <Button label="Back" icon={ChevronLeft} iconOnly kind="quiet" onPress={navigation.goBack} />;
+}
+
+interface TitleBarProps {
+  title: string;
+  detail?: string;
+  /** There is no screen to go back to. */
+  first?: boolean;
+  children?: ReactNode;
+}
+
+export function TitleBar({ title, detail, first, children }: TitleBarProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Across gap="none" style={[styles.bar, first && styles.first]}>
+      {!first && <BackButton />}
+      <Stack grow gap="none">
+        <Text kind={detail ? 'strong' : 'title'} role="heading" numberOfLines={1}>
+          {title}
+        </Text>
+        {!!detail && (
+          <Text kind="small" colour="soft" numberOfLines={1}>
+            {detail}
+          </Text>
+        )}
+      </Stack>
+      {children}
+    </Across>
+  );
+}

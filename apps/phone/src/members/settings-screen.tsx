@@ -1,0 +1,100 @@
+import { useAccount, useClient, useLive, useOffice } from '@shootday/client/react';
+import { count, line, ROLE_LABELS } from '@shootday/core';
+import Check from 'lucide-react-native/icons/check';
+import LogOut from 'lucide-react-native/icons/log-out';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
+import {
+  appearance,
+  Button,
+  Choice,
+  Icon,
+  Page,
+  Row,
+  Screen,
+  SectionHeading,
+  Sheet,
+  Stack,
+  Text,
+  TickBox,
+  TitleBar,
+  usePreference,
+  useSheets,
+} from '../kit';
+import type { RootScreen } from '../navigation/routes';
+import { displayOnSet } from '../takes/stay-awake';
+import { NotificationSetting } from './notification-setting';
+
+function SignOutSheet({ unsent }: { unsent: number }): ReactNode {
+  const { signOut } = useAccount();
+  return (
+    <Sheet title="Sign out?" footer={<Button label="Sign out anyway" kind="solid" colour="red" onPress={signOut} />}>
+      <Stack padded>
+        <Text>
+          The server does not have {count(unsent, 'change')} of yours. This phone keeps them for your next sign-in, and
+          nobody else can see them.
+        </Text>
+      </Stack>
+    </Sheet>
+  );
+}
+
+export function SettingsScreen({ navigation }: RootScreen<'Settings'>): ReactNode {
+  const { enter, signOut } = useAccount();
+  const { session, actor } = useClient();
+  const { open } = useSheets();
+  const me = useOffice()?.members.get(actor.id);
+  const unsent = useLive(({ waiting, notApplied }) => waiting.length + notApplied.length);
+  return (
+    <Screen header={<TitleBar title="Settings" />}>
+      <Page>
+        <SectionHeading title="This phone" />
+        <Stack padded>
+          <Choice
+            label="Theme"
+            value={usePreference(appearance)}
+            onChange={appearance.set}
+            options={{ system: 'Automatic', light: 'Sun', dark: 'Night' }}
+          />
+          <TickBox
+            label="Keep the display awake On Set"
+            value={usePreference(displayOnSet) === 'awake'}
+            onChange={(awake) => displayOnSet.set(awake ? 'awake' : 'sleeps')}
+          />
+        </Stack>
+        <NotificationSetting />
+        <Row
+          icon={RefreshCw}
+          title="Your changes"
+          detail={unsent > 0 ? `${count(unsent, 'change')} not on the server` : 'All on the server'}
+          onPress={() => navigation.navigate('NotApplied')}
+        />
+        <SectionHeading title="Workspace" />
+        {session.members.map(({ workspaceId, workspaceName }) =>
+          workspaceId === session.workspaceId ? (
+            <Row
+              key={workspaceId}
+              title={workspaceName}
+              detail={line(me && ROLE_LABELS[me.role], session.serverUrl)}
+              trailing={<Icon of={Check} colour="accent" />}
+            />
+          ) : (
+            <Row
+              key={workspaceId}
+              title={workspaceName}
+              detail="Switch to this workspace"
+              onPress={() => enter({ ...session, workspaceId })}
+            />
+          ),
+        )}
+        <Row
+          icon={LogOut}
+          colour="red"
+          title="Sign out"
+          detail={line(me?.name, session.email)}
+          onPress={unsent > 0 ? () => open(<SignOutSheet unsent={unsent} />) : signOut}
+        />
+      </Page>
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Schedule: undefined;
+  OnSet: undefined;
+};
+
+export type ShootRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Block: { blockId: string };
+  CheckIn: undefined;
+  ShotList: undefined;
+  Wrap: undefined;
+};
+
+export type RootRoutes = {
+  Shoots: undefined;
+  Shoot: { shootId: string } & Partial<NavigatorScreenParams<ShootRoutes>>;
+  NotApplied: undefined;
+  Settings: undefined;
+};
+
+export type RootScreen<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
+export type ShootScreen<Name extends keyof ShootRoutes> = NativeStackScreenProps<ShootRoutes, Name>;
+
+const TAB_PATHS: Record<keyof TabRoutes, string> = {
+  Schedule: 'schedule',
+  OnSet: 'on-set',
+};
+
+const SHOOT_PATHS: Record<Exclude<keyof ShootRoutes, 'Tabs'>, string> = {
+  Block: 'blocks/:blockId',
+  CheckIn: 'check-in',
+  ShotList: 'shot-list',
+  Wrap: 'wrap',
+};
+
+/** Each screen's address: in the browser, in links, in notifications, and for reopening where the app was left. */
+export const PATHS: LinkingOptions<Record<string, object | undefined>>['config'] = {
+  path: 'app',
+  initialRouteName: 'Shoots',
+  screens: {
+    Shoots: 'shoots',
+    Shoot: {
+      path: 'shoots/:shootId',
+      initialRouteName: 'Tabs',
+      screens: { ...SHOOT_PATHS, Tabs: { screens: TAB_PATHS } },
+    } as never,
+    NotApplied: 'not-applied',
+    Settings: 'settings',
+  },
+};

@@ -1,0 +1,38 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useClient, useLive } from '@shootday/client/react';
+import { type ReactNode, useEffect } from 'react';
+import { CheckInScreen } from '../check-in/check-in-screen';
+import { SheetHost } from '../kit';
+import { BlockScreen } from '../schedule/block-screen';
+import { MissingShoot } from '../shoots/missing-shoot';
+import { restWhileHidden, ShootContext } from '../shoots/shoot-context';
+import { ShootStrip } from '../shoots/shoot-strip';
+import { CutBar } from '../takes/roll-button';
+import { ShotListScreen } from '../takes/shot-list-screen';
+import { WrapScreen } from '../wrap/wrap-screen';
+import type { RootScreen, ShootRoutes } from './routes';
+import { ShootTabs } from './shoot-tabs';
+
+const Stack = createNativeStackNavigator<ShootRoutes>();
+
+export function ShootNavigator({ route }: RootScreen<'Shoot'>): ReactNode {
+  const { shootId } = route.params;
+  const client = useClient();
+  useEffect(() => client.watch(shootId), [client, shootId]);
+  if (!useLive(() => client.day(shootId) !== undefined)) return <MissingShoot shootId={shootId} />;
+
+  return (
+    <ShootContext key={shootId} value={shootId}>
+      <SheetHost pinned={<CutBar />}>
+        <ShootStrip />
+        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={restWhileHidden}>
+          <Stack.Screen name="Tabs" component={ShootTabs} />
+          <Stack.Screen name="Block" component={BlockScreen} />
+          <Stack.Screen name="CheckIn" component={CheckInScreen} />
+          <Stack.Screen name="ShotList" component={ShotListScreen} />
+          <Stack.Screen name="Wrap" component={WrapScreen} />
+        </Stack.Navigator>
+      </SheetHost>
+    </ShootContext>
+  );
+}

@@ -1,0 +1,80 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { SPACE, TARGET, Text, themedStyles, useTheme, WIDEST } from '../kit';
+
+const useStyles = themedStyles((theme) => ({
+  bar: {
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: WIDEST,
+    alignSelf: 'center',
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: theme.rule,
+  },
+  tab: {
+    flex: 1,
+    minHeight: TARGET + SPACE.s,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderTopWidth: 2,
+    borderColor: 'transparent',
+  },
+  chosen: { borderColor: theme.accent },
+  pressed: { backgroundColor: theme.pressed },
+  title: { fontSize: 12, lineHeight: 18 },
+  badge: {
+    position: 'absolute',
+    top: 2,
+    left: '55%',
+    minWidth: 18,
+    paddingHorizontal: 5,
+    borderRadius: 9,
+    backgroundColor: theme.red,
+  },
+}));
+
+/** The library's own bar clicks on Android, and adds a safe area that the app already keeps. */
+export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
+  const theme = useTheme();
+  if (state.routes.length < 2) return null;
+  return (
+    <View role="tablist" style={styles.bar}>
+      {state.routes.map(({ key, name }, index) => {
+        const { title, tabBarIcon, tabBarBadge } = descriptors[key]?.options ?? {};
+        const focused = index === state.index;
+        const colour = focused ? 'accent' : 'soft';
+        return (
+          <Pressable
+            key={key}
+            role="tab"
+            aria-selected={focused}
+            aria-label={tabBarBadge ? `${title}, ${tabBarBadge} waiting` : title}
+            android_disableSound
+            onPress={() => navigation.navigate(name)}
+            style={({ pressed }) => [styles.tab, focused && styles.chosen, pressed && styles.pressed]}
+          >
+            {tabBarIcon?.({ focused, color: theme[colour], size: 24 })}
+            <Text kind="smallStrong" colour={colour} maxFontSizeMultiplier={1.1} numberOfLines={1} style={styles.title}>
+              {title}
+            </Text>
+            {!!tabBarBadge && (
+              <View style={styles.badge}>
+                <Text
+                  kind="smallStrong"
+                  colour="ground"
+                  align="center"
+                  maxFontSizeMultiplier={1.1}
+                  style={styles.title}
+                >
+                  {tabBarBadge}
+                </Text>
+              </View>
+            )}
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

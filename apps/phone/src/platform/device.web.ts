@@ -1,0 +1,5 @@
+export { browserPlatform as platform } from '@shootday/client/browser';
+
+export const servedFrom: string | undefined = location.origin;
+
+export const reopensOffline: boolean = isSecureContext;

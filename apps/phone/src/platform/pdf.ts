@@ -1,0 +1,44 @@
+import { fileName, type Paperwork, printable } from '@shootday/documents';
+import { File, Paths } from 'expo-file-system';
+import * as Print from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+export type PdfUse = 'view' | 'share';
+
+const PAPER_POINTS = { letter: { width: 612, height: 792 }, a4: { width: 595, height: 842 } };
+// iOS ignores the margins in a page's CSS. Android ignores these.
+const margins = { top: 28, right: 28, bottom: 28, left: 28 };
+
+/** The system's print preview is the one PDF viewer that both platforms have. */
+async function present({ uri }: File, use: PdfUse): Promise<void> {
+  if (use === 'share') return shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  // iOS rejects when the preview is closed without printing.
+  await Print.printAsync({ uri }).catch((error) => {
+    if (error?.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+  });
+}
+
+function freshFile(title: string): File {
+  const file = new File(Paths.cache, fileName(title, 'pdf'));
+  if (file.exists) file.delete();
+  return file;
+}
+
+/** A PDF that the server made. */
+export async function presentPdf(url: string, title: string, use: PdfUse): Promise<void> {
+  const file = freshFile(title);
+  await File.downloadFileAsync(url, file);
+  await present(file, use);
+}
+
+/** A PDF made here, for when there is no signal. */
+export async function presentPaperwork(paperwork: Paperwork, use: PdfUse): Promise<void> {
+  const { uri } = await Print.printToFileAsync({
+    html: printable(paperwork),
+    ...PAPER_POINTS[paperwork.paper],
+    margins,
+  });
+  const file = freshFile(paperwork.title);
+  await new File(uri).move(file);
+  await present(file, use);
+}

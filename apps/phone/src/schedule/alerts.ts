@@ -1,0 +1,77 @@
+import type { Client } from '@shootday/client';
+import { DAY, type Day, MINUTE, STAFF } from '@shootday/core';
+import pLimit from 'p-limit';
+import type { Message, Notifier } from '../platform/notifier';
+
+export interface Alert extends Message {
+  dueAt: number;
+}
+
+/** An alert that the system has. Once its time has passed it has been given, and is never given again. */
+type Handed = Pick<Alert, 'id' | 'dueAt'>;
+
+const SHELF = 'alerts';
+const REMEMBERED_MS = 14 * DAY;
+// Out of the way of the tap that changed the day.
+const SETTLE_MS = 200;
+
+/** Gives staff each alert of their live shoots once, across restarts. One that is not yet due moves or goes as the day does. */
+export function watchAlerts(
+  client: Client,
+  notifier: Notifier,
+  alertsOf: (day: Day, now: number) => Alert[],
+): () => void {
+  const inTurn = pLimit(1);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let settling = false;
+  let stopped = false;
+
+  function wanted(now: number): Alert[] {
+    const days = stopped || !STAFF.includes(client.actor.role) ? [] : client.shootsInUse().map((id) => client.day(id));
+    return days.flatMap((day) => (day?.shoot.status === 'live' ? alertsOf(day, now) : []));
+  }
+
+  async function reconcile(): Promise<void> {
+    const now = client.now();
+    const alerts = wanted(now);
+    if (!settling) wakeIn(Math.min(MINUTE, ...alerts.map(({ dueAt }) => dueAt - now).filter((delay) => delay > 0)));
+    const handed = await client.store.transact((shelves) => shelves.list<Handed>(SHELF));
+
+    for (const { id, dueAt } of handed) {
+      const withdrawn = dueAt > now && !alerts.some((alert) => alert.id === id);
+      if (withdrawn) await notifier.later?.cancel(id);
+      if (withdrawn || dueAt < now - REMEMBERED_MS) await client.store.transact((shelves) => shelves.delete(SHELF, id));
+    }
+    for (const alert of alerts) {
+      const { id, dueAt } = alert;
+      const before = handed.find((earlier) => earlier.id === id)?.dueAt;
+      if (before === dueAt || (before !== undefined && before <= now) || (dueAt > now && !notifier.later)) continue;
+      await client.store.transact((shelves) =>
+        shelves.put(SHELF, id, { id, dueAt: Math.max(dueAt, now) } satisfies Handed),
+      );
+      await notifier.later?.cancel(id);
+      await (dueAt > now ? notifier.later?.schedule(alert, dueAt - now) : notifier.raise(alert));
+    }
+  }
+
+  function wakeIn(delay: number): void {
+    clearTimeout(timer);
+    if (stopped) return;
+    timer = setTimeout(() => {
+      settling = false;
+      inTurn(reconcile).catch((error) => console.warn('An alert could not be raised.', error));
+    }, delay);
+  }
+
+  const unsubscribe = client.subscribe(() => {
+    if (!settling) wakeIn(SETTLE_MS);
+    settling = true;
+  });
+  wakeIn(SETTLE_MS);
+  return () => {
+    stopped = true;
+    clearTimeout(timer);
+    inTurn.clearQueue();
+    unsubscribe();
+  };
+}

@@ -1,0 +1,90 @@
+import {
+  BLOCK_TYPE_LABELS,
+  type Block,
+  blockTitle,
+  contactOf,
+  type Day,
+  effectiveMinutes,
+  formatMinutes,
+  isLost,
+  isRunning,
+  line,
+  placeOf,
+  type Shot,
+  type Slot,
+  shotsOf,
+  slipOf,
+} from '@shootday/core';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Row, Stack, Tag, Text } from '../kit';
+import { useGo } from '../navigation/use-go';
+import { useClock } from '../shoots/shoot-context';
+
+const SHOTS_NAMED = 8;
+const styles = StyleSheet.create({
+  times: { alignSelf: 'flex-start' },
+  struck: { textDecorationLine: 'line-through' },
+});
+
+export function BlockState({ block, clashMinutes = 0 }: { block: Block; clashMinutes?: number }): ReactNode {
+  if (isRunning(block)) return <Tag label="Now" colour="accent" />;
+  if (block.actualEnd) return <Tag label="Done" colour="green" />;
+  if (clashMinutes > 0) return <Tag label={`${clashMinutes} min clash`} colour="amber" />;
+  return (block.fixed || block.type === 'wrap') && <Tag label="Fixed" />;
+}
+
+function shotLine(shots: readonly Shot[]): string {
+  const named = shots
+    .slice(0, SHOTS_NAMED)
+    .map((shot) => (shot.status === 'done' ? `${shot.label}\u00a0✓` : shot.label));
+  return line(...named, shots.length > SHOTS_NAMED && `${shots.length - SHOTS_NAMED} more`);
+}
+
+export function BlockRow({ day, slot, clashMinutes }: { day: Day; slot: Slot; clashMinutes: number }): ReactNode {
+  const go = useGo();
+  const clock = useClock();
+  const { block } = slot;
+  const title = blockTitle(block);
+  const kind = BLOCK_TYPE_LABELS[block.type];
+  const contact = contactOf(day, block);
+  const shots = shotsOf(day, block.id).filter((shot) => !isLost(shot));
+  const start = clock(slot.start);
+  return (
+    <Row
+      title={title}
+      colour={block.actualEnd ? 'soft' : 'ink'}
+      detail={line(
+        kind !== title && kind,
+        block.type !== 'wrap' && formatMinutes(effectiveMinutes(day, block)),
+        placeOf(day, block)?.name,
+      )}
+      current={isRunning(block)}
+      leading={
+        <Stack gap="none" style={[styles.times, { minWidth: start.length > 5 ? 82 : 52 }]}>
+          <Text kind="strong" colour={block.actualEnd ? 'soft' : slipOf(slot) > 0 ? 'red' : 'ink'}>
+            {start}
+          </Text>
+          {slipOf(slot) !== 0 && (
+            <Text kind="small" colour="soft" accessibilityHint="as planned" style={styles.struck}>
+              {clock(block.plannedStart)}
+            </Text>
+          )}
+        </Stack>
+      }
+      trailing={<BlockState block={block} clashMinutes={clashMinutes} />}
+      onPress={() => go('Block', { blockId: block.id })}
+    >
+      {contact && (
+        <Text kind="small" colour="soft" numberOfLines={1}>
+          {line(contact.name, contact.phone)}
+        </Text>
+      )}
+      {shots.length > 0 && (
+        <Text kind="smallStrong" numberOfLines={2}>
+          {shotLine(shots)}
+        </Text>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,64 @@
+import { BLOCK_TYPE_LABELS, blockTitle, formatPages, line, project, shotsOf } from '@shootday/core';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { Empty, List, Row, Screen, SectionHeading, TitleBar, useSheets } from '../kit';
+import type { ShootScreen } from '../navigation/routes';
+import { useDay, useMayChange } from '../shoots/shoot-context';
+import { AddShotSheet } from './add-shot-sheet';
+import { BlockControls } from './block-controls';
+import { BlockPlace, BlockTimes } from './block-facts';
+import { BlockState } from './block-row';
+import { ShotRow } from './shot-row';
+
+export function BlockScreen({ route }: ShootScreen<'Block'>): ReactNode {
+  const day = useDay();
+  const { open } = useSheets();
+  const mayChange = useMayChange();
+  const slot = project(day).slots.find(({ block }) => block.id === route.params.blockId);
+  if (!slot)
+    return (
+      <Screen header={<TitleBar title="Block" />}>
+        <Empty icon={SearchX} title="This block was removed from the schedule." />
+      </Screen>
+    );
+
+  const { block } = slot;
+  const shots = shotsOf(day, block.id);
+  const runnable = mayChange && block.type !== 'wrap';
+  const kind = [BLOCK_TYPE_LABELS[block.type], block.sceneNumber].join(' ').trim();
+  const detail = line(
+    kind,
+    block.setting,
+    block.timeOfDay,
+    !!block.pageEighths && `${formatPages(block.pageEighths)} pages`,
+  );
+  return (
+    <Screen
+      header={
+        <TitleBar title={blockTitle(block)} detail={detail}>
+          <BlockState block={block} />
+        </TitleBar>
+      }
+      footer={runnable && <BlockControls block={block} />}
+    >
+      <List
+        data={shots}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ShotRow shot={item} />}
+        ListHeaderComponent={
+          <>
+            <BlockTimes slot={slot} />
+            <BlockPlace block={block} />
+            {(shots.length > 0 || runnable) && <SectionHeading title="Shots" />}
+          </>
+        }
+        ListFooterComponent={
+          runnable ? (
+            <Row icon={Plus} colour="accent" title="Add a shot" onPress={() => open(<AddShotSheet block={block} />)} />
+          ) : null
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { useShoots } from '@shootday/client/react';
+import { carryTargets, dayLabel, formatDate, line, type Shoot, type Shot, shotNames, step } from '@shootday/core';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import type { ReactNode } from 'react';
+import { Empty, Row, Sheet } from '../kit';
+import { useDay } from '../shoots/shoot-context';
+import { useAct } from '../sync/use-act';
+
+interface CarryOverProps {
+  shots: readonly Shot[];
+  /** The block to end along with it. */
+  endingBlockId?: string;
+}
+
+export function CarryOverSheet({ shots, endingBlockId }: CarryOverProps): ReactNode {
+  const act = useAct();
+  const targets = carryTargets(useShoots(), useDay().shoot);
+  const summary = `Carry ${shotNames(shots)} over`;
+  function carry(to: Shoot): Promise<boolean> {
+    const actions = shots.map(({ id }) => step('shot.carryOver', { id, toShootId: to.id }));
+    if (endingBlockId) actions.push(step('block.end', { id: endingBlockId }));
+    return act('batch', { summary, actions });
+  }
+  return (
+    <Sheet title={summary} detail="To which day?">
+      {targets.map((shoot) => (
+        <Row
+          key={shoot.id}
+          title={formatDate(shoot.date)}
+          detail={line(shoot.title, dayLabel(shoot))}
+          onPress={() => carry(shoot)}
+        />
+      ))}
+      {targets.length === 0 && (
+        <Empty
+          icon={CalendarPlus}
+          title="There is no later day to carry to."
+          hint="Create one in the planner, and it appears here. Until then you can drop the shot, and bring it back later."
+        />
+      )}
+    </Sheet>
+  );
+}

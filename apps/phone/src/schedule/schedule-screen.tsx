@@ -1,0 +1,45 @@
+import { useIsOneOf, useNow } from '@shootday/client/react';
+import { headcount, isRunning, STAFF, standing } from '@shootday/core';
+import Flag from 'lucide-react-native/icons/flag';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import { type ReactNode, useState } from 'react';
+import { Across, Button, List, Screen } from '../kit';
+import { useGo } from '../navigation/use-go';
+import { useDay } from '../shoots/shoot-context';
+import { BlockRow } from './block-row';
+
+function DayButtons(): ReactNode {
+  const go = useGo();
+  const { booked, present, late } = headcount(useDay(), useNow());
+  return (
+    <Across>
+      <Button
+        grow={2}
+        label="Check-in"
+        icon={UserCheck}
+        note={`${present} of ${booked} in${late > 0 ? `, ${late} late` : ''}`}
+        noteColour={late > 0 ? 'red' : undefined}
+        onPress={() => go('CheckIn')}
+      />
+      <Button grow label="Wrap" spoken="Wrap the day" icon={Flag} onPress={() => go('Wrap')} />
+    </Across>
+  );
+}
+
+export function ScheduleScreen(): ReactNode {
+  const day = useDay();
+  const { projection, forecast } = standing(day, useNow());
+  const [opensAt] = useState(() => Math.max(0, projection.slots.findIndex(({ block }) => isRunning(block)) - 1));
+  return (
+    <Screen footer={useIsOneOf(STAFF) && <DayButtons />}>
+      <List
+        data={projection.slots}
+        initialScrollIndex={opensAt}
+        keyExtractor={({ block }) => block.id}
+        renderItem={({ item, index }) => (
+          <BlockRow day={day} slot={item} clashMinutes={forecast.slots[index]?.clashMinutes ?? 0} />
+        )}
+      />
+    </Screen>
+  );
+}

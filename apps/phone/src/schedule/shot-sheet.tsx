@@ -1,0 +1,139 @@
+import {
+  allowedMinutes,
+  EVERYONE,
+  formatMinutes,
+  isUnfinished,
+  line,
+  SHOT_STATUS_LABELS,
+  type Shot,
+  shotsOf,
+  takesOf,
+} from '@shootday/core';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
+import Check from 'lucide-react-native/icons/check';
+import CircleOff from 'lucide-react-native/icons/circle-off';
+import ClockPlus from 'lucide-react-native/icons/clock-plus';
+import Play from 'lucide-react-native/icons/play';
+import Undo from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { Across, Button, SectionHeading, Sheet, Stack, Text, useSheets } from '../kit';
+import { useDay, useMayChange } from '../shoots/shoot-context';
+import { useAct } from '../sync/use-act';
+import { TakeRow } from '../takes/take-row';
+import { CarryOverSheet } from './carry-over-sheet';
+import { ExtendSheet } from './extend';
+import { MoveShotsSheet } from './move-shots-sheet';
+
+function Replanning({ shot }: { shot: Shot }): ReactNode {
+  const act = useAct();
+  const { open } = useSheets();
+  const { id, label } = shot;
+  const siblings = shotsOf(useDay(), shot.blockId);
+  const position = siblings.findIndex((sibling) => sibling.id === id);
+  const placeBefore = (index: number): Promise<boolean> =>
+    act('shot.move', { id, beforeId: siblings[index]?.id }, { stay: true });
+  return (
+    <>
+      <Across>
+        <Button
+          grow
+          icon={ClockPlus}
+          label="Extend"
+          onPress={() => open(<ExtendSheet target={{ type: 'shot.extend', id, name: label }} />)}
+        />
+        <Button
+          grow
+          icon={CalendarArrowDown}
+          label="Carry over"
+          onPress={() => open(<CarryOverSheet shots={[shot]} />)}
+        />
+      </Across>
+      <Across>
+        <Button
+          grow
+          icon={ArrowRightLeft}
+          label="Other block"
+          onPress={() => open(<MoveShotsSheet shots={[shot]} />)}
+        />
+        <Button grow icon={CircleOff} label="Drop" onPress={() => act('shot.drop', { id })} />
+      </Across>
+      {siblings.length > 1 && (
+        <Across>
+          <Button
+            grow
+            icon={ArrowUp}
+            label="Earlier"
+            disabled={position === 0}
+            onPress={() => placeBefore(position - 1)}
+          />
+          <Text kind="small" colour="soft">
+            {position + 1} of {siblings.length}
+          </Text>
+          <Button
+            grow
+            icon={ArrowDown}
+            label="Later"
+            disabled={position === siblings.length - 1}
+            onPress={() => placeBefore(position + 2)}
+          />
+        </Across>
+      )}
+    </>
+  );
+}
+
+function Progress({ shot }: { shot: Shot }): ReactNode {
+  const act = useAct();
+  const staff = useMayChange();
+  const { id, status } = shot;
+  if (status === 'carried_over')
+    return staff && <Button icon={Undo} label="Bring back to today" onPress={() => act('shot.bringBack', { id })} />;
+  return (
+    <Across>
+      {status === 'todo' ? (
+        staff && <Button grow icon={Play} label="Shoot now" onPress={() => act('shot.start', { id })} />
+      ) : (
+        <Button grow icon={Undo} label="Back to to-do" onPress={() => act('shot.reopen', { id })} />
+      )}
+      {isUnfinished(shot) && <Button grow icon={Check} label="Mark done" onPress={() => act('shot.finish', { id })} />}
+    </Across>
+  );
+}
+
+/** All that can be done to one shot, with its takes. `children` adds to the buttons. */
+export function ShotSheet({ id, children }: { id: string; children?: ReactNode }): ReactNode {
+  const day = useDay();
+  const staff = useMayChange();
+  const open = useMayChange(EVERYONE);
+  const shot = day.shots.get(id);
+  if (!shot) return <Sheet title="This shot was removed." />;
+  const takes = takesOf(day, id);
+  return (
+    <Sheet
+      title={shot.label}
+      detail={line(
+        SHOT_STATUS_LABELS[shot.status],
+        formatMinutes(allowedMinutes(shot)),
+        shot.mustGet && 'Must get',
+        shot.size,
+        shot.movement,
+        shot.lens,
+      )}
+    >
+      <Stack padded>
+        {!!shot.description && <Text>{shot.description}</Text>}
+        {!!shot.notes && <Text colour="soft">{shot.notes}</Text>}
+        {staff && isUnfinished(shot) && <Replanning shot={shot} />}
+        {open && <Progress shot={shot} />}
+        {children}
+      </Stack>
+      {takes.length > 0 && <SectionHeading title="Takes" />}
+      {takes.map((take) => (
+        <TakeRow key={take.id} take={take} />
+      ))}
+    </Sheet>
+  );
+}

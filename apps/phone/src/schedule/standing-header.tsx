@@ -1,0 +1,68 @@
+import { useNow } from '@shootday/client/react';
+import { type Standing, standing } from '@shootday/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Across, BackButton, SPACE, Stack, Text, TONE_COLOURS, themedStyles, WIDEST } from '../kit';
+import { useClock, useDay } from '../shoots/shoot-context';
+import { LateWarning } from './late-warning';
+
+const useStyles = themedStyles((theme) => ({
+  header: { width: '100%', maxWidth: WIDEST, alignSelf: 'center', borderBottomWidth: 2, borderColor: theme.ink },
+  figures: { minHeight: 68, paddingRight: SPACE.l },
+  headline: { lineHeight: 42 },
+}));
+
+function Headline({ projection, headline, tone }: Standing): ReactNode {
+  const colour = TONE_COLOURS[tone];
+  const figure = projection.minutesBehind > 0 ? String(projection.minutesBehind) : '';
+  return (
+    <Text
+      kind={figure ? 'smallStrong' : 'title'}
+      colour={colour}
+      maxFontSizeMultiplier={1.1}
+      numberOfLines={1}
+      style={useStyles().headline}
+    >
+      {!!figure && (
+        <Text kind="figure" colour={colour}>
+          {figure}
+        </Text>
+      )}
+      {headline.slice(figure.length)}
+    </Text>
+  );
+}
+
+/** Where the day stands, above every tab. Its height never changes. */
+export function StandingHeader(): ReactNode {
+  const styles = useStyles();
+  const day = useDay();
+  const clock = useClock();
+  const stands = standing(day, useNow());
+  const { projection, forecast } = stands;
+  const small = { align: 'right', maxFontSizeMultiplier: 1.1 } as const;
+  return (
+    <View role="banner" style={styles.header}>
+      <Across gap="none" style={styles.figures}>
+        <BackButton />
+        <Stack grow gap="none">
+          <Headline {...stands} />
+          <LateWarning />
+        </Stack>
+        <Stack gap="none">
+          <Text kind="strong" {...small}>
+            Wrap {clock(projection.wrap)}
+          </Text>
+          <Text kind="small" colour="soft" {...small}>
+            Due {clock(day.shoot.wrapTime)}
+          </Text>
+          {forecast.wrap !== projection.wrap && (
+            <Text kind="smallStrong" colour={forecast.minutesBehind > 0 ? 'red' : 'soft'} {...small}>
+              By the clock {clock(forecast.wrap)}
+            </Text>
+          )}
+        </Stack>
+      </Across>
+    </View>
+  );
+}

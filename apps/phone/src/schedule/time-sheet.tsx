@@ -1,0 +1,53 @@
+import { useNow } from '@shootday/client/react';
+import { formatMinutes, minutesBetween, minutesLater, toIso, toMs } from '@shootday/core';
+import { type ReactNode, useState } from 'react';
+import { Across, Button, Sheet, Stack, Text } from '../kit';
+import { useClock } from '../shoots/shoot-context';
+
+const STEPS = [1, 5, 15, 60];
+
+interface TimeSheetProps {
+  title: string;
+  detail?: string;
+  time: string;
+  onSave(time: string): unknown;
+}
+
+/** Corrects when something happened. It steps by elapsed minutes, so midnight and a clock change need no thought. */
+export function TimeSheet({ title, detail, time: recorded, onSave }: TimeSheetProps): ReactNode {
+  const clock = useClock();
+  const now = useNow();
+  const [time, setTime] = useState(recorded);
+  const ago = minutesBetween(time, now);
+  const latest = Math.max(now, toMs(recorded));
+  return (
+    <Sheet
+      title={title}
+      detail={detail}
+      footer={<Button label="Save the time" kind="solid" onPress={() => onSave(time)} />}
+    >
+      <Stack padded>
+        <Text kind="clock" align="center">
+          {clock(time)}
+        </Text>
+        <Text colour="soft" align="center">
+          {ago > 0 ? `${formatMinutes(ago)} ago` : 'Now'}
+        </Text>
+        {[-1, 1].map((sign) => (
+          <Across key={sign}>
+            {STEPS.map((minutes) => (
+              <Button
+                key={minutes}
+                grow
+                label={`${sign < 0 ? '−' : '+'}${minutes}`}
+                spoken={`${minutes} min ${sign < 0 ? 'earlier' : 'later'}`}
+                disabled={sign > 0 && ago <= 0}
+                onPress={() => setTime(toIso(Math.min(latest, toMs(minutesLater(time, sign * minutes)))))}
+              />
+            ))}
+          </Across>
+        ))}
+      </Stack>
+    </Sheet>
+  );
+}

@@ -1,0 +1,57 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useClient, useIsOneOf } from '@shootday/client/react';
+import { type ActorRole, clockIn, type Day, type Moment, STAFF } from '@shootday/core';
+import { getCalendars } from 'expo-localization';
+import { createContext, type ReactElement, type ReactNode, use, useRef, useSyncExternalStore } from 'react';
+
+export const ShootContext = createContext('');
+const InView = createContext(true);
+const TWELVE_HOUR = getCalendars()[0]?.uses24hourClock === false;
+const ignoreChanges = (): (() => void) => () => undefined;
+
+function WhileInView({ children }: { children: ReactNode }): ReactNode {
+  const focused = useIsFocused();
+  return <InView value={use(InView) && focused}>{children}</InView>;
+}
+
+/** A screen layout under which hidden screens stop following the day, so that a tap redraws only what is seen. */
+export function restWhileHidden({ children }: { children: ReactNode }): ReactElement {
+  return <WhileInView>{children}</WhileInView>;
+}
+
+export function useShootId(): string {
+  return use(ShootContext);
+}
+
+/** Reads from the open shoot, and renders again when that value changes. `read` must not make a new object. */
+export function useFromDay<T>(read: (day: Day) => T): T {
+  const client = useClient();
+  const shootId = useShootId();
+  // A shoot that is removed leaves its last state on screen for the moment before its screens close.
+  const last = useRef<Day>(undefined);
+  return useSyncExternalStore(use(InView) ? client.subscribe : ignoreChanges, () => {
+    last.current = client.day(shootId) ?? last.current;
+    if (!last.current) throw new Error('useFromDay is for the screens of a shoot.');
+    return read(last.current);
+  });
+}
+
+export function useDay(): Day {
+  return useFromDay((day) => day);
+}
+
+/** Shows set time, in the device's 12- or 24-hour habit. */
+export function useClock(): (moment: Moment) => string {
+  const timeZone = useFromDay(({ shoot }) => shoot.timeZone);
+  return (moment) => deviceClock(moment, timeZone);
+}
+
+export function deviceClock(moment: Moment, timeZone: string): string {
+  return clockIn(moment, timeZone, TWELVE_HOUR);
+}
+
+/** Whether this person may change the day: they have the role, and it is not locked. */
+export function useMayChange(roles: readonly ActorRole[] = STAFF): boolean {
+  const open = useFromDay(({ shoot }) => shoot.status !== 'locked');
+  return useIsOneOf(roles) && open;
+}

@@ -1,0 +1,95 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { membershipOf } from '@shootday/client';
+import { useClient, useNow, useOffice, useShoots } from '@shootday/client/react';
+import {
+  dayLabel,
+  formatDate,
+  line,
+  SHOOT_STATUS_LABELS,
+  SHOOT_TYPE_LABELS,
+  type Shoot,
+  shootsBySection,
+} from '@shootday/core';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Settings from 'lucide-react-native/icons/settings';
+import { type ReactNode, useCallback } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Callout, Empty, List, Row, Screen, SectionHeading, Stack, Tag, Text, TitleBar } from '../kit';
+import { AskForNotifications } from '../members/notification-setting';
+import type { RootScreen } from '../navigation/routes';
+import { reopensOffline } from '../platform/device';
+import { StatusStrip } from '../sync/status-strip';
+
+const PLAIN_HTTP =
+  'Keep this tab open: it works with no signal, but reopening it offline needs HTTPS or the native build.';
+const styles = StyleSheet.create({ date: { minWidth: 40 } });
+
+function ShootRow({ shoot, onPress }: { shoot: Shoot; onPress(): void }): ReactNode {
+  return (
+    <Row
+      title={shoot.title}
+      detail={line(formatDate(shoot.date), SHOOT_TYPE_LABELS[shoot.type], dayLabel(shoot))}
+      leading={
+        <Stack gap="none" aria-hidden style={styles.date}>
+          <Text kind="label" colour="soft" align="center">
+            {formatDate(shoot.date, 'month')}
+          </Text>
+          <Text kind="title" align="center">
+            {formatDate(shoot.date, 'day')}
+          </Text>
+        </Stack>
+      }
+      trailing={
+        <Tag label={SHOOT_STATUS_LABELS[shoot.status]} colour={shoot.status === 'live' ? 'accent' : undefined} />
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+export function ShootListScreen({ navigation }: RootScreen<'Shoots'>): ReactNode {
+  const client = useClient();
+  const office = useOffice();
+  const rows = shootsBySection(useShoots(), useNow()).flatMap(({ section, shoots }) => [section, ...shoots]);
+  useFocusEffect(useCallback(() => void client.refresh(), [client]));
+
+  return (
+    <>
+      <StatusStrip resting={office?.workspace.name ?? membershipOf(client.session).workspaceName} />
+      <Screen
+        header={
+          <TitleBar first title="Shoots">
+            <Button
+              label="Settings"
+              icon={Settings}
+              iconOnly
+              kind="quiet"
+              onPress={() => navigation.navigate('Settings')}
+            />
+          </TitleBar>
+        }
+        footer={!reopensOffline && <Callout>{PLAIN_HTTP}</Callout>}
+      >
+        <List
+          data={rows}
+          keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
+          getItemType={(row) => typeof row}
+          renderItem={({ item }) =>
+            typeof item === 'string' ? (
+              <SectionHeading title={item} />
+            ) : (
+              <ShootRow shoot={item} onPress={() => navigation.navigate('Shoot', { shootId: item.id })} />
+            )
+          }
+          ListEmptyComponent={
+            <Empty
+              icon={CalendarDays}
+              title={office ? 'No shoots yet — shoots are created on the web.' : 'Fetching your shoots…'}
+            />
+          }
+          ListFooterComponent={<AskForNotifications />}
+        />
+      </Screen>
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import type { NotApplied } from '@shootday/client';
+import { useClient, useLive, useOffice, useShoots, useTask } from '@shootday/client/react';
+import { dateIn, type Envelope, formatDate, line } from '@shootday/core';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import type { ReactNode } from 'react';
+import { Across, Button, Empty, List, Row, Screen, SectionHeading, SPACE, Text, TitleBar } from '../kit';
+import { deviceClock } from '../shoots/shoot-context';
+
+function useWhenAndWhere(): (action: Envelope) => string {
+  const shoots = useShoots();
+  const office = useOffice();
+  return ({ at, shootId }) => {
+    const shoot = shoots.find(({ id }) => id === shootId);
+    const timeZone = shoot?.timeZone ?? office?.workspace.timeZone ?? 'UTC';
+    return line(`${formatDate(dateIn(at, timeZone), 'short')}, ${deviceClock(at, timeZone)}`, shoot?.title);
+  };
+}
+
+function RefusedRow({ entry, detail }: { entry: NotApplied; detail: string }): ReactNode {
+  const client = useClient();
+  const { error, run } = useTask();
+  return (
+    <Row title={entry.summary} detail={detail}>
+      <Text kind="small" colour={entry.status === 'held' ? 'amber' : 'red'}>
+        {error ?? entry.message}
+      </Text>
+      <Across wrap style={{ marginTop: SPACE.s }}>
+        {entry.code === 'conflict' && (
+          <Button label="Apply mine again" kind="solid" onPress={() => run(() => client.applyAgain(entry))} />
+        )}
+        <Button label="Dismiss" onPress={() => run(() => client.dismiss(entry.key))} />
+      </Across>
+    </Row>
+  );
+}
+
+/** What this phone did that the server does not have: refused, held, or still to be sent. */
+export function NotAppliedScreen(): ReactNode {
+  const client = useClient();
+  const notApplied = useLive(() => client.notApplied);
+  const waiting = useLive(() => client.waiting);
+  const whenAndWhere = useWhenAndWhere();
+  const { busy, run } = useTask();
+  const rows = [
+    ...(notApplied.length > 0 ? ['Not applied', ...notApplied] : []),
+    ...(waiting.length > 0 ? ['Waiting for signal', ...waiting] : []),
+  ];
+  return (
+    <Screen
+      header={<TitleBar title="Your changes" />}
+      footer={<Button label="Sync now" busy={busy} onPress={() => run(() => client.refresh())} />}
+    >
+      <List
+        data={rows}
+        keyExtractor={(row) => (typeof row === 'string' ? row : row.key)}
+        renderItem={({ item }) => {
+          if (typeof item === 'string') return <SectionHeading title={item} />;
+          const detail = whenAndWhere(item.action);
+          return 'code' in item ? (
+            <RefusedRow key={item.key} entry={item} detail={detail} />
+          ) : (
+            <Row title={item.summary} detail={detail} />
+          );
+        }}
+        ListEmptyComponent={<Empty icon={CloudCheck} title="Everything you did is on the server." />}
+      />
+    </Screen>
+  );
+}

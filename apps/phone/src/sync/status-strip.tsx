@@ -1,0 +1,48 @@
+import { type NavigationProp, useNavigation } from '@react-navigation/native';
+import { syncBanner } from '@shootday/client';
+import { useLive } from '@shootday/client/react';
+import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
+import { SPACE, Text, themedStyles } from '../kit';
+import type { RootRoutes } from '../navigation/routes';
+
+const useStyles = themedStyles((theme) => ({
+  strip: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m, minHeight: 32, paddingHorizontal: SPACE.l },
+  soft: { backgroundColor: theme.panel },
+  amber: { backgroundColor: theme.amberWash },
+  red: { backgroundColor: theme.redWash },
+  message: { flex: 1 },
+}));
+
+/** The offline banner. It is always there, saying `resting` while all is well, so nothing moves when signal goes. */
+export function StatusStrip({ resting, clock }: { resting: string; clock?: string }): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation<NavigationProp<RootRoutes>>();
+  const banner = useLive(syncBanner);
+  const offline = useLive((client) => client.connection === 'offline');
+  const colour = offline ? 'amber' : banner ? 'red' : 'soft';
+  return (
+    <Pressable
+      role={banner ? 'button' : undefined}
+      disabled={!banner}
+      hitSlop={SPACE.s}
+      android_disableSound
+      onPress={() => navigation.navigate('NotApplied')}
+      style={[styles.strip, styles[colour]]}
+    >
+      <Text
+        kind={banner ? 'smallStrong' : 'small'}
+        colour={colour}
+        aria-live="polite"
+        maxFontSizeMultiplier={1.2}
+        numberOfLines={1}
+        style={styles.message}
+      >
+        {banner ?? resting}
+      </Text>
+      <Text kind="smallStrong" maxFontSizeMultiplier={1.2}>
+        {clock}
+      </Text>
+    </Pressable>
+  );
+}

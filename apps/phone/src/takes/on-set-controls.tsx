@@ -1,0 +1,176 @@
+import { useNow } from '@shootday/client/react';
+import {
+  type Block,
+  blockTitle,
+  formatStopwatch,
+  isRunning,
+  isUnfinished,
+  openTake,
+  orderedShots,
+  SECOND,
+  type Shot,
+  step,
+  type Take,
+  takeLength,
+  takesOf,
+} from '@shootday/core';
+import Plus from 'lucide-react-native/icons/plus';
+import History from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactNode } from 'react';
+import { Across, Button, Sheet, Stack, useSheets } from '../kit';
+import { AddShotSheet } from '../schedule/add-shot-sheet';
+import { useEndBlock } from '../schedule/end-block';
+import { type Extendable, ExtendButton, ExtendSheet } from '../schedule/extend';
+import { ShotSheet } from '../schedule/shot-sheet';
+import { useDay } from '../shoots/shoot-context';
+import { RecentChangesSheet } from '../sync/take-back';
+import { useAct } from '../sync/use-act';
+import { RollButton } from './roll-button';
+import { TakeSheet } from './take-sheet';
+import { VerdictButtons } from './verdict-buttons';
+
+function MoreButtons({ block }: { block: Block }): ReactNode {
+  const act = useAct();
+  const { open } = useSheets();
+  const endBlock = useEndBlock();
+  return (
+    <>
+      <Across>
+        <Button grow icon={Plus} label="Add a shot" onPress={() => open(<AddShotSheet block={block} />)} />
+        <Button
+          grow
+          icon={History}
+          label="Undo…"
+          spoken="Your recent changes"
+          onPress={() => open(<RecentChangesSheet />)}
+        />
+      </Across>
+      {isRunning(block) && <Button label={`End ${blockTitle(block)}`} onPress={() => endBlock(block)} />}
+      {!block.actualStart && !block.actualEnd && (
+        <Button label={`Start ${blockTitle(block)}`} onPress={() => act('block.start', { id: block.id })} />
+      )}
+    </>
+  );
+}
+
+function TimeRow({ target, more, children }: { target: Extendable; more: ReactNode; children: ReactNode }): ReactNode {
+  const { open } = useSheets();
+  return (
+    <Across>
+      <ExtendButton target={target} minutes={5} />
+      <ExtendButton target={target} minutes={10} />
+      <Button grow={0.8} label="More" onPress={() => open(more)} />
+      {children}
+    </Across>
+  );
+}
+
+function LastTake({ take }: { take: Take }): ReactNode {
+  const { open } = useSheets();
+  const length = formatStopwatch(takeLength(take, useNow(take.cutAt ? undefined : SECOND)));
+  return (
+    <Button
+      grow
+      kind="quiet"
+      colour={take.cutAt ? 'accent' : 'red'}
+      label={`Take ${take.number}`}
+      note={`${length} · notes`}
+      onPress={() => open(<TakeSheet take={take} />)}
+    />
+  );
+}
+
+function MoveOnButton({ block, shot, nextShot }: { block: Block; shot: Shot; nextShot: Shot | undefined }): ReactNode {
+  const act = useAct();
+  const rolling = openTake(useDay()) !== undefined;
+  if (shot.status === 'todo')
+    return <Button grow={1.4} label="Start shot" onPress={() => act('shot.start', { id: shot.id })} />;
+
+  const actions = [step('shot.finish', { id: shot.id })];
+  if (nextShot) actions.push(step('shot.start', { id: nextShot.id }));
+  else if (isRunning(block)) actions.push(step('block.end', { id: block.id }));
+  const summary = nextShot ? `Move on to ${nextShot.label}` : `End ${blockTitle(block)}`;
+  return (
+    <Button
+      grow={1.4}
+      label={nextShot ? 'Next shot' : 'End scene'}
+      disabled={rolling}
+      onPress={() => act('batch', { summary, actions })}
+    />
+  );
+}
+
+export function ShotControls({
+  block,
+  shot,
+  nextShot,
+}: {
+  block: Block;
+  shot: Shot;
+  nextShot: Shot | undefined;
+}): ReactNode {
+  const day = useDay();
+  const take = openTake(day) ?? takesOf(day, shot.id).pop();
+  return (
+    <>
+      <Across>
+        {take ? <LastTake take={take} /> : <Stack grow />}
+        <VerdictButtons take={take} />
+      </Across>
+      <TimeRow
+        target={{ type: 'shot.extend', id: shot.id, name: shot.label }}
+        more={
+          <ShotSheet id={shot.id}>
+            <MoreButtons block={block} />
+          </ShotSheet>
+        }
+      >
+        <MoveOnButton block={block} shot={shot} nextShot={nextShot} />
+      </TimeRow>
+      <RollButton huge shot={shot} />
+    </>
+  );
+}
+
+/** For a block with nothing to roll on: a call, a setup, lunch or a move. */
+export function PlainBlockControls({ block, nextBlock }: { block: Block; nextBlock: Block | undefined }): ReactNode {
+  const act = useAct();
+  const { open } = useSheets();
+  const firstShot = orderedShots(useDay()).find(isUnfinished);
+  const title = blockTitle(block);
+  const target = { type: 'block.extend', id: block.id, name: title } as const;
+  const toStart = isRunning(block) ? nextBlock : block;
+  const end = (): Promise<boolean> => act('block.end', { id: block.id });
+  const more = (
+    <Sheet title={title}>
+      <Stack padded>
+        <Button label="Extend" onPress={() => open(<ExtendSheet target={target} />)} />
+        <MoreButtons block={block} />
+      </Stack>
+    </Sheet>
+  );
+  return (
+    <>
+      {firstShot && (
+        <Button
+          kind="quiet"
+          label={`Skip ahead to ${firstShot.label}`}
+          onPress={() => act('shot.start', { id: firstShot.id })}
+        />
+      )}
+      <TimeRow target={target} more={more}>
+        <Button grow={1.4} label="End block" disabled={!isRunning(block)} onPress={end} />
+      </TimeRow>
+      {toStart ? (
+        <Button
+          huge
+          kind="solid"
+          label={`Start ${blockTitle(toStart)}`}
+          onPress={() => act('block.start', { id: toStart.id })}
+        />
+      ) : (
+        <Button huge kind="solid" label={`End ${title}`} onPress={end} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { blockTitle, line, onSet, workBlocks } from '@shootday/core';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Button, Empty, Screen, Text } from '../kit';
+import { useGo } from '../navigation/use-go';
+import { useDay, useMayChange } from '../shoots/shoot-context';
+import { PlainBlockControls, ShotControls } from './on-set-controls';
+import { Slate } from './slate';
+import { useStayAwake } from './stay-awake';
+
+const ROOMY_HEIGHT = 740;
+
+export function OnSetScreen(): ReactNode {
+  const day = useDay();
+  const go = useGo();
+  const mayChange = useMayChange();
+  const { height, fontScale } = useWindowDimensions();
+  const { block, shot, nextShot, nextBlock } = onSet(day);
+  useStayAwake();
+
+  if (!block) {
+    return (
+      <Screen>
+        {workBlocks(day).length === 0 ? (
+          <Empty
+            icon={CalendarPlus}
+            title="Nothing is scheduled yet."
+            hint="Blocks and shots that are planned on the web appear here."
+          />
+        ) : (
+          <Empty icon={Flag} title="That was the last block.">
+            <Button kind="solid" label="Wrap the day" onPress={() => go('Wrap')} />
+            <Button kind="quiet" label="Shot list" onPress={() => go('ShotList')} />
+          </Empty>
+        )}
+      </Screen>
+    );
+  }
+
+  const compact = height / fontScale < ROOMY_HEIGHT;
+  const next = nextShot ? line(nextShot.label, nextShot.description) : nextBlock ? blockTitle(nextBlock) : 'Wrap';
+  return (
+    <Screen
+      underToast={
+        compact ? undefined : (
+          <Text colour="soft" numberOfLines={2}>
+            Next: {next}
+          </Text>
+        )
+      }
+      footer={
+        mayChange &&
+        (shot ? (
+          <ShotControls block={block} shot={shot} nextShot={nextShot} />
+        ) : (
+          <PlainBlockControls block={block} nextBlock={nextBlock} />
+        ))
+      }
+    >
+      <Slate block={block} shot={shot} compact={compact} />
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import {
+  type Block,
+  blockTitle,
+  effectiveMinutes,
+  formatMinutes,
+  isLost,
+  line,
+  MINUTE,
+  placeOf,
+  type Shot,
+  shotsOf,
+  timeLeft,
+  toMs,
+} from '@shootday/core';
+import ListVideo from 'lucide-react-native/icons/list-video';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Across, Button, SPACE, Stack, Tag, Text } from '../kit';
+import { useGo } from '../navigation/use-go';
+import { useClock, useDay } from '../shoots/shoot-context';
+import { Countdown } from './countdown';
+
+const styles = StyleSheet.create({
+  slate: { flexGrow: 1, paddingHorizontal: SPACE.l, paddingTop: SPACE.s },
+  label: { flexShrink: 1 },
+  middle: { flexGrow: 1, justifyContent: 'center' },
+});
+
+interface SlateProps {
+  block: Block;
+  shot: Shot | undefined;
+  /** The screen is short, so lesser lines give way. */
+  compact: boolean;
+}
+
+function TimeInHand({ block, shot, compact }: SlateProps): ReactNode {
+  const day = useDay();
+  const clock = useClock();
+  const size = compact ? 'figure' : 'clock';
+  const length = effectiveMinutes(day, block);
+  const { actualStart } = block;
+  if (shot?.status === 'done')
+    return (
+      <Text kind={size} colour="green" align="center">
+        Got it ✓
+      </Text>
+    );
+  if (shot) return <Countdown small={compact} leftAt={(now) => timeLeft(shot, now)} />;
+  if (actualStart) return <Countdown small={compact} leftAt={(now) => toMs(actualStart) + length * MINUTE - now} />;
+  return (
+    <Text kind="figure" align="center">
+      {clock(block.plannedStart)}
+      <Text kind="title" colour="soft">
+        {' '}
+        for {formatMinutes(length)}
+      </Text>
+    </Text>
+  );
+}
+
+/** What the set is working on, and how long it has. */
+export function Slate(props: SlateProps): ReactNode {
+  const { block, shot, compact } = props;
+  const day = useDay();
+  const go = useGo();
+  const shots = shotsOf(day, block.id).filter((other) => !isLost(other));
+  const heading = shot
+    ? line(blockTitle(block), `shot ${shots.findIndex(({ id }) => id === shot.id) + 1} of ${shots.length}`)
+    : block.actualStart
+      ? 'Now'
+      : 'Up next';
+  const about = shot
+    ? line(shot.description, shot.size, shot.movement, shot.lens)
+    : line(placeOf(day, block)?.name, block.notes);
+  return (
+    <ScrollView contentContainerStyle={styles.slate} alwaysBounceVertical={false}>
+      <Across>
+        <Stack grow gap="none">
+          <Text kind="label" colour="soft" numberOfLines={1}>
+            {heading}
+          </Text>
+          <Across>
+            <Text kind="title" role="heading" numberOfLines={1} style={styles.label}>
+              {shot?.label ?? blockTitle(block)}
+            </Text>
+            {shot?.mustGet && <Tag label="Must get" colour="amber" />}
+          </Across>
+        </Stack>
+        <Button label="Shot list" icon={ListVideo} iconOnly={compact} onPress={() => go('ShotList')} />
+      </Across>
+      {!!about && <Text numberOfLines={compact ? 1 : 3}>{about}</Text>}
+      <Stack style={styles.middle}>
+        <TimeInHand {...props} />
+      </Stack>
+    </ScrollView>
+  );
+}

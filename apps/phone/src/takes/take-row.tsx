@@ -1,0 +1,46 @@
+import { formatStopwatch, line, sharesNumber, type Take, takeLength, takeVerdict } from '@shootday/core';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { Button, Row, Tag, Text, useSheets } from '../kit';
+import { useClock, useFromDay, useMayChange } from '../shoots/shoot-context';
+import { useAct } from '../sync/use-act';
+import { TakeSheet } from './take-sheet';
+
+export function TakeRow({ take }: { take: Take }): ReactNode {
+  const act = useAct();
+  const clock = useClock();
+  const { open } = useSheets();
+  const mayChange = useMayChange();
+  const doubled = useFromDay((day) => sharesNumber(day, take));
+  const { id, number, approved, cutAt } = take;
+  const verdict = takeVerdict(take);
+  const length = cutAt ? `${take.cutEstimated ? 'about ' : ''}${formatStopwatch(takeLength(take, 0))}` : 'Rolling';
+  return (
+    <Row
+      title={`Take ${number}`}
+      detail={line(clock(take.rolledAt), length, take.clips?.join(', '), take.note)}
+      trailing={
+        verdict && <Tag label={verdict} colour={approved ? 'green' : take.mark === 'hold' ? 'amber' : undefined} />
+      }
+      onPress={mayChange ? () => open(<TakeSheet take={take} />) : undefined}
+      controls={
+        mayChange &&
+        !approved && (
+          <Button
+            label={`Approve take ${number}`}
+            icon={Check}
+            iconOnly
+            colour="green"
+            onPress={() => act('take.approve', { id }, { stay: true })}
+          />
+        )
+      }
+    >
+      {doubled && (
+        <Text kind="small" colour="amber">
+          Two phones slated this number.
+        </Text>
+      )}
+    </Row>
+  );
+}

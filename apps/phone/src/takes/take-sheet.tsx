@@ -1,0 +1,71 @@
+import { type ArgsOf, Note, orBlank, type Take, TakeFields } from '@shootday/core';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { Across, Button, FormField, Sheet, Stack, useSchemaForm, useSheets } from '../kit';
+import { TimeSheet } from '../schedule/time-sheet';
+import { useClock, useDay } from '../shoots/shoot-context';
+import { useAct } from '../sync/use-act';
+import { VerdictButtons } from './verdict-buttons';
+
+const Notes = z.object({
+  note: orBlank(Note),
+  clips: z
+    .string()
+    .transform((text) =>
+      text
+        .split(/[,;\n]/)
+        .map((clip) => clip.trim())
+        .filter(Boolean),
+    )
+    .pipe(TakeFields.shape.clips.unwrap()),
+});
+
+export function TakeSheet({ take: opened }: { take: Take }): ReactNode {
+  const day = useDay();
+  const act = useAct();
+  const clock = useClock();
+  const { open, close } = useSheets();
+  const take = day.takes.get(opened.id) ?? opened;
+  const title = `${day.shots.get(take.shotId)?.label} take ${take.number}`;
+  const form = useSchemaForm(Notes, { note: take.note ?? '', clips: take.clips?.join(', ') ?? '' });
+  const { dirtyFields, isDirty } = form.formState;
+  const edit = (set: ArgsOf<'take.edit'>['set']): Promise<boolean> => act('take.edit', { id: take.id, set });
+
+  // Only what was typed here is sent, so a clip name from another phone survives a note from this one.
+  const saveThen = (next: () => void): (() => Promise<unknown>) =>
+    form.handleSubmit(async ({ note = null, clips }) => {
+      if (!isDirty || (await edit({ ...(dirtyFields.note && { note }), ...(dirtyFields.clips && { clips }) }))) next();
+    });
+  const timeButton = (name: string, field: 'rolledAt' | 'cutAt', time: string): ReactNode => (
+    <Button
+      grow
+      label={`${name} ${clock(time)}`}
+      note="Correct the time"
+      onPress={saveThen(() =>
+        open(<TimeSheet title={name} detail={title} time={time} onSave={(to) => edit({ [field]: to })} />),
+      )}
+    />
+  );
+  return (
+    <Sheet title={title} footer={<Button kind="solid" label="Save" onPress={saveThen(close)} />}>
+      <Stack padded gap="m">
+        <Across>
+          <VerdictButtons take={take} />
+        </Across>
+        <FormField form={form} name="note" label="Note" multiline />
+        <FormField
+          form={form}
+          name="clips"
+          label="Clips"
+          placeholder="A001C003, B001C002"
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <Across>
+          {timeButton('Rolled', 'rolledAt', take.rolledAt)}
+          {!!take.cutAt && timeButton('Cut at', 'cutAt', take.cutAt)}
+        </Across>
+      </Stack>
+    </Sheet>
+  );
+}

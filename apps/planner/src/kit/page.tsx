@@ -1,0 +1,45 @@
+import { Group, Stack, Text, Title } from '@mantine/core';
+import { useDocumentTitle } from '@mantine/hooks';
+import type { ReactNode } from 'react';
+
+interface PageProps {
+  title: string;
+  about?: string;
+  /** Buttons beside the title. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+export function Page({ title, about, actions, children }: PageProps): ReactNode {
+  useDocumentTitle(`${title} · Shootday`);
+  return (
+    <Stack w="100%" maw={1100} mx="auto" p="lg">
+      <Group justify="space-between">
+        <div>
+          <Title>{title}</Title>
+          {about && (
+            <Text c="dimmed" size="sm">
+              {about}
+            </Text>
+          )}
+        </div>
+        <Group gap="xs">{actions}</Group>
+      </Group>
+      {children}
+    </Stack>
+  );
+}
+
+/** A page for someone who is not signed in yet. */
+export function Doorstep({ title, about, children }: Omit<PageProps, 'actions'>): ReactNode {
+  return (
+    <Stack component="main" maw={460} mx="auto" p="lg" pt="10vh">
+      <img src="/app/icon.svg" alt="" width={48} height={48} />
+      <div>
+        <Title>{title}</Title>
+        <Text c="dimmed">{about}</Text>
+      </div>
+      {children}
+    </Stack>
+  );
+}

@@ -1,0 +1,56 @@
+import { type CSSVariablesResolver, createTheme } from '@mantine/core';
+
+export const theme = createTheme({
+  primaryColor: 'accent',
+  primaryShade: { light: 7, dark: 6 },
+  colors: {
+    accent: [
+      '#e9efff',
+      '#d3deff',
+      '#b0c6ff',
+      '#9fbbff',
+      '#8fb0ff',
+      '#5580f0',
+      '#3561e0',
+      '#1a47c9',
+      '#153aa6',
+      '#102e85',
+    ],
+    red: ['#fdecec', '#fbd5d4', '#ffb3ad', '#ff9e96', '#ff8a80', '#e8524c', '#c92a2a', '#ad1118', '#910e14', '#750b10'],
+    green: [
+      '#e3f5ea',
+      '#c6ebd4',
+      '#9fe3b8',
+      '#7fdda2',
+      '#5fd68b',
+      '#2f9e5b',
+      '#187a41',
+      '#0b6130',
+      '#095128',
+      '#074020',
+    ],
+    amber: [
+      '#fff1d6',
+      '#ffe5b0',
+      '#ffd98a',
+      '#ffcd6b',
+      '#ffc14d',
+      '#c78618',
+      '#965e06',
+      '#7a4a00',
+      '#663e00',
+      '#523200',
+    ],
+  },
+  defaultRadius: 'sm',
+  fontFamily: 'system-ui, sans-serif',
+  headings: { sizes: { h1: { fontSize: '1.5rem' }, h2: { fontSize: '1.125rem' }, h3: { fontSize: '1rem' } } },
+  components: { CloseButton: { defaultProps: { 'aria-label': 'Close' } } },
+});
+
+// Mantine's own greys fall short of a 4.5 contrast.
+export const cssVariables: CSSVariablesResolver = () => ({
+  variables: {},
+  light: { '--mantine-color-dimmed': '#4b515c', '--mantine-color-placeholder': '#6b717c', '--panel': '#f2f3f5' },
+  dark: { '--mantine-color-dimmed': '#aab0bb', '--mantine-color-placeholder': '#9aa0ab', '--panel': '#2e2e2e' },
+});

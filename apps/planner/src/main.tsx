@@ -1,0 +1,22 @@
+import '@shootday/client/no-eval';
+import '@mantine/core/styles.css';
+import '@mantine/notifications/styles.css';
+import { MantineProvider } from '@mantine/core';
+import { Notifications } from '@mantine/notifications';
+import { browserPlatform } from '@shootday/client/browser';
+import { AccountProvider } from '@shootday/client/react';
+import { createRoot } from 'react-dom/client';
+import { Router } from 'wouter';
+import { cssVariables, theme } from './kit/theme';
+import { Routes } from './navigation/routes';
+
+createRoot(document.getElementById('root') ?? document.body).render(
+  <MantineProvider theme={theme} cssVariablesResolver={cssVariables} defaultColorScheme="auto">
+    <Notifications position="bottom-center" limit={2} />
+    <AccountProvider platform={browserPlatform}>
+      <Router base="/plan">
+        <Routes />
+      </Router>
+    </AccountProvider>
+  </MantineProvider>,
+);

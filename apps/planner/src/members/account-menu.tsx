@@ -1,0 +1,39 @@
+import { Button, Menu, Text } from '@mantine/core';
+import { useAccount, useClient, useLive, useOffice } from '@shootday/client/react';
+import { count } from '@shootday/core';
+import { ChevronDown } from 'lucide-react';
+import type { ReactNode } from 'react';
+
+export function AccountMenu(): ReactNode {
+  const { enter, signOut } = useAccount();
+  const { session, actor } = useClient();
+  const name = useOffice()?.members.get(actor.id)?.name;
+  const unsent = useLive(({ waiting, notApplied }) => waiting.length + notApplied.length);
+  const others = session.members.filter(({ workspaceId }) => workspaceId !== session.workspaceId);
+  return (
+    <Menu position="bottom-end" width={280}>
+      <Menu.Target>
+        <Button variant="subtle" color="gray" size="compact-sm" maw={200} rightSection={<ChevronDown size={16} />}>
+          {name ?? session.email}
+        </Button>
+      </Menu.Target>
+      <Menu.Dropdown>
+        <Menu.Label>{session.email}</Menu.Label>
+        {others.map(({ workspaceId, workspaceName }) => (
+          <Menu.Item key={workspaceId} onClick={() => enter({ ...session, workspaceId })}>
+            Switch to {workspaceName}
+          </Menu.Item>
+        ))}
+        <Menu.Item onClick={signOut}>
+          Sign out
+          {unsent > 0 && (
+            <Text size="xs" c="red">
+              The server does not have {count(unsent, 'change')} of yours. This browser keeps them for your next
+              sign-in.
+            </Text>
+          )}
+        </Menu.Item>
+      </Menu.Dropdown>
+    </Menu>
+  );
+}

@@ -1,0 +1,127 @@
+import { Button, Group, Menu, NativeSelect, Table, Text, TextInput } from '@mantine/core';
+import { notifications } from '@mantine/notifications';
+import { useClient, useIsOneOf } from '@shootday/client/react';
+import {
+  fold,
+  type Member,
+  MemberFields,
+  Name,
+  OWNERS,
+  orBlank,
+  ROLE_LABELS,
+  ROLE_POWERS,
+  ROLES,
+  type Role,
+  sortBy,
+} from '@shootday/core';
+import { Ellipsis } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useSchemaForm } from '../kit/form';
+import { Page } from '../kit/page';
+import { useAct } from '../sync/use-act';
+import { LocalMailNote } from './local-mail-note';
+import { useLoadedOffice } from './office-context';
+
+const Invitation = MemberFields.extend({ name: orBlank(Name) });
+const ROLE_OPTIONS = ROLES.map((value) => ({ value, label: ROLE_LABELS[value] }));
+
+function InviteForm(): ReactNode {
+  const client = useClient();
+  const act = useAct();
+  const form = useSchemaForm(Invitation, { name: '', email: '', role: 'ad' });
+  const invite = form.onSubmit(async (member) => {
+    if (await act('member.invite', { ...member, id: client.newId() })) form.setValues({ name: '', email: '' });
+  });
+  return (
+    <form noValidate onSubmit={invite}>
+      <Group align="start">
+        <TextInput label="Email" type="email" flex={2} miw={200} {...form.getInputProps('email')} />
+        <TextInput label="Name" flex={2} miw={160} {...form.getInputProps('name')} />
+        <NativeSelect label="Role" data={ROLE_OPTIONS} {...form.getInputProps('role')} />
+        <Button type="submit" mt={25}>
+          Invite
+        </Button>
+      </Group>
+      <Text size="sm" c="dimmed" mt={4}>
+        {ROLE_LABELS[form.values.role]}: {ROLE_POWERS[form.values.role]}.
+      </Text>
+    </form>
+  );
+}
+
+function MemberRow({ member: { id, name, email, role }, editable }: { member: Member; editable: boolean }): ReactNode {
+  const act = useAct();
+  const tell = (message: string) => (done: boolean) => done && notifications.show({ message });
+  return (
+    <Table.Tr>
+      <Table.Td fw={600}>{name}</Table.Td>
+      <Table.Td>{email}</Table.Td>
+      <Table.Td>
+        <Group gap="xs" wrap="nowrap">
+          <NativeSelect
+            aria-label={`Role of ${name}`}
+            flex={1}
+            disabled={!editable}
+            data={ROLE_OPTIONS}
+            value={role}
+            onChange={({ target }) => act('member.edit', { id, set: { role: target.value as Role } })}
+          />
+          {editable && (
+            <Menu position="bottom-end">
+              <Menu.Target>
+                <Button variant="subtle" color="gray" px="xs" aria-label={`More for ${name}`}>
+                  <Ellipsis size={18} />
+                </Button>
+              </Menu.Target>
+              <Menu.Dropdown>
+                <Menu.Item
+                  onClick={() =>
+                    act('member.inviteAgain', { id }).then(tell(`Another invitation will go to ${email}.`))
+                  }
+                >
+                  Send the invitation again
+                </Menu.Item>
+                <Menu.Item
+                  onClick={() => act('member.signOut', { id }).then(tell(`${name} will have to sign in again.`))}
+                >
+                  Sign out everywhere, for a lost phone
+                </Menu.Item>
+                <Menu.Item color="red" onClick={() => act('member.remove', { id })}>
+                  Remove from the workspace
+                </Menu.Item>
+              </Menu.Dropdown>
+            </Menu>
+          )}
+        </Group>
+      </Table.Td>
+    </Table.Tr>
+  );
+}
+
+export function MembersPage(): ReactNode {
+  const owner = useIsOneOf(OWNERS);
+  const members = sortBy(useLoadedOffice().members.all(), ({ name }) => fold(name));
+  return (
+    <Page
+      title="Members"
+      about="Only members can sign in. Crew and talent need no account to confirm a call or sign a release."
+    >
+      {owner && <InviteForm />}
+      <Table>
+        <Table.Thead>
+          <Table.Tr>
+            <Table.Th>Name</Table.Th>
+            <Table.Th>Email</Table.Th>
+            <Table.Th w={260}>Role</Table.Th>
+          </Table.Tr>
+        </Table.Thead>
+        <Table.Tbody>
+          {members.map((member) => (
+            <MemberRow key={member.id} member={member} editable={owner} />
+          ))}
+        </Table.Tbody>
+      </Table>
+      {owner && <LocalMailNote />}
+    </Page>
+  );
+}

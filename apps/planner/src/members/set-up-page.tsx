@@ -1,0 +1,67 @@
+import { Button, Checkbox, Group, Stack, TextInput } from '@mantine/core';
+import { createWorkspace } from '@shootday/client';
+import { useAccount, useServerInfo, useTask } from '@shootday/client/react';
+import { NewWorkspace } from '@shootday/core';
+import countryToCurrency from 'country-to-currency';
+import type { ReactNode } from 'react';
+import { useLocation } from 'wouter';
+import { useSchemaForm } from '../kit/form';
+import { Doorstep } from '../kit/page';
+import { Problem } from '../kit/problem';
+import { CurrencySelect, PaperSelect, TimeZoneSelect } from '../kit/selects';
+import { useLinkPart } from './use-link-part';
+
+const Typed = NewWorkspace.omit({ link: true });
+const LETTER_COUNTRIES = ['US', 'CA', 'MX', 'PH', 'CL', 'CO'];
+
+function localHabits(): Pick<NewWorkspace, 'timeZone' | 'currency' | 'paper' | 'twelveHour'> {
+  const { timeZone, hour12, locale } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
+  const { region = 'US' } = new Intl.Locale(locale).maximize();
+  const currency = countryToCurrency[region as keyof typeof countryToCurrency] ?? 'USD';
+  return { timeZone, currency, paper: LETTER_COUNTRIES.includes(region) ? 'letter' : 'a4', twelveHour: hour12 };
+}
+
+export function SetUpPage(): ReactNode {
+  const { enter } = useAccount();
+  const [, navigate] = useLocation();
+  const link = useLinkPart('link') ?? '';
+  const offersSamples = useServerInfo(location.origin)?.samples;
+  const { busy, error, run } = useTask();
+  const form = useSchemaForm(Typed, { name: '', ownerName: '', email: '', samples: true, ...localHabits() });
+  async function create(workspace: Omit<NewWorkspace, 'link'>): Promise<void> {
+    await enter(await createWorkspace(location.origin, { ...workspace, link }));
+    navigate('/shoots', { replace: true });
+  }
+  return (
+    <Doorstep title="Create your workspace" about="You become its owner, signed in to the planner and the phone app.">
+      <form noValidate onSubmit={form.onSubmit((workspace) => run(() => create(workspace)))}>
+        <Stack>
+          <TextInput
+            label="Company"
+            description="It heads your callsheets and reports."
+            autoFocus
+            {...form.getInputProps('name')}
+          />
+          <TextInput label="Your name" autoComplete="name" {...form.getInputProps('ownerName')} />
+          <TextInput label="Your email" type="email" autoComplete="email" {...form.getInputProps('email')} />
+          <TimeZoneSelect {...form.getInputProps('timeZone')} />
+          <Group grow align="start">
+            <CurrencySelect {...form.getInputProps('currency')} />
+            <PaperSelect {...form.getInputProps('paper')} />
+          </Group>
+          {offersSamples && (
+            <Checkbox
+              label="Add sample shoots"
+              description="A commercial and a wedding, both under way. You can remove them in Settings."
+              {...form.getInputProps('samples', { type: 'checkbox' })}
+            />
+          )}
+          <Problem>{error}</Problem>
+          <Button type="submit" loading={busy}>
+            Create workspace
+          </Button>
+        </Stack>
+      </form>
+    </Doorstep>
+  );
+}

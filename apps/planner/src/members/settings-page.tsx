@@ -1,0 +1,74 @@
+import { Button, Checkbox, Group, Stack, Text, Title } from '@mantine/core';
+import { useClient, useServerInfo, useShoots, useTask } from '@shootday/client/react';
+import type { ArgsOf, Workspace } from '@shootday/core';
+import type { ReactNode } from 'react';
+import { Page } from '../kit/page';
+import { Problem } from '../kit/problem';
+import { SavedInput } from '../kit/saved-input';
+import { CurrencySelect, PaperSelect, TimeZoneSelect } from '../kit/selects';
+import { useAct, useDispatch } from '../sync/use-act';
+import { useLoadedOffice } from './office-context';
+
+function Samples(): ReactNode {
+  const client = useClient();
+  const present = useShoots().some(({ sample }) => sample);
+  const { busy, error, run } = useTask();
+  const ask = (method: 'post' | 'delete'): Promise<void> =>
+    run(() => client.api[method]('samples').then(() => client.refresh()));
+  return (
+    <Stack gap="xs">
+      <Title order={2}>Sample shoots</Title>
+      <Text size="sm" c="dimmed">
+        An invented commercial and wedding to try things on. Resetting discards what was done on them, and starts them
+        again at this moment.
+      </Text>
+      <Group>
+        <Button variant="default" loading={busy} onClick={() => ask('post')}>
+          {present ? 'Reset the samples' : 'Add the samples'}
+        </Button>
+        {present && (
+          <Button variant="default" disabled={busy} onClick={() => ask('delete')}>
+            Remove the samples
+          </Button>
+        )}
+      </Group>
+      <Problem>{error}</Problem>
+    </Stack>
+  );
+}
+
+export function SettingsPage(): ReactNode {
+  const { workspace } = useLoadedOffice();
+  const act = useAct();
+  const dispatch = useDispatch();
+  const { id } = workspace;
+  const edit = (set: ArgsOf<'workspace.edit'>['set']): Promise<boolean> => act('workspace.edit', { id, set });
+  return (
+    <Page title="Settings">
+      <Stack maw={520} gap="xl">
+        <Stack>
+          <SavedInput
+            label="Company"
+            value={workspace.name}
+            onSave={(name) => dispatch('workspace.edit', { id, set: { name } })}
+          />
+          <TimeZoneSelect
+            description="What a new shoot starts with."
+            value={workspace.timeZone}
+            onChange={(timeZone) => timeZone && edit({ timeZone })}
+          />
+          <Group grow>
+            <CurrencySelect value={workspace.currency} onChange={(currency) => currency && edit({ currency })} />
+            <PaperSelect value={workspace.paper} onChange={(paper) => edit({ paper: paper as Workspace['paper'] })} />
+          </Group>
+          <Checkbox
+            label="Paperwork and mail say 6:30 PM, not 18:30"
+            checked={workspace.twelveHour ?? false}
+            onChange={({ target }) => edit({ twelveHour: target.checked })}
+          />
+        </Stack>
+        {useServerInfo(location.origin)?.samples && <Samples />}
+      </Stack>
+    </Page>
+  );
+}

@@ -1,0 +1,17 @@
+import { Button } from '@mantine/core';
+import { useAccount } from '@shootday/client/react';
+import type { ReactNode } from 'react';
+import { Doorstep } from '../kit/page';
+
+export function ShooterPage(): ReactNode {
+  return (
+    <Doorstep title="Your shots are in the phone app" about="The planner is for producers and assistant directors.">
+      <Button component="a" href="/app/">
+        Open the phone app
+      </Button>
+      <Button variant="subtle" onClick={useAccount().signOut}>
+        Sign out
+      </Button>
+    </Doorstep>
+  );
+}

@@ -1,0 +1,72 @@
+import { Button, Stack, TextInput } from '@mantine/core';
+import { useAccount, useSignIn } from '@shootday/client/react';
+import { type ReactNode, type SubmitEvent, useState } from 'react';
+import { Doorstep } from '../kit/page';
+import { Problem } from '../kit/problem';
+import { LocalMailNote } from './local-mail-note';
+import { useLinkPart } from './use-link-part';
+
+export function SignInPage(): ReactNode {
+  const { ended } = useAccount();
+  const link = useLinkPart('link');
+  const flow = useSignIn('planner', () => location.origin, useLinkPart('email'));
+  const [code, setCode] = useState('');
+  const { askingCode, email } = flow;
+  function submit(event: SubmitEvent): void {
+    event.preventDefault();
+    if (link) flow.followLink(link);
+    else if (askingCode) flow.enterCode(code);
+    else flow.sendCode();
+  }
+  return (
+    <Doorstep
+      title="Sign in to Shootday"
+      about={
+        link
+          ? 'This link signs you in on this browser.'
+          : askingCode
+            ? `Type the 8 digits that were mailed to ${email.trim()}.`
+            : 'There is no password. You get a code by mail.'
+      }
+    >
+      <form noValidate onSubmit={submit}>
+        <Stack>
+          {!link && !askingCode && (
+            <TextInput
+              label="Email"
+              type="email"
+              autoComplete="email"
+              autoFocus
+              value={email}
+              onChange={({ target }) => flow.setEmail(target.value)}
+            />
+          )}
+          {!link && askingCode && (
+            <TextInput
+              label="Code"
+              inputMode="numeric"
+              autoComplete="one-time-code"
+              autoFocus
+              value={code}
+              onChange={({ target }) => setCode(target.value)}
+            />
+          )}
+          <Problem>{flow.error ?? ended?.message}</Problem>
+          <Button type="submit" loading={flow.busy}>
+            {link || askingCode ? 'Sign in' : 'Send me a code'}
+          </Button>
+          {link ? (
+            <Button variant="subtle" component="a" href="#code">
+              Use a code instead
+            </Button>
+          ) : (
+            <Button variant="subtle" onClick={() => flow.setAskingCode(!askingCode)}>
+              {askingCode ? 'Ask for another code' : 'I have a code'}
+            </Button>
+          )}
+          {askingCode && <LocalMailNote />}
+        </Stack>
+      </form>
+    </Doorstep>
+  );
+}

@@ -1,0 +1,37 @@
+import { useAccount, useIsOneOf } from '@shootday/client/react';
+import { STAFF } from '@shootday/core';
+import type { ReactNode } from 'react';
+import { Redirect, Route, Switch } from 'wouter';
+import { SetUpPage } from '../members/set-up-page';
+import { ShooterPage } from '../members/shooter-page';
+import { SignInPage } from '../members/sign-in-page';
+import { ShootPage } from '../shoots/shoot-page';
+import { PAGES } from './pages';
+import { Shell } from './shell';
+
+function SignedIn(): ReactNode {
+  if (!useIsOneOf(STAFF)) return <ShooterPage />;
+  return (
+    <Shell>
+      <Switch>
+        <Route path="/shoots/:shootId/:view?">
+          {({ shootId, view }) => <ShootPage key={shootId} shootId={shootId} view={view} />}
+        </Route>
+        {PAGES.map(({ path, component }) => (
+          <Route key={path} path={`${path}/*?`} component={component} />
+        ))}
+        <Redirect to="/shoots" replace />
+      </Switch>
+    </Shell>
+  );
+}
+
+export function Routes(): ReactNode {
+  const { loading, client } = useAccount();
+  return (
+    <Switch>
+      <Route path="/setup" component={SetUpPage} />
+      <Route>{client ? <SignedIn /> : !loading && <SignInPage />}</Route>
+    </Switch>
+  );
+}

@@ -1,0 +1,18 @@
+import { clockIn, type Day, type Moment } from '@shootday/core';
+import { createContext, use } from 'react';
+
+const TWELVE_HOUR = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12;
+
+export const DayContext = createContext<Day | undefined>(undefined);
+
+export function useDay(): Day {
+  const day = use(DayContext);
+  if (!day) throw new Error('useDay is for the views of a shoot.');
+  return day;
+}
+
+/** Shows set time, in the device's 12- or 24-hour habit. Blank where there is no time. */
+export function useClock(): (moment: Moment | undefined) => string {
+  const { timeZone } = useDay().shoot;
+  return (moment) => (moment === undefined ? '' : clockIn(moment, timeZone, TWELVE_HOUR));
+}

@@ -1,0 +1,88 @@
+import { Flex, Group, Tabs, Text, Title } from '@mantine/core';
+import { useDocumentTitle } from '@mantine/hooks';
+import { useLive, useNow, useWatchedDay } from '@shootday/client/react';
+import { dayLabel, formatDate, line, standing, type Tone } from '@shootday/core';
+import type { ReactNode } from 'react';
+import { Redirect, useLocation } from 'wouter';
+import { Page } from '../kit/page';
+import { SHOOT_VIEWS } from '../navigation/shoot-views';
+import { ShootIdContext } from '../sync/use-act';
+import { DayContext, useClock, useDay } from './day-context';
+import { StatusBadge } from './status-badge';
+
+const TONE_COLOURS: Record<Tone, string | undefined> = {
+  late: 'red',
+  'at risk': 'amber',
+  good: 'green',
+  neutral: undefined,
+};
+
+function Heading(): ReactNode {
+  const day = useDay();
+  const clock = useClock();
+  const { shoot } = day;
+  const { headline, tone, projection, forecast } = standing(day, useNow());
+  useDocumentTitle(`${shoot.title} · Shootday`);
+  return (
+    <Group justify="space-between" px="lg" pt="md" pb="xs">
+      <div>
+        <Group gap="sm">
+          <Title lineClamp={1}>{shoot.title}</Title>
+          <StatusBadge shoot={shoot} />
+        </Group>
+        <Text size="sm" c="dimmed">
+          {line(formatDate(shoot.date, 'long'), dayLabel(shoot), `${shoot.timeZone.replaceAll('_', ' ')} time`)}
+        </Text>
+      </div>
+      <div>
+        <Text fw={700} size="lg" ta="right" c={TONE_COLOURS[tone]}>
+          {headline}
+        </Text>
+        <Text size="sm" c="dimmed">
+          {line(
+            `Wrap ${clock(projection.wrap)}`,
+            forecast.wrap !== projection.wrap && `By the clock ${clock(forecast.wrap)}`,
+            `Due ${clock(shoot.wrapTime)}`,
+          )}
+        </Text>
+      </div>
+    </Group>
+  );
+}
+
+export function ShootPage({ shootId, view }: { shootId: string; view?: string }): ReactNode {
+  const [, navigate] = useLocation();
+  const day = useWatchedDay(shootId);
+  const gone = useLive((client) => client.isGone(shootId));
+  if (!day)
+    return (
+      <Page title={gone ? 'This shoot is not there' : 'Fetching the shoot…'}>
+        {gone && <Text>It may have been removed.</Text>}
+      </Page>
+    );
+
+  const views = SHOOT_VIEWS.filter(({ only = day.shoot.type }) => only === day.shoot.type);
+  const current = views.find(({ path }) => path === view);
+  if (!current) return <Redirect to={`/shoots/${shootId}/schedule`} replace />;
+  return (
+    <ShootIdContext value={shootId}>
+      <DayContext value={day}>
+        <Tabs value={current.path} onChange={(path) => navigate(`/shoots/${shootId}/${path}`)} h="100%">
+          <Flex direction="column" h="100%">
+            <Heading />
+            <Tabs.List px="lg">
+              {views.map(({ path, title }) => (
+                <Tabs.Tab key={path} value={path}>
+                  {title}
+                </Tabs.Tab>
+              ))}
+            </Tabs.List>
+            <Tabs.Panel key={current.path} value={current.path} flex={1} mih={0} p="lg" style={{ overflow: 'auto' }}>
+              <current.component />
+            </Tabs.Panel>
+          </Flex>
+        </Tabs>
+      </DayContext>
+    </ShootIdContext>
+  );
+}

@@ -1,0 +1,54 @@
+import { Button, Group, Popover, Stack, Text } from '@mantine/core';
+import { syncBanner } from '@shootday/client';
+import { useClient, useLive } from '@shootday/client/react';
+import type { ReactNode } from 'react';
+import { attempt } from './use-act';
+
+export function SyncStatus(): ReactNode {
+  const client = useClient();
+  const banner = useLive(syncBanner);
+  const notApplied = useLive(() => client.notApplied);
+  const saving = useLive(() => client.waiting.length > 0);
+  if (!banner)
+    return (
+      <Text role="status" size="sm" c="dimmed">
+        {saving ? 'Saving…' : 'Saved'}
+      </Text>
+    );
+  return (
+    <Popover width={380} shadow="md" trapFocus>
+      <Popover.Target>
+        <Button variant="light" size="compact-sm" color={notApplied.length > 0 ? 'red' : 'amber'}>
+          {banner}
+        </Button>
+      </Popover.Target>
+      <Popover.Dropdown mah="70vh" style={{ overflow: 'auto' }}>
+        <Stack>
+          {notApplied.length === 0 && (
+            <Text size="sm">Keep working. Your changes are kept here, and sent when the connection returns.</Text>
+          )}
+          {notApplied.map((entry) => (
+            <div key={entry.key}>
+              <Text fw={600} size="sm">
+                {entry.summary}
+              </Text>
+              <Text size="sm" c="dimmed">
+                {entry.message}
+              </Text>
+              <Group gap="xs" mt={4}>
+                {entry.code === 'conflict' && (
+                  <Button size="compact-sm" onClick={() => attempt(() => client.applyAgain(entry))}>
+                    Apply mine again
+                  </Button>
+                )}
+                <Button size="compact-sm" variant="default" onClick={() => client.dismiss(entry.key)}>
+                  Dismiss
+                </Button>
+              </Group>
+            </div>
+          ))}
+        </Stack>
+      </Popover.Dropdown>
+    </Popover>
+  );
+}

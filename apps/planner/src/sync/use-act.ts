@@ -1,0 +1,32 @@
+import { notifications } from '@mantine/notifications';
+import { useClient } from '@shootday/client/react';
+import { type ActionType, type ArgsOf, messageOf, step } from '@shootday/core';
+import { createContext, use, useCallback } from 'react';
+
+/** The shoot that actions go to. Outside one, they go to the workspace. */
+export const ShootIdContext = createContext<string | undefined>(undefined);
+
+type Dispatch<Result> = <Type extends ActionType>(type: Type, args: ArgsOf<Type>) => Promise<Result>;
+
+/** Runs something that may be refused, and shows why if it is. Resolves to whether it worked. */
+export async function attempt(work: () => unknown): Promise<boolean> {
+  try {
+    await work();
+    return true;
+  } catch (error) {
+    notifications.show({ color: 'red', message: messageOf(error), autoClose: 10_000 });
+    return false;
+  }
+}
+
+/** Throws a refusal, for a field or form that shows it in place. */
+export function useDispatch(): Dispatch<unknown> {
+  const client = useClient();
+  const shootId = use(ShootIdContext);
+  return useCallback((type, args) => client.dispatch(step(type, args, shootId)), [client, shootId]);
+}
+
+export function useAct(): Dispatch<boolean> {
+  const dispatch = useDispatch();
+  return useCallback((type, args) => attempt(() => dispatch(type, args)), [dispatch]);
+}

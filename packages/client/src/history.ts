@@ -1,0 +1,52 @@
+import { type Envelope, Refusal, type Step, step, toMs } from '@shootday/core';
+
+const KEPT = 100;
+
+/** What a device keeps of an action, to offer Undo or to correct its time. */
+export interface Receipt {
+  action: Envelope;
+  summary: string;
+  undoable: boolean;
+  /** It recorded when something happened, so that time can be corrected. */
+  timed: boolean;
+}
+
+/** What this person did since the app opened and can still take back. */
+export class History {
+  /** The latest first. */
+  receipts: readonly Receipt[] = [];
+  private readonly corrections = new WeakMap<Receipt, Receipt>();
+
+  constructor(
+    private readonly send: (step: Step) => Promise<Receipt>,
+    private readonly now: () => number,
+  ) {}
+
+  record(receipt: Receipt): void {
+    if (receipt.undoable) this.receipts = [receipt, ...this.receipts.slice(0, KEPT - 1)];
+  }
+
+  timeOf(receipt: Receipt): string {
+    return String(this.corrections.get(receipt)?.action.args.to ?? receipt.action.at);
+  }
+
+  async undo(receipt: Receipt): Promise<void> {
+    await this.afterCorrection(receipt, `Undo: ${receipt.summary}`, step('undo', { actionId: receipt.action.id }));
+    this.receipts = this.receipts.filter((other) => other !== receipt);
+  }
+
+  async retime(receipt: Receipt, to: string): Promise<void> {
+    if (toMs(to) > this.now()) throw new Refusal('invalid', 'That time has not come yet.');
+    const { id: actionId, shootId } = receipt.action;
+    if (this.corrections.has(receipt)) await this.afterCorrection(receipt, 'Correct a time');
+    this.corrections.set(receipt, await this.send(step('retime', { actionId, to }, shootId)));
+  }
+
+  /** An action can only be reversed from the values that it wrote, so a correction of its time is reversed first. */
+  private async afterCorrection(receipt: Receipt, summary: string, ...steps: Step[]): Promise<void> {
+    const correction = this.corrections.get(receipt);
+    const actions = correction ? [step('undo', { actionId: correction.action.id }), ...steps] : steps;
+    await this.send(step('batch', { summary, actions }, receipt.action.shootId));
+    this.corrections.delete(receipt);
+  }
+}

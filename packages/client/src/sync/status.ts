@@ -1,0 +1,8 @@
+import { count } from '@shootday/core';
+import type { Client } from '../client';
+
+/** What the banner says. Nothing, while all is well. */
+export function syncBanner({ connection, waiting, notApplied }: Client): string | undefined {
+  if (connection === 'offline') return `Offline — ${count(waiting.length, 'change')} waiting.`;
+  return notApplied.length > 0 ? `${count(notApplied.length, 'change')} not applied.` : undefined;
+}
