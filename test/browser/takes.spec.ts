@@ -1,0 +1,116 @@
+import { button, expect, slate, tap, test, text } from '../support/browser-test';
+import { THREE_BLOCKS } from '../support/plans';
+
+async function onSetAtNine({ site, phone }, options, who = 'ad') {
+  const shoot = await site.plan(THREE_BLOCKS);
+  site.setTime(shoot.time('09:00'));
+  return { shoot, page: await phone(who, `shoots/${shoot.id}/on-set`, options) };
+}
+
+/** Dismisses the browser's notifications, so that one raised a second time would be seen again. */
+function takeNotifications(page) {
+  return page.evaluate(async () => {
+    const shown = await (await navigator.serviceWorker.ready).getNotifications();
+    for (const notification of shown) notification.close();
+    return shown.filter(({ tag }) => tag.startsWith('late/')).map(({ title, silent }) => ({ title, silent }));
+  });
+}
+
+const LATE = [{ title: '1A is running late', silent: true }];
+const NOTIFIED = { permissions: ['notifications'] };
+
+test('check 04: approving take 3 takes the approval off take 2', async ({ site, phone }) => {
+  const { shoot, page } = await onSetAtNine({ site, phone });
+  for (const number of [1, 2, 3]) {
+    await slate(page, `Roll take ${number}`);
+    await slate(page, 'Cut');
+    if (number === 2) await page.getByRole('checkbox', { name: 'Approve' }).click();
+  }
+  await tap(page, 'More');
+  const sheet = page.getByRole('dialog');
+  await expect(button(sheet, /Approved/)).toHaveText([/^Take 2/]);
+
+  await tap(sheet, 'Approve take 3');
+  await expect(button(sheet, /Approved/)).toHaveText([/^Take 3/]);
+  await expect
+    .poll(async () => (await shoot.day()).takes.where('approved', true).map(({ number }) => number))
+    .toEqual([3]);
+});
+
+test('check 05: a ten-minute shot that runs for eleven alerts the AD and the producer once each', async ({
+  site,
+  phone,
+  waitUntil,
+}) => {
+  const { shoot, page } = await onSetAtNine({ site, phone }, NOTIFIED);
+  const producer = await phone('producer', '', NOTIFIED);
+  await slate(page, 'Roll take 1');
+  await expect(button(producer, 'Test shoot')).toContainText('Live');
+  await waitUntil(shoot.time('09:09'));
+  await expect(page.getByRole('timer')).toContainText(/^[01]:\d\d left/);
+  expect(await takeNotifications(page)).toEqual([]);
+
+  await waitUntil(shoot.time('09:11'));
+  await expect.poll(() => takeNotifications(page)).toEqual(LATE);
+  await expect.poll(() => takeNotifications(producer)).toEqual(LATE);
+  await expect(page.getByRole('banner')).toContainText('over on 1A');
+
+  await page.reload();
+  await expect(button(page, 'Cut')).toBeVisible();
+  await waitUntil(shoot.time('09:30'));
+  await expect(page.getByRole('timer')).toContainText(/^(19|20):\d\d over/);
+  expect(await takeNotifications(page)).toEqual([]);
+});
+
+test('an extension moves the late alert, and a restart does not lose it', async ({ site, phone, waitUntil }) => {
+  const { shoot, page } = await onSetAtNine({ site, phone }, NOTIFIED);
+  await slate(page, 'Roll take 1');
+  await waitUntil(shoot.time('09:08'));
+  await tap(page, '+5');
+  await expect(text(page, 'Extend 1A by 5 min')).toBeVisible();
+  await waitUntil(shoot.time('09:12'));
+  await page.reload();
+  await expect(button(page, 'Cut')).toBeVisible();
+  await waitUntil(shoot.time('09:14'));
+  await expect(page.getByRole('timer')).toContainText(/^[01]:\d\d left/);
+  expect(await takeNotifications(page)).toEqual([]);
+  await waitUntil(shoot.time('09:16'));
+  await expect.poll(() => takeNotifications(page)).toEqual(LATE);
+});
+
+test('with notifications denied, a late shot still shows in the app', async ({ site, phone, waitUntil }) => {
+  const { shoot, page } = await onSetAtNine({ site, phone }, { permissions: [] });
+  await slate(page, 'Roll take 1');
+  await waitUntil(shoot.time('09:11'));
+  await expect(page.getByRole('banner')).toContainText('over on 1A');
+});
+
+test('a double tap on Roll does not cut, and no sheet covers Cut', async ({ site, phone }) => {
+  const { shoot, page } = await onSetAtNine({ site, phone });
+  await expect(button(page, 'Roll take 1')).toBeVisible();
+  await page.clock.pauseAt(site.now() + 5000);
+  await tap(page, 'Roll take 1');
+  await tap(page, 'Cut');
+  await page.clock.resume();
+
+  await tap(page, 'Take 1');
+  await page.getByLabel('Note', { exact: true }).fill('Boom in frame');
+  await page.clock.fastForward(750);
+  await tap(page.getByRole('dialog'), 'Cut');
+  await tap(page, 'Save');
+  await expect
+    .poll(async () => (await shoot.day()).takes.all())
+    .toMatchObject([{ note: 'Boom in frame', cutAt: expect.any(String) }]);
+});
+
+test('a crew that logs no takes runs the day with Next shot', async ({ site, phone }) => {
+  const { shoot, page } = await onSetAtNine({ site, phone });
+  await tap(page, 'Start shot');
+  for (const label of ['1B', '1C']) {
+    await tap(page, 'Next shot');
+    await expect(page.getByRole('heading', { name: label })).toBeVisible();
+  }
+  await tap(page, 'End scene');
+  await expect(page.getByRole('heading', { name: '2A' })).toBeVisible();
+  await expect.poll(async () => (await shoot.day()).shots.where('status', 'done').length).toBe(3);
+});

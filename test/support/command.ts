@@ -1,0 +1,36 @@
+import { mkdtemp } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { execa } from 'execa';
+import getPort from 'get-port';
+
+export const temporaryFolder = () => mkdtemp(join(tmpdir(), 'shootday-'));
+
+/** Runs the built `shootday` command. A failure is a result, not an error. */
+export function shootday(args, options = {}) {
+  return execa(process.execPath, [resolve('bin/shootday.js'), ...args], { reject: false, all: true, ...options });
+}
+
+/** Runs `shootday start` until it says where to go. */
+export async function startCommand(data, args = [], options = {}) {
+  const port = await getPort({ host: '127.0.0.1' });
+  const running = shootday(['start', '--data', data, '--port', String(port), ...args], options);
+  let printed = '';
+  await new Promise((ready, fail) => {
+    running.stdout.on('data', (chunk) => {
+      printed += chunk;
+      if (printed.includes('  Data  ')) ready();
+    });
+    running.then(({ all }) => fail(new Error(all)));
+  });
+  return {
+    url: `http://localhost:${port}`,
+    printed,
+    setUpLink: /\S+\/plan\/setup#\S+/.exec(printed)?.[0],
+    inbox: /Inbox +(\S+)/.exec(printed)?.[1],
+    stop(signal = 'SIGINT') {
+      running.kill(signal);
+      return running;
+    },
+  };
+}
