@@ -25,7 +25,9 @@ test('an invited AD signs in however they type their address, and is out the mom
   const page = await guest(/\S+\/app\/sign-in\S+/.exec((await site.mailTo('first.last@example.test')).text)[0]);
   await page.getByLabel('Email').fill('first.last@example.test ');
   await tap(page, 'Send me a code');
-  await page.getByLabel('Code').fill((await site.mailTo('first.last@example.test', /code/)).subject.slice(0, 8));
+  await page
+    .getByRole('textbox', { name: 'Code' })
+    .fill((await site.mailTo('first.last@example.test', /code/)).subject.slice(0, 8));
   await tap(page, 'Sign in');
   await expect(text(page, 'No shoots yet — shoots are created on the web.')).toBeVisible();
   await site.plan(THREE_BLOCKS);

@@ -1,5 +1,5 @@
 import { test as base } from '@playwright/test';
-import { toMs } from '@shootday/core';
+import { SERVER_TIME_HEADER, toMs } from '@shootday/core';
 import { startSite } from './site';
 
 export { expect } from '@playwright/test';
@@ -13,6 +13,35 @@ export const PHONE = {
   timezoneId: 'America/New_York',
 };
 export const DESK = { viewport: { width: 1360, height: 860 }, locale: 'en-GB', timezoneId: 'Europe/London' };
+
+function recordNotifications() {
+  const prototype = window.ServiceWorkerRegistration?.prototype ?? {};
+  const show = prototype.showNotification;
+  prototype.showNotification = async function (title, options) {
+    await show.call(this, title, options);
+    localStorage.notified = JSON.stringify([...JSON.parse(localStorage.notified ?? '[]'), { title, ...options }]);
+  };
+}
+
+/** The two clocks cannot move at the same instant, and a device must not measure one against the other in between. */
+function hideServerTimeWhileMoving(header) {
+  const send = fetch;
+  window.clockMoves = { begun: 0, ended: 0 };
+  window.fetch = async (...request) => {
+    const { ended } = window.clockMoves;
+    const reply = await send(...request);
+    if (window.clockMoves.begun <= ended) return reply;
+    return new Response(reply.status === 204 ? null : reply.body, {
+      status: reply.status,
+      headers: [...reply.headers].filter(([name]) => name !== header),
+    });
+  };
+}
+
+/** Every notification that the browser accepted from this device, across reloads. */
+export function notificationsOf(page) {
+  return page.evaluate(() => JSON.parse(localStorage.notified ?? '[]'));
+}
 
 export const test = base.extend({
   // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern
@@ -36,6 +65,8 @@ export const test = base.extend({
       contexts.push(context);
       context.on('weberror', (error) => errors.push(error.error()));
       await context.clock.install({ time: site.now() });
+      await context.addInitScript(recordNotifications);
+      await context.addInitScript(hideServerTimeWhileMoving, SERVER_TIME_HEADER);
       const page = await context.newPage();
       await page.goto(path);
       return page;
@@ -56,11 +87,15 @@ export const test = base.extend({
   /** Moves the server and every device on to a later moment. */
   waitUntil: ({ site, devices }, use) =>
     use(async (moment) => {
+      const pages = devices.contexts.flatMap((context) => context.pages());
+      const note = (stage) => Promise.all(pages.map((page) => page.evaluate(`clockMoves.${stage}++`)));
+      await note('begun');
       // A second past it, so that a device a little behind the server has reached it too.
       const to = toMs(moment) + 1000;
       const ahead = to - site.now();
       site.setTime(to);
       await Promise.all(devices.contexts.map((context) => context.clock.fastForward(ahead)));
+      await note('ended');
     }),
 });
 

@@ -1,15 +1,22 @@
+import { budget } from './budget';
+import { callsheet } from './callsheet';
 import { files } from './files';
 import { members } from './members';
+import { planning } from './planning';
+import { releases } from './releases';
 import { samples } from './samples';
 import { schedule } from './schedule';
 import type { Subject } from './services';
 import { sync } from './sync';
 import { wrap } from './wrap';
 
-// biome-ignore format: one a line
 export const SUBJECTS: readonly Subject[] = [
+  budget,
+  callsheet,
   files,
   members,
+  planning,
+  releases,
   samples,
   schedule,
   sync,

@@ -1,10 +1,16 @@
 export * from './api/api';
+export * from './budget';
+export * from './callsheet';
 export * from './client';
+export * from './coverage';
+export * from './files';
 export type { Receipt } from './history';
 export * from './members/session';
 export * from './members/sign-in';
+export * from './outbox';
+export * from './releases';
 export * from './store/store';
 export type { NotApplied, Waiting } from './sync/queue';
 export * from './sync/status';
 export type { Connection } from './sync/sync-loop';
-export * from './wrap/lock-day';
+export * from './wrap';

@@ -1,3 +1,7 @@
+export * from './budget';
+export * from './callsheet';
 export * from './layout';
 export * from './members';
+export * from './planning';
+export * from './releases';
 export * from './wrap';

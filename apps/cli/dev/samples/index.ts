@@ -1,12 +1,20 @@
 import type { Samples } from '@shootday/server';
+import { addBudget } from './budget';
+import { addCallsheet } from './callsheet';
 import { commercial } from './commercial';
+import { addCoverage } from './coverage';
+import { addDeadlines } from './deadlines';
+import { addPlanning } from './planning';
+import { addReleases } from './releases';
 import { Script } from './script';
 import { wedding } from './wedding';
+import { addWrap } from './wrap';
 
 /** The invented shoots that a new workspace can start with. */
 export const sampleShoots: Samples = async ({ office, now }) => {
   const script = new Script(office, now);
-  commercial(script);
-  wedding(script);
+  const shoots = { ...commercial(script), wedding: wedding(script) };
+  for (const addSubject of [addPlanning, addDeadlines, addCallsheet, addCoverage, addReleases, addBudget, addWrap])
+    await addSubject(shoots);
   return script.actions;
 };

@@ -98,3 +98,5 @@ export class SampleShoot {
     return { id: this.day.bookings.where('personName', name)[0]?.id ?? name };
   }
 }
+
+export type SampleShoots = Record<'dayOne' | 'dayTwo' | 'wedding', SampleShoot>;

@@ -14,6 +14,7 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { Linking } from 'react-native';
 import { DARK, SheetHost, useTheme } from '../kit';
 import { SettingsScreen } from '../members/settings-screen';
+import { watchOutbox } from '../outbox/watch-outbox';
 import { notifier } from '../platform/notifications';
 import { readPreference, savePreference } from '../platform/preferences';
 import { watchLateShots } from '../schedule/late-alerts';
@@ -53,6 +54,7 @@ export function Navigator(): ReactNode {
     [leftAt],
   );
 
+  useEffect(() => watchOutbox(client, notifier), [client]);
   useEffect(() => watchLateShots(client, notifier), [client]);
   useEffect(() => {
     if (ready) return notifier.onTap((path) => container.resetRoot(getStateFromPath(`app/${path}`, PATHS)));

@@ -1,9 +1,17 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** The record to open, when a notice or a warning leads here. */
+type OpensItem = { open?: string } | undefined;
 
 export type TabRoutes = {
   Schedule: undefined;
   OnSet: undefined;
+  Shots: OpensItem;
+  Callsheet: OpensItem;
+  Releases: OpensItem;
+  Budget: OpensItem;
 };
 
 export type ShootRoutes = {
@@ -11,6 +19,7 @@ export type ShootRoutes = {
   Block: { blockId: string };
   CheckIn: undefined;
   ShotList: undefined;
+  Signing: { releaseId: string };
   Wrap: undefined;
 };
 
@@ -22,17 +31,23 @@ export type RootRoutes = {
 };
 
 export type RootScreen<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
+export type TabScreen<Name extends keyof TabRoutes> = BottomTabScreenProps<TabRoutes, Name>;
 export type ShootScreen<Name extends keyof ShootRoutes> = NativeStackScreenProps<ShootRoutes, Name>;
 
 const TAB_PATHS: Record<keyof TabRoutes, string> = {
   Schedule: 'schedule',
   OnSet: 'on-set',
+  Shots: 'shots',
+  Callsheet: 'callsheet',
+  Releases: 'releases',
+  Budget: 'budget',
 };
 
 const SHOOT_PATHS: Record<Exclude<keyof ShootRoutes, 'Tabs'>, string> = {
   Block: 'blocks/:blockId',
   CheckIn: 'check-in',
   ShotList: 'shot-list',
+  Signing: 'signing/:releaseId',
   Wrap: 'wrap',
 };
 

@@ -3,6 +3,7 @@ import { useClient, useLive } from '@shootday/client/react';
 import { type ReactNode, useEffect } from 'react';
 import { CheckInScreen } from '../check-in/check-in-screen';
 import { SheetHost } from '../kit';
+import { SigningScreen } from '../releases/signing-screen';
 import { BlockScreen } from '../schedule/block-screen';
 import { MissingShoot } from '../shoots/missing-shoot';
 import { restWhileHidden, ShootContext } from '../shoots/shoot-context';
@@ -30,6 +31,7 @@ export function ShootNavigator({ route }: RootScreen<'Shoot'>): ReactNode {
           <Stack.Screen name="Block" component={BlockScreen} />
           <Stack.Screen name="CheckIn" component={CheckInScreen} />
           <Stack.Screen name="ShotList" component={ShotListScreen} />
+          <Stack.Screen name="Signing" component={SigningScreen} options={{ gestureEnabled: false }} />
           <Stack.Screen name="Wrap" component={WrapScreen} />
         </Stack.Navigator>
       </SheetHost>

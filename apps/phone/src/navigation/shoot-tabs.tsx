@@ -2,9 +2,21 @@ import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@reac
 import { useIsOneOf } from '@shootday/client/react';
 import { STAFF } from '@shootday/core';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Camera from 'lucide-react-native/icons/camera';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Signature from 'lucide-react-native/icons/signature';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
+import { BudgetScreen } from '../budget/budget-screen';
+import { useBudgetBadge } from '../budget/use-badge';
+import { CallsheetScreen } from '../callsheet/callsheet-screen';
+import { useCallsheetBadge } from '../callsheet/use-badge';
+import { ShotsScreen } from '../coverage/shots-screen';
+import { useShotsBadge } from '../coverage/use-badge';
 import type { Glyph } from '../kit';
+import { ReleasesScreen } from '../releases/releases-screen';
+import { useReleasesBadge } from '../releases/use-badge';
 import { ScheduleScreen } from '../schedule/schedule-screen';
 import { StandingHeader } from '../schedule/standing-header';
 import { restWhileHidden, useFromDay } from '../shoots/shoot-context';
@@ -25,10 +37,15 @@ function tab(title: string, Shape: Glyph, badge = 0): BottomTabNavigationOptions
 export function ShootTabs(): ReactNode {
   const staff = useIsOneOf(STAFF);
   const type = useFromDay(({ shoot }) => shoot.type);
+  const shots = tab('Shots', Camera, useShotsBadge());
+  const callsheet = tab('Callsheet', ClipboardList, useCallsheetBadge());
+  const releases = tab('Releases', Signature, useReleasesBadge());
+  const budget = tab('Budget', Wallet, useBudgetBadge());
   return (
     <>
       <StandingHeader />
       <Tabs.Navigator
+        initialRouteName={!staff && type === 'event' ? 'Shots' : 'Schedule'}
         backBehavior="none"
         screenOptions={{ headerShown: false }}
         screenLayout={restWhileHidden}
@@ -38,6 +55,10 @@ export function ShootTabs(): ReactNode {
         {staff && type === 'production' && (
           <Tabs.Screen name="OnSet" component={OnSetScreen} options={tab('On Set', Clapperboard)} />
         )}
+        {type === 'event' && <Tabs.Screen name="Shots" component={ShotsScreen} options={shots} />}
+        {staff && <Tabs.Screen name="Callsheet" component={CallsheetScreen} options={callsheet} />}
+        {staff && <Tabs.Screen name="Releases" component={ReleasesScreen} options={releases} />}
+        {staff && <Tabs.Screen name="Budget" component={BudgetScreen} options={budget} />}
       </Tabs.Navigator>
     </>
   );

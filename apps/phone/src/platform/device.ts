@@ -1,5 +1,6 @@
 import type { Platform } from '@shootday/client/react';
 import { getRandomValues } from 'expo-crypto';
+import { getCalendars } from 'expo-localization';
 import { addNetworkStateListener } from 'expo-network';
 import * as SecureStore from 'expo-secure-store';
 import { AppState } from 'react-native';
@@ -32,3 +33,5 @@ export const platform: Platform = {
 export const servedFrom: string | undefined = undefined;
 
 export const reopensOffline: boolean = true;
+
+export const TWELVE_HOUR = getCalendars()[0]?.uses24hourClock === false;

@@ -1,4 +1,4 @@
-export { browserPlatform as platform } from '@shootday/client/browser';
+export { browserPlatform as platform, TWELVE_HOUR } from '@shootday/client/browser';
 
 export const servedFrom: string | undefined = location.origin;
 

@@ -1,10 +1,11 @@
-import { BLOCK_TYPE_LABELS, blockTitle, formatPages, line, project, shotsOf } from '@shootday/core';
+import { BLOCK_TYPE_LABELS, blockTitle, formatPages, line, openTake, project, shotsOf } from '@shootday/core';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { Empty, List, Row, Screen, SectionHeading, TitleBar, useSheets } from '../kit';
 import type { ShootScreen } from '../navigation/routes';
 import { useDay, useMayChange } from '../shoots/shoot-context';
+import { RollButton } from '../takes/roll-button';
 import { AddShotSheet } from './add-shot-sheet';
 import { BlockControls } from './block-controls';
 import { BlockPlace, BlockTimes } from './block-facts';
@@ -25,6 +26,7 @@ export function BlockScreen({ route }: ShootScreen<'Block'>): ReactNode {
 
   const { block } = slot;
   const shots = shotsOf(day, block.id);
+  const rolling = day.shots.get(openTake(day)?.shotId);
   const runnable = mayChange && block.type !== 'wrap';
   const kind = [BLOCK_TYPE_LABELS[block.type], block.sceneNumber].join(' ').trim();
   const detail = line(
@@ -40,7 +42,7 @@ export function BlockScreen({ route }: ShootScreen<'Block'>): ReactNode {
           <BlockState block={block} />
         </TitleBar>
       }
-      footer={runnable && <BlockControls block={block} />}
+      footer={runnable && (rolling ? <RollButton huge shot={rolling} /> : <BlockControls block={block} />)}
     >
       <List
         data={shots}

@@ -1,12 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useClient, useIsOneOf } from '@shootday/client/react';
 import { type ActorRole, clockIn, type Day, type Moment, STAFF } from '@shootday/core';
-import { getCalendars } from 'expo-localization';
 import { createContext, type ReactElement, type ReactNode, use, useRef, useSyncExternalStore } from 'react';
+import { TWELVE_HOUR } from '../platform/device';
 
 export const ShootContext = createContext('');
 const InView = createContext(true);
-const TWELVE_HOUR = getCalendars()[0]?.uses24hourClock === false;
 const ignoreChanges = (): (() => void) => () => undefined;
 
 function WhileInView({ children }: { children: ReactNode }): ReactNode {

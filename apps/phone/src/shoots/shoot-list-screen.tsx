@@ -28,7 +28,7 @@ function ShootRow({ shoot, onPress }: { shoot: Shoot; onPress(): void }): ReactN
   return (
     <Row
       title={shoot.title}
-      detail={line(formatDate(shoot.date), SHOOT_TYPE_LABELS[shoot.type], dayLabel(shoot))}
+      detail={line(formatDate(shoot.date), SHOOT_TYPE_LABELS[shoot.type])}
       leading={
         <Stack gap="none" aria-hidden style={styles.date}>
           <Text kind="label" colour="soft" align="center">
@@ -43,7 +43,13 @@ function ShootRow({ shoot, onPress }: { shoot: Shoot; onPress(): void }): ReactN
         <Tag label={SHOOT_STATUS_LABELS[shoot.status]} colour={shoot.status === 'live' ? 'accent' : undefined} />
       }
       onPress={onPress}
-    />
+    >
+      {!!shoot.dayNumber && (
+        <Text kind="small" colour="soft">
+          {dayLabel(shoot)}
+        </Text>
+      )}
+    </Row>
   );
 }
 

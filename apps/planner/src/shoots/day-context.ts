@@ -1,7 +1,6 @@
+import { TWELVE_HOUR } from '@shootday/client/browser';
 import { clockIn, type Day, type Moment } from '@shootday/core';
 import { createContext, use } from 'react';
-
-const TWELVE_HOUR = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12;
 
 export const DayContext = createContext<Day | undefined>(undefined);
 

@@ -4,6 +4,8 @@ import { openIndexedDbStore } from './indexed-db-store';
 // The planner and the phone app share one origin, so one sign-in serves both.
 const SESSION_KEY = 'shootday.session';
 
+export const TWELVE_HOUR = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12;
+
 export const browserPlatform: Platform = {
   loadSession: async () => JSON.parse(localStorage.getItem(SESSION_KEY) ?? 'null') ?? undefined,
   async saveSession(session) {

@@ -1,3 +1,7 @@
+export * from '../callsheet/hooks';
+export * from '../files/hooks';
+export * from '../members/use-presence';
+export * from '../wrap/hooks';
 export * from './account';
 export * from './hooks';
 export * from './platform';

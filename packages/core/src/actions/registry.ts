@@ -1,9 +1,17 @@
 import type { z } from 'zod';
+import * as budget from '../budget/actions';
+import * as callsheet from '../callsheet/actions';
 import * as checkIn from '../check-in/actions';
+import * as coverage from '../coverage/actions';
+import * as deadlines from '../deadlines/actions';
+import * as files from '../files/actions';
 import * as members from '../members/actions';
+import * as planning from '../planning/actions';
+import * as releases from '../releases/actions';
 import * as schedule from '../schedule/actions';
 import * as shoots from '../shoots/actions';
 import * as takes from '../takes/actions';
+import * as times from '../times/actions';
 import * as wrap from '../wrap/actions';
 import { batch } from './batch';
 import type { Action } from './define-action';
@@ -14,6 +22,14 @@ const all = {
   batch,
   retime,
   undo,
+  ...budget,
+  ...callsheet,
+  ...coverage,
+  ...deadlines,
+  ...files,
+  ...planning,
+  ...releases,
+  ...times,
   ...checkIn,
   ...members,
   ...schedule,

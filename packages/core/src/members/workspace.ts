@@ -1,9 +1,11 @@
 import { z } from 'zod';
+import { FileRef } from '../files/file-ref';
 import { defineCollection } from '../records/collection';
 import { Currency, Flag, Name, oneOf, recordFields, TimeZone } from '../records/fields';
 
 export const WorkspaceFields = z.object({
   name: Name,
+  logo: FileRef.optional(),
   /** What a new shoot starts with. */
   timeZone: TimeZone,
   currency: Currency,

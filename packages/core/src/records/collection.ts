@@ -12,6 +12,8 @@ export interface Collection<R extends StoredRecord, S extends ScopeKind = ScopeK
   references?: { [F in keyof R]?: string };
   /** Planned instants, which keep their clock time when the shoot's date or zone changes. */
   plannedTimes?: readonly (keyof R)[];
+  /** The fields that go along when a day is duplicated with this part ticked. A record with the shoot's own id takes the new shoot's. */
+  duplicated?: { part: string; fields: readonly (keyof R)[] };
   /** What reaches a shooter's device. Nothing does unless it is listed. */
   shooterSees?: 'all' | readonly (keyof R)[];
   /** Fields that never leave the server. */

@@ -1,12 +1,20 @@
+import * as budget from '../budget/collections';
+import * as callsheet from '../callsheet/collections';
 import { bookings } from '../check-in/booking';
+import * as coverage from '../coverage/collections';
+import * as deadlines from '../deadlines/collections';
+import * as files from '../files/collections';
 import { members } from '../members/member';
 import { workspaces } from '../members/workspace';
 import { notices } from '../outbox/notice';
+import * as planning from '../planning/collections';
+import * as releases from '../releases/collections';
 import { blocks } from '../schedule/block';
 import { shots } from '../schedule/shot';
 import { locations } from '../shoots/location';
 import { shoots } from '../shoots/shoot';
 import { takes } from '../takes/take';
+import * as times from '../times/collections';
 import { heldActions } from '../wrap/held-action';
 import { wrapReports } from '../wrap/wrap-report';
 import type { Collection, ScopeKind } from './collection';
@@ -25,6 +33,14 @@ export const COLLECTIONS = {
   takes,
   workspaces,
   wrapReports,
+  ...budget,
+  ...callsheet,
+  ...coverage,
+  ...deadlines,
+  ...files,
+  ...planning,
+  ...releases,
+  ...times,
 };
 
 type Collections = typeof COLLECTIONS;

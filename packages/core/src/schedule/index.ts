@@ -1,4 +1,5 @@
 export * from './block';
+export * from './daylight';
 export * from './forecast';
 export * from './move-up';
 export * from './next-free-slot';

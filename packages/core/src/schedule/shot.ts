@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { Refusal } from '../actions/refusal';
+import { FileRef } from '../files/file-ref';
 import { defineCollection } from '../records/collection';
 import {
   Flag,
@@ -35,6 +36,8 @@ export const ShotFields = z.object({
   /** The least that it may be trimmed to. Without it, it is never trimmed. */
   shortestMinutes: Minutes.optional(),
   lastChance: Instant.optional(),
+  /** A storyboard frame or a reference picture. */
+  image: FileRef.optional(),
 });
 
 export const Shot = ShotFields.extend({

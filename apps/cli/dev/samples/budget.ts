@@ -1,0 +1,3 @@
+import type { SampleShoots } from './script';
+
+export async function addBudget(_shoots: SampleShoots): Promise<void> {}

@@ -1,0 +1,3 @@
+export function useBudgetBadge(): number {
+  return 0;
+}

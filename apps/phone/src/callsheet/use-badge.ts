@@ -1,0 +1,3 @@
+export function useCallsheetBadge(): number {
+  return 0;
+}

@@ -1,0 +1,3 @@
+export function useShotsBadge(): number {
+  return 0;
+}

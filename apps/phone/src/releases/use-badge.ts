@@ -1,0 +1,3 @@
+export function useReleasesBadge(): number {
+  return 0;
+}

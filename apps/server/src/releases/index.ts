@@ -1,0 +1,3 @@
+import type { Subject } from '../services';
+
+export const releases: Subject = {};

@@ -1,0 +1,95 @@
+import { step } from '@shootday/core';
+import { THREE_BLOCKS } from '../support/plans';
+import { expect, test } from '../support/server-test';
+
+const WITH_INES = { ...THREE_BLOCKS, people: [['Ines', '07:00']] };
+
+for (const first of ['the earlier', 'the later']) {
+  test(`two check-ins, one with a lost reply, leave the earlier when ${first} arrives first`, async ({
+    site,
+    device,
+  }) => {
+    const shoot = await site.plan(WITH_INES);
+    const checkIn = step('booking.checkIn', { id: (await shoot.day()).person('Ines').id }, shoot.id);
+    let losesReplies = false;
+    const early = await device('ad', {
+      fetch: (request) =>
+        fetch(request).then((reply) => (losesReplies ? Promise.reject(new TypeError('lost')) : reply)),
+    });
+    const late = await device('secondAd');
+    site.setTime(shoot.time('07:02'));
+    await early.dispatch(checkIn);
+    site.setTime(shoot.time('07:05'));
+    await late.dispatch(checkIn);
+
+    if (first === 'the later') await late.refresh();
+    losesReplies = true;
+    await early.refresh();
+    expect(early.waiting).toHaveLength(1);
+    losesReplies = false;
+    for (const client of [early, late, early]) await client.refresh();
+
+    for (const client of [early, late]) {
+      expect(
+        client
+          .day(shoot.id)
+          .bookings.all()
+          .map(({ checkedInAt }) => shoot.clock(checkedInAt)),
+      ).toEqual(['07:02']);
+      expect([...client.waiting, ...client.notApplied]).toEqual([]);
+    }
+  });
+}
+
+test('two extensions add up, and a typo fixed on the web undoes neither', async ({ site, device }) => {
+  const shoot = await site.plan(THREE_BLOCKS);
+  const { id } = (await shoot.day()).shot('1A');
+  const phones = [await device('ad'), await device('secondAd')];
+  for (const phone of phones) await phone.dispatch(step('shot.extend', { id, minutes: 5 }, shoot.id));
+  await shoot.act('shot.edit', { id, set: { description: 'Wide' } }, { by: 'producer' });
+  for (const phone of phones) await phone.refresh();
+  expect(phones[1].day(shoot.id).shots.get(id)).toMatchObject({ extraMinutes: 10, description: 'Wide' });
+});
+
+test('a refused action leaves the queue with its reason, and blocks nothing behind it', async ({ site, device }) => {
+  const shoot = await site.plan(WITH_INES);
+  const day = await shoot.day();
+  const { id } = day.shot('1A');
+  const phone = await device('ad');
+  await phone.dispatch(step('shot.edit', { id, set: { lens: '35' } }, shoot.id));
+  await phone.dispatch(step('booking.checkIn', { id: day.person('Ines').id }, shoot.id));
+  await shoot.act('shot.edit', { id, set: { lens: '50' } }, { by: 'producer' });
+  await phone.refresh();
+
+  expect(phone.notApplied).toMatchObject([{ summary: 'Edit 1A: lens', code: 'conflict' }]);
+  expect(phone.day(shoot.id).shots.get(id).lens).toBe('50');
+  expect((await shoot.day()).person('Ines').checkedInAt).toBeDefined();
+});
+
+test('a pull since a cursor holds only what changed, and names what was removed', async ({ site }) => {
+  const shoot = await site.plan(WITH_INES);
+  const day = await shoot.day();
+  const { cursor } = (await site.call('ad', 'GET', `/shoots/${shoot.id}`)).body;
+  await shoot.act('shot.extend', { id: day.shot('1B').id, minutes: 5 });
+  const { id } = day.person('Ines');
+  await shoot.act('booking.remove', { id });
+  const { body } = await site.call('ad', 'GET', `/shoots/${shoot.id}?since=${cursor}`);
+  expect(body.records).toEqual({ shots: [expect.objectContaining({ label: '1B', extraMinutes: 5 })] });
+  expect(body.removed).toEqual({ bookings: [id] });
+});
+
+test('an open device follows changes without asking', async ({ site, device }) => {
+  const shoot = await site.plan(THREE_BLOCKS);
+  const viewer = await device('producer', { live: true });
+  await shoot.act('block.start', { id: (await shoot.day()).block('Kitchen').id });
+  await expect.poll(() => viewer.day(shoot.id).shoot.status).toBe('live');
+});
+
+test('a phone whose clock is hours out records set time', async ({ site, device }) => {
+  const shoot = await site.plan(WITH_INES);
+  site.setTime('2026-10-14T07:02:20-07:00');
+  const phone = await device('ad', { deviceNow: () => site.now() - 3 * 3_600_000 });
+  await phone.dispatch(step('booking.checkIn', { id: (await shoot.day()).person('Ines').id }, shoot.id));
+  await phone.refresh();
+  expect(shoot.clock((await shoot.day()).person('Ines').checkedInAt)).toBe('07:02');
+});
