@@ -1,1 +1,2 @@
-export {};
+export * from './change-actions';
+export * from './plan-actions';

@@ -1,1 +1,3 @@
-export {};
+export { clientAgreements } from './agreement';
+export { budgetCategories } from './category';
+export { budgetChanges } from './change';

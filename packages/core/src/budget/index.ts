@@ -1,1 +1,4 @@
-export {};
+export * from './agreement';
+export * from './category';
+export * from './change';
+export * from './totals';

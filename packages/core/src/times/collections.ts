@@ -1,1 +1,2 @@
-export {};
+export { delays } from './delay';
+export { incidents } from './incident';

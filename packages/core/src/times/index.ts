@@ -1,1 +1,3 @@
-export {};
+export * from './delay';
+export * from './incident';
+export * from './timesheet';

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { jobKind } from '../actions/jobs';
+import { Refusal } from '../actions/refusal';
+import { FileRef } from '../files/file-ref';
+import { defineCollection } from '../records/collection';
+import { Id, Instant, Money, oneOf, recordFields, ShortText } from '../records/fields';
+
+export const PAYERS = ['production', 'client', 'vendor'] as const;
+export type Payer = (typeof PAYERS)[number];
+export const PAYER_LABELS: Record<Payer, string> = { production: 'Production', client: 'Client', vendor: 'Vendor' };
+
+export const Decision = oneOf(['approved', 'rejected']);
+export type Decision = z.infer<typeof Decision>;
+
+export const BudgetChangeFields = z.object({
+  categoryId: Id,
+  amount: Money.refine((amount) => amount !== 0, 'must not be zero'),
+  reason: ShortText.min(1, 'is required'),
+  payer: oneOf(PAYERS),
+  payerNote: ShortText.optional(),
+  receipt: FileRef.optional(),
+});
+
+export const BudgetChange = BudgetChangeFields.extend({
+  ...recordFields,
+  status: oneOf(['pending', ...Decision.options]),
+  requestedBy: Id,
+  requestedAt: Instant,
+  decidedBy: Id.optional(),
+  decidedAt: Instant.optional(),
+  /** The wrong decision that this change puts right. */
+  correctsId: Id.optional(),
+});
+export type BudgetChange = z.infer<typeof BudgetChange>;
+
+export function alreadyDecided({ status, reason }: BudgetChange, decider: string): Refusal {
+  return new Refusal('blocked', `${decider} has already ${status} “${reason}”, and that decision stands.`);
+}
+
+export const budgetMailJob = jobKind<{ shootId: string; changeId: string; memberId: string }>('budget.mail');
+
+export const budgetChanges = defineCollection({
+  scope: 'shoot',
+  noun: 'budget change',
+  schema: BudgetChange,
+  references: { categoryId: 'budgetCategories' },
+});

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { defineAction, IdOnly } from '../actions/define-action';
+import { defineEdit } from '../actions/define-edit';
+import { Refusal } from '../actions/refusal';
+import { PRODUCERS } from '../members/roles';
+import { Id, oneOf } from '../records/fields';
+import type { Day } from '../records/scopes';
+import { count, fold } from '../text';
+import { BudgetCategoryFields, STARTER_SETS } from './category';
+
+function nextOrder(day: Day): number {
+  return day.budgetCategories.all().reduce((next, { order }) => Math.max(next, order + 1), 0);
+}
+
+export const addBudgetCategory = defineAction({
+  type: 'budgetCategory.add',
+  allowed: PRODUCERS,
+  args: BudgetCategoryFields.partial({ order: true, planned: true }).extend({ id: Id }),
+  describe: (_, { name }) => `Add ${name} to the budget`,
+  apply(day, { planned = 0, order = nextOrder(day), ...fields }) {
+    day.budgetCategories.add({ ...fields, planned, order });
+  },
+});
+
+export const addStarterSet = defineAction({
+  type: 'budgetCategory.addStarterSet',
+  allowed: PRODUCERS,
+  args: z.object({ set: oneOf(['simple', 'aicp']) }),
+  describe: () => 'Add the starting categories',
+  apply(day, { set }, { newId }) {
+    const known = new Set(day.budgetCategories.all().map(({ name }) => fold(name)));
+    for (const name of STARTER_SETS[set].names)
+      if (!known.has(fold(name)))
+        day.budgetCategories.add({ id: newId(name), name, planned: 0, order: nextOrder(day) });
+  },
+});
+
+export const editBudgetCategory = defineEdit({
+  type: 'budgetCategory.edit',
+  allowed: PRODUCERS,
+  collection: 'budgetCategories',
+  fields: BudgetCategoryFields,
+  name: ({ name }) => name,
+});
+
+export const removeBudgetCategory = defineAction({
+  type: 'budgetCategory.remove',
+  allowed: PRODUCERS,
+  args: IdOnly,
+  describe: (day, { id }) => `Remove ${day.budgetCategories.require(id).name} from the budget`,
+  apply(day, { id }) {
+    const { length } = day.budgetChanges.where('categoryId', id);
+    if (length > 0) {
+      const { name } = day.budgetCategories.require(id);
+      throw new Refusal('blocked', `${name} has ${count(length, 'budget change')}, so it cannot be removed.`);
+    }
+    day.budgetCategories.remove(id);
+  },
+});
