@@ -23,6 +23,7 @@ import {
   WORKSPACE,
 } from '@shootday/core';
 import { Api, NO_CONNECTION } from './api/api';
+import { Files, type WantedFile } from './files/files';
 import { History, type Receipt } from './history';
 import { membershipOf, type Session } from './members/session';
 import type { Store } from './store/store';
@@ -64,6 +65,7 @@ export class Client {
   readonly api: Api;
   readonly session: Session;
   readonly store: Store;
+  readonly files: Files;
   readonly history = new History(
     (step) => this.send(step),
     () => this.now(),
@@ -92,6 +94,14 @@ export class Client {
       onChange,
       wanted: () => [...STANDING_SCOPES, ...this.shootsInUse()],
     });
+    this.files = new Files({
+      store,
+      api: this.api,
+      onChange,
+      now: () => this.now(),
+      online: () => this.connection === 'online',
+      wanted: () => this.picturesInUse(),
+    });
   }
 
   /** Opens from the disk alone. */
@@ -100,12 +110,14 @@ export class Client {
     await client.clock.load();
     await client.device.open();
     await client.device.load(client.shootsInUse());
+    await client.files.open();
     return client;
   }
 
   /** Keeps the device in sync from now on. */
   connect(openSocket: SocketFactory = (url) => new WebSocket(url)): void {
     this.sync.start(openSocket);
+    this.files.start();
   }
 
   refresh(): Promise<void> {
@@ -119,12 +131,15 @@ export class Client {
   }
 
   async close(): Promise<void> {
+    this.files.stop();
     await this.sync.stop();
     await this.store.close();
   }
 
-  /** For signing out. The queue and "Not applied" stay, for this person's next sign-in. */
+  /** For signing out. The queue, "Not applied" and unsent files stay, for this person's next sign-in. */
   async eraseShootData(): Promise<void> {
+    // A restore ends all sign-ins, and what this device sent lately may then be the only copy.
+    await this.files.erase({ keepSent: this.connection === 'expired' });
     await this.sync.stop();
     await this.device.erase();
   }
@@ -215,6 +230,14 @@ export class Client {
       .flatMap(({ section, shoots }) => (section === 'Earlier' ? [] : shoots))
       .slice(0, SHOOTS_KEPT_READY);
     return [...new Set([...this.watched, ...ready.map(({ id }) => id)])];
+  }
+
+  private picturesInUse(): WantedFile[] {
+    const logo = this.office()?.workspace.logo;
+    const frames = this.shootsInUse().flatMap((shootId) =>
+      (this.day(shootId)?.shots.all() ?? NONE).flatMap(({ image }) => (image ? [{ file: image, shootId }] : [])),
+    );
+    return logo ? [{ file: logo }, ...frames] : frames;
   }
 
   /** Applies an action here at once and queues it for the server. It throws a `Refusal` if the action cannot apply. */

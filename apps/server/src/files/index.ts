@@ -1,26 +1,102 @@
-import { Refusal } from '@shootday/core';
+import { EVERYONE, FileRef, Id, MOST_UPLOAD_BYTES, notAllowed, Refusal, STAFF } from '@shootday/core';
 import contentDisposition from 'content-disposition';
+import { z } from 'zod';
 import { TokenParams } from '../http/params';
-import type { Subject } from '../services';
-import { openReadUrl } from './signed-urls';
+import type { App, Caller, Services, Subject } from '../services';
+import { readableDay } from '../sync/pulls';
+import { imageTypeOf } from './clean-image';
+import { openUrl, SignedUrl, signReadUrl, signWriteUrl } from './signed-urls';
+import { barUpload, keepUpload, sha256Of, uploadKey } from './uploads';
+
+export { imageDataUri } from './uploads';
+
+const notThere = (): Refusal => new Refusal('not_found', 'That file is not there.');
+
+/** A shooter may read the pictures of their own shoots' shots, and no other file. */
+async function mayRead(caller: Caller, sha256: string, shootId: string | undefined): Promise<boolean> {
+  if (STAFF.includes(caller.member.role)) return true;
+  if (!shootId) return false;
+  return (await readableDay(caller, shootId)).shots.all().some(({ image }) => image?.sha256 === sha256);
+}
+
+function grantRoutes(app: App, services: Services): void {
+  app.post(
+    '/uploads',
+    {
+      config: { access: STAFF },
+      schema: { summary: 'A signed URL to PUT one image to', body: FileRef, response: { 200: SignedUrl } },
+    },
+    ({ caller, body }) => signWriteUrl(services, { workspaceId: caller.ledger.workspaceId, file: body }),
+  );
+
+  app.get(
+    '/uploads/:sha256',
+    {
+      config: { access: EVERYONE },
+      schema: {
+        summary: 'A signed URL for an uploaded image',
+        params: FileRef.pick({ sha256: true }),
+        querystring: z.object({ shootId: Id.optional().describe('A shooter must name the shot’s shoot.') }),
+        response: { 200: SignedUrl },
+      },
+    },
+    async ({ caller, params, query }) => {
+      if (!(await mayRead(caller, params.sha256, query.shootId))) throw notAllowed();
+      const key = uploadKey(caller.ledger.workspaceId, params);
+      const bytes = await services.storage.read(key);
+      const contentType = bytes && imageTypeOf(bytes);
+      if (!contentType) throw notThere();
+      return signReadUrl(services, { key, contentType, fileName: contentType.replace('/', '.') });
+    },
+  );
+}
+
+function transferRoutes(app: App, services: Services): void {
+  app.addContentTypeParser(FileRef.shape.contentType.options, { parseAs: 'buffer' }, (_, body, done) =>
+    done(null, body),
+  );
+
+  app.get(
+    '/files/:token',
+    { config: { access: 'link' }, schema: { summary: 'Reads the file that a signed URL names', params: TokenParams } },
+    async ({ params }, reply) => {
+      const { key, contentType, fileName } = await openUrl(services, 'read', params.token);
+      const bytes = await services.storage.read(key);
+      if (!bytes) throw notThere();
+      return reply
+        .type(contentType)
+        .header('content-disposition', contentDisposition(fileName, { type: 'inline' }))
+        .send(bytes);
+    },
+  );
+
+  app.put(
+    '/files/:token',
+    {
+      config: { access: 'link' },
+      bodyLimit: MOST_UPLOAD_BYTES,
+      // Before the body, so that nobody without a URL can make the server take one in.
+      onRequest: async ({ params }) => void (await openUrl(services, 'write', params.token)),
+      schema: { summary: 'Stores the image that a signed URL names', params: TokenParams },
+    },
+    async ({ params, headers, body }, reply) => {
+      const { workspaceId, file } = await openUrl(services, 'write', params.token);
+      const sameKind = Buffer.isBuffer(body) && headers['content-type'] === file.contentType;
+      if (!sameKind || body.length !== file.size || sha256Of(body) !== file.sha256)
+        throw new Refusal('invalid', 'The type, size or SHA-256 differs from the one that this address is for.');
+
+      const kept = await keepUpload(services, workspaceId, body);
+      if (!kept) await barUpload(services, workspaceId, file);
+      if (!kept)
+        throw new Refusal('blocked', 'That file is not a whole JPEG, PNG or WebP image, or it has been erased.');
+      return reply.code(204).send();
+    },
+  );
+}
 
 export const files: Subject = {
   routes(app, services) {
-    app.get(
-      '/files/:token',
-      {
-        config: { access: 'link' },
-        schema: { summary: 'Reads the file that a signed URL names', params: TokenParams },
-      },
-      async ({ params }, reply) => {
-        const { key, contentType, fileName } = await openReadUrl(services, params.token);
-        const bytes = await services.storage.read(key);
-        if (!bytes) throw new Refusal('not_found', 'That file is not there.');
-        return reply
-          .type(contentType)
-          .header('content-disposition', contentDisposition(fileName, { type: 'inline' }))
-          .send(bytes);
-      },
-    );
+    grantRoutes(app, services);
+    transferRoutes(app, services);
   },
 };

@@ -1,4 +1,4 @@
-import { MINUTE, Refusal } from '@shootday/core';
+import { type FileRef, MINUTE, Refusal } from '@shootday/core';
 import { jwtVerify, SignJWT } from 'jose';
 import { z } from 'zod';
 import type { Services } from '../services';
@@ -8,29 +8,42 @@ const LIFETIME_MS = 10 * MINUTE;
 export const SignedUrl = z.object({
   url: z.string().describe('A path on this server, good for ten minutes without a token.'),
 });
+export type SignedUrl = z.infer<typeof SignedUrl>;
 
-export interface ReadGrant {
-  key: string;
-  contentType: string;
-  fileName: string;
+/** What a URL allows. Each method signs with its own key, so one never passes for the other. */
+interface Grants {
+  read: { key: string; contentType: string; fileName: string };
+  write: { workspaceId: string; file: FileRef };
 }
 
-export async function signReadUrl({ keys, clock }: Services, grant: ReadGrant): Promise<z.infer<typeof SignedUrl>> {
+async function signUrl<Use extends keyof Grants>(
+  { keys, clock }: Services,
+  use: Use,
+  grant: Grants[Use],
+): Promise<SignedUrl> {
   const token = await new SignJWT({ ...grant })
     .setProtectedHeader({ alg: 'HS256' })
     .setExpirationTime(new Date(clock() + LIFETIME_MS))
-    .sign(keys.for('file read'));
+    .sign(keys.for(`file ${use}`));
   return { url: `/files/${token}` };
 }
 
-export async function openReadUrl({ keys, clock }: Services, token: string): Promise<ReadGrant> {
+export function signReadUrl(services: Services, grant: Grants['read']): Promise<SignedUrl> {
+  return signUrl(services, 'read', grant);
+}
+
+export function signWriteUrl(services: Services, grant: Grants['write']): Promise<SignedUrl> {
+  return signUrl(services, 'write', grant);
+}
+
+export async function openUrl<Use extends keyof Grants>(
+  { keys, clock }: Services,
+  use: Use,
+  token: string,
+): Promise<Grants[Use]> {
   try {
-    return (
-      await jwtVerify<ReadGrant>(token, keys.for('file read'), {
-        algorithms: ['HS256'],
-        currentDate: new Date(clock()),
-      })
-    ).payload;
+    const options = { algorithms: ['HS256'], currentDate: new Date(clock()) };
+    return (await jwtVerify<Grants[Use]>(token, keys.for(`file ${use}`), options)).payload;
   } catch {
     throw new Refusal('forbidden', 'This address has expired. Open the file again from the app.');
   }

@@ -1,4 +1,4 @@
-import { ErrorReply, Refusal, SECOND, SERVER_TIME_HEADER, WORKSPACE_HEADER } from '@shootday/core';
+import { ErrorReply, MINUTE, Refusal, SECOND, SERVER_TIME_HEADER, WORKSPACE_HEADER } from '@shootday/core';
 import ky, { HTTPError, type KyInstance, type Options } from 'ky';
 
 export interface ApiOptions {
@@ -9,6 +9,8 @@ export interface ApiOptions {
   /** Told the server's clock with each reply, and how long the reply took. */
   onServerTime?(serverTime: number, roundTrip: number): void;
 }
+
+const TRANSFER_MS = 3 * MINUTE;
 
 export const NO_CONNECTION = 'This needs a connection. Try again when you have signal.';
 
@@ -49,13 +51,34 @@ export class Api {
     return this.url((await this.get<{ url: string }>(path)).url);
   }
 
-  private async call<T>(path: string, options: Options): Promise<T> {
+  /** Reads a signed URL, or a route that answers with a file. With `json`, it posts. */
+  getBytes(path: string, json?: unknown): Promise<Uint8Array<ArrayBuffer>> {
+    const options = { method: json === undefined ? 'get' : 'post', json, timeout: TRANSFER_MS };
+    return this.call(path, options, async (response) => new Uint8Array(await response.arrayBuffer()));
+  }
+
+  putBytes(path: string, bytes: Uint8Array, contentType: string): Promise<void> {
+    const body = bytes as Uint8Array<ArrayBuffer>;
+    return this.call(path, {
+      method: 'put',
+      body,
+      headers: { 'content-type': contentType },
+      timeout: TRANSFER_MS,
+      retry: 0,
+    });
+  }
+
+  private async call<T>(
+    path: string,
+    options: Options,
+    read = (response: Response): Promise<T> => response.json(),
+  ): Promise<T> {
     const sentAt = performance.now();
     try {
-      const response = await this.http(path, options);
+      const response = await this.http(path.replace(/^\//, ''), options);
       const serverTime = Number(response.headers.get(SERVER_TIME_HEADER));
       if (serverTime) this.options.onServerTime?.(serverTime, performance.now() - sentAt);
-      return response.status === 204 ? (undefined as T) : await response.json<T>();
+      return response.status === 204 ? (undefined as T) : await read(response);
     } catch (error) {
       // A captive portal or a proxy also answers with error statuses, but never in our words.
       const reply =

@@ -1,1 +1,1 @@
-export {};
+export type { Files } from './files';

@@ -1,1 +1,2 @@
+export * from './data-uri';
 export * from './file-ref';

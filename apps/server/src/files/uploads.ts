@@ -1,0 +1,55 @@
+import { createHash } from 'node:crypto';
+import type { FileRef } from '@shootday/core';
+import { cleanImage, imageTypeOf } from './clean-image';
+import type { Storage } from './storage';
+
+type Named = Pick<FileRef, 'sha256'>;
+interface WithStorage {
+  storage: Storage;
+}
+
+export function sha256Of(content: Uint8Array | string): string {
+  return createHash('sha256').update(content).digest('hex');
+}
+
+/** An upload is kept under the hash of the bytes that were sent, so sending them again changes nothing. */
+export function uploadKey(workspaceId: string, { sha256 }: Named): string {
+  return `${workspaceId}/uploads/${sha256}`;
+}
+
+// An empty file that says that the upload will never be there: it was no image, or it has been erased.
+const barKey = (workspaceId: string, file: Named): string => `${uploadKey(workspaceId, file)}.barred`;
+
+export async function isBarred({ storage }: WithStorage, workspaceId: string, file: Named): Promise<boolean> {
+  return (await storage.read(barKey(workspaceId, file))) !== undefined;
+}
+
+/** Removes an upload, and keeps a device that still holds it from bringing it back. */
+export async function barUpload({ storage }: WithStorage, workspaceId: string, file: Named): Promise<void> {
+  await storage.create(barKey(workspaceId, file), new Uint8Array());
+  await storage.remove(uploadKey(workspaceId, file));
+}
+
+/** Stores the cleaned image, or nothing if the bytes are not one. */
+export async function keepUpload(
+  services: WithStorage,
+  workspaceId: string,
+  bytes: Buffer,
+): Promise<FileRef | undefined> {
+  const named = { sha256: sha256Of(bytes) };
+  const contentType = imageTypeOf(bytes);
+  const clean = await cleanImage(bytes);
+  if (!contentType || !clean || (await isBarred(services, workspaceId, named))) return undefined;
+  await services.storage.create(uploadKey(workspaceId, named), clean);
+  return { ...named, contentType, size: bytes.length };
+}
+
+/** An upload for a PDF or a page. Nothing, until it has arrived. */
+export async function imageDataUri(
+  { storage }: WithStorage,
+  workspaceId: string,
+  file: FileRef | undefined,
+): Promise<string | undefined> {
+  const bytes = file && (await storage.read(uploadKey(workspaceId, file)));
+  return bytes && `data:${imageTypeOf(bytes)};base64,${bytes.toString('base64')}`;
+}

@@ -1,0 +1,59 @@
+import { DAY, type FileRef, toDataUri } from '@shootday/core';
+import type { Api } from '../api/api';
+import type { Store } from '../store/store';
+
+const ENTRIES = 'downloads';
+const CONTENT = 'download-content';
+const KEPT_MS = 14 * DAY;
+
+interface Download {
+  sha256: string;
+  fetchedAt: number;
+}
+
+/** Copies of the server's files, kept so that they show without signal. */
+export class Downloads {
+  private readonly held = new Set<string>();
+  private erased = false;
+
+  constructor(
+    private readonly store: Store,
+    private readonly api: Api,
+    private readonly now: () => number,
+  ) {}
+
+  /** Old copies go, unless they are still wanted. */
+  open(wanted: ReadonlySet<string>): Promise<void> {
+    return this.store.transact(async (shelves) => {
+      for (const { sha256, fetchedAt } of await shelves.list<Download>(ENTRIES)) {
+        if (wanted.has(sha256) || fetchedAt > this.now() - KEPT_MS) this.held.add(sha256);
+        else await Promise.all([shelves.delete(ENTRIES, sha256), shelves.delete(CONTENT, sha256)]);
+      }
+    });
+  }
+
+  has({ sha256 }: FileRef): boolean {
+    return this.held.has(sha256);
+  }
+
+  read({ sha256 }: FileRef): Promise<string | undefined> {
+    return this.store.transact((shelves) => shelves.get<string>(CONTENT, sha256));
+  }
+
+  async fetch({ sha256, contentType }: FileRef, shootId?: string): Promise<string> {
+    const { url } = await this.api.get<{ url: string }>(`uploads/${sha256}`, { shootId });
+    const uri = toDataUri(await this.api.getBytes(url), contentType);
+    if (this.erased) return uri;
+    await this.store.transact((shelves) =>
+      Promise.all([shelves.put(ENTRIES, sha256, { sha256, fetchedAt: this.now() }), shelves.put(CONTENT, sha256, uri)]),
+    );
+    this.held.add(sha256);
+    return uri;
+  }
+
+  async erase(): Promise<void> {
+    this.erased = true;
+    this.held.clear();
+    await this.store.transact((shelves) => Promise.all([shelves.clear(ENTRIES), shelves.clear(CONTENT)]));
+  }
+}

@@ -1,0 +1,112 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { FileRef, MINUTE, MOST_UPLOAD_BYTES, Refusal, SECOND, toDataUri } from '@shootday/core';
+import pLimit from 'p-limit';
+import type { Api } from '../api/api';
+import type { Store } from '../store/store';
+import { Downloads } from './downloads';
+import { Uploads } from './uploads';
+
+const LOOK_AGAIN_MS = 3 * SECOND;
+const ASK_AGAIN_MS = MINUTE / 2;
+
+export interface WantedFile {
+  file: FileRef;
+  shootId?: string;
+}
+
+interface FilesOptions {
+  store: Store;
+  api: Api;
+  now(): number;
+  online(): boolean;
+  /** What must show offline without having been looked at. */
+  wanted(): WantedFile[];
+  onChange(): void;
+}
+
+/** Images. Each goes to the device's disk first, and travels apart from the action that names it. */
+export class Files {
+  private readonly uploads: Uploads;
+  private readonly downloads: Downloads;
+  private readonly sending = pLimit(1);
+  private readonly fetching = pLimit(1);
+  private readonly lastAsked = new Map<string, number>();
+  private timer: ReturnType<typeof setInterval> | undefined;
+
+  constructor(private readonly options: FilesOptions) {
+    const { store, api, now, onChange } = options;
+    this.uploads = new Uploads(store, api, now, onChange);
+    this.downloads = new Downloads(store, api, now);
+  }
+
+  async open(): Promise<void> {
+    await this.uploads.open();
+    await this.downloads.open(new Set(this.options.wanted().map(({ file }) => file.sha256)));
+  }
+
+  /** From now on it sends and fetches by itself. */
+  start(): void {
+    this.timer ??= setInterval(() => {
+      if (this.sending.activeCount === 0) void this.send();
+      if (this.fetching.activeCount === 0) void this.fetchAhead();
+    }, LOOK_AGAIN_MS);
+  }
+
+  stop(): void {
+    clearInterval(this.timer);
+    this.timer = undefined;
+  }
+
+  /** Unsent files always stay. */
+  async erase({ keepSent }: { keepSent: boolean }): Promise<void> {
+    this.stop();
+    await this.downloads.erase();
+    if (!keepSent) await this.uploads.forgetSent();
+  }
+
+  /** The SHA-256 of each file that has not reached the server. */
+  get waiting(): ReadonlySet<string> {
+    return this.uploads.waiting;
+  }
+
+  /** Keeps an image and queues its upload. Put what it returns in an action. */
+  async add(bytes: Uint8Array, contentType: string): Promise<FileRef> {
+    if (bytes.length > MOST_UPLOAD_BYTES)
+      throw new Refusal('too_large', `An image must be at most ${MOST_UPLOAD_BYTES / 2 ** 20} MB.`);
+    const file = FileRef.safeParse({ sha256: bytesToHex(sha256(bytes)), contentType, size: bytes.length }).data;
+    if (!file) throw new Refusal('invalid', 'That file is not a JPEG, PNG or WebP image.');
+    await this.uploads.add(file, toDataUri(bytes, contentType));
+    if (this.timer) void this.send();
+    return file;
+  }
+
+  /** The image as a data URI, from the device if it is there. Otherwise it needs a connection, and may throw a `Refusal`. */
+  async uri(file: FileRef, shootId?: string): Promise<string> {
+    return (await this.downloads.read(file)) ?? (await this.uploads.read(file)) ?? this.downloads.fetch(file, shootId);
+  }
+
+  /** It never throws: what could not be sent stays in `waiting`. */
+  send(): Promise<void> {
+    return this.sending(() => (this.options.online() ? this.uploads.send().catch(() => undefined) : undefined));
+  }
+
+  /** For a server that was restored from a backup: sends what this device made in the last 14 days. */
+  async uploadAllAgain(): Promise<void> {
+    await this.uploads.markAllUnsent();
+    await this.send();
+  }
+
+  fetchAhead(): Promise<void> {
+    const { wanted, online, now } = this.options;
+    return this.fetching(async () => {
+      for (const { file, shootId } of wanted()) {
+        const askedLately = now() - (this.lastAsked.get(file.sha256) ?? 0) < ASK_AGAIN_MS;
+        if (!online() || askedLately || this.downloads.has(file) || this.waiting.has(file.sha256)) continue;
+        this.lastAsked.set(file.sha256, now());
+        // Its own device may not have uploaded it yet.
+        await this.downloads.fetch(file, shootId).catch(() => undefined);
+      }
+    });
+  }
+}

@@ -1,0 +1,89 @@
+import { bytesOfDataUri, DAY, type FileRef, Refusal, sortBy } from '@shootday/core';
+import type { Api } from '../api/api';
+import type { Shelves, Store } from '../store/store';
+
+// The bytes have a shelf of their own, so that listing the uploads does not read them.
+const ENTRIES = 'uploads';
+const CONTENT = 'upload-content';
+// A server that is restored from a backup may have lost them.
+const KEPT_MS = 14 * DAY;
+
+interface Upload {
+  file: FileRef;
+  /** When the server gave its final answer. */
+  sentAt?: number;
+}
+
+/** The files that were made on this device, and their way to the server. */
+export class Uploads {
+  /** The SHA-256 of each file that the server does not have yet. */
+  waiting: ReadonlySet<string> = new Set();
+
+  constructor(
+    private readonly store: Store,
+    private readonly api: Api,
+    private readonly now: () => number,
+    private readonly onChange: () => void,
+  ) {}
+
+  open(): Promise<void> {
+    return this.forgetSent(this.now() - KEPT_MS);
+  }
+
+  async add(file: FileRef, uri: string): Promise<void> {
+    await this.change((shelves) =>
+      Promise.all([shelves.put(ENTRIES, file.sha256, { file }), shelves.put(CONTENT, file.sha256, uri)]),
+    );
+  }
+
+  read({ sha256 }: FileRef): Promise<string | undefined> {
+    return this.store.transact((shelves) => shelves.get<string>(CONTENT, sha256));
+  }
+
+  /** Smallest first, so that a photo on a weak signal never holds up a signature. It throws if one must be tried again. */
+  async send(): Promise<void> {
+    const unsent = await this.change(async () => undefined);
+    for (const { file } of sortBy(unsent, (upload) => upload.file.size)) {
+      await this.upload(file);
+      await this.change((shelves) => shelves.put(ENTRIES, file.sha256, { file, sentAt: this.now() }));
+    }
+  }
+
+  async markAllUnsent(): Promise<void> {
+    await this.change(async (shelves) => {
+      for (const { file } of await shelves.list<Upload>(ENTRIES)) await shelves.put(ENTRIES, file.sha256, { file });
+    });
+  }
+
+  async forgetSent(before = Number.POSITIVE_INFINITY): Promise<void> {
+    await this.change(async (shelves) => {
+      for (const { file, sentAt } of await shelves.list<Upload>(ENTRIES))
+        if (sentAt !== undefined && sentAt < before)
+          await Promise.all([shelves.delete(ENTRIES, file.sha256), shelves.delete(CONTENT, file.sha256)]);
+    });
+  }
+
+  private async upload(file: FileRef): Promise<void> {
+    try {
+      const { url } = await this.api.post<{ url: string }>('uploads', file);
+      await this.api.putBytes(url, bytesOfDataUri((await this.read(file)) ?? ''), file.contentType);
+    } catch (error) {
+      // The server has noted that it is no image, and tells whoever needs to know. Sending it again would not help.
+      if (!(error instanceof Refusal && error.code === 'blocked')) throw error;
+    }
+  }
+
+  /** Returns the unsent uploads as the disk has them: another tab may have added some. */
+  private async change(work: (shelves: Shelves) => Promise<unknown>): Promise<Upload[]> {
+    const unsent = await this.store.transact(async (shelves) => {
+      await work(shelves);
+      return (await shelves.list<Upload>(ENTRIES)).filter(({ sentAt }) => sentAt === undefined);
+    });
+    const hashes = unsent.map(({ file }) => file.sha256);
+    if (hashes.join() !== [...this.waiting].join()) {
+      this.waiting = new Set(hashes);
+      this.onChange();
+    }
+    return unsent;
+  }
+}
