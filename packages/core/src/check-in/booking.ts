@@ -50,6 +50,7 @@ export const bookings = defineCollection({
   schema: Booking,
   references: { locationId: 'locations', blockIds: 'blocks' },
   plannedTimes: ['callTime', 'makeUpTime', 'onSetTime', 'hardOut'],
+  duplicated: { part: 'people', fields: BookingFields.keyof().options },
   problem: ({ personName, checkedInAt, checkedOutAt }) =>
     checkedInAt && checkedOutAt && checkedOutAt < checkedInAt
       ? `${personName} cannot leave before they arrive.`

@@ -1,1 +1,5 @@
-export {};
+export * from './address-book-actions';
+export * from './arrange';
+export * from './duplicate-day';
+export * from './filing';
+export * from './move-scenes';

@@ -1,1 +1,3 @@
-export {};
+export { contacts, places } from './address-book';
+export { projects } from './project';
+export { unscheduledScenes } from './unscheduled';

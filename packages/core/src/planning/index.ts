@@ -1,1 +1,10 @@
-export {};
+export * from './address-book';
+export * from './day-parts';
+export * from './double-booking';
+export * from './history';
+export * from './pair-up';
+export * from './project';
+export * from './reordered';
+export * from './snags';
+export * from './totals';
+export * from './unscheduled';

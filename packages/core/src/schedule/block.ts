@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { Refusal } from '../actions/refusal';
 import { defineCollection } from '../records/collection';
 import {
   Flag,
@@ -15,6 +16,8 @@ import {
 } from '../records/fields';
 
 export const WORK_BLOCK_TYPES = ['crew_call', 'setup', 'talent_call', 'scene', 'lunch', 'travel'] as const;
+
+export const USUAL_BLOCK_MINUTES = 30;
 
 export const BlockFields = z.object({
   /** The wrap block is made with the shoot and follows its wrap time, so nobody types one. */
@@ -70,6 +73,10 @@ export function blockTitle(block: Pick<Block, 'type' | 'sceneLabel'>): string {
   return block.sceneLabel ?? BLOCK_TYPE_LABELS[block.type];
 }
 
+export function wrapIsFixed(): Refusal {
+  return new Refusal('blocked', 'Wrap is always last, at the shoot’s wrap time. Change that time instead.');
+}
+
 export function isRunning(block: Block): boolean {
   return block.actualStart !== undefined && block.actualEnd === undefined;
 }
@@ -85,6 +92,7 @@ export const blocks = defineCollection({
   schema: Block,
   references: { locationId: 'locations' },
   plannedTimes: ['plannedStart', 'mustEndBy', 'originalStart'],
+  duplicated: { part: 'schedule', fields: BlockFields.keyof().options },
   shooterSees: 'all',
   problem: (block) =>
     block.actualStart && block.actualEnd && block.actualEnd < block.actualStart

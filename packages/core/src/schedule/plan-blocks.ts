@@ -1,14 +1,10 @@
 import { defineAction, IdOnly } from '../actions/define-action';
 import { defineEdit } from '../actions/define-edit';
-import { Refusal } from '../actions/refusal';
 import { STAFF } from '../members/roles';
 import { Id } from '../records/fields';
-import { BlockFields, blockTitle } from './block';
+import { BlockFields, blockTitle, USUAL_BLOCK_MINUTES, wrapIsFixed } from './block';
 import { nextFreeSlot } from './next-free-slot';
 import { placeBefore, workBlocks } from './running-order';
-
-const wrapIsFixed = (): Refusal =>
-  new Refusal('blocked', 'Wrap is always last, at the shoot’s wrap time. Change that time instead.');
 
 export const addBlock = defineAction({
   type: 'block.add',
@@ -16,12 +12,12 @@ export const addBlock = defineAction({
   args: BlockFields.partial().extend({ id: Id }),
   describe: (_, { type = 'scene', sceneLabel }) => `Add ${blockTitle({ type, sceneLabel })}`,
   apply(day, fields) {
-    const free = nextFreeSlot(day);
-    const { type = 'scene', plannedMinutes = 30, plannedStart = free.plannedStart, order = free.order } = fields;
-    const later = workBlocks(day).find((other) => other.plannedStart > plannedStart);
+    const { type = 'scene', plannedMinutes = USUAL_BLOCK_MINUTES } = fields;
+    const { plannedStart = nextFreeSlot(day).plannedStart, order = nextFreeSlot(day).order } = fields;
     const block = day.blocks.add({ ...fields, type, plannedMinutes, plannedStart, order, extraMinutes: 0 });
-    if (later && fields.order === undefined && fields.plannedStart)
-      placeBefore(day.blocks, workBlocks(day), block, later.id);
+    if (fields.order !== undefined || !fields.plannedStart) return;
+    const later = workBlocks(day).find((other) => other.plannedStart > plannedStart);
+    if (later) placeBefore(day.blocks, workBlocks(day), block, later.id);
   },
 });
 

@@ -90,6 +90,7 @@ export const shots = defineCollection({
   schema: Shot,
   references: { blockId: 'blocks', shooterId: 'members' },
   plannedTimes: ['lastChance'],
+  duplicated: { part: 'shots', fields: ShotFields.keyof().options },
   shooterSees: 'all',
   problem: ({ label, clockStartedAt, clockStoppedAt }) =>
     clockStartedAt && clockStoppedAt && clockStoppedAt < clockStartedAt

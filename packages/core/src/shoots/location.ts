@@ -26,4 +26,10 @@ export function phoneLink(phone: string): string {
   return `tel:${phone.replace(/\s*(?:ext\.?|x)\s*(?=\d)/i, ',').replace(/[^\d+,]/g, '')}`;
 }
 
-export const locations = defineCollection({ scope: 'shoot', noun: 'location', schema: Location, shooterSees: 'all' });
+export const locations = defineCollection({
+  scope: 'shoot',
+  noun: 'location',
+  schema: Location,
+  duplicated: { part: 'locations', fields: LocationFields.keyof().options },
+  shooterSees: 'all',
+});

@@ -15,7 +15,10 @@ export function sectionOf(shoot: Shoot, now: number): ShootSection {
 
 /** Today's first with live ones on top, then the coming days, then the past from the latest back. */
 export function shootsBySection(shoots: readonly Shoot[], now: number): { section: ShootSection; shoots: Shoot[] }[] {
-  const groups = groupBy(shoots, (shoot) => sectionOf(shoot, now));
+  const groups = groupBy(
+    shoots.filter(({ archived }) => !archived),
+    (shoot) => sectionOf(shoot, now),
+  );
   return SECTIONS.filter((section) => groups.has(section)).map((section) => ({
     section,
     shoots: sortBy(
@@ -29,7 +32,9 @@ export function shootsBySection(shoots: readonly Shoot[], now: number): { sectio
 
 /** The shoots that a shot may be carried to, the nearest first. */
 export function carryTargets(shoots: readonly Shoot[], from: Shoot): Shoot[] {
-  const open = shoots.filter((shoot) => shoot.id !== from.id && shoot.status !== 'locked' && shoot.date >= from.date);
+  const open = shoots.filter(
+    (shoot) => shoot.id !== from.id && shoot.status !== 'locked' && !shoot.archived && shoot.date >= from.date,
+  );
   return sortBy(
     open,
     (shoot) => (shoot.date > from.date && shoot.type === from.type ? 0 : 1),

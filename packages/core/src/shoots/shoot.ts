@@ -32,6 +32,9 @@ export const Shoot = ShootFields.extend({
   /** Everyone who has ever had a shot here. They keep the shoot when their last one is moved. */
   shooterIds: z.array(Id).optional(),
   sample: z.literal(true).optional(),
+  projectId: Id.optional(),
+  /** It is kept, but off every list except the planner's archive. */
+  archived: z.literal(true).optional(),
 });
 export type Shoot = z.infer<typeof Shoot>;
 
@@ -51,7 +54,7 @@ export const shoots = defineCollection({
   scope: 'shoot',
   noun: 'shoot',
   schema: Shoot,
-  references: { mainLocationId: 'locations' },
+  references: { mainLocationId: 'locations', projectId: 'projects' },
   plannedTimes: ['wrapTime'],
   shooterSees: [
     'id',
@@ -68,5 +71,6 @@ export const shoots = defineCollection({
     'lockedAt',
     'shooterIds',
     'sample',
+    'archived',
   ],
 });

@@ -1,0 +1,30 @@
+import { groupBy } from '../records/lists';
+
+/** One way to tell that two entries are the same. */
+export interface Likeness<T> {
+  /** Entries with no key are never alike. */
+  key(entry: T): string | false | undefined;
+  provided?(incoming: T, known: T): boolean;
+}
+
+/** Gives each incoming entry the known one that it is, trying the surest likeness first. None is given twice. */
+export function pairUp<T, Known extends T>(
+  incoming: readonly T[],
+  known: readonly Known[],
+  likenesses: readonly Likeness<T>[],
+): Map<T, Known> {
+  const pairs = new Map<T, Known>();
+  const free = new Set(known);
+  for (const { key, provided } of likenesses) {
+    if (free.size === 0 || pairs.size === incoming.length) break;
+    const byKey = groupBy(free, key);
+    for (const entry of incoming) {
+      const wanted = !pairs.has(entry) && key(entry);
+      const match = wanted && byKey.get(wanted)?.find((other) => free.has(other) && (provided?.(entry, other) ?? true));
+      if (!match) continue;
+      pairs.set(entry, match);
+      free.delete(match);
+    }
+  }
+  return pairs;
+}
