@@ -15,8 +15,6 @@ const ES_MODULES = [
   'uuid',
   'uqr',
   'suncalc',
-  'fast-png',
-  'iobuffer',
   'fflate',
 ];
 

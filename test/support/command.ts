@@ -1,6 +1,7 @@
 import { mkdtemp } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
+import { Api, signIn } from '@shootday/client';
 import { execa } from 'execa';
 import getPort from 'get-port';
 
@@ -23,11 +24,20 @@ export async function startCommand(data, args = [], options = {}) {
     });
     running.then(({ all }) => fail(new Error(all)));
   });
+  const url = `http://localhost:${port}`;
   return {
-    url: `http://localhost:${port}`,
+    url,
     printed,
     setUpLink: /\S+\/plan\/setup#\S+/.exec(printed)?.[0],
     inbox: /Inbox +(\S+)/.exec(printed)?.[1],
+    /** Signs in with a code from the command line. Returns a way to call a server as that member. */
+    async signIn(email) {
+      const [code] = /\d{8}/.exec((await shootday(['code', email, '--data', data], options)).stdout);
+      const session = await signIn(url, { email, code });
+      const call = (serverUrl, path, body) =>
+        new Api({ ...session, serverUrl })[body ? 'post' : 'get'](path.slice(1), body);
+      return Object.assign(call, { session });
+    },
     stop(signal = 'SIGINT') {
       running.kill(signal);
       return running;

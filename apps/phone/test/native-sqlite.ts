@@ -1,4 +1,4 @@
-import initSqlJs from 'sql.js/dist/sql-asm.js';
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 // expo-sqlite's two native classes, over real SQLite. Databases last as long as the test file, as on a disk.
 const files = new Map();

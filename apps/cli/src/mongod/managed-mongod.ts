@@ -4,7 +4,7 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import getPort from 'get-port';
-import { type Db, MongoClient, MongoServerError } from 'mongodb';
+import { type Db, MongoClient, MongoNetworkError, MongoServerError } from 'mongodb';
 import type { DataFolder } from '../data-folder';
 import { findMongod } from './find-mongod';
 
@@ -34,20 +34,27 @@ function ignoring(codeName: string): (error: unknown) => undefined {
   };
 }
 
-async function becomePrimary(admin: Db): Promise<void> {
-  while (!(await admin.command({ hello: 1 })).isWritablePrimary) await sleep(25);
+/** mongod drops its connections whenever its place in the set changes. */
+async function stateOf(admin: Db): Promise<{ me?: string; isWritablePrimary?: boolean }> {
+  return admin
+    .command({ hello: 1 })
+    .catch((error) => (error instanceof MongoNetworkError ? {} : Promise.reject(error)));
 }
 
 /** Transactions need a replica set, so it is one of a single node. Each step is safe to repeat after a start that was cut short. */
 async function configure(port: number, password: string): Promise<void> {
   const config = { _id: NAME, version: 1, members: [{ _id: 0, host: `127.0.0.1:${port}` }] };
   async function lead(admin: Db): Promise<true> {
-    const stored = await admin.command({ replSetInitiate: config }).then(() => false, ignoring('AlreadyInitialized'));
-    // A node that cannot find its own address in the stored set was last run on another port.
-    while (stored !== false && !(await admin.command({ hello: 1 })).me) {
-      await admin.command({ replSetReconfig: config, force: true }).catch(() => sleep(50));
+    for (let state = await stateOf(admin); !state.isWritablePrimary; state = await stateOf(admin)) {
+      // A node that is in no set is new, or was last run on another port.
+      if (!state.me) {
+        await admin
+          .command({ replSetInitiate: config })
+          .catch(() => admin.command({ replSetReconfig: config, force: true }))
+          .catch(() => undefined);
+      }
+      await sleep(25);
     }
-    await becomePrimary(admin);
     return true;
   }
 

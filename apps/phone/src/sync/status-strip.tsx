@@ -1,7 +1,7 @@
-import { type NavigationProp, useNavigation } from '@react-navigation/native';
+import { NavigationContainerRefContext, type NavigationProp, useNavigation } from '@react-navigation/native';
 import { syncBanner } from '@shootday/client';
 import { useLive } from '@shootday/client/react';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { Pressable } from 'react-native';
 import { SPACE, Text, themedStyles } from '../kit';
 import type { RootRoutes } from '../navigation/routes';
@@ -18,6 +18,7 @@ const useStyles = themedStyles((theme) => ({
 export function StatusStrip({ resting, clock }: { resting: string; clock?: string }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation<NavigationProp<RootRoutes>>();
+  const container = use(NavigationContainerRefContext);
   const banner = useLive(syncBanner);
   const offline = useLive((client) => client.connection === 'offline');
   const colour = offline ? 'amber' : banner ? 'red' : 'soft';
@@ -27,7 +28,8 @@ export function StatusStrip({ resting, clock }: { resting: string; clock?: strin
       disabled={!banner}
       hitSlop={SPACE.s}
       android_disableSound
-      onPress={() => navigation.navigate('NotApplied')}
+      // While a release is being signed, a stranger holds the phone.
+      onPress={() => container?.getCurrentRoute()?.name !== 'Signing' && navigation.navigate('NotApplied')}
       style={[styles.strip, styles[colour]]}
     >
       <Text

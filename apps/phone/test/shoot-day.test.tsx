@@ -1,0 +1,101 @@
+import '../src/platform/set-up';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { dateIn } from '@shootday/core';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { selectionAsync } from 'expo-haptics';
+import { setNotificationChannelAsync } from 'expo-notifications';
+import { Platform } from 'react-native';
+import { App } from '../src/app';
+import { startRemoteSite } from './remote-site';
+
+configure({ asyncUtilTimeout: 30_000 });
+const { phoneSystem } = globalThis;
+const AD = 'ad@example.test';
+const tap = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+const lateAlerts = () => [...phoneSystem.scheduled.values()].filter(({ identifier }) => identifier.startsWith('late/'));
+const minutesToAlerts = () => lateAlerts().map(({ trigger }) => Math.round((trigger.date - Date.now()) / 60_000));
+let site;
+let shootId;
+
+beforeAll(async () => {
+  // A real server answers when it will, so updates cannot all be wrapped in `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  site = await startRemoteSite();
+  const plan = {
+    date: dateIn(Date.now(), 'America/Los_Angeles'),
+    blocks: [['09:00', 60, 'Kitchen', { shots: [['1A', 10]] }]],
+    people: [['Ines Park'], ['Tom Reed']],
+  };
+  shootId = (await site.ask('plan', plan)).id;
+});
+afterAll(() => site.close());
+
+async function restart() {
+  screen.unmount();
+  await sleep(100);
+  render(<App />);
+}
+
+// One day on one phone: each test goes on from the one before.
+
+test('signs in to the server that an invitation link names, and keeps the session in the keychain', async () => {
+  phoneSystem.openedBy = `shootday://app/sign-in#server=${encodeURIComponent(site.url)}&email=${AD}`;
+  render(<App />);
+  await tap('Send me a code');
+  fireEvent.changeText(await screen.findByLabelText('Code'), (await site.ask('mailTo', AD)).subject.slice(0, 8));
+  await tap('Sign in');
+  await tap(/Test shoot/);
+  expect(await screen.findByText('9:00 AM')).toBeTruthy();
+  expect(JSON.parse(phoneSystem.keychain.get('shootday.session'))).toMatchObject({ email: AD, serverUrl: site.url });
+});
+
+test('keeps check-ins made offline in SQLite across a restart, and sends them later', async () => {
+  phoneSystem.airplaneMode = true;
+  render(<App />);
+  await tap(/^Check-in/);
+  for (const name of [/^Ines Park/, /^Tom Reed/]) await tap(name);
+  await screen.findByText('Offline — 2 changes waiting.');
+
+  await restart();
+  await screen.findByText('2 of 2 in');
+  await tap('Offline — 2 changes waiting.');
+  phoneSystem.airplaneMode = false;
+  await tap('Sync now');
+  await screen.findByText('Everything you did is on the server.');
+  const { body } = await site.ask('call', 'ad', 'GET', `/shoots/${shootId}`);
+  expect(body.records.bookings.filter(({ checkedInAt }) => checkedInAt)).toHaveLength(2);
+  await tap('Back');
+  await tap('Back');
+});
+
+test('hands the system one silent late alert, which follows an extension and a restart, and goes with the shot', async () => {
+  render(<App />);
+  await tap('On Set', 'tab');
+  selectionAsync.mockClear();
+  await tap(/^Roll take 1/);
+  await waitFor(() => expect(minutesToAlerts()).toEqual([10]));
+  expect(lateAlerts()[0].content).toMatchObject({ title: '1A is running late', sound: false });
+  expect(setNotificationChannelAsync.mock.calls[0]?.[1]).toEqual(
+    Platform.OS === 'android' ? expect.objectContaining({ sound: null, enableVibrate: false }) : undefined,
+  );
+
+  await tap(/^\+5 min/);
+  await waitFor(() => expect(minutesToAlerts()).toEqual([15]));
+  expect(selectionAsync).not.toHaveBeenCalled();
+  await restart();
+  await act(() => sleep(750));
+  expect(minutesToAlerts()).toEqual([15]);
+
+  await tap('Cut');
+  await tap('Approve', 'checkbox');
+  await waitFor(() => expect(minutesToAlerts()).toEqual([]));
+  expect(selectionAsync).toHaveBeenCalled();
+});
+
+test('draws every tab', async () => {
+  render(<App />);
+  for (const name of [/^Schedule/, /^Callsheet/, /^Releases/, /^Budget/]) {
+    await tap(name, 'tab');
+    expect(await screen.findByRole('tab', { name, selected: true })).toBeTruthy();
+  }
+});

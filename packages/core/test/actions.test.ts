@@ -1,0 +1,50 @@
+import { step } from '@shootday/core';
+import { expect, test } from 'vitest';
+import { MEMBERS, THREE_BLOCKS } from '../../../test/support/plans';
+import { rehearse } from '../../../test/support/rehearsal';
+
+test.each([
+  ['shot.extend', { minutes: 2.5 }, 'Minutes must be a whole number.'],
+  ['shot.extend', { minutes: -11 }, 'Minutes: 1A has only 10 min to trim.'],
+  ['shot.edit', { set: { label: ' ' } }, 'Label is required.'],
+  ['shot.edit', { set: { status: 'done' } }, 'Status cannot be set.'],
+  ['shot.edit', { set: { blockId: crypto.randomUUID() } }, 'Block: that block is not in this shoot.'],
+  ['shot.explode', {}, 'There is no action called “shot.explode”.'],
+])('%s with %j is refused with its cause', (type, args, message) => {
+  const shoot = rehearse().plan(THREE_BLOCKS);
+  expect(() => shoot.act(type, { id: shoot.shot('1A').id, ...args })).toThrow(message);
+});
+
+test('a batch applies whole or not at all', () => {
+  const shoot = rehearse().plan(THREE_BLOCKS);
+  const drop = step('shot.drop', { id: shoot.shot('1A').id });
+  expect(() => shoot.act('batch', { actions: [drop, drop] })).toThrow('1A is already dropped.');
+  expect(shoot.shot('1A').status).toBe('todo');
+});
+
+test('undoing an extension subtracts it, and leaves one made by someone else', () => {
+  const shoot = rehearse().plan(THREE_BLOCKS);
+  const { id } = shoot.shot('1A');
+  const { actionId } = shoot.act('shot.extend', { id, minutes: 5 });
+  shoot.act('shot.extend', { id, minutes: 10 }, { by: 'secondAd' });
+  expect(() => shoot.act('undo', { actionId }, { by: 'secondAd' })).toThrow('Not allowed.');
+  shoot.act('undo', { actionId });
+  expect(shoot.shot('1A').extraMinutes).toBe(10);
+});
+
+test('an undo cancels the check-ins made before it, but not one made after', () => {
+  const shoot = rehearse().plan({ people: [['Ines']] });
+  const { actionId } = shoot.act('booking.checkIn', shoot.person('Ines'), { at: '07:02' });
+  shoot.act('undo', { actionId }, { at: '07:10' });
+  shoot.act('booking.checkIn', shoot.person('Ines'), { at: '07:05', by: 'secondAd' });
+  expect(shoot.person('Ines').checkedInAt).toBeUndefined();
+  shoot.act('booking.checkIn', shoot.person('Ines'), { at: '07:15', by: 'secondAd' });
+  expect(shoot.person('Ines').checkedInAt).toBe(shoot.time('07:15'));
+});
+
+test('the last owner can neither leave nor step down', () => {
+  const workspace = rehearse();
+  const { id } = MEMBERS.owner;
+  expect(() => workspace.act('member.remove', { id })).toThrow('A workspace needs an owner.');
+  expect(() => workspace.act('member.edit', { id, set: { role: 'ad' } })).toThrow('A workspace needs an owner.');
+});

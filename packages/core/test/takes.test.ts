@@ -1,0 +1,74 @@
+import { lateAt, nextShotLabel, openTake, sharesNumber, takesOf, timeSpent, toMs } from '@shootday/core';
+import { expect, test } from 'vitest';
+import { THREE_BLOCKS } from '../../../test/support/plans';
+import { rehearse } from '../../../test/support/rehearsal';
+
+function roll(shoot, label, at, { number, by } = {}) {
+  const id = crypto.randomUUID();
+  shoot.act('take.roll', { id, shotId: shoot.shot(label).id, number }, { at, by });
+  return { id };
+}
+
+test.each([
+  ['take.cut', 'take.approve'],
+  ['take.approve', 'take.cut'],
+])('%s and then %s finishes the shot', (first, second) => {
+  const shoot = rehearse().plan(THREE_BLOCKS);
+  const take = roll(shoot, '1A', '09:00');
+  shoot.act(first, take, { at: '09:01' });
+  expect(shoot.shot('1A').status).toBe('rolling');
+  shoot.act(second, take, { at: '09:02' });
+  expect(shoot.shot('1A').status).toBe('done');
+});
+
+test('a first roll makes the shoot live and starts its block', () => {
+  const shoot = rehearse().plan(THREE_BLOCKS);
+  roll(shoot, '1A', '09:03');
+  expect([shoot.day.shoot.status, shoot.block('Kitchen').actualStart]).toEqual(['live', shoot.time('09:03')]);
+});
+
+test.each([[['09:00', '09:02']], [['09:02', '09:00']]])(
+  'takes rolled on two phones at %j are both kept, with their number',
+  (times) => {
+    const shoot = rehearse().plan(THREE_BLOCKS);
+    for (const at of times) roll(shoot, '1A', at, { number: 1 });
+    const [earlier, later] = takesOf(shoot.day, shoot.shot('1A').id);
+    expect(earlier).toMatchObject({ number: 1, cutAt: shoot.time('09:02'), cutEstimated: true });
+    expect([openTake(shoot.day), sharesNumber(shoot.day, later)]).toEqual([later, true]);
+
+    shoot.act('take.cut', earlier, { at: '09:01' });
+    expect(shoot.day.takes.get(earlier.id)).toEqual({
+      ...earlier,
+      cutAt: shoot.time('09:01'),
+      cutEstimated: undefined,
+    });
+  },
+);
+
+test('leaving a shot returns it to to-do, and its time spent counts when it is taken up again', () => {
+  const shoot = rehearse().plan(THREE_BLOCKS);
+  shoot.act('shot.start', shoot.shot('1A'), { at: '09:00' });
+  shoot.act('shot.start', shoot.shot('1B'), { at: '09:04' });
+  expect([shoot.shot('1A').status, lateAt(shoot.shot('1A'))]).toEqual(['todo', undefined]);
+  expect(timeSpent(shoot.shot('1A'), toMs(shoot.time('09:20')))).toBe(4 * 60_000);
+  shoot.act('shot.start', shoot.shot('1A'), { at: '09:30' });
+  expect(shoot.clock(lateAt(shoot.shot('1A')))).toBe('09:36');
+});
+
+test('a take that arrives for a removed shot brings it back, flagged', () => {
+  const shoot = rehearse().plan(THREE_BLOCKS);
+  const shotId = shoot.shot('2A').id;
+  shoot.act('block.remove', shoot.block('Garden'), { by: 'producer' });
+  shoot.act('take.roll', { id: crypto.randomUUID(), shotId }, { at: '10:00' });
+  expect([shoot.shot('2A').broughtBack, shoot.block('Garden').broughtBack]).toEqual([true, true]);
+});
+
+test.each([
+  [['4G', '4H'], '4J'],
+  [['009'], '010'],
+  [['Rings'], 'Extra 1'],
+  [[], 'Extra 1'],
+])('the shot after %j is offered as %s', (labels, next) => {
+  const shoot = rehearse().plan({ blocks: [['09:00', 60, 'Scene', { shots: labels.map((label) => [label, 10]) }]] });
+  expect(nextShotLabel(shoot.day, shoot.block('Scene'))).toBe(next);
+});

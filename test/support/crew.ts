@@ -1,0 +1,69 @@
+import { onSet, openTake, orderedBookings, orderedShots, Refusal, sortBy, step, workBlocks } from '@shootday/core';
+
+/** A day for simulated crews. Each device alone extends its own tally block, so a lost or doubled action shows there. */
+export function busyDay(devices, heading = {}) {
+  const scene = (number) => [
+    `${10 + number}:00`,
+    60,
+    `Scene ${number}`,
+    { shots: [...'ABC'].map((letter) => [number + letter, 20]) },
+  ];
+  const tally = (device) => ['16:00', 0, `Tally ${device}`, { type: 'setup' }];
+  const upTo = (length) => Array.from({ length }, (_, index) => index);
+  return {
+    ...heading,
+    blocks: [...upTo(3).map(scene), ...upTo(devices).map(tally)],
+    people: upTo(5).map((number) => [`Person ${number}`]),
+  };
+}
+
+export const tallyOf = (day, device) => day.blocks.where('sceneLabel', `Tally ${device}`)[0];
+
+const nth = (list, number) => list[number % list.length]?.id;
+const shot = (day, number) => nth(orderedShots(day), number);
+const take = (day, number) =>
+  nth(
+    sortBy(day.takes.all(), ({ rolledAt }) => rolledAt),
+    number,
+  );
+
+/** What a person might tap, given the day that they see and a number to choose by. */
+export const MOVES = {
+  tally: ({ day, device }) => ['block.extend', { id: tallyOf(day, device).id, minutes: 1 }],
+  start: ({ day, number }) => ['block.start', { id: nth(workBlocks(day), number) }],
+  end: ({ day, number }) => ['block.end', { id: onSet(day).block?.id ?? nth(workBlocks(day), number) }],
+  roll: ({ day, number, id }) => ['take.roll', { id, shotId: shot(day, number) }],
+  cut: ({ day, number }) => ['take.cut', { id: openTake(day)?.id ?? take(day, number) }],
+  approve: ({ day, number }) => ['take.approve', { id: take(day, number) }],
+  finish: ({ day, number }) => ['shot.finish', { id: shot(day, number) }],
+  reopen: ({ day, number }) => ['shot.reopen', { id: shot(day, number) }],
+  extend: ({ day, number }) => ['shot.extend', { id: shot(day, number), minutes: 5 }],
+  describe: ({ day, number }) => ['shot.edit', { id: shot(day, number % 2), set: { description: `Idea ${number}` } }],
+  add: ({ day, number, id }) => [
+    'shot.add',
+    { id, label: `X${number}`, blockId: day.blocks.where('sceneLabel', `Scene ${number % 3}`)[0].id },
+  ],
+  drop: ({ day, number }) => ['shot.drop', { id: shot(day, number) }],
+  remove: ({ day, number }) => ['shot.remove', { id: shot(day, number) }],
+  carry: ({ day, number, tomorrow }) => ['shot.carryOver', { id: shot(day, number), toShootId: tomorrow }],
+  checkIn: ({ day, number }) => ['booking.checkIn', { id: nth(orderedBookings(day), number) }],
+  cancelCheckIn: ({ day, number }) => ['booking.cancelCheckIn', { id: nth(orderedBookings(day), number) }],
+  unbook: ({ day, number }) => ['booking.remove', { id: nth(orderedBookings(day), number) }],
+};
+
+/** A refusal on the device itself is shown at once, and queues nothing. */
+export function unlessRefused(error) {
+  if (!(error instanceof Refusal)) throw error;
+}
+
+export function makeMove(client, shootId, move, choice) {
+  const [type, args] = MOVES[move]({ ...choice, day: client.day(shootId), id: client.newId() });
+  return client.dispatch(step(type, args, shootId)).catch(unlessRefused);
+}
+
+/** A day's records in a form that can be compared. */
+export function recordsOf(day) {
+  return Object.fromEntries(
+    ['shoots', 'blocks', 'shots', 'takes', 'bookings'].map((name) => [name, sortBy(day[name].all(), ({ id }) => id)]),
+  );
+}
