@@ -46,6 +46,14 @@ export const SECOND_DAY = {
   files: { locations: 'locations', schedule: 'day-2-schedule', shots: 'day-2-shots' },
 };
 
+/** The reference day's rates, and its last scene's need of the light. */
+export function referenceDeadlines(day) {
+  return [
+    step('deadlines.edit', { id: day.shoot.id, set: { mealRate: 2500, mealHeads: 40, overtimeRate: 90_000 } }),
+    step('block.edit', { id: named(day).block('Golden hour').id, set: { endsBySunset: true } }),
+  ];
+}
+
 /** Three hour-long blocks that end at wrap. */
 export const THREE_BLOCKS = {
   wrap: '12:00',

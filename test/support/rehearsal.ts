@@ -57,3 +57,14 @@ export function rehearse() {
     },
   };
 }
+
+/** The day as its AD sees it at a clock time. */
+export function situationOf(workspace, shoot, clock, next) {
+  return {
+    day: shoot.day,
+    nextDay: next?.day,
+    office: workspace.office,
+    actor: MEMBERS.ad,
+    now: Date.parse(shoot.time(clock)),
+  };
+}

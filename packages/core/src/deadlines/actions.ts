@@ -1,1 +1,2 @@
-export {};
+export * from './apply-rescue';
+export * from './set-rules';

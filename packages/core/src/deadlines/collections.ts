@@ -1,1 +1,1 @@
-export {};
+export { deadlinePresets, deadlineRules } from './rules';

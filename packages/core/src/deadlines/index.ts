@@ -1,1 +1,10 @@
-export {};
+export * from './consequence';
+export * from './deadline';
+export * from './leeway';
+export * from './outlook';
+export * from './plan-warnings';
+export * from './presets';
+export * from './rescue';
+export * from './rules';
+export * from './what-if';
+export * from './wording';

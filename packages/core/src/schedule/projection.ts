@@ -1,7 +1,9 @@
+import { sum } from '../records/lists';
 import type { Day } from '../records/scopes';
 import { floorToMinute, MINUTE, minutesBetween } from '../time';
 import type { Block } from './block';
 import { orderedBlocks } from './running-order';
+import type { Shot } from './shot';
 
 /** Where a block falls, in milliseconds on whole minutes. */
 export interface Slot {
@@ -20,14 +22,16 @@ export interface Timing {
   minutesBehind: number;
 }
 
+/** What a shot has done to its block's planned length. */
+export function minutesAddedBy(day: Day, shot: Shot): number {
+  // Shooters at an event work side by side, so dropping one shot frees no time.
+  const givenBack = shot.status === 'carried_over' || (shot.status === 'dropped' && day.shoot.type === 'production');
+  return shot.extraMinutes - (givenBack ? shot.plannedMinutes : 0);
+}
+
 export function effectiveMinutes(day: Day, block: Block): number {
-  let minutes = block.plannedMinutes + block.extraMinutes;
-  for (const shot of day.shots.where('blockId', block.id)) {
-    // Shooters at an event work side by side, so dropping one shot frees no time.
-    const givenBack = shot.status === 'carried_over' || (shot.status === 'dropped' && day.shoot.type === 'production');
-    minutes += shot.extraMinutes - (givenBack ? shot.plannedMinutes : 0);
-  }
-  return Math.max(0, minutes);
+  const byShots = sum(day.shots.where('blockId', block.id), (shot) => minutesAddedBy(day, shot));
+  return Math.max(0, block.plannedMinutes + block.extraMinutes + byShots);
 }
 
 /** Lays the blocks end to end. `place` is told when the block before ended, if there is one. */

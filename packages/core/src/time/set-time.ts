@@ -3,8 +3,22 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { DAY, MINUTE, type Moment, toIso, toMs } from './instants';
 
+// Asking Intl is slow, above all on a phone. Clocks change only on a quarter hour, so one answer serves that long.
+const QUARTER_HOUR = 15 * MINUTE;
+const OFFSETS_KEPT = 10_000;
+const offsets = new Map<string, number>();
+
 function offsetAt(milliseconds: number, timeZone: string): number {
-  return tzOffset(timeZone, new Date(milliseconds)) * MINUTE;
+  const key = `${timeZone} ${Math.floor(milliseconds / QUARTER_HOUR)}`;
+  const offset = offsets.get(key) ?? tzOffset(timeZone, new Date(milliseconds)) * MINUTE;
+  if (offsets.size >= OFFSETS_KEPT) offsets.clear();
+  offsets.set(key, offset);
+  return offset;
+}
+
+/** The minutes that the clocks go forward between two moments. Negative when they go back. */
+export function clockChange(from: Moment, to: Moment, timeZone: string): number {
+  return (offsetAt(toMs(to), timeZone) - offsetAt(toMs(from), timeZone)) / MINUTE;
 }
 
 function wallTime(moment: Moment, timeZone: string): string {

@@ -1,0 +1,142 @@
+import { sum } from '../records/lists';
+import type { Day } from '../records/scopes';
+import type { Block } from '../schedule/block';
+import { type Workload, workloadOf } from '../schedule/forecast';
+import { minutesAddedBy } from '../schedule/projection';
+import { unfinishedShotsOf } from '../schedule/running-order';
+import type { Shot } from '../schedule/shot';
+import { unspentMinutes } from '../schedule/shot-clock';
+import { MINUTE } from '../time';
+import { blockLeeway, mayLose, shotLeeway } from './leeway';
+import { isStruck } from './outlook';
+
+/** One shot lost, or minutes off a shot or a block. Cuts are linked, so that plans share what they have in common. */
+export interface Cut {
+  shot?: Shot;
+  block: Block;
+  /** None for a lost shot. */
+  minutes?: number;
+  earlier?: Cut;
+}
+
+/** What is given up. Both numbers add up over a day, and less is better. */
+export interface Sacrifice {
+  /** Shots lost, and below them minutes trimmed. */
+  size: number;
+  /** Breaks ties in favour of later shots: first among those lost, then among those trimmed. */
+  earliness: number;
+}
+
+/** One way to shorten a block, and the block as it would then be. */
+export interface Shortening extends Sacrifice {
+  work: Workload;
+  struck: boolean;
+  cuts?: Cut;
+}
+
+interface Partial extends Sacrifice {
+  /** Minutes off the block's length, and off what its shots still need. */
+  off: number;
+  offUnspent: number;
+  lost: number;
+  cuts?: Cut;
+}
+
+const A_LOST_SHOT = 1e6;
+const A_LOST_PLACE = 1e8;
+
+function keepIfBest(best: Map<number, Partial>, key: number, partial: Partial): void {
+  const rival = best.get(key);
+  if (!rival || (partial.size - rival.size || partial.earliness - rival.earliness) < 0) best.set(key, partial);
+}
+
+/**
+ * The cheapest way to each length that a block could be cut to. `shotsAfter` counts the day's later shots, and shots in
+ * `spared` are not lost.
+ */
+export function shorteningsOf(
+  day: Day,
+  block: Block,
+  minute: number,
+  shotsAfter: number,
+  spared: ReadonlySet<string>,
+): Shortening[] {
+  const work = workloadOf(day, block, minute);
+  const shots = block.actualEnd ? [] : unfinishedShotsOf(day, block.id);
+  const running = work.unspent !== undefined;
+  let partials: Partial[] = [{ off: 0, offUnspent: 0, lost: 0, size: 0, earliness: 0 }];
+
+  // Time that has been spent cannot be trimmed.
+  const stillToRun =
+    work.start === undefined || !block.actualStart
+      ? Number.POSITIVE_INFINITY
+      : (work.start + work.length - minute) / MINUTE;
+  for (let minutes = 1, most = Math.min(blockLeeway(day, block), stillToRun); minutes <= most; minutes++) {
+    partials.push({
+      off: minutes,
+      offUnspent: 0,
+      lost: 0,
+      size: minutes,
+      earliness: minutes * shotsAfter,
+      cuts: { block, minutes },
+    });
+  }
+
+  for (const [index, shot] of shots.entries()) {
+    const unspent = unspentMinutes(shot, minute);
+    const leeway = Math.min(shotLeeway(day, shot), unspent);
+    const losable = mayLose(day, shot) && !spared.has(shot.id);
+    if (leeway === 0 && !losable) continue;
+    const place = shotsAfter + shots.length - index;
+    const freed = shot.plannedMinutes + Math.min(0, shot.extraMinutes);
+    const best = new Map<number, Partial>();
+    // Losing every shot strikes the block, so that way is kept apart from others of the same length.
+    const keep = (partial: Partial): void =>
+      keepIfBest(best, partial.lost > index ? 0.5 : partial.off + (running ? partial.offUnspent * 1e6 : 0), partial);
+    for (const partial of partials) {
+      const { off, offUnspent, lost, size, earliness, cuts: earlier } = partial;
+      keep(partial);
+      if (losable)
+        keep({
+          off: off + freed,
+          offUnspent: offUnspent + unspent,
+          lost: lost + 1,
+          size: size + A_LOST_SHOT,
+          earliness: earliness + place * A_LOST_PLACE,
+          cuts: { block, shot, earlier },
+        });
+      for (let minutes = 1; minutes <= leeway; minutes++) {
+        keep({
+          off: off + minutes,
+          offUnspent: offUnspent + minutes,
+          lost,
+          size: size + minutes,
+          earliness: earliness + minutes * place,
+          cuts: { block, shot, minutes, earlier },
+        });
+      }
+    }
+    partials = [...best.values()];
+  }
+
+  const minutes =
+    block.plannedMinutes +
+    block.extraMinutes +
+    sum(day.shots.where('blockId', block.id), (shot) => minutesAddedBy(day, shot));
+  const struck = isStruck(day, block);
+  return partials.map(({ off, offUnspent, lost, size, earliness, cuts }) => {
+    const emptied = lost > 0 && lost === shots.length;
+    return {
+      size,
+      earliness,
+      cuts,
+      struck: struck || (emptied && !block.actualStart),
+      work: {
+        ...work,
+        length: Math.max(0, minutes - off) * MINUTE,
+        unspent: work.unspent && work.unspent - offUnspent * MINUTE,
+        waitsForClock: work.waitsForClock && !emptied,
+      },
+    };
+  });
+}

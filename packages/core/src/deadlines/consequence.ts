@@ -1,0 +1,76 @@
+import type { Step } from '../actions/envelope';
+import { formatMoney } from '../money';
+import { sortBy } from '../records/lists';
+import type { Tone } from '../schedule/standing';
+import { line } from '../text';
+import { formatMinutes, minutesBetween } from '../time';
+import { RANK_OF, RANKS } from './deadline';
+import { type Outlook, outlook, type Prospect } from './outlook';
+import { type Situation, whatIf } from './what-if';
+import { wordsFor } from './wording';
+
+/** What a tap would break or save. */
+export interface Consequence {
+  situation: Situation;
+  outlook: Outlook;
+  /** The deadlines that it takes past their time or further past, the gravest first. */
+  worse: Prospect[];
+  /** Those that it brings back in time, or nearer. */
+  better: Prospect[];
+  /** Negative for a saving. */
+  cost: number;
+  /** How much later the day would end. */
+  minutesLater: number;
+}
+
+export function consequenceOf(
+  situation: Situation,
+  step: Step,
+  before: Outlook = outlook(situation),
+): Consequence | undefined {
+  const changed = whatIf(situation, step);
+  if (!changed) return undefined;
+  const after = outlook(changed);
+  const over = ({ prospects }: Outlook, { deadline }: Prospect): number =>
+    prospects.find((other) => other.deadline.id === deadline.id)?.minutesOver ?? 0;
+  // A deadline whose scene is struck is no longer listed, and counts as saved.
+  const lapsed = before.atRisk.filter(
+    ({ deadline }) => !after.prospects.some((other) => other.deadline.id === deadline.id),
+  );
+  const gravestFirst = sortBy(
+    [...after.prospects, ...lapsed.map((prospect) => ({ ...prospect, minutesOver: 0 }))],
+    ({ deadline }) => RANKS.indexOf(RANK_OF[deadline.kind]),
+  );
+  return {
+    situation: changed,
+    outlook: after,
+    worse: gravestFirst.filter((prospect) => prospect.minutesOver > over(before, prospect)),
+    better: gravestFirst.filter((prospect) => prospect.minutesOver < over(before, prospect)),
+    cost: after.cost - before.cost,
+    minutesLater: minutesBetween(before.timing.wrap, after.timing.wrap),
+  };
+}
+
+const overBy = ({ deadline, minutesOver }: Prospect): string => `${wordsFor(deadline).short} ${minutesOver} over`;
+
+/** `brief` fits a small button. `full` leaves nothing out. */
+export function describeConsequence({ situation, worse, better, cost, minutesLater }: Consequence): {
+  brief: string;
+  full: string;
+  tone: Tone;
+} {
+  const money = cost !== 0 && `est. ${formatMoney(cost, situation.day.shoot.currency, { signed: true, short: true })}`;
+  const saved = [
+    ...new Set(better.filter(({ minutesOver }) => minutesOver === 0).map(({ deadline }) => wordsFor(deadline).sake)),
+  ];
+  const eased = better
+    .filter(({ minutesOver }) => minutesOver > 0)
+    .map(({ deadline, minutesOver }) => `${wordsFor(deadline).short} down to ${minutesOver} over`);
+  const effects = [...worse.map(overBy), ...(saved.length > 0 ? [`Saves ${saved.join(', ')}`] : []), ...eased];
+  const [first = minutesLater < 0 ? `Gains ${formatMinutes(-minutesLater)}` : 'Breaks nothing', ...others] = effects;
+  return {
+    brief: `${first}${others.length > 0 ? ` +${others.length}` : ''}${money ? `\n${money}` : ''}`,
+    full: line(first, ...others, money),
+    tone: worse.length > 0 ? 'late' : better.length > 0 ? 'good' : 'neutral',
+  };
+}

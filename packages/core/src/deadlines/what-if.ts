@@ -1,0 +1,41 @@
+import type { Step } from '../actions/envelope';
+import { runAction, ScratchWorld } from '../actions/run-action';
+import type { Actor } from '../members/roles';
+import { sortBy } from '../records/lists';
+import { asDay, type Day, emptyTables, type Office, type Tables, WORKSPACE } from '../records/scopes';
+import type { Shoot } from '../shoots/shoot';
+import { carryTargets } from '../shoots/shoot-list';
+import { toIso } from '../time';
+
+/** A day as one person sees it at one moment. */
+export interface Situation {
+  day: Day;
+  /** Where shots are carried to, and whose call the crew must be rested for. */
+  nextDay?: Day;
+  office: Office;
+  actor: Actor;
+  now: number;
+}
+
+/** The next open day of the same job. */
+export function followingShoot(shoots: readonly Shoot[], shoot: Shoot): Shoot | undefined {
+  const sameJob = carryTargets(shoots, shoot).filter(
+    ({ date, type, projectId }) => date > shoot.date && type === shoot.type && projectId === shoot.projectId,
+  );
+  return sortBy(sameJob, ({ date }) => date)[0];
+}
+
+/** The situation after an action, by running the action itself on a copy. Nothing, if it would be refused. */
+export function whatIf(situation: Situation, step: Step): Situation | undefined {
+  const { day, nextDay, office, actor, now } = situation;
+  const scopes = new Map<string | undefined, unknown>([
+    [WORKSPACE, office],
+    [day.shoot.id, day],
+    [nextDay?.shoot.id, nextDay],
+  ]);
+  const world = new ScratchWorld((scope) => (scopes.get(scope) as Tables | undefined) ?? emptyTables());
+  const at = toIso(now);
+  const { status } = runAction(world, { ...step, id: day.shoot.id, shootId: day.shoot.id, at }, { actor, now: at });
+  const after = (before: Day): Day => asDay(world.draft(before.shoot.id).tables) ?? before;
+  return status === 'applied' ? { ...situation, day: after(day), nextDay: nextDay && after(nextDay) } : undefined;
+}
