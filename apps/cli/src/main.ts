@@ -23,6 +23,18 @@ program
   .action(async (options) => (await import('./start')).start(options));
 
 program
+  .command('read <file>')
+  .description('print how a spreadsheet, vCard or screenplay would be imported, as JSON')
+  .addOption(
+    new Option('--as <kind>', 'what the file holds')
+      .choices(['crew', 'shots', 'schedule', 'budget', 'script', 'locations'])
+      .makeOptionMandatory(),
+  )
+  .option('--sheet <name>', 'the sheet of a workbook, if not the one that fits best')
+  .option('--currency <code>', 'the currency of a budget', 'USD')
+  .action(async (file, options) => (await import('./read')).read(file, options));
+
+program
   .command('workspace')
   .description('print a one-time link that creates another workspace')
   .addOption(data)

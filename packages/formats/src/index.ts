@@ -1,3 +1,6 @@
 export * from './export';
+export * from './files';
 export * from './import';
+export * from './planning';
+export * from './sheets';
 export * from './wrap';

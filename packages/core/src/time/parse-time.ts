@@ -18,11 +18,15 @@ export function parseClock(text: string): string | undefined {
 }
 
 const HOURS_AND_MINUTES =
-  /^(?:(\d+(?:\.\d+)?)(?:h|hrs?|hours?|std)\.?)?(?:(\d+(?:\.\d+)?)(?:(?:m|mins?|minutes?)\.?|['′])?)?$/;
+  /^(?:(\d+(?:\.\d+)?)(?:h|hrs?|hours?|std)\.?)?(?:(\d+(?:\.\d+)?)(?:(?:m|mn|mins?|minutes?|minuten)\.?|['′]|$))?(?:(\d+)(?:s|secs?|seconds?)\.?)?$/;
 
 /** A length as crews write it ("90", "1h30m", "1.5 hours", "1:30", "00:05:00"), in minutes. */
 export function parseMinutes(text: string): number | undefined {
-  const compact = text.toLowerCase().replace(/\s/g, '').replace(',', '.');
+  const compact = text
+    .toLowerCase()
+    .replace(/(\D),/g, '$1')
+    .replace(/^pt|and|\s/g, '')
+    .replace(',', '.');
   const match = /^(\d+):([0-5]\d)(?::([0-5]\d))?$/.exec(compact) ?? HOURS_AND_MINUTES.exec(compact);
   if (!compact || !match) return undefined;
   const [, hours = 0, minutes = 0, seconds = 0] = match;

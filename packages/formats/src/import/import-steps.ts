@@ -1,62 +1,42 @@
-import { blockTitle, type Day, fold, Refusal, type Step, step, timeOnDay } from '@shootday/core';
-import type { Reading } from './read-file';
+import { type Day, pairUp, Refusal, type Step } from '@shootday/core';
+import { daySheet } from '../planning/day-sheet';
+import type { PlanSheet, RowEdit, WriteOptions } from '../planning/plan-sheet';
+import { cellText, type SheetRow } from '../sheets/column';
+import { questionsIn, type Reading } from './reading';
 
-interface ImportOptions {
-  newId(): string;
-  /** The instant of a clock time. The default reads it as set time on the shoot's day. */
-  time?(clock: string): string;
+export interface RowImport extends RowEdit {
+  outcome: 'new' | 'update' | 'same';
+}
+
+/** What each row of a file would do to a sheet. A blank cell leaves what is there. */
+export function planImport(sheet: PlanSheet, reading: Reading, newId: () => string): RowImport[] {
+  // A block is called by its set, and shows the rest of a heading in fields of its own.
+  const rows = reading.rows.map(({ set, ...row }): SheetRow => (set ? { ...row, sceneLabel: set } : row));
+  const known = pairUp(rows, sheet.rows, sheet.likenesses);
+  return rows.map((row) => {
+    const match = known.get(row);
+    if (!match) return { id: newId(), values: row, outcome: 'new' };
+    // "Scene" is only what a block is taken for when the file does not say.
+    const assumed = row.type === 'scene' && !reading.mapping.includes('type') ? 'type' : undefined;
+    const changed = sheet.columns.filter((column) => {
+      const { field } = column;
+      if (row[field] === undefined || field === assumed || sheet.identity?.includes(field)) return false;
+      return cellText(column, row[field], sheet.currency) !== cellText(column, match[field], sheet.currency);
+    });
+    const values = Object.fromEntries(changed.map(({ field }) => [field, row[field]]));
+    return { id: match.id, values, outcome: changed.length > 0 ? 'update' : 'same' };
+  });
+}
+
+/** The actions that import a reading. It throws a `Refusal` while a question is open. */
+export function stepsToImport(sheet: PlanSheet, reading: Reading, options: WriteOptions): Step[] {
+  const [question] = questionsIn(reading);
+  if (question) throw new Refusal('invalid', question.message);
+  const edits = planImport(sheet, reading, options.newId).filter(({ outcome }) => outcome !== 'same');
+  return sheet.write(edits, { ...options, fromFile: true });
 }
 
 /** The actions that put a file's rows on a shoot. */
-export function importSteps(
-  day: Day,
-  { kind, rows }: Reading,
-  { newId, time = (clock) => timeOnDay(day, clock) }: ImportOptions,
-): Step[] {
-  const instant = (clock: unknown): string | undefined => (clock ? time(String(clock)) : undefined);
-  function idOf<R extends { id: string }>(
-    noun: string,
-    records: readonly R[],
-    nameOf: (record: R) => string,
-    name: unknown,
-  ): string {
-    const record = records.find((candidate) => fold(nameOf(candidate)) === fold(String(name)));
-    if (!record) throw new Refusal('invalid', `This shoot has no ${noun} called “${name}”. Add it first.`);
-    return record.id;
-  }
-  const blockId = (title: unknown): string => idOf('scene', day.blocks.all(), blockTitle, title);
-
-  return rows.flatMap(({ location, scene, scenes, ...row }): Step[] => {
-    const id = newId();
-    if (kind === 'locations') return [{ type: 'location.add', args: { ...row, id } }];
-    if (kind === 'shots') return [{ type: 'shot.add', args: { ...row, id, blockId: blockId(scene), onSet: false } }];
-    if (kind === 'crew') {
-      const guardian = rows.find(({ personName }) => personName === row.guardianName);
-      const blockIds = scenes ? String(scenes).split(';').map(blockId) : undefined;
-      const isMinor = Number(row.age) < 18 || undefined;
-      return [
-        {
-          type: 'booking.add',
-          args: {
-            ...row,
-            id,
-            blockIds,
-            isMinor,
-            callTime: instant(row.callTime),
-            guardianEmail: guardian?.email,
-            guardianPhone: guardian?.phone,
-          },
-        },
-      ];
-    }
-    const locationId = location ? idOf('location', day.locations.all(), ({ name }) => name, location) : undefined;
-    const plannedStart = instant(row.plannedStart);
-    if (row.type !== 'wrap') return [{ type: 'block.add', args: { ...row, id, locationId, plannedStart } }];
-    return [
-      step('shoot.edit', { id: day.shoot.id, set: { wrapTime: plannedStart ?? day.shoot.wrapTime } }),
-      ...day.blocks
-        .where('type', 'wrap')
-        .map((wrap) => step('block.edit', { id: wrap.id, set: { locationId: locationId ?? null } })),
-    ];
-  });
+export function importSteps(day: Day, reading: Reading, options: WriteOptions): Step[] {
+  return stepsToImport(daySheet(reading.kind, day), reading, options);
 }

@@ -1,0 +1,61 @@
+import { groupBy, Refusal, sortBy } from '@shootday/core';
+import Papa from 'papaparse';
+import { unguard } from '../export/write-csv';
+import { checkExtent, HEADER_DEPTH } from './limits';
+import { cleanCell, type Table } from './table';
+
+const SEPARATORS = ['\t', ';', ',', '|'];
+
+/** The separator that gives the most rows of one width. Papa's own guess is misled by a title above the header. */
+function separatorOf(text: string): string {
+  const sample = text.slice(0, 100_000);
+  const fits = SEPARATORS.map((delimiter) => {
+    const { data } = Papa.parse<string[]>(sample, { delimiter, preview: HEADER_DEPTH, skipEmptyLines: true });
+    const widths = groupBy(
+      data.filter(({ length }) => length > 1),
+      ({ length }) => length,
+    );
+    const [width = 0, rows = []] = sortBy([...widths], ([, alike]) => alike.length).pop() ?? [];
+    // A list of names has the odd comma, but none in its heading and none in most of its rows.
+    const stray = data[0]?.length === 1 && rows.length === 1 && widths.size === 1;
+    return { delimiter, width, rows: stray ? 0 : rows.length };
+  });
+  const [best] = sortBy(
+    fits,
+    ({ rows }) => -rows,
+    ({ width }) => -width,
+  );
+  return best?.rows ? best.delimiter : '\t';
+}
+
+/** CSV, TSV and their kin, as plain cells. */
+export function readDelimited(source: string): Table {
+  const [hint = '', stated] = /^"?sep=(.)"?(?=\n)/i.exec(source) ?? [];
+  const text = source.slice(hint.length).replace(/\cZ$/, '');
+  const delimiter = stated ?? separatorOf(text);
+  // People type a space after the comma, and Papa then takes the quote that follows for text.
+  const tight = delimiter === ',' || delimiter === ';' ? text.replace(/([,;]) +"(?![",;\n]|$)/g, '$1"') : text;
+  const { data, errors } = Papa.parse<string[]>(tight, { delimiter, newline: '\n' });
+  const [broken] = errors;
+  if (broken && delimiter !== '\t')
+    throw new Refusal('invalid', `Row ${(broken.row ?? 0) + 1} opens a quotation mark that it does not close.`);
+
+  const rows = broken ? tight.split('\n').map((line) => line.split(delimiter)) : data;
+  const filled = (cells: string[]): boolean => cells.some((cell) => cell.trim());
+  rows.length = rows.findLastIndex(filled) + 1;
+  checkExtent(rows.filter(filled).length - HEADER_DEPTH);
+  return { rows: rows.map((cells) => cells.map((cell) => cleanCell(unguard(cell)))) };
+}
+
+/** The cells that a spreadsheet put on the clipboard. */
+export function readPasted(clipboard: string): string[][] {
+  const text = clipboard.replace(/\r\n?/g, '\n').replace(/\n$/, '');
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter: '\t', newline: '\n' });
+  const rows = errors.length > 0 || !text ? text.split('\n').map((line) => line.split('\t')) : data;
+  checkExtent(rows.length);
+  return rows.map((cells) => cells.map(cleanCell));
+}
+
+export function writePasted(rows: string[][]): string {
+  return Papa.unparse(rows, { delimiter: '\t', newline: '\n' });
+}

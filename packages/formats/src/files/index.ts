@@ -1,0 +1,4 @@
+export * from './delimited';
+export * from './limits';
+export * from './open-file';
+export * from './table';

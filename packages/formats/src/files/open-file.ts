@@ -1,0 +1,43 @@
+import { Refusal } from '@shootday/core';
+import { decode } from './decode';
+import { readDelimited } from './delimited';
+import { checkFileSize } from './limits';
+import { readFinalDraft, readFountain } from './screenplay';
+import type { Table } from './table';
+import { readVcards } from './vcard';
+
+const OTHER_FORMATS = [
+  [/^%PDF/, 'a PDF'],
+  [/^\xd0\xcf/, 'an old Excel workbook, or one with a password'],
+  [/^(\x89PNG|\xff\xd8\xff|GIF8)/, 'a picture'],
+  [/^\{\\rt/, 'a word processor’s document'],
+] as const;
+
+const signatureOf = (bytes: Uint8Array): string => String.fromCharCode(...bytes.subarray(0, 4));
+
+function unreadable(what: string): Refusal {
+  return new Refusal('invalid', `The file is ${what}. Save it as XLSX or CSV, or copy its cells and paste them.`);
+}
+
+/** A scene heading stands alone after a blank line, as no row of a table does. */
+const SCENE_HEADING =
+  /(?:^|\n[ \t]*\n|\*\/\n)[ \t]*[*_]*(?:(?:int|ext|est|i\/e)[./ ]|\.[\p{L}\d])[^\n\t;,]*(?:, [^\n\t;,]+)*(?:\n|$)/iu;
+
+/** A file that is text. Its content says which format it is, since names and extensions often mislead. */
+export function openText(bytes: Uint8Array): Table {
+  checkFileSize(bytes.length);
+  for (const [signature, what] of OTHER_FORMATS) if (signature.test(signatureOf(bytes))) throw unreadable(what);
+  const text = decode(bytes);
+  const start = text.slice(0, 5000);
+  if (!text.trim()) throw new Refusal('invalid', 'The file is empty.');
+  if (/^BEGIN:VCARD/im.test(start)) return readVcards(text);
+  if (start.includes('<FinalDraft')) return readFinalDraft(text);
+  if (/\0|^\s*(<\?xml|<!doctype|<html|\[?\s*\{\s*")/i.test(start)) throw unreadable('not a table of cells');
+  return SCENE_HEADING.test(text) ? readFountain(text) : readDelimited(text);
+}
+
+/** A file's sheets. It throws a `Refusal` for one that is too large, damaged or of another format. */
+export async function openFile(bytes: Uint8Array): Promise<Table[]> {
+  checkFileSize(bytes.length);
+  return signatureOf(bytes) === 'PK\x03\x04' ? (await import('./workbook')).readWorkbook(bytes) : [openText(bytes)];
+}

@@ -1,0 +1,20 @@
+/** Cells as text. Every kind of file is read into these, so one preview can show and fix them all. */
+export interface Table {
+  /** A workbook's name for the sheet. */
+  name?: string;
+  rows: string[][];
+  /** What the format can only be. */
+  holds?: 'crew' | 'script';
+  /** The texts that a workbook held as numbers. */
+  numbers?: ReadonlySet<string>;
+}
+
+/** Without the outer spaces and invisible marks that come along when text is copied. */
+export function cleanCell(cell: string): string {
+  if (!/[^ -~]/.test(cell)) return cell.trim();
+  return cell
+    .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
+    .replace(/[\u00a0\u202f]/g, ' ')
+    .normalize('NFC')
+    .trim();
+}

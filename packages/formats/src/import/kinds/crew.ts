@@ -1,0 +1,65 @@
+import { fold } from '@shootday/core';
+import { isShouted, standsOut } from '../sift-rows';
+import type { Habits, Line, Worksheet } from '../worksheet';
+
+const DEPARTMENT =
+  /^(?:(?:production|direction|directing|camera|electrics?|electrical|lighting|grips?|g ?& ?e|sound|audio|art|props|wardrobe|costumes?|hair|make-? ?up|hmu|locations?|transport(ation)?|catering|stunts|[vs]fx|post|video|photo(graphy)?|client|agency|cast|talent|background|extras|crew|other|department|dept|team|and)\b[\s,&/.+-]*)+$/i;
+const ON_CAMERA =
+  /^((main|principal|supporting) )?(cast|talent|actors?|artiste?s|background|extras|models|performers)$/i;
+const NAME_FIELDS = ['personName', 'firstName', 'lastName'];
+
+/** "CAMERA" as "Camera". Initials such as "HMU" stay. */
+function calm(section: string): string {
+  return isShouted(section) && /\p{L}{4}|^ART$/u.test(section) ? section[0] + section.slice(1).toLowerCase() : section;
+}
+
+function fullName({ values: { personName, firstName, middleName, lastName } }: Line): string | undefined {
+  const join = (...parts: unknown[]): string | undefined => parts.filter(Boolean).join(' ') || undefined;
+  if (!personName) return join(firstName, middleName, lastName);
+  // "Name" beside "Vorname" is the surname, and beside "Surname" the first name.
+  const half = firstName && lastName ? undefined : (firstName ?? lastName);
+  return half && !String(personName).includes(String(half))
+    ? join(firstName, personName, lastName)
+    : String(personName);
+}
+
+function leaveOutRepeats(sheet: Worksheet): void {
+  const seen = new Map<string, number>();
+  sheet.leaveOut(({ row, values }) => {
+    const key = JSON.stringify(values);
+    const first = seen.get(key) ?? row;
+    seen.set(key, first);
+    return (
+      first !== row && Boolean(values.email || values.phone) && `it repeats ${values.personName ?? 'an earlier one'}`
+    );
+  });
+}
+
+export const crew: Habits = {
+  names: NAME_FIELDS,
+  isSection(text, field, sheet) {
+    if (/[\d@]/.test(text) || text.length > 60) return false;
+    return !field || field === 'department' || DEPARTMENT.test(text) || standsOut(text, field, sheet);
+  },
+  finish(sheet) {
+    const isCastList = /character|actor|artist|performer|talent|^cast/.test(
+      fold(`${sheet.heading('personName')} ${sheet.heading('role')}`),
+    );
+    for (const line of sheet.lines) {
+      const { values, section } = line;
+      values.personName = fullName(line);
+      values.department ??= section && calm(section);
+      if (isCastList || ON_CAMERA.test(String(values.department))) values.isTalent ??= true;
+      if (Number(values.age) < 18) values.isMinor = true;
+    }
+    sheet.leaveOut(({ values }) => !values.personName && !values.email && !values.phone && 'it names nobody');
+    leaveOutRepeats(sheet);
+    const nameField = NAME_FIELDS.find((field) => sheet.has(field)) ?? '';
+    for (const line of sheet.lines.filter(({ values }) => !values.personName)) {
+      const known = String(line.values.email ?? line.values.phone);
+      sheet.ask(line, nameField, `${known} has no name.`, [
+        sheet.retyping(line, nameField, known, `Call them ${known}`),
+      ]);
+    }
+  },
+};

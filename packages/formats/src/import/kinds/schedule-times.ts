@@ -1,0 +1,101 @@
+import { count, formatMinutes, USUAL_BLOCK_MINUTES } from '@shootday/core';
+import { describeDoubt } from '../../sheets/column';
+import { clockAt, minuteOfDay, minutesOn, splitRange } from '../../sheets/time-cells';
+import type { Answer } from '../reading';
+import type { Line, Worksheet } from '../worksheet';
+
+const HALF_DAY = 12 * 60;
+const LONGEST_STEP = 6 * 60;
+
+/** "1:30" could be either half of the day. "01:30", "13:30" and "1:30 am" say which. */
+const isBare = (text: string): boolean => /^([1-9]|1[0-2])([:.]\d\d)?(\s*[-–—].*\d)?$/.test(text);
+
+/** A start that steps back, and would step on a little if it were twelve hours later. */
+function settleStart(sheet: Worksheet, line: Line, previous: number | undefined): number {
+  const start = minuteOfDay(String(line.values.plannedStart));
+  if (previous === undefined || minutesOn(previous, start + HALF_DAY) > LONGEST_STEP) return start;
+  const text = sheet.text(line, 'plannedStart');
+  const meant = clockAt(start + HALF_DAY);
+  if (isBare(text)) {
+    sheet.note(line, 'plannedStart', describeDoubt(text, `is read as ${meant}, since it follows ${clockAt(previous)}`));
+    return minuteOfDay(meant);
+  }
+  if (start < previous && line.values.type !== 'wrap') {
+    sheet.ask(line, 'plannedStart', describeDoubt(text, `comes before the row above. It may mean ${meant}`), [
+      sheet.retyping(line, 'plannedStart', meant),
+      sheet.confirming(line, 'plannedStart', `Keep ${clockAt(start)}`),
+    ]);
+  }
+  return start;
+}
+
+function lengthToEnd(sheet: Worksheet, line: Line, start: number): number | undefined {
+  const field = line.values.end ? 'end' : 'plannedStart';
+  const text = sheet.text(line, field);
+  const end = line.values.end?.toString() ?? splitRange(text)?.[1];
+  const given = line.values.plannedMinutes as number | undefined;
+  if (!end) return given;
+
+  const span = minutesOn(start, minuteOfDay(end));
+  const likely = span % HALF_DAY;
+  const ending = (minutes: number): string =>
+    `${field === 'end' ? '' : `${clockAt(start)}–`}${clockAt(start + minutes)}`;
+  const offer = (minutes: number): Answer => sheet.retyping(line, field, ending(minutes), count(minutes, 'minute'));
+  if (given !== undefined) {
+    // Seconds are rounded in each cell, so the three may differ by a minute.
+    if (Math.abs(given - span) > 1 && Math.abs(given - likely) > 1) {
+      sheet.ask(line, field, describeDoubt(text, `makes it ${span} minutes long, but its length says ${given}`), [
+        offer(given),
+        sheet.retyping(line, 'plannedMinutes', `${span} min`, count(span, 'minute')),
+      ]);
+    }
+    return given;
+  }
+  if (span <= HALF_DAY) return span;
+  if (isBare(text)) return likely;
+  const asked = sheet.problems.length;
+  const cause = `makes it ${formatMinutes(span)} long. It may mean ${clockAt(start + likely)}, which is ${count(likely, 'minute')}`;
+  sheet.ask(line, field, describeDoubt(text, cause), [
+    offer(likely),
+    sheet.confirming(line, field, formatMinutes(span)),
+  ]);
+  return sheet.problems.length > asked ? likely : span;
+}
+
+/** Gives each row a start and a length, from whichever of start, end and length the file has. A blank start follows on. */
+export function settleTimes(sheet: Worksheet, lines: readonly Line[]): void {
+  let previous: number | undefined;
+  let free: number | undefined;
+  for (const line of lines) {
+    const { values } = line;
+    const end = values.end ? minuteOfDay(String(values.end)) : undefined;
+    const countedBack =
+      end !== undefined && values.plannedMinutes !== undefined ? end - Number(values.plannedMinutes) : undefined;
+    const start = values.plannedStart ? settleStart(sheet, line, previous) : (countedBack ?? free);
+    if (start !== undefined) {
+      values.plannedStart = clockAt(start);
+      values.plannedMinutes = lengthToEnd(sheet, line, start);
+      previous = minutesOn(0, start);
+    } else if (end !== undefined && !sheet.text(line, 'plannedStart')) {
+      if (!sheet.has('plannedStart')) sheet.mapping.push('plannedStart');
+      const offered = clockAt(end - USUAL_BLOCK_MINUTES);
+      sheet.ask(
+        line,
+        'plannedStart',
+        `It ends at ${values.end}, but has no start or length. Give it a start, and the rest follow on.`,
+        [{ ...sheet.retyping(line, 'plannedStart', offered, `Start at ${offered}`), mapping: sheet.mapping }],
+      );
+    }
+    if (start !== undefined) free = values.plannedMinutes === undefined ? end : start + Number(values.plannedMinutes);
+  }
+
+  for (const [index, line] of lines.entries()) {
+    const { plannedStart, plannedMinutes, type } = line.values;
+    if (plannedMinutes !== undefined || type === 'wrap' || !plannedStart || sheet.text(line, 'plannedMinutes'))
+      continue;
+    const next = lines[index + 1]?.values.plannedStart;
+    const untilNext = next ? minutesOn(minuteOfDay(String(plannedStart)), minuteOfDay(String(next))) : undefined;
+    if (untilNext !== undefined && untilNext <= HALF_DAY) line.values.plannedMinutes = untilNext;
+    else sheet.note(line, undefined, `It has no length. A new block is given ${USUAL_BLOCK_MINUTES} minutes.`);
+  }
+}

@@ -1,0 +1,79 @@
+import { groupBy } from '@shootday/core';
+import { describeDoubt } from '../../sheets/column';
+import { blockType, typeFromTitle } from '../../sheets/text-cells';
+import { minuteOfDay, minutesOn, splitDate } from '../../sheets/time-cells';
+import type { Habits, Line, Worksheet } from '../worksheet';
+import { settleTimes } from './schedule-times';
+
+const TIME_FIELDS = ['plannedStart', 'end', 'plannedMinutes'];
+const DAY_HEADING = /^((shoot(ing)? )?day\s*#?\d|(mon|tues|wednes|thurs|fri|satur|sun)day\b)/i;
+const LONGEST_NIGHT_GAP = 5 * 60;
+
+/** A shoot is one day. A date that changes as the work runs through midnight is still that day. */
+function askAboutDays(sheet: Worksheet): Line[] {
+  let [day, date, minute] = ['', '', Number.NaN];
+  const days = groupBy(sheet.lines, (line) => {
+    const { plannedStart, end } = line.values;
+    const written =
+      splitDate(sheet.text(line, 'date')).date ??
+      line.values.date?.toString() ??
+      splitDate(sheet.text(line, plannedStart ? 'plannedStart' : 'end')).date ??
+      line.section ??
+      date;
+    const now = minuteOfDay(String(plannedStart ?? end));
+    const pastMidnight = now < minute && minutesOn(minute, now) <= LONGEST_NIGHT_GAP;
+    if (written !== date && !pastMidnight) day = written;
+    [date, minute] = [written, now];
+    return day;
+  });
+  const [first, second] = [...days].filter(([name]) => name);
+  const line = second?.[1][0];
+  if (!first || !line) return sheet.lines;
+  const answers = [...days].slice(0, 30).map(([name, lines]) => {
+    const others = [...days.values()].flatMap((other) => (other === lines ? [] : other));
+    return sheet.omitting(others, `Only ${name || 'the rows with no date'}`);
+  });
+  const at = ['date', ...TIME_FIELDS].find((field) => sheet.text(line, field).includes(second[0]));
+  sheet.ask(line, at, describeDoubt(second[0], `is another day than “${first[0]}”. Import one day at a time`), answers);
+  return first[1];
+}
+
+/** A file's own kinds of block, such as "Keynote", need no decision: the title or "Scene" stands in. */
+function settleTypes(sheet: Worksheet): void {
+  const column = sheet.mapping.indexOf('type');
+  sheet.problems = sheet.problems.filter((problem) => problem.column !== column);
+  for (const line of sheet.lines) {
+    const { values } = line;
+    if (!values.type) {
+      values.type =
+        values.setting || values.pageEighths ? 'scene' : typeFromTitle(values.sceneLabel, line === sheet.lines.at(-1));
+      const written = sheet.text(line, 'type');
+      if (written) sheet.note(line, 'type', describeDoubt(written, `is read as ${blockType.write(values.type, '')}`));
+      values.sceneLabel ??= written.slice(0, 200) || (values.sceneNumber && `Scene ${values.sceneNumber}`);
+    }
+  }
+}
+
+export const schedule: Habits = {
+  names: ['sceneLabel', 'type', 'sceneNumber'],
+  isSection: (text) => DAY_HEADING.test(text),
+  finish(sheet) {
+    const isTimed = (line: Line): boolean =>
+      TIME_FIELDS.some((field) => /\d|noon|midnight|^tb/i.test(sheet.text(line, field)));
+    const anyTimed = sheet.lines.some(isTimed);
+    sheet.leaveOut((line) => {
+      const { sceneLabel, type, sceneNumber, pageEighths } = line.values;
+      const written = line.cells.filter(Boolean);
+      const unreadable = written.length > 1 && TIME_FIELDS.some((field) => sheet.text(line, field));
+      if (anyTimed && !isTimed(line) && !unreadable && !type && !pageEighths)
+        return `“${sceneLabel ?? written[0]}” has no start, end or length`;
+      return (
+        !sceneLabel && !sceneNumber && !sheet.text(line, 'type') && !sheet.text(line, 'sceneLabel') && 'it has no title'
+      );
+    });
+    const firstDay = askAboutDays(sheet);
+    settleTypes(sheet);
+    settleTimes(sheet, firstDay);
+    for (const { values } of sheet.lines) if (values.type === 'wrap') values.plannedMinutes = undefined;
+  },
+};

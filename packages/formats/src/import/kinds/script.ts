@@ -1,0 +1,23 @@
+import type { Habits } from '../worksheet';
+
+const SETTING = /^(?:(INT\.?\s*[/-]\s*EXT|EXT\.?\s*[/-]\s*INT|I\.?\/E|E\/I)|(INT)|EXT|EST)\b[.\s:-]*/i;
+const TIME_OF_DAY =
+  /(?:\s+[-–—]+|\s*--|[.,])\s*((?:(?:early|late|next|that|the|same|moments?|minutes|a|few|mid)[ -]?)*(?:day|night|morning|afternoon|evening|noon|dawn|dusk|sunrise|sunset|twilight|magic hour|golden hour|continuous|later|same|same time))\b\.?(?=\s*(?:$|[-–—([]))/i;
+
+export const script: Habits = {
+  names: ['sceneLabel'],
+  finish(sheet) {
+    sheet.leaveOut((line) => {
+      const heading = sheet.text(line, 'sceneLabel');
+      return heading ? /^\W*omit(ted)?\W*$/i.test(heading) && 'the scene is omitted' : 'it has no heading';
+    });
+    for (const { values } of sheet.lines) {
+      const heading = String(values.sceneLabel ?? '');
+      const [prefix = '', both, inside] = SETTING.exec(heading) ?? [];
+      const [suffix = '', timeOfDay] = (!values.timeOfDay && TIME_OF_DAY.exec(heading)) || [];
+      if (prefix) values.setting ??= both ? 'INT/EXT' : inside ? 'INT' : 'EXT';
+      values.timeOfDay ??= timeOfDay?.toUpperCase();
+      values.set = heading.slice(prefix.length).replace(suffix, '').trim() || heading;
+    }
+  },
+};

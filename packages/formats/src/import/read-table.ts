@@ -1,0 +1,89 @@
+import { Refusal, sortBy } from '@shootday/core';
+import type { Table } from '../files/table';
+import { Doubt } from '../sheets/cell-type';
+import { type Column, cellReader, describeDoubt } from '../sheets/column';
+import { SHEETS, type SheetKind } from '../sheets/sheets';
+import { budget } from './kinds/budget';
+import { crew } from './kinds/crew';
+import { locations } from './kinds/locations';
+import { schedule } from './kinds/schedule';
+import { script } from './kinds/script';
+import { shots } from './kinds/shots';
+import type { Reading } from './reading';
+import { siftRows } from './sift-rows';
+import { type Habits, type ReadOptions, Worksheet } from './worksheet';
+
+export { columnLetters, type ReadOptions } from './worksheet';
+
+const HABITS: Record<SheetKind, Habits> = { budget, crew, locations, schedule, script, shots };
+
+const NOTHING = /^([-–—.]+|none|null)$/i;
+const NOT_YET = /^(tb[acd]|\?+|n\/?a|nan|unknown|unassigned)$/i;
+const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|ERROR!|##+)$/;
+
+function readColumn(sheet: Worksheet, column: Column): void {
+  const { field, type } = column;
+  const { currency = 'USD', check } = sheet.options;
+  const texts = sheet.lines.map((line) => sheet.text(line, field));
+  const read = cellReader(column, { heading: sheet.heading(field), currency, texts, numbers: sheet.table.numbers });
+  for (const [index, line] of sheet.lines.entries()) {
+    const text = texts[index] ?? '';
+    if (!text || (!type.takesAnyText && (NOTHING.test(text) || NOT_YET.test(text)))) {
+      if (type.look === 'flag') line.values[field] = false;
+      if (NOT_YET.test(text)) sheet.note(line, field, describeDoubt(text, 'is read as a blank'));
+      continue;
+    }
+    const value = FORMULA_ERROR.test(text) ? new Doubt('is a spreadsheet’s error') : read(text);
+    const doubt = value instanceof Doubt ? value : check?.(field, value);
+    if (!(value instanceof Doubt) && !doubt) line.values[field] = value;
+    if (!doubt) continue;
+    const offers = [...doubt.offers, { label: 'Leave it blank', text: '' }];
+    const answers = offers.map((offer) => sheet.retyping(line, field, offer.text, offer.label));
+    sheet.ask(line, field, describeDoubt(text, doubt.cause), answers);
+  }
+}
+
+function reviewColumns(sheet: Worksheet, [wanted = '', ...others]: string[]): void {
+  const { mapping, headings, headerRow, kind, options } = sheet;
+  const title = SHEETS[kind].find(({ field }) => field === wanted)?.title;
+  if (headerRow < 0 && !options.mapping) {
+    const message = `No row of headings was found, such as “${title}”. Say what each column holds.`;
+    sheet.aboutFile('question', message, [{ label: 'The columns are right', mapping }]);
+  } else if (!sheet.has(wanted, ...others))
+    sheet.aboutFile('question', `No column was found for “${title}”. Choose one.`);
+
+  const unread = headings.filter(
+    (heading, index) => heading && !mapping[index] && sheet.lines.some(({ cells }) => cells[index]),
+  );
+  if (unread.length > 0) sheet.aboutFile('note', `These columns are not read: ${unread.join(', ')}.`);
+}
+
+/** A table's rows as a sheet of this kind, with all that a person must decide or should know. */
+export function readTable(table: Table, asked: SheetKind, options: ReadOptions = {}): Reading {
+  const kind = table.holds ?? asked;
+  if (kind !== asked && !(kind === 'script' && asked === 'schedule')) {
+    const [what, where] = kind === 'crew' ? ['contacts', 'people'] : ['a screenplay', 'a script or a schedule'];
+    throw new Refusal('invalid', `The file holds ${what}. Import it as ${where}.`);
+  }
+  const habits = HABITS[kind];
+  const sheet = new Worksheet(table, kind, options);
+  if (sheet.lines.length === 0)
+    sheet.aboutFile('question', `The file has no ${kind === 'script' ? 'scenes' : 'rows'}.`);
+  siftRows(sheet, habits);
+  reviewColumns(sheet, habits.names);
+  if (!sheet.has(...habits.names)) sheet.lines = [];
+  for (const column of SHEETS[kind]) if (sheet.has(column.field)) readColumn(sheet, column);
+  habits.finish(sheet);
+
+  const fields = [...SHEETS[kind].flatMap(({ field, importOnly }) => (importOnly ? [] : field)), 'set'];
+  return {
+    kind,
+    headerRow: sheet.headerRow,
+    mapping: sheet.mapping,
+    rows: sheet.lines.map(({ values }) =>
+      Object.fromEntries(fields.filter((field) => values[field] !== undefined).map((field) => [field, values[field]])),
+    ),
+    sources: sheet.lines.map(({ row }) => row),
+    problems: sortBy(sheet.problems, ({ row = -1 }) => row),
+  };
+}

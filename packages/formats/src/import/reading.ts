@@ -1,0 +1,58 @@
+import type { SheetRow } from '../sheets/column';
+import type { SheetKind } from '../sheets/sheets';
+
+/** The field that each column of a table fills. */
+export type Mapping = (string | undefined)[];
+
+/** What a person has decided about a table. Rows and columns count from 0. */
+export interface Corrections {
+  /** −1 where the table has none. */
+  headerRow?: number;
+  mapping?: Mapping;
+  /** New text, by `cellKey`. */
+  cells?: Record<string, string>;
+  /** Cells that were questioned and are right as they stand, by `cellKey`. */
+  confirmed?: Record<string, true>;
+  /** Whether a row is imported, whatever it looks like. */
+  rows?: Record<number, boolean>;
+}
+
+export const cellKey = (row: number, column: number): string => `${row}/${column}`;
+
+export function corrected(earlier: Corrections, later: Corrections): Corrections {
+  return {
+    ...earlier,
+    ...later,
+    cells: { ...earlier.cells, ...later.cells },
+    confirmed: { ...earlier.confirmed, ...later.confirmed },
+    rows: { ...earlier.rows, ...later.rows },
+  };
+}
+
+export interface Answer extends Corrections {
+  label: string;
+}
+
+export interface Problem {
+  /** A question must be answered before anything is imported. A note says what was left out or assumed. */
+  severity: 'question' | 'note';
+  /** It names the row, the column and the cause. */
+  message: string;
+  row?: number;
+  column?: number;
+  answers: Answer[];
+}
+
+export interface Reading {
+  kind: SheetKind;
+  headerRow: number;
+  mapping: Mapping;
+  rows: SheetRow[];
+  /** For each of `rows`, the table's row that it came from. */
+  sources: number[];
+  problems: Problem[];
+}
+
+export function questionsIn({ problems }: Reading): Problem[] {
+  return problems.filter(({ severity }) => severity === 'question');
+}

@@ -1,0 +1,146 @@
+import { checkExtent } from '../files/limits';
+import type { Table } from '../files/table';
+import type { Doubt, Value } from '../sheets/cell-type';
+import type { SheetRow } from '../sheets/column';
+import { SHEETS, type SheetKind } from '../sheets/sheets';
+import { findHeaderRow, guessColumns, mapColumns } from './header';
+import { type Answer, type Corrections, cellKey, type Mapping, type Problem } from './reading';
+
+export interface ReadOptions extends Corrections {
+  /** The default is US dollars. */
+  currency?: string;
+  /** Why the shoot cannot take a value that reads well: a shooter who is no member, say. */
+  check?(field: string, value: Value): Doubt | undefined;
+}
+
+/** A row of the table on its way to becoming a row of the sheet. */
+export interface Line {
+  row: number;
+  cells: string[];
+  values: SheetRow;
+  /** The section row that it stands under. */
+  section?: string;
+}
+
+/** What sets one kind of sheet apart when it is read. */
+export interface Habits {
+  /** A row must fill one of these fields. The first is the one to ask for. */
+  names: string[];
+  /** Whether a row with only this text heads a section. `field` is that of the column that it stands in. */
+  isSection?(text: string, field: string | undefined, sheet: Worksheet): boolean;
+  /** Settles what spans cells or rows, once each cell has been read. */
+  finish(sheet: Worksheet): void;
+}
+
+/** "A", "B", "AA", as a spreadsheet letters its columns. */
+export function columnLetters(index: number): string {
+  return (index >= 26 ? columnLetters(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));
+}
+
+/** A table as it is being read, with all that there is to ask or say about it. */
+export class Worksheet {
+  readonly headerRow: number;
+  readonly headings: string[];
+  readonly mapping: Mapping;
+  lines: Line[];
+  problems: Problem[] = [];
+
+  constructor(
+    readonly table: Table,
+    readonly kind: SheetKind,
+    readonly options: ReadOptions,
+  ) {
+    const headerRow = options.headerRow ?? findHeaderRow(table, kind);
+    const width = table.rows.reduce((widest, cells) => Math.max(widest, cells.findLastIndex(Boolean) + 1), 0);
+    const rows = [...table.rows];
+    for (const [key, text] of Object.entries(options.cells ?? {})) {
+      const [row = 0, column = 0] = key.split('/').map(Number);
+      rows[row] = Object.assign([...(rows[row] ?? [])], { [column]: text });
+    }
+    this.lines = rows.flatMap((cells, row) =>
+      row > headerRow && cells.some(Boolean) ? { row, cells, values: {} } : [],
+    );
+    checkExtent(this.lines.length, width);
+
+    const found =
+      options.mapping ?? (headerRow < 0 ? guessColumns(table, kind, width) : mapColumns(table, kind, headerRow));
+    this.headerRow = headerRow;
+    this.headings = table.rows[headerRow] ?? [];
+    this.mapping = Array.from({ length: Math.max(width, options.mapping?.length ?? 0) }, (_, index) => found[index]);
+  }
+
+  has(...fields: string[]): boolean {
+    return fields.some((field) => this.mapping.includes(field));
+  }
+
+  heading(field: string): string {
+    return this.headings[this.mapping.indexOf(field)] ?? '';
+  }
+
+  text({ cells }: Line, field: string): string {
+    return cells[this.mapping.indexOf(field)] ?? '';
+  }
+
+  /** The person has said to import it, whatever it looks like. */
+  isWanted({ row }: Line): boolean {
+    return this.options.rows?.[row] === true;
+  }
+
+  /** `at` is a field, a column's place, or nothing for the whole row. */
+  ask(line: Line, at: string | number | undefined, cause: string, answers: Answer[] = []): void {
+    const column = this.columnAt(at);
+    if (column === undefined || !this.options.confirmed?.[cellKey(line.row, column)])
+      this.report('question', line, column, cause, answers);
+  }
+
+  note(line: Line, at: string | undefined, cause: string): void {
+    this.report('note', line, this.columnAt(at), cause, []);
+  }
+
+  aboutFile(severity: Problem['severity'], message: string, answers: Answer[] = []): void {
+    this.problems.push({ severity, message, answers });
+  }
+
+  /** Leaves out each row for which there is a reason, and says so. */
+  leaveOut(reasonFor: (line: Line) => string | false | undefined): void {
+    const reasons = new Map(this.lines.map((line) => [line.row, !this.isWanted(line) && reasonFor(line)]));
+    this.problems = this.problems.filter(({ row }) => row === undefined || !reasons.get(row));
+    for (const line of this.lines)
+      if (reasons.get(line.row)) this.note(line, undefined, `Left out: ${reasons.get(line.row)}.`);
+    this.lines = this.lines.filter(({ row }) => !reasons.get(row));
+  }
+
+  /** The answer that gives a cell new text. */
+  retyping({ row }: Line, field: string, text: string, label = text): Answer {
+    return { label, cells: { [cellKey(row, this.mapping.indexOf(field))]: text } };
+  }
+
+  confirming({ row }: Line, at: string | number, label: string): Answer {
+    return { label, confirmed: { [cellKey(row, this.columnAt(at) ?? -1)]: true } };
+  }
+
+  omitting(lines: readonly Line[], label: string): Answer {
+    return { label, rows: Object.fromEntries(lines.map(({ row }) => [row, false])) };
+  }
+
+  private columnAt(at: string | number | undefined): number | undefined {
+    const index = typeof at === 'string' ? this.mapping.indexOf(at) : at;
+    return index === -1 ? undefined : index;
+  }
+
+  private report(
+    severity: Problem['severity'],
+    { row }: Line,
+    column: number | undefined,
+    cause: string,
+    answers: Answer[],
+  ): void {
+    const { holds } = this.table;
+    const place = [holds ? `${holds === 'crew' ? 'Card' : 'Scene'} ${row}` : `Row ${row + 1}`];
+    if (column !== undefined) {
+      const title = SHEETS[this.kind].find(({ field }) => field === this.mapping[column])?.title;
+      place.push(this.headings[column] || title || `column ${columnLetters(column)}`);
+    }
+    this.problems.push({ severity, row, column, answers, message: `${place.join(', ')}: ${cause}` });
+  }
+}

@@ -1,0 +1,102 @@
+import {
+  clockIn,
+  type Day,
+  fold,
+  groupBy,
+  isMinor,
+  type Likeness,
+  type Office,
+  orderedBookings,
+  PersonFields,
+  SAME_PERSON,
+  type Step,
+  step,
+  timeOnDay,
+} from '@shootday/core';
+import { Doubt } from '../sheets/cell-type';
+import type { SheetRow } from '../sheets/column';
+import { locationFinder, locationNames } from './location-sheet';
+import { once } from './once';
+import { given, gridColumns, orderSteps, type PlanSheet, removeSteps, rowOf, saveSteps } from './plan-sheet';
+import { sceneNames } from './scene-names';
+
+export const SAME_PERSON_ROW = SAME_PERSON as readonly Likeness<SheetRow>[];
+
+const nameOf = ({ personName }: { personName?: unknown }): string => fold(String(personName));
+
+export function crewSheet(day: Day, office?: Office): PlanSheet {
+  const columns = gridColumns('crew');
+  const bookings = orderedBookings(day);
+  const scenes = sceneNames(day);
+  const clock = once((instant: string | undefined) => instant && clockIn(instant, day.shoot.timeZone));
+  const rows = bookings.map((booking) =>
+    rowOf(booking, columns, {
+      callTime: clock(booking.callTime),
+      makeUpTime: clock(booking.makeUpTime),
+      onSetTime: clock(booking.onSetTime),
+      hardOut: clock(booking.hardOut),
+      isMinor: isMinor(booking),
+      location: day.locations.get(booking.locationId)?.name,
+      scenes: booking.blockIds?.flatMap((id) => scenes.byId.get(id) ?? []),
+    }),
+  );
+  const booked = new Set(bookings.map(({ personName }) => personName));
+
+  return {
+    kind: 'crew',
+    currency: day.shoot.currency,
+    columns,
+    rows,
+    likenesses: SAME_PERSON_ROW,
+    names: {
+      personName: office?.contacts.all().flatMap(({ personName }) => (booked.has(personName) ? [] : personName)) ?? [],
+      guardianName: [...booked],
+      location: locationNames(day, office),
+      scenes: [...scenes.byId.values()],
+    },
+    check(field, value) {
+      const named = field === 'scenes' ? [value].flat() : [];
+      const unknown = named.find((name) => !scenes.find(name));
+      if (unknown === undefined) return undefined;
+      const known = named.filter(scenes.find).join('; ');
+      return new Doubt(`names “${unknown}”, which is not on this day’s schedule`, [
+        { label: 'Keep this day’s scenes', text: known },
+      ]);
+    },
+    write(edits, { newId, time: instantOf = (at) => timeOnDay(day, at) }) {
+      const steps: Step[] = [];
+      const time = once(instantOf);
+      const locationId = locationFinder(day, office, newId, steps);
+      const people = groupBy<Record<string, unknown>, string>([...edits.map(({ values }) => values), ...rows], nameOf);
+      const contacts = groupBy(office?.contacts.all() ?? [], nameOf);
+      const end = (bookings.at(-1)?.order ?? -1) + 1;
+
+      for (const [index, { id, values }] of edits.entries()) {
+        const { scenes: inScenes, location, ...fields } = values;
+        const [guardian] = (values.guardianName && people.get(fold(String(values.guardianName)))) || [];
+        const [contact, namesake] = (!values.email && !values.phone && contacts.get(nameOf(values))) || [];
+        const known = contact && !namesake ? PersonFields.parse(contact) : { personName: 'To be named' };
+        const booking = {
+          ...fields,
+          guardianEmail: values.guardianEmail === undefined ? guardian?.email : values.guardianEmail,
+          guardianPhone: values.guardianPhone === undefined ? guardian?.phone : values.guardianPhone,
+          callTime: given(values.callTime, time) ?? undefined,
+          makeUpTime: given(values.makeUpTime, time),
+          onSetTime: given(values.onSetTime, time),
+          hardOut: given(values.hardOut, time),
+          locationId: given(location, locationId),
+          blockIds: inScenes && [inScenes].flat().flatMap((name) => scenes.find(name)?.id ?? []),
+        };
+        steps.push(...saveSteps('booking', id, booking, !day.bookings.get(id) && { ...known, order: end + index }));
+      }
+      const ids = edits.map(({ id }) => id);
+      const recast = edits.filter(({ values }) => (values.isTalent || values.role) && !values.scenes);
+      if (recast.length > 0 && day.blocks.all().some(({ cast }) => cast))
+        steps.push(step('cast.match', { ids: recast.map(({ id }) => id) }));
+      if (office && ids.length > 0) steps.push(step('addressBook.remember', { ids }));
+      return steps;
+    },
+    remove: removeSteps('booking'),
+    move: orderSteps('booking', bookings),
+  };
+}

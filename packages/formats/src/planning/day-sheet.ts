@@ -1,0 +1,45 @@
+import { type Day, fold, type Office, orderedCategories } from '@shootday/core';
+import type { SheetKind } from '../sheets/sheets';
+import { crewSheet } from './crew-sheet';
+import { locationSheet } from './location-sheet';
+import { gridColumns, orderSteps, type PlanSheet, removeSteps, rowOf, saveSteps } from './plan-sheet';
+import { scheduleSheet } from './schedule-sheet';
+import { shotSheet } from './shot-sheet';
+
+function budgetSheet(day: Day): PlanSheet {
+  const columns = gridColumns('budget');
+  const categories = orderedCategories(day);
+  const end = (categories.at(-1)?.order ?? -1) + 1;
+  return {
+    kind: 'budget',
+    currency: day.shoot.currency,
+    columns,
+    rows: categories.map((category) => rowOf(category, columns)),
+    likenesses: [{ key: ({ name }) => fold(String(name)) }],
+    write: (edits) =>
+      edits.flatMap(({ id, values }, index) =>
+        saveSteps(
+          'budgetCategory',
+          id,
+          { ...values, planned: values.planned === null ? 0 : values.planned },
+          !day.budgetCategories.get(id) && { name: 'New category', order: end + index },
+        ),
+      ),
+    remove: removeSteps('budgetCategory'),
+    move: orderSteps('budgetCategory', categories),
+  };
+}
+
+const DAY_SHEETS: Record<SheetKind, (day: Day, office?: Office) => PlanSheet> = {
+  budget: budgetSheet,
+  crew: crewSheet,
+  locations: locationSheet,
+  schedule: scheduleSheet,
+  script: scheduleSheet,
+  shots: shotSheet,
+};
+
+/** One part of a day as a sheet. With the office, it also knows the members, and uses and feeds the address book. */
+export function daySheet(kind: SheetKind, day: Day, office?: Office): PlanSheet {
+  return DAY_SHEETS[kind](day, office);
+}

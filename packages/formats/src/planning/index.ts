@@ -1,0 +1,3 @@
+export * from './day-sheet';
+export * from './office-sheets';
+export * from './plan-sheet';

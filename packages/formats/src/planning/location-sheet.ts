@@ -1,0 +1,49 @@
+import { type Day, fold, LocationFields, type Office, type Step, sortBy, step } from '@shootday/core';
+import { gridColumns, type PlanSheet, removeSteps, rowOf, saveSteps } from './plan-sheet';
+
+/** The address book's details for a name that only one of its places has. */
+function fromAddressBook(office: Office | undefined, name: string): object {
+  const [place, other] = office?.places.all().filter((known) => fold(known.name) === fold(name)) ?? [];
+  return place && !other ? LocationFields.parse(place) : { name };
+}
+
+export function locationNames(day: Day, office: Office | undefined): string[] {
+  return [...new Set([...day.locations.all(), ...(office?.places.all() ?? [])].map(({ name }) => name))];
+}
+
+/** Finds locations by name. For one that the day lacks, it adds the step that makes it to `steps`. */
+export function locationFinder(
+  day: Day,
+  office: Office | undefined,
+  newId: () => string,
+  steps: Step[],
+): (name: string) => string {
+  const ids = new Map(day.locations.all().map(({ name, id }) => [fold(name), id]));
+  return (name) => {
+    const id = ids.get(fold(name)) ?? newId();
+    if (!ids.has(fold(name))) steps.push(...saveSteps('location', id, {}, fromAddressBook(office, name)));
+    ids.set(fold(name), id);
+    return id;
+  };
+}
+
+export function locationSheet(day: Day, office?: Office): PlanSheet {
+  const columns = gridColumns('locations');
+  return {
+    kind: 'locations',
+    currency: day.shoot.currency,
+    columns,
+    rows: sortBy(day.locations.all(), ({ name }) => fold(name)).map((location) => rowOf(location, columns)),
+    likenesses: [{ key: ({ name }) => fold(String(name)) }],
+    names: { name: office?.places.all().map(({ name }) => name) ?? [] },
+    write: (edits) => [
+      ...edits.flatMap(({ id, values }) => {
+        const book = values.address ? undefined : office;
+        const fresh = !day.locations.get(id) && fromAddressBook(book, String(values.name ?? 'New location'));
+        return saveSteps('location', id, values, fresh);
+      }),
+      ...(office && edits.length > 0 ? [step('addressBook.remember', { ids: edits.map(({ id }) => id) })] : []),
+    ],
+    remove: removeSteps('location'),
+  };
+}

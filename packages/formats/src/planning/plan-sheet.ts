@@ -1,0 +1,82 @@
+import { type Likeness, reordered, type Step } from '@shootday/core';
+import { writeCsv } from '../export/write-csv';
+import type { Doubt, Value } from '../sheets/cell-type';
+import { type Column, cellText, type SheetRow } from '../sheets/column';
+import { SHEETS, type SheetKind } from '../sheets/sheets';
+
+export type PlanRow = SheetRow & { id: string };
+
+/** New values for a row, where `null` clears one. An id that the sheet does not have adds a row. */
+export interface RowEdit {
+  id: string;
+  values: Record<string, Value | null | undefined>;
+}
+
+export interface WriteOptions {
+  newId(): string;
+  /** The instant of a clock time. The default reads it as set time on the shoot's day. */
+  time?(clock: string): string;
+  /** A file states all its times. When someone types one, the later ones follow. */
+  fromFile?: boolean;
+}
+
+/** Records seen as a sheet. A grid, an import and an export all read and write through it. */
+export interface PlanSheet {
+  kind: SheetKind;
+  currency: string;
+  columns: readonly Column[];
+  rows: readonly PlanRow[];
+  /** How a file's row is known to be one of these. */
+  likenesses: readonly Likeness<SheetRow>[];
+  /** Fields that only identify a row, so a file's other spelling of them is no change. */
+  identity?: readonly string[];
+  /** What a field may name: scenes, locations, shooters. */
+  names?: Record<string, readonly string[]>;
+  check?(field: string, value: Value): Doubt | undefined;
+  write(edits: readonly RowEdit[], options: WriteOptions): Step[];
+  remove(ids: readonly string[]): Step[];
+  /** Puts rows before another, or else last. */
+  move?(ids: readonly string[], beforeId: string | undefined): Step[];
+}
+
+export function gridColumns(kind: SheetKind): Column[] {
+  return SHEETS[kind].filter(({ importOnly }) => !importOnly);
+}
+
+/** A record's own values for the columns, with those that a sheet shows another way. */
+export function rowOf(record: { id: string }, columns: readonly Column[], shown: SheetRow = {}): PlanRow {
+  const row: PlanRow = { id: record.id };
+  for (const { field } of columns) row[field] = field in shown ? shown[field] : (record as PlanRow)[field];
+  return row;
+}
+
+/** Converts a value that was given, and passes on one that was cleared or left alone. */
+export function given<T>(value: Value | null | undefined, convert: (text: string) => T): T | null | undefined {
+  return value === null || value === undefined ? value : convert(String(value));
+}
+
+/** `noun.edit`, or with the values that a new record starts from, `noun.add`. */
+export function saveSteps(noun: string, id: string, fields: Record<string, unknown>, fresh?: object | false): Step[] {
+  const kept = Object.entries(fields).filter(([, value]) => value !== undefined && (value !== null || !fresh));
+  if (fresh) return [{ type: `${noun}.add`, args: { ...fresh, ...Object.fromEntries(kept), id } }];
+  return kept.length > 0 ? [{ type: `${noun}.edit`, args: { id, set: Object.fromEntries(kept) } }] : [];
+}
+
+export function removeSteps(noun: string): PlanSheet['remove'] {
+  return (ids) => ids.map((id) => ({ type: `${noun}.remove`, args: { id } }));
+}
+
+export function orderSteps(noun: string, records: readonly { id: string; order: number }[]): PlanSheet['move'] {
+  return (ids, beforeId) =>
+    reordered(records, ids, beforeId).flatMap((record, order) =>
+      record.order === order ? [] : saveSteps(noun, record.id, { order }),
+    );
+}
+
+/** The sheet as a CSV file that imports back unchanged. */
+export function exportSheet({ columns, rows, currency }: PlanSheet): string {
+  return writeCsv([
+    columns.map(({ title }) => title),
+    ...rows.map((row) => columns.map((column) => cellText(column, row[column.field], currency))),
+  ]);
+}

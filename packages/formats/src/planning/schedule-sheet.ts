@@ -1,0 +1,134 @@
+import {
+  blockTitle,
+  clockIn,
+  type Day,
+  daysLater,
+  instantAt,
+  type Likeness,
+  minutesBetween,
+  minutesLater,
+  nextFreeSlot,
+  type Office,
+  orderedBlocks,
+  Refusal,
+  type Step,
+  step,
+  timeOnDay,
+  USUAL_BLOCK_MINUTES,
+} from '@shootday/core';
+import type { SheetRow } from '../sheets/column';
+import { blockType, typeFromTitle } from '../sheets/text-cells';
+import { locationFinder, locationNames } from './location-sheet';
+import { once } from './once';
+import { given, gridColumns, type PlanSheet, rowOf, saveSteps } from './plan-sheet';
+import { nameKey } from './scene-names';
+
+const titleKey = ({ sceneLabel, type = 'scene' }: SheetRow): string => nameKey(sceneLabel ?? blockType.write(type, ''));
+const agreeOn = (field: string, a: SheetRow, b: SheetRow): boolean =>
+  !a[field] || !b[field] || nameKey(a[field]) === nameKey(b[field]);
+const numbersAgree = (a: SheetRow, b: SheetRow): boolean => agreeOn('sceneNumber', a, b);
+
+export const SAME_SCENE: readonly Likeness<SheetRow>[] = [
+  { key: ({ type }) => type === 'wrap' && type },
+  { key: (row) => `${titleKey(row)}/${nameKey(row.sceneNumber)}/${row.plannedStart}/${row.setting}/${row.timeOfDay}` },
+  {
+    key: (row) => `${titleKey(row)}/${nameKey(row.sceneNumber)}/${row.setting}/${row.timeOfDay}`,
+    provided: (_, known) => known.type !== 'wrap',
+  },
+  {
+    key: titleKey,
+    provided: (a, b) =>
+      b.type !== 'wrap' && numbersAgree(a, b) && agreeOn('setting', a, b) && agreeOn('timeOfDay', a, b),
+  },
+  { key: ({ sceneNumber }) => nameKey(sceneNumber) },
+  { key: ({ type }) => type === 'crew_call' && type },
+];
+
+/** Reads a file's starts in turn: one that steps back on the clock, yet follows within half a day, is after midnight. */
+function startReader(day: Day): (clock: string, isWrap: boolean) => string {
+  const { date, timeZone } = day.shoot;
+  const instantsOf = once((clock: string) => [0, 1].map((days) => instantAt(daysLater(date, days), clock, timeZone)));
+  let previous: string | undefined;
+  return (clock, isWrap) => {
+    const [today = '', tomorrow = ''] = instantsOf(clock);
+    if (!previous) previous = timeOnDay(day, clock);
+    else previous = today < previous && (isWrap || minutesBetween(previous, tomorrow) <= 12 * 60) ? tomorrow : today;
+    return previous;
+  };
+}
+
+export function scheduleSheet(day: Day, office?: Office): PlanSheet {
+  const columns = gridColumns('schedule');
+  const clock = once((instant: string | undefined) => instant && clockIn(instant, day.shoot.timeZone));
+  return {
+    kind: 'schedule',
+    currency: day.shoot.currency,
+    columns,
+    rows: orderedBlocks(day).map((block) =>
+      rowOf(block, columns, {
+        plannedStart: clock(block.plannedStart),
+        mustEndBy: clock(block.mustEndBy),
+        sceneLabel: blockTitle(block),
+        location: day.locations.get(block.locationId)?.name,
+        ...(block.type === 'wrap' && { plannedMinutes: undefined }),
+      }),
+    ),
+    likenesses: SAME_SCENE,
+    names: {
+      location: locationNames(day, office),
+      timeOfDay: ['DAY', 'NIGHT', 'DAWN', 'DUSK'],
+      cast: day.bookings.where('isTalent', true).map(({ role, personName }) => role ?? personName),
+    },
+    write(edits, { newId, fromFile, time }) {
+      const steps: Step[] = [];
+      const locationId = locationFinder(day, office, newId, steps);
+      const typedTime = time ?? ((at: string) => timeOnDay(day, at));
+      const startOf = fromFile && !time ? startReader(day) : typedTime;
+      let free = nextFreeSlot(day);
+
+      for (const { id, values } of edits) {
+        const { location, plannedStart: start, plannedMinutes: minutes, type, ...rest } = values;
+        const block = day.blocks.get(id);
+        const plannedStart = given(start, (at) => startOf(at, block?.type === 'wrap')) ?? undefined;
+        const fields = {
+          ...rest,
+          locationId: given(location, locationId),
+          mustEndBy: given(values.mustEndBy, typedTime),
+        };
+        if (block?.type === 'wrap') {
+          steps.push(
+            ...saveSteps('shoot', day.shoot.id, { wrapTime: plannedStart }),
+            ...saveSteps('block', id, fields),
+          );
+        } else if (type === 'wrap') {
+          throw new Refusal('invalid', 'A day has one wrap. Change its time instead.');
+        } else if (block) {
+          const times = Object.entries({ plannedStart, plannedMinutes: minutes === null ? 0 : minutes });
+          const set = Object.fromEntries(times.filter(([, value]) => value !== undefined));
+          steps.push(
+            ...saveSteps('block', id, { ...fields, type: type === null ? 'scene' : type, ...(fromFile && set) }),
+          );
+          if (!fromFile && Object.keys(set).length > 0) steps.push({ type: 'block.retime', args: { id, set } });
+        } else {
+          const slot = { ...free, plannedStart: plannedStart ?? free.plannedStart };
+          steps.push(
+            ...saveSteps(
+              'block',
+              id,
+              { ...fields, type: type ?? typeFromTitle(rest.sceneLabel), plannedMinutes: minutes },
+              slot,
+            ),
+          );
+          free = {
+            order: slot.order + 1,
+            plannedStart: minutesLater(slot.plannedStart, Number(minutes ?? USUAL_BLOCK_MINUTES)),
+          };
+        }
+      }
+      const timed = edits.some(({ id, values }) => values.plannedStart && (fromFile || !day.blocks.get(id)));
+      return timed ? [...steps, step('schedule.sortByTime', {})] : steps;
+    },
+    remove: (ids) => [step('schedule.takeOut', { ids: [...ids] })],
+    move: (ids, beforeId) => [step('schedule.reorder', { ids: [...ids], beforeId })],
+  };
+}

@@ -1,0 +1,3 @@
+export * from './cell-type';
+export * from './column';
+export * from './sheets';

@@ -1,0 +1,177 @@
+import { BlockFields, BookingFields, BudgetCategoryFields, LocationFields, Name, ShotFields } from '@shootday/core';
+import type { CellType } from './cell-type';
+import type { Column } from './column';
+import { age, degrees, money, pages } from './number-cells';
+import { blockType, email, flag, list, onePerson, phone, setting, text } from './text-cells';
+import { clock, length } from './time-cells';
+
+type Entry = [title: string, type: CellType, aliases: string, more?: Pick<Column, 'like' | 'importOnly' | 'rule'>];
+
+function sheet(rules: Record<string, Column['rule']>, entries: Record<string, Entry>): Column[] {
+  return Object.entries(entries).map(([field, [title, type, aliases, more]]) => ({
+    field,
+    title,
+    type,
+    aliases,
+    // A record holds an instant where a sheet has a time of day.
+    rule: type.look === 'clock' || type.choices ? undefined : rules[field],
+    ...more,
+  }));
+}
+
+const importOnly = true;
+const NOTES = 'note, comments, comment, remarks, details, instructions, bemerkung, notizen, remarques, notas';
+const PHONE =
+  'mobile, cell, mobile phone, cell phone, phone, telephone, tel, ph, mob, contact number, contact no, contact phone, handy, mobil, telefon, portable, telefono, movil, work phone, business phone, home phone';
+const LENGTH = 'mins, min, duration, length, dur, time needed, time required, time allowed, dauer, duree, duracion';
+const SCENE_DETAILS: Record<string, Entry> = {
+  setting: ['I/E', setting, 'int/ext, interior/exterior, ext/int, int or ext'],
+  timeOfDay: ['D/N', text, 'day/night, time of day, tod, day or night'],
+  pageEighths: ['Pages', pages, 'pgs, page count, page length, script pages, eighths, pp'],
+  cast: ['Cast', list, 'characters, talent, actors, cast ids, cast id, speakers, speaker'],
+};
+
+/** The columns of each kind of sheet. They serve its import, its grid and its export alike. */
+export const SHEETS = {
+  crew: sheet(BookingFields.shape, {
+    personName: [
+      'Name',
+      text,
+      'full name, crew member, crew name, person, contact name, actor, actor name, artist, artiste, performer, cast member, talent name, team member, staff name, employee, employee name, display name, nom, nombre, nome, naam, who, crew, cast',
+    ],
+    firstName: ['First name', text, 'first, given name, forename, fname, vorname, prenom', { importOnly }],
+    middleName: ['Middle name', text, 'middle', { importOnly }],
+    lastName: ['Last name', text, 'last, surname, family name, lname, nachname, apellido, apellidos', { importOnly }],
+    role: [
+      'Role',
+      text,
+      'position, job title, job, character, character name, crew role, title, function, credit, part, organization title, funktion, rolle, poste, fonction, puesto, cargo',
+    ],
+    department: ['Department', text, 'dept, departments, team, group, category, abteilung, departement, departamento'],
+    email: ['Email', email, 'email address, mail, contact email, work email, email adresse, courriel, correo'],
+    phone: ['Phone', phone, PHONE],
+    callTime: [
+      'Call',
+      clock,
+      'crew call, report, report time, arrival, arrival time, time in, in, start, start time, time',
+    ],
+    isTalent: ['Talent', flag, 'is cast, on camera, cast/crew, crew/cast, type'],
+    scenes: ['Scenes', list, 'scene, sc, blocks'],
+    location: ['Reports to', text, 'report to, call location, location', { rule: Name }],
+    makeUpTime: ['Make-up', clock, 'hmu, h/mu, mu, hair and makeup, hair/makeup, hmu call, makeup call'],
+    onSetTime: ['On set', clock, 'set call, ready, ready on set'],
+    hardOut: ['Hard out', clock, 'must leave, must leave by, leaves by, out by'],
+    keyContact: ['Key contact', flag, 'hod'],
+    isMinor: ['Minor', flag, 'child, under 18'],
+    age: ['Age', age, 'alter, edad'],
+    guardianName: ['Guardian', text, 'parent, parent/guardian, parent name, chaperone'],
+    guardianEmail: ['Guardian email', email, 'parent email, guardians email, chaperone email'],
+    guardianPhone: ['Guardian phone', phone, 'parent phone, guardians phone, guardian mobile, chaperone phone'],
+    notes: ['Notes', text, NOTES],
+  }),
+  shots: sheet(ShotFields.shape, {
+    episode: ['Episode', text, 'ep', { importOnly }],
+    sequence: ['Sequence', text, 'seq', { importOnly }],
+    sceneLabel: [
+      'Scene',
+      text,
+      'sc, scene name, scene title, scene id, block, segment, section, moment, category, szene, escena',
+      { rule: Name },
+    ],
+    label: [
+      'Shot',
+      text,
+      'shot id, shot name, shot code, shot title, slate, name, title, code, photo, einstellung, plan, plano, #, id, setup',
+    ],
+    description: [
+      'Description',
+      text,
+      'shot description, desc, action, visual, visuals, content, subject, what, beschreibung, descripcion',
+      { like: /description/ },
+    ],
+    plannedMinutes: ['Minutes', length, `total time, shoot time, time to shoot, time estimate, ${LENGTH}, hours, time`],
+    mustGet: ['Must get', flag, 'must have, must, essential, required, priority, key shot'],
+    shortestMinutes: ['Shortest', length, 'minimum, minimum minutes, at least'],
+    size: ['Size', text, 'shot size, framing, shot type, type of shot, frame size, type'],
+    movement: ['Movement', text, 'camera movement, camera move, move, motion, camera motion'],
+    lens: ['Lens', text, 'focal length, focal, objektiv'],
+    shooter: [
+      'Shooter',
+      onePerson,
+      'photographer, videographer, operator, camera operator, assigned to, assignee, owner',
+      { like: /assign/ },
+    ],
+    people: ['People', text, 'who, cast, talent, characters, actors, subjects, names'],
+    lastChance: ['Last chance', clock, 'deadline, before'],
+    notes: ['Notes', text, NOTES],
+  }),
+  schedule: sheet(BlockFields.shape, {
+    date: ['Date', text, 'shoot date, shoot day, day, start date, datum, fecha', { importOnly }],
+    plannedStart: [
+      'Start',
+      clock,
+      'start time, time start, starts, starts at, time, time slot, from, begin, begins, call time, call, when, in, zeit, uhrzeit, beginn, von, debut, heure, hora, inicio',
+    ],
+    end: [
+      'End',
+      clock,
+      'end time, time end, ends, ends at, finish, finish time, until, to, stop, out, ende, bis, fin',
+      { importOnly },
+    ],
+    plannedMinutes: [
+      'Minutes',
+      length,
+      `${LENGTH}, run time, running time, shoot time, est time, estimated time, hours`,
+    ],
+    sceneLabel: [
+      'Title',
+      text,
+      'activity, scene name, scene title, scene heading, slugline, slug, heading, event, event name, session, session title, segment, task, item, agenda item, cue name, name, label, block, what, set, subject, topic, scene, description, action, titel, programm, activite, actividad',
+      { like: /title|activity|description/ },
+    ],
+    type: ['Type', blockType, 'block type, kind, category'],
+    location: ['Location', text, 'place, venue, where, loc, room, ort, drehort, lieu, lugar', { rule: Name }],
+    sceneNumber: ['Scene no.', text, 'scene #, sc, scene, cue, #, szene'],
+    ...SCENE_DETAILS,
+    fixed: ['Fixed', flag, 'fixed time, hard start'],
+    mustEndBy: ['Must end by', clock, 'end by, hard out, deadline'],
+    endsBySunset: ['By sunset', flag, 'needs daylight'],
+    shortestMinutes: ['Shortest', length, 'minimum, minimum minutes, at least'],
+    notes: ['Notes', text, `${NOTES}, description, synopsis`],
+  }),
+  budget: sheet(BudgetCategoryFields.shape, {
+    name: [
+      'Category',
+      text,
+      'budget category, cost category, category name, account name, account title, account description, department, description, line item, item, expense, account, kategorie, position, categorie, poste, categoria, concepto',
+    ],
+    planned: [
+      'Planned',
+      money,
+      'plan, budget, budgeted, planned amount, planned cost, budget amount, estimate, estimated, estimated total, estimated cost, total, total cost, line total, subtotal, amount, cost, price, betrag, summe, kosten, montant, importe',
+      { like: /^(?!.*(actual|remain|left|variance)).*(budget|estimate|total)/ },
+    ],
+  }),
+  locations: sheet(LocationFields.shape, {
+    name: ['Name', text, 'location, location name, place, venue, venue name, site, set, title, drehort, lieu'],
+    address: ['Address', text, 'street address, full address, street, adresse, direccion'],
+    city: ['City', text, 'town', { importOnly }],
+    region: ['State', text, 'province, county', { importOnly }],
+    postcode: ['Postcode', text, 'zip, zip code, postal code', { importOnly }],
+    onSiteContactName: ['Contact', text, 'contact name, on site contact, site contact, contact person, owner'],
+    onSiteContactPhone: ['Phone', phone, PHONE],
+    parking: ['Parking', text, 'parking notes, crew parking'],
+    hospital: ['Hospital', text, 'nearest hospital, a&e, emergency room'],
+    lat: ['Latitude', degrees, 'breite'],
+    lng: ['Longitude', degrees, 'lon, long'],
+  }),
+  script: sheet(BlockFields.shape, {
+    sceneNumber: ['Scene no.', text, 'scene #, sc, scene, #'],
+    sceneLabel: ['Heading', text, 'scene heading, slugline, slug, set, title, location, scene'],
+    ...SCENE_DETAILS,
+    plannedMinutes: ['Minutes', length, 'shoot time, est time, estimated time'],
+    notes: ['Synopsis', text, `description, summary, ${NOTES}`],
+  }),
+};
+
+export type SheetKind = keyof typeof SHEETS;

@@ -1,0 +1,108 @@
+import { fold } from '@shootday/core';
+import { type CellType, Doubt } from './cell-type';
+
+/** Letters and digits only, so that "E-mail:" and "email" compare equal. */
+export function squash(text: string): string {
+  return fold(text).replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+export const text: CellType = { look: 'text', takesAnyText: true, reader: () => (cell) => cell, write: String };
+
+const ADDRESS = /[^\s<>(),;:/"]+@[^\s<>(),;:/"]+\.[a-z]{2,}/gi;
+
+export const email: CellType = {
+  look: 'text',
+  write: String,
+  reader: () => (cell) => {
+    const [first, ...others] = new Set(cell.toLowerCase().match(ADDRESS));
+    if (!first) return new Doubt('is not an email address');
+    const offers = [first, ...others].map((address) => ({ label: address, text: address }));
+    return others.length === 0 ? first : new Doubt('holds more than one address', offers);
+  },
+};
+
+export const phone: CellType = {
+  look: 'text',
+  write: String,
+  reader: () => (cell) =>
+    /^\d[.,]\d+e\+?\d+$/i.test(cell)
+      ? new Doubt('is a phone number that a spreadsheet has rounded')
+      : cell.replace(/^(tel:|')/i, '').replace(/^(\d{7,})\.0$/, '$1'),
+};
+
+const YES =
+  /^(y|yes|true|t|x|1|[✓✔☑✅★⭐*•×].?|ja|j|oui|si|sim|wahr|vrai|must.*|high(est)?|essential|required|critical|key|a|p[01]|cast|talent)$/u;
+const NO =
+  /^(n|no|false|f|0|[☐✗✘❌]|nein|nee|non|nao|falsch|faux|nice.*|optional|if time|should.*|could.*|low|med(ium)?|normal|[bc2-5]|p[2-5]|crew)$/u;
+
+export const flag: CellType = {
+  look: 'flag',
+  write: (value) => (value ? 'yes' : 'no'),
+  reader: () => (cell) =>
+    YES.test(fold(cell)) ||
+    (!NO.test(fold(cell)) &&
+      new Doubt('is neither yes nor no', [
+        { label: 'Yes', text: 'yes' },
+        { label: 'No', text: 'no' },
+      ])),
+};
+
+/** Names parted by semicolons, or where the column has none, by commas. */
+export const list: CellType = {
+  look: 'list',
+  write(value) {
+    const names = [value].flat().join('; ');
+    return names.includes(',') && !names.includes(';') ? `${names};` : names;
+  },
+  reader({ texts }) {
+    const separator = texts.some((cell) => cell.includes(';')) ? /[;\n]/ : /[,|\n]/;
+    return (cell) => [...new Set(cell.split(separator).map((name) => name.trim()))].filter(Boolean);
+  },
+};
+
+export const onePerson: CellType = {
+  look: 'text',
+  write: String,
+  reader: () => (cell) => {
+    const names = cell.split(/\s*[,;&/\n]\s*|\s(?:and|\+)\s/).filter(Boolean);
+    const offers = names.map((name) => ({ label: name, text: name }));
+    return names.length < 2 ? cell : new Doubt(`names ${names.length} people, and a shot has one shooter`, offers);
+  },
+};
+
+/** One of a few values, each with its label and a pattern for its other spellings, squashed. */
+export function choice(options: readonly (readonly [value: string, label: string, spellings: RegExp])[]): CellType {
+  const choices = options.map(([, label]) => label);
+  const unknown = new Doubt(
+    `is not one of ${choices.join(', ')}`,
+    choices.map((label) => ({ label, text: label })),
+  );
+  return {
+    look: 'text',
+    choices,
+    write: (value) => options.find(([known]) => known === value)?.[1] ?? String(value),
+    reader: () => (cell) => options.find(([, , spellings]) => spellings.test(squash(cell)))?.[0] ?? unknown,
+  };
+}
+
+export const blockType = choice([
+  ['scene', 'Scene', /^(scenes?|shoot(ing)?|shot|filming)$/],
+  ['setup', 'Setup', /setup|^(prep|prelight|rig(ging)?|loadin|getin|lighting|rehearsals?|blocking)$/],
+  ['crew_call', 'Crew call', /^((general)?crew|unit|general)?call(time)?$|^crewarriv(al|es?)$/],
+  ['talent_call', 'Talent call', /^(talent|cast|artiste?s?|actors?)(call(time)?|arriv(al|es?))$/],
+  ['lunch', 'Lunch', /^(crew)?lunch|^(meal(break)?|mittag(essen|spause)?|dejeuner|almuerzo)$/],
+  ['travel', 'Travel', /^(travel(to.*|time)?|(company|unit|location)move.*|move|driveto.*)$/],
+  ['wrap', 'Wrap', /^(est(imated)?|crew|unit|day|thatsa)?wrap(time)?$|^(endofday|drehschluss)$/],
+]);
+
+/** What a block's title says that it is: "Company move" is travel. Only the last row of a file can be wrap. */
+export function typeFromTitle(title: unknown, mayBeWrap = false): string {
+  const type = blockType.reader({ heading: '', currency: '', texts: [] })(String(title ?? ''));
+  return type instanceof Doubt || (type === 'wrap' && !mayBeWrap) ? 'scene' : String(type);
+}
+
+export const setting = choice([
+  ['INT', 'INT', /^(i|int|interior|interieur|inside|indoors?|innen)$/],
+  ['EXT', 'EXT', /^(e|ext|est|exterior|exterieur|outside|outdoors?|aussen)$/],
+  ['INT/EXT', 'INT/EXT', /^(ie|ei|intext|extint|interiorexterior|both)$/],
+]);

@@ -1,0 +1,98 @@
+import { count, formatMinutes, parseClock, parseMinutes, twoDigits } from '@shootday/core';
+import { type CellType, Doubt } from './cell-type';
+
+export const DAY_MINUTES = 24 * 60;
+
+export function minuteOfDay(clock: string): number {
+  return Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3));
+}
+
+/** The minutes from one time of day forward to another, across midnight if need be. */
+export function minutesOn(from: number, to: number): number {
+  return (((to - from) % DAY_MINUTES) + DAY_MINUTES) % DAY_MINUTES;
+}
+
+export function clockAt(minute: number): string {
+  const inDay = minutesOn(0, Math.round(minute));
+  return `${twoDigits(Math.floor(inDay / 60))}:${twoDigits(inDay % 60)}`;
+}
+
+const DATED =
+  /^(.*\d.*?)(?:T|,?\s+(?:at\s+)?)(\d{1,2}:\d{2}(?::\d{2}(?:[.,]\d+)?)?(?:\s*[ap]\.?m\.?)?)(?:Z|[+-]\d\d:?\d\d)?$/i;
+const DATE = /\d+[./-]\d+[./-]\d+|(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/i;
+
+/** "01.04.2023 15:50:30" as its date, still as written, and its time. */
+export function splitDate(cell: string): { date?: string; time: string } {
+  const [, date, time] = (cell.length < 60 && DATED.exec(cell)) || [];
+  return date && time && DATE.test(date) ? { date, time } : { time: cell };
+}
+
+/** "9:00 – 10:30" or "9-11am" as its two times. */
+export function splitRange(cell: string): [start: string, end: string] | undefined {
+  const [from = '', to = '', more] = cell.split(/[-–—→]|\s(?:to|bis|until)\s/i);
+  const [start, end] = [parseClock(from), parseClock(to)];
+  if (!start || !end || more !== undefined) return undefined;
+  const sharesAfternoon = /p/i.test(to) && !/[ap]/i.test(from) && minuteOfDay(start) + 720 <= minuteOfDay(end);
+  return [sharesAfternoon ? clockAt(minuteOfDay(start) + 720) : start, end];
+}
+
+const bareDecimal = (cell: string): number | undefined =>
+  /^\d*[.,]\d+$/.test(cell) ? Number(cell.replace(',', '.')) : undefined;
+
+export const clock: CellType = {
+  look: 'clock',
+  write: String,
+  reader:
+    ({ numbers, texts }) =>
+    (cell) => {
+      const written = parseClock(splitDate(cell).time.replace(/^(~|ca?\.|approx\.?|at|@)/i, ''));
+      const number = bareDecimal(cell);
+      if (number === undefined) return written ?? splitRange(cell)?.[0] ?? new Doubt('is not a time, such as 07:30');
+
+      // A spreadsheet keeps a time as a fraction of a day, after the date's serial number if it has one.
+      const isFraction = (other: string): boolean => (bareDecimal(other) ?? 1) < 1 && !parseClock(other);
+      if (number > 20_000 || (number < 1 && (!written || numbers?.has(cell) || texts.some(isFraction))))
+        return clockAt(number * DAY_MINUTES);
+      const asMinutes = parseClock(number.toFixed(2));
+      if (asMinutes && number >= 1 && /[.,]\d\d$/.test(cell)) return asMinutes;
+      if (number >= 24) return new Doubt('is not a time, such as 07:30');
+      const meanings = [...new Set([asMinutes ?? [], clockAt(number * (number < 1 ? DAY_MINUTES : 60))].flat())];
+      const offers = meanings.map((meant) => ({ label: meant, text: meant }));
+      return Number.isInteger(number) ? clockAt(number * 60) : new Doubt(`could be ${meanings.join(' or ')}`, offers);
+    },
+};
+
+export const IN_SECONDS = /\b(s|secs?|seconds?)\b/i;
+const MINUTES_AND_SECONDS = /^(\d{1,3}):([0-5]\d)$/;
+
+export const length: CellType = {
+  look: 'figure',
+  write: String,
+  reader({ heading, texts }) {
+    const words = heading.replaceAll('_', ' ');
+    const unit = /min/i.test(words)
+      ? 1
+      : /\b(h|hrs?|hours?)\b(?!:)/i.test(words)
+        ? 60
+        : IN_SECONDS.test(words) && 1 / 60;
+    // Nothing on a schedule lasts "30:00" hours.
+    const stopwatch =
+      /(?<!h:)\bm+:ss/i.test(heading) || texts.some((cell) => Number(MINUTES_AND_SECONDS.exec(cell)?.[1]) > 12);
+    return (cell) => {
+      const number = /^\d+$/.test(cell) ? Number(cell) : bareDecimal(cell);
+      if (number === undefined) {
+        const [, minutes, seconds] = (stopwatch && MINUTES_AND_SECONDS.exec(cell)) || [];
+        if (minutes) return Math.round(Number(minutes) + Number(seconds) / 60);
+        return (
+          parseMinutes(cell.replace(/^(~|ca?\.|approx\.?)/i, '')) ?? new Doubt('is not a length, such as 45 or 1h30')
+        );
+      }
+      if (number < 1 && /[.,]\d{4}/.test(cell) && unit !== 60) return Math.round(number * DAY_MINUTES);
+      if (unit || Number.isInteger(number) || number > 12) return Math.round(number * (unit || 1));
+      return new Doubt('could be hours or minutes', [
+        { label: formatMinutes(Math.round(number * 60)), text: `${cell} h` },
+        { label: count(Math.round(number), 'minute'), text: `${cell} min` },
+      ]);
+    };
+  },
+};
