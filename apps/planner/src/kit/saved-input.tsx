@@ -7,6 +7,7 @@ interface SavedInputProps {
   description?: string;
   placeholder?: string;
   value: string | undefined;
+  type?: 'date';
   multiline?: boolean;
   disabled?: boolean;
   /** If it throws, the message shows by the field and the text stays. */

@@ -5,9 +5,13 @@ import { CallsheetView } from '../callsheet/callsheet-view';
 import { BoardView } from '../coverage/board-view';
 import { CoverageView } from '../coverage/coverage-view';
 import { DeadlinesView } from '../deadlines/deadlines-view';
+import { HistoryView } from '../planning/history-view';
+import { LocationsView } from '../planning/locations-view';
+import { PeopleView } from '../planning/people-view';
+import { ScheduleView } from '../planning/schedule-view';
+import { ShotsView } from '../planning/shots-view';
 import { ReleasesView } from '../releases/releases-view';
 import { DetailsView } from '../shoots/details-view';
-import { LocationsView, PeopleView, ScheduleView, ShotsView } from '../shoots/plan-views';
 import { WrapView } from '../wrap/wrap-view';
 
 /** A shoot's views, in the order of its tabs. */
@@ -23,5 +27,6 @@ export const SHOOT_VIEWS: { path: string; title: string; only?: Shoot['type']; c
   { path: 'releases', title: 'Releases', component: ReleasesView },
   { path: 'wrap', title: 'Wrap', component: WrapView },
   { path: 'board', title: 'Board', component: BoardView },
+  { path: 'history', title: 'History', component: HistoryView },
   { path: 'details', title: 'Details', component: DetailsView },
 ];

@@ -1,6 +1,17 @@
-import { Button, Group, Radio, Stack, TextInput } from '@mantine/core';
-import { useClient, useTask } from '@shootday/client/react';
-import { dateIn, ShootFields, step, TypedClock, wrapAfterCall } from '@shootday/core';
+import { Button, Group, Modal, Radio, Stack, TextInput } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { useClient, useShoots, useTask } from '@shootday/client/react';
+import {
+  dateIn,
+  daysLater,
+  instantAt,
+  ShootFields,
+  shootsOfProject,
+  step,
+  TypedClock,
+  wrapAfterCall,
+} from '@shootday/core';
+import { Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useLocation } from 'wouter';
 import type { z } from 'zod';
@@ -14,22 +25,35 @@ const NewShoot = ShootFields.pick({ title: true, date: true, type: true, timeZon
   wrap: TypedClock,
 });
 
-export function NewShootForm(): ReactNode {
+function NewShootForm({ projectId }: { projectId?: string }): ReactNode {
   const client = useClient();
   const [, navigate] = useLocation();
-  const { timeZone } = useLoadedOffice().workspace;
+  const { workspace, projects } = useLoadedOffice();
+  const earlier = shootsOfProject(useShoots(), projectId ?? '');
+  const last = earlier.at(-1);
+  const { timeZone } = last ?? workspace;
   const { error, run } = useTask();
   const form = useSchemaForm(NewShoot, {
-    title: '',
-    date: dateIn(client.now(), timeZone),
-    type: 'production',
+    title: projects.get(projectId)?.name ?? '',
+    date: last ? daysLater(last.date, 1) : dateIn(client.now(), timeZone),
+    type: last?.type ?? 'production',
     timeZone,
     call: '07:00',
     wrap: '18:00',
   });
   async function create({ call, wrap, ...shoot }: z.output<typeof NewShoot>): Promise<void> {
     const shootId = client.newId();
-    await client.dispatch(step('shoot.create', { ...shoot, wrapTime: wrapAfterCall(shoot, call, wrap) }, shootId));
+    const dayNumber = projectId ? earlier.length + 1 : undefined;
+    const actions = [
+      step('shoot.create', { ...shoot, dayNumber, wrapTime: wrapAfterCall(shoot, call, wrap) }),
+      step('shoot.setProject', { projectId }),
+      step('block.add', {
+        id: client.newId(),
+        type: 'crew_call',
+        plannedStart: instantAt(shoot.date, call, shoot.timeZone),
+      }),
+    ];
+    await client.dispatch(step('batch', { summary: `Create ${shoot.title}`, actions }, shootId));
     navigate(`/shoots/${shootId}/schedule`);
   }
   return (
@@ -52,5 +76,21 @@ export function NewShootForm(): ReactNode {
         <Button type="submit">Create shoot</Button>
       </Stack>
     </form>
+  );
+}
+
+/** With a project, it adds that project's next day. */
+export function NewShootButton({ projectId }: { projectId?: string }): ReactNode {
+  const [creating, { open, close }] = useDisclosure();
+  const title = projectId ? 'New day' : 'New shoot';
+  return (
+    <>
+      <Button leftSection={<Plus size={16} />} onClick={open}>
+        {title}
+      </Button>
+      <Modal title={title} opened={creating} onClose={close}>
+        <NewShootForm projectId={projectId} />
+      </Modal>
+    </>
   );
 }

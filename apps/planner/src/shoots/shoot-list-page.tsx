@@ -1,59 +1,108 @@
-import { Anchor, Button, Modal, Table, Text } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
-import { useNow, useShoots } from '@shootday/client/react';
-import { dayLabel, formatDate, line, SHOOT_TYPE_LABELS, shootsBySection } from '@shootday/core';
-import { Plus } from 'lucide-react';
+import { Anchor, Button, Table, Tabs, Text } from '@mantine/core';
+import { useClient, useNow, useShoots } from '@shootday/client/react';
+import {
+  dayLabel,
+  formatDate,
+  line,
+  SHOOT_TYPE_LABELS,
+  type Shoot,
+  shootsBySection,
+  sortBy,
+  step,
+} from '@shootday/core';
 import type { ReactNode } from 'react';
-import { Link } from 'wouter';
+import { Link, useSearchParams } from 'wouter';
 import { Page } from '../kit/page';
-import { NewShootForm } from './new-shoot-form';
+import { useLoadedOffice } from '../members/office-context';
+import { Calendar } from '../planning/calendar';
+import { attempt } from '../sync/use-act';
+import { NewShootButton } from './new-shoot-form';
 import { StatusBadge } from './status-badge';
 
-export function ShootListPage(): ReactNode {
-  const sections = shootsBySection(useShoots(), useNow());
-  const [creating, { open, close }] = useDisclosure();
+function ShootRows({ heading, shoots }: { heading: string; shoots: readonly Shoot[] }): ReactNode {
+  const client = useClient();
+  const { projects } = useLoadedOffice();
   return (
-    <Page
-      title="Shoots"
-      actions={
-        <Button leftSection={<Plus size={16} />} onClick={open}>
-          New shoot
-        </Button>
-      }
-    >
-      {sections.length === 0 && (
-        <Text c="dimmed">No shoots yet. Create one, then type its schedule or load your own files.</Text>
-      )}
-      <Table verticalSpacing="sm">
-        {sections.map(({ section, shoots }) => (
-          <Table.Tbody key={section}>
-            <Table.Tr bg="var(--panel)">
-              <Table.Th colSpan={4} py={6}>
-                {section}
-              </Table.Th>
-            </Table.Tr>
-            {shoots.map((shoot) => (
-              <Table.Tr key={shoot.id}>
-                <Table.Td w={160}>{formatDate(shoot.date)}</Table.Td>
-                <Table.Td>
-                  <Anchor component={Link} href={`/shoots/${shoot.id}/schedule`} fw={600}>
-                    {shoot.title}
-                  </Anchor>
-                </Table.Td>
-                <Table.Td c="dimmed">
-                  {line(SHOOT_TYPE_LABELS[shoot.type], dayLabel(shoot), shoot.sample && 'Sample')}
-                </Table.Td>
-                <Table.Td w={110}>
-                  <StatusBadge shoot={shoot} />
-                </Table.Td>
-              </Table.Tr>
+    <Table.Tbody>
+      <Table.Tr bg="var(--panel)">
+        <Table.Th colSpan={4} py={6}>
+          {heading}
+        </Table.Th>
+      </Table.Tr>
+      {shoots.map((shoot) => (
+        <Table.Tr key={shoot.id}>
+          <Table.Td w={160}>{formatDate(shoot.date)}</Table.Td>
+          <Table.Td>
+            <Anchor component={Link} href={`/shoots/${shoot.id}/schedule`} fw={600}>
+              {shoot.title}
+            </Anchor>
+          </Table.Td>
+          <Table.Td c="dimmed">
+            {line(
+              SHOOT_TYPE_LABELS[shoot.type],
+              projects.get(shoot.projectId)?.name,
+              dayLabel(shoot),
+              shoot.sample && 'Sample',
+            )}
+          </Table.Td>
+          <Table.Td w={110}>
+            {shoot.archived ? (
+              <Button
+                variant="default"
+                size="compact-sm"
+                onClick={() => attempt(() => client.dispatch(step('shoot.restore', {}, shoot.id)))}
+              >
+                Restore
+              </Button>
+            ) : (
+              <StatusBadge shoot={shoot} />
+            )}
+          </Table.Td>
+        </Table.Tr>
+      ))}
+    </Table.Tbody>
+  );
+}
+
+export function ShootListPage(): ReactNode {
+  const shoots = useShoots();
+  const sections = shootsBySection(shoots, useNow());
+  const archive = sortBy(
+    shoots.filter(({ archived }) => archived),
+    ({ date }) => date,
+  ).reverse();
+  const [address, setAddress] = useSearchParams();
+  return (
+    <Page title="Shoots" actions={<NewShootButton />}>
+      <Tabs value={address.get('view') ?? 'list'} keepMounted={false} onChange={(view) => view && setAddress({ view })}>
+        <Tabs.List mb="md">
+          <Tabs.Tab value="list">List</Tabs.Tab>
+          <Tabs.Tab value="calendar">Calendar</Tabs.Tab>
+          <Tabs.Tab value="archive">Archive</Tabs.Tab>
+        </Tabs.List>
+        <Tabs.Panel value="list">
+          {sections.length === 0 && (
+            <Text c="dimmed">No shoots yet. Create one, then type its schedule or load your own files.</Text>
+          )}
+          <Table verticalSpacing="sm">
+            {sections.map(({ section, shoots: listed }) => (
+              <ShootRows key={section} heading={section} shoots={listed} />
             ))}
-          </Table.Tbody>
-        ))}
-      </Table>
-      <Modal title="New shoot" opened={creating} onClose={close}>
-        <NewShootForm />
-      </Modal>
+          </Table>
+        </Tabs.Panel>
+        <Tabs.Panel value="calendar">
+          <Calendar shoots={sections.flatMap((section) => section.shoots)} />
+        </Tabs.Panel>
+        <Tabs.Panel value="archive">
+          {archive.length === 0 ? (
+            <Text c="dimmed">Nothing is archived. Archive a shoot in its Details, to take it off the lists.</Text>
+          ) : (
+            <Table verticalSpacing="sm">
+              <ShootRows heading="Archived" shoots={archive} />
+            </Table>
+          )}
+        </Tabs.Panel>
+      </Tabs>
     </Page>
   );
 }

@@ -1,11 +1,15 @@
-import { Flex, Group, Tabs, Text, Title } from '@mantine/core';
-import { useDocumentTitle } from '@mantine/hooks';
+import { Anchor, Flex, Group, Modal, Tabs, Text, Title } from '@mantine/core';
+import { useDisclosure, useDocumentTitle } from '@mantine/hooks';
 import { useLive, useNow, useWatchedDay } from '@shootday/client/react';
 import { dayLabel, formatDate, line, standing, type Tone } from '@shootday/core';
+import { Copy } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { Redirect, useLocation } from 'wouter';
+import { Link, Redirect, useLocation } from 'wouter';
 import { Page } from '../kit/page';
+import { ToolButton } from '../kit/tool-button';
+import { useLoadedOffice } from '../members/office-context';
 import { SHOOT_VIEWS } from '../navigation/shoot-views';
+import { DuplicateForm } from '../planning/duplicate-form';
 import { ShootIdContext } from '../sync/use-act';
 import { DayContext, useClock, useDay } from './day-context';
 import { StatusBadge } from './status-badge';
@@ -22,6 +26,8 @@ function Heading(): ReactNode {
   const clock = useClock();
   const { shoot } = day;
   const { headline, tone, projection, forecast } = standing(day, useNow());
+  const project = useLoadedOffice().projects.get(shoot.projectId);
+  const [duplicating, { open, close }] = useDisclosure();
   useDocumentTitle(`${shoot.title} · Shootday`);
   return (
     <Group justify="space-between" px="lg" pt="md" pb="xs">
@@ -29,8 +35,22 @@ function Heading(): ReactNode {
         <Group gap="sm">
           <Title lineClamp={1}>{shoot.title}</Title>
           <StatusBadge shoot={shoot} />
+          <ToolButton icon={Copy} variant="subtle" onClick={open}>
+            Duplicate
+          </ToolButton>
+          <Modal title="Duplicate this day" opened={duplicating} onClose={close}>
+            <DuplicateForm />
+          </Modal>
         </Group>
         <Text size="sm" c="dimmed">
+          {project && (
+            <>
+              <Anchor component={Link} href={`/projects/${project.id}`} inherit underline="always">
+                {project.name}
+              </Anchor>
+              {' · '}
+            </>
+          )}
           {line(formatDate(shoot.date, 'long'), dayLabel(shoot), `${shoot.timeZone.replaceAll('_', ' ')} time`)}
         </Text>
       </div>

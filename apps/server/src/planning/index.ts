@@ -1,3 +1,8 @@
 import type { Subject } from '../services';
+import { historyRoute } from './history-route';
 
-export const planning: Subject = {};
+export const planning: Subject = {
+  routes(app, services) {
+    historyRoute(app, services);
+  },
+};

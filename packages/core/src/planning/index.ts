@@ -1,5 +1,6 @@
 export * from './address-book';
 export * from './day-parts';
+export * from './describe-change';
 export * from './double-booking';
 export * from './history';
 export * from './pair-up';

@@ -15,7 +15,7 @@ export const createShoot = defineAction({
   afterLock: true,
   args: ShootFields.omit({ mainLocationId: true }).partial({ currency: true, timeZone: true, type: true }),
   describe: (_, { title }) => `Create ${title}`,
-  apply(day, fields, { shootId = '', office, now, newId }) {
+  apply(day, fields, { shootId = '', office, now, newId, run }) {
     const { currency = office.workspace.currency, timeZone = office.workspace.timeZone, type = 'production' } = fields;
     day.shoots.add({ ...fields, id: shootId, type, currency, timeZone, status: 'planned', updatedAt: now });
     day.blocks.add({
@@ -26,6 +26,7 @@ export const createShoot = defineAction({
       plannedMinutes: 0,
       extraMinutes: 0,
     });
+    run({ type: 'deadlines.usePreset', args: {} });
   },
 });
 

@@ -17,10 +17,12 @@ import { Doubt } from '../sheets/cell-type';
 import type { SheetRow } from '../sheets/column';
 import { locationFinder, locationNames } from './location-sheet';
 import { once } from './once';
-import { given, gridColumns, orderSteps, type PlanSheet, removeSteps, rowOf, saveSteps } from './plan-sheet';
+import { byOrder, given, gridColumns, type PlanSheet, removeSteps, rowOf, saveSteps } from './plan-sheet';
 import { sceneNames } from './scene-names';
 
 export const SAME_PERSON_ROW = SAME_PERSON as readonly Likeness<SheetRow>[];
+
+export const UNNAMED = { personName: 'To be named' };
 
 const nameOf = ({ personName }: { personName?: unknown }): string => fold(String(personName));
 
@@ -75,7 +77,7 @@ export function crewSheet(day: Day, office?: Office): PlanSheet {
         const { scenes: inScenes, location, ...fields } = values;
         const [guardian] = (values.guardianName && people.get(fold(String(values.guardianName)))) || [];
         const [contact, namesake] = (!values.email && !values.phone && contacts.get(nameOf(values))) || [];
-        const known = contact && !namesake ? PersonFields.parse(contact) : { personName: 'To be named' };
+        const known = contact && !namesake ? PersonFields.parse(contact) : UNNAMED;
         const booking = {
           ...fields,
           guardianEmail: values.guardianEmail === undefined ? guardian?.email : values.guardianEmail,
@@ -97,6 +99,6 @@ export function crewSheet(day: Day, office?: Office): PlanSheet {
       return steps;
     },
     remove: removeSteps('booking'),
-    move: orderSteps('booking', bookings),
+    ...byOrder('booking', bookings, UNNAMED),
   };
 }

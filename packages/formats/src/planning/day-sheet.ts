@@ -2,9 +2,11 @@ import { type Day, fold, type Office, orderedCategories } from '@shootday/core';
 import type { SheetKind } from '../sheets/sheets';
 import { crewSheet } from './crew-sheet';
 import { locationSheet } from './location-sheet';
-import { gridColumns, orderSteps, type PlanSheet, removeSteps, rowOf, saveSteps } from './plan-sheet';
+import { byOrder, gridColumns, type PlanSheet, removeSteps, rowOf, saveSteps } from './plan-sheet';
 import { scheduleSheet } from './schedule-sheet';
 import { shotSheet } from './shot-sheet';
+
+const BLANK = { name: 'New category' };
 
 function budgetSheet(day: Day): PlanSheet {
   const columns = gridColumns('budget');
@@ -22,11 +24,11 @@ function budgetSheet(day: Day): PlanSheet {
           'budgetCategory',
           id,
           { ...values, planned: values.planned === null ? 0 : values.planned },
-          !day.budgetCategories.get(id) && { name: 'New category', order: end + index },
+          !day.budgetCategories.get(id) && { ...BLANK, order: end + index },
         ),
       ),
     remove: removeSteps('budgetCategory'),
-    move: orderSteps('budgetCategory', categories),
+    ...byOrder('budgetCategory', categories, BLANK),
   };
 }
 

@@ -1,6 +1,6 @@
 import { fold, type Likeness, type Office, PersonFields, SAME_PLACE, sortBy, unscheduledPile } from '@shootday/core';
 import type { Column, SheetRow } from '../sheets/column';
-import { SAME_PERSON_ROW } from './crew-sheet';
+import { SAME_PERSON_ROW, UNNAMED } from './crew-sheet';
 import { gridColumns, type PlanSheet, removeSteps, rowOf, saveSteps } from './plan-sheet';
 import { SAME_SCENE } from './schedule-sheet';
 
@@ -34,7 +34,7 @@ export function contactSheet(office: Office): PlanSheet {
   const contacts = sortBy(office.contacts.all(), ({ personName }) => fold(personName));
   const columns = gridColumns('crew').filter(({ field }) => field in PersonFields.shape);
   return {
-    ...plainSheet(office, 'contact', contacts, columns, { personName: 'To be named' }),
+    ...plainSheet(office, 'contact', contacts, columns, UNNAMED),
     kind: 'crew',
     likenesses: SAME_PERSON_ROW,
   };

@@ -37,6 +37,8 @@ export interface PlanSheet {
   remove(ids: readonly string[]): Step[];
   /** Puts rows before another, or else last. */
   move?(ids: readonly string[], beforeId: string | undefined): Step[];
+  /** Adds a blank row before another. */
+  insert?(id: string, beforeId: string): Step[];
 }
 
 export function gridColumns(kind: SheetKind): Column[] {
@@ -66,11 +68,20 @@ export function removeSteps(noun: string): PlanSheet['remove'] {
   return (ids) => ids.map((id) => ({ type: `${noun}.remove`, args: { id } }));
 }
 
-export function orderSteps(noun: string, records: readonly { id: string; order: number }[]): PlanSheet['move'] {
-  return (ids, beforeId) =>
-    reordered(records, ids, beforeId).flatMap((record, order) =>
-      record.order === order ? [] : saveSteps(noun, record.id, { order }),
+/** Moving and inserting, for records that are simply numbered in order. */
+export function byOrder(
+  noun: string,
+  records: readonly { id: string; order: number }[],
+  blank: object,
+): Pick<PlanSheet, 'move' | 'insert'> {
+  const renumber = (placed: typeof records): Step[] =>
+    placed.flatMap((record, order) =>
+      record.order === order ? [] : saveSteps(noun, record.id, { order }, record.order < 0 && blank),
     );
+  return {
+    move: (ids, beforeId) => renumber(reordered(records, ids, beforeId)),
+    insert: (id, beforeId) => renumber(reordered([...records, { id, order: -1 }], [id], beforeId)),
+  };
 }
 
 /** The sheet as a CSV file that imports back unchanged. */

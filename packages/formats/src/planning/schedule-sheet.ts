@@ -129,6 +129,7 @@ export function scheduleSheet(day: Day, office?: Office): PlanSheet {
       return timed ? [...steps, step('schedule.sortByTime', {})] : steps;
     },
     remove: (ids) => [step('schedule.takeOut', { ids: [...ids] })],
+    insert: (id, beforeId) => [step('block.add', { id }), step('schedule.reorder', { ids: [id], beforeId })],
     move: (ids, beforeId) => [step('schedule.reorder', { ids: [...ids], beforeId })],
   };
 }

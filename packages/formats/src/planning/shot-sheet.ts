@@ -105,6 +105,15 @@ export function shotSheet(day: Day, office?: Office): PlanSheet {
       return steps;
     },
     remove: removeSteps('shot'),
+    insert(id, beforeId) {
+      const block = day.blocks.get(day.shots.get(beforeId)?.blockId);
+      if (!block) return [];
+      const shot = { id, blockId: block.id, onSet: false };
+      return [
+        step('shot.add', { ...shot, label: nextShotLabel(day, block) }),
+        step('shot.move', { ...shot, beforeId }),
+      ];
+    },
     move(ids, beforeId) {
       // A shot joins the scene of the row that it was moved past.
       const placed = reordered(shots, ids, beforeId);

@@ -64,6 +64,7 @@ function lengthToEnd(sheet: Worksheet, line: Line, start: number): number | unde
 
 /** Gives each row a start and a length, from whichever of start, end and length the file has. A blank start follows on. */
 export function settleTimes(sheet: Worksheet, lines: readonly Line[]): void {
+  const firstToEnd = lines.find(({ values }) => values.end);
   let previous: number | undefined;
   let free: number | undefined;
   for (const line of lines) {
@@ -76,7 +77,7 @@ export function settleTimes(sheet: Worksheet, lines: readonly Line[]): void {
       values.plannedStart = clockAt(start);
       values.plannedMinutes = lengthToEnd(sheet, line, start);
       previous = minutesOn(0, start);
-    } else if (end !== undefined && !sheet.text(line, 'plannedStart')) {
+    } else if (end !== undefined && !sheet.text(line, 'plannedStart') && line === firstToEnd) {
       if (!sheet.has('plannedStart')) sheet.mapping.push('plannedStart');
       const offered = clockAt(end - USUAL_BLOCK_MINUTES);
       sheet.ask(

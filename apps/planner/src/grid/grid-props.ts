@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+
+export interface GridColumn {
+  key: string;
+  title: string;
+  width: number;
+  /** A flag's text is "yes" or "no", and it shows as a box to tick. */
+  look?: 'flag' | 'figure';
+  readOnly?: boolean;
+  /** Offered while typing. */
+  suggestions?: readonly string[];
+  /** The cell holds several names, parted by semicolons. */
+  list?: boolean;
+  /** Only a suggestion will do, so the first that fits is taken. */
+  closed?: boolean;
+  header?: ReactNode;
+  /** A cell that is not text. Copy and paste pass over it. */
+  picture?: { render(rowId: string): ReactNode; open(rowId: string): void };
+}
+
+export interface CellEdit {
+  rowId: string;
+  column: GridColumn;
+  text: string;
+}
+
+export interface CellNote {
+  /** Quiet text beside the value. */
+  hint?: string;
+  tone?: 'question' | 'warning' | 'faded';
+  message?: string;
+}
+
+export interface GridProps {
+  label: string;
+  columns: readonly GridColumn[];
+  rowIds: readonly string[];
+  readOnly?: boolean;
+  text(rowId: string, column: GridColumn): string;
+  note?(rowId: string, column: GridColumn): CellNote | undefined;
+  rowNumber?(rowId: string): number;
+  /** Throw at once to refuse what was typed, and the cell stays open. Otherwise resolve when it is saved. */
+  onEdit(edits: CellEdit[]): Promise<unknown> | undefined;
+  /** With it, the last row is a blank one to type a new row into. */
+  adding?: { prompt: string; newId(): string };
+  onInsert?(rowId: string, beforeId: string): unknown;
+  onMove?(rowIds: string[], beforeId: string | undefined): unknown;
+  onRemove?(rowIds: string[]): unknown;
+  /** Return true to take a paste over. */
+  onPaste?(cells: string[][]): boolean;
+  /** A new object moves the cursor there. */
+  reveal?: { rowId: string; columnKey: string };
+  /** Shown above the grid, given the rows that are selected. */
+  toolbar?(selected: string[], insert: () => void): ReactNode;
+}

@@ -1,0 +1,203 @@
+.grid {
+  --rule: var(--mantine-color-default-border);
+  display: block;
+  flex: 0 1 auto;
+  min-height: 80px;
+  max-height: 80vh;
+  width: 100%;
+  overflow: auto;
+  isolation: isolate;
+  scroll-padding: 64px 0 0 var(--pinned);
+  border: 1px solid var(--rule);
+  outline: none;
+  font-size: 13px;
+  font-variant-numeric: tabular-nums;
+  user-select: none;
+}
+
+.grid :is(thead, tbody) {
+  display: block;
+  position: relative;
+  min-width: var(--width);
+}
+
+.grid thead {
+  position: sticky;
+  top: 0;
+  z-index: 4;
+}
+
+.grid tr {
+  display: grid;
+  grid-template-columns: var(--number) var(--columns);
+  width: 100%;
+  min-height: var(--row);
+}
+
+.grid tbody tr {
+  position: absolute;
+  grid-template-rows: var(--row);
+}
+
+.grid :where(th, td) {
+  position: relative;
+  display: flex;
+  align-items: center;
+  gap: 6px;
+  min-width: 0;
+  padding: 0 8px;
+  border: solid var(--rule);
+  border-width: 0 1px 1px 0;
+  background-color: var(--mantine-color-body);
+  white-space: nowrap;
+  cursor: cell;
+}
+
+.grid th {
+  background-color: var(--panel);
+  font-weight: 600;
+  text-align: left;
+  cursor: default;
+}
+
+.grid tr > :nth-child(-n + 2) {
+  position: sticky;
+  left: var(--number);
+  z-index: 2;
+}
+
+.grid tr > :first-child {
+  left: 0;
+  justify-content: center;
+  padding: 0;
+  color: var(--mantine-color-dimmed);
+  font-weight: 400;
+}
+
+.grid th[draggable="true"] {
+  cursor: grab;
+}
+
+.grid th[data-current] {
+  box-shadow: inset -2px 0 var(--mantine-color-anchor);
+  color: var(--mantine-color-text);
+  font-weight: 700;
+}
+
+.grid bdi {
+  overflow: hidden;
+  text-overflow: ellipsis;
+}
+
+.grid svg {
+  flex: none;
+}
+
+.grid small {
+  margin-left: auto;
+  color: var(--mantine-color-dimmed);
+  font-size: 12px;
+}
+
+.grid [data-look="blank"] small {
+  margin-left: 0;
+}
+
+.grid [data-look="figure"] {
+  justify-content: flex-end;
+}
+
+.grid [data-look="flag"] {
+  justify-content: center;
+}
+
+.grid [data-tone="warning"] {
+  background-image: linear-gradient(var(--mantine-color-amber-light) 0 0);
+  color: var(--mantine-color-amber-light-color);
+}
+
+.grid [data-tone="question"] {
+  background-image: linear-gradient(var(--mantine-color-red-light) 0 0);
+  color: var(--mantine-color-red-light-color);
+}
+
+.grid [data-tone="faded"] {
+  color: var(--mantine-color-dimmed);
+  font-style: italic;
+}
+
+.grid [aria-selected="true"] {
+  background-color: color-mix(in srgb, var(--mantine-color-anchor) 10%, var(--mantine-color-body));
+}
+
+.grid:focus-within td[data-current] {
+  box-shadow: inset 0 0 0 2px var(--mantine-color-anchor);
+}
+
+.grid tr[data-landing] > * {
+  box-shadow: inset 0 3px var(--mantine-color-anchor);
+}
+
+.box {
+  display: grid;
+  place-items: center;
+  width: 16px;
+  height: 16px;
+  border: 1px solid var(--mantine-color-placeholder);
+  border-radius: 3px;
+  cursor: pointer;
+}
+
+.box[data-ticked] {
+  border-color: transparent;
+  background: var(--mantine-primary-color-filled);
+  color: white;
+}
+
+.editor {
+  position: absolute;
+  inset: 0 auto auto 0;
+  z-index: 3;
+  width: 100%;
+  min-width: 110px;
+}
+
+.editor textarea {
+  display: block;
+  width: 100%;
+  max-height: 150px;
+  padding: 3px 6px;
+  border: 2px solid var(--mantine-color-anchor);
+  outline: none;
+  background: var(--mantine-color-body);
+  color: var(--mantine-color-text);
+  font: inherit;
+  line-height: 20px;
+  resize: none;
+  field-sizing: content;
+}
+
+.editor [aria-invalid="true"] {
+  border-color: var(--mantine-color-red-text);
+}
+
+.problem {
+  padding: 4px 8px;
+  color: var(--mantine-color-red-text);
+}
+
+.option {
+  display: block;
+  width: 100%;
+  padding: 4px 8px;
+  border: 0;
+  border-radius: 3px;
+  background: none;
+  text-align: left;
+  cursor: pointer;
+}
+
+.option:is(:hover, [aria-selected="true"]) {
+  background: var(--mantine-primary-color-filled);
+  color: white;
+}

@@ -1,0 +1,115 @@
+import { useWindowEvent } from '@mantine/hooks';
+import { sum } from '@shootday/core';
+import { defaultRangeExtractor, useVirtualizer } from '@tanstack/react-virtual';
+import { type CSSProperties, type ReactNode, useEffect, useId, useRef } from 'react';
+import { CellEditor } from './cell-editor';
+import styles from './grid.module.css';
+import type { GridProps } from './grid-props';
+import { GridRow } from './grid-row';
+import { useCursor } from './use-cursor';
+import { useEditing } from './use-editing';
+import { useKeys } from './use-keys';
+import { useRowDrag } from './use-row-drag';
+
+const ROW_HEIGHT = 30;
+const NUMBER_WIDTH = 48;
+
+/** A spreadsheet's way of working on cells of text. Only the rows in view are in the page. */
+export function Grid(props: GridProps): ReactNode {
+  const { label, columns, readOnly, reveal } = props;
+  const id = useId();
+  const table = useRef<HTMLTableElement>(null);
+  const cursor = useCursor(props);
+  const editing = useEditing(props, cursor);
+  const onKey = useKeys(props, cursor, editing);
+  const drag = useRowDrag(props, cursor);
+  const rows = useVirtualizer({
+    count: cursor.rows.length,
+    getScrollElement: () => table.current,
+    estimateSize: () => ROW_HEIGHT,
+    overscan: 6,
+    rangeExtractor: (range) => [...new Set([...defaultRangeExtractor(range), cursor.row])].sort((a, b) => a - b),
+  });
+
+  const cellId = (row: number, column: number): string => `${id}-${row}-${column}`;
+  const currentId = cursor.rows.length > 0 ? cellId(cursor.row, cursor.column) : undefined;
+  useEffect(() => {
+    if (reveal) table.current?.focus();
+  }, [reveal]);
+  useEffect(() => {
+    if (currentId && table.current?.contains(document.activeElement))
+      document.getElementById(currentId)?.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+  }, [currentId]);
+
+  // Outside a text field, browsers send these to the page and not to what has the focus.
+  function onClipboard(event: ClipboardEvent): void {
+    if (document.activeElement !== table.current) return;
+    event.preventDefault();
+    if (event.type === 'paste') editing.paste(event.clipboardData?.getData('text/plain') ?? '');
+    else event.clipboardData?.setData('text/plain', editing.copy());
+    if (event.type === 'cut') editing.clear();
+  }
+  useWindowEvent('copy', onClipboard);
+  useWindowEvent('cut', onClipboard);
+  useWindowEvent('paste', onClipboard);
+
+  const column = columns[cursor.column];
+  const editor = editing.draft && column && (
+    <CellEditor column={column} draft={editing.draft} editing={editing} onKey={onKey} />
+  );
+  const sizes = {
+    '--row': `${ROW_HEIGHT}px`,
+    '--number': `${NUMBER_WIDTH}px`,
+    '--pinned': `${NUMBER_WIDTH + (columns[0]?.width ?? 0)}px`,
+    '--width': `${NUMBER_WIDTH + sum(columns, ({ width }) => width)}px`,
+    '--columns': columns.map(({ width, look }) => (look ? `${width}px` : `minmax(${width}px, ${width}fr)`)).join(' '),
+  };
+  return (
+    <>
+      {props.toolbar?.(cursor.selected, () => {
+        editing.insert();
+        table.current?.focus();
+      })}
+      <table
+        ref={table}
+        // biome-ignore lint/a11y/noNoninteractiveElementToInteractiveRole: ARIA's grid pattern is a table with this role
+        role="grid"
+        tabIndex={0}
+        className={styles.grid}
+        style={sizes as CSSProperties}
+        aria-label={label}
+        aria-rowcount={cursor.rows.length + 1}
+        aria-multiselectable
+        aria-readonly={readOnly}
+        aria-activedescendant={currentId}
+        data-mantine-stop-propagation
+        onKeyDown={(event) => event.target === table.current && onKey(event)}
+        onFocus={({ target }) =>
+          target === table.current && target.querySelector('textarea[aria-invalid=true]') && editing.cancel()
+        }
+      >
+        <thead>
+          <tr aria-rowindex={1}>
+            <th scope="col">#</th>
+            {columns.map(({ key, title, header, look }) => (
+              <th key={key} scope="col" data-look={look}>
+                {header ?? title}
+              </th>
+            ))}
+          </tr>
+        </thead>
+        <tbody style={{ height: rows.getTotalSize() }}>
+          {rows.getVirtualItems().map(({ index, start }) => (
+            <GridRow
+              key={cursor.rows[index]}
+              grid={props}
+              row={index}
+              top={start}
+              {...{ cursor, editing, drag, cellId, editor }}
+            />
+          ))}
+        </tbody>
+      </table>
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import { ActionIcon, Anchor, Group, Stack, Table, Text, Title } from '@mantine/core';
+import { useNow } from '@shootday/client/react';
+import { dateIn, dayLabel, daysLater, formatDate, groupBy, line, type Shoot, sortBy } from '@shootday/core';
+import { ChevronLeft, ChevronRight } from 'lucide-react';
+import { type ReactNode, useState } from 'react';
+import { Link } from 'wouter';
+import { useLoadedOffice } from '../members/office-context';
+
+const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const monthName = new Intl.DateTimeFormat('en', { month: 'long', year: 'numeric', timeZone: 'UTC' });
+const firstOfMonth = (date: string): string => `${date.slice(0, 8)}01`;
+
+/** A month of shoots. It opens on the next one to come, or else on the last. */
+export function Calendar({ shoots }: { shoots: readonly Shoot[] }): ReactNode {
+  const today = dateIn(useNow(), useLoadedOffice().workspace.timeZone);
+  const byDate = groupBy(
+    sortBy(shoots, ({ date }) => date),
+    ({ date }) => date,
+  );
+  const dates = [...byDate.keys()];
+  const [first, setFirst] = useState(firstOfMonth(dates.find((date) => date >= today) ?? dates.at(-1) ?? today));
+  const next = firstOfMonth(daysLater(first, 31));
+  const monday = daysLater(first, -((new Date(first).getUTCDay() + 6) % 7));
+  const weeks = [0, 1, 2, 3, 4, 5].map((week) => daysLater(monday, week * 7)).filter((start) => start < next);
+
+  function cell(date: string): ReactNode {
+    return (
+      <Table.Td
+        key={date}
+        h={76}
+        p={4}
+        valign="top"
+        bg={firstOfMonth(date) === first ? undefined : 'var(--panel)'}
+        aria-current={date === today && 'date'}
+      >
+        <Text size="xs" c={date === today ? undefined : 'dimmed'} fw={date === today ? 700 : 400}>
+          {line(formatDate(date, 'day'), date === today && 'Today')}
+        </Text>
+        {byDate.get(date)?.map((shoot) => (
+          <Anchor
+            key={shoot.id}
+            component={Link}
+            href={`/shoots/${shoot.id}/schedule`}
+            display="block"
+            size="xs"
+            mt={2}
+            p={4}
+            bdrs="sm"
+            c="white"
+            bg="accent"
+          >
+            {line(shoot.title, dayLabel(shoot))}
+          </Anchor>
+        ))}
+      </Table.Td>
+    );
+  }
+  return (
+    <Stack gap="xs">
+      <Group gap="xs">
+        <Title order={2} mr="auto" aria-live="polite">
+          {monthName.format(new Date(first))}
+        </Title>
+        <ActionIcon
+          variant="default"
+          aria-label="Previous month"
+          onClick={() => setFirst(firstOfMonth(daysLater(first, -1)))}
+        >
+          <ChevronLeft size={16} />
+        </ActionIcon>
+        <ActionIcon variant="default" aria-label="Next month" onClick={() => setFirst(next)}>
+          <ChevronRight size={16} />
+        </ActionIcon>
+      </Group>
+      <Table layout="fixed" withTableBorder withColumnBorders>
+        <Table.Thead>
+          <Table.Tr>
+            {WEEKDAYS.map((name) => (
+              <Table.Th key={name}>{name}</Table.Th>
+            ))}
+          </Table.Tr>
+        </Table.Thead>
+        <Table.Tbody>
+          {weeks.map((start) => (
+            <Table.Tr key={start}>{WEEKDAYS.map((_, offset) => cell(daysLater(start, offset)))}</Table.Tr>
+          ))}
+        </Table.Tbody>
+      </Table>
+    </Stack>
+  );
+}

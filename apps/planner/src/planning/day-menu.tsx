@@ -1,0 +1,47 @@
+import { Menu } from '@mantine/core';
+import { useNow, useShoots } from '@shootday/client/react';
+import { dayLabel, formatDate, line, sectionOf, sortBy } from '@shootday/core';
+import { CalendarArrowUp } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { ToolButton } from '../kit/tool-button';
+
+interface DayMenuProps {
+  label: string;
+  /** Its days come first. */
+  projectId: string | undefined;
+  exceptId?: string;
+  disabled: boolean;
+  onChoose(shootId: string): void;
+  /** Choices above the days. */
+  children?: ReactNode;
+}
+
+/** A choice among the days that can still take work. */
+export function DayMenu({ label, projectId, exceptId, disabled, onChoose, children }: DayMenuProps): ReactNode {
+  const now = useNow();
+  const open = useShoots().filter((shoot) => shoot.id !== exceptId && shoot.status !== 'locked' && !shoot.archived);
+  const days = sortBy(
+    open,
+    (shoot) => (shoot.projectId === projectId ? 0 : 1),
+    (shoot) => (sectionOf(shoot, now) === 'Earlier' ? 1 : 0),
+    (shoot) => shoot.date,
+  );
+  return (
+    <Menu position="bottom-start" shadow="md" withInitialFocusPlaceholder={false}>
+      <Menu.Target>
+        <ToolButton icon={CalendarArrowUp} disabled={disabled}>
+          {label}
+        </ToolButton>
+      </Menu.Target>
+      <Menu.Dropdown mah="60vh" style={{ overflow: 'auto' }}>
+        {children}
+        {days.map((shoot) => (
+          <Menu.Item key={shoot.id} onClick={() => onChoose(shoot.id)}>
+            {line(formatDate(shoot.date, 'short'), shoot.title, dayLabel(shoot))}
+          </Menu.Item>
+        ))}
+        {days.length === 0 && <Menu.Item disabled>No other day is open</Menu.Item>}
+      </Menu.Dropdown>
+    </Menu>
+  );
+}

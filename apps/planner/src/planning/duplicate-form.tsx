@@ -1,0 +1,79 @@
+import { Button, Checkbox, Group, Stack, TextInput } from '@mantine/core';
+import { useClient, useShoots, useTask } from '@shootday/client/react';
+import { dayParts, daysLater, fieldLabel, ShootFields, sortBy, step } from '@shootday/core';
+import type { ReactNode } from 'react';
+import { useLocation } from 'wouter';
+import { z } from 'zod';
+import { useSchemaForm } from '../kit/form';
+import { Problem } from '../kit/problem';
+import { useLoadedOffice } from '../members/office-context';
+import { useDay } from '../shoots/day-context';
+
+const Duplicate = ShootFields.pick({ title: true, date: true }).extend({
+  parts: z.array(z.string()),
+  nextDay: z.boolean(),
+});
+
+export function DuplicateForm(): ReactNode {
+  const client = useClient();
+  const day = useDay();
+  const [, navigate] = useLocation();
+  const { busy, error, run } = useTask();
+  const { shoot } = day;
+  const project = useLoadedOffice().projects.get(shoot.projectId);
+  const siblings = useShoots().filter(({ id, projectId }) => id === shoot.id || (project && projectId === project.id));
+  const parts = dayParts(day, client.actor.role);
+  const lastDate = sortBy(siblings, ({ date }) => date).pop()?.date ?? shoot.date;
+  const form = useSchemaForm(Duplicate, { title: shoot.title, date: daysLater(lastDate, 1), parts, nextDay: true });
+
+  async function duplicate({ nextDay, ...choices }: z.output<typeof Duplicate>): Promise<void> {
+    const shootId = client.newId();
+    const projectId = nextDay ? (project?.id ?? client.newId()) : undefined;
+    const dayNumber = nextDay
+      ? Math.max(siblings.length, ...siblings.map((other) => other.dayNumber ?? 0)) + 1
+      : undefined;
+    const actions = [step('shoot.duplicate', { ...choices, dayNumber, fromShootId: shoot.id })];
+    if (projectId && !project)
+      actions.push(
+        step('project.add', { id: projectId, name: shoot.title }),
+        step('shoot.setProject', { projectId }, shoot.id),
+      );
+    actions.push(step('shoot.setProject', { projectId }));
+    await client.dispatch(step('batch', { summary: `Duplicate ${shoot.title}`, actions }, shootId));
+    navigate(`/shoots/${shootId}/schedule`);
+  }
+  return (
+    <form noValidate onSubmit={form.onSubmit((choices) => run(() => duplicate(choices)))}>
+      <Stack>
+        <TextInput
+          label="Date"
+          type="date"
+          data-autofocus
+          description="Every clock time stays the same."
+          {...form.getInputProps('date')}
+        />
+        <TextInput label="Title" {...form.getInputProps('title')} />
+        <Checkbox.Group
+          label="Take along"
+          description="Shots bring the schedule with them. Nothing that happened on set is copied."
+          {...form.getInputProps('parts')}
+        >
+          <Group mt="xs">
+            {parts.map((part) => (
+              <Checkbox key={part} value={part} label={fieldLabel(part).trim()} />
+            ))}
+          </Group>
+        </Checkbox.Group>
+        <Checkbox
+          label={`It is the next day of ${project?.name ?? shoot.title}`}
+          description="The days are kept together as a project."
+          {...form.getInputProps('nextDay', { type: 'checkbox' })}
+        />
+        <Problem>{error}</Problem>
+        <Button type="submit" loading={busy}>
+          Create the day
+        </Button>
+      </Stack>
+    </form>
+  );
+}

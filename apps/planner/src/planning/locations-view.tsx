@@ -1,0 +1,37 @@
+import { placeSheet } from '@shootday/formats';
+import { MapPin } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { ToolButton } from '../kit/tool-button';
+import { useDay } from '../shoots/day-context';
+import { useAct } from '../sync/use-act';
+import { AddressBookButton } from './address-book-button';
+import { SheetGrid } from './sheet-grid';
+import { useDaySheet } from './use-sheet';
+
+export function LocationsView(): ReactNode {
+  const { shoot, locations } = useDay();
+  const act = useAct();
+  const live = useDaySheet('locations');
+  const main = locations.get(shoot.mainLocationId);
+  return (
+    <SheetGrid
+      title="Locations"
+      noun={['location']}
+      live={live}
+      summary={main && `${main.name} is the main location. Blocks and people with no location of their own are there.`}
+      note={(id, field) => (field === 'name' && id === main?.id ? { hint: 'Main' } : undefined)}
+      tools={([id, another]) => (
+        <>
+          <AddressBookButton live={live} book={placeSheet} />
+          <ToolButton
+            icon={MapPin}
+            disabled={live.locked || !id || id === main?.id || another !== undefined}
+            onClick={() => act('shoot.edit', { id: shoot.id, set: { mainLocationId: id } })}
+          >
+            Make it the main one
+          </ToolButton>
+        </>
+      )}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { Alert, Stack } from '@mantine/core';
+import { useShoots } from '@shootday/client/react';
+import { count, doubleBookings, isMinor, line, neighbouringShoots } from '@shootday/core';
+import { contactSheet } from '@shootday/formats';
+import { type ReactNode, useMemo } from 'react';
+import type { CellNote } from '../grid/grid-props';
+import { useDay } from '../shoots/day-context';
+import { AddressBookButton } from './address-book-button';
+import { SheetGrid } from './sheet-grid';
+import { useDays } from './use-days';
+import { useDaySheet } from './use-sheet';
+
+const CLASHES_LISTED = 3;
+
+export function PeopleView(): ReactNode {
+  const day = useDay();
+  const live = useDaySheet('crew');
+  const others = useDays(neighbouringShoots(useShoots(), day.shoot));
+  const clashes = useMemo(() => doubleBookings(day, others), [day, others]);
+  const people = day.bookings.all();
+  const minors = people.filter(isMinor).length;
+
+  function note(id: string, field: string): CellNote | undefined {
+    const booking = day.bookings.get(id);
+    if (field === 'personName' && clashes.has(id)) return { tone: 'warning', message: clashes.get(id) };
+    if (!booking || !isMinor(booking)) return undefined;
+    const unguarded = !booking.guardianName && { tone: 'warning' as const, message: 'A minor needs a guardian.' };
+    if (field === 'personName') return { hint: 'Minor', ...unguarded };
+    if (field === 'guardianEmail' && !booking.guardianEmail)
+      return { tone: 'warning', message: 'A minor’s callsheet goes to the guardian’s email.' };
+    return (field === 'guardianName' && unguarded) || undefined;
+  }
+
+  return (
+    <Stack h="100%" gap="xs">
+      <SheetGrid
+        title="People"
+        noun={['person', 'people']}
+        live={live}
+        note={note}
+        summary={line(
+          count(people.length, 'person', 'people'),
+          `${people.filter(({ isTalent }) => isTalent).length} talent`,
+          minors > 0 && count(minors, 'minor'),
+        )}
+        tools={() => <AddressBookButton live={live} book={contactSheet} />}
+      />
+      {clashes.size > 0 && (
+        <Alert
+          color="amber"
+          title={`${count(clashes.size, 'person is', 'people are')} booked twice`}
+          py="xs"
+          flex="none"
+        >
+          {[...clashes.values()].slice(0, CLASHES_LISTED).join(' ')}
+          {clashes.size > CLASHES_LISTED && ' The others are marked in the grid.'}
+        </Alert>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,111 @@
+import { Drawer, Group, Stack, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import {
+  count,
+  daylight,
+  formatMinutes,
+  formatPages,
+  line,
+  plannedEnd,
+  planSnags,
+  planTotals,
+  type Snag,
+  unscheduledPile,
+} from '@shootday/core';
+import { Layers, TriangleAlert } from 'lucide-react';
+import { type ReactNode, useMemo } from 'react';
+import type { CellNote } from '../grid/grid-props';
+import { ToolButton } from '../kit/tool-button';
+import { useLoadedOffice } from '../members/office-context';
+import { useClock, useDay } from '../shoots/day-context';
+import { WrapInput } from '../shoots/wrap-input';
+import { MoveMenu } from './move-menu';
+import { PileGrid } from './pile-grid';
+import { SheetGrid } from './sheet-grid';
+import { Timeline } from './timeline';
+import { useDaySheet } from './use-sheet';
+
+const SNAGS_LISTED = 6;
+
+function SnagList({ snags }: { snags: readonly Snag[] }): ReactNode {
+  return (
+    <Group role="status" gap="0 16px" mih={22} fz="sm" c="dimmed">
+      {snags.length === 0 && 'No gaps or overlaps, and every block has time for its shots.'}
+      {snags.slice(0, SNAGS_LISTED).map(({ blockId, kind, message }) => (
+        <Text key={blockId + message} inherit c={kind === 'gap' ? undefined : 'amber'}>
+          {kind !== 'gap' && <TriangleAlert size={13} />} {message}
+        </Text>
+      ))}
+      {snags.length > SNAGS_LISTED && `And ${snags.length - SNAGS_LISTED} more.`}
+    </Group>
+  );
+}
+
+export function ScheduleView(): ReactNode {
+  const day = useDay();
+  const clock = useClock();
+  const live = useDaySheet('schedule');
+  const pile = unscheduledPile(useLoadedOffice(), day.shoot.projectId);
+  const [pileOpen, { open, close }] = useDisclosure();
+  const snags = useMemo(() => planSnags(day), [day]);
+  const { scenes, pageEighths, minutes } = planTotals([day]);
+  const { sunrise, sunset } = daylight(day);
+
+  function note(id: string, field: string): CellNote | undefined {
+    const block = day.blocks.get(id);
+    const warning = (...kinds: Snag['kind'][]): CellNote | undefined => {
+      const snag = snags.find(({ blockId, kind }) => blockId === id && kinds.includes(kind));
+      return snag && { tone: 'warning', message: snag.message };
+    };
+    if (block && field === 'plannedStart') return { hint: `to ${clock(plannedEnd(block))}`, ...warning('overlap') };
+    if (field === 'plannedMinutes') return warning('overfilled', 'late');
+    const shots = field === 'sceneLabel' && day.shots.where('blockId', id).length;
+    return shots ? { hint: count(shots, 'shot') } : undefined;
+  }
+
+  return (
+    <Stack h="100%" gap="xs">
+      <Group align="start" wrap="nowrap">
+        <Stack gap={4} flex={1} miw={0}>
+          <Timeline snags={snags} />
+          {minutes > 0 && <SnagList snags={snags} />}
+        </Stack>
+        <div style={{ width: 96 }}>
+          <WrapInput />
+        </div>
+      </Group>
+      <SheetGrid
+        title="Schedule"
+        noun={['block']}
+        live={live}
+        note={note}
+        summary={line(
+          count(scenes, 'scene'),
+          pageEighths > 0 && `${formatPages(pageEighths)} pages`,
+          `${formatMinutes(minutes)} planned`,
+          sunrise
+            ? `Sunrise ${clock(sunrise)}, sunset ${clock(sunset)}`
+            : 'A location’s latitude and longitude add the daylight',
+        )}
+        tools={(ids) => (
+          <>
+            <ToolButton icon={Layers} onClick={open}>
+              Unscheduled ({pile.length})
+            </ToolButton>
+            <MoveMenu type="plan.moveScenes" ids={ids} />
+          </>
+        )}
+      />
+      <Drawer
+        title="Unscheduled scenes"
+        position="bottom"
+        size="50%"
+        opened={pileOpen}
+        onClose={close}
+        overlayProps={{ backgroundOpacity: 0.15 }}
+      >
+        <PileGrid projectId={day.shoot.projectId} />
+      </Drawer>
+    </Stack>
+  );
+}

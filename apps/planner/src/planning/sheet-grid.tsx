@@ -1,0 +1,172 @@
+import { Group, Popover, Stack, Table, Text, TextInput } from '@mantine/core';
+import { saveFile } from '@shootday/client/browser';
+import { useClient } from '@shootday/client/react';
+import { count, searchable } from '@shootday/core';
+import { fileName } from '@shootday/documents';
+import { exportSheet, headingCount, type RowEdit } from '@shootday/formats';
+import { BetweenHorizontalStart, Download, Keyboard, Search, Trash2, Upload } from 'lucide-react';
+import { lazy, type ReactNode, Suspense, useMemo, useState } from 'react';
+import { Grid } from '../grid/grid';
+import type { CellNote, GridColumn, GridProps } from '../grid/grid-props';
+import { KEY_HELP } from '../grid/use-keys';
+import { ToolButton } from '../kit/tool-button';
+import { attempt } from '../sync/use-act';
+import { gridColumn, NAME_FIELDS, readEdits, shownText } from './sheet-cells';
+import type { LiveSheet } from './use-sheet';
+
+// The readers weigh more than the grids, and most visits import nothing.
+const ImportDialog = lazy(() => import('../import/import-dialog'));
+
+interface SheetGridProps {
+  title: string;
+  noun: [one: string, many?: string];
+  live: LiveSheet;
+  /** A line of totals below the grid. */
+  summary?: string;
+  note?(rowId: string, field: string): CellNote | undefined;
+  /** A column of the view's own, and its place among the sheet's. */
+  extra?: [place: number, column: GridColumn];
+  /** More buttons, given the selected rows. */
+  tools?(selected: string[]): ReactNode;
+}
+
+function KeyHelp(): ReactNode {
+  return (
+    <Popover shadow="md" position="top-end">
+      <Popover.Target>
+        <ToolButton icon={Keyboard} variant="subtle" color="gray">
+          Keys
+        </ToolButton>
+      </Popover.Target>
+      <Popover.Dropdown>
+        <Table fz="xs" data={{ caption: 'On a Mac, Cmd stands for Ctrl.', body: KEY_HELP }} />
+      </Popover.Dropdown>
+    </Popover>
+  );
+}
+
+/** A sheet as a grid, with its search, import and export. */
+export function SheetGrid({ title, noun, live, summary, note, extra, tools }: SheetGridProps): ReactNode {
+  const { sheet, locked } = live;
+  const client = useClient();
+  const [query, setQuery] = useState('');
+  const [importing, setImporting] = useState<{ pasted?: string[][] }>();
+  const newId = (): string => client.newId();
+
+  const rows = useMemo(() => new Map(sheet.rows.map((row) => [row.id, row])), [sheet]);
+  const fields = useMemo(() => new Map(sheet.columns.map((column) => [column.field, column])), [sheet]);
+  const columns = useMemo(() => sheet.columns.map((column) => gridColumn(sheet, column)), [sheet]);
+  const search = useMemo(() => {
+    const listed = sheet.rows.filter(({ type }) => type !== 'wrap');
+    return searchable(listed, ({ id: _, ...row }) =>
+      Object.values(row)
+        .filter((value) => typeof value !== 'boolean')
+        .join(' '),
+    );
+  }, [sheet]);
+  const rowIds = useMemo(() => search(query).map(({ id }) => id), [search, query]);
+
+  function named(ids: readonly string[], values: RowEdit['values'] = {}): string {
+    const row = { ...values, ...rows.get(ids[0] ?? '') };
+    const name = [...NAME_FIELDS, 'sceneLabel'].map((field) => row[field]).find(Boolean);
+    return ids.length === 1 && name ? String(name) : count(ids.length, ...noun);
+  }
+  const change: LiveSheet['change'] = async (...what) => void (await attempt(() => live.change(...what)));
+  const remove = (ids: string[]): unknown => change(`Remove ${named(ids)}`, (now) => now.remove(ids));
+  const onEdit: GridProps['onEdit'] = (cells) => {
+    const edits = readEdits(sheet, cells);
+    const subject = named(
+      edits.map(({ id }) => id),
+      edits[0]?.values,
+    );
+    const titles = [...new Set(cells.map(({ column }) => column.title))].join(', ');
+    const words = edits.some(({ id }) => rows.has(id)) ? `Edit ${subject}: ${titles}` : `Add ${subject}`;
+    return change(words, (now) => now.write(edits, { newId }));
+  };
+  const arranging: Partial<GridProps> = {
+    onMove: (ids, beforeId) => change(`Move ${named(ids)}`, (now) => now.move?.(ids, beforeId) ?? []),
+    onInsert: (id, beforeId) => change(`Insert a ${noun[0]}`, (now) => now.insert?.(id, beforeId) ?? []),
+  };
+  const canArrange = sheet.move && !locked && !query;
+
+  const toolbar = (selected: string[], insert: () => void): ReactNode => (
+    <Group gap={6}>
+      {!locked && (
+        <ToolButton icon={Upload} variant="filled" onClick={() => setImporting({})}>
+          Import
+        </ToolButton>
+      )}
+      <ToolButton
+        icon={Download}
+        onClick={() =>
+          saveFile(new File([exportSheet(sheet)], fileName(`${live.owner} ${title}`, 'csv'), { type: 'text/csv' }))
+        }
+      >
+        Export
+      </ToolButton>
+      {tools?.(selected)}
+      {canArrange && (
+        <ToolButton icon={BetweenHorizontalStart} disabled={selected.length === 0} onClick={insert}>
+          Insert row
+        </ToolButton>
+      )}
+      {!locked && (
+        <ToolButton icon={Trash2} disabled={selected.length === 0} onClick={() => remove(selected)}>
+          Remove {selected.length > 1 ? `${selected.length} rows` : 'row'}
+        </ToolButton>
+      )}
+      <TextInput
+        type="search"
+        size="xs"
+        ml="auto"
+        w={160}
+        aria-label={`Find in ${title}`}
+        placeholder="Find"
+        leftSection={<Search size={14} />}
+        value={query}
+        onChange={({ target }) => setQuery(target.value)}
+      />
+    </Group>
+  );
+
+  return (
+    <Stack gap={8} mih={0} mah="100%">
+      <Grid
+        label={title}
+        columns={extra ? columns.toSpliced(extra[0], 0, extra[1]) : columns}
+        rowIds={rowIds}
+        readOnly={locked}
+        text={(id, { key }) => {
+          const column = fields.get(key);
+          return column && rows.has(id) ? shownText(column, rows.get(id)?.[key], sheet.currency) : '';
+        }}
+        note={note && ((id, { key }) => note(id, key))}
+        adding={locked || query ? undefined : { prompt: `New ${noun[0]}`, newId }}
+        toolbar={toolbar}
+        onEdit={onEdit}
+        onRemove={locked ? undefined : remove}
+        onPaste={(pasted) => {
+          const [first = []] = pasted;
+          const headed =
+            headingCount(first, sheet.kind) >= Math.max(2, first.length / 2) && !first.some((cell) => /^\d/.test(cell));
+          if (headed) setImporting({ pasted });
+          return headed;
+        }}
+        {...(canArrange && arranging)}
+      />
+      <Group justify="space-between" wrap="nowrap">
+        <Text size="sm" c="dimmed">
+          {rowIds.length === 0 && !query && !locked
+            ? 'Type in the blank row, paste cells from a spreadsheet, or import a file.'
+            : (!query && summary) || count(rowIds.length, ...noun)}
+        </Text>
+        <KeyHelp />
+      </Group>
+      <Suspense>
+        {importing && (
+          <ImportDialog title={title} live={live} pasted={importing.pasted} onClose={() => setImporting(undefined)} />
+        )}
+      </Suspense>
+    </Stack>
+  );
+}

@@ -1,0 +1,78 @@
+import { Modal, UnstyledButton } from '@mantine/core';
+import { count, formatMinutes, isLost, line, SHOT_STATUS_LABELS, sum } from '@shootday/core';
+import { ImagePlus } from 'lucide-react';
+import { type ReactNode, useState } from 'react';
+import { ImageField } from '../files/image-field';
+import { StoredImage } from '../files/stored-image';
+import type { GridColumn } from '../grid/grid-props';
+import { useDay } from '../shoots/day-context';
+import { useDispatch } from '../sync/use-act';
+import { MoveMenu } from './move-menu';
+import { SheetGrid } from './sheet-grid';
+import { useDaySheet } from './use-sheet';
+
+export function ShotsView(): ReactNode {
+  const { shots } = useDay();
+  const dispatch = useDispatch();
+  const live = useDaySheet('shots');
+  const [framedId, setFramedId] = useState<string>();
+  const framed = shots.get(framedId);
+  const planned = shots.all().filter((shot) => !isLost(shot));
+
+  function frameOf(id: string): ReactNode {
+    const { image, label } = shots.get(id) ?? {};
+    return (
+      <UnstyledButton
+        tabIndex={-1}
+        aria-label={`Frame of ${label}`}
+        display="flex"
+        mx="auto"
+        c="dimmed"
+        onClick={() => setFramedId(id)}
+      >
+        {image ? <StoredImage file={image} label="" style={{ width: 46, height: 26 }} /> : <ImagePlus size={15} />}
+      </UnstyledButton>
+    );
+  }
+  const frame: GridColumn = {
+    key: 'image',
+    title: 'Frame',
+    width: 64,
+    picture: { render: frameOf, open: setFramedId },
+  };
+
+  return (
+    <>
+      <SheetGrid
+        title="Shots"
+        noun={['shot']}
+        live={live}
+        extra={[live.sheet.columns.findIndex(({ field }) => field === 'size'), frame]}
+        summary={line(
+          count(planned.length, 'shot'),
+          `${planned.filter(({ mustGet }) => mustGet).length} must-get`,
+          formatMinutes(sum(planned, (shot) => shot.plannedMinutes)),
+        )}
+        note={(id, field) => {
+          const status = field === 'label' && shots.get(id)?.status;
+          return status && status !== 'todo' ? { hint: SHOT_STATUS_LABELS[status] } : undefined;
+        }}
+        tools={(ids) => <MoveMenu type="plan.moveShots" ids={ids} />}
+      />
+      <Modal
+        title={line(framed?.label, framed?.description)}
+        opened={framed !== undefined}
+        onClose={() => setFramedId(undefined)}
+      >
+        {framed && (
+          <ImageField
+            label="Storyboard frame"
+            file={framed.image}
+            disabled={live.locked}
+            onChange={(image) => dispatch('shot.edit', { id: framed.id, set: { image: image ?? null } })}
+          />
+        )}
+      </Modal>
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+.timeline {
+  position: relative;
+  font-size: 12px;
+  font-variant-numeric: tabular-nums;
+}
+
+.lane {
+  position: relative;
+  height: 18px;
+  color: var(--mantine-color-dimmed);
+}
+
+.lane > * {
+  position: absolute;
+  height: 100%;
+  overflow: hidden;
+  white-space: nowrap;
+  text-overflow: ellipsis;
+}
+
+.hour {
+  padding-left: 3px;
+  border-left: 1px solid var(--mantine-color-default-border);
+}
+
+.sky {
+  height: 6px;
+  margin-bottom: 3px;
+  background: #39456b;
+}
+
+.day {
+  background: #bfe0f7;
+}
+
+.golden {
+  background: #f2b23e;
+}
+
+.blocks {
+  height: 30px;
+  background: var(--panel);
+}
+
+.block {
+  border-right: 1px solid var(--mantine-color-body);
+  background: var(--mantine-color-default-border);
+  color: var(--mantine-color-bright);
+  line-height: 30px;
+  text-indent: 5px;
+}
+
+.block[data-type="scene"] {
+  background: var(--mantine-primary-color-filled);
+  color: white;
+}
+
+.snag {
+  pointer-events: none;
+  border-bottom: 5px solid var(--mantine-color-amber-4);
+}
+
+.snag[data-kind="gap"] {
+  border: 0;
+  background: repeating-linear-gradient(135deg, var(--mantine-color-default-border) 0 1px, transparent 1px 6px);
+}
+
+.snag:is([data-kind="overlap"], [data-kind="late"]) {
+  border: 0;
+  background: repeating-linear-gradient(135deg, var(--mantine-color-red-5) 0 3px, transparent 3px 6px);
+}
+
+.wrap {
+  border-left: 2px solid var(--mantine-color-text);
+  color: var(--mantine-color-text);
+  font-weight: 600;
+  line-height: 30px;
+  text-indent: 4px;
+}

@@ -1,0 +1,49 @@
+import { useClient } from '@shootday/client/react';
+import { type Office, type Step, step } from '@shootday/core';
+import { daySheet, type PlanSheet, type SheetKind } from '@shootday/formats';
+import { useMemo } from 'react';
+import { useLoadedOffice } from '../members/office-context';
+import { useDay } from '../shoots/day-context';
+import { inTurn } from '../sync/in-turn';
+
+export interface LiveSheet {
+  sheet: PlanSheet;
+  /** What an exported file is named after. */
+  owner: string;
+  locked: boolean;
+  /** Makes one action, with one undo, from the sheet as it stands by then. It throws a refusal. */
+  change(summary: string, stepsFor: (sheet: PlanSheet) => Step[]): Promise<void>;
+}
+
+function useChange(latest: () => PlanSheet, shootId?: string): LiveSheet['change'] {
+  const client = useClient();
+  return (summary, stepsFor) =>
+    inTurn(async () => {
+      const actions = stepsFor(latest());
+      if (actions.length > 0) await client.dispatch(step('batch', { summary, actions }, shootId));
+    });
+}
+
+export function useDaySheet(kind: SheetKind): LiveSheet {
+  const client = useClient();
+  const day = useDay();
+  const office = useLoadedOffice();
+  const { id, title, date, status } = day.shoot;
+  const sheet = useMemo(() => daySheet(kind, day, office), [kind, day, office]);
+  const latest = (): PlanSheet =>
+    client.day(id) === day ? sheet : daySheet(kind, client.day(id) ?? day, client.office());
+  return { sheet, owner: `${title} ${date}`, locked: status === 'locked', change: useChange(latest, id) };
+}
+
+/** `open` must keep its identity between renders. */
+export function useOfficeSheet(open: (office: Office) => PlanSheet): LiveSheet {
+  const client = useClient();
+  const office = useLoadedOffice();
+  const sheet = useMemo(() => open(office), [open, office]);
+  return {
+    sheet,
+    owner: office.workspace.name,
+    locked: false,
+    change: useChange(() => open(client.office() ?? office)),
+  };
+}
