@@ -26,6 +26,7 @@ import { Api, NO_CONNECTION } from './api/api';
 import { Files, type WantedFile } from './files/files';
 import { History, type Receipt } from './history';
 import { membershipOf, type Session } from './members/session';
+import { discardDrafts } from './releases/signing-drafts';
 import type { Store } from './store/store';
 import { Device } from './sync/device';
 import type { SocketFactory } from './sync/live-socket';
@@ -139,7 +140,9 @@ export class Client {
   /** For signing out. The queue, "Not applied" and unsent files stay, for this person's next sign-in. */
   async eraseShootData(): Promise<void> {
     // A restore ends all sign-ins, and what this device sent lately may then be the only copy.
-    await this.files.erase({ keepSent: this.connection === 'expired' });
+    const expired = this.connection === 'expired';
+    await this.files.erase({ keepSent: expired });
+    if (!expired) await discardDrafts(this.store);
     await this.sync.stop();
     await this.device.erase();
   }

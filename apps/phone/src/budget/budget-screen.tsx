@@ -1,5 +1,123 @@
-import type { ReactNode } from 'react';
+import { type BudgetChange, type BudgetFigures, line, overageDrafts, PAYER_LABELS } from '@shootday/core';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement, ReactNode } from 'react';
+import { Across, Button, type Colour, List, Row, Screen, SectionHeading, Stack, Text, useSheets } from '../kit';
+import { useDay, useMayChange } from '../shoots/shoot-context';
+import { useOpenedItem } from '../wrap/use-opened-item';
+import { BudgetBar } from './budget-bar';
+import { ChangeRow } from './change-row';
+import { ChangeSheet } from './change-sheet';
+import { DraftRow } from './draft-row';
+import { NoBudget } from './no-budget';
+import { RequestChangeSheet } from './request-change-sheet';
+import { useBudget, useMoney } from './use-budget';
+
+const colourOf = (variance: number): Colour => (variance > 0 ? 'red' : variance < 0 ? 'green' : 'soft');
+
+function Total({ total }: { total: BudgetFigures }): ReactNode {
+  const money = useMoney();
+  const { planned, actual, variance } = total;
+  return (
+    <Stack padded gap="xs">
+      <Text kind="figure" numberOfLines={1} adjustsFontSizeToFit>
+        {money.plain(actual)}
+      </Text>
+      <Text colour="soft">
+        <Text kind="strong" colour={colourOf(variance)}>
+          {variance === 0 ? 'On' : `${money.plain(Math.abs(variance))} ${variance > 0 ? 'over' : 'under'}`}
+        </Text>{' '}
+        the plan of {money.plain(planned)}
+      </Text>
+    </Stack>
+  );
+}
+
+function CategoryRow({
+  figures,
+  scale,
+}: {
+  figures: BudgetFigures & { name: string };
+  scale: BudgetFigures[];
+}): ReactNode {
+  const money = useMoney();
+  const { name, planned, actual, variance, pending } = figures;
+  return (
+    <Stack padded gap="none" accessible role="group" aria-label={name} style={{ paddingVertical: 10 }}>
+      <Across>
+        <Stack grow gap="none">
+          <Text kind="strong" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text kind="small" colour="soft">
+            {line(`Planned ${money.plain(planned)}`, pending !== 0 && `${money.signed(pending)} pending`)}
+          </Text>
+        </Stack>
+        <Stack gap="none">
+          <Text kind="strong" align="right">
+            {money.plain(actual)}
+          </Text>
+          <Text kind="smallStrong" align="right" colour={colourOf(variance)}>
+            {variance === 0 ? 'On plan' : money.signed(variance)}
+          </Text>
+        </Stack>
+      </Across>
+      <BudgetBar figures={figures} scale={scale} />
+    </Stack>
+  );
+}
 
 export function BudgetScreen(): ReactNode {
-  return null;
+  const { open } = useSheets();
+  const money = useMoney();
+  const { total, categories, payers, changes, waiting } = useBudget();
+  const drafts = overageDrafts(useDay());
+  const mayChange = useMayChange();
+  useOpenedItem(ChangeSheet);
+
+  const section = (title: string, aside: string | undefined, rows: ReactElement[]): ReactElement[] =>
+    rows.length > 0 ? [<SectionHeading key={title} title={title} aside={aside} />, ...rows] : [];
+  const changesThatAre = (status: BudgetChange['status']): ReactElement[] =>
+    changes
+      .filter((change) => change.status === status)
+      .map((change) => <ChangeRow key={change.id} change={change} waiting={waiting.get(change.id)} />);
+  const rows = [
+    categories.length > 0 ? <Total key="total" total={total} /> : <NoBudget key="none" />,
+    ...section('Pending', money.signed(total.pending), changesThatAre('pending')),
+    ...section('Drafts', undefined, mayChange ? drafts.map((draft) => <DraftRow key={draft.id} draft={draft} />) : []),
+    ...section(
+      'By category',
+      'Actual',
+      categories.map((figures) => <CategoryRow key={figures.id} figures={figures} scale={categories} />),
+    ),
+    ...section(
+      'Changes by payer',
+      'Approved',
+      (changes.length > 0 ? payers : []).map(({ payer, approved, pending }) => (
+        <Row
+          key={payer}
+          title={PAYER_LABELS[payer]}
+          detail={pending === 0 ? undefined : `${money.signed(pending)} pending`}
+          trailing={<Text kind="strong">{money.signed(approved)}</Text>}
+        />
+      )),
+    ),
+    ...section('Approved', money.signed(total.variance), changesThatAre('approved').reverse()),
+    ...section('Rejected', undefined, changesThatAre('rejected').reverse()),
+  ];
+  return (
+    <Screen
+      footer={
+        mayChange && (
+          <Button kind="solid" icon={Plus} label="Request a change" onPress={() => open(<RequestChangeSheet />)} />
+        )
+      }
+    >
+      <List
+        data={rows}
+        keyExtractor={({ key }) => String(key)}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => item}
+      />
+    </Screen>
+  );
 }

@@ -1,3 +1,5 @@
+import { useFromDay } from '../shoots/shoot-context';
+
 export function useBudgetBadge(): number {
-  return 0;
+  return useFromDay(({ budgetChanges }) => budgetChanges.where('status', 'pending').length);
 }

@@ -1,10 +1,12 @@
 import { useNow } from '@shootday/client/react';
 import { type Booking, headcount, lunchCount, minutesOverdue, searchable, sortBy } from '@shootday/core';
+import LogOut from 'lucide-react-native/icons/log-out';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { Button, Choice, Empty, List, Screen, SearchField, SPACE, Stack, Text, TitleBar, useSheets } from '../kit';
 import { useDay, useMayChange } from '../shoots/shoot-context';
+import { CheckOutSheet } from '../times/check-out-sheet';
 import { AddPersonSheet } from './add-person-sheet';
 import { PersonRow } from './person-row';
 
@@ -52,6 +54,15 @@ export function CheckInScreen(): ReactNode {
     <Screen
       header={
         <TitleBar title="Check-in" detail={`${present} of ${booked} in`}>
+          {mayChange && (
+            <Button
+              kind="quiet"
+              icon={LogOut}
+              label="Out"
+              spoken="Check people out"
+              onPress={() => open(<CheckOutSheet />)}
+            />
+          )}
           {mayChange && <Button kind="quiet" icon={UserPlus} label="Add" spoken="Add a person" onPress={add} />}
         </TitleBar>
       }

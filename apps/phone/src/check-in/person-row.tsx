@@ -2,12 +2,27 @@ import { type Booking, formatMinutes, isMinor, line } from '@shootday/core';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
+import LogOut from 'lucide-react-native/icons/log-out';
 import { memo, type ReactNode } from 'react';
-import { Button, Icon, Row, Text, useSheets } from '../kit';
+import { Button, type Colour, type Glyph, Icon, Row, Text, useSheets } from '../kit';
 import { useClock, useMayChange } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { PersonSheet } from './person-sheet';
+
+function lookOf(
+  { checkedInAt, checkedOutAt, absent }: Booking,
+  overdue: number,
+  clock: (moment: string) => string,
+): { icon: Glyph; colour: Colour; state?: string } {
+  if (checkedOutAt) return { icon: LogOut, colour: 'soft', state: `Out ${clock(checkedOutAt)}` };
+  if (checkedInAt) return { icon: CircleCheck, colour: 'green', state: `In ${clock(checkedInAt)}` };
+  if (absent) return { icon: CircleSlash, colour: 'soft', state: 'Absent' };
+  return overdue > 0
+    ? { icon: CircleAlert, colour: 'red', state: `${formatMinutes(overdue)} late` }
+    : { icon: Circle, colour: 'soft' };
+}
 
 export const PersonRow = memo(function PersonRow({
   booking,
@@ -21,8 +36,7 @@ export const PersonRow = memo(function PersonRow({
   const { open } = useSheets();
   const mayChange = useMayChange();
   const { id, personName, checkedInAt, checkInCancelledAt } = booking;
-  const colour = checkedInAt ? 'green' : overdue > 0 ? 'red' : 'soft';
-  const state = checkedInAt ? `In ${clock(checkedInAt)}` : overdue > 0 && `${formatMinutes(overdue)} late`;
+  const { icon, colour, state } = lookOf(booking, overdue, clock);
   const details = (): void => open(<PersonSheet id={id} />);
   return (
     <Row
@@ -33,7 +47,7 @@ export const PersonRow = memo(function PersonRow({
         `Call ${clock(booking.callTime)}`,
         booking.broughtBack && 'Was removed',
       )}
-      leading={<Icon of={checkedInAt ? CircleCheck : overdue > 0 ? CircleAlert : Circle} colour={colour} size={28} />}
+      leading={<Icon of={icon} colour={colour} size={28} />}
       trailing={
         state && (
           <Text kind="smallStrong" colour={colour}>

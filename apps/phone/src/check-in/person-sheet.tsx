@@ -1,5 +1,7 @@
 import { line, phoneLink } from '@shootday/core';
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Clock from 'lucide-react-native/icons/clock';
+import LogOut from 'lucide-react-native/icons/log-out';
 import Phone from 'lucide-react-native/icons/phone';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
@@ -17,7 +19,14 @@ export function PersonSheet({ id }: { id: string }): ReactNode {
   const booking = useFromDay((day) => day.bookings.get(id));
   if (!booking) return <Sheet title="This person was removed from the day." />;
 
-  const { personName, checkedInAt, phone, guardianPhone } = booking;
+  const { personName, checkedInAt, checkedOutAt, absent, phone, guardianPhone } = booking;
+  function timeRow(word: string, field: 'checkedInAt' | 'checkedOutAt', time: string): ReactNode {
+    const save = (corrected: string): Promise<boolean> =>
+      act('booking.correctTimes', { id, set: { [field]: corrected } });
+    const correct = (): void =>
+      open(<TimeSheet title={`Checked ${word.toLowerCase()}`} detail={personName} time={time} onSave={save} />);
+    return <Row icon={Clock} title={`${word} at ${clock(time)}`} detail="Correct the time" onPress={correct} />;
+  }
   return (
     <Sheet
       title={personName}
@@ -34,27 +43,32 @@ export function PersonSheet({ id }: { id: string }): ReactNode {
       )}
       {mayChange && !!checkedInAt && (
         <>
-          <Row
-            icon={Clock}
-            title={`In at ${clock(checkedInAt)}`}
-            detail="Correct the time"
-            onPress={() =>
-              open(
-                <TimeSheet
-                  title="Checked in"
-                  detail={personName}
-                  time={checkedInAt}
-                  onSave={(time) => act('booking.correctTimes', { id, set: { checkedInAt: time } })}
-                />,
-              )
-            }
-          />
+          {timeRow('In', 'checkedInAt', checkedInAt)}
+          {checkedOutAt ? (
+            <>
+              {timeRow('Out', 'checkedOutAt', checkedOutAt)}
+              <Row
+                icon={Undo}
+                title="Still here: undo the check-out"
+                onPress={() => act('booking.correctTimes', { id, set: { checkedOutAt: null } })}
+              />
+            </>
+          ) : (
+            <Row icon={LogOut} title="Check out" onPress={() => act('booking.checkOut', { ids: [id] })} />
+          )}
           <Row
             icon={Undo}
             title="Undo the check-in"
             onPress={() => act('booking.cancelCheckIn', { id, sawCheckedInAt: checkedInAt })}
           />
         </>
+      )}
+      {mayChange && !checkedInAt && (
+        <Row
+          icon={absent ? Undo : CircleSlash}
+          title={absent ? 'Expected after all' : 'Mark as absent'}
+          onPress={() => act('booking.markAbsent', { id, absent: !absent })}
+        />
       )}
     </Sheet>
   );

@@ -5,11 +5,20 @@ import ky from 'ky';
 export type PdfUse = 'view' | 'share';
 
 export async function presentPdf(url: string, title: string, use: PdfUse): Promise<void> {
-  const files = [new File([await ky(url).blob()], fileName(title, 'pdf'), { type: 'application/pdf' })] as const;
+  await presentFile(new Uint8Array(await ky(url).arrayBuffer()), fileName(title, 'pdf'), use);
+}
+
+export async function presentFile(
+  bytes: Uint8Array<ArrayBuffer>,
+  name: string,
+  use: PdfUse,
+  type = 'application/pdf',
+): Promise<void> {
+  const files = [new File([bytes], name, { type })] as const;
   if (use === 'view' || !navigator.canShare?.({ files: [...files] })) return saveFile(files[0]);
   // Safari withdraws the right to share while a slow download runs.
   await navigator
-    .share({ files: [...files], title })
+    .share({ files: [...files], title: name })
     .catch((error: DOMException) => error.name === 'AbortError' || saveFile(files[0]));
 }
 

@@ -1,5 +1,159 @@
-import type { ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { loadDrafts, type SigningDraft } from '@shootday/client';
+import { useClient } from '@shootday/client/react';
+import {
+  isMinor,
+  line,
+  listedReleases,
+  pendingReleases,
+  RELEASE_STATE_LABELS,
+  type Release,
+  type ReleaseState,
+  releaseDetail,
+  releaseName,
+  releaseState,
+  searchable,
+  talentWithoutRelease,
+} from '@shootday/core';
+import Eye from 'lucide-react-native/icons/eye';
+import QrIcon from 'lucide-react-native/icons/qr-code';
+import Signature from 'lucide-react-native/icons/signature';
+import { type ReactNode, useCallback, useState } from 'react';
+import {
+  Across,
+  Button,
+  Empty,
+  List,
+  Row,
+  Screen,
+  SearchField,
+  SectionHeading,
+  type Signal,
+  SPACE,
+  Stack,
+  Tag,
+  useSheets,
+} from '../kit';
+import { useDay, useMayChange, useShootId } from '../shoots/shoot-context';
+import { useOpenedItem } from '../wrap/use-opened-item';
+import { NewReleaseSheet } from './new-release-sheet';
+import { QrSheet } from './qr-sheet';
+import { ReleaseSheet, UnsignedSheet } from './release-sheet';
+import { SomeoneOnCameraSheet } from './someone-on-camera-sheet';
+import { useStartSigning } from './use-start-signing';
+
+const SEARCHED_FROM = 12;
+const STATE_COLOURS: Partial<Record<ReleaseState, Signal>> = {
+  pending: 'amber',
+  files_waiting: 'accent',
+  signed: 'green',
+};
+
+interface Line {
+  key: string;
+  title: string;
+  detail?: string;
+  tag?: ReactNode;
+  /** A heading has none. */
+  onPress?(): unknown;
+}
+
+function useDrafts(): SigningDraft[] {
+  const { store } = useClient();
+  const shootId = useShootId();
+  const [drafts, setDrafts] = useState<SigningDraft[]>([]);
+  useFocusEffect(useCallback(() => void loadDrafts(store).then(setDrafts), [store]));
+  return drafts.filter((draft) => draft.shootId === shootId);
+}
+
+function useSections(): [heading: string, lines: Line[]][] {
+  const day = useDay();
+  const { open } = useSheets();
+  const start = useStartSigning();
+  function lineOf(release: Release): Line {
+    const state = releaseState(release);
+    return {
+      key: release.id,
+      title: releaseName(release),
+      detail: line(releaseDetail(day, release), release.problem),
+      tag: <Tag label={RELEASE_STATE_LABELS[state]} colour={release.problem ? 'red' : STATE_COLOURS[state]} />,
+      onPress: () => open(<ReleaseSheet id={release.id} />),
+    };
+  }
+  const drafts = useDrafts().map((draft) => ({
+    key: `draft ${draft.id}`,
+    title: draft.signerName || 'No name yet',
+    detail: 'Tap to go on',
+    onPress: () => start(draft),
+  }));
+  const talent = talentWithoutRelease(day).map((booking) => ({
+    key: booking.id,
+    title: booking.personName,
+    detail: line(booking.role, isMinor(booking) && 'Minor', !booking.checkedInAt && 'Not in yet'),
+    onPress: () => open(<UnsignedSheet wanted={{ bookingId: booking.id }} />),
+  }));
+  const latestWith = (status: Release['status']): Line[] =>
+    listedReleases(day)
+      .filter((release) => release.status === status)
+      .reverse()
+      .map(lineOf);
+  return [
+    ['Half-finished', drafts],
+    ['Pending', pendingReleases(day).map(lineOf)],
+    ['Talent with no release', talent],
+    ['Signed', latestWith('signed')],
+    ['Void', latestWith('void')],
+  ];
+}
+
+function Controls(): ReactNode {
+  const { open } = useSheets();
+  return (
+    <>
+      <Across>
+        <Button grow={3} icon={Eye} label="Someone on camera" onPress={() => open(<SomeoneOnCameraSheet />)} />
+        <Button grow={2} icon={QrIcon} label="Show QR" onPress={() => open(<QrSheet />)} />
+      </Across>
+      <Button kind="solid" icon={Signature} label="New release" onPress={() => open(<NewReleaseSheet />)} />
+    </>
+  );
+}
 
 export function ReleasesScreen(): ReactNode {
-  return null;
+  const [query, setQuery] = useState('');
+  const sections = useSections();
+  useOpenedItem(ReleaseSheet);
+  const lines = sections.flatMap(([title, all]): Line[] => {
+    const found = searchable(all, (each) => `${each.title} ${each.detail}`)(query);
+    return found.length > 0 ? [{ key: title, title, detail: String(found.length) }, ...found] : [];
+  });
+  return (
+    <Screen footer={useMayChange() && <Controls />}>
+      {(!!query || lines.length > SEARCHED_FROM) && (
+        <Stack style={{ padding: SPACE.s }}>
+          <SearchField label="Search releases" value={query} onChange={setQuery} />
+        </Stack>
+      )}
+      <List
+        data={lines}
+        keyExtractor={({ key }) => key}
+        getItemType={({ onPress }) => (onPress ? 'row' : 'heading')}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item: { title, detail, tag, onPress } }) =>
+          onPress ? (
+            <Row title={title} detail={detail} trailing={tag} onPress={onPress} />
+          ) : (
+            <SectionHeading title={title} aside={detail} />
+          )
+        }
+        ListEmptyComponent={
+          <Empty
+            icon={Signature}
+            title={query ? 'Nobody matches.' : 'No releases yet.'}
+            hint="Anyone on camera can sign on this phone, even with no signal, or on their own by QR code."
+          />
+        }
+      />
+    </Screen>
+  );
 }

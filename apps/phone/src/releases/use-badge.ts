@@ -1,3 +1,6 @@
+import { pendingReleases } from '@shootday/core';
+import { useFromDay } from '../shoots/shoot-context';
+
 export function useReleasesBadge(): number {
-  return 0;
+  return useFromDay((day) => pendingReleases(day).length);
 }

@@ -1,31 +1,61 @@
 import { useIsOneOf } from '@shootday/client/react';
-import { daySummary, headcount, PRODUCERS, sortBy, wrapWarnings } from '@shootday/core';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {
+  budgetOf,
+  count,
+  daySummary,
+  headcount,
+  keyCounts,
+  keyTimes,
+  latestReportsFirst,
+  line,
+  PRODUCERS,
+  reportProgress,
+} from '@shootday/core';
+import FileText from 'lucide-react-native/icons/file-text';
+import Inbox from 'lucide-react-native/icons/inbox';
 import Lock from 'lucide-react-native/icons/lock';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
-import { Button, Callout, Fact, Page, Row, Screen, SectionHeading, TitleBar, useSheets } from '../kit';
-import { useGo } from '../navigation/use-go';
+import { useMoney } from '../budget/use-budget';
+import { Across, Button, Callout, Fact, Page, Row, Screen, SectionHeading, TitleBar, useSheets } from '../kit';
 import { useClock, useDay } from '../shoots/shoot-context';
+import { DayNotes } from '../times/day-notes';
+import { Checklist } from './checklist';
+import { ExportsSheet } from './exports-sheet';
 import { LockSheet } from './lock-sheet';
-import { ReportRow } from './report-row';
+import { ReportSheet } from './report-sheet';
 
-function Checklist(): ReactNode {
-  const go = useGo();
-  const warnings = wrapWarnings(useDay());
+function Locked(): ReactNode {
+  const { length } = useDay().heldActions.where('status', 'held');
   return (
     <>
-      <SectionHeading title="Before you lock" />
-      {warnings.map(({ kind, message, blockId }) => (
+      <Row
+        icon={Lock}
+        title="This day is locked."
+        detail="It can be read, but not changed. A producer can reopen it on the web."
+      />
+      {length > 0 && (
         <Row
-          key={kind}
-          icon={TriangleAlert}
+          icon={Inbox}
           colour="amber"
-          title={message}
-          onPress={blockId ? () => go('Block', { blockId }) : undefined}
+          title={`${count(length, 'change')} arrived after the lock.`}
+          detail="A producer applies or dismisses them on the web."
         />
-      ))}
-      {warnings.length === 0 && <Row icon={CircleCheck} colour="green" title="Nothing is left open." />}
+      )}
+    </>
+  );
+}
+
+function Controls(): ReactNode {
+  const { open } = useSheets();
+  const producer = useIsOneOf(PRODUCERS);
+  return (
+    <>
+      {!producer && <Callout>A producer locks the day and sends the wrap report.</Callout>}
+      <Across>
+        <Button grow={2} icon={FileText} label="Preview" onPress={() => open(<ReportSheet />)} />
+        {producer && <Button grow={3} kind="solid" icon={Lock} label="Lock day" onPress={() => open(<LockSheet />)} />}
+      </Across>
     </>
   );
 }
@@ -33,36 +63,43 @@ function Checklist(): ReactNode {
 export function WrapScreen(): ReactNode {
   const day = useDay();
   const clock = useClock();
+  const money = useMoney();
   const { open } = useSheets();
-  const producer = useIsOneOf(PRODUCERS);
   const locked = day.shoot.status === 'locked';
-  const { firstShot, cameraWrap, shots, takes } = daySummary(day);
+  const summary = daySummary(day);
   const { booked, present } = headcount(day, 0);
-  const lock = producer ? (
-    <Button kind="solid" icon={Lock} label="Lock day" onPress={() => open(<LockSheet />)} />
-  ) : (
-    <Callout>A producer locks the day and sends the wrap report.</Callout>
-  );
+  const facts = [
+    ...keyTimes(summary, clock),
+    ...keyCounts(summary),
+    ['Checked in', `${present} of ${booked}`],
+    ['Releases signed', day.releases.where('status', 'signed').length],
+    ['Budget changes', money.signed(budgetOf(day).total.variance)],
+  ] as const;
   return (
-    <Screen header={<TitleBar title="Wrap" />} footer={!locked && lock}>
+    <Screen
+      header={
+        <TitleBar title="Wrap">
+          <Button kind="quiet" icon={Share} label="Export" onPress={() => open(<ExportsSheet />)} />
+        </TitleBar>
+      }
+      footer={!locked && <Controls />}
+    >
       <Page>
-        {locked ? (
-          <Row icon={Lock} title="This day is locked." detail="It can be read, but not changed." />
-        ) : (
-          <Checklist />
-        )}
-        {sortBy(day.wrapReports.all(), ({ number }) => -number).map((report) => (
-          <ReportRow key={report.id} report={report} />
+        {locked ? <Locked /> : <Checklist />}
+        {latestReportsFirst(day).map((report) => (
+          <Row
+            key={report.id}
+            icon={FileText}
+            title={`Wrap report ${report.number}`}
+            detail={line(`Locked ${clock(report.lockedAt)}`, reportProgress(report))}
+            onPress={report.pdfKey ? () => open(<ReportSheet id={report.id} />) : undefined}
+          />
         ))}
+        <DayNotes />
         <SectionHeading title="The day" />
-        <Fact name="First shot" value={firstShot ? clock(firstShot) : 'Not yet'} />
-        <Fact name={locked ? 'Camera wrap' : 'Latest shot'} value={cameraWrap ? clock(cameraWrap) : 'Not yet'} />
-        <Fact name="Shots done" value={`${shots.done.length} of ${shots.done.length + shots.left.length}`} />
-        <Fact name="Carried over" value={shots.carried.length} />
-        <Fact name="Dropped" value={shots.dropped.length} />
-        <Fact name="Added" value={shots.added.length} />
-        <Fact name="Takes" value={takes} />
-        <Fact name="Checked in" value={`${present} of ${booked}`} />
+        {facts.map(([name, value]) => (
+          <Fact key={name} name={name} value={value === '' ? '–' : value} />
+        ))}
       </Page>
     </Screen>
   );

@@ -1,5 +1,111 @@
-import type { ReactNode } from 'react';
+import { Button, Group, Stack, Text } from '@mantine/core';
+import { confirmedBudget } from '@shootday/client';
+import { useIsOneOf, useLive } from '@shootday/client/react';
+import {
+  type Budget,
+  barShares,
+  formatMoney,
+  line,
+  PAYER_LABELS,
+  PRODUCERS,
+  STARTER_SETS,
+  type StarterSet,
+} from '@shootday/core';
+import type { CSSProperties, ReactNode } from 'react';
+import { useDay } from '../shoots/day-context';
+import { useAct } from '../sync/use-act';
+import { Figures } from '../wrap/figures';
+import { RecordList, Section } from '../wrap/section';
+import { CategoryGrid } from './category-grid';
+import { ChangeList } from './change-list';
+import { RequestButton } from './request-button';
+
+const BAR_PARTS: Record<'within' | 'saved' | 'over', CSSProperties> = {
+  within: { background: 'var(--mantine-primary-color-filled)' },
+  saved: { border: '1px solid var(--mantine-color-green-text)' },
+  over: { background: 'var(--mantine-color-red-text)' },
+};
+
+const colourOf = (variance: number): string | undefined => (variance > 0 ? 'red' : variance < 0 ? 'green' : undefined);
+
+function Categories({ budget: { categories } }: { budget: Budget }): ReactNode {
+  const { currency } = useDay().shoot;
+  const signed = (amount: number): string => (amount === 0 ? '–' : formatMoney(amount, currency, { signed: true }));
+  return (
+    <RecordList
+      rows={categories}
+      empty="This shoot has no budget categories yet."
+      columns={[
+        { head: 'Category', cell: ({ name }) => name },
+        { head: 'Planned', right: true, cell: ({ planned }) => formatMoney(planned, currency) },
+        { head: 'Actual', right: true, cell: ({ actual }) => <b>{formatMoney(actual, currency)}</b> },
+        {
+          head: 'Variance',
+          right: true,
+          cell: ({ variance }) => (
+            <Text inherit c={colourOf(variance)}>
+              {signed(variance)}
+            </Text>
+          ),
+        },
+        { head: 'Pending', right: true, cell: ({ pending }) => signed(pending) },
+        {
+          head: 'Against the plan',
+          width: '30%',
+          cell: (figures) => (
+            <Group gap={2} wrap="nowrap" aria-hidden>
+              {barShares(figures, categories).map(([part, percent]) => (
+                <div key={part} style={{ ...BAR_PARTS[part], height: 10, width: `${percent}%` }} />
+              ))}
+            </Group>
+          ),
+        },
+      ]}
+    />
+  );
+}
 
 export function BudgetView(): ReactNode {
-  return null;
+  const day = useDay();
+  const act = useAct();
+  const budget = confirmedBudget(
+    day,
+    useLive((client) => client.waiting),
+  );
+  const { currency, status } = day.shoot;
+  const { planned, actual, variance, pending } = budget.total;
+  const plans = useIsOneOf(PRODUCERS) && status !== 'locked';
+  const signed = (amount: number): string => formatMoney(amount, currency, { signed: true });
+  const starters = (Object.keys(STARTER_SETS) as StarterSet[]).map((set) => (
+    <Button key={set} size="xs" variant="default" onClick={() => act('budgetCategory.addStarterSet', { set })}>
+      Add the {STARTER_SETS[set].title} set
+    </Button>
+  ));
+  return (
+    <Stack gap="xl" maw={1200}>
+      <Figures
+        of={[
+          ['Planned', formatMoney(planned, currency)],
+          ['Actual', formatMoney(actual, currency)],
+          ['Variance', signed(variance), colourOf(variance)],
+          ['Pending', signed(pending), pending === 0 ? undefined : 'amber'],
+        ]}
+      />
+      <Section
+        title="Changes"
+        about={`Approved, by payer: ${line(...budget.payers.map(({ payer, approved }) => `${PAYER_LABELS[payer]} ${signed(approved)}`))}`}
+        actions={status !== 'locked' && <RequestButton />}
+      >
+        <ChangeList budget={budget} />
+      </Section>
+      <Section title="By category">
+        <Categories budget={budget} />
+      </Section>
+      {plans && (
+        <Section title="Plan" about="Type, paste or import categories and their planned amounts." actions={starters}>
+          <CategoryGrid />
+        </Section>
+      )}
+    </Stack>
+  );
 }

@@ -1,5 +1,46 @@
+import { Tabs } from '@mantine/core';
+import { useIsOneOf } from '@shootday/client/react';
+import { OWNERS } from '@shootday/core';
 import type { ReactNode } from 'react';
+import { useSearchParams } from 'wouter';
+import { DownloadButton } from '../files/download-button';
+import { Page } from '../kit/page';
+import { useLoadedOffice } from '../members/office-context';
+import { PersonalData } from './personal-data';
+import { ReleaseSearch } from './release-search';
+import { TermsEditor } from './terms-editor';
+
+const SEARCH = { name: 'all', title: 'All shoots', View: ReleaseSearch };
+const TERMS = { name: 'terms', title: 'Terms', View: TermsEditor };
+const PERSON = { name: 'person', title: 'A person’s data', View: PersonalData };
 
 export function ReleasesPage(): ReactNode {
-  return null;
+  const [params, setParams] = useSearchParams();
+  const views = useIsOneOf(OWNERS) ? [SEARCH, TERMS, PERSON] : [SEARCH, TERMS];
+  const current = views.find(({ name }) => name === params.get('view')) ?? SEARCH;
+  const unread = useLoadedOffice().releaseTerms.size === 0;
+  return (
+    <Page
+      title="Releases"
+      about={unread ? 'People are signing the starting terms. Have a lawyer read them.' : undefined}
+      actions={
+        <DownloadButton fileName="Shootday seal.cer" from={(api) => api.getBytes('releases/certificate')}>
+          Sealing certificate
+        </DownloadButton>
+      }
+    >
+      <Tabs value={current.name} onChange={(view) => setParams({ view: view ?? '' })}>
+        <Tabs.List>
+          {views.map(({ name, title }) => (
+            <Tabs.Tab key={name} value={name}>
+              {title}
+            </Tabs.Tab>
+          ))}
+        </Tabs.List>
+        <Tabs.Panel value={current.name} pt="md">
+          <current.View />
+        </Tabs.Panel>
+      </Tabs>
+    </Page>
+  );
 }

@@ -1,5 +1,160 @@
-import type { ReactNode } from 'react';
+import { Stack, Text, TextInput } from '@mantine/core';
+import { useClient } from '@shootday/client/react';
+import {
+  count,
+  knownSigner,
+  line,
+  listedReleases,
+  METHOD_LABELS,
+  type Release,
+  releaseDetail,
+  releaseEmail,
+  releaseName,
+  step,
+  talentWithoutRelease,
+} from '@shootday/core';
+import { fileName } from '@shootday/documents';
+import { type ReactNode, useState } from 'react';
+import { DownloadButton } from '../files/download-button';
+import { LocalMailNote } from '../members/local-mail-note';
+import { useClock, useDay } from '../shoots/day-context';
+import { useDispatch } from '../sync/use-act';
+import { DialogButton } from '../wrap/dialog-button';
+import { RecordList, Section, TwoLines } from '../wrap/section';
+import { ContactCell, SignedButtons, StateCell } from './release-cells';
+
+const ABOUT_LINKS = 'A link works for one signature, until a week after the shoot. A minor’s goes to their guardian.';
+
+function MailLinkButton({ wanted }: { wanted: Partial<Release> }): ReactNode {
+  const client = useClient();
+  const dispatch = useDispatch();
+  const [email, setEmail] = useState(wanted.invitedEmail ?? releaseEmail(wanted) ?? '');
+  const title = `Mail a link to ${releaseName(wanted)}`;
+  const send = (): Promise<unknown> =>
+    dispatch('release.invite', { id: wanted.id ?? client.newId(), bookingId: wanted.bookingId, email });
+  return (
+    useDay().shoot.status !== 'locked' && (
+      <DialogButton label="Mail a link" aria-label={title} title={title} confirm="Send the link" onConfirm={send}>
+        <TextInput
+          label="Email"
+          description={ABOUT_LINKS}
+          type="email"
+          data-autofocus
+          value={email}
+          onChange={({ target }) => setEmail(target.value)}
+        />
+        <LocalMailNote />
+      </DialogButton>
+    )
+  );
+}
+
+function UnsignedTalent(): ReactNode {
+  const client = useClient();
+  const day = useDay();
+  const dispatch = useDispatch();
+  const talent = talentWithoutRelease(day).map(({ id, role }) => ({
+    id,
+    role,
+    signer: knownSigner(day, { bookingId: id }),
+  }));
+  const reachable = talent.flatMap(({ id: bookingId, signer }) => {
+    const email = releaseEmail(signer);
+    return email ? { bookingId, email } : [];
+  });
+  const links = count(reachable.length, 'link');
+  const mailAll = (): Promise<unknown> =>
+    dispatch('batch', {
+      summary: `Mail ${links} to sign`,
+      actions: reachable.map((to) => step('release.invite', { ...to, id: client.newId() })),
+    });
+  if (talent.length === 0) return null;
+  return (
+    <Section
+      title="Talent with no release"
+      actions={
+        day.shoot.status !== 'locked' &&
+        reachable.length > 1 && (
+          <DialogButton
+            label="Mail links to all"
+            title={`Mail ${links}?`}
+            confirm={`Send ${links}`}
+            onConfirm={mailAll}
+          >
+            <Text>Everyone here who has an email address gets their own. {ABOUT_LINKS}</Text>
+            <LocalMailNote />
+          </DialogButton>
+        )
+      }
+    >
+      <RecordList
+        rows={talent}
+        columns={[
+          {
+            head: 'Name',
+            width: '30%',
+            cell: ({ signer, role }) => (
+              <TwoLines first={signer.signerName} second={line(role, signer.isMinor && 'Minor')} />
+            ),
+          },
+          { head: 'Contact', cell: ({ signer }) => <ContactCell release={signer} /> },
+          { head: 'Actions', right: true, cell: ({ signer }) => <MailLinkButton wanted={signer} /> },
+        ]}
+      />
+    </Section>
+  );
+}
 
 export function ReleasesView(): ReactNode {
-  return null;
+  const day = useDay();
+  const clock = useClock();
+  const { shoot } = day;
+  const releases = listedReleases(day).reverse();
+  const archive = (
+    <DownloadButton
+      fileName={fileName(`Releases ${shoot.title} ${shoot.date}`, 'zip')}
+      from={(api) => api.getBytes(`shoots/${shoot.id}/releases.zip`)}
+    >
+      Download all as a ZIP
+    </DownloadButton>
+  );
+  return (
+    <Stack gap="xl" maw={1200}>
+      <Section
+        title="Releases"
+        about={`${day.releases.where('status', 'signed').length} signed`}
+        actions={releases.length > 0 && archive}
+      >
+        <RecordList
+          empty="No releases yet. They are signed on set, from the phone app’s Releases tab, or ahead of the day by a mailed link."
+          rows={releases}
+          columns={[
+            {
+              head: 'Name',
+              width: '30%',
+              cell: (release) => <TwoLines first={releaseName(release)} second={releaseDetail(day, release)} />,
+            },
+            { head: 'Contact', cell: (release) => <ContactCell release={release} /> },
+            {
+              head: 'Signed',
+              cell: ({ signedAt, method }) =>
+                signedAt && <TwoLines first={clock(signedAt)} second={METHOD_LABELS[method]} />,
+            },
+            { head: 'Status', cell: (release) => <StateCell release={release} /> },
+            {
+              head: 'Actions',
+              right: true,
+              cell: (release) =>
+                release.status === 'pending' ? (
+                  <MailLinkButton wanted={release} />
+                ) : (
+                  <SignedButtons shoot={shoot} release={release} />
+                ),
+            },
+          ]}
+        />
+      </Section>
+      <UnsignedTalent />
+    </Stack>
+  );
 }

@@ -1,5 +1,114 @@
+import { Anchor, Group, Stack, Text } from '@mantine/core';
+import { performOnServer } from '@shootday/client';
+import { useClient, useIsOneOf, useWrapWarnings } from '@shootday/client/react';
+import { daySummary, keyCounts, keyTimes, latestReportsFirst, PRODUCERS, step, type WrapWarning } from '@shootday/core';
+import { Info, OctagonX, TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { Link } from 'wouter';
+import { useClock, useDay } from '../shoots/day-context';
+import { NotesSection } from '../times/notes-section';
+import { TimesheetSection } from '../times/timesheet-section';
+import { DialogButton } from './dialog-button';
+import { ExportsSection } from './exports-section';
+import { Figures } from './figures';
+import { HeldChanges } from './held-changes';
+import { LockButton } from './lock-button';
+import { CopyButtons, ReportSection } from './report-section';
+import { Section } from './section';
+
+const LOOKS = {
+  blocks: { Shape: OctagonX, colour: 'red' },
+  warns: { Shape: TriangleAlert, colour: 'amber' },
+  reminds: { Shape: Info, colour: 'dimmed' },
+};
+
+function FixLink({ warning: { kind, blockId } }: { warning: WrapWarning }): ReactNode {
+  const shoot = `/shoots/${useDay().shoot.id}`;
+  const view = kind === 'pending_changes' ? 'Budget' : 'Releases';
+  if (kind === 'quiet_phones' || kind === 'held_changes') return null;
+  if (blockId) return <Anchor href={`/app${shoot}/blocks/${blockId}`}>Open the block</Anchor>;
+  if (kind === 'not_checked_in' || kind === 'not_checked_out') return <Anchor href="#times">Go to Times</Anchor>;
+  return (
+    <Anchor component={Link} href={`${shoot}/${view.toLowerCase()}`}>
+      Open {view}
+    </Anchor>
+  );
+}
+
+function Checklist(): ReactNode {
+  const checklist = useWrapWarnings(useDay());
+  const producer = useIsOneOf(PRODUCERS);
+  return (
+    <Section
+      title="Before you lock"
+      about={producer ? undefined : 'A producer locks the day and sends the wrap report.'}
+      actions={producer && <LockButton checklist={checklist} />}
+    >
+      {checklist.map((warning) => {
+        const { Shape, colour } = LOOKS[warning.weight];
+        return (
+          <Group key={warning.kind} gap="xs" c={colour} wrap="nowrap">
+            <Shape size={18} style={{ flex: 'none' }} />
+            <Text>
+              {warning.message} <FixLink warning={warning} />
+            </Text>
+          </Group>
+        );
+      })}
+      {checklist.length === 0 && <Text c="green">Nothing is left open.</Text>}
+      <Group gap="xs" mt="xs">
+        <Text size="sm">Preview:</Text>
+        <CopyButtons />
+      </Group>
+    </Section>
+  );
+}
+
+function Locked(): ReactNode {
+  const client = useClient();
+  const { shoot, wrapReports } = useDay();
+  const reopen = (
+    <DialogButton
+      label="Reopen the day"
+      size="sm"
+      title="Reopen the day?"
+      confirm="Reopen"
+      onConfirm={() => performOnServer(client, step('shoot.reopen', {}, shoot.id))}
+    >
+      <Text>
+        It can then be changed from every device. Report {wrapReports.size} stays as it is, and locking again makes
+        report {wrapReports.size + 1}.
+      </Text>
+    </DialogButton>
+  );
+  return (
+    <Section
+      title="This day is locked."
+      about="It can be read, but not changed."
+      actions={useIsOneOf(PRODUCERS) && reopen}
+    />
+  );
+}
 
 export function WrapView(): ReactNode {
-  return null;
+  const day = useDay();
+  const clock = useClock();
+  const summary = daySummary(day);
+  return (
+    <Stack gap="xl" maw={1100}>
+      {day.shoot.status === 'locked' ? <Locked /> : <Checklist />}
+      <HeldChanges />
+      {latestReportsFirst(day).map((report) => (
+        <ReportSection key={report.id} report={report} />
+      ))}
+      <Section title="The day">
+        <Figures of={[...keyTimes(summary, clock), ...keyCounts(summary)]} />
+      </Section>
+      <ExportsSection />
+      <NotesSection />
+      <div id="times">
+        <TimesheetSection />
+      </div>
+    </Stack>
+  );
 }

@@ -1,3 +1,34 @@
-import type { Subject } from '../services';
+import { budgetMailJob, PRODUCERS } from '@shootday/core';
+import { budgetChangeMail } from '@shootday/documents';
+import { handleJob, type JobHandler } from '../jobs/job-handler';
+import type { Services, Subject } from '../services';
+import { overageRoutes } from './overage-routes';
+import { budgetRoutes } from './routes';
 
-export const budget: Subject = {};
+/** A closed app hears nothing, so producers are told by mail too. */
+function mailPendingChange({ mailer, publicUrl, localMail }: Services): JobHandler {
+  return handleJob(budgetMailJob, {
+    async run({ shootId, changeId, memberId }, ledger) {
+      const office = await ledger.office();
+      const day = await ledger.day(shootId);
+      const change = day.budgetChanges.get(changeId);
+      const producer = office.members.get(memberId);
+      if (change?.status !== 'pending' || !producer || !PRODUCERS.includes(producer.role)) return;
+      if (day.shoot.sample && !localMail) return;
+      await mailer.send({
+        ...budgetChangeMail(office, day, change, publicUrl),
+        to: producer.email,
+        fromName: office.workspace.name,
+        replyTo: office.members.get(change.requestedBy)?.email,
+      });
+    },
+  });
+}
+
+export const budget: Subject = {
+  routes(app, services) {
+    budgetRoutes(app, services);
+    overageRoutes(app, services);
+  },
+  jobs: (services) => [mailPendingChange(services)],
+};

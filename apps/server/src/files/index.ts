@@ -2,6 +2,7 @@ import { EVERYONE, FileRef, Id, MOST_UPLOAD_BYTES, notAllowed, Refusal, STAFF } 
 import contentDisposition from 'content-disposition';
 import { z } from 'zod';
 import { TokenParams } from '../http/params';
+import { resumeReleasesAwaiting } from '../releases/release-files';
 import type { App, Caller, Services, Subject } from '../services';
 import { readableDay } from '../sync/pulls';
 import { imageTypeOf } from './clean-image';
@@ -87,6 +88,7 @@ function transferRoutes(app: App, services: Services): void {
 
       const kept = await keepUpload(services, workspaceId, body);
       if (!kept) await barUpload(services, workspaceId, file);
+      await resumeReleasesAwaiting(services, workspaceId, file);
       if (!kept)
         throw new Refusal('blocked', 'That file is not a whole JPEG, PNG or WebP image, or it has been erased.');
       return reply.code(204).send();

@@ -44,6 +44,16 @@ export async function keepUpload(
   return { ...named, contentType, size: bytes.length };
 }
 
+/** Stores a picture that our own code drew, such as a sample's signature, as a PNG. */
+export async function keepDrawing(
+  services: WithStorage,
+  workspaceId: string,
+  svg: string,
+): Promise<FileRef | undefined> {
+  const { default: sharp } = await import('sharp');
+  return keepUpload(services, workspaceId, await sharp(Buffer.from(svg)).png().toBuffer());
+}
+
 /** An upload for a PDF or a page. Nothing, until it has arrived. */
 export async function imageDataUri(
   { storage }: WithStorage,

@@ -1,8 +1,9 @@
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { MINUTE } from '@shootday/core';
-import type { Paperwork } from '@shootday/documents';
+import { fileName, type Paperwork } from '@shootday/documents';
 import Tinypool from 'tinypool';
+import type { NamedFile } from '../files/send-file';
 
 export const PDF = 'application/pdf';
 
@@ -21,6 +22,10 @@ export class Printer {
 
   async print(paperwork: Paperwork): Promise<Buffer> {
     return Buffer.from(await this.pool.run(paperwork));
+  }
+
+  async printFile(paperwork: Paperwork): Promise<NamedFile> {
+    return { filename: fileName(paperwork.title, 'pdf'), contentType: PDF, content: await this.print(paperwork) };
   }
 
   close(): Promise<void> {

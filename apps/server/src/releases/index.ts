@@ -1,3 +1,15 @@
 import type { Subject } from '../services';
+import { guestRoutes } from './guest-routes';
+import { mailReleaseCopy, mailReleaseLink } from './mail-jobs';
+import { personalDataRoutes } from './personal-data-routes';
+import { releaseRoutes } from './routes';
+import { sealRelease } from './seal-job';
 
-export const releases: Subject = {};
+export const releases: Subject = {
+  routes(app, services) {
+    guestRoutes(app, services);
+    personalDataRoutes(app, services);
+    releaseRoutes(app, services);
+  },
+  jobs: (services) => [sealRelease(services), mailReleaseCopy(services), mailReleaseLink(services)],
+};

@@ -1,8 +1,13 @@
-import { SYSTEM, step, wrapMailJob, wrapReportJob } from '@shootday/core';
+import { type DayExport, type ReportCopy, reportKey, SYSTEM, step, wrapMailJob, wrapReportJob } from '@shootday/core';
 import { fileName, wrapMail, wrapReportPaperwork } from '@shootday/documents';
 import { handleJob, type JobHandler } from '../jobs/job-handler';
 import { PDF } from '../pdf/printer';
 import type { Services } from '../services';
+import { exportDay } from './day-exports';
+
+const SENT_ALONG: Partial<Record<ReportCopy, DayExport[]>> = {
+  editor: ['editor-log.pdf', 'editor-log.csv', 'editor-log.ale'],
+};
 
 export function printWrapReport({ printer, storage }: Services): JobHandler {
   return handleJob(wrapReportJob, {
@@ -10,31 +15,55 @@ export function printWrapReport({ printer, storage }: Services): JobHandler {
       const office = await ledger.office();
       const day = await ledger.day(shootId);
       const report = day.wrapReports.get(reportId);
-      if (!report) return;
-      const pdfKey = `${ledger.workspaceId}/${shootId}/wrap-report-${reportId}.pdf`;
-      await storage.create(pdfKey, await printer.print(wrapReportPaperwork(office, day, report)));
-      await ledger.perform(SYSTEM, step('wrapReport.file', { id: reportId, pdfKey }, shootId));
+      if (!report || report.pdfKey) return;
+      // Every copy is made now, wanted or not: later, the day may have been reopened.
+      async function file(copy: ReportCopy): Promise<string> {
+        const key = `${ledger.workspaceId}/${shootId}/wrap-report-${reportId}-${copy}.pdf`;
+        await storage.create(key, await printer.print(wrapReportPaperwork(office, day, report, copy)));
+        return key;
+      }
+      const [pdfKey, clientPdfKey, editorPdfKey] = await Promise.all([file('full'), file('client'), file('editor')]);
+      await ledger.perform(
+        SYSTEM,
+        step('wrapReport.file', { id: reportId, pdfKey, clientPdfKey, editorPdfKey }, shootId),
+      );
+    },
+    async giveUp({ shootId, reportId }, ledger) {
+      await ledger.perform(SYSTEM, step('wrapReport.fail', { id: reportId }, shootId));
     },
   });
 }
 
-export function mailWrapReport({ mailer, storage }: Services): JobHandler {
+export function mailWrapReport(services: Services): JobHandler {
   return handleJob(wrapMailJob, {
-    async run({ shootId, reportId, to }, ledger) {
+    async run({ shootId, reportId, to, copy }, ledger) {
       const office = await ledger.office();
-      const { shoot, wrapReports } = await ledger.day(shootId);
-      const report = wrapReports.get(reportId);
-      if (!report?.pdfKey || report.sentTo.includes(to)) return;
-      const content = await storage.read(report.pdfKey);
+      const day = await ledger.day(shootId);
+      const report = day.wrapReports.get(reportId);
+      const key = report && reportKey(report, copy);
+      if (!key || !report.deliveries.some((each) => each.to === to && each.copy === copy && each.status === 'waiting'))
+        return;
+      const logs = await Promise.all((SENT_ALONG[copy] ?? []).map((name) => exportDay(services, office, day, name)));
+      const content = await services.storage.read(key);
       if (!content) throw new Error('A wrap report’s PDF is missing from storage.');
-      const mail = wrapMail(office, shoot, report);
-      await mailer.send({
+      const mail = wrapMail(office, day.shoot, report, copy);
+      await services.mailer.send({
         ...mail,
         to,
         fromName: office.workspace.name,
-        attachments: [{ filename: fileName(mail.subject, 'pdf'), contentType: PDF, content }],
+        replyTo: office.members.get(report.lockedBy)?.email,
+        attachments: [{ filename: fileName(mail.subject, 'pdf'), contentType: PDF, content }, ...logs],
       });
-      await ledger.perform(SYSTEM, step('wrapReport.markSent', { id: reportId, to }, shootId));
+      await ledger.perform(
+        SYSTEM,
+        step('wrapReport.noteDelivery', { id: reportId, to, copy, status: 'sent' }, shootId),
+      );
+    },
+    async giveUp({ shootId, reportId, to, copy }, ledger, reason) {
+      await ledger.perform(
+        SYSTEM,
+        step('wrapReport.noteDelivery', { id: reportId, to, copy, status: 'failed', reason }, shootId),
+      );
     },
   });
 }

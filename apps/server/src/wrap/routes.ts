@@ -1,9 +1,28 @@
-import { ActionResult, Id, LockRequest, PRODUCERS, Refusal, STAFF, step } from '@shootday/core';
-import { fileName, wrapReportTitle } from '@shootday/documents';
+import {
+  ActionResult,
+  DAY_EXPORT_NAMES,
+  FRAME_RATES,
+  Id,
+  LockRequest,
+  oneOf,
+  PRODUCERS,
+  Refusal,
+  ReportCopy,
+  reportKey,
+  STAFF,
+  step,
+} from '@shootday/core';
+import { fileName, wrapReportPaperwork, wrapReportTitle } from '@shootday/documents';
+import { z } from 'zod';
+import { sendFile } from '../files/send-file';
 import { SignedUrl, signReadUrl } from '../files/signed-urls';
 import { IdParams } from '../http/params';
+import { lastHeard } from '../members/presence';
 import { PDF } from '../pdf/printer';
 import type { App, Services } from '../services';
+import { exportDay } from './day-exports';
+
+const WhichCopy = z.object({ copy: ReportCopy.default('full') });
 
 export function wrapRoutes(app: App, services: Services): void {
   app.post(
@@ -17,7 +36,25 @@ export function wrapRoutes(app: App, services: Services): void {
         response: { 200: ActionResult },
       },
     },
-    ({ caller, params, body }) => caller.ledger.perform(caller.member, step('shoot.lock', body, params.id)),
+    async ({ caller: { ledger, member }, params, body }) => {
+      const heard = (await lastHeard(services, ledger.workspaceId)).map(({ memberId, lastHeardAt }) => [
+        memberId,
+        lastHeardAt,
+      ]);
+      return ledger.perform(member, step('shoot.lock', { ...body, lastHeard: Object.fromEntries(heard) }, params.id));
+    },
+  );
+
+  app.get(
+    '/shoots/:id/wrap-preview.pdf',
+    {
+      config: { access: STAFF },
+      schema: { summary: 'The wrap report as the day stands', params: IdParams, querystring: WhichCopy },
+    },
+    async ({ caller: { ledger }, params, query }, reply) => {
+      const paperwork = wrapReportPaperwork(await ledger.office(), await ledger.day(params.id), undefined, query.copy);
+      return sendFile(reply, await services.printer.printFile(paperwork));
+    },
   );
 
   app.get(
@@ -27,18 +64,39 @@ export function wrapRoutes(app: App, services: Services): void {
       schema: {
         summary: 'A signed URL for a wrap report’s PDF',
         params: IdParams.extend({ reportId: Id }),
+        querystring: WhichCopy,
         response: { 200: SignedUrl },
       },
     },
-    async ({ caller, params }) => {
+    async ({ caller, params, query: { copy } }) => {
       const day = await caller.ledger.day(params.id);
       const report = day.wrapReports.get(params.reportId);
-      if (!report?.pdfKey) throw new Refusal('not_found', 'That report has no PDF yet.');
+      const key = report && reportKey(report, copy);
+      if (!key) throw new Refusal('not_found', 'That report has no PDF yet.');
       return signReadUrl(services, {
-        key: report.pdfKey,
+        key,
         contentType: PDF,
-        fileName: fileName(wrapReportTitle(day.shoot, report), 'pdf'),
+        fileName: fileName(wrapReportTitle(day.shoot, report, copy), 'pdf'),
       });
     },
+  );
+
+  app.get(
+    '/shoots/:id/exports/:name',
+    {
+      config: { access: STAFF },
+      schema: {
+        summary: 'The editor’s log, the timesheet or the budget, as the day stands',
+        params: IdParams.extend({ name: oneOf(DAY_EXPORT_NAMES) }),
+        querystring: z.object({
+          fps: oneOf(FRAME_RATES).optional().describe('The frame rate that an ALE declares. The default is 24.'),
+        }),
+      },
+    },
+    async ({ caller: { ledger }, params, query }, reply) =>
+      sendFile(
+        reply,
+        await exportDay(services, await ledger.office(), await ledger.day(params.id), params.name, query.fps),
+      ),
   );
 }

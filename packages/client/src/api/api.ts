@@ -57,6 +57,11 @@ export class Api {
     return this.call(path, options, async (response) => new Uint8Array(await response.arrayBuffer()));
   }
 
+  /** Asks a route for a file's signed URL, and reads it. */
+  async getSigned(path: string, searchParams?: Record<string, string | undefined>): Promise<Uint8Array<ArrayBuffer>> {
+    return this.getBytes((await this.get<{ url: string }>(path, searchParams)).url);
+  }
+
   putBytes(path: string, bytes: Uint8Array, contentType: string): Promise<void> {
     const body = bytes as Uint8Array<ArrayBuffer>;
     return this.call(path, {

@@ -41,8 +41,7 @@ export class Downloads {
   }
 
   async fetch({ sha256, contentType }: FileRef, shootId?: string): Promise<string> {
-    const { url } = await this.api.get<{ url: string }>(`uploads/${sha256}`, { shootId });
-    const uri = toDataUri(await this.api.getBytes(url), contentType);
+    const uri = toDataUri(await this.api.getSigned(`uploads/${sha256}`, { shootId }), contentType);
     if (this.erased) return uri;
     await this.store.transact((shelves) =>
       Promise.all([shelves.put(ENTRIES, sha256, { sha256, fetchedAt: this.now() }), shelves.put(CONTENT, sha256, uri)]),

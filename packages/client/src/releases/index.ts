@@ -1,1 +1,2 @@
-export {};
+export * from './signing-draft';
+export * from './signing-drafts';

@@ -1,9 +1,17 @@
-import type { ArgsOf } from '@shootday/core';
+import { type ActionResult, type LockRequest, Refusal, type Step, toIso } from '@shootday/core';
 import type { Client } from '../client';
 
 /** Locks on the server alone, after all that this device did has arrived there. */
-export async function lockDay(client: Client, shootId: string, request: ArgsOf<'shoot.lock'>): Promise<void> {
+export async function lockDay(client: Client, shootId: string, request: LockRequest): Promise<void> {
   await client.flush();
-  await client.api.post(`shoots/${shootId}/lock`, request);
+  await client.api.post(`shoots/${shootId}/lock`, request).finally(() => client.refresh());
+}
+
+/** Runs an action on the server and waits for its answer, for what must never be shown as done before it is. */
+export async function performOnServer(client: Client, step: Step): Promise<void> {
+  await client.flush();
+  const actions = [{ ...step, id: client.newId(), at: toIso(client.now()) }];
+  const [result] = (await client.api.post<{ results: ActionResult[] }>('actions', { actions })).results;
   await client.refresh();
+  if (result?.status !== 'applied') throw new Refusal(result?.code ?? 'invalid', result?.message ?? '');
 }

@@ -9,7 +9,7 @@ export type BudgetCategory = z.infer<typeof BudgetCategory>;
 
 export const STARTER_SETS = {
   simple: {
-    title: 'Simple',
+    title: 'simple',
     names: ['Crew', 'Talent', 'Equipment', 'Locations', 'Art', 'Catering', 'Transport', 'Other'],
   },
   aicp: {

@@ -7,7 +7,7 @@ import { Id, ShortText } from '../records/fields';
 import type { Day } from '../records/scopes';
 import { agreementLabel, ClientAnswer, overageWords } from './agreement';
 import { alreadyDecided, type BudgetChange, BudgetChangeFields, budgetMailJob, Decision } from './change';
-import { correctionOf, isOverage } from './totals';
+import { catchAllCategory, correctionOf, isOverage } from './totals';
 
 function signedAmount({ shoot }: Day, { amount }: Pick<BudgetChange, 'amount'>): string {
   return formatMoney(amount, shoot.currency, { signed: true, short: true });
@@ -25,6 +25,9 @@ export const requestBudgetChange = defineAction({
   describe: (day, change) => `Request ${about(day, change)}`,
   apply(day, { payer = 'production', ...fields }, { actor, at, office, notify, enqueue }) {
     const shootId = day.shoot.id;
+    const catchAll = catchAllCategory(day);
+    if (fields.categoryId === catchAll.id && !day.budgetCategories.getEvenRemoved(catchAll.id))
+      day.budgetCategories.add(catchAll);
     const category = day.budgetCategories.bringBack(fields.categoryId);
     const change = day.budgetChanges.add({
       ...fields,
@@ -58,6 +61,8 @@ export const withdrawBudgetChange = defineAction({
     if (day.clientAgreements.get(id))
       throw new Refusal('blocked', 'The client has answered it, so a producer must decide it.');
     day.budgetChanges.remove(id);
+    // Its id is spent, so the draft that it came from must not return.
+    if (day.delays.get(id)) day.delays.update(id, { notCharged: true });
   },
 });
 

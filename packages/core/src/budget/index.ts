@@ -1,4 +1,6 @@
 export * from './agreement';
 export * from './category';
 export * from './change';
+export * from './overage-drafts';
 export * from './totals';
+export * from './typed-change';

@@ -1,3 +1,4 @@
+import { deriveId } from '../records/ids';
 import { groupBy, sortBy, sum } from '../records/lists';
 import type { Day } from '../records/scopes';
 import type { BudgetCategory } from './category';
@@ -72,4 +73,27 @@ export function correctionOf(day: Day, { id }: BudgetChange): BudgetChange | und
 /** The client pays for it, and it has been neither rejected nor reversed. */
 export function isOverage(day: Day, change: BudgetChange): boolean {
   return change.payer === 'client' && change.status !== 'rejected' && !correctionOf(day, change);
+}
+
+/** A bar's parts, as percentages of the largest figure in `scale`. */
+export function barShares(
+  { planned, actual, variance }: BudgetFigures,
+  scale: readonly BudgetFigures[],
+): [part: 'within' | 'saved' | 'over', percent: number][] {
+  const largest = Math.max(1, ...scale.flatMap((figures) => [figures.planned, figures.actual]));
+  const parts = [
+    ['within', Math.min(planned, actual)],
+    ['saved', Math.min(planned, -variance)],
+    ['over', Math.min(actual, variance)],
+  ] as const;
+  return parts.filter(([, amount]) => amount > 0).map(([part, amount]) => [part, (100 * amount) / largest]);
+}
+
+/** The category that a request makes for itself on a shoot with no budget, so that an AD can always ask. */
+export function catchAllCategory({ shoot }: Day): BudgetCategory {
+  return { id: deriveId(shoot.id, 'catch-all category'), name: 'Other', planned: 0, order: 0 };
+}
+
+export function categoryChoices(day: Day): BudgetCategory[] {
+  return day.budgetCategories.size > 0 ? orderedCategories(day) : [catchAllCategory(day)];
 }

@@ -1,2 +1,3 @@
 export * from './data-uri';
 export * from './file-ref';
+export * from './read-png';

@@ -1,1 +1,2 @@
-export {};
+export { releases } from './release';
+export { releaseTerms } from './terms';

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { defineCollection } from '../records/collection';
-import { Id, Instant, oneOf, recordFields, ShortText, wholeNumber } from '../records/fields';
+import { Id, Instant, Money, oneOf, recordFields, ShortText, wholeNumber } from '../records/fields';
+import { orBlank, TypedMinutes } from '../records/typed';
+import { formatMinutes } from '../time';
 
 export const DelayReason = oneOf([
   'camera',
@@ -35,11 +37,30 @@ export const DelayFields = z.object({
   note: ShortText.optional(),
   blockId: Id.optional(),
   shotId: Id.optional(),
+  /** What it is likely to cost. */
+  estimate: Money.optional(),
+});
+
+export const TypedDelay = z.object({
+  minutes: TypedMinutes.pipe(DelayFields.shape.minutes),
+  reason: DelayReason,
+  note: orBlank(ShortText),
 });
 
 /** Why time was lost. It explains the day, and moves nothing: an extension does that. */
-export const Delay = DelayFields.extend({ ...recordFields, at: Instant, notedBy: Id });
+export const Delay = DelayFields.extend({
+  ...recordFields,
+  at: Instant,
+  notedBy: Id,
+  /** Its draft of a charge to the client was discarded. */
+  notCharged: z.literal(true).optional(),
+});
 export type Delay = z.infer<typeof Delay>;
+
+/** "Weather, 20 min". */
+export function delayTitle({ reason, minutes }: Pick<Delay, 'reason' | 'minutes'>): string {
+  return `${DELAY_REASON_LABELS[reason]}, ${formatMinutes(minutes)}`;
+}
 
 export const delays = defineCollection({
   scope: 'shoot',

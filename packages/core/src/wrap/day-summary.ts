@@ -1,21 +1,56 @@
+import { sum } from '../records/lists';
 import type { Day } from '../records/scopes';
+import type { Block } from '../schedule/block';
 import { orderedShots, workBlocks } from '../schedule/running-order';
 import { isUnfinished, type Shot } from '../schedule/shot';
+import { generalCall } from '../shoots/day-time';
+import { stillOnSite } from '../times/timesheet';
 
+/** The figures of a daily production report. A time that nobody recorded is left out, never guessed. */
 export interface DaySummary {
+  call?: string;
   firstShot?: string;
+  lunchStart?: string;
+  lunchEnd?: string;
+  firstShotAfterLunch?: string;
   cameraWrap?: string;
+  lastOut?: string;
   shots: Record<'done' | 'carried' | 'dropped' | 'added' | 'left', Shot[]>;
   takes: number;
+  delayMinutes: number;
 }
+
+export function recordedEnd({ actualStart, actualEnd, endInferred }: Block): string | undefined {
+  return actualStart && !endInferred ? actualEnd : undefined;
+}
+
+/** When the camera ran for a shot: its takes, or for a crew that logs none, the shot's own clock. */
+function cameraTimes(day: Day, { id, firstStartedAt, doneAt }: Shot): { start?: string; end?: string }[] {
+  const takes = day.takes.where('shotId', id);
+  return takes.length > 0
+    ? takes.map(({ rolledAt, cutAt }) => ({ start: rolledAt, end: cutAt ?? rolledAt }))
+    : [{ start: firstStartedAt ?? doneAt, end: doneAt }];
+}
+
+const inOrder = (times: (string | undefined)[]): string[] => times.filter((time) => time !== undefined).sort();
 
 export function daySummary(day: Day): DaySummary {
   const shots = orderedShots(day);
-  const starts = shots.map((shot) => shot.firstStartedAt ?? shot.doneAt);
-  const ends = [...shots.map((shot) => shot.doneAt), ...day.takes.all().map((take) => take.cutAt)];
+  const runs = shots.flatMap((shot) => cameraTimes(day, shot));
+  const starts = inOrder(runs.map(({ start }) => start));
+  const lunch = workBlocks(day).find(({ type, actualStart }) => type === 'lunch' && actualStart);
+  const lunchStart = lunch?.actualStart;
   return {
-    firstShot: starts.filter(Boolean).sort()[0],
-    cameraWrap: workBlocks(day).pop()?.actualEnd ?? ends.filter(Boolean).sort().pop(),
+    call: generalCall(day),
+    firstShot: starts[0],
+    lunchStart,
+    lunchEnd: lunch && recordedEnd(lunch),
+    firstShotAfterLunch: lunchStart && starts.find((start) => start > lunchStart),
+    cameraWrap: inOrder(runs.map(({ end }) => end)).pop(),
+    lastOut:
+      stillOnSite(day).length > 0
+        ? undefined
+        : inOrder(day.bookings.all().map(({ checkedOutAt }) => checkedOutAt)).pop(),
     shots: {
       done: shots.filter(({ status }) => status === 'done'),
       carried: shots.filter(({ status }) => status === 'carried_over'),
@@ -24,5 +59,30 @@ export function daySummary(day: Day): DaySummary {
       left: shots.filter(isUnfinished),
     },
     takes: day.takes.size,
+    delayMinutes: sum(day.delays.all(), ({ minutes }) => minutes),
   };
+}
+
+/** The six times that head a report, as `clock` writes them. */
+export function keyTimes(summary: DaySummary, clock: (moment: string) => string): [label: string, time: string][] {
+  const show = (...times: (string | undefined)[]): string => inOrder(times).map(clock).join('–');
+  return [
+    ['Call', show(summary.call)],
+    ['First shot', show(summary.firstShot)],
+    ['Lunch', show(summary.lunchStart, summary.lunchEnd)],
+    ['First shot after lunch', show(summary.firstShotAfterLunch)],
+    ['Camera wrap', show(summary.cameraWrap)],
+    ['Last out', show(summary.lastOut)],
+  ];
+}
+
+export function keyCounts({ shots, takes }: DaySummary): [label: string, count: number][] {
+  return [
+    ['Shots done', shots.done.length],
+    ['Not shot', shots.left.length],
+    ['Carried over', shots.carried.length],
+    ['Dropped', shots.dropped.length],
+    ['Added on set', shots.added.length],
+    ['Takes', takes],
+  ];
 }

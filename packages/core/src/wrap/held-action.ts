@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Envelope } from '../actions/envelope';
 import { ACTOR_ROLES } from '../members/roles';
 import { defineCollection } from '../records/collection';
 import { Id, Instant, Order, oneOf, recordFields } from '../records/fields';
@@ -15,5 +16,9 @@ export const HeldAction = z.object({
   status: oneOf(['held', 'applied', 'dismissed']),
 });
 export type HeldAction = z.infer<typeof HeldAction>;
+
+export function heldEnvelope({ actionJson }: HeldAction): Envelope {
+  return JSON.parse(actionJson);
+}
 
 export const heldActions = defineCollection({ scope: 'shoot', noun: 'held change', schema: HeldAction });

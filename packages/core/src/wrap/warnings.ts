@@ -1,35 +1,117 @@
-import type { Day } from '../records/scopes';
+import { maySee } from '../members/access';
+import type { Day, Office } from '../records/scopes';
+import { releaseName } from '../releases/release';
+import { pendingReleases, releaseState, talentWithoutRelease, unsignedInApprovedTake } from '../releases/standing';
 import { orderedShots } from '../schedule/running-order';
 import { isUnfinished } from '../schedule/shot';
+import { generalCall } from '../shoots/day-time';
 import { openTake } from '../takes/slate';
 import { count } from '../text';
+import { DAY, formatMinutes, minutesBetween, toMs } from '../time';
+import { stillOnSite } from '../times/timesheet';
+
+const QUIET_MINUTES = 15;
+const MOST_NAMED = 6;
+
+/** What each kind does to the lock: it blocks it, must be overridden on the record, or only reminds. */
+const WEIGHTS = {
+  pending_changes: 'blocks',
+  open_take: 'warns',
+  unsigned: 'warns',
+  must_get_left: 'warns',
+  quiet_phones: 'warns',
+  held_changes: 'warns',
+  files_waiting: 'reminds',
+  talent_without_release: 'reminds',
+  not_checked_out: 'reminds',
+  not_checked_in: 'reminds',
+} as const;
 
 export interface WrapWarning {
-  kind: 'open_take' | 'must_get_left';
+  kind: keyof typeof WEIGHTS;
+  weight: (typeof WEIGHTS)[keyof typeof WEIGHTS];
   message: string;
-  /** Where it is put right. */
+  /** The block where it is put right. */
   blockId?: string;
 }
 
-export function wrapWarnings(day: Day): WrapWarning[] {
+/** Who is asking, and when each member's device was last heard from. */
+export interface Heard {
+  office: Office;
+  actorId: string;
+  now: number;
+  lastHeard: ReadonlyMap<string, string>;
+}
+
+function named(names: readonly string[]): string {
+  const more = names.length - MOST_NAMED;
+  return names.slice(0, MOST_NAMED).join(', ') + (more > 0 ? ` and ${more} more` : '');
+}
+
+/** Members whose device had this day and has since gone silent, so may hold changes. */
+function quietMembers(day: Day, { office, actorId, now, lastHeard }: Heard): string[] {
+  const eve = toMs(generalCall(day) ?? day.shoot.wrapTime) - DAY;
+  return office.members.all().flatMap((member) => {
+    const heardAt = lastHeard.get(member.id);
+    if (!heardAt || toMs(heardAt) < eve || member.id === actorId || !maySee(member, office, day)) return [];
+    const silence = minutesBetween(heardAt, now);
+    return silence > QUIET_MINUTES ? `${member.name} (${formatMinutes(silence)})` : [];
+  });
+}
+
+export function wrapWarnings(day: Day, heard?: Heard): WrapWarning[] {
   const warnings: WrapWarning[] = [];
+  const add = (kind: WrapWarning['kind'], { length }: readonly unknown[], message: string, blockId?: string): void => {
+    if (length > 0) warnings.push({ kind, weight: WEIGHTS[kind], message, blockId });
+  };
+  const people = ({ length }: readonly unknown[]): string => count(length, 'person is', 'people are');
+  const shots = orderedShots(day);
+
+  const pending = day.budgetChanges.where('status', 'pending');
+  add('pending_changes', pending, `${count(pending.length, 'pending budget change')} must be decided first.`);
+
   const take = openTake(day);
-  if (take) {
-    const shot = day.shots.get(take.shotId);
-    warnings.push({
-      kind: 'open_take',
-      message: `Take ${take.number} of ${shot?.label} is still rolling.`,
-      blockId: shot?.blockId,
-    });
-  }
-  const owed = orderedShots(day).filter((shot) => shot.mustGet && isUnfinished(shot));
-  if (owed.length > 0) {
-    const labels = owed
-      .slice(0, 8)
-      .map(({ label }) => label)
-      .join(', ');
-    const message = `${count(owed.length, 'must-get shot')} left: ${labels}${owed.length > 8 ? ' and more' : ''}.`;
-    warnings.push({ kind: 'must_get_left', message, blockId: owed[0]?.blockId });
-  }
+  const rolling = day.shots.get(take?.shotId);
+  add('open_take', take ? [take] : [], `Take ${take?.number} of ${rolling?.label} is still rolling.`, rolling?.blockId);
+
+  const unsigned = [
+    ...new Set([
+      ...pendingReleases(day).map(releaseName),
+      ...shots.flatMap(({ id }) => unsignedInApprovedTake(day, id)),
+    ]),
+  ];
+  add('unsigned', unsigned, `On camera without a signed release: ${named(unsigned)}.`);
+
+  const owed = shots.filter((shot) => shot.mustGet && isUnfinished(shot));
+  add(
+    'must_get_left',
+    owed,
+    `${count(owed.length, 'must-get shot')} left: ${named(owed.map(({ label }) => label))}.`,
+    owed[0]?.blockId,
+  );
+
+  const quiet = heard ? quietMembers(day, heard) : [];
+  add('quiet_phones', quiet, `Not heard from lately, and may hold changes: ${named(quiet)}.`);
+
+  const held = day.heldActions.where('status', 'held');
+  add('held_changes', held, `${count(held.length, 'held change')} to apply or dismiss in the planner.`);
+
+  const awaited = day.releases.all().filter((release) => releaseState(release) === 'files_waiting');
+  add(
+    'files_waiting',
+    awaited,
+    `${count(awaited.length, 'signed release has', 'signed releases have')} files waiting on a phone.`,
+  );
+
+  const talent = talentWithoutRelease(day).flatMap(({ checkedInAt, personName }) =>
+    checkedInAt && !unsigned.includes(personName) ? personName : [],
+  );
+  add('talent_without_release', talent, `Talent with no release: ${named(talent)}.`);
+
+  const present = stillOnSite(day);
+  add('not_checked_out', present, `${people(present)} not checked out, and will have no hours.`);
+
+  const expected = day.bookings.all().filter(({ checkedInAt, absent }) => !checkedInAt && !absent);
+  add('not_checked_in', expected, `${people(expected)} neither checked in nor marked absent.`);
   return warnings;
 }

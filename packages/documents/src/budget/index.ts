@@ -1,1 +1,2 @@
-export {};
+export * from './change-mail';
+export * from './overage';

@@ -29,6 +29,11 @@ export function multiline(text: string): Html {
   return new Html(markupOf(text).replace(/\r?\n/g, '<br>'));
 }
 
+/** Typed text in which a blank line starts a paragraph. */
+export function paragraphs(text: string): Html[] {
+  return text.split(/\n\s*\n/).map((paragraph) => html`<p>${multiline(paragraph)}</p>`);
+}
+
 export function htmlDocument({
   title,
   css,

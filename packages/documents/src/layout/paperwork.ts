@@ -1,4 +1,4 @@
-import { clockIn, type Moment, type Shoot, type Workspace } from '@shootday/core';
+import { clockIn, dateIn, formatDate, type Moment, type Shoot, type Workspace } from '@shootday/core';
 import { type Content, Html, html, htmlDocument } from './html';
 
 /** A printed document, ready for the server's PDF engine, a browser or expo-print. */
@@ -24,13 +24,17 @@ const PAPER_CSS = `
 .sheet .right { text-align: right; }
 .sheet .together { break-inside: avoid; }
 .sheet .masthead { display: flex; justify-content: space-between; align-items: flex-end; gap: 16px; border-bottom: 2px solid #000; padding-bottom: 6px; margin-bottom: 8px; }
-.sheet .masthead .right { flex-shrink: 0; }
+.sheet .masthead .right { flex-shrink: 0; max-width: 45%; }
 .sheet .label { font-size: 8px; font-weight: 700; text-transform: uppercase; letter-spacing: 0.5px; }
 .sheet .figure { font-size: 14px; font-weight: 700; }
 `;
 
 export function paperwork(workspace: Workspace, title: string, body: Content, css = ''): Paperwork {
   return { title, paper: workspace.paper, css: PAPER_CSS + css, body: html`<div class="sheet">${body}</div>`.markup };
+}
+
+export function masthead(company: Content, title: Content, kind: Content, detail: Content): Html {
+  return html`<div class="masthead"><div><p class="label">${company}</p><h1>${title}</h1></div><div class="right"><p class="figure">${kind}</p><p>${detail}</p></div></div>`;
 }
 
 /** The whole page, for a browser or expo-print. */
@@ -54,4 +58,10 @@ export function fileName(title: string, extension: string): string {
 /** Set time, in the workspace's 12- or 24-hour habit. Blank where there is no time. */
 export function paperClock(workspace: Workspace, shoot: Shoot): (moment: Moment | undefined) => string {
   return (moment) => (moment === undefined ? '' : clockIn(moment, shoot.timeZone, workspace.twelveHour));
+}
+
+/** Set time with its date, for what may have happened on another day. */
+export function paperMoment(workspace: Workspace, shoot: Shoot): (moment: Moment | undefined) => string {
+  const clock = paperClock(workspace, shoot);
+  return (moment) => (moment === undefined ? '' : `${formatDate(dateIn(moment, shoot.timeZone))}, ${clock(moment)}`);
 }

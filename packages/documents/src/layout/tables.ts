@@ -47,3 +47,12 @@ export function figures(boxes: readonly (readonly [label: string, figure: Conten
   );
   return html`<table><tbody><tr>${cells}</tr></tbody></table>`;
 }
+
+/** Labels with their values beside them. One without a value is left out. */
+export function factTable(facts: readonly (readonly [label: string, value: Content])[]): Html {
+  const rows = facts.map(
+    ([label, value]) =>
+      !!value && html`<tr><th style="width:26%">${label}</th><td style="width:74%">${value}</td></tr>`,
+  );
+  return html`<table><tbody>${rows}</tbody></table>`;
+}

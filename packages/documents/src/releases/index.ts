@@ -1,1 +1,3 @@
-export {};
+export * from './release-mails';
+export * from './release-paperwork';
+export * from './signing-page';

@@ -1,2 +1,3 @@
+export * from './editor-log';
 export * from './wrap-mail';
 export * from './wrap-report';

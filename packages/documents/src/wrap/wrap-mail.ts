@@ -1,10 +1,17 @@
-import { formatDate, memberName, type Office, type Shoot, type WrapReport } from '@shootday/core';
+import { formatDate, memberName, type Office, type ReportCopy, type Shoot, type WrapReport } from '@shootday/core';
 import { type MailContent, mail, paperClock } from '../layout';
 import { wrapReportTitle } from './wrap-report';
 
-export function wrapMail(office: Office, shoot: Shoot, report: WrapReport): MailContent {
-  return mail(wrapReportTitle(shoot, report), `That’s a wrap on ${shoot.title}`, [
-    'The day is locked, and its report is attached.',
+const ATTACHED: Record<ReportCopy, string> = {
+  full: 'The day is locked, and its report is attached.',
+  client: 'The day’s times and shots are attached, with any changes that you pay for.',
+  editor: 'The day’s times and shots are attached, with the log of takes as PDF, CSV and ALE.',
+};
+
+export function wrapMail(office: Office, shoot: Shoot, report: WrapReport, copy: ReportCopy): MailContent {
+  return mail(wrapReportTitle(shoot, report, copy), `That’s a wrap on ${shoot.title}`, [
+    ATTACHED[copy],
+    report.number > 1 && `It replaces report ${report.number - 1}: the day was reopened and corrected.`,
     {
       facts: [
         ['Date', formatDate(shoot.date, 'long')],

@@ -1,62 +1,100 @@
 import {
-  approvedTake,
-  blockTitle,
   type Day,
   dayLabel,
   daySummary,
   formatDate,
-  generalCall,
+  keyCounts,
+  keyTimes,
   line,
   memberName,
   type Office,
-  orderedBookings,
-  orderedShots,
-  SHOT_STATUS_LABELS,
+  REPORT_COPY_LABELS,
+  type ReportCopy,
   type Shoot,
-  takesOf,
   type WrapReport,
-  workBlocks,
 } from '@shootday/core';
-import { figures, html, isolate, type Paperwork, paperClock, paperwork, tableSection } from '../layout';
+import { coverageSection } from '../coverage/report-section';
+import { deadlinesSection } from '../deadlines/report-section';
+import {
+  type Content,
+  figures,
+  html,
+  isolate,
+  masthead,
+  type Paperwork,
+  paperClock,
+  paperMoment,
+  paperwork,
+  tableSection,
+} from '../layout';
+import { budgetSections, clientChangesSection } from './budget-sections';
+import { delaysSection, incidentsSection, shotsSection } from './day-sections';
+import { peopleSections, releasesSection } from './people-sections';
+import { CHART_CSS, planAgainstActual } from './plan-against-actual';
+import type { ReportContext } from './report-context';
 
-export function wrapReportTitle(shoot: Shoot, { number }: WrapReport): string {
-  return `Wrap report${number > 1 ? ` ${number}` : ''}: ${shoot.title}, ${formatDate(shoot.date)}`;
+const CSS = `${CHART_CSS}
+.sheet .aside { margin-top: 3px; font-size: 8px; }
+.sheet .sum { margin-top: 3px; }
+.sheet .counts { margin-top: 6px; }
+.sheet td .label { font-size: 7.5px; letter-spacing: 0.2px; }
+`;
+
+/** Without a report, it is the preview of a day that is not locked. */
+function reportName(report: WrapReport | undefined): string {
+  return `Wrap report${report ? (report.number > 1 ? ` ${report.number}` : '') : ' preview'}`;
 }
 
-export function wrapReportPaperwork(office: Office, day: Day, report: WrapReport): Paperwork {
+export function wrapReportTitle(shoot: Shoot, report: WrapReport | undefined, copy: ReportCopy = 'full'): string {
+  const whose = copy === 'full' ? '' : ` (${REPORT_COPY_LABELS[copy].toLowerCase()})`;
+  return `${reportName(report)}${whose}: ${shoot.title}, ${formatDate(shoot.date)}`;
+}
+
+function provenance({ office, day: { shoot } }: ReportContext, report: WrapReport | undefined): string {
+  const zone = `Times are set time (${shoot.timeZone}).`;
+  if (!report) return `A preview: the day may still change. ${zone}`;
+  const replaces =
+    report.number > 1 ? ` The day was reopened after report ${report.number - 1}, and this one replaces it.` : '';
+  return `Locked ${paperMoment(office.workspace, shoot)(report.lockedAt)} by ${isolate(memberName(office, report.lockedBy))}.${replaces} ${zone}`;
+}
+
+/** All that stays inside the production. */
+function ownSections(context: ReportContext, report: WrapReport | undefined): Content {
+  const { office, day } = context;
+  return [
+    coverageSection(office, day),
+    delaysSection(context),
+    incidentsSection(context),
+    deadlinesSection(office, day),
+    tableSection('Warnings overridden at the lock', report?.overrides ?? [], [
+      { head: 'Warning', width: 1, cell: (warning) => warning },
+    ]),
+    budgetSections(context),
+    releasesSection(context, report?.lockedAt),
+    peopleSections(context),
+  ];
+}
+
+/** The daily production report. */
+export function wrapReportPaperwork(
+  office: Office,
+  day: Day,
+  report: WrapReport | undefined,
+  copy: ReportCopy = 'full',
+): Paperwork {
+  const { workspace } = office;
   const { shoot } = day;
-  const clock = paperClock(office.workspace, shoot);
+  const context = { office, day, clock: paperClock(workspace, shoot) };
   const summary = daySummary(day);
-  return paperwork(office.workspace, wrapReportTitle(shoot, report), [
-    html`<div class="masthead"><div><p class="label">${office.workspace.name}</p><h1>${shoot.title}</h1></div><div class="right"><p class="figure">Wrap report ${report.number}</p><p>${line(formatDate(shoot.date, 'long'), dayLabel(shoot))}</p></div></div>`,
-    figures([
-      ['Call', clock(generalCall(day))],
-      ['First shot', clock(summary.firstShot)],
-      ['Camera wrap', clock(summary.cameraWrap)],
-      ['Planned wrap', clock(shoot.wrapTime)],
-      ['Shots done', `${summary.shots.done.length} of ${day.shots.size}`],
-      ['Takes', summary.takes],
-    ]),
-    tableSection('Schedule', workBlocks(day), [
-      { head: 'Block', width: 4, cell: blockTitle },
-      { head: 'Planned', width: 1, cell: (block) => clock(block.originalStart ?? block.plannedStart) },
-      { head: 'Started', width: 1, cell: (block) => clock(block.actualStart) },
-      { head: 'Ended', width: 1, cell: (block) => !block.endInferred && clock(block.actualEnd) },
-    ]),
-    tableSection('Shots', orderedShots(day), [
-      { head: 'Shot', width: 1, cell: (shot) => shot.label },
-      { head: 'Description', width: 3, optional: true, cell: (shot) => shot.description },
-      { head: 'Status', width: 1, cell: (shot) => SHOT_STATUS_LABELS[shot.status] },
-      { head: 'Takes', width: 1, cell: (shot) => takesOf(day, shot.id).length },
-      { head: 'Approved take', width: 1, cell: (shot) => approvedTake(day, shot.id)?.number },
-    ]),
-    tableSection('People', orderedBookings(day), [
-      { head: 'Name', width: 3, cell: (booking) => isolate(booking.personName) },
-      { head: 'Role', width: 3, cell: (booking) => booking.role },
-      { head: 'Call', width: 1, cell: (booking) => clock(booking.callTime) },
-      { head: 'In', width: 1, cell: (booking) => clock(booking.checkedInAt) },
-    ]),
-    tableSection('Warnings overridden', report.overrides, [{ head: 'Warning', width: 1, cell: (warning) => warning }]),
-    html`<h2>Locked</h2><p>${clock(report.lockedAt)} by ${isolate(memberName(office, report.lockedBy))}. Times are set time (${shoot.timeZone}).</p>`,
-  ]);
+  const kind = line(workspace.name, 'Daily production report', copy !== 'full' && REPORT_COPY_LABELS[copy]);
+  const body = [
+    masthead(kind, shoot.title, reportName(report), line(formatDate(shoot.date, 'long'), dayLabel(shoot))),
+    figures(keyTimes(summary, context.clock)),
+    html`<div class="counts">${figures(keyCounts(summary))}</div><p class="aside">${provenance(context, report)}</p>`,
+    planAgainstActual(context),
+    shotsSection(context),
+    copy === 'client' && clientChangesSection(context),
+    copy === 'full' && ownSections(context, report),
+  ];
+  return paperwork(workspace, wrapReportTitle(shoot, report, copy), body, CSS);
 }

@@ -1,1 +1,2 @@
-export {};
+export * from './editor-log';
+export * from './spreadsheets';

@@ -1,0 +1,170 @@
+import { useClient, useOffice } from '@shootday/client/react';
+import {
+  agreementLabel,
+  type BudgetChange,
+  categoryName,
+  correctionOf,
+  type Decision,
+  isOverage,
+  line,
+  memberName,
+  PAYER_LABELS,
+  PRODUCERS,
+} from '@shootday/core';
+import { fileName, overageTitle } from '@shootday/documents';
+import FileText from 'lucide-react-native/icons/file-text';
+import QrIcon from 'lucide-react-native/icons/qr-code';
+import Undo from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { LinkCode } from '../files/link-code';
+import { StoredImage } from '../files/stored-image';
+import { Across, Button, Row, Sheet, Stack, Text, useSheets } from '../kit';
+import { presentFile } from '../platform/pdf';
+import { useClock, useDay, useMayChange } from '../shoots/shoot-context';
+import { useAttempt } from '../sync/take-back';
+import { useAct } from '../sync/use-act';
+import { useBudget, useMoney } from './use-budget';
+
+function ClientLinkSheet({ change }: { change: BudgetChange }): ReactNode {
+  const { api } = useClient();
+  return (
+    <Sheet title="Ask the client" detail={`${useMoney().signed(change.amount)}: ${change.reason}`}>
+      <Stack padded>
+        <LinkCode ask={() => api.get(`budget-changes/${change.id}/client-link`)} />
+        <Text kind="small" colour="soft" align="center">
+          They see only this item, type their name, and agree or decline.
+        </Text>
+      </Stack>
+    </Sheet>
+  );
+}
+
+function ReverseSheet({ change: { id, status, amount, reason } }: { change: BudgetChange }): ReactNode {
+  const act = useAct();
+  const correction = useMoney().signed(status === 'approved' ? -amount : amount);
+  return (
+    <Sheet
+      title="Reverse the decision?"
+      detail={reason}
+      footer={<Button kind="solid" label={`Add ${correction}`} onPress={() => act('budgetChange.reverse', { id })} />}
+    >
+      <Stack padded>
+        <Text>The decision stays on record, and a linked change of {correction} puts it right.</Text>
+      </Stack>
+    </Sheet>
+  );
+}
+
+function ChangeActions({ change }: { change: BudgetChange }): ReactNode {
+  const client = useClient();
+  const day = useDay();
+  const act = useAct();
+  const attempt = useAttempt();
+  const { open } = useSheets();
+  const producer = useMayChange(PRODUCERS);
+  const mine = useMayChange() && change.requestedBy === client.actor.id;
+  const { id, status } = change;
+  const answered = day.clientAgreements.get(id);
+  const sharePdf = async (): Promise<void> =>
+    presentFile(
+      await client.api.getBytes(`budget-changes/${id}/overage.pdf`),
+      fileName(overageTitle(day.shoot, change), 'pdf'),
+      'share',
+    );
+  return (
+    <>
+      {producer && isOverage(day, change) && !answered && (
+        <Row
+          icon={QrIcon}
+          title="Ask the client to agree"
+          detail="By QR code or link"
+          onPress={() => open(<AwaitingClient change={change} />)}
+        />
+      )}
+      {change.payer === 'client' && (
+        <Row icon={FileText} title="Share the overage PDF" onPress={() => attempt(sharePdf)} />
+      )}
+      {mine && status === 'pending' && !answered && (
+        <Row icon={Undo} title="Withdraw the request" onPress={() => act('budgetChange.withdraw', { id })} />
+      )}
+      {producer && status !== 'pending' && !correctionOf(day, change) && (
+        <Row icon={Undo} title="Reverse the decision" onPress={() => open(<ReverseSheet change={change} />)} />
+      )}
+    </>
+  );
+}
+
+/** The code gives way to the answer when that arrives. */
+function AwaitingClient({ change }: { change: BudgetChange }): ReactNode {
+  return useDay().clientAgreements.get(change.id) ? (
+    <ChangeSheet id={change.id} />
+  ) : (
+    <ClientLinkSheet change={change} />
+  );
+}
+
+/** With `confirming`, it asks for the second tap that money needs. */
+export function ChangeSheet({ id, confirming }: { id: string; confirming?: Decision }): ReactNode {
+  const day = useDay();
+  const office = useOffice();
+  const act = useAct();
+  const clock = useClock();
+  const money = useMoney();
+  const { changes, categories, waiting } = useBudget();
+  const producer = useMayChange(PRODUCERS);
+  const change = changes.find((each) => each.id === id);
+  if (!change || !office) return <Sheet title="This request was withdrawn." />;
+
+  const { status, decidedAt, receipt } = change;
+  const amount = money.signed(change.amount);
+  const actual = categories.find((category) => category.id === change.categoryId)?.actual ?? 0;
+  const agreement = day.clientAgreements.get(id);
+  const deciding = waiting.get(id) === 'decision';
+  const decide = (decision: Decision): Promise<boolean> => act('budgetChange.decide', { id, decision });
+  const buttons = (
+    <Across>
+      {confirming !== 'approved' && (
+        <Button
+          grow
+          kind={confirming && 'solid'}
+          colour="red"
+          label={`Reject ${amount}`}
+          onPress={() => decide('rejected')}
+        />
+      )}
+      {confirming !== 'rejected' && (
+        <Button grow kind="solid" label={`Approve ${amount}`} onPress={() => decide('approved')} />
+      )}
+    </Across>
+  );
+  return (
+    <Sheet
+      title={`${amount} to ${categoryName(day, change)}`}
+      footer={producer && status === 'pending' && !deciding && buttons}
+    >
+      <Row title="Reason">
+        <Text>{change.reason}</Text>
+      </Row>
+      <Row
+        title={`${PAYER_LABELS[change.payer]} pays`}
+        detail={line(change.payerNote, agreement && `${agreementLabel(agreement)}, ${clock(agreement.answeredAt)}`)}
+      />
+      <Row
+        title={
+          decidedAt
+            ? `${status === 'approved' ? 'Approved' : 'Rejected'} by ${memberName(office, change.decidedBy)}, ${clock(decidedAt)}`
+            : deciding
+              ? 'Your decision is waiting to be sent'
+              : `If approved: ${money.plain(actual)} becomes ${money.plain(actual + change.amount)}`
+        }
+        detail={`Asked by ${memberName(office, change.requestedBy)}, ${clock(change.requestedAt)}`}
+      />
+      {!confirming && !deciding && <ChangeActions change={change} />}
+      {!!receipt && (
+        <Stack padded>
+          <StoredImage file={receipt} label="The receipt" style={{ width: '100%', aspectRatio: 1 }} />
+        </Stack>
+      )}
+    </Sheet>
+  );
+}

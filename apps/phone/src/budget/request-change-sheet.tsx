@@ -1,0 +1,91 @@
+import { useClient } from '@shootday/client/react';
+import {
+  bytesOfDataUri,
+  type ChangeDraft,
+  categoryChoices,
+  DIRECTION_LABELS,
+  PAYER_LABELS,
+  plainAmount,
+  type TypedChange,
+  typedChange,
+} from '@shootday/core';
+import { type ReactNode, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { PhotoField } from '../files/photo-field';
+import { Button, Choice, type Form, FormField, Sheet, Stack, Text, useSchemaForm } from '../kit';
+import { LocalMailNote } from '../members/local-mail-note';
+import { useDay } from '../shoots/shoot-context';
+import { useAttempt } from '../sync/take-back';
+import { useAct } from '../sync/use-act';
+
+interface FormChoiceProps<Checked> {
+  form: Form<TypedChange, Checked>;
+  name: 'direction' | 'categoryId' | 'payer';
+  label: string;
+  options: Record<string, string>;
+}
+
+function FormChoice<Checked>({ form, name, label, options }: FormChoiceProps<Checked>): ReactNode {
+  const { field, fieldState } = useController({ control: form.control, name });
+  return (
+    <Stack gap="xs">
+      {name !== 'direction' && (
+        <Text kind="smallStrong" colour={fieldState.error ? 'red' : 'soft'} role={fieldState.error && 'alert'}>
+          {fieldState.error ? `${label} is required.` : label}
+        </Text>
+      )}
+      <Choice label={label} value={field.value} onChange={field.onChange} options={options} />
+    </Stack>
+  );
+}
+
+export function RequestChangeSheet({ draft = {} }: { draft?: ChangeDraft }): ReactNode {
+  const client = useClient();
+  const day = useDay();
+  const act = useAct();
+  const attempt = useAttempt();
+  const { currency } = day.shoot;
+  const categories = categoryChoices(day);
+  const [photo, setPhoto] = useState<string>();
+  const form = useSchemaForm(typedChange(currency), {
+    direction: 'cost',
+    amount: draft.amount ? plainAmount(draft.amount, currency) : '',
+    categoryId: categories.length === 1 ? categories[0]?.id : '',
+    reason: draft.reason ?? '',
+    payer: draft.payer ?? 'production',
+    payerNote: '',
+  });
+  const request = form.handleSubmit((fields) =>
+    attempt(async () => {
+      const receipt = photo ? await client.files.add(bytesOfDataUri(photo), 'image/jpeg') : undefined;
+      await act('budgetChange.request', { ...fields, receipt, id: draft.id ?? client.newId() });
+    }),
+  );
+  return (
+    <Sheet
+      title="Request a change"
+      footer={<Button kind="solid" label="Send the request" busy={form.formState.isSubmitting} onPress={request} />}
+    >
+      <Stack padded gap="m">
+        <FormChoice form={form} name="direction" label="Direction" options={DIRECTION_LABELS} />
+        <FormField form={form} name="amount" label={`Amount in ${currency}`} inputMode="decimal" />
+        <FormField form={form} name="reason" label="Reason" />
+        <FormChoice
+          form={form}
+          name="categoryId"
+          label="Category"
+          options={Object.fromEntries(categories.map(({ id, name }) => [id, name]))}
+        />
+        <FormChoice form={form} name="payer" label="Who pays" options={PAYER_LABELS} />
+        <FormField
+          form={form}
+          name="payerNote"
+          label="Note on the payer"
+          placeholder="Optional. The client never sees it."
+        />
+        <PhotoField label="Add a receipt (optional)" photo={photo} onChange={setPhoto} />
+        <LocalMailNote />
+      </Stack>
+    </Sheet>
+  );
+}

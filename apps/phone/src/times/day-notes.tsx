@@ -1,0 +1,46 @@
+import { delayTitle, INCIDENT_KIND_LABELS, line, sortBy } from '@shootday/core';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import type { ReactNode } from 'react';
+import { Across, Button, Row, SectionHeading, SPACE, useSheets } from '../kit';
+import { useClock, useDay, useMayChange } from '../shoots/shoot-context';
+import { DelaySheet } from './delay-sheet';
+import { IncidentSheet } from './incident-sheet';
+
+export function DayNotes(): ReactNode {
+  const { delays, incidents } = useDay();
+  const clock = useClock();
+  const { open } = useSheets();
+  const mayChange = useMayChange();
+  const opens = (sheet: ReactNode): (() => void) | undefined => (mayChange ? () => open(sheet) : undefined);
+  if (!mayChange && delays.size + incidents.size === 0) return null;
+  return (
+    <>
+      <SectionHeading title="Delays and incidents" />
+      {sortBy(delays.all(), ({ at }) => at).map((delay) => (
+        <Row
+          key={delay.id}
+          icon={Hourglass}
+          title={delayTitle(delay)}
+          detail={line(clock(delay.at), delay.note)}
+          onPress={opens(<DelaySheet delay={delay} />)}
+        />
+      ))}
+      {sortBy(incidents.all(), ({ at }) => at).map((incident) => (
+        <Row
+          key={incident.id}
+          icon={NotebookPen}
+          title={INCIDENT_KIND_LABELS[incident.kind]}
+          detail={line(clock(incident.at), incident.note)}
+          onPress={opens(<IncidentSheet incident={incident} />)}
+        />
+      ))}
+      {mayChange && (
+        <Across style={{ padding: SPACE.s }}>
+          <Button grow label="Note a delay" onPress={() => open(<DelaySheet />)} />
+          <Button grow label="Note an incident" onPress={() => open(<IncidentSheet />)} />
+        </Across>
+      )}
+    </>
+  );
+}

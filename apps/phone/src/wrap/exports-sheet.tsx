@@ -1,0 +1,33 @@
+import { useClient } from '@shootday/client/react';
+import { DAY_EXPORT_NAMES, DAY_EXPORTS, type DayExport, exportFormat } from '@shootday/core';
+import { exportFileName } from '@shootday/documents';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { Row, Sheet, Tag } from '../kit';
+import { presentFile } from '../platform/pdf';
+import { useFromDay } from '../shoots/shoot-context';
+import { useAttempt } from '../sync/take-back';
+
+export function ExportsSheet(): ReactNode {
+  const client = useClient();
+  const shoot = useFromDay((day) => day.shoot);
+  const attempt = useAttempt();
+  async function share(name: DayExport): Promise<void> {
+    await client.flush();
+    const bytes = await client.api.getBytes(`shoots/${shoot.id}/exports/${name}`);
+    await presentFile(bytes, exportFileName(shoot, name), 'share', exportFormat(name).contentType);
+  }
+  return (
+    <Sheet title="Export">
+      {DAY_EXPORT_NAMES.map((name) => (
+        <Row
+          key={name}
+          icon={Share}
+          title={DAY_EXPORTS[name]}
+          trailing={<Tag label={exportFormat(name).extension} />}
+          onPress={() => attempt(() => share(name))}
+        />
+      ))}
+    </Sheet>
+  );
+}

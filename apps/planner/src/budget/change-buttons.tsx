@@ -1,0 +1,99 @@
+import { Center, Group, Loader, Text, TextInput } from '@mantine/core';
+import { useClient, useIsOneOf } from '@shootday/client/react';
+import { type BudgetChange, correctionOf, type Decision, formatMoney, isOverage, PRODUCERS } from '@shootday/core';
+import { fileName, overageTitle } from '@shootday/documents';
+import type { ReactNode } from 'react';
+import { DownloadButton } from '../files/download-button';
+import { StoredImage } from '../files/stored-image';
+import { Problem } from '../kit/problem';
+import { QrCode } from '../kit/qr-code';
+import { useAnswer } from '../releases/use-answer';
+import { useDay } from '../shoots/day-context';
+import { useDispatch } from '../sync/use-act';
+import { DialogButton } from '../wrap/dialog-button';
+
+function ClientLink({ id }: { id: string }): ReactNode {
+  const { answer, error } = useAnswer<{ url: string }>(`budget-changes/${id}/client-link`);
+  if (!answer) return error ? <Problem>{error}</Problem> : <Loader mx="auto" />;
+  return (
+    <>
+      <Center>
+        <QrCode url={answer.url} />
+      </Center>
+      <TextInput
+        label="Link"
+        description="They see only this item, type their name, and agree or decline."
+        readOnly
+        value={answer.url}
+        onFocus={({ target }) => target.select()}
+      />
+    </>
+  );
+}
+
+export function ChangeButtons({ change }: { change: BudgetChange }): ReactNode {
+  const day = useDay();
+  const dispatch = useDispatch();
+  const { id, reason, status, receipt } = change;
+  const open = day.shoot.status !== 'locked';
+  const producer = useIsOneOf(PRODUCERS) && open;
+  const mine = useClient().actor.id === change.requestedBy && open;
+  const answered = day.clientAgreements.get(id);
+  const signed = (amount: number): string => formatMoney(amount, day.shoot.currency, { signed: true });
+  const asking = (label: string): { label: string; 'aria-label': string; title: string; confirm: string } => ({
+    label,
+    'aria-label': `${label}: ${reason}`,
+    title: `${label} this change?`,
+    confirm: `${label} ${signed(change.amount)}`,
+  });
+  const decide = (decision: Decision): Promise<unknown> => dispatch('budgetChange.decide', { id, decision });
+  return (
+    <Group gap={6} justify="end" wrap="nowrap">
+      {receipt && (
+        <DialogButton label="Receipt" title={reason}>
+          <StoredImage file={receipt} label="The receipt" style={{ width: '100%', minHeight: 200 }} />
+        </DialogButton>
+      )}
+      {change.payer === 'client' && (
+        <DownloadButton
+          fileName={fileName(overageTitle(day.shoot, change), 'pdf')}
+          from={(api) => api.getBytes(`budget-changes/${id}/overage.pdf`)}
+        >
+          Overage
+        </DownloadButton>
+      )}
+      {producer && isOverage(day, change) && !answered && (
+        <DialogButton label="Ask the client" title="Ask the client to agree">
+          <ClientLink id={id} />
+        </DialogButton>
+      )}
+      {!producer && mine && status === 'pending' && !answered && (
+        <DialogButton {...asking('Withdraw')} onConfirm={() => dispatch('budgetChange.withdraw', { id })}>
+          <Text>{reason}</Text>
+        </DialogButton>
+      )}
+      {producer && status === 'pending' && (
+        <>
+          <DialogButton {...asking('Reject')} color="red" onConfirm={() => decide('rejected')}>
+            <Text>{reason}</Text>
+          </DialogButton>
+          <DialogButton {...asking('Approve')} variant="filled" onConfirm={() => decide('approved')}>
+            <Text>{reason}</Text>
+          </DialogButton>
+        </>
+      )}
+      {producer && status !== 'pending' && !correctionOf(day, change) && (
+        <DialogButton
+          {...asking('Reverse')}
+          confirm="Reverse the decision"
+          onConfirm={() => dispatch('budgetChange.reverse', { id })}
+        >
+          <Text>
+            The decision stays on record, and a linked change of{' '}
+            {signed(status === 'approved' ? -change.amount : change.amount)} puts it right.
+          </Text>
+        </DialogButton>
+      )}
+    </Group>
+  );
+}

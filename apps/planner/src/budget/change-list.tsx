@@ -1,0 +1,74 @@
+import { Badge } from '@mantine/core';
+import type { ConfirmedBudget } from '@shootday/client';
+import {
+  agreementLabel,
+  type BudgetChange,
+  categoryName,
+  correctionOf,
+  fieldLabel,
+  formatMoney,
+  line,
+  memberName,
+  PAYER_LABELS,
+  sortBy,
+} from '@shootday/core';
+import type { ReactNode } from 'react';
+import { useLoadedOffice } from '../members/office-context';
+import { useClock, useDay } from '../shoots/day-context';
+import { RecordList, TwoLines } from '../wrap/section';
+import { ChangeButtons } from './change-buttons';
+
+const STATUS_COLOURS: Record<BudgetChange['status'], string> = {
+  pending: 'amber',
+  approved: 'green',
+  rejected: 'gray',
+};
+
+/** The queue first, then the approved, then the rejected. */
+export function ChangeList({ budget: { changes, waiting } }: { budget: ConfirmedBudget }): ReactNode {
+  const day = useDay();
+  const office = useLoadedOffice();
+  const clock = useClock();
+  const history = (change: BudgetChange): string =>
+    line(
+      categoryName(day, change),
+      `Asked by ${memberName(office, change.requestedBy)}, ${clock(change.requestedAt)}`,
+      change.decidedAt &&
+        `${fieldLabel(change.status)} by ${memberName(office, change.decidedBy)}, ${clock(change.decidedAt)}`,
+      correctionOf(day, change) && 'Reversed',
+    );
+  function payer({ id, payer: who, payerNote }: BudgetChange): ReactNode {
+    const agreement = day.clientAgreements.get(id);
+    return <TwoLines first={PAYER_LABELS[who]} second={line(payerNote, agreement && agreementLabel(agreement))} />;
+  }
+  return (
+    <RecordList
+      empty="No changes have been requested."
+      rows={sortBy(changes, ({ status }) => Object.keys(STATUS_COLOURS).indexOf(status))}
+      columns={[
+        {
+          head: 'Status',
+          width: 110,
+          cell: ({ id, status }) => (
+            <Badge variant="light" radius="sm" color={STATUS_COLOURS[status]} miw="max-content">
+              {waiting.has(id) ? 'Waiting' : fieldLabel(status)}
+            </Badge>
+          ),
+        },
+        {
+          head: 'Amount',
+          width: 100,
+          right: true,
+          cell: ({ amount }) => <b>{formatMoney(amount, day.shoot.currency, { signed: true })}</b>,
+        },
+        { head: 'Reason', cell: (change) => <TwoLines first={change.reason} second={history(change)} /> },
+        { head: 'Who pays', width: 170, cell: payer },
+        {
+          head: 'Actions',
+          right: true,
+          cell: (change) => waiting.get(change.id) !== 'decision' && <ChangeButtons change={change} />,
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { Group, NativeSelect, SegmentedControl, TextInput } from '@mantine/core';
+import { useClient } from '@shootday/client/react';
+import { categoryChoices, DIRECTION_LABELS, type FileRef, PAYER_LABELS, PAYERS, typedChange } from '@shootday/core';
+import { type ReactNode, useState } from 'react';
+import { ImageField } from '../files/image-field';
+import { useSchemaForm } from '../kit/form';
+import { LocalMailNote } from '../members/local-mail-note';
+import { useDay } from '../shoots/day-context';
+import { useDispatch } from '../sync/use-act';
+import { DialogButton } from '../wrap/dialog-button';
+
+export function RequestButton(): ReactNode {
+  const client = useClient();
+  const day = useDay();
+  const dispatch = useDispatch();
+  const { currency } = day.shoot;
+  const [receipt, setReceipt] = useState<FileRef>();
+  const form = useSchemaForm(typedChange(currency), {
+    direction: 'cost',
+    amount: '',
+    categoryId: '',
+    reason: '',
+    payer: 'production',
+    payerNote: '',
+  });
+  async function request(): Promise<boolean> {
+    if (form.validate().hasErrors) return false;
+    await dispatch('budgetChange.request', { ...form.getTransformedValues(), receipt, id: client.newId() });
+    form.reset();
+    setReceipt(undefined);
+    return true;
+  }
+  return (
+    <DialogButton label="Request a change" title="Request a change" confirm="Send the request" onConfirm={request}>
+      <SegmentedControl
+        aria-label="Direction"
+        data={Object.entries(DIRECTION_LABELS).map(([value, label]) => ({ value, label }))}
+        {...form.getInputProps('direction', { withError: false })}
+      />
+      <TextInput label={`Amount in ${currency}`} inputMode="decimal" data-autofocus {...form.getInputProps('amount')} />
+      <TextInput label="Reason" {...form.getInputProps('reason')} />
+      <Group grow align="start">
+        <NativeSelect
+          label="Category"
+          data={[
+            { value: '', label: 'Choose' },
+            ...categoryChoices(day).map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+          {...form.getInputProps('categoryId')}
+        />
+        <NativeSelect
+          label="Who pays"
+          data={PAYERS.map((value) => ({ value, label: PAYER_LABELS[value] }))}
+          {...form.getInputProps('payer')}
+        />
+      </Group>
+      <TextInput
+        label="Note on the payer"
+        description="The client never sees it."
+        {...form.getInputProps('payerNote')}
+      />
+      <ImageField label="Receipt" file={receipt} onChange={setReceipt} />
+      <LocalMailNote />
+    </DialogButton>
+  );
+}

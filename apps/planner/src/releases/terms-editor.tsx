@@ -1,0 +1,47 @@
+import { Alert, Button, Stack, Text } from '@mantine/core';
+import { useIsOneOf } from '@shootday/client/react';
+import { PRODUCERS, STARTING_TERMS, TERMS_FIELDS, TERMS_KINDS, TERMS_TITLES, termsTemplate } from '@shootday/core';
+import type { ReactNode } from 'react';
+import { SavedInput } from '../kit/saved-input';
+import { useLoadedOffice } from '../members/office-context';
+import { useAct, useDispatch } from '../sync/use-act';
+
+export function TermsEditor(): ReactNode {
+  const office = useLoadedOffice();
+  const act = useAct();
+  const dispatch = useDispatch();
+  const editable = useIsOneOf(PRODUCERS);
+  return (
+    <Stack maw={800} gap="lg">
+      <Alert role="note" color="amber" title="Have a lawyer read these before you rely on them">
+        The starting texts are plain examples, not legal advice. The law on likeness, minors and personal data differs
+        from place to place.
+      </Alert>
+      <Text size="sm" c="dimmed">
+        {TERMS_FIELDS.join(', ')} are filled in from the shoot. A signed release keeps the words that were signed,
+        whatever you change here.
+      </Text>
+      {TERMS_KINDS.map((kind) => (
+        <div key={kind}>
+          <SavedInput
+            multiline
+            label={TERMS_TITLES[kind]}
+            disabled={!editable}
+            value={termsTemplate(office, kind)}
+            onSave={(text) => dispatch('releaseTerms.set', { kind, text })}
+          />
+          {editable && termsTemplate(office, kind) !== STARTING_TERMS[kind] && (
+            <Button
+              variant="subtle"
+              size="xs"
+              mt={4}
+              onClick={() => act('releaseTerms.set', { kind, text: STARTING_TERMS[kind] })}
+            >
+              Go back to the starting text
+            </Button>
+          )}
+        </div>
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,106 @@
+import { Button, NativeSelect, Textarea, TextInput } from '@mantine/core';
+import { useClient } from '@shootday/client/react';
+import {
+  DELAY_REASON_LABELS,
+  delayTitle,
+  INCIDENT_KIND_LABELS,
+  IncidentFields,
+  memberName,
+  sortBy,
+  TypedDelay,
+} from '@shootday/core';
+import type { ReactNode } from 'react';
+import { useSchemaForm } from '../kit/form';
+import { useLoadedOffice } from '../members/office-context';
+import { useClock, useDay } from '../shoots/day-context';
+import { useAct, useDispatch } from '../sync/use-act';
+import { DialogButton } from '../wrap/dialog-button';
+import { RecordList, Section, TwoLines } from '../wrap/section';
+
+const optionsOf = (labels: Record<string, string>): { value: string; label: string }[] =>
+  Object.entries(labels).map(([value, label]) => ({ value, label }));
+
+function NoteButtons(): ReactNode {
+  const client = useClient();
+  const dispatch = useDispatch();
+  const delay = useSchemaForm(TypedDelay, { minutes: '', reason: 'other', note: '' });
+  const incident = useSchemaForm(IncidentFields, { kind: 'other', note: '' });
+  return (
+    <>
+      <DialogButton
+        label="Note a delay"
+        title="Note a delay"
+        confirm="Save the delay"
+        onConfirm={() =>
+          !delay.validate().hasErrors &&
+          dispatch('delay.add', { ...delay.getTransformedValues(), id: client.newId() }).then(delay.reset)
+        }
+      >
+        <TextInput label="Minutes lost" data-autofocus {...delay.getInputProps('minutes')} />
+        <NativeSelect label="Reason" data={optionsOf(DELAY_REASON_LABELS)} {...delay.getInputProps('reason')} />
+        <TextInput label="Note" {...delay.getInputProps('note')} />
+      </DialogButton>
+      <DialogButton
+        label="Note an incident"
+        title="Note an incident"
+        confirm="Save the note"
+        onConfirm={() =>
+          !incident.validate().hasErrors &&
+          dispatch('incident.add', { ...incident.getTransformedValues(), id: client.newId() }).then(incident.reset)
+        }
+      >
+        <NativeSelect label="Kind" data={optionsOf(INCIDENT_KIND_LABELS)} {...incident.getInputProps('kind')} />
+        <Textarea label="What happened" autosize minRows={3} data-autofocus {...incident.getInputProps('note')} />
+      </DialogButton>
+    </>
+  );
+}
+
+export function NotesSection(): ReactNode {
+  const { shoot, delays, incidents } = useDay();
+  const office = useLoadedOffice();
+  const clock = useClock();
+  const act = useAct();
+  const open = shoot.status !== 'locked';
+  const notes = [
+    ...delays
+      .all()
+      .map((delay) => ({ ...delay, title: `Delay: ${delayTitle(delay)}`, removal: 'delay.remove' as const })),
+    ...incidents.all().map((incident) => ({
+      ...incident,
+      title: `Incident: ${INCIDENT_KIND_LABELS[incident.kind]}`,
+      removal: 'incident.remove' as const,
+    })),
+  ];
+  return (
+    <Section title="Delays and incidents" actions={open && <NoteButtons />}>
+      <RecordList
+        empty="None were noted."
+        rows={sortBy(notes, ({ at }) => at)}
+        columns={[
+          { head: 'Note', cell: ({ title, note }) => <TwoLines first={title} second={note} /> },
+          {
+            head: 'Noted',
+            right: true,
+            cell: ({ id, at, notedBy, title, removal }) => (
+              <>
+                {clock(at)} by {memberName(office, notedBy)}
+                {open && (
+                  <Button
+                    size="xs"
+                    ml="sm"
+                    variant="subtle"
+                    aria-label={`Remove ${title}`}
+                    onClick={() => act(removal, { id })}
+                  >
+                    Remove
+                  </Button>
+                )}
+              </>
+            ),
+          },
+        ]}
+      />
+    </Section>
+  );
+}

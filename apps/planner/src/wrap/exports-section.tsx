@@ -1,0 +1,37 @@
+import { Group, NativeSelect } from '@mantine/core';
+import { DAY_EXPORT_NAMES, DAY_EXPORTS, exportFormat, FRAME_RATES, USUAL_FRAME_RATE } from '@shootday/core';
+import { exportFileName } from '@shootday/documents';
+import { type ReactNode, useState } from 'react';
+import { DownloadButton } from '../files/download-button';
+import { useDay } from '../shoots/day-context';
+import { Section } from './section';
+
+export function ExportsSection(): ReactNode {
+  const { shoot } = useDay();
+  const [fps, setFps] = useState<string>(USUAL_FRAME_RATE);
+  return (
+    <Section title="Exports" about="Times in the editor’s log are the phone’s, not camera timecode.">
+      <Group gap="xs">
+        {DAY_EXPORT_NAMES.map((name) => (
+          <Group key={name} gap={2} wrap="nowrap">
+            <DownloadButton
+              fileName={exportFileName(shoot, name)}
+              from={(api) => api.getBytes(`shoots/${shoot.id}/exports/${name}?fps=${fps}`)}
+            >
+              {DAY_EXPORTS[name]} {exportFormat(name).extension.toUpperCase()}
+            </DownloadButton>
+            {name === 'editor-log.ale' && (
+              <NativeSelect
+                size="xs"
+                aria-label="The ALE’s frame rate"
+                data={FRAME_RATES.map((value) => ({ value, label: `${value} fps` }))}
+                value={fps}
+                onChange={({ target }) => setFps(target.value)}
+              />
+            )}
+          </Group>
+        ))}
+      </Group>
+    </Section>
+  );
+}

@@ -1,0 +1,96 @@
+import { Button, Group } from '@mantine/core';
+import { performOnServer } from '@shootday/client';
+import { useClient, useIsOneOf, useTask } from '@shootday/client/react';
+import {
+  fieldLabel,
+  type HeldAction,
+  heldEnvelope,
+  memberName,
+  messageOf,
+  PRODUCERS,
+  sortBy,
+  step,
+} from '@shootday/core';
+import type { ReactNode } from 'react';
+import { Problem } from '../kit/problem';
+import { useLoadedOffice } from '../members/office-context';
+import { useClock, useDay } from '../shoots/day-context';
+import { RecordList, Section } from './section';
+
+export function HeldChanges(): ReactNode {
+  const client = useClient();
+  const office = useLoadedOffice();
+  const { shoot, heldActions } = useDay();
+  const clock = useClock();
+  const producer = useIsOneOf(PRODUCERS);
+  const { busy, error, run } = useTask();
+  const all = sortBy(heldActions.all(), ({ order }) => order);
+  const open = all.filter(({ status }) => status === 'held');
+  const locked = shoot.status === 'locked';
+  if (all.length === 0) return null;
+
+  function settle(type: 'heldAction.apply' | 'heldAction.dismiss', items: HeldAction[]): Promise<void> {
+    return run(async () => {
+      for (const { id, summary } of items)
+        await performOnServer(client, step(type, { id }, shoot.id)).catch((failure) => {
+          throw new Error(`${summary}: ${messageOf(failure)}`);
+        });
+    });
+  }
+  const buttons = (held: HeldAction): ReactNode => (
+    <Group gap="xs" justify="end" wrap="nowrap">
+      <Button
+        size="xs"
+        variant="default"
+        aria-label={`Dismiss: ${held.summary}`}
+        disabled={busy}
+        onClick={() => settle('heldAction.dismiss', [held])}
+      >
+        Dismiss
+      </Button>
+      <Button
+        size="xs"
+        aria-label={`Apply: ${held.summary}`}
+        disabled={locked || busy}
+        onClick={() => settle('heldAction.apply', [held])}
+      >
+        Apply
+      </Button>
+    </Group>
+  );
+  return (
+    <Section
+      title="Arrived after the lock"
+      about={`In the order they arrived. ${locked && open.length > 0 ? 'Reopen the day to apply them.' : 'Each keeps its own author and time.'}`}
+      actions={
+        producer &&
+        !locked &&
+        open.length > 1 && (
+          <Button size="xs" loading={busy} onClick={() => settle('heldAction.apply', open)}>
+            Apply all, in order
+          </Button>
+        )
+      }
+    >
+      <Problem>{error}</Problem>
+      <RecordList
+        rows={all}
+        columns={[
+          { head: 'Order', width: 60, cell: ({ order }) => order + 1 },
+          { head: 'Change', cell: ({ summary }) => summary },
+          {
+            head: 'By',
+            cell: ({ actor }) => (actor.role === 'guest' ? 'A guest, by link' : memberName(office, actor.id)),
+          },
+          { head: 'Done', cell: (held) => clock(heldEnvelope(held).at) },
+          { head: 'Arrived', cell: ({ arrivedAt }) => clock(arrivedAt) },
+          {
+            head: 'Status',
+            right: true,
+            cell: (held) => (producer && held.status === 'held' ? buttons(held) : fieldLabel(held.status)),
+          },
+        ]}
+      />
+    </Section>
+  );
+}

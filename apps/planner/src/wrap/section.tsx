@@ -1,0 +1,85 @@
+import { Group, Stack, Table, Text, Title } from '@mantine/core';
+import type { ReactNode } from 'react';
+
+interface SectionProps {
+  title: string;
+  about?: string;
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Section({ title, about, actions, children }: SectionProps): ReactNode {
+  return (
+    <Stack component="section" aria-label={title} gap="xs">
+      <Group justify="space-between">
+        <div>
+          <Title order={2}>{title}</Title>
+          <Text size="sm" c="dimmed">
+            {about}
+          </Text>
+        </div>
+        <Group gap="xs">{actions}</Group>
+      </Group>
+      {children}
+    </Stack>
+  );
+}
+
+export interface ListColumn<Row> {
+  head: string;
+  cell(row: Row): ReactNode;
+  width?: number | string;
+  right?: boolean;
+}
+
+interface RecordListProps<Row> {
+  rows: readonly Row[];
+  columns: readonly ListColumn<NoInfer<Row>>[];
+  /** What stands in its place while there are no rows. */
+  empty?: string;
+}
+
+/** A table to read and act on, where the planning grids are to type in. */
+export function RecordList<Row extends { id: string }>({ rows, columns, empty }: RecordListProps<Row>): ReactNode {
+  if (rows.length === 0) return empty && <Text c="dimmed">{empty}</Text>;
+  return (
+    <Table.ScrollContainer type="native" minWidth={110 * columns.length}>
+      <Table tabularNums style={{ overflowWrap: 'anywhere' }}>
+        <Table.Thead>
+          <Table.Tr>
+            {columns.map(({ head, width, right }) => (
+              <Table.Th key={head} w={width} ta={right ? 'right' : undefined} style={{ whiteSpace: 'nowrap' }}>
+                {head}
+              </Table.Th>
+            ))}
+          </Table.Tr>
+        </Table.Thead>
+        <Table.Tbody>
+          {rows.map((row) => (
+            <Table.Tr key={row.id}>
+              {columns.map(({ head, cell, right }) => (
+                <Table.Td key={head} style={right ? { textAlign: 'right', whiteSpace: 'nowrap' } : undefined}>
+                  {cell(row)}
+                </Table.Td>
+              ))}
+            </Table.Tr>
+          ))}
+        </Table.Tbody>
+      </Table>
+    </Table.ScrollContainer>
+  );
+}
+
+/** A cell's main text, with a quieter line under it. */
+export function TwoLines({ first, second }: { first: ReactNode; second?: ReactNode }): ReactNode {
+  return (
+    <>
+      <Text size="sm" fw={500}>
+        {first}
+      </Text>
+      <Text size="xs" c="dimmed">
+        {second}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,123 @@
+import {
+  type BudgetChange,
+  ClientAnswer,
+  DAY,
+  type Day,
+  isOverage,
+  type Office,
+  REFUSAL_STATUS,
+  Refusal,
+  step,
+  toIso,
+  validate,
+} from '@shootday/core';
+import { overagePage, overagePaperwork } from '@shootday/documents';
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+import { sendFile } from '../files/send-file';
+import { TokenParams } from '../http/params';
+import { sendPage } from '../http/send-page';
+import { guestOf, originOf } from '../links/guest';
+import { type GuestLink, openGuestLink, signGuestLink } from '../links/guest-links';
+import { countUse, type Limit } from '../members/limits';
+import type { App, Services } from '../services';
+
+const PURPOSE = 'overage';
+const LIFETIME_MS = 14 * DAY;
+const USES: Limit = { name: 'overage uses', most: 30, minutes: 10, message: 'That was too many tries.' };
+
+interface Overage {
+  office: Office;
+  day: Day;
+  change: BudgetChange;
+}
+
+export function overageLink(
+  services: Services,
+  opens: Omit<GuestLink, 'generation' | 'expiresAt'>,
+): { url: string; expiresAt: string } {
+  const expiresAt = services.clock() + LIFETIME_MS;
+  return {
+    url: `${services.publicUrl}/o/${signGuestLink(services, PURPOSE, { ...opens, generation: 0, expiresAt })}`,
+    expiresAt: toIso(expiresAt),
+  };
+}
+
+export async function sendOverage(
+  reply: FastifyReply,
+  { printer }: Services,
+  { office, day, change }: Overage,
+): Promise<FastifyReply> {
+  return sendFile(reply, await printer.printFile(overagePaperwork(office, day, change)));
+}
+
+async function open(
+  services: Services,
+  token: string,
+): Promise<Overage & { link: GuestLink; path: string; held: boolean }> {
+  const link = openGuestLink(services, PURPOSE, token, 'Ask the producer for a new link.');
+  const ledger = await services.ledgers.current(link.workspaceId);
+  const office = await ledger.office();
+  const day = await ledger.day(link.shootId);
+  const change = day.budgetChanges.get(link.recordId);
+  if (!change || !isOverage(day, change))
+    throw new Refusal('expired', 'The production has withdrawn this item. You need do nothing.');
+  const held = day.heldActions.where('status', 'held').some(({ actor }) => actor.id === change.id);
+  return { office, day, change, link, held, path: `/o/${encodeURIComponent(token)}` };
+}
+
+export function overageRoutes(app: App, services: Services): void {
+  const config = { access: 'link', page: true } as const;
+  const count = (link: GuestLink): Promise<void> =>
+    countUse(services.database, services.clock(), USES, `${link.workspaceId}/${link.recordId}`);
+
+  app.get(
+    '/o/:token',
+    { config, schema: { summary: 'The client’s page for one change', params: TokenParams } },
+    async ({ params }, reply) => {
+      const { office, day, change, ...state } = await open(services, params.token);
+      return sendPage(reply, overagePage(office, day, change, state));
+    },
+  );
+
+  app.post(
+    '/o/:token',
+    {
+      config,
+      // Checked below, so that a mistake comes back on the form.
+      schema: {
+        summary: 'The client’s answer',
+        params: TokenParams,
+        body: z.object({ answer: z.string(), name: z.string(), words: z.string() }).partial(),
+      },
+    },
+    async (request, reply) => {
+      const { office, day, change, link, path, held } = await open(services, request.params.token);
+      if (held || day.clientAgreements.get(change.id)) return reply.redirect(path, 303);
+      await count(link);
+      try {
+        const answer = { ...validate(ClientAnswer, request.body), ...originOf(request), id: change.id };
+        await services.ledgers
+          .of(link.workspaceId)
+          .perform(guestOf(link), step('budgetChange.answer', answer, link.shootId));
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        const state = { path, typedName: request.body.name, problem: error.message };
+        // An answer that was held, or that came second, is told by the page itself.
+        if (error.code !== 'locked' && error.code !== 'exists')
+          return sendPage(reply.code(REFUSAL_STATUS[error.code]), overagePage(office, day, change, state));
+      }
+      return reply.redirect(path, 303);
+    },
+  );
+
+  app.get(
+    '/o/:token/pdf',
+    { config, schema: { summary: 'The client’s copy', params: TokenParams } },
+    async ({ params }, reply) => {
+      const opened = await open(services, params.token);
+      await count(opened.link);
+      return sendOverage(reply, services, opened);
+    },
+  );
+}

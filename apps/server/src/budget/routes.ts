@@ -1,0 +1,84 @@
+import {
+  ActionResult,
+  alreadyDecided,
+  type BudgetChange,
+  type Day,
+  Decision,
+  Instant,
+  isOverage,
+  memberName,
+  type Office,
+  PRODUCERS,
+  Refusal,
+  STAFF,
+  step,
+} from '@shootday/core';
+import { z } from 'zod';
+import { IdParams } from '../http/params';
+import type { App, Caller, Services } from '../services';
+import { overageLink, sendOverage } from './overage-routes';
+
+export function budgetRoutes(app: App, services: Services): void {
+  async function find({ ledger }: Caller, id: string): Promise<{ office: Office; day: Day; change: BudgetChange }> {
+    const stored = await services.database.records('budgetChanges').findOne({ workspaceId: ledger.workspaceId, id });
+    const office = await ledger.office();
+    const day = stored?.shootId ? await ledger.day(stored.shootId) : undefined;
+    const change = day?.budgetChanges.get(id);
+    if (!day || !change) throw new Refusal('not_found', 'That budget change is not there.');
+    return { office, day, change };
+  }
+
+  app.post(
+    '/budget-changes/:id/decision',
+    {
+      config: { access: PRODUCERS },
+      schema: {
+        summary: 'Approves or rejects a pending budget change. The first decision stands.',
+        params: IdParams,
+        body: z.object({ decision: Decision }),
+        response: { 200: ActionResult },
+      },
+    },
+    async ({ caller, params: { id }, body: { decision } }) => {
+      const { office, day, change } = await find(caller, id);
+      // The action checks this too, but on a locked day it would be held before it could say so.
+      if (change.status !== 'pending') throw alreadyDecided(change, memberName(office, change.decidedBy));
+      return caller.ledger.perform(caller.member, step('budgetChange.decide', { id, decision }, day.shoot.id));
+    },
+  );
+
+  app.get(
+    '/budget-changes/:id/client-link',
+    {
+      config: { access: PRODUCERS },
+      schema: {
+        summary: 'The link on which the client agrees to a change, or declines it',
+        params: IdParams,
+        response: { 200: z.object({ url: z.string(), expiresAt: Instant }) },
+      },
+    },
+    async ({ caller, params }) => {
+      const { day, change } = await find(caller, params.id);
+      if (!isOverage(day, change))
+        throw new Refusal('blocked', 'The client is not being asked to pay for that change.');
+      return overageLink(services, {
+        workspaceId: caller.ledger.workspaceId,
+        shootId: day.shoot.id,
+        recordId: change.id,
+      });
+    },
+  );
+
+  app.get(
+    '/budget-changes/:id/overage.pdf',
+    {
+      config: { access: STAFF },
+      schema: { summary: 'A change that the client pays, with their answer', params: IdParams },
+    },
+    async ({ caller, params }, reply) => {
+      const found = await find(caller, params.id);
+      if (found.change.payer !== 'client') throw new Refusal('blocked', 'The client does not pay for that change.');
+      return sendOverage(reply, services, found);
+    },
+  );
+}

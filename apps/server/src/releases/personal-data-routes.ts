@@ -1,0 +1,51 @@
+import { FoundPersonalData, MOST_PERSONAL_RECORDS, OWNERS, PersonalRecord, textUpTo } from '@shootday/core';
+import { z } from 'zod';
+import { sendZip } from '../files/send-file';
+import type { App, Services } from '../services';
+import { erasePersonalData, exportPersonalData, findPersonalData } from './personal-data';
+
+const Chosen = z.object({
+  records: z
+    .array(PersonalRecord)
+    .min(1, 'must name at least one')
+    .max(MOST_PERSONAL_RECORDS, `must be at most ${MOST_PERSONAL_RECORDS}`),
+});
+
+/** Two people may share a name, so the owner finds records first, and then names the ones to export or erase. */
+export function personalDataRoutes(app: App, services: Services): void {
+  const config = { access: OWNERS };
+
+  app.get(
+    '/personal-data',
+    {
+      config,
+      schema: {
+        summary: 'Finds the records about a person, by name, email or phone',
+        querystring: z.object({ search: textUpTo(200).min(2, 'must be at least 2 characters') }),
+        response: { 200: FoundPersonalData },
+      },
+    },
+    ({ caller, query }) => findPersonalData(services.database, caller.ledger.workspaceId, query.search),
+  );
+
+  app.post(
+    '/personal-data/export',
+    { config, schema: { summary: 'A ZIP of these records and their files', body: Chosen } },
+    async ({ caller, body }, reply) =>
+      sendZip(
+        reply,
+        services.storage,
+        'Personal data.zip',
+        await exportPersonalData(services, caller.ledger.workspaceId, body.records),
+      ),
+  );
+
+  app.post(
+    '/personal-data/erase',
+    { config, schema: { summary: 'Erases these records’ personal details and files for good', body: Chosen } },
+    async ({ caller, body }, reply) => {
+      await erasePersonalData(services, caller.ledger, body.records);
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+import { type FileRef, filesOf, type Release, SYSTEM, step, toIso } from '@shootday/core';
+import { uploadKey } from '../files/uploads';
+import type { Services } from '../services';
+
+type Holder = Pick<Release, 'id' | 'pdfKey'> & { shootId: string };
+
+export function releasePdfKey(workspaceId: string, shootId: string, releaseId: string): string {
+  return `${workspaceId}/${shootId}/release-${releaseId}.pdf`;
+}
+
+/** The releases that name a file. */
+export function releasesHolding({ database }: Services, workspaceId: string, { sha256 }: FileRef): Promise<Holder[]> {
+  const $or = ['signature', 'guardianSignature', 'photo'].map((field) => ({ [`${field}.sha256`]: sha256 }));
+  return database
+    .records('releases')
+    .find({ workspaceId, $or })
+    .project<Holder>({ id: 1, shootId: 1, pdfKey: 1 })
+    .toArray();
+}
+
+/** A signing looks for its files after it commits, and a file looks for its signing after it is stored, so they always meet. */
+export async function resumeReleasesAwaiting(services: Services, workspaceId: string, file: FileRef): Promise<void> {
+  const waiting = (await releasesHolding(services, workspaceId, file)).filter(({ pdfKey }) => !pdfKey);
+  const at = toIso(services.clock());
+  const actions = waiting.map(({ id, shootId }) => ({
+    ...step('release.resume', { id }, shootId),
+    id: randomUUID(),
+    at,
+  }));
+  if (actions.length > 0) await services.ledgers.of(workspaceId).submit(SYSTEM, actions);
+}
+
+/** For a signing that came to nothing: no record would lead to its files, so nobody could erase them later. */
+export async function discardUnusedUploads(
+  services: Services,
+  workspaceId: string,
+  signing: Partial<Release>,
+): Promise<void> {
+  for (const file of filesOf(signing))
+    if ((await releasesHolding(services, workspaceId, file)).length === 0)
+      await services.storage.remove(uploadKey(workspaceId, file));
+}

@@ -1,0 +1,120 @@
+import {
+  Flag,
+  FoundReleases,
+  Id,
+  Instant,
+  listedReleases,
+  QR_LIFETIME_MS,
+  Refusal,
+  ReleaseKind,
+  releaseName,
+  rowsOf,
+  STAFF,
+  step,
+  textUpTo,
+  toIso,
+} from '@shootday/core';
+import { fileName, releaseTitle } from '@shootday/documents';
+import { releaseLogCsv } from '@shootday/formats';
+import { z } from 'zod';
+import { sendFile, sendZip } from '../files/send-file';
+import { SignedUrl, signReadUrl } from '../files/signed-urls';
+import { IdParams } from '../http/params';
+import { installationSeal } from '../pdf/installation-seal';
+import { PDF } from '../pdf/printer';
+import type { App, Services } from '../services';
+import { searchReleases } from './search';
+import { signingUrl } from './signing-links';
+
+const ReleaseParams = IdParams.extend({ releaseId: Id });
+
+export function releaseRoutes(app: App, services: Services): void {
+  const config = { access: STAFF };
+
+  app.post(
+    '/shoots/:id/releases/:releaseId/qr',
+    {
+      config,
+      schema: {
+        summary: 'The address for a QR code: good for 24 hours and one signature. A new id starts a release.',
+        params: ReleaseParams,
+        body: z.object({ bookingId: Id.optional(), kind: ReleaseKind.optional(), isMinor: Flag.optional() }),
+        response: { 200: z.object({ url: z.string(), expiresAt: Instant }) },
+      },
+    },
+    async ({ caller: { ledger, member }, params: { id: shootId, releaseId }, body }) => {
+      if ((await ledger.day(shootId)).shoot.status === 'locked')
+        throw new Refusal('locked', 'This day is locked, so it takes no new releases.');
+      await ledger.perform(member, step('release.showQr', { ...body, id: releaseId }, shootId));
+      const expiresAt = services.clock() + QR_LIFETIME_MS;
+      const link = { workspaceId: ledger.workspaceId, shootId, recordId: releaseId, generation: 0, expiresAt };
+      return { url: signingUrl(services, 'qr', link), expiresAt: toIso(expiresAt) };
+    },
+  );
+
+  app.get(
+    '/shoots/:id/releases/:releaseId/pdf',
+    {
+      config,
+      schema: {
+        summary: 'A signed URL for a release’s sealed PDF',
+        params: ReleaseParams,
+        response: { 200: SignedUrl },
+      },
+    },
+    async ({ caller, params }) => {
+      // A release outlives a shoot that is removed.
+      const { tables } = await caller.ledger.scope(params.id);
+      const release = rowsOf(tables, 'releases').get(params.releaseId);
+      if (!release?.pdfKey) throw new Refusal('not_found', 'That release has no sealed PDF.');
+      const title = releaseTitle({ title: String(tables.shoots.getEvenRemoved(params.id)?.title) }, release);
+      return signReadUrl(services, { key: release.pdfKey, contentType: PDF, fileName: fileName(title, 'pdf') });
+    },
+  );
+
+  app.get(
+    '/shoots/:id/releases.zip',
+    { config, schema: { summary: 'A shoot’s sealed releases, with a log of all of them', params: IdParams } },
+    async ({ caller, params }, reply) => {
+      const day = await caller.ledger.day(params.id);
+      const filed = listedReleases(day).flatMap((release) => {
+        const name = fileName(releaseName(release), `${release.id.slice(0, 8)}.pdf`);
+        return release.pdfKey
+          ? { id: release.id, key: release.pdfKey, path: release.status === 'void' ? `Void/${name}` : name }
+          : [];
+      });
+      const log = {
+        path: 'Release log.csv',
+        text: releaseLogCsv(day, new Map(filed.map(({ id, path }) => [id, path]))),
+      };
+      return sendZip(reply, services.storage, fileName(`Releases ${day.shoot.title} ${day.shoot.date}`, 'zip'), [
+        log,
+        ...filed,
+      ]);
+    },
+  );
+
+  app.get(
+    '/releases',
+    {
+      config,
+      schema: {
+        summary: 'Searches the releases of every shoot, newest first',
+        querystring: z.object({ search: textUpTo(200).default('') }),
+        response: { 200: FoundReleases },
+      },
+    },
+    ({ caller, query }) => searchReleases(services.database, caller.ledger.workspaceId, query.search),
+  );
+
+  app.get(
+    '/releases/certificate',
+    { config, schema: { summary: 'The certificate that seals this installation’s releases' } },
+    async (_, reply) =>
+      sendFile(reply, {
+        filename: 'Shootday seal.cer',
+        contentType: 'application/pkix-cert',
+        content: (await installationSeal(services)).certificate,
+      }),
+  );
+}

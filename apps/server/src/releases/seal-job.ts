@@ -1,0 +1,66 @@
+import { type FileRef, filesOf, type Release, SYSTEM, sealReleaseJob, step } from '@shootday/core';
+import { releasePaperwork } from '@shootday/documents';
+import { imageDataUri, isBarred, sha256Of, uploadKey } from '../files/uploads';
+import { handleJob, type JobHandler } from '../jobs/job-handler';
+import { installationSeal } from '../pdf/installation-seal';
+import type { Services } from '../services';
+import { checkSignature } from './check-signature';
+import { releasePdfKey } from './release-files';
+
+async function inspectFiles(
+  services: Services,
+  workspaceId: string,
+  release: Release,
+): Promise<'good' | 'awaited' | 'unsigned'> {
+  let verdict: 'good' | 'awaited' = 'good';
+  for (const file of filesOf(release)) {
+    const image = await services.storage.read(uploadKey(workspaceId, file));
+    if (!image && !(await isBarred(services, workspaceId, file))) verdict = 'awaited';
+    else if (file !== release.photo && (await checkSignature(image))) return 'unsigned';
+  }
+  return verdict;
+}
+
+/** Makes a release's one PDF. While a file is awaited it does nothing, and that file's upload runs it again. */
+export function sealRelease(services: Services): JobHandler {
+  const { storage, printer } = services;
+  return handleJob(sealReleaseJob, {
+    async run({ shootId, releaseId: id }, ledger) {
+      const { workspaceId } = ledger;
+      const { workspace } = await ledger.office();
+      const { shoot, releases } = await ledger.day(shootId);
+      const release = releases.get(id);
+      if (!release?.terms || !release.receivedAt || release.pdfKey) return;
+
+      const verdict = await inspectFiles(services, workspaceId, release);
+      if (verdict === 'unsigned')
+        await ledger.perform(SYSTEM, step('release.rejectSignature', { id, receivedAt: release.receivedAt }, shootId));
+      if (verdict !== 'good') return;
+
+      const images = {
+        signature: await imageDataUri(services, workspaceId, release.signature),
+        guardianSignature: await imageDataUri(services, workspaceId, release.guardianSignature),
+        photo: await imageDataUri(services, workspaceId, release.photo),
+      };
+      const seal = await installationSeal(services);
+      const audit = { termsSha256: sha256Of(release.terms), certificateSha256: sha256Of(seal.certificate) };
+      const made = await seal.apply(
+        await printer.print(releasePaperwork(workspace, shoot, release, images, audit)),
+        'Record of a signed release',
+      );
+      const pdfKey = releasePdfKey(workspaceId, shootId, id);
+      // If an earlier run stored one, that one is the record.
+      const pdf = (await storage.create(pdfKey, made)) ? made : await storage.read(pdfKey);
+      const keyOf = (file: FileRef | undefined): string | undefined => file && uploadKey(workspaceId, file);
+      const files = {
+        pdfKey,
+        pdfSha256: sha256Of(pdf ?? made),
+        signatureKey: keyOf(release.signature) ?? '',
+        guardianSignatureKey: keyOf(release.guardianSignature),
+        photoKey: images.photo && keyOf(release.photo),
+      };
+      await ledger.perform(SYSTEM, step('release.file', { id, ...files }, shootId));
+      if ((await ledger.day(shootId)).releases.get(id)?.erasedAt) await storage.remove(pdfKey);
+    },
+  });
+}

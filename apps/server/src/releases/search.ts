@@ -1,0 +1,69 @@
+import {
+  type FoundReleases,
+  isOpenCode,
+  MOST_RELEASES_FOUND,
+  type Release,
+  releaseText,
+  searchable,
+  sortBy,
+} from '@shootday/core';
+import type { Database } from '../database/database';
+import { toRecord } from '../sync/stored-records';
+
+type Found = FoundReleases['found'][number];
+
+const SEARCHED = [
+  'shootId',
+  'status',
+  'qrShownAt',
+  'createdAt',
+  'signerName',
+  'signerContact',
+  'guardianName',
+  'guardianContact',
+  'invitedEmail',
+  'description',
+  'address',
+];
+
+/** Every shoot by its id, removed ones too, since a release outlives its shoot. Removed samples are left out. */
+export async function shootHeadings(database: Database, workspaceId: string): Promise<Map<string, Found['shoot']>> {
+  const shoots = await database
+    .records('shoots')
+    .find({ workspaceId, $nor: [{ sample: true, removed: true }] })
+    .project<Found['shoot']>({ _id: 0, id: 1, title: 1, date: 1, timeZone: 1, removed: 1 })
+    .toArray();
+  return new Map(shoots.map((shoot) => [shoot.id, shoot]));
+}
+
+/** Matched here and not in the database, so that "zolc" finds Żółć as it does in every other search. */
+export async function searchReleases(database: Database, workspaceId: string, query: string): Promise<FoundReleases> {
+  const releases = database.records('releases');
+  const [outlines, shoots] = await Promise.all([
+    releases
+      .find({ workspaceId, removed: { $exists: false } })
+      .project<Partial<Release> & { _id: string; shootId: string; createdAt: string }>(
+        Object.fromEntries(SEARCHED.map((field) => [field, 1])),
+      )
+      .toArray(),
+    shootHeadings(database, workspaceId),
+  ]);
+  const listed = outlines.filter((outline) => shoots.has(outline.shootId) && !isOpenCode(outline));
+  const matches = searchable(
+    listed,
+    (outline) => `${releaseText(outline)} ${shoots.get(outline.shootId)?.title}`,
+  )(query);
+  const newest = sortBy(matches, ({ createdAt }) => createdAt).slice(-MOST_RELEASES_FOUND);
+
+  const documents = await releases
+    .find(
+      { workspaceId, _id: { $in: newest.map(({ _id }) => _id) } },
+      { projection: { terms: 0 }, sort: { createdAt: -1 } },
+    )
+    .toArray();
+  const found = documents.flatMap((document) => {
+    const shoot = shoots.get(document.shootId ?? '');
+    return shoot ? { shoot, release: toRecord('releases', document) as Release } : [];
+  });
+  return { total: matches.length, found };
+}

@@ -1,0 +1,40 @@
+import { type Day, type Office, Refusal, type Release } from '@shootday/core';
+import { type GuestLink, openGuestLink, signGuestLink } from '../links/guest-links';
+import type { Services } from '../services';
+import type { Ledger } from '../sync/ledger';
+
+/** The QR code's path is short, to keep the code coarse. */
+export const SIGNING_WAYS = {
+  qr: { path: '/r', advice: 'Ask the crew to show you a new code.' },
+  link: { path: '/sign', advice: 'Reply to the mail that it came in, and ask for a new link.' },
+};
+export type SigningWay = keyof typeof SIGNING_WAYS;
+
+export function signingUrl(services: Services, way: SigningWay, link: GuestLink): string {
+  return `${services.publicUrl}${SIGNING_WAYS[way].path}/${signGuestLink(services, `release ${way}`, link)}`;
+}
+
+export interface OpenedSigning {
+  link: GuestLink;
+  ledger: Ledger;
+  office: Office;
+  day: Day;
+  release: Release;
+}
+
+/** It spends nothing: only a completed signature does. */
+export async function openSigning(services: Services, way: SigningWay, token: string): Promise<OpenedSigning> {
+  const { advice } = SIGNING_WAYS[way];
+  const link = openGuestLink(services, `release ${way}`, token, advice);
+  const ledger = await services.ledgers.current(link.workspaceId);
+  const office = await ledger.office();
+  const day = await ledger.day(link.shootId);
+  const release = day.releases.get(link.recordId);
+  if (release && release.status !== 'pending')
+    throw new Refusal(
+      'expired',
+      `It has been used for a signature. If that was yours, you are done. If not: ${advice}`,
+    );
+  if (!release || (way === 'link' && link.generation !== release.linkGeneration)) throw new Refusal('expired', advice);
+  return { link, ledger, office, day, release };
+}

@@ -1,0 +1,32 @@
+import type { Signer } from '@shootday/core';
+import type { Store } from '../store/store';
+
+const SHELF = 'signing-drafts';
+
+/** A release form as it is being filled in. Its images are data URIs. */
+export interface SigningDraft extends Signer {
+  id: string;
+  shootId: string;
+  step: 'details' | 'terms' | 'signature';
+  /** The crew said that this is a minor, and the signer cannot say otherwise. */
+  minorFixed: boolean;
+  /** The terms that are being shown. They do not change under the reader. */
+  terms?: string;
+  consent?: boolean;
+  signature?: string;
+  guardianSignature?: string;
+  photo?: string;
+}
+
+export function saveDraft(store: Store, draft: SigningDraft): Promise<void> {
+  return store.transact((shelves) => shelves.put(SHELF, draft.id, draft));
+}
+
+export function loadDrafts(store: Store): Promise<SigningDraft[]> {
+  return store.transact((shelves) => shelves.list(SHELF));
+}
+
+/** One draft, or all. */
+export function discardDrafts(store: Store, id?: string): Promise<void> {
+  return store.transact((shelves) => (id ? shelves.delete(SHELF, id) : shelves.clear(SHELF)));
+}

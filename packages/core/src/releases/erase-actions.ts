@@ -1,0 +1,62 @@
+import { defineAction, defineOfficeAction, IdOnly } from '../actions/define-action';
+import type { DayDraft } from '../records/draft';
+import type { Editor } from '../records/editor';
+import { oneOf, type StoredRecord } from '../records/fields';
+import { pick } from '../records/lists';
+import { heldEnvelope } from '../wrap/held-action';
+import { ERASED_NAME } from './personal-data';
+
+// The server runs these for an owner, since files and the log must be cleared along with the records.
+
+/** Keeps only the listed fields, so that one added later is erased without anyone having to think of it. */
+function cutDown<R extends StoredRecord>(editor: Editor<R>, id: string, kept: (keyof R)[], fields: Partial<R>): void {
+  const record = editor.getEvenRemoved(id) ?? editor.require(id);
+  editor.put({ ...pick(record, ['id', 'removed', ...kept]), ...fields } as R);
+}
+
+function eraseHeldActions(day: DayDraft, recordId: string): void {
+  for (const held of day.heldActions.all().filter(({ actionJson }) => actionJson.includes(recordId))) {
+    const actionJson = JSON.stringify({ ...heldEnvelope(held), args: {} });
+    day.heldActions.update(held.id, {
+      actionJson,
+      summary: 'A change about an erased person',
+      status: held.status === 'held' ? 'dismissed' : held.status,
+    });
+  }
+}
+
+export const eraseFromDay = defineAction({
+  type: 'person.eraseFromDay',
+  allowed: ['system'],
+  afterLock: true,
+  // A removed shoot still holds its records.
+  missingShoot: 'creates',
+  args: IdOnly.extend({ collection: oneOf(['releases', 'bookings', 'clientAgreements']) }),
+  describe: () => 'Erase a person’s data',
+  apply(day, { id, collection }, { now }) {
+    if (collection === 'releases')
+      cutDown(day.releases, id, ['kind', 'method', 'createdAt'], { status: 'void', isMinor: false, erasedAt: now });
+    if (collection === 'bookings')
+      cutDown(
+        day.bookings,
+        id,
+        ['order', 'department', 'isTalent', 'callTime', 'checkedInAt', 'checkedOutAt', 'absent'],
+        { personName: ERASED_NAME },
+      );
+    if (collection === 'clientAgreements')
+      cutDown(day.clientAgreements, id, ['answer', 'words', 'amount', 'currency', 'answeredAt'], {
+        name: ERASED_NAME,
+        ipAddress: '',
+        browser: '',
+      });
+    eraseHeldActions(day, id);
+  },
+});
+
+export const eraseContact = defineOfficeAction({
+  type: 'person.eraseContact',
+  allowed: ['system'],
+  args: IdOnly,
+  describe: () => 'Erase a person’s data',
+  apply: (office, { id }) => cutDown(office.contacts, id, [], { personName: ERASED_NAME, removed: true }),
+});

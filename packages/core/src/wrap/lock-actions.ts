@@ -1,0 +1,98 @@
+import { z } from 'zod';
+import { defineAction, IdOnly } from '../actions/define-action';
+import { Refusal } from '../actions/refusal';
+import { membersWith } from '../members/access';
+import { PRODUCERS } from '../members/roles';
+import type { DayDraft } from '../records/draft';
+import { Id, Instant } from '../records/fields';
+import { hasBegun } from '../shoots/going-live';
+import { toMs } from '../time';
+import { type HeldAction, heldEnvelope } from './held-action';
+import { type WrapWarning, wrapWarnings } from './warnings';
+import { type Delivery, LockRequest, type ReportCopy, wrapReportJob } from './wrap-report';
+
+// These are about the lock itself, so a lock never holds them.
+const BY_PRODUCER = { allowed: PRODUCERS, final: true, afterLock: true };
+
+function refuse(code: 'blocked' | 'warnings', warnings: WrapWarning[]): never {
+  const reasons = warnings.map(({ message }) => message);
+  throw new Refusal(code, reasons.join(' '), reasons);
+}
+
+function deliveries(copy: ReportCopy, addresses: string[] = []): Delivery[] {
+  return [...new Set(addresses)].map((to) => ({ to, copy, status: 'waiting' }));
+}
+
+export const lockShoot = defineAction({
+  ...BY_PRODUCER,
+  type: 'shoot.lock',
+  args: LockRequest.extend({
+    lastHeard: z.record(Id, Instant).default({}).describe('By member. The lock route fills it in.'),
+  }),
+  describe: () => 'Lock the day',
+  apply(day, { overrideWarnings, lastHeard, ...request }, { actor, now, office, newId, enqueue }) {
+    const shootId = day.shoot.id;
+    if (day.shoot.status === 'locked') return;
+    const heard = { office, actorId: actor.id, now: toMs(now), lastHeard: new Map(Object.entries(lastHeard)) };
+    const warnings = wrapWarnings(day, heard).filter(({ weight }) => weight !== 'reminds');
+    if (warnings.some(({ weight }) => weight === 'blocks')) refuse('blocked', warnings);
+    if (overrideWarnings !== true && warnings.some(({ kind }) => !(overrideWarnings || []).includes(kind)))
+      refuse('warnings', warnings);
+
+    const report = day.wrapReports.add({
+      id: newId('report'),
+      number: day.wrapReports.size + 1,
+      lockedAt: now,
+      lockedBy: actor.id,
+      overrides: warnings.map(({ message }) => message),
+      deliveries: [
+        ...deliveries('full', request.sendTo ?? membersWith(office, PRODUCERS).map(({ email }) => email)),
+        ...deliveries('client', request.clientCopyTo),
+        ...deliveries('editor', request.editorCopyTo),
+      ],
+      sentTo: [],
+    });
+    day.shoots.update(shootId, { status: 'locked', lockedAt: now });
+    enqueue(wrapReportJob, { shootId, reportId: report.id });
+  },
+});
+
+export const reopenShoot = defineAction({
+  ...BY_PRODUCER,
+  type: 'shoot.reopen',
+  args: z.object({}),
+  describe: () => 'Reopen the day',
+  apply(day) {
+    if (day.shoot.status !== 'locked') return;
+    // A report is printed from the locked day, so the day must stand still until it has been.
+    if (day.wrapReports.all().some(({ pdfKey, failed }) => !pdfKey && !failed))
+      throw new Refusal('blocked', 'The wrap report is still being written. Try again in a moment.');
+    day.shoots.update(day.shoot.id, { status: hasBegun(day) ? 'live' : 'planned', lockedAt: undefined });
+  },
+});
+
+function settle(day: DayDraft, id: string, status: HeldAction['status']): HeldAction {
+  const held = day.heldActions.require(id);
+  if (held.status !== 'held') throw new Refusal('blocked', `That change has already been ${held.status}.`);
+  return day.heldActions.update(id, { status });
+}
+
+export const applyHeldAction = defineAction({
+  ...BY_PRODUCER,
+  type: 'heldAction.apply',
+  args: IdOnly,
+  describe: (day, { id }) => `Apply “${day.heldActions.require(id).summary}”`,
+  apply(day, { id }, { runAs }) {
+    if (day.shoot.status === 'locked') throw new Refusal('locked', 'Reopen the day first.');
+    const held = settle(day, id, 'applied');
+    runAs(held.actor, heldEnvelope(held));
+  },
+});
+
+export const dismissHeldAction = defineAction({
+  ...BY_PRODUCER,
+  type: 'heldAction.dismiss',
+  args: IdOnly,
+  describe: (day, { id }) => `Dismiss “${day.heldActions.require(id).summary}”`,
+  apply: (day, { id }) => void settle(day, id, 'dismissed'),
+});

@@ -1,0 +1,57 @@
+import { defineAction, IdOnly } from '../actions/define-action';
+import { Refusal } from '../actions/refusal';
+import { PRODUCERS } from '../members/roles';
+import type { DayDraft } from '../records/draft';
+import { Delivery, Recipient, ReportFiles, wrapMailJob } from './wrap-report';
+
+const JOB_RESULT = { allowed: ['system'], afterLock: true } as const;
+
+function putDelivery(day: DayDraft, reportId: string, delivery: Delivery): void {
+  const report = day.wrapReports.require(reportId);
+  const deliveries = new Map([...report.deliveries, delivery].map((each) => [`${each.copy} ${each.to}`, each]));
+  const sentTo = delivery.status === 'sent' ? [...new Set([...report.sentTo, delivery.to])] : report.sentTo;
+  day.wrapReports.update(reportId, { deliveries: [...deliveries.values()], sentTo });
+}
+
+/** For someone who was left out, or whose address was wrong. */
+export const sendWrapReport = defineAction({
+  type: 'wrapReport.send',
+  allowed: PRODUCERS,
+  final: true,
+  afterLock: true,
+  args: IdOnly.extend(Recipient.shape),
+  describe: (_, { to }) => `Send the wrap report to ${to}`,
+  apply(day, { id, ...recipient }, { enqueue }) {
+    if (!day.wrapReports.require(id).pdfKey) throw new Refusal('blocked', 'That report has no PDF yet.');
+    putDelivery(day, id, { ...recipient, status: 'waiting' });
+    enqueue(wrapMailJob, { ...recipient, shootId: day.shoot.id, reportId: id });
+  },
+});
+
+export const fileWrapReport = defineAction({
+  ...JOB_RESULT,
+  type: 'wrapReport.file',
+  args: IdOnly.extend(ReportFiles.shape),
+  describe: () => 'File the wrap report',
+  apply(day, { id, ...files }, { enqueue }) {
+    if (day.wrapReports.require(id).pdfKey) return;
+    for (const { to, copy } of day.wrapReports.update(id, files).deliveries)
+      enqueue(wrapMailJob, { to, copy, shootId: day.shoot.id, reportId: id });
+  },
+});
+
+export const failWrapReport = defineAction({
+  ...JOB_RESULT,
+  type: 'wrapReport.fail',
+  args: IdOnly,
+  describe: () => 'Give up on the wrap report',
+  apply: (day, { id }) => void day.wrapReports.update(id, { failed: true }),
+});
+
+export const noteDelivery = defineAction({
+  ...JOB_RESULT,
+  type: 'wrapReport.noteDelivery',
+  args: IdOnly.extend(Delivery.shape),
+  describe: () => 'Mail the wrap report',
+  apply: (day, { id, ...delivery }) => putDelivery(day, id, delivery),
+});

@@ -1,0 +1,101 @@
+import {
+  agreementLabel,
+  type BudgetChange,
+  type Day,
+  formatDate,
+  formatMoney,
+  isOverage,
+  line,
+  memberName,
+  type Office,
+  overageWords,
+  type Shoot,
+} from '@shootday/core';
+import {
+  type Content,
+  factTable,
+  guestPage,
+  html,
+  isolate,
+  masthead,
+  multiline,
+  type Paperwork,
+  paperMoment,
+  paperwork,
+} from '../layout';
+
+const kindOf = ({ amount }: BudgetChange): string => (amount > 0 ? 'Overage' : 'Credit');
+
+export function overageTitle(shoot: Shoot, change: BudgetChange): string {
+  return `${kindOf(change)} ${change.id.slice(0, 8)}: ${shoot.title}`;
+}
+
+/** Once the client has answered, the words and the amount are those that they saw. */
+function dealOf({ workspace }: Office, day: Day, change: BudgetChange): { words: string; amount: string } {
+  const {
+    words = overageWords(workspace.name, day.shoot, change),
+    amount = change.amount,
+    currency = day.shoot.currency,
+  } = day.clientAgreements.get(change.id) ?? {};
+  return { words, amount: formatMoney(amount, currency) };
+}
+
+export interface OveragePageState {
+  /** The page's own address. */
+  path: string;
+  /** An answer came after the lock, and waits for the producer. */
+  held?: boolean;
+  typedName?: string;
+  problem?: string;
+}
+
+/** The client sees this one item, and nothing else of the budget. */
+export function overagePage(office: Office, day: Day, change: BudgetChange, state: OveragePageState): string {
+  const { shoot } = day;
+  const { words, amount } = dealOf(office, day, change);
+  const agreement = day.clientAgreements.get(change.id);
+  // The disabled first button keeps Enter in the name field from agreeing.
+  let ending: Content = html`<form method="post"><input type="hidden" name="words" value="${words}"><button disabled hidden style="display:none"></button><label for="name">Your full name</label><input id="name" name="name" required autocomplete="name" maxlength="200" value="${state.typedName}">${state.problem && html`<p class="error" role="alert">${state.problem}</p>`}<button name="answer" value="agreed">I agree</button><button name="answer" value="declined" class="quiet">Decline</button></form><h2>What is kept</h2><p class="soft">Your name and answer, these words, the time, and your network address and browser.</p>`;
+  if (agreement)
+    ending = html`<p class="${agreement.answer === 'agreed' ? 'good' : 'error'}" role="status">${agreementLabel(agreement)}</p><p class="soft">${paperMoment(office.workspace, shoot)(agreement.answeredAt)}</p><a class="button quiet" href="${state.path}/pdf">Download a copy</a>`;
+  else if (state.held)
+    ending = html`<p class="good" role="status">Thank you. The day had already been closed, so your answer has been passed to the producer.</p>`;
+  return guestPage({
+    title: `${kindOf(change)}: ${shoot.title}`,
+    css: '.figure { font-size: 40px; }',
+    body: html`<h1>${kindOf(change)} on ${shoot.title}</h1><p class="soft">${line(office.workspace.name, formatDate(shoot.date))}</p><p class="figure">${amount}</p><p>${multiline(change.reason)}</p><p class="panel">${words}</p>${ending}`,
+  });
+}
+
+export function overagePaperwork(office: Office, day: Day, change: BudgetChange): Paperwork {
+  const { workspace } = office;
+  const { shoot } = day;
+  const when = paperMoment(workspace, shoot);
+  const { words, amount } = dealOf(office, day, change);
+  const agreement = day.clientAgreements.get(change.id);
+  const approval =
+    change.status === 'approved' &&
+    `Approved by ${isolate(memberName(office, change.decidedBy))}, ${when(change.decidedAt)}`;
+  return paperwork(workspace, overageTitle(shoot, change), [
+    masthead(workspace.name, shoot.title, kindOf(change), formatDate(shoot.date, 'long')),
+    factTable([
+      ['Amount', html`<p class="figure">${amount}</p>`],
+      ['For', multiline(change.reason)],
+      ['Raised', when(change.requestedAt)],
+      ['Production', isOverage(day, change) ? approval : 'Withdrawn'],
+      ['Reference', change.id],
+    ]),
+    html`<h2>The client’s answer</h2>`,
+    factTable([
+      ['Words shown', words],
+      [
+        'Answer',
+        html`<p class="figure">${agreement ? agreementLabel({ ...agreement, name: isolate(agreement.name) }) : 'None yet'}</p>`,
+      ],
+      ['Answered', agreement && `${when(agreement.answeredAt)} (${shoot.timeZone}) · ${agreement.answeredAt}`],
+      ['Network address', agreement?.ipAddress],
+      ['Browser', agreement?.browser],
+      ['Identity', agreement && 'The name was typed by whoever held the link. It was not verified.'],
+    ]),
+  ]);
+}

@@ -1,0 +1,81 @@
+import {
+  DAY_EXPORTS,
+  type Day,
+  type DayExport,
+  dayLabel,
+  editorLog,
+  exportFormat,
+  formatDate,
+  formatStopwatch,
+  type LoggedShot,
+  type LoggedTake,
+  line,
+  type Office,
+  type Shoot,
+  shotOutcome,
+  takeLength,
+  takeVerdict,
+} from '@shootday/core';
+import {
+  type Column,
+  type Content,
+  fileName,
+  html,
+  masthead,
+  type Paperwork,
+  paperClock,
+  paperwork,
+  tableSection,
+} from '../layout';
+
+export function exportFileName(shoot: Shoot, name: DayExport): string {
+  return fileName(`${DAY_EXPORTS[name]} ${shoot.date} ${shoot.title}`, exportFormat(name).extension);
+}
+
+export function editorLogPaperwork({ workspace }: Office, day: Day): Paperwork {
+  const { shoot } = day;
+  const clock = paperClock(workspace, shoot);
+  const { shots, takes, owed } = editorLog(day);
+  const marked = ({ take }: LoggedTake, text: Content): Content =>
+    take.approved && text ? html`<b>${text}</b>` : text;
+  const opensShot = new Set(takes.filter(({ shot }, index) => shot !== takes[index - 1]?.shot));
+  const shotColumns: Column<LoggedShot>[] = [
+    { head: 'Scene', width: 2, cell: ({ scene }) => scene },
+    { head: 'Shot', width: 5, cell: ({ shot }) => html`<b>${shot.label}</b> ${shot.description}` },
+    {
+      head: 'Outcome',
+      width: 2,
+      cell: ({ shot }) =>
+        line(shotOutcome(shot), shot.status === 'done' ? clock(shot.doneAt) : shot.mustGet && 'must get'),
+    },
+  ];
+  return paperwork(workspace, `Editor’s log: ${shoot.title}, ${formatDate(shoot.date)}`, [
+    masthead(workspace.name, shoot.title, 'Editor’s log', line(formatDate(shoot.date, 'long'), dayLabel(shoot))),
+    html`<p>Times and lengths come from the phone that logged each take, in set time. They are not camera timecode.</p>`,
+    tableSection('Takes', takes, [
+      { head: 'Scene', width: 2, cell: (row) => opensShot.has(row) && row.scene },
+      {
+        head: 'Shot',
+        width: 4.5,
+        cell: (row) => html`<b>${row.shot.label}</b> ${opensShot.has(row) && row.shot.description}`,
+      },
+      { head: 'Take', width: 0.9, right: true, cell: (row) => marked(row, row.take.number) },
+      { head: 'Verdict', width: 1.7, cell: (row) => marked(row, takeVerdict(row.take)) },
+      { head: 'Clips', width: 2.4, optional: true, cell: (row) => marked(row, row.take.clips?.join(', ')) },
+      { head: 'Phone time', width: 1.7, cell: ({ take }) => clock(take.rolledAt) },
+      {
+        head: 'Length',
+        width: 1.2,
+        right: true,
+        cell: ({ take }) => take.cutAt && formatStopwatch(takeLength(take, 0)),
+      },
+      { head: 'Notes', width: 3.5, optional: true, cell: ({ notes }) => notes },
+    ]),
+    tableSection(
+      'Done, with no takes logged',
+      shots.filter(({ shot }) => shot.status === 'done' && day.takes.where('shotId', shot.id).length === 0),
+      shotColumns,
+    ),
+    tableSection('Shots owed', owed, shotColumns),
+  ]);
+}

@@ -1,0 +1,113 @@
+import {
+  decimalHours,
+  formatMinutes,
+  isMinor,
+  line,
+  listedReleases,
+  METHOD_LABELS,
+  type Release,
+  releaseName,
+  seenIn,
+  sum,
+  type TimeCard,
+  timeCardGap,
+  timesheet,
+} from '@shootday/core';
+import { type Column, type Content, html, isolate, tableSection } from '../layout';
+import type { ReportContext } from './report-context';
+
+export function peopleSections({ day, clock }: ReportContext): Content {
+  const cards = timesheet(day);
+  const present = cards.filter(({ booking }) => booking.checkedInAt).length;
+  const hours = decimalHours(sum(cards, ({ minutesWorked = 0 }) => minutesWorked));
+  const name: Column<TimeCard> = { head: 'Name', width: 3, cell: ({ booking }) => isolate(booking.personName) };
+  const times: Column<TimeCard>[] = [
+    { head: 'Call', width: 1.3, cell: ({ booking }) => clock(booking.callTime) },
+    { head: 'In', width: 1.3, cell: ({ booking }) => clock(booking.checkedInAt) },
+    { head: 'Out', width: 1.3, cell: ({ booking }) => clock(booking.checkedOutAt) },
+    {
+      head: 'Meal',
+      width: 1.1,
+      right: true,
+      optional: true,
+      cell: ({ mealMinutes }) => !!mealMinutes && formatMinutes(mealMinutes),
+    },
+  ];
+  const gap: Column<TimeCard> = {
+    head: 'Note',
+    width: 2.1,
+    optional: true,
+    cell: ({ booking }) => timeCardGap(booking),
+  };
+  return [
+    tableSection(
+      'Minors',
+      cards.filter(({ booking }) => isMinor(booking)),
+      [
+        name,
+        { head: 'Age', width: 0.8, cell: ({ booking }) => booking.age },
+        { head: 'Guardian', width: 3, cell: ({ booking }) => isolate(booking.guardianName ?? '') },
+        ...times,
+        {
+          head: 'On site',
+          width: 1.3,
+          right: true,
+          cell: ({ minutesOnSite }) => minutesOnSite !== undefined && formatMinutes(minutesOnSite),
+        },
+        gap,
+      ],
+    ),
+    tableSection(`People: ${present} of ${cards.length} came, ${hours} hours in all`, cards, [
+      name,
+      { head: 'Role', width: 3.2, cell: ({ booking }) => booking.role ?? booking.department },
+      ...times,
+      { head: 'Hours', width: 1.1, right: true, cell: ({ minutesWorked }) => decimalHours(minutesWorked) },
+      gap,
+    ]),
+    cards.length > 0 &&
+      html`<p class="aside">Hours are decimal, from in to out, less the part of a timed lunch that the person was there for.</p>`,
+  ];
+}
+
+/** A signature or a voiding may pass the lock before the report is printed, and must not alter it. */
+function statusAt({ receivedAt, voidedAt }: Release, lockedAt: string | undefined): 'Signed' | 'Void' | 'Not signed' {
+  const counts = (moment: string | undefined): boolean => moment !== undefined && (!lockedAt || moment <= lockedAt);
+  return counts(voidedAt) ? 'Void' : counts(receivedAt) ? 'Signed' : 'Not signed';
+}
+
+export function releasesSection({ day, clock }: ReportContext, lockedAt: string | undefined): Content {
+  const releases = listedReleases(day)
+    .filter(({ createdAt }) => !lockedAt || createdAt <= lockedAt)
+    .map((release) => {
+      const status = statusAt(release, lockedAt);
+      return {
+        status,
+        bookingId: release.bookingId,
+        name: releaseName(release),
+        about: line(
+          release.kind === 'location' && 'Location',
+          day.bookings.get(release.bookingId)?.role,
+          release.isMinor && 'Minor',
+          seenIn(day, release),
+        ),
+        signed:
+          status !== 'Not signed' &&
+          line(
+            clock(release.signedAt),
+            METHOD_LABELS[release.method],
+            release.guardianName && `guardian ${isolate(release.guardianName)}`,
+          ),
+      };
+    });
+  const asked = new Set(releases.map(({ bookingId }) => bookingId));
+  const unasked = timesheet(day).flatMap(({ booking: { id, isTalent, absent, personName, role = '' } }) =>
+    isTalent && !absent && !asked.has(id) ? { status: 'Not signed', name: personName, about: role, signed: '' } : [],
+  );
+  const rows = [...releases, ...unasked];
+  return tableSection(`Releases: ${rows.filter(({ status }) => status === 'Signed').length} signed`, rows, [
+    { head: 'Name', width: 3, cell: ({ name }) => isolate(name) },
+    { head: 'For', width: 2.5, optional: true, cell: ({ about }) => about },
+    { head: 'Status', width: 1.4, cell: ({ status }) => (status === 'Signed' ? status : html`<b>${status}</b>`) },
+    { head: 'Signed', width: 4.5, cell: ({ signed }) => signed },
+  ]);
+}

@@ -1,0 +1,69 @@
+import {
+  type Block,
+  blockTitle,
+  clockIn,
+  floorToMinute,
+  formatMinutes,
+  HOUR,
+  MINUTE,
+  minutesBetween,
+  recordedEnd,
+  toMs,
+  workBlocks,
+} from '@shootday/core';
+import { type Content, html } from '../layout';
+import type { ReportContext } from './report-context';
+
+// Bars are borders, because a browser prints no backgrounds unless it is asked to.
+export const CHART_CSS = `
+.sheet .track { position: relative; height: 13px; }
+.sheet .track div { position: absolute; }
+.sheet .track .planned { top: 0; height: 6px; border: 0.7px solid #000; }
+.sheet .track .actual { top: 7px; border-top: 6px solid #000; }
+.sheet .track .due { top: -2px; height: 17px; border-left: 0.8px solid #000; }
+.sheet .track .hour { top: 1px; width: 50px; margin-left: -25px; text-align: center; font-size: 7px; }
+`;
+
+const MOST_HOUR_MARKS = 6;
+
+type Span = readonly [start: number, end: number];
+
+function plannedSpan({ originalStart, plannedStart, plannedMinutes }: Block): Span {
+  const start = toMs(originalStart ?? plannedStart);
+  return [start, start + plannedMinutes * MINUTE];
+}
+
+/** With no recorded end, it is only a tick at its start. */
+function actualSpan(block: Block): Span | undefined {
+  return block.actualStart ? [toMs(block.actualStart), toMs(recordedEnd(block) ?? block.actualStart)] : undefined;
+}
+
+function hourMarks([from, to]: Span, timeZone: string): number[] {
+  const first = floorToMinute(from) + (60 - Number(clockIn(from, timeZone).slice(3))) * MINUTE;
+  const every = Math.ceil((to - from) / HOUR / MOST_HOUR_MARKS) * HOUR;
+  return Array.from({ length: Math.ceil((to - first) / every) }, (_, index) => first + index * every);
+}
+
+/** The original plan and what happened, as times and as a picture. */
+export function planAgainstActual({ day, clock }: ReportContext): Content {
+  const blocks = workBlocks(day);
+  if (blocks.length === 0) return null;
+  const wrap = toMs(day.shoot.wrapTime);
+  const moments = [wrap, ...blocks.flatMap((block) => [...plannedSpan(block), ...(actualSpan(block) ?? [])])];
+  const whole: Span = [Math.min(...moments) - HOUR / 2, Math.max(...moments) + HOUR / 2];
+  const share = (length: number): string => `${((100 * length) / (whole[1] - whole[0])).toFixed(2)}%`;
+  const at = (moment: number): string => `left:${share(moment - whole[0])}`;
+  const bar = (kind: string, span: Span | undefined): Content =>
+    span &&
+    html`<div class="${kind}" style="${at(span[0])};width:${share(Math.max(span[1] - span[0], 4 * MINUTE))}"></div>`;
+
+  const rows = blocks.map((block) => {
+    const planned = plannedSpan(block);
+    const late = block.actualStart ? minutesBetween(planned[0], block.actualStart) : 0;
+    return html`<tr><td>${blockTitle(block)}</td><td>${clock(planned[0])}–${clock(planned[1])}</td><td>${block.actualStart && `${clock(block.actualStart)}–${clock(recordedEnd(block))}`}</td><td class="right">${late !== 0 && `${late > 0 ? '+' : ''}${formatMinutes(late)}`}</td><td><div class="track">${bar('planned', planned)}${bar('actual', actualSpan(block))}<div class="due" style="${at(wrap)}"></div></div></td></tr>`;
+  });
+  const hours = hourMarks(whole, day.shoot.timeZone).map(
+    (hour) => html`<div class="hour" style="${at(hour)}">${clock(hour)}</div>`,
+  );
+  return html`<h2>Plan against actual</h2><table><thead><tr><th style="width:18%">Block</th><th style="width:16%">Planned</th><th style="width:16%">Actual</th><th class="right" style="width:8%">Start</th><th style="width:42%"><div class="track">${hours}</div></th></tr></thead><tbody>${rows}</tbody></table><p class="aside">An outline is the plan, a solid bar what happened, and the upright line the planned wrap, ${clock(wrap)}. A time that nobody recorded is left blank.</p>`;
+}
