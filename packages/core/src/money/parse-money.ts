@@ -1,4 +1,4 @@
-import { currencyDigits } from './money';
+import { currencyDigits, formatMoney } from './money';
 
 export type DecimalMark = '.' | ',';
 
@@ -17,6 +17,8 @@ function split(text: string): { figures: string; negative: boolean } | undefined
   return { figures, negative: signs === '-' || closes === ')' };
 }
 
+const symbolOf = (currency: string): string => formatMoney(0, currency, { short: true }).replace(/\s?0$/, '');
+
 /** The decimal marks that an amount could be written with: both for "1.000", one for "1.000,50". */
 export function decimalMarksOf(text: string): DecimalMark[] {
   const figures = split(text)?.figures;
@@ -28,10 +30,10 @@ export function decimalMarksOf(text: string): DecimalMark[] {
  * thousand, as Shootday prints it. "1.000" could be one or a thousand, so it needs `mark`.
  */
 export function parseMoney(text: string, currency: string, mark?: DecimalMark): number | undefined {
-  const amount = split(text);
+  const amount = split(text) ?? split(text.replace(symbolOf(currency), ''));
   if (!amount) return undefined;
   const digits = currencyDigits(currency);
-  const possible = decimalMarksOf(text);
+  const possible = decimalMarksOf(amount.figures);
   const usual = !amount.figures.includes('.') || digits === 3 ? '.' : digits === 0 ? ',' : undefined;
   const chosen = possible.length > 1 ? (mark ?? usual) : possible[0];
   if (!chosen) return undefined;

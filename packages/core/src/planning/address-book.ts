@@ -37,7 +37,7 @@ export const SAME_PERSON: readonly Likeness<Someone>[] = [
   { key: (person) => person.email && `${person.email} ${nameOf(person)} ${fold(person.role ?? '')}` },
   { key: (person) => person.email && `${person.email} ${nameOf(person)}` },
   { key: (person) => person.phone && `${person.phone.replace(/\D/g, '').slice(-7)} ${nameOf(person)}` },
-  { key: (person) => `${nameOf(person)} ${fold(person.role ?? '')}` },
+  { key: (person) => person.role && `${nameOf(person)} ${fold(person.role)}` },
   { key: nameOf, provided: (a, b) => !a.email || !b.email },
   { key: (person) => person.email && `${person.email} ${namesOf(person)[0]}` },
 ];

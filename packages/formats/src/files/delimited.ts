@@ -7,7 +7,7 @@ import { cleanCell, type Table } from './table';
 const SEPARATORS = ['\t', ';', ',', '|'];
 
 /** The separator that gives the most rows of one width. Papa's own guess is misled by a title above the header. */
-function separatorOf(text: string): string {
+function bestFit(text: string): { delimiter: string; rows: number; share: number } {
   const sample = text.slice(0, 100_000);
   const fits = SEPARATORS.map((delimiter) => {
     const { data } = Papa.parse<string[]>(sample, { delimiter, preview: HEADER_DEPTH, skipEmptyLines: true });
@@ -18,21 +18,26 @@ function separatorOf(text: string): string {
     const [width = 0, rows = []] = sortBy([...widths], ([, alike]) => alike.length).pop() ?? [];
     // A list of names has the odd comma, but none in its heading and none in most of its rows.
     const stray = data[0]?.length === 1 && rows.length === 1 && widths.size === 1;
-    return { delimiter, width, rows: stray ? 0 : rows.length };
+    return { delimiter, width, rows: stray ? 0 : rows.length, share: rows.length / data.length };
   });
   const [best] = sortBy(
     fits,
     ({ rows }) => -rows,
     ({ width }) => -width,
   );
-  return best?.rows ? best.delimiter : '\t';
+  return best?.rows ? best : { delimiter: '\t', rows: 0, share: 0 };
+}
+
+export function isTabular(text: string): boolean {
+  const { rows, share } = bestFit(text.slice(0, 100_000).replace(/^\t+/gm, ''));
+  return rows > 2 && share > 0.5;
 }
 
 /** CSV, TSV and their kin, as plain cells. */
 export function readDelimited(source: string): Table {
   const [hint = '', stated] = /^"?sep=(.)"?(?=\n)/i.exec(source) ?? [];
   const text = source.slice(hint.length).replace(/\cZ$/, '');
-  const delimiter = stated ?? separatorOf(text);
+  const delimiter = stated ?? bestFit(text).delimiter;
   // People type a space after the comma, and Papa then takes the quote that follows for text.
   const tight = delimiter === ',' || delimiter === ';' ? text.replace(/([,;]) +"(?![",;\n]|$)/g, '$1"') : text;
   const { data, errors } = Papa.parse<string[]>(tight, { delimiter, newline: '\n' });

@@ -1,6 +1,6 @@
 import { Refusal } from '@shootday/core';
 import { decode } from './decode';
-import { readDelimited } from './delimited';
+import { isTabular, readDelimited } from './delimited';
 import { checkFileSize } from './limits';
 import { readFinalDraft, readFountain } from './screenplay';
 import type { Table } from './table';
@@ -19,7 +19,7 @@ function unreadable(what: string): Refusal {
   return new Refusal('invalid', `The file is ${what}. Save it as XLSX or CSV, or copy its cells and paste them.`);
 }
 
-/** A scene heading stands alone after a blank line, as no row of a table does. */
+/** A scene heading stands alone after a blank line. */
 const SCENE_HEADING =
   /(?:^|\n[ \t]*\n|\*\/\n)[ \t]*[*_]*(?:(?:int|ext|est|i\/e)[./ ]|\.[\p{L}\d])[^\n\t;,]*(?:, [^\n\t;,]+)*(?:\n|$)/iu;
 
@@ -33,7 +33,7 @@ export function openText(bytes: Uint8Array): Table {
   if (/^BEGIN:VCARD/im.test(start)) return readVcards(text);
   if (start.includes('<FinalDraft')) return readFinalDraft(text);
   if (/\0|^\s*(<\?xml|<!doctype|<html|\[?\s*\{\s*")/i.test(start)) throw unreadable('not a table of cells');
-  return SCENE_HEADING.test(text) ? readFountain(text) : readDelimited(text);
+  return SCENE_HEADING.test(text) && !isTabular(text) ? readFountain(text) : readDelimited(text);
 }
 
 /** A file's sheets. It throws a `Refusal` for one that is too large, damaged or of another format. */

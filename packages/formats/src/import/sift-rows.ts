@@ -4,10 +4,10 @@ import type { Habits, Line, Worksheet } from './worksheet';
 
 const TOTAL = '(?:(?:grand|sub|sous)[ -]?)?(?:totals?|sum|summe|zwischensumme|gesamt(?:summe)?)';
 const BARE_TOTAL = new RegExp(
-  String.raw`^${TOTAL}(?: (?:crew|cast|people|shots|time|minutes|pages|rows))?\s*(?::.*|[\d\s()]*)$`,
+  String.raw`^${TOTAL}(?: (?:crew|cast|people|shots|time|minutes|pages|rows|budget|costs?))?\s*(?::.*|[\d\s()]*)$`,
   'i',
 );
-const NAMED_TOTAL = new RegExp(String.raw`^${TOTAL}\b|\b${TOTAL}:?$`, 'i');
+export const NAMED_TOTAL = new RegExp(String.raw`^${TOTAL}\b|\b${TOTAL}:?$`, 'i');
 const REMARK =
   /^(#\s|\/\/|\*|(notes?|source|exported|generated|printed|updated|last updated|page \d+|end of (report|list|file))\b|\(?\d+ rows)/i;
 
@@ -40,7 +40,7 @@ export function siftRows(sheet: Worksheet, { isSection }: Habits): void {
   let section: string | undefined;
   sheet.leaveOut((line) => {
     const words = line.cells.filter((cell) => /\p{L}/u.test(cell)).slice(0, 2);
-    if (words.some((cell) => (kind === 'budget' ? NAMED_TOTAL : BARE_TOTAL).test(cell))) return 'it is a total';
+    if (words.some((cell) => BARE_TOTAL.test(cell))) return 'it is a total';
     const text = loneText(line);
     if (text && REMARK.test(text)) return 'it is a remark';
     return undefined;

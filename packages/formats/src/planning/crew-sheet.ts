@@ -49,7 +49,8 @@ export function crewSheet(day: Day, office?: Office): PlanSheet {
     currency: day.shoot.currency,
     columns,
     rows,
-    likenesses: SAME_PERSON_ROW,
+    // Within one day, a corrected address is likelier than a namesake, if no role tells them apart.
+    likenesses: [...SAME_PERSON_ROW, { key: nameOf, provided: (a, b) => !a.role && !b.role }],
     names: {
       personName: office?.contacts.all().flatMap(({ personName }) => (booked.has(personName) ? [] : personName)) ?? [],
       guardianName: [...booked],

@@ -125,6 +125,8 @@ export function scheduleSheet(day: Day, office?: Office): PlanSheet {
           };
         }
       }
+      const recast = edits.filter(({ values }) => values.cast).map(({ id }) => id);
+      if (recast.length > 0) steps.push(step('cast.match', { ids: recast }));
       const timed = edits.some(({ id, values }) => values.plannedStart && (fromFile || !day.blocks.get(id)));
       return timed ? [...steps, step('schedule.sortByTime', {})] : steps;
     },

@@ -1,6 +1,26 @@
 import { fold } from '@shootday/core';
-import { standsOut } from '../sift-rows';
-import type { Habits, Line } from '../worksheet';
+import { describeDoubt } from '../../sheets/column';
+import { NAMED_TOTAL, standsOut } from '../sift-rows';
+import type { Habits, Line, Worksheet } from '../worksheet';
+
+/** "Crew total", or an amount alone, is a total if the rows just above add up to it. "Total station hire" is not. */
+function leaveOutTotals(sheet: Worksheet): void {
+  let running = 0;
+  const passed = new Set([running]);
+  sheet.leaveOut((line) => {
+    const { name, planned = 0 } = line.values;
+    if (!name && !sheet.text(line, 'planned')) return 'it has no category and no amount';
+    const total = line.cells.find((cell) => NAMED_TOTAL.test(cell));
+    const alone = !name && line.cells.filter(Boolean).length === 1;
+    if ((total || alone) && passed.has(running - Number(planned))) return 'it is a total';
+    if (total) {
+      const cause = 'looks like a total, but the rows above do not add up to it';
+      sheet.ask(line, undefined, describeDoubt(total, cause), [{ label: 'It is a cost', rows: { [line.row]: true } }]);
+    } else running += Number(planned);
+    passed.add(running);
+    return undefined;
+  });
+}
 
 export const budget: Habits = {
   names: ['name'],
@@ -12,19 +32,7 @@ export const budget: Habits = {
       sheet.aboutFile('question', 'No column was found for “Planned”. Choose one.', [answer]);
     }
 
-    let [whole, part] = [0, 0];
-    sheet.leaveOut((line) => {
-      const { name, planned = 0 } = line.values;
-      const bare = line.cells.filter(Boolean).length === 1;
-      if (!name && !sheet.text(line, 'planned')) return 'it has no category and no amount';
-      if (!name && bare && (planned === whole || planned === part)) {
-        part = 0;
-        return 'it is the total of the rows above';
-      }
-      whole += Number(planned);
-      part += Number(planned);
-      return undefined;
-    });
+    leaveOutTotals(sheet);
 
     const categories = new Map<string, Line>();
     let above = 'Other';

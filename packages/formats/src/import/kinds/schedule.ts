@@ -17,7 +17,8 @@ function askAboutDays(sheet: Worksheet): Line[] {
     const written =
       splitDate(sheet.text(line, 'date')).date ??
       line.values.date?.toString() ??
-      splitDate(sheet.text(line, plannedStart ? 'plannedStart' : 'end')).date ??
+      splitDate(sheet.text(line, 'plannedStart')).date ??
+      splitDate(sheet.text(line, 'end')).date ??
       line.section ??
       date;
     const now = minuteOfDay(String(plannedStart ?? end));

@@ -1,0 +1,130 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { blockTitle, orderedShots, workBlocks } from '@shootday/core';
+import {
+  contactSheet,
+  daySheet,
+  exportSheet,
+  pileSheet,
+  placeSheet,
+  planImport,
+  stepsToImport,
+} from '@shootday/formats';
+import { expect, test } from 'vitest';
+import { MEMBERS, REFERENCE_DAY, referenceFile } from '../../../test/support/plans';
+import { rehearse } from '../../../test/support/rehearsal';
+import { read } from './reading';
+
+const KINDS = ['locations', 'schedule', 'shots', 'crew', 'budget'];
+const newId = randomUUID;
+
+function load(company, shoot, kind, file, sheet = daySheet(kind, shoot.day, company.office)) {
+  const reading = read(kind, file, { check: sheet.check });
+  const outcomes = planImport(sheet, reading, newId).map(({ outcome }) => outcome);
+  return { outcomes, ...shoot.act('batch', { actions: stepsToImport(sheet, reading, { newId }) }, { by: 'producer' }) };
+}
+
+test('shots 1 and 2 update 001 and 002, and the takes stay', () => {
+  const company = rehearse();
+  const shoot = company.plan({
+    blocks: [
+      [
+        '09:00',
+        60,
+        'Kitchen',
+        {
+          shots: [
+            ['001', 10],
+            ['002', 10],
+          ],
+        },
+      ],
+    ],
+  });
+  shoot.act('take.roll', { id: newId(), shotId: shoot.shot('001').id });
+
+  expect(load(company, shoot, 'shots', 'Shot,Minutes\n1,25\n2,35').outcomes).toEqual(['update', 'update']);
+  expect(orderedShots(shoot.day).map((shot) => `${shot.label} ${shot.plannedMinutes}`)).toEqual(['001 25', '002 35']);
+  expect(shoot.day.takes.where('shotId', shoot.shot('001').id)).toHaveLength(1);
+});
+
+test('importing again changes only what the file changed, even between namesakes', async () => {
+  const company = rehearse();
+  const shoot = await company.load(REFERENCE_DAY);
+  const file = readFileSync(referenceFile('crew'), 'utf8').replace('person37@', 'costume@');
+  expect(load(company, shoot, 'crew', file).outcomes.filter((outcome) => outcome !== 'same')).toEqual(['update']);
+  expect(shoot.day.bookings.where('email', 'costume@example.test')).toMatchObject([{ role: 'Costume designer' }]);
+  expect(shoot.day.bookings.size).toBe(60);
+  expect(shoot.person('Greta Ashgrove')).toMatchObject({ isMinor: true, guardianEmail: 'person51@example.test' });
+});
+
+test('a second client of the same agent is a new person', () => {
+  const company = rehearse();
+  const shoot = company.plan({ people: [['Ida Moss', '07:00', { email: 'agent@example.test' }]] });
+  expect(load(company, shoot, 'crew', 'Name,Email\nJo Moss,agent@example.test').outcomes).toEqual(['new']);
+});
+
+test('every grid exports a file that imports back unchanged, here or onto an empty day', async () => {
+  const company = rehearse();
+  const shoot = await company.load(REFERENCE_DAY);
+  const copy = company.plan();
+  load(company, shoot, 'budget', 'Category,Planned\nCrew,1000\n-Rebate,-12.5\n@Hire,80');
+  const awkward = { label: '=1+1', description: 'A\ttab, a "quote"; and\na break', shooterId: MEMBERS.shooterA.id };
+  shoot.act('shot.edit', { id: shoot.shot('2A').id, set: { ...awkward, lastChance: shoot.time('10:00') } });
+  const twin = { sceneLabel: 'Kitchen', cast: ['Mother, older'], pageEighths: 11, setting: 'INT/EXT', fixed: true };
+  shoot.act('block.edit', { id: shoot.block('Basement').id, set: twin });
+
+  for (const kind of KINDS) {
+    const file = exportSheet(daySheet(kind, shoot.day, company.office));
+    expect(file).not.toMatch(/(^|,)"?[=+@]/m);
+    expect(load(company, shoot, kind, file).changes).toEqual([]);
+    load(company, copy, kind, file);
+    expect(exportSheet(daySheet(kind, copy.day, company.office))).toBe(file);
+  }
+  expect(copy.day.budgetCategories.size).toBe(3);
+
+  copy.act('plan.moveScenes', { ids: [copy.block('Picnic').id] });
+  for (const sheet of [contactSheet, placeSheet, pileSheet].map((open) => open(company.office))) {
+    expect(sheet.rows).not.toEqual([]);
+    expect(load(company, copy, sheet.kind, exportSheet(sheet), sheet).changes).toEqual([]);
+  }
+});
+
+test('a night schedule runs into the next date, and sets wrap', () => {
+  const company = rehearse();
+  const shoot = company.plan({ blocks: [['07:00', 30, undefined, { type: 'crew_call' }]] });
+  load(company, shoot, 'schedule', 'Time,Activity,Where\n22:00,Unit call,Roof\n00:30,Chase,Street\n01:30,Wrap,');
+  expect(workBlocks(shoot.day).map(({ plannedStart }) => plannedStart)).toEqual([
+    '2026-10-15T05:00:00.000Z',
+    '2026-10-15T07:30:00.000Z',
+  ]);
+  expect(shoot.day.shoot.wrapTime).toBe('2026-10-15T08:30:00.000Z');
+  expect(shoot.day.locations.size).toBe(2);
+});
+
+test('a script’s scenes find their cast, and shots find scenes by number or make them', () => {
+  const company = rehearse();
+  const shoot = company.plan({ people: [['Lu Sand', '08:00', { role: 'Ida', isTalent: true }]] });
+  load(company, shoot, 'schedule', 'INT. BARN - NIGHT #4#\n\nIDA\nHello.\n');
+  load(company, shoot, 'shots', 'Scene,Shot,Minutes\n04,A,20\n5,A,15\n5,B,25');
+  expect(workBlocks(shoot.day).map((block) => `${blockTitle(block)} ${block.plannedMinutes}`)).toEqual([
+    'BARN 30',
+    'Scene 5 40',
+  ]);
+  expect(shoot.person('Lu Sand').blockIds).toEqual([shoot.block('BARN').id]);
+});
+
+test('nothing is written while a question is open, and one undo takes an import back', () => {
+  const company = rehearse();
+  const shoot = company.plan();
+  expect(() => load(company, shoot, 'shots', 'Shot,Shooter\nRings,Ada\nCake,Nobody Known')).toThrow(
+    'Row 3, Shooter: “Nobody Known” is not a member',
+  );
+
+  const { actionId } = load(company, shoot, 'crew', 'Name,Email,Reports to\nIda Moss,ida@example.test,Barn');
+  expect(company.office.contacts.size).toBe(1);
+  shoot.act('undo', { actionId }, { by: 'producer' });
+  expect(
+    [shoot.day.shots, shoot.day.bookings, shoot.day.locations, company.office.contacts].map(({ size }) => size),
+  ).toEqual([0, 0, 0, 0]);
+});
