@@ -1,5 +1,97 @@
-import type { ReactNode } from 'react';
+import { useLive, useNow, useOffice } from '@shootday/client/react';
+import { coverage, describeNext, EVERYONE, holdsACamera, type Office, sceneNow } from '@shootday/core';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useMemo, useState } from 'react';
+import { Across, Button, Choice, Screen, SPACE, Stack, useSheets } from '../kit';
+import type { TabScreen } from '../navigation/routes';
+import { NoticeStrip } from '../outbox/notice-strip';
+import { useOpenItem } from '../outbox/use-open-item';
+import { useClock, useDay, useMayChange } from '../shoots/shoot-context';
+import { AllShots } from './all-shots';
+import { EventShotSheet } from './event-shot-sheet';
+import { MyShots } from './my-shots';
+import { ReassignSheet } from './reassign-sheet';
+import { Scoreboard } from './scoreboard';
+import { Team } from './team';
+import { UnplannedShotSheet } from './unplanned-shot-sheet';
 
-export function ShotsScreen(): ReactNode {
-  return null;
+type View = 'mine' | 'team' | 'all';
+
+const sheetFor = (id: string): ReactNode => <EventShotSheet id={id} />;
+
+function Shots({ office }: { office: Office }): ReactNode {
+  const day = useDay();
+  const now = useNow();
+  const clock = useClock();
+  const { open } = useSheets();
+  const me = useLive(({ actor }) => actor.id);
+  const isShooter = useLive(({ actor }) => actor.role === 'shooter');
+  const mayAdd = useMayChange(EVERYONE);
+  const mayReassign = useMayChange();
+  const [view, setView] = useState<View>(isShooter ? 'mine' : 'team');
+  const [query, setQuery] = useState('');
+  const [selection, setSelection] = useState<ReadonlySet<string>>();
+
+  const whole = useMemo(() => coverage(office, day), [office, day]);
+  const scene = useMemo(() => sceneNow(day, now), [day, now]);
+
+  function show(next: View, search = ''): void {
+    setView(next);
+    setQuery(search);
+    setSelection(undefined);
+  }
+
+  const controls = selection ? (
+    <Across>
+      <Button grow label="Cancel" onPress={() => setSelection(undefined)} />
+      <Button
+        grow={2}
+        kind="solid"
+        label={`Reassign ${selection.size}`}
+        disabled={selection.size === 0}
+        onPress={() => open(<ReassignSheet ids={[...selection]} onDone={() => setSelection(undefined)} />)}
+      />
+    </Across>
+  ) : (
+    <Across>
+      <Button grow icon={Plus} label="Add a shot" onPress={() => open(<UnplannedShotSheet office={office} />)} />
+      {mayReassign && view === 'all' && (
+        <Button grow icon={ListChecks} label="Select" onPress={() => setSelection(new Set())} />
+      )}
+    </Across>
+  );
+
+  return (
+    <Screen
+      header={
+        <Stack style={{ padding: SPACE.s }}>
+          <Choice<View>
+            label="Show"
+            value={view}
+            onChange={(next) => show(next)}
+            options={{ ...(holdsACamera(office, day, me) && { mine: 'My shots' }), team: 'Team', all: 'All shots' }}
+          />
+        </Stack>
+      }
+      underToast={<NoticeStrip screen="shots" sheetFor={sheetFor} otherwise={describeNext(scene, clock)} />}
+      footer={mayAdd && view !== 'team' && controls}
+    >
+      {view === 'mine' && <MyShots lane={whole.lanes.find(({ shooterId }) => shooterId === me)} scene={scene} />}
+      {view === 'team' && (
+        <Team office={office} whole={whole} onShowLane={({ name }) => show('all', name)}>
+          <Scoreboard whole={whole} scene={scene} />
+        </Team>
+      )}
+      {view === 'all' && (
+        <AllShots office={office} shots={whole.shots} query={query} onQuery={setQuery} selection={selection} onSelect={setSelection} />
+      )}
+    </Screen>
+  );
+}
+
+export function ShotsScreen(props: TabScreen<'Shots'>): ReactNode {
+  const office = useOffice();
+  useOpenItem(props, sheetFor);
+  return office && <Shots office={office} />;
 }

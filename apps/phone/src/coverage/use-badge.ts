@@ -1,3 +1,5 @@
+import { useUnread } from '../outbox/use-unread';
+
 export function useShotsBadge(): number {
-  return 0;
+  return useUnread('shots').length;
 }

@@ -1,6 +1,40 @@
-import type { Client } from '@shootday/client';
+import { type Client, NoticeMarks } from '@shootday/client';
+import { type Notice, step } from '@shootday/core';
 import type { Notifier } from '../platform/notifier';
+import { pathOf } from './notice-path';
+import { pushToken } from './push-token';
 
-export function watchOutbox(_client: Client, _notifier: Notifier): () => void {
-  return () => undefined;
+async function registerPushToken(client: Client): Promise<void> {
+  const token = await pushToken();
+  if (token) await client.dispatch(step('member.setPushToken', { pushToken: token }));
+}
+
+/** Raises each notice once, as syncing brings it. A failure is only logged, since the badges do not depend on it. */
+export function watchOutbox(client: Client, notifier: Notifier): () => void {
+  let known: readonly Notice[] | undefined;
+  let registered = false;
+
+  async function raiseDue(): Promise<void> {
+    for (const notice of await NoticeMarks.of(client).claimDue()) {
+      const { id, title, body } = notice;
+      await notifier.raise({ id, title, body, path: pathOf(notice) }).catch(logFailure);
+    }
+  }
+
+  function check(): void {
+    if (!registered && client.connection === 'online') {
+      registered = true;
+      registerPushToken(client).catch((error) => console.warn('This phone has no push token.', error));
+    }
+    if (known === client.notices()) return;
+    known = client.notices();
+    raiseDue().catch(logFailure);
+  }
+
+  check();
+  return client.subscribe(check);
+}
+
+function logFailure(error: unknown): void {
+  console.warn('A notice could not be raised.', error);
 }

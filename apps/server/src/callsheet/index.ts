@@ -1,3 +1,12 @@
 import type { Subject } from '../services';
+import { guestRoutes } from './guest-routes';
+import { mailCall, mailTest, printRevision } from './jobs';
+import { staffRoutes } from './staff-routes';
 
-export const callsheet: Subject = {};
+export const callsheet: Subject = {
+  routes(app, services) {
+    staffRoutes(app, services);
+    guestRoutes(app, services);
+  },
+  jobs: (services) => [printRevision(services), mailCall(services), mailTest(services)],
+};

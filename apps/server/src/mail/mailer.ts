@@ -1,11 +1,17 @@
 import type { MailContent } from '@shootday/documents';
 
+export interface Attachment {
+  filename: string;
+  contentType: string;
+  content: Buffer;
+}
+
 export interface Mail extends MailContent {
   to: string;
   /** The sender's name as the reader sees it. The address is always the installation's. */
   fromName?: string;
   replyTo?: string;
-  attachments?: { filename: string; contentType: string; content: Buffer }[];
+  attachments?: Attachment[];
 }
 
 export interface Mailer {

@@ -1,1 +1,2 @@
-export {};
+export * from './call-link';
+export * from './callsheet-pdf';

@@ -1,1 +1,11 @@
-export {};
+export * from './call';
+export * from './call-groups';
+export * from './callsheet-send';
+export * from './next-day';
+export * from './notes';
+export * from './recipients';
+export * from './revision';
+export * from './slip';
+export * from './warnings';
+export * from './summary';
+export * from './steps';

@@ -1,1 +1,2 @@
-export {};
+export * from './assign';
+export * from './keep-shot-lists';

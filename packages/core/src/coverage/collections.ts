@@ -1,1 +1,1 @@
-export {};
+export { shotLists } from './shot-list';

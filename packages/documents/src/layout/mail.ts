@@ -13,6 +13,7 @@ export type MailPart =
   | { facts: readonly (readonly [label: string, value: string | undefined])[] }
   | { button: string; url: string }
   | { link: string; url: string }
+  | { alert: string }
   | { small: string };
 
 function asText(part: MailPart): string {
@@ -20,7 +21,7 @@ function asText(part: MailPart): string {
   if ('figure' in part) return part.label ? `${part.label}: ${part.figure}` : part.figure;
   if ('facts' in part) return part.facts.flatMap(([label, value]) => (value ? [`${label}: ${value}`] : [])).join('\n');
   if ('url' in part) return `${'button' in part ? part.button : part.link}:\n${part.url}`;
-  return part.small;
+  return 'alert' in part ? part.alert : part.small;
 }
 
 // Mail programs drop style sheets, so every style is inline.
@@ -41,6 +42,8 @@ function asHtml(part: MailPart): Html {
   if ('button' in part) {
     return html`<p style="margin:0 0 16px"><a href="${part.url}" style="display:inline-block;padding:14px 24px;border-radius:8px;background:#1a47c9;color:#fff;font-weight:600;text-decoration:none">${part.button}</a></p>`;
   }
+  if ('alert' in part)
+    return html`<p style="margin:0 0 16px;padding:12px 16px;border-radius:8px;background:#fff1d6;color:#5c3800;font-weight:600">${part.alert}</p>`;
   if ('link' in part)
     return html`<p style="margin:0 0 16px"><a href="${part.url}" style="color:#1a47c9">${part.link}</a></p>`;
   return html`<p style="margin:0 0 16px;font-size:14px;color:#555b66">${part.small}</p>`;

@@ -1,0 +1,58 @@
+import { useCallLink } from '@shootday/client/react';
+import { dateIn, formatDate, isAffected, type Recipient } from '@shootday/core';
+import { setStringAsync } from 'expo-clipboard';
+import Link from 'lucide-react-native/icons/link';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import ShareIcon from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { Linking, Platform, Share } from 'react-native';
+import { Row, useSheets, useShowToast } from '../kit';
+import { useClock, useFromDay, useMayChange } from '../shoots/shoot-context';
+import { useAttempt } from '../sync/take-back';
+import { useAct } from '../sync/use-act';
+
+function smsLink(phone: string, message: string): string {
+  return `sms:${phone.replace(/[^\d+]/g, '')}${Platform.OS === 'ios' ? '&' : '?'}body=${encodeURIComponent(message)}`;
+}
+
+/** Ways to get someone's page to them without mail. */
+export function LinkRows({ person }: { person: Recipient }): ReactNode {
+  const shoot = useFromDay((day) => day.shoot);
+  const act = useAct();
+  const attempt = useAttempt();
+  const clock = useClock();
+  const mayChange = useMayChange();
+  const showToast = useShowToast();
+  const { close } = useSheets();
+  const { booking, call, email, phone, send } = person;
+  const { url, problem } = useCallLink(shoot.id, send);
+
+  if (isAffected(person)) {
+    const issue = (): Promise<boolean> => act('callsheet.send', { to: [booking.id] }, { stay: true });
+    return mayChange && !email && <Row icon={Link} title="Get their link" detail="To text or share" onPress={issue} />;
+  }
+
+  const when = `${clock(call.callTime)} on ${formatDate(dateIn(call.callTime, shoot.timeZone), 'short')}`;
+  const message = `${shoot.title}: the call for ${booking.personName} is ${when}. Details and confirm: ${url}`;
+
+  async function share(): Promise<void> {
+    try {
+      await Share.share({ message });
+    } catch (error) {
+      if (error instanceof Error && error.name === 'AbortError') return;
+      // Not every browser has a share sheet.
+      await setStringAsync(message);
+      close();
+      showToast({ message: 'Their call and link are copied.' });
+    }
+  }
+
+  const offer = (work: () => Promise<unknown>): object =>
+    url ? { onPress: () => attempt(work) } : { colour: 'soft', detail: problem };
+  return (
+    <>
+      {!!phone && <Row icon={MessageSquare} title="Text their link" {...offer(() => Linking.openURL(smsLink(phone, message)))} />}
+      <Row icon={ShareIcon} title="Share their link" {...offer(share)} />
+    </>
+  );
+}

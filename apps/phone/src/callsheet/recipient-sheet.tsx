@@ -1,0 +1,57 @@
+import { CALL_STATUSES, isAffected, isMinor, line, phoneLink, recipientOf, statusDetail } from '@shootday/core';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ClockArrowUp from 'lucide-react-native/icons/clock-arrow-up';
+import Mail from 'lucide-react-native/icons/mail';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { Row, Sheet, useSheets } from '../kit';
+import { useClock, useDay, useMayChange } from '../shoots/shoot-context';
+import { useAttempt } from '../sync/take-back';
+import { useAct } from '../sync/use-act';
+import { LinkRows } from './link-rows';
+import { MoveCallsSheet } from './move-calls-sheet';
+import { ResendSheet } from './resend-sheet';
+
+export function RecipientSheet({ id }: { id: string }): ReactNode {
+  const day = useDay();
+  const act = useAct();
+  const attempt = useAttempt();
+  const clock = useClock();
+  const { open } = useSheets();
+  const mayChange = useMayChange();
+  const booking = day.bookings.get(id);
+  if (!booking) return <Sheet title="This person was removed from the day." />;
+  const person = recipientOf(day, booking);
+  const { email, phone, status } = person;
+  return (
+    <Sheet
+      title={booking.personName}
+      detail={line(booking.role, `Call ${clock(booking.callTime)}`, CALL_STATUSES[status].label, statusDetail(person, clock))}
+    >
+      {!!phone && (
+        <Row
+          icon={Phone}
+          title={isMinor(booking) ? 'Ring the guardian' : 'Ring'}
+          detail={phone}
+          onPress={() => attempt(() => Linking.openURL(phoneLink(phone)))}
+        />
+      )}
+      {mayChange && !isAffected(person) && status !== 'confirmed' && (
+        <Row icon={CircleCheck} title="Mark confirmed by phone" onPress={() => act('callsheet.confirmByPhone', { id })} />
+      )}
+      <LinkRows person={person} />
+      {mayChange && (
+        <>
+          <Row
+            icon={Mail}
+            title={email ? 'Send to them, or fix the address' : 'Add an address and send'}
+            detail={email}
+            onPress={() => open(<ResendSheet person={person} />)}
+          />
+          <Row icon={ClockArrowUp} title="Move their call" onPress={() => open(<MoveCallsSheet only={booking} />)} />
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,63 @@
+import { blockTitle, creditOf, groupBy, line, type Office, type Shot, searchable, shooterName, tallyShots } from '@shootday/core';
+import Camera from 'lucide-react-native/icons/camera';
+import { type Dispatch, type ReactNode, type SetStateAction, useCallback, useDeferredValue, useMemo } from 'react';
+import { Empty, List, SearchField, SectionHeading, SPACE, Stack } from '../kit';
+import { useClock, useDay } from '../shoots/shoot-context';
+import { EventShotRow } from './event-shot-row';
+
+type Selection = ReadonlySet<string> | undefined;
+
+interface AllShotsProps {
+  office: Office;
+  shots: readonly Shot[];
+  query: string;
+  onQuery(query: string): void;
+  /** Present while shots are being picked to reassign. */
+  selection: Selection;
+  onSelect: Dispatch<SetStateAction<Selection>>;
+}
+
+export function AllShots({ office, shots, query, onQuery, selection, onSelect }: AllShotsProps): ReactNode {
+  const day = useDay();
+  const clock = useClock();
+  const wanted = useDeferredValue(query);
+  const whose = useCallback((shot: Shot) => shooterName(office, creditOf(office, day, shot)), [office, day]);
+  const items = useMemo(() => {
+    const found = searchable(shots, (shot) => line(shot.label, shot.people, whose(shot)))(wanted);
+    return [...groupBy(found, ({ blockId }) => day.blocks.get(blockId))].flatMap(([block, inBlock]) =>
+      block ? [{ id: block.id, block, tally: tallyShots(inBlock) }, ...inBlock] : inBlock,
+    );
+  }, [day, shots, wanted, whose]);
+  const toggle = useCallback(
+    (id: string) =>
+      onSelect((before) => {
+        const after = new Set(before);
+        return after.delete(id) ? after : after.add(id);
+      }),
+    [onSelect],
+  );
+  return (
+    <List
+      data={items}
+      keyExtractor={({ id }) => id}
+      getItemType={(item) => ('block' in item ? 'heading' : 'shot')}
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderItem={({ item }) =>
+        'block' in item ? (
+          <SectionHeading
+            title={`${clock(item.block.plannedStart)} ${blockTitle(item.block)}`}
+            aside={`${item.tally.done} of ${item.tally.shots.length}`}
+          />
+        ) : (
+          <EventShotRow shot={item} detail={whose(item)} selected={selection?.has(item.id)} onToggle={toggle} />
+        )
+      }
+      ListHeaderComponent={
+        <Stack style={{ padding: SPACE.s, paddingTop: 0 }}>
+          <SearchField label="Search shots or shooters" value={query} onChange={onQuery} />
+        </Stack>
+      }
+      ListEmptyComponent={<Empty icon={Camera} title={shots.length === 0 ? 'No shots yet.' : 'No shot matches.'} />}
+    />
+  );
+}

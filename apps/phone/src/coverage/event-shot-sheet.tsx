@@ -1,0 +1,80 @@
+import { useClient, useOffice } from '@shootday/client/react';
+import {
+  allowedMinutes,
+  creditOf,
+  EVERYONE,
+  formatMinutes,
+  isUnfinished,
+  line,
+  SHOT_STATUS_LABELS,
+  shooterName,
+} from '@shootday/core';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Check from 'lucide-react-native/icons/check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Undo from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { StoredImage } from '../files/stored-image';
+import { Across, Button, Sheet, Stack, useSheets } from '../kit';
+import { ShotSheet } from '../schedule/shot-sheet';
+import { useClock, useDay, useMayChange } from '../shoots/shoot-context';
+import { useAct } from '../sync/use-act';
+import { doneLabel } from './done-label';
+import { LastChanceSheet } from './last-chance-sheet';
+import { ReassignSheet } from './reassign-sheet';
+import { ShotBrief } from './shot-brief';
+import { ShotNoteSheet } from './shot-note-sheet';
+
+export function EventShotSheet({ id }: { id: string }): ReactNode {
+  const day = useDay();
+  const office = useOffice();
+  const { actor } = useClient();
+  const act = useAct();
+  const clock = useClock();
+  const { open } = useSheets();
+  const staff = useMayChange();
+  const unlocked = useMayChange(EVERYONE);
+  const shot = day.shots.get(id);
+  if (!shot || !office) return <Sheet title="This shot was removed." />;
+  const { label, status, doneAt, doneBy, mustGet, lastChance, image } = shot;
+  const mine = shot.shooterId === actor.id || doneBy === actor.id;
+  const finish = <Button kind="solid" icon={Check} label={doneLabel(actor, shot)} onPress={() => act('shot.finish', { id })} />;
+  const reopen = status === 'done' && (staff || doneBy === actor.id) && (
+    <Button icon={Undo} label="Not done after all" onPress={() => act('shot.reopen', { id })} />
+  );
+  return (
+    <Sheet
+      title={label}
+      detail={line(
+        doneAt ? `Done ${clock(doneAt)}` : SHOT_STATUS_LABELS[status],
+        shooterName(office, creditOf(office, day, shot)),
+        formatMinutes(allowedMinutes(shot)),
+        mustGet && (lastChance ? `Must get by ${clock(lastChance)}` : 'Must get'),
+        shot.size,
+        shot.lens,
+      )}
+      footer={unlocked && (isUnfinished(shot) ? finish : reopen)}
+    >
+      <Stack padded>
+        {image && <StoredImage file={image} label={`Reference for ${label}`} />}
+        <ShotBrief shot={shot} />
+        <Across>
+          {(staff || (unlocked && mine)) && (
+            <Button grow icon={NotebookPen} label="Notes" onPress={() => open(<ShotNoteSheet shot={shot} />)} />
+          )}
+          {staff && isUnfinished(shot) && (
+            <Button grow icon={ArrowRightLeft} label="Reassign" onPress={() => open(<ReassignSheet ids={[id]} />)} />
+          )}
+        </Across>
+        {staff && isUnfinished(shot) && (
+          <Across>
+            <Button grow icon={Hourglass} label="Last chance" onPress={() => open(<LastChanceSheet shot={shot} />)} />
+            <Button grow icon={CalendarClock} label="Move or drop" onPress={() => open(<ShotSheet id={id} />)} />
+          </Across>
+        )}
+      </Stack>
+    </Sheet>
+  );
+}

@@ -1,0 +1,63 @@
+import { useNow } from '@shootday/client/react';
+import { blockTitle, count, type Lane, line, type OpenShot, openShots, type SceneNow, type Shot, sceneLabel } from '@shootday/core';
+import Camera from 'lucide-react-native/icons/camera';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { Bar, Empty, List, SectionHeading, SPACE, Stack, Text } from '../kit';
+import { useDay } from '../shoots/shoot-context';
+import { EventShotRow } from './event-shot-row';
+import { ShotCard } from './shot-card';
+
+const SHOWN_LARGE = 3;
+
+/** A heading, a large card or a row. */
+type Item = string | OpenShot | Shot;
+
+const typeOf = (item: Item): string => (typeof item === 'string' ? 'heading' : 'shot' in item ? 'card' : 'row');
+const keyOf = (item: Item): string => (typeof item === 'string' ? item : 'shot' in item ? `card ${item.shot.id}` : item.id);
+const under = (heading: string, shots: Shot[]): Item[] => (shots.length > 0 ? [heading, ...shots] : []);
+
+export function MyShots({ lane, scene }: { lane: Lane | undefined; scene: SceneNow }): ReactNode {
+  const day = useDay();
+  const now = useNow();
+  const { shooterId, shots = [], done = 0, mustGetsLeft = 0 } = lane ?? {};
+  const items = useMemo(() => {
+    const mine = openShots(day, now).filter(({ shot }) => shooterId && shot.shooterId === shooterId);
+    const ahead = mine.filter(({ leftBehind }) => !leftBehind);
+    const queue = ahead.length > 0 ? ahead : mine;
+    return [
+      ...queue.slice(0, SHOWN_LARGE),
+      ...under('Later', queue.slice(SHOWN_LARGE).map(({ shot }) => shot)),
+      ...under('Earlier, not done', mine.flatMap((open) => (queue.includes(open) ? [] : [open.shot]))),
+      ...under('Done', shots.filter(({ status }) => status === 'done')),
+    ];
+  }, [day, now, shooterId, shots]);
+
+  function renderItem({ item }: { item: Item }): ReactElement {
+    if (typeof item === 'string') return <SectionHeading title={item} />;
+    const block = day.blocks.get('shot' in item ? item.shot.blockId : item.blockId);
+    const title = block && blockTitle(block);
+    return 'shot' in item ? <ShotCard open={item} scene={title} /> : <EventShotRow shot={item} detail={title} />;
+  }
+
+  return (
+    <List
+      data={items}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderItem={renderItem}
+      ListHeaderComponent={
+        <Stack gap="xs" style={{ paddingHorizontal: SPACE.l, paddingVertical: SPACE.s }}>
+          <Text kind="strong">{line(`${done} of ${shots.length} done`, `${count(mustGetsLeft, 'must-get')} left`)}</Text>
+          <Bar label="My shots" value={done} of={shots.length} colour="green" />
+          <Text kind="small" colour="soft" numberOfLines={1}>
+            {scene.current ? `${sceneLabel(scene)}: ${blockTitle(scene.current.block)}` : 'Nothing is running'}
+          </Text>
+        </Stack>
+      }
+      ListEmptyComponent={
+        <Empty icon={Camera} title="No shots are yours yet." hint="Any that you are given will show here. You can also add your own." />
+      }
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { useNow, useOffice, usePresence } from '@shootday/client/react';
+import { coverage, isUnfinished, lastHeardLabel, line, membersWithoutLane, ROLE_LABELS, shotNames, workLeft } from '@shootday/core';
+import type { ReactNode } from 'react';
+import { Row, SectionHeading, Sheet } from '../kit';
+import { useDay } from '../shoots/shoot-context';
+import { useAct } from '../sync/use-act';
+
+export function ReassignSheet({ ids, onDone }: { ids: readonly string[]; onDone?(): void }): ReactNode {
+  const day = useDay();
+  const office = useOffice();
+  const act = useAct();
+  const lastHeard = usePresence();
+  const now = useNow();
+  const shots = ids.flatMap((id) => day.shots.get(id) ?? []).filter(isUnfinished);
+  const [first] = shots;
+  if (!office || !first) return <Sheet title="There is nothing left to reassign." />;
+
+  const { lanes } = coverage(office, day);
+  const others = membersWithoutLane(office, lanes);
+  const wouldChange = (shooterId: string | undefined): boolean => shots.some((shot) => shot.shooterId !== shooterId);
+  const giveTo = async (shooterId: string | null): Promise<void> => {
+    const applied = await (shots.length === 1
+      ? act('shot.assign', { id: first.id, shooterId })
+      : act('shot.assignMany', { shots: shots.map(({ id }) => ({ id, shooterId })) }));
+    if (applied) onDone?.();
+  };
+
+  return (
+    <Sheet title={`Give ${shotNames(shots)} to`}>
+      {lanes.map(
+        (lane) =>
+          lane.shooterId &&
+          wouldChange(lane.shooterId) &&
+          office.members.get(lane.shooterId) && (
+            <Row
+              key={lane.shooterId}
+              title={lane.name}
+              detail={line(workLeft(lane), lastHeardLabel(lane, lastHeard, now))}
+              onPress={() => giveTo(lane.shooterId ?? null)}
+            />
+          ),
+      )}
+      {wouldChange(undefined) && <Row title="Nobody" detail="Leave unassigned" onPress={() => giveTo(null)} />}
+      {others.length > 0 && <SectionHeading title="Others in the workspace" />}
+      {others.map(({ id, name, role }) => (
+        <Row key={id} title={name} detail={ROLE_LABELS[role]} onPress={() => giveTo(id)} />
+      ))}
+    </Sheet>
+  );
+}

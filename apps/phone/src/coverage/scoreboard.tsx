@@ -1,0 +1,65 @@
+import { blockTitle, type SceneNow, type ShotTally, sceneLabel } from '@shootday/core';
+import type { ReactNode } from 'react';
+import { Across, Button, Row, SectionHeading, Stack, Text } from '../kit';
+import { useGo } from '../navigation/use-go';
+import { useClock, useMayChange } from '../shoots/shoot-context';
+import { useAct } from '../sync/use-act';
+
+function Scene({ scene }: { scene: SceneNow }): ReactNode {
+  const act = useAct();
+  const clock = useClock();
+  const go = useGo();
+  const mayChange = useMayChange();
+  const { current, bySchedule, coming } = scene;
+  const toStart = (bySchedule ? current : coming[0])?.block;
+  return (
+    <>
+      <SectionHeading title={sceneLabel(scene)} />
+      <Row
+        current={current !== undefined}
+        title={current ? blockTitle(current.block) : 'Nothing is running'}
+        detail={current && `${clock(current.start)} to ${clock(current.end)}`}
+        onPress={current && (() => go('Block', { blockId: current.block.id }))}
+        controls={
+          mayChange &&
+          toStart &&
+          toStart.type !== 'wrap' && (
+            <Button
+              kind="quiet"
+              label={bySchedule ? 'Start' : 'Start next'}
+              spoken={`Start ${blockTitle(toStart)}`}
+              onPress={() => act('block.start', { id: toStart.id })}
+            />
+          )
+        }
+      />
+    </>
+  );
+}
+
+export function Scoreboard({ whole, scene }: { whole: ShotTally; scene: SceneNow }): ReactNode {
+  const { done, shots, mustGetsLeft } = whole;
+  return (
+    <>
+      <Across padded style={{ justifyContent: 'space-between' }}>
+        <Stack gap="none" accessible>
+          <Text kind="figure">
+            {done} of {shots.length}
+          </Text>
+          <Text kind="small" colour="soft">
+            shots done
+          </Text>
+        </Stack>
+        <Stack gap="none" accessible>
+          <Text kind="figure" align="right" colour={mustGetsLeft > 0 ? 'amber' : 'green'}>
+            {mustGetsLeft}
+          </Text>
+          <Text kind="small" colour="soft" align="right">
+            {mustGetsLeft === 1 ? 'must-get left' : 'must-gets left'}
+          </Text>
+        </Stack>
+      </Across>
+      <Scene scene={scene} />
+    </>
+  );
+}

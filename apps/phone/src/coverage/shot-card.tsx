@@ -1,0 +1,54 @@
+import { allowedMinutes, EVERYONE, formatMinutes, line, type OpenShot } from '@shootday/core';
+import Check from 'lucide-react-native/icons/check';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { StoredImage } from '../files/stored-image';
+import { Across, Button, SPACE, Stack, Tag, Text, themedStyles, useSheets } from '../kit';
+import { useClock, useMayChange } from '../shoots/shoot-context';
+import { EventShotSheet } from './event-shot-sheet';
+import { ShotBrief } from './shot-brief';
+import { useMarkDone } from './use-mark-done';
+
+const useStyles = themedStyles((theme) => ({
+  card: {
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.m,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: theme.rule,
+  },
+  picture: { width: 112, height: 84 },
+}));
+
+/** One of a shooter's next shots, large enough to read with a camera in the other hand. */
+export function ShotCard({ open: { shot, lastChance }, scene }: { open: OpenShot; scene?: string }): ReactNode {
+  const styles = useStyles();
+  const clock = useClock();
+  const { open } = useSheets();
+  const markDone = useMarkDone();
+  const mayChange = useMayChange(EVERYONE);
+  const { id, label, mustGet, image } = shot;
+  return (
+    <Stack style={styles.card}>
+      <Across wrap gap="xs">
+        {mustGet && <Tag label={`Must get by ${clock(lastChance)}`} colour="amber" />}
+        <Text kind="small" colour="soft">
+          {line(scene, formatMinutes(allowedMinutes(shot)))}
+        </Text>
+      </Across>
+      <Across gap="m">
+        <Stack grow gap="none">
+          <Text kind="title" numberOfLines={3}>
+            {label}
+          </Text>
+          <ShotBrief shot={shot} lines={3} />
+        </Stack>
+        {image && <StoredImage file={image} label={`Reference for ${label}`} style={styles.picture} />}
+      </Across>
+      <Across>
+        <Button grow kind="solid" icon={Check} label="Done" spoken={`Done: ${label}`} disabled={!mayChange} onPress={() => markDone(id)} />
+        <Button label={`More for ${label}`} icon={Ellipsis} iconOnly onPress={() => open(<EventShotSheet id={id} />)} />
+      </Across>
+    </Stack>
+  );
+}

@@ -1,0 +1,17 @@
+import type { Notice } from '@shootday/core';
+
+export const NOTICE_SCREENS = {
+  budget_change_pending: 'budget',
+  budget_change_decided: 'budget',
+  callsheet_confirmed: 'callsheet',
+  callsheet_problem: 'callsheet',
+  change_held: 'wrap',
+  release_problem: 'releases',
+  shot_reassigned: 'shots',
+} as const satisfies Record<Notice['kind'], string>;
+export type NoticeScreen = (typeof NOTICE_SCREENS)[Notice['kind']];
+
+/** Where a tap on a notice leads. */
+export function pathOf({ kind, shootId, subjectId }: Notice): string {
+  return `shoots/${shootId}/${NOTICE_SCREENS[kind]}${subjectId ? `?open=${subjectId}` : ''}`;
+}

@@ -1,0 +1,58 @@
+import { type CallsheetRevision, type Day, latestRevision, nextShootDay, Refusal, type Shoot } from '@shootday/core';
+import { callsheetPaperwork, callsheetTitle, fileName } from '@shootday/documents';
+import { imageDataUri } from '../files';
+import type { Attachment } from '../mail/mailer';
+import { PDF } from '../pdf/printer';
+import type { Services } from '../services';
+import type { Ledger } from '../sync/ledger';
+
+async function nextDayOf({ database }: Services, ledger: Ledger, shoot: Shoot): Promise<Day | undefined> {
+  const later = await database
+    .records('shoots')
+    .find<Shoot>({ workspaceId: ledger.workspaceId, date: { $gt: shoot.date }, removed: { $exists: false } })
+    .toArray();
+  const next = nextShootDay(later, shoot);
+  return next && ledger.day(next.id);
+}
+
+function asAttachment(shoot: Shoot, revision: CallsheetRevision | undefined, content: Buffer): Attachment {
+  return { filename: fileName(callsheetTitle(shoot, revision), 'pdf'), contentType: PDF, content };
+}
+
+/** The day as it stands now: as this revision, or else as a draft. */
+export async function printCallsheet(
+  services: Services,
+  ledger: Ledger,
+  shoot: Shoot,
+  revision?: CallsheetRevision,
+): Promise<Attachment> {
+  const { workspace } = await ledger.office();
+  const logo = await imageDataUri(services, ledger.workspaceId, workspace.logo);
+  const nextDay = await nextDayOf(services, ledger, shoot);
+  const paperwork = callsheetPaperwork({ workspace, logo, nextDay, revision, day: await ledger.day(shoot.id) });
+  return asAttachment(shoot, revision, await services.printer.print(paperwork));
+}
+
+// The mails of one send all ask for the same PDF at once.
+const underWay = new Map<string, Promise<Buffer>>();
+
+/** The latest revision's PDF, which is printed once and then kept as it was sent. */
+export async function revisionPdf(services: Services, ledger: Ledger, day: Day): Promise<Attachment> {
+  const { storage } = services;
+  const { shoot } = day;
+  const revision = latestRevision(day);
+  if (!revision) throw new Refusal('not_found', 'The callsheet has not been sent yet.');
+  const key = `${ledger.workspaceId}/${shoot.id}/callsheet-${revision.id}.pdf`;
+
+  async function readOrPrint(): Promise<Buffer> {
+    const kept = await storage.read(key);
+    if (kept) return kept;
+    const { content } = await printCallsheet(services, ledger, shoot, revision);
+    await storage.create(key, content);
+    return content;
+  }
+
+  const content = underWay.get(key) ?? readOrPrint().finally(() => underWay.delete(key));
+  underWay.set(key, content);
+  return asAttachment(shoot, revision, await content);
+}

@@ -1,0 +1,67 @@
+import { type Actor, CallAnswer, latestRevision, Refusal, step } from '@shootday/core';
+import { callPage } from '@shootday/documents';
+import { z } from 'zod';
+import { TokenParams } from '../http/params';
+import { sendPage } from '../http/send-page';
+import type { App, Services } from '../services';
+import { type OpenedCall, openCall } from './call-link';
+import { revisionPdf } from './callsheet-pdf';
+import { calendarAttachment } from './jobs';
+import { sendAttachment } from './send-attachment';
+
+const AnswerForm = CallAnswer.extend({ minutes: z.coerce.number('must be a number').optional() });
+
+const guestOf = ({ booking }: OpenedCall): Actor => ({ id: booking.id, role: 'guest' });
+
+/** Mail scanners fetch every link, so only a POST changes anything. */
+export function guestRoutes(app: App, services: Services): void {
+  const config = { access: 'link', page: true } as const;
+  const params = TokenParams;
+
+  app.get('/call/:token', { config, schema: { summary: 'One person’s call', params } }, async (request, reply) =>
+    sendPage(reply, callPage(await openCall(services, request.params.token), services.clock())),
+  );
+
+  app.post(
+    '/call/:token',
+    { config, schema: { summary: 'Confirms or declines a call, or warns of being late', params, body: AnswerForm } },
+    async (request, reply) => {
+      const call = await openCall(services, request.params.token);
+      const answer = step('callsheet.answer', { ...request.body, id: call.send.id }, call.day.shoot.id);
+      try {
+        await call.ledger.perform(guestOf(call), answer);
+      } catch (error) {
+        if (!(error instanceof Refusal) || error.code !== 'conflict') throw error;
+        const changed = await openCall(services, request.params.token);
+        return sendPage(reply.code(409), callPage(changed, services.clock(), error.message));
+      }
+      return reply.redirect(call.url, 303);
+    },
+  );
+
+  app.post(
+    '/call/:token/opened',
+    { config, schema: { summary: 'Notes that a person touched their page', params, body: CallAnswer.pick({ saw: true }) } },
+    async (request, reply) => {
+      const call = await openCall(services, request.params.token);
+      const opened = step('callsheet.markOpened', { ...request.body, id: call.send.id }, call.day.shoot.id);
+      if (!call.send.openedAt) await call.ledger.perform(guestOf(call), opened);
+      return reply.code(204).send();
+    },
+  );
+
+  app.get('/call/:token/pdf', { config, schema: { summary: 'The latest revision’s PDF', params } }, async (request, reply) => {
+    const { ledger, day } = await openCall(services, request.params.token);
+    return sendAttachment(reply, await revisionPdf(services, ledger, day));
+  });
+
+  app.get(
+    '/call/:token/calendar',
+    { config, schema: { summary: 'One person’s call as a calendar entry', params } },
+    async (request, reply) => {
+      const call = await openCall(services, request.params.token);
+      const sender = (await call.ledger.office()).members.get(latestRevision(call.day)?.issuedBy);
+      return sendAttachment(reply, calendarAttachment({ ...call, url: services.publicUrl + call.url }, sender));
+    },
+  );
+}

@@ -1,0 +1,102 @@
+import {
+  type Booking,
+  type CallMail,
+  callMailJob,
+  callOf,
+  callsheetPdfJob,
+  callsheetTestJob,
+  currentRevision,
+  generalCall,
+  latestRevision,
+  type Member,
+  orderedBookings,
+  Refusal,
+  SYSTEM,
+  step,
+  toIso,
+} from '@shootday/core';
+import { CALENDAR_TYPE, type CallMailKind, calendarFile, callMail, type PersonalCall } from '@shootday/documents';
+import { handleJob, type JobHandler } from '../jobs/job-handler';
+import type { Attachment, Mail } from '../mail/mailer';
+import type { Services } from '../services';
+import type { Ledger } from '../sync/ledger';
+import { callUrl } from './call-link';
+import { printCallsheet, revisionPdf } from './callsheet-pdf';
+
+export function calendarAttachment(personal: PersonalCall, sender?: Member): Attachment {
+  return { filename: 'call.ics', contentType: CALENDAR_TYPE, content: Buffer.from(calendarFile(personal, sender)) };
+}
+
+/** It comes from the company, and a reply reaches whoever sent it. */
+function compose(personal: PersonalCall, kind: CallMailKind, pdf: Attachment, sender?: Member): Omit<Mail, 'to'> {
+  return {
+    ...callMail(personal, kind),
+    fromName: personal.workspace.name,
+    replyTo: sender?.email,
+    attachments: [pdf, calendarAttachment(personal, sender)],
+  };
+}
+
+async function recordDelivery({ shootId, sendId, mailId }: CallMail, ledger: Ledger, failure?: string): Promise<void> {
+  await ledger.perform(SYSTEM, step('callsheet.recordDelivery', { id: sendId, mailId, failure }, shootId));
+}
+
+/** Prints a revision at once, before the plan can move on, even if nobody on it has an email. */
+export function printRevision(services: Services): JobHandler {
+  return handleJob(callsheetPdfJob, {
+    run: async ({ shootId }, ledger) => void (await revisionPdf(services, ledger, await ledger.day(shootId))),
+  });
+}
+
+/** One person's callsheet or reminder. It always carries the latest revision, however long it has waited. */
+export function mailCall(services: Services): JobHandler {
+  return handleJob(callMailJob, {
+    async run(job, ledger) {
+      const { shootId, sendId, mailId } = job;
+      const { workspace, members } = await ledger.office();
+      const pdf = await revisionPdf(services, ledger, await ledger.day(shootId));
+      const day = await ledger.day(shootId);
+      const send = day.callsheetSends.get(sendId);
+      const revision = latestRevision(day);
+      if (!send?.to || !revision || (mailId !== send.waitingMail && mailId !== send.waitingReminder)) return;
+
+      const booking = day.bookings.get(send.bookingId);
+      if (!booking) throw new Refusal('blocked', 'They were taken off the day before it went.');
+      if (day.shoot.sample && !services.localMail) throw new Refusal('blocked', 'A sample shoot sends no real mail.');
+      const kind = mailId === send.waitingMail ? 'callsheet' : 'reminder';
+      if (kind === 'callsheet' || !send.openedAt) {
+        const personal = { workspace, day, booking, send, revision, url: callUrl(services, ledger, shootId, send) };
+        await services.mailer.send({ ...compose(personal, kind, pdf, members.get(revision.issuedBy)), to: send.to });
+      }
+      await recordDelivery(job, ledger);
+    },
+    giveUp: recordDelivery,
+  });
+}
+
+/** The sender's own call, or else the first person's, with no link that could answer for anyone. */
+export function mailTest(services: Services): JobHandler {
+  return handleJob(callsheetTestJob, {
+    async run({ shootId, memberId, message }, ledger) {
+      const { workspace, members } = await ledger.office();
+      const day = await ledger.day(shootId);
+      const member = members.get(memberId);
+      if (!member) return;
+      const [model] = [...day.bookings.where('email', member.email), ...orderedBookings(day)];
+      const callTime = generalCall(day) ?? day.shoot.wrapTime;
+      // Under the member's id, so that its calendar entry never replaces a real one.
+      const booking: Booking = { personName: member.name, order: 0, isTalent: false, callTime, ...model, id: member.id };
+      const current = currentRevision(day);
+      const personal: PersonalCall = {
+        workspace,
+        day,
+        booking,
+        send: { call: callOf(day, booking), sequence: 0 },
+        revision: current ?? { number: day.callsheetRevisions.size + 1, message, issuedAt: toIso(services.clock()) },
+        url: `${services.publicUrl}/plan/shoots/${shootId}/callsheet`,
+      };
+      const pdf = await printCallsheet(services, ledger, day.shoot, current);
+      await services.mailer.send({ ...compose(personal, 'test', pdf, member), to: member.email });
+    },
+  });
+}

@@ -1,0 +1,59 @@
+import { currentRevision, Id, MINUTE, Refusal, STAFF, sendOf } from '@shootday/core';
+import { z } from 'zod';
+import { SignedUrl } from '../files/signed-urls';
+import { IdParams, TokenParams } from '../http/params';
+import { openGuestLink, signGuestLink } from '../links/guest-links';
+import type { App, Services } from '../services';
+import { callUrl } from './call-link';
+import { printCallsheet, revisionPdf } from './callsheet-pdf';
+import { sendAttachment } from './send-attachment';
+
+const PURPOSE = 'callsheet pdf';
+
+export function staffRoutes(app: App, services: Services): void {
+  const config = { access: STAFF };
+
+  // The URL names the shoot and not a stored file, so that looking at a draft leaves nothing on disk.
+  app.get(
+    '/shoots/:id/callsheet/pdf',
+    { config, schema: { summary: 'A signed URL for the callsheet’s PDF', params: IdParams, response: { 200: SignedUrl } } },
+    async ({ caller: { ledger }, params }) => {
+      const { id } = (await ledger.day(params.id)).shoot;
+      const expiresAt = services.clock() + 10 * MINUTE;
+      const link = { workspaceId: ledger.workspaceId, shootId: id, recordId: id, generation: 0, expiresAt };
+      return { url: `/callsheets/${signGuestLink(services, PURPOSE, link)}` };
+    },
+  );
+
+  app.get(
+    '/callsheets/:token',
+    {
+      config: { access: 'link' },
+      schema: { summary: 'The callsheet as it was sent, or as a draft if it has changed since', params: TokenParams },
+    },
+    async ({ params }, reply) => {
+      const { workspaceId, shootId } = openGuestLink(services, PURPOSE, params.token, 'Open the PDF again from the app.');
+      const ledger = await services.ledgers.current(workspaceId);
+      const day = await ledger.day(shootId);
+      const pdf = currentRevision(day) ? revisionPdf(services, ledger, day) : printCallsheet(services, ledger, day.shoot);
+      return sendAttachment(reply, await pdf);
+    },
+  );
+
+  app.get(
+    '/shoots/:id/bookings/:bookingId/call-link',
+    {
+      config,
+      schema: {
+        summary: 'The address of one person’s page, to text or share',
+        params: IdParams.extend({ bookingId: Id }),
+        response: { 200: z.object({ url: z.string() }) },
+      },
+    },
+    async ({ caller: { ledger }, params }) => {
+      const send = sendOf(await ledger.day(params.id), params.bookingId);
+      if (!send) throw new Refusal('not_found', 'They have no page until they have been sent the callsheet.');
+      return { url: callUrl(services, ledger, params.id, send) };
+    },
+  );
+}

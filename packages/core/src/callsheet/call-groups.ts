@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { orderedBookings } from '../check-in/arrivals';
+import type { Booking } from '../check-in/booking';
+import { wholeNumber } from '../records/fields';
+import { groupBy } from '../records/lists';
+import type { Day } from '../records/scopes';
+import { TypedMinutes } from '../records/typed';
+import { type Moment, minutesLater } from '../time';
+import { notYetIn, type SlipOffer } from './slip';
+
+export const MOST_CALL_MOVE_MINUTES = 720;
+export const TypedCallMove = z.object({ minutes: TypedMinutes.pipe(wholeNumber(1, MOST_CALL_MOVE_MINUTES)) });
+
+export function departmentOf({ department, isTalent }: Booking): string {
+  return department ?? (isTalent ? 'Cast' : 'Crew');
+}
+
+/** People whose calls move together. */
+export interface CallGroup {
+  label: string;
+  bookingIds: string[];
+}
+
+/** The likeliest first: those who would wait, those not yet in, everyone, then each department. */
+export function callGroups(day: Day, now: number, { only, offer }: { only?: Booking; offer?: SlipOffer }): CallGroup[] {
+  if (only) return [{ label: only.personName, bookingIds: [only.id] }];
+  const everyone = orderedBookings(day);
+  const expected = day.shoot.status === 'live' ? notYetIn(day, now) : [];
+  const waiting = expected.filter(({ id }) => offer?.bookingIds.includes(id));
+  const groups: [string, Booking[]][] = [
+    ['Would wait', waiting.length < expected.length ? waiting : []],
+    ['Not yet in', expected],
+    ['Everyone', everyone],
+    ...groupBy(everyone, departmentOf),
+  ];
+  return groups.flatMap(([name, people]) =>
+    people.length > 0 ? [{ label: `${name} (${people.length})`, bookingIds: people.map(({ id }) => id) }] : [],
+  );
+}
+
+/** Pushing every call before the day begins usually means pushing the day. */
+export function mayMoveSchedule(day: Day, bookingIds: readonly string[]): boolean {
+  return day.shoot.status === 'planned' && bookingIds.length === day.bookings.size;
+}
+
+/** What a move would do to the earliest of these calls. */
+export function previewMove(day: Day, bookingIds: readonly string[], minutes: number, clock: (moment: Moment) => string): string {
+  const [first] = bookingIds.flatMap((id) => day.bookings.get(id)?.callTime ?? []).sort();
+  if (!first) return '';
+  return `The ${bookingIds.length > 1 ? 'earliest ' : ''}call goes from ${clock(first)} to ${clock(minutesLater(first, minutes))}.`;
+}

@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { jobKind } from '../actions/jobs';
+import { defineCollection } from '../records/collection';
+import { Email, Id, Instant, oneOf, recordFields, ShortText, textUpTo, wholeNumber } from '../records/fields';
+import type { Day } from '../records/scopes';
+import { Call } from './call';
+
+/** What one person was last sent, and what came of it. */
+export const CallsheetSend = z.object({
+  ...recordFields,
+  bookingId: Id,
+  revision: z.int(),
+  to: Email.optional(),
+  call: Call,
+  /** The call that this one replaced. */
+  previousCall: Call.optional(),
+  /** Rises when the calendar entry changes. */
+  sequence: z.int(),
+  /** Rises when the address is corrected, which ends the link that went to the wrong one. */
+  generation: z.int(),
+  /** The mail that has yet to go. A job for any other has been replaced, or has run already. */
+  waitingMail: Id.optional(),
+  waitingReminder: Id.optional(),
+  sentAt: Instant.optional(),
+  failure: ShortText.optional(),
+  lastRemindedAt: Instant.optional(),
+  openedAt: Instant.optional(),
+  confirmedAt: Instant.optional(),
+  /** The member who took the confirmation by phone. */
+  confirmedBy: Id.optional(),
+  declinedAt: Instant.optional(),
+  lateMinutes: z.int().optional(),
+  message: ShortText.optional(),
+});
+export type CallsheetSend = z.infer<typeof CallsheetSend>;
+
+export const NO_ANSWER = {
+  confirmedAt: undefined,
+  confirmedBy: undefined,
+  declinedAt: undefined,
+  lateMinutes: undefined,
+  message: undefined,
+} satisfies Partial<CallsheetSend>;
+
+export const CallAnswer = z.object({
+  answer: oneOf(['confirm', 'late', 'decline']),
+  saw: Id.describe('The key of the call that the page showed.'),
+  minutes: wholeNumber(1, 720).optional(),
+  message: textUpTo(280).optional(),
+});
+
+export function sendOf(day: Day, bookingId: string): CallsheetSend | undefined {
+  return day.callsheetSends.where('bookingId', bookingId)[0];
+}
+
+export interface CallMail {
+  shootId: string;
+  sendId: string;
+  mailId: string;
+}
+
+export const callMailJob = jobKind<CallMail>('callsheet.mail');
+export const callsheetPdfJob = jobKind<{ shootId: string }>('callsheet.pdf');
+export const callsheetTestJob = jobKind<{ shootId: string; memberId: string; message?: string }>('callsheet.test');
+
+export const callsheetSends = defineCollection({ scope: 'shoot', noun: 'callsheet', schema: CallsheetSend });

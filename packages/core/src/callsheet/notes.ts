@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { defineCollection } from '../records/collection';
+import { Note, oneOf, recordFields } from '../records/fields';
+import type { Day } from '../records/scopes';
+
+export const CallsheetNoteKind = oneOf(['weather', 'safety', 'general', 'departments', 'radio', 'nextDay']);
+export type CallsheetNoteKind = z.infer<typeof CallsheetNoteKind>;
+
+/** A part of the callsheet that someone types, where the rest comes from the plan. */
+export const CallsheetNote = z.object({ ...recordFields, kind: CallsheetNoteKind, text: Note });
+
+export const CALLSHEET_NOTE_LABELS: Record<CallsheetNoteKind, string> = {
+  weather: 'Weather',
+  safety: 'Safety',
+  general: 'Notes for everyone',
+  departments: 'Department notes',
+  radio: 'Radio channels',
+  nextDay: 'Next day',
+};
+
+export function callsheetNote(day: Day, kind: CallsheetNoteKind): string {
+  return day.callsheetNotes.where('kind', kind)[0]?.text ?? '';
+}
+
+export const callsheetNotes = defineCollection({
+  scope: 'shoot',
+  noun: 'callsheet note',
+  schema: CallsheetNote,
+  duplicated: { part: 'Callsheet notes', fields: ['kind', 'text'] },
+});

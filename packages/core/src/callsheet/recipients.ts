@@ -1,0 +1,133 @@
+import { orderedBookings } from '../check-in/arrivals';
+import type { Booking } from '../check-in/booking';
+import type { Day } from '../records/scopes';
+import type { Tone } from '../schedule/standing';
+import { line } from '../text';
+import { MINUTE, type Moment, toMs } from '../time';
+import { type Call, callOf, reachOf, sameTimeAndPlace } from './call';
+import { type CallsheetSend, sendOf } from './callsheet-send';
+import type { CallsheetRevision } from './revision';
+
+export const REMINDER_MINUTES = 30;
+
+export const CALL_STATUSES = {
+  unsent: { label: 'Not sent', tone: 'neutral' },
+  changed: { label: 'Changed', tone: 'at risk' },
+  no_email: { label: 'No email', tone: 'at risk' },
+  waiting: { label: 'Waiting', tone: 'neutral' },
+  failed: { label: 'Failed', tone: 'late' },
+  sent: { label: 'Sent', tone: 'neutral' },
+  opened: { label: 'Opened', tone: 'neutral' },
+  confirmed: { label: 'Confirmed', tone: 'good' },
+  declined: { label: 'Declined', tone: 'late' },
+} as const satisfies Record<string, { label: string; tone: Tone }>;
+export type CallStatus = keyof typeof CALL_STATUSES;
+
+/** Someone booked, with their call as the plan has it now and what they were last sent. */
+export interface Recipient {
+  booking: Booking;
+  email?: string;
+  phone?: string;
+  call: Call;
+  send?: CallsheetSend;
+  status: CallStatus;
+}
+
+function statusOf(send: CallsheetSend | undefined, call: Call, email: string | undefined): CallStatus {
+  if (!send) return 'unsent';
+  const sameCall =
+    sameTimeAndPlace(send.call, call) && send.call.makeUpTime === call.makeUpTime && send.call.onSetTime === call.onSetTime;
+  if (!sameCall || send.to !== email) return 'changed';
+  if (send.declinedAt) return 'declined';
+  if (send.failure) return 'failed';
+  if (send.confirmedAt) return 'confirmed';
+  if (send.waitingMail) return 'waiting';
+  if (send.openedAt) return 'opened';
+  return send.to ? 'sent' : 'no_email';
+}
+
+export function recipientOf(day: Day, booking: Booking): Recipient {
+  const { email, phone } = reachOf(day, booking);
+  const call = callOf(day, booking);
+  const send = sendOf(day, booking.id);
+  return { booking, email, phone, call, send, status: statusOf(send, call, email) };
+}
+
+export function recipients(day: Day): Recipient[] {
+  return orderedBookings(day).map((booking) => recipientOf(day, booking));
+}
+
+/** Their own call, place or address is not what they were last sent. */
+export function isAffected({ status }: Recipient): boolean {
+  return status === 'unsent' || status === 'changed';
+}
+
+export type Audience = 'affected' | 'everyone';
+
+/** Who a send would go to. Nobody gets the same revision twice, so two people who send together send one set. */
+export function audienceOf(
+  people: readonly Recipient[],
+  audience: Audience,
+  current: CallsheetRevision | undefined,
+): Recipient[] {
+  return people.filter(
+    (person) => isAffected(person) || (audience === 'everyone' && person.send?.revision !== current?.number),
+  );
+}
+
+/** Those whose call changed. A change that touches nobody's call, such as a safety note, is for everyone. */
+export function usualAudience(people: readonly Recipient[], current: CallsheetRevision | undefined): Audience {
+  return current || people.some(isAffected) ? 'affected' : 'everyone';
+}
+
+/** When they may next be reminded. Never, if they have opened it, or if it would repeat a call that has changed. */
+export function remindableFrom({ send, status }: Recipient): number | undefined {
+  if (!send?.to || send.openedAt || status === 'changed' || (send.failure && !send.sentAt)) return undefined;
+  return send.lastRemindedAt ? toMs(send.lastRemindedAt) + REMINDER_MINUTES * MINUTE : 0;
+}
+
+export function mayRemind(person: Recipient, now: Moment): boolean {
+  return (remindableFrom(person) ?? Number.POSITIVE_INFINITY) <= toMs(now);
+}
+
+export const RECIPIENT_FILTERS = {
+  all: { label: 'All', statuses: Object.keys(CALL_STATUSES) as CallStatus[] },
+  unopened: { label: 'Unopened', statuses: ['waiting', 'sent'] },
+  opened: { label: 'Opened', statuses: ['opened'] },
+  confirmed: { label: 'Confirmed', statuses: ['confirmed'] },
+  problems: { label: 'To sort out', statuses: ['unsent', 'changed', 'no_email', 'failed', 'declined'] },
+} satisfies Record<string, { label: string; statuses: CallStatus[] }>;
+export type RecipientFilter = keyof typeof RECIPIENT_FILTERS;
+
+export function filterRecipients(people: readonly Recipient[], filter: RecipientFilter): Recipient[] {
+  const statuses: CallStatus[] = RECIPIENT_FILTERS[filter].statuses;
+  return people.filter(({ status }) => statuses.includes(status));
+}
+
+/** Each filter's label with its count: "Unopened 3". */
+export function recipientCounts(people: readonly Recipient[]): Record<RecipientFilter, string> {
+  const entries = Object.entries(RECIPIENT_FILTERS).map(([filter, { label }]) => [
+    filter,
+    `${label} ${filterRecipients(people, filter as RecipientFilter).length}`,
+  ]);
+  return Object.fromEntries(entries);
+}
+
+/** What lies behind a status, in a line. */
+export function statusDetail({ send, status, call, email }: Recipient, clock: (moment: Moment) => string): string {
+  if (!send) return '';
+  if (status === 'changed') {
+    if (send.call.callTime !== call.callTime) return `Was told ${clock(send.call.callTime)}. The change is not sent.`;
+    return send.to === email ? 'The change is not sent.' : 'Nothing has gone to their new address.';
+  }
+  if (status === 'no_email') return 'Text them their link, or ring.';
+  const reminded = send.lastRemindedAt && `Reminded ${clock(send.lastRemindedAt)}`;
+  return line(
+    send.failure,
+    send.failure && send.confirmedAt && 'Confirmed earlier',
+    send.confirmedBy && 'By phone',
+    send.lateMinutes !== undefined && `Running ${send.lateMinutes} min late`,
+    send.message && `“${send.message}”`,
+    !send.openedAt && (send.waitingReminder ? 'Reminder waiting' : reminded),
+  );
+}

@@ -1,0 +1,82 @@
+import type { Day } from '../records/scopes';
+import { count, line } from '../text';
+import type { Moment } from '../time';
+import {
+  type Audience,
+  audienceOf,
+  mayRemind,
+  type Recipient,
+  recipients,
+  remindableFrom,
+  usualAudience,
+} from './recipients';
+import { type CallsheetRevision, currentRevision, latestRevision } from './revision';
+
+/** Where the callsheet stands, as the phone and the planner both say it. */
+export interface CallsheetSummary {
+  people: Recipient[];
+  latest?: CallsheetRevision;
+  /** The next send makes a new revision. */
+  isDraft: boolean;
+  headline: string;
+  /** The sending in progress, or else the state of the revision. */
+  detail: string;
+  /** Mails that have gone, out of those in the send that is under way. */
+  progress?: { sent: number; of: number };
+  confirmed: number;
+  sendTitle: string;
+  reach: Record<Audience, number>;
+  usualAudience: Audience;
+}
+
+export function callsheetSummary(day: Day): CallsheetSummary {
+  const people = recipients(day);
+  const latest = latestRevision(day);
+  const current = currentRevision(day);
+  const confirmed = people.filter(({ status }) => status === 'confirmed').length;
+  const batch = people.filter(({ send }) => send?.to && (send.waitingMail || send.revision === latest?.number));
+  const waiting = batch.filter(({ send }) => send?.waitingMail).length;
+  const number = current?.number ?? day.callsheetRevisions.size + 1;
+  const reach = {
+    affected: audienceOf(people, 'affected', current).length,
+    everyone: audienceOf(people, 'everyone', current).length,
+  };
+  const state = waiting > 0 ? `${waiting} of ${batch.length} waiting to go` : !current && 'Changed since';
+  return {
+    people,
+    latest,
+    isDraft: !current,
+    headline: latest ? `${confirmed} of ${people.length} confirmed` : 'Not sent yet',
+    detail: latest ? line(`Revision ${latest.number}`, state) : 'Draft',
+    progress: waiting > 0 ? { sent: batch.length - waiting, of: batch.length } : undefined,
+    confirmed,
+    sendTitle: number > 1 ? `Send revision ${number}` : 'Send the callsheet',
+    reach,
+    usualAudience: reach.affected === 0 ? 'everyone' : usualAudience(people, current),
+  };
+}
+
+export function sendLabel(people: number): string {
+  return people > 0 ? `Send to ${count(people, 'person', 'people')}` : 'Everyone has this revision';
+}
+
+/** The audiences to choose between, where they differ. */
+export function audienceChoices({ reach }: CallsheetSummary): Record<Audience, string> | undefined {
+  if (reach.affected === 0 || reach.affected === reach.everyone) return undefined;
+  return { affected: `Those affected (${reach.affected})`, everyone: `Everyone (${reach.everyone})` };
+}
+
+/** Who "Remind unopened" would reach now, and if nobody, why. */
+export function reminderOutlook(
+  people: readonly Recipient[],
+  now: Moment,
+  clock: (moment: Moment) => string,
+): { due: Recipient[]; label: string; whyNobody?: string } {
+  const due = people.filter((person) => mayRemind(person, now));
+  if (due.length > 0) return { due, label: `Send ${count(due.length, 'reminder')}` };
+  const next = Math.min(...people.flatMap((person) => remindableFrom(person) ?? []));
+  const whyNobody = Number.isFinite(next)
+    ? `They were reminded within the last half hour. You can remind them again after ${clock(next)}.`
+    : 'Nobody has an unopened callsheet.';
+  return { due, label: 'Nobody to remind', whyNobody };
+}

@@ -1,0 +1,29 @@
+import type { Day } from '../records/scopes';
+import { generalCall } from '../shoots/day-time';
+import { recipients } from './recipients';
+import { keyContacts } from './revision';
+
+const NAMED = 3;
+
+function naming(problem: string, names: readonly string[]): string | false {
+  const more = names.length > NAMED ? ` and ${names.length - NAMED} more` : '';
+  return names.length > 0 && `${problem} ${names.slice(0, NAMED).join(', ')}${more}.`;
+}
+
+/** What a careful 2nd AD would check before sending. None of it blocks a send. */
+export function callsheetWarnings(day: Day): string[] {
+  const lacking = (field: 'address' | 'hospital'): string[] =>
+    day.locations.all().flatMap((location) => (location[field] ? [] : [location.name]));
+  const people = recipients(day);
+  const unreachable = people.flatMap(({ booking, email }) => (email ? [] : [booking.personName]));
+  const afterWrap = people.flatMap(({ booking, call }) => (call.callTime < call.wrapTime ? [] : [booking.personName]));
+  return [
+    !day.locations.get(day.shoot.mainLocationId) && 'There is no main location, so no address or hospital to give.',
+    naming('No nearest hospital for', lacking('hospital')),
+    naming('No address for', lacking('address')),
+    !generalCall(day) && 'There is no general call time, because the schedule is empty.',
+    naming('No call time before wrap for', afterWrap),
+    naming('No email for', unreachable),
+    !keyContacts(day).some(({ phone }) => phone) && 'There is no key contact with a phone number.',
+  ].filter((warning) => warning !== false);
+}

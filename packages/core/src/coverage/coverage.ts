@@ -1,0 +1,102 @@
+import { memberName } from '../members/access';
+import type { Member } from '../members/member';
+import { groupBy, sortBy, sum } from '../records/lists';
+import type { Day, Office } from '../records/scopes';
+import { orderedShots } from '../schedule/running-order';
+import { isLost, isUnfinished, type Shot } from '../schedule/shot';
+import { allowedMinutes } from '../schedule/shot-clock';
+import { count, line } from '../text';
+import { formatMinutes, laterOf, minutesBetween } from '../time';
+
+export interface ShotTally {
+  /** In running order, without those carried over or dropped. */
+  shots: Shot[];
+  left: Shot[];
+  done: number;
+  mustGetsLeft: number;
+  minutesLeft: number;
+}
+
+/** One shooter's share of the day, or with no `shooterId`, what nobody has. */
+export interface Lane extends ShotTally {
+  shooterId?: string;
+  name: string;
+}
+
+export interface Coverage extends ShotTally {
+  /** Shooters by name, then the unassigned shots if there are any. */
+  lanes: Lane[];
+}
+
+export function tallyShots(shots: Shot[]): ShotTally {
+  const left = shots.filter(isUnfinished);
+  return {
+    shots,
+    left,
+    done: shots.length - left.length,
+    mustGetsLeft: left.filter(({ mustGet }) => mustGet).length,
+    minutesLeft: sum(left, allowedMinutes),
+  };
+}
+
+/** A shooter by role, or staff who have been given shots here. */
+export function holdsACamera(office: Office, day: Day, memberId: string): boolean {
+  return office.members.get(memberId)?.role === 'shooter' || (day.shoot.shooterIds?.includes(memberId) ?? false);
+}
+
+/** A done shot belongs to whoever got it. Staff with no camera tick a shot off for its shooter. */
+export function creditOf(office: Office, day: Day, { doneBy, shooterId }: Shot): string | undefined {
+  return doneBy && holdsACamera(office, day, doneBy) ? doneBy : shooterId;
+}
+
+export function shooterName(office: Office, shooterId: string | undefined): string {
+  return shooterId ? memberName(office, shooterId) : 'Unassigned';
+}
+
+export function coverage(office: Office, day: Day): Coverage {
+  const shots = orderedShots(day).filter((shot) => !isLost(shot));
+  const shares = groupBy(shots, (shot) => creditOf(office, day, shot));
+  for (const { id, role, email } of office.members.all()) {
+    const booked = role === 'shooter' && day.bookings.where('email', email).length > 0;
+    if (!shares.has(id) && (booked || day.shoot.shooterIds?.includes(id))) shares.set(id, []);
+  }
+  const lanes = [...shares].map(
+    ([shooterId, share]): Lane => ({ shooterId, name: shooterName(office, shooterId), ...tallyShots(share) }),
+  );
+  return {
+    ...tallyShots(shots),
+    lanes: sortBy(
+      lanes,
+      ({ shooterId }) => (shooterId ? 0 : 1),
+      ({ name }) => name,
+    ),
+  };
+}
+
+/** Members who could be given shots but have none here: shooters, then staff. */
+export function membersWithoutLane(office: Office, lanes: readonly Lane[]): Member[] {
+  return sortBy(
+    office.members.all().filter(({ id }) => !lanes.some(({ shooterId }) => shooterId === id)),
+    ({ role }) => (role === 'shooter' ? 0 : 1),
+    ({ name }) => name,
+  );
+}
+
+/** "1 h 10 left · 3 must-gets". */
+export function workLeft({ left, minutesLeft, mustGetsLeft }: ShotTally): string {
+  if (left.length === 0) return 'Nothing left';
+  return line(`${formatMinutes(minutesLeft)} left`, mustGetsLeft > 0 && count(mustGetsLeft, 'must-get'));
+}
+
+// Devices report about once a minute, and are asked about every two.
+const IN_TOUCH_MINUTES = 4;
+
+/** Says how far to trust a shooter's progress, since a phone with no signal holds its marks back. */
+export function lastHeardLabel(lane: Lane, lastHeard: ReadonlyMap<string, string>, now: number): string | undefined {
+  const { shooterId, shots } = lane;
+  if (!shooterId || lastHeard.size === 0) return undefined;
+  const marks = shots.flatMap(({ doneBy, doneAt }) => (doneBy === shooterId && doneAt ? [doneAt] : []));
+  const minutes = minutesBetween(marks.reduce(laterOf, lastHeard.get(shooterId) ?? '') || 0, now);
+  if (minutes >= 24 * 60) return 'Not heard from today';
+  return minutes <= IN_TOUCH_MINUTES ? 'Heard just now' : `Heard ${formatMinutes(minutes)} ago`;
+}

@@ -1,0 +1,34 @@
+import { groupBy, sortBy } from '../records/lists';
+import type { Day } from '../records/scopes';
+import { isUnfinished, type Shot } from '../schedule/shot';
+import { allowedMinutes } from '../schedule/shot-clock';
+
+/**
+ * Shares these shots out, on top of what each shooter keeps. It evens each block's minutes first, since a
+ * free hour at the speeches is no help during the ceremony, and then the day's.
+ */
+export function spreadEvenly(
+  day: Day,
+  shots: readonly Shot[],
+  shooterIds: readonly string[],
+): { id: string; shooterId: string }[] {
+  const loads = new Map<string, number>();
+  const loadOf = (key: string): number => loads.get(key) ?? 0;
+  function carry(shooterId: string, shot: Shot): void {
+    for (const key of [shooterId, shooterId + shot.blockId]) loads.set(key, loadOf(key) + Math.max(1, allowedMinutes(shot)));
+  }
+
+  const moving = new Set(shots.map(({ id }) => id));
+  for (const shot of day.shots.all())
+    if (shot.shooterId && isUnfinished(shot) && !moving.has(shot.id)) carry(shot.shooterId, shot);
+
+  const longestFirst = [...groupBy(shots, ({ blockId }) => blockId).values()].flatMap((inBlock) =>
+    sortBy(inBlock, (shot) => -allowedMinutes(shot)),
+  );
+  return longestFirst.flatMap((shot) => {
+    const [shooterId] = sortBy(shooterIds, (id) => loadOf(id + shot.blockId), loadOf);
+    if (!shooterId) return [];
+    carry(shooterId, shot);
+    return [{ id: shot.id, shooterId }];
+  });
+}

@@ -1,0 +1,43 @@
+import type { Day } from '../records/scopes';
+import { forecast } from '../schedule/forecast';
+import { unfinishedShotsOf } from '../schedule/running-order';
+import type { Shot } from '../schedule/shot';
+import { unspentMinutes } from '../schedule/shot-clock';
+import { MINUTE, toMs } from '../time';
+
+/** A shot still to get, with the time in which it can be had. */
+export interface OpenShot {
+  shot: Shot;
+  /** Its place in the day's running order. */
+  rank: number;
+  opens: number;
+  lastChance: number;
+  length: number;
+  /** Its moment is long gone, so it is no longer work that stands in the way of the rest. */
+  leftBehind: boolean;
+}
+
+// Events run late with nobody tapping, so a shot is not given up the minute that its block should have ended.
+const GRACE_MS = 30 * MINUTE;
+
+export function openShots(day: Day, now: number): OpenShot[] {
+  let rank = 0;
+  return forecast(day, now).slots.flatMap(({ block, start, end }) =>
+    unfinishedShotsOf(day, block.id).map((shot) => {
+      const lastChance = toMs(shot.lastChance ?? end);
+      const length = unspentMinutes(shot, now) * MINUTE;
+      return { shot, rank: rank++, opens: start, lastChance, length, leftBehind: now > lastChance + GRACE_MS };
+    }),
+  );
+}
+
+/** When one shooter would finish each of these, taking them in turn from now and none before its block begins. */
+export function finishTimes(queue: readonly OpenShot[], now: number): Map<OpenShot, number> {
+  let free = now;
+  return new Map(
+    queue.map((open) => {
+      free = Math.max(free, open.opens) + open.length;
+      return [open, free];
+    }),
+  );
+}

@@ -1,0 +1,32 @@
+import { laterOf, line, minutesLater } from '@shootday/core';
+import { ICalCalendar, ICalCalendarMethod } from 'ical-generator';
+import { paperClock } from '../layout';
+import { type PersonalCall, placeLine, reportingPlace, whoseCall } from './personal-call';
+
+export const CALENDAR_TYPE = 'text/calendar; charset=utf-8; method=PUBLISH';
+
+/**
+ * One entry for each person and day, whose UID stays and whose SEQUENCE rises, so that a revision replaces it.
+ * It is published, not an invitation: a calendar's Accept button would look like a confirmation and be none.
+ */
+export function calendarFile(personal: PersonalCall, organizer?: { name: string; email: string }): string {
+  const { workspace, day, booking, send, revision, url } = personal;
+  const { callTime, wrapTime } = send.call;
+  const parking = reportingPlace(personal)?.parking;
+  const calendar = new ICalCalendar({ prodId: '//Shootday//Callsheet//EN', method: ICalCalendarMethod.PUBLISH });
+  calendar.createEvent({
+    id: `${booking.id}@${day.shoot.id.slice(0, 8)}.shootday`,
+    sequence: send.sequence,
+    stamp: new Date(revision.issuedAt),
+    start: new Date(callTime),
+    end: new Date(laterOf(wrapTime, minutesLater(callTime, 30))),
+    summary: line(day.shoot.title, whoseCall(booking)),
+    location: placeLine(send.call) || null,
+    description: [`Call ${paperClock(workspace, day.shoot)(callTime)}, set time`, parking && `Parking: ${parking}`, url]
+      .filter(Boolean)
+      .join('\n'),
+    organizer: organizer && { name: organizer.name, email: organizer.email },
+    url,
+  });
+  return calendar.toString();
+}

@@ -1,0 +1,126 @@
+import {
+  blockTitle,
+  CALLSHEET_NOTE_LABELS,
+  callKey,
+  callsheetNote,
+  dayLabel,
+  forecast,
+  formatDate,
+  keyContacts,
+  line,
+  mapLink,
+  phoneLink,
+  sceneNow,
+  slipOf,
+} from '@shootday/core';
+import { type Content, guestPage, type Html, html, isolate, multiline, paperClock } from '../layout';
+import { callChanges, callDate, type PersonalCall, reportingPlace, whoseCall } from './personal-call';
+import { whereabouts } from './schedule-sections';
+
+const CSS = `
+.figure { font-size: 60px; letter-spacing: -1.5px; }
+.lead { margin: 16px 0 0; }
+summary { list-style: none; } summary::-webkit-details-marker { display: none; }
+details form { padding: 0 0 12px; }
+.row { display: flex; gap: 12px; align-items: center; min-height: 52px; padding: 6px 0; border-top: 1px solid var(--rule); color: inherit; text-decoration: none; }
+.row > span { flex: 1; } .row small { display: block; font-size: 15px; color: var(--soft); }
+.row time { flex: none; min-width: 3.2em; font-weight: 600; white-space: nowrap; }
+.row u { max-width: 55%; color: var(--accent); }
+.now { margin: 0 -8px; padding: 6px 8px; background: var(--panel); }
+`;
+
+const LATE_MINUTES = [10, 15, 20, 30, 45, 60, 90, 120];
+
+const section = (heading: string, content: Content): Content =>
+  [content].flat().some(Boolean) && html`<h2>${heading}</h2>${content}`;
+
+function answerSoFar({ send }: PersonalCall): Content {
+  if (send.declinedAt) return html`<p class="panel error" role="status">You told us that you can’t make it.</p>`;
+  const late = send.lateMinutes && ` We know that you are about ${send.lateMinutes} minutes late.`;
+  return send.confirmedAt && html`<p class="panel good" role="status">✓ Confirmed.${late || ' Thank you.'}</p>`;
+}
+
+/** Plain forms, so that answering needs no script. */
+function answerForms({ send, day }: PersonalCall): Content {
+  if (day.shoot.status === 'locked') return html`<p class="panel">This day has wrapped. Thank you.</p>`;
+  const form = (answer: string, fields: Content): Html =>
+    html`<form method="post"><input type="hidden" name="answer" value="${answer}"><input type="hidden" name="saw" value="${callKey(send.call)}">${fields}</form>`;
+  const message = (id: string): Html =>
+    html`<label for="${id}">Message (optional)</label><input id="${id}" name="message" maxlength="280">`;
+  const minutes = html`<label for="minutes">About how late?</label><select id="minutes" name="minutes">${LATE_MINUTES.map((late) => html`<option value="${late}">${late} minutes</option>`)}</select>`;
+  return [
+    (!send.confirmedAt || !!send.lateMinutes) &&
+      form('confirm', html`<button>${send.lateMinutes ? 'I’ll be on time after all' : 'Confirm my call'}</button>`),
+    html`<details><summary class="button quiet">Running late</summary>${form('late', [minutes, message('late'), html`<button>Tell them I’m late</button>`])}</details>`,
+    !send.declinedAt &&
+      html`<details><summary class="button quiet">Can’t make it</summary>${form('decline', [message('decline'), html`<button>Tell them I can’t come</button>`])}</details>`,
+  ];
+}
+
+function directions(personal: PersonalCall): Content {
+  const place = reportingPlace(personal);
+  if (!place) return null;
+  const map = mapLink(place);
+  return [
+    html`<p><b>${place.name}</b><br>${place.address}</p>`,
+    place.parking && html`<p><span class="soft">Parking:</span> ${place.parking}</p>`,
+    map && html`<a class="button quiet" href="${map}">Open the map</a>`,
+  ];
+}
+
+function whomToRing(personal: PersonalCall): Content {
+  const place = reportingPlace(personal);
+  const row = (name: string, role: string | undefined, phone: string | undefined): Content =>
+    phone &&
+    html`<a class="row" href="${phoneLink(phone)}"><span>${isolate(name)}<small>${role}</small></span><u>${phone}</u></a>`;
+  return [
+    ...keyContacts(personal.day).map(({ personName, role, phone }) => row(personName, role, phone)),
+    place && row(place.onSiteContactName ?? 'On-site contact', `At ${place.name}`, place.onSiteContactPhone),
+  ];
+}
+
+function schedule({ workspace, day }: PersonalCall, now: number): Html {
+  const clock = paperClock(workspace, day.shoot);
+  const live = day.shoot.status === 'live';
+  const current = live && sceneNow(day, now).current?.block;
+  const rows = forecast(day, now).slots.map((slot) => {
+    const { block } = slot;
+    const detail = line(whereabouts(day, block), live && slipOf(slot) !== 0 && `planned ${clock(block.plannedStart)}`);
+    return html`<div class="row ${block === current && 'now'}"><time>${clock(live ? slot.start : block.plannedStart)}</time><span>${blockTitle(block)}<small>${detail}</small></span>${block === current && html`<b>Now</b>`}</div>`;
+  });
+  const note = live && html`<p class="soft">As of ${clock(now)}. Your call stands unless we send you a new one.</p>`;
+  return html`<section id="schedule"><h2>${live ? 'Live schedule' : 'Schedule'}</h2>${note}${rows}</section>`;
+}
+
+/** One person's page. It shows the call that they were sent, never one that is still being drafted. */
+export function callPage(personal: PersonalCall, now: number, problem?: string): string {
+  const { workspace, day, booking, send, revision, url } = personal;
+  const { call } = send;
+  const clock = paperClock(workspace, day.shoot);
+  const changes = callChanges(personal);
+  const paragraph = (text: string | undefined): Content => text && html`<p>${multiline(text)}</p>`;
+  const times = line(
+    call.place,
+    call.makeUpTime && `Make-up ${clock(call.makeUpTime)}`,
+    call.onSetTime && `On set ${clock(call.onSetTime)}`,
+  );
+  const body = [
+    html`<p class="soft">${line(workspace.name, dayLabel(day.shoot), `Revision ${revision.number}`)}</p><h1>${day.shoot.title}</h1>`,
+    html`<p>${line(isolate(booking.personName), booking.role)}</p>`,
+    problem && html`<p class="panel error" role="alert">${problem}</p>`,
+    html`<div id="call" data-saw="${callKey(call)}"${!send.openedAt && html` data-unopened`}><p class="lead soft">${whoseCall(booking)} on ${formatDate(callDate(personal, call), 'long')}</p><p class="figure">${clock(call.callTime)}</p>${paragraph(times)}</div>`,
+    changes.length > 0 && html`<p class="panel"><b>Changed.</b> ${changes.join(' ')}</p>`,
+    answerSoFar(personal),
+    answerForms(personal),
+    section('From the production', paragraph(revision.message)),
+    section('Where to go', directions(personal)),
+    section('Whom to ring', whomToRing(personal)),
+    schedule(personal, now),
+    (['weather', 'general', 'safety'] as const).map((kind) =>
+      section(CALLSHEET_NOTE_LABELS[kind], paragraph(callsheetNote(day, kind))),
+    ),
+    section('Nearest hospital', paragraph(reportingPlace(personal)?.hospital)),
+    html`<a class="button quiet" href="${url}/pdf">Full callsheet (PDF)</a><a class="button quiet" href="${url}/calendar">Add to my calendar</a>`,
+  ];
+  return guestPage({ title: line(`Call ${clock(call.callTime)}`, day.shoot.title), body, css: CSS, script: 'call' });
+}

@@ -1,0 +1,141 @@
+import {
+  CALLSHEET_NOTE_LABELS,
+  type CallsheetNoteKind,
+  type CallsheetRevision,
+  callsheetNote,
+  type Day,
+  dateIn,
+  dayLabel,
+  daylight,
+  formatDate,
+  generalCall,
+  groupBy,
+  keyContacts,
+  type Location,
+  line,
+  lunchCount,
+  mapLink,
+  type Shoot,
+  sortBy,
+  type Workspace,
+  workBlocks,
+} from '@shootday/core';
+import { type Content, type Html, html, isolate, multiline, type Paperwork, paperClock, paperwork, tableSection } from '../layout';
+import { castSections, crewSection } from './people-sections';
+import { nextDaySection, scheduleSection } from './schedule-sections';
+
+export interface CallsheetSource {
+  workspace: Workspace;
+  day: Day;
+  /** Without one, the sheet says that it is a draft. */
+  revision?: CallsheetRevision;
+  nextDay?: Day;
+  /** A data URI, since iOS prints no image from a file. */
+  logo?: string;
+}
+
+const CSS = `
+.sheet { font-size: 9px; }
+.sheet table { font-size: 9px; }
+.sheet h2 { margin-top: 8px; font-size: 9px; }
+.sheet .brand { display: flex; align-items: center; gap: 10px; }
+.sheet .brand img { height: 40px; max-width: 130px; object-fit: contain; }
+.sheet .top td { padding: 5px 7px; }
+.sheet .pair { display: flex; justify-content: space-between; gap: 8px; }
+.sheet .pair b { flex-shrink: 0; }
+.sheet td.call { text-align: center; vertical-align: middle; }
+.sheet .call .time { font-size: 32px; font-weight: 700; line-height: 1.15; }
+.sheet .notes { margin-top: 6px; }
+.sheet .notes td { padding: 4px 7px; }
+.sheet td.department { background: #f3f3f3; font-weight: 700; }
+`;
+
+export function callsheetTitle(shoot: Shoot, revision?: CallsheetRevision): string {
+  const edition = revision ? (revision.number > 1 ? `, revision ${revision.number}` : '') : ', draft';
+  return `Callsheet: ${shoot.title}, ${formatDate(shoot.date)}${edition}`;
+}
+
+function masthead({ workspace, day: { shoot }, revision, logo }: CallsheetSource): Html {
+  const issued = revision
+    ? `Revision ${revision.number} · ${formatDate(dateIn(revision.issuedAt, shoot.timeZone), 'short')}, ${paperClock(workspace, shoot)(revision.issuedAt)}`
+    : 'Draft, not yet sent';
+  return html`<div class="masthead">
+    <div class="brand">${logo && html`<img src="${logo}" alt="">`}<div><p class="label">${workspace.name}</p><h1>${shoot.title}</h1></div></div>
+    <div class="right"><p class="figure">${line('Callsheet', dayLabel(shoot))}</p><p><b>${formatDate(shoot.date, 'long')}</b></p><p>${issued}</p></div>
+  </div>`;
+}
+
+const pair = (name: Content, value: string | undefined): Content =>
+  value !== '' && html`<div class="pair"><span>${name}</span><b>${value}</b></div>`;
+
+function topBoxes({ workspace, day }: CallsheetSource): Html {
+  const clock = paperClock(workspace, day.shoot);
+  const startOf = (type: string): string => clock(workBlocks(day).find((block) => block.type === type)?.plannedStart);
+  const { sunrise, sunset } = daylight(day);
+  const contacts = keyContacts(day).map(({ role, personName, phone }) => pair(line(role, isolate(personName)), phone));
+  const weather = callsheetNote(day, 'weather');
+  return html`<table class="top"><tbody><tr>
+    ${contacts.length > 0 && html`<td style="width:36%"><p class="label">Key contacts</p>${contacts}</td>`}
+    <td class="call"><p class="label">General call</p><p class="time">${clock(generalCall(day)) || '–'}</p><p>Check your own call below</p></td>
+    <td style="width:19%"><p class="label">The day</p>${pair('First shot', startOf('scene'))}${pair('Lunch', startOf('lunch'))}${pair('Wrap', clock(day.shoot.wrapTime))}${pair('Lunch count', String(lunchCount(day)))}</td>
+    ${Boolean(sunrise ?? sunset ?? weather) && html`<td style="width:21%"><p class="label">${weather ? 'Weather' : 'Sun'}</p>${pair('Sunrise', clock(sunrise))}${pair('Sunset', clock(sunset))}<p>${multiline(weather)}</p></td>`}
+  </tr></tbody></table>`;
+}
+
+/** Boxes side by side. Those with nothing to say vanish. */
+function noteBoxes(boxes: [label: string, text: string | undefined][]): Content {
+  const cells = boxes.flatMap(([label, text]) =>
+    text ? [html`<td><p class="label">${label}</p><p>${multiline(text)}</p></td>`] : [],
+  );
+  return cells.length > 0 && html`<table class="notes"><tbody><tr>${cells}</tr></tbody></table>`;
+}
+
+function hospitals(locations: readonly Location[]): string {
+  const served = groupBy(locations, ({ hospital }) => hospital);
+  const lines = [...served].map(
+    ([hospital, places]) =>
+      hospital && (served.size > 1 ? `${places.map(({ name }) => name).join(', ')}: ${hospital}` : hospital),
+  );
+  return lines.filter(Boolean).join('\n');
+}
+
+function locationSection(locations: readonly Location[]): Content {
+  return tableSection(locations.length > 1 ? 'Locations' : 'Location', locations, [
+    { head: 'Place', width: 3, cell: ({ name }) => html`<b>${name}</b>` },
+    { head: 'Address', width: 7, optional: true, cell: ({ address }) => address },
+    { head: 'Parking', width: 6, optional: true, cell: ({ parking }) => parking },
+    {
+      head: 'On-site contact',
+      width: 6,
+      optional: true,
+      cell: (place) => line(place.onSiteContactName && isolate(place.onSiteContactName), place.onSiteContactPhone),
+    },
+    { head: 'Map', width: 1.2, optional: true, cell: (place) => mapLink(place) && html`<a href="${mapLink(place)}">Map</a>` },
+  ]);
+}
+
+/** The one template behind the planner's preview, the server's PDF and the phone's. */
+export function callsheetPaperwork(source: CallsheetSource): Paperwork {
+  const { workspace, day, revision, nextDay } = source;
+  const { shoot } = day;
+  const note = (kind: CallsheetNoteKind): [string, string] => [CALLSHEET_NOTE_LABELS[kind], callsheetNote(day, kind)];
+  const locations = sortBy(
+    day.locations.all(),
+    ({ id }) => (id === shoot.mainLocationId ? 0 : 1),
+    ({ name }) => name,
+  );
+  const body = [
+    masthead(source),
+    topBoxes(source),
+    noteBoxes([['Nearest hospital', hospitals(locations)], note('safety')]),
+    noteBoxes([note('general')]),
+    locationSection(locations),
+    scheduleSection(workspace, day),
+    castSections(workspace, day),
+    crewSection(workspace, day),
+    noteBoxes([note('departments'), note('radio')]),
+    nextDay && nextDaySection(workspace, nextDay),
+    noteBoxes([note('nextDay')]),
+  ];
+  return paperwork(workspace, callsheetTitle(shoot, revision), body, CSS);
+}

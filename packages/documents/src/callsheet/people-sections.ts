@@ -1,0 +1,96 @@
+import {
+  type Booking,
+  blockTitle,
+  type Day,
+  departmentOf,
+  groupBy,
+  orderedBookings,
+  type Workspace,
+  workBlocks,
+} from '@shootday/core';
+import { type Column, type Content, type Html, html, paperClock, tableSection } from '../layout';
+import { appearsIn, castList, isBackground, printedName } from './cast';
+
+/** Where someone reports, if not at the main location. */
+function elsewhere(day: Day, { locationId }: Booking): string | undefined {
+  return locationId === day.shoot.mainLocationId ? undefined : day.locations.get(locationId)?.name;
+}
+
+export function castSections(workspace: Workspace, day: Day): Content {
+  const clock = paperClock(workspace, day.shoot);
+  const blocks = workBlocks(day);
+  const cast = castList(day);
+  const scenesOf = (booking: Booking): string =>
+    blocks.flatMap((block) => (appearsIn(booking, block) ? [block.sceneNumber || blockTitle(block)] : [])).join(', ');
+  const calls: Column<Booking>[] = [
+    { head: 'Scenes', width: 7, optional: true, cell: scenesOf },
+    { head: 'Report to', width: 3, optional: true, cell: (booking) => elsewhere(day, booking) },
+    { head: 'Call', width: 2, cell: ({ callTime }) => html`<b>${clock(callTime)}</b>` },
+    { head: 'Make-up', width: 2, optional: true, cell: ({ makeUpTime }) => clock(makeUpTime) },
+    { head: 'On set', width: 2, optional: true, cell: ({ onSetTime }) => clock(onSetTime) },
+  ];
+  return [
+    tableSection('Cast', cast, [
+      { head: '#', width: 0.9, cell: (booking) => cast.indexOf(booking) + 1 },
+      { head: 'Name', width: 5, cell: printedName },
+      { head: 'Character', width: 4, optional: true, cell: ({ role }) => role },
+      ...calls,
+    ]),
+    tableSection('Background', orderedBookings(day).filter(isBackground), [
+      { head: 'Name', width: 5, cell: printedName },
+      { head: 'As', width: 4, optional: true, cell: ({ role }) => role },
+      ...calls,
+    ]),
+  ];
+}
+
+/** A department's heading, or one of its people. */
+type CrewLine = string | Booking;
+
+const LINES_A_COLUMN = 48;
+const LINES_IN_ONE_COLUMN = 10;
+
+/** Cuts the list into columns that fit a page. A department that runs on has its heading again. */
+function crewColumns(crew: readonly Booking[]): CrewLine[][] {
+  const departments = groupBy(crew, departmentOf);
+  const lines = crew.length + departments.size;
+  const wanted = lines <= LINES_IN_ONE_COLUMN ? 1 : 2 * Math.ceil(lines / (2 * LINES_A_COLUMN));
+  const height = Math.ceil(lines / wanted) + 1;
+  const columns: CrewLine[][] = [];
+  let column: CrewLine[] = [];
+  for (const [department, people] of departments) {
+    for (const [index, person] of people.entries()) {
+      if (column.length + (index === 0 ? 2 : 1) > height && columns.length + 1 < wanted) {
+        columns.push(column);
+        column = [];
+      }
+      if (index === 0 || column.length === 0) column.push(index === 0 ? department : `${department}, continued`);
+      column.push(person);
+    }
+  }
+  return [...columns, column];
+}
+
+/** Crew by department, two columns to a page, as the back of a callsheet has them. */
+export function crewSection(workspace: Workspace, day: Day): Content {
+  const clock = paperClock(workspace, day.shoot);
+  const crew = orderedBookings(day).filter(({ isTalent }) => !isTalent);
+  if (crew.length === 0) return null;
+
+  function cells(entry: CrewLine | undefined): Html {
+    if (entry === undefined) return html`<td colspan="3"></td>`;
+    if (typeof entry === 'string') return html`<td colspan="3" class="department">${entry}</td>`;
+    const place = elsewhere(day, entry);
+    return html`<td>${entry.role}</td><td>${printedName(entry)}${place && ` (at ${place})`}</td><td><b>${clock(entry.callTime)}</b></td>`;
+  }
+
+  const columns = crewColumns(crew);
+  const pages = [...groupBy(columns, (column) => Math.floor(columns.indexOf(column) / 2)).values()];
+  return pages.map((sides, page) => {
+    const head = (name: string, share: number): Html => html`<th style="width:${share / sides.length}%">${name}</th>`;
+    const heads = sides.map(() => [head('Role', 42), head('Name', 42), head('Call', 16)]);
+    const length = Math.max(...sides.map((side) => side.length));
+    const rows = Array.from({ length }, (_, row) => html`<tr>${sides.map((side) => cells(side[row]))}</tr>`);
+    return html`<div class="together"><h2>${page === 0 ? 'Crew' : 'Crew, continued'}</h2><table><thead><tr>${heads}</tr></thead><tbody>${rows}</tbody></table></div>`;
+  });
+}

@@ -1,0 +1,59 @@
+import {
+  type Booking,
+  type Call,
+  type CallsheetRevision,
+  type CallsheetSend,
+  type Day,
+  dateIn,
+  formatDate,
+  isMinor,
+  type Location,
+  type Workspace,
+} from '@shootday/core';
+import { isolate, paperClock } from '../layout';
+
+/** All that one person's mail, page and calendar file are made from. */
+export interface PersonalCall {
+  workspace: Workspace;
+  day: Day;
+  booking: Booking;
+  send: Pick<CallsheetSend, 'call' | 'sequence'> & Partial<CallsheetSend>;
+  revision: Pick<CallsheetRevision, 'number' | 'message' | 'issuedAt'>;
+  /** The address of their page. */
+  url: string;
+}
+
+/** A minor's call is read by their guardian. */
+export function whoseCall(booking: Booking): string {
+  return isMinor(booking) ? `${isolate(booking.personName)}’s call` : 'Your call';
+}
+
+export function placeLine({ place, address }: Call): string {
+  return [place, address].filter(Boolean).join(', ');
+}
+
+/** The place as they were sent it, with its parking, contact and hospital as they stand now. */
+export function reportingPlace({ day, send: { call } }: PersonalCall): Location | undefined {
+  const { locationId: id, place: name = '', address } = call;
+  return id === undefined ? undefined : { ...day.locations.get(id), id, name, address };
+}
+
+/** A call after midnight is on its own date, not the shoot's. */
+export function callDate({ day }: PersonalCall, { callTime }: Call): string {
+  return dateIn(callTime, day.shoot.timeZone);
+}
+
+/** Old and new, until they have answered the new. */
+export function callChanges(personal: PersonalCall): string[] {
+  const { call, previousCall: was, confirmedAt, declinedAt } = personal.send;
+  if (!was || confirmedAt || declinedAt) return [];
+  const clock = paperClock(personal.workspace, personal.day.shoot);
+  const dated = callDate(personal, was) !== callDate(personal, call);
+  const when = (of: Call): string =>
+    `${dated ? `${formatDate(callDate(personal, of), 'short')}, ` : ''}${clock(of.callTime)}`;
+  return [
+    was.callTime !== call.callTime && `The time was ${when(was)}, and is now ${when(call)}.`,
+    placeLine(was) !== placeLine(call) &&
+      `The place was ${placeLine(was) || 'not set'}, and is now ${placeLine(call) || 'not set'}.`,
+  ].filter((change) => change !== false);
+}

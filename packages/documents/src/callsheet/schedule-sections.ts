@@ -1,0 +1,68 @@
+import {
+  type Block,
+  blockTitle,
+  contactOf,
+  type Day,
+  dayLabel,
+  formatDate,
+  formatMinutes,
+  formatPages,
+  generalCall,
+  line,
+  orderedBlocks,
+  placeOf,
+  sum,
+  type Workspace,
+} from '@shootday/core';
+import { type Column, type Content, html, isolate, multiline, paperClock, tableSection } from '../layout';
+import { appearsIn, castList, isBackground, plays } from './cast';
+
+/** Where a block is. A move also says whom to ring at the other end, which is never the main location's contact. */
+export function whereabouts(day: Day, block: Block): string {
+  if (block.type === 'wrap') return '';
+  const place = placeOf(day, block)?.name;
+  if (block.type !== 'travel') return place ?? '';
+  const contact = contactOf(day, block);
+  return line(place && `To ${place}`, contact?.name && isolate(contact.name), contact?.phone);
+}
+
+function sceneColumns(workspace: Workspace, day: Day): Column<Block>[] {
+  const clock = paperClock(workspace, day.shoot);
+  const title = (block: Block): Content => (block.type === 'scene' ? html`<b>${blockTitle(block)}</b>` : blockTitle(block));
+  return [
+    { head: 'Time', width: 2.2, cell: ({ plannedStart }) => html`<b>${clock(plannedStart)}</b>` },
+    { head: 'Length', width: 2, cell: ({ plannedMinutes }) => plannedMinutes > 0 && formatMinutes(plannedMinutes) },
+    { head: 'Scene', width: 1.7, optional: true, cell: ({ sceneNumber }) => sceneNumber },
+    { head: 'What', width: 9, cell: (block) => [title(block), block.notes && html`<p>${multiline(block.notes)}</p>`] },
+    { head: 'I/E', width: 2, optional: true, cell: ({ setting }) => setting },
+    { head: 'D/N', width: 2, optional: true, cell: ({ timeOfDay }) => timeOfDay },
+    { head: 'Pages', width: 1.7, optional: true, cell: ({ pageEighths }) => !!pageEighths && formatPages(pageEighths) },
+    { head: 'Where', width: 5, optional: true, cell: (block) => whereabouts(day, block) },
+  ];
+}
+
+export function scheduleSection(workspace: Workspace, day: Day): Content {
+  const blocks = orderedBlocks(day);
+  const cast = castList(day);
+  const background = day.bookings.all().filter(isBackground);
+  function castIn(block: Block): string {
+    const numbers = cast.flatMap((booking, index) => (appearsIn(booking, block) ? [index + 1] : []));
+    const unbooked = (block.cast ?? []).filter((character) => !cast.some((booking) => plays(booking, character)));
+    const extras = background.filter((booking) => appearsIn(booking, block)).length;
+    return line([...numbers, ...unbooked].join(', '), extras > 0 && `${extras} BG`);
+  }
+  const eighths = sum(blocks, ({ pageEighths = 0 }) => pageEighths);
+  const zone = `${day.shoot.timeZone.replace(/.*\//, '').replaceAll('_', ' ')} time`;
+  return tableSection(line('Schedule', zone, eighths > 0 && `${formatPages(eighths)} pages`), blocks, [
+    ...sceneColumns(workspace, day),
+    { head: 'Cast', width: 3.5, optional: true, cell: castIn },
+  ]);
+}
+
+export function nextDaySection(workspace: Workspace, next: Day): Content {
+  const { shoot } = next;
+  const call = paperClock(workspace, shoot)(generalCall(next));
+  const heading = line('Next day', formatDate(shoot.date), dayLabel(shoot), call && `Planned call ${call}`);
+  const scenes = orderedBlocks(next).filter(({ type }) => type === 'scene');
+  return tableSection(heading, scenes, sceneColumns(workspace, next)) || html`<p class="label notes">${heading}</p>`;
+}
