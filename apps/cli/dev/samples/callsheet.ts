@@ -1,3 +1,65 @@
-import type { SampleShoots } from './script';
+import {
+  type CallsheetNoteKind,
+  callKey,
+  minutesLater,
+  recipients,
+  type Step,
+  SYSTEM,
+  step,
+} from '@shootday/core';
+import type { SampleShoot, SampleShoots } from './script';
 
-export async function addCallsheet(_shoots: SampleShoots): Promise<void> {}
+const KEY_ROLES = ['Producer', 'Production manager', '1st AD', '2nd AD', 'Set medic'];
+
+const STANDING_NOTES = {
+  safety: 'Safety meeting at general call. Closed shoes only. The set medic is on channel 1.',
+  radio: '1 Production · 2 Open · 3 Transport · 6 Camera · 7 Electric · 8 Grip',
+};
+
+function write(shoot: SampleShoot, notes: Partial<Record<CallsheetNoteKind, string>>): void {
+  for (const [kind, text] of Object.entries(notes)) shoot.act('callsheet.note', { kind: kind as CallsheetNoteKind, text });
+}
+
+function prepare(shoot: SampleShoot): void {
+  for (const { id, role = '', department, callTime } of shoot.day.bookings.all()) {
+    if (KEY_ROLES.includes(role)) shoot.act('booking.edit', { id, set: { keyContact: true } });
+    if (department === 'Cast')
+      shoot.act('booking.edit', { id, set: { makeUpTime: minutesLater(callTime, 10), onSetTime: minutesLater(callTime, 50) } });
+  }
+}
+
+/** Sent last night, and mostly answered. Each delivery is recorded with the send, so no job finds mail to post. */
+function sendLastNight(shoot: SampleShoot): void {
+  const { script, id: shootId } = shoot;
+  const evening = minutesLater(shoot.time('07:00'), -13 * 60);
+  script.play(script.member('ad'), step('callsheet.send', {}, shootId), evening);
+
+  const sends = recipients(shoot.day).flatMap(({ send }) => (send?.waitingMail ? [send] : []));
+  const bounced = sends.at(-1);
+  const deliveries = sends.map(({ id, waitingMail: mailId = '' }): Step => {
+    const failure = id === bounced?.id ? '550 No such user here' : undefined;
+    return step('callsheet.recordDelivery', { id, mailId, failure }, shootId);
+  });
+  script.play(SYSTEM, step('batch', { actions: deliveries }, shootId), evening);
+
+  for (const [index, { id, bookingId, call }] of sends.slice(0, -4).entries()) {
+    if (bookingId === shoot.person('Umar Corrow').id) continue;
+    const seen = { id, saw: callKey(call) };
+    const reply = index % 9 === 2 ? step('callsheet.markOpened', seen, shootId) : step('callsheet.answer', { ...seen, answer: 'confirm' }, shootId);
+    script.play({ id: bookingId, role: 'guest' }, reply, minutesLater(evening, 3 + 4 * index));
+  }
+}
+
+export async function addCallsheet({ dayOne, dayTwo, wedding }: SampleShoots): Promise<void> {
+  write(dayOne, {
+    ...STANDING_NOTES,
+    weather: 'Clear, high 24°. A breeze after lunch.',
+    general: 'Breakfast is served half an hour before call. The house is a family’s home: shoe covers indoors, and no pictures on social media.',
+    departments: 'Art: two spare kites on standby.\nSound: radio mics for the picnic.\nLocations: cones in the north lot before the move.',
+  });
+  write(dayTwo, { ...STANDING_NOTES, weather: 'Cloud until mid-morning, high 21°.' });
+  write(wedding, { weather: 'Sunny spells, high 22°.', general: 'Dark, smart clothes. No flash during the ceremony.' });
+  prepare(dayOne);
+  prepare(dayTwo);
+  sendLastNight(dayOne);
+}

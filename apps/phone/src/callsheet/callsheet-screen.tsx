@@ -85,7 +85,7 @@ export function CallsheetScreen(props: TabScreen<'Callsheet'>): ReactNode {
       {mayChange && people.length > 0 && <Tools />}
       <SearchField label="Search by name or role" value={query} onChange={setQuery} />
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <Choice label="Show" value={filter} onChange={setFilter} options={recipientCounts(people)} />
+        <Choice<RecipientFilter> label="Show" value={filter} onChange={setFilter} options={recipientCounts(people)} />
       </ScrollView>
     </Stack>
   );

@@ -24,7 +24,7 @@ export function MoveCallsSheet({ only, offer }: { only?: Booking; offer?: SlipOf
   const clock = useClock();
   const [groups] = useState(() => callGroups(day, client.now(), { only, offer }));
   const [chosen, choose] = useState('0');
-  const [direction, setDirection] = useState<'later' | 'earlier'>('later');
+  const [direction, setDirection] = useState('later');
   const [withSchedule, setWithSchedule] = useState(true);
   const form = useSchemaForm(TypedCallMove, { minutes: String(offer?.minutes ?? 30) });
 

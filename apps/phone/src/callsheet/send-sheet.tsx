@@ -1,4 +1,5 @@
 import {
+  type Audience,
   audienceChoices,
   callsheetKey,
   callsheetSummary,
@@ -44,7 +45,7 @@ export function SendSheet(): ReactNode {
       }
     >
       <Stack padded gap="m">
-        {choices && <Choice label="Send to" value={to} onChange={setTo} options={choices} />}
+        {choices && <Choice<Audience> label="Send to" value={to} onChange={setTo} options={choices} />}
         <Callout colour="amber">{callsheetWarnings(day).join('\n')}</Callout>
         <DeadlineWarnings />
         {summary.isDraft && <FormField form={form} name="message" label="Message (optional)" multiline />}

@@ -1,7 +1,7 @@
 import { useNow, usePresence } from '@shootday/client/react';
 import {
   type Coverage,
-  describeRisk,
+  describeMustGetRisk,
   type Lane,
   lastHeardLabel,
   line,
@@ -32,7 +32,7 @@ function RiskRow({ office, risk }: { office: Office; risk: MustGetRisk }): React
     <Row
       leading={<Icon of={TriangleAlert} colour={passed ? 'red' : 'amber'} />}
       title={shot.label}
-      detail={describeRisk(office, risk, clock)}
+      detail={describeMustGetRisk(office, risk, clock)}
       onPress={mayChange && rescue ? undefined : () => open(<EventShotSheet id={shot.id} />)}
     >
       {mayChange && rescue && (

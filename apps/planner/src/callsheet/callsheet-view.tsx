@@ -1,5 +1,99 @@
-import type { ReactNode } from 'react';
+import { Box, Button, Flex, Group, Modal, Progress, SegmentedControl, Stack, Text, Title } from '@mantine/core';
+import { callsheetPdfUrl } from '@shootday/client';
+import { saveFile } from '@shootday/client/browser';
+import { useClient, useNow, useTask } from '@shootday/client/react';
+import { callsheetSummary, count, currentRevision, line, lunchCount, slipOffer } from '@shootday/core';
+import { callsheetTitle, fileName } from '@shootday/documents';
+import ky from 'ky';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useDay } from '../shoots/day-context';
+import { attempt } from '../sync/use-act';
+import { DetailsForm } from './details-form';
+import { type Dialog, DialogContext } from './dialog';
+import { MoveCallsForm } from './move-calls-form';
+import { Preview } from './preview';
+import { RecipientList } from './recipient-list';
+import { RemindForm, SendForm } from './send-forms';
+
+function PdfButton(): ReactNode {
+  const client = useClient();
+  const day = useDay();
+  const { busy, run } = useTask();
+  async function download(): Promise<void> {
+    const pdf = await ky(await callsheetPdfUrl(client, day.shoot.id), { timeout: false }).blob();
+    saveFile(new File([pdf], fileName(callsheetTitle(day.shoot, currentRevision(day)), 'pdf'), { type: pdf.type }));
+  }
+  return (
+    <Button variant="default" loading={busy} onClick={() => run(() => attempt(download))}>
+      PDF
+    </Button>
+  );
+}
 
 export function CallsheetView(): ReactNode {
-  return null;
+  const day = useDay();
+  const summary = useMemo(() => callsheetSummary(day), [day]);
+  const { people, latest, isDraft, headline, detail, progress, confirmed, sendTitle } = summary;
+  const [pane, setPane] = useState(latest ? 'people' : 'details');
+  const [dialog, show] = useState<Dialog>();
+  const offer = slipOffer(day, useNow());
+  const closed = day.shoot.status === 'locked' || people.length === 0;
+  return (
+    <DialogContext value={show}>
+      <Stack h={{ md: '100%' }} gap="sm">
+        <Group justify="space-between">
+          <Stack gap={4} miw={300}>
+            <Title order={2}>{headline}</Title>
+            <Progress
+              aria-label={progress ? 'Sending' : 'Confirmed'}
+              color={progress ? 'accent' : 'green'}
+              value={100 * (progress ? progress.sent / progress.of : confirmed / (people.length || 1))}
+            />
+            <Text size="sm" c={latest && isDraft ? 'amber' : 'dimmed'}>
+              {line(detail, `Lunch for ${lunchCount(day)}`)}
+            </Text>
+          </Stack>
+          <Group gap="xs">
+            <Button
+              {...(offer ? { variant: 'outline', color: 'amber' } : { variant: 'default' })}
+              disabled={closed}
+              onClick={() => show({ title: 'Move calls', content: <MoveCallsForm offer={offer} /> })}
+            >
+              {offer ? `Move ${count(offer.bookingIds.length, 'call')} ${offer.minutes} min later?` : 'Move calls'}
+            </Button>
+            <PdfButton />
+            <Button variant="default" disabled={closed || !latest} onClick={() => show({ title: 'Remind unopened', content: <RemindForm /> })}>
+              Remind unopened
+            </Button>
+            <Button disabled={closed} onClick={() => show({ title: sendTitle, content: <SendForm /> })}>
+              Send
+            </Button>
+          </Group>
+        </Group>
+        <Flex flex={{ md: 1 }} mih={0} gap="lg" direction={{ base: 'column', md: 'row' }}>
+          <Stack w={{ md: 500 }} gap="sm" style={{ flexShrink: 0 }}>
+            <SegmentedControl
+              aria-label="Pane"
+              value={pane}
+              onChange={setPane}
+              style={{ flexShrink: 0 }}
+              data={[
+                { value: 'details', label: 'On the sheet' },
+                { value: 'people', label: 'Who has it' },
+              ]}
+            />
+            <Box flex={1} mih={0} style={{ overflowY: 'auto' }}>
+              {pane === 'details' ? <DetailsForm /> : <RecipientList people={people} />}
+            </Box>
+          </Stack>
+          <Preview />
+        </Flex>
+      </Stack>
+      {dialog && (
+        <Modal opened title={dialog.title} onClose={() => show(undefined)}>
+          {dialog.content}
+        </Modal>
+      )}
+    </DialogContext>
+  );
 }

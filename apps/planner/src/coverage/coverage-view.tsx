@@ -1,5 +1,140 @@
-import type { ReactNode } from 'react';
+import { DndContext, type DragEndEvent, DragOverlay, MouseSensor, pointerWithin, TouchSensor, useSensor, useSensors } from '@dnd-kit/core';
+import { Button, Flex, Group, Menu, Stack, Text, Title } from '@mantine/core';
+import { useNow, usePresence } from '@shootday/client/react';
+import {
+  count,
+  coverage,
+  type Lane,
+  lastHeardLabel,
+  line,
+  membersWithoutLane,
+  ROLE_LABELS,
+  type Shot,
+  shooterName,
+  spreadEvenly,
+  tallyShots,
+} from '@shootday/core';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { useLoadedOffice } from '../members/office-context';
+import { useDay } from '../shoots/day-context';
+import { useAct } from '../sync/use-act';
+import { LaneColumn } from './lane-column';
+import { MenuButton } from './menu-button';
+import { Risks } from './risks';
+import { ShotFace } from './shot-card';
+import { ShotLists } from './shot-lists';
+
+const NONE: ReadonlySet<string> = new Set();
 
 export function CoverageView(): ReactNode {
-  return null;
+  const day = useDay();
+  const office = useLoadedOffice();
+  const act = useAct();
+  const lastHeard = usePresence();
+  const now = useNow();
+  // A column that was added here lasts once it has a shot.
+  const [addedIds, setAddedIds] = useState<string[]>([]);
+  const [selectedIds, select] = useState(NONE);
+  const [draggedId, setDraggedId] = useState<string>();
+  const sensors = useSensors(
+    useSensor(MouseSensor, { activationConstraint: { distance: 5 } }),
+    useSensor(TouchSensor, { activationConstraint: { delay: 250, tolerance: 8 } }),
+  );
+
+  const whole = useMemo(() => coverage(office, day), [office, day]);
+  const lanes = [...new Set([undefined, ...whole.lanes.map(({ shooterId }) => shooterId), ...addedIds])].map(
+    (shooterId): Lane =>
+      whole.lanes.find((lane) => lane.shooterId === shooterId) ?? { shooterId, name: shooterName(office, shooterId), ...tallyShots([]) },
+  );
+  const shooterIds = lanes.flatMap(({ shooterId }) => office.members.get(shooterId)?.id ?? []);
+  const selected = whole.left.filter(({ id }) => selectedIds.has(id));
+  const unassigned = lanes[0]?.left ?? [];
+  const locked = day.shoot.status === 'locked';
+
+  const toggle = useCallback(
+    (id: string) => select((before) => new Set(before.has(id) ? [...before].filter((other) => other !== id) : [...before, id])),
+    [],
+  );
+  async function assign(shots: { id: string; shooterId: string | null }[]): Promise<void> {
+    const [first, ...more] = shots;
+    if (first && (await (more.length > 0 ? act('shot.assignMany', { shots }) : act('shot.assign', first)))) select(NONE);
+  }
+  const give = (shots: readonly Shot[], to: string | undefined): Promise<void> =>
+    assign(shots.filter(({ shooterId }) => shooterId !== to).map(({ id }) => ({ id, shooterId: to ?? null })));
+  const dragged = draggedId && selectedIds.has(draggedId) ? selected : whole.left.filter(({ id }) => id === draggedId);
+  function drop({ over }: DragEndEvent): void {
+    setDraggedId(undefined);
+    if (over) void give(dragged, over.data.current?.shooterId);
+  }
+  const spread = (what: string, shots: readonly Shot[]): ReactNode => (
+    <Menu.Item disabled={shots.length === 0} onClick={() => assign(spreadEvenly(day, shots, shooterIds))}>
+      {what} ({shots.length})
+    </Menu.Item>
+  );
+
+  return (
+    <Stack h="100%" mih={420} gap="sm">
+      <Group justify="space-between">
+        <div>
+          <Title order={2}>{line(`${whole.done} of ${whole.shots.length} done`, `${count(whole.mustGetsLeft, 'must-get')} left`)}</Title>
+          <Text size="sm" c="dimmed">
+            {whole.shots.length > 0 ? 'Drag a shot to its shooter, or tick several.' : 'Start from a shot list, or type your own under Shots.'}
+          </Text>
+        </div>
+        <Group gap="xs">
+          {selected.length > 0 && (
+            <>
+              <Button variant="subtle" onClick={() => select(NONE)}>
+                Untick all
+              </Button>
+              <MenuButton label={`Give ${count(selected.length, 'shot')} to`} variant="filled">
+                {lanes.map(({ shooterId, name }) => (
+                  <Menu.Item key={shooterId ?? ''} onClick={() => give(selected, shooterId)}>
+                    {name}
+                  </Menu.Item>
+                ))}
+              </MenuButton>
+            </>
+          )}
+          <MenuButton label="Add a shooter" disabled={locked}>
+            {membersWithoutLane(office, lanes).map(({ id, name, role }) => (
+              <Menu.Item key={id} onClick={() => setAddedIds([...addedIds, id])}>
+                {line(name, ROLE_LABELS[role])}
+              </Menu.Item>
+            ))}
+            <Menu.Label>The owner invites others under Members.</Menu.Label>
+          </MenuButton>
+          <MenuButton label="Spread evenly" disabled={locked || shooterIds.length === 0}>
+            {spread('The unassigned shots', unassigned)}
+            {spread('The ticked shots', selected)}
+            {spread('Every shot not yet done', whole.left)}
+          </MenuButton>
+          <ShotLists />
+        </Group>
+      </Group>
+      <Risks />
+      <DndContext
+        sensors={sensors}
+        collisionDetection={pointerWithin}
+        onDragStart={({ active }) => setDraggedId(String(active.id))}
+        onDragCancel={() => setDraggedId(undefined)}
+        onDragEnd={drop}
+      >
+        <Flex flex={1} mih={0} gap="sm" style={{ overflowX: 'auto' }}>
+          {lanes.map((lane) => (
+            <LaneColumn
+              key={lane.shooterId ?? ''}
+              lane={lane}
+              heard={day.shoot.status === 'live' ? lastHeardLabel(lane, lastHeard, now) : undefined}
+              selectedIds={selectedIds}
+              onToggle={toggle}
+            />
+          ))}
+        </Flex>
+        <DragOverlay dropAnimation={null}>
+          {dragged[0] && <ShotFace shot={dragged[0]} detail={dragged.length > 1 ? `and ${dragged.length - 1} more` : ''} />}
+        </DragOverlay>
+      </DndContext>
+    </Stack>
+  );
 }

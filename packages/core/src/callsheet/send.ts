@@ -19,7 +19,7 @@ function issueRevision(day: DayDraft, message: string | undefined, context: Acti
     id: context.newId('revision'),
     number: day.callsheetRevisions.size + 1,
     content: callsheetKey(day),
-    issuedAt: context.now,
+    issuedAt: context.at,
     issuedBy: context.actor.id,
     message: message || undefined,
   });

@@ -106,7 +106,7 @@ export function mustGetRisks(office: Office, day: Day, moment: number): MustGetR
   );
 }
 
-export function describeRisk(office: Office, risk: MustGetRisk, clock: (moment: Moment) => string): string {
+export function describeMustGetRisk(office: Office, risk: MustGetRisk, clock: (moment: Moment) => string): string {
   const { shot, lastChance, expectedAt, passed } = risk;
   if (passed) return `Its last chance was ${clock(lastChance)}.`;
   const outlook = expectedAt ? `${shooterName(office, shot.shooterId)} would have it at ${clock(expectedAt)}` : 'nobody has it';

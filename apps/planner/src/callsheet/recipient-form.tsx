@@ -1,0 +1,100 @@
+import { Button, CopyButton, Group, SimpleGrid, Stack, Text, TextInput } from '@mantine/core';
+import { useCallLink } from '@shootday/client/react';
+import {
+  CALL_STATUSES,
+  Email,
+  isAffected,
+  isMinor,
+  line,
+  phoneLink,
+  type Recipient,
+  recipientOf,
+  resendTo,
+  statusDetail,
+} from '@shootday/core';
+import { type ReactNode, use } from 'react';
+import { z } from 'zod';
+import { useSchemaForm } from '../kit/form';
+import { LocalMailNote } from '../members/local-mail-note';
+import { useClock, useDay } from '../shoots/day-context';
+import { useAct } from '../sync/use-act';
+import { DialogContext, useActAndClose } from './dialog';
+import { MoveCallsForm } from './move-calls-form';
+
+const Address = z.object({ email: Email });
+
+function Resend({ person: { booking, email = '' } }: { person: Recipient }): ReactNode {
+  const actAndClose = useActAndClose();
+  const form = useSchemaForm(Address, { email });
+  return (
+    <form onSubmit={form.onSubmit((address) => actAndClose('batch', resendTo(booking, address.email)))}>
+      <Group align="start" gap="xs">
+        <TextInput flex={1} label={isMinor(booking) ? 'Guardian’s email' : 'Email'} {...form.getInputProps('email')} />
+        <Button type="submit" mt={25}>
+          Send to them
+        </Button>
+      </Group>
+    </form>
+  );
+}
+
+function PageLink({ person }: { person: Recipient }): ReactNode {
+  const { url = '', problem } = useCallLink(useDay().shoot.id, person.send);
+  return (
+    <Group align="start" gap="xs">
+      <TextInput flex={1} label="Their page" readOnly value={url} error={problem} onFocus={({ target }) => target.select()} />
+      <CopyButton value={url}>
+        {({ copied, copy }) => (
+          <Button variant="default" mt={25} disabled={!url} onClick={copy}>
+            {copied ? 'Copied' : 'Copy link'}
+          </Button>
+        )}
+      </CopyButton>
+    </Group>
+  );
+}
+
+export function RecipientForm({ id }: { id: string }): ReactNode {
+  const day = useDay();
+  const clock = useClock();
+  const act = useAct();
+  const actAndClose = useActAndClose();
+  const show = use(DialogContext);
+  const booking = day.bookings.get(id);
+  if (!booking) return <Text>This person was removed from the day.</Text>;
+  const person = recipientOf(day, booking);
+  const { status, phone, email } = person;
+  const open = day.shoot.status !== 'locked';
+  return (
+    <Stack>
+      <Text size="sm" c={status === 'failed' ? 'red' : 'dimmed'}>
+        {line(`Call ${clock(booking.callTime)}`, CALL_STATUSES[status].label, statusDetail(person, clock))}
+      </Text>
+      {open && <Resend person={person} />}
+      {!isAffected(person) && <PageLink person={person} />}
+      <SimpleGrid cols={1} spacing="xs">
+        {phone && (
+          <Button variant="default" component="a" href={phoneLink(phone)}>
+            Ring {phone}
+          </Button>
+        )}
+        {open && isAffected(person) && !email && (
+          <Button variant="default" onClick={() => act('callsheet.send', { to: [id] })}>
+            Get their link
+          </Button>
+        )}
+        {open && !isAffected(person) && status !== 'confirmed' && (
+          <Button variant="default" onClick={() => actAndClose('callsheet.confirmByPhone', { id })}>
+            Mark confirmed by phone
+          </Button>
+        )}
+        {open && (
+          <Button variant="default" onClick={() => show({ title: 'Move a call', content: <MoveCallsForm only={booking} /> })}>
+            Move their call
+          </Button>
+        )}
+      </SimpleGrid>
+      <LocalMailNote />
+    </Stack>
+  );
+}

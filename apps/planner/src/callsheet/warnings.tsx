@@ -1,0 +1,17 @@
+import { Alert } from '@mantine/core';
+import { callsheetWarnings } from '@shootday/core';
+import type { ReactNode } from 'react';
+import { useDay } from '../shoots/day-context';
+
+export function Warnings(): ReactNode {
+  const warnings = callsheetWarnings(useDay());
+  return (
+    warnings.length > 0 && (
+      <Alert role="note" color="amber" title="Check before sending">
+        {warnings.map((warning) => (
+          <div key={warning}>{warning}</div>
+        ))}
+      </Alert>
+    )
+  );
+}

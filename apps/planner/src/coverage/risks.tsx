@@ -1,0 +1,42 @@
+import { Alert, Button, Group, Stack, Text } from '@mantine/core';
+import { useNow } from '@shootday/client/react';
+import { describeMustGetRisk, mustGetRisks } from '@shootday/core';
+import { TriangleAlert } from 'lucide-react';
+import { type ReactNode, useMemo } from 'react';
+import { useLoadedOffice } from '../members/office-context';
+import { useClock, useDay } from '../shoots/day-context';
+import { useAct } from '../sync/use-act';
+
+const SHOWN = 3;
+
+export function Risks(): ReactNode {
+  const day = useDay();
+  const office = useLoadedOffice();
+  const now = useNow();
+  const clock = useClock();
+  const act = useAct();
+  const risks = useMemo(() => mustGetRisks(office, day, now), [office, day, now]);
+  if (risks.length === 0) return null;
+  return (
+    <Alert role="note" color="amber" py="xs" icon={<TriangleAlert aria-label="Must-gets at risk" />} style={{ flexShrink: 0 }}>
+      <Stack gap={4}>
+        {risks.slice(0, SHOWN).map((risk) => {
+          const { shot, rescue } = risk;
+          return (
+            <Group key={shot.id} gap="sm">
+              <Text size="sm">
+                <b>{shot.label}.</b> {describeMustGetRisk(office, risk, clock)}
+              </Text>
+              {rescue && (
+                <Button size="compact-xs" onClick={() => act('batch', rescue.batch)}>
+                  {rescue.label}
+                </Button>
+              )}
+            </Group>
+          );
+        })}
+        {risks.length > SHOWN && <Text size="sm">And {risks.length - SHOWN} more.</Text>}
+      </Stack>
+    </Alert>
+  );
+}

@@ -1,0 +1,96 @@
+import { Button, Group, Modal, Stack, Table, Text, TextInput } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { useClient, useTask } from '@shootday/client/react';
+import { count, line, listedScenes, ShotListFields, STARTER_SHOT_LISTS, shotListSteps, sortBy, sum } from '@shootday/core';
+import type { ReactNode } from 'react';
+import { useSchemaForm } from '../kit/form';
+import { Problem } from '../kit/problem';
+import { useLoadedOffice } from '../members/office-context';
+import { useDay } from '../shoots/day-context';
+import { useAct, useDispatch } from '../sync/use-act';
+
+const Naming = ShotListFields.pick({ name: true });
+
+function SaveList(): ReactNode {
+  const client = useClient();
+  const scenes = listedScenes(useDay());
+  const dispatch = useDispatch();
+  const form = useSchemaForm(Naming, { name: '' });
+  const { error, run } = useTask();
+  const save = form.onSubmit(({ name }) => run(() => dispatch('shotList.add', { id: client.newId(), name, scenes }).then(form.reset)));
+  return (
+    <form onSubmit={save}>
+      <Group align="start" gap="xs" mb="xs">
+        <TextInput flex={1} label="Save this day’s shots as a list" placeholder="Its name" {...form.getInputProps('name')} />
+        <Button type="submit" variant="default" mt={25} disabled={scenes.length === 0}>
+          Save list
+        </Button>
+      </Group>
+      <Problem>{error}</Problem>
+    </form>
+  );
+}
+
+function ListRow({ list, onAdded }: { list: ShotListFields & { id?: string }; onAdded(): void }): ReactNode {
+  const client = useClient();
+  const day = useDay();
+  const act = useAct();
+  const { id, name, scenes } = list;
+  async function add(): Promise<void> {
+    const actions = shotListSteps(day, list, () => client.newId());
+    if (await act('batch', { summary: `Add the shot list ${name}`, actions })) onAdded();
+  }
+  const allPresent = shotListSteps(day, list, () => '').length === 0;
+  return (
+    <Table.Tr>
+      <Table.Td>
+        <Text size="sm" fw={600}>
+          {name}
+        </Text>
+        <Text size="xs" c="dimmed" lineClamp={2}>
+          {line(!id && 'Starter', count(sum(scenes, ({ shots }) => shots.length), 'shot'), scenes.map(({ title }) => title).join(', '))}
+        </Text>
+      </Table.Td>
+      <Table.Td w={220}>
+        <Group gap="xs" justify="end" wrap="nowrap">
+          {id && (
+            <Button size="xs" variant="subtle" color="red" aria-label={`Remove ${name}`} onClick={() => act('shotList.remove', { id })}>
+              Remove
+            </Button>
+          )}
+          <Button size="xs" disabled={allPresent || day.shoot.status === 'locked'} onClick={add}>
+            {allPresent ? 'All here' : 'Add to the day'}
+          </Button>
+        </Group>
+      </Table.Td>
+    </Table.Tr>
+  );
+}
+
+export function ShotLists(): ReactNode {
+  const [opened, { open, close }] = useDisclosure();
+  const own = sortBy(useLoadedOffice().shotLists.all(), ({ name }) => name);
+  return (
+    <>
+      <Button variant="default" onClick={open}>
+        Shot lists
+      </Button>
+      <Modal opened={opened} onClose={close} title="Shot lists" size="lg">
+        <Stack>
+          <Text size="sm">Shots join the block with the same title. A block that is missing is added at the end.</Text>
+          <Table horizontalSpacing={0}>
+            <Table.Tbody>
+              {own.map((list) => (
+                <ListRow key={list.id} list={list} onAdded={close} />
+              ))}
+              {STARTER_SHOT_LISTS.map((list) => (
+                <ListRow key={list.name} list={list} onAdded={close} />
+              ))}
+            </Table.Tbody>
+          </Table>
+          <SaveList />
+        </Stack>
+      </Modal>
+    </>
+  );
+}
