@@ -1,12 +1,4 @@
-import {
-  type CallsheetNoteKind,
-  callKey,
-  minutesLater,
-  recipients,
-  type Step,
-  SYSTEM,
-  step,
-} from '@shootday/core';
+import { type CallsheetNoteKind, callKey, minutesLater, recipients, type Step, SYSTEM, step } from '@shootday/core';
 import type { SampleShoot, SampleShoots } from './script';
 
 const KEY_ROLES = ['Producer', 'Production manager', '1st AD', '2nd AD', 'Set medic'];
@@ -17,14 +9,18 @@ const STANDING_NOTES = {
 };
 
 function write(shoot: SampleShoot, notes: Partial<Record<CallsheetNoteKind, string>>): void {
-  for (const [kind, text] of Object.entries(notes)) shoot.act('callsheet.note', { kind: kind as CallsheetNoteKind, text });
+  for (const [kind, text] of Object.entries(notes))
+    shoot.act('callsheet.note', { kind: kind as CallsheetNoteKind, text });
 }
 
 function prepare(shoot: SampleShoot): void {
   for (const { id, role = '', department, callTime } of shoot.day.bookings.all()) {
     if (KEY_ROLES.includes(role)) shoot.act('booking.edit', { id, set: { keyContact: true } });
     if (department === 'Cast')
-      shoot.act('booking.edit', { id, set: { makeUpTime: minutesLater(callTime, 10), onSetTime: minutesLater(callTime, 50) } });
+      shoot.act('booking.edit', {
+        id,
+        set: { makeUpTime: minutesLater(callTime, 10), onSetTime: minutesLater(callTime, 50) },
+      });
   }
 }
 
@@ -45,7 +41,10 @@ function sendLastNight(shoot: SampleShoot): void {
   for (const [index, { id, bookingId, call }] of sends.slice(0, -4).entries()) {
     if (bookingId === shoot.person('Umar Corrow').id) continue;
     const seen = { id, saw: callKey(call) };
-    const reply = index % 9 === 2 ? step('callsheet.markOpened', seen, shootId) : step('callsheet.answer', { ...seen, answer: 'confirm' }, shootId);
+    const reply =
+      index % 9 === 2
+        ? step('callsheet.markOpened', seen, shootId)
+        : step('callsheet.answer', { ...seen, answer: 'confirm' }, shootId);
     script.play({ id: bookingId, role: 'guest' }, reply, minutesLater(evening, 3 + 4 * index));
   }
 }
@@ -54,8 +53,10 @@ export async function addCallsheet({ dayOne, dayTwo, wedding }: SampleShoots): P
   write(dayOne, {
     ...STANDING_NOTES,
     weather: 'Clear, high 24°. A breeze after lunch.',
-    general: 'Breakfast is served half an hour before call. The house is a family’s home: shoe covers indoors, and no pictures on social media.',
-    departments: 'Art: two spare kites on standby.\nSound: radio mics for the picnic.\nLocations: cones in the north lot before the move.',
+    general:
+      'Breakfast is served half an hour before call. The house is a family’s home: shoe covers indoors, and no pictures on social media.',
+    departments:
+      'Art: two spare kites on standby.\nSound: radio mics for the picnic.\nLocations: cones in the north lot before the move.',
   });
   write(dayTwo, { ...STANDING_NOTES, weather: 'Cloud until mid-morning, high 21°.' });
   write(wedding, { weather: 'Sunny spells, high 22°.', general: 'Dark, smart clothes. No flash during the ceremony.' });

@@ -10,7 +10,8 @@ const PEOPLE = {
 
 /** The grandparents leave at 16:35, and their picture is stuck behind two others, so there is a must-get to rescue. */
 export async function addCoverage({ wedding }: SampleShoots): Promise<void> {
-  for (const [label, people] of Object.entries(PEOPLE)) wedding.act('shot.edit', { ...wedding.shot(label), set: { people } });
+  for (const [label, people] of Object.entries(PEOPLE))
+    wedding.act('shot.edit', { ...wedding.shot(label), set: { people } });
 
   const grandparents = wedding.shot('With the grandparents');
   wedding.act('shot.edit', { ...grandparents, set: { plannedMinutes: 5, lastChance: wedding.time('16:35') } });

@@ -57,7 +57,10 @@ export function CallsheetScreen(props: TabScreen<'Callsheet'>): ReactNode {
   const [query, setQuery] = useState('');
   useOpenItem(props, sheetFor);
 
-  const { people, latest, isDraft, headline, detail, progress, confirmed, reach } = useMemo(() => callsheetSummary(day), [day]);
+  const { people, latest, isDraft, headline, detail, progress, confirmed, reach } = useMemo(
+    () => callsheetSummary(day),
+    [day],
+  );
   const search = useMemo(
     () => searchable(people, ({ booking }) => line(booking.personName, booking.role, booking.department)),
     [people],
@@ -92,7 +95,9 @@ export function CallsheetScreen(props: TabScreen<'Callsheet'>): ReactNode {
 
   return (
     <Screen
-      underToast={<NoticeStrip screen="callsheet" sheetFor={sheetFor} otherwise="Tap someone to ring, text or send again." />}
+      underToast={
+        <NoticeStrip screen="callsheet" sheetFor={sheetFor} otherwise="Tap someone to ring, text or send again." />
+      }
       footer={
         <Across>
           <Button grow={2} label="PDF" onPress={() => open(<PdfSheet />)} />

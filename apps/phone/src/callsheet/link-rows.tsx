@@ -1,5 +1,5 @@
 import { useCallLink } from '@shootday/client/react';
-import { dateIn, formatDate, isAffected, type Recipient } from '@shootday/core';
+import { type CallRecipient, dateIn, formatDate, isAffected } from '@shootday/core';
 import { setStringAsync } from 'expo-clipboard';
 import Link from 'lucide-react-native/icons/link';
 import MessageSquare from 'lucide-react-native/icons/message-square';
@@ -16,7 +16,7 @@ function smsLink(phone: string, message: string): string {
 }
 
 /** Ways to get someone's page to them without mail. */
-export function LinkRows({ person }: { person: Recipient }): ReactNode {
+export function LinkRows({ person }: { person: CallRecipient }): ReactNode {
   const shoot = useFromDay((day) => day.shoot);
   const act = useAct();
   const attempt = useAttempt();
@@ -51,7 +51,9 @@ export function LinkRows({ person }: { person: Recipient }): ReactNode {
     url ? { onPress: () => attempt(work) } : { colour: 'soft', detail: problem };
   return (
     <>
-      {!!phone && <Row icon={MessageSquare} title="Text their link" {...offer(() => Linking.openURL(smsLink(phone, message)))} />}
+      {!!phone && (
+        <Row icon={MessageSquare} title="Text their link" {...offer(() => Linking.openURL(smsLink(phone, message)))} />
+      )}
       <Row icon={ShareIcon} title="Share their link" {...offer(share)} />
     </>
   );

@@ -32,14 +32,19 @@ export function MoveCallsSheet({ only, offer }: { only?: Booking; offer?: SlipOf
   const sign = direction === 'later' ? 1 : -1;
   const wholeDay = !only && mayMoveSchedule(day, bookingIds);
   const submit = (run: (move: ArgsOf<'callsheet.moveCalls'>) => unknown): (() => Promise<unknown>) =>
-    form.handleSubmit(({ minutes }) => run({ minutes: sign * minutes, bookingIds, withSchedule: wholeDay && withSchedule }));
+    form.handleSubmit(({ minutes }) =>
+      run({ minutes: sign * minutes, bookingIds, withSchedule: wholeDay && withSchedule }),
+    );
   const move = submit((args) => act('callsheet.moveCalls', args));
   const typed = TypedCallMove.safeParse(form.watch()).data?.minutes ?? 0;
 
   return (
     <Sheet
       title={only ? `Move ${only.personName}’s call` : 'Move calls'}
-      detail={offer && `The day has slipped, and ${count(offer.bookingIds.length, 'person', 'people')} not yet in would only wait.`}
+      detail={
+        offer &&
+        `The day has slipped, and ${count(offer.bookingIds.length, 'person', 'people')} not yet in would only wait.`
+      }
       footer={
         latestRevision(day) ? (
           <Across>
@@ -66,8 +71,15 @@ export function MoveCallsSheet({ only, offer }: { only?: Booking; offer?: SlipOf
           />
         )}
         <FormField form={form} name="minutes" label="Minutes" inputMode="numeric" selectTextOnFocus />
-        <Choice label="Direction" value={direction} onChange={setDirection} options={{ later: 'Later', earlier: 'Earlier' }} />
-        {wholeDay && <TickBox label="Move the schedule too. Wrap stays." value={withSchedule} onChange={setWithSchedule} />}
+        <Choice
+          label="Direction"
+          value={direction}
+          onChange={setDirection}
+          options={{ later: 'Later', earlier: 'Earlier' }}
+        />
+        {wholeDay && (
+          <TickBox label="Move the schedule too. Wrap stays." value={withSchedule} onChange={setWithSchedule} />
+        )}
         <Text kind="small" colour="soft">
           {previewMove(day, bookingIds, sign * typed, clock)}
         </Text>

@@ -15,7 +15,9 @@ export function NotesSheet(): ReactNode {
   const form = useSchemaForm(Notes, was);
   const save = form.handleSubmit((notes) => {
     const changed = KINDS.filter((kind) => notes[kind] !== was[kind]);
-    const actions = changed.map((kind) => step('callsheet.note', { kind, text: notes[kind], was: { [kind]: was[kind] } }));
+    const actions = changed.map((kind) =>
+      step('callsheet.note', { kind, text: notes[kind], was: { [kind]: was[kind] } }),
+    );
     return act('batch', { summary: 'Edit the callsheet’s notes', actions });
   });
   return (

@@ -19,7 +19,10 @@ async function presentCallsheet(client: Client, day: Day, use: PdfUse): Promise<
   if (!workspace) throw new Error('This phone has not fetched the workspace yet. Try again with signal.');
   const logo = workspace.logo && (await client.files.uri(workspace.logo).catch(() => undefined));
   const next = nextShootDay(client.shoots(), day.shoot);
-  return presentPaperwork(callsheetPaperwork({ workspace, day, revision, logo, nextDay: next && client.day(next.id) }), use);
+  return presentPaperwork(
+    callsheetPaperwork({ workspace, day, revision, logo, nextDay: next && client.day(next.id) }),
+    use,
+  );
 }
 
 export function PdfSheet(): ReactNode {
@@ -29,12 +32,27 @@ export function PdfSheet(): ReactNode {
   const share = useTask();
   const revision = currentRevision(day);
   return (
-    <Sheet title="Callsheet PDF" detail={revision ? `Revision ${revision.number}` : 'A draft: it has not been sent like this.'}>
+    <Sheet
+      title="Callsheet PDF"
+      detail={revision ? `Revision ${revision.number}` : 'A draft: it has not been sent like this.'}
+    >
       <Stack padded>
         <Callout colour="red">{view.error ?? share.error}</Callout>
         <Across>
-          <Button grow icon={Eye} label="View" busy={view.busy} onPress={() => view.run(() => presentCallsheet(client, day, 'view'))} />
-          <Button grow icon={Share} label="Share" busy={share.busy} onPress={() => share.run(() => presentCallsheet(client, day, 'share'))} />
+          <Button
+            grow
+            icon={Eye}
+            label="View"
+            busy={view.busy}
+            onPress={() => view.run(() => presentCallsheet(client, day, 'view'))}
+          />
+          <Button
+            grow
+            icon={Share}
+            label="Share"
+            busy={share.busy}
+            onPress={() => share.run(() => presentCallsheet(client, day, 'share'))}
+          />
         </Across>
       </Stack>
     </Sheet>

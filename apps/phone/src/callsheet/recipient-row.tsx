@@ -1,12 +1,17 @@
-import { CALL_STATUSES, line, type Recipient, statusDetail, type Tone } from '@shootday/core';
+import { CALL_STATUSES, type CallRecipient, line, statusDetail, type Tone } from '@shootday/core';
 import { memo, type ReactNode } from 'react';
 import { Row, type Signal, Tag, Text, useSheets } from '../kit';
 import { useClock } from '../shoots/shoot-context';
 import { RecipientSheet } from './recipient-sheet';
 
-const SIGNALS: Record<Tone, Signal | undefined> = { late: 'red', 'at risk': 'amber', good: 'green', neutral: undefined };
+const SIGNALS: Record<Tone, Signal | undefined> = {
+  late: 'red',
+  'at risk': 'amber',
+  good: 'green',
+  neutral: undefined,
+};
 
-export const RecipientRow = memo(function RecipientRow({ person }: { person: Recipient }): ReactNode {
+export const RecipientRow = memo(function RecipientRow({ person }: { person: CallRecipient }): ReactNode {
   const clock = useClock();
   const { open } = useSheets();
   const { booking, status, send } = person;

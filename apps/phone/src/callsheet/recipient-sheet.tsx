@@ -27,7 +27,12 @@ export function RecipientSheet({ id }: { id: string }): ReactNode {
   return (
     <Sheet
       title={booking.personName}
-      detail={line(booking.role, `Call ${clock(booking.callTime)}`, CALL_STATUSES[status].label, statusDetail(person, clock))}
+      detail={line(
+        booking.role,
+        `Call ${clock(booking.callTime)}`,
+        CALL_STATUSES[status].label,
+        statusDetail(person, clock),
+      )}
     >
       {!!phone && (
         <Row
@@ -38,7 +43,11 @@ export function RecipientSheet({ id }: { id: string }): ReactNode {
         />
       )}
       {mayChange && !isAffected(person) && status !== 'confirmed' && (
-        <Row icon={CircleCheck} title="Mark confirmed by phone" onPress={() => act('callsheet.confirmByPhone', { id })} />
+        <Row
+          icon={CircleCheck}
+          title="Mark confirmed by phone"
+          onPress={() => act('callsheet.confirmByPhone', { id })}
+        />
       )}
       <LinkRows person={person} />
       {mayChange && (

@@ -13,7 +13,9 @@ export function RemindSheet(): ReactNode {
     <Sheet
       title="Remind unopened"
       detail={`Nobody is reminded more than once in ${REMINDER_MINUTES} minutes.`}
-      footer={<Button kind="solid" label={label} disabled={due.length === 0} onPress={() => act('callsheet.remind', {})} />}
+      footer={
+        <Button kind="solid" label={label} disabled={due.length === 0} onPress={() => act('callsheet.remind', {})} />
+      }
     >
       <Stack padded gap="m">
         <Text>{whyNobody ?? due.map(({ booking }) => booking.personName).join(', ')}</Text>

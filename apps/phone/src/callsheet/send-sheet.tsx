@@ -27,7 +27,9 @@ export function SendSheet(): ReactNode {
   const form = useSchemaForm(Covering, { message: '' });
   const choices = audienceChoices(summary);
   const send = form.handleSubmit(({ message }) => act('callsheet.send', { to, message, was: { callsheet: seen } }));
-  const test = form.handleSubmit(({ message }) => act('callsheet.sendTest', { message }, { stay: true }).then(setTested));
+  const test = form.handleSubmit(({ message }) =>
+    act('callsheet.sendTest', { message }, { stay: true }).then(setTested),
+  );
   const [tested, setTested] = useState(false);
   return (
     <Sheet

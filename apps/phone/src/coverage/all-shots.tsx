@@ -1,4 +1,14 @@
-import { blockTitle, creditOf, groupBy, line, type Office, type Shot, searchable, shooterName, tallyShots } from '@shootday/core';
+import {
+  blockTitle,
+  creditOf,
+  groupBy,
+  line,
+  type Office,
+  type Shot,
+  searchable,
+  shooterName,
+  tallyShots,
+} from '@shootday/core';
 import Camera from 'lucide-react-native/icons/camera';
 import { type Dispatch, type ReactNode, type SetStateAction, useCallback, useDeferredValue, useMemo } from 'react';
 import { Empty, List, SearchField, SectionHeading, SPACE, Stack } from '../kit';

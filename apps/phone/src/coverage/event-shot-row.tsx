@@ -20,7 +20,12 @@ interface EventShotRowProps {
   onToggle?(id: string): void;
 }
 
-export const EventShotRow = memo(function EventShotRow({ shot, detail, selected, onToggle }: EventShotRowProps): ReactNode {
+export const EventShotRow = memo(function EventShotRow({
+  shot,
+  detail,
+  selected,
+  onToggle,
+}: EventShotRowProps): ReactNode {
   const act = useAct();
   const { open } = useSheets();
   const finish = useLive(({ actor }) => doneLabel(actor, shot));
@@ -43,7 +48,9 @@ export const EventShotRow = memo(function EventShotRow({ shot, detail, selected,
         mayMark &&
         !picking && (
           <>
-            {mayReassign && <Button label={`Reassign ${label}`} icon={ArrowRightLeft} iconOnly kind="quiet" onPress={reassign} />}
+            {mayReassign && (
+              <Button label={`Reassign ${label}`} icon={ArrowRightLeft} iconOnly kind="quiet" onPress={reassign} />
+            )}
             <Button label={finish} spoken={`${finish}: ${label}`} onPress={() => act('shot.finish', { id })} />
           </>
         )

@@ -40,7 +40,9 @@ export function EventShotSheet({ id }: { id: string }): ReactNode {
   if (!shot || !office) return <Sheet title="This shot was removed." />;
   const { label, status, doneAt, doneBy, mustGet, lastChance, image } = shot;
   const mine = shot.shooterId === actor.id || doneBy === actor.id;
-  const finish = <Button kind="solid" icon={Check} label={doneLabel(actor, shot)} onPress={() => act('shot.finish', { id })} />;
+  const finish = (
+    <Button kind="solid" icon={Check} label={doneLabel(actor, shot)} onPress={() => act('shot.finish', { id })} />
+  );
   const reopen = status === 'done' && (staff || doneBy === actor.id) && (
     <Button icon={Undo} label="Not done after all" onPress={() => act('shot.reopen', { id })} />
   );

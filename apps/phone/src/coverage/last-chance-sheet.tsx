@@ -19,7 +19,13 @@ export function LastChanceSheet({ shot: { id, label, lastChance } }: { shot: Sho
     <Sheet title={label} footer={<Button kind="solid" label="Save" onPress={save} />}>
       <Stack padded gap="m">
         <FormTickBox form={form} name="mustGet" label="Must get" />
-        <FormField form={form} name="time" label="Last chance" placeholder="The end of its block" onSubmitEditing={save} />
+        <FormField
+          form={form}
+          name="time"
+          label="Last chance"
+          placeholder="The end of its block"
+          onSubmitEditing={save}
+        />
       </Stack>
     </Sheet>
   );

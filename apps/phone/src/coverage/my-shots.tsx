@@ -1,5 +1,15 @@
 import { useNow } from '@shootday/client/react';
-import { blockTitle, count, type Lane, line, type OpenShot, openShots, type SceneNow, type Shot, sceneLabel } from '@shootday/core';
+import {
+  blockTitle,
+  count,
+  type Lane,
+  line,
+  type OpenShot,
+  openShots,
+  type SceneNow,
+  type Shot,
+  sceneLabel,
+} from '@shootday/core';
 import Camera from 'lucide-react-native/icons/camera';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { Bar, Empty, List, SectionHeading, SPACE, Stack, Text } from '../kit';
@@ -13,7 +23,8 @@ const SHOWN_LARGE = 3;
 type Item = string | OpenShot | Shot;
 
 const typeOf = (item: Item): string => (typeof item === 'string' ? 'heading' : 'shot' in item ? 'card' : 'row');
-const keyOf = (item: Item): string => (typeof item === 'string' ? item : 'shot' in item ? `card ${item.shot.id}` : item.id);
+const keyOf = (item: Item): string =>
+  typeof item === 'string' ? item : 'shot' in item ? `card ${item.shot.id}` : item.id;
 const under = (heading: string, shots: Shot[]): Item[] => (shots.length > 0 ? [heading, ...shots] : []);
 
 export function MyShots({ lane, scene }: { lane: Lane | undefined; scene: SceneNow }): ReactNode {
@@ -26,9 +37,18 @@ export function MyShots({ lane, scene }: { lane: Lane | undefined; scene: SceneN
     const queue = ahead.length > 0 ? ahead : mine;
     return [
       ...queue.slice(0, SHOWN_LARGE),
-      ...under('Later', queue.slice(SHOWN_LARGE).map(({ shot }) => shot)),
-      ...under('Earlier, not done', mine.flatMap((open) => (queue.includes(open) ? [] : [open.shot]))),
-      ...under('Done', shots.filter(({ status }) => status === 'done')),
+      ...under(
+        'Later',
+        queue.slice(SHOWN_LARGE).map(({ shot }) => shot),
+      ),
+      ...under(
+        'Earlier, not done',
+        mine.flatMap((open) => (queue.includes(open) ? [] : [open.shot])),
+      ),
+      ...under(
+        'Done',
+        shots.filter(({ status }) => status === 'done'),
+      ),
     ];
   }, [day, now, shooterId, shots]);
 
@@ -48,7 +68,9 @@ export function MyShots({ lane, scene }: { lane: Lane | undefined; scene: SceneN
       renderItem={renderItem}
       ListHeaderComponent={
         <Stack gap="xs" style={{ paddingHorizontal: SPACE.l, paddingVertical: SPACE.s }}>
-          <Text kind="strong">{line(`${done} of ${shots.length} done`, `${count(mustGetsLeft, 'must-get')} left`)}</Text>
+          <Text kind="strong">
+            {line(`${done} of ${shots.length} done`, `${count(mustGetsLeft, 'must-get')} left`)}
+          </Text>
           <Bar label="My shots" value={done} of={shots.length} colour="green" />
           <Text kind="small" colour="soft" numberOfLines={1}>
             {scene.current ? `${sceneLabel(scene)}: ${blockTitle(scene.current.block)}` : 'Nothing is running'}
@@ -56,7 +78,11 @@ export function MyShots({ lane, scene }: { lane: Lane | undefined; scene: SceneN
         </Stack>
       }
       ListEmptyComponent={
-        <Empty icon={Camera} title="No shots are yours yet." hint="Any that you are given will show here. You can also add your own." />
+        <Empty
+          icon={Camera}
+          title="No shots are yours yet."
+          hint="Any that you are given will show here. You can also add your own."
+        />
       }
     />
   );

@@ -1,5 +1,14 @@
 import { useNow, useOffice, usePresence } from '@shootday/client/react';
-import { coverage, isUnfinished, lastHeardLabel, line, membersWithoutLane, ROLE_LABELS, shotNames, workLeft } from '@shootday/core';
+import {
+  coverage,
+  isUnfinished,
+  lastHeardLabel,
+  line,
+  membersWithoutLane,
+  ROLE_LABELS,
+  shotNames,
+  workLeft,
+} from '@shootday/core';
 import type { ReactNode } from 'react';
 import { Row, SectionHeading, Sheet } from '../kit';
 import { useDay } from '../shoots/shoot-context';

@@ -46,7 +46,15 @@ export function ShotCard({ open: { shot, lastChance }, scene }: { open: OpenShot
         {image && <StoredImage file={image} label={`Reference for ${label}`} style={styles.picture} />}
       </Across>
       <Across>
-        <Button grow kind="solid" icon={Check} label="Done" spoken={`Done: ${label}`} disabled={!mayChange} onPress={() => markDone(id)} />
+        <Button
+          grow
+          kind="solid"
+          icon={Check}
+          label="Done"
+          spoken={`Done: ${label}`}
+          disabled={!mayChange}
+          onPress={() => markDone(id)}
+        />
         <Button label={`More for ${label}`} icon={Ellipsis} iconOnly onPress={() => open(<EventShotSheet id={id} />)} />
       </Across>
     </Stack>

@@ -9,7 +9,9 @@ const ShotNote = z.object({ notes: Note });
 export function ShotNoteSheet({ shot }: { shot: Shot }): ReactNode {
   const act = useAct();
   const form = useSchemaForm(ShotNote, { notes: shot.notes ?? '' });
-  const save = form.handleSubmit(({ notes }) => act('shot.note', { id: shot.id, notes, was: { notes: shot.notes ?? null } }));
+  const save = form.handleSubmit(({ notes }) =>
+    act('shot.note', { id: shot.id, notes, was: { notes: shot.notes ?? null } }),
+  );
   return (
     <Sheet title={shot.label} footer={<Button kind="solid" label="Save the notes" onPress={save} />}>
       <Stack padded>

@@ -84,7 +84,14 @@ function Shots({ office }: { office: Office }): ReactNode {
         </Team>
       )}
       {view === 'all' && (
-        <AllShots office={office} shots={whole.shots} query={query} onQuery={setQuery} selection={selection} onSelect={setSelection} />
+        <AllShots
+          office={office}
+          shots={whole.shots}
+          query={query}
+          onQuery={setQuery}
+          selection={selection}
+          onSelect={setSelection}
+        />
       )}
     </Screen>
   );

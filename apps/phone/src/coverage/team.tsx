@@ -123,7 +123,11 @@ export function Team({ office, whole: { lanes }, onShowLane, children }: TeamPro
         />
       ))}
       {lanes.length === 0 && (
-        <Empty icon={Camera} title="No shots yet." hint="Add one under All shots, or start from a shot list in the planner." />
+        <Empty
+          icon={Camera}
+          title="No shots yet."
+          hint="Add one under All shots, or start from a shot list in the planner."
+        />
       )}
     </Page>
   );

@@ -1,5 +1,16 @@
 import { useClient } from '@shootday/client/react';
-import { blockTitle, Flag, holdsACamera, Name, type Office, orBlank, ShortText, sceneNow, step, workBlocks } from '@shootday/core';
+import {
+  blockTitle,
+  Flag,
+  holdsACamera,
+  Name,
+  type Office,
+  orBlank,
+  ShortText,
+  sceneNow,
+  step,
+  workBlocks,
+} from '@shootday/core';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
 import { Button, Choice, FormField, FormTickBox, Sheet, Stack, useSchemaForm } from '../kit';

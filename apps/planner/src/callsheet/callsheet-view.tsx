@@ -62,7 +62,11 @@ export function CallsheetView(): ReactNode {
               {offer ? `Move ${count(offer.bookingIds.length, 'call')} ${offer.minutes} min later?` : 'Move calls'}
             </Button>
             <PdfButton />
-            <Button variant="default" disabled={closed || !latest} onClick={() => show({ title: 'Remind unopened', content: <RemindForm /> })}>
+            <Button
+              variant="default"
+              disabled={closed || !latest}
+              onClick={() => show({ title: 'Remind unopened', content: <RemindForm /> })}
+            >
               Remind unopened
             </Button>
             <Button disabled={closed} onClick={() => show({ title: sendTitle, content: <SendForm /> })}>

@@ -50,17 +50,30 @@ export function MoveCallsForm({ only, offer }: { only?: Booking; offer?: SlipOff
       />
       <Group grow align="start">
         <TextInput label="Minutes" data-autofocus {...form.getInputProps('minutes')} />
-        <SegmentedControl mt={24} aria-label="Direction" data={['Later', 'Earlier']} value={direction} onChange={setDirection} />
+        <SegmentedControl
+          mt={24}
+          aria-label="Direction"
+          data={['Later', 'Earlier']}
+          value={direction}
+          onChange={setDirection}
+        />
       </Group>
       {wholeDay && (
-        <Checkbox label="Move the schedule too. Wrap stays." checked={withSchedule} onChange={({ target }) => setWithSchedule(target.checked)} />
+        <Checkbox
+          label="Move the schedule too. Wrap stays."
+          checked={withSchedule}
+          onChange={({ target }) => setWithSchedule(target.checked)}
+        />
       )}
       <Text size="sm" c="dimmed">
         {previewMove(day, bookingIds, minutes, clock)}
       </Text>
       {sent && <LocalMailNote />}
       <Group justify="end">
-        <Button variant={sent ? 'default' : 'filled'} onClick={() => form.validate().hasErrors || actAndClose('callsheet.moveCalls', move)}>
+        <Button
+          variant={sent ? 'default' : 'filled'}
+          onClick={() => form.validate().hasErrors || actAndClose('callsheet.moveCalls', move)}
+        >
           {sent ? 'Move only' : `Move ${count(bookingIds.length, 'call')}`}
         </Button>
         {sent && (

@@ -37,7 +37,16 @@ export function Preview(): ReactNode {
   const paper = PAPER_PIXELS[workspace.paper];
   const scale = width / paper || 1;
   return (
-    <Box ref={ref} flex={1} miw={0} maw={1100} mih={{ base: 900, md: 0 }} pos="relative" bd="1px solid var(--mantine-color-default-border)" style={{ overflow: 'hidden' }}>
+    <Box
+      ref={ref}
+      flex={1}
+      miw={0}
+      maw={1100}
+      mih={{ base: 900, md: 0 }}
+      pos="relative"
+      bd="1px solid var(--mantine-color-default-border)"
+      style={{ overflow: 'hidden' }}
+    >
       <iframe
         title="Callsheet preview"
         srcDoc={printable({ ...paperwork, title: 'Callsheet preview', body: '' })}

@@ -2,12 +2,12 @@ import { Button, CopyButton, Group, SimpleGrid, Stack, Text, TextInput } from '@
 import { useCallLink } from '@shootday/client/react';
 import {
   CALL_STATUSES,
+  type CallRecipient,
   Email,
   isAffected,
   isMinor,
   line,
   phoneLink,
-  type Recipient,
   recipientOf,
   resendTo,
   statusDetail,
@@ -23,7 +23,7 @@ import { MoveCallsForm } from './move-calls-form';
 
 const Address = z.object({ email: Email });
 
-function Resend({ person: { booking, email = '' } }: { person: Recipient }): ReactNode {
+function Resend({ person: { booking, email = '' } }: { person: CallRecipient }): ReactNode {
   const actAndClose = useActAndClose();
   const form = useSchemaForm(Address, { email });
   return (
@@ -38,11 +38,18 @@ function Resend({ person: { booking, email = '' } }: { person: Recipient }): Rea
   );
 }
 
-function PageLink({ person }: { person: Recipient }): ReactNode {
+function PageLink({ person }: { person: CallRecipient }): ReactNode {
   const { url = '', problem } = useCallLink(useDay().shoot.id, person.send);
   return (
     <Group align="start" gap="xs">
-      <TextInput flex={1} label="Their page" readOnly value={url} error={problem} onFocus={({ target }) => target.select()} />
+      <TextInput
+        flex={1}
+        label="Their page"
+        readOnly
+        value={url}
+        error={problem}
+        onFocus={({ target }) => target.select()}
+      />
       <CopyButton value={url}>
         {({ copied, copy }) => (
           <Button variant="default" mt={25} disabled={!url} onClick={copy}>
@@ -89,7 +96,10 @@ export function RecipientForm({ id }: { id: string }): ReactNode {
           </Button>
         )}
         {open && (
-          <Button variant="default" onClick={() => show({ title: 'Move a call', content: <MoveCallsForm only={booking} /> })}>
+          <Button
+            variant="default"
+            onClick={() => show({ title: 'Move a call', content: <MoveCallsForm only={booking} /> })}
+          >
             Move their call
           </Button>
         )}

@@ -1,9 +1,9 @@
 import { Anchor, Badge, Button, Group, Stack, Table, Text, TextInput } from '@mantine/core';
 import {
   CALL_STATUSES,
+  type CallRecipient,
   filterRecipients,
   line,
-  type Recipient,
   type RecipientFilter,
   recipientCounts,
   searchable,
@@ -17,7 +17,7 @@ import { RecipientForm } from './recipient-form';
 
 const BADGE_COLOURS: Record<Tone, string> = { late: 'red', 'at risk': 'amber', good: 'green', neutral: 'gray' };
 
-function RecipientRow({ person }: { person: Recipient }): ReactNode {
+function RecipientRow({ person }: { person: CallRecipient }): ReactNode {
   const clock = useClock();
   const show = use(DialogContext);
   const { id, personName, role, callTime } = person.booking;
@@ -25,7 +25,13 @@ function RecipientRow({ person }: { person: Recipient }): ReactNode {
   return (
     <Table.Tr>
       <Table.Td>
-        <Anchor component="button" size="sm" fw={600} ta="left" onClick={() => show({ title: personName, content: <RecipientForm id={id} /> })}>
+        <Anchor
+          component="button"
+          size="sm"
+          fw={600}
+          ta="left"
+          onClick={() => show({ title: personName, content: <RecipientForm id={id} /> })}
+        >
           {personName}
         </Anchor>{' '}
         <Text span size="xs" c="dimmed">
@@ -45,7 +51,7 @@ function RecipientRow({ person }: { person: Recipient }): ReactNode {
   );
 }
 
-export function RecipientList({ people }: { people: readonly Recipient[] }): ReactNode {
+export function RecipientList({ people }: { people: readonly CallRecipient[] }): ReactNode {
   const [filter, setFilter] = useState<RecipientFilter>('all');
   const [query, setQuery] = useState('');
   const found = searchable(people, ({ booking }) => line(booking.personName, booking.role, booking.department))(query);
@@ -67,7 +73,12 @@ export function RecipientList({ people }: { people: readonly Recipient[] }): Rea
           </Button>
         ))}
       </Group>
-      <TextInput aria-label="Search by name or role" placeholder="Search by name or role" value={query} onChange={({ target }) => setQuery(target.value)} />
+      <TextInput
+        aria-label="Search by name or role"
+        placeholder="Search by name or role"
+        value={query}
+        onChange={({ target }) => setQuery(target.value)}
+      />
       <Table layout="fixed" verticalSpacing={5} style={{ overflowWrap: 'anywhere' }}>
         <Table.Thead>
           <Table.Tr>

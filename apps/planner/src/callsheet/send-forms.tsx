@@ -46,7 +46,13 @@ export function SendForm(): ReactNode {
       <Warnings />
       <DeadlineWarnings />
       {summary.isDraft && (
-        <Textarea label="Message (optional)" autosize minRows={2} value={message} onChange={({ target }) => setMessage(target.value)} />
+        <Textarea
+          label="Message (optional)"
+          autosize
+          minRows={2}
+          value={message}
+          onChange={({ target }) => setMessage(target.value)}
+        />
       )}
       <LocalMailNote />
       {seen !== content && <Problem>Someone has just changed the callsheet.</Problem>}
@@ -55,7 +61,10 @@ export function SendForm(): ReactNode {
           Send a test to me
         </Button>
         {seen === content ? (
-          <Button disabled={summary.reach[to] === 0} onClick={() => actAndClose('callsheet.send', { to, message, was: { callsheet: seen } })}>
+          <Button
+            disabled={summary.reach[to] === 0}
+            onClick={() => actAndClose('callsheet.send', { to, message, was: { callsheet: seen } })}
+          >
             {sendLabel(summary.reach[to])}
           </Button>
         ) : (

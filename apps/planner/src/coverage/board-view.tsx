@@ -62,7 +62,9 @@ export function BoardView(): ReactNode {
   const { current, coming } = scene;
   const whole = coverage(office, day);
   const isEvent = day.shoot.type === 'event';
-  const shares: Share[] = isEvent ? whole.lanes.map((lane) => ({ ...lane, key: lane.shooterId ?? '' })) : byScene(day, whole.shots);
+  const shares: Share[] = isEvent
+    ? whole.lanes.map((lane) => ({ ...lane, key: lane.shooterId ?? '' }))
+    : byScene(day, whole.shots);
   const [shooting] = isEvent ? [] : day.shots.where('status', 'rolling');
   const atRisk = mustGetRisks(office, day, now).map(({ shot }) => shot);
 

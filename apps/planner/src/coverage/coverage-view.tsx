@@ -1,4 +1,13 @@
-import { DndContext, type DragEndEvent, DragOverlay, MouseSensor, pointerWithin, TouchSensor, useSensor, useSensors } from '@dnd-kit/core';
+import {
+  DndContext,
+  type DragEndEvent,
+  DragOverlay,
+  MouseSensor,
+  pointerWithin,
+  TouchSensor,
+  useSensor,
+  useSensors,
+} from '@dnd-kit/core';
 import { Button, Flex, Group, Menu, Stack, Text, Title } from '@mantine/core';
 import { useNow, usePresence } from '@shootday/client/react';
 import {
@@ -44,7 +53,11 @@ export function CoverageView(): ReactNode {
   const whole = useMemo(() => coverage(office, day), [office, day]);
   const lanes = [...new Set([undefined, ...whole.lanes.map(({ shooterId }) => shooterId), ...addedIds])].map(
     (shooterId): Lane =>
-      whole.lanes.find((lane) => lane.shooterId === shooterId) ?? { shooterId, name: shooterName(office, shooterId), ...tallyShots([]) },
+      whole.lanes.find((lane) => lane.shooterId === shooterId) ?? {
+        shooterId,
+        name: shooterName(office, shooterId),
+        ...tallyShots([]),
+      },
   );
   const shooterIds = lanes.flatMap(({ shooterId }) => office.members.get(shooterId)?.id ?? []);
   const selected = whole.left.filter(({ id }) => selectedIds.has(id));
@@ -52,12 +65,14 @@ export function CoverageView(): ReactNode {
   const locked = day.shoot.status === 'locked';
 
   const toggle = useCallback(
-    (id: string) => select((before) => new Set(before.has(id) ? [...before].filter((other) => other !== id) : [...before, id])),
+    (id: string) =>
+      select((before) => new Set(before.has(id) ? [...before].filter((other) => other !== id) : [...before, id])),
     [],
   );
   async function assign(shots: { id: string; shooterId: string | null }[]): Promise<void> {
     const [first, ...more] = shots;
-    if (first && (await (more.length > 0 ? act('shot.assignMany', { shots }) : act('shot.assign', first)))) select(NONE);
+    if (first && (await (more.length > 0 ? act('shot.assignMany', { shots }) : act('shot.assign', first))))
+      select(NONE);
   }
   const give = (shots: readonly Shot[], to: string | undefined): Promise<void> =>
     assign(shots.filter(({ shooterId }) => shooterId !== to).map(({ id }) => ({ id, shooterId: to ?? null })));
@@ -76,9 +91,13 @@ export function CoverageView(): ReactNode {
     <Stack h="100%" mih={420} gap="sm">
       <Group justify="space-between">
         <div>
-          <Title order={2}>{line(`${whole.done} of ${whole.shots.length} done`, `${count(whole.mustGetsLeft, 'must-get')} left`)}</Title>
+          <Title order={2}>
+            {line(`${whole.done} of ${whole.shots.length} done`, `${count(whole.mustGetsLeft, 'must-get')} left`)}
+          </Title>
           <Text size="sm" c="dimmed">
-            {whole.shots.length > 0 ? 'Drag a shot to its shooter, or tick several.' : 'Start from a shot list, or type your own under Shots.'}
+            {whole.shots.length > 0
+              ? 'Drag a shot to its shooter, or tick several.'
+              : 'Start from a shot list, or type your own under Shots.'}
           </Text>
         </div>
         <Group gap="xs">
@@ -132,7 +151,9 @@ export function CoverageView(): ReactNode {
           ))}
         </Flex>
         <DragOverlay dropAnimation={null}>
-          {dragged[0] && <ShotFace shot={dragged[0]} detail={dragged.length > 1 ? `and ${dragged.length - 1} more` : ''} />}
+          {dragged[0] && (
+            <ShotFace shot={dragged[0]} detail={dragged.length > 1 ? `and ${dragged.length - 1} more` : ''} />
+          )}
         </DragOverlay>
       </DndContext>
     </Stack>

@@ -24,7 +24,10 @@ export function LaneColumn({ lane, heard, selectedIds, onToggle }: LaneColumnPro
   const { shooterId, name, shots, done } = lane;
   const { setNodeRef, isOver } = useDroppable({ id: shooterId ?? 'unassigned', data: { shooterId } });
   const scroller = useRef<HTMLDivElement>(null);
-  const items = [...groupBy(shots, ({ blockId }) => day.blocks.get(blockId))].flatMap(([block, inBlock]) => [block, ...inBlock]);
+  const items = [...groupBy(shots, ({ blockId }) => day.blocks.get(blockId))].flatMap(([block, inBlock]) => [
+    block,
+    ...inBlock,
+  ]);
   const rows = useVirtualizer({
     count: items.length,
     getScrollElement: () => scroller.current,
@@ -37,7 +40,9 @@ export function LaneColumn({ lane, heard, selectedIds, onToggle }: LaneColumnPro
     if (isShot(item)) {
       const detail = line(formatMinutes(item.plannedMinutes), item.lastChance && `by ${clock(item.lastChance)}`);
       const fixed = item.status === 'done' || day.shoot.status === 'locked';
-      return <ShotCard shot={item} detail={detail} fixed={fixed} selected={selectedIds.has(item.id)} onToggle={onToggle} />;
+      return (
+        <ShotCard shot={item} detail={detail} fixed={fixed} selected={selectedIds.has(item.id)} onToggle={onToggle} />
+      );
     }
     return (
       <Text size="xs" fw={700} c="dimmed" lh={`${HEADING_HEIGHT}px`} truncate>
@@ -66,7 +71,12 @@ export function LaneColumn({ lane, heard, selectedIds, onToggle }: LaneColumnPro
             {done} of {shots.length}
           </Text>
         </Group>
-        <Progress aria-label={name} color="green" bg="var(--mantine-color-default-border)" value={Math.round((100 * done) / (shots.length || 1))} />
+        <Progress
+          aria-label={name}
+          color="green"
+          bg="var(--mantine-color-default-border)"
+          value={Math.round((100 * done) / (shots.length || 1))}
+        />
         <Text size="xs" c="dimmed">
           {line(workLeft(lane), heard)}
         </Text>

@@ -18,7 +18,13 @@ export function Risks(): ReactNode {
   const risks = useMemo(() => mustGetRisks(office, day, now), [office, day, now]);
   if (risks.length === 0) return null;
   return (
-    <Alert role="note" color="amber" py="xs" icon={<TriangleAlert aria-label="Must-gets at risk" />} style={{ flexShrink: 0 }}>
+    <Alert
+      role="note"
+      color="amber"
+      py="xs"
+      icon={<TriangleAlert aria-label="Must-gets at risk" />}
+      style={{ flexShrink: 0 }}
+    >
       <Stack gap={4}>
         {risks.slice(0, SHOWN).map((risk) => {
           const { shot, rescue } = risk;

@@ -18,8 +18,18 @@ export const ShotFace = memo(function ShotFace({ shot, detail, selected, onToggl
   const done = shot.status === 'done';
   const border = selected ? '--mantine-primary-color-filled' : '--mantine-color-default-border';
   return (
-    <Group h={CARD_HEIGHT} px="xs" gap="xs" wrap="nowrap" bdrs="sm" bg="var(--mantine-color-body)" bd={`1px solid var(${border})`}>
-      {done && <CircleCheck size={18} color="var(--mantine-color-green-text)" aria-label="Done" style={{ flexShrink: 0 }} />}
+    <Group
+      h={CARD_HEIGHT}
+      px="xs"
+      gap="xs"
+      wrap="nowrap"
+      bdrs="sm"
+      bg="var(--mantine-color-body)"
+      bd={`1px solid var(${border})`}
+    >
+      {done && (
+        <CircleCheck size={18} color="var(--mantine-color-green-text)" aria-label="Done" style={{ flexShrink: 0 }} />
+      )}
       {onToggle && <Checkbox size="xs" aria-label={label} checked={selected} onChange={() => onToggle(id)} />}
       <div style={{ minWidth: 0 }}>
         <Text size="sm" fw={600} c={done ? 'dimmed' : undefined} title={label} truncate>
@@ -42,7 +52,11 @@ export const ShotFace = memo(function ShotFace({ shot, detail, selected, onToggl
 export function ShotCard({ fixed, onToggle, ...face }: ShotFaceProps & { fixed: boolean }): ReactNode {
   const { setNodeRef, listeners, isDragging } = useDraggable({ id: face.shot.id, disabled: fixed });
   return (
-    <div ref={setNodeRef} {...listeners} style={{ cursor: fixed ? undefined : 'grab', opacity: isDragging ? 0.4 : 1, userSelect: 'none' }}>
+    <div
+      ref={setNodeRef}
+      {...listeners}
+      style={{ cursor: fixed ? undefined : 'grab', opacity: isDragging ? 0.4 : 1, userSelect: 'none' }}
+    >
       <ShotFace {...face} onToggle={fixed ? undefined : onToggle} />
     </div>
   );

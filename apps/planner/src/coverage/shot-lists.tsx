@@ -1,7 +1,16 @@
 import { Button, Group, Modal, Stack, Table, Text, TextInput } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useClient, useTask } from '@shootday/client/react';
-import { count, line, listedScenes, ShotListFields, STARTER_SHOT_LISTS, shotListSteps, sortBy, sum } from '@shootday/core';
+import {
+  count,
+  line,
+  listedScenes,
+  ShotListFields,
+  STARTER_SHOT_LISTS,
+  shotListSteps,
+  sortBy,
+  sum,
+} from '@shootday/core';
 import type { ReactNode } from 'react';
 import { useSchemaForm } from '../kit/form';
 import { Problem } from '../kit/problem';
@@ -17,11 +26,18 @@ function SaveList(): ReactNode {
   const dispatch = useDispatch();
   const form = useSchemaForm(Naming, { name: '' });
   const { error, run } = useTask();
-  const save = form.onSubmit(({ name }) => run(() => dispatch('shotList.add', { id: client.newId(), name, scenes }).then(form.reset)));
+  const save = form.onSubmit(({ name }) =>
+    run(() => dispatch('shotList.add', { id: client.newId(), name, scenes }).then(form.reset)),
+  );
   return (
     <form onSubmit={save}>
       <Group align="start" gap="xs" mb="xs">
-        <TextInput flex={1} label="Save this day’s shots as a list" placeholder="Its name" {...form.getInputProps('name')} />
+        <TextInput
+          flex={1}
+          label="Save this day’s shots as a list"
+          placeholder="Its name"
+          {...form.getInputProps('name')}
+        />
         <Button type="submit" variant="default" mt={25} disabled={scenes.length === 0}>
           Save list
         </Button>
@@ -48,13 +64,26 @@ function ListRow({ list, onAdded }: { list: ShotListFields & { id?: string }; on
           {name}
         </Text>
         <Text size="xs" c="dimmed" lineClamp={2}>
-          {line(!id && 'Starter', count(sum(scenes, ({ shots }) => shots.length), 'shot'), scenes.map(({ title }) => title).join(', '))}
+          {line(
+            !id && 'Starter',
+            count(
+              sum(scenes, ({ shots }) => shots.length),
+              'shot',
+            ),
+            scenes.map(({ title }) => title).join(', '),
+          )}
         </Text>
       </Table.Td>
       <Table.Td w={220}>
         <Group gap="xs" justify="end" wrap="nowrap">
           {id && (
-            <Button size="xs" variant="subtle" color="red" aria-label={`Remove ${name}`} onClick={() => act('shotList.remove', { id })}>
+            <Button
+              size="xs"
+              variant="subtle"
+              color="red"
+              aria-label={`Remove ${name}`}
+              onClick={() => act('shotList.remove', { id })}
+            >
               Remove
             </Button>
           )}

@@ -31,6 +31,9 @@ export async function openCall(services: Services, token: string): Promise<Opene
   if (!revision || send?.generation !== generation) throw new Refusal('expired', ADVICE);
   const booking = day.bookings.get(send.bookingId);
   if (!booking)
-    throw new Refusal('expired', `You are no longer booked on ${day.shoot.title}. If that is news, ring the production.`);
+    throw new Refusal(
+      'expired',
+      `You are no longer booked on ${day.shoot.title}. If that is news, ring the production.`,
+    );
   return { ledger, workspace, day, booking, send, revision, url: `/call/${token}` };
 }

@@ -41,7 +41,10 @@ export function guestRoutes(app: App, services: Services): void {
 
   app.post(
     '/call/:token/opened',
-    { config, schema: { summary: 'Notes that a person touched their page', params, body: CallAnswer.pick({ saw: true }) } },
+    {
+      config,
+      schema: { summary: 'Notes that a person touched their page', params, body: CallAnswer.pick({ saw: true }) },
+    },
     async (request, reply) => {
       const call = await openCall(services, request.params.token);
       const opened = step('callsheet.markOpened', { ...request.body, id: call.send.id }, call.day.shoot.id);
@@ -50,10 +53,14 @@ export function guestRoutes(app: App, services: Services): void {
     },
   );
 
-  app.get('/call/:token/pdf', { config, schema: { summary: 'The latest revision’s PDF', params } }, async (request, reply) => {
-    const { ledger, day } = await openCall(services, request.params.token);
-    return sendAttachment(reply, await revisionPdf(services, ledger, day));
-  });
+  app.get(
+    '/call/:token/pdf',
+    { config, schema: { summary: 'The latest revision’s PDF', params } },
+    async (request, reply) => {
+      const { ledger, day } = await openCall(services, request.params.token);
+      return sendAttachment(reply, await revisionPdf(services, ledger, day));
+    },
+  );
 
   app.get(
     '/call/:token/calendar',

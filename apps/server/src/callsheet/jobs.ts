@@ -85,7 +85,14 @@ export function mailTest(services: Services): JobHandler {
       const [model] = [...day.bookings.where('email', member.email), ...orderedBookings(day)];
       const callTime = generalCall(day) ?? day.shoot.wrapTime;
       // Under the member's id, so that its calendar entry never replaces a real one.
-      const booking: Booking = { personName: member.name, order: 0, isTalent: false, callTime, ...model, id: member.id };
+      const booking: Booking = {
+        personName: member.name,
+        order: 0,
+        isTalent: false,
+        callTime,
+        ...model,
+        id: member.id,
+      };
       const current = currentRevision(day);
       const personal: PersonalCall = {
         workspace,

@@ -16,7 +16,10 @@ export function staffRoutes(app: App, services: Services): void {
   // The URL names the shoot and not a stored file, so that looking at a draft leaves nothing on disk.
   app.get(
     '/shoots/:id/callsheet/pdf',
-    { config, schema: { summary: 'A signed URL for the callsheet’s PDF', params: IdParams, response: { 200: SignedUrl } } },
+    {
+      config,
+      schema: { summary: 'A signed URL for the callsheet’s PDF', params: IdParams, response: { 200: SignedUrl } },
+    },
     async ({ caller: { ledger }, params }) => {
       const { id } = (await ledger.day(params.id)).shoot;
       const expiresAt = services.clock() + 10 * MINUTE;
@@ -32,10 +35,17 @@ export function staffRoutes(app: App, services: Services): void {
       schema: { summary: 'The callsheet as it was sent, or as a draft if it has changed since', params: TokenParams },
     },
     async ({ params }, reply) => {
-      const { workspaceId, shootId } = openGuestLink(services, PURPOSE, params.token, 'Open the PDF again from the app.');
+      const { workspaceId, shootId } = openGuestLink(
+        services,
+        PURPOSE,
+        params.token,
+        'Open the PDF again from the app.',
+      );
       const ledger = await services.ledgers.current(workspaceId);
       const day = await ledger.day(shootId);
-      const pdf = currentRevision(day) ? revisionPdf(services, ledger, day) : printCallsheet(services, ledger, day.shoot);
+      const pdf = currentRevision(day)
+        ? revisionPdf(services, ledger, day)
+        : printCallsheet(services, ledger, day.shoot);
       return sendAttachment(reply, await pdf);
     },
   );

@@ -44,7 +44,12 @@ export function mayMoveSchedule(day: Day, bookingIds: readonly string[]): boolea
 }
 
 /** What a move would do to the earliest of these calls. */
-export function previewMove(day: Day, bookingIds: readonly string[], minutes: number, clock: (moment: Moment) => string): string {
+export function previewMove(
+  day: Day,
+  bookingIds: readonly string[],
+  minutes: number,
+  clock: (moment: Moment) => string,
+): string {
   const [first] = bookingIds.flatMap((id) => day.bookings.get(id)?.callTime ?? []).sort();
   if (!first) return '';
   return `The ${bookingIds.length > 1 ? 'earliest ' : ''}call goes from ${clock(first)} to ${clock(minutesLater(first, minutes))}.`;

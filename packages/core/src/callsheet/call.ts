@@ -28,7 +28,8 @@ export function callOf(day: Day, { callTime, makeUpTime, onSetTime, locationId }
   };
 }
 
-const timeAndPlace = ({ callTime, locationId, address }: Call): string => JSON.stringify([callTime, locationId, address]);
+const timeAndPlace = ({ callTime, locationId, address }: Call): string =>
+  JSON.stringify([callTime, locationId, address]);
 
 /** A confirmation is of a time and a place, and stands for as long as they do. */
 export function sameTimeAndPlace(a: Call, b: Call): boolean {

@@ -6,6 +6,6 @@ export * from './notes';
 export * from './recipients';
 export * from './revision';
 export * from './slip';
-export * from './warnings';
-export * from './summary';
 export * from './steps';
+export * from './summary';
+export * from './warnings';

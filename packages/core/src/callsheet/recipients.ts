@@ -24,7 +24,7 @@ export const CALL_STATUSES = {
 export type CallStatus = keyof typeof CALL_STATUSES;
 
 /** Someone booked, with their call as the plan has it now and what they were last sent. */
-export interface Recipient {
+export interface CallRecipient {
   booking: Booking;
   email?: string;
   phone?: string;
@@ -36,7 +36,9 @@ export interface Recipient {
 function statusOf(send: CallsheetSend | undefined, call: Call, email: string | undefined): CallStatus {
   if (!send) return 'unsent';
   const sameCall =
-    sameTimeAndPlace(send.call, call) && send.call.makeUpTime === call.makeUpTime && send.call.onSetTime === call.onSetTime;
+    sameTimeAndPlace(send.call, call) &&
+    send.call.makeUpTime === call.makeUpTime &&
+    send.call.onSetTime === call.onSetTime;
   if (!sameCall || send.to !== email) return 'changed';
   if (send.declinedAt) return 'declined';
   if (send.failure) return 'failed';
@@ -46,19 +48,19 @@ function statusOf(send: CallsheetSend | undefined, call: Call, email: string | u
   return send.to ? 'sent' : 'no_email';
 }
 
-export function recipientOf(day: Day, booking: Booking): Recipient {
+export function recipientOf(day: Day, booking: Booking): CallRecipient {
   const { email, phone } = reachOf(day, booking);
   const call = callOf(day, booking);
   const send = sendOf(day, booking.id);
   return { booking, email, phone, call, send, status: statusOf(send, call, email) };
 }
 
-export function recipients(day: Day): Recipient[] {
+export function recipients(day: Day): CallRecipient[] {
   return orderedBookings(day).map((booking) => recipientOf(day, booking));
 }
 
 /** Their own call, place or address is not what they were last sent. */
-export function isAffected({ status }: Recipient): boolean {
+export function isAffected({ status }: CallRecipient): boolean {
   return status === 'unsent' || status === 'changed';
 }
 
@@ -66,27 +68,27 @@ export type Audience = 'affected' | 'everyone';
 
 /** Who a send would go to. Nobody gets the same revision twice, so two people who send together send one set. */
 export function audienceOf(
-  people: readonly Recipient[],
+  people: readonly CallRecipient[],
   audience: Audience,
   current: CallsheetRevision | undefined,
-): Recipient[] {
+): CallRecipient[] {
   return people.filter(
     (person) => isAffected(person) || (audience === 'everyone' && person.send?.revision !== current?.number),
   );
 }
 
 /** Those whose call changed. A change that touches nobody's call, such as a safety note, is for everyone. */
-export function usualAudience(people: readonly Recipient[], current: CallsheetRevision | undefined): Audience {
+export function usualAudience(people: readonly CallRecipient[], current: CallsheetRevision | undefined): Audience {
   return current || people.some(isAffected) ? 'affected' : 'everyone';
 }
 
 /** When they may next be reminded. Never, if they have opened it, or if it would repeat a call that has changed. */
-export function remindableFrom({ send, status }: Recipient): number | undefined {
+export function remindableFrom({ send, status }: CallRecipient): number | undefined {
   if (!send?.to || send.openedAt || status === 'changed' || (send.failure && !send.sentAt)) return undefined;
   return send.lastRemindedAt ? toMs(send.lastRemindedAt) + REMINDER_MINUTES * MINUTE : 0;
 }
 
-export function mayRemind(person: Recipient, now: Moment): boolean {
+export function mayRemind(person: CallRecipient, now: Moment): boolean {
   return (remindableFrom(person) ?? Number.POSITIVE_INFINITY) <= toMs(now);
 }
 
@@ -99,13 +101,13 @@ export const RECIPIENT_FILTERS = {
 } satisfies Record<string, { label: string; statuses: CallStatus[] }>;
 export type RecipientFilter = keyof typeof RECIPIENT_FILTERS;
 
-export function filterRecipients(people: readonly Recipient[], filter: RecipientFilter): Recipient[] {
+export function filterRecipients(people: readonly CallRecipient[], filter: RecipientFilter): CallRecipient[] {
   const statuses: CallStatus[] = RECIPIENT_FILTERS[filter].statuses;
   return people.filter(({ status }) => statuses.includes(status));
 }
 
 /** Each filter's label with its count: "Unopened 3". */
-export function recipientCounts(people: readonly Recipient[]): Record<RecipientFilter, string> {
+export function recipientCounts(people: readonly CallRecipient[]): Record<RecipientFilter, string> {
   const entries = Object.entries(RECIPIENT_FILTERS).map(([filter, { label }]) => [
     filter,
     `${label} ${filterRecipients(people, filter as RecipientFilter).length}`,
@@ -114,7 +116,7 @@ export function recipientCounts(people: readonly Recipient[]): Record<RecipientF
 }
 
 /** What lies behind a status, in a line. */
-export function statusDetail({ send, status, call, email }: Recipient, clock: (moment: Moment) => string): string {
+export function statusDetail({ send, status, call, email }: CallRecipient, clock: (moment: Moment) => string): string {
   if (!send) return '';
   if (status === 'changed') {
     if (send.call.callTime !== call.callTime) return `Was told ${clock(send.call.callTime)}. The change is not sent.`;

@@ -8,7 +8,7 @@ import type { DayDraft } from '../records/draft';
 import { Id, oneOf, ShortText } from '../records/fields';
 import { sameTimeAndPlace } from './call';
 import { callMailJob, callsheetPdfJob, callsheetTestJob, NO_ANSWER } from './callsheet-send';
-import { audienceOf, mayRemind, type Recipient, recipientOf, recipients, usualAudience } from './recipients';
+import { audienceOf, type CallRecipient, mayRemind, recipientOf, recipients, usualAudience } from './recipients';
 import { type CallsheetRevision, callsheetKey, currentRevision } from './revision';
 
 const Message = ShortText.optional().describe('A few words that go with a new revision.');
@@ -25,7 +25,7 @@ function issueRevision(day: DayDraft, message: string | undefined, context: Acti
   });
 }
 
-function sendTo(day: DayDraft, person: Recipient, revision: number, { newId, enqueue }: ActionContext): void {
+function sendTo(day: DayDraft, person: CallRecipient, revision: number, { newId, enqueue }: ActionContext): void {
   const { booking, call, email, send: last } = person;
   const moved = last && !sameTimeAndPlace(last.call, call);
   // Whoever reads the old address may have answered, and must not go on seeing the page.
@@ -68,7 +68,8 @@ export const sendCallsheet = defineAction({
       : 'Send the callsheet',
   seen: (day) => ({ callsheet: callsheetKey(day) }),
   apply(day, { to, message }, context) {
-    if (day.bookings.size === 0) throw new Refusal('blocked', 'Nobody is booked yet, so there is nobody to send it to.');
+    if (day.bookings.size === 0)
+      throw new Refusal('blocked', 'Nobody is booked yet, so there is nobody to send it to.');
     const everyone = recipients(day);
     const current = currentRevision(day);
     const people = Array.isArray(to)

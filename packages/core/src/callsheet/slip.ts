@@ -37,7 +37,8 @@ export function slipOffer(day: Day, now: number): SlipOffer | undefined {
   const slots = forecast(day, now).slots.filter(({ block }) => block.type !== 'wrap');
   const waits = notYetIn(day, now).flatMap(({ id, blockIds, callTime }) => {
     const first =
-      slots.find(({ block }) => blockIds?.includes(block.id)) ?? slots.find(({ block }) => block.plannedStart >= callTime);
+      slots.find(({ block }) => blockIds?.includes(block.id)) ??
+      slots.find(({ block }) => block.plannedStart >= callTime);
     const moved = sum(day.callMoves.all(), (move) => (move.bookingIds.includes(id) ? move.minutes : 0));
     const minutes = first ? Math.floor((slipOf(first) - moved) / 5) * 5 : 0;
     return minutes >= WORTH_A_MAIL_MINUTES ? [{ id, minutes }] : [];

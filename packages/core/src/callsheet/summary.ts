@@ -4,8 +4,8 @@ import type { Moment } from '../time';
 import {
   type Audience,
   audienceOf,
+  type CallRecipient,
   mayRemind,
-  type Recipient,
   recipients,
   remindableFrom,
   usualAudience,
@@ -14,7 +14,7 @@ import { type CallsheetRevision, currentRevision, latestRevision } from './revis
 
 /** Where the callsheet stands, as the phone and the planner both say it. */
 export interface CallsheetSummary {
-  people: Recipient[];
+  people: CallRecipient[];
   latest?: CallsheetRevision;
   /** The next send makes a new revision. */
   isDraft: boolean;
@@ -68,10 +68,10 @@ export function audienceChoices({ reach }: CallsheetSummary): Record<Audience, s
 
 /** Who "Remind unopened" would reach now, and if nobody, why. */
 export function reminderOutlook(
-  people: readonly Recipient[],
+  people: readonly CallRecipient[],
   now: Moment,
   clock: (moment: Moment) => string,
-): { due: Recipient[]; label: string; whyNobody?: string } {
+): { due: CallRecipient[]; label: string; whyNobody?: string } {
   const due = people.filter((person) => mayRemind(person, now));
   if (due.length > 0) return { due, label: `Send ${count(due.length, 'reminder')}` };
   const next = Math.min(...people.flatMap((person) => remindableFrom(person) ?? []));

@@ -25,7 +25,9 @@ export interface MustGetRisk {
 const UNASSIGNED_WARNING_MS = 30 * MINUTE;
 
 function missedIn(queue: readonly OpenShot[], now: number): OpenShot[] {
-  return [...finishTimes(queue, now)].flatMap(([open, end]) => (open.shot.mustGet && end > open.lastChance ? [open] : []));
+  return [...finishTimes(queue, now)].flatMap(([open, end]) =>
+    open.shot.mustGet && end > open.lastChance ? [open] : [],
+  );
 }
 
 /** Whether the queue, once changed, gets `wanted` in time and loses no must-get that it had. */
@@ -86,7 +88,9 @@ export function mustGetRisks(office: Office, day: Day, moment: number): MustGetR
     all.filter(({ leftBehind }) => !leftBehind),
     ({ shot }) => shot.shooterId,
   );
-  const expected = new Map([...queues].flatMap(([shooterId, queue]) => (shooterId ? [...finishTimes(queue, now)] : [])));
+  const expected = new Map(
+    [...queues].flatMap(([shooterId, queue]) => (shooterId ? [...finishTimes(queue, now)] : [])),
+  );
   const helpers = coverage(office, day).lanes.filter((lane) => isOnHand(office, day, lane));
 
   const risks = all.flatMap((open): MustGetRisk[] => {
@@ -109,6 +113,8 @@ export function mustGetRisks(office: Office, day: Day, moment: number): MustGetR
 export function describeMustGetRisk(office: Office, risk: MustGetRisk, clock: (moment: Moment) => string): string {
   const { shot, lastChance, expectedAt, passed } = risk;
   if (passed) return `Its last chance was ${clock(lastChance)}.`;
-  const outlook = expectedAt ? `${shooterName(office, shot.shooterId)} would have it at ${clock(expectedAt)}` : 'nobody has it';
+  const outlook = expectedAt
+    ? `${shooterName(office, shot.shooterId)} would have it at ${clock(expectedAt)}`
+    : 'nobody has it';
   return `Due by ${clock(lastChance)}, and ${outlook}.`;
 }

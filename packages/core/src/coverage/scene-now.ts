@@ -1,9 +1,9 @@
 import type { Day } from '../records/scopes';
 import { blockTitle } from '../schedule/block';
-import type { Moment } from '../time';
 import { forecast } from '../schedule/forecast';
 import type { Slot } from '../schedule/projection';
 import { runningBlock } from '../schedule/running-order';
+import type { Moment } from '../time';
 
 export interface SceneNow {
   current?: Slot;

@@ -15,7 +15,8 @@ export function spreadEvenly(
   const loads = new Map<string, number>();
   const loadOf = (key: string): number => loads.get(key) ?? 0;
   function carry(shooterId: string, shot: Shot): void {
-    for (const key of [shooterId, shooterId + shot.blockId]) loads.set(key, loadOf(key) + Math.max(1, allowedMinutes(shot)));
+    for (const key of [shooterId, shooterId + shot.blockId])
+      loads.set(key, loadOf(key) + Math.max(1, allowedMinutes(shot)));
   }
 
   const moving = new Set(shots.map(({ id }) => id));

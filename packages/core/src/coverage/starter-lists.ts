@@ -2,8 +2,16 @@ import type { ShotListFields } from './shot-list';
 
 type Scene = ShotListFields['scenes'][number];
 
-const must = (label: string, plannedMinutes: number): Scene['shots'][number] => ({ label, plannedMinutes, mustGet: true });
-const nice = (label: string, plannedMinutes: number): Scene['shots'][number] => ({ label, plannedMinutes, mustGet: false });
+const must = (label: string, plannedMinutes: number): Scene['shots'][number] => ({
+  label,
+  plannedMinutes,
+  mustGet: true,
+});
+const nice = (label: string, plannedMinutes: number): Scene['shots'][number] => ({
+  label,
+  plannedMinutes,
+  mustGet: false,
+});
 const scene = (title: string, minutes: number, shots: Scene['shots']): Scene => ({ title, minutes, shots });
 
 const WEDDING = [
@@ -57,7 +65,11 @@ const CONFERENCE = [
     nice('Audience listening', 10),
     nice('Questions from the floor', 10),
   ]),
-  scene('Sponsors', 45, [must('Each stand, with visitors', 25), nice('Demonstrations', 10), nice('Logos in place', 10)]),
+  scene('Sponsors', 45, [
+    must('Each stand, with visitors', 25),
+    nice('Demonstrations', 10),
+    nice('Logos in place', 10),
+  ]),
   scene('Sessions', 90, [
     must('Whole panel', 10),
     must('Each panellist', 15),
@@ -65,7 +77,11 @@ const CONFERENCE = [
     nice('Speaker portraits', 20),
   ]),
   scene('Closing', 30, [must('Awards and handshakes', 15), must('The organising team', 10)]),
-  scene('Reception', 60, [nice('Food and drink, untouched', 10), nice('People talking', 25), nice('Words to camera', 20)]),
+  scene('Reception', 60, [
+    nice('Food and drink, untouched', 10),
+    nice('People talking', 25),
+    nice('Words to camera', 20),
+  ]),
 ];
 
 export const STARTER_SHOT_LISTS: readonly ShotListFields[] = [

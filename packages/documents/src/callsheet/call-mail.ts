@@ -35,7 +35,9 @@ export function callMail(personal: PersonalCall, kind: CallMailKind): MailConten
       ],
     },
     kind === 'reminder' && 'We have not heard from you yet. Please let us know that you have this.',
-    kind === 'test' && { alert: 'This is a test, sent only to you. In the real mail, the button opens that person’s page.' },
+    kind === 'test' && {
+      alert: 'This is a test, sent only to you. In the real mail, the button opens that person’s page.',
+    },
     !!confirmedAt && 'Your time and place are the same, so your confirmation stands.',
     { button: confirmedAt ? 'View my call' : 'View and confirm my call', url },
     revision.message,
@@ -48,6 +50,8 @@ export function callMail(personal: PersonalCall, kind: CallMailKind): MailConten
       ],
     },
     !!map && { link: 'Open the map', url: map },
-    { small: `Revision ${revision.number} from ${workspace.name}. The full callsheet and a calendar entry are attached. Times are local to the set. The link is yours alone, so please do not forward this.` },
+    {
+      small: `Revision ${revision.number} from ${workspace.name}. The full callsheet and a calendar entry are attached. Times are local to the set. The link is yours alone, so please do not forward this.`,
+    },
   ]);
 }

@@ -20,7 +20,17 @@ import {
   type Workspace,
   workBlocks,
 } from '@shootday/core';
-import { type Content, type Html, html, isolate, multiline, type Paperwork, paperClock, paperwork, tableSection } from '../layout';
+import {
+  type Content,
+  type Html,
+  html,
+  isolate,
+  multiline,
+  type Paperwork,
+  paperClock,
+  paperwork,
+  tableSection,
+} from '../layout';
 import { castSections, crewSection } from './people-sections';
 import { nextDaySection, scheduleSection } from './schedule-sections';
 
@@ -110,7 +120,12 @@ function locationSection(locations: readonly Location[]): Content {
       optional: true,
       cell: (place) => line(place.onSiteContactName && isolate(place.onSiteContactName), place.onSiteContactPhone),
     },
-    { head: 'Map', width: 1.2, optional: true, cell: (place) => mapLink(place) && html`<a href="${mapLink(place)}">Map</a>` },
+    {
+      head: 'Map',
+      width: 1.2,
+      optional: true,
+      cell: (place) => mapLink(place) && html`<a href="${mapLink(place)}">Map</a>`,
+    },
   ]);
 }
 

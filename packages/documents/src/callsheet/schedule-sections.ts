@@ -28,7 +28,8 @@ export function whereabouts(day: Day, block: Block): string {
 
 function sceneColumns(workspace: Workspace, day: Day): Column<Block>[] {
   const clock = paperClock(workspace, day.shoot);
-  const title = (block: Block): Content => (block.type === 'scene' ? html`<b>${blockTitle(block)}</b>` : blockTitle(block));
+  const title = (block: Block): Content =>
+    block.type === 'scene' ? html`<b>${blockTitle(block)}</b>` : blockTitle(block);
   return [
     { head: 'Time', width: 2.2, cell: ({ plannedStart }) => html`<b>${clock(plannedStart)}</b>` },
     { head: 'Length', width: 2, cell: ({ plannedMinutes }) => plannedMinutes > 0 && formatMinutes(plannedMinutes) },

@@ -2,11 +2,11 @@ import {
   blockTitle,
   coverage,
   type Day,
+  isLost,
   type Office,
   orderedShots,
   SHOT_STATUS_LABELS,
   type ShotTally,
-  isLost,
   shooterName,
 } from '@shootday/core';
 import { type Content, isolate, tableSection } from '../layout';
