@@ -24,6 +24,10 @@ test('a newcomer starts Shootday, runs the sample, locks it, and opens the repor
     await page.goto(`${started.url}/app/`);
     await tap(page, /Morning Kite commercial.*Day 1/);
     await expect(page.getByRole('banner')).toContainText('10 min behind');
+    await openTab(page, 'Budget');
+    await tap(page, 'Approve: Twelve more lunches');
+    await tap(page, 'Approve +$500');
+    await openTab(page, 'Schedule');
     await lockTheDay(page);
 
     await expect(async () => {

@@ -20,6 +20,7 @@ import { documentId } from '../sync/stored-records';
 import { releasePdfKey, releasesHolding } from './release-files';
 import { shootHeadings } from './search';
 
+const OWN_FIELDS = { projection: { _id: 0, workspaceId: 0, version: 0 } };
 const OF_A_PERSON = ['personName', 'role', 'email', 'phone', 'guardianName', 'guardianEmail', 'guardianPhone'];
 const IDENTIFYING: Record<PersonalCollection, string[]> = {
   releases: ['signerName', 'description', 'signerContact', 'invitedEmail', 'guardianName', 'guardianContact'],
@@ -66,10 +67,7 @@ async function read(
   { collection, shootId, id }: PersonalRecord,
 ): Promise<RecordDocument[]> {
   const _id = shootId ? documentId(workspaceId, shootId, id) : documentId(workspaceId, id);
-  return database
-    .records(collection)
-    .find({ _id, workspaceId }, { projection: { _id: 0, workspaceId: 0, version: 0 } })
-    .toArray();
+  return database.records(collection).find({ _id, workspaceId }, OWN_FIELDS).toArray();
 }
 
 async function readReleases(database: Database, workspaceId: string, records: PersonalRecord[]): Promise<Release[]> {
@@ -87,13 +85,18 @@ export async function exportPersonalData(
 ): Promise<ZipEntry[]> {
   const shoots = await shootHeadings(database, workspaceId);
   const held = await Promise.all(
-    records.map(async (record) =>
-      (await read(database, workspaceId, record)).map((fields) => ({
-        kind: record.collection,
-        shoot: shoots.get(record.shootId ?? ''),
+    records.map(async (record) => {
+      const { collection: kind, shootId, id: bookingId } = record;
+      const callsheet =
+        (await database.records('callsheetSends').findOne({ workspaceId, shootId, bookingId }, OWN_FIELDS)) ??
+        undefined;
+      return (await read(database, workspaceId, record)).map((fields) => ({
+        kind,
+        shoot: shoots.get(shootId ?? ''),
         fields,
-      })),
-    ),
+        callsheet,
+      }));
+    }),
   );
   const entries: ZipEntry[] = [{ path: 'Records.json', text: JSON.stringify(held.flat(), null, 2) }];
   for (const release of await readReleases(database, workspaceId, records)) {

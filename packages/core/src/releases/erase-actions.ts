@@ -49,6 +49,10 @@ export const eraseFromDay = defineAction({
         ipAddress: '',
         browser: '',
       });
+    for (const send of day.callsheetSends.where('bookingId', id))
+      cutDown(day.callsheetSends, send.id, ['bookingId', 'revision', 'call', 'sequence'], {
+        generation: send.generation + 1,
+      });
     eraseHeldActions(day, id);
   },
 });

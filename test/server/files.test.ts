@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import { DAY, MINUTE, SYSTEM, step } from '@shootday/core';
+import sharp from 'sharp';
+import { COMPANY, MEMBERS, THREE_BLOCKS } from '../support/plans';
+import { expect, test } from '../support/server-test';
+import { dataUri, download, fileRef, sidewaysPhoto, signature, upload } from '../support/signing';
+
+test('an upload URL is good for one file, method, type and size, and the same bytes may come again', async ({
+  site,
+}) => {
+  const bytes = await signature();
+  const { url } = (await site.call('ad', 'POST', '/uploads', fileRef(bytes))).body;
+  const put = async (body, type = 'image/png', to = url) =>
+    (await fetch(site.url + to, { method: 'PUT', headers: { 'content-type': type }, body })).status;
+
+  expect(await put(await signature(1))).toBe(400);
+  expect(await put(Buffer.from(bytes).fill(0, 60, 61))).toBe(400);
+  expect(await put(bytes, 'image/jpeg')).toBe(400);
+  expect([await put(bytes), await put(bytes)]).toEqual([204, 204]);
+  expect((await fetch(site.url + url)).status).toBe(403);
+
+  const path = `/uploads/${fileRef(bytes).sha256}`;
+  expect(await download(site, 'ad', path)).toEqual(bytes);
+  expect(await put(bytes, 'image/png', (await site.call('ad', 'GET', path)).body.url)).toBe(403);
+  site.setTime(site.now() + 11 * MINUTE);
+  expect(await put(bytes)).toBe(403);
+});
+
+test('a photo is stored upright, scaled and without its tags, and what is no image is not stored', async ({ site }) => {
+  const { sha256 } = await upload(site, await sidewaysPhoto(4000, 3000), 'image/jpeg');
+  const { width, height, exif } = await sharp(await download(site, 'ad', `/uploads/${sha256}`)).metadata();
+  expect({ width, height, exif }).toEqual({ width: 1200, height: 1600, exif: undefined });
+
+  const drawing = await upload(site, Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'));
+  expect((await site.call('ad', 'GET', `/uploads/${drawing.sha256}`)).status).toBe(404);
+});
+
+test('a shooter, another workspace and an expired URL can read no file', async ({ site }) => {
+  const shoot = await site.plan({ ...THREE_BLOCKS, people: [['Ada', '09:00', { email: MEMBERS.shooterA.email }]] });
+  const [ink, frame] = [await upload(site, await signature()), await upload(site, await signature(1))];
+  const id = randomUUID();
+  await shoot.act('shot.edit', { id: (await shoot.day()).shot('1A').id, set: { image: frame } });
+  await shoot.act('release.sign', { id, signerName: 'Ines', terms: 'Terms', consent: true, signature: ink });
+  await site.mails();
+  const rival = randomUUID();
+  const setUp = [
+    step('workspace.create', { ...COMPANY, id: rival }),
+    step('member.add', { id: randomUUID(), name: 'Rival', email: 'rival@example.test', role: 'owner' }),
+  ];
+  await site.server.services.ledgers.of(rival).perform(SYSTEM, step('batch', { actions: setUp }));
+
+  const pdfPath = `/shoots/${shoot.id}/releases/${id}/pdf`;
+  const statusFor = async (who, path) => (await site.call(who, 'GET', path)).status;
+  for (const path of [
+    pdfPath,
+    `/uploads/${ink.sha256}?shootId=${shoot.id}`,
+    `/shoots/${shoot.id}/releases.zip`,
+    `/shoots/${shoot.id}/exports/budget.csv`,
+    `/shoots/${shoot.id}/wrap-preview.pdf`,
+  ])
+    expect([
+      await statusFor('ad', path),
+      await statusFor('shooterA', path),
+      await statusFor('rival@example.test', path),
+      await statusFor(undefined, path),
+    ]).toEqual([200, 403, 404, 401]);
+
+  const framePath = `/uploads/${frame.sha256}?shootId=${shoot.id}`;
+  expect(await statusFor('shooterA', framePath)).toBe(200);
+  expect(await statusFor('shooterB', framePath)).toBe(404);
+  expect((await site.call('shooterA', 'POST', '/uploads', frame)).status).toBe(403);
+
+  const { url } = (await site.call('ad', 'GET', pdfPath)).body;
+  site.setTime(site.now() + 11 * MINUTE);
+  expect(await statusFor(undefined, url)).toBe(403);
+});
+
+test('a device fetches shots’ pictures ahead, and can send its own again for 14 days', async ({ site, device }) => {
+  const shoot = await site.plan(THREE_BLOCKS);
+  const bytes = await signature();
+  const maker = await device('ad', { disk: shoot.id });
+  const image = await maker.files.add(bytes, 'image/png');
+  await maker.dispatch(step('shot.edit', { id: (await shoot.day()).shot('1A').id, set: { image } }, shoot.id));
+  await maker.refresh();
+  await maker.files.send();
+
+  let signal = true;
+  const viewer = await device('secondAd', {
+    fetch: (request) => (signal ? fetch(request) : Promise.reject(new TypeError('offline'))),
+  });
+  await viewer.files.fetchAhead();
+  signal = false;
+  expect(await viewer.files.uri(image)).toBe(dataUri(bytes));
+  await viewer.eraseShootData();
+  await expect(viewer.files.uri(image)).rejects.toThrow('needs a connection');
+
+  const key = `${site.workspaceId}/uploads/${image.sha256}`;
+  async function comesBackAfter(days) {
+    await site.options.storage.remove(key);
+    site.setTime(site.now() + days * DAY);
+    await (await device('ad', { disk: shoot.id })).files.uploadAllAgain();
+    return (await site.options.storage.read(key)) !== undefined;
+  }
+  expect([await comesBackAfter(13), await comesBackAfter(15)]).toEqual([true, false]);
+});
