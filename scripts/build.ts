@@ -48,4 +48,9 @@ setInterval(
   20_000,
 ).unref();
 await mkdir('dist/pages', { recursive: true });
-await Promise.all(TARGETS.filter(({ name }) => named.length === 0 || named.includes(name)).map(buildIfChanged));
+await Promise.all(TARGETS.filter(({ name }) => named.length === 0 || named.includes(name)).map(buildIfChanged)).catch(
+  ({ message }: Error) => {
+    console.error(message);
+    process.exit(1);
+  },
+);

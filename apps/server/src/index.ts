@@ -1,6 +1,7 @@
 export { connectDatabase, type Database } from './database/database';
 export { diskStorage } from './files/disk-storage';
 export type { Storage } from './files/storage';
+export { keepDrawing } from './files/uploads';
 export type { Mail, Mailer } from './mail/mailer';
 export { smtpMailer } from './mail/smtp-mailer';
 export { Keys } from './members/keys';

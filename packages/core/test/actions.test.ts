@@ -48,3 +48,13 @@ test('the last owner can neither leave nor step down', () => {
   expect(() => workspace.act('member.remove', { id })).toThrow('A workspace needs an owner.');
   expect(() => workspace.act('member.edit', { id, set: { role: 'ad' } })).toThrow('A workspace needs an owner.');
 });
+
+test('a held change that its author corrects or undoes is corrected or withdrawn where it waits', () => {
+  const shoot = rehearse().plan({ people: [['Ines']] });
+  shoot.act('shoot.lock', { overrideWarnings: true }, { by: 'producer' });
+  const { actionId } = shoot.act('booking.checkIn', shoot.person('Ines'), { at: '07:10' });
+  shoot.act('retime', { actionId, to: shoot.time('07:05') });
+  expect(JSON.parse(shoot.day.heldActions.get(actionId).actionJson).at).toBe(shoot.time('07:05'));
+  shoot.act('undo', { actionId });
+  expect(shoot.day.heldActions.all()).toMatchObject([{ status: 'dismissed' }]);
+});

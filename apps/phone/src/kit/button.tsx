@@ -17,7 +17,10 @@ export interface ButtonProps {
   iconOnly?: boolean;
   /** A second line, for what the tap would lead to. */
   note?: string;
+  spokenNote?: string;
   noteColour?: Colour;
+  /** Keeps room for a note of two lines, so that it stays put as the note changes. */
+  tall?: boolean;
   /** The height of Roll, for a tap made without looking. */
   huge?: boolean;
   /** Its share of a row's width. */
@@ -37,6 +40,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   grown: { flexBasis: 0, paddingHorizontal: SPACE.xs },
+  tall: { minHeight: TARGET + SPACE.s },
   huge: { minHeight: 2 * TARGET, borderRadius: 1.5 * RADIUS },
   content: { maxWidth: '100%', gap: 6 },
   label: { flexShrink: 1 },
@@ -55,7 +59,7 @@ export function Button(props: ButtonProps): ReactNode {
   return (
     <Pressable
       role={selected === undefined ? 'button' : 'checkbox'}
-      aria-label={note ? `${spoken}. ${note}` : spoken}
+      aria-label={note ? `${spoken}. ${props.spokenNote ?? note}` : spoken}
       aria-checked={selected}
       disabled={disabled || busy}
       onPress={() => onPress()}
@@ -65,6 +69,7 @@ export function Button(props: ButtonProps): ReactNode {
         styles.button,
         { backgroundColor },
         !!grow && [styles.grown, { flexGrow: Number(grow) }],
+        props.tall && styles.tall,
         huge && styles.huge,
         pressed && styles.pressed,
         disabled && styles.disabled,

@@ -1,3 +1,4 @@
+import { unsentCount } from '@shootday/client';
 import { useAccount, useClient, useLive, useOffice } from '@shootday/client/react';
 import { count, line, ROLE_LABELS } from '@shootday/core';
 import Check from 'lucide-react-native/icons/check';
@@ -44,7 +45,7 @@ export function SettingsScreen({ navigation }: RootScreen<'Settings'>): ReactNod
   const { session, actor } = useClient();
   const { open } = useSheets();
   const me = useOffice()?.members.get(actor.id);
-  const unsent = useLive(({ waiting, notApplied }) => waiting.length + notApplied.length);
+  const unsent = useLive(unsentCount);
   return (
     <Screen header={<TitleBar title="Settings" />}>
       <Page>

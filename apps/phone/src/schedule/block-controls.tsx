@@ -1,5 +1,6 @@
-import { type Block, blocksAhead, blocksJumped, blockTitle, isRunning, runningBlock } from '@shootday/core';
+import { type Block, blocksAhead, blocksJumped, blockTitle, isRunning, runningBlock, step } from '@shootday/core';
 import type { ReactNode } from 'react';
+import { noteOf, usePreview } from '../deadlines/use-preview';
 import { Across, Button, useSheets } from '../kit';
 import { useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
@@ -15,6 +16,7 @@ export function BlockControls({ block }: { block: Block }): ReactNode {
   const target = { type: 'block.extend', id, name: blockTitle(block) } as const;
   const waiting = !block.actualStart && !block.actualEnd && !block.fixed;
   const mayMoveUp = waiting && (runningBlock(day) ? blocksAhead(day, id) : blocksJumped(day, id)).length > 0;
+  const movedUp = usePreview(() => (mayMoveUp ? step('block.moveUp', { id }) : undefined));
 
   if (block.actualEnd) return <Button label="Go back into this block" onPress={() => act('block.start', { id })} />;
   return (
@@ -30,11 +32,13 @@ export function BlockControls({ block }: { block: Block }): ReactNode {
         />
       </Across>
       <Across>
-        {mayMoveUp && <Button grow label="Do this next" onPress={() => act('block.moveUp', { id })} />}
+        {mayMoveUp && (
+          <Button grow label="Do this next" {...noteOf(movedUp)} onPress={() => act('block.moveUp', { id })} />
+        )}
         {isRunning(block) ? (
-          <Button grow kind="solid" label="End block" onPress={() => endBlock(block)} />
+          <Button grow kind="solid" tall label="End block" onPress={() => endBlock(block)} />
         ) : (
-          <Button grow kind="solid" label="Start block" onPress={() => act('block.start', { id })} />
+          <Button grow kind="solid" tall label="Start block" onPress={() => act('block.start', { id })} />
         )}
       </Across>
     </>

@@ -1,7 +1,9 @@
-import { TypedMinutes, wholeNumber } from '@shootday/core';
+import { describeConsequence, type Step, step, TypedMinutes, wholeNumber } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { Across, Button, FormField, Sheet, Stack, useSchemaForm } from '../kit';
+import { ReasonSheet } from '../deadlines/reason-sheet';
+import { noteOf, usePreview } from '../deadlines/use-preview';
+import { Across, Button, FormField, Sheet, Stack, Text, TONE_COLOURS, useSchemaForm, useSheets } from '../kit';
 import { useAct } from '../sync/use-act';
 
 /** A shot or a block. */
@@ -12,48 +14,65 @@ export interface Extendable {
 }
 
 const Custom = z.object({ minutes: TypedMinutes.pipe(wholeNumber(1, 1440)) });
+const extension = ({ type, id }: Extendable, minutes: number): Step => step(type, { id, minutes });
 
-export function ExtendButton({
-  target: { type, id, name },
-  minutes,
-}: {
-  target: Extendable;
-  minutes: number;
-}): ReactNode {
+/** An extension takes one tap. Its reason can be given afterwards. */
+function useExtend({ type, id }: Extendable): (minutes: number, addedCost?: number) => Promise<boolean> {
   const act = useAct();
+  const { open } = useSheets();
+  return (minutes, addedCost) => {
+    const delay = { minutes, [type === 'shot.extend' ? 'shotId' : 'blockId']: id };
+    return act(
+      type,
+      { id, minutes },
+      { followUp: { label: 'Why?', onPress: () => open(<ReasonSheet delay={delay} addedCost={addedCost} />) } },
+    );
+  };
+}
+
+export function ExtendButton({ target, minutes }: { target: Extendable; minutes: number }): ReactNode {
+  const extend = useExtend(target);
+  const preview = usePreview(() => extension(target, minutes));
   return (
     <Button
       grow
       label={`+${minutes}`}
-      spoken={`+${minutes} min on ${name}`}
-      onPress={() => act(type, { id, minutes })}
+      spoken={`+${minutes} min on ${target.name}`}
+      {...noteOf(preview)}
+      onPress={() => extend(minutes, preview?.cost)}
     />
   );
 }
 
 export function ExtendSheet({ target }: { target: Extendable }): ReactNode {
   const act = useAct();
+  const extend = useExtend(target);
   const form = useSchemaForm(Custom, { minutes: '' });
-  const submit = (sign: 1 | -1): (() => Promise<unknown>) =>
-    form.handleSubmit(({ minutes }) => act(target.type, { id: target.id, minutes: sign * minutes }));
+  const typed = Custom.safeParse(form.watch()).data?.minutes;
+  const preview = usePreview(() => (typed ? extension(target, typed) : undefined));
+  const words = preview && describeConsequence(preview);
+  const submit = form.handleSubmit(({ minutes }) => extend(minutes, preview?.cost));
+  const trim = form.handleSubmit(({ minutes }) => act(target.type, { id: target.id, minutes: -minutes }));
   return (
     <Sheet
       title={`Extend ${target.name}`}
-      detail="The rest of the day shifts to match."
       footer={
         <Across>
-          <Button grow label="Trim" onPress={submit(-1)} />
-          <Button grow={2} kind="solid" label="Extend" onPress={submit(1)} />
+          <Button grow label="Trim" onPress={trim} />
+          <Button grow={2} kind="solid" label="Extend" onPress={submit} />
         </Across>
       }
     >
       <Stack padded gap="l">
         <Across>
-          {[5, 10, 15, 30].map((minutes) => (
+          {[15, 20, 30].map((minutes) => (
             <ExtendButton key={minutes} target={target} minutes={minutes} />
           ))}
         </Across>
-        <FormField form={form} name="minutes" label="Minutes" inputMode="numeric" onSubmitEditing={submit(1)} />
+        <FormField form={form} name="minutes" label="Minutes" inputMode="numeric" onSubmitEditing={submit} />
+        <Text kind="small" aria-live="polite" colour={words ? TONE_COLOURS[words.tone] : 'soft'}>
+          {words?.full ?? 'The rest of the day shifts to match.'}
+        </Text>
       </Stack>
     </Sheet>
   );

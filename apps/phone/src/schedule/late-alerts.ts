@@ -1,9 +1,7 @@
-import type { Client } from '@shootday/client';
 import { allowedMinutes, type Day, formatMinutes, lateAt } from '@shootday/core';
-import type { Notifier } from '../platform/notifier';
-import { type Alert, watchAlerts } from './alerts';
+import type { Alert } from './alerts';
 
-function lateAlerts({ shoot, shots }: Day): Alert[] {
+export function lateAlerts({ shoot, shots }: Day): Alert[] {
   return shots.where('status', 'rolling').map((shot) => ({
     id: `late/${shot.id}`,
     dueAt: lateAt(shot) ?? 0,
@@ -11,8 +9,4 @@ function lateAlerts({ shoot, shots }: Day): Alert[] {
     body: `It has used its ${formatMinutes(allowedMinutes(shot))} on ${shoot.title}.`,
     path: `shoots/${shoot.id}/${shoot.type === 'production' ? 'on-set' : `blocks/${shot.blockId}`}`,
   }));
-}
-
-export function watchLateShots(client: Client, notifier: Notifier): () => void {
-  return watchAlerts(client, notifier, lateAlerts);
 }

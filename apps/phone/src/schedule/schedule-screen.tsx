@@ -3,6 +3,7 @@ import { headcount, isRunning, STAFF, standing } from '@shootday/core';
 import Flag from 'lucide-react-native/icons/flag';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { type ReactNode, useState } from 'react';
+import { DeadlineLine } from '../deadlines/deadline-line';
 import { Across, Button, List, Screen } from '../kit';
 import { useGo } from '../navigation/use-go';
 import { useDay } from '../shoots/shoot-context';
@@ -31,7 +32,7 @@ export function ScheduleScreen(): ReactNode {
   const { projection, forecast } = standing(day, useNow());
   const [opensAt] = useState(() => Math.max(0, projection.slots.findIndex(({ block }) => isRunning(block)) - 1));
   return (
-    <Screen footer={useIsOneOf(STAFF) && <DayButtons />}>
+    <Screen header={<DeadlineLine />} footer={useIsOneOf(STAFF) && <DayButtons />}>
       <List
         data={projection.slots}
         initialScrollIndex={opensAt}

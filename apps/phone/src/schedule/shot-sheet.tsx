@@ -19,6 +19,8 @@ import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import Play from 'lucide-react-native/icons/play';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
+import { carrying, noteOf, usePreview } from '../deadlines/use-preview';
+import { StoredImage } from '../files/stored-image';
 import { Across, Button, SectionHeading, Sheet, Stack, Text, useSheets } from '../kit';
 import { useDay, useMayChange } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
@@ -31,6 +33,7 @@ function Replanning({ shot }: { shot: Shot }): ReactNode {
   const act = useAct();
   const { open } = useSheets();
   const { id, label } = shot;
+  const carried = usePreview(carrying([shot]));
   const siblings = shotsOf(useDay(), shot.blockId);
   const position = siblings.findIndex((sibling) => sibling.id === id);
   const placeBefore = (index: number): Promise<boolean> =>
@@ -41,6 +44,7 @@ function Replanning({ shot }: { shot: Shot }): ReactNode {
         <Button
           grow
           icon={ClockPlus}
+          tall
           label="Extend"
           onPress={() => open(<ExtendSheet target={{ type: 'shot.extend', id, name: label }} />)}
         />
@@ -48,6 +52,7 @@ function Replanning({ shot }: { shot: Shot }): ReactNode {
           grow
           icon={CalendarArrowDown}
           label="Carry over"
+          {...noteOf(carried)}
           onPress={() => open(<CarryOverSheet shots={[shot]} />)}
         />
       </Across>
@@ -124,6 +129,7 @@ export function ShotSheet({ id, children }: { id: string; children?: ReactNode }
       )}
     >
       <Stack padded>
+        {shot.image && <StoredImage file={shot.image} label={`Storyboard frame for ${shot.label}`} />}
         {!!shot.description && <Text>{shot.description}</Text>}
         {!!shot.notes && <Text colour="soft">{shot.notes}</Text>}
         {staff && isUnfinished(shot) && <Replanning shot={shot} />}

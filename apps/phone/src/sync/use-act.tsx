@@ -8,11 +8,11 @@ import { type ToastContent, useSheets, useShowToast } from '../kit';
 import { useShootId } from '../shoots/shoot-context';
 import { RetimeSheet, useAttempt, useUndo } from './take-back';
 
-/** Resolves to whether the action was applied. Any open sheet closes then, unless `stay`. */
+/** Resolves to whether the action was applied. Any open sheet closes then, unless `stay`. `followUp` is offered beside Undo. */
 export type Act = <Type extends ActionType>(
   type: Type,
   args: ArgsOf<Type>,
-  options?: { stay?: boolean },
+  options?: { stay?: boolean; followUp?: { label: string; onPress(): void } },
 ) => Promise<boolean>;
 
 /** Does something to the open shoot, and shows it with its Undo, or shows why it was refused. */
@@ -25,10 +25,10 @@ export function useAct(): Act {
   const undo = useUndo();
 
   return useCallback<Act>(
-    (type, args, { stay } = {}) =>
+    (type, args, { stay, followUp } = {}) =>
       attempt(async () => {
         const receipt: Receipt = await client.dispatch(step(type, args, shootId));
-        const buttons: ToastContent['buttons'] = [];
+        const buttons: ToastContent['buttons'] = followUp ? [followUp] : [];
         if (receipt.timed)
           buttons.push({
             label: 'It happened earlier',

@@ -14,6 +14,7 @@ import {
   takeLength,
   takesOf,
 } from '@shootday/core';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import History from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
@@ -59,7 +60,7 @@ function TimeRow({ target, more, children }: { target: Extendable; more: ReactNo
     <Across>
       <ExtendButton target={target} minutes={5} />
       <ExtendButton target={target} minutes={10} />
-      <Button grow={0.8} label="More" onPress={() => open(more)} />
+      <Button tall icon={Ellipsis} iconOnly label="More" onPress={() => open(more)} />
       {children}
     </Across>
   );
@@ -84,7 +85,7 @@ function MoveOnButton({ block, shot, nextShot }: { block: Block; shot: Shot; nex
   const act = useAct();
   const rolling = openTake(useDay()) !== undefined;
   if (shot.status === 'todo')
-    return <Button grow={1.4} label="Start shot" onPress={() => act('shot.start', { id: shot.id })} />;
+    return <Button tall grow={0.9} label="Start shot" onPress={() => act('shot.start', { id: shot.id })} />;
 
   const actions = [step('shot.finish', { id: shot.id })];
   if (nextShot) actions.push(step('shot.start', { id: nextShot.id }));
@@ -92,7 +93,8 @@ function MoveOnButton({ block, shot, nextShot }: { block: Block; shot: Shot; nex
   const summary = nextShot ? `Move on to ${nextShot.label}` : `End ${blockTitle(block)}`;
   return (
     <Button
-      grow={1.4}
+      tall
+      grow={0.9}
       label={nextShot ? 'Next shot' : 'End scene'}
       disabled={rolling}
       onPress={() => act('batch', { summary, actions })}
@@ -159,7 +161,7 @@ export function PlainBlockControls({ block, nextBlock }: { block: Block; nextBlo
         />
       )}
       <TimeRow target={target} more={more}>
-        <Button grow={1.4} label="End block" disabled={!isRunning(block)} onPress={end} />
+        <Button tall grow={0.9} label="End block" disabled={!isRunning(block)} onPress={end} />
       </TimeRow>
       {toStart ? (
         <Button

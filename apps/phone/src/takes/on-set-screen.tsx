@@ -3,6 +3,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { DeadlineLine } from '../deadlines/deadline-line';
 import { Button, Empty, Screen, Text } from '../kit';
 import { useGo } from '../navigation/use-go';
 import { useDay, useMayChange } from '../shoots/shoot-context';
@@ -43,6 +44,7 @@ export function OnSetScreen(): ReactNode {
   const next = nextShot ? line(nextShot.label, nextShot.description) : nextBlock ? blockTitle(nextBlock) : 'Wrap';
   return (
     <Screen
+      header={<DeadlineLine />}
       underToast={
         compact ? undefined : (
           <Text colour="soft" numberOfLines={2}>

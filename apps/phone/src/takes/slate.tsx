@@ -15,14 +15,17 @@ import {
 import ListVideo from 'lucide-react-native/icons/list-video';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { StoredImage } from '../files/stored-image';
 import { Across, Button, SPACE, Stack, Tag, Text } from '../kit';
 import { useGo } from '../navigation/use-go';
+import { UnsignedNote } from '../releases/unsigned-note';
 import { useClock, useDay } from '../shoots/shoot-context';
 import { Countdown } from './countdown';
 
 const styles = StyleSheet.create({
   slate: { flexGrow: 1, paddingHorizontal: SPACE.l, paddingTop: SPACE.s },
   label: { flexShrink: 1 },
+  frame: { flex: 1, minHeight: 80, maxHeight: 320, marginTop: SPACE.s, backgroundColor: 'transparent' },
   middle: { flexGrow: 1, justifyContent: 'center' },
 });
 
@@ -90,7 +93,11 @@ export function Slate(props: SlateProps): ReactNode {
       </Across>
       {!!about && <Text numberOfLines={compact ? 1 : 3}>{about}</Text>}
       <Stack style={styles.middle}>
+        {shot?.image && !compact && (
+          <StoredImage file={shot.image} label={`Storyboard frame for ${shot.label}`} style={styles.frame} />
+        )}
         <TimeInHand {...props} />
+        {shot && <UnsignedNote shotId={shot.id} />}
       </Stack>
     </ScrollView>
   );

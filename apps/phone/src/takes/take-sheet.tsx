@@ -1,7 +1,9 @@
 import { type ArgsOf, Note, orBlank, type Take, TakeFields } from '@shootday/core';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { Across, Button, FormField, Sheet, Stack, useSchemaForm, useSheets } from '../kit';
+import { SomeoneOnCameraSheet } from '../releases/someone-on-camera-sheet';
 import { TimeSheet } from '../schedule/time-sheet';
 import { useClock, useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
@@ -65,6 +67,12 @@ export function TakeSheet({ take: opened }: { take: Take }): ReactNode {
           {timeButton('Rolled', 'rolledAt', take.rolledAt)}
           {!!take.cutAt && timeButton('Cut at', 'cutAt', take.cutAt)}
         </Across>
+        <Button
+          icon={UserPlus}
+          label="Someone on camera"
+          note="Needs a release"
+          onPress={saveThen(() => open(<SomeoneOnCameraSheet takeId={take.id} />))}
+        />
       </Stack>
     </Sheet>
   );

@@ -1,5 +1,78 @@
+import { Fieldset, SimpleGrid, Stack, Table, Text, Title } from '@mantine/core';
+import { useSituation } from '@shootday/client/react';
+import { describeEstimate, describeSlack, wordsFor } from '@shootday/core';
 import type { ReactNode } from 'react';
+import { useClock, useDay } from '../shoots/day-context';
+import { DeadlineWarnings } from './deadline-warnings';
+import { MinorsLimits } from './minors-limits';
+import { PresetPicker } from './preset-picker';
+import { RuleInput } from './rule-input';
+
+const SLACK_COLOURS = { late: 'red', 'at risk': 'amber', good: 'green', neutral: undefined };
+
+function Prospects(): ReactNode {
+  const day = useDay();
+  const clock = useClock();
+  const prospects = useSituation(day)?.outlook.prospects ?? [];
+  const body = prospects.map((prospect) => {
+    const { text, tone } = describeSlack(prospect);
+    const slack = (
+      <Text key="slack" span inherit fw={600} c={SLACK_COLOURS[tone]}>
+        {text}
+      </Text>
+    );
+    return [
+      wordsFor(prospect.deadline).title,
+      clock(prospect.dueAt),
+      clock(prospect.at),
+      slack,
+      describeEstimate(day, prospect.cost),
+    ];
+  });
+  return body.length > 0 ? (
+    <Table withTableBorder data={{ head: ['Deadline', 'Due', 'Heading for', 'Slack', 'Cost'], body }} />
+  ) : (
+    <Text c="dimmed">Deadlines appear once the day has a schedule.</Text>
+  );
+}
 
 export function DeadlinesView(): ReactNode {
-  return null;
+  return (
+    <SimpleGrid cols={{ base: 1, md: 2 }} spacing="xl" maw={1400}>
+      <Stack>
+        <Title order={2}>This day</Title>
+        <Prospects />
+        <DeadlineWarnings />
+        <Text size="sm" c="dimmed">
+          In Schedule, a block can be fixed, or must end by a time or by sunset. In People, give a minor’s age and
+          scenes, and anyone’s hard out. Deadlines warn, and never block.
+        </Text>
+      </Stack>
+      <Fieldset variant="unstyled" disabled={useDay().shoot.status === 'locked'}>
+        <Stack>
+          <Title order={2}>Limits</Title>
+          <PresetPicker />
+          <SimpleGrid cols={{ base: 2, lg: 4 }}>
+            <RuleInput field="firstMealMinutes" label="First meal within" />
+            <RuleInput field="nextMealMinutes" label="Next meal within" />
+            <RuleInput field="graceMinutes" label="Grace" />
+            <RuleInput field="restMinutes" label="Rest between days" />
+          </SimpleGrid>
+          <Title order={2}>Rates</Title>
+          <Text size="sm" c="dimmed" mt={-12}>
+            Your own figures, for estimates. Without them, the phone shows minutes alone.
+          </Text>
+          <SimpleGrid cols={3}>
+            <RuleInput field="mealRate" label="Late meal, a head" />
+            <RuleInput field="mealPeriodMinutes" label="Late meal, for each started" />
+            <RuleInput field="mealHeads" label="Heads" placeholder="Everyone booked" />
+            <RuleInput field="overtimeRate" label="Overtime, whole crew" />
+            <RuleInput field="overtimePeriodMinutes" label="Overtime, for each started" />
+          </SimpleGrid>
+          <Title order={2}>Minors</Title>
+          <MinorsLimits />
+        </Stack>
+      </Fieldset>
+    </SimpleGrid>
+  );
 }

@@ -1,4 +1,5 @@
 import { Button, Menu, Text } from '@mantine/core';
+import { unsentCount } from '@shootday/client';
 import { useAccount, useClient, useLive, useOffice } from '@shootday/client/react';
 import { count } from '@shootday/core';
 import { ChevronDown } from 'lucide-react';
@@ -8,7 +9,7 @@ export function AccountMenu(): ReactNode {
   const { enter, signOut } = useAccount();
   const { session, actor } = useClient();
   const name = useOffice()?.members.get(actor.id)?.name;
-  const unsent = useLive(({ waiting, notApplied }) => waiting.length + notApplied.length);
+  const unsent = useLive(unsentCount);
   const others = session.members.filter(({ workspaceId }) => workspaceId !== session.workspaceId);
   return (
     <Menu position="bottom-end" width={280}>

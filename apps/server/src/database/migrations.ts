@@ -14,6 +14,7 @@ export const MIGRATIONS: readonly Migration[] = [
       Promise.all([
         db.collection('counters').createIndex({ workspaceId: 1 }),
         db.collection('actionLog').createIndex({ workspaceId: 1, version: 1 }),
+        db.collection('actionLog').createIndex({ workspaceId: 1, scopes: 1, version: -1 }),
         db.collection('shoots').createIndex({ workspaceId: 1, version: 1 }),
         db.collection('shoots').createIndex({ workspaceId: 1, shooterIds: 1 }),
         db.collection('bookings').createIndex({ workspaceId: 1, email: 1 }),

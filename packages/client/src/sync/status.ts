@@ -6,3 +6,8 @@ export function syncBanner({ connection, waiting, notApplied }: Client): string 
   if (connection === 'offline') return `Offline — ${count(waiting.length, 'change')} waiting.`;
   return notApplied.length > 0 ? `${count(notApplied.length, 'change')} not applied.` : undefined;
 }
+
+/** What only this device has, which signing out warns of. */
+export function unsentCount({ waiting, notApplied, files }: Client): number {
+  return waiting.length + notApplied.length + files.waiting.size;
+}

@@ -6,6 +6,7 @@ import { Id, Instant } from '../records/fields';
 import { pick } from '../records/lists';
 import { WORKSPACE } from '../records/scopes';
 import { goLive, hasBegun } from '../shoots/going-live';
+import type { HeldAction } from '../wrap/held-action';
 import type { ActionContext, Trace } from './context';
 import { defineOfficeAction } from './define-action';
 import { type FieldChange, refuseConflict, stampedFields, type Values, withEmptyAs } from './field-changes';
@@ -17,6 +18,20 @@ function ownTrace(context: ActionContext, actionId: string): Trace {
   if (trace.actor.id !== context.actor.id || trace.actor.role !== context.actor.role) throw notAllowed();
   if (trace.final) throw new Refusal('blocked', `“${trace.summary}” cannot be taken back.`);
   return trace;
+}
+
+/** An action that is held on a locked day was never applied, so it is taken back or corrected where it waits. */
+function amendHeld(
+  context: ActionContext,
+  actionId: string,
+  amend: (held: HeldAction) => Partial<HeldAction>,
+): boolean {
+  if (!context.shootId || context.trace(actionId)) return false;
+  const { heldActions } = context.day(context.shootId, { evenLocked: true });
+  const held = heldActions.get(actionId);
+  if (held?.status !== 'held' || held.actor.id !== context.actor.id) return false;
+  heldActions.update(actionId, amend(held));
+  return true;
 }
 
 function stateOf(context: ActionContext, scope: string): DayDraft | OfficeDraft {
@@ -68,6 +83,7 @@ export const undo = defineOfficeAction({
   args: z.object({ actionId: Id }),
   describe: () => 'Undo',
   apply(_, { actionId }, context) {
+    if (amendHeld(context, actionId, () => ({ status: 'dismissed' }))) return;
     const { changes, undoWith } = ownTrace(context, actionId);
     if (undoWith) {
       context.run(undoWith);
@@ -93,6 +109,12 @@ export const retime = defineOfficeAction({
   args: z.object({ actionId: Id, to: Instant }),
   describe: () => 'Correct a time',
   apply(_, { actionId, to }, context) {
+    if (
+      amendHeld(context, actionId, (held) => ({
+        actionJson: JSON.stringify({ ...JSON.parse(held.actionJson), at: to }),
+      }))
+    )
+      return;
     const { changes, at } = ownTrace(context, actionId);
     for (const change of changes) {
       const fields = stampedFields(change, at);

@@ -14,9 +14,9 @@ export function describeIssue(issue: z.core.$ZodIssue, label?: string): string {
   return name ? describeProblem(name, issue.message) : `${issue.message}.`;
 }
 
-export function validate<T>(schema: z.ZodType<T>, input: unknown): T {
+export function validate<T>(schema: z.ZodType<T>, input: unknown, label?: string): T {
   const parsed = schema.safeParse(input);
   if (parsed.success) return parsed.data;
-  const messages = parsed.error.issues.slice(0, 5).map((issue) => describeIssue(issue));
+  const messages = parsed.error.issues.slice(0, 5).map((issue) => describeIssue(issue, label));
   throw new Refusal('invalid', [...new Set(messages)].join(' '));
 }

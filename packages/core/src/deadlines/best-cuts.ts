@@ -1,130 +1,123 @@
-import { endOf, LONG_AGO, startOf } from '../schedule/forecast';
-import type { Cut, Sacrifice, Shortening } from './block-cuts';
-import { costOf, type Deadline, minutesPast, RANK_OF, type Rank } from './deadline';
+import { groupBy, sortBy } from '../records/lists';
+import { endOf } from '../schedule/forecast';
+import { MINUTE } from '../time';
+import type { Cut, Shortening } from './block-cuts';
+import type { Deadline } from './deadline';
+import { arrive, compareHarm, comparePaths, enter, leave, type Path, SETTING_OUT, type Stage } from './path';
 
-/** How bad a day is. The fields rank in the order that `compareScores` reads them. */
-export type Score = Record<Rank | 'cost', number> & Sacrifice;
-
-export function compareScores(a: Score, b: Score): number {
-  return (
-    a.minor - b.minor ||
-    a.hard - b.hard ||
-    a.cost - b.cost ||
-    a.soft - b.soft ||
-    a.size - b.size ||
-    a.earliness - b.earliness
-  );
+interface Search {
+  stages: Stage[];
+  atWrap: Deadline[];
+  minute: number;
 }
 
-/** One way through the day so far. All that follows depends only on `end`, `mealEnd` and `charged`. */
-interface Path extends Score {
-  end: number;
-  /** When the last meal ended, if another is due after it. */
-  mealEnd: number;
-  /** Minutes already counted against people who have more blocks to come, by deadline. */
-  charged: Readonly<Record<string, number>>;
-  cuts?: Cut;
-  before?: Path;
+const least = <T>(items: readonly T[], compare: (a: T, b: T) => number): T =>
+  items.reduce((best, item) => (compare(item, best) < 0 ? item : best));
+
+/** Paths that differ in nothing but their end and their score, and so can be compared. */
+function strandsOf(paths: readonly Path[]): Path[][] {
+  return [
+    ...groupBy(paths, ({ mealEnd, charged }) => (charged ? JSON.stringify([mealEnd, charged]) : mealEnd)).values(),
+  ];
 }
 
-const NOTHING_CHARGED = {};
-
-function charge(path: Path, deadline: Deadline, minutesOver: number): void {
-  path[RANK_OF[deadline.kind]] += minutesOver;
-  path.cost += costOf(deadline, minutesOver);
-}
-
-function chargeStarts(path: Path, deadlines: readonly Deadline[], start: number): void {
-  for (const deadline of deadlines) {
-    charge(path, deadline, minutesPast(deadline.due + (deadline.afterEndOf === undefined ? 0 : path.mealEnd), start));
+/** The best way to each minute at which the block can end. This is the hot loop, so it makes only the paths that win. */
+function cross(strand: readonly Path[], stage: Stage, shortenings: readonly Shortening[], minute: number): Path[] {
+  const [any] = shortenings;
+  if (!any) return [];
+  const best = new Map<number, { entered: Path; shortening: Shortening; tier: number; size: number }>();
+  const entries = strand.map((path) => enter(path, stage, any, minute)).sort(compareHarm);
+  let tier = 0;
+  for (const [index, entered] of entries.entries()) {
+    if (compareHarm(entered, entries[index - 1] ?? entered) > 0) tier += 1;
+    for (let option = 0; option < shortenings.length; option++) {
+      const shortening = shortenings[option] as Shortening;
+      const end = (endOf(shortening.work, entered.end, minute) / MINUTE) | 0;
+      const size = entered.size + shortening.size;
+      const rival = best.get(end);
+      if (rival && (rival.tier < tier || rival.size < size)) continue;
+      if (
+        rival?.size === size &&
+        rival.entered.earliness + rival.shortening.earliness <= entered.earliness + shortening.earliness
+      )
+        continue;
+      best.set(end, { entered, shortening, tier, size });
+    }
   }
+  return [...best.values()].map(({ entered, shortening }) => leave(entered, stage, shortening, minute));
 }
 
-/** A person leaves after the last of their blocks that is shot, so each such block replaces what the one before was charged. */
-function chargeEnds(path: Path, deadlines: readonly Deadline[], place: number, struck: boolean): void {
-  for (const deadline of deadlines) {
-    const before = path.charged[deadline.id] ?? 0;
-    const over = struck ? before : minutesPast(deadline.due, path.end);
-    if (over === 0 && before === 0) continue;
-    charge(path, deadline, over - before);
-    const { [deadline.id]: _, ...others } = path.charged;
-    if (over > 0 && deadline.endOf?.at(-1) !== place) path.charged = { ...others, [deadline.id]: over };
-    else if (before > 0) path.charged = Object.keys(others).length > 0 ? others : NOTHING_CHARGED;
-  }
-}
-
-/** Whether `a` does at least as well as `b` however the day goes on, provided that it ends no later. */
-function beats(a: Path, b: Path): boolean {
-  if (a.mealEnd < b.mealEnd || compareScores(a, b) > 0) return false;
-  return a.charged === b.charged || JSON.stringify(a.charged) === JSON.stringify(b.charged);
-}
-
-/** Drops each path that another beats while ending no later. */
-function frontier(paths: Path[]): Path[] {
+/** Drops each path that ends later than another and is no better. */
+function frontier(strand: Path[]): Path[] {
   const kept: Path[] = [];
-  for (const path of paths.sort((a, b) => a.end - b.end || compareScores(a, b))) {
-    let rival = kept.length - 1;
-    while (rival >= 0 && !beats(kept[rival] as Path, path)) rival--;
-    if (rival < 0) kept.push(path);
+  for (const path of strand.sort((a, b) => a.end - b.end || comparePaths(a, b))) {
+    const leader = kept.at(-1);
+    if (!leader || comparePaths(path, leader) < 0) kept.push(path);
   }
   return kept;
 }
 
-/** The true best set of cuts. The day is a chain in whole minutes, so it keeps the best way to each time that a block can end. */
-export function bestCuts(
-  blocks: readonly Shortening[][],
-  deadlines: readonly Deadline[],
-  minute: number,
-): { score: Score; cuts: Cut[] } {
-  let paths: Path[] = [
-    { end: LONG_AGO, mealEnd: 0, charged: NOTHING_CHARGED, minor: 0, hard: 0, cost: 0, soft: 0, size: 0, earliness: 0 },
-  ];
-
-  for (const [place, shortenings] of blocks.entries()) {
-    const starting = deadlines.filter((deadline) => deadline.startOf === place);
-    const ending = deadlines.filter((deadline) => deadline.endOf?.includes(place));
-    const isMeal = deadlines.some((deadline) => deadline.afterEndOf === place);
-    const reached = new Map<number, Path[]>();
-    for (const before of paths) {
-      for (const { work, size, earliness, struck, cuts } of shortenings) {
-        const start = startOf(work, before.end, minute);
-        const end = endOf(work, start, minute);
-        const { mealEnd, charged, minor, hard, cost, soft } = before;
-        const path: Path = {
-          end,
-          mealEnd,
-          charged,
-          minor,
-          hard,
-          cost,
-          soft,
-          size: before.size + size,
-          earliness: before.earliness + earliness,
-          cuts,
-          before,
-        };
-        if (starting.length > 0) chargeStarts(path, starting, work.held ? Math.max(start, before.end) : start);
-        if (ending.length > 0) chargeEnds(path, ending, place, struck);
-        if (isMeal) path.mealEnd = end;
-
-        const rivals = reached.get(end);
-        if (!rivals) reached.set(end, [path]);
-        else if (!rivals.some((rival) => beats(rival, path)))
-          reached.set(end, [path, ...rivals.filter((rival) => !beats(path, rival))]);
-      }
+/** Drops the paths that cannot reach the least harm, even by cutting all that is left. */
+function contenders(paths: Path[], { stages, atWrap, minute }: Search, place: number): Path[] {
+  const ahead = stages.slice(place + 1).map((stage) => {
+    const [shortest] = sortBy(stage.shortenings, ({ work }) => endOf(work, work.start ?? 0, minute)) as [Shortening];
+    const struck = stage.shortenings.find((shortening) => shortening.struck);
+    const ideal = struck ? { ...struck, work: { ...struck.work, length: shortest.work.length } } : shortest;
+    return { stage, shortest, ideal };
+  });
+  function finish(from: Path, cut: 'shortest' | 'ideal'): Path {
+    let path = from;
+    for (const step of ahead) {
+      path = leave(enter(path, step.stage, step[cut], minute), step.stage, step[cut], minute);
+      if (cut === 'ideal' && step.stage.isMeal) path.mealEnd = undefined;
     }
-    // Ending earlier is no gain where it would bring a meal forward, and with it the time by which the next is due.
-    const mealAhead = deadlines.some(({ afterEndOf = -1 }) => afterEndOf > place);
-    paths = [...reached.values()].flat();
-    if (!mealAhead) paths = frontier(paths);
+    return arrive(path, atWrap, path.end);
   }
 
-  const atWrap = deadlines.filter((deadline) => deadline.startOf === blocks.length);
-  for (const path of paths) chargeStarts(path, atWrap, path.end);
-  const best = paths.reduce((leader, path) => (compareScores(path, leader) < 0 ? path : leader));
+  const hopes = paths.map((path) => ({ path, atBest: finish(path, 'ideal') }));
+  const attainable = finish(least(hopes, (a, b) => compareHarm(a.atBest, b.atBest)).path, 'shortest');
+  const wrap = atWrap.find(({ kind }) => kind === 'wrap');
+  const lastMeal = atWrap.find(({ afterEndOf }) => afterEndOf === place);
+  return hopes.flatMap(({ path, atBest }) => {
+    const standing = compareHarm(atBest, attainable);
+    if (standing > 0) return [];
+    // Such a path wins only by wrapping as early as it can. If that is before the next meal is due, the meal can be forgotten.
+    const wrapsFirst = standing === 0 && wrap && lastMeal && Math.max(wrap.due, atBest.end) <= path.end + lastMeal.due;
+    return [wrapsFirst ? { ...path, mealEnd: undefined } : path];
+  });
+}
+
+/** The true best set of cuts. The day is a chain in whole minutes, so only the best way to each minute need be kept. */
+export function bestCuts(blocks: readonly Shortening[][], deadlines: readonly Deadline[], minute: number): Cut[] {
+  const startingAt = (place: number): Deadline[] => deadlines.filter(({ startOf }) => startOf === place);
+  const stages = blocks.map((shortenings, place) => ({
+    place,
+    shortenings,
+    starting: startingAt(place),
+    ending: deadlines.filter((deadline) => deadline.endOf?.includes(place)),
+    isMeal: deadlines.some(({ afterEndOf }) => afterEndOf === place),
+  }));
+  const search = { stages, atWrap: startingAt(blocks.length), minute };
+
+  let strands = [[SETTING_OUT]];
+  for (const stage of stages) {
+    // A struck block may start at another time, and keeps nobody waiting.
+    const kinds = [...groupBy(stage.shortenings, ({ struck }) => struck).values()];
+    strands = strandsOf(
+      strands.flatMap((strand) => kinds.flatMap((shortenings) => cross(strand, stage, shortenings, minute))),
+    );
+    // Ending earlier is no gain where it would bring a meal forward, and with it the time by which the next is due.
+    if (!stages.some(({ isMeal, place }) => isMeal && place > stage.place)) strands = strands.map(frontier);
+    if (strands.length > 1) strands = strandsOf(contenders(strands.flat(), search, stage.place));
+  }
+
   const cuts: Cut[] = [];
+  const best = least(
+    strands.flat().map((path) => arrive(path, search.atWrap, path.end)),
+    comparePaths,
+  );
   for (let path: Path | undefined = best; path; path = path.before) {
     for (let cut = path.cuts; cut; cut = cut.earlier) cuts.unshift(cut);
   }
-  return { score: best, cuts };
+  return cuts;
 }

@@ -1,5 +1,4 @@
 import type { Step } from '../actions/envelope';
-import { formatMoney } from '../money';
 import { sortBy } from '../records/lists';
 import type { Tone } from '../schedule/standing';
 import { line } from '../text';
@@ -7,7 +6,7 @@ import { formatMinutes, minutesBetween } from '../time';
 import { RANK_OF, RANKS } from './deadline';
 import { type Outlook, outlook, type Prospect } from './outlook';
 import { type Situation, whatIf } from './what-if';
-import { wordsFor } from './wording';
+import { describeEstimate, wordsFor } from './wording';
 
 /** What a tap would break or save. */
 export interface Consequence {
@@ -59,7 +58,7 @@ export function describeConsequence({ situation, worse, better, cost, minutesLat
   full: string;
   tone: Tone;
 } {
-  const money = cost !== 0 && `est. ${formatMoney(cost, situation.day.shoot.currency, { signed: true, short: true })}`;
+  const money = describeEstimate(situation.day, cost, true);
   const saved = [
     ...new Set(better.filter(({ minutesOver }) => minutesOver === 0).map(({ deadline }) => wordsFor(deadline).sake)),
   ];

@@ -94,7 +94,7 @@ function* proposals(situation: Situation): Generator<Omit<Plan, 'consequence'>> 
   const deadlines = atStake(deadlinesOf(day, nextDay), shortenings);
 
   for (let made = 0; made < MOST_PLANS; made++) {
-    const { cuts } = bestCuts(shortenings, deadlines, minute);
+    const cuts = bestCuts(shortenings, deadlines, minute);
     if (cuts.length > 0) yield proposalFrom(situation, cuts);
     const longest = sortBy(lostIn(cuts), ({ plannedMinutes }) => plannedMinutes).pop();
     if (!longest) return;

@@ -20,7 +20,13 @@ export const Limits = z.object({
   nextMealMinutes: Minutes.optional(),
   graceMinutes: Minutes.optional(),
   restMinutes: Minutes.optional(),
-  ageBands: z.array(AgeBand).max(18, 'must be at most 18'),
+  ageBands: z
+    .array(AgeBand)
+    .max(18, 'must be at most 18')
+    .refine(
+      (bands) => new Set(bands.map(({ fromAge }) => fromAge)).size === bands.length,
+      'must each start at a different age',
+    ),
   /** A minor's meal, which is on top of their time on site. */
   minorMealMinutes: Minutes.optional(),
 });

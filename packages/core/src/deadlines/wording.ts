@@ -1,3 +1,4 @@
+import { formatMoney } from '../money';
 import { sortBy, sum } from '../records/lists';
 import type { Day } from '../records/scopes';
 import { blockTitle } from '../schedule/block';
@@ -63,6 +64,11 @@ export function wordsFor({ kind, name }: Deadline): Words {
 /** "Lunch is due 13:00, heading for 13:25". */
 export function describeRisk({ deadline, dueAt, at }: Prospect, clock: ShowClock): string {
   return `${wordsFor(deadline).due} ${clock(dueAt)}, heading for ${clock(at)}`;
+}
+
+/** Money is only ever an estimate. Nothing, where there is no cost. */
+export function describeEstimate({ shoot }: Day, amount: number, signed = false): string | undefined {
+  return amount === 0 ? undefined : `est. ${formatMoney(amount, shoot.currency, { signed, short: true })}`;
 }
 
 export function describeSlack({ slackMinutes, past }: Prospect): { text: string; tone: Tone } {

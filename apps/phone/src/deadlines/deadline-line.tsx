@@ -1,0 +1,54 @@
+import { useSituation } from '@shootday/client/react';
+import { advice, type Tone } from '@shootday/core';
+import Timer from 'lucide-react-native/icons/timer';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { Across, Button, Icon, SPACE, TARGET, Text, type Theme, TONE_COLOURS, useSheets, useTheme } from '../kit';
+import { useClock, useDay, useMayChange } from '../shoots/shoot-context';
+import { DeadlinesSheet } from './deadlines-sheet';
+import { RescueSheet } from './rescue-sheet';
+
+const GROUNDS: Record<Tone, keyof Theme> = { late: 'redWash', 'at risk': 'amberWash', good: 'panel', neutral: 'panel' };
+
+const styles = StyleSheet.create({
+  line: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.s, minHeight: TARGET, paddingLeft: SPACE.m },
+  words: { flex: 1 },
+  pressed: { opacity: 0.65 },
+});
+
+function Line(): ReactNode {
+  const theme = useTheme();
+  const clock = useClock();
+  const { open } = useSheets();
+  const seen = useSituation(useDay());
+  const tightest = seen && advice(seen.situation.day, seen.outlook, seen.situation.now, clock);
+  const { text, tone } = tightest ?? { text: 'No deadline is ahead', tone: 'neutral' };
+  return (
+    <Across gap="none" style={{ backgroundColor: theme[GROUNDS[tone]] }}>
+      <Pressable
+        role="button"
+        android_disableSound
+        onPress={() => open(<DeadlinesSheet />)}
+        style={({ pressed }) => [styles.line, pressed && styles.pressed]}
+      >
+        <Icon of={tone === 'late' ? TriangleAlert : Timer} colour={TONE_COLOURS[tone]} size={20} />
+        <Text
+          kind="smallStrong"
+          colour={TONE_COLOURS[tone]}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.2}
+          style={styles.words}
+        >
+          {text}
+        </Text>
+      </Pressable>
+      {tone === 'late' && <Button kind="quiet" label="Save the day" onPress={() => open(<RescueSheet />)} />}
+    </Across>
+  );
+}
+
+/** The tightest deadline, for those who can act on it. Its place is always kept, so nothing moves when it changes. */
+export function DeadlineLine(): ReactNode {
+  return useMayChange() && <Line />;
+}

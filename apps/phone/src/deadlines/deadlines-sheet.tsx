@@ -1,0 +1,40 @@
+import { useSituation } from '@shootday/client/react';
+import { describeEstimate, describeSlack, line, wordsFor } from '@shootday/core';
+import type { ReactNode } from 'react';
+import { Button, Row, Sheet, Text, TONE_COLOURS, useSheets } from '../kit';
+import { useClock, useDay } from '../shoots/shoot-context';
+import { RescueSheet } from './rescue-sheet';
+
+export function DeadlinesSheet(): ReactNode {
+  const day = useDay();
+  const clock = useClock();
+  const { open } = useSheets();
+  const { prospects = [], atRisk = [], cost = 0 } = useSituation(day)?.outlook ?? {};
+  return (
+    <Sheet
+      title="Deadlines"
+      detail={line('By the clock', describeEstimate(day, cost))}
+      footer={atRisk.length > 0 && <Button kind="solid" label="Save the day" onPress={() => open(<RescueSheet />)} />}
+    >
+      {prospects.map((prospect) => {
+        const { deadline, dueAt, at, past } = prospect;
+        const slack = describeSlack(prospect);
+        return (
+          <Row
+            key={deadline.id}
+            title={wordsFor(deadline).title}
+            detail={line(
+              `Due ${clock(dueAt)}, ${past ? 'was' : 'heading for'} ${clock(at)}`,
+              describeEstimate(day, prospect.cost),
+            )}
+            trailing={
+              <Text kind="smallStrong" colour={TONE_COLOURS[slack.tone]}>
+                {slack.text}
+              </Text>
+            }
+          />
+        );
+      })}
+    </Sheet>
+  );
+}

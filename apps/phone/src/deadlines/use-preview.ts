@@ -1,0 +1,43 @@
+import { useSituation } from '@shootday/client/react';
+import {
+  type Consequence,
+  consequenceOf,
+  describeConsequence,
+  type Shot,
+  type Situation,
+  type Step,
+  step,
+} from '@shootday/core';
+import { useMemo } from 'react';
+import { type ButtonProps, TONE_COLOURS } from '../kit';
+import { useDay } from '../shoots/shoot-context';
+
+/** What a step would break or save, before it is taken. */
+export function usePreview(stepFor: (situation: Situation) => Step | undefined): Consequence | undefined {
+  const seen = useSituation(useDay());
+  // A step is made afresh on each render, so it is known by its content.
+  const stepJson = seen && JSON.stringify(stepFor(seen.situation));
+  return useMemo(
+    () => (seen && stepJson ? consequenceOf(seen.situation, JSON.parse(stepJson), seen.outlook) : undefined),
+    [seen, stepJson],
+  );
+}
+
+/** Puts a consequence on its button. */
+export function noteOf(
+  consequence: Consequence | undefined,
+): Pick<ButtonProps, 'note' | 'spokenNote' | 'noteColour' | 'tall'> {
+  if (!consequence) return { tall: true };
+  const { brief, full, tone } = describeConsequence(consequence);
+  return { tall: true, note: brief, spokenNote: full, noteColour: tone === 'neutral' ? 'soft' : TONE_COLOURS[tone] };
+}
+
+/** Today gains the same whichever day the shots go to. */
+export function carrying(shots: readonly Shot[]): (situation: Situation) => Step {
+  return ({ nextDay }) =>
+    step('batch', {
+      actions: shots.map(({ id }) =>
+        nextDay ? step('shot.carryOver', { id, toShootId: nextDay.shoot.id }) : step('shot.drop', { id }),
+      ),
+    });
+}

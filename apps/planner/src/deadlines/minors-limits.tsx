@@ -1,0 +1,54 @@
+import { Button, CloseButton, Group, Stack } from '@mantine/core';
+import { type AgeBand, formatMinutes, rulesOf, sortBy, TypedClock, TypedMinutes, validate } from '@shootday/core';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { SavedInput } from '../kit/saved-input';
+import { useDay } from '../shoots/day-context';
+import { attempt, useDispatch } from '../sync/use-act';
+import { RuleInput, TypedNumber } from './rule-input';
+
+const TypedBand = z
+  .object({ fromAge: TypedNumber, onSiteMinutes: TypedMinutes, earliest: TypedClock, latest: TypedClock })
+  .partial();
+const FIRST_BAND: AgeBand = { fromAge: -1, onSiteMinutes: 300, earliest: '07:00', latest: '22:00' };
+
+export function MinorsLimits(): ReactNode {
+  const day = useDay();
+  const dispatch = useDispatch();
+  const bands = rulesOf(day).ageBands;
+  const last = bands.at(-1) ?? FIRST_BAND;
+  const save = (ageBands: AgeBand[]): Promise<unknown> =>
+    dispatch('deadlines.edit', { id: day.shoot.id, set: { ageBands: sortBy(ageBands, ({ fromAge }) => fromAge) } });
+  const change = (band: AgeBand, field: keyof AgeBand) => (text: string) =>
+    save(bands.map((other) => (other === band ? { ...band, ...validate(TypedBand, { [field]: text }) } : other)));
+  return (
+    <Stack gap="xs">
+      {bands.map((band) => (
+        <Group key={band.fromAge} wrap="nowrap" align="start" gap="xs">
+          <SavedInput label="From age" value={String(band.fromAge)} onSave={change(band, 'fromAge')} />
+          <SavedInput
+            label="Longest on site"
+            value={formatMinutes(band.onSiteMinutes)}
+            onSave={change(band, 'onSiteMinutes')}
+          />
+          <SavedInput label="Not before" value={band.earliest} onSave={change(band, 'earliest')} />
+          <SavedInput label="Not after" value={band.latest} onSave={change(band, 'latest')} />
+          <CloseButton
+            mt={28}
+            aria-label={`Remove the limits from age ${band.fromAge}`}
+            onClick={() => attempt(() => save(bands.filter((other) => other !== band)))}
+          />
+        </Group>
+      ))}
+      <Group align="end" justify="space-between">
+        <RuleInput field="minorMealMinutes" label="A meal on top of that" />
+        <Button
+          variant="default"
+          onClick={() => attempt(() => save([...bands, { ...last, fromAge: Math.floor(last.fromAge) + 1 }]))}
+        >
+          Add an age
+        </Button>
+      </Group>
+    </Stack>
+  );
+}

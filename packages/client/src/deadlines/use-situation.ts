@@ -1,0 +1,30 @@
+import { type Day, followingShoot, type Outlook, outlook, type Situation } from '@shootday/core';
+import { useDeferredValue, useMemo } from 'react';
+import { useClient, useLive, useNow, useOffice, useShoots } from '../react/hooks';
+
+export interface Sighting {
+  situation: Situation;
+  outlook: Outlook;
+}
+
+// Every button with a preview asks for the same one.
+let latest: Sighting | undefined;
+
+function sightingOf(situation: Situation): Sighting {
+  const known = latest?.situation;
+  const same = (['day', 'nextDay', 'office', 'now'] as const).every((part) => known?.[part] === situation[part]);
+  if (!latest || !same) latest = { situation, outlook: outlook(situation) };
+  return latest;
+}
+
+/** The day with its deadlines. It follows a tap by a frame, so that working them out never delays the tap's own answer. */
+export function useSituation(shownDay: Day): Sighting | undefined {
+  const client = useClient();
+  const day = useDeferredValue(shownDay);
+  const office = useOffice();
+  const now = useNow();
+  const shoots = useShoots();
+  const nextId = useMemo(() => followingShoot(shoots, day.shoot)?.id, [shoots, day.shoot]);
+  const nextDay = useDeferredValue(useLive(() => (nextId ? client.day(nextId) : undefined)));
+  return office && sightingOf({ day, nextDay, office, now, actor: client.actor });
+}

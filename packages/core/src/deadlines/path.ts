@@ -1,0 +1,83 @@
+import { endOf, LONG_AGO, startOf } from '../schedule/forecast';
+import type { Cut, Sacrifice, Shortening } from './block-cuts';
+import { costOf, type Deadline, minutesPast, RANK_OF, type Rank } from './deadline';
+
+/** How far a day is past its deadlines. */
+type Harm = Record<Rank | 'cost', number>;
+
+/** One way through the day so far. All that follows depends only on `end`, `mealEnd` and `charged`. */
+export interface Path extends Harm, Sacrifice {
+  end: number;
+  /** When the last meal ended, if that can make another one late. */
+  mealEnd?: number;
+  /** Minutes already counted against people who have more blocks to come, by deadline. */
+  charged?: Readonly<Record<string, number>>;
+  cuts?: Cut;
+  before?: Path;
+}
+
+/** A block, with the ways to shorten it and the deadlines that fall on it. */
+export interface Stage {
+  place: number;
+  shortenings: readonly Shortening[];
+  starting: readonly Deadline[];
+  ending: readonly Deadline[];
+  /** Another meal is due within a time of its end. */
+  isMeal: boolean;
+}
+
+export const SETTING_OUT: Path = { end: LONG_AGO, minor: 0, hard: 0, cost: 0, soft: 0, size: 0, earliness: 0 };
+
+export function compareHarm(a: Harm, b: Harm): number {
+  return a.minor - b.minor || a.hard - b.hard || a.cost - b.cost || a.soft - b.soft;
+}
+
+export function comparePaths(a: Path, b: Path): number {
+  return compareHarm(a, b) || a.size - b.size || a.earliness - b.earliness;
+}
+
+function charge(path: Path, deadline: Deadline, minutesOver: number): void {
+  path[RANK_OF[deadline.kind]] += minutesOver;
+  path.cost += costOf(deadline, minutesOver);
+}
+
+/** A new step of the path, charged for the deadlines that fall where something starts. */
+export function arrive(before: Path, deadlines: readonly Deadline[], at: number): Path {
+  const { end, mealEnd, charged, minor, hard, cost, soft, size, earliness } = before;
+  const path: Path = { end, mealEnd, charged, minor, hard, cost, soft, size, earliness, cuts: undefined, before };
+  for (const deadline of deadlines) {
+    const from = deadline.afterEndOf === undefined ? 0 : mealEnd;
+    if (from !== undefined) charge(path, deadline, minutesPast(from + deadline.due, at));
+  }
+  return path;
+}
+
+/** The path at a block's start, which is its `end` until it leaves. */
+export function enter(before: Path, { starting }: Stage, { work }: Shortening, minute: number): Path {
+  const start = startOf(work, before.end, minute);
+  const path = arrive(before, starting, work.held ? Math.max(start, before.end) : start);
+  path.end = start;
+  return path;
+}
+
+export function leave(entered: Path, { place, ending, isMeal }: Stage, shortening: Shortening, minute: number): Path {
+  const path = arrive(entered, [], 0);
+  path.end = endOf(shortening.work, entered.end, minute);
+  path.size += shortening.size;
+  path.earliness += shortening.earliness;
+  path.cuts = shortening.cuts;
+  if (isMeal) path.mealEnd = path.end;
+
+  // A person leaves after the last of their blocks that is shot, so each such block replaces what the one before was charged.
+  for (const deadline of ending) {
+    const earlier = path.charged?.[deadline.id] ?? 0;
+    const over = shortening.struck ? earlier : minutesPast(deadline.due, path.end);
+    if (over === 0 && earlier === 0) continue;
+    charge(path, deadline, over - earlier);
+    const open = Object.entries({ ...path.charged, [deadline.id]: deadline.endOf?.at(-1) === place ? 0 : over }).filter(
+      ([, minutes]) => minutes > 0,
+    );
+    path.charged = open.length > 0 ? Object.fromEntries(open) : undefined;
+  }
+  return path;
+}

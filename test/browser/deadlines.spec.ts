@@ -1,0 +1,90 @@
+import { button, expect, notificationsOf, tap, test, text } from '../support/browser-test';
+import { REFERENCE_DAY, referenceDeadlines, SECOND_DAY } from '../support/plans';
+
+test('save the day', async ({ site, phone }) => {
+  const [shoot, next] = [await site.plan(REFERENCE_DAY), await site.plan(SECOND_DAY)];
+  const day = await shoot.day();
+  await shoot.act('batch', { actions: referenceDeadlines(day) });
+  for (const [label, from, to] of [
+    ['2A', '09:25', '10:15'],
+    ['2B', '10:15', '10:55'],
+    ['2C', '10:55'],
+  ]) {
+    await shoot.act('shot.start', { id: day.shot(label).id }, { at: from });
+    if (to) await shoot.act('shot.finish', { id: day.shot(label).id }, { at: to });
+  }
+  site.setTime(shoot.time('11:40'));
+  const page = await phone('ad', `shoots/${shoot.id}/on-set`);
+  await tap(page, 'Save the day');
+  await expect(text(page, 'Carry 4C to Thu 15 Oct')).toBeVisible();
+  await tap(page, 'Close');
+  await page.context().setOffline(true);
+
+  await tap(page, 'End scene');
+  await tap(page, 'Lunch is due 13:00, heading for 13:25');
+  const sheet = page.getByRole('dialog');
+  await expect(sheet).toContainText(
+    /est\. \$2,800.*Greta Ashgrove’s limit as a minorDue 16:30, heading for 16:5525 min over/,
+  );
+  await tap(sheet, 'Save the day');
+  await expect(sheet).toContainText(/Best planMeets every deadline.*Today ends 18:20\. Thu 15 Oct then ends/);
+  await tap(sheet, 'Apply: Carry 4C to Thu 15 Oct, Trim 7B by 5 min, to 30');
+  await expect(page.getByRole('banner')).toContainText(/On time.*Wrap 18:20/);
+
+  await tap(page, 'Undo');
+  await expect(page.getByRole('banner')).toContainText('25 min behind');
+  await tap(page, 'Save the day');
+  await tap(sheet, 'Apply: Carry 4C');
+  await expect(button(page, 'End Basement by 12:55 for the light')).toBeVisible();
+  await expect(button(page, '+5 min on 4A. Light 5 over')).toBeVisible();
+  await expect(button(page, '+10 min on 4A. Child 5 over · Light 10 over · Lunch 5 over · est. +$1,000')).toContainText(
+    '$1,000',
+  );
+
+  await page.context().setOffline(false);
+  await expect.poll(async () => (await next.day()).shots.where('label', '4C')).toMatchObject([{ status: 'todo' }]);
+  expect((await shoot.day()).shot('7B').extraMinutes).toBe(-5);
+});
+
+test('a deadline that comes to be at risk raises one silent alert', async ({ site, phone, waitUntil }) => {
+  const shoot = await site.plan(REFERENCE_DAY);
+  await shoot.act('batch', { actions: referenceDeadlines(await shoot.day()) });
+  site.setTime(shoot.time('09:00'));
+  const page = await phone('ad', `shoots/${shoot.id}/on-set`, { permissions: ['notifications'] });
+  await tap(page, 'Skip ahead to 2A');
+  await tap(page, '+10 min on 2A. Light 5 over');
+  const alerts = [
+    { title: 'At risk: Light for Golden hour', body: 'The light goes 18:20, heading for 18:25.', silent: true },
+  ];
+  await expect.poll(() => notificationsOf(page)).toMatchObject(alerts);
+
+  await tap(page, '+5');
+  await expect(button(page, 'The light goes 18:20, heading for 18:30')).toBeVisible();
+  await page.reload();
+  await waitUntil(shoot.time('09:02'));
+  await expect(page.getByRole('timer')).toContainText('1:02');
+  expect(await notificationsOf(page)).toMatchObject(alerts);
+});
+
+test('the planner sets limits and rates, and shows what the plan breaks', async ({ site, planner }) => {
+  const shoot = await site.plan(REFERENCE_DAY);
+  const page = await planner('producer', `shoots/${shoot.id}/deadlines`);
+  const lunch = page.getByRole('row', { name: /^Lunch/ });
+  await expect(lunch).toContainText('15 min spare');
+  await page.getByLabel('Preset').selectOption('UK commercials');
+  await expect(text(page, 'Lunch is due 12:30, heading for 12:45.')).toBeVisible();
+
+  async function type(label, value) {
+    await page.getByLabel(label).fill(value);
+    await page.keyboard.press('Enter');
+  }
+  await type('Late meal, a head', '25');
+  await expect(lunch).toContainText('est. $1,500');
+  await type('Grace', 'a bit');
+  await expect(text(page, 'Grace must be a length, such as 15 or 1h30.')).toBeVisible();
+  await type('Grace', '15');
+  await expect(lunch).toContainText('No slack');
+  await tap(page, 'Save as a preset');
+  await type('Preset’s name', 'Ours');
+  await expect(page.getByRole('option', { name: 'Ours', selected: true })).toBeAttached();
+});
