@@ -1,6 +1,7 @@
 /** Names a kind of job, and carries its payload's type from the action that asks for it to the server that runs it. */
 export interface JobKind<Payload> {
   name: string;
+  sendsMail?: true;
   readonly payload?: Payload;
 }
 
@@ -8,7 +9,13 @@ export function jobKind<Payload>(name: string): JobKind<Payload> {
   return { name };
 }
 
+/** A restore pauses these jobs, since their mail may have gone out after the backup was made. */
+export function mailKind<Payload>(name: string): JobKind<Payload> {
+  return { name, sendsMail: true };
+}
+
 export interface Job {
   kind: string;
+  sendsMail?: true;
   payload: unknown;
 }

@@ -1,3 +1,3 @@
-import { jobKind } from '../actions/jobs';
+import { mailKind } from '../actions/jobs';
 
-export const invitationJob = jobKind<{ memberId: string; invitedBy: string }>('member.invitation');
+export const invitationJob = mailKind<{ memberId: string; invitedBy: string }>('member.invitation');
