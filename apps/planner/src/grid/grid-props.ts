@@ -43,7 +43,7 @@ export interface GridProps {
   onEdit(edits: CellEdit[]): Promise<unknown> | undefined;
   /** With it, the last row is a blank one to type a new row into. */
   adding?: { prompt: string; newId(): string };
-  onInsert?(rowId: string, beforeId: string): unknown;
+  onInsert?(rowId: string, beforeId: string): Promise<unknown>;
   onMove?(rowIds: string[], beforeId: string | undefined): unknown;
   onRemove?(rowIds: string[]): unknown;
   /** Return true to take a paste over. */

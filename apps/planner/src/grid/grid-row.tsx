@@ -34,11 +34,16 @@ function Content({ column, text, note }: { column: GridColumn; text: string; not
   );
 }
 
+/** The button is held, and went down on a cell rather than on a row's number. */
+function isSweeping({ buttons, currentTarget }: MouseEvent): boolean {
+  return buttons === 1 && Boolean(currentTarget.closest('tbody')?.querySelector('td:active'));
+}
+
 export function GridRow({ grid, row, top, cursor, editing, drag, cellId, editor }: GridRowProps): ReactNode {
   const { range } = cursor;
   const id = cursor.rows[row] ?? '';
   const inRange = row >= range.top && row <= range.bottom;
-  const saved = row < grid.rowIds.length;
+  const saved = cursor.saved.has(id);
   const prompt = row === cursor.rows.length - 1 ? grid.adding?.prompt : undefined;
 
   function selectRow({ shiftKey }: MouseEvent): void {
@@ -71,7 +76,7 @@ export function GridRow({ grid, row, top, cursor, editing, drag, cellId, editor 
             data-look={saved ? column.look : 'blank'}
             data-tone={note?.tone}
             onMouseDown={(event) => press(event, index, column)}
-            onMouseEnter={({ buttons }) => buttons === 1 && !editor && cursor.go(row, index, true)}
+            onMouseEnter={(event) => isSweeping(event) && !editor && cursor.go(row, index, true)}
             onDoubleClick={() => !editor && column.look !== 'flag' && editing.open()}
           >
             {column.picture ? (

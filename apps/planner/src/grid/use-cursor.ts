@@ -9,8 +9,9 @@ interface Place {
 }
 
 export interface Cursor {
-  /** The grid's rows, then those still being saved, then the blank one. */
+  /** The saved rows, those still being saved, and the blank one. */
   rows: readonly string[];
+  saved: ReadonlySet<string>;
   row: number;
   column: number;
   range: Record<'top' | 'bottom' | 'left' | 'right', number>;
@@ -19,15 +20,15 @@ export interface Cursor {
   go(row: number, column: number, extend?: boolean): void;
   /** Puts the cursor on a row that may not be there yet. */
   follow(id: string): void;
-  /** Turns the blank row into a real one while `saving` runs, with a new blank one below it. */
-  fillBlank(saving: Promise<unknown> | undefined): void;
+  /** Gives a new row its place while it is being saved, so that typing can go straight on. */
+  showEarly(id: string, saving: Promise<unknown> | undefined, beforeId?: string): void;
 }
 
 const clamp = (value: number, length: number): number => Math.max(0, Math.min(value, length - 1));
 
 export function useCursor({ rowIds, columns, adding, reveal }: GridProps): Cursor {
   const [blank, setBlank] = useState<string>();
-  const [saving, setSaving] = useState<string[]>([]);
+  const [saving, setSaving] = useState<{ id: string; beforeId?: string }[]>([]);
   const [[head, anchor], setPlaces] = useState<[Place, Place?]>([{ row: 0, column: 0 }]);
   const [revealed, setRevealed] = useState(reveal);
   if (adding && !blank) setBlank(adding.newId());
@@ -37,7 +38,13 @@ export function useCursor({ rowIds, columns, adding, reveal }: GridProps): Curso
   }
 
   const last = adding && blank;
-  const rows = useMemo(() => [...new Set([...rowIds, ...saving, ...(last ? [last] : [])])], [rowIds, saving, last]);
+  const saved = useMemo(() => new Set(rowIds), [rowIds]);
+  const rows = useMemo(() => {
+    const all = [...rowIds];
+    for (const { id, beforeId = '' } of saving)
+      if (!saved.has(id)) all.splice(saved.has(beforeId) ? all.indexOf(beforeId) : all.length, 0, id);
+    return last ? [...all, last] : all;
+  }, [rowIds, saved, saving, last]);
   const rowOf = ({ id = '', row }: Place): number => (rows.includes(id) ? rows.indexOf(id) : clamp(row, rows.length));
   const [row, otherRow] = [rowOf(head), rowOf(anchor ?? head)];
   const [column, otherColumn] = [clamp(head.column, columns.length), clamp((anchor ?? head).column, columns.length)];
@@ -53,18 +60,18 @@ export function useCursor({ rowIds, columns, adding, reveal }: GridProps): Curso
     row,
     column,
     range,
-    selected: rowIds.slice(range.top, range.bottom + 1),
+    saved,
+    selected: rows.slice(range.top, range.bottom + 1).filter((id) => saved.has(id)),
     go(toRow, toColumn, extend) {
       // One past the end is kept, for the blank row that is about to appear there.
       const place = { id: rows[toRow], row: clamp(toRow, rows.length + 1), column: clamp(toColumn, columns.length) };
       setPlaces(([from, start]) => (extend ? [place, start ?? from] : [place]));
     },
     follow: (id) => setPlaces(([from, start]) => [{ ...from, id }, id === rows[row] ? start : undefined]),
-    fillBlank(work) {
-      if (!last) return;
-      setSaving((ids) => [...ids, last]);
-      setBlank(adding.newId());
-      void work?.finally(() => setSaving((ids) => ids.filter((id) => id !== last)));
+    showEarly(id, work, beforeId) {
+      setSaving((others) => [...others, { id, beforeId }]);
+      if (id === blank) setBlank(adding?.newId());
+      void work?.finally(() => setSaving((others) => others.filter((other) => other.id !== id)));
     },
   };
 }

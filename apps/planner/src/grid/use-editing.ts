@@ -48,7 +48,7 @@ export function useEditing(props: GridProps, cursor: Cursor): Editing {
     const intoBlank = adding ? edits.filter((edit) => edit.rowId === rows.at(-1)) : [];
     if (readOnly || edits.every((edit) => intoBlank.includes(edit) && !edit.text.trim())) return;
     const saving = props.onEdit(edits);
-    if (intoBlank.length > 0) cursor.fillBlank(saving);
+    if (intoBlank[0]) cursor.showEarly(intoBlank[0].rowId, saving);
   }
   function fill(ids: readonly string[], within: GridColumn[], textFor: (column: GridColumn) => string): void {
     void attempt(() => save(ids.flatMap((id) => within.map((at) => ({ rowId: id, column: at, text: textFor(at) })))));
@@ -114,7 +114,7 @@ export function useEditing(props: GridProps, cursor: Cursor): Editing {
       const [beforeId] = selected;
       if (!adding || !beforeId || !props.onInsert) return;
       const id = adding.newId();
-      props.onInsert(id, beforeId);
+      cursor.showEarly(id, props.onInsert(id, beforeId), beforeId);
       cursor.follow(id);
     },
     nudge(by) {

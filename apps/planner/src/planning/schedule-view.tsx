@@ -21,6 +21,7 @@ import { useClock, useDay } from '../shoots/day-context';
 import { WrapInput } from '../shoots/wrap-input';
 import { MoveMenu } from './move-menu';
 import { PileGrid } from './pile-grid';
+import { PrintButton } from './print-button';
 import { SheetGrid } from './sheet-grid';
 import { Timeline } from './timeline';
 import { useDaySheet } from './use-sheet';
@@ -89,6 +90,7 @@ export function ScheduleView(): ReactNode {
         )}
         tools={(ids) => (
           <>
+            <PrintButton paper="schedule" />
             <ToolButton icon={Layers} onClick={open}>
               Unscheduled ({pile.length})
             </ToolButton>

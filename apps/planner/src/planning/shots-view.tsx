@@ -8,6 +8,7 @@ import type { GridColumn } from '../grid/grid-props';
 import { useDay } from '../shoots/day-context';
 import { useDispatch } from '../sync/use-act';
 import { MoveMenu } from './move-menu';
+import { PrintButton } from './print-button';
 import { SheetGrid } from './sheet-grid';
 import { useDaySheet } from './use-sheet';
 
@@ -57,7 +58,12 @@ export function ShotsView(): ReactNode {
           const status = field === 'label' && shots.get(id)?.status;
           return status && status !== 'todo' ? { hint: SHOT_STATUS_LABELS[status] } : undefined;
         }}
-        tools={(ids) => <MoveMenu type="plan.moveShots" ids={ids} />}
+        tools={(ids) => (
+          <>
+            <PrintButton paper="shot-list" />
+            <MoveMenu type="plan.moveShots" ids={ids} />
+          </>
+        )}
       />
       <Modal
         title={line(framed?.label, framed?.description)}

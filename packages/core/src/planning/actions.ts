@@ -2,4 +2,5 @@ export * from './address-book-actions';
 export * from './arrange';
 export * from './duplicate-day';
 export * from './filing';
+export * from './forget-sample';
 export * from './move-scenes';

@@ -50,9 +50,10 @@ export const removeShoot = defineAction({
   afterLock: true,
   args: z.object({}),
   describe: ({ shoot }) => `Remove ${shoot.title}`,
-  apply({ shoot, shoots }) {
+  apply({ shoot, shoots }, _, { actor, run }) {
     if (shoot.status === 'locked' && !shoot.sample)
       throw new Refusal('locked', 'A locked day is a record, and cannot be removed.');
+    if (shoot.sample && actor.role === 'system') run({ type: 'shoot.forgetSample', args: {} });
     shoots.remove(shoot.id);
   },
 });

@@ -104,10 +104,10 @@ export function scheduleSheet(day: Day, office?: Office): PlanSheet {
           throw new Refusal('invalid', 'A day has one wrap. Change its time instead.');
         } else if (block) {
           const times = Object.entries({ plannedStart, plannedMinutes: minutes === null ? 0 : minutes });
+          const isBlank = block.type === 'scene' && !block.sceneLabel;
+          const kind = type ?? (type === null || isBlank ? typeFromTitle(rest.sceneLabel) : undefined);
           const set = Object.fromEntries(times.filter(([, value]) => value !== undefined));
-          steps.push(
-            ...saveSteps('block', id, { ...fields, type: type === null ? 'scene' : type, ...(fromFile && set) }),
-          );
+          steps.push(...saveSteps('block', id, { ...fields, type: kind, ...(fromFile && set) }));
           if (!fromFile && Object.keys(set).length > 0) steps.push({ type: 'block.retime', args: { id, set } });
         } else {
           const slot = { ...free, plannedStart: plannedStart ?? free.plannedStart };

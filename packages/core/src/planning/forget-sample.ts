@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { defineAction } from '../actions/define-action';
+
+/** What a sample shoot put in the office leaves with it. Its addresses are invented, so nothing real has them. */
+export const forgetSample = defineAction({
+  type: 'shoot.forgetSample',
+  allowed: ['system'],
+  afterLock: true,
+  args: z.object({}),
+  describe: () => 'Take a sample out of the address book and the projects',
+  apply({ shoot, bookings, locations }, _, { office: { contacts, places, projects, unscheduledScenes } }) {
+    for (const { email } of bookings.all())
+      for (const { id } of email ? contacts.where('email', email) : []) contacts.remove(id);
+    for (const { address } of locations.all())
+      for (const { id } of address ? places.where('address', address) : []) places.remove(id);
+    const project = projects.get(shoot.projectId);
+    if (project?.name !== shoot.title) return;
+    for (const { id } of unscheduledScenes.where('projectId', project.id)) unscheduledScenes.remove(id);
+    projects.remove(project.id);
+  },
+});
