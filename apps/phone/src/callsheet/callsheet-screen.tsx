@@ -16,9 +16,9 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { Across, Bar, Button, Choice, Empty, List, Screen, SearchField, SPACE, Stack, Text, useSheets } from '../kit';
-import type { TabScreen } from '../navigation/routes';
-import { NoticeStrip } from '../outbox/notice-strip';
-import { useOpenItem } from '../outbox/use-open-item';
+
+import { NoticesButton } from '../outbox/notices-button';
+import { useOpenedItem } from '../wrap/use-opened-item';
 import { useDay, useMayChange } from '../shoots/shoot-context';
 import { MoveCallsSheet } from './move-calls-sheet';
 import { NotesSheet } from './notes-sheet';
@@ -28,34 +28,36 @@ import { RecipientSheet } from './recipient-sheet';
 import { RemindSheet } from './remind-sheet';
 import { SendSheet } from './send-sheet';
 
-const sheetFor = (id: string): ReactNode => <RecipientSheet id={id} />;
+
+
+const FOUND_BY_EYE = 10;
 
 /** The offer to follow a slip rides on a button that is always there, so the list never jumps. */
 function Tools(): ReactNode {
   const { open } = useSheets();
+  const mayChange = useMayChange();
   const offer = slipOffer(useDay(), useNow());
   return (
     <Across>
       <Button
-        grow={2}
-        icon={ClockArrowUp}
+        grow={3} icon={ClockArrowUp}
         label="Move calls"
-        note={offer && `${count(offer.bookingIds.length, 'call')} could be ${offer.minutes} min later`}
-        noteColour="amber"
+        note={offer && `${count(offer.bookingIds.length, 'call')} ${offer.minutes} min later?`}
+        noteColour="amber" disabled={!mayChange}
         onPress={() => open(<MoveCallsSheet offer={offer} />)}
       />
-      <Button grow icon={NotebookPen} label="Notes" onPress={() => open(<NotesSheet />)} />
+      <Button grow={1.8} icon={NotebookPen} label="Notes" onPress={() => open(<NotesSheet />)} disabled={!mayChange} /><NoticesButton screen="callsheet" ItemSheet={RecipientSheet} />
     </Across>
   );
 }
 
-export function CallsheetScreen(props: TabScreen<'Callsheet'>): ReactNode {
+export function CallsheetScreen(): ReactNode {
   const day = useDay();
   const { open } = useSheets();
   const mayChange = useMayChange();
   const [filter, setFilter] = useState<RecipientFilter>('all');
   const [query, setQuery] = useState('');
-  useOpenItem(props, sheetFor);
+  useOpenedItem(RecipientSheet);
 
   const { people, latest, isDraft, headline, detail, progress, confirmed, reach } = useMemo(
     () => callsheetSummary(day),
@@ -69,35 +71,36 @@ export function CallsheetScreen(props: TabScreen<'Callsheet'>): ReactNode {
 
   const heading = (
     <Stack style={{ padding: SPACE.s }}>
-      <Stack style={{ padding: SPACE.s }}>
-        <Across wrap gap="none" style={{ justifyContent: 'space-between', columnGap: SPACE.s }}>
-          <Text kind="title" role="heading">
-            {headline}
-          </Text>
-          <Text kind="smallStrong">Lunch for {lunchCount(day)}</Text>
-        </Across>
+      <Stack gap="xs" style={{ paddingHorizontal: SPACE.s }}>
+        <Text kind="title" role="heading">
+          {headline}
+        </Text>
         {progress ? (
           <Bar label="Sending" value={progress.sent} of={progress.of} />
         ) : (
           <Bar label="Confirmed" value={confirmed} of={people.length} colour="green" />
         )}
-        <Text kind="small" colour={latest && isDraft ? 'amber' : 'soft'}>
-          {detail}
-        </Text>
+        <Across>
+          <Stack grow>
+            <Text kind="small" colour={latest && isDraft ? 'amber' : 'soft'} numberOfLines={1}>
+              {detail}
+            </Text>
+          </Stack>
+          <Text kind="smallStrong">Lunch for {lunchCount(day)}</Text>
+        </Across>
       </Stack>
-      {mayChange && people.length > 0 && <Tools />}
-      <SearchField label="Search by name or role" value={query} onChange={setQuery} />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <Choice<RecipientFilter> label="Show" value={filter} onChange={setFilter} options={recipientCounts(people)} />
-      </ScrollView>
+      {people.length > 0 && <Tools />}
+      {people.length > FOUND_BY_EYE && <SearchField label="Search by name or role" value={query} onChange={setQuery} />}
+      {latest && (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+          <Choice<RecipientFilter> label="Show" value={filter} onChange={setFilter} options={recipientCounts(people)} />
+        </ScrollView>
+      )}
     </Stack>
   );
 
   return (
     <Screen
-      underToast={
-        <NoticeStrip screen="callsheet" sheetFor={sheetFor} otherwise="Tap someone to ring, text or send again." />
-      }
       footer={
         <Across>
           <Button grow={2} label="PDF" onPress={() => open(<PdfSheet />)} />

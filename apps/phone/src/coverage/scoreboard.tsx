@@ -1,4 +1,4 @@
-import { blockTitle, type SceneNow, type ShotTally, sceneLabel } from '@shootday/core';
+import { blockTitle, describeNext, type SceneNow, type ShotTally, sceneLabel } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { Across, Button, Row, SectionHeading, Stack, Text } from '../kit';
 import { useGo } from '../navigation/use-go';
@@ -18,7 +18,7 @@ function Scene({ scene }: { scene: SceneNow }): ReactNode {
       <Row
         current={current !== undefined}
         title={current ? blockTitle(current.block) : 'Nothing is running'}
-        detail={current && `${clock(current.start)} to ${clock(current.end)}`}
+        detail={describeNext(scene, clock)}
         onPress={current && (() => go('Block', { blockId: current.block.id }))}
         controls={
           mayChange &&

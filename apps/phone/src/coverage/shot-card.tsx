@@ -20,8 +20,15 @@ const useStyles = themedStyles((theme) => ({
   picture: { width: 112, height: 84 },
 }));
 
+interface ShotCardProps {
+  open: OpenShot;
+  scene?: string;
+  /** Taken in turn, it would come too late. */
+  atRisk: boolean;
+}
+
 /** One of a shooter's next shots, large enough to read with a camera in the other hand. */
-export function ShotCard({ open: { shot, lastChance }, scene }: { open: OpenShot; scene?: string }): ReactNode {
+export function ShotCard({ open: { shot, lastChance }, scene, atRisk }: ShotCardProps): ReactNode {
   const styles = useStyles();
   const clock = useClock();
   const { open } = useSheets();
@@ -32,6 +39,7 @@ export function ShotCard({ open: { shot, lastChance }, scene }: { open: OpenShot
     <Stack style={styles.card}>
       <Across wrap gap="xs">
         {mustGet && <Tag label={`Must get by ${clock(lastChance)}`} colour="amber" />}
+{atRisk && <Tag label="At risk" colour="red" />}
         <Text kind="small" colour="soft">
           {line(scene, formatMinutes(allowedMinutes(shot)))}
         </Text>

@@ -1,13 +1,13 @@
 import { useLive, useNow, useOffice } from '@shootday/client/react';
-import { coverage, describeNext, EVERYONE, holdsACamera, type Office, sceneNow } from '@shootday/core';
+import { coverage,  EVERYONE, holdsACamera, type Office, sceneNow } from '@shootday/core';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useMemo, useState } from 'react';
 import { Across, Button, Choice, Screen, SPACE, Stack, useSheets } from '../kit';
-import type { TabScreen } from '../navigation/routes';
-import { NoticeStrip } from '../outbox/notice-strip';
-import { useOpenItem } from '../outbox/use-open-item';
-import { useClock, useDay, useMayChange } from '../shoots/shoot-context';
+
+import { NoticesButton } from '../outbox/notices-button';
+import { useOpenedItem } from '../wrap/use-opened-item';
+import {  useDay, useMayChange } from '../shoots/shoot-context';
 import { AllShots } from './all-shots';
 import { EventShotSheet } from './event-shot-sheet';
 import { MyShots } from './my-shots';
@@ -18,12 +18,12 @@ import { UnplannedShotSheet } from './unplanned-shot-sheet';
 
 type View = 'mine' | 'team' | 'all';
 
-const sheetFor = (id: string): ReactNode => <EventShotSheet id={id} />;
+
 
 function Shots({ office }: { office: Office }): ReactNode {
   const day = useDay();
   const now = useNow();
-  const clock = useClock();
+  
   const { open } = useSheets();
   const me = useLive(({ actor }) => actor.id);
   const isShooter = useLive(({ actor }) => actor.role === 'shooter');
@@ -42,6 +42,7 @@ function Shots({ office }: { office: Office }): ReactNode {
     setSelection(undefined);
   }
 
+  const maySelect = mayReassign && view === 'all';
   const controls = selection ? (
     <Across>
       <Button grow label="Cancel" onPress={() => setSelection(undefined)} />
@@ -55,10 +56,10 @@ function Shots({ office }: { office: Office }): ReactNode {
     </Across>
   ) : (
     <Across>
-      <Button grow icon={Plus} label="Add a shot" onPress={() => open(<UnplannedShotSheet office={office} />)} />
-      {mayReassign && view === 'all' && (
-        <Button grow icon={ListChecks} label="Select" onPress={() => setSelection(new Set())} />
-      )}
+      <Button grow={3} disabled={!mayAdd} icon={Plus} label="Add a shot" onPress={() => open(<UnplannedShotSheet office={office} />)} />
+      {maySelect && (
+        <Button grow={2} icon={ListChecks} label="Select" onPress={() => setSelection(new Set())} />)}
+<NoticesButton screen="shots" ItemSheet={EventShotSheet} wide={!maySelect} />
     </Across>
   );
 
@@ -74,8 +75,7 @@ function Shots({ office }: { office: Office }): ReactNode {
           />
         </Stack>
       }
-      underToast={<NoticeStrip screen="shots" sheetFor={sheetFor} otherwise={describeNext(scene, clock)} />}
-      footer={mayAdd && view !== 'team' && controls}
+      footer={controls}
     >
       {view === 'mine' && <MyShots lane={whole.lanes.find(({ shooterId }) => shooterId === me)} scene={scene} />}
       {view === 'team' && (
@@ -97,8 +97,8 @@ function Shots({ office }: { office: Office }): ReactNode {
   );
 }
 
-export function ShotsScreen(props: TabScreen<'Shots'>): ReactNode {
+export function ShotsScreen(): ReactNode {
   const office = useOffice();
-  useOpenItem(props, sheetFor);
+  useOpenedItem(EventShotSheet);
   return office && <Shots office={office} />;
 }

@@ -4,7 +4,6 @@ import {
   describeMustGetRisk,
   type Lane,
   lastHeardLabel,
-  line,
   type MustGetRisk,
   mustGetRisks,
   type Office,
@@ -92,7 +91,7 @@ function LaneRow({ lane, heard, onPress }: { lane: Lane; heard?: string; onPress
       <Stack gap="xs" style={{ marginTop: SPACE.xs }}>
         <Bar label={name} value={done} of={shots.length} colour="green" />
         <Text kind="small" colour="soft">
-          {line(workLeft(lane), heard)}
+          {[workLeft(lane), heard].filter(Boolean).join('\n')}
         </Text>
       </Stack>
     </Row>

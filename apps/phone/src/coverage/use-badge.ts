@@ -1,5 +1,16 @@
+import { useNow } from '@shootday/client/react';
+import { type Day, mustGetsInDanger, openShots } from '@shootday/core';
 import { useUnread } from '../outbox/use-unread';
+import { useFromDay, useMayChange } from '../shoots/shoot-context';
 
+function stillToSave(day: Day, now: number): number {
+  if (day.shoot.type !== 'event' || day.shoot.status !== 'live') return 0;
+  return [...mustGetsInDanger(openShots(day, now), now).keys()].filter(({ lastChance }) => lastChance >= now).length;
+}
+
+/** Unread reassignments, and for staff, the must-gets about to be missed. */
 export function useShotsBadge(): number {
-  return useUnread('shots').length;
+  const now = useNow();
+  const staff = useMayChange();
+  return useUnread('shots').length + useFromDay((day) => (staff ? stillToSave(day, now) : 0));
 }

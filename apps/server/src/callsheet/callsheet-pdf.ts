@@ -1,7 +1,7 @@
 import { type CallsheetRevision, type Day, latestRevision, nextShootDay, Refusal, type Shoot } from '@shootday/core';
 import { callsheetPaperwork, callsheetTitle, fileName } from '@shootday/documents';
 import { imageDataUri } from '../files';
-import type { Attachment } from '../mail/mailer';
+import type { NamedFile } from '../files/send-file';
 import { PDF } from '../pdf/printer';
 import type { Services } from '../services';
 import type { Ledger } from '../sync/ledger';
@@ -15,7 +15,7 @@ async function nextDayOf({ database }: Services, ledger: Ledger, shoot: Shoot): 
   return next && ledger.day(next.id);
 }
 
-function asAttachment(shoot: Shoot, revision: CallsheetRevision | undefined, content: Buffer): Attachment {
+function asAttachment(shoot: Shoot, revision: CallsheetRevision | undefined, content: Buffer): NamedFile {
   return { filename: fileName(callsheetTitle(shoot, revision), 'pdf'), contentType: PDF, content };
 }
 
@@ -25,7 +25,7 @@ export async function printCallsheet(
   ledger: Ledger,
   shoot: Shoot,
   revision?: CallsheetRevision,
-): Promise<Attachment> {
+): Promise<NamedFile> {
   const { workspace } = await ledger.office();
   const logo = await imageDataUri(services, ledger.workspaceId, workspace.logo);
   const nextDay = await nextDayOf(services, ledger, shoot);
@@ -37,7 +37,7 @@ export async function printCallsheet(
 const underWay = new Map<string, Promise<Buffer>>();
 
 /** The latest revision's PDF, which is printed once and then kept as it was sent. */
-export async function revisionPdf(services: Services, ledger: Ledger, day: Day): Promise<Attachment> {
+export async function revisionPdf(services: Services, ledger: Ledger, day: Day): Promise<NamedFile> {
   const { storage } = services;
   const { shoot } = day;
   const revision = latestRevision(day);

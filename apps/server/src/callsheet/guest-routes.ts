@@ -7,7 +7,7 @@ import type { App, Services } from '../services';
 import { type OpenedCall, openCall } from './call-link';
 import { revisionPdf } from './callsheet-pdf';
 import { calendarAttachment } from './jobs';
-import { sendAttachment } from './send-attachment';
+import { sendFile } from '../files/send-file';
 
 const AnswerForm = CallAnswer.extend({ minutes: z.coerce.number('must be a number').optional() });
 
@@ -58,7 +58,7 @@ export function guestRoutes(app: App, services: Services): void {
     { config, schema: { summary: 'The latest revision’s PDF', params } },
     async (request, reply) => {
       const { ledger, day } = await openCall(services, request.params.token);
-      return sendAttachment(reply, await revisionPdf(services, ledger, day));
+      return sendFile(reply, await revisionPdf(services, ledger, day));
     },
   );
 
@@ -68,7 +68,7 @@ export function guestRoutes(app: App, services: Services): void {
     async (request, reply) => {
       const call = await openCall(services, request.params.token);
       const sender = (await call.ledger.office()).members.get(latestRevision(call.day)?.issuedBy);
-      return sendAttachment(reply, calendarAttachment({ ...call, url: services.publicUrl + call.url }, sender));
+      return sendFile(reply, calendarAttachment({ ...call, url: services.publicUrl + call.url }, sender));
     },
   );
 }

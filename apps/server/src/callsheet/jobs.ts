@@ -17,18 +17,19 @@ import {
 } from '@shootday/core';
 import { CALENDAR_TYPE, type CallMailKind, calendarFile, callMail, type PersonalCall } from '@shootday/documents';
 import { handleJob, type JobHandler } from '../jobs/job-handler';
-import type { Attachment, Mail } from '../mail/mailer';
+import type { NamedFile } from '../files/send-file';
+import type { Mail } from '../mail/mailer';
 import type { Services } from '../services';
 import type { Ledger } from '../sync/ledger';
 import { callUrl } from './call-link';
 import { printCallsheet, revisionPdf } from './callsheet-pdf';
 
-export function calendarAttachment(personal: PersonalCall, sender?: Member): Attachment {
+export function calendarAttachment(personal: PersonalCall, sender?: Member): NamedFile {
   return { filename: 'call.ics', contentType: CALENDAR_TYPE, content: Buffer.from(calendarFile(personal, sender)) };
 }
 
 /** It comes from the company, and a reply reaches whoever sent it. */
-function compose(personal: PersonalCall, kind: CallMailKind, pdf: Attachment, sender?: Member): Omit<Mail, 'to'> {
+function compose(personal: PersonalCall, kind: CallMailKind, pdf: NamedFile, sender?: Member): Omit<Mail, 'to'> {
   return {
     ...callMail(personal, kind),
     fromName: personal.workspace.name,

@@ -6,7 +6,7 @@ import { openGuestLink, signGuestLink } from '../links/guest-links';
 import type { App, Services } from '../services';
 import { callUrl } from './call-link';
 import { printCallsheet, revisionPdf } from './callsheet-pdf';
-import { sendAttachment } from './send-attachment';
+import { sendFile } from '../files/send-file';
 
 const PURPOSE = 'callsheet pdf';
 
@@ -46,7 +46,7 @@ export function staffRoutes(app: App, services: Services): void {
       const pdf = currentRevision(day)
         ? revisionPdf(services, ledger, day)
         : printCallsheet(services, ledger, day.shoot);
-      return sendAttachment(reply, await pdf);
+      return sendFile(reply, await pdf);
     },
   );
 

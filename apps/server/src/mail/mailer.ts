@@ -1,17 +1,12 @@
 import type { MailContent } from '@shootday/documents';
-
-export interface Attachment {
-  filename: string;
-  contentType: string;
-  content: Buffer;
-}
+import type { NamedFile } from '../files/send-file';
 
 export interface Mail extends MailContent {
   to: string;
   /** The sender's name as the reader sees it. The address is always the installation's. */
   fromName?: string;
   replyTo?: string;
-  attachments?: Attachment[];
+  attachments?: NamedFile[];
 }
 
 export interface Mailer {

@@ -94,10 +94,11 @@ export function mayRemind(person: CallRecipient, now: Moment): boolean {
 
 export const RECIPIENT_FILTERS = {
   all: { label: 'All', statuses: Object.keys(CALL_STATUSES) as CallStatus[] },
+  problems: { label: 'To sort out', statuses: ['unsent', 'changed', 'no_email', 'failed', 'declined'] },
   unopened: { label: 'Unopened', statuses: ['waiting', 'sent'] },
   opened: { label: 'Opened', statuses: ['opened'] },
   confirmed: { label: 'Confirmed', statuses: ['confirmed'] },
-  problems: { label: 'To sort out', statuses: ['unsent', 'changed', 'no_email', 'failed', 'declined'] },
+  
 } satisfies Record<string, { label: string; statuses: CallStatus[] }>;
 export type RecipientFilter = keyof typeof RECIPIENT_FILTERS;
 

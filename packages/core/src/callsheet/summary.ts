@@ -41,13 +41,13 @@ export function callsheetSummary(day: Day): CallsheetSummary {
     affected: audienceOf(people, 'affected', current).length,
     everyone: audienceOf(people, 'everyone', current).length,
   };
-  const state = waiting > 0 ? `${waiting} of ${batch.length} waiting to go` : !current && 'Changed since';
+  const edition = latest ? line(`Revision ${latest.number}`, !current && 'Changed since') : 'Draft';
   return {
     people,
     latest,
     isDraft: !current,
     headline: latest ? `${confirmed} of ${people.length} confirmed` : 'Not sent yet',
-    detail: latest ? line(`Revision ${latest.number}`, state) : 'Draft',
+    detail: waiting > 0 ? `${waiting} of ${batch.length} waiting to go` : edition,
     progress: waiting > 0 ? { sent: batch.length - waiting, of: batch.length } : undefined,
     confirmed,
     sendTitle: number > 1 ? `Send revision ${number}` : 'Send the callsheet',

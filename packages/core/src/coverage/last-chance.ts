@@ -79,29 +79,33 @@ function isOnHand(office: Office, day: Day, { shooterId, shots }: Lane): boolean
   return booking ? !booking.absent && !booking.checkedOutAt : shots.length > 0;
 }
 
-/** The must-gets that will be missed as things stand: those that can be saved first, the most urgent on top. */
+function queuesOf(all: readonly OpenShot[]): Queues {
+  return groupBy(
+    all.filter(({ leftBehind }) => !leftBehind),
+    ({ shot }) => shot.shooterId,
+  );
+}
+
+/** The must-gets that will be missed as things stand, each with when its shooter would have it. */
+export function mustGetsInDanger(all: readonly OpenShot[], now: number): Map<OpenShot, number | undefined> {
+  const expected = new Map([...queuesOf(all)].flatMap(([shooterId, queue]) => (shooterId ? [...finishTimes(queue, now)] : [])));
+  const isSafe = (open: OpenShot, end = expected.get(open)): boolean =>
+    end ? end <= open.lastChance : Math.min(open.opens, open.lastChance) > now + UNASSIGNED_WARNING_MS;
+  return new Map(all.filter((open) => open.shot.mustGet && !isSafe(open)).map((open) => [open, expected.get(open)]));
+}
+
+/** Each must-get in danger, with the move that saves it. Those that can be saved come first, the most urgent on top. */
 export function mustGetRisks(office: Office, day: Day, moment: number): MustGetRisk[] {
   if (day.shoot.type !== 'event' || day.shoot.status === 'locked') return [];
   const now = floorToMinute(moment);
   const all = openShots(day, now);
-  const queues = groupBy(
-    all.filter(({ leftBehind }) => !leftBehind),
-    ({ shot }) => shot.shooterId,
-  );
-  const expected = new Map(
-    [...queues].flatMap(([shooterId, queue]) => (shooterId ? [...finishTimes(queue, now)] : [])),
-  );
+  const queues = queuesOf(all);
   const helpers = coverage(office, day).lanes.filter((lane) => isOnHand(office, day, lane));
-
-  const risks = all.flatMap((open): MustGetRisk[] => {
-    const { shot, lastChance, opens } = open;
-    if (!shot.mustGet) return [];
-    if (lastChance < now) return [{ shot, lastChance, passed: true }];
-    const expectedAt = expected.get(open);
-    const safe = expectedAt ? expectedAt <= lastChance : Math.min(opens, lastChance) > now + UNASSIGNED_WARNING_MS;
-    if (safe) return [];
+  const risks = [...mustGetsInDanger(all, now)].map(([open, expectedAt]): MustGetRisk => {
+    const { shot, lastChance } = open;
+    if (lastChance < now) return { shot, lastChance, passed: true };
     const rescue = giveAway(open, helpers, queues, now) ?? shootFirst(open, queues.get(shot.shooterId) ?? [], now);
-    return [{ shot, lastChance, passed: false, expectedAt, rescue }];
+    return { shot, lastChance, passed: false, expectedAt, rescue };
   });
   return sortBy(
     risks,

@@ -1,0 +1,56 @@
+import { NoticeMarks } from '@shootday/client';
+import { useClient } from '@shootday/client/react';
+import { line, type Notice } from '@shootday/core';
+import Bell from 'lucide-react-native/icons/bell';
+import type { ComponentType, ReactNode } from 'react';
+import { Button, Empty, Row, Sheet, useSheets } from '../kit';
+import { useClock } from '../shoots/shoot-context';
+import { useAttempt } from '../sync/take-back';
+import type { NoticeScreen } from './notice-path';
+import { useUnread } from './use-unread';
+
+interface OpensItems {
+  ItemSheet: ComponentType<{ id: string }>;
+}
+
+function NoticesSheet({ notices, ItemSheet }: OpensItems & { notices: Notice[] }): ReactNode {
+  const clock = useClock();
+  const { open } = useSheets();
+  return (
+    <Sheet title="Notices">
+      {notices.map(({ id, title, body, at, subjectId }) => (
+        <Row
+          key={id}
+          title={title}
+          detail={line(clock(at), body)}
+          onPress={subjectId ? () => open(<ItemSheet id={subjectId} />) : undefined}
+        />
+      ))}
+      {notices.length === 0 && <Empty icon={Bell} title="Nothing new." />}
+    </Sheet>
+  );
+}
+
+/** A screen's unread notices. It is always there, so one that arrives moves nothing. */
+export function NoticesButton({ screen, ItemSheet, wide }: OpensItems & { screen: NoticeScreen; wide?: boolean }): ReactNode {
+  const client = useClient();
+  const attempt = useAttempt();
+  const { open } = useSheets();
+  const notices = useUnread(screen);
+  const [latest] = notices;
+  function read(): Promise<boolean> {
+    open(<NoticesSheet notices={notices} ItemSheet={ItemSheet} />);
+    return attempt(() => NoticeMarks.of(client).markRead(notices));
+  }
+  return (
+    <Button
+      grow={wide ? 3 : 1}
+      icon={Bell}
+      iconOnly={!wide && !latest}
+      kind={latest ? 'solid' : 'plain'}
+      label={latest ? `${notices.length}${wide ? ' new' : ''}` : 'Notices'}
+      spoken={`Notices, ${notices.length} new`}
+      onPress={read}
+    />
+  );
+}
