@@ -24,7 +24,7 @@ summary { list-style: none; } summary::-webkit-details-marker { display: none; }
 details form { padding: 0 0 12px; }
 .row { display: flex; gap: 12px; align-items: center; min-height: 52px; padding: 6px 0; border-top: 1px solid var(--rule); color: inherit; text-decoration: none; }
 .row > span { flex: 1; } .row small { display: block; font-size: 15px; color: var(--soft); }
-.row time { flex: none; min-width: 3.2em; font-weight: 600; white-space: nowrap; }
+.row time { flex: none; min-width: 4.5em; font-weight: 600; white-space: nowrap; }
 .row u { max-width: 55%; color: var(--accent); }
 .now { margin: 0 -8px; padding: 6px 8px; background: var(--panel); }
 `;
@@ -85,8 +85,10 @@ function schedule({ workspace, day }: PersonalCall, now: number): Html {
   const current = live && sceneNow(day, now).current?.block;
   const rows = forecast(day, now).slots.map((slot) => {
     const { block } = slot;
-    const detail = line(whereabouts(day, block), live && slipOf(slot) !== 0 && `planned ${clock(block.plannedStart)}`);
-    return html`<div class="row ${block === current && 'now'}"><time>${clock(live ? slot.start : block.plannedStart)}</time><span>${blockTitle(block)}<small>${detail}</small></span>${block === current && html`<b>Now</b>`}</div>`;
+    // A block that was passed over has no start of its own to show.
+    const moved = live && slipOf(slot) !== 0 && (!!block.actualStart || !block.actualEnd);
+    const detail = line(whereabouts(day, block), moved && `Planned ${clock(block.plannedStart)}`);
+    return html`<div class="row ${block === current && 'now'}"><time>${clock(moved ? slot.start : block.plannedStart)}</time><span>${blockTitle(block)}<small>${detail}</small></span>${block === current && html`<b>Now</b>`}</div>`;
   });
   const note = live && html`<p class="soft">As of ${clock(now)}. Your call stands unless we send you a new one.</p>`;
   return html`<section id="schedule"><h2>${live ? 'Live schedule' : 'Schedule'}</h2>${note}${rows}</section>`;

@@ -24,8 +24,7 @@ import {
   type Content,
   type Html,
   html,
-  isolate,
-  multiline,
+  isolate, masthead, multiline,
   type Paperwork,
   paperClock,
   paperwork,
@@ -48,13 +47,15 @@ const CSS = `
 .sheet { font-size: 9px; }
 .sheet table { font-size: 9px; }
 .sheet h2 { margin-top: 8px; font-size: 9px; }
-.sheet .brand { display: flex; align-items: center; gap: 10px; }
-.sheet .brand img { height: 40px; max-width: 130px; object-fit: contain; }
+.sheet .brand { display: flex; align-items: flex-start; gap: 12px; }
+.sheet .brand .masthead { flex: 1; min-width: 0; }
+.sheet .brand img { height: 48px; max-width: 140px; object-fit: contain; }
 .sheet .top td { padding: 5px 7px; }
 .sheet .pair { display: flex; justify-content: space-between; gap: 8px; }
 .sheet .pair b { flex-shrink: 0; }
 .sheet td.call { text-align: center; vertical-align: middle; }
 .sheet .call .time { font-size: 32px; font-weight: 700; line-height: 1.15; }
+.sheet a { text-decoration: underline; }
 .sheet .notes { margin-top: 6px; }
 .sheet .notes td { padding: 4px 7px; }
 .sheet td.department { background: #f3f3f3; font-weight: 700; }
@@ -65,14 +66,12 @@ export function callsheetTitle(shoot: Shoot, revision?: CallsheetRevision): stri
   return `Callsheet: ${shoot.title}, ${formatDate(shoot.date)}${edition}`;
 }
 
-function masthead({ workspace, day: { shoot }, revision, logo }: CallsheetSource): Html {
+function heading({ workspace, day: { shoot }, revision, logo }: CallsheetSource): Html {
   const issued = revision
     ? `Revision ${revision.number} · ${formatDate(dateIn(revision.issuedAt, shoot.timeZone), 'short')}, ${paperClock(workspace, shoot)(revision.issuedAt)}`
     : 'Draft, not yet sent';
-  return html`<div class="masthead">
-    <div class="brand">${logo && html`<img src="${logo}" alt="">`}<div><p class="label">${workspace.name}</p><h1>${shoot.title}</h1></div></div>
-    <div class="right"><p class="figure">${line('Callsheet', dayLabel(shoot))}</p><p><b>${formatDate(shoot.date, 'long')}</b></p><p>${issued}</p></div>
-  </div>`;
+  const detail = html`<b>${formatDate(shoot.date, 'long')}</b><br>${issued}`;
+  return html`<div class="brand">${logo && html`<img src="${logo}" alt="">`}${masthead(workspace.name, shoot.title, line('Callsheet', dayLabel(shoot)), detail)}</div>`;
 }
 
 const pair = (name: Content, value: string | undefined): Content =>
@@ -140,7 +139,7 @@ export function callsheetPaperwork(source: CallsheetSource): Paperwork {
     ({ name }) => name,
   );
   const body = [
-    masthead(source),
+    heading(source),
     topBoxes(source),
     noteBoxes([['Nearest hospital', hospitals(locations)], note('safety')]),
     noteBoxes([note('general')]),

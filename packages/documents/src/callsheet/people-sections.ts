@@ -84,6 +84,15 @@ export function crewSection(workspace: Workspace, day: Day): Content {
     return html`<td>${entry.role}</td><td>${printedName(entry)}${place && ` (at ${place})`}</td><td><b>${clock(entry.callTime)}</b></td>`;
   }
 
+  if (crew.every(({ department }) => !department) && crew.length <= LINES_IN_ONE_COLUMN) {
+ return tableSection('Crew', crew, [
+{ head: 'Role', width: 5, optional: true, cell: ({ role }) => role },
+{ head: 'Name', width: 5, cell: printedName },
+{ head: 'Report to', width: 3, optional: true, cell: (booking) => elsewhere(day, booking) },
+{ head: 'Call', width: 2, cell: ({ callTime }) => html`<b>${clock(callTime)}</b>` },
+]);
+}
+
   const columns = crewColumns(crew);
   const pages = [...groupBy(columns, (column) => Math.floor(columns.indexOf(column) / 2)).values()];
   return pages.map((sides, page) => {

@@ -1,0 +1,80 @@
+import { attachmentOf, crewOf, FIVE_CALLS, HOUSE, loadPage, pageOf } from '../support/callsheets';
+import { pdfPages, pdfText } from '../support/pdf';
+import { REFERENCE_DAY, SECOND_DAY } from '../support/plans';
+import { expect, test } from '../support/server-test';
+
+async function firstMail(site, shoot) {
+  await shoot.act('callsheet.send', { to: [(await shoot.day()).bookings.all()[0].id] });
+  const [mail] = await site.mails();
+  return { mail, pages: pdfPages(attachmentOf(mail, '.pdf')), page: (await loadPage(pageOf(mail))).html };
+}
+
+async function staffPdf(site, shoot) {
+  const { body } = await site.call('ad', 'GET', `/shoots/${shoot.id}/callsheet/pdf`);
+  return (await fetch(site.url + body.url)).arrayBuffer();
+}
+
+test('a Los Angeles call at 07:00 says 07:00 in the mail, on the page and in the PDF', async ({ site }) => {
+  const { mail, pages, page } = await firstMail(site, await site.plan(FIVE_CALLS));
+  expect(pages[0]).toMatch(/Ines\s+07:00/);
+  for (const text of [mail.subject, mail.text, mail.html, page, pages[0]]) {
+    expect(text).toContain('07:00');
+    expect(text).not.toContain('14:00');
+  }
+  expect(pages[0]).not.toMatch(/cast|background|weather|radio|safety|next day/i);
+});
+
+test('the reference day fits two pages, with every script legible and nothing private', async ({ site }) => {
+  await site.plan(SECOND_DAY);
+  const shoot = await site.plan(REFERENCE_DAY);
+  await shoot.act('booking.edit', { id: (await shoot.day()).person('Zoë Müller').id, set: { keyContact: true } });
+  for (const kind of ['weather', 'safety', 'general', 'departments', 'radio', 'nextDay'])
+    await shoot.act('callsheet.note', { kind, text: `About ${kind}` });
+  const { pages, page } = await firstMail(site, shoot);
+  const text = pages.join('\n').normalize('NFKC');
+  expect(pages).toHaveLength(2);
+  for (const name of ['张伟', '김민준', 'Łukasz Żółć', 'Nguyễn Thị Ánh', 'محمد', 'علي']) expect(text).toContain(name);
+  for (const fact of [/Day 1 of 2/, /Lunch\s+12:45/, /Wrap\s+18:30/, /Sunset\s+18:20/, /Lunch count\s+60/, /About radio/, /Bedroom/, /Minor\s+Child/])
+    expect(text).toMatch(fact);
+  expect(text).not.toMatch(/Greta Ashgrove|@/);
+  // The one key contact, the hospital, and the two locations.
+  expect(text.match(/555 01\d\d/g).sort()).toEqual(['555 0103', '555 0180', '555 0181', '555 0190']);
+  expect(Buffer.byteLength(page)).toBeLessThan(50_000);
+});
+
+test('no travel block shows the main location’s contact, in the mail, on the page or in the PDF', async ({ site }) => {
+  const shoot = await site.plan({
+    ...FIVE_CALLS,
+    locations: [HOUSE, { name: 'Park', onSiteContactName: 'Pat' }],
+    blocks: [
+      ['09:00', 30, 'Drive out', { type: 'travel', location: 'Park' }],
+      ['10:00', 30, 'Drive about', { type: 'travel' }],
+      ['11:00', 30, 'Drive home', { type: 'travel', location: 'House' }],
+    ],
+  });
+  const { mail, pages, page } = await firstMail(site, shoot);
+  for (const text of [page, pages[0]]) {
+    const [above, schedule] = text.split('Drive out');
+    expect(above).toContain('Hattie Holt');
+    expect(schedule).toMatch(/To Park · Pat.*To House/s);
+    expect(schedule).not.toMatch(/Hattie|0180/);
+  }
+  expect(mail.text + mail.html).not.toMatch(/Hattie Holt|555 0180/);
+});
+
+test('300 people are each printed once, on numbered pages', async ({ site }) => {
+  const pages = pdfPages(await staffPdf(site, await site.plan(crewOf(300))));
+  const names = pages.join('\n').match(/Crew Member \d+/g);
+  expect([names.length, new Set(names).size]).toEqual([300, 300]);
+  expect(pages.at(-1)).toContain(`Page ${pages.length} of ${pages.length}`);
+});
+
+test('what people type stays text', async ({ site }) => {
+  const typed = '<b>Tom & "Jo"</b>';
+  const shoot = await site.plan({ ...FIVE_CALLS, title: `${typed}\nTake two`, people: [[typed, '07:00', { email: 'tom@example.test' }]] });
+  await shoot.act('callsheet.note', { kind: 'general', text: typed });
+  const { mail, page } = await firstMail(site, shoot);
+  expect(mail.html + page).not.toContain('<b>Tom');
+  expect(mail.subject).toContain(`${typed} Take two`);
+  expect(pdfText(await staffPdf(site, shoot))).toContain(typed);
+});
