@@ -3,7 +3,11 @@ import { button, expect, tap, test, text } from '../support/browser-test';
 import { addressOf, emailOf, FIVE_CALLS, pageOf } from '../support/callsheets';
 import { pdfText } from '../support/pdf';
 
-test('check 06: Remind unopened mails the three who have not opened, once, though two ADs tap together', async ({ site, phone, guest }) => {
+test('check 06: Remind unopened mails the three who have not opened, once, though two ADs tap together', async ({
+  site,
+  phone,
+  guest,
+}) => {
   const shoot = await site.plan(FIVE_CALLS);
   const ads = await Promise.all(['ad', 'secondAd'].map((who) => phone(who, `shoots/${shoot.id}/callsheet`)));
   const [ad, secondAd] = ads;
@@ -37,7 +41,11 @@ test('check 06: Remind unopened mails the three who have not opened, once, thoug
   expect(reminders.map(addressOf).sort()).toEqual(['Kit', 'Lou', 'Noor'].map(emailOf));
 });
 
-test('an AD sees answers live, fixes a failed address, and has the PDF with or without signal', async ({ site, phone, guest }) => {
+test('an AD sees answers live, fixes a failed address, and has the PDF with or without signal', async ({
+  site,
+  phone,
+  guest,
+}) => {
   const shoot = await site.plan(FIVE_CALLS);
   site.post.answer = (address) => (address === emailOf('Tom') ? 550 : undefined);
   await shoot.act('callsheet.send', {});
@@ -72,7 +80,10 @@ test('an AD sees answers live, fixes a failed address, and has the PDF with or w
   await expect(ad.frameLocator('#paperwork').locator('body')).toContainText(/Revision 2.*Tom07:30/s);
 });
 
-test('the planner’s preview follows what is typed, and a send stops for a change that was not seen', async ({ site, planner }) => {
+test('the planner’s preview follows what is typed, and a send stops for a change that was not seen', async ({
+  site,
+  planner,
+}) => {
   const shoot = await site.plan(FIVE_CALLS);
   const page = await planner('producer', `shoots/${shoot.id}/callsheet`);
   const preview = page.frameLocator('iframe').locator('body');

@@ -3,10 +3,15 @@ import { C, lastChanceDay, SMALL_WEDDING } from '../support/events';
 
 const show = (page, name) => page.getByRole('radio', { name }).click();
 
-test('check 12: moving one of A’s four shots to B updates both bars for every viewer, with no refresh', async ({ site, phone }) => {
+test('check 12: moving one of A’s four shots to B updates both bars for every viewer, with no refresh', async ({
+  site,
+  phone,
+}) => {
   const shoot = await site.plan(SMALL_WEDDING);
   const viewers = await Promise.all(
-    ['ad', 'shooterA', 'shooterB'].map((who) => phone(who, `shoots/${shoot.id}/shots`, { permissions: ['notifications'] })),
+    ['ad', 'shooterA', 'shooterB'].map((who) =>
+      phone(who, `shoots/${shoot.id}/shots`, { permissions: ['notifications'] }),
+    ),
   );
   const [ad, ada, ben] = viewers;
   await tap(ada, 'Done: Aisle');
@@ -20,12 +25,18 @@ test('check 12: moving one of A’s four shots to B updates both bars for every 
       }
     }
   }
-  await expectBars([['Ada Quill', '1 of 4', '25'], ['Ben Tarrow', '1 of 1', '100']]);
+  await expectBars([
+    ['Ada Quill', '1 of 4', '25'],
+    ['Ben Tarrow', '1 of 1', '100'],
+  ]);
 
   await show(ad, 'All shots');
   await button(ad, 'Vows').click({ delay: 800 });
   await tap(ad, 'Ben Tarrow');
-  await expectBars([['Ada Quill', '1 of 3', '33'], ['Ben Tarrow', '1 of 2', '50']]);
+  await expectBars([
+    ['Ada Quill', '1 of 3', '33'],
+    ['Ben Tarrow', '1 of 2', '50'],
+  ]);
 
   await expect.poll(() => notificationsOf(ada)).toMatchObject([{ title: 'Moved to Ben Tarrow: Vows' }]);
   await expect.poll(() => notificationsOf(ben)).toMatchObject([{ title: 'Now yours: Vows' }]);
@@ -36,7 +47,10 @@ test('check 12: moving one of A’s four shots to B updates both bars for every 
   expect(await notificationsOf(ben)).toHaveLength(1);
 });
 
-test('one tap gives a must-get to the shooter who can reach it, who works on with no signal', async ({ site, phone }) => {
+test('one tap gives a must-get to the shooter who can reach it, who works on with no signal', async ({
+  site,
+  phone,
+}) => {
   const shoot = await site.plan(lastChanceDay());
   site.setTime(shoot.time('17:10'));
   const [ad, cleo] = await Promise.all(['ad', 'shooterC'].map((who) => phone(who, `shoots/${shoot.id}/shots`)));
@@ -66,7 +80,10 @@ test('one tap gives a must-get to the shooter who can reach it, who works on wit
   await expect(button(cleo, 'Canapés')).toContainText('Unassigned');
 });
 
-test('a producer fills an event from a starter list, spreads it, drags a shot, and sees it on the board', async ({ site, planner }) => {
+test('a producer fills an event from a starter list, spreads it, drags a shot, and sees it on the board', async ({
+  site,
+  planner,
+}) => {
   const shoot = await site.plan({ type: 'event' });
   const page = await planner('producer', `shoots/${shoot.id}/coverage`);
   const pick = async (menu, name) => {

@@ -34,7 +34,16 @@ test('the reference day fits two pages, with every script legible and nothing pr
   const text = pages.join('\n').normalize('NFKC');
   expect(pages).toHaveLength(2);
   for (const name of ['张伟', '김민준', 'Łukasz Żółć', 'Nguyễn Thị Ánh', 'محمد', 'علي']) expect(text).toContain(name);
-  for (const fact of [/Day 1 of 2/, /Lunch\s+12:45/, /Wrap\s+18:30/, /Sunset\s+18:20/, /Lunch count\s+60/, /About radio/, /Bedroom/, /Minor\s+Child/])
+  for (const fact of [
+    /Day 1 of 2/,
+    /Lunch\s+12:45/,
+    /Wrap\s+18:30/,
+    /Sunset\s+18:20/,
+    /Lunch count\s+60/,
+    /About radio/,
+    /Bedroom/,
+    /Minor\s+Child/,
+  ])
     expect(text).toMatch(fact);
   expect(text).not.toMatch(/Greta Ashgrove|@/);
   // The one key contact, the hospital, and the two locations.
@@ -71,7 +80,11 @@ test('300 people are each printed once, on numbered pages', async ({ site }) => 
 
 test('what people type stays text', async ({ site }) => {
   const typed = '<b>Tom & "Jo"</b>';
-  const shoot = await site.plan({ ...FIVE_CALLS, title: `${typed}\nTake two`, people: [[typed, '07:00', { email: 'tom@example.test' }]] });
+  const shoot = await site.plan({
+    ...FIVE_CALLS,
+    title: `${typed}\nTake two`,
+    people: [[typed, '07:00', { email: 'tom@example.test' }]],
+  });
   await shoot.act('callsheet.note', { kind: 'general', text: typed });
   const { mail, page } = await firstMail(site, shoot);
   expect(mail.html + page).not.toContain('<b>Tom');

@@ -32,7 +32,9 @@ test('check 06: two ADs who send together send one set, and remind together remi
 test('changing one call among 60 asks one person to confirm again, and shows them old and new', async ({ site }) => {
   const shoot = await site.plan(REFERENCE_DAY);
   await shoot.act('callsheet.send', {});
-  await Promise.all((await site.mails()).map(async (mail) => (await loadPage(pageOf(mail))).answer({ answer: 'confirm' })));
+  await Promise.all(
+    (await site.mails()).map(async (mail) => (await loadPage(pageOf(mail))).answer({ answer: 'confirm' })),
+  );
   expect(await statuses(shoot)).toEqual(Array(60).fill('confirmed'));
 
   await moveCall(shoot, 'Bram Northway', 45);
@@ -60,7 +62,8 @@ test('HEAD and GET of every link open and confirm nothing', async ({ site }) => 
   const shoot = await site.plan(FIVE_CALLS);
   const url = pageOf(await send(site, shoot));
   for (const method of ['HEAD', 'GET']) {
-    for (const path of ['', '?answer=confirm', '/pdf', '/calendar']) expect((await fetch(url + path, { method })).status).toBe(200);
+    for (const path of ['', '?answer=confirm', '/pdf', '/calendar'])
+      expect((await fetch(url + path, { method })).status).toBe(200);
     expect((await fetch(`${url}/opened`, { method })).status).toBe(404);
   }
   expect(await statuses(shoot)).toEqual(Array(5).fill('sent'));
@@ -112,7 +115,9 @@ test('a passing fault is retried after a restart, and skips the revision that wa
   expect(pdfText(attachmentOf((await mailsTo(site, emailOf('Tom')))[0], '.pdf'))).toContain('Revision 2');
 });
 
-test('a link ends when its address is corrected, when its person is removed, and a week after wrap', async ({ site }) => {
+test('a link ends when its address is corrected, when its person is removed, and a week after wrap', async ({
+  site,
+}) => {
   const shoot = await site.plan(FIVE_CALLS);
   await send(site, shoot);
   const links = await Promise.all(['Ines', 'Tom', 'Kit'].map(async (name) => pageOf(await site.mailTo(emailOf(name)))));

@@ -8,7 +8,10 @@ import { pdfText } from '../support/pdf';
 import { MEMBERS } from '../support/plans';
 import { expect, test } from '../support/server-test';
 
-test('a done mark made offline survives a reassignment made meanwhile, and keeps its credit', async ({ site, device }) => {
+test('a done mark made offline survives a reassignment made meanwhile, and keeps its credit', async ({
+  site,
+  device,
+}) => {
   const shoot = await site.plan(SMALL_WEDDING);
   const { id } = (await shoot.day()).shot('Vows');
   const ada = await device('shooterA');
@@ -27,7 +30,10 @@ test('no reply, live update or file sent to a shooter holds money, releases, con
   device,
 }) => {
   const shoot = await site.plan(SMALL_WEDDING);
-  const other = await site.plan({ title: 'SECRET job', blocks: [['09:00', 60, 'SECRET scene', { shots: [['X', 5]] }]] });
+  const other = await site.plan({
+    title: 'SECRET job',
+    blocks: [['09:00', 60, 'SECRET scene', { shots: [['X', 5]] }]],
+  });
   const received = [];
   async function listeningShooter() {
     const client = await device('shooterA', {
@@ -43,11 +49,18 @@ test('no reply, live update or file sent to a shooter holds money, releases, con
   const liveDelta = (text) => received.some((message) => /^live .*"deltas"/.test(message) && message.includes(text));
   await listeningShooter();
   const { id: shotId } = (await shoot.day()).shot('Vows');
-  await expect.poll(() => shoot.act('shot.note', { id: shotId, notes: randomUUID() }).then(() => liveDelta('Vows'))).toBe(true);
+  await expect
+    .poll(() => shoot.act('shot.note', { id: shotId, notes: randomUUID() }).then(() => liveDelta('Vows')))
+    .toBe(true);
 
   const producer = await device('producer');
   const picture = async (background) =>
-    producer.files.add(await sharp({ create: { width: 8, height: 8, channels: 3, background } }).png().toBuffer(), 'image/png');
+    producer.files.add(
+      await sharp({ create: { width: 8, height: 8, channels: 3, background } })
+        .png()
+        .toBuffer(),
+      'image/png',
+    );
   const [reference, receipt, othersFrame] = await Promise.all(['red', 'green', 'blue'].map(picture));
   await producer.files.send();
   await other.act('shot.edit', { id: (await other.day()).shot('X').id, set: { image: othersFrame } });
@@ -66,19 +79,29 @@ test('no reply, live update or file sent to a shooter holds money, releases, con
 
   const fresh = await listeningShooter();
   expect(await fresh.files.uri(reference, shoot.id)).toMatch(/^data:image\/png/);
-  for (const [file, shootId] of [[receipt, shoot.id], [othersFrame, shoot.id], [othersFrame, other.id]])
+  for (const [file, shootId] of [
+    [receipt, shoot.id],
+    [othersFrame, shoot.id],
+    [othersFrame, other.id],
+  ])
     await expect(fresh.files.uri(file, shootId)).rejects.toThrow();
 
   // Every route that can be read, so that one added later is covered too.
   const { paths } = (await site.call(undefined, 'GET', '/openapi.json')).body;
   for (const path of Object.keys(paths).filter((name) => paths[name].get?.security)) {
     for (const id of [shoot.id, other.id]) {
-      const { status, body } = await site.call('shooterA', 'GET', path.replace('{id}', id).replace(/{\w+}/g, bookingId));
+      const { status, body } = await site.call(
+        'shooterA',
+        'GET',
+        path.replace('{id}', id).replace(/{\w+}/g, bookingId),
+      );
       if (status === 200) expect(body.url ?? typeof body, path).toBe('object');
       received.push(JSON.stringify(body));
     }
   }
-  expect(received.join('\n')).not.toMatch(new RegExp(`SECRET|\\b7654321\\b|555 0199|@example\\.test|callsheet|${other.id}`));
+  expect(received.join('\n')).not.toMatch(
+    new RegExp(`SECRET|\\b7654321\\b|555 0199|@example\\.test|callsheet|${other.id}`),
+  );
 });
 
 test('an event’s wrap report shows coverage by shooter and the must-gets missed', async ({ site }) => {
@@ -86,5 +109,6 @@ test('an event’s wrap report shows coverage by shooter and the must-gets misse
   await shoot.act('shot.finish', { id: (await shoot.day()).shot('Vows').id }, { by: 'shooterB' });
   await shoot.act('shoot.lock', { overrideWarnings: true }, { by: 'producer' });
   const text = pdfText(attachmentOf(await site.mailTo(MEMBERS.producer.email), '.pdf'));
-  for (const row of [/Ada Quill\s+0 of 3\s+0 of 1/, /Ben Tarrow\s+1 of 2/, /Toast\s+Drinks\s+Ada Quill\s+Not done/]) expect(text).toMatch(row);
+  for (const row of [/Ada Quill\s+0 of 3\s+0 of 1/, /Ben Tarrow\s+1 of 2/, /Toast\s+Drinks\s+Ada Quill\s+Not done/])
+    expect(text).toMatch(row);
 });

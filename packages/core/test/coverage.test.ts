@@ -86,7 +86,11 @@ describe('a last chance', () => {
     const shoot = event(lastChanceDay());
     expect(shoot.risksAt('17:00')).toEqual([]);
     const [risk] = shoot.risksAt('17:10');
-    expect([risk.shot.label, shoot.clock(risk.expectedAt), risk.rescue.label]).toEqual(['Grandparents', '17:40', 'Give to Cleo Vance']);
+    expect([risk.shot.label, shoot.clock(risk.expectedAt), risk.rescue.label]).toEqual([
+      'Grandparents',
+      '17:40',
+      'Give to Cleo Vance',
+    ]);
     shoot.act('batch', risk.rescue.batch);
     expect(shoot.shot('Grandparents').shooterId).toBe(C);
     expect(shoot.risksAt('17:10')).toEqual([]);
@@ -120,7 +124,10 @@ describe('a last chance', () => {
 test('spreading evenly leaves no shooter more than one shot’s length ahead in a block', () => {
   const lengths = fc.array(fc.integer({ min: 1, max: 30 }), { minLength: 3, maxLength: 25 });
   const evensOut = (minutes) => {
-    const shoot = event({ type: 'event', blocks: [['15:00', 60, 'Drinks', { shots: minutes.map((length) => ['Shot', length]) }]] });
+    const shoot = event({
+      type: 'event',
+      blocks: [['15:00', 60, 'Drinks', { shots: minutes.map((length) => ['Shot', length]) }]],
+    });
     shoot.act('shot.assignMany', { shots: spreadEvenly(shoot.day, shoot.day.shots.all(), [A, B, C]) });
     const loads = shoot.lanes().map(({ minutesLeft }) => minutesLeft);
     expect(loads).toHaveLength(3);

@@ -18,8 +18,8 @@ import { ScrollView } from 'react-native';
 import { Across, Bar, Button, Choice, Empty, List, Screen, SearchField, SPACE, Stack, Text, useSheets } from '../kit';
 
 import { NoticesButton } from '../outbox/notices-button';
-import { useOpenedItem } from '../wrap/use-opened-item';
 import { useDay, useMayChange } from '../shoots/shoot-context';
+import { useOpenedItem } from '../wrap/use-opened-item';
 import { MoveCallsSheet } from './move-calls-sheet';
 import { NotesSheet } from './notes-sheet';
 import { PdfSheet } from './pdf-sheet';
@@ -27,8 +27,6 @@ import { RecipientRow } from './recipient-row';
 import { RecipientSheet } from './recipient-sheet';
 import { RemindSheet } from './remind-sheet';
 import { SendSheet } from './send-sheet';
-
-
 
 const FOUND_BY_EYE = 10;
 
@@ -40,13 +38,16 @@ function Tools(): ReactNode {
   return (
     <Across>
       <Button
-        grow={3} icon={ClockArrowUp}
+        grow={3}
+        icon={ClockArrowUp}
         label="Move calls"
         note={offer && `${count(offer.bookingIds.length, 'call')} ${offer.minutes} min later?`}
-        noteColour="amber" disabled={!mayChange}
+        noteColour="amber"
+        disabled={!mayChange}
         onPress={() => open(<MoveCallsSheet offer={offer} />)}
       />
-      <Button grow={1.8} icon={NotebookPen} label="Notes" onPress={() => open(<NotesSheet />)} disabled={!mayChange} /><NoticesButton screen="callsheet" ItemSheet={RecipientSheet} />
+      <Button grow={1.8} icon={NotebookPen} label="Notes" onPress={() => open(<NotesSheet />)} disabled={!mayChange} />
+      <NoticesButton screen="callsheet" ItemSheet={RecipientSheet} />
     </Across>
   );
 }

@@ -4,7 +4,9 @@ import {
   count,
   type Lane,
   line,
-  mustGetsInDanger, type OpenShot, openShots,
+  mustGetsInDanger,
+  type OpenShot,
+  openShots,
   type SceneNow,
   type Shot,
   sceneLabel,
@@ -34,7 +36,8 @@ export function MyShots({ lane, scene }: { lane: Lane | undefined; scene: SceneN
     const mine = openShots(day, now).filter(({ shot }) => shooterId && shot.shooterId === shooterId);
     const ahead = mine.filter(({ leftBehind }) => !leftBehind);
     const queue = ahead.length > 0 ? ahead : mine;
-    const items = [ ...queue.slice(0, SHOWN_LARGE),
+    const items = [
+      ...queue.slice(0, SHOWN_LARGE),
       ...under(
         'Later',
         queue.slice(SHOWN_LARGE).map(({ shot }) => shot),
@@ -48,13 +51,18 @@ export function MyShots({ lane, scene }: { lane: Lane | undefined; scene: SceneN
         shots.filter(({ status }) => status === 'done'),
       ),
     ];
- return { items, inDanger: mustGetsInDanger(mine, now) }; }, [day, now, shooterId, shots]);
+    return { items, inDanger: mustGetsInDanger(mine, now) };
+  }, [day, now, shooterId, shots]);
 
   function renderItem({ item }: { item: Item }): ReactElement {
     if (typeof item === 'string') return <SectionHeading title={item} />;
     const block = day.blocks.get('shot' in item ? item.shot.blockId : item.blockId);
     const title = block && blockTitle(block);
-    return 'shot' in item ? <ShotCard open={item} scene={title} atRisk={inDanger.has(item)} /> : <EventShotRow shot={item} detail={title} />;
+    return 'shot' in item ? (
+      <ShotCard open={item} scene={title} atRisk={inDanger.has(item)} />
+    ) : (
+      <EventShotRow shot={item} detail={title} />
+    );
   }
 
   return (

@@ -39,7 +39,7 @@ export function ShotCard({ open: { shot, lastChance }, scene, atRisk }: ShotCard
     <Stack style={styles.card}>
       <Across wrap gap="xs">
         {mustGet && <Tag label={`Must get by ${clock(lastChance)}`} colour="amber" />}
-{atRisk && <Tag label="At risk" colour="red" />}
+        {atRisk && <Tag label="At risk" colour="red" />}
         <Text kind="small" colour="soft">
           {line(scene, formatMinutes(allowedMinutes(shot)))}
         </Text>

@@ -1,13 +1,13 @@
 import { useLive, useNow, useOffice } from '@shootday/client/react';
-import { coverage,  EVERYONE, holdsACamera, type Office, sceneNow } from '@shootday/core';
+import { coverage, EVERYONE, holdsACamera, type Office, sceneNow } from '@shootday/core';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useMemo, useState } from 'react';
 import { Across, Button, Choice, Screen, SPACE, Stack, useSheets } from '../kit';
 
 import { NoticesButton } from '../outbox/notices-button';
+import { useDay, useMayChange } from '../shoots/shoot-context';
 import { useOpenedItem } from '../wrap/use-opened-item';
-import {  useDay, useMayChange } from '../shoots/shoot-context';
 import { AllShots } from './all-shots';
 import { EventShotSheet } from './event-shot-sheet';
 import { MyShots } from './my-shots';
@@ -18,12 +18,10 @@ import { UnplannedShotSheet } from './unplanned-shot-sheet';
 
 type View = 'mine' | 'team' | 'all';
 
-
-
 function Shots({ office }: { office: Office }): ReactNode {
   const day = useDay();
   const now = useNow();
-  
+
   const { open } = useSheets();
   const me = useLive(({ actor }) => actor.id);
   const isShooter = useLive(({ actor }) => actor.role === 'shooter');
@@ -56,10 +54,15 @@ function Shots({ office }: { office: Office }): ReactNode {
     </Across>
   ) : (
     <Across>
-      <Button grow={3} disabled={!mayAdd} icon={Plus} label="Add a shot" onPress={() => open(<UnplannedShotSheet office={office} />)} />
-      {maySelect && (
-        <Button grow={2} icon={ListChecks} label="Select" onPress={() => setSelection(new Set())} />)}
-<NoticesButton screen="shots" ItemSheet={EventShotSheet} wide={!maySelect} />
+      <Button
+        grow={3}
+        disabled={!mayAdd}
+        icon={Plus}
+        label="Add a shot"
+        onPress={() => open(<UnplannedShotSheet office={office} />)}
+      />
+      {maySelect && <Button grow={2} icon={ListChecks} label="Select" onPress={() => setSelection(new Set())} />}
+      <NoticesButton screen="shots" ItemSheet={EventShotSheet} wide={!maySelect} />
     </Across>
   );
 

@@ -32,7 +32,11 @@ function NoticesSheet({ notices, ItemSheet }: OpensItems & { notices: Notice[] }
 }
 
 /** A screen's unread notices. It is always there, so one that arrives moves nothing. */
-export function NoticesButton({ screen, ItemSheet, wide }: OpensItems & { screen: NoticeScreen; wide?: boolean }): ReactNode {
+export function NoticesButton({
+  screen,
+  ItemSheet,
+  wide,
+}: OpensItems & { screen: NoticeScreen; wide?: boolean }): ReactNode {
   const client = useClient();
   const attempt = useAttempt();
   const { open } = useSheets();

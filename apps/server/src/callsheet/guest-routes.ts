@@ -1,13 +1,13 @@
 import { type Actor, CallAnswer, latestRevision, Refusal, step } from '@shootday/core';
 import { callPage } from '@shootday/documents';
 import { z } from 'zod';
+import { sendFile } from '../files/send-file';
 import { TokenParams } from '../http/params';
 import { sendPage } from '../http/send-page';
 import type { App, Services } from '../services';
 import { type OpenedCall, openCall } from './call-link';
 import { revisionPdf } from './callsheet-pdf';
 import { calendarAttachment } from './jobs';
-import { sendFile } from '../files/send-file';
 
 const AnswerForm = CallAnswer.extend({ minutes: z.coerce.number('must be a number').optional() });
 

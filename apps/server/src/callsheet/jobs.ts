@@ -16,8 +16,8 @@ import {
   toIso,
 } from '@shootday/core';
 import { CALENDAR_TYPE, type CallMailKind, calendarFile, callMail, type PersonalCall } from '@shootday/documents';
-import { handleJob, type JobHandler } from '../jobs/job-handler';
 import type { NamedFile } from '../files/send-file';
+import { handleJob, type JobHandler } from '../jobs/job-handler';
 import type { Mail } from '../mail/mailer';
 import type { Services } from '../services';
 import type { Ledger } from '../sync/ledger';

@@ -1,12 +1,12 @@
 import { currentRevision, Id, MINUTE, Refusal, STAFF, sendOf } from '@shootday/core';
 import { z } from 'zod';
+import { sendFile } from '../files/send-file';
 import { SignedUrl } from '../files/signed-urls';
 import { IdParams, TokenParams } from '../http/params';
 import { openGuestLink, signGuestLink } from '../links/guest-links';
 import type { App, Services } from '../services';
 import { callUrl } from './call-link';
 import { printCallsheet, revisionPdf } from './callsheet-pdf';
-import { sendFile } from '../files/send-file';
 
 const PURPOSE = 'callsheet pdf';
 

@@ -98,7 +98,6 @@ export const RECIPIENT_FILTERS = {
   unopened: { label: 'Unopened', statuses: ['waiting', 'sent'] },
   opened: { label: 'Opened', statuses: ['opened'] },
   confirmed: { label: 'Confirmed', statuses: ['confirmed'] },
-  
 } satisfies Record<string, { label: string; statuses: CallStatus[] }>;
 export type RecipientFilter = keyof typeof RECIPIENT_FILTERS;
 

@@ -88,7 +88,9 @@ function queuesOf(all: readonly OpenShot[]): Queues {
 
 /** The must-gets that will be missed as things stand, each with when its shooter would have it. */
 export function mustGetsInDanger(all: readonly OpenShot[], now: number): Map<OpenShot, number | undefined> {
-  const expected = new Map([...queuesOf(all)].flatMap(([shooterId, queue]) => (shooterId ? [...finishTimes(queue, now)] : [])));
+  const expected = new Map(
+    [...queuesOf(all)].flatMap(([shooterId, queue]) => (shooterId ? [...finishTimes(queue, now)] : [])),
+  );
   const isSafe = (open: OpenShot, end = expected.get(open)): boolean =>
     end ? end <= open.lastChance : Math.min(open.opens, open.lastChance) > now + UNASSIGNED_WARNING_MS;
   return new Map(all.filter((open) => open.shot.mustGet && !isSafe(open)).map((open) => [open, expected.get(open)]));

@@ -20,7 +20,9 @@ export function callMail(personal: PersonalCall, kind: CallMailKind): MailConten
   const changes = callChanges(personal);
   const place = reportingPlace(personal);
   const map = place && mapLink(place);
-  const contacts = keyContacts(day).map(({ personName, role, phone }) => [line(isolate(personName), role), phone].filter(Boolean).join('\n'));
+  const contacts = keyContacts(day).map(({ personName, role, phone }) =>
+    [line(isolate(personName), role), phone].filter(Boolean).join('\n'),
+  );
   const subject = `${subjectLead(kind, personal, changes.length > 0)}: ${whoseCall(booking)} is ${clock(call.callTime)}, ${formatDate(date, 'short')} · ${shoot.title}`;
   return mail(subject, line(shoot.title, dayLabel(shoot)), [
     { label: `${whoseCall(booking)} on ${formatDate(date, 'long')}`, figure: clock(call.callTime) },

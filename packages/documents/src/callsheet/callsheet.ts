@@ -24,7 +24,9 @@ import {
   type Content,
   type Html,
   html,
-  isolate, masthead, multiline,
+  isolate,
+  masthead,
+  multiline,
   type Paperwork,
   paperClock,
   paperwork,
@@ -44,9 +46,7 @@ export interface CallsheetSource {
 }
 
 const CSS = `
-.sheet { font-size: 9px; }
-.sheet table { font-size: 9px; }
-.sheet h2 { margin-top: 8px; font-size: 9px; }
+.sheet h2 { margin-top: 8px; }
 .sheet .brand { display: flex; align-items: flex-start; gap: 12px; }
 .sheet .brand .masthead { flex: 1; min-width: 0; }
 .sheet .brand img { height: 48px; max-width: 140px; object-fit: contain; }
@@ -54,7 +54,7 @@ const CSS = `
 .sheet .pair { display: flex; justify-content: space-between; gap: 8px; }
 .sheet .pair b { flex-shrink: 0; }
 .sheet td.call { text-align: center; vertical-align: middle; }
-.sheet .call .time { font-size: 32px; font-weight: 700; line-height: 1.15; }
+.sheet .call .time { font-size: 30px; font-weight: 700; line-height: 1.15; }
 .sheet a { text-decoration: underline; }
 .sheet .notes { margin-top: 6px; }
 .sheet .notes td { padding: 4px 7px; }
@@ -84,10 +84,10 @@ function topBoxes({ workspace, day }: CallsheetSource): Html {
   const contacts = keyContacts(day).map(({ role, personName, phone }) => pair(line(role, isolate(personName)), phone));
   const weather = callsheetNote(day, 'weather');
   return html`<table class="top"><tbody><tr>
-    ${contacts.length > 0 && html`<td style="width:36%"><p class="label">Key contacts</p>${contacts}</td>`}
+    ${contacts.length > 0 && html`<td style="width:39%"><p class="label">Key contacts</p>${contacts}</td>`}
     <td class="call"><p class="label">General call</p><p class="time">${clock(generalCall(day)) || '–'}</p><p>Check your own call below</p></td>
-    <td style="width:19%"><p class="label">The day</p>${pair('First shot', startOf('scene'))}${pair('Lunch', startOf('lunch'))}${pair('Wrap', clock(day.shoot.wrapTime))}${pair('Lunch count', String(lunchCount(day)))}</td>
-    ${Boolean(sunrise ?? sunset ?? weather) && html`<td style="width:21%"><p class="label">${weather ? 'Weather' : 'Sun'}</p>${pair('Sunrise', clock(sunrise))}${pair('Sunset', clock(sunset))}<p>${multiline(weather)}</p></td>`}
+    <td style="width:18%"><p class="label">The day</p>${pair('First shot', startOf('scene'))}${pair('Lunch', startOf('lunch'))}${pair('Wrap', clock(day.shoot.wrapTime))}${pair('Lunch count', String(lunchCount(day)))}</td>
+    ${Boolean(sunrise ?? sunset ?? weather) && html`<td style="width:19%"><p class="label">${weather ? 'Weather' : 'Sun'}</p>${pair('Sunrise', clock(sunrise))}${pair('Sunset', clock(sunset))}<p>${multiline(weather)}</p></td>`}
   </tr></tbody></table>`;
 }
 

@@ -25,9 +25,9 @@ export function castSections(workspace: Workspace, day: Day): Content {
   const calls: Column<Booking>[] = [
     { head: 'Scenes', width: 7, optional: true, cell: scenesOf },
     { head: 'Report to', width: 3, optional: true, cell: (booking) => elsewhere(day, booking) },
-    { head: 'Call', width: 2, cell: ({ callTime }) => html`<b>${clock(callTime)}</b>` },
-    { head: 'Make-up', width: 2, optional: true, cell: ({ makeUpTime }) => clock(makeUpTime) },
-    { head: 'On set', width: 2, optional: true, cell: ({ onSetTime }) => clock(onSetTime) },
+    { head: 'Call', width: 2.2, cell: ({ callTime }) => html`<b>${clock(callTime)}</b>` },
+    { head: 'Make-up', width: 2.2, optional: true, cell: ({ makeUpTime }) => clock(makeUpTime) },
+    { head: 'On set', width: 2.2, optional: true, cell: ({ onSetTime }) => clock(onSetTime) },
   ];
   return [
     tableSection('Cast', cast, [
@@ -85,19 +85,19 @@ export function crewSection(workspace: Workspace, day: Day): Content {
   }
 
   if (crew.every(({ department }) => !department) && crew.length <= LINES_IN_ONE_COLUMN) {
- return tableSection('Crew', crew, [
-{ head: 'Role', width: 5, optional: true, cell: ({ role }) => role },
-{ head: 'Name', width: 5, cell: printedName },
-{ head: 'Report to', width: 3, optional: true, cell: (booking) => elsewhere(day, booking) },
-{ head: 'Call', width: 2, cell: ({ callTime }) => html`<b>${clock(callTime)}</b>` },
-]);
-}
+    return tableSection('Crew', crew, [
+      { head: 'Role', width: 5, optional: true, cell: ({ role }) => role },
+      { head: 'Name', width: 5, cell: printedName },
+      { head: 'Report to', width: 3, optional: true, cell: (booking) => elsewhere(day, booking) },
+      { head: 'Call', width: 2.2, cell: ({ callTime }) => html`<b>${clock(callTime)}</b>` },
+    ]);
+  }
 
   const columns = crewColumns(crew);
   const pages = [...groupBy(columns, (column) => Math.floor(columns.indexOf(column) / 2)).values()];
   return pages.map((sides, page) => {
     const head = (name: string, share: number): Html => html`<th style="width:${share / sides.length}%">${name}</th>`;
-    const heads = sides.map(() => [head('Role', 42), head('Name', 42), head('Call', 16)]);
+    const heads = sides.map(() => [head('Role', 42), head('Name', 41), head('Call', 17)]);
     const length = Math.max(...sides.map((side) => side.length));
     const rows = Array.from({ length }, (_, row) => html`<tr>${sides.map((side) => cells(side[row]))}</tr>`);
     return html`<div class="together"><h2>${page === 0 ? 'Crew' : 'Crew, continued'}</h2><table><thead><tr>${heads}</tr></thead><tbody>${rows}</tbody></table></div>`;

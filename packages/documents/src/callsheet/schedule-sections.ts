@@ -31,7 +31,7 @@ function sceneColumns(workspace: Workspace, day: Day): Column<Block>[] {
   const title = (block: Block): Content =>
     block.type === 'scene' ? html`<b>${blockTitle(block)}</b>` : blockTitle(block);
   return [
-    { head: 'Time', width: 2.2, cell: ({ plannedStart }) => html`<b>${clock(plannedStart)}</b>` },
+    { head: 'Time', width: 2.5, cell: ({ plannedStart }) => html`<b>${clock(plannedStart)}</b>` },
     { head: 'Length', width: 2, cell: ({ plannedMinutes }) => plannedMinutes > 0 && formatMinutes(plannedMinutes) },
     { head: 'Scene', width: 1.7, optional: true, cell: ({ sceneNumber }) => sceneNumber },
     { head: 'What', width: 9, cell: (block) => [title(block), block.notes && html`<p>${multiline(block.notes)}</p>`] },
