@@ -1,18 +1,10 @@
 import { once } from 'node:events';
-import { readFile, rm } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
-import { test as base, expect } from 'vitest';
-import { shootday, startCommand, temporaryFolder } from '../support/command';
-
-const test = base.extend({
-  // biome-ignore lint/correctness/noEmptyPattern: vitest reads a fixture's needs from this pattern
-  async data({}, use) {
-    const data = await temporaryFolder();
-    await use(data);
-    await rm(data, { recursive: true });
-  },
-});
+import getPort from 'get-port';
+import { shootday, startCommand } from '../support/command';
+import { expect, test } from '../support/server-test';
 
 const mongodRuns = async (data) => (await readFile(join(data, 'database/mongod.lock'), 'utf8')).trim() !== '';
 
@@ -24,7 +16,7 @@ async function occupy(port = 0) {
 
 test('Ctrl-C stops the database too, and the data is there next time, even if its port has been taken', {
   timeout: 120_000,
-}, async ({ data }) => {
+}, async ({ folder: data }) => {
   const first = await startCommand(data, ['--demo']);
   const api = await first.signIn('ad@demo.test');
   const { shoots } = await api(first.url, '/shoots');
@@ -40,7 +32,7 @@ test('Ctrl-C stops the database too, and the data is there next time, even if it
   squatter.close();
 });
 
-test('a taken port is explained', async ({ data }) => {
+test('a taken port is explained', async ({ folder: data }) => {
   const squatter = await occupy();
   const { port } = squatter.address();
   const { exitCode, stderr } = await shootday(['start', '--data', data, '--port', String(port)]);
@@ -48,7 +40,19 @@ test('a taken port is explained', async ({ data }) => {
   expect([exitCode, stderr]).toEqual([1, expect.stringMatching(new RegExp(`${port}.*--port`))]);
 });
 
-test('a wrong setting is named', async ({ data }) => {
+test('a wrong setting is named', async ({ folder: data }) => {
   const { stderr } = await shootday(['workspace', '--data', data], { env: { SMTP_URL: 'mail.example.test' } });
   expect(stderr).toContain('SMTP_URL must look like smtps://user:password@mail.example.com.');
+});
+
+test('a public address is refused with the local inbox, and with the demo', async ({ folder: data }) => {
+  const start = async (env, ...args) =>
+    (await shootday(['start', '--data', data, '--port', String(await getPort()), ...args], { env, timeout: 40_000 }))
+      .stderr;
+  const env = { PUBLIC_URL: 'https://shoots.example.com' };
+  expect(await start(env)).toContain('A public server needs SMTP_URL');
+  await (await startCommand(data, ['--demo'])).stop();
+  expect(
+    await start({ ...env, SMTP_URL: `smtp://127.0.0.1:${await getPort()}`, MAIL_FROM: 'a@example.com' }),
+  ).toContain('a database that --demo made');
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { type Role, SYSTEM, step } from '@shootday/core';
-import { addSamples, createWorkspace, type Services } from '@shootday/server';
+import { addSamples, createWorkspace, type Database, type Services } from '@shootday/server';
 
 const OWNER = 'owner@demo.test';
 const MEMBERS: { name: string; email: string; role: Role }[] = [
@@ -9,6 +9,10 @@ const MEMBERS: { name: string; email: string; role: Role }[] = [
   { name: 'Ada Quill', email: 'shooter-a@demo.test', role: 'shooter' },
   { name: 'Ben Tarrow', email: 'shooter-b@demo.test', role: 'shooter' },
 ];
+
+export async function isDemo(database: Database): Promise<boolean> {
+  return (await database.records('members').findOne({ email: OWNER })) !== null;
+}
 
 /** Fills an empty database with a workspace, a member of each role and the samples. Returns who can sign in. */
 export async function fillDemo(services: Services): Promise<string[] | undefined> {
@@ -27,7 +31,5 @@ export async function fillDemo(services: Services): Promise<string[] | undefined
     );
     await addSamples(services, ledger);
   }
-  return (await database.records('members').findOne({ email: OWNER }))
-    ? [OWNER, ...MEMBERS.map(({ email }) => email)]
-    : undefined;
+  return (await isDemo(database)) ? [OWNER, ...MEMBERS.map(({ email }) => email)] : undefined;
 }

@@ -35,8 +35,16 @@ export class DataFolder {
     return text;
   }
 
-  /** A random secret, made on first use. */
+  /** A random secret, made on first use. Of two processes that start together, the first to write wins. */
   secret(name: string): string {
-    return this.read(join('keys', name)) ?? this.write(join('keys', name), randomBytes(32).toString('hex'));
+    const path = this.path('keys', name);
+    try {
+      writeFileSync(path, randomBytes(32).toString('hex'), { flag: 'wx', mode: 0o600, flush: true });
+    } catch (error) {
+      if ((error as NodeJS.ErrnoException).code !== 'EEXIST') throw error;
+    }
+    const secret = this.read(join('keys', name));
+    if (!secret) throw new Error(`${path} is empty. Put it back from a backup, or remove it to have a new one made.`);
+    return secret;
   }
 }

@@ -1,4 +1,6 @@
-import { connectDatabase, type Database, Keys, SignIns } from '@shootday/server';
+import { messageOf } from '@shootday/core';
+import { connectDatabase, type Database, diskStorage, Keys, SignIns, type Storage } from '@shootday/server';
+import { keepBackup } from './backup/own-backups';
 import { DataFolder, type DataOptions } from './data-folder';
 import { reachMongod } from './mongod/managed-mongod';
 import { readSettings, type Settings } from './settings';
@@ -7,41 +9,38 @@ export interface Installation {
   settings: Settings;
   folder: DataFolder;
   database: Database;
+  storage: Storage;
   keys: Keys;
   signIns: SignIns;
-  close(): Promise<void>;
 }
 
-/** Opens an installation's database and keys, whether or not its server is running. */
-export async function openInstallation(options: DataOptions): Promise<Installation> {
-  const settings = readSettings();
-  const folder = new DataFolder(options);
-  const mongod = settings.MONGODB_URL
-    ? { url: settings.MONGODB_URL, stop: async () => undefined }
-    : await reachMongod(folder);
-  const database = await connectDatabase(mongod.url);
-  const keys = new Keys(folder.secret('server'));
-  return {
-    settings,
-    folder,
-    database,
-    keys,
-    signIns: new SignIns({ database, keys, clock: Date.now }),
-    async close() {
-      await database.client.close();
-      await mongod.stop();
-    },
-  };
-}
-
+/** Opens an installation's database, files and keys, whether or not its server is running. */
 export async function withInstallation(
   options: DataOptions,
   work: (installation: Installation) => Promise<void>,
 ): Promise<void> {
-  const installation = await openInstallation(options);
+  const settings = readSettings();
+  const folder = new DataFolder(options);
+  const storage = diskStorage(folder.path('files'));
+  const keys = new Keys(folder.secret('server'));
+  const managed = settings.MONGODB_URL ? undefined : await reachMongod(folder);
+  const beforeUpgrade =
+    managed && ((database: Database) => keepBackup({ database, folder, storage }, 'before-upgrade'));
+  let database: Database | undefined;
   try {
-    await work(installation);
+    database = await connectDatabase(managed?.url ?? settings.MONGODB_URL ?? '', beforeUpgrade).catch((error) => {
+      throw new Error(`The database could not be opened. ${messageOf(error)}`);
+    });
+    await work({
+      settings,
+      folder,
+      database,
+      storage,
+      keys,
+      signIns: new SignIns({ database, keys, clock: Date.now }),
+    });
   } finally {
-    await installation.close();
+    await database?.client.close();
+    await managed?.stop();
   }
 }

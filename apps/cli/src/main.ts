@@ -1,5 +1,5 @@
 import { messageOf } from '@shootday/core';
-import { Command, InvalidArgumentError, Option } from 'commander';
+import { Argument, Command, InvalidArgumentError, Option } from 'commander';
 import { version } from '../../../package.json';
 
 function portNumber(text: string): number {
@@ -45,6 +45,32 @@ program
   .description('print a sign-in code for a member, for when mail is down')
   .addOption(data)
   .action(async (email, options) => (await import('./members')).printCode(email, options));
+
+program
+  .command('backup <file>')
+  .description('write the database, files and keys to one archive, while the server runs or not')
+  .addOption(data)
+  .action(async (file, options) => (await import('./backup/commands')).backupCommand(file, options));
+
+program
+  .command('restore <file>')
+  .description('put a backup back, with the server stopped')
+  .addOption(data)
+  .option('--replace', 'overwrite what is there, after backing it up')
+  .action(async (file, options) => (await import('./backup/commands')).restoreCommand(file, options));
+
+program
+  .command('mail')
+  .description('send or discard the mail that a restore paused')
+  .addArgument(new Argument('<verdict>').choices(['send', 'discard']))
+  .addOption(data)
+  .action(async (verdict, options) => (await import('./backup/commands')).mailCommand(verdict, options));
+
+program
+  .command('doctor')
+  .description('check the database, disk, mail and public address')
+  .addOption(data)
+  .action(async (options) => (await import('./doctor')).doctor(options));
 
 try {
   await program.parseAsync();

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { sortBy } from '@shootday/core';
+import ipaddr from 'ipaddr.js';
 
 /** The address that a phone on the same Wi-Fi can reach. Bridges and tunnels come last. */
 export function lanAddress(): string {
@@ -31,4 +32,12 @@ export async function requireFreePort(host: string, port: number): Promise<void>
     throw new Error(`Port ${port} ${why} choose another port: --port ${port < 1024 ? 4700 : port + 10}`);
   }
   await once(probe.close(), 'close');
+}
+
+/** Whether an address can be reached from the internet, as far as its name tells. */
+export function isPublic(url: string): boolean {
+  const host = new URL(url).hostname.replace(/[[\]]/g, '');
+  return ipaddr.isValid(host)
+    ? ipaddr.process(host).range() === 'unicast'
+    : host.includes('.') && !/\.(local|localhost|lan|internal|home\.arpa)$/.test(host);
 }

@@ -7,6 +7,7 @@
     <meta name="theme-color" content="#000000" />
     <link rel="manifest" href="/app/manifest.webmanifest" />
     <link rel="icon" href="/app/icon.svg" />
+    <link rel="apple-touch-icon" href="/app/home-screen.png" />
     <title>Shootday</title>
     <style>
       /* Black until the app knows its theme, so that a night set never sees a white flash. */

@@ -1,7 +1,10 @@
 export { connectDatabase, type Database } from './database/database';
+export { DATABASE_FORMAT, formatOf, migrate } from './database/migrate';
 export { diskStorage } from './files/disk-storage';
 export type { Storage } from './files/storage';
+export { isStorageKey } from './files/storage-key';
 export { keepDrawing } from './files/uploads';
+export { countPausedMail, pauseMail, settlePausedMail } from './jobs/paused-mail';
 export type { Mail, Mailer } from './mail/mailer';
 export { smtpMailer } from './mail/smtp-mailer';
 export { Keys } from './members/keys';

@@ -28,6 +28,8 @@ import { History, type Receipt } from './history';
 import { membershipOf, type Session } from './members/session';
 import { discardDrafts } from './releases/signing-drafts';
 import type { Store } from './store/store';
+import { forgetAcknowledged } from './sync/acknowledged';
+import { followEpoch } from './sync/after-restore';
 import { Device } from './sync/device';
 import type { SocketFactory } from './sync/live-socket';
 import type { NotApplied, Waiting } from './sync/queue';
@@ -109,6 +111,7 @@ export class Client {
   static async open(options: ClientOptions): Promise<Client> {
     const client = new Client(options);
     await client.clock.load();
+    await followEpoch(client.store, membershipOf(client.session).epoch, client.now());
     await client.device.open();
     await client.device.load(client.shootsInUse());
     await client.files.open();
@@ -145,6 +148,7 @@ export class Client {
     if (!expired) await discardDrafts(this.store);
     await this.sync.stop();
     await this.device.erase();
+    if (!expired) await this.store.transact(forgetAcknowledged);
   }
 
   readonly subscribe = (listener: () => void): (() => void) => {

@@ -1,7 +1,9 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
-import { Button, Row } from '../kit';
+import { Linking, Platform } from 'react-native';
+import { Button, definePreference, Row, usePreference } from '../kit';
 import { platform, servedFrom } from '../platform/device';
 import { notifier } from '../platform/notifications';
 import type { Permission } from '../platform/notifier';
@@ -11,6 +13,10 @@ const MEANINGS: Record<Permission, string> = {
   denied: 'Off. Late alerts show only in the app.',
   undetermined: 'Get a silent alert when a shot runs late.',
 };
+
+const DELAYS_ALARMS = Platform.OS === 'android' && Platform.Version >= 31;
+// The app cannot read that setting, so the shoot list offers it until it has been opened once.
+const exactAlarms = definePreference<'unseen' | 'shown'>('exact-alarms', 'unseen');
 
 function usePermission(): [Permission | undefined, () => void] {
   const [permission, setPermission] = useState<Permission>();
@@ -33,9 +39,29 @@ function PermissionRow({ permission, onAllow }: { permission: Permission; onAllo
   );
 }
 
+function ExactAlarmRow(): ReactNode {
+  function openSetting(): void {
+    exactAlarms.set('shown');
+    Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM').catch(() => Linking.openSettings());
+  }
+  return (
+    <Row
+      icon={AlarmClock}
+      title="Get late alerts on time"
+      detail="Android delays them unless you allow Shootday under “Alarms & reminders”. Tap to go there."
+      onPress={openSetting}
+    />
+  );
+}
+
 export function NotificationSetting(): ReactNode {
   const [permission, ask] = usePermission();
-  return permission && <PermissionRow permission={permission} onAllow={ask} />;
+  return (
+    <>
+      {permission && <PermissionRow permission={permission} onAllow={ask} />}
+      {DELAYS_ALARMS && <ExactAlarmRow />}
+    </>
+  );
 }
 
 /** Asks before any shoot is open, so that the system's question never covers Cut. A browser must be asked by a tap. */
@@ -44,5 +70,6 @@ export function AskForNotifications(): ReactNode {
   useEffect(() => {
     if (permission === 'undetermined' && !servedFrom) ask();
   }, [permission, ask]);
+  if (usePreference(exactAlarms) === 'unseen' && DELAYS_ALARMS && permission === 'granted') return <ExactAlarmRow />;
   return permission === 'undetermined' && <PermissionRow permission={permission} onAllow={ask} />;
 }

@@ -1,4 +1,5 @@
 import type { NotApplied } from '@shootday/client';
+import { mayApplyAgain } from '@shootday/client';
 import { useClient, useLive, useOffice, useShoots, useTask } from '@shootday/client/react';
 import { dateIn, type Envelope, formatDate, line } from '@shootday/core';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
@@ -25,7 +26,7 @@ function RefusedRow({ entry, detail }: { entry: NotApplied; detail: string }): R
         {error ?? entry.message}
       </Text>
       <Across wrap style={{ marginTop: SPACE.s }}>
-        {entry.code === 'conflict' && (
+        {mayApplyAgain(entry) && (
           <Button label="Apply mine again" kind="solid" onPress={() => run(() => client.applyAgain(entry))} />
         )}
         <Button label="Dismiss" onPress={() => run(() => client.dismiss(entry.key))} />

@@ -1,5 +1,5 @@
 import { Button, Group, Popover, Stack, Text } from '@mantine/core';
-import { syncBanner } from '@shootday/client';
+import { mayApplyAgain, syncBanner } from '@shootday/client';
 import { useClient, useLive } from '@shootday/client/react';
 import type { ReactNode } from 'react';
 import { attempt } from './use-act';
@@ -36,7 +36,7 @@ export function SyncStatus(): ReactNode {
                 {entry.message}
               </Text>
               <Group gap="xs" mt={4}>
-                {entry.code === 'conflict' && (
+                {mayApplyAgain(entry) && (
                   <Button size="compact-sm" onClick={() => attempt(() => client.applyAgain(entry))}>
                     Apply mine again
                   </Button>

@@ -1,11 +1,11 @@
-import type { ActionResult, AnyRecord, CollectionName } from '@shootday/core';
+import type { ActionResult, AnyRecord, CollectionName, Job } from '@shootday/core';
 import { type Collection, type Db, MongoClient } from 'mongodb';
 import { migrate } from './migrate';
 
 /** A record as stored. `shootId` is its scope, where it belongs to a shoot. */
 export type RecordDocument = AnyRecord & { _id: string; workspaceId: string; shootId?: string; version: number };
 
-/** One a workspace. `version` rises with every action, and `epoch` changes only when a backup is restored. */
+/** One a workspace. `version` rises with every action, and `epoch` is when a backup was last restored, in milliseconds. */
 export interface CounterDocument {
   _id: string;
   workspaceId: string;
@@ -27,14 +27,14 @@ export interface LogDocument {
   trace?: string;
 }
 
-export interface JobDocument {
+export interface JobDocument extends Job {
   _id: string;
   workspaceId: string;
-  kind: string;
-  payload: unknown;
   /** When a worker may next take it: its turn, the end of a lease, or a retry. */
   dueAt: Date;
   attempts: number;
+  /** The operator chose not to send it after a restore. */
+  discarded?: boolean;
 }
 
 export interface SignInDocument {
@@ -64,7 +64,7 @@ export interface Database {
 }
 
 /** Connects, and brings the database up to this program's format. */
-export async function connectDatabase(url: string): Promise<Database> {
+export async function connectDatabase(url: string, beforeUpgrade?: (database: Database) => unknown): Promise<Database> {
   const client = await MongoClient.connect(url, {
     appName: 'shootday',
     ignoreUndefined: true,
@@ -73,13 +73,7 @@ export async function connectDatabase(url: string): Promise<Database> {
     serverSelectionTimeoutMS: 15_000,
   });
   const db = client.db(client.options.dbName === 'test' ? 'shootday' : undefined);
-  try {
-    await migrate(db);
-  } catch (error) {
-    await client.close();
-    throw error;
-  }
-  return {
+  const database: Database = {
     client,
     db,
     records: (name) => db.collection(name),
@@ -89,4 +83,14 @@ export async function connectDatabase(url: string): Promise<Database> {
     signIns: db.collection('signIns'),
     limits: db.collection('limits'),
   };
+  try {
+    const { setName, msg } = await db.command({ hello: 1 });
+    if (!setName && msg !== 'isdbgrid')
+      throw new Error('It must be a replica set, because changes are written in transactions. One node is enough.');
+    await migrate(db, () => beforeUpgrade?.(database));
+    return database;
+  } catch (error) {
+    await client.close();
+    throw error;
+  }
 }

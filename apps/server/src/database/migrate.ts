@@ -1,19 +1,28 @@
 import { COLLECTION_NAMES, COLLECTIONS } from '@shootday/core';
-import type { Db } from 'mongodb';
+import type { Collection, Db } from 'mongodb';
 import { MIGRATIONS } from './migrations';
 
-export async function migrate(db: Db): Promise<void> {
-  const applied = db.collection<{ _id: number; name: string }>('migrations');
-  const format = (await applied.findOne({}, { sort: { _id: -1 } }))?._id ?? 0;
-  if (format > MIGRATIONS.length) {
+export const DATABASE_FORMAT = MIGRATIONS.length;
+
+const applied = (db: Db): Collection<{ _id: number; name: string }> => db.collection('migrations');
+
+/** 0 for a new database. */
+export async function formatOf(db: Db): Promise<number> {
+  return (await applied(db).findOne({}, { sort: { _id: -1 } }))?._id ?? 0;
+}
+
+export async function migrate(db: Db, beforeUpgrade?: () => unknown, migrations = MIGRATIONS): Promise<void> {
+  const format = await formatOf(db);
+  if (format > migrations.length) {
     throw new Error(
-      `This database was written by a newer Shootday (format ${format}; this one knows ${MIGRATIONS.length}). Upgrade Shootday to open it.`,
+      `This database was written by a newer Shootday (format ${format}; this one knows ${migrations.length}). Upgrade Shootday to open it.`,
     );
   }
-  for (const [index, { name, up }] of MIGRATIONS.entries()) {
+  if (format > 0 && format < migrations.length) await beforeUpgrade?.();
+  for (const [index, { name, up }] of migrations.entries()) {
     if (index < format) continue;
     await up(db);
-    await applied.updateOne({ _id: index + 1 }, { $set: { name } }, { upsert: true });
+    await applied(db).updateOne({ _id: index + 1 }, { $set: { name } }, { upsert: true });
   }
 
   // Every entity is read by its scope, so a new one needs no migration.

@@ -87,10 +87,11 @@ export class JobWorker {
     }
   }
 
-  private async attempt({ kind, payload, workspaceId, attempts }: JobDocument): Promise<void> {
+  private async attempt({ kind, payload, workspaceId, attempts, discarded }: JobDocument): Promise<void> {
     const handler = this.handlers.get(kind);
     const ledger = await this.services.ledgers.current(workspaceId);
     try {
+      if (discarded) throw new Refusal('blocked', 'It was held back after a backup was restored.');
       await handler?.run(payload as never, ledger);
     } catch (err) {
       if (!isFinal(err) && attempts < MOST_ATTEMPTS) throw err;

@@ -12,6 +12,8 @@ export interface Mail extends MailContent {
 export interface Mailer {
   /** Throws a `MailFailure`. */
   send(mail: Mail): Promise<void>;
+  /** Throws unless the mail server answers and accepts the sign-in. */
+  verify(): Promise<unknown>;
   close(): void;
 }
 

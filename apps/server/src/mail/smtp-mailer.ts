@@ -38,6 +38,7 @@ export function smtpMailer(url: string, from: string): Mailer {
         );
       }
     },
+    verify: () => transport.verify(),
     close: () => transport.close(),
   };
 }

@@ -41,8 +41,9 @@ export async function openSession(
   );
   const members = await Promise.all(
     memberships.map(async ({ id, workspaceId, role }) => {
-      const { workspace } = await (await ledgers.current(workspaceId)).office();
-      return { id, workspaceId, workspaceName: workspace.name, role };
+      const ledger = await ledgers.current(workspaceId);
+      const { workspace } = await ledger.office();
+      return { id, workspaceId, workspaceName: workspace.name, role, epoch: ledger.epoch };
     }),
   );
   const token = await new SignJWT({ workspaceId: members[0]?.workspaceId, onlyWorkspaceId })
@@ -87,6 +88,7 @@ export async function identify(
   const find = async (): Promise<Member | undefined> =>
     rowsOf((await ledger.scope(WORKSPACE)).tables, 'members').where('authUserId', claims.sub)[0];
   const member = (cached && (await find())) || (await ledger.catchUp().then(find));
+  if (signedInAt <= Number(ledger.epoch)) throw signInAgain();
   if (!member) throw notInvited();
   if (isSignedOut(member, signedInAt)) throw signInAgain();
 

@@ -14,7 +14,7 @@ class Overtaken extends Error {}
  * group ran on stale knowledge: another process moved the counter, or one of its actions is already in the log.
  */
 export async function commit(database: Database, group: Group): Promise<boolean> {
-  const { workspaceId, version, now } = group.start;
+  const { workspaceId, version } = group.start;
   const session = database.client.startSession();
 
   async function write(): Promise<void> {
@@ -40,7 +40,6 @@ export async function commit(database: Database, group: Group): Promise<boolean>
       ...job,
       _id: documentId(workspaceId, `${version}`, `${index}`),
       workspaceId,
-      dueAt: new Date(now),
       attempts: 0,
     }));
     if (jobs.length > 0) await database.jobs.insertMany(jobs, { session });

@@ -13,11 +13,13 @@ import {
   SHOOT_LIST,
   type Trace,
   toIso,
+  toMs,
   validate,
   WORKSPACE,
   type World,
 } from '@shootday/core';
 import type { LogDocument } from '../database/database';
+import { PAUSED } from '../jobs/paused-mail';
 import type { CachedScope } from './cached-scope';
 import { documentId, type Versioned } from './stored-records';
 
@@ -40,6 +42,7 @@ export class Missing extends Error {
 export interface GroupStart {
   workspaceId: string;
   version: number;
+  epoch: string;
   now: number;
   scopes: ReadonlyMap<string, CachedScope>;
   /** Log rows that have been looked up. `undefined` is an id known to be new. */
@@ -70,7 +73,7 @@ export class Group {
   version: number;
   readonly records = new Map<string, Versioned & { isNew: boolean }>();
   readonly log = new Map<string, LogDocument>();
-  readonly jobs: Job[] = [];
+  readonly jobs: (Job & { dueAt: Date })[] = [];
   private readonly scopeVersions = new Map<string, number>();
   private readonly now: string;
   private readonly world: World = {
@@ -127,7 +130,11 @@ export class Group {
       this.write({ scope: OUTBOX, collection: 'notices', record: notice, version: this.version }, false);
       scopes.add(outboxOf(notice.memberId));
     }
-    for (const job of jobs) this.jobs.push(job);
+    for (const job of jobs) {
+      // An action from before a restore may have sent its mail already.
+      const paused = job.sendsMail && toMs(action.at) < Number(this.start.epoch);
+      this.jobs.push({ ...job, dueAt: paused ? PAUSED : new Date(this.start.now) });
+    }
 
     const home = action.shootId ?? WORKSPACE;
     const version = this.scopeVersions.get(home) ?? this.start.scopes.get(home)?.version ?? 0;

@@ -145,6 +145,7 @@ export class Ledger {
         scopes,
         logged,
         version: this.version,
+        epoch: this.epoch,
         now: clock(),
         onFault: (err) => log.error({ err }, 'action failed'),
       });

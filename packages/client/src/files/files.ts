@@ -91,12 +91,6 @@ export class Files {
     return this.sending(() => (this.options.online() ? this.uploads.send().catch(() => undefined) : undefined));
   }
 
-  /** For a server that was restored from a backup: sends what this device made in the last 14 days. */
-  async uploadAllAgain(): Promise<void> {
-    await this.uploads.markAllUnsent();
-    await this.send();
-  }
-
   fetchAhead(): Promise<void> {
     const { wanted, online, now } = this.options;
     return this.fetching(async () => {

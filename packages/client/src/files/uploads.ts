@@ -1,17 +1,20 @@
-import { bytesOfDataUri, DAY, type FileRef, Refusal, sortBy } from '@shootday/core';
+import { bytesOfDataUri, type FileRef, Refusal, sortBy } from '@shootday/core';
 import type { Api } from '../api/api';
 import type { Shelves, Store } from '../store/store';
+import { KEPT_FOR_A_RESTORE_MS } from '../sync/acknowledged';
 
 // The bytes have a shelf of their own, so that listing the uploads does not read them.
 const ENTRIES = 'uploads';
 const CONTENT = 'upload-content';
-// A server that is restored from a backup may have lost them.
-const KEPT_MS = 14 * DAY;
 
 interface Upload {
   file: FileRef;
   /** When the server gave its final answer. */
   sentAt?: number;
+}
+
+export async function markAllUnsent(shelves: Shelves): Promise<void> {
+  for (const { file } of await shelves.list<Upload>(ENTRIES)) await shelves.put(ENTRIES, file.sha256, { file });
 }
 
 /** The files that were made on this device, and their way to the server. */
@@ -27,7 +30,7 @@ export class Uploads {
   ) {}
 
   open(): Promise<void> {
-    return this.forgetSent(this.now() - KEPT_MS);
+    return this.forgetSent(this.now() - KEPT_FOR_A_RESTORE_MS);
   }
 
   async add(file: FileRef, uri: string): Promise<void> {
@@ -47,12 +50,6 @@ export class Uploads {
       await this.upload(file);
       await this.change((shelves) => shelves.put(ENTRIES, file.sha256, { file, sentAt: this.now() }));
     }
-  }
-
-  async markAllUnsent(): Promise<void> {
-    await this.change(async (shelves) => {
-      for (const { file } of await shelves.list<Upload>(ENTRIES)) await shelves.put(ENTRIES, file.sha256, { file });
-    });
   }
 
   async forgetSent(before = Number.POSITIVE_INFINITY): Promise<void> {

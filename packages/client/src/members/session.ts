@@ -1,4 +1,4 @@
-import { deriveId, type Role, type SignedIn } from '@shootday/core';
+import { deriveId, type SignedIn } from '@shootday/core';
 
 export interface Session extends SignedIn {
   serverUrl: string;
@@ -6,7 +6,7 @@ export interface Session extends SignedIn {
   workspaceId: string;
 }
 
-export function membershipOf({ members, workspaceId }: Session): { id: string; role: Role; workspaceName: string } {
+export function membershipOf({ members, workspaceId }: Session): SignedIn['members'][number] {
   const member = members.find((candidate) => candidate.workspaceId === workspaceId);
   if (!member) throw new Error('The session does not belong to its workspace.');
   return member;

@@ -1,5 +1,6 @@
 import { type ActionResult, type Envelope, type RefusalCode, type Trace, WORKSPACE } from '@shootday/core';
 import { numberKey, type Shelves } from '../store/store';
+import { keepAcknowledged } from './acknowledged';
 
 /** An action that the device's server records do not include yet. */
 export interface Waiting {
@@ -45,10 +46,23 @@ export async function enqueue(shelves: Shelves, entry: Omit<Waiting, 'key'>): Pr
   return waiting;
 }
 
+/** Puts entries back in their old places, as not yet sent. */
+export async function requeue(shelves: Shelves, entries: readonly Waiting[]): Promise<void> {
+  await Promise.all(
+    entries.flatMap(({ version, ...entry }) => [
+      shelves.put(WAITING, entry.key, entry),
+      shelves.delete(NOT_APPLIED, entry.key),
+    ]),
+  );
+}
+
 export async function dequeue(shelves: Shelves, queue: Queue, leaves: (entry: Waiting) => boolean): Promise<Queue> {
   const leaving = new Set(queue.waiting.filter(leaves));
   if (leaving.size === 0) return queue;
-  await Promise.all([...leaving].map(({ key }) => shelves.delete(WAITING, key)));
+  await Promise.all([
+    keepAcknowledged(shelves, [...leaving]),
+    ...[...leaving].map(({ key }) => shelves.delete(WAITING, key)),
+  ]);
   return { ...queue, waiting: queue.waiting.filter((entry) => !leaving.has(entry)) };
 }
 
@@ -77,6 +91,7 @@ export async function fileResults(shelves: Shelves, queue: Queue, results: reado
         message: result.message ?? '',
       };
       refused.push(notApplied);
+      if (result.status === 'held') writes.push(keepAcknowledged(shelves, [entry]));
       writes.push(shelves.delete(WAITING, key), shelves.put(NOT_APPLIED, key, notApplied));
     }
   }

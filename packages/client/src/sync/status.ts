@@ -1,5 +1,6 @@
 import { count } from '@shootday/core';
 import type { Client } from '../client';
+import type { NotApplied } from './queue';
 
 /** What the banner says. Nothing, while all is well. */
 export function syncBanner({ connection, waiting, notApplied }: Client): string | undefined {
@@ -10,4 +11,9 @@ export function syncBanner({ connection, waiting, notApplied }: Client): string 
 /** What only this device has, which signing out warns of. */
 export function unsentCount({ waiting, notApplied, files }: Client): number {
   return waiting.length + notApplied.length + files.waiting.size;
+}
+
+/** A conflict can be overruled, and a missing record may have come back since. */
+export function mayApplyAgain({ code }: NotApplied): boolean {
+  return code === 'conflict' || code === 'not_found';
 }

@@ -24,7 +24,15 @@ export const TokenRequest = z
 export const SignedIn = z.object({
   token: z.string(),
   email: Email,
-  members: z.array(z.object({ id: Id, workspaceId: Id, workspaceName: Name, role: oneOf(ROLES) })),
+  members: z.array(
+    z.object({
+      id: Id,
+      workspaceId: Id,
+      workspaceName: Name,
+      role: oneOf(ROLES),
+      epoch: z.string().describe('It changes when the workspace is restored from a backup.'),
+    }),
+  ),
 });
 export type SignedIn = z.infer<typeof SignedIn>;
 

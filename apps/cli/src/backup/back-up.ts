@@ -1,0 +1,57 @@
+import { existsSync } from 'node:fs';
+import { readdir } from 'node:fs/promises';
+import { join, relative, sep } from 'node:path';
+import { type Database, formatOf } from '@shootday/server';
+import { BSON } from 'mongodb';
+import type { Installation } from '../installation';
+import { BACKUP_FORMAT, type Entry, MANIFEST, type Manifest, SERVER_KEY, writeArchive } from './archive';
+
+const PART_CHARACTERS = 4 * 1024 * 1024;
+// They mean nothing once their minutes have passed.
+const FLEETING = ['limits', 'presence', 'servers', 'signIns'];
+
+type Source = Pick<Installation, 'database' | 'folder' | 'storage'>;
+
+/** Every collection as of one moment, whatever is written meanwhile. */
+async function* databaseParts({ client, db }: Database): AsyncGenerator<Entry> {
+  const session = client.startSession({ snapshot: true });
+  try {
+    for (const collection of await db.collections()) {
+      if (FLEETING.includes(collection.collectionName)) continue;
+      // Named here, because the client's own read concern would outrank the session's.
+      const cursor = collection.find({}, { session, readConcern: 'snapshot' });
+      for (let part = 0; await cursor.hasNext(); part++) {
+        let lines = '';
+        while (lines.length < PART_CHARACTERS && (await cursor.hasNext()))
+          lines += `${BSON.EJSON.stringify(await cursor.next(), { relaxed: false })}\n`;
+        yield { name: `database/${collection.collectionName}/${part}.jsonl`, bytes: Buffer.from(lines) };
+      }
+    }
+  } finally {
+    await session.endSession();
+  }
+}
+
+async function* entriesOf({ database, folder, storage }: Source): AsyncGenerator<Entry> {
+  const manifest: Manifest = {
+    format: BACKUP_FORMAT,
+    databaseFormat: await formatOf(database.db),
+    madeAt: new Date().toISOString(),
+  };
+  yield { name: MANIFEST, bytes: Buffer.from(JSON.stringify(manifest)) };
+  yield { name: SERVER_KEY, bytes: Buffer.from(folder.secret('server')) };
+  yield* databaseParts(database);
+
+  // A file is stored before any record names it, so listing them last finds all that the database needs.
+  const files = folder.path('files');
+  for (const found of existsSync(files) ? await readdir(files, { recursive: true, withFileTypes: true }) : []) {
+    if (!found.isFile() || found.name.endsWith('.partial') || found.name.startsWith('.')) continue;
+    const key = relative(files, join(found.parentPath, found.name)).replaceAll(sep, '/');
+    const bytes = await storage.read(key);
+    if (bytes) yield { name: `files/${key}`, bytes };
+  }
+}
+
+export function backUp(source: Source, path: string): Promise<void> {
+  return writeArchive(path, entriesOf(source));
+}

@@ -1,0 +1,48 @@
+import { existsSync } from 'node:fs';
+import { count } from '@shootday/core';
+import { settlePausedMail } from '@shootday/server';
+import type { DataOptions } from '../data-folder';
+import { withInstallation } from '../installation';
+import { anyServerRuns } from '../running-servers';
+import { backUp } from './back-up';
+import { keepBackup } from './own-backups';
+import { checkBackup, RESTORE_UNDER_WAY, restore } from './restore';
+
+const AFTERWARDS = `Everyone must sign in again. Their devices then send back what they did since.
+Mail that may already have gone out is paused: “shootday mail send” sends it, and “shootday mail discard” marks it failed.`;
+
+export function backupCommand(path: string, options: DataOptions): Promise<void> {
+  if (existsSync(path)) throw new Error(`${path} is already there. Choose another name.`);
+  return withInstallation(options, async (installation) => {
+    if (!(await installation.database.counters.findOne()))
+      throw new Error(`${installation.folder.root} has no workspace to back up. Name the right folder with --data.`);
+    await backUp(installation, path);
+    console.log(`Backed up to ${path}. It holds personal details and the server’s key, so keep it safe.`);
+  });
+}
+
+export async function restoreCommand(path: string, options: DataOptions & { replace?: boolean }): Promise<void> {
+  const { madeAt } = await checkBackup(path);
+  await withInstallation(options, async (installation) => {
+    const { database, folder } = installation;
+    if (await anyServerRuns(database))
+      throw new Error('A Shootday server is using this database. Stop it, then restore.');
+    if (!folder.read(RESTORE_UNDER_WAY) && (await database.counters.findOne())) {
+      if (!options.replace)
+        throw new Error(
+          'This installation already holds a workspace. Add --replace to overwrite it, or restore into another folder with --data.',
+        );
+      console.log(`What was here is kept in ${await keepBackup(installation, 'before-restore')}`);
+    }
+    await restore(installation, path);
+    console.log(`Restored the backup of ${madeAt}.\n${AFTERWARDS}`);
+  });
+}
+
+export function mailCommand(verdict: 'send' | 'discard', options: DataOptions): Promise<void> {
+  return withInstallation(options, async ({ database }) => {
+    console.log(
+      `${count(await settlePausedMail(database, verdict), 'paused mail')} will be ${verdict === 'send' ? 'sent' : 'marked failed'}.`,
+    );
+  });
+}

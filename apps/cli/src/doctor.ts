@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import { statfs } from 'node:fs/promises';
+import { count, messageOf, SECOND, ServerInfo } from '@shootday/core';
+import { countPausedMail, smtpMailer } from '@shootday/server';
+import { lastDailyBackup } from './backup/own-backups';
+import type { DataOptions } from './data-folder';
+import { type Installation, withInstallation } from './installation';
+import { anyServerRuns } from './running-servers';
+import { refuseUnsafeStart } from './safe-start';
+
+const LEAST_FREE_GB = 1;
+
+/** Each says what it found, or throws what is wrong. */
+const CHECKS: Record<string, (installation: Installation) => Promise<string>> = {
+  async Settings(installation) {
+    await refuseUnsafeStart(installation);
+    return `Data is in ${installation.folder.root}`;
+  },
+
+  async Database({ database }) {
+    const { version } = await database.db.admin().buildInfo();
+    return `MongoDB ${version}, with ${count(await database.counters.countDocuments(), 'workspace')}`;
+  },
+
+  async Disk({ folder, storage }) {
+    const key = `doctor/${randomUUID()}`;
+    await storage.create(key, Buffer.from('check'));
+    await storage.remove(key);
+    const { bavail, bsize } = await statfs(folder.path('files'));
+    const free = (bavail * bsize) / 1e9;
+    if (free < LEAST_FREE_GB) throw new Error(`Only ${free.toFixed(1)} GB is free.`);
+    return `Writable, with ${Math.floor(free)} GB free`;
+  },
+
+  async Mail({ settings: { SMTP_URL, MAIL_FROM = '' } }) {
+    if (!SMTP_URL) return 'It goes to the local inbox alone. Set SMTP_URL to send it.';
+    const mailer = smtpMailer(SMTP_URL, MAIL_FROM);
+    await mailer.verify().finally(mailer.close);
+    return `${new URL(SMTP_URL).host} accepts the connection`;
+  },
+
+  async Jobs({ database }) {
+    const paused = await countPausedMail(database);
+    const stuck = await database.jobs.distinct('kind', { attempts: { $gt: 5 } });
+    if (paused > 0)
+      throw new Error(
+        `A restore paused ${count(paused, 'mail')}. Run “shootday mail send” or “shootday mail discard”.`,
+      );
+    if (stuck.length > 0)
+      throw new Error(`These keep failing, and are still being tried: ${stuck.join(', ')}. The server’s log says why.`);
+    return `${await database.jobs.countDocuments()} waiting`;
+  },
+
+  async Address({ settings, folder, database }) {
+    const url = settings.PUBLIC_URL ?? folder.read('public-url');
+    if (!url || !(await anyServerRuns(database))) return 'Not tried, because the server is not running';
+    const reply = await fetch(`${url}/health`, { signal: AbortSignal.timeout(10 * SECOND) }).catch((error) => {
+      throw new Error(`${url} cannot be reached from here (${messageOf(error.cause ?? error)}).`);
+    });
+    if (!ServerInfo.safeParse(await reply.json().catch(() => undefined)).success)
+      throw new Error(`${url} answers ${reply.status}, but not as Shootday.`);
+    return `${url} answers`;
+  },
+
+  async Backups({ settings, folder }) {
+    if (settings.MONGODB_URL) return 'They are yours to schedule, with “shootday backup”';
+    const last = await lastDailyBackup(folder);
+    return last
+      ? `The last daily one was made ${last.toLocaleString()}`
+      : 'The first is made once the server has run for a minute';
+  },
+};
+
+export function doctor(options: DataOptions): Promise<void> {
+  return withInstallation(options, async (installation) => {
+    for (const [name, check] of Object.entries(CHECKS)) {
+      const [mark, finding] = await check(installation).then(
+        (found) => ['ok  ', found],
+        (error) => ['FAIL', messageOf(error)],
+      );
+      if (mark === 'FAIL') process.exitCode = 1;
+      console.log(`${mark}  ${name.padEnd(9)} ${finding}`);
+    }
+  });
+}

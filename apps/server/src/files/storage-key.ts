@@ -1,0 +1,3 @@
+export function isStorageKey(key: string): boolean {
+  return /^(?:[\w-]+\/)+[\w-]+(?:\.\w+)?$/.test(key);
+}

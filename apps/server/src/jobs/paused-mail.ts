@@ -1,0 +1,21 @@
+import type { Database } from '../database/database';
+
+/** The `dueAt` of a job that waits for the operator. */
+export const PAUSED = new Date('9999-01-01');
+
+export async function pauseMail({ jobs }: Database): Promise<void> {
+  await jobs.updateMany({ sendsMail: true }, { $set: { dueAt: PAUSED } });
+}
+
+export function countPausedMail({ jobs }: Database): Promise<number> {
+  return jobs.countDocuments({ dueAt: PAUSED });
+}
+
+/** Sends the paused mail, or lets each one fail where its sender can see it. Returns how many there were. */
+export async function settlePausedMail({ jobs }: Database, verdict: 'send' | 'discard'): Promise<number> {
+  const { modifiedCount } = await jobs.updateMany(
+    { dueAt: PAUSED },
+    { $set: { dueAt: new Date(0), discarded: verdict === 'discard' } },
+  );
+  return modifiedCount;
+}
