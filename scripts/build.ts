@@ -33,18 +33,18 @@ async function buildIfChanged(target: Target): Promise<void> {
   const stamp = `dist/.built-${target.name}`;
   const wanted = await fingerprint(target);
   if ((await readFile(stamp, 'utf8').catch(() => '')) === wanted) return;
-  console.log(`Building the ${target.name}…`);
+  console.error(`Building the ${target.name}…`);
   building.add(target.name);
   await writeFile(stamp, '');
   await target.build();
   await writeFile(stamp, wanted);
   building.delete(target.name);
-  console.log(`Built the ${target.name} (${seconds()} s).`);
+  console.error(`Built the ${target.name} (${seconds()} s).`);
 }
 
 const named = process.argv.slice(2);
 setInterval(
-  () => console.log(`Still building the ${[...building].join(' and the ')} (${seconds()} s)…`),
+  () => console.error(`Still building the ${[...building].join(' and the ')} (${seconds()} s)…`),
   20_000,
 ).unref();
 await mkdir('dist/pages', { recursive: true });

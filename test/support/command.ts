@@ -28,6 +28,7 @@ export async function startCommand(data, args = [], options = {}) {
   return {
     url,
     printed,
+    pid: running.pid,
     setUpLink: /\S+\/plan\/setup#\S+/.exec(printed)?.[0],
     inbox: /Inbox +(\S+)/.exec(printed)?.[1],
     /** Signs in with a code from the command line. Returns a way to call a server as that member. */
