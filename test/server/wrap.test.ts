@@ -181,7 +181,7 @@ test('a label with a tab, a line break or a leading = is one ALE line and a CSV 
   const clips = Papa.parse([column[1], ...data.slice(1)].join('\n'), { delimiter: '\t', header: true });
   expect(clips.errors).toEqual([]);
   expect(clips.data.map(({ Name }) => Name)).toEqual(['1 A-1', '1 B-1', 'A001C003', 'B001C001']);
-  expect(clips.data[3]).toMatchObject({ Shot: '=1+1', Circled: 'Y', Start: '', COMMENTS: 'Two lines' });
+  expect(clips.data[3]).toMatchObject({ Shot: '=1+1', Circled: 'Y', Start: '00:00:00:00', COMMENTS: 'Two lines' });
 
   const rows = Papa.parse(await exported('csv'), { header: true, skipEmptyLines: true }).data;
   expect(rows.map(({ Shot, Approved, Owed }) => [Shot, Approved, Owed])).toEqual([

@@ -5,7 +5,7 @@ export async function addWrap({ dayOne }: SampleShoots): Promise<void> {
   const note = 'Waited for the cereal boxes with the revised logo';
   dayOne.act(
     'delay.add',
-    { id: randomUUID(), minutes: 25, reason: 'client', note, blockId: dayOne.block('Kitchen').id },
+    { id: randomUUID(), minutes: 25, reason: 'client', estimate: 190_000, note, blockId: dayOne.block('Kitchen').id },
     { at: '09:25' },
   );
   dayOne.act(

@@ -50,7 +50,7 @@ export const PersonRow = memo(function PersonRow({
       leading={<Icon of={icon} colour={colour} size={28} />}
       trailing={
         state && (
-          <Text kind="smallStrong" colour={colour}>
+          <Text kind="smallStrong" colour={colour} align="right" style={{ maxWidth: '30%' }}>
             {state}
           </Text>
         )

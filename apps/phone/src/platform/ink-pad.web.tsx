@@ -5,9 +5,11 @@ import type { InkPadProps } from './ink-pad-props';
 const SIZE = { width: 800, height: 400 };
 const PEN = { lineWidth: 6, lineCap: 'round', lineJoin: 'round' };
 
+type Point = [x: number, y: number];
+
 export function InkPad({ label, startsWith, onChange }: InkPadProps): ReactNode {
   const canvas = useRef<HTMLCanvasElement>(null);
-  const last = useRef<[number, number]>(undefined);
+  const last = useRef<{ sample: Point; end: Point }>(undefined);
   const [earlier] = useState(startsWith);
 
   useEffect(() => {
@@ -19,14 +21,17 @@ export function InkPad({ label, startsWith, onChange }: InkPadProps): ReactNode 
 
   function drawTo({ currentTarget, clientX, clientY }: PointerEvent<HTMLCanvasElement>): void {
     const { left, top, width, height } = currentTarget.getBoundingClientRect();
-    const point: [number, number] = [((clientX - left) * SIZE.width) / width, ((clientY - top) * SIZE.height) / height];
+    const point: Point = [((clientX - left) * SIZE.width) / width, ((clientY - top) * SIZE.height) / height];
     const pen = Object.assign(currentTarget.getContext('2d') as CanvasRenderingContext2D, PEN);
+    // Curves between the midpoints of the samples, so that a quick hand leaves no corners.
+    const { sample = point, end = point } = last.current ?? {};
+    const middle: Point = [(sample[0] + point[0]) / 2, (sample[1] + point[1]) / 2];
     pen.beginPath();
-    pen.moveTo(...(last.current ?? point));
+    pen.moveTo(...end);
     // A line of no length is not drawn, and the dot on an i is one.
-    pen.lineTo(point[0] + 0.01, point[1]);
+    pen.quadraticCurveTo(...sample, middle[0] + 0.01, middle[1]);
     pen.stroke();
-    last.current = point;
+    last.current = { sample: point, end: middle };
   }
 
   return (
@@ -42,6 +47,7 @@ export function InkPad({ label, startsWith, onChange }: InkPadProps): ReactNode 
         drawTo(event);
       }}
       onPointerMove={(event) => event.isPrimary && last.current && drawTo(event)}
+      onPointerUp={(event) => event.isPrimary && last.current && drawTo(event)}
       onLostPointerCapture={({ currentTarget, isPrimary }) => {
         if (!isPrimary) return;
         last.current = undefined;

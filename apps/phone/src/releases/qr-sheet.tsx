@@ -3,8 +3,8 @@ import { knownSigner, line, listedReleases, releaseName } from '@shootday/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import QrIcon from 'lucide-react-native/icons/qr-code';
 import { type ReactNode, useState } from 'react';
-import { LinkCode } from '../files/link-code';
 import { Button, Row, Sheet, Stack, Text, useSheets } from '../kit';
+import { LinkCode } from '../links/link-code';
 import { useClock, useDay } from '../shoots/shoot-context';
 import type { Wanted } from './use-start-signing';
 

@@ -35,9 +35,10 @@ export function UnsignedSheet({ wanted }: { wanted: Wanted }): ReactNode {
   const release = day.releases.get(wanted.id);
   return (
     <Sheet
-      title={releaseName({ ...release, ...knownSigner(day, wanted) })}
+      title={knownSigner(day, wanted).signerName ?? 'Someone on camera'}
       detail={release ? releaseDetail(day, release) : 'No release yet'}
     >
+      {!!release?.description && <Row title="Look for" detail={release.description} />}
       <Notes>{mayChange ? release?.problem : 'The day is locked, so it takes no new releases.'}</Notes>
       {mayChange && (
         <>

@@ -15,7 +15,6 @@ import {
   searchable,
   talentWithoutRelease,
 } from '@shootday/core';
-import Eye from 'lucide-react-native/icons/eye';
 import QrIcon from 'lucide-react-native/icons/qr-code';
 import Signature from 'lucide-react-native/icons/signature';
 import { type ReactNode, useCallback, useState } from 'react';
@@ -42,7 +41,7 @@ import { ReleaseSheet, UnsignedSheet } from './release-sheet';
 import { SomeoneOnCameraSheet } from './someone-on-camera-sheet';
 import { useStartSigning } from './use-start-signing';
 
-const SEARCHED_FROM = 12;
+const SEARCHED_FROM = 20;
 const STATE_COLOURS: Partial<Record<ReleaseState, Signal>> = {
   pending: 'amber',
   files_waiting: 'accent',
@@ -111,7 +110,7 @@ function Controls(): ReactNode {
   return (
     <>
       <Across>
-        <Button grow={3} icon={Eye} label="Someone on camera" onPress={() => open(<SomeoneOnCameraSheet />)} />
+        <Button grow={3} label="Someone on camera" onPress={() => open(<SomeoneOnCameraSheet />)} />
         <Button grow={2} icon={QrIcon} label="Show QR" onPress={() => open(<QrSheet />)} />
       </Across>
       <Button kind="solid" icon={Signature} label="New release" onPress={() => open(<NewReleaseSheet />)} />

@@ -12,6 +12,7 @@ import {
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Across, Button, Callout, Screen, Stack, TitleBar } from '../kit';
 import { currentPosition, type Position } from '../platform/position';
 import { useDay } from '../shoots/shoot-context';
@@ -24,6 +25,9 @@ const STEPS = {
   signature: { number: 3, Fields: SignatureStep, onward: 'Finish', before: 'terms' },
 } as const;
 
+// The status strip and the title bar. iOS moves the scroll view's insets by itself, and Android must be told.
+const HEADERS_HEIGHT = 88;
+const AFTER_LAYOUT_MS = 100;
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 
 interface SigningFormProps {
@@ -37,6 +41,7 @@ export function SigningForm({ begun, onSigned, onStop }: SigningFormProps): Reac
   const client = useClient();
   const day = useDay();
   const office = useOffice();
+  const insets = useSafeAreaInsets();
   const attempt = useAttempt();
   const { busy, error, run } = useTask();
   const [draft, setDraft] = useState(begun);
@@ -59,7 +64,8 @@ export function SigningForm({ begun, onSigned, onStop }: SigningFormProps): Reac
     const wrong = Object.keys(found) as SigningField[];
     setProblems(found);
     if (wrong.length > 0) {
-      if (wrong.every((field) => field === 'consent' || field.startsWith('guardian'))) scroll.current?.scrollToEnd();
+      if (wrong.every((field) => field === 'consent' || field.startsWith('guardian')))
+        setTimeout(() => scroll.current?.scrollToEnd(), AFTER_LAYOUT_MS);
     } else if (draft.step === 'details') {
       const terms = office && termsFor(office, day, termsKindOf(draft));
       // Consent and signatures belong to the terms that they were given for.
@@ -96,7 +102,12 @@ export function SigningForm({ begun, onSigned, onStop }: SigningFormProps): Reac
         </>
       }
     >
-      <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={Platform.OS === 'android'}
+        keyboardVerticalOffset={insets.top + HEADERS_HEIGHT}
+        style={styles.fill}
+      >
         <ScrollView
           key={draft.step}
           ref={scroll}

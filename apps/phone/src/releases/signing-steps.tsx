@@ -104,7 +104,7 @@ export function DetailsStep(step: StepProps): ReactNode {
   const person = draft.kind === 'person';
   return (
     <>
-      <TypedField step={step} name="signerName" {...NAME} />
+      <TypedField step={step} name="signerName" {...NAME} {...(draft.isMinor && { label: 'Full name of the minor' })} />
       <TypedField step={step} name="signerContact" {...CONTACT} {...(draft.isMinor && { placeholder: 'Optional' })} />
       {person && (
         <TickBox

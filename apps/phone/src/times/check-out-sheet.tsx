@@ -20,7 +20,7 @@ export function CheckOutSheet(): ReactNode {
           <Button
             kind="solid"
             icon={LogOut}
-            label={`Everyone left (${present.length})`}
+            label={`Check out everyone (${present.length})`}
             onPress={() => checkOut(present)}
           />
         )

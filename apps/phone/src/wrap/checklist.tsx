@@ -56,7 +56,16 @@ export function WarningRow({ warning: { kind, weight, message, blockId = '' } }:
     sheets.close();
     fixes[kind]();
   }
-  return <Row {...LOOKS[weight]} title={message} trailing={<Icon of={ChevronRight} colour="soft" />} onPress={fix} />;
+  const [title = message, ...names] = message.split(': ');
+  return (
+    <Row
+      {...LOOKS[weight]}
+      title={title}
+      detail={names.join(': ')}
+      trailing={<Icon of={ChevronRight} colour="soft" />}
+      onPress={fix}
+    />
+  );
 }
 
 export function Checklist(): ReactNode {

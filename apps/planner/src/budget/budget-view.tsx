@@ -12,10 +12,11 @@ import {
   type StarterSet,
 } from '@shootday/core';
 import type { CSSProperties, ReactNode } from 'react';
+import { Figures } from '../kit/figures';
+import { RecordList } from '../kit/record-list';
+import { Section } from '../kit/section';
 import { useDay } from '../shoots/day-context';
 import { useAct } from '../sync/use-act';
-import { Figures } from '../wrap/figures';
-import { RecordList, Section } from '../wrap/section';
 import { CategoryGrid } from './category-grid';
 import { ChangeList } from './change-list';
 import { RequestButton } from './request-button';

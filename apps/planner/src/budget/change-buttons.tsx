@@ -5,12 +5,12 @@ import { fileName, overageTitle } from '@shootday/documents';
 import type { ReactNode } from 'react';
 import { DownloadButton } from '../files/download-button';
 import { StoredImage } from '../files/stored-image';
+import { DialogButton } from '../kit/dialog-button';
 import { Problem } from '../kit/problem';
 import { QrCode } from '../kit/qr-code';
-import { useAnswer } from '../releases/use-answer';
+import { useAnswer } from '../kit/use-answer';
 import { useDay } from '../shoots/day-context';
 import { useDispatch } from '../sync/use-act';
-import { DialogButton } from '../wrap/dialog-button';
 
 function ClientLink({ id }: { id: string }): ReactNode {
   const { answer, error } = useAnswer<{ url: string }>(`budget-changes/${id}/client-link`);

@@ -13,9 +13,9 @@ import {
   sortBy,
 } from '@shootday/core';
 import type { ReactNode } from 'react';
+import { RecordList, TwoLines } from '../kit/record-list';
 import { useLoadedOffice } from '../members/office-context';
 import { useClock, useDay } from '../shoots/day-context';
-import { RecordList, TwoLines } from '../wrap/section';
 import { ChangeButtons } from './change-buttons';
 
 const STATUS_COLOURS: Record<BudgetChange['status'], string> = {

@@ -3,11 +3,11 @@ import { useClient } from '@shootday/client/react';
 import { categoryChoices, DIRECTION_LABELS, type FileRef, PAYER_LABELS, PAYERS, typedChange } from '@shootday/core';
 import { type ReactNode, useState } from 'react';
 import { ImageField } from '../files/image-field';
+import { DialogButton } from '../kit/dialog-button';
 import { useSchemaForm } from '../kit/form';
 import { LocalMailNote } from '../members/local-mail-note';
 import { useDay } from '../shoots/day-context';
 import { useDispatch } from '../sync/use-act';
-import { DialogButton } from '../wrap/dialog-button';
 
 export function RequestButton(): ReactNode {
   const client = useClient();

@@ -4,10 +4,10 @@ import { useClient } from '@shootday/client/react';
 import { count, type FoundPersonalData, PERSONAL_COLLECTIONS } from '@shootday/core';
 import { type ReactNode, useState } from 'react';
 import { DownloadButton } from '../files/download-button';
+import { DialogButton } from '../kit/dialog-button';
 import { Problem } from '../kit/problem';
-import { DialogButton } from '../wrap/dialog-button';
-import { RecordList } from '../wrap/section';
-import { useAnswer } from './use-answer';
+import { RecordList } from '../kit/record-list';
+import { useAnswer } from '../kit/use-answer';
 
 /** For someone who asks what is held on them, or asks to be forgotten. */
 export function PersonalData(): ReactNode {

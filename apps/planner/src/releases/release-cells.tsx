@@ -14,8 +14,8 @@ import {
 import { fileName, releaseTitle } from '@shootday/documents';
 import { type ReactNode, useState } from 'react';
 import { DownloadButton } from '../files/download-button';
-import { DialogButton } from '../wrap/dialog-button';
-import { TwoLines } from '../wrap/section';
+import { DialogButton } from '../kit/dialog-button';
+import { TwoLines } from '../kit/record-list';
 
 const STATE_COLOURS: Record<ReleaseState, string> = {
   pending: 'amber',

@@ -5,9 +5,9 @@ import { Search } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { Link } from 'wouter';
 import { Problem } from '../kit/problem';
-import { RecordList, TwoLines } from '../wrap/section';
+import { RecordList, TwoLines } from '../kit/record-list';
+import { useAnswer } from '../kit/use-answer';
 import { ContactCell, SignedButtons, StateCell } from './release-cells';
-import { useAnswer } from './use-answer';
 
 export function ReleaseSearch(): ReactNode {
   const [typed, setTyped] = useState('');

@@ -16,11 +16,12 @@ import {
 import { fileName } from '@shootday/documents';
 import { type ReactNode, useState } from 'react';
 import { DownloadButton } from '../files/download-button';
+import { DialogButton } from '../kit/dialog-button';
+import { RecordList, TwoLines } from '../kit/record-list';
+import { Section } from '../kit/section';
 import { LocalMailNote } from '../members/local-mail-note';
 import { useClock, useDay } from '../shoots/day-context';
 import { useDispatch } from '../sync/use-act';
-import { DialogButton } from '../wrap/dialog-button';
-import { RecordList, Section, TwoLines } from '../wrap/section';
 import { ContactCell, SignedButtons, StateCell } from './release-cells';
 
 const ABOUT_LINKS = 'A link works for one signature, until a week after the shoot. A minor’s goes to their guardian.';

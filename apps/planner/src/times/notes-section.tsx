@@ -10,12 +10,13 @@ import {
   TypedDelay,
 } from '@shootday/core';
 import type { ReactNode } from 'react';
+import { DialogButton } from '../kit/dialog-button';
 import { useSchemaForm } from '../kit/form';
+import { RecordList, TwoLines } from '../kit/record-list';
+import { Section } from '../kit/section';
 import { useLoadedOffice } from '../members/office-context';
 import { useClock, useDay } from '../shoots/day-context';
 import { useAct, useDispatch } from '../sync/use-act';
-import { DialogButton } from '../wrap/dialog-button';
-import { RecordList, Section, TwoLines } from '../wrap/section';
 
 const optionsOf = (labels: Record<string, string>): { value: string; label: string }[] =>
   Object.entries(labels).map(([value, label]) => ({ value, label }));

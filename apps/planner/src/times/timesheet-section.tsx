@@ -15,9 +15,10 @@ import {
 } from '@shootday/core';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
+import { RecordList, TwoLines } from '../kit/record-list';
+import { Section } from '../kit/section';
 import { useClock, useDay } from '../shoots/day-context';
 import { useAct, useDispatch } from '../sync/use-act';
-import { RecordList, Section, TwoLines } from '../wrap/section';
 
 const TypedTime = z.object({ time: TypedClock });
 

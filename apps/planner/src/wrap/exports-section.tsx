@@ -3,8 +3,8 @@ import { DAY_EXPORT_NAMES, DAY_EXPORTS, exportFormat, FRAME_RATES, USUAL_FRAME_R
 import { exportFileName } from '@shootday/documents';
 import { type ReactNode, useState } from 'react';
 import { DownloadButton } from '../files/download-button';
+import { Section } from '../kit/section';
 import { useDay } from '../shoots/day-context';
-import { Section } from './section';
 
 export function ExportsSection(): ReactNode {
   const { shoot } = useDay();

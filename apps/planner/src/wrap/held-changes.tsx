@@ -13,9 +13,10 @@ import {
 } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { Problem } from '../kit/problem';
+import { RecordList } from '../kit/record-list';
+import { Section } from '../kit/section';
 import { useLoadedOffice } from '../members/office-context';
 import { useClock, useDay } from '../shoots/day-context';
-import { RecordList, Section } from './section';
 
 export function HeldChanges(): ReactNode {
   const client = useClient();

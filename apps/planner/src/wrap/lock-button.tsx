@@ -3,11 +3,11 @@ import { lockDay } from '@shootday/client';
 import { useClient } from '@shootday/client/react';
 import { membersWith, PRODUCERS, TypedRecipients, type WrapWarning } from '@shootday/core';
 import { type ReactNode, useState } from 'react';
+import { DialogButton } from '../kit/dialog-button';
 import { useSchemaForm } from '../kit/form';
 import { LocalMailNote } from '../members/local-mail-note';
 import { useLoadedOffice } from '../members/office-context';
 import { useDay } from '../shoots/day-context';
-import { DialogButton } from './dialog-button';
 
 export function LockButton({ checklist }: { checklist: WrapWarning[] }): ReactNode {
   const client = useClient();

@@ -16,12 +16,13 @@ import {
 import { fileName, wrapReportTitle } from '@shootday/documents';
 import type { ReactNode } from 'react';
 import { DownloadButton } from '../files/download-button';
+import { DialogButton } from '../kit/dialog-button';
 import { useSchemaForm } from '../kit/form';
+import { RecordList } from '../kit/record-list';
+import { Section } from '../kit/section';
 import { LocalMailNote } from '../members/local-mail-note';
 import { useLoadedOffice } from '../members/office-context';
 import { useClock, useDay } from '../shoots/day-context';
-import { DialogButton } from './dialog-button';
-import { RecordList, Section } from './section';
 
 const DELIVERY_COLOURS = { waiting: 'amber', sent: 'green', failed: 'red' };
 

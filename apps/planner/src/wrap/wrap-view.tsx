@@ -5,16 +5,16 @@ import { daySummary, keyCounts, keyTimes, latestReportsFirst, PRODUCERS, step, t
 import { Info, OctagonX, TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'wouter';
+import { DialogButton } from '../kit/dialog-button';
+import { Figures } from '../kit/figures';
+import { Section } from '../kit/section';
 import { useClock, useDay } from '../shoots/day-context';
 import { NotesSection } from '../times/notes-section';
 import { TimesheetSection } from '../times/timesheet-section';
-import { DialogButton } from './dialog-button';
 import { ExportsSection } from './exports-section';
-import { Figures } from './figures';
 import { HeldChanges } from './held-changes';
 import { LockButton } from './lock-button';
 import { CopyButtons, ReportSection } from './report-section';
-import { Section } from './section';
 
 const LOOKS = {
   blocks: { Shape: OctagonX, colour: 'red' },

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { html, type Paperwork } from '@shootday/documents';
 import { render } from 'takumi-pdf';
 import { FONTS } from './fonts';
+import type { Seal, Sealing } from './seal';
 
 const fonts = FONTS.map(({ family, file, weight, ranges }) => ({
   key: file,
@@ -26,4 +27,14 @@ export default function renderPdf({ title, paper, css, body }: Paperwork): Promi
     lang: 'en',
     uncoveredText: 'placeholder',
   });
+}
+
+// The sealing libraries are large, and only a release needs them.
+
+export async function renderSealed({ paperwork, ...sealing }: Sealing & { paperwork: Paperwork }): Promise<Uint8Array> {
+  return (await import('./seal')).sealPdf(await renderPdf(paperwork), sealing);
+}
+
+export async function makeSeal(now: number): Promise<Seal> {
+  return (await import('./seal')).makeSeal(now);
 }

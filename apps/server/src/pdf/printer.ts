@@ -4,6 +4,7 @@ import { MINUTE } from '@shootday/core';
 import { fileName, type Paperwork } from '@shootday/documents';
 import Tinypool from 'tinypool';
 import type { NamedFile } from '../files/send-file';
+import type { Seal, Sealing } from './seal';
 
 export const PDF = 'application/pdf';
 
@@ -26,6 +27,14 @@ export class Printer {
 
   async printFile(paperwork: Paperwork): Promise<NamedFile> {
     return { filename: fileName(paperwork.title, 'pdf'), contentType: PDF, content: await this.print(paperwork) };
+  }
+
+  async printSealed(paperwork: Paperwork, sealing: Sealing): Promise<Buffer> {
+    return Buffer.from(await this.pool.run({ paperwork, ...sealing }, { name: 'renderSealed' }));
+  }
+
+  makeSeal(now: number): Promise<Seal> {
+    return this.pool.run(now, { name: 'makeSeal' });
   }
 
   close(): Promise<void> {

@@ -2,10 +2,7 @@ import 'reflect-metadata';
 import { CryptoKeySigner, PDF } from '@libpdf/core';
 import { BasicConstraintsExtension, KeyUsageFlags, KeyUsagesExtension, X509CertificateGenerator } from '@peculiar/x509';
 import { DAY } from '@shootday/core';
-import type { Services } from '../services';
 
-// With the files, which every process shares and every backup holds. No workspace's keys start this way.
-const SEAL_KEY = 'installation/seal.json';
 const RSA = {
   name: 'RSASSA-PKCS1-v1_5',
   hash: 'SHA-256',
@@ -14,13 +11,16 @@ const RSA = {
 } as const;
 const LIFETIME_MS = 50 * 365 * DAY;
 
-export interface Seal {
-  /** In DER. */
-  certificate: Buffer;
-  apply(pdf: Uint8Array, reason: string): Promise<Uint8Array>;
+/** A PKCS #8 key and its X.509 certificate, in base64. */
+export type Seal = Record<'privateKey' | 'certificate', string>;
+
+export interface Sealing {
+  seal: Seal;
+  reason: string;
+  now: number;
 }
 
-async function makeSeal(now: number): Promise<Buffer> {
+export async function makeSeal(now: number): Promise<Seal> {
   const keys = await crypto.subtle.generateKey(RSA, true, ['sign', 'verify']);
   const certificate = await X509CertificateGenerator.createSelfSigned({
     name: `CN=Shootday installation ${crypto.randomUUID().slice(0, 8)}`,
@@ -34,21 +34,12 @@ async function makeSeal(now: number): Promise<Buffer> {
     ],
   });
   const privateKey = Buffer.from(await crypto.subtle.exportKey('pkcs8', keys.privateKey)).toString('base64');
-  return Buffer.from(JSON.stringify({ privateKey, certificate: certificate.toString('base64') }));
+  return { privateKey, certificate: certificate.toString('base64') };
 }
 
-/** The installation's certificate, made on first use. Where two processes race to make it, both use the one that was stored. */
-export async function openSeal({ storage, clock }: Pick<Services, 'storage' | 'clock'>): Promise<Seal> {
-  if (!(await storage.read(SEAL_KEY))) await storage.create(SEAL_KEY, await makeSeal(clock()));
-  const stored: Record<'privateKey' | 'certificate', string> = JSON.parse(String(await storage.read(SEAL_KEY)));
-  const certificate = Buffer.from(stored.certificate, 'base64');
-  const key = await crypto.subtle.importKey('pkcs8', Buffer.from(stored.privateKey, 'base64'), RSA, false, ['sign']);
-  const signer = new CryptoKeySigner(key, new Uint8Array(certificate), 'RSA', RSA.name);
-  return {
-    certificate,
-    async apply(pdf, reason) {
-      const document = await PDF.load(new Uint8Array(pdf));
-      return (await document.sign({ signer, reason, signingTime: new Date(clock()) })).bytes;
-    },
-  };
+export async function sealPdf(pdf: Uint8Array, { seal, reason, now }: Sealing): Promise<Uint8Array> {
+  const key = await crypto.subtle.importKey('pkcs8', Buffer.from(seal.privateKey, 'base64'), RSA, false, ['sign']);
+  const signer = new CryptoKeySigner(key, new Uint8Array(Buffer.from(seal.certificate, 'base64')), 'RSA', RSA.name);
+  const document = await PDF.load(pdf);
+  return (await document.sign({ signer, reason, signingTime: new Date(now) })).bytes;
 }

@@ -5,6 +5,8 @@ import {
   Instant,
   knownSigner,
   MOST_UPLOAD_BYTES,
+  PICTURE_FIELDS,
+  type PictureField,
   Refusal,
   releaseEmail,
   SignerFields,
@@ -17,7 +19,7 @@ import {
 import { signingPage } from '@shootday/documents';
 import { z } from 'zod';
 import { cleanImage } from '../files/clean-image';
-import { keepUpload, sha256Of } from '../files/uploads';
+import { keepUpload, sha256Of, uploadKey } from '../files/uploads';
 import { TokenParams } from '../http/params';
 import { sendPage } from '../http/send-page';
 import { guestOf, originOf } from '../links/guest';
@@ -40,6 +42,8 @@ const Submitted = SignerFields.partial({ isMinor: true }).extend({
 });
 type Submitted = z.infer<typeof Submitted>;
 
+type Pictures = Record<PictureField, FileRef | undefined>;
+
 const bytesOf = (uri = ''): Buffer => Buffer.from(uri.slice(uri.indexOf(',') + 1), 'base64');
 
 /** Refuses before anything is stored, and returns the terms that were read. */
@@ -55,6 +59,24 @@ async function check(services: Services, { office, day, release }: OpenedSigning
   if (body.termsSha256 !== sha256Of(terms))
     throw new Refusal('conflict', 'The terms have changed. Reload this page and read them again.');
   return terms;
+}
+
+/** `brought` are the files that were not there before, which alone may be taken away again. */
+async function keepFiles(
+  services: Services,
+  workspaceId: string,
+  body: Submitted,
+): Promise<{ files: Pictures; brought: FileRef[] }> {
+  const files: Pictures = { signature: undefined, guardianSignature: undefined, photo: undefined };
+  const brought: FileRef[] = [];
+  for (const field of PICTURE_FIELDS) {
+    const bytes = bytesOf(body[field]);
+    const known = await services.storage.read(uploadKey(workspaceId, { sha256: sha256Of(bytes) }));
+    const file = await keepUpload(services, workspaceId, bytes);
+    files[field] = file;
+    if (file && !known) brought.push(file);
+  }
+  return { files, brought };
 }
 
 function serveWay(app: App, services: Services, way: SigningWay): void {
@@ -101,18 +123,12 @@ function serveWay(app: App, services: Services, way: SigningWay): void {
       const opened = await openSigning(services, way, request.params.token);
       const { link, ledger } = opened;
       const terms = await check(services, opened, body);
-      const keep = (uri: string | undefined): Promise<FileRef | undefined> =>
-        keepUpload(services, link.workspaceId, bytesOf(uri));
-      const files = {
-        signature: await keep(body.signature),
-        guardianSignature: await keep(body.guardianSignature),
-        photo: await keep(body.photo),
-      };
+      const { files, brought } = await keepFiles(services, link.workspaceId, body);
       const signing = { ...body, ...files, ...originOf(request), id: link.recordId, terms, method: way };
       try {
         await ledger.perform(guestOf(link), step('release.signByLink', signing, link.shootId));
       } catch (error) {
-        if (error instanceof Refusal) await discardUnusedUploads(services, link.workspaceId, files);
+        if (error instanceof Refusal) await discardUnusedUploads(services, link.workspaceId, brought);
         throw error;
       }
       const email = releaseEmail((await ledger.day(link.shootId)).releases.get(link.recordId) ?? {});

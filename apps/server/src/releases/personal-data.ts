@@ -6,6 +6,7 @@ import {
   MOST_PERSONAL_RECORDS,
   type PersonalCollection,
   type PersonalRecord,
+  PICTURE_FIELDS,
   type Release,
   SYSTEM,
   searchable,
@@ -101,7 +102,7 @@ export async function exportPersonalData(
   const entries: ZipEntry[] = [{ path: 'Records.json', text: JSON.stringify(held.flat(), null, 2) }];
   for (const release of await readReleases(database, workspaceId, records)) {
     if (release.pdfKey) entries.push({ path: `${release.id}/Release.pdf`, key: release.pdfKey });
-    for (const name of ['signature', 'guardianSignature', 'photo'] as const) {
+    for (const name of PICTURE_FIELDS) {
       const file = release[name];
       if (file && (await storage.read(uploadKey(workspaceId, file))))
         entries.push({
@@ -130,6 +131,9 @@ export async function erasePersonalData(services: Services, ledger: Ledger, reco
   await ledger.perform(SYSTEM, step('batch', { actions }));
   // By its key and only now, so that a PDF which was being made meanwhile goes too.
   for (const { shootId, id } of records) if (shootId) await storage.remove(releasePdfKey(workspaceId, shootId, id));
+  await database
+    .records('notices')
+    .updateMany({ workspaceId, subjectId: { $in: ids } }, { $set: { title: ERASED_NAME, body: '' } });
   // The log keeps old values, for undo.
   await database.log.updateMany({ workspaceId, trace: { $regex: ids.join('|') } }, { $unset: { trace: true } });
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { type FileRef, filesOf, type Release, SYSTEM, step, toIso } from '@shootday/core';
+import { type FileRef, PICTURE_FIELDS, type Release, SYSTEM, step, toIso } from '@shootday/core';
 import { uploadKey } from '../files/uploads';
 import type { Services } from '../services';
 
@@ -11,7 +11,7 @@ export function releasePdfKey(workspaceId: string, shootId: string, releaseId: s
 
 /** The releases that name a file. */
 export function releasesHolding({ database }: Services, workspaceId: string, { sha256 }: FileRef): Promise<Holder[]> {
-  const $or = ['signature', 'guardianSignature', 'photo'].map((field) => ({ [`${field}.sha256`]: sha256 }));
+  const $or = PICTURE_FIELDS.map((field) => ({ [`${field}.sha256`]: sha256 }));
   return database
     .records('releases')
     .find({ workspaceId, $or })
@@ -32,12 +32,8 @@ export async function resumeReleasesAwaiting(services: Services, workspaceId: st
 }
 
 /** For a signing that came to nothing: no record would lead to its files, so nobody could erase them later. */
-export async function discardUnusedUploads(
-  services: Services,
-  workspaceId: string,
-  signing: Partial<Release>,
-): Promise<void> {
-  for (const file of filesOf(signing))
+export async function discardUnusedUploads(services: Services, workspaceId: string, files: FileRef[]): Promise<void> {
+  for (const file of files)
     if ((await releasesHolding(services, workspaceId, file)).length === 0)
       await services.storage.remove(uploadKey(workspaceId, file));
 }

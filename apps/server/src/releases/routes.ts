@@ -20,7 +20,7 @@ import { z } from 'zod';
 import { sendFile, sendZip } from '../files/send-file';
 import { SignedUrl, signReadUrl } from '../files/signed-urls';
 import { IdParams } from '../http/params';
-import { installationSeal } from '../pdf/installation-seal';
+import { certificateOf, installationSeal } from '../pdf/installation-seal';
 import { PDF } from '../pdf/printer';
 import type { App, Services } from '../services';
 import { searchReleases } from './search';
@@ -114,7 +114,7 @@ export function releaseRoutes(app: App, services: Services): void {
       sendFile(reply, {
         filename: 'Shootday seal.cer',
         contentType: 'application/pkix-cert',
-        content: (await installationSeal(services)).certificate,
+        content: certificateOf(await installationSeal(services)),
       }),
   );
 }

@@ -2,7 +2,7 @@ import { type FileRef, filesOf, type Release, SYSTEM, sealReleaseJob, step } fro
 import { releasePaperwork } from '@shootday/documents';
 import { imageDataUri, isBarred, sha256Of, uploadKey } from '../files/uploads';
 import { handleJob, type JobHandler } from '../jobs/job-handler';
-import { installationSeal } from '../pdf/installation-seal';
+import { certificateOf, installationSeal } from '../pdf/installation-seal';
 import type { Services } from '../services';
 import { checkSignature } from './check-signature';
 import { releasePdfKey } from './release-files';
@@ -43,11 +43,12 @@ export function sealRelease(services: Services): JobHandler {
         photo: await imageDataUri(services, workspaceId, release.photo),
       };
       const seal = await installationSeal(services);
-      const audit = { termsSha256: sha256Of(release.terms), certificateSha256: sha256Of(seal.certificate) };
-      const made = await seal.apply(
-        await printer.print(releasePaperwork(workspace, shoot, release, images, audit)),
-        'Record of a signed release',
-      );
+      const audit = { termsSha256: sha256Of(release.terms), certificateSha256: sha256Of(certificateOf(seal)) };
+      const made = await printer.printSealed(releasePaperwork(workspace, shoot, release, images, audit), {
+        seal,
+        reason: 'Record of a signed release',
+        now: services.clock(),
+      });
       const pdfKey = releasePdfKey(workspaceId, shootId, id);
       // If an earlier run stored one, that one is the record.
       const pdf = (await storage.create(pdfKey, made)) ? made : await storage.read(pdfKey);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { jobKind } from '../actions/jobs';
+import { mailKind } from '../actions/jobs';
 import { Refusal } from '../actions/refusal';
 import { FileRef } from '../files/file-ref';
 import { defineCollection } from '../records/collection';
@@ -37,7 +37,7 @@ export function alreadyDecided({ status, reason }: BudgetChange, decider: string
   return new Refusal('blocked', `${decider} has already ${status} “${reason}”, and that decision stands.`);
 }
 
-export const budgetMailJob = jobKind<{ shootId: string; changeId: string; memberId: string }>('budget.mail');
+export const budgetMailJob = mailKind<{ shootId: string; changeId: string; memberId: string }>('budget.mail');
 
 export const budgetChanges = defineCollection({
   scope: 'shoot',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { jobKind } from '../actions/jobs';
+import { jobKind, mailKind } from '../actions/jobs';
 import { FileRef } from '../files/file-ref';
 import { defineCollection } from '../records/collection';
 import {
@@ -119,8 +119,11 @@ export function releaseName({ signerName, description, invitedEmail, erasedAt }:
   return erasedAt ? ERASED_NAME : (signerName ?? description ?? invitedEmail ?? 'Someone');
 }
 
-export function filesOf({ signature, guardianSignature, photo }: Partial<Release>): FileRef[] {
-  return [signature, guardianSignature, photo].filter((file) => file !== undefined);
+export const PICTURE_FIELDS = ['signature', 'guardianSignature', 'photo'] as const;
+export type PictureField = (typeof PICTURE_FIELDS)[number];
+
+export function filesOf(release: Release): FileRef[] {
+  return PICTURE_FIELDS.flatMap((field) => release[field] ?? []);
 }
 
 /** Where a release's mail goes. A minor's goes to the guardian alone. */
@@ -130,7 +133,7 @@ export function releaseEmail({ isMinor, guardianContact, signerContact }: Partia
 
 type OneRelease = { shootId: string; releaseId: string };
 export const sealReleaseJob = jobKind<OneRelease>('release.seal');
-export const releaseCopyJob = jobKind<OneRelease>('release.copy');
-export const releaseLinkJob = jobKind<OneRelease & { generation: number }>('release.link');
+export const releaseCopyJob = mailKind<OneRelease>('release.copy');
+export const releaseLinkJob = mailKind<OneRelease & { generation: number }>('release.link');
 
 export const releases = defineCollection({ scope: 'shoot', noun: 'release', schema: Release });

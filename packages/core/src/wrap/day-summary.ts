@@ -65,7 +65,12 @@ export function daySummary(day: Day): DaySummary {
 
 /** The six times that head a report, as `clock` writes them. */
 export function keyTimes(summary: DaySummary, clock: (moment: string) => string): [label: string, time: string][] {
-  const show = (...times: (string | undefined)[]): string => inOrder(times).map(clock).join('–');
+  // "12:55–1:55 PM" says PM once.
+  const show = (...times: (string | undefined)[]): string =>
+    inOrder(times)
+      .map(clock)
+      .join('–')
+      .replace(/\s([AP]M)(?=–.*\1)/, '');
   return [
     ['Call', show(summary.call)],
     ['First shot', show(summary.firstShot)],

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { jobKind } from '../actions/jobs';
+import { jobKind, mailKind } from '../actions/jobs';
 import { defineCollection } from '../records/collection';
 import { Email, Flag, Id, Instant, oneOf, recordFields } from '../records/fields';
 import { sortBy } from '../records/lists';
@@ -89,6 +89,6 @@ const TypedEmails = z.string().transform((text, context) => {
 export const TypedRecipients = z.object({ alsoTo: TypedEmails, clientCopyTo: TypedEmails, editorCopyTo: TypedEmails });
 
 export const wrapReportJob = jobKind<{ shootId: string; reportId: string }>('wrap.report');
-export const wrapMailJob = jobKind<Recipient & { shootId: string; reportId: string }>('wrap.mail');
+export const wrapMailJob = mailKind<Recipient & { shootId: string; reportId: string }>('wrap.mail');
 
 export const wrapReports = defineCollection({ scope: 'shoot', noun: 'wrap report', schema: WrapReport });

@@ -2,6 +2,7 @@ import {
   CONSENT,
   formatDate,
   METHOD_LABELS,
+  type PictureField,
   type Release,
   releaseName,
   type Shoot,
@@ -22,7 +23,7 @@ import {
 } from '../layout';
 
 /** Data URIs, because iOS prints no image that is given as a file. */
-export type ReleaseImages = Partial<Record<'signature' | 'guardianSignature' | 'photo', string>>;
+export type ReleaseImages = Partial<Record<PictureField, string>>;
 
 /** What only the server can say. */
 export interface ReleaseAudit {

@@ -19,7 +19,8 @@ import type { ReportContext } from './report-context';
 export function peopleSections({ day, clock }: ReportContext): Content {
   const cards = timesheet(day);
   const present = cards.filter(({ booking }) => booking.checkedInAt).length;
-  const hours = decimalHours(sum(cards, ({ minutesWorked = 0 }) => minutesWorked));
+  const worked = sum(cards, ({ minutesWorked = 0 }) => minutesWorked);
+  const hours = worked > 0 ? `, ${decimalHours(worked)} hours recorded` : '';
   const name: Column<TimeCard> = { head: 'Name', width: 3, cell: ({ booking }) => isolate(booking.personName) };
   const times: Column<TimeCard>[] = [
     { head: 'Call', width: 1.3, cell: ({ booking }) => clock(booking.callTime) },
@@ -57,7 +58,7 @@ export function peopleSections({ day, clock }: ReportContext): Content {
         gap,
       ],
     ),
-    tableSection(`People: ${present} of ${cards.length} came, ${hours} hours in all`, cards, [
+    tableSection(`People: ${present} of ${cards.length} came${hours}`, cards, [
       name,
       { head: 'Role', width: 3.2, cell: ({ booking }) => booking.role ?? booking.department },
       ...times,

@@ -2,6 +2,7 @@ import {
   type Block,
   blockTitle,
   clockIn,
+  type Day,
   floorToMinute,
   formatMinutes,
   HOUR,
@@ -24,7 +25,8 @@ export const CHART_CSS = `
 .sheet .track .hour { top: 1px; width: 50px; margin-left: -25px; text-align: center; font-size: 7px; }
 `;
 
-const MOST_HOUR_MARKS = 6;
+const MARGIN_MS = 45 * MINUTE;
+const MOST_HOUR_MARKS = 7;
 
 type Span = readonly [start: number, end: number];
 
@@ -33,9 +35,12 @@ function plannedSpan({ originalStart, plannedStart, plannedMinutes }: Block): Sp
   return [start, start + plannedMinutes * MINUTE];
 }
 
-/** With no recorded end, it is only a tick at its start. */
-function actualSpan(block: Block): Span | undefined {
-  return block.actualStart ? [toMs(block.actualStart), toMs(recordedEnd(block) ?? block.actualStart)] : undefined;
+/** With no recorded end, a tick at its start. With no start either, as is usual at an event, a tick for each shot done. */
+function actualSpans(day: Day, block: Block): Span[] {
+  if (block.actualStart) return [[toMs(block.actualStart), toMs(recordedEnd(block) ?? block.actualStart)]];
+  return day.shots
+    .where('blockId', block.id)
+    .flatMap(({ doneAt }): Span[] => (doneAt ? [[toMs(doneAt), toMs(doneAt)]] : []));
 }
 
 function hourMarks([from, to]: Span, timeZone: string): number[] {
@@ -49,8 +54,8 @@ export function planAgainstActual({ day, clock }: ReportContext): Content {
   const blocks = workBlocks(day);
   if (blocks.length === 0) return null;
   const wrap = toMs(day.shoot.wrapTime);
-  const moments = [wrap, ...blocks.flatMap((block) => [...plannedSpan(block), ...(actualSpan(block) ?? [])])];
-  const whole: Span = [Math.min(...moments) - HOUR / 2, Math.max(...moments) + HOUR / 2];
+  const moments = [wrap, ...blocks.flatMap((block) => [...plannedSpan(block), ...actualSpans(day, block).flat()])];
+  const whole: Span = [Math.min(...moments) - MARGIN_MS, Math.max(...moments) + MARGIN_MS];
   const share = (length: number): string => `${((100 * length) / (whole[1] - whole[0])).toFixed(2)}%`;
   const at = (moment: number): string => `left:${share(moment - whole[0])}`;
   const bar = (kind: string, span: Span | undefined): Content =>
@@ -60,10 +65,10 @@ export function planAgainstActual({ day, clock }: ReportContext): Content {
   const rows = blocks.map((block) => {
     const planned = plannedSpan(block);
     const late = block.actualStart ? minutesBetween(planned[0], block.actualStart) : 0;
-    return html`<tr><td>${blockTitle(block)}</td><td>${clock(planned[0])}–${clock(planned[1])}</td><td>${block.actualStart && `${clock(block.actualStart)}–${clock(recordedEnd(block))}`}</td><td class="right">${late !== 0 && `${late > 0 ? '+' : ''}${formatMinutes(late)}`}</td><td><div class="track">${bar('planned', planned)}${bar('actual', actualSpan(block))}<div class="due" style="${at(wrap)}"></div></div></td></tr>`;
+    return html`<tr><td>${blockTitle(block)}</td><td>${clock(planned[0])}–${clock(planned[1])}</td><td>${block.actualStart && `${clock(block.actualStart)}–${clock(recordedEnd(block))}`}</td><td class="right">${late !== 0 && `${late > 0 ? '+' : ''}${formatMinutes(late)}`}</td><td><div class="track">${bar('planned', planned)}${actualSpans(day, block).map((span) => bar('actual', span))}<div class="due" style="${at(wrap)}"></div></div></td></tr>`;
   });
-  const hours = hourMarks(whole, day.shoot.timeZone).map(
+  const hours = hourMarks([whole[0] + MARGIN_MS - MINUTE, whole[1] - MARGIN_MS], day.shoot.timeZone).map(
     (hour) => html`<div class="hour" style="${at(hour)}">${clock(hour)}</div>`,
   );
-  return html`<h2>Plan against actual</h2><table><thead><tr><th style="width:18%">Block</th><th style="width:16%">Planned</th><th style="width:16%">Actual</th><th class="right" style="width:8%">Start</th><th style="width:42%"><div class="track">${hours}</div></th></tr></thead><tbody>${rows}</tbody></table><p class="aside">An outline is the plan, a solid bar what happened, and the upright line the planned wrap, ${clock(wrap)}. A time that nobody recorded is left blank.</p>`;
+  return html`<h2>Plan against actual</h2><table><thead><tr><th style="width:18%">Block</th><th style="width:16%">Planned</th><th style="width:16%">Actual</th><th class="right" style="width:8%">Start</th><th style="width:42%"><div class="track">${hours}</div></th></tr></thead><tbody>${rows}</tbody></table><p class="aside">An outline is the plan, a solid bar or tick what happened, and the upright line the planned wrap, ${clock(wrap)}. A time that nobody recorded is left blank.</p>`;
 }

@@ -7,6 +7,7 @@ import {
   shotOutcome,
   takeLength,
   takeVerdict,
+  toIso,
 } from '@shootday/core';
 import { writeCsv } from '../export/write-csv';
 import { timeCell } from './time-cell';
@@ -54,17 +55,19 @@ function aleLine(values: readonly (string | number | undefined)[]): string {
   return values.map((value = '') => String(value).replace(/[\s\u0085]+/g, ' ')).join('\t');
 }
 
+const fromZero = (milliseconds: number): string => `${toIso(milliseconds).slice(11, 19)}:00`;
+
 /**
- * An Avid Log Exchange file with a line for each clip, to merge with the footage by clip name.
- * Start and End stay empty: they mean camera timecode, which a phone's clock is not.
+ * An Avid Log Exchange file with a line for each clip.
+ * The format needs a Start and an End. They count from zero, since a phone's clock is not camera timecode.
  */
 export function editorLogAle(day: Day, frameRate: FrameRate): string {
   const clips = editorLog(day).takes.flatMap(({ scene, shot, take, notes }) =>
     (take.clips?.length ? take.clips : [`${shot.label}-${take.number}`]).map((name) => [
       name,
       'V',
-      '',
-      '',
+      fromZero(0),
+      fromZero(Math.max(SECOND, takeLength(take, 0))),
       scene,
       shot.label,
       take.number,

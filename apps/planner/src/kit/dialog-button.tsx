@@ -1,7 +1,7 @@
 import { Button, type ButtonProps, Group, Modal, Stack } from '@mantine/core';
 import { useTask } from '@shootday/client/react';
 import { type ReactNode, useState } from 'react';
-import { Problem } from '../kit/problem';
+import { Problem } from './problem';
 
 interface DialogButtonProps extends ButtonProps {
   label: string;

@@ -1,31 +1,7 @@
-import { Group, Stack, Table, Text, Title } from '@mantine/core';
+import { Table, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 
-interface SectionProps {
-  title: string;
-  about?: string;
-  actions?: ReactNode;
-  children?: ReactNode;
-}
-
-export function Section({ title, about, actions, children }: SectionProps): ReactNode {
-  return (
-    <Stack component="section" aria-label={title} gap="xs">
-      <Group justify="space-between">
-        <div>
-          <Title order={2}>{title}</Title>
-          <Text size="sm" c="dimmed">
-            {about}
-          </Text>
-        </div>
-        <Group gap="xs">{actions}</Group>
-      </Group>
-      {children}
-    </Stack>
-  );
-}
-
-export interface ListColumn<Row> {
+interface ListColumn<Row> {
   head: string;
   cell(row: Row): ReactNode;
   width?: number | string;
