@@ -49,6 +49,7 @@ test('a schedule is typed, rearranged and undone by keyboard, while a colleague 
 
   await press(desk, 'ArrowRight', 'Shift+ArrowUp');
   await desk.keyboard.type('soon\n');
+  await cell(desk, 'Scene').click();
   await expect(desk.getByRole('alert')).toHaveText('Minutes: “soon” is not a length, such as 45 or 1h30.');
   await expectAccessible(desk);
   await press(desk, 'Escape', '2', '0', 'Enter');

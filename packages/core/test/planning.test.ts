@@ -6,6 +6,7 @@ import {
   orderedShots,
   planSnags,
   planTotals,
+  SYSTEM,
   shootsBySection,
   toMs,
   unscheduledPile,
@@ -152,6 +153,22 @@ test('the address book keeps one entry a person, and never changes a day', () =>
   expect(days[0].person('Ida Moss').phone).toBe('555 0100');
 });
 
+test('a sample leaves with its project, pile and contacts', async () => {
+  const company = rehearse();
+  const shoot = await company.load(SECOND_DAY);
+  const projectId = randomUUID();
+  company.act('project.add', { id: projectId, name: SECOND_DAY.title });
+  company.act('place.add', { id: randomUUID(), name: 'House', address: '1 Real Street' });
+  shoot.act('shoot.markSample', {}, { by: SYSTEM });
+  shoot.act('shoot.setProject', { projectId });
+  shoot.act('plan.moveScenes', { ids: idsOf(shoot, 'Porch') });
+  shoot.act('addressBook.remember', { ids: shoot.day.locations.all().map(({ id }) => id) });
+  const sizes = () => ['projects', 'unscheduledScenes', 'places'].map((name) => company.office[name].size);
+  expect(sizes()).toEqual([1, 1, 3]);
+  shoot.act('shoot.remove', {}, { by: SYSTEM });
+  expect(sizes()).toEqual([0, 0, 1]);
+});
+
 test('someone is booked twice only where the hours meet, and a namesake is someone else', () => {
   const company = rehearse();
   const ida = { email: 'ida@example.test' };
@@ -170,4 +187,15 @@ test('someone is booked twice only where the hours meet, and a namesake is someo
     ],
   });
   expect([...doubleBookings(day.day, [night.day]).values()]).toEqual(['Ida Moss is also booked on Night, Tue 13 Oct.']);
+});
+
+test('a new currency keeps the planned figures, until money has been asked for', () => {
+  const shoot = rehearse().plan();
+  const categoryId = randomUUID();
+  const payIn = (currency) => shoot.act('shoot.edit', { id: shoot.id, set: { currency } });
+  shoot.act('budgetCategory.add', { id: categoryId, name: 'Crew', planned: 50_000 }, { by: 'producer' });
+  payIn('JPY');
+  expect(shoot.day.budgetCategories.get(categoryId).planned).toBe(500);
+  shoot.act('budgetChange.request', { id: randomUUID(), categoryId, amount: 100, reason: 'Taxi' });
+  expect(() => payIn('USD')).toThrow('The currency cannot change');
 });

@@ -114,6 +114,14 @@ test('a script’s scenes find their cast, and shots find scenes by number or ma
   expect(shoot.person('Lu Sand').blockIds).toEqual([shoot.block('BARN').id]);
 });
 
+test('a location that a file only names does not take another job’s address', () => {
+  const company = rehearse();
+  const shoot = company.plan();
+  company.act('place.add', { id: newId(), name: 'House', address: '1 Other Street' });
+  load(company, shoot, 'schedule', 'Start,Title,Location\n09:00,Kitchen,House');
+  expect(shoot.day.locations.all()).toEqual([{ id: expect.any(String), name: 'House' }]);
+});
+
 test('nothing is written while a question is open, and one undo takes an import back', () => {
   const company = rehearse();
   const shoot = company.plan();

@@ -48,6 +48,25 @@ describe('a crew list', () => {
     ]);
   });
 
+  test('two lists side by side are read one at a time', () => {
+    const crew = read('crew', 'Position,Name,,Position,Name\nDP,Ida Moss,,Mixer,Jo Penn');
+    expect(crew.answer('Read the one at column E').rows).toEqual([{ personName: 'Jo Penn', role: 'Mixer' }]);
+  });
+
+  test('an address book’s export: “Ms” is no job, and any phone beats none', () => {
+    const file = 'Title,First Name,Business Phone,Mobile Phone\nMs,Ida,1,\nMr,Jo,2,3';
+    expect(read('crew', file).rows).toEqual([
+      { personName: 'Ida', phone: '1' },
+      { personName: 'Jo', phone: '3' },
+    ]);
+  });
+
+  test('a call at “1:00” asks which half of the day', () => {
+    const crew = read('crew', 'Name,Call\nIda,7:00\nJo,1:00\nKit,01:00');
+    expect(crew.questions).toEqual(['Row 3, Call: “1:00” could be 13:00 or 01:00.']);
+    expect(crew.answer('Afternoon').column('callTime')).toEqual(['07:00', '13:00', '01:00']);
+  });
+
   test('a comma that was not quoted is noticed', () => {
     expect(read('crew', 'Name,Role\nMoss, Ida,DP\nJo Penn,Grip').questions[0]).toMatch(
       /^Row 2, column C: “DP” lies beyond/,
@@ -85,6 +104,14 @@ describe('a schedule', () => {
     expect(read('schedule', 'Time,Activity\n23:30,Roof\n00:30,Street\n01:30,Wrap')).toMatchObject({
       questions: [],
       times: ['23:30/60', '00:30/60', '01:30/undefined'],
+    });
+  });
+
+  test('a stripboard’s estimates are lengths, and its day breaks ask which day', () => {
+    const board = read('schedule', 'Scene,Set,Pages,Est. Time\n1,Kitchen,2/8,1:30\nEnd of Day 1\n5,Pier,1,2:00');
+    expect(board.answer('Only Day 2')).toMatchObject({
+      questions: [],
+      rows: [{ sceneNumber: '5', plannedMinutes: 120 }],
     });
   });
 
@@ -148,4 +175,9 @@ test('a budget sums a category’s lines and leaves its totals out', () => {
 test('a cost that only sounds like a total is asked about', () => {
   const budget = read('budget', 'Category,Planned\nCrew,900\nTotal station hire,80');
   expect(budget.answer('It is a cost')).toMatchObject({ questions: [], rows: [{}, { planned: 8000 }] });
+});
+
+test('a unit price is multiplied by its quantity, and a line’s total is not', () => {
+  expect(read('budget', 'Item,Qty,Price\nLens,2,90').column('planned')).toEqual([18000]);
+  expect(read('budget', 'Item,Qty,Price,Total\nLens,2,90,170').column('planned')).toEqual([17000]);
 });

@@ -65,7 +65,7 @@ export function CellEditor({ column, draft, editing, onKey }: CellEditorProps): 
             aria-activedescendant={options[highlighted] && `${id}-${highlighted}`}
             data-mantine-stop-propagation
             onKeyDown={onKeyDown}
-            onBlur={({ relatedTarget }) => relatedTarget?.role !== 'grid' && document.hasFocus() && editing.commit()}
+            onBlur={() => document.hasFocus() && editing.commit()}
             onChange={({ target }) => {
               setPicked(undefined);
               editing.type(target.value);

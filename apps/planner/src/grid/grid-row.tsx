@@ -6,7 +6,7 @@ import type { Cursor } from './use-cursor';
 import type { Editing } from './use-editing';
 import type { RowDrag } from './use-row-drag';
 
-interface GridRowProps {
+export interface GridRowProps {
   grid: GridProps;
   row: number;
   top: number;

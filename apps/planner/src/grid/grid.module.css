@@ -60,10 +60,12 @@
   cursor: default;
 }
 
-.grid tr > :nth-child(-n + 2) {
-  position: sticky;
-  left: var(--number);
-  z-index: 2;
+@media (width >= 48em) {
+  .grid tr > :nth-child(-n + 2) {
+    position: sticky;
+    left: var(--number);
+    z-index: 2;
+  }
 }
 
 .grid tr > :first-child {

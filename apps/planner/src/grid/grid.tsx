@@ -1,20 +1,18 @@
 import { useWindowEvent } from '@mantine/hooks';
 import { sum } from '@shootday/core';
-import { defaultRangeExtractor, useVirtualizer } from '@tanstack/react-virtual';
 import { type CSSProperties, type ReactNode, useEffect, useId, useRef } from 'react';
 import { CellEditor } from './cell-editor';
 import styles from './grid.module.css';
+import { GridBody, ROW_HEIGHT } from './grid-body';
 import type { GridProps } from './grid-props';
-import { GridRow } from './grid-row';
 import { useCursor } from './use-cursor';
 import { useEditing } from './use-editing';
 import { useKeys } from './use-keys';
 import { useRowDrag } from './use-row-drag';
 
-const ROW_HEIGHT = 30;
 const NUMBER_WIDTH = 48;
 
-/** A spreadsheet's way of working on cells of text. Only the rows in view are in the page. */
+/** A spreadsheet's way of working on cells of text. */
 export function Grid(props: GridProps): ReactNode {
   const { label, columns, readOnly, reveal } = props;
   const id = useId();
@@ -23,13 +21,6 @@ export function Grid(props: GridProps): ReactNode {
   const editing = useEditing(props, cursor);
   const onKey = useKeys(props, cursor, editing);
   const drag = useRowDrag(props, cursor);
-  const rows = useVirtualizer({
-    count: cursor.rows.length,
-    getScrollElement: () => table.current,
-    estimateSize: () => ROW_HEIGHT,
-    overscan: 6,
-    rangeExtractor: (range) => [...new Set([...defaultRangeExtractor(range), cursor.row])].sort((a, b) => a - b),
-  });
 
   const cellId = (row: number, column: number): string => `${id}-${row}-${column}`;
   const currentId = cursor.rows.length > 0 ? cellId(cursor.row, cursor.column) : undefined;
@@ -84,9 +75,8 @@ export function Grid(props: GridProps): ReactNode {
         aria-activedescendant={currentId}
         data-mantine-stop-propagation
         onKeyDown={(event) => event.target === table.current && onKey(event)}
-        onFocus={({ target }) =>
-          target === table.current && target.querySelector('textarea[aria-invalid=true]') && editing.cancel()
-        }
+        // A cell whose text was refused keeps the focus until it is put right or given up.
+        onFocus={({ target }) => target === table.current && target.querySelector('textarea')?.focus()}
       >
         <thead>
           <tr aria-rowindex={1}>
@@ -98,17 +88,7 @@ export function Grid(props: GridProps): ReactNode {
             ))}
           </tr>
         </thead>
-        <tbody style={{ height: rows.getTotalSize() }}>
-          {rows.getVirtualItems().map(({ index, start }) => (
-            <GridRow
-              key={cursor.rows[index]}
-              grid={props}
-              row={index}
-              top={start}
-              {...{ cursor, editing, drag, cellId, editor }}
-            />
-          ))}
-        </tbody>
+        <GridBody grid={props} {...{ cursor, editing, drag, cellId, editor }} />
       </table>
     </>
   );

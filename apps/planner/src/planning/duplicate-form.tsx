@@ -60,7 +60,7 @@ export function DuplicateForm(): ReactNode {
         >
           <Group mt="xs">
             {parts.map((part) => (
-              <Checkbox key={part} value={part} label={fieldLabel(part).trim()} />
+              <Checkbox key={part} value={part} label={fieldLabel(part.toLowerCase())} />
             ))}
           </Group>
         </Checkbox.Group>

@@ -77,3 +77,14 @@
   line-height: 30px;
   text-indent: 4px;
 }
+
+@media (width < 60em) {
+  .hour:not(:nth-child(4n + 1)),
+  .hour:last-child {
+    color: transparent;
+  }
+
+  .timeline {
+    overflow: hidden;
+  }
+}

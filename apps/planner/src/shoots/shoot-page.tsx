@@ -46,7 +46,7 @@ function Heading(): ReactNode {
           {project && (
             <>
               <Anchor component={Link} href={`/projects/${project.id}`} inherit underline="always">
-                {project.name}
+                Project: {project.name}
               </Anchor>
               {' · '}
             </>
@@ -55,7 +55,7 @@ function Heading(): ReactNode {
         </Text>
       </div>
       <div>
-        <Text fw={700} size="lg" ta="right" c={TONE_COLOURS[tone]}>
+        <Text fw={700} size="lg" ta={{ sm: 'right' }} c={TONE_COLOURS[tone]}>
           {headline}
         </Text>
         <Text size="sm" c="dimmed">
@@ -87,7 +87,7 @@ export function ShootPage({ shootId, view }: { shootId: string; view?: string })
   return (
     <ShootIdContext value={shootId}>
       <DayContext value={day}>
-        <Tabs value={current.path} onChange={(path) => navigate(`/shoots/${shootId}/${path}`)} h="100%">
+        <Tabs value={current.path} onChange={(path) => navigate(`/shoots/${shootId}/${path}`)} h={{ sm: '100%' }}>
           <Flex direction="column" h="100%">
             <Heading />
             <Tabs.List px="lg">
@@ -97,7 +97,15 @@ export function ShootPage({ shootId, view }: { shootId: string; view?: string })
                 </Tabs.Tab>
               ))}
             </Tabs.List>
-            <Tabs.Panel key={current.path} value={current.path} flex={1} mih={0} p="lg" style={{ overflow: 'auto' }}>
+            <Tabs.Panel
+              tabIndex={0}
+              key={current.path}
+              value={current.path}
+              flex={1}
+              mih={0}
+              p="lg"
+              style={{ overflow: 'auto' }}
+            >
               <current.component />
             </Tabs.Panel>
           </Flex>

@@ -32,7 +32,7 @@ export function openText(bytes: Uint8Array): Table {
   if (!text.trim()) throw new Refusal('invalid', 'The file is empty.');
   if (/^BEGIN:VCARD/im.test(start)) return readVcards(text);
   if (start.includes('<FinalDraft')) return readFinalDraft(text);
-  if (/\0|^\s*(<\?xml|<!doctype|<html|\[?\s*\{\s*")/i.test(start)) throw unreadable('not a table of cells');
+  if (/\0\0|^\s*(<\?xml|<!doctype|<html|\[?\s*\{\s*")/i.test(start)) throw unreadable('not a table of cells');
   return SCENE_HEADING.test(text) && !isTabular(text) ? readFountain(text) : readDelimited(text);
 }
 

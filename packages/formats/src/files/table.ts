@@ -13,7 +13,7 @@ export interface Table {
 export function cleanCell(cell: string): string {
   if (!/[^ -~]/.test(cell)) return cell.trim();
   return cell
-    .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
+    .replace(/[\0\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
     .replace(/[\u00a0\u202f]/g, ' ')
     .normalize('NFC')
     .trim();

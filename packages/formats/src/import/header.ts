@@ -32,7 +32,8 @@ function candidatesFor(heading: string, index: number, kind: SheetKind): Candida
   const words = fold(heading.replace(/([a-z])([A-Z])/g, '$1 $2')).replaceAll('_', ' ');
   // As written, then without filler, then each half of "Role / Position".
   const forms = [words, words.replace(FILLER, ' '), ...words.replace(FILLER, ' ').split(/[/&]| or /)].map(spelling);
-  return SHEETS[kind].flatMap((column) => {
+  const exact = SHEETS[kind].filter((column) => spellingsOf(column).includes(forms[0] ?? ''));
+  return (exact.length > 0 ? exact : SHEETS[kind]).flatMap((column) => {
     const places = forms.map((form) => spellingsOf(column).indexOf(form));
     const form = places.findIndex((place) => place >= 0);
     if (form >= 0) return [{ column, index, distance: (places[form] ?? 0) + ([0, 0.5][form] ?? 50) }];
@@ -89,6 +90,7 @@ function bearsOut({ column, distance }: Candidate, heading: string, texts: strin
   if (column.field === 'sceneNumber' && distance > 2)
     return most(texts, isCode) || (spelling(heading) !== 'scene' && texts.every(({ length }) => length <= 20));
   if (column.field === 'sceneLabel' && kind !== 'shots' && distance > 1) return !most(texts, isCode);
+  if (column.field === 'role' && most(texts, (text) => /^(mr|mrs|ms|miss|mx|dr|prof)\.?$/i.test(text))) return false;
   if (distance === 0 && column.field !== 'isTalent') return true;
   const read = column.type.reader({ heading, texts, currency: 'USD' });
   return most(texts, (text) => {

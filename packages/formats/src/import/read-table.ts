@@ -11,7 +11,7 @@ import { script } from './kinds/script';
 import { shots } from './kinds/shots';
 import type { Reading } from './reading';
 import { siftRows } from './sift-rows';
-import { type Habits, type ReadOptions, Worksheet } from './worksheet';
+import { columnLetters, type Habits, type ReadOptions, Worksheet } from './worksheet';
 
 export { columnLetters, type ReadOptions } from './worksheet';
 
@@ -58,6 +58,25 @@ function reviewColumns(sheet: Worksheet, [wanted = '', ...others]: string[]): vo
   if (unread.length > 0) sheet.aboutFile('note', `These columns are not read: ${unread.join(', ')}.`);
 }
 
+/** A callsheet often sets two lists side by side, under the same headings. */
+function askAboutTwins(sheet: Worksheet, field: string): void {
+  const { mapping, headings, options } = sheet;
+  const first = mapping.indexOf(field);
+  const twins = headings.flatMap((heading, index) => (heading === headings[first] ? index : []));
+  if (twins.length < 2 || options.mapping) return;
+  const answers = twins.map((twin) => ({
+    label: `Read the one at column ${columnLetters(twin)}`,
+    mapping: mapping.map((_, index) =>
+      headings[index] === headings[index - twin + first] ? mapping[index - twin + first] : undefined,
+    ),
+  }));
+  sheet.aboutFile(
+    'question',
+    `${twins.length} lists stand side by side, each with “${headings[first]}”. Import one at a time.`,
+    answers,
+  );
+}
+
 /** A table's rows as a sheet of this kind, with all that a person must decide or should know. */
 export function readTable(table: Table, asked: SheetKind, options: ReadOptions = {}): Reading {
   const kind = table.holds ?? asked;
@@ -71,6 +90,7 @@ export function readTable(table: Table, asked: SheetKind, options: ReadOptions =
     sheet.aboutFile('question', `The file has no ${kind === 'script' ? 'scenes' : 'rows'}.`);
   siftRows(sheet, habits);
   reviewColumns(sheet, habits.names);
+  askAboutTwins(sheet, habits.names[0] ?? '');
   if (!sheet.has(...habits.names)) sheet.lines = [];
   for (const column of SHEETS[kind]) if (sheet.has(column.field)) readColumn(sheet, column);
   habits.finish(sheet);

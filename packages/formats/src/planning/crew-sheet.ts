@@ -24,6 +24,9 @@ export const SAME_PERSON_ROW = SAME_PERSON as readonly Likeness<SheetRow>[];
 
 export const UNNAMED = { personName: 'To be named' };
 
+/** A longer list is a crowd. It would swamp the address book, which every staff phone downloads. */
+const MOST_REMEMBERED = 1000;
+
 const nameOf = ({ personName }: { personName?: unknown }): string => fold(String(personName));
 
 export function crewSheet(day: Day, office?: Office): PlanSheet {
@@ -66,10 +69,10 @@ export function crewSheet(day: Day, office?: Office): PlanSheet {
         { label: 'Keep this day’s scenes', text: known },
       ]);
     },
-    write(edits, { newId, time: instantOf = (at) => timeOnDay(day, at) }) {
+    write(edits, { newId, fromFile, time: instantOf = (at) => timeOnDay(day, at) }) {
       const steps: Step[] = [];
       const time = once(instantOf);
-      const locationId = locationFinder(day, office, newId, steps);
+      const locationId = locationFinder(day, office, { newId, fromFile }, steps);
       const people = groupBy<Record<string, unknown>, string>([...edits.map(({ values }) => values), ...rows], nameOf);
       const contacts = groupBy(office?.contacts.all() ?? [], nameOf);
       const end = (bookings.at(-1)?.order ?? -1) + 1;
@@ -96,7 +99,7 @@ export function crewSheet(day: Day, office?: Office): PlanSheet {
       const recast = edits.filter(({ values }) => (values.isTalent || values.role) && !values.scenes);
       if (recast.length > 0 && day.blocks.all().some(({ cast }) => cast))
         steps.push(step('cast.match', { ids: recast.map(({ id }) => id) }));
-      if (office && ids.length > 0) steps.push(step('addressBook.remember', { ids }));
+      if (office && ids.length > 0 && ids.length <= MOST_REMEMBERED) steps.push(step('addressBook.remember', { ids }));
       return steps;
     },
     remove: removeSteps('booking'),

@@ -1,7 +1,7 @@
 import { type Day, fold, LocationFields, type Office, type Step, sortBy, step } from '@shootday/core';
-import { gridColumns, type PlanSheet, removeSteps, rowOf, saveSteps } from './plan-sheet';
+import { gridColumns, type PlanSheet, removeSteps, rowOf, saveSteps, type WriteOptions } from './plan-sheet';
 
-/** The address book's details for a name that only one of its places has. */
+/** The address book's details for a typed name that only one of its places has. A file's "House" may be any house. */
 function fromAddressBook(office: Office | undefined, name: string): object {
   const [place, other] = office?.places.all().filter((known) => fold(known.name) === fold(name)) ?? [];
   return place && !other ? LocationFields.parse(place) : { name };
@@ -15,13 +15,14 @@ export function locationNames(day: Day, office: Office | undefined): string[] {
 export function locationFinder(
   day: Day,
   office: Office | undefined,
-  newId: () => string,
+  { newId, fromFile }: WriteOptions,
   steps: Step[],
 ): (name: string) => string {
   const ids = new Map(day.locations.all().map(({ name, id }) => [fold(name), id]));
   return (name) => {
     const id = ids.get(fold(name)) ?? newId();
-    if (!ids.has(fold(name))) steps.push(...saveSteps('location', id, {}, fromAddressBook(office, name)));
+    if (!ids.has(fold(name)))
+      steps.push(...saveSteps('location', id, {}, fromAddressBook(fromFile ? undefined : office, name)));
     ids.set(fold(name), id);
     return id;
   };
@@ -36,9 +37,9 @@ export function locationSheet(day: Day, office?: Office): PlanSheet {
     rows: sortBy(day.locations.all(), ({ name }) => fold(name)).map((location) => rowOf(location, columns)),
     likenesses: [{ key: ({ name }) => fold(String(name)) }],
     names: { name: office?.places.all().map(({ name }) => name) ?? [] },
-    write: (edits) => [
+    write: (edits, { fromFile }) => [
       ...edits.flatMap(({ id, values }) => {
-        const book = values.address ? undefined : office;
+        const book = values.address || fromFile ? undefined : office;
         const fresh = !day.locations.get(id) && fromAddressBook(book, String(values.name ?? 'New location'));
         return saveSteps('location', id, values, fresh);
       }),

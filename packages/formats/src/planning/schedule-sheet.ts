@@ -81,7 +81,7 @@ export function scheduleSheet(day: Day, office?: Office): PlanSheet {
     },
     write(edits, { newId, fromFile, time }) {
       const steps: Step[] = [];
-      const locationId = locationFinder(day, office, newId, steps);
+      const locationId = locationFinder(day, office, { newId, fromFile }, steps);
       const typedTime = time ?? ((at: string) => timeOnDay(day, at));
       const startOf = fromFile && !time ? startReader(day) : typedTime;
       let free = nextFreeSlot(day);

@@ -13,6 +13,12 @@ export const degrees: CellType = {
   },
 };
 
+export const quantity: CellType = {
+  look: 'figure',
+  write: String,
+  reader: () => (cell) => (/^\d/.test(cell) ? Number.parseFloat(cell.replace(',', '.')) : new Doubt('is not a number')),
+};
+
 export const age: CellType = {
   look: 'figure',
   write: String,

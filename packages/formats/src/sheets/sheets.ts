@@ -1,7 +1,15 @@
-import { BlockFields, BookingFields, BudgetCategoryFields, LocationFields, Name, ShotFields } from '@shootday/core';
+import {
+  BlockFields,
+  BookingFields,
+  BudgetCategoryFields,
+  LocationFields,
+  Name,
+  Phone,
+  ShotFields,
+} from '@shootday/core';
 import type { CellType } from './cell-type';
 import type { Column } from './column';
-import { age, degrees, money, pages } from './number-cells';
+import { age, degrees, money, pages, quantity } from './number-cells';
 import { blockType, email, flag, list, onePerson, phone, setting, text } from './text-cells';
 import { clock, length } from './time-cells';
 
@@ -50,6 +58,7 @@ export const SHEETS = {
     department: ['Department', text, 'dept, departments, team, group, category, abteilung, departement, departamento'],
     email: ['Email', email, 'email address, mail, contact email, work email, email adresse, courriel, correo'],
     phone: ['Phone', phone, PHONE],
+    otherPhone: ['Other phone', text, `${PHONE}, phone 2`, { importOnly, rule: Phone }],
     callTime: [
       'Call',
       clock,
@@ -127,7 +136,7 @@ export const SHEETS = {
       'Title',
       text,
       'activity, scene name, scene title, scene heading, slugline, slug, heading, event, event name, session, session title, segment, task, item, agenda item, cue name, name, label, block, what, set, subject, topic, scene, description, action, titel, programm, activite, actividad',
-      { like: /title|activity|description/ },
+      { like: /title|activity|description|program/ },
     ],
     type: ['Type', blockType, 'block type, kind, category'],
     location: ['Location', text, 'place, venue, where, loc, room, ort, drehort, lieu, lugar', { rule: Name }],
@@ -144,11 +153,13 @@ export const SHEETS = {
       'Category',
       text,
       'budget category, cost category, category name, account name, account title, account description, department, description, line item, item, expense, account, kategorie, position, categorie, poste, categoria, concepto',
+      { like: /categor|description/ },
     ],
+    quantity: ['Quantity', quantity, 'qty, menge, anzahl', { importOnly }],
     planned: [
       'Planned',
       money,
-      'plan, budget, budgeted, planned amount, planned cost, budget amount, estimate, estimated, estimated total, estimated cost, total, total cost, line total, subtotal, amount, cost, price, betrag, summe, kosten, montant, importe',
+      'plan, budget, budgeted, planned amount, planned cost, budget amount, estimate, estimated, estimated total, estimated cost, total, total cost, line total, subtotal, amount, cost, price, unit price, unit cost, betrag, summe, kosten, montant, importe',
       { like: /^(?!.*(actual|remain|left|variance)).*(budget|estimate|total)/ },
     ],
   }),

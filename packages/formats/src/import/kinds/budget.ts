@@ -32,6 +32,11 @@ export const budget: Habits = {
       sheet.aboutFile('question', 'No column was found for “Planned”. Choose one.', [answer]);
     }
 
+    if (sheet.has('quantity') && /^(?!.*total).*(price|rate|unit|each)/i.test(sheet.heading('planned'))) {
+      sheet.aboutFile('note', `Each amount is ${sheet.heading('quantity')} times ${sheet.heading('planned')}.`);
+      for (const { values } of sheet.lines)
+        values.planned &&= Math.round(Number(values.planned) * Number(values.quantity ?? 1));
+    }
     leaveOutTotals(sheet);
 
     const categories = new Map<string, Line>();

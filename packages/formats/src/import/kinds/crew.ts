@@ -1,6 +1,7 @@
 import { fold } from '@shootday/core';
 import { isShouted, standsOut } from '../sift-rows';
 import type { Habits, Line, Worksheet } from '../worksheet';
+import { askIfAfternoon } from './bare-times';
 
 const DEPARTMENT =
   /^(?:(?:production|direction|directing|camera|electrics?|electrical|lighting|grips?|g ?& ?e|sound|audio|art|props|wardrobe|costumes?|hair|make-? ?up|hmu|locations?|transport(ation)?|catering|stunts|[vs]fx|post|video|photo(graphy)?|client|agency|cast|talent|background|extras|crew|other|department|dept|team|and)\b[\s,&/.+-]*)+$/i;
@@ -48,6 +49,9 @@ export const crew: Habits = {
     for (const line of sheet.lines) {
       const { values, section } = line;
       values.personName = fullName(line);
+      values.phone ??= values.otherPhone;
+      for (const field of ['callTime', 'makeUpTime', 'onSetTime']) askIfAfternoon(sheet, line, field);
+      askIfAfternoon(sheet, line, 'hardOut', '10:00');
       values.department ??= section && calm(section);
       if (isCastList || ON_CAMERA.test(String(values.department))) values.isTalent ??= true;
       if (Number(values.age) < 18) values.isMinor = true;

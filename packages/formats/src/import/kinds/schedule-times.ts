@@ -3,16 +3,14 @@ import { describeDoubt } from '../../sheets/column';
 import { clockAt, minuteOfDay, minutesOn, splitRange } from '../../sheets/time-cells';
 import type { Answer } from '../reading';
 import type { Line, Worksheet } from '../worksheet';
+import { askIfAfternoon, HALF_DAY, isBare } from './bare-times';
 
-const HALF_DAY = 12 * 60;
 const LONGEST_STEP = 6 * 60;
-
-/** "1:30" could be either half of the day. "01:30", "13:30" and "1:30 am" say which. */
-const isBare = (text: string): boolean => /^([1-9]|1[0-2])([:.]\d\d)?(\s*[-–—].*\d)?$/.test(text);
 
 /** A start that steps back, and would step on a little if it were twelve hours later. */
 function settleStart(sheet: Worksheet, line: Line, previous: number | undefined): number {
   const start = minuteOfDay(String(line.values.plannedStart));
+  if (previous === undefined) askIfAfternoon(sheet, line, 'plannedStart');
   if (previous === undefined || minutesOn(previous, start + HALF_DAY) > LONGEST_STEP) return start;
   const text = sheet.text(line, 'plannedStart');
   const meant = clockAt(start + HALF_DAY);

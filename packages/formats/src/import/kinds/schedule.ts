@@ -7,6 +7,7 @@ import { settleTimes } from './schedule-times';
 
 const TIME_FIELDS = ['plannedStart', 'end', 'plannedMinutes'];
 const DAY_HEADING = /^((shoot(ing)? )?day\s*#?\d|(mon|tues|wednes|thurs|fri|satur|sun)day\b)/i;
+const DAY_BREAK = /^\W*end (of )?(shoot(ing)? )?day\b/i;
 const LONGEST_NIGHT_GAP = 5 * 60;
 
 /** A shoot is one day. A date that changes as the work runs through midnight is still that day. */
@@ -57,7 +58,7 @@ function settleTypes(sheet: Worksheet): void {
 
 export const schedule: Habits = {
   names: ['sceneLabel', 'type', 'sceneNumber'],
-  isSection: (text) => DAY_HEADING.test(text),
+  isSection: (text) => DAY_HEADING.test(text) || DAY_BREAK.test(text),
   finish(sheet) {
     const isTimed = (line: Line): boolean =>
       TIME_FIELDS.some((field) => /\d|noon|midnight|^tb/i.test(sheet.text(line, field)));
@@ -72,6 +73,10 @@ export const schedule: Habits = {
         !sceneLabel && !sceneNumber && !sheet.text(line, 'type') && !sheet.text(line, 'sceneLabel') && 'it has no title'
       );
     });
+    // A stripboard marks where each day ends, not where it starts.
+    const sections = [...new Set(sheet.lines.map(({ section }) => section))];
+    if (sections.some((section = '') => DAY_BREAK.test(section)))
+      for (const line of sheet.lines) line.section = `Day ${sections.indexOf(line.section) + 1}`;
     const firstDay = askAboutDays(sheet);
     settleTypes(sheet);
     settleTimes(sheet, firstDay);
