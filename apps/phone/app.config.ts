@@ -1,7 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 // A company that builds the app does so under an id of its own.
-const APP_ID = process.env.SHOOTDAY_APP_ID ?? 'app.shootday';
+const APP_ID = 'app.shootday';
 
 const config: ExpoConfig = {
   name: 'Shootday',

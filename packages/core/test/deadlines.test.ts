@@ -83,7 +83,7 @@ describe('the reference day', () => {
     ]);
     expect([plans[0].consequence.outlook.atRisk, lastResorts]).toEqual([[], []]);
     expect(describeConsequence(plans[0].consequence).full).toBe(
-      'Saves Greta’s hours, the light, lunch, wrap · est. −$2,800',
+      'Saves Greta’s hours, the light, lunch, wrap · est. $2,800 less',
     );
     expect(describeKnockOn(situation(), plans[0].consequence, shoot.clock)).toMatch(
       /^Thu 15 Oct then ends \d\d:\d\d, /,

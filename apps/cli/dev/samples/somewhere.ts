@@ -4,7 +4,7 @@ import { dateIn, instantAt, minutesBetween, sortBy } from '@shootday/core';
 const TOWNS: [timeZone: string, lat: number, lng: number][] = [
   ['Pacific/Pago_Pago', -14.28, -170.7],
   ['Pacific/Honolulu', 21.31, -157.86],
-  ['America/Anchorage', 61.22, -149.9],
+  ['Pacific/Gambier', -23.12, -134.97],
   ['America/Los_Angeles', 34.05, -118.24],
   ['America/Phoenix', 33.45, -112.07],
   ['America/Mexico_City', 19.43, -99.13],

@@ -23,10 +23,12 @@ export function DeadlinesSheet(): ReactNode {
           <Row
             key={deadline.id}
             title={wordsFor(deadline).title}
-            detail={line(
+            detail={[
               `Due ${clock(dueAt)}, ${past ? 'was' : 'heading for'} ${clock(at)}`,
               describeEstimate(day, prospect.cost),
-            )}
+            ]
+              .filter(Boolean)
+              .join('\n')}
             trailing={
               <Text kind="smallStrong" colour={TONE_COLOURS[slack.tone]}>
                 {slack.text}

@@ -8,8 +8,8 @@ import { LateWarning } from './late-warning';
 
 const useStyles = themedStyles((theme) => ({
   header: { width: '100%', maxWidth: WIDEST, alignSelf: 'center', borderBottomWidth: 2, borderColor: theme.ink },
-  figures: { minHeight: 68, paddingRight: SPACE.l },
-  headline: { lineHeight: 42 },
+  figures: { height: 72, paddingRight: SPACE.l },
+  headline: { lineHeight: 42, maxHeight: 46 },
 }));
 
 function Headline({ projection, headline, tone }: Standing): ReactNode {

@@ -3,7 +3,10 @@ import { defineAction, IdOnly, Was } from '../actions/define-action';
 import { Refusal } from '../actions/refusal';
 import { STAFF } from '../members/roles';
 import { Id, wholeNumber } from '../records/fields';
+import { sum } from '../records/lists';
 import { blockTitle } from '../schedule/block';
+import { shotNames } from '../schedule/shot-labels';
+import { line } from '../text';
 import { blockLeeway, mayLose, shotLeeway } from './leeway';
 
 const Trims = z
@@ -23,7 +26,11 @@ export const applyRescue = defineAction({
     blockTrims: Trims,
     was: Was,
   }),
-  describe: () => 'Save the day',
+  describe(day, { loseShotIds, toShootId, shotTrims, blockTrims }) {
+    const lost = shotNames(loseShotIds.map((id) => day.shots.require(id)));
+    const trimmed = sum([...shotTrims, ...blockTrims], ({ minutes }) => minutes);
+    return line(lost && `${toShootId ? 'Carry' : 'Drop'} ${lost}`, trimmed > 0 && `Trim ${trimmed} min`);
+  },
   // Two ADs who apply the same trim without signal must not trim twice.
   seen: (day, { shotTrims, blockTrims }) => ({
     length: [

@@ -53,7 +53,7 @@ export function consequenceOf(
 const overBy = ({ deadline, minutesOver }: Prospect): string => `${wordsFor(deadline).short} ${minutesOver} over`;
 
 /** `brief` fits a small button. `full` leaves nothing out. */
-export function describeConsequence({ situation, worse, better, cost, minutesLater }: Consequence): {
+export function describeConsequence({ situation, outlook: after, worse, better, cost, minutesLater }: Consequence): {
   brief: string;
   full: string;
   tone: Tone;
@@ -66,9 +66,15 @@ export function describeConsequence({ situation, worse, better, cost, minutesLat
     .filter(({ minutesOver }) => minutesOver > 0)
     .map(({ deadline, minutesOver }) => `${wordsFor(deadline).short} down to ${minutesOver} over`);
   const effects = [...worse.map(overBy), ...(saved.length > 0 ? [`Saves ${saved.join(', ')}`] : []), ...eased];
-  const [first = minutesLater < 0 ? `Gains ${formatMinutes(-minutesLater)}` : 'Breaks nothing', ...others] = effects;
+  const harmless = after.atRisk.length > 0 ? 'No worse' : 'Breaks nothing';
+  const [first = minutesLater < 0 ? `Gains ${formatMinutes(-minutesLater)}` : harmless, ...others] = effects;
   return {
-    brief: `${first}${others.length > 0 ? ` +${others.length}` : ''}${money ? `\n${money}` : ''}`,
+    brief: [
+      first + (money && others.length > 0 ? '…' : ''),
+      money ?? (others.length > 0 && `and ${others.length} more`),
+    ]
+      .filter(Boolean)
+      .join('\n'),
     full: line(first, ...others, money),
     tone: worse.length > 0 ? 'late' : better.length > 0 ? 'good' : 'neutral',
   };

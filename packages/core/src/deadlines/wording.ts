@@ -68,7 +68,8 @@ export function describeRisk({ deadline, dueAt, at }: Prospect, clock: ShowClock
 
 /** Money is only ever an estimate. Nothing, where there is no cost. */
 export function describeEstimate({ shoot }: Day, amount: number, signed = false): string | undefined {
-  return amount === 0 ? undefined : `est. ${formatMoney(amount, shoot.currency, { signed, short: true })}`;
+  if (amount === 0) return undefined;
+  return `est. ${formatMoney(Math.abs(amount), shoot.currency, { signed: signed && amount > 0, short: true })}${amount < 0 ? ' less' : ''}`;
 }
 
 export function describeSlack({ slackMinutes, past }: Prospect): { text: string; tone: Tone } {
