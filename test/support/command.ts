@@ -8,13 +8,13 @@ import getPort from 'get-port';
 export const temporaryFolder = () => mkdtemp(join(tmpdir(), 'shootday-'));
 
 /** Runs the built `shootday` command. A failure is a result, not an error. */
-export function shootday(args, options = {}) {
-  return execa(process.execPath, [resolve('bin/shootday.js'), ...args], { reject: false, all: true, ...options });
+export function shootday(args, { root = '.', ...options } = {}) {
+  return execa(process.execPath, [resolve(root, 'bin/shootday.js'), ...args], { reject: false, all: true, ...options });
 }
 
 /** Runs `shootday start` until it says where to go. */
-export async function startCommand(data, args = [], options = {}) {
-  const port = await getPort({ host: '127.0.0.1' });
+export async function startCommand(data, args = [], { port: given, ...options } = {}) {
+  const port = given ?? (await getPort({ host: '127.0.0.1' }));
   const running = shootday(['start', '--data', data, '--port', String(port), ...args], options);
   let printed = '';
   await new Promise((ready, fail) => {

@@ -20,7 +20,7 @@ async function emptyDatabase(name) {
 }
 
 /** A real SMTP server. Set `answer` to a function of the address that returns a status code to fail with. */
-async function startPostOffice() {
+export async function startPostOffice() {
   const post = { mails: [], answer: () => undefined };
   const sink = await startSmtpSink(async (raw) => post.mails.push(await simpleParser(raw)), {
     onRcptTo({ address }, _, done) {

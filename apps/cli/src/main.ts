@@ -72,6 +72,12 @@ program
   .addOption(data)
   .action(async (options) => (await import('./doctor')).doctor(options));
 
+program
+  .command('shard')
+  .description('shard the database of MONGODB_URL by workspace')
+  .addOption(data)
+  .action(async (options) => (await import('./shard')).shard(options));
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -1,5 +1,6 @@
 export { connectDatabase, type Database } from './database/database';
 export { DATABASE_FORMAT, formatOf, migrate } from './database/migrate';
+export { shardByWorkspace } from './database/shard';
 export { diskStorage } from './files/disk-storage';
 export type { Storage } from './files/storage';
 export { isStorageKey } from './files/storage-key';

@@ -1,6 +1,6 @@
 import type { Shelves, Store } from '@shootday/client';
 
-/** The peers' clients store in memory, so ours does too. */
+/** For running many clients at once. It cannot roll a transaction back. */
 export function memoryStore(): Store {
   const all = new Map<string, Map<string, never>>();
   const shelf = (name: string): Map<string, never> =>
