@@ -48,7 +48,7 @@ test('check 09 and check 11: a pending change blocks the lock, and once approved
   await tap(producer, 'Approve: Twelve');
   await tap(producer, 'Approve +$500');
   for (const page of [producer, ad])
-    await expect(page.getByRole('group', { name: 'Catering' })).toContainText('Planned $2,000$2,500+$500');
+    await expect(page.getByRole('group', { name: 'Catering' })).toContainText('$2,500Planned $2,000+$500');
 
   await openTab(producer, 'Schedule');
   await tap(producer, 'Wrap the day');

@@ -1,7 +1,11 @@
-import { paperwork, table } from '@shootday/documents';
-import { expect, test } from 'vitest';
+import { html, paperwork, table, tableSection } from '@shootday/documents';
+import { afterAll, expect, test } from 'vitest';
 import { Printer } from '../../apps/server/src/pdf/printer';
 import { pdfPages } from '../support/pdf';
+
+const printer = new Printer('dist');
+const print = async (body) => pdfPages(await printer.print(paperwork({ paper: 'a4' }, 'Table', body)));
+afterAll(() => printer.close());
 
 test('a table’s heads fill their columns, on every page', async () => {
   const columns = ['Department', 'Planned', 'Variance', 'Description'].map((head) => ({
@@ -10,9 +14,15 @@ test('a table’s heads fill their columns, on every page', async () => {
     cell: (row) => row,
   }));
   const rows = Array.from({ length: 80 }, (_, row) => row);
-  const printer = new Printer('dist');
-  const pages = pdfPages(
-    await printer.print(paperwork({ paper: 'a4' }, 'Table', table(rows, columns))).finally(() => printer.close()),
-  );
+  const pages = await print(table(rows, columns));
   expect(pages.map((page) => /DEPARTMENT +PLANNED +VARIANCE +DESCRIPTION/.test(page))).toEqual([true, true]);
+});
+
+test('a heading and a table’s head never end a page without a row', async () => {
+  const rows = Array.from({ length: 20 }, (_, row) => `Row ${row}`);
+  const section = tableSection('People', rows, [{ head: 'Name', width: 1, cell: (row) => row }]);
+  for (let height = 980; height <= 1030; height += 10) {
+    const [first] = await print([html`<p style="height:${height}px">Before</p>`, section]);
+    expect(first.includes('Row 0')).toBe(first.includes('PEOPLE'));
+  }
 });

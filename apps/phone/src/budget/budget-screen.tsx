@@ -1,6 +1,7 @@
 import { type BudgetChange, type BudgetFigures, line, overageDrafts, PAYER_LABELS } from '@shootday/core';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Across, Button, type Colour, List, Row, Screen, SectionHeading, Stack, Text, useSheets } from '../kit';
 import { useDay, useMayChange } from '../shoots/shoot-context';
 import { useOpenedItem } from '../wrap/use-opened-item';
@@ -12,6 +13,14 @@ import { NoBudget } from './no-budget';
 import { RequestChangeSheet } from './request-change-sheet';
 import { useBudget, useMoney } from './use-budget';
 
+// In characters, on the narrowest phone.
+const LONGEST_FIGURE = 12;
+const styles = StyleSheet.create({
+  category: { paddingVertical: 10 },
+  first: { flexShrink: 1 },
+  last: { flexShrink: 0, marginLeft: 'auto' },
+});
+
 const colourOf = (variance: number): Colour => (variance > 0 ? 'red' : variance < 0 ? 'green' : 'soft');
 
 function Total({ total }: { total: BudgetFigures }): ReactNode {
@@ -19,9 +28,7 @@ function Total({ total }: { total: BudgetFigures }): ReactNode {
   const { planned, actual, variance } = total;
   return (
     <Stack padded gap="xs">
-      <Text kind="figure" numberOfLines={1} adjustsFontSizeToFit>
-        {money.plain(actual)}
-      </Text>
+      <Text kind={money.plain(actual).length > LONGEST_FIGURE ? 'title' : 'figure'}>{money.plain(actual)}</Text>
       <Text colour="soft">
         <Text kind="strong" colour={colourOf(variance)}>
           {variance === 0 ? 'On' : `${money.plain(Math.abs(variance))} ${variance > 0 ? 'over' : 'under'}`}
@@ -42,24 +49,22 @@ function CategoryRow({
   const money = useMoney();
   const { name, planned, actual, variance, pending } = figures;
   return (
-    <Stack padded gap="none" accessible role="group" aria-label={name} style={{ paddingVertical: 10 }}>
+    <Stack padded gap="none" accessible role="group" aria-label={name} style={styles.category}>
       <Across>
-        <Stack grow gap="none">
-          <Text kind="strong" numberOfLines={2}>
-            {name}
-          </Text>
-          <Text kind="small" colour="soft">
-            {line(`Planned ${money.plain(planned)}`, pending !== 0 && `${money.signed(pending)} pending`)}
-          </Text>
-        </Stack>
-        <Stack gap="none">
-          <Text kind="strong" align="right">
-            {money.plain(actual)}
-          </Text>
-          <Text kind="smallStrong" align="right" colour={colourOf(variance)}>
-            {variance === 0 ? 'On plan' : money.signed(variance)}
-          </Text>
-        </Stack>
+        <Text kind="strong" numberOfLines={2} style={styles.first}>
+          {name}
+        </Text>
+        <Text kind="strong" style={styles.last}>
+          {money.plain(actual)}
+        </Text>
+      </Across>
+      <Across>
+        <Text kind="small" colour="soft" style={styles.first}>
+          {line(`Planned ${money.plain(planned)}`, pending !== 0 && `${money.signed(pending)} pending`)}
+        </Text>
+        <Text kind="smallStrong" colour={colourOf(variance)} style={styles.last}>
+          {variance === 0 ? 'On plan' : money.signed(variance)}
+        </Text>
       </Across>
       <BudgetBar figures={figures} scale={scale} />
     </Stack>

@@ -26,10 +26,20 @@ function FixLink({ warning: { kind, blockId } }: { warning: WrapWarning }): Reac
   const shoot = `/shoots/${useDay().shoot.id}`;
   const view = kind === 'pending_changes' ? 'Budget' : 'Releases';
   if (kind === 'quiet_phones' || kind === 'held_changes') return null;
-  if (blockId) return <Anchor href={`/app${shoot}/blocks/${blockId}`}>Open the block</Anchor>;
-  if (kind === 'not_checked_in' || kind === 'not_checked_out') return <Anchor href="#times">Go to Times</Anchor>;
+  if (blockId)
+    return (
+      <Anchor underline="always" href={`/app${shoot}/blocks/${blockId}`}>
+        Open the block
+      </Anchor>
+    );
+  if (kind === 'not_checked_in' || kind === 'not_checked_out')
+    return (
+      <Anchor underline="always" href="#times">
+        Go to Times
+      </Anchor>
+    );
   return (
-    <Anchor component={Link} href={`${shoot}/${view.toLowerCase()}`}>
+    <Anchor underline="always" component={Link} href={`${shoot}/${view.toLowerCase()}`}>
       Open {view}
     </Anchor>
   );

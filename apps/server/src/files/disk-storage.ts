@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { link, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Storage } from './storage';
-
-const KEY = /^(?:[\w-]+\/)+[\w-]+(?:\.\w+)?$/;
+import { isStorageKey } from './storage-key';
 
 function unless<T>(code: string, value: T): (error: NodeJS.ErrnoException) => T {
   return (error) => {
@@ -14,7 +13,7 @@ function unless<T>(code: string, value: T): (error: NodeJS.ErrnoException) => T 
 
 export function diskStorage(directory: string): Storage {
   function pathOf(key: string): string {
-    if (!KEY.test(key)) throw new Error('A storage key is malformed.');
+    if (!isStorageKey(key)) throw new Error('A storage key is malformed.');
     return join(directory, key);
   }
 

@@ -32,6 +32,7 @@ export class Files {
   private readonly sending = pLimit(1);
   private readonly fetching = pLimit(1);
   private readonly lastAsked = new Map<string, number>();
+  private retry = { failures: 0, at: 0 };
   private timer: ReturnType<typeof setInterval> | undefined;
 
   constructor(private readonly options: FilesOptions) {
@@ -48,7 +49,7 @@ export class Files {
   /** From now on it sends and fetches by itself. */
   start(): void {
     this.timer ??= setInterval(() => {
-      if (this.sending.activeCount === 0) void this.send();
+      if (this.sending.activeCount === 0 && this.options.now() >= this.retry.at) void this.send();
       if (this.fetching.activeCount === 0) void this.fetchAhead();
     }, LOOK_AGAIN_MS);
   }
@@ -88,7 +89,13 @@ export class Files {
 
   /** It never throws: what could not be sent stays in `waiting`. */
   send(): Promise<void> {
-    return this.sending(() => (this.options.online() ? this.uploads.send().catch(() => undefined) : undefined));
+    const { online, now } = this.options;
+    return this.sending(async () => {
+      if (!online()) return;
+      await this.uploads.send().catch(() => undefined);
+      const failures = this.waiting.size > 0 ? this.retry.failures + 1 : 0;
+      this.retry = { failures, at: failures && now() + Math.min(ASK_AGAIN_MS, SECOND * 2 ** failures) };
+    });
   }
 
   fetchAhead(): Promise<void> {

@@ -43,11 +43,11 @@ export class Uploads {
     return this.store.transact((shelves) => shelves.get<string>(CONTENT, sha256));
   }
 
-  /** Smallest first, so that a photo on a weak signal never holds up a signature. It throws if one must be tried again. */
+  /** Smallest first, so that a photo on a weak signal never holds up a signature. What fails stays waiting. */
   async send(): Promise<void> {
     const unsent = await this.change(async () => undefined);
     for (const { file } of sortBy(unsent, (upload) => upload.file.size)) {
-      await this.upload(file);
+      if (!(await this.upload(file))) continue;
       await this.change((shelves) => shelves.put(ENTRIES, file.sha256, { file, sentAt: this.now() }));
     }
   }
@@ -60,13 +60,15 @@ export class Uploads {
     });
   }
 
-  private async upload(file: FileRef): Promise<void> {
+  /** Resolves to whether the server gave its final answer. */
+  private async upload(file: FileRef): Promise<boolean> {
     try {
       const { url } = await this.api.post<{ url: string }>('uploads', file);
       await this.api.putBytes(url, bytesOfDataUri((await this.read(file)) ?? ''), file.contentType);
+      return true;
     } catch (error) {
       // The server has noted that it is no image, and tells whoever needs to know. Sending it again would not help.
-      if (!(error instanceof Refusal && error.code === 'blocked')) throw error;
+      return error instanceof Refusal && error.code === 'blocked';
     }
   }
 

@@ -62,7 +62,7 @@ export function overagePage(office: Office, day: Day, change: BudgetChange, stat
     ending = html`<p class="good" role="status">Thank you. The day had already been closed, so your answer has been passed to the producer.</p>`;
   return guestPage({
     title: `${kindOf(change)}: ${shoot.title}`,
-    css: '.figure { font-size: 40px; }',
+    css: `.figure { font-size: min(48px, ${Math.floor(150 / amount.length)}vw); }`,
     body: html`<h1>${kindOf(change)} on ${shoot.title}</h1><p class="soft">${line(office.workspace.name, formatDate(shoot.date))}</p><p class="figure">${amount}</p><p>${multiline(change.reason)}</p><p class="panel">${words}</p>${ending}`,
   });
 }

@@ -44,12 +44,15 @@ export function printable({ title, paper, css, body }: Paperwork): string {
   return htmlDocument({ title, css: page + css, body: new Html(body) });
 }
 
+// File systems allow 255 bytes, and a Chinese character takes three.
+const LONGEST_NAME = 80;
+
 /** A title as a file name that every system accepts. */
 export function fileName(title: string, extension: string): string {
   const safe = [...title.replace(/[\\/:*?"<>|\s]+/g, ' ')].filter((character) => character >= ' ');
   return `${
     safe
-      .slice(0, 100)
+      .slice(0, LONGEST_NAME)
       .join('')
       .replace(/^[ .]+|[ .]+$/g, '') || 'Untitled'
   }.${extension}`;

@@ -35,7 +35,7 @@ export function tableSection<Row>(
 ): Content {
   return (
     rows.length > 0 &&
-    html`<div class="${rows.length <= ROWS_KEPT_TOGETHER && 'together'}"><h2>${heading}</h2>${table(rows, columns)}</div>`
+    html`<div class="${rows.length <= ROWS_KEPT_TOGETHER ? 'together' : 'running'}"><h2>${heading}</h2>${table(rows, columns)}</div>`
   );
 }
 

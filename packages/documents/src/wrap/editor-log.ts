@@ -51,7 +51,9 @@ export function editorLogPaperwork({ workspace }: Office, day: Day): Paperwork {
   ];
   return paperwork(workspace, `Editor’s log: ${shoot.title}, ${formatDate(shoot.date)}`, [
     masthead(workspace.name, shoot.title, 'Editor’s log', line(formatDate(shoot.date, 'long'), dayLabel(shoot))),
-    html`<p>Times and lengths come from the phone that logged each take, in set time. They are not camera timecode.</p>`,
+    takes.length > 0
+      ? html`<p>Times and lengths come from the phone that logged each take, in set time. They are not camera timecode.</p>`
+      : html`<p>No takes were logged.</p>`,
     tableSection('Takes', takes, [
       { head: 'Scene', width: 2, cell: (row) => opensShot.has(row) && row.scene },
       {
