@@ -7,6 +7,8 @@
   width: 100%;
   overflow: auto;
   isolation: isolate;
+  will-change: scroll-position;
+  background: var(--mantine-color-body);
   scroll-padding: 64px 0 0 var(--pinned);
   border: 1px solid var(--rule);
   outline: none;
@@ -40,7 +42,6 @@
 }
 
 .grid :where(th, td) {
-  position: relative;
   display: flex;
   align-items: center;
   gap: 6px;
@@ -53,6 +54,10 @@
   cursor: cell;
 }
 
+.grid :where(td[data-current]) {
+  position: relative;
+}
+
 .grid th {
   background-color: var(--panel);
   font-weight: 600;
@@ -60,8 +65,9 @@
   cursor: default;
 }
 
+/* Each pinned cell is a layer for the browser to keep, so they are pinned only once the grid is scrolled sideways. */
 @media (width >= 48em) {
-  .grid tr > :nth-child(-n + 2) {
+  .grid:where([data-sideways]) tr > :nth-child(-n + 2) {
     position: sticky;
     left: var(--number);
     z-index: 2;

@@ -74,6 +74,7 @@ export function Grid(props: GridProps): ReactNode {
         aria-readonly={readOnly}
         aria-activedescendant={currentId}
         data-mantine-stop-propagation
+        onScroll={({ currentTarget: grid }) => grid.toggleAttribute('data-sideways', grid.scrollLeft > 0)}
         onKeyDown={(event) => event.target === table.current && onKey(event)}
         // A cell whose text was refused keeps the focus until it is put right or given up.
         onFocus={({ target }) => target === table.current && target.querySelector('textarea')?.focus()}

@@ -30,15 +30,24 @@ export const places = defineCollection({ scope: 'workspace', noun: 'place', sche
 type Someone = Partial<Pick<Person, 'personName' | 'role' | 'email' | 'phone'>>;
 
 const namesOf = ({ personName = '' }: Someone): string[] => fold(personName).split(/[\s,]+/);
-const nameOf = (person: Someone): string => namesOf(person).sort().join(' ');
+
+// Folding is slow, records never change, and a long list is compared again after each edit.
+const nameKeys = new WeakMap<Someone, string>();
+
+/** A name without case, accents or word order: "Müller, Zoë" is "Zoe Muller". */
+export function personKey(person: Someone): string {
+  const key = nameKeys.get(person) ?? namesOf(person).sort().join(' ');
+  nameKeys.set(person, key);
+  return key;
+}
 
 /** Two people may share a name, and a family or an agent's clients share an address, so neither is enough alone. */
 export const SAME_PERSON: readonly Likeness<Someone>[] = [
-  { key: (person) => person.email && `${person.email} ${nameOf(person)} ${fold(person.role ?? '')}` },
-  { key: (person) => person.email && `${person.email} ${nameOf(person)}` },
-  { key: (person) => person.phone && `${person.phone.replace(/\D/g, '').slice(-7)} ${nameOf(person)}` },
-  { key: (person) => person.role && `${nameOf(person)} ${fold(person.role)}` },
-  { key: nameOf, provided: (a, b) => !a.email || !b.email },
+  { key: (person) => person.email && `${person.email} ${personKey(person)} ${fold(person.role ?? '')}` },
+  { key: (person) => person.email && `${person.email} ${personKey(person)}` },
+  { key: (person) => person.phone && `${person.phone.replace(/\D/g, '').slice(-7)} ${personKey(person)}` },
+  { key: (person) => person.role && `${personKey(person)} ${fold(person.role)}` },
+  { key: personKey, provided: (a, b) => !a.email || !b.email },
   { key: (person) => person.email && `${person.email} ${namesOf(person)[0]}` },
 ];
 

@@ -3,9 +3,8 @@ import type { Booking } from '../check-in/booking';
 import { groupBy } from '../records/lists';
 import type { Day } from '../records/scopes';
 import type { Shoot } from '../shoots/shoot';
-import { fold } from '../text';
 import { daysBetween, formatDate } from '../time';
-import { SAME_PERSON } from './address-book';
+import { personKey, SAME_PERSON } from './address-book';
 import { pairUp } from './pair-up';
 
 /** The other shoots that are near enough to want the same people. A night shoot reaches into the next date. */
@@ -19,14 +18,17 @@ export function neighbouringShoots(shoots: readonly Shoot[], shoot: Shoot): Shoo
 export function doubleBookings(day: Day, others: readonly Day[]): Map<string, string> {
   const warnings = new Map<string, string>();
   const bookings = orderedBookings(day);
-  const reachable = bookings.filter(({ email, phone }) => email || phone);
-  const alike = groupBy(reachable, ({ personName, email, phone }) => `${fold(personName)} ${email ?? phone}`);
+  const namesakes = [...groupBy(bookings, personKey).values()].filter(({ length }) => length > 1);
+  const reachable = namesakes.flat().filter(({ email, phone }) => email || phone);
+  const alike = groupBy(reachable, (booking) => `${personKey(booking)} ${booking.email ?? booking.phone}`);
   for (const [, ...repeats] of alike.values())
     for (const { id, personName } of repeats) warnings.set(id, `${personName} is on this day twice.`);
 
   const leaves = ({ hardOut }: Booking, { shoot }: Day): string => hardOut ?? shoot.wrapTime;
   for (const other of others) {
-    for (const [here, there] of pairUp<Booking, Booking>(bookings, other.bookings.all(), SAME_PERSON)) {
+    const known = new Set(other.bookings.all().flatMap((booking) => [personKey(booking), booking.email ?? '']));
+    const suspects = bookings.filter((booking) => known.has(personKey(booking)) || (booking.email && known.has(booking.email)));
+    for (const [here, there] of pairUp<Booking, Booking>(suspects, other.bookings.all(), SAME_PERSON)) {
       if (here.callTime >= leaves(there, other) || there.callTime >= leaves(here, day)) continue;
       const { title, date } = other.shoot;
       warnings.set(here.id, `${here.personName} is also booked on ${title}, ${formatDate(date, 'short')}.`);

@@ -48,7 +48,10 @@ export function gridColumns(kind: SheetKind): Column[] {
 /** A record's own values for the columns, with those that a sheet shows another way. */
 export function rowOf(record: { id: string }, columns: readonly Column[], shown: SheetRow = {}): PlanRow {
   const row: PlanRow = { id: record.id };
-  for (const { field } of columns) row[field] = field in shown ? shown[field] : (record as PlanRow)[field];
+  for (const { field } of columns) {
+    const value = shown[field] ?? (record as PlanRow)[field];
+    if (value !== undefined) row[field] = value;
+  }
   return row;
 }
 

@@ -70,7 +70,6 @@ export function scheduleSheet(day: Day, office?: Office): PlanSheet {
         mustEndBy: clock(block.mustEndBy),
         sceneLabel: blockTitle(block),
         location: day.locations.get(block.locationId)?.name,
-        ...(block.type === 'wrap' && { plannedMinutes: undefined }),
       }),
     ),
     likenesses: SAME_SCENE,

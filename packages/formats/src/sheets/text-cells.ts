@@ -71,7 +71,7 @@ export const onePerson: CellType = {
 };
 
 /** One of a few values, each with its label and a pattern for its other spellings, squashed. */
-export function choice(options: readonly (readonly [value: string, label: string, spellings: RegExp])[]): CellType {
+function choice(options: readonly (readonly [value: string, label: string, spellings: RegExp])[]): CellType {
   const choices = options.map(([, label]) => label);
   const unknown = new Doubt(
     `is not one of ${choices.join(', ')}`,
