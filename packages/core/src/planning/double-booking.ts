@@ -27,7 +27,9 @@ export function doubleBookings(day: Day, others: readonly Day[]): Map<string, st
   const leaves = ({ hardOut }: Booking, { shoot }: Day): string => hardOut ?? shoot.wrapTime;
   for (const other of others) {
     const known = new Set(other.bookings.all().flatMap((booking) => [personKey(booking), booking.email ?? '']));
-    const suspects = bookings.filter((booking) => known.has(personKey(booking)) || (booking.email && known.has(booking.email)));
+    const suspects = bookings.filter(
+      (booking) => known.has(personKey(booking)) || (booking.email && known.has(booking.email)),
+    );
     for (const [here, there] of pairUp<Booking, Booking>(suspects, other.bookings.all(), SAME_PERSON)) {
       if (here.callTime >= leaves(there, other) || there.callTime >= leaves(here, day)) continue;
       const { title, date } = other.shoot;
