@@ -2,7 +2,7 @@ import { useLive, useNow, useOffice } from '@shootday/client/react';
 import { coverage, EVERYONE, holdsACamera, type Office, sceneNow } from '@shootday/core';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { Across, Button, Choice, Screen, SPACE, Stack, useSheets } from '../kit';
 
 import { NoticesButton } from '../outbox/notices-button';
@@ -34,11 +34,12 @@ function Shots({ office }: { office: Office }): ReactNode {
   const whole = useMemo(() => coverage(office, day), [office, day]);
   const scene = useMemo(() => sceneNow(day, now), [day, now]);
 
-  function show(next: View, search = ''): void {
+  const show = useCallback((next: View, search = '') => {
     setView(next);
     setQuery(search);
     setSelection(undefined);
-  }
+  }, []);
+  const showLane = useCallback((name: string) => show('all', name), [show]);
 
   const maySelect = mayReassign && view === 'all';
   const controls = selection ? (
@@ -82,7 +83,7 @@ function Shots({ office }: { office: Office }): ReactNode {
     >
       {view === 'mine' && <MyShots lane={whole.lanes.find(({ shooterId }) => shooterId === me)} scene={scene} />}
       {view === 'team' && (
-        <Team office={office} whole={whole} onShowLane={({ name }) => show('all', name)}>
+        <Team office={office} whole={whole} onShowLane={showLane}>
           <Scoreboard whole={whole} scene={scene} />
         </Team>
       )}

@@ -2,22 +2,21 @@ import { useNow, usePresence } from '@shootday/client/react';
 import {
   type Coverage,
   describeMustGetRisk,
-  type Lane,
   lastHeardLabel,
   type MustGetRisk,
   mustGetRisks,
   type Office,
   workLeft,
 } from '@shootday/core';
-import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+
 import Camera from 'lucide-react-native/icons/camera';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useMemo, useState } from 'react';
-import { Bar, Button, Empty, Icon, Page, Row, SectionHeading, SPACE, Stack, Text, useSheets } from '../kit';
+import { Button, Empty, Icon, Page, Row, SectionHeading, SPACE, Stack, Text, useSheets } from '../kit';
 import { useClock, useDay, useMayChange } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { EventShotSheet } from './event-shot-sheet';
-import { ReassignSheet } from './reassign-sheet';
+import { LaneRow } from './lane-row';
 
 const RISKS_AT_FIRST = 2;
 
@@ -62,46 +61,10 @@ function Risks({ office }: { office: Office }): ReactNode {
   );
 }
 
-function LaneRow({ lane, heard, onPress }: { lane: Lane; heard?: string; onPress(): void }): ReactNode {
-  const { open } = useSheets();
-  const mayChange = useMayChange();
-  const { name, done, shots, left } = lane;
-  return (
-    <Row
-      title={name}
-      onPress={onPress}
-      trailing={
-        <Text kind="strong" align="right" style={{ minWidth: 3 * SPACE.xl }}>
-          {done} of {shots.length}
-        </Text>
-      }
-      controls={
-        mayChange && (
-          <Button
-            label={`Reassign what is left: ${name}`}
-            icon={ArrowRightLeft}
-            iconOnly
-            kind="quiet"
-            disabled={left.length === 0}
-            onPress={() => open(<ReassignSheet ids={left.map(({ id }) => id)} />)}
-          />
-        )
-      }
-    >
-      <Stack gap="xs" style={{ marginTop: SPACE.xs }}>
-        <Bar label={name} value={done} of={shots.length} colour="green" />
-        <Text kind="small" colour="soft">
-          {[workLeft(lane), heard].filter(Boolean).join('\n')}
-        </Text>
-      </Stack>
-    </Row>
-  );
-}
-
 interface TeamProps {
   office: Office;
   whole: Coverage;
-  onShowLane(lane: Lane): void;
+  onShowLane(name: string): void;
   children: ReactNode;
 }
 
@@ -116,9 +79,12 @@ export function Team({ office, whole: { lanes }, onShowLane, children }: TeamPro
       {lanes.map((lane) => (
         <LaneRow
           key={lane.shooterId ?? ''}
-          lane={lane}
-          heard={lastHeardLabel(lane, lastHeard, now)}
-          onPress={() => onShowLane(lane)}
+          shooterId={lane.shooterId}
+          name={lane.name}
+          done={lane.done}
+          total={lane.shots.length}
+          detail={[workLeft(lane), lastHeardLabel(lane, lastHeard, now)].filter(Boolean).join('\n')}
+          onPress={onShowLane}
         />
       ))}
       {lanes.length === 0 && (
