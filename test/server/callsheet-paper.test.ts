@@ -1,3 +1,4 @@
+import { step } from '@shootday/core';
 import { attachmentOf, crewOf, FIVE_CALLS, HOUSE, loadPage, pageOf } from '../support/callsheets';
 import { pdfPages, pdfText } from '../support/pdf';
 import { REFERENCE_DAY, SECOND_DAY } from '../support/plans';
@@ -90,4 +91,15 @@ test('what people type stays text', async ({ site }) => {
   expect(mail.html + page).not.toContain('<b>Tom');
   expect(mail.subject).toContain(`${typed} Take two`);
   expect(pdfText(await staffPdf(site, shoot))).toContain(typed);
+});
+
+test('a revision’s PDF is the draft that was sent, though the plan moves on before it is printed', async ({ site }) => {
+  const shoot = await site.plan(REFERENCE_DAY);
+  const belowTheHeading = (text) => text.slice(text.indexOf('GENERAL CALL')).replace(/, draft|\s+/g, '');
+  const draft = pdfText(await staffPdf(site, shoot));
+  const to = [(await shoot.day()).person('Zoë Müller').id];
+  await shoot.act('batch', { actions: [step('callsheet.send', { to }), step('callsheet.moveCalls', { minutes: 7 })] });
+  const [mail] = await site.mails();
+  expect(belowTheHeading(pdfText(attachmentOf(mail, '.pdf')))).toBe(belowTheHeading(draft));
+  expect(belowTheHeading(draft)).toContain('ZoëMüller06:30');
 });

@@ -106,6 +106,8 @@ test('a passing fault is retried after a restart, and skips the revision that wa
   await send(site, shoot);
   expect(await statuses(shoot)).toEqual(Array(5).fill('waiting'));
 
+  expect(recipients(await shoot.day())[1].send.holdUp).toContain('Try later');
+
   await site.stop();
   site.post.answer = () => undefined;
   site.setTime(shoot.time('06:10'));

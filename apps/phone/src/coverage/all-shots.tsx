@@ -20,6 +20,7 @@ type Selection = ReadonlySet<string> | undefined;
 interface AllShotsProps {
   office: Office;
   shots: readonly Shot[];
+  currentBlockId: string | undefined;
   query: string;
   onQuery(query: string): void;
   /** Present while shots are being picked to reassign. */
@@ -27,7 +28,15 @@ interface AllShotsProps {
   onSelect: Dispatch<SetStateAction<Selection>>;
 }
 
-export function AllShots({ office, shots, query, onQuery, selection, onSelect }: AllShotsProps): ReactNode {
+export function AllShots({
+  office,
+  shots,
+  currentBlockId,
+  query,
+  onQuery,
+  selection,
+  onSelect,
+}: AllShotsProps): ReactNode {
   const day = useDay();
   const clock = useClock();
   const wanted = useDeferredValue(query);
@@ -46,28 +55,32 @@ export function AllShots({ office, shots, query, onQuery, selection, onSelect }:
       }),
     [onSelect],
   );
+  // Halfway through the day, the morning's shots are not what anyone came for.
+  const current = wanted ? -1 : items.findIndex(({ id }) => id === currentBlockId);
   return (
-    <List
-      data={items}
-      keyExtractor={({ id }) => id}
-      getItemType={(item) => ('block' in item ? 'heading' : 'shot')}
-      maintainVisibleContentPosition={{ disabled: true }}
-      renderItem={({ item }) =>
-        'block' in item ? (
-          <SectionHeading
-            title={`${clock(item.block.plannedStart)} ${blockTitle(item.block)}`}
-            aside={`${item.tally.done} of ${item.tally.shots.length}`}
-          />
-        ) : (
-          <EventShotRow shot={item} detail={whose(item)} selected={selection?.has(item.id)} onToggle={toggle} />
-        )
-      }
-      ListHeaderComponent={
-        <Stack style={{ padding: SPACE.s, paddingTop: 0 }}>
-          <SearchField label="Search shots or shooters" value={query} onChange={onQuery} />
-        </Stack>
-      }
-      ListEmptyComponent={<Empty icon={Camera} title={shots.length === 0 ? 'No shots yet.' : 'No shot matches.'} />}
-    />
+    <>
+      <Stack style={{ padding: SPACE.s, paddingTop: 0 }}>
+        <SearchField label="Search shots or shooters" value={query} onChange={onQuery} />
+      </Stack>
+      <List
+        key={wanted ? 'found' : 'all'}
+        initialScrollIndex={current > 0 ? current : undefined}
+        data={items}
+        keyExtractor={({ id }) => id}
+        getItemType={(item) => ('block' in item ? 'heading' : 'shot')}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) =>
+          'block' in item ? (
+            <SectionHeading
+              title={`${clock(item.block.plannedStart)} ${blockTitle(item.block)}`}
+              aside={`${item.tally.done} of ${item.tally.shots.length}`}
+            />
+          ) : (
+            <EventShotRow shot={item} detail={whose(item)} selected={selection?.has(item.id)} onToggle={toggle} />
+          )
+        }
+        ListEmptyComponent={<Empty icon={Camera} title={shots.length === 0 ? 'No shots yet.' : 'No shot matches.'} />}
+      />
+    </>
   );
 }

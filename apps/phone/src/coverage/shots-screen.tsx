@@ -91,6 +91,7 @@ function Shots({ office }: { office: Office }): ReactNode {
         <AllShots
           office={office}
           shots={whole.shots}
+          currentBlockId={scene.current?.block.id}
           query={query}
           onQuery={setQuery}
           selection={selection}

@@ -12,7 +12,7 @@ import {
 import Camera from 'lucide-react-native/icons/camera';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useMemo, useState } from 'react';
-import { Button, Empty, Icon, Page, Row, SectionHeading, SPACE, Stack, Text, useSheets } from '../kit';
+import { Button, Empty, Icon, Page, Row, SectionHeading, SPACE, Stack, useSheets } from '../kit';
 import { useClock, useDay, useMayChange } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { EventShotSheet } from './event-shot-sheet';
@@ -88,11 +88,7 @@ export function Team({ office, whole: { lanes }, onShowLane, children }: TeamPro
         />
       ))}
       {lanes.length === 0 && (
-        <Empty
-          icon={Camera}
-          title="No shots yet."
-          hint="Add one under All shots, or start from a shot list in the planner."
-        />
+        <Empty icon={Camera} title="No shots yet." hint="Add one here, or start from a shot list in the planner." />
       )}
     </Page>
   );

@@ -17,11 +17,11 @@ import { useAct, useDispatch } from '../sync/use-act';
 import { Warnings } from './warnings';
 
 const EXAMPLES: Record<CallsheetNoteKind, string> = {
-  weather: 'Clear, high 24°, light wind',
-  safety: 'Safety meeting at call. Closed shoes only.',
-  general: 'Breakfast from 06:30. No pictures on social media.',
+  weather: 'For example: clear, high 24°, light wind',
+  safety: 'For example: safety meeting at call, closed shoes only',
+  general: 'For example: breakfast from 06:30',
   departments: 'One to a line, as in “Art: spare kite on standby”',
-  radio: '1 Production, 2 Open, 6 Camera',
+  radio: 'For example: 1 Production, 2 Open, 6 Camera',
   nextDay: 'Its scenes are added for you once the next day is planned.',
 };
 

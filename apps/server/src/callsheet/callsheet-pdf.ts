@@ -1,4 +1,12 @@
-import { type CallsheetRevision, type Day, latestRevision, nextShootDay, Refusal, type Shoot } from '@shootday/core';
+import {
+  type CallsheetRevision,
+  type Day,
+  dayAsIssued,
+  latestRevision,
+  nextShootDay,
+  Refusal,
+  type Shoot,
+} from '@shootday/core';
 import { callsheetPaperwork, callsheetTitle, fileName } from '@shootday/documents';
 import { imageDataUri } from '../files';
 import type { NamedFile } from '../files/send-file';
@@ -19,7 +27,7 @@ function asAttachment(shoot: Shoot, revision: CallsheetRevision | undefined, con
   return { filename: fileName(callsheetTitle(shoot, revision), 'pdf'), contentType: PDF, content };
 }
 
-/** The day as it stands now: as this revision, or else as a draft. */
+/** A revision as it was issued, or with none, a draft of the day as it stands. */
 export async function printCallsheet(
   services: Services,
   ledger: Ledger,
@@ -29,7 +37,8 @@ export async function printCallsheet(
   const { workspace } = await ledger.office();
   const logo = await imageDataUri(services, ledger.workspaceId, workspace.logo);
   const nextDay = await nextDayOf(services, ledger, shoot);
-  const paperwork = callsheetPaperwork({ workspace, logo, nextDay, revision, day: await ledger.day(shoot.id) });
+  const day = (revision && dayAsIssued(revision)) ?? (await ledger.day(shoot.id));
+  const paperwork = callsheetPaperwork({ workspace, logo, nextDay, revision, day });
   return asAttachment(shoot, revision, await services.printer.print(paperwork));
 }
 

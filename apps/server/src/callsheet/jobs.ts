@@ -1,11 +1,12 @@
 import {
   type Booking,
   type CallMail,
+  type CallsheetSend,
   callMailJob,
   callOf,
-  callsheetPdfJob,
   callsheetTestJob,
   currentRevision,
+  type Day,
   generalCall,
   latestRevision,
   type Member,
@@ -18,7 +19,7 @@ import {
 import { CALENDAR_TYPE, type CallMailKind, calendarFile, callMail, type PersonalCall } from '@shootday/documents';
 import type { NamedFile } from '../files/send-file';
 import { handleJob, type JobHandler } from '../jobs/job-handler';
-import type { Mail } from '../mail/mailer';
+import { type Mail, MailFailure } from '../mail/mailer';
 import type { Services } from '../services';
 import type { Ledger } from '../sync/ledger';
 import { callUrl } from './call-link';
@@ -38,28 +39,33 @@ function compose(personal: PersonalCall, kind: CallMailKind, pdf: NamedFile, sen
   };
 }
 
-async function recordDelivery({ shootId, sendId, mailId }: CallMail, ledger: Ledger, failure?: string): Promise<void> {
-  await ledger.perform(SYSTEM, step('callsheet.recordDelivery', { id: sendId, mailId, failure }, shootId));
+async function recordDelivery(
+  { shootId, sendId, mailId }: CallMail,
+  ledger: Ledger,
+  failure?: string,
+  willRetry?: boolean,
+): Promise<void> {
+  await ledger.perform(SYSTEM, step('callsheet.recordDelivery', { id: sendId, mailId, failure, willRetry }, shootId));
 }
 
-/** Prints a revision at once, before the plan can move on, even if nobody on it has an email. */
-export function printRevision(services: Services): JobHandler {
-  return handleJob(callsheetPdfJob, {
-    run: async ({ shootId }, ledger) => void (await revisionPdf(services, ledger, await ledger.day(shootId))),
-  });
+function awaiting(day: Day, { sendId, mailId }: CallMail): CallsheetSend | undefined {
+  const send = day.callsheetSends.get(sendId);
+  return mailId === send?.waitingMail || mailId === send?.waitingReminder ? send : undefined;
 }
 
 /** One person's callsheet or reminder. It always carries the latest revision, however long it has waited. */
 export function mailCall(services: Services): JobHandler {
   return handleJob(callMailJob, {
     async run(job, ledger) {
-      const { shootId, sendId, mailId } = job;
+      const { shootId, mailId } = job;
+      if (!awaiting(await ledger.day(shootId), job)) return;
       const { workspace, members } = await ledger.office();
       const pdf = await revisionPdf(services, ledger, await ledger.day(shootId));
+      // Printing takes a moment, in which this mail may have been replaced.
       const day = await ledger.day(shootId);
-      const send = day.callsheetSends.get(sendId);
+      const send = awaiting(day, job);
       const revision = latestRevision(day);
-      if (!send?.to || !revision || (mailId !== send.waitingMail && mailId !== send.waitingReminder)) return;
+      if (!send?.to || !revision) return;
 
       const booking = day.bookings.get(send.bookingId);
       if (!booking) throw new Refusal('blocked', 'They were taken off the day before it went.');
@@ -67,7 +73,12 @@ export function mailCall(services: Services): JobHandler {
       const kind = mailId === send.waitingMail ? 'callsheet' : 'reminder';
       if (kind === 'callsheet' || !send.openedAt) {
         const personal = { workspace, day, booking, send, revision, url: callUrl(services, ledger, shootId, send) };
-        await services.mailer.send({ ...compose(personal, kind, pdf, members.get(revision.issuedBy)), to: send.to });
+        const mail = { ...compose(personal, kind, pdf, members.get(revision.issuedBy)), to: send.to };
+        await services.mailer.send(mail).catch(async (error) => {
+          if (error instanceof MailFailure && !error.refused && !send.holdUp)
+            await recordDelivery(job, ledger, error.reason, true);
+          throw error;
+        });
       }
       await recordDelivery(job, ledger);
     },

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { jobKind } from '../actions/jobs';
+import { mailKind } from '../actions/jobs';
 import { defineCollection } from '../records/collection';
 import { Email, Id, Instant, oneOf, recordFields, ShortText, textUpTo, wholeNumber } from '../records/fields';
 import type { Day } from '../records/scopes';
@@ -21,6 +21,8 @@ export const CallsheetSend = z.object({
   /** The mail that has yet to go. A job for any other has been replaced, or has run already. */
   waitingMail: Id.optional(),
   waitingReminder: Id.optional(),
+  /** Why a mail that is still being tried has not gone yet. */
+  holdUp: ShortText.optional(),
   sentAt: Instant.optional(),
   failure: ShortText.optional(),
   lastRemindedAt: Instant.optional(),
@@ -59,8 +61,8 @@ export interface CallMail {
   mailId: string;
 }
 
-export const callMailJob = jobKind<CallMail>('callsheet.mail');
-export const callsheetPdfJob = jobKind<{ shootId: string }>('callsheet.pdf');
-export const callsheetTestJob = jobKind<{ shootId: string; memberId: string; message?: string }>('callsheet.test');
+export const callMailJob = mailKind<CallMail>('callsheet.mail');
+
+export const callsheetTestJob = mailKind<{ shootId: string; memberId: string; message?: string }>('callsheet.test');
 
 export const callsheetSends = defineCollection({ scope: 'shoot', noun: 'callsheet', schema: CallsheetSend });

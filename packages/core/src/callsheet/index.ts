@@ -1,3 +1,4 @@
+export * from './as-issued';
 export * from './call';
 export * from './call-groups';
 export * from './callsheet-send';

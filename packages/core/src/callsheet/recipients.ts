@@ -125,6 +125,7 @@ export function statusDetail({ send, status, call, email }: CallRecipient, clock
   if (status === 'no_email') return 'Text them their link, or ring.';
   const reminded = send.lastRemindedAt && `Reminded ${clock(send.lastRemindedAt)}`;
   return line(
+    send.holdUp && `Still trying: ${send.holdUp}`,
     send.failure,
     send.failure && send.confirmedAt && 'Confirmed earlier',
     send.confirmedBy && 'By phone',

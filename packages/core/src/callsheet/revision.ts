@@ -6,7 +6,7 @@ import { Id, Instant, recordFields, ShortText } from '../records/fields';
 import { deriveId } from '../records/ids';
 import { pick, sortBy } from '../records/lists';
 import type { Day } from '../records/scopes';
-import { workBlocks } from '../schedule/running-order';
+import { orderedBlocks } from '../schedule/running-order';
 import { LocationFields } from '../shoots/location';
 import { CallsheetNoteKind, callsheetNote } from './notes';
 
@@ -15,6 +15,7 @@ export const CallsheetRevision = z.object({
   number: z.int(),
   /** The `callsheetKey` of what it said. */
   content: Id,
+  records: z.string().optional(),
   issuedAt: Instant,
   issuedBy: Id,
   message: ShortText.optional(),
@@ -27,24 +28,34 @@ export function keyContacts(day: Day): Booking[] {
 }
 
 const PRINTED = {
-  shoot: ['title', 'date', 'timeZone', 'wrapTime', 'mainLocationId', 'dayNumber', 'dayCount'],
-  block: ['type', 'plannedStart', 'plannedMinutes', 'locationId', 'sceneLabel', 'notes'],
+  shoot: ['id', 'title', 'date', 'timeZone', 'wrapTime', 'mainLocationId', 'dayNumber', 'dayCount'],
+  block: ['id', 'type', 'plannedStart', 'plannedMinutes', 'locationId', 'sceneLabel', 'notes'],
   scene: ['sceneNumber', 'setting', 'timeOfDay', 'pageEighths', 'cast'],
-  person: ['personName', 'role', 'department', 'isTalent', 'blockIds'],
+  person: ['id', 'personName', 'role', 'department', 'isTalent', 'blockIds'],
   call: ['callTime', 'makeUpTime', 'onSetTime', 'locationId'],
 } as const;
 
-/** Names all that the day puts on its callsheet. A check-in, a take or a corrected email leaves it the same. */
+/** All that the day puts on its callsheet, as the same JSON on every device. A check-in, a take or a corrected email leaves it alone. */
+export function printedRecords(day: Day): string {
+  const contacts = keyContacts(day);
+  return JSON.stringify({
+    shoots: [pick(day.shoot, PRINTED.shoot)],
+    callsheetNotes: CallsheetNoteKind.options.map((kind) => ({ id: kind, kind, text: callsheetNote(day, kind) })),
+    locations: sortBy(day.locations.all(), ({ id }) => id).map((location) =>
+      pick(location, ['id', ...LocationFields.keyof().options]),
+    ),
+    blocks: orderedBlocks(day).map((block, order) => ({ ...pick(block, [...PRINTED.block, ...PRINTED.scene]), order })),
+    bookings: orderedBookings(day).map((booking, order) => ({
+      ...pick(booking, [...PRINTED.person, ...PRINTED.call]),
+      ...(contacts.includes(booking) && pick(booking, ['keyContact', 'phone'])),
+      isMinor: isMinor(booking),
+      order,
+    })),
+  });
+}
+
 export function callsheetKey(day: Day): string {
-  const content = [
-    pick(day.shoot, PRINTED.shoot),
-    CallsheetNoteKind.options.map((kind) => callsheetNote(day, kind)),
-    sortBy(day.locations.all(), ({ id }) => id).map((location) => pick(location, LocationFields.keyof().options)),
-    workBlocks(day).map((block) => pick(block, [...PRINTED.block, ...PRINTED.scene])),
-    orderedBookings(day).map((booking) => [pick(booking, [...PRINTED.person, ...PRINTED.call]), isMinor(booking)]),
-    keyContacts(day).map(({ id, phone }) => [id, phone]),
-  ];
-  return deriveId(JSON.stringify(content));
+  return deriveId(printedRecords(day));
 }
 
 export function latestRevision(day: Day): CallsheetRevision | undefined {
@@ -61,4 +72,5 @@ export const callsheetRevisions = defineCollection({
   scope: 'shoot',
   noun: 'callsheet revision',
   schema: CallsheetRevision,
+  serverOnly: ['records'],
 });

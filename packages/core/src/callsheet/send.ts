@@ -5,20 +5,20 @@ import { sameValue } from '../actions/field-changes';
 import { Refusal } from '../actions/refusal';
 import { STAFF } from '../members/roles';
 import type { DayDraft } from '../records/draft';
-import { Id, oneOf, ShortText } from '../records/fields';
+import { Flag, Id, oneOf, ShortText } from '../records/fields';
 import { sameTimeAndPlace } from './call';
-import { callMailJob, callsheetPdfJob, callsheetTestJob, NO_ANSWER } from './callsheet-send';
+import { callMailJob, callsheetTestJob, NO_ANSWER } from './callsheet-send';
 import { audienceOf, type CallRecipient, mayRemind, recipientOf, recipients, usualAudience } from './recipients';
-import { type CallsheetRevision, callsheetKey, currentRevision } from './revision';
+import { type CallsheetRevision, callsheetKey, currentRevision, printedRecords } from './revision';
 
 const Message = ShortText.optional().describe('A few words that go with a new revision.');
 
 function issueRevision(day: DayDraft, message: string | undefined, context: ActionContext): CallsheetRevision {
-  context.enqueue(callsheetPdfJob, { shootId: day.shoot.id });
   return day.callsheetRevisions.add({
     id: context.newId('revision'),
     number: day.callsheetRevisions.size + 1,
     content: callsheetKey(day),
+    records: printedRecords(day),
     issuedAt: context.at,
     issuedBy: context.actor.id,
     message: message || undefined,
@@ -45,6 +45,7 @@ function sendTo(day: DayDraft, person: CallRecipient, revision: number, { newId,
     generation: (last?.generation ?? 0) + (misdirected ? 1 : 0),
     waitingMail: email && mailId,
     waitingReminder: undefined,
+    holdUp: undefined,
     failure: undefined,
   });
   if (email) enqueue(callMailJob, { shootId: day.shoot.id, sendId: id, mailId });
@@ -112,15 +113,18 @@ export const recordDelivery = defineAction({
   type: 'callsheet.recordDelivery',
   allowed: ['system'],
   afterLock: true,
-  args: z.object({ id: Id, mailId: Id, failure: z.string().optional() }),
+  args: z.object({ id: Id, mailId: Id, failure: z.string().optional(), willRetry: Flag.optional() }),
   describe: () => 'Record a callsheet’s delivery',
-  apply(day, { id, mailId, failure: reason }, { at }) {
+  apply(day, { id, mailId, failure: reason, willRetry }, { at }) {
     const { waitingMail, waitingReminder } = day.callsheetSends.require(id);
+    if (mailId !== waitingMail && mailId !== waitingReminder) return;
     const failure = reason?.slice(0, 300);
+    day.callsheetSends.update(id, { holdUp: willRetry ? failure : undefined });
+    if (willRetry) return;
     if (mailId === waitingMail)
       day.callsheetSends.update(id, { waitingMail: undefined, failure, ...(!failure && { sentAt: at }) });
     // A reminder that failed does not use up the half hour.
-    if (mailId === waitingReminder)
+    else
       day.callsheetSends.update(id, {
         waitingReminder: undefined,
         ...(failure && { failure, lastRemindedAt: undefined }),

@@ -41,7 +41,10 @@ export function callsheetSummary(day: Day): CallsheetSummary {
     affected: audienceOf(people, 'affected', current).length,
     everyone: audienceOf(people, 'everyone', current).length,
   };
-  const edition = latest ? line(`Revision ${latest.number}`, !current && 'Changed since') : 'Draft';
+  const state = current
+    ? reach.everyone > 0 && `To ${people.length - reach.everyone} of ${people.length}`
+    : 'Changed since';
+  const edition = latest ? line(`Revision ${latest.number}`, state) : 'Draft';
   return {
     people,
     latest,
