@@ -152,9 +152,12 @@ export class Device {
         ),
       );
       if (queue === this.queue && replaced.size === 0) return;
+      const { waiting } = this.queue;
+      const sameActions =
+        queue.waiting.length === waiting.length && queue.waiting.every(({ key }, index) => key === waiting[index]?.key);
       this.queue = queue;
       for (const [scope, replica] of replaced) this.replicas.set(scope, replica);
-      this.replay.rebuild(queue.waiting, this.actor);
+      if (replaced.size > 0 || !sameActions) this.replay.rebuild(queue.waiting, this.actor);
       this.onChange();
     });
   }

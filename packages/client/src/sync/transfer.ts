@@ -12,7 +12,7 @@ import type { Api } from '../api/api';
 import type { Device } from './device';
 
 // Small enough to cross a poor connection before the timeout. One larger action travels alone.
-const CHARACTERS_A_REQUEST = 256 * 1024;
+const CHARACTERS_A_REQUEST = 300 * 1024;
 
 function nextRequest(device: Device): Envelope[] {
   const actions: Envelope[] = [];

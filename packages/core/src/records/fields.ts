@@ -9,10 +9,12 @@ const OUR_ERA = 'must be between 1970 and 2199';
 
 export const Id = z.guid(expecting('must be a UUID'));
 
+const STORED_LENGTH = toIso(0).length;
+
 export const Instant = z.iso
   .datetime({ offset: true, abort: true, ...expecting('must be a date and time, such as 2026-10-14T07:00:00-07:00') })
   .refine(inOurEra, OUR_ERA)
-  .overwrite(toIso);
+  .overwrite((text) => (text.length === STORED_LENGTH && text.endsWith('Z') ? text : toIso(text)));
 
 export const CalendarDate = z.iso.date(expecting('must be a date, such as 2026-10-14')).refine(inOurEra, OUR_ERA);
 

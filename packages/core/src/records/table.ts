@@ -1,4 +1,5 @@
 import type { StoredRecord } from './fields';
+import { IndexedRecords } from './indexed-records';
 
 /** The records of one collection in one scope. Removed ones are left out. */
 export interface Rows<R extends StoredRecord> {
@@ -9,65 +10,66 @@ export interface Rows<R extends StoredRecord> {
   where<F extends keyof R>(field: F, value: R[F]): R[];
 }
 
-type Index<R> = Map<unknown, Map<string, R>>;
+const MOST_OWN_CHANGES = 64;
+const stands = <R extends StoredRecord>(record: R | undefined): record is R => record !== undefined && !record.removed;
 
-function file<R extends StoredRecord>(index: Index<R>, value: unknown, record: R): void {
-  index.set(value, (index.get(value) ?? new Map<string, R>()).set(record.id, record));
-}
-
+/**
+ * A device copies a table for every action, so a copy must not cost more as the shoot grows. Copies share their records,
+ * and each keeps its own few changes on top, until it has enough of them to take the records for itself.
+ */
 export class Table<R extends StoredRecord> implements Rows<R> {
+  size = 0;
+  private records = new IndexedRecords<R>();
+  /** Present for as long as `records` is shared. */
+  private changes: Map<string, R | undefined> | undefined;
   private list: readonly R[] | undefined;
-  // Built on first use and then kept current, so that an action's cost does not grow with the shoot.
-  private readonly indexes = new Map<PropertyKey, Index<R>>();
-
-  constructor(
-    private readonly live = new Map<string, R>(),
-    private readonly removed = new Map<string, R>(),
-  ) {}
-
-  get size(): number {
-    return this.live.size;
-  }
 
   get(id: string | undefined): R | undefined {
-    return id === undefined ? undefined : this.live.get(id);
+    const record = id === undefined ? undefined : this.getEvenRemoved(id);
+    return stands(record) ? record : undefined;
   }
 
   getEvenRemoved(id: string): R | undefined {
-    return this.live.get(id) ?? this.removed.get(id);
+    return this.changes?.has(id) ? this.changes.get(id) : this.records.byId.get(id);
   }
 
   all(): readonly R[] {
-    this.list ??= [...this.live.values()];
+    if (this.list) return this.list;
+    const { records, changes } = this;
+    const list: (R | undefined)[] = [...records.byId.values()].map((record) =>
+      changes?.has(record.id) ? changes.get(record.id) : record,
+    );
+    for (const [id, record] of changes ?? []) if (!records.byId.has(id)) list.push(record);
+    this.list = list.filter(stands);
     return this.list;
   }
 
   where<F extends keyof R>(field: F, value: R[F]): R[] {
-    let index = this.indexes.get(field);
-    if (!index) {
-      index = new Map();
-      for (const record of this.live.values()) file(index, record[field], record);
-      this.indexes.set(field, index);
-    }
-    return [...(index.get(value)?.values() ?? [])];
+    const { records, changes } = this;
+    if (!changes?.size) return records.where(field, value);
+    const found = records.where(field, value).filter(({ id }) => !changes.has(id));
+    for (const record of changes.values()) if (stands(record) && record[field] === value) found.push(record);
+    return found;
   }
 
   /** Without a record, forgets that the id ever existed. */
   set(id: string, record: R | undefined): void {
-    const before = this.live.get(id);
-    const after = record?.removed ? undefined : record;
-    for (const [field, index] of this.indexes) {
-      if (before) index.get(before[field as keyof R])?.delete(id);
-      if (after) file(index, after[field as keyof R], after);
-    }
-    if (after) this.live.set(id, after);
-    else this.live.delete(id);
-    if (record?.removed) this.removed.set(id, record);
-    else this.removed.delete(id);
+    this.size += Number(stands(record)) - Number(stands(this.getEvenRemoved(id)));
     this.list = undefined;
+    (this.changes ?? this.records).set(id, record);
+    if (!this.changes || this.changes.size <= MOST_OWN_CHANGES) return;
+
+    this.records = new IndexedRecords(new Map(this.records.byId));
+    for (const change of this.changes) this.records.set(...change);
+    this.changes = undefined;
   }
 
   copy(): Table<R> {
-    return new Table(new Map(this.live), new Map(this.removed));
+    this.changes ??= new Map();
+    const copy = new Table<R>();
+    copy.size = this.size;
+    copy.records = this.records;
+    copy.changes = new Map(this.changes);
+    return copy;
   }
 }
