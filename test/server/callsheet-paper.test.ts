@@ -103,3 +103,12 @@ test('a revision’s PDF is the draft that was sent, though the plan moves on be
   expect(belowTheHeading(pdfText(attachmentOf(mail, '.pdf')))).toBe(belowTheHeading(draft));
   expect(belowTheHeading(draft)).toContain('ZoëMüller06:30');
 });
+
+test('a safety note longer than a page starts on the first, and loses no line', async ({ site }) => {
+  const shoot = await site.plan(FIVE_CALLS);
+  const rules = Array.from({ length: 90 }, (_, index) => `Rule ${index}`);
+  await shoot.act('callsheet.note', { kind: 'safety', text: rules.join('\n') });
+  const pages = pdfPages(await staffPdf(site, shoot));
+  expect(pages[0]).toContain('Rule 0');
+  expect(pages.join('\n').match(/Rule \d+/g)).toEqual(rules);
+});

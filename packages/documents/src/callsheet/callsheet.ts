@@ -91,12 +91,17 @@ function topBoxes({ workspace, day }: CallsheetSource): Html {
   </tr></tbody></table>`;
 }
 
-/** Boxes side by side. Those with nothing to say vanish. */
-function noteBoxes(boxes: [label: string, text: string | undefined][]): Content {
-  const cells = boxes.flatMap(([label, text]) =>
-    text ? [html`<td><p class="label">${label}</p><p>${multiline(text)}</p></td>`] : [],
+const fitsABox = (text: string): boolean => text.length <= 800 && text.split('\n').length <= 14;
+
+/** Boxes side by side. One with nothing to say vanishes, and a long one runs on as text, since a box cannot cross pages. */
+function noteBoxes(notes: [label: string, text: string][]): Content {
+  const cells = notes.flatMap(([label, text]) =>
+    text && fitsABox(text) ? [html`<td><p class="label">${label}</p><p>${multiline(text)}</p></td>`] : [],
   );
-  return cells.length > 0 && html`<table class="notes"><tbody><tr>${cells}</tr></tbody></table>`;
+  return [
+    cells.length > 0 && html`<table class="notes"><tbody><tr>${cells}</tr></tbody></table>`,
+    notes.map(([label, text]) => !fitsABox(text) && html`<h2>${label}</h2><p>${multiline(text)}</p>`),
+  ];
 }
 
 function hospitals(locations: readonly Location[]): string {
