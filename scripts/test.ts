@@ -7,7 +7,10 @@ const tool = execa({ preferLocal: true, stdio: 'inherit', env: EXPO_ENV });
 const inPhone = tool({ cwd: 'apps/phone' });
 
 const STAGES: Record<string, () => Promise<unknown>> = {
-  lint: () => tool`biome ci --error-on-warnings`,
+  async lint() {
+    await tool`biome ci --error-on-warnings`;
+    await tool`knip --no-progress`;
+  },
   async types() {
     for (const project of globSync('{.,apps/*,packages/*}/tsconfig.json')) await tool`tsc --project ${project}`;
   },

@@ -1,8 +1,7 @@
 import type { Shelves, Store } from '@shootday/client';
 
 /** For running many clients at once. It cannot roll a transaction back. */
-export function memoryStore(): Store {
-  const all = new Map<string, Map<string, never>>();
+export function memoryStore(all = new Map<string, Map<string, never>>()): Store {
   const shelf = (name: string): Map<string, never> =>
     all.get(name) ?? (all.set(name, new Map()).get(name) as Map<string, never>);
   const shelves: Shelves = {

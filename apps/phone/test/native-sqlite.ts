@@ -61,3 +61,9 @@ export const ExpoSQLite = {
   ensureDatabasePathExistsSync() {},
   async ensureDatabasePathExistsAsync() {},
 };
+
+export function putOnDisk(name, bytes) {
+  const file = new SQL.Database(bytes);
+  files.set(`${ExpoSQLite.defaultDatabaseDirectory}/${name}`, file);
+  return file;
+}

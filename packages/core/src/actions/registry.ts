@@ -4,7 +4,6 @@ import * as callsheet from '../callsheet/actions';
 import * as checkIn from '../check-in/actions';
 import * as coverage from '../coverage/actions';
 import * as deadlines from '../deadlines/actions';
-import * as files from '../files/actions';
 import * as members from '../members/actions';
 import * as planning from '../planning/actions';
 import * as releases from '../releases/actions';
@@ -26,7 +25,6 @@ const all = {
   ...callsheet,
   ...coverage,
   ...deadlines,
-  ...files,
   ...planning,
   ...releases,
   ...times,

@@ -1,20 +1,28 @@
-import * as budget from '../budget/collections';
-import * as callsheet from '../callsheet/collections';
+import { clientAgreements } from '../budget/agreement';
+import { budgetCategories } from '../budget/category';
+import { budgetChanges } from '../budget/change';
+import { callsheetSends } from '../callsheet/callsheet-send';
+import { callsheetNotes } from '../callsheet/notes';
+import { callsheetRevisions } from '../callsheet/revision';
+import { callMoves } from '../callsheet/slip';
 import { bookings } from '../check-in/booking';
-import * as coverage from '../coverage/collections';
-import * as deadlines from '../deadlines/collections';
-import * as files from '../files/collections';
+import { shotLists } from '../coverage/shot-list';
+import { deadlinePresets, deadlineRules } from '../deadlines/rules';
 import { members } from '../members/member';
 import { workspaces } from '../members/workspace';
 import { notices } from '../outbox/notice';
-import * as planning from '../planning/collections';
-import * as releases from '../releases/collections';
+import { contacts, places } from '../planning/address-book';
+import { projects } from '../planning/project';
+import { unscheduledScenes } from '../planning/unscheduled';
+import { releases } from '../releases/release';
+import { releaseTerms } from '../releases/terms';
 import { blocks } from '../schedule/block';
 import { shots } from '../schedule/shot';
 import { locations } from '../shoots/location';
 import { shoots } from '../shoots/shoot';
 import { takes } from '../takes/take';
-import * as times from '../times/collections';
+import { delays } from '../times/delay';
+import { incidents } from '../times/incident';
 import { heldActions } from '../wrap/held-action';
 import { wrapReports } from '../wrap/wrap-report';
 import type { Collection, ScopeKind } from './collection';
@@ -24,23 +32,33 @@ import type { StoredRecord } from './fields';
 export const COLLECTIONS = {
   blocks,
   bookings,
+  budgetCategories,
+  budgetChanges,
+  callMoves,
+  callsheetNotes,
+  callsheetRevisions,
+  callsheetSends,
+  clientAgreements,
+  contacts,
+  deadlinePresets,
+  deadlineRules,
+  delays,
   heldActions,
+  incidents,
   locations,
   members,
   notices,
+  places,
+  projects,
+  releaseTerms,
+  releases,
   shoots,
+  shotLists,
   shots,
   takes,
+  unscheduledScenes,
   workspaces,
   wrapReports,
-  ...budget,
-  ...callsheet,
-  ...coverage,
-  ...deadlines,
-  ...files,
-  ...planning,
-  ...releases,
-  ...times,
 };
 
 type Collections = typeof COLLECTIONS;

@@ -1,3 +1,0 @@
-export { clientAgreements } from './agreement';
-export { budgetCategories } from './category';
-export { budgetChanges } from './change';

@@ -1,1 +1,0 @@
-export { shotLists } from './shot-list';

@@ -1,1 +1,0 @@
-export { deadlinePresets, deadlineRules } from './rules';

@@ -1,2 +1,0 @@
-export { releases } from './release';
-export { releaseTerms } from './terms';

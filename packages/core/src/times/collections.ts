@@ -1,2 +1,0 @@
-export { delays } from './delay';
-export { incidents } from './incident';

@@ -1,0 +1,90 @@
+import { randomBytes } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { Client } from '@shootday/client';
+import { openIndexedDbStore } from '@shootday/client/browser';
+import { COLLECTION_NAMES, collectionNamed } from '@shootday/core';
+import { DATABASE_FORMAT, migrate } from '@shootday/server';
+import { openDB } from 'idb';
+import initSqlJs from 'sql.js';
+import { MANIFEST, writeArchive } from '../../apps/cli/src/backup/archive';
+import { checkBackup, restore } from '../../apps/cli/src/backup/restore';
+import { DataFolder } from '../../apps/cli/src/data-folder';
+import { MIGRATIONS } from '../../apps/server/src/database/migrations';
+import { toRecord } from '../../apps/server/src/sync/stored-records';
+import { named } from '../support/plans';
+import { expect, test } from '../support/server-test';
+
+const FIXTURES = 'test/formats/fixtures';
+
+/** A browser keeps the same shelves as a phone, laid out as the first format had them. */
+async function asBrowserStore(name, bytes) {
+  const [{ values }] = new (await initSqlJs()).Database(bytes).exec('SELECT * FROM shelves');
+  const database = await openDB(name, 1, { upgrade: (upgrading) => upgrading.createObjectStore('shelves') });
+  for (const [shelf, key, value] of values) await database.put('shelves', JSON.parse(value), [shelf, key]);
+  database.close();
+  return openIndexedDbStore(name);
+}
+
+for (const format of readdirSync(FIXTURES)) {
+  test(`the database, backup and queue of format ${format} open whole`, async ({ site, device, folder }) => {
+    const path = (name) => join(FIXTURES, format, name);
+    const { session, shootId, now } = JSON.parse(readFileSync(path('session.json'), 'utf8'));
+    const offline = await Client.open({
+      session,
+      randomBytes,
+      deviceNow: () => now,
+      store: await asBrowserStore(folder, readFileSync(path('phone.db'))),
+    });
+    expect([offline.waiting.length, offline.notApplied.length, offline.day(shootId).bookings.size]).toEqual([2, 1, 60]);
+    await offline.close();
+
+    await site.stop();
+    await restore(
+      { database: site.database, storage: site.options.storage, folder: new DataFolder({ data: folder }) },
+      path('backup.tar.gz'),
+    );
+    for (const name of COLLECTION_NAMES) {
+      const records = await site.database
+        .records(name)
+        .find()
+        .map((document) => toRecord(name, document))
+        .toArray();
+      expect(records.map((record) => collectionNamed(name).schema.parse(record))).toEqual(records);
+    }
+
+    site.setTime(Date.now() + 1000);
+    await site.startAgain();
+    const phone = await device(session.email, { disk: folder });
+    phone.watch(shootId);
+    await phone.flush();
+    const { shot, person } = named(phone.day(shootId));
+    expect([phone.waiting.length, phone.notApplied.length]).toEqual([0, 1]);
+    expect([shot('4B'), person('Umar Corrow')]).toMatchObject([
+      { lens: '50', extraMinutes: 5 },
+      { checkedInAt: expect.any(String) },
+    ]);
+    expect(await phone.files.uri(shot('4A').image, shootId)).toMatch(/^data:image/);
+  });
+}
+
+test('a migration runs once, after a backup, and the older program then refuses the database', async ({ site }) => {
+  const { db } = site.database;
+  const happened = [];
+  const newer = [...MIGRATIONS, { name: 'next', up: async () => happened.push('migration') }];
+  try {
+    for (const _ of ['first start', 'second start']) await migrate(db, () => happened.push('backup'), newer);
+    expect(happened).toEqual(['backup', 'migration']);
+    await expect(migrate(db)).rejects.toThrow('written by a newer Shootday');
+  } finally {
+    await db.collection('migrations').deleteOne({ name: 'next' });
+  }
+});
+
+test('a backup from a newer program is refused', async ({ folder }) => {
+  const path = join(folder, 'backup.tar.gz');
+  await writeArchive(path, [
+    { name: MANIFEST, bytes: Buffer.from(JSON.stringify({ format: 1, databaseFormat: DATABASE_FORMAT + 1 })) },
+  ]);
+  await expect(checkBackup(path)).rejects.toThrow('made by a newer Shootday');
+});
