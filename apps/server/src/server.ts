@@ -1,4 +1,5 @@
 import { createApp, serveApi } from './http/app';
+import { closeApp } from './http/close-app';
 import { JobWorker } from './jobs/job-worker';
 import { Printer } from './pdf/printer';
 import type { App, ServerOptions, Services } from './services';
@@ -23,7 +24,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   );
 
   async function close(): Promise<void> {
-    await app.close();
+    await closeApp(app);
     await jobs.stop();
     await Promise.all([ledgers.close(), services.printer.close()]);
   }

@@ -1,8 +1,11 @@
 import type { FileRef } from '@shootday/core';
+import pLimit from 'p-limit';
 
 const LONGEST_SIDE = 1600;
 // A 108-megapixel phone passes. A small file that unpacks to gigabytes does not.
-const MOST_PIXELS = 120_000_000;
+export const MOST_PIXELS = 120_000_000;
+// An interlaced image is unpacked whole, outside the heap. This also leaves threads free for the disk.
+const inTurn = pLimit(2);
 const MAGIC: Record<FileRef['contentType'], RegExp> = {
   'image/png': /^89504e47/,
   'image/jpeg': /^ffd8ff/,
@@ -22,10 +25,8 @@ export async function cleanImage(bytes: Buffer): Promise<Buffer | undefined> {
   try {
     const image = sharp(bytes, { limitInputPixels: MOST_PIXELS, failOn: 'error' });
     const { format, width, height, exif, xmp, iptc, comments } = await image.metadata();
-    const clean = await image
-      .autoOrient()
-      .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
-      .toBuffer();
+    image.autoOrient().resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true });
+    const clean = await inTurn(() => image.toBuffer());
     // A signature keeps its very bytes, so that the hash on the audit page can be checked against the file.
     const plain = format === 'png' && Math.max(width, height) <= LONGEST_SIDE && !exif && !xmp && !iptc && !comments;
     return plain ? bytes : clean;

@@ -5,7 +5,7 @@ import { TokenParams } from '../http/params';
 import { resumeReleasesAwaiting } from '../releases/release-files';
 import type { App, Caller, Services, Subject } from '../services';
 import { readableDay } from '../sync/pulls';
-import { imageTypeOf } from './clean-image';
+import { imageTypeOf, MOST_PIXELS } from './clean-image';
 import { openUrl, SignedUrl, signReadUrl, signWriteUrl } from './signed-urls';
 import { barUpload, keepUpload, sha256Of, uploadKey } from './uploads';
 
@@ -90,7 +90,10 @@ function transferRoutes(app: App, services: Services): void {
       if (!kept) await barUpload(services, workspaceId, file);
       await resumeReleasesAwaiting(services, workspaceId, file);
       if (!kept)
-        throw new Refusal('blocked', 'That file is not a whole JPEG, PNG or WebP image, or it has been erased.');
+        throw new Refusal(
+          'blocked',
+          `That file is not a whole JPEG, PNG or WebP image of at most ${MOST_PIXELS / 1e6} megapixels, or it has been erased.`,
+        );
       return reply.code(204).send();
     },
   );

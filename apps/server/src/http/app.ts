@@ -1,24 +1,23 @@
 import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
-import formbody from '@fastify/formbody';
-import helmet from '@fastify/helmet';
 import websocket from '@fastify/websocket';
-import { SERVER_TIME_HEADER, ServerInfo } from '@shootday/core';
+import { MINUTE, SERVER_TIME_HEADER, ServerInfo } from '@shootday/core';
 import Fastify from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { App, ServerOptions, Services, Subject } from '../services';
 import { guardRoutes } from './access';
 import { serveApps } from './apps';
+import { readBodies, SMALL_BODY_BYTES } from './bodies';
 import { answerErrors, validateWithZod } from './errors';
+import { loggerOptions } from './logging';
 import { documentApi } from './openapi';
+import { sendSecurityHeaders } from './security-headers';
 
 export function createApp({ logLevel }: ServerOptions): App {
   return Fastify({
-    // Addresses hold guests' tokens, so a request is logged by its route alone.
-    logger: {
-      level: logLevel,
-      serializers: { req: (request) => ({ method: request.method, url: request.routeOptions.url }) },
-    },
+    logger: loggerOptions(logLevel),
+    bodyLimit: SMALL_BODY_BYTES,
+    requestTimeout: 5 * MINUTE,
     trustProxy: 'loopback, uniquelocal',
     routerOptions: { maxParamLength: 2000 },
     forceCloseConnections: 'idle',
@@ -27,31 +26,16 @@ export function createApp({ logLevel }: ServerOptions): App {
 
 export async function serveApi(app: App, services: Services, subjects: readonly Subject[]): Promise<void> {
   const { publicUrl, localMail, samples, database, clock } = services;
-  const secure = publicUrl.startsWith('https:');
   validateWithZod(app);
   answerErrors(app);
+  sendSecurityHeaders(app, publicUrl);
+  readBodies(app);
 
-  await app.register(helmet, {
-    strictTransportSecurity: secure,
-    crossOriginOpenerPolicy: secure,
-    originAgentCluster: secure,
-    contentSecurityPolicy: {
-      directives: {
-        'img-src': ["'self'", 'data:', 'blob:'],
-        'connect-src': ["'self'", 'data:', 'blob:'],
-        'font-src': ["'self'"],
-        'style-src': ["'self'", "'unsafe-inline'"],
-        // It would break plain HTTP on a LAN.
-        'upgrade-insecure-requests': null,
-      },
-    },
-  });
   await app.register(compress, {
     globalDecompression: false,
     encodings: ['br', 'gzip'],
     brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
   });
-  await app.register(formbody);
   await app.register(websocket, { options: { maxPayload: 64 * 1024 } });
   await app.register(async (site) => serveApps(site, services));
   await documentApi(app, services);

@@ -1,8 +1,9 @@
 import { type ErrorReply, REFUSAL_STATUS, Refusal, validate } from '@shootday/core';
 import { messagePage } from '@shootday/documents';
-import type { FastifyError } from 'fastify';
+import type { FastifyError, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import type { App } from '../services';
+import { MEGABYTE, notJson } from './bodies';
 import { sendPage } from './send-page';
 
 export function validateWithZod(app: App): void {
@@ -17,15 +18,22 @@ export function validateWithZod(app: App): void {
   app.setSerializerCompiler(() => JSON.stringify);
 }
 
-function asRefusal(error: FastifyError | Refusal): Refusal | undefined {
+function asRefusal(
+  error: FastifyError | Refusal,
+  { method, routeOptions: { bodyLimit } }: FastifyRequest,
+): Refusal | undefined {
   if (error instanceof Refusal) return error;
-  if (error.statusCode === 413) return new Refusal('too_large', 'That request is too large.');
+  if (error.statusCode === 415 && method === 'POST') return notJson();
+  if (error.statusCode === 413) {
+    const most = bodyLimit < MEGABYTE ? `${bodyLimit / 1024} kB` : `${bodyLimit / MEGABYTE} MB`;
+    return new Refusal('too_large', `That request is too large. It may be at most ${most}.`);
+  }
   return error.statusCode && error.statusCode < 500 ? new Refusal('invalid', error.message) : undefined;
 }
 
 export function answerErrors(app: App): void {
   app.setErrorHandler<FastifyError | Refusal>((error, request, reply) => {
-    const refusal = asRefusal(error);
+    const refusal = asRefusal(error, request);
     if (!refusal) request.log.error({ err: error }, 'request failed');
     const { code, message, reasons } =
       refusal ?? new Refusal('unavailable', 'The server could not do that just now. Try again.');

@@ -13,15 +13,21 @@ export interface GuestLink {
 
 // Packed as bytes, not as a JWT, to keep a QR code coarse enough to scan from a phone in the sun.
 const ID_BYTES = 16;
-const BODY_BYTES = 3 * ID_BYTES + 4 + 5;
+const CASE_AT = 3 * ID_BYTES;
+const GENERATION_AT = CASE_AT + 1;
+const EXPIRY_AT = GENERATION_AT + 3;
+const BODY_BYTES = EXPIRY_AT + 5;
 const SEAL_BYTES = 17;
 
 /** A token is signed when it is needed, so it stands in no record, job or log. */
 export function signGuestLink({ keys }: Pick<Services, 'keys'>, purpose: string, link: GuestLink): string {
   const body = Buffer.alloc(BODY_BYTES);
-  body.write([link.workspaceId, link.shootId, link.recordId].join('').replaceAll('-', ''), 'hex');
-  body.writeUInt32BE(link.generation, 3 * ID_BYTES);
-  body.writeUIntBE(Math.ceil(link.expiresAt / SECOND), 3 * ID_BYTES + 4, 5);
+  const ids = [link.workspaceId, link.shootId, link.recordId];
+  body.write(ids.join('').replaceAll('-', ''), 'hex');
+  // Apple's tools write UUIDs in capitals, and an id is kept as it was given.
+  body[CASE_AT] = ids.reduce((bits, id, index) => bits | (Number(/[A-F]/.test(id)) << index), 0);
+  body.writeUIntBE(link.generation, GENERATION_AT, 3);
+  body.writeUIntBE(Math.ceil(link.expiresAt / SECOND), EXPIRY_AT, 5);
   return Buffer.concat([body, keys.hash(`guest ${purpose}`, body).subarray(0, SEAL_BYTES)]).toString('base64url');
 }
 
@@ -38,15 +44,18 @@ export function openGuestLink(
   if (bytes.length !== BODY_BYTES + SEAL_BYTES || !timingSafeEqual(seal, bytes.subarray(BODY_BYTES))) {
     throw new Refusal('not_found', `This link is not complete, or is not one of ours. ${advice}`);
   }
-  const expiresAt = body.readUIntBE(3 * ID_BYTES + 4, 5) * SECOND;
+  const expiresAt = body.readUIntBE(EXPIRY_AT, 5) * SECOND;
   if (clock() >= expiresAt) throw new Refusal('expired', advice);
-  const id = (index: number): string =>
-    body.toString('hex', index * ID_BYTES, (index + 1) * ID_BYTES).replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+  function id(index: number): string {
+    const hex = body.toString('hex', index * ID_BYTES, (index + 1) * ID_BYTES);
+    const inCapitals = body.readUInt8(CASE_AT) & (1 << index);
+    return (inCapitals ? hex.toUpperCase() : hex).replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+  }
   return {
     workspaceId: id(0),
     shootId: id(1),
     recordId: id(2),
-    generation: body.readUInt32BE(3 * ID_BYTES),
+    generation: body.readUIntBE(GENERATION_AT, 3),
     expiresAt,
   };
 }

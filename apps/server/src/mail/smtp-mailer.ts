@@ -24,7 +24,7 @@ export function smtpMailer(url: string, from: string): Mailer {
       try {
         await transport.sendMail({
           ...mail,
-          from: fromName ? { name: fromName, address } : from,
+          from: fromName ? { name: fromName.replace(/[\s\p{Cc}]+/gu, ' '), address } : from,
           disableFileAccess: true,
           disableUrlAccess: true,
         });

@@ -1,11 +1,15 @@
 import { MINUTE, Refusal } from '@shootday/core';
-import type { Database } from '../database/database';
+import type { Database, LimitDocument } from '../database/database';
 
 export interface Limit {
   name: string;
   most: number;
   minutes: number;
   message: string;
+}
+
+function tooMany({ message }: Limit, { expiresAt }: LimitDocument, now: number): Refusal {
+  return new Refusal('too_many', `${message} Try again in ${Math.ceil((expiresAt.getTime() - now) / MINUTE)} min.`);
 }
 
 /** Counts one use in the database, so that the limit holds across processes, and refuses past it. */
@@ -16,12 +20,13 @@ export async function countUse(database: Database, now: number, limit: Limit, ke
     { $inc: { used: 1 }, $setOnInsert: { expiresAt: new Date(now + limit.minutes * MINUTE) } },
     { upsert: true, returnDocument: 'after' },
   );
-  if (counted && counted.used > limit.most) {
-    throw new Refusal(
-      'too_many',
-      `${limit.message} Try again in ${Math.ceil((counted.expiresAt.getTime() - now) / MINUTE)} min.`,
-    );
-  }
+  if (counted && counted.used > limit.most) throw tooMany(limit, counted, now);
+}
+
+/** For a limit that counts only failures: refuses once they are used up, and counts nothing. */
+export async function requireUsesLeft(database: Database, now: number, limit: Limit, key: string): Promise<void> {
+  const counted = await database.limits.findOne({ _id: `${limit.name}/${key}`, expiresAt: { $gt: new Date(now) } });
+  if (counted && counted.used >= limit.most) throw tooMany(limit, counted, now);
 }
 
 export async function forgetUses(database: Database, limits: Limit[], key: string): Promise<void> {

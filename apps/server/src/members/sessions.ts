@@ -32,13 +32,16 @@ interface Claims {
 const verified = new LRUCache<string, { keys: Keys; claims: Claims }>({ max: 10_000 });
 const signInAgain = (): Refusal => new Refusal('unauthorized', 'Sign in to continue.');
 
+/** A session dates from its code or link, so signing out a lost phone also ends those that it had fetched. */
 export async function openSession(
   { database, ledgers, keys, clock }: Services,
-  { email, onlyWorkspaceId }: Identity,
+  { email, onlyWorkspaceId, issuedAt = clock() }: Identity & { issuedAt?: number },
 ): Promise<SignedIn> {
   const memberships = (await membershipsOf(database, email)).filter(
-    ({ workspaceId }) => workspaceId === (onlyWorkspaceId ?? workspaceId),
+    (member) => member.workspaceId === (onlyWorkspaceId ?? member.workspaceId) && !isSignedOut(member, issuedAt),
   );
+  if (memberships.length === 0)
+    throw new Refusal('unauthorized', 'You were signed out after that was sent. Ask for a new code.');
   const members = await Promise.all(
     memberships.map(async ({ id, workspaceId, role }) => {
       const ledger = await ledgers.current(workspaceId);
@@ -49,7 +52,7 @@ export async function openSession(
   const token = await new SignJWT({ workspaceId: members[0]?.workspaceId, onlyWorkspaceId })
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(authUserIdOf(email))
-    .setIssuedAt(clock() / SECOND)
+    .setIssuedAt(issuedAt / SECOND)
     .setExpirationTime(new Date(clock() + SESSION_MS))
     .sign(keys.for('session'));
   return { token, email, members };

@@ -35,7 +35,7 @@ export function signInRoutes(app: App, services: Services): void {
       config: { access: 'public' },
       schema: { summary: 'Spends a code or link for a session token', body: TokenRequest, response: { 200: SignedIn } },
     },
-    async ({ body }) => openSession(services, await signIns.spend(body)),
+    async ({ body, ip }) => openSession(services, await signIns.spend(body, ip)),
   );
 
   app.post(

@@ -1,9 +1,9 @@
 import { randomBytes, randomInt } from 'node:crypto';
-import { DAY, MINUTE, NOT_INVITED, Refusal, type Role, SIGN_IN_MINUTES } from '@shootday/core';
+import { DAY, type Member, MINUTE, NOT_INVITED, Refusal, SIGN_IN_MINUTES } from '@shootday/core';
 import type { Filter } from 'mongodb';
 import type { Database, SignInDocument } from '../database/database';
 import type { ServerOptions } from '../services';
-import { countUse, forgetUses, type Limit } from './limits';
+import { countUse, forgetUses, type Limit, requireUsesLeft } from './limits';
 
 // Both count by address, not by network: a whole crew signs in from behind one set's Wi-Fi.
 const SENDS: Limit = {
@@ -18,6 +18,13 @@ const TRIES: Limit = {
   minutes: 15,
   message: 'Too many wrong codes. The link in the mail still works.',
 };
+// Stops guesses that are spread over many addresses. It is above all the wrong tries of 150 people, and never stops a link.
+const WRONG_FROM_A_NETWORK: Limit = {
+  name: 'wrong sign-ins',
+  most: 1500,
+  minutes: 15,
+  message: 'Too many wrong tries came from this network. The link in a new mail still works.',
+};
 
 export interface Identity {
   email: string;
@@ -25,16 +32,13 @@ export interface Identity {
   onlyWorkspaceId?: string;
 }
 
-export async function membershipsOf(
-  database: Database,
-  email: string,
-): Promise<{ id: string; workspaceId: string; role: Role }[]> {
+export async function membershipsOf(database: Database, email: string): Promise<(Member & { workspaceId: string })[]> {
   const members = await database
     .records('members')
-    .find({ email, removed: { $exists: false } }, { sort: { _id: 1 } })
+    .find<Member & { workspaceId: string }>({ email, removed: { $exists: false } }, { sort: { _id: 1 } })
     .toArray();
   if (members.length === 0) throw new Refusal('not_invited', NOT_INVITED);
-  return members.map(({ id, workspaceId, role }) => ({ id, workspaceId, role: role as Role }));
+  return members;
 }
 
 /** One-time codes and links: random, short-lived, and stored only as keyed hashes. */
@@ -56,15 +60,23 @@ export class SignIns {
     return this.create('sign-in', SIGN_IN_MINUTES * MINUTE, { email, onlyWorkspaceId });
   }
 
-  /** Spends a code or a link, and returns the address that it proves. */
-  async spend({ email, code, link }: { email?: string; code?: string; link?: string }): Promise<Identity> {
+  /** Spends a code or a link, and returns the address that it proves, with when it was issued. */
+  async spend(
+    { email, code, link }: { email?: string; code?: string; link?: string },
+    networkAddress: string,
+  ): Promise<Identity & { issuedAt: number }> {
     const { database, clock } = this.options;
-    if (link === undefined) await countUse(database, clock(), TRIES, this.hash(email ?? ''));
+    const network = this.hash(networkAddress);
+    if (link === undefined) {
+      await requireUsesLeft(database, clock(), WRONG_FROM_A_NETWORK, network);
+      await countUse(database, clock(), TRIES, this.hash(email ?? ''));
+    }
     const spent = await this.take(
       'sign-in',
       link === undefined ? { email, codeHash: this.hash(`${email} ${code}`) } : { linkHash: this.hash(link) },
     );
     if (!spent?.email) {
+      await countUse(database, clock(), WRONG_FROM_A_NETWORK, network);
       throw new Refusal(
         'unauthorized',
         link === undefined
@@ -73,7 +85,8 @@ export class SignIns {
       );
     }
     await forgetUses(database, [SENDS, TRIES], this.hash(spent.email));
-    return { email: spent.email, onlyWorkspaceId: spent.onlyWorkspaceId };
+    const issuedAt = spent.expiresAt.getTime() - SIGN_IN_MINUTES * MINUTE;
+    return { email: spent.email, onlyWorkspaceId: spent.onlyWorkspaceId, issuedAt };
   }
 
   /** The path of a link that creates a workspace. */

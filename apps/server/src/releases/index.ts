@@ -1,4 +1,5 @@
 import type { Subject } from '../services';
+import { finishErasing } from './erase-mentions';
 import { guestRoutes } from './guest-routes';
 import { mailReleaseCopy, mailReleaseLink } from './mail-jobs';
 import { personalDataRoutes } from './personal-data-routes';
@@ -11,5 +12,10 @@ export const releases: Subject = {
     personalDataRoutes(app, services);
     releaseRoutes(app, services);
   },
-  jobs: (services) => [sealRelease(services), mailReleaseCopy(services), mailReleaseLink(services)],
+  jobs: (services) => [
+    sealRelease(services),
+    mailReleaseCopy(services),
+    mailReleaseLink(services),
+    finishErasing(services),
+  ],
 };

@@ -1,6 +1,7 @@
 import { FoundPersonalData, MOST_PERSONAL_RECORDS, OWNERS, PersonalRecord, textUpTo } from '@shootday/core';
 import { z } from 'zod';
 import { sendZip } from '../files/send-file';
+import { MEGABYTE } from '../http/bodies';
 import type { App, Services } from '../services';
 import { erasePersonalData, exportPersonalData, findPersonalData } from './personal-data';
 
@@ -30,7 +31,7 @@ export function personalDataRoutes(app: App, services: Services): void {
 
   app.post(
     '/personal-data/export',
-    { config, schema: { summary: 'A ZIP of these records and their files', body: Chosen } },
+    { config, bodyLimit: MEGABYTE, schema: { summary: 'A ZIP of these records and their files', body: Chosen } },
     async ({ caller, body }, reply) =>
       sendZip(
         reply,
@@ -42,7 +43,11 @@ export function personalDataRoutes(app: App, services: Services): void {
 
   app.post(
     '/personal-data/erase',
-    { config, schema: { summary: 'Erases these records’ personal details and files for good', body: Chosen } },
+    {
+      config,
+      bodyLimit: MEGABYTE,
+      schema: { summary: 'Erases these records’ personal details and files for good', body: Chosen },
+    },
     async ({ caller, body }, reply) => {
       await erasePersonalData(services, caller.ledger, body.records);
       return reply.code(204).send();

@@ -4,6 +4,7 @@ import {
   filesOf,
   line,
   MOST_PERSONAL_RECORDS,
+  mentionsOf,
   type PersonalCollection,
   type PersonalRecord,
   PICTURE_FIELDS,
@@ -18,6 +19,7 @@ import { barUpload, uploadKey } from '../files/uploads';
 import type { Services } from '../services';
 import type { Ledger } from '../sync/ledger';
 import { documentId } from '../sync/stored-records';
+import { eraseMentions, eraseTraces } from './erase-mentions';
 import { releasePdfKey, releasesHolding } from './release-files';
 import { shootHeadings } from './search';
 
@@ -114,7 +116,7 @@ export async function exportPersonalData(
   return entries;
 }
 
-/** The files go first: if this fails halfway, the records still lead to what is left, and it can be run again. */
+/** The records go last: if this fails halfway, they still lead to what is left, and it can be run again. */
 export async function erasePersonalData(services: Services, ledger: Ledger, records: PersonalRecord[]): Promise<void> {
   const { database, storage } = services;
   const { workspaceId } = ledger;
@@ -123,17 +125,18 @@ export async function erasePersonalData(services: Services, ledger: Ledger, reco
     if ((await releasesHolding(services, workspaceId, file)).every(({ id }) => ids.includes(id)))
       await barUpload(services, workspaceId, file);
 
+  const stored = (await Promise.all(records.map((record) => read(database, workspaceId, record)))).flat();
+  await eraseMentions(database, ledger, ids, [...new Set(stored.flatMap(mentionsOf))]);
+
+  const sendIds = await database.records('callsheetSends').distinct('id', { workspaceId, bookingId: { $in: ids } });
+  const logged = [...ids, ...sendIds];
   const actions = records.map(({ collection, id, shootId }) =>
     collection === 'contacts'
       ? step('person.eraseContact', { id })
       : step('person.eraseFromDay', { collection, id }, shootId),
   );
-  await ledger.perform(SYSTEM, step('batch', { actions }));
+  await ledger.perform(SYSTEM, step('batch', { actions: [...actions, step('person.eraseFromLog', { ids: logged })] }));
   // By its key and only now, so that a PDF which was being made meanwhile goes too.
   for (const { shootId, id } of records) if (shootId) await storage.remove(releasePdfKey(workspaceId, shootId, id));
-  await database
-    .records('notices')
-    .updateMany({ workspaceId, subjectId: { $in: ids } }, { $set: { title: ERASED_NAME, body: '' } });
-  // The log keeps old values, for undo.
-  await database.log.updateMany({ workspaceId, trace: { $regex: ids.join('|') } }, { $unset: { trace: true } });
+  await eraseTraces(database, ledger, logged);
 }

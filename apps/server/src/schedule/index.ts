@@ -13,7 +13,12 @@ const Schedule = z.object({
   forecastWrap: Instant,
 });
 
-const At = z.object({ at: Instant.optional().describe('The moment of the forecast. The default is now.') });
+// In a query, the + of an offset that was not escaped arrives as a space.
+const asTyped = (at: unknown): unknown =>
+  typeof at === 'string' ? at.replace(/ (?=\d\d:\d\d$)/, '+') || undefined : at;
+const At = z.object({
+  at: z.preprocess(asTyped, Instant.optional()).optional().describe('The moment of the forecast. The default is now.'),
+});
 
 export const schedule: Subject = {
   routes(app, { clock }) {

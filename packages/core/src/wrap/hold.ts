@@ -1,5 +1,6 @@
 import type { ActionContext } from '../actions/context';
 import type { Envelope } from '../actions/envelope';
+import { Refusal } from '../actions/refusal';
 import { membersWith } from '../members/access';
 import { PRODUCERS } from '../members/roles';
 import type { DayDraft } from '../records/draft';
@@ -8,15 +9,21 @@ import { count } from '../text';
 export const HELD_MESSAGE =
   'The day was locked first. This is held for the producer, who can reopen the day and apply it.';
 
+// It is kept as one record, and a MongoDB document holds 16 MB.
+const LONGEST_HELD = 5_000_000;
+
 export function hold(
   day: DayDraft,
   action: Envelope,
   summary: string,
   { actor, now, office, notify }: ActionContext,
 ): void {
+  const actionJson = JSON.stringify(action);
+  if (actionJson.length > LONGEST_HELD)
+    throw new Refusal('too_large', 'The day is locked, and this change is too large to be held.');
   day.heldActions.put({
     id: action.id,
-    actionJson: JSON.stringify(action),
+    actionJson,
     actor,
     summary,
     order: day.heldActions.size,

@@ -4,6 +4,7 @@ const GUEST_CSS = `
 :root { color-scheme: light dark; --ground: #fff; --panel: #f2f3f5; --ink: #0b0d10; --soft: #4b515c; --rule: #d5d8de; --accent: #1a47c9; --on-accent: #fff; --red: #a81414; --green: #0b5d2e; }
 @media (prefers-color-scheme: dark) { :root { --ground: #000; --panel: #16181c; --ink: #f3f4f6; --soft: #a9afba; --rule: #33373f; --accent: #8fb0ff; --on-accent: #000; --red: #ff8078; --green: #5fd68b; } }
 * { box-sizing: border-box; }
+[hidden] { display: none !important; }
 body { margin: 0; background: var(--ground); color: var(--ink); font: 17px/1.45 system-ui, -apple-system, 'Segoe UI', sans-serif; font-variant-numeric: tabular-nums; overflow-wrap: anywhere; }
 main { max-width: 560px; margin: 0 auto; padding: 20px 16px 48px; }
 h1 { margin: 0 0 8px; font-size: 24px; line-height: 1.2; }

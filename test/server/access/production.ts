@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import { deriveId, step } from '@shootday/core';
+import { createWorkspace } from '@shootday/server';
+import { COMPANY, MEMBERS } from '../../support/plans';
+import { signature, upload } from '../../support/signing';
+import { SCENES } from './who-may';
+
+export const OUTSIDER = 'rival@example.test';
+export const REMOVED = 'gone@example.test';
+
+/** `ids.shot` is the id of that scope's shot, and so on for any name. */
+export const idsIn = (scope) => new Proxy({}, { get: (_, name) => deriveId(scope, name) });
+
+/** Whatever a shooter may not be told is marked SECRET. */
+async function fullDay(site, file, shooterId) {
+  const shoot = await site.plan({ type: 'event', title: shooterId ? 'Wedding' : 'SECRET job' });
+  const ids = idsIn(shoot.id);
+  const change = { categoryId: ids.category, amount: 500, reason: 'SECRET cake', payer: 'client' };
+  const actions = [
+    step('location.add', { id: ids.location, name: 'Barn' }),
+    ...[ids.block, ids.laterBlock].map((id) => step('block.add', { id })),
+    ...[ids.filmed, ids.done, ids.carried].map((id) =>
+      step('shot.add', { id, blockId: ids.block, label: '1', shooterId }),
+    ),
+    step('shot.add', { id: ids.shot, blockId: ids.laterBlock, label: '2', shooterId }),
+    step('take.roll', { id: ids.take, shotId: ids.filmed }),
+    step('booking.add', { id: ids.booking, personName: 'SECRET guest', email: 'guest@example.test' }),
+    ...[ids.category, ids.emptyCategory].map((id) => step('budgetCategory.add', { id, name: `SECRET ${id}` })),
+    ...[ids.change, ids.decided].map((id) => step('budgetChange.request', { ...change, id })),
+    step('budgetChange.decide', { id: ids.decided, decision: 'approved' }),
+    step('release.add', { id: ids.release, signerName: 'SECRET walk-on' }),
+    step('release.sign', {
+      id: ids.signed,
+      signerName: 'SECRET signer',
+      terms: 'Yes.',
+      consent: true,
+      signature: file,
+    }),
+    step('delay.add', { id: ids.delay, minutes: 5, reason: 'client', note: 'SECRET' }),
+    step('incident.add', { id: ids.incident, note: 'SECRET' }),
+    step('callsheet.send', {}),
+  ];
+  await shoot.act('batch', { actions }, { by: 'owner' });
+  await shoot.act('shot.finish', { id: ids.done }, { by: shooterId ? 'shooterA' : 'ad' });
+  return shoot;
+}
+
+/** A record of every kind: on shooter A's day, on a day that is not theirs, and on a locked one. */
+export async function stageProduction(site) {
+  const file = await upload(site, await signature());
+  const day = await fullDay(site, file, MEMBERS.shooterA.id);
+  const [other, locked] = [await fullDay(site, file), await fullDay(site, file, MEMBERS.shooterA.id)];
+  await day.act('shot.carryOver', { id: idsIn(day.id).carried, toShootId: (await site.plan({})).id });
+  await locked.act('budgetChange.decide', { id: idsIn(locked.id).change, decision: 'rejected' }, { by: 'owner' });
+  await locked.act('shoot.lock', { overrideWarnings: true }, { by: 'owner' });
+  const late = step('booking.checkIn', { id: idsIn(locked.id).booking }, locked.id);
+  await site.send('ad', { ...late, id: idsIn(locked.id).held });
+
+  const office = idsIn('office');
+  const actions = [
+    step('contact.add', { id: office.contact, personName: 'SECRET contact' }),
+    step('place.add', { id: office.place, name: 'SECRET place' }),
+    step('project.add', { id: office.project, name: 'SECRET project' }),
+    step('unscheduledScene.add', { id: office.scene, sceneLabel: 'SECRET scene' }),
+    step('shotList.add', { id: office.shotList, name: 'SECRET list', scenes: SCENES }),
+    step('deadlinePreset.save', { name: 'SECRET preset', limits: { ageBands: [] } }),
+    step('member.invite', { id: office.removed, email: REMOVED, role: 'owner' }),
+  ];
+  await site.act('batch', { actions });
+  await site.session(REMOVED);
+  await site.act('member.remove', { id: office.removed });
+  await createWorkspace(site.server.services, { ...COMPANY, name: 'Rival', ownerName: 'Rex', email: OUTSIDER });
+  await site.mails();
+  return {
+    file,
+    dayId: day.id,
+    otherId: other.id,
+    lockedId: locked.id,
+    newId: randomUUID(),
+    reportId: (await locked.day()).wrapReports.all()[0].id,
+    presetId: (await site.call('owner', 'GET', '/workspace')).body.records.deadlinePresets[0].id,
+  };
+}
+
+/** Every record and job of the site's workspace. */
+export async function everythingIn({ database, workspaceId }) {
+  const names = (await database.db.collections()).map(({ collectionName }) => collectionName).sort();
+  const kept = names.filter((name) => !['actionLog', 'counters', 'presence'].includes(name));
+  return Promise.all(kept.map((name) => database.db.collection(name).find({ workspaceId }).sort('_id').toArray()));
+}

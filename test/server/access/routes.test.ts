@@ -1,0 +1,142 @@
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+import { WORKSPACE_HEADER } from '@shootday/core';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { COMPANY } from '../../support/plans';
+import { startSite } from '../../support/site';
+import { everythingIn, idsIn, OUTSIDER, REMOVED, stageProduction } from './production';
+import { LETS_IN, ROLES, ROUTES } from './who-may';
+
+let site;
+let staged;
+const served = new Set();
+
+beforeAll(async () => {
+  const listRoutes = ({ fastify }) =>
+    fastify.addHook('onRoute', ({ method, url }) => {
+      for (const each of [method].flat()) served.add(`${each === 'HEAD' ? 'GET' : each} ${url}`);
+    });
+  subscribe('fastify.initialization', listRoutes);
+  site = await startSite({ samples: async () => [] });
+  unsubscribe('fastify.initialization', listRoutes);
+  staged = await stageProduction(site);
+});
+afterAll(() => site.close());
+
+const under = (heading) => ROUTES[heading].match(/[A-Z]+ \S+/g);
+const FOR_MEMBERS = Object.entries(LETS_IN).flatMap(([heading, roles]) =>
+  under(heading).map((route) => ({ route, roles })),
+);
+
+/** A call that succeeds for those who may make it, as `[method, path, body]`. */
+function callOf(route) {
+  const [method, pattern] = route.split(' ');
+  const shootId = /wrap-reports|lock/.test(route) ? staged.lockedId : staged.dayId;
+  const ids = idsIn(shootId);
+  const params = {
+    id: pattern.startsWith('/budget-changes') ? ids.change : shootId,
+    bookingId: ids.booking,
+    releaseId: method === 'GET' ? ids.signed : ids.release,
+    reportId: staged.reportId,
+    sha256: staged.file.sha256,
+    name: 'budget.csv',
+  };
+  const records = [{ collection: 'contacts', id: idsIn('office').contact }];
+  const body = method === 'POST' ? { ...staged.file, actions: [], decision: 'approved', records } : undefined;
+  return [method, `${pattern.replace(/:(\w+)/g, (_, name) => params[name])}?search=SECRET`, body];
+}
+
+async function send([method, path, body], headers = {}) {
+  const reply = await fetch(site.url + path, {
+    method,
+    headers: { ...headers, ...(body && { 'content-type': 'application/json' }) },
+    body: JSON.stringify(body),
+  });
+  return { status: reply.status, headers: reply.headers, text: await reply.text() };
+}
+
+test('every route has an entry', () => {
+  expect(Object.keys(ROUTES).flatMap(under).sort()).toEqual([...served].sort());
+});
+
+test('the wrong role, another workspace, a removed member and nobody learn nothing and change nothing', async () => {
+  const untouched = await everythingIn(site);
+  const bearer = async (who) => ({ authorization: `Bearer ${(await site.session(who)).token}` });
+  const [ownerClaims, [head, , outsiderSeal]] = [
+    (await site.session('owner')).token.split('.')[1],
+    (await site.session(OUTSIDER)).token.split('.'),
+  ];
+  const unsigned = Buffer.from('{"alg":"none"}').toString('base64url');
+  const strangers = [
+    [401, {}],
+    [401, { authorization: `Bearer ${head}.${ownerClaims}.${outsiderSeal}` }],
+    [401, { authorization: `Bearer ${unsigned}.${ownerClaims}.` }],
+    [403, await bearer(REMOVED)],
+    [403, { ...(await bearer(OUTSIDER)), [WORKSPACE_HEADER]: site.workspaceId }],
+  ];
+
+  for (const { route, roles } of FOR_MEMBERS) {
+    const call = callOf(route);
+    for (const [status, headers] of strangers) expect.soft((await send(call, headers)).status, route).toBe(status);
+    for (const [role, who] of Object.entries(ROLES))
+      if (!roles.includes(role)) expect.soft((await site.call(who, ...call)).status, `${role}: ${route}`).toBe(403);
+    for (const who of [OUTSIDER, 'shooterB']) {
+      const { status, text } = await send(call, await bearer(who));
+      expect.soft(text, `${who}: ${route}`).not.toMatch(/SECRET|Wedding/);
+      if (route.includes(':')) expect.soft([403, 404], `${who}: ${route}`).toContain(status);
+    }
+  }
+  expect(await everythingIn(site)).toEqual(untouched);
+});
+
+test('a link opens its own routes and no other, and not once it is altered', async () => {
+  const tokenFrom = async (route) => (await site.call('owner', ...callOf(route))).body.url.split('/').pop();
+  const tokens = {
+    'GET /files/': await tokenFrom('GET /uploads/:sha256'),
+    'PUT /files/': await tokenFrom('POST /uploads'),
+    ' /callsheets/': await tokenFrom('GET /shoots/:id/callsheet/pdf'),
+    ' /call/': await tokenFrom('GET /shoots/:id/bookings/:bookingId/call-link'),
+    ' /r/': await tokenFrom('POST /shoots/:id/releases/:releaseId/qr'),
+    ' /o/': await tokenFrom('GET /budget-changes/:id/client-link'),
+    ' /live': (await site.session('owner')).token,
+  };
+  const untouched = await everythingIn(site);
+  const body = { answer: 'confirm', saw: staged.newId };
+  for (const route of under('linkHolders').filter((each) => each.includes(':token'))) {
+    const [method, path] = route.split(' ');
+    const open = (token) => send([method, path.replace(':token', token), method === 'GET' ? undefined : body]);
+    for (const [opens, token] of Object.entries(tokens)) {
+      const altered = token.replace(/(?<=^.{40})./, (letter) => (letter === 'A' ? 'B' : 'A'));
+      expect.soft([403, 404], route).toContain((await open(route.includes(opens) ? altered : token)).status);
+      if (route.includes(opens) && method === 'GET') expect.soft((await open(token)).status, route).toBe(200);
+    }
+  }
+  const [, link] = (await site.call('owner', 'POST', '/auth/phone-link')).body.url.split('#link=');
+  const founding = { ...COMPANY, link, ownerName: 'Rex', email: OUTSIDER };
+  expect((await send(['POST', '/workspaces', founding])).status).toBe(410);
+  expect(await everythingIn(site)).toEqual(untouched);
+});
+
+test('no page may run a script that is not ours, and a guest’s page may do nothing but its job', async () => {
+  const policyOf = async (path) => (await send(['GET', path])).headers.get('content-security-policy').split('; ');
+  const { url } = (await site.call('ad', ...callOf('GET /shoots/:id/bookings/:bookingId/call-link'))).body;
+  const guestPages = [new URL(url).pathname, '/r/wrong'];
+  for (const path of ['/plan/', '/app/', '/nowhere', ...guestPages])
+    expect(await policyOf(path)).toEqual(
+      expect.arrayContaining(["script-src 'self'", "object-src 'none'", "base-uri 'none'", "form-action 'self'"]),
+    );
+  for (const path of guestPages) {
+    expect(await policyOf(path)).toEqual(expect.arrayContaining(["default-src 'none'", "frame-ancestors 'none'"]));
+    expect((await policyOf(path)).join()).not.toContain('unsafe');
+    expect((await send(['GET', path])).headers.get('referrer-policy')).toBe('no-referrer');
+  }
+});
+
+test('each role gets what is theirs, and a shooter nothing more', async () => {
+  for (const { route, roles } of FOR_MEMBERS)
+    for (const role of roles) {
+      const { status, body } = await site.call(ROLES[role], ...callOf(route));
+      const cameSecond = role === 'producer' && route.endsWith('/decision');
+      expect.soft(cameSecond ? [409] : [200, 204], `${role}: ${route}`).toContain(status);
+      if (role === 'shooter') expect.soft(JSON.stringify(body), route).not.toMatch(/SECRET|@example/);
+    }
+});

@@ -1,0 +1,168 @@
+// Written from the access rules, and never from the server's own tables: a new route or action must be added here.
+
+export const SCENES = [{ title: 'Vows', minutes: 5, shots: [{ label: 'Rings', plannedMinutes: 5, mustGet: true }] }];
+
+export const ROLES = { owner: 'owner', producer: 'producer', ad: 'ad', shooter: 'shooterA' };
+
+/** The roles that each heading of the tables lets in. */
+export const LETS_IN = {
+  owners: ['owner'],
+  producers: ['owner', 'producer'],
+  staff: ['owner', 'producer', 'ad'],
+  everyone: ['owner', 'producer', 'ad', 'shooter'],
+};
+
+export const ROUTES = {
+  anyone: `
+    GET /  GET /app  GET /app/*  GET /plan  GET /plan/*  GET /pages  GET /pages/*
+    GET /health  GET /openapi.json  POST /auth/code  POST /auth/token`,
+  linkHolders: `
+    POST /workspaces  GET /live  GET /files/:token  PUT /files/:token  GET /callsheets/:token
+    GET /call/:token  POST /call/:token  POST /call/:token/opened  GET /call/:token/pdf  GET /call/:token/calendar
+    GET /r/:token  POST /r/:token  GET /sign/:token  POST /sign/:token
+    GET /o/:token  POST /o/:token  GET /o/:token/pdf`,
+  everyone: `
+    POST /actions  POST /auth/phone-link  GET /presence  GET /workspace  GET /outbox
+    GET /shoots  GET /shoots/:id  GET /shoots/:id/schedule`,
+  // A shooter reads no upload but the pictures of their own shoots' shots.
+  staff: `
+    POST /uploads  GET /uploads/:sha256  GET /budget-changes/:id/overage.pdf
+    GET /shoots/:id/callsheet/pdf  GET /shoots/:id/bookings/:bookingId/call-link
+    GET /shoots/:id/history  GET /shoots/:id/schedule/pdf  GET /shoots/:id/shot-list/pdf
+    GET /releases  GET /releases/certificate  GET /shoots/:id/releases.zip
+    POST /shoots/:id/releases/:releaseId/qr  GET /shoots/:id/releases/:releaseId/pdf
+    GET /shoots/:id/wrap-preview.pdf  GET /shoots/:id/wrap-reports/:reportId/pdf  GET /shoots/:id/exports/:name`,
+  producers: `
+    POST /budget-changes/:id/decision  GET /budget-changes/:id/client-link  POST /shoots/:id/lock`,
+  owners: `
+    GET /personal-data  POST /personal-data/export  POST /personal-data/erase  POST /samples  DELETE /samples`,
+};
+
+/** Only a guest's page or the server's own jobs send these. */
+export const NO_MEMBER_SENDS = `
+  budgetChange.answer callsheet.answer callsheet.markOpened callsheet.recordDelivery member.add workspace.create
+  person.eraseContact person.eraseFromDay person.eraseFromLog shoot.forgetSample shoot.markSample
+  release.file release.noteMail release.rejectSignature release.resume release.signByLink
+  wrapReport.fail wrapReport.file wrapReport.noteDelivery`.match(/\S+/g);
+
+/**
+ * Each action under those who may send it, with arguments that apply. `ids` are the day's records and `office` the
+ * workspace's. `$on` names another shoot, and `$after` an action that must come first.
+ */
+export function actionTable({ ids, office, members, dayId, otherId, lockedId, newId, file, at, ...staged }) {
+  const edit = (id, set) => ({ id, set });
+  return {
+    owners: {
+      'workspace.edit': edit(staged.workspaceId, { name: 'New' }),
+      'member.invite': { id: newId, email: 'new@example.test', role: 'owner' },
+      'member.edit': edit(members.shooterA.id, { role: 'owner' }),
+      'member.inviteAgain member.remove member.signOut': { id: members.shooterC.id },
+    },
+    producers: {
+      'budgetCategory.add': { id: newId, name: 'New' },
+      'budgetCategory.addStarterSet': { set: 'simple' },
+      'budgetCategory.edit': edit(ids.category, { planned: 1 }),
+      'budgetCategory.remove': { id: ids.emptyCategory },
+      'budgetChange.decide': { id: ids.change, decision: 'approved' },
+      'budgetChange.reverse': { id: ids.decided },
+      'releaseTerms.set': { kind: 'adult', text: 'I allow the filming, and I am owed nothing for it.' },
+      'shoot.lock': { overrideWarnings: true, $on: lockedId },
+      'shoot.reopen': { $on: lockedId },
+      'shoot.remove': { $on: newId, $after: 'shoot.create' },
+      'heldAction.apply heldAction.dismiss': { id: staged.heldId, $on: lockedId, $after: 'shoot.reopen' },
+      'wrapReport.send': { id: staged.reportId, to: 'new@example.test', copy: 'full', $on: lockedId },
+    },
+    staff: {
+      'shoot.create': { title: 'New', date: '2026-10-20', wrapTime: '2026-10-21T01:00:00Z', $on: newId },
+      'shoot.duplicate': { fromShootId: dayId, date: '2026-10-20', $on: newId },
+      'shoot.edit': edit(dayId, { type: 'production' }),
+      'shoot.archive shoot.restore schedule.sortByTime deadlines.usePreset': {},
+      'shoot.setProject': { projectId: office.project },
+      'shoot.rescue': { loseShotIds: [ids.shot], $after: 'shoot.edit' },
+      'deadlines.edit': edit(dayId, { graceMinutes: 3 }),
+      'deadlinePreset.save': { name: 'New', limits: { ageBands: [] } },
+      'deadlinePreset.remove': { id: staged.presetId },
+      'location.add place.add project.add': { id: newId, name: 'New' },
+      'location.edit': edit(ids.location, { name: 'New' }),
+      'location.remove': { id: ids.location },
+      'block.add': { id: newId, locationId: ids.location },
+      'block.edit block.retime': edit(ids.laterBlock, { plannedMinutes: 7 }),
+      'block.correctTimes': edit(ids.block, { actualEnd: at }),
+      'block.start block.moveUp block.remove': { id: ids.laterBlock },
+      'block.end': { id: ids.block },
+      'block.extend': { id: ids.block, minutes: 5 },
+      'schedule.reorder schedule.takeOut cast.match': { ids: [ids.laterBlock] },
+      'plan.moveScenes': { ids: [ids.laterBlock], toShootId: otherId },
+      'plan.moveShots': { ids: [ids.shot], toShootId: otherId },
+      'shot.edit': edit(ids.shot, { label: 'New' }),
+      'shot.start shot.drop shot.remove': { id: ids.shot },
+      'shot.move': { id: ids.shot, blockId: ids.block },
+      'shot.extend': { id: ids.shot, minutes: 5 },
+      'shot.carryOver': { id: ids.shot, toShootId: otherId },
+      'shot.bringBack': { id: ids.carried },
+      'shot.assign': { id: ids.shot, shooterId: members.shooterB.id },
+      'shot.assignMany': { shots: [{ id: ids.shot, shooterId: members.shooterB.id }] },
+      'shotList.add': { id: newId, name: 'New', scenes: SCENES },
+      'shotList.remove': { id: office.shotList },
+      'take.roll': { id: newId, shotId: ids.shot },
+      'take.cut take.approve take.mark': { id: ids.take },
+      'take.edit': edit(ids.take, { note: 'New' }),
+      'booking.add': { id: newId, personName: 'New', locationId: ids.location, blockIds: [ids.block] },
+      'booking.edit': edit(ids.booking, { role: 'New' }),
+      'booking.correctTimes': edit(ids.booking, { checkedInAt: at }),
+      'booking.checkIn booking.cancelCheckIn booking.markAbsent booking.remove': { id: ids.booking },
+      'booking.checkOut addressBook.remember': { ids: [ids.booking], $after: 'booking.checkIn' },
+      'callsheet.send callsheet.sendTest callsheet.remind': { to: 'everyone' },
+      'callsheet.confirmByPhone': { id: ids.booking },
+      'callsheet.moveCalls': { minutes: 30, bookingIds: [ids.booking] },
+      'callsheet.note': { kind: 'general', text: 'New' },
+      'release.add release.showQr': { id: newId, bookingId: ids.booking, takeId: ids.take },
+      'release.invite': { id: newId, bookingId: ids.booking, email: 'new@example.test' },
+      'release.sign': {
+        id: newId,
+        bookingId: ids.booking,
+        signerName: 'A',
+        terms: 'A',
+        consent: true,
+        signature: file,
+      },
+      'release.remove': { id: ids.release },
+      'release.void': { id: ids.signed, reason: 'New' },
+      'budgetChange.request': { id: newId, categoryId: ids.category, amount: 1, reason: 'New' },
+      'budgetChange.withdraw': { id: newId, $after: 'budgetChange.request' },
+      'delay.add': { id: newId, minutes: 5, reason: 'client', blockId: ids.block, shotId: ids.shot },
+      'delay.edit': edit(ids.delay, { minutes: 9 }),
+      'delay.remove delay.discardDraft': { id: ids.delay },
+      'incident.add': { id: newId, note: 'New' },
+      'incident.edit': edit(ids.incident, { note: 'New' }),
+      'incident.remove': { id: ids.incident },
+      'contact.add': { id: newId, personName: 'New' },
+      'contact.edit': edit(office.contact, { role: 'New' }),
+      'contact.remove': { id: office.contact },
+      'place.edit': edit(office.place, { name: 'New' }),
+      'place.remove': { id: office.place },
+      'project.edit': edit(office.project, { name: 'New' }),
+      'project.remove': { id: office.project },
+      'unscheduledScene.add': { id: newId, projectId: office.project },
+      'unscheduledScene.edit': edit(office.scene, { notes: 'New' }),
+      'unscheduledScene.remove unscheduledScene.schedule': { id: office.scene },
+    },
+    everyone: {
+      'shot.add': { id: newId, blockId: ids.block, label: 'New' },
+      'shot.finish': { id: ids.shot },
+      'shot.reopen': { id: ids.done },
+      'shot.note': { id: ids.shot, notes: 'New' },
+      'member.setPushToken': { pushToken: 'New' },
+    },
+  };
+}
+
+/** Anyone may send these, which are tried around every action above. */
+export const WRAPPERS = ['batch', 'undo', 'retime'];
+
+/** Status, decisions, authorship, file keys and where a record belongs. */
+export const NOBODY_TYPES = `
+  _id workspaceId shootId version removed broughtBack sample status lockedAt lockedBy archived shooterIds authUserId
+  signedOutAt approved extraMinutes doneBy doneAt carriedToShootId checkInCancelledAt requestedBy decidedBy decidedAt
+  correctsId notedBy witness signedAt receivedAt method ipAddress linkGeneration voidedBy erasedAt confirmedBy
+  signatureKey guardianSignatureKey photoKey pdfKey pdfSha256`.match(/\S+/g);
