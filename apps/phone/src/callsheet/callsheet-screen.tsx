@@ -16,10 +16,9 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { Across, Bar, Button, Choice, Empty, List, Screen, SearchField, SPACE, Stack, Text, useSheets } from '../kit';
-
+import { useOpenedItem } from '../navigation/use-opened-item';
 import { NoticesButton } from '../outbox/notices-button';
 import { useDay, useMayChange } from '../shoots/shoot-context';
-import { useOpenedItem } from '../wrap/use-opened-item';
 import { MoveCallsSheet } from './move-calls-sheet';
 import { NotesSheet } from './notes-sheet';
 import { PdfSheet } from './pdf-sheet';

@@ -4,10 +4,9 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { Across, Button, Choice, Screen, SPACE, Stack, useSheets } from '../kit';
-
+import { useOpenedItem } from '../navigation/use-opened-item';
 import { NoticesButton } from '../outbox/notices-button';
 import { useDay, useMayChange } from '../shoots/shoot-context';
-import { useOpenedItem } from '../wrap/use-opened-item';
 import { AllShots } from './all-shots';
 import { EventShotSheet } from './event-shot-sheet';
 import { MyShots } from './my-shots';

@@ -76,10 +76,10 @@ export function Navigator(): ReactNode {
     >
       <SheetHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Shoots" component={ShootListScreen} />
-          <Stack.Screen name="Shoot" component={ShootNavigator} />
-          <Stack.Screen name="NotApplied" component={NotAppliedScreen} />
-          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Shoots" getComponent={() => ShootListScreen} />
+          <Stack.Screen name="Shoot" getComponent={() => ShootNavigator} />
+          <Stack.Screen name="NotApplied" getComponent={() => NotAppliedScreen} />
+          <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
         </Stack.Navigator>
       </SheetHost>
     </NavigationContainer>

@@ -27,12 +27,12 @@ export function ShootNavigator({ route }: RootScreen<'Shoot'>): ReactNode {
       <SheetHost pinned={<CutBar />}>
         <ShootStrip />
         <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={restWhileHidden}>
-          <Stack.Screen name="Tabs" component={ShootTabs} />
-          <Stack.Screen name="Block" component={BlockScreen} />
-          <Stack.Screen name="CheckIn" component={CheckInScreen} />
-          <Stack.Screen name="ShotList" component={ShotListScreen} />
-          <Stack.Screen name="Signing" component={SigningScreen} options={{ gestureEnabled: false }} />
-          <Stack.Screen name="Wrap" component={WrapScreen} />
+          <Stack.Screen name="Tabs" getComponent={() => ShootTabs} />
+          <Stack.Screen name="Block" getComponent={() => BlockScreen} />
+          <Stack.Screen name="CheckIn" getComponent={() => CheckInScreen} />
+          <Stack.Screen name="ShotList" getComponent={() => ShotListScreen} />
+          <Stack.Screen name="Signing" getComponent={() => SigningScreen} options={{ gestureEnabled: false }} />
+          <Stack.Screen name="Wrap" getComponent={() => WrapScreen} />
         </Stack.Navigator>
       </SheetHost>
     </ShootContext>

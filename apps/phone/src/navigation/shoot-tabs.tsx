@@ -51,14 +51,14 @@ export function ShootTabs(): ReactNode {
         screenLayout={restWhileHidden}
         tabBar={(props) => <TabBar {...props} />}
       >
-        <Tabs.Screen name="Schedule" component={ScheduleScreen} options={tab('Schedule', CalendarClock)} />
+        <Tabs.Screen name="Schedule" getComponent={() => ScheduleScreen} options={tab('Schedule', CalendarClock)} />
         {staff && type === 'production' && (
-          <Tabs.Screen name="OnSet" component={OnSetScreen} options={tab('On Set', Clapperboard)} />
+          <Tabs.Screen name="OnSet" getComponent={() => OnSetScreen} options={tab('On Set', Clapperboard)} />
         )}
-        {type === 'event' && <Tabs.Screen name="Shots" component={ShotsScreen} options={shots} />}
-        {staff && <Tabs.Screen name="Callsheet" component={CallsheetScreen} options={callsheet} />}
-        {staff && <Tabs.Screen name="Releases" component={ReleasesScreen} options={releases} />}
-        {staff && <Tabs.Screen name="Budget" component={BudgetScreen} options={budget} />}
+        {type === 'event' && <Tabs.Screen name="Shots" getComponent={() => ShotsScreen} options={shots} />}
+        {staff && <Tabs.Screen name="Callsheet" getComponent={() => CallsheetScreen} options={callsheet} />}
+        {staff && <Tabs.Screen name="Releases" getComponent={() => ReleasesScreen} options={releases} />}
+        {staff && <Tabs.Screen name="Budget" getComponent={() => BudgetScreen} options={budget} />}
       </Tabs.Navigator>
     </>
   );

@@ -1,18 +1,16 @@
-import type { Shelves, Store } from '@shootday/client';
+import { NEWER_STORE, type Shelves, type Store } from '@shootday/client';
 import { openDatabaseAsync } from 'expo-sqlite';
 import pLimit from 'p-limit';
-
-const FORMAT = 1;
+import { SQLITE_FORMAT, SQLITE_SCHEMA } from './sqlite-schema';
 
 export async function openSqliteStore(name: string): Promise<Store> {
   const database = await openDatabaseAsync(`${name}.db`, { useNewConnection: true });
   const stored = await database.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
-  if (stored && stored.user_version > FORMAT) throw new Error('It was written by a newer Shootday. Update the app.');
+  if (stored && stored.user_version > SQLITE_FORMAT) throw new Error(NEWER_STORE);
   await database.execAsync(`
     PRAGMA journal_mode = WAL;
     PRAGMA synchronous = FULL;
-    CREATE TABLE IF NOT EXISTS shelves (shelf TEXT NOT NULL, key TEXT NOT NULL, value TEXT NOT NULL, PRIMARY KEY (shelf, key));
-    PRAGMA user_version = ${FORMAT};
+    ${SQLITE_SCHEMA}
   `);
 
   async function read<T>(where: string, ...params: string[]): Promise<T[]> {

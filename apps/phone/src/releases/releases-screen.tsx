@@ -33,8 +33,8 @@ import {
   Tag,
   useSheets,
 } from '../kit';
+import { useOpenedItem } from '../navigation/use-opened-item';
 import { useDay, useMayChange, useShootId } from '../shoots/shoot-context';
-import { useOpenedItem } from '../wrap/use-opened-item';
 import { NewReleaseSheet } from './new-release-sheet';
 import { QrSheet } from './qr-sheet';
 import { ReleaseSheet, UnsignedSheet } from './release-sheet';

@@ -1,5 +1,5 @@
 import { openDB } from 'idb';
-import type { Store } from '../store/store';
+import { NEWER_STORE, type Store } from '../store/store';
 
 const SHELVES = 'shelves';
 const FORMAT = 1;
@@ -8,7 +8,11 @@ const FORMAT = 1;
 const wholeShelf = (shelf: string): IDBKeyRange => IDBKeyRange.bound([shelf], [shelf, []]);
 
 export async function openIndexedDbStore(name: string): Promise<Store> {
-  const database = await openDB(name, FORMAT, { upgrade: (upgrading) => void upgrading.createObjectStore(SHELVES) });
+  const database = await openDB(name, FORMAT, {
+    upgrade: (upgrading) => void upgrading.createObjectStore(SHELVES),
+  }).catch((error: Error) => {
+    throw error.name === 'VersionError' ? new Error(NEWER_STORE) : error;
+  });
   return {
     async transact(work) {
       const transaction = database.transaction(SHELVES, 'readwrite');

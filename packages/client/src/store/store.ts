@@ -15,6 +15,8 @@ export interface Store {
   close(): Promise<void>;
 }
 
+export const NEWER_STORE = 'It was written by a newer Shootday. Update the app.';
+
 /** A key that sorts as its number does. */
 export function numberKey(number: number): string {
   return String(number).padStart(12, '0');

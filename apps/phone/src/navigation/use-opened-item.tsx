@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { type ComponentType, useEffect } from 'react';
 import { useSheets } from '../kit';
-import type { TabScreen } from '../navigation/routes';
+import type { TabScreen } from './routes';
 
 type Screen = TabScreen<'Budget' | 'Releases'>;
 
