@@ -1,4 +1,4 @@
-import { html, paperwork, table, tableSection } from '@shootday/documents';
+import { html, multiline, paperwork, table, tableSection } from '@shootday/documents';
 import { afterAll, expect, test } from 'vitest';
 import { Printer } from '../../apps/server/src/pdf/printer';
 import { pdfPages } from '../support/pdf';
@@ -25,4 +25,12 @@ test('a heading and a table’s head never end a page without a row', async () =
     const [first] = await print([html`<p style="height:${height}px">Before</p>`, section]);
     expect(first.includes('Row 0')).toBe(first.includes('PEOPLE'));
   }
+});
+
+// A cell that the engine cannot break is put on a new page, and then sliced through its letters.
+test('a cell that is taller than a page starts where it stands, and breaks between its lines', async () => {
+  const lines = Array.from({ length: 200 }, (_, index) => `Line ${index}`);
+  const pages = await print(table([lines.join('\n')], [{ head: 'Note', width: 1, cell: multiline }]));
+  expect(pages[0]).toContain('Line 0');
+  expect(pages.join('\n').match(/Line \d+/g)).toEqual(lines);
 });

@@ -54,7 +54,12 @@ async function send([method, path, body], headers = {}) {
   return { status: reply.status, headers: reply.headers, text: await reply.text() };
 }
 
-test('every route has an entry', () => {
+test('every route has an entry, and those of the API are in its OpenAPI document', async () => {
+  const { paths } = (await site.call(undefined, 'GET', '/openapi.json')).body;
+  for (const route of [...under('linkHolders'), ...FOR_MEMBERS.map((row) => row.route)]) {
+    const [method, path] = route.split(' ');
+    expect.soft(paths[path.replace(/:(\w+)/g, '{$1}')]?.[method.toLowerCase()]?.summary, route).toBeDefined();
+  }
   expect(Object.keys(ROUTES).flatMap(under).sort()).toEqual([...served].sort());
 });
 
@@ -128,6 +133,23 @@ test('no page may run a script that is not ours, and a guest’s page may do not
     expect(await policyOf(path)).toEqual(expect.arrayContaining(["default-src 'none'", "frame-ancestors 'none'"]));
     expect((await policyOf(path)).join()).not.toContain('unsafe');
     expect((await send(['GET', path])).headers.get('referrer-policy')).toBe('no-referrer');
+  }
+});
+
+test('a guest’s link takes only so many posts', async () => {
+  const body = { answer: 'confirm', saw: staged.newId };
+  for (const [route, most] of [
+    ['GET /shoots/:id/bookings/:bookingId/call-link', 30],
+    ['POST /shoots/:id/releases/:releaseId/qr', 40],
+    ['GET /budget-changes/:id/client-link', 30],
+  ]) {
+    await site.database.limits.deleteMany({});
+    const { pathname } = new URL((await site.call('owner', ...callOf(route))).body.url);
+    const replies = await Promise.all(Array.from({ length: most + 2 }, () => send(['POST', pathname, body])));
+    expect(
+      replies.filter(({ status }) => status === 429),
+      route,
+    ).toHaveLength(2);
   }
 });
 

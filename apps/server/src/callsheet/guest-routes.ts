@@ -4,10 +4,14 @@ import { z } from 'zod';
 import { sendFile } from '../files/send-file';
 import { TokenParams } from '../http/params';
 import { sendPage } from '../http/send-page';
+import { countUse, type Limit } from '../members/limits';
 import type { App, Services } from '../services';
 import { type OpenedCall, openCall } from './call-link';
 import { revisionPdf } from './callsheet-pdf';
 import { calendarAttachment } from './jobs';
+
+// Each answer alerts the staff's phones.
+const ANSWERS: Limit = { name: 'call answers', most: 30, minutes: 10, message: 'That was too many answers.' };
 
 const AnswerForm = CallAnswer.extend({ minutes: z.coerce.number('must be a number').optional() });
 
@@ -27,6 +31,7 @@ export function guestRoutes(app: App, services: Services): void {
     { config, schema: { summary: 'Confirms or declines a call, or warns of being late', params, body: AnswerForm } },
     async (request, reply) => {
       const call = await openCall(services, request.params.token);
+      await countUse(services.database, services.clock(), ANSWERS, `${call.ledger.workspaceId}/${call.send.id}`);
       const answer = step('callsheet.answer', { ...request.body, id: call.send.id }, call.day.shoot.id);
       try {
         await call.ledger.perform(guestOf(call), answer);

@@ -22,11 +22,12 @@ export function guardRoutes(app: App, services: Services): void {
     if (!config?.access) throw new Error(`${method} ${url} does not say who may call it.`);
   });
   app.addHook('onRequest', async (request) => {
-    const { access } = request.routeOptions.config;
+    const { url, config } = request.routeOptions;
+    const { access } = config;
     if (typeof access === 'string') return;
     const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
     // The write path checks membership again as it commits, so it may start from the cache.
-    const cached = request.routeOptions.url === '/actions';
+    const cached = url === '/actions';
     request.caller = await identify(services, token, request.headers[WORKSPACE_HEADER]?.toString(), { cached });
     if (!access?.includes(request.caller.member.role)) throw notAllowed();
   });

@@ -27,7 +27,10 @@ export async function documentApi(app: App, { publicUrl }: Services): Promise<vo
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } } },
     },
     transform(route) {
-      const { schema, url } = jsonSchemaTransform(route);
+      const { schema, url } = jsonSchemaTransform(
+        // The WebSocket plugin hides its routes.
+        route.route.config?.access ? { ...route, schema: { ...route.schema, hide: false } } : route,
+      );
       const access = route.route.config?.access;
       return {
         url,

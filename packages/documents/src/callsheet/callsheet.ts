@@ -45,7 +45,6 @@ export interface CallsheetSource {
   logo?: string;
 }
 
-// The PDF engine breaks a page only where lines leave a gap, so a long note is set more openly.
 const CSS = `
 .sheet h2 { margin-top: 8px; }
 .sheet .brand { display: flex; align-items: flex-start; gap: 12px; }
@@ -57,7 +56,6 @@ const CSS = `
 .sheet td.call { text-align: center; vertical-align: middle; }
 .sheet .call .time { font-size: 30px; font-weight: 700; line-height: 1.15; }
 .sheet a { text-decoration: underline; }
-.sheet .long { line-height: 1.5; }
 .sheet .notes { margin-top: 6px; }
 .sheet .notes td { padding: 4px 7px; }
 .sheet td.department { background: #f3f3f3; font-weight: 700; }

@@ -10,6 +10,7 @@ export interface Paperwork {
 }
 
 // Only what all three engines lay out alike: blocks, flex and fixed tables. Black on white, for a cheap printer.
+// The PDF engine breaks a page only where lines leave a gap, so long text is set more openly.
 const PAPER_CSS = `
 .sheet, .sheet * { box-sizing: border-box; }
 .sheet { font-family: 'Noto Sans', system-ui, sans-serif; font-size: 10px; line-height: 1.3; color: #000; width: 100%; }
@@ -21,6 +22,7 @@ const PAPER_CSS = `
 .sheet tr { break-inside: avoid; }
 .sheet th, .sheet td { border: 0.6px solid #000; padding: 2px 4px; text-align: left; vertical-align: top; overflow-wrap: anywhere; }
 .sheet th { background: #e8e8e8; font-size: 8px; font-weight: 700; text-transform: uppercase; letter-spacing: 0.3px; }
+.sheet .long { line-height: 1.5; }
 .sheet .right { text-align: right; }
 .sheet .together { break-inside: avoid; }
 .sheet .masthead { display: flex; justify-content: space-between; align-items: flex-end; gap: 16px; border-bottom: 2px solid #000; padding-bottom: 6px; margin-bottom: 8px; }

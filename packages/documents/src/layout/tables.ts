@@ -10,6 +10,13 @@ export interface Column<Row> {
   optional?: boolean;
 }
 
+/** A cell that may be taller than a page is set so that it can break between lines. */
+function breakable(content: Content): Html {
+  const cell = html`${content}`;
+  const long = cell.markup.replace(/<[^>]*>/g, '').length > 1000 || cell.markup.split('<br>').length > 30;
+  return long ? html`<div class="long">${cell}</div>` : cell;
+}
+
 /** A ruled table whose head repeats on each page. */
 export function table<Row>(rows: readonly Row[], allColumns: readonly Column<NoInfer<Row>>[]): Html {
   const columns = allColumns.filter(({ optional, cell }) => !optional || rows.some((row) => cell(row)));
@@ -20,7 +27,7 @@ export function table<Row>(rows: readonly Row[], allColumns: readonly Column<NoI
       html`<th${align(column)} style="width:${((100 * column.width) / whole).toFixed(2)}%">${column.head}</th>`,
   );
   const body = rows.map(
-    (row) => html`<tr>${columns.map((column) => html`<td${align(column)}>${column.cell(row)}</td>`)}</tr>`,
+    (row) => html`<tr>${columns.map((column) => html`<td${align(column)}>${breakable(column.cell(row))}</td>`)}</tr>`,
   );
   return html`<table><thead><tr>${heads}</tr></thead><tbody>${body}</tbody></table>`;
 }
