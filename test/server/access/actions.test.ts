@@ -94,6 +94,7 @@ test('a shooter can do nothing on a shoot that is not theirs, nor with what is a
   const shot = { id: staged.newId, blockId: ids.block, label: 'New' };
   const overreach = [
     step('shot.add', { ...shot, shooterId: MEMBERS.shooterB.id }, staged.dayId),
+    step('shot.add', { ...shot, image: staged.file }, staged.dayId),
     step('shot.reopen', { id: ids.filmed }, staged.dayId),
   ];
   const results = [...(await sendAll('shooterB', onTheDay)).results, ...(await sendAll('shooterA', overreach)).results];

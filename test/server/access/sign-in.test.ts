@@ -119,7 +119,7 @@ test('signing out a lost phone ends its token on every server, and the links tha
 
   await site.act('member.signOut', { id: MEMBERS.ad.id });
   const actions = [action()];
-  for (const server of [0]) expect((await post(server, '/actions', { actions }, lost)).status).toBe(401);
+  for (const server of [1, 0]) expect((await post(server, '/actions', { actions }, lost)).status).toBe(401);
   expect((await post(0, '/auth/token', { link: spare })).status).toBe(401);
 
   await post(0, '/auth/code', { email });

@@ -1,6 +1,7 @@
 import {
   authUserIdOf,
   DAY,
+  isSignedOut,
   type Member,
   NOT_INVITED,
   Refusal,
@@ -12,7 +13,6 @@ import {
 import { jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import type { Caller, Services } from '../services';
-import { isSignedOut } from '../sync/audience';
 import type { Keys } from './keys';
 import { notePresence } from './presence';
 import { type Identity, membershipsOf } from './sign-ins';
@@ -30,7 +30,7 @@ interface Claims {
 
 // Verifying a signature costs more than applying an action, and a device sends the same token all day.
 const verified = new LRUCache<string, { keys: Keys; claims: Claims }>({ max: 10_000 });
-const signInAgain = (): Refusal => new Refusal('unauthorized', 'Sign in to continue.');
+export const signInAgain = (): Refusal => new Refusal('unauthorized', 'Sign in to continue.');
 
 /** A session dates from its code or link, so signing out a lost phone also ends those that it had fetched. */
 export async function openSession(

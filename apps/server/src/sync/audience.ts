@@ -2,12 +2,12 @@ import {
   asDay,
   groupBy,
   isShootScope,
+  isSignedOut,
   type LiveMessage,
   type Member,
   maySee,
   type Office,
   OUTBOX,
-  toMs,
   type View,
   viewOf,
 } from '@shootday/core';
@@ -33,10 +33,6 @@ interface Commit {
   /** What changed in each cached scope. */
   ranges: { cached: CachedScope; from: number; entries: Versioned[] }[];
   settled: Settled[];
-}
-
-export function isSignedOut({ signedOutAt }: Member, signedInAt: number): boolean {
-  return signedOutAt !== undefined && signedInAt <= toMs(signedOutAt);
 }
 
 export function mayRead(member: Member, office: Office, { scope, tables }: CachedScope): boolean {

@@ -4,6 +4,7 @@ import {
   type Change,
   Envelope,
   EVERYONE,
+  isSignedOut,
   type Job,
   notAllowed,
   OUTBOX,
@@ -26,6 +27,7 @@ import { documentId, type Versioned } from './stored-records';
 /** Actions from one caller, in order. They have been checked only as far as having an id. */
 export interface Submission {
   actor: Actor;
+  signedInAt?: number;
   actions: readonly ({ id: string } & { [Field in keyof Envelope]?: unknown })[];
 }
 
@@ -90,8 +92,10 @@ export class Group {
     this.now = toIso(start.now);
   }
 
-  /** A repeat gets the result that was stored for it. */
-  run({ actor, actions }: Submission): ActionResult[] {
+  /** A repeat gets the result that was stored for it. A device that was signed out gets none, and so keeps its queue. */
+  run({ actor, actions, signedInAt }: Submission): ActionResult[] {
+    const member = signedInAt !== undefined && this.cached(WORKSPACE).draft.editors.members.get(actor.id);
+    if (member && isSignedOut(member, signedInAt)) return [];
     return actions.map((input) => this.earlier(input.id)?.result ?? this.runOne(actor, input));
   }
 

@@ -6,7 +6,6 @@ import {
   asOffice,
   type Day,
   groupBy,
-  Id,
   noSuchShoot,
   type Office,
   Refusal,
@@ -21,6 +20,7 @@ import { Audience } from './audience';
 import { CachedScope } from './cached-scope';
 import { commit, FIRST_EPOCH } from './commit';
 import { Group, Missing, type Submission } from './group';
+import { idsNamed } from './ids-named';
 import { readSnapshot, type Settled } from './snapshot';
 import { documentId, type Versioned } from './stored-records';
 
@@ -58,9 +58,10 @@ export class Ledger {
   ) {}
 
   /** Resolves once the actions' results are durable. */
-  submit(actor: Actor, actions: Submission['actions']): Promise<ActionResult[]> {
+  submit(actor: Actor, actions: Submission['actions'], signedInAt?: number): Promise<ActionResult[]> {
     return new Promise((resolve, reject) => {
-      if (this.waiting.push({ actor, actions, resolve, reject }) === 1) void this.inTurn(() => this.commitWaiting());
+      if (this.waiting.push({ actor, actions, signedInAt, resolve, reject }) === 1)
+        void this.inTurn(() => this.commitWaiting());
     });
   }
 
@@ -133,12 +134,11 @@ export class Ledger {
     const { database, clock, log, onJobs } = this.options;
     const { workspaceId, scopes } = this;
     const actions = submissions.flatMap((submission) => submission.actions);
-    await this.load(
-      [...new Set(actions.map(({ shootId }) => shootId))].flatMap((shootId) => Id.safeParse(shootId).data ?? []),
-    );
+    await this.load(idsNamed(actions, ['shootId', 'toShootId']));
 
     // Repeats are rare, so the first try assumes that there are none, and the log's unique key catches one.
     const logged = new Map<string, LogDocument | undefined>();
+    await this.lookUp(logged, idsNamed(actions, ['actionId']));
     for (let tries = 0; tries < MOST_TRIES;) {
       const group = new Group({
         workspaceId,
@@ -176,6 +176,7 @@ export class Ledger {
   }
 
   private async lookUp(logged: Map<string, LogDocument | undefined>, ids: string[]): Promise<void> {
+    if (ids.length === 0) return;
     const { workspaceId } = this;
     const rows = await this.options.database.log
       .find({ workspaceId, _id: { $in: ids.map((id) => documentId(workspaceId, id)) } })

@@ -9,6 +9,7 @@ import {
 } from '@shootday/core';
 import { z } from 'zod';
 import { IdParams } from '../http/params';
+import { signInAgain } from '../members/sessions';
 import type { App, Services } from '../services';
 import { pullOutbox, pullScope, pullShootList } from './pulls';
 
@@ -92,6 +93,10 @@ export function syncRoutes(app: App, { database }: Services): void {
         response: { 200: z.object({ results: z.array(ActionResult) }) },
       },
     },
-    async ({ caller, body }) => ({ results: await caller.ledger.submit(caller.member, body.actions) }),
+    async ({ caller: { ledger, member, signedInAt }, body: { actions } }) => {
+      const results = await ledger.submit(member, actions, signedInAt);
+      if (results.length < actions.length) throw signInAgain();
+      return { results };
+    },
   );
 }

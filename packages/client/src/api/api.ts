@@ -90,7 +90,10 @@ export class Api {
         error instanceof HTTPError
           ? ErrorReply.safeParse(await error.response.json().catch(() => undefined)).data
           : undefined;
-      throw reply ? new Refusal(reply.code, reply.message, reply.reasons) : new Refusal('unavailable', NO_CONNECTION);
+      if (reply) throw new Refusal(reply.code, reply.message, reply.reasons);
+      if (error instanceof HTTPError && error.response.status === 413)
+        throw new Refusal('too_large', 'That is larger than the proxy in front of the server lets through.');
+      throw new Refusal('unavailable', NO_CONNECTION);
     }
   }
 }

@@ -14,13 +14,13 @@ import type { Device } from './device';
 // Small enough to cross a poor connection before the timeout. One larger action travels alone.
 const CHARACTERS_A_REQUEST = 300 * 1024;
 
-function nextRequest(device: Device): Envelope[] {
+function nextRequest(device: Device, most: number): Envelope[] {
   const actions: Envelope[] = [];
   let size = 0;
   for (const { action, version } of device.queue.waiting) {
     if (version !== undefined) continue;
     size += JSON.stringify(action).length;
-    if (actions.length === MOST_ACTIONS_A_REQUEST || (actions.length > 0 && size > CHARACTERS_A_REQUEST)) break;
+    if (actions.length === most || (actions.length > 0 && size > CHARACTERS_A_REQUEST)) break;
     actions.push(action);
   }
   return actions;
@@ -28,12 +28,22 @@ function nextRequest(device: Device): Envelope[] {
 
 /** Sends the queue from disk, in order, until the server has answered for all of it. */
 export async function push(api: Api, device: Device): Promise<void> {
+  let most = MOST_ACTIONS_A_REQUEST;
   for (;;) {
     await device.rereadQueue();
-    const actions = nextRequest(device);
+    const actions = nextRequest(device, most);
     if (actions.length === 0) return;
-    const { results } = await api.post<{ results: ActionResult[] }>('actions', { actions });
-    await device.settle(results);
+    try {
+      const { results } = await api.post<{ results: ActionResult[] }>('actions', { actions });
+      await device.settle(results);
+    } catch (error) {
+      if (!(error instanceof Refusal) || (error.code !== 'too_large' && error.code !== 'invalid')) throw error;
+      // The same request would be refused for ever. Halve it until it passes, or one action is left to take the blame.
+      const { code, message } = error;
+      if (actions.length === 1)
+        await device.settle(actions.map(({ id }) => ({ id, status: 'refused', version: 0, code, message })));
+      most = actions.length === 1 ? MOST_ACTIONS_A_REQUEST : Math.ceil(actions.length / 2);
+    }
   }
 }
 

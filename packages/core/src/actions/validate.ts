@@ -10,7 +10,7 @@ export function describeProblem(label: string, message: string): string {
 export function describeIssue(issue: z.core.$ZodIssue, label?: string): string {
   const field = issue.path.filter((part) => typeof part === 'string').pop();
   const name = label ?? (field && fieldLabel(field));
-  if (issue.code === 'unrecognized_keys') return `${issue.keys.map(fieldLabel).join(', ')} cannot be set.`;
+  if (issue.code === 'unrecognized_keys') return `${issue.keys.slice(0, 5).map(fieldLabel).join(', ')} cannot be set.`;
   return name ? describeProblem(name, issue.message) : `${issue.message}.`;
 }
 

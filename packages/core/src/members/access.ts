@@ -1,6 +1,7 @@
 import { type AnyRecord, type CollectionName, collectionNamed } from '../records/collections';
 import { pick } from '../records/lists';
 import type { Day, Office } from '../records/scopes';
+import { toMs } from '../time/instants';
 import type { Member } from './member';
 import type { Actor, ActorRole, Role } from './roles';
 
@@ -17,6 +18,10 @@ export function maySee(actor: Actor, office: Office, day: Day): boolean {
   const email = office.members.get(actor.id)?.email;
   // A shooter's own device holds no addresses, and only the shoots that the server let it have.
   return email === undefined || day.bookings.where('email', email).length > 0;
+}
+
+export function isSignedOut({ signedOutAt }: Member, signedInAt: number): boolean {
+  return signedOutAt !== undefined && signedInAt <= toMs(signedOutAt);
 }
 
 export function viewIncludes(view: View, name: CollectionName): boolean {

@@ -38,7 +38,8 @@ export const addShot = defineAction({
       mustGet = false,
       shooterId = byShooter ? actor.id : undefined,
     } = fields;
-    if (byShooter && (day.shoot.type !== 'event' || shooterId !== actor.id)) throw notAllowed();
+    // A shooter may read their shots' pictures, so naming one would open any file whose hash they know.
+    if (byShooter && (day.shoot.type !== 'event' || shooterId !== actor.id || fields.image)) throw notAllowed();
 
     const order =
       fields.order ??
