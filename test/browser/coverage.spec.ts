@@ -1,7 +1,5 @@
-import { button, expect, notificationsOf, tap, test, text } from '../support/browser-test';
+import { button, choose, expect, notificationsOf, tap, test, text } from '../support/browser-test';
 import { C, lastChanceDay, SMALL_WEDDING } from '../support/events';
-
-const show = (page, name) => page.getByRole('radio', { name }).click();
 
 test('check 12: moving one of A’s four shots to B updates both bars for every viewer, with no refresh', async ({
   site,
@@ -18,7 +16,7 @@ test('check 12: moving one of A’s four shots to B updates both bars for every 
   await tap(ben, 'Done: Guests');
   async function expectBars(bars) {
     for (const page of viewers) {
-      await show(page, 'Team');
+      await choose(page, 'Team');
       for (const [name, count, share] of bars) {
         await expect(button(page, name)).toContainText(count);
         await expect(page.getByRole('progressbar', { name })).toHaveAttribute('aria-valuenow', share);
@@ -30,7 +28,7 @@ test('check 12: moving one of A’s four shots to B updates both bars for every 
     ['Ben Tarrow', '1 of 1', '100'],
   ]);
 
-  await show(ad, 'All shots');
+  await choose(ad, 'All shots');
   await button(ad, 'Vows').click({ delay: 800 });
   await tap(ad, 'Ben Tarrow');
   await expectBars([
@@ -55,7 +53,10 @@ test('one tap gives a must-get to the shooter who can reach it, who works on wit
   site.setTime(shoot.time('17:10'));
   const [ad, cleo] = await Promise.all(['ad', 'shooterC'].map((who) => phone(who, `shoots/${shoot.id}/shots`)));
   await expect(text(ad, 'Now, by the schedule')).toBeVisible();
+  const { y } = await button(ad, 'Ben Tarrow').boundingBox();
   await tap(ad, 'Give to Cleo Vance');
+  await expect(text(ad, 'None at risk')).toBeVisible();
+  expect(await button(ad, 'Ben Tarrow').boundingBox()).toMatchObject({ y });
   await expect(button(cleo, 'Done: Grandparents')).toBeVisible();
 
   await cleo.context().setOffline(true);
@@ -64,7 +65,7 @@ test('one tap gives a must-get to the shooter who can reach it, who works on wit
   await cleo.getByLabel('Shot', { exact: true }).fill('Dog in a bow tie');
   await cleo.getByRole('checkbox', { name: 'Already got it' }).click();
   await tap(cleo, 'Add shot');
-  await show(cleo, 'All shots');
+  await choose(cleo, 'All shots');
   await tap(cleo, 'I got it: Groups');
   await tap(cleo, 'Done: Canapés');
   await expect(text(cleo, 'Mark Canapés done')).toBeVisible();
@@ -72,7 +73,7 @@ test('one tap gives a must-get to the shooter who can reach it, who works on wit
   await cleo.context().setOffline(false);
   await expect(button(ad, 'Cleo Vance')).toContainText('3 of 4');
 
-  await show(ad, 'All shots');
+  await choose(ad, 'All shots');
   await tap(ad, 'Select');
   await tap(ad, 'Canapés');
   await tap(ad, 'Reassign 1');

@@ -1,5 +1,4 @@
-import { readFile } from 'node:fs/promises';
-import { button, expect, tap, test, text } from '../support/browser-test';
+import { button, downloaded, expect, tap, test, text } from '../support/browser-test';
 import { pdfPages, pdfText } from '../support/pdf';
 import { THREE_BLOCKS } from '../support/plans';
 import { drawOn, pdfImages, pdfSeal, shownLink, sidewaysPhoto } from '../support/signing';
@@ -26,11 +25,6 @@ async function expectTallStrokeToHold(canvas) {
     return Array.from({ length: drawn.height * 0.6 }, (_, row) => drawn.height * 0.15 + row).filter((y) => !hasInk(y));
   });
   expect({ moved, rowsWithoutInk }).toEqual({ moved: 0, rowsWithoutInk: [] });
-}
-
-async function downloaded(page, name) {
-  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, name)]);
-  return readFile(await download.path());
 }
 
 test('check 07: a minor’s release on the phone needs the guardian, survives an interruption, and is shared offline', async ({

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { test as base } from '@playwright/test';
 import { SERVER_TIME_HEADER, toMs } from '@shootday/core';
 import { startSite } from './site';
@@ -117,6 +118,16 @@ export function text(scope, content) {
 
 export function openTab(page, name) {
   return page.getByRole('tab', { name }).click();
+}
+
+export function choose(scope, name) {
+  return scope.getByRole('radio', { name }).click();
+}
+
+/** The bytes of the file that a button hands over. */
+export async function downloaded(page, name) {
+  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, name)]);
+  return readFile(await download.path());
 }
 
 /** Taps Roll or Cut, after the time in which a second tap is ignored. */

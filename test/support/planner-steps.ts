@@ -1,12 +1,26 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, openTab, tap } from './browser-test';
 
-export async function createShoot(page, { title, date }) {
+export async function createShoot(page, { title, date, call, wrap, zone, type }) {
   await tap(page, 'New shoot');
-  await page.getByLabel('Title').fill(title);
-  await page.getByLabel('Date').fill(date);
+  const form = page.getByRole('dialog');
+  for (const [label, value] of Object.entries({ Title: title, Date: date, Call: call, Wrap: wrap }))
+    if (value) await form.getByLabel(label, { exact: true }).fill(value);
+  if (type) await form.getByRole('radio', { name: type }).check();
+  if (zone) {
+    await form.getByRole('combobox', { name: 'Time zone' }).fill(zone);
+    await page.getByRole('option', { name: zone }).click();
+  }
   await tap(page, 'Create shoot');
+  await expect(form).toBeHidden();
 }
+
+/** A file to import, from its lines. */
+export const csvFile = (...lines) => ({
+  name: 'list.csv',
+  mimeType: 'text/csv',
+  buffer: Buffer.from(lines.join('\n')),
+});
 
 /** Opens the preview of a file: a path, or Playwright's `{name, mimeType, buffer}`. */
 export async function previewFile(page, file) {
@@ -49,9 +63,17 @@ export function gridLines(page, name, ...titles) {
   }, titles);
 }
 
-export async function expectAccessible(page) {
+/** What axe-core finds serious or critical, by all its rules or by these. */
+export async function graveFaults(page, rules) {
+  await page.evaluate(() => new Promise((painted) => requestAnimationFrame(() => requestAnimationFrame(painted))));
   await page.waitForFunction(() => document.getAnimations().length === 0);
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // Legacy mode saves opening a second page, and leaves out only frames of other origins.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'], iframes: false });
+  const { violations } = await (rules ? axe.withRules(rules) : axe).analyze();
   const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(grave.map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`)).toEqual([]);
+  return grave.map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html}`);
+}
+
+export async function expectAccessible(page) {
+  expect(await graveFaults(page)).toEqual([]);
 }

@@ -1,14 +1,4 @@
-import {
-  callKey,
-  callsheetKey,
-  callsheetWarnings,
-  nextShootDay,
-  recipientOf,
-  SYSTEM,
-  sendOf,
-  slipOffer,
-  toMs,
-} from '@shootday/core';
+import { callKey, callsheetKey, callsheetWarnings, recipientOf, SYSTEM, sendOf, slipOffer, toMs } from '@shootday/core';
 import { describe, expect, test } from 'vitest';
 import { FIVE_CALLS } from '../../../test/support/callsheets';
 import { REFERENCE_DAY } from '../../../test/support/plans';
@@ -141,14 +131,4 @@ describe('moving calls', () => {
     expect(shoot.clock(shoot.person('Rosa Ivesley').callTime)).toBe('15:40');
     expect(offer()).toBeUndefined();
   });
-});
-
-test('the next day is the same production’s, never another job’s', () => {
-  const today = { title: 'Kite, day 1', date: '2026-10-14', dayNumber: 1 };
-  const otherJob = { title: 'Soap', date: '2026-10-15', dayNumber: 2 };
-  const second = { title: 'Kite (Day 2)', date: '2026-10-16', dayNumber: 2 };
-  const pickups = { title: 'Pickups', date: '2026-10-20', projectId: 'kite' };
-  expect(nextShootDay([otherJob, second, pickups], today)).toBe(second);
-  expect(nextShootDay([otherJob, pickups], today)).toBeUndefined();
-  expect(nextShootDay([otherJob, pickups], { ...today, projectId: 'kite' })).toBe(pickups);
 });

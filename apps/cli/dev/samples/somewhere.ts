@@ -42,7 +42,9 @@ export function somewhereAt(clock: string, now: number): Somewhere {
   const places = TOWNS.map(([timeZone, lat, lng]) => {
     const date = dateIn(now, timeZone);
     const town = timeZone.replace(/.*\//, '').replaceAll('_', ' ');
-    return { town, timeZone, lat, lng, date, shiftMinutes: minutesBetween(instantAt(date, clock, timeZone), now) };
+    const minutesPast = minutesBetween(instantAt(date, clock, timeZone), now);
+    // Nobody calls a crew for 06:53.
+    return { town, timeZone, lat, lng, date, shiftMinutes: Math.floor(minutesPast / 5) * 5 };
   });
   return sortBy(places, ({ shiftMinutes }) => Math.abs(shiftMinutes))[0] as Somewhere;
 }

@@ -28,16 +28,16 @@ export function wedding(script: Script): SampleShoot {
     if (!script.office.members.get(id))
       script.play(SYSTEM, step('member.add', { id, name, email, role: 'shooter', sample: true }));
     shoot.act('booking.add', { id: randomUUID(), personName: name, email, role: 'Photographer', department: 'Camera' });
-    shoot.act('booking.checkIn', shoot.person(name), { at: '12:24' });
     return id;
   });
 
-  for (const [index, { id, blockId, order }] of orderedShots(shoot.day).entries()) {
-    const shooterId = shooterIds[index % shooterIds.length] ?? '';
-    shoot.act('shot.edit', { id, set: { shooterId } });
+  for (const [index, { id }] of orderedShots(shoot.day).entries())
+    shoot.act('shot.edit', { id, set: { shooterId: shooterIds[index % shooterIds.length] } });
+
+  for (const { name } of SHOOTERS) shoot.act('booking.checkIn', shoot.person(name), { at: '12:24' });
+  for (const { id, blockId, order, shooterId = '' } of orderedShots(shoot.day).slice(0, SHOTS_DONE)) {
     const doneAt = minutesLater(shoot.day.blocks.get(blockId)?.plannedStart ?? script.now, 10 * (order + 1));
-    if (index < SHOTS_DONE)
-      script.play({ id: shooterId, role: 'shooter' }, step('shot.finish', { id }, shoot.id), doneAt);
+    script.play({ id: shooterId, role: 'shooter' }, step('shot.finish', { id }, shoot.id), doneAt);
   }
   return shoot;
 }

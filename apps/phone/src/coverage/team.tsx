@@ -1,65 +1,11 @@
 import { useNow, usePresence } from '@shootday/client/react';
-import {
-  type Coverage,
-  describeMustGetRisk,
-  lastHeardLabel,
-  type MustGetRisk,
-  mustGetRisks,
-  type Office,
-  workLeft,
-} from '@shootday/core';
-
+import { type Coverage, lastHeardLabel, mustGetRisks, type Office, workLeft } from '@shootday/core';
 import Camera from 'lucide-react-native/icons/camera';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactNode, useMemo, useState } from 'react';
-import { Button, Empty, Icon, Page, Row, SectionHeading, SPACE, Stack, useSheets } from '../kit';
-import { useClock, useDay, useMayChange } from '../shoots/shoot-context';
-import { useAct } from '../sync/use-act';
-import { EventShotSheet } from './event-shot-sheet';
+import { type ReactNode, useMemo } from 'react';
+import { Empty, Page, SectionHeading } from '../kit';
+import { useDay } from '../shoots/shoot-context';
 import { LaneRow } from './lane-row';
-
-const RISKS_AT_FIRST = 2;
-
-function RiskRow({ office, risk }: { office: Office; risk: MustGetRisk }): ReactNode {
-  const act = useAct();
-  const clock = useClock();
-  const { open } = useSheets();
-  const mayChange = useMayChange();
-  const { shot, passed, rescue } = risk;
-  return (
-    <Row
-      leading={<Icon of={TriangleAlert} colour={passed ? 'red' : 'amber'} />}
-      title={shot.label}
-      detail={describeMustGetRisk(office, risk, clock)}
-      onPress={mayChange && rescue ? undefined : () => open(<EventShotSheet id={shot.id} />)}
-    >
-      {mayChange && rescue && (
-        <Stack style={{ marginTop: SPACE.s }}>
-          <Button kind="solid" label={rescue.label} onPress={() => act('batch', rescue.batch)} />
-        </Stack>
-      )}
-    </Row>
-  );
-}
-
-function Risks({ office }: { office: Office }): ReactNode {
-  const day = useDay();
-  const now = useNow();
-  const [all, setAll] = useState(false);
-  const risks = useMemo(() => mustGetRisks(office, day, now), [office, day, now]);
-  if (risks.length === 0) return null;
-  return (
-    <>
-      <SectionHeading title="Must-gets at risk" aside={String(risks.length)} />
-      {risks.slice(0, all ? undefined : RISKS_AT_FIRST).map((risk) => (
-        <RiskRow key={risk.shot.id} office={office} risk={risk} />
-      ))}
-      {risks.length > RISKS_AT_FIRST && (
-        <Button kind="quiet" label={all ? 'Show fewer' : `Show all ${risks.length}`} onPress={() => setAll(!all)} />
-      )}
-    </>
-  );
-}
+import { RiskRow } from './risk-row';
 
 interface TeamProps {
   office: Office;
@@ -68,13 +14,18 @@ interface TeamProps {
   children: ReactNode;
 }
 
+/** The most urgent risk has a row that is always there, and the others come last, so that no shooter's row moves. */
 export function Team({ office, whole: { lanes }, onShowLane, children }: TeamProps): ReactNode {
   const lastHeard = usePresence();
   const now = useNow();
+  const day = useDay();
+  const risks = useMemo(() => mustGetRisks(office, day, now), [office, day, now]);
+  const [mostUrgent, ...others] = risks;
   return (
     <Page>
       {children}
-      <Risks office={office} />
+      <SectionHeading title="Must-gets at risk" aside={others.length > 0 ? `${others.length} more below` : undefined} />
+      <RiskRow key={mostUrgent?.shot.id} office={office} risk={mostUrgent} />
       <SectionHeading title="Shooters" />
       {lanes.map((lane) => (
         <LaneRow
@@ -90,6 +41,10 @@ export function Team({ office, whole: { lanes }, onShowLane, children }: TeamPro
       {lanes.length === 0 && (
         <Empty icon={Camera} title="No shots yet." hint="Add one here, or start from a shot list in the planner." />
       )}
+      {others.length > 0 && <SectionHeading title="Also at risk" aside={String(others.length)} />}
+      {others.map((risk) => (
+        <RiskRow key={risk.shot.id} office={office} risk={risk} />
+      ))}
     </Page>
   );
 }

@@ -1,6 +1,6 @@
 import { Button, Checkbox, Group, Stack, TextInput } from '@mantine/core';
 import { useClient, useShoots, useTask } from '@shootday/client/react';
-import { dayParts, daysLater, fieldLabel, ShootFields, sortBy, step } from '@shootday/core';
+import { dayParts, daysLater, daysOfJob, fieldLabel, joinJobSteps, ShootFields, step } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { useLocation } from 'wouter';
 import { z } from 'zod';
@@ -8,6 +8,7 @@ import { useSchemaForm } from '../kit/form';
 import { Problem } from '../kit/problem';
 import { useLoadedOffice } from '../members/office-context';
 import { useDay } from '../shoots/day-context';
+import { useDays } from './use-days';
 
 const Duplicate = ShootFields.pick({ title: true, date: true }).extend({
   parts: z.array(z.string()),
@@ -20,25 +21,22 @@ export function DuplicateForm(): ReactNode {
   const [, navigate] = useLocation();
   const { busy, error, run } = useTask();
   const { shoot } = day;
-  const project = useLoadedOffice().projects.get(shoot.projectId);
-  const siblings = useShoots().filter(({ id, projectId }) => id === shoot.id || (project && projectId === project.id));
+  const office = useLoadedOffice();
+  const project = office.projects.get(shoot.projectId);
+  const job = daysOfJob(office, useShoots(), shoot);
+  useDays(job);
   const parts = dayParts(day, client.actor.role);
-  const lastDate = sortBy(siblings, ({ date }) => date).pop()?.date ?? shoot.date;
+  const lastDate = job.at(-1)?.date ?? shoot.date;
   const form = useSchemaForm(Duplicate, { title: shoot.title, date: daysLater(lastDate, 1), parts, nextDay: true });
 
   async function duplicate({ nextDay, ...choices }: z.output<typeof Duplicate>): Promise<void> {
     const shootId = client.newId();
-    const projectId = nextDay ? (project?.id ?? client.newId()) : undefined;
-    const dayNumber = nextDay
-      ? Math.max(siblings.length, ...siblings.map((other) => other.dayNumber ?? 0)) + 1
-      : undefined;
-    const actions = [step('shoot.duplicate', { ...choices, dayNumber, fromShootId: shoot.id })];
-    if (projectId && !project)
-      actions.push(
-        step('project.add', { id: projectId, name: shoot.title }),
-        step('shoot.setProject', { projectId }, shoot.id),
-      );
-    actions.push(step('shoot.setProject', { projectId }));
+    const actions = [
+      step('shoot.duplicate', { ...choices, fromShootId: shoot.id }),
+      ...(nextDay
+        ? joinJobSteps(office, job, { id: shootId, date: choices.date }, client.newId())
+        : [step('shoot.setProject', {})]),
+    ];
     await client.dispatch(step('batch', { summary: `Duplicate ${shoot.title}`, actions }, shootId));
     navigate(`/shoots/${shootId}/schedule`);
   }

@@ -1,10 +1,16 @@
-import { Button, Group, Modal, Radio, Stack, TextInput } from '@mantine/core';
+import { Button, Group, Modal, NativeSelect, Radio, Stack, TextInput } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useClient, useShoots, useTask } from '@shootday/client/react';
 import {
   dateIn,
   daysLater,
+  daysOfJob,
+  formatDate,
   instantAt,
+  isSameTitle,
+  joinJobSteps,
+  latestDaysOfJobs,
+  line,
   ShootFields,
   shootsOfProject,
   step,
@@ -12,13 +18,14 @@ import {
   wrapAfterCall,
 } from '@shootday/core';
 import { Plus } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useLocation } from 'wouter';
 import type { z } from 'zod';
 import { useSchemaForm } from '../kit/form';
 import { Problem } from '../kit/problem';
 import { TimeZoneSelect } from '../kit/selects';
 import { useLoadedOffice } from '../members/office-context';
+import { useDays } from '../planning/use-days';
 
 const NewShoot = ShootFields.pick({ title: true, date: true, type: true, timeZone: true }).extend({
   call: TypedClock,
@@ -28,9 +35,10 @@ const NewShoot = ShootFields.pick({ title: true, date: true, type: true, timeZon
 function NewShootForm({ projectId }: { projectId?: string }): ReactNode {
   const client = useClient();
   const [, navigate] = useLocation();
-  const { workspace, projects } = useLoadedOffice();
-  const earlier = shootsOfProject(useShoots(), projectId ?? '');
-  const last = earlier.at(-1);
+  const office = useLoadedOffice();
+  const { workspace, projects } = office;
+  const shoots = useShoots();
+  const last = shootsOfProject(shoots, projectId ?? '').at(-1);
   const { timeZone } = last ?? workspace;
   const { error, run } = useTask();
   const form = useSchemaForm(NewShoot, {
@@ -41,9 +49,17 @@ function NewShootForm({ projectId }: { projectId?: string }): ReactNode {
     call: '07:00',
     wrap: '18:00',
   });
+  const [chosenId, choose] = useState<string>();
+  const recent = projectId ? [] : latestDaysOfJobs(shoots, form.values);
+  const follows =
+    last ??
+    recent.find(({ id, title }) => (chosenId === undefined ? isSameTitle(title, form.values.title) : id === chosenId));
+  const job = follows ? daysOfJob(office, shoots, follows) : [];
+  useDays(job);
+
   async function create({ call, wrap, ...shoot }: z.output<typeof NewShoot>): Promise<void> {
     const shootId = client.newId();
-    const dayNumber = projectId ? earlier.length + 1 : undefined;
+    const dayNumber = projectId ? 1 : undefined;
     const actions = [
       step('shoot.create', { ...shoot, dayNumber, wrapTime: wrapAfterCall(shoot, call, wrap) }),
       step('shoot.setProject', { projectId }),
@@ -52,6 +68,7 @@ function NewShootForm({ projectId }: { projectId?: string }): ReactNode {
         type: 'crew_call',
         plannedStart: instantAt(shoot.date, call, shoot.timeZone),
       }),
+      ...joinJobSteps(office, job, { id: shootId, date: shoot.date }, client.newId()),
     ];
     await client.dispatch(step('batch', { summary: `Create ${shoot.title}`, actions }, shootId));
     navigate(`/shoots/${shootId}/schedule`);
@@ -72,6 +89,18 @@ function NewShootForm({ projectId }: { projectId?: string }): ReactNode {
           <TextInput label="Wrap" {...form.getInputProps('wrap')} />
         </Group>
         <TimeZoneSelect {...form.getInputProps('timeZone')} />
+        {recent.length > 0 && (
+          <NativeSelect
+            label="Next day of"
+            description="The days of one job are numbered together, and shots carry over between them."
+            value={follows?.id ?? ''}
+            onChange={({ target }) => choose(target.value)}
+            data={[
+              { value: '', label: 'Nothing: it is a new job' },
+              ...recent.map(({ id, title, date }) => ({ value: id, label: line(title, formatDate(date, 'short')) })),
+            ]}
+          />
+        )}
         <Problem>{error}</Problem>
         <Button type="submit">Create shoot</Button>
       </Stack>

@@ -1,4 +1,4 @@
-import { type Day, followingShoot, type Outlook, outlook, type Situation } from '@shootday/core';
+import { type Day, nextShootDay, type Outlook, outlook, type Situation } from '@shootday/core';
 import { useDeferredValue, useMemo } from 'react';
 import { useClient, useLive, useNow, useOffice, useShoots } from '../react/hooks';
 
@@ -24,7 +24,7 @@ export function useSituation(shownDay: Day): Sighting | undefined {
   const office = useOffice();
   const now = useNow();
   const shoots = useShoots();
-  const nextId = useMemo(() => followingShoot(shoots, day.shoot)?.id, [shoots, day.shoot]);
+  const nextId = useMemo(() => nextShootDay(shoots, day.shoot)?.id, [shoots, day.shoot]);
   const nextDay = useDeferredValue(useLive(() => (nextId ? client.day(nextId) : undefined)));
   return office && sightingOf({ day, nextDay, office, now, actor: client.actor });
 }

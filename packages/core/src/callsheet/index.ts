@@ -2,7 +2,6 @@ export * from './as-issued';
 export * from './call';
 export * from './call-groups';
 export * from './callsheet-send';
-export * from './next-day';
 export * from './notes';
 export * from './recipients';
 export * from './revision';

@@ -5,44 +5,13 @@ import { notAllowed } from '../actions/refusal';
 import { EVERYONE, STAFF } from '../members/roles';
 import type { DayDraft } from '../records/draft';
 import { Id, Note } from '../records/fields';
-import { groupBy, pick } from '../records/lists';
+import { pick } from '../records/lists';
 import { rememberShooter } from '../schedule/shooters';
-import { alreadySettled, isUnfinished, type Shot } from '../schedule/shot';
-import { shotNames } from '../schedule/shot-labels';
-import { count, line } from '../text';
-import { shooterName } from './coverage';
+import { alreadySettled, isUnfinished } from '../schedule/shot';
+import { count } from '../text';
+import { tellShooters } from './tell-shooters';
 
 const Assignment = z.object({ id: Id, shooterId: Id.nullable().describe('A member, or null for nobody.') });
-
-interface Handover {
-  shot: Shot;
-  from: string | undefined;
-}
-
-/** One notice for each shooter, however many of their shots came or went. */
-function tellShooters(day: DayDraft, handovers: Handover[], { office, notify }: ActionContext): void {
-  const gains = groupBy(handovers, ({ shot }) => shot.shooterId);
-  const losses = groupBy(handovers, ({ from }) => from);
-  for (const memberId of new Set([...gains.keys(), ...losses.keys()])) {
-    if (!memberId) continue;
-    const gained = (gains.get(memberId) ?? []).map(({ shot }) => shot);
-    const lost = (losses.get(memberId) ?? []).map(({ shot }) => shot);
-    const [taker, ...otherTakers] = new Set(lost.map(({ shooterId }) => shooterId));
-    const went = taker && otherTakers.length === 0 ? `Moved to ${shooterName(office, taker)}` : 'No longer yours';
-    const [title = '', more] = [
-      gained.length > 0 && `Now yours: ${shotNames(gained)}`,
-      lost.length > 0 && `${went}: ${shotNames(lost)}`,
-    ].filter((part) => part !== false);
-    const [only, ...rest] = [...gained, ...lost];
-    notify([memberId], {
-      kind: 'shot_reassigned',
-      title,
-      body: line(more, gained.some(({ mustGet }) => mustGet) && 'Must get', day.shoot.title),
-      shootId: day.shoot.id,
-      ...(rest.length === 0 && { subjectId: only?.id }),
-    });
-  }
-}
 
 function handOver(day: DayDraft, assignments: z.infer<typeof Assignment>[], context: ActionContext): void {
   const handovers = assignments.flatMap(({ id, shooterId }) => {

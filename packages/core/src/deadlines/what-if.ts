@@ -1,10 +1,7 @@
 import type { Step } from '../actions/envelope';
 import { runAction, ScratchWorld } from '../actions/run-action';
 import type { Actor } from '../members/roles';
-import { sortBy } from '../records/lists';
 import { asDay, type Day, emptyTables, type Office, type Tables, WORKSPACE } from '../records/scopes';
-import type { Shoot } from '../shoots/shoot';
-import { carryTargets } from '../shoots/shoot-list';
 import { toIso } from '../time';
 
 /** A day as one person sees it at one moment. */
@@ -15,14 +12,6 @@ export interface Situation {
   office: Office;
   actor: Actor;
   now: number;
-}
-
-/** The next open day of the same job. */
-export function followingShoot(shoots: readonly Shoot[], shoot: Shoot): Shoot | undefined {
-  const sameJob = carryTargets(shoots, shoot).filter(
-    ({ date, type, projectId }) => date > shoot.date && type === shoot.type && projectId === shoot.projectId,
-  );
-  return sortBy(sameJob, ({ date }) => date)[0];
 }
 
 /** The situation after an action, by running the action itself on a copy. Nothing, if it would be refused. */

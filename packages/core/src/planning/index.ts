@@ -3,6 +3,7 @@ export * from './day-parts';
 export * from './describe-change';
 export * from './double-booking';
 export * from './history';
+export * from './join-job';
 export * from './pair-up';
 export * from './project';
 export * from './reordered';
