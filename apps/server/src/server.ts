@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createApp, serveApi } from './http/app';
 import { closeApp } from './http/close-app';
 import { JobWorker } from './jobs/job-worker';
@@ -16,7 +17,7 @@ export interface Server {
 
 export async function startServer(options: ServerOptions): Promise<Server> {
   const app = createApp(options);
-  const ledgers = new Ledgers({ ...options, log: app.log, onJobs: () => jobs.wake() });
+  const ledgers = new Ledgers({ ...options, log: app.log, writer: randomUUID(), onJobs: () => jobs.wake() });
   const services: Services = { ...options, ledgers, printer: new Printer(options.builtDir), log: app.log };
   const jobs: JobWorker = new JobWorker(
     services,

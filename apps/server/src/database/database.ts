@@ -11,6 +11,8 @@ export interface CounterDocument {
   workspaceId: string;
   version: number;
   epoch: string;
+  /** Starts with the process that last wrote. It differs each time, so that every change event shows it. */
+  stamp?: string;
 }
 
 export interface LogDocument {

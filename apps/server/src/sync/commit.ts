@@ -13,14 +13,14 @@ class Overtaken extends Error {}
  * Writes a group in one transaction: counter, log, records and jobs. It returns false, having written nothing, when the
  * group ran on stale knowledge: another process moved the counter, or one of its actions is already in the log.
  */
-export async function commit(database: Database, group: Group): Promise<boolean> {
+export async function commit(database: Database, group: Group, writer: string): Promise<boolean> {
   const { workspaceId, version } = group.start;
   const session = database.client.startSession();
 
   async function write(): Promise<void> {
     const counter = await database.counters.updateOne(
       { _id: workspaceId, workspaceId, version },
-      { $set: { version: group.version }, $setOnInsert: { epoch: FIRST_EPOCH } },
+      { $set: { version: group.version, stamp: `${writer}/${group.version}` }, $setOnInsert: { epoch: FIRST_EPOCH } },
       { session, upsert: version === 0 },
     );
     if (counter.matchedCount + counter.upsertedCount === 0) throw new Overtaken();

@@ -32,6 +32,8 @@ export interface LedgerOptions {
   clock(): number;
   log: FastifyBaseLogger;
   onJobs(): void;
+  /** Tells this process’s commits from those of others. */
+  writer: string;
 }
 
 interface Waiting extends Submission {
@@ -131,7 +133,7 @@ export class Ledger {
   }
 
   private async commitGroup(submissions: Submission[]): Promise<ActionResult[][]> {
-    const { database, clock, log, onJobs } = this.options;
+    const { database, clock, log, onJobs, writer } = this.options;
     const { workspaceId, scopes } = this;
     const actions = submissions.flatMap((submission) => submission.actions);
     await this.load(idsNamed(actions, ['shootId', 'toShootId']));
@@ -151,7 +153,7 @@ export class Ledger {
       });
       try {
         const results = submissions.map((submission) => group.run(submission));
-        if (group.log.size === 0 || (await commit(database, group))) {
+        if (group.log.size === 0 || (await commit(database, group, writer))) {
           this.advance(
             group.version,
             [...group.records.values()],

@@ -68,7 +68,10 @@ export class Ledgers {
     // Whatever was committed while there was no stream is fetched here, and all that follows comes through it.
     await Promise.all([...this.ledgers.values()].map((ledger) => ledger.audience.size > 0 && ledger.catchUp()));
     if (this.closed) return;
-    this.stream = counters.watch([], { startAtOperationTime: operationTime });
+    this.stream = counters.watch(
+      [{ $match: { 'updateDescription.updatedFields.stamp': { $not: new RegExp(`^${this.options.writer}`) } } }],
+      { startAtOperationTime: operationTime },
+    );
     for await (const change of this.stream) {
       if (change.operationType !== 'update') continue;
       const ledger = this.ledgers.get(change.documentKey._id);
