@@ -34,7 +34,7 @@ async function report(file: string, { as: kind, sheet, currency }: ReadOptions):
   if (!table)
     throw new Refusal('not_found', `The file has no sheet called “${sheet}”. ${names && `It has: ${names}.`}`);
 
-  const { rows, problems, headerRow } = readTable(table, kind, { currency: currency.toUpperCase() });
+  const { rows, problems, headings } = readTable(table, kind, { currency: currency.toUpperCase() });
   if (tables.length > 1) {
     const message = `The sheet “${table.name}” was read, of: ${names}. Choose another with --sheet.`;
     problems.unshift({ severity: 'note', message, answers: [] });
@@ -44,7 +44,7 @@ async function report(file: string, { as: kind, sheet, currency }: ReadOptions):
     problems: problems.map(({ severity, row, column, message, answers }) => ({
       severity,
       row: row === undefined || table.holds ? row : row + 1,
-      column: column === undefined ? undefined : table.rows[headerRow]?.[column] || columnLetters(column),
+      column: column === undefined ? undefined : headings[column] || columnLetters(column),
       message,
       options: answers.length > 0 ? answers.map(({ label }) => label) : undefined,
     })),

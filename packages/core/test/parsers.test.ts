@@ -66,6 +66,6 @@ test('any text gives a sound value or none', () => {
   });
 });
 
-test.each(['1.000', '1,00,0', '12-34', '(5', '--5', '5k', ''])('%j is no clear amount', (text) => {
+test.each(['1.000', '1,00,0', '12-34', '(5', '--5', '5k5', ''])('%j is no clear amount', (text) => {
   expect(parseMoney(text, 'USD')).toBeUndefined();
 });

@@ -4,11 +4,8 @@ import { strToU8, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
-import writeXlsx from 'write-excel-file/node';
 import { referenceFile } from '../../../test/support/plans';
-import { bytesOf, read } from './reading';
-
-const workbook = (sheets) => writeXlsx(Object.entries(sheets).map(([sheet, data]) => ({ sheet, data }))).toBuffer();
+import { bytesOf, read, workbook } from './reading';
 
 function asExcelKeepsIt(cell) {
   const [, hours, minutes] = /^(\d\d):(\d\d)$/.exec(cell) ?? [];

@@ -1,4 +1,8 @@
 import { corrected, openText, questionsIn, readTable } from '@shootday/formats';
+import writeXlsx from 'write-excel-file/node';
+
+export const workbook = (sheets) =>
+  writeXlsx(Object.entries(sheets).map(([sheet, data]) => ({ sheet, data }))).toBuffer();
 
 export const bytesOf = (text) => new TextEncoder().encode(text);
 

@@ -4,6 +4,7 @@ export type DecimalMark = '.' | ',';
 
 const CURRENCY = String.raw`(?:[A-Za-z]{0,3}[$€£¥₹₩₪₺₽₴₦₱฿₫]|[A-Z]{3}|usd|eur|gbp|kr\.?|zł|Kč|Ft|Fr\.|Rs\.?|R)`;
 const AMOUNT = new RegExp(String.raw`^(\(?)([-+]?)${CURRENCY}?(\(?)([-+]?)([\d.,]+?)(?:[.,]-+|(-))?${CURRENCY}?(\)?)$`);
+const THOUSANDS = /(?<=\d) ?k(?![\p{L}\d.,])/iu;
 const WRITTEN_WITH: Record<DecimalMark, RegExp> = {
   '.': /^(\d*|[1-9]\d{0,2}(?:,\d{2,3})*,\d{3})(?:\.(\d*))?$/,
   ',': /^(\d*|[1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/,
@@ -26,11 +27,12 @@ export function decimalMarksOf(text: string): DecimalMark[] {
 }
 
 /**
- * An amount as people write it ("$1,200.50", "−100,00 €", "(45)"), in the currency's smallest unit. "1,000" is a
+ * An amount as people write it ("$1,200.50", "−100,00 €", "(45)", "1.5k"), in the currency's smallest unit. "1,000" is a
  * thousand, as Shootday prints it. "1.000" could be one or a thousand, so it needs `mark`.
  */
 export function parseMoney(text: string, currency: string, mark?: DecimalMark): number | undefined {
-  const amount = split(text) ?? split(text.replace(symbolOf(currency), ''));
+  const plain = text.replace(THOUSANDS, '');
+  const amount = split(plain) ?? split(plain.replace(symbolOf(currency), ''));
   if (!amount) return undefined;
   const digits = currencyDigits(currency);
   const possible = decimalMarksOf(amount.figures);
@@ -39,7 +41,9 @@ export function parseMoney(text: string, currency: string, mark?: DecimalMark): 
   if (!chosen) return undefined;
 
   const [, whole = '', fraction = ''] = WRITTEN_WITH[chosen].exec(amount.figures) ?? [];
-  const units = Math.round(Number(`${whole.replace(/\D/g, '') || 0}.${fraction || 0}e${digits}`));
+  const units = Math.round(
+    Number(`${whole.replace(/\D/g, '') || 0}.${fraction || 0}e${plain === text ? digits : digits + 3}`),
+  );
   if (!Number.isSafeInteger(units)) return undefined;
   return amount.negative && units > 0 ? -units : units;
 }

@@ -18,14 +18,18 @@ export function parseClock(text: string): string | undefined {
 }
 
 const HOURS_AND_MINUTES =
-  /^(?:(\d+(?:\.\d+)?)(?:h|hrs?|hours?|std)\.?)?(?:(\d+(?:\.\d+)?)(?:(?:m|mn|mins?|minutes?|minuten)\.?|['′]|$))?(?:(\d+)(?:s|secs?|seconds?)\.?)?$/;
+  /^(?:(\d+(?:\.\d+)?)(?:h|hrs?|hours?|std|stunden?|heures?|horas?)\.?)?(?:(\d+(?:\.\d+)?)(?:(?:m|mn|mins?|minut[eo]s?|minuten)\.?|['′]|$))?(?:(\d+)(?:s|secs?|seconds?)\.?)?$/;
+const PART_OF_AN_HOUR = /^(?:(\d*) +)?([13])[/⁄]([24])(?= ?(h|st))/;
 
 /** A length as crews write it ("90", "1h30m", "1.5 hours", "1:30", "00:05:00"), in minutes. */
 export function parseMinutes(text: string): number | undefined {
   const compact = text
     .toLowerCase()
+    .replace(/[¼-¾]/, (fraction) => ` ${fraction.normalize('NFKD')}`)
+    .replace(PART_OF_AN_HOUR, (_, whole = 0, top, bottom) => String(Number(whole) + top / bottom))
     .replace(/(\D),/g, '$1')
     .replace(/^pt|and|\s/g, '')
+    .replace(/^:/, '0:')
     .replace(',', '.');
   const match = /^(\d+):([0-5]\d)(?::([0-5]\d))?$/.exec(compact) ?? HOURS_AND_MINUTES.exec(compact);
   if (!compact || !match) return undefined;

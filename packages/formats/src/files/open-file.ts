@@ -4,6 +4,7 @@ import { isTabular, readDelimited } from './delimited';
 import { checkFileSize } from './limits';
 import { readFinalDraft, readFountain } from './screenplay';
 import type { Table } from './table';
+import { readTypedTimeline } from './typed-timeline';
 import { readVcards } from './vcard';
 
 const OTHER_FORMATS = [
@@ -21,7 +22,7 @@ function unreadable(what: string): Refusal {
 
 /** A scene heading stands alone after a blank line. */
 const SCENE_HEADING =
-  /(?:^|\n[ \t]*\n|\*\/\n)[ \t]*[*_]*(?:(?:int|ext|est|i\/e)[./ ]|\.[\p{L}\d])[^\n\t;,]*(?:, [^\n\t;,]+)*(?:\n|$)/iu;
+  /(?:^|\n[ \t]*\n|\*\/\n)[ \t]*[*_]*(?:(?:int|ext|est|i\/e)[./ ]|\d+[a-z]?\.? +(?:int|ext)\.|\.[\p{L}\d])[^\n\t;,]*(?:, [^\n\t;,]+)*(?:\n|$)/iu;
 
 /** A file that is text. Its content says which format it is, since names and extensions often mislead. */
 export function openText(bytes: Uint8Array): Table {
@@ -33,7 +34,8 @@ export function openText(bytes: Uint8Array): Table {
   if (/^BEGIN:VCARD/im.test(start)) return readVcards(text);
   if (start.includes('<FinalDraft')) return readFinalDraft(text);
   if (/\0\0|^\s*(<\?xml|<!doctype|<html|\[?\s*\{\s*")/i.test(start)) throw unreadable('not a table of cells');
-  return SCENE_HEADING.test(text) && !isTabular(text) ? readFountain(text) : readDelimited(text);
+  if (SCENE_HEADING.test(text) && !isTabular(text)) return readFountain(text);
+  return readTypedTimeline(text) ?? readDelimited(text);
 }
 
 /** A file's sheets. It throws a `Refusal` for one that is too large, damaged or of another format. */

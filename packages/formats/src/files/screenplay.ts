@@ -31,10 +31,13 @@ function tableOf(scenes: Scene[]): Table {
 
 // Writers often leave out the blank line after a heading, and their editors forgive it.
 const CROWDED_HEADING = /(?<=^|\n[ \t]*\n)([ \t]*(?:INT|EXT|I\/E)[./ ][^\na-z]*\n)(?=[ \t]*\S)/g;
+// A shooting script saved as text has its scene numbers in the margins.
+const NUMBERED_HEADING = /^[ \t]*(\d+[A-Z]?)\.?[ \t]+((?:INT|EXT|I\/E)[./ ].{0,200}?)(?:[ \t]+\1\.?)?[ \t]*$/gm;
 
 export function readFountain(text: string): Table {
   const scenes: Scene[] = [];
-  const { tokens } = new Fountain().parse(text.replace(CROWDED_HEADING, '$1\n'), true);
+  const tidy = text.replace(NUMBERED_HEADING, '$2 #$1#').replace(CROWDED_HEADING, '$1\n');
+  const { tokens } = new Fountain().parse(tidy, true);
   for (const { type, text: content = '', scene_number: number } of tokens) {
     const scene = scenes.at(-1);
     const plain = content.replace(/\[\[.*?]]/gs, '').replace(/^[*_]+|[*_]+$/g, '');

@@ -1,3 +1,10 @@
+/** A cell that is merged down over the rows below it. */
+export interface Merge {
+  row: number;
+  column: number;
+  lastRow: number;
+}
+
 /** Cells as text. Every kind of file is read into these, so one preview can show and fix them all. */
 export interface Table {
   /** A workbook's name for the sheet. */
@@ -7,6 +14,10 @@ export interface Table {
   holds?: 'crew' | 'script';
   /** The texts that a workbook held as numbers. */
   numbers?: ReadonlySet<string>;
+  merges?: readonly Merge[];
+  /** The workbook does not show this sheet. */
+  hidden?: boolean;
+  hiddenRows?: ReadonlySet<number>;
 }
 
 /** Without the outer spaces and invisible marks that come along when text is copied. */

@@ -1,28 +1,7 @@
 import { MINUTE, Refusal } from '@shootday/core';
-import { strFromU8, unzipSync } from 'fflate';
 import readXlsx from 'read-excel-file/universal';
-import { checkExtent, checkUnpackedSize, HEADER_DEPTH } from './limits';
 import { cleanCell, type Table } from './table';
-
-const FILLED_CELL = /<(?:\w+:)?c [^<>]*?r="([A-Z]+)(\d+)"[^<>]*(?<!\/)><(?!\/)/g;
-
-/** Looks before the reader does, which would lay out every row and column up to the farthest cell. */
-function checkSize(bytes: Uint8Array): void {
-  let unpacked = 0;
-  const sheets = unzipSync(bytes, {
-    filter({ name, originalSize }) {
-      unpacked += /\.(xml|rels)$/.test(name) ? originalSize : 0;
-      checkUnpackedSize(unpacked);
-      return /worksheets\/[^/]+\.xml$/.test(name);
-    },
-  });
-  for (const xml of Object.values(sheets)) {
-    for (const [, letters = '', row] of strFromU8(xml).matchAll(FILLED_CELL)) {
-      const column = [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
-      checkExtent(Number(row) - HEADER_DEPTH, column);
-    }
-  }
-}
+import { readSheetParts, type SheetParts } from './workbook-parts';
 
 /** A workbook has no time zones: the reader gives its clock times as UTC, and a bare time on a date in 1899. */
 function dateText(date: Date): string {
@@ -32,22 +11,40 @@ function dateText(date: Date): string {
   return day < '1905' ? `${clock}:00` : clock === '00:00' ? day : `${day} ${clock}`;
 }
 
+/** With the zeros that a format such as "000" or "0.00" adds. It is never rounded to fit. */
+function numberText(number: number, format?: string): string {
+  // Excel shows 15 digits, and keeps binary dust beyond them.
+  const text = String(Number(number.toPrecision(15)));
+  if (!format || !/^[\d.]+$/.test(text)) return text;
+  const [[whole = '', fraction = ''], [before = '', after = '']] = [text.split('.'), format.split('.')];
+  return [whole.padStart(before.length, '0'), fraction.padEnd(after.length, '0')].filter(Boolean).join('.');
+}
+
+function tableOf(name: string, data: unknown[][], { faults = [], padded = [], ...layout }: Partial<SheetParts>): Table {
+  const numbers = new Set<string>();
+  function textOf(cell: unknown, format?: string): string {
+    if (cell instanceof Date) return dateText(cell);
+    if (typeof cell !== 'number') return cleanCell(String(cell ?? ''));
+    const text = numberText(cell, format);
+    numbers.add(text);
+    return text;
+  }
+  const rows = data.map((cells) => cells.map((cell) => textOf(cell)));
+  function put(row: number, column: number, text: string): void {
+    const cells = rows[row] ?? [];
+    while (cells.length < column) cells.push('');
+    cells[column] = text;
+  }
+  for (const { row, column, format } of padded) put(row, column, textOf(data[row]?.[column], format));
+  for (const { row, column, text } of faults) put(row, column, text);
+  return { name, rows, numbers, ...layout };
+}
+
 export async function readWorkbook(bytes: Uint8Array): Promise<Table[]> {
   try {
-    checkSize(bytes);
+    const parts = readSheetParts(bytes);
     const sheets = await readXlsx(new Blob([new Uint8Array(bytes)]));
-    return sheets.map(({ sheet, data }) => {
-      const numbers = new Set<string>();
-      function textOf(cell: unknown): string {
-        if (cell instanceof Date) return dateText(cell);
-        if (typeof cell !== 'number') return cleanCell(String(cell ?? ''));
-        // Excel shows 15 digits, and keeps binary dust beyond them.
-        const text = String(Number(cell.toPrecision(15)));
-        numbers.add(text);
-        return text;
-      }
-      return { name: sheet, rows: data.map((cells) => cells.map(textOf)), numbers };
-    });
+    return sheets.map(({ sheet, data }, index) => tableOf(sheet, data, parts[index] ?? {}));
   } catch (error) {
     if (error instanceof Refusal) throw error;
     throw new Refusal('invalid', 'The file is not an XLSX workbook, or is damaged. Save it again as XLSX or CSV.');

@@ -1,16 +1,13 @@
 import { fold, sortBy } from '@shootday/core';
 import { HEADER_DEPTH, MOST_COLUMNS } from '../files/limits';
 import type { Table } from '../files/table';
-import { Doubt } from '../sheets/cell-type';
 import type { Column } from '../sheets/column';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
 import { squash } from '../sheets/text-cells';
-import { IN_SECONDS } from '../sheets/time-cells';
-import type { Mapping } from './reading';
 
 const FILLER =
-  /\(.*?\)|\[.*?]|#|\b(no|nr|num|number|est|estimated|planned|scheduled|timer|primary|value|1|in (?=min|hour)|mins?|minutes|hours|usd|eur|gbp)\b/g;
-const spelling = (heading: string): string => squash(heading.replace(/#|№|\b(no|nr|num)\b/gi, 'number'));
+  /\(.*?\)|\[.*?]|#|\bn°|\b(no|nr|num|number|est|estimated|planned|scheduled|timer|primary|value|1|in (?=min|hour)|mins?|minutes|hours|usd|eur|gbp)\b/g;
+export const spelling = (heading: string): string => squash(heading.replace(/#|№|\bn°|\b(no|nr|num)\b/gi, 'number'));
 
 const spellings = new WeakMap<Column, string[]>();
 
@@ -20,14 +17,14 @@ function spellingsOf(column: Column): string[] {
   return known;
 }
 
-interface Candidate {
+export interface Candidate {
   column: Column;
   index: number;
   /** 0 for the column's own title. */
   distance: number;
 }
 
-function candidatesFor(heading: string, index: number, kind: SheetKind): Candidate[] {
+export function candidatesFor(heading: string, index: number, kind: SheetKind): Candidate[] {
   if (!heading || heading.length > 60) return [];
   const words = fold(heading.replace(/([a-z])([A-Z])/g, '$1 $2')).replaceAll('_', ' ');
   // As written, then without filler, then each half of "Role / Position".
@@ -37,12 +34,12 @@ function candidatesFor(heading: string, index: number, kind: SheetKind): Candida
     const places = forms.map((form) => spellingsOf(column).indexOf(form));
     const form = places.findIndex((place) => place >= 0);
     if (form >= 0) return [{ column, index, distance: (places[form] ?? 0) + ([0, 0.5][form] ?? 50) }];
-    return column.like?.test(words) && words.split(' ').length < 5 ? [{ column, index, distance: 100 }] : [];
+    return column.like?.test(words) && words.split(' ').length < 6 ? [{ column, index, distance: 100 }] : [];
   });
 }
 
 /** How many of a sheet's fields these cells name. */
-export function headingCount(cells: readonly string[], kind: SheetKind): number {
+function headingCount(cells: readonly string[], kind: SheetKind): number {
   const named = cells.slice(0, MOST_COLUMNS).flatMap((cell, index) => {
     const [nearest] = sortBy(candidatesFor(cell, index, kind), ({ distance }) => distance);
     return nearest?.column.field ?? [];
@@ -50,122 +47,51 @@ export function headingCount(cells: readonly string[], kind: SheetKind): number 
   return new Set(named).size;
 }
 
-/** The first row that names the most fields, or −1. */
+const holdsData = (cells: readonly string[]): boolean => cells.some((cell) => /^\W?\d|@/.test(cell));
+
+/** Whether two rows make one header: both hold headings, and the lower splits a heading of the upper. */
+function isTwoTier(upper: readonly string[], lower: readonly string[], kind: SheetKind): boolean {
+  const isHeadings = (cells: readonly string[], least: number): boolean =>
+    !holdsData(cells) && cells.filter(Boolean).length > 1 && headingCount(cells, kind) >= least;
+  const splits = lower.some((cell, index) => cell && !upper[index]);
+  const isLabelled = upper.some((cell) => cell.endsWith(':'));
+  return (
+    splits && !isLabelled && isHeadings(upper, 1) && isHeadings(lower, Math.max(2, lower.filter(Boolean).length * 0.7))
+  );
+}
+
+/** The first row that names the most fields, or −1. Of a header in two rows, it is the lower. */
 export function findHeaderRow({ rows }: Table, kind: SheetKind): number {
   const top = rows.slice(0, HEADER_DEPTH);
   const widest = Math.max(0, ...top.map((cells) => cells.filter(Boolean).length));
   const counts = top.map((cells) => {
     const named = headingCount(cells, kind);
     // One match may be a title such as "Budget", or a value that happens to be a heading's word.
-    const alone = cells.filter(Boolean).length < Math.min(2, widest) || cells.some((cell) => /^\W?\d|@/.test(cell));
+    const alone = cells.filter(Boolean).length < Math.min(2, widest) || holdsData(cells);
     return named === 1 && alone ? 0 : named;
   });
   const most = Math.max(0, ...counts);
+  if (most === 0) return -1;
   // A callsheet may hold several tables. The first that comes near the best is read, and the rest are asked about.
-  return most === 0
-    ? -1
-    : counts.findIndex((named, row) => named === most || (named > 2 && isHeader(top[row] ?? [], kind)));
+  const best = counts.findIndex((named, row) => named === most || (named > 2 && isHeader(top[row] ?? [], kind)));
+  return isTwoTier(rows[best] ?? [], rows[best + 1] ?? [], kind) ? best + 1 : best;
 }
 
 export function isHeader(cells: readonly string[], kind: SheetKind): boolean {
   const filled = cells.filter(Boolean);
-  if (filled.length < 2 || filled.some((cell) => /^\W?\d|@/.test(cell))) return false;
+  if (filled.length < 2 || holdsData(filled)) return false;
   return headingCount(filled, kind) >= Math.max(3, filled.length * 0.7);
 }
 
-const most = (texts: string[], test: (text: string) => boolean): boolean =>
-  texts.filter(test).length * 2 >= texts.length;
-const isCode = (text: string): boolean => /^\S{0,3}\d\S{0,4}$/.test(text);
-
-/** Whether a column's cells bear its heading out: "Time" may hold lengths, and "Scene" numbers or titles. */
-function bearsOut({ column, distance }: Candidate, heading: string, texts: string[], kind: SheetKind): boolean {
-  if (texts.length === 0) return true;
-  // A shot's seconds are its time on screen, not the time that it takes to shoot.
-  if (kind === 'shots' && column.field === 'plannedMinutes' && distance > 0)
-    if (
-      IN_SECONDS.test(heading) ||
-      most(texts, (text) => /\d\s*(s|secs?|seconds?|[ap]m)$|^(0?[6-9]|1\d):\d\d(:00)?$/i.test(text))
-    )
-      return false;
-  if (column.field === 'sceneNumber' && distance > 2)
-    return most(texts, isCode) || (spelling(heading) !== 'scene' && texts.every(({ length }) => length <= 20));
-  if (column.field === 'sceneLabel' && kind !== 'shots' && distance > 1) return !most(texts, isCode);
-  if (column.field === 'role' && most(texts, (text) => /^(mr|mrs|ms|miss|mx|dr|prof)\.?$/i.test(text))) return false;
-  if (distance === 0 && column.field !== 'isTalent') return true;
-  const read = column.type.reader({ heading, texts, currency: 'USD' });
-  return most(texts, (text) => {
-    const value = read(text);
-    return (
-      !(value instanceof Doubt) || (value.offers.length > 0 && column.type.look !== 'flag' && !column.type.choices)
-    );
+/** The heading of each column. In a header of two rows, "Guardian" over "Name" and "Phone" heads them both. */
+export function headingsAt({ rows }: Table, kind: SheetKind, headerRow: number): string[] {
+  const [upper = [], lower = []] = [rows[headerRow - 1], rows[headerRow]];
+  if (!isTwoTier(upper, lower, kind)) return lower;
+  let group = '';
+  return Array.from({ length: Math.max(upper.length, lower.length) }, (_, index) => {
+    group = upper[index] || group;
+    if (!lower[index]) return upper[index] ?? '';
+    const both = `${group} ${lower[index]}`.trim();
+    return SHEETS[kind].some((column) => spellingsOf(column).includes(spelling(both))) ? both : lower[index];
   });
-}
-
-function samplesBelow({ rows }: Table, headerRow: number, index: number): string[] {
-  return rows
-    .slice(headerRow + 1, headerRow + 60)
-    .map((cells) => cells[index] ?? '')
-    .filter((text) => /[\p{L}\p{N}\p{S}]/u.test(text) && !/^(tb[acd]|n\/?a)$/i.test(text));
-}
-
-/** Matches headings to fields, the surest first. */
-export function mapColumns(table: Table, kind: SheetKind, headerRow: number): Mapping {
-  const headings = table.rows[headerRow] ?? [];
-  const mapping: Mapping = headings.map(() => undefined);
-  const samples = headings.map((_, index) => samplesBelow(table, headerRow, index));
-  const candidates = sortBy(
-    headings.flatMap((heading, index) => candidatesFor(heading, index, kind)),
-    ({ index, distance }) => (samples[index]?.length === 0 && distance > 0 ? 1 : 0),
-    ({ distance }) => distance,
-  );
-  for (const candidate of candidates) {
-    const { column, index } = candidate;
-    if (mapping[index] || mapping.includes(column.field)) continue;
-    if (bearsOut(candidate, headings[index] ?? '', samples[index] ?? [], kind)) mapping[index] = column.field;
-  }
-  // On a cast list, "Talent" heads the names.
-  const talent = headings.findIndex((heading, index) => squash(heading) === 'talent' && !mapping[index]);
-  if (kind === 'crew' && talent >= 0 && !mapping.includes('personName')) mapping[talent] = 'personName';
-  return mapping;
-}
-
-const GIVEAWAYS: [RegExp, string[]][] = [
-  [/@/, ['email']],
-  [/^\d{1,2}(:\d\d|\s*[ap]m?$)/i, ['callTime', 'plannedStart', 'end']],
-  [/^[\d\s()+.-]{9,}$/, ['phone', 'onSiteContactPhone', 'planned']],
-  [/^\W{0,2}[\d.,\s]+(\W|min|h)?$/, ['planned', 'label', 'plannedMinutes']],
-  [/\p{L}/u, ['personName', 'role', 'name', 'address', 'label', 'description', 'sceneLabel']],
-];
-
-/** For cells with no header: a first guess from what they hold, for a person to confirm. */
-export function guessColumns(table: Table, kind: SheetKind, width: number): Mapping {
-  const mapping: Mapping = [];
-  const free = (field: string): boolean =>
-    !mapping.includes(field) && SHEETS[kind].some((column) => column.field === field);
-  for (let index = 0; index < width; index++) {
-    const texts = samplesBelow(table, -1, index);
-    const fields = GIVEAWAYS.find(([pattern]) => texts.length > 0 && most(texts, (text) => pattern.test(text)))?.[1];
-    mapping.push(fields?.find(free));
-  }
-  return mapping;
-}
-
-const SHEET_NAMES: Record<SheetKind, RegExp> = {
-  crew: /crew|cast|people|contact/i,
-  shots: /shot/i,
-  schedule: /schedule|rundown|timeline/i,
-  budget: /budget|top ?sheet/i,
-  locations: /location/i,
-  script: /scene|script|breakdown/i,
-};
-
-/** The sheet of a workbook that looks most like this kind. */
-export function likeliestSheet(tables: readonly Table[], kind: SheetKind): number {
-  const merits = tables.map((table) => {
-    const headerRow = findHeaderRow(table, kind);
-    const named = mapColumns(table, kind, headerRow).filter(Boolean).length;
-    if (table.rows.length <= headerRow + 1) return -1;
-    return named + (named > 0 && SHEET_NAMES[kind].test(table.name ?? '') ? 3 : 0);
-  });
-  return Math.max(0, merits.indexOf(Math.max(...merits)));
 }

@@ -3,6 +3,7 @@ import type { Table } from '../files/table';
 import { Doubt } from '../sheets/cell-type';
 import { type Column, cellReader, describeDoubt } from '../sheets/column';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
+import { fillDown } from './fill-down';
 import { budget } from './kinds/budget';
 import { crew } from './kinds/crew';
 import { locations } from './kinds/locations';
@@ -18,12 +19,13 @@ export { columnLetters, type ReadOptions } from './worksheet';
 const HABITS: Record<SheetKind, Habits> = { budget, crew, locations, schedule, script, shots };
 
 const NOTHING = /^([-–—.]+|none|null)$/i;
-const NOT_YET = /^(tb[acd]|\?+|n\/?a|nan|unknown|unassigned)$/i;
-const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|ERROR!|##+)$/;
+const NOT_YET = /^(tb[acd]|\?+|n\/?a|nan|unknown|unassigned|[on]\/c|w\/n|on call|no call|will notify)$/i;
+const FORMULA_ERROR =
+  /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!|ERROR!|NV|BEZUG!|WERT!|VALEUR!|¡VALOR!|##+)$/;
 
 function readColumn(sheet: Worksheet, column: Column): void {
   const { field, type } = column;
-  const { currency = 'USD', check } = sheet.options;
+  const { currency, options } = sheet;
   const texts = sheet.lines.map((line) => sheet.text(line, field));
   const read = cellReader(column, { heading: sheet.heading(field), currency, texts, numbers: sheet.table.numbers });
   for (const [index, line] of sheet.lines.entries()) {
@@ -34,7 +36,7 @@ function readColumn(sheet: Worksheet, column: Column): void {
       continue;
     }
     const value = FORMULA_ERROR.test(text) ? new Doubt('is a spreadsheet’s error') : read(text);
-    const doubt = value instanceof Doubt ? value : check?.(field, value);
+    const doubt = value instanceof Doubt ? value : options.check?.(field, value);
     if (!(value instanceof Doubt) && !doubt) line.values[field] = value;
     if (!doubt) continue;
     const offers = [...doubt.offers, { label: 'Leave it blank', text: '' }];
@@ -52,8 +54,8 @@ function reviewColumns(sheet: Worksheet, [wanted = '', ...others]: string[]): vo
   } else if (!sheet.has(wanted, ...others))
     sheet.aboutFile('question', `No column was found for “${title}”. Choose one.`);
 
-  const unread = headings.filter(
-    (heading, index) => heading && !mapping[index] && sheet.lines.some(({ cells }) => cells[index]),
+  const unread = mapping.flatMap((field, index) =>
+    !field && sheet.lines.some(({ cells }) => cells[index]) ? headings[index] || `column ${columnLetters(index)}` : [],
   );
   if (unread.length > 0) sheet.aboutFile('note', `These columns are not read: ${unread.join(', ')}.`);
 }
@@ -85,20 +87,24 @@ export function readTable(table: Table, asked: SheetKind, options: ReadOptions =
     throw new Refusal('invalid', `The file holds ${what}. Import it as ${where}.`);
   }
   const habits = HABITS[kind];
-  const sheet = new Worksheet(table, kind, options);
+  const sheet = new Worksheet(table, kind, options, habits);
   if (sheet.lines.length === 0)
     sheet.aboutFile('question', `The file has no ${kind === 'script' ? 'scenes' : 'rows'}.`);
   siftRows(sheet, habits);
+  fillDown(sheet);
   reviewColumns(sheet, habits.names);
   askAboutTwins(sheet, habits.names[0] ?? '');
   if (!sheet.has(...habits.names)) sheet.lines = [];
   for (const column of SHEETS[kind]) if (sheet.has(column.field)) readColumn(sheet, column);
   habits.finish(sheet);
+  for (const line of sheet.lines)
+    if (table.hiddenRows?.has(line.row)) sheet.note(line, undefined, 'It is read, though the workbook hides it.');
 
   const fields = [...SHEETS[kind].flatMap(({ field, importOnly }) => (importOnly ? [] : field)), 'set'];
   return {
     kind,
     headerRow: sheet.headerRow,
+    headings: sheet.headings,
     mapping: sheet.mapping,
     rows: sheet.lines.map(({ values }) =>
       Object.fromEntries(fields.filter((field) => values[field] !== undefined).map((field) => [field, values[field]])),

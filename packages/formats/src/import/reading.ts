@@ -46,6 +46,7 @@ export interface Problem {
 export interface Reading {
   kind: SheetKind;
   headerRow: number;
+  headings: string[];
   mapping: Mapping;
   rows: SheetRow[];
   /** For each of `rows`, the table's row that it came from. */

@@ -2,19 +2,26 @@ import { describeDoubt } from '../sheets/column';
 import { isHeader } from './header';
 import type { Habits, Line, Worksheet } from './worksheet';
 
-const TOTAL = '(?:(?:grand|sub|sous)[ -]?)?(?:totals?|sum|summe|zwischensumme|gesamt(?:summe)?)';
+const TOTAL = '(?:(?:grand|sub|sous)[ -]?)?(?:totals?|sum|summe|zwischensumme|gesamt(?:summe|betrag|kosten)?)';
 const BARE_TOTAL = new RegExp(
-  String.raw`^${TOTAL}(?: (?:crew|cast|people|shots|time|minutes|pages|rows|budget|costs?))?\s*(?::.*|[\d\s()]*)$`,
+  String.raw`^${TOTAL}(?: (?:crew|cast|people|shots|time|minutes|pages|rows|budget|costs?|netto|brutto|ht|ttc|general))?\s*(?::.*|[\d\s()]*)$`,
   'i',
 );
 export const NAMED_TOTAL = new RegExp(String.raw`^${TOTAL}\b|\b${TOTAL}:?$`, 'i');
 const REMARK =
-  /^(#\s|\/\/|\*|(notes?|source|exported|generated|printed|updated|last updated|page \d+|end of (report|list|file))\b|\(?\d+ rows)/i;
+  /^(#\s|\/\/|\*|(notes?|source)\b(?! \w)|(exported|generated|printed|updated|last updated|page \d+|end of (report|list|file))\b|\(?\d+ rows)/i;
 
 /** The only text in a row. A merged cell may repeat it across the columns. */
-function loneText({ cells }: Line): string | undefined {
+export function loneText({ cells }: Line): string | undefined {
   const first = cells.find(Boolean);
   return cells.every((cell) => !cell || cell === first) ? first : undefined;
+}
+
+/** "Total", or "Camera, Subtotal". Someone called Wai Sum has more to their row. */
+export function isBareTotal({ cells }: Line): boolean {
+  if (!cells.some((cell) => BARE_TOTAL.test(cell)) || cells.some((cell) => cell?.includes('@'))) return false;
+  const [first = '', second = '', ...rest] = cells.filter((cell) => /\p{L}/u.test(cell));
+  return BARE_TOTAL.test(first) || (BARE_TOTAL.test(second) && rest.every((cell) => /\d/.test(cell)));
 }
 
 export function isShouted(text: string): boolean {
@@ -28,7 +35,7 @@ export function standsOut(text: string, field: string, sheet: Worksheet): boolea
 }
 
 /** Sets aside what is not a row of data: repeated headers, rules, totals, remarks and the heads of sections. */
-export function siftRows(sheet: Worksheet, { isSection }: Habits): void {
+export function siftRows(sheet: Worksheet, { isSection, checksTotals }: Habits): void {
   const { kind, headings, options, table } = sheet;
   const header = headings.filter(Boolean).join().toLowerCase();
   const isFurniture = ({ cells }: Line): boolean =>
@@ -39,8 +46,7 @@ export function siftRows(sheet: Worksheet, { isSection }: Habits): void {
 
   let section: string | undefined;
   sheet.leaveOut((line) => {
-    const words = line.cells.filter((cell) => /\p{L}/u.test(cell)).slice(0, 2);
-    if (words.some((cell) => BARE_TOTAL.test(cell))) return 'it is a total';
+    if (!checksTotals && isBareTotal(line)) return 'it is a total';
     const text = loneText(line);
     if (text && REMARK.test(text)) return 'it is a remark';
     return undefined;

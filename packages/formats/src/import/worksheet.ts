@@ -3,7 +3,8 @@ import type { Table } from '../files/table';
 import type { Doubt, Value } from '../sheets/cell-type';
 import type { SheetRow } from '../sheets/column';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
-import { findHeaderRow, guessColumns, mapColumns } from './header';
+import { findHeaderRow, headingsAt } from './header';
+import { guessColumns, mapColumns } from './map-columns';
 import { type Answer, type Corrections, cellKey, type Mapping, type Problem } from './reading';
 
 export interface ReadOptions extends Corrections {
@@ -26,6 +27,10 @@ export interface Line {
 export interface Habits {
   /** A row must fill one of these fields. The first is the one to ask for. */
   names: string[];
+  /** Its totals are left in for `finish`, which holds them against the rows. */
+  checksTotals?: boolean;
+  /** Corrects the columns that were matched one by one, in view of each other. */
+  adjust?(mapping: Mapping, headings: string[], lines: readonly Line[]): Mapping;
   /** Whether a row with only this text heads a section. `field` is that of the column that it stands in. */
   isSection?(text: string, field: string | undefined, sheet: Worksheet): boolean;
   /** Settles what spans cells or rows, once each cell has been read. */
@@ -42,6 +47,7 @@ export class Worksheet {
   readonly headerRow: number;
   readonly headings: string[];
   readonly mapping: Mapping;
+  readonly currency: string;
   lines: Line[];
   problems: Problem[] = [];
 
@@ -49,6 +55,7 @@ export class Worksheet {
     readonly table: Table,
     readonly kind: SheetKind,
     readonly options: ReadOptions,
+    { adjust = (mapping) => mapping }: Habits,
   ) {
     const headerRow = options.headerRow ?? findHeaderRow(table, kind);
     const width = table.rows.reduce((widest, cells) => Math.max(widest, cells.findLastIndex(Boolean) + 1), 0);
@@ -62,10 +69,14 @@ export class Worksheet {
     );
     checkExtent(this.lines.length, width);
 
-    const found =
-      options.mapping ?? (headerRow < 0 ? guessColumns(table, kind, width) : mapColumns(table, kind, headerRow));
+    this.currency = options.currency ?? 'USD';
     this.headerRow = headerRow;
-    this.headings = table.rows[headerRow] ?? [];
+    this.headings = headingsAt(table, kind, headerRow);
+    const found =
+      options.mapping ??
+      (headerRow < 0
+        ? guessColumns(table, kind, width)
+        : adjust(mapColumns(table, kind, headerRow), this.headings, this.lines));
     this.mapping = Array.from({ length: Math.max(width, options.mapping?.length ?? 0) }, (_, index) => found[index]);
   }
 
@@ -77,8 +88,9 @@ export class Worksheet {
     return this.headings[this.mapping.indexOf(field)] ?? '';
   }
 
-  text({ cells }: Line, field: string): string {
-    return cells[this.mapping.indexOf(field)] ?? '';
+  text(line: Line, field: string): string {
+    const column = this.columnAt(line, field);
+    return column === undefined ? '' : (line.cells[column] ?? '');
   }
 
   /** The person has said to import it, whatever it looks like. */
@@ -88,13 +100,13 @@ export class Worksheet {
 
   /** `at` is a field, a column's place, or nothing for the whole row. */
   ask(line: Line, at: string | number | undefined, cause: string, answers: Answer[] = []): void {
-    const column = this.columnAt(at);
+    const column = this.columnAt(line, at);
     if (column === undefined || !this.options.confirmed?.[cellKey(line.row, column)])
       this.report('question', line, column, cause, answers);
   }
 
   note(line: Line, at: string | undefined, cause: string): void {
-    this.report('note', line, this.columnAt(at), cause, []);
+    this.report('note', line, this.columnAt(line, at), cause, []);
   }
 
   aboutFile(severity: Problem['severity'], message: string, answers: Answer[] = []): void {
@@ -111,21 +123,28 @@ export class Worksheet {
   }
 
   /** The answer that gives a cell new text. */
-  retyping({ row }: Line, field: string, text: string, label = text): Answer {
-    return { label, cells: { [cellKey(row, this.mapping.indexOf(field))]: text } };
+  retyping(line: Line, field: string, text: string, label = text): Answer {
+    return { label, cells: { [cellKey(line.row, this.columnAt(line, field) ?? -1)]: text } };
   }
 
-  confirming({ row }: Line, at: string | number, label: string): Answer {
-    return { label, confirmed: { [cellKey(row, this.columnAt(at) ?? -1)]: true } };
+  confirming(line: Line, at: string | number, label: string): Answer {
+    return { label, confirmed: { [cellKey(line.row, this.columnAt(line, at) ?? -1)]: true } };
   }
 
   omitting(lines: readonly Line[], label: string): Answer {
     return { label, rows: Object.fromEntries(lines.map(({ row }) => [row, false])) };
   }
 
-  private columnAt(at: string | number | undefined): number | undefined {
-    const index = typeof at === 'string' ? this.mapping.indexOf(at) : at;
-    return index === -1 ? undefined : index;
+  private columnAt({ cells }: Line, at: string | number | undefined): number | undefined {
+    if (typeof at !== 'string') return at;
+    const first = this.mapping.indexOf(at);
+    if (first < 0) return undefined;
+    return cells[first]
+      ? first
+      : Math.max(
+          first,
+          this.mapping.findIndex((field, index) => field === at && cells[index]),
+        );
   }
 
   private report(

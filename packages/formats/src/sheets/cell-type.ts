@@ -6,6 +6,8 @@ export interface Offer {
   text: string;
 }
 
+export const offerOf = (text: string): Offer => ({ label: text, text });
+
 /** Why a cell cannot be read as it stands. The cause continues the cell's text: "is not a time". */
 export class Doubt {
   constructor(

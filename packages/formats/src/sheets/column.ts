@@ -19,6 +19,8 @@ export interface Column {
   rule?: Rule;
   /** Files have it, but it is folded into another field, so no grid shows it. */
   importOnly?: boolean;
+  /** Several of a file's columns may hold it. Each row gives the first that it fills. */
+  repeats?: boolean;
 }
 
 /** Full-width digits and "4.5E+01" as ordinary figures. */

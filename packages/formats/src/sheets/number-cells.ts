@@ -1,5 +1,5 @@
 import { type DecimalMark, decimalMarksOf, formatMoney, formatPages, parseMoney, plainAmount } from '@shootday/core';
-import { type CellType, Doubt } from './cell-type';
+import { type CellType, Doubt, type Offer, offerOf } from './cell-type';
 
 const decimal = (text: string): number => Number(text.replace(',', '.').replace(/[−–]/, '-'));
 
@@ -16,7 +16,13 @@ export const degrees: CellType = {
 export const quantity: CellType = {
   look: 'figure',
   write: String,
-  reader: () => (cell) => (/^\d/.test(cell) ? Number.parseFloat(cell.replace(',', '.')) : new Doubt('is not a number')),
+  reader: () => (cell) => {
+    const [figures] = /^\d+(?:[.,]\d+)?(?=\D*$)/.exec(cell.replace(/(?<=^[1-9][\d, ]*)[, ](?=\d{3}\b)/g, '')) ?? [];
+    if (!figures) return new Doubt('is not a number');
+    if (!/^[1-9]\d{0,2}\.\d\d0$/.test(figures)) return decimal(figures);
+    const meanings = [figures.replace('.', ''), String(Number(figures))];
+    return new Doubt(`could be ${meanings.join(' or ')}`, meanings.map(offerOf));
+  },
 };
 
 export const age: CellType = {
@@ -29,11 +35,16 @@ export const age: CellType = {
   },
 };
 
+/** A spreadsheet takes 3/8 for the 8th of March or the 3rd of August. */
+const EIGHTHS_AS_DATE = /^(?:\d{4}-0([1-7])-08|\d{4}-08-0([1-7])|0?([1-7])[-. ]+aug)$/i;
+
 /** Script pages, in eighths: "1 3/8", "1⅜", "2", "0.5". */
 export const pages: CellType = {
   look: 'figure',
   write: (value) => formatPages(Number(value)),
   reader: () => (cell) => {
+    const typed = EIGHTHS_AS_DATE.exec(cell)?.slice(1).find(Boolean);
+    if (typed) return new Doubt(`is a date, which a spreadsheet makes of ${typed}/8`, [offerOf(`${typed}/8`)]);
     const plain = cell
       .replace(/[¼-¾⅛-⅞]/, (fraction) => ` ${fraction.normalize('NFKD').replace('⁄', '/')}`)
       .replace(/(pages?|pgs?|pp?)\.?$/i, '')
@@ -47,16 +58,17 @@ export const pages: CellType = {
 export const money: CellType = {
   look: 'money',
   write: (value, currency) => plainAmount(Number(value), currency),
-  reader({ texts, currency, numbers }) {
+  reader({ heading, texts, currency, numbers }) {
+    const scale = /(?<![\d,.])000s?\b|thousands/i.test(heading) ? 1000 : 1;
     const shown = texts.filter((cell) => !numbers?.has(cell)).map(decimalMarksOf);
     const marks = new Set(shown.flatMap((possible) => (possible.length === 1 ? possible : [])));
     const [mark] = marks.size === 1 ? marks : [];
     return (cell) => {
       const amount = parseMoney(cell, currency, numbers?.has(cell) ? '.' : mark);
-      if (amount !== undefined) return amount;
+      if (amount !== undefined) return amount * scale;
       if (/^\p{Sc}?\s*-\s*\p{Sc}?$/u.test(cell)) return 0;
       if (decimalMarksOf(cell).length < 2) return new Doubt('is not an amount, such as 1200.50');
-      const offer = (meant: DecimalMark): { label: string; text: string } => {
+      const offer = (meant: DecimalMark): Offer => {
         const value = parseMoney(cell, currency, meant) ?? 0;
         return { label: formatMoney(value, currency), text: plainAmount(value, currency).replace('.', meant) };
       };

@@ -12,15 +12,25 @@ import type { Column } from './column';
 import { age, degrees, money, pages, quantity } from './number-cells';
 import { blockType, email, flag, list, onePerson, phone, setting, text } from './text-cells';
 import { clock, length } from './time-cells';
+import * as translations from './translations';
 
-type Entry = [title: string, type: CellType, aliases: string, more?: Pick<Column, 'like' | 'importOnly' | 'rule'>];
+type Entry = [
+  title: string,
+  type: CellType,
+  aliases: string,
+  more?: Pick<Column, 'like' | 'importOnly' | 'repeats' | 'rule'>,
+];
 
-function sheet(rules: Record<string, Column['rule']>, entries: Record<string, Entry>): Column[] {
+function sheet(
+  rules: Record<string, Column['rule']>,
+  translated: Record<string, string>,
+  entries: Record<string, Entry>,
+): Column[] {
   return Object.entries(entries).map(([field, [title, type, aliases, more]]) => ({
     field,
     title,
     type,
-    aliases,
+    aliases: [aliases, translated[field] ?? []].flat().join(', '),
     // A record holds an instant where a sheet has a time of day.
     rule: type.look === 'clock' || type.choices ? undefined : rules[field],
     ...more,
@@ -28,10 +38,11 @@ function sheet(rules: Record<string, Column['rule']>, entries: Record<string, En
 }
 
 const importOnly = true;
-const NOTES = 'note, comments, comment, remarks, details, instructions, bemerkung, notizen, remarques, notas';
+const NOTES = 'note, comments, comment, remarks, details, instructions';
 const PHONE =
-  'mobile, cell, mobile phone, cell phone, phone, telephone, tel, ph, mob, contact number, contact no, contact phone, handy, mobil, telefon, portable, telefono, movil, work phone, business phone, home phone';
-const LENGTH = 'mins, min, duration, length, dur, time needed, time required, time allowed, dauer, duree, duracion';
+  'mobile, cell, mobile phone, cell phone, phone, telephone, tel, ph, mob, contact number, contact no, contact phone, work phone, business phone, office phone, office, home phone';
+const CONTACT = 'contact, contact info, contact details';
+const LENGTH = 'mins, min, duration, length, dur, time needed, time required, time allowed';
 const SCENE_DETAILS: Record<string, Entry> = {
   setting: ['I/E', setting, 'int/ext, interior/exterior, ext/int, int or ext'],
   timeOfDay: ['D/N', text, 'day/night, time of day, tod, day or night'],
@@ -41,24 +52,26 @@ const SCENE_DETAILS: Record<string, Entry> = {
 
 /** The columns of each kind of sheet. They serve its import, its grid and its export alike. */
 export const SHEETS = {
-  crew: sheet(BookingFields.shape, {
+  crew: sheet(BookingFields.shape, translations.CREW, {
     personName: [
       'Name',
       text,
-      'full name, crew member, crew name, person, contact name, actor, actor name, artist, artiste, performer, cast member, talent name, team member, staff name, employee, employee name, display name, nom, nombre, nome, naam, who, crew, cast',
+      'full name, crew member, crew name, person, contact name, actor, actor name, artist, artiste, performer, cast member, talent name, team member, staff name, employee, employee name, display name, who, crew, cast, contact person, contact, vendor name',
+      { like: /your (full )?name/ },
     ],
-    firstName: ['First name', text, 'first, given name, forename, fname, vorname, prenom', { importOnly }],
+    firstName: ['First name', text, 'first, given name, forename, fname', { importOnly }],
     middleName: ['Middle name', text, 'middle', { importOnly }],
-    lastName: ['Last name', text, 'last, surname, family name, lname, nachname, apellido, apellidos', { importOnly }],
+    lastName: ['Last name', text, 'last, surname, family name, lname', { importOnly }],
     role: [
       'Role',
       text,
-      'position, job title, job, character, character name, crew role, title, function, credit, part, organization title, funktion, rolle, poste, fonction, puesto, cargo',
+      'position, job title, job, character, character name, crew role, title, function, credit, part, organization title, vendor type, service',
+      { like: /your (role|position)/ },
     ],
-    department: ['Department', text, 'dept, departments, team, group, category, abteilung, departement, departamento'],
-    email: ['Email', email, 'email address, mail, contact email, work email, email adresse, courriel, correo'],
-    phone: ['Phone', phone, PHONE],
-    otherPhone: ['Other phone', text, `${PHONE}, phone 2`, { importOnly, rule: Phone }],
+    department: ['Department', text, 'dept, departments, team, group, category, organization department'],
+    email: ['Email', email, `email address, mail, contact email, work email, ${CONTACT}`],
+    phone: ['Phone', phone, `${PHONE}, ${CONTACT}`],
+    otherPhone: ['Other phone', phone, `${PHONE}, ${CONTACT}, phone 2`, { importOnly, repeats: true, rule: Phone }],
     callTime: [
       'Call',
       clock,
@@ -74,31 +87,39 @@ export const SHEETS = {
     isMinor: ['Minor', flag, 'child, under 18'],
     age: ['Age', age, 'alter, edad'],
     guardianName: ['Guardian', text, 'parent, parent/guardian, parent name, chaperone'],
-    guardianEmail: ['Guardian email', email, 'parent email, guardians email, chaperone email'],
-    guardianPhone: ['Guardian phone', phone, 'parent phone, guardians phone, guardian mobile, chaperone phone'],
+    guardianEmail: ['Guardian email', email, 'parent email, guardians email, chaperone email, guardian contact'],
+    guardianPhone: [
+      'Guardian phone',
+      phone,
+      'parent phone, guardians phone, guardian mobile, chaperone phone, guardian contact',
+    ],
     notes: ['Notes', text, NOTES],
   }),
-  shots: sheet(ShotFields.shape, {
+  shots: sheet(ShotFields.shape, translations.SHOTS, {
     episode: ['Episode', text, 'ep', { importOnly }],
     sequence: ['Sequence', text, 'seq', { importOnly }],
     sceneLabel: [
       'Scene',
       text,
-      'sc, scene name, scene title, scene id, block, segment, section, moment, category, szene, escena',
+      'sc, scene name, scene title, scene id, block, segment, section, moment, category',
       { rule: Name },
     ],
     label: [
       'Shot',
       text,
-      'shot id, shot name, shot code, shot title, slate, name, title, code, photo, einstellung, plan, plano, #, id, setup',
+      'shot id, shot name, shot code, shot title, scene/shot, sh, slate, name, title, code, photo, #, id, setup',
     ],
     description: [
       'Description',
       text,
-      'shot description, desc, action, visual, visuals, content, subject, what, beschreibung, descripcion',
+      'shot description, desc, action, visual, visuals, content, subject, what',
       { like: /description/ },
     ],
-    plannedMinutes: ['Minutes', length, `total time, shoot time, time to shoot, time estimate, ${LENGTH}, hours, time`],
+    plannedMinutes: [
+      'Minutes',
+      length,
+      `total time, shoot time, time to shoot, est shoot, time estimate, ${LENGTH}, hours, time`,
+    ],
     mustGet: ['Must get', flag, 'must have, must, essential, required, priority, key shot'],
     shortestMinutes: ['Shortest', length, 'minimum, minimum minutes, at least'],
     size: ['Size', text, 'shot size, framing, shot type, type of shot, frame size, type'],
@@ -114,19 +135,14 @@ export const SHEETS = {
     lastChance: ['Last chance', clock, 'deadline, before'],
     notes: ['Notes', text, NOTES],
   }),
-  schedule: sheet(BlockFields.shape, {
-    date: ['Date', text, 'shoot date, shoot day, day, start date, datum, fecha', { importOnly }],
+  schedule: sheet(BlockFields.shape, translations.SCHEDULE, {
+    date: ['Date', text, 'shoot date, shoot day, day, start date', { importOnly }],
     plannedStart: [
       'Start',
       clock,
-      'start time, time start, starts, starts at, time, time slot, from, begin, begins, call time, call, when, in, zeit, uhrzeit, beginn, von, debut, heure, hora, inicio',
+      'start time, time start, starts, starts at, time, time slot, from, begin, begins, call time, call, when, in',
     ],
-    end: [
-      'End',
-      clock,
-      'end time, time end, ends, ends at, finish, finish time, until, to, stop, out, ende, bis, fin',
-      { importOnly },
-    ],
+    end: ['End', clock, 'end time, time end, ends, ends at, finish, finish time, until, to, stop, out', { importOnly }],
     plannedMinutes: [
       'Minutes',
       length,
@@ -135,48 +151,56 @@ export const SHEETS = {
     sceneLabel: [
       'Title',
       text,
-      'activity, scene name, scene title, scene heading, slugline, slug, heading, event, event name, session, session title, segment, task, item, agenda item, cue name, name, label, block, what, set, subject, topic, scene, description, action, titel, programm, activite, actividad',
+      'activity, scene name, scene title, scene heading, slugline, slug, heading, event, event name, session, session title, segment, task, item, agenda item, cue name, name, label, block, what, set, subject, topic, scene, description, action',
       { like: /title|activity|description|program/ },
     ],
     type: ['Type', blockType, 'block type, kind, category'],
-    location: ['Location', text, 'place, venue, where, loc, room, ort, drehort, lieu, lugar', { rule: Name }],
-    sceneNumber: ['Scene no.', text, 'scene #, sc, scene, cue, #, szene'],
+    location: ['Location', text, 'place, venue, where, loc, room', { rule: Name }],
+    sceneNumber: ['Scene no.', text, 'scene #, sc, scene, cue, #'],
     ...SCENE_DETAILS,
     fixed: ['Fixed', flag, 'fixed time, hard start'],
     mustEndBy: ['Must end by', clock, 'end by, hard out, deadline'],
     endsBySunset: ['By sunset', flag, 'needs daylight'],
     shortestMinutes: ['Shortest', length, 'minimum, minimum minutes, at least'],
-    notes: ['Notes', text, `${NOTES}, description, synopsis`],
+    notes: ['Notes', text, `${NOTES}, description, desc, synopsis`],
   }),
-  budget: sheet(BudgetCategoryFields.shape, {
+  budget: sheet(BudgetCategoryFields.shape, translations.BUDGET, {
     name: [
       'Category',
       text,
-      'budget category, cost category, category name, account name, account title, account description, department, description, line item, item, expense, account, kategorie, position, categorie, poste, categoria, concepto',
+      'budget category, cost category, category name, account name, account title, account description, department, description, line item, item, expense, account',
       { like: /categor|description/ },
     ],
-    quantity: ['Quantity', quantity, 'qty, menge, anzahl', { importOnly }],
+    quantity: ['Quantity', quantity, 'qty, x', { importOnly }],
+    periods: ['Days', quantity, 'weeks, nights, hours, units', { importOnly }],
+    rate: [
+      'Rate',
+      money,
+      'day rate, daily rate, unit price, unit cost, price each, cost each, price',
+      { importOnly, like: /(cost|price|rate) per/ },
+    ],
     planned: [
       'Planned',
       money,
-      'plan, budget, budgeted, planned amount, planned cost, budget amount, estimate, estimated, estimated total, estimated cost, total, total cost, line total, subtotal, amount, cost, price, unit price, unit cost, betrag, summe, kosten, montant, importe',
+      'plan, budget, budgeted, planned amount, planned cost, budget amount, estimate, estimated, estimated total, estimated cost, projected cost, projected, total, total cost, line total, subtotal, amount, cost, fee',
       { like: /^(?!.*(actual|remain|left|variance)).*(budget|estimate|total)/ },
     ],
   }),
-  locations: sheet(LocationFields.shape, {
-    name: ['Name', text, 'location, location name, place, venue, venue name, site, set, title, drehort, lieu'],
-    address: ['Address', text, 'street address, full address, street, adresse, direccion'],
+  locations: sheet(LocationFields.shape, translations.LOCATIONS, {
+    name: ['Name', text, 'location, location name, place, venue, venue name, site, set, title'],
+    address: ['Address', text, 'street address, full address, street, address line'],
+    addressLine: ['Address 2', text, 'address line 2, suite', { importOnly }],
     city: ['City', text, 'town', { importOnly }],
-    region: ['State', text, 'province, county', { importOnly }],
+    region: ['State', text, 'province, county, st', { importOnly }],
     postcode: ['Postcode', text, 'zip, zip code, postal code', { importOnly }],
     onSiteContactName: ['Contact', text, 'contact name, on site contact, site contact, contact person, owner'],
     onSiteContactPhone: ['Phone', phone, PHONE],
     parking: ['Parking', text, 'parking notes, crew parking'],
     hospital: ['Hospital', text, 'nearest hospital, a&e, emergency room'],
-    lat: ['Latitude', degrees, 'breite'],
+    lat: ['Latitude', degrees, 'gps lat'],
     lng: ['Longitude', degrees, 'lon, long'],
   }),
-  script: sheet(BlockFields.shape, {
+  script: sheet(BlockFields.shape, translations.SCRIPT, {
     sceneNumber: ['Scene no.', text, 'scene #, sc, scene, #'],
     sceneLabel: ['Heading', text, 'scene heading, slugline, slug, set, title, location, scene'],
     ...SCENE_DETAILS,

@@ -1,5 +1,5 @@
 import { fold } from '@shootday/core';
-import { type CellType, Doubt } from './cell-type';
+import { type CellType, Doubt, offerOf } from './cell-type';
 
 /** Letters and digits only, so that "E-mail:" and "email" compare equal. */
 export function squash(text: string): string {
@@ -10,13 +10,16 @@ export const text: CellType = { look: 'text', takesAnyText: true, reader: () => 
 
 const ADDRESS = /[^\s<>(),;:/"]+@[^\s<>(),;:/"]+\.[a-z]{2,}/gi;
 
+/** Google Contacts joins a person's addresses or numbers with “:::”, the main one first. */
+const mainOne = (cell: string): string => cell.replace(/ ?:::.*/s, '');
+
 export const email: CellType = {
   look: 'text',
   write: String,
   reader: () => (cell) => {
-    const [first, ...others] = new Set(cell.toLowerCase().match(ADDRESS));
+    const [first, ...others] = new Set(mainOne(cell).toLowerCase().match(ADDRESS));
     if (!first) return new Doubt('is not an email address');
-    const offers = [first, ...others].map((address) => ({ label: address, text: address }));
+    const offers = [first, ...others].map(offerOf);
     return others.length === 0 ? first : new Doubt('holds more than one address', offers);
   },
 };
@@ -27,13 +30,15 @@ export const phone: CellType = {
   reader: () => (cell) =>
     /^\d[.,]\d+e\+?\d+$/i.test(cell)
       ? new Doubt('is a phone number that a spreadsheet has rounded')
-      : cell.replace(/^(tel:|')/i, '').replace(/^(\d{7,})\.0$/, '$1'),
+      : mainOne(cell)
+          .replace(/^(tel:|')/i, '')
+          .replace(/^(\d{7,})\.0$/, '$1'),
 };
 
 const YES =
-  /^(y|yes|true|t|x|1|[✓✔☑✅★⭐*•×].?|ja|j|oui|si|sim|wahr|vrai|must.*|high(est)?|essential|required|critical|key|a|p[01]|cast|talent)$/u;
+  /^(y|yes|true|t|x|1|[✓✔☑✅★⭐*•×].?|ja|j|oui|si|sim|wahr|vrai|verdadero|must.*|high(est)?|essential|required|critical|key|a|p[01]|cast|talent)$/u;
 const NO =
-  /^(n|no|false|f|0|[☐✗✘❌]|nein|nee|non|nao|falsch|faux|nice.*|optional|if time|should.*|could.*|low|med(ium)?|normal|[bc2-5]|p[2-5]|crew)$/u;
+  /^(n|no|false|f|0|[☐✗✘❌]|nein|nee|non|nao|falsch|faux|falso|nice.*|optional|if time|should.*|could.*|low|med(ium)?|normal|[bc2-5]|p[2-5]|crew)$/u;
 
 export const flag: CellType = {
   look: 'flag',
@@ -65,7 +70,7 @@ export const onePerson: CellType = {
   write: String,
   reader: () => (cell) => {
     const names = cell.split(/\s*[,;&/\n]\s*|\s(?:and|\+)\s/).filter(Boolean);
-    const offers = names.map((name) => ({ label: name, text: name }));
+    const offers = names.map(offerOf);
     return names.length < 2 ? cell : new Doubt(`names ${names.length} people, and a shot has one shooter`, offers);
   },
 };
@@ -73,10 +78,7 @@ export const onePerson: CellType = {
 /** One of a few values, each with its label and a pattern for its other spellings, squashed. */
 function choice(options: readonly (readonly [value: string, label: string, spellings: RegExp])[]): CellType {
   const choices = options.map(([, label]) => label);
-  const unknown = new Doubt(
-    `is not one of ${choices.join(', ')}`,
-    choices.map((label) => ({ label, text: label })),
-  );
+  const unknown = new Doubt(`is not one of ${choices.join(', ')}`, choices.map(offerOf));
   return {
     look: 'text',
     choices,
@@ -87,11 +89,19 @@ function choice(options: readonly (readonly [value: string, label: string, spell
 
 export const blockType = choice([
   ['scene', 'Scene', /^(scenes?|shoot(ing)?|shot|filming)$/],
-  ['setup', 'Setup', /setup|^(prep|prelight|rig(ging)?|loadin|getin|lighting|rehearsals?|blocking)$/],
+  [
+    'setup',
+    'Setup',
+    /setup|^(prep|prelight|rig(ging)?|loadin|getin|lighting|rehearsals?|blocking|aufbau|installation|montaje)$/,
+  ],
   ['crew_call', 'Crew call', /^((general)?crew|unit|general)?call(time)?$|^crewarriv(al|es?)$/],
   ['talent_call', 'Talent call', /^(talent|cast|artiste?s?|actors?)(call(time)?|arriv(al|es?))$/],
-  ['lunch', 'Lunch', /^(crew)?lunch|^(meal(break)?|mittag(essen|spause)?|dejeuner|almuerzo)$/],
-  ['travel', 'Travel', /^(travel(to.*|time)?|(company|unit|location)move.*|move|driveto.*)$/],
+  ['lunch', 'Lunch', /^(crew)?lunch|^(meal(break)?|mittag(essen|spause)?|dejeuner|almuerzo|comida)$/],
+  [
+    'travel',
+    'Travel',
+    /^(travel(to.*|time)?|(company|unit|location)move.*|move|driveto.*|umzug|motivwechsel|deplacement|traslado)$/,
+  ],
   ['wrap', 'Wrap', /^(est(imated)?|crew|unit|day|thatsa)?wrap(time)?$|^(endofday|drehschluss)$/],
 ]);
 

@@ -1,5 +1,5 @@
 import { count, formatMinutes, parseClock, parseMinutes, twoDigits } from '@shootday/core';
-import { type CellType, Doubt } from './cell-type';
+import { type CellType, Doubt, offerOf } from './cell-type';
 
 export const DAY_MINUTES = 24 * 60;
 
@@ -18,18 +18,28 @@ export function clockAt(minute: number): string {
 }
 
 const DATED =
-  /^(.*\d.*?)(?:T|,?\s+(?:at\s+)?)(\d{1,2}:\d{2}(?::\d{2}(?:[.,]\d+)?)?(?:\s*[ap]\.?m\.?)?)(?:Z|[+-]\d\d:?\d\d)?$/i;
+  /^(.*\d.*?)(?:T|,?\s+(?:at\s+)?)(\d{1,2}:\d{2}(?::\d{2}(?:[.,]\d+)?)?(?:\s*[ap]\.?m\.?)?)(?:Z| ?\+\d\d:?\d\d| -\d{4}|-\d\d:?\d\d)?$/i;
 const DATE = /\d+[./-]\d+[./-]\d+|(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/i;
+const ZONE = /\s\(?(?:[ECMP][SD]?T|UTC|GMT|BST|CES?T|MES?Z|AE[SD]T|IST)\)?$/;
+const LEAD_IN = /^(?:~|ca?\.|approx\.?|at|@|(?:from|ab|von|de)\s)/i;
+const OPEN_END = /(?:\+|\sonwards?|\ssharp|(?:[-–—]|\still?|\suntil)\s*(?:late|end|close|\?+|tb[acd])?)$/i;
+
+/** Without what stands around a time and does not change it: "from 9pm EST", "**9:00** - late". */
+const timeIn = (cell: string): string =>
+  cell.replaceAll('**', '').replace(ZONE, '').replace(LEAD_IN, '').replace(OPEN_END, '');
 
 /** "01.04.2023 15:50:30" as its date, still as written, and its time. */
 export function splitDate(cell: string): { date?: string; time: string } {
-  const [, date, time] = (cell.length < 60 && DATED.exec(cell)) || [];
+  const [, date, time] = (cell.length < 60 && DATED.exec(cell.replace(ZONE, ''))) || [];
   return date && time && DATE.test(date) ? { date, time } : { time: cell };
 }
 
+export const rangeParts = (cell: string): string[] =>
+  timeIn(cell).split(/[-–—→]|\s(?:to|until|till|bis|à)\s|(?<=[\dh])\sa\s(?=\d)/i);
+
 /** "9:00 – 10:30" or "9-11am" as its two times. */
 export function splitRange(cell: string): [start: string, end: string] | undefined {
-  const [from = '', to = '', more] = cell.split(/[-–—→]|\s(?:to|bis|until)\s/i);
+  const [from = '', to = '', more] = rangeParts(cell);
   const [start, end] = [parseClock(from), parseClock(to)];
   if (!start || !end || more !== undefined) return undefined;
   const sharesAfternoon = /p/i.test(to) && !/[ap]/i.test(from) && minuteOfDay(start) + 720 <= minuteOfDay(end);
@@ -45,7 +55,7 @@ export const clock: CellType = {
   reader:
     ({ numbers, texts }) =>
     (cell) => {
-      const written = parseClock(splitDate(cell).time.replace(/^(~|ca?\.|approx\.?|at|@)/i, ''));
+      const written = parseClock(timeIn(splitDate(cell).time));
       const number = bareDecimal(cell);
       if (number === undefined) return written ?? splitRange(cell)?.[0] ?? new Doubt('is not a time, such as 07:30');
 
@@ -57,13 +67,13 @@ export const clock: CellType = {
       if (asMinutes && number >= 1 && /[.,]\d\d$/.test(cell)) return asMinutes;
       if (number >= 24) return new Doubt('is not a time, such as 07:30');
       const meanings = [...new Set([asMinutes ?? [], clockAt(number * (number < 1 ? DAY_MINUTES : 60))].flat())];
-      const offers = meanings.map((meant) => ({ label: meant, text: meant }));
+      const offers = meanings.map(offerOf);
       return Number.isInteger(number) ? clockAt(number * 60) : new Doubt(`could be ${meanings.join(' or ')}`, offers);
     },
 };
 
 export const IN_SECONDS = /\b(s|secs?|seconds?)\b/i;
-const MINUTES_AND_SECONDS = /^(\d{1,3}):([0-5]\d)$/;
+export const MINUTES_AND_SECONDS = /^(\d{1,3}):([0-5]\d)$/;
 
 export const length: CellType = {
   look: 'figure',
@@ -83,9 +93,9 @@ export const length: CellType = {
       if (number === undefined) {
         const [, minutes, seconds] = (stopwatch && MINUTES_AND_SECONDS.exec(cell)) || [];
         if (minutes) return Math.round(Number(minutes) + Number(seconds) / 60);
-        return (
-          parseMinutes(cell.replace(/^(~|ca?\.|approx\.?)/i, '')) ?? new Doubt('is not a length, such as 45 or 1h30')
-        );
+        const [, least, most, unitText] = /^(\d+) ?(?:[-–]|to) ?(\d+)( ?[a-z.]*)$/i.exec(cell) ?? [];
+        if (most) return new Doubt('is a range', [offerOf(`${most}${unitText}`), offerOf(`${least}${unitText}`)]);
+        return parseMinutes(cell.replace(LEAD_IN, '')) ?? new Doubt('is not a length, such as 45 or 1h30');
       }
       if (number < 1 && /[.,]\d{4}/.test(cell) && unit !== 60) return Math.round(number * DAY_MINUTES);
       if (unit || Number.isInteger(number) || number > 12) return Math.round(number * (unit || 1));

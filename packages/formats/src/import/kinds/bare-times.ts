@@ -1,14 +1,20 @@
 import { describeDoubt } from '../../sheets/column';
-import { clockAt, minuteOfDay } from '../../sheets/time-cells';
+import { clockAt, minuteOfDay, minutesOn } from '../../sheets/time-cells';
 import type { Line, Worksheet } from '../worksheet';
 
 export const HALF_DAY = 12 * 60;
+/** How far one start may lie from the last and still plainly follow it. */
+const SURE_STEP = 6 * 60;
+const LONGEST_STEP = 9 * 60;
+const EARLIEST_LIKELY = '05:00';
+/** From here on, a day that opens with a bare time surely opens in the morning. */
+const SURE_MORNING = '08:00';
 
 /** "1:30" could be either half of the day. "01:30", "13:30" and "1:30 am" say which. */
 export const isBare = (text: string): boolean => /^([1-9]|1[0-2])([:.]\d\d)?(\s*[-–—].*\d)?$/.test(text);
 
 /** People write "2:00" for the afternoon far more often than they call anyone at two at night. */
-export function askIfAfternoon(sheet: Worksheet, line: Line, field: string, earliestLikely = '05:00'): void {
+export function askIfAfternoon(sheet: Worksheet, line: Line, field: string, earliestLikely = EARLIEST_LIKELY): void {
   const [text, clock] = [sheet.text(line, field), line.values[field]?.toString()];
   if (!clock || clock >= earliestLikely || !isBare(text)) return;
   const afternoon = clockAt(minuteOfDay(clock) + HALF_DAY);
@@ -16,4 +22,63 @@ export function askIfAfternoon(sheet: Worksheet, line: Line, field: string, earl
     sheet.retyping(line, field, text.replace(/^[\d:.]+/, afternoon), 'Afternoon'),
     sheet.confirming(line, field, 'Morning'),
   ]);
+}
+
+const startOf = ({ values }: Line): number => minuteOfDay(String(values.plannedStart));
+
+/** The day's first start has none before it, so the first that says its half of the day places it. */
+function settleOpening(sheet: Worksheet, line: Line, timed: Line[]): number {
+  const [text, start] = [sheet.text(line, 'plannedStart'), startOf(line)];
+  if (!isBare(text)) return start;
+  const place = timed.findIndex((each) => !isBare(sheet.text(each, 'plannedStart')));
+  const sure = timed[place];
+  const fitsAfternoon = (each: Line): boolean =>
+    startOf(each) >= start && sure !== undefined && startOf(each) + HALF_DAY <= startOf(sure);
+  if (
+    sure &&
+    timed.slice(0, place).every(fitsAfternoon) &&
+    /p/i.test(sheet.text(sure, 'plannedStart')) &&
+    sure.values.type !== 'wrap'
+  ) {
+    const cause = `is read as ${clockAt(start + HALF_DAY)}, since ${clockAt(startOf(sure))} follows`;
+    sheet.note(line, 'plannedStart', describeDoubt(text, cause));
+    return start + HALF_DAY;
+  }
+  const passesNoon = timed.some((each) => startOf(each) < start);
+  if (!sure && !passesNoon && clockAt(start) >= EARLIEST_LIKELY && clockAt(start) < SURE_MORNING)
+    sheet.note(line, 'plannedStart', describeDoubt(text, 'is read as morning. For an evening, add PM to it'));
+  askIfAfternoon(sheet, line, 'plannedStart');
+  return start;
+}
+
+/** Puts each of a schedule's starts in its half of the day, given the start before it. */
+export function startSettler(sheet: Worksheet, lines: readonly Line[]): (line: Line, previous?: number) => number {
+  const timed = lines.filter(({ values }) => values.plannedStart);
+  // As the file has them: an answer such as "Afternoon" retypes a cell on the 24-hour clock.
+  const written = timed.map(({ row }) => sheet.table.rows[row]?.[sheet.mapping.indexOf('plannedStart')] ?? '');
+  const has24Hours = written.some((text) => /^(1[3-9]|2[0-3])[:.h]/.test(text));
+  return (line, previous) => {
+    if (previous === undefined) return settleOpening(sheet, line, timed);
+    const [text, start] = [sheet.text(line, 'plannedStart'), startOf(line)];
+    const [meant, step] = [clockAt(start + HALF_DAY), minutesOn(previous, start + HALF_DAY)];
+    const atNight = clockAt(start) < EARLIEST_LIKELY;
+    const isWrap = line.values.type === 'wrap';
+    if (step > (!isBare(text) ? SURE_STEP : isWrap ? HALF_DAY - 1 : LONGEST_STEP)) return start;
+    // On the 24-hour clock, a step back to "9:00" may as well start another room or unit.
+    if (isBare(text) && (atNight || isWrap || (step <= SURE_STEP && !has24Hours))) {
+      sheet.note(
+        line,
+        'plannedStart',
+        describeDoubt(text, `is read as ${meant}, since it follows ${clockAt(previous)}`),
+      );
+      return minuteOfDay(meant);
+    }
+    if (start < previous && !isWrap) {
+      sheet.ask(line, 'plannedStart', describeDoubt(text, `comes before the row above. It may mean ${meant}`), [
+        sheet.retyping(line, 'plannedStart', meant),
+        sheet.confirming(line, 'plannedStart', `Keep ${clockAt(start)}`),
+      ]);
+    }
+    return start;
+  };
 }

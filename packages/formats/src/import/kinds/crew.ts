@@ -1,12 +1,15 @@
 import { fold } from '@shootday/core';
+import { carryGroups } from '../fill-down';
 import { isShouted, standsOut } from '../sift-rows';
 import type { Habits, Line, Worksheet } from '../worksheet';
 import { askIfAfternoon } from './bare-times';
 
 const DEPARTMENT =
-  /^(?:(?:production|direction|directing|camera|electrics?|electrical|lighting|grips?|g ?& ?e|sound|audio|art|props|wardrobe|costumes?|hair|make-? ?up|hmu|locations?|transport(ation)?|catering|stunts|[vs]fx|post|video|photo(graphy)?|client|agency|cast|talent|background|extras|crew|other|department|dept|team|and)\b[\s,&/.+-]*)+$/i;
+  /^(?:(?:production|direction|directing|camera|electrics?|electrical|lighting|grips?|g ?& ?e|sound|audio|art|props|wardrobe|costumes?|hair|make-? ?up|hmu|locations?|transport(ation)?|catering|stunts|[vs]fx|post|video|photo(graphy)?|client|agency|cast|talent|background|extras|crew|other|department|dept|team|and|produktion|regie|kamera|licht|ton|maske|kostum|image|son|realisation|produccion|direccion|camara|sonido|arte)\b[\s,&/.+-]*)+$/i;
 const ON_CAMERA =
   /^((main|principal|supporting) )?(cast|talent|actors?|artiste?s|background|extras|models|performers)$/i;
+const VACANT = /^(tb[acdh]|n\/a|vacant|[-–—?]+)$/i;
+const NAME_AND_ADDRESS = /^"?(.+?)"? ?<([^\s<>@]+@[^\s<>@]+\.[a-z]{2,})>$/i;
 const NAME_FIELDS = ['personName', 'firstName', 'lastName'];
 
 /** "CAMERA" as "Camera". Initials such as "HMU" stay. */
@@ -38,17 +41,26 @@ function leaveOutRepeats(sheet: Worksheet): void {
 
 export const crew: Habits = {
   names: NAME_FIELDS,
+  // On a cast list, "Talent" heads the names.
+  adjust(mapping, headings) {
+    const talent = headings.findIndex((heading, index) => /^talent\W*$/i.test(heading) && !mapping[index]);
+    return talent < 0 || mapping.includes('personName') ? mapping : mapping.with(talent, 'personName');
+  },
   isSection(text, field, sheet) {
     if (/[\d@]/.test(text) || text.length > 60) return false;
-    return !field || field === 'department' || DEPARTMENT.test(text) || standsOut(text, field, sheet);
+    return !field || field === 'department' || DEPARTMENT.test(fold(text)) || standsOut(text, field, sheet);
   },
   finish(sheet) {
     const isCastList = /character|actor|artist|performer|talent|^cast/.test(
       fold(`${sheet.heading('personName')} ${sheet.heading('role')}`),
     );
+    carryGroups(sheet, 'department');
     for (const line of sheet.lines) {
       const { values, section } = line;
-      values.personName = fullName(line);
+      const written = fullName(line) ?? '';
+      const [, name = written, address] = NAME_AND_ADDRESS.exec(written) ?? [];
+      values.personName = name && !VACANT.test(name) ? name : undefined;
+      values.email ??= address?.toLowerCase();
       values.phone ??= values.otherPhone;
       for (const field of ['callTime', 'makeUpTime', 'onSetTime']) askIfAfternoon(sheet, line, field);
       askIfAfternoon(sheet, line, 'hardOut', '10:00');

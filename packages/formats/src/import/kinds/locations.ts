@@ -4,9 +4,10 @@ export const locations: Habits = {
   names: ['name'],
   finish(sheet) {
     for (const line of sheet.lines) {
-      const { name, address, city, region, postcode } = line.values;
+      const { name, address, addressLine, city, region, postcode } = line.values;
       line.values.address =
-        [address, city, [region, postcode].filter(Boolean).join(' ')].filter(Boolean).join(', ') || undefined;
+        [address, addressLine, city, [region, postcode].filter(Boolean).join(' ')].filter(Boolean).join(', ') ||
+        undefined;
       if (!name) sheet.ask(line, 'name', 'The location has no name.');
     }
   },

@@ -1,30 +1,23 @@
 import { count, formatMinutes, USUAL_BLOCK_MINUTES } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
-import { clockAt, minuteOfDay, minutesOn, splitRange } from '../../sheets/time-cells';
+import { clockAt, MINUTES_AND_SECONDS, minuteOfDay, minutesOn, rangeParts, splitRange } from '../../sheets/time-cells';
 import type { Answer } from '../reading';
 import type { Line, Worksheet } from '../worksheet';
-import { askIfAfternoon, HALF_DAY, isBare } from './bare-times';
+import { HALF_DAY, isBare, startSettler } from './bare-times';
 
-const LONGEST_STEP = 6 * 60;
-
-/** A start that steps back, and would step on a little if it were twelve hours later. */
-function settleStart(sheet: Worksheet, line: Line, previous: number | undefined): number {
-  const start = minuteOfDay(String(line.values.plannedStart));
-  if (previous === undefined) askIfAfternoon(sheet, line, 'plannedStart');
-  if (previous === undefined || minutesOn(previous, start + HALF_DAY) > LONGEST_STEP) return start;
-  const text = sheet.text(line, 'plannedStart');
-  const meant = clockAt(start + HALF_DAY);
-  if (isBare(text)) {
-    sheet.note(line, 'plannedStart', describeDoubt(text, `is read as ${meant}, since it follows ${clockAt(previous)}`));
-    return minuteOfDay(meant);
-  }
-  if (start < previous && line.values.type !== 'wrap') {
-    sheet.ask(line, 'plannedStart', describeDoubt(text, `comes before the row above. It may mean ${meant}`), [
-      sheet.retyping(line, 'plannedStart', meant),
-      sheet.confirming(line, 'plannedStart', `Keep ${clockAt(start)}`),
-    ]);
-  }
-  return start;
+/** "5:00" is five minutes, not hours, where the next row starts five minutes later. */
+function settleStopwatch(sheet: Worksheet, lines: readonly Line[]): void {
+  const isClocked = (line: Line): boolean => MINUTES_AND_SECONDS.test(sheet.text(line, 'plannedMinutes'));
+  const misses = lines.flatMap((line, index) => {
+    const [start, next] = [line.values.plannedStart, lines[index + 1]?.values.plannedStart];
+    if (!start || !next || start === next || !isClocked(line)) return [];
+    const gap = minutesOn(minuteOfDay(String(start)), minuteOfDay(String(next))) % HALF_DAY;
+    return Math.abs(gap - Number(line.values.plannedMinutes) / 60);
+  });
+  if (misses.filter((miss) => miss < 1).length * 2 <= misses.length) return;
+  sheet.aboutFile('note', `${sheet.heading('plannedMinutes')} is read as minutes and seconds, to fit the starts.`);
+  for (const { values } of lines.filter(isClocked))
+    values.plannedMinutes &&= Math.round(Number(values.plannedMinutes) / 60);
 }
 
 function lengthToEnd(sheet: Worksheet, line: Line, start: number): number | undefined {
@@ -50,7 +43,7 @@ function lengthToEnd(sheet: Worksheet, line: Line, start: number): number | unde
     return given;
   }
   if (span <= HALF_DAY) return span;
-  if (isBare(text)) return likely;
+  if (isBare(rangeParts(text).at(-1)?.trim() ?? '')) return likely;
   const asked = sheet.problems.length;
   const cause = `makes it ${formatMinutes(span)} long. It may mean ${clockAt(start + likely)}, which is ${count(likely, 'minute')}`;
   sheet.ask(line, field, describeDoubt(text, cause), [
@@ -62,6 +55,8 @@ function lengthToEnd(sheet: Worksheet, line: Line, start: number): number | unde
 
 /** Gives each row a start and a length, from whichever of start, end and length the file has. A blank start follows on. */
 export function settleTimes(sheet: Worksheet, lines: readonly Line[]): void {
+  settleStopwatch(sheet, lines);
+  const settleStart = startSettler(sheet, lines);
   const firstToEnd = lines.find(({ values }) => values.end);
   let previous: number | undefined;
   let free: number | undefined;
@@ -70,7 +65,7 @@ export function settleTimes(sheet: Worksheet, lines: readonly Line[]): void {
     const end = values.end ? minuteOfDay(String(values.end)) : undefined;
     const countedBack =
       end !== undefined && values.plannedMinutes !== undefined ? end - Number(values.plannedMinutes) : undefined;
-    const start = values.plannedStart ? settleStart(sheet, line, previous) : (countedBack ?? free);
+    const start = values.plannedStart ? settleStart(line, previous) : (countedBack ?? free);
     if (start !== undefined) {
       values.plannedStart = clockAt(start);
       values.plannedMinutes = lengthToEnd(sheet, line, start);

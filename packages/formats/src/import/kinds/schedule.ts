@@ -1,4 +1,4 @@
-import { groupBy } from '@shootday/core';
+import { groupBy, parseClock } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
 import { blockType, typeFromTitle } from '../../sheets/text-cells';
 import { minuteOfDay, minutesOn, splitDate } from '../../sheets/time-cells';
@@ -6,7 +6,15 @@ import type { Habits, Line, Worksheet } from '../worksheet';
 import { settleTimes } from './schedule-times';
 
 const TIME_FIELDS = ['plannedStart', 'end', 'plannedMinutes'];
-const DAY_HEADING = /^((shoot(ing)? )?day\s*#?\d|(mon|tues|wednes|thurs|fri|satur|sun)day\b)/i;
+const MONTH =
+  '(jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t|tember)?|oct(ober)?|(nov|dec)(ember)?)';
+const DAY_HEADINGS = [
+  /^\W*((shoot(ing)? )?day|(dreh)?tag|jour|d[ií]a)\s*#?(\d|(one|two|three|four|five)\b)/i,
+  /^((mon|tues|wednes|thurs|fri|satur|sun)day\b|(mon|tue|wed|thu|fri|sat|sun)[., ]+(\w+ )?\d)/i,
+  /^((mon|diens|donners|frei|sams|sonn)tag|mittwoch|(lun|mar|mercre|jeu|vendre|same)di|dimanche)\b/i,
+  /^(lunes|martes|mi[eé]rcoles|jueves|viernes|s[aá]bado|domingo)\b/i,
+  new RegExp(String.raw`^(\d+([./-])\d+\2\d+(?![.:]\d)|${MONTH}\.? \d|\d\d?(st|nd|rd|th|\.)?[ -]${MONTH}\b)`, 'i'),
+];
 const DAY_BREAK = /^\W*end (of )?(shoot(ing)? )?day\b/i;
 const LONGEST_NIGHT_GAP = 5 * 60;
 
@@ -56,13 +64,39 @@ function settleTypes(sheet: Worksheet): void {
   }
 }
 
+/** A conference often names its breaks in another column than its talks. */
+function borrowTitles(sheet: Worksheet): void {
+  for (const line of sheet.lines) {
+    if (!line.values.plannedStart || schedule.names.some((field) => sheet.text(line, field))) continue;
+    const spare = line.cells.find(
+      (cell, index) =>
+        /\p{L}/u.test(cell) && !/^(true|false)$/i.test(cell) && (sheet.mapping[index] ?? 'notes') === 'notes',
+    );
+    if (!spare) continue;
+    line.values.sceneLabel = spare.slice(0, 200);
+    if (line.values.notes === line.values.sceneLabel) line.values.notes = undefined;
+    sheet.note(line, 'sceneLabel', describeDoubt(spare, 'stands in for the missing title'));
+  }
+}
+
 export const schedule: Habits = {
   names: ['sceneLabel', 'type', 'sceneNumber'],
-  isSection: (text) => DAY_HEADING.test(text) || DAY_BREAK.test(text),
+  // "Time" is often merged over a start and an end.
+  adjust(mapping, headings, lines) {
+    const start = mapping.indexOf('plannedStart');
+    const holdsTimes = (index: number): boolean =>
+      lines.slice(0, 20).some(({ cells }) => /\D/.test(cells[index] ?? '') && parseClock(cells[index] ?? ''));
+    const end = [start + 1, start + 2].find(
+      (index) => headings[start + 1] === '' && headings[index] === '' && holdsTimes(index),
+    );
+    return start < 0 || !end || mapping.includes('end') ? mapping : mapping.with(end, 'end');
+  },
+  isSection: (text) => [...DAY_HEADINGS, DAY_BREAK].some((pattern) => pattern.test(text)),
   finish(sheet) {
     const isTimed = (line: Line): boolean =>
       TIME_FIELDS.some((field) => /\d|noon|midnight|^tb/i.test(sheet.text(line, field)));
     const anyTimed = sheet.lines.some(isTimed);
+    borrowTitles(sheet);
     sheet.leaveOut((line) => {
       const { sceneLabel, type, sceneNumber, pageEighths } = line.values;
       const written = line.cells.filter(Boolean);

@@ -1,0 +1,17 @@
+import { checkExtent, HEADER_DEPTH } from './limits';
+import { cleanCell, type Table } from './table';
+
+const TIME = String.raw`\d{1,2}(?:[:.h]\d\d(?: ?[ap]\.?m\b\.?| uhr)?| ?[ap]\.?m\b\.?)`;
+const ENTRY = new RegExp(
+  String.raw`^(?:[-•*] )?(${TIME}(?: ?(?:[-–—]|to) ?${TIME})?)(?::| ?[-–—])? +(?![ap]\.?m\b|uhr|to \d)(\p{L}[^\t;|]*)$`,
+  'iu',
+);
+
+/** A timeline as it is typed in a mail, "2:00 PM - First look", as cells. Other text gives nothing. */
+export function readTypedTimeline(text: string): Table | undefined {
+  const top = text.split('\n', HEADER_DEPTH).map(cleanCell).filter(Boolean);
+  if (top.filter((line) => ENTRY.test(line)).length * 2 <= top.length) return undefined;
+  const lines = text.trimEnd().split('\n');
+  checkExtent(lines.filter(Boolean).length);
+  return { rows: lines.map(cleanCell).map((line) => ENTRY.exec(line)?.slice(1) ?? ['', line]) };
+}

@@ -1,0 +1,45 @@
+import { groupBy } from '@shootday/core';
+import { SHEETS } from '../sheets/sheets';
+import { cellKey } from './reading';
+import type { Line, Worksheet } from './worksheet';
+
+const DITTO = /^(["”„〃]|'')$/;
+/** Merged over several rows, these belong to the rows together, as do amounts and lengths. */
+const NOT_FOR_EACH = ['plannedStart', 'end', 'personName', 'firstName', 'lastName'];
+
+function fill(line: Line, column: number, text = ''): void {
+  line.cells = Object.assign([...line.cells], { [column]: text });
+}
+
+/** Gives each row the text that a merged cell or a ditto mark stands for. */
+export function fillDown({ kind, lines, mapping, options, table, headerRow }: Worksheet): void {
+  for (const [index, merges] of groupBy(table.merges ?? [], ({ column }) => column)) {
+    const column = SHEETS[kind].find(({ field }) => field === mapping[index]);
+    if (!column || NOT_FOR_EACH.includes(column.field) || ['money', 'figure'].includes(column.type.look)) continue;
+    const lastRows = new Map(merges.map(({ row, lastRow }) => [row, lastRow]));
+    let [text, until] = ['', headerRow];
+    for (const line of lines) {
+      if (line.row > until) [text, until] = [line.cells[index] ?? '', lastRows.get(line.row) ?? line.row];
+      else if (options.cells?.[cellKey(line.row, index)] === undefined) fill(line, index, text);
+    }
+  }
+  for (const [place, line] of lines.entries())
+    for (const [index, cell] of line.cells.entries())
+      if (place > 0 && mapping[index] && DITTO.test(cell)) fill(line, index, lines[place - 1]?.cells[index] || cell);
+}
+
+/**
+ * A merged cell that was saved as CSV leaves a first column that names each group once, with blanks below. This gives
+ * those rows their group, and says so.
+ */
+export function carryGroups(sheet: Worksheet, field: string): void {
+  const named = sheet.lines.flatMap(({ values }) => values[field] ?? []);
+  const leads = sheet.mapping.find(Boolean) === field && sheet.lines[0]?.values[field];
+  if (!leads || new Set(named).size < named.length) return;
+  for (const [place, line] of sheet.lines.entries()) {
+    const above = sheet.lines[place - 1]?.values[field];
+    if (!above || sheet.text(line, field) || !line.cells.some((cell) => /\p{L}{2}/u.test(cell))) continue;
+    line.values[field] = above;
+    sheet.note(line, field, `The blank is read as “${above}”, from the row above.`);
+  }
+}

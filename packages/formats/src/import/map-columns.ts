@@ -1,0 +1,107 @@
+import { sortBy } from '@shootday/core';
+import type { Table } from '../files/table';
+import { Doubt } from '../sheets/cell-type';
+import { SHEETS, type SheetKind } from '../sheets/sheets';
+import { phone } from '../sheets/text-cells';
+import { IN_SECONDS } from '../sheets/time-cells';
+import { type Candidate, candidatesFor, findHeaderRow, headingsAt, spelling } from './header';
+import type { Mapping } from './reading';
+
+const most = (texts: string[], test: (text: string) => boolean): boolean =>
+  texts.filter(test).length * 2 >= texts.length;
+const isCode = (text: string): boolean => /^\S{0,3}\d\S{0,4}$/.test(text);
+
+/** Whether a column's cells bear its heading out: "Time" may hold lengths, and "Scene" numbers or titles. */
+function bearsOut({ column, distance }: Candidate, heading: string, texts: string[], kind: SheetKind): boolean {
+  if (texts.length === 0) return true;
+  // A shot's seconds are its time on screen, not the time that it takes to shoot.
+  if (kind === 'shots' && column.field === 'plannedMinutes' && distance > 0)
+    if (
+      IN_SECONDS.test(heading) ||
+      most(texts, (text) => /\d\s*(s|secs?|seconds?|[ap]m)$|^(0?[6-9]|1\d):\d\d(:00)?$|^0?0:00:\d\d/i.test(text))
+    )
+      return false;
+  if (column.field === 'sceneNumber' && distance > 2)
+    return most(texts, isCode) || (spelling(heading) !== 'scene' && texts.every(({ length }) => length <= 20));
+  if (column.field === 'sceneLabel' && kind !== 'shots' && distance > 1) return !most(texts, isCode);
+  if (column.field === 'role' && most(texts, (text) => /^(mr|mrs|ms|miss|mx|dr|prof)\.?$/i.test(text))) return false;
+  if (column.field === 'label' && /^est/i.test(heading)) return false;
+  // "Contact" may head names, addresses or numbers.
+  if (spelling(heading).includes('contact') && (column.type === phone || column.field === 'personName'))
+    return most(texts, (text) => !text.includes('@') && /\d{2}/.test(text) === (column.type === phone));
+  if (distance === 0 && column.field !== 'isTalent') return true;
+  const read = column.type.reader({ heading, texts, currency: 'USD' });
+  return most(texts, (text) => {
+    const value = read(text);
+    return (
+      !(value instanceof Doubt) || (value.offers.length > 0 && column.type.look !== 'flag' && !column.type.choices)
+    );
+  });
+}
+
+function samplesBelow({ rows }: Table, headerRow: number, index: number): string[] {
+  return rows
+    .slice(headerRow + 1, headerRow + 60)
+    .map((cells) => cells[index] ?? '')
+    .filter((text) => /[\p{L}\p{N}\p{S}]/u.test(text) && !/^(tb[acd]|#?n\/?a|#.*!)$/i.test(text));
+}
+
+/** Matches headings to fields, the surest first. */
+export function mapColumns(table: Table, kind: SheetKind, headerRow: number): Mapping {
+  const headings = headingsAt(table, kind, headerRow);
+  const mapping: Mapping = headings.map(() => undefined);
+  const samples = headings.map((_, index) => samplesBelow(table, headerRow, index));
+  const candidates = sortBy(
+    headings.flatMap((heading, index) => candidatesFor(heading, index, kind)),
+    ({ index, distance }) => (samples[index]?.length === 0 && distance > 0 ? 1 : 0),
+    ({ distance }) => distance,
+  );
+  for (const candidate of candidates) {
+    const { column, index } = candidate;
+    if (mapping[index] || (!column.repeats && mapping.includes(column.field))) continue;
+    if (bearsOut(candidate, headings[index] ?? '', samples[index] ?? [], kind)) mapping[index] = column.field;
+  }
+  return mapping;
+}
+
+const GIVEAWAYS: [RegExp, string[]][] = [
+  [/@/, ['email']],
+  [/^\d{1,2}(:\d\d|\s*[ap]m?$)/i, ['callTime', 'plannedStart', 'end']],
+  [/^[\d\s()+.-]{9,}$/, ['phone', 'onSiteContactPhone', 'planned']],
+  [/^\W{0,2}[\d.,\s]+(\W|min|h)?$/, ['planned', 'label', 'plannedMinutes']],
+  [/\p{L}/u, ['personName', 'role', 'name', 'address', 'label', 'description', 'sceneLabel']],
+];
+
+/** For cells with no header: a first guess from what they hold, for a person to confirm. */
+export function guessColumns(table: Table, kind: SheetKind, width: number): Mapping {
+  const mapping: Mapping = [];
+  const free = (field: string): boolean =>
+    !mapping.includes(field) && SHEETS[kind].some((column) => column.field === field);
+  for (let index = 0; index < width; index++) {
+    const texts = samplesBelow(table, -1, index);
+    const fields = GIVEAWAYS.find(([pattern]) => texts.length > 0 && most(texts, (text) => pattern.test(text)))?.[1];
+    mapping.push(fields?.find(free));
+  }
+  return mapping;
+}
+
+const SHEET_NAMES: Record<SheetKind, RegExp> = {
+  crew: /crew|cast|people|contact/i,
+  shots: /shot/i,
+  schedule: /schedule|rundown|timeline/i,
+  budget: /budget|top ?sheet/i,
+  locations: /location/i,
+  script: /scene|script|breakdown/i,
+};
+
+/** The sheet of a workbook that looks most like this kind. */
+export function likeliestSheet(tables: readonly Table[], kind: SheetKind): number {
+  const merits = tables.map((table) => {
+    const headerRow = findHeaderRow(table, kind);
+    const named = mapColumns(table, kind, headerRow).filter(Boolean).length;
+    if (table.rows.length <= headerRow + 1) return -1;
+    if (table.hidden) return Math.min(named, 0.5);
+    return named + (named > 0 && SHEET_NAMES[kind].test(table.name ?? '') ? 3 : 0);
+  });
+  return Math.max(0, merits.indexOf(Math.max(...merits)));
+}

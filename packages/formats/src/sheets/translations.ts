@@ -1,0 +1,77 @@
+/** German, French and Spanish headings, by field and without accents. They rank after the English ones. */
+type Translations = Record<string, string>;
+
+const NOTES = 'bemerkung, bemerkungen, anmerkungen, notizen, remarques, commentaires, notas, observaciones';
+const PHONE =
+  'handy, handynummer, mobil, mobiltelefon, portable, telephone portable, telephone mobile, movil, telefono movil, celular, telefon, telefonnummer, telefon geschaftlich, telefono';
+const LENGTH = 'dauer, duree, duracion';
+const SET = 'motiv, decor, decorado';
+const SCENE: Translations = {
+  sceneNumber: 'szene, bild, sequence, escena, secuencia',
+  setting: 'i/a, innen/aussen',
+  timeOfDay: 'tag/nacht, stimmung, effet, jour/nuit, dia/noche',
+  pageEighths: 'seiten, paginas',
+  cast: 'rollen, darsteller, personnages, personajes',
+};
+
+export const CREW: Translations = {
+  personName: 'nom, nom complet, nombre, nombre completo, nombre y apellidos, nome, naam',
+  firstName: 'vorname, prenom',
+  lastName: 'nachname, nom de famille, apellido, apellidos',
+  role: 'funktion, rolle, poste, fonction, puesto, cargo, rol',
+  department: 'abteilung, gewerk, departement, departamento',
+  email: 'email adresse, courriel, adresse email, adresse mail, adresse de messagerie, correo, correo electronico',
+  phone: PHONE,
+  otherPhone: PHONE,
+  callTime: 'arbeitsbeginn, beginn, uhrzeit, convocation, heure, citacion, llamado, hora',
+  makeUpTime: 'maske, hmc, maquillage, maquillaje',
+  onSetTime: 'drehfertig, pat',
+  age: 'alter, edad',
+  notes: NOTES,
+};
+
+export const SHOTS: Translations = {
+  sceneLabel: 'szene, escena, secuencia',
+  label: 'einstellung, einst, plan, plano, toma',
+  description: 'beschreibung, inhalt, handlung, descripcion, accion',
+  plannedMinutes: `${LENGTH}, zeit, temps, tiempo`,
+  size: 'einstellungsgrosse, grosse, valeur, valeur de plan, cadrage, tipo de plano, encuadre',
+  movement: 'kamerabewegung, bewegung, mouvement, movimiento',
+  lens: 'objektiv, brennweite, focale, objectif, optica, lente',
+  notes: NOTES,
+};
+
+export const SCHEDULE: Translations = {
+  ...SCENE,
+  date: 'datum, drehtag, jour, fecha, dia',
+  plannedStart:
+    'beginn, von, zeit, uhrzeit, debut, heure de debut, heure, horaire, horaires, inicio, hora de inicio, hora, horario',
+  end: 'ende, bis, fin, heure de fin, hora de fin',
+  plannedMinutes: LENGTH,
+  sceneLabel: `titel, programm, programmpunkt, ablauf, was, titre, activite, titulo, actividad, ${SET}`,
+  location: 'ort, drehort, wo, raum, lieu, salle, lugar, localizacion, sala',
+  notes: `${NOTES}, beschreibung, inhalt, resume, descripcion`,
+};
+
+export const BUDGET: Translations = {
+  name: 'kategorie, bezeichnung, posten, position, categorie, poste, designation, libelle, categoria, partida, concepto',
+  quantity: 'menge, anzahl, quantite, qte, cantidad',
+  periods: 'tage, jours, dias',
+  rate: 'einzelpreis, tagessatz, preis, prix unitaire, tarif, prix, precio unitario, precio',
+  planned: 'geplant, gesamt, gesamtpreis, betrag, summe, kosten, prevu, montant, cout, presupuesto, importe, coste',
+};
+
+export const LOCATIONS: Translations = {
+  name: `drehort, lieu, nom, localizacion, lugar, nombre, ${SET}`,
+  address: 'adresse, anschrift, strasse, direccion',
+  city: 'stadt, ort, ville, ciudad',
+  postcode: 'plz, code postal, codigo postal, cp',
+  onSiteContactName: 'ansprechpartner, kontakt, contacto',
+  onSiteContactPhone: PHONE,
+  parking: 'parken, stationnement, aparcamiento',
+  hospital: 'krankenhaus, hopital',
+  lat: 'breite, latitud',
+  lng: 'lange, longitud',
+};
+
+export const SCRIPT: Translations = { ...SCENE, sceneLabel: SET, notes: `inhalt, resume, sinopsis, ${NOTES}` };
