@@ -57,7 +57,7 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: '#000000' }],
     'expo-sqlite',
   ],
-  experiments: { baseUrl: process.env.WEB_BASE_URL },
+  experiments: { baseUrl: process.env.WEB_BASE_URL, reactCompiler: true },
 };
 
 export default config;

@@ -1,1 +1,2 @@
-module.exports = { presets: ['babel-preset-expo'] };
+// The React Compiler takes only what is marked 'use memo'. Such code must read the client through hooks alone.
+module.exports = { presets: [['babel-preset-expo', { 'react-compiler': { compilationMode: 'annotation' } }]] };

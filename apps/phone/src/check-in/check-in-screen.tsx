@@ -3,8 +3,8 @@ import { type Booking, headcount, lunchCount, minutesOverdue, searchable, sortBy
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
-import { Button, Choice, Empty, List, Screen, SearchField, SPACE, Stack, Text, TitleBar, useSheets } from '../kit';
+import { type ReactNode, useMemo, useState } from 'react';
+import { Button, Choice, Empty, List, Screen, SearchField, SPACE, Stack, TARGET, Text, TitleBar, useSheets } from '../kit';
 import { useDay, useMayChange } from '../shoots/shoot-context';
 import { CheckOutSheet } from '../times/check-out-sheet';
 import { AddPersonSheet } from './add-person-sheet';
@@ -20,6 +20,7 @@ const FILTERS: Record<Filter, (booking: Booking, now: number) => boolean> = {
 };
 
 export function CheckInScreen(): ReactNode {
+  'use memo';
   const day = useDay();
   const now = useNow();
   const { open } = useSheets();
@@ -37,7 +38,7 @@ export function CheckInScreen(): ReactNode {
     );
     return searchable(byCall, ({ personName, role, department }) => [personName, role, department].join(' '));
   }, [bookings]);
-  const found = search(useDeferredValue(query));
+  const found = search(query);
   const people =
     view.filter === 'all'
       ? found
@@ -84,6 +85,8 @@ export function CheckInScreen(): ReactNode {
       </Stack>
       <List
         data={people}
+        // Each key replaces every row, so few are drawn beyond those in view.
+        drawDistance={TARGET}
         keyExtractor={({ id }) => id}
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => <PersonRow booking={item} overdue={minutesOverdue(item, now)} />}

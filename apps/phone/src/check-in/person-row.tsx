@@ -31,6 +31,7 @@ export const PersonRow = memo(function PersonRow({
   booking: Booking;
   overdue: number;
 }): ReactNode {
+  'use memo';
   const act = useAct();
   const clock = useClock();
   const { open } = useSheets();

@@ -18,6 +18,7 @@ const styles = StyleSheet.create({
 });
 
 function Line(): ReactNode {
+  'use memo';
   const theme = useTheme();
   const clock = useClock();
   const { open } = useSheets();

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { type Glyph, Icon } from './icon';
 import { Across } from './layout';
 import { Text } from './text';
 import { type Colour, RADIUS, SPACE, TARGET, useTheme } from './theme';
+import { useSteady } from './use-steady';
 
 export interface ButtonProps {
   label: string;
@@ -49,7 +50,8 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.4 },
 });
 
-export function Button(props: ButtonProps): ReactNode {
+const Face = memo(function Face(props: ButtonProps): ReactNode {
+  'use memo';
   const { label, spoken = label, onPress, icon, iconOnly, note, huge, grow, selected, disabled, busy } = props;
   const theme = useTheme();
   const kind = selected ? 'solid' : (props.kind ?? 'plain');
@@ -100,4 +102,8 @@ export function Button(props: ButtonProps): ReactNode {
       )}
     </Pressable>
   );
+});
+
+export function Button(props: ButtonProps): ReactNode {
+  return <Face {...props} onPress={useSteady(props.onPress)} />;
 }

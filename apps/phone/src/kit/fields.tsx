@@ -86,6 +86,7 @@ interface Controlled<Value> {
 }
 
 export function SearchField({ label, value, onChange }: Controlled<string>): ReactNode {
+  'use memo';
   const styles = useStyles();
   return (
     <Across>
@@ -138,6 +139,7 @@ export function Choice<Value extends string>({
   value: Value | undefined;
   options: Partial<Record<Value, string>>;
 }): ReactNode {
+  'use memo';
   const styles = useStyles();
   return (
     <Across wrap gap="xs" role="radiogroup" aria-label={label}>

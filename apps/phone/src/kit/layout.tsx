@@ -16,12 +16,14 @@ const styles = StyleSheet.create({
   padded: { padding: SPACE.l },
 });
 
+const GAPS = StyleSheet.create(Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, { gap }])));
+
 /** Children one below another. */
 export function Stack({ gap = 's', grow, padded, style, ...props }: BoxProps): ReactNode {
   return (
     <View
       {...props}
-      style={[gap !== 'none' && { gap: SPACE[gap] }, grow && styles.grow, padded && styles.padded, style]}
+      style={[GAPS[gap], grow && styles.grow, padded && styles.padded, style]}
     />
   );
 }

@@ -9,6 +9,7 @@ import { SPACE, TARGET, useTheme } from './theme';
 const styles = StyleSheet.create({ content: { paddingBottom: TARGET + SPACE.l } });
 
 function usePullToRefresh(): ReactElement<RefreshControlProps> {
+  'use memo';
   const client = useClient();
   const { busy, run } = useTask();
   return <RefreshControl refreshing={busy} tintColor={useTheme().soft} onRefresh={() => run(() => client.refresh())} />;
@@ -16,6 +17,7 @@ function usePullToRefresh(): ReactElement<RefreshControlProps> {
 
 /** A list of any length. Pulling it down syncs. */
 export function List<Item>(props: FlashListProps<Item>): ReactNode {
+  'use memo';
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"

@@ -67,6 +67,7 @@ export function Row({
   onPress,
   onLongPress,
 }: RowProps): ReactNode {
+  'use memo';
   const styles = useStyles();
   const content = (
     <>
@@ -106,6 +107,7 @@ export function Row({
 }
 
 export function SectionHeading({ title, aside }: { title: string; aside?: string }): ReactNode {
+  'use memo';
   const styles = useStyles();
   return (
     <View style={styles.heading}>

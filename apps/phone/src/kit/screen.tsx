@@ -22,6 +22,7 @@ const useStyles = themedStyles((theme) => ({
 }));
 
 export function Screen({ header, children, footer, underToast }: ScreenProps): ReactNode {
+  'use memo';
   const styles = useStyles();
   const focused = useIsFocused();
   return (

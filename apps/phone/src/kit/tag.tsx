@@ -7,6 +7,7 @@ const styles = StyleSheet.create({ tag: { borderRadius: 4, paddingHorizontal: 6,
 
 /** A state in a word. */
 export function Tag({ label, colour }: { label: string; colour?: Signal }): ReactNode {
+  'use memo';
   const theme = useTheme();
   return (
     <View style={[styles.tag, { backgroundColor: colour ? theme[`${colour}Wash`] : theme.panel }]}>

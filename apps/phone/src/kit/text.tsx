@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet, type TextStyle } from 'react-native';
-import { type Colour, useTheme } from './theme';
+import { type Colour, themedStyles } from './theme';
 
 const face = (
   fontSize: number,
@@ -20,6 +20,10 @@ const KINDS = StyleSheet.create({
   label: face(12, 16, '700', { letterSpacing: 0.6, textTransform: 'uppercase' }),
 });
 
+// In a browser, a style from a sheet is a ready class, while one made in place is worked out on every render.
+const ALIGNS = StyleSheet.create({ left: { textAlign: 'left' }, center: { textAlign: 'center' }, right: { textAlign: 'right' } });
+const useInks = themedStyles((theme) => Object.fromEntries(Object.entries(theme).map(([name, color]) => [name, { color }])));
+
 export interface TextProps extends NativeTextProps {
   kind?: keyof typeof KINDS;
   colour?: Colour;
@@ -27,14 +31,14 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ kind = 'body', colour = 'ink', align, style, ...props }: TextProps): ReactNode {
-  const theme = useTheme();
+  const inks = useInks();
   // Figures are large already, and would push the controls off the screen.
   const growth = kind === 'clock' || kind === 'figure' ? 1.1 : 1.8;
   return (
     <NativeText
       maxFontSizeMultiplier={growth}
       {...props}
-      style={[KINDS[kind], { color: theme[colour], textAlign: align ?? 'left' }, style]}
+      style={[KINDS[kind], inks[colour], ALIGNS[align ?? 'left'], style]}
     />
   );
 }

@@ -31,6 +31,7 @@ interface TitleBarProps {
 }
 
 export function TitleBar({ title, detail, first, children }: TitleBarProps): ReactNode {
+  'use memo';
   const styles = useStyles();
   return (
     <Across gap="none" style={[styles.bar, first && styles.first]}>

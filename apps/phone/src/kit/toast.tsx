@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, use, useEffect, useState } from 'react';
+import { createContext, type ReactNode, use, useEffect, useState, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { Button, type ButtonProps } from './button';
 import { Text } from './text';
@@ -12,30 +12,60 @@ export interface ToastContent {
   buttons?: Pick<ButtonProps, 'label' | 'icon' | 'iconOnly' | 'onPress'>[];
 }
 
-const Shown = createContext<ToastContent | undefined>(undefined);
-const Show = createContext<(toast: ToastContent | undefined) => void>(() => undefined);
+interface Board {
+  shown(): ToastContent | undefined;
+  show(toast: ToastContent | undefined): void;
+  subscribe(listener: () => void): () => void;
+}
 
-export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
-  const [toast, show] = useState<ToastContent>();
+/** It is kept outside React, as the day is, so that a change and its toast are painted in the same frame. */
+function createBoard(): Board {
+  const listeners = new Set<() => void>();
+  let shown: ToastContent | undefined;
+  return {
+    shown: () => shown,
+    show(toast) {
+      shown = toast;
+      for (const listener of listeners) listener();
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+const BoardContext = createContext(createBoard());
+
+function Announcer(): ReactNode {
+  const toast = useToast();
+  const show = useShowToast();
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => show(undefined), SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, show]);
+  return null;
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+  const [board] = useState(createBoard);
   return (
-    <Show value={show}>
-      <Shown value={toast}>{children}</Shown>
-    </Show>
+    <BoardContext value={board}>
+      <Announcer />
+      {children}
+    </BoardContext>
   );
 }
 
-export function useShowToast(): (toast: ToastContent | undefined) => void {
-  return use(Show);
+export function useShowToast(): Board['show'] {
+  return use(BoardContext).show;
 }
 
 export function useToast(): ToastContent | undefined {
-  return use(Shown);
+  const { subscribe, shown } = use(BoardContext);
+  return useSyncExternalStore(subscribe, shown);
 }
 
 const useStyles = themedStyles((theme) => ({
@@ -52,6 +82,7 @@ const useStyles = themedStyles((theme) => ({
 
 /** What was just done, with its Undo, or why it could not be. Each screen gives it a place clear of its controls. */
 export function Toast(): ReactNode {
+  'use memo';
   const styles = useStyles();
   const toast = useToast();
   if (!toast) return null;

@@ -42,6 +42,7 @@ function shotLine(shots: readonly Shot[]): string {
 }
 
 export function BlockRow({ day, slot, clashMinutes }: { day: Day; slot: Slot; clashMinutes: number }): ReactNode {
+  'use memo';
   const go = useGo();
   const clock = useClock();
   const { block } = slot;

@@ -13,6 +13,7 @@ const useStyles = themedStyles((theme) => ({
 }));
 
 function Headline({ projection, headline, tone }: Standing): ReactNode {
+  'use memo';
   const colour = TONE_COLOURS[tone];
   const figure = projection.minutesBehind > 0 ? String(projection.minutesBehind) : '';
   return (
@@ -35,6 +36,7 @@ function Headline({ projection, headline, tone }: Standing): ReactNode {
 
 /** Where the day stands, above every tab. Its height never changes. */
 export function StandingHeader(): ReactNode {
+  'use memo';
   const styles = useStyles();
   const day = useDay();
   const clock = useClock();

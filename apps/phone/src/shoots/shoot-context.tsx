@@ -41,6 +41,7 @@ export function useDay(): Day {
 
 /** Shows set time, in the device's 12- or 24-hour habit. */
 export function useClock(): (moment: Moment) => string {
+  'use memo';
   const timeZone = useFromDay(({ shoot }) => shoot.timeZone);
   return (moment) => deviceClock(moment, timeZone);
 }

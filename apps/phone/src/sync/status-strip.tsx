@@ -16,6 +16,7 @@ const useStyles = themedStyles((theme) => ({
 
 /** The offline banner. It is always there, saying `resting` while all is well, so nothing moves when signal goes. */
 export function StatusStrip({ resting, clock }: { resting: string; clock?: string }): ReactNode {
+  'use memo';
   const styles = useStyles();
   const navigation = useNavigation<NavigationProp<RootRoutes>>();
   const container = use(NavigationContainerRefContext);

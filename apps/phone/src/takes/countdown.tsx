@@ -8,6 +8,7 @@ const NEARLY_OUT_MS = 5 * MINUTE;
 
 /** The one part of On Set that draws each second. */
 export function Countdown({ leftAt, small }: { leftAt(now: number): number; small: boolean }): ReactNode {
+  'use memo';
   const lockedAt = useFromDay(({ shoot }) => shoot.lockedAt);
   const now = useNow(SECOND);
   const left = leftAt(toMs(lockedAt ?? now));

@@ -55,6 +55,7 @@ function MoreButtons({ block }: { block: Block }): ReactNode {
 }
 
 function TimeRow({ target, more, children }: { target: Extendable; more: ReactNode; children: ReactNode }): ReactNode {
+  'use memo';
   const { open } = useSheets();
   return (
     <Across>
@@ -111,6 +112,7 @@ export function ShotControls({
   shot: Shot;
   nextShot: Shot | undefined;
 }): ReactNode {
+  'use memo';
   const day = useDay();
   const take = openTake(day) ?? takesOf(day, shot.id).pop();
   return (

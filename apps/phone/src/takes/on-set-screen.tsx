@@ -14,6 +14,7 @@ import { useStayAwake } from './stay-awake';
 const ROOMY_HEIGHT = 740;
 
 export function OnSetScreen(): ReactNode {
+  'use memo';
   const day = useDay();
   const go = useGo();
   const mayChange = useMayChange();

@@ -37,6 +37,7 @@ interface SlateProps {
 }
 
 function TimeInHand({ block, shot, compact }: SlateProps): ReactNode {
+  'use memo';
   const day = useDay();
   const clock = useClock();
   const size = compact ? 'figure' : 'clock';
@@ -63,6 +64,7 @@ function TimeInHand({ block, shot, compact }: SlateProps): ReactNode {
 
 /** What the set is working on, and how long it has. */
 export function Slate(props: SlateProps): ReactNode {
+  'use memo';
   const { block, shot, compact } = props;
   const day = useDay();
   const go = useGo();

@@ -45,16 +45,7 @@ export function CellEditor({ column, draft, editing, onKey }: CellEditorProps): 
   }
 
   return (
-    <Popover
-      opened={options.length > 0 || Boolean(draft.problem)}
-      position="bottom-start"
-      offset={2}
-      shadow="md"
-      withRoles={false}
-      transitionProps={{ duration: 0 }}
-    >
-      <Popover.Target>
-        <div className={styles.editor}>
+<div className={styles.editor}>
           <textarea
             ref={borrowFocus}
             rows={1}
@@ -71,7 +62,16 @@ export function CellEditor({ column, draft, editing, onKey }: CellEditorProps): 
               editing.type(target.value);
             }}
           />
-        </div>
+{(options.length > 0 || draft.problem) && (<Popover
+ opened
+      position="bottom-start"
+      offset={2}
+      shadow="md"
+      withRoles={false}
+      transitionProps={{ duration: 0 }}
+    >
+      <Popover.Target>
+<div />
       </Popover.Target>
       <Popover.Dropdown p={4} maw={360} fz="sm" onMouseDown={(event) => event.preventDefault()}>
         {draft.problem && (
@@ -98,6 +98,6 @@ export function CellEditor({ column, draft, editing, onKey }: CellEditorProps): 
           </div>
         )}
       </Popover.Dropdown>
-    </Popover>
+</Popover>)}</div>
   );
 }

@@ -1,10 +1,12 @@
-import { Check, TriangleAlert } from 'lucide-react';
 import type { MouseEvent, ReactNode } from 'react';
 import styles from './grid.module.css';
-import type { CellNote, GridColumn, GridProps } from './grid-props';
+import type { GridColumn, GridProps } from './grid-props';
+import { RowCells } from './row-cells';
 import type { Cursor } from './use-cursor';
 import type { Editing } from './use-editing';
 import type { RowDrag } from './use-row-drag';
+
+const NONE = -1;
 
 export interface GridRowProps {
   grid: GridProps;
@@ -16,22 +18,6 @@ export interface GridRowProps {
   cellId(row: number, column: number): string;
   /** The field of the open cell. */
   editor: ReactNode;
-}
-
-function Content({ column, text, note }: { column: GridColumn; text: string; note?: CellNote }): ReactNode {
-  if (column.look === 'flag' && text)
-    return (
-      <span role="img" aria-label={text} className={styles.box} data-ticked={text === 'yes' || undefined}>
-        {text === 'yes' && <Check size={12} strokeWidth={3} />}
-      </span>
-    );
-  return (
-    <>
-      {note?.message && <TriangleAlert size={14} role="img" aria-label={note.message} aria-hidden={false} />}
-      <bdi>{text}</bdi>
-      {note?.hint && <small>{note.hint}</small>}
-    </>
-  );
 }
 
 /** The button is held, and went down on a cell rather than on a row's number. */
@@ -57,37 +43,35 @@ export function GridRow({ grid, row, top, cursor, editing, drag, cellId, editor 
     if (!shiftKey && (target as Element).closest(`.${styles.box}`)) editing.toggle([id], column);
   }
 
+  // The row listens for its cells, so that a cell is drawn again only when it looks different.
+  const inCell = (handle: typeof press) => (event: MouseEvent): void => {
+    const cell = (event.target as Element).closest('td');
+    const index = cell?.parentElement === event.currentTarget ? cell.cellIndex - 1 : -1;
+    const column = grid.columns[index];
+    if (column) handle(event, index, column);
+  };
+
   return (
-    <tr aria-rowindex={row + 2} style={{ top }} data-landing={drag.landing === row || undefined} {...drag.target(row)}>
+    // biome-ignore lint/a11y/useKeyWithMouseEvents: the keyboard selects with Shift and the arrows
+    <tr
+      aria-rowindex={row + 2}
+      style={{ top }}
+      data-landing={drag.landing === row || undefined}
+      onMouseDown={inCell(press)}
+      onMouseOver={inCell((event, index) => isSweeping(event) && !editor && cursor.go(row, index, true))}
+      onDoubleClick={inCell((_event, _index, { look }) => !editor && look !== 'flag' && editing.open())}
+      {...drag.target(row)}
+    >
       <th scope="row" data-current={inRange || undefined} onMouseDown={selectRow} {...drag.handle(row)}>
         {prompt ? '+' : (grid.rowNumber?.(id) ?? row + 1)}
       </th>
-      {grid.columns.map((column, index) => {
-        const current = row === cursor.row && index === cursor.column;
-        const note = saved ? grid.note?.(id, column) : { hint: index === 0 ? prompt : undefined };
-        return (
-          // biome-ignore lint/a11y/useAriaPropsSupportedByRole: in a grid, a td is a gridcell
-          <td
-            key={column.key}
-            id={cellId(row, index)}
-            title={note?.message}
-            aria-selected={inRange && index >= range.left && index <= range.right}
-            data-current={current || undefined}
-            data-look={saved ? column.look : 'blank'}
-            data-tone={note?.tone}
-            onMouseDown={(event) => press(event, index, column)}
-            onMouseEnter={(event) => isSweeping(event) && !editor && cursor.go(row, index, true)}
-            onDoubleClick={() => !editor && column.look !== 'flag' && editing.open()}
-          >
-            {column.picture ? (
-              saved && column.picture.render(id)
-            ) : (
-              <Content column={column} text={saved ? grid.text(id, column) : ''} note={note} />
-            )}
-            {current && editor}
-          </td>
-        );
-      })}
+      <RowCells
+        {...{ grid, id, row, saved, prompt, cellId }}
+        left={inRange ? range.left : NONE}
+        right={inRange ? range.right : NONE}
+        current={row === cursor.row ? cursor.column : NONE}
+        editor={row === cursor.row && editor}
+      />
     </tr>
   );
 }

@@ -1,6 +1,6 @@
 import { useWindowEvent } from '@mantine/hooks';
 import { sum } from '@shootday/core';
-import { type CSSProperties, type ReactNode, useEffect, useId, useRef } from 'react';
+import { type CSSProperties, type ReactNode, useCallback, useEffect, useId, useMemo, useRef } from 'react';
 import { CellEditor } from './cell-editor';
 import styles from './grid.module.css';
 import { GridBody, ROW_HEIGHT } from './grid-body';
@@ -14,7 +14,7 @@ const NUMBER_WIDTH = 48;
 
 /** A spreadsheet's way of working on cells of text. */
 export function Grid(props: GridProps): ReactNode {
-  const { label, columns, readOnly, reveal } = props;
+  const { label, columns, readOnly, reveal, toolbar } = props;
   const id = useId();
   const table = useRef<HTMLTableElement>(null);
   const cursor = useCursor(props);
@@ -22,7 +22,7 @@ export function Grid(props: GridProps): ReactNode {
   const onKey = useKeys(props, cursor, editing);
   const drag = useRowDrag(props, cursor);
 
-  const cellId = (row: number, column: number): string => `${id}-${row}-${column}`;
+  const cellId = useCallback((row: number, column: number): string => `${id}-${row}-${column}`, [id]);
   const currentId = cursor.rows.length > 0 ? cellId(cursor.row, cursor.column) : undefined;
   useEffect(() => {
     if (reveal) table.current?.focus();
@@ -44,6 +44,15 @@ export function Grid(props: GridProps): ReactNode {
   useWindowEvent('cut', onClipboard);
   useWindowEvent('paste', onClipboard);
 
+  // biome-ignore lint/correctness/useExhaustiveDependencies: inserting depends only on these, and typing must not redraw the tools
+  const tools = useMemo(
+    () =>
+      toolbar?.(cursor.selected, () => {
+        editing.insert();
+        table.current?.focus();
+      }),
+    [props, cursor.selected],
+  );
   const column = columns[cursor.column];
   const editor = editing.draft && column && (
     <CellEditor column={column} draft={editing.draft} editing={editing} onKey={onKey} />
@@ -57,10 +66,7 @@ export function Grid(props: GridProps): ReactNode {
   };
   return (
     <>
-      {props.toolbar?.(cursor.selected, () => {
-        editing.insert();
-        table.current?.focus();
-      })}
+      {tools}
       <table
         ref={table}
         // biome-ignore lint/a11y/noNoninteractiveElementToInteractiveRole: ARIA's grid pattern is a table with this role

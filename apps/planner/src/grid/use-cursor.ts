@@ -55,13 +55,15 @@ export function useCursor({ rowIds, columns, adding, reveal }: GridProps): Curso
     right: Math.max(column, otherColumn),
   };
 
+  const selected = useMemo(() => rows.slice(range.top, range.bottom + 1).filter((id) => saved.has(id)), [rows, saved, range.top, range.bottom]);
+
   return {
     rows,
     row,
     column,
     range,
     saved,
-    selected: rows.slice(range.top, range.bottom + 1).filter((id) => saved.has(id)),
+    selected,
     go(toRow, toColumn, extend) {
       // One past the end is kept, for the blank row that is about to appear there.
       const place = { id: rows[toRow], row: clamp(toRow, rows.length + 1), column: clamp(toColumn, columns.length) };

@@ -73,7 +73,9 @@ export function crewSheet(day: Day, office?: Office): PlanSheet {
       const steps: Step[] = [];
       const time = once(instantOf);
       const locationId = locationFinder(day, office, { newId, fromFile }, steps);
-      const people = groupBy<Record<string, unknown>, string>([...edits.map(({ values }) => values), ...rows], nameOf);
+      const edited = edits.map(({ values }) => values);
+      const namesGuardian = edited.some(({ guardianName }) => guardianName);
+      const people = groupBy<Record<string, unknown>, string>(namesGuardian ? [...edited, ...rows] : [], nameOf);
       const contacts = groupBy(office?.contacts.all() ?? [], nameOf);
       const end = (bookings.at(-1)?.order ?? -1) + 1;
 
