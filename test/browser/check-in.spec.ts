@@ -63,7 +63,7 @@ test('search ignores accents, late people are flagged, and a second tap checks n
   const shoot = await site.plan(FIVE);
   site.setTime(shoot.time('07:12'));
   const page = await phone('ad', `shoots/${shoot.id}/check-in`);
-  await expect(button(page, 'Łukasz')).toContainText(/Call 07:00.*12 min late/);
+  await expect(button(page, 'Łukasz')).toContainText(/Call\s07:00.*12 min late/);
   await expect(button(page, 'Tom Reed')).not.toContainText('late');
 
   await page.getByLabel('Search by name or role').fill('lukasz zolc');

@@ -15,6 +15,8 @@ test('save the day', async ({ site, phone }) => {
   }
   site.setTime(shoot.time('11:40'));
   const page = await phone('ad', `shoots/${shoot.id}/on-set`);
+  // The plans change when tomorrow's shoot arrives.
+  await page.waitForLoadState('networkidle');
   await tap(page, 'Save the day');
   await expect(text(page, 'Carry 4C to Thu 15 Oct')).toBeVisible();
   await tap(page, 'Close');

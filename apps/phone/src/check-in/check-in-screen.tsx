@@ -4,7 +4,20 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useMemo, useState } from 'react';
-import { Button, Choice, Empty, List, Screen, SearchField, SPACE, Stack, TARGET, Text, TitleBar, useSheets } from '../kit';
+import {
+  Button,
+  Choice,
+  Empty,
+  List,
+  Screen,
+  SearchField,
+  SPACE,
+  Stack,
+  TARGET,
+  Text,
+  TitleBar,
+  useSheets,
+} from '../kit';
 import { useDay, useMayChange } from '../shoots/shoot-context';
 import { CheckOutSheet } from '../times/check-out-sheet';
 import { AddPersonSheet } from './add-person-sheet';

@@ -42,20 +42,8 @@ export const PersonRow = memo(function PersonRow({
   return (
     <Row
       title={personName}
-      detail={line(
-        booking.role,
-        isMinor(booking) && 'Minor',
-        `Call ${clock(booking.callTime)}`,
-        booking.broughtBack && 'Was removed',
-      )}
+      detail={line(booking.role, isMinor(booking) && 'Minor', booking.broughtBack && 'Was removed')}
       leading={<Icon of={icon} colour={colour} size={28} />}
-      trailing={
-        state && (
-          <Text kind="smallStrong" colour={colour} align="right" style={{ maxWidth: '30%' }}>
-            {state}
-          </Text>
-        )
-      }
       onPress={
         mayChange && !checkedInAt ? () => act('booking.checkIn', { id, sawCancelledAt: checkInCancelledAt }) : details
       }
@@ -69,6 +57,14 @@ export const PersonRow = memo(function PersonRow({
           onPress={details}
         />
       }
-    />
+    >
+      {/* The state shares a line that is always there, so that checking in never moves the next row. */}
+      <Text kind="small" colour="soft">
+        {`Call ${clock(booking.callTime)}${state ? ' · ' : ''}`}
+        <Text kind="smallStrong" colour={colour}>
+          {state}
+        </Text>
+      </Text>
+    </Row>
   );
 });

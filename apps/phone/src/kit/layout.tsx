@@ -20,12 +20,7 @@ const GAPS = StyleSheet.create(Object.fromEntries(Object.entries(SPACE).map(([na
 
 /** Children one below another. */
 export function Stack({ gap = 's', grow, padded, style, ...props }: BoxProps): ReactNode {
-  return (
-    <View
-      {...props}
-      style={[GAPS[gap], grow && styles.grow, padded && styles.padded, style]}
-    />
-  );
+  return <View {...props} style={[GAPS[gap], grow && styles.grow, padded && styles.padded, style]} />;
 }
 
 /** Children side by side. */

@@ -12,16 +12,20 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Keeps a place for the toast and shows this there, on a screen where covering a row would cause a wrong tap. */
   underToast?: ReactNode;
+  /** The toast covers the top of the content, where the bottom matters more. */
+  toastOnTop?: boolean;
 }
 
 const useStyles = themedStyles((theme) => ({
   screen: { flex: 1, width: '100%', maxWidth: WIDEST, alignSelf: 'center' },
   toastPlace: { minHeight: TARGET + 2 * SPACE.xs, justifyContent: 'center', paddingHorizontal: SPACE.l },
-  toast: { position: 'absolute', left: SPACE.s, right: SPACE.s, bottom: SPACE.xs },
+  toast: { position: 'absolute', left: SPACE.s, right: SPACE.s },
+  top: { top: SPACE.s },
+  bottom: { bottom: SPACE.xs },
   footer: { padding: SPACE.s, borderTopWidth: StyleSheet.hairlineWidth, borderColor: theme.rule },
 }));
 
-export function Screen({ header, children, footer, underToast }: ScreenProps): ReactNode {
+export function Screen({ header, children, footer, underToast, toastOnTop }: ScreenProps): ReactNode {
   'use memo';
   const styles = useStyles();
   const focused = useIsFocused();
@@ -31,7 +35,7 @@ export function Screen({ header, children, footer, underToast }: ScreenProps): R
       <Stack grow gap="none">
         {children}
         {underToast !== undefined && <View style={styles.toastPlace}>{underToast}</View>}
-        <View style={styles.toast}>{focused && <Toast />}</View>
+        <View style={[styles.toast, toastOnTop ? styles.top : styles.bottom]}>{focused && <Toast />}</View>
       </Stack>
       {!!footer && <Stack style={styles.footer}>{footer}</Stack>}
     </View>

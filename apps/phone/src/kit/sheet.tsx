@@ -121,7 +121,7 @@ export function Sheet({ title, detail, children, footer }: SheetProps): ReactNod
         </Stack>
         <Button label="Close" icon={X} iconOnly kind="quiet" colour="soft" onPress={close} />
       </Across>
-      <ScrollView keyboardShouldPersistTaps="handled" style={styles.body}>
+      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={styles.body}>
         {children}
       </ScrollView>
       {(!!footer || failed) && (

@@ -21,8 +21,14 @@ const KINDS = StyleSheet.create({
 });
 
 // In a browser, a style from a sheet is a ready class, while one made in place is worked out on every render.
-const ALIGNS = StyleSheet.create({ left: { textAlign: 'left' }, center: { textAlign: 'center' }, right: { textAlign: 'right' } });
-const useInks = themedStyles((theme) => Object.fromEntries(Object.entries(theme).map(([name, color]) => [name, { color }])));
+const ALIGNS = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+const useInks = themedStyles((theme) =>
+  Object.fromEntries(Object.entries(theme).map(([name, color]) => [name, { color }])),
+);
 
 export interface TextProps extends NativeTextProps {
   kind?: keyof typeof KINDS;

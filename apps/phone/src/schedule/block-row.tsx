@@ -3,6 +3,7 @@ import {
   type Block,
   blockTitle,
   contactOf,
+  count,
   type Day,
   effectiveMinutes,
   formatMinutes,
@@ -22,6 +23,8 @@ import { useGo } from '../navigation/use-go';
 import { useClock } from '../shoots/shoot-context';
 
 const SHOTS_NAMED = 8;
+// An event names its shots in words, so fewer fit.
+const EVENT_SHOTS_NAMED = 6;
 const styles = StyleSheet.create({
   times: { alignSelf: 'flex-start' },
   struck: { textDecorationLine: 'line-through' },
@@ -34,7 +37,15 @@ export function BlockState({ block, clashMinutes = 0 }: { block: Block; clashMin
   return (block.fixed || block.type === 'wrap') && <Tag label="Fixed" />;
 }
 
-function shotLine(shots: readonly Shot[]): string {
+function shotLine({ shoot }: Day, shots: readonly Shot[]): string {
+  if (shoot.type === 'event' && shots.length > EVENT_SHOTS_NAMED) {
+    const left = shots.filter(({ status }) => status !== 'done');
+    const mustGets = left.filter(({ mustGet }) => mustGet).length;
+    return line(
+      `${shots.length - left.length} of ${shots.length} shots`,
+      mustGets > 0 && `${count(mustGets, 'must-get')} left`,
+    );
+  }
   const named = shots
     .slice(0, SHOTS_NAMED)
     .map((shot) => (shot.status === 'done' ? `${shot.label}\u00a0✓` : shot.label));
@@ -83,7 +94,7 @@ export function BlockRow({ day, slot, clashMinutes }: { day: Day; slot: Slot; cl
       )}
       {shots.length > 0 && (
         <Text kind="smallStrong" numberOfLines={2}>
-          {shotLine(shots)}
+          {shotLine(day, shots)}
         </Text>
       )}
     </Row>

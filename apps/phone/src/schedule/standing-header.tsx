@@ -9,28 +9,32 @@ import { LateWarning } from './late-warning';
 const useStyles = themedStyles((theme) => ({
   header: { width: '100%', maxWidth: WIDEST, alignSelf: 'center', borderBottomWidth: 2, borderColor: theme.ink },
   figures: { height: 72, paddingRight: SPACE.l },
-  headline: { lineHeight: 42, maxHeight: 46 },
+  headline: { lineHeight: 42, maxHeight: 46, flexShrink: 0 },
+  // On a narrow phone it takes two lines.
+  unit: { flexShrink: 1, alignSelf: 'flex-end', lineHeight: 16, paddingBottom: 5 },
 }));
 
 function Headline({ projection, headline, tone }: Standing): ReactNode {
   'use memo';
   const colour = TONE_COLOURS[tone];
+  const styles = useStyles();
   const figure = projection.minutesBehind > 0 ? String(projection.minutesBehind) : '';
+  if (!figure)
+    return (
+      <Text kind="title" colour={colour} maxFontSizeMultiplier={1.1} numberOfLines={1} style={styles.headline}>
+        {headline}
+      </Text>
+    );
   return (
-    <Text
-      kind={figure ? 'smallStrong' : 'title'}
-      colour={colour}
-      maxFontSizeMultiplier={1.1}
-      numberOfLines={1}
-      style={useStyles().headline}
-    >
-      {!!figure && (
-        <Text kind="figure" colour={colour}>
-          {figure}
-        </Text>
-      )}
-      {headline.slice(figure.length)}
-    </Text>
+    <Across accessible gap="none">
+      <Text kind="figure" colour={colour} style={styles.headline}>
+        {figure}
+        <Text kind="small"> </Text>
+      </Text>
+      <Text kind="smallStrong" colour={colour} maxFontSizeMultiplier={1.1} numberOfLines={2} style={styles.unit}>
+        {headline.slice(figure.length + 1)}
+      </Text>
+    </Across>
   );
 }
 

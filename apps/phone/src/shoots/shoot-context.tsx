@@ -1,12 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useClient, useIsOneOf } from '@shootday/client/react';
+import { InView, useIsOneOf, useLive } from '@shootday/client/react';
 import { type ActorRole, clockIn, type Day, type Moment, STAFF } from '@shootday/core';
-import { createContext, type ReactElement, type ReactNode, use, useRef, useSyncExternalStore } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useRef } from 'react';
 import { TWELVE_HOUR } from '../platform/device';
 
 export const ShootContext = createContext('');
-const InView = createContext(true);
-const ignoreChanges = (): (() => void) => () => undefined;
 
 function WhileInView({ children }: { children: ReactNode }): ReactNode {
   const focused = useIsFocused();
@@ -24,11 +22,10 @@ export function useShootId(): string {
 
 /** Reads from the open shoot, and renders again when that value changes. `read` must not make a new object. */
 export function useFromDay<T>(read: (day: Day) => T): T {
-  const client = useClient();
   const shootId = useShootId();
   // A shoot that is removed leaves its last state on screen for the moment before its screens close.
   const last = useRef<Day>(undefined);
-  return useSyncExternalStore(use(InView) ? client.subscribe : ignoreChanges, () => {
+  return useLive((client) => {
     last.current = client.day(shootId) ?? last.current;
     if (!last.current) throw new Error('useFromDay is for the screens of a shoot.');
     return read(last.current);

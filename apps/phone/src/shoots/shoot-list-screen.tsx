@@ -12,7 +12,7 @@ import {
 } from '@shootday/core';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Settings from 'lucide-react-native/icons/settings';
-import { type ReactNode, useCallback } from 'react';
+import { type ReactNode, useCallback, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Callout, Empty, List, Row, Screen, SectionHeading, Stack, Tag, Text, TitleBar } from '../kit';
 import { AskForNotifications } from '../members/notification-setting';
@@ -53,7 +53,7 @@ function ShootRow({ shoot, onPress }: { shoot: Shoot; onPress(): void }): ReactN
   );
 }
 
-export function ShootListScreen({ navigation }: RootScreen<'Shoots'>): ReactNode {
+function ShootList({ navigation }: RootScreen<'Shoots'>): ReactNode {
   const client = useClient();
   const office = useOffice();
   const rows = shootsBySection(useShoots(), useNow()).flatMap(({ section, shoots }) => [section, ...shoots]);
@@ -98,4 +98,9 @@ export function ShootListScreen({ navigation }: RootScreen<'Shoots'>): ReactNode
       </Screen>
     </>
   );
+}
+
+/** When the app opens on a shoot, the list beneath it is drawn afterwards. */
+export function ShootListScreen(props: RootScreen<'Shoots'>): ReactNode {
+  return useDeferredValue(true, props.navigation.isFocused()) && <ShootList {...props} />;
 }

@@ -4,7 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { DeadlineLine } from '../deadlines/deadline-line';
-import { Button, Empty, Screen, Text } from '../kit';
+import { Button, Callout, Empty, Screen, Text } from '../kit';
 import { useGo } from '../navigation/use-go';
 import { useDay, useMayChange } from '../shoots/shoot-context';
 import { PlainBlockControls, ShotControls } from './on-set-controls';
@@ -12,6 +12,8 @@ import { Slate } from './slate';
 import { useStayAwake } from './stay-awake';
 
 const ROOMY_HEIGHT = 740;
+// On a shorter phone there is no room for the toast below the countdown.
+const TIGHT_HEIGHT = 660;
 
 export function OnSetScreen(): ReactNode {
   'use memo';
@@ -46,6 +48,7 @@ export function OnSetScreen(): ReactNode {
   return (
     <Screen
       header={<DeadlineLine />}
+      toastOnTop={height / fontScale < TIGHT_HEIGHT}
       underToast={
         compact ? undefined : (
           <Text colour="soft" numberOfLines={2}>
@@ -54,12 +57,13 @@ export function OnSetScreen(): ReactNode {
         )
       }
       footer={
-        mayChange &&
-        (shot ? (
+        !mayChange ? (
+          <Callout>This day is locked.</Callout>
+        ) : shot ? (
           <ShotControls block={block} shot={shot} nextShot={nextShot} />
         ) : (
           <PlainBlockControls block={block} nextBlock={nextBlock} />
-        ))
+        )
       }
     >
       <Slate block={block} shot={shot} compact={compact} />

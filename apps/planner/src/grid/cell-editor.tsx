@@ -45,59 +45,62 @@ export function CellEditor({ column, draft, editing, onKey }: CellEditorProps): 
   }
 
   return (
-<div className={styles.editor}>
-          <textarea
-            ref={borrowFocus}
-            rows={1}
-            value={draft.text}
-            aria-label={column.title}
-            aria-invalid={Boolean(draft.problem)}
-            aria-controls={options.length > 0 ? id : undefined}
-            aria-activedescendant={options[highlighted] && `${id}-${highlighted}`}
-            data-mantine-stop-propagation
-            onKeyDown={onKeyDown}
-            onBlur={() => document.hasFocus() && editing.commit()}
-            onChange={({ target }) => {
-              setPicked(undefined);
-              editing.type(target.value);
-            }}
-          />
-{(options.length > 0 || draft.problem) && (<Popover
- opened
-      position="bottom-start"
-      offset={2}
-      shadow="md"
-      withRoles={false}
-      transitionProps={{ duration: 0 }}
-    >
-      <Popover.Target>
-<div />
-      </Popover.Target>
-      <Popover.Dropdown p={4} maw={360} fz="sm" onMouseDown={(event) => event.preventDefault()}>
-        {draft.problem && (
-          <div role="alert" className={styles.problem}>
-            {draft.problem}
-          </div>
-        )}
-        {options.length > 0 && (
-          <div role="listbox" id={id} aria-label="Suggestions">
-            {options.map((option, index) => (
-              <button
-                key={option}
-                id={`${id}-${index}`}
-                type="button"
-                role="option"
-                tabIndex={-1}
-                aria-selected={index === highlighted}
-                className={styles.option}
-                onClick={() => editing.commit(completed(option))}
-              >
-                {option}
-              </button>
-            ))}
-          </div>
-        )}
-      </Popover.Dropdown>
-</Popover>)}</div>
+    <div className={styles.editor}>
+      <textarea
+        ref={borrowFocus}
+        rows={1}
+        value={draft.text}
+        aria-label={column.title}
+        aria-invalid={Boolean(draft.problem)}
+        aria-controls={options.length > 0 ? id : undefined}
+        aria-activedescendant={options[highlighted] && `${id}-${highlighted}`}
+        data-mantine-stop-propagation
+        onKeyDown={onKeyDown}
+        onBlur={() => document.hasFocus() && editing.commit()}
+        onChange={({ target }) => {
+          setPicked(undefined);
+          editing.type(target.value);
+        }}
+      />
+      {(options.length > 0 || draft.problem) && (
+        <Popover
+          opened
+          position="bottom-start"
+          offset={2}
+          shadow="md"
+          withRoles={false}
+          transitionProps={{ duration: 0 }}
+        >
+          <Popover.Target>
+            <div />
+          </Popover.Target>
+          <Popover.Dropdown p={4} maw={360} fz="sm" onMouseDown={(event) => event.preventDefault()}>
+            {draft.problem && (
+              <div role="alert" className={styles.problem}>
+                {draft.problem}
+              </div>
+            )}
+            {options.length > 0 && (
+              <div role="listbox" id={id} aria-label="Suggestions">
+                {options.map((option, index) => (
+                  <button
+                    key={option}
+                    id={`${id}-${index}`}
+                    type="button"
+                    role="option"
+                    tabIndex={-1}
+                    aria-selected={index === highlighted}
+                    className={styles.option}
+                    onClick={() => editing.commit(completed(option))}
+                  >
+                    {option}
+                  </button>
+                ))}
+              </div>
+            )}
+          </Popover.Dropdown>
+        </Popover>
+      )}
+    </div>
   );
 }

@@ -44,15 +44,16 @@ export function GridRow({ grid, row, top, cursor, editing, drag, cellId, editor 
   }
 
   // The row listens for its cells, so that a cell is drawn again only when it looks different.
-  const inCell = (handle: typeof press) => (event: MouseEvent): void => {
-    const cell = (event.target as Element).closest('td');
-    const index = cell?.parentElement === event.currentTarget ? cell.cellIndex - 1 : -1;
-    const column = grid.columns[index];
-    if (column) handle(event, index, column);
-  };
+  const inCell =
+    (handle: typeof press) =>
+    (event: MouseEvent): void => {
+      const cell = (event.target as Element).closest('td');
+      const index = cell?.parentElement === event.currentTarget ? cell.cellIndex - 1 : -1;
+      const column = grid.columns[index];
+      if (column) handle(event, index, column);
+    };
 
   return (
-    // biome-ignore lint/a11y/useKeyWithMouseEvents: the keyboard selects with Shift and the arrows
     <tr
       aria-rowindex={row + 2}
       style={{ top }}

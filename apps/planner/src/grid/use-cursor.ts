@@ -55,7 +55,10 @@ export function useCursor({ rowIds, columns, adding, reveal }: GridProps): Curso
     right: Math.max(column, otherColumn),
   };
 
-  const selected = useMemo(() => rows.slice(range.top, range.bottom + 1).filter((id) => saved.has(id)), [rows, saved, range.top, range.bottom]);
+  const selected = useMemo(
+    () => rows.slice(range.top, range.bottom + 1).filter((id) => saved.has(id)),
+    [rows, saved, range.top, range.bottom],
+  );
 
   return {
     rows,

@@ -1,8 +1,12 @@
 import { type ActorRole, type Day, MINUTE, type Office, type ServerInfo, type Shoot } from '@shootday/core';
-import { useEffect, useReducer, useState, useSyncExternalStore } from 'react';
+import { createContext, use, useEffect, useReducer, useState, useSyncExternalStore } from 'react';
 import type { Client } from '../client';
 import { serverInfo } from '../members/sign-in';
 import { useAccount } from './account';
+
+/** Where it is false, hooks stop following the client and the clock. They catch up when it turns true. */
+export const InView = createContext(true);
+const ignoreChanges = (): (() => void) => () => undefined;
 
 export function useClient(): Client {
   const { client } = useAccount();
@@ -13,7 +17,7 @@ export function useClient(): Client {
 /** Reads from the client, and renders again when that value changes. `read` must not make a new object. */
 export function useLive<T>(read: (client: Client) => T): T {
   const client = useClient();
-  return useSyncExternalStore(client.subscribe, () => read(client));
+  return useSyncExternalStore(use(InView) ? client.subscribe : ignoreChanges, () => read(client));
 }
 
 export function useShoots(): readonly Shoot[] {
@@ -40,7 +44,9 @@ export function useNow(step: number = MINUTE): number {
   const client = useClient();
   const [, tick] = useReducer((ticks: number) => ticks + 1, 0);
   const now = useLive(() => Math.floor(client.now() / step) * step);
+  const inView = use(InView);
   useEffect(() => {
+    if (!inView) return;
     const timer = setTimeout(tick, now + step - client.now());
     return () => clearTimeout(timer);
   });

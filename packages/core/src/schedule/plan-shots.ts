@@ -1,6 +1,7 @@
 import { defineAction, IdOnly } from '../actions/define-action';
 import { defineEdit } from '../actions/define-edit';
 import { notAllowed, Refusal } from '../actions/refusal';
+import { tellOfNewShooter } from '../coverage/tell-shooters';
 import { EVERYONE, STAFF } from '../members/roles';
 import type { DayDraft } from '../records/draft';
 import { Flag, Id } from '../records/fields';
@@ -31,7 +32,8 @@ export const addShot = defineAction({
   allowed: EVERYONE,
   args: ShotFields.partial({ order: true, plannedMinutes: true, mustGet: true }).extend({ id: Id, onSet: OnSet }),
   describe: (_, { label }) => `Add shot ${label}`,
-  apply(day, { onSet = day.shoot.status === 'live', ...fields }, { actor }) {
+  apply(day, { onSet = day.shoot.status === 'live', ...fields }, context) {
+    const { actor } = context;
     const byShooter = actor.role === 'shooter';
     const {
       plannedMinutes = USUAL_SHOT_MINUTES,
@@ -56,6 +58,7 @@ export const addShot = defineAction({
     });
     if (onSet) makeRoom(day, shot.blockId, plannedMinutes);
     settle(day, shot);
+    tellOfNewShooter(day, { shot, from: undefined }, context);
   },
 });
 
@@ -65,7 +68,10 @@ export const editShot = defineEdit({
   collection: 'shots',
   fields: ShotFields,
   name: ({ label }) => label,
-  follow: (day, { after }) => settle(day, after),
+  follow(day, { before, after }, context) {
+    settle(day, after);
+    tellOfNewShooter(day, { shot: after, from: before.shooterId }, context);
+  },
 });
 
 /** Reorders a shot, or moves it to another block: before `beforeId`, or else last. */

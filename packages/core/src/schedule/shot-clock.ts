@@ -5,10 +5,18 @@ export function allowedMinutes(shot: Shot): number {
   return Math.max(0, shot.plannedMinutes + shot.extraMinutes);
 }
 
+// Every forecast reads every shot's clock, and parsing its times anew was most of a forecast's cost.
+const stoppedClocks = new WeakMap<Shot, number>();
+
 /** Milliseconds on the shot's clock, over all the times that it was taken up. */
-export function timeSpent({ clockStartedAt, clockStoppedAt, earlierSeconds = 0 }: Shot, now: number): number {
+export function timeSpent(shot: Shot, now: number): number {
+  const { clockStartedAt, clockStoppedAt, earlierSeconds = 0 } = shot;
+  const known = clockStoppedAt ? stoppedClocks.get(shot) : undefined;
+  if (known !== undefined) return known;
   const latest = clockStartedAt ? toMs(clockStoppedAt ?? now) - toMs(clockStartedAt) : 0;
-  return earlierSeconds * SECOND + Math.max(0, latest);
+  const spent = earlierSeconds * SECOND + Math.max(0, latest);
+  if (clockStoppedAt) stoppedClocks.set(shot, spent);
+  return spent;
 }
 
 /** Milliseconds that it has left: negative once it is over. */
