@@ -68,6 +68,7 @@ const SAME = {
       'Start,Title\n07:00,Hair\n11:00,Vows\n20:00,Dinner',
     ],
     'one heading over start and end': ['Time,,,Title\n9:00,-,9:45,Pier', 'Start,Minutes,Title\n09:00,45,Pier'],
+    'a zone on every time': ['Time,Title\n9:00 AM EST,Pier\n1:00 PM EST,Barn', 'Time,Title\n09:00,Pier\n13:00,Barn'],
     'parts of an hour': ['Title,Length\nA,1/2 hr\nB,1½ hours\nC,:45', 'Title,Minutes\nA,30\nB,90\nC,45'],
     'a wrap at the hour of the call': [
       'Time,Title\n7:00,Call\n8:00,Pier\n7:00,Wrap',
@@ -96,6 +97,10 @@ const SAME = {
       'Category,Planned\nRadios,450\nFlyers,100',
     ],
     'days under “Amount”': ['Item,Amount,Unit,Rate\nDP,3,days,800', 'Category,Planned\nDP,2400'],
+    'a total that was left blank': [
+      'Item,Qty,Price,Total\nLens,2,90,170\nTape,3,5,',
+      'Category,Planned\nLens,170\nTape,15',
+    ],
     'amounts in thousands': ['Category,Budget ($000s)\nCrew,12', 'Category,Planned\nCrew,12000'],
     'totals above their lines': [
       'Description,Total\nCAMERA,800\nDIT,500\nLens,300\nSOUND,400\nMixer,400\nTOTAL,1200',

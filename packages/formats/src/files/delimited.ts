@@ -5,6 +5,7 @@ import { checkExtent, HEADER_DEPTH } from './limits';
 import { cleanCell, type Table } from './table';
 
 const SEPARATORS = ['\t', ';', ',', '|'];
+const LONG_TEXT = 2_000_000;
 
 /** The separator that gives the most rows of one width. Papa's own guess is misled by a title above the header. */
 function bestFit(text: string): { delimiter: string; rows: number; share: number } {
@@ -33,6 +34,8 @@ export function isTabular(text: string): boolean {
   return rows > 2 && share > 0.5;
 }
 
+const isFilled = (cells: string[]): boolean => cells.some((cell) => cell.trim());
+
 /** CSV, TSV and their kin, as plain cells. */
 export function readDelimited(source: string): Table {
   const [hint = '', stated] = /^"?sep=(.)"?(?=\n)/i.exec(source) ?? [];
@@ -40,15 +43,17 @@ export function readDelimited(source: string): Table {
   const delimiter = stated ?? bestFit(text).delimiter;
   // People type a space after the comma, and Papa then takes the quote that follows for text.
   const tight = delimiter === ',' || delimiter === ';' ? text.replace(/([,;]) +"(?![",;\n]|$)/g, '$1"') : text;
+  // The start of a long file is enough to refuse it.
+  const opening = tight.length > LONG_TEXT ? Papa.parse<string[]>(tight.slice(0, LONG_TEXT), { delimiter }).data : [];
+  checkExtent(opening.filter(isFilled).length - HEADER_DEPTH);
   const { data, errors } = Papa.parse<string[]>(tight, { delimiter, newline: '\n' });
   const [broken] = errors;
   if (broken && delimiter !== '\t')
     throw new Refusal('invalid', `Row ${(broken.row ?? 0) + 1} opens a quotation mark that it does not close.`);
 
   const rows = broken ? tight.split('\n').map((line) => line.split(delimiter)) : data;
-  const filled = (cells: string[]): boolean => cells.some((cell) => cell.trim());
-  rows.length = rows.findLastIndex(filled) + 1;
-  checkExtent(rows.filter(filled).length - HEADER_DEPTH);
+  rows.length = rows.findLastIndex(isFilled) + 1;
+  checkExtent(rows.filter(isFilled).length - HEADER_DEPTH);
   return { rows: rows.map((cells) => cells.map((cell) => cleanCell(unguard(cell)))) };
 }
 

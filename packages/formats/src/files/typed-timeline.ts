@@ -10,7 +10,9 @@ const ENTRY = new RegExp(
 /** A timeline as it is typed in a mail, "2:00 PM - First look", as cells. Other text gives nothing. */
 export function readTypedTimeline(text: string): Table | undefined {
   const top = text.split('\n', HEADER_DEPTH).map(cleanCell).filter(Boolean);
-  if (top.filter((line) => ENTRY.test(line)).length * 2 <= top.length) return undefined;
+  const entries = top.filter((line) => ENTRY.test(line));
+  // "9:00 AM EST,Interview" starts like an entry too.
+  if (entries.length * 2 <= top.length || entries.every((line) => line.includes(','))) return undefined;
   const lines = text.trimEnd().split('\n');
   checkExtent(lines.filter(Boolean).length);
   return { rows: lines.map(cleanCell).map((line) => ENTRY.exec(line)?.slice(1) ?? ['', line]) };

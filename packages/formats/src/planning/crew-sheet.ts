@@ -15,8 +15,8 @@ import {
 } from '@shootday/core';
 import { Doubt } from '../sheets/cell-type';
 import type { SheetRow } from '../sheets/column';
+import { once } from '../sheets/once';
 import { locationFinder, locationNames } from './location-sheet';
-import { once } from './once';
 import { byOrder, given, gridColumns, type PlanSheet, removeSteps, rowOf, saveSteps } from './plan-sheet';
 import { sceneNames } from './scene-names';
 

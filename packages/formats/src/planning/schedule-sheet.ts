@@ -17,9 +17,9 @@ import {
   USUAL_BLOCK_MINUTES,
 } from '@shootday/core';
 import type { SheetRow } from '../sheets/column';
+import { once } from '../sheets/once';
 import { blockType, typeFromTitle } from '../sheets/text-cells';
 import { locationFinder, locationNames } from './location-sheet';
-import { once } from './once';
 import { given, gridColumns, type PlanSheet, rowOf, saveSteps } from './plan-sheet';
 import { nameKey } from './scene-names';
 

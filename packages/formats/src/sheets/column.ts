@@ -1,4 +1,5 @@
 import { type CellType, Doubt, type Surroundings, type Value } from './cell-type';
+import { once } from './once';
 
 /** One row of a sheet, by field. A time of day is "HH:MM", and a scene or a place goes by its name. */
 export type SheetRow = Record<string, Value | undefined>;
@@ -32,11 +33,11 @@ function plainFigures(text: string): string {
 /** Reads one column's cells, and holds each to the rule of the record that it is for. */
 export function cellReader({ type, rule }: Column, surroundings: Surroundings): (text: string) => Value | Doubt {
   const read = type.reader(surroundings);
-  return (text) => {
+  return once((text: string) => {
     const value = read(type.look === 'text' || type.look === 'list' ? text : plainFigures(text));
     const broken = value instanceof Doubt ? undefined : rule?.safeParse(value).error?.issues[0]?.message;
     return broken ? new Doubt(broken) : value;
-  };
+  });
 }
 
 export function cellText({ type }: Column, value: Value | null | undefined, currency: string): string {

@@ -83,7 +83,10 @@ function choice(options: readonly (readonly [value: string, label: string, spell
     look: 'text',
     choices,
     write: (value) => options.find(([known]) => known === value)?.[1] ?? String(value),
-    reader: () => (cell) => options.find(([, , spellings]) => spellings.test(squash(cell)))?.[0] ?? unknown,
+    reader: () => (cell) => {
+      const squashed = squash(cell);
+      return options.find(([, , spellings]) => spellings.test(squashed))?.[0] ?? unknown;
+    },
   };
 }
 

@@ -17,7 +17,8 @@ function multiplyRates(sheet: Worksheet): void {
   const headings = FACTORS.filter((field) => sheet.has(field)).map((field) => sheet.heading(field));
   const times = ({ values }: Line): number => Number(values.quantity ?? 1) * Number(values.periods ?? 1);
   if (sheet.has('rate')) {
-    if (headings.length > 1) sheet.aboutFile('note', `Each amount is ${headings.join(' times ')}.`);
+    if (headings.length > 1)
+      sheet.aboutFile('note', `Each ${sheet.has('planned') ? 'blank ' : ''}amount is ${headings.join(' times ')}.`);
     for (const line of sheet.lines)
       if (line.values.rate !== undefined) line.values.planned ??= Math.round(Number(line.values.rate) * times(line));
     return;
@@ -45,7 +46,7 @@ function checkCurrencies(sheet: Worksheet): void {
   }
 }
 
-/** Its figure may have slipped a column, or its total may not have been worked out. */
+/** Its figure may have slipped a column. */
 function noteMissingAmounts(sheet: Worksheet): void {
   for (const line of sheet.has('planned') ? sheet.lines : [])
     if (!sheet.text(line, 'planned') && line.cells.some((cell, index) => !sheet.mapping[index] && /^\W?\d/.test(cell)))
@@ -73,12 +74,13 @@ function addUpCategories(sheet: Worksheet): void {
 export const budget: Habits = {
   names: ['name'],
   checksTotals: true,
-  adjust(mapping, headings) {
+  adjust(mapping, headings, lines) {
     const at = mapping.indexOf('planned');
     const total = headings[at];
     // Film budgets count days under "Amount", and then give the rate.
     if (/^am(oun)?t/i.test(total ?? '') && at < mapping.indexOf('rate') && !mapping.includes('periods'))
       return mapping.with(at, 'periods');
+    if (lines.some(({ cells }) => !cells[at] && /\d/.test(cells[mapping.indexOf('rate')] ?? ''))) return mapping;
     // A line's own total outranks what it was worked out from.
     return total && (mapping.includes('rate') || !EACH_OR_ALL.test(fold(total))) ? withoutFactors(mapping) : mapping;
   },
