@@ -39,7 +39,7 @@ export function candidatesFor(heading: string, index: number, kind: SheetKind): 
 }
 
 /** How many of a sheet's fields these cells name. */
-function headingCount(cells: readonly string[], kind: SheetKind): number {
+export function headingCount(cells: readonly string[], kind: SheetKind): number {
   const named = cells.slice(0, MOST_COLUMNS).flatMap((cell, index) => {
     const [nearest] = sortBy(candidatesFor(cell, index, kind), ({ distance }) => distance);
     return nearest?.column.field ?? [];

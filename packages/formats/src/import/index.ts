@@ -1,3 +1,4 @@
+export { headingCount } from './header';
 export * from './import-steps';
 export * from './map-columns';
 export * from './read-file';
