@@ -1,4 +1,4 @@
-import { button, choose, expect, notificationsOf, tap, test, text } from '../support/browser-test';
+import { button, choose, expect, notificationsOf, slate, tap, test, text } from '../support/browser-test';
 import { C, lastChanceDay, SMALL_WEDDING } from '../support/events';
 
 test('check 12: moving one of A’s four shots to B updates both bars for every viewer, with no refresh', async ({
@@ -12,8 +12,8 @@ test('check 12: moving one of A’s four shots to B updates both bars for every 
     ),
   );
   const [ad, ada, ben] = viewers;
-  await tap(ada, 'Done: Aisle');
-  await tap(ben, 'Done: Guests');
+  await slate(ada, 'Done: Aisle');
+  await slate(ben, 'Done: Guests');
   async function expectBars(bars) {
     for (const page of viewers) {
       await choose(page, 'Team');
@@ -60,14 +60,14 @@ test('one tap gives a must-get to the shooter who can reach it, who works on wit
   await expect(button(cleo, 'Done: Grandparents')).toBeVisible();
 
   await cleo.context().setOffline(true);
-  await tap(cleo, 'Done: Grandparents');
+  await slate(cleo, 'Done: Grandparents');
   await tap(cleo, 'Add a shot');
   await cleo.getByLabel('Shot', { exact: true }).fill('Dog in a bow tie');
   await cleo.getByRole('checkbox', { name: 'Already got it' }).click();
   await tap(cleo, 'Add shot');
   await choose(cleo, 'All shots');
-  await tap(cleo, 'I got it: Groups');
-  await tap(cleo, 'Done: Canapés');
+  await slate(cleo, 'I got it: Groups');
+  await slate(cleo, 'Done: Canapés');
   await expect(text(cleo, 'Mark Canapés done')).toBeVisible();
   await tap(cleo, 'Undo');
   await cleo.context().setOffline(false);

@@ -130,7 +130,7 @@ export async function downloaded(page, name) {
   return readFile(await download.path());
 }
 
-/** Taps Roll or Cut, after the time in which a second tap is ignored. */
+/** Taps Roll, Cut or Done, after the time in which a second tap is ignored. */
 export async function slate(page, name) {
   await page.clock.fastForward(750);
   await tap(page, name);

@@ -73,6 +73,17 @@ describe('reassigning', () => {
     ]);
   });
 
+  test('by editing tells the shooters once the shoot is live, of every shot in a paste', () => {
+    const shoot = event();
+    const edit = (label, set) => ({ type: 'shot.edit', args: { id: shoot.shot(label).id, set } });
+    const told = (...actions) => shoot.act('batch', { actions }).notices.map(({ title }) => title);
+    expect(told(edit('Aisle', { shooterId: B }))).toEqual([]);
+    shoot.act('shot.finish', { id: shoot.shot('Aisle').id });
+    expect(
+      told(edit('Vows', { shooterId: B }), edit('Rings', { shooterId: null }), edit('Toast', { notes: 'Low' })),
+    ).toEqual(['Now yours: Vows', 'Moved to Ben Tarrow: Vows', 'No longer yours: Rings']);
+  });
+
   test('yields to a reassignment made meanwhile', () => {
     const shoot = event();
     const { id } = shoot.shot('Aisle');

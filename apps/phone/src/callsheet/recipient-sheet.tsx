@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClockArrowUp from 'lucide-react-native/icons/clock-arrow-up';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
+import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { Row, Sheet, useSheets } from '../kit';
@@ -60,6 +61,14 @@ export function RecipientSheet({ id }: { id: string }): ReactNode {
           />
           <Row icon={ClockArrowUp} title="Move their call" onPress={() => open(<MoveCallsSheet only={booking} />)} />
         </>
+      )}
+      {mayChange && !!phone && !isMinor(booking) && (
+        <Row
+          icon={Star}
+          title={booking.keyContact ? 'Take off the key contacts' : 'Make a key contact'}
+          detail="A key contact’s number is printed on the sheet."
+          onPress={() => act('booking.edit', { id, set: { keyContact: !booking.keyContact } })}
+        />
       )}
     </Sheet>
   );

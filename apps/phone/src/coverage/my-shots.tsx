@@ -75,7 +75,7 @@ export function MyShots({ lane, scene }: { lane: Lane | undefined; scene: SceneN
       ListHeaderComponent={
         <Stack gap="xs" style={{ paddingHorizontal: SPACE.l, paddingVertical: SPACE.s }}>
           <Text kind="strong">
-            {line(`${done} of ${shots.length} done`, `${count(mustGetsLeft, 'must-get')} left`)}
+            {line(`${done} of ${shots.length} done`, mustGetsLeft > 0 && `${count(mustGetsLeft, 'must-get')} left`)}
           </Text>
           <Bar label="My shots" value={done} of={shots.length} colour="green" />
           <Text kind="small" colour="soft" numberOfLines={1}>

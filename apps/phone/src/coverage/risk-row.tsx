@@ -47,7 +47,13 @@ export function RiskRow({ office, risk }: { office: Office; risk: MustGetRisk | 
       {risk && (
         <Stack style={styles.move}>
           {rescue ? (
-            <Button kind="solid" tall label={rescue.label} onPress={() => act('batch', rescue.batch)} />
+            <Button
+              kind="solid"
+              tall
+              label={rescue.label}
+              spoken={`${rescue.label}: ${risk.shot.label}`}
+              onPress={() => act('batch', rescue.batch)}
+            />
           ) : (
             <Button
               label="Open"

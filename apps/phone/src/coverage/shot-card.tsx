@@ -29,6 +29,7 @@ interface ShotCardProps {
 
 /** One of a shooter's next shots, large enough to read with a camera in the other hand. */
 export function ShotCard({ open: { shot, lastChance }, scene, atRisk }: ShotCardProps): ReactNode {
+  'use memo';
   const styles = useStyles();
   const clock = useClock();
   const { open } = useSheets();

@@ -9,6 +9,12 @@ async function registerPushToken(client: Client): Promise<void> {
   if (token) await client.dispatch(step('member.setPushToken', { pushToken: token }));
 }
 
+/** They would otherwise read "not applied" for good. */
+async function forgetHeldChanges(client: Client, { shootId, at }: Notice): Promise<void> {
+  for (const { key, status, action } of client.notApplied)
+    if (status === 'held' && action.shootId === shootId && action.at <= at) await client.dismiss(key);
+}
+
 /** Raises each notice once, as syncing brings it. A failure is only logged, since the badges do not depend on it. */
 export function watchOutbox(client: Client, notifier: Notifier): () => void {
   let known: readonly Notice[] | undefined;
@@ -17,6 +23,7 @@ export function watchOutbox(client: Client, notifier: Notifier): () => void {
   async function raiseDue(): Promise<void> {
     for (const notice of await NoticeMarks.of(client).claimDue()) {
       const { id, title, body } = notice;
+      if (notice.kind === 'held_changes_applied') await forgetHeldChanges(client, notice);
       await notifier.raise({ id, title, body, path: pathOf(notice) }).catch(logFailure);
     }
   }

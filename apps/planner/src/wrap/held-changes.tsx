@@ -31,12 +31,19 @@ export function HeldChanges(): ReactNode {
   if (all.length === 0) return null;
 
   function settle(type: 'heldAction.apply' | 'heldAction.dismiss', items: HeldAction[]): Promise<void> {
-    return run(async () => {
+    async function oneByOne(): Promise<void> {
       for (const { id, summary } of items)
         await performOnServer(client, step(type, { id }, shoot.id)).catch((failure) => {
           throw new Error(`${summary}: ${messageOf(failure)}`);
         });
-    });
+    }
+    // Together, so that a lock cannot fall between them. If that fails, one by one names the change at fault.
+    const together = step(
+      'batch',
+      { summary: 'Apply the held changes', actions: items.map(({ id }) => step(type, { id })) },
+      shoot.id,
+    );
+    return run(() => (items.length > 1 ? performOnServer(client, together).catch(oneByOne) : oneByOne()));
   }
   const buttons = (held: HeldAction): ReactNode => (
     <Group gap="xs" justify="end" wrap="nowrap">

@@ -12,7 +12,7 @@ interface Handover {
 }
 
 /** One notice for each shooter, however many of their shots came or went. */
-export function tellShooters(day: DayDraft, handovers: Handover[], { office, notify, newId }: ActionContext): void {
+export function tellShooters(day: DayDraft, handovers: Handover[], { office, notify }: ActionContext): void {
   const gains = groupBy(handovers, ({ shot }) => shot.shooterId);
   const losses = groupBy(handovers, ({ from }) => from);
   for (const memberId of new Set([...gains.keys(), ...losses.keys()])) {
@@ -31,8 +31,6 @@ export function tellShooters(day: DayDraft, handovers: Handover[], { office, not
       title,
       body: line(more, gained.some(({ mustGet }) => mustGet) && 'Must get', day.shoot.title),
       shootId: day.shoot.id,
-      // Several steps of one batch must not overwrite each other's notices.
-      replaces: newId(`handover of ${only?.id}`),
       ...(rest.length === 0 && { subjectId: only?.id }),
     });
   }

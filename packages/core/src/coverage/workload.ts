@@ -18,6 +18,7 @@ export interface OpenShot {
 }
 
 // Events run late with nobody tapping, so a shot is not given up the minute that its block should have ended.
+// Once someone has moved the day on, only a must-get stays ahead of the scene that is happening now.
 const GRACE_MS = 30 * MINUTE;
 
 export function openShots(day: Day, now: number): OpenShot[] {
@@ -26,7 +27,8 @@ export function openShots(day: Day, now: number): OpenShot[] {
     unfinishedShotsOf(day, block.id).map((shot) => {
       const lastChance = toMs(shot.lastChance ?? end);
       const length = unspentMinutes(shot, now) * MINUTE;
-      return { shot, rank: rank++, opens: start, lastChance, length, leftBehind: now > lastChance + GRACE_MS };
+      const grace = block.actualEnd && !shot.mustGet ? 0 : GRACE_MS;
+      return { shot, rank: rank++, opens: start, lastChance, length, leftBehind: now >= lastChance + grace };
     }),
   );
 }

@@ -3,7 +3,19 @@ import { type DayDraft, editorOf } from '../records/draft';
 import { sortBy } from '../records/lists';
 import type { Day } from '../records/scopes';
 import { workBlocks } from '../schedule/running-order';
-import { clockIn, dateIn, daysBetween, daysLater, HOUR, instantAt, nextInstantAt, toMs } from '../time';
+import {
+  clockChange,
+  clockIn,
+  dateIn,
+  daysBetween,
+  daysLater,
+  formatMinutes,
+  HOUR,
+  instantAt,
+  type Moment,
+  nextInstantAt,
+  toMs,
+} from '../time';
 import type { Shoot } from './shoot';
 
 type DateAndZone = Pick<Shoot, 'date' | 'timeZone'>;
@@ -12,6 +24,13 @@ type DateAndZone = Pick<Shoot, 'date' | 'timeZone'>;
 export function generalCall(day: Day): string | undefined {
   const blocks = workBlocks(day);
   return (blocks.find(({ type }) => type === 'crew_call') ?? blocks[0])?.plannedStart;
+}
+
+/** Without this, three hours from 00:30 to 02:30 read as a mistake. */
+export function clockChangeNote(day: Day, until: Moment = day.shoot.wrapTime): string | undefined {
+  const change = clockChange(generalCall(day) ?? day.shoot.wrapTime, until, day.shoot.timeZone);
+  if (change === 0) return undefined;
+  return `The clocks go ${change > 0 ? 'forward' : 'back'} ${formatMinutes(Math.abs(change))} during this shoot. Lengths are in real minutes.`;
 }
 
 /** What a typed clock time means on this shoot: on a night shoot, 01:00 is after midnight. */

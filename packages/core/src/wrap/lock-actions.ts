@@ -82,10 +82,18 @@ export const applyHeldAction = defineAction({
   type: 'heldAction.apply',
   args: IdOnly,
   describe: (day, { id }) => `Apply “${day.heldActions.require(id).summary}”`,
-  apply(day, { id }, { runAs }) {
+  apply(day, { id }, { runAs, notify }) {
     if (day.shoot.status === 'locked') throw new Refusal('locked', 'Reopen the day first.');
     const held = settle(day, id, 'applied');
     runAs(held.actor, heldEnvelope(held));
+    const theirs = day.heldActions.all().filter(({ actor }) => actor.id === held.actor.id);
+    if (held.actor.role === 'guest' || theirs.some(({ status }) => status !== 'applied')) return;
+    notify([held.actor.id], {
+      kind: 'held_changes_applied',
+      shootId: day.shoot.id,
+      title: 'Your held changes were applied',
+      body: day.shoot.title,
+    });
   },
 });
 

@@ -3,6 +3,7 @@ import {
   CALLSHEET_NOTE_LABELS,
   callKey,
   callsheetNote,
+  clockChangeNote,
   dayLabel,
   forecast,
   formatDate,
@@ -117,6 +118,7 @@ export function callPage(personal: PersonalCall, now: number, problem?: string):
     section('From the production', paragraph(revision.message)),
     section('Where to go', directions(personal)),
     section('Whom to ring', whomToRing(personal)),
+    section('Clock change', paragraph(clockChangeNote(day))),
     schedule(personal, now),
     (['weather', 'general', 'safety'] as const).map((kind) =>
       section(CALLSHEET_NOTE_LABELS[kind], paragraph(callsheetNote(day, kind))),

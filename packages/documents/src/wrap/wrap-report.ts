@@ -1,4 +1,5 @@
 import {
+  clockChangeNote,
   type Day,
   dayLabel,
   daySummary,
@@ -50,8 +51,9 @@ export function wrapReportTitle(shoot: Shoot, report: WrapReport | undefined, co
   return `${reportName(report)}${whose}: ${shoot.title}, ${formatDate(shoot.date)}`;
 }
 
-function provenance({ office, day: { shoot } }: ReportContext, report: WrapReport | undefined): string {
-  const zone = `Times are set time (${shoot.timeZone}).`;
+function provenance({ office, day }: ReportContext, report: WrapReport | undefined): string {
+  const { shoot } = day;
+  const zone = `Times are set time (${shoot.timeZone}). ${clockChangeNote(day) ?? ''}`.trim();
   if (!report) return `A preview: the day may still change. ${zone}`;
   const replaces =
     report.number > 1 ? ` The day was reopened after report ${report.number - 1}, and this one replaces it.` : '';

@@ -1,0 +1,36 @@
+import { expect, openTab, slate, tap, text } from './browser-test';
+
+/** Rolls, cuts and approves. */
+export async function shootOneTake(page) {
+  await slate(page, 'Roll take');
+  await slate(page, 'Cut');
+  await page.getByRole('checkbox', { name: 'Approve' }).click();
+}
+
+/** From Schedule, one tap for each person, from the top of the list down. */
+export async function checkInEveryone(page, booked) {
+  await tap(page, 'Check-in');
+  for (let present = 1; present <= booked; present++) {
+    // The list reuses its rows, so their order in the page is not the order on the screen.
+    const next = await page.waitForFunction(
+      () =>
+        [...document.querySelectorAll('button')]
+          .filter((row) => row.checkVisibility() && /Call\s\d\d:\d\d(?!.*In\s\d)/.test(row.textContent))
+          .sort((one, other) => one.getBoundingClientRect().top - other.getBoundingClientRect().top)[0]?.textContent,
+    );
+    await page
+      .locator('button', { hasText: await next.jsonValue() })
+      .first()
+      .click();
+    await expect(text(page, new RegExp(`^${present} of ${booked} in`))).toBeVisible();
+  }
+  await tap(page, 'Back');
+}
+
+export async function lockTheDay(page) {
+  await openTab(page, 'Schedule');
+  await tap(page, 'Wrap the day');
+  await tap(page, 'Lock day');
+  await tap(page, /^Lock (anyway )?and send/);
+  await expect(text(page, 'This day is locked.')).toBeVisible();
+}
