@@ -29,7 +29,7 @@ const PHONE_SCREENS = [
 ];
 
 async function pictureOf(page: Page, shows: string): Promise<Buffer> {
-  await text(page, shows).first().waitFor();
+  await page.getByText(shows).filter({ visible: true }).first().waitFor();
   await page.waitForLoadState('networkidle');
   return page.screenshot({ animations: 'disabled' });
 }
@@ -48,7 +48,7 @@ async function framed(picture: Buffer, radius: number): Promise<Sharp> {
 }
 
 async function phones(open: Open): Promise<Sharp> {
-  const pitch = PHONE.viewport.width * SCALE + GAP;
+  const pitch = PHONE.width * SCALE + GAP;
   const screens = [];
   for (const [index, { shoot, tab, sheet, shows, colorScheme }] of PHONE_SCREENS.entries()) {
     const page = await open('/app/', { viewport: PHONE, isMobile: true, colorScheme });
@@ -58,7 +58,7 @@ async function phones(open: Open): Promise<Sharp> {
     const screen = await framed(await pictureOf(page, shows), 30);
     screens.push({ input: await screen.toBuffer(), left: index * pitch, top: 0 });
   }
-  const size = { width: screens.length * pitch - GAP, height: PHONE.viewport.height * SCALE };
+  const size = { width: screens.length * pitch - GAP, height: PHONE.height * SCALE };
   return sharp({ create: { ...size, channels: 4, background: 'transparent' } }).composite(screens);
 }
 
