@@ -133,7 +133,8 @@ describe.each(Object.entries(SAME))('%s', (kind, cases) => {
 
 test('a timeline typed in a mail', () => {
   const day = read('schedule', 'Our day\n2:00 PM - First look, garden\n3:30 PM - 4:00 PM: Vows\n5pm Drinks');
-  expect(day.answer('The columns are right').times).toEqual(['14:00/90', '15:30/30', '17:00/undefined']);
+  expect(day.questions).toEqual([]);
+  expect(day.times).toEqual(['14:00/90', '15:30/30', '17:00/undefined']);
   expect(day.column('sceneLabel')).toEqual(['First look, garden', 'Vows', 'Drinks']);
 });
 

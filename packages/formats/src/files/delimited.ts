@@ -54,7 +54,9 @@ export function readDelimited(source: string): Table {
   const rows = broken ? tight.split('\n').map((line) => line.split(delimiter)) : data;
   rows.length = rows.findLastIndex(isFilled) + 1;
   checkExtent(rows.filter(isFilled).length - HEADER_DEPTH);
-  return { rows: rows.map((cells) => cells.map((cell) => cleanCell(unguard(cell)))) };
+  // A table with bars is Markdown, where stars make a text bold.
+  const plain = delimiter === '|' ? (cell: string): string => cell.replace(/\*\*([^*]+)\*\*/g, '$1') : unguard;
+  return { rows: rows.map((cells) => cells.map((cell) => cleanCell(plain(cell)))) };
 }
 
 /** The cells that a spreadsheet put on the clipboard. */

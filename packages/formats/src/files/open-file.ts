@@ -4,6 +4,7 @@ import { isTabular, readDelimited } from './delimited';
 import { checkFileSize } from './limits';
 import { readFinalDraft, readFountain } from './screenplay';
 import type { Table } from './table';
+import { readTypedCrew } from './typed-crew';
 import { readTypedTimeline } from './typed-timeline';
 import { readVcards } from './vcard';
 
@@ -20,9 +21,9 @@ function unreadable(what: string): Refusal {
   return new Refusal('invalid', `The file is ${what}. Save it as XLSX or CSV, or copy its cells and paste them.`);
 }
 
-/** A scene heading stands alone after a blank line. */
+/** A scene heading stands alone after a blank line or a transition. */
 const SCENE_HEADING =
-  /(?:^|\n[ \t]*\n|\*\/\n)[ \t]*[*_]*(?:(?:int|ext|est|i\/e)[./ ]|\d+[a-z]?\.? +(?:int|ext)\.|\.[\p{L}\d])[^\n\t;,]*(?:, [^\n\t;,]+)*(?:\n|$)/iu;
+  /(?:^|\n[ \t]*\n|\*\/\n| (?:TO|IN):\n)[ \t]*[*_]*(?:(?:int|ext|est|i\/e)[./ ]|\d+[a-z]?\.? +(?:int|ext)\.|\.[\p{L}\d])[^\n\t;,]*(?:, [^\n\t;,]+)*(?:\n|$)/iu;
 
 /** A file that is text. Its content says which format it is, since names and extensions often mislead. */
 export function openText(bytes: Uint8Array): Table {
@@ -35,7 +36,7 @@ export function openText(bytes: Uint8Array): Table {
   if (start.includes('<FinalDraft')) return readFinalDraft(text);
   if (/\0\0|^\s*(<\?xml|<!doctype|<html|\[?\s*\{\s*")/i.test(start)) throw unreadable('not a table of cells');
   if (SCENE_HEADING.test(text) && !isTabular(text)) return readFountain(text);
-  return readTypedTimeline(text) ?? readDelimited(text);
+  return readTypedTimeline(text) ?? readTypedCrew(text) ?? readDelimited(text);
 }
 
 /** A file's sheets. It throws a `Refusal` for one that is too large, damaged or of another format. */

@@ -29,14 +29,20 @@ function tableOf(scenes: Scene[]): Table {
   return { holds: 'script', rows: [['Scene no.', 'Heading', 'Pages', 'Cast', 'Synopsis'], ...rows] };
 }
 
-// Writers often leave out the blank line after a heading, and their editors forgive it.
-const CROWDED_HEADING = /(?<=^|\n[ \t]*\n)([ \t]*(?:INT|EXT|I\/E)[./ ][^\na-z]*\n)(?=[ \t]*\S)/g;
+// Writers often leave out the blank lines around a heading, and their editors forgive it.
+const CROWDED_HEADING =
+  /(?<=^|\n[ \t]*\n)([ \t]*(?:(?:INT|EXT|I\/E)[./ ][^\na-z]*|(?:INT|EXT|[Ii]nt|[Ee]xt)\. .*)\n)(?=[ \t]*\S)/g;
+const HEADING_UNDER_TEXT =
+  /(?<!\n)\n(?=[ \t]*(?:INT|EXT)[./][^\na-z]*$)|(?<= (?:TO|IN):)\n(?=(?:INT|EXT|[Ii]nt|[Ee]xt)\.)/gm;
 // A shooting script saved as text has its scene numbers in the margins.
 const NUMBERED_HEADING = /^[ \t]*(\d+[A-Z]?)\.?[ \t]+((?:INT|EXT|I\/E)[./ ].{0,200}?)(?:[ \t]+\1\.?)?[ \t]*$/gm;
 
 export function readFountain(text: string): Table {
   const scenes: Scene[] = [];
-  const tidy = text.replace(NUMBERED_HEADING, '$2 #$1#').replace(CROWDED_HEADING, '$1\n');
+  const tidy = text
+    .replace(NUMBERED_HEADING, '$2 #$1#')
+    .replace(HEADING_UNDER_TEXT, '\n\n')
+    .replace(CROWDED_HEADING, '$1\n');
   const { tokens } = new Fountain().parse(tidy, true);
   for (const { type, text: content = '', scene_number: number } of tokens) {
     const scene = scenes.at(-1);

@@ -1,3 +1,4 @@
+import { parseMinutes } from '@shootday/core';
 import { checkExtent, HEADER_DEPTH } from './limits';
 import { cleanCell, type Table } from './table';
 
@@ -7,6 +8,12 @@ const ENTRY = new RegExp(
   'iu',
 );
 
+function cellsOf(line: string): string[] {
+  const [, time = '', title = line] = ENTRY.exec(line) ?? [];
+  const [, name = '', length = ''] = /^(.+) \((\d[^()]*\p{L}[^()]*)\)$/u.exec(title) ?? [];
+  return time && parseMinutes(length) ? [time, name, length] : [time, title];
+}
+
 /** A timeline as it is typed in a mail, "2:00 PM - First look", as cells. Other text gives nothing. */
 export function readTypedTimeline(text: string): Table | undefined {
   const top = text.split('\n', HEADER_DEPTH).map(cleanCell).filter(Boolean);
@@ -15,5 +22,5 @@ export function readTypedTimeline(text: string): Table | undefined {
   if (entries.length * 2 <= top.length || entries.every((line) => line.includes(','))) return undefined;
   const lines = text.trimEnd().split('\n');
   checkExtent(lines.filter(Boolean).length);
-  return { rows: lines.map(cleanCell).map((line) => ENTRY.exec(line)?.slice(1) ?? ['', line]) };
+  return { rows: lines.map(cleanCell).map(cellsOf), fields: ['plannedStart', 'sceneLabel', 'plannedMinutes'] };
 }

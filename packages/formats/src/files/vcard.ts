@@ -68,6 +68,7 @@ function rowOf(card: string): string[] {
 
 /** vCard 2.1, 3.0 and 4.0, a row for each card. */
 export function readVcards(text: string): Table {
-  const cards = text.split(/^BEGIN:VCARD[ \t]*$/im).slice(1);
+  // Cards that were joined into one file may lack the line break between them.
+  const cards = text.split(/^(?:END:VCARD)?\ufeff?BEGIN:VCARD[ \t]*$/im).slice(1);
   return { holds: 'crew', rows: [['Name', 'Role', 'Department', 'Email', 'Phone'], ...cards.map(rowOf)] };
 }

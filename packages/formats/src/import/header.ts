@@ -7,6 +7,12 @@ import { squash } from '../sheets/text-cells';
 
 const FILLER =
   /\(.*?\)|\[.*?]|#|\bn°|\b(no|nr|num|number|est|estimated|planned|scheduled|timer|primary|value|1|in (?=min|hour)|mins?|minutes|hours|usd|eur|gbp)\b/g;
+/** What a row is, which exports put before each heading: "Venue city", "Session start". */
+const SUBJECTS: Partial<Record<SheetKind, RegExp>> = {
+  crew: /^(crew( member)?|talent|actor|staff|vendor|volunteer|speaker) /,
+  schedule: /^(event|session|talk|activity|segment) /,
+  locations: /^(venue|location|site|place) /,
+};
 export const spelling = (heading: string): string => squash(heading.replace(/#|№|\bn°|\b(no|nr|num)\b/gi, 'number'));
 
 const spellings = new WeakMap<Column, string[]>();
@@ -27,8 +33,10 @@ export interface Candidate {
 export function candidatesFor(heading: string, index: number, kind: SheetKind): Candidate[] {
   if (!heading || heading.length > 60) return [];
   const words = fold(heading.replace(/([a-z])([A-Z])/g, '$1 $2')).replaceAll('_', ' ');
-  // As written, then without filler, then each half of "Role / Position".
-  const forms = [words, words.replace(FILLER, ' '), ...words.replace(FILLER, ' ').split(/[/&]| or /)].map(spelling);
+  const lean = words.replace(FILLER, ' ');
+  const cores = [lean.replace(SUBJECTS[kind] ?? '', ''), lean.replace(/ names?$/, '')];
+  // As written, then without filler, then each half of "Role / Position" and the core of "Speaker name".
+  const forms = [words, lean, ...lean.split(/[/&]| or /), ...cores].map(spelling);
   const exact = SHEETS[kind].filter((column) => spellingsOf(column).includes(forms[0] ?? ''));
   return (exact.length > 0 ? exact : SHEETS[kind]).flatMap((column) => {
     const places = forms.map((form) => spellingsOf(column).indexOf(form));

@@ -4,6 +4,7 @@ import { Doubt } from '../sheets/cell-type';
 import { type Column, cellReader, describeDoubt } from '../sheets/column';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
 import { fillDown } from './fill-down';
+import { joinHalfDays } from './half-days';
 import { budget } from './kinds/budget';
 import { crew } from './kinds/crew';
 import { locations } from './kinds/locations';
@@ -19,6 +20,9 @@ export { columnLetters, type ReadOptions } from './worksheet';
 const HABITS: Record<SheetKind, Habits> = { budget, crew, locations, schedule, script, shots };
 
 const NOTHING = /^([-–—.]+|none|null)$/i;
+const DASH = /^[-–—]+$/;
+/** Text, but a dash here would add a place or a scene of that name. */
+const LINKS = ['location', 'sceneNumber'];
 const NOT_YET = /^(tb[acd]|\?+|n\/?a|nan|unknown|unassigned|[on]\/c|w\/n|on call|no call|will notify)$/i;
 const FORMULA_ERROR =
   /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!|ERROR!|NV|BEZUG!|WERT!|VALEUR!|¡VALOR!|##+)$/;
@@ -30,6 +34,7 @@ function readColumn(sheet: Worksheet, column: Column): void {
   const read = cellReader(column, { heading: sheet.heading(field), currency, texts, numbers: sheet.table.numbers });
   for (const [index, line] of sheet.lines.entries()) {
     const text = texts[index] ?? '';
+    if (LINKS.includes(field) && DASH.test(text)) continue;
     if (!text || (!type.takesAnyText && (NOTHING.test(text) || NOT_YET.test(text)))) {
       if (type.look === 'flag') line.values[field] = false;
       if (NOT_YET.test(text)) sheet.note(line, field, describeDoubt(text, 'is read as a blank'));
@@ -48,7 +53,7 @@ function readColumn(sheet: Worksheet, column: Column): void {
 function reviewColumns(sheet: Worksheet, [wanted = '', ...others]: string[]): void {
   const { mapping, headings, headerRow, kind, options } = sheet;
   const title = SHEETS[kind].find(({ field }) => field === wanted)?.title;
-  if (headerRow < 0 && !options.mapping) {
+  if (headerRow < 0 && !options.mapping && !sheet.isTyped) {
     const message = `No row of headings was found, such as “${title}”. Say what each column holds.`;
     sheet.aboutFile('question', message, [{ label: 'The columns are right', mapping }]);
   } else if (!sheet.has(wanted, ...others))
@@ -92,6 +97,7 @@ export function readTable(table: Table, asked: SheetKind, options: ReadOptions =
     sheet.aboutFile('question', `The file has no ${kind === 'script' ? 'scenes' : 'rows'}.`);
   siftRows(sheet, habits);
   fillDown(sheet);
+  joinHalfDays(sheet);
   reviewColumns(sheet, habits.names);
   askAboutTwins(sheet, habits.names[0] ?? '');
   if (!sheet.has(...habits.names)) sheet.lines = [];

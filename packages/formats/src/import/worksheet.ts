@@ -48,6 +48,8 @@ export class Worksheet {
   readonly headings: string[];
   readonly mapping: Mapping;
   readonly currency: string;
+  /** Typed lines of this kind, whose columns are known without headings. */
+  readonly isTyped: boolean;
   lines: Line[];
   problems: Problem[] = [];
 
@@ -57,7 +59,8 @@ export class Worksheet {
     readonly options: ReadOptions,
     { adjust = (mapping) => mapping }: Habits,
   ) {
-    const headerRow = options.headerRow ?? findHeaderRow(table, kind);
+    this.isTyped = table.fields?.every((field) => SHEETS[kind].some((column) => column.field === field)) ?? false;
+    const headerRow = options.headerRow ?? (this.isTyped ? -1 : findHeaderRow(table, kind));
     const width = table.rows.reduce((widest, cells) => Math.max(widest, cells.findLastIndex(Boolean) + 1), 0);
     const rows = [...table.rows];
     for (const [key, text] of Object.entries(options.cells ?? {})) {
@@ -75,7 +78,7 @@ export class Worksheet {
     const found =
       options.mapping ??
       (headerRow < 0
-        ? guessColumns(table, kind, width)
+        ? (this.isTyped && table.fields) || guessColumns(table, kind, width)
         : adjust(mapColumns(table, kind, headerRow), this.headings, this.lines));
     this.mapping = Array.from({ length: Math.max(width, options.mapping?.length ?? 0) }, (_, index) => found[index]);
   }

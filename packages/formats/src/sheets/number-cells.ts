@@ -3,13 +3,34 @@ import { type CellType, Doubt, type Offer, offerOf } from './cell-type';
 
 const decimal = (text: string): number => Number(text.replace(',', '.').replace(/[−–]/, '-'));
 
+const ANGLE =
+  /^([-+−–]?\d+(?:[.,]\d+)?)\s*(?:°\s*(?:(\d+(?:\.\d+)?)['′’]\s*(?:(\d+(?:\.\d+)?)["″”]\s*)?)?)?([NSEW])?$/i;
+
+function angleIn(text: string): number | undefined {
+  const [, figures, minutes = 0, seconds = 0, side = ''] = ANGLE.exec(text) ?? [];
+  if (!figures) return undefined;
+  const size = Math.abs(decimal(figures)) + Number(minutes) / 60 + Number(seconds) / 3600;
+  return (/^[-−–]|[sw]/i.test(figures + side) ? -1 : 1) * (minutes ? Number(size.toFixed(6)) : size);
+}
+
 export const degrees: CellType = {
   look: 'figure',
   write: String,
+  reader: () => (cell) => angleIn(cell) ?? new Doubt('is not in decimal degrees, such as -118.24'),
+};
+
+/** A latitude and a longitude in one cell, as a map gives them. */
+export const coordinates: CellType = {
+  look: 'list',
+  write: String,
   reader: () => (cell) => {
-    const [, figures, side = ''] = /^([-+−–]?\d+(?:[.,]\d+)?)\s*°?\s*([NSEW])?$/i.exec(cell) ?? [];
-    if (!figures) return new Doubt('is not in decimal degrees, such as -118.24');
-    return /[sw]/i.test(side) ? -Math.abs(decimal(figures)) : decimal(figures);
+    const pair = cell.replace(/^[([]|[)\]]$/g, '');
+    const halves = [/[;/]|, /, /,(?=.*\.)/, /(?<=[NS]) /i, / +/].map((mark) => pair.split(mark));
+    const [first = '', second = ''] = halves.find(({ length }) => length === 2) ?? [];
+    const [lat = Number.NaN, lng = Number.NaN] = [angleIn(first.trim()), angleIn(second.trim())];
+    return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && !/[ew]/i.test(first)
+      ? [String(lat), String(lng)]
+      : new Doubt('is not a latitude and then a longitude, such as 34.05, -118.24');
   },
 };
 
@@ -25,33 +46,41 @@ export const quantity: CellType = {
   },
 };
 
+export const yearsOf = (age: number, inMonths: boolean): number =>
+  inMonths ? Math.floor((age / 12) * 100) / 100 : age;
+
 export const age: CellType = {
   look: 'figure',
   write: String,
   reader: () => (cell) => {
     const [, figures, months] = /^(\d+(?:[.,]\d+)?)\s*(?:(m|mos?|months?)|y|yo|yrs?|years?)?( old)?$/i.exec(cell) ?? [];
     if (!figures) return new Doubt('is not an age, such as 7 or 18 months');
-    return months ? Math.floor((decimal(figures) / 12) * 100) / 100 : decimal(figures);
+    return yearsOf(decimal(figures), Boolean(months));
   },
 };
 
 /** A spreadsheet takes 3/8 for the 8th of March or the 3rd of August. */
 const EIGHTHS_AS_DATE = /^(?:\d{4}-0([1-7])-08|\d{4}-08-0([1-7])|0?([1-7])[-. ]+aug)$/i;
 
-/** Script pages, in eighths: "1 3/8", "1⅜", "2", "0.5". */
+function eighthsIn(cell: string): number | Doubt {
+  const typed = EIGHTHS_AS_DATE.exec(cell)?.slice(1).find(Boolean);
+  if (typed) return new Doubt(`is a date, which a spreadsheet makes of ${typed}/8`, [offerOf(`${typed}/8`)]);
+  const plain = cell
+    .replace(/[¼-¾⅛-⅞]/, (fraction) => ` ${fraction.normalize('NFKD').replace('⁄', '/')}`)
+    .replace(/(pages?|pgs?|pp?)\.?$/i, '')
+    .trim();
+  const [, whole = 0, top, bottom] = /^(?:(\d+)[ +-]+)?(\d+)\/([248])$/.exec(plain) ?? [];
+  const eighths = 8 * (top ? Number(whole) + Number(top) / Number(bottom) : decimal(plain || 'none'));
+  return Number.isInteger(eighths) ? eighths : new Doubt('is not a page count, such as 1 3/8');
+}
+
+/** Script pages, in eighths: "1 3/8", "1⅜", "2", "0.5". Under "Eighths", whole numbers count those. */
 export const pages: CellType = {
   look: 'figure',
   write: (value) => formatPages(Number(value)),
-  reader: () => (cell) => {
-    const typed = EIGHTHS_AS_DATE.exec(cell)?.slice(1).find(Boolean);
-    if (typed) return new Doubt(`is a date, which a spreadsheet makes of ${typed}/8`, [offerOf(`${typed}/8`)]);
-    const plain = cell
-      .replace(/[¼-¾⅛-⅞]/, (fraction) => ` ${fraction.normalize('NFKD').replace('⁄', '/')}`)
-      .replace(/(pages?|pgs?|pp?)\.?$/i, '')
-      .trim();
-    const [, whole = 0, top, bottom] = /^(?:(\d+)[ +-]+)?(\d+)\/([248])$/.exec(plain) ?? [];
-    const eighths = 8 * (top ? Number(whole) + Number(top) / Number(bottom) : decimal(plain || 'none'));
-    return Number.isInteger(eighths) ? eighths : new Doubt('is not a page count, such as 1 3/8');
+  reader({ heading, texts }) {
+    const areCounted = /eighths|8ths/i.test(heading) && !texts.some((cell) => /\d[/.,]\d|[¼-¾⅛-⅞]/.test(cell));
+    return (cell) => (areCounted && /^\d+$/.test(cell) ? Number(cell) : eighthsIn(cell));
   },
 };
 

@@ -9,7 +9,7 @@ import {
 } from '@shootday/core';
 import type { CellType } from './cell-type';
 import type { Column } from './column';
-import { age, degrees, money, pages, quantity } from './number-cells';
+import { age, coordinates, degrees, money, pages, quantity } from './number-cells';
 import { blockType, email, flag, list, onePerson, phone, setting, text } from './text-cells';
 import { clock, length } from './time-cells';
 import * as translations from './translations';
@@ -46,8 +46,8 @@ const LENGTH = 'mins, min, duration, length, dur, time needed, time required, ti
 const SCENE_DETAILS: Record<string, Entry> = {
   setting: ['I/E', setting, 'int/ext, interior/exterior, ext/int, int or ext'],
   timeOfDay: ['D/N', text, 'day/night, time of day, tod, day or night'],
-  pageEighths: ['Pages', pages, 'pgs, page count, page length, script pages, eighths, pp'],
-  cast: ['Cast', list, 'characters, talent, actors, cast ids, cast id, speakers, speaker'],
+  pageEighths: ['Pages', pages, 'pgs, page count, page length, script pages, pages eighths, page eighths, eighths, pp'],
+  cast: ['Cast', list, 'characters, talent, actors, cast ids, cast id, speakers, speaker, presenters, presenter'],
 };
 
 /** The columns of each kind of sheet. They serve its import, its grid and its export alike. */
@@ -112,7 +112,7 @@ export const SHEETS = {
     description: [
       'Description',
       text,
-      'shot description, desc, action, visual, visuals, content, subject, what',
+      'shot description, desc, action, subject action, visual, visuals, content, subject, what',
       { like: /description/ },
     ],
     plannedMinutes: [
@@ -124,7 +124,7 @@ export const SHEETS = {
     shortestMinutes: ['Shortest', length, 'minimum, minimum minutes, at least'],
     size: ['Size', text, 'shot size, framing, shot type, type of shot, frame size, type'],
     movement: ['Movement', text, 'camera movement, camera move, move, motion, camera motion'],
-    lens: ['Lens', text, 'focal length, focal, objektiv'],
+    lens: ['Lens', text, 'focal length, focal, objektiv', { like: /\blens\b/ }],
     shooter: [
       'Shooter',
       onePerson,
@@ -146,16 +146,16 @@ export const SHEETS = {
     plannedMinutes: [
       'Minutes',
       length,
-      `${LENGTH}, run time, running time, shoot time, est time, estimated time, hours`,
+      `${LENGTH}, run time, running time, shoot time, shoot minutes, est shoot minutes, est time, estimated time, hours`,
     ],
     sceneLabel: [
       'Title',
       text,
       'activity, scene name, scene title, scene heading, slugline, slug, heading, event, event name, session, session title, segment, task, item, agenda item, cue name, name, label, block, what, set, subject, topic, scene, description, action',
-      { like: /title|activity|description|program/ },
+      { like: /title|activity|description|program|^set-?up$/ },
     ],
     type: ['Type', blockType, 'block type, kind, category'],
-    location: ['Location', text, 'place, venue, where, loc, room', { rule: Name }],
+    location: ['Location', text, 'place, venue, where, loc, room, hall', { rule: Name, like: /location$/ }],
     sceneNumber: ['Scene no.', text, 'scene #, sc, scene, cue, #'],
     ...SCENE_DETAILS,
     fixed: ['Fixed', flag, 'fixed time, hard start'],
@@ -168,7 +168,7 @@ export const SHEETS = {
     name: [
       'Category',
       text,
-      'budget category, cost category, category name, account name, account title, account description, department, description, line item, item, expense, account',
+      'budget category, cost category, category name, account name, account title, account description, department, description, line item, item, expense, account, cost item, expense item, service, phase, role, vendor',
       { like: /categor|description/ },
     ],
     quantity: ['Quantity', quantity, 'qty, x', { importOnly }],
@@ -182,15 +182,15 @@ export const SHEETS = {
     planned: [
       'Planned',
       money,
-      'plan, budget, budgeted, planned amount, planned cost, budget amount, estimate, estimated, estimated total, estimated cost, projected cost, projected, total, total cost, line total, subtotal, amount, cost, fee',
+      'plan, budget, budgeted, allocated, allocation, planned amount, planned cost, budget amount, estimate, estimated, estimated total, estimated cost, projected cost, projected, total, total cost, line total, subtotal, amount, cost, fee',
       { like: /^(?!.*(actual|remain|left|variance)).*(budget|estimate|total)/ },
     ],
   }),
   locations: sheet(LocationFields.shape, translations.LOCATIONS, {
     name: ['Name', text, 'location, location name, place, venue, venue name, site, set, title'],
     address: ['Address', text, 'street address, full address, street, address line'],
-    addressLine: ['Address 2', text, 'address line 2, suite', { importOnly }],
-    city: ['City', text, 'town', { importOnly }],
+    addressLine: ['Address 2', text, 'address line 2, extended address, suite', { importOnly }],
+    city: ['City', text, 'town, locality', { importOnly }],
     region: ['State', text, 'province, county, st', { importOnly }],
     postcode: ['Postcode', text, 'zip, zip code, postal code', { importOnly }],
     onSiteContactName: ['Contact', text, 'contact name, on site contact, site contact, contact person, owner'],
@@ -199,12 +199,18 @@ export const SHEETS = {
     hospital: ['Hospital', text, 'nearest hospital, a&e, emergency room'],
     lat: ['Latitude', degrees, 'gps lat'],
     lng: ['Longitude', degrees, 'lon, long'],
+    coordinates: [
+      'Coordinates',
+      coordinates,
+      'coords, gps, gps coordinates, geolocation, lat/long, lat/lng, lat/lon, latitude/longitude',
+      { importOnly },
+    ],
   }),
   script: sheet(BlockFields.shape, translations.SCRIPT, {
     sceneNumber: ['Scene no.', text, 'scene #, sc, scene, #'],
     sceneLabel: ['Heading', text, 'scene heading, slugline, slug, set, title, location, scene'],
     ...SCENE_DETAILS,
-    plannedMinutes: ['Minutes', length, 'shoot time, est time, estimated time'],
+    plannedMinutes: ['Minutes', length, 'shoot time, shoot minutes, est shoot minutes, est time, estimated time'],
     notes: ['Synopsis', text, `description, summary, ${NOTES}`],
   }),
 };

@@ -108,9 +108,12 @@ export const blockType = choice([
   ['wrap', 'Wrap', /^(est(imated)?|crew|unit|day|thatsa)?wrap(time)?$|^(endofday|drehschluss)$/],
 ]);
 
+const LEADING_TYPE = /^(?:(?:crew|unit|talent|cast) call|wrap)(?= ?[,:;(&+/–—]| - )/i;
+
 /** What a block's title says that it is: "Company move" is travel. Only the last row of a file can be wrap. */
 export function typeFromTitle(title: unknown, mayBeWrap = false): string {
-  const type = blockType.reader({ heading: '', currency: '', texts: [] })(String(title ?? ''));
+  const written = String(title ?? '');
+  const type = blockType.reader({ heading: '', currency: '', texts: [] })(LEADING_TYPE.exec(written)?.[0] ?? written);
   return type instanceof Doubt || (type === 'wrap' && !mayBeWrap) ? 'scene' : String(type);
 }
 

@@ -23,10 +23,17 @@ const DATE = /\d+[./-]\d+[./-]\d+|(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|d
 const ZONE = /\s\(?(?:[ECMP][SD]?T|UTC|GMT|BST|CES?T|MES?Z|AE[SD]T|IST)\)?$/;
 const LEAD_IN = /^(?:~|ca?\.|approx\.?|at|@|(?:from|ab|von|de)\s)/i;
 const OPEN_END = /(?:\+|\sonwards?|\ssharp|(?:[-–—]|\still?|\suntil)\s*(?:late|end|close|\?+|tb[acd])?)$/i;
+/** A night's schedule may count on past midnight: 25:30 is 01:30. */
+const SMALL_HOURS = /(?<![\d:.])2[5-9](?=[:h]\d\d)/g;
 
 /** Without what stands around a time and does not change it: "from 9pm EST", "**9:00** - late". */
 const timeIn = (cell: string): string =>
-  cell.replaceAll('**', '').replace(ZONE, '').replace(LEAD_IN, '').replace(OPEN_END, '');
+  cell
+    .replaceAll('**', '')
+    .replace(ZONE, '')
+    .replace(LEAD_IN, '')
+    .replace(OPEN_END, '')
+    .replace(SMALL_HOURS, (hour) => twoDigits(Number(hour) - 24));
 
 /** "01.04.2023 15:50:30" as its date, still as written, and its time. */
 export function splitDate(cell: string): { date?: string; time: string } {

@@ -72,6 +72,7 @@ export const LOCATIONS: Translations = {
   hospital: 'krankenhaus, hopital',
   lat: 'breite, latitud',
   lng: 'lange, longitud',
+  coordinates: 'koordinaten, coordonnees, coordenadas',
 };
 
 export const SCRIPT: Translations = { ...SCENE, sceneLabel: SET, notes: `inhalt, resume, sinopsis, ${NOTES}` };

@@ -56,7 +56,7 @@ export function startSettler(sheet: Worksheet, lines: readonly Line[]): (line: L
   const timed = lines.filter(({ values }) => values.plannedStart);
   // As the file has them: an answer such as "Afternoon" retypes a cell on the 24-hour clock.
   const written = timed.map(({ row }) => sheet.table.rows[row]?.[sheet.mapping.indexOf('plannedStart')] ?? '');
-  const has24Hours = written.some((text) => /^(1[3-9]|2[0-3])[:.h]/.test(text));
+  const has24Hours = written.some((text) => /^(1[3-9]|2\d)[:.h]/.test(text));
   return (line, previous) => {
     if (previous === undefined) return settleOpening(sheet, line, timed);
     const [text, start] = [sheet.text(line, 'plannedStart'), startOf(line)];

@@ -1,0 +1,56 @@
+import { describeDoubt } from '../../sheets/column';
+import { CREW_ROLE } from '../../sheets/crew-roles';
+import { yearsOf } from '../../sheets/number-cells';
+import type { Line, Worksheet } from '../worksheet';
+
+const WORD = 'minor|child(?: actor| actress)?|under[ -]?(?:1[68]|age)|u18';
+const FIGURE = String.raw`\d\d?(?: ?(?:y|yrs?|years?|months?))?`;
+const STATED = String.raw`\baged?:? ?${FIGURE}\b(?: old)?|\b\d\d?[ -]?(?:y[/.]?o\b\.?|(?:yr|year|month)s?[ -]old)`;
+/** A word or a figure counts only where it is set off, since "Kate Minor" and "Guard 2" say nothing of age. */
+const ASIDE = new RegExp(
+  String.raw`${STATED}|(?<=^|[([,;/] ?|[-–—] )(?:${WORD}|${FIGURE})(?= ?(?:$|[()\],;/:]|\.(?!\d)|[-–—] ))`,
+  'gi',
+);
+
+function asidesIn(text: string, field: string, isNumbered: boolean): string[] {
+  const mayBeAge = !isNumbered && field !== 'notes' && (field === 'personName' || !CREW_ROLE.test(text));
+  return [...text.matchAll(ASIDE)]
+    .filter(({ 0: aside, index }) => {
+      if (/^\d+( ?(y|yrs?|years?|months?))?$/i.test(aside)) return mayBeAge && index > 0;
+      return field === 'role' || (field === 'notes') === (index === 0);
+    })
+    .map(([aside]) => aside);
+}
+
+function readAsides(sheet: Worksheet, line: Line, field: string, isNumbered: boolean): void {
+  const { values } = line;
+  const text = String(values[field] ?? '');
+  const asides = asidesIn(text, field, isNumbered);
+  if (asides.length === 0) return;
+  const figure = asides.find((aside) => /^(age|\d)/i.test(aside));
+  const age = figure ? yearsOf(Number(/\d+/.exec(figure)), /month/i.test(figure)) : undefined;
+  if (Number(age) >= 18) return;
+  // A column that is filled in outranks an aside, which also lets an export import back unchanged.
+  const stated = sheet.text(line, 'isMinor') ? 'isMinor' : /\d/.test(sheet.text(line, 'age')) && 'age';
+  if (stated) {
+    if (!values.isMinor) sheet.note(line, stated, describeDoubt(text, 'suggests a minor, but this cell is followed'));
+    return;
+  }
+  if (!values.isMinor) sheet.note(line, field, describeDoubt(text, 'marks them as a minor'));
+  values.isMinor = true;
+  values.age ??= age;
+  if (field === 'personName')
+    values.personName = text
+      .replace(ASIDE, (aside, at) => (at ? '' : aside))
+      .replace(/ ?[([][\s,;/-]*[)\]]|[\s,;/–—-]+$/g, '');
+}
+
+/** Marks the minors, from the Age column or from an aside such as "Mia Lund (9)" or "Daughter - minor". */
+export function markMinors(sheet: Worksheet): void {
+  for (const { values } of sheet.lines) if (Number(values.age) < 18) values.isMinor = true;
+  for (const field of ['personName', 'role', 'notes']) {
+    // A callsheet numbers its cast from one.
+    const isNumbered = ['(1)', '(2)'].every((id) => sheet.lines.some(({ values }) => `${values[field]}`.includes(id)));
+    for (const line of sheet.lines) readAsides(sheet, line, field, isNumbered);
+  }
+}
