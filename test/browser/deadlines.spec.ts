@@ -14,9 +14,10 @@ test('save the day', async ({ site, phone }) => {
     if (to) await shoot.act('shot.finish', { id: day.shot(label).id }, { at: to });
   }
   site.setTime(shoot.time('11:40'));
-  const page = await phone('ad', `shoots/${shoot.id}/on-set`);
-  // The plans change when tomorrow's shoot arrives.
-  await page.waitForLoadState('networkidle');
+  // The plans would change when tomorrow's shoot arrived, so the phone gets that first.
+  const page = await phone('ad', `shoots/${next.id}/schedule`);
+  await expect(button(page, 'Check-in')).toBeVisible();
+  await page.goto(`/app/shoots/${shoot.id}/on-set`);
   await tap(page, 'Save the day');
   await expect(text(page, 'Carry 4C to Thu 15 Oct')).toBeVisible();
   await tap(page, 'Close');
@@ -26,7 +27,7 @@ test('save the day', async ({ site, phone }) => {
   await tap(page, 'Lunch is due 13:00, heading for 13:25');
   const sheet = page.getByRole('dialog');
   await expect(sheet).toContainText(
-    /est\. \$2,800.*Greta Ashgrove’s limit as a minorDue 16:30, heading for 16:5525 min over/,
+    /est\. \$2,800.*Greta Ashgrove’s limit as a minorDue 16:30, heading for 16:5525 min over/s,
   );
   await tap(sheet, 'Save the day');
   await expect(sheet).toContainText(/Best planMeets every deadline.*Today ends 18:20\. Thu 15 Oct then ends/);

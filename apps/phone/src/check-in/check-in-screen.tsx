@@ -2,26 +2,12 @@ import { useNow } from '@shootday/client/react';
 import { type Booking, headcount, lunchCount, minutesOverdue, searchable, sortBy } from '@shootday/core';
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useMemo, useState } from 'react';
-import {
-  Button,
-  Choice,
-  Empty,
-  List,
-  Screen,
-  SearchField,
-  SPACE,
-  Stack,
-  TARGET,
-  Text,
-  TitleBar,
-  useSheets,
-} from '../kit';
+import { Button, Choice, Screen, SearchField, SPACE, Stack, Text, TitleBar, useSheets } from '../kit';
 import { useDay, useMayChange } from '../shoots/shoot-context';
 import { CheckOutSheet } from '../times/check-out-sheet';
 import { AddPersonSheet } from './add-person-sheet';
-import { PersonRow } from './person-row';
+import { PeopleList } from './people-list';
 
 type Filter = 'all' | 'expected' | 'late' | 'in';
 
@@ -96,21 +82,7 @@ export function CheckInScreen(): ReactNode {
           }}
         />
       </Stack>
-      <List
-        data={people}
-        // Each key replaces every row, so few are drawn beyond those in view.
-        drawDistance={TARGET}
-        keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => <PersonRow booking={item} overdue={minutesOverdue(item, now)} />}
-        ListEmptyComponent={
-          <Empty
-            icon={Users}
-            title={booked === 0 ? 'Nobody is booked yet.' : 'Nobody matches.'}
-            hint={mayChange ? 'Tap Add for someone who is not on the list.' : undefined}
-          />
-        }
-      />
+      <PeopleList ids={people.map(({ id }) => id)} now={now} />
     </Screen>
   );
 }

@@ -1,0 +1,44 @@
+import { minutesOverdue } from '@shootday/core';
+import Users from 'lucide-react-native/icons/users';
+import { memo, type ReactNode } from 'react';
+import { Empty, List, TARGET } from '../kit';
+import { useFromDay, useMayChange } from '../shoots/shoot-context';
+import { PersonRow } from './person-row';
+
+interface PeopleListProps {
+  ids: string[];
+  now: number;
+}
+
+function Person({ id, now }: { id: string; now: number }): ReactNode {
+  const booking = useFromDay((day) => day.bookings.get(id));
+  return booking && <PersonRow booking={booking} overdue={minutesOverdue(booking, now)} />;
+}
+
+function listsTheSame(a: PeopleListProps, b: PeopleListProps): boolean {
+  return a.now === b.now && a.ids.length === b.ids.length && a.ids.every((id, index) => id === b.ids[index]);
+}
+
+/** Each row follows its own booking, so that a check-in draws one row and the list is not measured again. */
+export const PeopleList = memo(function PeopleList({ ids, now }: PeopleListProps): ReactNode {
+  'use memo';
+  const nobodyBooked = useFromDay(({ bookings }) => bookings.size === 0);
+  const mayChange = useMayChange();
+  return (
+    <List
+      data={ids}
+      // Each key of a search replaces every row, so few are drawn beyond those in view.
+      drawDistance={TARGET}
+      keyExtractor={(id) => id}
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderItem={({ item }) => <Person id={item} now={now} />}
+      ListEmptyComponent={
+        <Empty
+          icon={Users}
+          title={nobodyBooked ? 'Nobody is booked yet.' : 'Nobody matches.'}
+          hint={mayChange ? 'Tap Add for someone who is not on the list.' : undefined}
+        />
+      }
+    />
+  );
+}, listsTheSame);
