@@ -58,7 +58,7 @@ export function PreviewGrid({
   const fields = mapping.map((field) => SHEETS[kind].find((column) => column.field === field));
 
   const columns = fields.map((column, index): GridColumn => {
-    const title = table.rows[headerRow]?.[index] || `Column ${columnLetters(index)}`;
+    const title = reading.headings[index] || `Column ${columnLetters(index)}`;
     const choose = (field: string): void =>
       onCorrect({
         mapping: mapping.map((other, at) => (at === index ? field || undefined : other === field ? undefined : other)),

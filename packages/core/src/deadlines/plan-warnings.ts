@@ -1,7 +1,7 @@
 import { isMinor } from '../check-in/booking';
 import type { Day } from '../records/scopes';
-import { generalCall } from '../shoots/day-time';
-import { clockChange, clockIn, formatMinutes } from '../time';
+import { clockChangeNote } from '../shoots/day-time';
+import { clockIn, toMs } from '../time';
 import { ageBandOf } from './list-deadlines';
 import type { Outlook } from './outlook';
 import { rulesOf } from './presets';
@@ -22,15 +22,10 @@ function minorWarnings(day: Day, clock: ShowClock): string[] {
 
 /** What to know before the callsheet goes out. None of it blocks sending. */
 export function planWarnings(day: Day, { atRisk, timing }: Outlook, clock: ShowClock): string[] {
-  const { timeZone, wrapTime } = day.shoot;
-  const change = clockChange(generalCall(day) ?? wrapTime, Math.max(timing.wrap, Date.parse(wrapTime)), timeZone);
+  const clocks = clockChangeNote(day, Math.max(timing.wrap, toMs(day.shoot.wrapTime)));
   return [
     ...atRisk.map((prospect) => `${describeRisk(prospect, clock)}.`),
     ...minorWarnings(day, clock),
-    ...(change === 0
-      ? []
-      : [
-          `The clocks go ${change > 0 ? 'forward' : 'back'} ${formatMinutes(Math.abs(change))} during this shoot. Lengths are in real minutes.`,
-        ]),
+    ...(clocks ? [clocks] : []),
   ];
 }
