@@ -2,6 +2,20 @@ import { expect, test } from 'vitest';
 import { read } from './reading';
 
 test.each([
+  [
+    'crew',
+    'other facts among its lines',
+    'Here is the crew:\nIda - DP, 555 0101\nLocation: The Mill\nJo - Grip - jo@example.test / 555 0102',
+    'Name,Role,Phone,Email\nIda,DP,555 0101,\nJo,Grip,555 0102,jo@example.test',
+  ],
+  [
+    'shots',
+    'moves under “Camera”',
+    'shot,main_action,camera\n1,She runs,Slow push-in',
+    'Shot,Description,Movement\n1,She runs,Slow push-in',
+  ],
+  ['shots', 'bodies under “Camera”', 'Shot,Camera\n1,A Cam', 'Shot\n1'],
+  ['script', 'captions', 'EXT. WEIR\n\nSUPER: "LEEDS"\nSUPER: "Later"', 'EXT. WEIR'],
   ['schedule', 'dashes for blanks', 'Title,Scene no.,Location\nLunch,—,-', 'Title\nLunch'],
   [
     'crew',
@@ -148,6 +162,12 @@ test('a title that opens with crew call or wrap has that type', () => {
     'Time;Title\n07:00;Crew call — setup\n08:00;Wrap gifts\n17:00;Wrap, back up cards',
   );
   expect(column('type')).toEqual(['crew_call', 'scene', 'wrap']);
+});
+
+test('a screenplay with no scene heading says so', () => {
+  expect(read('script', 'Title: Weir\nAuthor: Ida\n\nJO\nHello.').questions).toEqual([
+    expect.stringMatching(/^The file has no scenes/),
+  ]);
 });
 
 test('a weekday belongs to a scene’s time, not its set', () => {

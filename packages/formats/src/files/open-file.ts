@@ -24,6 +24,7 @@ function unreadable(what: string): Refusal {
 /** A scene heading stands alone after a blank line or a transition. */
 const SCENE_HEADING =
   /(?:^|\n[ \t]*\n|\*\/\n| (?:TO|IN):\n)[ \t]*[*_]*(?:(?:int|ext|est|i\/e)[./ ]|\d+[a-z]?\.? +(?:int|ext)\.|\.[\p{L}\d])[^\n\t;,]*(?:, [^\n\t;,]+)*(?:\n|$)/iu;
+const TITLE_PAGE = /^\s*title:.*\n\s*(credit|authors?|draft date):/i;
 
 /** A file that is text. Its content says which format it is, since names and extensions often mislead. */
 export function openText(bytes: Uint8Array): Table {
@@ -35,7 +36,7 @@ export function openText(bytes: Uint8Array): Table {
   if (/^BEGIN:VCARD/im.test(start)) return readVcards(text);
   if (start.includes('<FinalDraft')) return readFinalDraft(text);
   if (/\0\0|^\s*(<\?xml|<!doctype|<html|\[?\s*\{\s*")/i.test(start)) throw unreadable('not a table of cells');
-  if (SCENE_HEADING.test(text) && !isTabular(text)) return readFountain(text);
+  if ((TITLE_PAGE.test(start) || SCENE_HEADING.test(text)) && !isTabular(text)) return readFountain(text);
   return readTypedTimeline(text) ?? readTypedCrew(text) ?? readDelimited(text);
 }
 

@@ -21,7 +21,8 @@ function characterIn(cue: string): string {
 
 function tableOf(scenes: Scene[]): Table {
   const rows = scenes.map(({ number = '', heading, pages = '', cues, synopsis = '' }) => {
-    const cast = [...new Set(cues.map(characterIn))].filter(Boolean);
+    // Two captions in a row, "SUPER: 1984", look like a cue and its speech.
+    const cast = [...new Set(cues.map(characterIn))].filter((name) => name && !name.includes(': '));
     return [number, heading.replace(/\s+/g, ' '), pages, cast.map((name) => `${name};`).join(' '), synopsis].map(
       cleanCell,
     );

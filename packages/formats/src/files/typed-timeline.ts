@@ -10,7 +10,7 @@ const ENTRY = new RegExp(
 
 function cellsOf(line: string): string[] {
   const [, time = '', title = line] = ENTRY.exec(line) ?? [];
-  const [, name = '', length = ''] = /^(.+) \((\d[^()]*\p{L}[^()]*)\)$/u.exec(title) ?? [];
+  const [, name = '', length = ''] = /^(.+) \((\d[^()]{0,20}\p{L}[^()]{0,5})\)$/u.exec(title) ?? [];
   return time && parseMinutes(length) ? [time, name, length] : [time, title];
 }
 

@@ -10,6 +10,7 @@ import type { Mapping } from './reading';
 const most = (texts: string[], test: (text: string) => boolean): boolean =>
   texts.filter(test).length * 2 >= texts.length;
 const isCode = (text: string): boolean => /^\S{0,3}\d\S{0,4}$/.test(text);
+const MOVE = /\b(static|lock|push|pull|pan|tilt|track|dolly|hand-?held|zoom|crane|orbit|gimbal)/i;
 
 /** Whether a column's cells bear its heading out: "Time" may hold lengths, and "Scene" numbers or titles. */
 function bearsOut({ column, distance }: Candidate, heading: string, texts: string[], kind: SheetKind): boolean {
@@ -26,6 +27,9 @@ function bearsOut({ column, distance }: Candidate, heading: string, texts: strin
   if (column.field === 'sceneLabel' && kind !== 'shots' && distance > 1) return !most(texts, isCode);
   if (column.field === 'role' && most(texts, (text) => /^(mr|mrs|ms|miss|mx|dr|prof)\.?$/i.test(text))) return false;
   if (column.field === 'label' && /^est/i.test(heading)) return false;
+  // "Camera" may head how it moves, or which one it is.
+  if (column.field === 'movement' && distance > 0 && !/mo[vtu]|bewegung/i.test(heading))
+    return most(texts, (text) => MOVE.test(text));
   // "Contact" may head names, addresses or numbers.
   if (spelling(heading).includes('contact') && (column.type === phone || column.field === 'personName'))
     return most(texts, (text) => !text.includes('@') && /\d{2}/.test(text) === (column.type === phone));

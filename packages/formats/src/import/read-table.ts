@@ -94,7 +94,10 @@ export function readTable(table: Table, asked: SheetKind, options: ReadOptions =
   const habits = HABITS[kind];
   const sheet = new Worksheet(table, kind, options, habits);
   if (sheet.lines.length === 0)
-    sheet.aboutFile('question', `The file has no ${kind === 'script' ? 'scenes' : 'rows'}.`);
+    sheet.aboutFile(
+      'question',
+      `The file has no ${kind === 'script' ? 'scenes, which start like “INT. KITCHEN - DAY”' : 'rows'}.`,
+    );
   siftRows(sheet, habits);
   fillDown(sheet);
   joinHalfDays(sheet);

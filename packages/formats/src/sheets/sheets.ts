@@ -113,7 +113,7 @@ export const SHEETS = {
       'Description',
       text,
       'shot description, desc, action, subject action, visual, visuals, content, subject, what',
-      { like: /description/ },
+      { like: /description|\baction\b/ },
     ],
     plannedMinutes: [
       'Minutes',
@@ -123,7 +123,7 @@ export const SHEETS = {
     mustGet: ['Must get', flag, 'must have, must, essential, required, priority, key shot'],
     shortestMinutes: ['Shortest', length, 'minimum, minimum minutes, at least'],
     size: ['Size', text, 'shot size, framing, shot type, type of shot, frame size, type'],
-    movement: ['Movement', text, 'camera movement, camera move, move, motion, camera motion'],
+    movement: ['Movement', text, 'camera movement, camera move, move, motion, camera motion, camera'],
     lens: ['Lens', text, 'focal length, focal, objektiv', { like: /\blens\b/ }],
     shooter: [
       'Shooter',
