@@ -71,9 +71,10 @@ async function planner(open: Open): Promise<Sharp> {
 
 const [data, port] = await Promise.all([mkdtemp(join(tmpdir(), 'shootday-')), getPort({ host: '127.0.0.1' })]);
 const baseURL = `http://localhost:${port}`;
+const clock = `data:text/javascript,${encodeURIComponent(SET_THE_CLOCK)}`;
 
 async function signIn(): Promise<BrowserContextOptions['storageState']> {
-  const { stdout } = await execa`node bin/shootday.js code ${EMAIL} --data ${data}`;
+  const { stdout } = await execa`node --import ${clock} bin/shootday.js code ${EMAIL} --data ${data}`;
   const reply = await fetch(`${baseURL}/auth/token`, {
     method: 'POST',
     headers: { 'content-type': 'application/json' },
@@ -85,7 +86,6 @@ async function signIn(): Promise<BrowserContextOptions['storageState']> {
 }
 
 const browser = await chromium.launch({ executablePath: chromiumOnPath() });
-const clock = `data:text/javascript,${encodeURIComponent(SET_THE_CLOCK)}`;
 const server = execa`node --import ${clock} bin/shootday.js start --demo --data ${data} --port ${port}`;
 try {
   await new Promise((ready, fail) => {
