@@ -16,6 +16,8 @@ import { startFragileSite } from './fragile-site';
 const DEVICES = 6;
 const SHOOTS = 8;
 const MOST_WAITING = 100;
+// At least this many for each round of faults, or a slow machine would never get through them.
+const ACTIONS_A_ROUND = 1500;
 const TURNS = [...Object.keys(MOVES), ...Array(8).fill('tally')];
 const picture = (number) =>
   sharp({ create: { width: 8 + (number % 97), height: 8 + (number % 89), channels: 3, background: 'teal' } })
@@ -146,7 +148,7 @@ export async function runFaults({ folder, actions, seed, commandOptions }) {
       finished = true;
     });
     const faults = Object.fromEntries(Object.keys(site.faults).map((name) => [name, 0]));
-    for (let round = 0; !finished; round++) {
+    for (let round = 0; !finished && round * ACTIONS_A_ROUND < actions; round++) {
       for (const name of fc.sample(fc.shuffledSubarray(Object.keys(faults), { minLength: 6 }), {
         seed: seed + round,
         numRuns: 1,

@@ -15,7 +15,7 @@ export async function openIndexedDbStore(name: string): Promise<Store> {
   });
   return {
     async transact(work) {
-      const transaction = database.transaction(SHELVES, 'readwrite');
+      const transaction = database.transaction(SHELVES, 'readwrite', { durability: 'strict' });
       const { store, done } = transaction;
       const working = work({
         get: (shelf, key) => store.get([shelf, key]),
