@@ -11,6 +11,7 @@ import {
   type Office,
   OUTBOX,
   Refusal,
+  remembered,
   rowsOf,
   SHOOT_LIST,
   type Shoot,
@@ -45,15 +46,6 @@ export interface ClientOptions {
   randomBytes(length: number): Uint8Array;
   deviceNow?(): number;
   fetch?: typeof fetch;
-}
-
-/** Remembers a result for as long as its argument lives, so that React sees the same object until the data changes. */
-function remembered<From extends object, To>(derive: (from: From) => To): (from: From) => To {
-  const results = new WeakMap<From, To>();
-  return (from) => {
-    if (!results.has(from)) results.set(from, derive(from));
-    return results.get(from) as To;
-  };
 }
 
 // Every shoot has a wrap block, so tables without one are only the outline of a shoot that was never downloaded.

@@ -1,9 +1,9 @@
 import { groupBy, sortBy } from '../records/lists';
-import { endOf } from '../schedule/forecast';
+import { endOf, LONG_AGO } from '../schedule/forecast';
 import { MINUTE } from '../time';
 import type { Cut, Shortening } from './block-cuts';
 import type { Deadline } from './deadline';
-import { arrive, compareHarm, comparePaths, enter, leave, type Path, SETTING_OUT, type Stage } from './path';
+import { arrive, compareHarm, comparePaths, enter, follow, leave, type Path, SETTING_OUT, type Stage } from './path';
 
 interface Search {
   stages: Stage[];
@@ -26,13 +26,15 @@ function cross(strand: readonly Path[], stage: Stage, shortenings: readonly Shor
   const [any] = shortenings;
   if (!any) return [];
   const best = new Map<number, { entered: Path; shortening: Shortening; tier: number; size: number }>();
-  const entries = strand.map((path) => enter(path, stage, any, minute)).sort(compareHarm);
+  const entries = strand.map((path) => enter(follow(path), stage, any, minute)).sort(compareHarm);
+  const { soonEnough } = stage;
   let tier = 0;
   for (const [index, entered] of entries.entries()) {
     if (compareHarm(entered, entries[index - 1] ?? entered) > 0) tier += 1;
     for (let option = 0; option < shortenings.length; option++) {
       const shortening = shortenings[option] as Shortening;
-      const end = (endOf(shortening.work, entered.end, minute) / MINUTE) | 0;
+      const at = endOf(shortening.work, entered.end, minute);
+      const end = at > soonEnough ? (at / MINUTE) | 0 : 0;
       const size = entered.size + shortening.size;
       const rival = best.get(end);
       if (rival && (rival.tier < tier || rival.size < size)) continue;
@@ -44,7 +46,7 @@ function cross(strand: readonly Path[], stage: Stage, shortenings: readonly Shor
       best.set(end, { entered, shortening, tier, size });
     }
   }
-  return [...best.values()].map(({ entered, shortening }) => leave(entered, stage, shortening, minute));
+  return [...best.values()].map(({ entered, shortening }) => leave(follow(entered), stage, shortening, minute));
 }
 
 /** Drops each path that ends later than another and is no better. */
@@ -66,9 +68,9 @@ function contenders(paths: Path[], { stages, atWrap, minute }: Search, place: nu
     return { stage, shortest, ideal };
   });
   function finish(from: Path, cut: 'shortest' | 'ideal'): Path {
-    let path = from;
+    const path = follow(from);
     for (const step of ahead) {
-      path = leave(enter(path, step.stage, step[cut], minute), step.stage, step[cut], minute);
+      leave(enter(path, step.stage, step[cut], minute), step.stage, step[cut], minute);
       if (cut === 'ideal' && step.stage.isMeal) path.mealEnd = undefined;
     }
     return arrive(path, atWrap, path.end);
@@ -90,13 +92,19 @@ function contenders(paths: Path[], { stages, atWrap, minute }: Search, place: nu
 /** The true best set of cuts. The day is a chain in whole minutes, so only the best way to each minute need be kept. */
 export function bestCuts(blocks: readonly Shortening[][], deadlines: readonly Deadline[], minute: number): Cut[] {
   const startingAt = (place: number): Deadline[] => deadlines.filter(({ startOf }) => startOf === place);
-  const stages = blocks.map((shortenings, place) => ({
-    place,
-    shortenings,
-    starting: startingAt(place),
-    ending: deadlines.filter((deadline) => deadline.endOf?.includes(place)),
-    isMeal: deadlines.some(({ afterEndOf }) => afterEndOf === place),
-  }));
+  const stages = blocks.map((shortenings, place): Stage => {
+    const ending = deadlines.filter((deadline) => deadline.endOf?.includes(place));
+    const isMeal = deadlines.some(({ afterEndOf }) => afterEndOf === place);
+    const nextStart = (isMeal ? undefined : blocks[place + 1]?.[0]?.work.plannedStart) ?? LONG_AGO;
+    return {
+      place,
+      shortenings,
+      ending,
+      isMeal,
+      starting: startingAt(place),
+      soonEnough: Math.min(nextStart, ...ending.map(({ due }) => due)),
+    };
+  });
   const search = { stages, atWrap: startingAt(blocks.length), minute };
 
   let strands = [[SETTING_OUT]];
@@ -107,7 +115,8 @@ export function bestCuts(blocks: readonly Shortening[][], deadlines: readonly De
       strands.flatMap((strand) => kinds.flatMap((shortenings) => cross(strand, stage, shortenings, minute))),
     );
     // Ending earlier is no gain where it would bring a meal forward, and with it the time by which the next is due.
-    if (!stages.some(({ isMeal, place }) => isMeal && place > stage.place)) strands = strands.map(frontier);
+    const mealAhead = stages.some(({ isMeal, place }) => isMeal && place > stage.place);
+    if (!mealAhead) strands = strands.map(frontier);
     if (strands.length > 1) strands = strandsOf(contenders(strands.flat(), search, stage.place));
   }
 

@@ -50,7 +50,10 @@ function momentOf(
   const starting = slots[startOf ?? -1];
   const lastPlace =
     startOf === undefined
-      ? (endOf?.filter((place) => slots[place] && !isStruck(day, slots[place].block)).pop() ?? -1)
+      ? (endOf
+          ?.slice()
+          .reverse()
+          .find((place) => slots[place] && !isStruck(day, slots[place].block)) ?? -1)
       : startOf - 1;
   if (starting && starting.block.type !== 'wrap') {
     // The forecast holds a fixed block at its time, though nobody can be there until the work before it ends.

@@ -24,6 +24,8 @@ export interface Stage {
   ending: readonly Deadline[];
   /** Another meal is due within a time of its end. */
   isMeal: boolean;
+  /** Ending any earlier than this gains nothing, since the next block waits for its planned start. */
+  soonEnough: number;
 }
 
 export const SETTING_OUT: Path = { end: LONG_AGO, minor: 0, hard: 0, cost: 0, soft: 0, size: 0, earliness: 0 };
@@ -41,32 +43,36 @@ function charge(path: Path, deadline: Deadline, minutesOver: number): void {
   path.cost += costOf(deadline, minutesOver);
 }
 
-/** A new step of the path, charged for the deadlines that fall where something starts. */
-export function arrive(before: Path, deadlines: readonly Deadline[], at: number): Path {
+/** A new step of the path. The functions below move it on in place. */
+export function follow(before: Path): Path {
   const { end, mealEnd, charged, minor, hard, cost, soft, size, earliness } = before;
-  const path: Path = { end, mealEnd, charged, minor, hard, cost, soft, size, earliness, cuts: undefined, before };
+  return { end, mealEnd, charged, minor, hard, cost, soft, size, earliness, cuts: undefined, before };
+}
+
+/** Charges for the deadlines that fall where something starts. */
+export function arrive(path: Path, deadlines: readonly Deadline[], at: number): Path {
   for (const deadline of deadlines) {
-    const from = deadline.afterEndOf === undefined ? 0 : mealEnd;
+    const from = deadline.afterEndOf === undefined ? 0 : path.mealEnd;
     if (from !== undefined) charge(path, deadline, minutesPast(from + deadline.due, at));
   }
   return path;
 }
 
-/** The path at a block's start, which is its `end` until it leaves. */
-export function enter(before: Path, { starting }: Stage, { work }: Shortening, minute: number): Path {
-  const start = startOf(work, before.end, minute);
-  const path = arrive(before, starting, work.held ? Math.max(start, before.end) : start);
+/** To a block's start, which is the path's `end` until it leaves. */
+export function enter(path: Path, { starting }: Stage, { work }: Shortening, minute: number): Path {
+  const start = startOf(work, path.end, minute);
+  if (starting.length > 0) arrive(path, starting, work.held ? Math.max(start, path.end) : start);
   path.end = start;
   return path;
 }
 
-export function leave(entered: Path, { place, ending, isMeal }: Stage, shortening: Shortening, minute: number): Path {
-  const path = arrive(entered, [], 0);
-  path.end = endOf(shortening.work, entered.end, minute);
+export function leave(path: Path, { place, ending, isMeal }: Stage, shortening: Shortening, minute: number): Path {
+  path.end = endOf(shortening.work, path.end, minute);
   path.size += shortening.size;
   path.earliness += shortening.earliness;
   path.cuts = shortening.cuts;
   if (isMeal) path.mealEnd = path.end;
+  if (ending.length === 0) return path;
 
   // A person leaves after the last of their blocks that is shot, so each such block replaces what the one before was charged.
   for (const deadline of ending) {

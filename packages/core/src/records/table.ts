@@ -22,6 +22,7 @@ export class Table<R extends StoredRecord> implements Rows<R> {
   private records = new IndexedRecords<R>();
   /** Present for as long as `records` is shared. */
   private changes: Map<string, R | undefined> | undefined;
+  private changed: IndexedRecords<R> | undefined;
   private list: readonly R[] | undefined;
 
   get(id: string | undefined): R | undefined {
@@ -47,9 +48,11 @@ export class Table<R extends StoredRecord> implements Rows<R> {
   where<F extends keyof R>(field: F, value: R[F]): R[] {
     const { records, changes } = this;
     if (!changes?.size) return records.where(field, value);
-    const found = records.where(field, value).filter(({ id }) => !changes.has(id));
-    for (const record of changes.values()) if (stands(record) && record[field] === value) found.push(record);
-    return found;
+    this.changed ??= new IndexedRecords(new Map([...changes].filter(([, record]) => record) as [string, R][]));
+    return records
+      .where(field, value)
+      .filter(({ id }) => !changes.has(id))
+      .concat(this.changed.where(field, value));
   }
 
   /** Without a record, forgets that the id ever existed. */
@@ -57,11 +60,13 @@ export class Table<R extends StoredRecord> implements Rows<R> {
     this.size += Number(stands(record)) - Number(stands(this.getEvenRemoved(id)));
     this.list = undefined;
     (this.changes ?? this.records).set(id, record);
+    this.changed?.set(id, record);
     if (!this.changes || this.changes.size <= MOST_OWN_CHANGES) return;
 
     this.records = new IndexedRecords(new Map(this.records.byId));
     for (const change of this.changes) this.records.set(...change);
     this.changes = undefined;
+    this.changed = undefined;
   }
 
   copy(): Table<R> {

@@ -1,19 +1,24 @@
 import type { Editor } from '../records/editor';
 import type { StoredRecord } from '../records/fields';
 import { sortBy } from '../records/lists';
+import { remembered } from '../records/remembered';
 import type { Day } from '../records/scopes';
 import { type Block, isRunning } from './block';
 import { isUnfinished, type Shot } from './shot';
 
-/** Every block in running order. The wrap block is always last. */
-export function orderedBlocks(day: Day): Block[] {
-  return sortBy(
-    day.blocks.all(),
+const inOrder = remembered((blocks: readonly Block[]) =>
+  sortBy(
+    blocks,
     (block) => (block.type === 'wrap' ? 1 : 0),
     (block) => block.order,
     (block) => block.plannedStart,
     (block) => block.id,
-  );
+  ),
+);
+
+/** Every block in running order. The wrap block is always last. */
+export function orderedBlocks(day: Day): Block[] {
+  return [...inOrder(day.blocks.all())];
 }
 
 /** The blocks before wrap, in running order. */
