@@ -2,13 +2,12 @@ import { Fieldset, SimpleGrid, Stack, Table, Text, Title } from '@mantine/core';
 import { useSituation } from '@shootday/client/react';
 import { describeEstimate, describeSlack, wordsFor } from '@shootday/core';
 import type { ReactNode } from 'react';
+import { TONE_COLOURS } from '../kit/theme';
 import { useClock, useDay } from '../shoots/day-context';
 import { DeadlineWarnings } from './deadline-warnings';
 import { MinorsLimits } from './minors-limits';
 import { PresetPicker } from './preset-picker';
 import { RuleInput } from './rule-input';
-
-const SLACK_COLOURS = { late: 'red', 'at risk': 'amber', good: 'green', neutral: undefined };
 
 function Prospects(): ReactNode {
   const day = useDay();
@@ -17,7 +16,7 @@ function Prospects(): ReactNode {
   const body = prospects.map((prospect) => {
     const { text, tone } = describeSlack(prospect);
     const slack = (
-      <Text key="slack" span inherit fw={600} c={SLACK_COLOURS[tone]}>
+      <Text key="slack" span inherit fw={600} c={TONE_COLOURS[tone]}>
         {text}
       </Text>
     );

@@ -1,4 +1,5 @@
 import { type CSSVariablesResolver, createTheme } from '@mantine/core';
+import type { Tone } from '@shootday/core';
 
 export const theme = createTheme({
   primaryColor: 'accent',
@@ -54,3 +55,10 @@ export const cssVariables: CSSVariablesResolver = () => ({
   light: { '--mantine-color-dimmed': '#4b515c', '--mantine-color-placeholder': '#6b717c', '--panel': '#f2f3f5' },
   dark: { '--mantine-color-dimmed': '#aab0bb', '--mantine-color-placeholder': '#9aa0ab', '--panel': '#2e2e2e' },
 });
+
+export const TONE_COLOURS: Record<Tone, string | undefined> = {
+  late: 'red',
+  'at risk': 'amber',
+  good: 'green',
+  neutral: undefined,
+};

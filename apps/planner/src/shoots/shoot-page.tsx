@@ -1,11 +1,12 @@
 import { Anchor, Flex, Group, Modal, Tabs, Text, Title } from '@mantine/core';
 import { useDisclosure, useDocumentTitle } from '@mantine/hooks';
 import { useLive, useNow, useWatchedDay } from '@shootday/client/react';
-import { dayLabel, formatDate, line, standing, type Tone } from '@shootday/core';
+import { dayLabel, formatDate, line, standing } from '@shootday/core';
 import { Copy } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link, Redirect, useLocation } from 'wouter';
 import { Page } from '../kit/page';
+import { TONE_COLOURS } from '../kit/theme';
 import { ToolButton } from '../kit/tool-button';
 import { useLoadedOffice } from '../members/office-context';
 import { SHOOT_VIEWS } from '../navigation/shoot-views';
@@ -13,13 +14,6 @@ import { DuplicateForm } from '../planning/duplicate-form';
 import { ShootIdContext } from '../sync/use-act';
 import { DayContext, useClock, useDay } from './day-context';
 import { StatusBadge } from './status-badge';
-
-const TONE_COLOURS: Record<Tone, string | undefined> = {
-  late: 'red',
-  'at risk': 'amber',
-  good: 'green',
-  neutral: undefined,
-};
 
 function Heading(): ReactNode {
   const day = useDay();
