@@ -1,40 +1,32 @@
-import { useClient } from '@shootday/client/react';
+import { useCallMove } from '@shootday/client/react';
 import {
   type ArgsOf,
   type Booking,
-  callGroups,
   count,
   latestRevision,
-  mayMoveSchedule,
   moveCallsAndSend,
   previewMove,
   type SlipOffer,
   TypedCallMove,
 } from '@shootday/core';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Across, Button, Choice, FormField, Sheet, Stack, Text, TickBox, useSchemaForm } from '../kit';
 import { LocalMailNote } from '../members/local-mail-note';
 import { useClock, useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 
 export function MoveCallsSheet({ only, offer }: { only?: Booking; offer?: SlipOffer }): ReactNode {
-  const client = useClient();
   const day = useDay();
   const act = useAct();
   const clock = useClock();
-  const [groups] = useState(() => callGroups(day, client.now(), { only, offer }));
-  const [chosen, choose] = useState('0');
-  const [direction, setDirection] = useState('later');
-  const [withSchedule, setWithSchedule] = useState(true);
+  const { groups, chosen, direction, withSchedule, bookingIds, wholeDay, choose, moveBy } = useCallMove(day, {
+    only,
+    offer,
+  });
   const form = useSchemaForm(TypedCallMove, { minutes: String(offer?.minutes ?? 30) });
 
-  const { bookingIds = [] } = groups[Number(chosen)] ?? {};
-  const sign = direction === 'later' ? 1 : -1;
-  const wholeDay = !only && mayMoveSchedule(day, bookingIds);
   const submit = (run: (move: ArgsOf<'callsheet.moveCalls'>) => unknown): (() => Promise<unknown>) =>
-    form.handleSubmit(({ minutes }) =>
-      run({ minutes: sign * minutes, bookingIds, withSchedule: wholeDay && withSchedule }),
-    );
+    form.handleSubmit(({ minutes }) => run(moveBy(minutes)));
   const move = submit((args) => act('callsheet.moveCalls', args));
   const typed = TypedCallMove.safeParse(form.watch()).data?.minutes ?? 0;
 
@@ -65,8 +57,8 @@ export function MoveCallsSheet({ only, offer }: { only?: Booking; offer?: SlipOf
         {!only && (
           <Choice
             label="Whose calls"
-            value={chosen}
-            onChange={choose}
+            value={String(chosen)}
+            onChange={(index) => choose({ chosen: Number(index) })}
             options={Object.fromEntries(groups.map(({ label }, index) => [index, label]))}
           />
         )}
@@ -74,14 +66,18 @@ export function MoveCallsSheet({ only, offer }: { only?: Booking; offer?: SlipOf
         <Choice
           label="Direction"
           value={direction}
-          onChange={setDirection}
-          options={{ later: 'Later', earlier: 'Earlier' }}
+          onChange={(to) => choose({ direction: to })}
+          options={{ Later: 'Later', Earlier: 'Earlier' }}
         />
         {wholeDay && (
-          <TickBox label="Move the schedule too. Wrap stays." value={withSchedule} onChange={setWithSchedule} />
+          <TickBox
+            label="Move the schedule too. Wrap stays."
+            value={withSchedule}
+            onChange={(ticked) => choose({ withSchedule: ticked })}
+          />
         )}
         <Text kind="small" colour="soft">
-          {previewMove(day, bookingIds, sign * typed, clock)}
+          {previewMove(day, bookingIds, moveBy(typed).minutes, clock)}
         </Text>
         <LocalMailNote />
       </Stack>

@@ -1,38 +1,31 @@
 import { Button, Checkbox, Group, NativeSelect, SegmentedControl, Stack, Text, TextInput } from '@mantine/core';
-import { useClient } from '@shootday/client/react';
+import { useCallMove } from '@shootday/client/react';
 import {
-  type ArgsOf,
   type Booking,
-  callGroups,
   count,
   latestRevision,
-  mayMoveSchedule,
   moveCallsAndSend,
   previewMove,
   type SlipOffer,
   TypedCallMove,
 } from '@shootday/core';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useSchemaForm } from '../kit/form';
 import { LocalMailNote } from '../members/local-mail-note';
 import { useClock, useDay } from '../shoots/day-context';
 import { useActAndClose } from './dialog';
 
 export function MoveCallsForm({ only, offer }: { only?: Booking; offer?: SlipOffer }): ReactNode {
-  const client = useClient();
   const day = useDay();
   const clock = useClock();
   const actAndClose = useActAndClose();
-  const [groups] = useState(() => callGroups(day, client.now(), { only, offer }));
-  const [chosen, choose] = useState(0);
-  const [direction, setDirection] = useState('Later');
-  const [withSchedule, setWithSchedule] = useState(true);
+  const { groups, chosen, direction, withSchedule, bookingIds, wholeDay, choose, moveBy } = useCallMove(day, {
+    only,
+    offer,
+  });
   const form = useSchemaForm(TypedCallMove, { minutes: String(offer?.minutes ?? 30) });
 
-  const { bookingIds = [] } = groups[chosen] ?? {};
-  const wholeDay = !only && mayMoveSchedule(day, bookingIds);
-  const minutes = (direction === 'Later' ? 1 : -1) * (TypedCallMove.safeParse(form.values).data?.minutes ?? 0);
-  const move: ArgsOf<'callsheet.moveCalls'> = { minutes, bookingIds, withSchedule: wholeDay && withSchedule };
+  const move = moveBy(TypedCallMove.safeParse(form.values).data?.minutes ?? 0);
   const sent = latestRevision(day) !== undefined;
 
   return (
@@ -46,7 +39,7 @@ export function MoveCallsForm({ only, offer }: { only?: Booking; offer?: SlipOff
         label="Whose calls"
         data={groups.map(({ label }, index) => ({ value: String(index), label }))}
         value={chosen}
-        onChange={({ target }) => choose(Number(target.value))}
+        onChange={({ target }) => choose({ chosen: Number(target.value) })}
       />
       <Group grow align="start">
         <TextInput label="Minutes" data-autofocus {...form.getInputProps('minutes')} />
@@ -55,18 +48,18 @@ export function MoveCallsForm({ only, offer }: { only?: Booking; offer?: SlipOff
           aria-label="Direction"
           data={['Later', 'Earlier']}
           value={direction}
-          onChange={setDirection}
+          onChange={(to) => choose({ direction: to })}
         />
       </Group>
       {wholeDay && (
         <Checkbox
           label="Move the schedule too. Wrap stays."
           checked={withSchedule}
-          onChange={({ target }) => setWithSchedule(target.checked)}
+          onChange={({ target }) => choose({ withSchedule: target.checked })}
         />
       )}
       <Text size="sm" c="dimmed">
-        {previewMove(day, bookingIds, minutes, clock)}
+        {previewMove(day, bookingIds, move.minutes, clock)}
       </Text>
       {sent && <LocalMailNote />}
       <Group justify="end">

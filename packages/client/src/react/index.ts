@@ -1,4 +1,5 @@
 export * from '../callsheet/hooks';
+export * from '../callsheet/use-call-move';
 export * from '../deadlines/use-situation';
 export * from '../files/hooks';
 export * from '../members/use-presence';

@@ -1,0 +1,40 @@
+import { type ArgsOf, type Booking, callGroups, type Day, mayMoveSchedule, type SlipOffer } from '@shootday/core';
+import { useState } from 'react';
+import { useClient } from '../react/hooks';
+
+interface Choices {
+  /** Its place among `groups`. */
+  chosen: number;
+  direction: 'Later' | 'Earlier';
+  withSchedule: boolean;
+}
+
+export interface CallMove extends Choices {
+  groups: ReturnType<typeof callGroups>;
+  bookingIds: string[];
+  /** The schedule may move along with these calls. */
+  wholeDay: boolean;
+  choose(choices: Partial<Choices>): void;
+  moveBy(minutes: number): ArgsOf<'callsheet.moveCalls'>;
+}
+
+/** Moving calls, without its look. */
+export function useCallMove(day: Day, whose: { only?: Booking; offer?: SlipOffer }): CallMove {
+  const client = useClient();
+  const [groups] = useState(() => callGroups(day, client.now(), whose));
+  const [choices, setChoices] = useState<Choices>({ chosen: 0, direction: 'Later', withSchedule: true });
+  const { bookingIds = [] } = groups[choices.chosen] ?? {};
+  const wholeDay = !whose.only && mayMoveSchedule(day, bookingIds);
+  return {
+    ...choices,
+    groups,
+    bookingIds,
+    wholeDay,
+    choose: (changed) => setChoices((before) => ({ ...before, ...changed })),
+    moveBy: (minutes) => ({
+      minutes: (choices.direction === 'Later' ? 1 : -1) * minutes,
+      bookingIds,
+      withSchedule: wholeDay && choices.withSchedule,
+    }),
+  };
+}
