@@ -56,6 +56,10 @@ test('a schedule is typed, rearranged and undone by keyboard, while a colleague 
   await schedule().toEqual(['09:00 20 Kitchen', '09:20 20 High Street', '09:40 45 Garden']);
   await press(desk, 'ControlOrMeta+Delete');
   await schedule().toEqual(['09:00 20 Kitchen', '09:20 45 Garden']);
+  await press(desk, 'ControlOrMeta+z', 'ControlOrMeta+z', 'ControlOrMeta+Shift+z');
+  await schedule().toEqual(['09:00 20 Kitchen', '09:20 20 High Street', '09:40 45 Garden']);
+  await press(desk, 'Control+y');
+  await schedule().toEqual(['09:00 20 Kitchen', '09:20 45 Garden']);
   await press(desk, 'ControlOrMeta+z', 'ControlOrMeta+z');
   await schedule().toEqual(['09:00 60 Kitchen', '10:00 90 High Street', '11:30 45 Garden']);
   await press(desk, 'ControlOrMeta+Enter');

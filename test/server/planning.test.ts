@@ -106,3 +106,49 @@ test('shootday read prints rows and problems in any zone, and exits 1 only for a
   });
   await rm(folder, { recursive: true });
 });
+
+test('undo and redo walk both ways through a shoot’s making, and a new change ends the way forward', async ({
+  site,
+  device,
+}) => {
+  const desk = await device('producer');
+  const [shootId, id] = [randomUUID(), randomUUID()];
+  const onServer = async () => {
+    await desk.refresh();
+    const { records } = (await site.call('producer', 'GET', `/shoots/${shootId}`)).body;
+    return records && (records.bookings?.[0]?.personName ?? 'nobody');
+  };
+  await desk.dispatch(
+    step('shoot.create', { title: 'Kite', date: '2026-10-14', wrapTime: '2026-10-15T01:00:00Z' }, shootId),
+  );
+  await desk.dispatch(step('booking.add', { id, personName: 'Ida' }, shootId));
+  await desk.dispatch(step('booking.edit', { id, set: { personName: 'Ida Moss' } }, shootId));
+  await desk.dispatch(step('shoot.remove', {}, shootId));
+  const undo = () => desk.history.undo(desk.history.receipts[0]);
+  for (const expected of ['Ida Moss', 'Ida', 'nobody', undefined]) {
+    await desk.refresh().then(undo);
+    expect(await onServer()).toBe(expected);
+  }
+  for (const expected of ['nobody', 'Ida']) {
+    await desk.history.redo();
+    expect(await onServer()).toBe(expected);
+  }
+  await undo();
+  expect(await onServer()).toBe('nobody');
+  await desk.dispatch(step('booking.add', { id: randomUUID(), personName: 'Jo' }, shootId));
+  expect(await desk.history.redo()).toBeUndefined();
+  expect(desk.notApplied).toEqual([]);
+});
+
+test('an edit and a removal that sync together can both be undone with no signal', async ({ site, device }) => {
+  const shoot = await site.plan(THREE_BLOCKS);
+  const desk = await device('producer');
+  const { id } = (await shoot.day()).shot('1C');
+  await desk.dispatch(step('shot.edit', { id, set: { label: '1D' } }, shoot.id));
+  await desk.dispatch(step('shot.remove', { id }, shoot.id));
+  await desk.refresh();
+  for (const label of ['1D', '1C']) {
+    await desk.history.undo(desk.history.receipts[0]);
+    expect(desk.day(shoot.id).shots.get(id).label).toBe(label);
+  }
+});

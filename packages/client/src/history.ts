@@ -15,6 +15,8 @@ export interface Receipt {
 export class History {
   /** The latest first. */
   receipts: readonly Receipt[] = [];
+  /** Each undo since the last change, under the summary of what it took back. The latest is last. */
+  private undone: Receipt[] = [];
   private readonly corrections = new WeakMap<Receipt, Receipt>();
 
   constructor(
@@ -23,7 +25,9 @@ export class History {
   ) {}
 
   record(receipt: Receipt): void {
-    if (receipt.undoable) this.receipts = [receipt, ...this.receipts.slice(0, KEPT - 1)];
+    if (!receipt.undoable) return;
+    this.keep(receipt);
+    this.undone = [];
   }
 
   timeOf(receipt: Receipt): string {
@@ -31,8 +35,15 @@ export class History {
   }
 
   async undo(receipt: Receipt): Promise<void> {
-    await this.afterCorrection(receipt, `Undo: ${receipt.summary}`, step('undo', { actionId: receipt.action.id }));
+    this.undone.push(await this.reverse('Undo', receipt));
     this.receipts = this.receipts.filter((other) => other !== receipt);
+  }
+
+  /** Takes the latest undo back, and gives the summary of what is done again. */
+  async redo(): Promise<string | undefined> {
+    const undo = this.undone.at(-1);
+    if (undo) this.keep(await this.reverse('Redo', undo));
+    return this.undone.pop()?.summary;
   }
 
   async retime(receipt: Receipt, to: string): Promise<void> {
@@ -42,11 +53,22 @@ export class History {
     this.corrections.set(receipt, await this.send(step('retime', { actionId, to }, shootId)));
   }
 
+  private keep(receipt: Receipt): void {
+    this.receipts = [receipt, ...this.receipts.slice(0, KEPT - 1)];
+  }
+
+  private async reverse(verb: 'Undo' | 'Redo', receipt: Receipt): Promise<Receipt> {
+    const { summary, action } = receipt;
+    const reversal = await this.afterCorrection(receipt, `${verb}: ${summary}`, step('undo', { actionId: action.id }));
+    return { ...reversal, summary };
+  }
+
   /** An action can only be reversed from the values that it wrote, so a correction of its time is reversed first. */
-  private async afterCorrection(receipt: Receipt, summary: string, ...steps: Step[]): Promise<void> {
+  private async afterCorrection(receipt: Receipt, summary: string, ...steps: Step[]): Promise<Receipt> {
     const correction = this.corrections.get(receipt);
     const actions = correction ? [step('undo', { actionId: correction.action.id }), ...steps] : steps;
-    await this.send(step('batch', { summary, actions }, receipt.action.shootId));
+    const sent = await this.send(step('batch', { summary, actions }, receipt.action.shootId));
     this.corrections.delete(receipt);
+    return sent;
   }
 }

@@ -1,4 +1,4 @@
-import { contactOf, forecast, project, shootsBySection, standing, toMs } from '@shootday/core';
+import { contactOf, effectiveMinutes, forecast, project, shootsBySection, standing, toMs } from '@shootday/core';
 import { describe, expect, test } from 'vitest';
 import { REFERENCE_DAY, THREE_BLOCKS } from '../../../test/support/plans';
 import { rehearse } from '../../../test/support/rehearsal';
@@ -59,6 +59,16 @@ describe('the projection', () => {
     expect(starts(shoot)).toEqual(['09:00', '10:15', '11:05', '18:00']);
     shoot.act('shot.carryOver', { id: shoot.shot('2').id, toShootId: workspace.plan({ date: '2026-10-15' }).id });
     expect(starts(shoot)).toEqual(['09:00', '10:10', '11:00', '18:00']);
+  });
+
+  test('keeps no time for a removed shot that was dropped, or added on set', () => {
+    const shoot = rehearse().plan(THREE_BLOCKS);
+    const length = () => effectiveMinutes(shoot.day, shoot.block('Kitchen'));
+    const planned = length();
+    shoot.act('shot.add', { id: crypto.randomUUID(), blockId: shoot.block('Kitchen').id, label: '1D', onSet: true });
+    shoot.act('shot.drop', shoot.shot('1C'));
+    for (const label of ['1C', '1D']) shoot.act('shot.remove', shoot.shot(label));
+    expect(length()).toBe(planned - 30);
   });
 
   test('grows with a shot added on set and shrinks with a dropped one, except at an event', () => {
@@ -176,6 +186,15 @@ describe('carrying over', () => {
     expect(() => today.act('shot.carryOver', carry, { by: 'secondAd' })).toThrow('1C is already carried over.');
     expect(tomorrow.day.shots.all()).toMatchObject([{ label: '1C', status: 'todo', extraMinutes: 0 }]);
     expect(tomorrow.block('Carried over')).toMatchObject({ plannedStart: tomorrow.time('10:00'), plannedMinutes: 30 });
+  });
+
+  test('is taken back after the other day has been removed', () => {
+    const workspace = rehearse();
+    const [today, tomorrow] = [workspace.plan(THREE_BLOCKS), workspace.plan({ date: '2026-10-15' })];
+    today.act('shot.carryOver', { id: today.shot('1C').id, toShootId: tomorrow.id });
+    tomorrow.act('shoot.remove', {}, { by: 'producer' });
+    today.act('shot.bringBack', today.shot('1C'));
+    expect(today.shot('1C').status).toBe('todo');
   });
 
   test('to a locked day changes neither', () => {

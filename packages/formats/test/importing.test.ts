@@ -8,6 +8,7 @@ import {
   pileSheet,
   placeSheet,
   planImport,
+  readEdits,
   stepsToImport,
 } from '@shootday/formats';
 import { expect, test } from 'vitest';
@@ -135,4 +136,23 @@ test('nothing is written while a question is open, and one undo takes an import 
   expect(
     [shoot.day.shots, shoot.day.bookings, shoot.day.locations, company.office.contacts].map(({ size }) => size),
   ).toEqual([0, 0, 0, 0]);
+});
+
+test('an aside marks a minor when it is typed or pasted into a grid, unless the Minor cell says no', () => {
+  const pasted = [
+    ['Mia Lund (minor)', ''],
+    ['Noa Lund (9)', ''],
+    ['Kate Minor', ''],
+    ['Jo Penn (minor)', 'no'],
+  ];
+  const cells = pasted.flatMap(([name, minor], rowId) => [
+    { rowId, field: 'personName', text: name },
+    { rowId, field: 'isMinor', text: minor },
+  ]);
+  expect(readEdits(daySheet('crew', rehearse().plan().day), cells).map(({ values }) => values)).toEqual([
+    { personName: 'Mia Lund', isMinor: true },
+    { personName: 'Noa Lund', isMinor: true, age: 9 },
+    { personName: 'Kate Minor', isMinor: false },
+    { personName: 'Jo Penn (minor)', isMinor: false },
+  ]);
 });

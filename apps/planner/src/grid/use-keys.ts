@@ -27,6 +27,7 @@ export const KEY_HELP = [
   ['Ctrl + Enter', 'Insert a row above'],
   ['Ctrl + Delete', 'Remove rows'],
   ['Ctrl + Z', 'Undo'],
+  ['Ctrl + Shift + Z, Ctrl + Y', 'Redo'],
   ['Esc, then Tab', 'Leave the grid'],
 ];
 

@@ -1,17 +1,7 @@
 import { TWELVE_HOUR } from '@shootday/client/browser';
-import { clockIn, formatMoney, groupBy, Refusal } from '@shootday/core';
-import {
-  type Column,
-  cellReader,
-  cellText,
-  cleanCell,
-  Doubt,
-  describeDoubt,
-  type PlanSheet,
-  type RowEdit,
-  type Value,
-} from '@shootday/formats';
-import type { CellEdit, GridColumn } from '../grid/grid-props';
+import { clockIn, formatMoney } from '@shootday/core';
+import { type Column, cellText, type PlanSheet, type Value } from '@shootday/formats';
+import type { GridColumn } from '../grid/grid-props';
 
 const USUAL_WIDTHS: Record<Column['type']['look'], number> = {
   text: 140,
@@ -73,27 +63,4 @@ export function shownText(column: Column, value: Value | undefined, currency: st
   if (value !== undefined && column.type.look === 'money') return formatMoney(Number(value), currency);
   if (value && TWELVE_HOUR && column.type.look === 'clock') return clockIn(`2000-01-01T${value}Z`, 'UTC', true);
   return cellText(column, value, currency);
-}
-
-/** Typed or pasted text as values, read as an import reads them. It throws a `Refusal` that names each bad cell. */
-export function readEdits(sheet: PlanSheet, edits: readonly CellEdit[]): RowEdit[] {
-  const rows = new Map(edits.map(({ rowId }): [string, RowEdit] => [rowId, { id: rowId, values: {} }]));
-  const byField = groupBy(edits, ({ column }) => column.key);
-  const problems: string[] = [];
-  for (const column of sheet.columns) {
-    const { field, title, type } = column;
-    const cells = byField.get(field) ?? [];
-    const texts = cells.map(({ text }) => cleanCell(text));
-    const read = cellReader(column, { heading: '', currency: sheet.currency, texts });
-    for (const [index, { rowId }] of cells.entries()) {
-      const text = texts[index] ?? '';
-      const value = text ? read(text) : type.look === 'flag' ? false : null;
-      const doubt = value instanceof Doubt ? value : value !== null && sheet.check?.(field, value);
-      const place = texts.some((other) => other !== text) ? `Pasted row ${index + 1}, ${title}` : title;
-      if (doubt) problems.push(`${place}: ${describeDoubt(text, doubt.cause)}`);
-      else Object.assign(rows.get(rowId)?.values ?? {}, { [field]: value });
-    }
-  }
-  if (problems.length > 0) throw new Refusal('invalid', [...new Set(problems)].slice(0, 3).join(' '));
-  return [...rows.values()];
 }

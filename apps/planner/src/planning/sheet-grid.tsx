@@ -3,7 +3,7 @@ import { saveFile } from '@shootday/client/browser';
 import { useClient } from '@shootday/client/react';
 import { count, searchable } from '@shootday/core';
 import { fileName } from '@shootday/documents';
-import { exportSheet, headingCount, type RowEdit } from '@shootday/formats';
+import { exportSheet, headingCount, type RowEdit, readEdits } from '@shootday/formats';
 import { BetweenHorizontalStart, Download, Keyboard, Search, Trash2, Upload } from 'lucide-react';
 import { lazy, type ReactNode, Suspense, useMemo, useState } from 'react';
 import { Grid } from '../grid/grid';
@@ -11,7 +11,7 @@ import type { CellNote, GridColumn, GridProps } from '../grid/grid-props';
 import { KEY_HELP } from '../grid/use-keys';
 import { ToolButton } from '../kit/tool-button';
 import { attempt } from '../sync/use-act';
-import { gridColumn, NAME_FIELDS, readEdits, shownText } from './sheet-cells';
+import { gridColumn, NAME_FIELDS, shownText } from './sheet-cells';
 import type { LiveSheet } from './use-sheet';
 
 // The readers weigh more than the grids, and most visits import nothing.
@@ -74,7 +74,10 @@ export function SheetGrid({ title, noun, live, summary, note, extra, tools }: Sh
   const change: LiveSheet['change'] = async (...what) => void (await attempt(() => live.change(...what)));
   const remove = (ids: string[]): unknown => change(`Remove ${named(ids)}`, (now) => now.remove(ids));
   const onEdit: GridProps['onEdit'] = (cells) => {
-    const edits = readEdits(sheet, cells);
+    const edits = readEdits(
+      sheet,
+      cells.map((cell) => ({ ...cell, field: cell.column.key })),
+    );
     const subject = named(
       edits.map(({ id }) => id),
       edits[0]?.values,

@@ -1,27 +1,45 @@
-import { Button } from '@mantine/core';
+import { ActionIcon, Button, Group } from '@mantine/core';
 import { useHotkeys } from '@mantine/hooks';
 import { notifications } from '@mantine/notifications';
 import { useClient } from '@shootday/client/react';
-import { Undo2 } from 'lucide-react';
+import { Redo2, Undo2 } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { inTurn } from './in-turn';
 import { attempt } from './use-act';
 
+function announcing(work: () => Promise<string>): () => Promise<boolean> {
+  return () =>
+    attempt(async () => {
+      const message = await inTurn(work);
+      notifications.clean();
+      notifications.show({ message });
+    });
+}
+
 export function UndoButton(): ReactNode {
   const { history } = useClient();
-  const undo = (): Promise<boolean> =>
-    attempt(() =>
-      inTurn(async () => {
-        const [latest] = history.receipts;
-        if (latest) await history.undo(latest);
-        notifications.clean();
-        notifications.show({ message: latest ? `Undone: ${latest.summary}` : 'There is nothing to undo.' });
-      }),
-    );
-  useHotkeys([['mod+Z', undo]]);
+  const undo = announcing(async () => {
+    const [latest] = history.receipts;
+    if (latest) await history.undo(latest);
+    return latest ? `Undone: ${latest.summary}` : 'There is nothing to undo.';
+  });
+  const redo = announcing(async () => {
+    const summary = await history.redo();
+    return summary ? `Redone: ${summary}` : 'There is nothing to redo.';
+  });
+  useHotkeys([
+    ['mod+Z', undo],
+    ['mod+shift+Z', redo],
+    ['ctrl+Y', redo],
+  ]);
   return (
-    <Button variant="subtle" color="gray" size="compact-sm" leftSection={<Undo2 size={16} />} onClick={undo}>
-      Undo
-    </Button>
+    <Group gap={0} wrap="nowrap">
+      <Button variant="subtle" color="gray" size="compact-sm" leftSection={<Undo2 size={16} />} onClick={undo}>
+        Undo
+      </Button>
+      <ActionIcon variant="subtle" color="gray" aria-label="Redo" title="Redo" onClick={redo}>
+        <Redo2 size={16} />
+      </ActionIcon>
+    </Group>
   );
 }

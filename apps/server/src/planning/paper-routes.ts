@@ -1,9 +1,8 @@
 import { STAFF } from '@shootday/core';
-import { fileName, type Paperwork, schedulePaperwork, shotListPaperwork } from '@shootday/documents';
+import { type Paperwork, schedulePaperwork, shotListPaperwork } from '@shootday/documents';
 import { sendFile } from '../files/send-file';
 import { imageDataUri } from '../files/uploads';
 import { IdParams } from '../http/params';
-import { PDF } from '../pdf/printer';
 import type { App, Services } from '../services';
 import type { Ledger } from '../sync/ledger';
 
@@ -12,14 +11,8 @@ export function paperRoutes(app: App, services: Services): void {
     app.get(
       path,
       { config: { access: STAFF }, schema: { summary, params: IdParams } },
-      async ({ caller, params }, reply) => {
-        const paper = await layOut(caller.ledger, params.id);
-        return sendFile(reply, {
-          filename: fileName(paper.title, 'pdf'),
-          contentType: PDF,
-          content: await services.printer.print(paper),
-        });
-      },
+      async ({ caller, params }, reply) =>
+        sendFile(reply, await services.printer.printFile(await layOut(caller.ledger, params.id))),
     );
   }
 

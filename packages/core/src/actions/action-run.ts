@@ -78,8 +78,8 @@ export class ActionRun {
       office: this.draft(WORKSPACE).editors,
       newId: (name) => deriveId(action.id, name),
       trace: (actionId) => this.world.trace(actionId),
-      day: (shootId, { evenLocked } = {}) => {
-        const day = this.open(shootId, actor);
+      day: (shootId, { evenLocked, evenRemoved } = {}) => {
+        const day = evenRemoved ? this.draft(shootId).editors : this.open(shootId, actor);
         if (!evenLocked) this.refuseLocked(day);
         return day;
       },

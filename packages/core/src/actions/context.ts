@@ -31,8 +31,8 @@ export interface ActionContext {
   readonly office: OfficeDraft;
   /** An id for a record that this action makes, the same wherever it runs. */
   newId(name: string): string;
-  /** Another shoot, to change in the same action. A locked one refuses, unless `evenLocked`. */
-  day(shootId: string, options?: { evenLocked?: boolean }): DayDraft;
+  /** Another shoot, to change in the same action. A locked or removed one refuses, unless it is asked for. */
+  day(shootId: string, options?: { evenLocked?: boolean; evenRemoved?: boolean }): DayDraft;
   trace(actionId: string): Trace | undefined;
   /** Runs another action as part of this one. */
   run(step: Step): void;

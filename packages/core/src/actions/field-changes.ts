@@ -24,7 +24,9 @@ export function sameValue(a: unknown, b: unknown): boolean {
 const BOOKKEEPING = new Set(['id', 'updatedAt', 'shooterIds']);
 
 export function toFieldChange({ scope, collection, before, after }: Change): FieldChange {
-  const change: FieldChange = { scope, collection, id: after.id, before: before && {}, after: {} };
+  // A removal keeps the whole record, since a device hears only its id, and may hold an older copy or none.
+  const kept = before && (after.removed && !before.removed ? { ...before } : {});
+  const change: FieldChange = { scope, collection, id: after.id, before: kept, after: {} };
   for (const field in { ...before, ...after }) {
     if (BOOKKEEPING.has(field) || sameValue(before?.[field], after[field])) continue;
     if (change.before) change.before[field] = before?.[field] ?? null;

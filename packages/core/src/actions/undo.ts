@@ -34,8 +34,15 @@ function amendHeld(
   return true;
 }
 
-function stateOf(context: ActionContext, scope: string): DayDraft | OfficeDraft {
-  return scope === WORKSPACE ? context.office : context.day(scope);
+const removesShoot = ({ collection, after }: FieldChange): boolean => collection === 'shoots' && after.removed === true;
+
+function stateOf(context: ActionContext, change: FieldChange): DayDraft | OfficeDraft {
+  return change.scope === WORKSPACE ? context.office : context.day(change.scope, { evenRemoved: removesShoot(change) });
+}
+
+/** A device does not keep a removed shoot, so it leaves bringing one back to the server. */
+function isForgotten(context: ActionContext, change: FieldChange): boolean {
+  return removesShoot(change) && !editorOf(stateOf(context, change), 'shoots').getEvenRemoved(change.id);
 }
 
 /** Replaces values that an action wrote, provided that they still stand. */
@@ -45,8 +52,9 @@ function rewrite(
   written: Values,
   values: (record: AnyRecord) => Values,
 ): void {
-  const editor = editorOf(stateOf(context, change.scope), change.collection);
-  const record = editor.getEvenRemoved(change.id) ?? editor.require(change.id);
+  const editor = editorOf(stateOf(context, change), change.collection);
+  const { id, after } = change;
+  const record: AnyRecord = editor.getEvenRemoved(id) ?? (after.removed ? { id, removed: true } : editor.require(id));
   refuseConflict(written, pick(record, Object.keys(written)));
   editor.put({ ...record, ...withEmptyAs(undefined, values(record)) });
 }
@@ -66,11 +74,12 @@ function reverse(context: ActionContext, change: FieldChange): void {
   );
 }
 
-function refuseOrphans(context: ActionContext, { scope, collection, id }: FieldChange): void {
+function refuseOrphans(context: ActionContext, change: FieldChange): void {
+  const { collection, id } = change;
   for (const name of COLLECTION_NAMES) {
     const { references = {}, noun } = collectionNamed(name);
     for (const field in references) {
-      if (references[field] === collection && editorOf(stateOf(context, scope), name).where(field, id).length > 0) {
+      if (references[field] === collection && editorOf(stateOf(context, change), name).where(field, id).length > 0) {
         throw new Refusal('conflict', `That ${collectionNamed(collection).noun} has been given a ${noun} since.`);
       }
     }
@@ -89,6 +98,7 @@ export const undo = defineOfficeAction({
       context.run(undoWith);
       return;
     }
+    if (changes.some((change) => isForgotten(context, change))) return;
     // A shoot's own record comes back first and goes last, since its other records are reached through it.
     const rank = ({ collection, before }: FieldChange): number =>
       collection !== 'shoots' ? 0 : before && !before.removed ? -1 : 1;
@@ -96,7 +106,7 @@ export const undo = defineOfficeAction({
     const leaving = new Set(ordered.filter((change) => rank(change) === 1).map(({ scope }) => scope));
     for (const change of ordered) reverse(context, change);
     for (const change of ordered.filter(({ scope }) => !leaving.has(scope))) {
-      if (!change.before) refuseOrphans(context, change);
+      if (!change.before || change.before.removed) refuseOrphans(context, change);
       if (change.collection === 'shoots' && hasBegun(context.day(change.scope))) goLive(context.day(change.scope));
     }
   },

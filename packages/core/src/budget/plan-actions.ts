@@ -4,20 +4,16 @@ import { defineEdit } from '../actions/define-edit';
 import { Refusal } from '../actions/refusal';
 import { PRODUCERS } from '../members/roles';
 import { Id, oneOf } from '../records/fields';
-import type { Day } from '../records/scopes';
+import { orderAfter } from '../records/order';
 import { count, fold } from '../text';
 import { BudgetCategoryFields, STARTER_SETS } from './category';
-
-function nextOrder(day: Day): number {
-  return day.budgetCategories.all().reduce((next, { order }) => Math.max(next, order + 1), 0);
-}
 
 export const addBudgetCategory = defineAction({
   type: 'budgetCategory.add',
   allowed: PRODUCERS,
   args: BudgetCategoryFields.partial({ order: true, planned: true }).extend({ id: Id }),
   describe: (_, { name }) => `Add ${name} to the budget`,
-  apply(day, { planned = 0, order = nextOrder(day), ...fields }) {
+  apply(day, { planned = 0, order = orderAfter(day.budgetCategories.all()), ...fields }) {
     day.budgetCategories.add({ ...fields, planned, order });
   },
 });
@@ -31,7 +27,7 @@ export const addStarterSet = defineAction({
     const known = new Set(day.budgetCategories.all().map(({ name }) => fold(name)));
     for (const name of STARTER_SETS[set].names)
       if (!known.has(fold(name)))
-        day.budgetCategories.add({ id: newId(name), name, planned: 0, order: nextOrder(day) });
+        day.budgetCategories.add({ id: newId(name), name, planned: 0, order: orderAfter(day.budgetCategories.all()) });
   },
 });
 

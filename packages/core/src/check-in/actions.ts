@@ -3,6 +3,7 @@ import { defineAction, IdOnly } from '../actions/define-action';
 import { defineEdit } from '../actions/define-edit';
 import { STAFF } from '../members/roles';
 import { Id, Instant } from '../records/fields';
+import { orderAfter } from '../records/order';
 import { nextFreeSlot } from '../schedule/next-free-slot';
 import { generalCall } from '../shoots/day-time';
 import { goLive, hasBegun } from '../shoots/going-live';
@@ -17,7 +18,7 @@ export const addBooking = defineAction({
   apply(day, fields) {
     const {
       callTime = generalCall(day) ?? nextFreeSlot(day).plannedStart,
-      order = day.bookings.all().reduce((next, booking) => Math.max(next, booking.order + 1), 0),
+      order = orderAfter(day.bookings.all()),
       isTalent = false,
     } = fields;
     day.bookings.add({ ...fields, callTime, order, isTalent });

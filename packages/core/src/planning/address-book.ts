@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { BookingFields } from '../check-in/booking';
 import { defineCollection } from '../records/collection';
 import { recordFields } from '../records/fields';
+import { remembered } from '../records/remembered';
 import { Location } from '../shoots/location';
 import { fold } from '../text';
 import type { Likeness } from './pair-up';
@@ -31,15 +32,8 @@ type Someone = Partial<Pick<Person, 'personName' | 'role' | 'email' | 'phone'>>;
 
 const namesOf = ({ personName = '' }: Someone): string[] => fold(personName).split(/[\s,]+/);
 
-// Folding is slow, records never change, and a long list is compared again after each edit.
-const nameKeys = new WeakMap<Someone, string>();
-
-/** A name without case, accents or word order: "Müller, Zoë" is "Zoe Muller". */
-export function personKey(person: Someone): string {
-  const key = nameKeys.get(person) ?? namesOf(person).sort().join(' ');
-  nameKeys.set(person, key);
-  return key;
-}
+/** A name without case, accents or word order: "Müller, Zoë" is "Zoe Muller". A long list asks again after each edit. */
+export const personKey = remembered((person: Someone): string => namesOf(person).sort().join(' '));
 
 /** Two people may share a name, and a family or an agent's clients share an address, so neither is enough alone. */
 export const SAME_PERSON: readonly Likeness<Someone>[] = [

@@ -2,18 +2,13 @@ import { z } from 'zod';
 import { defineAction } from '../actions/define-action';
 import { defineEdit } from '../actions/define-edit';
 import { STAFF } from '../members/roles';
-import type { Editor } from '../records/editor';
-import { Id, type StoredRecord } from '../records/fields';
+import { Id } from '../records/fields';
 import { sortBy } from '../records/lists';
+import { renumber, reordered } from '../records/order';
 import { BlockFields, blockTitle, wrapIsFixed } from '../schedule/block';
 import { workBlocks } from '../schedule/running-order';
 import { count, fold } from '../text';
 import { reflow } from './reflow';
-import { reordered } from './reordered';
-
-function renumber<R extends StoredRecord & { order: number }>(editor: Editor<R>, records: readonly R[]): void {
-  for (const [order, record] of records.entries()) if (record.order !== order) editor.put({ ...record, order });
-}
 
 /** Changes a start or a length, and the later blocks follow. `block.edit` changes one block alone. */
 export const retimeBlock = defineEdit({

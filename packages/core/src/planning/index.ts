@@ -6,7 +6,6 @@ export * from './history';
 export * from './join-job';
 export * from './pair-up';
 export * from './project';
-export * from './reordered';
 export * from './snags';
 export * from './totals';
 export * from './unscheduled';

@@ -7,6 +7,7 @@ import { STAFF } from '../members/roles';
 import type { DayDraft, OfficeDraft } from '../records/draft';
 import { Id, Order } from '../records/fields';
 import { groupBy, sum } from '../records/lists';
+import { orderAfter } from '../records/order';
 import { blockTitle, USUAL_BLOCK_MINUTES } from '../schedule/block';
 import { shotsOf } from '../schedule/running-order';
 import { count } from '../text';
@@ -22,8 +23,7 @@ const Move = z.object({
 
 const whereTo = (toShootId: string | undefined): string => (toShootId ? 'to another day' : 'to the unscheduled pile');
 
-const endOfPile = (office: OfficeDraft): number =>
-  office.unscheduledScenes.all().reduce((next, { order }) => Math.max(next, order + 1), 0);
+const endOfPile = (office: OfficeDraft): number => orderAfter(office.unscheduledScenes.all());
 
 function deliver(
   from: DayDraft,

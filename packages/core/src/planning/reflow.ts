@@ -1,8 +1,7 @@
 import type { DayDraft } from '../records/draft';
-import type { Block } from '../schedule/block';
+import { type Block, plannedEnd } from '../schedule/block';
 import { workBlocks } from '../schedule/running-order';
 import { laterOf, minutesBetween, minutesLater } from '../time';
-import { plannedEnd } from './snags';
 
 /**
  * Re-times the day after its blocks changed from `before`. A block that followed on still does, a gap takes up what

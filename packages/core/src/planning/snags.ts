@@ -1,11 +1,11 @@
 import { groupBy, sum } from '../records/lists';
 import type { Day } from '../records/scopes';
-import { type Block, blockTitle } from '../schedule/block';
+import { blockTitle, plannedEnd } from '../schedule/block';
 import { daylight } from '../schedule/daylight';
 import { placeOf } from '../schedule/place';
 import { workBlocks } from '../schedule/running-order';
 import { isLost } from '../schedule/shot';
-import { formatMinutes, type Moment, minutesBetween, minutesLater } from '../time';
+import { formatMinutes, type Moment, minutesBetween } from '../time';
 
 /** Something in a day's plan that does not fit. */
 export interface Snag {
@@ -13,10 +13,6 @@ export interface Snag {
   blockId: string;
   minutes: number;
   message: string;
-}
-
-export function plannedEnd({ plannedStart, plannedMinutes }: Block): string {
-  return minutesLater(plannedStart, plannedMinutes);
 }
 
 /** How long a block's shots take. At an event shooters work side by side, so the busiest one counts. */

@@ -5,6 +5,7 @@ export * from './editor';
 export * from './fields';
 export * from './ids';
 export * from './lists';
+export * from './order';
 export * from './remembered';
 export * from './scopes';
 export * from './table';

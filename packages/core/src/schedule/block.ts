@@ -14,6 +14,7 @@ import {
   textUpTo,
   wholeNumber,
 } from '../records/fields';
+import { minutesLater } from '../time';
 
 export const WORK_BLOCK_TYPES = ['crew_call', 'setup', 'talent_call', 'scene', 'lunch', 'travel'] as const;
 
@@ -75,6 +76,10 @@ export function blockTitle(block: Pick<Block, 'type' | 'sceneLabel'>): string {
 
 export function wrapIsFixed(): Refusal {
   return new Refusal('blocked', 'Wrap is always last, at the shoot’s wrap time. Change that time instead.');
+}
+
+export function plannedEnd({ plannedStart, plannedMinutes }: Block): string {
+  return minutesLater(plannedStart, plannedMinutes);
 }
 
 export function isRunning(block: Block): boolean {

@@ -1,11 +1,13 @@
+import type { ActionContext } from '../actions/context';
 import { defineAction, IdOnly } from '../actions/define-action';
 import { Refusal } from '../actions/refusal';
 import { STAFF } from '../members/roles';
+import type { DayDraft } from '../records/draft';
 import { Id } from '../records/fields';
 import { deriveId } from '../records/ids';
+import { orderAfter } from '../records/order';
 import { carriedBlock, fitCarriedBlock } from './carried-block';
 import { loseShot } from './progress';
-import { shotsOf } from './running-order';
 import { rememberShooter } from './shooters';
 import { alreadySettled, isUnfinished, planOf } from './shot';
 
@@ -25,7 +27,7 @@ export const carryOverShot = defineAction({
       ...planOf(shot),
       id: deriveId(id, toShootId),
       blockId: block.id,
-      order: (shotsOf(target, block.id).pop()?.order ?? -1) + 1,
+      order: orderAfter(target.shots.where('blockId', block.id)),
       shooterId: context.office.members.get(shot.shooterId)?.id,
       lastChance: undefined,
       status: 'todo',
@@ -38,6 +40,15 @@ export const carryOverShot = defineAction({
   },
 });
 
+function unlessRemoved(context: ActionContext, shootId: string): DayDraft | undefined {
+  try {
+    return context.day(shootId);
+  } catch (error) {
+    if (error instanceof Refusal && error.code === 'not_found') return undefined;
+    throw error;
+  }
+}
+
 /** Takes a carried shot back, as long as the other day has not touched it. */
 export const bringBackShot = defineAction({
   type: 'shot.bringBack',
@@ -47,13 +58,14 @@ export const bringBackShot = defineAction({
   apply(day, { id }, context) {
     const { label, carriedToShootId } = day.shots.require(id);
     if (!carriedToShootId) throw new Refusal('blocked', `${label} has not been carried over.`);
-    const target = context.day(carriedToShootId);
-    const copy = target.shots.get(deriveId(id, carriedToShootId));
-    if (copy && (copy.status !== 'todo' || copy.firstStartedAt)) {
-      throw new Refusal('blocked', `${label} has already been taken up on ${target.shoot.title}.`);
+    const target = unlessRemoved(context, carriedToShootId);
+    const copy = target?.shots.get(deriveId(id, carriedToShootId));
+    if (target && copy) {
+      if (copy.status !== 'todo' || copy.firstStartedAt)
+        throw new Refusal('blocked', `${label} has already been taken up on ${target.shoot.title}.`);
+      target.shots.remove(copy.id);
+      fitCarriedBlock(target);
     }
-    if (copy) target.shots.remove(copy.id);
-    fitCarriedBlock(target);
     day.shots.update(id, { status: 'todo', carriedToShootId: undefined });
   },
 });

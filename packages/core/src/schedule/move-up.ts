@@ -1,8 +1,9 @@
 import type { DayDraft } from '../records/draft';
+import { renumber, reordered } from '../records/order';
 import type { Day } from '../records/scopes';
 import { minutesLater } from '../time';
 import type { Block } from './block';
-import { placeBefore, unfinishedShotsOf, workBlocks } from './running-order';
+import { unfinishedShotsOf, workBlocks } from './running-order';
 
 /** The blocks that are still to come before this one. */
 export function blocksAhead(day: Day, blockId: string): Block[] {
@@ -29,7 +30,7 @@ export function moveUp(day: DayDraft, block: Block, displaced: readonly Block[])
   const retime = ({ id, originalStart, plannedStart }: Block, to: string): Block =>
     day.blocks.update(id, { plannedStart: to, originalStart: originalStart ?? plannedStart });
 
-  placeBefore(day.blocks, workBlocks(day), block, first.id);
+  renumber(day.blocks, reordered(workBlocks(day), [block.id], first.id));
   retime(block, first.plannedStart);
   for (const other of displaced)
     if (!other.fixed) retime(other, minutesLater(other.plannedStart, block.plannedMinutes));

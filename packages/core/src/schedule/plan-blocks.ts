@@ -2,9 +2,10 @@ import { defineAction, IdOnly } from '../actions/define-action';
 import { defineEdit } from '../actions/define-edit';
 import { STAFF } from '../members/roles';
 import { Id } from '../records/fields';
+import { renumber, reordered } from '../records/order';
 import { BlockFields, blockTitle, USUAL_BLOCK_MINUTES, wrapIsFixed } from './block';
 import { nextFreeSlot } from './next-free-slot';
-import { placeBefore, workBlocks } from './running-order';
+import { workBlocks } from './running-order';
 
 export const addBlock = defineAction({
   type: 'block.add',
@@ -17,7 +18,7 @@ export const addBlock = defineAction({
     const block = day.blocks.add({ ...fields, type, plannedMinutes, plannedStart, order, extraMinutes: 0 });
     if (fields.order !== undefined || !fields.plannedStart) return;
     const later = workBlocks(day).find((other) => other.plannedStart > plannedStart);
-    if (later) placeBefore(day.blocks, workBlocks(day), block, later.id);
+    if (later) renumber(day.blocks, reordered(workBlocks(day), [block.id], later.id));
   },
 });
 

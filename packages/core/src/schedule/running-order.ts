@@ -1,5 +1,3 @@
-import type { Editor } from '../records/editor';
-import type { StoredRecord } from '../records/fields';
 import { sortBy } from '../records/lists';
 import { remembered } from '../records/remembered';
 import type { Day } from '../records/scopes';
@@ -44,19 +42,4 @@ export function orderedShots(day: Day): Shot[] {
 
 export function unfinishedShotsOf(day: Day, blockId: string): Shot[] {
   return shotsOf(day, blockId).filter(isUnfinished);
-}
-
-/** Puts `record` before `beforeId` among `siblings`, or last, and numbers them all afresh. */
-export function placeBefore<R extends StoredRecord & { order: number }>(
-  editor: Editor<R>,
-  siblings: readonly R[],
-  record: R,
-  beforeId: string | undefined,
-): void {
-  if (beforeId === record.id) return;
-  const placed = siblings.filter(({ id }) => id !== record.id);
-  const index = placed.findIndex(({ id }) => id === beforeId);
-  placed.splice(index < 0 ? placed.length : index, 0, record);
-  for (const [order, { id, order: was }] of placed.entries())
-    if (order !== was) editor.update(id, { order } as Partial<R>);
 }

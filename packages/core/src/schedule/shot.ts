@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { Refusal } from '../actions/refusal';
 import { FileRef } from '../files/file-ref';
+import type { Actor } from '../members/roles';
 import { defineCollection } from '../records/collection';
 import {
   Flag,
@@ -82,6 +83,11 @@ export function isUnfinished({ status }: Shot): boolean {
 /** Carried over or dropped: no longer part of this day. */
 export function isLost({ status }: Shot): boolean {
   return status === 'carried_over' || status === 'dropped';
+}
+
+/** A shooter may take back only their own mark. */
+export function mayReopen({ id, role }: Actor, { doneBy }: Shot): boolean {
+  return role !== 'shooter' || doneBy === id;
 }
 
 export const shots = defineCollection({

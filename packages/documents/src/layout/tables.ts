@@ -17,9 +17,16 @@ function breakable(content: Content): Html {
   return long ? html`<div class="long">${cell}</div>` : cell;
 }
 
+/** The columns that these rows need. Tables that share them line up. */
+export function columnsInUse<Row>(rows: readonly Row[], columns: readonly Column<Row>[]): Column<Row>[] {
+  return columns.flatMap(({ optional, ...column }) =>
+    !optional || rows.some((row) => column.cell(row)) ? column : [],
+  );
+}
+
 /** A ruled table whose head repeats on each page. */
 export function table<Row>(rows: readonly Row[], allColumns: readonly Column<NoInfer<Row>>[]): Html {
-  const columns = allColumns.filter(({ optional, cell }) => !optional || rows.some((row) => cell(row)));
+  const columns = columnsInUse(rows, allColumns);
   const whole = columns.reduce((total, { width }) => total + width, 0);
   const align = ({ right }: Column<Row>): Content => right && html` class="right"`;
   const heads = columns.map(

@@ -23,6 +23,7 @@ import {
 import {
   type Column,
   type Content,
+  columnsInUse,
   figures,
   html,
   isolate,
@@ -129,10 +130,7 @@ export function shotListPaperwork(
     { head: 'Min', width: 5, right: true, cell: (shot) => shot.plannedMinutes },
     { head: 'Done', width: 6, cell: () => '' },
   ];
-  // Chosen once for the whole day, so that the scenes' tables line up.
-  const used = columns
-    .filter(({ optional, cell }) => !optional || day.shots.all().some((shot) => cell(shot)))
-    .map((column) => ({ ...column, optional: false }));
+  const used = columnsInUse(day.shots.all(), columns);
   const scenes = workBlocks(day).map((block) => {
     const { sceneNumber, setting, timeOfDay, plannedStart } = block;
     const heading = line(

@@ -6,6 +6,7 @@ import {
   isMinor,
   type Likeness,
   type Office,
+  orderAfter,
   orderedBookings,
   PersonFields,
   SAME_PERSON,
@@ -77,7 +78,7 @@ export function crewSheet(day: Day, office?: Office): PlanSheet {
       const namesGuardian = edited.some(({ guardianName }) => guardianName);
       const people = groupBy<Record<string, unknown>, string>(namesGuardian ? [...edited, ...rows] : [], nameOf);
       const contacts = groupBy(office?.contacts.all() ?? [], nameOf);
-      const end = (bookings.at(-1)?.order ?? -1) + 1;
+      const end = orderAfter(bookings);
 
       for (const [index, { id, values }] of edits.entries()) {
         const { scenes: inScenes, location, ...fields } = values;

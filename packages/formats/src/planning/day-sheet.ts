@@ -1,4 +1,4 @@
-import { type Day, fold, type Office, orderedCategories } from '@shootday/core';
+import { type Day, fold, type Office, orderAfter, orderedCategories } from '@shootday/core';
 import type { SheetKind } from '../sheets/sheets';
 import { crewSheet } from './crew-sheet';
 import { locationSheet } from './location-sheet';
@@ -11,7 +11,7 @@ const BLANK = { name: 'New category' };
 function budgetSheet(day: Day): PlanSheet {
   const columns = gridColumns('budget');
   const categories = orderedCategories(day);
-  const end = (categories.at(-1)?.order ?? -1) + 1;
+  const end = orderAfter(categories);
   return {
     kind: 'budget',
     currency: day.shoot.currency,

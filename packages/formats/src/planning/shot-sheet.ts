@@ -6,6 +6,7 @@ import {
   type Member,
   nextShotLabel,
   type Office,
+  orderAfter,
   orderedShots,
   reordered,
   type Step,
@@ -87,7 +88,7 @@ export function shotSheet(day: Day, office?: Office): PlanSheet {
           const scene = { sceneLabel: number ? `Scene ${number}` : String(name), sceneNumber: number };
           steps.push(step('block.add', { ...scene, id: blockId, plannedMinutes: Math.min(minutes, DAY_MINUTES) }));
         }
-        let order = day.shots.where('blockId', blockId ?? '').reduce((next, shot) => Math.max(next, shot.order + 1), 0);
+        let order = orderAfter(day.shots.where('blockId', blockId ?? ''));
         for (const { id, values } of group) {
           const { sceneLabel: _, shooter, ...fields } = values;
           const shot = day.shots.get(id);

@@ -1,9 +1,9 @@
 import { fold } from '@shootday/core';
+import { markMinors } from '../../sheets/minors';
 import { carryGroups } from '../fill-down';
 import { isShouted, standsOut } from '../sift-rows';
 import type { Habits, Line, Worksheet } from '../worksheet';
 import { askIfAfternoon } from './bare-times';
-import { markMinors } from './minors';
 
 const DEPARTMENT =
   /^(?:(?:production|direction|directing|camera|electrics?|electrical|lighting|grips?|g ?& ?e|sound|audio|art|props|wardrobe|costumes?|hair|make-? ?up|hmu|locations?|transport(ation)?|catering|stunts|[vs]fx|post|video|photo(graphy)?|client|agency|cast|talent|background|extras|crew|other|department|dept|team|and|produktion|regie|kamera|licht|ton|maske|kostum|image|son|realisation|produccion|direccion|camara|sonido|arte)\b[\s,&/.+-]*)+$/i;
@@ -67,8 +67,15 @@ export const crew: Habits = {
       askIfAfternoon(sheet, line, 'hardOut', '10:00');
       values.department ??= section && calm(section);
       if (isCastList || ON_CAMERA.test(String(values.department))) values.isTalent ??= true;
+      if (Number(values.age) < 18) values.isMinor = true;
     }
-    markMinors(sheet);
+    markMinors(
+      sheet.lines.map((line) => ({
+        values: line.values,
+        text: (field) => sheet.text(line, field),
+        note: (field, message) => sheet.note(line, field, message),
+      })),
+    );
     sheet.leaveOut(({ values }) => !values.personName && !values.email && !values.phone && 'it names nobody');
     leaveOutRepeats(sheet);
     const nameField = NAME_FIELDS.find((field) => sheet.has(field)) ?? '';

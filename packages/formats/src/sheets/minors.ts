@@ -1,7 +1,7 @@
-import { describeDoubt } from '../../sheets/column';
-import { CREW_ROLE } from '../../sheets/crew-roles';
-import { yearsOf } from '../../sheets/number-cells';
-import type { Line, Worksheet } from '../worksheet';
+import type { Value } from './cell-type';
+import { describeDoubt } from './column';
+import { CREW_ROLE } from './crew-roles';
+import { yearsOf } from './number-cells';
 
 const WORD = 'minor|child(?: actor| actress)?|under[ -]?(?:1[68]|age)|u18';
 const FIGURE = String.raw`\d\d?(?: ?(?:y|yrs?|years?|months?))?`;
@@ -11,6 +11,13 @@ const ASIDE = new RegExp(
   String.raw`${STATED}|(?<=^|[([,;/] ?|[-–—] )(?:${WORD}|${FIGURE})(?= ?(?:$|[()\],;/:]|\.(?!\d)|[-–—] ))`,
   'gi',
 );
+
+/** A person's row, from a file or as it was typed or pasted into a grid. */
+interface PersonRow {
+  values: Record<string, Value | null | undefined>;
+  text(field: string): string;
+  note?(field: string, message: string): void;
+}
 
 function asidesIn(text: string, field: string, isNumbered: boolean): string[] {
   const mayBeAge = !isNumbered && field !== 'notes' && (field === 'personName' || !CREW_ROLE.test(text));
@@ -22,8 +29,8 @@ function asidesIn(text: string, field: string, isNumbered: boolean): string[] {
     .map(([aside]) => aside);
 }
 
-function readAsides(sheet: Worksheet, line: Line, field: string, isNumbered: boolean): void {
-  const { values } = line;
+function readAsides(row: PersonRow, field: string, isNumbered: boolean): void {
+  const { values } = row;
   const text = String(values[field] ?? '');
   const asides = asidesIn(text, field, isNumbered);
   if (asides.length === 0) return;
@@ -31,12 +38,12 @@ function readAsides(sheet: Worksheet, line: Line, field: string, isNumbered: boo
   const age = figure ? yearsOf(Number(/\d+/.exec(figure)), /month/i.test(figure)) : undefined;
   if (Number(age) >= 18) return;
   // A column that is filled in outranks an aside, which also lets an export import back unchanged.
-  const stated = sheet.text(line, 'isMinor') ? 'isMinor' : /\d/.test(sheet.text(line, 'age')) && 'age';
+  const stated = row.text('isMinor') ? 'isMinor' : /\d/.test(row.text('age')) && 'age';
   if (stated) {
-    if (!values.isMinor) sheet.note(line, stated, describeDoubt(text, 'suggests a minor, but this cell is followed'));
+    if (!values.isMinor) row.note?.(stated, describeDoubt(text, 'suggests a minor, but this cell is followed'));
     return;
   }
-  if (!values.isMinor) sheet.note(line, field, describeDoubt(text, 'marks them as a minor'));
+  if (!values.isMinor) row.note?.(field, describeDoubt(text, 'marks them as a minor'));
   values.isMinor = true;
   values.age ??= age;
   if (field === 'personName')
@@ -45,12 +52,11 @@ function readAsides(sheet: Worksheet, line: Line, field: string, isNumbered: boo
       .replace(/ ?[([][\s,;/-]*[)\]]|[\s,;/–—-]+$/g, '');
 }
 
-/** Marks the minors, from the Age column or from an aside such as "Mia Lund (9)" or "Daughter - minor". */
-export function markMinors(sheet: Worksheet): void {
-  for (const { values } of sheet.lines) if (Number(values.age) < 18) values.isMinor = true;
+/** Marks the minors that are known by an aside, such as "Mia Lund (9)" or "Daughter - minor". */
+export function markMinors(rows: readonly PersonRow[]): void {
   for (const field of ['personName', 'role', 'notes']) {
     // A callsheet numbers its cast from one.
-    const isNumbered = ['(1)', '(2)'].every((id) => sheet.lines.some(({ values }) => `${values[field]}`.includes(id)));
-    for (const line of sheet.lines) readAsides(sheet, line, field, isNumbered);
+    const isNumbered = ['(1)', '(2)'].every((id) => rows.some(({ values }) => `${values[field]}`.includes(id)));
+    for (const row of rows) readAsides(row, field, isNumbered);
   }
 }
