@@ -1,28 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { SECOND } from '@shootday/core';
 import type { Database } from '@shootday/server';
-import type { Collection } from 'mongodb';
 
 const BEAT_MS = 5 * SECOND;
-
-const servers = ({ db }: Database): Collection<{ _id: string; heardAt: Date }> => db.collection('servers');
 
 /** Lets commands on any machine see that a server is using the database. The returned function withdraws that. */
 export async function announceServer(database: Database): Promise<() => Promise<unknown>> {
   const _id = randomUUID();
   // A missed beat is made up by the next.
   const beat = (): Promise<unknown> =>
-    servers(database)
-      .updateOne({ _id }, { $set: { heardAt: new Date() } }, { upsert: true })
-      .catch(() => undefined);
+    database.servers.updateOne({ _id }, { $set: { heardAt: new Date() } }, { upsert: true }).catch(() => undefined);
   const timer = setInterval(beat, BEAT_MS);
   await beat();
   return () => {
     clearInterval(timer);
-    return servers(database).deleteOne({ _id });
+    return database.servers.deleteOne({ _id });
   };
 }
 
 export async function anyServerRuns(database: Database): Promise<boolean> {
-  return (await servers(database).countDocuments({ heardAt: { $gt: new Date(Date.now() - 3 * BEAT_MS) } })) > 0;
+  return (await database.servers.countDocuments({ heardAt: { $gt: new Date(Date.now() - 3 * BEAT_MS) } })) > 0;
 }

@@ -7,17 +7,17 @@ import type { Installation } from '../installation';
 import { BACKUP_FORMAT, type Entry, MANIFEST, type Manifest, SERVER_KEY, writeArchive } from './archive';
 
 const PART_CHARACTERS = 4 * 1024 * 1024;
-// They mean nothing once their minutes have passed.
-const FLEETING = ['limits', 'presence', 'servers', 'signIns'];
 
 type Source = Pick<Installation, 'database' | 'folder' | 'storage'>;
 
 /** Every collection as of one moment, whatever is written meanwhile. */
-async function* databaseParts({ client, db }: Database): AsyncGenerator<Entry> {
+async function* databaseParts({ client, db, limits, presence, servers, signIns }: Database): AsyncGenerator<Entry> {
+  // They mean nothing once their minutes have passed.
+  const fleeting = [limits, presence, servers, signIns].map(({ collectionName }) => collectionName);
   const session = client.startSession({ snapshot: true });
   try {
     for (const collection of await db.collections()) {
-      if (FLEETING.includes(collection.collectionName)) continue;
+      if (fleeting.includes(collection.collectionName)) continue;
       // Named here, because the client's own read concern would outrank the session's.
       const cursor = collection.find({}, { session, readConcern: 'snapshot' });
       for (let part = 0; await cursor.hasNext(); part++) {

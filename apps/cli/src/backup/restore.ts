@@ -1,4 +1,5 @@
 import { readdir, rm } from 'node:fs/promises';
+import { resolve } from 'node:path';
 import { messageOf } from '@shootday/core';
 import { DATABASE_FORMAT, isStorageKey, migrate, pauseMail } from '@shootday/server';
 import { BSON } from 'mongodb';
@@ -30,7 +31,7 @@ export async function checkBackup(path: string): Promise<Manifest> {
 /** Replaces all that an installation holds. */
 export async function restore({ database, folder, storage }: Installation, path: string): Promise<void> {
   const { db } = database;
-  folder.write(RESTORE_UNDER_WAY, path);
+  folder.write(RESTORE_UNDER_WAY, resolve(path));
   // Emptied, not dropped, so that a cluster keeps its sharding. The files folder may be a mount.
   for (const collection of await db.collections()) await collection.deleteMany({});
   for (const name of await readdir(folder.path('files')).catch(() => []))

@@ -5,16 +5,17 @@ import { migrate } from './migrate';
 /** A record as stored. `shootId` is its scope, where it belongs to a shoot. */
 export type RecordDocument = AnyRecord & { _id: string; workspaceId: string; shootId?: string; version: number };
 
-/** One a workspace. `version` rises with every action, and `epoch` is when a backup was last restored, in milliseconds. */
+/** One a workspace. */
 export interface CounterDocument {
   _id: string;
   workspaceId: string;
+  /** The records hold every action up to this version. Later ones are only in the log so far. */
   version: number;
+  /** When a backup was last restored, in milliseconds. */
   epoch: string;
-  /** Starts with the process that last wrote. It differs each time, so that every change event shows it. */
-  stamp?: string;
 }
 
+/** One an action. Both its id and its version are unique, so a repeat or a stale process cannot write. */
 export interface LogDocument {
   _id: string;
   workspaceId: string;
@@ -22,10 +23,12 @@ export interface LogDocument {
   type: string;
   actorId: string;
   receivedAt: Date;
+  /** The process that wrote it. */
+  writer: string;
   /** The scopes that it changed. */
   scopes: string[];
   result: ActionResult;
-  /** An applied action's `Trace`, as JSON. */
+  /** An applied action's `Trace`, as JSON. It must stay until the row is filed. */
   trace?: string;
 }
 
@@ -54,6 +57,13 @@ export interface LimitDocument {
   expiresAt: Date;
 }
 
+export interface PresenceDocument {
+  _id: string;
+  workspaceId: string;
+  memberId: string;
+  lastHeardAt: string;
+}
+
 export interface Database {
   client: MongoClient;
   db: Db;
@@ -63,6 +73,9 @@ export interface Database {
   jobs: Collection<JobDocument>;
   signIns: Collection<SignInDocument>;
   limits: Collection<LimitDocument>;
+  presence: Collection<PresenceDocument>;
+  /** The API processes that are running. */
+  servers: Collection<{ _id: string; heardAt: Date }>;
 }
 
 /** Connects, and brings the database up to this program's format. */
@@ -84,6 +97,8 @@ export async function connectDatabase(url: string, beforeUpgrade?: (database: Da
     jobs: db.collection('jobs'),
     signIns: db.collection('signIns'),
     limits: db.collection('limits'),
+    presence: db.collection('presence'),
+    servers: db.collection('servers'),
   };
   try {
     const { setName, msg } = await db.command({ hello: 1 });

@@ -1,4 +1,4 @@
-import type { Db } from 'mongodb';
+import type { Db, MongoServerError } from 'mongodb';
 
 interface Migration {
   name: string;
@@ -24,5 +24,15 @@ export const MIGRATIONS: readonly Migration[] = [
         db.collection('signIns').createIndexes([{ key: { email: 1 } }, { key: { linkHash: 1 } }]),
         db.collection('limits').createIndex({ expiresAt: 1 }),
       ]),
+  },
+  {
+    name: 'one action a version',
+    async up(db) {
+      const log = db.collection('actionLog');
+      await log.createIndex({ workspaceId: 1, version: -1 }, { unique: true });
+      await log.dropIndex('workspaceId_1_version_1').catch((error: MongoServerError) => {
+        if (error.codeName !== 'IndexNotFound') throw error;
+      });
+    },
   },
 ];

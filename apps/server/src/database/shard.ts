@@ -2,12 +2,12 @@ import { COLLECTION_NAMES } from '@shootday/core';
 import type { Database } from './database';
 
 /** Spreads workspaces over a cluster's shards. Sign-ins, limits and jobs are few, and stay on one. It is safe to repeat. */
-export async function shardByWorkspace({ db, counters, log }: Database): Promise<void> {
+export async function shardByWorkspace({ db, counters, log, presence, records }: Database): Promise<void> {
   if ((await db.command({ hello: 1 })).msg !== 'isdbgrid')
     throw new Error('MONGODB_URL must name a sharded cluster’s mongos.');
   const key = { workspaceId: 'hashed' } as const;
-  for (const name of [...COLLECTION_NAMES, counters.collectionName, log.collectionName, 'presence']) {
-    await db.collection(name).createIndex(key);
-    await db.admin().command({ shardCollection: `${db.databaseName}.${name}`, key });
+  for (const collection of [...COLLECTION_NAMES.map(records), counters, log, presence]) {
+    await collection.createIndex(key);
+    await db.admin().command({ shardCollection: collection.namespace, key });
   }
 }

@@ -13,12 +13,13 @@ import { loggerOptions } from './logging';
 import { documentApi } from './openapi';
 import { sendSecurityHeaders } from './security-headers';
 
-export function createApp({ logLevel }: ServerOptions): App {
+export function createApp({ logLevel, publicUrl }: ServerOptions): App {
   return Fastify({
     logger: loggerOptions(logLevel),
     bodyLimit: SMALL_BODY_BYTES,
     requestTimeout: 5 * MINUTE,
-    trustProxy: 'loopback, uniquelocal',
+    // Without HTTPS there is no proxy in front, and a private address is somebody's phone.
+    trustProxy: publicUrl.startsWith('https:') ? 'loopback, uniquelocal' : 'loopback',
     routerOptions: { maxParamLength: 2000 },
     forceCloseConnections: 'idle',
   }).withTypeProvider<ZodTypeProvider>();

@@ -1,17 +1,10 @@
 import { EVERYONE, Presence, SECOND, toIso } from '@shootday/core';
 import { LRUCache } from 'lru-cache';
-import type { Collection } from 'mongodb';
 import type { App, Caller, Services } from '../services';
 import { documentId } from '../sync/stored-records';
 
 const NOTED_EVERY_MS = 45 * SECOND;
 const lastNoted = new LRUCache<string, number>({ max: 50_000 });
-
-function presence({
-  database,
-}: Services): Collection<{ _id: string; workspaceId: string; memberId: string; lastHeardAt: string }> {
-  return database.db.collection('presence');
-}
 
 /** Records that a member's device was heard from. It is no action: it would wake every other device each minute. */
 export function notePresence(services: Services, { member, ledger: { workspaceId } }: Caller): void {
@@ -19,13 +12,13 @@ export function notePresence(services: Services, { member, ledger: { workspaceId
   const _id = documentId(workspaceId, member.id);
   if (Math.abs(now - (lastNoted.get(_id) ?? 0)) < NOTED_EVERY_MS) return;
   lastNoted.set(_id, now);
-  presence(services)
+  services.database.presence
     .updateOne({ _id, workspaceId }, { $set: { memberId: member.id, lastHeardAt: toIso(now) } }, { upsert: true })
     .catch((err) => services.log.warn({ err }, 'could not note presence'));
 }
 
 export async function lastHeard(services: Services, workspaceId: string): Promise<Presence['members']> {
-  return presence(services)
+  return services.database.presence
     .find({ workspaceId })
     .map(({ memberId, lastHeardAt }) => ({ memberId, lastHeardAt }))
     .toArray();

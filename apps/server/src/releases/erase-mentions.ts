@@ -1,13 +1,19 @@
 import { ERASED_NAME, eraseTracesJob, mentionPattern, SYSTEM, step, wrapMailJob } from '@shootday/core';
-import type { Database } from '../database/database';
+import type { Filter } from 'mongodb';
+import type { Database, LogDocument } from '../database/database';
 import { handleJob, type JobHandler } from '../jobs/job-handler';
 import type { Services } from '../services';
 import type { Ledger } from '../sync/ledger';
 
+/** Until a row is filed, its trace is the only copy of what it changed. */
+async function filedRows(ledger: Ledger): Promise<Filter<LogDocument>> {
+  return { workspaceId: ledger.workspaceId, version: { $lte: await ledger.file() } };
+}
+
 /** The log keeps old values, for undo and the history. */
-export async function eraseTraces(database: Database, { workspaceId }: Ledger, ids: string[]): Promise<void> {
+export async function eraseTraces(database: Database, ledger: Ledger, ids: string[]): Promise<void> {
   const trace = { $in: ids.map((id) => new RegExp(id)) };
-  await database.log.updateMany({ workspaceId, trace }, { $unset: { trace: true } });
+  await database.log.updateMany({ ...(await filedRows(ledger)), trace }, { $unset: { trace: true } });
 }
 
 /** The erasure itself logs what it took away. This clears that too, should the server die before it has. */
@@ -39,6 +45,7 @@ export async function eraseMentions(
   const blank = (): object => ({ $set: { title: ERASED_NAME, body: '', version: ledger.version + 1 } });
   await cancelWrapMail(database, ledger, mentions);
   await notices.updateMany({ workspaceId, subjectId: { $in: ids } }, blank());
+  const filed = await filedRows(ledger);
   for (const mention of mentions) {
     const inText = { $regex: mentionPattern(mention) };
     const inJson = mentionPattern(JSON.stringify(mention).slice(1, -1));
@@ -46,7 +53,7 @@ export async function eraseMentions(
     const inTrace = mention.includes('@') ? inJson : `"summary":"(?:[^"\\\\]|\\\\.)*?${inJson}`;
     await Promise.all([
       notices.updateMany({ workspaceId, $or: [{ title: inText }, { body: inText }] }, blank()),
-      database.log.updateMany({ workspaceId, trace: { $regex: inTrace } }, { $unset: { trace: true } }),
+      database.log.updateMany({ ...filed, trace: { $regex: inTrace } }, { $unset: { trace: true } }),
       database.log.updateMany(
         { workspaceId, 'result.message': inText },
         {

@@ -2,7 +2,7 @@ import { FoundPersonalData, MOST_PERSONAL_RECORDS, OWNERS, PersonalRecord, textU
 import { z } from 'zod';
 import { sendZip } from '../files/send-file';
 import { MEGABYTE } from '../http/bodies';
-import type { App, Services } from '../services';
+import type { App, Caller, Services } from '../services';
 import { erasePersonalData, exportPersonalData, findPersonalData } from './personal-data';
 
 const Chosen = z.object({
@@ -15,11 +15,14 @@ const Chosen = z.object({
 /** Two people may share a name, so the owner finds records first, and then names the ones to export or erase. */
 export function personalDataRoutes(app: App, services: Services): void {
   const config = { access: OWNERS };
+  // These read bookings from the database, which may lag behind the log.
+  const preHandler = ({ caller }: { caller: Caller }): Promise<number> => caller.ledger.file();
 
   app.get(
     '/personal-data',
     {
       config,
+      preHandler,
       schema: {
         summary: 'Finds the records about a person, by name, email or phone',
         querystring: z.object({ search: textUpTo(200).min(2, 'must be at least 2 characters') }),
@@ -31,7 +34,12 @@ export function personalDataRoutes(app: App, services: Services): void {
 
   app.post(
     '/personal-data/export',
-    { config, bodyLimit: MEGABYTE, schema: { summary: 'A ZIP of these records and their files', body: Chosen } },
+    {
+      config,
+      preHandler,
+      bodyLimit: MEGABYTE,
+      schema: { summary: 'A ZIP of these records and their files', body: Chosen },
+    },
     async ({ caller, body }, reply) =>
       sendZip(
         reply,
@@ -45,6 +53,7 @@ export function personalDataRoutes(app: App, services: Services): void {
     '/personal-data/erase',
     {
       config,
+      preHandler,
       bodyLimit: MEGABYTE,
       schema: { summary: 'Erases these records’ personal details and files for good', body: Chosen },
     },

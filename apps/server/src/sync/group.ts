@@ -1,11 +1,12 @@
 import {
   type ActionResult,
   type Actor,
+  type AnyRecord,
   type Change,
+  type CollectionName,
   Envelope,
   EVERYONE,
   isSignedOut,
-  type Job,
   notAllowed,
   OUTBOX,
   type Outcome,
@@ -18,11 +19,13 @@ import {
   validate,
   WORKSPACE,
   type World,
+  withEmptyAs,
 } from '@shootday/core';
-import type { LogDocument } from '../database/database';
+import type { JobDocument, LogDocument } from '../database/database';
 import { PAUSED } from '../jobs/paused-mail';
 import type { CachedScope } from './cached-scope';
-import { documentId, type Versioned } from './stored-records';
+import { type Patch, patchOf } from './patches';
+import { documentId, recordKey, type Versioned } from './stored-records';
 
 /** Actions from one caller, in order. They have been checked only as far as having an id. */
 export interface Submission {
@@ -45,6 +48,7 @@ export interface GroupStart {
   workspaceId: string;
   version: number;
   epoch: string;
+  writer: string;
   now: number;
   scopes: ReadonlyMap<string, CachedScope>;
   /** Log rows that have been looked up. `undefined` is an id known to be new. */
@@ -55,10 +59,8 @@ export interface GroupStart {
 // A MongoDB document holds 16 MB. A larger change still applies, but cannot be undone.
 const LONGEST_TRACE = 5_000_000;
 
-function traceJson(trace: Trace): string {
-  const json = JSON.stringify(trace);
-  return json.length <= LONGEST_TRACE ? json : JSON.stringify({ ...trace, changes: [], final: true });
-}
+/** What changes all day on set. Call `ledger.file()` before reading these from the database and not the cache. */
+const MAY_LAG: ReadonlySet<CollectionName> = new Set(['blocks', 'shots', 'takes', 'bookings', 'callsheetSends']);
 
 /** A booking's address decides which shoots a shooter's list holds. */
 function altersShootList({ collection, before, after }: Change): boolean {
@@ -70,12 +72,15 @@ function altersShootList({ collection, before, after }: Change): boolean {
 
 export const outboxOf = (memberId: string): string => `${OUTBOX}/${memberId}`;
 
-/** Runs waiting actions in memory, and gathers all that one transaction must write for them. */
+/** Runs waiting actions in memory, and gathers all that must be written for them. */
 export class Group {
   version: number;
-  readonly records = new Map<string, Versioned & { isNew: boolean }>();
+  /** The log rows say all that happened, so the records can be filed later. */
+  mayLag = true;
+  readonly records = new Map<string, Versioned>();
+  readonly patches: Patch[] = [];
   readonly log = new Map<string, LogDocument>();
-  readonly jobs: (Job & { dueAt: Date })[] = [];
+  readonly jobs: JobDocument[] = [];
   private readonly scopeVersions = new Map<string, number>();
   private readonly now: string;
   private readonly world: World = {
@@ -122,48 +127,61 @@ export class Group {
     actor: Actor,
     { status, refusal, trace, changes, notices, jobs }: Outcome,
   ): ActionResult {
+    const { workspaceId, epoch, now } = this.start;
     const scopes = new Set<string>();
     for (const change of changes) {
-      const { scope, collection, before, after } = change;
-      this.write({ scope, collection, record: after, version: this.version }, !before);
-      this.scopeVersions.set(scope, this.version);
-      scopes.add(scope);
+      this.write(change.after, patchOf(change, this.version));
+      this.scopeVersions.set(change.scope, this.version);
+      scopes.add(change.scope);
       if (altersShootList(change)) scopes.add(SHOOT_LIST);
     }
     for (const notice of notices) {
-      this.write({ scope: OUTBOX, collection: 'notices', record: notice, version: this.version }, false);
+      const fields = { ...withEmptyAs(null, notice), id: notice.id };
+      this.write(notice, { scope: OUTBOX, collection: 'notices', version: this.version, fields, isNew: false });
       scopes.add(outboxOf(notice.memberId));
     }
-    for (const job of jobs) {
+    for (const [index, job] of jobs.entries()) {
       // An action from before a restore may have sent its mail already.
-      const paused = job.sendsMail && toMs(action.at) < Number(this.start.epoch);
-      this.jobs.push({ ...job, dueAt: paused ? PAUSED : new Date(this.start.now) });
+      const dueAt = job.sendsMail && toMs(action.at) < Number(epoch) ? PAUSED : new Date(now);
+      const _id = documentId(workspaceId, `${this.version}`, `${index}`);
+      this.jobs.push({ ...job, _id, workspaceId, dueAt, attempts: 0 });
     }
+    if (jobs.length > 0 || scopes.has(SHOOT_LIST)) this.mayLag = false;
 
     const home = action.shootId ?? WORKSPACE;
     const version = this.scopeVersions.get(home) ?? this.start.scopes.get(home)?.version ?? 0;
     const why = refusal && { code: refusal.code, message: refusal.message, reasons: refusal.reasons };
     return this.logResult(
       { id: action.id, status, version, ...why },
-      { type: action.type, actorId: actor.id, scopes: [...scopes], trace: trace && traceJson(trace) },
+      { type: action.type, actorId: actor.id, scopes: [...scopes], trace: trace && this.traceJson(trace) },
     );
   }
 
-  private write(entry: Versioned, isNew: boolean): void {
-    const key = `${entry.scope}/${entry.collection}/${entry.record.id}`;
-    this.records.set(key, { ...entry, isNew: this.records.get(key)?.isNew ?? isNew });
+  private write(record: AnyRecord, patch: Patch): void {
+    const { scope, collection, version } = patch;
+    this.records.set(recordKey(patch, record.id), { scope, collection, record, version });
+    this.patches.push(patch);
+    if (!MAY_LAG.has(collection)) this.mayLag = false;
+  }
+
+  private traceJson(trace: Trace): string {
+    const json = JSON.stringify(trace);
+    if (json.length <= LONGEST_TRACE) return json;
+    this.mayLag = false;
+    return JSON.stringify({ ...trace, changes: [], final: true });
   }
 
   private logResult(
     result: ActionResult,
     row: Pick<LogDocument, 'type' | 'actorId' | 'scopes' | 'trace'>,
   ): ActionResult {
-    const { workspaceId, now } = this.start;
+    const { workspaceId, writer, now } = this.start;
     this.log.set(result.id, {
       _id: documentId(workspaceId, result.id),
       workspaceId,
       version: this.version,
       receivedAt: new Date(now),
+      writer,
       result,
       ...row,
     });

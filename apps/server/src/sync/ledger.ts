@@ -18,14 +18,15 @@ import pLimit from 'p-limit';
 import type { Database, LogDocument } from '../database/database';
 import { Audience } from './audience';
 import { CachedScope } from './cached-scope';
-import { commit, FIRST_EPOCH } from './commit';
+import { FIRST_EPOCH, Filing } from './filing';
 import { Group, Missing, type Submission } from './group';
 import { idsNamed } from './ids-named';
-import { readSnapshot, type Settled } from './snapshot';
+import { latestRecords, readSnapshot, type Settled, settledBy } from './snapshot';
 import { documentId, type Versioned } from './stored-records';
 
 const MOST_ACTIONS_A_GROUP = 4000;
 const MOST_TRIES = 50;
+const busy = (): Refusal => new Refusal('unavailable', 'The server is busy. Try again.');
 
 export interface LedgerOptions {
   database: Database;
@@ -52,12 +53,17 @@ export class Ledger {
   private readonly scopes = new Map<string, CachedScope>();
   private readonly inTurn = pLimit(1);
   private readonly waiting: Waiting[] = [];
+  private readonly filing: Filing;
 
   constructor(
     readonly workspaceId: string,
     private readonly options: LedgerOptions,
     private readonly onUse: (scope: CachedScope) => void,
-  ) {}
+  ) {
+    this.filing = new Filing(options.database, workspaceId, (err) =>
+      options.log.warn({ err }, 'could not file records'),
+    );
+  }
 
   /** Resolves once the actions' results are durable. */
   submit(actor: Actor, actions: Submission['actions'], signedInAt?: number): Promise<ActionResult[]> {
@@ -100,9 +106,14 @@ export class Ledger {
   /** Takes in what other processes have committed, up to `version` if it is known. */
   async catchUp(version?: number): Promise<void> {
     const { workspaceId } = this;
-    const latest =
-      version ?? (await this.options.database.counters.findOne({ _id: workspaceId, workspaceId }))?.version ?? 0;
+    const last = { sort: { version: -1 }, projection: { _id: 0, version: 1 } } as const;
+    const latest = version ?? (await this.options.database.log.findOne({ workspaceId }, last))?.version ?? 0;
     if (latest > this.version) await this.inTurn(() => (latest > this.version ? this.refresh([]) : undefined));
+  }
+
+  /** Brings the database's records level with the cache, and returns the version that they have reached. */
+  file(): Promise<number> {
+    return this.filing.file();
   }
 
   evict(scope: CachedScope): void {
@@ -110,9 +121,11 @@ export class Ledger {
   }
 
   /** Resolves when all that was submitted so far has been answered. */
-  async idle(): Promise<void> {
+  async close(): Promise<void> {
     do await this.inTurn(() => undefined);
     while (this.waiting.length > 0);
+    // What cannot be filed now stays in the log for the next process.
+    await this.file().catch(() => undefined);
   }
 
   private async commitWaiting(): Promise<void> {
@@ -133,7 +146,7 @@ export class Ledger {
   }
 
   private async commitGroup(submissions: Submission[]): Promise<ActionResult[][]> {
-    const { database, clock, log, onJobs, writer } = this.options;
+    const { clock, log, onJobs, writer } = this.options;
     const { workspaceId, scopes } = this;
     const actions = submissions.flatMap((submission) => submission.actions);
     await this.load(idsNamed(actions, ['shootId', 'toShootId']));
@@ -146,6 +159,7 @@ export class Ledger {
         workspaceId,
         scopes,
         logged,
+        writer,
         version: this.version,
         epoch: this.epoch,
         now: clock(),
@@ -153,12 +167,8 @@ export class Ledger {
       });
       try {
         const results = submissions.map((submission) => group.run(submission));
-        if (group.log.size === 0 || (await commit(database, group, writer))) {
-          this.advance(
-            group.version,
-            [...group.records.values()],
-            [...group.log.values()].map((row) => ({ id: row.result.id, scopes: row.scopes })),
-          );
+        if (group.log.size === 0 || (await this.filing.commit(group))) {
+          this.advance(group.version, [...group.records.values()], [...group.log.values()].map(settledBy));
           if (group.jobs.length > 0) onJobs();
           return results;
         }
@@ -174,7 +184,7 @@ export class Ledger {
       }
       this.discardDrafts();
     }
-    throw new Refusal('unavailable', 'The server is busy. Try again.');
+    throw busy();
   }
 
   private async lookUp(logged: Map<string, LogDocument | undefined>, ids: string[]): Promise<void> {
@@ -195,24 +205,25 @@ export class Ledger {
     const whole = [...new Set([WORKSPACE, ...wanted])].filter((scope) => !this.scopes.has(scope));
     const held = [...this.scopes.keys()];
     const since = held.length > 0 || this.audience.size > 0 ? this.version : undefined;
-    const { counter, records, settled } = await readSnapshot(this.options.database, this.workspaceId, {
-      whole,
-      held,
-      since,
-    });
+    const snapshot = await readSnapshot(this.options.database, this.workspaceId, { whole, held, since });
+    const { counter, version, unfiled, settled } = snapshot;
+    // A primary that was just elected may answer from a moment ago.
+    if (version < this.version) throw busy();
 
     const loaded = new Map(whole.map((scope) => [scope, new CachedScope(scope)]));
-    for (const entry of records) loaded.get(entry.scope)?.absorb(entry);
+    const changed = latestRecords(snapshot, (scope) => loaded.get(scope) ?? this.scopes.get(scope));
+    for (const entry of changed) loaded.get(entry.scope)?.absorb(entry);
     for (const [scope, cached] of loaded) {
       this.scopes.set(scope, cached);
       this.onUse(cached);
     }
-    if (!counter || counter.version === this.version) return;
+    if (!counter || version === this.version) return;
     this.epoch = counter.epoch;
+    this.filing.resume(counter.version, version, unfiled);
     this.discardDrafts();
     this.advance(
-      counter.version,
-      records.filter(({ scope }) => !loaded.has(scope)),
+      version,
+      changed.filter(({ scope }) => !loaded.has(scope)),
       settled,
     );
   }

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@shootday/core';
 import { LRUCache } from 'lru-cache';
 import type { ChangeStream } from 'mongodb';
-import type { CounterDocument } from '../database/database';
+import type { LogDocument } from '../database/database';
 import type { CachedScope } from './cached-scope';
 import { Ledger, type LedgerOptions } from './ledger';
 
@@ -17,12 +17,12 @@ export class Ledgers {
     maxSize: RECORDS_CACHED,
     dispose: ({ ledger }, scope, reason) => reason === 'evict' && ledger.evict(scope),
   });
-  private stream: ChangeStream<CounterDocument> | undefined;
+  private stream: ChangeStream<LogDocument> | undefined;
   private closed = false;
 
   constructor(private readonly options: LedgerOptions) {}
 
-  /** It may lag another process by a moment. That is safe to write through, since a commit checks the counter. */
+  /** It may lag another process by a moment. That is safe to write through, since the log refuses a stale commit. */
   of(workspaceId: string): Ledger {
     const ledger: Ledger =
       this.ledgers.get(workspaceId) ??
@@ -59,24 +59,27 @@ export class Ledgers {
 
   async close(): Promise<void> {
     this.closed = true;
-    await Promise.all([this.stream?.close(), ...[...this.ledgers.values()].map((ledger) => ledger.idle())]);
+    await Promise.all([this.stream?.close(), ...[...this.ledgers.values()].map((ledger) => ledger.close())]);
   }
 
   private async follow(): Promise<void> {
-    const { counters, db } = this.options.database;
+    const { log, db } = this.options.database;
     const { operationTime } = await db.command({ ping: 1 });
     // Whatever was committed while there was no stream is fetched here, and all that follows comes through it.
     await Promise.all([...this.ledgers.values()].map((ledger) => ledger.audience.size > 0 && ledger.catchUp()));
     if (this.closed) return;
-    this.stream = counters.watch(
-      [{ $match: { 'updateDescription.updatedFields.stamp': { $not: new RegExp(`^${this.options.writer}`) } } }],
+    this.stream = log.watch(
+      [
+        { $match: { operationType: 'insert', 'fullDocument.writer': { $ne: this.options.writer } } },
+        { $project: { operationType: 1, 'fullDocument.workspaceId': 1, 'fullDocument.version': 1 } },
+      ],
       { startAtOperationTime: operationTime },
     );
     for await (const change of this.stream) {
-      if (change.operationType !== 'update') continue;
-      const ledger = this.ledgers.get(change.documentKey._id);
+      if (change.operationType !== 'insert') continue;
+      const ledger = this.ledgers.get(change.fullDocument.workspaceId);
       if (!ledger?.audience.size) continue;
-      ledger.catchUp(change.updateDescription.updatedFields?.version).catch((err) => {
+      ledger.catchUp(change.fullDocument.version).catch((err) => {
         this.options.log.warn({ err }, 'could not catch up');
         ledger.audience.dismiss();
       });

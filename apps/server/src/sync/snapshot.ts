@@ -1,7 +1,9 @@
-import { type CollectionName, collectionsIn, isShootScope, WORKSPACE } from '@shootday/core';
+import { type CollectionName, collectionsIn, isShootScope, sortBy, WORKSPACE } from '@shootday/core';
 import type { Document } from 'mongodb';
 import type { CounterDocument, Database, LogDocument, RecordDocument } from '../database/database';
-import { toRecord, type Versioned } from './stored-records';
+import type { CachedScope } from './cached-scope';
+import { type Patch, patched, patchesIn } from './patches';
+import { recordKey, toRecord, type Versioned } from './stored-records';
 
 /** An applied action, and the scopes that it changed. */
 export interface Settled {
@@ -11,7 +13,12 @@ export interface Settled {
 
 export interface Snapshot {
   counter?: CounterDocument;
+  /** The last version in the log. */
+  version: number;
+  /** As of the counter. */
   records: Versioned[];
+  /** What the log holds beyond the counter, in order. */
+  unfiled: Patch[];
   settled: Settled[];
 }
 
@@ -23,12 +30,15 @@ interface Wanted {
   since?: number;
 }
 
-/** Reads a workspace's counter and records from one moment, in one query. */
-export async function readSnapshot(
-  database: Database,
+export const settledBy = ({ result, scopes }: LogDocument): Settled => ({ id: result.id, scopes });
+
+/** Each document comes with its collection's name for an `_id`, apart from the counter. */
+function pipelineFor(
+  { log }: Database,
   workspaceId: string,
   { whole, held, since }: Wanted,
-): Promise<Snapshot> {
+  filed: number,
+): Document[] {
   const newer = { version: { $gt: since } };
   const from = (coll: string, match: Document, ...stages: Document[]): Document => ({
     $unionWith: { coll, pipeline: [{ $match: { workspaceId, ...match } }, ...stages, { $set: { _id: coll } }] },
@@ -40,30 +50,71 @@ export async function readSnapshot(
       ...(heldShoots.length > 0 ? [{ shootId: { $in: heldShoots }, ...newer }] : []),
     ],
   };
-  const pipeline = [
+  const trace = { $cond: [{ $gt: ['$version', filed] }, '$trace', '$$REMOVE'] };
+  return [
     { $match: { _id: workspaceId, workspaceId } },
     ...collectionsIn('workspace').map((name) => from(name, held.includes(WORKSPACE) ? newer : {})),
     ...(wholeShoots.length + heldShoots.length > 0 ? collectionsIn('shoot').map((name) => from(name, inShoots)) : []),
-    ...(since === undefined
-      ? []
-      : [from(database.log.collectionName, newer, { $project: { scopes: 1, 'result.id': 1 } })]),
+    from(
+      log.collectionName,
+      { version: { $gt: Math.min(filed, since ?? filed) } },
+      { $project: { version: 1, scopes: 1, 'result.id': 1, trace } },
+    ),
   ];
+}
 
-  const snapshot: Snapshot = { records: [], settled: [] };
-  for (const document of await database.counters
-    .aggregate(pipeline, { readConcern: 'snapshot', batchSize: 100_000 })
-    .toArray()) {
+/** Reads a workspace's counter, records and log from one moment. */
+export async function readSnapshot(database: Database, workspaceId: string, wanted: Wanted): Promise<Snapshot> {
+  // The counter only rises, so an earlier reading bounds how much of the log is needed.
+  const earlier = await database.counters.findOne({ _id: workspaceId, workspaceId });
+  const documents = await database.counters
+    .aggregate(pipelineFor(database, workspaceId, wanted, earlier?.version ?? 0), {
+      readConcern: 'snapshot',
+      batchSize: 100_000,
+    })
+    .toArray();
+
+  let counter: CounterDocument | undefined;
+  const records: Versioned[] = [];
+  const logged: LogDocument[] = [];
+  for (const document of documents) {
     if (document._id === workspaceId) {
-      snapshot.counter = document as CounterDocument;
+      counter = document as CounterDocument;
     } else if (document._id === database.log.collectionName) {
-      const { result, scopes } = document as LogDocument;
-      snapshot.settled.push({ id: result.id, scopes });
+      logged.push(document as LogDocument);
     } else {
       const collection = document._id as CollectionName;
       const record = toRecord(collection, document as RecordDocument);
       const scope = 'shootId' in record ? WORKSPACE : (document.shootId ?? WORKSPACE);
-      snapshot.records.push({ scope, collection, record, version: document.version });
+      records.push({ scope, collection, record, version: document.version });
     }
   }
-  return snapshot;
+
+  const rows = sortBy(logged, ({ version }) => version);
+  const after = (version: number): LogDocument[] => rows.filter((row) => row.version > version);
+  const filed = counter?.version ?? 0;
+  return {
+    counter,
+    records,
+    version: rows.at(-1)?.version ?? filed,
+    unfiled: after(filed).flatMap(patchesIn),
+    settled: wanted.since === undefined ? [] : after(wanted.since).map(settledBy),
+  };
+}
+
+/** The records that are news to the cache, with the unfiled part of the log applied. */
+export function latestRecords(
+  { records, unfiled }: Snapshot,
+  cacheOf: (scope: string) => CachedScope | undefined,
+): Versioned[] {
+  const latest = new Map(records.map((entry) => [recordKey(entry, entry.record.id), entry]));
+  for (const patch of unfiled) {
+    const { scope, collection, version, fields } = patch;
+    const cached = cacheOf(scope);
+    if (!cached || version <= cached.version) continue;
+    const key = recordKey(patch, fields.id);
+    const record = patched(latest.get(key)?.record ?? cached.tables[collection].getEvenRemoved(fields.id), patch);
+    latest.set(key, { scope, collection, version, record });
+  }
+  return [...latest.values()];
 }

@@ -9,6 +9,10 @@ export interface Versioned {
   version: number;
 }
 
+export function recordKey({ scope, collection }: Pick<Versioned, 'scope' | 'collection'>, id: string): string {
+  return `${scope}/${collection}/${id}`;
+}
+
 /** Devices make ids, so a key starts with the workspace: no id can collide with another workspace's. */
 export function documentId(workspaceId: string, ...parts: string[]): string {
   return [workspaceId, ...parts].join('/');
