@@ -80,7 +80,7 @@ test('an AD sees answers live, fixes a failed address, and has the PDF with or w
   await expect(ad.frameLocator('#paperwork').locator('body')).toContainText(/Revision 2.*Tom07:30/s);
 });
 
-test('the planner’s preview follows what is typed, and a send stops for a change that was not seen', async ({
+test('the planner previews what is typed, stops a send for an unseen change, and moves and cancels calls', async ({
   site,
   planner,
 }) => {
@@ -101,4 +101,23 @@ test('the planner’s preview follows what is typed, and a send stops for a chan
   await expect(page.getByRole('cell', { name: 'Sent' })).toHaveCount(5);
   await tap(page, 'Ines');
   await expect(page.getByLabel('Their page')).toHaveValue(/\/call\//);
+  await page.keyboard.press('Escape');
+
+  await tap(page, 'Move calls');
+  await page.getByLabel('Minutes').fill('soon');
+  await tap(page, 'Move and send to 5');
+  await expect(page.getByLabel('Minutes')).toHaveAttribute('aria-invalid', 'true');
+  await page.getByLabel('Minutes').fill('45');
+  await page.getByText('Earlier').click();
+  await expect(page.getByRole('dialog')).toContainText('from 07:00 to 06:15');
+  await tap(page, 'Move and send to 5');
+  expect((await site.mailTo(emailOf('Lou'), /^Call changed/)).text).toContain('was 07:00, and is now 06:15');
+  await expect(preview).toContainText(/Revision 2.*08:15.*Kitchen.*12:00Wrap/s);
+
+  await shoot.act('booking.remove', { id: (await shoot.day()).person('Lou').id });
+  await expect(text(page, '1 call to cancel')).toBeVisible();
+  await tap(page, 'Send');
+  await expect(page.getByRole('dialog')).toContainText('cancels the call of Lou');
+  await tap(page, 'Send to 1 person');
+  await site.mailTo(emailOf('Lou'), /^Cancelled/);
 });

@@ -50,6 +50,7 @@ test('a mailed link survives a scanner, and signs in once, on a tap', async ({ s
   const page = await guest(link);
   await tap(page, 'Sign in');
   await expect(page.getByRole('heading', { name: 'Shoots' })).toBeVisible();
+  await expect(page).toHaveURL(/\/app\/shoots$/);
   await tap(scanner, 'Sign in');
   await expect(scanner.getByRole('alert')).toContainText('has been used');
 });

@@ -82,6 +82,7 @@ test('on the web a producer decides, locks, takes in what arrived late, and send
 }) => {
   const { shoot, categoryId } = await liveShoot(site);
   await shoot.act('budgetChange.request', { id: randomUUID(), categoryId, amount: -12_000, reason: 'Fewer lunches' });
+  for (const minutes of [20, 5]) await shoot.act('delay.add', { id: randomUUID(), minutes, reason: 'client' });
   const ad = await phone('ad', `shoots/${shoot.id}/check-in`);
   await expect(button(ad, 'Tomas')).toBeVisible();
   await ad.context().setOffline(true);
@@ -95,6 +96,14 @@ test('on the web a producer decides, locks, takes in what arrived late, and send
   await tap(desk, 'Approve: Fewer');
   await tap(desk, 'Approve −$120.00');
   await expect(desk.getByRole('region', { name: 'By category' })).toContainText('$2,000.00$1,880.00−$120.00');
+  await tap(desk, 'Discard: Client: 5 min');
+  await tap(desk, 'Submit: Client: 20 min');
+  await desk.getByLabel('Amount in USD').fill('300');
+  await tap(desk, 'Send the request');
+  await expect(desk.getByRole('region', { name: 'Drafts' })).toBeHidden();
+  await tap(desk, 'Approve: Client: 20 min');
+  await tap(desk, 'Approve +$300.00');
+  await expect(text(desk, 'Client +$300.00')).toBeVisible();
   await openTab(desk, 'Wrap');
   await tap(desk, 'Lock day');
   await tap(desk, 'Lock and send');

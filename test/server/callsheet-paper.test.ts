@@ -112,3 +112,22 @@ test('a safety note longer than a page starts on the first, and loses no line', 
   expect(pages[0]).toContain('Rule 0');
   expect(pages.join('\n').match(/Rule \d+/g)).toEqual(rules);
 });
+
+test('a time after midnight has its date, and emoji print', async ({ site }) => {
+  const shoot = await site.plan({
+    title: 'Night 🎬',
+    wrap: '04:00',
+    blocks: [
+      ['22:00', 150, 'Platform'],
+      ['00:30', 60, 'Rooftop'],
+    ],
+    people: [
+      ['Ines', '22:00'],
+      ['Tom', '00:15'],
+      ['Noor', '00:20', { isTalent: true }],
+    ],
+  });
+  const text = pdfText(await staffPdf(site, shoot));
+  expect(text.match(/\d\d:\d\d(?=[^:]*Thu 15 Oct)/g)).toEqual(['00:30', '04:00', '00:20', '00:15']);
+  expect(text).toContain('🎬');
+});

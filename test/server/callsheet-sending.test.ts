@@ -1,4 +1,4 @@
-import { DAY, recipients, resendTo, SYSTEM, sendOf, step } from '@shootday/core';
+import { callsheetSummary, callsheetWarnings, DAY, recipients, resendTo, SYSTEM, sendOf, step } from '@shootday/core';
 import { addressOf, attachmentOf, emailOf, FIVE_CALLS, loadPage, pageOf } from '../support/callsheets';
 import { pdfText } from '../support/pdf';
 import { MEMBERS, REFERENCE_DAY } from '../support/plans';
@@ -148,4 +148,41 @@ test('a sample shoot sends no real mail', async ({ site }) => {
   await send(site, shoot);
   expect(site.post.mails).toEqual([]);
   expect(await statuses(shoot)).toEqual(Array(5).fill('failed'));
+});
+
+test('someone taken off the day gets one cancellation with the next send, and a new call if they come back', async ({
+  site,
+}) => {
+  const shoot = await site.plan(FIVE_CALLS);
+  await (await loadPage(pageOf(await send(site, shoot)))).answer({ answer: 'confirm' });
+  const { person } = await shoot.day();
+  const removal = await shoot.act('booking.remove', { id: person('Ines').id });
+  await shoot.act('booking.remove', { id: person('Tom').id });
+  // Kit's row is only typed again.
+  await shoot.act('booking.remove', { id: person('Kit').id });
+  await shoot.act('booking.add', { id: crypto.randomUUID(), personName: 'kit', email: emailOf('Kit') });
+  expect(await site.mails()).toHaveLength(5);
+  expect(callsheetSummary(await shoot.day())).toMatchObject({
+    detail: 'Revision 1 · 2 calls to cancel',
+    reach: { affected: 3, everyone: 5 },
+  });
+
+  site.post.answer = (address) => (address === emailOf('Tom') ? 550 : undefined);
+  const cancellation = await send(site, shoot);
+  expect(cancellation.subject).toBe('Cancelled: Your call on Wed 14 Oct · Test shoot');
+  expect(cancellation.attachments.map(({ filename }) => filename)).toEqual(['call.ics']);
+  expect(callsheetWarnings(await shoot.day())).toContain('No longer booked, and mail cannot tell them: Tom.');
+  await send(site, shoot);
+  expect((await site.mails()).slice(5).map(addressOf).sort()).toEqual([INES, emailOf('Kit')]);
+
+  await shoot.act('undo', { actionId: removal.id });
+  expect((await statuses(shoot))[0]).toBe('unsent');
+  expect((await send(site, shoot)).text).toContain('View and confirm my call');
+  const files = (await mailsTo(site, INES)).map((mail) => String(attachmentOf(mail, '.ics')));
+  expect(new Set(files.map((file) => /^UID:.*/m.exec(file)[0])).size).toBe(1);
+  expect(files.map((file) => file.match(/(?<=^(METHOD|SEQUENCE|STATUS):).*/gm).join(' '))).toEqual([
+    'PUBLISH 0',
+    'CANCEL 1 CANCELLED',
+    'PUBLISH 2',
+  ]);
 });

@@ -1,4 +1,4 @@
-import { AccountProvider, useAccount } from '@shootday/client/react';
+import { AccountProvider, useAccount, useForgetLink } from '@shootday/client/react';
 import type { ReactNode } from 'react';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { ThemeProvider, ToastProvider, useTheme } from './kit';
@@ -8,6 +8,7 @@ import { platform } from './platform/device';
 
 function Entrance(): ReactNode {
   const { loading, client } = useAccount();
+  useForgetLink(client !== undefined);
   return (
     <SafeAreaView style={{ flex: 1, backgroundColor: useTheme().ground }}>
       {client ? <Navigator /> : !loading && <SignInScreen />}

@@ -1,6 +1,6 @@
 import { lateAt, nextShotLabel, openTake, sharesNumber, takesOf, timeSpent, toMs } from '@shootday/core';
 import { expect, test } from 'vitest';
-import { THREE_BLOCKS } from '../../../test/support/plans';
+import { MEMBERS, THREE_BLOCKS } from '../../../test/support/plans';
 import { rehearse } from '../../../test/support/rehearsal';
 
 function roll(shoot, label, at, { number, by } = {}) {
@@ -71,4 +71,22 @@ test.each([
 ])('the shot after %j is offered as %s', (labels, next) => {
   const shoot = rehearse().plan({ blocks: [['09:00', 60, 'Scene', { shots: labels.map((label) => [label, 10]) }]] });
   expect(nextShotLabel(shoot.day, shoot.block('Scene'))).toBe(next);
+});
+
+test('a held change names a record that is itself held, and its author hears of a dismissal', () => {
+  const shoot = rehearse().plan(THREE_BLOCKS);
+  shoot.act('shoot.lock', { overrideWarnings: true }, { by: 'producer' });
+  const [shotId, id] = [crypto.randomUUID(), crypto.randomUUID()];
+  const held = [
+    shoot.act('shot.add', { id: shotId, blockId: shoot.block('Street').id, label: '3B' }),
+    shoot.act('take.roll', { id, shotId }),
+    shoot.act('take.cut', { id }),
+  ];
+  expect(held.map(({ summary }) => summary).slice(1)).toEqual(['Roll 3B take 1', 'Cut 3B take 1']);
+  expect(held[2].changes.map(({ collection }) => collection)).toEqual(['heldActions']);
+  expect([shoot.day.takes.size, shoot.day.shots.size, shoot.day.shoot.status]).toEqual([0, 5, 'locked']);
+
+  expect(shoot.act('heldAction.dismiss', { id: held[2].actionId }, { by: 'producer' }).notices).toMatchObject([
+    { memberId: MEMBERS.ad.id, title: 'The producer dismissed your change', body: 'Cut 3B take 1 · Test shoot' },
+  ]);
 });

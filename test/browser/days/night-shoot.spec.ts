@@ -91,7 +91,7 @@ test('a New York night crosses midnight and the clock change, and a phone comes 
   await tap(ad, 'Back');
   await expect(text(producer, '4 changes arrived after the lock.')).toBeVisible();
   await openTab(desk, 'Wrap');
-  await expect(text(desk, 'Take cut, after “Roll 3A take 1”')).toBeVisible();
+  await expect(text(desk, 'Cut 3A take 1')).toBeVisible();
   await tap(desk, 'Reopen the day');
   await tap(desk.getByRole('dialog'), 'Reopen');
   await tap(desk, 'Apply all');
@@ -104,4 +104,20 @@ test('a New York night crosses midnight and the clock change, and a phone comes 
   expect(second).toMatch(/02:40–04:00.*The last train +Done +02:40/s);
   // Eleven hours passed, and one was lunch.
   expect(second).toMatch(/Ines Park .*18:00 +04:00 +1\s?h +10\.00/);
+
+  // The next day of a job abroad takes its zone, currency and rates.
+  const pickups = await site.plan({
+    title: 'Pickups',
+    date: '2026-11-03',
+    timeZone: 'America/Toronto',
+    currency: 'CAD',
+  });
+  await pickups.act('deadlines.edit', { id: pickups.id, set: { overtimeRate: 90_000 } });
+  await desk.goto('/plan/');
+  await expect(desk.getByRole('link', { name: 'Pickups' })).toBeVisible();
+  await createShoot(desk, { title: 'Pickups', date: '2026-11-04', call: '19:00', wrap: '03:00' });
+  await expect(text(desk, 'Day 2 of 2 · America/Toronto time')).toBeVisible();
+  await expect(text(desk, 'Due 03:00')).toBeVisible();
+  await openTab(desk, 'Deadlines');
+  await expect(desk.getByLabel('Overtime, whole crew')).toHaveValue('CA$900');
 });

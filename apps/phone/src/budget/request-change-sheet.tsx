@@ -5,7 +5,7 @@ import {
   categoryChoices,
   DIRECTION_LABELS,
   PAYER_LABELS,
-  plainAmount,
+  startingChange,
   type TypedChange,
   typedChange,
 } from '@shootday/core';
@@ -47,14 +47,7 @@ export function RequestChangeSheet({ draft = {} }: { draft?: ChangeDraft }): Rea
   const { currency } = day.shoot;
   const categories = categoryChoices(day);
   const [photo, setPhoto] = useState<string>();
-  const form = useSchemaForm(typedChange(currency), {
-    direction: 'cost',
-    amount: draft.amount ? plainAmount(draft.amount, currency) : '',
-    categoryId: categories.length === 1 ? categories[0]?.id : '',
-    reason: draft.reason ?? '',
-    payer: draft.payer ?? 'production',
-    payerNote: '',
-  });
+  const form = useSchemaForm(typedChange(currency), startingChange(day, draft));
   const request = form.handleSubmit((fields) =>
     attempt(async () => {
       const receipt = photo ? await client.files.add(bytesOfDataUri(photo), 'image/jpeg') : undefined;

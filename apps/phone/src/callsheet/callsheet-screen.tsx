@@ -111,7 +111,7 @@ export function CallsheetScreen(): ReactNode {
                 grow={2.5}
                 kind={isDraft || reach.affected > 0 ? 'solid' : 'plain'}
                 label="Send"
-                disabled={people.length === 0}
+                disabled={people.length + reach.everyone === 0}
                 onPress={() => open(<SendSheet />)}
               />
             </>

@@ -6,6 +6,7 @@ export const NOTICE_SCREENS = {
   callsheet_confirmed: 'callsheet',
   callsheet_problem: 'callsheet',
   change_held: 'wrap',
+  held_change_dismissed: 'schedule',
   held_changes_applied: 'schedule',
   release_problem: 'releases',
   shot_reassigned: 'shots',

@@ -1,9 +1,10 @@
 import { useClient } from '@shootday/client/react';
 import { DELAY_REASON_LABELS, type Delay, onSet, TypedDelay } from '@shootday/core';
 import type { ReactNode } from 'react';
-import { Button, Choice, FormField, Sheet, Stack, useSchemaForm } from '../kit';
+import { Choice, FormField, useSchemaForm } from '../kit';
 import { useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
+import { NoteSheet } from './note-sheet';
 
 /** Notes a delay against the shot in hand, or edits one. */
 export function DelaySheet({ delay }: { delay?: Delay }): ReactNode {
@@ -21,29 +22,21 @@ export function DelaySheet({ delay }: { delay?: Delay }): ReactNode {
       : act('delay.add', { ...fields, id: client.newId(), blockId: block?.id, shotId: shot?.id }),
   );
   return (
-    <Sheet
+    <NoteSheet
+      noun="delay"
       title={delay ? 'Delay' : 'Note a delay'}
       detail="It goes in the wrap report, and does not move the schedule."
-      footer={<Button kind="solid" label="Save the delay" onPress={save} />}
+      onSave={save}
+      onRemove={delay && (() => act('delay.remove', { id: delay.id }))}
     >
-      <Stack padded gap="m">
-        <FormField form={form} name="minutes" label="Minutes lost" inputMode="numeric" />
-        <Choice
-          label="Reason"
-          options={DELAY_REASON_LABELS}
-          value={form.watch('reason')}
-          onChange={(reason) => form.setValue('reason', reason)}
-        />
-        <FormField form={form} name="note" label="Note" />
-        {!!delay && (
-          <Button
-            kind="quiet"
-            colour="red"
-            label="Remove the delay"
-            onPress={() => act('delay.remove', { id: delay.id })}
-          />
-        )}
-      </Stack>
-    </Sheet>
+      <FormField form={form} name="minutes" label="Minutes lost" inputMode="numeric" />
+      <Choice
+        label="Reason"
+        options={DELAY_REASON_LABELS}
+        value={form.watch('reason')}
+        onChange={(reason) => form.setValue('reason', reason)}
+      />
+      <FormField form={form} name="note" label="Note" />
+    </NoteSheet>
   );
 }

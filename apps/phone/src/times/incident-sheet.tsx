@@ -1,8 +1,9 @@
 import { useClient } from '@shootday/client/react';
 import { INCIDENT_KIND_LABELS, type Incident, IncidentFields } from '@shootday/core';
 import type { ReactNode } from 'react';
-import { Button, Choice, FormField, Sheet, Stack, useSchemaForm } from '../kit';
+import { Choice, FormField, useSchemaForm } from '../kit';
 import { useAct } from '../sync/use-act';
+import { NoteSheet } from './note-sheet';
 
 export function IncidentSheet({ incident }: { incident?: Incident }): ReactNode {
   const client = useClient();
@@ -14,28 +15,20 @@ export function IncidentSheet({ incident }: { incident?: Incident }): ReactNode 
       : act('incident.add', { ...fields, id: client.newId() }),
   );
   return (
-    <Sheet
+    <NoteSheet
+      noun="note"
       title={incident ? 'Incident' : 'Note an incident'}
       detail="It goes in the whole report, never in the client’s or the editor’s copy."
-      footer={<Button kind="solid" label="Save the note" onPress={save} />}
+      onSave={save}
+      onRemove={incident && (() => act('incident.remove', { id: incident.id }))}
     >
-      <Stack padded gap="m">
-        <Choice
-          label="Kind"
-          options={INCIDENT_KIND_LABELS}
-          value={form.watch('kind')}
-          onChange={(kind) => form.setValue('kind', kind)}
-        />
-        <FormField form={form} name="note" label="What happened" multiline />
-        {!!incident && (
-          <Button
-            kind="quiet"
-            colour="red"
-            label="Remove the note"
-            onPress={() => act('incident.remove', { id: incident.id })}
-          />
-        )}
-      </Stack>
-    </Sheet>
+      <Choice
+        label="Kind"
+        options={INCIDENT_KIND_LABELS}
+        value={form.watch('kind')}
+        onChange={(kind) => form.setValue('kind', kind)}
+      />
+      <FormField form={form} name="note" label="What happened" multiline />
+    </NoteSheet>
   );
 }

@@ -19,6 +19,7 @@ import { useDay } from '../shoots/day-context';
 import { useAct } from '../sync/use-act';
 import { CategoryGrid } from './category-grid';
 import { ChangeList } from './change-list';
+import { DraftList } from './draft-list';
 import { RequestButton } from './request-button';
 
 const BAR_PARTS: Record<'within' | 'saved' | 'over', CSSProperties> = {
@@ -99,6 +100,7 @@ export function BudgetView(): ReactNode {
       >
         <ChangeList budget={budget} />
       </Section>
+      <DraftList />
       <Section title="By category">
         <Categories budget={budget} />
       </Section>

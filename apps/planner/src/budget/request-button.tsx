@@ -1,6 +1,15 @@
 import { Group, NativeSelect, SegmentedControl, TextInput } from '@mantine/core';
 import { useClient } from '@shootday/client/react';
-import { categoryChoices, DIRECTION_LABELS, type FileRef, PAYER_LABELS, PAYERS, typedChange } from '@shootday/core';
+import {
+  type ChangeDraft,
+  categoryChoices,
+  DIRECTION_LABELS,
+  type FileRef,
+  PAYER_LABELS,
+  PAYERS,
+  startingChange,
+  typedChange,
+} from '@shootday/core';
 import { type ReactNode, useState } from 'react';
 import { ImageField } from '../files/image-field';
 import { DialogButton } from '../kit/dialog-button';
@@ -9,29 +18,32 @@ import { LocalMailNote } from '../members/local-mail-note';
 import { useDay } from '../shoots/day-context';
 import { useDispatch } from '../sync/use-act';
 
-export function RequestButton(): ReactNode {
+export function RequestButton({ draft }: { draft?: ChangeDraft }): ReactNode {
   const client = useClient();
   const day = useDay();
   const dispatch = useDispatch();
   const { currency } = day.shoot;
   const [receipt, setReceipt] = useState<FileRef>();
-  const form = useSchemaForm(typedChange(currency), {
-    direction: 'cost',
-    amount: '',
-    categoryId: '',
-    reason: '',
-    payer: 'production',
-    payerNote: '',
-  });
+  const form = useSchemaForm(typedChange(currency), startingChange(day, draft));
   async function request(): Promise<boolean> {
     if (form.validate().hasErrors) return false;
-    await dispatch('budgetChange.request', { ...form.getTransformedValues(), receipt, id: client.newId() });
+    await dispatch('budgetChange.request', {
+      ...form.getTransformedValues(),
+      receipt,
+      id: draft?.id ?? client.newId(),
+    });
     form.reset();
     setReceipt(undefined);
     return true;
   }
   return (
-    <DialogButton label="Request a change" title="Request a change" confirm="Send the request" onConfirm={request}>
+    <DialogButton
+      label={draft ? 'Submit' : 'Request a change'}
+      aria-label={draft && `Submit: ${draft.reason}`}
+      title="Request a change"
+      confirm="Send the request"
+      onConfirm={request}
+    >
       <SegmentedControl
         aria-label="Direction"
         data={Object.entries(DIRECTION_LABELS).map(([value, label]) => ({ value, label }))}

@@ -33,11 +33,11 @@ function PdfButton(): ReactNode {
 export function CallsheetView(): ReactNode {
   const day = useDay();
   const summary = useMemo(() => callsheetSummary(day), [day]);
-  const { people, latest, isDraft, headline, detail, progress, confirmed, sendTitle } = summary;
+  const { people, latest, isDraft, headline, detail, progress, confirmed, sendTitle, reach } = summary;
   const [pane, setPane] = useState(latest ? 'people' : 'details');
   const [dialog, show] = useState<Dialog>();
   const offer = slipOffer(day, useNow());
-  const closed = day.shoot.status === 'locked' || people.length === 0;
+  const closed = day.shoot.status === 'locked' || people.length + reach.everyone === 0;
   return (
     <DialogContext value={show}>
       <Stack h={{ md: '100%' }} gap="sm">
@@ -56,7 +56,7 @@ export function CallsheetView(): ReactNode {
           <Group gap="xs">
             <Button
               {...(offer ? { variant: 'outline', color: 'amber' } : { variant: 'default' })}
-              disabled={closed}
+              disabled={closed || people.length === 0}
               onClick={() => show({ title: 'Move calls', content: <MoveCallsForm offer={offer} /> })}
             >
               {offer ? `Move ${count(offer.bookingIds.length, 'call')} ${offer.minutes} min later?` : 'Move calls'}

@@ -1,4 +1,4 @@
-import { useAccount, useIsOneOf } from '@shootday/client/react';
+import { useAccount, useForgetLink, useIsOneOf } from '@shootday/client/react';
 import { STAFF } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { Redirect, Route, Switch } from 'wouter';
@@ -26,12 +26,17 @@ function SignedIn(): ReactNode {
   );
 }
 
-export function Routes(): ReactNode {
+function Entrance(): ReactNode {
   const { loading, client } = useAccount();
+  useForgetLink(client !== undefined);
+  return client ? <SignedIn /> : !loading && <SignInPage />;
+}
+
+export function Routes(): ReactNode {
   return (
     <Switch>
       <Route path="/setup" component={SetUpPage} />
-      <Route>{client ? <SignedIn /> : !loading && <SignInPage />}</Route>
+      <Route component={Entrance} />
     </Switch>
   );
 }

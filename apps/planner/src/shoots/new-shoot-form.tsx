@@ -11,6 +11,7 @@ import {
   joinJobSteps,
   latestDaysOfJobs,
   line,
+  newDaySteps,
   ShootFields,
   shootsOfProject,
   step,
@@ -27,7 +28,7 @@ import { TimeZoneSelect } from '../kit/selects';
 import { useLoadedOffice } from '../members/office-context';
 import { useDays } from '../planning/use-days';
 
-const NewShoot = ShootFields.pick({ title: true, date: true, type: true, timeZone: true }).extend({
+const NewShoot = ShootFields.pick({ title: true, date: true, type: true }).extend({
   call: TypedClock,
   wrap: TypedClock,
 });
@@ -39,13 +40,11 @@ function NewShootForm({ projectId }: { projectId?: string }): ReactNode {
   const { workspace, projects } = office;
   const shoots = useShoots();
   const last = shootsOfProject(shoots, projectId ?? '').at(-1);
-  const { timeZone } = last ?? workspace;
   const { error, run } = useTask();
   const form = useSchemaForm(NewShoot, {
     title: projects.get(projectId)?.name ?? '',
-    date: last ? daysLater(last.date, 1) : dateIn(client.now(), timeZone),
+    date: last ? daysLater(last.date, 1) : dateIn(client.now(), workspace.timeZone),
     type: last?.type ?? 'production',
-    timeZone,
     call: '07:00',
     wrap: '18:00',
   });
@@ -56,12 +55,15 @@ function NewShootForm({ projectId }: { projectId?: string }): ReactNode {
     recent.find(({ id, title }) => (chosenId === undefined ? isSameTitle(title, form.values.title) : id === chosenId));
   const job = follows ? daysOfJob(office, shoots, follows) : [];
   useDays(job);
+  const [chosenZone, chooseZone] = useState<string | null>(null);
+  const timeZone = chosenZone ?? (follows ?? workspace).timeZone;
 
-  async function create({ call, wrap, ...shoot }: z.output<typeof NewShoot>): Promise<void> {
+  async function create({ call, wrap, ...typed }: z.output<typeof NewShoot>): Promise<void> {
+    const shoot = { ...typed, timeZone };
     const shootId = client.newId();
     const dayNumber = projectId ? 1 : undefined;
     const actions = [
-      step('shoot.create', { ...shoot, dayNumber, wrapTime: wrapAfterCall(shoot, call, wrap) }),
+      ...newDaySteps({ ...shoot, id: shootId, dayNumber, wrapTime: wrapAfterCall(shoot, call, wrap) }, follows),
       step('shoot.setProject', { projectId }),
       step('block.add', {
         id: client.newId(),
@@ -88,11 +90,10 @@ function NewShootForm({ projectId }: { projectId?: string }): ReactNode {
           <TextInput label="Call" {...form.getInputProps('call')} />
           <TextInput label="Wrap" {...form.getInputProps('wrap')} />
         </Group>
-        <TimeZoneSelect {...form.getInputProps('timeZone')} />
         {recent.length > 0 && (
           <NativeSelect
             label="Next day of"
-            description="The days of one job are numbered together, and shots carry over between them."
+            description="It takes that day’s time zone, currency, limits and rates, and shots carry over to it."
             value={follows?.id ?? ''}
             onChange={({ target }) => choose(target.value)}
             data={[
@@ -101,6 +102,7 @@ function NewShootForm({ projectId }: { projectId?: string }): ReactNode {
             ]}
           />
         )}
+        <TimeZoneSelect value={timeZone} onChange={chooseZone} />
         <Problem>{error}</Problem>
         <Button type="submit">Create shoot</Button>
       </Stack>

@@ -1,11 +1,10 @@
 import { Anchor, Flex, Group, Modal, Tabs, Text, Title } from '@mantine/core';
 import { useDisclosure, useDocumentTitle } from '@mantine/hooks';
-import { useLive, useNow, useWatchedDay } from '@shootday/client/react';
+import { useNow, useWatchedDay } from '@shootday/client/react';
 import { dayLabel, formatDate, line, standing } from '@shootday/core';
 import { Copy } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link, Redirect, useLocation } from 'wouter';
-import { Page } from '../kit/page';
 import { TONE_COLOURS } from '../kit/theme';
 import { ToolButton } from '../kit/tool-button';
 import { useLoadedOffice } from '../members/office-context';
@@ -13,6 +12,7 @@ import { SHOOT_VIEWS } from '../navigation/shoot-views';
 import { DuplicateForm } from '../planning/duplicate-form';
 import { ShootIdContext } from '../sync/use-act';
 import { DayContext, useClock, useDay } from './day-context';
+import { MissingShoot } from './missing-shoot';
 import { StatusBadge } from './status-badge';
 
 function Heading(): ReactNode {
@@ -67,13 +67,7 @@ function Heading(): ReactNode {
 export function ShootPage({ shootId, view }: { shootId: string; view?: string }): ReactNode {
   const [, navigate] = useLocation();
   const day = useWatchedDay(shootId);
-  const gone = useLive((client) => client.isGone(shootId));
-  if (!day)
-    return (
-      <Page title={gone ? 'This shoot is not there' : 'Fetching the shoot…'}>
-        {gone && <Text>It may have been removed.</Text>}
-      </Page>
-    );
+  if (!day) return <MissingShoot shootId={shootId} />;
 
   const views = SHOOT_VIEWS.filter(({ only = day.shoot.type }) => only === day.shoot.type);
   const current = views.find(({ path }) => path === view);

@@ -16,7 +16,14 @@ import {
   step,
   toIso,
 } from '@shootday/core';
-import { CALENDAR_TYPE, type CallMailKind, calendarFile, callMail, type PersonalCall } from '@shootday/documents';
+import {
+  calendarFile,
+  calendarType,
+  callMail,
+  cancellationMail,
+  type MailContent,
+  type PersonalCall,
+} from '@shootday/documents';
 import type { NamedFile } from '../files/send-file';
 import { handleJob, type JobHandler } from '../jobs/job-handler';
 import { type Mail, MailFailure } from '../mail/mailer';
@@ -26,16 +33,25 @@ import { callUrl } from './call-link';
 import { printCallsheet, revisionPdf } from './callsheet-pdf';
 
 export function calendarAttachment(personal: PersonalCall, sender?: Member): NamedFile {
-  return { filename: 'call.ics', contentType: CALENDAR_TYPE, content: Buffer.from(calendarFile(personal, sender)) };
+  return {
+    filename: 'call.ics',
+    contentType: calendarType(personal),
+    content: Buffer.from(calendarFile(personal, sender)),
+  };
 }
 
 /** It comes from the company, and a reply reaches whoever sent it. */
-function compose(personal: PersonalCall, kind: CallMailKind, pdf: NamedFile, sender?: Member): Omit<Mail, 'to'> {
+function compose(
+  personal: PersonalCall,
+  content: MailContent,
+  sender: Member | undefined,
+  pdf?: NamedFile,
+): Omit<Mail, 'to'> {
   return {
-    ...callMail(personal, kind),
+    ...content,
     fromName: personal.workspace.name,
     replyTo: sender?.email,
-    attachments: [pdf, calendarAttachment(personal, sender)],
+    attachments: [...(pdf ? [pdf] : []), calendarAttachment(personal, sender)],
   };
 }
 
@@ -53,27 +69,31 @@ function awaiting(day: Day, { sendId, mailId }: CallMail): CallsheetSend | undef
   return mailId === send?.waitingMail || mailId === send?.waitingReminder ? send : undefined;
 }
 
-/** One person's callsheet or reminder. It always carries the latest revision, however long it has waited. */
+/** One person's callsheet, reminder or cancellation. It always carries the latest revision, however long it has waited. */
 export function mailCall(services: Services): JobHandler {
   return handleJob(callMailJob, {
     async run(job, ledger) {
       const { shootId, mailId } = job;
-      if (!awaiting(await ledger.day(shootId), job)) return;
+      const due = awaiting(await ledger.day(shootId), job);
+      if (!due) return;
       const { workspace, members } = await ledger.office();
-      const pdf = await revisionPdf(services, ledger, await ledger.day(shootId));
+      const pdf = due.cancelledAt ? undefined : await revisionPdf(services, ledger, await ledger.day(shootId));
       // Printing takes a moment, in which this mail may have been replaced.
       const day = await ledger.day(shootId);
       const send = awaiting(day, job);
       const revision = latestRevision(day);
       if (!send?.to || !revision) return;
 
-      const booking = day.bookings.get(send.bookingId);
-      if (!booking) throw new Refusal('blocked', 'They were taken off the day before it went.');
+      const booking = day.bookings.getEvenRemoved(send.bookingId);
+      if (!booking || (booking.removed && !send.cancelledAt))
+        throw new Refusal('blocked', 'They were taken off the day before it went.');
       if (day.shoot.sample && !services.localMail) throw new Refusal('blocked', 'A sample shoot sends no real mail.');
       const kind = mailId === send.waitingMail ? 'callsheet' : 'reminder';
-      if (kind === 'callsheet' || !send.openedAt) {
+      const stillWanted = send.cancelledAt ? booking.removed : kind === 'callsheet' || !send.openedAt;
+      if (stillWanted) {
         const personal = { workspace, day, booking, send, revision, url: callUrl(services, ledger, shootId, send) };
-        const mail = { ...compose(personal, kind, pdf, members.get(revision.issuedBy)), to: send.to };
+        const content = send.cancelledAt ? cancellationMail(personal) : callMail(personal, kind);
+        const mail = { ...compose(personal, content, members.get(revision.issuedBy), pdf), to: send.to };
         await services.mailer.send(mail).catch(async (error) => {
           if (error instanceof MailFailure && !error.refused && !send.holdUp)
             await recordDelivery(job, ledger, error.reason, true);
@@ -115,7 +135,7 @@ export function mailTest(services: Services): JobHandler {
         url: `${services.publicUrl}/plan/shoots/${shootId}/callsheet`,
       };
       const pdf = await printCallsheet(services, ledger, day.shoot, current);
-      await services.mailer.send({ ...compose(personal, 'test', pdf, member), to: member.email });
+      await services.mailer.send({ ...compose(personal, callMail(personal, 'test'), member, pdf), to: member.email });
     },
   });
 }

@@ -44,6 +44,17 @@ const TYPEFACES: Typeface[] = [
       [0xac00, 0xd7af],
     ],
   },
+  // In outline, which suits a black-and-white printer.
+  {
+    family: 'Noto Emoji',
+    ranges: [
+      [0x200d, 0x200d],
+      [0x203c, 0x2b55],
+      [0xfe0f, 0xfe0f],
+      [0x1f000, 0x1faff],
+      [0xe0020, 0xe007f],
+    ],
+  },
 ];
 
 /** Each font file, with the package path that the build copies it from. */

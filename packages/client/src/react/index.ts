@@ -2,6 +2,7 @@ export * from '../callsheet/hooks';
 export * from '../callsheet/use-call-move';
 export * from '../deadlines/use-situation';
 export * from '../files/hooks';
+export * from '../members/use-forget-link';
 export * from '../members/use-presence';
 export * from '../wrap/hooks';
 export * from './account';

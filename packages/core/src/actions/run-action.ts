@@ -2,6 +2,7 @@ import type { Notice } from '../outbox/notice';
 import { type Change, Draft } from '../records/draft';
 import type { Tables } from '../records/scopes';
 import { fieldLabel } from '../text';
+import { summaryAfterHeld } from '../wrap/held-summary';
 import { HELD_MESSAGE, hold } from '../wrap/hold';
 import { ActionRun, DayLocked, type RunOptions } from './action-run';
 import type { Trace, World } from './context';
@@ -53,6 +54,7 @@ export function runAction(world: World, action: Envelope, options: RunOptions): 
     if (!(error instanceof Refusal)) throw error;
     if (!(error instanceof DayLocked) || error.shootId !== action.shootId || options.witness)
       return outcome('refused', error);
+    run.summary = summaryAfterHeld(world, action, options) ?? run.summary;
     const context = run.context(action, actor);
     hold(context.day(error.shootId, { evenLocked: true }), action, outcome('held').summary, context);
     return outcome('held', new Refusal('locked', HELD_MESSAGE));

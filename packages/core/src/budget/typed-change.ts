@@ -1,8 +1,11 @@
 import { z } from 'zod';
-import { parseMoney } from '../money/parse-money';
+import { parseMoney, plainAmount } from '../money/parse-money';
 import { Id, oneOf, ShortText } from '../records/fields';
+import type { Day } from '../records/scopes';
 import { orBlank, typed } from '../records/typed';
 import { BudgetChangeFields, type Payer } from './change';
+import type { ChangeDraft } from './overage-drafts';
+import { categoryChoices } from './totals';
 
 export const DIRECTION_LABELS = { cost: 'Costs more', saving: 'Saves' };
 
@@ -30,4 +33,17 @@ export function typedChange(currency: string): z.ZodType<z.infer<typeof BudgetCh
       ...fields,
       amount: direction === 'saving' ? -Math.abs(amount) : amount,
     }));
+}
+
+/** What the request form holds when it opens. */
+export function startingChange(day: Day, { amount, reason = '', payer = 'production' }: ChangeDraft = {}): TypedChange {
+  const [first, second] = categoryChoices(day);
+  return {
+    direction: 'cost',
+    amount: amount ? plainAmount(amount, day.shoot.currency) : '',
+    categoryId: first && !second ? first.id : '',
+    reason,
+    payer,
+    payerNote: '',
+  };
 }

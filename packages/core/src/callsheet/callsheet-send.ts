@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { mailKind } from '../actions/jobs';
 import { defineCollection } from '../records/collection';
-import { Email, Id, Instant, oneOf, recordFields, ShortText, textUpTo, wholeNumber } from '../records/fields';
+import { Email, Id, Instant, Name, oneOf, recordFields, ShortText, textUpTo, wholeNumber } from '../records/fields';
 import type { Day } from '../records/scopes';
 import { Call } from './call';
 
@@ -9,6 +9,8 @@ import { Call } from './call';
 export const CallsheetSend = z.object({
   ...recordFields,
   bookingId: Id,
+  /** For when their booking is removed, and so leaves every device. */
+  personName: Name.optional(),
   revision: z.int(),
   to: Email.optional(),
   call: Call,
@@ -24,6 +26,8 @@ export const CallsheetSend = z.object({
   /** Why a mail that is still being tried has not gone yet. */
   holdUp: ShortText.optional(),
   sentAt: Instant.optional(),
+  /** They were taken off the day, and the last mail says so. */
+  cancelledAt: Instant.optional(),
   failure: ShortText.optional(),
   lastRemindedAt: Instant.optional(),
   openedAt: Instant.optional(),

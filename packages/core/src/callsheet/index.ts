@@ -2,6 +2,7 @@ export * from './as-issued';
 export * from './call';
 export * from './call-groups';
 export * from './callsheet-send';
+export * from './cancellations';
 export * from './notes';
 export * from './recipients';
 export * from './revision';

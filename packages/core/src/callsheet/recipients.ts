@@ -34,7 +34,7 @@ export interface CallRecipient {
 }
 
 function statusOf(send: CallsheetSend | undefined, call: Call, email: string | undefined): CallStatus {
-  if (!send) return 'unsent';
+  if (!send || send.cancelledAt) return 'unsent';
   const sameCall =
     sameTimeAndPlace(send.call, call) &&
     send.call.makeUpTime === call.makeUpTime &&
@@ -77,14 +77,19 @@ export function audienceOf(
   );
 }
 
-/** Those whose call changed. A change that touches nobody's call, such as a safety note, is for everyone. */
-export function usualAudience(people: readonly CallRecipient[], current: CallsheetRevision | undefined): Audience {
-  return current || people.some(isAffected) ? 'affected' : 'everyone';
+/** Those whose call changed or is off. A change that touches nobody's call, such as a safety note, is for everyone. */
+export function usualAudience(
+  people: readonly CallRecipient[],
+  cancellations: number,
+  current: CallsheetRevision | undefined,
+): Audience {
+  return current || cancellations > 0 || people.some(isAffected) ? 'affected' : 'everyone';
 }
 
 /** When they may next be reminded. Never, if they have opened it, or if it would repeat a call that has changed. */
-export function remindableFrom({ send, status }: CallRecipient): number | undefined {
-  if (!send?.to || send.openedAt || status === 'changed' || (send.failure && !send.sentAt)) return undefined;
+export function remindableFrom(person: CallRecipient): number | undefined {
+  const { send } = person;
+  if (!send?.to || send.openedAt || isAffected(person) || (send.failure && !send.sentAt)) return undefined;
   return send.lastRemindedAt ? toMs(send.lastRemindedAt) + REMINDER_MINUTES * MINUTE : 0;
 }
 
@@ -118,6 +123,7 @@ export function recipientCounts(people: readonly CallRecipient[]): Record<Recipi
 /** What lies behind a status, in a line. */
 export function statusDetail({ send, status, call, email }: CallRecipient, clock: (moment: Moment) => string): string {
   if (!send) return '';
+  if (send.cancelledAt) return 'Their call was cancelled. They have not been told that it is back on.';
   if (status === 'changed') {
     if (send.call.callTime !== call.callTime) return `Was told ${clock(send.call.callTime)}. The change is not sent.`;
     return send.to === email ? 'The change is not sent.' : 'Nothing has gone to their new address.';

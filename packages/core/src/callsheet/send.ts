@@ -3,15 +3,19 @@ import type { ActionContext } from '../actions/context';
 import { defineAction, Was } from '../actions/define-action';
 import { sameValue } from '../actions/field-changes';
 import { Refusal } from '../actions/refusal';
+import { membersWith } from '../members/access';
 import { STAFF } from '../members/roles';
 import type { DayDraft } from '../records/draft';
 import { Flag, Id, oneOf, ShortText } from '../records/fields';
 import { sameTimeAndPlace } from './call';
-import { callMailJob, callsheetTestJob, NO_ANSWER } from './callsheet-send';
+import { type CallsheetSend, callMailJob, callsheetTestJob, NO_ANSWER } from './callsheet-send';
+import { callsToCancel } from './cancellations';
 import { audienceOf, type CallRecipient, mayRemind, recipientOf, recipients, usualAudience } from './recipients';
 import { type CallsheetRevision, callsheetKey, currentRevision, printedRecords } from './revision';
 
 const Message = ShortText.optional().describe('A few words that go with a new revision.');
+
+const FRESH_MAIL = { waitingReminder: undefined, holdUp: undefined, failure: undefined };
 
 function issueRevision(day: DayDraft, message: string | undefined, context: ActionContext): CallsheetRevision {
   return day.callsheetRevisions.add({
@@ -38,17 +42,31 @@ function sendTo(day: DayDraft, person: CallRecipient, revision: number, { newId,
     ...(misdirected && { sentAt: undefined }),
     id: last?.id ?? newId(booking.id),
     bookingId: booking.id,
+    personName: booking.personName,
     revision,
     to: email,
     call,
-    sequence: last ? last.sequence + (sameValue(last.call, call) ? 0 : 1) : 0,
+    sequence: last ? last.sequence + (sameValue(last.call, call) && !last.cancelledAt ? 0 : 1) : 0,
     generation: (last?.generation ?? 0) + (misdirected ? 1 : 0),
     waitingMail: email && mailId,
-    waitingReminder: undefined,
-    holdUp: undefined,
-    failure: undefined,
+    ...FRESH_MAIL,
+    cancelledAt: undefined,
   });
   if (email) enqueue(callMailJob, { shootId: day.shoot.id, sendId: id, mailId });
+}
+
+function cancelCall(day: DayDraft, { id, sequence }: CallsheetSend, { at, newId, enqueue }: ActionContext): void {
+  const mailId = newId('mail');
+  day.callsheetSends.update(id, {
+    ...NO_ANSWER,
+    ...FRESH_MAIL,
+    openedAt: undefined,
+    previousCall: undefined,
+    cancelledAt: at,
+    sequence: sequence + 1,
+    waitingMail: mailId,
+  });
+  enqueue(callMailJob, { shootId: day.shoot.id, sendId: id, mailId });
 }
 
 export const sendCallsheet = defineAction({
@@ -69,16 +87,18 @@ export const sendCallsheet = defineAction({
       : 'Send the callsheet',
   seen: (day) => ({ callsheet: callsheetKey(day) }),
   apply(day, { to, message }, context) {
-    if (day.bookings.size === 0)
+    const cancelled = Array.isArray(to) ? [] : callsToCancel(day);
+    if (day.bookings.size + cancelled.length === 0)
       throw new Refusal('blocked', 'Nobody is booked yet, so there is nobody to send it to.');
     const everyone = recipients(day);
     const current = currentRevision(day);
     const people = Array.isArray(to)
       ? [...new Set(to)].map((id) => recipientOf(day, day.bookings.require(id)))
-      : audienceOf(everyone, to ?? usualAudience(everyone, current), current);
-    if (people.length === 0) return;
+      : audienceOf(everyone, to ?? usualAudience(everyone, cancelled.length, current), current);
+    if (people.length + cancelled.length === 0) return;
     const { number } = current ?? issueRevision(day, message, context);
     for (const person of people) sendTo(day, person, number, context);
+    for (const send of cancelled) cancelCall(day, send, context);
   },
 });
 
@@ -115,12 +135,23 @@ export const recordDelivery = defineAction({
   afterLock: true,
   args: z.object({ id: Id, mailId: Id, failure: z.string().optional(), willRetry: Flag.optional() }),
   describe: () => 'Record a callsheet’s delivery',
-  apply(day, { id, mailId, failure: reason, willRetry }, { at }) {
-    const { waitingMail, waitingReminder } = day.callsheetSends.require(id);
+  apply(day, { id, mailId, failure: reason, willRetry }, { at, office, notify }) {
+    const { waitingMail, waitingReminder, cancelledAt, to, personName = to } = day.callsheetSends.require(id);
     if (mailId !== waitingMail && mailId !== waitingReminder) return;
     const failure = reason?.slice(0, 300);
     day.callsheetSends.update(id, { holdUp: willRetry ? failure : undefined });
     if (willRetry) return;
+    // They are on no list any more, where a failure would show in red.
+    if (failure && cancelledAt)
+      notify(
+        membersWith(office, STAFF).map((member) => member.id),
+        {
+          kind: 'callsheet_problem',
+          shootId: day.shoot.id,
+          title: 'A cancellation did not go',
+          body: `Tell ${personName} yourself that their call is off.`,
+        },
+      );
     if (mailId === waitingMail)
       day.callsheetSends.update(id, { waitingMail: undefined, failure, ...(!failure && { sentAt: at }) });
     // A reminder that failed does not use up the half hour.

@@ -1,6 +1,7 @@
 import type { Day } from '../records/scopes';
 import { count, line } from '../text';
 import type { Moment } from '../time';
+import { callsToCancel } from './cancellations';
 import {
   type Audience,
   audienceOf,
@@ -37,14 +38,16 @@ export function callsheetSummary(day: Day): CallsheetSummary {
   const batch = people.filter(({ send }) => send?.to && (send.waitingMail || send.revision === latest?.number));
   const waiting = batch.filter(({ send }) => send?.waitingMail).length;
   const number = current?.number ?? day.callsheetRevisions.size + 1;
+  const cancellations = callsToCancel(day).length;
+  const behind = audienceOf(people, 'everyone', current).length;
   const reach = {
-    affected: audienceOf(people, 'affected', current).length,
-    everyone: audienceOf(people, 'everyone', current).length,
+    affected: audienceOf(people, 'affected', current).length + cancellations,
+    everyone: behind + cancellations,
   };
-  const state = current
-    ? reach.everyone > 0 && `To ${people.length - reach.everyone} of ${people.length}`
-    : 'Changed since';
-  const edition = latest ? line(`Revision ${latest.number}`, state) : 'Draft';
+  const state = current ? behind > 0 && `To ${people.length - behind} of ${people.length}` : 'Changed since';
+  const edition = latest
+    ? line(`Revision ${latest.number}`, cancellations > 0 ? `${count(cancellations, 'call')} to cancel` : state)
+    : 'Draft';
   return {
     people,
     latest,
@@ -55,7 +58,7 @@ export function callsheetSummary(day: Day): CallsheetSummary {
     confirmed,
     sendTitle: number > 1 ? `Send revision ${number}` : 'Send the callsheet',
     reach,
-    usualAudience: reach.affected === 0 ? 'everyone' : usualAudience(people, current),
+    usualAudience: reach.affected === 0 ? 'everyone' : usualAudience(people, cancellations, current),
   };
 }
 

@@ -1,5 +1,7 @@
 import type { Day } from '../records/scopes';
 import { generalCall } from '../shoots/day-time';
+import type { CallsheetSend } from './callsheet-send';
+import { strandedCalls } from './cancellations';
 import { recipients } from './recipients';
 import { keyContacts } from './revision';
 
@@ -17,7 +19,18 @@ export function callsheetWarnings(day: Day): string[] {
   const people = recipients(day);
   const unreachable = people.flatMap(({ booking, email }) => (email ? [] : [booking.personName]));
   const afterWrap = people.flatMap(({ booking, call }) => (call.callTime < call.wrapTime ? [] : [booking.personName]));
+  const removed = strandedCalls(day);
+  const removedWith = (test: (send: CallsheetSend) => unknown): string[] =>
+    removed.filter(test).flatMap(({ personName, to }) => personName ?? to ?? []);
   return [
+    naming(
+      'No longer booked, so this send cancels the call of',
+      removedWith(({ to, cancelledAt }) => to && !cancelledAt),
+    ),
+    naming(
+      'No longer booked, and mail cannot tell them:',
+      removedWith(({ to, cancelledAt, failure }) => !to || (cancelledAt && failure)),
+    ),
     !day.locations.get(day.shoot.mainLocationId) && 'There is no main location, so no address or hospital to give.',
     naming('No nearest hospital for', lacking('hospital')),
     naming('No address for', lacking('address')),

@@ -11,6 +11,7 @@ export const Notice = z.object({
     'callsheet_confirmed',
     'callsheet_problem',
     'change_held',
+    'held_change_dismissed',
     'held_changes_applied',
     'release_problem',
     'shot_reassigned',

@@ -5,6 +5,8 @@ import { IndexedRecords } from './indexed-records';
 export interface Rows<R extends StoredRecord> {
   readonly size: number;
   get(id: string | undefined): R | undefined;
+  /** Only the server is sure to have a removed record. */
+  getEvenRemoved(id: string): R | undefined;
   /** In no set order. The array keeps its identity until a record changes, so screens can memoise on it. */
   all(): readonly R[];
   where<F extends keyof R>(field: F, value: R[F]): R[];

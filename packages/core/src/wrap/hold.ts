@@ -4,7 +4,6 @@ import { Refusal } from '../actions/refusal';
 import { membersWith } from '../members/access';
 import { PRODUCERS } from '../members/roles';
 import type { DayDraft } from '../records/draft';
-import { sortBy } from '../records/lists';
 import { count } from '../text';
 
 export const HELD_MESSAGE =
@@ -12,13 +11,6 @@ export const HELD_MESSAGE =
 
 // It is kept as one record, and a MongoDB document holds 16 MB.
 const LONGEST_HELD = 5_000_000;
-
-/** The cut of a take whose roll is itself held can name no shot, so it points to that roll. */
-function inItsPlace(day: DayDraft, { args: { id } }: Envelope, summary: string): string {
-  const related = day.heldActions.where('status', 'held').filter(({ actionJson }) => actionJson.includes(`"${id}"`));
-  const [first] = sortBy(related, ({ order }) => order);
-  return first ? `${summary}, after “${first.summary}”` : summary;
-}
 
 export function hold(
   day: DayDraft,
@@ -33,7 +25,7 @@ export function hold(
     id: action.id,
     actionJson,
     actor,
-    summary: inItsPlace(day, action, summary),
+    summary,
     order: day.heldActions.size,
     arrivedAt: now,
     status: 'held',

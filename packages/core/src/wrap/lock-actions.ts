@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { ActionContext } from '../actions/context';
 import { defineAction, IdOnly } from '../actions/define-action';
 import { Refusal } from '../actions/refusal';
 import { membersWith } from '../members/access';
@@ -6,6 +7,7 @@ import { PRODUCERS } from '../members/roles';
 import type { DayDraft } from '../records/draft';
 import { Id, Instant } from '../records/fields';
 import { hasBegun } from '../shoots/going-live';
+import { line } from '../text';
 import { toMs } from '../time';
 import { type HeldAction, heldEnvelope } from './held-action';
 import { type WrapWarning, wrapWarnings } from './warnings';
@@ -77,23 +79,28 @@ function settle(day: DayDraft, id: string, status: HeldAction['status']): HeldAc
   return day.heldActions.update(id, { status });
 }
 
+/** Tells an author that their changes are in, once none of them is still held. */
+function tellOfApplied({ shoot, heldActions }: DayDraft, { actor }: HeldAction, { notify }: ActionContext): void {
+  const statuses = heldActions.all().flatMap((held) => (held.actor.id === actor.id ? [held.status] : []));
+  if (actor.role === 'guest' || statuses.includes('held') || !statuses.includes('applied')) return;
+  notify([actor.id], {
+    kind: 'held_changes_applied',
+    shootId: shoot.id,
+    title: `Your ${statuses.includes('dismissed') ? 'other ' : ''}held changes were applied`,
+    body: shoot.title,
+  });
+}
+
 export const applyHeldAction = defineAction({
   ...BY_PRODUCER,
   type: 'heldAction.apply',
   args: IdOnly,
   describe: (day, { id }) => `Apply “${day.heldActions.require(id).summary}”`,
-  apply(day, { id }, { runAs, notify }) {
+  apply(day, { id }, context) {
     if (day.shoot.status === 'locked') throw new Refusal('locked', 'Reopen the day first.');
     const held = settle(day, id, 'applied');
-    runAs(held.actor, heldEnvelope(held));
-    const theirs = day.heldActions.all().filter(({ actor }) => actor.id === held.actor.id);
-    if (held.actor.role === 'guest' || theirs.some(({ status }) => status !== 'applied')) return;
-    notify([held.actor.id], {
-      kind: 'held_changes_applied',
-      shootId: day.shoot.id,
-      title: 'Your held changes were applied',
-      body: day.shoot.title,
-    });
+    context.runAs(held.actor, heldEnvelope(held));
+    tellOfApplied(day, held, context);
   },
 });
 
@@ -102,5 +109,16 @@ export const dismissHeldAction = defineAction({
   type: 'heldAction.dismiss',
   args: IdOnly,
   describe: (day, { id }) => `Dismiss “${day.heldActions.require(id).summary}”`,
-  apply: (day, { id }) => void settle(day, id, 'dismissed'),
+  apply(day, { id }, context) {
+    const held = settle(day, id, 'dismissed');
+    if (held.actor.role !== 'guest')
+      context.notify([held.actor.id], {
+        kind: 'held_change_dismissed',
+        shootId: day.shoot.id,
+        subjectId: id,
+        title: 'The producer dismissed your change',
+        body: line(held.summary.slice(0, 250), day.shoot.title),
+      });
+    tellOfApplied(day, held, context);
+  },
 });

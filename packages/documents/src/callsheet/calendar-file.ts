@@ -1,9 +1,14 @@
 import { laterOf, line, minutesLater } from '@shootday/core';
-import { ICalCalendar, ICalCalendarMethod } from 'ical-generator';
+import { ICalCalendar, ICalCalendarMethod, ICalEventStatus } from 'ical-generator';
 import { paperClock } from '../layout';
 import { type PersonalCall, placeLine, reportingPlace, whoseCall } from './personal-call';
 
-export const CALENDAR_TYPE = 'text/calendar; charset=utf-8; method=PUBLISH';
+const methodOf = ({ send }: PersonalCall): ICalCalendarMethod =>
+  send.cancelledAt ? ICalCalendarMethod.CANCEL : ICalCalendarMethod.PUBLISH;
+
+export function calendarType(personal: PersonalCall): string {
+  return `text/calendar; charset=utf-8; method=${methodOf(personal)}`;
+}
 
 /**
  * One entry for each person and day, whose UID stays and whose SEQUENCE rises, so that a revision replaces it.
@@ -13,14 +18,15 @@ export function calendarFile(personal: PersonalCall, organizer?: { name: string;
   const { workspace, day, booking, send, revision, url } = personal;
   const { callTime, wrapTime } = send.call;
   const parking = reportingPlace(personal)?.parking;
-  const calendar = new ICalCalendar({ prodId: '//Shootday//Callsheet//EN', method: ICalCalendarMethod.PUBLISH });
+  const calendar = new ICalCalendar({ prodId: '//Shootday//Callsheet//EN', method: methodOf(personal) });
   calendar.createEvent({
     id: `${booking.id}@${day.shoot.id.slice(0, 8)}.shootday`,
     sequence: send.sequence,
     stamp: new Date(revision.issuedAt),
     start: new Date(callTime),
     end: new Date(laterOf(wrapTime, minutesLater(callTime, 30))),
-    summary: line(day.shoot.title, whoseCall(booking)),
+    status: send.cancelledAt ? ICalEventStatus.CANCELLED : null,
+    summary: line(send.cancelledAt && 'Cancelled', day.shoot.title, whoseCall(booking)),
     location: placeLine(send.call) || null,
     description: [`Call ${paperClock(workspace, day.shoot)(callTime)}, set time`, parking && `Parking: ${parking}`, url]
       .filter(Boolean)

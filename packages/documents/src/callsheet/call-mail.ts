@@ -10,6 +10,13 @@ function subjectLead(kind: CallMailKind, { revision, send }: PersonalCall, chang
   return revision.number > 1 && send.sentAt ? `Callsheet, revision ${revision.number}` : 'Callsheet';
 }
 
+function whomToAsk({ day }: PersonalCall): string {
+  return keyContacts(day)
+    .flatMap(({ personName, role, phone }) => [line(isolate(personName), role), phone])
+    .filter(Boolean)
+    .join('\n');
+}
+
 /** Their own call and address come first, in the subject too, for someone who reads no further. */
 export function callMail(personal: PersonalCall, kind: CallMailKind): MailContent {
   const { workspace, day, booking, send, revision, url } = personal;
@@ -20,9 +27,6 @@ export function callMail(personal: PersonalCall, kind: CallMailKind): MailConten
   const changes = callChanges(personal);
   const place = reportingPlace(personal);
   const map = place && mapLink(place);
-  const contacts = keyContacts(day).map(({ personName, role, phone }) =>
-    [line(isolate(personName), role), phone].filter(Boolean).join('\n'),
-  );
   const subject = `${subjectLead(kind, personal, changes.length > 0)}: ${whoseCall(booking)} is ${clock(call.callTime)}, ${formatDate(date, 'short')} · ${shoot.title}`;
   return mail(subject, line(shoot.title, dayLabel(shoot)), [
     { label: `${whoseCall(booking)} on ${formatDate(date, 'long')}`, figure: clock(call.callTime) },
@@ -48,12 +52,31 @@ export function callMail(personal: PersonalCall, kind: CallMailKind): MailConten
         ['Wrap', clock(call.wrapTime)],
         ['Weather', callsheetNote(day, 'weather')],
         ['Notes', callsheetNote(day, 'general')],
-        ['Questions', contacts.join('\n')],
+        ['Questions', whomToAsk(personal)],
       ],
     },
     !!map && { link: 'Open the map', url: map },
     {
       small: `Revision ${revision.number} from ${workspace.name}. The full callsheet and a calendar entry are attached. Times are local to the set. The link is yours alone, so please do not forward this.`,
     },
+  ]);
+}
+
+export function cancellationMail(personal: PersonalCall): MailContent {
+  const { workspace, day, booking, send } = personal;
+  const { shoot } = day;
+  const date = callDate(personal, send.call);
+  const subject = `Cancelled: ${whoseCall(booking)} on ${formatDate(date, 'short')} · ${shoot.title}`;
+  return mail(subject, line(shoot.title, dayLabel(shoot)), [
+    { label: `${whoseCall(booking)} on ${formatDate(date, 'long')}`, figure: 'Cancelled' },
+    'Please do not come for this call. A booking on any other day stands.',
+    {
+      facts: [
+        ['It was', line(paperClock(workspace, shoot)(send.call.callTime), placeLine(send.call))],
+        ['For', line(isolate(booking.personName), booking.role)],
+        ['Questions', whomToAsk(personal)],
+      ],
+    },
+    { small: `From ${workspace.name}. Open the attached file to take the call off your calendar.` },
   ]);
 }

@@ -57,6 +57,7 @@ const CSS = `
 .sheet td.call { text-align: center; vertical-align: middle; }
 .sheet .call .time { font-size: 30px; font-weight: 700; line-height: 1.15; }
 .sheet a { text-decoration: underline; }
+.sheet .date { font-size: 8px; white-space: nowrap; }
 .sheet .notes { margin-top: 6px; }
 .sheet .notes td { padding: 4px 7px; }
 .sheet td.department { background: #f3f3f3; font-weight: 700; }

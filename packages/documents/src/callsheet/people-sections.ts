@@ -8,8 +8,9 @@ import {
   type Workspace,
   workBlocks,
 } from '@shootday/core';
-import { type Column, type Content, type Html, html, paperClock, tableSection } from '../layout';
+import { type Column, type Content, type Html, html, tableSection } from '../layout';
 import { appearsIn, castList, isBackground, printedName } from './cast';
+import { sheetTime } from './sheet-time';
 
 /** Where someone reports, if not at the main location. */
 function elsewhere(day: Day, { locationId }: Booking): string | undefined {
@@ -17,7 +18,7 @@ function elsewhere(day: Day, { locationId }: Booking): string | undefined {
 }
 
 export function castSections(workspace: Workspace, day: Day): Content {
-  const clock = paperClock(workspace, day.shoot);
+  const clock = sheetTime(workspace, day.shoot);
   const blocks = workBlocks(day);
   const cast = castList(day);
   const scenesOf = (booking: Booking): string =>
@@ -73,7 +74,7 @@ function crewColumns(crew: readonly Booking[]): CrewLine[][] {
 
 /** Crew by department, two columns to a page, as the back of a callsheet has them. */
 export function crewSection(workspace: Workspace, day: Day): Content {
-  const clock = paperClock(workspace, day.shoot);
+  const clock = sheetTime(workspace, day.shoot);
   const crew = orderedBookings(day).filter(({ isTalent }) => !isTalent);
   if (crew.length === 0) return null;
 

@@ -16,6 +16,7 @@ import {
 } from '@shootday/core';
 import { type Column, type Content, html, isolate, multiline, paperClock, tableSection } from '../layout';
 import { appearsIn, castList, isBackground, plays } from './cast';
+import { sheetTime } from './sheet-time';
 
 /** Where a block is. A move also says whom to ring at the other end, which is never the main location's contact. */
 export function whereabouts(day: Day, block: Block): string {
@@ -27,7 +28,7 @@ export function whereabouts(day: Day, block: Block): string {
 }
 
 function sceneColumns(workspace: Workspace, day: Day): Column<Block>[] {
-  const clock = paperClock(workspace, day.shoot);
+  const clock = sheetTime(workspace, day.shoot);
   const title = (block: Block): Content =>
     block.type === 'scene' ? html`<b>${blockTitle(block)}</b>` : blockTitle(block);
   return [

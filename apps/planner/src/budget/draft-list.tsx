@@ -1,0 +1,47 @@
+import { Button, Group } from '@mantine/core';
+import { formatMoney, overageDrafts } from '@shootday/core';
+import type { ReactNode } from 'react';
+import { RecordList } from '../kit/record-list';
+import { Section } from '../kit/section';
+import { useDay } from '../shoots/day-context';
+import { useAct } from '../sync/use-act';
+import { RequestButton } from './request-button';
+
+export function DraftList(): ReactNode {
+  const day = useDay();
+  const act = useAct();
+  const drafts = overageDrafts(day);
+  if (drafts.length === 0 || day.shoot.status === 'locked') return null;
+  return (
+    <Section title="Drafts" about="Time that the client cost. Submit a draft to charge for it.">
+      <RecordList
+        rows={drafts}
+        columns={[
+          { head: 'Reason', cell: ({ reason }) => reason },
+          {
+            head: 'Estimate',
+            right: true,
+            cell: ({ amount }) => (amount ? formatMoney(amount, day.shoot.currency) : 'Not priced'),
+          },
+          {
+            head: 'Actions',
+            right: true,
+            cell: (draft) => (
+              <Group gap={6} justify="end" wrap="nowrap">
+                <Button
+                  size="xs"
+                  variant="default"
+                  aria-label={`Discard: ${draft.reason}`}
+                  onClick={() => act('delay.discardDraft', { id: draft.id })}
+                >
+                  Discard
+                </Button>
+                <RequestButton key={`${draft.reason} ${draft.amount}`} draft={draft} />
+              </Group>
+            ),
+          },
+        ]}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,27 @@
+import type { Day } from '../records/scopes';
+import { fold } from '../text';
+import { reachOf } from './call';
+import type { CallsheetSend } from './callsheet-send';
+
+/** Their row was removed, and typed or imported again. */
+function isBookedAgain(day: Day, { to, personName }: CallsheetSend): boolean {
+  return day.bookings
+    .all()
+    .some((other) => reachOf(day, other).email === to && (!personName || fold(other.personName) === fold(personName)));
+}
+
+/** The calls that reached someone who was then taken off the day. */
+export function strandedCalls(day: Day): CallsheetSend[] {
+  return day.callsheetSends
+    .all()
+    .filter(
+      ({ bookingId, sentAt, openedAt, confirmedAt }) =>
+        !day.bookings.get(bookingId) && (sentAt ?? openedAt ?? confirmedAt),
+    )
+    .filter((send) => !isBookedAgain(day, send));
+}
+
+/** Removing a person can be undone and mail cannot, so these wait for the next send. */
+export function callsToCancel(day: Day): CallsheetSend[] {
+  return strandedCalls(day).filter(({ to, cancelledAt }) => to && !cancelledAt);
+}
