@@ -1,4 +1,5 @@
 import { step } from '@shootday/core';
+import { WebSocket } from 'ws';
 import { THREE_BLOCKS } from '../support/plans';
 import { expect, test } from '../support/server-test';
 
@@ -83,6 +84,32 @@ test('an open device follows changes without asking', async ({ site, device }) =
   const viewer = await device('producer', { live: true });
   await shoot.act('block.start', { id: (await shoot.day()).block('Kitchen').id });
   await expect.poll(() => viewer.day(shoot.id).shoot.status).toBe('live');
+});
+
+test('an open device sends over its socket, and what a dropped socket leaves unanswered counts once', async ({
+  site,
+  device,
+}) => {
+  const shoot = await site.plan(THREE_BLOCKS);
+  const { id } = (await shoot.day()).shot('1A');
+  const [posts, sockets] = [[], []];
+  const phone = await device('ad', {
+    fetch(request) {
+      if (request.method === 'POST') posts.push(request);
+      return fetch(request);
+    },
+  });
+  phone.connect((url) => sockets[sockets.push(new WebSocket(url)) - 1]);
+  await expect.poll(() => sockets[0]?.readyState).toBe(WebSocket.OPEN);
+  async function extend(minutes) {
+    await phone.dispatch(step('shot.extend', { id, minutes }, shoot.id));
+    await expect.poll(() => phone.waiting).toEqual([]);
+    return [(await shoot.day()).shot('1A').extraMinutes, phone.day(shoot.id).shots.get(id).extraMinutes, posts.length];
+  }
+
+  expect(await extend(5)).toEqual([5, 5, 0]);
+  sockets[0].onmessage = () => sockets[0].terminate();
+  expect(await extend(10)).toEqual([15, 15, 1]);
 });
 
 test('a phone whose clock is hours out records set time', async ({ site, device }) => {

@@ -48,7 +48,7 @@ export async function startSite({
   let offset = toMs(now) - Date.now();
   const url = `http://127.0.0.1:${port}`;
   const clock = () => Date.now() + offset;
-  const mailer = smtpMailer(post.smtpUrl, 'Shootday <shootday@example.test>');
+  const mailer = smtpMailer({ url: post.smtpUrl, from: 'Shootday <shootday@example.test>' }, resolve('dist'));
   const options = {
     host: '127.0.0.1',
     port,
@@ -156,7 +156,7 @@ export async function startSite({
     },
     async close() {
       await server.close();
-      mailer.close();
+      await mailer.close();
       await Promise.all([post.close(), database.client.close(), rm(folder, { recursive: true })]);
     },
   };

@@ -34,7 +34,7 @@ const CHECKS: Record<string, (installation: Installation) => Promise<string>> = 
 
   async Mail({ settings: { SMTP_URL, MAIL_FROM = '' } }) {
     if (!SMTP_URL) return 'It goes to the local inbox alone. Set SMTP_URL to send it.';
-    const mailer = smtpMailer(SMTP_URL, MAIL_FROM);
+    const mailer = smtpMailer({ url: SMTP_URL, from: MAIL_FROM }, import.meta.dirname);
     await mailer.verify().finally(mailer.close);
     return `${new URL(SMTP_URL).host} accepts the connection`;
   },

@@ -41,8 +41,11 @@ export async function start(options: StartOptions): Promise<void> {
           preferredPort: port + 1,
         });
     const mailer = smtpMailer(
-      inbox?.smtpUrl ?? settings.SMTP_URL ?? '',
-      settings.MAIL_FROM ?? 'Shootday <shootday@localhost.test>',
+      {
+        url: inbox?.smtpUrl ?? settings.SMTP_URL ?? '',
+        from: settings.MAIL_FROM ?? 'Shootday <shootday@localhost.test>',
+      },
+      import.meta.dirname,
     );
     const server = await startServer({
       host,
@@ -80,7 +83,7 @@ export async function start(options: StartOptions): Promise<void> {
     await stopped;
     console.log('\nStopping…');
     await server.close();
-    mailer.close();
+    await mailer.close();
     await Promise.all([inbox?.close(), stopBackups?.(), withdraw()]);
   });
 }

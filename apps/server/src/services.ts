@@ -31,7 +31,7 @@ export interface ServerOptions {
   storage: Storage;
   keys: Keys;
   clock: Clock;
-  /** The build's output: the two apps, page scripts, fonts and the PDF worker. */
+  /** The build's output: the two apps, page scripts, fonts and workers. */
   builtDir: string;
   samples?: Samples;
   logLevel: string;

@@ -2,7 +2,6 @@ import {
   type Actor,
   asDay,
   asOffice,
-  DAY,
   type Day,
   type Envelope,
   idFromBytes,
@@ -13,11 +12,9 @@ import {
   Refusal,
   remembered,
   rowsOf,
-  SHOOT_LIST,
   type Shoot,
   STANDING_SCOPES,
   type Step,
-  shootsBySection,
   stampedFields,
   type Tables,
   toIso,
@@ -28,6 +25,7 @@ import { Files, type WantedFile } from './files/files';
 import { History, type Receipt } from './history';
 import { membershipOf, type Session } from './members/session';
 import { discardDrafts } from './releases/signing-drafts';
+import { ShootList } from './shoots/shoot-list';
 import type { Store } from './store/store';
 import { forgetAcknowledged } from './sync/acknowledged';
 import { followEpoch } from './sync/after-restore';
@@ -37,7 +35,6 @@ import type { NotApplied, Waiting } from './sync/queue';
 import { ServerClock } from './sync/server-clock';
 import { type Connection, SyncLoop } from './sync/sync-loop';
 
-const SHOOTS_KEPT_READY = 12;
 const NONE: readonly never[] = [];
 
 export interface ClientOptions {
@@ -67,10 +64,10 @@ export class Client {
   );
   private readonly clock: ServerClock;
   private readonly device: Device;
+  private readonly list: ShootList;
   private readonly sync: SyncLoop;
   private readonly listeners = new Set<() => void>();
   private readonly watched: string[] = [];
-  private list: { parts: unknown[]; shoots: readonly Shoot[] } = { parts: [], shoots: NONE };
 
   private constructor(private readonly options: ClientOptions) {
     const { session, store, fetch, deviceNow = () => Date.now() } = options;
@@ -80,13 +77,16 @@ export class Client {
     this.session = session;
     this.store = store;
     this.clock = new ServerClock(store, deviceNow);
-    this.api = new Api({ ...session, fetch, onServerTime: (time, roundTrip) => this.clock.measure(time, roundTrip) });
+    const onServerTime = (time: number, roundTrip: number): void => this.clock.measure(time, roundTrip);
+    this.api = new Api({ ...session, fetch, onServerTime });
     this.device = new Device(store, membershipOf(session), onChange);
+    this.list = new ShootList(this.device);
     this.sync = new SyncLoop({
       api: this.api,
       device: this.device,
       session,
       onChange,
+      onServerTime,
       wanted: () => [...STANDING_SCOPES, ...this.shootsInUse()],
     });
     this.files = new Files({
@@ -201,34 +201,13 @@ export class Client {
     return tables ? rowsOf(tables, 'notices').all() : NONE;
   }
 
-  /** The server's list, with what this device has changed since. */
   shoots(): readonly Shoot[] {
-    const listed = this.device.replicas.get(SHOOT_LIST)?.tables;
-    const changed = [...this.device.replay.changed].map(
-      ([id, tables]) => [id, rowsOf(tables, 'shoots').get(id)] as const,
-    );
-    const parts = [listed, ...changed.flat()];
-    if (parts.length !== this.list.parts.length || parts.some((part, index) => part !== this.list.parts[index])) {
-      const byId = new Map([
-        ...(listed ? rowsOf(listed, 'shoots').all() : NONE).map((shoot) => [shoot.id, shoot] as const),
-        ...changed,
-      ]);
-      this.list = { parts, shoots: [...byId.values()].filter((shoot) => shoot !== undefined) };
-    }
-    return this.list.shoots;
+    return this.list.all();
   }
 
-  /** The shoots that are open, and today's and the coming ones, which must work offline without having been opened. */
+  /** The shoots that are open, and those that must work offline without having been opened. */
   shootsInUse(): string[] {
-    const now = this.now();
-    const since = toIso(now - 3 * DAY);
-    const ready = shootsBySection(
-      this.shoots().filter(({ date }) => date > since),
-      now,
-    )
-      .flatMap(({ section, shoots }) => (section === 'Earlier' ? [] : shoots))
-      .slice(0, SHOOTS_KEPT_READY);
-    return [...new Set([...this.watched, ...ready.map(({ id }) => id)])];
+    return [...new Set([...this.watched, ...this.list.keptReady(this.now())])];
   }
 
   private picturesInUse(): WantedFile[] {

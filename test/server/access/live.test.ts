@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { WebSocket } from 'ws';
 import { MEMBERS } from '../../support/plans';
@@ -51,4 +52,26 @@ test('the live socket tells each listener only what is theirs, and closes when t
   await Promise.all([producer.closed, ad.closed, secondAd.closed]);
   expect(producer.heard + ad.heard + secondAd.heard).not.toContain(' second');
   expect(outsider.heard).not.toContain('deltas');
+});
+
+test('actions on the live socket need a sign-in, and the same rights as any other', async ({ site }) => {
+  await stageProduction(site);
+  async function rename(who, name) {
+    const socket = new WebSocket(`${site.url.replace('http', 'ws')}/live`);
+    await once(socket, 'open');
+    if (who) socket.send(JSON.stringify({ token: (await site.session(who)).token, cursors: {} }));
+    const args = { id: site.workspaceId, set: { name } };
+    socket.send(
+      JSON.stringify({ actions: [{ id: randomUUID(), at: new Date(site.now()), type: 'workspace.edit', args }] }),
+    );
+    return Promise.race([
+      once(socket, 'message').then(([message]) => JSON.parse(message).results[0].status),
+      once(socket, 'close').then(() => 'closed'),
+    ]);
+  }
+
+  const answers = [];
+  for (const who of ['owner', 'shooterA', REMOVED, undefined]) answers.push(await rename(who, who ?? 'nobody'));
+  expect(answers).toEqual(['applied', 'refused', 'closed', 'closed']);
+  expect((await site.call('owner', 'GET', '/workspace')).body.records.workspaces).toMatchObject([{ name: 'owner' }]);
 });

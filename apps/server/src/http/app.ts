@@ -1,7 +1,7 @@
 import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import websocket from '@fastify/websocket';
-import { MINUTE, SERVER_TIME_HEADER, ServerInfo } from '@shootday/core';
+import { MINUTE, MOST_BYTES_A_LIVE_MESSAGE, SERVER_TIME_HEADER, ServerInfo } from '@shootday/core';
 import Fastify from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { App, ServerOptions, Services, Subject } from '../services';
@@ -37,7 +37,7 @@ export async function serveApi(app: App, services: Services, subjects: readonly 
     encodings: ['br', 'gzip'],
     brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
   });
-  await app.register(websocket, { options: { maxPayload: 64 * 1024 } });
+  await app.register(websocket, { options: { maxPayload: MOST_BYTES_A_LIVE_MESSAGE } });
   await app.register(async (site) => serveApps(site, services));
   await documentApi(app, services);
 

@@ -2,6 +2,7 @@ import { MINUTE, messageOf, Refusal, SECOND } from '@shootday/core';
 import type { JobDocument } from '../database/database';
 import { MailFailure } from '../mail/mailer';
 import type { Services } from '../services';
+import { givingWay } from './giving-way';
 import type { JobHandler } from './job-handler';
 
 const AT_ONCE = 12;
@@ -19,6 +20,7 @@ function isFinal(error: unknown): boolean {
 export class JobWorker {
   private readonly handlers: Map<string, JobHandler>;
   private readonly runners = new Set<Promise<void>>();
+  private readonly giveWay = givingWay();
   private poll: NodeJS.Timeout | undefined;
 
   constructor(
@@ -62,6 +64,7 @@ export class JobWorker {
         { sort: { dueAt: 1 }, returnDocument: 'after' },
       );
       if (!job) return;
+      await this.giveWay();
       this.wake();
       await this.runLeased(job);
     }

@@ -14,7 +14,7 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
   /** Throws unless the mail server answers and accepts the sign-in. */
   verify(): Promise<unknown>;
-  close(): void;
+  close(): Promise<void>;
 }
 
 export class MailFailure extends Error {

@@ -1,44 +1,21 @@
-import { SECOND } from '@shootday/core';
-import { createTransport } from 'nodemailer';
-import addressparser from 'nodemailer/lib/addressparser';
+import { openThread } from '../thread';
+import type { Account, SmtpError } from './mail-worker';
 import { type Mailer, MailFailure } from './mailer';
 
-interface SmtpError extends Error {
-  code?: string;
-  response?: string;
-  responseCode?: number;
-}
-
-export function smtpMailer(url: string, from: string): Mailer {
-  const transport = createTransport({
-    url,
-    pool: true,
-    maxConnections: 8,
-    connectionTimeout: 10 * SECOND,
-    greetingTimeout: 10 * SECOND,
-    socketTimeout: 60 * SECOND,
-  });
-  const address = addressparser(from, { flatten: true })[0]?.address ?? from;
+/** Sends from a thread of its own: encoding a crew's callsheets would stall every live update. */
+export function smtpMailer(account: Account, builtDir: string): Mailer {
+  // Between mails the thread must still hear its open connections.
+  const thread = openThread(builtDir, 'mail-worker.js', { concurrentTasksPerWorker: 32, useAtomics: false });
   return {
-    async send({ fromName, ...mail }) {
-      try {
-        await transport.sendMail({
-          ...mail,
-          from: fromName ? { name: fromName.replace(/[\s\p{Cc}]+/gu, ' '), address } : from,
-          disableFileAccess: true,
-          disableUrlAccess: true,
-        });
-      } catch (error) {
-        const { code = 'unknown', response, responseCode = 0, message } = error as SmtpError;
-        // A wrong password is answered with a 5xx too, but that is ours to fix, and the mail should wait for it.
-        throw new MailFailure(
-          code,
-          response ?? message,
-          responseCode >= 500 && (code === 'EENVELOPE' || code === 'EMESSAGE'),
-        );
-      }
+    async send(mail) {
+      const error: SmtpError | undefined = await thread.run({ ...account, mail }, { name: 'send' });
+      if (!error) return;
+      const { code = 'unknown', response, responseCode = 0, message } = error;
+      // A wrong password is answered with a 5xx too, but that is ours to fix, and the mail should wait for it.
+      const refused = responseCode >= 500 && (code === 'EENVELOPE' || code === 'EMESSAGE');
+      throw new MailFailure(code, response ?? message, refused);
     },
-    verify: () => transport.verify(),
-    close: () => transport.close(),
+    verify: () => thread.run(account, { name: 'verify' }),
+    close: () => thread.destroy(),
   };
 }

@@ -1,28 +1,21 @@
-import { join } from 'node:path';
-import { pathToFileURL } from 'node:url';
-import { MINUTE } from '@shootday/core';
 import { fileName, type Paperwork } from '@shootday/documents';
-import Tinypool from 'tinypool';
+import type Tinypool from 'tinypool';
 import type { NamedFile } from '../files/send-file';
+import { openThread } from '../thread';
 import type { Seal, Sealing } from './seal';
 
 export const PDF = 'application/pdf';
 
 /** Makes PDFs on a thread of their own: the engine is synchronous, and would stall every live update. */
 export class Printer {
-  private readonly pool: Tinypool;
+  private readonly thread: Tinypool;
 
   constructor(builtDir: string) {
-    this.pool = new Tinypool({
-      filename: pathToFileURL(join(builtDir, 'pdf-worker.js')).href,
-      minThreads: 0,
-      maxThreads: 1,
-      idleTimeout: 5 * MINUTE,
-    });
+    this.thread = openThread(builtDir, 'pdf-worker.js');
   }
 
   async print(paperwork: Paperwork): Promise<Buffer> {
-    return Buffer.from(await this.pool.run(paperwork));
+    return Buffer.from(await this.thread.run(paperwork));
   }
 
   async printFile(paperwork: Paperwork): Promise<NamedFile> {
@@ -30,14 +23,14 @@ export class Printer {
   }
 
   async printSealed(paperwork: Paperwork, sealing: Sealing): Promise<Buffer> {
-    return Buffer.from(await this.pool.run({ paperwork, ...sealing }, { name: 'renderSealed' }));
+    return Buffer.from(await this.thread.run({ paperwork, ...sealing }, { name: 'renderSealed' }));
   }
 
   makeSeal(now: number): Promise<Seal> {
-    return this.pool.run(now, { name: 'makeSeal' });
+    return this.thread.run(now, { name: 'makeSeal' });
   }
 
   close(): Promise<void> {
-    return this.pool.destroy();
+    return this.thread.destroy();
   }
 }

@@ -1,3 +1,4 @@
+import { promisify } from 'node:util';
 import {
   HEARTBEAT_MS,
   Id,
@@ -10,13 +11,16 @@ import {
   viewOf,
 } from '@shootday/core';
 import pLimit from 'p-limit';
+import { checkJsonShape } from '../http/json-shape';
 import { notePresence } from '../members/presence';
 import { identify } from '../members/sessions';
 import type { App, Caller, Services } from '../services';
 import { tellStale, type Viewer } from './audience';
 import { cursorAt } from './delta';
+import { Actions, submitActions } from './submit-actions';
 
 const MOST_SCOPES = 50;
+const MOST_MESSAGES_WAITING = 20;
 const MOST_BYTES_UNSENT = 16 * 1024 * 1024;
 const HEARTBEAT = JSON.stringify({ type: 'heartbeat' } satisfies LiveMessage);
 
@@ -33,18 +37,31 @@ async function staleScopes({ ledger }: Caller, viewer: Viewer, cursors: LiveRequ
 /** The token comes in the socket's first message, since a browser cannot set a header and an address gets logged. */
 export function liveRoute(app: App, services: Services): void {
   const schema = {
-    summary: 'A WebSocket of changes. Send {token, cursors}; receive deltas, stale scopes and heartbeats.',
+    summary: 'A WebSocket of changes. Send {token, cursors}, then any {actions}; receive deltas and results.',
   };
-  app.get('/live', { websocket: true, config: { access: 'link' }, schema }, (socket) => {
+  const parseJson = promisify(app.getDefaultJsonParser('error', 'error'));
+  app.get('/live', { websocket: true, config: { access: 'link' }, schema }, (socket, request) => {
     const inTurn = pLimit(1);
     let caller: Caller | undefined;
+    let following: LiveRequest | undefined;
     let leave: (() => void) | undefined;
     let answered = true;
     const close = (): void => socket.terminate();
+    const send = (message: string | Buffer): void =>
+      socket.bufferedAmount > MOST_BYTES_UNSENT ? close() : socket.send(message, { binary: false });
 
-    async function follow(text: string): Promise<void> {
-      const { token, workspaceId, cursors } = validate(LiveRequest, JSON.parse(text));
-      caller = await identify(services, token, workspaceId, { cached: true });
+    async function hear(bytes: Buffer): Promise<void> {
+      checkJsonShape(bytes);
+      const message = (await parseJson(request, bytes.toString())) as object;
+      const acts = 'actions' in message;
+      if (!acts || !following) following = validate(LiveRequest, message);
+      caller = await identify(services, following.token, following.workspaceId, { cached: true });
+      if (!acts) return follow(caller, following);
+      const results = await submitActions(caller, validate(Actions, message));
+      send(JSON.stringify({ type: 'results', results, serverTime: services.clock() } satisfies LiveMessage));
+    }
+
+    async function follow(caller: Caller, { cursors }: LiveRequest): Promise<void> {
       if (socket.readyState !== socket.OPEN) return;
       const viewer: Viewer = {
         memberId: caller.member.id,
@@ -55,8 +72,7 @@ export function liveRoute(app: App, services: Services): void {
             .filter((scope) => !isShootScope(scope) || Id.safeParse(scope).success)
             .slice(0, MOST_SCOPES),
         ),
-        send: (message) =>
-          socket.bufferedAmount > MOST_BYTES_UNSENT ? close() : socket.send(message, { binary: false }),
+        send,
         close,
       };
       leave?.();
@@ -72,8 +88,10 @@ export function liveRoute(app: App, services: Services): void {
       socket.send(HEARTBEAT);
     }, HEARTBEAT_MS);
 
-    // On any failure the device falls back to a pull, which tells it what is wrong.
-    socket.on('message', (data) => void inTurn(() => follow(String(data))).catch(close));
+    // On any failure the device falls back to HTTP, which tells it what is wrong.
+    socket.on('message', (bytes: Buffer) =>
+      inTurn.pendingCount >= MOST_MESSAGES_WAITING ? close() : void inTurn(hear, bytes).catch(close),
+    );
     socket.on('pong', () => {
       answered = true;
       if (caller) notePresence(services, caller);

@@ -1,17 +1,9 @@
-import {
-  ActionResult,
-  EVERYONE,
-  Id,
-  MOST_ACTIONS_A_REQUEST,
-  MOST_BYTES_A_REQUEST,
-  textUpTo,
-  WORKSPACE,
-} from '@shootday/core';
+import { ActionResult, EVERYONE, Id, MOST_BYTES_A_REQUEST, textUpTo, WORKSPACE } from '@shootday/core';
 import { z } from 'zod';
 import { IdParams } from '../http/params';
-import { signInAgain } from '../members/sessions';
 import type { App, Services } from '../services';
 import { pullOutbox, pullScope, pullShootList } from './pulls';
+import { Actions, submitActions } from './submit-actions';
 
 const Since = z.object({
   since: textUpTo(100).optional().describe('The cursor of your last pull. Leave it out to get everything.'),
@@ -29,21 +21,6 @@ const Pull = Range.extend({
   records: z.record(z.string(), Records.optional()),
   removed: z.record(z.string(), z.array(Id).optional()),
   settled: z.array(Id).describe('Your own actions that this range includes.'),
-});
-
-// Only the id is checked here. The rest is checked action by action, so that a bad one never blocks those behind it.
-const Actions = z.object({
-  actions: z
-    .array(
-      z.object({
-        id: Id,
-        type: z.unknown().optional().describe('Such as shot.extend. See the action.* schemas.'),
-        at: z.unknown().optional().describe('When it happened, as an ISO instant.'),
-        shootId: z.unknown().optional().describe('The shoot’s id. Workspace actions have none.'),
-        args: z.unknown().optional(),
-      }),
-    )
-    .max(MOST_ACTIONS_A_REQUEST, `must be at most ${MOST_ACTIONS_A_REQUEST} in one request`),
 });
 
 export function syncRoutes(app: App, { database }: Services): void {
@@ -93,10 +70,6 @@ export function syncRoutes(app: App, { database }: Services): void {
         response: { 200: z.object({ results: z.array(ActionResult) }) },
       },
     },
-    async ({ caller: { ledger, member, signedInAt }, body: { actions } }) => {
-      const results = await ledger.submit(member, actions, signedInAt);
-      if (results.length < actions.length) throw signInAgain();
-      return { results };
-    },
+    async ({ caller, body }) => ({ results: await submitActions(caller, body) }),
   );
 }

@@ -95,6 +95,7 @@ export async function fileResults(shelves: Shelves, queue: Queue, results: reado
       writes.push(shelves.delete(WAITING, key), shelves.put(NOT_APPLIED, key, notApplied));
     }
   }
+  if (writes.length === 0) return queue;
   await Promise.all(writes);
   return { waiting, notApplied: refused.length > 0 ? [...queue.notApplied, ...refused] : queue.notApplied };
 }

@@ -18,6 +18,7 @@ interface SyncOptions {
   /** The scopes to keep current. */
   wanted(): string[];
   onChange(): void;
+  onServerTime(serverTime: number, roundTrip: number): void;
 }
 
 /** Sends the queue, then pulls what is stale, again and again. Online means that the API answered, whatever the network claims. */
@@ -36,7 +37,7 @@ export class SyncLoop {
 
   /** From now on it syncs by itself. Until then, only `refresh` syncs. */
   start(connect: SocketFactory): void {
-    const { session, device, wanted } = this.options;
+    const { session, device, wanted, onServerTime } = this.options;
     const { token, workspaceId, serverUrl } = session;
     this.live = new LiveSocket(`${serverUrl.replace(/^http/, 'ws')}/live`, connect, {
       request: () => ({
@@ -45,6 +46,7 @@ export class SyncLoop {
         cursors: Object.fromEntries(wanted().map((scope) => [scope, device.replicas.get(scope)?.cursor ?? null])),
       }),
       onMessage: (message) => void this.hear(message),
+      onServerTime,
       onLost: (wasOpen) => this.refreshIn(wasOpen ? Math.random() * SECOND : POLL_MS),
     });
     void this.refresh();
@@ -106,7 +108,8 @@ export class SyncLoop {
 
   private async pass(): Promise<void> {
     const { api, device, wanted, onChange } = this.options;
-    await push(api, device);
+    // A refresh means that the connection is in doubt, and only HTTP fails at once.
+    await push(api, device, this.current.size > 0 ? this.live : undefined);
     // What the live socket has not already brought back must be pulled.
     const unsettled = device.queue.waiting.flatMap(({ version, scopes }) => (version === undefined ? [] : scopes));
     const stale = [...new Set([...wanted().filter((scope) => !this.current.has(scope)), ...unsettled])];

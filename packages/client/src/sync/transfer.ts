@@ -10,31 +10,35 @@ import {
 } from '@shootday/core';
 import type { Api } from '../api/api';
 import type { Device } from './device';
+import type { LiveSocket } from './live-socket';
 
 // Small enough to cross a poor connection before the timeout. One larger action travels alone.
 const CHARACTERS_A_REQUEST = 300 * 1024;
 
-function nextRequest(device: Device, most: number): Envelope[] {
+function nextRequest(device: Device, most: number): { actions: Envelope[]; characters: number } {
   const actions: Envelope[] = [];
-  let size = 0;
+  let characters = 0;
   for (const { action, version } of device.queue.waiting) {
     if (version !== undefined) continue;
-    size += JSON.stringify(action).length;
-    if (actions.length === most || (actions.length > 0 && size > CHARACTERS_A_REQUEST)) break;
+    const { length } = JSON.stringify(action);
+    if (actions.length === most || (actions.length > 0 && characters + length > CHARACTERS_A_REQUEST)) break;
     actions.push(action);
+    characters += length;
   }
-  return actions;
+  return { actions, characters };
 }
 
 /** Sends the queue from disk, in order, until the server has answered for all of it. */
-export async function push(api: Api, device: Device): Promise<void> {
+export async function push(api: Api, device: Device, live?: LiveSocket): Promise<void> {
   let most = MOST_ACTIONS_A_REQUEST;
   for (;;) {
     await device.rereadQueue();
-    const actions = nextRequest(device, most);
+    const { actions, characters } = nextRequest(device, most);
     if (actions.length === 0) return;
     try {
-      const { results } = await api.post<{ results: ActionResult[] }>('actions', { actions });
+      const results =
+        (await live?.submit(actions, characters)) ??
+        (await api.post<{ results: ActionResult[] }>('actions', { actions })).results;
       await device.settle(results);
     } catch (error) {
       if (!(error instanceof Refusal) || (error.code !== 'too_large' && error.code !== 'invalid')) throw error;

@@ -7,6 +7,7 @@ export const WORKSPACE_HEADER = 'x-workspace-id';
 export const SERVER_TIME_HEADER = 'x-server-time';
 export const MOST_ACTIONS_A_REQUEST = 2000;
 export const MOST_BYTES_A_REQUEST = 12 * 1024 * 1024;
+export const MOST_BYTES_A_LIVE_MESSAGE = 64 * 1024;
 export const HEARTBEAT_MS = 25_000;
 
 const Code = z.enum(Object.keys(REFUSAL_STATUS) as RefusalCode[]);
@@ -37,9 +38,11 @@ export type LiveMessage =
   | { type: 'deltas'; deltas: Record<string, Delta> }
   /** These scopes have changes that must be pulled. */
   | { type: 'stale'; scopes: string[] }
+  /** The answer to `{actions}`. It follows the deltas that they caused. */
+  | { type: 'results'; results: ActionResult[]; serverTime: number }
   | { type: 'heartbeat' };
 
-/** What a device says on the live socket: who it is, and the cursor of each scope that it wants to follow. */
+/** What a device first says on the live socket: who it is, and the cursor of each scope that it wants to follow. */
 export const LiveRequest = z.object({
   token: textUpTo(2000),
   workspaceId: Id.optional(),

@@ -1,0 +1,50 @@
+import { createTransport } from 'nodemailer';
+import addressparser from 'nodemailer/lib/addressparser';
+import type { Mail } from './mailer';
+
+export interface Account {
+  url: string;
+  from: string;
+}
+
+/** Returned and not thrown, since an error loses its fields on the way between threads. */
+export interface SmtpError {
+  message: string;
+  code?: string;
+  response?: string;
+  responseCode?: number;
+}
+
+let pool: ReturnType<typeof createTransport> | undefined;
+
+function transportTo(url: string): NonNullable<typeof pool> {
+  pool ??= createTransport({
+    url,
+    pool: true,
+    maxConnections: 8,
+    connectionTimeout: 10_000,
+    greetingTimeout: 10_000,
+    socketTimeout: 60_000,
+  });
+  return pool;
+}
+
+export async function send({ url, from, mail }: Account & { mail: Mail }): Promise<SmtpError | undefined> {
+  const { fromName, attachments, ...content } = mail;
+  const address = addressparser(from, { flatten: true })[0]?.address ?? from;
+  try {
+    await transportTo(url).sendMail({
+      ...content,
+      attachments: attachments?.map((file) => ({ ...file, content: Buffer.from(file.content) })),
+      from: fromName ? { name: fromName.replace(/[\s\p{Cc}]+/gu, ' '), address } : from,
+      disableFileAccess: true,
+      disableUrlAccess: true,
+    });
+    return undefined;
+  } catch (error) {
+    const { message, code, response, responseCode } = error as SmtpError;
+    return { message, code, response, responseCode };
+  }
+}
+
+export const verify = ({ url }: Account): Promise<unknown> => transportTo(url).verify();

@@ -1,0 +1,28 @@
+import { type ActionResult, Id, MOST_ACTIONS_A_REQUEST } from '@shootday/core';
+import { z } from 'zod';
+import { signInAgain } from '../members/sessions';
+import type { Caller } from '../services';
+
+// Only the id is checked here. The rest is checked action by action, so that a bad one never blocks those behind it.
+export const Actions = z.object({
+  actions: z
+    .array(
+      z.object({
+        id: Id,
+        type: z.unknown().optional().describe('Such as shot.extend. See the action.* schemas.'),
+        at: z.unknown().optional().describe('When it happened, as an ISO instant.'),
+        shootId: z.unknown().optional().describe('The shoot’s id. Workspace actions have none.'),
+        args: z.unknown().optional(),
+      }),
+    )
+    .max(MOST_ACTIONS_A_REQUEST, `must be at most ${MOST_ACTIONS_A_REQUEST} in one request`),
+});
+
+export async function submitActions(
+  { ledger, member, signedInAt }: Caller,
+  { actions }: z.infer<typeof Actions>,
+): Promise<ActionResult[]> {
+  const results = await ledger.submit(member, actions, signedInAt);
+  if (results.length < actions.length) throw signInAgain();
+  return results;
+}

@@ -1,0 +1,10 @@
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { MINUTE } from '@shootday/core';
+import Tinypool, { type Options } from 'tinypool';
+
+/** One thread for a built worker. It starts when it is first needed, and ends when it has been idle. */
+export function openThread(builtDir: string, worker: string, options?: Options): Tinypool {
+  const filename = pathToFileURL(join(builtDir, worker)).href;
+  return new Tinypool({ filename, minThreads: 0, maxThreads: 1, idleTimeout: 5 * MINUTE, ...options });
+}
