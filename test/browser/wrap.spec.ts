@@ -89,6 +89,9 @@ test('on the web a producer decides, locks, takes in what arrived late, and send
   await tap(ad, 'Tomas');
   await tap(ad, 'More for Umar');
   await tap(ad, 'Mark as absent');
+  await tap(ad, 'Add a person');
+  await ad.getByRole('dialog').getByLabel('Name').fill('Vik');
+  await tap(ad.getByRole('dialog'), /^Add/);
 
   const desk = await planner('producer', `shoots/${shoot.id}/wrap`);
   await expect(button(desk, 'Lock day')).toBeDisabled();
@@ -113,7 +116,10 @@ test('on the web a producer decides, locks, takes in what arrived late, and send
   await expect(desk.getByRole('row', { name: /Mark Umar as absent/ })).toContainText('Zoë Müller');
   await tap(desk, 'Reopen the day');
   await tap(desk.getByRole('dialog'), 'Reopen');
+  await tap(desk, /^Dismiss: .*Vik/);
   await tap(desk, 'Apply all');
+  await tap(ad, /^1 change/);
+  await expect(text(ad, 'The producer dismissed your change')).toBeVisible();
   await expect(desk.getByLabel('Umar: absent')).toBeChecked();
   await desk.getByLabel('Tomas: out').fill('3p');
   await desk.keyboard.press('Enter');

@@ -6,7 +6,7 @@ export const NOTICE_SCREENS = {
   callsheet_confirmed: 'callsheet',
   callsheet_problem: 'callsheet',
   change_held: 'wrap',
-  held_change_dismissed: 'schedule',
+  held_change_dismissed: 'not-applied',
   held_changes_applied: 'schedule',
   release_problem: 'releases',
   shot_reassigned: 'shots',
@@ -15,5 +15,6 @@ export type NoticeScreen = (typeof NOTICE_SCREENS)[Notice['kind']];
 
 /** Where a tap on a notice leads. */
 export function pathOf({ kind, shootId, subjectId }: Notice): string {
+  if (kind === 'held_change_dismissed') return NOTICE_SCREENS[kind];
   return `shoots/${shootId}/${NOTICE_SCREENS[kind]}${subjectId ? `?open=${subjectId}` : ''}`;
 }

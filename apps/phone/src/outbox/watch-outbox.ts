@@ -1,5 +1,5 @@
 import { type Client, NoticeMarks } from '@shootday/client';
-import { type Notice, step } from '@shootday/core';
+import { dismissalOf, type Notice, step } from '@shootday/core';
 import type { Notifier } from '../platform/notifier';
 import { pathOf } from './notice-path';
 import { pushToken } from './push-token';
@@ -12,7 +12,8 @@ async function registerPushToken(client: Client): Promise<void> {
 /** They would otherwise read "not applied" for good. */
 async function forgetHeldChanges(client: Client, { shootId, at }: Notice): Promise<void> {
   for (const { key, status, action } of client.notApplied)
-    if (status === 'held' && action.shootId === shootId && action.at <= at) await client.dismiss(key);
+    if (status === 'held' && action.shootId === shootId && action.at <= at && !dismissalOf(client.notices(), action.id))
+      await client.dismiss(key);
 }
 
 /** Raises each notice once, as syncing brings it. A failure is only logged, since the badges do not depend on it. */

@@ -2,6 +2,7 @@ import {
   BLOCK_TYPE_LABELS,
   type Block,
   blockTitle,
+  carriedFrom,
   contactOf,
   count,
   type Day,
@@ -67,7 +68,7 @@ export function BlockRow({ day, slot, clashMinutes }: { day: Day; slot: Slot; cl
       title={title}
       colour={block.actualEnd ? 'soft' : 'ink'}
       detail={line(
-        kind !== title && kind,
+        carriedFrom(block.carriedFromDates) ?? (kind !== title && kind),
         block.type !== 'wrap' && formatMinutes(effectiveMinutes(day, block)),
         placeOf(day, block)?.name,
       )}

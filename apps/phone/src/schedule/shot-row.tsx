@@ -1,4 +1,13 @@
-import { allowedMinutes, count, formatMinutes, isLost, line, SHOT_STATUS_LABELS, type Shot } from '@shootday/core';
+import {
+  allowedMinutes,
+  carriedFrom,
+  count,
+  formatMinutes,
+  isLost,
+  line,
+  SHOT_STATUS_LABELS,
+  type Shot,
+} from '@shootday/core';
 import { memo, type ReactNode } from 'react';
 import { Across, Row, type Signal, SPACE, Tag, Text, useSheets } from '../kit';
 import { useFromDay, useMayChange } from '../shoots/shoot-context';
@@ -25,7 +34,11 @@ export const ShotRow = memo(function ShotRow({ shot }: { shot: Shot }): ReactNod
         {shot.mustGet && <Tag label="Must get" colour="amber" />}
         {shot.broughtBack && <Tag label="Was removed" colour="amber" />}
         <Text kind="small" colour="soft">
-          {line(formatMinutes(allowedMinutes(shot)), takes > 0 && count(takes, 'take'))}
+          {line(
+            formatMinutes(allowedMinutes(shot)),
+            takes > 0 && count(takes, 'take'),
+            carriedFrom([shot.carriedFromDate]),
+          )}
         </Text>
       </Across>
     </Row>

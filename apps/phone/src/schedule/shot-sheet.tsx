@@ -1,6 +1,9 @@
+import { useShoots } from '@shootday/client/react';
 import {
   allowedMinutes,
+  carriedFrom,
   EVERYONE,
+  formatDate,
   formatMinutes,
   isUnfinished,
   line,
@@ -114,13 +117,15 @@ export function ShotSheet({ id, children }: { id: string; children?: ReactNode }
   const staff = useMayChange();
   const open = useMayChange(EVERYONE);
   const shot = day.shots.get(id);
+  const carriedTo = useShoots().find((shoot) => shoot.id === shot?.carriedToShootId);
   if (!shot) return <Sheet title="This shot was removed." />;
   const takes = takesOf(day, id);
   return (
     <Sheet
       title={shot.label}
       detail={line(
-        SHOT_STATUS_LABELS[shot.status],
+        carriedTo ? `Carried over to ${formatDate(carriedTo.date, 'short')}` : SHOT_STATUS_LABELS[shot.status],
+        carriedFrom([shot.carriedFromDate]),
         formatMinutes(allowedMinutes(shot)),
         shot.mustGet && 'Must get',
         shot.size,

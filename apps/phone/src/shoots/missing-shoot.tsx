@@ -1,9 +1,9 @@
 import { useLive } from '@shootday/client/react';
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { Empty, Screen, TitleBar } from '../kit';
+import { Fetching } from './fetching';
 
 const REASONS = {
   gone: { icon: SearchX, title: 'This shoot is not there.', hint: 'It was removed, or you are no longer on it.' },
@@ -12,7 +12,6 @@ const REASONS = {
     title: 'This shoot is not on your phone yet.',
     hint: 'It opens as soon as you have signal.',
   },
-  loading: { icon: CloudDownload, title: 'Fetching the shoot…' },
 };
 
 export function MissingShoot({ shootId }: { shootId: string }): ReactNode {
@@ -21,7 +20,7 @@ export function MissingShoot({ shootId }: { shootId: string }): ReactNode {
   );
   return (
     <Screen header={<TitleBar title="Shoot" />}>
-      <Empty {...REASONS[reason]} />
+      {reason === 'loading' ? <Fetching what="the shoot" /> : <Empty {...REASONS[reason]} />}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import type { NotApplied } from '@shootday/client';
 import { mayApplyAgain } from '@shootday/client';
 import { useClient, useLive, useOffice, useShoots, useTask } from '@shootday/client/react';
-import { dateIn, type Envelope, formatDate, line } from '@shootday/core';
+import { dateIn, dismissalOf, type Envelope, formatDate, line } from '@shootday/core';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactNode } from 'react';
 import { Across, Button, Empty, List, Row, Screen, SectionHeading, SPACE, Text, TitleBar } from '../kit';
@@ -20,10 +20,11 @@ function useWhenAndWhere(): (action: Envelope) => string {
 function RefusedRow({ entry, detail }: { entry: NotApplied; detail: string }): ReactNode {
   const client = useClient();
   const { error, run } = useTask();
+  const dismissal = useLive(() => dismissalOf(client.notices(), entry.action.id));
   return (
     <Row title={entry.summary} detail={detail}>
-      <Text kind="small" colour={entry.status === 'held' ? 'amber' : 'red'}>
-        {error ?? entry.message}
+      <Text kind="small" colour={entry.status === 'held' && !dismissal ? 'amber' : 'red'}>
+        {error ?? dismissal?.title ?? entry.message}
       </Text>
       <Across wrap style={{ marginTop: SPACE.s }}>
         {mayApplyAgain(entry) && (

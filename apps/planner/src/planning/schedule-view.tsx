@@ -1,6 +1,7 @@
 import { Drawer, Group, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import {
+  carriedFrom,
   count,
   daylight,
   formatMinutes,
@@ -61,7 +62,7 @@ export function ScheduleView(): ReactNode {
     if (block && field === 'plannedStart') return { hint: `to ${clock(plannedEnd(block))}`, ...warning('overlap') };
     if (field === 'plannedMinutes') return warning('overfilled', 'late');
     const shots = field === 'sceneLabel' && day.shots.where('blockId', id).length;
-    return shots ? { hint: count(shots, 'shot') } : undefined;
+    return shots ? { hint: line(count(shots, 'shot'), carriedFrom(block?.carriedFromDates)) } : undefined;
   }
 
   return (

@@ -1,5 +1,5 @@
 import { Modal, UnstyledButton } from '@mantine/core';
-import { count, formatMinutes, isLost, line, SHOT_STATUS_LABELS, sum } from '@shootday/core';
+import { carriedFrom, count, formatMinutes, isLost, line, SHOT_STATUS_LABELS, sum } from '@shootday/core';
 import { ImagePlus } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { ImageField } from '../files/image-field';
@@ -55,8 +55,10 @@ export function ShotsView(): ReactNode {
           formatMinutes(sum(planned, (shot) => shot.plannedMinutes)),
         )}
         note={(id, field) => {
-          const status = field === 'label' && shots.get(id)?.status;
-          return status && status !== 'todo' ? { hint: SHOT_STATUS_LABELS[status] } : undefined;
+          const shot = field === 'label' ? shots.get(id) : undefined;
+          const hint =
+            shot?.status === 'todo' ? carriedFrom([shot.carriedFromDate]) : shot && SHOT_STATUS_LABELS[shot.status];
+          return hint ? { hint } : undefined;
         }}
         tools={(ids) => (
           <>

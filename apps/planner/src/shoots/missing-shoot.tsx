@@ -1,18 +1,13 @@
 import { Anchor, Text } from '@mantine/core';
-import { useTimeout } from '@mantine/hooks';
-import { useLive } from '@shootday/client/react';
-import { type ReactNode, useState } from 'react';
+import { useIsSlow, useLive } from '@shootday/client/react';
+import type { ReactNode } from 'react';
 import { Link } from 'wouter';
 import { Page } from '../kit/page';
-
-// Most shoots open sooner, and the words would only flash.
-const QUIET_MS = 600;
 
 export function MissingShoot({ shootId }: { shootId: string }): ReactNode {
   const gone = useLive((client) => client.isGone(shootId));
   const offline = useLive((client) => client.connection === 'offline');
-  const [slow, setSlow] = useState(false);
-  useTimeout(() => setSlow(true), QUIET_MS, { autoInvoke: true });
+  const slow = useIsSlow();
   if (gone)
     return (
       <Page title="This shoot is not there">

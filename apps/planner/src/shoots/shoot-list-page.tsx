@@ -40,7 +40,7 @@ function ShootRows({ heading, shoots }: { heading: string; shoots: readonly Shoo
           <Table.Td c="dimmed">
             {line(
               SHOOT_TYPE_LABELS[shoot.type],
-              projects.get(shoot.projectId)?.name,
+              projects.get(shoot.projectId)?.name !== shoot.title && projects.get(shoot.projectId)?.name,
               dayLabel(shoot),
               shoot.sample && 'Sample',
             )}

@@ -8,5 +8,6 @@ export * from '../wrap/hooks';
 export * from './account';
 export * from './hooks';
 export * from './platform';
+export * from './use-is-slow';
 export * from './use-sign-in';
 export * from './use-task';

@@ -39,12 +39,18 @@ function tellStaff({ office, notify }: ActionContext, notice: NoticeContent): vo
   );
 }
 
+function recipientName(day: DayDraft, sendId: string): string {
+  return day.bookings.get(day.callsheetSends.require(sendId).bookingId)?.personName ?? 'Someone';
+}
+
+const ANSWERED = { confirm: 'confirmed their call', late: 'is running late', decline: 'can’t make it' };
+
 export const markOpened = defineAction({
   type: 'callsheet.markOpened',
   allowed: ['guest'],
   afterLock: true,
   args: IdOnly.extend({ saw: CallAnswer.shape.saw }),
-  describe: () => 'Open the callsheet',
+  describe: (day, { id }) => `${recipientName(day, id)} opened the callsheet`,
   apply(day, { id, saw }, { at }) {
     const { openedAt = at, call } = day.callsheetSends.require(id);
     if (saw === callKey(call)) day.callsheetSends.update(id, { openedAt });
@@ -57,7 +63,7 @@ export const answerCall = defineAction({
   allowed: ['guest'],
   afterLock: true,
   args: CallAnswer.extend(IdOnly.shape),
-  describe: () => 'Answer the callsheet',
+  describe: (day, { id, answer }) => `${recipientName(day, id)} ${ANSWERED[answer]}`,
   apply(day, { id, answer, saw, minutes, message }, context) {
     const { at } = context;
     const before = day.callsheetSends.require(id);

@@ -31,3 +31,8 @@ export interface NoticeContent extends Pick<Notice, 'kind' | 'title' | 'body' | 
 }
 
 export const notices = defineCollection({ scope: 'outbox', noun: 'notice', schema: Notice, shooterSees: 'all' });
+
+/** The word that a held action will never be applied. */
+export function dismissalOf(outbox: readonly Notice[], actionId: string): Notice | undefined {
+  return outbox.find(({ kind, subjectId }) => kind === 'held_change_dismissed' && subjectId === actionId);
+}

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { Refusal } from '../actions/refusal';
 import { defineCollection } from '../records/collection';
 import {
+  CalendarDate,
   Flag,
   Id,
   Instant,
@@ -57,6 +58,7 @@ export const Block = BlockFields.extend({
   originalStart: Instant.optional(),
   /** It holds the shots carried over from other days, and lasts as long as they do. */
   holdsCarried: z.literal(true).optional(),
+  carriedFromDates: z.array(CalendarDate).optional(),
 });
 export type Block = z.infer<typeof Block>;
 

@@ -26,7 +26,12 @@ export function carriedBlock(day: DayDraft): Block {
 export function fitCarriedBlock(day: DayDraft): void {
   for (const { id, actualStart } of day.blocks.where('holdsCarried', true)) {
     const shots = day.shots.where('blockId', id);
+    const dates = [...new Set(shots.flatMap((shot) => shot.carriedFromDate ?? []))].sort();
     if (shots.length === 0 && !actualStart) day.blocks.remove(id);
-    else day.blocks.update(id, { plannedMinutes: sum(shots, (shot) => shot.plannedMinutes) });
+    else
+      day.blocks.update(id, {
+        plannedMinutes: sum(shots, (shot) => shot.plannedMinutes),
+        carriedFromDates: dates.length > 0 ? dates : undefined,
+      });
   }
 }

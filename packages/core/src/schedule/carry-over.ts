@@ -33,6 +33,7 @@ export const carryOverShot = defineAction({
       status: 'todo',
       extraMinutes: 0,
       carriedFromShootId: day.shoot.id,
+      carriedFromDate: day.shoot.date,
     });
     rememberShooter(target, copy);
     fitCarriedBlock(target);

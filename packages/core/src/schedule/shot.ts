@@ -4,6 +4,7 @@ import { FileRef } from '../files/file-ref';
 import type { Actor } from '../members/roles';
 import { defineCollection } from '../records/collection';
 import {
+  CalendarDate,
   Flag,
   Id,
   Instant,
@@ -56,6 +57,7 @@ export const Shot = ShotFields.extend({
   addedOnSet: z.literal(true).optional(),
   carriedToShootId: Id.optional(),
   carriedFromShootId: Id.optional(),
+  carriedFromDate: CalendarDate.optional(),
 });
 export type Shot = z.infer<typeof Shot>;
 

@@ -40,13 +40,14 @@ export function daySummary(day: Day): DaySummary {
   const starts = inOrder(runs.map(({ start }) => start));
   const lunch = workBlocks(day).find(({ type, actualStart }) => type === 'lunch' && actualStart);
   const lunchStart = lunch?.actualStart;
+  const stillShooting = day.shoot.status !== 'locked' && shots.some(isUnfinished);
   return {
     call: generalCall(day),
     firstShot: starts[0],
     lunchStart,
     lunchEnd: lunch && recordedEnd(lunch),
     firstShotAfterLunch: lunchStart && starts.find((start) => start > lunchStart),
-    cameraWrap: inOrder(runs.map(({ end }) => end)).pop(),
+    cameraWrap: stillShooting ? undefined : inOrder(runs.map(({ end }) => end)).pop(),
     lastOut:
       stillOnSite(day).length > 0
         ? undefined

@@ -1,6 +1,7 @@
 import {
   type Block,
   blockTitle,
+  carriedFrom,
   contactOf,
   type Day,
   dayLabel,
@@ -30,7 +31,9 @@ export function whereabouts(day: Day, block: Block): string {
 function sceneColumns(workspace: Workspace, day: Day): Column<Block>[] {
   const clock = sheetTime(workspace, day.shoot);
   const title = (block: Block): Content =>
-    block.type === 'scene' ? html`<b>${blockTitle(block)}</b>` : blockTitle(block);
+    block.type === 'scene'
+      ? html`<b>${line(blockTitle(block), carriedFrom(block.carriedFromDates))}</b>`
+      : blockTitle(block);
   return [
     { head: 'Time', width: 2.5, cell: ({ plannedStart }) => html`<b>${clock(plannedStart)}</b>` },
     { head: 'Length', width: 2, cell: ({ plannedMinutes }) => plannedMinutes > 0 && formatMinutes(plannedMinutes) },
