@@ -35,7 +35,8 @@ export async function serveApi(app: App, services: Services, subjects: readonly 
   await app.register(compress, {
     globalDecompression: false,
     encodings: ['br', 'gzip'],
-    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+    // Each chunk of output is a trip to the thread pool, and a usual shoot fits in one.
+    brotliOptions: { chunkSize: 64 * 1024, params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
   });
   await app.register(websocket, { options: { maxPayload: MOST_BYTES_A_LIVE_MESSAGE } });
   await app.register(async (site) => serveApps(site, services));
