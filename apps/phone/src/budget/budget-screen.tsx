@@ -117,12 +117,7 @@ export function BudgetScreen(): ReactNode {
         )
       }
     >
-      <List
-        data={rows}
-        keyExtractor={({ key }) => String(key)}
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => item}
-      />
+      <List items={rows} keyOf={({ key }) => String(key)} draw={(item) => item} />
     </Screen>
   );
 }

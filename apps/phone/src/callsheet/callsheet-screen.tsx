@@ -120,12 +120,11 @@ export function CallsheetScreen(): ReactNode {
       }
     >
       <List
-        data={shown}
-        keyExtractor={({ booking }) => booking.id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => <RecipientRow person={item} />}
-        ListHeaderComponent={heading}
-        ListEmptyComponent={
+        items={shown}
+        keyOf={({ booking }) => booking.id}
+        draw={(item) => <RecipientRow person={item} />}
+        header={heading}
+        empty={
           <Empty
             icon={ClipboardList}
             title={people.length === 0 ? 'Nobody is booked yet.' : 'Nobody matches.'}

@@ -1,7 +1,7 @@
 import { minutesOverdue } from '@shootday/core';
 import Users from 'lucide-react-native/icons/users';
 import { memo, type ReactNode } from 'react';
-import { Empty, List, TARGET } from '../kit';
+import { Empty, List } from '../kit';
 import { useFromDay, useMayChange } from '../shoots/shoot-context';
 import { PersonRow } from './person-row';
 
@@ -26,13 +26,11 @@ export const PeopleList = memo(function PeopleList({ ids, now }: PeopleListProps
   const mayChange = useMayChange();
   return (
     <List
-      data={ids}
-      // Each key of a search replaces every row, so few are drawn beyond those in view.
-      drawDistance={TARGET}
-      keyExtractor={(id) => id}
-      maintainVisibleContentPosition={{ disabled: true }}
-      renderItem={({ item }) => <Person id={item} now={now} />}
-      ListEmptyComponent={
+      items={ids}
+      // Each key of a search replaces everyone, and giving a row new words is quicker than making another.
+      keyOf={(_, index) => String(index)}
+      draw={(item) => <Person id={item} now={now} />}
+      empty={
         <Empty
           icon={Users}
           title={nobodyBooked ? 'Nobody is booked yet.' : 'Nobody matches.'}

@@ -64,12 +64,11 @@ export function AllShots({
       </Stack>
       <List
         key={wanted ? 'found' : 'all'}
-        initialScrollIndex={current > 0 ? current : undefined}
-        data={items}
-        keyExtractor={({ id }) => id}
-        getItemType={(item) => ('block' in item ? 'heading' : 'shot')}
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) =>
+        opensAt={Math.max(0, current)}
+        items={items}
+        keyOf={({ id }) => id}
+        kindOf={(item) => ('block' in item ? 'heading' : 'shot')}
+        draw={(item) =>
           'block' in item ? (
             <SectionHeading
               title={`${clock(item.block.plannedStart)} ${blockTitle(item.block)}`}
@@ -79,7 +78,7 @@ export function AllShots({
             <EventShotRow shot={item} detail={whose(item)} selected={selection?.has(item.id)} onToggle={toggle} />
           )
         }
-        ListEmptyComponent={<Empty icon={Camera} title={shots.length === 0 ? 'No shots yet.' : 'No shot matches.'} />}
+        empty={<Empty icon={Camera} title={shots.length === 0 ? 'No shots yet.' : 'No shot matches.'} />}
       />
     </>
   );

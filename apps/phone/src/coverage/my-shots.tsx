@@ -54,7 +54,7 @@ export function MyShots({ lane, scene }: { lane: Lane | undefined; scene: SceneN
     return { items, inDanger: mustGetsInDanger(mine, now) };
   }, [day, now, shooterId, shots]);
 
-  function renderItem({ item }: { item: Item }): ReactElement {
+  function draw(item: Item): ReactElement {
     if (typeof item === 'string') return <SectionHeading title={item} />;
     const block = day.blocks.get('shot' in item ? item.shot.blockId : item.blockId);
     const title = block && blockTitle(block);
@@ -67,12 +67,11 @@ export function MyShots({ lane, scene }: { lane: Lane | undefined; scene: SceneN
 
   return (
     <List
-      data={items}
-      keyExtractor={keyOf}
-      getItemType={typeOf}
-      maintainVisibleContentPosition={{ disabled: true }}
-      renderItem={renderItem}
-      ListHeaderComponent={
+      items={items}
+      keyOf={keyOf}
+      kindOf={typeOf}
+      draw={draw}
+      header={
         <Stack gap="xs" style={{ paddingHorizontal: SPACE.l, paddingVertical: SPACE.s }}>
           <Text kind="strong">
             {line(`${done} of ${shots.length} done`, mustGetsLeft > 0 && `${count(mustGetsLeft, 'must-get')} left`)}
@@ -83,7 +82,7 @@ export function MyShots({ lane, scene }: { lane: Lane | undefined; scene: SceneN
           </Text>
         </Stack>
       }
-      ListEmptyComponent={
+      empty={
         <Empty
           icon={Camera}
           title="No shots are yours yet."

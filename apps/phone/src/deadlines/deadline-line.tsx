@@ -3,8 +3,20 @@ import { advice, type Tone } from '@shootday/core';
 import Timer from 'lucide-react-native/icons/timer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
-import { Across, Button, Icon, SPACE, TARGET, Text, type Theme, TONE_COLOURS, useSheets, useTheme } from '../kit';
+import { StyleSheet } from 'react-native';
+import {
+  Across,
+  Button,
+  Icon,
+  Press,
+  SPACE,
+  TARGET,
+  Text,
+  type Theme,
+  TONE_COLOURS,
+  useSheets,
+  useTheme,
+} from '../kit';
 import { useClock, useDay, useMayChange } from '../shoots/shoot-context';
 import { DeadlinesSheet } from './deadlines-sheet';
 import { RescueSheet } from './rescue-sheet';
@@ -14,7 +26,6 @@ const GROUNDS: Record<Tone, keyof Theme> = { late: 'redWash', 'at risk': 'amberW
 const styles = StyleSheet.create({
   line: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.s, minHeight: TARGET, paddingLeft: SPACE.m },
   words: { flex: 1 },
-  pressed: { opacity: 0.65 },
 });
 
 function Line(): ReactNode {
@@ -27,12 +38,7 @@ function Line(): ReactNode {
   const { text, tone } = tightest ?? { text: 'No deadline is ahead', tone: 'neutral' };
   return (
     <Across gap="none" style={{ backgroundColor: theme[GROUNDS[tone]] }}>
-      <Pressable
-        role="button"
-        android_disableSound
-        onPress={() => open(<DeadlinesSheet />)}
-        style={({ pressed }) => [styles.line, pressed && styles.pressed]}
-      >
+      <Press pressed="dimmed" onPress={() => open(<DeadlinesSheet />)} style={styles.line}>
         <Icon of={tone === 'late' ? TriangleAlert : Timer} colour={TONE_COLOURS[tone]} size={20} />
         <Text
           kind="smallStrong"
@@ -43,7 +49,7 @@ function Line(): ReactNode {
         >
           {text}
         </Text>
-      </Pressable>
+      </Press>
       {tone === 'late' && <Button kind="quiet" label="Save the day" onPress={() => open(<RescueSheet />)} />}
     </Across>
   );

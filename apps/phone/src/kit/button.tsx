@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { type Glyph, Icon } from './icon';
-import { Across } from './layout';
+import { Press } from './press';
 import { Text } from './text';
-import { type Colour, RADIUS, SPACE, TARGET, useTheme } from './theme';
+import { type Colour, RADIUS, SPACE, TARGET, useGrounds, useTheme } from './theme';
 import { useSteady } from './use-steady';
 
 export interface ButtonProps {
@@ -43,52 +43,52 @@ const styles = StyleSheet.create({
   grown: { flexBasis: 0, paddingHorizontal: SPACE.xs },
   tall: { minHeight: TARGET + SPACE.s },
   huge: { minHeight: 2 * TARGET, borderRadius: 1.5 * RADIUS },
-  content: { maxWidth: '100%', gap: 6 },
+  line: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', gap: 6 },
   label: { flexShrink: 1 },
   note: { fontSize: 12, lineHeight: 14 },
-  pressed: { opacity: 0.65 },
   disabled: { opacity: 0.4 },
 });
+
+function Spinner({ colour }: { colour: Colour }): ReactNode {
+  return <ActivityIndicator color={useTheme()[colour]} aria-hidden />;
+}
 
 const Face = memo(function Face(props: ButtonProps): ReactNode {
   'use memo';
   const { label, spoken = label, onPress, icon, iconOnly, note, huge, grow, selected, disabled, busy } = props;
-  const theme = useTheme();
+  const grounds = useGrounds();
   const kind = selected ? 'solid' : (props.kind ?? 'plain');
   const colour = props.colour ?? (kind === 'plain' ? 'ink' : 'accent');
   const ink = kind === 'solid' ? 'ground' : colour;
-  const backgroundColor = { solid: theme[colour], plain: theme.panel, quiet: undefined }[kind];
+  const firstLine = (
+    <>
+      {busy ? <Spinner colour={ink} /> : icon && <Icon of={icon} colour={ink} size={huge ? 28 : iconOnly ? 24 : 20} />}
+      {!iconOnly && (
+        <Text kind={huge ? 'title' : 'strong'} colour={ink} align="center" numberOfLines={2} style={styles.label}>
+          {label}
+        </Text>
+      )}
+    </>
+  );
   return (
-    <Pressable
+    <Press
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-label={note ? `${spoken}. ${props.spokenNote ?? note}` : spoken}
       aria-checked={selected}
+      pressed="dimmed"
       disabled={disabled || busy}
-      onPress={() => onPress()}
-      // Android would click, which a microphone hears.
-      android_disableSound
-      style={({ pressed }) => [
+      onPress={onPress}
+      style={[
         styles.button,
-        { backgroundColor },
+        !note && styles.line,
+        kind !== 'quiet' && grounds[kind === 'solid' ? colour : 'panel'],
         !!grow && [styles.grown, { flexGrow: Number(grow) }],
         props.tall && styles.tall,
         huge && styles.huge,
-        pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
     >
-      <Across style={styles.content}>
-        {busy ? (
-          <ActivityIndicator color={theme[ink]} aria-hidden />
-        ) : (
-          icon && <Icon of={icon} colour={ink} size={huge ? 28 : iconOnly ? 24 : 20} />
-        )}
-        {!iconOnly && (
-          <Text kind={huge ? 'title' : 'strong'} colour={ink} align="center" numberOfLines={2} style={styles.label}>
-            {label}
-          </Text>
-        )}
-      </Across>
+      {note ? <View style={styles.line}>{firstLine}</View> : firstLine}
       {!!note && (
         <Text
           kind="smallStrong"
@@ -100,7 +100,7 @@ const Face = memo(function Face(props: ButtonProps): ReactNode {
           {note}
         </Text>
       )}
-    </Pressable>
+    </Press>
   );
 });
 

@@ -3,12 +3,13 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Pressable, TextInput, type TextInputProps, View } from 'react-native';
+import { TextInput, type TextInputProps, View } from 'react-native';
 import { Button } from './button';
 import { Icon } from './icon';
 import { Across, Stack } from './layout';
+import { Press } from './press';
 import { Text } from './text';
-import { DARK, RADIUS, SPACE, TARGET, themedStyles, useTheme } from './theme';
+import { DARK, DIMMED, RADIUS, SPACE, TARGET, themedStyles, useTheme } from './theme';
 
 const useStyles = themedStyles((theme) => ({
   input: {
@@ -42,7 +43,7 @@ const useStyles = themedStyles((theme) => ({
     backgroundColor: theme.panel,
   },
   chosen: { backgroundColor: theme.ink },
-  pressed: { opacity: 0.65 },
+  disabled: { opacity: DIMMED },
 }));
 
 function Input(props: TextInputProps): ReactNode {
@@ -115,17 +116,17 @@ export function SearchField({ label, value, onChange }: Controlled<string>): Rea
 export function TickBox({ label, value, onChange, disabled }: Controlled<boolean> & { disabled?: boolean }): ReactNode {
   const styles = useStyles();
   return (
-    <Pressable
+    <Press
       role="checkbox"
       aria-checked={value}
       disabled={disabled}
-      android_disableSound
+      pressed="dimmed"
       onPress={() => onChange(!value)}
-      style={({ pressed }) => [styles.tick, (pressed || disabled) && styles.pressed]}
+      style={[styles.tick, disabled && styles.disabled]}
     >
       <Icon of={value ? SquareCheck : Square} colour={value ? 'accent' : 'soft'} size={26} />
       <Text style={styles.tickLabel}>{label}</Text>
-    </Pressable>
+    </Press>
   );
 }
 
@@ -144,18 +145,18 @@ export function Choice<Value extends string>({
   return (
     <Across wrap gap="xs" role="radiogroup" aria-label={label}>
       {(Object.keys(options) as Value[]).map((option) => (
-        <Pressable
+        <Press
           key={option}
           role="radio"
           aria-checked={option === value}
-          android_disableSound
+          pressed="dimmed"
           onPress={() => onChange(option)}
-          style={({ pressed }) => [styles.choice, option === value && styles.chosen, pressed && styles.pressed]}
+          style={[styles.choice, option === value && styles.chosen]}
         >
           <Text kind="smallStrong" align="center" colour={option === value ? 'ground' : 'ink'}>
             {options[option]}
           </Text>
-        </Pressable>
+        </Press>
       ))}
     </Across>
   );

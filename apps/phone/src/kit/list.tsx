@@ -1,43 +1,24 @@
-import { useClient, useTask } from '@shootday/client/react';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
-import { type RefreshControlProps, ScrollView, StyleSheet } from 'react-native';
-import { RefreshControl } from './refresh-control';
-import { SPACE, TARGET, useTheme } from './theme';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import type { ListProps } from './list-props';
+import { useScrolling } from './use-scrolling';
 
-// Room to scroll the last row out from under the toast.
-const styles = StyleSheet.create({ content: { paddingBottom: TARGET + SPACE.l } });
-
-function usePullToRefresh(): ReactElement<RefreshControlProps> {
-  'use memo';
-  const client = useClient();
-  const { busy, run } = useTask();
-  return <RefreshControl refreshing={busy} tintColor={useTheme().soft} onRefresh={() => run(() => client.refresh())} />;
-}
-
-/** A list of any length. Pulling it down syncs. */
-export function List<Item>(props: FlashListProps<Item>): ReactNode {
+/** A list of any length. */
+export function List<Item>({ items, keyOf, kindOf, draw, opensAt, header, footer, empty }: ListProps<Item>): ReactNode {
   'use memo';
   return (
     <FlashList
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      refreshControl={usePullToRefresh()}
-      {...props}
+      {...useScrolling()}
+      data={items}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      renderItem={({ item, index }) => draw(item, index)}
+      initialScrollIndex={opensAt || undefined}
+      // It steadies a list that opens below rows not yet measured, but would scroll away from the top of a search.
+      maintainVisibleContentPosition={{ disabled: !opensAt }}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={empty}
     />
-  );
-}
-
-/** A screen's few rows. Pulling them down syncs. */
-export function Page({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
-      contentContainerStyle={styles.content}
-      refreshControl={usePullToRefresh()}
-    >
-      {children}
-    </ScrollView>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { type Glyph, Icon } from './icon';
 import { Stack } from './layout';
+import { Press } from './press';
 import { Text } from './text';
 import { type Colour, SPACE, TARGET, themedStyles } from './theme';
 
@@ -40,7 +41,6 @@ const useStyles = themedStyles((theme) => ({
     paddingVertical: 10,
     paddingHorizontal: SPACE.l,
   },
-  pressed: { backgroundColor: theme.pressed },
   controls: { flexDirection: 'row', gap: SPACE.xs, paddingRight: SPACE.s, marginLeft: -SPACE.s },
   heading: {
     flexDirection: 'row',
@@ -89,15 +89,9 @@ export function Row({
   return (
     <View style={[styles.row, current && styles.current]}>
       {onPress ? (
-        <Pressable
-          role="button"
-          android_disableSound
-          onPress={() => onPress()}
-          onLongPress={onLongPress}
-          style={({ pressed }) => [styles.body, pressed && styles.pressed]}
-        >
+        <Press pressed="shaded" onPress={onPress} onLongPress={onLongPress} style={styles.body}>
           {content}
-        </Pressable>
+        </Press>
       ) : (
         <View style={styles.body}>{content}</View>
       )}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet, type TextStyle } from 'react-native';
-import { type Colour, themedStyles } from './theme';
+import { type Colour, useInks } from './theme';
 
 const face = (
   fontSize: number,
@@ -20,15 +20,11 @@ const KINDS = StyleSheet.create({
   label: face(12, 16, '700', { letterSpacing: 0.6, textTransform: 'uppercase' }),
 });
 
-// In a browser, a style from a sheet is a ready class, while one made in place is worked out on every render.
 const ALIGNS = StyleSheet.create({
   left: { textAlign: 'left' },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
 });
-const useInks = themedStyles((theme) =>
-  Object.fromEntries(Object.entries(theme).map(([name, color]) => [name, { color }])),
-);
 
 export interface TextProps extends NativeTextProps {
   kind?: keyof typeof KINDS;

@@ -1,6 +1,6 @@
 import type { Tone } from '@shootday/core';
 import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 export const LIGHT = {
   ground: '#ffffff',
@@ -47,6 +47,8 @@ export const TONE_COLOURS: Record<Tone, Colour> = { late: 'red', 'at risk': 'amb
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
 export const RADIUS = 8;
 export const TARGET = 48;
+/** The opacity of a button under a finger. */
+export const DIMMED = 0.65;
 /** On a tablet, content stays within a thumb's sweep. */
 export const WIDEST = 720;
 
@@ -69,3 +71,12 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return sheet;
   };
 }
+
+// In a browser, a style from a sheet is a ready class, while one made in place is worked out on every render.
+const eachColourAs = (property: 'color' | 'backgroundColor'): (() => Record<string, TextStyle>) =>
+  themedStyles((theme) =>
+    Object.fromEntries(Object.entries(theme).map(([name, colour]) => [name, { [property]: colour }])),
+  );
+
+export const useInks = eachColourAs('color');
+export const useGrounds = eachColourAs('backgroundColor');

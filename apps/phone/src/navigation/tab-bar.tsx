@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { SPACE, TARGET, Text, themedStyles, useTheme, WIDEST } from '../kit';
+import { StyleSheet, View } from 'react-native';
+import { Press, SPACE, TARGET, Text, themedStyles, useTheme, WIDEST } from '../kit';
 
 const useStyles = themedStyles((theme) => ({
   bar: {
@@ -21,7 +21,6 @@ const useStyles = themedStyles((theme) => ({
     borderColor: 'transparent',
   },
   chosen: { borderColor: theme.accent },
-  pressed: { backgroundColor: theme.pressed },
   title: { fontSize: 12, lineHeight: 18 },
   badge: {
     position: 'absolute',
@@ -46,14 +45,14 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
         const focused = index === state.index;
         const colour = focused ? 'accent' : 'soft';
         return (
-          <Pressable
+          <Press
             key={key}
             role="tab"
             aria-selected={focused}
             aria-label={tabBarBadge ? `${title}, ${tabBarBadge} waiting` : title}
-            android_disableSound
+            pressed="shaded"
             onPress={() => navigation.navigate(name)}
-            style={({ pressed }) => [styles.tab, focused && styles.chosen, pressed && styles.pressed]}
+            style={[styles.tab, focused && styles.chosen]}
           >
             {tabBarIcon?.({ focused, color: theme[colour], size: 24 })}
             <Text kind="smallStrong" colour={colour} maxFontSizeMultiplier={1.1} numberOfLines={1} style={styles.title}>
@@ -72,7 +71,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
                 </Text>
               </View>
             )}
-          </Pressable>
+          </Press>
         );
       })}
     </View>

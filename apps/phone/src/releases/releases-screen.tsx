@@ -134,18 +134,17 @@ export function ReleasesScreen(): ReactNode {
         </Stack>
       )}
       <List
-        data={lines}
-        keyExtractor={({ key }) => key}
-        getItemType={({ onPress }) => (onPress ? 'row' : 'heading')}
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item: { title, detail, tag, onPress } }) =>
+        items={lines}
+        keyOf={({ key }) => key}
+        kindOf={({ onPress }) => (onPress ? 'row' : 'heading')}
+        draw={({ title, detail, tag, onPress }) =>
           onPress ? (
             <Row title={title} detail={detail} trailing={tag} onPress={onPress} />
           ) : (
             <SectionHeading title={title} aside={detail} />
           )
         }
-        ListEmptyComponent={
+        empty={
           <Empty
             icon={Signature}
             title={query ? 'Nobody matches.' : 'No releases yet.'}

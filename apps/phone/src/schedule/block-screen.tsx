@@ -45,17 +45,17 @@ export function BlockScreen({ route }: ShootScreen<'Block'>): ReactNode {
       footer={runnable && (rolling ? <RollButton huge shot={rolling} /> : <BlockControls block={block} />)}
     >
       <List
-        data={shots}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <ShotRow shot={item} />}
-        ListHeaderComponent={
+        items={shots}
+        keyOf={({ id }) => id}
+        draw={(item) => <ShotRow shot={item} />}
+        header={
           <>
             <BlockTimes slot={slot} />
             <BlockPlace block={block} />
             {(shots.length > 0 || runnable) && <SectionHeading title="Shots" />}
           </>
         }
-        ListFooterComponent={
+        footer={
           runnable ? (
             <Row icon={Plus} colour="accent" title="Add a shot" onPress={() => open(<AddShotSheet block={block} />)} />
           ) : null

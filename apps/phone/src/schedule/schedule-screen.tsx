@@ -34,10 +34,10 @@ export function ScheduleScreen(): ReactNode {
   return (
     <Screen header={<DeadlineLine />} footer={useIsOneOf(STAFF) && <DayButtons />}>
       <List
-        data={projection.slots}
-        initialScrollIndex={opensAt}
-        keyExtractor={({ block }) => block.id}
-        renderItem={({ item, index }) => (
+        items={projection.slots}
+        opensAt={opensAt}
+        keyOf={({ block }) => block.id}
+        draw={(item, index) => (
           <BlockRow day={day} slot={item} clashMinutes={forecast.slots[index]?.clashMinutes ?? 0} />
         )}
       />

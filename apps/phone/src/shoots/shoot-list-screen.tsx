@@ -77,23 +77,23 @@ function ShootList({ navigation }: RootScreen<'Shoots'>): ReactNode {
         footer={!reopensOffline && <Callout>{PLAIN_HTTP}</Callout>}
       >
         <List
-          data={rows}
-          keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
-          getItemType={(row) => typeof row}
-          renderItem={({ item }) =>
+          items={rows}
+          keyOf={(row) => (typeof row === 'string' ? row : row.id)}
+          kindOf={(row) => typeof row}
+          draw={(item) =>
             typeof item === 'string' ? (
               <SectionHeading title={item} />
             ) : (
               <ShootRow shoot={item} onPress={() => navigation.navigate('Shoot', { shootId: item.id })} />
             )
           }
-          ListEmptyComponent={
+          empty={
             <Empty
               icon={CalendarDays}
               title={office ? 'No shoots yet — shoots are created on the web.' : 'Fetching your shoots…'}
             />
           }
-          ListFooterComponent={<AskForNotifications />}
+          footer={<AskForNotifications />}
         />
       </Screen>
     </>

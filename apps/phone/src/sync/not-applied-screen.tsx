@@ -53,9 +53,9 @@ export function NotAppliedScreen(): ReactNode {
       footer={<Button label="Sync now" busy={busy} onPress={() => run(() => client.refresh())} />}
     >
       <List
-        data={rows}
-        keyExtractor={(row) => (typeof row === 'string' ? row : row.key)}
-        renderItem={({ item }) => {
+        items={rows}
+        keyOf={(row) => (typeof row === 'string' ? row : row.key)}
+        draw={(item) => {
           if (typeof item === 'string') return <SectionHeading title={item} />;
           const detail = whenAndWhere(item.action);
           return 'code' in item ? (
@@ -64,7 +64,7 @@ export function NotAppliedScreen(): ReactNode {
             <Row title={item.summary} detail={detail} />
           );
         }}
-        ListEmptyComponent={<Empty icon={CloudCheck} title="Everything you did is on the server." />}
+        empty={<Empty icon={CloudCheck} title="Everything you did is on the server." />}
       />
     </Screen>
   );

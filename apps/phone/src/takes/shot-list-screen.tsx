@@ -35,16 +35,12 @@ export function ShotListScreen(): ReactNode {
       }
     >
       <List
-        data={rows}
-        initialScrollIndex={opensAt}
-        keyExtractor={({ id }) => id}
-        getItemType={(row) => ('label' in row ? 'shot' : 'block')}
-        renderItem={({ item }) =>
-          'label' in item ? <ShotRow shot={item} /> : <SectionHeading title={blockTitle(item)} />
-        }
-        ListEmptyComponent={
-          <Empty icon={ListVideo} title="No shots yet." hint="Plan them on the web, or add one here." />
-        }
+        items={rows}
+        opensAt={opensAt}
+        keyOf={({ id }) => id}
+        kindOf={(row) => ('label' in row ? 'shot' : 'block')}
+        draw={(item) => ('label' in item ? <ShotRow shot={item} /> : <SectionHeading title={blockTitle(item)} />)}
+        empty={<Empty icon={ListVideo} title="No shots yet." hint="Plan them on the web, or add one here." />}
       />
     </Screen>
   );

@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+
+export interface ListProps<Item> {
+  items: readonly Item[];
+  keyOf(item: Item, index: number): string;
+  /** A phone reuses a row for another of the same kind. */
+  kindOf?(item: Item): string;
+  draw(item: Item, index: number): ReactElement;
+  /** The index of the row that is at the top when it opens. */
+  opensAt?: number;
+  header?: ReactElement;
+  footer?: ReactElement | null;
+  empty?: ReactElement;
+}

@@ -1,0 +1,71 @@
+import { InView } from '@shootday/client/react';
+import { observeElementRect, useVirtualizer } from '@tanstack/react-virtual';
+import { memo, type ReactNode, type RefCallback, use, useCallback, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import type { ListProps } from './list-props';
+import { useScrolling } from './use-scrolling';
+
+const USUAL_HEIGHT = 72;
+const ROWS_BEYOND_VIEW = 3;
+// The virtualizer keeps the rows in place itself.
+const ROWS = { boxSizing: 'border-box', overflowAnchor: 'none' } as const;
+const SLOT = { contain: 'content' };
+
+interface SlotProps<Item> extends Pick<ListProps<Item>, 'draw'> {
+  item: Item;
+  index: number;
+  measure: RefCallback<HTMLDivElement>;
+}
+
+function Slot<Item>({ item, index, draw, measure }: SlotProps<Item>): ReactNode {
+  return (
+    <div ref={measure} data-index={index} style={SLOT}>
+      {draw(item, index)}
+    </div>
+  );
+}
+const KeptSlot = memo(Slot) as typeof Slot;
+
+interface RowsProps<Item> extends ListProps<Item> {
+  scroller(): HTMLElement | null;
+  headerHeight: number;
+}
+
+/** Scrolling renders only this, and of its rows only those that come into view. */
+function Rows<Item>({ items, keyOf, draw, opensAt = 0, scroller, headerHeight }: RowsProps<Item>): ReactNode {
+  const rows = useVirtualizer({
+    count: items.length,
+    getScrollElement: scroller,
+    getItemKey: useCallback((index: number) => keyOf(items[index] as Item, index), [items, keyOf]),
+    estimateSize: () => USUAL_HEIGHT,
+    overscan: ROWS_BEYOND_VIEW,
+    scrollMargin: headerHeight,
+    initialOffset: opensAt * USUAL_HEIGHT,
+    // A hidden screen has no size. It keeps its rows, so that going back finds them as they were.
+    useCachedMeasurements: !use(InView),
+    observeElementRect: (list, resize) => observeElementRect(list, (box) => box.height > 0 && resize(box)),
+  });
+  const shown = rows.getVirtualItems();
+  return (
+    <div style={{ ...ROWS, height: rows.getTotalSize(), paddingTop: shown[0] && shown[0].start - headerHeight }}>
+      {shown.map(({ key, index }) => (
+        <KeptSlot key={key} item={items[index] as Item} index={index} draw={draw} measure={rows.measureElement} />
+      ))}
+    </div>
+  );
+}
+
+/** FlashList reuses its rows out of order, and in a browser that is the order which Tab and screen readers follow. */
+export function List<Item>({ header, footer, empty, ...rows }: ListProps<Item>): ReactNode {
+  'use memo';
+  const [scroller, setScroller] = useState<ScrollView | null>(null);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  return (
+    <ScrollView ref={setScroller} {...useScrolling()}>
+      {header && <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>{header}</View>}
+      <Rows {...rows} scroller={() => scroller?.getScrollableNode() ?? null} headerHeight={headerHeight} />
+      {rows.items.length === 0 && empty}
+      {footer}
+    </ScrollView>
+  );
+}
