@@ -25,7 +25,7 @@ import {
 } from '@shootday/core';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useLoadedOffice } from '../members/office-context';
-import { useDay } from '../shoots/day-context';
+import { useClock, useDay } from '../shoots/day-context';
 import { useAct } from '../sync/use-act';
 import { LaneColumn } from './lane-column';
 import { MenuButton } from './menu-button';
@@ -34,9 +34,13 @@ import { ShotFace } from './shot-card';
 import { ShotLists } from './shot-lists';
 
 const NONE: ReadonlySet<string> = new Set();
+// Made once, since new options would draw every card again.
+const BY_MOUSE = { activationConstraint: { distance: 5 } };
+const BY_TOUCH = { activationConstraint: { delay: 250, tolerance: 8 } };
 
 export function CoverageView(): ReactNode {
   const day = useDay();
+  const clock = useClock();
   const office = useLoadedOffice();
   const act = useAct();
   const lastHeard = usePresence();
@@ -45,10 +49,7 @@ export function CoverageView(): ReactNode {
   const [addedIds, setAddedIds] = useState<string[]>([]);
   const [selectedIds, select] = useState(NONE);
   const [draggedId, setDraggedId] = useState<string>();
-  const sensors = useSensors(
-    useSensor(MouseSensor, { activationConstraint: { distance: 5 } }),
-    useSensor(TouchSensor, { activationConstraint: { delay: 250, tolerance: 8 } }),
-  );
+  const sensors = useSensors(useSensor(MouseSensor, BY_MOUSE), useSensor(TouchSensor, BY_TOUCH));
 
   const whole = useMemo(() => coverage(office, day), [office, day]);
   const lanes = [...new Set([undefined, ...whole.lanes.map(({ shooterId }) => shooterId), ...addedIds])].map(
@@ -143,6 +144,8 @@ export function CoverageView(): ReactNode {
           {lanes.map((lane) => (
             <LaneColumn
               key={lane.shooterId ?? ''}
+              day={day}
+              clock={clock}
               lane={lane}
               heard={day.shoot.status === 'live' ? lastHeardLabel(lane, lastHeard, now) : undefined}
               selectedIds={selectedIds}

@@ -1,15 +1,28 @@
 import { useDroppable } from '@dnd-kit/core';
 import { Box, Group, Progress, Stack, Text, Title } from '@mantine/core';
-import { type Block, blockTitle, formatMinutes, groupBy, type Lane, line, type Shot, workLeft } from '@shootday/core';
+import { shallowEqual } from '@mantine/hooks';
+import {
+  type Block,
+  blockTitle,
+  type Day,
+  formatMinutes,
+  groupBy,
+  type Lane,
+  line,
+  type Moment,
+  type Shot,
+  workLeft,
+} from '@shootday/core';
 import { useVirtualizer } from '@tanstack/react-virtual';
-import { type ReactNode, useRef } from 'react';
-import { useClock, useDay } from '../shoots/day-context';
+import { memo, type ReactNode, useRef } from 'react';
 import { CARD_HEIGHT, ShotCard } from './shot-card';
 
 const HEADING_HEIGHT = 26;
 const GAP = 4;
 
 interface LaneColumnProps {
+  day: Day;
+  clock(moment: Moment): string;
   lane: Lane;
   heard?: string;
   selectedIds: ReadonlySet<string>;
@@ -18,9 +31,7 @@ interface LaneColumnProps {
 
 const isShot = (item: Shot | Block | undefined): item is Shot => item !== undefined && 'blockId' in item;
 
-export function LaneColumn({ lane, heard, selectedIds, onToggle }: LaneColumnProps): ReactNode {
-  const day = useDay();
-  const clock = useClock();
+function Column({ day, clock, lane, heard, selectedIds, onToggle }: LaneColumnProps): ReactNode {
   const { shooterId, name, shots, done } = lane;
   const { setNodeRef, isOver } = useDroppable({ id: shooterId ?? 'unassigned', data: { shooterId } });
   const scroller = useRef<HTMLDivElement>(null);
@@ -93,3 +104,10 @@ export function LaneColumn({ lane, heard, selectedIds, onToggle }: LaneColumnPro
     </Stack>
   );
 }
+
+function drawnFrom({ day, lane, heard, selectedIds, onToggle }: LaneColumnProps): unknown[] {
+  return [day.shoot, day.blocks, heard, selectedIds, onToggle, lane.name, ...lane.shots];
+}
+
+/** A done mark draws one shooter's column again, and not the whole team's. */
+export const LaneColumn = memo(Column, (before, after) => shallowEqual(drawnFrom(before), drawnFrom(after)));
