@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Box, Press } from './elements';
 import { type Glyph, Icon } from './icon';
-import { Press } from './press';
 import { Text } from './text';
 import { type Colour, RADIUS, SPACE, TARGET, useGrounds, useTheme } from './theme';
 import { useSteady } from './use-steady';
@@ -88,7 +88,7 @@ const Face = memo(function Face(props: ButtonProps): ReactNode {
         disabled && styles.disabled,
       ]}
     >
-      {note ? <View style={styles.line}>{firstLine}</View> : firstLine}
+      {note ? <Box style={styles.line}>{firstLine}</Box> : firstLine}
       {!!note && (
         <Text
           kind="smallStrong"

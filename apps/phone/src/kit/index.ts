@@ -1,5 +1,6 @@
 export * from './bar';
 export * from './button';
+export { Box, Press } from './elements';
 export * from './fields';
 export * from './form';
 export * from './icon';
@@ -8,7 +9,6 @@ export * from './list';
 export * from './notes';
 export * from './page';
 export * from './preference';
-export * from './press';
 export * from './qr-code';
 export * from './row';
 export * from './screen';

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import type { BoxProps } from './element-props';
+import { Box } from './elements';
 import { SPACE } from './theme';
 
-interface BoxProps extends ViewProps {
+interface StackProps extends BoxProps {
   gap?: keyof typeof SPACE | 'none';
   /** Takes the room that its neighbours leave. */
   grow?: boolean;
@@ -19,11 +21,11 @@ const styles = StyleSheet.create({
 const GAPS = StyleSheet.create(Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, { gap }])));
 
 /** Children one below another. */
-export function Stack({ gap = 's', grow, padded, style, ...props }: BoxProps): ReactNode {
-  return <View {...props} style={[GAPS[gap], grow && styles.grow, padded && styles.padded, style]} />;
+export function Stack({ gap = 's', grow, padded, style, ...props }: StackProps): ReactNode {
+  return <Box {...props} style={[GAPS[gap], grow && styles.grow, padded && styles.padded, style]} />;
 }
 
 /** Children side by side. */
-export function Across({ wrap, style, ...props }: BoxProps & { wrap?: boolean }): ReactNode {
+export function Across({ wrap, style, ...props }: StackProps & { wrap?: boolean }): ReactNode {
   return <Stack {...props} style={[styles.across, wrap && styles.wrap, style]} />;
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from './elements';
 import { type Glyph, Icon } from './icon';
 import { Stack } from './layout';
 import { Text } from './text';
@@ -49,13 +50,13 @@ export function Callout({ colour, children }: { colour?: Signal; children: strin
   const theme = useTheme();
   if (!children) return null;
   return (
-    <View
+    <Box
       role={colour === 'red' ? 'alert' : undefined}
       style={[styles.callout, { backgroundColor: colour ? theme[`${colour}Wash`] : theme.panel }]}
     >
       <Text kind="small" colour={colour ?? 'soft'}>
         {children}
       </Text>
-    </View>
+    </Box>
   );
 }

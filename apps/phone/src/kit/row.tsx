@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box, Press } from './elements';
 import { type Glyph, Icon } from './icon';
 import { Stack } from './layout';
-import { Press } from './press';
 import { Text } from './text';
 import { type Colour, SPACE, TARGET, themedStyles } from './theme';
 
@@ -87,16 +87,16 @@ export function Row({
     </>
   );
   return (
-    <View style={[styles.row, current && styles.current]}>
+    <Box style={[styles.row, current && styles.current]}>
       {onPress ? (
         <Press pressed="shaded" onPress={onPress} onLongPress={onLongPress} style={styles.body}>
           {content}
         </Press>
       ) : (
-        <View style={styles.body}>{content}</View>
+        <Box style={styles.body}>{content}</Box>
       )}
-      {!!controls && <View style={styles.controls}>{controls}</View>}
-    </View>
+      {!!controls && <Box style={styles.controls}>{controls}</Box>}
+    </Box>
   );
 }
 
@@ -104,7 +104,7 @@ export function SectionHeading({ title, aside }: { title: string; aside?: string
   'use memo';
   const styles = useStyles();
   return (
-    <View style={styles.heading}>
+    <Box style={styles.heading}>
       <Text kind="label" colour="soft" role="heading" aria-level={2} numberOfLines={1} style={styles.headingTitle}>
         {title}
       </Text>
@@ -113,7 +113,7 @@ export function SectionHeading({ title, aside }: { title: string; aside?: string
           {aside}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from './elements';
 import { Stack } from './layout';
 import { SPACE, TARGET, themedStyles, WIDEST } from './theme';
 import { Toast } from './toast';
@@ -18,6 +19,7 @@ interface ScreenProps {
 
 const useStyles = themedStyles((theme) => ({
   screen: { flex: 1, width: '100%', maxWidth: WIDEST, alignSelf: 'center' },
+  content: { position: 'relative' },
   toastPlace: { minHeight: TARGET + 2 * SPACE.xs, justifyContent: 'center', paddingHorizontal: SPACE.l },
   toast: { position: 'absolute', left: SPACE.s, right: SPACE.s },
   top: { top: SPACE.s },
@@ -30,14 +32,14 @@ export function Screen({ header, children, footer, underToast, toastOnTop }: Scr
   const styles = useStyles();
   const focused = useIsFocused();
   return (
-    <View style={styles.screen}>
+    <Box style={styles.screen}>
       {header}
-      <Stack grow gap="none">
+      <Stack grow gap="none" style={styles.content}>
         {children}
-        {underToast !== undefined && <View style={styles.toastPlace}>{underToast}</View>}
-        <View style={[styles.toast, toastOnTop ? styles.top : styles.bottom]}>{focused && <Toast />}</View>
+        {underToast !== undefined && <Box style={styles.toastPlace}>{underToast}</Box>}
+        <Box style={[styles.toast, toastOnTop ? styles.top : styles.bottom]}>{focused && <Toast />}</Box>
       </Stack>
       {!!footer && <Stack style={styles.footer}>{footer}</Stack>}
-    </View>
+    </Box>
   );
 }

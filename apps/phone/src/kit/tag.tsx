@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from './elements';
 import { Text } from './text';
 import { type Signal, useGrounds } from './theme';
 
@@ -10,10 +11,10 @@ export function Tag({ label, colour }: { label: string; colour?: Signal }): Reac
   'use memo';
   const grounds = useGrounds();
   return (
-    <View style={[styles.tag, grounds[colour ? `${colour}Wash` : 'panel']]}>
+    <Box style={[styles.tag, grounds[colour ? `${colour}Wash` : 'panel']]}>
       <Text kind="label" colour={colour ?? 'soft'} numberOfLines={1}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet, type TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
+import type { WordsProps } from './element-props';
+import { Words } from './elements';
 import { type Colour, useInks } from './theme';
 
 const face = (
@@ -26,7 +28,7 @@ const ALIGNS = StyleSheet.create({
   right: { textAlign: 'right' },
 });
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends WordsProps {
   kind?: keyof typeof KINDS;
   colour?: Colour;
   align?: 'center' | 'right';
@@ -37,7 +39,7 @@ export function Text({ kind = 'body', colour = 'ink', align, style, ...props }: 
   // Figures are large already, and would push the controls off the screen.
   const growth = kind === 'clock' || kind === 'figure' ? 1.1 : 1.8;
   return (
-    <NativeText
+    <Words
       maxFontSizeMultiplier={growth}
       {...props}
       style={[KINDS[kind], inks[colour], ALIGNS[align ?? 'left'], style]}

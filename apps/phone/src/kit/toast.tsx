@@ -1,6 +1,7 @@
 import { createContext, type ReactNode, use, useEffect, useState, useSyncExternalStore } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { Button, type ButtonProps } from './button';
+import { Box } from './elements';
 import { Text } from './text';
 import { RADIUS, SPACE, TARGET, themedStyles } from './theme';
 
@@ -87,7 +88,7 @@ export function Toast(): ReactNode {
   const toast = useToast();
   if (!toast) return null;
   return (
-    <View role={toast.failed ? 'alert' : 'status'} style={[styles.toast, toast.failed && styles.failed]}>
+    <Box role={toast.failed ? 'alert' : 'status'} style={[styles.toast, toast.failed && styles.failed]}>
       <Text
         kind="small"
         colour={toast.failed ? 'red' : 'ink'}
@@ -99,6 +100,6 @@ export function Toast(): ReactNode {
       {toast.buttons?.map((button) => (
         <Button key={button.label} kind="quiet" {...button} />
       ))}
-    </View>
+    </Box>
   );
 }

@@ -13,6 +13,7 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.rule,
   },
   tab: {
+    position: 'relative',
     flex: 1,
     minHeight: TARGET + SPACE.s,
     alignItems: 'center',

@@ -1,7 +1,11 @@
-import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
-import type { PressProps } from './press-props';
+import type { ComponentType, ReactNode } from 'react';
+import { Pressable, Text, View } from 'react-native';
+import type { BoxProps, PressProps, WordsProps } from './element-props';
 import { DIMMED, themedStyles } from './theme';
+
+export const Box: ComponentType<BoxProps> = View;
+
+export const Words: ComponentType<WordsProps> = Text;
 
 const useStyles = themedStyles((theme) => ({
   dimmed: { opacity: DIMMED },
