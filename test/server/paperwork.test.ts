@@ -1,11 +1,9 @@
 import { html, multiline, paperwork, table, tableSection } from '@shootday/documents';
-import { afterAll, expect, test } from 'vitest';
-import { Printer } from '../../apps/server/src/pdf/printer';
+import { expect, test } from 'vitest';
+import { renderPdf } from '../../apps/server/src/pdf/render-pdf';
 import { pdfPages } from '../support/pdf';
 
-const printer = new Printer('dist');
-const print = async (body) => pdfPages(await printer.print(paperwork({ paper: 'a4' }, 'Table', body)));
-afterAll(() => printer.close());
+const print = async (body) => pdfPages(await renderPdf(paperwork({ paper: 'a4' }, 'Table', body), 'dist'));
 
 test('a table’s heads fill their columns, on every page', async () => {
   const columns = ['Department', 'Planned', 'Variance', 'Description'].map((head) => ({

@@ -11,7 +11,7 @@ import {
   toIso,
   validate,
 } from '@shootday/core';
-import { overagePage, overagePaperwork } from '@shootday/documents';
+import { overagePage } from '@shootday/documents';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { sendFile } from '../files/send-file';
@@ -48,7 +48,7 @@ export async function sendOverage(
   { printer }: Services,
   { office, day, change }: Overage,
 ): Promise<FastifyReply> {
-  return sendFile(reply, await printer.printFile(overagePaperwork(office, day, change)));
+  return sendFile(reply, await printer.print('overage', office, day, change));
 }
 
 async function open(

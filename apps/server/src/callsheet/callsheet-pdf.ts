@@ -7,7 +7,7 @@ import {
   Refusal,
   type Shoot,
 } from '@shootday/core';
-import { callsheetPaperwork, callsheetTitle, fileName } from '@shootday/documents';
+import { callsheetTitle, fileName } from '@shootday/documents';
 import { imageDataUri } from '../files';
 import type { NamedFile } from '../files/send-file';
 import { PDF } from '../pdf/printer';
@@ -23,10 +23,6 @@ async function nextDayOf({ database }: Services, ledger: Ledger, shoot: Shoot): 
   return next && ledger.day(next.id);
 }
 
-function asAttachment(shoot: Shoot, revision: CallsheetRevision | undefined, content: Buffer): NamedFile {
-  return { filename: fileName(callsheetTitle(shoot, revision), 'pdf'), contentType: PDF, content };
-}
-
 /** A revision as it was issued, or with none, a draft of the day as it stands. */
 export async function printCallsheet(
   services: Services,
@@ -38,8 +34,7 @@ export async function printCallsheet(
   const logo = await imageDataUri(services, ledger.workspaceId, workspace.logo);
   const nextDay = await nextDayOf(services, ledger, shoot);
   const day = (revision && dayAsIssued(revision)) ?? (await ledger.day(shoot.id));
-  const paperwork = callsheetPaperwork({ workspace, logo, nextDay, revision, day });
-  return asAttachment(shoot, revision, await services.printer.print(paperwork));
+  return services.printer.print('callsheet', { workspace, logo, nextDay, revision, day });
 }
 
 // The mails of one send all ask for the same PDF at once.
@@ -63,5 +58,5 @@ export async function revisionPdf(services: Services, ledger: Ledger, day: Day):
 
   const content = underWay.get(key) ?? readOrPrint().finally(() => underWay.delete(key));
   underWay.set(key, content);
-  return asAttachment(shoot, revision, await content);
+  return { filename: fileName(callsheetTitle(shoot, revision), 'pdf'), contentType: PDF, content: await content };
 }

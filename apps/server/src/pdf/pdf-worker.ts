@@ -1,40 +1,43 @@
-import { readFile } from 'node:fs/promises';
-import { html, type Paperwork } from '@shootday/documents';
-import { render } from 'takumi-pdf';
-import { FONTS } from './fonts';
+import {
+  callsheetPaperwork,
+  editorLogPaperwork,
+  overagePaperwork,
+  type Paperwork,
+  releasePaperwork,
+  schedulePaperwork,
+  shotListPaperwork,
+  wrapReportPaperwork,
+} from '@shootday/documents';
+import { unpackTables } from './packed-tables';
+import { renderPdf } from './render-pdf';
 import type { Seal, Sealing } from './seal';
 
-const fonts = FONTS.map(({ family, file, weight, ranges }) => ({
-  key: file,
-  name: family,
-  weight,
-  ranges,
-  data: () => readFile(new URL(`fonts/${file}`, import.meta.url)),
-}));
+const TEMPLATES = {
+  callsheet: callsheetPaperwork,
+  editorLog: editorLogPaperwork,
+  overage: overagePaperwork,
+  release: releasePaperwork,
+  schedule: schedulePaperwork,
+  shotList: shotListPaperwork,
+  wrapReport: wrapReportPaperwork,
+};
+export type Templates = typeof TEMPLATES;
 
-// The engine sizes a column by its first cell's percentage, and then that cell by the same percentage of the column.
-const FULL_CELLS = '.sheet th, .sheet td { min-width: 100%; }';
-// It also ignores `break-after: avoid`, so a long table's heading claims the room for its first row.
-const ROOM_UNDER_HEADINGS = '.sheet .running h2 { break-inside: avoid; padding-bottom: 60px; margin-bottom: -57px; }';
+export interface PrintOrder {
+  template: keyof Templates;
+  sources: unknown[];
+}
 
-export default function renderPdf({ title, paper, css, body }: Paperwork): Promise<Uint8Array> {
-  const footer = html`<div style="display:flex;justify-content:space-between;gap:16px;width:100%;padding:0 36px;font-size:8px;font-family:'Noto Sans'"><div>${title}</div><div style="flex-shrink:0">Page <span class="pageNumber"></span> of <span class="totalPages"></span></div></div>`;
-  return render(body, {
-    css: css + FULL_CELLS + ROOM_UNDER_HEADINGS,
-    fonts,
-    size: paper,
-    margin: { top: 32, right: 36, bottom: 44, left: 36 },
-    footer: footer.markup,
-    metadata: { title, creator: 'Shootday' },
-    lang: 'en',
-    uncoveredText: 'placeholder',
-  });
+export async function print({ template, sources }: PrintOrder): Promise<{ title: string; pdf: Uint8Array }> {
+  const layOut = TEMPLATES[template] as (...sources: unknown[]) => Paperwork;
+  const paperwork = layOut(...sources.map(unpackTables));
+  return { title: paperwork.title, pdf: await renderPdf(paperwork, import.meta.dirname) };
 }
 
 // The sealing libraries are large, and only a release needs them.
 
-export async function renderSealed({ paperwork, ...sealing }: Sealing & { paperwork: Paperwork }): Promise<Uint8Array> {
-  return (await import('./seal')).sealPdf(await renderPdf(paperwork), sealing);
+export async function seal({ pdf, ...sealing }: Sealing & { pdf: Uint8Array }): Promise<Uint8Array> {
+  return (await import('./seal')).sealPdf(pdf, sealing);
 }
 
 export async function makeSeal(now: number): Promise<Seal> {

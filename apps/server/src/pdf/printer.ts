@@ -1,12 +1,14 @@
-import { fileName, type Paperwork } from '@shootday/documents';
+import { fileName } from '@shootday/documents';
 import type Tinypool from 'tinypool';
 import type { NamedFile } from '../files/send-file';
 import { openThread } from '../thread';
+import { packTables } from './packed-tables';
+import type { PrintOrder, Templates } from './pdf-worker';
 import type { Seal, Sealing } from './seal';
 
 export const PDF = 'application/pdf';
 
-/** Makes PDFs on a thread of their own: the engine is synchronous, and would stall every live update. */
+/** Lays out and renders PDFs on a thread of their own: both are synchronous, and would stall every live update. */
 export class Printer {
   private readonly thread: Tinypool;
 
@@ -14,16 +16,18 @@ export class Printer {
     this.thread = openThread(builtDir, 'pdf-worker.js');
   }
 
-  async print(paperwork: Paperwork): Promise<Buffer> {
-    return Buffer.from(await this.thread.run(paperwork));
+  /** It prints the records as they stand at this call. */
+  async print<Name extends keyof Templates>(
+    template: Name,
+    ...sources: Parameters<Templates[Name]>
+  ): Promise<NamedFile> {
+    const order: PrintOrder = { template, sources: sources.map(packTables) };
+    const { title, pdf } = await this.thread.run(order, { name: 'print' });
+    return { filename: fileName(title, 'pdf'), contentType: PDF, content: Buffer.from(pdf) };
   }
 
-  async printFile(paperwork: Paperwork): Promise<NamedFile> {
-    return { filename: fileName(paperwork.title, 'pdf'), contentType: PDF, content: await this.print(paperwork) };
-  }
-
-  async printSealed(paperwork: Paperwork, sealing: Sealing): Promise<Buffer> {
-    return Buffer.from(await this.thread.run({ paperwork, ...sealing }, { name: 'renderSealed' }));
+  async seal(pdf: Buffer, sealing: Sealing): Promise<Buffer> {
+    return Buffer.from(await this.thread.run({ pdf, ...sealing }, { name: 'seal' }));
   }
 
   makeSeal(now: number): Promise<Seal> {

@@ -1,29 +1,27 @@
 import { STAFF } from '@shootday/core';
-import { type Paperwork, schedulePaperwork, shotListPaperwork } from '@shootday/documents';
-import { sendFile } from '../files/send-file';
+import { type NamedFile, sendFile } from '../files/send-file';
 import { imageDataUri } from '../files/uploads';
 import { IdParams } from '../http/params';
 import type { App, Services } from '../services';
 import type { Ledger } from '../sync/ledger';
 
 export function paperRoutes(app: App, services: Services): void {
-  function serve(path: string, summary: string, layOut: (ledger: Ledger, shootId: string) => Promise<Paperwork>): void {
+  function serve(path: string, summary: string, print: (ledger: Ledger, shootId: string) => Promise<NamedFile>): void {
     app.get(
       path,
       { config: { access: STAFF }, schema: { summary, params: IdParams } },
-      async ({ caller, params }, reply) =>
-        sendFile(reply, await services.printer.printFile(await layOut(caller.ledger, params.id))),
+      async ({ caller, params }, reply) => sendFile(reply, await print(caller.ledger, params.id)),
     );
   }
 
   serve('/shoots/:id/schedule/pdf', 'The planned schedule as a PDF', async (ledger, shootId) =>
-    schedulePaperwork(await ledger.office(), await ledger.day(shootId)),
+    services.printer.print('schedule', await ledger.office(), await ledger.day(shootId)),
   );
 
   serve('/shoots/:id/shot-list/pdf', 'The shot list as a PDF, with its storyboard frames', async (ledger, shootId) => {
     const frames = new Map<string, string | undefined>();
     for (const { id, image } of (await ledger.day(shootId)).shots.all())
       frames.set(id, await imageDataUri(services, ledger.workspaceId, image));
-    return shotListPaperwork(await ledger.office(), await ledger.day(shootId), frames);
+    return services.printer.print('shotList', await ledger.office(), await ledger.day(shootId), frames);
   });
 }

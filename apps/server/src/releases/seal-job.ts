@@ -1,5 +1,4 @@
 import { type FileRef, filesOf, type Release, SYSTEM, sealReleaseJob, step } from '@shootday/core';
-import { releasePaperwork } from '@shootday/documents';
 import { imageDataUri, isBarred, sha256Of, uploadKey } from '../files/uploads';
 import { handleJob, type JobHandler } from '../jobs/job-handler';
 import { certificateOf, installationSeal } from '../pdf/installation-seal';
@@ -44,7 +43,8 @@ export function sealRelease(services: Services): JobHandler {
       };
       const seal = await installationSeal(services);
       const audit = { termsSha256: sha256Of(release.terms), certificateSha256: sha256Of(certificateOf(seal)) };
-      const made = await printer.printSealed(releasePaperwork(workspace, shoot, release, images, audit), {
+      const { content } = await printer.print('release', workspace, shoot, release, images, audit);
+      const made = await printer.seal(content, {
         seal,
         reason: 'Record of a signed release',
         now: services.clock(),

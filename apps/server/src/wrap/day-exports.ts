@@ -1,11 +1,12 @@
 import { type Day, type DayExport, exportFormat, type FrameRate, type Office, USUAL_FRAME_RATE } from '@shootday/core';
-import { editorLogPaperwork, exportFileName, type Paperwork } from '@shootday/documents';
+import { exportFileName } from '@shootday/documents';
 import { budgetChangesCsv, budgetTotalsCsv, editorLogAle, editorLogCsv, timesheetCsv } from '@shootday/formats';
 import type { NamedFile } from '../files/send-file';
 import type { Services } from '../services';
 
-const WRITERS: Record<DayExport, (office: Office, day: Day, frameRate: FrameRate) => string | Paperwork> = {
-  'editor-log.pdf': editorLogPaperwork,
+type Writer = (office: Office, day: Day, frameRate: FrameRate) => string;
+
+const WRITERS: Record<Exclude<DayExport, 'editor-log.pdf'>, Writer> = {
   'editor-log.csv': (_, day) => editorLogCsv(day),
   'editor-log.ale': (_, day, frameRate) => editorLogAle(day, frameRate),
   'timesheet.csv': (_, day) => timesheetCsv(day),
@@ -20,10 +21,8 @@ export async function exportDay(
   name: DayExport,
   frameRate = USUAL_FRAME_RATE,
 ): Promise<NamedFile> {
-  const written = WRITERS[name](office, day, frameRate);
   const filename = exportFileName(day.shoot, name);
-  const { contentType } = exportFormat(name);
-  return typeof written === 'string'
-    ? { filename, contentType: `${contentType}; charset=utf-8`, content: Buffer.from(written) }
-    : { filename, contentType, content: await printer.print(written) };
+  if (name === 'editor-log.pdf') return { ...(await printer.print('editorLog', office, day)), filename };
+  const contentType = `${exportFormat(name).contentType}; charset=utf-8`;
+  return { filename, contentType, content: Buffer.from(WRITERS[name](office, day, frameRate)) };
 }

@@ -1,5 +1,5 @@
 import { type DayExport, type ReportCopy, reportKey, SYSTEM, step, wrapMailJob, wrapReportJob } from '@shootday/core';
-import { fileName, wrapMail, wrapReportPaperwork } from '@shootday/documents';
+import { fileName, wrapMail } from '@shootday/documents';
 import { handleJob, type JobHandler } from '../jobs/job-handler';
 import { PDF } from '../pdf/printer';
 import type { Services } from '../services';
@@ -19,7 +19,7 @@ export function printWrapReport({ printer, storage }: Services): JobHandler {
       // Every copy is made now, wanted or not: later, the day may have been reopened.
       async function file(copy: ReportCopy): Promise<string> {
         const key = `${ledger.workspaceId}/${shootId}/wrap-report-${reportId}-${copy}.pdf`;
-        await storage.create(key, await printer.print(wrapReportPaperwork(office, day, report, copy)));
+        await storage.create(key, (await printer.print('wrapReport', office, day, report, copy)).content);
         return key;
       }
       const [pdfKey, clientPdfKey, editorPdfKey] = await Promise.all([file('full'), file('client'), file('editor')]);

@@ -12,7 +12,7 @@ import {
   STAFF,
   step,
 } from '@shootday/core';
-import { fileName, wrapReportPaperwork, wrapReportTitle } from '@shootday/documents';
+import { fileName, wrapReportTitle } from '@shootday/documents';
 import { z } from 'zod';
 import { sendFile } from '../files/send-file';
 import { SignedUrl, signReadUrl } from '../files/signed-urls';
@@ -52,8 +52,8 @@ export function wrapRoutes(app: App, services: Services): void {
       schema: { summary: 'The wrap report as the day stands', params: IdParams, querystring: WhichCopy },
     },
     async ({ caller: { ledger }, params, query }, reply) => {
-      const paperwork = wrapReportPaperwork(await ledger.office(), await ledger.day(params.id), undefined, query.copy);
-      return sendFile(reply, await services.printer.printFile(paperwork));
+      const [office, day] = [await ledger.office(), await ledger.day(params.id)];
+      return sendFile(reply, await services.printer.print('wrapReport', office, day, undefined, query.copy));
     },
   );
 

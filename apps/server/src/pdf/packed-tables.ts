@@ -1,0 +1,23 @@
+import { type AnyRecord, Table } from '@shootday/core';
+
+// A table's methods cannot cross to another thread, so it travels as its records.
+const PACKED = 'packed table';
+
+const isPlain = (value: unknown): value is Record<string, unknown> => value?.constructor === Object;
+
+function mapFields(value: unknown, convert: (field: unknown) => unknown): unknown {
+  return isPlain(value)
+    ? Object.fromEntries(Object.entries(value).map(([key, field]) => [key, convert(field)]))
+    : value;
+}
+
+export function packTables(source: unknown): unknown {
+  return source instanceof Table ? { [PACKED]: source.all() } : mapFields(source, packTables);
+}
+
+export function unpackTables(source: unknown): unknown {
+  if (!isPlain(source) || !Array.isArray(source[PACKED])) return mapFields(source, unpackTables);
+  const table = new Table<AnyRecord>();
+  for (const record of source[PACKED]) table.set(record.id, record);
+  return table;
+}
