@@ -28,7 +28,7 @@ async function report(file: string, { as: kind, sheet, currency }: ReadOptions):
   if (!found || found.isDirectory()) throw new Refusal('not_found', `There is no file called ${file}.`);
   checkFileSize(found.size);
 
-  const tables = await openFile(await readFile(file));
+  const tables = await openFile(await readFile(file), kind);
   const names = tables.map(({ name }) => name).join(', ');
   const table = sheet ? tables.find(({ name }) => name === sheet) : tables[likeliestSheet(tables, kind)];
   if (!table)

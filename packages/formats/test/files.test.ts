@@ -16,7 +16,7 @@ function asExcelKeepsIt(cell) {
 
 describe.each(['crew', 'shots', 'schedule', 'budget', 'locations'])('the reference day’s %s reads the same', (kind) => {
   const clean = read(kind, readFileSync(referenceFile(kind)));
-  const [header, ...body] = openText(readFileSync(referenceFile(kind))).rows;
+  const [header, ...body] = openText(readFileSync(referenceFile(kind)), kind).rows;
   const csv = (rows, options) => Papa.unparse(rows, options);
   const retyped = (retype) => [header, ...body.map((cells) => cells.map(retype))];
   const twelveHour = (cell) =>
@@ -73,7 +73,7 @@ test.each([
 });
 
 test('quotes, commas and line breaks within cells', () => {
-  expect(openText(bytesOf('a,b\n08123,"ha \n""ha"", \nha"\n3, "x, y"\n')).rows).toEqual([
+  expect(openText(bytesOf('a,b\n08123,"ha \n""ha"", \nha"\n3, "x, y"\n'), 'crew').rows).toEqual([
     ['a', 'b'],
     ['08123', 'ha \n"ha", \nha'],
     ['3', 'x, y'],
@@ -162,5 +162,7 @@ describe('refuses', () => {
     ['%PDF-1.7', 'is a PDF'],
     ['PK\x03\x04 cut short', 'is damaged'],
     [' \n', 'is empty'],
-  ])('what it cannot read, and says why: %j', (text, why) => expect(openFile(bytesOf(text))).rejects.toThrow(why));
+  ])('what it cannot read, and says why: %j', (text, why) =>
+    expect(openFile(bytesOf(text), 'crew')).rejects.toThrow(why),
+  );
 });

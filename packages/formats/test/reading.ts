@@ -8,7 +8,7 @@ export const bytesOf = (text) => new TextEncoder().encode(text);
 
 /** Reads text or bytes. `answer(label)` reads it again, with the first question answered so. */
 export function read(kind, file, options = {}) {
-  const reading = readTable(openText(typeof file === 'string' ? bytesOf(file) : file), kind, options);
+  const reading = readTable(openText(typeof file === 'string' ? bytesOf(file) : file, kind), kind, options);
   const questions = questionsIn(reading);
   return {
     ...reading,

@@ -33,7 +33,7 @@ export default function ImportDialog({ title, live, pasted, onClose }: ImportDia
     if (!file) return;
     void run(async () => {
       checkFileSize(file.size);
-      setSource({ name: file.name, tables: await openFile(new Uint8Array(await file.arrayBuffer())) });
+      setSource({ name: file.name, tables: await openFile(new Uint8Array(await file.arrayBuffer()), live.sheet.kind) });
     });
   }
   function close(): void {
@@ -76,7 +76,7 @@ export default function ImportDialog({ title, live, pasted, onClose }: ImportDia
             </Stack>
           </Paper>
           <Textarea
-            label="Or paste cells, with their headings"
+            label="Or paste cells, or a list from a mail or a note"
             value=""
             onChange={({ target }) => load(new File([target.value], PASTED))}
           />

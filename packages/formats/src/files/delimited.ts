@@ -5,6 +5,8 @@ import { checkExtent, HEADER_DEPTH } from './limits';
 import { cleanCell, type Table } from './table';
 
 const SEPARATORS = ['\t', ';', ',', '|'];
+/** Notion puts a page's address after each name that links to it. */
+const NOTION_LINK = / \(https:\/\/www\.notion\.so\/[^\s)]*\)/g;
 const LONG_TEXT = 2_000_000;
 
 /** The separator that gives the most rows of one width. Papa's own guess is misled by a title above the header. */
@@ -39,7 +41,7 @@ const isFilled = (cells: string[]): boolean => cells.some((cell) => cell.trim())
 /** CSV, TSV and their kin, as plain cells. */
 export function readDelimited(source: string): Table {
   const [hint = '', stated] = /^"?sep=(.)"?(?=\n)/i.exec(source) ?? [];
-  const text = source.slice(hint.length).replace(/\cZ$/, '');
+  const text = source.slice(hint.length).replace(/\cZ$/, '').replace(NOTION_LINK, '');
   const delimiter = stated ?? bestFit(text).delimiter;
   // People type a space after the comma, and Papa then takes the quote that follows for text.
   const tight = delimiter === ',' || delimiter === ';' ? text.replace(/([,;]) +"(?![",;\n]|$)/g, '$1"') : text;

@@ -1,11 +1,11 @@
 import { Refusal } from '@shootday/core';
+import type { SheetKind } from '../sheets/sheets';
+import { readTyped } from '../typed/read-typed';
 import { decode } from './decode';
 import { isTabular, readDelimited } from './delimited';
 import { checkFileSize } from './limits';
 import { readFinalDraft, readFountain } from './screenplay';
 import type { Table } from './table';
-import { readTypedCrew } from './typed-crew';
-import { readTypedTimeline } from './typed-timeline';
 import { readVcards } from './vcard';
 
 const OTHER_FORMATS = [
@@ -27,7 +27,7 @@ const SCENE_HEADING =
 const TITLE_PAGE = /^\s*title:.*\n\s*(credit|authors?|draft date):/i;
 
 /** A file that is text. Its content says which format it is, since names and extensions often mislead. */
-export function openText(bytes: Uint8Array): Table {
+export function openText(bytes: Uint8Array, kind: SheetKind): Table {
   checkFileSize(bytes.length);
   for (const [signature, what] of OTHER_FORMATS) if (signature.test(signatureOf(bytes))) throw unreadable(what);
   const text = decode(bytes);
@@ -36,12 +36,17 @@ export function openText(bytes: Uint8Array): Table {
   if (/^BEGIN:VCARD/im.test(start)) return readVcards(text);
   if (start.includes('<FinalDraft')) return readFinalDraft(text);
   if (/\0\0|^\s*(<\?xml|<!doctype|<html|\[?\s*\{\s*")/i.test(start)) throw unreadable('not a table of cells');
+  const typed = readTyped(text, kind);
+  // A typed shot list has scene headings too.
+  if (kind === 'shots' && typed && !typed.typed?.doubt) return typed;
   if ((TITLE_PAGE.test(start) || SCENE_HEADING.test(text)) && !isTabular(text)) return readFountain(text);
-  return readTypedTimeline(text) ?? readTypedCrew(text) ?? readDelimited(text);
+  return typed ?? readDelimited(text);
 }
 
 /** A file's sheets. It throws a `Refusal` for one that is too large, damaged or of another format. */
-export async function openFile(bytes: Uint8Array): Promise<Table[]> {
+export async function openFile(bytes: Uint8Array, kind: SheetKind): Promise<Table[]> {
   checkFileSize(bytes.length);
-  return signatureOf(bytes) === 'PK\x03\x04' ? (await import('./workbook')).readWorkbook(bytes) : [openText(bytes)];
+  return signatureOf(bytes) === 'PK\x03\x04'
+    ? (await import('./workbook')).readWorkbook(bytes)
+    : [openText(bytes, kind)];
 }

@@ -12,8 +12,8 @@ export interface Table {
   rows: string[][];
   /** What the format can only be. */
   holds?: 'crew' | 'script';
-  /** Typed lines have no headings, but their shape says which field each column is. */
-  fields?: readonly string[];
+  /** Typed lines have no headings, but their shape says which field each column is, unless there is a doubt. */
+  typed?: { fields: readonly (string | undefined)[]; doubt?: string };
   /** The texts that a workbook held as numbers. */
   numbers?: ReadonlySet<string>;
   merges?: readonly Merge[];

@@ -1,59 +1,7 @@
-import { fold, sortBy } from '@shootday/core';
-import { HEADER_DEPTH, MOST_COLUMNS } from '../files/limits';
+import { HEADER_DEPTH } from '../files/limits';
 import type { Table } from '../files/table';
-import type { Column } from '../sheets/column';
+import { headingCount, spelling, spellingsOf } from '../sheets/headings';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
-import { squash } from '../sheets/text-cells';
-
-const FILLER =
-  /\(.*?\)|\[.*?]|#|\bn°|\b(no|nr|num|number|est|estimated|planned|scheduled|timer|primary|value|1|in (?=min|hour)|mins?|minutes|hours|usd|eur|gbp)\b/g;
-/** What a row is, which exports put before each heading: "Venue city", "Session start". */
-const SUBJECTS: Partial<Record<SheetKind, RegExp>> = {
-  crew: /^(crew( member)?|talent|actor|staff|vendor|volunteer|speaker) /,
-  schedule: /^(event|session|talk|activity|segment) /,
-  locations: /^(venue|location|site|place) /,
-};
-export const spelling = (heading: string): string => squash(heading.replace(/#|№|\bn°|\b(no|nr|num)\b/gi, 'number'));
-
-const spellings = new WeakMap<Column, string[]>();
-
-function spellingsOf(column: Column): string[] {
-  const known = spellings.get(column) ?? [column.title, column.field, ...column.aliases.split(', ')].map(spelling);
-  spellings.set(column, known);
-  return known;
-}
-
-export interface Candidate {
-  column: Column;
-  index: number;
-  /** 0 for the column's own title. */
-  distance: number;
-}
-
-export function candidatesFor(heading: string, index: number, kind: SheetKind): Candidate[] {
-  if (!heading || heading.length > 60) return [];
-  const words = fold(heading.replace(/([a-z])([A-Z])/g, '$1 $2')).replaceAll('_', ' ');
-  const lean = words.replace(FILLER, ' ');
-  const cores = [lean.replace(SUBJECTS[kind] ?? '', ''), lean.replace(/ names?$/, '')];
-  // As written, then without filler, then each half of "Role / Position" and the core of "Speaker name".
-  const forms = [words, lean, ...lean.split(/[/&]| or /), ...cores].map(spelling);
-  const exact = SHEETS[kind].filter((column) => spellingsOf(column).includes(forms[0] ?? ''));
-  return (exact.length > 0 ? exact : SHEETS[kind]).flatMap((column) => {
-    const places = forms.map((form) => spellingsOf(column).indexOf(form));
-    const form = places.findIndex((place) => place >= 0);
-    if (form >= 0) return [{ column, index, distance: (places[form] ?? 0) + ([0, 0.5][form] ?? 50) }];
-    return column.like?.test(words) && words.split(' ').length < 6 ? [{ column, index, distance: 100 }] : [];
-  });
-}
-
-/** How many of a sheet's fields these cells name. */
-export function headingCount(cells: readonly string[], kind: SheetKind): number {
-  const named = cells.slice(0, MOST_COLUMNS).flatMap((cell, index) => {
-    const [nearest] = sortBy(candidatesFor(cell, index, kind), ({ distance }) => distance);
-    return nearest?.column.field ?? [];
-  });
-  return new Set(named).size;
-}
 
 const holdsData = (cells: readonly string[]): boolean => cells.some((cell) => /^\W?\d|@/.test(cell));
 

@@ -1,4 +1,3 @@
-export { headingCount } from './header';
 export * from './import-steps';
 export * from './map-columns';
 export * from './read-file';

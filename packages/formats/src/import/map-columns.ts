@@ -1,16 +1,17 @@
 import { sortBy } from '@shootday/core';
 import type { Table } from '../files/table';
 import { Doubt } from '../sheets/cell-type';
+import { type Candidate, candidatesFor, spelling } from '../sheets/headings';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
 import { phone } from '../sheets/text-cells';
 import { IN_SECONDS } from '../sheets/time-cells';
-import { type Candidate, candidatesFor, findHeaderRow, headingsAt, spelling } from './header';
+import { CAMERA_MOVE, CREW_ROLE } from '../sheets/trade-words';
+import { findHeaderRow, headingsAt } from './header';
 import type { Mapping } from './reading';
 
 const most = (texts: string[], test: (text: string) => boolean): boolean =>
   texts.filter(test).length * 2 >= texts.length;
 const isCode = (text: string): boolean => /^\S{0,3}\d\S{0,4}$/.test(text);
-const MOVE = /\b(static|lock|push|pull|pan|tilt|track|dolly|hand-?held|zoom|crane|orbit|gimbal)/i;
 
 /** Whether a column's cells bear its heading out: "Time" may hold lengths, and "Scene" numbers or titles. */
 function bearsOut({ column, distance }: Candidate, heading: string, texts: string[], kind: SheetKind): boolean {
@@ -22,14 +23,20 @@ function bearsOut({ column, distance }: Candidate, heading: string, texts: strin
       most(texts, (text) => /\d\s*(s|secs?|seconds?|[ap]m)$|^(0?[6-9]|1\d):\d\d(:00)?$|^0?0:00:\d\d/i.test(text))
     )
       return false;
+  // A start from zero is a shot's place in the finished film.
+  if (kind === 'shots' && column.field === 'start')
+    return most(texts, (text) => /^(0?[5-9]|[12]\d|[1-4])[:h]\d\d/.test(text)) && !/^0?0:/.test(texts[0] ?? '');
   if (column.field === 'sceneNumber' && distance > 2)
     return most(texts, isCode) || (spelling(heading) !== 'scene' && texts.every(({ length }) => length <= 20));
   if (column.field === 'sceneLabel' && kind !== 'shots' && distance > 1) return !most(texts, isCode);
   if (column.field === 'role' && most(texts, (text) => /^(mr|mrs|ms|miss|mx|dr|prof)\.?$/i.test(text))) return false;
+  // "Vendor" may head their trades or their firms.
+  if (column.field === 'role' && /^(vendor|supplier)s?$/.test(spelling(heading)))
+    return most(texts, (text) => CREW_ROLE.test(text));
   if (column.field === 'label' && /^est/i.test(heading)) return false;
   // "Camera" may head how it moves, or which one it is.
   if (column.field === 'movement' && distance > 0 && !/mo[vtu]|bewegung/i.test(heading))
-    return most(texts, (text) => MOVE.test(text));
+    return most(texts, (text) => CAMERA_MOVE.test(text));
   // "Contact" may head names, addresses or numbers.
   if (spelling(heading).includes('contact') && (column.type === phone || column.field === 'personName'))
     return most(texts, (text) => !text.includes('@') && /\d{2}/.test(text) === (column.type === phone));
@@ -47,7 +54,7 @@ function samplesBelow({ rows }: Table, headerRow: number, index: number): string
   return rows
     .slice(headerRow + 1, headerRow + 60)
     .map((cells) => cells[index] ?? '')
-    .filter((text) => /[\p{L}\p{N}\p{S}]/u.test(text) && !/^(tb[acd]|#?n\/?a|#.*!)$/i.test(text));
+    .filter((text) => /[\p{L}\p{N}\p{S}]/u.test(text) && !/^(tb[acd]|#?n\/?a|[a-z]\/[a-z]|off|#.*!)$/i.test(text));
 }
 
 /** Matches headings to fields, the surest first. */
@@ -69,30 +76,37 @@ export function mapColumns(table: Table, kind: SheetKind, headerRow: number): Ma
 }
 
 const GIVEAWAYS: [RegExp, string[]][] = [
-  [/@/, ['email']],
-  [/^\d{1,2}(:\d\d|\s*[ap]m?$)/i, ['callTime', 'plannedStart', 'end']],
-  [/^[\d\s()+.-]{9,}$/, ['phone', 'onSiteContactPhone', 'planned']],
+  [/@\S+\./, ['email']],
+  [/^\d\d?([:h]\d\d|\s*[ap]m?$)/i, ['callTime', 'plannedStart', 'end']],
+  [/^(?!\d{4}-\d\d-\d\d$)[\d\s()+.-]{9,}$/, ['phone', 'onSiteContactPhone', 'planned']],
   [/^\W{0,2}[\d.,\s]+(\W|min|h)?$/, ['planned', 'label', 'plannedMinutes']],
-  [/\p{L}/u, ['personName', 'role', 'name', 'address', 'label', 'description', 'sceneLabel']],
+  [CREW_ROLE, ['role', 'name', 'label', 'description', 'sceneLabel']],
+  [/\p{L}/u, ['personName', 'role', 'name', 'address', 'label', 'description', 'sceneLabel', 'notes']],
 ];
+
+/** The fields that a column could be, by its cells alone. */
+export function couldHold(table: Table, headerRow: number, index: number): string[] {
+  const texts = samplesBelow(table, headerRow, index);
+  if (texts.length === 0) return [];
+  // "1300" alone could be any number, but not below "0700".
+  const areClocks = texts.some((text) => /^0[5-9][0-5][05]$/.test(text));
+  const shapes = areClocks ? texts.map((text) => text.replace(/^(\d\d)(\d\d)$/, '$1:$2')) : texts;
+  return GIVEAWAYS.find(([pattern]) => most(shapes, (text) => pattern.test(text)))?.[1] ?? [];
+}
 
 /** For cells with no header: a first guess from what they hold, for a person to confirm. */
 export function guessColumns(table: Table, kind: SheetKind, width: number): Mapping {
   const mapping: Mapping = [];
   const free = (field: string): boolean =>
     !mapping.includes(field) && SHEETS[kind].some((column) => column.field === field);
-  for (let index = 0; index < width; index++) {
-    const texts = samplesBelow(table, -1, index);
-    const fields = GIVEAWAYS.find(([pattern]) => texts.length > 0 && most(texts, (text) => pattern.test(text)))?.[1];
-    mapping.push(fields?.find(free));
-  }
+  for (let index = 0; index < width; index++) mapping.push(couldHold(table, -1, index).find(free));
   return mapping;
 }
 
 const SHEET_NAMES: Record<SheetKind, RegExp> = {
   crew: /crew|cast|people|contact/i,
   shots: /shot/i,
-  schedule: /schedule|rundown|timeline/i,
+  schedule: /schedule|rundown|timeline|run of|running order/i,
   budget: /budget|top ?sheet/i,
   locations: /location/i,
   script: /scene|script|breakdown/i,

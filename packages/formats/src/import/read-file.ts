@@ -6,5 +6,5 @@ import type { ReadOptions } from './worksheet';
 
 /** Reads a text file in one call. A workbook needs `openFile`, and a choice among its sheets. */
 export function readFile(bytes: Uint8Array, kind: SheetKind, options?: ReadOptions): Reading {
-  return readTable(openText(bytes), kind, options);
+  return readTable(openText(bytes, kind), kind, options);
 }

@@ -12,8 +12,9 @@ import { schedule } from './kinds/schedule';
 import { script } from './kinds/script';
 import { shots } from './kinds/shots';
 import type { Reading } from './reading';
+import { reviewColumns } from './review-columns';
 import { siftRows } from './sift-rows';
-import { columnLetters, type Habits, type ReadOptions, Worksheet } from './worksheet';
+import { type Habits, type ReadOptions, Worksheet } from './worksheet';
 
 export { columnLetters, type ReadOptions } from './worksheet';
 
@@ -23,7 +24,7 @@ const NOTHING = /^([-–—.]+|none|null)$/i;
 const DASH = /^[-–—]+$/;
 /** Text, but a dash here would add a place or a scene of that name. */
 const LINKS = ['location', 'sceneNumber'];
-const NOT_YET = /^(tb[acd]|\?+|n\/?a|nan|unknown|unassigned|[on]\/c|w\/n|on call|no call|will notify)$/i;
+const NOT_YET = /^(tb[acd]|\?+|n\/?a|nan|unknown|unassigned|[on]\/c|w\/n|on call|no call|off|hold|will notify)$/i;
 const FORMULA_ERROR =
   /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!|ERROR!|NV|BEZUG!|WERT!|VALEUR!|¡VALOR!|##+)$/;
 
@@ -50,40 +51,6 @@ function readColumn(sheet: Worksheet, column: Column): void {
   }
 }
 
-function reviewColumns(sheet: Worksheet, [wanted = '', ...others]: string[]): void {
-  const { mapping, headings, headerRow, kind, options } = sheet;
-  const title = SHEETS[kind].find(({ field }) => field === wanted)?.title;
-  if (headerRow < 0 && !options.mapping && !sheet.isTyped) {
-    const message = `No row of headings was found, such as “${title}”. Say what each column holds.`;
-    sheet.aboutFile('question', message, [{ label: 'The columns are right', mapping }]);
-  } else if (!sheet.has(wanted, ...others))
-    sheet.aboutFile('question', `No column was found for “${title}”. Choose one.`);
-
-  const unread = mapping.flatMap((field, index) =>
-    !field && sheet.lines.some(({ cells }) => cells[index]) ? headings[index] || `column ${columnLetters(index)}` : [],
-  );
-  if (unread.length > 0) sheet.aboutFile('note', `These columns are not read: ${unread.join(', ')}.`);
-}
-
-/** A callsheet often sets two lists side by side, under the same headings. */
-function askAboutTwins(sheet: Worksheet, field: string): void {
-  const { mapping, headings, options } = sheet;
-  const first = mapping.indexOf(field);
-  const twins = headings.flatMap((heading, index) => (heading === headings[first] ? index : []));
-  if (twins.length < 2 || options.mapping) return;
-  const answers = twins.map((twin) => ({
-    label: `Read the one at column ${columnLetters(twin)}`,
-    mapping: mapping.map((_, index) =>
-      headings[index] === headings[index - twin + first] ? mapping[index - twin + first] : undefined,
-    ),
-  }));
-  sheet.aboutFile(
-    'question',
-    `${twins.length} lists stand side by side, each with “${headings[first]}”. Import one at a time.`,
-    answers,
-  );
-}
-
 /** A table's rows as a sheet of this kind, with all that a person must decide or should know. */
 export function readTable(table: Table, asked: SheetKind, options: ReadOptions = {}): Reading {
   const kind = table.holds ?? asked;
@@ -101,8 +68,7 @@ export function readTable(table: Table, asked: SheetKind, options: ReadOptions =
   siftRows(sheet, habits);
   fillDown(sheet);
   joinHalfDays(sheet);
-  reviewColumns(sheet, habits.names);
-  askAboutTwins(sheet, habits.names[0] ?? '');
+  reviewColumns(sheet, habits);
   if (!sheet.has(...habits.names)) sheet.lines = [];
   for (const column of SHEETS[kind]) if (sheet.has(column.field)) readColumn(sheet, column);
   habits.finish(sheet);

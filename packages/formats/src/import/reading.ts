@@ -9,6 +9,8 @@ export interface Corrections {
   /** −1 where the table has none. */
   headerRow?: number;
   mapping?: Mapping;
+  /** Fields that were asked for, and that the file does not have. */
+  without?: string[];
   /** New text, by `cellKey`. */
   cells?: Record<string, string>;
   /** Cells that were questioned and are right as they stand, by `cellKey`. */

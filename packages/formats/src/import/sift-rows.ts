@@ -1,4 +1,5 @@
 import { describeDoubt } from '../sheets/column';
+import { isShouted } from '../sheets/text-cells';
 import { isHeader } from './header';
 import type { Habits, Line, Worksheet } from './worksheet';
 
@@ -24,10 +25,6 @@ export function isBareTotal({ cells }: Line): boolean {
   return BARE_TOTAL.test(first) || (BARE_TOTAL.test(second) && rest.every((cell) => /\d/.test(cell)));
 }
 
-export function isShouted(text: string): boolean {
-  return /\p{Lu}{3}/u.test(text) && text === text.toUpperCase();
-}
-
 /** In capitals or ending in a colon, where the column's other cells are not. */
 export function standsOut(text: string, field: string, sheet: Worksheet): boolean {
   const quiet = (line: Line): boolean => /\p{Ll}/u.test(sheet.text(line, field));
@@ -35,7 +32,7 @@ export function standsOut(text: string, field: string, sheet: Worksheet): boolea
 }
 
 /** Sets aside what is not a row of data: repeated headers, rules, totals, remarks and the heads of sections. */
-export function siftRows(sheet: Worksheet, { isSection, checksTotals }: Habits): void {
+export function siftRows(sheet: Worksheet, { isSection, checksTotals, otherRow }: Habits): void {
   const { kind, headings, options, table } = sheet;
   const header = headings.filter(Boolean).join().toLowerCase();
   const isFurniture = ({ cells }: Line): boolean =>
@@ -49,7 +46,7 @@ export function siftRows(sheet: Worksheet, { isSection, checksTotals }: Habits):
     if (!checksTotals && isBareTotal(line)) return 'it is a total';
     const text = loneText(line);
     if (text && REMARK.test(text)) return 'it is a remark';
-    return undefined;
+    return otherRow?.(line, sheet);
   });
   const heads = new Map<Line, string>();
   for (const line of sheet.lines) {

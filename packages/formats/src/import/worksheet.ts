@@ -27,10 +27,14 @@ export interface Line {
 export interface Habits {
   /** A row must fill one of these fields. The first is the one to ask for. */
   names: string[];
+  /** Fields to ask for where no heading names them but a column could hold them. */
+  wanted?: string[];
   /** Its totals are left in for `finish`, which holds them against the rows. */
   checksTotals?: boolean;
   /** Corrects the columns that were matched one by one, in view of each other. */
   adjust?(mapping: Mapping, headings: string[], lines: readonly Line[]): Mapping;
+  /** Why a row is of another sort than this sheet lists. */
+  otherRow?(line: Line, sheet: Worksheet): string | false;
   /** Whether a row with only this text heads a section. `field` is that of the column that it stands in. */
   isSection?(text: string, field: string | undefined, sheet: Worksheet): boolean;
   /** Settles what spans cells or rows, once each cell has been read. */
@@ -48,8 +52,6 @@ export class Worksheet {
   readonly headings: string[];
   readonly mapping: Mapping;
   readonly currency: string;
-  /** Typed lines of this kind, whose columns are known without headings. */
-  readonly isTyped: boolean;
   lines: Line[];
   problems: Problem[] = [];
 
@@ -59,8 +61,7 @@ export class Worksheet {
     readonly options: ReadOptions,
     { adjust = (mapping) => mapping }: Habits,
   ) {
-    this.isTyped = table.fields?.every((field) => SHEETS[kind].some((column) => column.field === field)) ?? false;
-    const headerRow = options.headerRow ?? (this.isTyped ? -1 : findHeaderRow(table, kind));
+    const headerRow = options.headerRow ?? (table.typed ? -1 : findHeaderRow(table, kind));
     const width = table.rows.reduce((widest, cells) => Math.max(widest, cells.findLastIndex(Boolean) + 1), 0);
     const rows = [...table.rows];
     for (const [key, text] of Object.entries(options.cells ?? {})) {
@@ -78,7 +79,7 @@ export class Worksheet {
     const found =
       options.mapping ??
       (headerRow < 0
-        ? (this.isTyped && table.fields) || guessColumns(table, kind, width)
+        ? (table.typed?.fields ?? guessColumns(table, kind, width))
         : adjust(mapColumns(table, kind, headerRow), this.headings, this.lines));
     this.mapping = Array.from({ length: Math.max(width, options.mapping?.length ?? 0) }, (_, index) => found[index]);
   }

@@ -1,3 +1,4 @@
 export * from './cell-type';
 export * from './column';
+export { headingCount } from './headings';
 export * from './sheets';

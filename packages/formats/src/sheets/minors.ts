@@ -1,9 +1,10 @@
 import type { Value } from './cell-type';
 import { describeDoubt } from './column';
-import { CREW_ROLE } from './crew-roles';
 import { yearsOf } from './number-cells';
+import { CREW_ROLE } from './trade-words';
 
-const WORD = 'minor|child(?: actor| actress)?|under[ -]?(?:1[68]|age)|u18';
+/** An American callsheet marks a minor with “(K)”. */
+const WORD = String.raw`minor|child(?: actor| actress)?|under[ -]?(?:1[68]|age)|u18|(?<=\()k(?:id)?(?=\))`;
 const FIGURE = String.raw`\d\d?(?: ?(?:y|yrs?|years?|months?))?`;
 const STATED = String.raw`\baged?:? ?${FIGURE}\b(?: old)?|\b\d\d?[ -]?(?:y[/.]?o\b\.?|(?:yr|year|month)s?[ -]old)`;
 /** A word or a figure counts only where it is set off, since "Kate Minor" and "Guard 2" say nothing of age. */

@@ -84,6 +84,9 @@ export const pages: CellType = {
   },
 };
 
+const ROUGHLY = /^(?:~|(?:about|approx|ca|est)\b\.?) ?| \(?(?:approx|est)\.?\)?$/i;
+const BEFORE_TAX = /^\p{Sc}?\d[\d.,]*(?= ?(?:\+|plus|inc|ex)\D*$)/iu;
+
 export const money: CellType = {
   look: 'money',
   write: (value, currency) => plainAmount(Number(value), currency),
@@ -93,10 +96,11 @@ export const money: CellType = {
     const marks = new Set(shown.flatMap((possible) => (possible.length === 1 ? possible : [])));
     const [mark] = marks.size === 1 ? marks : [];
     return (cell) => {
-      const amount = parseMoney(cell, currency, numbers?.has(cell) ? '.' : mark);
+      const amount = parseMoney(cell.replace(ROUGHLY, ''), currency, numbers?.has(cell) ? '.' : mark);
       if (amount !== undefined) return amount * scale;
       if (/^\p{Sc}?\s*-\s*\p{Sc}?$/u.test(cell)) return 0;
-      if (decimalMarksOf(cell).length < 2) return new Doubt('is not an amount, such as 1200.50');
+      if (decimalMarksOf(cell).length < 2)
+        return new Doubt('is not an amount, such as 1200.50', cell.match(BEFORE_TAX)?.map(offerOf));
       const offer = (meant: DecimalMark): Offer => {
         const value = parseMoney(cell, currency, meant) ?? 0;
         return { label: formatMoney(value, currency), text: plainAmount(value, currency).replace('.', meant) };

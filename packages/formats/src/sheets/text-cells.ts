@@ -6,6 +6,10 @@ export function squash(text: string): string {
   return fold(text).replace(/[^\p{L}\p{N}]/gu, '');
 }
 
+export function isShouted(text: string): boolean {
+  return /\p{Lu}{3}/u.test(text) && text === text.toUpperCase();
+}
+
 export const text: CellType = { look: 'text', takesAnyText: true, reader: () => (cell) => cell, write: String };
 
 const ADDRESS = /[^\s<>(),;:/"]+@[^\s<>(),;:/"]+\.[a-z]{2,}/gi;
@@ -95,7 +99,7 @@ export const blockType = choice([
   [
     'setup',
     'Setup',
-    /setup|^(prep|prelight|rig(ging)?|loadin|getin|lighting|rehearsals?|blocking|aufbau|installation|montaje)$/,
+    /setup|^(prep|prelight|rig(ging)?|load(in|out)|getin|strike|packdown|lighting|rehearsals?|blocking|aufbau|installation|montaje)$/,
   ],
   ['crew_call', 'Crew call', /^((general)?crew|unit|general)?call(time)?$|^crewarriv(al|es?)$/],
   ['talent_call', 'Talent call', /^(talent|cast|artiste?s?|actors?)(call(time)?|arriv(al|es?))$/],
@@ -103,9 +107,13 @@ export const blockType = choice([
   [
     'travel',
     'Travel',
-    /^(travel(to.*|time)?|(company|unit|location)move.*|move|driveto.*|umzug|motivwechsel|deplacement|traslado)$/,
+    /^(travel(to.*|time)?|(co|company|unit|location)move.*|move|driveto.*|umzug|motivwechsel|deplacement|traslado)$/,
   ],
-  ['wrap', 'Wrap', /^(est(imated)?|crew|unit|day|thatsa)?wrap(time)?$|^(endofday|drehschluss)$/],
+  [
+    'wrap',
+    'Wrap',
+    /^(est(imated)?|crew|unit|day|camera|thatsa)?wrap(time)?$|^(endof(day|coverage)|(photo(graphy)?)?coverageends|taillights|drehschluss)$/,
+  ],
 ]);
 
 const LEADING_TYPE = /^(?:(?:crew|unit|talent|cast) call|wrap)(?= ?[,:;(&+/–—]| - )/i;

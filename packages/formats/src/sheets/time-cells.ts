@@ -2,6 +2,7 @@ import { count, formatMinutes, parseClock, parseMinutes, twoDigits } from '@shoo
 import { type CellType, Doubt, offerOf } from './cell-type';
 
 export const DAY_MINUTES = 24 * 60;
+export const HALF_DAY = 12 * 60;
 
 export function minuteOfDay(clock: string): number {
   return Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3));
@@ -23,6 +24,7 @@ const DATE = /\d+[./-]\d+[./-]\d+|(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|d
 const ZONE = /\s\(?(?:[ECMP][SD]?T|UTC|GMT|BST|CES?T|MES?Z|AE[SD]T|IST)\)?$/;
 const LEAD_IN = /^(?:~|ca?\.|approx\.?|at|@|(?:from|ab|von|de)\s)/i;
 const OPEN_END = /(?:\+|\sonwards?|\ssharp|(?:[-–—]|\still?|\suntil)\s*(?:late|end|close|\?+|tb[acd])?)$/i;
+const ASIDE = /\s?\((?![ap]\.?m)[^\d()]*\)$|\*$/i;
 /** A night's schedule may count on past midnight: 25:30 is 01:30. */
 const SMALL_HOURS = /(?<![\d:.])2[5-9](?=[:h]\d\d)/g;
 
@@ -30,6 +32,7 @@ const SMALL_HOURS = /(?<![\d:.])2[5-9](?=[:h]\d\d)/g;
 const timeIn = (cell: string): string =>
   cell
     .replaceAll('**', '')
+    .replace(ASIDE, '')
     .replace(ZONE, '')
     .replace(LEAD_IN, '')
     .replace(OPEN_END, '')
@@ -49,12 +52,18 @@ export function splitRange(cell: string): [start: string, end: string] | undefin
   const [from = '', to = '', more] = rangeParts(cell);
   const [start, end] = [parseClock(from), parseClock(to)];
   if (!start || !end || more !== undefined) return undefined;
-  const sharesAfternoon = /p/i.test(to) && !/[ap]/i.test(from) && minuteOfDay(start) + 720 <= minuteOfDay(end);
-  return [sharesAfternoon ? clockAt(minuteOfDay(start) + 720) : start, end];
+  const sharesAfternoon = /p/i.test(to) && !/[ap]/i.test(from) && minuteOfDay(start) + HALF_DAY <= minuteOfDay(end);
+  return [sharesAfternoon ? clockAt(minuteOfDay(start) + HALF_DAY) : start, end];
 }
 
 const bareDecimal = (cell: string): number | undefined =>
   /^\d*[.,]\d+$/.test(cell) ? Number(cell.replace(',', '.')) : undefined;
+
+/** It offers each time that stands among the cell's words. */
+function notATime(cell: string): Doubt {
+  const inside = cell.match(/\b\d\d?(?:(?:[:.h]\d\d)? ?[ap]m?\b|[:h]\d\d|(?=-?ish))/gi) ?? [];
+  return new Doubt('is not a time, such as 07:30', [...new Set(inside)].filter(parseClock).map(offerOf));
+}
 
 export const clock: CellType = {
   look: 'clock',
@@ -64,7 +73,7 @@ export const clock: CellType = {
     (cell) => {
       const written = parseClock(timeIn(splitDate(cell).time));
       const number = bareDecimal(cell);
-      if (number === undefined) return written ?? splitRange(cell)?.[0] ?? new Doubt('is not a time, such as 07:30');
+      if (number === undefined) return written ?? splitRange(cell)?.[0] ?? notATime(cell);
 
       // A spreadsheet keeps a time as a fraction of a day, after the date's serial number if it has one.
       const isFraction = (other: string): boolean => (bareDecimal(other) ?? 1) < 1 && !parseClock(other);
@@ -72,7 +81,7 @@ export const clock: CellType = {
         return clockAt(number * DAY_MINUTES);
       const asMinutes = parseClock(number.toFixed(2));
       if (asMinutes && number >= 1 && /[.,]\d\d$/.test(cell)) return asMinutes;
-      if (number >= 24) return new Doubt('is not a time, such as 07:30');
+      if (number >= 24) return notATime(cell);
       const meanings = [...new Set([asMinutes ?? [], clockAt(number * (number < 1 ? DAY_MINUTES : 60))].flat())];
       const offers = meanings.map(offerOf);
       return Number.isInteger(number) ? clockAt(number * 60) : new Doubt(`could be ${meanings.join(' or ')}`, offers);

@@ -1,8 +1,7 @@
 import { describeDoubt } from '../../sheets/column';
-import { clockAt, minuteOfDay, minutesOn } from '../../sheets/time-cells';
+import { clockAt, HALF_DAY, minuteOfDay, minutesOn } from '../../sheets/time-cells';
 import type { Line, Worksheet } from '../worksheet';
 
-export const HALF_DAY = 12 * 60;
 /** How far one start may lie from the last and still plainly follow it. */
 const SURE_STEP = 6 * 60;
 const LONGEST_STEP = 9 * 60;
@@ -63,7 +62,11 @@ export function startSettler(sheet: Worksheet, lines: readonly Line[]): (line: L
     const [meant, step] = [clockAt(start + HALF_DAY), minutesOn(previous, start + HALF_DAY)];
     const atNight = clockAt(start) < EARLIEST_LIKELY;
     const isWrap = line.values.type === 'wrap';
-    if (step > (!isBare(text) ? SURE_STEP : isWrap ? HALF_DAY - 1 : LONGEST_STEP)) return start;
+    if (step > (!isBare(text) ? SURE_STEP : isWrap ? HALF_DAY - 1 : LONGEST_STEP)) {
+      if (start < previous && minutesOn(previous, start) > HALF_DAY)
+        sheet.note(line, 'plannedStart', describeDoubt(text, 'comes before the row above'));
+      return start;
+    }
     // On the 24-hour clock, a step back to "9:00" may as well start another room or unit.
     if (isBare(text) && (atNight || isWrap || (step <= SURE_STEP && !has24Hours))) {
       sheet.note(

@@ -3,8 +3,13 @@ import { describeDoubt } from '../../sheets/column';
 import { isBareTotal, NAMED_TOTAL, standsOut } from '../sift-rows';
 import type { Line, Worksheet } from '../worksheet';
 
+const BALANCE =
+  /^((budget|amount|funds|total) )?(remaining|remainder|left( over| to spend)?|balance( due)?|difference|variance|(over|under|over ?\/ ?\(?under\)?))( budget| funds)?:?$/i;
+
 const amountOf = ({ values }: Line): number => Number(values.planned ?? 0);
-const totalIn = ({ cells }: Line): string | undefined => cells.find((cell) => NAMED_TOTAL.test(cell));
+/** After a category, "Total B" says which page of the estimate its amount comes from. */
+const totalIn = ({ cells, values: { name } }: Line): string | undefined =>
+  cells.find((cell) => NAMED_TOTAL.test(cell) && (!name || cell === name || !/^totals? [a-z]\b/i.test(cell)));
 
 /** "CAMERA 800" above lines of 500 and 300 would be counted twice. */
 function leaveOutHeads(sheet: Worksheet): void {
@@ -34,6 +39,13 @@ export function leaveOutTotals(sheet: Worksheet): void {
     if (isBareTotal(line))
       return `it is a total${addsUp ? '' : `, though the rows above add up to ${formatMoney(running, sheet.currency)}`}`;
     if (!name && !sheet.text(line, 'planned') && !sheet.text(line, 'rate')) return 'it has no category and no amount';
+    if (BALANCE.test(`${name}`)) return 'it is a balance, not a cost';
+    if (sheet.has('planned', 'rate') && !sheet.text(line, 'planned') && !sheet.text(line, 'rate')) {
+      if (sheet.table.typed) return 'it has no amount';
+      // An account's number may stand beside its head.
+      if (standsOut(`${name}`, 'name', sheet) && line.cells.findLast(Boolean) === name)
+        return `“${name}” heads the rows below it`;
+    }
     const total = totalIn(line);
     const alone = !name && line.cells.filter(Boolean).length === 1;
     if ((total || alone) && addsUp) return 'it is a total';

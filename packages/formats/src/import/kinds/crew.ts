@@ -1,7 +1,8 @@
 import { fold } from '@shootday/core';
 import { markMinors } from '../../sheets/minors';
+import { isShouted } from '../../sheets/text-cells';
 import { carryGroups } from '../fill-down';
-import { isShouted, standsOut } from '../sift-rows';
+import { standsOut } from '../sift-rows';
 import type { Habits, Line, Worksheet } from '../worksheet';
 import { askIfAfternoon } from './bare-times';
 
@@ -28,6 +29,18 @@ function fullName({ values: { personName, firstName, middleName, lastName } }: L
     : String(personName);
 }
 
+/** A list of children often gives their guardians and takes the rest as understood. */
+function markWards(sheet: Worksheet): void {
+  for (const line of sheet.has('isMinor') ? [] : sheet.lines) {
+    const { values } = line;
+    const hasGuardian = /\p{L}{3}/u.test(`${values.guardianName ?? ''}`.replace(/none|self|adult/i, ''));
+    if (values.isMinor || values.age !== undefined || !(hasGuardian || values.guardianEmail || values.guardianPhone))
+      continue;
+    values.isMinor = true;
+    sheet.note(line, undefined, 'They have a guardian, so they are marked as a minor.');
+  }
+}
+
 function leaveOutRepeats(sheet: Worksheet): void {
   const seen = new Map<string, number>();
   sheet.leaveOut(({ row, values }) => {
@@ -42,6 +55,7 @@ function leaveOutRepeats(sheet: Worksheet): void {
 
 export const crew: Habits = {
   names: NAME_FIELDS,
+  wanted: ['callTime'],
   // On a cast list, "Talent" heads the names.
   adjust(mapping, headings) {
     const talent = headings.findIndex((heading, index) => /^talent\W*$/i.test(heading) && !mapping[index]);
@@ -55,10 +69,12 @@ export const crew: Habits = {
     const isCastList = /character|actor|artist|performer|talent|^cast/.test(
       fold(`${sheet.heading('personName')} ${sheet.heading('role')}`),
     );
+    const isSurnameFirst = /(last|surname).*first/i.test(sheet.heading('personName'));
     carryGroups(sheet, 'department');
     for (const line of sheet.lines) {
       const { values, section } = line;
-      const written = fullName(line) ?? '';
+      const full = fullName(line) ?? '';
+      const written = isSurnameFirst ? full.replace(/^([^,]+), ?([^,(]*[^,( ])/, '$2 $1') : full;
       const [, name = written, address] = NAME_AND_ADDRESS.exec(written) ?? [];
       values.personName = name && !VACANT.test(name) ? name : undefined;
       values.email ??= address?.toLowerCase();
@@ -76,6 +92,7 @@ export const crew: Habits = {
         note: (field, message) => sheet.note(line, field, message),
       })),
     );
+    markWards(sheet);
     sheet.leaveOut(({ values }) => !values.personName && !values.email && !values.phone && 'it names nobody');
     leaveOutRepeats(sheet);
     const nameField = NAME_FIELDS.find((field) => sheet.has(field)) ?? '';

@@ -1,9 +1,17 @@
 import { count, formatMinutes, USUAL_BLOCK_MINUTES } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
-import { clockAt, MINUTES_AND_SECONDS, minuteOfDay, minutesOn, rangeParts, splitRange } from '../../sheets/time-cells';
+import {
+  clockAt,
+  HALF_DAY,
+  MINUTES_AND_SECONDS,
+  minuteOfDay,
+  minutesOn,
+  rangeParts,
+  splitRange,
+} from '../../sheets/time-cells';
 import type { Answer } from '../reading';
 import type { Line, Worksheet } from '../worksheet';
-import { HALF_DAY, isBare, startSettler } from './bare-times';
+import { isBare, startSettler } from './bare-times';
 
 /** "5:00" is five minutes, not hours, where the next row starts five minutes later. */
 function settleStopwatch(sheet: Worksheet, lines: readonly Line[]): void {

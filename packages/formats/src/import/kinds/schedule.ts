@@ -1,7 +1,10 @@
 import { groupBy, parseClock } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
+import { candidatesFor } from '../../sheets/headings';
 import { blockType, typeFromTitle } from '../../sheets/text-cells';
 import { minuteOfDay, minutesOn, splitDate } from '../../sheets/time-cells';
+import type { Mapping } from '../reading';
+import { NAMED_TOTAL } from '../sift-rows';
 import type { Habits, Line, Worksheet } from '../worksheet';
 import { settleTimes } from './schedule-times';
 
@@ -16,6 +19,7 @@ const DAY_HEADINGS = [
   new RegExp(String.raw`^(\d+([./-])\d+\2\d+(?![.:]\d)|${MONTH}\.? \d|\d\d?(st|nd|rd|th|\.)?[ -]${MONTH}\b)`, 'i'),
 ];
 const DAY_BREAK = /^\W*end (of )?(shoot(ing)? )?day\b/i;
+const LONGEST_TITLE = 120;
 const LONGEST_NIGHT_GAP = 5 * 60;
 
 /** A shoot is one day. A date that changes as the work runs through midnight is still that day. */
@@ -79,18 +83,38 @@ function borrowTitles(sheet: Worksheet): void {
   }
 }
 
+/** "Time" is often merged over a start and an end. */
+function findEnds(mapping: Mapping, headings: string[], lines: readonly Line[]): Mapping {
+  const start = mapping.indexOf('plannedStart');
+  const holdsTimes = (index: number): boolean =>
+    lines.slice(0, 20).some(({ cells }) => /\D/.test(cells[index] ?? '') && parseClock(cells[index] ?? ''));
+  const end = [start + 1, start + 2].find(
+    (index) => headings[start + 1] === '' && headings[index] === '' && holdsTimes(index),
+  );
+  return start < 0 || !end || mapping.includes('end') ? mapping : mapping.with(end, 'end');
+}
+
+/** "Description" holds the notes beside a title, and otherwise the titles, if it is short enough. */
+function findTitles(mapping: Mapping, headings: string[], lines: readonly Line[]): Mapping {
+  const notes = mapping.indexOf('notes');
+  const couldBe = candidatesFor(headings[notes] ?? '', notes, 'schedule').some(
+    ({ column }) => column.field === 'sceneLabel',
+  );
+  const areShort = lines.every(({ cells }) => (cells[notes] ?? '').length <= LONGEST_TITLE);
+  if (!couldBe || !areShort || mapping.includes('sceneLabel')) return mapping;
+  const other = headings.findIndex((heading, index) => !mapping[index] && /note|comment|remark/i.test(heading));
+  return mapping.map((field, index) => (index === notes ? 'sceneLabel' : index === other ? 'notes' : field));
+}
+
 export const schedule: Habits = {
   names: ['sceneLabel', 'type', 'sceneNumber'],
-  // "Time" is often merged over a start and an end.
-  adjust(mapping, headings, lines) {
-    const start = mapping.indexOf('plannedStart');
-    const holdsTimes = (index: number): boolean =>
-      lines.slice(0, 20).some(({ cells }) => /\D/.test(cells[index] ?? '') && parseClock(cells[index] ?? ''));
-    const end = [start + 1, start + 2].find(
-      (index) => headings[start + 1] === '' && headings[index] === '' && holdsTimes(index),
-    );
-    return start < 0 || !end || mapping.includes('end') ? mapping : mapping.with(end, 'end');
-  },
+  wanted: ['plannedStart'],
+  adjust: (mapping, headings, lines) => findTitles(findEnds(mapping, headings, lines), headings, lines),
+  otherRow: (line, sheet) =>
+    !sheet.text(line, 'plannedStart') &&
+    (sheet.has('plannedStart') || line === sheet.lines.at(-1)) &&
+    NAMED_TOTAL.test(sheet.text(line, 'sceneLabel')) &&
+    'it is a total',
   isSection: (text) => [...DAY_HEADINGS, DAY_BREAK].some((pattern) => pattern.test(text)),
   finish(sheet) {
     const isTimed = (line: Line): boolean =>

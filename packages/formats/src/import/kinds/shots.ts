@@ -1,10 +1,12 @@
 import { describeDoubt } from '../../sheets/column';
+import { typeFromTitle } from '../../sheets/text-cells';
+import { HALF_DAY, minuteOfDay, minutesOn } from '../../sheets/time-cells';
+import { LONGEST_SHOT_NAME, SCENE_HEAD, SHOT_SIZE } from '../../sheets/trade-words';
+import type { Mapping } from '../reading';
 import { loneText, standsOut } from '../sift-rows';
-import type { Habits, Worksheet } from '../worksheet';
+import type { Habits, Line, Worksheet } from '../worksheet';
 
 const SCENE_PARTS = ['episode', 'sequence', 'sceneLabel'];
-const LONGEST_LABEL = 60;
-const SIZE = /^(wide|medium|mid|close|extreme|long|full|[emv]?(cu|ws|ls)|ms|ots|pov)\b/i;
 const DATE = /^(20\d\d-\d\d-\d\d|\d\d?-(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec))$/i;
 
 /** A list that opens with a bare name, and has well-filled rows under each such name. */
@@ -13,6 +15,45 @@ function isGrouped({ lines }: Worksheet): boolean {
   const heads = top.flatMap((line, index) => (loneText(line) ? index : []));
   const isFull = (index: number): boolean => (lines[index]?.cells.filter(Boolean).length ?? 0) > 2;
   return heads[0] === 0 && heads.length > 1 && heads.every((index) => isFull(index + 1));
+}
+
+const isCode = (label: string): boolean => label.length < 12 && /\d/.test(label);
+
+function isAmongCodes(sheet: Worksheet, field: string): boolean {
+  const top = sheet.lines.slice(0, 20);
+  return top.filter((line) => isCode(sheet.text(line, field))).length * 2 >= top.length;
+}
+
+/** Beside a column of numbers, "Shot" may head the sizes. */
+function findSizes(mapping: Mapping, headings: string[], lines: readonly Line[]): Mapping {
+  const label = mapping.indexOf('label');
+  const number = headings.findIndex(
+    (heading, index) => !mapping[index] && /^(shot )?(#|no\.?|number|id)$/i.test(heading),
+  );
+  const sizes = lines.filter(({ cells }) => SHOT_SIZE.test(cells[label] ?? ''));
+  if (number < 0 || mapping.includes('size') || sizes.length * 2 <= lines.length) return mapping;
+  return mapping.with(label, 'size').with(number, 'label');
+}
+
+/** A total needs no set-up added, and a start and an end matter only as a pair that gives a missing length. */
+function withoutSpareTimes(mapping: Mapping, headings: string[]): Mapping {
+  const length = headings[mapping.indexOf('plannedMinutes')];
+  const isSpan = length === undefined && mapping.includes('start') && mapping.includes('end');
+  const spare = [
+    ...(isSpan ? [] : ['start', 'end']),
+    ...(isSpan || /total/i.test(length ?? '') ? ['setupMinutes'] : []),
+  ];
+  return mapping.map((field) => (spare.includes(field ?? '') ? undefined : field));
+}
+
+function settleLengths(sheet: Worksheet): void {
+  if (sheet.has('setupMinutes'))
+    sheet.aboutFile('note', `Each shot’s minutes include ${sheet.heading('setupMinutes')}.`);
+  for (const { values } of sheet.lines) {
+    const { start, end, setupMinutes, plannedMinutes = 0 } = values;
+    if (setupMinutes) values.plannedMinutes = Number(plannedMinutes) + Number(setupMinutes);
+    if (start && end) values.plannedMinutes ??= minutesOn(minuteOfDay(`${start}`), minuteOfDay(`${end}`)) % HALF_DAY;
+  }
 }
 
 function checkLabels(sheet: Worksheet): void {
@@ -32,25 +73,20 @@ function checkLabels(sheet: Worksheet): void {
 
 export const shots: Habits = {
   names: ['label', 'description'],
-  // Beside a column of numbers, "Shot" may head the sizes.
-  adjust(mapping, headings, lines) {
-    const label = mapping.indexOf('label');
-    const number = headings.findIndex(
-      (heading, index) => !mapping[index] && /^(shot )?(#|no\.?|number|id)$/i.test(heading),
-    );
-    const sizes = lines.filter(({ cells }) => SIZE.test(cells[label] ?? ''));
-    if (number < 0 || mapping.includes('size') || sizes.length * 2 <= lines.length) return mapping;
-    return mapping.with(label, 'size').with(number, 'label');
+  adjust: (mapping, headings, lines) => findSizes(withoutSpareTimes(mapping, headings), headings, lines),
+  otherRow(line, sheet) {
+    const [text, ...more] = new Set(line.cells.filter((cell) => /\p{L}{4}/u.test(cell) && !/^\d/.test(cell)));
+    if (more.length > 0 || isCode(sheet.text(line, 'label'))) return false;
+    // "Lunch" may as well be a shot, or a scene of an event, unless it interrupts a list of numbered shots.
+    const isBreak = ['lunch', 'travel', 'crew_call', 'wrap'].includes(typeFromTitle(text, true));
+    return isBreak && isAmongCodes(sheet, 'label') && `“${text}” is not a shot`;
   },
   isSection(text, field, sheet) {
+    if (sheet.table.typed) return field === 'sceneLabel';
     if (field !== 'label' && field !== 'description') return true;
-    const isCode = (label: string): boolean => label.length < 12 && /\d/.test(label);
-    const amongCodes =
-      sheet.lines.slice(0, 20).filter((line) => isCode(sheet.text(line, field))).length * 2 >=
-      Math.min(20, sheet.lines.length);
     return (
-      /^(scene|sc\.?|int\.|ext\.)\s/i.test(text) ||
-      (!isCode(text) && (amongCodes || standsOut(text, field, sheet) || isGrouped(sheet)))
+      SCENE_HEAD.test(text) ||
+      (!isCode(text) && (isAmongCodes(sheet, field) || standsOut(text, field, sheet) || isGrouped(sheet)))
     );
   },
   finish(sheet) {
@@ -65,6 +101,7 @@ export const shots: Habits = {
     }
     sheet.leaveOut((line) => !sheet.text(line, 'label') && !sheet.text(line, 'description') && 'it names no shot');
     checkLabels(sheet);
+    settleLengths(sheet);
 
     for (const line of sheet.lines) {
       const { values } = line;
@@ -72,7 +109,7 @@ export const shots: Habits = {
       counts.set(values.sceneLabel, place);
       if (sheet.text(line, 'label') || !values.description) continue;
       const description = String(values.description);
-      const label = description.length <= LONGEST_LABEL ? description : String(place);
+      const label = description.length <= LONGEST_SHOT_NAME ? description : String(place);
       if (sheet.has('label'))
         sheet.ask(line, 'label', 'The shot has no number or name.', [
           sheet.retyping(line, 'label', label, `Call it “${label}”`),

@@ -1,0 +1,28 @@
+import { BudgetCategoryFields } from '@shootday/core';
+import { money, quantity } from '../number-cells';
+import { text } from '../text-cells';
+import { columnsOf, importOnly } from './shared';
+import * as translations from './translations';
+
+export const budget = columnsOf(BudgetCategoryFields.shape, translations.BUDGET, {
+  name: [
+    'Category',
+    text,
+    'budget category, cost category, category name, account name, account title, account description, department, description, line item, item, expense, account, cost item, expense item, service, phase, role, vendor',
+    { like: /categor|description|\b(costs|expenses|items)$/ },
+  ],
+  quantity: ['Quantity', quantity, 'qty, x', { importOnly }],
+  periods: ['Days', quantity, 'weeks, nights, hours, units', { importOnly }],
+  rate: [
+    'Rate',
+    money,
+    'day rate, daily rate, unit price, unit cost, price each, cost each, price',
+    { importOnly, like: /(cost|price|rate) per/ },
+  ],
+  planned: [
+    'Planned',
+    money,
+    'plan, budget, budgeted, allocated, allocation, planned amount, planned cost, budget amount, estimate, estimated, estimated total, estimated cost, projected cost, projected, total, total cost, line total, subtotal, amount, cost, fee',
+    { like: /^(?!.*(actual|remain|left|variance)).*(budget|estimate|total)/ },
+  ],
+});

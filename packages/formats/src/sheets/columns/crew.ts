@@ -1,0 +1,65 @@
+import { BookingFields, Name, Phone } from '@shootday/core';
+import { age } from '../number-cells';
+import { email, flag, list, phone, text } from '../text-cells';
+import { clock } from '../time-cells';
+import { columnsOf, importOnly, NOTES, PHONE } from './shared';
+import * as translations from './translations';
+
+const CONTACT = 'contact, contact info, contact details';
+const GUARDIAN = String.raw`parent|guardian|chaperone|\b(?:mother|father|m[ou]m|dad)s?\b`;
+const SOMEONE_ELSE = String.raw`${GUARDIAN}|agen[tc]|emergency|\bkin\b|manager|company|business`;
+const A_PHONE = String.raw`phone|\b(?:cell|mobile|tel|whats ?app)\b|best number`;
+
+/** A heading with one of these words that is about the person, or about their guardian. */
+const own = (words: string): RegExp => new RegExp(`^(?!.*(?:${SOMEONE_ELSE}|type|label|phonetic)).*(?:${words})`);
+const guardians = (words: string): RegExp => new RegExp(`^(?=.*(?:${GUARDIAN})).*(?:${words})`);
+
+export const crew = columnsOf(BookingFields.shape, translations.CREW, {
+  personName: [
+    'Name',
+    text,
+    'full name, crew member, crew name, person, contact name, actor, actor name, artist, artiste, performer, cast member, talent name, team member, staff name, employee, employee name, display name, who, crew, cast, contact person, contact, vendor name, last first, last name first name, model, interviewee, contributor, participant, guest, speaker, volunteer, staff, vendor, supplier',
+    { like: own(String.raw`(?:your|full|legal|and last|child\S*|kid\S*|minor\S*|student\S*) name|^name of`) },
+  ],
+  firstName: ['First name', text, 'first, given name, forename, fname', { importOnly }],
+  middleName: ['Middle name', text, 'middle', { importOnly }],
+  lastName: ['Last name', text, 'last, surname, family name, lname', { importOnly }],
+  role: [
+    'Role',
+    text,
+    'position, job title, job, character, character name, crew role, title, function, credit, part, organization title, vendor type, service, playing, plays, vendor, supplier',
+    { like: /\b(role|position)\b/ },
+  ],
+  department: ['Department', text, 'dept, departments, team, group, category, organization department'],
+  email: ['Email', email, `email address, mail, contact email, work email, ${CONTACT}`, { like: own('e-?mail') }],
+  phone: ['Phone', phone, `${PHONE}, ${CONTACT}`, { like: own(A_PHONE) }],
+  otherPhone: ['Other phone', phone, `${PHONE}, ${CONTACT}, phone 2`, { importOnly, repeats: true, rule: Phone }],
+  callTime: [
+    'Call',
+    clock,
+    'crew call, report, report time, arrival, arrival time, arrives, arrive, arriving, time in, in, start, start time, time',
+  ],
+  isTalent: ['Talent', flag, 'is cast, on camera, cast/crew, crew/cast, type'],
+  scenes: ['Scenes', list, 'scene, sc, blocks'],
+  location: ['Reports to', text, 'report to, call location, location', { rule: Name }],
+  makeUpTime: ['Make-up', clock, 'hmu, h/mu, mu, hair and makeup, hair/makeup, hmu call, makeup call, hmw, mu/wd'],
+  onSetTime: ['On set', clock, 'set call, ready, ready on set, set'],
+  hardOut: ['Hard out', clock, 'must leave, must leave by, leaves by, out by'],
+  keyContact: ['Key contact', flag, 'hod'],
+  isMinor: ['Minor', flag, 'child, under 18'],
+  age: ['Age', age, 'alter, edad'],
+  guardianName: ['Guardian', text, 'parent, parent/guardian, parent name, chaperone', { like: guardians('name') }],
+  guardianEmail: [
+    'Guardian email',
+    email,
+    'parent email, guardians email, chaperone email, guardian contact',
+    { like: guardians('e-?mail|contact') },
+  ],
+  guardianPhone: [
+    'Guardian phone',
+    phone,
+    'parent phone, guardians phone, guardian mobile, chaperone phone, guardian contact',
+    { like: guardians(`${A_PHONE}|contact|number`) },
+  ],
+  notes: ['Notes', text, NOTES],
+});

@@ -1,0 +1,26 @@
+import { LocationFields } from '@shootday/core';
+import { coordinates, degrees } from '../number-cells';
+import { phone, text } from '../text-cells';
+import { columnsOf, importOnly, PHONE } from './shared';
+import * as translations from './translations';
+
+export const locations = columnsOf(LocationFields.shape, translations.LOCATIONS, {
+  name: ['Name', text, 'location, location name, place, venue, venue name, site, set, title'],
+  address: ['Address', text, 'street address, full address, street, address line'],
+  addressLine: ['Address 2', text, 'address line 2, extended address, suite', { importOnly }],
+  city: ['City', text, 'town, locality', { importOnly }],
+  region: ['State', text, 'province, county, st', { importOnly }],
+  postcode: ['Postcode', text, 'zip, zip code, postal code', { importOnly }],
+  onSiteContactName: ['Contact', text, 'contact name, on site contact, site contact, contact person, owner'],
+  onSiteContactPhone: ['Phone', phone, PHONE],
+  parking: ['Parking', text, 'parking notes, crew parking'],
+  hospital: ['Hospital', text, 'nearest hospital, a&e, emergency room'],
+  lat: ['Latitude', degrees, 'gps lat'],
+  lng: ['Longitude', degrees, 'lon, long'],
+  coordinates: [
+    'Coordinates',
+    coordinates,
+    'coords, gps, gps coordinates, geolocation, lat/long, lat/lng, lat/lon, latitude/longitude',
+    { importOnly },
+  ],
+});

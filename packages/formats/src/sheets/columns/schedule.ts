@@ -1,0 +1,36 @@
+import { BlockFields, Name } from '@shootday/core';
+import { blockType, flag, text } from '../text-cells';
+import { clock, length } from '../time-cells';
+import { columnsOf, importOnly, LENGTH, NOTES, SCENE_DETAILS } from './shared';
+import * as translations from './translations';
+
+export const schedule = columnsOf(BlockFields.shape, translations.SCHEDULE, {
+  date: ['Date', text, 'shoot date, shoot day, day, start date', { importOnly }],
+  plannedStart: [
+    'Start',
+    clock,
+    'start time, time start, starts, starts at, time, time slot, from, begin, begins, call time, call, when, in',
+    { like: /\b(start|begin)/ },
+  ],
+  end: ['End', clock, 'end time, time end, ends, ends at, finish, finish time, until, to, stop, out', { importOnly }],
+  plannedMinutes: [
+    'Minutes',
+    length,
+    `${LENGTH}, run time, running time, trt, rt, shoot time, shoot minutes, est shoot minutes, est time, estimated time, hours`,
+  ],
+  sceneLabel: [
+    'Title',
+    text,
+    'activity, scene name, scene title, scene heading, slugline, slug, heading, event, event name, session, session title, segment, task, item, agenda item, cue name, name, label, block, what, set, subject, topic, element, moment, scene, description, action',
+    { like: /title|activity|description|program|happening|^set-?up$/ },
+  ],
+  type: ['Type', blockType, 'block type, kind, category'],
+  location: ['Location', text, 'place, venue, where, loc, room, hall', { rule: Name, like: /location$/ }],
+  sceneNumber: ['Scene no.', text, 'scene #, sc, scene, cue, #'],
+  ...SCENE_DETAILS,
+  fixed: ['Fixed', flag, 'fixed time, hard start'],
+  mustEndBy: ['Must end by', clock, 'end by, hard out, deadline'],
+  endsBySunset: ['By sunset', flag, 'needs daylight'],
+  shortestMinutes: ['Shortest', length, 'minimum, minimum minutes, at least'],
+  notes: ['Notes', text, `${NOTES}, description, desc, synopsis`],
+});

@@ -1,0 +1,13 @@
+import { BlockFields } from '@shootday/core';
+import { text } from '../text-cells';
+import { length } from '../time-cells';
+import { columnsOf, NOTES, SCENE_DETAILS } from './shared';
+import * as translations from './translations';
+
+export const script = columnsOf(BlockFields.shape, translations.SCRIPT, {
+  sceneNumber: ['Scene no.', text, 'scene #, sc, scene, #'],
+  sceneLabel: ['Heading', text, 'scene heading, slugline, slug, set, title, location, scene'],
+  ...SCENE_DETAILS,
+  plannedMinutes: ['Minutes', length, 'shoot time, shoot minutes, est shoot minutes, est time, estimated time'],
+  notes: ['Synopsis', text, `description, summary, ${NOTES}`],
+});

@@ -1,0 +1,39 @@
+import type { CellType } from '../cell-type';
+import type { Column } from '../column';
+import { pages } from '../number-cells';
+import { list, setting, text } from '../text-cells';
+
+type Entry = [
+  title: string,
+  type: CellType,
+  aliases: string,
+  more?: Pick<Column, 'like' | 'importOnly' | 'repeats' | 'rule'>,
+];
+
+export function columnsOf(
+  rules: Record<string, Column['rule']>,
+  translated: Record<string, string>,
+  entries: Record<string, Entry>,
+): Column[] {
+  return Object.entries(entries).map(([field, [title, type, aliases, more]]) => ({
+    field,
+    title,
+    type,
+    aliases: [aliases, translated[field] ?? []].flat().join(', '),
+    // A record holds an instant where a sheet has a time of day.
+    rule: type.look === 'clock' || type.choices ? undefined : rules[field],
+    ...more,
+  }));
+}
+
+export const importOnly = true;
+export const NOTES = 'note, comments, comment, remarks, details, instructions';
+export const PHONE =
+  'mobile, cell, mobile phone, cell phone, phone, telephone, tel, ph, mob, contact number, contact no, contact phone, work phone, business phone, office phone, office, home phone';
+export const LENGTH = 'mins, min, duration, length, dur, time needed, time required, time allowed';
+export const SCENE_DETAILS: Record<string, Entry> = {
+  setting: ['I/E', setting, 'int/ext, interior/exterior, ext/int, int or ext'],
+  timeOfDay: ['D/N', text, 'day/night, time of day, tod, day or night'],
+  pageEighths: ['Pages', pages, 'pgs, page count, page length, script pages, pages eighths, page eighths, eighths, pp'],
+  cast: ['Cast', list, 'characters, talent, actors, cast ids, cast id, speakers, speaker, presenters, presenter'],
+};

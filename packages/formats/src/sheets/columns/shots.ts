@@ -1,0 +1,54 @@
+import { Name, ShotFields } from '@shootday/core';
+import { flag, onePerson, text } from '../text-cells';
+import { clock, length } from '../time-cells';
+import { columnsOf, importOnly, LENGTH, NOTES } from './shared';
+import * as translations from './translations';
+
+export const shots = columnsOf(ShotFields.shape, translations.SHOTS, {
+  episode: ['Episode', text, 'ep', { importOnly }],
+  sequence: ['Sequence', text, 'seq', { importOnly }],
+  sceneLabel: [
+    'Scene',
+    text,
+    'sc, scene name, scene title, scene id, block, segment, section, moment, category',
+    { rule: Name },
+  ],
+  label: [
+    'Shot',
+    text,
+    'shot id, shot name, shot code, shot title, scene/shot, sh, slate, name, title, code, photo, #, id, setup, group, grouping, combination, picture, pose',
+  ],
+  description: [
+    'Description',
+    text,
+    'shot description, desc, action, subject action, visual, visuals, content, subject, what',
+    { like: /description|\baction\b/ },
+  ],
+  plannedMinutes: [
+    'Minutes',
+    length,
+    `total time, shoot time, time to shoot, est shoot, time estimate, ${LENGTH}, hours, time, shoot`,
+  ],
+  setupMinutes: [
+    'Set-up time',
+    length,
+    'setup min, setup mins, setup minutes, prep time, prep, lighting time',
+    { importOnly },
+  ],
+  start: ['Start', clock, 'start time, from', { importOnly }],
+  end: ['End', clock, 'end time, finish, to', { importOnly }],
+  mustGet: ['Must get', flag, 'must have, must, essential, required, priority, key shot'],
+  shortestMinutes: ['Shortest', length, 'minimum, minimum minutes, at least'],
+  size: ['Size', text, 'shot size, framing, shot type, type of shot, frame size, type'],
+  movement: ['Movement', text, 'camera movement, camera move, move, motion, camera motion, camera'],
+  lens: ['Lens', text, 'focal length, focal, objektiv', { like: /\blens\b/ }],
+  shooter: [
+    'Shooter',
+    onePerson,
+    'photographer, videographer, operator, camera operator, assigned to, assignee, owner',
+    { like: /assign/ },
+  ],
+  people: ['People', text, 'who, cast, talent, characters, actors, subjects, names'],
+  lastChance: ['Last chance', clock, 'deadline, before'],
+  notes: ['Notes', text, NOTES],
+});

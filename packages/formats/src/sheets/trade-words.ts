@@ -1,0 +1,11 @@
+/** Enough of the trade's jobs to tell a column of roles from one of names. "Camera pans" is none. */
+export const CREW_ROLE =
+  /\b(director|producer|manager|coordinator|supervisor|assistant|operator|designer|stylist|artist|editor|mixer|recordist|planner|officiant|caterer|pilot|\w+graph(er|y)|op|shooter|gaffer|grip|electrician|spark|runner|driver|medic|florist|camera|sound|audio|boom|lighting|make-?up|hair|wardrobe|props|catering|do?p|a[cd]|pa|dit|dj|h?mua?)\b(?![ '’][a-z])/i;
+
+export const SHOT_SIZE =
+  /^(wide|medium|mid|close|extreme|long|full|insert|two[ -]shot|[emv]?(cu|ws|ls)|ms|2s|ots|pov)\b/i;
+export const CAMERA_MOVE = /\b(static|lock|push|pull|pan|tilt|track|dolly|hand-?held|zoom|crane|orbit|gimbal)/i;
+export const SCENE_HEAD = /^(scene|sc\.?|int\.|ext\.)\s/i;
+
+/** A shot with no number goes by its description, up to this length. */
+export const LONGEST_SHOT_NAME = 60;

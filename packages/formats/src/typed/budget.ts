@@ -1,0 +1,25 @@
+import type { Table } from '../files/table';
+import { areEnough, type TypedLine } from './lines';
+
+const SHAPES = [
+  /^(?<amount>\p{Sc} ?\d[\d.,]*k?|\d[\d.,]* ?\p{Sc})(?: [-–—]|:| for)? (?<name>\p{L}.*)/u,
+  /^(?<name>.+?)(?::| [-–—]| ?\.{2,}| ?…) ?(?:.*= ?)?(?<amount>(?:~|about |approx\.? )?\p{Sc}? ?\d.*|tb[acd])$/iu,
+  // A sum that was not worked out, "2 days x $800", stays whole and is asked about.
+  /^(?<name>.+?) (?:= ?|\d[^=]*= ?)?(?<amount>(?:\d+(?: ?\p{L}+)? ?[x×@] ?)?~?(?:\p{Sc} ?\d[^=]*|\d[\d., ]*(?:k| ?\p{Sc})?))$/u,
+];
+const REMARK = /(?<=\d\S{0,2}) \((?!.*\b(?:each|per|x)\b)[^()]*\)$/;
+
+/** "Crew: $4,500", "Catering ... 350" or "$800 location". */
+export function readTypedBudget(lines: TypedLine[]): Table | undefined {
+  const entries = lines.map(({ text }) => SHAPES.map((shape) => shape.exec(text)?.groups).find(Boolean));
+  // "Camera 2" is a name.
+  const amounts = entries.map((entry) => /\p{Sc}|\d[\d.,k]/u.test(entry?.amount ?? ''));
+  if (!areEnough(amounts, lines)) return undefined;
+  return {
+    rows: lines.map(({ text }, row) => [
+      entries[row]?.name?.trim() ?? text,
+      entries[row]?.amount?.replace(REMARK, '') ?? '',
+    ]),
+    typed: { fields: ['name', 'planned'] },
+  };
+}

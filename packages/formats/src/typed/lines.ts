@@ -1,0 +1,34 @@
+import { cleanCell } from '../files/table';
+
+const BULLET = /^(?:[-–—*+>] +|[•·◦▪●○☐☑✓✔] *|\d{1,3}[.)] +|\[[ x]?] *)+/i;
+const PICTURES = /^(?:(?![⭐★])\p{Extended_Pictographic}|\p{Emoji_Modifier}|\u200d|\ufe0f| )+/u;
+const MARKDOWN = /^#{1,4} +|\*\*(?=\S)|(?<=[^\s*])\*\*/g;
+
+export const DASH = / -+ |(?<!\d) ?[–—] ?| ?[–—] ?(?!\d)/;
+
+export interface TypedLine {
+  /** Without its bullet, number or emoji. */
+  text: string;
+  isListed: boolean;
+  indent: number;
+}
+
+export function typedLine(line: string): TypedLine {
+  const plain = cleanCell(line).replaceAll('\t', ' ').replace(MARKDOWN, '');
+  return {
+    text: plain.replace(BULLET, '').replace(PICTURES, ''),
+    isListed: BULLET.test(plain),
+    indent: line.length - line.trimStart().length,
+  };
+}
+
+/** Whether a line is set in, or bulleted, under another. */
+export function hangsFrom(line: TypedLine, above: TypedLine): boolean {
+  return Boolean(line.text) && (line.indent > above.indent || (line.isListed && !above.isListed));
+}
+
+/** Whether enough lines have a list's shape for the rest to be greetings, heads and remarks. */
+export function areEnough(entries: readonly unknown[], lines: readonly TypedLine[]): boolean {
+  const [found, written] = [entries.filter(Boolean).length, lines.filter(({ text }) => text).length];
+  return found * 2 >= written || (found > 1 && found * 5 >= written);
+}

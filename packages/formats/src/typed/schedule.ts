@@ -1,0 +1,60 @@
+import type { Table } from '../files/table';
+import { splitLength } from './lengths';
+import { areEnough, hangsFrom, type TypedLine } from './lines';
+
+const HALF = String.raw`(?: ?[ap]\.?m\b\.?|[ap]\b)`;
+const TIME = String.raw`(?:(?:12(?::00)? )?(?:noon|midnight)\b|\d\d?(?:[:.h]\d\d(?:${HALF}| uhr)?|${HALF}|h\b| uhr|(?=-?ish))(?:-?ish)?|[0-2]\d[0-5][05]\b)`;
+const TO = ' ?(?:[-–—]|to|until|till|bis) ?';
+const SPAN = String.raw`(?:~ ?|ca\. |approx\.? )?(?:(?:${TIME}|\d\d?)${TO}${TIME}|${TIME}(?:[-–]\d\d?(?![\d:.]))?)`;
+const JOINT = '(?:[:,] +| ?[-–—=]+>? *| +)';
+const TIME_FIRST = new RegExp(String.raw`^(?<time>${SPAN})(?::?$|${JOINT}(?![ap]\.?m\b|uhr|to \d)(?<title>.+))`, 'iu');
+const TIME_LAST = new RegExp(
+  String.raw`^(?<title>\p{L}.*?)(?: at | from | ?@ ?| ?\.{2,} ?| \(|${JOINT})(?<time>${SPAN})\)?(?<more>(?: [-–—(@]|,| at | in ).*)?\.?$`,
+  'iu',
+);
+const HOUR_FIRST = new RegExp(String.raw`^(?<time>(?:1[0-2]|[1-9])(?:[-–]\d\d?)?)${JOINT}(?<title>\p{L}.*)`, 'u');
+
+interface Entry {
+  time: string;
+  title: string;
+  notes: string[];
+}
+
+function entryIn({ text }: TypedLine, shape: RegExp): Entry | undefined {
+  const { time, title = '', more = '' } = shape.exec(text)?.groups ?? {};
+  return time ? { time, title: title + more, notes: [] } : undefined;
+}
+
+/** A list keeps its times on one side, so "Sunset is at 8:40" in one that leads with them is a remark. */
+function entriesIn(lines: TypedLine[]): (Entry | undefined)[] {
+  const [first = [], last = []] = [TIME_FIRST, TIME_LAST].map((shape) => lines.map((line) => entryIn(line, shape)));
+  if (last.filter(Boolean).length > first.filter(Boolean).length) return last.map((entry, row) => first[row] ?? entry);
+  // Someone who leaves out AM and PM leaves out ":00" too.
+  const isCasual = first.some((entry) => /^[1-9][:.]\d\d$/.test(entry?.time ?? ''));
+  return lines.map((line, row) => first[row] ?? (isCasual && !line.indent ? entryIn(line, HOUR_FIRST) : undefined));
+}
+
+function cellsOf({ time, title, notes }: Entry): string[] {
+  const [heading = '', ...rest] = title ? [title, ...notes] : notes;
+  const [text, length] = splitLength(heading.replace(/:$/, ''));
+  const [name = '', ...place] = text.split(' @ ');
+  return [time, name, length, place.join(' @ '), rest.join('\n')];
+}
+
+/** "2:00 PM - First look", "Ceremony: 4pm", or a time with its title on the next line. */
+export function readTypedSchedule(lines: TypedLine[]): Table | undefined {
+  const entries = entriesIn(lines);
+  if (!areEnough(entries, lines)) return undefined;
+  let open: { entry: Entry; line: TypedLine } | undefined;
+  const remarks = lines.map((line, row) => {
+    const entry = entries[row];
+    if (entry) open = { entry, line };
+    else if (open && (hangsFrom(line, open.line) || (line.text && !open.entry.title))) open.entry.notes.push(line.text);
+    else if (line.text || open?.entry.notes.length) open = undefined;
+    return open ? [] : ['', line.text];
+  });
+  return {
+    rows: entries.map((entry, row) => (entry ? cellsOf(entry) : (remarks[row] ?? []))),
+    typed: { fields: ['plannedStart', 'sceneLabel', 'plannedMinutes', 'location', 'notes'] },
+  };
+}

@@ -1,0 +1,63 @@
+import type { Table } from '../files/table';
+import { headingCount } from '../sheets/headings';
+import { isShouted } from '../sheets/text-cells';
+import { LONGEST_SHOT_NAME, SCENE_HEAD, SHOT_SIZE } from '../sheets/trade-words';
+import { splitLength } from './lengths';
+import { areEnough, DASH, hangsFrom, type TypedLine } from './lines';
+
+/** A bare number needs its dash or colon, since "3 bridesmaids" starts with one too. */
+const NUMBERED =
+  /^(?:[Ss]hot |SHOT |#)?(\d+(?:[A-Z]{1,2}|[a-z]|[.-]\d+[A-Z]?)(?=[.:)]? )|\d+(?=:| [-–—]))[.:)]? +(?:[-–—]+ )?(.+)/;
+const MUST_GET =
+  /^[⭐★]\ufe0f? ?| ?(?:[([]must(?:[ -](?:have|get))?!*[)\]]|[-–—] must(?:[ -](?:have|get))?!*|[*⭐★]+\ufe0f?)$/iu;
+const LONGEST_HEAD_WORDS = 7;
+
+const isMarked = ({ text, isListed }: TypedLine): boolean => isListed || NUMBERED.test(text);
+
+function findHeads(lines: TypedLine[], hasMarks: boolean): boolean[] {
+  const hasParagraphs = lines.some(({ text }) => !text);
+  return lines.map((line, row) => {
+    const [above, below] = [lines[row - 1], lines[row + 1]];
+    if (SCENE_HEAD.test(line.text) || line.text.endsWith(':')) return true;
+    if (!line.text || NUMBERED.test(line.text)) return false;
+    if (below && hangsFrom(below, line)) return true;
+    if (hasMarks) return !line.isListed;
+    const opensParagraph = hasParagraphs && !above?.text && Boolean(below?.text);
+    return opensParagraph || (isShouted(line.text) && !isShouted(below?.text ?? line.text));
+  });
+}
+
+function cellsOf(line: string, place: number): string[] {
+  const [text, length] = splitLength(line.replace(MUST_GET, ''));
+  const [, number, rest = text] = NUMBERED.exec(text) ?? [];
+  const [opening = '', ...more] = rest.split(new RegExp(`${DASH.source}|: `));
+  const size = more.length > 0 && opening.split(' ').length < 4 && SHOT_SIZE.test(opening) ? opening : '';
+  const description = size ? more.join(' - ') : rest;
+  const label = number ?? (description.length > LONGEST_SHOT_NAME ? String(place) : description);
+  return ['', label, label === description ? '' : description, size, length, MUST_GET.test(line) ? 'yes' : ''];
+}
+
+/** A checklist under heads, or "3A - WS - Dad opens the door (15 min)". */
+export function readTypedShots(lines: TypedLine[]): Table | undefined {
+  const hasMarks = areEnough(lines.map(isMarked), lines);
+  if (headingCount([lines.find(({ text }) => text)?.text ?? ''], 'shots') > 0 && !hasMarks) return undefined;
+  const heads = findHeads(lines, hasMarks);
+  let place = 0;
+  const rows = lines.map(({ text }, row) => {
+    if (!heads[row]) return text ? cellsOf(text, ++place) : [];
+    const next = lines[row + 1]?.text ? row + 1 : row + 2;
+    const isTitle = SCENE_HEAD.test(text) || text.split(' ').length <= LONGEST_HEAD_WORDS;
+    if (!isTitle || heads[next] || !lines[next]?.text) return ['', '', '', '', '', '', text];
+    place = 0;
+    return [text];
+  });
+  // With no star in the list, a blank says nothing, and must not clear what was marked in the planner.
+  const mustGet = rows.some((cells) => cells[5]) ? 'mustGet' : undefined;
+  const doubt = hasMarks
+    ? undefined
+    : 'The text has no headings, bullets or shot numbers. Check that each line is a shot.';
+  return {
+    rows,
+    typed: { fields: ['sceneLabel', 'label', 'description', 'size', 'plannedMinutes', mustGet, 'notes'], doubt },
+  };
+}

@@ -1,0 +1,61 @@
+import { expect, test } from 'vitest';
+import { read } from './reading';
+
+// biome-ignore format: a case to a line
+test.each([
+  ['crew', 'details in brackets', 'DP: Ida Moss (555-010-2231)\nSound: Jo (jo@example.test, 555-010-8890)', 'Name,Role,Phone,Email\nIda Moss,DP,555-010-2231,\nJo,Sound,555-010-8890,jo@example.test'],
+  ['crew', 'its cast the other way round, and a signature', 'DP: Ida Moss\n\nTalent:\nMia Lund (minor) - Daughter\n\nThanks!\nJess Ames', 'Name,Role\nIda Moss,DP\nTALENT,\nMia Lund (minor),Daughter'],
+  ['crew', 'commas and brackets', 'Ida Moss, Director, ida@example.test\nJo Penn (1st AC) 555 010 0101', 'Name,Role,Email,Phone\nIda Moss,Director,ida@example.test,\nJo Penn,1st AC,,555 010 0101'],
+  ['crew', 'a line for each detail', 'Ida Moss\nGaffer\nida@example.test\nCell: 555 010 0101\n\nJo Penn\njo@example.test', 'Name,Role,Email,Phone\nIda Moss,Gaffer,ida@example.test,555 010 0101\nJo Penn,,jo@example.test,'],
+  ['crew', 'a mail’s recipients', 'Ida <ida@example.test>, "Penn, Jo" <jo@example.test>', 'Name;Email\nIda;ida@example.test\nPenn, Jo;jo@example.test'],
+  ['crew', 'surnames first', 'Last, First\tRole\nMoss, Ida\tDP', 'Name,Role\nIda Moss,DP'],
+  ['crew', 'a callsheet’s cast table', 'CAST,CHARACTER,SET\nMia Lund (K),NORA,1:15 PM', 'Actor,Role,On set,Minor\nMia Lund,NORA,13:15,yes'],
+  ['crew', 'vendors', 'Vendor,Contact,Arrives\nFlorist,Ida Moss,10am', 'Name,Role,Call\nIda Moss,Florist,10:00'],
+  ['crew', 'children and parents', "Child's Name,Parent/Guardian Name,Parent Cell\nMia,May Lund,555 0101", 'Name,Minor,Guardian,Guardian phone\nMia,yes,May Lund,555 0101'],
+  ['crew', 'other people’s phones', 'Name,Agent phone,Emergency phone\nIda,555 0101,555 0102', 'Name\nIda'],
+  ['shots', 'a checklist', 'Our list\n\nCeremony:\n- Kiss *\n\nFormals\n1. Bride, groom and Jo\n2. Cousins (must)', 'Scene;Shot;Must get\nCeremony;Kiss;yes\nFormals;Bride, groom and Jo;no\nFormals;Cousins;yes'],
+  ['shots', 'numbered lines', 'INT. MILL - DAY\n3A - WS - Door opens (15 min)\n3B - Keys', 'Scene,Shot,Size,Description,Minutes\nINT. MILL - DAY,3A,WS,Door opens,15\nINT. MILL - DAY,3B,,Keys,'],
+  ['shots', 'set-up time', 'Shot,Setup (min),Shoot (min)\n1,20,15', 'Shot,Minutes\n1,35'],
+  ['shots', 'set-up time in a total', 'Shot,Setup time,Total time\n1,20,35', 'Shot,Minutes\n1,35'],
+  ['shots', 'starts, ends and lunch', 'Shot,Description,Start,End\n1,Door,11:30,12:00\n,LUNCH,12:00,1:00\n2,Keys,1:00,1:45', 'Shot,Description,Minutes\n1,Door,30\n2,Keys,45'],
+  ['shots', 'places in the cut', 'Shot,Start,End\n1,0:00,0:05\n2,0:05,0:12', 'Shot\n1\n2'],
+  ['shots', 'Notion’s links', 'Name,Scene\nPour,Kitchen (https://www.notion.so/Kitchen-1a?pvs=21)', 'Shot,Scene\nPour,Kitchen'],
+  ['schedule', 'casual hours', '12:30 Details, rings\n1 Dress\n2-2:45 Party @ Orchard\n  - Umbrellas\n7:45 Sunset - 15 min', 'Start;Minutes;Title;Location;Notes\n12:30;30;Details, rings;;\n13:00;60;Dress;;\n14:00;45;Party;Orchard;Umbrellas\n19:45;15;Sunset;;'],
+  ['schedule', 'times last', 'Dress: 11:30am\nVows at 4pm - 4:30pm', 'Start,Minutes,Title\n11:30,270,Dress\n16:00,30,Vows'],
+  ['schedule', 'titles under times', '2:00 PM\nDress\nSuite 4\n\n💍 3:00 PM\nVows', 'Start,Title,Notes\n14:00,Dress,Suite 4\n15:00,Vows,'],
+  ['schedule', 'sets under Description', 'TIME,SC.,SET / DESCRIPTION\n7A (sharp),12,MILL\n1P,,CO. MOVE', 'Start,Scene no.,Title,Type\n07:00,12,MILL,Scene\n13:00,,CO. MOVE,Travel'],
+  ['schedule', 'a running total', 'Start,TRT,Element\n09:00,40,Talk\n,40,Total running time', 'Start,Minutes,Title\n09:00,40,Talk'],
+  ['budget', 'typed lines', 'Rough costs\nCrew: $4,500\nFood ... 350\n$80 van\nDP 2 days x $800 = $1,600\nTotal: $6,530', 'Category,Planned\nCrew,4500\nFood,350\nvan,80\nDP,1600'],
+  ['budget', 'numbered heads and a balance', 'Acct,Description,Total\n1000,CREW,\n1001,Gaffer,~$700\n,Total,700\n,Remaining,300', 'Category,Planned\nGaffer,700'],
+  ['budget', 'a top sheet', ',PRODUCTION COSTS,,ESTIMATED\n1,Crew,Total B,900\n2,Grand Total,,900', 'Category,Planned\nCrew,900'],
+  ['locations', 'typed lines', 'The Mill, 1 Weir Rd, Leeds\nChurch: 4 Oak Ave', 'Name;Address\nThe Mill;1 Weir Rd, Leeds\nChurch;4 Oak Ave'],
+])('%s with %s reads as a clean file does', (kind, _, written, clean) => {
+  const { rows, questions } = read(kind, written);
+  expect(questions).toEqual([]);
+  expect(rows).not.toEqual([]);
+  expect(rows).toEqual(read(kind, clean).rows);
+});
+
+test('columns of times that no heading explains are offered as the call', () => {
+  const reading = read('crew', 'Name,Day 1 Call,Day 2 Call,Rate\nIda,07:00,08:00,700');
+  expect(reading.questions).toEqual(['No column was found for “Call”. Choose one.']);
+  expect(reading.answer('Use Day 2 Call').column('callTime')).toEqual(['08:00']);
+  expect(reading.answer('The file has none').questions).toEqual([]);
+});
+
+test('a time or an amount among words is offered, never assumed', () => {
+  expect(read('schedule', '4:30 PM Drinks\n6ish Dinner').answer('6').column('plannedStart')).toEqual([
+    '16:30',
+    '18:00',
+  ]);
+  expect(read('budget', 'Item,Cost\nAlbum,$600 + tax').answer('$600').column('planned')).toEqual([60000]);
+  expect(read('budget', 'DP 2 days @ $800\nVan: $90/day').questions).toHaveLength(2);
+});
+
+test('with no headings, 0700 is a time and plain lines are shots, once a person agrees', () => {
+  expect(read('schedule', '0700\tDock\n1300\tPier').answer('The columns are right').times[0]).toBe('07:00/360');
+  expect(read('shots', 'Bride, groom\nRings').answer('The columns are right').column('label')).toEqual([
+    'Bride, groom',
+    'Rings',
+  ]);
+});
