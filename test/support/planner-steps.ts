@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import axe from 'axe-core';
 import { expect, openTab, tap } from './browser-test';
 
 export async function createShoot(page, { title, date, call, wrap, zone, type }) {
@@ -67,9 +67,10 @@ export function gridLines(page, name, ...titles) {
 export async function graveFaults(page, rules) {
   await page.evaluate(() => new Promise((painted) => requestAnimationFrame(() => requestAnimationFrame(painted))));
   await page.waitForFunction(() => document.getAnimations().length === 0);
-  // Legacy mode saves opening a second page, and leaves out only frames of other origins.
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'], iframes: false });
-  const { violations } = await (rules ? axe.withRules(rules) : axe).analyze();
+  // Once for each page: its first run takes several times as long as the next.
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  const options = { resultTypes: ['violations'], iframes: false, ...(rules && { runOnly: rules }) };
+  const violations = await page.evaluate(async (given) => (await window.axe.run(given)).violations, options);
   const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   return grave.map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html}`);
 }
