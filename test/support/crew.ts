@@ -1,4 +1,5 @@
 import { onSet, openTake, orderedBookings, orderedShots, Refusal, sortBy, step, workBlocks } from '@shootday/core';
+import { upTo } from './up-to';
 
 /** A day for simulated crews. Each device alone extends its own tally block, so a lost or doubled action shows there. */
 export function busyDay(devices, heading = {}) {
@@ -9,7 +10,6 @@ export function busyDay(devices, heading = {}) {
     { shots: [...'ABC'].map((letter) => [number + letter, 20]) },
   ];
   const tally = (device) => ['16:00', 0, `Tally ${device}`, { type: 'setup' }];
-  const upTo = (length) => Array.from({ length }, (_, index) => index);
   return {
     ...heading,
     blocks: [...upTo(3).map(scene), ...upTo(devices).map(tally)],

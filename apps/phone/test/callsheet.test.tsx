@@ -1,27 +1,15 @@
 import '../src/platform/set-up';
 import { dateIn, daysLater } from '@shootday/core';
-import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Platform } from 'react-native';
-import { App } from '../src/app';
 import { startRemoteSite } from './remote-site';
+import { followInvitation, phoneSystem, tap } from './steps';
 
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'file:///printed.pdf' })) }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: jest.fn((...parts) => ({ uri: parts.join('/'), move() {} })),
-}));
-
-configure({ asyncUtilTimeout: 30_000 });
-const { phoneSystem } = globalThis;
-const AD = 'ad@example.test';
-const tap = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 let site;
 
 beforeAll(async () => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   site = await startRemoteSite();
 });
 afterAll(() => site.close());
@@ -37,12 +25,7 @@ test('registers its push token, raises a notice silently, texts a link, and shar
   await site.ask('call', '', 'POST', page, { saw, answer: 'decline' });
   const requests = jest.spyOn(globalThis, 'fetch');
 
-  phoneSystem.openedBy = `shootday://app/sign-in#server=${encodeURIComponent(site.url)}&email=${AD}`;
-  render(<App />);
-  await tap('Send me a code');
-  fireEvent.changeText(await screen.findByLabelText('Code'), (await site.ask('mailTo', AD)).subject.slice(0, 8));
-  await tap('Sign in');
-  await tap(/Test shoot/);
+  await followInvitation(site);
   await tap('Callsheet, 1 waiting', 'tab');
   await waitFor(() => {
     expect(phoneSystem.raised).toMatchObject([{ content: { title: 'Ines Park can’t make it', sound: false } }]);

@@ -70,3 +70,10 @@ beforeAll(() => {
 globalThis.WebSocket = class {
   close() {}
 };
+
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'file:///printed.pdf' })) }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  File: jest.fn((...parts) => ({ uri: parts.join('/'), move() {} })),
+}));

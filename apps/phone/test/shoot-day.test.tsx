@@ -1,25 +1,20 @@
 import '../src/platform/set-up';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { dateIn } from '@shootday/core';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
 import { setNotificationChannelAsync } from 'expo-notifications';
 import { Platform } from 'react-native';
 import { App } from '../src/app';
 import { startRemoteSite } from './remote-site';
+import { AD, followInvitation, phoneSystem, tap } from './steps';
 
-configure({ asyncUtilTimeout: 30_000 });
-const { phoneSystem } = globalThis;
-const AD = 'ad@example.test';
-const tap = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 const lateAlerts = () => [...phoneSystem.scheduled.values()].filter(({ identifier }) => identifier.startsWith('late/'));
 const minutesToAlerts = () => lateAlerts().map(({ trigger }) => Math.round((trigger.date - Date.now()) / 60_000));
 let site;
 let shootId;
 
 beforeAll(async () => {
-  // A real server answers when it will, so updates cannot all be wrapped in `act`.
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   site = await startRemoteSite();
   const plan = {
     date: dateIn(Date.now(), 'America/Los_Angeles'),
@@ -39,12 +34,7 @@ async function restart() {
 // One day on one phone: each test goes on from the one before.
 
 test('signs in to the server that an invitation link names, and keeps the session in the keychain', async () => {
-  phoneSystem.openedBy = `shootday://app/sign-in#server=${encodeURIComponent(site.url)}&email=${AD}`;
-  render(<App />);
-  await tap('Send me a code');
-  fireEvent.changeText(await screen.findByLabelText('Code'), (await site.ask('mailTo', AD)).subject.slice(0, 8));
-  await tap('Sign in');
-  await tap(/Test shoot/);
+  await followInvitation(site);
   expect(await screen.findByText('9:00 AM')).toBeTruthy();
   expect(JSON.parse(phoneSystem.keychain.get('shootday.session'))).toMatchObject({ email: AD, serverUrl: site.url });
 });

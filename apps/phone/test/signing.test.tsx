@@ -3,25 +3,16 @@ import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { dateIn } from '@shootday/core';
-import { configure, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { ScrollView } from 'react-native';
 import { App } from '../src/app';
 import { startRemoteSite } from './remote-site';
+import { phoneSystem, tap } from './steps';
 
 jest.mock('expo-location', () => ({ requestForegroundPermissionsAsync: async () => ({ granted: false }) }));
 jest.mock('expo-image-picker', () => ({ requestCameraPermissionsAsync: async () => ({ granted: false }) }));
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'file:///printed.pdf' })) }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: jest.fn((...parts) => ({ uri: parts.join('/'), move() {} })),
-}));
-
-configure({ asyncUtilTimeout: 30_000 });
-const { phoneSystem } = globalThis;
-const tap = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 
 // Drawn in another process, since Jest's phone presets cannot load the image library.
 const DRAW =
@@ -35,7 +26,6 @@ const drawn = () =>
 
 let site;
 beforeAll(async () => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   site = await startRemoteSite();
 });
 afterAll(() => site.close());

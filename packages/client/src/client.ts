@@ -31,9 +31,10 @@ import { forgetAcknowledged } from './sync/acknowledged';
 import { followEpoch } from './sync/after-restore';
 import { Device } from './sync/device';
 import type { SocketFactory } from './sync/live-socket';
-import type { NotApplied, Waiting } from './sync/queue';
+import type { NotApplied } from './sync/queue';
 import { ServerClock } from './sync/server-clock';
 import { type Connection, SyncLoop } from './sync/sync-loop';
+import type { Waiting } from './sync/waiting';
 
 const NONE: readonly never[] = [];
 

@@ -1,14 +1,18 @@
 import { existsSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import { join, relative, sep } from 'node:path';
-import { type Database, formatOf } from '@shootday/server';
+import { type Database, formatOf, type Storage } from '@shootday/server';
 import { BSON } from 'mongodb';
-import type { Installation } from '../installation';
+import type { DataFolder } from '../data-folder';
 import { BACKUP_FORMAT, type Entry, MANIFEST, type Manifest, SERVER_KEY, writeArchive } from './archive';
 
 const PART_CHARACTERS = 4 * 1024 * 1024;
 
-type Source = Pick<Installation, 'database' | 'folder' | 'storage'>;
+export interface Source {
+  database: Database;
+  folder: DataFolder;
+  storage: Storage;
+}
 
 /** Every collection as of one moment, whatever is written meanwhile. */
 async function* databaseParts({ client, db, limits, presence, servers, signIns }: Database): AsyncGenerator<Entry> {

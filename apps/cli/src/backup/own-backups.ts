@@ -1,11 +1,10 @@
 import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { DAY, HOUR, MINUTE } from '@shootday/core';
 import type { DataFolder } from '../data-folder';
-import { backUp } from './back-up';
+import { backUp, type Source } from './back-up';
 
 const KEPT = { daily: 7, 'before-upgrade': 3, 'before-restore': 3 };
 type Occasion = keyof typeof KEPT;
-type Source = Parameters<typeof backUp>[0];
 
 /** The newest first. */
 async function backupsOf(folder: DataFolder, occasion: Occasion): Promise<string[]> {

@@ -1,5 +1,5 @@
 import { type Budget, type BudgetChange, budgetOf, type Day } from '@shootday/core';
-import type { Waiting } from '../sync/queue';
+import type { Waiting } from '../sync/waiting';
 
 export interface ConfirmedBudget extends Budget {
   /** What this device has done to a change that the server has yet to confirm, by the change's id. */

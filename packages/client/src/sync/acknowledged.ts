@@ -1,6 +1,6 @@
 import { DAY, toMs } from '@shootday/core';
 import { numberKey, type Shelves } from '../store/store';
-import type { Waiting } from './queue';
+import type { Waiting } from './waiting';
 
 // Actions that the server has taken. A server that is restored from a backup may have lost them.
 export const KEPT_FOR_A_RESTORE_MS = 14 * DAY;

@@ -1,19 +1,7 @@
-import { type ActionResult, type Envelope, type RefusalCode, type Trace, WORKSPACE } from '@shootday/core';
+import { type ActionResult, type RefusalCode, WORKSPACE } from '@shootday/core';
 import { numberKey, type Shelves } from '../store/store';
 import { keepAcknowledged } from './acknowledged';
-
-/** An action that the device's server records do not include yet. */
-export interface Waiting {
-  key: string;
-  action: Envelope;
-  summary: string;
-  /** Every scope that it changed here. */
-  scopes: string[];
-  /** For an undo or a correction: what the earlier action did, since that one may have left the queue. */
-  target?: Trace;
-  /** Set once the server has applied it: the version that a pull must reach to include it. */
-  version?: number;
-}
+import type { Waiting } from './waiting';
 
 /** An action that the server refused or held, kept for its author to read. */
 export interface NotApplied extends Pick<Waiting, 'key' | 'action' | 'summary'> {

@@ -10,8 +10,8 @@ import {
   type Tables,
   type Trace,
 } from '@shootday/core';
-import type { Waiting } from './queue';
 import type { Replica } from './replica';
+import type { Waiting } from './waiting';
 
 const TRACES_KEPT = 2000;
 

@@ -6,8 +6,9 @@ import { STAFF } from '../members/roles';
 import type { NoticeContent } from '../outbox/notice';
 import type { DayDraft } from '../records/draft';
 import { line } from '../text';
-import { callKey, callOf, sameTimeAndPlace } from './call';
-import { CallAnswer, type CallsheetSend, NO_ANSWER, sendOf } from './callsheet-send';
+import { callKey, sameTimeAndPlace } from './call';
+import { CallAnswer, type CallsheetSend, NO_ANSWER } from './callsheet-send';
+import { callOf, sendOf } from './personal-call';
 
 function noticeOf(day: DayDraft, { bookingId, declinedAt, lateMinutes, message }: CallsheetSend): NoticeContent {
   const { id: shootId, title } = day.shoot;

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { mailKind } from '../actions/jobs';
 import { defineCollection } from '../records/collection';
 import { Email, Id, Instant, Name, oneOf, recordFields, ShortText, textUpTo, wholeNumber } from '../records/fields';
-import type { Day } from '../records/scopes';
 import { Call } from './call';
 
 /** What one person was last sent, and what came of it. */
@@ -54,10 +53,6 @@ export const CallAnswer = z.object({
   minutes: wholeNumber(1, 720).optional(),
   message: textUpTo(280).optional(),
 });
-
-export function sendOf(day: Day, bookingId: string): CallsheetSend | undefined {
-  return day.callsheetSends.where('bookingId', bookingId)[0];
-}
 
 export interface CallMail {
   shootId: string;

@@ -1,7 +1,7 @@
 import type { Day } from '../records/scopes';
 import { fold } from '../text';
-import { reachOf } from './call';
 import type { CallsheetSend } from './callsheet-send';
+import { reachOf } from './personal-call';
 
 /** Their row was removed, and typed or imported again. */
 function isBookedAgain(day: Day, { to, personName }: CallsheetSend): boolean {

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { defineCollection } from '../records/collection';
 import { Note, oneOf, recordFields } from '../records/fields';
-import type { Day } from '../records/scopes';
 
 export const CallsheetNoteKind = oneOf(['weather', 'safety', 'general', 'departments', 'radio', 'nextDay']);
 export type CallsheetNoteKind = z.infer<typeof CallsheetNoteKind>;
@@ -17,10 +16,6 @@ export const CALLSHEET_NOTE_LABELS: Record<CallsheetNoteKind, string> = {
   radio: 'Radio channels',
   nextDay: 'Next day',
 };
-
-export function callsheetNote(day: Day, kind: CallsheetNoteKind): string {
-  return day.callsheetNotes.where('kind', kind)[0]?.text ?? '';
-}
 
 export const callsheetNotes = defineCollection({
   scope: 'shoot',

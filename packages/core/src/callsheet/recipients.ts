@@ -4,8 +4,9 @@ import type { Day } from '../records/scopes';
 import type { Tone } from '../schedule/standing';
 import { line } from '../text';
 import { MINUTE, type Moment, toMs } from '../time';
-import { type Call, callOf, reachOf, sameTimeAndPlace } from './call';
-import { type CallsheetSend, sendOf } from './callsheet-send';
+import { type Call, sameTimeAndPlace } from './call';
+import type { CallsheetSend } from './callsheet-send';
+import { callOf, reachOf, sendOf } from './personal-call';
 import type { CallsheetRevision } from './revision';
 
 export const REMINDER_MINUTES = 30;

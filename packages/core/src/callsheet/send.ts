@@ -10,8 +10,9 @@ import { Flag, Id, oneOf, ShortText } from '../records/fields';
 import { sameTimeAndPlace } from './call';
 import { type CallsheetSend, callMailJob, callsheetTestJob, NO_ANSWER } from './callsheet-send';
 import { callsToCancel } from './cancellations';
+import { callsheetKey, currentRevision, printedRecords } from './printed';
 import { audienceOf, type CallRecipient, mayRemind, recipientOf, recipients, usualAudience } from './recipients';
-import { type CallsheetRevision, callsheetKey, currentRevision, printedRecords } from './revision';
+import type { CallsheetRevision } from './revision';
 
 const Message = ShortText.optional().describe('A few words that go with a new revision.');
 

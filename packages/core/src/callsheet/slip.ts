@@ -1,19 +1,9 @@
-import { z } from 'zod';
 import type { Booking } from '../check-in/booking';
-import { defineCollection } from '../records/collection';
-import { Id, recordFields } from '../records/fields';
 import { sortBy, sum } from '../records/lists';
 import type { Day } from '../records/scopes';
 import { forecast } from '../schedule/forecast';
 import { slipOf } from '../schedule/standing';
 import { toMs } from '../time';
-
-/** Calls that were moved during the day, kept so that the same slip is not offered twice. */
-export const callMoves = defineCollection({
-  scope: 'shoot',
-  noun: 'move of calls',
-  schema: z.object({ ...recordFields, bookingIds: z.array(Id), minutes: z.int() }),
-});
 
 const WORTH_A_MAIL_MINUTES = 15;
 

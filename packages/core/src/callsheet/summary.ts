@@ -2,6 +2,7 @@ import type { Day } from '../records/scopes';
 import { count, line } from '../text';
 import type { Moment } from '../time';
 import { callsToCancel } from './cancellations';
+import { currentRevision, latestRevision } from './printed';
 import {
   type Audience,
   audienceOf,
@@ -11,7 +12,7 @@ import {
   remindableFrom,
   usualAudience,
 } from './recipients';
-import { type CallsheetRevision, currentRevision, latestRevision } from './revision';
+import type { CallsheetRevision } from './revision';
 
 /** Where the callsheet stands, as the phone and the planner both say it. */
 export interface CallsheetSummary {

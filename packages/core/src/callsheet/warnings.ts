@@ -2,8 +2,8 @@ import type { Day } from '../records/scopes';
 import { generalCall } from '../shoots/day-time';
 import type { CallsheetSend } from './callsheet-send';
 import { strandedCalls } from './cancellations';
+import { keyContacts } from './printed';
 import { recipients } from './recipients';
-import { keyContacts } from './revision';
 
 const NAMED = 3;
 

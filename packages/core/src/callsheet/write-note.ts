@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { defineAction, Was } from '../actions/define-action';
 import { STAFF } from '../members/roles';
 import { Note } from '../records/fields';
-import { CALLSHEET_NOTE_LABELS, CallsheetNoteKind, callsheetNote } from './notes';
+import { CALLSHEET_NOTE_LABELS, CallsheetNoteKind } from './notes';
+import { callsheetNote } from './printed';
 
 export const writeCallsheetNote = defineAction({
   type: 'callsheet.note',

@@ -5,6 +5,7 @@ export * from './double-booking';
 export * from './history';
 export * from './join-job';
 export * from './pair-up';
+export * from './pile';
 export * from './project';
 export * from './snags';
 export * from './totals';

@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import { defineCollection } from '../records/collection';
 import { Id, Order, recordFields } from '../records/fields';
-import { sortBy } from '../records/lists';
-import type { Office } from '../records/scopes';
 import { BlockFields } from '../schedule/block';
 import { ShotFields } from '../schedule/shot';
 import { LocationFields } from '../shoots/location';
@@ -29,12 +27,3 @@ export const unscheduledScenes = defineCollection({
   schema: UnscheduledScene,
   references: { projectId: 'projects' },
 });
-
-/** Each project has its own pile. The days in no project share one. */
-export function unscheduledPile(office: Office, projectId: string | undefined): UnscheduledScene[] {
-  const project = office.projects.get(projectId);
-  return sortBy(
-    office.unscheduledScenes.all().filter((scene) => office.projects.get(scene.projectId) === project),
-    (scene) => scene.order,
-  );
-}

@@ -1,10 +1,10 @@
 import { clientAgreements } from '../budget/agreement';
 import { budgetCategories } from '../budget/category';
 import { budgetChanges } from '../budget/change';
+import { callMoves } from '../callsheet/call-move';
 import { callsheetSends } from '../callsheet/callsheet-send';
 import { callsheetNotes } from '../callsheet/notes';
 import { callsheetRevisions } from '../callsheet/revision';
-import { callMoves } from '../callsheet/slip';
 import { bookings } from '../check-in/booking';
 import { shotLists } from '../coverage/shot-list';
 import { deadlinePresets, deadlineRules } from '../deadlines/rules';

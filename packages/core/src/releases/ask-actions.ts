@@ -10,7 +10,8 @@ import { toMs } from '../time';
 import { linkExpiry, type Release, ReleaseKind, releaseLinkJob, releaseName, SignerFields } from './release';
 import { knownSigner } from './signer';
 import { TERMS_KINDS, TERMS_TITLES } from './starting-terms';
-import { TermsTemplate, termsId, termsTemplate } from './terms';
+import { TermsTemplate, termsId } from './terms';
+import { termsTemplate } from './terms-in-force';
 
 const Wanted = SignerFields.partial().extend({
   id: Id,

@@ -6,3 +6,4 @@ export * from './signer';
 export * from './standing';
 export * from './starting-terms';
 export * from './terms';
+export * from './terms-in-force';

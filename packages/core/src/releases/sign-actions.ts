@@ -10,7 +10,7 @@ import { pick } from '../records/lists';
 import { dateIn } from '../time';
 import { Evidence, type Release, ReleaseKind, SignerFields, sealReleaseJob, termsKindOf } from './release';
 import { describeSigningProblems, knownSigner, signingProblems } from './signer';
-import { termsFor } from './terms';
+import { termsFor } from './terms-in-force';
 
 const Signing = SignerFields.partial({ isMinor: true }).extend({
   ...Evidence.partial({ signature: true }).shape,

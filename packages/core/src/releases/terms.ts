@@ -2,13 +2,11 @@ import { z } from 'zod';
 import { defineCollection } from '../records/collection';
 import { oneOf, recordFields, textUpTo } from '../records/fields';
 import { deriveId } from '../records/ids';
-import type { Day, Office } from '../records/scopes';
-import { formatDate } from '../time';
-import { STARTING_TERMS, TERMS_KINDS, type TermsKind } from './starting-terms';
+import { TERMS_KINDS, type TermsKind } from './starting-terms';
 
 export const TERMS_FIELDS = ['{company}', '{production}', '{date}', '{location}'] as const;
-type TermsField = (typeof TERMS_FIELDS)[number];
-const FIELD = /\{[^{}\n]{1,40}\}/g;
+export type TermsField = (typeof TERMS_FIELDS)[number];
+export const FIELD = /\{[^{}\n]{1,40}\}/g;
 
 export const CONSENT = 'I have read these terms, and I agree to them.';
 
@@ -23,20 +21,5 @@ export const TermsTemplate = textUpTo(20_000)
 export const ReleaseTerms = z.object({ ...recordFields, kind: oneOf(TERMS_KINDS), text: TermsTemplate });
 
 export const termsId = (kind: TermsKind): string => deriveId('terms', kind);
-
-export function termsTemplate(office: Office, kind: TermsKind): string {
-  return office.releaseTerms.get(termsId(kind))?.text ?? STARTING_TERMS[kind];
-}
-
-/** The terms as a signer reads them on this shoot. */
-export function termsFor(office: Office, { shoot, locations }: Day, kind: TermsKind): string {
-  const values: Record<TermsField, string> = {
-    '{company}': office.workspace.name,
-    '{production}': shoot.title,
-    '{date}': formatDate(shoot.date, 'long'),
-    '{location}': locations.get(shoot.mainLocationId)?.name ?? 'the location',
-  };
-  return termsTemplate(office, kind).replace(FIELD, (field) => values[field as TermsField]);
-}
 
 export const releaseTerms = defineCollection({ scope: 'workspace', noun: 'set of terms', schema: ReleaseTerms });

@@ -10,8 +10,9 @@ import { hasBegun } from '../shoots/going-live';
 import { line } from '../text';
 import { toMs } from '../time';
 import { type HeldAction, heldEnvelope } from './held-action';
+import { LockRequest } from './lock-request';
 import { type WrapWarning, wrapWarnings } from './warnings';
-import { type Delivery, LockRequest, type ReportCopy, wrapReportJob } from './wrap-report';
+import { type Delivery, type ReportCopy, wrapReportJob } from './wrap-report';
 
 // These are about the lock itself, so a lock never holds them.
 const BY_PRODUCER = { allowed: PRODUCERS, final: true, afterLock: true };

@@ -1,10 +1,7 @@
 import { z } from 'zod';
 import { jobKind, mailKind } from '../actions/jobs';
 import { defineCollection } from '../records/collection';
-import { Email, Flag, Id, Instant, oneOf, recordFields } from '../records/fields';
-import { sortBy } from '../records/lists';
-import type { Day } from '../records/scopes';
-import { line } from '../text';
+import { Email, Id, Instant, oneOf, recordFields } from '../records/fields';
 
 export const ReportCopy = oneOf(['full', 'client', 'editor']);
 export type ReportCopy = z.infer<typeof ReportCopy>;
@@ -50,43 +47,6 @@ export type WrapReport = z.infer<typeof WrapReport>;
 export function reportKey({ pdfKey, clientPdfKey, editorPdfKey }: WrapReport, copy: ReportCopy): string | undefined {
   return { full: pdfKey, client: clientPdfKey, editor: editorPdfKey }[copy];
 }
-
-export function reportProgress({ pdfKey, failed, deliveries }: WrapReport): string {
-  if (!pdfKey) return failed ? 'It could not be written. Reopen the day and lock it again.' : 'Being written';
-  const thatAre = (status: Delivery['status']): number =>
-    deliveries.filter((delivery) => delivery.status === status).length;
-  return line(
-    `Sent to ${thatAre('sent')} of ${deliveries.length}`,
-    thatAre('failed') > 0 && `${thatAre('failed')} failed`,
-  );
-}
-
-export function latestReportsFirst(day: Day): WrapReport[] {
-  return sortBy(day.wrapReports.all(), ({ number }) => -number);
-}
-
-const Emails = z.array(Email).max(200, 'must be at most 200 addresses');
-
-export const LockRequest = z.object({
-  overrideWarnings: z
-    .union([Flag, z.array(z.string())], 'must be true, false or a list of kinds')
-    .optional()
-    .describe('True overrides every warning. A list overrides only those kinds, such as must_get_left.'),
-  sendTo: Emails.optional().describe('Who gets the whole report. The default is every owner and producer.'),
-  clientCopyTo: Emails.optional(),
-  editorCopyTo: Emails.optional(),
-});
-export type LockRequest = z.infer<typeof LockRequest>;
-
-/** Addresses as a person types them, with commas or spaces between. */
-const TypedEmails = z.string().transform((text, context) => {
-  const words = text.split(/[\s,;]+/).filter(Boolean);
-  const wrong = words.find((word) => !Email.safeParse(word).success);
-  if (wrong) context.addIssue(`has “${wrong}”, which is not an email address`);
-  return words;
-});
-
-export const TypedRecipients = z.object({ alsoTo: TypedEmails, clientCopyTo: TypedEmails, editorCopyTo: TypedEmails });
 
 export const wrapReportJob = jobKind<{ shootId: string; reportId: string }>('wrap.report');
 export const wrapMailJob = mailKind<Recipient & { shootId: string; reportId: string }>('wrap.mail');

@@ -1,0 +1,23 @@
+import '../src/platform/set-up';
+import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../src/app';
+
+configure({ asyncUtilTimeout: 30_000 });
+beforeAll(() => {
+  // A real server answers when it will, so updates cannot all be wrapped in `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+export const { phoneSystem } = globalThis;
+export const AD = 'ad@example.test';
+export const tap = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+
+/** Opens the app from the AD's invitation link, signs in, and opens the shoot. */
+export async function followInvitation(site) {
+  phoneSystem.openedBy = `shootday://app/sign-in#server=${encodeURIComponent(site.url)}&email=${AD}`;
+  render(<App />);
+  await tap('Send me a code');
+  fireEvent.changeText(await screen.findByLabelText('Code'), (await site.ask('mailTo', AD)).subject.slice(0, 8));
+  await tap('Sign in');
+  await tap(/Test shoot/);
+}

@@ -1,0 +1,14 @@
+import type { Envelope, Trace } from '@shootday/core';
+
+/** An action that the device's server records do not include yet. */
+export interface Waiting {
+  key: string;
+  action: Envelope;
+  summary: string;
+  /** Every scope that it changed here. */
+  scopes: string[];
+  /** For an undo or a correction: what the earlier action did, since that one may have left the queue. */
+  target?: Trace;
+  /** Set once the server has applied it: the version that a pull must reach to include it. */
+  version?: number;
+}

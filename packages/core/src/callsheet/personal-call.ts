@@ -1,0 +1,29 @@
+import { type Booking, isMinor } from '../check-in/booking';
+import type { Day } from '../records/scopes';
+import type { Call } from './call';
+import type { CallsheetSend } from './callsheet-send';
+
+export function callOf(day: Day, { callTime, makeUpTime, onSetTime, locationId }: Booking): Call {
+  const location = day.locations.get(locationId ?? day.shoot.mainLocationId);
+  return {
+    callTime,
+    wrapTime: day.shoot.wrapTime,
+    ...(makeUpTime && { makeUpTime }),
+    ...(onSetTime && { onSetTime }),
+    ...(location && { locationId: location.id, place: location.name }),
+    ...(location?.address && { address: location.address }),
+  };
+}
+
+/** How to reach someone. A minor is reached through their guardian, who may be booked too. */
+export function reachOf(day: Day, booking: Booking): Pick<Booking, 'email' | 'phone'> {
+  if (!isMinor(booking)) return booking;
+  const { guardianName = '', guardianEmail, guardianPhone } = booking;
+  const namesakes = day.bookings.where('personName', guardianName).filter((other) => !isMinor(other));
+  const guardian = namesakes.length === 1 ? namesakes[0] : undefined;
+  return { email: guardianEmail ?? guardian?.email, phone: guardianPhone ?? guardian?.phone };
+}
+
+export function sendOf(day: Day, bookingId: string): CallsheetSend | undefined {
+  return day.callsheetSends.where('bookingId', bookingId)[0];
+}
