@@ -1,5 +1,6 @@
 import { useNow } from '@shootday/client/react';
-import { type Day, mustGetsInDanger, openShots } from '@shootday/core';
+import { type Day, mustGetsInDanger, openShots, remembered } from '@shootday/core';
+import { useMemo } from 'react';
 import { useUnread } from '../outbox/use-unread';
 import { useFromDay, useMayChange } from '../shoots/shoot-context';
 
@@ -12,5 +13,7 @@ function stillToSave(day: Day, now: number): number {
 export function useShotsBadge(): number {
   const now = useNow();
   const staff = useMayChange();
-  return useUnread('shots').length + useFromDay((day) => (staff ? stillToSave(day, now) : 0));
+  // React reads it several times for each change.
+  const inDanger = useMemo(() => remembered((day: Day) => (staff ? stillToSave(day, now) : 0)), [staff, now]);
+  return useUnread('shots').length + useFromDay(inDanger);
 }

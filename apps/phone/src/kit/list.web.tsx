@@ -39,6 +39,8 @@ function Rows<Item>({ items, keyOf, draw, opensAt = 0, scroller, headerHeight }:
     getItemKey: useCallback((index: number) => keyOf(items[index] as Item, index), [items, keyOf]),
     estimateSize: () => USUAL_HEIGHT,
     overscan: ROWS_BEYOND_VIEW,
+    // The rows beyond the view give React until the next frame, so that it works between frames.
+    useFlushSync: false,
     scrollMargin: headerHeight,
     initialOffset: opensAt * USUAL_HEIGHT,
     // A hidden screen has no size. It keeps its rows, so that going back finds them as they were.

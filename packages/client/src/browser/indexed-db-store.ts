@@ -17,16 +17,28 @@ export async function openIndexedDbStore(name: string): Promise<Store> {
     async transact(work) {
       const transaction = database.transaction(SHELVES, 'readwrite', { durability: 'strict' });
       const { store, done } = transaction;
+      // Requests run in order, so a write is not waited for until the end. That saves a tap a round trip.
+      const writes: Promise<unknown>[] = [];
+      async function write(request: Promise<unknown>): Promise<void> {
+        writes.push(request);
+        request.catch(() => undefined);
+      }
       const working = work({
         get: (shelf, key) => store.get([shelf, key]),
         list: (shelf) => store.getAll(wholeShelf(shelf)),
-        put: async (shelf, key, value) => void (await store.put(value, [shelf, key])),
-        delete: (shelf, key) => store.delete([shelf, key]),
-        clear: (shelf) => store.delete(wholeShelf(shelf)),
-      }).catch((error: unknown) => {
-        if (!transaction.error) transaction.abort();
-        throw error;
-      });
+        put: async (shelf, key, value) => write(store.put(value, [shelf, key])),
+        delete: async (shelf, key) => write(store.delete([shelf, key])),
+        clear: async (shelf) => write(store.delete(wholeShelf(shelf))),
+      })
+        .then(async (result) => {
+          transaction.commit();
+          await Promise.all(writes);
+          return result;
+        })
+        .catch((error: unknown) => {
+          if (!transaction.error) transaction.abort();
+          throw error;
+        });
       const [result] = await Promise.all([working, done]);
       return result;
     },

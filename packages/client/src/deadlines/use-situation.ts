@@ -1,5 +1,5 @@
 import { type Day, nextShootDay, type Outlook, outlook, type Situation } from '@shootday/core';
-import { useDeferredValue, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useClient, useLive, useNow, useOffice, useShoots } from '../react/hooks';
 
 export interface Sighting {
@@ -17,14 +17,24 @@ function sightingOf(situation: Situation): Sighting {
   return latest;
 }
 
+/** `useDeferredValue` would start its work at once, in the way of the frame. */
+function useAfterPaint<T>(value: T): T {
+  const [painted, setPainted] = useState(value);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setPainted(value));
+    return () => cancelAnimationFrame(frame);
+  }, [value]);
+  return painted;
+}
+
 /** The day with its deadlines. It follows a tap by a frame, so that working them out never delays the tap's own answer. */
 export function useSituation(shownDay: Day): Sighting | undefined {
   const client = useClient();
-  const day = useDeferredValue(shownDay);
+  const day = useAfterPaint(shownDay);
   const office = useOffice();
   const now = useNow();
   const shoots = useShoots();
   const nextId = useMemo(() => nextShootDay(shoots, day.shoot)?.id, [shoots, day.shoot]);
-  const nextDay = useDeferredValue(useLive(() => (nextId ? client.day(nextId) : undefined)));
+  const nextDay = useAfterPaint(useLive(() => (nextId ? client.day(nextId) : undefined)));
   return office && sightingOf({ day, nextDay, office, now, actor: client.actor });
 }
