@@ -1,5 +1,5 @@
 import { InView } from '@shootday/client/react';
-import { observeElementRect, useVirtualizer } from '@tanstack/react-virtual';
+import { defaultRangeExtractor, observeElementRect, type Range, useVirtualizer } from '@tanstack/react-virtual';
 import { memo, type ReactNode, type RefCallback, use, useCallback, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { ListProps } from './list-props';
@@ -8,7 +8,7 @@ import { useScrolling } from './use-scrolling';
 const USUAL_HEIGHT = 72;
 const ROWS_BEYOND_VIEW = 3;
 // The virtualizer keeps the rows in place itself.
-const ROWS = { boxSizing: 'border-box', overflowAnchor: 'none' } as const;
+const ROWS = { overflowAnchor: 'none' } as const;
 const SLOT = { contain: 'content' };
 
 interface SlotProps<Item> extends Pick<ListProps<Item>, 'draw'> {
@@ -26,6 +26,17 @@ function Slot<Item>({ item, index, draw, measure }: SlotProps<Item>): ReactNode 
 }
 const KeptSlot = memo(Slot) as typeof Slot;
 
+/** Keeps the same rows until few are left beyond the view, so that most frames of a scroll have nothing to paint. */
+function steadyRange(): (range: Range) => number[] {
+  let kept: number[] = [];
+  return (range) => {
+    const needed = defaultRangeExtractor({ ...range, overscan: range.overscan - 1 });
+    const serves = needed.every((index) => kept.includes(index)) && kept.every((index) => index < range.count);
+    if (!serves) kept = defaultRangeExtractor(range);
+    return kept;
+  };
+}
+
 interface RowsProps<Item> extends ListProps<Item> {
   scroller(): HTMLElement | null;
   headerHeight: number;
@@ -33,12 +44,14 @@ interface RowsProps<Item> extends ListProps<Item> {
 
 /** Scrolling renders only this, and of its rows only those that come into view. */
 function Rows<Item>({ items, keyOf, draw, opensAt = 0, scroller, headerHeight }: RowsProps<Item>): ReactNode {
+  const [rangeExtractor] = useState(steadyRange);
   const rows = useVirtualizer({
     count: items.length,
     getScrollElement: scroller,
     getItemKey: useCallback((index: number) => keyOf(items[index] as Item, index), [items, keyOf]),
     estimateSize: () => USUAL_HEIGHT,
     overscan: ROWS_BEYOND_VIEW,
+    rangeExtractor,
     // The rows beyond the view give React until the next frame, so that it works between frames.
     useFlushSync: false,
     scrollMargin: headerHeight,
@@ -48,8 +61,11 @@ function Rows<Item>({ items, keyOf, draw, opensAt = 0, scroller, headerHeight }:
     observeElementRect: (list, resize) => observeElementRect(list, (box) => box.height > 0 && resize(box)),
   });
   const shown = rows.getVirtualItems();
+  // Padding stands for the rows that are not drawn, so measuring those that are changes nothing on the page.
+  const paddingTop = (shown[0]?.start ?? headerHeight) - headerHeight;
+  const paddingBottom = rows.getTotalSize() + headerHeight - (shown[shown.length - 1]?.end ?? headerHeight);
   return (
-    <div style={{ ...ROWS, height: rows.getTotalSize(), paddingTop: shown[0] && shown[0].start - headerHeight }}>
+    <div style={{ ...ROWS, paddingTop, paddingBottom }}>
       {shown.map(({ key, index }) => (
         <KeptSlot key={key} item={items[index] as Item} index={index} draw={draw} measure={rows.measureElement} />
       ))}

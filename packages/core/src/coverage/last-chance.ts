@@ -5,7 +5,7 @@ import type { Day, Office } from '../records/scopes';
 import type { Shot } from '../schedule/shot';
 import { floorToMinute, MINUTE, type Moment } from '../time';
 import { coverage, type Lane, shooterName } from './coverage';
-import { finishTimes, type OpenShot, openShots } from './workload';
+import { finishTime, finishTimes, type OpenShot, openShots } from './workload';
 
 /** One move that gets a must-get in time, and costs no other. */
 export interface ShotRescue {
@@ -25,9 +25,11 @@ export interface MustGetRisk {
 const UNASSIGNED_WARNING_MS = 30 * MINUTE;
 
 function missedIn(queue: readonly OpenShot[], now: number): OpenShot[] {
-  return [...finishTimes(queue, now)].flatMap(([open, end]) =>
-    open.shot.mustGet && end > open.lastChance ? [open] : [],
-  );
+  let free = now;
+  return queue.filter((open) => {
+    free = finishTime(free, open);
+    return open.shot.mustGet && free > open.lastChance;
+  });
 }
 
 /** Whether the queue, once changed, gets `wanted` in time and loses no must-get that it had. */
@@ -47,9 +49,10 @@ type Queues = ReadonlyMap<string | undefined, OpenShot[]>;
 function giveAway(open: OpenShot, helpers: readonly Lane[], queues: Queues, now: number): ShotRescue | undefined {
   const able = helpers.flatMap(({ shooterId, name, minutesLeft }) => {
     const before = queues.get(shooterId) ?? [];
-    const after = sortBy([...before, open], ({ rank }) => rank);
+    const upToIt = [...before.filter(({ rank }) => rank < open.rank), open];
+    const after = upToIt.concat(before.filter(({ rank }) => rank > open.rank));
     if (!shooterId || shooterId === open.shot.shooterId || !saves(open, before, after, now)) return [];
-    return [{ shooterId, name, minutesLeft, end: finishTimes(after, now).get(open) ?? now }];
+    return [{ shooterId, name, minutesLeft, end: upToIt.reduce(finishTime, now) }];
   });
   const [best] = sortBy(
     able,

@@ -33,12 +33,17 @@ export function openShots(day: Day, now: number): OpenShot[] {
   );
 }
 
+/** When a shooter who is free from this moment would have the shot. */
+export function finishTime(free: number, { opens, length }: OpenShot): number {
+  return Math.max(free, opens) + length;
+}
+
 /** When one shooter would finish each of these, taking them in turn from now and none before its block begins. */
 export function finishTimes(queue: readonly OpenShot[], now: number): Map<OpenShot, number> {
   let free = now;
   return new Map(
     queue.map((open) => {
-      free = Math.max(free, open.opens) + open.length;
+      free = finishTime(free, open);
       return [open, free];
     }),
   );
