@@ -13,6 +13,7 @@ import { DataFolder } from '../../apps/cli/src/data-folder';
 import { shootday, startCommand } from '../support/command';
 import { THREE_BLOCKS } from '../support/plans';
 import { expect, test } from '../support/server-test';
+import { upTo } from '../support/up-to';
 
 test('after a restore, a phone signs in again and brings back what it did since, with its mail paused', {
   timeout: 180_000,
@@ -117,6 +118,19 @@ test('a backup made while actions pour in is of one moment', async ({ site, fold
   const kept = await site.database.log.countDocuments();
   expect((await shoot.day()).shot('1A').extraMinutes).toBe(kept - before + 1);
   expect(kept).toBeLessThan(written);
+});
+
+test('a collection of many parts comes back the same, types and all', async ({ site, folder }) => {
+  await site.stop();
+  const { jobs } = site.database;
+  await jobs.insertMany(
+    upTo(4500).map((number) => ({ dueAt: new Date(number), payload: { number, half: number / 2 } })),
+  );
+  const held = () => jobs.find({}, { raw: true, sort: '_id' }).toArray().then(Buffer.concat);
+  const before = await held();
+  await backUp(sourceOf(site, folder), join(folder, 'backup'));
+  await restore(sourceOf(site, folder), join(folder, 'backup'));
+  expect((await held()).equals(before)).toBe(true);
 });
 
 test('the daily backup is made once a day, and seven are kept', async ({ site, folder }) => {

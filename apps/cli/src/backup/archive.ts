@@ -5,12 +5,11 @@ import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { extract, pack } from 'tar-stream';
 
-// A backup is a .tar.gz of these, in this order. Database parts are in canonical Extended JSON, a document a line.
+// A backup is a .tar.gz of a manifest, the server's key, the database in parts, and the files.
 export const MANIFEST = 'shootday-backup.json';
 export const SERVER_KEY = 'keys/server';
-export const DATABASE_PART = /^database\/(\w+)\/\d+\.jsonl$/;
 export const STORED_FILE = /^files\/(.+)$/;
-export const BACKUP_FORMAT = 1;
+export const BACKUP_FORMAT = 2;
 
 export interface Manifest {
   format: number;

@@ -2,38 +2,14 @@ import { existsSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import { join, relative, sep } from 'node:path';
 import { type Database, formatOf, type Storage } from '@shootday/server';
-import { BSON } from 'mongodb';
 import type { DataFolder } from '../data-folder';
 import { BACKUP_FORMAT, type Entry, MANIFEST, type Manifest, SERVER_KEY, writeArchive } from './archive';
-
-const PART_CHARACTERS = 4 * 1024 * 1024;
+import { databaseParts } from './database-parts';
 
 export interface Source {
   database: Database;
   folder: DataFolder;
   storage: Storage;
-}
-
-/** Every collection as of one moment, whatever is written meanwhile. */
-async function* databaseParts({ client, db, limits, presence, servers, signIns }: Database): AsyncGenerator<Entry> {
-  // They mean nothing once their minutes have passed.
-  const fleeting = [limits, presence, servers, signIns].map(({ collectionName }) => collectionName);
-  const session = client.startSession({ snapshot: true });
-  try {
-    for (const collection of await db.collections()) {
-      if (fleeting.includes(collection.collectionName)) continue;
-      // Named here, because the client's own read concern would outrank the session's.
-      const cursor = collection.find({}, { session, readConcern: 'snapshot' });
-      for (let part = 0; await cursor.hasNext(); part++) {
-        let lines = '';
-        while (lines.length < PART_CHARACTERS && (await cursor.hasNext()))
-          lines += `${BSON.EJSON.stringify(await cursor.next(), { relaxed: false })}\n`;
-        yield { name: `database/${collection.collectionName}/${part}.jsonl`, bytes: Buffer.from(lines) };
-      }
-    }
-  } finally {
-    await session.endSession();
-  }
 }
 
 async function* entriesOf({ database, folder, storage }: Source): AsyncGenerator<Entry> {

@@ -2,9 +2,9 @@ import { readdir, rm } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { messageOf } from '@shootday/core';
 import { DATABASE_FORMAT, isStorageKey, migrate, pauseMail } from '@shootday/server';
-import { BSON } from 'mongodb';
 import type { Installation } from '../installation';
-import { BACKUP_FORMAT, DATABASE_PART, MANIFEST, type Manifest, readArchive, SERVER_KEY, STORED_FILE } from './archive';
+import { BACKUP_FORMAT, MANIFEST, type Manifest, readArchive, SERVER_KEY, STORED_FILE } from './archive';
+import { DATABASE_PART, documentsIn } from './database-parts';
 
 /** While this file is in the data folder, the database is incomplete. */
 export const RESTORE_UNDER_WAY = 'restoring';
@@ -42,14 +42,7 @@ export async function restore({ database, folder, storage }: Installation, path:
     const key = STORED_FILE.exec(name)?.[1];
     if (name === SERVER_KEY) folder.write(SERVER_KEY, bytes.toString());
     if (key) await storage.create(key, bytes);
-    if (collection)
-      await db.collection(collection).insertMany(
-        bytes
-          .toString()
-          .trimEnd()
-          .split('\n')
-          .map((line) => BSON.EJSON.parse(line, { relaxed: false })),
-      );
+    if (collection) await db.collection(collection).insertMany(documentsIn({ name, bytes }));
   }
 
   await migrate(db);

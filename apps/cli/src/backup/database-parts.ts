@@ -1,0 +1,40 @@
+import type { Database } from '@shootday/server';
+import { BSON, type Document } from 'mongodb';
+import type { Entry } from './archive';
+
+// A part is BSON documents end to end. In format 1 it was canonical Extended JSON, a document a line.
+export const DATABASE_PART = /^database\/(\w+)\/\d+\.(bson|jsonl)$/;
+const DOCUMENTS_A_PART = 2000;
+
+/** Every collection as of one moment, whatever is written meanwhile. */
+export async function* databaseParts(database: Database): AsyncGenerator<Entry> {
+  const { client, db, limits, presence, servers, signIns } = database;
+  // They mean nothing once their minutes have passed.
+  const fleeting = [limits, presence, servers, signIns].map(({ collectionName }) => collectionName);
+  const session = client.startSession({ snapshot: true });
+  try {
+    for (const collection of await db.collections()) {
+      if (fleeting.includes(collection.collectionName)) continue;
+      // The read concern is named, because the client's own would outrank the session's.
+      const options = { session, readConcern: 'snapshot', raw: true, batchSize: DOCUMENTS_A_PART } as const;
+      const cursor = collection.find<Uint8Array>({}, options);
+      for (let part = 0; await cursor.hasNext(); part++) {
+        const bytes = Buffer.concat(cursor.readBufferedDocuments());
+        yield { name: `database/${collection.collectionName}/${part}.bson`, bytes };
+      }
+    }
+  } finally {
+    await session.endSession();
+  }
+}
+
+export function documentsIn({ name, bytes }: Entry): Document[] {
+  if (name.endsWith('.jsonl')) {
+    const lines = bytes.toString().trimEnd().split('\n');
+    return lines.map((line) => BSON.EJSON.parse(line, { relaxed: false }));
+  }
+  const documents: Document[] = [];
+  for (let at = 0; at < bytes.length;)
+    at = BSON.deserializeStream(bytes, at, 1, documents, documents.length, { promoteValues: false });
+  return documents;
+}
