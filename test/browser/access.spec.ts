@@ -182,4 +182,10 @@ test('axe finds nothing serious in the planner, and the keyboard alone reaches e
     await follow(name);
     await auditTabs(tabs);
   }
+
+  await page.setViewportSize({ width: 768, height: 1024 });
+  await follow('Morning Kite');
+  await openTab(page, 'Budget');
+  await expect(button(page, 'Approve')).toBeInViewport({ ratio: 1 });
+  await auditView('Budget on a tablet');
 });

@@ -62,6 +62,7 @@ test('check 09 and check 11: a pending change blocks the lock, and once approved
   await producer.getByLabel('Client’s copy to').fill('vera@');
   await tap(producer, 'Lock and send');
   await expect(text(producer, '“vera@”, which is not an email address')).toBeVisible();
+  await expect(producer.getByLabel('Client’s copy to')).toBeFocused();
   await producer.getByLabel('Client’s copy to').fill('vera@example.test');
   await tap(producer, 'Lock and send');
   await expect(text(producer, 'This day is locked.')).toBeVisible();

@@ -7,7 +7,7 @@ export function pdfPages(bytes) {
     stripFinalNewline: false,
   });
   return stdout
-    .replace(/[\u2066-\u2069\u202a-\u202e]/g, '')
+    .replace(/[\u200e\u2066-\u2069\u202a-\u202e]/g, '')
     .split('\f')
     .slice(0, -1);
 }

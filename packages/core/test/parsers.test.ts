@@ -1,6 +1,7 @@
 import {
   formatMinutes,
   formatMoney,
+  line,
   parseClock,
   parseMinutes,
   parseMoney,
@@ -68,4 +69,9 @@ test('any text gives a sound value or none', () => {
 
 test.each(['1.000', '1,00,0', '12-34', '(5', '--5', '5k5', ''])('%j is no clear amount', (text) => {
   expect(parseMoney(text, 'USD')).toBeUndefined();
+});
+
+test('a phone number after a right-to-left name is kept apart from it', () => {
+  expect(line('محمد علي', '+1 213 555 0180')).toBe('\u200e\u2068محمد علي\u2069 · +1 213 555 0180');
+  expect(line('محمد علي', undefined)).toBe('محمد علي');
 });

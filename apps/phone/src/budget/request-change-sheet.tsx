@@ -6,38 +6,15 @@ import {
   DIRECTION_LABELS,
   PAYER_LABELS,
   startingChange,
-  type TypedChange,
   typedChange,
 } from '@shootday/core';
 import { type ReactNode, useState } from 'react';
-import { useController } from 'react-hook-form';
 import { PhotoField } from '../files/photo-field';
-import { Button, Choice, type Form, FormField, Sheet, Stack, Text, useSchemaForm } from '../kit';
+import { Button, FormChoice, FormField, Sheet, Stack, useSchemaForm } from '../kit';
 import { LocalMailNote } from '../members/local-mail-note';
 import { useDay } from '../shoots/shoot-context';
 import { useAttempt } from '../sync/take-back';
 import { useAct } from '../sync/use-act';
-
-interface FormChoiceProps<Checked> {
-  form: Form<TypedChange, Checked>;
-  name: 'direction' | 'categoryId' | 'payer';
-  label: string;
-  options: Record<string, string>;
-}
-
-function FormChoice<Checked>({ form, name, label, options }: FormChoiceProps<Checked>): ReactNode {
-  const { field, fieldState } = useController({ control: form.control, name });
-  return (
-    <Stack gap="xs">
-      {name !== 'direction' && (
-        <Text kind="smallStrong" colour={fieldState.error ? 'red' : 'soft'} role={fieldState.error && 'alert'}>
-          {fieldState.error ? `${label} is required.` : label}
-        </Text>
-      )}
-      <Choice label={label} value={field.value} onChange={field.onChange} options={options} />
-    </Stack>
-  );
-}
 
 export function RequestChangeSheet({ draft = {} }: { draft?: ChangeDraft }): ReactNode {
   const client = useClient();
@@ -60,7 +37,7 @@ export function RequestChangeSheet({ draft = {} }: { draft?: ChangeDraft }): Rea
       footer={<Button kind="solid" label="Send the request" busy={form.formState.isSubmitting} onPress={request} />}
     >
       <Stack padded gap="m">
-        <FormChoice form={form} name="direction" label="Direction" options={DIRECTION_LABELS} />
+        <FormChoice form={form} name="direction" label="The change" options={DIRECTION_LABELS} />
         <FormField form={form} name="amount" label={`Amount in ${currency}`} inputMode="decimal" />
         <FormField form={form} name="reason" label="Reason" />
         <FormChoice

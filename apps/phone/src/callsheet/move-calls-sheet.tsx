@@ -54,6 +54,16 @@ export function MoveCallsSheet({ only, offer }: { only?: Booking; offer?: SlipOf
       }
     >
       <Stack padded gap="m">
+        <FormField form={form} name="minutes" label="Minutes" inputMode="numeric" selectTextOnFocus />
+        <Choice
+          label="Direction"
+          value={direction}
+          onChange={(to) => choose({ direction: to })}
+          options={{ Later: 'Later', Earlier: 'Earlier' }}
+        />
+        <Text kind="small" colour="soft">
+          {previewMove(day, bookingIds, moveBy(typed).minutes, clock)}
+        </Text>
         {!only && (
           <Choice
             label="Whose calls"
@@ -62,13 +72,6 @@ export function MoveCallsSheet({ only, offer }: { only?: Booking; offer?: SlipOf
             options={Object.fromEntries(groups.map(({ label }, index) => [index, label]))}
           />
         )}
-        <FormField form={form} name="minutes" label="Minutes" inputMode="numeric" selectTextOnFocus />
-        <Choice
-          label="Direction"
-          value={direction}
-          onChange={(to) => choose({ direction: to })}
-          options={{ Later: 'Later', Earlier: 'Earlier' }}
-        />
         {wholeDay && (
           <TickBox
             label="Move the schedule too. Wrap stays."
@@ -76,9 +79,6 @@ export function MoveCallsSheet({ only, offer }: { only?: Booking; offer?: SlipOf
             onChange={(ticked) => choose({ withSchedule: ticked })}
           />
         )}
-        <Text kind="small" colour="soft">
-          {previewMove(day, bookingIds, moveBy(typed).minutes, clock)}
-        </Text>
         <LocalMailNote />
       </Stack>
     </Sheet>

@@ -45,15 +45,9 @@ export function ShotCard({ open: { shot, lastChance }, scene, atRisk }: ShotCard
           {line(scene, formatMinutes(allowedMinutes(shot)))}
         </Text>
       </Across>
-      <Across gap="m">
-        <Stack grow gap="none">
-          <Text kind="title" numberOfLines={3}>
-            {label}
-          </Text>
-          <ShotBrief shot={shot} lines={3} />
-        </Stack>
-        {image && <StoredImage file={image} label={`Reference for ${label}`} style={styles.picture} />}
-      </Across>
+      <Text kind="title" numberOfLines={3}>
+        {label}
+      </Text>
       <Across>
         <Button
           grow
@@ -65,6 +59,12 @@ export function ShotCard({ open: { shot, lastChance }, scene, atRisk }: ShotCard
           onPress={() => markDone(id)}
         />
         <Button label={`More for ${label}`} icon={Ellipsis} iconOnly onPress={() => open(<EventShotSheet id={id} />)} />
+      </Across>
+      <Across gap="m">
+        <Stack grow gap="none">
+          <ShotBrief shot={shot} lines={3} />
+        </Stack>
+        {image && <StoredImage file={image} label={`Reference for ${label}`} style={styles.picture} />}
       </Across>
     </Stack>
   );

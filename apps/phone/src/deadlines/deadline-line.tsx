@@ -8,10 +8,12 @@ import {
   Across,
   Button,
   Icon,
+  LITTLE_GROWTH,
   Press,
   SPACE,
   TARGET,
   Text,
+  TextGrowth,
   type Theme,
   TONE_COLOURS,
   useSheets,
@@ -50,7 +52,11 @@ function Line(): ReactNode {
           {text}
         </Text>
       </Press>
-      {tone === 'late' && <Button kind="quiet" label="Save the day" onPress={() => open(<RescueSheet />)} />}
+      {tone === 'late' && (
+        <TextGrowth value={LITTLE_GROWTH}>
+          <Button kind="quiet" label="Save the day" onPress={() => open(<RescueSheet />)} />
+        </TextGrowth>
+      )}
     </Across>
   );
 }

@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { Button } from './button';
 import { Box, Press } from './elements';
@@ -38,6 +38,7 @@ const useStyles = themedStyles((theme) => ({
   choice: {
     flexGrow: 1,
     minHeight: TARGET,
+    minWidth: TARGET,
     justifyContent: 'center',
     paddingHorizontal: 10,
     borderRadius: RADIUS,
@@ -60,6 +61,7 @@ function Input(props: TextInputProps): ReactNode {
 }
 
 export interface FieldProps extends TextInputProps {
+  ref?: Ref<TextInput>;
   label: string;
   error?: string;
 }

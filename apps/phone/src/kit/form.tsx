@@ -10,8 +10,10 @@ import {
   useForm,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { Field, type FieldProps, TickBox } from './fields';
+import { Choice, Field, type FieldProps, TickBox } from './fields';
+import { Stack } from './layout';
 import { useKeepsTyping } from './sheet';
+import { Text } from './text';
 
 export type Form<Typed extends FieldValues, Checked = FieldValues> = UseFormReturn<Typed, unknown, Checked>;
 
@@ -41,6 +43,8 @@ export function FormField<Typed extends FieldValues, Checked>({
   return (
     <Field
       {...props}
+      // A refused form then moves to its first fault, which may be scrolled out of sight.
+      ref={field.ref}
       value={field.value ?? ''}
       onChangeText={field.onChange}
       onBlur={field.onBlur}
@@ -56,4 +60,24 @@ export function FormTickBox<Typed extends FieldValues, Checked>({
 }: Bound<Typed, Checked>): ReactNode {
   const { field } = useController({ control: form.control, name });
   return <TickBox label={label} value={field.value ?? false} onChange={field.onChange} />;
+}
+
+export function FormChoice<Typed extends FieldValues, Checked>({
+  form,
+  name,
+  label,
+  options,
+}: Bound<Typed, Checked> & { options: Record<string, string> }): ReactNode {
+  const {
+    field,
+    fieldState: { error },
+  } = useController({ control: form.control, name });
+  return (
+    <Stack gap="xs">
+      <Text kind="smallStrong" colour={error ? 'red' : 'soft'} role={error && 'alert'}>
+        {error ? `${label} is required.` : label}
+      </Text>
+      <Choice label={label} value={field.value} onChange={field.onChange} options={options} />
+    </Stack>
+  );
 }

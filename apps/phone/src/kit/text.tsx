@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 import type { WordsProps } from './element-props';
 import { Words } from './elements';
@@ -34,10 +34,14 @@ export interface TextProps extends WordsProps {
   align?: 'center' | 'right';
 }
 
+/** How far text follows the system's text size. Controls that must share one screen lower it. */
+export const TextGrowth = createContext(1.8);
+export const LITTLE_GROWTH = 1.1;
+
 export function Text({ kind = 'body', colour = 'ink', align, style, ...props }: TextProps): ReactNode {
   const inks = useInks();
   // Figures are large already, and would push the controls off the screen.
-  const growth = kind === 'clock' || kind === 'figure' ? 1.1 : 1.8;
+  const growth = kind === 'clock' || kind === 'figure' ? LITTLE_GROWTH : use(TextGrowth);
   return (
     <Words
       maxFontSizeMultiplier={growth}

@@ -1,4 +1,4 @@
-import { isMinor, line, talentWithoutRelease } from '@shootday/core';
+import { isMinor, line, plainLine, talentWithoutRelease } from '@shootday/core';
 import Baby from 'lucide-react-native/icons/baby';
 import House from 'lucide-react-native/icons/house';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -26,7 +26,7 @@ export function NewReleaseSheet(): ReactNode {
         icon={House}
         {...choice('Location owner', {
           kind: 'location',
-          address: place && line(place.name, place.address).slice(0, 500),
+          address: place && plainLine(place.name, place.address).slice(0, 500),
         })}
       />
       {talent.length > 0 && <SectionHeading title="Booked talent" />}

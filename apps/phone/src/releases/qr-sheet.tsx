@@ -1,4 +1,4 @@
-import { useClient } from '@shootday/client/react';
+import { useClient, useLive } from '@shootday/client/react';
 import { knownSigner, line, listedReleases, releaseName } from '@shootday/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import QrIcon from 'lucide-react-native/icons/qr-code';
@@ -6,13 +6,15 @@ import { type ReactNode, useState } from 'react';
 import { Button, Row, Sheet, Stack, Text, useSheets } from '../kit';
 import { LinkCode } from '../links/link-code';
 import { useClock, useDay } from '../shoots/shoot-context';
-import type { Wanted } from './use-start-signing';
+import { useStartSigning, type Wanted } from './use-start-signing';
 
 /** One code for each person. An earlier code stays good, so a queue of extras can fill in their forms side by side. */
 export function QrSheet({ wanted: first = {} }: { wanted?: Wanted }): ReactNode {
   const client = useClient();
   const day = useDay();
   const clock = useClock();
+  const start = useStartSigning();
+  const offline = useLive(() => client.connection === 'offline');
   const [wanted, setWanted] = useState(() => ({ ...first, id: first.id ?? client.newId() }));
   const [earlierIds, setEarlierIds] = useState<string[]>([]);
   const { id, bookingId, kind, isMinor } = wanted;
@@ -29,7 +31,13 @@ export function QrSheet({ wanted: first = {} }: { wanted?: Wanted }): ReactNode 
     <Sheet
       title="Scan to sign"
       detail={line(signerName && `For ${signerName}`, 'Good for one signature, for 24 hours')}
-      footer={<Button kind={used ? 'solid' : 'plain'} label="Next person" onPress={next} />}
+      footer={
+        offline && !used ? (
+          <Button kind="solid" label="Sign on this phone instead" onPress={() => start(wanted)} />
+        ) : (
+          <Button kind={used ? 'solid' : 'plain'} label="Next person" onPress={next} />
+        )
+      }
     >
       <Stack padded>
         {used ? (

@@ -51,14 +51,22 @@ export function BlockScreen({ route }: ShootScreen<'Block'>): ReactNode {
         header={
           <>
             <BlockTimes slot={slot} />
-            <BlockPlace block={block} />
+            {shots.length === 0 && <BlockPlace block={block} />}
             {(shots.length > 0 || runnable) && <SectionHeading title="Shots" />}
           </>
         }
         footer={
-          runnable ? (
-            <Row icon={Plus} colour="accent" title="Add a shot" onPress={() => open(<AddShotSheet block={block} />)} />
-          ) : null
+          <>
+            {runnable && (
+              <Row
+                icon={Plus}
+                colour="accent"
+                title="Add a shot"
+                onPress={() => open(<AddShotSheet block={block} />)}
+              />
+            )}
+            {shots.length > 0 && <BlockPlace block={block} />}
+          </>
         }
       />
     </Screen>

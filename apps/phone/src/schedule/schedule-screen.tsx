@@ -8,6 +8,7 @@ import { Across, Button, List, Screen } from '../kit';
 import { useGo } from '../navigation/use-go';
 import { useDay } from '../shoots/shoot-context';
 import { BlockRow } from './block-row';
+import { NothingScheduled } from './nothing-scheduled';
 
 function DayButtons(): ReactNode {
   const go = useGo();
@@ -36,6 +37,7 @@ export function ScheduleScreen(): ReactNode {
       <List
         items={projection.slots}
         opensAt={opensAt}
+        footer={projection.slots.length > 1 ? null : <NothingScheduled />}
         keyOf={({ block }) => block.id}
         draw={(item, index) => (
           <BlockRow day={day} slot={item} clashMinutes={forecast.slots[index]?.clashMinutes ?? 0} />

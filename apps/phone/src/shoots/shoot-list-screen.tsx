@@ -19,6 +19,7 @@ import { AskForNotifications } from '../members/notification-setting';
 import type { RootScreen } from '../navigation/routes';
 import { reopensOffline } from '../platform/device';
 import { StatusStrip } from '../sync/status-strip';
+import { Fetching } from './fetching';
 
 const PLAIN_HTTP =
   'Keep this tab open: it works with no signal, but reopening it offline needs HTTPS or the native build.';
@@ -88,10 +89,11 @@ function ShootList({ navigation }: RootScreen<'Shoots'>): ReactNode {
             )
           }
           empty={
-            <Empty
-              icon={CalendarDays}
-              title={office ? 'No shoots yet — shoots are created on the web.' : 'Fetching your shoots…'}
-            />
+            office ? (
+              <Empty icon={CalendarDays} title="No shoots yet — shoots are created on the web." />
+            ) : (
+              <Fetching what="your shoots" />
+            )
           }
           footer={<AskForNotifications />}
         />

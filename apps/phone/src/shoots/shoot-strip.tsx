@@ -9,7 +9,7 @@ export function ShootStrip(): ReactNode {
   const clock = useClock();
   return (
     <StatusStrip
-      resting={line(shoot.status === 'locked' && 'Locked', shoot.title, dayLabel(shoot))}
+      resting={line(shoot.status === 'locked' && 'Locked', dayLabel(shoot), shoot.title)}
       clock={clock(useNow())}
     />
   );

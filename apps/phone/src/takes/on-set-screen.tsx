@@ -1,11 +1,11 @@
 import { blockTitle, line, onSet, workBlocks } from '@shootday/core';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { DeadlineLine } from '../deadlines/deadline-line';
-import { Button, Callout, Empty, Screen, Text } from '../kit';
+import { Button, Callout, Empty, LITTLE_GROWTH, Screen, Text, TextGrowth } from '../kit';
 import { useGo } from '../navigation/use-go';
+import { NothingScheduled } from '../schedule/nothing-scheduled';
 import { useDay, useMayChange } from '../shoots/shoot-context';
 import { PlainBlockControls, ShotControls } from './on-set-controls';
 import { Slate } from './slate';
@@ -28,11 +28,7 @@ export function OnSetScreen(): ReactNode {
     return (
       <Screen>
         {workBlocks(day).length === 0 ? (
-          <Empty
-            icon={CalendarPlus}
-            title="Nothing is scheduled yet."
-            hint="Blocks and shots that are planned on the web appear here."
-          />
+          <NothingScheduled />
         ) : (
           <Empty icon={Flag} title="That was the last block.">
             <Button kind="solid" label="Wrap the day" onPress={() => go('Wrap')} />
@@ -57,13 +53,15 @@ export function OnSetScreen(): ReactNode {
         )
       }
       footer={
-        !mayChange ? (
-          <Callout>This day is locked.</Callout>
-        ) : shot ? (
-          <ShotControls block={block} shot={shot} nextShot={nextShot} />
-        ) : (
-          <PlainBlockControls block={block} nextBlock={nextBlock} />
-        )
+        <TextGrowth value={LITTLE_GROWTH}>
+          {!mayChange ? (
+            <Callout>This day is locked.</Callout>
+          ) : shot ? (
+            <ShotControls block={block} shot={shot} nextShot={nextShot} />
+          ) : (
+            <PlainBlockControls block={block} nextBlock={nextBlock} />
+          )}
+        </TextGrowth>
       }
     >
       <Slate block={block} shot={shot} compact={compact} />

@@ -1,7 +1,7 @@
 import { useClient } from '@shootday/client/react';
 import { DELAY_REASON_LABELS, type Delay, onSet, TypedDelay } from '@shootday/core';
 import type { ReactNode } from 'react';
-import { Choice, FormField, useSchemaForm } from '../kit';
+import { FormChoice, FormField, useSchemaForm } from '../kit';
 import { useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { NoteSheet } from './note-sheet';
@@ -30,12 +30,7 @@ export function DelaySheet({ delay }: { delay?: Delay }): ReactNode {
       onRemove={delay && (() => act('delay.remove', { id: delay.id }))}
     >
       <FormField form={form} name="minutes" label="Minutes lost" inputMode="numeric" />
-      <Choice
-        label="Reason"
-        options={DELAY_REASON_LABELS}
-        value={form.watch('reason')}
-        onChange={(reason) => form.setValue('reason', reason)}
-      />
+      <FormChoice form={form} name="reason" label="Reason" options={DELAY_REASON_LABELS} />
       <FormField form={form} name="note" label="Note" />
     </NoteSheet>
   );

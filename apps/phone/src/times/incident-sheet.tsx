@@ -1,7 +1,7 @@
 import { useClient } from '@shootday/client/react';
 import { INCIDENT_KIND_LABELS, type Incident, IncidentFields } from '@shootday/core';
 import type { ReactNode } from 'react';
-import { Choice, FormField, useSchemaForm } from '../kit';
+import { FormChoice, FormField, useSchemaForm } from '../kit';
 import { useAct } from '../sync/use-act';
 import { NoteSheet } from './note-sheet';
 
@@ -22,12 +22,7 @@ export function IncidentSheet({ incident }: { incident?: Incident }): ReactNode 
       onSave={save}
       onRemove={incident && (() => act('incident.remove', { id: incident.id }))}
     >
-      <Choice
-        label="Kind"
-        options={INCIDENT_KIND_LABELS}
-        value={form.watch('kind')}
-        onChange={(kind) => form.setValue('kind', kind)}
-      />
+      <FormChoice form={form} name="kind" label="Kind" options={INCIDENT_KIND_LABELS} />
       <FormField form={form} name="note" label="What happened" multiline />
     </NoteSheet>
   );

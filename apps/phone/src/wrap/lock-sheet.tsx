@@ -1,6 +1,6 @@
 import { lockDay } from '@shootday/client';
 import { useClient, useOffice, useTask, useWrapWarnings } from '@shootday/client/react';
-import { membersWith, PRODUCERS, TypedRecipients } from '@shootday/core';
+import { membersWith, PRODUCERS, TypedRecipients, wrongDayNote } from '@shootday/core';
 import { type ReactNode, useState } from 'react';
 import { Button, Callout, FormField, SectionHeading, Sheet, Stack, TickBox, useSchemaForm, useSheets } from '../kit';
 import { LocalMailNote } from '../members/local-mail-note';
@@ -48,6 +48,7 @@ export function LockSheet(): ReactNode {
       detail="It becomes read-only, and the wrap report goes out."
       footer={
         <>
+          <Callout colour="amber">{wrongDayNote(day.shoot)}</Callout>
           <Callout colour="red">{error}</Callout>
           <Button
             kind="solid"

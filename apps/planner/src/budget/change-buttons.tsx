@@ -1,4 +1,4 @@
-import { Center, Group, Loader, Text, TextInput } from '@mantine/core';
+import { Center, Flex, Loader, Text, TextInput } from '@mantine/core';
 import { useClient, useIsOneOf } from '@shootday/client/react';
 import { type BudgetChange, correctionOf, type Decision, formatMoney, isOverage, PRODUCERS } from '@shootday/core';
 import { fileName, overageTitle } from '@shootday/documents';
@@ -48,7 +48,7 @@ export function ChangeButtons({ change }: { change: BudgetChange }): ReactNode {
   });
   const decide = (decision: Decision): Promise<unknown> => dispatch('budgetChange.decide', { id, decision });
   return (
-    <Group gap={6} justify="end" wrap="nowrap">
+    <Flex gap={6} justify="end" wrap={{ base: 'wrap', lg: 'nowrap' }} miw={150}>
       {receipt && (
         <DialogButton label="Receipt" title={reason}>
           <StoredImage file={receipt} label="The receipt" style={{ width: '100%', minHeight: 200 }} />
@@ -94,6 +94,6 @@ export function ChangeButtons({ change }: { change: BudgetChange }): ReactNode {
           </Text>
         </DialogButton>
       )}
-    </Group>
+    </Flex>
   );
 }

@@ -61,8 +61,8 @@ export function ChangeList({ budget: { changes, waiting } }: { budget: Confirmed
           right: true,
           cell: ({ amount }) => <b>{formatMoney(amount, day.shoot.currency, { signed: true })}</b>,
         },
-        { head: 'Reason', cell: (change) => <TwoLines first={change.reason} second={history(change)} /> },
-        { head: 'Who pays', width: 170, cell: payer },
+        { head: 'Reason', width: '35%', cell: (change) => <TwoLines first={change.reason} second={history(change)} /> },
+        { head: 'Who pays', cell: payer },
         {
           head: 'Actions',
           right: true,

@@ -19,6 +19,7 @@ import {
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useLoadedOffice } from '../members/office-context';
 import { useClock, useDay } from '../shoots/day-context';
+import { wrapLine } from '../shoots/wrap-line';
 import './board.css';
 
 const NEXT_SHOWN = 3;
@@ -57,7 +58,8 @@ export function BoardView(): ReactNode {
   const board = useRef<HTMLDivElement>(null);
   useWakeLock();
 
-  const { headline, tone, forecast } = standing(day, now);
+  const stands = standing(day, now);
+  const { headline, tone } = stands;
   const scene = sceneNow(day, now);
   const { current, coming } = scene;
   const whole = coverage(office, day);
@@ -77,7 +79,7 @@ export function BoardView(): ReactNode {
             <p className="board-huge">{clock(now)}</p>
           </div>
           <div className="board-standing">
-            <p className="board-soft">{`Wrap ${clock(forecast.wrap)} by the clock · due ${clock(day.shoot.wrapTime)}`}</p>
+            <p className="board-soft">{wrapLine(day.shoot, stands, clock)}</p>
             <p className="board-huge" data-tone={offline ? 'at risk' : tone}>
               {offline ? 'Offline' : headline}
             </p>

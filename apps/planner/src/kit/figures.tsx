@@ -8,7 +8,7 @@ export function Figures({
   of: readonly (readonly [label: string, figure: string | number, colour?: string])[];
 }): ReactNode {
   return (
-    <SimpleGrid component="dl" m={0} cols={{ base: 2, sm: 3, md: Math.min(6, of.length) }}>
+    <SimpleGrid component="dl" m={0} cols={{ base: 2, sm: of.length % 3 === 0 ? 3 : 4, md: Math.min(6, of.length) }}>
       {of.map(([label, figure, colour]) => (
         <div key={label}>
           <Text component="dt" size="sm" c="dimmed">

@@ -15,16 +15,25 @@ interface RecordListProps<Row> {
   empty?: string;
 }
 
+// Text may break anywhere, so a column would otherwise shrink to a letter.
+const NARROWEST = 110;
+
 /** A table to read and act on, where the planning grids are to type in. */
 export function RecordList<Row extends { id: string }>({ rows, columns, empty }: RecordListProps<Row>): ReactNode {
   if (rows.length === 0) return empty && <Text c="dimmed">{empty}</Text>;
   return (
-    <Table.ScrollContainer type="native" minWidth={110 * columns.length}>
+    <Table.ScrollContainer type="native" minWidth={NARROWEST * columns.length}>
       <Table tabularNums style={{ overflowWrap: 'anywhere' }}>
         <Table.Thead>
           <Table.Tr>
             {columns.map(({ head, width, right }) => (
-              <Table.Th key={head} w={width} ta={right ? 'right' : undefined} style={{ whiteSpace: 'nowrap' }}>
+              <Table.Th
+                key={head}
+                w={width}
+                miw={typeof width === 'number' || right ? undefined : NARROWEST}
+                ta={right ? 'right' : undefined}
+                style={{ whiteSpace: 'nowrap' }}
+              >
                 {head}
               </Table.Th>
             ))}

@@ -107,20 +107,22 @@ export function MembersPage(): ReactNode {
       about="Only members can sign in. Crew and talent need no account to confirm a call or sign a release."
     >
       {owner && <InviteForm />}
-      <Table>
-        <Table.Thead>
-          <Table.Tr>
-            <Table.Th>Name</Table.Th>
-            <Table.Th>Email</Table.Th>
-            <Table.Th w={260}>Role</Table.Th>
-          </Table.Tr>
-        </Table.Thead>
-        <Table.Tbody>
-          {members.map((member) => (
-            <MemberRow key={member.id} member={member} editable={owner} />
-          ))}
-        </Table.Tbody>
-      </Table>
+      <Table.ScrollContainer type="native" minWidth={600}>
+        <Table>
+          <Table.Thead>
+            <Table.Tr>
+              <Table.Th>Name</Table.Th>
+              <Table.Th>Email</Table.Th>
+              <Table.Th w={260}>Role</Table.Th>
+            </Table.Tr>
+          </Table.Thead>
+          <Table.Tbody>
+            {members.map((member) => (
+              <MemberRow key={member.id} member={member} editable={owner} />
+            ))}
+          </Table.Tbody>
+        </Table>
+      </Table.ScrollContainer>
       {owner && <LocalMailNote />}
     </Page>
   );

@@ -31,13 +31,18 @@ function ShootRows({ heading, shoots }: { heading: string; shoots: readonly Shoo
       </Table.Tr>
       {shoots.map((shoot) => (
         <Table.Tr key={shoot.id}>
-          <Table.Td w={160}>{formatDate(shoot.date)}</Table.Td>
+          <Table.Td w={{ base: 80, sm: 160 }}>{formatDate(shoot.date)}</Table.Td>
           <Table.Td>
-            <Anchor component={Link} href={`/shoots/${shoot.id}/schedule`} fw={600}>
+            <Anchor
+              component={Link}
+              href={`/shoots/${shoot.id}/schedule`}
+              fw={600}
+              style={{ overflowWrap: 'anywhere' }}
+            >
               {shoot.title}
             </Anchor>
           </Table.Td>
-          <Table.Td c="dimmed">
+          <Table.Td c="dimmed" miw={180} visibleFrom="sm">
             {line(
               SHOOT_TYPE_LABELS[shoot.type],
               projects.get(shoot.projectId)?.name !== shoot.title && projects.get(shoot.projectId)?.name,
@@ -45,7 +50,7 @@ function ShootRows({ heading, shoots }: { heading: string; shoots: readonly Shoo
               shoot.sample && 'Sample',
             )}
           </Table.Td>
-          <Table.Td w={110}>
+          <Table.Td w={{ sm: 110 }}>
             {shoot.archived ? (
               <Button
                 variant="default"

@@ -1,4 +1,4 @@
-import { Anchor, Flex, Group, Modal, Tabs, Text, Title } from '@mantine/core';
+import { Anchor, Box, Flex, Group, Modal, Tabs, Text, Title } from '@mantine/core';
 import { useDisclosure, useDocumentTitle } from '@mantine/hooks';
 import { useNow, useWatchedDay } from '@shootday/client/react';
 import { dayLabel, formatDate, line, standing } from '@shootday/core';
@@ -14,28 +14,33 @@ import { ShootIdContext } from '../sync/use-act';
 import { DayContext, useClock, useDay } from './day-context';
 import { MissingShoot } from './missing-shoot';
 import { StatusBadge } from './status-badge';
+import { wrapLine } from './wrap-line';
 
 function Heading(): ReactNode {
   const day = useDay();
   const clock = useClock();
   const { shoot } = day;
-  const { headline, tone, projection, forecast } = standing(day, useNow());
+  const stands = standing(day, useNow());
   const project = useLoadedOffice().projects.get(shoot.projectId);
   const [duplicating, { open, close }] = useDisclosure();
   useDocumentTitle(`${shoot.title} · Shootday`);
   return (
-    <Group justify="space-between" px="lg" pt="md" pb="xs">
-      <div>
-        <Group gap="sm">
-          <Title lineClamp={1}>{shoot.title}</Title>
-          <StatusBadge shoot={shoot} />
-          <ToolButton icon={Copy} variant="subtle" onClick={open}>
-            Duplicate
-          </ToolButton>
+    <Flex direction={{ base: 'column', sm: 'row' }} justify="space-between" gap="sm" px="lg" pt="md" pb="xs">
+      <Box miw={0}>
+        <Flex gap="sm" rowGap={0} align="center" wrap={{ base: 'wrap', md: 'nowrap' }}>
+          <Title lineClamp={1} style={{ overflowWrap: 'anywhere' }}>
+            {shoot.title}
+          </Title>
+          <Group gap="sm" flex="none">
+            <StatusBadge shoot={shoot} />
+            <ToolButton icon={Copy} variant="subtle" onClick={open}>
+              Duplicate
+            </ToolButton>
+          </Group>
           <Modal title="Duplicate this day" opened={duplicating} onClose={close}>
             <DuplicateForm />
           </Modal>
-        </Group>
+        </Flex>
         <Text size="sm" c="dimmed">
           {project && (
             <>
@@ -47,20 +52,16 @@ function Heading(): ReactNode {
           )}
           {line(formatDate(shoot.date, 'long'), dayLabel(shoot), `${shoot.timeZone.replaceAll('_', ' ')} time`)}
         </Text>
-      </div>
-      <div>
-        <Text fw={700} size="lg" ta={{ sm: 'right' }} c={TONE_COLOURS[tone]}>
-          {headline}
+      </Box>
+      <Box flex="none">
+        <Text fw={700} size="lg" ta={{ sm: 'right' }} c={TONE_COLOURS[stands.tone]}>
+          {stands.headline}
         </Text>
         <Text size="sm" c="dimmed">
-          {line(
-            `Wrap ${clock(projection.wrap)}`,
-            forecast.wrap !== projection.wrap && `By the clock ${clock(forecast.wrap)}`,
-            `Due ${clock(shoot.wrapTime)}`,
-          )}
+          {wrapLine(shoot, stands, clock)}
         </Text>
-      </div>
-    </Group>
+      </Box>
+    </Flex>
   );
 }
 

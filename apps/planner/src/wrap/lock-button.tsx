@@ -1,7 +1,7 @@
 import { Alert, Checkbox, List, Stack, TextInput } from '@mantine/core';
 import { lockDay } from '@shootday/client';
 import { useClient } from '@shootday/client/react';
-import { membersWith, PRODUCERS, TypedRecipients, type WrapWarning } from '@shootday/core';
+import { membersWith, PRODUCERS, TypedRecipients, type WrapWarning, wrongDayNote } from '@shootday/core';
 import { type ReactNode, useState } from 'react';
 import { DialogButton } from '../kit/dialog-button';
 import { useSchemaForm } from '../kit/form';
@@ -36,6 +36,7 @@ export function LockButton({ checklist }: { checklist: WrapWarning[] }): ReactNo
       confirm={warnings.length > 0 ? 'Lock anyway and send' : 'Lock and send'}
       onConfirm={lock}
     >
+      {wrongDayNote(shoot) && <Alert color="amber">{wrongDayNote(shoot)}</Alert>}
       {warnings.length > 0 && (
         <Alert color="amber" title="The report will record">
           <List size="sm">

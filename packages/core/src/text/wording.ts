@@ -3,9 +3,23 @@ export function count(number: number, one: string, many = `${one}s`): string {
   return `${number} ${number === 1 ? one : many}`;
 }
 
-/** The parts that are present, as one line. */
-export function line(...parts: (string | false | undefined)[]): string {
+const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
+
+/** Keeps a right-to-left name from reordering the text around it. */
+export function isolate(name: string): string {
+  return RIGHT_TO_LEFT.test(name) ? `\u200e\u2068${name}\u2069` : name;
+}
+
+type Part = string | false | undefined;
+
+/** The parts that are present, as one line to store or export. */
+export function plainLine(...parts: Part[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** The same to show, so that a phone number after an Arabic name still reads from the left. */
+export function line(...parts: Part[]): string {
+  return plainLine(...(parts.filter(Boolean).length > 1 ? parts.map((part) => part && isolate(part)) : parts));
 }
 
 /** "plannedMinutes" as "Planned minutes". */

@@ -4,7 +4,7 @@ import { orderedShots } from '../schedule/running-order';
 import { isUnfinished, SHOT_STATUS_LABELS, type Shot } from '../schedule/shot';
 import { sharesNumber, takesOf } from '../takes/slate';
 import type { Take } from '../takes/take';
-import { line } from '../text';
+import { plainLine } from '../text';
 
 export interface LoggedShot {
   scene: string;
@@ -25,13 +25,17 @@ export function shotOutcome(shot: Shot): string {
 export function editorLog(day: Day): { shots: LoggedShot[]; takes: LoggedTake[]; owed: LoggedShot[] } {
   const shots = orderedShots(day).map((shot) => {
     const block = day.blocks.get(shot.blockId);
-    return { shot, scene: block ? line(block.sceneNumber, blockTitle(block)) : '' };
+    return { shot, scene: block ? plainLine(block.sceneNumber, blockTitle(block)) : '' };
   });
   const takes = shots.flatMap((logged) =>
     takesOf(day, logged.shot.id).map((take) => ({
       ...logged,
       take,
-      notes: line(take.note, sharesNumber(day, take) && 'Number used twice', take.cutEstimated && 'Length estimated'),
+      notes: plainLine(
+        take.note,
+        sharesNumber(day, take) && 'Number used twice',
+        take.cutEstimated && 'Length estimated',
+      ),
     })),
   );
   return { shots, takes, owed: shots.filter(({ shot }) => isUnfinished(shot) || shot.status === 'carried_over') };

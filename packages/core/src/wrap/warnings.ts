@@ -5,9 +5,10 @@ import { pendingReleases, releaseState, talentWithoutRelease, unsignedInApproved
 import { orderedShots } from '../schedule/running-order';
 import { isUnfinished } from '../schedule/shot';
 import { generalCall } from '../shoots/day-time';
+import type { Shoot } from '../shoots/shoot';
 import { openTake } from '../takes/slate';
 import { count } from '../text';
-import { DAY, formatMinutes, minutesBetween, toMs } from '../time';
+import { DAY, formatDate, formatMinutes, minutesBetween, toMs } from '../time';
 import { stillOnSite } from '../times/timesheet';
 
 const QUIET_MINUTES = 15;
@@ -114,4 +115,11 @@ export function wrapWarnings(day: Day, heard?: Heard): WrapWarning[] {
   const expected = day.bookings.all().filter(({ checkedInAt, absent }) => !checkedInAt && !absent);
   add('not_checked_in', expected, `${people(expected)} neither checked in nor marked absent.`);
   return warnings;
+}
+
+/** The days of a job look alike, and tomorrow's is one tap from today's. */
+export function wrongDayNote({ status, date }: Shoot): string | undefined {
+  return status === 'planned'
+    ? `This day, ${formatDate(date, 'short')}, has not started. Check that it is the one to lock.`
+    : undefined;
 }

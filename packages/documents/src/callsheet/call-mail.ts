@@ -1,5 +1,5 @@
 import { callsheetNote, dayLabel, formatDate, keyContacts, line, mapLink } from '@shootday/core';
-import { isolate, type MailContent, mail, paperClock } from '../layout';
+import { type MailContent, mail, paperClock } from '../layout';
 import { callChanges, callDate, type PersonalCall, placeLine, reportingPlace, whoseCall } from './personal-call';
 
 export type CallMailKind = 'callsheet' | 'reminder' | 'test';
@@ -12,7 +12,7 @@ function subjectLead(kind: CallMailKind, { revision, send }: PersonalCall, chang
 
 function whomToAsk({ day }: PersonalCall): string {
   return keyContacts(day)
-    .flatMap(({ personName, role, phone }) => [line(isolate(personName), role), phone])
+    .flatMap(({ personName, role, phone }) => [line(personName, role), phone])
     .filter(Boolean)
     .join('\n');
 }
@@ -37,7 +37,7 @@ export function callMail(personal: PersonalCall, kind: CallMailKind): MailConten
         ['Parking', place?.parking],
         ['Make-up', clock(call.makeUpTime)],
         ['On set', clock(call.onSetTime)],
-        ['For', line(isolate(booking.personName), booking.role)],
+        ['For', line(booking.personName, booking.role)],
       ],
     },
     kind === 'reminder' && 'We have not heard from you yet. Please let us know that you have this.',
@@ -73,7 +73,7 @@ export function cancellationMail(personal: PersonalCall): MailContent {
     {
       facts: [
         ['It was', line(paperClock(workspace, shoot)(send.call.callTime), placeLine(send.call))],
-        ['For', line(isolate(booking.personName), booking.role)],
+        ['For', line(booking.personName, booking.role)],
         ['Questions', whomToAsk(personal)],
       ],
     },

@@ -7,6 +7,7 @@ import {
   dayLabel,
   forecast,
   formatDate,
+  isolate,
   keyContacts,
   line,
   mapLink,
@@ -14,7 +15,7 @@ import {
   sceneNow,
   slipOf,
 } from '@shootday/core';
-import { type Content, guestPage, type Html, html, isolate, multiline, paperClock } from '../layout';
+import { type Content, guestPage, type Html, html, multiline, paperClock } from '../layout';
 import { callChanges, callDate, type PersonalCall, reportingPlace, whoseCall } from './personal-call';
 import { whereabouts } from './schedule-sections';
 
@@ -109,7 +110,7 @@ export function callPage(personal: PersonalCall, now: number, problem?: string):
   );
   const body = [
     html`<p class="soft">${line(workspace.name, dayLabel(day.shoot), `Revision ${revision.number}`)}</p><h1>${day.shoot.title}</h1>`,
-    html`<p>${line(isolate(booking.personName), booking.role)}</p>`,
+    html`<p>${line(booking.personName, booking.role)}</p>`,
     problem && html`<p class="panel error" role="alert">${problem}</p>`,
     html`<div id="call" data-saw="${callKey(call)}"${!send.openedAt && html` data-unopened`}><p class="lead soft">${whoseCall(booking)} on ${formatDate(callDate(personal, call), 'long')}</p><p class="figure">${clock(call.callTime)}</p>${paragraph(times)}</div>`,
     changes.length > 0 && html`<p class="panel"><b>Changed.</b> ${changes.join(' ')}</p>`,

@@ -25,7 +25,6 @@ import {
   type Content,
   type Html,
   html,
-  isolate,
   masthead,
   multiline,
   type Paperwork,
@@ -83,7 +82,7 @@ function topBoxes({ workspace, day }: CallsheetSource): Html {
   const clock = paperClock(workspace, day.shoot);
   const startOf = (type: string): string => clock(workBlocks(day).find((block) => block.type === type)?.plannedStart);
   const { sunrise, sunset } = daylight(day);
-  const contacts = keyContacts(day).map(({ role, personName, phone }) => pair(line(role, isolate(personName)), phone));
+  const contacts = keyContacts(day).map(({ role, personName, phone }) => pair(line(role, personName), phone));
   const weather = callsheetNote(day, 'weather');
   return html`<table class="top"><tbody><tr>
     ${contacts.length > 0 && html`<td style="width:39%"><p class="label">Key contacts</p>${contacts}</td>`}
@@ -124,7 +123,7 @@ function locationSection(locations: readonly Location[]): Content {
       head: 'On-site contact',
       width: 6,
       optional: true,
-      cell: (place) => line(place.onSiteContactName && isolate(place.onSiteContactName), place.onSiteContactPhone),
+      cell: (place) => line(place.onSiteContactName, place.onSiteContactPhone),
     },
     {
       head: 'Map',

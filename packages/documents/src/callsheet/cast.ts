@@ -1,5 +1,4 @@
-import { type Block, type Booking, type Day, fold, isMinor, orderedBookings } from '@shootday/core';
-import { isolate } from '../layout';
+import { type Block, type Booking, type Day, fold, isMinor, isolate, orderedBookings } from '@shootday/core';
 
 /** The sheet goes to everyone and gets left in vans, so a minor is on it by role alone. */
 export function printedName(booking: Booking): string {

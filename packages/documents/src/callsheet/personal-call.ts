@@ -7,10 +7,11 @@ import {
   dateIn,
   formatDate,
   isMinor,
+  isolate,
   type Location,
   type Workspace,
 } from '@shootday/core';
-import { isolate, paperClock } from '../layout';
+import { paperClock } from '../layout';
 
 /** All that one person's mail, page and calendar file are made from. */
 export interface PersonalCall {

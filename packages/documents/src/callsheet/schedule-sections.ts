@@ -15,7 +15,7 @@ import {
   sum,
   type Workspace,
 } from '@shootday/core';
-import { type Column, type Content, html, isolate, multiline, paperClock, tableSection } from '../layout';
+import { type Column, type Content, html, multiline, paperClock, tableSection } from '../layout';
 import { appearsIn, castList, isBackground, plays } from './cast';
 import { sheetTime } from './sheet-time';
 
@@ -25,7 +25,7 @@ export function whereabouts(day: Day, block: Block): string {
   const place = placeOf(day, block)?.name;
   if (block.type !== 'travel') return place ?? '';
   const contact = contactOf(day, block);
-  return line(place && `To ${place}`, contact?.name && isolate(contact.name), contact?.phone);
+  return line(place && `To ${place}`, contact?.name, contact?.phone);
 }
 
 function sceneColumns(workspace: Workspace, day: Day): Column<Block>[] {

@@ -3,13 +3,14 @@ import {
   coverage,
   type Day,
   isLost,
+  isolate,
   type Office,
   orderedShots,
   SHOT_STATUS_LABELS,
   type ShotTally,
   shooterName,
 } from '@shootday/core';
-import { type Content, isolate, tableSection } from '../layout';
+import { type Content, tableSection } from '../layout';
 
 function mustGetsDone({ shots, mustGetsLeft }: ShotTally): string {
   const total = shots.filter(({ mustGet }) => mustGet).length;

@@ -1,5 +1,5 @@
-import { type Day, formatMinutes, formatMoney, missedDeadlines, type Office, wordsFor } from '@shootday/core';
-import { type Content, isolate, paperClock, tableSection } from '../layout';
+import { type Day, formatMinutes, formatMoney, isolate, missedDeadlines, type Office, wordsFor } from '@shootday/core';
+import { type Content, paperClock, tableSection } from '../layout';
 
 export function deadlinesSection({ workspace }: Office, day: Day): Content {
   const clock = paperClock(workspace, day.shoot);

@@ -19,11 +19,6 @@ export function html(strings: TemplateStringsArray, ...values: Content[]): Html 
   return new Html(strings.reduce((markup, string, index) => markup + markupOf(values[index - 1]) + string));
 }
 
-/** Keeps a right-to-left name from reordering the text around it. */
-export function isolate(name: string): string {
-  return /[\u0590-\u08ff]/.test(name) ? `\u2068${name}\u2069` : name;
-}
-
 /** Typed text with its line breaks. */
 export function multiline(text: string): Html {
   return new Html(markupOf(text).replace(/\r?\n/g, '<br>'));

@@ -1,6 +1,7 @@
 import {
   CONSENT,
   formatDate,
+  isolate,
   METHOD_LABELS,
   type PictureField,
   type Release,
@@ -10,17 +11,7 @@ import {
   termsKindOf,
   type Workspace,
 } from '@shootday/core';
-import {
-  type Content,
-  factTable,
-  html,
-  isolate,
-  masthead,
-  type Paperwork,
-  paperMoment,
-  paperwork,
-  paragraphs,
-} from '../layout';
+import { type Content, factTable, html, masthead, type Paperwork, paperMoment, paperwork, paragraphs } from '../layout';
 
 /** Data URIs, because iOS prints no image that is given as a file. */
 export type ReleaseImages = Partial<Record<PictureField, string>>;

@@ -5,12 +5,13 @@ import {
   budgetOf,
   categoryName,
   formatMoney,
+  isolate,
   line,
   memberName,
   PAYER_LABELS,
   sum,
 } from '@shootday/core';
-import { type Column, type Content, html, isolate, tableSection } from '../layout';
+import { type Column, type Content, html, tableSection } from '../layout';
 import type { ReportContext } from './report-context';
 
 function signed({ day }: ReportContext, amount: number): string {

@@ -5,13 +5,14 @@ import {
   editorLog,
   formatMinutes,
   INCIDENT_KIND_LABELS,
+  isolate,
   line,
   memberName,
   shotOutcome,
   sortBy,
   sum,
 } from '@shootday/core';
-import { type Content, html, isolate, multiline, tableSection } from '../layout';
+import { type Content, html, multiline, tableSection } from '../layout';
 import type { ReportContext } from './report-context';
 
 export function shotsSection({ day, clock }: ReportContext): Content {

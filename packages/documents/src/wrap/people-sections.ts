@@ -2,6 +2,7 @@ import {
   decimalHours,
   formatMinutes,
   isMinor,
+  isolate,
   line,
   listedReleases,
   METHOD_LABELS,
@@ -13,7 +14,7 @@ import {
   timeCardGap,
   timesheet,
 } from '@shootday/core';
-import { type Column, type Content, html, isolate, tableSection } from '../layout';
+import { type Column, type Content, html, tableSection } from '../layout';
 import type { ReportContext } from './report-context';
 
 export function peopleSections({ day, clock }: ReportContext): Content {
