@@ -1,6 +1,6 @@
 export * from './bar';
 export * from './button';
-export { Box, Press } from './elements';
+export { Press } from './elements';
 export * from './fields';
 export * from './form';
 export * from './icon';
