@@ -91,6 +91,7 @@ test('axe finds nothing serious on an event’s phone screens, or in signing in'
   await openTab(page, 'Shots');
   await auditWithSheets(page, 'Team', ['Reassign what is left', 'Add a shot']);
   await choose(page, 'All shots');
+  await expect(button(page, 'Wedding party').first()).toBeInViewport();
   await auditWithSheets(page, 'All shots', ['Wedding party']);
 
   const shooter = await device('shooter-a', '/app/', SMALL_PHONE);

@@ -102,6 +102,7 @@ test('the planner previews what is typed, stops a send for an unseen change, and
   await tap(page, 'Ines');
   await expect(page.getByLabel('Their page')).toHaveValue(/\/call\//);
   await page.keyboard.press('Escape');
+  await expect(button(page, 'Ines')).toBeFocused();
 
   await tap(page, 'Move calls');
   await page.getByLabel('Minutes').fill('soon');

@@ -93,11 +93,14 @@ export function CallsheetView(): ReactNode {
           <Preview />
         </Flex>
       </Stack>
-      {dialog && (
-        <Modal opened title={dialog.title} onClose={() => show(undefined)}>
-          {dialog.content}
-        </Modal>
-      )}
+      <Modal
+        opened={dialog !== undefined}
+        title={dialog?.title}
+        onClose={() => show(undefined)}
+        transitionProps={{ duration: 0 }}
+      >
+        {dialog?.content}
+      </Modal>
     </DialogContext>
   );
 }
