@@ -1,12 +1,17 @@
 import { button, choose, expect, openTab, tap, test, text } from '../support/browser-test';
 
+const numbered = (name, length) => ({ shots: Array.from({ length }, (_, index) => [`${name} ${index + 1}`, 5]) });
 const LONG_EVENT = {
   type: 'event',
-  blocks: [['10:00', 400, 'Reception', { shots: Array.from({ length: 80 }, (_, index) => [`Table ${index + 1}`, 5]) }]],
+  blocks: [
+    ['07:00', 180, 'Portraits', numbered('A guest with a name too long for one line,', 30)],
+    ['10:00', 400, 'Reception', numbered('Table', 80)],
+  ],
 };
 
 async function openAllShots(site, phone) {
   const shoot = await site.plan(LONG_EVENT);
+  site.setTime(shoot.time('10:05'));
   const page = await phone('ad', `shoots/${shoot.id}/shots`);
   await choose(page, 'All shots');
   const done = async () => (await shoot.day()).shots.where('status', 'done').map(({ label }) => label);
@@ -48,8 +53,18 @@ test('a finger’s tap acts once, its drag only scrolls, and its long press is n
   await expect.poll(done).toEqual(['Table 80']);
 });
 
-test('Tab goes down a long list in order, and the list keeps its place behind another tab', async ({ site, phone }) => {
+test('a long list opens at the present scene, is gone through by Tab in order, and keeps its place', async ({
+  site,
+  phone,
+}) => {
   const { page } = await openAllShots(site, phone);
+  await expect(button(page, 'Table 1')).toBeInViewport({ ratio: 1 });
+  // The rows above are taller than the list guesses, and making room for them must not lose the place.
+  await button(page, 'Table 1').hover();
+  await page.mouse.wheel(0, -300);
+  await expect(button(page, /^A guest.*, 28/)).toBeInViewport();
+  await expect(button(page, 'Table 1')).toBeInViewport();
+
   await button(page, 'Table 1').focus();
   for (let table = 2; table <= 20; table++) {
     await button(page, `Table ${table}`).waitFor();

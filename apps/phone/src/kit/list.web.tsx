@@ -1,7 +1,8 @@
 import { InView } from '@shootday/client/react';
 import { defaultRangeExtractor, observeElementRect, type Range, useVirtualizer } from '@tanstack/react-virtual';
-import { memo, type ReactNode, type RefCallback, use, useCallback, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { cloneElement, memo, type ReactNode, type RefCallback, use, useCallback, useState } from 'react';
+import { View } from 'react-native';
+import { Box } from './elements';
 import type { ListProps } from './list-props';
 import { useScrolling } from './use-scrolling';
 
@@ -9,6 +10,7 @@ const USUAL_HEIGHT = 72;
 const ROWS_BEYOND_VIEW = 3;
 // The virtualizer keeps the rows in place itself.
 const ROWS = { overflowAnchor: 'none' } as const;
+const SCROLLER = { flex: 1, minHeight: 0, overflow: 'hidden auto', willChange: 'scroll-position' };
 const SLOT = { contain: 'content' };
 
 interface SlotProps<Item> extends Pick<ListProps<Item>, 'draw'> {
@@ -38,7 +40,7 @@ function steadyRange(): (range: Range) => number[] {
 }
 
 interface RowsProps<Item> extends ListProps<Item> {
-  scroller(): HTMLElement | null;
+  scroller: HTMLElement | null;
   headerHeight: number;
 }
 
@@ -47,7 +49,7 @@ function Rows<Item>({ items, keyOf, draw, opensAt = 0, scroller, headerHeight }:
   const [rangeExtractor] = useState(steadyRange);
   const rows = useVirtualizer({
     count: items.length,
-    getScrollElement: scroller,
+    getScrollElement: () => scroller,
     getItemKey: useCallback((index: number) => keyOf(items[index] as Item, index), [items, keyOf]),
     estimateSize: () => USUAL_HEIGHT,
     overscan: ROWS_BEYOND_VIEW,
@@ -79,14 +81,20 @@ function Rows<Item>({ items, keyOf, draw, opensAt = 0, scroller, headerHeight }:
 /** FlashList reuses its rows out of order, and in a browser that is the order which Tab and screen readers follow. */
 export function List<Item>({ header, footer, empty, ...rows }: ListProps<Item>): ReactNode {
   'use memo';
-  const [scroller, setScroller] = useState<ScrollView | null>(null);
+  const { refreshControl, contentContainerStyle } = useScrolling();
+  const [scroller, setScroller] = useState<HTMLElement | null>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
-  return (
-    <ScrollView ref={setScroller} {...useScrolling()}>
-      {header && <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>{header}</View>}
-      <Rows {...rows} scroller={() => scroller?.getScrollableNode() ?? null} headerHeight={headerHeight} />
-      {rows.items.length === 0 && empty}
-      {footer}
-    </ScrollView>
+  // Not a ScrollView, which swaps its element's `scrollTo` for one that would take the virtualizer to the top.
+  return cloneElement(
+    refreshControl,
+    undefined,
+    <div ref={setScroller} style={SCROLLER}>
+      <Box style={contentContainerStyle}>
+        {header && <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>{header}</View>}
+        <Rows {...rows} scroller={scroller} headerHeight={headerHeight} />
+        {rows.items.length === 0 && empty}
+        {footer}
+      </Box>
+    </div>,
   );
 }

@@ -6,7 +6,9 @@ import { SPACE, TARGET, useTheme } from './theme';
 // Room to scroll the last row out from under the toast.
 const styles = StyleSheet.create({ content: { paddingBottom: TARGET + SPACE.l } });
 
-type Scrolling = Pick<ScrollViewProps, 'keyboardShouldPersistTaps' | 'contentContainerStyle' | 'refreshControl'>;
+type Scrolling = Required<
+  Pick<ScrollViewProps, 'keyboardShouldPersistTaps' | 'contentContainerStyle' | 'refreshControl'>
+>;
 
 /** What every screen that scrolls has in common. Pulling it down syncs. */
 export function useScrolling(): Scrolling {
