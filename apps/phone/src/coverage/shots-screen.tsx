@@ -18,6 +18,7 @@ import { UnplannedShotSheet } from './unplanned-shot-sheet';
 type View = 'mine' | 'team' | 'all';
 
 function Shots({ office }: { office: Office }): ReactNode {
+  'use memo';
   const day = useDay();
   const now = useNow();
 

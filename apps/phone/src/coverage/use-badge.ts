@@ -1,11 +1,12 @@
-import { useNow } from '@shootday/client/react';
-import { type Day, mustGetsInDanger, openShots, remembered } from '@shootday/core';
+import { useAfterPaint, useNow } from '@shootday/client/react';
+import { type Day, mustGetsInDanger, openShots } from '@shootday/core';
 import { useMemo } from 'react';
 import { useUnread } from '../outbox/use-unread';
 import { useFromDay, useMayChange } from '../shoots/shoot-context';
 
+const isLiveEvent = ({ shoot }: Day): boolean => shoot.type === 'event' && shoot.status === 'live';
+
 function stillToSave(day: Day, now: number): number {
-  if (day.shoot.type !== 'event' || day.shoot.status !== 'live') return 0;
   return [...mustGetsInDanger(openShots(day, now), now).keys()].filter(({ lastChance }) => lastChance >= now).length;
 }
 
@@ -13,7 +14,7 @@ function stillToSave(day: Day, now: number): number {
 export function useShotsBadge(): number {
   const now = useNow();
   const staff = useMayChange();
-  // React reads it several times for each change.
-  const inDanger = useMemo(() => remembered((day: Day) => (staff ? stillToSave(day, now) : 0)), [staff, now]);
-  return useUnread('shots').length + useFromDay(inDanger);
+  const watched = useAfterPaint(useFromDay((day) => (staff && isLiveEvent(day) ? day : undefined)));
+  const inDanger = useMemo(() => (watched ? stillToSave(watched, now) : 0), [watched, now]);
+  return useUnread('shots').length + inDanger;
 }

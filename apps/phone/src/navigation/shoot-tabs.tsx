@@ -9,14 +9,10 @@ import Signature from 'lucide-react-native/icons/signature';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { BudgetScreen } from '../budget/budget-screen';
-import { useBudgetBadge } from '../budget/use-badge';
 import { CallsheetScreen } from '../callsheet/callsheet-screen';
-import { useCallsheetBadge } from '../callsheet/use-badge';
 import { ShotsScreen } from '../coverage/shots-screen';
-import { useShotsBadge } from '../coverage/use-badge';
 import type { Glyph } from '../kit';
 import { ReleasesScreen } from '../releases/releases-screen';
-import { useReleasesBadge } from '../releases/use-badge';
 import { ScheduleScreen } from '../schedule/schedule-screen';
 import { StandingHeader } from '../schedule/standing-header';
 import { restWhileHidden, useFromDay } from '../shoots/shoot-context';
@@ -26,10 +22,9 @@ import { TabBar } from './tab-bar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-function tab(title: string, Shape: Glyph, badge = 0): BottomTabNavigationOptions {
+function tab(title: string, Shape: Glyph): BottomTabNavigationOptions {
   return {
     title,
-    tabBarBadge: badge,
     tabBarIcon: ({ color, size }) => <Shape color={color} size={size} aria-hidden />,
   };
 }
@@ -37,10 +32,6 @@ function tab(title: string, Shape: Glyph, badge = 0): BottomTabNavigationOptions
 export function ShootTabs(): ReactNode {
   const staff = useIsOneOf(STAFF);
   const type = useFromDay(({ shoot }) => shoot.type);
-  const shots = tab('Shots', Camera, useShotsBadge());
-  const callsheet = tab('Callsheet', ClipboardList, useCallsheetBadge());
-  const releases = tab('Releases', Signature, useReleasesBadge());
-  const budget = tab('Budget', Wallet, useBudgetBadge());
   return (
     <>
       <StandingHeader />
@@ -55,10 +46,20 @@ export function ShootTabs(): ReactNode {
         {staff && type === 'production' && (
           <Tabs.Screen name="OnSet" getComponent={() => OnSetScreen} options={tab('On Set', Clapperboard)} />
         )}
-        {type === 'event' && <Tabs.Screen name="Shots" getComponent={() => ShotsScreen} options={shots} />}
-        {staff && <Tabs.Screen name="Callsheet" getComponent={() => CallsheetScreen} options={callsheet} />}
-        {staff && <Tabs.Screen name="Releases" getComponent={() => ReleasesScreen} options={releases} />}
-        {staff && <Tabs.Screen name="Budget" getComponent={() => BudgetScreen} options={budget} />}
+        {type === 'event' && (
+          <Tabs.Screen name="Shots" getComponent={() => ShotsScreen} options={tab('Shots', Camera)} />
+        )}
+        {staff && (
+          <Tabs.Screen
+            name="Callsheet"
+            getComponent={() => CallsheetScreen}
+            options={tab('Callsheet', ClipboardList)}
+          />
+        )}
+        {staff && (
+          <Tabs.Screen name="Releases" getComponent={() => ReleasesScreen} options={tab('Releases', Signature)} />
+        )}
+        {staff && <Tabs.Screen name="Budget" getComponent={() => BudgetScreen} options={tab('Budget', Wallet)} />}
       </Tabs.Navigator>
     </>
   );

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Press, SPACE, TARGET, Text, themedStyles, useTheme, WIDEST } from '../kit';
+import { useBadges } from './use-badges';
 
 const useStyles = themedStyles((theme) => ({
   bar: {
@@ -36,13 +37,16 @@ const useStyles = themedStyles((theme) => ({
 
 /** The library's own bar clicks on Android, and adds a safe area that the app already keeps. */
 export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
+  'use memo';
+  const badges = useBadges();
   const styles = useStyles();
   const theme = useTheme();
   if (state.routes.length < 2) return null;
   return (
     <View role="tablist" style={styles.bar}>
       {state.routes.map(({ key, name }, index) => {
-        const { title, tabBarIcon, tabBarBadge } = descriptors[key]?.options ?? {};
+        const { title, tabBarIcon } = descriptors[key]?.options ?? {};
+        const badge = badges[name];
         const focused = index === state.index;
         const colour = focused ? 'accent' : 'soft';
         return (
@@ -50,7 +54,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
             key={key}
             role="tab"
             aria-selected={focused}
-            aria-label={tabBarBadge ? `${title}, ${tabBarBadge} waiting` : title}
+            aria-label={badge ? `${title}, ${badge} waiting` : title}
             pressed="shaded"
             onPress={() => navigation.navigate(name)}
             style={[styles.tab, focused && styles.chosen]}
@@ -59,7 +63,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
             <Text kind="smallStrong" colour={colour} maxFontSizeMultiplier={1.1} numberOfLines={1} style={styles.title}>
               {title}
             </Text>
-            {!!tabBarBadge && (
+            {!!badge && (
               <View style={styles.badge}>
                 <Text
                   kind="smallStrong"
@@ -68,7 +72,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
                   maxFontSizeMultiplier={1.1}
                   style={styles.title}
                 >
-                  {tabBarBadge}
+                  {badge}
                 </Text>
               </View>
             )}

@@ -93,7 +93,8 @@
 }
 
 .grid bdi {
-  overflow: hidden;
+  min-width: 0;
+  overflow: clip;
   text-overflow: ellipsis;
 }
 

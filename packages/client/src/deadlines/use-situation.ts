@@ -1,6 +1,6 @@
 import { type Day, nextShootDay, type Outlook, outlook, type Situation } from '@shootday/core';
-import { useEffect, useMemo, useState } from 'react';
-import { useClient, useLive, useNow, useOffice, useShoots } from '../react/hooks';
+import { useMemo } from 'react';
+import { useAfterPaint, useClient, useLive, useNow, useOffice, useShoots } from '../react/hooks';
 
 export interface Sighting {
   situation: Situation;
@@ -15,16 +15,6 @@ function sightingOf(situation: Situation): Sighting {
   const same = (['day', 'nextDay', 'office', 'now'] as const).every((part) => known?.[part] === situation[part]);
   if (!latest || !same) latest = { situation, outlook: outlook(situation) };
   return latest;
-}
-
-/** `useDeferredValue` would start its work at once, in the way of the frame. */
-function useAfterPaint<T>(value: T): T {
-  const [painted, setPainted] = useState(value);
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => setPainted(value));
-    return () => cancelAnimationFrame(frame);
-  }, [value]);
-  return painted;
 }
 
 /** The day with its deadlines. It follows a tap by a frame, so that working them out never delays the tap's own answer. */

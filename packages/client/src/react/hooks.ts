@@ -53,6 +53,16 @@ export function useNow(step: number = MINUTE): number {
   return now;
 }
 
+/** A value, one frame late. `useDeferredValue` would start its work at once, in the way of the frame. */
+export function useAfterPaint<T>(value: T): T {
+  const [painted, setPainted] = useState(value);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setPainted(value));
+    return () => cancelAnimationFrame(frame);
+  }, [value]);
+  return painted;
+}
+
 export function useServerInfo(serverUrl: string | undefined): ServerInfo | undefined {
   const [info, setInfo] = useState<ServerInfo>();
   useEffect(() => {
