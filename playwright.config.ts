@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { chromiumOnPath } from './scripts/test-tools';
+import { chromiumOnPath, headlessShellOnPath } from './scripts/test-tools';
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -10,5 +10,18 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
-  use: { launchOptions: { executablePath: chromiumOnPath() }, actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  use: { actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  projects: [
+    {
+      name: 'shell',
+      grepInvert: /@notifications/,
+      use: { launchOptions: { executablePath: headlessShellOnPath() ?? chromiumOnPath() } },
+    },
+    // The headless shell refuses notifications.
+    {
+      name: 'chromium',
+      grep: /@notifications/,
+      use: { channel: 'chromium', launchOptions: { executablePath: chromiumOnPath() } },
+    },
+  ],
 });

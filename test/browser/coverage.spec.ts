@@ -1,10 +1,9 @@
 import { button, choose, expect, notificationsOf, slate, tap, test, text } from '../support/browser-test';
 import { C, lastChanceDay, SMALL_WEDDING } from '../support/events';
 
-test('check 12: moving one of A’s four shots to B updates both bars for every viewer, with no refresh', async ({
-  site,
-  phone,
-}) => {
+test('check 12: moving one of A’s four shots to B updates both bars for every viewer, with no refresh', {
+  tag: '@notifications',
+}, async ({ site, phone }) => {
   const shoot = await site.plan(SMALL_WEDDING);
   const viewers = await Promise.all(
     ['ad', 'shooterA', 'shooterB'].map((who) =>

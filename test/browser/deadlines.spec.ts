@@ -49,7 +49,11 @@ test('save the day', async ({ site, phone }) => {
   expect((await shoot.day()).shot('7B').extraMinutes).toBe(-5);
 });
 
-test('a deadline that comes to be at risk raises one silent alert', async ({ site, phone, waitUntil }) => {
+test('a deadline that comes to be at risk raises one silent alert', { tag: '@notifications' }, async ({
+  site,
+  phone,
+  waitUntil,
+}) => {
   const shoot = await site.plan(REFERENCE_DAY);
   await shoot.act('batch', { actions: referenceDeadlines(await shoot.day()) });
   site.setTime(shoot.time('09:00'));
