@@ -29,11 +29,9 @@ test('check 04: approving take 3 takes the approval off take 2', async ({ site, 
     .toEqual([3]);
 });
 
-test('check 05: a ten-minute shot that runs for eleven alerts the AD and the producer once each', async ({
-  site,
-  phone,
-  waitUntil,
-}) => {
+test('check 05: a ten-minute shot that runs for eleven alerts the AD and the producer once each', {
+  tag: '@notifications',
+}, async ({ site, phone, waitUntil }) => {
   const { shoot, page } = await onSetAtNine({ site, phone }, NOTIFIED);
   const producer = await phone('producer', '', NOTIFIED);
   await slate(page, 'Roll take 1');
@@ -54,7 +52,11 @@ test('check 05: a ten-minute shot that runs for eleven alerts the AD and the pro
   expect(await lateAlerts(page)).toMatchObject(LATE);
 });
 
-test('an extension moves the late alert, and a restart does not lose it', async ({ site, phone, waitUntil }) => {
+test('an extension moves the late alert, and a restart does not lose it', { tag: '@notifications' }, async ({
+  site,
+  phone,
+  waitUntil,
+}) => {
   const { shoot, page } = await onSetAtNine({ site, phone }, NOTIFIED);
   await slate(page, 'Roll take 1');
   await waitUntil(shoot.time('09:08'));

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { read } from './reading';
+import { openFile, readTable } from '@shootday/formats';
+import { read, workbook } from './reading';
 
 // biome-ignore format: a case to a line
 test.each([
@@ -28,6 +29,14 @@ test.each([
   ['budget', 'typed lines', 'Rough costs\nCrew: $4,500\nFood ... 350\n$80 van\nDP 2 days x $800 = $1,600\nTotal: $6,530', 'Category,Planned\nCrew,4500\nFood,350\nvan,80\nDP,1600'],
   ['budget', 'numbered heads and a balance', 'Acct,Description,Total\n1000,CREW,\n1001,Gaffer,~$700\n,Total,700\n,Remaining,300', 'Category,Planned\nGaffer,700'],
   ['budget', 'a top sheet', ',PRODUCTION COSTS,,ESTIMATED\n1,Crew,Total B,900\n2,Grand Total,,900', 'Category,Planned\nCrew,900'],
+  ['crew', 'a form’s questions', 'First and Last Name,Are you under 18?,Wardrobe notes\nMia,Yes,Jeans', 'Name,Minor,Notes\nMia,yes,Jeans'],
+  ['shots', 'a subject beside the description', 'Shot,Subject,Description of shot\n1,Farm,Sunrise', 'Shot,Description\n1,Sunrise'],
+  ['shots', 'nested bullets', '## Talks\n- [ ] CEO\n## B-roll\n- Lobby\n  - Logo\n- Roof', 'Scene,Shot\nTalks,CEO\nB-roll,Lobby\nB-roll,Logo\nB-roll,Roof'],
+  ['schedule', 'lengths in words', 'When,What,How long\n2pm,Dock,half an hour\n3pm,Pier,an hour', 'Start,Title,Minutes\n14:00,Dock,30\n15:00,Pier,60'],
+  ['schedule', 'a rough length', '14:00 Drive, approx 40 mins', 'Start,Title,Minutes\n14:00,Drive,40'],
+  ['budget', 'a year in its title', 'Budget 2026\nDay 1\n- Van 2k\n- Food ~200', 'Category,Planned\nVan,2000\nFood,200'],
+  ['budget', 'quotes and deposits', 'Expense,Quote,Deposit paid\nStudio,1250,500', 'Category,Planned\nStudio,1250'],
+  ['locations', 'a scout’s headings', 'Location,Site Rep,Rep Phone,Nearest ER\nMill,Jo,555 0101,General', 'Name,Contact,Phone,Hospital\nMill,Jo,555 0101,General'],
   ['locations', 'typed lines', 'The Mill, 1 Weir Rd, Leeds\nChurch: 4 Oak Ave', 'Name;Address\nThe Mill;1 Weir Rd, Leeds\nChurch;4 Oak Ave'],
 ])('%s with %s reads as a clean file does', (kind, _, written, clean) => {
   const { rows, questions } = read(kind, written);
@@ -58,4 +67,10 @@ test('with no headings, 0700 is a time and plain lines are shots, once a person 
     'Bride, groom',
     'Rings',
   ]);
+});
+
+test('a workbook’s midnight among other moments is a time', async () => {
+  const at = (moment) => ({ value: new Date(`2026-06-${moment}Z`), format: 'dd/mm/yyyy hh:mm' });
+  const [table] = await openFile(await workbook({ Day: [['Time', 'Event'], [at('13T22:00'), 'Dance'], [at('14T00:00'), 'Cars']] }));
+  expect(readTable(table, 'schedule').rows.map((row) => row.plannedStart)).toEqual(['22:00', '00:00']);
 });

@@ -25,6 +25,8 @@ const PART_OF_AN_HOUR = /^(?:(\d*) +)?([13])[/⁄]([24])(?= ?(h|st))/;
 export function parseMinutes(text: string): number | undefined {
   const compact = text
     .toLowerCase()
+    .replace(/^half an? (?=h)/, '1/2 ')
+    .replace(/^(an|one) (?=h)/, '1 ')
     .replace(/[¼-¾]/, (fraction) => ` ${fraction.normalize('NFKD')}`)
     .replace(PART_OF_AN_HOUR, (_, whole = 0, top, bottom) => String(Number(whole) + top / bottom))
     .replace(/(\D),/g, '$1')

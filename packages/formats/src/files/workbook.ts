@@ -1,14 +1,14 @@
-import { MINUTE, Refusal } from '@shootday/core';
+import { DAY, MINUTE, Refusal } from '@shootday/core';
 import readXlsx from 'read-excel-file/universal';
 import { cleanCell, type Table } from './table';
 import { readSheetParts, type SheetParts } from './workbook-parts';
 
 /** A workbook has no time zones: the reader gives its clock times as UTC, and a bare time on a date in 1899. */
-function dateText(date: Date): string {
+function dateText(date: Date, isAmongTimes: boolean): string {
   if (Number.isNaN(date.getTime())) return '';
   const [day = '', time = ''] = new Date(Math.round(date.getTime() / MINUTE) * MINUTE).toISOString().split('T');
   const clock = time.slice(0, 5);
-  return day < '1905' ? `${clock}:00` : clock === '00:00' ? day : `${day} ${clock}`;
+  return day < '1905' ? `${clock}:00` : clock === '00:00' && !isAmongTimes ? day : `${day} ${clock}`;
 }
 
 /** With the zeros that a format such as "000" or "0.00" adds. It is never rounded to fit. */
@@ -22,20 +22,22 @@ function numberText(number: number, format?: string): string {
 
 function tableOf(name: string, data: unknown[][], { faults = [], padded = [], ...layout }: Partial<SheetParts>): Table {
   const numbers = new Set<string>();
-  function textOf(cell: unknown, format?: string): string {
-    if (cell instanceof Date) return dateText(cell);
+  // A date alone and its midnight are one value, so the rest of its column tells them apart.
+  const timed = new Set(data.flatMap((cells) => cells.flatMap((cell, column) => (cell instanceof Date && cell.getTime() % DAY > 0 ? column : []))));
+  function textOf(cell: unknown, column: number, format?: string): string {
+    if (cell instanceof Date) return dateText(cell, timed.has(column));
     if (typeof cell !== 'number') return cleanCell(String(cell ?? ''));
     const text = numberText(cell, format);
     numbers.add(text);
     return text;
   }
-  const rows = data.map((cells) => cells.map((cell) => textOf(cell)));
+  const rows = data.map((cells) => cells.map((cell, column) => textOf(cell, column)));
   function put(row: number, column: number, text: string): void {
     const cells = rows[row] ?? [];
     while (cells.length < column) cells.push('');
     cells[column] = text;
   }
-  for (const { row, column, format } of padded) put(row, column, textOf(data[row]?.[column], format));
+  for (const { row, column, format } of padded) put(row, column, textOf(data[row]?.[column], column, format));
   for (const { row, column, text } of faults) put(row, column, text);
   return { name, rows, numbers, ...layout };
 }

@@ -11,7 +11,7 @@ const titleOf = ({ kind }: Worksheet, field: string): string | undefined =>
   SHEETS[kind].find((column) => column.field === field)?.title;
 
 /** An answer for each unread column whose cells have the look of this field. */
-function offersFor(sheet: Worksheet, field: string): Answer[] {
+export function offersFor(sheet: Worksheet, field: string): Answer[] {
   const { mapping, table, headerRow } = sheet;
   return [...mapping.keys()]
     .filter((index) => !mapping[index] && couldHold(table, headerRow, index).includes(field))

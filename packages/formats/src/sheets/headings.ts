@@ -5,7 +5,7 @@ import { SHEETS, type SheetKind } from './sheets';
 import { squash } from './text-cells';
 
 const FILLER =
-  /\(.*?\)|\[.*?]|#|\bn°|\b(no|nr|num|number|est|estimated|planned|scheduled|timer|primary|value|1|in (?=min|hour)|mins?|minutes|hours|usd|eur|gbp)\b/g;
+  /\(.*?\)|\[.*?]|#|\bn°|\b(of (the )?(shot|scene|event|activity|work|item)$|no|nr|num|number|est|estimated|planned|scheduled|timer|primary|value|1|in (?=min|hour)|mins?|minutes|hours|usd|eur|gbp)\b/g;
 /** What a row is, which exports put before each heading: "Venue city", "Session start". */
 const SUBJECTS: Partial<Record<SheetKind, RegExp>> = {
   crew: /^(crew( member)?|talent|actor|staff|vendor|volunteer|speaker) /,
@@ -21,6 +21,8 @@ export function spellingsOf(column: Column): string[] {
   spellings.set(column, known);
   return known;
 }
+
+const BY_A_WORD = 100;
 
 export interface Candidate {
   column: Column;
@@ -41,7 +43,7 @@ export function candidatesFor(heading: string, index: number, kind: SheetKind): 
     const places = forms.map((form) => spellingsOf(column).indexOf(form));
     const form = places.findIndex((place) => place >= 0);
     if (form >= 0) return [{ column, index, distance: (places[form] ?? 0) + ([0, 0.5][form] ?? 50) }];
-    return column.like?.test(words) && words.split(' ').length < 8 ? [{ column, index, distance: 100 }] : [];
+    return column.like?.test(words) && words.split(' ').length < 8 ? [{ column, index, distance: BY_A_WORD }] : [];
   });
 }
 
@@ -49,7 +51,9 @@ export function candidatesFor(heading: string, index: number, kind: SheetKind): 
 export function headingCount(cells: readonly string[], kind: SheetKind): number {
   const named = cells.slice(0, MOST_COLUMNS).flatMap((cell, index) => {
     const [nearest] = sortBy(candidatesFor(cell, index, kind), ({ distance }) => distance);
-    return nearest?.column.field ?? [];
+    return nearest ?? [];
   });
-  return new Set(named).size;
+  const fields = new Set(named.map(({ column }) => column.field)).size;
+  // A row of data may well hold one heading's word.
+  return fields > 1 || named.some(({ distance }) => distance < BY_A_WORD) ? fields : 0;
 }

@@ -15,12 +15,13 @@ const LONGEST_HEAD_WORDS = 7;
 const isMarked = ({ text, isListed }: TypedLine): boolean => isListed || NUMBERED.test(text);
 
 function findHeads(lines: TypedLine[], hasMarks: boolean): boolean[] {
+  const hasPlainHeads = lines.filter((line, row) => line.text && !line.isListed && lines[row + 1]?.isListed).length > 1;
   const hasParagraphs = lines.some(({ text }) => !text);
   return lines.map((line, row) => {
     const [above, below] = [lines[row - 1], lines[row + 1]];
     if (SCENE_HEAD.test(line.text) || line.text.endsWith(':')) return true;
     if (!line.text || NUMBERED.test(line.text)) return false;
-    if (below && hangsFrom(below, line)) return true;
+    if (below && hangsFrom(below, line)) return !line.isListed || !hasPlainHeads;
     if (hasMarks) return !line.isListed;
     const opensParagraph = hasParagraphs && !above?.text && Boolean(below?.text);
     return opensParagraph || (isShouted(line.text) && !isShouted(below?.text ?? line.text));

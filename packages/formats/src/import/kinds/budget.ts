@@ -2,6 +2,7 @@ import { fold, formatMoney } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
 import { carryGroups } from '../fill-down';
 import type { Mapping } from '../reading';
+import { offersFor } from '../review-columns';
 import { standsOut } from '../sift-rows';
 import type { Habits, Line, Worksheet } from '../worksheet';
 import { leaveOutTotals } from './budget-totals';
@@ -92,7 +93,7 @@ export const budget: Habits = {
   finish(sheet) {
     if (sheet.has('name') && !sheet.has('planned', 'rate') && sheet.mapping.length > 1 && !sheet.options.mapping) {
       const answer = { label: 'Import the names alone', mapping: sheet.mapping };
-      sheet.aboutFile('question', 'No column was found for “Planned”. Choose one.', [answer]);
+      sheet.aboutFile('question', 'No column was found for “Planned”. Choose one.', [...offersFor(sheet, 'planned'), answer]);
     }
     multiplyRates(sheet);
     leaveOutTotals(sheet);

@@ -2,7 +2,7 @@ import { BookingFields, Name, Phone } from '@shootday/core';
 import { age } from '../number-cells';
 import { email, flag, list, phone, text } from '../text-cells';
 import { clock } from '../time-cells';
-import { columnsOf, importOnly, NOTES, PHONE } from './shared';
+import { ANY_NOTES, columnsOf, importOnly, NOTES, PHONE } from './shared';
 import * as translations from './translations';
 
 const CONTACT = 'contact, contact info, contact details';
@@ -30,7 +30,7 @@ export const crew = columnsOf(BookingFields.shape, translations.CREW, {
     'position, job title, job, character, character name, crew role, title, function, credit, part, organization title, vendor type, service, playing, plays, vendor, supplier',
     { like: /\b(role|position)\b/ },
   ],
-  department: ['Department', text, 'dept, departments, team, group, category, organization department'],
+  department: ['Department', text, 'dept, departments, team, group, category, organization department', { like: /\b(department|dept)\b/ }],
   email: ['Email', email, `email address, mail, contact email, work email, ${CONTACT}`, { like: own('e-?mail') }],
   phone: ['Phone', phone, `${PHONE}, ${CONTACT}`, { like: own(A_PHONE) }],
   otherPhone: ['Other phone', phone, `${PHONE}, ${CONTACT}, phone 2`, { importOnly, repeats: true, rule: Phone }],
@@ -46,8 +46,8 @@ export const crew = columnsOf(BookingFields.shape, translations.CREW, {
   onSetTime: ['On set', clock, 'set call, ready, ready on set, set'],
   hardOut: ['Hard out', clock, 'must leave, must leave by, leaves by, out by'],
   keyContact: ['Key contact', flag, 'hod'],
-  isMinor: ['Minor', flag, 'child, under 18'],
-  age: ['Age', age, 'alter, edad'],
+  isMinor: ['Minor', flag, 'child, under 18', { like: /\bminor\b|under (the age of )?1[68]/ }],
+  age: ['Age', age, 'alter, edad', { like: /^(?!.*(playing|range)).*(\bage\b|how old)/ }],
   guardianName: ['Guardian', text, 'parent, parent/guardian, parent name, chaperone', { like: guardians('name') }],
   guardianEmail: [
     'Guardian email',
@@ -61,5 +61,5 @@ export const crew = columnsOf(BookingFields.shape, translations.CREW, {
     'parent phone, guardians phone, guardian mobile, chaperone phone, guardian contact',
     { like: guardians(`${A_PHONE}|contact|number`) },
   ],
-  notes: ['Notes', text, NOTES],
+  notes: ['Notes', text, NOTES, { like: ANY_NOTES }],
 });

@@ -1,7 +1,7 @@
 import { BlockFields, Name } from '@shootday/core';
 import { blockType, flag, text } from '../text-cells';
 import { clock, length } from '../time-cells';
-import { columnsOf, importOnly, LENGTH, NOTES, SCENE_DETAILS } from './shared';
+import { ANY_LENGTH, ANY_NOTES, columnsOf, importOnly, LENGTH, NOTES, SCENE_DETAILS } from './shared';
 import * as translations from './translations';
 
 export const schedule = columnsOf(BlockFields.shape, translations.SCHEDULE, {
@@ -16,8 +16,7 @@ export const schedule = columnsOf(BlockFields.shape, translations.SCHEDULE, {
   plannedMinutes: [
     'Minutes',
     length,
-    `${LENGTH}, run time, running time, trt, rt, shoot time, shoot minutes, est shoot minutes, est time, estimated time, hours`,
-  ],
+    `${LENGTH}, run time, running time, trt, rt, shoot time, shoot minutes, est shoot minutes, est time, estimated time, hours`, { like: ANY_LENGTH }],
   sceneLabel: [
     'Title',
     text,
@@ -32,5 +31,5 @@ export const schedule = columnsOf(BlockFields.shape, translations.SCHEDULE, {
   mustEndBy: ['Must end by', clock, 'end by, hard out, deadline'],
   endsBySunset: ['By sunset', flag, 'needs daylight'],
   shortestMinutes: ['Shortest', length, 'minimum, minimum minutes, at least'],
-  notes: ['Notes', text, `${NOTES}, description, desc, synopsis`],
+  notes: ['Notes', text, `${NOTES}, description, desc, synopsis`, { like: ANY_NOTES }],
 });

@@ -1,7 +1,7 @@
 import { Name, ShotFields } from '@shootday/core';
 import { flag, onePerson, text } from '../text-cells';
 import { clock, length } from '../time-cells';
-import { columnsOf, importOnly, LENGTH, NOTES } from './shared';
+import { ANY_LENGTH, ANY_NOTES, columnsOf, importOnly, LENGTH, NOTES } from './shared';
 import * as translations from './translations';
 
 export const shots = columnsOf(ShotFields.shape, translations.SHOTS, {
@@ -27,8 +27,7 @@ export const shots = columnsOf(ShotFields.shape, translations.SHOTS, {
   plannedMinutes: [
     'Minutes',
     length,
-    `total time, shoot time, time to shoot, est shoot, time estimate, ${LENGTH}, hours, time, shoot`,
-  ],
+    `total time, shoot time, time to shoot, est shoot, time estimate, ${LENGTH}, hours, time, shoot`, { like: ANY_LENGTH }],
   setupMinutes: [
     'Set-up time',
     length,
@@ -37,9 +36,9 @@ export const shots = columnsOf(ShotFields.shape, translations.SHOTS, {
   ],
   start: ['Start', clock, 'start time, from', { importOnly }],
   end: ['End', clock, 'end time, finish, to', { importOnly }],
-  mustGet: ['Must get', flag, 'must have, must, essential, required, priority, key shot'],
+  mustGet: ['Must get', flag, 'must have, must, essential, required, priority, key shot', { like: /\bmust\b|priority|importan/ }],
   shortestMinutes: ['Shortest', length, 'minimum, minimum minutes, at least'],
-  size: ['Size', text, 'shot size, framing, shot type, type of shot, frame size, type'],
+  size: ['Size', text, 'shot size, framing, shot type, type of shot, frame size, type', { like: /\bsize\b|framing/ }],
   movement: ['Movement', text, 'camera movement, camera move, move, motion, camera motion, camera'],
   lens: ['Lens', text, 'focal length, focal, objektiv', { like: /\blens\b/ }],
   shooter: [
@@ -48,7 +47,7 @@ export const shots = columnsOf(ShotFields.shape, translations.SHOTS, {
     'photographer, videographer, operator, camera operator, assigned to, assignee, owner',
     { like: /assign/ },
   ],
-  people: ['People', text, 'who, cast, talent, characters, actors, subjects, names'],
+  people: ['People', text, 'who, cast, talent, characters, actors, subjects, names', { like: /^who\b|people|names of|family members/ }],
   lastChance: ['Last chance', clock, 'deadline, before'],
-  notes: ['Notes', text, NOTES],
+  notes: ['Notes', text, NOTES, { like: ANY_NOTES }],
 });
