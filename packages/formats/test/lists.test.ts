@@ -37,6 +37,9 @@ test.each([
   ['budget', 'a year in its title', 'Budget 2026\nDay 1\n- Van 2k\n- Food ~200', 'Category,Planned\nVan,2000\nFood,200'],
   ['budget', 'quotes and deposits', 'Expense,Quote,Deposit paid\nStudio,1250,500', 'Category,Planned\nStudio,1250'],
   ['locations', 'a scout’s headings', 'Location,Site Rep,Rep Phone,Nearest ER\nMill,Jo,555 0101,General', 'Name,Contact,Phone,Hospital\nMill,Jo,555 0101,General'],
+  ['crew', 'bars between details', 'DP: Ida | ida@example.test\nGrip: Jo | 555 0101', 'Name,Role,Email,Phone\nIda,DP,ida@example.test,\nJo,Grip,,555 0101'],
+  ['schedule', 'times in and out', 'Time In,Time Out,Scene / Activity,Talent Needed\n8:00,8:45,Gym,Dee', 'Start,Minutes,Title,Cast\n08:00,45,Gym,Dee'],
+  ['budget', 'cost centres', 'Cost Centre,Approved Budget,Spent\nPost,500,100', 'Category,Planned\nPost,500'],
   ['locations', 'typed lines', 'The Mill, 1 Weir Rd, Leeds\nChurch: 4 Oak Ave', 'Name;Address\nThe Mill;1 Weir Rd, Leeds\nChurch;4 Oak Ave'],
 ])('%s with %s reads as a clean file does', (kind, _, written, clean) => {
   const { rows, questions } = read(kind, written);

@@ -22,9 +22,10 @@ interface Entry {
   hasColon: boolean;
 }
 
-/** The recipients of a mail, "Ida Moss <ida@…>, Jo Penn <jo@…>", as a list. Other text is left as it is. */
-export function oneAddressALine(text: string): string {
-  return ADDRESS_LIST.test(text) ? text.replace(/^\s*(to|cc): |"/gi, '').replace(/>[,;]\s*/g, '>\n') : text;
+/** Parts a mail's recipients into lines, and takes the bars in "Gaffer: Ida | 555 0101" for dashes. */
+export function onePersonALine(text: string): string {
+  if (ADDRESS_LIST.test(text)) return text.replace(/^\s*(to|cc): |"/gi, '').replace(/>[,;]\s*/g, '>\n');
+  return text.replace(/^[^|:\n]{1,60}: .*/gm, (line) => line.replaceAll(' | ', ' - '));
 }
 
 /** `rest` has a line break where each detail stood. */

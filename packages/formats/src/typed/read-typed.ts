@@ -3,7 +3,7 @@ import type { Table } from '../files/table';
 import { headingCount } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
 import { readTypedBudget } from './budget';
-import { oneAddressALine, readTypedCrew } from './crew';
+import { onePersonALine, readTypedCrew } from './crew';
 import { DASH, type TypedLine, typedLine } from './lines';
 import { readTypedLocations } from './locations';
 import { readTypedSchedule } from './schedule';
@@ -28,7 +28,7 @@ function namesColumns(line: string, separator: RegExp, kind: SheetKind): boolean
 
 /** A list as it is typed in a mail or a note, as cells. Text that is a table gives nothing. */
 export function readTyped(text: string, kind: SheetKind): Table | undefined {
-  const prose = oneAddressALine(text);
+  const prose = kind === 'crew' ? onePersonALine(text) : text;
   const top = prose.split('\n', HEADER_DEPTH).filter((line) => line.trim());
   if (top.some(({ length }) => length > LONGEST_LINE)) return undefined;
   if (top.filter((line) => SEPARATOR.test(line)).length * 2 > top.length) return undefined;

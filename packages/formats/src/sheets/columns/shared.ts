@@ -37,5 +37,5 @@ export const SCENE_DETAILS: Record<string, Entry> = {
   setting: ['I/E', setting, 'int/ext, interior/exterior, ext/int, int or ext'],
   timeOfDay: ['D/N', text, 'day/night, time of day, tod, day or night'],
   pageEighths: ['Pages', pages, 'pgs, page count, page length, script pages, pages eighths, page eighths, eighths, pp'],
-  cast: ['Cast', list, 'characters, talent, actors, cast ids, cast id, speakers, speaker, presenters, presenter'],
+  cast: ['Cast', list, 'characters, talent, actors, cast ids, cast id, speakers, speaker, presenters, presenter', { like: /^(cast|talent) (needed|required|involved|members)/ }],
 };

@@ -16,7 +16,7 @@ export const shots = columnsOf(ShotFields.shape, translations.SHOTS, {
   label: [
     'Shot',
     text,
-    'shot id, shot name, shot code, shot title, scene/shot, sh, slate, name, title, code, photo, #, id, setup, group, grouping, combination, picture, pose',
+    'shot id, shot name, shot code, shot title, shot needed, shots needed, scene/shot, sh, slate, name, title, code, photo, #, id, setup, group, grouping, combination, picture, pose',
   ],
   description: [
     'Description',

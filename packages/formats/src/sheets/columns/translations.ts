@@ -11,7 +11,7 @@ const SCENE: Translations = {
   setting: 'i/a, innen/aussen',
   timeOfDay: 'tag/nacht, stimmung, effet, jour/nuit, dia/noche',
   pageEighths: 'seiten, paginas',
-  cast: 'rollen, darsteller, personnages, personajes',
+  cast: 'rollen, darsteller, personnages, comediens, personajes, actores, reparto',
 };
 
 export const CREW: Translations = {
