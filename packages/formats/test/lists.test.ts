@@ -1,5 +1,5 @@
-import { expect, test } from 'vitest';
 import { openFile, readTable } from '@shootday/formats';
+import { expect, test } from 'vitest';
 import { read, workbook } from './reading';
 
 // biome-ignore format: a case to a line
@@ -74,6 +74,14 @@ test('with no headings, 0700 is a time and plain lines are shots, once a person 
 
 test('a workbook’s midnight among other moments is a time', async () => {
   const at = (moment) => ({ value: new Date(`2026-06-${moment}Z`), format: 'dd/mm/yyyy hh:mm' });
-  const [table] = await openFile(await workbook({ Day: [['Time', 'Event'], [at('13T22:00'), 'Dance'], [at('14T00:00'), 'Cars']] }));
+  const [table] = await openFile(
+    await workbook({
+      Day: [
+        ['Time', 'Event'],
+        [at('13T22:00'), 'Dance'],
+        [at('14T00:00'), 'Cars'],
+      ],
+    }),
+  );
   expect(readTable(table, 'schedule').rows.map((row) => row.plannedStart)).toEqual(['22:00', '00:00']);
 });

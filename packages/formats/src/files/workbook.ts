@@ -23,7 +23,11 @@ function numberText(number: number, format?: string): string {
 function tableOf(name: string, data: unknown[][], { faults = [], padded = [], ...layout }: Partial<SheetParts>): Table {
   const numbers = new Set<string>();
   // A date alone and its midnight are one value, so the rest of its column tells them apart.
-  const timed = new Set(data.flatMap((cells) => cells.flatMap((cell, column) => (cell instanceof Date && cell.getTime() % DAY > 0 ? column : []))));
+  const timed = new Set(
+    data.flatMap((cells) =>
+      cells.flatMap((cell, column) => (cell instanceof Date && cell.getTime() % DAY > 0 ? column : [])),
+    ),
+  );
   function textOf(cell: unknown, column: number, format?: string): string {
     if (cell instanceof Date) return dateText(cell, timed.has(column));
     if (typeof cell !== 'number') return cleanCell(String(cell ?? ''));

@@ -27,7 +27,9 @@ function bearsOut({ column, distance }: Candidate, heading: string, texts: strin
   if (kind === 'shots' && column.field === 'start')
     return most(texts, (text) => /^(0?[5-9]|[12]\d|[1-4])[:h]\d\d/.test(text)) && !/^0?0:/.test(texts[0] ?? '');
   if (column.field === 'sceneNumber' && distance > 2)
-    return most(texts, isCode) || (!/^scene(?!number)/.test(spelling(heading)) && texts.every(({ length }) => length <= 20));
+    return (
+      most(texts, isCode) || (!/^scene(?!number)/.test(spelling(heading)) && texts.every(({ length }) => length <= 20))
+    );
   if (column.field === 'sceneLabel' && kind !== 'shots' && distance > 1) return !most(texts, isCode);
   if (column.field === 'role' && most(texts, (text) => /^(mr|mrs|ms|miss|mx|dr|prof)\.?$/i.test(text))) return false;
   // "Vendor" may head their trades or their firms.

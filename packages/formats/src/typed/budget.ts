@@ -7,12 +7,15 @@ const SHAPES = [
   // A sum that was not worked out, "2 days x $800", stays whole and is asked about.
   /^(?<name>.+?) (?:= ?|\d[^=]*= ?)?(?<amount>(?:\d+(?: ?\p{L}+)? ?[x×@] ?)?~?(?:\p{Sc} ?\d[^=]*|\d[\d., ]*(?:k| ?\p{Sc})?))$/u,
 ];
-const NUMBERED_TITLE = /\b(?:budget|spring|summer|autumn|fall|winter|(?:jan|febr)uary|march|april|may|june|july|august|\w+[mo]ber)\b[^:\p{Sc}]* 20\d\d$|\p{L} \d$/iu;
+const NUMBERED_TITLE =
+  /\b(?:budget|spring|summer|autumn|fall|winter|(?:jan|febr)uary|march|april|may|june|july|august|\w+[mo]ber)\b[^:\p{Sc}]* 20\d\d$|\p{L} \d$/iu;
 const REMARK = /(?<=\d\S{0,2}) \((?!.*\b(?:each|per|x)\b)[^()]*\)$/;
 
 /** "Crew: $4,500", "Catering ... 350" or "$800 location". */
 export function readTypedBudget(lines: TypedLine[]): Table | undefined {
-  const entries = lines.map(({ text }) => NUMBERED_TITLE.test(text) ? undefined : SHAPES.map((shape) => shape.exec(text)?.groups).find(Boolean));
+  const entries = lines.map(({ text }) =>
+    NUMBERED_TITLE.test(text) ? undefined : SHAPES.map((shape) => shape.exec(text)?.groups).find(Boolean),
+  );
   const amounts = entries.map((entry) => /\p{Sc}|\d[\d.,k]/u.test(entry?.amount ?? ''));
   if (!areEnough(amounts, lines)) return undefined;
   return {

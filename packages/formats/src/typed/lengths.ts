@@ -1,6 +1,7 @@
 import { parseMinutes } from '@shootday/core';
 
-const AT_THE_END = /^(.+?)(?: [([](?:~|approx\.? |about )?(\d[^()]{0,25})[)\]]|(?: [-–—]|,) (?:~|approx\.? |about )?(\d[^,–—-]{0,25}))$/;
+const AT_THE_END =
+  /^(.+?)(?: [([](?:~|approx\.? |about )?(\d[^()]{0,25})[)\]]|(?: [-–—]|,) (?:~|approx\.? |about )?(\d[^,–—-]{0,25}))$/;
 
 /** "First look (20 minutes)" or "Portraits - 15 min" as its text and its length. */
 export function splitLength(text: string): [text: string, length: string] {

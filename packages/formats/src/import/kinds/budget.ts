@@ -93,7 +93,10 @@ export const budget: Habits = {
   finish(sheet) {
     if (sheet.has('name') && !sheet.has('planned', 'rate') && sheet.mapping.length > 1 && !sheet.options.mapping) {
       const answer = { label: 'Import the names alone', mapping: sheet.mapping };
-      sheet.aboutFile('question', 'No column was found for “Planned”. Choose one.', [...offersFor(sheet, 'planned'), answer]);
+      sheet.aboutFile('question', 'No column was found for “Planned”. Choose one.', [
+        ...offersFor(sheet, 'planned'),
+        answer,
+      ]);
     }
     multiplyRates(sheet);
     leaveOutTotals(sheet);

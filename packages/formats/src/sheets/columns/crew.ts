@@ -30,7 +30,12 @@ export const crew = columnsOf(BookingFields.shape, translations.CREW, {
     'position, job title, job, character, character name, crew role, title, function, credit, part, organization title, vendor type, service, playing, plays, vendor, supplier',
     { like: /\b(role|position)\b/ },
   ],
-  department: ['Department', text, 'dept, departments, team, group, category, organization department', { like: /\b(department|dept)\b/ }],
+  department: [
+    'Department',
+    text,
+    'dept, departments, team, group, category, organization department',
+    { like: /\b(department|dept)\b/ },
+  ],
   email: ['Email', email, `email address, mail, contact email, work email, ${CONTACT}`, { like: own('e-?mail') }],
   phone: ['Phone', phone, `${PHONE}, ${CONTACT}`, { like: own(A_PHONE) }],
   otherPhone: ['Other phone', phone, `${PHONE}, ${CONTACT}, phone 2`, { importOnly, repeats: true, rule: Phone }],

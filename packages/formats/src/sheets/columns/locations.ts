@@ -6,12 +6,22 @@ import * as translations from './translations';
 
 export const locations = columnsOf(LocationFields.shape, translations.LOCATIONS, {
   name: ['Name', text, 'location, location name, place, venue, venue name, site, set, title'],
-  address: ['Address', text, 'street address, full address, street, address line', { like: /^(?!.*(mail|hospital|parking)).*address/ }],
+  address: [
+    'Address',
+    text,
+    'street address, full address, street, address line',
+    { like: /^(?!.*(mail|hospital|parking)).*address/ },
+  ],
   addressLine: ['Address 2', text, 'address line 2, extended address, suite', { importOnly }],
   city: ['City', text, 'town, locality', { importOnly }],
   region: ['State', text, 'province, county, st', { importOnly }],
   postcode: ['Postcode', text, 'zip, zip code, postal code', { importOnly }],
-  onSiteContactName: ['Contact', text, 'contact name, on site contact, site contact, contact person, owner', { like: /^(?!.*(phone|mail|cell|tel|number|#)).*\b(contact|rep|manager|coordinator|owner)\b/ }],
+  onSiteContactName: [
+    'Contact',
+    text,
+    'contact name, on site contact, site contact, contact person, owner',
+    { like: /^(?!.*(phone|mail|cell|tel|number|#)).*\b(contact|rep|manager|coordinator|owner)\b/ },
+  ],
   onSiteContactPhone: ['Phone', phone, PHONE, { like: /^(?!.*(hospital|\ber\b|police)).*(phone|\bcell\b|mobile)/ }],
   parking: ['Parking', text, 'parking notes, crew parking', { like: /parking/ }],
   hospital: ['Hospital', text, 'nearest hospital, a&e, emergency room', { like: /hospital|\ber\b|a ?& ?e/ }],

@@ -12,11 +12,18 @@ export const schedule = columnsOf(BlockFields.shape, translations.SCHEDULE, {
     'start time, time start, starts, starts at, time, time slot, from, begin, begins, call time, call, when, time in, in',
     { like: /\b(start|begin)/ },
   ],
-  end: ['End', clock, 'end time, time end, ends, ends at, finish, finish time, until, to, stop, time out, out', { importOnly }],
+  end: [
+    'End',
+    clock,
+    'end time, time end, ends, ends at, finish, finish time, until, to, stop, time out, out',
+    { importOnly },
+  ],
   plannedMinutes: [
     'Minutes',
     length,
-    `${LENGTH}, run time, running time, trt, rt, shoot time, shoot minutes, est shoot minutes, est time, estimated time, total time, hours, total`, { like: ANY_LENGTH }],
+    `${LENGTH}, run time, running time, trt, rt, shoot time, shoot minutes, est shoot minutes, est time, estimated time, total time, hours, total`,
+    { like: ANY_LENGTH },
+  ],
   sceneLabel: [
     'Title',
     text,

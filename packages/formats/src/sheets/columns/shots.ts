@@ -27,7 +27,9 @@ export const shots = columnsOf(ShotFields.shape, translations.SHOTS, {
   plannedMinutes: [
     'Minutes',
     length,
-    `total time, shoot time, time to shoot, est shoot, time estimate, ${LENGTH}, hours, time, shoot`, { like: ANY_LENGTH }],
+    `total time, shoot time, time to shoot, est shoot, time estimate, ${LENGTH}, hours, time, shoot`,
+    { like: ANY_LENGTH },
+  ],
   setupMinutes: [
     'Set-up time',
     length,
@@ -36,7 +38,12 @@ export const shots = columnsOf(ShotFields.shape, translations.SHOTS, {
   ],
   start: ['Start', clock, 'start time, from', { importOnly }],
   end: ['End', clock, 'end time, finish, to', { importOnly }],
-  mustGet: ['Must get', flag, 'must have, must, essential, required, priority, key shot', { like: /\bmust\b|priority|importan/ }],
+  mustGet: [
+    'Must get',
+    flag,
+    'must have, must, essential, required, priority, key shot',
+    { like: /\bmust\b|priority|importan/ },
+  ],
   shortestMinutes: ['Shortest', length, 'minimum, minimum minutes, at least'],
   size: ['Size', text, 'shot size, framing, shot type, type of shot, frame size, type', { like: /\bsize\b|framing/ }],
   movement: ['Movement', text, 'camera movement, camera move, move, motion, camera motion, camera'],
@@ -47,7 +54,12 @@ export const shots = columnsOf(ShotFields.shape, translations.SHOTS, {
     'photographer, videographer, operator, camera operator, assigned to, assignee, owner',
     { like: /assign/ },
   ],
-  people: ['People', text, 'who, cast, talent, characters, actors, subjects, names', { like: /^who\b|people|names of|family members/ }],
+  people: [
+    'People',
+    text,
+    'who, cast, talent, characters, actors, subjects, names',
+    { like: /^who\b|people|names of|family members/ },
+  ],
   lastChance: ['Last chance', clock, 'deadline, before'],
   notes: ['Notes', text, NOTES, { like: ANY_NOTES }],
 });
