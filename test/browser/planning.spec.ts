@@ -183,3 +183,16 @@ test('a producer goes from files to a sent callsheet and a duplicated day 2', as
   await desk.getByRole('link', { name: 'Morning Kite' }).click();
   await expect(desk.getByRole('row', { name: /^Total 10 .* 120 \$132,200/ })).toBeVisible();
 });
+
+test('only a shoot that is slow to open says that it is being fetched', async ({ site, planner }) => {
+  const desk = await planner('producer');
+  await desk.route(/:\d+\/shoots\/[\w-]+/, () => undefined);
+  await site.plan(THREE_BLOCKS);
+  const link = desk.getByRole('link', { name: 'Test shoot' });
+  await expect(link).toBeVisible();
+  await desk.clock.pauseAt(site.now() + 5000);
+  await link.click();
+  await expect(desk.getByRole('main')).toBeEmpty();
+  await desk.clock.runFor(700);
+  await expect(text(desk, 'Fetching the shoot…')).toBeVisible();
+});

@@ -120,6 +120,8 @@ test('check 07: a minor’s release by QR code needs the guardian, arrives live,
   await ad.context().setOffline(true);
   await tap(ad, 'Next person');
   await expect(text(ad, 'This needs a connection.')).toBeVisible();
+  await tap(ad, 'Sign on this phone instead');
+  await expect(ad.getByLabel('Full name')).toBeVisible();
 
   await site.mailTo('nadia@example.test');
   await desk.getByLabel('Search releases').fill('nadia');

@@ -9,8 +9,14 @@ import { shareLink } from '../platform/share-link';
 const styles = StyleSheet.create({ awaited: { height: 260 } });
 const THIS_COMPUTER = /^https?:\/\/(localhost|127\.0\.0\.1)[:/]/;
 
+interface LinkCodeProps {
+  ask(): Promise<{ url: string }>;
+  /** Another way, offered when there is no code to be had. */
+  instead?: ReactNode;
+}
+
 /** A guest's link as a QR code, to scan or to send. The server signs it, so it needs a connection. `ask` is called once. */
-export function LinkCode({ ask: firstAsk }: { ask(): Promise<{ url: string }> }): ReactNode {
+export function LinkCode({ ask: firstAsk, instead }: LinkCodeProps): ReactNode {
   const client = useClient();
   const [ask] = useState(() => firstAsk);
   const [{ url, error, copied }, setState] = useState<{ url?: string; error?: string; copied?: boolean }>({});
@@ -28,6 +34,7 @@ export function LinkCode({ ask: firstAsk }: { ask(): Promise<{ url: string }> })
       <Stack>
         <Callout colour="red">{error}</Callout>
         <Button label="Try again" onPress={fetchLink} />
+        {instead}
       </Stack>
     );
   if (!url) return <ActivityIndicator aria-label="Making the code" style={styles.awaited} />;

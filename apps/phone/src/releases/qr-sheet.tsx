@@ -1,4 +1,4 @@
-import { useClient, useLive } from '@shootday/client/react';
+import { useClient } from '@shootday/client/react';
 import { knownSigner, line, listedReleases, releaseName } from '@shootday/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import QrIcon from 'lucide-react-native/icons/qr-code';
@@ -14,7 +14,6 @@ export function QrSheet({ wanted: first = {} }: { wanted?: Wanted }): ReactNode 
   const day = useDay();
   const clock = useClock();
   const start = useStartSigning();
-  const offline = useLive(() => client.connection === 'offline');
   const [wanted, setWanted] = useState(() => ({ ...first, id: first.id ?? client.newId() }));
   const [earlierIds, setEarlierIds] = useState<string[]>([]);
   const { id, bookingId, kind, isMinor } = wanted;
@@ -31,13 +30,7 @@ export function QrSheet({ wanted: first = {} }: { wanted?: Wanted }): ReactNode 
     <Sheet
       title="Scan to sign"
       detail={line(signerName && `For ${signerName}`, 'Good for one signature, for 24 hours')}
-      footer={
-        offline && !used ? (
-          <Button kind="solid" label="Sign on this phone instead" onPress={() => start(wanted)} />
-        ) : (
-          <Button kind={used ? 'solid' : 'plain'} label="Next person" onPress={next} />
-        )
-      }
+      footer={<Button kind={used ? 'solid' : 'plain'} label="Next person" onPress={next} />}
     >
       <Stack padded>
         {used ? (
@@ -48,6 +41,7 @@ export function QrSheet({ wanted: first = {} }: { wanted?: Wanted }): ReactNode 
           <LinkCode
             key={id}
             ask={() => client.api.post(`shoots/${day.shoot.id}/releases/${id}/qr`, { bookingId, kind, isMinor })}
+            instead={<Button kind="solid" label="Sign on this phone instead" onPress={() => start(wanted)} />}
           />
         )}
       </Stack>
