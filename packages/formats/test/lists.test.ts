@@ -40,6 +40,7 @@ test.each([
   ['crew', 'bars between details', 'DP: Ida | ida@example.test\nGrip: Jo | 555 0101', 'Name,Role,Email,Phone\nIda,DP,ida@example.test,\nJo,Grip,,555 0101'],
   ['schedule', 'times in and out', 'Time In,Time Out,Scene / Activity,Talent Needed\n8:00,8:45,Gym,Dee', 'Start,Minutes,Title,Cast\n08:00,45,Gym,Dee'],
   ['budget', 'cost centres', 'Cost Centre,Approved Budget,Spent\nPost,500,100', 'Category,Planned\nPost,500'],
+  ['crew', 'make-up times and no call', 'Actor,H/MU\nIda,6:45 AM', 'Actor,Call,Make-up\nIda,06:45,06:45'],
   ['locations', 'typed lines', 'The Mill, 1 Weir Rd, Leeds\nChurch: 4 Oak Ave', 'Name;Address\nThe Mill;1 Weir Rd, Leeds\nChurch;4 Oak Ave'],
 ])('%s with %s reads as a clean file does', (kind, _, written, clean) => {
   const { rows, questions } = read(kind, written);

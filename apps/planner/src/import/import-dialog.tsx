@@ -13,7 +13,7 @@ const FORMATS: Partial<Record<SheetKind, string>> = {
   schedule: `${SPREADSHEETS}, or a Fountain or Final Draft screenplay. A whole script is best imported under Unscheduled`,
   script: `A Fountain or Final Draft screenplay, or a breakdown as ${SPREADSHEETS}`,
 };
-const PASTED = 'pasted cells';
+const PASTED = 'pasted text';
 
 interface ImportDialogProps {
   title: string;

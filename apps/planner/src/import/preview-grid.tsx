@@ -81,7 +81,9 @@ export function PreviewGrid({
         />
       </Stack>
     );
-    return { key: String(index), title, header, width: Math.max(124, column ? columnWidth(column) : 0) };
+    const longest = Math.max(0, ...reading.sources.slice(0, 50).map((row) => table.rows[row]?.[index]?.length ?? 0));
+    const width = Math.max(124, Math.min(longest * 8, 300), column && longest > 0 ? columnWidth(column) : 0);
+    return { key: String(index), title, header, width };
   });
 
   function text(id: string, column: GridColumn): string {

@@ -41,6 +41,16 @@ function markWards(sheet: Worksheet): void {
   }
 }
 
+/** The crew's call would bring an actor in after their make-up, or a child hours before it. */
+function callAtMakeUp(sheet: Worksheet): void {
+  if (sheet.has('callTime') || !sheet.lines.some(({ values }) => values.makeUpTime)) return;
+  sheet.aboutFile(
+    'note',
+    `With no call in the file, each person is called at their ${sheet.heading('makeUpTime')} time.`,
+  );
+  for (const { values } of sheet.lines) values.callTime = values.makeUpTime;
+}
+
 function leaveOutRepeats(sheet: Worksheet): void {
   const seen = new Map<string, number>();
   sheet.leaveOut(({ row, values }) => {
@@ -93,6 +103,7 @@ export const crew: Habits = {
       })),
     );
     markWards(sheet);
+    callAtMakeUp(sheet);
     sheet.leaveOut(({ values }) => !values.personName && !values.email && !values.phone && 'it names nobody');
     leaveOutRepeats(sheet);
     const nameField = NAME_FIELDS.find((field) => sheet.has(field)) ?? '';
