@@ -58,9 +58,6 @@ function Rows<Item>({ items, keyOf, draw, opensAt = 0, scroller, headerHeight }:
     useFlushSync: false,
     scrollMargin: headerHeight,
     initialOffset: opensAt * USUAL_HEIGHT,
-    // A ScrollView replaces its element's `scrollTo` with React Native's, which takes other options.
-    scrollToFn: (offset, { adjustments = 0 }, { scrollElement }) =>
-      scrollElement?.scroll({ top: offset + adjustments }),
     // A hidden screen has no size. It keeps its rows, so that going back finds them as they were.
     useCachedMeasurements: !use(InView),
     observeElementRect: (list, resize) => observeElementRect(list, (box) => box.height > 0 && resize(box)),
