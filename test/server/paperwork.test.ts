@@ -1,4 +1,5 @@
 import { html, multiline, paperwork, table, tableSection } from '@shootday/documents';
+import { execa } from 'execa';
 import { expect, test } from 'vitest';
 import { renderPdf } from '../../apps/server/src/pdf/render-pdf';
 import { pdfPages } from '../support/pdf';
@@ -31,4 +32,16 @@ test('a cell that is taller than a page starts where it stands, and breaks betwe
   const pages = await print(table([lines.join('\n')], [{ head: 'Note', width: 1, cell: multiline }]));
   expect(pages[0]).toContain('Line 0');
   expect(pages.join('\n').match(/Line \d+/g)).toEqual(lines);
+});
+
+test('each script prints in a font that has its letters', async () => {
+  const names = html`Անի ნინო ሰላም ਸਿੰਘ પટેલ రెడ్డి ಗೌಡ മോഹൻ නිමල් ວົງສາ សុខ အောင်`;
+  const input = await renderPdf(paperwork({ paper: 'a4' }, 'Crew', names), 'dist');
+  const { stdout } = await execa({ input })`pdffonts -`;
+  expect(
+    stdout
+      .match(/(?<=NotoSans)\w+(?=-Regular)/g)
+      .sort()
+      .join(' '),
+  ).toBe('Armenian Ethiopic Georgian Gujarati Gurmukhi Kannada Khmer Lao Malayalam Myanmar Sinhala Telugu');
 });

@@ -27,6 +27,18 @@ const TYPEFACES: Typeface[] = [
   { family: 'Noto Sans Bengali', ranges: [[0x0980, 0x09ff]] },
   { family: 'Noto Sans Tamil', ranges: [[0x0b80, 0x0bff]] },
   { family: 'Noto Sans Thai', ranges: [[0x0e00, 0x0e7f]] },
+  { family: 'Noto Sans Armenian', ranges: [[0x0530, 0x058f]] },
+  { family: 'Noto Sans Gurmukhi', ranges: [[0x0a00, 0x0a7f]] },
+  { family: 'Noto Sans Gujarati', ranges: [[0x0a80, 0x0aff]] },
+  { family: 'Noto Sans Telugu', ranges: [[0x0c00, 0x0c7f]] },
+  { family: 'Noto Sans Kannada', ranges: [[0x0c80, 0x0cff]] },
+  { family: 'Noto Sans Malayalam', ranges: [[0x0d00, 0x0d7f]] },
+  { family: 'Noto Sans Sinhala', ranges: [[0x0d80, 0x0dff]] },
+  { family: 'Noto Sans Lao', ranges: [[0x0e80, 0x0eff]] },
+  { family: 'Noto Sans Myanmar', ranges: [[0x1000, 0x109f]] },
+  { family: 'Noto Sans Georgian', ranges: [[0x10a0, 0x10ff]] },
+  { family: 'Noto Sans Ethiopic', ranges: [[0x1200, 0x139f]] },
+  { family: 'Noto Sans Khmer', ranges: [[0x1780, 0x17ff]] },
   {
     family: 'Noto Sans SC',
     ranges: [
