@@ -37,6 +37,16 @@ function hideServerTimeWhileMoving(header) {
       headers: [...reply.headers].filter(([name]) => name !== header),
     });
   };
+  window.WebSocket = class extends WebSocket {
+    send(message) {
+      this.ended = window.clockMoves.ended;
+      super.send(message);
+    }
+    set onmessage(hear) {
+      const hidden = (data) => data.replace(/"serverTime":\d+/, `"serverTime":${Date.now()}`);
+      super.onmessage = ({ data }) => hear?.({ data: window.clockMoves.begun <= this.ended ? data : hidden(data) });
+    }
+  };
 }
 
 /** Every notification that the browser accepted from this device, across reloads. */
