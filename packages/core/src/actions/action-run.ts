@@ -109,14 +109,18 @@ export class ActionRun {
   /** Checks all that was written and makes it stand. */
   keep(): Change[] {
     for (const draft of this.drafts.values()) {
-      const changes = draft.changes();
-      for (const change of changes) checkChange(this.world, change);
-      const { shoot, shoots } = draft.editors;
-      if (shoot && changes.some(({ collection }) => collection === 'shoots'))
-        shoots.update(shoot.id, { updatedAt: this.options.now });
+      for (const change of draft.changes()) {
+        checkChange(this.world, change);
+        const { collection, after } = change;
+        if (collection === 'shoots' && !after.removed)
+          draft.editors.shoots.update(after.id, { updatedAt: this.options.now });
+      }
     }
-    const changes = [...this.drafts.values()].flatMap((draft) => draft.changes());
-    for (const draft of this.drafts.values()) draft.keep();
+    const changes: Change[] = [];
+    for (const draft of this.drafts.values()) {
+      for (const change of draft.changes()) changes.push(change);
+      draft.keep();
+    }
     return changes;
   }
 

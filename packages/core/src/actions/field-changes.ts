@@ -27,11 +27,13 @@ export function toFieldChange({ scope, collection, before, after }: Change): Fie
   // A removal keeps the whole record, since a device hears only its id, and may hold an older copy or none.
   const kept = before && (after.removed && !before.removed ? { ...before } : {});
   const change: FieldChange = { scope, collection, id: after.id, before: kept, after: {} };
-  for (const field in { ...before, ...after }) {
-    if (BOOKKEEPING.has(field) || sameValue(before?.[field], after[field])) continue;
+  function compare(field: string): void {
+    if (sameValue(before?.[field], after[field]) || BOOKKEEPING.has(field)) return;
     if (change.before) change.before[field] = before?.[field] ?? null;
     change.after[field] = after[field] ?? null;
   }
+  for (const field in before) compare(field);
+  for (const field in after) if (before?.[field] === undefined) compare(field);
   return change;
 }
 

@@ -59,8 +59,8 @@ export class Draft {
   }
 
   /** What the running action has changed so far, one entry a record. */
-  changes(): Change[] {
-    return [...this.pending.values()];
+  changes(): Iterable<Change> {
+    return this.pending.values();
   }
 
   keep(): void {
@@ -78,7 +78,8 @@ export class Draft {
       this.copied.add(collection);
     }
     const key = `${collection}/${after.id}`;
-    this.pending.set(key, { scope: this.scope, collection, before, ...this.pending.get(key), after });
+    const earlier = this.pending.get(key);
+    this.pending.set(key, { scope: this.scope, collection, before: earlier ? earlier.before : before, after });
     this.tables[collection].set(after.id, after);
   }
 }
