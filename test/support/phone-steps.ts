@@ -11,12 +11,11 @@ export async function shootOneTake(page) {
 export async function checkInEveryone(page, booked) {
   await tap(page, 'Check-in');
   for (let present = 1; present <= booked; present++) {
-    // The list reuses its rows, so their order in the page is not the order on the screen.
     const next = await page.waitForFunction(
       () =>
-        [...document.querySelectorAll('button')]
-          .filter((row) => row.checkVisibility() && /Call\s\d\d:\d\d(?!.*In\s\d)/.test(row.textContent))
-          .sort((one, other) => one.getBoundingClientRect().top - other.getBoundingClientRect().top)[0]?.textContent,
+        [...document.querySelectorAll('button')].find(
+          (row) => row.checkVisibility() && /Call\s\d\d:\d\d(?!.*In\s\d)/.test(row.textContent),
+        )?.textContent,
     );
     await page
       .locator('button', { hasText: await next.jsonValue() })
