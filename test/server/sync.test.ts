@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { step } from '@shootday/core';
 import { WebSocket } from 'ws';
 import { THREE_BLOCKS } from '../support/plans';
@@ -110,6 +111,25 @@ test('an open device sends over its socket, and what a dropped socket leaves una
   expect(await extend(5)).toEqual([5, 5, 0]);
   sockets[0].onmessage = () => sockets[0].terminate();
   expect(await extend(10)).toEqual([15, 15, 1]);
+});
+
+test('a held change is never listed as settled, which would hide it from its author', async ({ site }) => {
+  const shoot = await site.plan(WITH_INES);
+  const { id } = (await shoot.day()).person('Ines');
+  await shoot.act('shoot.lock', { overrideWarnings: true }, { by: 'producer' });
+  await site.mails();
+  const { cursor } = (await site.call('ad', 'GET', `/shoots/${shoot.id}`)).body;
+  const socket = new WebSocket(`${site.url.replace('http', 'ws')}/live`);
+  await once(socket, 'open');
+  socket.send(JSON.stringify({ token: (await site.session('ad')).token, cursors: { [shoot.id]: null } }));
+  await once(socket, 'message');
+
+  const heard = once(socket, 'message');
+  expect(await site.send('ad', step('booking.checkIn', { id }, shoot.id))).toMatchObject({ status: 'held' });
+  const live = JSON.parse((await heard)[0]).deltas[shoot.id];
+  const pulled = (await site.call('ad', 'GET', `/shoots/${shoot.id}?since=${cursor}`)).body;
+  for (const delta of [live, pulled]) expect([delta.records.heldActions.length, delta.settled]).toEqual([1, []]);
+  socket.close();
 });
 
 test('a phone whose clock is hours out records set time', async ({ site, device }) => {

@@ -66,9 +66,14 @@ export class Audience {
 
   publish({ epoch, office, ranges, settled }: Commit): void {
     const settledIn = groupBy(
-      settled.flatMap(({ id, scopes }) => scopes.map((scope) => ({ id, scope }))),
+      settled.flatMap(({ result, scopes }) => scopes.map((scope) => ({ result, scope }))),
       ({ scope }) => scope,
     );
+    const appliedIn = (scope: string): string[] | undefined =>
+      settledIn
+        .get(scope)
+        ?.filter(({ result }) => result.status === 'applied')
+        .map(({ result }) => result.id);
     // Serialised once for all the viewers who share a view and follow the same changes.
     const messages = new Map<string, Buffer>();
     const messageFor = (view: View, visible: Commit['ranges']): Buffer => {
@@ -77,7 +82,7 @@ export class Audience {
       if (!message) {
         const deltas = visible.map(({ cached: { scope, version }, from, entries }) => [
           scope,
-          toDelta({ epoch, view }, { from, to: version, entries, settled: settledIn.get(scope)?.map(({ id }) => id) }),
+          toDelta({ epoch, view }, { from, to: version, entries, settled: appliedIn(scope) }),
         ]);
         message = Buffer.from(
           JSON.stringify({ type: 'deltas', deltas: Object.fromEntries(deltas) } satisfies LiveMessage),

@@ -21,7 +21,7 @@ import { CachedScope } from './cached-scope';
 import { FIRST_EPOCH, Filing } from './filing';
 import { Group, Missing, type Submission } from './group';
 import { idsNamed } from './ids-named';
-import { latestRecords, readSnapshot, type Settled, settledBy } from './snapshot';
+import { latestRecords, readSnapshot, type Settled } from './snapshot';
 import { documentId, type Versioned } from './stored-records';
 
 const MOST_ACTIONS_A_GROUP = 4000;
@@ -168,7 +168,7 @@ export class Ledger {
       try {
         const results = submissions.map((submission) => group.run(submission));
         if (group.log.size === 0 || (await this.filing.commit(group))) {
-          this.advance(group.version, [...group.records.values()], [...group.log.values()].map(settledBy));
+          this.advance(group.version, [...group.records.values()], [...group.log.values()]);
           if (group.jobs.length > 0) onJobs();
           return results;
         }

@@ -58,6 +58,7 @@ export async function pullScope(
       version: { $gt: from, $lte: to },
       actorId: caller.member.id,
       scopes: scope,
+      'result.status': 'applied',
     };
     delta.settled = await database.log
       .find(own, { projection: { 'result.id': 1 } })

@@ -20,7 +20,7 @@ const Range = z.object({
 const Pull = Range.extend({
   records: z.record(z.string(), Records.optional()),
   removed: z.record(z.string(), z.array(Id).optional()),
-  settled: z.array(Id).describe('Your own actions that this range includes.'),
+  settled: z.array(Id).describe('Your own applied actions that this range includes.'),
 });
 
 export function syncRoutes(app: App, { database }: Services): void {

@@ -5,11 +5,8 @@ import type { CachedScope } from './cached-scope';
 import { type Patch, patched, patchesIn } from './patches';
 import { recordKey, toRecord, type Versioned } from './stored-records';
 
-/** An applied action, and the scopes that it changed. */
-export interface Settled {
-  id: string;
-  scopes: string[];
-}
+/** An action, and the scopes that it changed. Holding one changes a scope too. */
+export type Settled = Pick<LogDocument, 'scopes'> & { result: Pick<LogDocument['result'], 'id' | 'status'> };
 
 export interface Snapshot {
   counter?: CounterDocument;
@@ -29,8 +26,6 @@ interface Wanted {
   held: string[];
   since?: number;
 }
-
-export const settledBy = ({ result, scopes }: LogDocument): Settled => ({ id: result.id, scopes });
 
 /** Each document comes with its collection's name for an `_id`, apart from the counter. */
 function pipelineFor(
@@ -58,7 +53,7 @@ function pipelineFor(
     from(
       log.collectionName,
       { version: { $gt: Math.min(filed, since ?? filed) } },
-      { $project: { version: 1, scopes: 1, 'result.id': 1, trace } },
+      { $project: { version: 1, scopes: 1, 'result.id': 1, 'result.status': 1, trace } },
     ),
   ];
 }
@@ -98,7 +93,7 @@ export async function readSnapshot(database: Database, workspaceId: string, want
     records,
     version: rows.at(-1)?.version ?? filed,
     unfiled: after(filed).flatMap(patchesIn),
-    settled: wanted.since === undefined ? [] : after(wanted.since).map(settledBy),
+    settled: wanted.since === undefined ? [] : after(wanted.since),
   };
 }
 

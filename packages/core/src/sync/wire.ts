@@ -30,7 +30,7 @@ export interface Delta {
   version: number;
   records: { [C in CollectionName]?: AnyRecord[] };
   removed: { [C in CollectionName]?: string[] };
-  /** The actions that this range includes, so that a device stops replaying them. */
+  /** The applied actions that this range includes, so that a device stops replaying them. */
   settled: string[];
 }
 
