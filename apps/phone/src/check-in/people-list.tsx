@@ -27,8 +27,7 @@ export const PeopleList = memo(function PeopleList({ ids, now }: PeopleListProps
   return (
     <List
       items={ids}
-      // Each key of a search replaces everyone, and giving a row new words is quicker than making another.
-      keyOf={(_, index) => String(index)}
+      keyOf={(id) => id}
       draw={(item) => <Person id={item} now={now} />}
       empty={
         <Empty

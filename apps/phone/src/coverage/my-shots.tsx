@@ -24,9 +24,8 @@ const SHOWN_LARGE = 3;
 type Item = string | OpenShot | Shot;
 
 const typeOf = (item: Item): string => (typeof item === 'string' ? 'heading' : 'shot' in item ? 'card' : 'row');
-// A done mark gives the cards new words, which is quicker than making another.
-const keyOf = (item: Item, index: number): string =>
-  typeof item === 'string' ? item : 'shot' in item ? `card ${index}` : item.id;
+const keyOf = (item: Item): string =>
+  typeof item === 'string' ? item : 'shot' in item ? `card ${item.shot.id}` : item.id;
 const under = (heading: string, shots: Shot[]): Item[] => (shots.length > 0 ? [heading, ...shots] : []);
 
 export function MyShots({ lane, scene }: { lane: Lane | undefined; scene: SceneNow }): ReactNode {

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 export interface ListProps<Item> {
   items: readonly Item[];
-  keyOf(item: Item, index: number): string;
+  /** Never a position: a button must not come to mean another record under a finger. */
+  keyOf(item: Item): string;
   /** A phone reuses a row for another of the same kind. */
   kindOf?(item: Item): string;
   draw(item: Item, index: number): ReactElement;

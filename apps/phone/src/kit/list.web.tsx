@@ -50,7 +50,7 @@ function Rows<Item>({ items, keyOf, draw, opensAt = 0, scroller, headerHeight }:
   const rows = useVirtualizer({
     count: items.length,
     getScrollElement: () => scroller,
-    getItemKey: useCallback((index: number) => keyOf(items[index] as Item, index), [items, keyOf]),
+    getItemKey: useCallback((index: number) => keyOf(items[index] as Item), [items, keyOf]),
     estimateSize: () => USUAL_HEIGHT,
     overscan: ROWS_BEYOND_VIEW,
     rangeExtractor,
