@@ -13,8 +13,8 @@ export const NOTICE_SCREENS = {
 } as const satisfies Record<Notice['kind'], string>;
 export type NoticeScreen = (typeof NOTICE_SCREENS)[Notice['kind']];
 
-/** Where a tap on a notice leads. */
+/** Where a tap on a notice leads. "Not applied" is the one screen that belongs to no shoot. */
 export function pathOf({ kind, shootId, subjectId }: Notice): string {
-  if (kind === 'held_change_dismissed') return NOTICE_SCREENS[kind];
-  return `shoots/${shootId}/${NOTICE_SCREENS[kind]}${subjectId ? `?open=${subjectId}` : ''}`;
+  const screen = NOTICE_SCREENS[kind];
+  return screen === 'not-applied' ? screen : `shoots/${shootId}/${screen}${subjectId ? `?open=${subjectId}` : ''}`;
 }

@@ -1,4 +1,3 @@
-import { isUtf8 } from 'node:buffer';
 import { Refusal } from '@shootday/core';
 import type { FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
@@ -45,7 +44,6 @@ function parseJsonInTurn(app: App): void {
   app.addContentTypeParser<Buffer>('application/json', { parseAs: 'buffer' }, (request, bytes, done) => {
     if (bytes.length === 0) return done(null, undefined);
     try {
-      if (!isUtf8(bytes)) throw new Refusal('invalid', 'The body must be JSON in UTF-8.');
       checkJsonShape(bytes);
     } catch (refusal) {
       return done(refusal as Refusal);

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { Refusal } from '@shootday/core';
 
 // Bytes alone do not bound memory: 12 MB of "{}," would parse to 250 MB, and be refused with a complaint about each.
@@ -13,8 +14,9 @@ function refusePast(most: number, found: number, what: string): void {
   if (found > most) throw new Refusal('too_large', `A request may have at most ${most.toLocaleString('en')} ${what}.`);
 }
 
-/** Refuses JSON that would be costly to parse, in one pass that builds nothing. Its syntax is the parser's concern. */
+/** Refuses JSON that would be garbled or costly to parse, and builds nothing. Its syntax is the parser's concern. */
 export function checkJsonShape(json: Buffer): void {
+  if (!isUtf8(json)) throw new Refusal('invalid', 'The body must be JSON in UTF-8.');
   const entriesOutside: number[] = [];
   let entries = 0;
   let containers = 0;

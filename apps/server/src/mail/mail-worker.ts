@@ -1,5 +1,6 @@
 import { createTransport } from 'nodemailer';
 import addressparser from 'nodemailer/lib/addressparser';
+import Tinypool from 'tinypool';
 import type { Mail } from './mailer';
 
 export interface Account {
@@ -15,25 +16,20 @@ export interface SmtpError {
   responseCode?: number;
 }
 
-let pool: ReturnType<typeof createTransport> | undefined;
+const { url, from }: Account = Tinypool.workerData;
+const address = addressparser(from, { flatten: true })[0]?.address ?? from;
+const transport = createTransport({
+  url,
+  pool: true,
+  maxConnections: 8,
+  connectionTimeout: 10_000,
+  greetingTimeout: 10_000,
+  socketTimeout: 60_000,
+});
 
-function transportTo(url: string): NonNullable<typeof pool> {
-  pool ??= createTransport({
-    url,
-    pool: true,
-    maxConnections: 8,
-    connectionTimeout: 10_000,
-    greetingTimeout: 10_000,
-    socketTimeout: 60_000,
-  });
-  return pool;
-}
-
-export async function send({ url, from, mail }: Account & { mail: Mail }): Promise<SmtpError | undefined> {
-  const { fromName, attachments, ...content } = mail;
-  const address = addressparser(from, { flatten: true })[0]?.address ?? from;
+export async function send({ fromName, attachments, ...content }: Mail): Promise<SmtpError | undefined> {
   try {
-    await transportTo(url).sendMail({
+    await transport.sendMail({
       ...content,
       attachments: attachments?.map((file) => ({ ...file, content: Buffer.from(file.content) })),
       from: fromName ? { name: fromName.replace(/[\s\p{Cc}]+/gu, ' '), address } : from,
@@ -47,4 +43,4 @@ export async function send({ url, from, mail }: Account & { mail: Mail }): Promi
   }
 }
 
-export const verify = ({ url }: Account): Promise<unknown> => transportTo(url).verify();
+export const verify = (): Promise<unknown> => transport.verify();

@@ -1,6 +1,7 @@
 import { type AnyRecord, Table } from '@shootday/core';
 
-// A table's methods cannot cross to another thread, so it travels as its records.
+// A table's methods cannot cross to another thread, so it travels as its records. Removed ones stay behind: the same
+// templates run on phones, which never have them.
 const PACKED = 'packed table';
 
 const isPlain = (value: unknown): value is Record<string, unknown> => value?.constructor === Object;
