@@ -84,21 +84,24 @@ test('the schedule and the shot list print', async ({ site, device }) => {
 
 test('shootday read prints rows and problems in any zone, and exits 1 only for a question', async () => {
   const folder = await temporaryFolder();
-  const read = async (file, kind) => {
-    const { exitCode, stdout } = await shootday(['read', file, '--as', kind], { env: { TZ: 'Asia/Kolkata' } });
+  const read = async (file, kind, ...more) => {
+    const { exitCode, stdout } = await shootday(['read', file, '--as', kind, ...more], { env: { TZ: 'Asia/Kolkata' } });
     return { exitCode, ...JSON.parse(stdout) };
   };
-  await writeFile(join(folder, 'crew.csv'), 'Name,Call\nIda Moss,0.375\nJo Penn,7ish');
+  await writeFile(join(folder, 'crew.csv'), 'Name,Call,DOB\nIda Moss,0.375,2015-04-27\nJo Penn,7ish');
 
   expect(await read(referenceFile('budget'), 'budget')).toMatchObject({
     exitCode: 0,
     problems: [],
     rows: { 0: { name: 'Crew', planned: 2880000 } },
   });
-  expect(await read(join(folder, 'crew.csv'), 'crew')).toMatchObject({
+  expect(await read(join(folder, 'crew.csv'), 'crew', '--date', '2024-04-26')).toMatchObject({
     exitCode: 1,
-    rows: [{ callTime: '09:00' }, {}],
-    problems: [{ severity: 'question', row: 3, column: 'Call' }],
+    rows: [{ callTime: '09:00', age: 8 }, {}],
+    problems: [
+      { severity: 'note', row: 2 },
+      { severity: 'question', row: 3, column: 'Call' },
+    ],
   });
   expect(await read(join(folder, 'none.csv'), 'crew')).toMatchObject({
     exitCode: 1,

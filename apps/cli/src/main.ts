@@ -32,6 +32,7 @@ program
   )
   .option('--sheet <name>', 'the sheet of a workbook, if not the one that fits best')
   .option('--currency <code>', 'the currency of a budget', 'USD')
+  .option('--date <date>', 'the day of the shoot, on which ages are counted (default: today)')
   .action(async (file, options) => (await import('./read')).read(file, options));
 
 program

@@ -1,5 +1,5 @@
 import { readFile, stat } from 'node:fs/promises';
-import { Currency, messageOf, Refusal } from '@shootday/core';
+import { CalendarDate, Currency, messageOf, Refusal } from '@shootday/core';
 import {
   checkFileSize,
   columnLetters,
@@ -15,6 +15,7 @@ interface ReadOptions {
   as: SheetKind;
   sheet?: string;
   currency: string;
+  date?: string;
 }
 
 interface Report {
@@ -22,8 +23,10 @@ interface Report {
   problems: (Pick<Problem, 'severity' | 'message' | 'row'> & { column?: string; options?: string[] })[];
 }
 
-async function report(file: string, { as: kind, sheet, currency }: ReadOptions): Promise<Report> {
+async function report(file: string, { as: kind, sheet, currency, date }: ReadOptions): Promise<Report> {
   if (!Currency.safeParse(currency).success) throw new Refusal('invalid', '--currency must be a code, such as USD.');
+  if (!CalendarDate.optional().safeParse(date).success)
+    throw new Refusal('invalid', '--date must be a date, such as 2026-10-14.');
   const found = await stat(file).catch(() => undefined);
   if (!found || found.isDirectory()) throw new Refusal('not_found', `There is no file called ${file}.`);
   checkFileSize(found.size);
@@ -34,7 +37,7 @@ async function report(file: string, { as: kind, sheet, currency }: ReadOptions):
   if (!table)
     throw new Refusal('not_found', `The file has no sheet called “${sheet}”. ${names && `It has: ${names}.`}`);
 
-  const { rows, problems, headings } = readTable(table, kind, { currency: currency.toUpperCase() });
+  const { rows, problems, headings } = readTable(table, kind, { currency: currency.toUpperCase(), date });
   if (tables.length > 1) {
     const message = `The sheet “${table.name}” was read, of: ${names}. Choose another with --sheet.`;
     problems.unshift({ severity: 'note', message, answers: [] });

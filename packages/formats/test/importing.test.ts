@@ -20,7 +20,7 @@ const KINDS = ['locations', 'schedule', 'shots', 'crew', 'budget'];
 const newId = randomUUID;
 
 function load(company, shoot, kind, file, sheet = daySheet(kind, shoot.day, company.office)) {
-  const reading = read(kind, file, { check: sheet.check });
+  const reading = read(kind, file, { date: sheet.date, check: sheet.check });
   const outcomes = planImport(sheet, reading, newId).map(({ outcome }) => outcome);
   return { outcomes, ...shoot.act('batch', { actions: stepsToImport(sheet, reading, { newId }) }, { by: 'producer' }) };
 }
@@ -155,4 +155,12 @@ test('an aside marks a minor when it is typed or pasted into a grid, unless the 
     { personName: 'Kate Minor', isMinor: false },
     { personName: 'Jo Penn (minor)', isMinor: false },
   ]);
+});
+
+test('a date of birth books a minor by the date of the shoot, and is stored nowhere', () => {
+  const company = rehearse();
+  const shoot = company.plan();
+  load(company, shoot, 'crew', 'Name,DOB\nMia Lund,2008-10-15');
+  expect(shoot.person('Mia Lund')).toMatchObject({ isMinor: true, age: 17 });
+  expect(JSON.stringify([shoot.day.bookings.all(), company.office.contacts.all()])).not.toContain('2008-10-15');
 });

@@ -33,11 +33,11 @@ const NO_CELLS: Table = { rows: [] };
 
 function tryReading(
   table: Table,
-  { kind, currency, check }: PlanSheet,
+  { kind, currency, date, check }: PlanSheet,
   corrections: Corrections,
 ): { reading?: Reading; refusal?: string } {
   try {
-    return { reading: readTable(table, kind, { ...corrections, currency, check }) };
+    return { reading: readTable(table, kind, { ...corrections, currency, date, check }) };
   } catch (error) {
     return { refusal: messageOf(error) };
   }

@@ -69,6 +69,7 @@ const DATE_PATTERNS = {
   long: 'EEEE d MMMM yyyy',
   medium: 'EEE d MMM yyyy',
   short: 'EEE d MMM',
+  plain: 'd MMMM yyyy',
   month: 'MMM',
   day: 'd',
 };

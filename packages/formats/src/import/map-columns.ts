@@ -1,6 +1,7 @@
 import { sortBy } from '@shootday/core';
 import type { Table } from '../files/table';
 import { Doubt } from '../sheets/cell-type';
+import { WHOLE_DATE } from '../sheets/dates';
 import { type Candidate, candidatesFor, spelling } from '../sheets/headings';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
 import { phone } from '../sheets/text-cells';
@@ -35,6 +36,9 @@ function bearsOut({ column, distance }: Candidate, heading: string, texts: strin
   // "Vendor" may head their trades or their firms.
   if (column.field === 'role' && /^(vendor|supplier)s?$/.test(spelling(heading)))
     return most(texts, (text) => CREW_ROLE.test(text));
+  // A birthday is often noted without its year, and "Born" may head places.
+  if (column.field === 'birthDate' && /^(birthday|born)$/.test(spelling(heading)))
+    return most(texts, (text) => new RegExp(WHOLE_DATE, 'i').test(text));
   if (column.field === 'label' && /^est/i.test(heading)) return false;
   // "Camera" may head how it moves, or which one it is.
   if (column.field === 'movement' && distance > 0 && !/mo[vtu]|bewegung/i.test(heading))

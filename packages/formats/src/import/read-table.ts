@@ -1,6 +1,6 @@
 import { Refusal, sortBy } from '@shootday/core';
 import type { Table } from '../files/table';
-import { Doubt } from '../sheets/cell-type';
+import { BLANK, Doubt } from '../sheets/cell-type';
 import { type Column, cellReader, describeDoubt } from '../sheets/column';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
 import { fillDown } from './fill-down';
@@ -45,7 +45,7 @@ function readColumn(sheet: Worksheet, column: Column): void {
     const doubt = value instanceof Doubt ? value : options.check?.(field, value);
     if (!(value instanceof Doubt) && !doubt) line.values[field] = value;
     if (!doubt) continue;
-    const offers = [...doubt.offers, { label: 'Leave it blank', text: '' }];
+    const offers = [...doubt.offers, BLANK];
     const answers = offers.map((offer) => sheet.retyping(line, field, offer.text, offer.label));
     sheet.ask(line, field, describeDoubt(text, doubt.cause), answers);
   }

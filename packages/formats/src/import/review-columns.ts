@@ -1,4 +1,3 @@
-import { fold } from '@shootday/core';
 import { SHEETS } from '../sheets/sheets';
 import { couldHold } from './map-columns';
 import type { Answer } from './reading';
@@ -64,7 +63,5 @@ export function reviewColumns(sheet: Worksheet, habits: Habits): void {
     !field && sheet.lines.some(({ cells }) => cells[index]) ? nameOf(sheet, index) : [],
   );
   if (unread.length > 0) sheet.aboutFile('note', `These columns are not read: ${unread.join(', ')}.`);
-  if (unread.some((heading) => /\bd\W?o\W?b\b|birth|\bborn\b/.test(fold(heading))) && !sheet.has('age'))
-    sheet.aboutFile('note', 'Dates of birth are not kept. Give each child’s age after the import, for their hours.');
   askAboutTwins(sheet, habits.names[0] ?? '');
 }

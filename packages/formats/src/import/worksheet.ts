@@ -1,3 +1,4 @@
+import { dateIn } from '@shootday/core';
 import { checkExtent } from '../files/limits';
 import type { Table } from '../files/table';
 import type { Doubt, Value } from '../sheets/cell-type';
@@ -10,6 +11,8 @@ import { type Answer, type Corrections, cellKey, type Mapping, type Problem } fr
 export interface ReadOptions extends Corrections {
   /** The default is US dollars. */
   currency?: string;
+  /** The day on which ages are counted. The default is today. */
+  date?: string;
   /** Why the shoot cannot take a value that reads well: a shooter who is no member, say. */
   check?(field: string, value: Value): Doubt | undefined;
 }
@@ -52,6 +55,7 @@ export class Worksheet {
   readonly headings: string[];
   readonly mapping: Mapping;
   readonly currency: string;
+  readonly date: string;
   lines: Line[];
   problems: Problem[] = [];
 
@@ -74,6 +78,7 @@ export class Worksheet {
     checkExtent(this.lines.length, width);
 
     this.currency = options.currency ?? 'USD';
+    this.date = options.date ?? dateIn(Date.now(), new Intl.DateTimeFormat().resolvedOptions().timeZone);
     this.headerRow = headerRow;
     this.headings = headingsAt(table, kind, headerRow);
     const found =

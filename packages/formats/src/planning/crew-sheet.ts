@@ -51,6 +51,7 @@ export function crewSheet(day: Day, office?: Office): PlanSheet {
   return {
     kind: 'crew',
     currency: day.shoot.currency,
+    date: day.shoot.date,
     columns,
     rows,
     // Within one day, a corrected address is likelier than a namesake, if no role tells them apart.

@@ -24,6 +24,8 @@ export interface WriteOptions {
 export interface PlanSheet {
   kind: SheetKind;
   currency: string;
+  /** The day on which its people's ages are counted. */
+  date?: string;
   columns: readonly Column[];
   rows: readonly PlanRow[];
   /** How a file's row is known to be one of these. */

@@ -7,6 +7,7 @@ export interface Offer {
 }
 
 export const offerOf = (text: string): Offer => ({ label: text, text });
+export const BLANK: Offer = { label: 'Leave it blank', text: '' };
 
 /** Why a cell cannot be read as it stands. The cause continues the cell's text: "is not a time". */
 export class Doubt {

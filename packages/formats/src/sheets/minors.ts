@@ -1,5 +1,6 @@
 import type { Value } from './cell-type';
 import { describeDoubt } from './column';
+import { WHOLE_DATE } from './dates';
 import { yearsOf } from './number-cells';
 import { CREW_ROLE } from './trade-words';
 
@@ -12,6 +13,9 @@ const ASIDE = new RegExp(
   String.raw`${STATED}|(?<=^|[([,;/] ?|[-–—] )(?:${WORD}|${FIGURE})(?= ?(?:$|[()\],;/:]|\.(?!\d)|[-–—] ))`,
   'gi',
 );
+
+export const BIRTH = String.raw`\bd\W?o\W?b\b|date of birth|birth ?date`;
+export const BORN_ON = new RegExp(String.raw`(?:${BIRTH}|\bborn(?: on)?|\bb\.)[.:]{0,2} ?(${WHOLE_DATE})`, 'i');
 
 /** A person's row, from a file or as it was typed or pasted into a grid. */
 interface PersonRow {
@@ -39,7 +43,7 @@ function readAsides(row: PersonRow, field: string, isNumbered: boolean): void {
   const age = figure ? yearsOf(Number(/\d+/.exec(figure)), /month/i.test(figure)) : undefined;
   if (Number(age) >= 18) return;
   // A column that is filled in outranks an aside, which also lets an export import back unchanged.
-  const stated = row.text('isMinor') ? 'isMinor' : /\d/.test(row.text('age')) && 'age';
+  const stated = row.text('isMinor') ? 'isMinor' : ['birthDate', 'age'].find((each) => /\d/.test(row.text(each)));
   if (stated) {
     if (!values.isMinor) row.note?.(stated, describeDoubt(text, 'suggests a minor, but this cell is followed'));
     return;

@@ -1,5 +1,7 @@
 import type { Table } from '../files/table';
+import { WHOLE_DATE } from '../sheets/dates';
 import { headingCount } from '../sheets/headings';
+import { BORN_ON } from '../sheets/minors';
 import { CREW_ROLE } from '../sheets/trade-words';
 import { areEnough, DASH, type TypedLine } from './lines';
 
@@ -8,8 +10,11 @@ const BARE_NAME = /^\p{Lu}\p{Ll}[^\s:]*( (?:\p{Ll}{2,3} )*\p{Lu}[^\s:]*){1,3}( \
 /** These are known by their shape, wherever in the line they stand. */
 const DETAILS = {
   email: /(?:\be(?:-?mail:?|:) )?(?<![^\s<(,;:/])([^\s<>(),;:/]+@[^\s<>(),;/]*\w)/i,
-  phone:
-    /(?:\b(?:(?:phone|tel|cell|mobile|mob|ph)[.:]?|[cmpt]:) ?)?((?:\+|\((?=\d{2,5}\))|\b)\d(?:[ ()./–-]{0,2}\d){6,}(?![\d:]| ?[ap]m\b)(?: ?(?:x|ext)\.? ?\d+)?)/i,
+  birthDate: BORN_ON,
+  phone: new RegExp(
+    String.raw`(?:\b(?:(?:phone|tel|cell|mobile|mob|ph)[.:]?|[cmpt]:) ?)?(?!${WHOLE_DATE})((?:\+|\((?=\d{2,5}\))|\b)\d(?:[ ()./–-]{0,2}\d){6,}(?![\d:]| ?[ap]m\b)(?: ?(?:x|ext)\.? ?\d+)?)`,
+    'i',
+  ),
   callTime:
     /(?:(?:\b(?:call(?: time)?|in at|arrives|arriving|at):?|@) ?){0,2}\b(\d\d?(?:[:.h]\d\d)? ?[ap](?:\.?m\b\.?|\b)|\d\d?[:.h]\d\d|0\d{3}\b)/i,
 };
@@ -17,7 +22,7 @@ const DETAILS = {
 interface Entry {
   /** The name and the role, in the order of the line. */
   texts: [string, string];
-  details: string[];
+  details: Record<string, string>;
   notes: string;
   hasColon: boolean;
 }
@@ -43,25 +48,24 @@ function textsIn(rest: string): string[] {
 
 function entryIn(text: string): Entry {
   let rest = text;
-  const details = Object.values(DETAILS).map((shape) => {
-    const [, detail = ''] = shape.exec(rest) ?? [];
+  const details: Entry['details'] = {};
+  for (const [field, shape] of Object.entries(DETAILS)) {
+    details[field] = shape.exec(rest)?.[1] ?? '';
     rest = rest.replace(shape, '\n');
-    return detail;
-  });
+  }
   const [first = '', second = '', ...notes] = textsIn(rest.replace(/[(<[][\s,/]+[)>\]]/g, '\n'));
   return { texts: [first, second], details, notes: notes.join(' - '), hasColon: text.startsWith(`${first}:`) };
 }
 
-const isReachable = ({ details: [email, phone] }: Entry): boolean => Boolean(email || phone);
+const isReachable = ({ details: { email, phone } }: Entry): boolean => Boolean(email || phone);
 const hasRole = ({ texts }: Entry): boolean => texts.some((text) => CREW_ROLE.test(text));
 
 /** "Gaffer: Ida Moss" is a person, and "Location: The Mill" or a sentence is not. */
 function isPerson(entry: Entry): boolean {
   const [first, second] = entry.texts;
   if (/^(from|to|cc|subject|date|sent)$/i.test(first) || first.split(' ').length > 6) return false;
-  return (
-    isReachable(entry) || (second ? !entry.hasColon || hasRole(entry) : BARE_NAME.test(first) && !!entry.details[2])
-  );
+  if (isReachable(entry) || entry.details.birthDate) return true;
+  return second ? !entry.hasColon || hasRole(entry) : BARE_NAME.test(first) && Boolean(entry.details.callTime);
 }
 
 /** A person's role, phone and email may each have a line, as under a signature. They go up to the name's. */
@@ -71,8 +75,8 @@ function gatherCards(lines: TypedLine[]): string[] {
     const [entry, above = ''] = [entryIn(texts[row] ?? ''), texts[row - 1]];
     const [first, second] = entry.texts;
     const lacksName = !first || (!second && hasRole(entry) && BARE_NAME.test(above));
-    if (!above || !isReachable(entry) || !lacksName) continue;
-    if (entryIn(above).details.every((detail, index) => !detail || !entry.details[index]))
+    if (!above || !(isReachable(entry) || entry.details.birthDate) || !lacksName) continue;
+    if (Object.entries(entryIn(above).details).every(([field, detail]) => !detail || !entry.details[field]))
       texts.splice(row - 1, 2, `${above} - ${texts[row]}`, '');
   }
   return texts;
@@ -105,7 +109,7 @@ export function readTypedCrew(lines: TypedLine[]): Table | undefined {
     if (entry) {
       const [first, second] = entry.texts;
       const nameIsSecond = second ? (entry.hasColon ? afterColon : afterDash) : hasRole(entry);
-      return [...(nameIsSecond ? [second, first] : [first, second]), ...entry.details, entry.notes];
+      return [...(nameIsSecond ? [second, first] : [first, second]), ...Object.values(entry.details), entry.notes];
     }
     if (row > start && (signOff < 0 || row < signOff) && BARE_NAME.test(text)) return [text];
     // With its colon, "Here is the crew:" would head a department.

@@ -1,10 +1,11 @@
-import { fold } from '@shootday/core';
+import { fold, isMinor } from '@shootday/core';
 import { markMinors } from '../../sheets/minors';
 import { isShouted } from '../../sheets/text-cells';
 import { carryGroups } from '../fill-down';
 import { standsOut } from '../sift-rows';
 import type { Habits, Line, Worksheet } from '../worksheet';
 import { askIfAfternoon } from './bare-times';
+import { settleAges } from './birth-dates';
 
 const DEPARTMENT =
   /^(?:(?:production|direction|directing|camera|electrics?|electrical|lighting|grips?|g ?& ?e|sound|audio|art|props|wardrobe|costumes?|hair|make-? ?up|hmu|locations?|transport(ation)?|catering|stunts|[vs]fx|post|video|photo(graphy)?|client|agency|cast|talent|background|extras|crew|other|department|dept|team|and|produktion|regie|kamera|licht|ton|maske|kostum|image|son|realisation|produccion|direccion|camara|sonido|arte)\b[\s,&/.+-]*)+$/i;
@@ -34,8 +35,8 @@ function markWards(sheet: Worksheet): void {
   for (const line of sheet.has('isMinor') ? [] : sheet.lines) {
     const { values } = line;
     const hasGuardian = /\p{L}{3}/u.test(`${values.guardianName ?? ''}`.replace(/none|self|adult/i, ''));
-    if (values.isMinor || values.age !== undefined || !(hasGuardian || values.guardianEmail || values.guardianPhone))
-      continue;
+    const isSettled = values.isMinor || values.birthDate || values.age !== undefined;
+    if (isSettled || !(hasGuardian || values.guardianEmail || values.guardianPhone)) continue;
     values.isMinor = true;
     sheet.note(line, undefined, 'They have a guardian, so they are marked as a minor.');
   }
@@ -93,8 +94,9 @@ export const crew: Habits = {
       askIfAfternoon(sheet, line, 'hardOut', '10:00');
       values.department ??= section && calm(section);
       if (isCastList || ON_CAMERA.test(String(values.department))) values.isTalent ??= true;
-      if (Number(values.age) < 18) values.isMinor = true;
     }
+    settleAges(sheet);
+    for (const { values } of sheet.lines) if (isMinor({ age: Number(values.age) })) values.isMinor = true;
     markMinors(
       sheet.lines.map((line) => ({
         values: line.values,

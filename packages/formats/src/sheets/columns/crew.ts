@@ -1,4 +1,5 @@
 import { BookingFields, Name, Phone } from '@shootday/core';
+import { BIRTH } from '../minors';
 import { age } from '../number-cells';
 import { email, flag, list, phone, text } from '../text-cells';
 import { clock } from '../time-cells';
@@ -52,7 +53,13 @@ export const crew = columnsOf(BookingFields.shape, translations.CREW, {
   hardOut: ['Hard out', clock, 'must leave, must leave by, leaves by, out by'],
   keyContact: ['Key contact', flag, 'hod'],
   isMinor: ['Minor', flag, 'child, under 18', { like: /\bminor\b|under (the age of )?1[68]/ }],
-  age: ['Age', age, 'alter, edad', { like: /^(?!.*(playing|range)).*(\bage\b|how old)/ }],
+  birthDate: [
+    'Date of birth',
+    { ...text, takesAnyText: false },
+    'dob, born, birthday, year of birth, birth year',
+    { importOnly, like: own(BIRTH) },
+  ],
+  age: ['Age', age, 'years old', { like: /^(?!.*(playing|range)).*(\bage\b|how old)/ }],
   guardianName: ['Guardian', text, 'parent, parent/guardian, parent name, chaperone', { like: guardians('name') }],
   guardianEmail: [
     'Guardian email',

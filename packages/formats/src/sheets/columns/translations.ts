@@ -26,6 +26,7 @@ export const CREW: Translations = {
   callTime: 'arbeitsbeginn, beginn, uhrzeit, convocation, heure, citacion, llamado, hora',
   makeUpTime: 'maske, hmc, maquillage, maquillaje',
   onSetTime: 'drehfertig, pat',
+  birthDate: 'geburtsdatum, geb datum, geboren, geboren am, date de naissance, ne le, nee le, fecha de nacimiento',
   age: 'alter, edad',
   notes: NOTES,
 };
