@@ -67,8 +67,15 @@ test('any text gives a sound value or none', () => {
   });
 });
 
-test.each(['1.000', '1,00,0', '12-34', '(5', '--5', '5k5', ''])('%j is no clear amount', (text) => {
-  expect(parseMoney(text, 'USD')).toBeUndefined();
+test.each(['1.000', '1,00,0', '12-34', '(5', '--5', '5k5', '', '2 1500', '20 30', '1500 300', '500\n300'])(
+  '%j is no clear amount',
+  (text) => {
+    expect(parseMoney(text, 'USD')).toBeUndefined();
+  },
+);
+
+test.each(['1 30', '10\n15'])('%j is no clear length', (text) => {
+  expect(parseMinutes(text)).toBeUndefined();
 });
 
 test('a phone number after a right-to-left name is kept apart from it', () => {

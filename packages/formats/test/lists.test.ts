@@ -41,6 +41,14 @@ test.each([
   ['schedule', 'times in and out', 'Time In,Time Out,Scene / Activity,Talent Needed\n8:00,8:45,Gym,Dee', 'Start,Minutes,Title,Cast\n08:00,45,Gym,Dee'],
   ['budget', 'cost centres', 'Cost Centre,Approved Budget,Spent\nPost,500,100', 'Category,Planned\nPost,500'],
   ['crew', 'make-up times and no call', 'Actor,H/MU\nIda,6:45 AM', 'Actor,Call,Make-up\nIda,06:45,06:45'],
+  ['crew', 'whose details in brackets', 'Name,Phone (parent),Email (agent)\nMia,555 0101,a@example.test', 'Name,Minor,Guardian phone\nMia,yes,555 0101'],
+  ['crew', 'figures that are no calls', 'DP: Ida - $12.50/hr\nGrip: Jo - scene 2A only\nPA: Al - leaves at 3:30pm', 'Name,Role,Notes\nIda,DP,$12.50/hr\nJo,Grip,scene 2A only\nAl,PA,leaves at 3:30pm'],
+  ['crew', 'unusual roles before colons', 'Location: The Mill\nDP: Ida Moss\nBest Boy: Al Roy', 'Name,Role\nIda Moss,DP\nAl Roy,Best Boy'],
+  ['crew', 'unusual roles after commas', 'Ida Moss, Gaffer\nAl Roy, Intern', 'Name,Role\nIda Moss,Gaffer\nAl Roy,Intern'],
+  ['crew', 'no need of guardians', 'Name,Guardian,Type\nIda,not needed,A\nJo,N/A,B', 'Name\nIda\nJo'],
+  ['shots', 'a figure that is no number', '- 4K drone pass\n- Logo\n- Roof', 'Shot\n4K drone pass\nLogo\nRoof'],
+  ['schedule', 'a year in its title', '2025 Wedding\n2pm Dress\n3pm Vows', 'Start,Title\n14:00,Dress\n15:00,Vows'],
+  ['locations', 'a title above typed lines', 'Our places\nThe Mill, 1 Weir Rd', 'Name,Address\nThe Mill,1 Weir Rd'],
   ['locations', 'typed lines', 'The Mill, 1 Weir Rd, Leeds\nChurch: 4 Oak Ave', 'Name;Address\nThe Mill;1 Weir Rd, Leeds\nChurch;4 Oak Ave'],
 ])('%s with %s reads as a clean file does', (kind, _, written, clean) => {
   const { rows, questions } = read(kind, written);
@@ -63,6 +71,21 @@ test('a time or an amount among words is offered, never assumed', () => {
   ]);
   expect(read('budget', 'Item,Cost\nAlbum,$600 + tax').answer('$600').column('planned')).toEqual([60000]);
   expect(read('budget', 'DP 2 days @ $800\nVan: $90/day').questions).toHaveLength(2);
+});
+
+test.each([
+  ['budget', 'Van 300\nCrew $4,500 - $5,000', 'is not an amount'],
+  ['budget', 'Van 300\nDay 2 1500', 'is not an amount'],
+  ['budget', 'Van 300\nCamera 2 800', 'is read as one amount'],
+  ['shots', 'Shot,Start,End\n1,10:30,10:15', 'makes the shot 11 h 45 long'],
+  ['crew', `Name,Email\nIda,${'a@'.repeat(5000)}`, 'is not an email address'],
+])('%s case %# is asked about, not guessed', (kind, file, cause) => {
+  expect(read(kind, file).questions).toEqual([expect.stringContaining(cause)]);
+});
+
+test('numbered parts mark no minors', () => {
+  const { rows } = read('crew', 'Name,Role\nIda,Waiter - 1\nJo,Waiter - 2\nAl,Cop 3/4');
+  expect(rows.map(({ isMinor }) => isMinor)).toEqual([undefined, undefined, undefined]);
 });
 
 test('with no headings, 0700 is a time and plain lines are shots, once a person agrees', () => {

@@ -30,7 +30,7 @@ export function parseMinutes(text: string): number | undefined {
     .replace(/[¼-¾]/, (fraction) => ` ${fraction.normalize('NFKD')}`)
     .replace(PART_OF_AN_HOUR, (_, whole = 0, top, bottom) => String(Number(whole) + top / bottom))
     .replace(/(\D),/g, '$1')
-    .replace(/^pt|and|\s/g, '')
+    .replace(/^pt|and|(?<!\d)\s|\s(?!\s*\d)/g, '')
     .replace(/^:/, '0:')
     .replace(',', '.');
   const match = /^(\d+):([0-5]\d)(?::([0-5]\d))?$/.exec(compact) ?? HOURS_AND_MINUTES.exec(compact);

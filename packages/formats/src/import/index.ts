@@ -1,5 +1,5 @@
 export * from './import-steps';
-export * from './map-columns';
+export * from './likeliest-sheet';
 export * from './read-file';
 export * from './read-table';
 export * from './reading';

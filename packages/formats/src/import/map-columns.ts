@@ -3,15 +3,14 @@ import type { Table } from '../files/table';
 import { Doubt } from '../sheets/cell-type';
 import { WHOLE_DATE } from '../sheets/dates';
 import { type Candidate, candidatesFor, spelling } from '../sheets/headings';
-import { SHEETS, type SheetKind } from '../sheets/sheets';
+import type { SheetKind } from '../sheets/sheets';
 import { phone } from '../sheets/text-cells';
 import { IN_SECONDS } from '../sheets/time-cells';
 import { CAMERA_MOVE, CREW_ROLE } from '../sheets/trade-words';
-import { findHeaderRow, headingsAt } from './header';
+import { headingsAt } from './header';
 import type { Mapping } from './reading';
+import { most, samplesBelow } from './samples';
 
-const most = (texts: string[], test: (text: string) => boolean): boolean =>
-  texts.filter(test).length * 2 >= texts.length;
 const isCode = (text: string): boolean => /^\S{0,3}\d\S{0,4}$/.test(text);
 
 /** Whether a column's cells bear its heading out: "Time" may hold lengths, and "Scene" numbers or titles. */
@@ -33,6 +32,8 @@ function bearsOut({ column, distance }: Candidate, heading: string, texts: strin
     );
   if (column.field === 'sceneLabel' && kind !== 'shots' && distance > 1) return !most(texts, isCode);
   if (column.field === 'role' && most(texts, (text) => /^(mr|mrs|ms|miss|mx|dr|prof)\.?$/i.test(text))) return false;
+  if (column.field === 'isTalent' && spelling(heading) === 'type')
+    return most(texts, (text) => /cast|crew|talent/i.test(text));
   // "Vendor" may head their trades or their firms.
   if (column.field === 'role' && /^(vendor|supplier)s?$/.test(spelling(heading)))
     return most(texts, (text) => CREW_ROLE.test(text));
@@ -56,13 +57,6 @@ function bearsOut({ column, distance }: Candidate, heading: string, texts: strin
   });
 }
 
-function samplesBelow({ rows }: Table, headerRow: number, index: number): string[] {
-  return rows
-    .slice(headerRow + 1, headerRow + 60)
-    .map((cells) => cells[index] ?? '')
-    .filter((text) => /[\p{L}\p{N}\p{S}]/u.test(text) && !/^(tb[acd]|#?n\/?a|[a-z]\/[a-z]|off|#.*!)$/i.test(text));
-}
-
 /** Matches headings to fields, the surest first. */
 export function mapColumns(table: Table, kind: SheetKind, headerRow: number): Mapping {
   const headings = headingsAt(table, kind, headerRow);
@@ -79,53 +73,4 @@ export function mapColumns(table: Table, kind: SheetKind, headerRow: number): Ma
     if (bearsOut(candidate, headings[index] ?? '', samples[index] ?? [], kind)) mapping[index] = column.field;
   }
   return mapping;
-}
-
-const GIVEAWAYS: [RegExp, string[]][] = [
-  [/@\S+\./, ['email']],
-  [/^\d\d?([:h]\d\d|\s*[ap]m?$)/i, ['callTime', 'plannedStart', 'end']],
-  [/^(?!\d{4}-\d\d-\d\d$)[\d\s()+.-]{9,}$/, ['phone', 'onSiteContactPhone', 'planned']],
-  [/^\W{0,2}[\d.,\s]+(\W|min|h)?$/, ['planned', 'label', 'plannedMinutes']],
-  [CREW_ROLE, ['role', 'name', 'label', 'description', 'sceneLabel']],
-  [/\p{L}/u, ['personName', 'role', 'name', 'address', 'label', 'description', 'sceneLabel', 'notes']],
-];
-
-/** The fields that a column could be, by its cells alone. */
-export function couldHold(table: Table, headerRow: number, index: number): string[] {
-  const texts = samplesBelow(table, headerRow, index);
-  if (texts.length === 0) return [];
-  // "1300" alone could be any number, but not below "0700".
-  const areClocks = texts.some((text) => /^0[5-9][0-5][05]$/.test(text));
-  const shapes = areClocks ? texts.map((text) => text.replace(/^(\d\d)(\d\d)$/, '$1:$2')) : texts;
-  return GIVEAWAYS.find(([pattern]) => most(shapes, (text) => pattern.test(text)))?.[1] ?? [];
-}
-
-/** For cells with no header: a first guess from what they hold, for a person to confirm. */
-export function guessColumns(table: Table, kind: SheetKind, width: number): Mapping {
-  const mapping: Mapping = [];
-  const free = (field: string): boolean =>
-    !mapping.includes(field) && SHEETS[kind].some((column) => column.field === field);
-  for (let index = 0; index < width; index++) mapping.push(couldHold(table, -1, index).find(free));
-  return mapping;
-}
-
-const SHEET_NAMES: Record<SheetKind, RegExp> = {
-  crew: /crew|cast|people|contact/i,
-  shots: /shot/i,
-  schedule: /schedule|rundown|timeline|run of|running order/i,
-  budget: /budget|top ?sheet/i,
-  locations: /location/i,
-  script: /scene|script|breakdown/i,
-};
-
-/** The sheet of a workbook that looks most like this kind. */
-export function likeliestSheet(tables: readonly Table[], kind: SheetKind): number {
-  const merits = tables.map((table) => {
-    const headerRow = findHeaderRow(table, kind);
-    const named = mapColumns(table, kind, headerRow).filter(Boolean).length;
-    if (table.rows.length <= headerRow + 1) return -1;
-    if (table.hidden) return Math.min(named, 0.5);
-    return named + (named > 0 && SHEET_NAMES[kind].test(table.name ?? '') ? 3 : 0);
-  });
-  return Math.max(0, merits.indexOf(Math.max(...merits)));
 }

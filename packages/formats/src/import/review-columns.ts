@@ -1,5 +1,5 @@
 import { SHEETS } from '../sheets/sheets';
-import { couldHold } from './map-columns';
+import { couldHold } from './guess-columns';
 import type { Answer } from './reading';
 import { columnLetters, type Habits, type Worksheet } from './worksheet';
 

@@ -52,7 +52,7 @@ export function siftRows(sheet: Worksheet, { isSection, checksTotals, otherRow }
   for (const line of sheet.lines) {
     const text = loneText(line);
     if (text && !sheet.isWanted(line) && isSection?.(text, sheet.mapping[line.cells.indexOf(text)], sheet)) {
-      section = text.replace(/^[-=*—\s]+|[-=*—:\s]+$/g, '').slice(0, 200);
+      section = text.slice(0, 200).replace(/^[-=*—\s]+|[-=*—:\s]+$/g, '');
       heads.set(line, `“${section}” heads the rows below it`);
     }
     line.section = section;

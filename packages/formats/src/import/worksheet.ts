@@ -4,8 +4,9 @@ import type { Table } from '../files/table';
 import type { Doubt, Value } from '../sheets/cell-type';
 import type { SheetRow } from '../sheets/column';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
+import { guessColumns } from './guess-columns';
 import { findHeaderRow, headingsAt } from './header';
-import { guessColumns, mapColumns } from './map-columns';
+import { mapColumns } from './map-columns';
 import { type Answer, type Corrections, cellKey, type Mapping, type Problem } from './reading';
 
 export interface ReadOptions extends Corrections {

@@ -16,9 +16,9 @@ import {
   timeOnDay,
   USUAL_BLOCK_MINUTES,
 } from '@shootday/core';
+import { blockType, typeFromTitle } from '../sheets/choice-cells';
 import type { SheetRow } from '../sheets/column';
 import { once } from '../sheets/once';
-import { blockType, typeFromTitle } from '../sheets/text-cells';
 import { locationFinder, locationNames } from './location-sheet';
 import { given, gridColumns, type PlanSheet, rowOf, saveSteps } from './plan-sheet';
 import { nameKey } from './scene-names';

@@ -24,6 +24,9 @@ export interface Column {
   repeats?: boolean;
 }
 
+/** It also bounds the time that the patterns for times and amounts can take. */
+const LONGEST_FIGURE = 200;
+
 /** Full-width digits and "4.5E+01" as ordinary figures. */
 function plainFigures(text: string): string {
   const narrow = text.replace(/[！-～]/g, (wide) => wide.normalize('NFKC'));
@@ -34,7 +37,9 @@ function plainFigures(text: string): string {
 export function cellReader({ type, rule }: Column, surroundings: Surroundings): (text: string) => Value | Doubt {
   const read = type.reader(surroundings);
   return once((text: string) => {
-    const value = read(type.look === 'text' || type.look === 'list' ? text : plainFigures(text));
+    const isWords = type.look === 'text' || type.look === 'list';
+    if (!isWords && text.length > LONGEST_FIGURE) return new Doubt('is too long to be one value');
+    const value = read(isWords ? text : plainFigures(text));
     const broken = value instanceof Doubt ? undefined : rule?.safeParse(value).error?.issues[0]?.message;
     return broken ? new Doubt(broken) : value;
   });

@@ -3,9 +3,12 @@ import { MOST_COLUMNS } from '../files/limits';
 import type { Column } from './column';
 import { SHEETS, type SheetKind } from './sheets';
 import { squash } from './text-cells';
+import { THIRD_PARTY } from './trade-words';
 
 const FILLER =
   /\(.*?\)|\[.*?]|#|\bn°|\b(of (the )?(shot|scene|event|activity|work|item)$|no|nr|num|number|est|estimated|planned|scheduled|timer|primary|value|1|in (?=min|hour)|mins?|minutes|hours|usd|eur|gbp)\b/g;
+/** The bracket in "Phone (agent)" is no filler. */
+const WHOSE = new RegExp(String.raw`\(((?:${THIRD_PARTY})[\w/]*)(?: contact)?\)`);
 /** What a row is, which exports put before each heading: "Venue city", "Session start". */
 const SUBJECTS: Partial<Record<SheetKind, RegExp>> = {
   crew: /^(crew( member)?|talent|actor|staff|vendor|volunteer|speaker) /,
@@ -33,7 +36,9 @@ export interface Candidate {
 
 export function candidatesFor(heading: string, index: number, kind: SheetKind): Candidate[] {
   if (!heading || heading.length > 60) return [];
-  const words = fold(heading.replace(/([a-z])([A-Z])/g, '$1 $2')).replaceAll('_', ' ');
+  const words = fold(heading.replace(/([a-z])([A-Z])/g, '$1 $2'))
+    .replaceAll('_', ' ')
+    .replace(WHOSE, ' $1');
   const lean = words.replace(FILLER, ' ');
   const cores = [lean.replace(SUBJECTS[kind] ?? '', ''), lean.replace(/ names?$/, '')];
   // As written, then without filler, then each half of "Role / Position" and the core of "Speaker name".

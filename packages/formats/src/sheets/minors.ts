@@ -10,7 +10,7 @@ const FIGURE = String.raw`\d\d?(?: ?(?:y|yrs?|years?|months?))?`;
 const STATED = String.raw`\baged?:? ?${FIGURE}\b(?: old)?|\b\d\d?[ -]?(?:y[/.]?o\b\.?|(?:yr|year|month)s?[ -]old)`;
 /** A word or a figure counts only where it is set off, since "Kate Minor" and "Guard 2" say nothing of age. */
 const ASIDE = new RegExp(
-  String.raw`${STATED}|(?<=^|[([,;/] ?|[-–—] )(?:${WORD}|${FIGURE})(?= ?(?:$|[()\],;/:]|\.(?!\d)|[-–—] ))`,
+  String.raw`${STATED}|(?<=^|[([,;] ?|\D/ ?|[-–—] )(?:${WORD}|${FIGURE})(?= ?(?:$|[()\],;/:]|\.(?!\d)|[-–—] ))`,
   'gi',
 );
 
@@ -60,8 +60,9 @@ function readAsides(row: PersonRow, field: string, isNumbered: boolean): void {
 /** Marks the minors that are known by an aside, such as "Mia Lund (9)" or "Daughter - minor". */
 export function markMinors(rows: readonly PersonRow[]): void {
   for (const field of ['personName', 'role', 'notes']) {
-    // A callsheet numbers its cast from one.
-    const isNumbered = ['(1)', '(2)'].every((id) => rows.some(({ values }) => `${values[field]}`.includes(id)));
+    // A callsheet numbers its cast, and its waiters, from one.
+    const asides = new Set(rows.flatMap(({ values }) => `${values[field] ?? ''}`.match(ASIDE) ?? []));
+    const isNumbered = asides.has('1') && asides.has('2');
     for (const row of rows) readAsides(row, field, isNumbered);
   }
 }

@@ -1,5 +1,6 @@
 import { type DecimalMark, decimalMarksOf, formatMoney, formatPages, parseMoney, plainAmount } from '@shootday/core';
 import { type CellType, Doubt, type Offer, offerOf } from './cell-type';
+import { ROUGHLY } from './trade-words';
 
 const decimal = (text: string): number => Number(text.replace(',', '.').replace(/[−–]/, '-'));
 
@@ -25,7 +26,7 @@ export const coordinates: CellType = {
   write: String,
   reader: () => (cell) => {
     const pair = cell.replace(/^[([]|[)\]]$/g, '');
-    const halves = [/[;/]|, /, /,(?=.*\.)/, /(?<=[NS]) /i, / +/].map((mark) => pair.split(mark));
+    const halves = [/[;/]|, /, /,(?=[^,]*\.)/, /(?<=[NS]) /i, / +/].map((mark) => pair.split(mark));
     const [first = '', second = ''] = halves.find(({ length }) => length === 2) ?? [];
     const [lat = Number.NaN, lng = Number.NaN] = [angleIn(first.trim()), angleIn(second.trim())];
     return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && !/[ew]/i.test(first)
@@ -84,7 +85,7 @@ export const pages: CellType = {
   },
 };
 
-const ROUGHLY = /^(?:~|(?:about|approx|ca|est)\b\.?) ?| \(?(?:approx|est)\.?\)?$/i;
+const HEDGE = new RegExp(String.raw`^${ROUGHLY}| \(?${ROUGHLY}\)?$`, 'i');
 const BEFORE_TAX = /^\p{Sc}?\d[\d.,]*(?= ?(?:\+|plus|inc|ex)\D*$)/iu;
 
 export const money: CellType = {
@@ -96,7 +97,7 @@ export const money: CellType = {
     const marks = new Set(shown.flatMap((possible) => (possible.length === 1 ? possible : [])));
     const [mark] = marks.size === 1 ? marks : [];
     return (cell) => {
-      const amount = parseMoney(cell.replace(ROUGHLY, ''), currency, numbers?.has(cell) ? '.' : mark);
+      const amount = parseMoney(cell.replace(HEDGE, ''), currency, numbers?.has(cell) ? '.' : mark);
       if (amount !== undefined) return amount * scale;
       if (/^\p{Sc}?\s*-\s*\p{Sc}?$/u.test(cell)) return 0;
       if (decimalMarksOf(cell).length < 2)

@@ -12,7 +12,7 @@ export function isShouted(text: string): boolean {
 
 export const text: CellType = { look: 'text', takesAnyText: true, reader: () => (cell) => cell, write: String };
 
-const ADDRESS = /[^\s<>(),;:/"]+@[^\s<>(),;:/"]+\.[a-z]{2,}/gi;
+const ADDRESS = /(?<![^\s<>(),;:/"])[^\s<>(),;:/"@]+@[^\s<>(),;:/"@]+\.[a-z]{2,}(?![\w@])/gi;
 
 /** Google Contacts joins a person's addresses or numbers with “:::”, the main one first. */
 const mainOne = (cell: string): string => cell.replace(/ ?:::.*/s, '');
@@ -73,60 +73,11 @@ export const onePerson: CellType = {
   look: 'text',
   write: String,
   reader: () => (cell) => {
-    const names = cell.split(/\s*[,;&/\n]\s*|\s(?:and|\+)\s/).filter(Boolean);
+    const names = cell
+      .split(/[,;&/\n]|\s(?:and|\+)\s/)
+      .map((name) => name.trim())
+      .filter(Boolean);
     const offers = names.map(offerOf);
     return names.length < 2 ? cell : new Doubt(`names ${names.length} people, and a shot has one shooter`, offers);
   },
 };
-
-/** One of a few values, each with its label and a pattern for its other spellings, squashed. */
-function choice(options: readonly (readonly [value: string, label: string, spellings: RegExp])[]): CellType {
-  const choices = options.map(([, label]) => label);
-  const unknown = new Doubt(`is not one of ${choices.join(', ')}`, choices.map(offerOf));
-  return {
-    look: 'text',
-    choices,
-    write: (value) => options.find(([known]) => known === value)?.[1] ?? String(value),
-    reader: () => (cell) => {
-      const squashed = squash(cell);
-      return options.find(([, , spellings]) => spellings.test(squashed))?.[0] ?? unknown;
-    },
-  };
-}
-
-export const blockType = choice([
-  ['scene', 'Scene', /^(scenes?|shoot(ing)?|shot|filming)$/],
-  [
-    'setup',
-    'Setup',
-    /setup|^(prep|prelight|rig(ging)?|load(in|out)|getin|strike|packdown|lighting|rehearsals?|blocking|aufbau|installation|montaje)$/,
-  ],
-  ['crew_call', 'Crew call', /^((general)?crew|unit|general)?call(time)?$|^crewarriv(al|es?)$/],
-  ['talent_call', 'Talent call', /^(talent|cast|artiste?s?|actors?)(call(time)?|arriv(al|es?))$/],
-  ['lunch', 'Lunch', /^(crew)?lunch|^(meal(break)?|mittag(essen|spause)?|dejeuner|almuerzo|comida)$/],
-  [
-    'travel',
-    'Travel',
-    /^(travel(to.*|time)?|(co|company|unit|location)move.*|move|driveto.*|umzug|motivwechsel|deplacement|traslado)$/,
-  ],
-  [
-    'wrap',
-    'Wrap',
-    /^(est(imated)?|crew|unit|day|camera|thatsa)?wrap(time)?$|^(endof(day|coverage)|(photo(graphy)?)?coverageends|taillights|drehschluss)$/,
-  ],
-]);
-
-const LEADING_TYPE = /^(?:(?:crew|unit|talent|cast) call|wrap)(?= ?[,:;(&+/–—]| - )/i;
-
-/** What a block's title says that it is: "Company move" is travel. Only the last row of a file can be wrap. */
-export function typeFromTitle(title: unknown, mayBeWrap = false): string {
-  const written = String(title ?? '');
-  const type = blockType.reader({ heading: '', currency: '', texts: [] })(LEADING_TYPE.exec(written)?.[0] ?? written);
-  return type instanceof Doubt || (type === 'wrap' && !mayBeWrap) ? 'scene' : String(type);
-}
-
-export const setting = choice([
-  ['INT', 'INT', /^(i|int|interior|interieur|inside|indoors?|innen)$/],
-  ['EXT', 'EXT', /^(e|ext|est|exterior|exterieur|outside|outdoors?|aussen)$/],
-  ['INT/EXT', 'INT/EXT', /^(ie|ei|intext|extint|interiorexterior|both)$/],
-]);

@@ -1,5 +1,7 @@
 import { count, formatMinutes, parseClock, parseMinutes, twoDigits } from '@shootday/core';
 import { type CellType, Doubt, offerOf } from './cell-type';
+import { MONTH } from './dates';
+import { ROUGHLY } from './trade-words';
 
 export const DAY_MINUTES = 24 * 60;
 export const HALF_DAY = 12 * 60;
@@ -20,9 +22,9 @@ export function clockAt(minute: number): string {
 
 const DATED =
   /^(.*\d.*?)(?:T|,?\s+(?:at\s+)?)(\d{1,2}:\d{2}(?::\d{2}(?:[.,]\d+)?)?(?:\s*[ap]\.?m\.?)?)(?:Z| ?\+\d\d:?\d\d| -\d{4}|-\d\d:?\d\d)?$/i;
-const DATE = /\d+[./-]\d+[./-]\d+|(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)/i;
+const DATE = new RegExp(String.raw`\d[./-]\d+[./-]\d|${MONTH}`, 'i');
 const ZONE = /\s\(?(?:[ECMP][SD]?T|UTC|GMT|BST|CES?T|MES?Z|AE[SD]T|IST)\)?$/;
-const LEAD_IN = /^(?:~|ca?\.|approx\.?|at|@|(?:from|ab|von|de)\s)/i;
+const LEAD_IN = new RegExp(String.raw`^(?:${ROUGHLY}|at|@|(?:from|ab|von|de)\s)`, 'i');
 const OPEN_END = /(?:\+|\sonwards?|\ssharp|(?:[-–—]|\still?|\suntil)\s*(?:late|end|close|\?+|tb[acd])?)$/i;
 const ASIDE = /\s?\((?![ap]\.?m)[^\d()]*\)$|\*$/i;
 /** A night's schedule may count on past midnight: 25:30 is 01:30. */

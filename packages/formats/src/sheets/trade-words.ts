@@ -2,6 +2,13 @@
 export const CREW_ROLE =
   /\b(director|producer|manager|coordinator|supervisor|assistant|operator|designer|stylist|artist|editor|mixer|recordist|planner|officiant|caterer|pilot|\w+graph(er|y)|op|shooter|gaffer|grip|electrician|spark|runner|driver|medic|florist|camera|sound|audio|boom|lighting|make-?up|hair|wardrobe|props|catering|do?p|a[cd]|pa|dit|dj|h?mua?)\b(?![ '’][a-z])/i;
 
+export const GUARDIAN = String.raw`parent|guardian|chaperone|\b(?:mother|father|m[ou]m|dad)s?\b`;
+/** Those whose details a list may give beside a person's own. */
+export const THIRD_PARTY = String.raw`${GUARDIAN}|agen[tc]|emergency|\bkin\b|manager`;
+
+/** It may stand before a time, a length or an amount, and does not change it. */
+export const ROUGHLY = String.raw`(?:~|c\.|(?:about|around|approx|ca(?!\$)|est)(?![a-z])\.?) ?`;
+
 export const SHOT_SIZE =
   /^(wide|medium|mid|close|extreme|long|full|insert|two[ -]shot|[emv]?(cu|ws|ls)|ms|2s|ots|pov)\b/i;
 export const CAMERA_MOVE = /\b(static|lock|push|pull|pan|tilt|track|dolly|hand-?held|zoom|crane|orbit|gimbal)/i;

@@ -7,16 +7,24 @@ import { areEnough, DASH, type TypedLine } from './lines';
 
 const ADDRESS_LIST = /^\s*(?:(?:to|cc): )?(?:[^<>@\n]{0,100}<[^\s<>@]+@[^\s<>@]+>(?:[,;]\n?|\s*$)){2,}$/i;
 const BARE_NAME = /^\p{Lu}\p{Ll}[^\s:]*( (?:\p{Ll}{2,3} )*\p{Lu}[^\s:]*){1,3}( \(.*\))?$/u;
+/** What makes a time or a figure something other than a call: "leaves at 3pm", "scene 2A", "$12.50". */
+const NO_CALL = String.raw`\p{Sc}|\d[:.]|\b(?:until|till?|by|before|after|(?:leav|wrap|finish)\w*|out|off|scenes?|sc\.?|stage|room)(?: at| @|:)? `;
+const MAIL_HEADER = /^(from|to|cc|subject|date|sent)$/i;
+/** The day's particulars, which a mail gives in the same form as "Gaffer: Ida Moss". */
+const PARTICULAR =
+  /^(where|when|location|venue|address|parking|(nearest )?hospital|weather|project|production|job|title|notes?|lunch)$/i;
 /** These are known by their shape, wherever in the line they stand. */
 const DETAILS = {
-  email: /(?:\be(?:-?mail:?|:) )?(?<![^\s<(,;:/])([^\s<>(),;:/]+@[^\s<>(),;/]*\w)/i,
+  email: /(?:\be(?:-?mail:?|:) )?(?<![^\s<(,;:/])([^\s<>(),;:/@]+@[^\s<>(),;/]*\w)/i,
   birthDate: BORN_ON,
   phone: new RegExp(
     String.raw`(?:\b(?:(?:phone|tel|cell|mobile|mob|ph)[.:]?|[cmpt]:) ?)?(?!${WHOLE_DATE})((?:\+|\((?=\d{2,5}\))|\b)\d(?:[ ()./–-]{0,2}\d){6,}(?![\d:]| ?[ap]m\b)(?: ?(?:x|ext)\.? ?\d+)?)`,
     'i',
   ),
-  callTime:
-    /(?:(?:\b(?:call(?: time)?|in at|arrives|arriving|at):?|@) ?){0,2}\b(\d\d?(?:[:.h]\d\d)? ?[ap](?:\.?m\b\.?|\b)|\d\d?[:.h]\d\d|0\d{3}\b)/i,
+  callTime: new RegExp(
+    String.raw`(?:(?:\b(?:call(?: time)?|in at|arrives|arriving|at):?|@) ?){0,2}\b(?=\d)(?<!${NO_CALL})(\d\d?(?:[:.h]\d\d)? ?[ap](?:\.?m\b\.?|\b)|\d\d?[:.h]\d\d(?!\.?\d)|0\d{3}\b)`,
+    'iu',
+  ),
 };
 
 interface Entry {
@@ -63,9 +71,11 @@ const hasRole = ({ texts }: Entry): boolean => texts.some((text) => CREW_ROLE.te
 /** "Gaffer: Ida Moss" is a person, and "Location: The Mill" or a sentence is not. */
 function isPerson(entry: Entry): boolean {
   const [first, second] = entry.texts;
-  if (/^(from|to|cc|subject|date|sent)$/i.test(first) || first.split(' ').length > 6) return false;
+  if (MAIL_HEADER.test(first) || first.split(' ').length > 6) return false;
   if (isReachable(entry) || entry.details.birthDate) return true;
-  return second ? !entry.hasColon || hasRole(entry) : BARE_NAME.test(first) && Boolean(entry.details.callTime);
+  const [name = '', more = entry.details.callTime] = first.split(', ');
+  if (!second) return BARE_NAME.test(name) && Boolean(more);
+  return !entry.hasColon || hasRole(entry) || (BARE_NAME.test(second) && !PARTICULAR.test(first));
 }
 
 /** A person's role, phone and email may each have a line, as under a signature. They go up to the name's. */
@@ -102,12 +112,15 @@ export function readTypedCrew(lines: TypedLine[]): Table | undefined {
     const alike = people.filter((entry) => entry.hasColon === hasColon);
     return (lean(alike, CREW_ROLE) || -lean(alike, BARE_NAME) || Number(hasColon)) > 0;
   });
+  // Where most have a role, what follows a comma is one too, however unusual.
+  const hasRoles = people.filter((entry) => entry.texts[1]).length * 2 >= people.length;
   const [start, end] = [entries.findIndex(Boolean), entries.findLastIndex(Boolean)];
   const signOff = texts.findIndex((text, row) => row > end && /[,!]$|^(thanks|cheers|best|regards)/i.test(text));
   const rows = texts.map((text, row) => {
     const entry = entries[row];
     if (entry) {
-      const [first, second] = entry.texts;
+      const [first = '', second = ''] =
+        hasRoles && !entry.texts[1] ? entry.texts[0].split(/, (?![^(]*\))(.+)/) : entry.texts;
       const nameIsSecond = second ? (entry.hasColon ? afterColon : afterDash) : hasRole(entry);
       return [...(nameIsSecond ? [second, first] : [first, second]), ...Object.values(entry.details), entry.notes];
     }

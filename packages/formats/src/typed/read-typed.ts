@@ -1,4 +1,4 @@
-import { checkExtent, HEADER_DEPTH } from '../files/limits';
+import { checkExtent, HEADER_DEPTH, MOST_ROWS } from '../files/limits';
 import type { Table } from '../files/table';
 import { headingCount } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
@@ -18,6 +18,8 @@ const READERS: Partial<Record<SheetKind, (lines: TypedLine[]) => Table | undefin
 };
 
 const LONGEST_LINE = 1000;
+/** Blank ones included. */
+const MOST_LINES = 3 * MOST_ROWS;
 /** People put a space after a comma, and programs do not. A word processor puts a tab after each bullet. */
 const SEPARATOR = /(?<!^\s*(?:[^\p{L}\d]|\d+[.)])?)\t|[;|]|,(?! |\d{3}\b|$)|\D,\d|",/u;
 
@@ -36,7 +38,7 @@ export function readTyped(text: string, kind: SheetKind): Table | undefined {
 
   const written = prose.trimEnd().split('\n');
   checkExtent(written.filter(Boolean).length - HEADER_DEPTH);
-  if (written.some(({ length }) => length > LONGEST_LINE)) return undefined;
+  if (written.length > MOST_LINES || written.some(({ length }) => length > LONGEST_LINE)) return undefined;
   const lines = written.map(typedLine);
   const separator = [DASH, / {2,}/].find((each) => namesColumns(top[0] ?? '', each, kind));
   return separator ? { rows: lines.map((line) => line.text.split(separator)) } : READERS[kind]?.(lines);

@@ -1,11 +1,12 @@
 import type { Table } from '../files/table';
+import { ROUGHLY } from '../sheets/trade-words';
 import { splitLength } from './lengths';
 import { areEnough, hangsFrom, type TypedLine } from './lines';
 
 const HALF = String.raw`(?: ?[ap]\.?m\b\.?|[ap]\b)`;
 const TIME = String.raw`(?:(?:12(?::00)? )?(?:noon|midnight)\b|\d\d?(?:[:.h]\d\d(?:${HALF}| uhr)?|${HALF}|h\b| uhr|(?=-?ish))(?:-?ish)?|[0-2]\d[0-5][05]\b)`;
 const TO = ' ?(?:[-–—]|to|until|till|bis) ?';
-const SPAN = String.raw`(?:~ ?|ca\. |approx\.? )?(?:(?:${TIME}|\d\d?)${TO}${TIME}|${TIME}(?:[-–]\d\d?(?![\d:.]))?)`;
+const SPAN = String.raw`(?:${ROUGHLY})?(?:(?:${TIME}|\d\d?)${TO}${TIME}|${TIME}(?:[-–]\d\d?(?![\d:.]))?)`;
 const JOINT = '(?:[:,] +| ?[-–—=]+>? *| +)';
 const TIME_FIRST = new RegExp(String.raw`^(?<time>${SPAN})(?::?$|${JOINT}(?![ap]\.?m\b|uhr|to \d)(?<title>.+))`, 'iu');
 const TIME_LAST = new RegExp(
@@ -25,9 +26,19 @@ function entryIn({ text }: TypedLine, shape: RegExp): Entry | undefined {
   return time ? { time, title: title + more, notes: [] } : undefined;
 }
 
+/** Among times that are written another way, "2025" is a year and "1200" a house's number. */
+function withoutStrays(entries: (Entry | undefined)[]): (Entry | undefined)[] {
+  const isNumber = (entry?: Entry): boolean => /^[12]\d{3}$/.test(entry?.time ?? '');
+  const areStray =
+    entries.filter(isNumber).length < entries.filter((entry) => /^(?!\d{4})./.test(entry?.time ?? '')).length;
+  return entries.map((entry) => (areStray && isNumber(entry) ? undefined : entry));
+}
+
 /** A list keeps its times on one side, so "Sunset is at 8:40" in one that leads with them is a remark. */
 function entriesIn(lines: TypedLine[]): (Entry | undefined)[] {
-  const [first = [], last = []] = [TIME_FIRST, TIME_LAST].map((shape) => lines.map((line) => entryIn(line, shape)));
+  const [first = [], last = []] = [TIME_FIRST, TIME_LAST].map((shape) =>
+    withoutStrays(lines.map((line) => entryIn(line, shape))),
+  );
   if (last.filter(Boolean).length > first.filter(Boolean).length) return last.map((entry, row) => first[row] ?? entry);
   // Someone who leaves out AM and PM leaves out ":00" too.
   const isCasual = first.some((entry) => /^[1-9][:.]\d\d$/.test(entry?.time ?? ''));

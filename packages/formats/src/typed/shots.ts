@@ -8,6 +8,8 @@ import { areEnough, DASH, hangsFrom, type TypedLine } from './lines';
 /** A bare number needs its dash or colon, since "3 bridesmaids" starts with one too. */
 const NUMBERED =
   /^(?:[Ss]hot |SHOT |#)?(\d+(?:[A-Z]{1,2}|[a-z]|[.-]\d+[A-Z]?)(?=[.:)]? )|\d+(?=:| [-–—]))[.:)]? +(?:[-–—]+ )?(.+)/;
+/** In a list that does not number its shots, "4K drone pass" has no number either. */
+const SET_OFF = /^(shot |#|\S+([.:)]| [-–—]+) )/i;
 const MUST_GET =
   /^[⭐★]\ufe0f? ?| ?(?:[([]must(?:[ -](?:have|get))?!*[)\]]|[-–—] must(?:[ -](?:have|get))?!*|[*⭐★]+\ufe0f?)$/iu;
 const LONGEST_HEAD_WORDS = 7;
@@ -28,9 +30,9 @@ function findHeads(lines: TypedLine[], hasMarks: boolean): boolean[] {
   });
 }
 
-function cellsOf(line: string, place: number): string[] {
+function cellsOf(line: string, place: number, hasNumbers: boolean): string[] {
   const [text, length] = splitLength(line.replace(MUST_GET, ''));
-  const [, number, rest = text] = NUMBERED.exec(text) ?? [];
+  const [, number, rest = text] = ((hasNumbers || SET_OFF.test(text)) && NUMBERED.exec(text)) || [];
   const [opening = '', ...more] = rest.split(new RegExp(`${DASH.source}|: `));
   const size = more.length > 0 && opening.split(' ').length < 4 && SHOT_SIZE.test(opening) ? opening : '';
   const description = size ? more.join(' - ') : rest;
@@ -43,9 +45,11 @@ export function readTypedShots(lines: TypedLine[]): Table | undefined {
   const hasMarks = areEnough(lines.map(isMarked), lines);
   if (headingCount([lines.find(({ text }) => text)?.text ?? ''], 'shots') > 0 && !hasMarks) return undefined;
   const heads = findHeads(lines, hasMarks);
+  const shots = lines.filter(({ text }, row) => text && !heads[row]);
+  const hasNumbers = shots.filter(({ text }) => NUMBERED.test(text)).length * 2 > shots.length;
   let place = 0;
   const rows = lines.map(({ text }, row) => {
-    if (!heads[row]) return text ? cellsOf(text, ++place) : [];
+    if (!heads[row]) return text ? cellsOf(text, ++place, hasNumbers) : [];
     const next = lines[row + 1]?.text ? row + 1 : row + 2;
     const isTitle = SCENE_HEAD.test(text) || text.split(' ').length <= LONGEST_HEAD_WORDS;
     if (!isTitle || heads[next] || !lines[next]?.text) return ['', '', '', '', '', '', text];

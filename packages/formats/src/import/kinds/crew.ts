@@ -12,6 +12,7 @@ const DEPARTMENT =
 const ON_CAMERA =
   /^((main|principal|supporting) )?(cast|talent|actors?|artiste?s|background|extras|models|performers)$/i;
 const VACANT = /^(tb[acdh]|n\/a|vacant|[-–—?]+)$/i;
+const NO_GUARDIAN = /^(\P{L}+$|(n\/?a|none|no|self|adult)\W*$|not )/iu;
 const NAME_AND_ADDRESS = /^"?(.+?)"? ?<([^\s<>@]+@[^\s<>@]+\.[a-z]{2,})>$/i;
 const NAME_FIELDS = ['personName', 'firstName', 'lastName'];
 
@@ -34,9 +35,8 @@ function fullName({ values: { personName, firstName, middleName, lastName } }: L
 function markWards(sheet: Worksheet): void {
   for (const line of sheet.has('isMinor') ? [] : sheet.lines) {
     const { values } = line;
-    const hasGuardian = /\p{L}{3}/u.test(`${values.guardianName ?? ''}`.replace(/none|self|adult/i, ''));
     const isSettled = values.isMinor || values.birthDate || values.age !== undefined;
-    if (isSettled || !(hasGuardian || values.guardianEmail || values.guardianPhone)) continue;
+    if (isSettled || !(values.guardianName || values.guardianEmail || values.guardianPhone)) continue;
     values.isMinor = true;
     sheet.note(line, undefined, 'They have a guardian, so they are marked as a minor.');
   }
@@ -89,6 +89,7 @@ export const crew: Habits = {
       const [, name = written, address] = NAME_AND_ADDRESS.exec(written) ?? [];
       values.personName = name && !VACANT.test(name) ? name : undefined;
       values.email ??= address?.toLowerCase();
+      if (NO_GUARDIAN.test(sheet.text(line, 'guardianName'))) values.guardianName = undefined;
       values.phone ??= values.otherPhone;
       for (const field of ['callTime', 'makeUpTime', 'onSetTime']) askIfAfternoon(sheet, line, field);
       askIfAfternoon(sheet, line, 'hardOut', '10:00');

@@ -2,6 +2,7 @@ import type { Habits } from '../worksheet';
 
 export const locations: Habits = {
   names: ['name'],
+  otherRow: (line, sheet) => Boolean(sheet.table.typed) && !sheet.text(line, 'name') && 'it has no address',
   finish(sheet) {
     for (const line of sheet.lines) {
       const { name, address, addressLine, city, region, postcode, coordinates } = line.values;

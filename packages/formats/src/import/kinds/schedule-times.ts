@@ -13,6 +13,8 @@ import type { Answer } from '../reading';
 import type { Line, Worksheet } from '../worksheet';
 import { isBare, startSettler } from './bare-times';
 
+export const TIME_FIELDS = ['plannedStart', 'end', 'plannedMinutes'];
+
 /** "5:00" is five minutes, not hours, where the next row starts five minutes later. */
 function settleStopwatch(sheet: Worksheet, lines: readonly Line[]): void {
   const isClocked = (line: Line): boolean => MINUTES_AND_SECONDS.test(sheet.text(line, 'plannedMinutes'));

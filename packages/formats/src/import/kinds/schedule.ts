@@ -1,56 +1,14 @@
-import { groupBy, parseClock } from '@shootday/core';
+import { parseClock } from '@shootday/core';
+import { blockType, typeFromTitle } from '../../sheets/choice-cells';
 import { describeDoubt } from '../../sheets/column';
 import { candidatesFor } from '../../sheets/headings';
-import { blockType, typeFromTitle } from '../../sheets/text-cells';
-import { minuteOfDay, minutesOn, splitDate } from '../../sheets/time-cells';
 import type { Mapping } from '../reading';
 import { NAMED_TOTAL } from '../sift-rows';
 import type { Habits, Line, Worksheet } from '../worksheet';
-import { settleTimes } from './schedule-times';
+import { askAboutDays, marksADay } from './schedule-days';
+import { settleTimes, TIME_FIELDS } from './schedule-times';
 
-const TIME_FIELDS = ['plannedStart', 'end', 'plannedMinutes'];
-const MONTH =
-  '(jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t|tember)?|oct(ober)?|(nov|dec)(ember)?)';
-const DAY_HEADINGS = [
-  /^\W*((shoot(ing)? )?day|(dreh)?tag|jour|d[ií]a)\s*#?(\d|(one|two|three|four|five)\b)/i,
-  /^((mon|tues|wednes|thurs|fri|satur|sun)day\b|(mon|tue|wed|thu|fri|sat|sun)[., ]+(\w+ )?\d)/i,
-  /^((mon|diens|donners|frei|sams|sonn)tag|mittwoch|(lun|mar|mercre|jeu|vendre|same)di|dimanche)\b/i,
-  /^(lunes|martes|mi[eé]rcoles|jueves|viernes|s[aá]bado|domingo)\b/i,
-  new RegExp(String.raw`^(\d+([./-])\d+\2\d+(?![.:]\d)|${MONTH}\.? \d|\d\d?(st|nd|rd|th|\.)?[ -]${MONTH}\b)`, 'i'),
-];
-const DAY_BREAK = /^\W*end (of )?(shoot(ing)? )?day\b/i;
 const LONGEST_TITLE = 120;
-const LONGEST_NIGHT_GAP = 5 * 60;
-
-/** A shoot is one day. A date that changes as the work runs through midnight is still that day. */
-function askAboutDays(sheet: Worksheet): Line[] {
-  let [day, date, minute] = ['', '', Number.NaN];
-  const days = groupBy(sheet.lines, (line) => {
-    const { plannedStart, end } = line.values;
-    const written =
-      splitDate(sheet.text(line, 'date')).date ??
-      line.values.date?.toString() ??
-      splitDate(sheet.text(line, 'plannedStart')).date ??
-      splitDate(sheet.text(line, 'end')).date ??
-      line.section ??
-      date;
-    const now = minuteOfDay(String(plannedStart ?? end));
-    const pastMidnight = now < minute && minutesOn(minute, now) <= LONGEST_NIGHT_GAP;
-    if (written !== date && !pastMidnight) day = written;
-    [date, minute] = [written, now];
-    return day;
-  });
-  const [first, second] = [...days].filter(([name]) => name);
-  const line = second?.[1][0];
-  if (!first || !line) return sheet.lines;
-  const answers = [...days].slice(0, 30).map(([name, lines]) => {
-    const others = [...days.values()].flatMap((other) => (other === lines ? [] : other));
-    return sheet.omitting(others, `Only ${name || 'the rows with no date'}`);
-  });
-  const at = ['date', ...TIME_FIELDS].find((field) => sheet.text(line, field).includes(second[0]));
-  sheet.ask(line, at, describeDoubt(second[0], `is another day than “${first[0]}”. Import one day at a time`), answers);
-  return first[1];
-}
 
 /** A file's own kinds of block, such as "Keynote", need no decision: the title or "Scene" stands in. */
 function settleTypes(sheet: Worksheet): void {
@@ -115,7 +73,7 @@ export const schedule: Habits = {
     (sheet.has('plannedStart') || line === sheet.lines.at(-1)) &&
     NAMED_TOTAL.test(sheet.text(line, 'sceneLabel')) &&
     'it is a total',
-  isSection: (text) => [...DAY_HEADINGS, DAY_BREAK].some((pattern) => pattern.test(text)),
+  isSection: marksADay,
   finish(sheet) {
     const isTimed = (line: Line): boolean =>
       TIME_FIELDS.some((field) => /\d|noon|midnight|^tb/i.test(sheet.text(line, field)));
@@ -131,10 +89,6 @@ export const schedule: Habits = {
         !sceneLabel && !sceneNumber && !sheet.text(line, 'type') && !sheet.text(line, 'sceneLabel') && 'it has no title'
       );
     });
-    // A stripboard marks where each day ends, not where it starts.
-    const sections = [...new Set(sheet.lines.map(({ section }) => section))];
-    if (sections.some((section = '') => DAY_BREAK.test(section)))
-      for (const line of sheet.lines) line.section = `Day ${sections.indexOf(line.section) + 1}`;
     const firstDay = askAboutDays(sheet);
     settleTypes(sheet);
     settleTimes(sheet, firstDay);

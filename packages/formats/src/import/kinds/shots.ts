@@ -1,13 +1,17 @@
+import { formatMinutes } from '@shootday/core';
+import { BLANK } from '../../sheets/cell-type';
+import { typeFromTitle } from '../../sheets/choice-cells';
 import { describeDoubt } from '../../sheets/column';
-import { typeFromTitle } from '../../sheets/text-cells';
+import { MONTH } from '../../sheets/dates';
 import { HALF_DAY, minuteOfDay, minutesOn } from '../../sheets/time-cells';
 import { LONGEST_SHOT_NAME, SCENE_HEAD, SHOT_SIZE } from '../../sheets/trade-words';
 import type { Mapping } from '../reading';
 import { loneText, standsOut } from '../sift-rows';
 import type { Habits, Line, Worksheet } from '../worksheet';
 
+const LONGEST_LIKELY_SHOT = 6 * 60;
 const SCENE_PARTS = ['episode', 'sequence', 'sceneLabel'];
-const DATE = /^(20\d\d-\d\d-\d\d|\d\d?-(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec))$/i;
+const DATE = new RegExp(String.raw`^(20\d\d-\d\d-\d\d|\d\d?-${MONTH})$`, 'i');
 
 /** A list that opens with a bare name, and has well-filled rows under each such name. */
 function isGrouped({ lines }: Worksheet): boolean {
@@ -49,10 +53,19 @@ function withoutSpareTimes(mapping: Mapping, headings: string[]): Mapping {
 function settleLengths(sheet: Worksheet): void {
   if (sheet.has('setupMinutes'))
     sheet.aboutFile('note', `Each shot’s minutes include ${sheet.heading('setupMinutes')}.`);
-  for (const { values } of sheet.lines) {
+  for (const line of sheet.lines) {
+    const { values } = line;
     const { start, end, setupMinutes, plannedMinutes = 0 } = values;
     if (setupMinutes) values.plannedMinutes = Number(plannedMinutes) + Number(setupMinutes);
-    if (start && end) values.plannedMinutes ??= minutesOn(minuteOfDay(`${start}`), minuteOfDay(`${end}`)) % HALF_DAY;
+    if (!start || !end) continue;
+    // A list may leave out AM and PM.
+    const span = minutesOn(minuteOfDay(`${start}`), minuteOfDay(`${end}`)) % HALF_DAY;
+    values.plannedMinutes ??= span;
+    if (span > LONGEST_LIKELY_SHOT)
+      sheet.ask(line, 'end', describeDoubt(sheet.text(line, 'end'), `makes the shot ${formatMinutes(span)} long`), [
+        sheet.confirming(line, 'end', 'Keep it'),
+        sheet.retyping(line, 'end', BLANK.text, BLANK.label),
+      ]);
   }
 }
 

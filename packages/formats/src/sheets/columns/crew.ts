@@ -3,16 +3,16 @@ import { BIRTH } from '../minors';
 import { age } from '../number-cells';
 import { email, flag, list, phone, text } from '../text-cells';
 import { clock } from '../time-cells';
+import { GUARDIAN, THIRD_PARTY } from '../trade-words';
 import { ANY_NOTES, columnsOf, importOnly, NOTES, PHONE } from './shared';
 import * as translations from './translations';
 
 const CONTACT = 'contact, contact info, contact details';
-const GUARDIAN = String.raw`parent|guardian|chaperone|\b(?:mother|father|m[ou]m|dad)s?\b`;
-const SOMEONE_ELSE = String.raw`${GUARDIAN}|agen[tc]|emergency|\bkin\b|manager|company|business`;
 const A_PHONE = String.raw`phone|\b(?:cell|mobile|tel|whats ?app)\b|best number`;
 
 /** A heading with one of these words that is about the person, or about their guardian. */
-const own = (words: string): RegExp => new RegExp(`^(?!.*(?:${SOMEONE_ELSE}|type|label|phonetic)).*(?:${words})`);
+const own = (words: string): RegExp =>
+  new RegExp(`^(?!.*(?:${THIRD_PARTY}|company|business|type|label|phonetic)).*(?:${words})`);
 const guardians = (words: string): RegExp => new RegExp(`^(?=.*(?:${GUARDIAN})).*(?:${words})`);
 
 export const crew = columnsOf(BookingFields.shape, translations.CREW, {
@@ -22,9 +22,9 @@ export const crew = columnsOf(BookingFields.shape, translations.CREW, {
     'full name, crew member, crew name, person, contact name, actor, actor name, artist, artiste, performer, cast member, talent name, team member, staff name, employee, employee name, display name, who, crew, cast, contact person, contact, vendor name, last first, last name first name, model, interviewee, contributor, participant, guest, speaker, volunteer, staff, vendor, supplier',
     { like: own(String.raw`(?:your|full|legal|and last|child\S*|kid\S*|minor\S*|student\S*) name|^name of`) },
   ],
-  firstName: ['First name', text, 'first, given name, forename, fname', { importOnly }],
-  middleName: ['Middle name', text, 'middle', { importOnly }],
-  lastName: ['Last name', text, 'last, surname, family name, lname', { importOnly }],
+  firstName: ['First name', text, 'first, given name, forename, fname', { importOnly, rule: Name }],
+  middleName: ['Middle name', text, 'middle', { importOnly, rule: Name }],
+  lastName: ['Last name', text, 'last, surname, family name, lname', { importOnly, rule: Name }],
   role: [
     'Role',
     text,

@@ -1,5 +1,6 @@
 import { BlockFields, Name } from '@shootday/core';
-import { blockType, flag, text } from '../text-cells';
+import { blockType } from '../choice-cells';
+import { flag, text } from '../text-cells';
 import { clock, length } from '../time-cells';
 import { ANY_LENGTH, ANY_NOTES, columnsOf, importOnly, LENGTH, NOTES, SCENE_DETAILS } from './shared';
 import * as translations from './translations';

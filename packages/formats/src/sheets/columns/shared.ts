@@ -1,7 +1,8 @@
 import type { CellType } from '../cell-type';
+import { setting } from '../choice-cells';
 import type { Column } from '../column';
 import { pages } from '../number-cells';
-import { list, setting, text } from '../text-cells';
+import { list, text } from '../text-cells';
 
 type Entry = [
   title: string,

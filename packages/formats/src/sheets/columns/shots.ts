@@ -47,7 +47,7 @@ export const shots = columnsOf(ShotFields.shape, translations.SHOTS, {
   shortestMinutes: ['Shortest', length, 'minimum, minimum minutes, at least'],
   size: ['Size', text, 'shot size, framing, shot type, type of shot, frame size, type', { like: /\bsize\b|framing/ }],
   movement: ['Movement', text, 'camera movement, camera move, move, motion, camera motion, camera'],
-  lens: ['Lens', text, 'focal length, focal, objektiv', { like: /\blens\b/ }],
+  lens: ['Lens', text, 'focal length, focal', { like: /\blens\b/ }],
   shooter: [
     'Shooter',
     onePerson,

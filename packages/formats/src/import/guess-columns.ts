@@ -1,0 +1,33 @@
+import type { Table } from '../files/table';
+import { SHEETS, type SheetKind } from '../sheets/sheets';
+import { CREW_ROLE } from '../sheets/trade-words';
+import type { Mapping } from './reading';
+import { most, samplesBelow } from './samples';
+
+const GIVEAWAYS: [RegExp, string[]][] = [
+  [/@[^\s@]+\./, ['email']],
+  [/^\d\d?([:h]\d\d|\s*[ap]m?$)/i, ['callTime', 'plannedStart', 'end']],
+  [/^(?!\d{4}-\d\d-\d\d$)[\d\s()+.-]{9,}$/, ['phone', 'onSiteContactPhone', 'planned']],
+  [/^\W{0,2}[\d.,\s]+(\W|min|h)?$/, ['planned', 'label', 'plannedMinutes']],
+  [CREW_ROLE, ['role', 'name', 'label', 'description', 'sceneLabel']],
+  [/\p{L}/u, ['personName', 'role', 'name', 'address', 'label', 'description', 'sceneLabel', 'notes']],
+];
+
+/** The fields that a column could be, by its cells alone. */
+export function couldHold(table: Table, headerRow: number, index: number): string[] {
+  const texts = samplesBelow(table, headerRow, index);
+  if (texts.length === 0) return [];
+  // "1300" alone could be any number, but not below "0700".
+  const areClocks = texts.some((text) => /^0[5-9][0-5][05]$/.test(text));
+  const shapes = areClocks ? texts.map((text) => text.replace(/^(\d\d)(\d\d)$/, '$1:$2')) : texts;
+  return GIVEAWAYS.find(([pattern]) => most(shapes, (text) => pattern.test(text)))?.[1] ?? [];
+}
+
+/** For cells with no header: a first guess from what they hold, for a person to confirm. */
+export function guessColumns(table: Table, kind: SheetKind, width: number): Mapping {
+  const mapping: Mapping = [];
+  const free = (field: string): boolean =>
+    !mapping.includes(field) && SHEETS[kind].some((column) => column.field === field);
+  for (let index = 0; index < width; index++) mapping.push(couldHold(table, -1, index).find(free));
+  return mapping;
+}
