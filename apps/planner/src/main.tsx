@@ -1,6 +1,7 @@
 import '@shootday/client/no-eval';
 import '@mantine/core/styles.css';
 import '@mantine/notifications/styles.css';
+import './kit/base.css';
 import { MantineProvider } from '@mantine/core';
 import { Notifications } from '@mantine/notifications';
 import { browserPlatform } from '@shootday/client/browser';
@@ -8,8 +9,10 @@ import { AccountProvider } from '@shootday/client/react';
 import { createRoot } from 'react-dom/client';
 import { Router } from 'wouter';
 import { cssVariables, theme } from './kit/theme';
+import { keepFocus } from './navigation/keep-focus';
 import { Routes } from './navigation/routes';
 
+keepFocus();
 createRoot(document.getElementById('root') ?? document.body).render(
   <MantineProvider theme={theme} cssVariablesResolver={cssVariables} defaultColorScheme="auto">
     <Notifications position="bottom-center" limit={2} />

@@ -22,9 +22,10 @@ export function MinorsLimits(): ReactNode {
   const change = (band: AgeBand, field: keyof AgeBand) => (text: string) =>
     save(bands.map((other) => (other === band ? { ...band, ...validate(TypedBand, { [field]: text }) } : other)));
   return (
-    <Stack gap="xs">
-      {bands.map((band) => (
-        <Group key={band.fromAge} wrap="nowrap" align="start" gap="xs">
+    <Stack component="section" aria-label="Limits by age" gap="xs">
+      {bands.map((band, place) => (
+        // biome-ignore lint/suspicious/noArrayIndexKey: a band has only its age, and changing that must not replace the fields
+        <Group key={place} wrap="nowrap" align="start" gap="xs">
           <SavedInput label="From age" value={String(band.fromAge)} onSave={change(band, 'fromAge')} />
           <SavedInput
             label="Longest on site"

@@ -1,4 +1,4 @@
-import { Group, Stack, Text, Title } from '@mantine/core';
+import { Group, Stack, Text, Title, type TitleProps } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 
@@ -10,13 +10,26 @@ interface PageProps {
   children: ReactNode;
 }
 
+function takeFocus(heading: HTMLHeadingElement | null): void {
+  heading?.focus();
+}
+
+/** Names the page and the browser's tab. It takes the focus, so a new page is announced and Tab goes on from its top. */
+export function PageTitle({ children, ...props }: TitleProps & { children: string }): ReactNode {
+  useDocumentTitle(`${children} · Shootday`);
+  return (
+    <Title ref={takeFocus} tabIndex={-1} style={{ overflowWrap: 'anywhere' }} {...props}>
+      {children}
+    </Title>
+  );
+}
+
 export function Page({ title, about, actions, children }: PageProps): ReactNode {
-  useDocumentTitle(`${title} · Shootday`);
   return (
     <Stack w="100%" maw={1100} mx="auto" p="lg">
       <Group justify="space-between">
         <div>
-          <Title>{title}</Title>
+          <PageTitle>{title}</PageTitle>
           {about && (
             <Text c="dimmed" size="sm">
               {about}

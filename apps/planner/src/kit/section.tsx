@@ -2,15 +2,17 @@ import { Group, Stack, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
 
 interface SectionProps {
+  /** For a link to it. */
+  id?: string;
   title: string;
   about?: string;
   actions?: ReactNode;
   children?: ReactNode;
 }
 
-export function Section({ title, about, actions, children }: SectionProps): ReactNode {
+export function Section({ id, title, about, actions, children }: SectionProps): ReactNode {
   return (
-    <Stack component="section" aria-label={title} gap="xs">
+    <Stack component="section" id={id} tabIndex={-1} aria-label={title} gap="xs">
       <Group justify="space-between">
         <div>
           <Title order={2}>{title}</Title>

@@ -46,7 +46,10 @@ export const theme = createTheme({
   defaultRadius: 'sm',
   fontFamily: 'system-ui, sans-serif',
   headings: { sizes: { h1: { fontSize: '1.5rem' }, h2: { fontSize: '1.125rem' }, h3: { fontSize: '1rem' } } },
-  components: { CloseButton: { defaultProps: { 'aria-label': 'Close' } } },
+  components: {
+    CloseButton: { defaultProps: { 'aria-label': 'Close' } },
+    Menu: { defaultProps: { withInitialFocusPlaceholder: false } },
+  },
 });
 
 // Mantine's own greys fall short of a 4.5 contrast.

@@ -27,7 +27,7 @@ export function DayMenu({ label, projectId, exceptId, disabled, onChoose, childr
     (shoot) => shoot.date,
   );
   return (
-    <Menu position="bottom-start" shadow="md" withInitialFocusPlaceholder={false}>
+    <Menu position="bottom-start" shadow="md">
       <Menu.Target>
         <ToolButton icon={CalendarArrowUp} disabled={disabled}>
           {label}

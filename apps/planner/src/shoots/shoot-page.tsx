@@ -1,10 +1,11 @@
-import { Anchor, Box, Flex, Group, Modal, Tabs, Text, Title } from '@mantine/core';
-import { useDisclosure, useDocumentTitle } from '@mantine/hooks';
+import { Anchor, Box, Flex, Group, Modal, Tabs, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
 import { useNow, useWatchedDay } from '@shootday/client/react';
 import { dayLabel, formatDate, line, standing } from '@shootday/core';
 import { Copy } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link, Redirect, useLocation } from 'wouter';
+import { PageTitle } from '../kit/page';
 import { TONE_COLOURS } from '../kit/theme';
 import { ToolButton } from '../kit/tool-button';
 import { useLoadedOffice } from '../members/office-context';
@@ -23,14 +24,11 @@ function Heading(): ReactNode {
   const stands = standing(day, useNow());
   const project = useLoadedOffice().projects.get(shoot.projectId);
   const [duplicating, { open, close }] = useDisclosure();
-  useDocumentTitle(`${shoot.title} · Shootday`);
   return (
     <Flex direction={{ base: 'column', sm: 'row' }} justify="space-between" gap="sm" px="lg" pt="md" pb="xs">
       <Box miw={0}>
         <Flex gap="sm" rowGap={0} align="center" wrap={{ base: 'wrap', md: 'nowrap' }}>
-          <Title lineClamp={1} style={{ overflowWrap: 'anywhere' }}>
-            {shoot.title}
-          </Title>
+          <PageTitle lineClamp={1}>{shoot.title}</PageTitle>
           <Group gap="sm" flex="none">
             <StatusBadge shoot={shoot} />
             <ToolButton icon={Copy} variant="subtle" onClick={open}>

@@ -72,6 +72,7 @@ export function TimesheetSection(): ReactNode {
   const ids = stillOnSite(day).map(({ id }) => id);
   return (
     <Section
+      id="times"
       title="Times"
       about="Hours are from in to out, less a timed lunch."
       actions={

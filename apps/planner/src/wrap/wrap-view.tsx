@@ -116,9 +116,7 @@ export function WrapView(): ReactNode {
       </Section>
       <ExportsSection />
       <NotesSection />
-      <div id="times">
-        <TimesheetSection />
-      </div>
+      <TimesheetSection />
     </Stack>
   );
 }
