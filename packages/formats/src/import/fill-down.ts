@@ -7,6 +7,8 @@ const DITTO = /^(["”„〃]|'')$/;
 /** Merged over several rows, these belong to the rows together, as do amounts and lengths. */
 const NOT_FOR_EACH = ['plannedStart', 'end', 'personName', 'firstName', 'lastName'];
 
+const isWords = (cell: string): boolean => /\p{L}{2}/u.test(cell);
+
 function fill(line: Line, column: number, text = ''): void {
   line.cells = Object.assign([...line.cells], { [column]: text });
 }
@@ -36,9 +38,16 @@ export function carryGroups(sheet: Worksheet, field: string): void {
   const named = sheet.lines.flatMap(({ values }) => values[field] ?? []);
   const leads = sheet.mapping.find(Boolean) === field && sheet.lines[0]?.values[field];
   if (!leads || new Set(named).size < named.length) return;
+  const wordy = new Set(
+    sheet.lines.flatMap(({ values, cells }) =>
+      cells.flatMap((cell, index) => (values[field] && isWords(cell) ? index : [])),
+    ),
+  );
   for (const [place, line] of sheet.lines.entries()) {
     const above = sheet.lines[place - 1]?.values[field];
-    if (!above || sheet.text(line, field) || !line.cells.some((cell) => /\p{L}{2}/u.test(cell))) continue;
+    // "Discount" under the rates is no part of the group above.
+    const isAlike = line.cells.some((cell, index) => isWords(cell) && wordy.has(index));
+    if (!above || sheet.text(line, field) || !isAlike) continue;
     line.values[field] = above;
     sheet.note(line, field, `The blank is read as “${above}”, from the row above.`);
   }

@@ -1,11 +1,12 @@
 import type { Table } from '../files/table';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
-import { CREW_ROLE } from '../sheets/trade-words';
+import { ADULT, CREW_ROLE, MINOR } from '../sheets/trade-words';
 import type { Mapping } from './reading';
 import { most, samplesBelow } from './samples';
 
 const GIVEAWAYS: [RegExp, string[]][] = [
   [/@[^\s@]+\./, ['email']],
+  [new RegExp(`^(${MINOR}|${ADULT})$`, 'i'), ['isMinor']],
   [/^\d\d?([:h]\d\d|\s*[ap]m?$)/i, ['callTime', 'plannedStart', 'end']],
   [/^(?!\d{4}-\d\d-\d\d$)[\d\s()+.-]{9,}$/, ['phone', 'onSiteContactPhone', 'planned']],
   [/^\W{0,2}[\d.,\s]+(\W|min|h)?$/, ['planned', 'label', 'plannedMinutes']],
@@ -17,9 +18,9 @@ const GIVEAWAYS: [RegExp, string[]][] = [
 export function couldHold(table: Table, headerRow: number, index: number): string[] {
   const texts = samplesBelow(table, headerRow, index);
   if (texts.length === 0) return [];
-  // "1300" alone could be any number, but not below "0700".
-  const areClocks = texts.some((text) => /^0[5-9][0-5][05]$/.test(text));
-  const shapes = areClocks ? texts.map((text) => text.replace(/^(\d\d)(\d\d)$/, '$1:$2')) : texts;
+  // "1300" or "13.00" alone could be any number, but not below "0700".
+  const areClocks = texts.some((text) => /^0[5-9]\.?[0-5][05]$/.test(text));
+  const shapes = areClocks ? texts.map((text) => text.replace(/^(\d\d)\.?(\d\d)$/, '$1:$2')) : texts;
   return GIVEAWAYS.find(([pattern]) => most(shapes, (text) => pattern.test(text)))?.[1] ?? [];
 }
 

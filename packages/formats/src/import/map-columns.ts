@@ -20,6 +20,7 @@ function bearsOut({ column, distance }: Candidate, heading: string, texts: strin
   if (kind === 'shots' && column.field === 'plannedMinutes' && distance > 0)
     if (
       IN_SECONDS.test(heading) ||
+      (/dur|length/i.test(heading) && most(texts, (text) => /^0?:0\d$/.test(text))) ||
       most(texts, (text) => /\d\s*(s|secs?|seconds?|[ap]m)$|^(0?[6-9]|1\d):\d\d(:00)?$|^0?0:00:\d\d/i.test(text))
     )
       return false;
@@ -32,8 +33,8 @@ function bearsOut({ column, distance }: Candidate, heading: string, texts: strin
     );
   if (column.field === 'sceneLabel' && kind !== 'shots' && distance > 1) return !most(texts, isCode);
   if (column.field === 'role' && most(texts, (text) => /^(mr|mrs|ms|miss|mx|dr|prof)\.?$/i.test(text))) return false;
-  if (column.field === 'isTalent' && spelling(heading) === 'type')
-    return most(texts, (text) => /cast|crew|talent/i.test(text));
+  // "Grade" may head jobs, or years at school.
+  if (column.field === 'role' && spelling(heading) === 'grade') return most(texts, (text) => !isCode(text));
   // "Vendor" may head their trades or their firms.
   if (column.field === 'role' && /^(vendor|supplier)s?$/.test(spelling(heading)))
     return most(texts, (text) => CREW_ROLE.test(text));
@@ -41,6 +42,8 @@ function bearsOut({ column, distance }: Candidate, heading: string, texts: strin
   if (column.field === 'birthDate' && /^(birthday|born)$/.test(spelling(heading)))
     return most(texts, (text) => new RegExp(WHOLE_DATE, 'i').test(text));
   if (column.field === 'label' && /^est/i.test(heading)) return false;
+  // "Frame" may head a storyboard's numbers, or sizes.
+  if (column.field === 'label' && spelling(heading) === 'frame') return most(texts, isCode);
   // "Camera" may head how it moves, or which one it is.
   if (column.field === 'movement' && distance > 0 && !/mo[vtu]|bewegung/i.test(heading))
     return most(texts, (text) => CAMERA_MOVE.test(text));

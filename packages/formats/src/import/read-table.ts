@@ -13,7 +13,7 @@ import { script } from './kinds/script';
 import { shots } from './kinds/shots';
 import type { Reading } from './reading';
 import { reviewColumns } from './review-columns';
-import { siftRows } from './sift-rows';
+import { askAboutStruckRows, siftRows } from './sift-rows';
 import { type Habits, type ReadOptions, Worksheet } from './worksheet';
 
 export { columnLetters, type ReadOptions } from './worksheet';
@@ -35,7 +35,7 @@ function readColumn(sheet: Worksheet, column: Column): void {
   const read = cellReader(column, { heading: sheet.heading(field), currency, texts, numbers: sheet.table.numbers });
   for (const [index, line] of sheet.lines.entries()) {
     const text = texts[index] ?? '';
-    if (LINKS.includes(field) && DASH.test(text)) continue;
+    if ((LINKS.includes(field) && DASH.test(text)) || type.blanks?.test(text)) continue;
     if (!text || (!type.takesAnyText && (NOTHING.test(text) || NOT_YET.test(text)))) {
       if (type.look === 'flag') line.values[field] = false;
       if (NOT_YET.test(text)) sheet.note(line, field, describeDoubt(text, 'is read as a blank'));
@@ -72,6 +72,7 @@ export function readTable(table: Table, asked: SheetKind, options: ReadOptions =
   if (!sheet.has(...habits.names)) sheet.lines = [];
   for (const column of SHEETS[kind]) if (sheet.has(column.field)) readColumn(sheet, column);
   habits.finish(sheet);
+  if (!table.holds) askAboutStruckRows(sheet);
   for (const line of sheet.lines)
     if (table.hiddenRows?.has(line.row)) sheet.note(line, undefined, 'It is read, though the workbook hides it.');
 

@@ -1,3 +1,4 @@
+import { BY_A_WORD, candidatesFor } from '../sheets/headings';
 import { SHEETS } from '../sheets/sheets';
 import { couldHold } from './guess-columns';
 import type { Answer } from './reading';
@@ -35,6 +36,28 @@ function askForMissing(sheet: Worksheet, { names, wanted = [] }: Habits): void {
       const none = { label: 'The file has none', without: [...(options.without ?? []), field] };
       if (offers.length > 0) sheet.aboutFile('question', missing(field), [...offers, none]);
     }
+}
+
+/** "Low estimate" has no better claim to a field than "High estimate". */
+export function askAboutRivals(sheet: Worksheet, field: string): void {
+  const { mapping, headings, kind, options, table, headerRow } = sheet;
+  const rivals = [...mapping.keys()].filter(
+    (index) =>
+      (mapping[index] ?? field) === field &&
+      couldHold(table, headerRow, index).includes(field) &&
+      candidatesFor(headings[index] ?? '', index, kind).some(
+        ({ column, distance }) => column.field === field && distance === BY_A_WORD,
+      ),
+  );
+  if (options.mapping || rivals.length < 2 || !rivals.includes(mapping.indexOf(field))) return;
+  const without = mapping.map((each) => (each === field ? undefined : each));
+  sheet.aboutFile(
+    'question',
+    `${rivals.length} columns could give “${titleOf(sheet, field)}”. Choose one.`,
+    rivals
+      .slice(0, MOST_OFFERS)
+      .map((index) => ({ label: `Use ${nameOf(sheet, index)}`, mapping: without.with(index, field) })),
+  );
 }
 
 /** A callsheet often sets two lists side by side, under the same headings. */

@@ -12,6 +12,8 @@ export const NAMED_TOTAL = new RegExp(String.raw`^${TOTAL}\b|\b${TOTAL}:?$`, 'i'
 const REMARK =
   /^(#\s|\/\/|\*|(notes?|source)\b(?! \w)|(exported|generated|printed|updated|last updated|page \d+|end of (report|list|file))\b|\(?\d+ rows)/i;
 
+const STRUCK = /^(omit(ted)?|cancell?ed|released|declined|dropped|(not |un)available)$/i;
+
 /** The only text in a row. A merged cell may repeat it across the columns. */
 export function loneText({ cells }: Line): string | undefined {
   const first = cells.find(Boolean);
@@ -74,6 +76,19 @@ export function siftRows(sheet: Worksheet, { isSection, checksTotals, otherRow }
     const cause = 'lies beyond the last heading. A separator inside a cell may have pushed the others along';
     sheet.ask(line, extra, describeDoubt(line.cells[extra] ?? '', cause), [
       sheet.confirming(line, extra, 'The row is right'),
+    ]);
+  }
+}
+
+/** A working list keeps the shots that were omitted, and the people who were let go. */
+export function askAboutStruckRows(sheet: Worksheet): void {
+  for (const line of sheet.lines.filter((each) => !sheet.isWanted(each))) {
+    const at = line.cells.findIndex(
+      (cell, index) => STRUCK.test(cell) && [undefined, 'description', 'sceneLabel'].includes(sheet.mapping[index]),
+    );
+    if (at < 0) continue;
+    sheet.ask(line, at, describeDoubt(line.cells[at] ?? '', 'may mean that the row no longer counts'), [
+      sheet.confirming(line, at, 'Import it'),
     ]);
   }
 }

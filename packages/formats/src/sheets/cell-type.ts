@@ -30,6 +30,8 @@ export interface CellType {
   look: 'text' | 'figure' | 'clock' | 'money' | 'flag' | 'list';
   /** "TBC" and "n/a" are text like any other here. Elsewhere they mean a blank. */
   takesAnyText?: boolean;
+  /** Words that give this column no value, as "adult" gives no age. */
+  blanks?: RegExp;
   choices?: readonly string[];
   /** The reader is never given a blank. */
   reader(surroundings: Surroundings): (text: string) => Value | Doubt;

@@ -6,12 +6,12 @@ import { squash } from './text-cells';
 import { THIRD_PARTY } from './trade-words';
 
 const FILLER =
-  /\(.*?\)|\[.*?]|#|\bn°|\b(of (the )?(shot|scene|event|activity|work|item)$|no|nr|num|number|est|estimated|planned|scheduled|timer|primary|value|1|in (?=min|hour)|mins?|minutes|hours|usd|eur|gbp)\b/g;
+  /\(.*?\)|\[.*?]|#|\bn°|\b(of (the )?(shot|scene|event|activity|work|item)$|no|nr|num|number|est|estimated|planned|scheduled|timer|primary|value|1|in (?=min|hour)|mins?|minutes|hours|usd|eur|gbp|netto|ht)\b/g;
 /** The bracket in "Phone (agent)" is no filler. */
 const WHOSE = new RegExp(String.raw`\(((?:${THIRD_PARTY})[\w/]*)(?: contact)?\)`);
 /** What a row is, which exports put before each heading: "Venue city", "Session start". */
 const SUBJECTS: Partial<Record<SheetKind, RegExp>> = {
-  crew: /^(crew( member)?|talent|actor|staff|vendor|volunteer|speaker) /,
+  crew: /^(crew( member)?|talent|actor|staff|vendor|volunteer|speaker|(student|child|kid|minor)s?) /,
   schedule: /^(event|session|talk|activity|segment) /,
   locations: /^(venue|location|site|place) /,
 };
@@ -25,7 +25,8 @@ export function spellingsOf(column: Column): string[] {
   return known;
 }
 
-const BY_A_WORD = 100;
+/** The distance of a heading that is known only by a word in it. */
+export const BY_A_WORD = 100;
 
 export interface Candidate {
   column: Column;

@@ -2,15 +2,15 @@ import type { Value } from './cell-type';
 import { describeDoubt } from './column';
 import { WHOLE_DATE } from './dates';
 import { yearsOf } from './number-cells';
-import { CREW_ROLE } from './trade-words';
+import { CREW_ROLE, MINOR } from './trade-words';
 
 /** An American callsheet marks a minor with “(K)”. */
-const WORD = String.raw`minor|child(?: actor| actress)?|under[ -]?(?:1[68]|age)|u18|(?<=\()k(?:id)?(?=\))`;
+const WORD = String.raw`${MINOR}|(?<=\()k(?:id)?(?=\))`;
 const FIGURE = String.raw`\d\d?(?: ?(?:y|yrs?|years?|months?))?`;
 const STATED = String.raw`\baged?:? ?${FIGURE}\b(?: old)?|\b\d\d?[ -]?(?:y[/.]?o\b\.?|(?:yr|year|month)s?[ -]old)`;
 /** A word or a figure counts only where it is set off, since "Kate Minor" and "Guard 2" say nothing of age. */
 const ASIDE = new RegExp(
-  String.raw`${STATED}|(?<=^|[([,;] ?|\D/ ?|[-–—] )(?:${WORD}|${FIGURE})(?= ?(?:$|[()\],;/:]|\.(?!\d)|[-–—] ))`,
+  String.raw`${STATED}|(?<=^|[([,;] ?|\D/ ?|[-–—] )(?:${WORD}|${FIGURE})(?= ?(?:$|[()\],;]|[./:](?!\d)|[-–—] ))`,
   'gi',
 );
 

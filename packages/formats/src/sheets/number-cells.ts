@@ -1,6 +1,6 @@
 import { type DecimalMark, decimalMarksOf, formatMoney, formatPages, parseMoney, plainAmount } from '@shootday/core';
 import { type CellType, Doubt, type Offer, offerOf } from './cell-type';
-import { ROUGHLY } from './trade-words';
+import { ADULT, ROUGHLY } from './trade-words';
 
 const decimal = (text: string): number => Number(text.replace(',', '.').replace(/[−–]/, '-'));
 
@@ -52,6 +52,7 @@ export const yearsOf = (age: number, inMonths: boolean): number =>
 
 export const age: CellType = {
   look: 'figure',
+  blanks: new RegExp(`^(${ADULT})$`, 'i'),
   write: String,
   reader: () => (cell) => {
     const [, figures, months] = /^(\d+(?:[.,]\d+)?)\s*(?:(m|mos?|months?)|y|yo|yrs?|years?)?( old)?$/i.exec(cell) ?? [];

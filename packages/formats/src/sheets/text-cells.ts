@@ -1,5 +1,6 @@
 import { fold } from '@shootday/core';
 import { type CellType, Doubt, offerOf } from './cell-type';
+import { WHOLE_DATE } from './dates';
 
 /** Letters and digits only, so that "E-mail:" and "email" compare equal. */
 export function squash(text: string): string {
@@ -12,7 +13,8 @@ export function isShouted(text: string): boolean {
 
 export const text: CellType = { look: 'text', takesAnyText: true, reader: () => (cell) => cell, write: String };
 
-const ADDRESS = /(?<![^\s<>(),;:/"])[^\s<>(),;:/"@]+@[^\s<>(),;:/"@]+\.[a-z]{2,}(?![\w@])/gi;
+export const PHONE_NUMBER = String.raw`(?!${WHOLE_DATE})(?:\+|\((?=\d{2,5}\))|\b)\d(?:[ ()./–-]{0,2}\d){6,19}(?![\d:]| ?[ap]m\b)(?: ?(?:x|ext)\.? ?\d+)?`;
+export const ADDRESS = /(?<![^\s<>(),;:/"])[^\s<>(),;:/"@]+@[^\s<>(),;:/"@]+\.[a-z]{2,}(?![\w@])/gi;
 
 /** Google Contacts joins a person's addresses or numbers with “:::”, the main one first. */
 const mainOne = (cell: string): string => cell.replace(/ ?:::.*/s, '');
@@ -37,23 +39,6 @@ export const phone: CellType = {
       : mainOne(cell)
           .replace(/^(tel:|')/i, '')
           .replace(/^(\d{7,})\.0$/, '$1'),
-};
-
-const YES =
-  /^(y|yes|true|t|x|1|[✓✔☑✅★⭐*•×].?|ja|j|oui|si|sim|wahr|vrai|verdadero|must.*|high(est)?|essential|required|critical|key|a|p[01]|cast|talent)$/u;
-const NO =
-  /^(n|no|false|f|0|[☐✗✘❌]|nein|nee|non|nao|falsch|faux|falso|nice.*|optional|if time|should.*|could.*|low|med(ium)?|normal|[bc2-5]|p[2-5]|crew)$/u;
-
-export const flag: CellType = {
-  look: 'flag',
-  write: (value) => (value ? 'yes' : 'no'),
-  reader: () => (cell) =>
-    YES.test(fold(cell)) ||
-    (!NO.test(fold(cell)) &&
-      new Doubt('is neither yes nor no', [
-        { label: 'Yes', text: 'yes' },
-        { label: 'No', text: 'no' },
-      ])),
 };
 
 /** Names parted by semicolons, or where the column has none, by commas. */

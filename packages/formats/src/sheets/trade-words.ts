@@ -2,6 +2,8 @@
 export const CREW_ROLE =
   /\b(director|producer|manager|coordinator|supervisor|assistant|operator|designer|stylist|artist|editor|mixer|recordist|planner|officiant|caterer|pilot|\w+graph(er|y)|op|shooter|gaffer|grip|electrician|spark|runner|driver|medic|florist|camera|sound|audio|boom|lighting|make-?up|hair|wardrobe|props|catering|do?p|a[cd]|pa|dit|dj|h?mua?)\b(?![ '’][a-z])/i;
 
+export const MINOR = 'minor|child(?: actor| actress)?|under[ -]?(?:1[68]|age)|u18';
+export const ADULT = String.raw`adult|(?:18|21) ?\+|over[ -]?(?:18|21)`;
 export const GUARDIAN = String.raw`parent|guardian|chaperone|\b(?:mother|father|m[ou]m|dad)s?\b`;
 /** Those whose details a list may give beside a person's own. */
 export const THIRD_PARTY = String.raw`${GUARDIAN}|agen[tc]|emergency|\bkin\b|manager`;

@@ -1,8 +1,9 @@
 import { cleanCell } from '../files/table';
 
-const BULLET = /^(?:[-–—*+>] +|[•·◦▪●○☐☑✓✔] *|\d{1,3}[.)] +|\[[ x]?] *)+/i;
+const BULLET = /^(?:[-–—*+>] +|[•·◦▪●○☐☑✓✔] *|\d{1,3}[.)] +|[a-z]\) +|\[[ x]?] *)+/i;
 const PICTURES = /^(?:(?![⭐★])\p{Extended_Pictographic}|\p{Emoji_Modifier}|\u200d|\ufe0f| )+/u;
 const MARKDOWN = /^#{1,4} +|\*\*(?=\S)|(?<=[^\s*])\*\*/g;
+const CHAT_BOLD = /^\*([^\s*][^*]*)(?<! )\*/;
 
 export const DASH = / -+ |(?<!\d) ?[–—] ?| ?[–—] ?(?!\d)/;
 
@@ -14,7 +15,7 @@ export interface TypedLine {
 }
 
 export function typedLine(line: string): TypedLine {
-  const plain = cleanCell(line).replaceAll('\t', ' ').replace(MARKDOWN, '');
+  const plain = cleanCell(line).replaceAll('\t', ' ').replace(MARKDOWN, '').replace(CHAT_BOLD, '$1');
   return {
     text: plain.replace(BULLET, '').replace(PICTURES, ''),
     isListed: BULLET.test(plain),

@@ -1,11 +1,13 @@
-import { formatMoney } from '@shootday/core';
+import { formatMoney, sum } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
+import type { Answer } from '../reading';
 import { isBareTotal, NAMED_TOTAL, standsOut } from '../sift-rows';
 import type { Line, Worksheet } from '../worksheet';
 
 const BALANCE =
   /^((budget|amount|funds|total) )?(remaining|remainder|left( over| to spend)?|balance( due)?|difference|variance|(over|under|over ?\/ ?\(?under\)?))( budget| funds)?:?$/i;
 
+const asCost = ({ row }: Line): Answer => ({ label: 'It is a cost', rows: { [row]: true } });
 const amountOf = ({ values }: Line): number => Number(values.planned ?? 0);
 /** After a category, "Total B" says which page of the estimate its amount comes from. */
 const totalIn = ({ cells, values: { name } }: Line): string | undefined =>
@@ -26,6 +28,14 @@ function leaveOutHeads(sheet: Worksheet): void {
   // One match may be chance: "HMU" is in capitals too.
   const heads = new Set([...below].flatMap(([line, sum]) => (sum > 0 && sum === amountOf(line) ? line : [])));
   if (heads.size > 1) sheet.leaveOut((line) => heads.has(line) && 'it is the total of the rows below');
+}
+
+/** A total may go by any name: "All in", "That comes to". Two rows often add up to a third by chance. */
+function askAboutLastRow(sheet: Worksheet): void {
+  const costs = sheet.lines.filter(amountOf);
+  const last = costs.pop();
+  if (!last || costs.length < 3 || sheet.isWanted(last) || sum(costs, amountOf) !== amountOf(last)) return;
+  sheet.ask(last, undefined, 'Its amount is the sum of the rows above, so it may be their total.', [asCost(last)]);
 }
 
 /** "Crew total", or an amount alone, is a total if the rows just above add up to it. "Total station hire" is not. */
@@ -51,9 +61,10 @@ export function leaveOutTotals(sheet: Worksheet): void {
     if ((total || alone) && addsUp) return 'it is a total';
     if (total) {
       const cause = 'looks like a total, but the rows above do not add up to it';
-      sheet.ask(line, undefined, describeDoubt(total, cause), [{ label: 'It is a cost', rows: { [line.row]: true } }]);
+      sheet.ask(line, undefined, describeDoubt(total, cause), [asCost(line)]);
     } else running += amountOf(line);
     passed.add(running);
     return undefined;
   });
+  askAboutLastRow(sheet);
 }

@@ -1,36 +1,11 @@
 import { fold, formatMoney } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
 import { carryGroups } from '../fill-down';
-import type { Mapping } from '../reading';
-import { offersFor } from '../review-columns';
+import { askAboutRivals, offersFor } from '../review-columns';
 import { standsOut } from '../sift-rows';
 import type { Habits, Line, Worksheet } from '../worksheet';
+import { findFactors, multiplyRates } from './budget-rates';
 import { leaveOutTotals } from './budget-totals';
-
-const FACTORS = ['quantity', 'periods', 'rate'];
-/** Beside a quantity, these head the price of one as often as the line's total. */
-const EACH_OR_ALL = /^(cost|kosten|cout|coste)\b/;
-
-const withoutFactors = (mapping: Mapping): Mapping =>
-  mapping.map((field) => (FACTORS.includes(field ?? '') ? undefined : field));
-
-function multiplyRates(sheet: Worksheet): void {
-  const headings = FACTORS.filter((field) => sheet.has(field)).map((field) => sheet.heading(field));
-  const times = ({ values }: Line): number => Number(values.quantity ?? 1) * Number(values.periods ?? 1);
-  if (sheet.has('rate')) {
-    if (headings.length > 1)
-      sheet.aboutFile('note', `Each ${sheet.has('planned') ? 'blank ' : ''}amount is ${headings.join(' times ')}.`);
-    for (const line of sheet.lines)
-      if (line.values.rate !== undefined) line.values.planned ??= Math.round(Number(line.values.rate) * times(line));
-    return;
-  }
-  const line = sheet.lines.find((each) => each.values.planned && times(each) !== 1);
-  if (!line) return;
-  sheet.ask(line, 'planned', describeDoubt(sheet.text(line, 'planned'), `could be for one or for all ${times(line)}`), [
-    { label: 'Amounts are for one', mapping: sheet.mapping.map((field) => (field === 'planned' ? 'rate' : field)) },
-    { label: 'Amounts are for all', mapping: withoutFactors(sheet.mapping) },
-  ]);
-}
 
 /** Nothing is converted, so a second currency would be added up as if it were the first. */
 function checkCurrencies(sheet: Worksheet): void {
@@ -60,7 +35,13 @@ function addUpCategories(sheet: Worksheet): void {
   sheet.lines = sheet.lines.filter((line) => {
     const { name, planned = 0 } = line.values;
     if (!name) {
-      sheet.ask(line, 'name', 'The amount has no category.', [sheet.retyping(line, 'name', above, 'The one above')]);
+      const own = line.cells
+        .filter((cell, index) => sheet.mapping[index] !== 'planned' && /^\p{L}{3}.{0,40}$/u.test(cell))
+        .slice(0, 1);
+      sheet.ask(line, 'name', 'The amount has no category.', [
+        ...own.map((text) => sheet.retyping(line, 'name', text)),
+        sheet.retyping(line, 'name', above, 'The one above'),
+      ]);
       return true;
     }
     above = String(name);
@@ -75,16 +56,7 @@ function addUpCategories(sheet: Worksheet): void {
 export const budget: Habits = {
   names: ['name'],
   checksTotals: true,
-  adjust(mapping, headings, lines) {
-    const at = mapping.indexOf('planned');
-    const total = headings[at];
-    // Film budgets count days under "Amount", and then give the rate.
-    if (/^am(oun)?t/i.test(total ?? '') && at < mapping.indexOf('rate') && !mapping.includes('periods'))
-      return mapping.with(at, 'periods');
-    if (lines.some(({ cells }) => !cells[at] && /\d/.test(cells[mapping.indexOf('rate')] ?? ''))) return mapping;
-    // A line's own total outranks what it was worked out from.
-    return total && (mapping.includes('rate') || !EACH_OR_ALL.test(fold(total))) ? withoutFactors(mapping) : mapping;
-  },
+  adjust: findFactors,
   isSection: (text, field, sheet) =>
     field !== 'planned' &&
     field !== 'rate' &&
@@ -98,6 +70,7 @@ export const budget: Habits = {
         answer,
       ]);
     }
+    askAboutRivals(sheet, 'planned');
     multiplyRates(sheet);
     leaveOutTotals(sheet);
     checkCurrencies(sheet);

@@ -1,18 +1,16 @@
-import { fold, isMinor } from '@shootday/core';
-import { markMinors } from '../../sheets/minors';
-import { isShouted } from '../../sheets/text-cells';
+import { fold } from '@shootday/core';
+import { ADDRESS, isShouted, PHONE_NUMBER } from '../../sheets/text-cells';
 import { carryGroups } from '../fill-down';
-import { standsOut } from '../sift-rows';
+import { loneText, standsOut } from '../sift-rows';
 import type { Habits, Line, Worksheet } from '../worksheet';
 import { askIfAfternoon } from './bare-times';
-import { settleAges } from './birth-dates';
+import { CHILDREN, settleMinors } from './crew-minors';
 
 const DEPARTMENT =
   /^(?:(?:production|direction|directing|camera|electrics?|electrical|lighting|grips?|g ?& ?e|sound|audio|art|props|wardrobe|costumes?|hair|make-? ?up|hmu|locations?|transport(ation)?|catering|stunts|[vs]fx|post|video|photo(graphy)?|client|agency|cast|talent|background|extras|crew|other|department|dept|team|and|produktion|regie|kamera|licht|ton|maske|kostum|image|son|realisation|produccion|direccion|camara|sonido|arte)\b[\s,&/.+-]*)+$/i;
 const ON_CAMERA =
-  /^((main|principal|supporting) )?(cast|talent|actors?|artiste?s|background|extras|models|performers)$/i;
+  /^((main|principal|supporting) )?(cast|talent|actors?|artiste?s|background|extras|models|performers|principals)$/i;
 const VACANT = /^(tb[acdh]|n\/a|vacant|[-–—?]+)$/i;
-const NO_GUARDIAN = /^(\P{L}+$|(n\/?a|none|no|self|adult)\W*$|not )/iu;
 const NAME_AND_ADDRESS = /^"?(.+?)"? ?<([^\s<>@]+@[^\s<>@]+\.[a-z]{2,})>$/i;
 const NAME_FIELDS = ['personName', 'firstName', 'lastName'];
 
@@ -31,15 +29,22 @@ function fullName({ values: { personName, firstName, middleName, lastName } }: L
     : String(personName);
 }
 
-/** A list of children often gives their guardians and takes the rest as understood. */
-function markWards(sheet: Worksheet): void {
-  for (const line of sheet.has('isMinor') ? [] : sheet.lines) {
-    const { values } = line;
-    const isSettled = values.isMinor || values.birthDate || values.age !== undefined;
-    if (isSettled || !(values.guardianName || values.guardianEmail || values.guardianPhone)) continue;
-    values.isMinor = true;
-    sheet.note(line, undefined, 'They have a guardian, so they are marked as a minor.');
+/** Under "Contact", one cell may hold an address, a number or both. */
+function partContacts(sheet: Worksheet, email: string, phone: string): void {
+  if (sheet.has(email) === sheet.has(phone)) return;
+  const field = sheet.has(email) ? email : phone;
+  const parted = new Set<number | undefined>();
+  for (const line of sheet.lines) {
+    const text = sheet.text(line, field);
+    const [address, another] = text.toLowerCase().match(ADDRESS) ?? [];
+    const rest = text.replace(ADDRESS, '');
+    const number = rest.match(PHONE_NUMBER)?.[0];
+    if (another || rest.includes('@') || !(field === email ? number : address)) continue;
+    Object.assign(line.values, { [email]: address, [phone]: number });
+    parted.add(line.row);
   }
+  const column = sheet.mapping.indexOf(field);
+  sheet.problems = sheet.problems.filter((problem) => problem.column !== column || !parted.has(problem.row));
 }
 
 /** The crew's call would bring an actor in after their make-up, or a child hours before it. */
@@ -66,7 +71,7 @@ function leaveOutRepeats(sheet: Worksheet): void {
 
 export const crew: Habits = {
   names: NAME_FIELDS,
-  wanted: ['callTime'],
+  wanted: ['callTime', 'isMinor'],
   // On a cast list, "Talent" heads the names.
   adjust(mapping, headings) {
     const talent = headings.findIndex((heading, index) => /^talent\W*$/i.test(heading) && !mapping[index]);
@@ -82,6 +87,8 @@ export const crew: Habits = {
     );
     const isSurnameFirst = /(last|surname).*first/i.test(sheet.heading('personName'));
     carryGroups(sheet, 'department');
+    partContacts(sheet, 'email', 'phone');
+    partContacts(sheet, 'guardianEmail', 'guardianPhone');
     for (const line of sheet.lines) {
       const { values, section } = line;
       const full = fullName(line) ?? '';
@@ -89,25 +96,20 @@ export const crew: Habits = {
       const [, name = written, address] = NAME_AND_ADDRESS.exec(written) ?? [];
       values.personName = name && !VACANT.test(name) ? name : undefined;
       values.email ??= address?.toLowerCase();
-      if (NO_GUARDIAN.test(sheet.text(line, 'guardianName'))) values.guardianName = undefined;
       values.phone ??= values.otherPhone;
       for (const field of ['callTime', 'makeUpTime', 'onSetTime']) askIfAfternoon(sheet, line, field);
       askIfAfternoon(sheet, line, 'hardOut', '10:00');
       values.department ??= section && calm(section);
-      if (isCastList || ON_CAMERA.test(String(values.department))) values.isTalent ??= true;
+      if (isCastList || [ON_CAMERA, CHILDREN].some((group) => group.test(String(values.department))))
+        values.isTalent ??= true;
     }
-    settleAges(sheet);
-    for (const { values } of sheet.lines) if (isMinor({ age: Number(values.age) })) values.isMinor = true;
-    markMinors(
-      sheet.lines.map((line) => ({
-        values: line.values,
-        text: (field) => sheet.text(line, field),
-        note: (field, message) => sheet.note(line, field, message),
-      })),
-    );
-    markWards(sheet);
+    settleMinors(sheet);
     callAtMakeUp(sheet);
-    sheet.leaveOut(({ values }) => !values.personName && !values.email && !values.phone && 'it names nobody');
+    sheet.leaveOut((line) => {
+      const { personName, email, phone } = line.values;
+      const text = sheet.table.typed && loneText(line);
+      return !personName && !email && !phone && `${text ? `“${text}”` : 'it'} names nobody`;
+    });
     leaveOutRepeats(sheet);
     const nameField = NAME_FIELDS.find((field) => sheet.has(field)) ?? '';
     for (const line of sheet.lines.filter(({ values }) => !values.personName)) {

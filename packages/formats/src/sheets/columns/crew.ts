@@ -1,7 +1,8 @@
 import { BookingFields, Name, Phone } from '@shootday/core';
+import { flag, minorFlag, talentFlag } from '../flag-cells';
 import { BIRTH } from '../minors';
 import { age } from '../number-cells';
-import { email, flag, list, phone, text } from '../text-cells';
+import { email, list, phone, text } from '../text-cells';
 import { clock } from '../time-cells';
 import { GUARDIAN, THIRD_PARTY } from '../trade-words';
 import { ANY_NOTES, columnsOf, importOnly, NOTES, PHONE } from './shared';
@@ -19,7 +20,7 @@ export const crew = columnsOf(BookingFields.shape, translations.CREW, {
   personName: [
     'Name',
     text,
-    'full name, crew member, crew name, person, contact name, actor, actor name, artist, artiste, performer, cast member, talent name, team member, staff name, employee, employee name, display name, who, crew, cast, contact person, contact, vendor name, last first, last name first name, model, interviewee, contributor, participant, guest, speaker, volunteer, staff, vendor, supplier',
+    'full name, crew member, crew name, person, contact name, actor, actor name, artist, artiste, performer, cast member, talent name, team member, staff name, employee, employee name, display name, who, crew, cast, contact person, point of contact, poc, contact, vendor name, last first, last name first name, model, interviewee, contributor, participant, guest, speaker, volunteer, staff, vendor, supplier',
     { like: own(String.raw`(?:your|full|legal|and last|child\S*|kid\S*|minor\S*|student\S*) name|^name of`) },
   ],
   firstName: ['First name', text, 'first, given name, forename, fname', { importOnly, rule: Name }],
@@ -28,7 +29,7 @@ export const crew = columnsOf(BookingFields.shape, translations.CREW, {
   role: [
     'Role',
     text,
-    'position, job title, job, character, character name, crew role, title, function, credit, part, organization title, vendor type, service, playing, plays, vendor, supplier',
+    'position, job title, job, character, character name, crew role, title, function, credit, part, organization title, vendor type, service, playing, plays, grade, bg type, vendor, supplier',
     { like: /\b(role|position)\b/ },
   ],
   department: [
@@ -43,19 +44,19 @@ export const crew = columnsOf(BookingFields.shape, translations.CREW, {
   callTime: [
     'Call',
     clock,
-    'crew call, report, report time, arrival, arrival time, arrives, arrive, arriving, time in, in, start, start time, time',
+    'crew call, unit call, report, report time, arrival, arrival time, arrives, arrive, arriving, time in, load in, in, start, start time, time',
   ],
-  isTalent: ['Talent', flag, 'is cast, on camera, cast/crew, crew/cast, type'],
+  isTalent: ['Talent', talentFlag, 'is cast, on camera, cast/crew, crew/cast, type'],
   scenes: ['Scenes', list, 'scene, sc, blocks'],
   location: ['Reports to', text, 'report to, call location, location', { rule: Name }],
   makeUpTime: ['Make-up', clock, 'hmu, h/mu, mu, hair and makeup, hair/makeup, hmu call, makeup call, hmw, mu/wd'],
   onSetTime: ['On set', clock, 'set call, ready, ready on set, set'],
   hardOut: ['Hard out', clock, 'must leave, must leave by, leaves by, out by'],
   keyContact: ['Key contact', flag, 'hod'],
-  isMinor: ['Minor', flag, 'child, under 18', { like: /\bminor\b|under (the age of )?1[68]/ }],
+  isMinor: ['Minor', minorFlag, 'child, under 18', { like: /\bminor\b|under (the age of )?1[68]/ }],
   birthDate: [
     'Date of birth',
-    { ...text, takesAnyText: false },
+    { ...text, takesAnyText: false, blanks: age.blanks },
     'dob, born, birthday, year of birth, birth year',
     { importOnly, like: own(BIRTH) },
   ],

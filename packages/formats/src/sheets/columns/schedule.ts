@@ -1,6 +1,7 @@
 import { BlockFields, Name } from '@shootday/core';
 import { blockType } from '../choice-cells';
-import { flag, text } from '../text-cells';
+import { flag } from '../flag-cells';
+import { text } from '../text-cells';
 import { clock, length } from '../time-cells';
 import { ANY_LENGTH, ANY_NOTES, columnsOf, importOnly, LENGTH, NOTES, SCENE_DETAILS } from './shared';
 import * as translations from './translations';
@@ -33,7 +34,7 @@ export const schedule = columnsOf(BlockFields.shape, translations.SCHEDULE, {
   ],
   type: ['Type', blockType, 'block type, kind, category'],
   location: ['Location', text, 'place, venue, where, loc, room, hall', { rule: Name, like: /location$/ }],
-  sceneNumber: ['Scene no.', text, 'scene #, sc, scene, cue, #'],
+  sceneNumber: ['Scene no.', text, 'scene #, sc, scene, scenes, cue, #'],
   ...SCENE_DETAILS,
   fixed: ['Fixed', flag, 'fixed time, hard start'],
   mustEndBy: ['Must end by', clock, 'end by, hard out, deadline'],

@@ -1,5 +1,6 @@
 import { Name, ShotFields } from '@shootday/core';
-import { flag, onePerson, text } from '../text-cells';
+import { priorityFlag } from '../flag-cells';
+import { onePerson, text } from '../text-cells';
 import { clock, length } from '../time-cells';
 import { ANY_LENGTH, ANY_NOTES, columnsOf, importOnly, LENGTH, NOTES } from './shared';
 import * as translations from './translations';
@@ -16,7 +17,7 @@ export const shots = columnsOf(ShotFields.shape, translations.SHOTS, {
   label: [
     'Shot',
     text,
-    'shot id, shot name, shot code, shot title, shot needed, shots needed, scene/shot, sh, slate, name, title, code, photo, #, id, setup, group, grouping, combination, picture, pose',
+    'shot id, shot name, shot code, shot title, shot needed, shots needed, scene/shot, sh, slate, name, title, code, photo, #, id, setup, group, grouping, combination, picture, pose, board, panel, frame',
   ],
   description: [
     'Description',
@@ -40,7 +41,7 @@ export const shots = columnsOf(ShotFields.shape, translations.SHOTS, {
   end: ['End', clock, 'end time, finish, to', { importOnly }],
   mustGet: [
     'Must get',
-    flag,
+    priorityFlag,
     'must have, must, essential, required, priority, key shot',
     { like: /\bmust\b|priority|importan/ },
   ],

@@ -55,7 +55,7 @@ export const SCHEDULE: Translations = {
 };
 
 export const BUDGET: Translations = {
-  name: 'kategorie, bezeichnung, posten, position, categorie, poste, designation, libelle, categoria, partida, concepto',
+  name: 'kategorie, bezeichnung, posten, leistung, beschreibung, position, categorie, poste, designation, libelle, categoria, partida, concepto',
   quantity: 'menge, anzahl, quantite, qte, cantidad',
   periods: 'tage, jours, dias',
   rate: 'einzelpreis, tagessatz, preis, prix unitaire, tarif, prix, precio unitario, precio',

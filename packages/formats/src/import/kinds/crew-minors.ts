@@ -1,0 +1,42 @@
+import { isMinor } from '@shootday/core';
+import { markMinors } from '../../sheets/minors';
+import { MINOR } from '../../sheets/trade-words';
+import type { Line, Worksheet } from '../worksheet';
+import { settleAges } from './birth-dates';
+
+export const CHILDREN = new RegExp(`^(?:(?:${MINOR}|kid)s?|children)(?: cast| talent)?$`, 'i');
+/** An American callsheet adds a K to a minor's cast number. */
+const KID_NUMBER = /^\d{1,3} ?\(?k\)?$/i;
+const NO_GUARDIAN = /^(\P{L}+$|(n\/?a|none|no|self|adult)\W*$|not )/iu;
+
+/** A list often shows who is a child without saying so. */
+function signOfChild({ mapping, headings }: Worksheet, { values, cells }: Line): string | undefined {
+  if (values.guardianName || values.guardianEmail || values.guardianPhone) return 'They have a guardian';
+  if (CHILDREN.test(String(values.department))) return `They are listed under ${values.department}`;
+  const number = cells.find(
+    (cell, index) => !mapping[index] && KID_NUMBER.test(cell) && /^$|#|\b(id|no)\b/i.test(headings[index] ?? ''),
+  );
+  return number && `Their number is ${number}`;
+}
+
+/** Marks each minor by the surest thing that the file says of them. */
+export function settleMinors(sheet: Worksheet): void {
+  settleAges(sheet);
+  for (const { values } of sheet.lines) if (isMinor({ age: Number(values.age) })) values.isMinor = true;
+  markMinors(
+    sheet.lines.map((line) => ({
+      values: line.values,
+      text: (field) => sheet.text(line, field),
+      note: (field, message) => sheet.note(line, field, message),
+    })),
+  );
+  for (const line of sheet.lines) {
+    const { values } = line;
+    if (NO_GUARDIAN.test(sheet.text(line, 'guardianName'))) values.guardianName = undefined;
+    const isSettled = sheet.has('isMinor') || values.isMinor || values.birthDate || values.age !== undefined;
+    const sign = !isSettled && signOfChild(sheet, line);
+    if (!sign) continue;
+    values.isMinor = true;
+    sheet.note(line, undefined, `${sign}, so they are marked as a minor.`);
+  }
+}

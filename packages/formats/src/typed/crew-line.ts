@@ -1,0 +1,68 @@
+import { BORN_ON } from '../sheets/minors';
+import { PHONE_NUMBER } from '../sheets/text-cells';
+import { CREW_ROLE } from '../sheets/trade-words';
+import { DASH } from './lines';
+
+export const BARE_NAME = /^\p{Lu}\p{Ll}[^\s:]*( (?:\p{Ll}{2,3} )*\p{Lu}[^\s:]*){1,3}( \(.*\))?$/u;
+/** What makes a time or a figure something other than a call: "leaves at 3pm", "scene 2A", "$12.50". */
+const NO_CALL = String.raw`\p{Sc}|\d[:.]|\b(?:until|till?|by|before|after|(?:leav|wrap|finish)\w*|out|off|scenes?|sc\.?|stage|room)(?: at| @|:)? `;
+export const CALL_HEAD = /^(crew|unit|general)? ?(call( time)?)?$/i;
+const MAIL_HEADER = /^(from|to|cc|subject|date|sent)$/i;
+/** The day's particulars, which a mail gives in the same form as "Gaffer: Ida Moss". */
+const PARTICULAR =
+  /^(where|when|location|venue|address|parking|(nearest )?hospital|weather|project|production|job|title|notes?|lunch)$/i;
+/** These are known by their shape, wherever in the line they stand. */
+export const DETAILS = {
+  email: /(?:\be(?:-?mail:?|:) )?(?<![^\s<(,;:/])([^\s<>(),;:/@]+@[^\s<>(),;/]*\w)/i,
+  birthDate: BORN_ON,
+  phone: new RegExp(String.raw`(?:\b(?:(?:phone|tel|cell|mobile|mob|ph)[.:]?|[cmpt]:) ?)?(${PHONE_NUMBER})`, 'i'),
+  callTime: new RegExp(
+    String.raw`(?:(?:\b(?:call(?: time)?|in at|arrives|arriving|at):?|@) ?){0,2}\b(?=\d)(?<!${NO_CALL})(\d\d?(?:[:.h]\d\d)? ?[ap](?:\.?m\b\.?|\b)|\d\d?[:.h]\d\d(?!\.?\d)|0\d{3}\b)`,
+    'iu',
+  ),
+};
+
+export interface Entry {
+  /** The name and the role, in the order of the line. */
+  texts: [string, string];
+  details: Record<string, string>;
+  notes: string;
+  hasColon: boolean;
+}
+
+/** `rest` has a line break where each detail stood. */
+function textsIn(rest: string): string[] {
+  const split = (separator: RegExp): string[] =>
+    rest
+      .split(separator)
+      .map((part) => part.replace(/^[\s,/–—-]+|[\s,/:–—-]+$/g, ''))
+      .filter((part) => /[\p{L}\d?]/u.test(part));
+  const [first = '', ...others] = split(new RegExp(`${DASH.source}|: |(?<=[\\p{L})]) as (?=[\\p{Lu}"“])|\n`, 'u'));
+  // A comma or a bracket may be part of a name: "Moss, Ida", "Mia Lund (9)".
+  const parts = split(/, | \/ |\n| \((?=[^()]+\)[\s,-]*$)|\)(?=[\s,-]*$)/);
+  return others.length === 0 && parts.some((part) => CREW_ROLE.test(part)) ? parts : [first, ...others];
+}
+
+export function entryIn(text: string): Entry {
+  let rest = text;
+  const details: Entry['details'] = {};
+  for (const [field, shape] of Object.entries(DETAILS)) {
+    details[field] = shape.exec(rest)?.[1] ?? '';
+    rest = rest.replace(shape, '\n');
+  }
+  const [first = '', second = '', ...notes] = textsIn(rest.replace(/[(<[][\s,/]+[)>\]]/g, '\n'));
+  return { texts: [first, second], details, notes: notes.join(' - '), hasColon: text.startsWith(`${first}:`) };
+}
+
+export const isReachable = ({ details: { email, phone } }: Entry): boolean => Boolean(email || phone);
+export const hasRole = ({ texts }: Entry): boolean => texts.some((text) => CREW_ROLE.test(text));
+
+/** "Gaffer: Ida Moss" is a person, and "Location: The Mill" or a sentence is not. */
+export function isPerson(entry: Entry): boolean {
+  const [first, second] = entry.texts;
+  if (MAIL_HEADER.test(first) || (first && CALL_HEAD.test(first + second)) || first.split(' ').length > 6) return false;
+  if (isReachable(entry) || entry.details.birthDate) return true;
+  const [name = '', more = entry.details.callTime] = first.split(', ');
+  if (!second) return BARE_NAME.test(name) && Boolean(more);
+  return !entry.hasColon || hasRole(entry) || (BARE_NAME.test(second) && !PARTICULAR.test(first));
+}
