@@ -45,6 +45,7 @@ test('the order of day and month is asked about where it changes the age and the
   ]);
   expect(reading.answer('3 November 2008').column('age')).toEqual([17]);
   expect(reading.answer('11 March 2008').rows).toEqual([{ personName: 'Mia' }]);
+  expect(cast('Name,DOB (MM/DD/YYYY)\nMia,11/03/2008').column('age')).toEqual([17]);
   expect(born('03/11/2008', '25/12/1980').column('age')).toEqual([17, undefined]);
   expect(born('03/11/2008', '25/12/1980', '12/25/1980').questions).toEqual(reading.questions);
 });

@@ -63,6 +63,11 @@ test.each([
   ['shots', 'lettered lines', 'Scene 4\na) Master\nb) Keys', 'Scene,Shot\nScene 4,Master\nScene 4,Keys'],
   ['shots', 'short shooting times', 'Shot,Shoot Time\n1,0:05', 'Shot,Minutes\n1,5'],
   ['schedule', 'an open end', 'Vows 10.30 AM\nLunch 12.30 PM onwards', 'Start,Title\n10:30,Vows\n12:30,Lunch'],
+  ['crew', 'two people in one role', 'DP: Al Roy\nPAs: Bo Li, Cy Oh', 'Name,Role\nAl Roy,DP\nBo Li,PAs\nCy Oh,PAs'],
+  ['crew', 'Airtable’s ticks', 'Name,Minor\nPia,checked', 'Name,Minor\nPia,yes'],
+  ['shots', 'a template’s spare rows', 'Shot,Description\n1,\n2,Keys\n3,\n4,', 'Shot,Description\n1,\n2,Keys'],
+  ['schedule', 'times in brackets', '[12:00 PM] Hotel\n[1:15 PM] Church', 'Start,Title\n12:00,Hotel\n13:15,Church'],
+  ['locations', 'a contact with their number', 'Name,Contact\nFarm,May Holt (555) 010-0101', 'Name,Contact,Phone\nFarm,May Holt,(555) 010-0101'],
   ['locations', 'typed lines', 'The Mill, 1 Weir Rd, Leeds\nChurch: 4 Oak Ave', 'Name;Address\nThe Mill;1 Weir Rd, Leeds\nChurch;4 Oak Ave'],
 ])('%s with %s reads as a clean file does', (kind, _, written, clean) => {
   const { rows, questions } = read(kind, written);

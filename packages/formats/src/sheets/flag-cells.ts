@@ -2,8 +2,8 @@ import { fold } from '@shootday/core';
 import { type CellType, Doubt } from './cell-type';
 import { ADULT, MINOR } from './trade-words';
 
-const YES = 'y|yes|true|t|x|1|[✓✔☑✅★⭐*•×].?|ja|j|oui|si|sim|wahr|vrai|verdadero';
-const NO = 'n|no|false|f|0|[☐✗✘❌]|nein|nee|non|nao|falsch|faux|falso';
+const YES = 'y|yes|true|t|checked|x|1|[✓✔☑✅★⭐*•×].?|ja|j|oui|si|sim|wahr|vrai|verdadero';
+const NO = 'n|no|false|f|unchecked|0|[☐✗✘❌]|nein|nee|non|nao|falsch|faux|falso';
 const NEITHER = new Doubt('is neither yes nor no', [
   { label: 'Yes', text: 'yes' },
   { label: 'No', text: 'no' },

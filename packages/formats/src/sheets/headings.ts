@@ -11,7 +11,7 @@ const FILLER =
 const WHOSE = new RegExp(String.raw`\(((?:${THIRD_PARTY})[\w/]*)(?: contact)?\)`);
 /** What a row is, which exports put before each heading: "Venue city", "Session start". */
 const SUBJECTS: Partial<Record<SheetKind, RegExp>> = {
-  crew: /^(crew( member)?|talent|actor|staff|vendor|volunteer|speaker|(student|child|kid|minor)s?) /,
+  crew: /^(crew( member)?|talent|actor|staff|employee|vendor|volunteer|speaker|(student|child|kid|minor)s?) /,
   schedule: /^(event|session|talk|activity|segment) /,
   locations: /^(venue|location|site|place) /,
 };

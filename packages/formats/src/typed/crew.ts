@@ -6,10 +6,18 @@ import { areEnough, type TypedLine } from './lines';
 
 const ADDRESS_LIST = /^\s*(?:(?:to|cc): )?(?:[^<>@\n]{0,100}<[^\s<>@]+@[^\s<>@]+>(?:[,;]\n?|\s*$)){2,}$/i;
 
+/** "PAs: Bo Li, Cy Oh" as a line for each. */
+function shareRole(line: string): string {
+  const [role, ...names] = line.trimEnd().split(/: |,? (?:and|&|\+|\/) |, /);
+  return names.every((name) => BARE_NAME.test(name) && !CREW_ROLE.test(name))
+    ? names.map((name) => `${role}: ${name}`).join('\n')
+    : line;
+}
+
 /** Parts a mail's recipients into lines, and takes the bars in "Gaffer: Ida | 555 0101" for dashes. */
 export function onePersonALine(text: string): string {
   if (ADDRESS_LIST.test(text)) return text.replace(/^\s*(to|cc): |"/gi, '').replace(/>[,;]\s*/g, '>\n');
-  return text.replace(/^[^|:\n]{1,60}: .*/gm, (line) => line.replaceAll(' | ', ' - '));
+  return text.replace(/^[^|:\n]{1,60}: .{1,500}$/gm, (line) => shareRole(line.replaceAll(' | ', ' - ')));
 }
 
 /** A person's role, phone and email may each have a line, as under a signature. They go up to the name's. */

@@ -8,7 +8,10 @@ const TIME = String.raw`(?:(?:12(?::00)? )?(?:noon|midnight)\b|\d\d?(?:[:.h]\d\d
 const TO = ' ?(?:[-–—]|to|until|till|bis) ?';
 const SPAN = String.raw`(?:${ROUGHLY})?(?:(?:${TIME}|\d\d?)${TO}${TIME}|${TIME}(?:[-–]\d\d?(?![\d:.]))?)(?: onwards?| sharp)?`;
 const JOINT = '(?:[:,] +| ?[-–—=]+>? *| +)';
-const TIME_FIRST = new RegExp(String.raw`^(?<time>${SPAN})(?::?$|${JOINT}(?![ap]\.?m\b|uhr|to \d)(?<title>.+))`, 'iu');
+const TIME_FIRST = new RegExp(
+  String.raw`^[[(]?(?<time>${SPAN})[\])]?(?::?$|${JOINT}(?![ap]\.?m\b|uhr|to \d)(?<title>.+))`,
+  'iu',
+);
 const TIME_LAST = new RegExp(
   String.raw`^(?<title>\p{L}.*?)(?: at | from | ?@ ?| ?\.{2,} ?| \(|${JOINT})(?<time>${SPAN})\)?(?<more>(?: [-–—(@]|,| at | in ).*)?\.?$`,
   'iu',

@@ -17,6 +17,7 @@ interface Birth {
 }
 
 const ORDERS: Order[] = ['dayFirst', 'monthFirst'];
+const STATED: Record<Order, RegExp> = { dayFirst: /\b(dd?|tt|jj)\Wmm?\b/i, monthFirst: /\bmm?\Wdd?\Wy/i };
 const SPREADSHEET_DAY_ZERO = '1899-12-30';
 
 const spell = (date: string): string => formatDate(date, 'plain');
@@ -44,10 +45,12 @@ function birthsIn(sheet: Worksheet): Birth[] {
   });
 }
 
-/** "25/3/15" shows that its list puts the day first, unless another date shows the opposite. */
-function ordersOf(births: Birth[]): Order[] {
+/** "25/3/15", or "DD/MM" in the heading, shows that a list puts the day first, unless a date shows the opposite. */
+function ordersOf(births: Birth[], heading: string): Order[] {
   const telling = births.filter(({ meanings }) => !meanings.dayFirst || !meanings.monthFirst);
-  const shown = ORDERS.filter((order) => telling.some(({ meanings }) => meanings[order]));
+  const shown = ORDERS.filter(
+    (order) => STATED[order].test(heading) || telling.some(({ meanings }) => meanings[order]),
+  );
   return shown.length === 1 ? shown : ORDERS;
 }
 
@@ -56,7 +59,7 @@ function ageOf({ written, meanings }: Birth, orders: Order[], date: string): num
     const meant = spell(daysLater(SPREADSHEET_DAY_ZERO, Number(written)));
     return new Doubt(`is a number, which a spreadsheet makes of ${meant}`, [offerOf(meant)]);
   }
-  const dates = orders.flatMap((order) => meanings[order] ?? []);
+  const dates = (meanings.dayFirst && meanings.monthFirst ? orders : ORDERS).flatMap((order) => meanings[order] ?? []);
   if (dates.length === 0) return new Doubt('is not a date of birth, such as 27 April 2015');
   const past = dates.filter((born) => born <= date);
   if (past.length === 0) return new Doubt(`is after ${spell(date)}, so it is no date of birth`);
@@ -68,7 +71,7 @@ function ageOf({ written, meanings }: Birth, orders: Order[], date: string): num
 /** Gives each minor their age on the day, from a date of birth. The date itself is not kept. */
 export function settleAges(sheet: Worksheet): void {
   const births = birthsIn(sheet);
-  const orders = ordersOf(births);
+  const orders = ordersOf(births, sheet.heading('birthDate'));
   for (const birth of births) {
     const { line, field, written } = birth;
     const { values } = line;

@@ -1,4 +1,13 @@
-import type { Habits } from '../worksheet';
+import { PHONE_NUMBER } from '../../sheets/text-cells';
+import type { Habits, Line } from '../worksheet';
+
+const NAME_AND_NUMBER = new RegExp(String.raw`^(\p{L}[^\d+]{0,100}?)[\s,:/–—-]{1,3}(${PHONE_NUMBER})$`, 'u');
+
+/** One column often gives both who to call and their number. */
+function partContact({ values }: Line): void {
+  const [, name, number] = NAME_AND_NUMBER.exec(String(values.onSiteContactName ?? values.onSiteContactPhone)) ?? [];
+  if (number) Object.assign(values, { onSiteContactName: name, onSiteContactPhone: number });
+}
 
 export const locations: Habits = {
   names: ['name'],
@@ -13,6 +22,7 @@ export const locations: Habits = {
         line.values.lat ??= Number(coordinates[0]);
         line.values.lng ??= Number(coordinates[1]);
       }
+      if (sheet.has('onSiteContactName') !== sheet.has('onSiteContactPhone')) partContact(line);
       if (!name) sheet.ask(line, 'name', 'The location has no name.');
     }
   },

@@ -50,6 +50,12 @@ function withoutSpareTimes(mapping: Mapping, headings: string[]): Mapping {
   return mapping.map((field) => (spare.includes(field ?? '') ? undefined : field));
 }
 
+/** A template numbers more rows than anyone fills. */
+function leaveOutSpareRows(sheet: Worksheet): void {
+  const last = sheet.lines.findLast((line) => !/^\d+$/.test(loneText(line) ?? '') || sheet.text(line, 'sceneLabel'));
+  if (last && sheet.has('description')) sheet.leaveOut(({ row }) => row > last.row && 'it has only a number');
+}
+
 function settleLengths(sheet: Worksheet): void {
   if (sheet.has('setupMinutes'))
     sheet.aboutFile('note', `Each shot’s minutes include ${sheet.heading('setupMinutes')}.`);
@@ -113,6 +119,7 @@ export const shots: Habits = {
       values.sceneLabel = SCENE_PARTS.flatMap((part) => above[part] ?? []).join(' ') || undefined;
     }
     sheet.leaveOut((line) => !sheet.text(line, 'label') && !sheet.text(line, 'description') && 'it names no shot');
+    leaveOutSpareRows(sheet);
     checkLabels(sheet);
     settleLengths(sheet);
 

@@ -29,7 +29,7 @@ export const crew = columnsOf(BookingFields.shape, translations.CREW, {
   role: [
     'Role',
     text,
-    'position, job title, job, character, character name, crew role, title, function, credit, part, organization title, vendor type, service, playing, plays, grade, bg type, vendor, supplier',
+    'position, job title, job, occupation, character, character name, crew role, title, function, credit, part, organization title, vendor type, service, playing, plays, grade, bg type, vendor, supplier',
     { like: /\b(role|position)\b/ },
   ],
   department: [

@@ -11,7 +11,7 @@ export const schedule = columnsOf(BlockFields.shape, translations.SCHEDULE, {
   plannedStart: [
     'Start',
     clock,
-    'start time, time start, starts, starts at, time, time slot, from, begin, begins, call time, call, when, time in, in',
+    'start time, time start, starts, starts at, time, time slot, slot, from, begin, begins, call time, call, when, time in, in',
     { like: /\b(start|begin)/ },
   ],
   end: [
