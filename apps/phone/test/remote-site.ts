@@ -5,7 +5,12 @@ import { join } from 'node:path';
 /** The real server in another process. `ask` calls a method of its site. */
 export async function startRemoteSite() {
   const child = fork(join(__dirname, 'serve.mts'), { cwd: join(__dirname, '../../..'), execArgv: ['--import', 'tsx'] });
-  const answer = async () => (await once(child, 'message'))[0].result;
+  const exited = once(child, 'exit');
+  async function answer() {
+    const [reply] = await Promise.race([once(child, 'message'), exited.then(() => [])]);
+    if (!reply) throw new Error('The server has stopped.');
+    return reply.result;
+  }
   return {
     url: await answer(),
     ask(...call) {
@@ -13,8 +18,8 @@ export async function startRemoteSite() {
       return answer();
     },
     async close() {
-      child.disconnect();
-      await once(child, 'exit');
+      if (child.connected) child.disconnect();
+      await exited;
     },
   };
 }

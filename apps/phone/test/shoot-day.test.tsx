@@ -7,7 +7,7 @@ import { setNotificationChannelAsync } from 'expo-notifications';
 import { Platform } from 'react-native';
 import { App } from '../src/app';
 import { startRemoteSite } from './remote-site';
-import { AD, followInvitation, phoneSystem, tap } from './steps';
+import { AD, followInvitation, phoneSystem, resize, tap } from './steps';
 
 const lateAlerts = () => [...phoneSystem.scheduled.values()].filter(({ identifier }) => identifier.startsWith('late/'));
 const minutesToAlerts = () => lateAlerts().map(({ trigger }) => Math.round((trigger.date - Date.now()) / 60_000));
@@ -88,4 +88,17 @@ test('draws every tab', async () => {
     await tap(name, 'tab');
     expect(await screen.findByRole('tab', { name, selected: true })).toBeTruthy();
   }
+});
+
+test('puts On Set beside the other tabs on a tablet, but not on a phone on its side', async () => {
+  render(<App />);
+  await tap(/^Schedule/, 'tab');
+  resize(1180, 820);
+  await screen.findByRole('button', { name: /^Roll take/ });
+  expect(screen.getByRole('button', { name: /^Check-in/ })).toBeTruthy();
+  expect(screen.queryByRole('tab', { name: 'On Set' })).toBeNull();
+
+  resize(932, 430);
+  await screen.findByRole('tab', { name: 'On Set' });
+  expect(screen.queryByRole('button', { name: /^Roll take/ })).toBeNull();
 });

@@ -1,9 +1,16 @@
 import '../src/platform/set-up';
 import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { App } from '../src/app';
+
+export function resize(width, height) {
+  const size = { width, height, scale: 2, fontScale: 1 };
+  Dimensions.set({ window: size, screen: size });
+}
 
 configure({ asyncUtilTimeout: 30_000 });
 beforeAll(() => {
+  resize(390, 844);
   // A real server answers when it will, so updates cannot all be wrapped in `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });

@@ -1,10 +1,13 @@
+import { useNow } from '@shootday/client/react';
 import {
   blockTitle,
+  coverage,
   creditOf,
   groupBy,
   line,
   type Office,
   type Shot,
+  sceneNow,
   searchable,
   shooterName,
   tallyShots,
@@ -19,8 +22,6 @@ type Selection = ReadonlySet<string> | undefined;
 
 interface AllShotsProps {
   office: Office;
-  shots: readonly Shot[];
-  currentBlockId: string | undefined;
   query: string;
   onQuery(query: string): void;
   /** Present while shots are being picked to reassign. */
@@ -28,17 +29,12 @@ interface AllShotsProps {
   onSelect: Dispatch<SetStateAction<Selection>>;
 }
 
-export function AllShots({
-  office,
-  shots,
-  currentBlockId,
-  query,
-  onQuery,
-  selection,
-  onSelect,
-}: AllShotsProps): ReactNode {
+export function AllShots({ office, query, onQuery, selection, onSelect }: AllShotsProps): ReactNode {
   const day = useDay();
   const clock = useClock();
+  const now = useNow();
+  const { shots } = useMemo(() => coverage(office, day), [office, day]);
+  const currentBlockId = useMemo(() => sceneNow(day, now).current?.block.id, [day, now]);
   const wanted = useDeferredValue(query);
   const whose = useCallback((shot: Shot) => shooterName(office, creditOf(office, day, shot)), [office, day]);
   const items = useMemo(() => {

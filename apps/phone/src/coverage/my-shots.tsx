@@ -2,14 +2,15 @@ import { useNow } from '@shootday/client/react';
 import {
   blockTitle,
   count,
-  type Lane,
+  coverage,
   line,
   mustGetsInDanger,
+  type Office,
   type OpenShot,
   openShots,
-  type SceneNow,
   type Shot,
   sceneLabel,
+  sceneNow,
 } from '@shootday/core';
 import Camera from 'lucide-react-native/icons/camera';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
@@ -28,12 +29,14 @@ const keyOf = (item: Item): string =>
   typeof item === 'string' ? item : 'shot' in item ? `card ${item.shot.id}` : item.id;
 const under = (heading: string, shots: Shot[]): Item[] => (shots.length > 0 ? [heading, ...shots] : []);
 
-export function MyShots({ lane, scene }: { lane: Lane | undefined; scene: SceneNow }): ReactNode {
+export function MyShots({ office, shooterId }: { office: Office; shooterId: string }): ReactNode {
   const day = useDay();
   const now = useNow();
-  const { shooterId, shots = [], done = 0, mustGetsLeft = 0 } = lane ?? {};
+  const scene = useMemo(() => sceneNow(day, now), [day, now]);
+  const { lanes } = useMemo(() => coverage(office, day), [office, day]);
+  const { shots = [], done = 0, mustGetsLeft = 0 } = lanes.find((lane) => lane.shooterId === shooterId) ?? {};
   const { items, inDanger } = useMemo(() => {
-    const mine = openShots(day, now).filter(({ shot }) => shooterId && shot.shooterId === shooterId);
+    const mine = openShots(day, now).filter(({ shot }) => shot.shooterId === shooterId);
     const ahead = mine.filter(({ leftBehind }) => !leftBehind);
     const queue = ahead.length > 0 ? ahead : mine;
     const items = [

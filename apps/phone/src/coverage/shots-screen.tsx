@@ -1,17 +1,17 @@
-import { useLive, useNow, useOffice } from '@shootday/client/react';
-import { coverage, EVERYONE, holdsACamera, type Office, sceneNow } from '@shootday/core';
+import { useLive, useOffice } from '@shootday/client/react';
+import { EVERYONE, holdsACamera, type Office } from '@shootday/core';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useCallback, useMemo, useState } from 'react';
-import { Across, Button, Choice, Screen, SPACE, Stack, useSheets } from '../kit';
+import { type ReactNode, useCallback, useState } from 'react';
+import { Across, Button, Choice, Screen, SPACE, Stack, usePane, useSheets } from '../kit';
 import { useOpenedItem } from '../navigation/use-opened-item';
+import { useParamOnce } from '../navigation/use-param-once';
 import { NoticesButton } from '../outbox/notices-button';
 import { useDay, useMayChange } from '../shoots/shoot-context';
 import { AllShots } from './all-shots';
 import { EventShotSheet } from './event-shot-sheet';
 import { MyShots } from './my-shots';
 import { ReassignSheet } from './reassign-sheet';
-import { Scoreboard } from './scoreboard';
 import { Team } from './team';
 import { UnplannedShotSheet } from './unplanned-shot-sheet';
 
@@ -20,27 +20,32 @@ type View = 'mine' | 'team' | 'all';
 function Shots({ office }: { office: Office }): ReactNode {
   'use memo';
   const day = useDay();
-  const now = useNow();
-
   const { open } = useSheets();
   const me = useLive(({ actor }) => actor.id);
   const isShooter = useLive(({ actor }) => actor.role === 'shooter');
   const mayAdd = useMayChange(EVERYONE);
   const mayReassign = useMayChange();
-  const [view, setView] = useState<View>(isShooter ? 'mine' : 'team');
+  const [chosen, choose] = useState<View>(isShooter ? 'mine' : 'team');
   const [query, setQuery] = useState('');
   const [selection, setSelection] = useState<ReadonlySet<string>>();
 
-  const whole = useMemo(() => coverage(office, day), [office, day]);
-  const scene = useMemo(() => sceneNow(day, now), [day, now]);
+  const teamIsBeside = usePane() === 'main';
+  const view = teamIsBeside && chosen === 'team' ? 'all' : chosen;
+  const views = {
+    ...(holdsACamera(office, day, me) && { mine: 'My shots' }),
+    ...(!teamIsBeside && { team: 'Team' }),
+    all: 'All shots',
+  };
 
   const show = useCallback((next: View, search = '') => {
-    setView(next);
+    choose(next);
     setQuery(search);
     setSelection(undefined);
   }, []);
   const showLane = useCallback((name: string) => show('all', name), [show]);
+  useParamOnce('find', showLane);
 
+  const mayChoose = Object.keys(views).some((other) => other !== view);
   const maySelect = mayReassign && view === 'all';
   const controls = selection ? (
     <Across>
@@ -70,33 +75,16 @@ function Shots({ office }: { office: Office }): ReactNode {
   return (
     <Screen
       header={
-        <Stack style={{ padding: SPACE.s }}>
-          <Choice<View>
-            label="Show"
-            value={view}
-            onChange={(next) => show(next)}
-            options={{ ...(holdsACamera(office, day, me) && { mine: 'My shots' }), team: 'Team', all: 'All shots' }}
-          />
+        <Stack style={mayChoose ? { padding: SPACE.s } : { paddingTop: SPACE.s }}>
+          {mayChoose && <Choice<View> label="Show" value={view} onChange={(next) => show(next)} options={views} />}
         </Stack>
       }
       footer={controls}
     >
-      {view === 'mine' && <MyShots lane={whole.lanes.find(({ shooterId }) => shooterId === me)} scene={scene} />}
-      {view === 'team' && (
-        <Team office={office} whole={whole} onShowLane={showLane}>
-          <Scoreboard whole={whole} scene={scene} />
-        </Team>
-      )}
+      {view === 'mine' && <MyShots office={office} shooterId={me} />}
+      {view === 'team' && <Team office={office} onShowLane={showLane} />}
       {view === 'all' && (
-        <AllShots
-          office={office}
-          shots={whole.shots}
-          currentBlockId={scene.current?.block.id}
-          query={query}
-          onQuery={setQuery}
-          selection={selection}
-          onSelect={setSelection}
-        />
+        <AllShots office={office} query={query} onQuery={setQuery} selection={selection} onSelect={setSelection} />
       )}
     </Screen>
   );

@@ -1,29 +1,31 @@
 import { useNow, usePresence } from '@shootday/client/react';
-import { type Coverage, lastHeardLabel, mustGetRisks, type Office, workLeft } from '@shootday/core';
+import { coverage, lastHeardLabel, mustGetRisks, type Office, sceneNow, workLeft } from '@shootday/core';
 import Camera from 'lucide-react-native/icons/camera';
 import { type ReactNode, useMemo } from 'react';
 import { Empty, Page, SectionHeading } from '../kit';
 import { useDay } from '../shoots/shoot-context';
 import { LaneRow } from './lane-row';
 import { RiskRow } from './risk-row';
+import { Scoreboard } from './scoreboard';
 
 interface TeamProps {
   office: Office;
-  whole: Coverage;
   onShowLane(name: string): void;
-  children: ReactNode;
 }
 
 /** The most urgent risk has a row that is always there, and the others come last, so that no shooter's row moves. */
-export function Team({ office, whole: { lanes }, onShowLane, children }: TeamProps): ReactNode {
+export function Team({ office, onShowLane }: TeamProps): ReactNode {
   const lastHeard = usePresence();
   const now = useNow();
   const day = useDay();
+  const whole = useMemo(() => coverage(office, day), [office, day]);
+  const scene = useMemo(() => sceneNow(day, now), [day, now]);
   const risks = useMemo(() => mustGetRisks(office, day, now), [office, day, now]);
+  const { lanes } = whole;
   const [mostUrgent, ...others] = risks;
   return (
     <Page>
-      {children}
+      <Scoreboard whole={whole} scene={scene} />
       <SectionHeading title="Must-gets at risk" aside={others.length > 0 ? `${others.length} more below` : undefined} />
       <RiskRow key={mostUrgent?.shot.id} office={office} risk={mostUrgent} />
       <SectionHeading title="Shooters" />

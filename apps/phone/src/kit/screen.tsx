@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Box } from './elements';
 import { Stack } from './layout';
-import { SPACE, TARGET, themedStyles, WIDEST } from './theme';
+import { usePane } from './panes';
+import { READABLE_WIDTH, SPACE, TARGET, themedStyles } from './theme';
 import { Toast } from './toast';
+import { useIsTablet } from './use-is-tablet';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -18,7 +20,14 @@ interface ScreenProps {
 }
 
 const useStyles = themedStyles((theme) => ({
-  screen: { flex: 1, width: '100%', maxWidth: WIDEST, alignSelf: 'center' },
+  screen: { flex: 1 },
+  column: {
+    width: READABLE_WIDTH,
+    alignSelf: 'center',
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: theme.rule,
+  },
   content: { position: 'relative' },
   toastPlace: { minHeight: TARGET + 2 * SPACE.xs, justifyContent: 'center', paddingHorizontal: SPACE.l },
   toast: { position: 'absolute', left: SPACE.s, right: SPACE.s },
@@ -30,14 +39,17 @@ const useStyles = themedStyles((theme) => ({
 export function Screen({ header, children, footer, underToast, toastOnTop }: ScreenProps): ReactNode {
   'use memo';
   const styles = useStyles();
-  const focused = useIsFocused();
+  const pane = usePane();
+  const alone = useIsTablet() && !pane;
+  // Of two screens, the one at the side shows it, so that Undo is always in one place.
+  const showsToast = useIsFocused() && pane !== 'main';
   return (
-    <Box style={styles.screen}>
+    <Box style={[styles.screen, alone && styles.column]}>
       {header}
       <Stack grow gap="none" style={styles.content}>
         {children}
         {underToast !== undefined && <Box style={styles.toastPlace}>{underToast}</Box>}
-        <Box style={[styles.toast, toastOnTop ? styles.top : styles.bottom]}>{focused && <Toast />}</Box>
+        <Box style={[styles.toast, toastOnTop ? styles.top : styles.bottom]}>{showsToast && <Toast />}</Box>
       </Stack>
       {!!footer && <Stack style={styles.footer}>{footer}</Stack>}
     </Box>

@@ -5,8 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './button';
 import { Across, Stack } from './layout';
 import { Text } from './text';
-import { RADIUS, SPACE, themedStyles, WIDEST } from './theme';
+import { RADIUS, READABLE_WIDTH, SPACE, themedStyles } from './theme';
 import { Toast, useToast } from './toast';
+import { useIsTablet } from './use-is-tablet';
 
 export interface Sheets {
   /** Shows a sheet, in place of any that is open. */
@@ -18,11 +19,11 @@ const SheetsContext = createContext<(Sheets & { setTyping(typing: boolean): void
 
 const useStyles = themedStyles((theme) => ({
   backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: '#00000099' },
-  outside: { flexGrow: 1 },
+  centred: { justifyContent: 'center' },
   panel: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: WIDEST,
+    maxWidth: READABLE_WIDTH,
     alignSelf: 'center',
     backgroundColor: theme.ground,
     borderTopLeftRadius: 2 * RADIUS,
@@ -30,6 +31,7 @@ const useStyles = themedStyles((theme) => ({
     borderTopWidth: 1,
     borderColor: theme.rule,
   },
+  dialog: { borderRadius: 2 * RADIUS, borderWidth: 1, paddingBottom: SPACE.s, overflow: 'hidden' },
   head: {
     paddingLeft: SPACE.l,
     padding: SPACE.s,
@@ -44,6 +46,7 @@ const useStyles = themedStyles((theme) => ({
 export function SheetHost({ children, pinned }: { children: ReactNode; pinned?: ReactNode }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const tablet = useIsTablet();
   const [sheet, open] = useState<ReactNode>();
   const [typing, setTyping] = useState(false);
   const sheets = useMemo(() => ({ open, close: () => open(undefined), setTyping }), []);
@@ -60,15 +63,23 @@ export function SheetHost({ children, pinned }: { children: ReactNode; pinned?: 
           supportedOrientations={['portrait', 'landscape']}
           onRequestClose={dismiss}
         >
-          <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+          <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, tablet && styles.centred]}>
             <Pressable
               accessible={false}
               tabIndex={-1}
               android_disableSound
               onPress={dismiss}
-              style={[styles.outside, { minHeight: insets.top + SPACE.xl }]}
+              style={StyleSheet.absoluteFill}
             />
-            <View style={[styles.panel, { paddingBottom: insets.bottom + SPACE.s }]}>
+            <View
+              style={[
+                styles.panel,
+                { marginTop: insets.top + SPACE.xl },
+                tablet
+                  ? [styles.dialog, { marginBottom: insets.bottom + SPACE.xl }]
+                  : { paddingBottom: insets.bottom + SPACE.s },
+              ]}
+            >
               {sheet}
               {pinned}
             </View>

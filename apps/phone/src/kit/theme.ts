@@ -49,8 +49,8 @@ export const RADIUS = 8;
 export const TARGET = 48;
 /** The opacity of a button under a finger. */
 export const DIMMED = 0.65;
-/** On a tablet, content stays within a thumb's sweep. */
-export const WIDEST = 720;
+/** The widest that a sheet gets, or a screen that stands alone on a tablet. */
+export const READABLE_WIDTH = 560;
 
 export const ThemeContext = createContext(LIGHT);
 

@@ -17,9 +17,10 @@ const useStyles = themedStyles((theme) => ({
   first: { paddingLeft: SPACE.l },
 }));
 
-export function BackButton(): ReactNode {
+/** `to` names where it leads, beside the arrow. */
+export function BackButton({ to }: { to?: string }): ReactNode {
   const navigation = useNavigation();
-  return <Button label="Back" icon={ChevronLeft} iconOnly kind="quiet" onPress={navigation.goBack} />;
+  return <Button label={to ?? 'Back'} icon={ChevronLeft} iconOnly={!to} kind="quiet" onPress={navigation.goBack} />;
 }
 
 interface TitleBarProps {

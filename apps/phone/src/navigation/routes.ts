@@ -8,7 +8,7 @@ type OpensItem = { open?: string } | undefined;
 export type TabRoutes = {
   Schedule: undefined;
   OnSet: undefined;
-  Shots: OpensItem;
+  Shots: (OpensItem & { find?: string }) | undefined;
   Callsheet: OpensItem;
   Releases: OpensItem;
   Budget: OpensItem;

@@ -12,6 +12,7 @@ import { CutBar } from '../takes/roll-button';
 import { ShotListScreen } from '../takes/shot-list-screen';
 import { WrapScreen } from '../wrap/wrap-screen';
 import type { RootScreen, ShootRoutes } from './routes';
+import { inShootPanes } from './shoot-panes';
 import { ShootTabs } from './shoot-tabs';
 
 const Stack = createNativeStackNavigator<ShootRoutes>();
@@ -26,7 +27,7 @@ export function ShootNavigator({ route }: RootScreen<'Shoot'>): ReactNode {
     <ShootContext key={shootId} value={shootId}>
       <SheetHost pinned={<CutBar />}>
         <ShootStrip />
-        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={restWhileHidden}>
+        <Stack.Navigator screenOptions={{ headerShown: false }} layout={inShootPanes} screenLayout={restWhileHidden}>
           <Stack.Screen name="Tabs" getComponent={() => ShootTabs} />
           <Stack.Screen name="Block" getComponent={() => BlockScreen} />
           <Stack.Screen name="CheckIn" getComponent={() => CheckInScreen} />

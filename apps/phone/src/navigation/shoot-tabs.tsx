@@ -11,7 +11,7 @@ import type { ReactNode } from 'react';
 import { BudgetScreen } from '../budget/budget-screen';
 import { CallsheetScreen } from '../callsheet/callsheet-screen';
 import { ShotsScreen } from '../coverage/shots-screen';
-import type { Glyph } from '../kit';
+import { type Glyph, useIsTablet } from '../kit';
 import { ReleasesScreen } from '../releases/releases-screen';
 import { ScheduleScreen } from '../schedule/schedule-screen';
 import { StandingHeader } from '../schedule/standing-header';
@@ -32,9 +32,10 @@ function tab(title: string, Shape: Glyph): BottomTabNavigationOptions {
 export function ShootTabs(): ReactNode {
   const staff = useIsOneOf(STAFF);
   const type = useFromDay(({ shoot }) => shoot.type);
+  const tablet = useIsTablet();
   return (
     <>
-      <StandingHeader />
+      {!tablet && <StandingHeader />}
       <Tabs.Navigator
         initialRouteName={!staff && type === 'event' ? 'Shots' : 'Schedule'}
         backBehavior="none"
@@ -43,7 +44,7 @@ export function ShootTabs(): ReactNode {
         tabBar={(props) => <TabBar {...props} />}
       >
         <Tabs.Screen name="Schedule" getComponent={() => ScheduleScreen} options={tab('Schedule', CalendarClock)} />
-        {staff && type === 'production' && (
+        {staff && type === 'production' && !tablet && (
           <Tabs.Screen name="OnSet" getComponent={() => OnSetScreen} options={tab('On Set', Clapperboard)} />
         )}
         {type === 'event' && (

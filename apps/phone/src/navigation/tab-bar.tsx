@@ -1,15 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Press, SPACE, TARGET, Text, themedStyles, useTheme, WIDEST } from '../kit';
+import { Press, SPACE, TARGET, Text, themedStyles, useTheme } from '../kit';
 import { useBadges } from './use-badges';
 
 const useStyles = themedStyles((theme) => ({
   bar: {
     flexDirection: 'row',
-    width: '100%',
-    maxWidth: WIDEST,
-    alignSelf: 'center',
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: theme.rule,
   },

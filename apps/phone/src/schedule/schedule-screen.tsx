@@ -4,7 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { type ReactNode, useState } from 'react';
 import { DeadlineLine } from '../deadlines/deadline-line';
-import { Across, Button, List, Screen } from '../kit';
+import { Across, Button, List, Screen, usePane } from '../kit';
 import { useGo } from '../navigation/use-go';
 import { useDay } from '../shoots/shoot-context';
 import { BlockRow } from './block-row';
@@ -33,7 +33,7 @@ export function ScheduleScreen(): ReactNode {
   const { projection, forecast } = standing(day, useNow());
   const [opensAt] = useState(() => Math.max(0, projection.slots.findIndex(({ block }) => isRunning(block)) - 1));
   return (
-    <Screen header={<DeadlineLine />} footer={useIsOneOf(STAFF) && <DayButtons />}>
+    <Screen header={!usePane() && <DeadlineLine />} footer={useIsOneOf(STAFF) && <DayButtons />}>
       <List
         items={projection.slots}
         opensAt={opensAt}

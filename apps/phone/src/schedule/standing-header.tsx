@@ -2,12 +2,12 @@ import { useNow } from '@shootday/client/react';
 import { type Standing, standing } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Across, BackButton, SPACE, Stack, Text, TONE_COLOURS, themedStyles, WIDEST } from '../kit';
+import { Across, BackButton, SPACE, Stack, Text, TONE_COLOURS, themedStyles, useIsTablet } from '../kit';
 import { useClock, useDay } from '../shoots/shoot-context';
 import { LateWarning } from './late-warning';
 
 const useStyles = themedStyles((theme) => ({
-  header: { width: '100%', maxWidth: WIDEST, alignSelf: 'center', borderBottomWidth: 2, borderColor: theme.ink },
+  header: { borderBottomWidth: 2, borderColor: theme.ink },
   figures: { height: 72, paddingRight: SPACE.l },
   headline: { lineHeight: 42, maxHeight: 46, flexShrink: 0 },
   // On a narrow phone it takes two lines.
@@ -44,13 +44,15 @@ export function StandingHeader(): ReactNode {
   const styles = useStyles();
   const day = useDay();
   const clock = useClock();
+  const tablet = useIsTablet();
   const stands = standing(day, useNow());
   const { projection, forecast } = stands;
   const small = { align: 'right', maxFontSizeMultiplier: 1.1 } as const;
   return (
     <View role="banner" style={styles.header}>
-      <Across gap="none" style={styles.figures}>
-        <BackButton />
+      <Across gap={tablet ? 'l' : 'none'} style={styles.figures}>
+        {/* On a tablet, a screen below may have a Back of its own. */}
+        <BackButton to={tablet ? 'Shoots' : undefined} />
         <Stack grow gap="none">
           <Headline {...stands} />
           <LateWarning />

@@ -3,14 +3,17 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { DeadlineLine } from '../deadlines/deadline-line';
-import { Button, Callout, Empty, LITTLE_GROWTH, Screen, Text, TextGrowth } from '../kit';
+import { Button, Callout, Empty, LITTLE_GROWTH, Screen, Text, TextGrowth, useIsTablet } from '../kit';
 import { useGo } from '../navigation/use-go';
 import { NothingScheduled } from '../schedule/nothing-scheduled';
 import { useDay, useMayChange } from '../shoots/shoot-context';
+import { LatestTakes } from './latest-takes';
 import { PlainBlockControls, ShotControls } from './on-set-controls';
 import { Slate } from './slate';
 import { useStayAwake } from './stay-awake';
 
+// An upright tablet has room for the shot's takes.
+const TALL_HEIGHT = 1000;
 const ROOMY_HEIGHT = 740;
 // On a shorter phone there is no room for the toast below the countdown.
 const TIGHT_HEIGHT = 660;
@@ -21,6 +24,7 @@ export function OnSetScreen(): ReactNode {
   const go = useGo();
   const mayChange = useMayChange();
   const { height, fontScale } = useWindowDimensions();
+  const tall = useIsTablet() && height / fontScale >= TALL_HEIGHT;
   const { block, shot, nextShot, nextBlock } = onSet(day);
   useStayAwake();
 
@@ -65,6 +69,7 @@ export function OnSetScreen(): ReactNode {
       }
     >
       <Slate block={block} shot={shot} compact={compact} />
+      {shot && tall && <LatestTakes shotId={shot.id} />}
     </Screen>
   );
 }

@@ -1,0 +1,17 @@
+import { useOffice } from '@shootday/client/react';
+import type { ReactNode } from 'react';
+import { DeadlineLine } from '../deadlines/deadline-line';
+import { Screen } from '../kit';
+import { useGo } from '../navigation/use-go';
+import { Team } from './team';
+
+export function TeamPane(): ReactNode {
+  'use memo';
+  const go = useGo();
+  const office = useOffice();
+  return (
+    <Screen header={<DeadlineLine />}>
+      {office && <Team office={office} onShowLane={(find) => go('Tabs', { screen: 'Shots', params: { find } })} />}
+    </Screen>
+  );
+}
