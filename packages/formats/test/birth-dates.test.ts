@@ -26,7 +26,6 @@ test.each([
   'Name,Notes\nMia,Nut allergy. DOB: 27 Apr 2015',
   'Mia - Daughter - DOB 04/27/2015 - 555 010 0101',
   'Mia\nBorn 27.04.2015',
-  'BEGIN:VCARD\nFN:Mia\nBDAY:20150427\nEND:VCARD',
 ])('%j gives her age', (file) => {
   expect(cast(file).rows).toMatchObject([MIA]);
 });
@@ -62,8 +61,7 @@ test('a date that contradicts an age is asked about, and one that makes an adult
 });
 
 test('a birthday with no year is not read', () => {
-  for (const file of ['Name,Birthday\nIda,27 April', 'BEGIN:VCARD\nFN:Ida\nBDAY:1604-04-27\nEND:VCARD'])
-    expect(cast(file)).toMatchObject({ rows: [{ personName: 'Ida' }], questions: [] });
+  expect(cast('Name,Birthday\nIda,27 April')).toMatchObject({ rows: [{ personName: 'Ida' }], questions: [] });
 });
 
 test('a workbook’s date cell is read, and one that lost its format is offered', async () => {

@@ -60,23 +60,25 @@ export function ProblemList({ reading, onCorrect, onShow }: ProblemListProps): R
                   </Anchor>
                 )}
               </Text>
-              {answersTo(question).map(({ label, ...answer }, place) => (
-                <Button.Group key={label}>
-                  <Button variant="default" size="compact-sm" onClick={() => onCorrect(answer)}>
-                    {label}
-                  </Button>
-                  {alike.length > 1 && alike[0] === question && (
-                    <Button
-                      variant="default"
-                      size="compact-sm"
-                      aria-label={`${label}, and likewise for all ${alike.length}`}
-                      onClick={() => onCorrect(forAll(alike, label, place))}
-                    >
-                      all {alike.length}
+              <Group gap={6}>
+                {answersTo(question).map(({ label, ...answer }, place) => (
+                  <Button.Group key={label}>
+                    <Button variant="default" size="compact-sm" onClick={() => onCorrect(answer)}>
+                      {label}
                     </Button>
-                  )}
-                </Button.Group>
-              ))}
+                    {alike.length > 1 && alike[0] === question && (
+                      <Button
+                        variant="default"
+                        size="compact-sm"
+                        aria-label={`${label}, and likewise for all ${alike.length}`}
+                        onClick={() => onCorrect(forAll(alike, label, place))}
+                      >
+                        all {alike.length}
+                      </Button>
+                    )}
+                  </Button.Group>
+                ))}
+              </Group>
             </Group>
           </Paper>
         );

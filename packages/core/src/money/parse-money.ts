@@ -5,7 +5,7 @@ export type DecimalMark = '.' | ',';
 const CURRENCY = String.raw`(?:[A-Za-z]{0,3}[$€£¥₹₩₪₺₽₴₦₱฿₫]|[A-Z]{3}|usd|eur|gbp|kr\.?|zł|Kč|Ft|Fr\.|Rs\.?|R)`;
 const AMOUNT = new RegExp(String.raw`^(\(?)([-+]?)${CURRENCY}?(\(?)([-+]?)([\d.,]+?)(?:[.,]-+|(-))?${CURRENCY}?(\)?)$`);
 /** A space may group thousands. Any other between figures parts two numbers. */
-const TWO_NUMBERS = /\d\s*\n\s*\d|\d\s+(?!\d{3}(?!\d))\d|(?:\d{4}|[.,]\d+)\s+\d/;
+const TWO_NUMBERS = /\d *\n\s*\d|\d\s+(?!\d{3}(?!\d))\d|(?:\d{4}|[.,]\d+)\s+\d/;
 const THOUSANDS = /(?<=\d) ?k(?![\p{L}\d.,])/iu;
 const WRITTEN_WITH: Record<DecimalMark, RegExp> = {
   '.': /^(\d*|[1-9]\d{0,2}(?:,\d{2,3})*,\d{3})(?:\.(\d*))?$/,

@@ -63,8 +63,6 @@ function rowOf(card: string): string[] {
     department,
     best('EMAIL', ({ value }) => value.includes('@'), marked(/PREF/)),
     best('TEL', marked(/CELL|IPHONE|MOBILE/), marked(/^(?!.*(FAX|PAGER))/), marked(/PREF/)),
-    // A birthday with no year starts with dashes, or with Apple's 1604.
-    best('BDAY').replace(/^(?!19|20).*/, ''),
   ].map((value) => cleanCell(value.replace(/\\n/gi, ' ').replace(/\\(.)/g, '$1')));
 }
 
@@ -74,6 +72,6 @@ export function readVcards(text: string): Table {
   const cards = text.split(/^(?:END:VCARD)?\ufeff?BEGIN:VCARD[ \t]*$/im).slice(1);
   return {
     holds: 'crew',
-    rows: [['Name', 'Role', 'Department', 'Email', 'Phone', 'Date of birth'], ...cards.map(rowOf)],
+    rows: [['Name', 'Role', 'Department', 'Email', 'Phone'], ...cards.map(rowOf)],
   };
 }
