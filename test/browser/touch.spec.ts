@@ -1,4 +1,5 @@
-import { button, choose, expect, openTab, tap, test, text } from '../support/browser-test';
+import { button, choose, expect, openTab, slate, tap, test, text } from '../support/browser-test';
+import { SMALL_WEDDING } from '../support/events';
 
 const numbered = (name, length) => ({ shots: Array.from({ length }, (_, index) => [`${name} ${index + 1}`, 5]) });
 const LONG_EVENT = {
@@ -18,11 +19,7 @@ async function openAllShots(site, phone) {
   return { page, done };
 }
 
-test('a finger’s tap acts once, its drag only scrolls, and its long press is not also a tap', async ({
-  site,
-  phone,
-}) => {
-  const { page, done } = await openAllShots(site, phone);
+async function touchScreen(page) {
   const screen = await page.context().newCDPSession(page);
   const finger = (type, ...touchPoints) => screen.send('Input.dispatchTouchEvent', { type, touchPoints });
   async function touch(target) {
@@ -30,6 +27,15 @@ test('a finger’s tap acts once, its drag only scrolls, and its long press is n
     await finger('touchStart', { x: x + 20, y: y + 20 });
     return { x: x + 20, y: y + 20 };
   }
+  return { finger, touch };
+}
+
+test('a finger’s tap acts once, its drag only scrolls, and its long press is not also a tap', async ({
+  site,
+  phone,
+}) => {
+  const { page, done } = await openAllShots(site, phone);
+  const { finger, touch } = await touchScreen(page);
 
   await tap(page, 'Select');
   await button(page, 'Table 1').tap();
@@ -51,6 +57,31 @@ test('a finger’s tap acts once, its drag only scrolls, and its long press is n
   await page.getByLabel('Search shots or shooters').fill('Table 80');
   await button(page, /: Table 80$/).tap();
   await expect.poll(done).toEqual(['Table 80']);
+});
+
+test('a press never acts on the person or shot that a sync has moved under the finger', async ({ site, phone }) => {
+  const shoot = await site.plan({ ...SMALL_WEDDING, people: [['Ines Park'], ['Tom Reed'], ['Noor Aziz']] });
+  const { person, shot } = await shoot.day();
+  async function pressAsItGoes(page, name, type, { id }) {
+    const { finger, touch } = await touchScreen(page);
+    await touch(button(page, name));
+    await shoot.act(type, { id }, { by: 'producer' });
+    await expect(button(page, name)).toBeHidden();
+    await finger('touchEnd');
+  }
+
+  // A device sends its changes in order, so a stray one would reach the server before the tap that follows.
+  const ad = await phone('ad', `shoots/${shoot.id}/check-in`);
+  await pressAsItGoes(ad, 'Ines Park', 'booking.remove', person('Ines Park'));
+  await tap(ad, 'Noor Aziz');
+  await expect.poll(async () => (await shoot.day()).person('Noor Aziz').checkedInAt).toBeDefined();
+  expect.soft((await shoot.day()).person('Tom Reed').checkedInAt).toBeUndefined();
+
+  const shooter = await phone('shooterA', `shoots/${shoot.id}/shots`);
+  await pressAsItGoes(shooter, 'Done: Aisle', 'shot.finish', shot('Aisle'));
+  await slate(shooter, 'Done: Rings');
+  await expect.poll(async () => (await shoot.day()).shot('Rings').status).toBe('done');
+  expect((await shoot.day()).shot('Vows').status).toBe('todo');
 });
 
 test('a long list opens at the present scene, is gone through by Tab in order, and keeps its place', async ({

@@ -2,6 +2,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { Pressable, Text, View } from 'react-native';
 import type { BoxProps, PressProps, WordsProps } from './element-props';
 import { DIMMED, themedStyles } from './theme';
+import { usePressOnRecord } from './use-press-on-record';
 
 export const Box: ComponentType<BoxProps> = View;
 
@@ -21,7 +22,7 @@ export function Press({ pressed: look, onPress, style, ...props }: PressProps): 
       // Android would click, which a microphone hears.
       android_disableSound
       {...props}
-      onPress={() => onPress()}
+      {...usePressOnRecord(onPress)}
       style={({ pressed }) => [style, pressed && styles[look]]}
     />
   );

@@ -12,6 +12,14 @@ let touched: EventTarget | undefined;
 let holding: ReturnType<typeof setTimeout> | undefined;
 let held = false;
 
+/** The button that a press began on. The browser sends a finger's click to whatever is under it as it lifts. */
+let began: EventTarget | undefined;
+const forgetPress = (): void => {
+  began = undefined;
+};
+addEventListener('pointerdown', forgetPress, { capture: true });
+for (const end of ['click', 'pointercancel']) addEventListener(end, forgetPress);
+
 const letGo = (): void => clearTimeout(holding);
 
 /**
@@ -20,7 +28,8 @@ const letGo = (): void => clearTimeout(holding);
  */
 export function tapHandlers(onPress: () => unknown, onLongPress?: () => unknown): DOMAttributes<HTMLElement> {
   return {
-    onPointerDown({ button }) {
+    onPointerDown({ button, currentTarget }) {
+      began = currentTarget;
       letGo();
       held = false;
       if (!onLongPress || button !== 0) return;
@@ -38,11 +47,14 @@ export function tapHandlers(onPress: () => unknown, onLongPress?: () => unknown)
     onTouchEnd(event) {
       const answered = event.cancelable && (held || touched === event.currentTarget);
       touched = undefined;
-      if (answered) event.preventDefault();
-      if (answered && !held) onPress();
+      if (!answered) return;
+      event.preventDefault();
+      forgetPress();
+      if (!held) onPress();
     },
-    onClick({ detail: clicks }) {
-      if (!held || clicks === 0) onPress();
+    onClick({ detail: clicks, currentTarget }) {
+      const strayed = began !== undefined && began !== currentTarget;
+      if (clicks === 0 || !(held || strayed)) onPress();
     },
     ...(onLongPress && {
       onPointerUp: letGo,
