@@ -93,6 +93,8 @@ test('check 07: a minor’s release by QR code needs the guardian, arrives live,
   const desk = await planner('owner', 'releases?view=terms');
   await desk.getByLabel('Appearance release for a minor').fill(LONG_TERMS);
   await desk.getByRole('tab', { name: 'All shoots' }).click();
+  await desk.getByLabel('Search releases').fill('nadia');
+  await expect(text(desk, 'No release matches.')).toBeVisible();
 
   const ad = await phone('ad', `shoots/${shoot.id}/releases`);
   await tap(ad, 'Show QR');
@@ -124,7 +126,7 @@ test('check 07: a minor’s release by QR code needs the guardian, arrives live,
   await expect(ad.getByLabel('Full name')).toBeVisible();
 
   await site.mailTo('nadia@example.test');
-  await desk.getByLabel('Search releases').fill('nadia');
+  await desk.clock.fastForward(5000);
   const pdf = await downloaded(desk, 'PDF of Milo Hart');
   expect(pdfText(pdf)).toContain('Clause 30.');
   expect(pdfImages(pdf).sizes[0]).toEqual([300, 400]);

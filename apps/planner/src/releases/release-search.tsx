@@ -1,6 +1,6 @@
 import { Anchor, Stack, Text, TextInput } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
-import { type FoundReleases, formatDate, line, releaseName } from '@shootday/core';
+import { type FoundReleases, formatDate, line, releaseName, SECOND } from '@shootday/core';
 import { Search } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { Link } from 'wouter';
@@ -9,10 +9,16 @@ import { RecordList, TwoLines } from '../kit/record-list';
 import { useAnswer } from '../kit/use-answer';
 import { ContactCell, SignedButtons, StateCell } from './release-cells';
 
+// The live socket tells only of the shoots that a device holds, and this lists them all.
+const FRESH_FOR = 5 * SECOND;
+
 export function ReleaseSearch(): ReactNode {
   const [typed, setTyped] = useState('');
   const [search] = useDebouncedValue(typed, 200);
-  const { answer, error, askAgain } = useAnswer<FoundReleases>(`releases?${new URLSearchParams({ search })}`);
+  const { answer, error, askAgain } = useAnswer<FoundReleases>(
+    `releases?${new URLSearchParams({ search })}`,
+    FRESH_FOR,
+  );
   return (
     <Stack>
       <TextInput
