@@ -1,7 +1,9 @@
 import '@shootday/client/no-eval';
 import '@mantine/core/styles.css';
 import '@mantine/notifications/styles.css';
-import './kit/base.css';
+import './kit/focus.css';
+import './kit/narrow.css';
+import './kit/touch.css';
 import { MantineProvider } from '@mantine/core';
 import { Notifications } from '@mantine/notifications';
 import { browserPlatform } from '@shootday/client/browser';

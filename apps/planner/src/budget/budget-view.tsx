@@ -38,7 +38,7 @@ function Categories({ budget: { categories } }: { budget: Budget }): ReactNode {
       rows={categories}
       empty="This shoot has no budget categories yet."
       columns={[
-        { head: 'Category', cell: ({ name }) => name },
+        { head: 'Category', line: 'first', cell: ({ name }) => name },
         { head: 'Planned', right: true, cell: ({ planned }) => formatMoney(planned, currency) },
         { head: 'Actual', right: true, cell: ({ actual }) => <b>{formatMoney(actual, currency)}</b> },
         {
@@ -53,6 +53,7 @@ function Categories({ budget: { categories } }: { budget: Budget }): ReactNode {
         { head: 'Pending', right: true, cell: ({ pending }) => signed(pending) },
         {
           head: 'Against the plan',
+          line: 'last',
           width: '30%',
           cell: (figures) => (
             <Group gap={2} wrap="nowrap" aria-hidden>

@@ -1,4 +1,4 @@
-import { Center, Flex, Loader, Text, TextInput } from '@mantine/core';
+import { Center, Flex, Loader, Text } from '@mantine/core';
 import { useClient, useIsOneOf } from '@shootday/client/react';
 import { type BudgetChange, correctionOf, type Decision, formatMoney, isOverage, PRODUCERS } from '@shootday/core';
 import { fileName, overageTitle } from '@shootday/documents';
@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { DownloadButton } from '../files/download-button';
 import { StoredImage } from '../files/stored-image';
 import { DialogButton } from '../kit/dialog-button';
+import { LinkField } from '../kit/link-field';
 import { Problem } from '../kit/problem';
 import { QrCode } from '../kit/qr-code';
 import { useAnswer } from '../kit/use-answer';
@@ -20,13 +21,8 @@ function ClientLink({ id }: { id: string }): ReactNode {
       <Center>
         <QrCode url={answer.url} />
       </Center>
-      <TextInput
-        label="Link"
-        description="They see only this item, type their name, and agree or decline."
-        readOnly
-        value={answer.url}
-        onFocus={({ target }) => target.select()}
-      />
+      <Text size="sm">They see only this item, type their name, and agree or decline.</Text>
+      <LinkField label="Link" url={answer.url} />
     </>
   );
 }
@@ -48,7 +44,7 @@ export function ChangeButtons({ change }: { change: BudgetChange }): ReactNode {
   });
   const decide = (decision: Decision): Promise<unknown> => dispatch('budgetChange.decide', { id, decision });
   return (
-    <Flex gap={6} justify="end" wrap={{ base: 'wrap', lg: 'nowrap' }} miw={150}>
+    <Flex gap={6} justify={{ sm: 'end' }} wrap={{ base: 'wrap', lg: 'nowrap' }} miw={150}>
       {receipt && (
         <DialogButton label="Receipt" title={reason}>
           <StoredImage file={receipt} label="The receipt" style={{ width: '100%', minHeight: 200 }} />
@@ -73,14 +69,14 @@ export function ChangeButtons({ change }: { change: BudgetChange }): ReactNode {
         </DialogButton>
       )}
       {producer && status === 'pending' && (
-        <>
+        <Flex gap={6}>
           <DialogButton {...asking('Reject')} color="red" onConfirm={() => decide('rejected')}>
             <Text>{reason}</Text>
           </DialogButton>
           <DialogButton {...asking('Approve')} variant="filled" onConfirm={() => decide('approved')}>
             <Text>{reason}</Text>
           </DialogButton>
-        </>
+        </Flex>
       )}
       {producer && status !== 'pending' && !correctionOf(day, change) && (
         <DialogButton

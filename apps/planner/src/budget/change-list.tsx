@@ -48,6 +48,7 @@ export function ChangeList({ budget: { changes, waiting } }: { budget: Confirmed
       columns={[
         {
           head: 'Status',
+          line: 'beside',
           width: 110,
           cell: ({ id, status }) => (
             <Badge variant="light" radius="sm" color={STATUS_COLOURS[status]} miw="max-content">
@@ -61,10 +62,16 @@ export function ChangeList({ budget: { changes, waiting } }: { budget: Confirmed
           right: true,
           cell: ({ amount }) => <b>{formatMoney(amount, day.shoot.currency, { signed: true })}</b>,
         },
-        { head: 'Reason', width: '35%', cell: (change) => <TwoLines first={change.reason} second={history(change)} /> },
+        {
+          head: 'Reason',
+          line: 'first',
+          width: '35%',
+          cell: (change) => <TwoLines first={change.reason} second={history(change)} />,
+        },
         { head: 'Who pays', cell: payer },
         {
           head: 'Actions',
+          line: 'last',
           right: true,
           cell: (change) => waiting.get(change.id) !== 'decision' && <ChangeButtons change={change} />,
         },

@@ -1,4 +1,4 @@
-import { Button, Group } from '@mantine/core';
+import { Button, Flex } from '@mantine/core';
 import { formatMoney, overageDrafts } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { RecordList } from '../kit/record-list';
@@ -17,7 +17,7 @@ export function DraftList(): ReactNode {
       <RecordList
         rows={drafts}
         columns={[
-          { head: 'Reason', cell: ({ reason }) => reason },
+          { head: 'Reason', line: 'first', cell: ({ reason }) => reason },
           {
             head: 'Estimate',
             right: true,
@@ -25,9 +25,10 @@ export function DraftList(): ReactNode {
           },
           {
             head: 'Actions',
+            line: 'last',
             right: true,
             cell: (draft) => (
-              <Group gap={6} justify="end" wrap="nowrap">
+              <Flex gap={6} justify={{ sm: 'end' }}>
                 <Button
                   size="xs"
                   variant="default"
@@ -37,7 +38,7 @@ export function DraftList(): ReactNode {
                   Discard
                 </Button>
                 <RequestButton key={`${draft.reason} ${draft.amount}`} draft={draft} />
-              </Group>
+              </Flex>
             ),
           },
         ]}

@@ -42,7 +42,7 @@ export function Preview(): ReactNode {
       flex={1}
       miw={0}
       maw={1100}
-      mih={{ base: 900, md: 0 }}
+      mih={{ base: '125vw', md: 0 }}
       pos="relative"
       bd="1px solid var(--mantine-color-default-border)"
       style={{ overflow: 'hidden' }}

@@ -1,4 +1,4 @@
-import { Button, CopyButton, Group, SimpleGrid, Stack, Text, TextInput } from '@mantine/core';
+import { Button, Group, SimpleGrid, Stack, Text, TextInput } from '@mantine/core';
 import { useCallLink } from '@shootday/client/react';
 import {
   CALL_STATUSES,
@@ -15,6 +15,7 @@ import {
 import { type ReactNode, use } from 'react';
 import { z } from 'zod';
 import { useSchemaForm } from '../kit/form';
+import { LinkField } from '../kit/link-field';
 import { LocalMailNote } from '../members/local-mail-note';
 import { useClock, useDay } from '../shoots/day-context';
 import { useAct } from '../sync/use-act';
@@ -29,8 +30,12 @@ function Resend({ person: { booking, email = '' } }: { person: CallRecipient }):
   return (
     <form onSubmit={form.onSubmit((address) => actAndClose('batch', resendTo(booking, address.email)))}>
       <Group align="start" gap="xs">
-        <TextInput flex={1} label={isMinor(booking) ? 'Guardian’s email' : 'Email'} {...form.getInputProps('email')} />
-        <Button type="submit" mt={25}>
+        <TextInput
+          flex={{ base: '100%', xs: 1 }}
+          label={isMinor(booking) ? 'Guardian’s email' : 'Email'}
+          {...form.getInputProps('email')}
+        />
+        <Button type="submit" mt={{ xs: 25 }} flex={{ base: 1, xs: 'none' }}>
           Send to them
         </Button>
       </Group>
@@ -39,26 +44,8 @@ function Resend({ person: { booking, email = '' } }: { person: CallRecipient }):
 }
 
 function PageLink({ person }: { person: CallRecipient }): ReactNode {
-  const { url = '', problem } = useCallLink(useDay().shoot.id, person.send);
-  return (
-    <Group align="start" gap="xs">
-      <TextInput
-        flex={1}
-        label="Their page"
-        readOnly
-        value={url}
-        error={problem}
-        onFocus={({ target }) => target.select()}
-      />
-      <CopyButton value={url}>
-        {({ copied, copy }) => (
-          <Button variant="default" mt={25} disabled={!url} onClick={copy}>
-            {copied ? 'Copied' : 'Copy link'}
-          </Button>
-        )}
-      </CopyButton>
-    </Group>
-  );
+  const { url, problem } = useCallLink(useDay().shoot.id, person.send);
+  return <LinkField label="Their page" url={url} error={problem} />;
 }
 
 export function RecipientForm({ id }: { id: string }): ReactNode {

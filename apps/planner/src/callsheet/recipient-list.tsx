@@ -17,13 +17,15 @@ import { RecipientForm } from './recipient-form';
 
 const BADGE_COLOURS: Record<Tone, string> = { late: 'red', 'at risk': 'amber', good: 'green', neutral: 'gray' };
 
+const SNUG = { base: 0, sm: 'xs' };
+
 function RecipientRow({ person }: { person: CallRecipient }): ReactNode {
   const clock = useClock();
   const show = use(DialogContext);
   const { id, personName, role, callTime } = person.booking;
   const { label, tone } = CALL_STATUSES[person.status];
   return (
-    <Table.Tr>
+    <Table.Tr h="var(--target)">
       <Table.Td>
         <Anchor
           component="button"
@@ -41,8 +43,8 @@ function RecipientRow({ person }: { person: CallRecipient }): ReactNode {
           {statusDetail(person, clock)}
         </Text>
       </Table.Td>
-      <Table.Td>{clock(callTime)}</Table.Td>
-      <Table.Td>
+      <Table.Td px={SNUG}>{clock(callTime)}</Table.Td>
+      <Table.Td px={SNUG}>
         <Badge variant="light" radius="sm" color={person.status === 'opened' ? 'accent' : BADGE_COLOURS[tone]}>
           {label}
         </Badge>
@@ -58,13 +60,13 @@ export function RecipientList({ people }: { people: readonly CallRecipient[] }):
   const shown = filterRecipients(found, filter);
   return (
     <Stack gap="xs">
-      <Group gap={4}>
+      <Group className="strip" gap={4}>
         {Object.entries(recipientCounts(people)).map(([name, label]) => (
           <Button
             key={name}
             size="compact-xs"
             h={28}
-            flex="auto"
+            flex="1 0 auto"
             variant={name === filter ? 'filled' : 'default'}
             aria-pressed={name === filter}
             onClick={() => setFilter(name as RecipientFilter)}
@@ -83,8 +85,12 @@ export function RecipientList({ people }: { people: readonly CallRecipient[] }):
         <Table.Thead>
           <Table.Tr>
             <Table.Th>Person</Table.Th>
-            <Table.Th w={84}>Call</Table.Th>
-            <Table.Th w={120}>Status</Table.Th>
+            <Table.Th px={SNUG} w={{ base: 70, sm: 84 }}>
+              Call
+            </Table.Th>
+            <Table.Th px={SNUG} w={{ base: 100, sm: 120 }}>
+              Status
+            </Table.Th>
           </Table.Tr>
         </Table.Thead>
         <Table.Tbody>

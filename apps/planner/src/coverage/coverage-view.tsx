@@ -140,7 +140,7 @@ export function CoverageView(): ReactNode {
         onDragCancel={() => setDraggedId(undefined)}
         onDragEnd={drop}
       >
-        <Flex flex={1} mih={0} gap="sm" style={{ overflowX: 'auto' }}>
+        <Flex flex={{ sm: 1 }} h={{ base: '70dvh', sm: 'auto' }} mih={0} gap="sm" style={{ overflowX: 'auto' }}>
           {lanes.map((lane) => (
             <LaneColumn
               key={lane.shooterId ?? ''}

@@ -1,8 +1,9 @@
 import { useDraggable } from '@dnd-kit/core';
-import { Checkbox, Group, Text } from '@mantine/core';
+import { Group, Text } from '@mantine/core';
 import type { Shot } from '@shootday/core';
 import { CircleCheck } from 'lucide-react';
 import { memo, type ReactNode } from 'react';
+import { TickBox } from '../kit/tick-box';
 
 export const CARD_HEIGHT = 50;
 
@@ -30,7 +31,7 @@ export const ShotFace = memo(function ShotFace({ shot, detail, selected, onToggl
       {done && (
         <CircleCheck size={18} color="var(--mantine-color-green-text)" aria-label="Done" style={{ flexShrink: 0 }} />
       )}
-      {onToggle && <Checkbox size="xs" aria-label={label} checked={selected} onChange={() => onToggle(id)} />}
+      {onToggle && <TickBox size="xs" aria-label={label} checked={selected} onChange={() => onToggle(id)} />}
       <div style={{ minWidth: 0 }}>
         <Text size="sm" fw={600} c={done ? 'dimmed' : undefined} title={label} truncate>
           {label}

@@ -33,12 +33,12 @@ function SaveList(): ReactNode {
     <form onSubmit={save}>
       <Group align="start" gap="xs" mb="xs">
         <TextInput
-          flex={1}
+          flex={{ base: '100%', xs: 1 }}
           label="Save this day’s shots as a list"
           placeholder="Its name"
           {...form.getInputProps('name')}
         />
-        <Button type="submit" variant="default" mt={25} disabled={scenes.length === 0}>
+        <Button type="submit" variant="default" mt={{ xs: 25 }} disabled={scenes.length === 0}>
           Save list
         </Button>
       </Group>
@@ -59,11 +59,11 @@ function ListRow({ list, onAdded }: { list: ShotListFields & { id?: string }; on
   const allPresent = shotListSteps(day, list, () => '').length === 0;
   return (
     <Table.Tr>
-      <Table.Td>
+      <Table.Td data-line="first">
         <Text size="sm" fw={600}>
           {name}
         </Text>
-        <Text size="xs" c="dimmed" lineClamp={2}>
+        <Text size="xs" fw={400} c="dimmed" lineClamp={2}>
           {line(
             !id && 'Starter',
             count(
@@ -74,7 +74,7 @@ function ListRow({ list, onAdded }: { list: ShotListFields & { id?: string }; on
           )}
         </Text>
       </Table.Td>
-      <Table.Td w={220}>
+      <Table.Td w={{ sm: 220 }}>
         <Group gap="xs" justify="end" wrap="nowrap">
           {id && (
             <Button
@@ -107,7 +107,7 @@ export function ShotLists(): ReactNode {
       <Modal opened={opened} onClose={close} title="Shot lists" size="lg">
         <Stack>
           <Text size="sm">Shots join the block with the same title. A block that is missing is added at the end.</Text>
-          <Table horizontalSpacing={0}>
+          <Table className="stacked" horizontalSpacing={0}>
             <Table.Tbody>
               {own.map((list) => (
                 <ListRow key={list.id} list={list} onAdded={close} />

@@ -1,7 +1,8 @@
-import { Fieldset, SimpleGrid, Stack, Table, Text, Title } from '@mantine/core';
+import { Fieldset, SimpleGrid, Stack, Text, Title } from '@mantine/core';
 import { useSituation } from '@shootday/client/react';
 import { describeEstimate, describeSlack, wordsFor } from '@shootday/core';
 import type { ReactNode } from 'react';
+import { RecordList } from '../kit/record-list';
 import { TONE_COLOURS } from '../kit/theme';
 import { useClock, useDay } from '../shoots/day-context';
 import { DeadlineWarnings } from './deadline-warnings';
@@ -13,25 +14,25 @@ function Prospects(): ReactNode {
   const day = useDay();
   const clock = useClock();
   const prospects = useSituation(day)?.outlook.prospects ?? [];
-  const body = prospects.map((prospect) => {
-    const { text, tone } = describeSlack(prospect);
-    const slack = (
-      <Text key="slack" span inherit fw={600} c={TONE_COLOURS[tone]}>
-        {text}
-      </Text>
-    );
-    return [
-      wordsFor(prospect.deadline).title,
-      clock(prospect.dueAt),
-      clock(prospect.at),
-      slack,
-      describeEstimate(day, prospect.cost),
-    ];
-  });
-  return body.length > 0 ? (
-    <Table withTableBorder data={{ head: ['Deadline', 'Due', 'Heading for', 'Slack', 'Cost'], body }} />
-  ) : (
-    <Text c="dimmed">Deadlines appear once the day has a schedule.</Text>
+  return (
+    <RecordList
+      empty="Deadlines appear once the day has a schedule."
+      rows={prospects.map((prospect, place) => ({ ...prospect, id: String(place), left: describeSlack(prospect) }))}
+      columns={[
+        { head: 'Deadline', line: 'first', cell: ({ deadline }) => wordsFor(deadline).title },
+        { head: 'Due', width: 90, cell: ({ dueAt }) => clock(dueAt) },
+        { head: 'Heading for', width: 100, cell: ({ at }) => clock(at) },
+        {
+          head: 'Slack',
+          cell: ({ left }) => (
+            <Text span inherit fw={600} c={TONE_COLOURS[left.tone]}>
+              {left.text}
+            </Text>
+          ),
+        },
+        { head: 'Cost', cell: ({ cost }) => describeEstimate(day, cost) },
+      ]}
+    />
   );
 }
 
@@ -61,7 +62,7 @@ export function DeadlinesView(): ReactNode {
           <Text size="sm" c="dimmed" mt={-12}>
             Your own figures, for estimates. Without them, the phone shows minutes alone.
           </Text>
-          <SimpleGrid cols={3}>
+          <SimpleGrid cols={{ base: 2, sm: 3 }} style={{ alignItems: 'end' }}>
             <RuleInput field="mealRate" label="Late meal, a head" />
             <RuleInput field="mealPeriodMinutes" label="Late meal, for each started" />
             <RuleInput field="mealHeads" label="Heads" placeholder="Everyone booked" />

@@ -1,4 +1,4 @@
-import { Button, CloseButton, Group, Stack } from '@mantine/core';
+import { Button, CloseButton, Group, SimpleGrid, Stack } from '@mantine/core';
 import { type AgeBand, formatMinutes, rulesOf, sortBy, TypedClock, TypedMinutes, validate } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
@@ -26,14 +26,16 @@ export function MinorsLimits(): ReactNode {
       {bands.map((band, place) => (
         // biome-ignore lint/suspicious/noArrayIndexKey: a band has only its age, and changing that must not replace the fields
         <Group key={place} wrap="nowrap" align="start" gap="xs">
-          <SavedInput label="From age" value={String(band.fromAge)} onSave={change(band, 'fromAge')} />
-          <SavedInput
-            label="Longest on site"
-            value={formatMinutes(band.onSiteMinutes)}
-            onSave={change(band, 'onSiteMinutes')}
-          />
-          <SavedInput label="Not before" value={band.earliest} onSave={change(band, 'earliest')} />
-          <SavedInput label="Not after" value={band.latest} onSave={change(band, 'latest')} />
+          <SimpleGrid cols={{ base: 2, xs: 4 }} spacing="xs" verticalSpacing={4} mb={{ base: 'md', xs: 0 }} flex={1}>
+            <SavedInput label="From age" value={String(band.fromAge)} onSave={change(band, 'fromAge')} />
+            <SavedInput
+              label="Longest on site"
+              value={formatMinutes(band.onSiteMinutes)}
+              onSave={change(band, 'onSiteMinutes')}
+            />
+            <SavedInput label="Not before" value={band.earliest} onSave={change(band, 'earliest')} />
+            <SavedInput label="Not after" value={band.latest} onSave={change(band, 'latest')} />
+          </SimpleGrid>
           <CloseButton
             mt={28}
             aria-label={`Remove the limits from age ${band.fromAge}`}

@@ -72,7 +72,7 @@ export function CellEditor({ column, draft, editing, onKey }: CellEditorProps): 
           transitionProps={{ duration: 0 }}
         >
           <Popover.Target>
-            <div />
+            <div className={styles.outline} />
           </Popover.Target>
           <Popover.Dropdown p={4} maw={360} fz="sm" onMouseDown={(event) => event.preventDefault()}>
             {draft.problem && (

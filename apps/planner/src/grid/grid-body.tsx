@@ -1,8 +1,9 @@
 import { defaultRangeExtractor, useVirtualizer } from '@tanstack/react-virtual';
 import { memo, type ReactNode, useRef } from 'react';
+import { BY_TOUCH } from '../kit/touch';
 import { GridRow, type GridRowProps } from './grid-row';
 
-export const ROW_HEIGHT = 30;
+export const ROW_HEIGHT = BY_TOUCH ? 44 : 30;
 
 const KeptRow = memo(GridRow);
 

@@ -7,6 +7,8 @@ export interface GridColumn {
   /** A flag's text is "yes" or "no", and it shows as a box to tick. */
   look?: 'flag' | 'figure';
   readOnly?: boolean;
+  /** It tells the rows apart, so a narrow screen keeps it in view. */
+  naming?: boolean;
   /** Offered while typing. */
   suggestions?: readonly string[];
   /** The cell holds several names, parted by semicolons. */

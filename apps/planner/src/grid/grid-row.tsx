@@ -1,4 +1,5 @@
 import type { MouseEvent, ReactNode } from 'react';
+import { BY_TOUCH } from '../kit/touch';
 import styles from './grid.module.css';
 import type { GridColumn, GridProps } from './grid-props';
 import { RowCells } from './row-cells';
@@ -37,8 +38,16 @@ export function GridRow({ grid, row, top, cursor, editing, drag, cellId, editor 
     cursor.go(shiftKey ? (cursor.row === range.top ? range.bottom : range.top) : row, grid.columns.length - 1);
     cursor.go(row, 0, true);
   }
-  function press({ target, shiftKey }: MouseEvent, index: number, column: GridColumn): void {
-    if ((editor && row === cursor.row && index === cursor.column) || !editing.commit()) return;
+  function press(event: MouseEvent, index: number, column: GridColumn): void {
+    const { target, currentTarget, shiftKey } = event;
+    const again = row === cursor.row && index === cursor.column;
+    if ((editor && again) || !editing.commit()) return;
+    if (BY_TOUCH && again && currentTarget.closest('table:focus')) {
+      // The tap would go on to take the focus from the field that it opens.
+      event.preventDefault();
+      editing.open();
+      return;
+    }
     cursor.go(row, index, shiftKey);
     if (!shiftKey && (target as Element).closest(`.${styles.box}`)) editing.toggle([id], column);
   }

@@ -1,5 +1,6 @@
 .grid {
   --rule: var(--mantine-color-default-border);
+  --number: 48px;
   display: block;
   flex: 0 1 auto;
   min-height: 80px;
@@ -66,11 +67,47 @@
 }
 
 /* Each pinned cell is a layer for the browser to keep, so they are pinned only once the grid is scrolled sideways. */
-@media (width >= 48em) {
+@media (width >= 62em) {
   .grid:where([data-sideways]) tr > :nth-child(-n + 2) {
     position: sticky;
     left: var(--number);
     z-index: 2;
+  }
+}
+
+/* A narrow screen has room to pin one column. It waits at the right edge until its turn, then stays at the left. */
+@media (width < 62em) {
+  .grid {
+    --number: 36px;
+    scroll-padding-left: 0;
+  }
+
+  .grid [data-naming] {
+    position: sticky;
+    inset-inline: 0;
+    z-index: 2;
+    outline: 1px solid var(--rule);
+    border-width: 0 0 1px;
+  }
+
+  .grid [data-naming][data-current] {
+    z-index: 3;
+  }
+
+  .grid td[data-current]:has(~ [data-naming]) {
+    scroll-margin-right: 38vw;
+  }
+
+  .grid [data-naming] ~ td[data-current] {
+    scroll-margin-left: 38vw;
+  }
+}
+
+/* It runs off a phone's edge, which shows that there is more. */
+@media (width < 48em) {
+  .grid {
+    width: calc(100% + var(--mantine-spacing-lg));
+    border-right: 0;
   }
 }
 
@@ -186,8 +223,26 @@
   field-sizing: content;
 }
 
+@media (pointer: coarse) {
+  .grid {
+    touch-action: manipulation;
+  }
+
+  .editor textarea {
+    padding-block: 10px;
+    font-size: 16px;
+  }
+}
+
 .editor [aria-invalid="true"] {
   border-color: var(--mantine-color-red-text);
+}
+
+/* Suggestions open above or below this, and so never cover the field. */
+.outline {
+  position: absolute;
+  inset: 0;
+  pointer-events: none;
 }
 
 .problem {

@@ -1,16 +1,16 @@
 import { useWindowEvent } from '@mantine/hooks';
-import { sum } from '@shootday/core';
 import { type CSSProperties, type ReactNode, useCallback, useEffect, useId, useMemo, useRef } from 'react';
 import { CellEditor } from './cell-editor';
 import styles from './grid.module.css';
 import { GridBody, ROW_HEIGHT } from './grid-body';
-import type { GridProps } from './grid-props';
+import type { GridColumn, GridProps } from './grid-props';
 import { useCursor } from './use-cursor';
 import { useEditing } from './use-editing';
 import { useKeys } from './use-keys';
 import { useRowDrag } from './use-row-drag';
 
-const NUMBER_WIDTH = 48;
+/** On a phone, any column fits beside the naming one. */
+const leastWidth = ({ width, naming }: GridColumn): string => `min(${width}px, ${naming ? 38 : 52}vw)`;
 
 /** A spreadsheet's way of working on cells of text. */
 export function Grid(props: GridProps): ReactNode {
@@ -59,10 +59,11 @@ export function Grid(props: GridProps): ReactNode {
   );
   const sizes = {
     '--row': `${ROW_HEIGHT}px`,
-    '--number': `${NUMBER_WIDTH}px`,
-    '--pinned': `${NUMBER_WIDTH + (columns[0]?.width ?? 0)}px`,
-    '--width': `${NUMBER_WIDTH + sum(columns, ({ width }) => width)}px`,
-    '--columns': columns.map(({ width, look }) => (look ? `${width}px` : `minmax(${width}px, ${width}fr)`)).join(' '),
+    '--pinned': `calc(var(--number) + ${columns[0]?.width ?? 0}px)`,
+    '--width': `calc(var(--number) + ${columns.map(leastWidth).join(' + ')})`,
+    '--columns': columns
+      .map((each) => (each.look ? leastWidth(each) : `minmax(${leastWidth(each)}, ${each.width}fr)`))
+      .join(' '),
   };
   return (
     <>
@@ -88,8 +89,8 @@ export function Grid(props: GridProps): ReactNode {
         <thead>
           <tr aria-rowindex={1}>
             <th scope="col">#</th>
-            {columns.map(({ key, title, header, look }) => (
-              <th key={key} scope="col" data-look={look}>
+            {columns.map(({ key, title, header, look, naming }) => (
+              <th key={key} scope="col" data-look={look} data-naming={naming || undefined}>
                 {header ?? title}
               </th>
             ))}

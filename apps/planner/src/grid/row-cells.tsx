@@ -22,6 +22,7 @@ function Content({ look, text, note }: { look: GridColumn['look']; text: string;
 interface CellProps extends CellNote {
   id: string;
   look: GridColumn['look'];
+  naming: GridColumn['naming'];
   /** Undefined in a row that is not saved yet. */
   text: string | undefined;
   selected: boolean;
@@ -30,7 +31,17 @@ interface CellProps extends CellNote {
   editor: ReactNode;
 }
 
-const Cell = memo(function Cell({ id, look, text, selected, current, picture, editor, ...note }: CellProps): ReactNode {
+const Cell = memo(function Cell({
+  id,
+  look,
+  naming,
+  text,
+  selected,
+  current,
+  picture,
+  editor,
+  ...note
+}: CellProps): ReactNode {
   return (
     // biome-ignore lint/a11y/useAriaPropsSupportedByRole: in a grid, a td is a gridcell
     <td
@@ -39,6 +50,7 @@ const Cell = memo(function Cell({ id, look, text, selected, current, picture, ed
       aria-selected={selected}
       data-current={current || undefined}
       data-look={text === undefined ? 'blank' : look}
+      data-naming={naming || undefined}
       data-tone={note.tone}
     >
       {picture ?? <Content look={look} text={text ?? ''} note={note} />}
@@ -69,6 +81,7 @@ export const RowCells = memo(function RowCells(props: RowCellsProps): ReactNode 
       key={column.key}
       id={cellId(row, index)}
       look={column.look}
+      naming={column.naming}
       text={saved ? grid.text(id, column) : undefined}
       selected={index >= left && index <= right}
       current={index === current}

@@ -23,7 +23,7 @@ export function DialogButton({ label, title, confirm, onConfirm, children, ...bu
       <Button variant="default" size="xs" onClick={() => setOpened(true)} {...button}>
         {label}
       </Button>
-      <Modal opened={opened} title={<b>{title}</b>} closeOnClickOutside={!confirm} onClose={close}>
+      <Modal opened={opened} title={title} closeOnClickOutside={!confirm} onClose={close}>
         <form
           noValidate
           onSubmit={(event) => {

@@ -6,6 +6,8 @@ interface ListColumn<Row> {
   cell(row: Row): ReactNode;
   width?: number | string;
   right?: boolean;
+  /** On a phone it goes without its head: on the first line, to name the row, beside that, or on the last. */
+  line?: 'first' | 'beside' | 'last';
 }
 
 interface RecordListProps<Row> {
@@ -22,8 +24,8 @@ const NARROWEST = 110;
 export function RecordList<Row extends { id: string }>({ rows, columns, empty }: RecordListProps<Row>): ReactNode {
   if (rows.length === 0) return empty && <Text c="dimmed">{empty}</Text>;
   return (
-    <Table.ScrollContainer type="native" minWidth={NARROWEST * columns.length}>
-      <Table tabularNums style={{ overflowWrap: 'anywhere' }}>
+    <Table.ScrollContainer type="native" minWidth={0}>
+      <Table className="stacked" tabularNums style={{ overflowWrap: 'anywhere' }}>
         <Table.Thead>
           <Table.Tr>
             {columns.map(({ head, width, right }) => (
@@ -42,8 +44,14 @@ export function RecordList<Row extends { id: string }>({ rows, columns, empty }:
         <Table.Tbody>
           {rows.map((row) => (
             <Table.Tr key={row.id}>
-              {columns.map(({ head, cell, right }) => (
-                <Table.Td key={head} style={right ? { textAlign: 'right', whiteSpace: 'nowrap' } : undefined}>
+              {columns.map(({ head, cell, right, line }) => (
+                <Table.Td
+                  key={head}
+                  align={right ? 'right' : undefined}
+                  data-head={line ? undefined : head}
+                  data-line={line}
+                  style={right ? { whiteSpace: 'nowrap' } : undefined}
+                >
                   {cell(row)}
                 </Table.Td>
               ))}
@@ -59,10 +67,10 @@ export function RecordList<Row extends { id: string }>({ rows, columns, empty }:
 export function TwoLines({ first, second }: { first: ReactNode; second?: ReactNode }): ReactNode {
   return (
     <>
-      <Text size="sm" fw={500}>
+      <Text size="sm" fw="var(--weight, 500)">
         {first}
       </Text>
-      <Text size="xs" c="dimmed">
+      <Text size="xs" fw={400} c="dimmed">
         {second}
       </Text>
     </>

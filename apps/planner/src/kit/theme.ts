@@ -1,6 +1,8 @@
 import { type CSSVariablesResolver, createTheme } from '@mantine/core';
 import type { Tone } from '@shootday/core';
 
+const DIALOG = { title: { fontWeight: 700, lineHeight: 1.25 } };
+
 export const theme = createTheme({
   primaryColor: 'accent',
   primaryShade: { light: 7, dark: 6 },
@@ -48,6 +50,8 @@ export const theme = createTheme({
   headings: { sizes: { h1: { fontSize: '1.5rem' }, h2: { fontSize: '1.125rem' }, h3: { fontSize: '1rem' } } },
   components: {
     CloseButton: { defaultProps: { 'aria-label': 'Close' } },
+    Drawer: { styles: DIALOG },
+    Modal: { styles: DIALOG },
     Menu: { defaultProps: { withInitialFocusPlaceholder: false } },
   },
 });

@@ -56,7 +56,7 @@ function MemberRow({ member: { id, name, email, role }, editable }: { member: Me
     <Table.Tr>
       <Table.Td fw={600}>{name}</Table.Td>
       <Table.Td>{email}</Table.Td>
-      <Table.Td>
+      <Table.Td data-line="last">
         <Group gap="xs" wrap="nowrap">
           <NativeSelect
             aria-label={`Role of ${name}`}
@@ -107,22 +107,20 @@ export function MembersPage(): ReactNode {
       about="Only members can sign in. Crew and talent need no account to confirm a call or sign a release."
     >
       {owner && <InviteForm />}
-      <Table.ScrollContainer type="native" minWidth={600}>
-        <Table>
-          <Table.Thead>
-            <Table.Tr>
-              <Table.Th>Name</Table.Th>
-              <Table.Th>Email</Table.Th>
-              <Table.Th w={260}>Role</Table.Th>
-            </Table.Tr>
-          </Table.Thead>
-          <Table.Tbody>
-            {members.map((member) => (
-              <MemberRow key={member.id} member={member} editable={owner} />
-            ))}
-          </Table.Tbody>
-        </Table>
-      </Table.ScrollContainer>
+      <Table className="stacked" style={{ overflowWrap: 'anywhere' }}>
+        <Table.Thead>
+          <Table.Tr>
+            <Table.Th>Name</Table.Th>
+            <Table.Th>Email</Table.Th>
+            <Table.Th w={260}>Role</Table.Th>
+          </Table.Tr>
+        </Table.Thead>
+        <Table.Tbody>
+          {members.map((member) => (
+            <MemberRow key={member.id} member={member} editable={owner} />
+          ))}
+        </Table.Tbody>
+      </Table>
       {owner && <LocalMailNote />}
     </Page>
   );

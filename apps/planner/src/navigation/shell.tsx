@@ -1,46 +1,49 @@
-import { Box, Button, Center, Flex, Group, Loader, Text } from '@mantine/core';
-import { useLive, useOffice } from '@shootday/client/react';
-import type { ReactNode } from 'react';
-import { Link, useLocation } from 'wouter';
+import { Box, Center, Flex, Group, Loader, Text } from '@mantine/core';
+import { useOffice } from '@shootday/client/react';
+import { type ReactNode, useLayoutEffect, useRef } from 'react';
+import { useLocation } from 'wouter';
 import { AccountMenu } from '../members/account-menu';
 import { OfficeContext } from '../members/office-context';
 import { PhoneLinkButton } from '../members/phone-link-button';
 import { SyncStatus } from '../sync/sync-status';
 import { UndoButton } from '../sync/undo-button';
-import { PAGES } from './pages';
+import { PageDrawer } from './page-drawer';
+import { PageLinks } from './page-links';
 
 export function Shell({ children }: { children: ReactNode }): ReactNode {
-  const [location] = useLocation();
   const office = useOffice();
-  const role = useLive(({ actor }) => actor.role);
+  const [location] = useLocation();
+  const main = useRef<HTMLElement>(null);
+  useLayoutEffect(() => {
+    if (location) main.current?.scrollTo(0, 0);
+  }, [location]);
   return (
     <Flex direction="column" h="100dvh">
-      <Group component="header" px="lg" py={8} gap="xs" bg="var(--panel)">
-        <img src="/app/icon.svg" alt="" width={26} height={26} />
-        <Text fw={700} mr="md" maw={220} truncate>
+      <Flex
+        component="header"
+        align="center"
+        wrap={{ md: 'wrap' }}
+        px={{ base: 4, md: 'lg' }}
+        py={{ base: 2, md: 8 }}
+        gap={{ base: 4, md: 'xs' }}
+        bg="var(--panel)"
+      >
+        <PageDrawer />
+        <Box component="img" visibleFrom="md" src="/app/icon.svg" alt="" w={26} h={26} />
+        <Text fw={700} mr={{ md: 'md' }} maw={{ md: 220 }} flex={{ base: 1, md: 'none' }} truncate>
           {office?.workspace.name}
         </Text>
-        <Group component="nav" gap={2} mr="auto">
-          {PAGES.filter(({ shownTo }) => shownTo.includes(role)).map(({ path, title }) => (
-            <Button
-              key={path}
-              component={Link}
-              href={path}
-              size="compact-sm"
-              {...(location.startsWith(path)
-                ? { variant: 'light', 'aria-current': 'page' }
-                : { variant: 'subtle', color: 'gray' })}
-            >
-              {title}
-            </Button>
-          ))}
+        <Group component="nav" visibleFrom="md" gap={2} mr="auto">
+          <PageLinks size="compact-sm" />
         </Group>
         <SyncStatus />
         <UndoButton />
-        <PhoneLinkButton />
-        <AccountMenu />
-      </Group>
-      <Box component="main" flex={1} mih={0} style={{ overflow: 'auto' }}>
+        <Group visibleFrom="md" gap="xs">
+          <PhoneLinkButton />
+          <AccountMenu />
+        </Group>
+      </Flex>
+      <Box component="main" ref={main} flex={1} mih={0} style={{ overflow: 'auto' }}>
         {office ? (
           <OfficeContext value={office}>{children}</OfficeContext>
         ) : (

@@ -5,6 +5,7 @@ import { ChevronLeft, ChevronRight } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { Link } from 'wouter';
 import { useLoadedOffice } from '../members/office-context';
+import styles from './calendar.module.css';
 
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const monthName = new Intl.DateTimeFormat('en', { month: 'long', year: 'numeric', timeZone: 'UTC' });
@@ -23,17 +24,18 @@ export function Calendar({ shoots }: { shoots: readonly Shoot[] }): ReactNode {
   const monday = daysLater(first, -((new Date(first).getUTCDay() + 6) % 7));
   const weeks = [0, 1, 2, 3, 4, 5].map((week) => daysLater(monday, week * 7)).filter((start) => start < next);
 
-  function cell(date: string): ReactNode {
+  function cell(date: string, weekday: string): ReactNode {
     return (
       <Table.Td
         key={date}
-        h={76}
+        h={{ sm: 76 }}
         p={4}
         valign="top"
         bg={firstOfMonth(date) === first ? undefined : 'var(--panel)'}
         aria-current={date === today && 'date'}
       >
         <Text size="xs" c={date === today ? undefined : 'dimmed'} fw={date === today ? 700 : 400}>
+          <Text span inherit hiddenFrom="sm">{`${weekday} `}</Text>
           {line(formatDate(date, 'day'), date === today && 'Today')}
         </Text>
         {byDate.get(date)?.map((shoot) => (
@@ -72,7 +74,7 @@ export function Calendar({ shoots }: { shoots: readonly Shoot[] }): ReactNode {
           <ChevronRight size={16} />
         </ActionIcon>
       </Group>
-      <Table layout="fixed" withTableBorder withColumnBorders>
+      <Table className={styles.month} layout="fixed" withTableBorder withColumnBorders>
         <Table.Thead>
           <Table.Tr>
             {WEEKDAYS.map((name) => (
@@ -82,10 +84,15 @@ export function Calendar({ shoots }: { shoots: readonly Shoot[] }): ReactNode {
         </Table.Thead>
         <Table.Tbody>
           {weeks.map((start) => (
-            <Table.Tr key={start}>{WEEKDAYS.map((_, offset) => cell(daysLater(start, offset)))}</Table.Tr>
+            <Table.Tr key={start}>{WEEKDAYS.map((name, offset) => cell(daysLater(start, offset), name))}</Table.Tr>
           ))}
         </Table.Tbody>
       </Table>
+      {!dates.some((date) => firstOfMonth(date) === first) && (
+        <Text hiddenFrom="sm" c="dimmed">
+          Nothing is planned this month.
+        </Text>
+      )}
     </Stack>
   );
 }

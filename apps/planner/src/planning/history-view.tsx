@@ -18,19 +18,19 @@ function Entry({ entry: { at, actorName, summary, changes, moreChanges } }: { en
   const clock = useClock();
   return (
     <Table.Tr style={{ verticalAlign: 'top' }}>
-      <Table.Td w={180}>
+      <Table.Td w={{ sm: 180 }}>
         {formatDate(dateIn(at, day.shoot.timeZone), 'short')}, {clock(at)}
       </Table.Td>
-      <Table.Td w={180}>{actorName}</Table.Td>
-      <Table.Td>
+      <Table.Td w={{ sm: 180 }}>{actorName}</Table.Td>
+      <Table.Td data-line="first">
         {summary}
         {changes.map((change) => (
-          <Text key={change.id} size="xs" c="dimmed" lineClamp={2}>
+          <Text key={change.id} size="xs" fw={400} c="dimmed" lineClamp={2}>
             {describeChange(change, day, office, clock)}
           </Text>
         ))}
         {moreChanges > 0 && (
-          <Text size="xs" c="dimmed">
+          <Text size="xs" fw={400} c="dimmed">
             And {moreChanges} more.
           </Text>
         )}
@@ -60,7 +60,7 @@ export function HistoryView(): ReactNode {
   return (
     <Stack maw={1000}>
       <Problem>{error}</Problem>
-      <Table tabularNums>
+      <Table className="stacked" tabularNums>
         <Table.Thead bg="var(--panel)">
           <Table.Tr>
             <Table.Th>When, in set time</Table.Th>

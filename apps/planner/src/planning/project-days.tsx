@@ -18,6 +18,8 @@ import { Link } from 'wouter';
 import { StatusBadge } from '../shoots/status-badge';
 import { useDays } from './use-days';
 
+const ONE_LINE = { whiteSpace: 'nowrap' };
+
 /** Days in different currencies are summed apart. */
 function money(days: readonly Day[], figure: 'planned' | 'actual'): string {
   return [...groupBy(days, ({ shoot }) => shoot.currency)]
@@ -47,14 +49,14 @@ export function ProjectDays({ shoots }: { shoots: readonly Shoot[] }): ReactNode
   function figures(of: readonly Shoot[]): ReactNode {
     const loaded = days.filter(({ shoot }) => of.some(({ id }) => id === shoot.id));
     return Object.entries(FIGURES).map(([title, figure]) => (
-      <Table.Td key={title} ta="right">
+      <Table.Td key={title} align="right" data-head={title} style={ONE_LINE}>
         {loaded.length === of.length ? figure(loaded) : '…'}
       </Table.Td>
     ));
   }
   return (
-    <Table.ScrollContainer minWidth={900} type="native">
-      <Table tabularNums verticalSpacing="xs">
+    <Table.ScrollContainer minWidth={0} type="native">
+      <Table className="stacked" miw={{ sm: 760 }} tabularNums verticalSpacing="xs">
         <Table.Thead bg="var(--panel)">
           <Table.Tr>
             {['Date', 'Day', 'Status', ...Object.keys(FIGURES)].map((title) => (
@@ -67,13 +69,15 @@ export function ProjectDays({ shoots }: { shoots: readonly Shoot[] }): ReactNode
         <Table.Tbody>
           {shoots.map((shoot) => (
             <Table.Tr key={shoot.id}>
-              <Table.Td>{formatDate(shoot.date, 'short')}</Table.Td>
-              <Table.Td>
+              <Table.Td data-head="Date" style={ONE_LINE}>
+                {formatDate(shoot.date, 'short')}
+              </Table.Td>
+              <Table.Td data-line="first">
                 <Anchor component={Link} href={`/shoots/${shoot.id}/schedule`} inherit fw={600}>
                   {line(shoot.title, dayLabel(shoot))}
                 </Anchor>
               </Table.Td>
-              <Table.Td>
+              <Table.Td data-line="beside">
                 <StatusBadge shoot={shoot} />
               </Table.Td>
               {figures([shoot])}
@@ -82,7 +86,7 @@ export function ProjectDays({ shoots }: { shoots: readonly Shoot[] }): ReactNode
         </Table.Tbody>
         <Table.Tfoot bg="var(--panel)" fw={700}>
           <Table.Tr>
-            <Table.Th scope="row" colSpan={3}>
+            <Table.Th scope="row" colSpan={3} data-line="first">
               Total
             </Table.Th>
             {figures(shoots)}

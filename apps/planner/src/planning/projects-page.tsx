@@ -20,9 +20,11 @@ function NewProjectForm(): ReactNode {
   }
   return (
     <form noValidate onSubmit={form.onSubmit(({ name }) => create(name))}>
-      <Group gap="xs" align="start">
+      <Group gap="xs" align="start" wrap="nowrap">
         <TextInput aria-label="Name of a new project" placeholder="Name" {...form.getInputProps('name')} />
-        <Button type="submit">New project</Button>
+        <Button type="submit" flex="none">
+          New project
+        </Button>
       </Group>
     </form>
   );
@@ -43,11 +45,11 @@ export function ProjectsPage(): ReactNode {
       {projects.size === 0 && (
         <Text c="dimmed">No projects yet. Name one above, or duplicate a shoot to make its day 2.</Text>
       )}
-      <Table verticalSpacing="sm">
+      <Table className="stacked" verticalSpacing="sm">
         <Table.Tbody>
           {sortBy(projects.all(), ({ name }) => fold(name)).map(({ id, name }) => (
             <Table.Tr key={id}>
-              <Table.Td>
+              <Table.Td data-line="first">
                 <Anchor component={Link} href={`/projects/${id}`} fw={600}>
                   {name}
                 </Anchor>

@@ -1,4 +1,4 @@
-import { Drawer, Group, Stack, Text } from '@mantine/core';
+import { Drawer, Group, Stack, Text, useMatches } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import {
   carriedFrom,
@@ -49,6 +49,7 @@ export function ScheduleView(): ReactNode {
   const live = useDaySheet('schedule');
   const pile = unscheduledPile(useLoadedOffice(), day.shoot.projectId);
   const [pileOpen, { open, close }] = useDisclosure();
+  const pileHeight = useMatches({ base: '85%', sm: '50%' });
   const snags = useMemo(() => planSnags(day), [day]);
   const { scenes, pageEighths, minutes } = planTotals([day]);
   const { sunrise, sunset } = daylight(day);
@@ -102,7 +103,7 @@ export function ScheduleView(): ReactNode {
       <Drawer
         title="Unscheduled scenes"
         position="bottom"
-        size="50%"
+        size={pileHeight}
         opened={pileOpen}
         onClose={close}
         overlayProps={{ backgroundOpacity: 0.15 }}

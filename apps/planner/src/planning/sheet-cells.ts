@@ -41,6 +41,9 @@ const WIDTHS: Record<string, number> = {
 /** The fields that name a row, and so cannot be blank. */
 export const NAME_FIELDS = ['personName', 'label', 'name'];
 
+/** A block may go without a title. */
+export const NAMING_FIELDS = [...NAME_FIELDS, 'sceneLabel'];
+
 export function columnWidth({ field, type }: Column): number {
   return WIDTHS[field] ?? USUAL_WIDTHS[type.look];
 }
@@ -51,6 +54,7 @@ export function gridColumn(sheet: PlanSheet, column: Column): GridColumn {
     key: field,
     title,
     width: columnWidth(column),
+    naming: field === NAMING_FIELDS.find((name) => sheet.columns.some((other) => other.field === name)),
     look: type.look === 'flag' ? 'flag' : type.look === 'figure' || type.look === 'money' ? 'figure' : undefined,
     suggestions: type.choices?.filter((choice) => choice !== 'Wrap') ?? sheet.names?.[field],
     closed: type.choices !== undefined || field === 'shooter' || field === 'scenes',

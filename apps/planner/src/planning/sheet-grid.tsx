@@ -10,8 +10,9 @@ import { Grid } from '../grid/grid';
 import type { CellNote, GridColumn, GridProps } from '../grid/grid-props';
 import { KEY_HELP } from '../grid/use-keys';
 import { ToolButton } from '../kit/tool-button';
+import { BY_TOUCH } from '../kit/touch';
 import { attempt } from '../sync/use-act';
-import { gridColumn, NAME_FIELDS, shownText } from './sheet-cells';
+import { gridColumn, NAMING_FIELDS, shownText } from './sheet-cells';
 import type { LiveSheet } from './use-sheet';
 
 // The readers weigh more than the grids, and most visits import nothing.
@@ -68,7 +69,7 @@ export function SheetGrid({ title, noun, live, summary, note, extra, tools }: Sh
 
   function named(ids: readonly string[], values: RowEdit['values'] = {}): string {
     const row = { ...values, ...rows.get(ids[0] ?? '') };
-    const name = [...NAME_FIELDS, 'sceneLabel'].map((field) => row[field]).find(Boolean);
+    const name = NAMING_FIELDS.map((field) => row[field]).find(Boolean);
     return ids.length === 1 && name ? String(name) : count(ids.length, ...noun);
   }
   const change: LiveSheet['change'] = async (...what) => void (await attempt(() => live.change(...what)));
@@ -94,35 +95,37 @@ export function SheetGrid({ title, noun, live, summary, note, extra, tools }: Sh
 
   const toolbar = (selected: string[], insert: () => void): ReactNode => (
     <Group gap={6}>
-      {!locked && (
-        <ToolButton icon={Upload} variant="filled" onClick={() => setImporting({})}>
-          Import
+      <Group className="strip" gap={6}>
+        {!locked && (
+          <ToolButton icon={Upload} variant="filled" onClick={() => setImporting({})}>
+            Import
+          </ToolButton>
+        )}
+        <ToolButton
+          icon={Download}
+          onClick={() =>
+            saveFile(new File([exportSheet(sheet)], fileName(`${live.owner} ${title}`, 'csv'), { type: 'text/csv' }))
+          }
+        >
+          Export
         </ToolButton>
-      )}
-      <ToolButton
-        icon={Download}
-        onClick={() =>
-          saveFile(new File([exportSheet(sheet)], fileName(`${live.owner} ${title}`, 'csv'), { type: 'text/csv' }))
-        }
-      >
-        Export
-      </ToolButton>
-      {tools?.(selected)}
-      {canArrange && (
-        <ToolButton icon={BetweenHorizontalStart} disabled={selected.length === 0} onClick={insert}>
-          Insert row
-        </ToolButton>
-      )}
-      {!locked && (
-        <ToolButton icon={Trash2} disabled={selected.length === 0} onClick={() => remove(selected)}>
-          Remove {selected.length > 1 ? `${selected.length} rows` : 'row'}
-        </ToolButton>
-      )}
+        {tools?.(selected)}
+        {canArrange && (
+          <ToolButton icon={BetweenHorizontalStart} disabled={selected.length === 0} onClick={insert}>
+            Insert row
+          </ToolButton>
+        )}
+        {!locked && (
+          <ToolButton icon={Trash2} disabled={selected.length === 0} onClick={() => remove(selected)}>
+            Remove {selected.length > 1 ? `${selected.length} rows` : 'row'}
+          </ToolButton>
+        )}
+      </Group>
       <TextInput
         type="search"
         size="xs"
         ml="auto"
-        w={160}
+        w={{ base: '100%', sm: 160 }}
         aria-label={`Find in ${title}`}
         placeholder="Find"
         leftSection={<Search size={14} />}
@@ -157,13 +160,19 @@ export function SheetGrid({ title, noun, live, summary, note, extra, tools }: Sh
         }}
         {...(canArrange && arranging)}
       />
-      <Group justify="space-between" wrap="nowrap">
+      <Group justify="space-between" gap="0 16px" wrap={BY_TOUCH ? 'wrap' : 'nowrap'}>
         <Text size="sm" c="dimmed">
           {rowIds.length === 0 && !query && !locked
             ? 'Type in the blank row, paste cells from a spreadsheet, or import a file.'
             : (!query && summary) || count(rowIds.length, ...noun)}
         </Text>
-        <KeyHelp />
+        {BY_TOUCH ? (
+          <Text size="sm" c="dimmed">
+            Tap a cell twice to change it.
+          </Text>
+        ) : (
+          <KeyHelp />
+        )}
       </Group>
       <Suspense>
         {importing && (

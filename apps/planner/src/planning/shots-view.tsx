@@ -26,8 +26,10 @@ export function ShotsView(): ReactNode {
       <UnstyledButton
         tabIndex={-1}
         aria-label={`Frame of ${label}`}
-        display="flex"
-        mx="auto"
+        display="grid"
+        flex={1}
+        h="100%"
+        style={{ placeItems: 'center' }}
         c="dimmed"
         onClick={() => setFramedId(id)}
       >

@@ -88,3 +88,10 @@
     overflow: hidden;
   }
 }
+
+@media (width < 48em) {
+  .block:not([data-type="scene"]),
+  .wrap {
+    font-size: 0;
+  }
+}

@@ -77,6 +77,7 @@ export function PersonalData(): ReactNode {
         columns={[
           {
             head: 'Record',
+            line: 'first',
             cell: ({ id, record }) => (
               <Checkbox
                 label={record.about}

@@ -93,13 +93,14 @@ function UnsignedTalent(): ReactNode {
         columns={[
           {
             head: 'Name',
+            line: 'first',
             width: '30%',
             cell: ({ signer, role }) => (
               <TwoLines first={signer.signerName} second={line(role, signer.isMinor && 'Minor')} />
             ),
           },
           { head: 'Contact', cell: ({ signer }) => <ContactCell release={signer} /> },
-          { head: 'Actions', right: true, cell: ({ signer }) => <MailLinkButton wanted={signer} /> },
+          { head: 'Actions', line: 'last', right: true, cell: ({ signer }) => <MailLinkButton wanted={signer} /> },
         ]}
       />
     </Section>
@@ -132,6 +133,7 @@ export function ReleasesView(): ReactNode {
           columns={[
             {
               head: 'Name',
+              line: 'first',
               width: '30%',
               cell: (release) => <TwoLines first={releaseName(release)} second={releaseDetail(day, release)} />,
             },
@@ -141,9 +143,10 @@ export function ReleasesView(): ReactNode {
               cell: ({ signedAt, method }) =>
                 signedAt && <TwoLines first={clock(signedAt)} second={METHOD_LABELS[method]} />,
             },
-            { head: 'Status', cell: (release) => <StateCell release={release} /> },
+            { head: 'Status', line: 'beside', cell: (release) => <StateCell release={release} /> },
             {
               head: 'Actions',
+              line: 'last',
               right: true,
               cell: (release) =>
                 release.status === 'pending' ? (

@@ -85,10 +85,10 @@ function NewShootForm({ projectId }: { projectId?: string }): ReactNode {
             <Radio value="event" label="Event" description="Shooters work side by side" />
           </Group>
         </Radio.Group>
-        <Group grow align="start" preventGrowOverflow={false} wrap="nowrap">
-          <TextInput label="Date" type="date" {...form.getInputProps('date')} />
-          <TextInput label="Call" {...form.getInputProps('call')} />
-          <TextInput label="Wrap" {...form.getInputProps('wrap')} />
+        <Group align="start">
+          <TextInput label="Date" type="date" flex={{ base: '100%', xs: 1.3 }} {...form.getInputProps('date')} />
+          <TextInput label="Call" flex={1} {...form.getInputProps('call')} />
+          <TextInput label="Wrap" flex={1} {...form.getInputProps('wrap')} />
         </Group>
         {recent.length > 0 && (
           <NativeSelect

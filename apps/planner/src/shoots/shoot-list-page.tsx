@@ -25,14 +25,14 @@ function ShootRows({ heading, shoots }: { heading: string; shoots: readonly Shoo
   return (
     <Table.Tbody>
       <Table.Tr bg="var(--panel)">
-        <Table.Th colSpan={4} py={6}>
+        <Table.Th colSpan={4} px="xs" py={{ base: 0, sm: 6 }}>
           {heading}
         </Table.Th>
       </Table.Tr>
       {shoots.map((shoot) => (
         <Table.Tr key={shoot.id}>
-          <Table.Td w={{ base: 80, sm: 160 }}>{formatDate(shoot.date)}</Table.Td>
-          <Table.Td>
+          <Table.Td w={{ sm: 160 }}>{formatDate(shoot.date)}</Table.Td>
+          <Table.Td data-line="first">
             <Anchor
               component={Link}
               href={`/shoots/${shoot.id}/schedule`}
@@ -42,7 +42,7 @@ function ShootRows({ heading, shoots }: { heading: string; shoots: readonly Shoo
               {shoot.title}
             </Anchor>
           </Table.Td>
-          <Table.Td c="dimmed" miw={180} visibleFrom="sm">
+          <Table.Td c="dimmed" miw={{ sm: 180 }}>
             {line(
               SHOOT_TYPE_LABELS[shoot.type],
               projects.get(shoot.projectId)?.name !== shoot.title && projects.get(shoot.projectId)?.name,
@@ -50,7 +50,7 @@ function ShootRows({ heading, shoots }: { heading: string; shoots: readonly Shoo
               shoot.sample && 'Sample',
             )}
           </Table.Td>
-          <Table.Td w={{ sm: 110 }}>
+          <Table.Td w={{ sm: 110 }} data-line="beside">
             {shoot.archived ? (
               <Button
                 variant="default"
@@ -89,7 +89,7 @@ export function ShootListPage(): ReactNode {
           {sections.length === 0 && (
             <Text c="dimmed">No shoots yet. Create one, then type its schedule or load your own files.</Text>
           )}
-          <Table verticalSpacing="sm">
+          <Table className="stacked" verticalSpacing="sm">
             {sections.map(({ section, shoots: listed }) => (
               <ShootRows key={section} heading={section} shoots={listed} />
             ))}
@@ -102,7 +102,7 @@ export function ShootListPage(): ReactNode {
           {archive.length === 0 ? (
             <Text c="dimmed">Nothing is archived. Archive a shoot in its Details, to take it off the lists.</Text>
           ) : (
-            <Table verticalSpacing="sm">
+            <Table className="stacked" verticalSpacing="sm">
               <ShootRows heading="Archived" shoots={archive} />
             </Table>
           )}

@@ -1,5 +1,5 @@
-import { Anchor, Box, Flex, Group, Modal, Tabs, Text } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { ActionIcon, Anchor, Box, Flex, Modal, Tabs, Text } from '@mantine/core';
+import { useDisclosure, useMediaQuery } from '@mantine/hooks';
 import { useNow, useWatchedDay } from '@shootday/client/react';
 import { dayLabel, formatDate, line, standing } from '@shootday/core';
 import { Copy } from 'lucide-react';
@@ -17,6 +17,12 @@ import { MissingShoot } from './missing-shoot';
 import { StatusBadge } from './status-badge';
 import { wrapLine } from './wrap-line';
 
+const SMALL = { base: 'xs', sm: 'sm' };
+
+function bringIntoView(tab: HTMLElement | null): void {
+  tab?.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+}
+
 function Heading(): ReactNode {
   const day = useDay();
   const clock = useClock();
@@ -25,21 +31,33 @@ function Heading(): ReactNode {
   const project = useLoadedOffice().projects.get(shoot.projectId);
   const [duplicating, { open, close }] = useDisclosure();
   return (
-    <Flex direction={{ base: 'column', sm: 'row' }} justify="space-between" gap="sm" px="lg" pt="md" pb="xs">
+    <Flex
+      direction={{ base: 'column', sm: 'row' }}
+      justify="space-between"
+      gap={{ base: 4, sm: 'sm' }}
+      px="lg"
+      pt={{ base: 'xs', sm: 'md' }}
+      pb="xs"
+    >
       <Box miw={0}>
-        <Flex gap="sm" rowGap={0} align="center" wrap={{ base: 'wrap', md: 'nowrap' }}>
-          <PageTitle lineClamp={1}>{shoot.title}</PageTitle>
-          <Group gap="sm" flex="none">
+        <Flex gap="sm" align="center">
+          <PageTitle lineClamp={2} fz={{ base: 'h2', sm: 'h1' }}>
+            {shoot.title}
+          </PageTitle>
+          <Flex gap={{ sm: 'sm' }} align="center" flex="none" ml={{ base: 'auto', sm: 0 }}>
             <StatusBadge shoot={shoot} />
-            <ToolButton icon={Copy} variant="subtle" onClick={open}>
+            <ToolButton icon={Copy} visibleFrom="sm" variant="subtle" onClick={open}>
               Duplicate
             </ToolButton>
-          </Group>
+            <ActionIcon hiddenFrom="sm" variant="subtle" aria-label="Duplicate" onClick={open}>
+              <Copy size={18} />
+            </ActionIcon>
+          </Flex>
           <Modal title="Duplicate this day" opened={duplicating} onClose={close}>
             <DuplicateForm />
           </Modal>
         </Flex>
-        <Text size="sm" c="dimmed">
+        <Text size="sm" fz={SMALL} c="dimmed">
           {project && (
             <>
               <Anchor component={Link} href={`/projects/${project.id}`} inherit underline="always">
@@ -51,11 +69,11 @@ function Heading(): ReactNode {
           {line(formatDate(shoot.date, 'long'), dayLabel(shoot), `${shoot.timeZone.replaceAll('_', ' ')} time`)}
         </Text>
       </Box>
-      <Box flex="none">
-        <Text fw={700} size="lg" ta={{ sm: 'right' }} c={TONE_COLOURS[stands.tone]}>
+      <Box flex="none" maw={{ sm: 215, md: 'none' }} ta={{ sm: 'right' }}>
+        <Text fw={700} size="lg" c={TONE_COLOURS[stands.tone]}>
           {stands.headline}
         </Text>
-        <Text size="sm" c="dimmed">
+        <Text size="sm" fz={SMALL} c="dimmed">
           {wrapLine(shoot, stands, clock)}
         </Text>
       </Box>
@@ -65,6 +83,8 @@ function Heading(): ReactNode {
 
 export function ShootPage({ shootId, view }: { shootId: string; view?: string }): ReactNode {
   const [, navigate] = useLocation();
+  // On a phone, held either way, the heading scrolls out of the view's way.
+  const roomy = useMediaQuery('(width >= 48em) and (height >= 32em)', undefined, { getInitialValueInEffect: false });
   const day = useWatchedDay(shootId);
   if (!day) return <MissingShoot shootId={shootId} />;
 
@@ -74,12 +94,16 @@ export function ShootPage({ shootId, view }: { shootId: string; view?: string })
   return (
     <ShootIdContext value={shootId}>
       <DayContext value={day}>
-        <Tabs value={current.path} onChange={(path) => navigate(`/shoots/${shootId}/${path}`)} h={{ sm: '100%' }}>
+        <Tabs
+          value={current.path}
+          onChange={(path) => navigate(`/shoots/${shootId}/${path}`)}
+          h={roomy ? '100%' : undefined}
+        >
           <Flex direction="column" h="100%">
             <Heading />
             <Tabs.List px="lg">
               {views.map(({ path, title }) => (
-                <Tabs.Tab key={path} value={path}>
+                <Tabs.Tab key={path} value={path} ref={path === view ? bringIntoView : undefined}>
                   {title}
                 </Tabs.Tab>
               ))}

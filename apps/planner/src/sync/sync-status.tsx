@@ -18,11 +18,16 @@ export function SyncStatus(): ReactNode {
   return (
     <Popover width={380} shadow="md" trapFocus>
       <Popover.Target>
-        <Button variant="light" size="compact-sm" color={notApplied.length > 0 ? 'red' : 'amber'}>
+        <Button
+          variant="light"
+          size="compact-sm"
+          fz={{ base: 'xs', sm: 'sm' }}
+          color={notApplied.length > 0 ? 'red' : 'amber'}
+        >
           {banner}
         </Button>
       </Popover.Target>
-      <Popover.Dropdown mah="70vh" style={{ overflow: 'auto' }}>
+      <Popover.Dropdown mah="70vh" maw="96vw" style={{ overflow: 'auto' }}>
         <Stack>
           {notApplied.length === 0 && (
             <Text size="sm">Keep working. Your changes are kept here, and sent when the connection returns.</Text>

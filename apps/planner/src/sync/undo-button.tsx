@@ -1,4 +1,4 @@
-import { ActionIcon, Button, Group } from '@mantine/core';
+import { ActionIcon, Button, Group, Text } from '@mantine/core';
 import { useHotkeys } from '@mantine/hooks';
 import { notifications } from '@mantine/notifications';
 import { useClient } from '@shootday/client/react';
@@ -34,8 +34,11 @@ export function UndoButton(): ReactNode {
   ]);
   return (
     <Group gap={0} wrap="nowrap">
-      <Button variant="subtle" color="gray" size="compact-sm" leftSection={<Undo2 size={16} />} onClick={undo}>
-        Undo
+      <Button variant="subtle" color="gray" size="compact-sm" aria-label="Undo" onClick={undo}>
+        <Undo2 size={16} />
+        <Text span inherit visibleFrom="sm" ml="xs">
+          Undo
+        </Text>
       </Button>
       <ActionIcon variant="subtle" color="gray" aria-label="Redo" title="Redo" onClick={redo}>
         <Redo2 size={16} />

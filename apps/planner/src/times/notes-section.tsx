@@ -79,9 +79,10 @@ export function NotesSection(): ReactNode {
         empty="None were noted."
         rows={sortBy(notes, ({ at }) => at)}
         columns={[
-          { head: 'Note', cell: ({ title, note }) => <TwoLines first={title} second={note} /> },
+          { head: 'Note', line: 'first', cell: ({ title, note }) => <TwoLines first={title} second={note} /> },
           {
             head: 'Noted',
+            line: 'last',
             right: true,
             cell: ({ id, at, notedBy, title, removal }) => (
               <>

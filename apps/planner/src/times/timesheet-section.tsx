@@ -1,4 +1,4 @@
-import { Button, Checkbox, TextInput } from '@mantine/core';
+import { Button, TextInput } from '@mantine/core';
 import { useTask } from '@shootday/client/react';
 import {
   type Booking,
@@ -17,6 +17,7 @@ import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
 import { RecordList, TwoLines } from '../kit/record-list';
 import { Section } from '../kit/section';
+import { TickBox } from '../kit/tick-box';
 import { useClock, useDay } from '../shoots/day-context';
 import { useAct, useDispatch } from '../sync/use-act';
 
@@ -53,6 +54,7 @@ function TimeCell({ booking, field }: { booking: Booking; field: 'checkedInAt' |
   return (
     <TextInput
       size="xs"
+      w={{ base: 96, sm: 'auto' }}
       aria-label={`${personName}: ${out ? 'out' : 'in'}`}
       disabled={out ? !checkedInAt : booking.absent}
       value={typed ?? shown}
@@ -90,6 +92,7 @@ export function TimesheetSection(): ReactNode {
         columns={[
           {
             head: 'Name',
+            line: 'first',
             cell: ({ booking }) => (
               <TwoLines first={booking.personName} second={line(booking.role, booking.department)} />
             ),
@@ -102,7 +105,7 @@ export function TimesheetSection(): ReactNode {
             width: 80,
             cell: ({ booking: { id, personName, absent = false, checkedInAt } }) =>
               !checkedInAt && (
-                <Checkbox
+                <TickBox
                   aria-label={`${personName}: absent`}
                   checked={absent}
                   disabled={locked}

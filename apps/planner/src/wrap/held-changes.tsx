@@ -85,7 +85,7 @@ export function HeldChanges(): ReactNode {
         rows={all}
         columns={[
           { head: 'Order', width: 60, cell: ({ order }) => order + 1 },
-          { head: 'Change', cell: ({ summary }) => summary },
+          { head: 'Change', line: 'first', cell: ({ summary }) => summary },
           {
             head: 'By',
             cell: ({ actor }) => (actor.role === 'guest' ? 'A guest, by link' : memberName(office, actor.id)),

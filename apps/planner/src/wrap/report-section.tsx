@@ -86,7 +86,7 @@ export function ReportSection({ report }: { report: WrapReport }): ReactNode {
       <RecordList
         rows={report.deliveries.map((delivery) => ({ ...delivery, id: delivery.copy + delivery.to }))}
         columns={[
-          { head: 'To', width: '40%', cell: ({ to }) => to },
+          { head: 'To', line: 'first', width: '40%', cell: ({ to }) => to },
           { head: 'Copy', width: '25%', cell: ({ copy }) => REPORT_COPY_LABELS[copy] },
           {
             head: 'Mail',

@@ -1,0 +1,2 @@
+/** The main pointer is a finger. */
+export const BY_TOUCH = matchMedia('(pointer: coarse)').matches;

@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+import { button, expect, PHONE, test } from '../support/browser-test';
+import { expectAccessible, gridLines } from '../support/planner-steps';
+import { THREE_BLOCKS } from '../support/plans';
+
+/** What scrolls sideways that should not, and the controls that are too small for a finger. */
+function misfits(page) {
+  return page.evaluate(() => {
+    const all = (selector) => [...document.querySelectorAll(selector)].filter((element) => element.checkVisibility());
+    const wide = all('html, main, [role=tabpanel], :has(> table:not([role=grid]))').filter(
+      ({ scrollWidth, clientWidth }) => scrollWidth > clientWidth,
+    );
+    const small = all('button:not([role=grid] *), .mantine-Input-input').filter(
+      ({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44,
+    );
+    return [...wide, ...small].map(({ tagName, textContent }) => `${tagName} ${textContent.slice(0, 40)}`);
+  });
+}
+
+test('on a phone, the planner’s views fit, a grid keeps its names in view, and taps change a cell', async ({
+  site,
+  planner,
+}) => {
+  const shoot = await site.plan({ ...THREE_BLOCKS, people: [['Edda Northway']] });
+  const categoryId = randomUUID();
+  await shoot.act('budgetCategory.add', { id: categoryId, name: 'Catering', planned: 200_000 }, { by: 'producer' });
+  await shoot.act('budgetChange.request', {
+    id: randomUUID(),
+    categoryId,
+    amount: 5000,
+    reason: 'Tea',
+    payer: 'client',
+  });
+  const small = { ...PHONE, viewport: { width: 360, height: 740 }, reducedMotion: 'reduce' };
+  const page = await planner('owner', `shoots/${shoot.id}/schedule`, small);
+
+  const minutes = page.getByRole('row', { name: 'Kitchen' }).getByRole('gridcell').nth(1);
+  await page.getByRole('grid').evaluate((grid) => grid.scrollTo(grid.scrollWidth, 0));
+  await expect(minutes).not.toBeInViewport();
+  await expect(page.getByRole('gridcell', { name: 'Kitchen' })).toBeInViewport({ ratio: 0.9 });
+  await page.getByRole('grid').evaluate((grid) => grid.scrollTo(100, 0));
+  await minutes.tap();
+  await expect(minutes).toHaveAttribute('aria-selected', 'true');
+  // Away from the first, so that the two never count as a double tap.
+  await minutes.tap({ position: { x: 8, y: 8 } });
+  await expect(page.getByRole('textbox', { name: 'Minutes' })).toBeFocused();
+  await page.getByRole('textbox', { name: 'Minutes' }).fill('45');
+  await page.keyboard.press('Enter');
+  await expect.poll(() => gridLines(page, 'Schedule', 'Start')).toEqual(['09:00', '09:45', '10:45']);
+
+  for (const tab of await page.getByRole('tab').all()) {
+    await tab.tap();
+    await expect(tab).toHaveAttribute('aria-selected', 'true');
+    expect(await misfits(page), page.url()).toEqual([]);
+  }
+  await button(page, 'Menu').tap();
+  await page.getByRole('link', { name: 'Members' }).tap();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('heading', { name: 'Members' })).toBeFocused();
+  expect(await misfits(page)).toEqual([]);
+  await expectAccessible(page);
+});
