@@ -1,5 +1,6 @@
-import { button, expect, tap, test, text } from '../support/browser-test';
+import { button, downloaded, expect, openTab, tap, test, text } from '../support/browser-test';
 import { MEMBERS, THREE_BLOCKS } from '../support/plans';
+import { pdfImages, sidewaysPhoto } from '../support/signing';
 
 const INVITATION = 'You need an invitation from your workspace owner.';
 
@@ -61,4 +62,17 @@ test('with the server down, sign-in says to retry', async ({ site, phone }) => {
   await site.stop();
   await tap(page, 'Send me a code');
   await expect(page.getByRole('alert')).toHaveText("Can't sign in right now, retry");
+});
+
+test('the logo that an owner chooses in Settings is printed on the callsheet', async ({ site, planner }) => {
+  await site.plan(THREE_BLOCKS);
+  const page = await planner('owner', 'settings');
+  const logo = { name: 'logo.jpg', mimeType: 'image/jpeg', buffer: await sidewaysPhoto(100, 300) };
+  const uploaded = page.waitForResponse((reply) => reply.request().method() === 'PUT');
+  await page.getByLabel('Logo for callsheets').setInputFiles(logo);
+  await uploaded;
+  await page.getByRole('link', { name: 'Shoots' }).click();
+  await page.getByRole('link', { name: 'Test shoot' }).click();
+  await openTab(page, 'Callsheet');
+  expect(pdfImages(await downloaded(page, 'PDF')).sizes).toEqual([[300, 100]]);
 });

@@ -2,6 +2,7 @@ import { Button, Checkbox, Group, Stack, Text, Title } from '@mantine/core';
 import { useClient, useServerInfo, useShoots, useTask } from '@shootday/client/react';
 import type { ArgsOf, Workspace } from '@shootday/core';
 import type { ReactNode } from 'react';
+import { ImageField } from '../files/image-field';
 import { Page } from '../kit/page';
 import { Problem } from '../kit/problem';
 import { SavedInput } from '../kit/saved-input';
@@ -51,6 +52,11 @@ export function SettingsPage(): ReactNode {
             label="Company"
             value={workspace.name}
             onSave={(name) => dispatch('workspace.edit', { id, set: { name } })}
+          />
+          <ImageField
+            label="Logo for callsheets"
+            file={workspace.logo}
+            onChange={(logo) => dispatch('workspace.edit', { id, set: { logo: logo ?? null } })}
           />
           <TimeZoneSelect
             description="What a new shoot starts with."
