@@ -84,6 +84,17 @@ export function BudgetView(): ReactNode {
       Add the {STARTER_SETS[set].title} set
     </Button>
   ));
+  // Before the day it stands above the list that it feeds, which would push it down with each row typed.
+  const plan = plans && (
+    <Section
+      key="plan"
+      title="Plan"
+      about="Type, paste or import categories and their planned amounts."
+      actions={starters}
+    >
+      <CategoryGrid />
+    </Section>
+  );
   return (
     <Stack gap="xl" maw={1200}>
       <Figures
@@ -102,14 +113,11 @@ export function BudgetView(): ReactNode {
         <ChangeList budget={budget} />
       </Section>
       <DraftList />
+      {status === 'planned' && plan}
       <Section title="By category">
         <Categories budget={budget} />
       </Section>
-      {plans && (
-        <Section title="Plan" about="Type, paste or import categories and their planned amounts." actions={starters}>
-          <CategoryGrid />
-        </Section>
-      )}
+      {status !== 'planned' && plan}
     </Stack>
   );
 }

@@ -4,7 +4,9 @@ import type { ReactNode } from 'react';
 import { useDay } from '../shoots/day-context';
 
 export function Warnings(): ReactNode {
-  const warnings = callsheetWarnings(useDay());
+  const day = useDay();
+  const nobody = day.bookings.size === 0 ? ['Nobody is booked yet. Add them under People.'] : [];
+  const warnings = [...nobody, ...callsheetWarnings(day)];
   return (
     warnings.length > 0 && (
       <Alert role="note" color="amber" title="Check before sending">

@@ -3,7 +3,7 @@ import { type AgeBand, formatMinutes, rulesOf, sortBy, TypedClock, TypedMinutes,
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { SavedInput } from '../kit/saved-input';
-import { useDay } from '../shoots/day-context';
+import { shownClock, useDay } from '../shoots/day-context';
 import { attempt, useDispatch } from '../sync/use-act';
 import { RuleInput, TypedNumber } from './rule-input';
 
@@ -33,8 +33,8 @@ export function MinorsLimits(): ReactNode {
               value={formatMinutes(band.onSiteMinutes)}
               onSave={change(band, 'onSiteMinutes')}
             />
-            <SavedInput label="Not before" value={band.earliest} onSave={change(band, 'earliest')} />
-            <SavedInput label="Not after" value={band.latest} onSave={change(band, 'latest')} />
+            <SavedInput label="Not before" value={shownClock(band.earliest)} onSave={change(band, 'earliest')} />
+            <SavedInput label="Not after" value={shownClock(band.latest)} onSave={change(band, 'latest')} />
           </SimpleGrid>
           <CloseButton
             mt={28}

@@ -3,7 +3,7 @@
   --number: 48px;
   display: block;
   flex: 0 1 auto;
-  min-height: 80px;
+  min-height: calc(2 * var(--row) + 2px);
   max-height: 80vh;
   width: 100%;
   overflow: auto;

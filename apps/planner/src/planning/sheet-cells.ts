@@ -1,7 +1,8 @@
 import { TWELVE_HOUR } from '@shootday/client/browser';
-import { clockIn, formatMoney } from '@shootday/core';
+import { formatMoney } from '@shootday/core';
 import { type Column, cellText, type PlanSheet, type Value } from '@shootday/formats';
 import type { GridColumn } from '../grid/grid-props';
+import { shownClock } from '../shoots/day-context';
 
 const USUAL_WIDTHS: Record<Column['type']['look'], number> = {
   text: 140,
@@ -65,6 +66,6 @@ export function gridColumn(sheet: PlanSheet, column: Column): GridColumn {
 /** A value as this device shows it: money with its symbol, and times in its 12- or 24-hour habit. */
 export function shownText(column: Column, value: Value | undefined, currency: string): string {
   if (value !== undefined && column.type.look === 'money') return formatMoney(Number(value), currency);
-  if (value && TWELVE_HOUR && column.type.look === 'clock') return clockIn(`2000-01-01T${value}Z`, 'UTC', true);
+  if (value && TWELVE_HOUR && column.type.look === 'clock') return shownClock(String(value));
   return cellText(column, value, currency);
 }

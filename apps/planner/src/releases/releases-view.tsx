@@ -128,7 +128,7 @@ export function ReleasesView(): ReactNode {
         actions={releases.length > 0 && archive}
       >
         <RecordList
-          empty="No releases yet. They are signed on set, from the phone app’s Releases tab, or ahead of the day by a mailed link."
+          empty="No releases yet. They are signed on set, from the phone app’s Releases tab. Anyone ticked as talent under People can be mailed a link from here."
           rows={releases}
           columns={[
             {

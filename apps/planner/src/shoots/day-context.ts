@@ -10,6 +10,11 @@ export function useDay(): Day {
   return day;
 }
 
+/** A time of day such as 18:30, in the device's 12- or 24-hour habit. */
+export function shownClock(time: string): string {
+  return clockIn(`2000-01-01T${time}Z`, 'UTC', TWELVE_HOUR);
+}
+
 /** Shows set time, in the device's 12- or 24-hour habit. Blank where there is no time. */
 export function useClock(): (moment: Moment | undefined) => string {
   const { timeZone } = useDay().shoot;

@@ -1,4 +1,5 @@
 import { Button, Group, NativeSelect, Text } from '@mantine/core';
+import { notifications } from '@mantine/notifications';
 import { useIsOneOf } from '@shootday/client/react';
 import { PRODUCERS } from '@shootday/core';
 import type { ReactNode } from 'react';
@@ -14,6 +15,11 @@ export function Filing(): ReactNode {
   const act = useAct();
   const [, navigate] = useLocation();
   const mayRemove = useIsOneOf(PRODUCERS) && shoot.status !== 'locked';
+  async function remove(): Promise<void> {
+    if (!(await act('shoot.remove', {}))) return;
+    navigate('/shoots');
+    notifications.show({ message: `Removed ${shoot.title}. Undo brings it back.`, autoClose: 10_000 });
+  }
   return (
     <>
       <NativeSelect
@@ -27,11 +33,7 @@ export function Filing(): ReactNode {
           {shoot.archived ? 'Restore this shoot' : 'Archive this shoot'}
         </Button>
         {mayRemove && (
-          <Button
-            variant="light"
-            color="red"
-            onClick={async () => (await act('shoot.remove', {})) && navigate('/shoots')}
-          >
+          <Button variant="light" color="red" onClick={remove}>
             Remove this shoot
           </Button>
         )}

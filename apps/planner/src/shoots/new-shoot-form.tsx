@@ -27,6 +27,7 @@ import { Problem } from '../kit/problem';
 import { TimeZoneSelect } from '../kit/selects';
 import { useLoadedOffice } from '../members/office-context';
 import { useDays } from '../planning/use-days';
+import { shownClock } from './day-context';
 
 const NewShoot = ShootFields.pick({ title: true, date: true, type: true }).extend({
   call: TypedClock,
@@ -45,8 +46,8 @@ function NewShootForm({ projectId }: { projectId?: string }): ReactNode {
     title: projects.get(projectId)?.name ?? '',
     date: last ? daysLater(last.date, 1) : dateIn(client.now(), workspace.timeZone),
     type: last?.type ?? 'production',
-    call: '07:00',
-    wrap: '18:00',
+    call: shownClock('07:00'),
+    wrap: shownClock('18:00'),
   });
   const [chosenId, choose] = useState<string>();
   const recent = projectId ? [] : latestDaysOfJobs(shoots, form.values);
