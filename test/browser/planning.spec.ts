@@ -196,3 +196,12 @@ test('only a shoot that is slow to open says that it is being fetched', async ({
   await desk.clock.runFor(700);
   await expect(text(desk, 'Fetching the shoot…')).toBeVisible();
 });
+
+test('Import says so when it cannot be fetched, and the planner stays', async ({ planner }) => {
+  const desk = await planner('producer', 'address-book');
+  await expect(desk.getByRole('grid')).toBeVisible();
+  await desk.context().setOffline(true);
+  await tap(desk, 'Import');
+  await expect(desk.getByRole('alert')).toContainText('Check the connection');
+  await expect(desk.getByRole('grid')).toBeVisible();
+});

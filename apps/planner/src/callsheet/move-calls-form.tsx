@@ -42,7 +42,13 @@ export function MoveCallsForm({ only, offer }: { only?: Booking; offer?: SlipOff
         onChange={({ target }) => choose({ chosen: Number(target.value) })}
       />
       <Group grow align="start">
-        <TextInput label="Minutes" data-autofocus autoFocus={only !== undefined} {...form.getInputProps('minutes')} />
+        <TextInput
+          label="Minutes"
+          data-autofocus
+          autoFocus={only !== undefined}
+          {...form.getInputProps('minutes')}
+          onFocus={({ target }) => target.select()}
+        />
         <SegmentedControl
           mt={24}
           aria-label="Direction"

@@ -34,9 +34,10 @@
     position: relative;
   }
 
-  .mantine-Anchor-root::after {
+  :is(.mantine-Anchor-root, .mantine-Checkbox-label, .mantine-Radio-label)::after {
     content: "";
     position: absolute;
+    min-width: var(--target);
     inset: min(0px, (100% - var(--target)) / 2) 0;
   }
 
@@ -47,13 +48,6 @@
   .mantine-Checkbox-body,
   .mantine-Radio-body {
     padding-block: 12px;
-  }
-
-  :is(.mantine-Checkbox-label, .mantine-Radio-label)::after {
-    content: "";
-    position: absolute;
-    inset: 0;
-    min-width: var(--target);
   }
 
   .mantine-Checkbox-inner,

@@ -5,10 +5,11 @@ import { count, searchable } from '@shootday/core';
 import { fileName } from '@shootday/documents';
 import { exportSheet, headingCount, type RowEdit, readEdits } from '@shootday/formats';
 import { BetweenHorizontalStart, Download, Keyboard, Search, Trash2, Upload } from 'lucide-react';
-import { lazy, type ReactNode, Suspense, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { Grid } from '../grid/grid';
 import type { CellNote, GridColumn, GridProps } from '../grid/grid-props';
 import { KEY_HELP } from '../grid/use-keys';
+import type ImportDialog from '../import/import-dialog';
 import { ToolButton } from '../kit/tool-button';
 import { BY_TOUCH } from '../kit/touch';
 import { attempt } from '../sync/use-act';
@@ -16,7 +17,11 @@ import { gridColumn, NAMING_FIELDS, shownText } from './sheet-cells';
 import type { LiveSheet } from './use-sheet';
 
 // The readers weigh more than the grids, and most visits import nothing.
-const ImportDialog = lazy(() => import('../import/import-dialog'));
+async function fetchImportDialog(): Promise<typeof ImportDialog> {
+  const fetched = await import('../import/import-dialog').catch(() => undefined);
+  if (!fetched) throw new Error('Import could not be fetched. Check the connection, then reload the page.');
+  return fetched.default;
+}
 
 interface SheetGridProps {
   title: string;
@@ -51,7 +56,9 @@ export function SheetGrid({ title, noun, live, summary, note, extra, tools }: Sh
   const { sheet, locked } = live;
   const client = useClient();
   const [query, setQuery] = useState('');
-  const [importing, setImporting] = useState<{ pasted?: string[][] }>();
+  const [importing, setImporting] = useState<{ Dialog: typeof ImportDialog; pasted?: string[][] }>();
+  const startImport = (pasted?: string[][]): Promise<boolean> =>
+    attempt(async () => setImporting({ Dialog: await fetchImportDialog(), pasted }));
   const newId = (): string => client.newId();
 
   const rows = useMemo(() => new Map(sheet.rows.map((row) => [row.id, row])), [sheet]);
@@ -97,7 +104,7 @@ export function SheetGrid({ title, noun, live, summary, note, extra, tools }: Sh
     <Group gap={6}>
       <Group className="strip" gap={6}>
         {!locked && (
-          <ToolButton icon={Upload} variant="filled" onClick={() => setImporting({})}>
+          <ToolButton icon={Upload} variant="filled" onClick={() => startImport()}>
             Import
           </ToolButton>
         )}
@@ -155,7 +162,7 @@ export function SheetGrid({ title, noun, live, summary, note, extra, tools }: Sh
           const [first = []] = pasted;
           const headed =
             headingCount(first, sheet.kind) >= Math.max(2, first.length / 2) && !first.some((cell) => /^\d/.test(cell));
-          if (headed) setImporting({ pasted });
+          if (headed) void startImport(pasted);
           return headed;
         }}
         {...(canArrange && arranging)}
@@ -174,11 +181,9 @@ export function SheetGrid({ title, noun, live, summary, note, extra, tools }: Sh
           <KeyHelp />
         )}
       </Group>
-      <Suspense>
-        {importing && (
-          <ImportDialog title={title} live={live} pasted={importing.pasted} onClose={() => setImporting(undefined)} />
-        )}
-      </Suspense>
+      {importing && (
+        <importing.Dialog title={title} live={live} pasted={importing.pasted} onClose={() => setImporting(undefined)} />
+      )}
     </Stack>
   );
 }
