@@ -26,6 +26,8 @@ export interface Trial {
 export class Replay {
   /** The scopes that the queue has changed. */
   readonly changed = new Map<string, Tables>();
+  /** Those of them that were never pulled, such as a shoot that was just made here. */
+  private unpulled = new Map<string, Tables>();
   private readonly traces = new Map<string, Trace>();
 
   constructor(private readonly replicas: ReadonlyMap<string, Replica | undefined>) {}
@@ -47,17 +49,29 @@ export class Replay {
 
   /** An action that no longer applies here is passed over. Only the server may refuse it. */
   rebuild(queue: readonly Waiting[], actor: Actor): void {
+    const { unpulled } = this;
+    const passedOver = new Set<string | undefined>();
+    this.unpulled = new Map();
     this.changed.clear();
     let current: Waiting | undefined;
     const world = this.world((actionId) => this.traces.get(actionId) ?? current?.target);
     for (current of queue) {
       const outcome = runAction(world, current.action, { actor, now: current.action.at });
       if (outcome.status === 'applied') this.adopt(world, current.action, outcome);
+      else passedOver.add(current.action.shootId);
     }
+    // A new day's project can arrive first, and making the day then fails here. It stays as shown until it is pulled.
+    for (const [scope, tables] of unpulled)
+      if (passedOver.has(scope) && !this.replicas.get(scope)) this.show(scope, tables);
+  }
+
+  private show(scope: string, tables: Tables): void {
+    this.changed.set(scope, tables);
+    if (!this.replicas.get(scope)) this.unpulled.set(scope, tables);
   }
 
   private adopt(world: ScratchWorld, action: Envelope, { changes, trace }: Outcome): void {
-    for (const { scope } of changes) this.changed.set(scope, world.draft(scope).tables);
+    for (const { scope } of changes) this.show(scope, world.draft(scope).tables);
     if (trace) this.traces.set(action.id, trace);
     if (this.traces.size > TRACES_KEPT) this.traces.delete(this.traces.keys().next().value ?? '');
   }

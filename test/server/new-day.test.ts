@@ -1,0 +1,24 @@
+import { joinJobSteps, step } from '@shootday/core';
+import { describeShoot } from '../support/plans';
+import { expect, test } from '../support/server-test';
+
+test('a job’s new day stays on screen when the socket brings its project before the day is pulled', async ({
+  site,
+  device,
+}) => {
+  await site.plan();
+  const desk = await device('producer', { live: true });
+  const patiently = (read) => expect.poll(read, { timeout: 20_000 });
+  await site.act('workspace.edit', { id: site.workspaceId, set: { name: 'Heard live' } });
+  await patiently(() => desk.office().workspace.name).toBe('Heard live');
+
+  const date = '2026-10-15';
+  const { id, typed } = describeShoot({ date });
+  const actions = [...typed, ...joinJobSteps(desk.office(), desk.shoots(), { id, date }, desk.newId())];
+  await desk.dispatch(step('batch', { actions }, id));
+  const shown = new Set();
+  desk.subscribe(() => shown.add(desk.day(id)?.shoot.dayNumber));
+  await patiently(() => desk.waiting).toEqual([]);
+  await desk.flush();
+  expect([...shown]).toEqual([2]);
+});
