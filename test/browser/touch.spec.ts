@@ -59,26 +59,35 @@ test('a finger’s tap acts once, its drag only scrolls, and its long press is n
   await expect.poll(done).toEqual(['Table 80']);
 });
 
-test('a press never acts on the person or shot that a sync has moved under the finger', async ({ site, phone }) => {
+test('a press never acts on the person or shot that a sync or a search has moved under the finger', async ({
+  site,
+  phone,
+}) => {
   const shoot = await site.plan({ ...SMALL_WEDDING, people: [['Ines Park'], ['Tom Reed'], ['Noor Aziz']] });
   const { person, shot } = await shoot.day();
-  async function pressAsItGoes(page, name, type, { id }) {
+  const elsewhere = (type, { id }) => shoot.act(type, { id }, { by: 'producer' });
+  async function pressAsItGoes(page, name, change) {
     const { finger, touch } = await touchScreen(page);
     await touch(button(page, name));
-    await shoot.act(type, { id }, { by: 'producer' });
+    await change();
     await expect(button(page, name)).toBeHidden();
     await finger('touchEnd');
   }
 
   // A device sends its changes in order, so a stray one would reach the server before the tap that follows.
   const ad = await phone('ad', `shoots/${shoot.id}/check-in`);
-  await pressAsItGoes(ad, 'Ines Park', 'booking.remove', person('Ines Park'));
+  await pressAsItGoes(ad, 'Ines Park', () => elsewhere('booking.remove', person('Ines Park')));
+  const search = ad.getByLabel('Search by name or role');
+  await search.fill('Noor');
+  await expect(button(ad, 'Tom Reed')).toBeHidden();
+  await pressAsItGoes(ad, 'Noor Aziz', () => search.fill('Tom'));
+  await search.clear();
   await tap(ad, 'Noor Aziz');
   await expect.poll(async () => (await shoot.day()).person('Noor Aziz').checkedInAt).toBeDefined();
   expect.soft((await shoot.day()).person('Tom Reed').checkedInAt).toBeUndefined();
 
   const shooter = await phone('shooterA', `shoots/${shoot.id}/shots`);
-  await pressAsItGoes(shooter, 'Done: Aisle', 'shot.finish', shot('Aisle'));
+  await pressAsItGoes(shooter, 'Done: Aisle', () => elsewhere('shot.finish', shot('Aisle')));
   await slate(shooter, 'Done: Rings');
   await expect.poll(async () => (await shoot.day()).shot('Rings').status).toBe('done');
   expect((await shoot.day()).shot('Vows').status).toBe('todo');

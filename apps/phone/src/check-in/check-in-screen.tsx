@@ -82,7 +82,7 @@ export function CheckInScreen(): ReactNode {
           }}
         />
       </Stack>
-      <PeopleList ids={people.map(({ id }) => id)} now={now} />
+      <PeopleList ids={people.map(({ id }) => id)} search={query} now={now} />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { PersonRow } from './person-row';
 
 interface PeopleListProps {
   ids: string[];
+  search: string;
   now: number;
 }
 
@@ -16,17 +17,19 @@ function Person({ id, now }: { id: string; now: number }): ReactNode {
 }
 
 function listsTheSame(a: PeopleListProps, b: PeopleListProps): boolean {
-  return a.now === b.now && a.ids.length === b.ids.length && a.ids.every((id, index) => id === b.ids[index]);
+  if (a.now !== b.now || a.search !== b.search) return false;
+  return a.ids.length === b.ids.length && a.ids.every((id, index) => id === b.ids[index]);
 }
 
 /** Each row follows its own booking, so that a check-in draws one row and the list is not measured again. */
-export const PeopleList = memo(function PeopleList({ ids, now }: PeopleListProps): ReactNode {
+export const PeopleList = memo(function PeopleList({ ids, search, now }: PeopleListProps): ReactNode {
   'use memo';
   const nobodyBooked = useFromDay(({ bookings }) => bookings.size === 0);
   const mayChange = useMayChange();
   return (
     <List
       items={ids}
+      search={search}
       keyOf={(id) => id}
       draw={(item) => <Person id={item} now={now} />}
       empty={

@@ -1,6 +1,6 @@
 import { InView } from '@shootday/client/react';
 import { defaultRangeExtractor, observeElementRect, type Range, useVirtualizer } from '@tanstack/react-virtual';
-import { cloneElement, memo, type ReactNode, type RefCallback, use, useCallback, useState } from 'react';
+import { cloneElement, memo, type ReactNode, type RefCallback, use, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Box } from './elements';
 import type { ListProps } from './list-props';
@@ -39,18 +39,35 @@ function steadyRange(): (range: Range) => number[] {
   };
 }
 
+/** Each search hands out the rows by place. A record then keeps its row until the next one, whatever a sync does. */
+function useRowKeys<Item>({ items, keyOf, search }: ListProps<Item>): (index: number) => string {
+  // biome-ignore lint/correctness/useExhaustiveDependencies: items that change under one search must keep their rows
+  const places = useMemo(
+    () => new Map(search === undefined ? [] : items.map((item, index) => [keyOf(item), `place ${index}`])),
+    [search],
+  );
+  return useCallback(
+    (index) => {
+      const key = keyOf(items[index] as Item);
+      return places.get(key) ?? key;
+    },
+    [items, keyOf, places],
+  );
+}
+
 interface RowsProps<Item> extends ListProps<Item> {
   scroller: HTMLElement | null;
   headerHeight: number;
 }
 
 /** Scrolling renders only this, and of its rows only those that come into view. */
-function Rows<Item>({ items, keyOf, draw, opensAt = 0, scroller, headerHeight }: RowsProps<Item>): ReactNode {
+function Rows<Item>(props: RowsProps<Item>): ReactNode {
+  const { items, draw, opensAt = 0, scroller, headerHeight } = props;
   const [rangeExtractor] = useState(steadyRange);
   const rows = useVirtualizer({
     count: items.length,
     getScrollElement: () => scroller,
-    getItemKey: useCallback((index: number) => keyOf(items[index] as Item), [items, keyOf]),
+    getItemKey: useRowKeys(props),
     estimateSize: () => USUAL_HEIGHT,
     overscan: ROWS_BEYOND_VIEW,
     rangeExtractor,

@@ -19,6 +19,11 @@ const forgetPress = (): void => {
 };
 addEventListener('pointerdown', forgetPress, { capture: true });
 for (const end of ['click', 'pointercancel']) addEventListener(end, forgetPress);
+// A key typed in a search gives the row under a resting finger to someone else.
+addEventListener('input', ({ target }) => {
+  touched = undefined;
+  if (began && target) began = target;
+});
 
 const letGo = (): void => clearTimeout(holding);
 
