@@ -108,3 +108,9 @@ test('a crew that logs no takes runs the day with Next shot', async ({ site, pho
   await expect(page.getByRole('heading', { name: '2A' })).toBeVisible();
   await expect.poll(async () => (await shoot.day()).shots.where('status', 'done').length).toBe(3);
 });
+
+test('a phone on its side shows the countdown and the whole of Roll', async ({ site, phone }) => {
+  const { page } = await onSetAtNine({ site, phone }, { viewport: { width: 844, height: 390 } });
+  await expect(button(page, 'Roll take 1')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('timer')).toBeInViewport({ ratio: 1 });
+});

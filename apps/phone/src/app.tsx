@@ -1,7 +1,7 @@
 import { AccountProvider, useAccount, useForgetLink } from '@shootday/client/react';
 import type { ReactNode } from 'react';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
-import { ThemeProvider, ToastProvider, useTheme } from './kit';
+import { LargeTextProvider, ThemeProvider, ToastProvider, useTheme } from './kit';
 import { SignInScreen } from './members/sign-in-screen';
 import { Navigator } from './navigation/navigator';
 import { platform } from './platform/device';
@@ -22,7 +22,9 @@ export function App(): ReactNode {
       <ThemeProvider>
         <AccountProvider platform={platform}>
           <ToastProvider>
-            <Entrance />
+            <LargeTextProvider>
+              <Entrance />
+            </LargeTextProvider>
           </ToastProvider>
         </AccountProvider>
       </ThemeProvider>

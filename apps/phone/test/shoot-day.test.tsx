@@ -1,10 +1,10 @@
 import '../src/platform/set-up';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { dateIn } from '@shootday/core';
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor, within } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
 import { setNotificationChannelAsync } from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Modal, Platform, ScrollView } from 'react-native';
 import { App } from '../src/app';
 import { startRemoteSite } from './remote-site';
 import { AD, followInvitation, phoneSystem, resize, tap } from './steps';
@@ -101,4 +101,16 @@ test('puts On Set beside the other tabs on a tablet, but not on a phone on its s
   resize(932, 430);
   await screen.findByRole('tab', { name: 'On Set' });
   expect(screen.queryByRole('button', { name: /^Roll take/ })).toBeNull();
+});
+
+test('lets a sheet’s title scroll with it when text is large, which leaves room above the keyboard', async () => {
+  resize(320, 568);
+  render(<App />);
+  await tap(/^Check-in/);
+  await tap('Add a person');
+  await screen.findByText('Add a person');
+  const scrolled = () => within(within(screen.UNSAFE_getByType(Modal)).UNSAFE_getByType(ScrollView));
+  expect(scrolled().queryByText('Add a person')).toBeNull();
+  resize(320, 568, 2);
+  await waitFor(() => scrolled().getByText('Add a person'));
 });

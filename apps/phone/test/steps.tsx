@@ -3,8 +3,8 @@ import { configure, fireEvent, render, screen } from '@testing-library/react-nat
 import { Dimensions } from 'react-native';
 import { App } from '../src/app';
 
-export function resize(width, height) {
-  const size = { width, height, scale: 2, fontScale: 1 };
+export function resize(width, height, fontScale = 1) {
+  const size = { width, height, scale: 2, fontScale };
   Dimensions.set({ window: size, screen: size });
 }
 

@@ -17,7 +17,7 @@ import QrIcon from 'lucide-react-native/icons/qr-code';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { StoredImage } from '../files/stored-image';
-import { Across, Button, Row, Sheet, Stack, Text, useSheets } from '../kit';
+import { Button, ButtonRow, Row, Sheet, Stack, Text, useSheets } from '../kit';
 import { LinkCode } from '../links/link-code';
 import { presentFile } from '../platform/pdf';
 import { useClock, useDay, useMayChange } from '../shoots/shoot-context';
@@ -122,7 +122,7 @@ export function ChangeSheet({ id, confirming }: { id: string; confirming?: Decis
   const deciding = waiting.get(id) === 'decision';
   const decide = (decision: Decision): Promise<boolean> => act('budgetChange.decide', { id, decision });
   const buttons = (
-    <Across>
+    <ButtonRow>
       {confirming !== 'approved' && (
         <Button
           grow
@@ -135,7 +135,7 @@ export function ChangeSheet({ id, confirming }: { id: string; confirming?: Decis
       {confirming !== 'rejected' && (
         <Button grow kind="solid" label={`Approve ${amount}`} onPress={() => decide('approved')} />
       )}
-    </Across>
+    </ButtonRow>
   );
   return (
     <Sheet

@@ -10,7 +10,7 @@ import {
   TypedCallMove,
 } from '@shootday/core';
 import type { ReactNode } from 'react';
-import { Across, Button, Choice, FormField, Sheet, Stack, Text, TickBox, useSchemaForm } from '../kit';
+import { Button, ButtonRow, Choice, FormField, Sheet, Stack, Text, TickBox, useSchemaForm } from '../kit';
 import { LocalMailNote } from '../members/local-mail-note';
 import { useClock, useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
@@ -39,7 +39,7 @@ export function MoveCallsSheet({ only, offer }: { only?: Booking; offer?: SlipOf
       }
       footer={
         latestRevision(day) ? (
-          <Across>
+          <ButtonRow>
             <Button grow={2} label="Move only" onPress={move} />
             <Button
               grow={3}
@@ -47,7 +47,7 @@ export function MoveCallsSheet({ only, offer }: { only?: Booking; offer?: SlipOf
               label={`Move and send to ${bookingIds.length}`}
               onPress={submit((args) => act('batch', moveCallsAndSend(args)))}
             />
-          </Across>
+          </ButtonRow>
         ) : (
           <Button kind="solid" label={`Move ${count(bookingIds.length, 'call')}`} onPress={move} />
         )

@@ -5,7 +5,7 @@ import { callsheetPaperwork, callsheetTitle } from '@shootday/documents';
 import Eye from 'lucide-react-native/icons/eye';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
-import { Across, Button, Callout, Sheet, Stack } from '../kit';
+import { Button, ButtonRow, Callout, Sheet, Stack } from '../kit';
 import { type PdfUse, presentPaperwork, presentPdf } from '../platform/pdf';
 import { useDay } from '../shoots/shoot-context';
 
@@ -38,7 +38,7 @@ export function PdfSheet(): ReactNode {
     >
       <Stack padded>
         <Callout colour="red">{view.error ?? share.error}</Callout>
-        <Across>
+        <ButtonRow>
           <Button
             grow
             icon={Eye}
@@ -53,7 +53,7 @@ export function PdfSheet(): ReactNode {
             busy={share.busy}
             onPress={() => share.run(() => presentCallsheet(client, day, 'share'))}
           />
-        </Across>
+        </ButtonRow>
       </Stack>
     </Sheet>
   );

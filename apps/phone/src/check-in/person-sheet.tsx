@@ -6,7 +6,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
-import { Row, Sheet, useSheets } from '../kit';
+import { Row, Sheet, Text, useSheets } from '../kit';
 import { TimeSheet } from '../schedule/time-sheet';
 import { useClock, useFromDay, useMayChange } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
@@ -28,10 +28,12 @@ export function PersonSheet({ id }: { id: string }): ReactNode {
     return <Row icon={Clock} title={`${word} at ${clock(time)}`} detail="Correct the time" onPress={correct} />;
   }
   return (
-    <Sheet
-      title={personName}
-      detail={line(booking.role, booking.department, `Call ${clock(booking.callTime)}`, booking.notes)}
-    >
+    <Sheet title={personName} detail={line(booking.role, booking.department, `Call ${clock(booking.callTime)}`)}>
+      {!!booking.notes && (
+        <Row title="Notes">
+          <Text>{booking.notes}</Text>
+        </Row>
+      )}
       {!!phone && <Row icon={Phone} title="Ring" detail={phone} onPress={() => Linking.openURL(phoneLink(phone))} />}
       {!!guardianPhone && (
         <Row

@@ -17,7 +17,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { StoredImage } from '../files/stored-image';
-import { Across, Button, Sheet, Stack, useSheets } from '../kit';
+import { Button, ButtonRow, Sheet, Stack, useSheets } from '../kit';
 import { ShotSheet } from '../schedule/shot-sheet';
 import { useClock, useDay, useMayChange } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
@@ -62,19 +62,19 @@ export function EventShotSheet({ id }: { id: string }): ReactNode {
       <Stack padded>
         {image && <StoredImage file={image} label={`Reference for ${label}`} />}
         <ShotBrief shot={shot} />
-        <Across>
+        <ButtonRow>
           {(staff || (unlocked && mine)) && (
             <Button grow icon={NotebookPen} label="Notes" onPress={() => open(<ShotNoteSheet shot={shot} />)} />
           )}
           {staff && isUnfinished(shot) && (
             <Button grow icon={ArrowRightLeft} label="Reassign" onPress={() => open(<ReassignSheet ids={[id]} />)} />
           )}
-        </Across>
+        </ButtonRow>
         {staff && isUnfinished(shot) && (
-          <Across>
+          <ButtonRow>
             <Button grow icon={Hourglass} label="Last chance" onPress={() => open(<LastChanceSheet shot={shot} />)} />
             <Button grow icon={CalendarClock} label="Move or drop" onPress={() => open(<ShotSheet id={id} />)} />
-          </Across>
+          </ButtonRow>
         )}
       </Stack>
     </Sheet>

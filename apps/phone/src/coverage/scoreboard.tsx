@@ -41,7 +41,7 @@ export function Scoreboard({ whole, scene }: { whole: ShotTally; scene: SceneNow
   const { done, shots, mustGetsLeft } = whole;
   return (
     <>
-      <Across padded style={{ justifyContent: 'space-between' }}>
+      <Across padded style={{ alignItems: 'flex-start' }}>
         <Stack gap="none" accessible>
           <Text kind="figure">
             {done} of {shots.length}
@@ -50,7 +50,7 @@ export function Scoreboard({ whole, scene }: { whole: ShotTally; scene: SceneNow
             shots done
           </Text>
         </Stack>
-        <Stack gap="none" accessible>
+        <Stack grow gap="none" accessible>
           <Text kind="figure" align="right" colour={mustGetsLeft > 0 ? 'amber' : 'green'}>
             {mustGetsLeft}
           </Text>

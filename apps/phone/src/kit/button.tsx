@@ -1,5 +1,6 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, use } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ButtonsWrap } from './button-row';
 import { Box, Press } from './elements';
 import { type Glyph, Icon } from './icon';
 import { Text } from './text';
@@ -41,8 +42,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   grown: { flexBasis: 0, paddingHorizontal: SPACE.xs },
+  wrapping: { maxWidth: '100%', paddingVertical: SPACE.xs },
   tall: { minHeight: TARGET + SPACE.s },
-  huge: { minHeight: 2 * TARGET, borderRadius: 1.5 * RADIUS },
+  huge: { height: 2 * TARGET, flexShrink: 1, borderRadius: 1.5 * RADIUS },
   line: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', gap: 6 },
   label: { flexShrink: 1 },
   note: { fontSize: 12, lineHeight: 14 },
@@ -57,6 +59,7 @@ const Face = memo(function Face(props: ButtonProps): ReactNode {
   'use memo';
   const { label, spoken = label, onPress, icon, iconOnly, note, huge, grow, selected, disabled, busy } = props;
   const grounds = useGrounds();
+  const wraps = use(ButtonsWrap);
   const kind = selected ? 'solid' : (props.kind ?? 'plain');
   const colour = props.colour ?? (kind === 'plain' ? 'ink' : 'accent');
   const ink = kind === 'solid' ? 'ground' : colour;
@@ -82,7 +85,7 @@ const Face = memo(function Face(props: ButtonProps): ReactNode {
         styles.button,
         !note && styles.line,
         kind !== 'quiet' && grounds[kind === 'solid' ? colour : 'panel'],
-        !!grow && [styles.grown, { flexGrow: Number(grow) }],
+        !!grow && [wraps ? styles.wrapping : styles.grown, { flexGrow: Number(grow) }],
         props.tall && styles.tall,
         huge && styles.huge,
         disabled && styles.disabled,

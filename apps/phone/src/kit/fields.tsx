@@ -2,13 +2,13 @@ import Search from 'lucide-react-native/icons/search';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, use } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { Button } from './button';
 import { Box, Press } from './elements';
 import { Icon } from './icon';
 import { Across, Stack } from './layout';
-import { Text } from './text';
+import { Text, TextGrowth } from './text';
 import { DARK, DIMMED, RADIUS, SPACE, TARGET, themedStyles, useTheme } from './theme';
 
 const useStyles = themedStyles((theme) => ({
@@ -39,6 +39,7 @@ const useStyles = themedStyles((theme) => ({
     flexGrow: 1,
     minHeight: TARGET,
     minWidth: TARGET,
+    maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: 10,
     borderRadius: RADIUS,
@@ -52,6 +53,7 @@ function Input(props: TextInputProps): ReactNode {
   const theme = useTheme();
   return (
     <TextInput
+      maxFontSizeMultiplier={use(TextGrowth)}
       placeholderTextColor={theme.soft}
       keyboardAppearance={theme === DARK ? 'dark' : 'light'}
       {...props}

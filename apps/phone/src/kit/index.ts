@@ -1,5 +1,6 @@
 export * from './bar';
 export * from './button';
+export { ButtonRow } from './button-row';
 export { Press } from './elements';
 export * from './fields';
 export * from './form';
@@ -20,4 +21,4 @@ export * from './theme';
 export * from './theme-provider';
 export * from './title-bar';
 export * from './toast';
-export * from './use-is-tablet';
+export * from './window';

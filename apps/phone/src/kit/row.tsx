@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { StyleSheet } from 'react-native';
 import { Box, Press } from './elements';
 import { type Glyph, Icon } from './icon';
 import { Stack } from './layout';
 import { Text } from './text';
 import { type Colour, SPACE, TARGET, themedStyles } from './theme';
+import { LargeText } from './window';
 
 export interface RowProps {
   title: string;
@@ -41,6 +42,9 @@ const useStyles = themedStyles((theme) => ({
     paddingVertical: 10,
     paddingHorizontal: SPACE.l,
   },
+  wrap: { flexWrap: 'wrap', alignContent: 'center', rowGap: SPACE.xs },
+  // What would leave the words less room than this goes on a line of its own.
+  largeWords: { flexGrow: 1, flexBasis: '66%' },
   controls: { flexDirection: 'row', gap: SPACE.xs, paddingRight: SPACE.s, marginLeft: -SPACE.s },
   heading: {
     flexDirection: 'row',
@@ -69,15 +73,17 @@ export function Row({
 }: RowProps): ReactNode {
   'use memo';
   const styles = useStyles();
+  const large = use(LargeText);
+  const body = large ? [styles.body, styles.wrap] : styles.body;
   const content = (
     <>
       {icon ? <Icon of={icon} colour={colour} /> : leading}
-      <Stack grow gap="none">
-        <Text kind="strong" colour={colour} numberOfLines={3}>
+      <Stack grow={!large} gap="none" style={large && styles.largeWords}>
+        <Text kind="strong" colour={colour} numberOfLines={large ? 6 : 3}>
           {title}
         </Text>
         {!!detail && (
-          <Text kind="small" colour="soft" numberOfLines={4}>
+          <Text kind="small" colour="soft" numberOfLines={large ? 8 : 4}>
             {detail}
           </Text>
         )}
@@ -89,11 +95,11 @@ export function Row({
   return (
     <Box style={[styles.row, current && styles.current]}>
       {onPress ? (
-        <Press pressed="shaded" onPress={onPress} onLongPress={onLongPress} style={styles.body}>
+        <Press pressed="shaded" onPress={onPress} onLongPress={onLongPress} style={body}>
           {content}
         </Press>
       ) : (
-        <Box style={styles.body}>{content}</Box>
+        <Box style={body}>{content}</Box>
       )}
       {!!controls && <Box style={styles.controls}>{controls}</Box>}
     </Box>
@@ -103,9 +109,10 @@ export function Row({
 export function SectionHeading({ title, aside }: { title: string; aside?: string }): ReactNode {
   'use memo';
   const styles = useStyles();
+  const large = use(LargeText);
   return (
-    <Box style={styles.heading}>
-      <Text kind="label" colour="soft" role="heading" aria-level={2} numberOfLines={1} style={styles.headingTitle}>
+    <Box style={[styles.heading, large && styles.wrap]}>
+      <Text kind="label" colour="soft" role="heading" aria-level={2} numberOfLines={2} style={styles.headingTitle}>
         {title}
       </Text>
       {!!aside && (

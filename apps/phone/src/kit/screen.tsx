@@ -4,14 +4,15 @@ import { StyleSheet } from 'react-native';
 import { Box } from './elements';
 import { Stack } from './layout';
 import { usePane } from './panes';
+import { BAR_GROWTH, TextGrowth } from './text';
 import { READABLE_WIDTH, SPACE, TARGET, themedStyles } from './theme';
 import { Toast } from './toast';
-import { useIsTablet } from './use-is-tablet';
+import { useWindowShape } from './window';
 
 interface ScreenProps {
   header?: ReactNode;
   children: ReactNode;
-  /** Its controls, under the thumb. */
+  /** Its controls, under the thumb: at the bottom, or at the right of a phone on its side. */
   footer?: ReactNode;
   /** Keeps a place for the toast and shows this there, on a screen where covering a row would cause a wrong tap. */
   underToast?: ReactNode;
@@ -33,25 +34,36 @@ const useStyles = themedStyles((theme) => ({
   toast: { position: 'absolute', left: SPACE.s, right: SPACE.s },
   top: { top: SPACE.s },
   bottom: { bottom: SPACE.xs },
-  footer: { padding: SPACE.s, borderTopWidth: StyleSheet.hairlineWidth, borderColor: theme.rule },
+  sideways: { flexDirection: 'row' },
+  footer: { padding: SPACE.s, borderColor: theme.rule },
+  below: { borderTopWidth: StyleSheet.hairlineWidth },
+  beside: { width: '45%', justifyContent: 'flex-end', borderLeftWidth: StyleSheet.hairlineWidth },
 }));
 
 export function Screen({ header, children, footer, underToast, toastOnTop }: ScreenProps): ReactNode {
   'use memo';
   const styles = useStyles();
   const pane = usePane();
-  const alone = useIsTablet() && !pane;
+  const shape = useWindowShape();
+  const alone = shape === 'tablet' && !pane;
+  const sideways = shape === 'sideways';
   // Of two screens, the one at the side shows it, so that Undo is always in one place.
   const showsToast = useIsFocused() && pane !== 'main';
   return (
-    <Box style={[styles.screen, alone && styles.column]}>
-      {header}
-      <Stack grow gap="none" style={styles.content}>
-        {children}
-        {underToast !== undefined && <Box style={styles.toastPlace}>{underToast}</Box>}
-        <Box style={[styles.toast, toastOnTop ? styles.top : styles.bottom]}>{showsToast && <Toast />}</Box>
-      </Stack>
-      {!!footer && <Stack style={styles.footer}>{footer}</Stack>}
+    <Box style={[styles.screen, alone && styles.column, sideways && styles.sideways]}>
+      <Box style={styles.screen}>
+        {header}
+        <Stack grow gap="none" style={styles.content}>
+          {children}
+          {underToast !== undefined && <Box style={styles.toastPlace}>{underToast}</Box>}
+          <Box style={[styles.toast, toastOnTop ? styles.top : styles.bottom]}>{showsToast && <Toast />}</Box>
+        </Stack>
+      </Box>
+      {!!footer && (
+        <Stack style={[styles.footer, sideways ? styles.beside : styles.below]}>
+          <TextGrowth value={BAR_GROWTH}>{footer}</TextGrowth>
+        </Stack>
+      )}
     </Box>
   );
 }

@@ -4,10 +4,10 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './button';
 import { Across, Stack } from './layout';
-import { Text } from './text';
+import { BAR_GROWTH, Text, TextGrowth } from './text';
 import { RADIUS, READABLE_WIDTH, SPACE, themedStyles } from './theme';
 import { Toast, useToast } from './toast';
-import { useIsTablet } from './use-is-tablet';
+import { LargeText, useIsTablet, useWindowShape } from './window';
 
 export interface Sheets {
   /** Shows a sheet, in place of any that is open. */
@@ -28,10 +28,11 @@ const useStyles = themedStyles((theme) => ({
     backgroundColor: theme.ground,
     borderTopLeftRadius: 2 * RADIUS,
     borderTopRightRadius: 2 * RADIUS,
+    overflow: 'hidden',
     borderTopWidth: 1,
     borderColor: theme.rule,
   },
-  dialog: { borderRadius: 2 * RADIUS, borderWidth: 1, paddingBottom: SPACE.s, overflow: 'hidden' },
+  dialog: { borderRadius: 2 * RADIUS, borderWidth: 1, paddingBottom: SPACE.s },
   head: {
     paddingLeft: SPACE.l,
     padding: SPACE.s,
@@ -117,28 +118,39 @@ export function Sheet({ title, detail, children, footer }: SheetProps): ReactNod
   const styles = useStyles();
   const { close } = useSheets();
   const failed = useToast()?.failed;
+  // Either would leave no room between a fixed head and the keyboard.
+  const headScrolls = useWindowShape() === 'sideways' || use(LargeText);
+  const head = (
+    <Across style={styles.head}>
+      <Stack grow gap="none">
+        <Text
+          kind="title"
+          role="heading"
+          maxFontSizeMultiplier={BAR_GROWTH}
+          numberOfLines={headScrolls ? undefined : 3}
+        >
+          {title}
+        </Text>
+        {!!detail && (
+          <Text kind="small" colour="soft" numberOfLines={headScrolls ? undefined : 3}>
+            {detail}
+          </Text>
+        )}
+      </Stack>
+      <Button label="Close" icon={X} iconOnly kind="quiet" colour="soft" onPress={close} />
+    </Across>
+  );
   return (
     <>
-      <Across style={styles.head}>
-        <Stack grow gap="none">
-          <Text kind="title" role="heading" numberOfLines={2}>
-            {title}
-          </Text>
-          {!!detail && (
-            <Text kind="small" colour="soft" numberOfLines={3}>
-              {detail}
-            </Text>
-          )}
-        </Stack>
-        <Button label="Close" icon={X} iconOnly kind="quiet" colour="soft" onPress={close} />
-      </Across>
+      {!headScrolls && head}
       <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={styles.body}>
+        {headScrolls && head}
         {children}
       </ScrollView>
       {(!!footer || failed) && (
         <Stack style={styles.foot}>
           {failed && <Toast />}
-          {footer}
+          <TextGrowth value={BAR_GROWTH}>{footer}</TextGrowth>
         </Stack>
       )}
     </>

@@ -36,6 +36,8 @@ export interface TextProps extends WordsProps {
 
 /** How far text follows the system's text size. Controls that must share one screen lower it. */
 export const TextGrowth = createContext(1.8);
+/** For what stays in view while the rest scrolls, and must leave it room. */
+export const BAR_GROWTH = 1.3;
 export const LITTLE_GROWTH = 1.1;
 
 export function Text({ kind = 'body', colour = 'ink', align, style, ...props }: TextProps): ReactNode {

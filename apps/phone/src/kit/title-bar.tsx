@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from './button';
 import { Across, Stack } from './layout';
-import { Text } from './text';
+import { BAR_GROWTH, LITTLE_GROWTH, Text, TextGrowth } from './text';
 import { SPACE, TARGET, themedStyles } from './theme';
 
 const useStyles = themedStyles((theme) => ({
@@ -38,16 +38,16 @@ export function TitleBar({ title, detail, first, children }: TitleBarProps): Rea
     <Across gap="none" style={[styles.bar, first && styles.first]}>
       {!first && <BackButton />}
       <Stack grow gap="none">
-        <Text kind={detail ? 'strong' : 'title'} role="heading" numberOfLines={1}>
+        <Text kind={detail ? 'strong' : 'title'} role="heading" maxFontSizeMultiplier={BAR_GROWTH} numberOfLines={1}>
           {title}
         </Text>
         {!!detail && (
-          <Text kind="small" colour="soft" numberOfLines={1}>
+          <Text kind="small" colour="soft" maxFontSizeMultiplier={BAR_GROWTH} numberOfLines={1}>
             {detail}
           </Text>
         )}
       </Stack>
-      {children}
+      <TextGrowth value={LITTLE_GROWTH}>{children}</TextGrowth>
     </Across>
   );
 }

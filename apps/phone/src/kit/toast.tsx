@@ -2,7 +2,7 @@ import { createContext, type ReactNode, use, useEffect, useState, useSyncExterna
 import { AccessibilityInfo } from 'react-native';
 import { Button, type ButtonProps } from './button';
 import { Box } from './elements';
-import { Text } from './text';
+import { BAR_GROWTH, LITTLE_GROWTH, Text, TextGrowth } from './text';
 import { RADIUS, SPACE, TARGET, themedStyles } from './theme';
 
 const SHOWN_MS = 8000;
@@ -91,15 +91,18 @@ export function Toast(): ReactNode {
     <Box role={toast.failed ? 'alert' : 'status'} style={[styles.toast, toast.failed && styles.failed]}>
       <Text
         kind="small"
+        maxFontSizeMultiplier={BAR_GROWTH}
         colour={toast.failed ? 'red' : 'ink'}
         numberOfLines={toast.failed ? undefined : 2}
         style={styles.message}
       >
         {toast.message}
       </Text>
-      {toast.buttons?.map((button) => (
-        <Button key={button.label} kind="quiet" {...button} />
-      ))}
+      <TextGrowth value={LITTLE_GROWTH}>
+        {toast.buttons?.map((button) => (
+          <Button key={button.label} kind="quiet" {...button} />
+        ))}
+      </TextGrowth>
     </Box>
   );
 }

@@ -7,7 +7,7 @@ import Signature from 'lucide-react-native/icons/signature';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StoredImage } from '../files/stored-image';
-import { Across, Button, Callout, Row, Sheet, Stack, useSheets } from '../kit';
+import { Button, ButtonRow, Callout, Row, Sheet, Stack, useSheets } from '../kit';
 import { useClock, useDay, useMayChange } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { MailLinkSheet } from './mail-link-sheet';
@@ -69,10 +69,10 @@ function SignedSheet({ release }: { release: Release }): ReactNode {
     'Their copy': release.copySentAt && `Mailed ${clock(release.copySentAt)}`,
   };
   const buttons = (
-    <Across>
+    <ButtonRow>
       <Button grow icon={FileText} label="View PDF" onPress={() => present(release, 'view')} />
       <Button grow kind="solid" icon={Share} label="Share PDF" onPress={() => present(release, 'share')} />
-    </Across>
+    </ButtonRow>
   );
   return (
     <Sheet

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { ReasonSheet } from '../deadlines/reason-sheet';
 import { noteOf, usePreview } from '../deadlines/use-preview';
-import { Across, Button, FormField, Sheet, Stack, Text, TONE_COLOURS, useSchemaForm, useSheets } from '../kit';
+import { Button, ButtonRow, FormField, Sheet, Stack, Text, TONE_COLOURS, useSchemaForm, useSheets } from '../kit';
 import { useAct } from '../sync/use-act';
 
 /** A shot or a block. */
@@ -57,18 +57,18 @@ export function ExtendSheet({ target }: { target: Extendable }): ReactNode {
     <Sheet
       title={`Extend ${target.name}`}
       footer={
-        <Across>
+        <ButtonRow>
           <Button grow label="Trim" onPress={trim} />
           <Button grow={2} kind="solid" label="Extend" onPress={submit} />
-        </Across>
+        </ButtonRow>
       }
     >
       <Stack padded gap="l">
-        <Across>
+        <ButtonRow>
           {[15, 20, 30].map((minutes) => (
             <ExtendButton key={minutes} target={target} minutes={minutes} />
           ))}
-        </Across>
+        </ButtonRow>
         <FormField form={form} name="minutes" label="Minutes" inputMode="numeric" onSubmitEditing={submit} />
         <Text kind="small" aria-live="polite" colour={words ? TONE_COLOURS[words.tone] : 'soft'}>
           {words?.full ?? 'The rest of the day shifts to match.'}

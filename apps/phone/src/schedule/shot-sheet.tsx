@@ -21,10 +21,10 @@ import CircleOff from 'lucide-react-native/icons/circle-off';
 import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import Play from 'lucide-react-native/icons/play';
 import Undo from 'lucide-react-native/icons/undo-2';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { carrying, noteOf, usePreview } from '../deadlines/use-preview';
 import { StoredImage } from '../files/stored-image';
-import { Across, Button, SectionHeading, Sheet, Stack, Text, useSheets } from '../kit';
+import { Across, Button, ButtonRow, LargeText, SectionHeading, Sheet, Stack, Text, useSheets } from '../kit';
 import { useDay, useMayChange } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { TakeRow } from '../takes/take-row';
@@ -35,6 +35,7 @@ import { MoveShotsSheet } from './move-shots-sheet';
 function Replanning({ shot }: { shot: Shot }): ReactNode {
   const act = useAct();
   const { open } = useSheets();
+  const large = use(LargeText);
   const { id, label } = shot;
   const carried = usePreview(carrying([shot]));
   const siblings = shotsOf(useDay(), shot.blockId);
@@ -43,7 +44,7 @@ function Replanning({ shot }: { shot: Shot }): ReactNode {
     act('shot.move', { id, beforeId: siblings[index]?.id }, { stay: true });
   return (
     <>
-      <Across>
+      <ButtonRow>
         <Button
           grow
           icon={ClockPlus}
@@ -58,8 +59,8 @@ function Replanning({ shot }: { shot: Shot }): ReactNode {
           {...noteOf(carried)}
           onPress={() => open(<CarryOverSheet shots={[shot]} />)}
         />
-      </Across>
-      <Across>
+      </ButtonRow>
+      <ButtonRow>
         <Button
           grow
           icon={ArrowRightLeft}
@@ -67,11 +68,12 @@ function Replanning({ shot }: { shot: Shot }): ReactNode {
           onPress={() => open(<MoveShotsSheet shots={[shot]} />)}
         />
         <Button grow icon={CircleOff} label="Drop" onPress={() => act('shot.drop', { id })} />
-      </Across>
+      </ButtonRow>
       {siblings.length > 1 && (
         <Across>
           <Button
             grow
+            iconOnly={large}
             icon={ArrowUp}
             label="Earlier"
             disabled={position === 0}
@@ -82,6 +84,7 @@ function Replanning({ shot }: { shot: Shot }): ReactNode {
           </Text>
           <Button
             grow
+            iconOnly={large}
             icon={ArrowDown}
             label="Later"
             disabled={position === siblings.length - 1}
@@ -100,14 +103,14 @@ function Progress({ shot }: { shot: Shot }): ReactNode {
   if (status === 'carried_over')
     return staff && <Button icon={Undo} label="Bring back to today" onPress={() => act('shot.bringBack', { id })} />;
   return (
-    <Across>
+    <ButtonRow>
       {status === 'todo' ? (
         staff && <Button grow icon={Play} label="Shoot now" onPress={() => act('shot.start', { id })} />
       ) : (
         <Button grow icon={Undo} label="Back to to-do" onPress={() => act('shot.reopen', { id })} />
       )}
       {isUnfinished(shot) && <Button grow icon={Check} label="Mark done" onPress={() => act('shot.finish', { id })} />}
-    </Across>
+    </ButtonRow>
   );
 }
 

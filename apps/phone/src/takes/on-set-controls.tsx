@@ -18,7 +18,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import History from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
-import { Across, Button, Sheet, Stack, useSheets } from '../kit';
+import { Across, Button, ButtonRow, Sheet, Stack, useSheets } from '../kit';
 import { AddShotSheet } from '../schedule/add-shot-sheet';
 import { useEndBlock } from '../schedule/end-block';
 import { type Extendable, ExtendButton, ExtendSheet } from '../schedule/extend';
@@ -36,7 +36,7 @@ function MoreButtons({ block }: { block: Block }): ReactNode {
   const endBlock = useEndBlock();
   return (
     <>
-      <Across>
+      <ButtonRow>
         <Button grow icon={Plus} label="Add a shot" onPress={() => open(<AddShotSheet block={block} />)} />
         <Button
           grow
@@ -45,7 +45,7 @@ function MoreButtons({ block }: { block: Block }): ReactNode {
           spoken="Your recent changes"
           onPress={() => open(<RecentChangesSheet />)}
         />
-      </Across>
+      </ButtonRow>
       {isRunning(block) && <Button label={`End ${blockTitle(block)}`} onPress={() => endBlock(block)} />}
       {!block.actualStart && !block.actualEnd && (
         <Button label={`Start ${blockTitle(block)}`} onPress={() => act('block.start', { id: block.id })} />

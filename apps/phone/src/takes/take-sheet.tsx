@@ -2,7 +2,7 @@ import { type ArgsOf, Note, orBlank, type Take, TakeFields } from '@shootday/cor
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { Across, Button, FormField, Sheet, Stack, useSchemaForm, useSheets } from '../kit';
+import { Button, ButtonRow, FormField, Sheet, Stack, useSchemaForm, useSheets } from '../kit';
 import { SomeoneOnCameraSheet } from '../releases/someone-on-camera-sheet';
 import { TimeSheet } from '../schedule/time-sheet';
 import { useClock, useDay } from '../shoots/shoot-context';
@@ -51,9 +51,9 @@ export function TakeSheet({ take: opened }: { take: Take }): ReactNode {
   return (
     <Sheet title={title} footer={<Button kind="solid" label="Save" onPress={saveThen(close)} />}>
       <Stack padded gap="m">
-        <Across>
+        <ButtonRow>
           <VerdictButtons take={take} />
-        </Across>
+        </ButtonRow>
         <FormField form={form} name="note" label="Note" multiline />
         <FormField
           form={form}
@@ -63,10 +63,10 @@ export function TakeSheet({ take: opened }: { take: Take }): ReactNode {
           autoCapitalize="characters"
           autoCorrect={false}
         />
-        <Across>
+        <ButtonRow>
           {timeButton('Rolled', 'rolledAt', take.rolledAt)}
           {!!take.cutAt && timeButton('Cut at', 'cutAt', take.cutAt)}
-        </Across>
+        </ButtonRow>
         <Button
           icon={UserPlus}
           label="Someone on camera"

@@ -25,6 +25,7 @@ export function LockSheet(): ReactNode {
   const all = useWrapWarnings(day);
   const blocker = all.find(({ weight }) => weight === 'blocks');
   const warnings = all.filter(({ weight }) => weight === 'warns');
+  const wrongDay = wrongDayNote(day.shoot);
   const producers = office ? membersWith(office, PRODUCERS) : [];
 
   const lock = form.handleSubmit(({ alsoTo, ...copies }) => {
@@ -48,7 +49,6 @@ export function LockSheet(): ReactNode {
       detail="It becomes read-only, and the wrap report goes out."
       footer={
         <>
-          <Callout colour="amber">{wrongDayNote(day.shoot)}</Callout>
           <Callout colour="red">{error}</Callout>
           <Button
             kind="solid"
@@ -59,6 +59,11 @@ export function LockSheet(): ReactNode {
         </>
       }
     >
+      {!!wrongDay && (
+        <Stack padded>
+          <Callout colour="amber">{wrongDay}</Callout>
+        </Stack>
+      )}
       {warnings.length > 0 && <SectionHeading title="The report will record" />}
       {warnings.map((warning) => (
         <WarningRow key={warning.kind} warning={warning} />
