@@ -34,7 +34,7 @@ const useStyles = themedStyles((theme) => ({
   searchIcon: { position: 'absolute', left: SPACE.m, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
   tick: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m, minHeight: TARGET },
-  tickLabel: { flex: 1 },
+  tickLabel: { flex: 1, minWidth: 0 },
   choice: {
     flexGrow: 1,
     minHeight: TARGET,

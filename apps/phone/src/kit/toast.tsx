@@ -78,7 +78,7 @@ const useStyles = themedStyles((theme) => ({
     backgroundColor: theme.pressed,
   },
   failed: { backgroundColor: theme.redWash },
-  message: { flex: 1, paddingHorizontal: SPACE.m, paddingVertical: SPACE.xs },
+  message: { flex: 1, minWidth: 0, paddingHorizontal: SPACE.m, paddingVertical: SPACE.xs },
 }));
 
 /** What was just done, with its Undo, or why it could not be. Each screen gives it a place clear of its controls. */

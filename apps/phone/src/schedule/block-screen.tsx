@@ -2,7 +2,7 @@ import { BLOCK_TYPE_LABELS, blockTitle, formatPages, line, openTake, project, sh
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { Empty, List, Row, Screen, SectionHeading, TitleBar, useSheets } from '../kit';
+import { Empty, List, Row, Screen, SectionHeading, TitleBar, usePane, useSheets } from '../kit';
 import type { ShootScreen } from '../navigation/routes';
 import { useDay, useMayChange } from '../shoots/shoot-context';
 import { RollButton } from '../takes/roll-button';
@@ -16,6 +16,7 @@ export function BlockScreen({ route }: ShootScreen<'Block'>): ReactNode {
   const day = useDay();
   const { open } = useSheets();
   const mayChange = useMayChange();
+  const besideOnSet = usePane() === 'main';
   const slot = project(day).slots.find(({ block }) => block.id === route.params.blockId);
   if (!slot)
     return (
@@ -26,7 +27,7 @@ export function BlockScreen({ route }: ShootScreen<'Block'>): ReactNode {
 
   const { block } = slot;
   const shots = shotsOf(day, block.id);
-  const rolling = day.shots.get(openTake(day)?.shotId);
+  const rolling = !besideOnSet && day.shots.get(openTake(day)?.shotId);
   const runnable = mayChange && block.type !== 'wrap';
   const kind = [BLOCK_TYPE_LABELS[block.type], block.sceneNumber].join(' ').trim();
   const detail = line(
