@@ -113,6 +113,7 @@ export function actionTable({ ids, office, members, dayId, otherId, lockedId, ne
       'booking.checkIn booking.cancelCheckIn booking.markAbsent booking.remove': { id: ids.booking },
       'booking.checkOut addressBook.remember': { ids: [ids.booking], $after: 'booking.checkIn' },
       'callsheet.send callsheet.sendTest callsheet.remind': { to: 'everyone' },
+      'callsheet.callOff callsheet.putBackOn': {},
       'callsheet.confirmByPhone': { id: ids.booking },
       'callsheet.moveCalls': { minutes: 30, bookingIds: [ids.booking] },
       'callsheet.note': { kind: 'general', text: 'New' },

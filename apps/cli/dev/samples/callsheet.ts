@@ -24,19 +24,16 @@ function prepare(shoot: SampleShoot): void {
   }
 }
 
-/** Sent last night, and mostly answered. Each delivery is recorded with the send, so no job finds mail to post. */
-function sendLastNight(shoot: SampleShoot): void {
+/** Each delivery is recorded with the send, so no job finds mail to post. */
+export function answerMostMails(shoot: SampleShoot, sentAt: string): void {
   const { script, id: shootId } = shoot;
-  const evening = minutesLater(shoot.time('07:00'), -13 * 60);
-  script.play(script.member('ad'), step('callsheet.send', {}, shootId), evening);
-
   const sends = recipients(shoot.day).flatMap(({ send }) => (send?.waitingMail ? [send] : []));
   const bounced = sends.at(-1);
   const deliveries = sends.map(({ id, waitingMail: mailId = '' }): Step => {
     const failure = id === bounced?.id ? '550 No such user here' : undefined;
     return step('callsheet.recordDelivery', { id, mailId, failure }, shootId);
   });
-  script.play(SYSTEM, step('batch', { actions: deliveries }, shootId), evening);
+  script.play(SYSTEM, step('batch', { actions: deliveries }, shootId), sentAt);
 
   for (const [index, { id, bookingId, call }] of sends.slice(0, -4).entries()) {
     if (bookingId === shoot.person('Umar Corrow').id) continue;
@@ -45,7 +42,7 @@ function sendLastNight(shoot: SampleShoot): void {
       index % 9 === 2
         ? step('callsheet.markOpened', seen, shootId)
         : step('callsheet.answer', { ...seen, answer: 'confirm' }, shootId);
-    script.play({ id: bookingId, role: 'guest' }, reply, minutesLater(evening, 3 + 4 * index));
+    script.play({ id: bookingId, role: 'guest' }, reply, minutesLater(sentAt, 3 + 4 * index));
   }
 }
 
@@ -62,5 +59,7 @@ export async function addCallsheet({ dayOne, dayTwo, wedding }: SampleShoots): P
   write(wedding, { weather: 'Sunny spells, high 22°.', general: 'Dark, smart clothes. No flash during the ceremony.' });
   prepare(dayOne);
   prepare(dayTwo);
-  sendLastNight(dayOne);
+  const lastNight = minutesLater(dayOne.time('07:00'), -13 * 60);
+  dayOne.script.play(dayOne.script.member('ad'), step('callsheet.send', {}, dayOne.id), lastNight);
+  answerMostMails(dayOne, lastNight);
 }

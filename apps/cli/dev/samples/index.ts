@@ -1,5 +1,6 @@
 import type { Samples } from '@shootday/server';
 import { addBudget } from './budget';
+import { addCalledOffDay } from './called-off';
 import { addCallsheet } from './callsheet';
 import { commercial } from './commercial';
 import { addCoverage } from './coverage';
@@ -16,5 +17,6 @@ export const sampleShoots: Samples = async ({ office, now, storage }) => {
   const shoots = { ...commercial(script), wedding: wedding(script) };
   for (const addSubject of [addPlanning, addDeadlines, addCallsheet, addCoverage, addReleases, addBudget, addWrap])
     await addSubject(shoots, storage);
+  addCalledOffDay(script);
   return script.actions;
 };

@@ -21,10 +21,9 @@ async function refresh(): Promise<void> {
   const reply = await fetch(location.pathname).catch(() => undefined);
   if (!reply?.ok) return;
   const fresh = new DOMParser().parseFromString(await reply.text(), 'text/html');
-  const schedule = fresh.getElementById('schedule');
-  if (!schedule) return;
-  if (fresh.getElementById('call')?.dataset.saw === saw) document.getElementById('schedule')?.replaceWith(schedule);
-  else location.replace(location.pathname);
+  const [call, schedule] = [fresh.getElementById('call'), fresh.getElementById('schedule')];
+  if (call && call.dataset.saw !== saw) location.replace(location.pathname);
+  else if (schedule) document.getElementById('schedule')?.replaceWith(schedule);
 }
 
 for (const touch of TOUCHES) addEventListener(touch, reportOpened, { passive: true });

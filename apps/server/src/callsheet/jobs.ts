@@ -16,14 +16,7 @@ import {
   step,
   toIso,
 } from '@shootday/core';
-import {
-  calendarFile,
-  calendarType,
-  callMail,
-  cancellationMail,
-  type MailContent,
-  type PersonalCall,
-} from '@shootday/documents';
+import { calendarFile, calendarType, callMail, type MailContent, type PersonalCall } from '@shootday/documents';
 import type { NamedFile } from '../files/send-file';
 import { handleJob, type JobHandler } from '../jobs/job-handler';
 import { type Mail, MailFailure } from '../mail/mailer';
@@ -77,7 +70,7 @@ export function mailCall(services: Services): JobHandler {
       const due = awaiting(await ledger.day(shootId), job);
       if (!due) return;
       const { workspace, members } = await ledger.office();
-      const pdf = due.cancelledAt ? undefined : await revisionPdf(services, ledger, await ledger.day(shootId));
+      const pdf = due.call.off ? undefined : await revisionPdf(services, ledger, await ledger.day(shootId));
       // Printing takes a moment, in which this mail may have been replaced.
       const day = await ledger.day(shootId);
       const send = awaiting(day, job);
@@ -92,8 +85,10 @@ export function mailCall(services: Services): JobHandler {
       const stillWanted = send.cancelledAt ? booking.removed : kind === 'callsheet' || !send.openedAt;
       if (stillWanted) {
         const personal = { workspace, day, booking, send, revision, url: callUrl(services, ledger, shootId, send) };
-        const content = send.cancelledAt ? cancellationMail(personal) : callMail(personal, kind);
-        const mail = { ...compose(personal, content, members.get(revision.issuedBy), pdf), to: send.to };
+        const mail = {
+          ...compose(personal, callMail(personal, kind), members.get(revision.issuedBy), pdf),
+          to: send.to,
+        };
         await services.mailer.send(mail).catch(async (error) => {
           if (error instanceof MailFailure && !error.refused && !send.holdUp)
             await recordDelivery(job, ledger, error.reason, true);

@@ -1,4 +1,5 @@
 export * from './answer';
+export * from './call-off';
 export * from './move-calls';
 export * from './send';
 export * from './write-note';

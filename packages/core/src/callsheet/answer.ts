@@ -10,7 +10,7 @@ import { callKey, sameTimeAndPlace } from './call';
 import { CallAnswer, type CallsheetSend, NO_ANSWER } from './callsheet-send';
 import { callOf, sendOf } from './personal-call';
 
-function noticeOf(day: DayDraft, { bookingId, declinedAt, lateMinutes, message }: CallsheetSend): NoticeContent {
+function noticeOf(day: DayDraft, { bookingId, call, declinedAt, lateMinutes, message }: CallsheetSend): NoticeContent {
   const { id: shootId, title } = day.shoot;
   const { personName, role } = day.bookings.require(bookingId);
   if (declinedAt || lateMinutes) {
@@ -23,10 +23,15 @@ function noticeOf(day: DayDraft, { bookingId, declinedAt, lateMinutes, message }
       replaces: bookingId,
     };
   }
-  const confirmed = day.callsheetSends.all().filter((send) => send.confirmedAt && day.bookings.get(send.bookingId));
+  const asked = day.callsheetSends
+    .all()
+    .filter((send) => send.call.off === call.off && day.bookings.get(send.bookingId));
+  const confirmed = asked.filter(({ confirmedAt }) => confirmedAt).length;
   return {
     kind: 'callsheet_confirmed',
-    title: `${confirmed.length} of ${day.bookings.size} confirmed their call`,
+    title: call.off
+      ? `${confirmed} of ${asked.length} know not to come`
+      : `${confirmed} of ${day.bookings.size} confirmed their call`,
     body: line(`Latest: ${personName}`, title),
     shootId,
     replaces: shootId,
@@ -71,6 +76,8 @@ export const answerCall = defineAction({
     if (day.shoot.status === 'locked') throw new Refusal('locked', 'This day has wrapped.');
     if (saw !== callKey(before.call))
       throw new Refusal('conflict', 'Your call has changed since you opened this page. Check it, and answer again.');
+    if (before.call.off && answer !== 'confirm')
+      throw new Refusal('invalid', 'This call is off, so please do not come.');
     if (answer === 'late' && !minutes) throw new Refusal('invalid', 'Minutes is required: say how late you will be.');
     if (answer === 'confirm' && before.confirmedAt && !before.lateMinutes) return;
     const send = day.callsheetSends.update(id, {

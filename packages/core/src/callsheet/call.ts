@@ -11,11 +11,13 @@ export const Call = z.object({
   locationId: Id.optional(),
   place: Name.optional(),
   address: ShortText.optional(),
+  /** They are not to come for it. */
+  off: z.literal(true).optional(),
 });
 export type Call = z.infer<typeof Call>;
 
-const timeAndPlace = ({ callTime, locationId, address }: Call): string =>
-  JSON.stringify([callTime, locationId, address]);
+const timeAndPlace = ({ callTime, locationId, address, off }: Call): string =>
+  JSON.stringify([callTime, locationId, address, off]);
 
 /** A confirmation is of a time and a place, and stands for as long as they do. */
 export function sameTimeAndPlace(a: Call, b: Call): boolean {

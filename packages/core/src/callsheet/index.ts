@@ -2,6 +2,7 @@ export * from './as-issued';
 export * from './call';
 export * from './call-groups';
 export * from './call-move';
+export * from './call-off-outlook';
 export * from './callsheet-send';
 export * from './cancellations';
 export * from './notes';

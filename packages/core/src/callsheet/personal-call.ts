@@ -3,7 +3,7 @@ import type { Day } from '../records/scopes';
 import type { Call } from './call';
 import type { CallsheetSend } from './callsheet-send';
 
-export function callOf(day: Day, { callTime, makeUpTime, onSetTime, locationId }: Booking): Call {
+function plannedCall(day: Day, { callTime, makeUpTime, onSetTime, locationId }: Booking): Call {
   const location = day.locations.get(locationId ?? day.shoot.mainLocationId);
   return {
     callTime,
@@ -13,6 +13,13 @@ export function callOf(day: Day, { callTime, makeUpTime, onSetTime, locationId }
     ...(location && { locationId: location.id, place: location.name }),
     ...(location?.address && { address: location.address }),
   };
+}
+
+export function callOf(day: Day, booking: Booking): Call {
+  if (!day.shoot.calledOff) return plannedCall(day, booking);
+  // What is off is the call that they were sent, though the plan may have moved to its new date.
+  const call = sendOf(day, booking.id)?.call ?? plannedCall(day, booking);
+  return booking.checkedInAt ? call : { ...call, off: true };
 }
 
 /** How to reach someone. A minor is reached through their guardian, who may be booked too. */

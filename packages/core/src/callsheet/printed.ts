@@ -14,7 +14,7 @@ export function keyContacts(day: Day): Booking[] {
 }
 
 const PRINTED = {
-  shoot: ['id', 'title', 'date', 'timeZone', 'wrapTime', 'mainLocationId', 'dayNumber', 'dayCount'],
+  shoot: ['id', 'title', 'date', 'timeZone', 'wrapTime', 'mainLocationId', 'dayNumber', 'dayCount', 'calledOff'],
   block: ['id', 'type', 'plannedStart', 'plannedMinutes', 'locationId', 'sceneLabel', 'notes', 'carriedFromDates'],
   scene: ['sceneNumber', 'setting', 'timeOfDay', 'pageEighths', 'cast'],
   person: ['id', 'personName', 'role', 'department', 'isTalent', 'blockIds'],

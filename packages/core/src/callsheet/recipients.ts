@@ -56,8 +56,10 @@ export function recipientOf(day: Day, booking: Booking): CallRecipient {
   return { booking, email, phone, call, send, status: statusOf(send, call, email) };
 }
 
+/** When a day is called off, those who were in by then are told on set. */
 export function recipients(day: Day): CallRecipient[] {
-  return orderedBookings(day).map((booking) => recipientOf(day, booking));
+  const everyone = orderedBookings(day).map((booking) => recipientOf(day, booking));
+  return day.shoot.calledOff ? everyone.filter(({ call }) => call.off) : everyone;
 }
 
 /** Their own call, place or address is not what they were last sent. */
@@ -124,7 +126,7 @@ export function recipientCounts(people: readonly CallRecipient[]): Record<Recipi
 /** What lies behind a status, in a line. */
 export function statusDetail({ send, status, call, email }: CallRecipient, clock: (moment: Moment) => string): string {
   if (!send) return '';
-  if (send.cancelledAt) return 'Their call was cancelled. They have not been told that it is back on.';
+  if (send.call.off && !call.off) return 'Their call was cancelled. They have not been told that it is back on.';
   if (status === 'changed') {
     if (send.call.callTime !== call.callTime) return `Was told ${clock(send.call.callTime)}. The change is not sent.`;
     return send.to === email ? 'The change is not sent.' : 'Nothing has gone to their new address.';
@@ -135,6 +137,7 @@ export function statusDetail({ send, status, call, email }: CallRecipient, clock
     send.holdUp && `Still trying: ${send.holdUp}`,
     send.failure,
     send.failure && send.confirmedAt && 'Confirmed earlier',
+    call.off && send.confirmedAt && 'Knows not to come',
     send.confirmedBy && 'By phone',
     send.lateMinutes !== undefined && `Running ${send.lateMinutes} min late`,
     send.message && `“${send.message}”`,

@@ -56,12 +56,13 @@ function sendTo(day: DayDraft, person: CallRecipient, revision: number, { newId,
   if (email) enqueue(callMailJob, { shootId: day.shoot.id, sendId: id, mailId });
 }
 
-function cancelCall(day: DayDraft, { id, sequence }: CallsheetSend, { at, newId, enqueue }: ActionContext): void {
+function cancelCall(day: DayDraft, { id, call, sequence }: CallsheetSend, { at, newId, enqueue }: ActionContext): void {
   const mailId = newId('mail');
   day.callsheetSends.update(id, {
     ...NO_ANSWER,
     ...FRESH_MAIL,
     openedAt: undefined,
+    call: { ...call, off: true },
     previousCall: undefined,
     cancelledAt: at,
     sequence: sequence + 1,

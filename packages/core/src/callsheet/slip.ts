@@ -23,7 +23,7 @@ export interface SlipOffer {
 
 /** People who would arrive only to wait, because their part of the day has slipped. It changes nothing by itself. */
 export function slipOffer(day: Day, now: number): SlipOffer | undefined {
-  if (day.shoot.status !== 'live') return undefined;
+  if (day.shoot.status !== 'live' || day.shoot.calledOff) return undefined;
   const slots = forecast(day, now).slots.filter(({ block }) => block.type !== 'wrap');
   const waits = notYetIn(day, now).flatMap(({ id, blockIds, callTime }) => {
     const first =

@@ -49,12 +49,15 @@ export function callsheetSummary(day: Day): CallsheetSummary {
   const edition = latest
     ? line(`Revision ${latest.number}`, cancellations > 0 ? `${count(cancellations, 'call')} to cancel` : state)
     : 'Draft';
+  const [headline, standing] = day.shoot.calledOff
+    ? ['Called off', `${confirmed} of ${people.length} know`]
+    : [latest ? `${confirmed} of ${people.length} confirmed` : 'Not sent yet', edition];
   return {
     people,
     latest,
     isDraft: !current,
-    headline: latest ? `${confirmed} of ${people.length} confirmed` : 'Not sent yet',
-    detail: waiting > 0 ? `${waiting} of ${batch.length} waiting to go` : edition,
+    headline,
+    detail: waiting > 0 ? `${waiting} of ${batch.length} waiting to go` : standing,
     progress: waiting > 0 ? { sent: batch.length - waiting, of: batch.length } : undefined,
     confirmed,
     sendTitle: number > 1 ? `Send revision ${number}` : 'Send the callsheet',

@@ -7,7 +7,7 @@ import { recipients } from './recipients';
 
 const NAMED = 3;
 
-function naming(problem: string, names: readonly string[]): string | false {
+export function naming(problem: string, names: readonly string[]): string | false {
   const more = names.length > NAMED ? ` and ${names.length - NAMED} more` : '';
   return names.length > 0 && `${problem} ${names.slice(0, NAMED).join(', ')}${more}.`;
 }

@@ -30,11 +30,14 @@ export function shootsBySection(shoots: readonly Shoot[], now: number): { sectio
   }));
 }
 
+/** More work may be put on it. */
+export function isOpenDay({ status, archived, calledOff }: Shoot): boolean {
+  return status !== 'locked' && !archived && !calledOff;
+}
+
 /** The shoots that a shot may be carried to, the nearest first. */
 export function carryTargets(shoots: readonly Shoot[], from: Shoot): Shoot[] {
-  const open = shoots.filter(
-    (shoot) => shoot.id !== from.id && shoot.status !== 'locked' && !shoot.archived && shoot.date >= from.date,
-  );
+  const open = shoots.filter((shoot) => shoot.id !== from.id && isOpenDay(shoot) && shoot.date >= from.date);
   return sortBy(
     open,
     (shoot) => (shoot.date > from.date && shoot.type === from.type ? 0 : 1),

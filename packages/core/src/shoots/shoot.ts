@@ -8,6 +8,7 @@ import {
   Name,
   oneOf,
   recordFields,
+  ShortText,
   TimeZone,
   wholeNumber,
 } from '../records/fields';
@@ -24,6 +25,8 @@ export const ShootFields = z.object({
   dayCount: wholeNumber(1, 999).optional(),
 });
 
+export const CallOff = z.object({ reason: ShortText.optional().describe('Everyone who is told reads it.') });
+
 export const Shoot = ShootFields.extend({
   ...recordFields,
   status: oneOf(['planned', 'live', 'locked']),
@@ -35,6 +38,7 @@ export const Shoot = ShootFields.extend({
   projectId: Id.optional(),
   /** It is kept, but off every list except the planner's archive. */
   archived: z.literal(true).optional(),
+  calledOff: CallOff.optional(),
 });
 export type Shoot = z.infer<typeof Shoot>;
 
@@ -44,6 +48,10 @@ export const SHOOT_STATUS_LABELS: Record<Shoot['status'], string> = {
   live: 'Live',
   locked: 'Locked',
 };
+
+export function shootStatusLabel({ status, calledOff }: Shoot): string {
+  return calledOff && status !== 'locked' ? 'Called off' : SHOOT_STATUS_LABELS[status];
+}
 
 /** "Day 1 of 2". */
 export function dayLabel({ dayNumber, dayCount }: Shoot): string | undefined {
@@ -72,5 +80,6 @@ export const shoots = defineCollection({
     'shooterIds',
     'sample',
     'archived',
+    'calledOff',
   ],
 });

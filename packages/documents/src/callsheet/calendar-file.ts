@@ -4,7 +4,7 @@ import { paperClock } from '../layout';
 import { type PersonalCall, placeLine, reportingPlace, whoseCall } from './personal-call';
 
 const methodOf = ({ send }: PersonalCall): ICalCalendarMethod =>
-  send.cancelledAt ? ICalCalendarMethod.CANCEL : ICalCalendarMethod.PUBLISH;
+  send.call.off ? ICalCalendarMethod.CANCEL : ICalCalendarMethod.PUBLISH;
 
 export function calendarType(personal: PersonalCall): string {
   return `text/calendar; charset=utf-8; method=${methodOf(personal)}`;
@@ -25,8 +25,8 @@ export function calendarFile(personal: PersonalCall, organizer?: { name: string;
     stamp: new Date(revision.issuedAt),
     start: new Date(callTime),
     end: new Date(laterOf(wrapTime, minutesLater(callTime, 30))),
-    status: send.cancelledAt ? ICalEventStatus.CANCELLED : null,
-    summary: line(send.cancelledAt && 'Cancelled', day.shoot.title, whoseCall(booking)),
+    status: send.call.off ? ICalEventStatus.CANCELLED : null,
+    summary: line(send.call.off && 'Cancelled', day.shoot.title, whoseCall(booking)),
     location: placeLine(send.call) || null,
     description: [`Call ${paperClock(workspace, day.shoot)(callTime)}, set time`, parking && `Parking: ${parking}`, url]
       .filter(Boolean)

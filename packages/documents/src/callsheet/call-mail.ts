@@ -1,12 +1,21 @@
 import { callsheetNote, dayLabel, formatDate, keyContacts, line, mapLink } from '@shootday/core';
 import { type MailContent, mail, paperClock } from '../layout';
-import { callChanges, callDate, type PersonalCall, placeLine, reportingPlace, whoseCall } from './personal-call';
+import {
+  callChanges,
+  callDate,
+  DO_NOT_COME,
+  type PersonalCall,
+  placeLine,
+  reportingPlace,
+  whoseCall,
+  whyOff,
+} from './personal-call';
 
 export type CallMailKind = 'callsheet' | 'reminder' | 'test';
 
 function subjectLead(kind: CallMailKind, { revision, send }: PersonalCall, changed: boolean): string {
   if (kind !== 'callsheet') return kind === 'test' ? 'Test callsheet' : 'Reminder';
-  if (changed) return 'Call changed';
+  if (changed) return send.previousCall?.off ? 'Back on' : 'Call changed';
   return revision.number > 1 && send.sentAt ? `Callsheet, revision ${revision.number}` : 'Callsheet';
 }
 
@@ -18,7 +27,7 @@ function whomToAsk({ day }: PersonalCall): string {
 }
 
 /** Their own call and address come first, in the subject too, for someone who reads no further. */
-export function callMail(personal: PersonalCall, kind: CallMailKind): MailContent {
+function standingCallMail(personal: PersonalCall, kind: CallMailKind): MailContent {
   const { workspace, day, booking, send, revision, url } = personal;
   const { shoot } = day;
   const { call, confirmedAt } = send;
@@ -62,14 +71,18 @@ export function callMail(personal: PersonalCall, kind: CallMailKind): MailConten
   ]);
 }
 
-export function cancellationMail(personal: PersonalCall): MailContent {
-  const { workspace, day, booking, send } = personal;
+/** Someone taken off the day has no page any more. Anyone else is asked to say that they know. */
+function cancellationMail(personal: PersonalCall, kind: CallMailKind): MailContent {
+  const { workspace, day, booking, send, url } = personal;
   const { shoot } = day;
   const date = callDate(personal, send.call);
-  const subject = `Cancelled: ${whoseCall(booking)} on ${formatDate(date, 'short')} · ${shoot.title}`;
+  const lead = { callsheet: 'Cancelled', reminder: 'Reminder, cancelled', test: 'Test cancellation' }[kind];
+  const subject = `${lead}: ${whoseCall(booking)} on ${formatDate(date, 'short')} · ${shoot.title}`;
   return mail(subject, line(shoot.title, dayLabel(shoot)), [
     { label: `${whoseCall(booking)} on ${formatDate(date, 'long')}`, figure: 'Cancelled' },
-    'Please do not come for this call. A booking on any other day stands.',
+    DO_NOT_COME,
+    !send.cancelledAt && { alert: whyOff(shoot) },
+    !send.cancelledAt && { button: 'Let us know that you have this', url },
     {
       facts: [
         ['It was', line(paperClock(workspace, shoot)(send.call.callTime), placeLine(send.call))],
@@ -79,4 +92,8 @@ export function cancellationMail(personal: PersonalCall): MailContent {
     },
     { small: `From ${workspace.name}. Open the attached file to take the call off your calendar.` },
   ]);
+}
+
+export function callMail(personal: PersonalCall, kind: CallMailKind): MailContent {
+  return personal.send.call.off ? cancellationMail(personal, kind) : standingCallMail(personal, kind);
 }

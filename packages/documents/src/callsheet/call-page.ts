@@ -16,11 +16,20 @@ import {
   slipOf,
 } from '@shootday/core';
 import { type Content, guestPage, type Html, html, multiline, paperClock } from '../layout';
-import { callChanges, callDate, type PersonalCall, reportingPlace, whoseCall } from './personal-call';
+import {
+  callChanges,
+  callDate,
+  DO_NOT_COME,
+  type PersonalCall,
+  reportingPlace,
+  whoseCall,
+  whyOff,
+} from './personal-call';
 import { whereabouts } from './schedule-sections';
 
 const CSS = `
 .figure { font-size: 60px; letter-spacing: -1.5px; }
+.off { font-size: 48px; color: var(--red); }
 .lead { margin: 16px 0 0; }
 summary { list-style: none; } summary::-webkit-details-marker { display: none; }
 details form { padding: 0 0 12px; }
@@ -42,11 +51,17 @@ function answerSoFar({ send }: PersonalCall): Content {
   return send.confirmedAt && html`<p class="panel good" role="status">✓ Confirmed.${late || ' Thank you.'}</p>`;
 }
 
-/** Plain forms, so that answering needs no script. */
-function answerForms({ send, day }: PersonalCall): Content {
+const paragraph = (text: string | undefined): Content => text && html`<p>${multiline(text)}</p>`;
+
+/** A plain form, so that answering needs no script. */
+function answerForm({ send }: PersonalCall, answer: string, fields: Content): Html {
+  return html`<form method="post"><input type="hidden" name="answer" value="${answer}"><input type="hidden" name="saw" value="${callKey(send.call)}">${fields}</form>`;
+}
+
+function answerForms(personal: PersonalCall): Content {
+  const { send, day } = personal;
   if (day.shoot.status === 'locked') return html`<p class="panel">This day has wrapped. Thank you.</p>`;
-  const form = (answer: string, fields: Content): Html =>
-    html`<form method="post"><input type="hidden" name="answer" value="${answer}"><input type="hidden" name="saw" value="${callKey(send.call)}">${fields}</form>`;
+  const form = (answer: string, fields: Content): Html => answerForm(personal, answer, fields);
   const message = (id: string): Html =>
     html`<label for="${id}">Message (optional)</label><input id="${id}" name="message" maxlength="280">`;
   const minutes = html`<label for="minutes">About how late?</label><select id="minutes" name="minutes">${LATE_MINUTES.map((late) => html`<option value="${late}">${late} minutes</option>`)}</select>`;
@@ -96,23 +111,13 @@ function schedule({ workspace, day }: PersonalCall, now: number): Html {
   return html`<section id="schedule"><h2>${live ? 'Live schedule' : 'Schedule'}</h2>${note}${rows}</section>`;
 }
 
-/** One person's page. It shows the call that they were sent, never one that is still being drafted. */
-export function callPage(personal: PersonalCall, now: number, problem?: string): string {
-  const { workspace, day, booking, send, revision, url } = personal;
-  const { call } = send;
+function standingCall(personal: PersonalCall, now: number): Content {
+  const { workspace, day, send, revision, url } = personal;
+  const { place, makeUpTime, onSetTime } = send.call;
   const clock = paperClock(workspace, day.shoot);
   const changes = callChanges(personal);
-  const paragraph = (text: string | undefined): Content => text && html`<p>${multiline(text)}</p>`;
-  const times = line(
-    call.place,
-    call.makeUpTime && `Make-up ${clock(call.makeUpTime)}`,
-    call.onSetTime && `On set ${clock(call.onSetTime)}`,
-  );
-  const body = [
-    html`<p class="soft">${line(workspace.name, dayLabel(day.shoot), `Revision ${revision.number}`)}</p><h1>${day.shoot.title}</h1>`,
-    html`<p>${line(booking.personName, booking.role)}</p>`,
-    problem && html`<p class="panel error" role="alert">${problem}</p>`,
-    html`<div id="call" data-saw="${callKey(call)}"${!send.openedAt && html` data-unopened`}><p class="lead soft">${whoseCall(booking)} on ${formatDate(callDate(personal, call), 'long')}</p><p class="figure">${clock(call.callTime)}</p>${paragraph(times)}</div>`,
+  return [
+    paragraph(line(place, makeUpTime && `Make-up ${clock(makeUpTime)}`, onSetTime && `On set ${clock(onSetTime)}`)),
     changes.length > 0 && html`<p class="panel"><b>Changed.</b> ${changes.join(' ')}</p>`,
     answerSoFar(personal),
     answerForms(personal),
@@ -127,5 +132,33 @@ export function callPage(personal: PersonalCall, now: number, problem?: string):
     section('Nearest hospital', paragraph(reportingPlace(personal)?.hospital)),
     html`<a class="button quiet" href="${url}/pdf">Full callsheet (PDF)</a><a class="button quiet" href="${url}/calendar">Add to my calendar</a>`,
   ];
-  return guestPage({ title: line(`Call ${clock(call.callTime)}`, day.shoot.title), body, css: CSS, script: 'call' });
+}
+
+function cancelledCall(personal: PersonalCall): Content {
+  const { day, send, url } = personal;
+  return [
+    paragraph(DO_NOT_COME),
+    !send.cancelledAt && html`<p class="panel">${multiline(whyOff(day.shoot))}</p>`,
+    send.confirmedAt
+      ? html`<p class="panel good" role="status">✓ We know that you have seen this. Thank you.</p>`
+      : day.shoot.status !== 'locked' && answerForm(personal, 'confirm', html`<button>I have seen this</button>`),
+    section('Whom to ring', whomToRing(personal)),
+    html`<a class="button quiet" href="${url}/calendar">Take it off my calendar</a>`,
+  ];
+}
+
+/** One person's page. It shows the call that they were sent, never one that is still being drafted. */
+export function callPage(personal: PersonalCall, now: number, problem?: string): string {
+  const { workspace, day, booking, send, revision } = personal;
+  const { call } = send;
+  const figure = call.off ? 'Cancelled' : paperClock(workspace, day.shoot)(call.callTime);
+  const body = [
+    html`<p class="soft">${line(workspace.name, dayLabel(day.shoot), `Revision ${revision.number}`)}</p><h1>${day.shoot.title}</h1>`,
+    html`<p>${line(booking.personName, booking.role)}</p>`,
+    problem && html`<p class="panel error" role="alert">${problem}</p>`,
+    html`<div id="call" data-saw="${callKey(call)}"${!send.openedAt && html` data-unopened`}><p class="lead soft">${whoseCall(booking)} on ${formatDate(callDate(personal, call), 'long')}</p><p class="figure ${call.off && 'off'}">${figure}</p></div>`,
+    call.off ? cancelledCall(personal) : standingCall(personal, now),
+  ];
+  const title = line(call.off ? figure : `Call ${figure}`, day.shoot.title);
+  return guestPage({ title, body, css: CSS, script: 'call' });
 }

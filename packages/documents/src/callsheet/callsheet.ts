@@ -33,6 +33,7 @@ import {
   tableSection,
 } from '../layout';
 import { castSections, crewSection } from './people-sections';
+import { whyOff } from './personal-call';
 import { nextDaySection, scheduleSection } from './schedule-sections';
 
 export interface CallsheetSource {
@@ -84,9 +85,12 @@ function topBoxes({ workspace, day }: CallsheetSource): Html {
   const { sunrise, sunset } = daylight(day);
   const contacts = keyContacts(day).map(({ role, personName, phone }) => pair(line(role, personName), phone));
   const weather = callsheetNote(day, 'weather');
+  const [call, advice] = day.shoot.calledOff
+    ? ['Off', whyOff(day.shoot)]
+    : [clock(generalCall(day)) || '–', 'Check your own call below'];
   return html`<table class="top"><tbody><tr>
     ${contacts.length > 0 && html`<td style="width:39%"><p class="label">Key contacts</p>${contacts}</td>`}
-    <td class="call"><p class="label">General call</p><p class="time">${clock(generalCall(day)) || '–'}</p><p>Check your own call below</p></td>
+    <td class="call"><p class="label">General call</p><p class="time">${call}</p><p>${advice}</p></td>
     <td style="width:18%"><p class="label">The day</p>${pair('First shot', startOf('scene'))}${pair('Lunch', startOf('lunch'))}${pair('Wrap', clock(day.shoot.wrapTime))}${pair('Lunch count', String(lunchCount(day)))}</td>
     ${Boolean(sunrise ?? sunset ?? weather) && html`<td style="width:19%"><p class="label">${weather ? 'Weather' : 'Sun'}</p>${pair('Sunrise', clock(sunrise))}${pair('Sunset', clock(sunset))}<p>${multiline(weather)}</p></td>`}
   </tr></tbody></table>`;

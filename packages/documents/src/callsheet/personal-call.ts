@@ -9,6 +9,7 @@ import {
   isMinor,
   isolate,
   type Location,
+  type Shoot,
   type Workspace,
 } from '@shootday/core';
 import { paperClock } from '../layout';
@@ -27,6 +28,12 @@ export interface PersonalCall {
 /** A minor's call is read by their guardian. */
 export function whoseCall(booking: Booking): string {
   return isMinor(booking) ? `${isolate(booking.personName)}’s call` : 'Your call';
+}
+
+export const DO_NOT_COME = 'Please do not come for this call. A booking on any other day stands.';
+
+export function whyOff({ calledOff }: Shoot): string {
+  return `The day is called off. ${calledOff?.reason ?? ''}`.trim();
 }
 
 export function placeLine({ place, address }: Call): string {
@@ -53,6 +60,7 @@ export function callChanges(personal: PersonalCall): string[] {
   const when = (of: Call): string =>
     `${dated ? `${formatDate(callDate(personal, of), 'short')}, ` : ''}${clock(of.callTime)}`;
   return [
+    !!was.off && 'This call was cancelled, and is back on.',
     was.callTime !== call.callTime && `The time was ${when(was)}, and is now ${when(call)}.`,
     placeLine(was) !== placeLine(call) &&
       `The place was ${placeLine(was) || 'not set'}, and is now ${placeLine(call) || 'not set'}.`,
