@@ -122,3 +122,29 @@ test('the planner previews what is typed, stops a send for an unseen change, and
   await tap(page, 'Send to 1 person');
   await site.mailTo(emailOf('Lou'), /^Cancelled/);
 });
+
+test('an AD calls the day off and sees who knows, and the producer puts it back on', async ({
+  site,
+  phone,
+  planner,
+  guest,
+}) => {
+  const shoot = await site.plan(FIVE_CALLS);
+  const ad = await phone('ad', `shoots/${shoot.id}/callsheet`);
+  await tap(ad, 'Send');
+  await tap(ad, 'Call off the day');
+  await ad.getByLabel('Reason').fill('Gales');
+  await tap(ad, 'Call off and mail 5 people');
+
+  const page = await guest(pageOf(await site.mailTo(emailOf('Lou'), /^Cancelled/)));
+  await expect(text(page, 'The day is called off. Gales')).toBeVisible();
+  await tap(page, 'I have seen this');
+  await expect(text(ad, '1 of 5 know')).toBeVisible();
+
+  const producer = await planner('producer', `shoots/${shoot.id}/callsheet`);
+  await tap(producer, 'Put back on');
+  await tap(producer, 'Put back on for Wed 14 Oct');
+  await tap(producer, 'Send to 5 people');
+  await site.mailTo(emailOf('Lou'), /^Back on/);
+  await expect(text(ad, '0 of 5 confirmed')).toBeVisible();
+});

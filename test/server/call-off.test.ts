@@ -1,4 +1,12 @@
-import { callOffOutlook, callsheetSummary, carryTargets, recipients, resendTo, statusDetail } from '@shootday/core';
+import {
+  callOffOutlook,
+  callsheetSummary,
+  carryTargets,
+  headcount,
+  recipients,
+  resendTo,
+  statusDetail,
+} from '@shootday/core';
 import { addressOf, attachmentOf, emailOf, FIVE_CALLS, loadPage, pageOf } from '../support/callsheets';
 import { pdfText } from '../support/pdf';
 import { expect, test } from '../support/server-test';
@@ -68,6 +76,7 @@ test('calling off reaches people who never had a call, leaves out those on set, 
   expect(await site.mails()).toHaveLength(2);
   const day = await shoot.day();
   expect(recipients(day).map(({ status }) => status)).toEqual(['sent', 'sent', 'no_email']);
+  expect(headcount(day, Date.parse('2026-10-14T16:00Z')).late).toBe(0);
   expect(carryTargets([day.shoot], { ...day.shoot, id: 'the day before', date: '2026-10-13' })).toEqual([]);
 });
 

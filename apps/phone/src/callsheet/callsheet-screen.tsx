@@ -19,6 +19,7 @@ import { Across, Bar, Button, Choice, Empty, List, Screen, SearchField, SPACE, S
 import { useOpenedItem } from '../navigation/use-opened-item';
 import { NoticesButton } from '../outbox/notices-button';
 import { useDay, useMayChange } from '../shoots/shoot-context';
+import { BackOnSheet } from './back-on-sheet';
 import { MoveCallsSheet } from './move-calls-sheet';
 import { NotesSheet } from './notes-sheet';
 import { PdfSheet } from './pdf-sheet';
@@ -33,7 +34,8 @@ const FOUND_BY_EYE = 10;
 function Tools(): ReactNode {
   const { open } = useSheets();
   const mayChange = useMayChange();
-  const offer = slipOffer(useDay(), useNow());
+  const day = useDay();
+  const offer = slipOffer(day, useNow());
   return (
     <Across>
       <Button
@@ -42,7 +44,7 @@ function Tools(): ReactNode {
         label="Move calls"
         note={offer && `${count(offer.bookingIds.length, 'call')} ${offer.minutes} min later?`}
         noteColour="amber"
-        disabled={!mayChange}
+        disabled={!mayChange || day.shoot.calledOff !== undefined}
         onPress={() => open(<MoveCallsSheet offer={offer} />)}
       />
       <Button grow={1.8} icon={NotebookPen} label="Notes" onPress={() => open(<NotesSheet />)} disabled={!mayChange} />
@@ -107,13 +109,17 @@ export function CallsheetScreen(): ReactNode {
           {mayChange && (
             <>
               <Button grow={5} label="Remind unopened" disabled={!latest} onPress={() => open(<RemindSheet />)} />
-              <Button
-                grow={2.5}
-                kind={isDraft || reach.affected > 0 ? 'solid' : 'plain'}
-                label="Send"
-                disabled={people.length + reach.everyone === 0}
-                onPress={() => open(<SendSheet />)}
-              />
+              {day.shoot.calledOff ? (
+                <Button grow={3.5} label="Put back on" onPress={() => open(<BackOnSheet />)} />
+              ) : (
+                <Button
+                  grow={2.5}
+                  kind={isDraft || reach.affected > 0 ? 'solid' : 'plain'}
+                  label="Send"
+                  disabled={people.length + reach.everyone === 0}
+                  onPress={() => open(<SendSheet />)}
+                />
+              )}
             </>
           )}
         </Across>

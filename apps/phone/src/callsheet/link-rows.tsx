@@ -33,7 +33,8 @@ export function LinkRows({ person }: { person: CallRecipient }): ReactNode {
   }
 
   const when = `${clock(call.callTime)} on ${formatDate(dateIn(call.callTime, shoot.timeZone), 'short')}`;
-  const message = `${shoot.title}: the call for ${booking.personName} is ${when}. Details and confirm: ${url}`;
+  const news = call.off ? `at ${when} is CANCELLED` : `is ${when}`;
+  const message = `${shoot.title}: the call for ${booking.personName} ${news}. Details and confirm: ${url}`;
 
   async function share(): Promise<void> {
     try {

@@ -11,16 +11,18 @@ import {
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
 import { DeadlineWarnings } from '../deadlines/deadline-warnings';
-import { Button, Callout, Choice, FormField, Sheet, Stack, useSchemaForm } from '../kit';
+import { Button, Callout, Choice, FormField, Sheet, Stack, useSchemaForm, useSheets } from '../kit';
 import { LocalMailNote } from '../members/local-mail-note';
 import { useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
+import { CallOffSheet } from './call-off-sheet';
 
 const Covering = z.object({ message: orBlank(ShortText) });
 
 export function SendSheet(): ReactNode {
   const day = useDay();
   const act = useAct();
+  const { open } = useSheets();
   const summary = callsheetSummary(day);
   const [to, setTo] = useState(summary.usualAudience);
   const [seen, setSeen] = useState(() => callsheetKey(day));
@@ -52,6 +54,7 @@ export function SendSheet(): ReactNode {
         <DeadlineWarnings />
         {summary.isDraft && <FormField form={form} name="message" label="Message (optional)" multiline />}
         <Button label="Send a test to me" note={tested ? 'One is on its way' : undefined} onPress={test} />
+        <Button kind="quiet" colour="red" label="Call off the day" onPress={() => open(<CallOffSheet />)} />
         <LocalMailNote />
       </Stack>
     </Sheet>

@@ -1,5 +1,5 @@
 import { useNow } from '@shootday/client/react';
-import { type Booking, headcount, lunchCount, minutesOverdue, searchable, sortBy } from '@shootday/core';
+import { type Booking, type Day, headcount, lunchCount, minutesOverdue, searchable, sortBy } from '@shootday/core';
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -11,10 +11,10 @@ import { PeopleList } from './people-list';
 
 type Filter = 'all' | 'expected' | 'late' | 'in';
 
-const FILTERS: Record<Filter, (booking: Booking, now: number) => boolean> = {
+const FILTERS: Record<Filter, (booking: Booking, day: Day, now: number) => boolean> = {
   all: () => true,
   expected: (booking) => !booking.checkedInAt,
-  late: (booking, now) => minutesOverdue(booking, now) > 0,
+  late: (booking, day, now) => minutesOverdue(day, booking, now) > 0,
   in: (booking) => booking.checkedInAt !== undefined,
 };
 
@@ -41,11 +41,11 @@ export function CheckInScreen(): ReactNode {
   const people =
     view.filter === 'all'
       ? found
-      : found.filter((booking) => view.shown.has(booking.id) || FILTERS[view.filter](booking, now));
+      : found.filter((booking) => view.shown.has(booking.id) || FILTERS[view.filter](booking, day, now));
   const choose = (filter: Filter): void =>
     setView({
       filter,
-      shown: new Set(bookings.filter((booking) => FILTERS[filter](booking, now)).map(({ id }) => id)),
+      shown: new Set(bookings.filter((booking) => FILTERS[filter](booking, day, now)).map(({ id }) => id)),
     });
 
   const { booked, present, late } = headcount(day, now);

@@ -13,7 +13,8 @@ interface PeopleListProps {
 
 function Person({ id, now }: { id: string; now: number }): ReactNode {
   const booking = useFromDay((day) => day.bookings.get(id));
-  return booking && <PersonRow booking={booking} overdue={minutesOverdue(booking, now)} />;
+  const overdue = useFromDay((day) => (booking ? minutesOverdue(day, booking, now) : 0));
+  return booking && <PersonRow booking={booking} overdue={overdue} />;
 }
 
 function listsTheSame(a: PeopleListProps, b: PeopleListProps): boolean {

@@ -5,9 +5,9 @@ import {
   dayLabel,
   formatDate,
   line,
-  SHOOT_STATUS_LABELS,
   SHOOT_TYPE_LABELS,
   type Shoot,
+  shootStatusLabel,
   shootsBySection,
 } from '@shootday/core';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -40,9 +40,7 @@ function ShootRow({ shoot, onPress }: { shoot: Shoot; onPress(): void }): ReactN
           </Text>
         </Stack>
       }
-      trailing={
-        <Tag label={SHOOT_STATUS_LABELS[shoot.status]} colour={shoot.status === 'live' ? 'accent' : undefined} />
-      }
+      trailing={<Tag label={shootStatusLabel(shoot)} colour={shoot.status === 'live' ? 'accent' : undefined} />}
       onPress={onPress}
     >
       {!!shoot.dayNumber && (

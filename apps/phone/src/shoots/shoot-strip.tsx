@@ -9,7 +9,13 @@ export function ShootStrip(): ReactNode {
   const clock = useClock();
   return (
     <StatusStrip
-      resting={line(shoot.status === 'locked' && 'Locked', dayLabel(shoot), shoot.title)}
+      resting={line(
+        shoot.status === 'locked' && 'Locked',
+        shoot.calledOff && 'Called off',
+        dayLabel(shoot),
+        shoot.title,
+      )}
+      warns={shoot.calledOff !== undefined}
       clock={clock(useNow())}
     />
   );

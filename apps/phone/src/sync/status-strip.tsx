@@ -14,15 +14,22 @@ const useStyles = themedStyles((theme) => ({
   message: { flex: 1 },
 }));
 
+interface StatusStripProps {
+  resting: string;
+  /** `resting` must not be missed. */
+  warns?: boolean;
+  clock?: string;
+}
+
 /** The offline banner. It is always there, saying `resting` while all is well, so nothing moves when signal goes. */
-export function StatusStrip({ resting, clock }: { resting: string; clock?: string }): ReactNode {
+export function StatusStrip({ resting, warns, clock }: StatusStripProps): ReactNode {
   'use memo';
   const styles = useStyles();
   const navigation = useNavigation<NavigationProp<RootRoutes>>();
   const container = use(NavigationContainerRefContext);
   const banner = useLive(syncBanner);
   const offline = useLive((client) => client.connection === 'offline');
-  const colour = offline ? 'amber' : banner ? 'red' : 'soft';
+  const colour = banner && !offline ? 'red' : offline || warns ? 'amber' : 'soft';
   return (
     <Pressable
       role={banner ? 'button' : undefined}
@@ -34,7 +41,7 @@ export function StatusStrip({ resting, clock }: { resting: string; clock?: strin
       style={[styles.strip, styles[colour]]}
     >
       <Text
-        kind={banner ? 'smallStrong' : 'small'}
+        kind={banner || warns ? 'smallStrong' : 'small'}
         colour={colour}
         aria-live="polite"
         maxFontSizeMultiplier={1.2}

@@ -8,6 +8,7 @@ import ky from 'ky';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useDay } from '../shoots/day-context';
 import { attempt } from '../sync/use-act';
+import { BackOnForm, CallOffForm } from './call-off-forms';
 import { DetailsForm } from './details-form';
 import { type Dialog, DialogContext } from './dialog';
 import { MoveCallsForm } from './move-calls-form';
@@ -37,7 +38,8 @@ export function CallsheetView(): ReactNode {
   const [pane, setPane] = useState(latest ? 'people' : 'details');
   const [dialog, show] = useState<Dialog>();
   const offer = slipOffer(day, useNow());
-  const closed = day.shoot.status === 'locked' || people.length + reach.everyone === 0;
+  const [locked, calledOff] = [day.shoot.status === 'locked', day.shoot.calledOff !== undefined];
+  const closed = locked || people.length + reach.everyone === 0;
   return (
     <DialogContext value={show}>
       <Stack h={{ md: '100%' }} gap="sm">
@@ -56,10 +58,23 @@ export function CallsheetView(): ReactNode {
           <Group gap="xs">
             <Button
               {...(offer ? { variant: 'outline', color: 'amber' } : { variant: 'default' })}
-              disabled={closed || people.length === 0}
+              disabled={closed || calledOff || people.length === 0}
               onClick={() => show({ title: 'Move calls', content: <MoveCallsForm offer={offer} /> })}
             >
               {offer ? `Move ${count(offer.bookingIds.length, 'call')} ${offer.minutes} min later?` : 'Move calls'}
+            </Button>
+            <Button
+              variant="default"
+              disabled={locked}
+              onClick={() =>
+                show(
+                  calledOff
+                    ? { title: 'Put the day back on', content: <BackOnForm /> }
+                    : { title: 'Call off the day', content: <CallOffForm /> },
+                )
+              }
+            >
+              {calledOff ? 'Put back on' : 'Call off the day'}
             </Button>
             <PdfButton />
             <Button
@@ -69,7 +84,7 @@ export function CallsheetView(): ReactNode {
             >
               Remind unopened
             </Button>
-            <Button disabled={closed} onClick={() => show({ title: sendTitle, content: <SendForm /> })}>
+            <Button disabled={closed || calledOff} onClick={() => show({ title: sendTitle, content: <SendForm /> })}>
               Send
             </Button>
           </Group>

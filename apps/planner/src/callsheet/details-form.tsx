@@ -14,7 +14,7 @@ import type { ReactNode } from 'react';
 import { SavedInput } from '../kit/saved-input';
 import { useDay } from '../shoots/day-context';
 import { useAct, useDispatch } from '../sync/use-act';
-import { Warnings } from './warnings';
+import { CallsheetWarnings } from './warnings';
 
 const EXAMPLES: Record<CallsheetNoteKind, string> = {
   weather: 'For example: clear, high 24°, light wind',
@@ -55,7 +55,7 @@ export function DetailsForm(): ReactNode {
   return (
     <Fieldset variant="unstyled" disabled={day.shoot.status === 'locked'}>
       <Stack gap="sm">
-        <Warnings />
+        <CallsheetWarnings />
         <KeyContacts />
         {sortBy(day.locations.all(), ({ name }) => name).map(({ id, name, hospital }) => (
           <SavedInput

@@ -18,7 +18,7 @@ import { LocalMailNote } from '../members/local-mail-note';
 import { useClock, useDay } from '../shoots/day-context';
 import { useAct } from '../sync/use-act';
 import { useActAndClose } from './dialog';
-import { Warnings } from './warnings';
+import { CallsheetWarnings } from './warnings';
 
 export function SendForm(): ReactNode {
   const day = useDay();
@@ -43,7 +43,7 @@ export function SendForm(): ReactNode {
           data={Object.entries(choices).map(([value, label]) => ({ value, label }))}
         />
       )}
-      <Warnings />
+      <CallsheetWarnings />
       <DeadlineWarnings />
       {summary.isDraft && (
         <Textarea

@@ -3,10 +3,7 @@ import { callsheetWarnings } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { useDay } from '../shoots/day-context';
 
-export function Warnings(): ReactNode {
-  const day = useDay();
-  const nobody = day.bookings.size === 0 ? ['Nobody is booked yet. Add them under People.'] : [];
-  const warnings = [...nobody, ...callsheetWarnings(day)];
+export function Warnings({ warnings }: { warnings: string[] }): ReactNode {
   return (
     warnings.length > 0 && (
       <Alert role="note" color="amber" title="Check before sending">
@@ -16,4 +13,10 @@ export function Warnings(): ReactNode {
       </Alert>
     )
   );
+}
+
+export function CallsheetWarnings(): ReactNode {
+  const day = useDay();
+  const nobody = day.bookings.size === 0 ? ['Nobody is booked yet. Add them under People.'] : [];
+  return <Warnings warnings={[...nobody, ...callsheetWarnings(day)]} />;
 }

@@ -1,6 +1,6 @@
 import { Menu } from '@mantine/core';
 import { useNow, useShoots } from '@shootday/client/react';
-import { dayLabel, formatDate, line, sectionOf, sortBy } from '@shootday/core';
+import { dayLabel, formatDate, isOpenDay, line, sectionOf, sortBy } from '@shootday/core';
 import { CalendarArrowUp } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { ToolButton } from '../kit/tool-button';
@@ -19,7 +19,7 @@ interface DayMenuProps {
 /** A choice among the days that can still take work. */
 export function DayMenu({ label, projectId, exceptId, disabled, onChoose, children }: DayMenuProps): ReactNode {
   const now = useNow();
-  const open = useShoots().filter((shoot) => shoot.id !== exceptId && shoot.status !== 'locked' && !shoot.archived);
+  const open = useShoots().filter((shoot) => shoot.id !== exceptId && isOpenDay(shoot));
   const days = sortBy(
     open,
     (shoot) => (shoot.projectId === projectId ? 0 : 1),

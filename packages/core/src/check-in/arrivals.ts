@@ -18,8 +18,8 @@ export function lunchCount(day: Day): number {
 }
 
 /** Minutes since the call of someone who is still expected, or 0. */
-export function minutesOverdue({ checkedInAt, absent, callTime }: Booking, now: number): number {
-  return checkedInAt || absent ? 0 : Math.max(0, minutesBetween(callTime, now));
+export function minutesOverdue({ shoot }: Day, { checkedInAt, absent, callTime }: Booking, now: number): number {
+  return checkedInAt || absent || shoot.calledOff ? 0 : Math.max(0, minutesBetween(callTime, now));
 }
 
 export function headcount(day: Day, now: number): { booked: number; present: number; late: number } {
@@ -27,6 +27,6 @@ export function headcount(day: Day, now: number): { booked: number; present: num
   return {
     booked: bookings.length,
     present: bookings.filter((booking) => booking.checkedInAt).length,
-    late: bookings.filter((booking) => minutesOverdue(booking, now) > 0).length,
+    late: bookings.filter((booking) => minutesOverdue(day, booking, now) > 0).length,
   };
 }

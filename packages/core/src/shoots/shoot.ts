@@ -43,7 +43,7 @@ export const Shoot = ShootFields.extend({
 export type Shoot = z.infer<typeof Shoot>;
 
 export const SHOOT_TYPE_LABELS: Record<Shoot['type'], string> = { production: 'Production', event: 'Event' };
-export const SHOOT_STATUS_LABELS: Record<Shoot['status'], string> = {
+const SHOOT_STATUS_LABELS: Record<Shoot['status'], string> = {
   planned: 'Planned',
   live: 'Live',
   locked: 'Locked',

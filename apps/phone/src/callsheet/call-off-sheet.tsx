@@ -1,0 +1,27 @@
+import { callOffOutlook, TypedCallOff } from '@shootday/core';
+import type { ReactNode } from 'react';
+import { Button, Callout, FormField, Sheet, Stack, useSchemaForm } from '../kit';
+import { LocalMailNote } from '../members/local-mail-note';
+import { useDay } from '../shoots/shoot-context';
+import { useAct } from '../sync/use-act';
+
+export function CallOffSheet(): ReactNode {
+  const act = useAct();
+  const { detail, warnings, label, whyNot } = callOffOutlook(useDay());
+  const form = useSchemaForm(TypedCallOff, { reason: '' });
+  if (whyNot) return <Sheet title="Call off the day" detail={whyNot} />;
+  const callOff = form.handleSubmit((typed) => act('callsheet.callOff', typed));
+  return (
+    <Sheet
+      title="Call off the day"
+      detail={detail}
+      footer={<Button kind="solid" colour="red" label={label} onPress={callOff} />}
+    >
+      <Stack padded gap="m">
+        <Callout colour="amber">{warnings.join('\n')}</Callout>
+        <FormField form={form} name="reason" label="Reason (optional)" multiline />
+        <LocalMailNote />
+      </Stack>
+    </Sheet>
+  );
+}
