@@ -51,6 +51,7 @@ test('a day that is called off tells everyone once, shows who knows, and comes b
 
   await shoot.act('callsheet.putBackOn', {});
   expect(statusDetail(recipients(await shoot.day())[0], String)).toContain('not been told that it is back on');
+  expect(callOffOutlook(await shoot.day()).label).toBe('Call off');
   await shoot.act('callsheet.send', {});
   const backOn = await lastMailTo(site, 'Ines');
   expect(backOn.subject).toBe('Back on: Your call is 07:00, Fri 16 Oct · Test shoot');

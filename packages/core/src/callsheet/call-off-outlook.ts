@@ -7,7 +7,7 @@ import { hasBegun } from '../shoots/going-live';
 import { count } from '../text';
 import { formatDate } from '../time';
 import { callsToCancel } from './cancellations';
-import { reachOf } from './personal-call';
+import { reachOf, sendOf } from './personal-call';
 import { naming } from './warnings';
 
 export const TypedCallOff = z.object({ reason: orBlank(ShortText) });
@@ -21,19 +21,19 @@ interface Outlook {
 
 const people = (number: number): string => count(number, 'person', 'people');
 
-export function callOffOutlook(day: Day): Outlook & { reach: number; whyNot?: string } {
+export function callOffOutlook(day: Day): Outlook & { whyNot?: string } {
   const expected = orderedBookings(day).filter(({ checkedInAt }) => !checkedInAt);
   const onSet = day.bookings.size - expected.length;
-  const toRing = expected.filter((booking) => !reachOf(day, booking).email).map(({ personName }) => personName);
-  const reach = expected.length + callsToCancel(day).length;
+  const untold = expected.filter(({ id }) => !sendOf(day, id)?.call.off);
+  const toRing = untold.filter((booking) => !reachOf(day, booking).email).map(({ personName }) => personName);
+  const mails = untold.length - toRing.length + callsToCancel(day).length;
   return {
-    reach,
     detail: `Each person is told not to come on ${formatDate(day.shoot.date, 'short')}, and you see who knows. The plan is kept.`,
     warnings: [
       onSet > 0 && `${people(onSet)} checked in, and will get no mail. Tell them on set.`,
       naming('No email, so ring or text', toRing),
     ].filter((warning) => warning !== false),
-    label: reach > toRing.length ? `Call off and mail ${people(reach - toRing.length)}` : 'Call off',
+    label: mails > 0 ? `Call off and mail ${people(mails)}` : 'Call off',
     whyNot: onSet > 0 && expected.length === 0 ? 'Everyone has checked in, so wrap the day instead.' : undefined,
   };
 }

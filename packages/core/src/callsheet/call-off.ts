@@ -4,6 +4,7 @@ import { Refusal } from '../actions/refusal';
 import { STAFF } from '../members/roles';
 import { CallOff } from '../shoots/shoot';
 import { callOffOutlook } from './call-off-outlook';
+import { callsToCancel } from './cancellations';
 
 /** The plan and the bookings stay, for when the day is back on. Each person confirms this as they would a new call. */
 export const callOffDay = defineAction({
@@ -14,10 +15,10 @@ export const callOffDay = defineAction({
   describe: () => 'Call off the day',
   seen: ({ shoot }) => ({ date: shoot.date }),
   apply(day, { reason }, { run }) {
-    const { reach, whyNot } = callOffOutlook(day);
+    const { whyNot } = callOffOutlook(day);
     if (whyNot) throw new Refusal('blocked', whyNot);
     day.shoots.update(day.shoot.id, { calledOff: day.shoot.calledOff ?? (reason ? { reason } : {}) });
-    if (reach > 0) run({ type: 'callsheet.send', args: { to: 'affected' } });
+    if (day.bookings.size + callsToCancel(day).length > 0) run({ type: 'callsheet.send', args: { to: 'affected' } });
   },
 });
 
