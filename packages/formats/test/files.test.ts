@@ -66,10 +66,32 @@ test.each(['utf-8', 'windows-1252', 'utf-16be'])('a name survives %s', (encoding
 test.each([
   ['windows-1251', ['Ольга Смирнова', 'Иван Петров', 'Мария Соколова']],
   ['shift_jis', ['山田たろう', '佐藤はなこ', '鈴木いちろう']],
-  ['macintosh', ['Zoë Müller', 'Seán O’Brien', 'José Peña']],
+  ['macintosh', ['Hélène Lefèvre', 'Seán O’Brien', 'José Peña']],
 ])('names survive %s', (encoding, names) => {
   const file = iconv.encode(`Name,Role\r\n${names.map((name) => `${name},Grip`).join('\r\n')}`, encoding);
   expect(read('crew', file).column('personName')).toEqual(names);
+});
+
+test.each([
+  ['macintosh', ['Zoë Müller', 'Seán O’Brien', 'José Peña']],
+  ['windows-1250', ['Michał Nowak', 'Paweł Wiśniewski']],
+  ['utf-8', ['José Peña', 'Seán O’Brien']],
+])('names in %s that were taken for Western are questioned once, and mended together', (encoding, names) => {
+  const garbled = iconv.decode(iconv.encode(['Name', ...names].join(',\n'), encoding), 'windows-1252');
+  const reading = read('crew', `${garbled},\nИван Петров,`);
+  expect(reading.questions).toEqual([expect.stringMatching(/^Row 2, Name: .* looks garbled/)]);
+  expect(reading.answer(names[0]).column('personName')).toEqual([...names, 'Иван Петров']);
+  expect(reading.answer('It is right').questions).toEqual([]);
+});
+
+test('names that are rightly spelt raise no question', () => {
+  const names = 'Łukasz Żółć|JOÃO SÃO|Nguyễn Thị Ánh|Dara Ó Briain|Kai‘ulani|MILOŠ ŽÁK|Þórður|Jääskeläinen';
+  expect(read('crew', `Name,Role\n${names.replaceAll('|', ',Grip\n')},Grip`).questions).toEqual([]);
+});
+
+test('an accent at the end of a long file is read as surely as one at its start', () => {
+  const file = `Name,Notes\nSam Hill,"${'Brings the van.\n'.repeat(20_000)}"\nZoë Müller,`;
+  expect(openText(bytesOf(file), 'crew').rows.at(-1)[0]).toBe('Zoë Müller');
 });
 
 test('quotes, commas and line breaks within cells', () => {

@@ -62,6 +62,7 @@ test.each([
   ['crew', 'a chat’s bold heads', '*Camera*\nAl Roy – DP – 555 010 0101', 'Name,Role,Phone,Department\nAl Roy,DP,555 010 0101,Camera'],
   ['shots', 'lettered lines', 'Scene 4\na) Master\nb) Keys', 'Scene,Shot\nScene 4,Master\nScene 4,Keys'],
   ['shots', 'short shooting times', 'Shot,Shoot Time\n1,0:05', 'Shot,Minutes\n1,5'],
+  ['schedule', 'a title that only starts like a meal', 'Start,Title\n09:00,Lunchbox packing\n12:00,Lunchtime', 'Start,Title,Type\n09:00,Lunchbox packing,Scene\n12:00,Lunchtime,Lunch'],
   ['schedule', 'an open end', 'Vows 10.30 AM\nLunch 12.30 PM onwards', 'Start,Title\n10:30,Vows\n12:30,Lunch'],
   ['crew', 'two people in one role', 'DP: Al Roy\nPAs: Bo Li, Cy Oh', 'Name,Role\nAl Roy,DP\nBo Li,PAs\nCy Oh,PAs'],
   ['crew', 'Airtable’s ticks', 'Name,Minor\nPia,checked', 'Name,Minor\nPia,yes'],

@@ -6,6 +6,7 @@ import { isTabular, readDelimited } from './delimited';
 import { checkFileSize } from './limits';
 import { readFinalDraft, readFountain } from './screenplay';
 import type { Table } from './table';
+import { unreadable } from './unreadable';
 import { readVcards } from './vcard';
 
 const OTHER_FORMATS = [
@@ -16,10 +17,6 @@ const OTHER_FORMATS = [
 ] as const;
 
 const signatureOf = (bytes: Uint8Array): string => String.fromCharCode(...bytes.subarray(0, 4));
-
-function unreadable(what: string): Refusal {
-  return new Refusal('invalid', `The file is ${what}. Save it as XLSX or CSV, or copy its cells and paste them.`);
-}
 
 /** A scene heading stands alone after a blank line or a transition. */
 const SCENE_HEADING =
@@ -35,7 +32,7 @@ export function openText(bytes: Uint8Array, kind: SheetKind): Table {
   if (!text.trim()) throw new Refusal('invalid', 'The file is empty.');
   if (/^BEGIN:VCARD/im.test(start)) return readVcards(text);
   if (start.includes('<FinalDraft')) return readFinalDraft(text);
-  if (/\0\0|^\s*(<\?xml|<!doctype|<html|\[?\s*\{\s*")/i.test(start)) throw unreadable('not a table of cells');
+  if (/\0\0|^\s*(<\?xml|<!doctype|<html|\[?\s*\{\s*")/i.test(start)) throw unreadable();
   const typed = readTyped(text, kind);
   // A typed shot list has scene headings too.
   if (kind === 'shots' && typed && !typed.typed?.doubt) return typed;

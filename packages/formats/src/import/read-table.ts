@@ -4,6 +4,7 @@ import { BLANK, Doubt } from '../sheets/cell-type';
 import { type Column, cellReader, describeDoubt } from '../sheets/column';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
 import { fillDown } from './fill-down';
+import { askAboutGarbledText } from './garbled-text';
 import { joinHalfDays } from './half-days';
 import { budget } from './kinds/budget';
 import { crew } from './kinds/crew';
@@ -69,6 +70,7 @@ export function readTable(table: Table, asked: SheetKind, options: ReadOptions =
   fillDown(sheet);
   joinHalfDays(sheet);
   reviewColumns(sheet, habits);
+  askAboutGarbledText(sheet);
   if (!sheet.has(...habits.names)) sheet.lines = [];
   for (const column of SHEETS[kind]) if (sheet.has(column.field)) readColumn(sheet, column);
   habits.finish(sheet);

@@ -39,10 +39,13 @@ export const blockType = choice([
 ]);
 
 const LEADING_TYPE = /^(?:(?:crew|unit|talent|cast) call|wrap)(?= ?[,:;(&+/–—]| - )/i;
+// "Lunchbox".
+const NO_MEAL = /^lunch(?!time|break|eon)\p{L}/iu;
 
 /** What a block's title says that it is: "Company move" is travel. Only the last row of a file can be wrap. */
 export function typeFromTitle(title: unknown, mayBeWrap = false): string {
   const written = String(title ?? '');
+  if (NO_MEAL.test(written)) return 'scene';
   const type = blockType.reader({ heading: '', currency: '', texts: [] })(LEADING_TYPE.exec(written)?.[0] ?? written);
   return type instanceof Doubt || (type === 'wrap' && !mayBeWrap) ? 'scene' : String(type);
 }
