@@ -30,6 +30,6 @@ export function invitationMail({ member, workspaceName, invitedBy, publicUrl }: 
       ],
     },
     { button: 'Open the phone app', url: `${publicUrl}/app/${signIn}` },
-    member.role !== 'shooter' && { link: 'Open the planner on a computer', url: `${publicUrl}/plan/${signIn}` },
+    member.role !== 'shooter' && { link: 'Open the planner', url: `${publicUrl}/plan/${signIn}` },
   ]);
 }
