@@ -20,10 +20,10 @@ import { notifier } from '../platform/notifications';
 import { readPreference, savePreference } from '../platform/preferences';
 import { watchAlerts } from '../schedule/alerts';
 import { lateAlerts } from '../schedule/late-alerts';
-import { restWhileHidden } from '../shoots/shoot-context';
 import { ShootListScreen } from '../shoots/shoot-list-screen';
 import { NotAppliedScreen } from '../sync/not-applied-screen';
 import { PATHS, type RootRoutes } from './routes';
+import { screenLayout } from './screen-layout';
 import { ShootNavigator } from './shoot-navigator';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
@@ -76,7 +76,7 @@ export function Navigator(): ReactNode {
       onStateChange={(state) => state && savePreference(leftAt, getPathFromState(state, PATHS))}
     >
       <SheetHost>
-        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={restWhileHidden}>
+        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
           <Stack.Screen name="Shoots" getComponent={() => ShootListScreen} />
           <Stack.Screen name="Shoot" getComponent={() => ShootNavigator} />
           <Stack.Screen name="NotApplied" getComponent={() => NotAppliedScreen} />

@@ -6,12 +6,13 @@ import { SheetHost } from '../kit';
 import { SigningScreen } from '../releases/signing-screen';
 import { BlockScreen } from '../schedule/block-screen';
 import { MissingShoot } from '../shoots/missing-shoot';
-import { restWhileHidden, ShootContext } from '../shoots/shoot-context';
+import { ShootContext } from '../shoots/shoot-context';
 import { ShootStrip } from '../shoots/shoot-strip';
 import { CutBar } from '../takes/roll-button';
 import { ShotListScreen } from '../takes/shot-list-screen';
 import { WrapScreen } from '../wrap/wrap-screen';
 import type { RootScreen, ShootRoutes } from './routes';
+import { screenLayout } from './screen-layout';
 import { inShootPanes } from './shoot-panes';
 import { ShootTabs } from './shoot-tabs';
 
@@ -27,7 +28,7 @@ export function ShootNavigator({ route }: RootScreen<'Shoot'>): ReactNode {
     <ShootContext key={shootId} value={shootId}>
       <SheetHost pinned={<CutBar />}>
         <ShootStrip />
-        <Stack.Navigator screenOptions={{ headerShown: false }} layout={inShootPanes} screenLayout={restWhileHidden}>
+        <Stack.Navigator screenOptions={{ headerShown: false }} layout={inShootPanes} screenLayout={screenLayout}>
           <Stack.Screen name="Tabs" getComponent={() => ShootTabs} />
           <Stack.Screen name="Block" getComponent={() => BlockScreen} />
           <Stack.Screen name="CheckIn" getComponent={() => CheckInScreen} />

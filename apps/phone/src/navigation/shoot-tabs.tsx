@@ -15,9 +15,10 @@ import { type Glyph, useIsTablet } from '../kit';
 import { ReleasesScreen } from '../releases/releases-screen';
 import { ScheduleScreen } from '../schedule/schedule-screen';
 import { StandingHeader } from '../schedule/standing-header';
-import { restWhileHidden, useFromDay } from '../shoots/shoot-context';
+import { useFromDay } from '../shoots/shoot-context';
 import { OnSetScreen } from '../takes/on-set-screen';
 import type { TabRoutes } from './routes';
+import { screenLayout } from './screen-layout';
 import { TabBar } from './tab-bar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -40,7 +41,7 @@ export function ShootTabs(): ReactNode {
         initialRouteName={!staff && type === 'event' ? 'Shots' : 'Schedule'}
         backBehavior="none"
         screenOptions={{ headerShown: false }}
-        screenLayout={restWhileHidden}
+        screenLayout={screenLayout}
         tabBar={(props) => <TabBar {...props} />}
       >
         <Tabs.Screen name="Schedule" getComponent={() => ScheduleScreen} options={tab('Schedule', CalendarClock)} />

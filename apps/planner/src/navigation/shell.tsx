@@ -2,6 +2,7 @@ import { Box, Center, Flex, Group, Loader, Text } from '@mantine/core';
 import { useOffice } from '@shootday/client/react';
 import { type ReactNode, useLayoutEffect, useRef } from 'react';
 import { useLocation } from 'wouter';
+import { ContainFaults } from '../kit/contain-faults';
 import { AccountMenu } from '../members/account-menu';
 import { OfficeContext } from '../members/office-context';
 import { PhoneLinkButton } from '../members/phone-link-button';
@@ -45,7 +46,9 @@ export function Shell({ children }: { children: ReactNode }): ReactNode {
       </Flex>
       <Box component="main" ref={main} flex={1} mih={0} style={{ overflow: 'auto' }}>
         {office ? (
-          <OfficeContext value={office}>{children}</OfficeContext>
+          <OfficeContext value={office}>
+            <ContainFaults>{children}</ContainFaults>
+          </OfficeContext>
         ) : (
           <Center h="100%">
             <Loader role="status" aria-label="Fetching the workspace" />

@@ -5,6 +5,7 @@ import { dayLabel, formatDate, line, standing } from '@shootday/core';
 import { Copy } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link, Redirect, useLocation } from 'wouter';
+import { ContainFaults } from '../kit/contain-faults';
 import { PageTitle } from '../kit/page';
 import { TONE_COLOURS } from '../kit/theme';
 import { ToolButton } from '../kit/tool-button';
@@ -117,7 +118,10 @@ export function ShootPage({ shootId, view }: { shootId: string; view?: string })
               p="lg"
               style={{ overflow: 'auto' }}
             >
-              <current.component />
+              <ContainFaults>
+                {' '}
+                <current.component />
+              </ContainFaults>
             </Tabs.Panel>
           </Flex>
         </Tabs>

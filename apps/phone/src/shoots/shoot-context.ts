@@ -1,20 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
-import { InView, useIsOneOf, useLive } from '@shootday/client/react';
+import { useIsOneOf, useLive } from '@shootday/client/react';
 import { type ActorRole, clockIn, type Day, type Moment, STAFF } from '@shootday/core';
-import { createContext, type ReactElement, type ReactNode, use, useRef } from 'react';
+import { createContext, use, useRef } from 'react';
 import { TWELVE_HOUR } from '../platform/device';
 
 export const ShootContext = createContext('');
-
-function WhileInView({ children }: { children: ReactNode }): ReactNode {
-  const focused = useIsFocused();
-  return <InView value={use(InView) && focused}>{children}</InView>;
-}
-
-/** A screen layout under which hidden screens stop following the day, so that a tap redraws only what is seen. */
-export function restWhileHidden({ children }: { children: ReactNode }): ReactElement {
-  return <WhileInView>{children}</WhileInView>;
-}
 
 export function useShootId(): string {
   return use(ShootContext);

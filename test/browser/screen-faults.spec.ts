@@ -1,0 +1,39 @@
+import { button, expect, openTab, tap, test, text } from '../support/browser-test';
+import { THREE_BLOCKS } from '../support/plans';
+
+/** Money can no longer be written, until the returned function is called. */
+async function breakMoney(page) {
+  await page.evaluate(() => {
+    const real = Object.getOwnPropertyDescriptor(Intl.NumberFormat.prototype, 'format');
+    window.mendMoney = () => void Object.defineProperty(Intl.NumberFormat.prototype, 'format', real);
+    Object.defineProperty(Intl.NumberFormat.prototype, 'format', { get: () => undefined });
+  });
+  return () => page.evaluate(() => window.mendMoney());
+}
+
+test('a fault in one screen leaves the others working, and that screen can be tried again', async ({
+  site,
+  phone,
+  planner,
+}) => {
+  const shoot = await site.plan(THREE_BLOCKS);
+  await shoot.act(
+    'budgetCategory.add',
+    { id: crypto.randomUUID(), name: 'Catering', planned: 50_000 },
+    { by: 'producer' },
+  );
+  for (const open of [phone, planner]) {
+    const page = await open('producer', `shoots/${shoot.id}/schedule`);
+    await expect(text(page, 'Kitchen').first()).toBeVisible();
+    const mend = await breakMoney(page);
+    await openTab(page, 'Budget');
+    await expect(text(page, 'could not be shown')).toBeVisible();
+    await openTab(page, 'Schedule');
+    await expect(text(page, 'Kitchen').first()).toBeVisible();
+    await openTab(page, 'Budget');
+    await expect(button(page, 'Try again')).toBeVisible();
+    await mend();
+    await tap(page, 'Try again');
+    await expect(text(page, '$500').first()).toBeVisible();
+  }
+});
