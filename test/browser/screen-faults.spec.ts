@@ -13,6 +13,7 @@ async function breakMoney(page) {
 
 test('a fault in one screen leaves the others working, and that screen can be tried again', async ({
   site,
+  devices,
   phone,
   planner,
 }) => {
@@ -35,5 +36,6 @@ test('a fault in one screen leaves the others working, and that screen can be tr
     await mend();
     await tap(page, 'Try again');
     await expect(text(page, '$500').first()).toBeVisible();
+    expect(devices.errors.splice(0)[0].message).toContain('format is not a function');
   }
 });

@@ -75,6 +75,8 @@ export const test = base.extend({
       });
       contexts.push(context);
       context.on('weberror', (error) => errors.push(error.error()));
+      // React only logs an error that a screen has contained.
+      context.on('console', (line) => /^\w*Error: /.test(line.text()) && errors.push(new Error(line.text())));
       await context.clock.install({ time: site.now() });
       await context.addInitScript(recordNotifications);
       await context.addInitScript(hideServerTimeWhileMoving, SERVER_TIME_HEADER);
@@ -82,7 +84,7 @@ export const test = base.extend({
       await page.goto(path);
       return page;
     }
-    await use({ open, contexts });
+    await use({ open, contexts, errors });
     await Promise.all(contexts.map((context) => context.close()));
     if (errors.length > 0) throw errors[0];
   },
