@@ -85,7 +85,8 @@ test.each([
 });
 
 test('names that are rightly spelt raise no question', () => {
-  const names = 'Łukasz Żółć|JOÃO SÃO|Nguyễn Thị Ánh|Dara Ó Briain|Kai‘ulani|MILOŠ ŽÁK|Þórður|Jääskeläinen';
+  const names =
+    'Łukasz Żółć|JOÃO SÃO|Nguyễn Thị Ánh|Dara Ó Briain|Kai‘ulani|MILOŠ ŽÁK|Þórður|Jääskeläinen|Seán Ó hÓgáin|DeÁngelo Ray|约翰•史密斯|饰演“小明”|Eva ‚Anna‘ Roth|ƒ/2.8 Films';
   expect(read('crew', `Name,Role\n${names.replaceAll('|', ',Grip\n')},Grip`).questions).toEqual([]);
 });
 

@@ -4,15 +4,15 @@ import { type Answer, cellKey } from './reading';
 import type { Worksheet } from './worksheet';
 
 const SIGNS = [
-  /[\ufffd‡ˆ‰¸¯¤ƒ∑∏]/,
+  /[\ufffd‡ˆ¸¯¤∑∏˜]|\D‰|ƒ(?![/\d ])/,
   // ZoÃ«, Oâ€™Neil
   /[ÃÂ][¡-¿]|â€/,
-  // RenŽe, KŠthe, MŸller, OÕNeil
-  /\p{Ll}[À-ÖØ-ÞŠŽŒ]|\p{Lu}[ŠŽŸ]\p{Ll}|\b[OD]Õ/u,
-  // Micha³, S¿ren, Zo‘
-  /\p{L}{3}[³¹≥]|\p{L}[¿¾•“√]\p{L}|\p{Ll}‘(?!\p{L})/u,
-  // Èâàí, ‚·‚¸
-  /[À-ÖØ-öø-ÿ]{4}|‚.‚/,
+  // RenŽe, KŠthe, MŸller, OÕNeil, but not hÓgáin or DeÁngelo
+  /\p{Ll}(?<!\b(?:[hnt]|De|La|Le|Mc|Mac))[À-ÖØ-ÞŠŽŒ]|\p{Lu}[ŠŽŸ]\p{Ll}|\b[OD]Õ/u,
+  // Micha³, S¿ren, £ukasz, Zo‘, but not ‚Anna‘
+  /[a-z]{3}[³¹≥]|[A-Za-z][¿¾³√][a-z]|£[a-z]{4}|^[^‚]*[a-z]‘(?!\p{L})/u,
+  // Èâàí, ‚·‚¸, Michaі
+  /[À-ÖØ-öø-ÿ]{4}|‚.‚|[a-z][\p{sc=Cyrillic}\p{scx=Arabic}\p{sc=Hebrew}](?<=[\p{L}\p{M}])/u,
 ];
 const looksGarbled = (text: string): boolean => SIGNS.some((sign) => sign.test(text));
 const MIXES_ALPHABETS = /[a-z](?!\p{sc=Latin})[\p{L}\p{M}]|(?!\p{sc=Latin})\p{L}[a-z]/iu;
