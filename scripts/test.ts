@@ -22,7 +22,10 @@ const STAGES: Record<string, () => Promise<unknown>> = {
     await tool`tsx scripts/build.ts server`;
     await tool`vitest run`;
   },
-  native: () => inPhone`jest`,
+  async native() {
+    await tool`tsx scripts/build.ts server`;
+    await inPhone`jest`;
+  },
   async browser() {
     await tool`tsx scripts/build.ts`;
     await tool`playwright test`;
