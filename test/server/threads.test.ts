@@ -1,16 +1,15 @@
-import { rm, symlink } from 'node:fs/promises';
+import { symlink } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { smtpMailer } from '@shootday/server';
-import { temporaryFolder } from '../support/command';
 import { expect, test } from '../support/server-test';
 
 test('a worker whose file is missing fails its mail, and sends the next once the file is back', async ({
   site,
+  folder,
   onTestFinished,
 }) => {
-  const folder = await temporaryFolder();
   const mailer = smtpMailer({ url: site.post.smtpUrl, from: 'shootday@example.test' }, join(folder, 'dist'));
-  onTestFinished(() => mailer.close().then(() => rm(folder, { recursive: true })));
+  onTestFinished(mailer.close);
   const mail = { to: 'ines@example.test', subject: 'After the upgrade', text: 'Hello', html: 'Hello' };
 
   await expect(mailer.send(mail)).rejects.toThrow();

@@ -7,9 +7,8 @@ import { useAct } from '../sync/use-act';
 
 export function CallOffSheet(): ReactNode {
   const act = useAct();
-  const { detail, warnings, label, whyNot } = callOffOutlook(useDay());
+  const { detail, warnings, label } = callOffOutlook(useDay());
   const form = useSchemaForm(TypedCallOff, { reason: '' });
-  if (whyNot) return <Sheet title="Call off the day" detail={whyNot} />;
   const callOff = form.handleSubmit((typed) => act('callsheet.callOff', typed));
   return (
     <Sheet

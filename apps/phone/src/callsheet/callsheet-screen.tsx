@@ -19,6 +19,7 @@ import { Across, Bar, Button, Choice, Empty, List, Screen, SearchField, SPACE, S
 import { useOpenedItem } from '../navigation/use-opened-item';
 import { NoticesButton } from '../outbox/notices-button';
 import { useDay, useMayChange } from '../shoots/shoot-context';
+import { useAct } from '../sync/use-act';
 import { BackOnSheet } from './back-on-sheet';
 import { MoveCallsSheet } from './move-calls-sheet';
 import { NotesSheet } from './notes-sheet';
@@ -31,22 +32,33 @@ import { SendSheet } from './send-sheet';
 const FOUND_BY_EYE = 10;
 
 /** The offer to follow a slip rides on a button that is always there, so the list never jumps. */
-function Tools(): ReactNode {
+function Tools({ untold }: { untold: number }): ReactNode {
+  const act = useAct();
   const { open } = useSheets();
   const mayChange = useMayChange();
   const day = useDay();
   const offer = slipOffer(day, useNow());
   return (
     <Across>
-      <Button
-        grow={3}
-        icon={ClockArrowUp}
-        label="Move calls"
-        note={offer && `${count(offer.bookingIds.length, 'call')} ${offer.minutes} min later?`}
-        noteColour="amber"
-        disabled={!mayChange || day.shoot.calledOff !== undefined}
-        onPress={() => open(<MoveCallsSheet offer={offer} />)}
-      />
+      {day.shoot.calledOff && untold > 0 ? (
+        <Button
+          grow={3}
+          kind="solid"
+          label={`Tell ${untold} more`}
+          disabled={!mayChange}
+          onPress={() => act('callsheet.send', { to: 'affected' })}
+        />
+      ) : (
+        <Button
+          grow={3}
+          icon={ClockArrowUp}
+          label="Move calls"
+          note={offer && `${count(offer.bookingIds.length, 'call')} ${offer.minutes} min later?`}
+          noteColour="amber"
+          disabled={!mayChange || day.shoot.calledOff !== undefined}
+          onPress={() => open(<MoveCallsSheet offer={offer} />)}
+        />
+      )}
       <Button grow={1.8} icon={NotebookPen} label="Notes" onPress={() => open(<NotesSheet />)} disabled={!mayChange} />
       <NoticesButton screen="callsheet" ItemSheet={RecipientSheet} />
     </Across>
@@ -91,7 +103,7 @@ export function CallsheetScreen(): ReactNode {
           <Text kind="smallStrong">Lunch for {lunchCount(day)}</Text>
         </Across>
       </Stack>
-      {people.length > 0 && <Tools />}
+      {people.length > 0 && <Tools untold={reach.affected} />}
       {people.length > FOUND_BY_EYE && <SearchField label="Search by name or role" value={query} onChange={setQuery} />}
       {latest && (
         <ScrollView horizontal showsHorizontalScrollIndicator={false}>

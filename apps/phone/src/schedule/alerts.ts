@@ -28,7 +28,7 @@ export function watchAlerts(
 
   function wanted(now: number): Alert[] {
     const days = stopped || !STAFF.includes(client.actor.role) ? [] : client.shootsInUse().map((id) => client.day(id));
-    return days.flatMap((day) => (day?.shoot.status === 'live' ? alertsOf(day, now) : []));
+    return days.flatMap((day) => (day?.shoot.status === 'live' && !day.shoot.calledOff ? alertsOf(day, now) : []));
   }
 
   async function reconcile(): Promise<void> {

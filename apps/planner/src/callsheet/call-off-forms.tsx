@@ -11,9 +11,8 @@ import { Warnings } from './warnings';
 
 export function CallOffForm(): ReactNode {
   const actAndClose = useActAndClose();
-  const { detail, warnings, label, whyNot } = callOffOutlook(useDay());
+  const { detail, warnings, label } = callOffOutlook(useDay());
   const form = useSchemaForm(TypedCallOff, { reason: '' });
-  if (whyNot) return <Text size="sm">{whyNot}</Text>;
   return (
     <form onSubmit={form.onSubmit((typed) => actAndClose('callsheet.callOff', typed))}>
       <Stack>

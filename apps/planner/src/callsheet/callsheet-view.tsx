@@ -7,7 +7,7 @@ import { callsheetTitle, fileName } from '@shootday/documents';
 import ky from 'ky';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useDay } from '../shoots/day-context';
-import { attempt } from '../sync/use-act';
+import { attempt, useAct } from '../sync/use-act';
 import { BackOnForm, CallOffForm } from './call-off-forms';
 import { DetailsForm } from './details-form';
 import { type Dialog, DialogContext } from './dialog';
@@ -33,6 +33,7 @@ function PdfButton(): ReactNode {
 
 export function CallsheetView(): ReactNode {
   const day = useDay();
+  const act = useAct();
   const summary = useMemo(() => callsheetSummary(day), [day]);
   const { people, latest, isDraft, headline, detail, progress, confirmed, sendTitle, reach } = summary;
   const [pane, setPane] = useState(latest ? 'people' : 'details');
@@ -84,9 +85,15 @@ export function CallsheetView(): ReactNode {
             >
               Remind unopened
             </Button>
-            <Button disabled={closed || calledOff} onClick={() => show({ title: sendTitle, content: <SendForm /> })}>
-              Send
-            </Button>
+            {calledOff && reach.affected > 0 ? (
+              <Button disabled={closed} onClick={() => act('callsheet.send', { to: 'affected' })}>
+                Tell {reach.affected} more
+              </Button>
+            ) : (
+              <Button disabled={closed || calledOff} onClick={() => show({ title: sendTitle, content: <SendForm /> })}>
+                Send
+              </Button>
+            )}
           </Group>
         </Group>
         <Flex flex={{ md: 1 }} mih={0} gap="lg" direction={{ base: 'column', md: 'row' }}>

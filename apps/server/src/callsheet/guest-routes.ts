@@ -62,7 +62,9 @@ export function guestRoutes(app: App, services: Services): void {
     '/call/:token/pdf',
     { config, schema: { summary: 'The latest revision’s PDF', params } },
     async (request, reply) => {
-      const { ledger, day } = await openCall(services, request.params.token);
+      const { ledger, day, send } = await openCall(services, request.params.token);
+      // They may never have been sent the sheet, which is then still a draft.
+      if (send.call.off) throw new Refusal('expired', 'This call is cancelled, so it has no callsheet.');
       return sendFile(reply, await revisionPdf(services, ledger, day));
     },
   );

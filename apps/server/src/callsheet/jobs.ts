@@ -78,7 +78,7 @@ export function mailCall(services: Services): JobHandler {
       if (!send?.to || !revision) return;
 
       const booking = day.bookings.getEvenRemoved(send.bookingId);
-      if (!booking || (booking.removed && !send.cancelledAt))
+      if (!booking || (booking.removed && !send.call.off))
         throw new Refusal('blocked', 'They were taken off the day before it went.');
       if (day.shoot.sample && !services.localMail) throw new Refusal('blocked', 'A sample shoot sends no real mail.');
       const kind = mailId === send.waitingMail ? 'callsheet' : 'reminder';

@@ -1,13 +1,12 @@
 import { z } from 'zod';
-import { orderedBookings } from '../check-in/arrivals';
 import { ShortText } from '../records/fields';
 import type { Day } from '../records/scopes';
 import { orBlank } from '../records/typed';
 import { hasBegun } from '../shoots/going-live';
 import { count } from '../text';
 import { formatDate } from '../time';
-import { callsToCancel } from './cancellations';
-import { reachOf, sendOf } from './personal-call';
+import { strandedCalls } from './cancellations';
+import { isAffected, recipients } from './recipients';
 import { naming } from './warnings';
 
 export const TypedCallOff = z.object({ reason: orBlank(ShortText) });
@@ -21,20 +20,24 @@ interface Outlook {
 
 const people = (number: number): string => count(number, 'person', 'people');
 
-export function callOffOutlook(day: Day): Outlook & { whyNot?: string } {
-  const expected = orderedBookings(day).filter(({ checkedInAt }) => !checkedInAt);
-  const onSet = day.bookings.size - expected.length;
-  const untold = expected.filter(({ id }) => !sendOf(day, id)?.call.off);
-  const toRing = untold.filter((booking) => !reachOf(day, booking).email).map(({ personName }) => personName);
-  const mails = untold.length - toRing.length + callsToCancel(day).length;
+export function callOffOutlook(day: Day): Outlook {
+  const off = { ...day, shoot: { ...day.shoot, calledOff: {} } };
+  const untold = [
+    ...recipients(off)
+      .filter(isAffected)
+      .map(({ booking: { personName }, email }) => ({ personName, to: email })),
+    ...strandedCalls(off).filter(({ call }) => !call.off),
+  ];
+  const toRing = untold.flatMap(({ personName = 'someone', to }) => (to ? [] : personName));
+  const mails = untold.length - toRing.length;
+  const onSet = day.bookings.all().filter(({ checkedInAt }) => checkedInAt).length;
   return {
-    detail: `Each person is told not to come on ${formatDate(day.shoot.date, 'short')}, and you see who knows. The plan is kept.`,
+    detail: 'Each person is told that their call is cancelled, and you see who knows. The plan is kept.',
     warnings: [
-      onSet > 0 && `${people(onSet)} checked in, and will get no mail. Tell them on set.`,
-      naming('No email, so ring or text', toRing),
+      onSet > 0 && `${people(onSet)} already checked in. Tell them on set as well.`,
+      naming('No email, so ring or text', [...new Set(toRing)]),
     ].filter((warning) => warning !== false),
     label: mails > 0 ? `Call off and mail ${people(mails)}` : 'Call off',
-    whyNot: onSet > 0 && expected.length === 0 ? 'Everyone has checked in, so wrap the day instead.' : undefined,
   };
 }
 

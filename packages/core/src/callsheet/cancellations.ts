@@ -18,10 +18,10 @@ export function strandedCalls(day: Day): CallsheetSend[] {
       ({ bookingId, sentAt, openedAt, confirmedAt }) =>
         !day.bookings.get(bookingId) && (sentAt ?? openedAt ?? confirmedAt),
     )
-    .filter((send) => !isBookedAgain(day, send));
+    .filter((send) => day.shoot.calledOff || !isBookedAgain(day, send));
 }
 
 /** Removing a person can be undone and mail cannot, so these wait for the next send. */
 export function callsToCancel(day: Day): CallsheetSend[] {
-  return strandedCalls(day).filter(({ to, cancelledAt }) => to && !cancelledAt);
+  return strandedCalls(day).filter(({ to, call }) => to && !call.off);
 }

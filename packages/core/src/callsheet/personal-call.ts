@@ -18,8 +18,7 @@ function plannedCall(day: Day, { callTime, makeUpTime, onSetTime, locationId }: 
 export function callOf(day: Day, booking: Booking): Call {
   if (!day.shoot.calledOff) return plannedCall(day, booking);
   // What is off is the call that they were sent, though the plan may have moved to its new date.
-  const call = sendOf(day, booking.id)?.call ?? plannedCall(day, booking);
-  return booking.checkedInAt ? call : { ...call, off: true };
+  return { ...(sendOf(day, booking.id)?.call ?? plannedCall(day, booking)), off: true };
 }
 
 /** How to reach someone. A minor is reached through their guardian, who may be booked too. */

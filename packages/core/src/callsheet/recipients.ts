@@ -56,10 +56,8 @@ export function recipientOf(day: Day, booking: Booking): CallRecipient {
   return { booking, email, phone, call, send, status: statusOf(send, call, email) };
 }
 
-/** When a day is called off, those who were in by then are told on set. */
 export function recipients(day: Day): CallRecipient[] {
-  const everyone = orderedBookings(day).map((booking) => recipientOf(day, booking));
-  return day.shoot.calledOff ? everyone.filter(({ call }) => call.off) : everyone;
+  return orderedBookings(day).map((booking) => recipientOf(day, booking));
 }
 
 /** Their own call, place or address is not what they were last sent. */

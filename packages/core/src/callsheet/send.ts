@@ -138,13 +138,13 @@ export const recordDelivery = defineAction({
   args: z.object({ id: Id, mailId: Id, failure: z.string().optional(), willRetry: Flag.optional() }),
   describe: () => 'Record a callsheet’s delivery',
   apply(day, { id, mailId, failure: reason, willRetry }, { at, office, notify }) {
-    const { waitingMail, waitingReminder, cancelledAt, to, personName = to } = day.callsheetSends.require(id);
+    const { waitingMail, waitingReminder, bookingId, call, to, personName = to } = day.callsheetSends.require(id);
     if (mailId !== waitingMail && mailId !== waitingReminder) return;
     const failure = reason?.slice(0, 300);
     day.callsheetSends.update(id, { holdUp: willRetry ? failure : undefined });
     if (willRetry) return;
     // They are on no list any more, where a failure would show in red.
-    if (failure && cancelledAt)
+    if (failure && call.off && !day.bookings.get(bookingId))
       notify(
         membersWith(office, STAFF).map((member) => member.id),
         {

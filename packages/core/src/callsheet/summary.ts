@@ -50,7 +50,7 @@ export function callsheetSummary(day: Day): CallsheetSummary {
     ? line(`Revision ${latest.number}`, cancellations > 0 ? `${count(cancellations, 'call')} to cancel` : state)
     : 'Draft';
   const [headline, standing] = day.shoot.calledOff
-    ? ['Called off', `${confirmed} of ${people.length} know`]
+    ? ['Called off', line(`${confirmed} of ${people.length} know`, reach.affected > 0 && `${reach.affected} not told`)]
     : [latest ? `${confirmed} of ${people.length} confirmed` : 'Not sent yet', edition];
   return {
     people,

@@ -25,11 +25,11 @@ export function callsheetWarnings(day: Day): string[] {
   return [
     naming(
       'No longer booked, so this send cancels the call of',
-      removedWith(({ to, cancelledAt }) => to && !cancelledAt),
+      removedWith(({ to, call }) => to && !call.off),
     ),
     naming(
       'No longer booked, and mail cannot tell them:',
-      removedWith(({ to, cancelledAt, failure }) => !to || (cancelledAt && failure)),
+      removedWith(({ to, call, failure }) => !to || (call.off && failure)),
     ),
     !day.locations.get(day.shoot.mainLocationId) && 'There is no main location, so no address or hospital to give.',
     naming('No nearest hospital for', lacking('hospital')),

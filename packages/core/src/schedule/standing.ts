@@ -14,7 +14,7 @@ export interface Standing {
 }
 
 function verdict(day: Day, projection: Timing, byTheClock: Timing): Pick<Standing, 'headline' | 'tone'> {
-  if (day.shoot.calledOff && day.shoot.status === 'planned') return { headline: 'Called off', tone: 'neutral' };
+  if (day.shoot.calledOff) return { headline: 'Called off', tone: 'neutral' };
   if (projection.minutesBehind > 0) return { headline: `${projection.minutesBehind} min behind`, tone: 'late' };
   if (byTheClock.minutesBehind > 0) return { headline: 'Running late', tone: 'late' };
   const clash = Math.max(0, ...byTheClock.slots.map((slot) => slot.clashMinutes));

@@ -39,6 +39,8 @@ export const Shoot = ShootFields.extend({
   /** It is kept, but off every list except the planner's archive. */
   archived: z.literal(true).optional(),
   calledOff: CallOff.optional(),
+  /** So that a call-off which waited on a phone cannot cancel a day that has been put back on since. */
+  timesBackOn: z.int().optional(),
 });
 export type Shoot = z.infer<typeof Shoot>;
 

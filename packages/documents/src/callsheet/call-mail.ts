@@ -81,8 +81,8 @@ function cancellationMail(personal: PersonalCall, kind: CallMailKind): MailConte
   return mail(subject, line(shoot.title, dayLabel(shoot)), [
     { label: `${whoseCall(booking)} on ${formatDate(date, 'long')}`, figure: 'Cancelled' },
     DO_NOT_COME,
-    !send.cancelledAt && { alert: whyOff(shoot) },
-    !send.cancelledAt && { button: 'Let us know that you have this', url },
+    !!shoot.calledOff && { alert: whyOff(shoot) },
+    !booking.removed && { button: 'Let us know that you have this', url },
     {
       facts: [
         ['It was', line(paperClock(workspace, shoot)(send.call.callTime), placeLine(send.call))],
