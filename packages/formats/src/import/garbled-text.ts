@@ -42,6 +42,8 @@ export function askAboutGarbledText(sheet: Worksheet): void {
     if (mend(example.text) === example.text || answers.has(label)) continue;
     const cells = accented.map(({ line, column, text }) => [cellKey(line.row, column), mend(text)]);
     answers.set(label, { label, cells: Object.fromEntries(cells) });
+    // Nothing is sound UTF-8 by chance.
+    if (real === 'utf-8') break;
   }
   const cause = 'looks garbled. Choose its spelling to mend every cell, or save the file as CSV UTF-8';
   sheet.ask(example.line, example.column, describeDoubt(example.text, cause), [
