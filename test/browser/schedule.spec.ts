@@ -107,8 +107,12 @@ test('an AD adds, reorders and drops shots, and does a later scene next', async 
   site.setTime(shoot.time('09:00'));
   const page = await phone('ad', `shoots/${shoot.id}/schedule`);
   await tap(page, '09:00 Kitchen');
-  await tap(page, 'Start block');
-  await tap(page, 'Add a shot');
+  // The second tap comes while the first is still being saved, and its sheet must stay open.
+  const buttons = await Promise.all(['Start block', 'Add a shot'].map((name) => button(page, name).elementHandle()));
+  await page.evaluate((both) => {
+    for (const each of both) each.click();
+  }, buttons);
+  await expect.poll(async () => (await shoot.day()).shoot.status).toBe('live');
   await page.getByLabel('Minutes').fill('soon');
   await tap(page, 'Add shot');
   await expect(page.getByRole('alert')).toHaveText('Minutes must be a length, such as 15 or 1h30.');

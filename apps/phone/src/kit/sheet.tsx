@@ -13,6 +13,25 @@ export interface Sheets {
   /** Shows a sheet, in place of any that is open. */
   open(sheet: ReactNode): void;
   close(): void;
+  /** Closes the open sheet once this has succeeded, unless another has been opened meanwhile. */
+  closeAfter<Result>(work: Promise<Result>): Promise<Result>;
+}
+
+function sheetsShownBy(show: (sheet: ReactNode) => void): Sheets {
+  let opened = 0;
+  return {
+    open(sheet) {
+      opened++;
+      show(sheet);
+    },
+    close: () => show(undefined),
+    async closeAfter(work) {
+      const before = opened;
+      const result = await work;
+      if (opened === before) show(undefined);
+      return result;
+    },
+  };
 }
 
 const SheetsContext = createContext<(Sheets & { setTyping(typing: boolean): void }) | undefined>(undefined);
@@ -48,9 +67,9 @@ export function SheetHost({ children, pinned }: { children: ReactNode; pinned?: 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const tablet = useIsTablet();
-  const [sheet, open] = useState<ReactNode>();
+  const [sheet, show] = useState<ReactNode>();
   const [typing, setTyping] = useState(false);
-  const sheets = useMemo(() => ({ open, close: () => open(undefined), setTyping }), []);
+  const sheets = useMemo(() => ({ ...sheetsShownBy(show), setTyping }), []);
   const dismiss = (): void => void (typing || sheets.close());
   return (
     <SheetsContext value={sheets}>

@@ -26,30 +26,29 @@ export function useAttempt(): (work: () => Promise<unknown>) => Promise<boolean>
 
 export function useUndo(): (receipt: Receipt) => Promise<boolean> {
   const { history } = useClient();
-  const { close } = useSheets();
+  const { closeAfter } = useSheets();
   const showToast = useShowToast();
   const attempt = useAttempt();
   return useCallback(
     (receipt) =>
       attempt(async () => {
-        await history.undo(receipt);
+        await closeAfter(history.undo(receipt));
         showToast({ message: `Undone: ${receipt.summary}` });
-        close();
       }),
-    [history, close, showToast, attempt],
+    [history, closeAfter, showToast, attempt],
   );
 }
 
 export function RetimeSheet({ receipt }: { receipt: Receipt }): ReactNode {
   const { history } = useClient();
-  const { close } = useSheets();
+  const { closeAfter } = useSheets();
   const attempt = useAttempt();
   return (
     <TimeSheet
       title="When was it?"
       detail={receipt.summary}
       time={history.timeOf(receipt)}
-      onSave={(time) => attempt(() => history.retime(receipt, time).then(close))}
+      onSave={(time) => attempt(() => closeAfter(history.retime(receipt, time)))}
     />
   );
 }

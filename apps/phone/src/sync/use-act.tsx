@@ -8,7 +8,7 @@ import { type ToastContent, useSheets, useShowToast } from '../kit';
 import { useShootId } from '../shoots/shoot-context';
 import { RetimeSheet, useAttempt, useUndo } from './take-back';
 
-/** Resolves to whether the action was applied. Any open sheet closes then, unless `stay`. `followUp` is offered beside Undo. */
+/** Resolves to whether the action was applied. The sheet that it came from closes then, unless `stay`. `followUp` is offered beside Undo. */
 export type Act = <Type extends ActionType>(
   type: Type,
   args: ArgsOf<Type>,
@@ -27,7 +27,8 @@ export function useAct(): Act {
   return useCallback<Act>(
     (type, args, { stay, followUp } = {}) =>
       attempt(async () => {
-        const receipt: Receipt = await client.dispatch(step(type, args, shootId));
+        const saved = client.dispatch(step(type, args, shootId));
+        const receipt: Receipt = await (stay ? saved : sheets.closeAfter(saved));
         const buttons: ToastContent['buttons'] = followUp ? [followUp] : [];
         if (receipt.timed)
           buttons.push({
@@ -38,7 +39,6 @@ export function useAct(): Act {
           });
         if (receipt.undoable) buttons.push({ label: 'Undo', onPress: () => undo(receipt) });
         showToast({ message: receipt.summary, buttons });
-        if (!stay) sheets.close();
 
         const day = client.day(shootId);
         // A phone with no motor has nothing to report.
