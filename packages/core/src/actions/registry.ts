@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import * as budget from '../budget/actions';
 import * as callsheet from '../callsheet/actions';
 import * as checkIn from '../check-in/actions';
+import * as bookings from '../check-in/booking-actions';
 import * as coverage from '../coverage/actions';
 import * as deadlines from '../deadlines/actions';
 import * as members from '../members/actions';
@@ -21,6 +22,7 @@ const all = {
   batch,
   retime,
   undo,
+  ...bookings,
   ...budget,
   ...callsheet,
   ...coverage,
