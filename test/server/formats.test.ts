@@ -3,14 +3,15 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { Client } from '@shootday/client';
 import { openIndexedDbStore } from '@shootday/client/browser';
-import { COLLECTION_NAMES, collectionNamed } from '@shootday/core';
+import { COLLECTION_NAMES, collectionNamed, UPGRADES, withHeldActions } from '@shootday/core';
 import { DATABASE_FORMAT, migrate } from '@shootday/server';
 import { openDB } from 'idb';
 import initSqlJs from 'sql.js';
 import { MANIFEST, writeArchive } from '../../apps/cli/src/backup/archive';
 import { checkBackup, restore } from '../../apps/cli/src/backup/restore';
 import { DataFolder } from '../../apps/cli/src/data-folder';
-import { MIGRATIONS } from '../../apps/server/src/database/migrations';
+import { migrationsWith } from '../../apps/server/src/database/migrate';
+import { upgradeRecords } from '../../apps/server/src/database/upgrade-records';
 import { toRecord } from '../../apps/server/src/sync/stored-records';
 import { named } from '../support/plans';
 import { expect, test } from '../support/server-test';
@@ -53,6 +54,13 @@ for (const format of readdirSync(FIXTURES)) {
       expect(records.map((record) => collectionNamed(name).schema.parse(record))).toEqual(records);
     }
 
+    // An older app may hand an upgrade records that a newer server has upgraded already.
+    const everything = () => Promise.all(COLLECTION_NAMES.map((name) => site.database.records(name).find().toArray()));
+    const once = await everything();
+    for (const upgrade of UPGRADES.flatMap(withHeldActions))
+      await upgradeRecords(site.database, { ...upgrade, name: `${upgrade.name} again` });
+    expect(await everything()).toEqual(once);
+
     site.setTime(Date.now() + 1000);
     await site.startAgain();
     const phone = await device(session.email, { disk: folder });
@@ -71,11 +79,11 @@ for (const format of readdirSync(FIXTURES)) {
 test('a migration runs once, after a backup, and the older program then refuses the database', async ({ site }) => {
   const { db } = site.database;
   const happened = [];
-  const newer = [...MIGRATIONS, { name: 'next', up: async () => happened.push('migration') }];
+  const newer = [...migrationsWith(UPGRADES), { name: 'next', up: async () => happened.push('migration') }];
   try {
-    for (const _ of ['first start', 'second start']) await migrate(db, () => happened.push('backup'), newer);
+    for (const _ of ['first start', 'second start']) await migrate(site.database, () => happened.push('backup'), newer);
     expect(happened).toEqual(['backup', 'migration']);
-    await expect(migrate(db)).rejects.toThrow('written by a newer Shootday');
+    await expect(migrate(site.database)).rejects.toThrow('written by a newer Shootday');
   } finally {
     await db.collection('migrations').deleteOne({ name: 'next' });
   }

@@ -1,4 +1,5 @@
-export { connectDatabase, type Database } from './database/database';
+export { connectDatabase } from './database/connect';
+export type { Database } from './database/database';
 export { DATABASE_FORMAT, formatOf, migrate } from './database/migrate';
 export { shardByWorkspace } from './database/shard';
 export { diskStorage } from './files/disk-storage';

@@ -18,6 +18,8 @@ import {
   stampedFields,
   type Tables,
   toIso,
+  UPGRADES,
+  type Upgrade,
   WORKSPACE,
 } from '@shootday/core';
 import { Api, NO_CONNECTION } from './api/api';
@@ -27,6 +29,7 @@ import { membershipOf, type Session } from './members/session';
 import { discardDrafts } from './releases/signing-drafts';
 import { ShootList } from './shoots/shoot-list';
 import type { Store } from './store/store';
+import { upgradeStore } from './store/upgrade-store';
 import { forgetAcknowledged } from './sync/acknowledged';
 import { followEpoch } from './sync/after-restore';
 import { Device } from './sync/device';
@@ -44,6 +47,7 @@ export interface ClientOptions {
   randomBytes(length: number): Uint8Array;
   deviceNow?(): number;
   fetch?: typeof fetch;
+  upgrades?: readonly Upgrade[];
 }
 
 // Every shoot has a wrap block, so tables without one are only the outline of a shoot that was never downloaded.
@@ -103,6 +107,7 @@ export class Client {
   /** Opens from the disk alone. */
   static async open(options: ClientOptions): Promise<Client> {
     const client = new Client(options);
+    await upgradeStore(client.store, options.upgrades ?? UPGRADES);
     await client.clock.load();
     await followEpoch(client.store, membershipOf(client.session).epoch, client.now());
     await client.device.open();

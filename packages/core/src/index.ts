@@ -18,4 +18,5 @@ export * from './takes';
 export * from './text';
 export * from './time';
 export * from './times';
+export * from './upgrades';
 export * from './wrap';

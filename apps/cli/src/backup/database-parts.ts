@@ -2,8 +2,8 @@ import type { Database } from '@shootday/server';
 import { BSON, type Document } from 'mongodb';
 import type { Entry } from './archive';
 
-// A part is BSON documents end to end. In format 1 it was canonical Extended JSON, a document a line.
-export const DATABASE_PART = /^database\/(\w+)\/\d+\.(bson|jsonl)$/;
+// A part is BSON documents end to end.
+export const DATABASE_PART = /^database\/(\w+)\/\d+\.bson$/;
 const DOCUMENTS_A_PART = 2000;
 
 /** Every collection as of one moment, whatever is written meanwhile. */
@@ -28,11 +28,7 @@ export async function* databaseParts(database: Database): AsyncGenerator<Entry> 
   }
 }
 
-export function documentsIn({ name, bytes }: Entry): Document[] {
-  if (name.endsWith('.jsonl')) {
-    const lines = bytes.toString().trimEnd().split('\n');
-    return lines.map((line) => BSON.EJSON.parse(line, { relaxed: false }));
-  }
+export function documentsIn(bytes: Buffer): Document[] {
   const documents: Document[] = [];
   for (let at = 0; at < bytes.length;)
     at = BSON.deserializeStream(bytes, at, 1, documents, documents.length, { promoteValues: false });

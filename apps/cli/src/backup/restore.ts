@@ -42,10 +42,10 @@ export async function restore({ database, folder, storage }: Installation, path:
     const key = STORED_FILE.exec(name)?.[1];
     if (name === SERVER_KEY) folder.write(SERVER_KEY, bytes.toString());
     if (key) await storage.create(key, bytes);
-    if (collection) await db.collection(collection).insertMany(documentsIn({ name, bytes }));
+    if (collection) await db.collection(collection).insertMany(documentsIn(bytes));
   }
 
-  await migrate(db);
+  await migrate(database);
   await database.counters.updateMany({}, { $set: { epoch: String(Date.now()) } });
   await pauseMail(database);
   await rm(folder.path(RESTORE_UNDER_WAY));

@@ -1,6 +1,5 @@
 import type { ActionResult, AnyRecord, CollectionName, Job } from '@shootday/core';
-import { type Collection, type Db, MongoClient } from 'mongodb';
-import { migrate } from './migrate';
+import type { Collection, Db, MongoClient } from 'mongodb';
 
 /** A record as stored. `shootId` is its scope, where it belongs to a shoot. */
 export type RecordDocument = AnyRecord & { _id: string; workspaceId: string; shootId?: string; version: number };
@@ -13,6 +12,10 @@ export interface CounterDocument {
   version: number;
   /** When a backup was last restored, in milliseconds. */
   epoch: string;
+  /** For each upgrade, the last scope that it has reached. */
+  upgrades?: Record<string, string>;
+  /** For each collection, the version at which its records last changed shape. */
+  upgradedAt?: Record<string, number>;
 }
 
 /** One an action. Both its id and its version are unique, so a repeat or a stale process cannot write. */
@@ -76,38 +79,4 @@ export interface Database {
   presence: Collection<PresenceDocument>;
   /** The API processes that are running. */
   servers: Collection<{ _id: string; heardAt: Date }>;
-}
-
-/** Connects, and brings the database up to this program's format. */
-export async function connectDatabase(url: string, beforeUpgrade?: (database: Database) => unknown): Promise<Database> {
-  const client = await MongoClient.connect(url, {
-    appName: 'shootday',
-    ignoreUndefined: true,
-    readConcernLevel: 'majority',
-    writeConcern: { w: 'majority', journal: true },
-    serverSelectionTimeoutMS: 15_000,
-  });
-  const db = client.db(client.options.dbName === 'test' ? 'shootday' : undefined);
-  const database: Database = {
-    client,
-    db,
-    records: (name) => db.collection(name),
-    counters: db.collection('counters'),
-    log: db.collection('actionLog'),
-    jobs: db.collection('jobs'),
-    signIns: db.collection('signIns'),
-    limits: db.collection('limits'),
-    presence: db.collection('presence'),
-    servers: db.collection('servers'),
-  };
-  try {
-    const { setName, msg } = await db.command({ hello: 1 });
-    if (!setName && msg !== 'isdbgrid')
-      throw new Error('It must be a replica set, because changes are written in transactions. One node is enough.');
-    await migrate(db, () => beforeUpgrade?.(database));
-    return database;
-  } catch (error) {
-    await client.close();
-    throw error;
-  }
 }

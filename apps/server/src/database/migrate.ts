@@ -1,28 +1,48 @@
-import { COLLECTION_NAMES, COLLECTIONS } from '@shootday/core';
+import { COLLECTION_NAMES, COLLECTIONS, UPGRADES, type Upgrade, withHeldActions } from '@shootday/core';
 import type { Collection, Db } from 'mongodb';
-import { MIGRATIONS } from './migrations';
+import { fileWholeLog } from '../sync/filing';
+import type { Database } from './database';
+import { MIGRATIONS, type Migration } from './migrations';
+import { upgradeRecords } from './upgrade-records';
 
-export const DATABASE_FORMAT = MIGRATIONS.length;
+export function migrationsWith(upgrades: readonly Upgrade[]): Migration[] {
+  return MIGRATIONS.concat(
+    upgrades
+      .flatMap(withHeldActions)
+      .map((upgrade) => ({ name: upgrade.name, up: (database) => upgradeRecords(database, upgrade) })),
+  );
+}
+
+export const DATABASE_FORMAT = migrationsWith(UPGRADES).length;
 
 const applied = (db: Db): Collection<{ _id: number; name: string }> => db.collection('migrations');
 
-/** 0 for a new database. */
-export async function formatOf(db: Db): Promise<number> {
-  return (await applied(db).findOne({}, { sort: { _id: -1 } }))?._id ?? 0;
+/** How many migrations it has had: 0 for a new database. */
+export function formatOf(db: Db): Promise<number> {
+  return applied(db).countDocuments();
 }
 
-export async function migrate(db: Db, beforeUpgrade?: () => unknown, migrations = MIGRATIONS): Promise<void> {
-  const format = await formatOf(db);
-  if (format > migrations.length) {
+export async function migrate(
+  database: Database,
+  beforeUpgrade?: () => unknown,
+  migrations = migrationsWith(UPGRADES),
+): Promise<void> {
+  const { db } = database;
+  const done = await applied(db).distinct('name');
+  if (done.length > migrations.length) {
     throw new Error(
-      `This database was written by a newer Shootday (format ${format}; this one knows ${migrations.length}). Upgrade Shootday to open it.`,
+      `This database was written by a newer Shootday (format ${done.length}; this one knows ${migrations.length}). Upgrade Shootday to open it.`,
     );
   }
-  if (format > 0 && format < migrations.length) await beforeUpgrade?.();
-  for (const [index, { name, up }] of migrations.entries()) {
-    if (index < format) continue;
-    await up(db);
-    await applied(db).updateOne({ _id: index + 1 }, { $set: { name } }, { upsert: true });
+  const due = migrations.filter(({ name }) => !done.includes(name));
+  if (done.length > 0 && due.length > 0) {
+    await beforeUpgrade?.();
+    // Rows that a crash left unfiled are in the old shape.
+    await fileWholeLog(database);
+  }
+  for (const [index, { name, up }] of due.entries()) {
+    await up(database);
+    await applied(db).updateOne({ _id: done.length + index + 1 }, { $set: { name } }, { upsert: true });
   }
 
   // Every entity is read by its scope, so a new one needs no migration.

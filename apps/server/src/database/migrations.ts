@@ -1,16 +1,17 @@
-import type { Db, MongoServerError } from 'mongodb';
+import type { MongoServerError } from 'mongodb';
+import type { Database } from './database';
 
-interface Migration {
+export interface Migration {
   name: string;
   /** It must be safe to run twice: two processes may start together, and one may die halfway. */
-  up(db: Db): Promise<unknown>;
+  up(database: Database): Promise<unknown>;
 }
 
-/** A migration's number is its place here, from 1. Add to the end, and never change one that was released. */
+/** For what only the server stores. Records change by `UPGRADES` in core. Never rename one that was released. */
 export const MIGRATIONS: readonly Migration[] = [
   {
     name: 'first indexes',
-    up: (db) =>
+    up: ({ db }) =>
       Promise.all([
         db.collection('counters').createIndex({ workspaceId: 1 }),
         db.collection('actionLog').createIndex({ workspaceId: 1, version: 1 }),
@@ -27,7 +28,7 @@ export const MIGRATIONS: readonly Migration[] = [
   },
   {
     name: 'one action a version',
-    async up(db) {
+    async up({ db }) {
       const log = db.collection('actionLog');
       await log.createIndex({ workspaceId: 1, version: -1 }, { unique: true });
       await log.dropIndex('workspaceId_1_version_1').catch((error: MongoServerError) => {

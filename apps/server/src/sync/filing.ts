@@ -3,7 +3,7 @@ import { type ClientSession, MongoServerError } from 'mongodb';
 import pLimit from 'p-limit';
 import type { Database } from '../database/database';
 import type { Group } from './group';
-import { merged, type Patch, toWrite } from './patches';
+import { merged, type Patch, patchesIn, toWrite } from './patches';
 
 export const FIRST_EPOCH = '1';
 const DUPLICATE_KEY = 11000;
@@ -108,5 +108,17 @@ export class Filing {
       const writes = ofOne.map((patch) => toWrite(workspaceId, patch));
       await database.records(name).bulkWrite(writes, { session, ordered: false });
     }
+  }
+}
+
+/** Files what every workspace's log holds beyond its counter. */
+export async function fileWholeLog(database: Database): Promise<void> {
+  for (const { workspaceId, version } of await database.counters.find().toArray()) {
+    const rows = await database.log
+      .find({ workspaceId, version: { $gt: version } }, { sort: { version: 1 } })
+      .toArray();
+    const filing = new Filing(database, workspaceId, () => undefined);
+    filing.resume(version, rows.at(-1)?.version ?? version, rows.flatMap(patchesIn));
+    await filing.file();
   }
 }

@@ -48,6 +48,7 @@ export interface GroupStart {
   workspaceId: string;
   version: number;
   epoch: string;
+  upgradedAt: Record<string, number>;
   writer: string;
   now: number;
   scopes: ReadonlyMap<string, CachedScope>;
@@ -87,8 +88,12 @@ export class Group {
     draft: (scope) => this.cached(scope).draft,
     trace: (actionId) => {
       if (!this.log.has(actionId) && !this.start.logged.has(actionId)) throw new Missing('logged action', actionId);
-      const trace = this.earlier(actionId)?.trace;
-      return trace && JSON.parse(trace);
+      const row = this.earlier(actionId);
+      if (!row?.trace) return undefined;
+      const trace: Trace = JSON.parse(row.trace);
+      // An undo would put back a shape that an upgrade has since replaced.
+      const outdated = trace.changes.some(({ collection }) => row.version <= (this.start.upgradedAt[collection] ?? 0));
+      return outdated ? { ...trace, final: true } : trace;
     },
   };
 

@@ -49,6 +49,9 @@ interface Waiting extends Submission {
 export class Ledger {
   version = 0;
   epoch = FIRST_EPOCH;
+  /** What cursors begin with. A restore or an upgrade changes it, so that devices pull afresh. */
+  cursorEpoch = FIRST_EPOCH;
+  private upgradedAt: Record<string, number> = {};
   readonly audience = new Audience();
   private readonly scopes = new Map<string, CachedScope>();
   private readonly inTurn = pLimit(1);
@@ -162,6 +165,7 @@ export class Ledger {
         writer,
         version: this.version,
         epoch: this.epoch,
+        upgradedAt: this.upgradedAt,
         now: clock(),
         onFault: (err) => log.error({ err }, 'action failed'),
       });
@@ -218,7 +222,10 @@ export class Ledger {
       this.onUse(cached);
     }
     if (!counter || version === this.version) return;
+    const upgrades = Object.keys(counter.upgrades ?? {}).length;
     this.epoch = counter.epoch;
+    this.cursorEpoch = upgrades > 0 ? `${counter.epoch}-${upgrades}` : counter.epoch;
+    this.upgradedAt = counter.upgradedAt ?? {};
     this.filing.resume(counter.version, version, unfiled);
     this.discardDrafts();
     this.advance(
@@ -241,7 +248,7 @@ export class Ledger {
     });
     const tables = this.scopes.get(WORKSPACE)?.tables;
     const office = this.audience.size > 0 && tables && asOffice(tables);
-    if (office) this.audience.publish({ epoch: this.epoch, office, ranges, settled });
+    if (office) this.audience.publish({ epoch: this.cursorEpoch, office, ranges, settled });
   }
 
   private discardDrafts(): void {

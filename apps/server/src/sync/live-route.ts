@@ -29,7 +29,7 @@ async function staleScopes({ ledger }: Caller, viewer: Viewer, cursors: LiveRequ
   const stale: string[] = [];
   for (const scope of viewer.scopes) {
     const { version } = scope === SHOOT_LIST || scope === OUTBOX ? ledger : await ledger.scope(scope);
-    if (cursors[scope] !== cursorAt({ epoch: ledger.epoch, view: viewer.view }, version)) stale.push(scope);
+    if (cursors[scope] !== cursorAt({ epoch: ledger.cursorEpoch, view: viewer.view }, version)) stale.push(scope);
   }
   return stale;
 }

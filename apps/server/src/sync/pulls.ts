@@ -20,7 +20,7 @@ import { toRecord } from './stored-records';
 const NOTICES_IN_A_FIRST_PULL = 200;
 
 function lensOf({ ledger, member }: Caller): Lens {
-  return { epoch: ledger.epoch, view: viewOf(member.role) };
+  return { epoch: ledger.cursorEpoch, view: viewOf(member.role) };
 }
 
 /** A shoot that the caller may not see is answered like one that does not exist. */

@@ -18,7 +18,10 @@ export function documentId(workspaceId: string, ...parts: string[]): string {
   return [workspaceId, ...parts].join('/');
 }
 
-export function toDocument(workspaceId: string, { scope, record, version }: Versioned): RecordDocument {
+export function toDocument(
+  workspaceId: string,
+  { scope, record, version }: Omit<Versioned, 'collection'>,
+): RecordDocument {
   return isShootScope(scope)
     ? { _id: documentId(workspaceId, scope, record.id), workspaceId, shootId: scope, version, ...record }
     : { _id: documentId(workspaceId, record.id), workspaceId, version, ...record };

@@ -27,6 +27,16 @@ export async function loadQueue(shelves: Shelves): Promise<Queue> {
   return { waiting: await shelves.list(WAITING), notApplied: await shelves.list(NOT_APPLIED) };
 }
 
+export async function rewriteQueue(
+  shelves: Shelves,
+  rewrite: (entry: Waiting | NotApplied) => Waiting | NotApplied,
+): Promise<void> {
+  for (const shelf of [WAITING, NOT_APPLIED]) {
+    const entries = await shelves.list<Waiting | NotApplied>(shelf);
+    await Promise.all(entries.map((entry) => shelves.put(shelf, entry.key, rewrite(entry))));
+  }
+}
+
 export async function enqueue(shelves: Shelves, entry: Omit<Waiting, 'key'>): Promise<Waiting> {
   const position = ((await shelves.get<number>('device', 'queued')) ?? 0) + 1;
   const waiting = { ...entry, key: numberKey(position) };

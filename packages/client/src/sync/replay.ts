@@ -22,6 +22,15 @@ export interface Trial {
   show(): void;
 }
 
+/** A fault in one action must not stop the device from opening, and so from sending its queue. */
+function replayed(world: ScratchWorld, action: Envelope, actor: Actor): Outcome | undefined {
+  try {
+    return runAction(world, action, { actor, now: action.at });
+  } catch {
+    return undefined;
+  }
+}
+
 /** What the screen shows: the server's records with the queue replayed on top. */
 export class Replay {
   /** The scopes that the queue has changed. */
@@ -56,8 +65,8 @@ export class Replay {
     let current: Waiting | undefined;
     const world = this.world((actionId) => this.traces.get(actionId) ?? current?.target);
     for (current of queue) {
-      const outcome = runAction(world, current.action, { actor, now: current.action.at });
-      if (outcome.status === 'applied') this.adopt(world, current.action, outcome);
+      const outcome = replayed(world, current.action, actor);
+      if (outcome?.status === 'applied') this.adopt(world, current.action, outcome);
       else passedOver.add(current.action.shootId);
     }
     // A new day's project can arrive first, and making the day then fails here. It stays as shown until it is pulled.

@@ -1,4 +1,11 @@
-import { type CollectionName, type Delta, emptyTables, type Tables } from '@shootday/core';
+import {
+  type AnyRecord,
+  type CollectionName,
+  type Delta,
+  emptyTables,
+  type RecordsByCollection,
+  type Tables,
+} from '@shootday/core';
 import { numberKey, type Shelves } from '../store/store';
 
 /** The server's records of one scope, as of a cursor. */
@@ -17,6 +24,7 @@ interface Shelved {
 
 const INDEX = 'scopes';
 const MOST_DELTAS = 300;
+const NO_CURSOR = 'none';
 const shelfOf = (scope: string): string => `scope/${scope}`;
 
 function absorb(tables: Tables, { records, removed }: Delta, copy: boolean): void {
@@ -65,6 +73,26 @@ export async function saveDelta(shelves: Shelves, scope: string, delta: Delta, r
   await shelves.put(shelfOf(scope), numberKey(position), appends ? { ...delta, settled: [] } : asWholeDelta(replica));
   await shelves.put(INDEX, scope, { scope, cursor: delta.cursor, deltas: position + 1 } satisfies Shelved);
   return true;
+}
+
+/** Replaces a stored scope's records, in collections that may no longer be known. Its next pull is then a whole one. */
+export async function rewriteReplica(
+  shelves: Shelves,
+  scope: string,
+  rewrite: (records: RecordsByCollection) => RecordsByCollection,
+): Promise<void> {
+  const deltas = await shelves.list<Delta>(shelfOf(scope));
+  const stored = new Map<string, Map<string, AnyRecord>>();
+  for (const [name, records] of deltas.flatMap((delta) => Object.entries(delta.records))) {
+    const byId = stored.get(name) ?? new Map<string, AnyRecord>();
+    for (const record of records) byId.set(record.id, record);
+    stored.set(name, byId);
+  }
+  const records = rewrite(Object.fromEntries([...stored].map(([name, byId]) => [name, [...byId.values()]])));
+  const whole: Delta = { cursor: NO_CURSOR, version: deltas.at(-1)?.version ?? 0, records, removed: {}, settled: [] };
+  await shelves.clear(shelfOf(scope));
+  await shelves.put(shelfOf(scope), numberKey(0), whole);
+  await shelves.put(INDEX, scope, { scope, cursor: NO_CURSOR, deltas: 1 } satisfies Shelved);
 }
 
 export async function shelvedScopes(shelves: Shelves): Promise<string[]> {

@@ -1,0 +1,52 @@
+import {
+  isShootScope,
+  OUTBOX,
+  type RecordsByCollection,
+  SHOOT_LIST,
+  type Upgrade,
+  upgradeAction,
+  withHeldActions,
+} from '@shootday/core';
+import { rewriteAcknowledged } from '../sync/acknowledged';
+import { rewriteQueue } from '../sync/queue';
+import { rewriteReplica, shelvedScopes } from '../sync/replica';
+import type { Waiting } from '../sync/waiting';
+import { NEWER_STORE, type Store } from './store';
+
+function upgradeScope(upgrade: Upgrade, records: RecordsByCollection, scope: string): RecordsByCollection {
+  if (scope === SHOOT_LIST) {
+    const { shoots = [] } = records;
+    return { shoots: shoots.flatMap((shoot) => upgradeScope(upgrade, { shoots: [shoot] }, shoot.id).shoots ?? []) };
+  }
+  if (upgrade.scope !== (isShootScope(scope) ? 'shoot' : scope === OUTBOX ? 'outbox' : 'workspace')) return records;
+  const given = Object.fromEntries(upgrade.collections.map((name) => [name, records[name] ?? []]));
+  const upgraded = { ...records };
+  for (const [name, list] of Object.entries(upgrade.records?.(given, scope) ?? {})) if (list) upgraded[name] = list;
+  return upgraded;
+}
+
+function upgradeEntry<Entry extends Pick<Waiting, 'action' | 'target'>>(entry: Entry, upgrade: Upgrade): Entry {
+  // An undo would put the old shape back.
+  const outdated =
+    upgrade.records && entry.target?.changes.some(({ collection }) => upgrade.collections.includes(collection));
+  return { ...entry, action: upgradeAction(upgrade, entry.action), target: outdated ? undefined : entry.target };
+}
+
+/** Brings a device's records and actions to today's shapes in one transaction, with no need of a connection. */
+export function upgradeStore(store: Store, upgrades: readonly Upgrade[]): Promise<void> {
+  return store.transact(async (shelves) => {
+    const applied = (await shelves.get<number>('device', 'upgrades')) ?? 0;
+    if (applied > upgrades.length) throw new Error(NEWER_STORE);
+    if (applied === upgrades.length) return;
+
+    const due = upgrades.slice(applied).flatMap(withHeldActions);
+    for (const scope of await shelvedScopes(shelves)) {
+      await rewriteReplica(shelves, scope, (stored) =>
+        due.reduce((records, upgrade) => upgradeScope(upgrade, records, scope), stored),
+      );
+    }
+    await rewriteQueue(shelves, (entry) => due.reduce(upgradeEntry, entry));
+    await rewriteAcknowledged(shelves, (entry) => due.reduce(upgradeEntry, entry));
+    await shelves.put('device', 'upgrades', upgrades.length);
+  });
+}

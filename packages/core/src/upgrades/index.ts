@@ -1,0 +1,2 @@
+export * from './upgrade';
+export * from './upgrades';

@@ -1,0 +1,4 @@
+import type { Upgrade } from './upgrade';
+
+/** A line here upgrades the database, restored backups and every device. Add to the end, and never change a released one. */
+export const UPGRADES: readonly Upgrade[] = [];
