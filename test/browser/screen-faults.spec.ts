@@ -4,9 +4,12 @@ import { THREE_BLOCKS } from '../support/plans';
 /** Money can no longer be written, until the returned function is called. */
 async function breakMoney(page) {
   await page.evaluate(() => {
-    const real = Object.getOwnPropertyDescriptor(Intl.NumberFormat.prototype, 'format');
-    window.mendMoney = () => void Object.defineProperty(Intl.NumberFormat.prototype, 'format', real);
-    Object.defineProperty(Intl.NumberFormat.prototype, 'format', { get: () => undefined });
+    const { toFixed } = Number.prototype;
+    window.mendMoney = () => void Object.assign(Number.prototype, { toFixed });
+    Number.prototype.toFixed = function (digits) {
+      if (Number(this) === 500) throw new TypeError('No money');
+      return toFixed.call(this, digits);
+    };
   });
   return () => page.evaluate(() => window.mendMoney());
 }
@@ -36,6 +39,6 @@ test('a fault in one screen leaves the others working, and that screen can be tr
     await mend();
     await tap(page, 'Try again');
     await expect(text(page, '$500').first()).toBeVisible();
-    expect(devices.errors.splice(0)[0].message).toContain('format is not a function');
+    expect(devices.errors.splice(0)[0].message).toContain('No money');
   }
 });

@@ -1,4 +1,3 @@
-import '../src/platform/set-up';
 import { dateIn, daysLater } from '@shootday/core';
 import { waitFor } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';

@@ -1,4 +1,3 @@
-import '../src/platform/set-up';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { dateIn } from '@shootday/core';
 import { act, render, screen, waitFor, within } from '@testing-library/react-native';

@@ -1,4 +1,3 @@
-import '../src/platform/set-up';
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';

@@ -1,4 +1,3 @@
-import '../src/platform/set-up';
 import { configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { App } from '../src/app';

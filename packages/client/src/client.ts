@@ -36,6 +36,7 @@ import { Device } from './sync/device';
 import type { SocketFactory } from './sync/live-socket';
 import type { NotApplied } from './sync/queue';
 import { ServerClock } from './sync/server-clock';
+import { loadZoneTable } from './sync/server-zones';
 import { type Connection, SyncLoop } from './sync/sync-loop';
 import type { Waiting } from './sync/waiting';
 
@@ -108,7 +109,7 @@ export class Client {
   static async open(options: ClientOptions): Promise<Client> {
     const client = new Client(options);
     await upgradeStore(client.store, options.upgrades ?? UPGRADES);
-    await client.clock.load();
+    await Promise.all([client.clock.load(), loadZoneTable(client.store)]);
     await followEpoch(client.store, membershipOf(client.session).epoch, client.now());
     await client.device.open();
     await client.device.load(client.shootsInUse());

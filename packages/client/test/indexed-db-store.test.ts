@@ -1,7 +1,8 @@
 import 'fake-indexeddb/auto';
 import { openIndexedDbStore } from '@shootday/client/browser';
+import { forceCloseDatabase } from 'fake-indexeddb';
 import { openDB } from 'idb';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { storeContract } from './store-contract';
 
 storeContract({ test, expect }, openIndexedDbStore);
@@ -9,4 +10,33 @@ storeContract({ test, expect }, openIndexedDbStore);
 test('a store that a newer app wrote is refused, with what to do', async () => {
   (await openDB('from-the-future', 1000)).close();
   await expect(openIndexedDbStore('from-the-future')).rejects.toThrow('newer Shootday. Update the app.');
+});
+
+test('when the browser drops the connection, the next saves reconnect, and each is made once', async () => {
+  const opened = vi.spyOn(indexedDB, 'open');
+  const store = await openIndexedDbStore('dropped');
+  const count = () =>
+    store.transact(async (shelves) => {
+      const taps = ((await shelves.get('a', 'taps')) ?? 0) + 1;
+      await shelves.put('a', 'taps', taps);
+      return taps;
+    });
+  await count();
+  forceCloseDatabase(opened.mock.results[0].value.result);
+  expect(await Promise.all([count(), count()])).toEqual([2, 3]);
+
+  // WebKit's words, in the middle of a transaction and then on the first try to reconnect.
+  const lost = () => {
+    throw new DOMException('Connection to Indexed Database server lost', 'UnknownError');
+  };
+  vi.spyOn(IDBObjectStore.prototype, 'put').mockImplementationOnce(lost);
+  expect(await count()).toBe(4);
+  forceCloseDatabase(opened.mock.results.at(-1).value.result);
+  opened.mockImplementationOnce(lost);
+  await expect(count()).rejects.toThrow('server lost');
+  expect(await count()).toBe(5);
+  vi.restoreAllMocks();
+
+  await store.close();
+  await expect(count()).rejects.toThrow();
 });

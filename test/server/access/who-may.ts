@@ -22,7 +22,7 @@ export const ROUTES = {
     GET /r/:token  POST /r/:token  GET /sign/:token  POST /sign/:token
     GET /o/:token  POST /o/:token  GET /o/:token/pdf`,
   everyone: `
-    POST /actions  POST /auth/phone-link  GET /presence  GET /workspace  GET /outbox
+    POST /actions  POST /auth/phone-link  GET /presence  GET /workspace  GET /outbox  GET /time-zones
     GET /shoots  GET /shoots/:id  GET /shoots/:id/schedule`,
   // A shooter reads no upload but the pictures of their own shoots' shots.
   staff: `

@@ -1,4 +1,5 @@
 import { Select, type SelectProps } from '@mantine/core';
+import { timeZoneNames } from '@shootday/core';
 import type { ReactNode } from 'react';
 
 const currencyNames = new Intl.DisplayNames('en', { type: 'currency' });
@@ -8,8 +9,8 @@ const CURRENCIES = Intl.supportedValuesOf('currency').map((value) => ({
 }));
 
 export function TimeZoneSelect(props: SelectProps): ReactNode {
-  // Browsers disagree on which of a zone's names to list.
-  const zones = new Set([...Intl.supportedValuesOf('timeZone'), 'UTC', props.value ?? 'UTC']);
+  // The value may be an older name for a zone.
+  const zones = new Set([...timeZoneNames(), props.value ?? 'UTC']);
   return (
     <Select
       label="Time zone"

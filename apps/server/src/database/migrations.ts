@@ -1,4 +1,5 @@
 import type { MongoServerError } from 'mongodb';
+import { adoptOurDigits } from './currency-digits';
 import type { Database } from './database';
 
 export interface Migration {
@@ -36,4 +37,5 @@ export const MIGRATIONS: readonly Migration[] = [
       });
     },
   },
+  { name: 'currency digits', up: adoptOurDigits },
 ];

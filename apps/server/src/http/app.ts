@@ -1,7 +1,14 @@
 import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import websocket from '@fastify/websocket';
-import { MINUTE, MOST_BYTES_A_LIVE_MESSAGE, SERVER_TIME_HEADER, ServerInfo } from '@shootday/core';
+import {
+  MINUTE,
+  MOST_BYTES_A_LIVE_MESSAGE,
+  SERVER_TIME_HEADER,
+  ServerInfo,
+  SHIPPED_ZONE_TABLE,
+  ZONE_TABLE_HEADER,
+} from '@shootday/core';
 import Fastify from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { App, ServerOptions, Services, Subject } from '../services';
@@ -45,7 +52,10 @@ export async function serveApi(app: App, services: Services, subjects: readonly 
   await app.register(async (api: App) => {
     guardRoutes(api, services);
     api.addHook('onSend', (_, reply, payload, done) => {
-      reply.header(SERVER_TIME_HEADER, clock()).header('cache-control', 'no-store');
+      reply
+        .header(SERVER_TIME_HEADER, clock())
+        .header(ZONE_TABLE_HEADER, SHIPPED_ZONE_TABLE.version)
+        .header('cache-control', 'no-store');
       done(null, payload);
     });
     api.get(

@@ -18,11 +18,22 @@ const GENERATION_AT = CASE_AT + 1;
 const EXPIRY_AT = GENERATION_AT + 3;
 const BODY_BYTES = EXPIRY_AT + 5;
 const SEAL_BYTES = 17;
+const MASK_BYTES = 4;
+
+const isMixedCase = (id: string): boolean => /[A-F]/.test(id) && /[a-f]/.test(id);
+
+/** A bit for each of an id's 32 digits, set where it is a capital. */
+function capitalsMask(id: string): Buffer {
+  const mask = Buffer.alloc(MASK_BYTES);
+  const bits = [...id.replaceAll('-', '')].reduce((all, digit, at) => all | (Number(/[A-F]/.test(digit)) << at), 0);
+  mask.writeInt32BE(bits);
+  return mask;
+}
 
 /** A token is signed when it is needed, so it stands in no record, job or log. */
 export function signGuestLink({ keys }: Pick<Services, 'keys'>, purpose: string, link: GuestLink): string {
-  const body = Buffer.alloc(BODY_BYTES);
   const ids = [link.workspaceId, link.shootId, link.recordId];
+  const body = Buffer.concat([Buffer.alloc(BODY_BYTES), ...(ids.some(isMixedCase) ? ids.map(capitalsMask) : [])]);
   body.write(ids.join('').replaceAll('-', ''), 'hex');
   // Apple's tools write UUIDs in capitals, and an id is kept as it was given.
   body[CASE_AT] = ids.reduce((bits, id, index) => bits | (Number(/[A-F]/.test(id)) << index), 0);
@@ -39,9 +50,9 @@ export function openGuestLink(
   advice: string,
 ): GuestLink {
   const bytes = Buffer.from(token, 'base64url');
-  const body = bytes.subarray(0, BODY_BYTES);
+  const body = bytes.subarray(0, -SEAL_BYTES);
   const seal = keys.hash(`guest ${purpose}`, body).subarray(0, SEAL_BYTES);
-  if (bytes.length !== BODY_BYTES + SEAL_BYTES || !timingSafeEqual(seal, bytes.subarray(BODY_BYTES))) {
+  if (body.length < BODY_BYTES || !timingSafeEqual(seal, bytes.subarray(-SEAL_BYTES))) {
     throw new Refusal('not_found', `This link is not complete, or is not one of ours. ${advice}`);
   }
   const expiresAt = body.readUIntBE(EXPIRY_AT, 5) * SECOND;
@@ -49,7 +60,10 @@ export function openGuestLink(
   function id(index: number): string {
     const hex = body.toString('hex', index * ID_BYTES, (index + 1) * ID_BYTES);
     const inCapitals = body.readUInt8(CASE_AT) & (1 << index);
-    return (inCapitals ? hex.toUpperCase() : hex).replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+    const mask = body.length > BODY_BYTES ? body.readInt32BE(BODY_BYTES + index * MASK_BYTES) : inCapitals ? ~0 : 0;
+    return hex
+      .replace(/./g, (digit, at: number) => (mask & (1 << at) ? digit.toUpperCase() : digit))
+      .replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
   }
   return {
     workspaceId: id(0),

@@ -1,4 +1,12 @@
-import { ActionResult, EVERYONE, Id, MOST_BYTES_A_REQUEST, textUpTo, WORKSPACE } from '@shootday/core';
+import {
+  ActionResult,
+  EVERYONE,
+  Id,
+  MOST_BYTES_A_REQUEST,
+  SHIPPED_ZONE_TABLE,
+  textUpTo,
+  WORKSPACE,
+} from '@shootday/core';
 import { z } from 'zod';
 import { IdParams } from '../http/params';
 import type { App, Services } from '../services';
@@ -21,6 +29,11 @@ const Pull = Range.extend({
   records: z.record(z.string(), Records.optional()),
   removed: z.record(z.string(), z.array(Id).optional()),
   settled: z.array(Id).describe('Your own applied actions that this range includes.'),
+});
+const Zones = z.object({
+  version: z.string(),
+  madeOn: z.string(),
+  zones: z.array(z.object({ names: z.string(), aliases: z.string(), rules: z.string() })),
 });
 
 export function syncRoutes(app: App, { database }: Services): void {
@@ -57,6 +70,12 @@ export function syncRoutes(app: App, { database }: Services): void {
       const { from, cursor, version, records, removed } = await pullShootList(database, caller, query.since);
       return { from, cursor, version, shoots: records.shoots ?? [], removed: removed.shoots ?? [] };
     },
+  );
+
+  app.get(
+    '/time-zones',
+    { config, schema: { summary: 'The zone table that the server prints times by', response: { 200: Zones } } },
+    () => SHIPPED_ZONE_TABLE,
   );
 
   app.post(

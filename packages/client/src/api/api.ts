@@ -1,4 +1,12 @@
-import { ErrorReply, MINUTE, Refusal, SECOND, SERVER_TIME_HEADER, WORKSPACE_HEADER } from '@shootday/core';
+import {
+  ErrorReply,
+  MINUTE,
+  Refusal,
+  SECOND,
+  SERVER_TIME_HEADER,
+  WORKSPACE_HEADER,
+  ZONE_TABLE_HEADER,
+} from '@shootday/core';
 import ky, { HTTPError, type KyInstance, type Options } from 'ky';
 
 export interface ApiOptions {
@@ -8,9 +16,13 @@ export interface ApiOptions {
   fetch?: typeof fetch;
   /** Told the server's clock with each reply, and how long the reply took. */
   onServerTime?(serverTime: number, roundTrip: number): void;
+  onZoneTable?(version: string): void;
+  /** How long a call may take, with its reply's body. */
+  deadline?: number;
 }
 
-const TRANSFER_MS = 3 * MINUTE;
+const HEADERS_MS = 20 * SECOND;
+export const TRANSFER_MS = 3 * MINUTE;
 
 export const NO_CONNECTION = 'This needs a connection. Try again when you have signal.';
 
@@ -22,11 +34,15 @@ export class Api {
     const { serverUrl, token, workspaceId, fetch } = options;
     this.http = ky.create({
       prefixUrl: serverUrl,
-      timeout: 20 * SECOND,
+      timeout: HEADERS_MS,
       retry: { limit: 1, delay: () => 100 },
       headers: { authorization: token && `Bearer ${token}`, [WORKSPACE_HEADER]: workspaceId },
       ...(fetch && { fetch }),
     });
+  }
+
+  with(options: Partial<ApiOptions>): Api {
+    return new Api({ ...this.options, ...options });
   }
 
   get<T>(path: string, searchParams?: Record<string, string | undefined>): Promise<T> {
@@ -78,11 +94,33 @@ export class Api {
     options: Options,
     read = (response: Response): Promise<T> => response.json(),
   ): Promise<T> {
+    const request = new AbortController();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    // ky's timeout ends with the headers, and on Android an abort may leave the reading of a body unsettled.
+    const overdue = new Promise<never>((_, reject) => {
+      timer = setTimeout(
+        () => {
+          reject(new Refusal('unavailable', NO_CONNECTION));
+          request.abort();
+        },
+        options.timeout || this.options.deadline || 2 * HEADERS_MS,
+      );
+    });
+    try {
+      return await Promise.race([this.exchange(path, { ...options, signal: request.signal }, read), overdue]);
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  private async exchange<T>(path: string, options: Options, read: (response: Response) => Promise<T>): Promise<T> {
     const sentAt = performance.now();
     try {
       const response = await this.http(path.replace(/^\//, ''), options);
       const serverTime = Number(response.headers.get(SERVER_TIME_HEADER));
       if (serverTime) this.options.onServerTime?.(serverTime, performance.now() - sentAt);
+      const zoneTable = response.headers.get(ZONE_TABLE_HEADER);
+      if (zoneTable) this.options.onZoneTable?.(zoneTable);
       return response.status === 204 ? (undefined as T) : await read(response);
     } catch (error) {
       // A captive portal or a proxy also answers with error statuses, but never in our words.

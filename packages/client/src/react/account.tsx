@@ -3,6 +3,7 @@ import { createContext, type ReactNode, use, useCallback, useEffect, useMemo, us
 import { Client } from '../client';
 import { type Session, storeName } from '../members/session';
 import type { Platform } from './platform';
+import { useZoneChanges } from './use-zone-changes';
 
 interface Ended {
   message: string;
@@ -92,7 +93,12 @@ export function AccountProvider({ platform, children }: { platform: Platform; ch
     }),
     [state, client, change],
   );
-  return <AccountContext value={account}>{children}</AccountContext>;
+  const zoneChanges = useZoneChanges(client);
+  return (
+    <AccountContext key={zoneChanges} value={account}>
+      {children}
+    </AccountContext>
+  );
 }
 
 export function useAccount(): Account {

@@ -30,7 +30,7 @@ export class Device {
   private readonly inTurn = pLimit(1);
 
   constructor(
-    private readonly store: Store,
+    readonly store: Store,
     private readonly signedInAs: Actor,
     private readonly onChange: () => void,
   ) {}

@@ -1,5 +1,5 @@
-import { type LiveMessage, Refusal, SECOND } from '@shootday/core';
-import type { Api } from '../api/api';
+import { type LiveMessage, Refusal, SECOND, zoneTable } from '@shootday/core';
+import { type Api, TRANSFER_MS } from '../api/api';
 import type { Session } from '../members/session';
 import type { Device } from './device';
 import { LiveSocket, type SocketFactory } from './live-socket';
@@ -9,6 +9,7 @@ import { pull, push } from './transfer';
 export type Connection = 'connecting' | 'online' | 'offline' | 'expired' | 'revoked';
 
 const POLL_MS = 10 * SECOND;
+const FIRST_DEADLINE_MS = 8 * SECOND;
 const LONGEST_BACKOFF_MS = 15 * SECOND;
 
 interface SyncOptions {
@@ -31,6 +32,8 @@ export class SyncLoop {
   private running: Promise<void> | undefined;
   private again = false;
   private failures = 0;
+  /** For each call. It is short so that a stall shows soon, and doubles when missed so that a slow link gets through. */
+  private deadline = FIRST_DEADLINE_MS;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly options: SyncOptions) {}
@@ -86,12 +89,14 @@ export class SyncLoop {
   }
 
   private async runUntilCurrent(): Promise<void> {
+    const started = performance.now();
     try {
       while (this.again) {
         this.again = false;
         await this.pass();
       }
       this.failures = 0;
+      if (performance.now() - started < FIRST_DEADLINE_MS) this.deadline = FIRST_DEADLINE_MS;
       this.live?.follow();
       this.report('online');
     } catch (error) {
@@ -100,6 +105,8 @@ export class SyncLoop {
       if (code === 'unauthorized' || code === 'not_invited') {
         this.report(code === 'unauthorized' ? 'expired' : 'revoked');
       } else {
+        if (performance.now() - started > this.deadline - SECOND)
+          this.deadline = Math.min(TRANSFER_MS, 2 * this.deadline);
         this.refreshIn(Math.min(LONGEST_BACKOFF_MS, SECOND * 2 ** this.failures++) * (0.5 + Math.random() / 2));
         this.report('offline');
       }
@@ -107,7 +114,8 @@ export class SyncLoop {
   }
 
   private async pass(): Promise<void> {
-    const { api, device, wanted, onChange } = this.options;
+    const { device, wanted, onChange } = this.options;
+    const api = this.options.api.with({ deadline: this.deadline });
     // A refresh means that the connection is in doubt, and only HTTP fails at once.
     await push(api, device, this.current.size > 0 ? this.live : undefined);
     // What the live socket has not already brought back must be pulled.
@@ -116,10 +124,11 @@ export class SyncLoop {
     if (stale.length === 0) return;
 
     for (const scope of stale) this.current.add(scope);
+    const zones = zoneTable();
     const { gaps, gone } = await pull(api, device, stale);
     for (const scope of gaps) this.current.delete(scope);
     for (const scope of stale) this.gone[gone.includes(scope) ? 'add' : 'delete'](scope);
-    if (gone.length > 0) onChange();
+    if (gone.length > 0 || zones !== zoneTable()) onChange();
     // The list that just arrived may name more shoots to fetch.
     this.again ||= gaps.length > 0 || wanted().some((scope) => !this.current.has(scope));
   }

@@ -11,6 +11,7 @@ import {
 import type { Api } from '../api/api';
 import type { Device } from './device';
 import type { LiveSocket } from './live-socket';
+import { followZoneTable } from './server-zones';
 
 // Small enough to cross a poor connection before the timeout. One larger action travels alone.
 const CHARACTERS_A_REQUEST = 300 * 1024;
@@ -76,13 +77,21 @@ export async function pull(
   await device.load(scopes);
   const deltas: Record<string, Delta> = {};
   const gone: string[] = [];
+  let zoneTable: string | undefined;
+  const noting = api.with({
+    onZoneTable(version) {
+      zoneTable = version;
+    },
+  });
   await Promise.all(
     scopes.map(async (scope) => {
-      const delta = await fetchDelta(api, scope, device.replicas.get(scope)?.cursor);
+      const delta = await fetchDelta(noting, scope, device.replicas.get(scope)?.cursor);
       if (delta) deltas[scope] = delta;
       else gone.push(scope);
     }),
   );
+  // First, since a shoot may be in a zone that this app's own table lacks.
+  await followZoneTable(api, device.store, zoneTable);
   if (gone.length > 0) await device.erase(gone);
   return { gaps: await device.receive(deltas), gone };
 }

@@ -1,17 +1,4 @@
-const formatters = new Map<string, Intl.NumberFormat>();
-
-function formatter(currency: string, whole: boolean): Intl.NumberFormat {
-  const key = `${currency} ${whole}`;
-  const digits = whole ? { minimumFractionDigits: 0, maximumFractionDigits: 0 } : {};
-  const found = formatters.get(key) ?? new Intl.NumberFormat('en', { style: 'currency', currency, ...digits });
-  formatters.set(key, found);
-  return found;
-}
-
-/** 2 for dollars, 0 for yen, 3 for dinars. */
-export function currencyDigits(currency: string): number {
-  return formatter(currency, false).resolvedOptions().maximumFractionDigits ?? 2;
-}
+import { currencyDigits, currencySymbol } from './currencies';
 
 export interface MoneyStyle {
   /** Shows a plus on a rise. */
@@ -22,7 +9,9 @@ export interface MoneyStyle {
 
 /** `amount` is in the currency's smallest unit. */
 export function formatMoney(amount: number, currency: string, { signed, short }: MoneyStyle = {}): string {
-  const units = Math.abs(amount) / 10 ** currencyDigits(currency);
+  const digits = currencyDigits(currency);
+  const units = Math.abs(amount) / 10 ** digits;
   const sign = amount < 0 ? '−' : signed && amount > 0 ? '+' : '';
-  return sign + formatter(currency, short === true && Number.isInteger(units)).format(units);
+  const figures = units.toFixed(short && Number.isInteger(units) ? 0 : digits);
+  return sign + currencySymbol(currency) + figures.replace(/^\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
 }

@@ -1,4 +1,4 @@
-import { currencyDigits, formatMoney } from './money';
+import { currencyDigits, currencySymbol } from './currencies';
 
 export type DecimalMark = '.' | ',';
 
@@ -21,8 +21,6 @@ function split(text: string): { figures: string; negative: boolean } | undefined
   return { figures, negative: signs === '-' || closes === ')' };
 }
 
-const symbolOf = (currency: string): string => formatMoney(0, currency, { short: true }).replace(/\s?0$/, '');
-
 /** The decimal marks that an amount could be written with: both for "1.000", one for "1.000,50". */
 export function decimalMarksOf(text: string): DecimalMark[] {
   const figures = split(text)?.figures;
@@ -35,7 +33,7 @@ export function decimalMarksOf(text: string): DecimalMark[] {
  */
 export function parseMoney(text: string, currency: string, mark?: DecimalMark): number | undefined {
   const plain = text.replace(THOUSANDS, '');
-  const amount = split(plain) ?? split(plain.replace(symbolOf(currency), ''));
+  const amount = split(plain) ?? split(plain.replace(currencySymbol(currency).trim(), ''));
   if (!amount) return undefined;
   const digits = currencyDigits(currency);
   const possible = decimalMarksOf(amount.figures);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { wellFormed } from '../text/wording';
 import { isTimeZone, toIso } from '../time';
 
 const expecting = (message: string): { error: (issue: { input?: unknown }) => string } => ({
@@ -19,7 +20,11 @@ export const Instant = z.iso
 export const CalendarDate = z.iso.date(expecting('must be a date, such as 2026-10-14')).refine(inOurEra, OUR_ERA);
 
 export function textUpTo(length: number): z.ZodString {
-  return z.string(expecting('must be text')).trim().max(length, `must be at most ${length} characters`);
+  return z
+    .string(expecting('must be text'))
+    .overwrite(wellFormed)
+    .trim()
+    .max(length, `must be at most ${length} characters`);
 }
 
 export function wholeNumber(least: number, most: number): z.ZodInt {

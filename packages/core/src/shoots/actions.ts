@@ -3,7 +3,7 @@ import { defineAction, IdOnly } from '../actions/define-action';
 import { defineEdit } from '../actions/define-edit';
 import { Refusal } from '../actions/refusal';
 import { PRODUCERS, STAFF } from '../members/roles';
-import { currencyDigits } from '../money/money';
+import { currencyDigits } from '../money/currencies';
 import type { DayDraft } from '../records/draft';
 import { Id } from '../records/fields';
 import { movePlan } from './day-time';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineCollection } from '../records/collection';
 import { Name, numberBetween, Phone, recordFields, ShortText } from '../records/fields';
+import { wellFormed } from '../text';
 
 export const LocationFields = z.object({
   name: Name,
@@ -19,7 +20,7 @@ export type Location = z.infer<typeof Location>;
 /** A link that opens the phone's map app, or a map in the browser. */
 export function mapLink({ address, lat, lng }: Location): string | undefined {
   const query = address || (lat !== undefined && lng !== undefined ? `${lat},${lng}` : undefined);
-  return query && `https://www.google.com/maps/search/?api=1&query=${encodeURIComponent(query)}`;
+  return query && `https://www.google.com/maps/search/?api=1&query=${encodeURIComponent(wellFormed(query))}`;
 }
 
 export function phoneLink(phone: string): string {

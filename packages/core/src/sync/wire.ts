@@ -5,6 +5,7 @@ import { Id, Instant, textUpTo } from '../records/fields';
 
 export const WORKSPACE_HEADER = 'x-workspace-id';
 export const SERVER_TIME_HEADER = 'x-server-time';
+export const ZONE_TABLE_HEADER = 'x-zone-table';
 export const MOST_ACTIONS_A_REQUEST = 2000;
 export const MOST_BYTES_A_REQUEST = 12 * 1024 * 1024;
 export const MOST_BYTES_A_LIVE_MESSAGE = 64 * 1024;

@@ -1,20 +1,7 @@
-import { tzOffset } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { DAY, MINUTE, type Moment, toIso, toMs } from './instants';
-
-// Asking Intl is slow, above all on a phone. Clocks change only on a quarter hour, so one answer serves that long.
-const QUARTER_HOUR = 15 * MINUTE;
-const OFFSETS_KEPT = 10_000;
-const offsets = new Map<string, number>();
-
-function offsetAt(milliseconds: number, timeZone: string): number {
-  const key = `${timeZone} ${Math.floor(milliseconds / QUARTER_HOUR)}`;
-  const offset = offsets.get(key) ?? tzOffset(timeZone, new Date(milliseconds)) * MINUTE;
-  if (offsets.size >= OFFSETS_KEPT) offsets.clear();
-  offsets.set(key, offset);
-  return offset;
-}
+import { offsetAt } from './zones';
 
 /** The minutes that the clocks go forward between two moments. Negative when they go back. */
 export function clockChange(from: Moment, to: Moment, timeZone: string): number {
@@ -41,7 +28,7 @@ export function clockIn(moment: Moment, timeZone: string, twelveHour = false): s
 
 /**
  * The instant at which a zone's clocks show `clock` on `date`. A time that comes twice is its first,
- * and one that is skipped moves on with the clocks. TZDate settles both by the device's own zone.
+ * and one that is skipped moves on with the clocks.
  */
 export function instantAt(date: string, clock: string, timeZone: string): string {
   const wall = toMs(`${date}T${clock}:00Z`);
@@ -76,13 +63,4 @@ const DATE_PATTERNS = {
 
 export function formatDate(date: string, style: keyof typeof DATE_PATTERNS = 'medium'): string {
   return format(parseISO(date), DATE_PATTERNS[style]);
-}
-
-export function isTimeZone(name: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone: name });
-    return true;
-  } catch {
-    return false;
-  }
 }

@@ -34,5 +34,6 @@ export function calendarFile(personal: PersonalCall, organizer?: { name: string;
     organizer: organizer && { name: organizer.name, email: organizer.email },
     url,
   });
-  return calendar.toString();
+  // RFC 5545 ends every line with CRLF, and the library leaves it off the last.
+  return `${calendar.toString()}\r\n`;
 }
