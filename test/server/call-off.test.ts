@@ -2,6 +2,7 @@ import {
   callOffOutlook,
   callsheetSummary,
   carryTargets,
+  describeChange,
   headcount,
   recipients,
   resendTo,
@@ -46,7 +47,7 @@ test('a day that is called off tells everyone once, shows who knows, and comes b
 
   // Moving the plan tells nobody, and a late cancellation is still of the old date.
   await shoot.act('shoot.edit', { id: shoot.id, set: { date: '2026-10-16' } });
-  await shoot.act('batch', resendTo((await shoot.day()).person('Kit'), emailOf('Kit2')));
+  await resendTo(shoot.act, (await shoot.day()).person('Kit'), emailOf('Kit2'));
   expect((await lastMailTo(site, 'Kit2')).subject).toBe(off.subject);
   expect(callsheetSummary(await shoot.day()).detail).toBe('2 of 5 know');
 
@@ -107,4 +108,40 @@ test('what waited on a phone while the day was off and back on again is refused'
   await phone.refresh();
   expect(phone.waiting).toEqual([]);
   expect(callsheetSummary(await shoot.day()).headline).toBe('0 of 5 confirmed');
+});
+
+test('a cancellation that is still waiting does not go once the day is back on, and does if it is off again', async ({
+  site,
+}) => {
+  const shoot = await site.plan(FIVE_CALLS);
+  await shoot.act('callsheet.send', {});
+  await site.mails();
+  site.post.answer = () => 451;
+  await shoot.act('callsheet.callOff', {});
+  await site.mails();
+  await shoot.act('callsheet.putBackOn', {});
+  site.post.answer = () => undefined;
+  site.setTime(shoot.time('06:30'));
+  expect(await site.mails()).toHaveLength(5);
+  expect(statusDetail(recipients(await shoot.day())[0], String)).toContain('Their cancellation was not mailed');
+
+  await shoot.act('callsheet.callOff', {});
+  expect((await site.mails()).slice(5).map(({ subject }) => subject.split(':')[0])).toEqual(Array(5).fill('Cancelled'));
+});
+
+test('a called-off day allows no move of a call, and History words going off and coming back on', async ({ site }) => {
+  const shoot = await site.plan(FIVE_CALLS);
+  await shoot.act('callsheet.callOff', { reason: 'Gales' });
+  await expect(shoot.act('callsheet.moveCalls', { minutes: 30 })).rejects.toThrow('The day is called off');
+  await shoot.act('callsheet.send', { to: [(await shoot.day()).person('Tom').id] });
+  await shoot.act('callsheet.putBackOn', {});
+
+  const day = await shoot.day();
+  const { entries } = (await site.call('ad', 'GET', `/shoots/${shoot.id}/history`)).body;
+  const worded = ({ summary, changes }) => [summary, ...changes.map((change) => describeChange(change, day))];
+  expect(entries.slice(0, 3).map(worded)).toEqual([
+    ['Put the day back on', 'Test shoot: back on'],
+    ['Send the cancellation to Tom'],
+    ['Call off the day', 'Test shoot: called off · Gales'],
+  ]);
 });

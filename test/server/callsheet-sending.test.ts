@@ -93,7 +93,7 @@ test('a refusal marks one person failed, and a corrected address gets their mail
   const day = await shoot.day();
   expect(await statuses(shoot)).toEqual(['failed', 'sent', 'sent', 'sent', 'sent']);
   expect(sendOf(day, day.person('Ines').id).failure).toContain('No such user');
-  await shoot.act('batch', resendTo(day.person('Ines'), 'ines.park@example.test'));
+  await resendTo(shoot.act, day.person('Ines'), 'ines.park@example.test');
   expect(await mailsTo(site, 'ines.park@example.test')).toHaveLength(1);
   expect(await statuses(shoot)).toEqual(Array(5).fill('sent'));
 });
@@ -125,7 +125,7 @@ test('a link ends when its address is corrected, when its person is removed, and
   const links = await Promise.all(['Ines', 'Tom', 'Kit'].map(async (name) => pageOf(await site.mailTo(emailOf(name)))));
   const replies = () => Promise.all(links.map(async (url) => (await fetch(url)).status));
   const day = await shoot.day();
-  await shoot.act('batch', resendTo(day.person('Ines'), 'another@example.test'));
+  await shoot.act('booking.edit', { id: day.person('Ines').id, set: { email: 'another@example.test' } });
   await shoot.act('booking.remove', { id: day.person('Tom').id });
   expect(await replies()).toEqual([410, 410, 200]);
   site.setTime(site.now() + 8 * DAY);

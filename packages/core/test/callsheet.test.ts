@@ -1,4 +1,14 @@
-import { callKey, callsheetKey, callsheetWarnings, recipientOf, SYSTEM, sendOf, slipOffer, toMs } from '@shootday/core';
+import {
+  callKey,
+  callsheetKey,
+  callsheetWarnings,
+  recipientOf,
+  SYSTEM,
+  sendAsSeen,
+  sendOf,
+  slipOffer,
+  toMs,
+} from '@shootday/core';
 import { describe, expect, test } from 'vitest';
 import { FIVE_CALLS } from '../../../test/support/callsheets';
 import { REFERENCE_DAY } from '../../../test/support/plans';
@@ -85,7 +95,56 @@ describe('sending', () => {
   });
 });
 
+describe('messages', () => {
+  test('two ADs who send the same one send it once', () => {
+    const shoot = sent();
+    const send = (by) => mailsOf(shoot.act('callsheet.send', { to: 'everyone', message: 'Gate code 4471' }, { by }));
+    expect([send('ad').length, send('secondAd').length, shoot.day.callsheetMessages.size]).toEqual([5, 0, 1]);
+  });
+
+  test('one is refused if it would reach someone whom its sender did not see, or nobody', () => {
+    const shoot = sent();
+    const request = { to: 'affected', message: 'About your clinic visit' };
+    expect(() => shoot.act('callsheet.send', request)).toThrow('nobody would read the message');
+    shoot.act('callsheet.moveCalls', { minutes: 30, bookingIds: [shoot.person('Ines').id] });
+    const was = sendAsSeen(shoot.day, request);
+    shoot.act('booking.edit', { id: shoot.person('Tom').id, set: { email: 'tom2@example.test' } });
+    expect(() => shoot.act('callsheet.send', { ...request, was })).toThrow('“Recipients” was changed meanwhile');
+  });
+});
+
+test('“can’t make it” stands through a move and a call-off, until staff change it', () => {
+  const shoot = sent();
+  answer(shoot, 'Kit', { answer: 'decline', message: 'Abroad' });
+  shoot.act('callsheet.moveCalls', { minutes: 60 });
+  expect(statusOf(shoot, 'Kit')).toBe('declined');
+  expect(deliver(shoot, shoot.act('callsheet.send'))).toBe(5);
+  expect([statusOf(shoot, 'Kit'), deliver(shoot, shoot.act('callsheet.remind'))]).toEqual(['declined', 4]);
+
+  deliver(shoot, shoot.act('callsheet.callOff'));
+  answer(shoot, 'Kit', { answer: 'confirm' });
+  shoot.act('callsheet.putBackOn');
+  deliver(shoot, shoot.act('callsheet.send'));
+  expect(recipientOf(shoot.day, shoot.person('Kit'))).toMatchObject({
+    status: 'declined',
+    send: { message: 'Abroad' },
+  });
+  shoot.act('callsheet.confirmByPhone', { id: shoot.person('Kit').id });
+  expect(statusOf(shoot, 'Kit')).toBe('confirmed');
+});
+
 describe('reminders', () => {
+  test('never overtake the mail that they are about, and start afresh with a call-off', () => {
+    const shoot = rehearse().plan(FIVE_CALLS);
+    const remind = () => deliver(shoot, shoot.act('callsheet.remind'));
+    const waiting = shoot.act('callsheet.send');
+    expect(remind()).toBe(0);
+    deliver(shoot, waiting);
+    expect(remind()).toBe(5);
+    deliver(shoot, shoot.act('callsheet.callOff'));
+    expect([remind(), remind()]).toEqual([5, 0]);
+  });
+
   test('go to the unopened at once after a send, and again only after 30 minutes', () => {
     const shoot = sent();
     answer(shoot, 'Ines', { answer: 'decline' });

@@ -38,7 +38,7 @@ async function fullDay(site, file, shooterId) {
     }),
     step('delay.add', { id: ids.delay, minutes: 5, reason: 'client', note: 'SECRET' }),
     step('incident.add', { id: ids.incident, note: 'SECRET' }),
-    step('callsheet.send', {}),
+    step('callsheet.send', { message: 'SECRET message' }),
   ];
   await shoot.act('batch', { actions }, { by: 'owner' });
   await shoot.act('shot.finish', { id: ids.done }, { by: shooterId ? 'shooterA' : 'ad' });
@@ -78,6 +78,7 @@ export async function stageProduction(site) {
     lockedId: locked.id,
     newId: randomUUID(),
     reportId: (await locked.day()).wrapReports.all()[0].id,
+    messageId: (await day.day()).callsheetMessages.all()[0].id,
     presetId: (await site.call('owner', 'GET', '/workspace')).body.records.deadlinePresets[0].id,
   };
 }

@@ -116,6 +116,7 @@ export function actionTable({ ids, office, members, dayId, otherId, lockedId, ne
       'callsheet.callOff callsheet.putBackOn': {},
       'callsheet.confirmByPhone': { id: ids.booking },
       'callsheet.moveCalls': { minutes: 30, bookingIds: [ids.booking] },
+      'callsheet.withdrawMessage': { id: staged.messageId },
       'callsheet.note': { kind: 'general', text: 'New' },
       'release.add release.showQr': { id: newId, bookingId: ids.booking, takeId: ids.take },
       'release.invite': { id: newId, bookingId: ids.booking, email: 'new@example.test' },

@@ -60,6 +60,10 @@ export async function addCallsheet({ dayOne, dayTwo, wedding }: SampleShoots): P
   prepare(dayOne);
   prepare(dayTwo);
   const lastNight = minutesLater(dayOne.time('07:00'), -13 * 60);
-  dayOne.script.play(dayOne.script.member('ad'), step('callsheet.send', {}, dayOne.id), lastNight);
+  dayOne.script.play(
+    dayOne.script.member('ad'),
+    step('callsheet.send', { message: 'The side gate’s code is 4471.' }, dayOne.id),
+    lastNight,
+  );
   answerMostMails(dayOne, lastNight);
 }

@@ -12,6 +12,7 @@ import {
 } from '@shootday/core';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ClockArrowUp from 'lucide-react-native/icons/clock-arrow-up';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
@@ -21,6 +22,7 @@ import { NoticesButton } from '../outbox/notices-button';
 import { useDay, useMayChange } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { BackOnSheet } from './back-on-sheet';
+import { MessagesSheet } from './messages';
 import { MoveCallsSheet } from './move-calls-sheet';
 import { NotesSheet } from './notes-sheet';
 import { PdfSheet } from './pdf-sheet';
@@ -104,6 +106,13 @@ export function CallsheetScreen(): ReactNode {
         </Across>
       </Stack>
       {people.length > 0 && <Tools untold={reach.affected} />}
+      {day.callsheetMessages.size > 0 && (
+        <Button
+          icon={MessageSquareText}
+          label={`${count(day.callsheetMessages.size, 'message')} on people’s pages`}
+          onPress={() => open(<MessagesSheet />)}
+        />
+      )}
       {people.length > FOUND_BY_EYE && <SearchField label="Search by name or role" value={query} onChange={setQuery} />}
       {latest && (
         <ScrollView horizontal showsHorizontalScrollIndicator={false}>

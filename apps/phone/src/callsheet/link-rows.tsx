@@ -1,5 +1,5 @@
 import { useCallLink } from '@shootday/client/react';
-import { type CallRecipient, dateIn, formatDate, isAffected } from '@shootday/core';
+import { type CallRecipient, dateIn, formatDate } from '@shootday/core';
 import { setStringAsync } from 'expo-clipboard';
 import Link from 'lucide-react-native/icons/link';
 import MessageSquare from 'lucide-react-native/icons/message-square';
@@ -27,7 +27,7 @@ export function LinkRows({ person }: { person: CallRecipient }): ReactNode {
   const { booking, call, email, phone, send } = person;
   const { url, problem } = useCallLink(shoot.id, send);
 
-  if (isAffected(person)) {
+  if (person.affected) {
     const issue = (): Promise<boolean> => act('callsheet.send', { to: [booking.id] }, { stay: true });
     return mayChange && !email && <Row icon={Link} title="Get their link" detail="To text or share" onPress={issue} />;
   }

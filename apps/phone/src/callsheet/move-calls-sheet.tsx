@@ -45,7 +45,7 @@ export function MoveCallsSheet({ only, offer }: { only?: Booking; offer?: SlipOf
               grow={3}
               kind="solid"
               label={`Move and send to ${bookingIds.length}`}
-              onPress={submit((args) => act('batch', moveCallsAndSend(args)))}
+              onPress={submit((args) => moveCallsAndSend(act, args))}
             />
           </ButtonRow>
         ) : (

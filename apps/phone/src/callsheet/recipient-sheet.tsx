@@ -1,7 +1,8 @@
-import { CALL_STATUSES, isAffected, isMinor, line, phoneLink, recipientOf, statusDetail } from '@shootday/core';
+import { CALL_STATUSES, isMinor, line, messagesTo, phoneLink, recipientOf, statusDetail } from '@shootday/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClockArrowUp from 'lucide-react-native/icons/clock-arrow-up';
 import Mail from 'lucide-react-native/icons/mail';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Phone from 'lucide-react-native/icons/phone';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
@@ -11,6 +12,7 @@ import { useClock, useDay, useMayChange } from '../shoots/shoot-context';
 import { useAttempt } from '../sync/take-back';
 import { useAct } from '../sync/use-act';
 import { LinkRows } from './link-rows';
+import { MessageRows, MessageSheet } from './messages';
 import { MoveCallsSheet } from './move-calls-sheet';
 import { ResendSheet } from './resend-sheet';
 
@@ -43,7 +45,7 @@ export function RecipientSheet({ id }: { id: string }): ReactNode {
           onPress={() => attempt(() => Linking.openURL(phoneLink(phone)))}
         />
       )}
-      {mayChange && !isAffected(person) && status !== 'confirmed' && (
+      {mayChange && !person.affected && status !== 'confirmed' && (
         <Row
           icon={CircleCheck}
           title="Mark confirmed by phone"
@@ -59,7 +61,14 @@ export function RecipientSheet({ id }: { id: string }): ReactNode {
             detail={email}
             onPress={() => open(<ResendSheet person={person} />)}
           />
-          <Row icon={ClockArrowUp} title="Move their call" onPress={() => open(<MoveCallsSheet only={booking} />)} />
+          <Row
+            icon={MessageSquareText}
+            title="Write them a message"
+            onPress={() => open(<MessageSheet booking={booking} />)}
+          />
+          {!day.shoot.calledOff && (
+            <Row icon={ClockArrowUp} title="Move their call" onPress={() => open(<MoveCallsSheet only={booking} />)} />
+          )}
         </>
       )}
       {mayChange && !!phone && !isMinor(booking) && (
@@ -70,6 +79,7 @@ export function RecipientSheet({ id }: { id: string }): ReactNode {
           onPress={() => act('booking.edit', { id, set: { keyContact: !booking.keyContact } })}
         />
       )}
+      <MessageRows messages={messagesTo(day, id)} />
     </Sheet>
   );
 }

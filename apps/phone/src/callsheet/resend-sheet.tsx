@@ -12,7 +12,7 @@ export function ResendSheet({ person: { booking, email, send } }: { person: Call
       isMinor={isMinor(booking)}
       failure={send?.failure}
       sendLabel="Send to this address"
-      onSend={(to) => act('batch', resendTo(booking, to))}
+      onSend={(to) => resendTo(act, booking, to)}
     />
   );
 }

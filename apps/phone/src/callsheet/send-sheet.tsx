@@ -1,17 +1,9 @@
-import {
-  type Audience,
-  audienceChoices,
-  callsheetKey,
-  callsheetSummary,
-  callsheetWarnings,
-  orBlank,
-  ShortText,
-  sendLabel,
-} from '@shootday/core';
+import { useCallsheetSending } from '@shootday/client/react';
+import { type Audience, audienceChoices, callsheetWarnings, orBlank, ShortText, sendLabel } from '@shootday/core';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
 import { DeadlineWarnings } from '../deadlines/deadline-warnings';
-import { Button, Callout, Choice, FormField, Sheet, Stack, useSchemaForm, useSheets } from '../kit';
+import { Button, Callout, Choice, FormField, Sheet, Stack, Text, useSchemaForm, useSheets } from '../kit';
 import { LocalMailNote } from '../members/local-mail-note';
 import { useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
@@ -23,12 +15,13 @@ export function SendSheet(): ReactNode {
   const day = useDay();
   const act = useAct();
   const { open } = useSheets();
-  const summary = callsheetSummary(day);
-  const [to, setTo] = useState(summary.usualAudience);
-  const [seen, setSeen] = useState(() => callsheetKey(day));
   const form = useSchemaForm(Covering, { message: '' });
+  const { summary, to, setTo, reach, readers, changedMeanwhile, acceptChange, args } = useCallsheetSending(
+    day,
+    form.watch('message') ?? '',
+  );
   const choices = audienceChoices(summary);
-  const send = form.handleSubmit(({ message }) => act('callsheet.send', { to, message, was: { callsheet: seen } }));
+  const send = form.handleSubmit(() => act('callsheet.send', args));
   const test = form.handleSubmit(({ message }) =>
     act('callsheet.sendTest', { message }, { stay: true }).then(setTested),
   );
@@ -38,13 +31,13 @@ export function SendSheet(): ReactNode {
       title={summary.sendTitle}
       detail="Each person gets their own call, the PDF and a calendar entry."
       footer={
-        seen === callsheetKey(day) ? (
-          <Button kind="solid" label={sendLabel(summary.reach[to])} disabled={summary.reach[to] === 0} onPress={send} />
-        ) : (
+        changedMeanwhile ? (
           <>
             <Callout colour="red">Someone has just changed the callsheet.</Callout>
-            <Button label="Go on with their change" onPress={() => setSeen(callsheetKey(day))} />
+            <Button label="Go on with their change" onPress={acceptChange} />
           </>
+        ) : (
+          <Button kind="solid" label={sendLabel(reach)} disabled={reach === 0} onPress={send} />
         )
       }
     >
@@ -52,7 +45,10 @@ export function SendSheet(): ReactNode {
         {choices && <Choice<Audience> label="Send to" value={to} onChange={setTo} options={choices} />}
         <Callout colour="amber">{callsheetWarnings(day).join('\n')}</Callout>
         <DeadlineWarnings />
-        {summary.isDraft && <FormField form={form} name="message" label="Message (optional)" multiline />}
+        <FormField form={form} name="message" label="Message (optional)" multiline />
+        <Text kind="small" colour="soft">
+          {readers}
+        </Text>
         <Button label="Send a test to me" note={tested ? 'One is on its way' : undefined} onPress={test} />
         <Button kind="quiet" colour="red" label="Call off the day" onPress={() => open(<CallOffSheet />)} />
         <LocalMailNote />

@@ -11,6 +11,7 @@ import { attempt, useAct } from '../sync/use-act';
 import { BackOnForm, CallOffForm } from './call-off-forms';
 import { DetailsForm } from './details-form';
 import { type Dialog, DialogContext } from './dialog';
+import { MessageList } from './messages';
 import { MoveCallsForm } from './move-calls-form';
 import { Preview } from './preview';
 import { RecipientList } from './recipient-list';
@@ -109,6 +110,7 @@ export function CallsheetView(): ReactNode {
               ]}
             />
             <Box flex={1} mih={0} style={{ overflowY: 'auto' }}>
+              {pane === 'people' && <MessageList />}
               {pane === 'details' ? <DetailsForm /> : <RecipientList people={people} />}
             </Box>
           </Stack>

@@ -76,7 +76,7 @@ export function MoveCallsForm({ only, offer }: { only?: Booking; offer?: SlipOff
           {sent ? 'Move only' : `Move ${count(bookingIds.length, 'call')}`}
         </Button>
         {sent && (
-          <Button onClick={() => form.validate().hasErrors || actAndClose('batch', moveCallsAndSend(move))}>
+          <Button onClick={() => form.validate().hasErrors || moveCallsAndSend(actAndClose, move)}>
             Move and send to {bookingIds.length}
           </Button>
         )}

@@ -4,7 +4,6 @@ import {
   CALL_STATUSES,
   type CallRecipient,
   Email,
-  isAffected,
   isMinor,
   line,
   phoneLink,
@@ -20,6 +19,7 @@ import { LocalMailNote } from '../members/local-mail-note';
 import { useClock, useDay } from '../shoots/day-context';
 import { useAct } from '../sync/use-act';
 import { DialogContext, useActAndClose } from './dialog';
+import { MessageForm } from './messages';
 import { MoveCallsForm } from './move-calls-form';
 
 const Address = z.object({ email: Email });
@@ -28,7 +28,7 @@ function Resend({ person: { booking, email = '' } }: { person: CallRecipient }):
   const actAndClose = useActAndClose();
   const form = useSchemaForm(Address, { email });
   return (
-    <form onSubmit={form.onSubmit((address) => actAndClose('batch', resendTo(booking, address.email)))}>
+    <form onSubmit={form.onSubmit((address) => resendTo(actAndClose, booking, address.email))}>
       <Group align="start" gap="xs">
         <TextInput
           flex={{ base: '100%', xs: 1 }}
@@ -57,7 +57,7 @@ export function RecipientForm({ id }: { id: string }): ReactNode {
   const booking = day.bookings.get(id);
   if (!booking) return <Text>This person was removed from the day.</Text>;
   const person = recipientOf(day, booking);
-  const { status, phone, email } = person;
+  const { status, affected, phone, email } = person;
   const open = day.shoot.status !== 'locked';
   return (
     <Stack>
@@ -65,24 +65,34 @@ export function RecipientForm({ id }: { id: string }): ReactNode {
         {line(`Call ${clock(booking.callTime)}`, CALL_STATUSES[status].label, statusDetail(person, clock))}
       </Text>
       {open && <Resend person={person} />}
-      {!isAffected(person) && <PageLink person={person} />}
+      {!affected && <PageLink person={person} />}
       <SimpleGrid cols={1} spacing="xs">
         {phone && (
           <Button variant="default" component="a" href={phoneLink(phone)}>
             Ring {phone}
           </Button>
         )}
-        {open && isAffected(person) && !email && (
+        {open && affected && !email && (
           <Button variant="default" onClick={() => act('callsheet.send', { to: [id] })}>
             Get their link
           </Button>
         )}
-        {open && !isAffected(person) && status !== 'confirmed' && (
+        {open && !affected && status !== 'confirmed' && (
           <Button variant="default" onClick={() => actAndClose('callsheet.confirmByPhone', { id })}>
             Mark confirmed by phone
           </Button>
         )}
         {open && (
+          <Button
+            variant="default"
+            onClick={() =>
+              show({ title: `Message to ${booking.personName}`, content: <MessageForm booking={booking} /> })
+            }
+          >
+            Write them a message
+          </Button>
+        )}
+        {open && !day.shoot.calledOff && (
           <Button
             variant="default"
             onClick={() => show({ title: 'Move a call', content: <MoveCallsForm only={booking} /> })}

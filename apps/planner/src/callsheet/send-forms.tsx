@@ -1,17 +1,8 @@
 import { Button, Group, SegmentedControl, Stack, Text, Textarea } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
-import { useNow } from '@shootday/client/react';
-import {
-  type Audience,
-  audienceChoices,
-  callsheetKey,
-  callsheetSummary,
-  recipients,
-  reminderOutlook,
-  SECOND,
-  sendLabel,
-} from '@shootday/core';
-import { type ReactNode, useMemo, useState } from 'react';
+import { useCallsheetSending, useNow } from '@shootday/client/react';
+import { type Audience, audienceChoices, recipients, reminderOutlook, SECOND, sendLabel } from '@shootday/core';
+import { type ReactNode, useState } from 'react';
 import { DeadlineWarnings } from '../deadlines/deadline-warnings';
 import { Problem } from '../kit/problem';
 import { LocalMailNote } from '../members/local-mail-note';
@@ -24,10 +15,11 @@ export function SendForm(): ReactNode {
   const day = useDay();
   const act = useAct();
   const actAndClose = useActAndClose();
-  const [summary, content] = useMemo(() => [callsheetSummary(day), callsheetKey(day)], [day]);
-  const [to, setTo] = useState(summary.usualAudience);
-  const [seen, setSeen] = useState(content);
   const [message, setMessage] = useState('');
+  const { summary, to, setTo, reach, readers, changedMeanwhile, acceptChange, args } = useCallsheetSending(
+    day,
+    message,
+  );
   const choices = audienceChoices(summary);
   async function test(): Promise<void> {
     if (await act('callsheet.sendTest', { message })) notifications.show({ message: 'A test is on its way to you.' });
@@ -45,31 +37,27 @@ export function SendForm(): ReactNode {
       )}
       <CallsheetWarnings />
       <DeadlineWarnings />
-      {summary.isDraft && (
-        <Textarea
-          label="Message (optional)"
-          autosize
-          minRows={2}
-          value={message}
-          onChange={({ target }) => setMessage(target.value)}
-        />
-      )}
+      <Textarea
+        label="Message (optional)"
+        description={readers}
+        autosize
+        minRows={2}
+        value={message}
+        onChange={({ target }) => setMessage(target.value)}
+      />
       <LocalMailNote />
-      {seen !== content && <Problem>Someone has just changed the callsheet.</Problem>}
+      {changedMeanwhile && <Problem>Someone has just changed the callsheet.</Problem>}
       <Group justify="space-between">
         <Button variant="default" onClick={test}>
           Send a test to me
         </Button>
-        {seen === content ? (
-          <Button
-            disabled={summary.reach[to] === 0}
-            onClick={() => actAndClose('callsheet.send', { to, message, was: { callsheet: seen } })}
-          >
-            {sendLabel(summary.reach[to])}
+        {changedMeanwhile ? (
+          <Button variant="default" onClick={acceptChange}>
+            Go on with their change
           </Button>
         ) : (
-          <Button variant="default" onClick={() => setSeen(content)}>
-            Go on with their change
+          <Button disabled={reach === 0} onClick={() => actAndClose('callsheet.send', args)}>
+            {sendLabel(reach)}
           </Button>
         )}
       </Group>

@@ -1,8 +1,18 @@
-import { type CallsheetSend, DAY, latestRevision, Refusal, toMs } from '@shootday/core';
-import type { PersonalCall } from '@shootday/documents';
+import {
+  type CallsheetSend,
+  DAY,
+  type Day,
+  type DayProgress,
+  dayProgress,
+  isBookedAgain,
+  Refusal,
+  reachOf,
+  toMs,
+} from '@shootday/core';
 import { openGuestLink, signGuestLink } from '../links/guest-links';
 import type { Services } from '../services';
 import type { Ledger } from '../sync/ledger';
+import { type SentCall, sentCall } from './sent-call';
 
 const PURPOSE = 'call';
 const OUTLIVES_WRAP_MS = 7 * DAY;
@@ -16,24 +26,32 @@ export function callUrl(services: Services, { workspaceId }: Ledger, shootId: st
   return `${services.publicUrl}/call/${token}`;
 }
 
-export interface OpenedCall extends PersonalCall {
+export interface OpenedCall extends SentCall {
   ledger: Ledger;
-  send: CallsheetSend;
+  progress: DayProgress;
+}
+
+/** Its person was taken off the day. */
+export class CallRemoved extends Refusal {
+  constructor(readonly call: SentCall) {
+    super('expired', 'This call is cancelled. If that is news, ring the production.');
+  }
+}
+
+/** Whoever reads an address that was corrected may be a stranger, so their link ends before the next send. */
+function wentToOldAddress(day: Day, { bookingId, sentAt, to }: CallsheetSend): boolean {
+  const booking = day.bookings.get(bookingId);
+  return booking !== undefined && sentAt !== undefined && (reachOf(day, booking).email ?? to) !== to;
 }
 
 export async function openCall(services: Services, token: string): Promise<OpenedCall> {
   const { workspaceId, shootId, recordId, generation } = openGuestLink(services, PURPOSE, token, ADVICE);
   const ledger = await services.ledgers.current(workspaceId);
-  const { workspace } = await ledger.office();
+  const office = await ledger.office();
   const day = await ledger.day(shootId);
   const send = day.callsheetSends.get(recordId);
-  const revision = latestRevision(day);
-  if (!revision || send?.generation !== generation) throw new Refusal('expired', ADVICE);
-  const booking = day.bookings.get(send.bookingId);
-  if (!booking)
-    throw new Refusal(
-      'expired',
-      `You are no longer booked on ${day.shoot.title}. If that is news, ring the production.`,
-    );
-  return { ledger, workspace, day, booking, send, revision, url: `/call/${token}` };
+  const call = send?.generation === generation && sentCall(office, day, send, `/call/${token}`);
+  if (!call || wentToOldAddress(day, call.send)) throw new Refusal('expired', ADVICE);
+  if (call.removed) throw isBookedAgain(day, call.send) ? new Refusal('expired', ADVICE) : new CallRemoved(call);
+  return { ...call, ledger, progress: dayProgress(day, services.clock()) };
 }

@@ -1,12 +1,4 @@
-import {
-  type CallsheetRevision,
-  type Day,
-  dayAsIssued,
-  latestRevision,
-  nextShootDay,
-  Refusal,
-  type Shoot,
-} from '@shootday/core';
+import { type CallsheetRevision, type Day, dayAsIssued, nextShootDay, type Shoot } from '@shootday/core';
 import { callsheetTitle, fileName } from '@shootday/documents';
 import { imageDataUri } from '../files';
 import type { NamedFile } from '../files/send-file';
@@ -32,20 +24,23 @@ export async function printCallsheet(
 ): Promise<NamedFile> {
   const { workspace } = await ledger.office();
   const logo = await imageDataUri(services, ledger.workspaceId, workspace.logo);
-  const nextDay = await nextDayOf(services, ledger, shoot);
-  const day = (revision && dayAsIssued(revision)) ?? (await ledger.day(shoot.id));
+  const today = await ledger.day(shoot.id);
+  const day = (revision && dayAsIssued(revision)) ?? today;
+  const nextDay = await nextDayOf(services, ledger, { ...today.shoot, ...day.shoot });
   return services.printer.print('callsheet', { workspace, logo, nextDay, revision, day });
 }
 
 // The mails of one send all ask for the same PDF at once.
 const underWay = new Map<string, Promise<Buffer>>();
 
-/** The latest revision's PDF, which is printed once and then kept as it was sent. */
-export async function revisionPdf(services: Services, ledger: Ledger, day: Day): Promise<NamedFile> {
+/** A revision's PDF, which is printed once and then kept as it was sent. */
+export async function revisionPdf(
+  services: Services,
+  ledger: Ledger,
+  shoot: Shoot,
+  revision: CallsheetRevision,
+): Promise<NamedFile> {
   const { storage } = services;
-  const { shoot } = day;
-  const revision = latestRevision(day);
-  if (!revision) throw new Refusal('not_found', 'The callsheet has not been sent yet.');
   const key = `${ledger.workspaceId}/${shoot.id}/callsheet-${revision.id}.pdf`;
 
   async function readOrPrint(): Promise<Buffer> {

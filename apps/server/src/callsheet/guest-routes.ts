@@ -1,12 +1,13 @@
-import { type Actor, CallAnswer, latestRevision, Refusal, step } from '@shootday/core';
-import { callPage } from '@shootday/documents';
+import { type Actor, CallAnswer, Refusal, step } from '@shootday/core';
+import { callPage, removedCallPage } from '@shootday/documents';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { sendFile } from '../files/send-file';
 import { TokenParams } from '../http/params';
 import { sendPage } from '../http/send-page';
 import { countUse, type Limit } from '../members/limits';
 import type { App, Services } from '../services';
-import { type OpenedCall, openCall } from './call-link';
+import { CallRemoved, type OpenedCall, openCall } from './call-link';
 import { revisionPdf } from './callsheet-pdf';
 import { calendarAttachment } from './jobs';
 
@@ -22,13 +23,27 @@ export function guestRoutes(app: App, services: Services): void {
   const config = { access: 'link', page: true } as const;
   const params = TokenParams;
 
-  app.get('/call/:token', { config, schema: { summary: 'One person’s call', params } }, async (request, reply) =>
-    sendPage(reply, callPage(await openCall(services, request.params.token), services.clock())),
+  function errorHandler(error: Error, _: FastifyRequest, reply: FastifyReply): void {
+    if (!(error instanceof CallRemoved)) throw error;
+    sendPage(reply.code(410), removedCallPage(error.call));
+  }
+
+  app.get(
+    '/call/:token',
+    { config, errorHandler, schema: { summary: 'One person’s call', params } },
+    async (request, reply) => {
+      const call = await openCall(services, request.params.token);
+      return sendPage(reply, callPage(call, call.progress));
+    },
   );
 
   app.post(
     '/call/:token',
-    { config, schema: { summary: 'Confirms or declines a call, or warns of being late', params, body: AnswerForm } },
+    {
+      config,
+      errorHandler,
+      schema: { summary: 'Confirms or declines a call, or warns of being late', params, body: AnswerForm },
+    },
     async (request, reply) => {
       const call = await openCall(services, request.params.token);
       await countUse(services.database, services.clock(), ANSWERS, `${call.ledger.workspaceId}/${call.send.id}`);
@@ -38,7 +53,7 @@ export function guestRoutes(app: App, services: Services): void {
       } catch (error) {
         if (!(error instanceof Refusal) || error.code !== 'conflict') throw error;
         const changed = await openCall(services, request.params.token);
-        return sendPage(reply.code(409), callPage(changed, services.clock(), error.message));
+        return sendPage(reply.code(409), callPage(changed, changed.progress, error.message));
       }
       return reply.redirect(call.url, 303);
     },
@@ -60,12 +75,12 @@ export function guestRoutes(app: App, services: Services): void {
 
   app.get(
     '/call/:token/pdf',
-    { config, schema: { summary: 'The latest revision’s PDF', params } },
+    { config, schema: { summary: 'The PDF of the revision that they were sent', params } },
     async (request, reply) => {
-      const { ledger, day, send } = await openCall(services, request.params.token);
+      const { ledger, day, send, revision } = await openCall(services, request.params.token);
       // They may never have been sent the sheet, which is then still a draft.
       if (send.call.off) throw new Refusal('expired', 'This call is cancelled, so it has no callsheet.');
-      return sendFile(reply, await revisionPdf(services, ledger, day));
+      return sendFile(reply, await revisionPdf(services, ledger, day.shoot, revision));
     },
   );
 
@@ -74,8 +89,7 @@ export function guestRoutes(app: App, services: Services): void {
     { config, schema: { summary: 'One person’s call as a calendar entry', params } },
     async (request, reply) => {
       const call = await openCall(services, request.params.token);
-      const sender = (await call.ledger.office()).members.get(latestRevision(call.day)?.issuedBy);
-      return sendFile(reply, calendarAttachment({ ...call, url: services.publicUrl + call.url }, sender));
+      return sendFile(reply, calendarAttachment({ ...call, url: services.publicUrl + call.url }, call.sender));
     },
   );
 }

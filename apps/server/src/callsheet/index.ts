@@ -1,6 +1,6 @@
 import type { Subject } from '../services';
 import { guestRoutes } from './guest-routes';
-import { mailCall, mailTest } from './jobs';
+import { mailCall, mailTest, printRevision } from './jobs';
 import { staffRoutes } from './staff-routes';
 
 export const callsheet: Subject = {
@@ -8,5 +8,5 @@ export const callsheet: Subject = {
     staffRoutes(app, services);
     guestRoutes(app, services);
   },
-  jobs: (services) => [mailCall(services), mailTest(services)],
+  jobs: (services) => [mailCall(services), mailTest(services), printRevision(services)],
 };

@@ -8,10 +8,13 @@ import {
   currentRevision,
   type Day,
   generalCall,
-  latestRevision,
+  isCancellationReversed,
   type Member,
   orderedBookings,
+  printRevisionJob,
   Refusal,
+  reachOf,
+  revisionNumbered,
   SYSTEM,
   step,
   toIso,
@@ -24,6 +27,7 @@ import type { Services } from '../services';
 import type { Ledger } from '../sync/ledger';
 import { callUrl } from './call-link';
 import { printCallsheet, revisionPdf } from './callsheet-pdf';
+import { type SentCall, sentCall } from './sent-call';
 
 export function calendarAttachment(personal: PersonalCall, sender?: Member): NamedFile {
   return {
@@ -62,42 +66,59 @@ function awaiting(day: Day, { sendId, mailId }: CallMail): CallsheetSend | undef
   return mailId === send?.waitingMail || mailId === send?.waitingReminder ? send : undefined;
 }
 
-/** One person's callsheet, reminder or cancellation. It always carries the latest revision, however long it has waited. */
+/** While it waited, its address was corrected, or what it cancels was put back on. */
+function isOvertaken(day: Day, send: CallsheetSend): boolean {
+  const booking = day.bookings.get(send.bookingId);
+  return isCancellationReversed(day, send) || (booking !== undefined && reachOf(day, booking).email !== send.to);
+}
+
+/** One person's callsheet, reminder or cancellation. */
 export function mailCall(services: Services): JobHandler {
   return handleJob(callMailJob, {
     async run(job, ledger) {
-      const { shootId, mailId } = job;
-      const due = awaiting(await ledger.day(shootId), job);
+      const { shootId, sendId: id, mailId } = job;
+      const office = await ledger.office();
+      function dueOn(day: Day): SentCall | undefined {
+        const send = awaiting(day, job);
+        return send && sentCall(office, day, send, callUrl(services, ledger, shootId, send));
+      }
+
+      const due = dueOn(await ledger.day(shootId));
       if (!due) return;
-      const { workspace, members } = await ledger.office();
-      const pdf = due.call.off ? undefined : await revisionPdf(services, ledger, await ledger.day(shootId));
+      const pdf = due.send.call.off ? undefined : await revisionPdf(services, ledger, due.day.shoot, due.revision);
       // Printing takes a moment, in which this mail may have been replaced.
       const day = await ledger.day(shootId);
-      const send = awaiting(day, job);
-      const revision = latestRevision(day);
-      if (!send?.to || !revision) return;
+      const personal = dueOn(day);
+      const to = personal?.send.to;
+      if (!to) return;
 
-      const booking = day.bookings.getEvenRemoved(send.bookingId);
-      if (!booking || (booking.removed && !send.call.off))
-        throw new Refusal('blocked', 'They were taken off the day before it went.');
+      const { send, removed, sender } = personal;
+      if (removed && !send.call.off) throw new Refusal('blocked', 'They were taken off the day before it went.');
       if (day.shoot.sample && !services.localMail) throw new Refusal('blocked', 'A sample shoot sends no real mail.');
       const kind = mailId === send.waitingMail ? 'callsheet' : 'reminder';
-      const stillWanted = send.cancelledAt ? booking.removed : kind === 'callsheet' || !send.openedAt;
-      if (stillWanted) {
-        const personal = { workspace, day, booking, send, revision, url: callUrl(services, ledger, shootId, send) };
-        const mail = {
-          ...compose(personal, callMail(personal, kind), members.get(revision.issuedBy), pdf),
-          to: send.to,
-        };
-        await services.mailer.send(mail).catch(async (error) => {
-          if (error instanceof MailFailure && !error.refused && !send.holdUp)
-            await recordDelivery(job, ledger, error.reason, true);
-          throw error;
-        });
+      if (isOvertaken(day, send) || (kind === 'reminder' && send.openedAt)) {
+        await ledger.perform(SYSTEM, step('callsheet.recordDelivery', { id, mailId, stopped: true }, shootId));
+        return;
       }
+      const mail = { ...compose(personal, callMail(personal, kind), sender, pdf), to };
+      await services.mailer.send(mail).catch(async (error) => {
+        if (error instanceof MailFailure && !error.refused && !send.holdUp)
+          await recordDelivery(job, ledger, error.reason, true);
+        throw error;
+      });
       await recordDelivery(job, ledger);
     },
     giveUp: recordDelivery,
+  });
+}
+
+export function printRevision(services: Services): JobHandler {
+  return handleJob(printRevisionJob, {
+    async run({ shootId, number }, ledger) {
+      const day = await ledger.day(shootId);
+      const revision = revisionNumbered(day, number);
+      if (revision) await revisionPdf(services, ledger, day.shoot, revision);
+    },
   });
 }
 
@@ -126,7 +147,8 @@ export function mailTest(services: Services): JobHandler {
         day,
         booking,
         send: { call: callOf(day, booking), sequence: 0 },
-        revision: current ?? { number: day.callsheetRevisions.size + 1, message, issuedAt: toIso(services.clock()) },
+        revision: current ?? { number: day.callsheetRevisions.size + 1, issuedAt: toIso(services.clock()) },
+        messages: message ? [{ id: member.id, text: message }] : [],
         url: `${services.publicUrl}/plan/shoots/${shootId}/callsheet`,
       };
       const pdf = await printCallsheet(services, ledger, day.shoot, current);

@@ -43,8 +43,9 @@ export function staffRoutes(app: App, services: Services): void {
       );
       const ledger = await services.ledgers.current(workspaceId);
       const day = await ledger.day(shootId);
-      const pdf = currentRevision(day)
-        ? revisionPdf(services, ledger, day)
+      const revision = currentRevision(day);
+      const pdf = revision
+        ? revisionPdf(services, ledger, day.shoot, revision)
         : printCallsheet(services, ledger, day.shoot);
       return sendFile(reply, await pdf);
     },

@@ -1,5 +1,6 @@
 export * from '../callsheet/hooks';
 export * from '../callsheet/use-call-move';
+export * from '../callsheet/use-send';
 export * from '../deadlines/use-situation';
 export * from '../files/hooks';
 export * from '../members/use-forget-link';

@@ -1,5 +1,6 @@
 export * from './answer';
 export * from './call-off';
+export * from './delivery';
 export * from './move-calls';
 export * from './send';
 export * from './write-note';

@@ -7,13 +7,13 @@ import type { NoticeContent } from '../outbox/notice';
 import type { DayDraft } from '../records/draft';
 import { line } from '../text';
 import { callKey, sameTimeAndPlace } from './call';
-import { CallAnswer, type CallsheetSend, NO_ANSWER } from './callsheet-send';
+import { answerAfterChange, CallAnswer, type CallsheetSend, NO_ANSWER } from './callsheet-send';
 import { callOf, sendOf } from './personal-call';
 
 function noticeOf(day: DayDraft, { bookingId, call, declinedAt, lateMinutes, message }: CallsheetSend): NoticeContent {
   const { id: shootId, title } = day.shoot;
   const { personName, role } = day.bookings.require(bookingId);
-  if (declinedAt || lateMinutes) {
+  if (!call.off && (declinedAt || lateMinutes)) {
     return {
       kind: 'callsheet_problem',
       title: `${personName} ${declinedAt ? 'can’t make it' : `is running ${lateMinutes} min late`}`,
@@ -76,10 +76,11 @@ export const answerCall = defineAction({
     if (answer === 'late' && !minutes) throw new Refusal('invalid', 'Minutes is required: say how late you will be.');
     if (answer === 'confirm' && before.confirmedAt && !before.lateMinutes) return;
     const send = day.callsheetSends.update(id, {
-      ...NO_ANSWER,
+      // Knowing that a day is off does not mean that they could come after all.
+      ...(before.call.off ? answerAfterChange(before) : { ...NO_ANSWER, message: message || undefined }),
       ...(answer === 'decline' ? { declinedAt: at } : { confirmedAt: before.confirmedAt ?? at }),
       ...(answer === 'late' && { lateMinutes: minutes }),
-      message: message || undefined,
+      previousCall: undefined,
       openedAt: before.openedAt ?? at,
       failure: undefined,
     });
@@ -99,7 +100,8 @@ export const confirmByPhone = defineAction({
     if (!send || !sameTimeAndPlace(send.call, callOf(day, booking)))
       throw new Refusal('blocked', `Send ${booking.personName} their call first.`);
     day.callsheetSends.update(send.id, {
-      ...NO_ANSWER,
+      ...(send.call.off ? answerAfterChange(send) : NO_ANSWER),
+      previousCall: undefined,
       confirmedAt: at,
       confirmedBy: actor.id,
       openedAt: send.openedAt ?? at,

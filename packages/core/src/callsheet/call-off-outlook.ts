@@ -5,8 +5,8 @@ import { orBlank } from '../records/typed';
 import { hasBegun } from '../shoots/going-live';
 import { count } from '../text';
 import { formatDate } from '../time';
-import { strandedCalls } from './cancellations';
-import { isAffected, recipients } from './recipients';
+import { needsCancelling, strandedCalls } from './cancellations';
+import { recipients } from './recipients';
 import { naming } from './warnings';
 
 export const TypedCallOff = z.object({ reason: orBlank(ShortText) });
@@ -24,9 +24,9 @@ export function callOffOutlook(day: Day): Outlook {
   const off = { ...day, shoot: { ...day.shoot, calledOff: {} } };
   const untold = [
     ...recipients(off)
-      .filter(isAffected)
+      .filter(({ affected }) => affected)
       .map(({ booking: { personName }, email }) => ({ personName, to: email })),
-    ...strandedCalls(off).filter(({ call }) => !call.off),
+    ...strandedCalls(off).filter(needsCancelling),
   ];
   const toRing = untold.flatMap(({ personName = 'someone', to }) => (to ? [] : personName));
   const mails = untold.length - toRing.length;

@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { defineAction, Was } from '../actions/define-action';
 import { STAFF } from '../members/roles';
 import { CallOff } from '../shoots/shoot';
-import { callsToCancel } from './cancellations';
+import { withMailStopped } from './callsheet-send';
+import { callsToCancel, isCancellationReversed } from './cancellations';
 
 /** The plan and the bookings stay, for when the day is back on. Each person confirms this as they would a new call. */
 export const callOffDay = defineAction({
@@ -26,7 +27,11 @@ export const putDayBackOn = defineAction({
   args: z.object({ was: Was }),
   describe: () => 'Put the day back on',
   seen: ({ shoot }) => ({ calledOff: shoot.timesBackOn }),
-  apply({ shoot: { id, calledOff, timesBackOn = 0 }, shoots }) {
-    if (calledOff) shoots.update(id, { calledOff: undefined, timesBackOn: timesBackOn + 1 });
+  apply(day) {
+    const { id, calledOff, timesBackOn = 0 } = day.shoot;
+    if (!calledOff) return;
+    day.shoots.update(id, { calledOff: undefined, timesBackOn: timesBackOn + 1 });
+    for (const send of day.callsheetSends.all())
+      if (isCancellationReversed(day, send)) day.callsheetSends.put(withMailStopped(send));
   },
 });

@@ -16,8 +16,9 @@ export const Call = z.object({
 });
 export type Call = z.infer<typeof Call>;
 
-const timeAndPlace = ({ callTime, locationId, address, off }: Call): string =>
-  JSON.stringify([callTime, locationId, address, off]);
+// Without an address, the name is all that tells people where to go.
+const timeAndPlace = ({ callTime, locationId, place, address, off }: Call): string =>
+  JSON.stringify([callTime, locationId, address ?? place, off]);
 
 /** A confirmation is of a time and a place, and stands for as long as they do. */
 export function sameTimeAndPlace(a: Call, b: Call): boolean {

@@ -11,9 +11,13 @@ export const CallsheetSend = z.object({
   /** For when their booking is removed, and so leaves every device. */
   personName: Name.optional(),
   revision: z.int(),
+  /** The revision that had reached them before, so that they are told what changed. */
+  previousRevision: z.int().optional(),
+  /** The member who sent it, and gets any reply. */
+  sentBy: Id.optional(),
   to: Email.optional(),
   call: Call,
-  /** The call that this one replaced. */
+  /** The call that this one replaced, until they answer. */
   previousCall: Call.optional(),
   /** Rises when the calendar entry changes. */
   sequence: z.int(),
@@ -24,6 +28,8 @@ export const CallsheetSend = z.object({
   waitingReminder: Id.optional(),
   /** Why a mail that is still being tried has not gone yet. */
   holdUp: ShortText.optional(),
+  /** Its mail never went, because it was no longer true when its turn came. */
+  mailStopped: z.literal(true).optional(),
   sentAt: Instant.optional(),
   /** They were taken off the day, and the last mail says so. */
   cancelledAt: Instant.optional(),
@@ -46,6 +52,15 @@ export const NO_ANSWER = {
   lateMinutes: undefined,
   message: undefined,
 } satisfies Partial<CallsheetSend>;
+
+/** They must answer afresh, except that "can't make it" stands until they or staff change it. */
+export function answerAfterChange({ declinedAt, message }: CallsheetSend): Partial<CallsheetSend> {
+  return { ...NO_ANSWER, ...(declinedAt && { declinedAt, message }) };
+}
+
+export function withMailStopped({ waitingMail, waitingReminder, holdUp: _, ...send }: CallsheetSend): CallsheetSend {
+  return { ...send, ...(waitingMail && { mailStopped: true }), ...(waitingReminder && { lastRemindedAt: undefined }) };
+}
 
 export const CallAnswer = z.object({
   answer: oneOf(['confirm', 'late', 'decline']),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineAction, Was } from '../actions/define-action';
+import { Refusal } from '../actions/refusal';
 import { orderedBookings } from '../check-in/arrivals';
 import type { Booking } from '../check-in/booking';
 import { STAFF } from '../members/roles';
@@ -28,6 +29,8 @@ export const moveCalls = defineAction({
     `Move ${count(chosen(day, bookingIds).length, 'call')} ${formatMinutes(Math.abs(minutes))} ${minutes > 0 ? 'later' : 'earlier'}`,
   seen: (day, { bookingIds }) => ({ callTime: chosen(day, bookingIds).map(({ callTime }) => callTime) }),
   apply(day, { minutes, bookingIds, withSchedule }, { newId }) {
+    if (day.shoot.calledOff)
+      throw new Refusal('blocked', 'The day is called off. Put it back on before you move a call.');
     const people = chosen(day, bookingIds);
     for (const { id, callTime, makeUpTime, onSetTime } of people) {
       day.bookings.update(id, {

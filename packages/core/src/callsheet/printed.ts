@@ -44,8 +44,12 @@ export function callsheetKey(day: Day): string {
   return deriveId(printedRecords(day));
 }
 
+export function revisionNumbered(day: Day, number: number): CallsheetRevision | undefined {
+  return day.callsheetRevisions.where('number', number)[0];
+}
+
 export function latestRevision(day: Day): CallsheetRevision | undefined {
-  return day.callsheetRevisions.where('number', day.callsheetRevisions.size)[0];
+  return revisionNumbered(day, day.callsheetRevisions.size);
 }
 
 /** The latest revision, unless the day has changed since. */

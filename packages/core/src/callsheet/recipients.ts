@@ -31,17 +31,27 @@ export interface CallRecipient {
   phone?: string;
   call: Call;
   send?: CallsheetSend;
+  /** Their own call, place or address is not what they were last sent. */
+  affected: boolean;
   status: CallStatus;
 }
 
-function statusOf(send: CallsheetSend | undefined, call: Call, email: string | undefined): CallStatus {
-  if (!send || send.cancelledAt) return 'unsent';
-  const sameCall =
+function isUpToDate(send: CallsheetSend, call: Call, email: string | undefined): boolean {
+  return (
+    !send.cancelledAt &&
+    !send.mailStopped &&
+    send.to === email &&
     sameTimeAndPlace(send.call, call) &&
     send.call.makeUpTime === call.makeUpTime &&
-    send.call.onSetTime === call.onSetTime;
-  if (!sameCall || send.to !== email) return 'changed';
-  if (send.declinedAt) return 'declined';
+    send.call.onSetTime === call.onSetTime
+  );
+}
+
+function statusOf({ send, call, email, affected }: Omit<CallRecipient, 'status'>): CallStatus {
+  if (!send) return 'unsent';
+  if (send.declinedAt && send.to === email && !call.off) return 'declined';
+  if (send.cancelledAt || send.mailStopped) return 'unsent';
+  if (affected) return 'changed';
   if (send.failure) return 'failed';
   if (send.confirmedAt) return 'confirmed';
   if (send.waitingMail) return 'waiting';
@@ -53,16 +63,12 @@ export function recipientOf(day: Day, booking: Booking): CallRecipient {
   const { email, phone } = reachOf(day, booking);
   const call = callOf(day, booking);
   const send = sendOf(day, booking.id);
-  return { booking, email, phone, call, send, status: statusOf(send, call, email) };
+  const person = { booking, email, phone, call, send, affected: !send || !isUpToDate(send, call, email) };
+  return { ...person, status: statusOf(person) };
 }
 
 export function recipients(day: Day): CallRecipient[] {
   return orderedBookings(day).map((booking) => recipientOf(day, booking));
-}
-
-/** Their own call, place or address is not what they were last sent. */
-export function isAffected({ status }: CallRecipient): boolean {
-  return status === 'unsent' || status === 'changed';
 }
 
 export type Audience = 'affected' | 'everyone';
@@ -74,7 +80,7 @@ export function audienceOf(
   current: CallsheetRevision | undefined,
 ): CallRecipient[] {
   return people.filter(
-    (person) => isAffected(person) || (audience === 'everyone' && person.send?.revision !== current?.number),
+    (person) => person.affected || (audience === 'everyone' && person.send?.revision !== current?.number),
   );
 }
 
@@ -84,13 +90,12 @@ export function usualAudience(
   cancellations: number,
   current: CallsheetRevision | undefined,
 ): Audience {
-  return current || cancellations > 0 || people.some(isAffected) ? 'affected' : 'everyone';
+  return current || cancellations > 0 || people.some(({ affected }) => affected) ? 'affected' : 'everyone';
 }
 
-/** When they may next be reminded. Never, if they have opened it, or if it would repeat a call that has changed. */
-export function remindableFrom(person: CallRecipient): number | undefined {
-  const { send } = person;
-  if (!send?.to || send.openedAt || isAffected(person) || (send.failure && !send.sentAt)) return undefined;
+/** When they may next be reminded. Never before their mail has gone, once they have opened or declined it, or if it is out of date. */
+export function remindableFrom({ send, affected, status }: CallRecipient): number | undefined {
+  if (!send?.sentAt || send.waitingMail || send.openedAt || affected || status === 'declined') return undefined;
   return send.lastRemindedAt ? toMs(send.lastRemindedAt) + REMINDER_MINUTES * MINUTE : 0;
 }
 
@@ -124,7 +129,10 @@ export function recipientCounts(people: readonly CallRecipient[]): Record<Recipi
 /** What lies behind a status, in a line. */
 export function statusDetail({ send, status, call, email }: CallRecipient, clock: (moment: Moment) => string): string {
   if (!send) return '';
-  if (send.call.off && !call.off) return 'Their call was cancelled. They have not been told that it is back on.';
+  if (send.call.off && !call.off && status !== 'declined')
+    return send.mailStopped
+      ? 'Their cancellation was not mailed. Their page says cancelled until you send.'
+      : 'Their call was cancelled. They have not been told that it is back on.';
   if (status === 'changed') {
     if (send.call.callTime !== call.callTime) return `Was told ${clock(send.call.callTime)}. The change is not sent.`;
     return send.to === email ? 'The change is not sent.' : 'Nothing has gone to their new address.';
@@ -138,6 +146,7 @@ export function statusDetail({ send, status, call, email }: CallRecipient, clock
     call.off && send.confirmedAt && 'Knows not to come',
     send.confirmedBy && 'By phone',
     send.lateMinutes !== undefined && `Running ${send.lateMinutes} min late`,
+    call.off && send.declinedAt && 'Had declined',
     send.message && `“${send.message}”`,
     !send.openedAt && (send.waitingReminder ? 'Reminder waiting' : reminded),
   );

@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { jobKind } from '../actions/jobs';
 import { defineCollection } from '../records/collection';
-import { Id, Instant, recordFields, ShortText } from '../records/fields';
+import { Id, Instant, recordFields } from '../records/fields';
 
 export const CallsheetRevision = z.object({
   ...recordFields,
@@ -10,9 +11,10 @@ export const CallsheetRevision = z.object({
   records: z.string().optional(),
   issuedAt: Instant,
   issuedBy: Id,
-  message: ShortText.optional(),
 });
 export type CallsheetRevision = z.infer<typeof CallsheetRevision>;
+
+export const printRevisionJob = jobKind<{ shootId: string; number: number }>('callsheet.print');
 
 export const callsheetRevisions = defineCollection({
   scope: 'shoot',

@@ -1,21 +1,19 @@
-import { type ArgsOf, step } from '../actions/registry';
+import type { ActionType, ArgsOf } from '../actions/registry';
 import { type Booking, isMinor } from '../check-in/booking';
 
+// Each of these is two actions, not a batch: if the send is refused because the sheet has changed, the change still stands.
+
+type Act = <Type extends ActionType>(type: Type, args: ArgsOf<Type>) => Promise<boolean>;
+
 /** Corrects where someone's mail goes, and sends it there. */
-export function resendTo(booking: Booking, email: string): ArgsOf<'batch'> {
+export async function resendTo(act: Act, booking: Booking, email: string): Promise<boolean> {
   const { id } = booking;
-  return {
-    summary: `Send the callsheet to ${email}`,
-    actions: [
-      step('booking.edit', { id, set: isMinor(booking) ? { guardianEmail: email } : { email } }),
-      step('callsheet.send', { to: [id] }),
-    ],
-  };
+  const field = isMinor(booking) ? 'guardianEmail' : 'email';
+  const addressed = booking[field] === email || (await act('booking.edit', { id, set: { [field]: email } }));
+  return addressed && act('callsheet.send', { to: [id] });
 }
 
-export function moveCallsAndSend(move: ArgsOf<'callsheet.moveCalls'>): ArgsOf<'batch'> {
-  return {
-    summary: 'Move calls and tell those affected',
-    actions: [step('callsheet.moveCalls', move), step('callsheet.send', { to: move.bookingIds ?? 'affected' })],
-  };
+export async function moveCallsAndSend(act: Act, move: ArgsOf<'callsheet.moveCalls'>): Promise<boolean> {
+  const moved = await act('callsheet.moveCalls', move);
+  return moved && act('callsheet.send', { to: move.bookingIds ?? 'affected', onlyAffected: true });
 }

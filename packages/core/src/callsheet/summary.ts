@@ -28,6 +28,8 @@ export interface CallsheetSummary {
   confirmed: number;
   sendTitle: string;
   reach: Record<Audience, number>;
+  /** People who were taken off the day, and whom the next send tells. */
+  cancellations: number;
   usualAudience: Audience;
 }
 
@@ -62,6 +64,7 @@ export function callsheetSummary(day: Day): CallsheetSummary {
     confirmed,
     sendTitle: number > 1 ? `Send revision ${number}` : 'Send the callsheet',
     reach,
+    cancellations,
     usualAudience: reach.affected === 0 ? 'everyone' : usualAudience(people, cancellations, current),
   };
 }

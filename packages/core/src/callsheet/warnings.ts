@@ -1,7 +1,7 @@
 import type { Day } from '../records/scopes';
 import { generalCall } from '../shoots/day-time';
 import type { CallsheetSend } from './callsheet-send';
-import { strandedCalls } from './cancellations';
+import { needsCancelling, strandedCalls } from './cancellations';
 import { keyContacts } from './printed';
 import { recipients } from './recipients';
 
@@ -25,7 +25,7 @@ export function callsheetWarnings(day: Day): string[] {
   return [
     naming(
       'No longer booked, so this send cancels the call of',
-      removedWith(({ to, call }) => to && !call.off),
+      removedWith((send) => send.to && needsCancelling(send)),
     ),
     naming(
       'No longer booked, and mail cannot tell them:',

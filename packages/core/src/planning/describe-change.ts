@@ -2,7 +2,8 @@ import { formatMoney } from '../money/money';
 import { collectionNamed } from '../records/collections';
 import type { Day, Office, Tables } from '../records/scopes';
 import { type Block, blockTitle, formatPages } from '../schedule/block';
-import { fieldLabel } from '../text';
+import { CallOff } from '../shoots/shoot';
+import { fieldLabel, plainLine } from '../text';
 import { type HistoryEntry, PLAN_COLLECTIONS } from './history';
 
 /** "Kitchen: planned minutes 120 → 135". Records go by the names that they have now. */
@@ -34,6 +35,8 @@ export function describeChange(
   const name = nameOf(id) ?? `A ${collectionNamed(collection).noun}`;
   if (after.removed) return `${name}: removed`;
   if (!before || before.removed) return `${name}: ${before ? 'brought back' : 'added'}`;
+  if (collection === 'shoots' && 'calledOff' in after)
+    return `${name}: ${after.calledOff ? plainLine('called off', CallOff.parse(after.calledOff).reason) : 'back on'}`;
   const fields = Object.entries(after).map(([field, value]) => {
     const was = before[field] === null ? '' : `${show(field, before[field])} → `;
     return `${fieldLabel(field).toLowerCase()} ${was}${show(field, value)}`;

@@ -3,6 +3,7 @@ import { budgetCategories } from '../budget/category';
 import { budgetChanges } from '../budget/change';
 import { callMoves } from '../callsheet/call-move';
 import { callsheetSends } from '../callsheet/callsheet-send';
+import { callsheetMessages } from '../callsheet/message';
 import { callsheetNotes } from '../callsheet/notes';
 import { callsheetRevisions } from '../callsheet/revision';
 import { bookings } from '../check-in/booking';
@@ -35,6 +36,7 @@ export const COLLECTIONS = {
   budgetCategories,
   budgetChanges,
   callMoves,
+  callsheetMessages,
   callsheetNotes,
   callsheetRevisions,
   callsheetSends,

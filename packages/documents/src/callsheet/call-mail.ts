@@ -10,11 +10,13 @@ import {
   whoseCall,
   whyOff,
 } from './personal-call';
+import { revisionChanges } from './revision-changes';
 
 export type CallMailKind = 'callsheet' | 'reminder' | 'test';
 
-function subjectLead(kind: CallMailKind, { revision, send }: PersonalCall, changed: boolean): string {
+function subjectLead(kind: CallMailKind, { revision, send, messages }: PersonalCall, changed: boolean): string {
   if (kind !== 'callsheet') return kind === 'test' ? 'Test callsheet' : 'Reminder';
+  if (send.previousRevision === revision.number && messages.some(({ id }) => id === send.waitingMail)) return 'Message';
   if (changed) return send.previousCall?.off ? 'Back on' : 'Call changed';
   return revision.number > 1 && send.sentAt ? `Callsheet, revision ${revision.number}` : 'Callsheet';
 }
@@ -28,18 +30,21 @@ function whomToAsk({ day }: PersonalCall): string {
 
 /** Their own call and address come first, in the subject too, for someone who reads no further. */
 function standingCallMail(personal: PersonalCall, kind: CallMailKind): MailContent {
-  const { workspace, day, booking, send, revision, url } = personal;
+  const { workspace, day, booking, send, revision, messages, url } = personal;
   const { shoot } = day;
-  const { call, confirmedAt } = send;
+  const { call, confirmedAt, declinedAt } = send;
   const clock = paperClock(workspace, shoot);
   const date = callDate(personal, call);
   const changes = callChanges(personal);
+  const news = revisionChanges(personal);
   const place = reportingPlace(personal);
   const map = place && mapLink(place);
   const subject = `${subjectLead(kind, personal, changes.length > 0)}: ${whoseCall(booking)} is ${clock(call.callTime)}, ${formatDate(date, 'short')} · ${shoot.title}`;
   return mail(subject, line(shoot.title, dayLabel(shoot)), [
     { label: `${whoseCall(booking)} on ${formatDate(date, 'long')}`, figure: clock(call.callTime) },
-    changes.length > 0 && { alert: `${changes.join(' ')} Please confirm again.` },
+    changes.length > 0 && { alert: `${changes.join(' ')}${declinedAt ? '' : ' Please confirm again.'}` },
+    messages.length > 0 && { facts: messages.map(({ text }) => ['Message', text] as const) },
+    news.length > 0 && { facts: [[`New in revision ${revision.number}`, news.join('\n')]] },
     {
       facts: [
         ['Where', placeLine(call)],
@@ -54,12 +59,13 @@ function standingCallMail(personal: PersonalCall, kind: CallMailKind): MailConte
       alert: 'This is a test, sent only to you. In the real mail, the button opens that person’s page.',
     },
     !!confirmedAt && 'Your time and place are the same, so your confirmation stands.',
-    { button: confirmedAt ? 'View my call' : 'View and confirm my call', url },
-    revision.message,
+    !!declinedAt && 'You told us that you can’t make it. If that has changed, say so on your page.',
+    { button: confirmedAt || declinedAt ? 'View my call' : 'View and confirm my call', url },
     {
       facts: [
         ['Wrap', clock(call.wrapTime)],
         ['Weather', callsheetNote(day, 'weather')],
+        ['Safety', callsheetNote(day, 'safety')],
         ['Notes', callsheetNote(day, 'general')],
         ['Questions', whomToAsk(personal)],
       ],
@@ -73,7 +79,7 @@ function standingCallMail(personal: PersonalCall, kind: CallMailKind): MailConte
 
 /** Someone taken off the day has no page any more. Anyone else is asked to say that they know. */
 function cancellationMail(personal: PersonalCall, kind: CallMailKind): MailContent {
-  const { workspace, day, booking, send, url } = personal;
+  const { workspace, day, booking, send, messages, removed, url } = personal;
   const { shoot } = day;
   const date = callDate(personal, send.call);
   const lead = { callsheet: 'Cancelled', reminder: 'Reminder, cancelled', test: 'Test cancellation' }[kind];
@@ -82,7 +88,8 @@ function cancellationMail(personal: PersonalCall, kind: CallMailKind): MailConte
     { label: `${whoseCall(booking)} on ${formatDate(date, 'long')}`, figure: 'Cancelled' },
     DO_NOT_COME,
     !!shoot.calledOff && { alert: whyOff(shoot) },
-    !booking.removed && { button: 'Let us know that you have this', url },
+    messages.find(({ id }) => id === send.waitingMail)?.text,
+    !removed && { button: 'Let us know that you have this', url },
     {
       facts: [
         ['It was', line(paperClock(workspace, shoot)(send.call.callTime), placeLine(send.call))],

@@ -1,19 +1,21 @@
 import {
+  type Block,
   blockTitle,
   CALLSHEET_NOTE_LABELS,
   callKey,
   callsheetNote,
   clockChangeNote,
+  type DayProgress,
   dayLabel,
-  forecast,
   formatDate,
   isolate,
   keyContacts,
   line,
   mapLink,
+  orderedBlocks,
   phoneLink,
-  sceneNow,
-  slipOf,
+  sortBy,
+  toMs,
 } from '@shootday/core';
 import { type Content, guestPage, type Html, html, multiline, paperClock } from '../layout';
 import {
@@ -25,6 +27,7 @@ import {
   whoseCall,
   whyOff,
 } from './personal-call';
+import { revisionChanges } from './revision-changes';
 import { whereabouts } from './schedule-sections';
 
 const CSS = `
@@ -59,8 +62,7 @@ function answerForm({ send }: PersonalCall, answer: string, fields: Content): Ht
 }
 
 function answerForms(personal: PersonalCall): Content {
-  const { send, day } = personal;
-  if (day.shoot.status === 'locked') return html`<p class="panel">This day has wrapped. Thank you.</p>`;
+  const { send } = personal;
   const form = (answer: string, fields: Content): Html => answerForm(personal, answer, fields);
   const message = (id: string): Html =>
     html`<label for="${id}">Message (optional)</label><input id="${id}" name="message" maxlength="280">`;
@@ -96,69 +98,103 @@ function whomToRing(personal: PersonalCall): Content {
   ];
 }
 
-function schedule({ workspace, day }: PersonalCall, now: number): Html {
+function schedule({ workspace, day }: PersonalCall, { status, now, runningTimes }: DayProgress): Html {
   const clock = paperClock(workspace, day.shoot);
-  const live = day.shoot.status === 'live';
-  const current = live && sceneNow(day, now).current?.block;
-  const rows = forecast(day, now).slots.map((slot) => {
-    const { block } = slot;
-    // A block that was passed over has no start of its own to show.
-    const moved = live && slipOf(slot) !== 0 && (!!block.actualStart || !block.actualEnd);
-    const detail = line(whereabouts(day, block), moved && `Planned ${clock(block.plannedStart)}`);
-    return html`<div class="row ${block === current && 'now'}"><time>${clock(moved ? slot.start : block.plannedStart)}</time><span>${blockTitle(block)}<small>${detail}</small></span>${block === current && html`<b>Now</b>`}</div>`;
+  const live = status === 'live';
+  const blocks = orderedBlocks(day);
+  const startOf = (block: Block): number => runningTimes.starts.get(block.id) ?? toMs(block.plannedStart);
+  const rows = (live ? sortBy(blocks, ({ type }) => Number(type === 'wrap'), startOf) : blocks).map((block) => {
+    const [start, planned] = [clock(startOf(block)), clock(block.plannedStart)];
+    const current = block.id === runningTimes.currentId;
+    const detail = line(whereabouts(day, block), start !== planned && `Planned ${planned}`);
+    return html`<div class="row ${current && 'now'}"><time>${start}</time><span>${blockTitle(block)}<small>${detail}</small></span>${current && html`<b>Now</b>`}</div>`;
   });
   const note = live && html`<p class="soft">As of ${clock(now)}. Your call stands unless we send you a new one.</p>`;
   return html`<section id="schedule"><h2>${live ? 'Live schedule' : 'Schedule'}</h2>${note}${rows}</section>`;
 }
 
-function standingCall(personal: PersonalCall, now: number): Content {
+/** The page's script keeps these parts fresh. None holds a form, so a half-typed message is never disturbed. */
+const refreshed = (id: string, content: Content): Html => html`<div id="${id}" data-refreshed>${content}</div>`;
+
+function messageSection({ messages }: PersonalCall): Content {
+  return section(
+    'From the production',
+    messages.map(({ text }) => paragraph(text)),
+  );
+}
+
+function standingCall(personal: PersonalCall, progress: DayProgress): Content {
   const { workspace, day, send, revision, url } = personal;
   const { place, makeUpTime, onSetTime } = send.call;
   const clock = paperClock(workspace, day.shoot);
   const changes = callChanges(personal);
   return [
-    paragraph(line(place, makeUpTime && `Make-up ${clock(makeUpTime)}`, onSetTime && `On set ${clock(onSetTime)}`)),
-    changes.length > 0 && html`<p class="panel"><b>Changed.</b> ${changes.join(' ')}</p>`,
+    refreshed('summary', [
+      paragraph(line(place, makeUpTime && `Make-up ${clock(makeUpTime)}`, onSetTime && `On set ${clock(onSetTime)}`)),
+      changes.length > 0 && html`<p class="panel"><b>Changed.</b> ${changes.join(' ')}</p>`,
+    ]),
     answerSoFar(personal),
-    answerForms(personal),
-    section('From the production', paragraph(revision.message)),
-    section('Where to go', directions(personal)),
-    section('Whom to ring', whomToRing(personal)),
-    section('Clock change', paragraph(clockChangeNote(day))),
-    schedule(personal, now),
-    (['weather', 'general', 'safety'] as const).map((kind) =>
-      section(CALLSHEET_NOTE_LABELS[kind], paragraph(callsheetNote(day, kind))),
-    ),
-    section('Nearest hospital', paragraph(reportingPlace(personal)?.hospital)),
+    progress.status === 'locked' ? html`<p class="panel">This day has wrapped. Thank you.</p>` : answerForms(personal),
+    refreshed('details', [
+      messageSection(personal),
+      section(`New in revision ${revision.number}`, revisionChanges(personal).map(paragraph)),
+      section('Where to go', directions(personal)),
+      section('Whom to ring', whomToRing(personal)),
+      section('Clock change', paragraph(clockChangeNote(day))),
+      schedule(personal, progress),
+      (['weather', 'general', 'safety'] as const).map((kind) =>
+        section(CALLSHEET_NOTE_LABELS[kind], paragraph(callsheetNote(day, kind))),
+      ),
+      section('Nearest hospital', paragraph(reportingPlace(personal)?.hospital)),
+    ]),
     html`<a class="button quiet" href="${url}/pdf">Full callsheet (PDF)</a><a class="button quiet" href="${url}/calendar">Add to my calendar</a>`,
   ];
 }
 
-function cancelledCall(personal: PersonalCall): Content {
+function cancelledCall(personal: PersonalCall, { status }: DayProgress): Content {
   const { day, send, url } = personal;
   return [
     paragraph(DO_NOT_COME),
     !send.cancelledAt && html`<p class="panel">${multiline(whyOff(day.shoot))}</p>`,
     send.confirmedAt
       ? html`<p class="panel good" role="status">✓ We know that you have seen this. Thank you.</p>`
-      : day.shoot.status !== 'locked' && answerForm(personal, 'confirm', html`<button>I have seen this</button>`),
-    section('Whom to ring', whomToRing(personal)),
+      : status !== 'locked' && answerForm(personal, 'confirm', html`<button>I have seen this</button>`),
+    refreshed('details', [messageSection(personal), section('Whom to ring', whomToRing(personal))]),
     html`<a class="button quiet" href="${url}/calendar">Take it off my calendar</a>`,
   ];
 }
 
-/** One person's page. It shows the call that they were sent, never one that is still being drafted. */
-export function callPage(personal: PersonalCall, now: number, problem?: string): string {
+function callFigure(personal: PersonalCall, figure: string, off: boolean | undefined): Html {
+  const date = formatDate(callDate(personal, personal.send.call), 'long');
+  return html`<p class="lead soft">${whoseCall(personal.booking)} on ${date}</p><p class="figure ${off && 'off'}">${figure}</p>`;
+}
+
+/** One person's page. It shows the revision that they were sent. Only `progress` comes from the day as it is now. */
+export function callPage(personal: PersonalCall, progress: DayProgress, problem?: string): string {
   const { workspace, day, booking, send, revision } = personal;
   const { call } = send;
   const figure = call.off ? 'Cancelled' : paperClock(workspace, day.shoot)(call.callTime);
   const body = [
-    html`<p class="soft">${line(workspace.name, dayLabel(day.shoot), `Revision ${revision.number}`)}</p><h1>${day.shoot.title}</h1>`,
-    html`<p>${line(booking.personName, booking.role)}</p>`,
+    refreshed('heading', [
+      html`<p class="soft">${line(workspace.name, dayLabel(day.shoot), `Revision ${revision.number}`)}</p><h1>${day.shoot.title}</h1>`,
+      html`<p>${line(booking.personName, booking.role)}</p>`,
+    ]),
     problem && html`<p class="panel error" role="alert">${problem}</p>`,
-    html`<div id="call" data-saw="${callKey(call)}"${!send.openedAt && html` data-unopened`}><p class="lead soft">${whoseCall(booking)} on ${formatDate(callDate(personal, call), 'long')}</p><p class="figure ${call.off && 'off'}">${figure}</p></div>`,
-    call.off ? cancelledCall(personal) : standingCall(personal, now),
+    html`<div id="call" data-saw="${callKey(call)}"${!send.openedAt && html` data-unopened`}>${callFigure(personal, figure, call.off)}</div>`,
+    call.off ? cancelledCall(personal, progress) : standingCall(personal, progress),
   ];
   const title = line(call.off ? figure : `Call ${figure}`, day.shoot.title);
   return guestPage({ title, body, css: CSS, script: 'call' });
+}
+
+/** All that is left to someone who was taken off the day. */
+export function removedCallPage(personal: PersonalCall): string {
+  const { title } = personal.day.shoot;
+  const body = [
+    html`<p class="soft">${personal.workspace.name}</p><h1>${title}</h1>`,
+    callFigure(personal, 'Cancelled', true),
+    paragraph(DO_NOT_COME),
+    paragraph('If that is news, ring the production.'),
+  ];
+  return guestPage({ title: line('Cancelled', title), body, css: CSS });
 }

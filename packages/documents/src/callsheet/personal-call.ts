@@ -1,6 +1,7 @@
 import {
   type Booking,
   type Call,
+  type CallsheetMessage,
   type CallsheetRevision,
   type CallsheetSend,
   type Day,
@@ -17,10 +18,17 @@ import { paperClock } from '../layout';
 /** All that one person's mail, page and calendar file are made from. */
 export interface PersonalCall {
   workspace: Workspace;
+  /** As their revision had it, and never a draft. */
   day: Day;
+  /** As they had it before this revision. */
+  previousDay?: Day;
   booking: Booking;
   send: Pick<CallsheetSend, 'call' | 'sequence'> & Partial<CallsheetSend>;
-  revision: Pick<CallsheetRevision, 'number' | 'message' | 'issuedAt'>;
+  revision: Pick<CallsheetRevision, 'number' | 'issuedAt'>;
+  /** Those sent to them, the latest first. */
+  messages: Pick<CallsheetMessage, 'id' | 'text'>[];
+  /** They have been taken off the day, and have no page any more. */
+  removed?: boolean;
   /** The address of their page. */
   url: string;
 }
@@ -40,7 +48,7 @@ export function placeLine({ place, address }: Call): string {
   return [place, address].filter(Boolean).join(', ');
 }
 
-/** The place as they were sent it, with its parking, contact and hospital as they stand now. */
+/** Where they report, with its parking, contact and hospital. */
 export function reportingPlace({ day, send: { call } }: PersonalCall): Location | undefined {
   const { locationId: id, place: name = '', address } = call;
   return id === undefined ? undefined : { ...day.locations.get(id), id, name, address };
@@ -53,8 +61,8 @@ export function callDate({ day }: PersonalCall, { callTime }: Call): string {
 
 /** Old and new, until they have answered the new. */
 export function callChanges(personal: PersonalCall): string[] {
-  const { call, previousCall: was, confirmedAt, declinedAt } = personal.send;
-  if (!was || confirmedAt || declinedAt) return [];
+  const { call, previousCall: was, confirmedAt } = personal.send;
+  if (!was || confirmedAt) return [];
   const clock = paperClock(personal.workspace, personal.day.shoot);
   const dated = callDate(personal, was) !== callDate(personal, call);
   const when = (of: Call): string =>

@@ -1,0 +1,64 @@
+import {
+  type Booking,
+  type CallsheetMessage,
+  describeReaders,
+  messageOutlook,
+  sentMessages,
+  TypedMessage,
+} from '@shootday/core';
+import type { ReactNode } from 'react';
+import { Button, FormField, Row, Sheet, Stack, Text, useSchemaForm } from '../kit';
+import { LocalMailNote } from '../members/local-mail-note';
+import { useDay } from '../shoots/shoot-context';
+import { useAct } from '../sync/use-act';
+
+export function MessageSheet({ booking }: { booking: Booking }): ReactNode {
+  const day = useDay();
+  const act = useAct();
+  const form = useSchemaForm(TypedMessage, { message: '' });
+  const send = form.handleSubmit(({ message }) => act('callsheet.send', { to: [booking.id], message }));
+  return (
+    <Sheet
+      title={`Message to ${booking.personName}`}
+      detail={messageOutlook(day, booking)}
+      footer={<Button kind="solid" label="Send the message" onPress={send} />}
+    >
+      <Stack padded gap="m">
+        <FormField form={form} name="message" label="Message" multiline />
+        <LocalMailNote />
+      </Stack>
+    </Sheet>
+  );
+}
+
+export function MessageRows({ messages }: { messages: CallsheetMessage[] }): ReactNode {
+  const day = useDay();
+  const act = useAct();
+  return messages.map(({ id, text, bookingIds }) => (
+    <Row
+      key={id}
+      title={`To ${describeReaders(day, bookingIds)}`}
+      controls={
+        <Button
+          kind="quiet"
+          label="Withdraw"
+          spoken={`Withdraw “${text}”`}
+          onPress={() => act('callsheet.withdrawMessage', { id })}
+        />
+      }
+    >
+      <Text>{text}</Text>
+    </Row>
+  ));
+}
+
+export function MessagesSheet(): ReactNode {
+  return (
+    <Sheet
+      title="Messages"
+      detail="Withdrawing one takes it off pages and later mail. Mail that has gone stays as it is."
+    >
+      <MessageRows messages={sentMessages(useDay())} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,38 @@
+import {
+  type CallsheetRevision,
+  type CallsheetSend,
+  type Day,
+  dayAsIssued,
+  type Member,
+  messagesTo,
+  type Office,
+  revisionNumbered,
+} from '@shootday/core';
+import type { PersonalCall } from '@shootday/documents';
+
+export interface SentCall extends PersonalCall {
+  send: CallsheetSend;
+  revision: CallsheetRevision;
+  sender?: Member;
+}
+
+/** What one person was sent. Their page, mail, PDF and calendar entry all start here, so they cannot differ. */
+export function sentCall(office: Office, today: Day, send: CallsheetSend, url: string): SentCall | undefined {
+  const revision = revisionNumbered(today, send.revision);
+  const previous = revisionNumbered(today, send.previousRevision ?? 0);
+  const day = (revision && dayAsIssued(revision)) ?? today;
+  const booking = day.bookings.getEvenRemoved(send.bookingId);
+  if (!revision || !booking) return undefined;
+  return {
+    workspace: office.workspace,
+    day,
+    previousDay: previous && dayAsIssued(previous),
+    booking,
+    send,
+    revision,
+    messages: messagesTo(today, booking.id),
+    removed: !today.bookings.get(booking.id),
+    sender: office.members.get(send.sentBy ?? revision.issuedBy),
+    url,
+  };
+}

@@ -1,0 +1,48 @@
+import {
+  type ArgsOf,
+  type Audience,
+  addresseesOf,
+  type CallsheetSummary,
+  callsheetKey,
+  callsheetSummary,
+  type Day,
+  describeReaders,
+  sendAsSeen,
+} from '@shootday/core';
+import { useMemo, useState } from 'react';
+
+export interface CallsheetSending {
+  summary: CallsheetSummary;
+  to: Audience;
+  setTo(audience: Audience): void;
+  /** How many people it would reach. */
+  reach: number;
+  /** Says who would read a message. */
+  readers: string;
+  /** Someone changed the sheet, or whom it affects, since this was opened. */
+  changedMeanwhile: boolean;
+  acceptChange(): void;
+  args: ArgsOf<'callsheet.send'>;
+}
+
+/** Sending the callsheet, without its look. */
+export function useCallsheetSending(day: Day, typedMessage: string): CallsheetSending {
+  const [summary, content] = useMemo(() => {
+    const affected = addresseesOf(day, { to: 'affected' }).map(({ booking }) => booking.id);
+    return [callsheetSummary(day), `${callsheetKey(day)} ${affected}`];
+  }, [day]);
+  const [to, setTo] = useState(summary.usualAudience);
+  const [seen, setSeen] = useState(content);
+  const request = { to, message: typedMessage.trim() || undefined };
+  const readerIds = addresseesOf(day, request).map(({ booking }) => booking.id);
+  return {
+    summary,
+    to,
+    setTo,
+    reach: readerIds.length + summary.cancellations,
+    readers: `For ${to === 'everyone' ? to : describeReaders(day, readerIds)}, until you withdraw it.`,
+    changedMeanwhile: seen !== content,
+    acceptChange: () => setSeen(content),
+    args: { ...request, was: sendAsSeen(day, request) },
+  };
+}
