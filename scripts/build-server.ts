@@ -20,6 +20,7 @@ export async function buildServer(): Promise<void> {
       entryPoints: {
         cli: 'apps/cli/src/main.ts',
         guardian: 'apps/cli/src/mongod/guardian.ts',
+        'image-worker': 'apps/server/src/files/image-worker.ts',
         'mail-worker': 'apps/server/src/mail/mail-worker.ts',
         'pdf-worker': 'apps/server/src/pdf/pdf-worker.ts',
       },

@@ -56,6 +56,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: '#000000' }],
     'expo-sqlite',
+    './plugins/no-icloud-backup.js',
   ],
   experiments: { baseUrl: process.env.WEB_BASE_URL, reactCompiler: true },
 };

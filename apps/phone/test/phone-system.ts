@@ -1,8 +1,18 @@
 import { runInThisContext } from 'node:vm';
+import { Platform } from 'react-native';
 import { ExpoSQLite, startSqlite } from './native-sqlite';
 
 // Stand-ins for what a phone's system provides. Tests reach their state through `phoneSystem`.
-globalThis.phoneSystem = { keychain: new Map(), scheduled: new Map(), raised: [], openedBy: null, airplaneMode: false };
+globalThis.phoneSystem = {
+  keychain: new Map(),
+  scheduled: new Map(),
+  raised: [],
+  asked: 0,
+  allows: true,
+  openedBy: null,
+  airplaneMode: false,
+};
+if (Platform.OS === 'android') jest.spyOn(Platform, 'Version', 'get').mockReturnValue(36);
 
 // It would dial a development server, and Jest would never exit.
 jest.mock('../../../node_modules/expo-sqlite/build/SQLiteDevToolsClient');
@@ -36,25 +46,7 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-jest.mock('expo-notifications', () => {
-  const { scheduled, raised } = globalThis.phoneSystem;
-  const granted = async () => ({ status: 'granted' });
-  return {
-    AndroidImportance: { HIGH: 6 },
-    SchedulableTriggerInputTypes: { DATE: 'date' },
-    setNotificationHandler() {},
-    setNotificationChannelAsync: jest.fn(),
-    setBadgeCountAsync: jest.fn(async () => true),
-    getPermissionsAsync: granted,
-    requestPermissionsAsync: granted,
-    getDevicePushTokenAsync: async () => ({ data: 'device-token' }),
-    scheduleNotificationAsync: async (request) =>
-      request.trigger?.date ? scheduled.set(request.identifier, request) : raised.push(request),
-    cancelScheduledNotificationAsync: async (identifier) => scheduled.delete(identifier),
-    getLastNotificationResponse: () => null,
-    addNotificationResponseReceivedListener: () => ({ remove() {} }),
-  };
-});
+jest.mock('expo-notifications', () => require('./notification-system').notificationSystem(globalThis.phoneSystem));
 
 // Requests are built with React Native's own classes. Node carries them, in place of the fetch that Expo installs.
 beforeAll(() => {
@@ -75,5 +67,10 @@ jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: '
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
-  File: jest.fn((...parts) => ({ uri: parts.join('/'), move() {} })),
+  File: jest.fn((...parts) => {
+    const uri = require('../../../node_modules/expo-file-system/src/pathUtilities').PathUtilities.join(...parts);
+    // On Android it goes to java.net.URI, which allows a path only these.
+    if (/[^\w\-!.~'()*,;:$&+=/@%]/.test(uri)) throw new Error(`Illegal character in path: ${uri}`);
+    return { uri, create() {}, write() {}, move() {} };
+  }),
 }));

@@ -1,14 +1,19 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { Message, Notifier } from './notifier';
+import { readPreference, savePreference } from './preferences';
 
 const channelId = 'silent';
+const ASKED = 'asked-for-notifications';
+
+// Android shows no banner for a notification without a sound. From Android 8, the channel keeps one with a sound quiet.
+const needsSound = (): boolean => Platform.OS === 'android' && Platform.Version >= 26;
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
     shouldShowList: true,
-    shouldPlaySound: false,
+    shouldPlaySound: needsSound(),
     shouldSetBadge: false,
   }),
 });
@@ -31,18 +36,23 @@ async function schedule(
   await openChannel();
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: false, data: { path } },
+    content: { title, body, sound: needsSound(), data: { path } },
     trigger,
   });
 }
 
 export const notifier: Notifier = {
-  permission: async () => (await Notifications.getPermissionsAsync()).status,
+  async permission() {
+    const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    // From Android 13, a fresh install answers as one that has refused once does.
+    return !granted && canAskAgain && !readPreference(ASKED) ? 'undetermined' : status;
+  },
   async requestPermission() {
     await openChannel();
-    return (
-      await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowBadge: true, allowSound: false } })
-    ).status;
+    const ios = { allowAlert: true, allowBadge: true, allowSound: false };
+    const { status } = await Notifications.requestPermissionsAsync({ ios });
+    savePreference(ASKED, 'yes');
+    return status;
   },
   raise: (message) => schedule(message, Platform.OS === 'android' ? { channelId } : null),
   later: {

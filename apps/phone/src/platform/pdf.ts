@@ -20,7 +20,8 @@ async function present({ uri }: File, use: PdfUse, mimeType = PDF): Promise<void
 }
 
 function freshFile(name: string): File {
-  const file = new File(Paths.cache, name);
+  // expo-file-system leaves these unescaped, and Android then refuses the file's URI.
+  const file = new File(Paths.cache, name.replaceAll('[', '(').replaceAll(']', ')').replace(/[|^]/g, '-'));
   if (file.exists) file.delete();
   return file;
 }

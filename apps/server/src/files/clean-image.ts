@@ -1,11 +1,13 @@
-import type { FileRef } from '@shootday/core';
+import { execFile } from 'node:child_process';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { type FileRef, MINUTE } from '@shootday/core';
 import pLimit from 'p-limit';
+import { LONGEST_SIDE, openImage, shrinkImage } from './shrink-image';
 
-const LONGEST_SIDE = 1600;
-// A 108-megapixel phone passes. A small file that unpacks to gigabytes does not.
-export const MOST_PIXELS = 120_000_000;
-// An interlaced image is unpacked whole, outside the heap. This also leaves threads free for the disk.
-const inTurn = pLimit(2);
+// An interlaced image is unpacked whole, at up to eight bytes a pixel. So a large one gets a process of its own.
+const MAX_PIXELS_IN_PROCESS = 13_000_000;
+const [smallTurns, largeTurns] = [pLimit(2), pLimit(1)];
 const MAGIC: Record<FileRef['contentType'], RegExp> = {
   'image/png': /^89504e47/,
   'image/jpeg': /^ffd8ff/,
@@ -18,19 +20,25 @@ export function imageTypeOf(bytes: Buffer): FileRef['contentType'] | undefined {
   return (Object.keys(MAGIC) as FileRef['contentType'][]).find((type) => MAGIC[type].test(start));
 }
 
+/** It throws if the process is killed for want of memory, which is no fault of the image. */
+async function shrinkApart(bytes: Buffer, builtDir: string): Promise<Buffer | undefined> {
+  const options = { encoding: 'buffer', maxBuffer: Number.POSITIVE_INFINITY, timeout: 2 * MINUTE } as const;
+  const running = promisify(execFile)(process.execPath, [join(builtDir, 'image-worker.js')], options);
+  running.child.stdin?.on('error', () => undefined).end(bytes);
+  const { stdout } = await running;
+  return stdout.length > 0 ? stdout : undefined;
+}
+
 /** The image upright, scaled down and without metadata, or nothing if it is not a whole JPEG, PNG or WebP. */
-export async function cleanImage(bytes: Buffer): Promise<Buffer | undefined> {
+export async function cleanImage(bytes: Buffer, builtDir: string): Promise<Buffer | undefined> {
   if (!imageTypeOf(bytes)) return undefined;
-  const { default: sharp } = await import('sharp');
-  try {
-    const image = sharp(bytes, { limitInputPixels: MOST_PIXELS, failOn: 'error' });
-    const { format, width, height, exif, xmp, iptc, comments } = await image.metadata();
-    image.autoOrient().resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true });
-    const clean = await inTurn(() => image.toBuffer());
-    // A signature keeps its very bytes, so that the hash on the audit page can be checked against the file.
-    const plain = format === 'png' && Math.max(width, height) <= LONGEST_SIDE && !exif && !xmp && !iptc && !comments;
-    return plain ? bytes : clean;
-  } catch {
-    return undefined;
-  }
+  const metadata = await (await openImage(bytes)).metadata().catch(() => undefined);
+  if (!metadata) return undefined;
+  const { format, width, height, exif, xmp, iptc, comments } = metadata;
+  const clean = await (width * height > MAX_PIXELS_IN_PROCESS
+    ? largeTurns(shrinkApart, bytes, builtDir)
+    : smallTurns(shrinkImage, bytes).catch(() => undefined));
+  // A signature keeps its very bytes, so that the hash on the audit page can be checked against the file.
+  const plain = format === 'png' && Math.max(width, height) <= LONGEST_SIDE && !exif && !xmp && !iptc && !comments;
+  return clean && plain ? bytes : clean;
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync, renameSync } from 'node:fs';
 import { link, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Storage } from './storage';
@@ -9,6 +10,13 @@ function unless<T>(code: string, value: T): (error: NodeJS.ErrnoException) => T 
     if (error.code !== code) throw error;
     return value;
   };
+}
+
+/** For exFAT and network shares, which have no hard links. It is synchronous so that no other request comes between. */
+function renameUnlessTaken(from: string, to: string): boolean {
+  if (existsSync(to)) return false;
+  renameSync(from, to);
+  return true;
 }
 
 export function diskStorage(directory: string): Storage {
@@ -25,7 +33,10 @@ export function diskStorage(directory: string): Storage {
       try {
         await writeFile(partial, bytes, { flush: true, mode: 0o600 });
         // Unlike a rename, a link fails where the name exists. Either way, no reader sees half a file.
-        return await link(partial, path).then(() => true, unless('EEXIST', false));
+        return await link(partial, path).then(
+          () => true,
+          () => renameUnlessTaken(partial, path),
+        );
       } finally {
         await rm(partial, { force: true });
       }

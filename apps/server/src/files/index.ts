@@ -5,7 +5,8 @@ import { TokenParams } from '../http/params';
 import { resumeReleasesAwaiting } from '../releases/release-files';
 import type { App, Caller, Services, Subject } from '../services';
 import { readableDay } from '../sync/pulls';
-import { imageTypeOf, MOST_PIXELS } from './clean-image';
+import { imageTypeOf } from './clean-image';
+import { MAX_PIXELS } from './shrink-image';
 import { openUrl, SignedUrl, signReadUrl, signWriteUrl } from './signed-urls';
 import { barUpload, keepUpload, sha256Of, uploadKey } from './uploads';
 
@@ -92,7 +93,7 @@ function transferRoutes(app: App, services: Services): void {
       if (!kept)
         throw new Refusal(
           'blocked',
-          `That file is not a whole JPEG, PNG or WebP image of at most ${MOST_PIXELS / 1e6} megapixels, or it has been erased.`,
+          `That file is not a whole JPEG, PNG or WebP image of at most ${MAX_PIXELS / 1e6} megapixels, or it has been erased.`,
         );
       return reply.code(204).send();
     },

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { FileRef } from '@shootday/core';
 import { cleanImage, imageTypeOf } from './clean-image';
+import { openImage } from './shrink-image';
 import type { Storage } from './storage';
 
 type Named = Pick<FileRef, 'sha256'>;
@@ -32,13 +33,13 @@ export async function barUpload({ storage }: WithStorage, workspaceId: string, f
 
 /** Stores the cleaned image, or nothing if the bytes are not one. */
 export async function keepUpload(
-  services: WithStorage,
+  services: WithStorage & { builtDir: string },
   workspaceId: string,
   bytes: Buffer,
 ): Promise<FileRef | undefined> {
   const named = { sha256: sha256Of(bytes) };
   const contentType = imageTypeOf(bytes);
-  const clean = await cleanImage(bytes);
+  const clean = await cleanImage(bytes, services.builtDir);
   if (!contentType || !clean || (await isBarred(services, workspaceId, named))) return undefined;
   await services.storage.create(uploadKey(workspaceId, named), clean);
   return { ...named, contentType, size: bytes.length };
@@ -50,8 +51,11 @@ export async function keepDrawing(
   workspaceId: string,
   svg: string,
 ): Promise<FileRef | undefined> {
-  const { default: sharp } = await import('sharp');
-  return keepUpload(services, workspaceId, await sharp(Buffer.from(svg)).png().toBuffer());
+  const png = await (await openImage(Buffer.from(svg))).png().toBuffer();
+  const file = { sha256: sha256Of(png), contentType: 'image/png', size: png.length } as const;
+  if (await isBarred(services, workspaceId, file)) return undefined;
+  await services.storage.create(uploadKey(workspaceId, file), png);
+  return file;
 }
 
 /** An upload for a PDF or a page. Nothing, until it has arrived. */
@@ -62,4 +66,17 @@ export async function imageDataUri(
 ): Promise<string | undefined> {
   const bytes = file && (await storage.read(uploadKey(workspaceId, file)));
   return bytes && `data:${imageTypeOf(bytes)};base64,${bytes.toString('base64')}`;
+}
+
+/** The same as a small JPEG, for a document that holds hundreds. */
+export async function thumbnailDataUri(
+  { storage }: WithStorage,
+  workspaceId: string,
+  file: FileRef | undefined,
+): Promise<string | undefined> {
+  const bytes = file && (await storage.read(uploadKey(workspaceId, file)));
+  if (!bytes) return undefined;
+  const image = (await openImage(bytes)).resize(320, 180, { fit: 'inside', withoutEnlargement: true });
+  const jpeg = await image.flatten({ background: 'white' }).jpeg().toBuffer();
+  return `data:image/jpeg;base64,${jpeg.toString('base64')}`;
 }

@@ -1,6 +1,6 @@
 import { STAFF } from '@shootday/core';
 import { type NamedFile, sendFile } from '../files/send-file';
-import { imageDataUri } from '../files/uploads';
+import { thumbnailDataUri } from '../files/uploads';
 import { IdParams } from '../http/params';
 import type { App, Services } from '../services';
 import type { Ledger } from '../sync/ledger';
@@ -21,7 +21,7 @@ export function paperRoutes(app: App, services: Services): void {
   serve('/shoots/:id/shot-list/pdf', 'The shot list as a PDF, with its storyboard frames', async (ledger, shootId) => {
     const frames = new Map<string, string | undefined>();
     for (const { id, image } of (await ledger.day(shootId)).shots.all())
-      frames.set(id, await imageDataUri(services, ledger.workspaceId, image));
+      frames.set(id, await thumbnailDataUri(services, ledger.workspaceId, image));
     return services.printer.print('shotList', await ledger.office(), await ledger.day(shootId), frames);
   });
 }

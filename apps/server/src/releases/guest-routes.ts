@@ -53,7 +53,7 @@ async function check(services: Services, { office, day, release }: OpenedSigning
   const terms = termsFor(office, day, termsKindOf(signer));
   const problems = signingProblems(signer, dateIn(services.clock(), day.shoot.timeZone));
   for (const field of ['signature', 'guardianSignature'] as const)
-    if (body[field]) problems[field] = await checkSignature(await cleanImage(bytesOf(body[field])));
+    if (body[field]) problems[field] = await checkSignature(await cleanImage(bytesOf(body[field]), services.builtDir));
   const reasons = describeSigningProblems(problems);
   if (reasons.length > 0) throw new Refusal('invalid', reasons.join(' '), reasons);
   if (body.termsSha256 !== sha256Of(terms))
