@@ -112,3 +112,25 @@ test('neither a decision nor the client’s page alters a locked day: the client
   await shoot.act('heldAction.apply', { id: heldActions.all()[0].id }, { by: 'producer' });
   expect((await shoot.day()).clientAgreements.get(id).name).toBe('Vera Northway');
 });
+
+test('a change that the client declined warns before the lock, and is set apart from what they pay', async ({
+  site,
+}) => {
+  const { shoot, id, decide, clientPage } = await withPendingChange(site);
+  await decide('producer', 'approved');
+  await (await clientPage()).answer({ answer: 'declined' });
+  const lock = (more) =>
+    shoot.act('shoot.lock', { clientCopyTo: ['client@example.test'], ...more }, { by: 'producer' });
+  await expect(lock()).rejects.toThrow('Declined by the client, so left out of what they pay: $500.00');
+  await lock({ overrideWarnings: ['client_declined'] });
+
+  const reportTo = async (to) =>
+    pdfText((await site.mailTo(to, /Wrap report/)).attachments[0].content).replace(/\s/g, '');
+  expect(await reportTo('client@example.test')).toMatch(/DeclinedByTheClient,AndNotCharged:\+\$500\.00/i);
+  expect(await reportTo('client@example.test')).not.toMatch(/TheClientPays/i);
+  expect(await reportTo('owner@example.test')).toMatch(/\$2,500\.00.*Client\$0\.00.*Declinedbytheclient\+\$500\.00/);
+
+  await shoot.act('shoot.reopen', {}, { by: 'producer' });
+  await shoot.act('budgetChange.reverse', { id }, { by: 'producer' });
+  expect(budgetOf(await shoot.day()).payers[1]).toMatchObject({ approved: 0, declined: 0 });
+});

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { MINUTE } from '@shootday/core';
+import { MINUTE, offeredReaders } from '@shootday/core';
 import Papa from 'papaparse';
+import { addressOf } from '../support/callsheets';
 import { pdfPages, pdfText } from '../support/pdf';
 import { MEMBERS, REFERENCE_DAY, THREE_BLOCKS } from '../support/plans';
 import { expect, test } from '../support/server-test';
@@ -190,4 +191,28 @@ test('a label with a tab, a line break or a leading = is one ALE line and a CSV 
     ["'=1+1", 'Yes', ''],
     ['Owed', '', 'Yes'],
   ]);
+});
+
+test('a producer who is removed before the lock, or while its mail waits, gets no report and is not offered the next', async ({
+  site,
+}) => {
+  const shoot = await site.plan(THREE_BLOCKS);
+  const { owner, producer, secondAd } = MEMBERS;
+  await site.act('member.edit', { id: secondAd.id, set: { role: 'producer' } });
+  const shown = { sendToMembers: [owner.id, producer.id, secondAd.id], sendTo: ['ira@example.test'] };
+  await site.act('member.remove', { id: producer.id });
+  site.post.answer = () => 421;
+  await lock(site, shoot, { ...shown, clientCopyTo: ['client@example.test'] }, 'owner');
+  await site.mails();
+  await site.act('member.remove', { id: secondAd.id });
+  site.post.answer = () => undefined;
+  site.setTime(site.now() + 30 * MINUTE);
+  expect((await site.mails()).map(addressOf).sort()).toEqual(['client@example.test', 'ira@example.test', owner.email]);
+
+  await shoot.act('shoot.reopen', {}, { by: 'owner' });
+  const office = await site.server.services.ledgers.of(site.workspaceId).office();
+  expect(offeredReaders(office, await shoot.day())).toMatchObject({
+    leftOutIds: [],
+    typed: { alsoTo: 'ira@example.test', clientCopyTo: 'client@example.test', editorCopyTo: '' },
+  });
 });

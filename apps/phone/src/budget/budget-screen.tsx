@@ -97,11 +97,14 @@ export function BudgetScreen(): ReactNode {
     ...section(
       'Changes by payer',
       'Approved',
-      (changes.length > 0 ? payers : []).map(({ payer, approved, pending }) => (
+      (changes.length > 0 ? payers : []).map(({ payer, approved, pending, declined }) => (
         <Row
           key={payer}
           title={PAYER_LABELS[payer]}
-          detail={pending === 0 ? undefined : `${money.signed(pending)} pending`}
+          detail={line(
+            pending !== 0 && `${money.signed(pending)} pending`,
+            declined !== 0 && `${money.signed(declined)} declined`,
+          )}
           trailing={<Text kind="strong">{money.signed(approved)}</Text>}
         />
       )),

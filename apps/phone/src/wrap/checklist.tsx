@@ -39,9 +39,11 @@ export function WarningRow({ warning: { kind, weight, message, blockId = '' } }:
   const go = useGo();
   const sheets = useSheets();
   const toBlock = (): void => go('Block', { blockId });
+  const toBudget = (): void => go('Tabs', { screen: 'Budget' });
   const toReleases = (): void => go('Tabs', { screen: 'Releases' });
   const fixes: Record<WrapWarning['kind'], () => unknown> = {
-    pending_changes: () => go('Tabs', { screen: 'Budget' }),
+    pending_changes: toBudget,
+    client_declined: toBudget,
     open_take: toBlock,
     must_get_left: toBlock,
     unsigned: toReleases,

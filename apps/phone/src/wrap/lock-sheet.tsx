@@ -1,7 +1,7 @@
 import { lockDay } from '@shootday/client';
-import { useClient, useOffice, useTask, useWrapWarnings } from '@shootday/client/react';
-import { membersWith, PRODUCERS, TypedRecipients, wrongDayNote } from '@shootday/core';
-import { type ReactNode, useState } from 'react';
+import { useClient, useOffice, useReportReaders, useTask, useWrapWarnings } from '@shootday/client/react';
+import { type Office, TypedRecipients, wrongDayNote } from '@shootday/core';
+import type { ReactNode } from 'react';
 import { Button, Callout, FormField, SectionHeading, Sheet, Stack, TickBox, useSchemaForm, useSheets } from '../kit';
 import { LocalMailNote } from '../members/local-mail-note';
 import { useDay } from '../shoots/shoot-context';
@@ -14,26 +14,22 @@ const ADDRESSES = {
   placeholder: 'Email addresses, if any',
 } as const;
 
-export function LockSheet(): ReactNode {
+function LockForm({ office }: { office: Office }): ReactNode {
   const client = useClient();
   const day = useDay();
-  const office = useOffice();
   const { close } = useSheets();
   const { busy, error, run } = useTask();
-  const [leftOut, setLeftOut] = useState<string[]>([]);
-  const form = useSchemaForm(TypedRecipients, { alsoTo: '', clientCopyTo: '', editorCopyTo: '' });
+  const { producers, tickedIds, tick, typed, note } = useReportReaders(office, day);
+  const form = useSchemaForm(TypedRecipients, typed);
   const all = useWrapWarnings(day);
   const blocker = all.find(({ weight }) => weight === 'blocks');
   const warnings = all.filter(({ weight }) => weight === 'warns');
   const wrongDay = wrongDayNote(day.shoot);
-  const producers = office ? membersWith(office, PRODUCERS) : [];
 
   const lock = form.handleSubmit(({ alsoTo, ...copies }) => {
-    const sendTo = [...producers.flatMap(({ email }) => (leftOut.includes(email) ? [] : email)), ...alsoTo];
+    const readers = { ...copies, sendTo: alsoTo, sendToMembers: tickedIds };
     return run(() =>
-      lockDay(client, day.shoot.id, { ...copies, sendTo, overrideWarnings: warnings.map(({ kind }) => kind) }).then(
-        close,
-      ),
+      lockDay(client, day.shoot.id, { ...readers, overrideWarnings: warnings.map(({ kind }) => kind) }).then(close),
     );
   });
 
@@ -70,16 +66,10 @@ export function LockSheet(): ReactNode {
       ))}
       <SectionHeading title="Send the whole report to" />
       <Stack padded gap="m">
+        <Callout>{note}</Callout>
         <Stack gap="none">
-          {producers.map(({ name, email }) => (
-            <TickBox
-              key={email}
-              label={name}
-              value={!leftOut.includes(email)}
-              onChange={(ticked) =>
-                setLeftOut(ticked ? leftOut.filter((other) => other !== email) : [...leftOut, email])
-              }
-            />
+          {producers.map(({ id, name }) => (
+            <TickBox key={id} label={name} value={tickedIds.includes(id)} onChange={(ticked) => tick(id, ticked)} />
           ))}
         </Stack>
         <FormField form={form} name="alsoTo" label="Also to" {...ADDRESSES} />
@@ -93,4 +83,9 @@ export function LockSheet(): ReactNode {
       </Stack>
     </Sheet>
   );
+}
+
+export function LockSheet(): ReactNode {
+  const office = useOffice();
+  return office && <LockForm office={office} />;
 }

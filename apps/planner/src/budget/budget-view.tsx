@@ -4,9 +4,8 @@ import { useIsOneOf, useLive } from '@shootday/client/react';
 import {
   type Budget,
   barShares,
+  describePayers,
   formatMoney,
-  line,
-  PAYER_LABELS,
   PRODUCERS,
   STARTER_SETS,
   type StarterSet,
@@ -107,7 +106,7 @@ export function BudgetView(): ReactNode {
       />
       <Section
         title="Changes"
-        about={`Approved, by payer: ${line(...budget.payers.map(({ payer, approved }) => `${PAYER_LABELS[payer]} ${signed(approved)}`))}`}
+        about={`Approved, by payer: ${describePayers(budget, signed)}`}
         actions={status !== 'locked' && <RequestButton />}
       >
         <ChangeList budget={budget} />

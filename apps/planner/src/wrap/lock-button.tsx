@@ -1,8 +1,8 @@
-import { Alert, Checkbox, List, Stack, TextInput } from '@mantine/core';
+import { Alert, Checkbox, Input, List, Stack, TextInput } from '@mantine/core';
 import { lockDay } from '@shootday/client';
-import { useClient } from '@shootday/client/react';
-import { membersWith, PRODUCERS, TypedRecipients, type WrapWarning, wrongDayNote } from '@shootday/core';
-import { type ReactNode, useState } from 'react';
+import { useClient, useReportReaders } from '@shootday/client/react';
+import { TypedRecipients, type WrapWarning, wrongDayNote } from '@shootday/core';
+import { type ReactNode, useEffect } from 'react';
 import { DialogButton } from '../kit/dialog-button';
 import { useSchemaForm } from '../kit/form';
 import { LocalMailNote } from '../members/local-mail-note';
@@ -11,10 +11,18 @@ import { useDay } from '../shoots/day-context';
 
 export function LockButton({ checklist }: { checklist: WrapWarning[] }): ReactNode {
   const client = useClient();
-  const { shoot } = useDay();
-  const producers = membersWith(useLoadedOffice(), PRODUCERS);
-  const [ticked, setTicked] = useState(producers.map(({ email }) => email));
-  const form = useSchemaForm(TypedRecipients, { alsoTo: '', clientCopyTo: '', editorCopyTo: '' });
+  const day = useDay();
+  const { shoot } = day;
+  const { producers, tickedIds, tick, typed, note } = useReportReaders(useLoadedOffice(), day);
+  const form = useSchemaForm(TypedRecipients, typed);
+  // The page may stay open for hours, so a field that nobody has typed in follows the members.
+  useEffect(() => {
+    for (const field of TypedRecipients.keyof().options) {
+      if (form.isDirty(field) || form.values[field] === typed[field]) continue;
+      form.setInitialValues({ ...form.getInitialValues(), [field]: typed[field] });
+      form.setFieldValue(field, typed[field]);
+    }
+  });
   const warnings = checklist.filter(({ weight }) => weight === 'warns');
 
   function lock(): false | Promise<void> {
@@ -22,7 +30,8 @@ export function LockButton({ checklist }: { checklist: WrapWarning[] }): ReactNo
     const { alsoTo, ...copies } = form.getTransformedValues();
     return lockDay(client, shoot.id, {
       ...copies,
-      sendTo: [...ticked, ...alsoTo],
+      sendTo: alsoTo,
+      sendToMembers: tickedIds,
       overrideWarnings: warnings.map(({ kind }) => kind),
     });
   }
@@ -46,13 +55,24 @@ export function LockButton({ checklist }: { checklist: WrapWarning[] }): ReactNo
           </List>
         </Alert>
       )}
-      <Checkbox.Group label="Send the whole report to" value={ticked} onChange={setTicked}>
+      <Input.Wrapper
+        role="group"
+        aria-label="Send the whole report to"
+        labelElement="div"
+        label="Send the whole report to"
+        description={note}
+      >
         <Stack gap={6} mt={6}>
-          {producers.map(({ name, email }) => (
-            <Checkbox key={email} value={email} label={name} />
+          {producers.map(({ id, name }) => (
+            <Checkbox
+              key={id}
+              label={name}
+              checked={tickedIds.includes(id)}
+              onChange={({ target }) => tick(id, target.checked)}
+            />
           ))}
         </Stack>
-      </Checkbox.Group>
+      </Input.Wrapper>
       <TextInput
         label="Also to"
         description="Email addresses, with commas between."

@@ -24,7 +24,7 @@ const LOOKS = {
 
 function FixLink({ warning: { kind, blockId } }: { warning: WrapWarning }): ReactNode {
   const shoot = `/shoots/${useDay().shoot.id}`;
-  const view = kind === 'pending_changes' ? 'Budget' : 'Releases';
+  const view = kind === 'pending_changes' || kind === 'client_declined' ? 'Budget' : 'Releases';
   if (kind === 'quiet_phones' || kind === 'held_changes') return null;
   if (blockId)
     return (

@@ -1,4 +1,14 @@
-import { type DayExport, type ReportCopy, reportKey, SYSTEM, step, wrapMailJob, wrapReportJob } from '@shootday/core';
+import {
+  type DayExport,
+  hasLeftStaff,
+  Refusal,
+  type ReportCopy,
+  reportKey,
+  SYSTEM,
+  step,
+  wrapMailJob,
+  wrapReportJob,
+} from '@shootday/core';
 import { fileName, wrapMail } from '@shootday/documents';
 import { handleJob, type JobHandler } from '../jobs/job-handler';
 import { PDF } from '../pdf/printer';
@@ -41,8 +51,9 @@ export function mailWrapReport(services: Services): JobHandler {
       const day = await ledger.day(shootId);
       const report = day.wrapReports.get(reportId);
       const key = report && reportKey(report, copy);
-      if (!key || !report.deliveries.some((each) => each.to === to && each.copy === copy && each.status === 'waiting'))
-        return;
+      const delivery = report?.deliveries.find((each) => each.to === to && each.copy === copy);
+      if (!key || delivery?.status !== 'waiting') return;
+      if (hasLeftStaff(office, delivery)) throw new Refusal('blocked', 'They left the staff before it went.');
       const logs = await Promise.all((SENT_ALONG[copy] ?? []).map((name) => exportDay(services, office, day, name)));
       const content = await services.storage.read(key);
       if (!content) throw new Error('A wrap report’s PDF is missing from storage.');

@@ -1,4 +1,14 @@
-import { type Day, type WrapWarning, wrapWarnings } from '@shootday/core';
+import {
+  type Day,
+  type Member,
+  membersWith,
+  type Office,
+  offeredReaders,
+  PRODUCERS,
+  type WrapWarning,
+  wrapWarnings,
+} from '@shootday/core';
+import { useState } from 'react';
 import { usePresence } from '../members/use-presence';
 import { useClient, useNow, useOffice } from '../react/hooks';
 
@@ -9,4 +19,23 @@ export function useWrapWarnings(day: Day): WrapWarning[] {
   const lastHeard = usePresence();
   const now = useNow();
   return wrapWarnings(day, office && { office, actorId, now, lastHeard });
+}
+
+interface ReportReaders extends Omit<ReturnType<typeof offeredReaders>, 'leftOutIds'> {
+  producers: Member[];
+  tickedIds: string[];
+  tick(memberId: string, ticked: boolean): void;
+}
+
+/** Only the ticks that were changed are held, so the list always follows the members as they are now. */
+export function useReportReaders(office: Office, day: Day): ReportReaders {
+  const [choices, setChoices] = useState<Record<string, boolean>>({});
+  const { leftOutIds, ...offered } = offeredReaders(office, day);
+  const producers = membersWith(office, PRODUCERS);
+  return {
+    ...offered,
+    producers,
+    tickedIds: producers.flatMap(({ id }) => ((choices[id] ?? !leftOutIds.includes(id)) ? id : [])),
+    tick: (memberId, ticked) => setChoices((before) => ({ ...before, [memberId]: ticked })),
+  };
 }

@@ -1,8 +1,9 @@
 import { deriveId } from '../records/ids';
 import { groupBy, sortBy, sum } from '../records/lists';
 import type { Day } from '../records/scopes';
+import { line } from '../text';
 import type { BudgetCategory } from './category';
-import { type BudgetChange, PAYERS, type Payer } from './change';
+import { type BudgetChange, PAYER_LABELS, PAYERS, type Payer } from './change';
 
 export interface BudgetFigures {
   planned: number;
@@ -15,7 +16,8 @@ export interface BudgetFigures {
 export interface Budget {
   categories: (BudgetFigures & { id: string; name: string })[];
   total: BudgetFigures;
-  payers: { payer: Payer; approved: number; pending: number }[];
+  /** What the client declined is set apart from what was approved for them to pay. */
+  payers: { payer: Payer; approved: number; pending: number; declined: number }[];
   /** Oldest first. */
   changes: BudgetChange[];
 }
@@ -52,7 +54,13 @@ export function budgetOf(day: Day, changes: readonly BudgetChange[] = day.budget
     ),
     payers: PAYERS.map((payer) => {
       const theirs = changes.filter((change) => change.payer === payer);
-      return { payer, approved: amountOf(theirs, 'approved'), pending: amountOf(theirs, 'pending') };
+      const declined = sum(theirs, (change) => (isDeclinedByClient(day, change) ? change.amount : 0));
+      return {
+        payer,
+        approved: amountOf(theirs, 'approved') - declined,
+        pending: amountOf(theirs, 'pending'),
+        declined,
+      };
     }),
     changes: sortBy(
       changes,
@@ -73,6 +81,24 @@ export function correctionOf(day: Day, { id }: BudgetChange): BudgetChange | und
 /** The client pays for it, and it has been neither rejected nor reversed. */
 export function isOverage(day: Day, change: BudgetChange): boolean {
   return change.payer === 'client' && change.status !== 'rejected' && !correctionOf(day, change);
+}
+
+/** It stands approved for the client to pay, and their last word on it, or on a decision that it corrects, was no. */
+export function isDeclinedByClient(day: Day, change: BudgetChange): boolean {
+  if (change.status !== 'approved' || !isOverage(day, change)) return false;
+  const latestFirst: BudgetChange[] = [];
+  for (let link: BudgetChange | undefined = change; link; link = day.budgetChanges.get(link.correctsId))
+    latestFirst.push(link);
+  const [agreement] = latestFirst.flatMap(({ id }) => day.clientAgreements.get(id) ?? []);
+  return agreement?.answer === 'declined' && amountOf(latestFirst, 'approved') !== 0;
+}
+
+/** "Production $0.00 · Client +$500.00 · Vendor $0.00 · Declined by the client +$90.00". */
+export function describePayers({ payers }: Pick<Budget, 'payers'>, money: (amount: number) => string): string {
+  return line(
+    ...payers.map(({ payer, approved }) => `${PAYER_LABELS[payer]} ${money(approved)}`),
+    ...payers.map(({ declined }) => declined !== 0 && `Declined by the client ${money(declined)}`),
+  );
 }
 
 /** A bar's parts, as percentages of the largest figure in `scale`. */

@@ -21,16 +21,27 @@ export const Notice = z.object({
   shootId: Id,
   /** The record that a tap opens. */
   subjectId: Id.optional(),
+  /** Its body quotes nothing that a shooter may not read. */
+  fitForShooter: z.literal(true).optional(),
   at: Instant,
+  /** The ids of the people whom it may name. */
+  subjects: z.array(z.string()).optional(),
 });
 export type Notice = z.infer<typeof Notice>;
 
-export interface NoticeContent extends Pick<Notice, 'kind' | 'title' | 'body' | 'shootId' | 'subjectId'> {
+export interface NoticeContent
+  extends Pick<Notice, 'kind' | 'title' | 'body' | 'shootId' | 'subjectId' | 'fitForShooter'> {
   /** Notices of one kind that share this key take each other's place, so that sixty confirmations make one. */
   replaces?: string;
 }
 
-export const notices = defineCollection({ scope: 'outbox', noun: 'notice', schema: Notice, shooterSees: 'all' });
+export const notices = defineCollection({
+  scope: 'outbox',
+  noun: 'notice',
+  schema: Notice,
+  shooterSees: 'all',
+  serverOnly: ['subjects'],
+});
 
 /** The word that a held action will never be applied. */
 export function dismissalOf(outbox: readonly Notice[], actionId: string): Notice | undefined {

@@ -4,5 +4,6 @@ export * from './exports';
 export * from './held-action';
 export * from './lock-request';
 export * from './report-list';
+export * from './report-readers';
 export * from './warnings';
 export * from './wrap-report';

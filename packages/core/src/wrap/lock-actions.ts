@@ -2,7 +2,6 @@ import { z } from 'zod';
 import type { ActionContext } from '../actions/context';
 import { defineAction, IdOnly } from '../actions/define-action';
 import { Refusal } from '../actions/refusal';
-import { membersWith } from '../members/access';
 import { PRODUCERS } from '../members/roles';
 import type { DayDraft } from '../records/draft';
 import { Id, Instant } from '../records/fields';
@@ -11,8 +10,9 @@ import { line } from '../text';
 import { toMs } from '../time';
 import { type HeldAction, heldEnvelope } from './held-action';
 import { LockRequest } from './lock-request';
+import { deliveriesFor } from './report-readers';
 import { type WrapWarning, wrapWarnings } from './warnings';
-import { type Delivery, type ReportCopy, wrapReportJob } from './wrap-report';
+import { wrapReportJob } from './wrap-report';
 
 // These are about the lock itself, so a lock never holds them.
 const BY_PRODUCER = { allowed: PRODUCERS, final: true, afterLock: true };
@@ -20,10 +20,6 @@ const BY_PRODUCER = { allowed: PRODUCERS, final: true, afterLock: true };
 function refuse(code: 'blocked' | 'warnings', warnings: WrapWarning[]): never {
   const reasons = warnings.map(({ message }) => message);
   throw new Refusal(code, reasons.join(' '), reasons);
-}
-
-function deliveries(copy: ReportCopy, addresses: string[] = []): Delivery[] {
-  return [...new Set(addresses)].map((to) => ({ to, copy, status: 'waiting' }));
 }
 
 export const lockShoot = defineAction({
@@ -48,11 +44,7 @@ export const lockShoot = defineAction({
       lockedAt: now,
       lockedBy: actor.id,
       overrides: warnings.map(({ message }) => message),
-      deliveries: [
-        ...deliveries('full', request.sendTo ?? membersWith(office, PRODUCERS).map(({ email }) => email)),
-        ...deliveries('client', request.clientCopyTo),
-        ...deliveries('editor', request.editorCopyTo),
-      ],
+      deliveries: deliveriesFor(office, request),
       sentTo: [],
     });
     day.shoots.update(shootId, { status: 'locked', lockedAt: now });
@@ -119,6 +111,7 @@ export const dismissHeldAction = defineAction({
         subjectId: id,
         title: 'The producer dismissed your change',
         body: line(held.summary.slice(0, 250), day.shoot.title),
+        ...(held.actor.role === 'shooter' && { fitForShooter: true }),
       });
     tellOfApplied(day, held, context);
   },

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { Email, Flag } from '../records/fields';
+import { Email, Flag, Id } from '../records/fields';
 
 const Emails = z.array(Email).max(200, 'must be at most 200 addresses');
 
@@ -9,6 +9,11 @@ export const LockRequest = z.object({
     .optional()
     .describe('True overrides every warning. A list overrides only those kinds, such as must_get_left.'),
   sendTo: Emails.optional().describe('Who gets the whole report. The default is every owner and producer.'),
+  sendToMembers: z
+    .array(Id)
+    .max(200)
+    .optional()
+    .describe('Members who get it too, if they are still owners or producers.'),
   clientCopyTo: Emails.optional(),
   editorCopyTo: Emails.optional(),
 });

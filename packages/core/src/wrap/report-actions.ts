@@ -2,13 +2,16 @@ import { defineAction, IdOnly } from '../actions/define-action';
 import { Refusal } from '../actions/refusal';
 import { PRODUCERS } from '../members/roles';
 import type { DayDraft } from '../records/draft';
+import { waitingDelivery } from './report-readers';
 import { Delivery, Recipient, ReportFiles, wrapMailJob } from './wrap-report';
 
 const JOB_RESULT = { allowed: ['system'], afterLock: true } as const;
 
+const keyOf = ({ copy, to }: Recipient): string => `${copy} ${to}`;
+
 function putDelivery(day: DayDraft, reportId: string, delivery: Delivery): void {
   const report = day.wrapReports.require(reportId);
-  const deliveries = new Map([...report.deliveries, delivery].map((each) => [`${each.copy} ${each.to}`, each]));
+  const deliveries = new Map([...report.deliveries, delivery].map((each) => [keyOf(each), each]));
   const sentTo = delivery.status === 'sent' ? [...new Set([...report.sentTo, delivery.to])] : report.sentTo;
   day.wrapReports.update(reportId, { deliveries: [...deliveries.values()], sentTo });
 }
@@ -21,9 +24,9 @@ export const sendWrapReport = defineAction({
   afterLock: true,
   args: IdOnly.extend(Recipient.shape),
   describe: (_, { to }) => `Send the wrap report to ${to}`,
-  apply(day, { id, ...recipient }, { enqueue }) {
+  apply(day, { id, ...recipient }, { office, enqueue }) {
     if (!day.wrapReports.require(id).pdfKey) throw new Refusal('blocked', 'That report has no PDF yet.');
-    putDelivery(day, id, { ...recipient, status: 'waiting' });
+    putDelivery(day, id, waitingDelivery(office, recipient));
     enqueue(wrapMailJob, { ...recipient, shootId: day.shoot.id, reportId: id });
   },
 });
@@ -53,5 +56,8 @@ export const noteDelivery = defineAction({
   type: 'wrapReport.noteDelivery',
   args: IdOnly.extend(Delivery.shape),
   describe: () => 'Mail the wrap report',
-  apply: (day, { id, ...delivery }) => putDelivery(day, id, delivery),
+  apply(day, { id, ...outcome }) {
+    const delivery = day.wrapReports.require(id).deliveries.find((each) => keyOf(each) === keyOf(outcome));
+    if (delivery) putDelivery(day, id, { ...outcome, ...(delivery.memberId && { memberId: delivery.memberId }) });
+  },
 });

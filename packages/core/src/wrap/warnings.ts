@@ -1,4 +1,6 @@
+import { budgetOf, isDeclinedByClient } from '../budget/totals';
 import { maySee } from '../members/access';
+import { formatMoney } from '../money/money';
 import type { Day, Office } from '../records/scopes';
 import { releaseName } from '../releases/release';
 import { pendingReleases, releaseState, talentWithoutRelease, unsignedInApprovedTake } from '../releases/standing';
@@ -17,6 +19,7 @@ const MOST_NAMED = 6;
 /** What each kind does to the lock: it blocks it, must be overridden on the record, or only reminds. */
 const WEIGHTS = {
   pending_changes: 'blocks',
+  client_declined: 'warns',
   open_take: 'warns',
   unsigned: 'warns',
   must_get_left: 'warns',
@@ -70,6 +73,11 @@ export function wrapWarnings(day: Day, heard?: Heard): WrapWarning[] {
 
   const pending = day.budgetChanges.where('status', 'pending');
   add('pending_changes', pending, `${count(pending.length, 'pending budget change')} must be decided first.`);
+
+  const declined = budgetOf(day).changes.flatMap((change) =>
+    isDeclinedByClient(day, change) ? `${formatMoney(change.amount, day.shoot.currency)} for “${change.reason}”` : [],
+  );
+  add('client_declined', declined, `Declined by the client, so left out of what they pay: ${named(declined)}.`);
 
   const take = openTake(day);
   const rolling = day.shots.get(take?.shotId);

@@ -18,6 +18,8 @@ export type Recipient = z.infer<typeof Recipient>;
 export const Delivery = Recipient.extend({
   status: oneOf(['waiting', 'sent', 'failed']),
   reason: z.string().optional(),
+  /** The member of staff whose address it is. It does not go once they are staff no more. */
+  memberId: Id.optional(),
 });
 export type Delivery = z.infer<typeof Delivery>;
 

@@ -4,11 +4,12 @@ import {
   type BudgetFigures,
   budgetOf,
   categoryName,
+  describePayers,
   formatMoney,
+  isDeclinedByClient,
   isolate,
   line,
   memberName,
-  PAYER_LABELS,
   sum,
 } from '@shootday/core';
 import { type Column, type Content, html, tableSection } from '../layout';
@@ -82,7 +83,7 @@ export function budgetSections(context: ReportContext): Content {
     ),
     section('Budget changes approved', 'approved'),
     changes.some(({ status }) => status === 'approved') &&
-      html`<p class="sum"><b>By payer:</b> ${line(...payers.map(({ payer, approved }) => `${PAYER_LABELS[payer]} ${signed(context, approved)}`))}</p>`,
+      html`<p class="sum"><b>By payer:</b> ${describePayers({ payers }, (figure) => signed(context, figure))}</p>`,
     section('Still pending, and in no total', 'pending'),
     section('Rejected, and in no total', 'rejected'),
   ];
@@ -94,12 +95,10 @@ export function clientChangesSection(context: ReportContext): Content {
     ({ payer, status }) => payer === 'client' && status === 'approved',
   );
   const { reason, amount, client } = changeColumns(context);
-  return tableSection(
-    `Changes that the client pays: ${signed(
-      context,
-      sum(changes, (change) => change.amount),
-    )}`,
-    changes,
-    [reason, amount, client],
-  );
+  function section(heading: string, declined: boolean): Content {
+    const rows = changes.filter((change) => isDeclinedByClient(context.day, change) === declined);
+    const total = sum(rows, (change) => change.amount);
+    return tableSection(`${heading}: ${signed(context, total)}`, rows, [reason, amount, client]);
+  }
+  return [section('Changes that the client pays', false), section('Declined by the client, and not charged', true)];
 }

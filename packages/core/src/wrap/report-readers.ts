@@ -1,0 +1,57 @@
+import type { z } from 'zod';
+import { membersWith } from '../members/access';
+import { PRODUCERS, STAFF } from '../members/roles';
+import type { Day, Office } from '../records/scopes';
+import type { LockRequest, TypedRecipients } from './lock-request';
+import { latestReportsFirst } from './report-list';
+import type { Delivery, Recipient, ReportCopy } from './wrap-report';
+
+export function waitingDelivery(office: Office, recipient: Recipient): Delivery {
+  const member = membersWith(office, STAFF).find(({ email }) => email === recipient.to);
+  return { ...recipient, status: 'waiting', ...(member && { memberId: member.id }) };
+}
+
+export function hasLeftStaff(office: Office, { memberId }: Delivery): boolean {
+  return memberId !== undefined && !membersWith(office, STAFF).some(({ id }) => id === memberId);
+}
+
+export function deliveriesFor(office: Office, request: LockRequest): Delivery[] {
+  const { sendTo, sendToMembers, clientCopyTo, editorCopyTo } = request;
+  const producers = membersWith(office, PRODUCERS).filter(({ id }) => sendToMembers?.includes(id) ?? !sendTo);
+  const each = (copy: ReportCopy, addresses: string[] = []): Delivery[] =>
+    [...new Set(addresses)].map((to) => waitingDelivery(office, { to, copy }));
+  return [
+    ...each('full', [...producers.map(({ email }) => email), ...(sendTo ?? [])]),
+    ...each('client', clientCopyTo),
+    ...each('editor', editorCopyTo),
+  ];
+}
+
+interface OfferedReaders {
+  /** Owners and producers who start unticked. */
+  leftOutIds: string[];
+  typed: z.input<typeof TypedRecipients>;
+  note?: string;
+}
+
+/** Whoever has the last report should get the one that replaces it. */
+export function offeredReaders(office: Office, day: Day): OfferedReaders {
+  const [last] = latestReportsFirst(day);
+  const producers = membersWith(office, PRODUCERS);
+  const addresses = (copy: ReportCopy): string[] =>
+    (last?.deliveries ?? []).flatMap((delivery) =>
+      delivery.copy === copy && delivery.status !== 'failed' && !hasLeftStaff(office, delivery) ? delivery.to : [],
+    );
+  const leftOut = producers.filter(({ email }) => last?.deliveries.every(({ to }) => to !== email));
+  return {
+    leftOutIds: leftOut.map(({ id }) => id),
+    typed: {
+      alsoTo: addresses('full')
+        .filter((to) => producers.every(({ email }) => email !== to))
+        .join(', '),
+      clientCopyTo: addresses('client').join(', '),
+      editorCopyTo: addresses('editor').join(', '),
+    },
+    note: last && `These are the readers of report ${last.number}, which this one replaces.`,
+  };
+}
