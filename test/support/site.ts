@@ -8,6 +8,7 @@ import { connectDatabase, diskStorage, Keys, smtpMailer, startServer } from '@sh
 import getPort from 'get-port';
 import { simpleParser } from 'mailparser';
 import { startSmtpSink } from '../../apps/cli/dev/inbox/smtp-sink';
+import { grantsFor } from '../../apps/server/src/members/grants';
 import { openSession } from '../../apps/server/src/members/sessions';
 import { describeShoot, MEMBERS, named, workspaceSteps } from './plans';
 
@@ -85,7 +86,8 @@ export async function startSite({
     /** `who` is a key of MEMBERS or a member's email. */
     async session(who) {
       if (!sessions.has(who)) {
-        const signedIn = await openSession(server.services, { email: MEMBERS[who]?.email ?? who });
+        const email = MEMBERS[who]?.email ?? who;
+        const signedIn = await openSession(server.services, { email, grants: await grantsFor(database, email) });
         sessions.set(who, { ...signedIn, serverUrl: url, workspaceId: signedIn.members[0].workspaceId });
       }
       return sessions.get(who);

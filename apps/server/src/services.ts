@@ -1,4 +1,4 @@
-import type { Member } from '@shootday/core';
+import type { Member, SignIn } from '@shootday/core';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -11,6 +11,7 @@ import type { Database } from './database/database';
 import type { Storage } from './files/storage';
 import type { JobHandler } from './jobs/job-handler';
 import type { Mailer } from './mail/mailer';
+import type { Grants } from './members/grants';
 import type { Keys } from './members/keys';
 import type { Printer } from './pdf/printer';
 import type { Samples } from './samples/samples';
@@ -47,8 +48,8 @@ export interface Services extends ServerOptions {
 export interface Caller {
   member: Member;
   ledger: Ledger;
-  signedInAt: number;
-  onlyWorkspaceId?: string;
+  signIn: SignIn;
+  grants: Grants;
 }
 
 export type App = FastifyInstance<

@@ -5,6 +5,7 @@ export * from './client';
 export type { Receipt } from './history';
 export * from './members/session';
 export * from './members/sign-in';
+export * from './members/sign-out';
 export * from './outbox';
 export * from './releases';
 export * from './store/store';

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { MINUTE, SYSTEM, step, toIso } from '@shootday/core';
-import { connectDatabase, startServer } from '@shootday/server';
-import { MEMBERS } from '../../support/plans';
+import { queueSignOut, sendSignOuts } from '@shootday/client';
+import { openIndexedDbStore } from '@shootday/client/browser';
+import { DAY, MINUTE, SYSTEM, step, toIso, WORKSPACE_HEADER } from '@shootday/core';
+import { connectDatabase, createWorkspace, startServer } from '@shootday/server';
+import { COMPANY, MEMBERS } from '../../support/plans';
 import { test as base, expect } from '../../support/server-test';
 
 const test = base.extend({
@@ -127,4 +129,74 @@ test('signing out a lost phone ends its token on every server, and the links tha
   expect((await post(1, '/actions', { actions }, { authorization: `Bearer ${token}` })).results[0].status).toBe(
     'applied',
   );
+});
+
+const bearer = (token, workspaceId) => ({
+  authorization: `Bearer ${token}`,
+  ...(workspaceId && { [WORKSPACE_HEADER]: workspaceId }),
+});
+const reads = async (site, token, workspaceId = site.workspaceId) =>
+  (await fetch(`${site.url}/workspace`, { headers: bearer(token, workspaceId) })).status;
+
+async function signIn(site, post) {
+  await post(0, '/auth/code', { email });
+  return post(0, '/auth/token', { link: (await mailed(site, email)).link });
+}
+
+const secondWorkspace = (site) => createWorkspace(site.server.services, { ...COMPANY, ownerName: 'Zoë', email });
+
+test('a lost token cannot get back in through a second workspace', async ({ site, post }) => {
+  const second = await secondWorkspace(site);
+  const { token: lost } = await signIn(site, post);
+  const [, spare] = (await post(0, '/auth/phone-link', {}, bearer(lost, second))).url.split('#link=');
+  await site.act('member.signOut', { id: MEMBERS.ad.id });
+
+  expect((await post(1, '/auth/phone-link', {}, bearer(lost, second))).status).toBe(401);
+  const { token } = await post(0, '/auth/token', { link: spare });
+  const [, link] = (await post(0, '/auth/phone-link', {}, bearer(token, second))).url.split('#link=');
+  for (const each of [lost, token, (await post(0, '/auth/token', { link })).token])
+    expect([await reads(site, each), await reads(site, each, second)]).toEqual([401, 200]);
+});
+
+test('a token stays ended when its member is removed and invited again', async ({ site, post }) => {
+  const { token } = await signIn(site, post);
+  await site.act('member.remove', { id: MEMBERS.ad.id });
+  await site.act('member.invite', { id: randomUUID(), email, role: 'ad' });
+  expect([await reads(site, token), await reads(site, (await signIn(site, post)).token)]).toEqual([401, 200]);
+});
+
+test.for([DAY, -DAY])(
+  'signing out everywhere takes no notice of a clock that jumps by %i ms',
+  async (jump, { site, post }) => {
+    const { token } = await signIn(site, post);
+    site.setTime(site.now() + jump);
+    await site.act('member.signOut', { id: MEMBERS.ad.id });
+    site.setTime(site.now() - jump);
+    expect([await reads(site, token), await reads(site, (await signIn(site, post)).token)]).toEqual([401, 200]);
+  },
+);
+
+test('signing out on a device, with no signal too, ends its token everywhere and no other device’s', async ({
+  site,
+  post,
+}) => {
+  const second = await secondWorkspace(site);
+  const [session, other] = [await signIn(site, post), await signIn(site, post)];
+  const [, spare] = (await post(1, '/auth/phone-link', {}, bearer(session.token))).url.split('#link=');
+  expect(await reads(site, session.signOutToken)).toBe(401);
+
+  const disk = { openStore: openIndexedDbStore };
+  await site.stop();
+  await queueSignOut(disk, { ...session, serverUrl: site.url });
+  expect(await sendSignOuts(disk)).toBe(false);
+  await site.startAgain();
+  expect(await sendSignOuts(disk)).toBe(true);
+
+  expect([await reads(site, session.token), await reads(site, session.token, second)]).toEqual([401, 401]);
+  const actions = [
+    { ...step('project.add', { id: randomUUID(), name: 'Kite' }), id: randomUUID(), at: toIso(site.now()) },
+  ];
+  expect((await post(1, '/actions', { actions }, bearer(session.token))).status).toBe(401);
+  expect((await post(1, '/auth/token', { link: spare })).status).toBe(401);
+  expect(await reads(site, other.token)).toBe(200);
 });

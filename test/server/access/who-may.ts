@@ -17,7 +17,7 @@ export const ROUTES = {
     GET /  GET /app  GET /app/*  GET /plan  GET /plan/*  GET /pages  GET /pages/*
     GET /health  GET /openapi.json  POST /auth/code  POST /auth/token`,
   linkHolders: `
-    POST /workspaces  GET /live  GET /files/:token  PUT /files/:token  GET /callsheets/:token
+    POST /auth/sign-out  POST /workspaces  GET /live  GET /files/:token  PUT /files/:token  GET /callsheets/:token
     GET /call/:token  POST /call/:token  POST /call/:token/opened  GET /call/:token/pdf  GET /call/:token/calendar
     GET /r/:token  POST /r/:token  GET /sign/:token  POST /sign/:token
     GET /o/:token  POST /o/:token  GET /o/:token/pdf`,
@@ -41,6 +41,7 @@ export const ROUTES = {
 /** Only a guest's page or the server's own jobs send these. */
 export const NO_MEMBER_SENDS = `
   budgetChange.answer callsheet.answer callsheet.markOpened callsheet.recordDelivery member.add workspace.create
+  member.endSignIn
   person.eraseContact person.eraseFromDay person.eraseFromLog shoot.forgetSample shoot.markSample
   release.file release.noteMail release.rejectSignature release.resume release.signByLink
   wrapReport.fail wrapReport.file wrapReport.noteDelivery`.match(/\S+/g);
@@ -165,6 +166,6 @@ export const WRAPPERS = ['batch', 'undo', 'retime'];
 /** Status, decisions, authorship, file keys and where a record belongs. */
 export const NOBODY_TYPES = `
   _id workspaceId shootId version removed broughtBack sample status lockedAt lockedBy archived shooterIds authUserId
-  signedOutAt approved extraMinutes doneBy doneAt carriedToShootId checkInCancelledAt requestedBy decidedBy decidedAt
+  signInGeneration endedSignInIds approved extraMinutes doneBy doneAt carriedToShootId checkInCancelledAt requestedBy decidedBy decidedAt
   correctsId notedBy witness signedAt receivedAt method ipAddress linkGeneration voidedBy erasedAt confirmedBy
   signatureKey guardianSignatureKey photoKey pdfKey pdfSha256`.match(/\S+/g);

@@ -48,7 +48,8 @@ export interface JobDocument extends Job {
 export interface SignInDocument {
   purpose: 'sign-in' | 'workspace';
   email?: string;
-  onlyWorkspaceId?: string;
+  grants?: Record<string, string>;
+  parentId?: string;
   codeHash?: string;
   linkHash: string;
   expiresAt: Date;

@@ -1,5 +1,5 @@
 import { type ActorRole, notAllowed, WORKSPACE_HEADER } from '@shootday/core';
-import { identify } from '../members/sessions';
+import { bearerToken, identify } from '../members/sessions';
 import type { App, Caller, Services } from '../services';
 
 declare module 'fastify' {
@@ -25,7 +25,7 @@ export function guardRoutes(app: App, services: Services): void {
     const { url, config } = request.routeOptions;
     const { access } = config;
     if (typeof access === 'string') return;
-    const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+    const token = bearerToken(request);
     // The write path checks membership again as it commits, so it may start from the cache.
     const cached = url === '/actions';
     request.caller = await identify(services, token, request.headers[WORKSPACE_HEADER]?.toString(), { cached });

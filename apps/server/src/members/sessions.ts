@@ -1,44 +1,56 @@
+import { randomUUID } from 'node:crypto';
 import {
   authUserIdOf,
   DAY,
   isSignedOut,
-  type Member,
   NOT_INVITED,
   Refusal,
   rowsOf,
   SECOND,
   type SignedIn,
+  SYSTEM,
+  step,
   WORKSPACE,
 } from '@shootday/core';
+import type { FastifyRequest } from 'fastify';
 import { jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import type { Caller, Services } from '../services';
+import { type Grants, membershipsOf, predatesRestore, stampOf } from './grants';
 import type { Keys } from './keys';
 import { notePresence } from './presence';
-import { type Identity, membershipsOf } from './sign-ins';
+import type { Identity } from './sign-ins';
 
 const SESSION_MS = 90 * DAY;
 
 interface Claims {
   sub: string;
-  iat: number;
+  email: string;
+  /** The sign-in's id. */
+  jti: string;
   exp: number;
-  /** The workspace of a call that names none. */
-  workspaceId: string;
-  onlyWorkspaceId?: string;
+  /** The first is the workspace of a call that names none. */
+  grants: Grants;
+  signOutOnly?: true;
 }
 
 // Verifying a signature costs more than applying an action, and a device sends the same token all day.
 const verified = new LRUCache<string, { keys: Keys; claims: Claims }>({ max: 10_000 });
 export const signInAgain = (): Refusal => new Refusal('unauthorized', 'Sign in to continue.');
+const notInvited = (): Refusal => new Refusal('not_invited', NOT_INVITED);
 
-/** A session dates from its code or link, so signing out a lost phone also ends those that it had fetched. */
+export function bearerToken({ headers }: Pick<FastifyRequest, 'headers'>): string {
+  return headers.authorization?.replace(/^Bearer /i, '') ?? '';
+}
+
 export async function openSession(
   { database, ledgers, keys, clock }: Services,
-  { email, onlyWorkspaceId, issuedAt = clock() }: Identity & { issuedAt?: number },
+  { email, grants, parentId = '' }: Identity,
 ): Promise<SignedIn> {
-  const memberships = (await membershipsOf(database, email)).filter(
-    (member) => member.workspaceId === (onlyWorkspaceId ?? member.workspaceId) && !isSignedOut(member, issuedAt),
+  const standing = await membershipsOf(database, email);
+  if (standing.length === 0) throw notInvited();
+  const memberships = standing.filter(
+    ({ workspaceId, stamp, endedSignInIds }) => grants[workspaceId] === stamp && !endedSignInIds?.includes(parentId),
   );
   if (memberships.length === 0)
     throw new Refusal('unauthorized', 'You were signed out after that was sent. Ask for a new code.');
@@ -49,13 +61,23 @@ export async function openSession(
       return { id, workspaceId, workspaceName: workspace.name, role, epoch: ledger.epoch };
     }),
   );
-  const token = await new SignJWT({ workspaceId: members[0]?.workspaceId, onlyWorkspaceId })
-    .setProtectedHeader({ alg: 'HS256' })
-    .setSubject(authUserIdOf(email))
-    .setIssuedAt(issuedAt / SECOND)
-    .setExpirationTime(new Date(clock() + SESSION_MS))
-    .sign(keys.for('session'));
-  return { token, email, members };
+  const claims = {
+    sub: authUserIdOf(email),
+    email,
+    jti: randomUUID(),
+    grants: Object.fromEntries(memberships.map(({ workspaceId, stamp }) => [workspaceId, stamp])),
+  };
+  const sign = (payload: Omit<Claims, 'exp'>): Promise<string> =>
+    new SignJWT(payload)
+      .setProtectedHeader({ alg: 'HS256' })
+      .setExpirationTime(new Date(clock() + SESSION_MS))
+      .sign(keys.for('session'));
+  return {
+    token: await sign(claims),
+    signOutToken: await sign({ ...claims, grants: {}, signOutOnly: true }),
+    email,
+    members,
+  };
 }
 
 async function claimsOf({ keys, clock }: Services, token: string): Promise<Claims> {
@@ -64,6 +86,7 @@ async function claimsOf({ keys, clock }: Services, token: string): Promise<Claim
   try {
     const { payload } = await jwtVerify<Claims>(token, keys.for('session'), {
       algorithms: ['HS256'],
+      requiredClaims: ['grants'],
       currentDate: new Date(clock()),
     });
     verified.set(token, { keys, claims: payload });
@@ -73,29 +96,46 @@ async function claimsOf({ keys, clock }: Services, token: string): Promise<Claim
   }
 }
 
-/** A token names only the person. Membership and role are looked up on every call, so a removal takes effect at once. */
+/** Membership and role are looked up on every call, so a removal takes effect at once. */
 export async function identify(
   services: Services,
   token: string,
   workspaceId: string | undefined,
   { cached = false } = {},
 ): Promise<Caller> {
-  const claims = await claimsOf(services, token);
-  const signedInAt = Math.round(claims.iat * SECOND);
-  const named = workspaceId ?? claims.workspaceId;
-  const notInvited = (): Refusal => new Refusal('not_invited', NOT_INVITED);
-  if (named !== claims.workspaceId && (claims.onlyWorkspaceId || !(await services.ledgers.exists(named))))
-    throw notInvited();
+  const { sub, jti: id, grants, signOutOnly } = await claimsOf(services, token);
+  if (signOutOnly) throw signInAgain();
+  const named = workspaceId ?? Object.keys(grants)[0] ?? '';
+  if (!Object.hasOwn(grants, named) && !(await services.ledgers.exists(named))) throw notInvited();
 
   const ledger = services.ledgers.of(named);
-  const find = async (): Promise<Member | undefined> =>
-    rowsOf((await ledger.scope(WORKSPACE)).tables, 'members').where('authUserId', claims.sub)[0];
-  const member = (cached && (await find())) || (await ledger.catchUp().then(find));
-  if (signedInAt <= Number(ledger.epoch)) throw signInAgain();
-  if (!member) throw notInvited();
-  if (isSignedOut(member, signedInAt)) throw signInAgain();
-
-  const caller = { member, ledger, signedInAt, onlyWorkspaceId: claims.onlyWorkspaceId };
+  async function find(): Promise<Caller | Refusal> {
+    const [member] = rowsOf((await ledger.scope(WORKSPACE)).tables, 'members').where('authUserId', sub);
+    // After a restore even a member whom the backup lacks is asked to sign in, so that their device keeps what it sent.
+    if (!member) return predatesRestore(grants[named], ledger.epoch) ? signInAgain() : notInvited();
+    const signIn = { id, generation: member.signInGeneration ?? 0 };
+    const stands = grants[named] === stampOf(member, ledger.epoch) && !isSignedOut(member, signIn);
+    return stands ? { member, ledger, signIn, grants } : signInAgain();
+  }
+  const known = cached && (await find());
+  const caller = known && !(known instanceof Refusal) ? known : await ledger.catchUp().then(find);
+  if (caller instanceof Refusal) throw caller;
   notePresence(services, caller);
   return caller;
+}
+
+/** Ends one device's sign-in, in every workspace. */
+export async function endSession(services: Services, token: string): Promise<void> {
+  const { email, jti: signInId } = await claimsOf(services, token);
+  for (const { id, workspaceId, endedSignInIds } of await membershipsOf(services.database, email))
+    if (!endedSignInIds?.includes(signInId))
+      await services.ledgers.of(workspaceId).perform(SYSTEM, step('member.endSignIn', { id, signInId }));
+}
+
+/** What a sign-in may pass on to another device. One that any workspace has ended may be a lost phone's, and passes nothing. */
+export async function identityToPassOn({ database }: Services, { member, grants, signIn }: Caller): Promise<Identity> {
+  const memberships = await membershipsOf(database, member.email);
+  if (memberships.some(({ workspaceId, stamp }) => (grants[workspaceId] ?? stamp) !== stamp))
+    throw new Refusal('unauthorized', 'Another workspace has ended this sign-in. Sign out, and sign in again.');
+  return { email: member.email, grants, parentId: signIn.id };
 }

@@ -2,7 +2,7 @@ import { CANNOT_SIGN_IN, CodeRequest, EVERYONE, Refusal, SignedIn, TokenRequest 
 import { signInMail } from '@shootday/documents';
 import { z } from 'zod';
 import type { App, Services } from '../services';
-import { openSession } from './sessions';
+import { bearerToken, endSession, identityToPassOn, openSession } from './sessions';
 import { SignIns } from './sign-ins';
 
 export function signInRoutes(app: App, services: Services): void {
@@ -47,11 +47,18 @@ export function signInRoutes(app: App, services: Services): void {
         response: { 200: z.object({ url: z.string() }) },
       },
     },
-    async ({ caller }) => ({
-      url: signInUrl(
-        'app',
-        (await signIns.issue({ email: caller.member.email, onlyWorkspaceId: caller.onlyWorkspaceId })).link,
-      ),
-    }),
+    async ({ caller }) => {
+      const { link } = await signIns.issue(await identityToPassOn(services, caller));
+      return { url: signInUrl('app', link) };
+    },
+  );
+
+  app.post(
+    '/auth/sign-out',
+    { config: { access: 'link' }, schema: { summary: 'Ends the sign-in whose token, or signOutToken, is the bearer' } },
+    async (request, reply) => {
+      await endSession(services, bearerToken(request));
+      return reply.code(204).send();
+    },
   );
 }

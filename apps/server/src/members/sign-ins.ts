@@ -1,8 +1,9 @@
 import { randomBytes, randomInt } from 'node:crypto';
-import { DAY, type Member, MINUTE, NOT_INVITED, Refusal, SIGN_IN_MINUTES } from '@shootday/core';
+import { DAY, MINUTE, Refusal, SIGN_IN_MINUTES } from '@shootday/core';
 import type { Filter } from 'mongodb';
-import type { Database, SignInDocument } from '../database/database';
+import type { SignInDocument } from '../database/database';
 import type { ServerOptions } from '../services';
+import { type Grants, grantsFor } from './grants';
 import { countUse, forgetUses, type Limit, requireUsesLeft } from './limits';
 
 // Both count by address, not by network: a whole crew signs in from behind one set's Wi-Fi.
@@ -26,19 +27,12 @@ const WRONG_FROM_A_NETWORK: Limit = {
   message: 'Too many wrong tries came from this network. The link in a new mail still works.',
 };
 
+/** What a code or link proves. */
 export interface Identity {
   email: string;
-  /** A set-up link lets its holder type any address, so the sign-in that follows opens the new workspace and no other. */
-  onlyWorkspaceId?: string;
-}
-
-export async function membershipsOf(database: Database, email: string): Promise<(Member & { workspaceId: string })[]> {
-  const members = await database
-    .records('members')
-    .find<Member & { workspaceId: string }>({ email, removed: { $exists: false } }, { sort: { _id: 1 } })
-    .toArray();
-  if (members.length === 0) throw new Refusal('not_invited', NOT_INVITED);
-  return members;
+  grants: Grants;
+  /** The sign-in that asked for it, if one did. It ends with that sign-in. */
+  parentId?: string;
 }
 
 /** One-time codes and links: random, short-lived, and stored only as keyed hashes. */
@@ -48,23 +42,27 @@ export class SignIns {
   /** For a member who asks by mail. */
   async request(email: string): Promise<{ code: string; link: string }> {
     const { database, clock } = this.options;
-    await membershipsOf(database, email);
+    const grants = await grantsFor(database, email);
     await countUse(database, clock(), SENDS, this.hash(email));
-    return this.create('sign-in', SIGN_IN_MINUTES * MINUTE, { email });
+    return this.create('sign-in', SIGN_IN_MINUTES * MINUTE, { email, grants });
   }
 
   /** For a member whom the caller vouches for: someone already signed in, or the server's operator. */
-  async issue({ email, onlyWorkspaceId }: Identity): Promise<{ code: string; link: string }> {
-    await membershipsOf(this.options.database, email);
+  async issue({
+    email,
+    grants,
+    parentId,
+  }: Partial<Identity> & { email: string }): Promise<{ code: string; link: string }> {
+    const identity = { email, parentId, grants: grants ?? (await grantsFor(this.options.database, email)) };
     await forgetUses(this.options.database, [TRIES], this.hash(email));
-    return this.create('sign-in', SIGN_IN_MINUTES * MINUTE, { email, onlyWorkspaceId });
+    return this.create('sign-in', SIGN_IN_MINUTES * MINUTE, identity);
   }
 
-  /** Spends a code or a link, and returns the address that it proves, with when it was issued. */
+  /** Spends a code or a link, and returns what it proves. */
   async spend(
     { email, code, link }: { email?: string; code?: string; link?: string },
     networkAddress: string,
-  ): Promise<Identity & { issuedAt: number }> {
+  ): Promise<Identity> {
     const { database, clock } = this.options;
     const network = this.hash(networkAddress);
     if (link === undefined) {
@@ -85,8 +83,7 @@ export class SignIns {
       );
     }
     await forgetUses(database, [SENDS, TRIES], this.hash(spent.email));
-    const issuedAt = spent.expiresAt.getTime() - SIGN_IN_MINUTES * MINUTE;
-    return { email: spent.email, onlyWorkspaceId: spent.onlyWorkspaceId, issuedAt };
+    return { email: spent.email, grants: spent.grants ?? {}, parentId: spent.parentId };
   }
 
   /** The path of a link that creates a workspace. */

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { NewWorkspace, SignedIn, SYSTEM, step } from '@shootday/core';
+import { NewWorkspace, pick, SignedIn, SYSTEM, step } from '@shootday/core';
 import { addSamples } from '../samples/samples';
 import type { App, Services } from '../services';
+import { grantsFor } from './grants';
 import { openSession } from './sessions';
 import { SignIns } from './sign-ins';
 
@@ -33,10 +34,10 @@ export function workspaceRoute(app: App, services: Services): void {
     },
     async ({ body: { link, ...workspace } }) => {
       await new SignIns(services).spendWorkspaceLink(link);
-      return openSession(services, {
-        email: workspace.email,
-        onlyWorkspaceId: await createWorkspace(services, workspace),
-      });
+      const { email } = workspace;
+      const workspaceId = await createWorkspace(services, workspace);
+      // The link's holder may type any address, so this sign-in opens the new workspace and no other.
+      return openSession(services, { email, grants: pick(await grantsFor(services.database, email), [workspaceId]) });
     },
   );
 }

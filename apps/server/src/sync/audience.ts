@@ -8,8 +8,9 @@ import {
   maySee,
   type Office,
   OUTBOX,
+  type Role,
+  type SignIn,
   type View,
-  viewOf,
 } from '@shootday/core';
 import type { CachedScope } from './cached-scope';
 import { toDelta } from './delta';
@@ -20,7 +21,8 @@ import type { Versioned } from './stored-records';
 /** A connected device. */
 export interface Viewer {
   memberId: string;
-  signedInAt: number;
+  signIn: SignIn;
+  role: Role;
   view: View;
   scopes: ReadonlySet<string>;
   send(message: string | Buffer): void;
@@ -94,7 +96,7 @@ export class Audience {
 
     for (const viewer of this.viewers) {
       const member = office.members.get(viewer.memberId);
-      if (!member || viewOf(member.role) !== viewer.view || isSignedOut(member, viewer.signedInAt)) {
+      if (!member || member.role !== viewer.role || isSignedOut(member, viewer.signIn)) {
         this.viewers.delete(viewer);
         viewer.close();
         continue;

@@ -13,6 +13,7 @@ import {
   Refusal,
   runAction,
   SHOOT_LIST,
+  type SignIn,
   type Trace,
   toIso,
   toMs,
@@ -30,7 +31,7 @@ import { documentId, recordKey, type Versioned } from './stored-records';
 /** Actions from one caller, in order. They have been checked only as far as having an id. */
 export interface Submission {
   actor: Actor;
-  signedInAt?: number;
+  signIn?: SignIn;
   actions: readonly ({ id: string } & { [Field in keyof Envelope]?: unknown })[];
 }
 
@@ -103,9 +104,9 @@ export class Group {
   }
 
   /** A repeat gets the result that was stored for it. A device that was signed out gets none, and so keeps its queue. */
-  run({ actor, actions, signedInAt }: Submission): ActionResult[] {
-    const member = signedInAt !== undefined && this.cached(WORKSPACE).draft.editors.members.get(actor.id);
-    if (member && isSignedOut(member, signedInAt)) return [];
+  run({ actor, actions, signIn }: Submission): ActionResult[] {
+    const member = signIn !== undefined && this.cached(WORKSPACE).draft.editors.members.get(actor.id);
+    if (member && isSignedOut(member, signIn)) return [];
     return actions.map((input) => this.earlier(input.id)?.result ?? this.runOne(actor, input));
   }
 

@@ -9,6 +9,7 @@ import {
   noSuchShoot,
   type Office,
   Refusal,
+  type SignIn,
   type Step,
   toIso,
   WORKSPACE,
@@ -69,9 +70,9 @@ export class Ledger {
   }
 
   /** Resolves once the actions' results are durable. */
-  submit(actor: Actor, actions: Submission['actions'], signedInAt?: number): Promise<ActionResult[]> {
+  submit(actor: Actor, actions: Submission['actions'], signIn?: SignIn): Promise<ActionResult[]> {
     return new Promise((resolve, reject) => {
-      if (this.waiting.push({ actor, actions, signedInAt, resolve, reject }) === 1)
+      if (this.waiting.push({ actor, actions, signIn, resolve, reject }) === 1)
         void this.inTurn(() => this.commitWaiting());
     });
   }

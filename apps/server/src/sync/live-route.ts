@@ -65,7 +65,8 @@ export function liveRoute(app: App, services: Services): void {
       if (socket.readyState !== socket.OPEN) return;
       const viewer: Viewer = {
         memberId: caller.member.id,
-        signedInAt: caller.signedInAt,
+        signIn: caller.signIn,
+        role: caller.member.role,
         view: viewOf(caller.member.role),
         scopes: new Set(
           Object.keys(cursors)

@@ -5,7 +5,9 @@ import {
   type Day,
   type Delta,
   isShootScope,
+  type Notice,
   noSuchShoot,
+  noticeAsReadBy,
   viewIncludes,
   viewOf,
 } from '@shootday/core';
@@ -97,13 +99,18 @@ async function pullFeed(
   });
 }
 
-export function pullOutbox(database: Database, caller: Caller, since: string | undefined): Promise<Delta> {
-  return pullFeed(database, caller, since, {
+export async function pullOutbox(database: Database, caller: Caller, since: string | undefined): Promise<Delta> {
+  const { id: memberId, role } = caller.member;
+  const lens = lensOf(caller);
+  const delta = await pullFeed(database, caller, since, {
     collection: 'notices',
-    filter: { memberId: caller.member.id },
-    lens: lensOf(caller),
+    filter: { memberId },
+    // The role is part of the epoch, so a device drops the notices of a role that its member has lost.
+    lens: { ...lens, epoch: `${lens.epoch}-${role}` },
     most: NOTICES_IN_A_FIRST_PULL,
   });
+  delta.records.notices &&= delta.records.notices.flatMap((notice) => noticeAsReadBy(role, notice as Notice) ?? []);
+  return delta;
 }
 
 export async function pullShootList(database: Database, caller: Caller, since: string | undefined): Promise<Delta> {

@@ -19,10 +19,10 @@ export const Actions = z.object({
 });
 
 export async function submitActions(
-  { ledger, member, signedInAt }: Caller,
+  { ledger, member, signIn }: Caller,
   { actions }: z.infer<typeof Actions>,
 ): Promise<ActionResult[]> {
-  const results = await ledger.submit(member, actions, signedInAt);
+  const results = await ledger.submit(member, actions, signIn);
   if (results.length < actions.length) throw signInAgain();
   return results;
 }

@@ -2,6 +2,7 @@ import { messageOf, NOT_INVITED } from '@shootday/core';
 import { createContext, type ReactNode, use, useCallback, useEffect, useMemo, useState } from 'react';
 import { Client } from '../client';
 import { type Session, storeName } from '../members/session';
+import { queueSignOut, sendSignOuts } from '../members/sign-out';
 import type { Platform } from './platform';
 import { useZoneChanges } from './use-zone-changes';
 
@@ -80,6 +81,16 @@ export function AccountProvider({ platform, children }: { platform: Platform; ch
     };
   }, [platform, client, change]);
 
+  // biome-ignore lint/correctness/useExhaustiveDependencies: each change of session may have queued a sign-out
+  useEffect(() => {
+    let done = false;
+    async function send(): Promise<void> {
+      if (!done) done = await sendSignOuts(platform).catch(() => false);
+    }
+    void send();
+    return platform.onWake(send);
+  }, [platform, session]);
+
   const account = useMemo<Account>(
     () => ({
       loading: !state || (state.session !== undefined && !client),
@@ -87,11 +98,12 @@ export function AccountProvider({ platform, children }: { platform: Platform; ch
       ended: state?.ended,
       enter: change,
       async signOut() {
+        if (client) await queueSignOut(platform, client.session);
         await client?.eraseShootData();
         await change(undefined);
       },
     }),
-    [state, client, change],
+    [platform, state, client, change],
   );
   const zoneChanges = useZoneChanges(client);
   return (

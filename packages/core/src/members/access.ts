@@ -1,7 +1,6 @@
 import { type AnyRecord, type CollectionName, collectionNamed } from '../records/collections';
 import { pick } from '../records/lists';
 import type { Day, Office } from '../records/scopes';
-import { toMs } from '../time/instants';
 import type { Member } from './member';
 import type { Actor, ActorRole, Role } from './roles';
 
@@ -20,8 +19,14 @@ export function maySee(actor: Actor, office: Office, day: Day): boolean {
   return email === undefined || day.bookings.where('email', email).length > 0;
 }
 
-export function isSignedOut({ signedOutAt }: Member, signedInAt: number): boolean {
-  return signedOutAt !== undefined && signedInAt <= toMs(signedOutAt);
+/** One device's sign-in, as one workspace knows it. */
+export interface SignIn {
+  id: string;
+  generation: number;
+}
+
+export function isSignedOut({ signInGeneration = 0, endedSignInIds = [] }: Member, signIn: SignIn): boolean {
+  return signIn.generation !== signInGeneration || endedSignInIds.includes(signIn.id);
 }
 
 export function viewIncludes(view: View, name: CollectionName): boolean {

@@ -93,6 +93,15 @@ export const removeMember = defineOfficeAction({
   },
 });
 
+function endEverySignIn(office: OfficeDraft, id: string): void {
+  const { signInGeneration = 0 } = office.members.require(id);
+  office.members.update(id, {
+    signInGeneration: signInGeneration + 1,
+    endedSignInIds: undefined,
+    pushToken: undefined,
+  });
+}
+
 /** For a lost phone. */
 export const signOutMember = defineOfficeAction({
   type: 'member.signOut',
@@ -100,8 +109,21 @@ export const signOutMember = defineOfficeAction({
   final: true,
   args: IdOnly,
   describe: (office, { id }) => `Sign ${office.members.require(id).name} out everywhere`,
-  apply(office, { id }, { now }) {
-    office.members.update(id, { signedOutAt: now, pushToken: undefined });
+  apply: (office, { id }) => endEverySignIn(office, id),
+});
+
+// None may be forgotten, so past this many the member starts a new generation.
+const MAX_ENDED_SIGN_INS = 2000;
+
+export const endSignIn = defineOfficeAction({
+  type: 'member.endSignIn',
+  allowed: ['system'],
+  args: IdOnly.extend({ signInId: Id }),
+  describe: () => 'Sign out on one device',
+  apply(office, { id, signInId }) {
+    const endedSignInIds = [...new Set(office.members.require(id).endedSignInIds).add(signInId)];
+    if (endedSignInIds.length > MAX_ENDED_SIGN_INS) endEverySignIn(office, id);
+    else office.members.update(id, { endedSignInIds });
   },
 });
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineCollection } from '../records/collection';
-import { Email, Id, Instant, Name, oneOf, recordFields, ShortText } from '../records/fields';
+import { Email, Id, Name, oneOf, recordFields, ShortText } from '../records/fields';
 import { deriveId } from '../records/ids';
 import { ROLES } from './roles';
 
@@ -10,8 +10,10 @@ export const Member = MemberFields.extend({
   ...recordFields,
   authUserId: Id,
   pushToken: ShortText.optional(),
-  /** Sign-ins from before this moment no longer count. */
-  signedOutAt: Instant.optional(),
+  /** Rises when they are signed out everywhere, which ends every sign-in made before. */
+  signInGeneration: z.int().optional(),
+  /** Sign-ins of this generation that were ended one at a time. */
+  endedSignInIds: z.array(Id).optional(),
   /** Came with the sample shoots, and leaves with them. */
   sample: z.literal(true).optional(),
 });
@@ -27,5 +29,5 @@ export const members = defineCollection({
   noun: 'member',
   schema: Member,
   shooterSees: ['id', 'name', 'role'],
-  serverOnly: ['pushToken'],
+  serverOnly: ['pushToken', 'endedSignInIds'],
 });

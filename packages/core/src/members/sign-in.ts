@@ -23,6 +23,7 @@ export const TokenRequest = z
 
 export const SignedIn = z.object({
   token: z.string(),
+  signOutToken: z.string().describe('It can end this sign-in, and do nothing else.'),
   email: Email,
   members: z.array(
     z.object({

@@ -1,0 +1,45 @@
+import { Refusal } from '@shootday/core';
+import { Api } from '../api/api';
+import type { Platform } from '../react/platform';
+import type { Store } from '../store/store';
+import type { Session } from './session';
+
+const STORE = 'shootday-sign-outs';
+const SHELF = 'waiting';
+
+type Disk = Pick<Platform, 'openStore'>;
+type SignOut = { serverUrl: string; token: string };
+
+// A phone shares one connection between all who open a store, so one user's close would break the next.
+let lastUse: Promise<unknown> = Promise.resolve();
+
+function withStore<Result>(disk: Disk, use: (store: Store) => Promise<Result>): Promise<Result> {
+  const result = lastUse.then(async () => {
+    const store = await disk.openStore(STORE);
+    return use(store).finally(() => store.close());
+  });
+  lastUse = result.catch(() => undefined);
+  return result;
+}
+
+/** Signing out needs no signal. What waits on the disk can end the sign-in, and do nothing else. */
+export function queueSignOut(disk: Disk, { serverUrl, signOutToken: token }: Session): Promise<void> {
+  return withStore(disk, (store) =>
+    store.transact((shelves) => shelves.put(SHELF, `${serverUrl} ${token}`, { serverUrl, token })),
+  );
+}
+
+/** Resolves to whether none is left waiting. */
+export async function sendSignOuts(disk: Disk): Promise<boolean> {
+  const waiting = await withStore(disk, (store) => store.transact((shelves) => shelves.list<SignOut>(SHELF)));
+  const outcomes = waiting.map(async ({ serverUrl, token }) => {
+    try {
+      await new Api({ serverUrl, token }).post('auth/sign-out');
+    } catch (error) {
+      if (!(error instanceof Refusal) || error.code !== 'unauthorized') return false;
+    }
+    await withStore(disk, (store) => store.transact((shelves) => shelves.delete(SHELF, `${serverUrl} ${token}`)));
+    return true;
+  });
+  return (await Promise.all(outcomes)).every(Boolean);
+}
