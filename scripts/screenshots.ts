@@ -5,6 +5,7 @@ import { type BrowserContextOptions, chromium, type Page } from '@playwright/tes
 import { execa } from 'execa';
 import getPort from 'get-port';
 import sharp, { type Sharp } from 'sharp';
+import { spaceOutClicks } from '../test/support/browser-test';
 import { chromiumOnPath } from './test-tools';
 
 type Open = (path: string, device: BrowserContextOptions) => Promise<Page>;
@@ -95,6 +96,7 @@ try {
   const storageState = await signIn();
   const open: Open = async (path, device) => {
     const page = await browser.newPage({ ...device, baseURL, storageState, deviceScaleFactor: SCALE, locale: 'en-GB' });
+    await page.addInitScript(spaceOutClicks);
     await page.goto(path);
     return page;
   };

@@ -1,4 +1,4 @@
-import { button, choose, expect, notificationsOf, slate, tap, test, text } from '../support/browser-test';
+import { button, choose, doubleTap, expect, notificationsOf, tap, test, text } from '../support/browser-test';
 import { C, lastChanceDay, SMALL_WEDDING } from '../support/events';
 
 test('check 12: moving one of A’s four shots to B updates both bars for every viewer, with no refresh', {
@@ -11,8 +11,8 @@ test('check 12: moving one of A’s four shots to B updates both bars for every 
     ),
   );
   const [ad, ada, ben] = viewers;
-  await slate(ada, 'Done: Aisle');
-  await slate(ben, 'Done: Guests');
+  await tap(ada, 'Done: Aisle');
+  await tap(ben, 'Done: Guests');
   async function expectBars(bars) {
     for (const page of viewers) {
       await choose(page, 'Team');
@@ -59,14 +59,14 @@ test('one tap gives a must-get to the shooter who can reach it, who works on wit
   await expect(button(cleo, 'Done: Grandparents')).toBeVisible();
 
   await cleo.context().setOffline(true);
-  await slate(cleo, 'Done: Grandparents');
+  await tap(cleo, 'Done: Grandparents');
   await tap(cleo, 'Add a shot');
   await cleo.getByLabel('Shot', { exact: true }).fill('Dog in a bow tie');
   await cleo.getByRole('checkbox', { name: 'Already got it' }).click();
   await tap(cleo, 'Add shot');
   await choose(cleo, 'All shots');
-  await slate(cleo, 'I got it: Groups');
-  await slate(cleo, 'Done: Canapés');
+  await tap(cleo, 'I got it: Groups');
+  await tap(cleo, 'Done: Canapés');
   await expect(text(cleo, 'Mark Canapés done')).toBeVisible();
   await tap(cleo, 'Undo');
   await cleo.context().setOffline(false);
@@ -92,7 +92,7 @@ test('a producer fills an event from a starter list, spreads it, drags a shot, a
     await expect(page.getByRole('menu')).toHaveCount(0);
   };
   await tap(page, 'Shot lists');
-  await tap(page.getByRole('row', { name: 'Conference' }), 'Add to the day');
+  await doubleTap(button(page.getByRole('row', { name: 'Conference' }), 'Add to the day'));
   for (const name of ['Ada Quill', 'Cleo Vance']) await pick('Add a shooter', name);
   await pick('Spread evenly', 'The unassigned shots (22)');
   await expect(page.getByRole('region', { name: 'Unassigned' })).toContainText('0 of 0');

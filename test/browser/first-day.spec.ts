@@ -1,5 +1,5 @@
 import { rm } from 'node:fs/promises';
-import { button, DESK, expect, openTab, PHONE, slate, tap, test, text } from '../support/browser-test';
+import { button, DESK, expect, openTab, PHONE, spaceOutClicks, tap, test, text } from '../support/browser-test';
 import { startCommand, temporaryFolder } from '../support/command';
 import { pdfText } from '../support/pdf';
 import { createShoot, importFile } from '../support/planner-steps';
@@ -12,6 +12,7 @@ test('a newcomer starts Shootday, runs the sample, locks it, and opens the repor
   const started = await startCommand(data);
   const context = await browser.newContext(DESK);
   try {
+    await context.addInitScript(spaceOutClicks);
     const page = await context.newPage();
     await page.goto(started.setUpLink);
     await page.getByLabel('Company').fill('Harbour Films');
@@ -91,8 +92,8 @@ test('the reference day goes from its files to a locked report, partly offline, 
   await ad.context().setOffline(true);
   for (const clock of ['10:15', '10:55']) {
     await at(clock);
-    await slate(ad, 'Roll take 1');
-    await slate(ad, 'Cut');
+    await tap(ad, 'Roll take 1');
+    await tap(ad, 'Cut');
     await ad.getByRole('checkbox', { name: 'Approve' }).click();
     await tap(ad, 'Next shot');
   }

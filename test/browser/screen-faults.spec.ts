@@ -1,4 +1,5 @@
 import { button, expect, openTab, tap, test, text } from '../support/browser-test';
+import { SMALL_WEDDING } from '../support/events';
 import { THREE_BLOCKS } from '../support/plans';
 
 /** Money can no longer be written, until the returned function is called. */
@@ -41,4 +42,30 @@ test('a fault in one screen leaves the others working, and that screen can be tr
     await expect(text(page, '$500').first()).toBeVisible();
     expect(devices.errors.splice(0)[0].message).toContain('No money');
   }
+});
+
+test('a shooter’s link to a staff screen opens their own tabs, and nobody signs out or in unawares', async ({
+  site,
+  phone,
+}) => {
+  const shoot = await site.plan(SMALL_WEDDING);
+  const page = await phone('shooterA');
+  for (const screen of ['wrap', 'check-in', 'shot-list', `signing/${shoot.id}`, 'budget']) {
+    await page.goto(`/app/shoots/${shoot.id}/${screen}`);
+    await expect(page.getByRole('tab', { name: 'Shots' })).toBeVisible();
+  }
+
+  await page.goto('/app/settings');
+  await button(page, 'Sign out').waitFor();
+  await page.context().setOffline(true);
+  await tap(page, 'Your changes');
+  await tap(page, 'Sync now');
+  await expect(button(page, 'Sync now')).toBeEnabled();
+  await tap(page, 'Back');
+  await tap(page, 'Sign out');
+  await expect(page.getByRole('dialog')).toContainText('signing in again needs one');
+  await tap(page, 'Sign out anyway');
+  await page.getByLabel('Email').clear();
+  await tap(page, 'I have a code');
+  await expect(page.getByRole('alert')).toHaveText('Email is required.');
 });

@@ -1,4 +1,4 @@
-import { button, expect, openTab, slate, tap, test } from '../support/browser-test';
+import { button, expect, openTab, tap, test } from '../support/browser-test';
 import { SMALL_WEDDING } from '../support/events';
 import { graveFaults } from '../support/planner-steps';
 import { THREE_BLOCKS } from '../support/plans';
@@ -9,12 +9,12 @@ test('a tablet keeps On Set beside every screen, except while a stranger signs',
   const shoot = await site.plan({ ...THREE_BLOCKS, people: [['Ines Park'], ['Tom Reed']] });
   site.setTime(shoot.time('09:00'));
   const page = await phone('ad', `shoots/${shoot.id}/on-set`, TABLET);
-  await slate(page, 'Roll take 1');
+  await tap(page, 'Roll take 1');
   await expect(button(page, /Kitchen Scene/)).toContainText('Now');
   await tap(page, 'Check-in');
   await tap(page, 'Ines Park');
   await expect(page.getByRole('status')).toHaveText([/Ines Park/]);
-  await slate(page, 'Cut');
+  await tap(page, 'Cut');
   await tap(page, 'Approve take 1');
   await expect.poll(async () => (await shoot.day()).shot('1A').status).toBe('done');
   expect(await graveFaults(page)).toEqual([]);

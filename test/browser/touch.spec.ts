@@ -1,5 +1,6 @@
-import { button, choose, expect, openTab, slate, tap, test, text } from '../support/browser-test';
+import { button, choose, doubleTap, expect, openTab, tap, test, text } from '../support/browser-test';
 import { SMALL_WEDDING } from '../support/events';
+import { THREE_BLOCKS } from '../support/plans';
 
 const numbered = (name, length) => ({ shots: Array.from({ length }, (_, index) => [`${name} ${index + 1}`, 5]) });
 const LONG_EVENT = {
@@ -88,9 +89,36 @@ test('a press never acts on the person or shot that a sync or a search has moved
 
   const shooter = await phone('shooterA', `shoots/${shoot.id}/shots`);
   await pressAsItGoes(shooter, 'Done: Aisle', () => elsewhere('shot.finish', shot('Aisle')));
-  await slate(shooter, 'Done: Rings');
+  await tap(shooter, 'Done: Rings');
   await expect.poll(async () => (await shoot.day()).shot('Rings').status).toBe('done');
   expect((await shoot.day()).shot('Vows').status).toBe('todo');
+});
+
+test('on set, a double tap acts once, +5 counts twice, and a press is void if the day moves on under it', async ({
+  site,
+  phone,
+}) => {
+  const shoot = await site.plan(THREE_BLOCKS);
+  site.setTime(shoot.time('09:00'));
+  const page = await phone('ad', `shoots/${shoot.id}/on-set`);
+  const approve = page.getByRole('checkbox', { name: 'Approve' });
+  await doubleTap(button(page, 'Start shot'), () => button(page, 'Next shot').waitFor());
+  await doubleTap(button(page, 'Next shot'), () => button(page, 'Roll take 1 of 1B').waitFor());
+  await doubleTap(button(page, 'More'), () => page.getByRole('dialog').waitFor());
+  await tap(page, 'Close');
+
+  const { finger, touch } = await touchScreen(page);
+  await touch(button(page, 'Roll take 1 of 1B'));
+  await shoot.act('shot.start', { id: (await shoot.day()).shot('1C').id }, { by: 'secondAd' });
+  await button(page, 'Roll take 1 of 1C').waitFor();
+  await finger('touchEnd');
+
+  await doubleTap(button(page, '+5'));
+  await doubleTap(button(page, 'Roll take 1 of 1C'), () => button(page, 'Cut').waitFor());
+  await doubleTap(approve, () => expect(approve).toBeChecked());
+  await tap(page, 'Cut');
+  await expect.poll(async () => (await shoot.day()).shot('1C')).toMatchObject({ status: 'done', extraMinutes: 10 });
+  expect((await shoot.day()).takes.all()).toMatchObject([{ approved: true }]);
 });
 
 test('a long list opens at the present scene, is gone through by Tab in order, and keeps its place', async ({

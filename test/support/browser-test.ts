@@ -49,6 +49,20 @@ function hideServerTimeWhileMoving(header) {
   };
 }
 
+/** The apps ignore the second half of a double tap. Each click is stamped a second after the last, as a person's is. */
+export function spaceOutClicks() {
+  let value = 0;
+  window.msBetweenClicks = 1000;
+  addEventListener(
+    'click',
+    (click) => {
+      value += window.msBetweenClicks;
+      Object.defineProperty(click, 'timeStamp', { value });
+    },
+    { capture: true },
+  );
+}
+
 /** Every notification that the browser accepted from this device, across reloads. */
 export function notificationsOf(page) {
   return page.evaluate(() => JSON.parse(localStorage.notified ?? '[]'));
@@ -79,6 +93,7 @@ export const test = base.extend({
       context.on('console', (line) => /^\w*Error: /.test(line.text()) && errors.push(new Error(line.text())));
       await context.clock.install({ time: site.now() });
       await context.addInitScript(recordNotifications);
+      await context.addInitScript(spaceOutClicks);
       await context.addInitScript(hideServerTimeWhileMoving, SERVER_TIME_HEADER);
       const page = await context.newPage();
       await page.goto(path);
@@ -142,8 +157,14 @@ export async function downloaded(page, name) {
   return readFile(await download.path());
 }
 
-/** Taps Roll, Cut or Done, after the time in which a second tap is ignored. */
-export async function slate(page, name) {
-  await page.clock.fastForward(750);
-  await tap(page, name);
+/** Two taps on one spot, stamped 200 ms apart. The second lands on whatever is there once `meanwhile` has resolved. */
+export async function doubleTap(control, meanwhile) {
+  const page = control.page();
+  await control.click({ trial: true });
+  const { x, y, width, height } = await control.boundingBox();
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await meanwhile?.();
+  await page.evaluate('msBetweenClicks = 200');
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await page.evaluate('msBetweenClicks = 1000');
 }

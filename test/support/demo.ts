@@ -1,4 +1,5 @@
 import { rm } from 'node:fs/promises';
+import { spaceOutClicks } from './browser-test';
 import { startCommand, temporaryFolder } from './command';
 
 /** `shootday start --demo` in a folder of its own, with a way to open it in a browser. */
@@ -15,6 +16,7 @@ export async function startDemo(options = {}) {
     async open(browser, who, path, device) {
       const storageState = { cookies: [], origins: [{ origin: url, localStorage: await storageOf(who) }] };
       const context = await browser.newContext({ ...device, baseURL: url, storageState });
+      await context.addInitScript(spaceOutClicks);
       const page = await context.newPage();
       await page.goto(path);
       return page;

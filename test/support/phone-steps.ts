@@ -1,9 +1,9 @@
-import { expect, openTab, slate, tap, text } from './browser-test';
+import { expect, openTab, tap, text } from './browser-test';
 
 /** Rolls, cuts and approves. */
 export async function shootOneTake(page) {
-  await slate(page, 'Roll take');
-  await slate(page, 'Cut');
+  await tap(page, 'Roll take');
+  await tap(page, 'Cut');
   await page.getByRole('checkbox', { name: 'Approve' }).click();
 }
 

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { dateIn } from '@shootday/core';
-import { act, render, screen, waitFor, within } from '@testing-library/react-native';
+import { render, screen, waitFor, within } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
 import { setNotificationChannelAsync } from 'expo-notifications';
 import { Modal, Platform, ScrollView } from 'react-native';
@@ -72,7 +72,7 @@ test('hands the system one silent late alert, which follows an extension and a r
   await waitFor(() => expect(minutesToAlerts()).toEqual([15]));
   expect(selectionAsync).not.toHaveBeenCalled();
   await restart();
-  await act(() => sleep(750));
+  await screen.findByRole('button', { name: 'Cut' });
   expect(minutesToAlerts()).toEqual([15]);
 
   await tap('Cut');

@@ -1,6 +1,7 @@
 import { configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { App } from '../src/app';
+import { press } from './finger';
 
 export function resize(width, height, fontScale = 1) {
   const size = { width, height, scale: 2, fontScale };
@@ -16,7 +17,7 @@ beforeAll(() => {
 
 export const { phoneSystem } = globalThis;
 export const AD = 'ad@example.test';
-export const tap = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+export const tap = async (name, role = 'button') => press(await screen.findByRole(role, { name }));
 
 /** Opens the app from the AD's invitation link, signs in, and opens the shoot. */
 export async function followInvitation(site) {

@@ -10,11 +10,13 @@ import { browserPlatform } from '@shootday/client/browser';
 import { AccountProvider } from '@shootday/client/react';
 import { createRoot } from 'react-dom/client';
 import { Router } from 'wouter';
+import { guardClicks } from './kit/guard-clicks';
 import { cssVariables, theme } from './kit/theme';
 import { keepFocus } from './navigation/keep-focus';
 import { Routes } from './navigation/routes';
 
 keepFocus();
+guardClicks();
 createRoot(document.getElementById('root') ?? document.body).render(
   <MantineProvider theme={theme} cssVariablesResolver={cssVariables} defaultColorScheme="auto">
     <Notifications position="bottom-center" limit={2} />

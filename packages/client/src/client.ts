@@ -32,6 +32,7 @@ import type { Store } from './store/store';
 import { upgradeStore } from './store/upgrade-store';
 import { forgetAcknowledged } from './sync/acknowledged';
 import { followEpoch } from './sync/after-restore';
+import { type Clash, clashesIn, overruling } from './sync/apply-again';
 import { Device } from './sync/device';
 import type { SocketFactory } from './sync/live-socket';
 import type { NotApplied } from './sync/queue';
@@ -250,14 +251,23 @@ export class Client {
   }
 
   /** "Apply mine again": the same change at its own time, over the values that stand now. */
-  async applyAgain({ key, action }: NotApplied): Promise<void> {
-    const again: Envelope = JSON.parse(
-      JSON.stringify({ ...action, id: this.newId() }, (field, value) => (field === 'was' ? undefined : value)),
-    );
-    await this.device.load([action.shootId ?? WORKSPACE]);
+  async applyAgain(entry: NotApplied): Promise<void> {
+    await this.device.load([entry.action.shootId ?? WORKSPACE]);
+    const again = overruling(entry, this.newId());
+    const { refusal, changes, jobs } = this.device.replay.tryOut(again, this.actor).outcome;
+    if (!refusal && changes.length + jobs.length === 0)
+      throw new Refusal('blocked', 'Applying it again would change nothing now.');
     await this.device.dispatch(again);
-    await this.dismiss(key);
+    await this.dismiss(entry.key);
     this.sync.nudge();
+  }
+
+  /** What was typed in a refused change, beside what stands in its place. */
+  clashes(entry: NotApplied): Clash[] {
+    if (entry.code !== 'conflict') return [];
+    const again = overruling(entry, entry.action.id);
+    this.device.replay.tryOut(again, this.actor);
+    return clashesIn(again);
   }
 
   dismiss(key: string): Promise<void> {

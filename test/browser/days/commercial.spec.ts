@@ -1,4 +1,4 @@
-import { button, choose, downloaded, expect, openTab, slate, tap, test, text } from '../../support/browser-test';
+import { button, choose, downloaded, expect, openTab, tap, test, text } from '../../support/browser-test';
 import { addressOf, attachmentOf, pageOf } from '../../support/callsheets';
 import { pdfText } from '../../support/pdf';
 import { checkInEveryone, lockTheDay, shootOneTake } from '../../support/phone-steps';
@@ -165,7 +165,7 @@ test('the commercial’s two days, from its files to the editor’s log', async 
     await tap(producer, 'Shot list');
     await tap(producer, 'Roll take 1 of 4C');
     await tap(producer, 'Back');
-    await slate(producer, 'Cut');
+    await tap(producer, 'Cut');
     await lockTheDay(producer);
     await tap(producer, 'Export');
     expect(String(await downloaded(producer, /Editor’s log csv/i))).toContain('4C');

@@ -1,4 +1,4 @@
-import { button, choose, expect, openTab, slate, tap, test, text } from '../../support/browser-test';
+import { button, choose, expect, openTab, tap, test, text } from '../../support/browser-test';
 import { attachmentOf } from '../../support/callsheets';
 import { pdfText } from '../../support/pdf';
 import { lockTheDay } from '../../support/phone-steps';
@@ -60,11 +60,11 @@ test('four shooters cover a wedding’s 120 shots around a fixed ceremony, with 
     await at('14:00');
     await tap(lead, 'Start Getting ready');
     for (const page of [ben, cleo]) await page.context().setOffline(true);
-    for (const number of [1, 5, 9, 13, 17, 21]) await slate(ada, `Done: Getting ready ${number}`);
-    for (const number of [2, 6]) await slate(ben, `Done: Getting ready ${number}`);
-    await slate(cleo, 'Done: Getting ready 3');
+    for (const number of [1, 5, 9, 13, 17, 21]) await tap(ada, `Done: Getting ready ${number}`);
+    for (const number of [2, 6]) await tap(ben, `Done: Getting ready ${number}`);
+    await tap(cleo, 'Done: Getting ready 3');
     await choose(cleo, 'All shots');
-    await slate(cleo, 'I got it: Getting ready 2');
+    await tap(cleo, 'I got it: Getting ready 2');
     await expect(text(ben, 'Offline — 2 changes waiting.')).toBeVisible();
     await expect(text(lead, '6 of 120')).toBeVisible();
     await ben.context().setOffline(false);
@@ -79,7 +79,7 @@ test('four shooters cover a wedding’s 120 shots around a fixed ceremony, with 
     await button(lead, 'Give to Ada Quill').first().click();
     await tap(anh, 'Notices, 1 new');
     await tap(anh, /Moved to Ada Quill: Getting ready 24/);
-    await slate(ada, 'Done: Getting ready 24');
+    await tap(ada, 'Done: Getting ready 24');
     await expect(button(lead, 'Ada Quill')).toContainText('7 of 31');
     await expect(button(lead, /^Nguyễn/)).toContainText('0 of 29');
   });
@@ -92,8 +92,8 @@ test('four shooters cover a wedding’s 120 shots around a fixed ceremony, with 
     await tap(lead, 'Start Ceremony');
     await tap(anh, 'Close');
     await expect(ben.getByRole('button', { name: /^More for Ceremony/ })).toHaveCount(3);
-    for (const [index, page] of [ada, ben].entries()) await slate(page, `Done: Ceremony ${index + 1}`);
-    await slate(anh, 'Done: Ceremony 4');
+    for (const [index, page] of [ada, ben].entries()) await tap(page, `Done: Ceremony ${index + 1}`);
+    await tap(anh, 'Done: Ceremony 4');
     await expect(text(desk, '13 of 120 shots')).toBeVisible();
   });
 

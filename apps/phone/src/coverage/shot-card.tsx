@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native';
 import { StoredImage } from '../files/stored-image';
 import { Across, Button, SPACE, Stack, Tag, Text, themedStyles, useSheets } from '../kit';
 import { useClock, useMayChange } from '../shoots/shoot-context';
+import { useAct } from '../sync/use-act';
 import { EventShotSheet } from './event-shot-sheet';
 import { ShotBrief } from './shot-brief';
-import { useMarkDone } from './use-mark-done';
 
 const useStyles = themedStyles((theme) => ({
   card: {
@@ -33,7 +33,7 @@ export function ShotCard({ open: { shot, lastChance }, scene, atRisk }: ShotCard
   const styles = useStyles();
   const clock = useClock();
   const { open } = useSheets();
-  const markDone = useMarkDone();
+  const act = useAct();
   const mayChange = useMayChange(EVERYONE);
   const { id, label, mustGet, image } = shot;
   return (
@@ -56,7 +56,7 @@ export function ShotCard({ open: { shot, lastChance }, scene, atRisk }: ShotCard
           label="Done"
           spoken={`Done: ${label}`}
           disabled={!mayChange}
-          onPress={() => markDone(id)}
+          onPress={() => act('shot.finish', { id })}
         />
         <Button label={`More for ${label}`} icon={Ellipsis} iconOnly onPress={() => open(<EventShotSheet id={id} />)} />
       </Across>

@@ -1,11 +1,10 @@
-import { memo, type ReactNode, use } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { type ReactNode, use } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ButtonsWrap } from './button-row';
-import { Box, Press } from './elements';
 import { type Glyph, Icon } from './icon';
+import { Press } from './press';
 import { Text } from './text';
 import { type Colour, RADIUS, SPACE, TARGET, useGrounds, useTheme } from './theme';
-import { useSteady } from './use-steady';
 
 export interface ButtonProps {
   label: string;
@@ -27,6 +26,8 @@ export interface ButtonProps {
   huge?: boolean;
   /** Its share of a row's width. */
   grow?: boolean | number;
+  /** Each of several quick taps counts, as on +5. */
+  repeats?: boolean;
   selected?: boolean;
   disabled?: boolean;
   busy?: boolean;
@@ -55,7 +56,7 @@ function Spinner({ colour }: { colour: Colour }): ReactNode {
   return <ActivityIndicator color={useTheme()[colour]} aria-hidden />;
 }
 
-const Face = memo(function Face(props: ButtonProps): ReactNode {
+export function Button(props: ButtonProps): ReactNode {
   'use memo';
   const { label, spoken = label, onPress, icon, iconOnly, note, huge, grow, selected, disabled, busy } = props;
   const grounds = useGrounds();
@@ -80,6 +81,8 @@ const Face = memo(function Face(props: ButtonProps): ReactNode {
       aria-checked={selected}
       pressed="dimmed"
       disabled={disabled || busy}
+      does={spoken}
+      repeats={props.repeats}
       onPress={onPress}
       style={[
         styles.button,
@@ -91,7 +94,7 @@ const Face = memo(function Face(props: ButtonProps): ReactNode {
         disabled && styles.disabled,
       ]}
     >
-      {note ? <Box style={styles.line}>{firstLine}</Box> : firstLine}
+      {note ? <View style={styles.line}>{firstLine}</View> : firstLine}
       {!!note && (
         <Text
           kind="smallStrong"
@@ -105,8 +108,4 @@ const Face = memo(function Face(props: ButtonProps): ReactNode {
       )}
     </Press>
   );
-});
-
-export function Button(props: ButtonProps): ReactNode {
-  return <Face {...props} onPress={useSteady(props.onPress)} />;
 }

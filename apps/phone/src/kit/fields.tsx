@@ -3,11 +3,11 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, type Ref, use } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps, View } from 'react-native';
 import { Button } from './button';
-import { Box, Press } from './elements';
 import { Icon } from './icon';
 import { Across, Stack } from './layout';
+import { Press } from './press';
 import { Text, TextGrowth } from './text';
 import { DARK, DIMMED, RADIUS, SPACE, TARGET, themedStyles, useTheme } from './theme';
 
@@ -23,7 +23,6 @@ const useStyles = themedStyles((theme) => ({
   },
   long: { minHeight: 2 * TARGET, textAlignVertical: 'top' },
   wrong: { borderColor: theme.red },
-  searchBox: { position: 'relative' },
   search: {
     flex: 1,
     minWidth: 0,
@@ -95,7 +94,7 @@ export function SearchField({ label, value, onChange }: Controlled<string>): Rea
   'use memo';
   const styles = useStyles();
   return (
-    <Across style={styles.searchBox}>
+    <Across>
       <Input
         aria-label={label}
         placeholder={label}
@@ -106,13 +105,13 @@ export function SearchField({ label, value, onChange }: Controlled<string>): Rea
         enterKeyHint="search"
         style={styles.search}
       />
-      <Box style={styles.searchIcon}>
+      <View style={styles.searchIcon}>
         <Icon of={Search} colour="soft" />
-      </Box>
+      </View>
       {!!value && (
-        <Box style={styles.clear}>
+        <View style={styles.clear}>
           <Button label="Clear the search" icon={X} iconOnly kind="quiet" colour="soft" onPress={() => onChange('')} />
-        </Box>
+        </View>
       )}
     </Across>
   );

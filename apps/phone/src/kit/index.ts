@@ -1,7 +1,6 @@
 export * from './bar';
 export * from './button';
 export { ButtonRow } from './button-row';
-export { Press } from './elements';
 export * from './fields';
 export * from './form';
 export * from './icon';
@@ -11,6 +10,7 @@ export * from './notes';
 export * from './page';
 export * from './panes';
 export * from './preference';
+export * from './press';
 export * from './qr-code';
 export * from './row';
 export * from './screen';

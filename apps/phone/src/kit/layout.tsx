@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import type { BoxProps } from './element-props';
-import { Box } from './elements';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACE } from './theme';
 
-interface StackProps extends BoxProps {
+interface StackProps extends ViewProps {
   gap?: keyof typeof SPACE | 'none';
   /** Takes the room that its neighbours leave. */
   grow?: boolean;
@@ -22,7 +20,7 @@ const GAPS = StyleSheet.create(Object.fromEntries(Object.entries(SPACE).map(([na
 
 /** Children one below another. */
 export function Stack({ gap = 's', grow, padded, style, ...props }: StackProps): ReactNode {
-  return <Box {...props} style={[GAPS[gap], grow && styles.grow, padded && styles.padded, style]} />;
+  return <View {...props} style={[GAPS[gap], grow && styles.grow, padded && styles.padded, style]} />;
 }
 
 /** Children side by side. */

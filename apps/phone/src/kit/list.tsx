@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import type { ListProps } from './list-props';
-import { RowRecord } from './use-press-on-record';
+import { PressSubject } from './press';
 import { useScrolling } from './use-scrolling';
 
 /** A list of any length. */
@@ -13,7 +13,7 @@ export function List<Item>({ items, keyOf, kindOf, draw, opensAt, header, footer
       data={items}
       keyExtractor={keyOf}
       getItemType={kindOf}
-      renderItem={({ item, index }) => <RowRecord value={keyOf(item)}>{draw(item, index)}</RowRecord>}
+      renderItem={({ item, index }) => <PressSubject value={keyOf(item)}>{draw(item, index)}</PressSubject>}
       initialScrollIndex={opensAt || undefined}
       // It steadies a list that opens below rows not yet measured, but would scroll away from the top of a search.
       maintainVisibleContentPosition={{ disabled: !opensAt }}

@@ -2,8 +2,8 @@ import { InView } from '@shootday/client/react';
 import { defaultRangeExtractor, observeElementRect, type Range, useVirtualizer } from '@tanstack/react-virtual';
 import { cloneElement, memo, type ReactNode, type RefCallback, use, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { Box } from './elements';
 import type { ListProps } from './list-props';
+import { PressSubject } from './press';
 import { useScrolling } from './use-scrolling';
 
 const USUAL_HEIGHT = 72;
@@ -15,14 +15,15 @@ const SLOT = { contain: 'content' };
 
 interface SlotProps<Item> extends Pick<ListProps<Item>, 'draw'> {
   item: Item;
+  id: string;
   index: number;
   measure: RefCallback<HTMLDivElement>;
 }
 
-function Slot<Item>({ item, index, draw, measure }: SlotProps<Item>): ReactNode {
+function Slot<Item>({ item, id, index, draw, measure }: SlotProps<Item>): ReactNode {
   return (
     <div ref={measure} data-index={index} style={SLOT}>
-      {draw(item, index)}
+      <PressSubject value={id}>{draw(item, index)}</PressSubject>
     </div>
   );
 }
@@ -62,7 +63,7 @@ interface RowsProps<Item> extends ListProps<Item> {
 
 /** Scrolling renders only this, and of its rows only those that come into view. */
 function Rows<Item>(props: RowsProps<Item>): ReactNode {
-  const { items, draw, opensAt = 0, scroller, headerHeight } = props;
+  const { items, keyOf, draw, opensAt = 0, scroller, headerHeight } = props;
   const [rangeExtractor] = useState(steadyRange);
   const rows = useVirtualizer({
     count: items.length,
@@ -85,9 +86,10 @@ function Rows<Item>(props: RowsProps<Item>): ReactNode {
   const paddingBottom = rows.getTotalSize() + headerHeight - (shown[shown.length - 1]?.end ?? headerHeight);
   return (
     <div style={{ ...ROWS, paddingTop, paddingBottom }}>
-      {shown.map(({ key, index }) => (
-        <KeptSlot key={key} item={items[index] as Item} index={index} draw={draw} measure={rows.measureElement} />
-      ))}
+      {shown.map(({ key, index }) => {
+        const item = items[index] as Item;
+        return <KeptSlot key={key} id={keyOf(item)} measure={rows.measureElement} {...{ item, index, draw }} />;
+      })}
     </div>
   );
 }
@@ -103,12 +105,12 @@ export function List<Item>({ header, footer, empty, ...rows }: ListProps<Item>):
     refreshControl,
     undefined,
     <div ref={setScroller} style={SCROLLER}>
-      <Box style={contentContainerStyle}>
+      <View style={contentContainerStyle}>
         {header && <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>{header}</View>}
         <Rows {...rows} scroller={scroller} headerHeight={headerHeight} />
         {rows.items.length === 0 && empty}
         {footer}
-      </Box>
+      </View>
     </div>,
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Box } from './elements';
+import { StyleSheet, View } from 'react-native';
 import { type Glyph, Icon } from './icon';
 import { Stack } from './layout';
 import { Text } from './text';
@@ -50,13 +49,13 @@ export function Callout({ colour, children }: { colour?: Signal; children: strin
   const theme = useTheme();
   if (!children) return null;
   return (
-    <Box
+    <View
       role={colour === 'red' ? 'alert' : undefined}
       style={[styles.callout, { backgroundColor: colour ? theme[`${colour}Wash`] : theme.panel }]}
     >
       <Text kind="small" colour={colour ?? 'soft'}>
         {children}
       </Text>
-    </Box>
+    </View>
   );
 }

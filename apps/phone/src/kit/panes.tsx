@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, use } from 'react';
-import { Box } from './elements';
+import { View } from 'react-native';
 import { themedStyles } from './theme';
 
 const WIDEST = 1440;
@@ -26,19 +26,19 @@ interface PanesProps {
 export function Panes({ header, children, side }: PanesProps): ReactNode {
   const styles = useStyles();
   return (
-    <Box style={styles.whole}>
+    <View style={styles.whole}>
       {header}
-      <Box style={styles.panes}>
-        <Box style={styles.pane}>
+      <View style={styles.panes}>
+        <View style={styles.pane}>
           <PaneContext value={side ? 'main' : undefined}>{children}</PaneContext>
-        </Box>
+        </View>
         {!!side && (
-          <Box role="complementary" style={[styles.pane, styles.side]}>
+          <View role="complementary" style={[styles.pane, styles.side]}>
             <PaneContext value="side">{side}</PaneContext>
-          </Box>
+          </View>
         )}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 

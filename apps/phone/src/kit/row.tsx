@@ -1,8 +1,8 @@
 import { type ReactNode, use } from 'react';
-import { StyleSheet } from 'react-native';
-import { Box, Press } from './elements';
+import { StyleSheet, View } from 'react-native';
 import { type Glyph, Icon } from './icon';
 import { Stack } from './layout';
+import { Press } from './press';
 import { Text } from './text';
 import { type Colour, SPACE, TARGET, themedStyles } from './theme';
 import { LargeText } from './window';
@@ -93,16 +93,16 @@ export function Row({
     </>
   );
   return (
-    <Box style={[styles.row, current && styles.current]}>
+    <View style={[styles.row, current && styles.current]}>
       {onPress ? (
-        <Press pressed="shaded" onPress={onPress} onLongPress={onLongPress} style={body}>
+        <Press pressed="shaded" does={title} onPress={onPress} onLongPress={onLongPress} style={body}>
           {content}
         </Press>
       ) : (
-        <Box style={body}>{content}</Box>
+        <View style={body}>{content}</View>
       )}
-      {!!controls && <Box style={styles.controls}>{controls}</Box>}
-    </Box>
+      {!!controls && <View style={styles.controls}>{controls}</View>}
+    </View>
   );
 }
 
@@ -111,7 +111,7 @@ export function SectionHeading({ title, aside }: { title: string; aside?: string
   const styles = useStyles();
   const large = use(LargeText);
   return (
-    <Box style={[styles.heading, large && styles.wrap]}>
+    <View style={[styles.heading, large && styles.wrap]}>
       <Text kind="label" colour="soft" role="heading" aria-level={2} numberOfLines={2} style={styles.headingTitle}>
         {title}
       </Text>
@@ -120,7 +120,7 @@ export function SectionHeading({ title, aside }: { title: string; aside?: string
           {aside}
         </Text>
       )}
-    </Box>
+    </View>
   );
 }
 

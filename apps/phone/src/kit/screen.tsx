@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Box } from './elements';
+import { StyleSheet, View } from 'react-native';
 import { Stack } from './layout';
 import { usePane } from './panes';
 import { BAR_GROWTH, TextGrowth } from './text';
@@ -29,7 +28,6 @@ const useStyles = themedStyles((theme) => ({
     borderRightWidth: 1,
     borderColor: theme.rule,
   },
-  content: { position: 'relative' },
   toastPlace: { minHeight: TARGET + 2 * SPACE.xs, justifyContent: 'center', paddingHorizontal: SPACE.l },
   toast: { position: 'absolute', left: SPACE.s, right: SPACE.s },
   top: { top: SPACE.s },
@@ -50,20 +48,20 @@ export function Screen({ header, children, footer, underToast, toastOnTop }: Scr
   // Of two screens, the one at the side shows it, so that Undo is always in one place.
   const showsToast = useIsFocused() && pane !== 'main';
   return (
-    <Box style={[styles.screen, alone && styles.column, sideways && styles.sideways]}>
-      <Box style={styles.screen}>
+    <View style={[styles.screen, alone && styles.column, sideways && styles.sideways]}>
+      <View style={styles.screen}>
         {header}
-        <Stack grow gap="none" style={styles.content}>
+        <Stack grow gap="none">
           {children}
-          {underToast !== undefined && <Box style={styles.toastPlace}>{underToast}</Box>}
-          <Box style={[styles.toast, toastOnTop ? styles.top : styles.bottom]}>{showsToast && <Toast />}</Box>
+          {underToast !== undefined && <View style={styles.toastPlace}>{underToast}</View>}
+          <View style={[styles.toast, toastOnTop ? styles.top : styles.bottom]}>{showsToast && <Toast />}</View>
         </Stack>
-      </Box>
+      </View>
       {!!footer && (
         <Stack style={[styles.footer, sideways ? styles.beside : styles.below]}>
           <TextGrowth value={BAR_GROWTH}>{footer}</TextGrowth>
         </Stack>
       )}
-    </Box>
+    </View>
   );
 }

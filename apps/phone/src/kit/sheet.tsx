@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import { createContext, type ReactNode, use, useEffect, useMemo, useState } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './button';
 import { Across, Stack } from './layout';
+import { Press } from './press';
 import { BAR_GROWTH, Text, TextGrowth } from './text';
 import { RADIUS, READABLE_WIDTH, SPACE, themedStyles } from './theme';
 import { Toast, useToast } from './toast';
@@ -84,13 +85,7 @@ export function SheetHost({ children, pinned }: { children: ReactNode; pinned?: 
           onRequestClose={dismiss}
         >
           <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, tablet && styles.centred]}>
-            <Pressable
-              accessible={false}
-              tabIndex={-1}
-              android_disableSound
-              onPress={dismiss}
-              style={StyleSheet.absoluteFill}
-            />
+            <Press role="none" accessible={false} tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
             <View
               style={[
                 styles.panel,

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Box } from './elements';
+import { StyleSheet, View } from 'react-native';
 import { Text } from './text';
 import { type Signal, useGrounds } from './theme';
 
@@ -11,10 +10,10 @@ export function Tag({ label, colour }: { label: string; colour?: Signal }): Reac
   'use memo';
   const grounds = useGrounds();
   return (
-    <Box style={[styles.tag, grounds[colour ? `${colour}Wash` : 'panel']]}>
+    <View style={[styles.tag, grounds[colour ? `${colour}Wash` : 'panel']]}>
       <Text kind="label" colour={colour ?? 'soft'} numberOfLines={1}>
         {label}
       </Text>
-    </Box>
+    </View>
   );
 }

@@ -1,7 +1,5 @@
 import { createContext, type ReactNode, use } from 'react';
-import { StyleSheet, type TextStyle } from 'react-native';
-import type { WordsProps } from './element-props';
-import { Words } from './elements';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet, type TextStyle } from 'react-native';
 import { type Colour, useInks } from './theme';
 
 const face = (
@@ -28,7 +26,8 @@ const ALIGNS = StyleSheet.create({
   right: { textAlign: 'right' },
 });
 
-export interface TextProps extends WordsProps {
+export interface TextProps extends NativeTextProps {
+  'aria-level'?: number;
   kind?: keyof typeof KINDS;
   colour?: Colour;
   align?: 'center' | 'right';
@@ -45,7 +44,7 @@ export function Text({ kind = 'body', colour = 'ink', align, style, ...props }: 
   // Figures are large already, and would push the controls off the screen.
   const growth = kind === 'clock' || kind === 'figure' ? LITTLE_GROWTH : use(TextGrowth);
   return (
-    <Words
+    <NativeText
       maxFontSizeMultiplier={growth}
       {...props}
       style={[KINDS[kind], inks[colour], ALIGNS[align ?? 'left'], style]}

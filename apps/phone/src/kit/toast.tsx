@@ -1,7 +1,6 @@
 import { createContext, type ReactNode, use, useEffect, useState, useSyncExternalStore } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { Button, type ButtonProps } from './button';
-import { Box } from './elements';
 import { BAR_GROWTH, LITTLE_GROWTH, Text, TextGrowth } from './text';
 import { RADIUS, SPACE, TARGET, themedStyles } from './theme';
 
@@ -88,7 +87,7 @@ export function Toast(): ReactNode {
   const toast = useToast();
   if (!toast) return null;
   return (
-    <Box role={toast.failed ? 'alert' : 'status'} style={[styles.toast, toast.failed && styles.failed]}>
+    <View role={toast.failed ? 'alert' : 'status'} style={[styles.toast, toast.failed && styles.failed]}>
       <Text
         kind="small"
         maxFontSizeMultiplier={BAR_GROWTH}
@@ -103,6 +102,6 @@ export function Toast(): ReactNode {
           <Button key={button.label} kind="quiet" {...button} />
         ))}
       </TextGrowth>
-    </Box>
+    </View>
   );
 }

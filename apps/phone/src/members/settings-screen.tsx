@@ -1,6 +1,6 @@
 import { unsentCount } from '@shootday/client';
 import { useAccount, useClient, useLive, useOffice } from '@shootday/client/react';
-import { count, line, ROLE_LABELS } from '@shootday/core';
+import { count, line, ROLE_LABELS, SIGN_IN_NEEDS_SIGNAL } from '@shootday/core';
 import Check from 'lucide-react-native/icons/check';
 import LogOut from 'lucide-react-native/icons/log-out';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -26,15 +26,18 @@ import type { RootScreen } from '../navigation/routes';
 import { displayOnSet } from '../takes/stay-awake';
 import { NotificationSetting } from './notification-setting';
 
-function SignOutSheet({ unsent }: { unsent: number }): ReactNode {
+function SignOutSheet({ unsent, offline }: { unsent: number; offline: boolean }): ReactNode {
   const { signOut } = useAccount();
   return (
     <Sheet title="Sign out?" footer={<Button label="Sign out anyway" kind="solid" colour="red" onPress={signOut} />}>
       <Stack padded>
-        <Text>
-          The server does not have {count(unsent, 'change')} of yours. This phone keeps them for your next sign-in, and
-          nobody else can see them.
-        </Text>
+        {offline && <Text>{SIGN_IN_NEEDS_SIGNAL}</Text>}
+        {unsent > 0 && (
+          <Text>
+            The server does not have {count(unsent, 'change')} of yours. This phone keeps them for your next sign-in,
+            and nobody else can see them.
+          </Text>
+        )}
       </Stack>
     </Sheet>
   );
@@ -46,6 +49,7 @@ export function SettingsScreen({ navigation }: RootScreen<'Settings'>): ReactNod
   const { open } = useSheets();
   const me = useOffice()?.members.get(actor.id);
   const unsent = useLive(unsentCount);
+  const offline = useLive(({ connection }) => connection === 'offline');
   return (
     <Screen header={<TitleBar title="Settings" />}>
       <Page>
@@ -93,7 +97,7 @@ export function SettingsScreen({ navigation }: RootScreen<'Settings'>): ReactNod
           colour="red"
           title="Sign out"
           detail={line(me?.name, session.email)}
-          onPress={unsent > 0 ? () => open(<SignOutSheet unsent={unsent} />) : signOut}
+          onPress={unsent > 0 || offline ? () => open(<SignOutSheet unsent={unsent} offline={offline} />) : signOut}
         />
       </Page>
     </Screen>

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useClient, useLive } from '@shootday/client/react';
+import { useClient, useIsOneOf, useLive } from '@shootday/client/react';
+import { STAFF } from '@shootday/core';
 import { type ReactNode, useEffect } from 'react';
 import { CheckInScreen } from '../check-in/check-in-screen';
 import { SheetHost } from '../kit';
@@ -21,6 +22,7 @@ const Stack = createNativeStackNavigator<ShootRoutes>();
 export function ShootNavigator({ route }: RootScreen<'Shoot'>): ReactNode {
   const { shootId } = route.params;
   const client = useClient();
+  const staff = useIsOneOf(STAFF);
   useEffect(() => client.watch(shootId), [client, shootId]);
   if (!useLive(() => client.day(shootId) !== undefined)) return <MissingShoot shootId={shootId} />;
 
@@ -31,10 +33,14 @@ export function ShootNavigator({ route }: RootScreen<'Shoot'>): ReactNode {
         <Stack.Navigator screenOptions={{ headerShown: false }} layout={inShootPanes} screenLayout={screenLayout}>
           <Stack.Screen name="Tabs" getComponent={() => ShootTabs} />
           <Stack.Screen name="Block" getComponent={() => BlockScreen} />
-          <Stack.Screen name="CheckIn" getComponent={() => CheckInScreen} />
-          <Stack.Screen name="ShotList" getComponent={() => ShotListScreen} />
-          <Stack.Screen name="Signing" getComponent={() => SigningScreen} options={{ gestureEnabled: false }} />
-          <Stack.Screen name="Wrap" getComponent={() => WrapScreen} />
+          {staff && (
+            <>
+              <Stack.Screen name="CheckIn" getComponent={() => CheckInScreen} />
+              <Stack.Screen name="ShotList" getComponent={() => ShotListScreen} />
+              <Stack.Screen name="Signing" getComponent={() => SigningScreen} options={{ gestureEnabled: false }} />
+              <Stack.Screen name="Wrap" getComponent={() => WrapScreen} />
+            </>
+          )}
         </Stack.Navigator>
       </SheetHost>
     </ShootContext>

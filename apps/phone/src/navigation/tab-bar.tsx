@@ -11,7 +11,6 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.rule,
   },
   tab: {
-    position: 'relative',
     flex: 1,
     minHeight: TARGET + SPACE.s,
     alignItems: 'center',

@@ -3,17 +3,25 @@ import { useClient } from '@shootday/client/react';
 import { line, type Notice } from '@shootday/core';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ComponentType, ReactNode } from 'react';
-import { Button, Empty, Row, Sheet, useSheets } from '../kit';
+import { Button, Empty, Row, Sheet, Tag, useSheets } from '../kit';
 import { useClock } from '../shoots/shoot-context';
 import { useAttempt } from '../sync/take-back';
 import type { NoticeScreen } from './notice-path';
-import { useUnread } from './use-unread';
+import { useNotices, useUnread } from './use-unread';
 
 interface OpensItems {
   ItemSheet: ComponentType<{ id: string }>;
 }
 
-function NoticesSheet({ notices, ItemSheet }: OpensItems & { notices: Notice[] }): ReactNode {
+interface NoticesSheetProps extends OpensItems {
+  screen: NoticeScreen;
+  /** Those that were unread when it opened. */
+  fresh: Notice[];
+}
+
+function NoticesSheet({ screen, fresh, ItemSheet }: NoticesSheetProps): ReactNode {
+  const notices = useNotices(screen);
+  const newIds = new Set([...fresh, ...useUnread(screen)].map(({ id }) => id));
   const clock = useClock();
   const { open } = useSheets();
   return (
@@ -23,15 +31,16 @@ function NoticesSheet({ notices, ItemSheet }: OpensItems & { notices: Notice[] }
           key={id}
           title={title}
           detail={line(clock(at), body)}
+          trailing={newIds.has(id) && <Tag label="New" colour="accent" />}
           onPress={subjectId ? () => open(<ItemSheet id={subjectId} />) : undefined}
         />
       ))}
-      {notices.length === 0 && <Empty icon={Bell} title="Nothing new." />}
+      {notices.length === 0 && <Empty icon={Bell} title="No notices yet." />}
     </Sheet>
   );
 }
 
-/** A screen's unread notices. It is always there, so one that arrives moves nothing. */
+/** Opens a screen's notices, and counts the unread. It is always there, so one that arrives moves nothing. */
 export function NoticesButton({
   screen,
   ItemSheet,
@@ -43,7 +52,7 @@ export function NoticesButton({
   const notices = useUnread(screen);
   const [latest] = notices;
   function read(): Promise<boolean> {
-    open(<NoticesSheet notices={notices} ItemSheet={ItemSheet} />);
+    open(<NoticesSheet screen={screen} fresh={notices} ItemSheet={ItemSheet} />);
     return attempt(() => NoticeMarks.of(client).markRead(notices));
   }
   return (

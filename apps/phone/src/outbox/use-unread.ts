@@ -1,15 +1,22 @@
 import { NoticeMarks } from '@shootday/client';
-import { useClient } from '@shootday/client/react';
-import type { Notice } from '@shootday/core';
+import { useClient, useLive } from '@shootday/client/react';
+import { type Notice, sortBy, toMs } from '@shootday/core';
 import { useSyncExternalStore } from 'react';
 import { useShootId } from '../shoots/shoot-context';
 import { NOTICE_SCREENS, type NoticeScreen } from './notice-path';
 
-/** This shoot's unread notices for one of its screens, the latest first. */
-export function useUnread(screen: NoticeScreen): Notice[] {
+function useForScreen(screen: NoticeScreen, notices: readonly Notice[]): Notice[] {
   const shootId = useShootId();
+  return notices.filter((notice) => notice.shootId === shootId && NOTICE_SCREENS[notice.kind] === screen);
+}
+
+/** This shoot's notices for one of its screens, the latest first. */
+export function useNotices(screen: NoticeScreen): Notice[] {
+  const notices = useLive((client) => client.notices());
+  return sortBy(useForScreen(screen, notices), ({ at }) => -toMs(at));
+}
+
+export function useUnread(screen: NoticeScreen): Notice[] {
   const { subscribe, unread } = NoticeMarks.of(useClient());
-  return useSyncExternalStore(subscribe, unread).filter(
-    (notice) => notice.shootId === shootId && NOTICE_SCREENS[notice.kind] === screen,
-  );
+  return useForScreen(screen, useSyncExternalStore(subscribe, unread));
 }

@@ -30,12 +30,20 @@ function useExtend({ type, id }: Extendable): (minutes: number, addedCost?: numb
   };
 }
 
-export function ExtendButton({ target, minutes }: { target: Extendable; minutes: number }): ReactNode {
+interface ExtendButtonProps {
+  target: Extendable;
+  minutes: number;
+  /** False in a sheet, which the first tap closes. */
+  repeats?: boolean;
+}
+
+export function ExtendButton({ target, minutes, repeats = true }: ExtendButtonProps): ReactNode {
   const extend = useExtend(target);
   const preview = usePreview(() => extension(target, minutes));
   return (
     <Button
       grow
+      repeats={repeats}
       label={`+${minutes}`}
       spoken={`+${minutes} min on ${target.name}`}
       {...noteOf(preview)}
@@ -66,7 +74,7 @@ export function ExtendSheet({ target }: { target: Extendable }): ReactNode {
       <Stack padded gap="l">
         <ButtonRow>
           {[15, 20, 30].map((minutes) => (
-            <ExtendButton key={minutes} target={target} minutes={minutes} />
+            <ExtendButton key={minutes} target={target} minutes={minutes} repeats={false} />
           ))}
         </ButtonRow>
         <FormField form={form} name="minutes" label="Minutes" inputMode="numeric" onSubmitEditing={submit} />

@@ -75,6 +75,7 @@ function Replanning({ shot }: { shot: Shot }): ReactNode {
             grow
             iconOnly={large}
             icon={ArrowUp}
+            repeats
             label="Earlier"
             disabled={position === 0}
             onPress={() => placeBefore(position - 1)}
@@ -86,6 +87,7 @@ function Replanning({ shot }: { shot: Shot }): ReactNode {
             grow
             iconOnly={large}
             icon={ArrowDown}
+            repeats
             label="Later"
             disabled={position === siblings.length - 1}
             onPress={() => placeBefore(position + 2)}

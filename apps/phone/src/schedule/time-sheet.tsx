@@ -39,6 +39,7 @@ export function TimeSheet({ title, detail, time: recorded, onSave }: TimeSheetPr
               <Button
                 key={minutes}
                 grow
+                repeats
                 label={`${sign < 0 ? '−' : '+'}${minutes}`}
                 spoken={`${minutes} min ${sign < 0 ? 'earlier' : 'later'}`}
                 disabled={sign > 0 && ago <= 0}

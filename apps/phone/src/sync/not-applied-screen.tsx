@@ -1,10 +1,10 @@
 import type { NotApplied } from '@shootday/client';
 import { mayApplyAgain } from '@shootday/client';
-import { useClient, useLive, useOffice, useShoots, useTask } from '@shootday/client/react';
+import { useClashes, useClient, useLive, useOffice, useShoots, useTask } from '@shootday/client/react';
 import { dateIn, dismissalOf, type Envelope, formatDate, line } from '@shootday/core';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactNode } from 'react';
-import { Across, Button, Empty, List, Row, Screen, SectionHeading, SPACE, Text, TitleBar } from '../kit';
+import { Across, Button, Empty, List, Row, Screen, SectionHeading, SPACE, Stack, Text, TitleBar } from '../kit';
 import { deviceClock } from '../shoots/shoot-context';
 
 function useWhenAndWhere(): (action: Envelope) => string {
@@ -17,15 +17,31 @@ function useWhenAndWhere(): (action: Envelope) => string {
   };
 }
 
+function Version({ whose, text }: { whose: string; text: string }): ReactNode {
+  return (
+    <Text selectable>
+      <Text kind="strong">{whose}: </Text>
+      {text || '(blank)'}
+    </Text>
+  );
+}
+
 function RefusedRow({ entry, detail }: { entry: NotApplied; detail: string }): ReactNode {
   const client = useClient();
   const { error, run } = useTask();
+  const clashes = useClashes(entry);
   const dismissal = useLive(() => dismissalOf(client.notices(), entry.action.id));
   return (
     <Row title={entry.summary} detail={detail}>
       <Text kind="small" colour={entry.status === 'held' && !dismissal ? 'amber' : 'red'}>
         {error ?? dismissal?.title ?? entry.message}
       </Text>
+      {clashes.map(({ field, mine, theirs }) => (
+        <Stack key={line(field, mine, theirs)} gap="xs" style={{ marginTop: SPACE.s }}>
+          <Version whose="Theirs" text={theirs} />
+          <Version whose="Yours" text={mine} />
+        </Stack>
+      ))}
       <Across wrap style={{ marginTop: SPACE.s }}>
         {mayApplyAgain(entry) && (
           <Button label="Apply mine again" kind="solid" onPress={() => run(() => client.applyAgain(entry))} />

@@ -2,8 +2,7 @@ import { NavigationContainerRefContext, type NavigationProp, useNavigation } fro
 import { syncBanner } from '@shootday/client';
 import { useLive } from '@shootday/client/react';
 import { type ReactNode, use } from 'react';
-import { Pressable } from 'react-native';
-import { SPACE, Text, themedStyles } from '../kit';
+import { Press, SPACE, Text, themedStyles } from '../kit';
 import type { RootRoutes } from '../navigation/routes';
 
 const useStyles = themedStyles((theme) => ({
@@ -29,13 +28,13 @@ export function StatusStrip({ resting, warns, clock }: StatusStripProps): ReactN
   const container = use(NavigationContainerRefContext);
   const banner = useLive(syncBanner);
   const offline = useLive((client) => client.connection === 'offline');
-  const colour = banner && !offline ? 'red' : offline || warns ? 'amber' : 'soft';
+  const refused = useLive((client) => client.notApplied.length > 0);
+  const colour = refused ? 'red' : offline || warns ? 'amber' : 'soft';
   return (
-    <Pressable
+    <Press
       role={banner ? 'button' : undefined}
       disabled={!banner}
       hitSlop={SPACE.s}
-      android_disableSound
       // While a release is being signed, a stranger holds the phone.
       onPress={() => container?.getCurrentRoute()?.name !== 'Signing' && navigation.navigate('NotApplied')}
       style={[styles.strip, styles[colour]]}
@@ -50,9 +49,12 @@ export function StatusStrip({ resting, warns, clock }: StatusStripProps): ReactN
       >
         {banner ?? resting}
       </Text>
-      <Text kind="smallStrong" maxFontSizeMultiplier={1.2}>
-        {clock}
-      </Text>
-    </Pressable>
+      {/* The two counts need the whole line. */}
+      {!(offline && refused) && (
+        <Text kind="smallStrong" maxFontSizeMultiplier={1.2}>
+          {clock}
+        </Text>
+      )}
+    </Press>
   );
 }

@@ -3,7 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { DeadlineLine } from '../deadlines/deadline-line';
-import { Button, Callout, Empty, LITTLE_GROWTH, Screen, Text, TextGrowth, useIsTablet } from '../kit';
+import { Button, Callout, Empty, LITTLE_GROWTH, PressSubject, Screen, Text, TextGrowth, useIsTablet } from '../kit';
 import { useGo } from '../navigation/use-go';
 import { NothingScheduled } from '../schedule/nothing-scheduled';
 import { useDay, useMayChange } from '../shoots/shoot-context';
@@ -61,9 +61,13 @@ export function OnSetScreen(): ReactNode {
           {!mayChange ? (
             <Callout>This day is locked.</Callout>
           ) : shot ? (
-            <ShotControls block={block} shot={shot} nextShot={nextShot} />
+            <PressSubject value={shot.id}>
+              <ShotControls block={block} shot={shot} nextShot={nextShot} />
+            </PressSubject>
           ) : (
-            <PlainBlockControls block={block} nextBlock={nextBlock} />
+            <PressSubject value={block.id}>
+              <PlainBlockControls block={block} nextBlock={nextBlock} />
+            </PressSubject>
           )}
         </TextGrowth>
       }

@@ -7,16 +7,6 @@ import { Button, SPACE, Stack } from '../kit';
 import { useFromDay, useMayChange } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 
-const BOUNCE_MS = 700;
-// Shared by every Roll and Cut, since the one that takes a double tap's second half may be another button.
-let lastTap = Number.NEGATIVE_INFINITY;
-
-function unlessBounced(action: () => unknown): void {
-  if (performance.now() - lastTap < BOUNCE_MS) return;
-  lastTap = performance.now();
-  action();
-}
-
 /** Rolls the shot's next take, and turns into Cut. It is unavailable while another shot's take rolls. */
 export function RollButton({ shot, huge }: { shot: Shot; huge?: boolean }): ReactNode {
   const client = useClient();
@@ -25,9 +15,7 @@ export function RollButton({ shot, huge }: { shot: Shot; huge?: boolean }): Reac
   const number = useFromDay((day) => nextTakeNumber(day, shot.id));
   if (open?.shotId === shot.id) {
     const cut = (): unknown => act('take.cut', { id: open.id }, { stay: true });
-    return (
-      <Button kind="solid" colour="red" huge={huge} icon={Square} label="Cut" onPress={() => unlessBounced(cut)} />
-    );
+    return <Button kind="solid" colour="red" huge={huge} icon={Square} label="Cut" onPress={cut} />;
   }
   const roll = (): unknown => act('take.roll', { id: client.newId(), shotId: shot.id, number });
   return (
@@ -38,7 +26,7 @@ export function RollButton({ shot, huge }: { shot: Shot; huge?: boolean }): Reac
       label={huge ? `Roll take ${number}` : 'Roll'}
       spoken={`Roll take ${number} of ${shot.label}`}
       disabled={open !== undefined}
-      onPress={() => unlessBounced(roll)}
+      onPress={roll}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { Button, Menu, Text } from '@mantine/core';
 import { unsentCount } from '@shootday/client';
 import { useAccount, useClient, useLive, useOffice } from '@shootday/client/react';
-import { count } from '@shootday/core';
+import { count, SIGN_IN_NEEDS_SIGNAL } from '@shootday/core';
 import { ChevronDown } from 'lucide-react';
 import type { ReactNode } from 'react';
 
@@ -10,6 +10,7 @@ export function AccountMenu(): ReactNode {
   const { session, actor } = useClient();
   const name = useOffice()?.members.get(actor.id)?.name;
   const unsent = useLive(unsentCount);
+  const offline = useLive(({ connection }) => connection === 'offline');
   const others = session.members.filter(({ workspaceId }) => workspaceId !== session.workspaceId);
   return (
     <Menu position="bottom-end" width={280}>
@@ -27,6 +28,11 @@ export function AccountMenu(): ReactNode {
         ))}
         <Menu.Item onClick={signOut}>
           Sign out
+          {offline && (
+            <Text size="xs" c="red">
+              {SIGN_IN_NEEDS_SIGNAL}
+            </Text>
+          )}
           {unsent > 0 && (
             <Text size="xs" c="red">
               The server does not have {count(unsent, 'change')} of yours. This browser keeps them for your next

@@ -1,4 +1,4 @@
-import { useAccount, useForgetLink, useIsOneOf } from '@shootday/client/react';
+import { useAccount, useForgetLink, useIsOneOf, useLive } from '@shootday/client/react';
 import { STAFF } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { Redirect, Route, Switch } from 'wouter';
@@ -10,6 +10,7 @@ import { PAGES } from './pages';
 import { Shell } from './shell';
 
 function SignedIn(): ReactNode {
+  const role = useLive(({ actor }) => actor.role);
   if (!useIsOneOf(STAFF)) return <ShooterPage />;
   return (
     <Shell>
@@ -17,7 +18,7 @@ function SignedIn(): ReactNode {
         <Route path="/shoots/:shootId/:view?">
           {({ shootId, view }) => <ShootPage key={shootId} shootId={shootId} view={view} />}
         </Route>
-        {PAGES.map(({ path, component }) => (
+        {PAGES.filter(({ shownTo }) => shownTo.includes(role)).map(({ path, component }) => (
           <Route key={path} path={`${path}/*?`} component={component} />
         ))}
         <Redirect to="/shoots" replace />

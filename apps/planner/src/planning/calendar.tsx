@@ -66,11 +66,12 @@ export function Calendar({ shoots }: { shoots: readonly Shoot[] }): ReactNode {
         <ActionIcon
           variant="default"
           aria-label="Previous month"
+          data-repeats
           onClick={() => setFirst(firstOfMonth(daysLater(first, -1)))}
         >
           <ChevronLeft size={16} />
         </ActionIcon>
-        <ActionIcon variant="default" aria-label="Next month" onClick={() => setFirst(next)}>
+        <ActionIcon variant="default" aria-label="Next month" data-repeats onClick={() => setFirst(next)}>
           <ChevronRight size={16} />
         </ActionIcon>
       </Group>

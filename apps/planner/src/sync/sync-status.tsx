@@ -1,8 +1,40 @@
 import { Button, Group, Popover, Stack, Text } from '@mantine/core';
-import { mayApplyAgain, syncBanner } from '@shootday/client';
-import { useClient, useLive } from '@shootday/client/react';
+import { mayApplyAgain, type NotApplied, syncBanner } from '@shootday/client';
+import { useClashes, useClient, useLive } from '@shootday/client/react';
 import type { ReactNode } from 'react';
 import { attempt } from './use-act';
+
+function Refused({ entry }: { entry: NotApplied }): ReactNode {
+  const client = useClient();
+  const clashes = useClashes(entry);
+  return (
+    <div>
+      <Text fw={600} size="sm">
+        {entry.summary}
+      </Text>
+      <Text size="sm" c="dimmed">
+        {entry.message}
+      </Text>
+      {clashes.map(({ field, mine, theirs }) => (
+        <Text key={field + mine + theirs} size="sm" mt={4} style={{ whiteSpace: 'pre-wrap' }}>
+          <b>Theirs:</b> {theirs || '(blank)'}
+          <br />
+          <b>Yours:</b> {mine || '(blank)'}
+        </Text>
+      ))}
+      <Group gap="xs" mt={4}>
+        {mayApplyAgain(entry) && (
+          <Button size="compact-sm" onClick={() => attempt(() => client.applyAgain(entry))}>
+            Apply mine again
+          </Button>
+        )}
+        <Button size="compact-sm" variant="default" onClick={() => client.dismiss(entry.key)}>
+          Dismiss
+        </Button>
+      </Group>
+    </div>
+  );
+}
 
 export function SyncStatus(): ReactNode {
   const client = useClient();
@@ -33,24 +65,7 @@ export function SyncStatus(): ReactNode {
             <Text size="sm">Keep working. Your changes are kept here, and sent when the connection returns.</Text>
           )}
           {notApplied.map((entry) => (
-            <div key={entry.key}>
-              <Text fw={600} size="sm">
-                {entry.summary}
-              </Text>
-              <Text size="sm" c="dimmed">
-                {entry.message}
-              </Text>
-              <Group gap="xs" mt={4}>
-                {mayApplyAgain(entry) && (
-                  <Button size="compact-sm" onClick={() => attempt(() => client.applyAgain(entry))}>
-                    Apply mine again
-                  </Button>
-                )}
-                <Button size="compact-sm" variant="default" onClick={() => client.dismiss(entry.key)}>
-                  Dismiss
-                </Button>
-              </Group>
-            </div>
+            <Refused key={entry.key} entry={entry} />
           ))}
         </Stack>
       </Popover.Dropdown>

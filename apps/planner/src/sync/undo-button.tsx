@@ -34,13 +34,13 @@ export function UndoButton(): ReactNode {
   ]);
   return (
     <Group gap={0} wrap="nowrap">
-      <Button variant="subtle" color="gray" size="compact-sm" aria-label="Undo" onClick={undo}>
+      <Button variant="subtle" color="gray" size="compact-sm" aria-label="Undo" data-repeats onClick={undo}>
         <Undo2 size={16} />
         <Text span inherit visibleFrom="sm" ml="xs">
           Undo
         </Text>
       </Button>
-      <ActionIcon variant="subtle" color="gray" aria-label="Redo" title="Redo" onClick={redo}>
+      <ActionIcon variant="subtle" color="gray" aria-label="Redo" title="Redo" data-repeats onClick={redo}>
         <Redo2 size={16} />
       </ActionIcon>
     </Group>

@@ -9,6 +9,7 @@ export * from '../wrap/hooks';
 export * from './account';
 export * from './hooks';
 export * from './platform';
+export * from './use-clashes';
 export * from './use-is-slow';
 export * from './use-sign-in';
 export * from './use-task';

@@ -1,3 +1,4 @@
+import { CodeRequest, validate } from '@shootday/core';
 import { useState } from 'react';
 import { requestCode, signIn } from '../members/sign-in';
 import { useAccount } from './account';
@@ -26,7 +27,15 @@ export function useSignIn(app: 'phone' | 'planner', serverUrl: () => string, inv
     email,
     setEmail,
     askingCode,
-    setAskingCode: (asking) => run(() => setAskingCode(asking)),
+    setAskingCode: (asking) =>
+      run(() => {
+        // A code is good only with its email and its server, and the next form has no field for either.
+        if (asking) {
+          serverUrl();
+          validate(CodeRequest, { email: email.trim() || undefined });
+        }
+        setAskingCode(asking);
+      }),
     busy,
     error,
     sendCode: () => run(() => requestCode(serverUrl(), email, app).then(() => setAskingCode(true))),

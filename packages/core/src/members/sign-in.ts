@@ -5,6 +5,8 @@ import { WorkspaceFields } from './workspace';
 
 export const NOT_INVITED = 'You need an invitation from your workspace owner.';
 export const CANNOT_SIGN_IN = "Can't sign in right now, retry";
+export const SIGN_IN_NEEDS_SIGNAL =
+  'There is no connection, and signing in again needs one. Until then you cannot open any shoot here.';
 export const SIGN_IN_MINUTES = 15;
 
 export const SignInCode = textUpTo(20)

@@ -1,0 +1,55 @@
+import { ACTIONS, type Envelope, fieldLabel, Instant, type Step, step, type Values } from '@shootday/core';
+import type { NotApplied } from './queue';
+
+/** Two people's texts for one field. */
+export interface Clash {
+  field: string;
+  mine: string;
+  theirs: string;
+}
+
+/** Starting a block that has been started changes nothing. To overrule the other person is to put one's own time. */
+const TIME_STAMPED: Record<string, 'actualStart' | 'actualEnd'> = {
+  'block.start': 'actualStart',
+  'block.end': 'actualEnd',
+};
+
+const stepsOf = (action: Step): Step[] => (action.type === 'batch' ? (action.args.actions as Step[]) : [action]);
+
+function overrule({ type, shootId, args: { was, ...args } }: Step, at: string): Step[] {
+  const field = TIME_STAMPED[type];
+  const again = { type, shootId, args };
+  if (!field || (was as Values | undefined)?.[field]) return [again];
+  return [again, step('block.correctTimes', { id: String(args.id), set: { [field]: at } }, shootId)];
+}
+
+/** A refused action at its own time, over the values that stand now. */
+export function overruling({ action, summary }: NotApplied, id: string): Envelope {
+  const actions = stepsOf(action).flatMap((each) => overrule(each, action.at));
+  const { type, args } = (action.type !== 'batch' && !actions[1] && actions[0]) || step('batch', { summary, actions });
+  return JSON.parse(JSON.stringify({ ...action, id, type, args }));
+}
+
+/** A conflict can be overruled, and a missing record may have come back since. An undo would only be refused again. */
+export function mayApplyAgain({ code, action }: NotApplied): boolean {
+  const takesBack = stepsOf(action).some(({ type }) => type === 'undo' || type === 'retime');
+  return (code === 'conflict' || code === 'not_found') && !takesBack;
+}
+
+function textIn(field: string, value: unknown): string | undefined {
+  const text = value ?? '';
+  const isTyped = typeof text === 'string' && !/Id$|^status$/.test(field) && !Instant.safeParse(text).success;
+  return isTyped ? text : undefined;
+}
+
+/** The texts that an action would replace, from the `was` that trying it out has given it. */
+export function clashesIn(action: Envelope): Clash[] {
+  return stepsOf(action).flatMap(({ type, args }) =>
+    Object.entries((args.was && ACTIONS.get(type)?.wants?.(args)) || {}).flatMap(([field, wanted]) => {
+      const [mine, theirs] = [textIn(field, wanted), textIn(field, (args.was as Values)[field])];
+      return mine === undefined || theirs === undefined || mine === theirs
+        ? []
+        : [{ field: fieldLabel(field), mine, theirs }];
+    }),
+  );
+}
