@@ -128,3 +128,23 @@ test('the page of someone who is removed says cancelled, and takes no answer', a
   }
   expect(answered.status).toBe(410);
 });
+
+test('someone who is typed over is cancelled, and their link neither shows nor answers for the newcomer', async ({
+  site,
+}) => {
+  const shoot = await sent(site);
+  const open = await pageFor(site, 'Tom');
+  const set = { personName: 'Zoe', email: emailOf('Zoe') };
+  await shoot.act('booking.edit', { id: (await shoot.day()).person('Tom').id, set });
+  const reply = await open.answer({ answer: 'decline' });
+  expect([reply.status, await reply.text()]).toEqual([410, expect.not.stringContaining('Zoe')]);
+
+  await shoot.act('callsheet.send', {});
+  const [cancellation, call] = [await lastMailTo(site, 'Tom'), await lastMailTo(site, 'Zoe')];
+  expect([cancellation.subject, call.subject].map((subject) => subject.split(':')[0])).toEqual([
+    'Cancelled',
+    'Callsheet',
+  ]);
+  expect(cancellation.text).not.toContain('Zoe');
+  expect(recipients(await shoot.day())[1]).toMatchObject({ booking: set, status: 'sent' });
+});

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, HOUR, toMs } from '@shootday/core';
+import { DAY, disputedReleases, HOUR, talentWithoutRelease, toMs, wrapWarnings } from '@shootday/core';
+import { addressOf } from '../support/callsheets';
 import { pdfText } from '../support/pdf';
 import { THREE_BLOCKS } from '../support/plans';
 import { expect, test } from '../support/server-test';
 import { dataUri, NOT_SIGNATURES, signature } from '../support/signing';
 
 async function showCode(site, shoot, wanted = {}) {
-  const id = randomUUID();
+  const { id = randomUUID() } = wanted;
   const { url } = (await site.call('ad', 'POST', `/shoots/${shoot.id}/releases/${id}/qr`, wanted)).body;
   return { url, release: async () => (await shoot.day()).releases.get(id) };
 }
@@ -58,21 +59,23 @@ test('looking at a QR code and refused signatures spend nothing, and of two raci
   expect(others).toEqual([]);
 });
 
-test('a QR code lasts 24 hours, outlives the lock, and keeps the minor flag and the contact details to itself', async ({
+test('a QR code lasts 24 hours, outlives the lock, and keeps a minor’s guardian and address to itself', async ({
   site,
 }) => {
   const shoot = await site.plan({
     ...THREE_BLOCKS,
-    people: [['Greta', '09:00', { age: 7, guardianPhone: '555 0150' }]],
+    people: [['Greta', '09:00', { age: 7, guardianName: 'Lev Oakhurst', guardianPhone: '555 0150' }]],
   });
-  const { url, release } = await showCode(site, shoot, { bookingId: (await shoot.day()).person('Greta').id });
+  const id = randomUUID();
+  await shoot.act('release.add', { id, bookingId: (await shoot.day()).person('Greta').id, address: '9 Home Lane' });
+  const { url, release } = await showCode(site, shoot, { id });
   const unused = await showCode(site, shoot);
   await shoot.act('shoot.lock', { overrideWarnings: true }, { by: 'producer' });
   expect((await showCode(site, shoot)).url).toBeUndefined();
 
   site.setTime(site.now() + 23 * HOUR);
   const page = await (await fetch(url)).text();
-  expect(page).not.toContain('555 0150');
+  expect(page).not.toMatch(/555 0150|Oakhurst|Home Lane/);
   expect(page.length + (await site.call(undefined, 'GET', '/pages/signing.js')).body.length).toBeLessThan(50_000);
   const submit = await openForm(url);
   expect((await submit({ isMinor: false })).message).toContain('Guardian’s name is required');
@@ -119,4 +122,76 @@ test('a mailed link works once, until a week after the shoot, and a corrected ad
   expect([(await submit()).status, (await submit()).status]).toEqual([200, 410]);
   site.setTime(weekAfter + HOUR);
   expect(await (await fetch(unused)).text()).toContain('ask for a new link');
+});
+
+const TALENT = {
+  people: ['Ines Okoro', 'Tomas Lind'].map((name) => [
+    name,
+    '09:00',
+    { isTalent: true, email: `${name.split(' ')[0].toLowerCase()}@example.test` },
+  ]),
+};
+
+test('booked talent’s code that someone else signs does not count, or reach the talent, until staff settle it', async ({
+  site,
+}) => {
+  const shoot = await site.plan(TALENT);
+  const unsigned = async () => talentWithoutRelease(await shoot.day()).map(({ personName }) => personName);
+  for (const [booked, signerName] of [
+    ['Ines Okoro', 'A Passer-by'],
+    ['Tomas Lind', 'Tom Lind'],
+  ]) {
+    const { url } = await showCode(site, shoot, { bookingId: (await shoot.day()).person(booked).id });
+    await (await openForm(url))({ signerName });
+  }
+  expect(await unsigned()).toEqual(['Ines Okoro', 'Tomas Lind']);
+  expect(wrapWarnings(await shoot.day())[0]).toMatchObject({ kind: 'signer_differs', weight: 'warns' });
+  expect((await site.call('ad', 'GET', '/outbox')).body.records.notices).toHaveLength(2);
+
+  const [stranger, tom] = disputedReleases(await shoot.day());
+  await shoot.act('release.settleSigner', { id: stranger.id, samePerson: false });
+  await shoot.act('release.settleSigner', { id: tom.id, samePerson: true });
+  const late = { id: tom.id, samePerson: false, was: { samePerson: null } };
+  await expect(shoot.act('release.settleSigner', late, { by: 'secondAd' })).rejects.toThrow('changed meanwhile');
+  expect([await unsigned(), disputedReleases(await shoot.day()), await site.mails()]).toEqual([['Ines Okoro'], [], []]);
+});
+
+test('booked talent get their copy without typing an email, and it can be readdressed after the lock', async ({
+  site,
+}) => {
+  const shoot = await site.plan(TALENT);
+  const { url, release } = await showCode(site, shoot, { bookingId: (await shoot.day()).person('Ines Okoro').id });
+  await (await openForm(url))({ signerName: 'okoro, Inès' });
+  expect((await site.mails()).map(addressOf)).toEqual(['ines@example.test']);
+
+  await shoot.act('shoot.lock', { sendTo: [] }, { by: 'producer' });
+  site.post.answer = (address) => (address.startsWith('typo') ? 550 : undefined);
+  for (const [email, failed] of [
+    ['typo@example.test', true],
+    ['agent@example.test', false],
+  ]) {
+    await shoot.act('release.sendCopy', { id: (await release()).id, email });
+    await site.mails();
+    expect(Boolean((await release()).problem)).toBe(failed);
+  }
+  const [first, again] = await site.mails();
+  expect([addressOf(again), again.attachments[0].checksum]).toEqual([
+    'agent@example.test',
+    first.attachments[0].checksum,
+  ]);
+});
+
+test('removing talent, or correcting their address, ends their pending link, and an undo brings it back', async ({
+  site,
+}) => {
+  const shoot = await site.plan(TALENT);
+  const { id, email } = (await shoot.day()).person('Ines Okoro');
+  await shoot.act('release.invite', { id: randomUUID(), bookingId: id, email });
+  const [url] = /http\S+/.exec((await site.mails())[0].text);
+  const removal = await shoot.act('booking.remove', { id });
+  expect([(await fetch(url)).status, (await shoot.day()).releases.size]).toEqual([410, 0]);
+  await shoot.act('undo', { actionId: removal.id });
+  expect((await fetch(url)).status).toBe(200);
+  await shoot.act('booking.edit', { id, set: { email: 'ines.okoro@example.test' } });
+  expect((await fetch(url)).status).toBe(410);
 });

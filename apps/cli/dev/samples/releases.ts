@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { type FileRef, knownSigner, type Signer, termsFor, termsKindOf } from '@shootday/core';
+import { type FileRef, knownSigner, type Signer, SYSTEM, step, termsFor, termsKindOf } from '@shootday/core';
 import { keepDrawing, type Storage } from '@shootday/server';
 import type { SampleShoot, SampleShoots } from './script';
 
@@ -13,7 +13,6 @@ function scrawl(name: string): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="400"><path d="M 90 290 ${loops.join(' ')}" ${pen}/></svg>`;
 }
 
-// The signers give phone numbers, so no copy is mailed.
 async function sign(shoot: SampleShoot, storage: Storage, at: string, who: Partial<Signer>): Promise<void> {
   const { office } = shoot.script;
   const { signerName = '', ...signer } = knownSigner(shoot.day, who);
@@ -24,7 +23,10 @@ async function sign(shoot: SampleShoot, storage: Storage, at: string, who: Parti
     signature: await hand(signerName),
     guardianSignature: signer.guardianName ? await hand(signer.guardianName) : undefined,
   };
-  shoot.act('release.sign', { ...signer, ...evidence, signerName, id: randomUUID(), consent: true }, { at });
+  const id = randomUUID();
+  shoot.act('release.sign', { ...signer, ...evidence, signerName, id, consent: true }, { at });
+  // Recorded with the signing, so that no job finds a copy to post.
+  shoot.script.play(SYSTEM, step('release.noteMail', { id, mail: 'copy', outcome: 'sent' }, shoot.id), shoot.time(at));
 }
 
 export async function addReleases({ dayOne }: SampleShoots, storage: Storage): Promise<void> {
@@ -37,7 +39,11 @@ export async function addReleases({ dayOne }: SampleShoots, storage: Storage): P
     address,
   });
   await sign(dayOne, storage, '08:06', { ...booked('Sami Juniper'), signerContact: '+1 213 555 0147' });
-  await sign(dayOne, storage, '08:09', { ...booked('Umar Harrowgate'), signerContact: '+1 213 555 0148' });
+  await sign(dayOne, storage, '08:09', {
+    ...booked('Umar Harrowgate'),
+    signerName: 'Umar K. Harrow',
+    signerContact: '+1 213 555 0148',
+  });
   await sign(dayOne, storage, '08:15', { ...booked('Greta Ashgrove'), guardianContact: '+1 213 555 0150' });
 
   const takeId = dayOne.day.takes.where('shotId', dayOne.shot('2C').id).pop()?.id;

@@ -1,11 +1,12 @@
 import { useClient } from '@shootday/client/react';
-import { knownSigner, line, listedReleases, releaseName } from '@shootday/core';
+import { knownSigner, line, listedReleases, releaseName, TERMS_TITLES, termsKindOf } from '@shootday/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import QrIcon from 'lucide-react-native/icons/qr-code';
-import { type ReactNode, useState } from 'react';
+import { Fragment, type ReactNode, useState } from 'react';
 import { Button, Row, Sheet, Stack, Text, useSheets } from '../kit';
 import { LinkCode } from '../links/link-code';
 import { useClock, useDay } from '../shoots/shoot-context';
+import { SignerQuestion } from './signer-question';
 import { useStartSigning, type Wanted } from './use-start-signing';
 
 /** One code for each person. An earlier code stays good, so a queue of extras can fill in their forms side by side. */
@@ -21,15 +22,19 @@ export function QrSheet({ wanted: first = {} }: { wanted?: Wanted }): ReactNode 
     (release) => release.status === 'signed' && [id, ...earlierIds].includes(release.id),
   );
   const used = arrived.some((release) => release.id === id);
-  const { signerName } = knownSigner(day, wanted);
+  const signer = knownSigner(day, wanted);
   function next(): void {
     setEarlierIds([...earlierIds, id]);
-    setWanted({ id: client.newId() });
+    setWanted({ id: client.newId(), kind: signer.kind, isMinor: signer.isMinor });
   }
   return (
     <Sheet
       title="Scan to sign"
-      detail={line(signerName && `For ${signerName}`, 'Good for one signature, for 24 hours')}
+      detail={line(
+        TERMS_TITLES[termsKindOf(signer)],
+        signer.signerName && `For ${signer.signerName}`,
+        'Good for one signature, for 24 hours',
+      )}
       footer={<Button kind={used ? 'solid' : 'plain'} label="Next person" onPress={next} />}
     >
       <Stack padded>
@@ -46,13 +51,15 @@ export function QrSheet({ wanted: first = {} }: { wanted?: Wanted }): ReactNode 
         )}
       </Stack>
       {arrived.reverse().map((release) => (
-        <Row
-          key={release.id}
-          icon={CircleCheck}
-          colour="green"
-          title={releaseName(release)}
-          detail={`Signed ${clock(release.signedAt ?? release.createdAt)}`}
-        />
+        <Fragment key={release.id}>
+          <Row
+            icon={CircleCheck}
+            colour="green"
+            title={releaseName(release)}
+            detail={`Signed ${clock(release.signedAt ?? release.createdAt)}`}
+          />
+          <SignerQuestion release={release} />
+        </Fragment>
       ))}
     </Sheet>
   );

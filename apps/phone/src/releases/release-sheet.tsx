@@ -1,4 +1,12 @@
-import { knownSigner, METHOD_LABELS, type Release, releaseDetail, releaseName, releaseState } from '@shootday/core';
+import {
+  copyProgress,
+  knownSigner,
+  METHOD_LABELS,
+  type Release,
+  releaseDetail,
+  releaseName,
+  releaseState,
+} from '@shootday/core';
 import FileText from 'lucide-react-native/icons/file-text';
 import Mail from 'lucide-react-native/icons/mail';
 import QrIcon from 'lucide-react-native/icons/qr-code';
@@ -10,8 +18,10 @@ import { StoredImage } from '../files/stored-image';
 import { Button, ButtonRow, Callout, Row, Sheet, Stack, useSheets } from '../kit';
 import { useClock, useDay, useMayChange } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
+import { MailCopySheet } from './mail-copy-sheet';
 import { MailLinkSheet } from './mail-link-sheet';
 import { QrSheet } from './qr-sheet';
+import { SignerQuestion } from './signer-question';
 import { usePresentRelease } from './use-present-release';
 import { useStartSigning, type Wanted } from './use-start-signing';
 
@@ -58,6 +68,7 @@ function SignedSheet({ release }: { release: Release }): ReactNode {
   const day = useDay();
   const clock = useClock();
   const present = usePresentRelease();
+  const { open } = useSheets();
   const { signedAt, photo, problem } = release;
   const state = releaseState(release);
   const facts = {
@@ -66,7 +77,6 @@ function SignedSheet({ release }: { release: Release }): ReactNode {
     Guardian: release.guardianName,
     'Guardian’s contact': release.guardianContact,
     Address: release.address,
-    'Their copy': release.copySentAt && `Mailed ${clock(release.copySentAt)}`,
   };
   const buttons = (
     <ButtonRow>
@@ -80,6 +90,7 @@ function SignedSheet({ release }: { release: Release }): ReactNode {
       detail={releaseDetail(day, release)}
       footer={release.status === 'signed' && buttons}
     >
+      <SignerQuestion release={release} />
       {state === 'files_waiting' && (
         <Notes>
           It is signed. The server seals its PDF once the files have come from the phone that it was signed on.
@@ -87,6 +98,14 @@ function SignedSheet({ release }: { release: Release }): ReactNode {
       )}
       <Notes>{state === 'void' ? `Void: ${release.voidReason}` : problem}</Notes>
       {Object.entries(facts).map(([title, detail]) => !!detail && <Row key={title} title={title} detail={detail} />)}
+      {release.status === 'signed' && (
+        <Row
+          icon={Mail}
+          title="Mail their copy"
+          detail={copyProgress(release, clock)}
+          onPress={() => open(<MailCopySheet release={release} />)}
+        />
+      )}
       {!!photo && (
         <Stack padded>
           <StoredImage file={photo} label="Their photo" />

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { loadDrafts, type SigningDraft } from '@shootday/client';
 import { useClient } from '@shootday/client/react';
 import {
+  disputedReleases,
   isMinor,
   line,
   listedReleases,
@@ -69,13 +70,18 @@ function useSections(): [heading: string, lines: Line[]][] {
   const day = useDay();
   const { open } = useSheets();
   const start = useStartSigning();
+  const disputed = disputedReleases(day);
   function lineOf(release: Release): Line {
     const state = releaseState(release);
     return {
       key: release.id,
       title: releaseName(release),
       detail: line(releaseDetail(day, release), release.problem),
-      tag: <Tag label={RELEASE_STATE_LABELS[state]} colour={release.problem ? 'red' : STATE_COLOURS[state]} />,
+      tag: disputed.includes(release) ? (
+        <Tag label="Check" colour="amber" />
+      ) : (
+        <Tag label={RELEASE_STATE_LABELS[state]} colour={release.problem ? 'red' : STATE_COLOURS[state]} />
+      ),
       onPress: () => open(<ReleaseSheet id={release.id} />),
     };
   }
@@ -93,11 +99,12 @@ function useSections(): [heading: string, lines: Line[]][] {
   }));
   const latestWith = (status: Release['status']): Line[] =>
     listedReleases(day)
-      .filter((release) => release.status === status)
+      .filter((release) => release.status === status && !disputed.includes(release))
       .reverse()
       .map(lineOf);
   return [
     ['Half-finished', drafts],
+    ['Signed in another name', disputed.map(lineOf)],
     ['Pending', pendingReleases(day).map(lineOf)],
     ['Talent with no release', talent],
     ['Signed', latestWith('signed')],

@@ -1,6 +1,6 @@
-import { pendingReleases } from '@shootday/core';
+import { disputedReleases, pendingReleases } from '@shootday/core';
 import { useFromDay } from '../shoots/shoot-context';
 
 export function useReleasesBadge(): number {
-  return useFromDay((day) => pendingReleases(day).length);
+  return useFromDay((day) => pendingReleases(day).length + disputedReleases(day).length);
 }

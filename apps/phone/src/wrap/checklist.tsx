@@ -47,6 +47,7 @@ export function WarningRow({ warning: { kind, weight, message, blockId = '' } }:
     open_take: toBlock,
     must_get_left: toBlock,
     unsigned: toReleases,
+    signer_differs: toReleases,
     files_waiting: toReleases,
     talent_without_release: toReleases,
     quiet_phones: () => sheets.open(<QuietPhonesSheet message={message} />),

@@ -1,4 +1,4 @@
-import { Badge, Text, TextInput } from '@mantine/core';
+import { Badge, Group, Text, TextInput } from '@mantine/core';
 import { performOnServer } from '@shootday/client';
 import { useClient } from '@shootday/client/react';
 import {
@@ -51,15 +51,17 @@ interface SignedButtonsProps {
   shoot: Pick<Shoot, 'id' | 'title'>;
   release: Release;
   onVoided?(): void;
+  children?: ReactNode;
 }
 
-export function SignedButtons({ shoot, release, onVoided }: SignedButtonsProps): ReactNode {
+export function SignedButtons({ shoot, release, onVoided, children }: SignedButtonsProps): ReactNode {
   const client = useClient();
   const [reason, setReason] = useState('');
   const { id } = release;
   const name = releaseName(release);
   return (
-    <>
+    <Group gap={6} justify="end" wrap="nowrap">
+      {children}
       {release.pdfKey && (
         <DownloadButton
           aria-label={`PDF of ${name}`}
@@ -74,7 +76,6 @@ export function SignedButtons({ shoot, release, onVoided }: SignedButtonsProps):
           label="Void"
           aria-label={`Void: ${name}`}
           color="red"
-          ml={6}
           title={`Void the release of ${name}?`}
           confirm="Void the release"
           onConfirm={() => performOnServer(client, step('release.void', { id, reason }, shoot.id)).then(onVoided)}
@@ -86,6 +87,6 @@ export function SignedButtons({ shoot, release, onVoided }: SignedButtonsProps):
           <TextInput label="Reason" data-autofocus value={reason} onChange={({ target }) => setReason(target.value)} />
         </DialogButton>
       )}
-    </>
+    </Group>
   );
 }

@@ -1,7 +1,10 @@
-import { Stack, Text, TextInput } from '@mantine/core';
+import { Alert, Button, Group, Stack, Text } from '@mantine/core';
 import { useClient } from '@shootday/client/react';
 import {
+  copyAddress,
+  copyProgress,
   count,
+  disputedReleases,
   knownSigner,
   line,
   listedReleases,
@@ -10,18 +13,20 @@ import {
   releaseDetail,
   releaseEmail,
   releaseName,
+  signerQuestion,
   step,
   talentWithoutRelease,
 } from '@shootday/core';
 import { fileName } from '@shootday/documents';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { DownloadButton } from '../files/download-button';
 import { DialogButton } from '../kit/dialog-button';
 import { RecordList, TwoLines } from '../kit/record-list';
 import { Section } from '../kit/section';
 import { LocalMailNote } from '../members/local-mail-note';
 import { useClock, useDay } from '../shoots/day-context';
-import { useDispatch } from '../sync/use-act';
+import { useAct, useDispatch } from '../sync/use-act';
+import { MailButton } from './mail-button';
 import { ContactCell, SignedButtons, StateCell } from './release-cells';
 
 const ABOUT_LINKS = 'A link works for one signature, until a week after the shoot. A minor’s goes to their guardian.';
@@ -29,24 +34,57 @@ const ABOUT_LINKS = 'A link works for one signature, until a week after the shoo
 function MailLinkButton({ wanted }: { wanted: Partial<Release> }): ReactNode {
   const client = useClient();
   const dispatch = useDispatch();
-  const [email, setEmail] = useState(wanted.invitedEmail ?? releaseEmail(wanted) ?? '');
-  const title = `Mail a link to ${releaseName(wanted)}`;
-  const send = (): Promise<unknown> =>
-    dispatch('release.invite', { id: wanted.id ?? client.newId(), bookingId: wanted.bookingId, email });
   return (
     useDay().shoot.status !== 'locked' && (
-      <DialogButton label="Mail a link" aria-label={title} title={title} confirm="Send the link" onConfirm={send}>
-        <TextInput
-          label="Email"
-          description={ABOUT_LINKS}
-          type="email"
-          data-autofocus
-          value={email}
-          onChange={({ target }) => setEmail(target.value)}
-        />
-        <LocalMailNote />
-      </DialogButton>
+      <MailButton
+        label="Mail a link"
+        title={`Mail a link to ${releaseName(wanted)}`}
+        confirm="Send the link"
+        about={ABOUT_LINKS}
+        address={wanted.invitedEmail ?? releaseEmail(wanted)}
+        onSend={(email) =>
+          dispatch('release.invite', { id: wanted.id ?? client.newId(), bookingId: wanted.bookingId, email })
+        }
+      />
     )
+  );
+}
+
+function MailCopyButton({ release }: { release: Release }): ReactNode {
+  const dispatch = useDispatch();
+  return (
+    <MailButton
+      label="Mail copy"
+      title={`Mail a copy to ${releaseName(release)}`}
+      confirm="Send the copy"
+      about={`${copyProgress(release, useClock())}. The release itself does not change.`}
+      address={copyAddress(useDay(), release)}
+      onSend={(email) => dispatch('release.sendCopy', { id: release.id, email })}
+    />
+  );
+}
+
+function SignerQuestion({ release }: { release: Release }): ReactNode {
+  const act = useAct();
+  const question = signerQuestion(useDay(), release);
+  return (
+    <Alert color="amber" title={question?.title}>
+      <Stack gap="xs">
+        {question?.answers.map(({ samePerson, label, detail }) => (
+          <Group key={label} gap="xs">
+            <Button
+              variant="default"
+              size="xs"
+              miw={120}
+              onClick={() => act('release.settleSigner', { id: release.id, samePerson })}
+            >
+              {label}
+            </Button>
+            <Text size="sm">{detail}</Text>
+          </Group>
+        ))}
+      </Stack>
+    </Alert>
   );
 }
 
@@ -122,6 +160,9 @@ export function ReleasesView(): ReactNode {
   );
   return (
     <Stack gap="xl" maw={1200}>
+      {disputedReleases(day).map((release) => (
+        <SignerQuestion key={release.id} release={release} />
+      ))}
       <Section
         title="Releases"
         about={`${day.releases.where('status', 'signed').length} signed`}
@@ -152,7 +193,9 @@ export function ReleasesView(): ReactNode {
                 release.status === 'pending' ? (
                   <MailLinkButton wanted={release} />
                 ) : (
-                  <SignedButtons shoot={shoot} release={release} />
+                  <SignedButtons shoot={shoot} release={release}>
+                    {release.status === 'signed' && <MailCopyButton release={release} />}
+                  </SignedButtons>
                 ),
             },
           ]}

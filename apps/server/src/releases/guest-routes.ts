@@ -1,4 +1,5 @@
 import {
+  type Day,
   dateIn,
   describeSigningProblems,
   type FileRef,
@@ -8,7 +9,9 @@ import {
   PICTURE_FIELDS,
   type PictureField,
   Refusal,
+  type Release,
   releaseEmail,
+  type Signer,
   SignerFields,
   signingProblems,
   step,
@@ -79,6 +82,14 @@ async function keepFiles(
   return { files, brought };
 }
 
+/** Anyone nearby can scan a code, so it gives away a name at most. A mailed link gives back its own address. */
+function shownSigner(way: SigningWay, day: Day, release: Release): Signer {
+  const { kind, isMinor, signerName, guardianName, address } = knownSigner(day, release);
+  if (way === 'qr') return { kind, isMinor, signerName, ...(kind === 'location' && !isMinor && { address }) };
+  const contact = { [isMinor ? 'guardianContact' : 'signerContact']: release.invitedEmail };
+  return { kind, isMinor, signerName, guardianName, address, ...contact };
+}
+
 function serveWay(app: App, services: Services, way: SigningWay): void {
   const path = `${SIGNING_WAYS[way].path}/:token`;
 
@@ -90,14 +101,7 @@ function serveWay(app: App, services: Services, way: SigningWay): void {
     },
     async ({ params }, reply) => {
       const { office, day, release } = await openSigning(services, way, params.token);
-      const known = knownSigner(day, release);
-      // Anyone nearby can scan a code, so it gives away no contact details. A mailed link gives back its own address.
-      const email = way === 'link' ? release.invitedEmail : undefined;
-      const contacts = {
-        signerContact: known.isMinor ? undefined : email,
-        guardianContact: known.isMinor ? email : undefined,
-      };
-      return sendPage(reply, signingPage(office, day, { ...known, ...contacts }, sha256Of));
+      return sendPage(reply, signingPage(office, day, shownSigner(way, day, release), sha256Of));
     },
   );
 

@@ -6,6 +6,7 @@ import {
   releaseCopyJob,
   releaseEmail,
   releaseLinkJob,
+  type Shoot,
   SYSTEM,
   step,
 } from '@shootday/core';
@@ -22,12 +23,18 @@ async function note(
   { shootId, releaseId }: { shootId: string; releaseId: string },
   mail: 'link' | 'copy',
   outcome: 'sent' | 'failed',
+  to?: string,
 ): Promise<void> {
-  await ledger.perform(SYSTEM, step('release.noteMail', { id: releaseId, mail, outcome }, shootId));
+  await ledger.perform(SYSTEM, step('release.noteMail', { id: releaseId, mail, outcome, to }, shootId));
 }
 
 function senderOf({ workspace, members }: Office, { witness }: Release): Pick<Mail, 'fromName' | 'replyTo'> {
   return { fromName: workspace.name, replyTo: (members.get(witness?.id) ?? members.where('role', 'owner')[0])?.email };
+}
+
+function refuseInvented({ localMail }: Services, { sample }: Shoot, to: string): void {
+  if (sample && !localMail && to.endsWith('.test'))
+    throw new Refusal('blocked', 'A sample’s invented people get no real mail.');
 }
 
 export function mailReleaseLink(services: Services): JobHandler {
@@ -44,8 +51,7 @@ export function mailReleaseLink(services: Services): JobHandler {
         release.invitedAt
       )
         return;
-      if (shoot.sample && !services.localMail && release.invitedEmail.endsWith('.test'))
-        throw new Refusal('blocked', 'A sample’s invented people get no real mail.');
+      refuseInvented(services, shoot, release.invitedEmail);
       const url = signingUrl(services, 'link', {
         workspaceId: ledger.workspaceId,
         shootId,
@@ -58,13 +64,14 @@ export function mailReleaseLink(services: Services): JobHandler {
         ...senderOf(office, release),
         to: release.invitedEmail,
       });
-      await note(ledger, job, 'link', 'sent');
+      await note(ledger, job, 'link', 'sent', release.invitedEmail);
     },
     giveUp: (job, ledger) => note(ledger, job, 'link', 'failed'),
   });
 }
 
-export function mailReleaseCopy({ mailer, storage }: Services): JobHandler {
+export function mailReleaseCopy(services: Services): JobHandler {
+  const { mailer, storage } = services;
   return handleJob(releaseCopyJob, {
     async run(job, ledger) {
       const office = await ledger.office();
@@ -72,6 +79,7 @@ export function mailReleaseCopy({ mailer, storage }: Services): JobHandler {
       const release = releases.get(job.releaseId);
       const to = release && releaseEmail(release);
       if (!to || !release.pdfKey || release.copySentAt) return;
+      refuseInvented(services, shoot, to);
       const content = await storage.read(release.pdfKey);
       if (!content) throw new Error('A release’s PDF is missing from storage.');
       await mailer.send({
@@ -80,7 +88,7 @@ export function mailReleaseCopy({ mailer, storage }: Services): JobHandler {
         to,
         attachments: [{ filename: fileName(releaseTitle(shoot, release), 'pdf'), contentType: PDF, content }],
       });
-      await note(ledger, job, 'copy', 'sent');
+      await note(ledger, job, 'copy', 'sent', to);
     },
     giveUp: (job, ledger) => note(ledger, job, 'copy', 'failed'),
   });

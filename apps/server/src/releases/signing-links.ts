@@ -35,6 +35,8 @@ export async function openSigning(services: Services, way: SigningWay, token: st
       'expired',
       `It has been used for a signature. If that was yours, you are done. If not: ${advice}`,
     );
-  if (!release || (way === 'link' && link.generation !== release.linkGeneration)) throw new Refusal('expired', advice);
+  const unbooked = release?.bookingId && !day.bookings.get(release.bookingId);
+  if (!release || unbooked || (way === 'link' && link.generation !== release.linkGeneration))
+    throw new Refusal('expired', advice);
   return { link, ledger, office, day, release };
 }

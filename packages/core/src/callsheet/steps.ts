@@ -9,7 +9,7 @@ type Act = <Type extends ActionType>(type: Type, args: ArgsOf<Type>) => Promise<
 export async function resendTo(act: Act, booking: Booking, email: string): Promise<boolean> {
   const { id } = booking;
   const field = isMinor(booking) ? 'guardianEmail' : 'email';
-  const addressed = booking[field] === email || (await act('booking.edit', { id, set: { [field]: email } }));
+  const addressed = booking[field] === email || (await act('booking.correct', { id, set: { [field]: email } }));
   return addressed && act('callsheet.send', { to: [id] });
 }
 

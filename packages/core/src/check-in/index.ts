@@ -1,2 +1,3 @@
 export * from './arrivals';
 export * from './booking';
+export * from './typed-over';

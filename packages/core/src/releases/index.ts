@@ -1,3 +1,4 @@
+export * from './copy';
 export * from './personal-data';
 export * from './release';
 export * from './search';

@@ -70,6 +70,8 @@ export const Release = z.object({
   method: oneOf(['on_device', 'qr', 'link']),
   createdAt: Instant,
   bookingId: Id.optional(),
+  /** The booking's name, where staff have said that a signer with another name is that person. */
+  acceptedFor: Name.optional(),
   /** How to recognise someone whose name is not known. */
   description: ShortText.optional(),
   takeId: Id.optional(),
@@ -88,6 +90,8 @@ export const Release = z.object({
   witness: z.object({ id: Id, name: Name }).optional(),
   ipAddress: ShortText.optional(),
   browser: ShortText.optional(),
+  /** Where the copy goes, if not to the address that the signer gave. */
+  copyTo: Email.optional(),
   copySentAt: Instant.optional(),
   /** Something that staff must look into. */
   problem: ShortText.optional(),
@@ -127,8 +131,13 @@ export function filesOf(release: Release): FileRef[] {
 }
 
 /** Where a release's mail goes. A minor's goes to the guardian alone. */
-export function releaseEmail({ isMinor, guardianContact, signerContact }: Partial<Release>): string | undefined {
-  return Email.safeParse(isMinor ? guardianContact : signerContact).data;
+export function releaseEmail({
+  copyTo,
+  isMinor,
+  guardianContact,
+  signerContact,
+}: Partial<Release>): string | undefined {
+  return copyTo ?? Email.safeParse(isMinor ? guardianContact : signerContact).data;
 }
 
 type OneRelease = { shootId: string; releaseId: string };

@@ -8,8 +8,18 @@ import type { DayDraft } from '../records/draft';
 import { Id, Instant, oneOf, ShortText } from '../records/fields';
 import { pick } from '../records/lists';
 import { dateIn } from '../time';
-import { Evidence, type Release, ReleaseKind, SignerFields, sealReleaseJob, termsKindOf } from './release';
-import { describeSigningProblems, knownSigner, signingProblems } from './signer';
+import { alertStaff } from './alert-staff';
+import { copyAddress } from './copy';
+import {
+  Evidence,
+  type Release,
+  ReleaseKind,
+  releaseEmail,
+  SignerFields,
+  sealReleaseJob,
+  termsKindOf,
+} from './release';
+import { describeSigningProblems, disputedBooking, knownSigner, signingProblems } from './signer';
 import { termsFor } from './terms-in-force';
 
 const Signing = SignerFields.partial({ isMinor: true }).extend({
@@ -22,8 +32,9 @@ function sign(
   day: DayDraft,
   { consent: _, ...signing }: z.infer<typeof Signing> & Pick<Release, 'method'> & Partial<Release>,
   asked: Release | undefined,
-  { at, now, office, enqueue }: ActionContext,
+  context: ActionContext,
 ): Release {
+  const { at, now, office, enqueue } = context;
   const { id: shootId, title, date, timeZone } = day.shoot;
   const known = knownSigner(day, { ...signing, ...asked });
   const signer = {
@@ -35,7 +46,7 @@ function sign(
   if (problems.length > 0) throw new Refusal('invalid', problems.join(' '), problems);
 
   enqueue(sealReleaseJob, { shootId, releaseId: signing.id });
-  return day.releases.put({
+  const release = day.releases.put({
     createdAt: now,
     ...(asked &&
       pick(asked, ['createdAt', 'description', 'takeId', 'witness', 'invitedEmail', 'linkGeneration', 'broughtBack'])),
@@ -45,6 +56,13 @@ function sign(
     receivedAt: now,
     signedFor: { company: office.workspace.name, production: title, date },
   });
+  if (disputedBooking(day, release))
+    alertStaff(
+      day,
+      { id: release.id, problem: 'It was signed in another name than the booking’s. Is it the same person?' },
+      context,
+    );
+  return releaseEmail(release) ? release : day.releases.update(release.id, { copyTo: copyAddress(day, release) });
 }
 
 /** A signature cannot be asked for twice, so whatever has happened to the day meanwhile, it is kept. */

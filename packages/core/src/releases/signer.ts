@@ -1,5 +1,6 @@
 import { type Booking, isMinor } from '../check-in/booking';
 import type { Day } from '../records/scopes';
+import { isolate, isSameName } from '../text';
 import type { Release, SignerFields } from './release';
 
 export type Signer = Partial<SignerFields> & Pick<Release, 'kind' | 'isMinor' | 'bookingId'>;
@@ -20,7 +21,36 @@ export type SigningField = keyof typeof SIGNING_LABELS;
 /** For each field that is wrong, words that continue its label. */
 export type SigningProblems = Partial<Record<SigningField, string>>;
 
-function signerOf(booking: Booking): Signer {
+/** A release counts for a booking if its signer has that name, or staff have said that it is the same person. */
+export function isSignedBy({ status, signerName, acceptedFor }: Partial<Release>, { personName }: Booking): boolean {
+  return status === 'signed' && (isSameName(signerName, personName) || isSameName(acceptedFor, personName));
+}
+
+/** The booking that a release was meant for, if it was signed in another name and staff have yet to settle that. */
+export function disputedBooking(day: Day, release: Release): Booking | undefined {
+  const booking = day.bookings.get(release.bookingId);
+  return release.status === 'signed' && booking && !isSignedBy(release, booking) ? booking : undefined;
+}
+
+export interface SignerQuestion {
+  title: string;
+  answers: { samePerson: boolean; label: string; detail: string }[];
+}
+
+export function signerQuestion(day: Day, release: Release): SignerQuestion | undefined {
+  const booking = disputedBooking(day, release);
+  if (!booking) return undefined;
+  const [signer, booked] = [release.signerName ?? '', booking.personName].map(isolate);
+  return {
+    title: `Is ${signer} the same person as ${booked}?`,
+    answers: [
+      { samePerson: true, label: 'Same person', detail: `It counts for ${booked}.` },
+      { samePerson: false, label: 'Someone else', detail: `It is kept as a walk-on’s, and ${booked} must still sign.` },
+    ],
+  };
+}
+
+export function signerOf(booking: Booking): Signer {
   return {
     kind: 'person',
     bookingId: booking.id,

@@ -5,6 +5,7 @@ import type { Day } from '../records/scopes';
 import { approvedTake } from '../takes/slate';
 import { line } from '../text';
 import { type Release, releaseName } from './release';
+import { disputedBooking, isSignedBy } from './signer';
 
 export type ReleaseState = 'pending' | 'files_waiting' | 'signed' | 'void' | 'erased';
 
@@ -40,8 +41,9 @@ export function listedReleases(day: Day): Release[] {
 }
 
 function hasSigned(day: Day, bookingId: string | undefined): boolean {
+  const booking = day.bookings.get(bookingId);
   return (
-    bookingId !== undefined && day.releases.where('bookingId', bookingId).some(({ status }) => status === 'signed')
+    booking !== undefined && day.releases.where('bookingId', bookingId).some((release) => isSignedBy(release, booking))
   );
 }
 
@@ -49,11 +51,19 @@ export function pendingReleases(day: Day): Release[] {
   return listedReleases(day).filter(({ status, bookingId }) => status === 'pending' && !hasSigned(day, bookingId));
 }
 
-/** Booked talent with no release, signed or pending. */
+/** Signed in another name than the booking's. */
+export function disputedReleases(day: Day): Release[] {
+  return listedReleases(day).filter((release) => disputedBooking(day, release));
+}
+
+/** Booked talent with no release of their own, signed or pending. */
 export function talentWithoutRelease(day: Day): Booking[] {
   return orderedBookings(day).filter(
     ({ id, isTalent, absent }) =>
-      isTalent && !absent && day.releases.where('bookingId', id).every(({ status }) => status === 'void'),
+      isTalent &&
+      !absent &&
+      !hasSigned(day, id) &&
+      day.releases.where('bookingId', id).every(({ status }) => status !== 'pending'),
   );
 }
 
@@ -85,8 +95,9 @@ export function releaseDetail(day: Day, release: Release): string {
     `Link ${invitedAt ? 'sent' : 'waiting to go'} to ${invitedEmail}`;
   const role =
     kind === 'location' ? 'Location' : release.bookingId ? day.bookings.get(release.bookingId)?.role : 'Walk-on';
+  const disputed = disputedBooking(day, release);
   return line(
-    role,
+    disputed ? `Was meant for ${disputed.personName}` : role,
     isMinor && 'Minor',
     seenIn(day, release),
     mailed,

@@ -32,3 +32,16 @@ export function searchable<T>(items: readonly T[], textOf: (item: T) => string):
     return items.filter((_, index) => words.every((word) => texts?.[index]?.includes(word)));
   };
 }
+
+const nameKey = (name: string): string =>
+  String(
+    fold(name)
+      .split(/[\s,.-]+/)
+      .filter(Boolean)
+      .sort(),
+  );
+
+/** Whatever their case, accents, punctuation or word order: "Müller, Zoë" is "Zoe Muller". */
+export function isSameName(one: string | undefined, other: string | undefined): boolean {
+  return one !== undefined && other !== undefined && (one === other || nameKey(one) === nameKey(other));
+}

@@ -3,7 +3,13 @@ import { maySee } from '../members/access';
 import { formatMoney } from '../money/money';
 import type { Day, Office } from '../records/scopes';
 import { releaseName } from '../releases/release';
-import { pendingReleases, releaseState, talentWithoutRelease, unsignedInApprovedTake } from '../releases/standing';
+import {
+  disputedReleases,
+  pendingReleases,
+  releaseState,
+  talentWithoutRelease,
+  unsignedInApprovedTake,
+} from '../releases/standing';
 import { orderedShots } from '../schedule/running-order';
 import { isUnfinished } from '../schedule/shot';
 import { generalCall } from '../shoots/day-time';
@@ -22,6 +28,7 @@ const WEIGHTS = {
   client_declined: 'warns',
   open_take: 'warns',
   unsigned: 'warns',
+  signer_differs: 'warns',
   must_get_left: 'warns',
   quiet_phones: 'warns',
   held_changes: 'warns',
@@ -90,6 +97,9 @@ export function wrapWarnings(day: Day, heard?: Heard): WrapWarning[] {
     ]),
   ];
   add('unsigned', unsigned, `On camera without a signed release: ${named(unsigned)}.`);
+
+  const disputed = disputedReleases(day).map(releaseName);
+  add('signer_differs', disputed, `Signed in another name than the booking’s: ${named(disputed)}.`);
 
   const owed = shots.filter((shot) => shot.mustGet && isUnfinished(shot));
   add(

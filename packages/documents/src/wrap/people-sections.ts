@@ -1,5 +1,6 @@
 import {
   decimalHours,
+  disputedBooking,
   formatMinutes,
   isMinor,
   isolate,
@@ -82,13 +83,14 @@ export function releasesSection({ day, clock }: ReportContext, lockedAt: string 
     .filter(({ createdAt }) => !lockedAt || createdAt <= lockedAt)
     .map((release) => {
       const status = statusAt(release, lockedAt);
+      const bookingId = disputedBooking(day, release) ? undefined : release.bookingId;
       return {
         status,
-        bookingId: release.bookingId,
+        bookingId,
         name: releaseName(release),
         about: line(
           release.kind === 'location' && 'Location',
-          day.bookings.get(release.bookingId)?.role,
+          day.bookings.get(bookingId)?.role,
           release.isMinor && 'Minor',
           seenIn(day, release),
         ),

@@ -1,0 +1,33 @@
+import { TextInput } from '@mantine/core';
+import { type ReactNode, useState } from 'react';
+import { DialogButton } from '../kit/dialog-button';
+import { LocalMailNote } from '../members/local-mail-note';
+
+interface MailButtonProps {
+  label: string;
+  title: string;
+  confirm: string;
+  about: string;
+  /** Offered until someone types another, so that it follows a correction made elsewhere. */
+  address: string | undefined;
+  onSend(email: string): Promise<unknown>;
+}
+
+/** Checks where one person's mail goes, and sends it. */
+export function MailButton({ about, address = '', onSend, ...words }: MailButtonProps): ReactNode {
+  const [typed, setTyped] = useState<string>();
+  const email = typed ?? address;
+  return (
+    <DialogButton {...words} aria-label={words.title} onConfirm={() => onSend(email).then(() => setTyped(undefined))}>
+      <TextInput
+        label="Email"
+        description={about}
+        type="email"
+        data-autofocus
+        value={email}
+        onChange={({ target }) => setTyped(target.value)}
+      />
+      <LocalMailNote />
+    </DialogButton>
+  );
+}

@@ -1,0 +1,65 @@
+import { withEmptyAs } from '../actions/field-changes';
+import { sendOf } from '../callsheet/personal-call';
+import type { Day } from '../records/scopes';
+import { isolate, isSameName } from '../text';
+import { type Booking, isMinor } from './booking';
+
+// A booking is one person. Typing someone else over it must not hand them that person's answer, link and release.
+
+const CONTACTS = ['email', 'phone', 'guardianEmail', 'guardianPhone'] as const;
+
+/** With the name and address that their callsheet went to, since a row is typed over one cell at a time. */
+export function asLastSent(day: Day, booking: Booking): Booking {
+  const send = sendOf(day, booking.id);
+  if (!send) return booking;
+  return {
+    ...booking,
+    personName: send.personName ?? booking.personName,
+    ...(!isMinor(booking) && { email: send.to }),
+  };
+}
+
+function hasHistory(day: Day, { id, checkedInAt }: Booking): boolean {
+  return Boolean(checkedInAt || sendOf(day, id) || day.releases.where('bookingId', id).length > 0);
+}
+
+function mayBeSomeoneElse(day: Day, before: Booking, after: Booking): boolean {
+  const touched = before.personName !== after.personName || CONTACTS.some((field) => before[field] !== after[field]);
+  return touched && hasHistory(day, before) && !isSameName(asLastSent(day, before).personName, after.personName);
+}
+
+/** A new name with new contacts. */
+export function isSomeoneElse(day: Day, before: Booking, after: Booking): boolean {
+  if (!mayBeSomeoneElse(day, before, after)) return false;
+  const known = asLastSent(day, before);
+  if (known.email && known.email === after.email) return false;
+  return CONTACTS.some((field) => after[field] && after[field] !== known[field]);
+}
+
+export interface TypedOverQuestion {
+  title: string;
+  answers: { type: 'booking.correct' | 'booking.replace'; label: string; detail: string }[];
+}
+
+/** What a screen asks before it saves an edit that may have put someone else in a row. */
+export function typedOverQuestion(day: Day, id: string, set: Record<string, unknown>): TypedOverQuestion | undefined {
+  const before = day.bookings.get(id);
+  const after = before && { ...before, ...withEmptyAs(undefined, set) };
+  if (!after || !mayBeSomeoneElse(day, before, after)) return undefined;
+  const [former, typed] = [asLastSent(day, before).personName, after.personName].map(isolate);
+  return {
+    title: 'A correction or a replacement?',
+    answers: [
+      {
+        type: 'booking.correct',
+        label: 'Correct the name',
+        detail: `${former} and ${typed} are the same person. Their answer, link, check-in and release stand.`,
+      },
+      {
+        type: 'booking.replace',
+        label: `Replace ${former}`,
+        detail: `${former} is taken off the day: their link ends now, and the next send cancels their call. ${typed} takes over the role and call, and nothing else.`,
+      },
+    ],
+  };
+}
