@@ -17,7 +17,7 @@ services:
 
   # It has no password, so it is on a network that only Shootday can reach.
   mongo:
-    image: mongo:8.0
+    image: "mongo:${MONGODB_SERIES:?Set it in .env, to 8.0 if Shootday 0.1.0 made this database}"
     restart: unless-stopped
     command: [--replSet, shootday, --bind_ip_all, --wiredTigerCacheSizeGB, "0.5", --quiet]
     volumes: [mongo:/data/db]

@@ -9,15 +9,16 @@ export default defineConfig({
     expect: { poll: { timeout: 15_000 } },
     projects: [
       { extends: true, test: { name: 'rules', include: ['packages/*/test/**/*.test.ts'], isolate: false } },
-      {
-        extends: true,
+      ...['server', 'long'].map((name) => ({
+        extends: true as const,
         test: {
-          name: 'server',
-          include: ['test/server/**/*.test.ts'],
+          name,
+          include: [`test/${name}/**/*.test.ts`],
           globalSetup: 'test/support/mongod.ts',
           isolate: false,
+          ...(name === 'long' && { testTimeout: 600_000 }),
         },
-      },
+      })),
     ],
   },
 });

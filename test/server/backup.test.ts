@@ -1,13 +1,13 @@
 import 'fake-indexeddb/auto';
 import { randomBytes, randomUUID } from 'node:crypto';
-import { readdir, readFile, utimes, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rm, truncate, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Client } from '@shootday/client';
 import { openIndexedDbStore } from '@shootday/client/browser';
-import { step } from '@shootday/core';
+import { HOUR, MINUTE, step, toIso } from '@shootday/core';
 import sharp from 'sharp';
 import { backUp } from '../../apps/cli/src/backup/back-up';
-import { backUpIfDue } from '../../apps/cli/src/backup/own-backups';
+import { backupSchedule } from '../../apps/cli/src/backup/own-backups';
 import { restore } from '../../apps/cli/src/backup/restore';
 import { DataFolder } from '../../apps/cli/src/data-folder';
 import { shootday, startCommand } from '../support/command';
@@ -135,10 +135,49 @@ test('a collection of many parts comes back the same, types and all', async ({ s
 
 test('the daily backup is made once a day, and seven are kept', async ({ site, folder }) => {
   const backups = () => readdir(join(folder, 'backups'));
+  const backUpIfDue = backupSchedule(sourceOf(site, folder), expect.unreachable);
   for (let day = 0; day < 9; day++) {
-    await backUpIfDue(sourceOf(site, folder));
-    await backUpIfDue(sourceOf(site, folder));
+    await backUpIfDue(Date.now());
+    await backUpIfDue(Date.now());
     expect(await backups()).toHaveLength(Math.min(7, day + 1));
     for (const name of await backups()) await utimes(join(folder, 'backups', name), 0, 0);
   }
+});
+
+test('while a day is live there is a backup each hour, and three are kept', async ({ site, folder }) => {
+  const backUpIfDue = backupSchedule(sourceOf(site, folder), expect.unreachable);
+  async function kindsAfter(minutes) {
+    await backUpIfDue(Date.now() + minutes * MINUTE);
+    return (await readdir(join(folder, 'backups'))).map((name) => name.split('-')[0]).join();
+  }
+  const shoot = await site.plan({ ...THREE_BLOCKS, date: toIso(Date.now()).slice(0, 10) });
+  expect([await kindsAfter(0), await kindsAfter(61)]).toEqual(['daily', 'daily']);
+  await shoot.act('block.start', { id: (await shoot.day()).block('Kitchen').id }, { at: '09:00' });
+  expect([await kindsAfter(59), await kindsAfter(61)]).toEqual(['daily', 'daily,hourly']);
+  for (const _ of upTo(2)) await kindsAfter(61);
+  expect(await kindsAfter(61)).toBe('daily,hourly,hourly,hourly');
+});
+
+test('a backup with no room writes nothing, is not tried again at once, and shows in doctor', async ({
+  site,
+  folder,
+}) => {
+  const failures = [];
+  const backUpIfDue = backupSchedule(sourceOf(site, folder), ({ message }) => failures.push(message));
+  // A sparse file, which takes no room itself.
+  const huge = join(folder, 'files/huge');
+  await mkdir(join(folder, 'files'));
+  await writeFile(huge, '');
+  await truncate(huge, 15e12);
+  for (const minutes of [0, 1, 29]) await backUpIfDue(Date.now() + minutes * MINUTE);
+  expect([failures, await readdir(join(folder, 'backups'))]).toEqual([[expect.stringContaining('no room')], []]);
+
+  await rm(huge);
+  await writeFile(join(folder, 'keys/server'), 'key');
+  const doctor = async () => (await shootday(['doctor', '--data', folder])).stdout;
+  expect(await doctor()).toMatch(
+    /FAIL +Backups +The last one failed. There is no room.*\n.* Zones .* is 20\d\d[a-z], \d+ days? old/,
+  );
+  await backUpIfDue(Date.now() + HOUR);
+  expect(await doctor()).toMatch(/ok +Backups +The last one was made/);
 });

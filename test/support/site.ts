@@ -76,6 +76,7 @@ export async function startSite({
     database,
     options,
     post,
+    sessions,
     now: clock,
     get server() {
       return server;

@@ -8,6 +8,8 @@ export const USER_FOLDERS = envPaths('shootday', { suffix: '' });
 export interface DataOptions {
   data?: string;
   demo?: boolean;
+  /** Makes new keys if they have been lost. */
+  newKeys?: boolean;
 }
 
 /** The folder that holds an installation's database, files and keys. */
@@ -44,7 +46,8 @@ export class DataFolder {
       if ((error as NodeJS.ErrnoException).code !== 'EEXIST') throw error;
     }
     const secret = this.read(join('keys', name));
-    if (!secret) throw new Error(`${path} is empty. Put it back from a backup, or remove it to have a new one made.`);
+    if (!secret)
+      throw new Error(`${path} is empty. Put it back from a backup, or remove it and start with --new-keys.`);
     return secret;
   }
 }

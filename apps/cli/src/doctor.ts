@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { statfs } from 'node:fs/promises';
-import { count, messageOf, SECOND, ServerInfo } from '@shootday/core';
+import { count, DAY, messageOf, SECOND, ServerInfo, SHIPPED_ZONE_TABLE, toMs } from '@shootday/core';
 import { countPausedMail, smtpMailer } from '@shootday/server';
-import { lastDailyBackup } from './backup/own-backups';
+import { requireRoom } from './backup/back-up';
+import { BACKUP_FAILURE, lastBackupAt } from './backup/own-backups';
 import type { DataOptions } from './data-folder';
 import { type Installation, withInstallation } from './installation';
 import { anyServerRuns } from './running-servers';
 import { refuseUnsafeStart } from './safe-start';
 
 const LEAST_FREE_GB = 1;
+const MAX_ZONE_TABLE_DAYS = 365;
 
 /** Each says what it found, or throws what is wrong. */
 const CHECKS: Record<string, (installation: Installation) => Promise<string>> = {
@@ -19,7 +21,8 @@ const CHECKS: Record<string, (installation: Installation) => Promise<string>> = 
 
   async Database({ database }) {
     const { version } = await database.db.admin().buildInfo();
-    return `MongoDB ${version}, with ${count(await database.counters.countDocuments(), 'workspace')}`;
+    const found = `MongoDB ${version}, with ${count(await database.counters.countDocuments(), 'workspace')}`;
+    return (await anyServerRuns(database)) ? found : `${found}. No server is using it.`;
   },
 
   async Disk({ folder, storage }) {
@@ -62,24 +65,41 @@ const CHECKS: Record<string, (installation: Installation) => Promise<string>> = 
     return `${url} answers`;
   },
 
-  async Backups({ settings, folder }) {
+  async Backups(installation) {
+    const { settings, folder } = installation;
     if (settings.MONGODB_URL) return 'They are yours to schedule, with “shootday backup”';
-    const last = await lastDailyBackup(folder);
+    const [failure, last] = [folder.read(BACKUP_FAILURE), await lastBackupAt(folder)];
+    if (failure !== undefined) throw new Error(`The last one failed. ${failure}`);
+    await requireRoom(installation, folder.path('backups'));
     return last
-      ? `The last daily one was made ${last.toLocaleString()}`
+      ? `The last one was made ${new Date(last).toLocaleString()}`
       : 'The first is made once the server has run for a minute';
   },
+
+  async Zones() {
+    const { version, madeOn } = SHIPPED_ZONE_TABLE;
+    const days = Math.floor((Date.now() - toMs(madeOn)) / DAY);
+    const found = `The time zone table is ${version}, ${count(days, 'day')} old`;
+    if (days > MAX_ZONE_TABLE_DAYS) throw new Error(`${found}. Some clocks have changed since, so upgrade Shootday.`);
+    return found;
+  },
 };
+
+function print(mark: 'ok' | 'FAIL', name: string, finding: string): void {
+  if (mark === 'FAIL') process.exitCode = 1;
+  console.log(`${mark.padEnd(4)}  ${name.padEnd(9)} ${finding}`);
+}
 
 export function doctor(options: DataOptions): Promise<void> {
   return withInstallation(options, async (installation) => {
     for (const [name, check] of Object.entries(CHECKS)) {
-      const [mark, finding] = await check(installation).then(
-        (found) => ['ok  ', found],
-        (error) => ['FAIL', messageOf(error)],
+      await check(installation).then(
+        (found) => print('ok', name, found),
+        (error) => print('FAIL', name, messageOf(error)),
       );
-      if (mark === 'FAIL') process.exitCode = 1;
-      console.log(`${mark}  ${name.padEnd(9)} ${finding}`);
     }
+  }).catch((error) => {
+    print('FAIL', 'Opening', messageOf(error));
+    process.exit();
   });
 }

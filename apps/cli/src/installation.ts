@@ -1,7 +1,9 @@
 import { messageOf } from '@shootday/core';
 import { connectDatabase, type Database, diskStorage, Keys, SignIns, type Storage } from '@shootday/server';
+import { SERVER_KEY } from './backup/archive';
 import { keepBackup } from './backup/own-backups';
 import { DataFolder, type DataOptions } from './data-folder';
+import { LostKeys } from './lost-keys';
 import { reachMongod } from './mongod/managed-mongod';
 import { readSettings, type Settings } from './settings';
 
@@ -22,8 +24,7 @@ export async function withInstallation(
   const settings = readSettings();
   const folder = new DataFolder(options);
   const storage = diskStorage(folder.path('files'));
-  const keys = new Keys(folder.secret('server'));
-  const managed = settings.MONGODB_URL ? undefined : await reachMongod(folder);
+  const managed = settings.MONGODB_URL ? undefined : await reachMongod(folder, import.meta.dirname, options.newKeys);
   const beforeUpgrade =
     managed && ((database: Database) => keepBackup({ database, folder, storage }, 'before-upgrade'));
   let database: Database | undefined;
@@ -31,6 +32,9 @@ export async function withInstallation(
     database = await connectDatabase(managed?.url ?? settings.MONGODB_URL ?? '', beforeUpgrade).catch((error) => {
       throw new Error(`The database could not be opened. ${messageOf(error)}`);
     });
+    if (!options.newKeys && folder.read(SERVER_KEY) === undefined && (await database.counters.findOne()))
+      throw new LostKeys(folder);
+    const keys = new Keys(folder.secret('server'));
     await work({
       settings,
       folder,

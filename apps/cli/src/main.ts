@@ -19,6 +19,7 @@ program
   .addOption(new Option('--port <port>', 'the port to serve on').argParser(portNumber).default(4700))
   .addOption(data)
   .option('--lan', 'let other devices on this network connect')
+  .option('--new-keys', 'go on with new keys if the data folder has lost its own')
   .option('--demo', 'use a separate data folder, filled with sample shoots and members')
   .action(async (options) => (await import('./start')).start(options));
 
@@ -69,7 +70,7 @@ program
 
 program
   .command('doctor')
-  .description('check the database, disk, mail and public address')
+  .description('check the database, disk, mail, public address, backups and zone table')
   .addOption(data)
   .action(async (options) => (await import('./doctor')).doctor(options));
 
@@ -77,7 +78,7 @@ program
   .command('shard')
   .description('shard the database of MONGODB_URL by workspace')
   .addOption(data)
-  .action(async (options) => (await import('./shard')).shard(options));
+  .action(async () => (await import('./shard')).shard());
 
 try {
   await program.parseAsync();

@@ -1,11 +1,11 @@
 import { once } from 'node:events';
-import { createServer } from 'node:net';
+import { connect, createServer } from 'node:net';
 import { networkInterfaces } from 'node:os';
-import { sortBy } from '@shootday/core';
+import { SECOND, sortBy } from '@shootday/core';
 import ipaddr from 'ipaddr.js';
 
 /** The address that a phone on the same Wi-Fi can reach. Bridges and tunnels come last. */
-export function lanAddress(): string {
+export function lanAddress(): string | undefined {
   const candidates = Object.entries(networkInterfaces()).flatMap(([name, addresses = []]) =>
     addresses
       .filter(({ family, internal }) => family === 'IPv4' && !internal)
@@ -14,9 +14,24 @@ export function lanAddress(): string {
   const [best] = sortBy(candidates, ({ name }) =>
     Number(/^(docker|br-|veth|virbr|vmnet|vbox|u?tun|tap|wg|tailscale|vEthernet)/i.test(name)),
   );
-  if (!best)
-    throw new Error('--lan needs a network, and this computer is on none. Join the Wi-Fi that the phones use.');
-  return best.address;
+  return best?.address;
+}
+
+/** A laptop moves from the hotel's Wi-Fi to the set's. Between networks, the last address stands. */
+export function followLanAddress(last: string, onChange: (address: string) => void): void {
+  let current = last;
+  setInterval(() => {
+    const address = lanAddress() ?? current;
+    if (address !== current) onChange(address);
+    current = address;
+  }, SECOND).unref();
+}
+
+export async function isListening(port: number): Promise<boolean> {
+  const socket = connect(port, '127.0.0.1');
+  const connected = await once(socket, 'connect').catch(() => false);
+  socket.on('error', () => undefined).destroy();
+  return connected !== false;
 }
 
 /** Fails before the slow parts of a start, with what to do about it. */

@@ -1,10 +1,10 @@
-import { shardByWorkspace } from '@shootday/server';
-import type { DataOptions } from './data-folder';
-import { withInstallation } from './installation';
+import { connectDatabase, shardByWorkspace } from '@shootday/server';
+import { readSettings } from './settings';
 
-export function shard(options: DataOptions): Promise<void> {
-  return withInstallation(options, async ({ database }) => {
-    await shardByWorkspace(database);
-    console.log('The database is sharded by workspace.');
-  });
+export async function shard(): Promise<void> {
+  const { MONGODB_URL } = readSettings();
+  if (!MONGODB_URL) throw new Error('Set MONGODB_URL to a sharded cluster’s mongos.');
+  const database = await connectDatabase(MONGODB_URL);
+  await shardByWorkspace(database).finally(() => database.client.close());
+  console.log('The database is sharded by workspace.');
 }

@@ -23,7 +23,7 @@ export type Clock = () => number;
 export interface ServerOptions {
   host: string;
   port: number;
-  /** Where people reach the server, for links in mail and QR codes. No trailing slash. */
+  /** Where people reach the server, for links in mail and QR codes. No trailing slash. On a LAN it may change. */
   publicUrl: string;
   database: Database;
   mailer: Mailer;

@@ -270,6 +270,10 @@ export class Client {
     return clashesIn(again);
   }
 
+  keepApplied(action: Envelope, version: number): Promise<void> {
+    return this.device.keepApplied(action, version);
+  }
+
   dismiss(key: string): Promise<void> {
     return this.device.dismiss(key);
   }

@@ -11,6 +11,7 @@ export * from './outbox';
 export * from './planning';
 export * from './records';
 export * from './releases';
+export * from './restore';
 export * from './schedule';
 export * from './shoots';
 export * from './sync';

@@ -44,6 +44,7 @@ export const NO_MEMBER_SENDS = `
   member.endSignIn
   person.eraseContact person.eraseFromDay person.eraseFromLog shoot.forgetSample shoot.markSample
   release.file release.noteMail release.rejectSignature release.resume release.signByLink
+  restore.apply restore.hold
   wrapReport.fail wrapReport.file wrapReport.noteDelivery`.match(/\S+/g);
 
 /**

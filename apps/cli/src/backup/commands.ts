@@ -7,9 +7,11 @@ import { anyServerRuns } from '../running-servers';
 import { backUp } from './back-up';
 import { keepBackup } from './own-backups';
 import { checkBackup, RESTORE_UNDER_WAY, restore } from './restore';
+import { whoCanSignIn } from './restored-members';
 
 const AFTERWARDS = `Everyone must sign in again. Their devices then send back what they did since.
 Mail that may already have gone out is paused: “shootday mail send” sends it, and “shootday mail discard” marks it failed.`;
+const CHECK_MEMBERS = 'These people can sign in. If anyone has left since the backup, an owner must remove them again:';
 
 export function backupCommand(path: string, options: DataOptions): Promise<void> {
   if (existsSync(path)) throw new Error(`${path} is already there. Choose another name.`);
@@ -23,7 +25,7 @@ export function backupCommand(path: string, options: DataOptions): Promise<void>
 
 export async function restoreCommand(path: string, options: DataOptions & { replace?: boolean }): Promise<void> {
   const { madeAt } = await checkBackup(path);
-  await withInstallation(options, async (installation) => {
+  await withInstallation({ ...options, newKeys: true }, async (installation) => {
     const { database, folder } = installation;
     if (await anyServerRuns(database))
       throw new Error('A Shootday server is using this database. Stop it, then restore.');
@@ -36,6 +38,7 @@ export async function restoreCommand(path: string, options: DataOptions & { repl
     }
     await restore(installation, path);
     console.log(`Restored the backup of ${madeAt}.\n${AFTERWARDS}`);
+    console.log([CHECK_MEMBERS, ...(await whoCanSignIn(database))].join('\n'));
   });
 }
 

@@ -1,16 +1,20 @@
-import { mkdir, readdir, rm, stat } from 'node:fs/promises';
-import { DAY, HOUR, MINUTE } from '@shootday/core';
+import { mkdir, readdir, rm, stat, writeFile } from 'node:fs/promises';
+import { DAY, HOUR, MINUTE, messageOf, toIso } from '@shootday/core';
 import type { DataFolder } from '../data-folder';
 import { backUp, type Source } from './back-up';
 
-const KEPT = { daily: 7, 'before-upgrade': 3, 'before-restore': 3 };
+const KEPT = { daily: 7, hourly: 3, 'before-upgrade': 3, 'before-restore': 3 };
 type Occasion = keyof typeof KEPT;
 
+/** While this file is in the data folder, it says why the last backup failed. */
+export const BACKUP_FAILURE = 'backup-failure';
+const PAUSE_AFTER_FAILURE_MS = 30 * MINUTE;
+
 /** The newest first. */
-async function backupsOf(folder: DataFolder, occasion: Occasion): Promise<string[]> {
+async function backupsOf(folder: DataFolder, occasion: Occasion, ending = '.tar.gz'): Promise<string[]> {
   await mkdir(folder.path('backups'), { recursive: true, mode: 0o700 });
   const names = (await readdir(folder.path('backups'))).filter(
-    (name) => name.startsWith(occasion) && name.endsWith('.tar.gz'),
+    (name) => name.startsWith(occasion) && name.endsWith(ending),
   );
   return names
     .sort()
@@ -20,31 +24,54 @@ async function backupsOf(folder: DataFolder, occasion: Occasion): Promise<string
 
 /** Backs up into the data folder, and removes the oldest of its kind. Returns the new one's path. */
 export async function keepBackup(source: Source, occasion: Occasion): Promise<string> {
-  const older = await backupsOf(source.folder, occasion);
-  const path = source.folder.path('backups', `${occasion}-${new Date().toISOString().replaceAll(':', '-')}.tar.gz`);
+  const { folder } = source;
+  for (const cutShort of await backupsOf(folder, occasion, '.partial')) await rm(cutShort);
+  const older = await backupsOf(folder, occasion);
+  const path = folder.path('backups', `${occasion}-${new Date().toISOString().replaceAll(':', '-')}.tar.gz`);
   await backUp(source, path);
   await Promise.all(older.slice(KEPT[occasion] - 1).map((old) => rm(old)));
   return path;
 }
 
-export async function lastDailyBackup(folder: DataFolder): Promise<Date | undefined> {
-  const [latest] = await backupsOf(folder, 'daily');
-  return latest ? (await stat(latest)).mtime : undefined;
+/** When the newest of these kinds was made, or 0. */
+export async function lastBackupAt(folder: DataFolder, occasions: Occasion[] = ['daily', 'hourly']): Promise<number> {
+  const paths = await Promise.all(occasions.map((occasion) => backupsOf(folder, occasion)));
+  return Math.max(0, ...(await Promise.all(paths.flat().map(async (path) => (await stat(path)).mtimeMs))));
 }
 
-export async function backUpIfDue(source: Source): Promise<void> {
-  if (Date.now() - Number((await lastDailyBackup(source.folder)) ?? 0) > DAY - HOUR) await keepBackup(source, 'daily');
+async function occasionDue({ folder, database }: Source, now: number): Promise<Occasion | undefined> {
+  if (now - (await lastBackupAt(folder, ['daily'])) > DAY - HOUR) return 'daily';
+  if (now - (await lastBackupAt(folder)) < HOUR) return undefined;
+  // No device can send back what a guest signed. A day that nobody locked stops counting a day after its wrap.
+  const live = { status: 'live', removed: { $exists: false }, wrapTime: { $gt: toIso(now - DAY) } };
+  return (await database.records('shoots').findOne(live)) ? 'hourly' : undefined;
+}
+
+/** Makes a backup whenever it is called and one is due, except soon after a failure. */
+export function backupSchedule(source: Source, onFailure: (error: unknown) => void): (now: number) => Promise<void> {
+  let pausedUntil = 0;
+  return async (now) => {
+    if (now < pausedUntil) return;
+    try {
+      const occasion = await occasionDue(source, now);
+      if (occasion) await keepBackup(source, occasion);
+      await rm(source.folder.path(BACKUP_FAILURE), { force: true });
+    } catch (error) {
+      pausedUntil = now + PAUSE_AFTER_FAILURE_MS;
+      onFailure(error);
+      await writeFile(source.folder.path(BACKUP_FAILURE), messageOf(error)).catch(onFailure);
+    }
+  };
 }
 
 /** It looks each minute, since a laptop is not on at any set hour. The returned function stops it. */
-export function backUpDaily(source: Source, onFailure: (error: unknown) => void): () => Promise<void> {
+export function keepBackingUp(source: Source, onFailure: (error: unknown) => void): () => Promise<void> {
+  const backUpIfDue = backupSchedule(source, onFailure);
   let running: Promise<void> | undefined;
   const timer = setInterval(() => {
-    running ??= backUpIfDue(source)
-      .catch(onFailure)
-      .finally(() => {
-        running = undefined;
-      });
+    running ??= backUpIfDue(Date.now()).finally(() => {
+      running = undefined;
+    });
   }, MINUTE);
   return async () => {
     clearInterval(timer);

@@ -5,6 +5,7 @@ import { DATABASE_FORMAT, isStorageKey, migrate, pauseMail } from '@shootday/ser
 import type { Installation } from '../installation';
 import { BACKUP_FORMAT, MANIFEST, type Manifest, readArchive, SERVER_KEY, STORED_FILE } from './archive';
 import { DATABASE_PART, documentsIn } from './database-parts';
+import { removeAgain, removedMembers } from './restored-members';
 
 /** While this file is in the data folder, the database is incomplete. */
 export const RESTORE_UNDER_WAY = 'restoring';
@@ -31,6 +32,7 @@ export async function checkBackup(path: string): Promise<Manifest> {
 /** Replaces all that an installation holds. */
 export async function restore({ database, folder, storage }: Installation, path: string): Promise<void> {
   const { db } = database;
+  const removed = await removedMembers(database);
   folder.write(RESTORE_UNDER_WAY, resolve(path));
   // Emptied, not dropped, so that a cluster keeps its sharding. The files folder may be a mount.
   for (const collection of await db.collections()) await collection.deleteMany({});
@@ -46,7 +48,8 @@ export async function restore({ database, folder, storage }: Installation, path:
   }
 
   await migrate(database);
-  await database.counters.updateMany({}, { $set: { epoch: String(Date.now()) } });
+  await database.counters.updateMany({}, [{ $set: { epoch: String(Date.now()), restoredAt: '$version' } }]);
+  await removeAgain(database, removed);
   await pauseMail(database);
   await rm(folder.path(RESTORE_UNDER_WAY));
 }

@@ -1,76 +1,38 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { SECOND } from '@shootday/core';
 import getPort from 'get-port';
-import { type Db, MongoClient, MongoNetworkError, MongoServerError } from 'mongodb';
+import { MongoNetworkError } from 'mongodb';
 import type { DataFolder } from '../data-folder';
-import { findMongod } from './find-mongod';
-
-const NAME = 'shootday';
+import { serverIn } from '../folder-lock';
+import { LostKeys } from '../lost-keys';
+import { isListening } from '../network';
+import { findMongod, kernelAdvice } from './find-mongod';
+import { asAdmin, configure, NAME, urlOf } from './replica-set';
 
 export interface Mongod {
   url: string;
   stop(): Promise<void>;
 }
 
-function urlOf(port: number | string, password?: string): string {
-  return `mongodb://${password ? `${NAME}:${password}@` : ''}127.0.0.1:${port}/${NAME}?directConnection=true${password ? '&authSource=admin' : ''}`;
+interface Launch {
+  folder: DataFolder;
+  builtDir: string;
+  port: number;
+  /** With no access control, for just as long as it takes to set a new password. */
+  open?: boolean;
 }
 
-async function asAdmin<T>(url: string, timeout: number, work: (admin: Db) => Promise<T>): Promise<T> {
-  const client = new MongoClient(url, { serverSelectionTimeoutMS: timeout, minHeartbeatFrequencyMS: 50 });
-  try {
-    return await work(client.db('admin'));
-  } finally {
-    await client.close();
-  }
-}
-
-function ignoring(codeName: string): (error: unknown) => undefined {
-  return (error) => {
-    if (!(error instanceof MongoServerError && error.codeName === codeName)) throw error;
-  };
-}
-
-/** mongod drops its connections whenever its place in the set changes. */
-async function stateOf(admin: Db): Promise<{ me?: string; isWritablePrimary?: boolean }> {
-  return admin
-    .command({ hello: 1 })
-    .catch((error) => (error instanceof MongoNetworkError ? {} : Promise.reject(error)));
-}
-
-/** Transactions need a replica set, so it is one of a single node. Each step is safe to repeat after a start that was cut short. */
-async function configure(port: number, password: string): Promise<void> {
-  const config = { _id: NAME, version: 1, members: [{ _id: 0, host: `127.0.0.1:${port}` }] };
-  async function lead(admin: Db): Promise<true> {
-    for (let state = await stateOf(admin); !state.isWritablePrimary; state = await stateOf(admin)) {
-      // A node that is in no set is new, or was last run on another port.
-      if (!state.me) {
-        await admin
-          .command({ replSetInitiate: config })
-          .catch(() => admin.command({ replSetReconfig: config, force: true }))
-          .catch(() => undefined);
-      }
-      await sleep(25);
-    }
-    return true;
-  }
-
-  if (await asAdmin(urlOf(port, password), 120_000, lead).catch(ignoring('AuthenticationFailed'))) return;
-  await asAdmin(urlOf(port), 10_000, async (admin) => {
-    await lead(admin);
-    await admin.command({ createUser: NAME, pwd: password, roles: ['root'] });
-  });
-}
-
-async function launch(folder: DataFolder, password: string, builtDir: string): Promise<Mongod> {
+async function launch({ folder, builtDir, port, open }: Launch): Promise<Mongod> {
   const binary = await findMongod(folder.read('mongod-series'));
-  const port = await getPort({ host: '127.0.0.1', port: Number(folder.read('mongod-port')) || undefined });
+  const password = folder.secret('database');
+  const url = urlOf(port, password);
   const log = folder.path('mongod.log');
   mkdirSync(folder.path('database'), { recursive: true, mode: 0o700 });
-  folder.write('mongod-series', binary.series);
+  if (!folder.read('mongod-series')) folder.write('mongod-series', binary.series);
   folder.secret('replica-set');
 
   const options = {
@@ -79,7 +41,7 @@ async function launch(folder: DataFolder, password: string, builtDir: string): P
     port,
     bind_ip: '127.0.0.1',
     replSet: NAME,
-    keyFile: folder.path('keys', 'replica-set'),
+    ...(!open && { keyFile: folder.path('keys', 'replica-set') }),
     oplogSize: 256,
     wiredTigerCacheSizeGB: 0.5,
     setParameter: 'shutdownTimeoutMillisForSignaledShutdown=100',
@@ -93,30 +55,79 @@ async function launch(folder: DataFolder, password: string, builtDir: string): P
   });
   const exited = once(guardian, 'exit');
 
+  async function stop(): Promise<void> {
+    // Windows has no signal that lets a program finish. The command is never answered, since mongod closes first.
+    if (guardian.connected)
+      await asAdmin(url, SECOND, (admin) => admin.command({ shutdown: 1, force: true, timeoutSecs: 0 })).catch(
+        (error) => (error instanceof MongoNetworkError ? exited : undefined),
+      );
+    if (guardian.connected) guardian.disconnect();
+    await exited;
+  }
+
   const failed = exited.then(([code]) => {
-    throw new Error(
-      `The database did not start (exit code ${code}). Another Shootday may be using ${folder.root}. Its log is ${log}`,
-    );
+    const why = kernelAdvice(binary.series) ?? `Another Shootday may be using ${folder.root}.`;
+    throw new Error(`The database did not start (exit code ${code}). ${why} Its log is ${log}`);
   });
-  await Promise.race([configure(port, password), failed]);
-  folder.write('mongod-port', String(port));
-  return {
-    url: urlOf(port, password),
-    async stop() {
-      if (guardian.connected) guardian.disconnect();
-      await exited;
-    },
-  };
+  try {
+    if (!(await Promise.race([configure(port, password), failed]))) throw new LostKeys(folder);
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return { url, stop };
 }
 
 /** The data folder's own mongod: the one that is running, or one started for as long as this process needs it. */
-export async function reachMongod(folder: DataFolder, builtDir = import.meta.dirname): Promise<Mongod> {
-  const password = folder.secret('database');
-  const port = folder.read('mongod-port');
+export async function reachMongod(
+  folder: DataFolder,
+  builtDir = import.meta.dirname,
+  newKeys = false,
+): Promise<Mongod> {
+  const lastPort = Number(folder.read('mongod-port'));
+  const url = urlOf(lastPort, folder.secret('database'));
   // mongod empties its lock file when it stops cleanly.
-  const running =
-    port &&
-    folder.read(join('database', 'mongod.lock')) &&
-    (await asAdmin(urlOf(port, password), 500, (admin) => admin.command({ ping: 1 })).catch(() => false));
-  return running ? { url: urlOf(port, password), stop: async () => undefined } : launch(folder, password, builtDir);
+  const mayRun = lastPort && statSync(folder.path('database', 'mongod.lock'), { throwIfNoEntry: false })?.size;
+  const answers = (): Promise<unknown> =>
+    asAdmin(url, 3 * SECOND, (admin) => admin.command({ ping: 1 })).catch(() => false);
+  if (mayRun && (await isListening(lastPort)) && (await answers())) return { url, stop: async () => undefined };
+  if (await serverIn(folder))
+    throw new Error(`The server is running, but its database does not answer. See ${folder.path('mongod.log')}`);
+
+  const port = await getPort({ host: '127.0.0.1', port: lastPort || undefined });
+  const mongod = await launch({ folder, builtDir, port }).catch(async (error) => {
+    if (!newKeys || !(error instanceof LostKeys)) throw error;
+    await (await launch({ folder, builtDir, port, open: true })).stop();
+    return launch({ folder, builtDir, port });
+  });
+  folder.write('mongod-port', String(port));
+  return mongod;
+}
+
+/** Starts the folder's mongod again, on the same port, whenever it has died. The returned function stops both. */
+export function keepMongodRunning(
+  folder: DataFolder,
+  report: (what: string, err?: unknown) => void,
+): () => Promise<void> {
+  const port = Number(folder.read('mongod-port'));
+  const stopping = new AbortController();
+  const rest = (time: number): Promise<boolean> => sleep(time, true, { signal: stopping.signal }).catch(() => false);
+  let replacement: Mongod | undefined;
+
+  const watching = (async () => {
+    for (let pause = SECOND; await rest(pause);) {
+      if (await isListening(port)) continue;
+      report('the database has stopped, and is being started again');
+      replacement = await launch({ folder, builtDir: import.meta.dirname, port }).catch((err) => {
+        report('the database could not be started again', err);
+        return undefined;
+      });
+      pause = replacement ? SECOND : Math.min(2 * pause, 30 * SECOND);
+    }
+  })();
+  return async () => {
+    stopping.abort();
+    await watching;
+    await replacement?.stop();
+  };
 }

@@ -68,7 +68,7 @@ export function HeldChanges(): ReactNode {
   );
   return (
     <Section
-      title="Arrived after the lock"
+      title={all.some(({ sentBack }) => sentBack) ? 'Held after a lock or a restore' : 'Arrived after the lock'}
       about={`In the order they arrived. ${locked && open.length > 0 ? 'Reopen the day to apply them.' : 'Each keeps its own author and time.'}`}
       actions={
         producer &&

@@ -6,7 +6,8 @@ import { overageRoutes } from './overage-routes';
 import { budgetRoutes } from './routes';
 
 /** A closed app hears nothing, so producers are told by mail too. */
-function mailPendingChange({ mailer, publicUrl, localMail }: Services): JobHandler {
+function mailPendingChange(services: Services): JobHandler {
+  const { mailer, localMail } = services;
   return handleJob(budgetMailJob, {
     async run({ shootId, changeId, memberId }, ledger) {
       const office = await ledger.office();
@@ -16,7 +17,7 @@ function mailPendingChange({ mailer, publicUrl, localMail }: Services): JobHandl
       if (change?.status !== 'pending' || !producer || !PRODUCERS.includes(producer.role)) return;
       if (day.shoot.sample && !localMail) return;
       await mailer.send({
-        ...budgetChangeMail(office, day, change, publicUrl),
+        ...budgetChangeMail(office, day, change, services.publicUrl),
         to: producer.email,
         fromName: office.workspace.name,
         replyTo: office.members.get(change.requestedBy)?.email,

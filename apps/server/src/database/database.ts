@@ -12,6 +12,8 @@ export interface CounterDocument {
   version: number;
   /** When a backup was last restored, in milliseconds. */
   epoch: string;
+  /** The version that that backup had reached. */
+  restoredAt?: number;
   /** For each upgrade, the last scope that it has reached. */
   upgrades?: Record<string, string>;
   /** For each collection, the version at which its records last changed shape. */
@@ -33,6 +35,8 @@ export interface LogDocument {
   result: ActionResult;
   /** An applied action's `Trace`, as JSON. It must stay until the row is filed. */
   trace?: string;
+  /** For an action that came back after a restore: what it was, and the version that it first had. */
+  sentBack?: { type: string; version: number };
 }
 
 export interface JobDocument extends Job {

@@ -68,7 +68,7 @@ export async function imageDataUri(
   return bytes && `data:${imageTypeOf(bytes)};base64,${bytes.toString('base64')}`;
 }
 
-/** The same as a small JPEG, for a document that holds hundreds. */
+/** The same as a JPEG that prints well an inch wide, for a document that holds hundreds. */
 export async function thumbnailDataUri(
   { storage }: WithStorage,
   workspaceId: string,
@@ -76,7 +76,7 @@ export async function thumbnailDataUri(
 ): Promise<string | undefined> {
   const bytes = file && (await storage.read(uploadKey(workspaceId, file)));
   if (!bytes) return undefined;
-  const image = (await openImage(bytes)).resize(320, 180, { fit: 'inside', withoutEnlargement: true });
-  const jpeg = await image.flatten({ background: 'white' }).jpeg().toBuffer();
+  const image = (await openImage(bytes)).resize(256, 144, { fit: 'inside', withoutEnlargement: true });
+  const jpeg = await image.flatten({ background: 'white' }).jpeg({ quality: 75 }).toBuffer();
   return `data:image/jpeg;base64,${jpeg.toString('base64')}`;
 }

@@ -47,7 +47,7 @@ export async function serveApi(app: App, services: Services, subjects: readonly 
   });
   await app.register(websocket, { options: { maxPayload: MOST_BYTES_A_LIVE_MESSAGE } });
   await app.register(async (site) => serveApps(site, services));
-  await documentApi(app, services);
+  await documentApi(app);
 
   await app.register(async (api: App) => {
     guardRoutes(api, services);
@@ -66,7 +66,12 @@ export async function serveApi(app: App, services: Services, subjects: readonly 
       },
       async () => {
         await database.db.command({ ping: 1 });
-        return { product: 'shootday' as const, publicUrl, localMail, samples: samples !== undefined };
+        return {
+          product: 'shootday' as const,
+          publicUrl: services.publicUrl,
+          localMail,
+          samples: samples !== undefined,
+        };
       },
     );
     for (const subject of subjects) subject.routes?.(api, services);

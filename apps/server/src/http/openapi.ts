@@ -2,7 +2,7 @@ import swagger from '@fastify/swagger';
 import { ACTIONS, COLLECTIONS, EVERYONE } from '@shootday/core';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import type { App, Services } from '../services';
+import type { App } from '../services';
 
 const jsonSchema = (schema: z.ZodType): object =>
   z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any', target: 'openapi-3.0' });
@@ -19,11 +19,11 @@ function componentSchemas(): Record<string, object> {
   return Object.fromEntries([...records, ...actions]);
 }
 
-export async function documentApi(app: App, { publicUrl }: Services): Promise<void> {
+export async function documentApi(app: App): Promise<void> {
   await app.register(swagger, {
     openapi: {
       info: { title: 'Shootday API', version: '1' },
-      servers: [{ url: publicUrl }],
+      servers: [{ url: '/' }],
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } } },
     },
     transform(route) {

@@ -3,7 +3,7 @@ import { invitationMail } from '@shootday/documents';
 import { handleJob, type JobHandler } from '../jobs/job-handler';
 import type { Services } from '../services';
 
-export function sendInvitation({ mailer, publicUrl }: Services): JobHandler {
+export function sendInvitation(services: Services): JobHandler {
   return handleJob(invitationJob, {
     async run({ memberId, invitedBy }, ledger) {
       const office = await ledger.office();
@@ -11,11 +11,11 @@ export function sendInvitation({ mailer, publicUrl }: Services): JobHandler {
       if (!member) return;
       const content = invitationMail({
         member,
-        publicUrl,
+        publicUrl: services.publicUrl,
         workspaceName: office.workspace.name,
         invitedBy: memberName(office, invitedBy),
       });
-      await mailer.send({ to: member.email, replyTo: office.members.get(invitedBy)?.email, ...content });
+      await services.mailer.send({ to: member.email, replyTo: office.members.get(invitedBy)?.email, ...content });
     },
   });
 }

@@ -12,8 +12,10 @@ import {
   type Outcome,
   Refusal,
   runAction,
+  SentBack,
   SHOOT_LIST,
   type SignIn,
+  SYSTEM,
   type Trace,
   toIso,
   toMs,
@@ -25,14 +27,16 @@ import {
 import type { JobDocument, LogDocument } from '../database/database';
 import { PAUSED } from '../jobs/paused-mail';
 import type { CachedScope } from './cached-scope';
+import type { FirstOrder } from './first-order';
 import { type Patch, patchOf } from './patches';
+import { SentBackActions } from './sent-back';
 import { documentId, recordKey, type Versioned } from './stored-records';
 
 /** Actions from one caller, in order. They have been checked only as far as having an id. */
 export interface Submission {
   actor: Actor;
   signIn?: SignIn;
-  actions: readonly ({ id: string } & { [Field in keyof Envelope]?: unknown })[];
+  actions: readonly ({ id: string } & { [Field in keyof Envelope | 'sentBack']?: unknown })[];
 }
 
 /** Thrown to stop a group that needs something which is not in memory. The ledger fetches it and runs the group again. */
@@ -55,6 +59,8 @@ export interface GroupStart {
   scopes: ReadonlyMap<string, CachedScope>;
   /** Log rows that have been looked up. `undefined` is an id known to be new. */
   logged: ReadonlyMap<string, LogDocument | undefined>;
+  /** Present when actions are coming back after a restore. */
+  firstOrder?: FirstOrder;
   onFault(error: unknown): void;
 }
 
@@ -85,6 +91,8 @@ export class Group {
   readonly jobs: JobDocument[] = [];
   private readonly scopeVersions = new Map<string, number>();
   private readonly now: string;
+  private readonly sentBack: SentBackActions | undefined;
+  private readonly shootsSentBack = new Set<string>();
   private readonly world: World = {
     draft: (scope) => this.cached(scope).draft,
     trace: (actionId) => {
@@ -101,19 +109,24 @@ export class Group {
   constructor(readonly start: GroupStart) {
     this.version = start.version;
     this.now = toIso(start.now);
+    this.sentBack = start.firstOrder && new SentBackActions(this.world, this.now, start.firstOrder);
   }
 
   /** A repeat gets the result that was stored for it. A device that was signed out gets none, and so keeps its queue. */
   run({ actor, actions, signIn }: Submission): ActionResult[] {
     const member = signIn !== undefined && this.cached(WORKSPACE).draft.editors.members.get(actor.id);
     if (member && isSignedOut(member, signIn)) return [];
-    return actions.map((input) => this.earlier(input.id)?.result ?? this.runOne(actor, input));
+    const results = actions.map((input) => this.earlier(input.id)?.result ?? this.runOne(actor, input));
+    this.applyHeldThatFit();
+    return results;
   }
 
-  private runOne(actor: Actor, input: { id: string }): ActionResult {
+  private runOne(actor: Actor, input: Submission['actions'][number]): ActionResult {
     this.version += 1;
     try {
       const action = validate(Envelope, input);
+      const sentBack = input.sentBack ? validate(SentBack, input.sentBack) : undefined;
+      if (sentBack && this.sentBack) return this.runSentBack(this.sentBack, action, this.current(actor), sentBack);
       return this.gather(action, actor, runAction(this.world, action, { actor: this.current(actor), now: this.now }));
     } catch (error) {
       if (error instanceof Missing) throw error;
@@ -126,6 +139,34 @@ export class Group {
         { type: 'unreadable', actorId: actor.id, scopes: [] },
       );
     }
+  }
+
+  private runSentBack(actions: SentBackActions, action: Envelope, actor: Actor, sentBack: SentBack): ActionResult {
+    const result = this.gather(action, actor, actions.run(action, actor, sentBack));
+    this.noteSentBack(action, { type: action.type, version: sentBack.version ?? 0 });
+    if (action.shootId) this.shootsSentBack.add(action.shootId);
+    return result;
+  }
+
+  private applyHeldThatFit(): void {
+    for (const shootId of this.shootsSentBack) {
+      try {
+        for (const { action, outcome, sentBack } of this.sentBack?.applyHeld(shootId) ?? []) {
+          this.version += 1;
+          this.gather(action, SYSTEM, outcome);
+          this.noteSentBack(action, sentBack);
+        }
+      } catch (error) {
+        if (error instanceof Missing) throw error;
+        this.start.onFault(error);
+      }
+    }
+    this.shootsSentBack.clear();
+  }
+
+  private noteSentBack({ id }: Envelope, sentBack: LogDocument['sentBack']): void {
+    const row = this.log.get(id);
+    if (row) this.sentBack?.order.note(Object.assign(row, { sentBack }));
   }
 
   private gather(

@@ -20,6 +20,7 @@ import type { Database, LogDocument } from '../database/database';
 import { Audience } from './audience';
 import { CachedScope } from './cached-scope';
 import { FIRST_EPOCH, Filing } from './filing';
+import { FirstOrder } from './first-order';
 import { Group, Missing, type Submission } from './group';
 import { idsNamed } from './ids-named';
 import { latestRecords, readSnapshot, type Settled } from './snapshot';
@@ -52,6 +53,7 @@ export class Ledger {
   epoch = FIRST_EPOCH;
   /** What cursors begin with. A restore or an upgrade changes it, so that devices pull afresh. */
   cursorEpoch = FIRST_EPOCH;
+  private restoredAt: number | undefined;
   private upgradedAt: Record<string, number> = {};
   readonly audience = new Audience();
   private readonly scopes = new Map<string, CachedScope>();
@@ -150,7 +152,7 @@ export class Ledger {
   }
 
   private async commitGroup(submissions: Submission[]): Promise<ActionResult[][]> {
-    const { clock, log, onJobs, writer } = this.options;
+    const { database, clock, log, onJobs, writer } = this.options;
     const { workspaceId, scopes } = this;
     const actions = submissions.flatMap((submission) => submission.actions);
     await this.load(idsNamed(actions, ['shootId', 'toShootId']));
@@ -159,7 +161,12 @@ export class Ledger {
     const logged = new Map<string, LogDocument | undefined>();
     await this.lookUp(logged, idsNamed(actions, ['actionId']));
     for (let tries = 0; tries < MOST_TRIES;) {
+      const firstOrder =
+        this.restoredAt !== undefined && actions.some(({ sentBack }) => sentBack)
+          ? await FirstOrder.read(database, workspaceId, this.restoredAt)
+          : undefined;
       const group = new Group({
+        firstOrder,
         workspaceId,
         scopes,
         logged,
@@ -226,6 +233,7 @@ export class Ledger {
     const upgrades = Object.keys(counter.upgrades ?? {}).length;
     this.epoch = counter.epoch;
     this.cursorEpoch = upgrades > 0 ? `${counter.epoch}-${upgrades}` : counter.epoch;
+    this.restoredAt = counter.restoredAt;
     this.upgradedAt = counter.upgradedAt ?? {};
     this.filing.resume(counter.version, version, unfiled);
     this.discardDrafts();

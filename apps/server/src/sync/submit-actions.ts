@@ -13,6 +13,7 @@ export const Actions = z.object({
         at: z.unknown().optional().describe('When it happened, as an ISO instant.'),
         shootId: z.unknown().optional().describe('The shoot’s id. Workspace actions have none.'),
         args: z.unknown().optional(),
+        sentBack: z.unknown().optional().describe('After a restore: the {status, version} that it first got.'),
       }),
     )
     .max(MOST_ACTIONS_A_REQUEST, `must be at most ${MOST_ACTIONS_A_REQUEST} in one request`),

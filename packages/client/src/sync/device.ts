@@ -3,6 +3,7 @@ import {
   type Actor,
   type Delta,
   type Envelope,
+  fieldLabel,
   isShootScope,
   type Outcome,
   rowsOf,
@@ -88,28 +89,47 @@ export class Device {
   async receive(deltas: Record<string, Delta>): Promise<string[]> {
     const gaps: string[] = [];
     await this.change(async (shelves, replaced) => {
-      const settled = new Set<string>();
+      const settled = new Map<string, number>();
       for (const [scope, delta] of Object.entries(deltas)) {
         const held = this.replicas.get(scope);
         if (held?.cursor === delta.cursor) continue;
         const next = !delta.from || delta.from === held?.cursor ? advance(held, delta) : undefined;
         if (next && (await saveDelta(shelves, scope, delta, next))) {
           replaced.set(scope, next);
-          for (const id of delta.settled) settled.add(`${scope}/${id}`);
+          for (const id of delta.settled) settled.set(`${scope}/${id}`, delta.version);
           if (scope === SHOOT_LIST) await this.eraseUnlisted(shelves, replaced, delta, next);
         } else {
           gaps.push(scope);
           if (next) replaced.set(scope, await loadReplica(shelves, scope));
         }
       }
-      const queue = gaps.some((scope) => replaced.has(scope)) ? await loadQueue(shelves) : this.queue;
-      return dequeue(shelves, queue, (entry) => settled.has(`${homeScope(entry)}/${entry.action.id}`));
+      let queue = gaps.some((scope) => replaced.has(scope)) ? await loadQueue(shelves) : this.queue;
+      for (const { key, action } of queue.notApplied) {
+        const held = deltas[action.shootId ?? '']?.records.heldActions?.find(({ id }) => id === action.id);
+        if (held?.status === 'applied') queue = await dismiss(shelves, queue, key);
+      }
+      if (settled.size === 0) return queue;
+      // With a version that the replica has reached, an action leaves the queue at the end of this transaction.
+      const waiting = queue.waiting.map((entry) => {
+        const version = settled.get(`${homeScope(entry)}/${entry.action.id}`);
+        return version === undefined ? entry : { ...entry, version: Math.min(version, entry.version ?? version) };
+      });
+      return { ...queue, waiting };
     });
     return gaps;
   }
 
   settle(results: readonly ActionResult[]): Promise<void> {
     return this.change((shelves) => fileResults(shelves, this.queue, results));
+  }
+
+  /** Keeps an action that went straight to the server, so that it too can be sent back after a restore. */
+  keepApplied(action: Envelope, version: number): Promise<void> {
+    return this.change(async (shelves) => {
+      const summary = fieldLabel(action.type.replace('.', ' '));
+      const entry = await enqueue(shelves, { action, summary, scopes: [action.shootId ?? WORKSPACE], version });
+      return { ...this.queue, waiting: [...this.queue.waiting, entry] };
+    });
   }
 
   dismiss(key: string): Promise<void> {

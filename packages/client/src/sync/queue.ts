@@ -47,7 +47,7 @@ export async function enqueue(shelves: Shelves, entry: Omit<Waiting, 'key'>): Pr
 /** Puts entries back in their old places, as not yet sent. */
 export async function requeue(shelves: Shelves, entries: readonly Waiting[]): Promise<void> {
   await Promise.all(
-    entries.flatMap(({ version, ...entry }) => [
+    entries.flatMap(({ version, held, ...entry }) => [
       shelves.put(WAITING, entry.key, entry),
       shelves.delete(NOT_APPLIED, entry.key),
     ]),
@@ -89,7 +89,7 @@ export async function fileResults(shelves: Shelves, queue: Queue, results: reado
         message: result.message ?? '',
       };
       refused.push(notApplied);
-      if (result.status === 'held') writes.push(keepAcknowledged(shelves, [entry]));
+      if (result.status === 'held') writes.push(keepAcknowledged(shelves, [{ ...entry, held: true }]));
       writes.push(shelves.delete(WAITING, key), shelves.put(NOT_APPLIED, key, notApplied));
     }
   }

@@ -19,11 +19,11 @@ const CHARACTERS_A_REQUEST = 300 * 1024;
 function nextRequest(device: Device, most: number): { actions: Envelope[]; characters: number } {
   const actions: Envelope[] = [];
   let characters = 0;
-  for (const { action, version } of device.queue.waiting) {
+  for (const { action, version, sentBack } of device.queue.waiting) {
     if (version !== undefined) continue;
     const { length } = JSON.stringify(action);
     if (actions.length === most || (actions.length > 0 && characters + length > CHARACTERS_A_REQUEST)) break;
-    actions.push(action);
+    actions.push(Object.assign({ sentBack }, action));
     characters += length;
   }
   return { actions, characters };

@@ -1,4 +1,4 @@
-import type { Envelope, Trace } from '@shootday/core';
+import type { Envelope, SentBack, Trace } from '@shootday/core';
 
 /** An action that the device's server records do not include yet. */
 export interface Waiting {
@@ -11,4 +11,8 @@ export interface Waiting {
   target?: Trace;
   /** Set once the server has applied it: the version that a pull must reach to include it. */
   version?: number;
+  /** Set once the server has held it. */
+  held?: true;
+  /** Set when it is queued again after a restore. */
+  sentBack?: SentBack;
 }

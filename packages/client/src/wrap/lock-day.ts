@@ -10,8 +10,9 @@ export async function lockDay(client: Client, shootId: string, request: LockRequ
 /** Runs an action on the server and waits for its answer, for what must never be shown as done before it is. */
 export async function performOnServer(client: Client, step: Step): Promise<void> {
   await client.flush();
-  const actions = [{ ...step, id: client.newId(), at: toIso(client.now()) }];
-  const [result] = (await client.api.post<{ results: ActionResult[] }>('actions', { actions })).results;
+  const action = { ...step, id: client.newId(), at: toIso(client.now()) };
+  const [result] = (await client.api.post<{ results: ActionResult[] }>('actions', { actions: [action] })).results;
+  if (result?.status === 'applied') await client.keepApplied(action, result.version);
   await client.refresh();
   if (result?.status !== 'applied') throw new Refusal(result?.code ?? 'invalid', result?.message ?? '');
 }

@@ -8,6 +8,7 @@ import * as deadlines from '../deadlines/actions';
 import * as members from '../members/actions';
 import * as planning from '../planning/actions';
 import * as releases from '../releases/actions';
+import * as restore from '../restore/actions';
 import * as schedule from '../schedule/actions';
 import * as shoots from '../shoots/actions';
 import * as takes from '../takes/actions';
@@ -29,6 +30,7 @@ const all = {
   ...deadlines,
   ...planning,
   ...releases,
+  ...restore,
   ...times,
   ...checkIn,
   ...members,

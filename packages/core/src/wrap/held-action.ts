@@ -3,6 +3,7 @@ import type { Envelope } from '../actions/envelope';
 import { ACTOR_ROLES } from '../members/roles';
 import { defineCollection } from '../records/collection';
 import { Id, Instant, Order, oneOf, recordFields } from '../records/fields';
+import { SentBack } from '../restore/sent-back';
 
 /** A permitted change that reached a locked day: not applied, and never dropped. */
 export const HeldAction = z.object({
@@ -14,6 +15,8 @@ export const HeldAction = z.object({
   order: Order,
   arrivedAt: Instant,
   status: oneOf(['held', 'applied', 'dismissed']),
+  /** It came back after a restore, and did not fit. */
+  sentBack: SentBack.optional(),
 });
 export type HeldAction = z.infer<typeof HeldAction>;
 

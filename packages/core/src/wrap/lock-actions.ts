@@ -1,16 +1,14 @@
 import { z } from 'zod';
-import type { ActionContext } from '../actions/context';
 import { defineAction, IdOnly } from '../actions/define-action';
 import { Refusal } from '../actions/refusal';
 import { PRODUCERS } from '../members/roles';
-import type { DayDraft } from '../records/draft';
 import { Id, Instant } from '../records/fields';
 import { hasBegun } from '../shoots/going-live';
 import { line } from '../text';
 import { toMs } from '../time';
-import { type HeldAction, heldEnvelope } from './held-action';
 import { LockRequest } from './lock-request';
 import { deliveriesFor } from './report-readers';
+import { applyHeld, settle, tellOfApplied } from './settle-held';
 import { type WrapWarning, wrapWarnings } from './warnings';
 import { wrapReportJob } from './wrap-report';
 
@@ -66,24 +64,6 @@ export const reopenShoot = defineAction({
   },
 });
 
-function settle(day: DayDraft, id: string, status: HeldAction['status']): HeldAction {
-  const held = day.heldActions.require(id);
-  if (held.status !== 'held') throw new Refusal('blocked', `That change has already been ${held.status}.`);
-  return day.heldActions.update(id, { status });
-}
-
-/** Tells an author that their changes are in, once none of them is still held. */
-function tellOfApplied({ shoot, heldActions }: DayDraft, { actor }: HeldAction, { notify }: ActionContext): void {
-  const statuses = heldActions.all().flatMap((held) => (held.actor.id === actor.id ? [held.status] : []));
-  if (actor.role === 'guest' || statuses.includes('held') || !statuses.includes('applied')) return;
-  notify([actor.id], {
-    kind: 'held_changes_applied',
-    shootId: shoot.id,
-    title: `Your ${statuses.includes('dismissed') ? 'other ' : ''}held changes were applied`,
-    body: shoot.title,
-  });
-}
-
 export const applyHeldAction = defineAction({
   ...BY_PRODUCER,
   type: 'heldAction.apply',
@@ -91,9 +71,7 @@ export const applyHeldAction = defineAction({
   describe: (day, { id }) => `Apply “${day.heldActions.require(id).summary}”`,
   apply(day, { id }, context) {
     if (day.shoot.status === 'locked') throw new Refusal('locked', 'Reopen the day first.');
-    const held = settle(day, id, 'applied');
-    context.runAs(held.actor, heldEnvelope(held));
-    tellOfApplied(day, held, context);
+    applyHeld(day, id, context);
   },
 });
 

@@ -1,0 +1,35 @@
+import { defineAction, IdOnly } from '../actions/define-action';
+import { membersWith } from '../members/access';
+import { PRODUCERS } from '../members/roles';
+import { HeldAction } from '../wrap/held-action';
+import { applyHeld } from '../wrap/settle-held';
+
+const BY_SERVER = { allowed: ['system'], final: true, afterLock: true } as const;
+
+export const holdSentBack = defineAction({
+  ...BY_SERVER,
+  type: 'restore.hold',
+  args: HeldAction.pick({ id: true, actionJson: true, actor: true, summary: true, sentBack: true }),
+  describe: (_, { summary }) => `Hold “${summary}”`,
+  apply({ shoot, heldActions }, held, { now, office, notify }) {
+    heldActions.put({ ...held, order: heldActions.size, arrivedAt: now, status: 'held' });
+    notify(
+      membersWith(office, PRODUCERS).map(({ id }) => id),
+      {
+        kind: 'change_held',
+        replaces: shoot.id,
+        shootId: shoot.id,
+        title: 'Changes came back out of order after a restore',
+        body: `${shoot.title}: review them in the planner, under Wrap.`,
+      },
+    );
+  },
+});
+
+export const applySentBack = defineAction({
+  ...BY_SERVER,
+  type: 'restore.apply',
+  args: IdOnly,
+  describe: (day, { id }) => day.heldActions.require(id).summary,
+  apply: (day, { id }, context) => applyHeld(day, id, context),
+});

@@ -1,0 +1,126 @@
+import { join } from 'node:path';
+import { performOnServer } from '@shootday/client';
+import { step } from '@shootday/core';
+import { backUp } from '../../apps/cli/src/backup/back-up';
+import { restore } from '../../apps/cli/src/backup/restore';
+import { DataFolder } from '../../apps/cli/src/data-folder';
+import { MEMBERS, THREE_BLOCKS } from '../support/plans';
+import { test as base, expect } from '../support/server-test';
+
+const test = base.extend({
+  async stage({ site, device, folder }, use) {
+    site.setTime(Date.now());
+    const installation = {
+      database: site.database,
+      storage: site.options.storage,
+      folder: new DataFolder({ data: folder }),
+    };
+    const shoot = await site.plan(THREE_BLOCKS);
+    const devices = {};
+    async function open(who) {
+      devices[who] = await device(who, { disk: folder + who });
+      devices[who].watch(shoot.id);
+      await devices[who].flush();
+    }
+    for (const who of ['ad', 'secondAd', 'producer', 'owner']) await open(who);
+    await use({
+      shoot,
+      devices,
+      id: (await shoot.day()).shot('1A').id,
+      async act(who, type, args, shootId = shoot.id) {
+        await devices[who].flush();
+        const { action } = await devices[who].dispatch(step(type, args, shootId ?? undefined));
+        await devices[who].flush();
+        return action;
+      },
+      held: async () => (await shoot.day()).heldActions.where('status', 'held').map(({ summary }) => summary),
+      backUp: () => backUp(installation, join(folder, 'backup')),
+      async restore() {
+        await site.stop();
+        await restore(installation, join(folder, 'backup'));
+        site.setTime(Date.now() + 1000);
+        site.sessions.clear();
+        await site.startAgain();
+      },
+      async reconnect(...order) {
+        for (const who of order) await open(who);
+      },
+    });
+  },
+});
+
+const ORDERS = [
+  ['ad', 'producer'],
+  ['producer', 'ad'],
+];
+
+test.for(ORDERS)('40 minutes and then 10 again ends at 10, with the %s back first', async (order, { stage }) => {
+  const { id, shoot, act, devices } = stage;
+  await stage.backUp();
+  await act('ad', 'shot.edit', { id, set: { plannedMinutes: 40 } });
+  await act('ad', 'shot.extend', { id, minutes: 5 });
+  await act('producer', 'shot.edit', { id, set: { plannedMinutes: 10 } });
+  await act('producer', 'shot.extend', { id, minutes: 10 });
+  for (const _ of ['once', 'and again']) {
+    await stage.restore();
+    await stage.reconnect(...order);
+    expect((await shoot.day()).shots.get(id)).toMatchObject({ plannedMinutes: 10, extraMinutes: 15 });
+    expect([await stage.held(), devices.ad.notApplied]).toEqual([[], []]);
+    await devices.producer.flush();
+    expect(devices.producer.notApplied).toEqual([]);
+  }
+});
+
+for (const lock of ['before', 'after']) {
+  test.for(ORDERS)(
+    `a dismissed +45 stays dismissed, locked ${lock} the backup, with the %s back first`,
+    async (order, { site, stage }) => {
+      const { id, shoot, devices } = stage;
+      const { action } = await devices.ad.dispatch(step('shot.extend', { id, minutes: 45 }, shoot.id));
+      if (lock === 'after') await stage.backUp();
+      await site.call('producer', 'POST', `/shoots/${shoot.id}/lock`, { overrideWarnings: true });
+      if (lock === 'before') await stage.backUp();
+      await devices.ad.flush();
+      await performOnServer(devices.producer, step('heldAction.dismiss', { id: action.id }, shoot.id));
+      await stage.restore();
+      await stage.reconnect(...order);
+      const day = await shoot.day();
+      expect([day.shots.get(id).extraMinutes, day.heldActions.get(action.id).status]).toEqual([0, 'dismissed']);
+      expect(await stage.held()).toEqual([]);
+    },
+  );
+}
+
+test('a change that would write over a later one is left for the producer', async ({ stage }) => {
+  const { id, shoot, act, devices } = stage;
+  await stage.backUp();
+  // Both make the same edit, so the second has no effect at the time.
+  await devices.secondAd.dispatch(step('shot.edit', { id, set: { plannedMinutes: 40 } }, shoot.id));
+  await act('ad', 'shot.edit', { id, set: { plannedMinutes: 40 } });
+  await devices.secondAd.flush();
+  await act('ad', 'shot.edit', { id, set: { plannedMinutes: 10 } });
+  await stage.restore();
+  await stage.reconnect('ad', 'secondAd', 'producer');
+  expect((await shoot.day()).shots.get(id).plannedMinutes).toBe(10);
+  expect(await stage.held()).toEqual(['Edit 1A: planned minutes']);
+  expect(devices.secondAd.notApplied).toMatchObject([{ status: 'held' }]);
+  expect(devices.producer.notices()).toMatchObject([{ title: expect.stringContaining('after a restore') }]);
+});
+
+test('a member who was removed since the backup cannot sign in, before any device is back', async ({ site, stage }) => {
+  await stage.backUp();
+  await stage.act('owner', 'member.remove', { id: MEMBERS.secondAd.id }, null);
+  await stage.restore();
+  expect((await site.call(undefined, 'POST', '/auth/code', { email: MEMBERS.secondAd.email })).status).toBe(403);
+});
+
+test('outside a shoot, the author of a change that came back out of order is told', async ({ site, stage }) => {
+  const id = crypto.randomUUID();
+  await site.act('contact.add', { id, personName: 'Ines' });
+  await stage.backUp();
+  await stage.act('ad', 'contact.edit', { id, set: { personName: 'Inez' } }, null);
+  await stage.act('producer', 'contact.edit', { id, set: { personName: 'Ines' } }, null);
+  await stage.restore();
+  await stage.reconnect('producer', 'ad');
+  expect(stage.devices.producer.notApplied).toMatchObject([{ code: 'conflict' }]);
+});
