@@ -45,6 +45,8 @@ export interface JobDocument extends Job {
   /** When a worker may next take it: its turn, the end of a lease, or a retry. */
   dueAt: Date;
   attempts: number;
+  /** Its place among the jobs of its action. */
+  position?: number;
   /** The operator chose not to send it after a restore. */
   discarded?: boolean;
 }

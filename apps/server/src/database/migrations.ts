@@ -38,4 +38,8 @@ export const MIGRATIONS: readonly Migration[] = [
     },
   },
   { name: 'currency digits', up: adoptOurDigits },
+  {
+    name: 'job lanes',
+    up: ({ jobs }) => jobs.createIndex({ sendsMail: 1, urgent: -1, workspaceId: 1, position: 1, dueAt: 1 }),
+  },
 ];

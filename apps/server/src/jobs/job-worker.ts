@@ -4,8 +4,10 @@ import { MailFailure } from '../mail/mailer';
 import type { Services } from '../services';
 import { givingWay } from './giving-way';
 import type { JobHandler } from './job-handler';
+import { JobLane } from './job-lane';
 
-const AT_ONCE = 12;
+// PDFs are printed one at a time, so more than this would only queue out of turn.
+const OTHER_JOBS_AT_ONCE = 4;
 const LEASE_MS = 30 * SECOND;
 const POLL_MS = SECOND;
 // With the backoff below, a job is tried for about a day.
@@ -19,7 +21,7 @@ function isFinal(error: unknown): boolean {
 /** Leases jobs from the database and runs them. A job whose process died is taken again when its lease ends. */
 export class JobWorker {
   private readonly handlers: Map<string, JobHandler>;
-  private readonly runners = new Set<Promise<void>>();
+  private readonly lanes: JobLane[];
   private readonly giveWay = givingWay();
   private poll: NodeJS.Timeout | undefined;
 
@@ -28,6 +30,13 @@ export class JobWorker {
     handlers: readonly JobHandler[],
   ) {
     this.handlers = new Map(handlers.map((handler) => [handler.kind, handler]));
+    const { database, mailer } = services;
+    const kind = { $in: [...this.handlers.keys()] };
+    this.lanes = [
+      // While one mail is on each connection, the next is being made ready.
+      new JobLane(database.jobs, { kind, sendsMail: true }, 2 * mailer.connections),
+      new JobLane(database.jobs, { kind, sendsMail: { $exists: false } }, OTHER_JOBS_AT_ONCE),
+    ];
   }
 
   start(): void {
@@ -38,34 +47,37 @@ export class JobWorker {
   async stop(): Promise<void> {
     clearInterval(this.poll);
     this.poll = undefined;
-    await Promise.all(this.runners);
+    await Promise.all(this.runners());
   }
 
   wake(): void {
-    if (!this.poll || this.runners.size >= AT_ONCE) return;
-    const runner = this.runUntilNoneDue()
-      .catch((err) => this.services.log.warn({ err }, 'could not reach the job queue'))
-      .finally(() => this.runners.delete(runner));
-    this.runners.add(runner);
+    for (const lane of this.lanes) this.addRunner(lane);
   }
 
   /** Resolves when no job is due or running. */
   async drain(): Promise<void> {
     this.wake();
-    while (this.runners.size > 0) await Promise.all(this.runners);
+    while (this.runners().length > 0) await Promise.all(this.runners());
   }
 
-  private async runUntilNoneDue(): Promise<void> {
-    const { database, clock } = this.services;
+  private runners(): Promise<void>[] {
+    return this.lanes.flatMap(({ runners }) => [...runners]);
+  }
+
+  private addRunner(lane: JobLane): void {
+    if (!this.poll || lane.runners.size >= lane.atOnce) return;
+    const runner = this.runUntilNoneDue(lane)
+      .catch((err) => this.services.log.warn({ err }, 'could not reach the job queue'))
+      .finally(() => lane.runners.delete(runner));
+    lane.runners.add(runner);
+  }
+
+  private async runUntilNoneDue(lane: JobLane): Promise<void> {
     while (this.poll) {
-      const job = await database.jobs.findOneAndUpdate(
-        { dueAt: { $lte: new Date(clock()) }, kind: { $in: [...this.handlers.keys()] } },
-        { $set: { dueAt: new Date(clock() + LEASE_MS) }, $inc: { attempts: 1 } },
-        { sort: { dueAt: 1 }, returnDocument: 'after' },
-      );
+      const job = await lane.lease(this.services.clock(), LEASE_MS);
       if (!job) return;
       await this.giveWay();
-      this.wake();
+      this.addRunner(lane);
       await this.runLeased(job);
     }
   }

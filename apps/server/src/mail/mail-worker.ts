@@ -2,26 +2,22 @@ import { createTransport } from 'nodemailer';
 import addressparser from 'nodemailer/lib/addressparser';
 import Tinypool from 'tinypool';
 import type { Mail } from './mailer';
+import type { SmtpError } from './smtp-error';
 
 export interface Account {
   url: string;
   from: string;
+  requireTls: boolean;
+  connections: number;
 }
 
-/** Returned and not thrown, since an error loses its fields on the way between threads. */
-export interface SmtpError {
-  message: string;
-  code?: string;
-  response?: string;
-  responseCode?: number;
-}
-
-const { url, from }: Account = Tinypool.workerData;
+const { url, from, requireTls, connections }: Account = Tinypool.workerData;
 const address = addressparser(from, { flatten: true })[0]?.address ?? from;
 const transport = createTransport({
   url,
   pool: true,
-  maxConnections: 8,
+  maxConnections: connections,
+  ...(requireTls && { requireTLS: true }),
   connectionTimeout: 10_000,
   greetingTimeout: 10_000,
   socketTimeout: 60_000,
@@ -38,9 +34,12 @@ export async function send({ fromName, attachments, ...content }: Mail): Promise
     });
     return undefined;
   } catch (error) {
-    const { message, code, response, responseCode } = error as SmtpError;
-    return { message, code, response, responseCode };
+    const { message, code, command, response, responseCode } = error as SmtpError;
+    return { message, code, command, response, responseCode };
   }
 }
 
 export const verify = (): Promise<unknown> => transport.verify();
+
+/** Does nothing, so that its answer says that the thread is up. */
+export const start = (): void => undefined;

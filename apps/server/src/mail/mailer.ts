@@ -10,6 +10,8 @@ export interface Mail extends MailContent {
 }
 
 export interface Mailer {
+  /** How many mails it sends at once. */
+  connections: number;
   /** Throws a `MailFailure`. */
   send(mail: Mail): Promise<void>;
   /** Throws unless the mail server answers and accepts the sign-in. */

@@ -1,23 +1,42 @@
 import { openThread } from '../thread';
-import type { Account, SmtpError } from './mail-worker';
+import type { Account } from './mail-worker';
 import { type Mailer, MailFailure } from './mailer';
+import { isLasting, type SmtpError } from './smtp-error';
+
+// Microsoft 365 allows no more.
+const USUAL_CONNECTIONS = 3;
+const NO_TLS = 'The mail server would not encrypt the connection, so the password was not sent.';
+
+export function needsTls(url: string): boolean {
+  const { password, hostname } = new URL(url);
+  return password !== '' && !/^(localhost|127(\.\d+){3}|\[::1\])$/.test(hostname);
+}
 
 /** Sends from a thread of its own: encoding a crew's callsheets would stall every live update. */
-export function smtpMailer(account: Account, builtDir: string): Mailer {
+export function smtpMailer(
+  { url, from, requireTls = needsTls(url) }: { url: string; from: string; requireTls?: boolean },
+  builtDir: string,
+): Mailer {
+  const connections = Number(new URL(url).searchParams.get('maxConnections')) || USUAL_CONNECTIONS;
   // Between mails the thread must still hear its open connections.
   const thread = openThread(builtDir, 'mail-worker.js', {
-    workerData: account,
-    concurrentTasksPerWorker: 32,
+    workerData: { url, from, requireTls, connections } satisfies Account,
+    concurrentTasksPerWorker: 1000,
     useAtomics: false,
   });
+  let starting: Promise<unknown> | undefined;
   return {
+    connections,
     async send(mail) {
+      // Tasks that queue while the thread starts would be handed to it one at a time.
+      starting ??= thread.run(undefined, { name: 'start' }).finally(() => {
+        starting = undefined;
+      });
+      await starting;
       const error: SmtpError | undefined = await thread.run(mail, { name: 'send' });
       if (!error) return;
-      const { code = 'unknown', response, responseCode = 0, message } = error;
-      // A wrong password is answered with a 5xx too, but that is ours to fix, and the mail should wait for it.
-      const refused = responseCode >= 500 && (code === 'EENVELOPE' || code === 'EMESSAGE');
-      throw new MailFailure(code, response ?? message, refused);
+      const { code = 'unknown', response, message } = error;
+      throw new MailFailure(code, code === 'ETLS' && requireTls ? NO_TLS : (response ?? message), isLasting(error));
     },
     verify: () => thread.run(undefined, { name: 'verify' }),
     close: () => thread.destroy(),

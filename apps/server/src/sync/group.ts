@@ -191,7 +191,7 @@ export class Group {
       // An action from before a restore may have sent its mail already.
       const dueAt = job.sendsMail && toMs(action.at) < Number(epoch) ? PAUSED : new Date(now);
       const _id = documentId(workspaceId, `${this.version}`, `${index}`);
-      this.jobs.push({ ...job, _id, workspaceId, dueAt, attempts: 0 });
+      this.jobs.push({ ...job, _id, workspaceId, dueAt, attempts: 0, position: index });
     }
     if (jobs.length > 0 || scopes.has(SHOOT_LIST)) this.mayLag = false;
 

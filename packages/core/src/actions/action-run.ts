@@ -90,7 +90,7 @@ export class ActionRun {
         ),
       runAs: (author, earlier) => this.perform(earlier, author),
       enqueue: (kind, payload) => {
-        this.jobs.push({ kind: kind.name, sendsMail: kind.sendsMail, payload });
+        this.jobs.push({ kind: kind.name, sendsMail: kind.sendsMail, urgent: kind.urgent, payload });
       },
       notify: (memberIds, { replaces, ...content }) => {
         for (const memberId of new Set(memberIds)) {

@@ -2,6 +2,7 @@
 export interface JobKind<Payload> {
   name: string;
   sendsMail?: true;
+  urgent?: true;
   readonly payload?: Payload;
 }
 
@@ -14,8 +15,14 @@ export function mailKind<Payload>(name: string): JobKind<Payload> {
   return { name, sendsMail: true };
 }
 
+/** The same job, ahead of all that are not urgent. */
+export function urgently<Payload>(kind: JobKind<Payload>): JobKind<Payload> {
+  return { ...kind, urgent: true };
+}
+
 export interface Job {
   kind: string;
   sendsMail?: true;
+  urgent?: true;
   payload: unknown;
 }

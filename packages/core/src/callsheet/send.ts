@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { ActionContext } from '../actions/context';
 import { defineAction, IdOnly, Was } from '../actions/define-action';
 import { sameValue } from '../actions/field-changes';
+import { urgently } from '../actions/jobs';
 import { Refusal } from '../actions/refusal';
 import { STAFF } from '../members/roles';
 import type { DayDraft } from '../records/draft';
@@ -73,7 +74,8 @@ function sendTo(day: DayDraft, person: CallRecipient, revision: number, context:
     call,
     waitingMail: email && mailId,
   });
-  if (email) context.enqueue(callMailJob, { shootId: day.shoot.id, sendId: id, mailId });
+  if (email)
+    context.enqueue(call.off ? urgently(callMailJob) : callMailJob, { shootId: day.shoot.id, sendId: id, mailId });
 }
 
 function cancelCall(day: DayDraft, last: CallsheetSend, { at, actor, newId, enqueue }: ActionContext): void {
@@ -89,7 +91,7 @@ function cancelCall(day: DayDraft, last: CallsheetSend, { at, actor, newId, enqu
     sequence: last.sequence + 1,
     waitingMail: mailId,
   });
-  enqueue(callMailJob, { shootId: day.shoot.id, sendId: last.id, mailId });
+  enqueue(urgently(callMailJob), { shootId: day.shoot.id, sendId: last.id, mailId });
 }
 
 /** It shares its mail's id, by which that mail knows it from earlier messages. */

@@ -1,0 +1,38 @@
+import type { Collection, Filter } from 'mongodb';
+import pLimit from 'p-limit';
+import type { JobDocument } from '../database/database';
+
+// `position` is a job's place among those of its action, so a small send never waits behind a large one.
+const LANE_ORDER = { urgent: -1, workspaceId: 1, position: 1, dueAt: 1 } as const;
+
+/** The jobs that wait on one thing, such as the mail server. Urgent ones go first, and workspaces take turns. */
+export class JobLane {
+  readonly runners = new Set<Promise<void>>();
+  private readonly inTurn = pLimit(1);
+  private lastWorkspaceId = '';
+
+  constructor(
+    private readonly jobs: Collection<JobDocument>,
+    private readonly filter: Filter<JobDocument>,
+    readonly atOnce: number,
+  ) {}
+
+  lease(now: number, length: number): Promise<JobDocument | null> {
+    const due = { ...this.filter, dueAt: { $lte: new Date(now) } };
+    const take = (filter: Filter<JobDocument>): Promise<JobDocument | null> =>
+      this.jobs.findOneAndUpdate(
+        { ...due, ...filter },
+        { $set: { dueAt: new Date(now + length) }, $inc: { attempts: 1 } },
+        // A lease that is lost in a crash only lets the job be taken sooner.
+        { sort: LANE_ORDER, returnDocument: 'after', writeConcern: { w: 1, journal: false } },
+      );
+    return this.inTurn(async () => {
+      const first = await this.jobs.findOne(due, { sort: LANE_ORDER, readConcern: 'local' });
+      if (!first) return null;
+      const next = { urgent: first.urgent ?? { $exists: false }, workspaceId: { $gt: this.lastWorkspaceId } };
+      const job = (await take(next)) ?? (await take({}));
+      this.lastWorkspaceId = job?.workspaceId ?? '';
+      return job;
+    });
+  }
+}
