@@ -1,10 +1,46 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR, step } from '@shootday/core';
-import { addressOf, loadPage, pageOf } from '../support/callsheets';
-import { THREE_BLOCKS } from '../support/plans';
+import { keepDraftsPruned, loadDrafts, saveDraft } from '@shootday/client';
+import { callsheetSummary, callsheetWarnings, HOUR, step, talentWithoutRelease, wrapWarnings } from '@shootday/core';
+import { openDB } from 'idb';
+import { addressOf, emailOf, FIVE_CALLS, loadPage, pageOf } from '../support/callsheets';
+import { pdfText } from '../support/pdf';
+import { MEMBERS, THREE_BLOCKS } from '../support/plans';
 import { expect, test } from '../support/server-test';
+import { download, signature, upload } from '../support/signing';
 
 const QUILLA = { personName: 'Quilla "Q" Brandt (Jr.)', email: 'quilla+set@example.test' };
+
+const find = async (site, search) =>
+  (await site.call('owner', 'GET', `/personal-data?${new URLSearchParams({ search })}`)).body;
+const kindsOf = (records) => records.map(({ collection, part }) => [collection, part].join(' ').trim()).sort();
+const history = async (site, shoot) => (await site.call('ad', 'GET', `/shoots/${shoot.id}/history`)).body.entries;
+
+async function erase(site, records) {
+  expect(await site.call('owner', 'POST', '/personal-data/erase', { records })).toEqual({ status: 204, body: '' });
+}
+
+/** The collections that still hold a match. */
+async function holding(site, pattern) {
+  await site.server.services.ledgers.of(site.workspaceId).file();
+  const names = [];
+  for (const collection of await site.database.db.collections())
+    if (pattern.test(JSON.stringify(await collection.find().toArray()))) names.push(collection.collectionName);
+  return names.sort();
+}
+
+async function sign(site, shoot, fields) {
+  const [id, file] = [randomUUID(), await upload(site, await signature())];
+  await shoot.act('release.sign', {
+    id,
+    terms: 'Yes.',
+    consent: true,
+    signature: file,
+    ...(fields.guardianName && { guardianSignature: file }),
+    ...fields,
+  });
+  await site.mails();
+  return id;
+}
 
 test('erasing a person clears them from the log, refusals, held actions, notices and waiting mail', async ({
   site,
@@ -34,16 +70,13 @@ test('erasing a person clears them from the log, refusals, held actions, notices
   const outbox = (await site.call('ad', 'GET', '/outbox')).body;
   expect(JSON.stringify(outbox).match(/Quilla/g)).toHaveLength(3);
 
-  const records = [id, day.person('Kit').id].map((each) => ({ collection: 'bookings', id: each, shootId: shoot.id }));
-  expect((await site.call('owner', 'POST', '/personal-data/erase', { records })).status).toBe(204);
+  const { found } = await find(site, 'brandt');
+  expect(kindsOf(found)).toEqual(['bookings', 'heldActions']);
+  await erase(site, [...found, { collection: 'bookings', id: day.person('Kit').id, shootId: shoot.id }]);
 
-  const left = [];
-  for (const collection of await site.database.db.collections())
-    if (/quilla|dentist/i.test(JSON.stringify(await collection.find().toArray()))) left.push(collection.collectionName);
-  // A report never changes, and lists the addresses that it was meant for.
-  expect(left).toEqual(['wrapReports']);
-  const { notices } = (await site.call('ad', 'GET', `/outbox?since=${outbox.cursor}`)).body.records;
-  expect(notices).toMatchObject(Array(3).fill({ title: 'Erased person' }));
+  expect(await holding(site, /quilla|dentist/i)).toEqual([]);
+  const { records, removed } = (await site.call('ad', 'GET', `/outbox?since=${outbox.cursor}`)).body;
+  expect([records.notices, removed.notices.length]).toMatchObject([[{ title: 'Erased person', body: '' }], 2]);
 
   site.post.answer = () => undefined;
   site.setTime(site.now() + HOUR);
@@ -51,4 +84,148 @@ test('erasing a person clears them from the log, refusals, held actions, notices
   expect(await site.database.jobs.countDocuments()).toBe(0);
   await shoot.act('shoot.reopen', {}, { by: 'producer' });
   await shoot.act('undo', { actionId: bystander.id });
+});
+
+test('erasing someone called Mark takes only what is his', async ({ site }) => {
+  const shoot = await site.plan({ people: [['Mark', '07:00', { email: 'mk@example.test' }], ['Ines'], ['Tom']] });
+  const namesake = await site.plan({ people: [['Mark', '07:00', { email: 'other@example.test' }]] });
+  const { person } = await shoot.day();
+  await sign(site, shoot, { signerName: 'Mark', bookingId: person('Mark').id });
+  const absence = await shoot.act('booking.markAbsent', { id: person('Ines').id });
+  await namesake.act('booking.checkIn', { id: (await namesake.day()).person('Mark').id });
+  const [[marked, planned], theirs] = [await history(site, shoot), await history(site, namesake)];
+  expect(marked.summary).toMatch(/^Mark /);
+
+  await erase(site, (await find(site, 'mk@example.test')).found);
+  const changesIn = ({ changes, moreChanges }) => changes.length + moreChanges;
+  const [markedAfter, plannedAfter] = await history(site, shoot);
+  expect([markedAfter, changesIn(plannedAfter)]).toEqual([marked, changesIn(planned) - 1]);
+  expect([await history(site, namesake), await holding(site, /mk@/)]).toEqual([theirs, []]);
+  await shoot.act('undo', { actionId: absence.id });
+});
+
+test('a search by email, or by a phone typed another way, finds the tied release and someone who was typed over', async ({
+  site,
+}) => {
+  const shoot = await site.plan({
+    people: [
+      ['Ines Okoro', '07:00', { email: 'io@example.test', phone: '+44 (0)20 7946 0018' }],
+      ['Wes Tolliver', '07:00', { email: 'wt@example.test' }],
+    ],
+  });
+  const { person } = await shoot.day();
+  await sign(site, shoot, {
+    signerName: 'Ines Okoro',
+    signerContact: 'home@example.test',
+    bookingId: person('Ines Okoro').id,
+  });
+  for (const search of ['io@example.test', 'home@example', '020-7946-0018', '00442079460018'])
+    expect(kindsOf((await find(site, search)).found), search).toEqual(['bookings', 'releases']);
+
+  const zoe = { personName: 'Zoe', email: 'zoe@example.test' };
+  await shoot.act('booking.edit', { id: person('Wes Tolliver').id, set: zoe });
+  const { found } = await find(site, 'wt@example.test');
+  expect(kindsOf(found)).toEqual(['bookings earlier']);
+  await erase(site, found);
+  expect(await holding(site, /Tolliver|wt@/)).toEqual([]);
+  expect((await shoot.day()).person('Zoe')).toMatchObject(zoe);
+});
+
+test('a half-finished form leaves a phone when its person signs elsewhere or is erased', async ({ site, device }) => {
+  const shoot = await site.plan(FIVE_CALLS);
+  const { person } = await shoot.day();
+  await shoot.act('booking.checkIn', { id: person('Noor').id });
+  const disk = randomUUID();
+  const phone = await device('secondAd', { disk });
+  const form = { shootId: shoot.id, kind: 'person', step: 'details', birthDate: '1990-04-27' };
+  for (const signerName of ['Noor', 'Tom', 'Kit'])
+    await saveDraft(phone.store, { ...form, id: randomUUID(), signerName, bookingId: person(signerName).id });
+  await saveDraft(phone.store, { ...form, id: randomUUID(), signerName: 'Walk On' });
+  keepDraftsPruned(phone);
+
+  await sign(site, shoot, { signerName: 'Tom', bookingId: person('Tom').id });
+  await sign(site, shoot, { signerName: 'walk on' });
+  await erase(site, (await find(site, 'noor')).found);
+  await phone.refresh();
+  await expect.poll(() => loadDrafts(phone.store)).toMatchObject([{ signerName: 'Kit' }]);
+  expect(JSON.stringify(await (await openDB(disk)).getAll('shelves'))).not.toMatch(/noor/i);
+});
+
+test('a message to them alone goes with them, one that names them is offered, and no task is left', async ({
+  site,
+}) => {
+  const talent = (name) => [name, '07:00', { isTalent: true, email: emailOf(name.replace(' ', '.')) }];
+  const shoot = await site.plan({
+    ...FIVE_CALLS,
+    people: [FIVE_CALLS.people[1], talent('Anouk Ruiz'), talent('Beppe Ruiz')],
+  });
+  const { person } = await shoot.day();
+  await shoot.act('callsheet.send', { message: 'Anouk’s car will be late' });
+  await shoot.act('callsheet.send', { to: [person('Anouk Ruiz').id], message: 'After your clinic visit' });
+  await shoot.act('booking.checkIn', { id: person('Beppe Ruiz').id });
+  const tomsPage = pageOf((await site.mails()).find((mail) => addressOf(mail) === emailOf('Tom')));
+
+  const { found, related } = await find(site, 'ruiz');
+  expect(related).toMatchObject([{ collection: 'callsheetMessages', about: 'Anouk’s car will be late' }]);
+  await erase(site, found);
+  expect([await holding(site, /Ruiz|clinic/i), (await loadPage(tomsPage)).html]).toEqual([
+    [],
+    expect.stringContaining('car will be late'),
+  ]);
+  await erase(site, related);
+  expect(await holding(site, /Anouk/)).toEqual([]);
+  expect(pdfText(await (await fetch(`${tomsPage}/pdf`)).arrayBuffer())).not.toContain('Ruiz');
+
+  const day = await shoot.day();
+  expect(callsheetSummary(day)).toMatchObject({ headline: '0 of 1 confirmed', isDraft: false, reach: { everyone: 0 } });
+  expect(JSON.stringify([talentWithoutRelease(day), callsheetWarnings(day), wrapWarnings(day)])).not.toContain(
+    'Erased',
+  );
+});
+
+test('erasing a guardian leaves the child’s booking and signed release, unless they are chosen', async ({ site }) => {
+  const guardian = { guardianName: 'Lev Oakhurst', guardianEmail: 'lev@example.test' };
+  const shoot = await site.plan({ people: [['Greta Oakhurst', '09:00', { age: 7, isTalent: true, ...guardian }]] });
+  const { id: bookingId } = (await shoot.day()).person('Greta Oakhurst');
+  await shoot.act('callsheet.send');
+  const page = pageOf(await site.mailTo(guardian.guardianEmail));
+  const id = await sign(site, shoot, { signerName: 'Greta Oakhurst', bookingId, guardianName: guardian.guardianName });
+
+  for (const search of ['lev@example.test', 'oakhurst'])
+    expect(kindsOf((await find(site, search)).found), search).toEqual(['bookings guardian']);
+  await erase(site, (await find(site, 'lev')).found);
+  const day = await shoot.day();
+  expect([day.person('Greta Oakhurst').age, talentWithoutRelease(day), (await fetch(page)).status]).toEqual([
+    7,
+    [],
+    410,
+  ]);
+  expect(pdfText(await download(site, 'ad', `/shoots/${shoot.id}/releases/${id}/pdf`))).toContain('Greta');
+  expect(await holding(site, /lev@|Lev /)).toEqual(['actionLog', 'releases']);
+
+  const { found, related } = await find(site, 'lev');
+  expect([found, kindsOf(related)]).toEqual([[], ['releases']]);
+  await erase(site, related);
+  expect(await holding(site, /lev@|Lev /)).toEqual([]);
+});
+
+test('a member can be erased once they are removed', async ({ site }) => {
+  const shoot = await site.plan(THREE_BLOCKS);
+  const [categoryId, id, by] = [randomUUID(), randomUUID(), { by: 'producer' }];
+  await shoot.act('budgetCategory.add', { id: categoryId, name: 'Food' }, by);
+  await shoot.act('budgetChange.request', { id, categoryId, amount: 500, reason: 'Ice' });
+  await shoot.act('budgetChange.decide', { id, decision: 'approved' }, by);
+  await expect(shoot.act('budgetChange.decide', { id, decision: 'rejected' }, { by: 'owner' })).rejects.toThrow(
+    'Priya',
+  );
+  await shoot.act('shoot.lock', {}, by);
+  await site.mails();
+
+  const records = (await find(site, 'priya')).related;
+  expect((await site.call('owner', 'POST', '/personal-data/erase', { records })).body.message).toContain(
+    'still a member',
+  );
+  await site.act('member.remove', { id: MEMBERS.producer.id });
+  await erase(site, (await find(site, 'priya')).found);
+  expect(await holding(site, /priya|producer@/i)).toEqual([]);
 });

@@ -96,3 +96,42 @@ test('a backup from a newer program is refused', async ({ folder }) => {
   ]);
   await expect(checkBackup(path)).rejects.toThrow('made by a newer Shootday');
 });
+
+test('a person who was stored in format 2 can be erased, from its log and notices too', async ({ site, folder }) => {
+  const { database } = site;
+  await site.stop();
+  await restore(
+    { database, storage: site.options.storage, folder: new DataFolder({ data: folder }) },
+    join(FIXTURES, '2', 'backup.tar.gz'),
+  );
+  await site.startAgain();
+  const { email } = await database.records('members').findOne({ role: 'owner' });
+  async function holders() {
+    const names = [];
+    for (const collection of await database.db.collections())
+      if (JSON.stringify(await collection.find().toArray()).includes('Sami Juniper'))
+        names.push(collection.collectionName);
+    return names;
+  }
+  expect(await holders()).toEqual(expect.arrayContaining(['actionLog', 'bookings', 'callsheetRevisions', 'releases']));
+  const records = (await site.call(email, 'GET', '/personal-data?search=sami+juniper')).body.found;
+  await site.call(email, 'POST', '/personal-data/erase', { records });
+  expect(await holders()).toEqual([]);
+});
+
+test('a revision’s message becomes a message to those who have that revision', () => {
+  const { records } = UPGRADES.find(({ name }) => name === 'messages as records');
+  const upgraded = records({
+    callsheetMessages: [],
+    callsheetRevisions: [
+      { id: 'first', number: 1 },
+      { id: 'second', number: 2, message: 'Your clinic visit' },
+    ],
+    callsheetSends: [
+      { bookingId: 'ana', revision: 2 },
+      { bookingId: 'tom', revision: 1 },
+    ],
+  });
+  expect(upgraded.callsheetMessages).toEqual([{ id: 'second', text: 'Your clinic visit', bookingIds: ['ana'] }]);
+  expect(upgraded.callsheetRevisions[1]).toEqual({ id: 'second', number: 2 });
+});

@@ -2,6 +2,7 @@ import { budget } from './budget';
 import { callsheet } from './callsheet';
 import { files } from './files';
 import { members } from './members';
+import { personalData } from './personal-data';
 import { planning } from './planning';
 import { releases } from './releases';
 import { samples } from './samples';
@@ -15,6 +16,7 @@ export const SUBJECTS: readonly Subject[] = [
   callsheet,
   files,
   members,
+  personalData,
   planning,
   releases,
   samples,

@@ -8,6 +8,7 @@ export * from './files';
 export * from './members';
 export * from './money';
 export * from './outbox';
+export * from './personal-data';
 export * from './planning';
 export * from './records';
 export * from './releases';

@@ -1,4 +1,4 @@
-// Written from the access rules, and never from the server's own tables: a new route or action must be added here.
+// Written from the access rules, and never from the server's own tables: a new route, action, notice or mail must be added here.
 
 export const SCENES = [{ title: 'Vows', minutes: 5, shots: [{ label: 'Rings', plannedMinutes: 5, mustGet: true }] }];
 
@@ -42,7 +42,7 @@ export const ROUTES = {
 export const NO_MEMBER_SENDS = `
   budgetChange.answer callsheet.answer callsheet.markOpened callsheet.recordDelivery member.add workspace.create
   member.endSignIn
-  person.eraseContact person.eraseFromDay person.eraseFromLog shoot.forgetSample shoot.markSample
+  person.eraseFromDay person.eraseFromWorkspace shoot.forgetSample shoot.markSample
   release.file release.noteMail release.rejectSignature release.resume release.signByLink
   restore.apply restore.hold
   wrapReport.fail wrapReport.file wrapReport.noteDelivery`.match(/\S+/g);
@@ -172,3 +172,45 @@ export const NOBODY_TYPES = `
   signInGeneration endedSignInIds approved extraMinutes doneBy doneAt carriedToShootId checkInCancelledAt requestedBy decidedBy decidedAt
   correctsId notedBy witness signedAt receivedAt method ipAddress linkGeneration voidedBy erasedAt confirmedBy
   signatureKey guardianSignatureKey photoKey pdfKey pdfSha256`.match(/\S+/g);
+
+/** Each kind of notice, under the roles that may read it. One that was sent before a change of role follows the new role. */
+export const NOTICES = {
+  everyone: 'shot_reassigned held_change_dismissed held_changes_applied',
+  staff: 'budget_change_decided callsheet_confirmed callsheet_problem release_problem',
+  producers: 'budget_change_pending change_held',
+};
+
+const ON_THE_SHEET = 'sentNote keyContactPhone crewName talentName';
+
+/** The facts that each guest's page holds, with its PDF and calendar entry. It holds no other. */
+export const PAGES = {
+  ana: `${ON_THE_SHEET} messageToAll messageToAna`,
+  tom: `${ON_THE_SHEET} messageToAll`,
+  guardian: `${ON_THE_SHEET} messageToAll minorName`,
+  removed: '',
+  minorsCode: 'minorName',
+  minorsLink: 'minorName guardianName homeAddress',
+  client: 'clientsChange',
+};
+
+const THE_REPORT = 'crewName talentName minorName guardianName walkOnName clientsChange ownChange payerNote';
+
+/** The facts in all the mail that reaches each address, with its attachments. No other address gets any. */
+export const MAIL = {
+  ana: PAGES.ana,
+  tom: PAGES.tom,
+  guardian: PAGES.guardian,
+  removed: PAGES.tom,
+  walkon: 'walkOnName',
+  client: 'clientsChange',
+  editor: '',
+  invited: '',
+  ad: `draftNote keyContactPhone crewName talentName`,
+  owner: THE_REPORT,
+  // They were made a shooter between the requests and the lock.
+  producer: 'clientsChange ownChange payerNote',
+};
+
+/** The jobs that send that mail. */
+export const MAIL_JOBS = `
+  budget.mail callsheet.mail callsheet.test member.invitation release.copy release.link wrap.mail`.match(/\S+/g);

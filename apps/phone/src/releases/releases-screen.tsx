@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { loadDrafts, type SigningDraft } from '@shootday/client';
+import { pruneDrafts, type SigningDraft } from '@shootday/client';
 import { useClient } from '@shootday/client/react';
 import {
   disputedReleases,
@@ -35,7 +35,7 @@ import {
   useSheets,
 } from '../kit';
 import { useOpenedItem } from '../navigation/use-opened-item';
-import { useDay, useMayChange, useShootId } from '../shoots/shoot-context';
+import { useDay, useMayChange } from '../shoots/shoot-context';
 import { NewReleaseSheet } from './new-release-sheet';
 import { QrSheet } from './qr-sheet';
 import { ReleaseSheet, UnsignedSheet } from './release-sheet';
@@ -59,11 +59,12 @@ interface Line {
 }
 
 function useDrafts(): SigningDraft[] {
-  const { store } = useClient();
-  const shootId = useShootId();
+  const client = useClient();
+  const { shoot, releases, bookings } = useDay();
   const [drafts, setDrafts] = useState<SigningDraft[]>([]);
-  useFocusEffect(useCallback(() => void loadDrafts(store).then(setDrafts), [store]));
-  return drafts.filter((draft) => draft.shootId === shootId);
+  // biome-ignore lint/correctness/useExhaustiveDependencies: a form goes when its person signs elsewhere, or is removed or erased
+  useFocusEffect(useCallback(() => void pruneDrafts(client).then(setDrafts), [client, releases, bookings]));
+  return drafts.filter((draft) => draft.shootId === shoot.id);
 }
 
 function useSections(): [heading: string, lines: Line[]][] {

@@ -29,6 +29,9 @@ export function useStartSigning(): (wanted: Wanted) => Promise<boolean> {
           id,
           shootId: day.shoot.id,
           minorFixed: signer.isMinor,
+          begunAt: client.now(),
+          wasPending: day.releases.get(id) !== undefined,
+          signedBefore: day.releases.where('status', 'signed').map((release) => release.id),
           step: 'details',
         });
       sheets.close();

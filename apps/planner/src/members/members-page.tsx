@@ -1,4 +1,4 @@
-import { Button, Group, Menu, NativeSelect, Table, Text, TextInput } from '@mantine/core';
+import { Anchor, Button, Group, Menu, NativeSelect, Table, Text, TextInput } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
 import { useClient, useIsOneOf } from '@shootday/client/react';
 import {
@@ -16,6 +16,7 @@ import {
 } from '@shootday/core';
 import { Ellipsis } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { Link } from 'wouter';
 import { useSchemaForm } from '../kit/form';
 import { Page } from '../kit/page';
 import { useAct } from '../sync/use-act';
@@ -121,6 +122,15 @@ export function MembersPage(): ReactNode {
           ))}
         </Table.Tbody>
       </Table>
+      {owner && (
+        <Text size="sm" c="dimmed">
+          A removed member’s name and email are kept until you{' '}
+          <Anchor component={Link} href="/releases?view=person" underline="always" inherit>
+            erase them
+          </Anchor>
+          .
+        </Text>
+      )}
       {owner && <LocalMailNote />}
     </Page>
   );

@@ -6,13 +6,13 @@ import { useSearchParams } from 'wouter';
 import { DownloadButton } from '../files/download-button';
 import { Page } from '../kit/page';
 import { useLoadedOffice } from '../members/office-context';
-import { PersonalData } from './personal-data';
+import { PersonalDataView } from '../personal-data/personal-data-view';
 import { ReleaseSearch } from './release-search';
 import { TermsEditor } from './terms-editor';
 
 const SEARCH = { name: 'all', title: 'All shoots', View: ReleaseSearch };
 const TERMS = { name: 'terms', title: 'Terms', View: TermsEditor };
-const PERSON = { name: 'person', title: 'A person’s data', View: PersonalData };
+const PERSON = { name: 'person', title: 'A person’s data', View: PersonalDataView };
 
 export function ReleasesPage(): ReactNode {
   const [params, setParams] = useSearchParams();

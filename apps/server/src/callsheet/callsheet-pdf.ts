@@ -30,6 +30,10 @@ export async function printCallsheet(
   return services.printer.print('callsheet', { workspace, logo, nextDay, revision, day });
 }
 
+export function revisionPdfKey(workspaceId: string, shootId: string, revisionId: string): string {
+  return `${workspaceId}/${shootId}/callsheet-${revisionId}.pdf`;
+}
+
 // The mails of one send all ask for the same PDF at once.
 const underWay = new Map<string, Promise<Buffer>>();
 
@@ -41,7 +45,7 @@ export async function revisionPdf(
   revision: CallsheetRevision,
 ): Promise<NamedFile> {
   const { storage } = services;
-  const key = `${ledger.workspaceId}/${shoot.id}/callsheet-${revision.id}.pdf`;
+  const key = revisionPdfKey(ledger.workspaceId, shoot.id, revision.id);
 
   async function readOrPrint(): Promise<Buffer> {
     const kept = await storage.read(key);

@@ -32,6 +32,8 @@ export interface LogDocument {
   writer: string;
   /** The scopes that it changed. */
   scopes: string[];
+  /** The ids of the people whom it is about, by which it is found when one is erased. */
+  subjects?: string[];
   result: ActionResult;
   /** An applied action's `Trace`, as JSON. It must stay until the row is filed. */
   trace?: string;

@@ -1,6 +1,8 @@
 import type { MongoServerError } from 'mongodb';
 import { adoptOurDigits } from './currency-digits';
 import type { Database } from './database';
+import { addSubjects } from './log-subjects';
+import { addMembersToReports } from './report-members';
 
 export interface Migration {
   name: string;
@@ -42,4 +44,6 @@ export const MIGRATIONS: readonly Migration[] = [
     name: 'job lanes',
     up: ({ jobs }) => jobs.createIndex({ sendsMail: 1, urgent: -1, workspaceId: 1, position: 1, dueAt: 1 }),
   },
+  { name: 'subjects in the log', up: addSubjects },
+  { name: 'members among the readers of reports', up: addMembersToReports },
 ];

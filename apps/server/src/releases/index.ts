@@ -1,21 +1,13 @@
 import type { Subject } from '../services';
-import { finishErasing } from './erase-mentions';
 import { guestRoutes } from './guest-routes';
 import { mailReleaseCopy, mailReleaseLink } from './mail-jobs';
-import { personalDataRoutes } from './personal-data-routes';
 import { releaseRoutes } from './routes';
 import { sealRelease } from './seal-job';
 
 export const releases: Subject = {
   routes(app, services) {
     guestRoutes(app, services);
-    personalDataRoutes(app, services);
     releaseRoutes(app, services);
   },
-  jobs: (services) => [
-    sealRelease(services),
-    mailReleaseCopy(services),
-    mailReleaseLink(services),
-    finishErasing(services),
-  ],
+  jobs: (services) => [sealRelease(services), mailReleaseCopy(services), mailReleaseLink(services)],
 };

@@ -1,21 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { type FileRef, PICTURE_FIELDS, type Release, SYSTEM, step, toIso } from '@shootday/core';
+import { type FileRef, PICTURE_FIELDS, type PictureField, type Release, SYSTEM, step, toIso } from '@shootday/core';
 import { uploadKey } from '../files/uploads';
 import type { Services } from '../services';
 
-type Holder = Pick<Release, 'id' | 'pdfKey'> & { shootId: string };
+type Holder = Pick<Release, 'id' | 'pdfKey' | PictureField> & { shootId: string };
 
 export function releasePdfKey(workspaceId: string, shootId: string, releaseId: string): string {
   return `${workspaceId}/${shootId}/release-${releaseId}.pdf`;
 }
 
-/** The releases that name a file. */
-export function releasesHolding({ database }: Services, workspaceId: string, { sha256 }: FileRef): Promise<Holder[]> {
-  const $or = PICTURE_FIELDS.map((field) => ({ [`${field}.sha256`]: sha256 }));
+/** The releases that name any of these files. */
+export function releasesHolding({ database }: Services, workspaceId: string, ...files: FileRef[]): Promise<Holder[]> {
+  const $in = files.map(({ sha256 }) => sha256);
+  const $or = PICTURE_FIELDS.map((field) => ({ [`${field}.sha256`]: { $in } }));
   return database
     .records('releases')
     .find({ workspaceId, $or })
-    .project<Holder>({ id: 1, shootId: 1, pdfKey: 1 })
+    .project<Holder>({ id: 1, shootId: 1, pdfKey: 1, signature: 1, guardianSignature: 1, photo: 1 })
     .toArray();
 }
 

@@ -16,6 +16,7 @@ import {
   SHOOT_LIST,
   type SignIn,
   SYSTEM,
+  subjectsOf,
   type Trace,
   toIso,
   toMs,
@@ -169,11 +170,12 @@ export class Group {
     if (row) this.sentBack?.order.note(Object.assign(row, { sentBack }));
   }
 
-  private gather(
-    action: Envelope,
-    actor: Actor,
-    { status, refusal, trace, changes, notices, jobs }: Outcome,
-  ): ActionResult {
+  private gather(action: Envelope, actor: Actor, outcome: Outcome): ActionResult {
+    const { status, refusal, changes, notices, jobs } = outcome;
+    const subjects = this.subjects(action, outcome);
+    // An erasure's trace would hold all that it took away.
+    const trace = action.type.startsWith('person.erase') ? undefined : outcome.trace;
+    if (trace !== outcome.trace) this.mayLag = false;
     const { workspaceId, epoch, now } = this.start;
     const scopes = new Set<string>();
     for (const change of changes) {
@@ -182,7 +184,8 @@ export class Group {
       scopes.add(change.scope);
       if (altersShootList(change)) scopes.add(SHOOT_LIST);
     }
-    for (const notice of notices) {
+    for (const content of notices) {
+      const notice = { ...content, subjects: [actor.id, ...(subjects ?? [])] };
       const fields = { ...withEmptyAs(null, notice), id: notice.id };
       this.write(notice, { scope: OUTBOX, collection: 'notices', version: this.version, fields, isNew: false });
       scopes.add(outboxOf(notice.memberId));
@@ -200,8 +203,19 @@ export class Group {
     const why = refusal && { code: refusal.code, message: refusal.message, reasons: refusal.reasons };
     return this.logResult(
       { id: action.id, status, version, ...why },
-      { type: action.type, actorId: actor.id, scopes: [...scopes], trace: trace && this.traceJson(trace) },
+      { type: action.type, actorId: actor.id, scopes: [...scopes], subjects, trace: trace && this.traceJson(trace) },
     );
+  }
+
+  /** An undo or a corrected time is about the same people as the action that it names. */
+  private subjects(action: Envelope, outcome: Outcome): string[] | undefined {
+    const scopes = [WORKSPACE, action.shootId ?? ''].flatMap(
+      (scope) => this.start.scopes.get(scope)?.draft.tables ?? [],
+    );
+    const { actionId } = action.args;
+    const inherited = (typeof actionId === 'string' && this.earlier(actionId)?.subjects) || [];
+    const subjects = new Set([...subjectsOf(action, outcome, scopes), ...inherited]);
+    return subjects.size > 0 ? [...subjects] : undefined;
   }
 
   private write(record: AnyRecord, patch: Patch): void {
@@ -220,7 +234,7 @@ export class Group {
 
   private logResult(
     result: ActionResult,
-    row: Pick<LogDocument, 'type' | 'actorId' | 'scopes' | 'trace'>,
+    row: Pick<LogDocument, 'type' | 'actorId' | 'scopes' | 'subjects' | 'trace'>,
   ): ActionResult {
     const { workspaceId, writer, now } = this.start;
     this.log.set(result.id, {

@@ -3,6 +3,7 @@ import { createContext, type ReactNode, use, useCallback, useEffect, useMemo, us
 import { Client } from '../client';
 import { type Session, storeName } from '../members/session';
 import { queueSignOut, sendSignOuts } from '../members/sign-out';
+import { keepDraftsPruned } from '../releases/prune-drafts';
 import type { Platform } from './platform';
 import { useZoneChanges } from './use-zone-changes';
 
@@ -68,6 +69,7 @@ export function AccountProvider({ platform, children }: { platform: Platform; ch
     if (!client) return;
     client.connect();
     const stopWaking = platform.onWake(() => void client.refresh());
+    const stopPruning = keepDraftsPruned(client);
     const stopListening = client.subscribe(async () => {
       const { connection } = client;
       if (connection !== 'expired' && connection !== 'revoked') return;
@@ -77,6 +79,7 @@ export function AccountProvider({ platform, children }: { platform: Platform; ch
     });
     return () => {
       stopWaking();
+      stopPruning();
       stopListening();
     };
   }, [platform, client, change]);

@@ -1,2 +1,3 @@
+export * from './prune-drafts';
 export * from './signing-draft';
 export * from './signing-drafts';

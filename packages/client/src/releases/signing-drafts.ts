@@ -7,6 +7,11 @@ const SHELF = 'signing-drafts';
 export interface SigningDraft extends Signer {
   id: string;
   shootId: string;
+  begunAt?: number;
+  /** It was begun from a pending release. */
+  wasPending?: boolean;
+  /** The releases that its shoot had by then, which a namesake may have signed. */
+  signedBefore?: string[];
   step: 'details' | 'terms' | 'signature';
   /** The crew said that this is a minor, and the signer cannot say otherwise. */
   minorFixed: boolean;

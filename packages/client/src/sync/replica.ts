@@ -61,13 +61,17 @@ export async function loadReplica(shelves: Shelves, scope: string): Promise<Repl
   return last && { cursor: last.cursor, version: last.version, tables };
 }
 
+/** Earlier deltas on the disk hold what this one removed or erased. */
+function takesAway({ removed, records: { shoots = [], workspaces = [] } }: Delta): boolean {
+  return Object.keys(removed).length > 0 || [...shoots, ...workspaces].some(({ lastErasureAt }) => lastErasureAt);
+}
+
 /** Stores the delta that led to `replica`. False when it does not follow the cursor on disk, which another tab has moved. */
 export async function saveDelta(shelves: Shelves, scope: string, delta: Delta, replica: Replica): Promise<boolean> {
   const shelved = await shelves.get<Shelved>(INDEX, scope);
   if (delta.from && shelved?.cursor !== delta.from) return shelved?.cursor === delta.cursor;
 
-  // Rewriting on a removal takes the removed record off the disk.
-  const appends = delta.from && shelved && shelved.deltas < MOST_DELTAS && Object.keys(delta.removed).length === 0;
+  const appends = delta.from && shelved && shelved.deltas < MOST_DELTAS && !takesAway(delta);
   const position = appends ? shelved.deltas : 0;
   if (!appends) await shelves.clear(shelfOf(scope));
   await shelves.put(shelfOf(scope), numberKey(position), appends ? { ...delta, settled: [] } : asWholeDelta(replica));

@@ -6,6 +6,7 @@ import * as bookings from '../check-in/booking-actions';
 import * as coverage from '../coverage/actions';
 import * as deadlines from '../deadlines/actions';
 import * as members from '../members/actions';
+import * as personalData from '../personal-data/actions';
 import * as planning from '../planning/actions';
 import * as releases from '../releases/actions';
 import * as restore from '../restore/actions';
@@ -28,6 +29,7 @@ const all = {
   ...callsheet,
   ...coverage,
   ...deadlines,
+  ...personalData,
   ...planning,
   ...releases,
   ...restore,

@@ -68,7 +68,7 @@ export function recipientOf(day: Day, booking: Booking): CallRecipient {
 }
 
 export function recipients(day: Day): CallRecipient[] {
-  return orderedBookings(day).map((booking) => recipientOf(day, booking));
+  return orderedBookings(day).flatMap((booking) => (booking.erasedAt ? [] : recipientOf(day, booking)));
 }
 
 export type Audience = 'affected' | 'everyone';

@@ -36,6 +36,7 @@ export const Booking = BookingFields.extend({
   checkInCancelledAt: Instant.optional(),
   checkedOutAt: Instant.optional(),
   absent: z.literal(true).optional(),
+  erasedAt: Instant.optional(),
 });
 export type Booking = z.infer<typeof Booking>;
 

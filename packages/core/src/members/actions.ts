@@ -18,7 +18,7 @@ function requireAnOwner(office: Office): void {
 
 function admit(office: OfficeDraft, member: Omit<Member, 'authUserId'>): void {
   if (office.members.where('email', member.email).length > 0)
-    throw new Refusal('exists', `${member.email} is already a member.`);
+    throw new Refusal('exists', 'That address is already a member’s.');
   office.members.add({ ...member, authUserId: authUserIdOf(member.email) });
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { FileRef } from '../files/file-ref';
 import { defineCollection } from '../records/collection';
-import { Currency, Flag, Name, oneOf, recordFields, TimeZone } from '../records/fields';
+import { Currency, Flag, Instant, Name, oneOf, recordFields, TimeZone } from '../records/fields';
 
 export const WorkspaceFields = z.object({
   name: Name,
@@ -14,7 +14,11 @@ export const WorkspaceFields = z.object({
   twelveHour: Flag.optional(),
 });
 
-export const Workspace = WorkspaceFields.extend(recordFields);
+export const Workspace = WorkspaceFields.extend({
+  ...recordFields,
+  /** A device that hears of it writes its copy afresh, so that no erased value stays on its disk. */
+  lastErasureAt: Instant.optional(),
+});
 export type Workspace = z.infer<typeof Workspace>;
 
 export const workspaces = defineCollection({

@@ -1,4 +1,3 @@
 export * from './ask-actions';
-export * from './erase-actions';
 export * from './record-actions';
 export * from './sign-actions';

@@ -1,5 +1,4 @@
 export * from './copy';
-export * from './personal-data';
 export * from './release';
 export * from './search';
 export * from './signature';

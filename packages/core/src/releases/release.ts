@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { jobKind, mailKind } from '../actions/jobs';
 import { FileRef } from '../files/file-ref';
+import { ERASED_NAME } from '../personal-data/personal-record';
 import { defineCollection } from '../records/collection';
 import {
   CalendarDate,
@@ -17,7 +18,6 @@ import {
 } from '../records/fields';
 import type { Shoot } from '../shoots/shoot';
 import { DAY, toMs } from '../time';
-import { ERASED_NAME } from './personal-data';
 import type { TermsKind } from './starting-terms';
 
 const Contact = textUpTo(254).refine(
@@ -126,7 +126,7 @@ export function releaseName({ signerName, description, invitedEmail, erasedAt }:
 export const PICTURE_FIELDS = ['signature', 'guardianSignature', 'photo'] as const;
 export type PictureField = (typeof PICTURE_FIELDS)[number];
 
-export function filesOf(release: Release): FileRef[] {
+export function filesOf(release: Pick<Release, PictureField>): FileRef[] {
   return PICTURE_FIELDS.flatMap((field) => release[field] ?? []);
 }
 

@@ -59,9 +59,10 @@ export function disputedReleases(day: Day): Release[] {
 /** Booked talent with no release of their own, signed or pending. */
 export function talentWithoutRelease(day: Day): Booking[] {
   return orderedBookings(day).filter(
-    ({ id, isTalent, absent }) =>
+    ({ id, isTalent, absent, erasedAt }) =>
       isTalent &&
       !absent &&
+      !erasedAt &&
       !hasSigned(day, id) &&
       day.releases.where('bookingId', id).every(({ status }) => status !== 'pending'),
   );
@@ -75,7 +76,10 @@ export function unsignedInApprovedTake(day: Day, shotId: string): string[] {
   const noted = day.releases.where('takeId', take.id).filter(({ status }) => status === 'pending');
   const cast = day.bookings
     .where('isTalent', true)
-    .filter(({ id, absent, blockIds }) => !absent && blockIds?.includes(blockId) && !hasSigned(day, id));
+    .filter(
+      ({ id, absent, erasedAt, blockIds }) =>
+        !absent && !erasedAt && blockIds?.includes(blockId) && !hasSigned(day, id),
+    );
   return [...new Set([...noted.map(releaseName), ...cast.map(({ personName }) => personName)])];
 }
 

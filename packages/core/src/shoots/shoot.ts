@@ -41,6 +41,8 @@ export const Shoot = ShootFields.extend({
   calledOff: CallOff.optional(),
   /** So that a call-off which waited on a phone cannot cancel a day that has been put back on since. */
   timesBackOn: z.int().optional(),
+  /** A device that hears of it writes its copy afresh, so that no erased value stays on its disk. */
+  lastErasureAt: Instant.optional(),
 });
 export type Shoot = z.infer<typeof Shoot>;
 

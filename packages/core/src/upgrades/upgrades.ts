@@ -1,4 +1,6 @@
+import { messagesAsRecords } from './messages-as-records';
+import { signInsWithoutClocks } from './sign-ins-without-clocks';
 import type { Upgrade } from './upgrade';
 
 /** A line here upgrades the database, restored backups and every device. Add to the end, and never change a released one. */
-export const UPGRADES: readonly Upgrade[] = [];
+export const UPGRADES: readonly Upgrade[] = [messagesAsRecords, signInsWithoutClocks];

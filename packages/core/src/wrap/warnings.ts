@@ -130,7 +130,9 @@ export function wrapWarnings(day: Day, heard?: Heard): WrapWarning[] {
   const present = stillOnSite(day);
   add('not_checked_out', present, `${people(present)} not checked out, and will have no hours.`);
 
-  const expected = day.bookings.all().filter(({ checkedInAt, absent }) => !checkedInAt && !absent);
+  const expected = day.bookings
+    .all()
+    .filter(({ checkedInAt, absent, erasedAt }) => !checkedInAt && !absent && !erasedAt);
   add('not_checked_in', expected, `${people(expected)} neither checked in nor marked absent.`);
   return warnings;
 }

@@ -1,15 +1,17 @@
-import { FoundPersonalData, MOST_PERSONAL_RECORDS, OWNERS, PersonalRecord, textUpTo } from '@shootday/core';
+import { FoundPersonalData, MAX_PERSONAL_RECORDS, OWNERS, PersonalRecord, textUpTo } from '@shootday/core';
 import { z } from 'zod';
 import { sendZip } from '../files/send-file';
 import { MEGABYTE } from '../http/bodies';
 import type { App, Caller, Services } from '../services';
-import { erasePersonalData, exportPersonalData, findPersonalData } from './personal-data';
+import { erasePersonalData } from './erase';
+import { exportPersonalData } from './export';
+import { findPersonalData } from './find';
 
 const Chosen = z.object({
   records: z
     .array(PersonalRecord)
     .min(1, 'must name at least one')
-    .max(MOST_PERSONAL_RECORDS, `must be at most ${MOST_PERSONAL_RECORDS}`),
+    .max(MAX_PERSONAL_RECORDS, `must be at most ${MAX_PERSONAL_RECORDS}`),
 });
 
 /** Two people may share a name, so the owner finds records first, and then names the ones to export or erase. */

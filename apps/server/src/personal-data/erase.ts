@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import { filesOf, groupBy, type PersonalRecord, Refusal, SYSTEM, step, toIso, wrapMailJob } from '@shootday/core';
+import pLimit from 'p-limit';
+import { revisionPdfKey } from '../callsheet/callsheet-pdf';
+import type { Database } from '../database/database';
+import { barUpload } from '../files/uploads';
+import { releasePdfKey, releasesHolding } from '../releases/release-files';
+import type { Services } from '../services';
+import type { Ledger } from '../sync/ledger';
+import { withDependents } from './dependents';
+import { redactLog, redactNotices } from './redact';
+import { type Redactions, redactionsFor } from './redactions';
+import { readParts, type StoredPart, wholeReleases } from './stored-parts';
+
+const MAX_FILES_AT_ONCE = 16;
+
+async function eachFile<Item>(items: Item[], work: (item: Item) => Promise<void>): Promise<void> {
+  const limit = pLimit(MAX_FILES_AT_ONCE);
+  await Promise.all(items.map((item) => limit(work, item)));
+}
+
+/** A file that someone else's release also names stays. */
+async function eraseUploads(services: Services, workspaceId: string, parts: StoredPart[]): Promise<void> {
+  const releases = wholeReleases(parts);
+  const ids = new Set(releases.map(({ id }) => id));
+  const files = releases.flatMap(filesOf);
+  const others = (await releasesHolding(services, workspaceId, ...files)).filter(({ id }) => !ids.has(id));
+  const shared = new Set(others.flatMap(filesOf).map(({ sha256 }) => sha256));
+  const own = files.filter(({ sha256 }) => !shared.has(sha256));
+  await eachFile(own, (file) => barUpload(services, workspaceId, file));
+}
+
+/** A callsheet is printed again, without them, when it is next asked for. */
+async function erasePdfs({ storage }: Services, workspaceId: string, redactions: Redactions): Promise<void> {
+  await eachFile([...redactions], async ([id, { collection, shootId, whole }]) => {
+    if (!shootId || !whole) return;
+    if (collection === 'releases') await storage.remove(releasePdfKey(workspaceId, shootId, id));
+    if (collection === 'callsheetRevisions') await storage.remove(revisionPdfKey(workspaceId, shootId, id));
+  });
+}
+
+async function eraseRecords({ clock }: Services, ledger: Ledger, parts: StoredPart[]): Promise<void> {
+  const actions = [...groupBy(parts, ({ shootId }) => shootId)].map(([shootId, ofOneScope]) => {
+    const records = ofOneScope.map(({ document: _, ...record }) => record);
+    const erasure = step(shootId ? 'person.eraseFromDay' : 'person.eraseFromWorkspace', { records }, shootId);
+    return { ...erasure, id: randomUUID(), at: toIso(clock()) };
+  });
+  const refused = (await ledger.submit(SYSTEM, actions)).find(({ status }) => status !== 'applied');
+  if (refused) throw new Refusal(refused.code ?? 'unavailable', refused.message ?? '');
+}
+
+/** Other jobs hold only ids, and find nobody to write to once the record is erased. */
+async function eraseOutsideRecords(
+  { jobs, presence }: Database,
+  workspaceId: string,
+  parts: StoredPart[],
+): Promise<void> {
+  const $or = parts.flatMap(({ id, email }) => (email ? { 'payload.reportId': id, 'payload.to': email } : []));
+  if ($or.length > 0) await jobs.deleteMany({ workspaceId, kind: wrapMailJob.name, $or });
+  const memberIds = parts.flatMap(({ collection, id, part }) => (collection === 'members' && !part ? id : []));
+  await presence.deleteMany({ workspaceId, memberId: { $in: memberIds } });
+}
+
+/** The records go last: if this fails halfway, they still lead to what is left, and it can be run again. */
+export async function erasePersonalData(services: Services, ledger: Ledger, records: PersonalRecord[]): Promise<void> {
+  const { database } = services;
+  const { workspaceId } = ledger;
+  const parts = await withDependents(database, workspaceId, await readParts(database, workspaceId, records));
+  const member = parts.find(({ collection, part, document }) => collection === 'members' && !part && !document.removed);
+  if (member)
+    throw new Refusal('blocked', `${member.document.name} is still a member. Remove them under Members first.`);
+
+  const redactions = await redactionsFor(database, workspaceId, parts);
+  async function eraseTraces(after?: number): Promise<number> {
+    const [reached] = await Promise.all([
+      redactLog(database, ledger, redactions, after),
+      redactNotices(database, ledger, redactions),
+      erasePdfs(services, workspaceId, redactions),
+      eraseOutsideRecords(database, workspaceId, parts),
+    ]);
+    return reached;
+  }
+  const [reached] = await Promise.all([eraseTraces(), eraseUploads(services, workspaceId, parts)]);
+  await eraseRecords(services, ledger, parts);
+  // Once more, for whatever was written or printed meanwhile.
+  await eraseTraces(reached);
+}

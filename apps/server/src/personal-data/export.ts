@@ -1,0 +1,43 @@
+import { type PersonalRecord, PICTURE_FIELDS, recordInView } from '@shootday/core';
+import type { ZipEntry } from '../files/send-file';
+import { uploadKey } from '../files/uploads';
+import { shootHeadings } from '../releases/search';
+import type { Services } from '../services';
+import { toRecord } from '../sync/stored-records';
+import { withDependents } from './dependents';
+import { readParts, wholeReleases } from './stored-parts';
+
+/** The records as JSON, with every file that their releases hold. A part of a record gives away nothing else in it. */
+export async function exportPersonalData(
+  { database, storage }: Services,
+  workspaceId: string,
+  records: PersonalRecord[],
+): Promise<ZipEntry[]> {
+  const shoots = await shootHeadings(database, workspaceId);
+  const parts = await withDependents(database, workspaceId, await readParts(database, workspaceId, records));
+  const sends = await database
+    .records('callsheetSends')
+    .find({ workspaceId, bookingId: { $in: records.map(({ id }) => id) } })
+    .toArray();
+  const held = parts.map(({ collection: kind, id, shootId, part, email, identifiers, document }) => {
+    const shoot = shoots.get(shootId ?? '');
+    if (part || email) return { kind, shoot, part, details: identifiers };
+    const send = sends.find((each) => each.bookingId === id && each.shootId === shootId);
+    const fields = { shootId, ...recordInView('staff', kind, toRecord(kind, document)) };
+    return { kind, shoot, fields, callsheet: send && toRecord('callsheetSends', send) };
+  });
+
+  const entries: ZipEntry[] = [{ path: 'Records.json', text: JSON.stringify(held, null, 2) }];
+  for (const release of wholeReleases(parts)) {
+    if (release.pdfKey) entries.push({ path: `${release.id}/Release.pdf`, key: release.pdfKey });
+    for (const name of PICTURE_FIELDS) {
+      const file = release[name];
+      if (file && (await storage.read(uploadKey(workspaceId, file))))
+        entries.push({
+          path: `${release.id}/${file.contentType.replace('image/', `${name}.`)}`,
+          key: uploadKey(workspaceId, file),
+        });
+    }
+  }
+  return entries;
+}

@@ -1,0 +1,4 @@
+import type { Subject } from '../services';
+import { personalDataRoutes } from './routes';
+
+export const personalData: Subject = { routes: personalDataRoutes };

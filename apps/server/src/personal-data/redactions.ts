@@ -1,0 +1,61 @@
+import { type CollectionName, groupBy, identifiersOf, type Redaction } from '@shootday/core';
+import type { Database, RecordDocument } from '../database/database';
+import { earlierDetails } from './earlier-details';
+import type { StoredPart } from './stored-parts';
+
+/** By a record's id. */
+export type Redactions = Map<string, Redaction & { shootId?: string }>;
+
+/** What must go from the log and from notices: about these records, and about the sends and revisions that copy them. */
+export async function redactionsFor(database: Database, workspaceId: string, parts: StoredPart[]): Promise<Redactions> {
+  const redactions: Redactions = new Map();
+  function add(
+    collection: CollectionName,
+    { id, shootId }: RecordDocument,
+    identifiers: Iterable<string>,
+    whole: boolean,
+  ): void {
+    const known = redactions.get(id);
+    redactions.set(id, {
+      collection,
+      shootId,
+      identifiers: new Set([...(known?.identifiers ?? []), ...identifiers]),
+      whole: whole || known?.whole === true,
+    });
+  }
+
+  const earlier = await earlierDetails(database, workspaceId);
+  for (const { collection, id, part, identifiers, document } of parts) {
+    const alsoKnownAs = part ? [] : [...identifiersOf(document), ...(earlier.get(id) ?? [])];
+    add(collection, document, [...identifiers, ...alsoKnownAs], !part);
+  }
+
+  const byShoot = groupBy(parts, ({ shootId }) => shootId ?? '');
+  const read = (collection: CollectionName): Promise<RecordDocument[]> =>
+    database
+      .records(collection)
+      .find(
+        { workspaceId, shootId: { $in: [...byShoot.keys()] } },
+        { projection: { id: 1, shootId: 1, bookingId: 1, actionJson: 1 } },
+      )
+      .toArray();
+  const [sends, revisions, held] = await Promise.all([
+    read('callsheetSends'),
+    read('callsheetRevisions'),
+    read('heldActions'),
+  ]);
+  const onShootOf = ({ shootId = '' }: RecordDocument): StoredPart[] => byShoot.get(shootId) ?? [];
+
+  for (const send of sends) {
+    const person = redactions.get(String(send.bookingId));
+    if (person) add('callsheetSends', send, person.identifiers, true);
+  }
+  for (const revision of revisions)
+    if (onShootOf(revision).some(({ collection, part }) => collection === 'bookings' && part !== 'guardian'))
+      add('callsheetRevisions', revision, [], true);
+  for (const action of held)
+    for (const { id } of onShootOf(action))
+      if (String(action.actionJson).includes(id))
+        add('heldActions', action, redactions.get(id)?.identifiers ?? [], true);
+  return redactions;
+}

@@ -1,0 +1,122 @@
+import { z } from 'zod';
+import { defineAction, defineOfficeAction } from '../actions/define-action';
+import { Refusal } from '../actions/refusal';
+import { callsheetKey, currentRevision, printedRecords } from '../callsheet/printed';
+import { type DayDraft, editorOf, type OfficeDraft } from '../records/draft';
+import { heldEnvelope } from '../wrap/held-action';
+import { cutDown } from './cut-down';
+import { eraseAddressee, eraseFromRevisions, eraseMessage, eraseSend } from './erase-from-callsheet';
+import { heldSteps } from './held-steps';
+import { GUARDIAN_FIELDS, identifiersOf, MAILED_FIELDS, mentions } from './identifiers';
+import { ERASED_NAME, ERASED_SUMMARY, type PersonalCollection, PersonalRecord } from './personal-record';
+
+// The server runs these for an owner, since files and the log must be cleared along with the records.
+
+const Erasure = PersonalRecord.extend({ identifiers: z.array(z.string()) });
+type Erasure = z.infer<typeof Erasure>;
+const Erasures = z.object({ records: z.array(Erasure) });
+
+function eraseGuardian(state: DayDraft | OfficeDraft, { collection, id }: Erasure): void {
+  const editor = editorOf(state, collection);
+  const cleared = [...GUARDIAN_FIELDS, ...MAILED_FIELDS, 'invitedAt'].map((field) => [field, undefined]);
+  const record = editor.getEvenRemoved(id) ?? editor.require(id);
+  const linkGeneration = typeof record.linkGeneration === 'number' ? record.linkGeneration + 1 : undefined;
+  editor.put({ ...record, ...Object.fromEntries(cleared), linkGeneration });
+}
+
+/** Hours that were worked stay. Someone who is still expected is taken off the day, so that nobody chases them. */
+function eraseBooking(day: DayDraft, { id }: Erasure, now: string): void {
+  const isRecord = day.bookings.get(id)?.checkedInAt || day.shoots.all()[0]?.status === 'locked';
+  const kept = ['order', 'department', 'isTalent', 'callTime', 'checkedInAt', 'checkedOutAt', 'absent'] as const;
+  cutDown(day.bookings, id, kept, { personName: ERASED_NAME, erasedAt: now, ...(!isRecord && { removed: true }) });
+  eraseSend(day, id);
+}
+
+const ERASERS: Partial<Record<PersonalCollection, (day: DayDraft, erasure: Erasure, now: string) => void>> = {
+  bookings: eraseBooking,
+  releases: (day, { id }, erasedAt) =>
+    cutDown(day.releases, id, ['kind', 'method', 'createdAt'], { status: 'void', isMinor: false, erasedAt }),
+  clientAgreements: (day, { id }) =>
+    cutDown(day.clientAgreements, id, ['answer', 'words', 'amount', 'currency', 'answeredAt'], {
+      name: ERASED_NAME,
+      ipAddress: '',
+      browser: '',
+    }),
+  callsheetMessages: (day, { id }) => eraseMessage(day, id),
+  wrapReports({ wrapReports }, { id, email }) {
+    const { deliveries, sentTo } = wrapReports.require(id);
+    wrapReports.update(id, {
+      deliveries: deliveries.filter(({ to }) => to !== email),
+      sentTo: sentTo.filter((to) => to !== email),
+    });
+  },
+};
+
+/** A held batch keeps its steps about other people. */
+function eraseHeldActions({ heldActions }: DayDraft, erasures: readonly Erasure[]): void {
+  const ids = new Set<unknown>(erasures.flatMap(({ id, part }) => (part ? [] : id)));
+  for (const held of heldActions.all()) {
+    const steps = heldSteps(held);
+    const kept = ids.has(held.id) ? [] : steps.filter(({ args = {} }) => !ids.has(args.id) && !ids.has(args.bookingId));
+    const named = erasures.some(
+      ({ id, identifiers }) => held.actionJson.includes(id) && mentions(held.summary, identifiers),
+    );
+    if (named) heldActions.update(held.id, { summary: ERASED_SUMMARY });
+    if (kept.length === steps.length) continue;
+    heldActions.update(held.id, {
+      actionJson: JSON.stringify({ ...heldEnvelope(held), args: kept.length > 0 ? { actions: kept } : {} }),
+      summary: ERASED_SUMMARY,
+      status: held.status === 'held' && kept.length === 0 ? 'dismissed' : held.status,
+    });
+  }
+}
+
+export const eraseFromDay = defineAction({
+  type: 'person.eraseFromDay',
+  allowed: ['system'],
+  afterLock: true,
+  // A removed shoot still holds its records.
+  missingShoot: 'creates',
+  args: Erasures,
+  describe: () => 'Erase a person’s data',
+  apply(day, { records }, { now }) {
+    const [shoot] = day.shoots.all();
+    const current = shoot && currentRevision(day);
+    eraseHeldActions(day, records);
+    for (const erasure of records) {
+      const { collection, id, part, identifiers } = erasure;
+      if (part === 'guardian') eraseGuardian(day, erasure);
+      if (part) eraseAddressee(day, id, identifiers);
+      else ERASERS[collection]?.(day, erasure, now);
+    }
+    eraseFromRevisions(day, (listed) =>
+      records.some(
+        ({ id, part, identifiers }) =>
+          id === listed.id &&
+          (!part || (part === 'earlier' && identifiersOf(listed).some((each) => identifiers.includes(each)))),
+      ),
+    );
+    // An erasure is no reason to send the callsheet again.
+    if (current)
+      day.callsheetRevisions.update(current.id, { content: callsheetKey(day), records: printedRecords(day) });
+    if (shoot) day.shoots.update(shoot.id, { lastErasureAt: now });
+  },
+});
+
+export const eraseFromWorkspace = defineOfficeAction({
+  type: 'person.eraseFromWorkspace',
+  allowed: ['system'],
+  args: Erasures,
+  describe: () => 'Erase a person’s data',
+  apply(office, { records }, { now }) {
+    for (const erasure of records) {
+      const { collection, id, part } = erasure;
+      if (part === 'guardian') eraseGuardian(office, erasure);
+      if (part) continue;
+      if (collection === 'contacts') cutDown(office.contacts, id, [], { personName: ERASED_NAME, removed: true });
+      else if (office.members.get(id)) throw new Refusal('blocked', 'Remove the member first.');
+      else cutDown(office.members, id, ['role'], { name: ERASED_NAME, email: `${id}@erased.invalid`, authUserId: id });
+    }
+    office.workspaces.update(office.workspace.id, { lastErasureAt: now });
+  },
+});

@@ -1,0 +1,48 @@
+import { withMailStopped } from '../callsheet/callsheet-send';
+import { sendOf } from '../callsheet/personal-call';
+import type { Booking } from '../check-in/booking';
+import type { DayDraft } from '../records/draft';
+import { pick } from '../records/lists';
+import { cutDown } from './cut-down';
+import { ERASED_NAME } from './personal-record';
+
+export function eraseMessage(day: DayDraft, id: string): void {
+  cutDown(day.callsheetMessages, id, ['sentAt', 'sentBy', 'bookingIds'], { text: '', removed: true });
+}
+
+export function eraseSend(day: DayDraft, bookingId: string): void {
+  const send = sendOf(day, bookingId);
+  if (send)
+    cutDown(day.callsheetSends, send.id, ['bookingId', 'revision', 'call', 'sequence', 'generation'], {
+      removed: true,
+    });
+}
+
+/** The person stays booked and keeps their answer. Whoever had their mail loses the link. */
+export function eraseAddressee(day: DayDraft, bookingId: string, identifiers: readonly string[]): void {
+  const send = sendOf(day, bookingId);
+  if (send?.personName && identifiers.includes(send.personName)) eraseSend(day, bookingId);
+  else if (send?.to && identifiers.includes(send.to))
+    day.callsheetSends.put({
+      ...withMailStopped(send),
+      to: undefined,
+      sentAt: undefined,
+      failure: undefined,
+      message: undefined,
+      generation: send.generation + 1,
+    });
+}
+
+/** A revision keeps its own copy of the people whom it listed. */
+export function eraseFromRevisions({ callsheetRevisions }: DayDraft, isErased: (listed: Booking) => boolean): void {
+  for (const { id, records } of callsheetRevisions.all()) {
+    const issued: { bookings?: Booking[] } = JSON.parse(records ?? '{}');
+    if (!issued.bookings?.some(isErased)) continue;
+    const bookings = issued.bookings.map((listed) =>
+      isErased(listed)
+        ? { ...pick(listed, ['id', 'order', 'department', 'isTalent', 'callTime']), personName: ERASED_NAME }
+        : listed,
+    );
+    callsheetRevisions.update(id, { records: JSON.stringify({ ...issued, bookings }) });
+  }
+}
