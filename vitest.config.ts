@@ -8,7 +8,10 @@ export default defineConfig({
     hookTimeout: 60_000,
     expect: { poll: { timeout: 15_000 } },
     projects: [
-      { extends: true, test: { name: 'rules', include: ['packages/*/test/**/*.test.ts'], isolate: false } },
+      {
+        extends: true,
+        test: { name: 'rules', include: ['{packages/*,apps/planner}/test/**/*.test.ts'], isolate: false },
+      },
       ...['server', 'long'].map((name) => ({
         extends: true as const,
         test: {

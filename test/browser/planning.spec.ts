@@ -62,7 +62,7 @@ test('a schedule is typed, rearranged and undone by keyboard, while a colleague 
   await schedule().toEqual(['09:00 20 Kitchen', '09:20 45 Garden']);
   await press(desk, 'ControlOrMeta+z', 'ControlOrMeta+z');
   await schedule().toEqual(['09:00 60 Kitchen', '10:00 90 High Street', '11:30 45 Garden']);
-  await press(desk, 'ControlOrMeta+Enter');
+  await press(desk, 'ArrowUp', 'ControlOrMeta+Enter');
   await typeRows(desk, '15\tLunch\n');
   await schedule().toEqual(['09:00 60 Kitchen', '10:00 15 Lunch', '10:15 90 High Street', '11:45 45 Garden']);
   await press(desk, 'Escape', 'Tab');

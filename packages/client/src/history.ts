@@ -1,4 +1,4 @@
-import { type Envelope, Refusal, type Step, step, toMs } from '@shootday/core';
+import { type Envelope, messageOf, Refusal, type Step, step, toMs } from '@shootday/core';
 
 const KEPT = 100;
 
@@ -9,6 +9,12 @@ export interface Receipt {
   undoable: boolean;
   /** It recorded when something happened, so that time can be corrected. */
   timed: boolean;
+}
+
+function naming({ summary }: Receipt, verb: string): (error: unknown) => never {
+  return (error) => {
+    throw new Error(`“${summary}” cannot be ${verb}. ${messageOf(error)}`);
+  };
 }
 
 /** What this person did since the app opened and can still take back. */
@@ -39,11 +45,19 @@ export class History {
     this.receipts = this.receipts.filter((other) => other !== receipt);
   }
 
+  /** Undoes the latest change, and gives its summary. One that is refused is forgotten, so that it blocks no earlier one. */
+  async undoLatest(): Promise<string | undefined> {
+    const [latest, ...earlier] = this.receipts;
+    this.receipts = earlier;
+    if (latest) await this.undo(latest).catch(naming(latest, 'undone'));
+    return latest?.summary;
+  }
+
   /** Takes the latest undo back, and gives the summary of what is done again. */
   async redo(): Promise<string | undefined> {
-    const undo = this.undone.at(-1);
-    if (undo) this.keep(await this.reverse('Redo', undo));
-    return this.undone.pop()?.summary;
+    const undo = this.undone.pop();
+    if (undo) this.keep(await this.reverse('Redo', undo).catch(naming(undo, 'redone')));
+    return undo?.summary;
   }
 
   async retime(receipt: Receipt, to: string): Promise<void> {

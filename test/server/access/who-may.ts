@@ -70,7 +70,7 @@ export function actionTable({ ids, office, members, dayId, otherId, lockedId, ne
       'releaseTerms.set': { kind: 'adult', text: 'I allow the filming, and I am owed nothing for it.' },
       'shoot.lock': { overrideWarnings: true, $on: lockedId },
       'shoot.reopen': { $on: lockedId },
-      'shoot.remove': { $on: newId, $after: 'shoot.create' },
+      'shoot.discard shoot.remove': { $on: newId, $after: 'shoot.create' },
       'heldAction.apply heldAction.dismiss': { id: staged.heldId, $on: lockedId, $after: 'shoot.reopen' },
       'wrapReport.send': { id: staged.reportId, to: 'new@example.test', copy: 'full', $on: lockedId },
     },
@@ -168,7 +168,8 @@ export const WRAPPERS = ['batch', 'undo', 'retime'];
 
 /** Status, decisions, authorship, file keys and where a record belongs. */
 export const NOBODY_TYPES = `
-  _id workspaceId shootId version removed broughtBack sample status lockedAt lockedBy archived shooterIds authUserId
+  _id workspaceId shootId version removed broughtBack sample status lockedAt lockedBy archived discarded unroundedAmounts
+  shooterIds authUserId
   signInGeneration endedSignInIds approved extraMinutes doneBy doneAt carriedToShootId checkInCancelledAt requestedBy decidedBy decidedAt
   correctsId notedBy witness signedAt receivedAt method ipAddress linkGeneration voidedBy erasedAt confirmedBy
   signatureKey guardianSignatureKey photoKey pdfKey pdfSha256`.match(/\S+/g);

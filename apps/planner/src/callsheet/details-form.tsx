@@ -60,6 +60,7 @@ export function DetailsForm(): ReactNode {
         {sortBy(day.locations.all(), ({ name }) => name).map(({ id, name, hospital }) => (
           <SavedInput
             key={id}
+            recordId={id}
             label={`Nearest hospital to ${name}`}
             placeholder="Name, address and phone"
             value={hospital}

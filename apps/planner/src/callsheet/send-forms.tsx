@@ -4,6 +4,7 @@ import { useCallsheetSending, useNow } from '@shootday/client/react';
 import { type Audience, audienceChoices, recipients, reminderOutlook, SECOND, sendLabel } from '@shootday/core';
 import { type ReactNode, useState } from 'react';
 import { DeadlineWarnings } from '../deadlines/deadline-warnings';
+import { useFormKeeper } from '../kit/form';
 import { Problem } from '../kit/problem';
 import { LocalMailNote } from '../members/local-mail-note';
 import { useClock, useDay } from '../shoots/day-context';
@@ -16,6 +17,7 @@ export function SendForm(): ReactNode {
   const act = useAct();
   const actAndClose = useActAndClose();
   const [message, setMessage] = useState('');
+  const keep = useFormKeeper();
   const { summary, to, setTo, reach, readers, changedMeanwhile, acceptChange, args } = useCallsheetSending(
     day,
     message,
@@ -43,7 +45,10 @@ export function SendForm(): ReactNode {
         autosize
         minRows={2}
         value={message}
-        onChange={({ target }) => setMessage(target.value)}
+        onChange={({ target }) => {
+          setMessage(target.value);
+          keep('Message', target.value);
+        }}
       />
       <LocalMailNote />
       {changedMeanwhile && <Problem>Someone has just changed the callsheet.</Problem>}

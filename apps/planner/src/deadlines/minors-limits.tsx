@@ -1,5 +1,14 @@
 import { Button, CloseButton, Group, SimpleGrid, Stack } from '@mantine/core';
-import { type AgeBand, formatMinutes, rulesOf, sortBy, TypedClock, TypedMinutes, validate } from '@shootday/core';
+import {
+  type AgeBand,
+  formatMinutes,
+  rulesOf,
+  sortBy,
+  TypedClock,
+  TypedHours,
+  TypedReadings,
+  validate,
+} from '@shootday/core';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { SavedInput } from '../kit/saved-input';
@@ -7,8 +16,10 @@ import { shownClock, useDay } from '../shoots/day-context';
 import { attempt, useDispatch } from '../sync/use-act';
 import { RuleInput, TypedNumber } from './rule-input';
 
+/** A bare "10:00" is at night. */
+const TypedCurfew = TypedReadings.transform(([literal, otherHalf = literal]) => otherHalf);
 const TypedBand = z
-  .object({ fromAge: TypedNumber, onSiteMinutes: TypedMinutes, earliest: TypedClock, latest: TypedClock })
+  .object({ fromAge: TypedNumber, onSiteMinutes: TypedHours, earliest: TypedClock, latest: TypedCurfew })
   .partial();
 const FIRST_BAND: AgeBand = { fromAge: -1, onSiteMinutes: 300, earliest: '07:00', latest: '22:00' };
 
@@ -27,14 +38,30 @@ export function MinorsLimits(): ReactNode {
         // biome-ignore lint/suspicious/noArrayIndexKey: a band has only its age, and changing that must not replace the fields
         <Group key={place} wrap="nowrap" align="start" gap="xs">
           <SimpleGrid cols={{ base: 2, xs: 4 }} spacing="xs" verticalSpacing={4} mb={{ base: 'md', xs: 0 }} flex={1}>
-            <SavedInput label="From age" value={String(band.fromAge)} onSave={change(band, 'fromAge')} />
+            <SavedInput
+              label="From age"
+              recordId={String(band.fromAge)}
+              value={String(band.fromAge)}
+              onSave={change(band, 'fromAge')}
+            />
             <SavedInput
               label="Longest on site"
+              recordId={String(band.fromAge)}
               value={formatMinutes(band.onSiteMinutes)}
               onSave={change(band, 'onSiteMinutes')}
             />
-            <SavedInput label="Not before" value={shownClock(band.earliest)} onSave={change(band, 'earliest')} />
-            <SavedInput label="Not after" value={shownClock(band.latest)} onSave={change(band, 'latest')} />
+            <SavedInput
+              label="Not before"
+              recordId={String(band.fromAge)}
+              value={shownClock(band.earliest)}
+              onSave={change(band, 'earliest')}
+            />
+            <SavedInput
+              label="Not after"
+              recordId={String(band.fromAge)}
+              value={shownClock(band.latest)}
+              onSave={change(band, 'latest')}
+            />
           </SimpleGrid>
           <CloseButton
             mt={28}

@@ -5,6 +5,7 @@ import {
   orBlank,
   parseMoney,
   rulesOf,
+  TypedHours,
   TypedMinutes,
   typed,
   validate,
@@ -22,11 +23,14 @@ export const TypedNumber = typed(
   'a number',
 );
 
+const IN_HOURS: NumberField[] = ['firstMealMinutes', 'nextMealMinutes', 'restMinutes'];
+
 function notation(
   field: NumberField,
   currency: string,
 ): { show(value: number): string; schema: z.ZodType<number, string> } {
-  if (field.endsWith('Minutes')) return { show: formatMinutes, schema: TypedMinutes };
+  if (field.endsWith('Minutes'))
+    return { show: formatMinutes, schema: IN_HOURS.includes(field) ? TypedHours : TypedMinutes };
   if (field.endsWith('Heads')) return { show: String, schema: TypedNumber };
   return {
     show: (amount) => formatMoney(amount, currency, { short: true }),

@@ -1,9 +1,10 @@
 import { Popover } from '@mantine/core';
 import { fold, searchable, sortBy } from '@shootday/core';
 import { type KeyboardEvent, type ReactNode, useId, useMemo, useState } from 'react';
+import type { Editing } from './editing';
 import styles from './grid.module.css';
 import type { GridColumn } from './grid-props';
-import type { Draft, Editing } from './use-editing';
+import type { Draft } from './state';
 
 const MOST_SUGGESTIONS = 8;
 
@@ -56,7 +57,7 @@ export function CellEditor({ column, draft, editing, onKey }: CellEditorProps): 
         aria-activedescendant={options[highlighted] && `${id}-${highlighted}`}
         data-mantine-stop-propagation
         onKeyDown={onKeyDown}
-        onBlur={() => document.hasFocus() && editing.commit()}
+        onBlur={() => document.hasFocus() && !draft.problem && editing.commit()}
         onChange={({ target }) => {
           setPicked(undefined);
           editing.type(target.value);
@@ -91,7 +92,7 @@ export function CellEditor({ column, draft, editing, onKey }: CellEditorProps): 
                     tabIndex={-1}
                     aria-selected={index === highlighted}
                     className={styles.option}
-                    onClick={() => editing.commit(completed(option))}
+                    onClick={() => editing.commit({ text: completed(option) })}
                   >
                     {option}
                   </button>

@@ -13,6 +13,8 @@ export interface GridColumn {
   suggestions?: readonly string[];
   /** The cell holds several names, parted by semicolons. */
   list?: boolean;
+  /** Lines that are pasted into its open cell are one text, and not rows. */
+  multiline?: boolean;
   /** Only a suggestion will do, so the first that fits is taken. */
   closed?: boolean;
   header?: ReactNode;
@@ -38,20 +40,22 @@ export interface GridProps {
   columns: readonly GridColumn[];
   rowIds: readonly string[];
   readOnly?: boolean;
+  /** An open cell's text outlives the grid and a reload. */
+  keepsTyping?: boolean;
   text(rowId: string, column: GridColumn): string;
   note?(rowId: string, column: GridColumn): CellNote | undefined;
   rowNumber?(rowId: string): number;
   /** Throw at once to refuse what was typed, and the cell stays open. Otherwise resolve when it is saved. */
-  onEdit(edits: CellEdit[]): Promise<unknown> | undefined;
+  onEdit(edits: CellEdit[], typed?: string): Promise<unknown> | undefined;
   /** With it, the last row is a blank one to type a new row into. */
   adding?: { prompt: string; newId(): string };
   onInsert?(rowId: string, beforeId: string): Promise<unknown>;
-  onMove?(rowIds: string[], beforeId: string | undefined): unknown;
-  onRemove?(rowIds: string[]): unknown;
+  onMove?(rowIds: string[], beforeId: string | undefined): Promise<unknown>;
+  onRemove?(rowIds: string[]): Promise<unknown>;
   /** Return true to take a paste over. */
   onPaste?(cells: string[][]): boolean;
   /** A new object moves the cursor there. */
   reveal?: { rowId: string; columnKey: string };
   /** Shown above the grid, given the rows that are selected. */
-  toolbar?(selected: string[], insert: () => void): ReactNode;
+  toolbar?(selected: string[], rows: Record<'insert' | 'remove', () => void>): ReactNode;
 }

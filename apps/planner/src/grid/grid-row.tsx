@@ -1,10 +1,11 @@
 import type { MouseEvent, ReactNode } from 'react';
 import { BY_TOUCH } from '../kit/touch';
+import { attempt } from '../sync/use-act';
+import type { Cursor } from './cursor';
+import type { Editing } from './editing';
 import styles from './grid.module.css';
 import type { GridColumn, GridProps } from './grid-props';
 import { RowCells } from './row-cells';
-import type { Cursor } from './use-cursor';
-import type { Editing } from './use-editing';
 import type { RowDrag } from './use-row-drag';
 
 const NONE = -1;
@@ -29,18 +30,18 @@ function isSweeping({ buttons, currentTarget }: MouseEvent): boolean {
 export function GridRow({ grid, row, top, cursor, editing, drag, cellId, editor }: GridRowProps): ReactNode {
   const { range } = cursor;
   const id = cursor.rows[row] ?? '';
-  const inRange = row >= range.top && row <= range.bottom;
+  const inRange = range.rowIds.has(id);
+  const current = id === cursor.rowId;
   const saved = cursor.saved.has(id);
-  const prompt = row === cursor.rows.length - 1 ? grid.adding?.prompt : undefined;
+  const prompt = id === cursor.blankId ? grid.adding?.prompt : undefined;
 
   function selectRow({ shiftKey }: MouseEvent): void {
-    if (!editing.commit() || (inRange && range.top < range.bottom && !shiftKey)) return;
-    cursor.go(shiftKey ? (cursor.row === range.top ? range.bottom : range.top) : row, grid.columns.length - 1);
-    cursor.go(row, 0, true);
+    if (!editing.commit() || (inRange && range.rowIds.size > 1 && !shiftKey)) return;
+    cursor.extend(row, 0, { row: shiftKey ? undefined : row, column: grid.columns.length - 1 });
   }
   function press(event: MouseEvent, index: number, column: GridColumn): void {
     const { target, currentTarget, shiftKey } = event;
-    const again = row === cursor.row && index === cursor.column;
+    const again = current && index === cursor.column;
     if ((editor && again) || !editing.commit()) return;
     if (BY_TOUCH && again && currentTarget.closest('table:focus')) {
       // The tap would go on to take the focus from the field that it opens.
@@ -48,8 +49,9 @@ export function GridRow({ grid, row, top, cursor, editing, drag, cellId, editor 
       editing.open();
       return;
     }
-    cursor.go(row, index, shiftKey);
-    if (!shiftKey && (target as Element).closest(`.${styles.box}`)) editing.toggle([id], column);
+    if (shiftKey) cursor.extend(row, index);
+    else cursor.go(row, index);
+    if (!shiftKey && (target as Element).closest(`.${styles.box}`)) void attempt(() => editing.toggle([id], column));
   }
 
   // The row listens for its cells, so that a cell is drawn again only when it looks different.
@@ -68,7 +70,7 @@ export function GridRow({ grid, row, top, cursor, editing, drag, cellId, editor 
       style={{ top }}
       data-landing={drag.landing === row || undefined}
       onMouseDown={inCell(press)}
-      onMouseOver={inCell((event, index) => isSweeping(event) && !editor && cursor.go(row, index, true))}
+      onMouseOver={inCell((event, index) => isSweeping(event) && !editor && cursor.extend(row, index))}
       onDoubleClick={inCell((_event, _index, { look }) => !editor && look !== 'flag' && editing.open())}
       {...drag.target(row)}
     >
@@ -79,8 +81,8 @@ export function GridRow({ grid, row, top, cursor, editing, drag, cellId, editor 
         {...{ grid, id, row, saved, prompt, cellId }}
         left={inRange ? range.left : NONE}
         right={inRange ? range.right : NONE}
-        current={row === cursor.row ? cursor.column : NONE}
-        editor={row === cursor.row && editor}
+        current={current ? cursor.column : NONE}
+        editor={current && editor}
       />
     </tr>
   );

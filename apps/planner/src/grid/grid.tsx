@@ -1,12 +1,23 @@
 import { useWindowEvent } from '@mantine/hooks';
-import { type CSSProperties, type ReactNode, useCallback, useEffect, useId, useMemo, useRef } from 'react';
+import {
+  type CSSProperties,
+  type KeyboardEvent,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useId,
+  useMemo,
+  useRef,
+} from 'react';
+import { attempt } from '../sync/use-act';
 import { CellEditor } from './cell-editor';
+import { cursorOf } from './cursor';
+import { editingOf } from './editing';
 import styles from './grid.module.css';
 import { GridBody, ROW_HEIGHT } from './grid-body';
 import type { GridColumn, GridProps } from './grid-props';
-import { useCursor } from './use-cursor';
-import { useEditing } from './use-editing';
-import { useKeys } from './use-keys';
+import { keyHandler } from './keys';
+import { useGridState } from './use-grid-state';
 import { useRowDrag } from './use-row-drag';
 
 /** On a phone, any column fits beside the naming one. */
@@ -17,13 +28,26 @@ export function Grid(props: GridProps): ReactNode {
   const { label, columns, readOnly, reveal, toolbar } = props;
   const id = useId();
   const table = useRef<HTMLTableElement>(null);
-  const cursor = useCursor(props);
-  const editing = useEditing(props, cursor);
-  const onKey = useKeys(props, cursor, editing);
+  const [state, update] = useGridState(props);
+  const { draft, rowId, columnKey, selection, added, blankId } = state;
+  // biome-ignore lint/correctness/useExhaustiveDependencies: typing changes only the draft, and must not go through every row
+  const cursor = useMemo(
+    () => cursorOf(props, state, update),
+    [props, rowId, columnKey, selection, added, blankId, !draft],
+  );
+  const editing = editingOf(props, cursor, state, update);
   const drag = useRowDrag(props, cursor);
 
+  function onKey(event: KeyboardEvent, chosen?: string): void {
+    void attempt(() => {
+      if (event.nativeEvent.isComposing || !keyHandler(props, cursor, editing, state, update)(event, chosen)) return;
+      event.preventDefault();
+      event.stopPropagation();
+    });
+  }
+
   const cellId = useCallback((row: number, column: number): string => `${id}-${row}-${column}`, [id]);
-  const currentId = cursor.rows.length > 0 ? cellId(cursor.row, cursor.column) : undefined;
+  const currentId = rowId && cursor.rows[cursor.row] === rowId ? cellId(cursor.row, cursor.column) : undefined;
   useEffect(() => {
     if (reveal) table.current?.focus();
   }, [reveal]);
@@ -34,24 +58,34 @@ export function Grid(props: GridProps): ReactNode {
 
   // Outside a text field, browsers send these to the page and not to what has the focus.
   function onClipboard(event: ClipboardEvent): void {
-    if (document.activeElement !== table.current) return;
-    event.preventDefault();
-    if (event.type === 'paste') editing.paste(event.clipboardData?.getData('text/plain') ?? '');
-    else event.clipboardData?.setData('text/plain', editing.copy());
-    if (event.type === 'cut') editing.clear();
+    const { type, clipboardData } = event;
+    if (!table.current?.contains(document.activeElement) || (draft && type !== 'paste')) return;
+    void attempt(() => {
+      let taken = true;
+      try {
+        if (type === 'paste') taken = editing.paste(clipboardData?.getData('text/plain') ?? '');
+        else clipboardData?.setData('text/plain', editing.copy());
+        if (type === 'cut') editing.clear();
+      } finally {
+        if (taken) event.preventDefault();
+      }
+    });
   }
   useWindowEvent('copy', onClipboard);
   useWindowEvent('cut', onClipboard);
   useWindowEvent('paste', onClipboard);
 
-  // biome-ignore lint/correctness/useExhaustiveDependencies: inserting depends only on these, and typing must not redraw the tools
+  // biome-ignore lint/correctness/useExhaustiveDependencies: the tools depend only on the cursor, and typing must not redraw them
   const tools = useMemo(
     () =>
-      toolbar?.(cursor.selected, () => {
-        editing.insert();
-        table.current?.focus();
+      toolbar?.(cursor.selected, {
+        remove: editing.remove,
+        insert() {
+          editing.insert();
+          table.current?.focus();
+        },
       }),
-    [props, cursor.selected],
+    [cursor],
   );
   const column = columns[cursor.column];
   const editor = editing.draft && column && (
@@ -83,8 +117,13 @@ export function Grid(props: GridProps): ReactNode {
         data-mantine-stop-propagation
         onScroll={({ currentTarget: grid }) => grid.toggleAttribute('data-sideways', grid.scrollLeft > 0)}
         onKeyDown={(event) => event.target === table.current && onKey(event)}
-        // A cell whose text was refused keeps the focus until it is put right or given up.
-        onFocus={({ target }) => target === table.current && target.querySelector('textarea')?.focus()}
+        onFocus={({ target, relatedTarget }) => {
+          if (target !== table.current) return;
+          // A cell whose text was refused keeps the focus until it is put right or given up.
+          if (draft) target.querySelector('textarea')?.focus();
+          // Someone who tabs in, as from a search that hid the cursor's row, needs a cursor to start from.
+          else if (cursor.lost && relatedTarget && !target.contains(relatedTarget)) cursor.go(0, cursor.column);
+        }}
       >
         <thead>
           <tr aria-rowindex={1}>

@@ -1,6 +1,6 @@
 import { type DragEvent, type HTMLAttributes, useState } from 'react';
+import type { Cursor } from './cursor';
 import type { GridProps } from './grid-props';
-import type { Cursor } from './use-cursor';
 
 export interface RowDrag {
   /** The row that the dragged ones would land above. */
@@ -10,7 +10,7 @@ export interface RowDrag {
 }
 
 /** Dragging the selected rows by a row's number. */
-export function useRowDrag({ rowIds, onMove }: GridProps, { selected }: Cursor): RowDrag {
+export function useRowDrag({ rowIds, onMove }: GridProps, { rows, saved, selected }: Cursor): RowDrag {
   const [landing, setLanding] = useState<number>();
   function edgeAt({ clientY, currentTarget }: DragEvent, row: number): number {
     const { top, height } = currentTarget.getBoundingClientRect();
@@ -19,7 +19,7 @@ export function useRowDrag({ rowIds, onMove }: GridProps, { selected }: Cursor):
   return {
     landing,
     handle: (row) => ({
-      draggable: onMove && row < rowIds.length,
+      draggable: onMove && saved.has(rows[row] ?? ''),
       onDragStart({ dataTransfer }) {
         dataTransfer.effectAllowed = 'move';
         // Safari starts no drag that carries nothing.
@@ -35,7 +35,11 @@ export function useRowDrag({ rowIds, onMove }: GridProps, { selected }: Cursor):
         setLanding(edgeAt(event, row));
       },
       onDrop(event) {
-        if (landing !== undefined) onMove?.(selected, rowIds[edgeAt(event, row)]);
+        if (landing !== undefined)
+          onMove?.(
+            selected,
+            rows.slice(edgeAt(event, row)).find((id) => saved.has(id)),
+          );
         setLanding(undefined);
       },
     }),

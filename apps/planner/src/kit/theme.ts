@@ -51,7 +51,8 @@ export const theme = createTheme({
   components: {
     CloseButton: { defaultProps: { 'aria-label': 'Close' } },
     Drawer: { styles: DIALOG },
-    Modal: { styles: DIALOG },
+    // A stray click would lose what was typed in it.
+    Modal: { styles: DIALOG, defaultProps: { closeOnClickOutside: false } },
     Menu: { defaultProps: { withInitialFocusPlaceholder: false } },
   },
 });

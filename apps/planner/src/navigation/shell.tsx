@@ -3,6 +3,7 @@ import { useOffice } from '@shootday/client/react';
 import { type ReactNode, useLayoutEffect, useRef } from 'react';
 import { useLocation } from 'wouter';
 import { ContainFaults } from '../kit/contain-faults';
+import { StrandedTexts } from '../kit/stranded-texts';
 import { AccountMenu } from '../members/account-menu';
 import { OfficeContext } from '../members/office-context';
 import { PhoneLinkButton } from '../members/phone-link-button';
@@ -44,6 +45,7 @@ export function Shell({ children }: { children: ReactNode }): ReactNode {
           <AccountMenu />
         </Group>
       </Flex>
+      <StrandedTexts />
       <Box component="main" ref={main} flex={1} mih={0} style={{ overflow: 'auto' }}>
         {office ? (
           <OfficeContext value={office}>

@@ -44,6 +44,7 @@ export function ProjectPage({ project: { id, name }, view = 'days' }: { project:
           <Stack maw={520}>
             <SavedInput
               label="Name"
+              recordId={id}
               value={name}
               onSave={(text) => dispatch('project.edit', { id, set: { name: text } })}
             />

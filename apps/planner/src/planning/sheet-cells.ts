@@ -39,6 +39,8 @@ const WIDTHS: Record<string, number> = {
   type: 96,
 };
 
+const MULTILINE_FIELDS = ['address', 'hospital', 'notes', 'parking'];
+
 /** The fields that name a row, and so cannot be blank. */
 export const NAME_FIELDS = ['personName', 'label', 'name'];
 
@@ -60,6 +62,7 @@ export function gridColumn(sheet: PlanSheet, column: Column): GridColumn {
     suggestions: type.choices?.filter((choice) => choice !== 'Wrap') ?? sheet.names?.[field],
     closed: type.choices !== undefined || field === 'shooter' || field === 'scenes',
     list: type.look === 'list',
+    multiline: MULTILINE_FIELDS.includes(field),
   };
 }
 

@@ -1,17 +1,19 @@
 import { Group, Popover, Stack, Table, Text, TextInput } from '@mantine/core';
+import { notifications } from '@mantine/notifications';
 import { saveFile } from '@shootday/client/browser';
 import { useClient } from '@shootday/client/react';
-import { count, searchable } from '@shootday/core';
+import { count, line, Refusal, type Step, searchable } from '@shootday/core';
 import { fileName } from '@shootday/documents';
-import { exportSheet, headingCount, type RowEdit, readEdits } from '@shootday/formats';
+import { exportSheet, headingCount, type PlanSheet, type RowEdit, readEdits } from '@shootday/formats';
 import { BetweenHorizontalStart, Download, Keyboard, Search, Trash2, Upload } from 'lucide-react';
 import { type ReactNode, useMemo, useState } from 'react';
 import { Grid } from '../grid/grid';
 import type { CellNote, GridColumn, GridProps } from '../grid/grid-props';
-import { KEY_HELP } from '../grid/use-keys';
+import { KEY_HELP } from '../grid/keys';
 import type ImportDialog from '../import/import-dialog';
 import { ToolButton } from '../kit/tool-button';
 import { BY_TOUCH } from '../kit/touch';
+import { strandText } from '../kit/unsaved-text';
 import { attempt } from '../sync/use-act';
 import { gridColumn, NAMING_FIELDS, shownText } from './sheet-cells';
 import type { LiveSheet } from './use-sheet';
@@ -56,6 +58,8 @@ export function SheetGrid({ title, noun, live, summary, note, extra, tools }: Sh
   const { sheet, locked } = live;
   const client = useClient();
   const [query, setQuery] = useState('');
+  // A row that stops matching as it is edited stays, so that its next cell can be typed.
+  const [editedWhileFound, setEditedWhileFound] = useState<string[]>([]);
   const [importing, setImporting] = useState<{ Dialog: typeof ImportDialog; pasted?: string[][] }>();
   const startImport = (pasted?: string[][]): Promise<boolean> =>
     attempt(async () => setImporting({ Dialog: await fetchImportDialog(), pasted }));
@@ -72,7 +76,10 @@ export function SheetGrid({ title, noun, live, summary, note, extra, tools }: Sh
         .join(' '),
     );
   }, [sheet]);
-  const rowIds = useMemo(() => search(query).map(({ id }) => id), [search, query]);
+  const rowIds = useMemo(() => {
+    const shown = new Set([...search(query).map(({ id }) => id), ...editedWhileFound]);
+    return [...rows.keys()].filter((id) => shown.has(id));
+  }, [search, query, rows, editedWhileFound]);
 
   function named(ids: readonly string[], values: RowEdit['values'] = {}): string {
     const row = { ...values, ...rows.get(ids[0] ?? '') };
@@ -80,19 +87,29 @@ export function SheetGrid({ title, noun, live, summary, note, extra, tools }: Sh
     return ids.length === 1 && name ? String(name) : count(ids.length, ...noun);
   }
   const change: LiveSheet['change'] = async (...what) => void (await attempt(() => live.change(...what)));
-  const remove = (ids: string[]): unknown => change(`Remove ${named(ids)}`, (now) => now.remove(ids));
-  const onEdit: GridProps['onEdit'] = (cells) => {
+  const remove = (ids: string[]): Promise<void> => change(`Remove ${named(ids)}`, (now) => now.remove(ids));
+  function write(now: PlanSheet, edits: RowEdit[]): Step[] {
+    // A sheet takes an id that it does not have for a new row.
+    const present = new Set(now.rows.map(({ id }) => id));
+    if (edits.some(({ id }) => rows.has(id) && !present.has(id)))
+      throw new Refusal('not_found', `That ${noun[0]} has been removed.`);
+    return now.write(edits, { newId, tell: (message) => notifications.show({ message }) });
+  }
+  const onEdit: GridProps['onEdit'] = (cells, typed) => {
     const edits = readEdits(
       sheet,
       cells.map((cell) => ({ ...cell, field: cell.column.key })),
     );
+    if (query) setEditedWhileFound((ids) => [...ids, ...edits.map(({ id }) => id)]);
     const subject = named(
       edits.map(({ id }) => id),
       edits[0]?.values,
     );
     const titles = [...new Set(cells.map(({ column }) => column.title))].join(', ');
     const words = edits.some(({ id }) => rows.has(id)) ? `Edit ${subject}: ${titles}` : `Add ${subject}`;
-    return change(words, (now) => now.write(edits, { newId }));
+    return attempt(() => live.change(words, (now) => write(now, edits))).then(
+      (saved) => saved || strandText(client, line(title, titles), typed ?? ''),
+    );
   };
   const arranging: Partial<GridProps> = {
     onMove: (ids, beforeId) => change(`Move ${named(ids)}`, (now) => now.move?.(ids, beforeId) ?? []),
@@ -100,7 +117,7 @@ export function SheetGrid({ title, noun, live, summary, note, extra, tools }: Sh
   };
   const canArrange = sheet.move && !locked && !query;
 
-  const toolbar = (selected: string[], insert: () => void): ReactNode => (
+  const toolbar: GridProps['toolbar'] = (selected, act) => (
     <Group gap={6}>
       <Group className="strip" gap={6}>
         {!locked && (
@@ -118,12 +135,12 @@ export function SheetGrid({ title, noun, live, summary, note, extra, tools }: Sh
         </ToolButton>
         {tools?.(selected)}
         {canArrange && (
-          <ToolButton icon={BetweenHorizontalStart} disabled={selected.length === 0} onClick={insert}>
+          <ToolButton icon={BetweenHorizontalStart} disabled={selected.length === 0} onClick={act.insert}>
             Insert row
           </ToolButton>
         )}
         {!locked && (
-          <ToolButton icon={Trash2} disabled={selected.length === 0} onClick={() => remove(selected)}>
+          <ToolButton icon={Trash2} disabled={selected.length === 0} onClick={act.remove}>
             Remove {selected.length > 1 ? `${selected.length} rows` : 'row'}
           </ToolButton>
         )}
@@ -137,7 +154,10 @@ export function SheetGrid({ title, noun, live, summary, note, extra, tools }: Sh
         placeholder="Find"
         leftSection={<Search size={14} />}
         value={query}
-        onChange={({ target }) => setQuery(target.value)}
+        onChange={({ target }) => {
+          setQuery(target.value);
+          setEditedWhileFound([]);
+        }}
       />
     </Group>
   );
@@ -149,6 +169,7 @@ export function SheetGrid({ title, noun, live, summary, note, extra, tools }: Sh
         columns={extra ? columns.toSpliced(extra[0], 0, extra[1]) : columns}
         rowIds={rowIds}
         readOnly={locked}
+        keepsTyping
         text={(id, { key }) => {
           const column = fields.get(key);
           return column && rows.has(id) ? shownText(column, rows.get(id)?.[key], sheet.currency) : '';

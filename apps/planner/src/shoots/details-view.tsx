@@ -2,8 +2,9 @@ import { Fieldset, Group, NativeSelect, Stack } from '@mantine/core';
 import type { ArgsOf } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { SavedInput } from '../kit/saved-input';
-import { CurrencySelect, TimeZoneSelect } from '../kit/selects';
+import { TimeZoneSelect } from '../kit/selects';
 import { attempt, useDispatch } from '../sync/use-act';
+import { CurrencyField } from './currency-field';
 import { useDay } from './day-context';
 import { Filing } from './filing';
 import { WrapInput } from './wrap-input';
@@ -38,10 +39,7 @@ export function DetailsView(): ReactNode {
             value={shoot.timeZone}
             onChange={(timeZone) => timeZone && attempt(() => edit({ timeZone }))}
           />
-          <CurrencySelect
-            value={shoot.currency}
-            onChange={(currency) => currency && attempt(() => edit({ currency }))}
-          />
+          <CurrencyField />
           <NativeSelect
             label="Main location"
             data={[

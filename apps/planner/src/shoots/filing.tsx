@@ -1,25 +1,19 @@
 import { Button, Group, NativeSelect, Text } from '@mantine/core';
-import { notifications } from '@mantine/notifications';
 import { useIsOneOf } from '@shootday/client/react';
-import { PRODUCERS } from '@shootday/core';
+import { PRODUCERS, whyKept } from '@shootday/core';
 import type { ReactNode } from 'react';
-import { useLocation } from 'wouter';
 import { useLoadedOffice } from '../members/office-context';
 import { useAct } from '../sync/use-act';
 import { useDay } from './day-context';
+import { DeleteShootButton, RemoveShootButton } from './remove-button';
 
 /** Where a shoot is kept. A locked day can be filed too. */
 export function Filing(): ReactNode {
-  const { shoot } = useDay();
+  const day = useDay();
+  const { shoot } = day;
   const { projects } = useLoadedOffice();
   const act = useAct();
-  const [, navigate] = useLocation();
-  const mayRemove = useIsOneOf(PRODUCERS) && shoot.status !== 'locked';
-  async function remove(): Promise<void> {
-    if (!(await act('shoot.remove', {}))) return;
-    navigate('/shoots');
-    notifications.show({ message: `Removed ${shoot.title}. Undo brings it back.`, autoClose: 10_000 });
-  }
+  const mayRemove = useIsOneOf(PRODUCERS) && !whyKept(day);
   return (
     <>
       <NativeSelect
@@ -32,11 +26,7 @@ export function Filing(): ReactNode {
         <Button variant="default" onClick={() => act(shoot.archived ? 'shoot.restore' : 'shoot.archive', {})}>
           {shoot.archived ? 'Restore this shoot' : 'Archive this shoot'}
         </Button>
-        {mayRemove && (
-          <Button variant="light" color="red" onClick={remove}>
-            Remove this shoot
-          </Button>
-        )}
+        {mayRemove && (shoot.discarded ? <DeleteShootButton /> : <RemoveShootButton />)}
       </Group>
       <Text size="sm" c="dimmed">
         An archived shoot keeps everything, and leaves the list here and on phones.

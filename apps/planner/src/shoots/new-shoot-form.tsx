@@ -6,17 +6,16 @@ import {
   daysLater,
   daysOfJob,
   formatDate,
-  instantAt,
   isSameTitle,
   joinJobSteps,
   latestDaysOfJobs,
+  likelyCallAndWrap,
   line,
   newDaySteps,
   ShootFields,
   shootsOfProject,
   step,
-  TypedClock,
-  wrapAfterCall,
+  TypedReadings,
 } from '@shootday/core';
 import { Plus } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
@@ -30,8 +29,8 @@ import { useDays } from '../planning/use-days';
 import { shownClock } from './day-context';
 
 const NewShoot = ShootFields.pick({ title: true, date: true, type: true }).extend({
-  call: TypedClock,
-  wrap: TypedClock,
+  call: TypedReadings,
+  wrap: TypedReadings,
 });
 
 function NewShootForm({ projectId }: { projectId?: string }): ReactNode {
@@ -61,15 +60,16 @@ function NewShootForm({ projectId }: { projectId?: string }): ReactNode {
 
   async function create({ call, wrap, ...typed }: z.output<typeof NewShoot>): Promise<void> {
     const shoot = { ...typed, timeZone };
+    const { callTime, wrapTime } = likelyCallAndWrap(shoot, call, wrap);
     const shootId = client.newId();
     const dayNumber = projectId ? 1 : undefined;
     const actions = [
-      ...newDaySteps({ ...shoot, id: shootId, dayNumber, wrapTime: wrapAfterCall(shoot, call, wrap) }, follows),
+      ...newDaySteps({ ...shoot, id: shootId, dayNumber, wrapTime }, follows),
       step('shoot.setProject', { projectId }),
       step('block.add', {
         id: client.newId(),
         type: 'crew_call',
-        plannedStart: instantAt(shoot.date, call, shoot.timeZone),
+        plannedStart: callTime,
       }),
       ...joinJobSteps(office, job, { id: shootId, date: shoot.date }, client.newId()),
     ];

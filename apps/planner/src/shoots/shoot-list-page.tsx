@@ -3,6 +3,7 @@ import { useClient, useNow, useShoots } from '@shootday/client/react';
 import {
   dayLabel,
   formatDate,
+  groupBy,
   line,
   SHOOT_TYPE_LABELS,
   type Shoot,
@@ -103,7 +104,11 @@ export function ShootListPage(): ReactNode {
             <Text c="dimmed">Nothing is archived. Archive a shoot in its Details, to take it off the lists.</Text>
           ) : (
             <Table className="stacked" verticalSpacing="sm">
-              <ShootRows heading="Archived" shoots={archive} />
+              {[...groupBy(archive, ({ discarded }) => (discarded ? 'Removed' : 'Archived'))].map(
+                ([heading, listed]) => (
+                  <ShootRows key={heading} heading={heading} shoots={listed} />
+                ),
+              )}
             </Table>
           )}
         </Tabs.Panel>

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 export function StatusBadge({ shoot }: { shoot: Shoot }): ReactNode {
   return (
     <Badge radius="sm" miw="max-content" variant={shoot.status === 'live' ? 'filled' : 'default'}>
-      {shoot.archived ? 'Archived' : shootStatusLabel(shoot)}
+      {shoot.discarded ? 'Removed' : shoot.archived ? 'Archived' : shootStatusLabel(shoot)}
     </Badge>
   );
 }

@@ -1,7 +1,8 @@
 import { Button, Group, Popover, Stack, Text } from '@mantine/core';
 import { mayApplyAgain, type NotApplied, syncBanner } from '@shootday/client';
 import { useClashes, useClient, useLive } from '@shootday/client/react';
-import type { ReactNode } from 'react';
+import { type ReactNode, useSyncExternalStore } from 'react';
+import { unsavedTextsOf } from '../kit/unsaved-text';
 import { attempt } from './use-act';
 
 function Refused({ entry }: { entry: NotApplied }): ReactNode {
@@ -41,10 +42,12 @@ export function SyncStatus(): ReactNode {
   const banner = useLive(syncBanner);
   const notApplied = useLive(() => client.notApplied);
   const saving = useLive(() => client.waiting.length > 0);
+  const texts = unsavedTextsOf(client);
+  const unsaved = useSyncExternalStore(texts.subscribe, texts.any);
   if (!banner)
     return (
       <Text role="status" size="sm" c="dimmed">
-        {saving ? 'Saving…' : 'Saved'}
+        {saving ? 'Saving…' : unsaved ? 'Not saved yet' : 'Saved'}
       </Text>
     );
   return (

@@ -19,9 +19,8 @@ function announcing(work: () => Promise<string>): () => Promise<boolean> {
 export function UndoButton(): ReactNode {
   const { history } = useClient();
   const undo = announcing(async () => {
-    const [latest] = history.receipts;
-    if (latest) await history.undo(latest);
-    return latest ? `Undone: ${latest.summary}` : 'There is nothing to undo.';
+    const summary = await history.undoLatest();
+    return summary ? `Undone: ${summary}` : 'There is nothing to undo.';
   });
   const redo = announcing(async () => {
     const summary = await history.redo();

@@ -1,33 +1,27 @@
-import { Button, TextInput } from '@mantine/core';
-import { useTask } from '@shootday/client/react';
+import { Button } from '@mantine/core';
 import {
   type Booking,
   decimalHours,
-  floorToMinute,
-  laterOf,
+  likelyCall,
+  likelyCheckOut,
   line,
-  nextInstantAt,
   stillOnSite,
-  TypedClock,
+  TypedReadings,
   timeOnDay,
   timesheet,
   validate,
 } from '@shootday/core';
-import { type ReactNode, useState } from 'react';
-import { z } from 'zod';
+import type { ReactNode } from 'react';
 import { RecordList, TwoLines } from '../kit/record-list';
+import { SavedInput } from '../kit/saved-input';
 import { Section } from '../kit/section';
 import { TickBox } from '../kit/tick-box';
 import { useClock, useDay } from '../shoots/day-context';
 import { useAct, useDispatch } from '../sync/use-act';
 
-const TypedTime = z.object({ time: TypedClock });
-
 function TimeCell({ booking, field }: { booking: Booking; field: 'checkedInAt' | 'checkedOutAt' }): ReactNode {
   const day = useDay();
   const dispatch = useDispatch();
-  const { error, run } = useTask();
-  const [typed, setTyped] = useState<string>();
   const { id, personName, checkedInAt } = booking;
   const shown = useClock()(booking[field]);
   const out = field === 'checkedOutAt';
@@ -38,30 +32,21 @@ function TimeCell({ booking, field }: { booking: Booking; field: 'checkedInAt' |
       return out
         ? dispatch('booking.correctTimes', { id, set: { checkedOutAt: null } })
         : dispatch('booking.cancelCheckIn', { id, sawCheckedInAt: checkedInAt });
-    const { time } = validate(TypedTime, { time: text });
-    // Someone leaves after they came, though that may be past midnight.
+    const readings = validate(TypedReadings, text, 'Time');
     const instant =
-      out && checkedInAt
-        ? laterOf(checkedInAt, nextInstantAt(floorToMinute(checkedInAt), time, day.shoot.timeZone))
-        : timeOnDay(day, time);
+      out && checkedInAt ? likelyCheckOut(day, checkedInAt, readings) : timeOnDay(day, likelyCall(day, readings));
     return dispatch('booking.correctTimes', { id, set: { [field]: instant } });
   }
-  const save = (): Promise<void> =>
-    run(async () => {
-      if (typed !== undefined && typed !== shown) await write(typed);
-      setTyped(undefined);
-    });
   return (
-    <TextInput
+    <SavedInput
       size="xs"
       w={{ base: 96, sm: 'auto' }}
-      aria-label={`${personName}: ${out ? 'out' : 'in'}`}
+      label={`${personName}: ${out ? 'out' : 'in'}`}
+      labelHidden
+      recordId={id}
       disabled={out ? !checkedInAt : booking.absent}
-      value={typed ?? shown}
-      error={error}
-      onChange={({ target }) => setTyped(target.value)}
-      onBlur={save}
-      onKeyDown={({ key }) => key === 'Enter' && save()}
+      value={shown}
+      onSave={write}
     />
   );
 }

@@ -58,5 +58,5 @@ export const restoreShoot = defineAction({
   args: z.object({}),
   describe: ({ shoot }) => `Restore ${shoot.title}`,
   undoWith: () => ({ type: 'shoot.archive', args: {} }),
-  apply: ({ shoot, shoots }) => void shoots.update(shoot.id, { archived: undefined }),
+  apply: ({ shoot, shoots }) => void shoots.update(shoot.id, { archived: undefined, discarded: undefined }),
 });

@@ -16,7 +16,7 @@ export const projects = defineCollection({ scope: 'workspace', noun: 'project', 
 /** In date order, archived days included, since they are part of its totals. */
 export function shootsOfProject(shoots: readonly Shoot[], projectId: string): Shoot[] {
   return sortBy(
-    shoots.filter((shoot) => shoot.projectId === projectId),
+    shoots.filter((shoot) => shoot.projectId === projectId && !shoot.discarded),
     ({ date }) => date,
     ({ dayNumber = 0 }) => dayNumber,
   );

@@ -22,3 +22,11 @@ export function typed<Value>(parse: (text: string) => Value | undefined, expecte
 
 export const TypedMinutes = typed(parseMinutes, 'a length, such as 15 or 1h30');
 export const TypedClock = typed(parseClock, 'a time, such as 07:30 or 7p');
+
+const MAX_BARE_HOURS = 16;
+
+/** For a limit that is counted in hours: "6" is six hours, and "90" is still minutes. */
+export const TypedHours = typed(
+  (text) => parseMinutes(Number(text.replace(',', '.')) <= MAX_BARE_HOURS ? `${text} h` : text),
+  'a length, such as 6 or 5h30',
+);

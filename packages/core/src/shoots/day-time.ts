@@ -13,7 +13,6 @@ import {
   HOUR,
   instantAt,
   type Moment,
-  nextInstantAt,
   toMs,
 } from '../time';
 import type { Shoot } from './shoot';
@@ -41,11 +40,6 @@ export function timeOnDay(day: Day, clock: string): string {
   const sameDay = instantAt(date, clock, timeZone);
   const distance = (instant: string): number => Math.max(0, start - toMs(instant), toMs(instant) - end);
   return sortBy([sameDay, instantAt(daysLater(date, 1), clock, timeZone)], distance)[0] ?? sameDay;
-}
-
-/** A wrap earlier on the clock than the call is on the next date. */
-export function wrapAfterCall({ date, timeZone }: DateAndZone, call: string, wrap: string): string {
-  return nextInstantAt(toMs(instantAt(date, call, timeZone)) + 1, wrap, timeZone);
 }
 
 /** The same clock time, as far into the day, on another date or in another zone. */

@@ -1,8 +1,11 @@
+export * from './bare-clock';
 export * from './carried-from';
+export { describeCurrencyChange } from './currency';
 export * from './day-time';
 export * from './going-live';
 export * from './location';
 export * from './new-day';
 export * from './next-day';
+export * from './removal';
 export * from './shoot';
 export * from './shoot-list';

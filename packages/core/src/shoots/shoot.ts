@@ -38,6 +38,10 @@ export const Shoot = ShootFields.extend({
   projectId: Id.optional(),
   /** It is kept, but off every list except the planner's archive. */
   archived: z.literal(true).optional(),
+  /** It was removed: archived, and no longer one of its project's days. */
+  discarded: z.literal(true).optional(),
+  /** Amounts that a change of currency had to round, in ten-thousandths, so that changing back restores them. */
+  unroundedAmounts: z.record(z.string(), z.number()).optional(),
   calledOff: CallOff.optional(),
   /** So that a call-off which waited on a phone cannot cancel a day that has been put back on since. */
   timesBackOn: z.int().optional(),

@@ -1,5 +1,5 @@
+import { isBare } from '@shootday/core';
 import { SHEETS } from '../sheets/sheets';
-import { isBare } from './kinds/bare-times';
 import type { Line, Worksheet } from './worksheet';
 
 const HALF = /^[ap]\.?m\.?$/i;

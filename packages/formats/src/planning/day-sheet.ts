@@ -43,5 +43,5 @@ const DAY_SHEETS: Record<SheetKind, (day: Day, office?: Office) => PlanSheet> = 
 
 /** One part of a day as a sheet. With the office, it also knows the members, and uses and feeds the address book. */
 export function daySheet(kind: SheetKind, day: Day, office?: Office): PlanSheet {
-  return DAY_SHEETS[kind](day, office);
+  return { ...DAY_SHEETS[kind](day, office), day };
 }

@@ -1,4 +1,4 @@
-import { type Likeness, reordered, type Step } from '@shootday/core';
+import { type Day, type Likeness, reordered, type Step } from '@shootday/core';
 import { writeCsv } from '../export/write-csv';
 import type { Doubt, Value } from '../sheets/cell-type';
 import { type Column, cellText, type SheetRow } from '../sheets/column';
@@ -18,12 +18,16 @@ export interface WriteOptions {
   time?(clock: string): string;
   /** A file states all its times. When someone types one, the later ones follow. */
   fromFile?: boolean;
+  /** Says what became of a typed row that will not show as one. */
+  tell?(message: string): void;
 }
 
 /** Records seen as a sheet. A grid, an import and an export all read and write through it. */
 export interface PlanSheet {
   kind: SheetKind;
   currency: string;
+  /** The day that it is part of. An address book has none. */
+  day?: Day;
   /** The day on which its people's ages are counted. */
   date?: string;
   columns: readonly Column[];

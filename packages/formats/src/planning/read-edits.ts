@@ -4,6 +4,7 @@ import { Doubt } from '../sheets/cell-type';
 import { cellReader, describeDoubt } from '../sheets/column';
 import { markMinors } from '../sheets/minors';
 import type { PlanSheet, RowEdit } from './plan-sheet';
+import { placeBareClocks } from './typed-clocks';
 
 interface TypedCell {
   rowId: string;
@@ -36,5 +37,6 @@ export function readEdits(sheet: PlanSheet, cells: readonly TypedCell[]): RowEdi
   }
   if (problems.size > 0) throw new Refusal('invalid', [...problems].slice(0, 3).join(' '));
   if (sheet.kind === 'crew') markMinors(rows);
+  if (sheet.day) placeBareClocks(sheet.day, sheet, rows);
   return rows.map(({ id, values }) => ({ id, values }));
 }

@@ -15,6 +15,7 @@ import {
   step,
   timeOnDay,
   USUAL_BLOCK_MINUTES,
+  workBlocks,
 } from '@shootday/core';
 import { blockType, typeFromTitle } from '../sheets/choice-cells';
 import type { SheetRow } from '../sheets/column';
@@ -78,12 +79,13 @@ export function scheduleSheet(day: Day, office?: Office): PlanSheet {
       timeOfDay: ['DAY', 'NIGHT', 'DAWN', 'DUSK'],
       cast: day.bookings.where('isTalent', true).map(({ role, personName }) => role ?? personName),
     },
-    write(edits, { newId, fromFile, time }) {
+    write(edits, { newId, fromFile, time, tell }) {
       const steps: Step[] = [];
       const locationId = locationFinder(day, office, { newId, fromFile }, steps);
       const typedTime = time ?? ((at: string) => timeOnDay(day, at));
       const startOf = fromFile && !time ? startReader(day) : typedTime;
       let free = nextFreeSlot(day);
+      const lastId = edits.findLast(({ id }) => !day.blocks.get(id))?.id ?? workBlocks(day).at(-1)?.id;
 
       for (const { id, values } of edits) {
         const { location, plannedStart: start, plannedMinutes: minutes, type, ...rest } = values;
@@ -94,16 +96,22 @@ export function scheduleSheet(day: Day, office?: Office): PlanSheet {
           locationId: given(location, locationId),
           mustEndBy: given(values.mustEndBy, typedTime),
         };
+        const isBlank = !block || (block.type === 'scene' && !block.sceneLabel);
+        const mayBeWrap = !fromFile && id === lastId && isBlank && day.shots.where('blockId', id).length === 0;
         if (block?.type === 'wrap') {
           steps.push(
             ...saveSteps('shoot', day.shoot.id, { wrapTime: plannedStart }),
             ...saveSteps('block', id, fields),
           );
+        } else if (mayBeWrap && (type ?? typeFromTitle(rest.sceneLabel, true)) === 'wrap') {
+          // Its start was typed first, and made a block.
+          if (block) steps.push(step('block.remove', { id }));
+          steps.push(...saveSteps('shoot', day.shoot.id, { wrapTime: plannedStart ?? (block ?? free).plannedStart }));
+          tell?.('That row set the day’s Wrap, which is beside the timeline.');
         } else if (type === 'wrap') {
           throw new Refusal('invalid', 'A day has one wrap. Change its time instead.');
         } else if (block) {
           const times = Object.entries({ plannedStart, plannedMinutes: minutes === null ? 0 : minutes });
-          const isBlank = block.type === 'scene' && !block.sceneLabel;
           const kind = type ?? (type === null || isBlank ? typeFromTitle(rest.sceneLabel) : undefined);
           const set = Object.fromEntries(times.filter(([, value]) => value !== undefined));
           steps.push(...saveSteps('block', id, { ...fields, type: kind, ...(fromFile && set) }));

@@ -29,7 +29,7 @@ export const blockType = choice([
   [
     'travel',
     'Travel',
-    /^(travel(to.*|time)?|(co|company|unit|location)move.*|move|driveto.*|umzug|motivwechsel|deplacement|traslado)$/,
+    /^((travel|drive)(to.*|time|back(to.*)?|home)?|(co|company|unit|location)move.*|move|umzug|motivwechsel|deplacement|traslado)$/,
   ],
   [
     'wrap',

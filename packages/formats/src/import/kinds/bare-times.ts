@@ -1,16 +1,11 @@
+import { EARLIEST_LIKELY, isBare } from '@shootday/core';
+import { followsInOtherHalf, mayFollow } from '../../sheets/bare-starts';
 import { describeDoubt } from '../../sheets/column';
 import { clockAt, HALF_DAY, minuteOfDay, minutesOn } from '../../sheets/time-cells';
 import type { Line, Worksheet } from '../worksheet';
 
-/** How far one start may lie from the last and still plainly follow it. */
-const SURE_STEP = 6 * 60;
-const LONGEST_STEP = 9 * 60;
-const EARLIEST_LIKELY = '05:00';
 /** From here on, a day that opens with a bare time surely opens in the morning. */
 const SURE_MORNING = '08:00';
-
-/** "1:30" could be either half of the day. "01:30", "13:30" and "1:30 am" say which. */
-export const isBare = (text: string): boolean => /^([1-9]|1[0-2])([:.]\d\d)?(\s*[-–—].*\d)?$/.test(text);
 
 /** People write "2:00" for the afternoon far more often than they call anyone at two at night. */
 export function askIfAfternoon(sheet: Worksheet, line: Line, field: string, earliestLikely = EARLIEST_LIKELY): void {
@@ -54,21 +49,20 @@ function settleOpening(sheet: Worksheet, line: Line, timed: Line[]): number {
 export function startSettler(sheet: Worksheet, lines: readonly Line[]): (line: Line, previous?: number) => number {
   const timed = lines.filter(({ values }) => values.plannedStart);
   // As the file has them: an answer such as "Afternoon" retypes a cell on the 24-hour clock.
-  const written = timed.map(({ row }) => sheet.table.rows[row]?.[sheet.mapping.indexOf('plannedStart')] ?? '');
-  const has24Hours = written.some((text) => /^(1[3-9]|2\d)[:.h]/.test(text));
+  const cells = timed.map(({ row }) => sheet.table.rows[row]?.[sheet.mapping.indexOf('plannedStart')] ?? '');
+  const has24Hours = cells.some((text) => /^(1[3-9]|2\d)[:.h]/.test(text));
   return (line, previous) => {
     if (previous === undefined) return settleOpening(sheet, line, timed);
     const [text, start] = [sheet.text(line, 'plannedStart'), startOf(line)];
-    const [meant, step] = [clockAt(start + HALF_DAY), minutesOn(previous, start + HALF_DAY)];
-    const atNight = clockAt(start) < EARLIEST_LIKELY;
+    const meant = clockAt(start + HALF_DAY);
     const isWrap = line.values.type === 'wrap';
-    if (step > (!isBare(text) ? SURE_STEP : isWrap ? HALF_DAY - 1 : LONGEST_STEP)) {
+    const written = { text, start, previous, isWrap };
+    if (!mayFollow(written)) {
       if (start < previous && minutesOn(previous, start) > HALF_DAY)
         sheet.note(line, 'plannedStart', describeDoubt(text, 'comes before the row above'));
       return start;
     }
-    // On the 24-hour clock, a step back to "9:00" may as well start another room or unit.
-    if (isBare(text) && (atNight || isWrap || (step <= SURE_STEP && !has24Hours))) {
+    if (followsInOtherHalf(written, has24Hours)) {
       sheet.note(
         line,
         'plannedStart',

@@ -1,4 +1,4 @@
-import { count, formatMinutes, USUAL_BLOCK_MINUTES } from '@shootday/core';
+import { count, formatMinutes, isBare, USUAL_BLOCK_MINUTES } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
 import {
   clockAt,
@@ -11,7 +11,7 @@ import {
 } from '../../sheets/time-cells';
 import type { Answer } from '../reading';
 import type { Line, Worksheet } from '../worksheet';
-import { isBare, startSettler } from './bare-times';
+import { startSettler } from './bare-times';
 
 export const TIME_FIELDS = ['plannedStart', 'end', 'plannedMinutes'];
 

@@ -59,3 +59,17 @@ test('a refused undo is not offered again', async ({ site, device }) => {
   await phone.refresh();
   expect(phone.notApplied.map(mayApplyAgain)).toEqual([false]);
 });
+
+test('an undo that is refused blocks no earlier one', async ({ site, device }) => {
+  const shoot = await site.plan(THREE_BLOCKS);
+  const { shot } = await shoot.day();
+  const desk = await device('ad');
+  for (const { id } of [shot('1A'), shot('1B')])
+    await desk.dispatch(step('shot.edit', { id, set: { description: 'Mine' } }, shoot.id));
+  await desk.refresh();
+  await shoot.act('shot.edit', { id: shot('1B').id, set: { description: 'Theirs' } }, { by: 'producer' });
+  await desk.refresh();
+  await expect(desk.history.undoLatest()).rejects.toThrow('“Edit 1B: description” cannot be undone.');
+  expect(await desk.history.undoLatest()).toBe('Edit 1A: description');
+  expect(desk.day(shoot.id).shots.get(shot('1A').id).description).toBeUndefined();
+});

@@ -1,0 +1,45 @@
+import { notAllowed, Refusal } from '../actions/refusal';
+import { type Actor, PRODUCERS } from '../members/roles';
+import { currencyDigits, formatMoney } from '../money';
+import type { CollectionIn } from '../records/collections';
+import { type DayDraft, editorOf } from '../records/draft';
+
+const AMOUNTS: [collection: CollectionIn<'shoot'>, field: string][] = [
+  ['budgetCategories', 'planned'],
+  ['deadlineRules', 'mealRate'],
+  ['deadlineRules', 'overtimeRate'],
+  ['delays', 'estimate'],
+];
+
+/** No currency has more decimals. */
+const MAX_DIGITS = 4;
+const scaleOf = (currency: string): number => 10 ** (MAX_DIGITS - currencyDigits(currency));
+
+/** Nothing is converted: 500 stays 500. What was asked for or decided must keep its currency. */
+export function keepFigures(day: DayDraft, from: string, actor: Actor): void {
+  if (!PRODUCERS.some((role) => role === actor.role)) throw notAllowed();
+  if (day.budgetChanges.size > 0)
+    throw new Refusal('blocked', 'The currency cannot change once there are budget changes.');
+  const [before, after] = [scaleOf(from), scaleOf(day.shoot.currency)];
+  const unrounded: Record<string, number> = {};
+  for (const [collection, field] of AMOUNTS) {
+    const editor = editorOf(day, collection);
+    for (const { id, [field]: amount } of editor.all()) {
+      if (typeof amount !== 'number') continue;
+      const key = `${field} ${id}`;
+      const kept = day.shoot.unroundedAmounts?.[key];
+      const exact = kept !== undefined && Math.round(kept / before) === amount ? kept : amount * before;
+      if (exact % after !== 0) unrounded[key] = exact;
+      editor.update(id, { [field]: Math.round(exact / after) });
+    }
+  }
+  day.shoots.update(day.shoot.id, { unroundedAmounts: Object.keys(unrounded).length > 0 ? unrounded : undefined });
+}
+
+/** What a producer is told before the change. */
+export function describeCurrencyChange(from: string, to: string): string {
+  const example = (currency: string): string =>
+    formatMoney(500 * 10 ** currencyDigits(currency), currency, { short: true });
+  const rounding = ` Amounts are rounded for ${to}, and get their decimals back if you return to ${from}.`;
+  return `Nothing is converted. The budget and the rates keep their figures, so ${example(from)} becomes ${example(to)}.${currencyDigits(to) < currencyDigits(from) ? rounding : ''}`;
+}

@@ -1,0 +1,15 @@
+import { Refusal } from '../actions/refusal';
+import type { Day } from '../records/scopes';
+
+/** Why this day cannot be removed, if it cannot. */
+export function whyKept({ shoot, releases }: Day): Refusal | undefined {
+  if (shoot.sample) return undefined;
+  if (shoot.status === 'locked') return new Refusal('locked', 'A locked day is a record, and cannot be removed.');
+  if (releases.where('status', 'signed').length === 0) return undefined;
+  return new Refusal('blocked', 'A day with signed releases is a record, and cannot be removed. Archive it instead.');
+}
+
+/** People have been called, and not told that the day is off. */
+export function hasCallsOut({ shoot, callsheetSends }: Day): boolean {
+  return !shoot.calledOff && callsheetSends.all().some(({ call }) => !call.off);
+}

@@ -1,0 +1,27 @@
+import { EARLIEST_LIKELY, isBare } from '@shootday/core';
+import { clockAt, HALF_DAY, minutesOn } from './time-cells';
+
+/** How far one start may lie from the last and still plainly follow it. */
+const SURE_STEP = 6 * 60;
+const LONGEST_STEP = 9 * 60;
+
+/** A start as it was written, and the one in the row above, as minutes of the day. */
+interface WrittenStart {
+  text: string;
+  start: number;
+  previous: number;
+  isWrap: boolean;
+}
+
+/** In the other half of the day, it could follow the row above. */
+export function mayFollow({ text, start, previous, isWrap }: WrittenStart): boolean {
+  return minutesOn(previous, start + HALF_DAY) <= (!isBare(text) ? SURE_STEP : isWrap ? HALF_DAY - 1 : LONGEST_STEP);
+}
+
+/** It surely does: "1:00" after "12:00" is 13:00. */
+export function followsInOtherHalf(written: WrittenStart, has24Hours = false): boolean {
+  const { text, start, previous, isWrap } = written;
+  // On the 24-hour clock, a step back to "9:00" may as well start another room or unit.
+  const isNear = minutesOn(previous, start + HALF_DAY) <= SURE_STEP && !has24Hours;
+  return isBare(text) && mayFollow(written) && (clockAt(start) < EARLIEST_LIKELY || isWrap || isNear);
+}
