@@ -72,7 +72,7 @@ test('search ignores accents, late people are flagged, and a second tap checks n
   await expect(button(page, 'Łukasz')).toContainText('In 07:12');
   await tap(page, 'Łukasz');
   await expect.poll(() => checkedIn(shoot)).toEqual(['Łukasz Żółć']);
-  await tap(page, 'Undo the check-in');
+  await tap(page, 'Not here after all');
   await expect.poll(() => checkedIn(shoot)).toEqual([]);
 });
 

@@ -24,7 +24,7 @@ test('save the day', async ({ site, phone }) => {
   await page.context().setOffline(true);
 
   await tap(page, 'End scene');
-  await tap(page, 'Lunch is due 13:00, heading for 13:25');
+  await tap(page, 'Greta, a minor, must leave by 16:30, heading for 16:55, +3 risks');
   const sheet = page.getByRole('dialog');
   await expect(sheet).toContainText(
     /est\. \$2,800.*Greta Ashgrove’s limit as a minorDue 16:30, heading for 16:5525 min over/s,
@@ -39,10 +39,10 @@ test('save the day', async ({ site, phone }) => {
   await tap(page, 'Save the day');
   await tap(sheet, 'Apply: Carry 4C');
   await expect(button(page, 'End Basement by 12:55 for the light')).toBeVisible();
-  await expect(button(page, '+5 min on 4A. Light 5 over')).toBeVisible();
-  await expect(button(page, '+10 min on 4A. Child 5 over · Light 10 over · Lunch 5 over · est. +$1,000')).toContainText(
-    '$1,000',
-  );
+  await expect(button(page, '+5 min on 4A. 5 min of light lost')).toBeVisible();
+  await expect(
+    button(page, '+10 min on 4A. Greta leaves 5 min late · 10 min of light lost · Lunch 5 min late · est. +$1,000'),
+  ).toContainText('$1,000');
 
   await page.context().setOffline(false);
   await expect.poll(async () => (await next.day()).shots.where('label', '4C')).toMatchObject([{ status: 'todo' }]);
@@ -59,7 +59,7 @@ test('a deadline that comes to be at risk raises one silent alert', { tag: '@not
   site.setTime(shoot.time('09:00'));
   const page = await phone('ad', `shoots/${shoot.id}/on-set`, { permissions: ['notifications'] });
   await tap(page, 'Skip ahead to 2A');
-  await tap(page, '+10 min on 2A. Light 5 over');
+  await tap(page, '+10 min on 2A. 5 min of light lost');
   const alerts = [
     { title: 'At risk: Light for Golden hour', body: 'The light goes 18:20, heading for 18:25.', silent: true },
   ];

@@ -98,7 +98,7 @@ test('the reference day goes from its files to a locked report, partly offline, 
     await tap(ad, 'Next shot');
   }
   await at('11:40');
-  await expect(header).toContainText(/10 min behind.*Wrap 18:40.*By the clock 18:55/);
+  await expect(header).toContainText(/10 min behind.*Wrap 18:40.*over.*, so 18:55/);
   await tap(ad, 'End scene');
   await expect(header).toContainText(/25 min behind.*Wrap 18:55/);
   await tap(ad, 'Shot list');

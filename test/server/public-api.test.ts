@@ -63,7 +63,7 @@ test('checks 02, 03, 05 and 08 by API: the schedule follows extensions, carries 
   site.setTime(at('09:10'));
   await shoot.act('block.extend', { id: shoot.blocks[0], minutes: 40 });
   await shoot.act('shot.carryOver', { id: shoot.shot, toShootId: tomorrow.id });
-  expect(await shoot.starts()).toEqual(['09:00', '10:25', '11:25', '12:00'].map(utc));
+  expect(await shoot.starts()).toEqual(['09:00', '10:10', '11:10', '12:00'].map(utc));
   expect((await shoot.records()).shots).toMatchObject([{ status: 'carried_over', carriedToShootId: tomorrow.id }]);
   expect((await tomorrow.records()).shots).toMatchObject([{ status: 'todo' }, { status: 'todo', extraMinutes: 0 }]);
 });

@@ -53,6 +53,14 @@ test('two extensions add up, and a typo fixed on the web undoes neither', async 
   expect(phones[1].day(shoot.id).shots.get(id)).toMatchObject({ extraMinutes: 10, description: 'Wide' });
 });
 
+test('an extension that is undone twice, in two requests, is taken off once', async ({ site }) => {
+  const shoot = await site.plan(THREE_BLOCKS);
+  const { id } = (await shoot.day()).shot('1A');
+  const extension = await site.send('ad', step('shot.extend', { id, minutes: 5 }, shoot.id));
+  const undo = async () => (await site.send('ad', step('undo', { actionId: extension.id }, shoot.id))).status;
+  expect([await undo(), await undo(), (await shoot.day()).shot('1A').extraMinutes]).toEqual(['applied', 'refused', 0]);
+});
+
 test('a refused action leaves the queue with its reason, and blocks nothing behind it', async ({ site, device }) => {
   const shoot = await site.plan(WITH_INES);
   const day = await shoot.day();

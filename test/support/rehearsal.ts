@@ -2,23 +2,70 @@ import { randomUUID } from 'node:crypto';
 import { asDay, asOffice, emptyTables, runAction, ScratchWorld, SYSTEM, step, WORKSPACE } from '@shootday/core';
 import { describeShoot, MEMBERS, named, workspaceSteps } from './plans';
 
-/** A workspace in memory, for testing the rules with no IO. */
-export function rehearse() {
-  const scopes = new Map();
+/** Records and traces in memory: the server's, or one phone's. */
+function replica(scopes = new Map()) {
   const traces = new Map();
+  const undone = new Set();
+  return {
+    scopes,
+    run(actor, envelope, options) {
+      const world = new ScratchWorld(
+        (scope) => scopes.get(scope) ?? emptyTables(),
+        (actionId) => traces.get(actionId),
+        (actionId) => undone.has(actionId),
+      );
+      const outcome = runAction(world, envelope, {
+        actor: { id: actor.id, role: actor.role },
+        now: envelope.at,
+        ...options,
+      });
+      for (const [scope, draft] of world.drafts) scopes.set(scope, draft.tables);
+      traces.set(envelope.id, outcome.trace && asSent(outcome.trace));
+      for (const actionId of outcome.trace?.undoes ?? []) undone.add(actionId);
+      return { ...outcome, actionId: envelope.id };
+    },
+  };
+}
 
-  /** Throws the refusal of an action that is refused. */
-  function run(actor, action, at = '2026-10-01T00:00:00.000Z') {
-    const world = new ScratchWorld(
-      (scope) => scopes.get(scope) ?? emptyTables(),
-      (actionId) => traces.get(actionId),
-    );
-    const envelope = JSON.parse(JSON.stringify({ ...action, id: randomUUID(), at }));
-    const outcome = runAction(world, envelope, { actor: { id: actor.id, role: actor.role }, now: at });
-    if (outcome.status === 'refused') throw outcome.refusal;
-    for (const [scope, draft] of world.drafts) scopes.set(scope, draft.tables);
-    traces.set(envelope.id, outcome.trace);
-    return { ...outcome, actionId: envelope.id };
+const asSent = (value) => JSON.parse(JSON.stringify(value));
+
+function orThrow(outcome) {
+  if (outcome.status === 'refused') throw outcome.refusal;
+  return outcome;
+}
+
+/** A workspace in memory, for testing the rules with no IO. An action that is refused throws its refusal. */
+export function rehearse(newId = randomUUID) {
+  const server = replica();
+  const { scopes } = server;
+  const run = (actor, action, at = '2026-10-01T00:00:00.000Z') =>
+    orThrow(server.run(actor, asSent({ ...action, id: newId(), at })));
+
+  /** A phone with no signal. It sees the day as it last pulled it, and queues what it does. */
+  function phoneOf(actor, { id, time }) {
+    const own = replica(new Map(scopes));
+    const queue = [];
+    const phone = {
+      actor,
+      queue,
+      get day() {
+        return asDay(own.scopes.get(id));
+      },
+      act(type, args, at) {
+        const envelope = asSent({ ...step(type, args, id), id: newId(), at: at.length === 5 ? time(at) : at });
+        const outcome = orThrow(own.run(actor, envelope, { witness: true }));
+        queue.push(envelope);
+        return outcome;
+      },
+      sendOne: () => server.run(actor, asSent(queue.shift())),
+      /** Sends the queue and pulls. Gives the server's outcomes. */
+      sync() {
+        const outcomes = [...queue].map(phone.sendOne);
+        for (const [scope, tables] of scopes) own.scopes.set(scope, tables);
+        return outcomes;
+      },
+    };
+    return phone;
   }
 
   function open({ id, time, clock, typed }) {
@@ -32,6 +79,7 @@ export function rehearse() {
       block: (title) => named(shoot.day).block(title),
       shot: (label) => named(shoot.day).shot(label),
       person: (name) => named(shoot.day).person(name),
+      phone: (by) => phoneOf(MEMBERS[by], shoot),
       /** `at` is a clock time on set or an instant, and `by` a key of MEMBERS or an actor. */
       act: (type, args = {}, { at = '06:00', by = 'ad' } = {}) =>
         run(MEMBERS[by] ?? by, step(type, args, id), at.length === 5 ? time(at) : at),

@@ -1,5 +1,6 @@
 import { budget } from './budget';
 import { callsheet } from './callsheet';
+import { deadlines } from './deadlines';
 import { files } from './files';
 import { members } from './members';
 import { personalData } from './personal-data';
@@ -14,6 +15,7 @@ import { wrap } from './wrap';
 export const SUBJECTS: readonly Subject[] = [
   budget,
   callsheet,
+  deadlines,
   files,
   members,
   personalData,

@@ -33,7 +33,7 @@ async function referenceDay(until) {
 /** A row of the worked table: projected wrap and minutes behind; lunch, child out and wrap by the clock; dollars. */
 function figures({ clock }, situation) {
   const { prospects, cost } = outlook(situation);
-  const at = (kind) => clock(prospects.find(({ deadline }) => deadline.kind === kind).at);
+  const at = (kind) => clock(prospects.find(({ deadline }) => deadline.kind === kind && !deadline.unplanned).at);
   const { wrap, minutesBehind } = project(situation.day);
   return [clock(wrap), minutesBehind, at('meal'), at('minor'), at('wrap'), cost / 100];
 }
@@ -46,9 +46,9 @@ describe('the reference day', () => {
     expect(figures(shoot, situation())).toEqual(['18:15', 0, '12:45', '16:15', '18:15', 0]);
     expect(
       outlook(situation())
-        .prospects.slice(0, 4)
+        .prospects.filter(({ deadline }) => deadline.kind !== 'rest' && !deadline.unplanned)
         .map(({ deadline, dueAt }) => `${deadline.kind} ${shoot.clock(dueAt)}`),
-    ).toEqual(['meal 13:00', 'minor 16:30', 'light 18:20', 'wrap 18:30']);
+    ).toEqual(['minor 16:30', 'light 18:20', 'meal 13:00', 'wrap 18:30']);
     expect(line(shoot, situation())).toBe('End Kitchen by 11:05 for the light');
   });
 
@@ -66,7 +66,7 @@ describe('the reference day', () => {
     const { shoot, next, situation, endKitchen } = await referenceDay('11:40');
     endKitchen();
     expect(figures(shoot, situation())).toEqual(['18:55', 25, '13:25', '16:55', '18:55', 2800]);
-    expect(line(shoot, situation())).toBe('Lunch is due 13:00, heading for 13:25');
+    expect(line(shoot, situation())).toBe('Greta, a minor, must leave by 16:30, heading for 16:55, +3 risks');
     shoot.act('shot.carryOver', { id: shoot.shot('4C').id, toShootId: next.id }, { at: '11:40' });
     expect(figures(shoot, situation())).toEqual(['18:25', 0, '12:55', '16:25', '18:25', 0]);
     shoot.act('shot.extend', { id: shoot.shot('7B').id, minutes: -5 });
@@ -99,8 +99,12 @@ describe('the reference day', () => {
   });
 
   test.each([
-    [5, ['18:25', 0, '13:00', '16:30', '18:25', 0], 'Light 5 over'],
-    [10, ['18:30', 0, '13:05', '16:35', '18:30', 1000], 'Child 5 over · Light 10 over · Lunch 5 over · est. +$1,000'],
+    [5, ['18:25', 0, '13:00', '16:30', '18:25', 0], '5 min of light lost'],
+    [
+      10,
+      ['18:30', 0, '13:05', '16:35', '18:30', 1000],
+      'Greta leaves 5 min late · 10 min of light lost · Lunch 5 min late · est. +$1,000',
+    ],
   ])('from the rescue, the preview of +%i on 4A', async (minutes, row, words) => {
     const { shoot, situation, endKitchen } = await referenceDay('11:40');
     endKitchen();
@@ -118,7 +122,7 @@ describe('the reference day', () => {
     expect(
       lastResorts.map(({ changes, consequence }) => [changes[0], ...figures(shoot, consequence.situation).slice(2, 5)]),
     ).toEqual([
-      ['Lunch next', '12:00', '17:15', '19:15'],
+      ['Lunch before Basement', '12:00', '17:15', '19:15'],
       ['A 30-minute lunch', '13:45', '16:45', '18:45'],
     ]);
   });
@@ -203,7 +207,7 @@ describe('deadlines', () => {
       people: [['Wren', '23:00', { isMinor: true }]],
     });
     expect(planWarnings(shoot.day, outlook({ day: shoot.day, now: 0 }), shoot.clock)).toEqual([
-      'Wren, a minor, is out 22:00, heading for 02:00.',
+      'Wren, a minor, must leave by 22:00, heading for 02:00.',
       'Wren is a minor with no age, so their time on site is not watched.',
       'The clocks go back 1 h during this shoot. Lengths are in real minutes.',
     ]);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { dayLabel, daysOfJob, joinJobSteps, latestDaysOfJobs, nextShootDay } from '@shootday/core';
+import { carryTargets, dayLabel, daysOfJob, joinJobSteps, latestDaysOfJobs, nextShootDay } from '@shootday/core';
 import { expect, test } from 'vitest';
 import { rehearse } from '../../../test/support/rehearsal';
 
@@ -12,6 +12,7 @@ test('the next day is an open one of the same job, never another job’s', () =>
   expect(nextShootDay([otherJob, second, pickups], today)).toBe(second);
   expect(nextShootDay([otherJob, pickups], today)).toBeUndefined();
   expect(nextShootDay([otherJob, calledOff, pickups], { ...today, projectId: 'kite' })).toBe(pickups);
+  expect(carryTargets([otherJob, pickups], { ...today, projectId: 'kite' })).toEqual([pickups, otherJob]);
 });
 
 test('each day that joins a job renumbers the others by date, except a locked one', () => {

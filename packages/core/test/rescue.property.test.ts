@@ -2,18 +2,19 @@ import {
   blockLeeway,
   consequenceOf,
   forecastMinute,
-  isUnfinished,
   MINUTE,
   mayLose,
   minutesLater,
   orderedShots,
   outlook,
   RANK_OF,
+  remainingWork,
   rescue,
   shotLeeway,
   step,
   sum,
   toIso,
+  unfinishedShotsOf,
   unspentMinutes,
   whatIf,
   workBlocks,
@@ -52,7 +53,7 @@ const days = fc.record({
   blocks,
   late: between(0, 25),
   since: between(0, 12),
-  begun: fc.constantFrom('planned', 'live', 'block', 'shot'),
+  begun: fc.constantFrom('planned', 'live', 'block', 'shot', 'break'),
   childMinutes: between(10, 60),
   hardOut: between(10, 70),
   meal: between(5, 40),
@@ -132,6 +133,11 @@ function arrange(given) {
   if (given.begun === 'live') shoot.act('booking.checkIn', shoot.person('star'), { at });
   if (given.begun === 'block') shoot.act('block.start', shoot.block('Block 0'), { at });
   if (given.begun === 'shot' && firstShot) shoot.act('shot.start', firstShot, { at });
+  if (given.begun === 'break') {
+    shoot.act('booking.checkIn', shoot.person('child'), { at: '08:00' });
+    shoot.act('block.start', shoot.block('Block 0'), { at: '08:00' });
+    shoot.act('block.start', shoot.block('Block 1'), { at });
+  }
   const next = given.tomorrow ? workspace.plan({ date: '2026-10-15', blocks: [['08:00', 60, 'Tomorrow']] }) : undefined;
   return { shoot, look: () => situationOf(workspace, shoot, clock(given.late + given.since), next) };
 }
@@ -144,8 +150,8 @@ function rankOf(situation, args) {
       prospects.filter(({ deadline }) => RANK_OF[deadline.kind] === rank),
       ({ minutesOver }) => minutesOver,
     );
-  const order = orderedShots(situation.day)
-    .filter(isUnfinished)
+  const order = remainingWork(situation.day)
+    .blocks.flatMap(({ id }) => unfinishedShotsOf(situation.day, id))
     .map(({ id }) => id);
   return [
     over('minor'),

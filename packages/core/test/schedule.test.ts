@@ -1,6 +1,15 @@
-import { contactOf, effectiveMinutes, forecast, project, shootsBySection, standing, toMs } from '@shootday/core';
+import {
+  contactOf,
+  effectiveMinutes,
+  forecast,
+  placeOf,
+  project,
+  shootsBySection,
+  standing,
+  toMs,
+} from '@shootday/core';
 import { describe, expect, test } from 'vitest';
-import { REFERENCE_DAY, THREE_BLOCKS } from '../../../test/support/plans';
+import { MEMBERS, REFERENCE_DAY, THREE_BLOCKS } from '../../../test/support/plans';
 import { rehearse } from '../../../test/support/rehearsal';
 
 const starts = (shoot, timing = project(shoot.day)) => timing.slots.map(({ start }) => shoot.clock(start));
@@ -107,7 +116,7 @@ describe('the forecast', () => {
     const shoot = rehearse().plan(THREE_BLOCKS);
     shoot.act('shot.start', shoot.shot('1A'), { at: '09:00' });
     expect(standing(shoot.day, toMs(shoot.time('09:30')))).toMatchObject({
-      headline: 'Running late',
+      headline: '20 min late',
       projection: { minutesBehind: 0 },
       forecast: { minutesBehind: 20 },
     });
@@ -137,6 +146,46 @@ describe('running blocks', () => {
     const { actionId } = shoot.act('block.end', running, { at: '09:05' });
     shoot.act('undo', { actionId }, { at: '09:06' });
     expect(shoot.block('Kitchen')).toEqual({ ...running, actualStart: shoot.time('09:00') });
+  });
+
+  test('an end cannot be undone once another AD has started the next block', () => {
+    const shoot = rehearse().plan(THREE_BLOCKS);
+    shoot.act('block.start', shoot.block('Kitchen'), { at: '09:00' });
+    const { actionId } = shoot.act('block.end', shoot.block('Kitchen'), { at: '10:00' });
+    shoot.act('block.start', shoot.block('Garden'), { at: '10:01', by: 'secondAd' });
+    expect(() => shoot.act('undo', { actionId })).toThrow('Garden is running now, and one block runs at a time.');
+  });
+
+  test.each([
+    ['block.start', 'actualStart'],
+    ['block.end', 'actualEnd'],
+  ])('%s yields to another AD’s, and applies when sent again without what was seen', (type, field) => {
+    const shoot = rehearse().plan(THREE_BLOCKS);
+    const { id } = shoot.block('Kitchen');
+    if (type === 'block.end') shoot.act('block.start', { id }, { at: '09:00' });
+    const [mine, theirs] = [shoot.phone('ad'), shoot.phone('secondAd')];
+    mine.act(type, { id }, '09:20');
+    theirs.act(type, { id }, '09:25');
+    theirs.sync();
+    expect([mine.sync()[0].refusal.code, shoot.clock(shoot.block('Kitchen')[field])]).toEqual(['conflict', '09:25']);
+    shoot.act(type, { id }, { at: '09:20' });
+    expect(shoot.clock(shoot.block('Kitchen')[field])).toBe('09:20');
+  });
+
+  test('a scene with no shots that is skipped before its time is still to come', () => {
+    const shoot = rehearse().plan({
+      blocks: [
+        ['09:00', 60, 'A'],
+        ['10:00', 60, 'B'],
+        ['11:00', 60, 'C'],
+      ],
+    });
+    shoot.act('block.start', shoot.block('C'), { at: '09:55' });
+    expect(
+      byTheClock(shoot, '10:00')
+        .slots.map(({ block, start }) => `${block.sceneLabel} ${shoot.clock(start)}`)
+        .slice(0, 3),
+    ).toEqual(['A 09:00', 'C 09:55', 'B 11:00']);
   });
 
   test('a start that syncs late never ends a block that began after it', () => {
@@ -174,7 +223,7 @@ describe('running blocks', () => {
 });
 
 describe('carrying over', () => {
-  test('lands once, after the last block, and leaves its extension behind', () => {
+  test('lands once, after the last block, without its extension', () => {
     const workspace = rehearse();
     const [today, tomorrow] = [
       workspace.plan(THREE_BLOCKS),
@@ -185,7 +234,97 @@ describe('carrying over', () => {
     today.act('shot.carryOver', carry);
     expect(() => today.act('shot.carryOver', carry, { by: 'secondAd' })).toThrow('1C is already carried over.');
     expect(tomorrow.day.shots.all()).toMatchObject([{ label: '1C', status: 'todo', extraMinutes: 0 }]);
-    expect(tomorrow.block('Carried over')).toMatchObject({ plannedStart: tomorrow.time('10:00'), plannedMinutes: 30 });
+    expect(tomorrow.block('Kitchen')).toMatchObject({ plannedStart: tomorrow.time('10:00'), plannedMinutes: 30 });
+  });
+
+  test.each([
+    [undefined, 30],
+    ['09:42', 42],
+    ['10:30', 60],
+  ])('takes away the part of a 30-minute extension that was not used, when carried at %s', (at, minutesLeft) => {
+    const workspace = rehearse();
+    const [today, tomorrow] = [workspace.plan(THREE_BLOCKS), workspace.plan({ date: '2026-10-15' })];
+    const { id } = today.shot('1C');
+    today.act('shot.extend', { id, minutes: 30 });
+    if (at) today.act('shot.start', { id }, { at: '09:00' });
+    const { actionId } = today.act('shot.carryOver', { id, toShootId: tomorrow.id }, { at });
+    expect(effectiveMinutes(today.day, today.block('Kitchen'))).toBe(minutesLeft);
+    today.act('undo', { actionId });
+    expect(effectiveMinutes(today.day, today.block('Kitchen'))).toBe(90);
+  });
+
+  test('brings the scene’s number, place and cast, and either of two carries can be undone first', () => {
+    const workspace = rehearse();
+    const today = workspace.plan({
+      locations: [{ name: 'Miller House' }],
+      blocks: [
+        [
+          '09:00',
+          60,
+          'Porch',
+          {
+            sceneNumber: '11',
+            cast: ['JUNE'],
+            shots: [
+              ['11A', 20],
+              ['11B', 25],
+            ],
+          },
+        ],
+      ],
+      people: [['June Hale']],
+    });
+    const tomorrow = workspace.plan({ date: '2026-10-15', locations: [{ name: 'Diner' }], people: [['June Hale']] });
+    today.act('booking.edit', { id: today.person('June Hale').id, set: { blockIds: [today.block('Porch').id] } });
+    const plan = () => ['blocks', 'shots', 'locations', 'bookings'].map((name) => tomorrow.day[name].all());
+    const before = plan();
+    const carries = ['11A', '11B'].map((label) =>
+      today.act('shot.carryOver', { id: today.shot(label).id, toShootId: tomorrow.id }),
+    );
+    const block = tomorrow.block('Porch');
+    expect(block).toMatchObject({ sceneNumber: '11', cast: ['JUNE'], plannedMinutes: 45 });
+    expect([placeOf(tomorrow.day, block).name, tomorrow.person('June Hale').blockIds]).toEqual([
+      'Miller House',
+      [block.id],
+    ]);
+
+    today.act('undo', { actionId: carries[0].actionId });
+    expect([today.shot('11A').status, tomorrow.day.shots.size, tomorrow.block('Porch').plannedMinutes]).toEqual([
+      'todo',
+      1,
+      25,
+    ]);
+    today.act('undo', { actionId: carries[1].actionId });
+    expect(plan()).toEqual(before);
+  });
+
+  test.each([
+    ['a tick', (phone, id) => phone.act('shot.finish', { id }, '09:20')],
+    [
+      'an approved take',
+      (phone, shotId, id = crypto.randomUUID()) => {
+        phone.act('take.roll', { id, shotId }, '09:18');
+        for (const type of ['take.cut', 'take.approve']) phone.act(type, { id }, '09:20');
+      },
+    ],
+  ])('yields to %s made with no signal, however far it was carried, and its author is told', (_, get) => {
+    const workspace = rehearse();
+    const [today, tomorrow, dayAfter] = [THREE_BLOCKS, { date: '2026-10-15' }, { date: '2026-10-16' }].map(
+      workspace.plan,
+    );
+    const { id } = today.shot('1B');
+    const phone = today.phone('secondAd');
+    get(phone, id);
+    today.act('shot.carryOver', { id, toShootId: tomorrow.id }, { at: '09:30' });
+    tomorrow.act('shot.carryOver', { id: tomorrow.shot('1B').id, toShootId: dayAfter.id });
+    const notices = phone.sync().flatMap((outcome) => outcome.notices);
+    expect([
+      today.shot('1B').status,
+      tomorrow.day.shots.size,
+      dayAfter.day.shots.size,
+      dayAfter.day.blocks.size,
+    ]).toEqual(['done', 0, 0, 1]);
+    expect(notices).toMatchObject([{ memberId: MEMBERS.ad.id, title: '1B was got, and is no longer carried over' }]);
   });
 
   test('is taken back after the other day has been removed', () => {

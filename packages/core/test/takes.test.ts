@@ -90,3 +90,40 @@ test('a held change names a record that is itself held, and its author hears of 
     { memberId: MEMBERS.ad.id, title: 'The producer dismissed your change', body: 'Cut 3B take 1 · Test shoot' },
   ]);
 });
+
+test('an undo never leaves two takes approved or two open', () => {
+  const shoot = rehearse().plan(THREE_BLOCKS);
+  const first = roll(shoot, '1A', '09:00');
+  const cut = shoot.act('take.cut', first, { at: '09:01' });
+  shoot.act('take.approve', first, { at: '09:02' });
+  const mark = shoot.act('take.mark', { ...first, mark: 'no_good' }, { at: '09:03' });
+  shoot.act('take.approve', roll(shoot, '1A', '09:04'), { at: '09:05' });
+  expect(() => shoot.act('undo', { actionId: mark.actionId })).toThrow('Take 2 is approved now');
+  expect(() => shoot.act('undo', { actionId: cut.actionId })).toThrow('Take 2 is rolling now');
+});
+
+test.each([
+  ['an approval', ['take.approve'], 'todo'],
+  ['an approval and then Next shot', ['take.approve', 'shot.moveOn'], 'todo'],
+  ['Next shot before any approval', ['shot.moveOn', 'take.approve'], 'done'],
+])('marking the approved take no good reopens a shot only if that approval finished it: %s', (_, types, status) => {
+  const shoot = rehearse().plan(THREE_BLOCKS);
+  const take = roll(shoot, '1A', '09:00');
+  shoot.act('take.cut', take, { at: '09:01' });
+  const moveOn = { id: shoot.shot('1A').id, nextId: shoot.shot('1B').id };
+  for (const [index, type] of types.entries())
+    shoot.act(type, type === 'shot.moveOn' ? moveOn : take, { at: `09:0${2 + index}` });
+  const { actionId } = shoot.act('take.mark', { ...take, mark: 'no_good' }, { at: '09:05' });
+  expect(shoot.shot('1A').status).toBe(status);
+  shoot.act('undo', { actionId });
+  expect(shoot.shot('1A')).toMatchObject({ status: 'done', doneAt: shoot.time('09:02') });
+});
+
+test('Next shot finishes its shot though the next one was dropped meanwhile', () => {
+  const shoot = rehearse().plan(THREE_BLOCKS);
+  const phone = shoot.phone('secondAd');
+  phone.act('shot.moveOn', { id: shoot.shot('1A').id, nextId: shoot.shot('1B').id }, '09:10');
+  shoot.act('shot.drop', shoot.shot('1B'));
+  phone.sync();
+  expect([shoot.shot('1A').status, shoot.shot('1B').status]).toEqual(['done', 'dropped']);
+});

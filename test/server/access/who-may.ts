@@ -28,7 +28,7 @@ export const ROUTES = {
   staff: `
     POST /uploads  GET /uploads/:sha256  GET /budget-changes/:id/overage.pdf
     GET /shoots/:id/callsheet/pdf  GET /shoots/:id/bookings/:bookingId/call-link
-    GET /shoots/:id/history  GET /shoots/:id/schedule/pdf  GET /shoots/:id/shot-list/pdf
+    GET /shoots/:id/deadlines  GET /shoots/:id/history  GET /shoots/:id/schedule/pdf  GET /shoots/:id/shot-list/pdf
     GET /releases  GET /releases/certificate  GET /shoots/:id/releases.zip
     POST /shoots/:id/releases/:releaseId/qr  GET /shoots/:id/releases/:releaseId/pdf
     GET /shoots/:id/wrap-preview.pdf  GET /shoots/:id/wrap-reports/:reportId/pdf  GET /shoots/:id/exports/:name`,
@@ -90,14 +90,16 @@ export function actionTable({ ids, office, members, dayId, otherId, lockedId, ne
       'block.add': { id: newId, locationId: ids.location },
       'block.edit block.retime': edit(ids.laterBlock, { plannedMinutes: 7 }),
       'block.correctTimes': edit(ids.block, { actualEnd: at }),
-      'block.start block.moveUp block.remove': { id: ids.laterBlock },
+      'block.start block.remove': { id: ids.laterBlock },
+      'block.moveUp': { id: newId, $after: 'block.add' },
+      'block.record': { id: ids.laterBlock, start: at },
       'block.end': { id: ids.block },
       'block.extend': { id: ids.block, minutes: 5 },
       'schedule.reorder schedule.takeOut cast.match': { ids: [ids.laterBlock] },
       'plan.moveScenes': { ids: [ids.laterBlock], toShootId: otherId },
       'plan.moveShots': { ids: [ids.shot], toShootId: otherId },
       'shot.edit': edit(ids.shot, { label: 'New' }),
-      'shot.start shot.drop shot.remove': { id: ids.shot },
+      'shot.start shot.moveOn shot.drop shot.remove': { id: ids.shot },
       'shot.move': { id: ids.shot, blockId: ids.block },
       'shot.extend': { id: ids.shot, minutes: 5 },
       'shot.carryOver': { id: ids.shot, toShootId: otherId },
@@ -111,6 +113,8 @@ export function actionTable({ ids, office, members, dayId, otherId, lockedId, ne
       'take.edit': edit(ids.take, { note: 'New' }),
       'booking.add': { id: newId, personName: 'New', locationId: ids.location, blockIds: [ids.block] },
       'booking.edit booking.correct booking.replace': edit(ids.booking, { role: 'New' }),
+      'booking.merge booking.keepApart': { id: ids.booking, otherId: newId, $after: 'booking.add' },
+      'shooter.add shooter.remove': { id: members.shooterB.id },
       'booking.correctTimes': edit(ids.booking, { checkedInAt: at }),
       'booking.checkIn booking.cancelCheckIn booking.markAbsent booking.remove': { id: ids.booking },
       'booking.checkOut addressBook.remember': { ids: [ids.booking], $after: 'booking.checkIn' },

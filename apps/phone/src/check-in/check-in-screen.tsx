@@ -1,5 +1,15 @@
 import { useNow } from '@shootday/client/react';
-import { type Booking, type Day, headcount, lunchCount, minutesOverdue, searchable, sortBy } from '@shootday/core';
+import {
+  type Booking,
+  type Day,
+  duplicateOf,
+  headcount,
+  line,
+  lunchCount,
+  minutesOverdue,
+  searchable,
+  sortBy,
+} from '@shootday/core';
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -49,6 +59,7 @@ export function CheckInScreen(): ReactNode {
     });
 
   const { booked, present, late } = headcount(day, now);
+  const twice = bookings.find((booking) => duplicateOf(day, booking));
   const add = (): void => open(<AddPersonSheet name={people.length === 0 ? query : ''} />);
   return (
     <Screen
@@ -66,7 +77,11 @@ export function CheckInScreen(): ReactNode {
           {mayChange && <Button kind="quiet" icon={UserPlus} label="Add" spoken="Add a person" onPress={add} />}
         </TitleBar>
       }
-      underToast={<Text colour="soft">Lunch for {lunchCount(day)}</Text>}
+      underToast={
+        <Text colour={twice ? 'amber' : 'soft'} numberOfLines={2}>
+          {line(`Lunch for ${lunchCount(day)}`, twice && `${twice.personName} may be listed twice`)}
+        </Text>
+      }
     >
       <Stack style={{ padding: SPACE.s }}>
         <SearchField label="Search by name or role" value={query} onChange={setQuery} />

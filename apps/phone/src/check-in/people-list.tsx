@@ -1,4 +1,4 @@
-import { minutesOverdue } from '@shootday/core';
+import { duplicateOf, minutesOverdue } from '@shootday/core';
 import Users from 'lucide-react-native/icons/users';
 import { memo, type ReactNode } from 'react';
 import { Empty, List } from '../kit';
@@ -14,7 +14,8 @@ interface PeopleListProps {
 function Person({ id, now }: { id: string; now: number }): ReactNode {
   const booking = useFromDay((day) => day.bookings.get(id));
   const overdue = useFromDay((day) => (booking ? minutesOverdue(day, booking, now) : 0));
-  return booking && <PersonRow booking={booking} overdue={overdue} />;
+  const duplicated = useFromDay((day) => booking !== undefined && duplicateOf(day, booking) !== undefined);
+  return booking && <PersonRow booking={booking} overdue={overdue} duplicated={duplicated} />;
 }
 
 function listsTheSame(a: PeopleListProps, b: PeopleListProps): boolean {

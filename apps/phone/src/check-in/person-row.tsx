@@ -6,7 +6,7 @@ import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { memo, type ReactNode } from 'react';
-import { Button, type Colour, type Glyph, Icon, Row, Text, useSheets } from '../kit';
+import { Button, type Colour, type Glyph, Icon, Row, Tag, Text, useSheets } from '../kit';
 import { useClock, useMayChange } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { PersonSheet } from './person-sheet';
@@ -27,26 +27,27 @@ function lookOf(
 export const PersonRow = memo(function PersonRow({
   booking,
   overdue,
+  duplicated,
 }: {
   booking: Booking;
   overdue: number;
+  duplicated: boolean;
 }): ReactNode {
   'use memo';
   const act = useAct();
   const clock = useClock();
   const { open } = useSheets();
   const mayChange = useMayChange();
-  const { id, personName, checkedInAt, checkInCancelledAt } = booking;
+  const { id, personName, checkedInAt } = booking;
   const { icon, colour, state } = lookOf(booking, overdue, clock);
   const details = (): void => open(<PersonSheet id={id} />);
   return (
     <Row
       title={personName}
       detail={line(booking.role, isMinor(booking) && 'Minor', booking.broughtBack && 'Was removed')}
+      trailing={duplicated && <Tag label="Twice?" colour="amber" />}
       leading={<Icon of={icon} colour={colour} size={28} />}
-      onPress={
-        mayChange && !checkedInAt ? () => act('booking.checkIn', { id, sawCancelledAt: checkInCancelledAt }) : details
-      }
+      onPress={mayChange && !checkedInAt ? () => act('booking.checkIn', { id }) : details}
       controls={
         <Button
           label={`More for ${personName}`}

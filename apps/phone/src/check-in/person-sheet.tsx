@@ -1,15 +1,20 @@
-import { line, phoneLink } from '@shootday/core';
+import { hasEarlyCall, line, phoneLink } from '@shootday/core';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Clock from 'lucide-react-native/icons/clock';
+import Coffee from 'lucide-react-native/icons/coffee';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import Undo from 'lucide-react-native/icons/undo-2';
+import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { Row, Sheet, Text, useSheets } from '../kit';
 import { TimeSheet } from '../schedule/time-sheet';
 import { useClock, useFromDay, useMayChange } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
+import { DuplicateRows } from './duplicate-rows';
+import { EditPersonSheet } from './edit-person-sheet';
 
 export function PersonSheet({ id }: { id: string }): ReactNode {
   const act = useAct();
@@ -17,9 +22,10 @@ export function PersonSheet({ id }: { id: string }): ReactNode {
   const { open } = useSheets();
   const mayChange = useMayChange();
   const booking = useFromDay((day) => day.bookings.get(id));
+  const early = useFromDay((day) => booking !== undefined && hasEarlyCall(day)(booking));
   if (!booking) return <Sheet title="This person was removed from the day." />;
 
-  const { personName, checkedInAt, checkedOutAt, absent, phone, guardianPhone } = booking;
+  const { personName, checkedInAt, checkedOutAt, absent, hadBreakfast, phone, guardianPhone } = booking;
   function timeRow(word: string, field: 'checkedInAt' | 'checkedOutAt', time: string): ReactNode {
     const save = (corrected: string): Promise<boolean> =>
       act('booking.correctTimes', { id, set: { [field]: corrected } });
@@ -29,6 +35,7 @@ export function PersonSheet({ id }: { id: string }): ReactNode {
   }
   return (
     <Sheet title={personName} detail={line(booking.role, booking.department, `Call ${clock(booking.callTime)}`)}>
+      {mayChange && <DuplicateRows booking={booking} />}
       {!!booking.notes && (
         <Row title="Notes">
           <Text>{booking.notes}</Text>
@@ -58,11 +65,7 @@ export function PersonSheet({ id }: { id: string }): ReactNode {
           ) : (
             <Row icon={LogOut} title="Check out" onPress={() => act('booking.checkOut', { ids: [id] })} />
           )}
-          <Row
-            icon={Undo}
-            title="Undo the check-in"
-            onPress={() => act('booking.cancelCheckIn', { id, sawCheckedInAt: checkedInAt })}
-          />
+          <Row icon={Undo} title="Not here after all" onPress={() => act('booking.cancelCheckIn', { id })} />
         </>
       )}
       {mayChange && !checkedInAt && (
@@ -71,6 +74,29 @@ export function PersonSheet({ id }: { id: string }): ReactNode {
           title={absent ? 'Expected after all' : 'Mark as absent'}
           onPress={() => act('booking.markAbsent', { id, absent: !absent })}
         />
+      )}
+      {mayChange && early && (
+        <Row
+          icon={Coffee}
+          title={hadBreakfast ? 'Had no breakfast after all' : 'Had breakfast'}
+          detail={`Their meal is then due from ${hadBreakfast ? 'their own call' : 'crew call'}.`}
+          onPress={() => act('booking.edit', { id, set: { hadBreakfast: !hadBreakfast } })}
+        />
+      )}
+      {mayChange && (
+        <>
+          <Row
+            icon={Pencil}
+            title="Correct their details"
+            onPress={() => open(<EditPersonSheet booking={booking} />)}
+          />
+          <Row
+            icon={UserMinus}
+            colour="red"
+            title="Remove from the day"
+            onPress={() => act('booking.remove', { id })}
+          />
+        </>
       )}
     </Sheet>
   );

@@ -2,26 +2,30 @@ import { useNow } from '@shootday/client/react';
 import {
   blockTitle,
   coverage,
-  creditOf,
   groupBy,
   line,
   type Office,
   type Shot,
   sceneNow,
   searchable,
-  shooterName,
+  shooterNames,
   tallyShots,
 } from '@shootday/core';
 import Camera from 'lucide-react-native/icons/camera';
+import X from 'lucide-react-native/icons/x';
 import { type Dispatch, type ReactNode, type SetStateAction, useCallback, useDeferredValue, useMemo } from 'react';
-import { Empty, List, SearchField, SectionHeading, SPACE, Stack } from '../kit';
+import { Button, Empty, List, SearchField, SectionHeading, SPACE, Stack } from '../kit';
 import { useClock, useDay } from '../shoots/shoot-context';
 import { EventShotRow } from './event-shot-row';
+import { UNASSIGNED } from './lane-row';
 
 type Selection = ReadonlySet<string> | undefined;
 
 interface AllShotsProps {
   office: Office;
+  /** The one lane to show: a shooter's id, or `UNASSIGNED`. */
+  laneId: string | undefined;
+  onAllLanes(): void;
   query: string;
   onQuery(query: string): void;
   /** Present while shots are being picked to reassign. */
@@ -29,14 +33,24 @@ interface AllShotsProps {
   onSelect: Dispatch<SetStateAction<Selection>>;
 }
 
-export function AllShots({ office, query, onQuery, selection, onSelect }: AllShotsProps): ReactNode {
+export function AllShots({
+  office,
+  laneId,
+  onAllLanes,
+  query,
+  onQuery,
+  selection,
+  onSelect,
+}: AllShotsProps): ReactNode {
   const day = useDay();
   const clock = useClock();
   const now = useNow();
-  const { shots } = useMemo(() => coverage(office, day), [office, day]);
+  const whole = useMemo(() => coverage(office, day), [office, day]);
+  const lane = whole.lanes.find(({ shooterId = UNASSIGNED }) => shooterId === laneId);
+  const { shots } = lane ?? whole;
   const currentBlockId = useMemo(() => sceneNow(day, now).current?.block.id, [day, now]);
   const wanted = useDeferredValue(query);
-  const whose = useCallback((shot: Shot) => shooterName(office, creditOf(office, day, shot)), [office, day]);
+  const whose = useCallback((shot: Shot) => shooterNames(office, day, shot), [office, day]);
   const items = useMemo(() => {
     const found = searchable(shots, (shot) => line(shot.label, shot.people, whose(shot)))(wanted);
     return [...groupBy(found, ({ blockId }) => day.blocks.get(blockId))].flatMap(([block, inBlock]) =>
@@ -56,10 +70,19 @@ export function AllShots({ office, query, onQuery, selection, onSelect }: AllSho
   return (
     <>
       <Stack style={{ padding: SPACE.s, paddingTop: 0 }}>
-        <SearchField label="Search shots or shooters" value={query} onChange={onQuery} />
+        {lane ? (
+          <Button
+            icon={X}
+            label={lane.name}
+            spoken={`Show everyone’s shots, not only: ${lane.name}`}
+            onPress={onAllLanes}
+          />
+        ) : (
+          <SearchField label="Search shots or shooters" value={query} onChange={onQuery} />
+        )}
       </Stack>
       <List
-        key={wanted ? 'found' : 'all'}
+        key={wanted ? 'found' : laneId}
         opensAt={Math.max(0, current)}
         items={items}
         keyOf={({ id }) => id}

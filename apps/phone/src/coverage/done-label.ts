@@ -1,6 +1,8 @@
-import type { Actor, Shot } from '@shootday/core';
+import type { Client } from '@shootday/client';
+import { type Shot, usualCredit } from '@shootday/core';
 
-/** A shooter who ticks off someone else's shot takes the credit, and the button says so. */
-export function doneLabel({ id, role }: Actor, { shooterId }: Shot): string {
-  return role === 'shooter' && shooterId !== id ? 'I got it' : 'Done';
+/** Someone with a camera who ticks off another's shot takes the credit, and the button says so. */
+export function doneLabel(client: Client, shootId: string, shot: Shot): string {
+  const [office, day] = [client.office(), client.day(shootId)];
+  return office && day && usualCredit(office, day, client.actor.id, shot) !== shot.shooterId ? 'I got it' : 'Done';
 }

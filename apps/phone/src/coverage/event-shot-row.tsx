@@ -6,7 +6,7 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { memo, type ReactNode } from 'react';
 import { Button, Icon, Row, Text, useSheets } from '../kit';
-import { useMayChange } from '../shoots/shoot-context';
+import { useMayChange, useShootId } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { doneLabel } from './done-label';
 import { EventShotSheet } from './event-shot-sheet';
@@ -28,7 +28,8 @@ export const EventShotRow = memo(function EventShotRow({
 }: EventShotRowProps): ReactNode {
   const act = useAct();
   const { open } = useSheets();
-  const finish = useLive(({ actor }) => doneLabel(actor, shot));
+  const shootId = useShootId();
+  const finish = useLive((client) => doneLabel(client, shootId, shot));
   const { id, label, mustGet } = shot;
   const done = shot.status === 'done';
   const mayMark = useMayChange(EVERYONE) && !done;

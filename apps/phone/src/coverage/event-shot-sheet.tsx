@@ -1,13 +1,17 @@
 import { useClient, useOffice } from '@shootday/client/react';
 import {
   allowedMinutes,
-  creditOf,
   EVERYONE,
   formatMinutes,
   isUnfinished,
   line,
+  mayNote,
+  mayReopen,
   SHOT_STATUS_LABELS,
   shooterName,
+  shooterNames,
+  shootersOf,
+  usualCredit,
 } from '@shootday/core';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -30,7 +34,8 @@ import { ShotNoteSheet } from './shot-note-sheet';
 export function EventShotSheet({ id }: { id: string }): ReactNode {
   const day = useDay();
   const office = useOffice();
-  const { actor } = useClient();
+  const client = useClient();
+  const { actor } = client;
   const act = useAct();
   const clock = useClock();
   const { open } = useSheets();
@@ -38,12 +43,17 @@ export function EventShotSheet({ id }: { id: string }): ReactNode {
   const unlocked = useMayChange(EVERYONE);
   const shot = day.shots.get(id);
   if (!shot || !office) return <Sheet title="This shot was removed." />;
-  const { label, status, doneAt, doneBy, mustGet, lastChance, image } = shot;
-  const mine = shot.shooterId === actor.id || doneBy === actor.id;
+  const { label, status, doneAt, shooterId, mustGet, lastChance, image } = shot;
+  const takesCredit = usualCredit(office, day, actor.id, shot) === actor.id;
   const finish = (
-    <Button kind="solid" icon={Check} label={doneLabel(actor, shot)} onPress={() => act('shot.finish', { id })} />
+    <Button
+      kind="solid"
+      icon={Check}
+      label={doneLabel(client, day.shoot.id, shot)}
+      onPress={() => act('shot.finish', { id })}
+    />
   );
-  const reopen = status === 'done' && (staff || doneBy === actor.id) && (
+  const reopen = status === 'done' && mayReopen(day, actor, shot) && (
     <Button icon={Undo} label="Not done after all" onPress={() => act('shot.reopen', { id })} />
   );
   return (
@@ -51,7 +61,7 @@ export function EventShotSheet({ id }: { id: string }): ReactNode {
       title={label}
       detail={line(
         doneAt ? `Done ${clock(doneAt)}` : SHOT_STATUS_LABELS[status],
-        shooterName(office, creditOf(office, day, shot)),
+        shooterNames(office, day, shot),
         formatMinutes(allowedMinutes(shot)),
         mustGet && (lastChance ? `Must get by ${clock(lastChance)}` : 'Must get'),
         shot.size,
@@ -62,8 +72,18 @@ export function EventShotSheet({ id }: { id: string }): ReactNode {
       <Stack padded>
         {image && <StoredImage file={image} label={`Reference for ${label}`} />}
         <ShotBrief shot={shot} />
+        {staff && takesCredit && isUnfinished(shot) && !!shooterId && shooterId !== actor.id && (
+          <Button
+            icon={Check}
+            label={`${shooterName(office, shooterId)} got it`}
+            onPress={() => act('shot.finish', { id, shooterId })}
+          />
+        )}
+        {unlocked && takesCredit && status === 'done' && !shootersOf(office, day, shot).includes(actor.id) && (
+          <Button icon={Check} label="I got it too" onPress={() => act('shot.finish', { id })} />
+        )}
         <ButtonRow>
-          {(staff || (unlocked && mine)) && (
+          {unlocked && mayNote(day, actor, shot) && (
             <Button grow icon={NotebookPen} label="Notes" onPress={() => open(<ShotNoteSheet shot={shot} />)} />
           )}
           {staff && isUnfinished(shot) && (

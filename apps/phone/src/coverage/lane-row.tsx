@@ -1,8 +1,10 @@
-import { isUnfinished } from '@shootday/core';
+import { useOffice } from '@shootday/client/react';
+import { idsOf, isOnTheTeam, isUnfinished, TAKING_OFF_NOTE } from '@shootday/core';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import { memo, type ReactNode } from 'react';
 import { Bar, Button, Row, SPACE, Stack, Text, useSheets } from '../kit';
 import { useDay, useMayChange } from '../shoots/shoot-context';
+import { useAct } from '../sync/use-act';
 import { ReassignSheet } from './reassign-sheet';
 
 interface LaneRowProps {
@@ -11,12 +13,27 @@ interface LaneRowProps {
   done: number;
   total: number;
   detail: string;
-  onPress(name: string): void;
+  onPress(laneId: string): void;
 }
 
-function ReassignTheRest({ shooterId }: Pick<LaneRowProps, 'shooterId'>): ReactNode {
-  const left = useDay().shots.where('shooterId', shooterId).filter(isUnfinished);
-  return <ReassignSheet ids={left.map(({ id }) => id)} />;
+export const UNASSIGNED = 'unassigned';
+
+function ReassignTheRest({ shooterId, name }: Pick<LaneRowProps, 'shooterId' | 'name'>): ReactNode {
+  const day = useDay();
+  const office = useOffice();
+  const act = useAct();
+  return (
+    <ReassignSheet ids={idsOf(day.shots.where('shooterId', shooterId).filter(isUnfinished))}>
+      {!!shooterId && office && isOnTheTeam(office, day, shooterId) && (
+        <Row
+          colour="red"
+          title={`Take ${name} off this event`}
+          detail={TAKING_OFF_NOTE}
+          onPress={() => act('shooter.remove', { id: shooterId })}
+        />
+      )}
+    </ReassignSheet>
+  );
 }
 
 /** It takes plain values, so that one shooter's mark redraws one row. */
@@ -33,7 +50,7 @@ export const LaneRow = memo(function LaneRow({
   return (
     <Row
       title={name}
-      onPress={() => onPress(name)}
+      onPress={() => onPress(shooterId ?? UNASSIGNED)}
       trailing={
         <Text kind="strong" align="right" style={{ minWidth: 3 * SPACE.xl }}>
           {done} of {total}
@@ -46,8 +63,8 @@ export const LaneRow = memo(function LaneRow({
             icon={ArrowRightLeft}
             iconOnly
             kind="quiet"
-            disabled={done === total}
-            onPress={() => open(<ReassignTheRest shooterId={shooterId} />)}
+            disabled={!shooterId && done === total}
+            onPress={() => open(<ReassignTheRest shooterId={shooterId} name={name} />)}
           />
         )
       }

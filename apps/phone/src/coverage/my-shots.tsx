@@ -54,8 +54,8 @@ export function MyShots({ office, shooterId }: { office: Office; shooterId: stri
         shots.filter(({ status }) => status === 'done'),
       ),
     ];
-    return { items, inDanger: mustGetsInDanger(mine, now) };
-  }, [day, now, shooterId, shots]);
+    return { items, inDanger: mustGetsInDanger(office, day, mine, now) };
+  }, [office, day, now, shooterId, shots]);
 
   function draw(item: Item): ReactElement {
     if (typeof item === 'string') return <SectionHeading title={item} />;

@@ -1,6 +1,7 @@
 import { useNow, useOffice, usePresence } from '@shootday/client/react';
 import {
   coverage,
+  describeAvailability,
   isUnfinished,
   lastHeardLabel,
   line,
@@ -11,18 +12,26 @@ import {
 } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { Row, SectionHeading, Sheet } from '../kit';
-import { useDay } from '../shoots/shoot-context';
+import { useClock, useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 
-export function ReassignSheet({ ids, onDone }: { ids: readonly string[]; onDone?(): void }): ReactNode {
+interface ReassignProps {
+  ids: readonly string[];
+  onDone?(): void;
+  /** More rows, after the shooters. */
+  children?: ReactNode;
+}
+
+export function ReassignSheet({ ids, onDone, children }: ReassignProps): ReactNode {
   const day = useDay();
   const office = useOffice();
   const act = useAct();
   const lastHeard = usePresence();
   const now = useNow();
+  const clock = useClock();
   const shots = ids.flatMap((id) => day.shots.get(id) ?? []).filter(isUnfinished);
   const [first] = shots;
-  if (!office || !first) return <Sheet title="There is nothing left to reassign." />;
+  if (!office || !first) return <Sheet title="There is nothing left to reassign.">{children}</Sheet>;
 
   const { lanes } = coverage(office, day);
   const others = membersWithoutLane(office, lanes);
@@ -44,12 +53,16 @@ export function ReassignSheet({ ids, onDone }: { ids: readonly string[]; onDone?
             <Row
               key={lane.shooterId}
               title={lane.name}
-              detail={line(workLeft(lane), lastHeardLabel(lane, lastHeard, now))}
+              detail={line(
+                workLeft(lane),
+                describeAvailability(office, day, lane.shooterId, now, clock) ?? lastHeardLabel(lane, lastHeard, now),
+              )}
               onPress={() => giveTo(lane.shooterId ?? null)}
             />
           ),
       )}
       {wouldChange(undefined) && <Row title="Nobody" detail="Leave unassigned" onPress={() => giveTo(null)} />}
+      {children}
       {others.length > 0 && <SectionHeading title="Others in the workspace" />}
       {others.map(({ id, name, role }) => (
         <Row key={id} title={name} detail={ROLE_LABELS[role]} onPress={() => giveTo(id)} />

@@ -3,13 +3,13 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Across, Button, Icon, SPACE, Stack, Text, themedStyles, useSheets } from '../kit';
+import { Across, Button, Icon, Press, SPACE, Stack, Text, themedStyles, useSheets } from '../kit';
 import { useClock, useMayChange } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { EventShotSheet } from './event-shot-sheet';
 
-/** A title over three lines of detail. */
-const TEXT_HEIGHT = 82;
+/** A title of two lines over three of detail. */
+const TEXT_HEIGHT = 104;
 
 const useStyles = themedStyles((theme) => ({
   row: { padding: SPACE.s, paddingLeft: SPACE.l, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: theme.rule },
@@ -17,7 +17,7 @@ const useStyles = themedStyles((theme) => ({
   move: { width: 120 },
 }));
 
-/** It is as tall with a risk as without one. */
+/** It is as tall with a risk as without one, unless the shot's name is very long. */
 export function RiskRow({ office, risk }: { office: Office; risk: MustGetRisk | undefined }): ReactNode {
   const styles = useStyles();
   const act = useAct();
@@ -25,42 +25,45 @@ export function RiskRow({ office, risk }: { office: Office; risk: MustGetRisk | 
   const { open } = useSheets();
   const { fontScale } = useWindowDimensions();
   const rescue = useMayChange() && risk?.rescue;
+  const size = { flex: 1, minHeight: TEXT_HEIGHT * fontScale, justifyContent: 'center' } as const;
+  if (!risk)
+    return (
+      <Across style={styles.row}>
+        <Stack gap="none" accessible style={size}>
+          <Across>
+            <Icon of={CircleCheck} size={20} colour="green" />
+            <Text kind="strong">None at risk</Text>
+          </Across>
+          <Text kind="small" colour="soft">
+            A must-get that its shooter cannot reach in time shows here, with the move that saves it.
+          </Text>
+        </Stack>
+      </Across>
+    );
+
+  const { shot, passed } = risk;
   return (
     <Across style={styles.row}>
-      <Stack grow gap="none" accessible style={{ minHeight: TEXT_HEIGHT * fontScale, justifyContent: 'center' }}>
+      <Press pressed="dimmed" style={size} onPress={() => open(<EventShotSheet id={shot.id} />)}>
         <Across>
-          {risk ? (
-            <Icon of={TriangleAlert} size={20} colour={risk.passed ? 'red' : 'amber'} />
-          ) : (
-            <Icon of={CircleCheck} size={20} colour="green" />
-          )}
-          <Text kind="strong" numberOfLines={1} style={styles.title}>
-            {risk?.shot.label ?? 'None at risk'}
+          <Icon of={TriangleAlert} size={20} colour={passed ? 'red' : 'amber'} />
+          <Text kind="strong" style={styles.title}>
+            {shot.label}
           </Text>
         </Across>
-        <Text kind="small" colour="soft" numberOfLines={3}>
-          {risk
-            ? describeMustGetRisk(office, risk, clock)
-            : 'A must-get that its shooter cannot reach in time shows here, with the move that saves it.'}
+        <Text kind="small" colour="soft">
+          {describeMustGetRisk(office, risk, clock)}
         </Text>
-      </Stack>
-      {risk && (
+      </Press>
+      {rescue && (
         <Stack style={styles.move}>
-          {rescue ? (
-            <Button
-              kind="solid"
-              tall
-              label={rescue.label}
-              spoken={`${rescue.label}: ${risk.shot.label}`}
-              onPress={() => act('batch', rescue.batch)}
-            />
-          ) : (
-            <Button
-              label="Open"
-              spoken={`Open ${risk.shot.label}`}
-              onPress={() => open(<EventShotSheet id={risk.shot.id} />)}
-            />
-          )}
+          <Button
+            kind="solid"
+            tall
+            label={rescue.label}
+            spoken={`${rescue.label}: ${shot.label}`}
+            onPress={() => act('batch', rescue.batch)}
+          />
         </Stack>
       )}
     </Across>

@@ -27,6 +27,7 @@ function Shots({ office }: { office: Office }): ReactNode {
   const mayReassign = useMayChange();
   const [chosen, choose] = useState<View>(isShooter ? 'mine' : 'team');
   const [query, setQuery] = useState('');
+  const [laneId, setLaneId] = useState<string>();
   const [selection, setSelection] = useState<ReadonlySet<string>>();
 
   const teamIsBeside = usePane() === 'main';
@@ -37,13 +38,14 @@ function Shots({ office }: { office: Office }): ReactNode {
     all: 'All shots',
   };
 
-  const show = useCallback((next: View, search = '') => {
+  const show = useCallback((next: View, lane?: string) => {
     choose(next);
-    setQuery(search);
+    setQuery('');
+    setLaneId(lane);
     setSelection(undefined);
   }, []);
-  const showLane = useCallback((name: string) => show('all', name), [show]);
-  useParamOnce('find', showLane);
+  const showLane = useCallback((lane: string) => show('all', lane), [show]);
+  useParamOnce('lane', showLane);
 
   const mayChoose = Object.keys(views).some((other) => other !== view);
   const maySelect = mayReassign && view === 'all';
@@ -84,7 +86,15 @@ function Shots({ office }: { office: Office }): ReactNode {
       {view === 'mine' && <MyShots office={office} shooterId={me} />}
       {view === 'team' && <Team office={office} onShowLane={showLane} />}
       {view === 'all' && (
-        <AllShots office={office} query={query} onQuery={setQuery} selection={selection} onSelect={setSelection} />
+        <AllShots
+          office={office}
+          laneId={laneId}
+          onAllLanes={() => show('all')}
+          query={query}
+          onQuery={setQuery}
+          selection={selection}
+          onSelect={setSelection}
+        />
       )}
     </Screen>
   );

@@ -11,7 +11,7 @@ export function TeamPane(): ReactNode {
   const office = useOffice();
   return (
     <Screen header={<DeadlineLine />}>
-      {office && <Team office={office} onShowLane={(find) => go('Tabs', { screen: 'Shots', params: { find } })} />}
+      {office && <Team office={office} onShowLane={(lane) => go('Tabs', { screen: 'Shots', params: { lane } })} />}
     </Screen>
   );
 }

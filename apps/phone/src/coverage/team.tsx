@@ -1,16 +1,24 @@
 import { useNow, usePresence } from '@shootday/client/react';
-import { coverage, lastHeardLabel, mustGetRisks, type Office, sceneNow, workLeft } from '@shootday/core';
+import {
+  coverage,
+  describeAvailability,
+  lastHeardLabel,
+  mustGetRisks,
+  type Office,
+  sceneNow,
+  workLeft,
+} from '@shootday/core';
 import Camera from 'lucide-react-native/icons/camera';
 import { type ReactNode, useMemo } from 'react';
 import { Empty, Page, SectionHeading } from '../kit';
-import { useDay } from '../shoots/shoot-context';
+import { useClock, useDay } from '../shoots/shoot-context';
 import { LaneRow } from './lane-row';
 import { RiskRow } from './risk-row';
 import { Scoreboard } from './scoreboard';
 
 interface TeamProps {
   office: Office;
-  onShowLane(name: string): void;
+  onShowLane(laneId: string): void;
 }
 
 /** The most urgent risk has a row that is always there, and the others come last, so that no shooter's row moves. */
@@ -18,6 +26,7 @@ export function Team({ office, onShowLane }: TeamProps): ReactNode {
   const lastHeard = usePresence();
   const now = useNow();
   const day = useDay();
+  const clock = useClock();
   const whole = useMemo(() => coverage(office, day), [office, day]);
   const scene = useMemo(() => sceneNow(day, now), [day, now]);
   const risks = useMemo(() => mustGetRisks(office, day, now), [office, day, now]);
@@ -36,7 +45,12 @@ export function Team({ office, onShowLane }: TeamProps): ReactNode {
           name={lane.name}
           done={lane.done}
           total={lane.shots.length}
-          detail={[workLeft(lane), lastHeardLabel(lane, lastHeard, now)].filter(Boolean).join('\n')}
+          detail={[
+            workLeft(lane),
+            describeAvailability(office, day, lane.shooterId, now, clock) ?? lastHeardLabel(lane, lastHeard, now),
+          ]
+            .filter(Boolean)
+            .join('\n')}
           onPress={onShowLane}
         />
       ))}

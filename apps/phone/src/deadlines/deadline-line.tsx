@@ -1,5 +1,5 @@
 import { useSituation } from '@shootday/client/react';
-import { advice, type Tone } from '@shootday/core';
+import { type Advice, advice, type Tone } from '@shootday/core';
 import Timer from 'lucide-react-native/icons/timer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -21,6 +21,7 @@ import {
 } from '../kit';
 import { useClock, useDay, useMayChange } from '../shoots/shoot-context';
 import { DeadlinesSheet } from './deadlines-sheet';
+import { RecordSheet } from './record-sheet';
 import { RescueSheet } from './rescue-sheet';
 
 const GROUNDS: Record<Tone, keyof Theme> = { late: 'redWash', 'at risk': 'amberWash', good: 'panel', neutral: 'panel' };
@@ -37,7 +38,7 @@ function Line(): ReactNode {
   const { open } = useSheets();
   const seen = useSituation(useDay());
   const tightest = seen && advice(seen.situation.day, seen.outlook, seen.situation.now, clock);
-  const { text, tone } = tightest ?? { text: 'No deadline is ahead', tone: 'neutral' };
+  const { text, tone, toRecord }: Advice = tightest ?? { text: 'No deadline is ahead', tone: 'neutral' };
   return (
     <Across gap="none" style={{ backgroundColor: theme[GROUNDS[tone]] }}>
       <Press pressed="dimmed" onPress={() => open(<DeadlinesSheet />)} style={styles.line}>
@@ -52,11 +53,13 @@ function Line(): ReactNode {
           {text}
         </Text>
       </Press>
-      {tone === 'late' && (
-        <TextGrowth value={LITTLE_GROWTH}>
-          <Button kind="quiet" label="Save the day" onPress={() => open(<RescueSheet />)} />
-        </TextGrowth>
-      )}
+      <TextGrowth value={LITTLE_GROWTH}>
+        {toRecord ? (
+          <Button kind="quiet" label="Record it" onPress={() => open(<RecordSheet prospect={toRecord} />)} />
+        ) : (
+          tone === 'late' && <Button kind="quiet" label="Save the day" onPress={() => open(<RescueSheet />)} />
+        )}
+      </TextGrowth>
     </Across>
   );
 }

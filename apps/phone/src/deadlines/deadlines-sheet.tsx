@@ -1,8 +1,9 @@
 import { useSituation } from '@shootday/client/react';
-import { describeEstimate, describeSlack, line, wordsFor } from '@shootday/core';
+import { deadlineText, describeEstimate, describeSlack, describeTimes, line } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { Button, Row, Sheet, Text, TONE_COLOURS, useSheets } from '../kit';
 import { useClock, useDay } from '../shoots/shoot-context';
+import { RecordSheet } from './record-sheet';
 import { RescueSheet } from './rescue-sheet';
 
 export function DeadlinesSheet(): ReactNode {
@@ -10,6 +11,7 @@ export function DeadlinesSheet(): ReactNode {
   const clock = useClock();
   const { open } = useSheets();
   const { prospects = [], atRisk = [], cost = 0 } = useSituation(day)?.outlook ?? {};
+  const live = day.shoot.status === 'live';
   return (
     <Sheet
       title="Deadlines"
@@ -17,18 +19,14 @@ export function DeadlinesSheet(): ReactNode {
       footer={atRisk.length > 0 && <Button kind="solid" label="Save the day" onPress={() => open(<RescueSheet />)} />}
     >
       {prospects.map((prospect) => {
-        const { deadline, dueAt, at, past } = prospect;
+        const { deadline } = prospect;
         const slack = describeSlack(prospect);
         return (
           <Row
             key={deadline.id}
-            title={wordsFor(deadline).title}
-            detail={[
-              `Due ${clock(dueAt)}, ${past ? 'was' : 'heading for'} ${clock(at)}`,
-              describeEstimate(day, prospect.cost),
-            ]
-              .filter(Boolean)
-              .join('\n')}
+            title={deadlineText(deadline).title}
+            detail={[describeTimes(prospect, clock), describeEstimate(day, prospect.cost)].filter(Boolean).join('\n')}
+            onPress={live && deadline.awaits ? () => open(<RecordSheet prospect={prospect} />) : undefined}
             trailing={
               <Text kind="smallStrong" colour={TONE_COLOURS[slack.tone]}>
                 {slack.text}

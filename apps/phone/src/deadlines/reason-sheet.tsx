@@ -7,7 +7,7 @@ import { useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 
 interface ReasonSheetProps {
-  delay: Pick<Delay, 'minutes' | 'shotId' | 'blockId'>;
+  delay: Pick<Delay, 'minutes' | 'shotId' | 'blockId' | 'extensionId'>;
   /** What the extension added to the day's estimated cost. */
   addedCost?: number;
 }

@@ -1,5 +1,5 @@
 import type { Client } from '@shootday/client';
-import { type Day, describeRisk, nextShootDay, outlook, wordsFor } from '@shootday/core';
+import { type Day, deadlineText, describeRisk, nextShootDay, outlook } from '@shootday/core';
 import type { Alert } from '../schedule/alerts';
 import { deviceClock } from '../shoots/shoot-context';
 
@@ -10,7 +10,7 @@ export function riskAlerts(client: Client, day: Day, now: number): Alert[] {
   return outlook({ day, nextDay, now }).atRisk.map((prospect) => ({
     id: `risk/${shoot.id}/${prospect.deadline.id}`,
     dueAt: now,
-    title: `At risk: ${wordsFor(prospect.deadline).title}`,
+    title: `At risk: ${deadlineText(prospect.deadline).title}`,
     body: `${describeRisk(prospect, (moment) => deviceClock(moment, shoot.timeZone))}.`,
     path: `shoots/${shoot.id}/schedule`,
   }));

@@ -8,7 +8,7 @@ type OpensItem = { open?: string } | undefined;
 export type TabRoutes = {
   Schedule: undefined;
   OnSet: undefined;
-  Shots: (OpensItem & { find?: string }) | undefined;
+  Shots: (OpensItem & { lane?: string }) | undefined;
   Callsheet: OpensItem;
   Releases: OpensItem;
   Budget: OpensItem;

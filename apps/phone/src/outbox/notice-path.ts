@@ -5,6 +5,7 @@ export const NOTICE_SCREENS = {
   budget_change_decided: 'budget',
   callsheet_confirmed: 'callsheet',
   callsheet_problem: 'callsheet',
+  carry_changed: 'schedule',
   change_held: 'wrap',
   held_change_dismissed: 'not-applied',
   held_changes_applied: 'schedule',

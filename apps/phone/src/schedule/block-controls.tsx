@@ -1,26 +1,36 @@
-import { type Block, blocksAhead, blocksJumped, blockTitle, isRunning, runningBlock, step } from '@shootday/core';
+import { useNow } from '@shootday/client/react';
+import { type Block, blocksDisplaced, blockTitle, isRunning, isUntouched, step } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { noteOf, usePreview } from '../deadlines/use-preview';
 import { Across, Button, useSheets } from '../kit';
 import { useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
-import { useEndBlock } from './end-block';
+import { EndedOnTimeButton } from './ended-on-time-button';
 import { ExtendButton, ExtendSheet } from './extend';
+import { useEndBlock, useStartBlock } from './leave-block';
 
 export function BlockControls({ block }: { block: Block }): ReactNode {
   const day = useDay();
   const act = useAct();
   const { open } = useSheets();
   const endBlock = useEndBlock();
+  const startBlock = useStartBlock();
+  const now = useNow();
   const { id } = block;
   const target = { type: 'block.extend', id, name: blockTitle(block) } as const;
-  const waiting = !block.actualStart && !block.actualEnd && !block.fixed;
-  const mayMoveUp = waiting && (runningBlock(day) ? blocksAhead(day, id) : blocksJumped(day, id)).length > 0;
+  const mayMoveUp = isUntouched(block) && !block.fixed && blocksDisplaced(day, id, now).length > 0;
   const movedUp = usePreview(() => (mayMoveUp ? step('block.moveUp', { id }) : undefined));
 
-  if (block.actualEnd) return <Button label="Go back into this block" onPress={() => act('block.start', { id })} />;
+  if (block.actualEnd)
+    return (
+      <Button
+        label={block.actualStart ? 'Go back into this block' : 'Start it now'}
+        onPress={() => startBlock(block)}
+      />
+    );
   return (
     <>
+      <EndedOnTimeButton block={block} />
       <Across>
         <ExtendButton target={target} minutes={5} />
         <ExtendButton target={target} minutes={10} />
@@ -38,7 +48,7 @@ export function BlockControls({ block }: { block: Block }): ReactNode {
         {isRunning(block) ? (
           <Button grow kind="solid" tall label="End block" onPress={() => endBlock(block)} />
         ) : (
-          <Button grow kind="solid" tall label="Start block" onPress={() => act('block.start', { id })} />
+          <Button grow kind="solid" tall label="Start block" onPress={() => startBlock(block)} />
         )}
       </Across>
     </>

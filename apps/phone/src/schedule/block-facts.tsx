@@ -10,6 +10,7 @@ import {
   placeOf,
   type Slot,
   slipOf,
+  toIso,
 } from '@shootday/core';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
@@ -52,6 +53,21 @@ function RecordedTime({
   );
 }
 
+function RecordButton({ slot: { block, start } }: { slot: Slot }): ReactNode {
+  const act = useAct();
+  const { open } = useSheets();
+  const ask = (): void =>
+    open(
+      <TimeSheet
+        title="Started"
+        detail={blockTitle(block)}
+        time={toIso(start)}
+        onSave={(time) => act('block.record', { id: block.id, start: time })}
+      />,
+    );
+  return useMayChange() && <Button label="Record when it was" onPress={ask} />;
+}
+
 export function BlockTimes({ slot }: { slot: Slot }): ReactNode {
   const day = useDay();
   const clock = useClock();
@@ -64,9 +80,9 @@ export function BlockTimes({ slot }: { slot: Slot }): ReactNode {
   );
   return (
     <Stack padded>
-      <Text kind="figure" colour={slipOf(slot) > 0 && !block.actualEnd ? 'red' : 'ink'}>
+      <Text kind="figure" colour={slipOf(slot) > 0 && !slot.over ? 'red' : 'ink'}>
         {clock(start)}
-        {end > start && (
+        {end > start && !(block.actualStart && block.endInferred) && (
           <Text kind="title" colour="soft">
             {' '}
             to {clock(end)}
@@ -84,7 +100,10 @@ export function BlockTimes({ slot }: { slot: Slot }): ReactNode {
       {!!block.notes && <Text>{block.notes}</Text>}
       <Across wrap>
         <RecordedTime block={block} field="actualStart" name="Started" />
-        <RecordedTime block={block} field="actualEnd" name={block.endInferred ? 'Over by' : 'Ended'} />
+        {(!!block.actualStart || !block.endInferred) && (
+          <RecordedTime block={block} field="actualEnd" name={block.endInferred ? 'Over by' : 'Ended'} />
+        )}
+        {slot.over && !block.actualStart && <RecordButton slot={slot} />}
       </Across>
     </Stack>
   );

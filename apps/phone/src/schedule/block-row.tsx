@@ -1,6 +1,5 @@
 import {
   BLOCK_TYPE_LABELS,
-  type Block,
   blockTitle,
   carriedFrom,
   contactOf,
@@ -10,8 +9,10 @@ import {
   formatMinutes,
   isLost,
   isRunning,
+  isUnfinished,
   line,
   placeOf,
+  realEnd,
   type Shot,
   type Slot,
   shotsOf,
@@ -31,9 +32,20 @@ const styles = StyleSheet.create({
   struck: { textDecorationLine: 'line-through' },
 });
 
-export function BlockState({ block, clashMinutes = 0 }: { block: Block; clashMinutes?: number }): ReactNode {
+/** Only a block whose work is on record reads "Done". */
+export function BlockState({ day, slot: { block, over, clashMinutes } }: { day: Day; slot: Slot }): ReactNode {
   if (isRunning(block)) return <Tag label="Now" colour="accent" />;
-  if (block.actualEnd) return <Tag label="Done" colour="green" />;
+  if (over || block.actualEnd) {
+    const shots = shotsOf(day, block.id);
+    const left = shots.filter(isUnfinished).length;
+    if (left > 0) return <Tag label={`${count(left, 'shot')} left`} colour="amber" />;
+    const recorded = block.actualStart || realEnd(block) || shots.some(({ status }) => status === 'done');
+    return recorded ? (
+      <Tag label="Done" colour="green" />
+    ) : (
+      <Tag label={shots.length > 0 ? 'Not shot' : 'Not recorded'} />
+    );
+  }
   if (clashMinutes > 0) return <Tag label={`${clashMinutes} min clash`} colour="amber" />;
   return (block.fixed || block.type === 'wrap') && <Tag label="Fixed" />;
 }
@@ -53,11 +65,12 @@ function shotLine({ shoot }: Day, shots: readonly Shot[]): string {
   return line(...named, shots.length > SHOTS_NAMED && `${shots.length - SHOTS_NAMED} more`);
 }
 
-export function BlockRow({ day, slot, clashMinutes }: { day: Day; slot: Slot; clashMinutes: number }): ReactNode {
+export function BlockRow({ day, slot, byTheClock }: { day: Day; slot: Slot; byTheClock: Slot }): ReactNode {
   'use memo';
   const go = useGo();
   const clock = useClock();
-  const { block } = slot;
+  const { block, over } = slot;
+  const { start: expected, resumesAt } = byTheClock;
   const title = blockTitle(block);
   const kind = BLOCK_TYPE_LABELS[block.type];
   const contact = contactOf(day, block);
@@ -66,7 +79,7 @@ export function BlockRow({ day, slot, clashMinutes }: { day: Day; slot: Slot; cl
   return (
     <Row
       title={title}
-      colour={block.actualEnd ? 'soft' : 'ink'}
+      colour={over ? 'soft' : 'ink'}
       detail={line(
         carriedFrom(block.carriedFromDates) ?? (kind !== title && kind),
         block.type !== 'wrap' && formatMinutes(effectiveMinutes(day, block)),
@@ -75,7 +88,7 @@ export function BlockRow({ day, slot, clashMinutes }: { day: Day; slot: Slot; cl
       current={isRunning(block)}
       leading={
         <Stack gap="none" style={[styles.times, { minWidth: start.length > 5 ? 82 : 52 }]}>
-          <Text kind="strong" colour={block.actualEnd ? 'soft' : slipOf(slot) > 0 ? 'red' : 'ink'}>
+          <Text kind="strong" colour={over ? 'soft' : slipOf(slot) > 0 ? 'red' : 'ink'}>
             {start}
           </Text>
           {slipOf(slot) !== 0 && (
@@ -85,9 +98,14 @@ export function BlockRow({ day, slot, clashMinutes }: { day: Day; slot: Slot; cl
           )}
         </Stack>
       }
-      trailing={<BlockState block={block} clashMinutes={clashMinutes} />}
+      trailing={<BlockState day={day} slot={byTheClock} />}
       onPress={() => go('Block', { blockId: block.id })}
     >
+      {(resumesAt !== undefined || expected > slot.start) && (
+        <Text kind="smallStrong" colour="amber">
+          {resumesAt ? `Goes on at ${clock(resumesAt)}` : `Heading for ${clock(expected)}`}
+        </Text>
+      )}
       {contact && (
         <Text kind="small" colour="soft" numberOfLines={1}>
           {line(contact.name, contact.phone)}

@@ -1,4 +1,4 @@
-import { BLOCK_TYPE_LABELS, blockTitle, formatPages, line, openTake, project, shotsOf } from '@shootday/core';
+import { BLOCK_TYPE_LABELS, blockTitle, formatPages, line, openTake, shotsOf, timetable } from '@shootday/core';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
@@ -17,7 +17,7 @@ export function BlockScreen({ route }: ShootScreen<'Block'>): ReactNode {
   const { open } = useSheets();
   const mayChange = useMayChange();
   const besideOnSet = usePane() === 'main';
-  const slot = project(day).slots.find(({ block }) => block.id === route.params.blockId);
+  const slot = timetable(day).slots.find(({ block }) => block.id === route.params.blockId);
   if (!slot)
     return (
       <Screen header={<TitleBar title="Block" />}>
@@ -40,7 +40,7 @@ export function BlockScreen({ route }: ShootScreen<'Block'>): ReactNode {
     <Screen
       header={
         <TitleBar title={blockTitle(block)} detail={detail}>
-          <BlockState block={block} />
+          <BlockState day={day} slot={slot} />
         </TitleBar>
       }
       footer={runnable && (rolling ? <RollButton huge shot={rolling} /> : <BlockControls block={block} />)}

@@ -1,5 +1,15 @@
 import { useShoots } from '@shootday/client/react';
-import { carryTargets, dayLabel, formatDate, line, type Shoot, type Shot, shotNames, step } from '@shootday/core';
+import {
+  carryTargets,
+  dayLabel,
+  formatDate,
+  line,
+  type Shoot,
+  type Shot,
+  type Step,
+  shotNames,
+  step,
+} from '@shootday/core';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 import { Empty, Row, Sheet } from '../kit';
@@ -8,17 +18,16 @@ import { useAct } from '../sync/use-act';
 
 interface CarryOverProps {
   shots: readonly Shot[];
-  /** The block to end along with it. */
-  endingBlockId?: string;
+  /** What ends their block along with it. */
+  leaving?: Step;
 }
 
-export function CarryOverSheet({ shots, endingBlockId }: CarryOverProps): ReactNode {
+export function CarryOverSheet({ shots, leaving }: CarryOverProps): ReactNode {
   const act = useAct();
   const targets = carryTargets(useShoots(), useDay().shoot);
   const summary = `Carry ${shotNames(shots)} over`;
   function carry(to: Shoot): Promise<boolean> {
-    const actions = shots.map(({ id }) => step('shot.carryOver', { id, toShootId: to.id }));
-    if (endingBlockId) actions.push(step('block.end', { id: endingBlockId }));
+    const actions = shots.map(({ id }) => step('shot.carryOver', { id, toShootId: to.id })).concat(leaving ?? []);
     return act('batch', { summary, actions });
   }
   return (

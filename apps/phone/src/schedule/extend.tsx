@@ -25,7 +25,13 @@ function useExtend({ type, id }: Extendable): (minutes: number, addedCost?: numb
     return act(
       type,
       { id, minutes },
-      { followUp: { label: 'Why?', onPress: () => open(<ReasonSheet delay={delay} addedCost={addedCost} />) } },
+      {
+        followUp: {
+          label: 'Why?',
+          onPress: ({ action }) =>
+            open(<ReasonSheet delay={{ ...delay, extensionId: action.id }} addedCost={addedCost} />),
+        },
+      },
     );
   };
 }

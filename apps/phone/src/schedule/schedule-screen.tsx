@@ -1,5 +1,5 @@
 import { useIsOneOf, useNow } from '@shootday/client/react';
-import { headcount, isRunning, STAFF, standing } from '@shootday/core';
+import { forecast, headcount, isRunning, STAFF, timetable } from '@shootday/core';
 import Flag from 'lucide-react-native/icons/flag';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { type ReactNode, useState } from 'react';
@@ -30,18 +30,17 @@ function DayButtons(): ReactNode {
 
 export function ScheduleScreen(): ReactNode {
   const day = useDay();
-  const { projection, forecast } = standing(day, useNow());
-  const [opensAt] = useState(() => Math.max(0, projection.slots.findIndex(({ block }) => isRunning(block)) - 1));
+  const { slots } = timetable(day);
+  const byTheClock = forecast(day, useNow()).slots;
+  const [opensAt] = useState(() => Math.max(0, slots.findIndex(({ block }) => isRunning(block)) - 1));
   return (
     <Screen header={!usePane() && <DeadlineLine />} footer={useIsOneOf(STAFF) && <DayButtons />}>
       <List
-        items={projection.slots}
+        items={slots}
         opensAt={opensAt}
-        footer={projection.slots.length > 1 ? null : <NothingScheduled />}
+        footer={slots.length > 1 ? null : <NothingScheduled />}
         keyOf={({ block }) => block.id}
-        draw={(item, index) => (
-          <BlockRow day={day} slot={item} clashMinutes={forecast.slots[index]?.clashMinutes ?? 0} />
-        )}
+        draw={(item, index) => <BlockRow day={day} slot={item} byTheClock={byTheClock[index] ?? item} />}
       />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { useShoots } from '@shootday/client/react';
+import { useClient, useShoots } from '@shootday/client/react';
 import {
   allowedMinutes,
   carriedFrom,
@@ -7,6 +7,7 @@ import {
   formatMinutes,
   isUnfinished,
   line,
+  mayReopen,
   SHOT_STATUS_LABELS,
   type Shot,
   shotsOf,
@@ -30,6 +31,7 @@ import { useAct } from '../sync/use-act';
 import { TakeRow } from '../takes/take-row';
 import { CarryOverSheet } from './carry-over-sheet';
 import { ExtendSheet } from './extend';
+import { useShotsLeftFollowUp } from './leave-block';
 import { MoveShotsSheet } from './move-shots-sheet';
 
 function Replanning({ shot }: { shot: Shot }): ReactNode {
@@ -101,16 +103,21 @@ function Replanning({ shot }: { shot: Shot }): ReactNode {
 function Progress({ shot }: { shot: Shot }): ReactNode {
   const act = useAct();
   const staff = useMayChange();
+  const day = useDay();
+  const actor = useClient().actor;
+  const shotsLeft = useShotsLeftFollowUp();
   const { id, status } = shot;
   if (status === 'carried_over')
     return staff && <Button icon={Undo} label="Bring back to today" onPress={() => act('shot.bringBack', { id })} />;
   return (
     <ButtonRow>
-      {status === 'todo' ? (
-        staff && <Button grow icon={Play} label="Shoot now" onPress={() => act('shot.start', { id })} />
-      ) : (
-        <Button grow icon={Undo} label="Back to to-do" onPress={() => act('shot.reopen', { id })} />
-      )}
+      {status === 'todo'
+        ? staff && (
+            <Button grow icon={Play} label="Shoot now" onPress={() => act('shot.start', { id }, shotsLeft(shot))} />
+          )
+        : mayReopen(day, actor, shot) && (
+            <Button grow icon={Undo} label="Back to to-do" onPress={() => act('shot.reopen', { id })} />
+          )}
       {isUnfinished(shot) && <Button grow icon={Check} label="Mark done" onPress={() => act('shot.finish', { id })} />}
     </ButtonRow>
   );

@@ -1,24 +1,27 @@
-import { useNow } from '@shootday/client/react';
+import { useNow, useSituation } from '@shootday/client/react';
 import { type Standing, standing } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Across, BackButton, SPACE, Stack, Text, TONE_COLOURS, themedStyles, useIsTablet } from '../kit';
 import { useClock, useDay } from '../shoots/shoot-context';
-import { LateWarning } from './late-warning';
+import { useLateWarning } from './use-late-warning';
 
 const useStyles = themedStyles((theme) => ({
   header: { borderBottomWidth: 2, borderColor: theme.ink },
-  figures: { height: 72, paddingRight: SPACE.l },
+  figures: { height: 50, paddingRight: SPACE.l },
+  cause: { height: 22, alignItems: 'flex-start', justifyContent: 'flex-end', paddingHorizontal: SPACE.l },
+  keeps: { flexShrink: 0 },
+  shrinks: { flexShrink: 1 },
   headline: { lineHeight: 42, maxHeight: 46, flexShrink: 0 },
   // On a narrow phone it takes two lines.
   unit: { flexShrink: 1, alignSelf: 'flex-end', lineHeight: 16, paddingBottom: 5 },
 }));
 
-function Headline({ projection, headline, tone }: Standing): ReactNode {
+function Headline({ headline, tone }: Standing): ReactNode {
   'use memo';
   const colour = TONE_COLOURS[tone];
   const styles = useStyles();
-  const figure = projection.minutesBehind > 0 ? String(projection.minutesBehind) : '';
+  const [figure] = /^\d+/.exec(headline) ?? [];
   if (!figure)
     return (
       <Text kind="title" colour={colour} maxFontSizeMultiplier={1.1} numberOfLines={1} style={styles.headline}>
@@ -38,6 +41,31 @@ function Headline({ projection, headline, tone }: Standing): ReactNode {
   );
 }
 
+/** Why the day will not end as projected. A shot that is over its time is said even when it changes nothing. */
+function Cause({ forecast, cause }: Standing): ReactNode {
+  const styles = useStyles();
+  const clock = useClock();
+  const late = useLateWarning();
+  const text = {
+    kind: 'smallStrong',
+    colour: late || forecast.minutesBehind > 0 ? 'red' : 'soft',
+    maxFontSizeMultiplier: 1.1,
+    numberOfLines: 1,
+  } as const;
+  return (
+    <Across accessible gap="none" style={styles.cause}>
+      <Text {...text} style={styles.shrinks}>
+        {late ?? cause}
+      </Text>
+      {!!cause && (
+        <Text {...text} style={styles.keeps}>
+          , so {clock(forecast.wrap)}
+        </Text>
+      )}
+    </Across>
+  );
+}
+
 /** Where the day stands, above every tab. Its height never changes. */
 export function StandingHeader(): ReactNode {
   'use memo';
@@ -45,8 +73,10 @@ export function StandingHeader(): ReactNode {
   const day = useDay();
   const clock = useClock();
   const tablet = useIsTablet();
-  const stands = standing(day, useNow());
-  const { projection, forecast } = stands;
+  const now = useNow();
+  const seen = useSituation(day);
+  const stands = seen ? standing(seen.situation.day, now, seen.outlook) : standing(day, now);
+  const { projection } = stands;
   const small = { align: 'right', maxFontSizeMultiplier: 1.1 } as const;
   return (
     <View role="banner" style={styles.header}>
@@ -55,7 +85,6 @@ export function StandingHeader(): ReactNode {
         <BackButton to={tablet ? 'Shoots' : undefined} />
         <Stack grow gap="none">
           <Headline {...stands} />
-          <LateWarning />
         </Stack>
         <Stack gap="none">
           <Text kind="strong" {...small}>
@@ -64,13 +93,9 @@ export function StandingHeader(): ReactNode {
           <Text kind="small" colour="soft" {...small}>
             Due {clock(day.shoot.wrapTime)}
           </Text>
-          {forecast.wrap !== projection.wrap && (
-            <Text kind="smallStrong" colour={forecast.minutesBehind > 0 ? 'red' : 'soft'} {...small}>
-              By the clock {clock(forecast.wrap)}
-            </Text>
-          )}
         </Stack>
       </Across>
+      <Cause {...stands} />
     </View>
   );
 }

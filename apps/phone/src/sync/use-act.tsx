@@ -12,7 +12,7 @@ import { RetimeSheet, useAttempt, useUndo } from './take-back';
 export type Act = <Type extends ActionType>(
   type: Type,
   args: ArgsOf<Type>,
-  options?: { stay?: boolean; followUp?: { label: string; onPress(): void } },
+  options?: { stay?: boolean; followUp?: { label: string; onPress(receipt: Receipt): void } },
 ) => Promise<boolean>;
 
 /** Does something to the open shoot, and shows it with its Undo, or shows why it was refused. */
@@ -29,7 +29,9 @@ export function useAct(): Act {
       attempt(async () => {
         const saved = client.dispatch(step(type, args, shootId));
         const receipt: Receipt = await (stay ? saved : sheets.closeAfter(saved));
-        const buttons: ToastContent['buttons'] = followUp ? [followUp] : [];
+        const buttons: ToastContent['buttons'] = followUp
+          ? [{ ...followUp, onPress: () => followUp.onPress(receipt) }]
+          : [];
         if (receipt.timed)
           buttons.push({
             label: 'It happened earlier',

@@ -5,11 +5,12 @@ import {
   formatStopwatch,
   isRunning,
   isUnfinished,
+  isUntouched,
   openTake,
   orderedShots,
+  remainingWork,
   SECOND,
   type Shot,
-  step,
   type Take,
   takeLength,
   takesOf,
@@ -20,8 +21,9 @@ import History from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { Across, Button, ButtonRow, Sheet, Stack, useSheets } from '../kit';
 import { AddShotSheet } from '../schedule/add-shot-sheet';
-import { useEndBlock } from '../schedule/end-block';
+import { EndedOnTimeButton } from '../schedule/ended-on-time-button';
 import { type Extendable, ExtendButton, ExtendSheet } from '../schedule/extend';
+import { useEndBlock, useStartBlock } from '../schedule/leave-block';
 import { ShotSheet } from '../schedule/shot-sheet';
 import { useDay } from '../shoots/shoot-context';
 import { RecentChangesSheet } from '../sync/take-back';
@@ -30,10 +32,13 @@ import { RollButton } from './roll-button';
 import { TakeSheet } from './take-sheet';
 import { VerdictButtons } from './verdict-buttons';
 
+const startLabel = (block: Block): string => `${block.actualStart ? 'Back to' : 'Start'} ${blockTitle(block)}`;
+
 function MoreButtons({ block }: { block: Block }): ReactNode {
-  const act = useAct();
   const { open } = useSheets();
   const endBlock = useEndBlock();
+  const startBlock = useStartBlock();
+  const meal = remainingWork(useDay()).blocks.find((other) => other.type === 'lunch' && isUntouched(other));
   return (
     <>
       <ButtonRow>
@@ -47,9 +52,8 @@ function MoreButtons({ block }: { block: Block }): ReactNode {
         />
       </ButtonRow>
       {isRunning(block) && <Button label={`End ${blockTitle(block)}`} onPress={() => endBlock(block)} />}
-      {!block.actualStart && !block.actualEnd && (
-        <Button label={`Start ${blockTitle(block)}`} onPress={() => act('block.start', { id: block.id })} />
-      )}
+      {isRunning(block) && meal && <Button label={`Break for ${blockTitle(meal)}`} onPress={() => startBlock(meal)} />}
+      {!isRunning(block) && <Button label={startLabel(block)} onPress={() => startBlock(block)} />}
     </>
   );
 }
@@ -82,23 +86,19 @@ function LastTake({ take }: { take: Take }): ReactNode {
   );
 }
 
-function MoveOnButton({ block, shot, nextShot }: { block: Block; shot: Shot; nextShot: Shot | undefined }): ReactNode {
+function MoveOnButton({ shot, nextShot }: { shot: Shot; nextShot: Shot | undefined }): ReactNode {
   const act = useAct();
   const rolling = openTake(useDay()) !== undefined;
   if (shot.status === 'todo')
     return <Button tall grow={0.9} label="Start shot" onPress={() => act('shot.start', { id: shot.id })} />;
 
-  const actions = [step('shot.finish', { id: shot.id })];
-  if (nextShot) actions.push(step('shot.start', { id: nextShot.id }));
-  else if (isRunning(block)) actions.push(step('block.end', { id: block.id }));
-  const summary = nextShot ? `Move on to ${nextShot.label}` : `End ${blockTitle(block)}`;
   return (
     <Button
       tall
       grow={0.9}
       label={nextShot ? 'Next shot' : 'End scene'}
       disabled={rolling}
-      onPress={() => act('batch', { summary, actions })}
+      onPress={() => act('shot.moveOn', { id: shot.id, nextId: nextShot?.id })}
     />
   );
 }
@@ -129,7 +129,7 @@ export function ShotControls({
           </ShotSheet>
         }
       >
-        <MoveOnButton block={block} shot={shot} nextShot={nextShot} />
+        <MoveOnButton shot={shot} nextShot={nextShot} />
       </TimeRow>
       <RollButton huge shot={shot} />
     </>
@@ -145,6 +145,13 @@ export function PlainBlockControls({ block, nextBlock }: { block: Block; nextBlo
   const target = { type: 'block.extend', id: block.id, name: title } as const;
   const toStart = isRunning(block) ? nextBlock : block;
   const end = (): Promise<boolean> => act('block.end', { id: block.id });
+  const skipAhead = firstShot && !toStart?.actualStart && (
+    <Button
+      kind="quiet"
+      label={`Skip ahead to ${firstShot.label}`}
+      onPress={() => act('shot.start', { id: firstShot.id })}
+    />
+  );
   const more = (
     <Sheet title={title}>
       <Stack padded>
@@ -155,23 +162,12 @@ export function PlainBlockControls({ block, nextBlock }: { block: Block; nextBlo
   );
   return (
     <>
-      {firstShot && (
-        <Button
-          kind="quiet"
-          label={`Skip ahead to ${firstShot.label}`}
-          onPress={() => act('shot.start', { id: firstShot.id })}
-        />
-      )}
+      <EndedOnTimeButton block={block} otherwise={skipAhead} />
       <TimeRow target={target} more={more}>
         <Button tall grow={0.9} label="End block" disabled={!isRunning(block)} onPress={end} />
       </TimeRow>
       {toStart ? (
-        <Button
-          huge
-          kind="solid"
-          label={`Start ${blockTitle(toStart)}`}
-          onPress={() => act('block.start', { id: toStart.id })}
-        />
+        <Button huge kind="solid" label={startLabel(toStart)} onPress={() => act('block.start', { id: toStart.id })} />
       ) : (
         <Button huge kind="solid" label={`End ${title}`} onPress={end} />
       )}

@@ -4,6 +4,7 @@ import Circle from 'lucide-react-native/icons/circle-dot';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { Button, SPACE, Stack } from '../kit';
+import { useShotsLeftFollowUp } from '../schedule/leave-block';
 import { useFromDay, useMayChange } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 
@@ -11,13 +12,14 @@ import { useAct } from '../sync/use-act';
 export function RollButton({ shot, huge }: { shot: Shot; huge?: boolean }): ReactNode {
   const client = useClient();
   const act = useAct();
+  const shotsLeft = useShotsLeftFollowUp();
   const open = useFromDay(openTake);
   const number = useFromDay((day) => nextTakeNumber(day, shot.id));
   if (open?.shotId === shot.id) {
     const cut = (): unknown => act('take.cut', { id: open.id }, { stay: true });
     return <Button kind="solid" colour="red" huge={huge} icon={Square} label="Cut" onPress={cut} />;
   }
-  const roll = (): unknown => act('take.roll', { id: client.newId(), shotId: shot.id, number });
+  const roll = (): unknown => act('take.roll', { id: client.newId(), shotId: shot.id, number }, shotsLeft(shot));
   return (
     <Button
       kind={huge ? 'solid' : 'plain'}

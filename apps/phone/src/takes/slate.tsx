@@ -1,16 +1,15 @@
 import {
   type Block,
+  blockDueAt,
   blockTitle,
   effectiveMinutes,
   formatMinutes,
   isLost,
   line,
-  MINUTE,
   placeOf,
   type Shot,
   shotsOf,
   timeLeft,
-  toMs,
 } from '@shootday/core';
 import ListVideo from 'lucide-react-native/icons/list-video';
 import type { ReactNode } from 'react';
@@ -21,6 +20,7 @@ import { useGo } from '../navigation/use-go';
 import { UnsignedNote } from '../releases/unsigned-note';
 import { useClock, useDay } from '../shoots/shoot-context';
 import { Countdown } from './countdown';
+import { MealBreakButton } from './meal-break-button';
 
 const styles = StyleSheet.create({
   slate: { flexGrow: 1, paddingHorizontal: SPACE.l, paddingTop: SPACE.s },
@@ -42,7 +42,7 @@ function TimeInHand({ block, shot, compact }: SlateProps): ReactNode {
   const clock = useClock();
   const size = compact ? 'figure' : 'clock';
   const length = effectiveMinutes(day, block);
-  const { actualStart } = block;
+  const due = blockDueAt(day, block);
   if (shot?.status === 'done')
     return (
       <Text kind={size} colour="green" align="center">
@@ -50,7 +50,7 @@ function TimeInHand({ block, shot, compact }: SlateProps): ReactNode {
       </Text>
     );
   if (shot) return <Countdown small={compact} leftAt={(now) => timeLeft(shot, now)} />;
-  if (actualStart) return <Countdown small={compact} leftAt={(now) => toMs(actualStart) + length * MINUTE - now} />;
+  if (due) return <Countdown small={compact} leftAt={(now) => due - now} />;
   return (
     <Text kind="figure" align="center">
       {clock(block.plannedStart)}
@@ -91,6 +91,7 @@ export function Slate(props: SlateProps): ReactNode {
             {shot?.mustGet && <Tag label="Must get" colour="amber" />}
           </Across>
         </Stack>
+        {shot && <MealBreakButton />}
         <Button label="Shot list" icon={ListVideo} iconOnly={compact} onPress={() => go('ShotList')} />
       </Across>
       {!!about && <Text numberOfLines={compact ? 1 : 3}>{about}</Text>}

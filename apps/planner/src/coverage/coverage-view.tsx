@@ -13,6 +13,8 @@ import { useNow, usePresence } from '@shootday/client/react';
 import {
   count,
   coverage,
+  describeAvailability,
+  isOnTheTeam,
   type Lane,
   lastHeardLabel,
   line,
@@ -21,6 +23,7 @@ import {
   type Shot,
   shooterName,
   spreadEvenly,
+  TAKING_OFF_NOTE,
   tallyShots,
 } from '@shootday/core';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
@@ -45,14 +48,12 @@ export function CoverageView(): ReactNode {
   const act = useAct();
   const lastHeard = usePresence();
   const now = useNow();
-  // A column that was added here lasts once it has a shot.
-  const [addedIds, setAddedIds] = useState<string[]>([]);
   const [selectedIds, select] = useState(NONE);
   const [draggedId, setDraggedId] = useState<string>();
   const sensors = useSensors(useSensor(MouseSensor, BY_MOUSE), useSensor(TouchSensor, BY_TOUCH));
 
   const whole = useMemo(() => coverage(office, day), [office, day]);
-  const lanes = [...new Set([undefined, ...whole.lanes.map(({ shooterId }) => shooterId), ...addedIds])].map(
+  const lanes = [...new Set([undefined, ...whole.lanes.map(({ shooterId }) => shooterId)])].map(
     (shooterId): Lane =>
       whole.lanes.find((lane) => lane.shooterId === shooterId) ?? {
         shooterId,
@@ -61,6 +62,7 @@ export function CoverageView(): ReactNode {
       },
   );
   const shooterIds = lanes.flatMap(({ shooterId }) => office.members.get(shooterId)?.id ?? []);
+  const onTheDay = lanes.filter(({ shooterId }) => isOnTheTeam(office, day, shooterId));
   const selected = whole.left.filter(({ id }) => selectedIds.has(id));
   const unassigned = lanes[0]?.left ?? [];
   const locked = day.shoot.status === 'locked';
@@ -83,7 +85,7 @@ export function CoverageView(): ReactNode {
     if (over) void give(dragged, over.data.current?.shooterId);
   }
   const spread = (what: string, shots: readonly Shot[]): ReactNode => (
-    <Menu.Item disabled={shots.length === 0} onClick={() => assign(spreadEvenly(day, shots, shooterIds))}>
+    <Menu.Item disabled={shots.length === 0} onClick={() => assign(spreadEvenly(office, day, shots, shooterIds))}>
       {what} ({shots.length})
     </Menu.Item>
   );
@@ -118,11 +120,19 @@ export function CoverageView(): ReactNode {
           )}
           <MenuButton label="Add a shooter" disabled={locked}>
             {membersWithoutLane(office, lanes).map(({ id, name, role }) => (
-              <Menu.Item key={id} onClick={() => setAddedIds([...addedIds, id])}>
+              <Menu.Item key={id} onClick={() => act('shooter.add', { id })}>
                 {line(name, ROLE_LABELS[role])}
               </Menu.Item>
             ))}
             <Menu.Label>The owner invites others under Members.</Menu.Label>
+          </MenuButton>
+          <MenuButton label="Take a shooter off" disabled={locked || onTheDay.length === 0}>
+            {onTheDay.map(({ shooterId: id = '', name }) => (
+              <Menu.Item key={id} onClick={() => act('shooter.remove', { id })}>
+                {name}
+              </Menu.Item>
+            ))}
+            <Menu.Label>{TAKING_OFF_NOTE}</Menu.Label>
           </MenuButton>
           <MenuButton label="Spread evenly" disabled={locked || shooterIds.length === 0}>
             {spread('The unassigned shots', unassigned)}
@@ -147,7 +157,10 @@ export function CoverageView(): ReactNode {
               day={day}
               clock={clock}
               lane={lane}
-              heard={day.shoot.status === 'live' ? lastHeardLabel(lane, lastHeard, now) : undefined}
+              heard={
+                describeAvailability(office, day, lane.shooterId, now, clock) ??
+                (day.shoot.status === 'live' ? lastHeardLabel(lane, lastHeard, now) : undefined)
+              }
               selectedIds={selectedIds}
               onToggle={toggle}
             />

@@ -1,6 +1,6 @@
 import { Fieldset, SimpleGrid, Stack, Text, Title } from '@mantine/core';
 import { useSituation } from '@shootday/client/react';
-import { describeEstimate, describeSlack, wordsFor } from '@shootday/core';
+import { deadlineText, describeEstimate, describeSlack } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { RecordList } from '../kit/record-list';
 import { TONE_COLOURS } from '../kit/theme';
@@ -19,7 +19,7 @@ function Prospects(): ReactNode {
       empty="Deadlines appear once the day has a schedule."
       rows={prospects.map((prospect, place) => ({ ...prospect, id: String(place), left: describeSlack(prospect) }))}
       columns={[
-        { head: 'Deadline', line: 'first', cell: ({ deadline }) => wordsFor(deadline).title },
+        { head: 'Deadline', line: 'first', cell: ({ deadline }) => deadlineText(deadline).title },
         { head: 'Due', width: 90, cell: ({ dueAt }) => clock(dueAt) },
         { head: 'Heading for', width: 100, cell: ({ at }) => clock(at) },
         {

@@ -1,19 +1,11 @@
-import { type CallsheetRevision, type Day, dayAsIssued, nextShootDay, type Shoot } from '@shootday/core';
+import { type CallsheetRevision, dayAsIssued, type Shoot } from '@shootday/core';
 import { callsheetTitle, fileName } from '@shootday/documents';
 import { imageDataUri } from '../files';
 import type { NamedFile } from '../files/send-file';
 import { PDF } from '../pdf/printer';
 import type { Services } from '../services';
+import { nextDayOf } from '../shoots/next-day';
 import type { Ledger } from '../sync/ledger';
-
-async function nextDayOf({ database }: Services, ledger: Ledger, shoot: Shoot): Promise<Day | undefined> {
-  const later = await database
-    .records('shoots')
-    .find<Shoot>({ workspaceId: ledger.workspaceId, date: { $gt: shoot.date }, removed: { $exists: false } })
-    .toArray();
-  const next = nextShootDay(later, shoot);
-  return next && ledger.day(next.id);
-}
 
 /** A revision as it was issued, or with none, a draft of the day as it stands. */
 export async function printCallsheet(

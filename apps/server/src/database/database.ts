@@ -39,6 +39,8 @@ export interface LogDocument {
   trace?: string;
   /** For an action that came back after a restore: what it was, and the version that it first had. */
   sentBack?: { type: string; version: number };
+  /** The actions that it took back. */
+  undoes?: string[];
 }
 
 export interface JobDocument extends Job {

@@ -46,4 +46,8 @@ export const MIGRATIONS: readonly Migration[] = [
   },
   { name: 'subjects in the log', up: addSubjects },
   { name: 'members among the readers of reports', up: addMembersToReports },
+  {
+    name: 'undone actions',
+    up: ({ log }) => log.createIndex({ undoes: 1 }, { sparse: true }),
+  },
 ];

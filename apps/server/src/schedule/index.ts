@@ -1,6 +1,6 @@
 import { contactOf, EVERYONE, Id, Instant, standing, toIso, toMs } from '@shootday/core';
 import { z } from 'zod';
-import { IdParams } from '../http/params';
+import { AtQuery, IdParams } from '../http/params';
 import type { Subject } from '../services';
 import { readableDay } from '../sync/pulls';
 
@@ -13,13 +13,6 @@ const Schedule = z.object({
   forecastWrap: Instant,
 });
 
-// In a query, the + of an offset that was not escaped arrives as a space.
-const asTyped = (at: unknown): unknown =>
-  typeof at === 'string' ? at.replace(/ (?=\d\d:\d\d$)/, '+') || undefined : at;
-const At = z.object({
-  at: z.preprocess(asTyped, Instant.optional()).optional().describe('The moment of the forecast. The default is now.'),
-});
-
 export const schedule: Subject = {
   routes(app, { clock }) {
     app.get(
@@ -29,7 +22,7 @@ export const schedule: Subject = {
         schema: {
           summary: 'The projected schedule and the forecast',
           params: IdParams,
-          querystring: At,
+          querystring: AtQuery,
           response: { 200: Schedule },
         },
       },

@@ -69,7 +69,15 @@ export interface GroupStart {
 const LONGEST_TRACE = 5_000_000;
 
 /** What changes all day on set. Call `ledger.file()` before reading these from the database and not the cache. */
-const MAY_LAG: ReadonlySet<CollectionName> = new Set(['blocks', 'shots', 'takes', 'bookings', 'callsheetSends']);
+const MAY_LAG: ReadonlySet<CollectionName> = new Set([
+  'blocks',
+  'shots',
+  'takes',
+  'ticks',
+  'bookings',
+  'checkIns',
+  'callsheetSends',
+]);
 
 /** A booking's address decides which shoots a shooter's list holds. */
 function altersShootList({ collection, before, after }: Change): boolean {
@@ -94,6 +102,7 @@ export class Group {
   private readonly now: string;
   private readonly sentBack: SentBackActions | undefined;
   private readonly shootsSentBack = new Set<string>();
+  private readonly undone: Set<string>;
   private readonly world: World = {
     draft: (scope) => this.cached(scope).draft,
     trace: (actionId) => {
@@ -105,9 +114,11 @@ export class Group {
       const outdated = trace.changes.some(({ collection }) => row.version <= (this.start.upgradedAt[collection] ?? 0));
       return outdated ? { ...trace, final: true } : trace;
     },
+    isUndone: (actionId) => this.undone.has(actionId),
   };
 
   constructor(readonly start: GroupStart) {
+    this.undone = new Set([...start.logged.values()].flatMap((row) => row?.undoes ?? []));
     this.version = start.version;
     this.now = toIso(start.now);
     this.sentBack = start.firstOrder && new SentBackActions(this.world, this.now, start.firstOrder);
@@ -198,12 +209,21 @@ export class Group {
     }
     if (jobs.length > 0 || scopes.has(SHOOT_LIST)) this.mayLag = false;
 
+    for (const actionId of trace?.undoes ?? []) this.undone.add(actionId);
+
     const home = action.shootId ?? WORKSPACE;
     const version = this.scopeVersions.get(home) ?? this.start.scopes.get(home)?.version ?? 0;
     const why = refusal && { code: refusal.code, message: refusal.message, reasons: refusal.reasons };
     return this.logResult(
       { id: action.id, status, version, ...why },
-      { type: action.type, actorId: actor.id, scopes: [...scopes], subjects, trace: trace && this.traceJson(trace) },
+      {
+        type: action.type,
+        actorId: actor.id,
+        scopes: [...scopes],
+        subjects,
+        trace: trace && this.traceJson(trace),
+        undoes: trace?.undoes,
+      },
     );
   }
 
@@ -234,7 +254,7 @@ export class Group {
 
   private logResult(
     result: ActionResult,
-    row: Pick<LogDocument, 'type' | 'actorId' | 'scopes' | 'subjects' | 'trace'>,
+    row: Pick<LogDocument, 'type' | 'actorId' | 'scopes' | 'subjects' | 'trace' | 'undoes'>,
   ): ActionResult {
     const { workspaceId, writer, now } = this.start;
     this.log.set(result.id, {

@@ -203,7 +203,12 @@ export class Ledger {
     if (ids.length === 0) return;
     const { workspaceId } = this;
     const rows = await this.options.database.log
-      .find({ workspaceId, _id: { $in: ids.map((id) => documentId(workspaceId, id)) } })
+      .find({
+        $or: [
+          { workspaceId, _id: { $in: ids.map((id) => documentId(workspaceId, id)) } },
+          { workspaceId, undoes: { $in: ids } },
+        ],
+      })
       .toArray();
     for (const id of ids) logged.set(id, undefined);
     for (const row of rows) logged.set(row.result.id, row);

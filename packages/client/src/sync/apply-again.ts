@@ -1,4 +1,4 @@
-import { ACTIONS, type Envelope, fieldLabel, Instant, type Step, step, type Values } from '@shootday/core';
+import { ACTIONS, type Envelope, fieldLabel, Instant, type Step, type Values } from '@shootday/core';
 import type { NotApplied } from './queue';
 
 /** Two people's texts for one field. */
@@ -8,26 +8,11 @@ export interface Clash {
   theirs: string;
 }
 
-/** Starting a block that has been started changes nothing. To overrule the other person is to put one's own time. */
-const TIME_STAMPED: Record<string, 'actualStart' | 'actualEnd'> = {
-  'block.start': 'actualStart',
-  'block.end': 'actualEnd',
-};
-
 const stepsOf = (action: Step): Step[] => (action.type === 'batch' ? (action.args.actions as Step[]) : [action]);
 
-function overrule({ type, shootId, args: { was, ...args } }: Step, at: string): Step[] {
-  const field = TIME_STAMPED[type];
-  const again = { type, shootId, args };
-  if (!field || (was as Values | undefined)?.[field]) return [again];
-  return [again, step('block.correctTimes', { id: String(args.id), set: { [field]: at } }, shootId)];
-}
-
 /** A refused action at its own time, over the values that stand now. */
-export function overruling({ action, summary }: NotApplied, id: string): Envelope {
-  const actions = stepsOf(action).flatMap((each) => overrule(each, action.at));
-  const { type, args } = (action.type !== 'batch' && !actions[1] && actions[0]) || step('batch', { summary, actions });
-  return JSON.parse(JSON.stringify({ ...action, id, type, args }));
+export function overruling({ action }: NotApplied, id: string): Envelope {
+  return JSON.parse(JSON.stringify({ ...action, id }, (field, value) => (field === 'was' ? undefined : value)));
 }
 
 /** A conflict can be overruled, and a missing record may have come back since. An undo would only be refused again. */

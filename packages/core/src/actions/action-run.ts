@@ -7,11 +7,13 @@ import { WORKSPACE } from '../records/scopes';
 import { checkChange } from './check-change';
 import type { ActionContext, World } from './context';
 import type { Action } from './define-action';
+import type { Trigger } from './define-trigger';
 import type { Envelope, Step } from './envelope';
 import { refuseConflict, type Values, withEmptyAs } from './field-changes';
 import type { Job } from './jobs';
 import { noSuchShoot, notAllowed, Refusal } from './refusal';
 import { ACTIONS } from './registry';
+import { TRIGGERS } from './triggers';
 import { validate } from './validate';
 
 export class DayLocked extends Refusal {
@@ -35,16 +37,21 @@ export class ActionRun {
   summary: string | undefined;
   final = false;
   undoWith: Step | undefined;
+  announced = false;
+  undoes: string[] = [];
   jobs: Job[] = [];
   notices: Notice[] = [];
   private readonly drafts = new Map<string, Draft>();
+  private deriving = false;
 
   constructor(
     private readonly world: World,
     private readonly options: RunOptions,
   ) {}
 
-  perform(action: Envelope, actor: Actor, outermost = false): void {
+  /** `within` is the type of the action that this one is a part of. */
+  perform(action: Envelope, actor: Actor, within?: string): void {
+    const outermost = within === undefined;
     const rules = ACTIONS.get(action.type);
     if (!rules) throw new Refusal('invalid', `There is no action called “${action.type}”.`);
     if (!rules.allowed.includes(actor.role)) throw notAllowed();
@@ -59,10 +66,20 @@ export class ActionRun {
     }
     if (outermost && rules.undoWith) this.undoWith = { ...rules.undoWith(args), shootId: action.shootId };
     if (rules.final) this.final = true;
+    if (rules.announced) this.announced = true;
     if (rules.seen && args.was) refuseConflict(args.was as Values, rules.seen(state, args), rules.wants?.(args));
     else if (rules.seen && this.options.witness) action.args.was = withEmptyAs(null, rules.seen(state, args));
 
-    rules.apply(state, args, this.context(action, actor));
+    const context = this.context(action, actor);
+    if (rules.observed && this.options.witness)
+      for (const [field, value] of Object.entries(rules.observed(state, args, context))) {
+        args[field] ??= value;
+        action.args[field] = args[field];
+      }
+
+    rules.apply(state, args, context);
+    // Each step of a batch finds the day as if the one before had come alone.
+    if (outermost || within === 'batch') this.runTriggers(context, outermost);
     // A batch runs validated copies of its steps, and those are the ones that gained a `was`.
     if (this.options.witness && action.type === 'batch') action.args.actions = args.actions;
   }
@@ -78,6 +95,12 @@ export class ActionRun {
       office: this.draft(WORKSPACE).editors,
       newId: (name) => deriveId(action.id, name),
       trace: (actionId) => this.world.trace(actionId),
+      markUndone: (actionId, { summary, announced = false }) => {
+        if (this.undoes.includes(actionId) || this.world.isUndone?.(actionId))
+          throw new Refusal('blocked', `“${summary}” has already been undone.`);
+        this.undoes.push(actionId);
+        this.announced ||= announced;
+      },
       day: (shootId, { evenLocked, evenRemoved } = {}) => {
         const day = evenRemoved ? this.draft(shootId).editors : this.open(shootId, actor);
         if (!evenLocked) this.refuseLocked(day);
@@ -87,8 +110,9 @@ export class ActionRun {
         this.perform(
           { ...step, shootId: step.shootId ?? action.shootId, id: `${action.id}/${steps++}`, at: action.at },
           actor,
+          action.type,
         ),
-      runAs: (author, earlier) => this.perform(earlier, author),
+      runAs: (author, earlier) => this.perform(earlier, author, action.type),
       enqueue: (kind, payload) => {
         this.jobs.push({ kind: kind.name, sendsMail: kind.sendsMail, urgent: kind.urgent, payload });
       },
@@ -130,8 +154,31 @@ export class ActionRun {
     this.notices = [];
   }
 
+  private runTriggers(actionContext: ActionContext, last: boolean): void {
+    const context = { ...actionContext, announced: this.announced };
+    this.deriving = true;
+    try {
+      for (const trigger of TRIGGERS) {
+        if (trigger.perAction && !last) continue;
+        for (const draft of [...this.drafts.values()]) {
+          const changes: Change[] = [];
+          for (const change of trigger.perAction ? draft.changes() : draft.recent.values())
+            if ((trigger.on as readonly string[]).includes(change.collection)) changes.push(change);
+          if (changes.length > 0 && draft.editors.shoot)
+            trigger.run(draft.editors, changes as unknown as Parameters<Trigger['run']>[1], context);
+        }
+      }
+    } finally {
+      this.deriving = false;
+    }
+    for (const draft of this.drafts.values()) draft.recent.clear();
+  }
+
   private draft(scope: string): Draft {
-    const draft = this.drafts.get(scope) ?? this.world.draft(scope);
+    const known = this.drafts.get(scope);
+    if (known) return known;
+    const draft = this.world.draft(scope);
+    draft.isDeriving = () => this.deriving;
     this.drafts.set(scope, draft);
     return draft;
   }

@@ -15,6 +15,14 @@ export function checkChange(world: World, { scope, collection, before, after }: 
   const problem = rules.problem?.(after);
   if (problem) throw new Refusal('invalid', problem);
 
+  const stateOf = (id: string): never => world.draft(id).editors as never;
+  for (const breach of Object.values(rules.invariants ?? {})) {
+    const message = breach(after, stateOf(scope), stateOf);
+    // A record that was stored in breach must stay open to the edit that mends it.
+    if (message && !(before && !before.removed && breach(before, stateOf(scope), stateOf)))
+      throw new Refusal('blocked', message);
+  }
+
   for (const field in rules.references) {
     if (before?.[field] === after[field]) continue;
     const name = rules.references[field] as CollectionName;

@@ -13,12 +13,17 @@ export interface Trace {
   changes: FieldChange[];
   final?: boolean;
   undoWith?: Step;
+  announced?: boolean;
+  /** The actions that it took back. */
+  undoes?: string[];
 }
 
 /** The state that actions run on. The server and each device supply their own. */
 export interface World {
   draft(scope: string): Draft;
   trace(actionId: string): Trace | undefined;
+  /** Only the server, which has the whole log, can tell. */
+  isUndone?(actionId: string): boolean;
 }
 
 export interface ActionContext {
@@ -34,6 +39,8 @@ export interface ActionContext {
   /** Another shoot, to change in the same action. A locked or removed one refuses, unless it is asked for. */
   day(shootId: string, options?: { evenLocked?: boolean; evenRemoved?: boolean }): DayDraft;
   trace(actionId: string): Trace | undefined;
+  /** Records that this action takes back an earlier one. Each can be taken back once. */
+  markUndone(actionId: string, trace: Trace): void;
   /** Runs another action as part of this one. */
   run(step: Step): void;
   /** Runs someone's earlier action as part of this one, with its own author, time and ids. */

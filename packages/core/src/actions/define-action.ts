@@ -18,6 +18,10 @@ export interface ActionRules<Type extends string, Schema extends z.ZodType, Stat
   seen?(state: State, args: z.output<Schema>): Values;
   /** The values that it aims for. Two people who want the same are not in conflict. */
   wants?(args: z.output<Schema>): Values;
+  /** Arguments that say what its author could see. A device fills in those that were left out. */
+  observed?(state: State, args: z.output<Schema>, context: ActionContext): Values;
+  /** Those whom it concerns are told, even before the day. */
+  announced?: boolean;
   /** It cannot be undone: it sends mail, decides money, signs or locks. */
   final?: boolean;
   /** An action that undoes it, where restoring its fields would not be enough. */

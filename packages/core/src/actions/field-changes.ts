@@ -14,19 +14,21 @@ export interface FieldChange {
   id: string;
   before?: Values;
   after: Values;
+  /** The fields that only triggers changed. A record that a trigger added has its `id` here. */
+  derived?: readonly string[];
 }
 
 export function sameValue(a: unknown, b: unknown): boolean {
   return dequal(a ?? null, b ?? null);
 }
 
-// These only ever move forward, so an undo neither restores them nor conflicts on them.
-const BOOKKEEPING = new Set(['id', 'updatedAt', 'shooterIds']);
+// An undo neither restores these nor conflicts on them.
+const BOOKKEEPING = new Set(['id', 'updatedAt']);
 
-export function toFieldChange({ scope, collection, before, after }: Change): FieldChange {
+export function toFieldChange({ scope, collection, before, after, derived }: Change): FieldChange {
   // A removal keeps the whole record, since a device hears only its id, and may hold an older copy or none.
   const kept = before && (after.removed && !before.removed ? { ...before } : {});
-  const change: FieldChange = { scope, collection, id: after.id, before: kept, after: {} };
+  const change: FieldChange = { scope, collection, id: after.id, before: kept, after: {}, derived };
   function compare(field: string): void {
     if (sameValue(before?.[field], after[field]) || BOOKKEEPING.has(field)) return;
     if (change.before) change.before[field] = before?.[field] ?? null;
@@ -37,9 +39,14 @@ export function toFieldChange({ scope, collection, before, after }: Change): Fie
   return change;
 }
 
+/** The fields that the action itself changed. */
+export function ownFields({ after, derived = [] }: FieldChange): string[] {
+  return derived.includes('id') ? [] : Object.keys(after).filter((field) => !derived.includes(field));
+}
+
 /** The fields that an action set to its own time. */
-export function stampedFields({ after }: FieldChange, at: string): string[] {
-  return Object.keys(after).filter((field) => after[field] === at);
+export function stampedFields(change: FieldChange, at: string): string[] {
+  return ownFields(change).filter((field) => change.after[field] === at);
 }
 
 /** Swaps between a record's empty field, `undefined`, and the wire's, `null`. */

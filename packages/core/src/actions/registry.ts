@@ -3,6 +3,7 @@ import * as budget from '../budget/actions';
 import * as callsheet from '../callsheet/actions';
 import * as checkIn from '../check-in/actions';
 import * as bookings from '../check-in/booking-actions';
+import * as duplicates from '../check-in/merge-actions';
 import * as coverage from '../coverage/actions';
 import * as deadlines from '../deadlines/actions';
 import * as members from '../members/actions';
@@ -30,6 +31,7 @@ const all = {
   ...coverage,
   ...deadlines,
   ...personalData,
+  ...duplicates,
   ...planning,
   ...releases,
   ...restore,

@@ -37,7 +37,7 @@ export function runAction(world: World, action: Envelope, options: RunOptions): 
   });
 
   try {
-    run.perform(action, actor, true);
+    run.perform(action, actor);
     const applied = outcome('applied');
     const changes = applied.changes.map(toFieldChange);
     applied.trace = {
@@ -47,6 +47,8 @@ export function runAction(world: World, action: Envelope, options: RunOptions): 
       changes,
       final: run.final || undefined,
       undoWith: run.undoWith,
+      announced: run.announced || undefined,
+      undoes: run.undoes.length > 0 ? run.undoes : undefined,
     };
     return applied;
   } catch (error) {
@@ -68,6 +70,7 @@ export class ScratchWorld implements World {
   constructor(
     private readonly tablesOf: (scope: string) => Tables,
     readonly trace: (actionId: string) => Trace | undefined = () => undefined,
+    readonly isUndone?: (actionId: string) => boolean,
   ) {}
 
   draft(scope: string): Draft {

@@ -1,15 +1,14 @@
 import { z } from 'zod';
 import { EVERYONE } from '../members/roles';
-import { type AnyRecord, COLLECTION_NAMES, collectionNamed } from '../records/collections';
+import { type AnyRecord, COLLECTION_NAMES, collectionNamed, collectionsIn } from '../records/collections';
 import { type DayDraft, editorOf, type OfficeDraft } from '../records/draft';
 import { Id, Instant } from '../records/fields';
 import { pick } from '../records/lists';
 import { WORKSPACE } from '../records/scopes';
-import { goLive, hasBegun } from '../shoots/going-live';
 import type { HeldAction } from '../wrap/held-action';
 import type { ActionContext, Trace } from './context';
 import { defineOfficeAction } from './define-action';
-import { type FieldChange, refuseConflict, stampedFields, type Values, withEmptyAs } from './field-changes';
+import { type FieldChange, ownFields, refuseConflict, sameValue, stampedFields, withEmptyAs } from './field-changes';
 import { notAllowed, Refusal } from './refusal';
 
 function ownTrace(context: ActionContext, actionId: string): Trace {
@@ -17,6 +16,8 @@ function ownTrace(context: ActionContext, actionId: string): Trace {
   if (!trace) throw new Refusal('not_found', 'That change was never applied.');
   if (trace.actor.id !== context.actor.id || trace.actor.role !== context.actor.role) throw notAllowed();
   if (trace.final) throw new Refusal('blocked', `“${trace.summary}” cannot be taken back.`);
+  if (trace.changes.length === 0)
+    throw new Refusal('blocked', `Someone else had already done “${trace.summary}”, and that stands.`);
   return trace;
 }
 
@@ -45,33 +46,29 @@ function isForgotten(context: ActionContext, change: FieldChange): boolean {
   return removesShoot(change) && !editorOf(stateOf(context, change), 'shoots').getEvenRemoved(change.id);
 }
 
-/** Replaces values that an action wrote, provided that they still stand. */
-function rewrite(
-  context: ActionContext,
-  change: FieldChange,
-  written: Values,
-  values: (record: AnyRecord) => Values,
-): void {
-  const editor = editorOf(stateOf(context, change), change.collection);
-  const { id, after } = change;
-  const record: AnyRecord = editor.getEvenRemoved(id) ?? (after.removed ? { id, removed: true } : editor.require(id));
-  refuseConflict(written, pick(record, Object.keys(written)));
-  editor.put({ ...record, ...withEmptyAs(undefined, values(record)) });
+function reverse(context: ActionContext, change: FieldChange): void {
+  const { id, collection, before, after } = change;
+  const editor = editorOf(stateOf(context, change), collection);
+  const { addsUp = [] } = collectionNamed(collection);
+  const record: AnyRecord = after.removed ? (editor.getEvenRemoved(id) ?? { id, removed: true }) : editor.require(id);
+  const fields = ownFields(change);
+  const overwritten = fields.filter((field) => !before || !addsUp.includes(field));
+  refuseConflict(after, pick(record, overwritten), before);
+
+  // A device may hold an older copy of a removed record, or none, so it comes back whole.
+  const restored = !before ? { removed: true } : after.removed && record.removed ? { ...before } : pick(before, fields);
+  for (const field of fields)
+    if (!overwritten.includes(field) && !record.removed && !sameValue(record[field], after[field]))
+      restored[field] = Number(record[field] ?? 0) - Number(after[field]) + Number(before?.[field]);
+  editor.put({ ...record, ...withEmptyAs(undefined, restored) });
 }
 
-function reverse(context: ActionContext, change: FieldChange): void {
-  const { before, after } = change;
-  if (!before) {
-    rewrite(context, change, after, () => ({ removed: true }));
-    return;
+function removeFollowers(day: DayDraft, actionId: string): void {
+  for (const name of collectionsIn('shoot')) {
+    const { followsFrom } = collectionNamed(name);
+    const editor = editorOf(day, name);
+    if (followsFrom) for (const { id } of editor.where(followsFrom, actionId)) editor.remove(id);
   }
-  // Extensions add up across devices, so one is undone by subtracting it.
-  const { extraMinutes, ...written } = after;
-  rewrite(context, change, written, (record) =>
-    extraMinutes === undefined
-      ? before
-      : { ...before, extraMinutes: Number(record.extraMinutes) - Number(extraMinutes) + Number(before.extraMinutes) },
-  );
 }
 
 function refuseOrphans(context: ActionContext, change: FieldChange): void {
@@ -93,11 +90,13 @@ export const undo = defineOfficeAction({
   describe: () => 'Undo',
   apply(_, { actionId }, context) {
     if (amendHeld(context, actionId, () => ({ status: 'dismissed' }))) return;
-    const { changes, undoWith } = ownTrace(context, actionId);
-    if (undoWith) {
-      context.run(undoWith);
+    const trace = ownTrace(context, actionId);
+    context.markUndone(actionId, trace);
+    if (trace.undoWith) {
+      context.run(trace.undoWith);
       return;
     }
+    const changes = trace.changes.filter((change) => ownFields(change).length > 0);
     if (changes.some((change) => isForgotten(context, change))) return;
     // A shoot's own record comes back first and goes last, since its other records are reached through it.
     const rank = ({ collection, before }: FieldChange): number =>
@@ -105,10 +104,10 @@ export const undo = defineOfficeAction({
     const ordered = [...changes].sort((a, b) => rank(a) - rank(b));
     const leaving = new Set(ordered.filter((change) => rank(change) === 1).map(({ scope }) => scope));
     for (const change of ordered) reverse(context, change);
-    for (const change of ordered.filter(({ scope }) => !leaving.has(scope))) {
-      if (!change.before || change.before.removed) refuseOrphans(context, change);
-      if (change.collection === 'shoots' && hasBegun(context.day(change.scope))) goLive(context.day(change.scope));
-    }
+    const staying = ordered.filter(({ scope }) => !leaving.has(scope));
+    for (const scope of new Set(staying.map((change) => change.scope)))
+      if (scope !== WORKSPACE) removeFollowers(context.day(scope), actionId);
+    for (const change of staying) if (!change.before || change.before.removed) refuseOrphans(context, change);
   },
 });
 
@@ -125,13 +124,14 @@ export const retime = defineOfficeAction({
       }))
     )
       return;
-    const { changes, at } = ownTrace(context, actionId);
-    for (const change of changes) {
+    const { changes, at, summary } = ownTrace(context, actionId);
+    const stamped = changes.filter((change) => stampedFields(change, at).length > 0);
+    if (stamped.length === 0) throw new Refusal('blocked', `“${summary}” recorded no time to correct.`);
+    for (const change of stamped) {
+      const editor = editorOf(stateOf(context, change), change.collection);
       const fields = stampedFields(change, at);
-      if (fields.length === 0) continue;
-      rewrite(context, change, pick(change.after, fields), () =>
-        Object.fromEntries(fields.map((field) => [field, to])),
-      );
+      refuseConflict(change.after, pick(editor.require(change.id), fields));
+      editor.update(change.id, Object.fromEntries(fields.map((field) => [field, to])));
     }
   },
 });

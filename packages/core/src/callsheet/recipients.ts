@@ -1,7 +1,7 @@
 import { orderedBookings } from '../check-in/arrivals';
 import type { Booking } from '../check-in/booking';
 import type { Day } from '../records/scopes';
-import type { Tone } from '../schedule/standing';
+import type { Tone } from '../text';
 import { line } from '../text';
 import { MINUTE, type Moment, toMs } from '../time';
 import { type Call, sameTimeAndPlace } from './call';

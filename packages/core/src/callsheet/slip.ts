@@ -2,7 +2,7 @@ import type { Booking } from '../check-in/booking';
 import { sortBy, sum } from '../records/lists';
 import type { Day } from '../records/scopes';
 import { forecast } from '../schedule/forecast';
-import { slipOf } from '../schedule/standing';
+import { slipOf } from '../schedule/projection';
 import { toMs } from '../time';
 
 const WORTH_A_MAIL_MINUTES = 15;

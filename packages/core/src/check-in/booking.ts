@@ -20,6 +20,8 @@ export const BookingFields = z.object({
   /** The blocks that they appear in. */
   blockIds: z.array(Id).max(1000).optional(),
   keyContact: Flag.optional(),
+  /** Their first meal is then due with the crew's, however early their call. */
+  hadBreakfast: Flag.optional(),
   notes: Note.optional(),
   isMinor: Flag.optional(),
   /** In years: 0.5 for six months. */
@@ -31,10 +33,13 @@ export const BookingFields = z.object({
 
 export const Booking = BookingFields.extend({
   ...recordFields,
+  /** The earliest of their check-ins. */
   checkedInAt: Instant.optional(),
-  /** Check-ins made before this moment were undone, whichever phone still holds them. */
-  checkInCancelledAt: Instant.optional(),
   checkedOutAt: Instant.optional(),
+  /** Others of the same name who are known to be other people. */
+  distinctFromIds: z.array(Id).optional(),
+  markedAbsent: z.literal(true).optional(),
+  /** Marked absent, and not checked in. */
   absent: z.literal(true).optional(),
   erasedAt: Instant.optional(),
 });

@@ -1,2 +1,3 @@
 export * from './assign';
 export * from './keep-shot-lists';
+export * from './roster';

@@ -1,27 +1,20 @@
 import { z } from 'zod';
-import type { ActionContext } from '../actions/context';
 import { defineAction, IdAndWas, Was } from '../actions/define-action';
 import { notAllowed } from '../actions/refusal';
 import { EVERYONE, STAFF } from '../members/roles';
 import type { DayDraft } from '../records/draft';
 import { Id, Note } from '../records/fields';
 import { pick } from '../records/lists';
-import { rememberShooter } from '../schedule/shooters';
 import { alreadySettled, isUnfinished } from '../schedule/shot';
 import { count } from '../text';
-import { tellShooters } from './tell-shooters';
+import { mayNote } from './coverage';
 
 const Assignment = z.object({ id: Id, shooterId: Id.nullable().describe('A member, or null for nobody.') });
 
-function handOver(day: DayDraft, assignments: z.infer<typeof Assignment>[], context: ActionContext): void {
-  const handovers = assignments.flatMap(({ id, shooterId }) => {
-    const before = day.shots.require(id);
-    if (!isUnfinished(before) || (before.shooterId ?? null) === shooterId) return [];
-    const shot = day.shots.update(id, { shooterId: shooterId ?? undefined });
-    rememberShooter(day, shot);
-    return [{ shot, from: before.shooterId }];
-  });
-  tellShooters(day, handovers, context);
+function handOver(day: DayDraft, assignments: z.infer<typeof Assignment>[]): void {
+  const open = assignments.filter(({ id }) => isUnfinished(day.shots.require(id)));
+  if (assignments[0] && open.length === 0) throw alreadySettled(day.shots.require(assignments[0].id));
+  for (const { id, shooterId } of open) day.shots.update(id, { shooterId: shooterId ?? undefined });
 }
 
 export const assignShot = defineAction({
@@ -31,11 +24,8 @@ export const assignShot = defineAction({
   describe: (day, { id }) => `Reassign ${day.shots.require(id).label}`,
   seen: (day, { id }) => pick(day.shots.require(id), ['shooterId']),
   wants: ({ shooterId }) => ({ shooterId }),
-  apply(day, assignment, context) {
-    const shot = day.shots.require(assignment.id);
-    if (!isUnfinished(shot)) throw alreadySettled(shot);
-    handOver(day, [assignment], context);
-  },
+  announced: true,
+  apply: (day, assignment) => handOver(day, [assignment]),
 });
 
 /** A shot that was finished meanwhile stays where it is, and the rest move. */
@@ -46,7 +36,8 @@ export const assignShots = defineAction({
   describe: (_, { shots }) => `Reassign ${count(shots.length, 'shot')}`,
   seen: (day, { shots }) => ({ shooterIds: shots.map(({ id }) => day.shots.require(id).shooterId ?? null) }),
   wants: ({ shots }) => ({ shooterIds: shots.map(({ shooterId }) => shooterId) }),
-  apply: (day, { shots }, context) => handOver(day, shots, context),
+  announced: true,
+  apply: (day, { shots }) => handOver(day, shots),
 });
 
 /** The one field of a shot that its shooter may type. */
@@ -58,8 +49,7 @@ export const noteShot = defineAction({
   seen: (day, { id }) => pick(day.shots.require(id), ['notes']),
   wants: ({ notes }) => ({ notes }),
   apply(day, { id, notes }, { actor }) {
-    const { shooterId, doneBy } = day.shots.require(id);
-    if (actor.role === 'shooter' && shooterId !== actor.id && doneBy !== actor.id) throw notAllowed();
+    if (!mayNote(day, actor, day.shots.require(id))) throw notAllowed();
     day.shots.update(id, { notes: notes || undefined });
   },
 });

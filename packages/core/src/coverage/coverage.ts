@@ -1,12 +1,15 @@
 import { memberName } from '../members/access';
 import type { Member } from '../members/member';
+import type { Actor } from '../members/roles';
 import { groupBy, sortBy, sum } from '../records/lists';
 import type { Day, Office } from '../records/scopes';
+import { shootersOf } from '../schedule/credit';
 import { orderedShots } from '../schedule/running-order';
 import { isLost, isUnfinished, type Shot } from '../schedule/shot';
 import { allowedMinutes } from '../schedule/shot-clock';
 import { count, line } from '../text';
 import { formatMinutes, laterOf, minutesBetween } from '../time';
+import { isOnTheTeam } from './availability';
 
 export interface ShotTally {
   /** In running order, without those carried over or dropped. */
@@ -39,29 +42,34 @@ export function tallyShots(shots: Shot[]): ShotTally {
   };
 }
 
-/** A shooter by role, or staff who have been given shots here. */
-export function holdsACamera(office: Office, day: Day, memberId: string): boolean {
-  return office.members.get(memberId)?.role === 'shooter' || (day.shoot.shooterIds?.includes(memberId) ?? false);
-}
-
-/** A done shot belongs to whoever got it. Staff with no camera tick a shot off for its shooter. */
-export function creditOf(office: Office, day: Day, { doneBy, shooterId }: Shot): string | undefined {
-  return doneBy && holdsACamera(office, day, doneBy) ? doneBy : shooterId;
+/** A shooter may write on a shot that they have, had or got. */
+export function mayNote(day: Day, { id, role }: Actor, shot: Shot): boolean {
+  const tickers = day.ticks.where('shotId', shot.id).map(({ by }) => by);
+  return role !== 'shooter' || [shot.shooterId, ...(shot.formerShooterIds ?? []), ...tickers].includes(id);
 }
 
 export function shooterName(office: Office, shooterId: string | undefined): string {
   return shooterId ? memberName(office, shooterId) : 'Unassigned';
 }
 
+/** Who has a shot, or got it. */
+export function shooterNames(office: Office, day: Day, shot: Shot): string {
+  return shootersOf(office, day, shot)
+    .map((shooterId) => shooterName(office, shooterId))
+    .join(' and ');
+}
+
 export function coverage(office: Office, day: Day): Coverage {
   const shots = orderedShots(day).filter((shot) => !isLost(shot));
-  const shares = groupBy(shots, (shot) => creditOf(office, day, shot));
-  for (const { id, role, email } of office.members.all()) {
-    const booked = role === 'shooter' && day.bookings.where('email', email).length > 0;
-    if (!shares.has(id) && (booked || day.shoot.shooterIds?.includes(id))) shares.set(id, []);
-  }
+  const credits = shots.flatMap((shot) => shootersOf(office, day, shot).map((shooterId) => ({ shooterId, shot })));
+  const shares = groupBy(credits, ({ shooterId }) => shooterId);
+  for (const { id } of office.members.all()) if (!shares.has(id) && isOnTheTeam(office, day, id)) shares.set(id, []);
   const lanes = [...shares].map(
-    ([shooterId, share]): Lane => ({ shooterId, name: shooterName(office, shooterId), ...tallyShots(share) }),
+    ([shooterId, share]): Lane => ({
+      shooterId,
+      name: shooterName(office, shooterId),
+      ...tallyShots(share.map(({ shot }) => shot)),
+    }),
   );
   return {
     ...tallyShots(shots),

@@ -1,3 +1,4 @@
+export * from './availability';
 export * from './coverage';
 export * from './last-chance';
 export * from './reuse-shots';

@@ -4,7 +4,8 @@ import { groupBy, sortBy } from '../records/lists';
 import type { Day, Office } from '../records/scopes';
 import type { Shot } from '../schedule/shot';
 import { floorToMinute, MINUTE, type Moment } from '../time';
-import { coverage, type Lane, shooterName } from './coverage';
+import { type Availability, availabilityOf } from './availability';
+import { coverage, type Lane } from './coverage';
 import { finishTime, finishTimes, type OpenShot, openShots } from './workload';
 
 /** One move that gets a must-get in time, and costs no other. */
@@ -19,40 +20,64 @@ export interface MustGetRisk {
   passed: boolean;
   /** When its shooter would have it, as things stand. */
   expectedAt?: number;
+  /** Or why they cannot get it. */
+  away?: string;
   rescue?: ShotRescue;
 }
 
 const UNASSIGNED_WARNING_MS = 30 * MINUTE;
 
-function missedIn(queue: readonly OpenShot[], now: number): OpenShot[] {
-  let free = now;
+/** Each shooter's work in order, and when they can start on it. */
+type Queues = (shooterId: string) => Availability & { queue: OpenShot[] };
+
+function queuesOf(office: Office, day: Day, all: readonly OpenShot[], now: number): Queues {
+  const queues = groupBy(
+    all.filter(({ leftBehind }) => !leftBehind),
+    ({ shot }) => shot.shooterId,
+  );
+  return (shooterId) => ({ ...availabilityOf(office, day, shooterId, now), queue: queues.get(shooterId) ?? [] });
+}
+
+function missedIn(queue: readonly OpenShot[], from: number): OpenShot[] {
+  let free = from;
   return queue.filter((open) => {
     free = finishTime(free, open);
     return open.shot.mustGet && free > open.lastChance;
   });
 }
 
-/** Whether the queue, once changed, gets `wanted` in time and loses no must-get that it had. */
-function saves(wanted: OpenShot, before: readonly OpenShot[], after: readonly OpenShot[], now: number): boolean {
-  const missed = missedIn(after, now);
-  if (missed.includes(wanted)) return false;
-  const missedAnyway = missedIn(before, now);
-  return missed.every((open) => missedAnyway.includes(open));
+/**
+ * When the changed queue would have `wanted`, provided that it loses no must-get that it had. It must be in time, or,
+ * while the block runs on past its end, sooner than it is expected now.
+ */
+function savedAt(
+  wanted: OpenShot,
+  expectedAt: number,
+  before: OpenShot[],
+  after: OpenShot[],
+  from: number,
+): number | undefined {
+  const end = after.slice(0, after.indexOf(wanted) + 1).reduce(finishTime, from);
+  if (end > wanted.lastChance && !(wanted.stillOn && from <= wanted.lastChance && end < expectedAt)) return undefined;
+  const missedAnyway = [wanted, ...missedIn(before, from)];
+  return missedIn(after, from).every((open) => missedAnyway.includes(open)) ? end : undefined;
 }
 
 function rescueBy(label: string, { shot }: OpenShot, move: Step): ShotRescue {
   return { label, batch: { summary: `${shot.label}: ${label}`, actions: [move] } };
 }
 
-type Queues = ReadonlyMap<string | undefined, OpenShot[]>;
-
-function giveAway(open: OpenShot, helpers: readonly Lane[], queues: Queues, now: number): ShotRescue | undefined {
-  const able = helpers.flatMap(({ shooterId, name, minutesLeft }) => {
-    const before = queues.get(shooterId) ?? [];
-    const upToIt = [...before.filter(({ rank }) => rank < open.rank), open];
-    const after = upToIt.concat(before.filter(({ rank }) => rank > open.rank));
-    if (!shooterId || shooterId === open.shot.shooterId || !saves(open, before, after, now)) return [];
-    return [{ shooterId, name, minutesLeft, end: upToIt.reduce(finishTime, now) }];
+function giveAway(open: OpenShot, expectedAt: number, lanes: readonly Lane[], queues: Queues): ShotRescue | undefined {
+  const able = lanes.flatMap(({ shooterId, name, minutesLeft }) => {
+    if (!shooterId || shooterId === open.shot.shooterId) return [];
+    const { queue, from } = queues(shooterId);
+    const after = [
+      ...queue.filter(({ rank }) => rank < open.rank),
+      open,
+      ...queue.filter(({ rank }) => rank > open.rank),
+    ];
+    const end = from === undefined ? undefined : savedAt(open, expectedAt, queue, after, from);
+    return end === undefined ? [] : [{ shooterId, name, minutesLeft, end }];
   });
   const [best] = sortBy(
     able,
@@ -64,38 +89,34 @@ function giveAway(open: OpenShot, helpers: readonly Lane[], queues: Queues, now:
   );
 }
 
-function shootFirst(open: OpenShot, queue: readonly OpenShot[], now: number): ShotRescue | undefined {
+function shootFirst(open: OpenShot, expectedAt: number, queues: Queues): ShotRescue | undefined {
   const { id, blockId, shooterId } = open.shot;
+  if (!shooterId) return undefined;
+  const { queue, from } = queues(shooterId);
   const first = queue.find(({ shot }) => shot.blockId === blockId);
-  if (!shooterId || !first) return undefined;
+  if (!first || from === undefined) return undefined;
   const after = sortBy(queue, (other) => (other === open ? first.rank - 0.5 : other.rank));
-  return saves(open, queue, after, now)
-    ? rescueBy('Shoot it first', open, step('shot.move', { id, beforeId: first.shot.id }))
-    : undefined;
-}
-
-/** Booked and not gone home, or at work here without a booking. */
-function isOnHand(office: Office, day: Day, { shooterId, shots }: Lane): boolean {
-  const member = office.members.get(shooterId);
-  if (!member) return false;
-  const [booking] = day.bookings.where('email', member.email);
-  return booking ? !booking.absent && !booking.checkedOutAt : shots.length > 0;
-}
-
-function queuesOf(all: readonly OpenShot[]): Queues {
-  return groupBy(
-    all.filter(({ leftBehind }) => !leftBehind),
-    ({ shot }) => shot.shooterId,
-  );
+  return savedAt(open, expectedAt, queue, after, from) === undefined
+    ? undefined
+    : rescueBy('Shoot it first', open, step('shot.move', { id, beforeId: first.shot.id }));
 }
 
 /** The must-gets that will be missed as things stand, each with when its shooter would have it. */
-export function mustGetsInDanger(all: readonly OpenShot[], now: number): Map<OpenShot, number | undefined> {
+export function mustGetsInDanger(
+  office: Office,
+  day: Day,
+  all: readonly OpenShot[],
+  now: number,
+): Map<OpenShot, number | undefined> {
+  const queues = queuesOf(office, day, all, now);
+  const shooterIds = new Set(all.flatMap(({ shot }) => shot.shooterId ?? []));
   const expected = new Map(
-    [...queuesOf(all)].flatMap(([shooterId, queue]) => (shooterId ? [...finishTimes(queue, now)] : [])),
+    [...shooterIds].map(queues).flatMap(({ queue, from }) => (from === undefined ? [] : [...finishTimes(queue, from)])),
   );
-  const isSafe = (open: OpenShot, end = expected.get(open)): boolean =>
-    end ? end <= open.lastChance : Math.min(open.opens, open.lastChance) > now + UNASSIGNED_WARNING_MS;
+  function isSafe(open: OpenShot): boolean {
+    if (!open.shot.shooterId) return Math.min(open.opens, open.lastChance) > now + UNASSIGNED_WARNING_MS;
+    return (expected.get(open) ?? Number.POSITIVE_INFINITY) <= open.lastChance;
+  }
   return new Map(all.filter((open) => open.shot.mustGet && !isSafe(open)).map((open) => [open, expected.get(open)]));
 }
 
@@ -104,13 +125,14 @@ export function mustGetRisks(office: Office, day: Day, moment: number): MustGetR
   if (day.shoot.type !== 'event' || day.shoot.status === 'locked') return [];
   const now = floorToMinute(moment);
   const all = openShots(day, now);
-  const queues = queuesOf(all);
-  const helpers = coverage(office, day).lanes.filter((lane) => isOnHand(office, day, lane));
-  const risks = [...mustGetsInDanger(all, now)].map(([open, expectedAt]): MustGetRisk => {
+  const queues = queuesOf(office, day, all, now);
+  const { lanes } = coverage(office, day);
+  const risks = [...mustGetsInDanger(office, day, all, now)].map(([open, expectedAt]): MustGetRisk => {
     const { shot, lastChance } = open;
     if (lastChance < now) return { shot, lastChance, passed: true };
-    const rescue = giveAway(open, helpers, queues, now) ?? shootFirst(open, queues.get(shot.shooterId) ?? [], now);
-    return { shot, lastChance, passed: false, expectedAt, rescue };
+    const asItIs = expectedAt ?? Number.POSITIVE_INFINITY;
+    const rescue = giveAway(open, asItIs, lanes, queues) ?? shootFirst(open, asItIs, queues);
+    return { shot, lastChance, passed: false, expectedAt, away: shot.shooterId && queues(shot.shooterId).away, rescue };
   });
   return sortBy(
     risks,
@@ -120,10 +142,10 @@ export function mustGetRisks(office: Office, day: Day, moment: number): MustGetR
 }
 
 export function describeMustGetRisk(office: Office, risk: MustGetRisk, clock: (moment: Moment) => string): string {
-  const { shot, lastChance, expectedAt, passed } = risk;
+  const { shot, lastChance, expectedAt, away, passed } = risk;
   if (passed) return `Its last chance was ${clock(lastChance)}.`;
-  const outlook = expectedAt
-    ? `${shooterName(office, shot.shooterId)} would have it at ${clock(expectedAt)}`
+  const outlook = shot.shooterId
+    ? `${office.members.get(shot.shooterId)?.name ?? 'its shooter'} ${away ?? `would have it at ${clock(expectedAt ?? lastChance)}`}`
     : 'nobody has it';
   return `Due by ${clock(lastChance)}, and ${outlook}.`;
 }

@@ -15,7 +15,7 @@ export interface SceneNow {
 
 export function sceneNow(day: Day, now: number): SceneNow {
   if (day.shoot.status === 'locked') return { bySchedule: false, coming: [] };
-  const open = forecast(day, now).slots.filter(({ block }) => !block.actualEnd);
+  const open = forecast(day, now).slots.filter(({ over }) => !over);
   const running = runningBlock(day);
   const current = open.find(({ block, start, end }) => (running ? block.id === running.id : start <= now && now < end));
   const coming = current ? open.slice(open.indexOf(current) + 1) : open.filter(({ start }) => start > now);

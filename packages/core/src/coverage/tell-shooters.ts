@@ -1,44 +1,84 @@
-import type { ActionContext } from '../actions/context';
-import type { DayDraft } from '../records/draft';
-import { groupBy } from '../records/lists';
+import { defineTrigger } from '../actions/define-trigger';
+import { groupBy, sortBy } from '../records/lists';
+import type { Day, Office } from '../records/scopes';
 import { isUnfinished, type Shot } from '../schedule/shot';
 import { shotNames } from '../schedule/shot-labels';
+import { isUnderWay } from '../shoots/going-live';
 import { line } from '../text';
+import { toMs } from '../time';
 import { shooterName } from './coverage';
 
-interface Handover {
+interface ShotChange {
+  before: Shot | undefined;
+  after: Shot;
+}
+
+/** One thing that a shooter must hear of. `heading` is followed by the shots' names. */
+interface News {
+  shooterId: string | undefined;
+  heading: string;
   shot: Shot;
-  from: string | undefined;
 }
 
-/** One notice for each shooter, however many of their shots came or went. */
-export function tellShooters(day: DayDraft, handovers: Handover[], { office, notify }: ActionContext): void {
-  const gains = groupBy(handovers, ({ shot }) => shot.shooterId);
-  const losses = groupBy(handovers, ({ from }) => from);
-  for (const memberId of new Set([...gains.keys(), ...losses.keys()])) {
-    if (!memberId) continue;
-    const gained = (gains.get(memberId) ?? []).map(({ shot }) => shot);
-    const lost = (losses.get(memberId) ?? []).map(({ shot }) => shot);
-    const [taker, ...otherTakers] = new Set(lost.map(({ shooterId }) => shooterId));
-    const went = taker && otherTakers.length === 0 ? `Moved to ${shooterName(office, taker)}` : 'No longer yours';
-    const [title = '', more] = [
-      gained.length > 0 && `Now yours: ${shotNames(gained)}`,
-      lost.length > 0 && `${went}: ${shotNames(lost)}`,
-    ].filter((part) => part !== false);
-    const [only, ...rest] = [...gained, ...lost];
-    notify([memberId], {
-      kind: 'shot_reassigned',
-      title,
-      body: line(more, gained.some(({ mustGet }) => mustGet) && 'Must get', day.shoot.title),
-      shootId: day.shoot.id,
-      ...(rest.length === 0 && { subjectId: only?.id }),
-    });
-  }
+const GAINED = 'Now yours';
+const isOwed = (shot: Shot | undefined): boolean => shot !== undefined && !shot.removed && isUnfinished(shot);
+
+function newsOf(office: Office, { before, after: shot }: ShotChange): News[] {
+  const to = (shooterId: string | undefined, heading: string): News => ({ shooterId, heading, shot });
+  const { shooterId, status, removed } = shot;
+  if (!isOwed(shot))
+    return isOwed(before) && (removed || status !== 'done') ? [to(before?.shooterId, 'No longer needed')] : [];
+  if (!isOwed(before)) return [to(shooterId, before ? 'Needed again' : GAINED)];
+  if (before?.shooterId === shooterId) return [];
+  const went = shooterId ? `Moved to ${shooterName(office, shooterId)}` : 'No longer yours';
+  return [to(shooterId, GAINED), to(before?.shooterId, went)];
 }
 
-/** For a shot that was typed in or edited. While the day is only being planned, nobody is disturbed. */
-export function tellOfNewShooter(day: DayDraft, handover: Handover, context: ActionContext): void {
-  const { shot, from } = handover;
-  if (day.shoot.status === 'live' && isUnfinished(shot) && shot.shooterId !== from)
-    tellShooters(day, [handover], context);
+/** Tells each shooter whose next shot in a block is another one, now that shots were put in a new order. */
+function newsOfOrder(day: Day, changes: readonly ShotChange[]): News[] {
+  const moved = changes.filter(
+    ({ before, after }) => before?.blockId === after.blockId && before.order !== after.order,
+  );
+  const orderBefore = new Map(moved.map(({ before, after }) => [after.id, before?.order]));
+  const blockIds = new Set(moved.map(({ after }) => after.blockId));
+  return [...blockIds].flatMap((blockId) =>
+    [...groupBy(day.shots.where('blockId', blockId).filter(isUnfinished), (shot) => shot.shooterId)].flatMap(
+      ([shooterId, shots]) => {
+        const [shot] = sortBy(shots, ({ order }) => order);
+        const [wasFirst] = sortBy(shots, ({ id, order }) => orderBefore.get(id) ?? order);
+        return shot && shot !== wasFirst ? [{ shooterId, heading: 'Shoot first', shot }] : [];
+      },
+    ),
+  );
 }
+
+/**
+ * One notice for each shooter, however many of their shots came, went or moved. While the day is only being typed in,
+ * nobody is disturbed.
+ */
+export const tellShooters = defineTrigger({
+  on: ['shots'],
+  perAction: true,
+  run(day, changes, { announced, now, office, notify, newId }) {
+    const concernsShooters = day.shoot.shooterIds || changes.some(({ before }) => before?.shooterId);
+    if (!concernsShooters || !(announced || isUnderWay(day, toMs(now)))) return;
+    const all = [...changes.flatMap((change) => newsOf(office, change)), ...newsOfOrder(day, changes)];
+    for (const [shooterId, news] of groupBy(all, (item) => item.shooterId)) {
+      if (!shooterId) continue;
+      const gainsFirst = sortBy(news, ({ heading }) => (heading === GAINED ? 0 : 1));
+      const [title = '', ...more] = [...groupBy(gainsFirst, ({ heading }) => heading)].map(
+        ([heading, items]) => `${heading}: ${shotNames(items.map(({ shot }) => shot))}`,
+      );
+      const mustGet = news.some(({ shot }) => shot.mustGet && shot.shooterId === shooterId && isOwed(shot));
+      const [only, ...others] = news;
+      notify([shooterId], {
+        kind: 'shot_reassigned',
+        replaces: newId(day.shoot.id),
+        title,
+        body: line(...more, mustGet && 'Must get', day.shoot.title),
+        shootId: day.shoot.id,
+        ...(others.length === 0 && { subjectId: only?.shot.id }),
+      });
+    }
+  },
+});

@@ -1,4 +1,5 @@
 import type { Day } from '../records/scopes';
+import { isRunning } from '../schedule/block';
 import { forecast } from '../schedule/forecast';
 import { unfinishedShotsOf } from '../schedule/running-order';
 import type { Shot } from '../schedule/shot';
@@ -13,6 +14,8 @@ export interface OpenShot {
   opens: number;
   lastChance: number;
   length: number;
+  /** Its last chance is only its block's end, and that block is still running. */
+  stillOn: boolean;
   /** Its moment is long gone, so it is no longer work that stands in the way of the rest. */
   leftBehind: boolean;
 }
@@ -23,12 +26,13 @@ const GRACE_MS = 30 * MINUTE;
 
 export function openShots(day: Day, now: number): OpenShot[] {
   let rank = 0;
-  return forecast(day, now).slots.flatMap(({ block, start, end }) =>
+  return forecast(day, now).slots.flatMap(({ block, start, end, over }) =>
     unfinishedShotsOf(day, block.id).map((shot) => {
       const lastChance = toMs(shot.lastChance ?? end);
       const length = unspentMinutes(shot, now) * MINUTE;
-      const grace = block.actualEnd && !shot.mustGet ? 0 : GRACE_MS;
-      return { shot, rank: rank++, opens: start, lastChance, length, leftBehind: now >= lastChance + grace };
+      const grace = over && !shot.mustGet ? 0 : GRACE_MS;
+      const stillOn = !shot.lastChance && isRunning(block);
+      return { shot, rank: rank++, opens: start, lastChance, length, stillOn, leftBehind: now >= lastChance + grace };
     }),
   );
 }

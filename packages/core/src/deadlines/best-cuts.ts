@@ -1,9 +1,9 @@
 import { groupBy, sortBy } from '../records/lists';
-import { endOf, LONG_AGO } from '../schedule/forecast';
+import { endOf, LONG_AGO } from '../schedule/workload';
 import { MINUTE } from '../time';
 import type { Cut, Shortening } from './block-cuts';
-import type { Deadline } from './deadline';
-import { arrive, compareHarm, comparePaths, enter, follow, leave, type Path, SETTING_OUT, type Stage } from './path';
+import { type Deadline, earliestOf } from './deadline';
+import { arrive, compareHarm, comparePaths, enter, follow, leave, type Path, pathFrom, type Stage } from './path';
 
 interface Search {
   stages: Stage[];
@@ -73,7 +73,7 @@ function contenders(paths: Path[], { stages, atWrap, minute }: Search, place: nu
       leave(enter(path, step.stage, step[cut], minute), step.stage, step[cut], minute);
       if (cut === 'ideal' && step.stage.isMeal) path.mealEnd = undefined;
     }
-    return arrive(path, atWrap, path.end);
+    return arrive(path, atWrap, path.end, minute);
   }
 
   const hopes = paths.map((path) => ({ path, atBest: finish(path, 'ideal') }));
@@ -84,18 +84,27 @@ function contenders(paths: Path[], { stages, atWrap, minute }: Search, place: nu
     const standing = compareHarm(atBest, attainable);
     if (standing > 0) return [];
     // Such a path wins only by wrapping as early as it can. If that is before the next meal is due, the meal can be forgotten.
-    const wrapsFirst = standing === 0 && wrap && lastMeal && Math.max(wrap.due, atBest.end) <= path.end + lastMeal.due;
+    const wrapsFirst =
+      standing === 0 &&
+      wrap &&
+      lastMeal &&
+      Math.max(wrap.due, atBest.end, earliestOf(wrap, minute)) <= path.end + lastMeal.due;
     return [wrapsFirst ? { ...path, mealEnd: undefined } : path];
   });
 }
 
 /** The true best set of cuts. The day is a chain in whole minutes, so only the best way to each minute need be kept. */
-export function bestCuts(blocks: readonly Shortening[][], deadlines: readonly Deadline[], minute: number): Cut[] {
+export function bestCuts(
+  blocks: readonly Shortening[][],
+  deadlines: readonly Deadline[],
+  since: number,
+  minute: number,
+): Cut[] {
   const startingAt = (place: number): Deadline[] => deadlines.filter(({ startOf }) => startOf === place);
   const stages = blocks.map((shortenings, place): Stage => {
     const ending = deadlines.filter((deadline) => deadline.endOf?.includes(place));
     const isMeal = deadlines.some(({ afterEndOf }) => afterEndOf === place);
-    const nextStart = (isMeal ? undefined : blocks[place + 1]?.[0]?.work.plannedStart) ?? LONG_AGO;
+    const nextStart = (isMeal ? undefined : blocks[place + 1]?.[0]?.work.earliest) ?? LONG_AGO;
     return {
       place,
       shortenings,
@@ -107,7 +116,7 @@ export function bestCuts(blocks: readonly Shortening[][], deadlines: readonly De
   });
   const search = { stages, atWrap: startingAt(blocks.length), minute };
 
-  let strands = [[SETTING_OUT]];
+  let strands = [[pathFrom(since)]];
   for (const stage of stages) {
     // A struck block may start at another time, and keeps nobody waiting.
     const kinds = [...groupBy(stage.shortenings, ({ struck }) => struck).values()];
@@ -122,7 +131,7 @@ export function bestCuts(blocks: readonly Shortening[][], deadlines: readonly De
 
   const cuts: Cut[] = [];
   const best = least(
-    strands.flat().map((path) => arrive(path, search.atWrap, path.end)),
+    strands.flat().map((path) => arrive(path, search.atWrap, path.end, minute)),
     comparePaths,
   );
   for (let path: Path | undefined = best; path; path = path.before) {

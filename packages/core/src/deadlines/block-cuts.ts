@@ -1,14 +1,14 @@
 import { sum } from '../records/lists';
 import type { Day } from '../records/scopes';
-import type { Block } from '../schedule/block';
-import { type Workload, workloadOf } from '../schedule/forecast';
+import { type Block, isRunning } from '../schedule/block';
 import { minutesAddedBy } from '../schedule/projection';
 import { unfinishedShotsOf } from '../schedule/running-order';
 import type { Shot } from '../schedule/shot';
-import { unspentMinutes } from '../schedule/shot-clock';
+import { unspentMinutes, usedExtension } from '../schedule/shot-clock';
+import type { Workload } from '../schedule/workload';
 import { MINUTE } from '../time';
 import { blockLeeway, mayLose, shotLeeway } from './leeway';
-import { isStruck } from './outlook';
+import { isStruck } from './moments';
 
 /** One shot lost, or minutes off a shot or a block. Cuts are linked, so that plans share what they have in common. */
 export interface Cut {
@@ -57,20 +57,18 @@ function keepIfBest(best: Map<number, Partial>, key: number, partial: Partial): 
 export function shorteningsOf(
   day: Day,
   block: Block,
+  work: Workload,
   minute: number,
   shotsAfter: number,
   spared: ReadonlySet<string>,
 ): Shortening[] {
-  const work = workloadOf(day, block, minute);
-  const shots = block.actualEnd ? [] : unfinishedShotsOf(day, block.id);
-  const running = work.unspent !== undefined;
+  const shots = unfinishedShotsOf(day, block.id);
+  const running = isRunning(block);
   let partials: Partial[] = [{ off: 0, offUnspent: 0, lost: 0, size: 0, earliness: 0 }];
 
   // Time that has been spent cannot be trimmed.
   const stillToRun =
-    work.start === undefined || !block.actualStart
-      ? Number.POSITIVE_INFINITY
-      : (work.start + work.length - minute) / MINUTE;
+    work.start === undefined || !running ? Number.POSITIVE_INFINITY : (work.start + work.length - minute) / MINUTE;
   for (let minutes = 1, most = Math.min(blockLeeway(day, block), stillToRun); minutes <= most; minutes++) {
     partials.push({
       off: minutes,
@@ -88,11 +86,15 @@ export function shorteningsOf(
     const losable = mayLose(day, shot) && !spared.has(shot.id);
     if (leeway === 0 && !losable) continue;
     const place = shotsAfter + shots.length - index;
-    const freed = shot.plannedMinutes + Math.min(0, shot.extraMinutes);
+    const freed = shot.plannedMinutes + shot.extraMinutes - usedExtension(shot, minute);
     const best = new Map<number, Partial>();
     // Losing every shot strikes the block, so that way is kept apart from others of the same length.
     const keep = (partial: Partial): void =>
-      keepIfBest(best, partial.lost > index ? 0.5 : partial.off + (running ? partial.offUnspent * 1e6 : 0), partial);
+      keepIfBest(
+        best,
+        partial.lost > index ? 0.5 : partial.off + (work.waitsForClock ? partial.offUnspent * 1e6 : 0),
+        partial,
+      );
     for (const partial of partials) {
       const { off, offUnspent, lost, size, earliness, cuts: earlier } = partial;
       keep(partial);
@@ -125,16 +127,16 @@ export function shorteningsOf(
     sum(day.shots.where('blockId', block.id), (shot) => minutesAddedBy(day, shot));
   const struck = isStruck(day, block);
   return partials.map(({ off, offUnspent, lost, size, earliness, cuts }) => {
-    const emptied = lost > 0 && lost === shots.length;
+    const emptied = lost > 0 && lost === shots.length && !running;
     return {
       size,
       earliness,
       cuts,
-      struck: struck || (emptied && !block.actualStart),
+      struck: struck || emptied,
       work: {
         ...work,
-        length: Math.max(0, minutes - off) * MINUTE,
-        unspent: work.unspent && work.unspent - offUnspent * MINUTE,
+        length: Math.max(0, work.length - (Math.max(0, minutes) - Math.max(0, minutes - off)) * MINUTE),
+        unspent: Math.max(0, work.unspent - offUnspent * MINUTE),
         waitsForClock: work.waitsForClock && !emptied,
       },
     };

@@ -1,12 +1,9 @@
 import type { Step } from '../actions/envelope';
-import { sortBy } from '../records/lists';
-import type { Tone } from '../schedule/standing';
-import { line } from '../text';
+import { count, line, type Tone } from '../text';
 import { formatMinutes, minutesBetween } from '../time';
-import { RANK_OF, RANKS } from './deadline';
-import { type Outlook, outlook, type Prospect } from './outlook';
+import { gravestFirst, type Outlook, outlook, type Prospect } from './outlook';
 import { type Situation, whatIf } from './what-if';
-import { describeEstimate, wordsFor } from './wording';
+import { deadlineText, describeEstimate, describeLateness } from './wording';
 
 /** What a tap would break or save. */
 export interface Consequence {
@@ -36,21 +33,16 @@ export function consequenceOf(
   const lapsed = before.atRisk.filter(
     ({ deadline }) => !after.prospects.some((other) => other.deadline.id === deadline.id),
   );
-  const gravestFirst = sortBy(
-    [...after.prospects, ...lapsed.map((prospect) => ({ ...prospect, minutesOver: 0 }))],
-    ({ deadline }) => RANKS.indexOf(RANK_OF[deadline.kind]),
-  );
+  const prospects = gravestFirst([...after.prospects, ...lapsed.map((prospect) => ({ ...prospect, minutesOver: 0 }))]);
   return {
     situation: changed,
     outlook: after,
-    worse: gravestFirst.filter((prospect) => prospect.minutesOver > over(before, prospect)),
-    better: gravestFirst.filter((prospect) => prospect.minutesOver < over(before, prospect)),
+    worse: prospects.filter((prospect) => prospect.minutesOver > over(before, prospect)),
+    better: prospects.filter((prospect) => prospect.minutesOver < over(before, prospect)),
     cost: after.cost - before.cost,
     minutesLater: minutesBetween(before.timing.wrap, after.timing.wrap),
   };
 }
-
-const overBy = ({ deadline, minutesOver }: Prospect): string => `${wordsFor(deadline).short} ${minutesOver} over`;
 
 /** `brief` fits a small button. `full` leaves nothing out. */
 export function describeConsequence({ situation, outlook: after, worse, better, cost, minutesLater }: Consequence): {
@@ -60,18 +52,24 @@ export function describeConsequence({ situation, outlook: after, worse, better, 
 } {
   const money = describeEstimate(situation.day, cost, true);
   const saved = [
-    ...new Set(better.filter(({ minutesOver }) => minutesOver === 0).map(({ deadline }) => wordsFor(deadline).sake)),
+    ...new Set(
+      better.filter(({ minutesOver }) => minutesOver === 0).map(({ deadline }) => deadlineText(deadline).sake),
+    ),
   ];
   const eased = better
     .filter(({ minutesOver }) => minutesOver > 0)
-    .map(({ deadline, minutesOver }) => `${wordsFor(deadline).short} down to ${minutesOver} over`);
-  const effects = [...worse.map(overBy), ...(saved.length > 0 ? [`Saves ${saved.join(', ')}`] : []), ...eased];
-  const harmless = after.atRisk.length > 0 ? 'No worse' : 'Breaks nothing';
+    .map((prospect) => `Better: ${describeLateness(prospect)}`);
+  const effects = [
+    ...worse.map(describeLateness),
+    ...(saved.length > 0 ? [`Saves ${saved.join(', ')}`] : []),
+    ...eased,
+  ];
+  const harmless = after.atRisk.length > 0 ? 'Nothing new at risk' : 'Breaks nothing';
   const [first = minutesLater < 0 ? `Gains ${formatMinutes(-minutesLater)}` : harmless, ...others] = effects;
   return {
     brief: [
       first + (money && others.length > 0 ? '…' : ''),
-      money ?? (others.length > 0 && `and ${others.length} more`),
+      money ?? (others.length > 0 && `+${count(others.length, worse.length > 1 ? 'risk' : 'change')}`),
     ]
       .filter(Boolean)
       .join('\n'),

@@ -1,4 +1,3 @@
-import { lunchCount } from '../check-in/arrivals';
 import { type Booking, isMinor } from '../check-in/booking';
 import { sortBy } from '../records/lists';
 import type { Day } from '../records/scopes';
@@ -9,34 +8,10 @@ import { workBlocks } from '../schedule/running-order';
 import { generalCall } from '../shoots/day-time';
 import { DAY, floorToMinute, MINUTE, nextInstantAt } from '../time';
 import type { Deadline } from './deadline';
+import { mealDeadlines } from './meals';
+import { endOfBlocks, endOfDay, type Progress, startOfBlock } from './moments';
 import { rulesOf } from './presets';
 import type { AgeBand, DeadlineRules } from './rules';
-
-/** Each meal is due within its time of the call or of the meal before. Where none is planned, the day must end by then. */
-function meals(day: Day, blocks: Block[], rules: DeadlineRules): Deadline[] {
-  const { firstMealMinutes, nextMealMinutes, graceMinutes = 0, mealRate, mealHeads = lunchCount(day) } = rules;
-  const call = generalCall(day);
-  const price = mealRate ? { amount: mealRate * mealHeads, periodMinutes: rules.mealPeriodMinutes } : undefined;
-  const places = [...blocks.flatMap(({ type }, place) => (type === 'lunch' ? [place] : [])), blocks.length];
-  return places.flatMap((startOf, number): Deadline[] => {
-    const afterEndOf = places[number - 1];
-    const within = number === 0 ? firstMealMinutes : nextMealMinutes;
-    if (!within || !call) return [];
-    const meal = blocks[startOf];
-    const due = (number === 0 ? floorToMinute(call) : 0) + (within + graceMinutes) * MINUTE;
-    return [
-      {
-        id: `meal/${number}`,
-        kind: 'meal',
-        name: meal ? blockTitle(meal) : number === 0 ? 'A meal' : 'Another meal',
-        due,
-        afterEndOf,
-        startOf,
-        price,
-      },
-    ];
-  });
-}
 
 export function ageBandOf({ ageBands }: DeadlineRules, age: number): AgeBand | undefined {
   return sortBy(
@@ -64,64 +39,77 @@ function minorsLimit(
     : Math.min(latest, arrival + (band.onSiteMinutes + (rules.minorMealMinutes ?? 0)) * MINUTE);
 }
 
-function departures(day: Day, blocks: Block[], rules: DeadlineRules): Deadline[] {
-  const watched = day.bookings.all().filter((booking) => !booking.absent && (booking.hardOut || isMinor(booking)));
-  return watched.flatMap((booking) => {
-    const { id, personName: name, blockIds, hardOut, checkedOutAt } = booking;
-    const theirs = blocks.flatMap((block, place) => (blockIds?.includes(block.id) ? [place] : []));
-    const leaving = {
-      name,
-      leftAt: checkedOutAt ? floorToMinute(checkedOutAt) : undefined,
-      ...(theirs.length > 0 ? { endOf: theirs } : { startOf: blocks.length }),
-    };
-    const limit = isMinor(booking) ? minorsLimit(day, booking, rules) : undefined;
-    const deadlines: Deadline[] = [];
-    if (limit !== undefined) deadlines.push({ ...leaving, id: `minor/${id}`, kind: 'minor', due: limit });
-    if (hardOut) deadlines.push({ ...leaving, id: `hard_out/${id}`, kind: 'hard_out', due: floorToMinute(hardOut) });
-    return deadlines;
-  });
-}
+function departures(progress: Progress, booking: Booking, rules: DeadlineRules): Deadline[] {
+  const { day, minute } = progress;
+  const { id, personName: name, blockIds, hardOut, checkedInAt, checkedOutAt } = booking;
+  const theirs = workBlocks(day).filter((block) => blockIds?.includes(block.id));
+  const left = checkedOutAt ? { notBefore: floorToMinute(checkedOutAt), recorded: true } : undefined;
+  const finish = left ?? (theirs.length > 0 ? endOfBlocks(progress, theirs) : endOfDay(progress));
+  const limit = isMinor(booking) ? minorsLimit(day, booking, rules) : undefined;
 
-function blockTimes(day: Day, block: Block, place: number): Deadline[] {
-  const { id, fixed, mustEndBy, endsBySunset } = block;
-  const name = blockTitle(block);
-  const sunset = endsBySunset && daylight(day, placeOf(day, block)).sunset;
   const deadlines: Deadline[] = [];
-  if (fixed)
-    deadlines.push({ id: `fixed/${id}`, kind: 'fixed', name, due: floorToMinute(block.plannedStart), startOf: place });
-  if (mustEndBy)
-    deadlines.push({ id: `must_end/${id}`, kind: 'must_end', name, due: floorToMinute(mustEndBy), endOf: [place] });
-  if (sunset) deadlines.push({ id: `light/${id}`, kind: 'light', name, due: sunset, endOf: [place] });
+  if (limit !== undefined && (finish || checkedInAt)) {
+    // Once the day is locked, nobody knows how long they stayed.
+    const onTheClock = checkedInAt && day.shoot.status === 'live' ? { notBefore: minute } : undefined;
+    const leaving = left ?? { ...finish, ...onTheClock, recorded: false, awaits: { bookingId: id } };
+    deadlines.push({ ...leaving, id: `minor/${id}`, kind: 'minor', name, people: [booking], due: limit });
+  }
+  if (hardOut && finish)
+    deadlines.push({
+      ...finish,
+      id: `hard_out/${id}`,
+      kind: 'hard_out',
+      name,
+      people: [booking],
+      due: floorToMinute(hardOut),
+    });
   return deadlines;
 }
 
-export function deadlinesOf(day: Day, nextDay?: Day): Deadline[] {
+function blockTimes(progress: Progress, block: Block): Deadline[] {
+  const { day } = progress;
+  const { id, fixed, plannedStart, mustEndBy, endsBySunset } = block;
+  const name = blockTitle(block);
+  const sunset = endsBySunset && daylight(day, placeOf(day, block)).sunset;
+  const end = (mustEndBy || sunset) && endOfBlocks(progress, [block]);
+  const start = fixed && startOfBlock(progress, block);
+  const deadlines: Deadline[] = [];
+  if (start) deadlines.push({ ...start, id: `fixed/${id}`, kind: 'fixed', name, due: floorToMinute(plannedStart) });
+  if (end && mustEndBy)
+    deadlines.push({ ...end, id: `must_end/${id}`, kind: 'must_end', name, due: floorToMinute(mustEndBy) });
+  if (end && sunset) deadlines.push({ ...end, id: `light/${id}`, kind: 'light', name, due: sunset });
+  return deadlines;
+}
+
+export function deadlinesOf(progress: Progress, nextDay?: Day): Deadline[] {
+  const { day } = progress;
   const blocks = workBlocks(day);
   if (blocks.length === 0) return [];
   const rules = rulesOf(day);
   const { overtimeRate, overtimePeriodMinutes: periodMinutes, restMinutes } = rules;
-  const startOf = blocks.length;
+  const end = endOfDay(progress);
+  const watched = day.bookings.all().filter((booking) => !booking.absent && (booking.hardOut || isMinor(booking)));
   const deadlines: Deadline[] = [
-    ...meals(day, blocks, rules),
-    ...departures(day, blocks, rules),
-    ...blocks.flatMap((block, place) => blockTimes(day, block, place)),
+    ...mealDeadlines(progress, rules),
+    ...watched.flatMap((booking) => departures(progress, booking, rules)),
+    ...blocks.flatMap((block) => blockTimes(progress, block)),
     {
+      ...end,
       id: 'wrap',
       kind: 'wrap',
       name: 'Wrap',
       due: floorToMinute(day.shoot.wrapTime),
-      startOf,
       price: overtimeRate ? { amount: overtimeRate, periodMinutes } : undefined,
     },
   ];
   const nextCall = nextDay && generalCall(nextDay);
   if (nextCall && restMinutes)
     deadlines.push({
+      ...end,
       id: 'rest',
       kind: 'rest',
       name: 'Rest',
       due: floorToMinute(nextCall) - restMinutes * MINUTE,
-      startOf,
     });
   return deadlines;
 }

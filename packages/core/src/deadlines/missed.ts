@@ -1,29 +1,16 @@
 import type { Day } from '../records/scopes';
-import { floorToMinute, toMs } from '../time';
-import { costOf, minutesPast } from './deadline';
+import { lastWorked } from '../schedule/last-worked';
+import { workBlocks } from '../schedule/running-order';
+import { hasBegun } from '../shoots/going-live';
+import { openTake } from '../takes/slate';
+import { toMs } from '../time';
 import { outlook, type Prospect } from './outlook';
 
-/** The latest moment at which work was recorded, in one block or in any. */
-function lastWorked(day: Day, blockId?: string): number | undefined {
-  const within = (id: string | undefined): boolean => blockId === undefined || id === blockId;
-  const moments = [
-    ...day.blocks.all().map(({ id, actualEnd, endInferred }) => within(id) && !endInferred && actualEnd),
-    ...day.shots.all().map((shot) => within(shot.blockId) && shot.doneAt),
-    ...day.takes.all().map(({ shotId, cutAt }) => within(day.shots.get(shotId)?.blockId) && cutAt),
-  ];
-  const latest = moments.filter(Boolean).sort().pop();
-  return latest ? floorToMinute(latest) : undefined;
-}
-
-/** For the report, which prints no forecast as fact: the deadlines that a recorded time shows to have been missed. */
+/** For the report, which prints no forecast: what a recorded time shows to have been missed, and what nobody recorded. */
 export function missedDeadlines(day: Day): Prospect[] {
-  const { prospects, timing } = outlook({ day, now: toMs(day.shoot.lockedAt ?? lastWorked(day) ?? 0) });
-  return prospects.flatMap((prospect) => {
-    const { deadline, dueAt, lastPlace, recorded } = prospect;
-    const isWrap = timing.slots[deadline.startOf ?? -1]?.block.type === 'wrap';
-    const worked = isWrap ? lastWorked(day) : deadline.endOf && lastWorked(day, timing.slots[lastPlace]?.block.id);
-    const at = recorded ? prospect.at : worked;
-    const minutesOver = minutesPast(dueAt, at ?? dueAt);
-    return at && minutesOver > 0 ? [{ ...prospect, at, minutesOver, cost: costOf(deadline, minutesOver) }] : [];
-  });
+  if (!hasBegun(day)) return [];
+  const { shoot } = day;
+  const now = toMs(shoot.lockedAt ?? lastWorked(day, workBlocks(day), toMs(openTake(day)?.rolledAt ?? 0)) ?? 0);
+  const { prospects, unrecorded } = outlook({ day: { ...day, shoot: { ...shoot, status: 'locked' } }, now });
+  return prospects.filter((prospect) => prospect.state === 'missed' || unrecorded.includes(prospect));
 }

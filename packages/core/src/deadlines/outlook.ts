@@ -1,16 +1,21 @@
 import { sortBy, sum } from '../records/lists';
 import type { Day } from '../records/scopes';
-import type { Block } from '../schedule/block';
 import { forecast, forecastMinute } from '../schedule/forecast';
 import type { Slot, Timing } from '../schedule/projection';
-import { isUnfinished } from '../schedule/shot';
+import { remainingWork } from '../schedule/remaining';
+import { arrivalAt, LONG_AGO, workloadOf } from '../schedule/workload';
 import { MINUTE } from '../time';
-import { costOf, type Deadline, minutesPast } from './deadline';
+import { costOf, type Deadline, earliestOf, minutesPast, RANK_OF, RANKS } from './deadline';
 import { deadlinesOf } from './list-deadlines';
+import { isStruck } from './moments';
+
+export const DEADLINE_STATES = ['ahead', 'at_risk', 'met', 'missed', 'unrecorded'] as const;
 
 /** A deadline, read against the forecast. */
 export interface Prospect {
   deadline: Deadline;
+  /** Only a recorded time makes it met or missed. */
+  state: (typeof DEADLINE_STATES)[number];
   dueAt: number;
   /** When it is heading for, or when it happened. */
   at: number;
@@ -20,82 +25,109 @@ export interface Prospect {
   cost: number;
   /** The last block whose length can move it. */
   lastPlace: number;
-  /** Its moment has gone by, so nothing can change it. */
-  past: boolean;
-  /** `at` was recorded, not worked out. */
-  recorded: boolean;
+  /** What the set does next can still change it. */
+  open: boolean;
 }
 
 export interface Outlook {
   timing: Timing;
-  /** The soonest first. */
+  /** The blocks that still have work, in the order that it will be done. */
+  remaining: Slot[];
+  /** The gravest first, and then the soonest. */
   prospects: Prospect[];
-  /** Those that are heading past their time and can still be saved. */
+  /** Those that are heading past their time, or further past it. */
   atRisk: Prospect[];
+  /** The meals and minors' check-outs that are due and not on record. */
+  unrecorded: Prospect[];
   cost: number;
 }
 
-/** A scene that was never started and has no shots left to get keeps nobody waiting. */
-export function isStruck(day: Day, block: Block): boolean {
-  const shots = day.shots.where('blockId', block.id);
-  return !block.actualStart && shots.length > 0 && !shots.some(isUnfinished);
+interface Work {
+  day: Day;
+  remaining: Slot[];
+  since: number;
+  minute: number;
 }
 
-function momentOf(
-  day: Day,
-  slots: Slot[],
-  { startOf, endOf, leftAt }: Deadline,
-): Pick<Prospect, 'at' | 'lastPlace' | 'recorded'> | undefined {
-  if (leftAt !== undefined) return { at: leftAt, lastPlace: -1, recorded: true };
-  const starting = slots[startOf ?? -1];
+/** Where the remaining work puts a deadline, if it depends on any. */
+function forecastOf(
+  { day, remaining, since, minute }: Work,
+  { startOf, endOf = [] }: Deadline,
+): [at: number, lastPlace: number] | [] {
+  const starting = remaining[startOf ?? -1];
   const lastPlace =
     startOf === undefined
-      ? (endOf
-          ?.slice()
-          .reverse()
-          .find((place) => slots[place] && !isStruck(day, slots[place].block)) ?? -1)
+      ? (endOf.filter((place) => remaining[place] && !isStruck(day, remaining[place].block)).pop() ?? -1)
       : startOf - 1;
-  if (starting && starting.block.type !== 'wrap') {
-    // The forecast holds a fixed block at its time, though nobody can be there until the work before it ends.
-    const { block, start, clashMinutes } = starting;
-    return {
-      at: clashMinutes > 0 ? (slots[lastPlace]?.end ?? start) : start,
-      lastPlace,
-      recorded: block.actualStart !== undefined,
-    };
+  const ending = remaining[lastPlace];
+  // The forecast holds a fixed block at its time, though nobody can be there until the work before it ends.
+  if (starting) return [arrivalAt(workloadOf(day, starting.block, minute), ending?.end ?? since, minute), lastPlace];
+  return ending ? [ending.end, lastPlace] : [];
+}
+
+function prospectOf(work: Work, deadline: Deadline): Prospect {
+  const { day, remaining, minute } = work;
+  const { kind, notBefore = LONG_AGO, recorded, awaits } = deadline;
+  const locked = day.shoot.status === 'locked';
+  const dueAt = deadline.due + (remaining[deadline.afterEndOf ?? -1]?.end ?? 0);
+  const [expected, lastPlace = -1] = locked ? [] : forecastOf(work, deadline);
+  const at = expected === undefined ? (deadline.notBefore ?? dueAt) : Math.max(expected, earliestOf(deadline, minute));
+  const minutesOver = minutesPast(dueAt, at);
+
+  // A meal that the day has moved past is no longer to come, but a minor's leaving always is.
+  const awaited = !locked && awaits !== undefined && (kind === 'minor' || expected !== undefined);
+  const open =
+    (expected !== undefined && expected >= minute) ||
+    (!locked && notBefore >= minute && !recorded) ||
+    (awaited && minute <= dueAt);
+  function stateOf(): Prospect['state'] {
+    if (notBefore > dueAt) return 'missed';
+    if (open) return minutesOver > 0 ? 'at_risk' : 'ahead';
+    return recorded && expected === undefined ? 'met' : 'unrecorded';
   }
-  const ending = slots[lastPlace];
-  return (
-    ending && { at: ending.end, lastPlace, recorded: ending.block.actualEnd !== undefined && !ending.block.endInferred }
+  const cost = costOf(deadline, minutesOver);
+  return {
+    deadline,
+    state: stateOf(),
+    dueAt,
+    at,
+    minutesOver,
+    slackMinutes: (dueAt - at) / MINUTE,
+    cost,
+    lastPlace,
+    open,
+  };
+}
+
+/** In the order that rescue plans rank by. */
+export function gravestFirst(prospects: readonly Prospect[]): Prospect[] {
+  return sortBy(
+    prospects,
+    ({ deadline, state, minutesOver }) => (minutesOver > 0 || (state === 'unrecorded' && deadline.awaits) ? 0 : 1),
+    ({ deadline }) => RANKS.indexOf(RANK_OF[deadline.kind]),
+    ({ cost }) => -cost,
+    ({ dueAt }) => dueAt,
   );
 }
 
 export function outlook({ day, nextDay, now }: { day: Day; nextDay?: Day; now: number }): Outlook {
   const timing = forecast(day, now);
   const minute = forecastMinute(day, now);
-  const read = deadlinesOf(day, nextDay).flatMap((deadline): Prospect[] => {
-    const moment = momentOf(day, timing.slots, deadline);
-    if (!moment) return [];
-    const dueAt = deadline.due + (timing.slots[deadline.afterEndOf ?? -1]?.end ?? 0);
-    const minutesOver = minutesPast(dueAt, moment.at);
-    const past = moment.recorded || moment.at < minute || day.shoot.status === 'locked';
-    return [
-      {
-        ...moment,
-        deadline,
-        dueAt,
-        minutesOver,
-        past,
-        slackMinutes: (dueAt - moment.at) / MINUTE,
-        cost: costOf(deadline, minutesOver),
-      },
-    ];
-  });
-  const prospects = sortBy(read, ({ dueAt }) => dueAt);
+  const { blocks, since } = remainingWork(day);
+  const slots = new Map(timing.slots.map((slot) => [slot.block, slot]));
+  const remaining = blocks.flatMap((block) => slots.get(block) ?? []);
+  const prospects = gravestFirst(
+    deadlinesOf({ day, remaining: blocks, minute }, nextDay)
+      .map((deadline) => prospectOf({ day, remaining, since, minute }, deadline))
+      // A day that ended in time needed no further meal.
+      .filter(({ deadline, open, minutesOver }) => open || minutesOver > 0 || !deadline.unplanned),
+  );
   return {
     timing,
+    remaining,
     prospects,
-    atRisk: prospects.filter(({ minutesOver, past }) => minutesOver > 0 && !past),
+    atRisk: prospects.filter(({ minutesOver, open }) => open && minutesOver > 0),
+    unrecorded: prospects.filter(({ deadline, open }) => deadline.awaits && !open),
     cost: sum(prospects, ({ cost }) => cost),
   };
 }

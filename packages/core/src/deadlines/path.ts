@@ -1,6 +1,6 @@
-import { endOf, LONG_AGO, startOf } from '../schedule/forecast';
+import { arrivalAt, endOf, startOf } from '../schedule/workload';
 import type { Cut, Sacrifice, Shortening } from './block-cuts';
-import { costOf, type Deadline, minutesPast, RANK_OF, type Rank } from './deadline';
+import { costOf, type Deadline, earliestOf, minutesPast, RANK_OF, type Rank } from './deadline';
 
 /** How far a day is past its deadlines. */
 type Harm = Record<Rank | 'cost', number>;
@@ -28,7 +28,9 @@ export interface Stage {
   soonEnough: number;
 }
 
-export const SETTING_OUT: Path = { end: LONG_AGO, minor: 0, hard: 0, cost: 0, soft: 0, size: 0, earliness: 0 };
+export function pathFrom(end: number): Path {
+  return { end, minor: 0, hard: 0, cost: 0, soft: 0, size: 0, earliness: 0 };
+}
 
 export function compareHarm(a: Harm, b: Harm): number {
   return a.minor - b.minor || a.hard - b.hard || a.cost - b.cost || a.soft - b.soft;
@@ -50,19 +52,19 @@ export function follow(before: Path): Path {
 }
 
 /** Charges for the deadlines that fall where something starts. */
-export function arrive(path: Path, deadlines: readonly Deadline[], at: number): Path {
+export function arrive(path: Path, deadlines: readonly Deadline[], at: number, minute: number): Path {
   for (const deadline of deadlines) {
     const from = deadline.afterEndOf === undefined ? 0 : path.mealEnd;
-    if (from !== undefined) charge(path, deadline, minutesPast(from + deadline.due, at));
+    if (from !== undefined)
+      charge(path, deadline, minutesPast(from + deadline.due, Math.max(at, earliestOf(deadline, minute))));
   }
   return path;
 }
 
 /** To a block's start, which is the path's `end` until it leaves. */
 export function enter(path: Path, { starting }: Stage, { work }: Shortening, minute: number): Path {
-  const start = startOf(work, path.end, minute);
-  if (starting.length > 0) arrive(path, starting, work.held ? Math.max(start, path.end) : start);
-  path.end = start;
+  if (starting.length > 0) arrive(path, starting, arrivalAt(work, path.end, minute), minute);
+  path.end = startOf(work, path.end, minute);
   return path;
 }
 
@@ -77,7 +79,8 @@ export function leave(path: Path, { place, ending, isMeal }: Stage, shortening: 
   // A person leaves after the last of their blocks that is shot, so each such block replaces what the one before was charged.
   for (const deadline of ending) {
     const earlier = path.charged?.[deadline.id] ?? 0;
-    const over = shortening.struck ? earlier : minutesPast(deadline.due, path.end);
+    const avoidable = minutesPast(Math.max(deadline.due, earliestOf(deadline, minute)), path.end);
+    const over = shortening.struck ? earlier : avoidable;
     if (over === 0 && earlier === 0) continue;
     charge(path, deadline, over - earlier);
     const open = Object.entries({ ...path.charged, [deadline.id]: deadline.endOf?.at(-1) === place ? 0 : over }).filter(

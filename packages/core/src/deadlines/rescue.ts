@@ -1,43 +1,39 @@
-import type { Step } from '../actions/envelope';
 import { step } from '../actions/registry';
 import { sortBy, sum } from '../records/lists';
 import { type Block, blockTitle } from '../schedule/block';
 import { forecastMinute } from '../schedule/forecast';
 import { effectiveMinutes, project } from '../schedule/projection';
-import { unfinishedShotsOf, workBlocks } from '../schedule/running-order';
+import { remainingWork } from '../schedule/remaining';
+import { unfinishedShotsOf } from '../schedule/running-order';
 import type { Shot } from '../schedule/shot';
 import { allowedMinutes } from '../schedule/shot-clock';
+import { workloadOf } from '../schedule/workload';
 import { formatDate, formatMinutes, minutesBetween } from '../time';
 import { bestCuts } from './best-cuts';
 import { type Cut, type Shortening, shorteningsOf } from './block-cuts';
 import { type Consequence, consequenceOf } from './consequence';
 import type { Deadline } from './deadline';
-import { deadlinesOf } from './list-deadlines';
+import { lunchMoves, shorterLunch } from './lunch-plans';
 import { type Outlook, outlook } from './outlook';
-import type { Situation } from './what-if';
+import type { Proposal, Situation } from './what-if';
 import type { ShowClock } from './wording';
 
 const MOST_PLANS = 3;
-const SHORTEST_LUNCH_MINUTES = 30;
 
-/** Something that could be done about the day. Nothing happens until its step is dispatched. */
-export interface Plan {
-  step: Step;
-  /** What it changes, in plain words. */
-  changes: string[];
+export interface Plan extends Proposal {
   consequence: Consequence;
 }
 
 export interface Rescue {
   /** The best first. Each loses different shots. */
   plans: Plan[];
-  /** Offered when no plan meets every deadline. */
+  /** Changes to lunch, which need the crew's agreement. Where a plan meets every deadline, only those that do too. */
   lastResorts: Plan[];
 }
 
 const lostIn = (cuts: readonly Cut[]): Shot[] => cuts.flatMap(({ shot, minutes }) => (shot && !minutes ? [shot] : []));
 
-function proposalFrom({ day, nextDay }: Situation, cuts: readonly Cut[]): Omit<Plan, 'consequence'> {
+function proposalFrom({ day, nextDay }: Situation, cuts: readonly Cut[]): Proposal {
   const lost = lostIn(cuts);
   const labels = lost.map(({ label }) => label).join(', ');
   const changes =
@@ -67,34 +63,36 @@ function proposalFrom({ day, nextDay }: Situation, cuts: readonly Cut[]): Omit<P
 /** Leaves out what no plan can change, since each deadline that is left widens the search. */
 function atStake(deadlines: Deadline[], shortenings: Shortening[][]): Deadline[] {
   const canBeStruck = (place: number): boolean => shortenings[place]?.some(({ struck }) => struck) ?? false;
-  return deadlines
-    .filter(({ leftAt }) => leftAt === undefined)
-    .map((deadline) => {
-      const lastCertain = deadline.endOf?.filter((place) => !canBeStruck(place)).pop() ?? 0;
-      return { ...deadline, endOf: deadline.endOf?.filter((place) => place >= lastCertain) };
-    });
+  return deadlines.map((deadline) => {
+    const lastCertain = deadline.endOf?.filter((place) => !canBeStruck(place)).pop() ?? 0;
+    return { ...deadline, endOf: deadline.endOf?.filter((place) => place >= lastCertain) };
+  });
 }
 
 /** Each plan after the first is the best that also spares the longest shot which the plan before it lost. */
-function* proposals(situation: Situation): Generator<Omit<Plan, 'consequence'>> {
-  const { day, nextDay, now } = situation;
+function* proposals(situation: Situation, { prospects }: Outlook): Generator<Proposal> {
+  const { day, now } = situation;
   const minute = forecastMinute(day, now);
-  const blocks = workBlocks(day);
+  const { blocks, leftBehind, since } = remainingWork(day);
   const spared = new Set<string>();
   const shotCounts = blocks.map(({ id }) => unfinishedShotsOf(day, id).length);
   const shorten = (block: Block, place: number): Shortening[] =>
     shorteningsOf(
       day,
       block,
+      workloadOf(day, block, minute, leftBehind.has(block)),
       minute,
       sum(shotCounts.slice(place + 1), (shots) => shots),
       spared,
     );
   const shortenings = blocks.map(shorten);
-  const deadlines = atStake(deadlinesOf(day, nextDay), shortenings);
+  const deadlines = atStake(
+    prospects.map(({ deadline }) => deadline),
+    shortenings,
+  );
 
   for (let made = 0; made < MOST_PLANS; made++) {
-    const cuts = bestCuts(shortenings, deadlines, minute);
+    const cuts = bestCuts(shortenings, deadlines, since, minute);
     if (cuts.length > 0) yield proposalFrom(situation, cuts);
     const longest = sortBy(lostIn(cuts), ({ plannedMinutes }) => plannedMinutes).pop();
     if (!longest) return;
@@ -104,30 +102,16 @@ function* proposals(situation: Situation): Generator<Omit<Plan, 'consequence'>> 
   }
 }
 
-function lunchProposals({ day }: Situation): Omit<Plan, 'consequence'>[] {
-  const lunch = workBlocks(day).find(({ type, actualEnd }) => type === 'lunch' && !actualEnd);
-  if (!lunch) return [];
-  const { id } = lunch;
-  const minutes = SHORTEST_LUNCH_MINUTES - effectiveMinutes(day, lunch);
-  const next = { changes: [`${blockTitle(lunch)} next`], step: step('block.moveUp', { id }) };
-  const shorter = {
-    changes: [`A ${SHORTEST_LUNCH_MINUTES}-minute lunch`],
-    step: step('block.extend', { id, minutes }),
-  };
-  return minutes < 0 ? [next, shorter] : [next];
-}
-
 export function rescue(situation: Situation, before: Outlook = outlook(situation)): Rescue {
   if (before.atRisk.length === 0) return { plans: [], lastResorts: [] };
-  function weigh(proposal: Omit<Plan, 'consequence'>): Plan[] {
+  function weigh(proposal: Proposal): Plan[] {
     const consequence = consequenceOf(situation, proposal.step, before);
     return consequence?.better.length ? [{ ...proposal, consequence }] : [];
   }
-  const plans = [...proposals(situation)].flatMap(weigh);
-  return {
-    plans,
-    lastResorts: plans[0]?.consequence.outlook.atRisk.length === 0 ? [] : lunchProposals(situation).flatMap(weigh),
-  };
+  const meetsAll = (plan?: Plan): boolean => plan?.consequence.outlook.atRisk.length === 0;
+  const plans = [...proposals(situation, before)].flatMap(weigh);
+  const lunches = [...lunchMoves(situation, before), ...shorterLunch(situation, before)].flatMap(weigh);
+  return { plans, lastResorts: meetsAll(plans[0]) ? lunches.filter(meetsAll) : lunches };
 }
 
 /** What a plan does to the next day. */

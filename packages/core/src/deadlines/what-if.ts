@@ -14,6 +14,13 @@ export interface Situation {
   now: number;
 }
 
+/** Something that could be done about the day. Nothing happens until its step is dispatched. */
+export interface Proposal {
+  step: Step;
+  /** What it changes, in plain words. */
+  changes: string[];
+}
+
 /** The situation after an action, by running the action itself on a copy. Nothing, if it would be refused. */
 export function whatIf(situation: Situation, step: Step): Situation | undefined {
   const { day, nextDay, office, actor, now } = situation;

@@ -10,6 +10,7 @@ export const Notice = z.object({
     'budget_change_decided',
     'callsheet_confirmed',
     'callsheet_problem',
+    'carry_changed',
     'change_held',
     'held_change_dismissed',
     'held_changes_applied',

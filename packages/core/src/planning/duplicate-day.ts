@@ -6,7 +6,6 @@ import { type AnyRecord, type CollectionName, collectionNamed, collectionsIn } f
 import { type DayDraft, editorOf } from '../records/draft';
 import { CalendarDate, Id, Name } from '../records/fields';
 import { pick } from '../records/lists';
-import { rememberShooter } from '../schedule/shooters';
 import { keepClockTime } from '../shoots/day-time';
 import { ShootFields } from '../shoots/shoot';
 import { formatDate } from '../time';
@@ -86,6 +85,5 @@ export const duplicateDay = defineAction({
       projectId: context.office.projects.get(projectId)?.id,
       dayCount: dayCount && Math.max(dayCount, heading.dayNumber ?? 0),
     });
-    for (const shot of day.shots.all()) rememberShooter(day, shot);
   },
 });

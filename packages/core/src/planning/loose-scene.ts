@@ -3,7 +3,8 @@ import { Refusal } from '../actions/refusal';
 import type { DayDraft } from '../records/draft';
 import { pick } from '../records/lists';
 import type { Day } from '../records/scopes';
-import { type Block, blockTitle, wrapIsFixed } from '../schedule/block';
+import { type Block, wrapIsFixed } from '../schedule/block';
+import { sameScene } from '../schedule/carried-block';
 import { nextFreeSlot } from '../schedule/next-free-slot';
 import { placeOf } from '../schedule/place';
 import { workBlocks } from '../schedule/running-order';
@@ -42,13 +43,7 @@ export function settleScene(day: DayDraft, scene: LooseScene, key: string, conte
   }
 
   const before = workBlocks(day);
-  const same = before.find(
-    (block) =>
-      scene.shots.length > 0 &&
-      !block.actualEnd &&
-      blockTitle(block) === blockTitle(scene) &&
-      block.sceneNumber === scene.sceneNumber,
-  );
+  const same = scene.shots.length > 0 ? sameScene(day, scene) : undefined;
   const { id: blockId } =
     same ??
     day.blocks.add({

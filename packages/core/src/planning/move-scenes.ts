@@ -9,11 +9,10 @@ import { Id, Order } from '../records/fields';
 import { groupBy, sum } from '../records/lists';
 import { orderAfter } from '../records/order';
 import { blockTitle, USUAL_BLOCK_MINUTES } from '../schedule/block';
+import { copyCast } from '../schedule/carried-block';
 import { shotsOf } from '../schedule/running-order';
 import { count } from '../text';
-import { SAME_PERSON } from './address-book';
 import { loosen, settleScene } from './loose-scene';
-import { pairUp } from './pair-up';
 import { type LooseScene, SceneFields } from './unscheduled';
 
 const Move = z.object({
@@ -40,10 +39,7 @@ function deliver(
   }
   if (toShootId === from.shoot.id) throw new Refusal('invalid', 'Choose another day to move it to.');
   const target = context.day(toShootId);
-  const landedId = settleScene(target, scene, blockId, context);
-  const cast = from.bookings.all().filter(({ blockIds }) => blockIds?.includes(blockId));
-  for (const { id, blockIds = [] } of pairUp(cast, target.bookings.all(), SAME_PERSON).values())
-    target.bookings.update(id, { blockIds: [...new Set([...blockIds, landedId])] });
+  copyCast(from, blockId, target, settleScene(target, scene, blockId, context));
 }
 
 export const moveScenes = defineAction({

@@ -3,6 +3,12 @@ import type { StoredRecord } from './fields';
 
 export type ScopeKind = 'workspace' | 'shoot' | 'outbox';
 
+/** Why a record may not stand beside the others, or nothing if it may. */
+type Invariant<R, Scope> = (record: R, scope: Scope, otherScope: (id: string) => Scope) => string | undefined;
+
+/** By name. `Scope` is the part of the record's scope that they read. */
+export type Invariants<R, Scope> = Record<string, Invariant<R, Scope>>;
+
 export interface Collection<R extends StoredRecord, S extends ScopeKind = ScopeKind> {
   scope: S;
   /** What a message calls one of them. */
@@ -20,6 +26,12 @@ export interface Collection<R extends StoredRecord, S extends ScopeKind = ScopeK
   serverOnly?: readonly (keyof R)[];
   /** Why a record may not be stored, where the rule spans its fields. */
   problem?(record: R): string | undefined;
+  /** What must hold across records. The engine checks each record that an action, undo or replay changes. */
+  invariants?: Invariants<R, never>;
+  /** Numbers in which several people's changes add up, so undo subtracts its own part. */
+  addsUp?: readonly (keyof R)[];
+  /** The field that names the action which the record follows from. Undoing that action removes the record. */
+  followsFrom?: keyof R;
 }
 
 export function defineCollection<R extends StoredRecord, S extends ScopeKind>(

@@ -7,6 +7,7 @@ import { callsheetMessages } from '../callsheet/message';
 import { callsheetNotes } from '../callsheet/notes';
 import { callsheetRevisions } from '../callsheet/revision';
 import { bookings } from '../check-in/booking';
+import { checkIns } from '../check-in/check-in';
 import { shotLists } from '../coverage/shot-list';
 import { deadlinePresets, deadlineRules } from '../deadlines/rules';
 import { members } from '../members/member';
@@ -18,7 +19,8 @@ import { unscheduledScenes } from '../planning/unscheduled';
 import { releases } from '../releases/release';
 import { releaseTerms } from '../releases/terms';
 import { blocks } from '../schedule/block';
-import { shots } from '../schedule/shot';
+import { shots } from '../schedule/shots';
+import { ticks } from '../schedule/tick';
 import { locations } from '../shoots/location';
 import { shoots } from '../shoots/shoot';
 import { takes } from '../takes/take';
@@ -40,6 +42,7 @@ export const COLLECTIONS = {
   callsheetNotes,
   callsheetRevisions,
   callsheetSends,
+  checkIns,
   clientAgreements,
   contacts,
   deadlinePresets,
@@ -58,6 +61,7 @@ export const COLLECTIONS = {
   shotLists,
   shots,
   takes,
+  ticks,
   unscheduledScenes,
   workspaces,
   wrapReports,

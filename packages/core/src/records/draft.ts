@@ -25,6 +25,12 @@ export interface Change {
   collection: CollectionName;
   before: AnyRecord | undefined;
   after: AnyRecord;
+  /** The fields that only triggers changed. A record that a trigger added has its `id` here. */
+  derived?: readonly string[];
+}
+
+function changedFields(before: AnyRecord | undefined, after: AnyRecord): string[] {
+  return Object.keys({ ...before, ...after }).filter((field) => before?.[field] !== after[field]);
 }
 
 /** One scope as actions change it. The tables that it starts from are never altered: each is copied on its first write. */
@@ -33,6 +39,10 @@ export class Draft {
   readonly editors: DayDraft & OfficeDraft;
   private readonly copied = new Set<CollectionName>();
   private readonly pending = new Map<string, Change>();
+  /** What has changed since triggers last ran. */
+  readonly recent = new Map<string, Change>();
+  /** Whether a trigger is the one writing. The running action sets it. */
+  isDeriving: () => boolean = () => false;
 
   constructor(
     private readonly scope: string,
@@ -65,11 +75,12 @@ export class Draft {
 
   keep(): void {
     this.pending.clear();
+    this.recent.clear();
   }
 
   rollBack(): void {
     for (const { collection, before, after } of this.pending.values()) this.tables[collection].set(after.id, before);
-    this.pending.clear();
+    this.keep();
   }
 
   private write(collection: CollectionName, after: AnyRecord, before: AnyRecord | undefined): void {
@@ -78,8 +89,16 @@ export class Draft {
       this.copied.add(collection);
     }
     const key = `${collection}/${after.id}`;
-    const earlier = this.pending.get(key);
-    this.pending.set(key, { scope: this.scope, collection, before: earlier ? earlier.before : before, after });
+    const write: Change = { scope: this.scope, collection, before, after };
+    const earlier = this.pending.get(key) ?? write;
+    this.pending.set(key, { ...earlier, after, derived: this.derivedAfter(earlier, write) });
+    this.recent.set(key, { ...(this.recent.get(key) ?? write), after });
     this.tables[collection].set(after.id, after);
+  }
+
+  private derivedAfter({ before: original, derived }: Change, { before, after }: Change): Change['derived'] {
+    if (!this.isDeriving()) return derived?.filter((field) => before?.[field] === after[field]);
+    const untouched = changedFields(before, after).filter((field) => original?.[field] === before?.[field]);
+    return [...(derived ?? []), ...untouched];
   }
 }

@@ -31,3 +31,17 @@ export function groupBy<T, K>(items: Iterable<T>, keyOf: (item: T) => K): Map<K,
 export function pick<T extends object, K extends keyof T>(record: T, fields: readonly K[]): Pick<T, K> {
   return Object.fromEntries(fields.map((field) => [field, record[field]])) as Pick<T, K>;
 }
+
+export function idsOf(records: readonly { id: string }[]): string[] {
+  return records.map(({ id }) => id);
+}
+
+export function including(ids: readonly string[] | undefined, id: string): string[] {
+  return [...new Set([...(ids ?? []), id])];
+}
+
+/** A list that is left empty is not stored. */
+export function without(ids: readonly string[] | undefined, id: string): string[] | undefined {
+  const others = ids?.filter((other) => other !== id);
+  return others?.length ? others : undefined;
+}

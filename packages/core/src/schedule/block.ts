@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { Refusal } from '../actions/refusal';
-import { defineCollection } from '../records/collection';
+import { defineCollection, type Invariants } from '../records/collection';
 import {
   CalendarDate,
   Flag,
@@ -15,6 +15,7 @@ import {
   textUpTo,
   wholeNumber,
 } from '../records/fields';
+import type { Rows } from '../records/table';
 import { minutesLater } from '../time';
 
 export const WORK_BLOCK_TYPES = ['crew_call', 'setup', 'talent_call', 'scene', 'lunch', 'travel'] as const;
@@ -52,11 +53,15 @@ export const Block = BlockFields.extend({
   ...BlockTimes.shape,
   type: oneOf([...WORK_BLOCK_TYPES, 'wrap']),
   extraMinutes: z.int(),
+  /** Time that does not count against its length: a break, or how far over it already was when it was extended. */
+  excusedMinutes: z.int().optional(),
+  /** When the set last went back into it. */
+  resumedAt: Instant.optional(),
   /** Its end was taken from a later block's start with others skipped between, so no report prints it as fact. */
   endInferred: z.literal(true).optional(),
   /** Its planned start before "Do this next" re-timed it. */
   originalStart: Instant.optional(),
-  /** It holds the shots carried over from other days, and lasts as long as they do. */
+  /** It was made for shots carried over from other days, and lasts as long as they do. */
   holdsCarried: z.literal(true).optional(),
   carriedFromDates: z.array(CalendarDate).optional(),
 });
@@ -88,10 +93,27 @@ export function isRunning(block: Block): boolean {
   return block.actualStart !== undefined && block.actualEnd === undefined;
 }
 
+export function isUntouched({ actualStart, actualEnd }: Block): boolean {
+  return !actualStart && !actualEnd;
+}
+
+/** Its end, unless that was only inferred. */
+export function realEnd({ actualEnd, endInferred }: Block): string | undefined {
+  return endInferred ? undefined : actualEnd;
+}
+
 /** Script pages as a breakdown writes them: "1 3/8". */
 export function formatPages(eighths: number): string {
   return [Math.floor(eighths / 8), eighths % 8 && `${eighths % 8}/8`].filter(Boolean).join(' ') || '0';
 }
+
+const invariants: Invariants<Block, { blocks: Rows<Block> }> = {
+  oneRunning(block, day) {
+    if (!isRunning(block)) return undefined;
+    const other = day.blocks.all().find((candidate) => candidate.id !== block.id && isRunning(candidate));
+    return other && `${blockTitle(other)} is running now, and one block runs at a time.`;
+  },
+};
 
 export const blocks = defineCollection({
   scope: 'shoot',
@@ -105,4 +127,6 @@ export const blocks = defineCollection({
     block.actualStart && block.actualEnd && block.actualEnd < block.actualStart
       ? `${blockTitle(block)} cannot end before it starts.`
       : undefined,
+  addsUp: ['extraMinutes', 'excusedMinutes'],
+  invariants,
 });

@@ -1,8 +1,8 @@
 import { sum } from '../records/lists';
 import type { Day } from '../records/scopes';
 import { floorToMinute, MINUTE, minutesBetween } from '../time';
-import type { Block } from './block';
-import { orderedBlocks } from './running-order';
+import { type Block, isUntouched } from './block';
+import { workBlocks } from './running-order';
 import type { Shot } from './shot';
 
 /** Where a block falls, in milliseconds on whole minutes. */
@@ -12,6 +12,10 @@ export interface Slot {
   end: number;
   /** For a fixed block, how far the work before it runs into it. */
   clashMinutes: number;
+  /** In a forecast: it has ended with shots left, and the set gets back to them then. */
+  resumesAt?: number;
+  /** In a forecast: the day has moved past it, and it has no work left. */
+  over?: true;
 }
 
 export interface Timing {
@@ -34,35 +38,35 @@ export function effectiveMinutes(day: Day, block: Block): number {
   return Math.max(0, block.plannedMinutes + block.extraMinutes + byShots);
 }
 
-/** Lays the blocks end to end. `place` is told when the block before ended, if there is one. */
-export function chainBlocks(
-  day: Day,
-  place: (block: Block, previousEnd: number | undefined) => Pick<Slot, 'start' | 'end'>,
-): Timing {
+export function clashMinutes(block: Block, previousEnd: number): number {
+  return block.fixed && isUntouched(block) ? Math.max(0, minutesBetween(block.plannedStart, previousEnd)) : 0;
+}
+
+/** Adds the wrap block to the work's slots. `end` is when that work is over. */
+export function timingOf(day: Day, work: Slot[], end: number): Timing {
   const wrapTime = floorToMinute(day.shoot.wrapTime);
-  let previousEnd: number | undefined;
-  const slots = orderedBlocks(day).map((block): Slot => {
-    if (block.type === 'wrap') return { block, start: wrapTime, end: wrapTime, clashMinutes: 0 };
-    const awaited = block.fixed && !block.actualStart && !block.actualEnd;
-    const clashMinutes = awaited && previousEnd ? Math.max(0, minutesBetween(block.plannedStart, previousEnd)) : 0;
-    const { start, end } = place(block, previousEnd);
-    previousEnd = end;
-    return { block, start, end, clashMinutes };
-  });
-  const wrap = previousEnd ?? wrapTime;
-  return { slots, wrap, minutesBehind: Math.max(0, minutesBetween(wrapTime, wrap)) };
+  const wrap = Number.isFinite(end) ? end : wrapTime;
+  const wraps = day.blocks
+    .where('type', 'wrap')
+    .map((block): Slot => ({ block, start: wrapTime, end: wrapTime, clashMinutes: 0 }));
+  return { slots: [...work, ...wraps], wrap, minutesBehind: Math.max(0, minutesBetween(wrapTime, wrap)) };
 }
 
 /** The schedule by its planned lengths and recorded ends. It takes no notice of the clock. */
 export function project(day: Day): Timing {
-  return chainBlocks(day, (block, previousEnd) => {
-    const start =
-      previousEnd === undefined
-        ? floorToMinute(block.actualStart ?? block.plannedStart)
-        : Math.max(floorToMinute(block.plannedStart), previousEnd);
-    return {
-      start,
-      end: block.actualEnd ? floorToMinute(block.actualEnd) : start + effectiveMinutes(day, block) * MINUTE,
-    };
+  let previousEnd = Number.NEGATIVE_INFINITY;
+  const slots = workBlocks(day).map((block, index): Slot => {
+    const { plannedStart, actualStart = plannedStart, actualEnd } = block;
+    const start = index === 0 ? floorToMinute(actualStart) : Math.max(floorToMinute(plannedStart), previousEnd);
+    const end = actualEnd ? floorToMinute(actualEnd) : start + effectiveMinutes(day, block) * MINUTE;
+    const slot = { block, start, end, clashMinutes: clashMinutes(block, previousEnd) };
+    previousEnd = end;
+    return slot;
   });
+  return timingOf(day, slots, previousEnd);
+}
+
+/** How far a block has moved from its plan, in minutes. */
+export function slipOf(slot: Slot): number {
+  return minutesBetween(slot.block.plannedStart, slot.start);
 }

@@ -1,4 +1,4 @@
-import { MINUTE, SECOND, toMs } from '../time';
+import { laterOf, MINUTE, SECOND, toMs } from '../time';
 import type { Shot } from './shot';
 
 export function allowedMinutes(shot: Shot): number {
@@ -21,7 +21,21 @@ export function timeSpent(shot: Shot, now: number): number {
 
 /** Milliseconds that it has left: negative once it is over. */
 export function timeLeft(shot: Shot, now: number): number {
-  return allowedMinutes(shot) * MINUTE - timeSpent(shot, now);
+  return allowedMinutes(shot) * MINUTE + (shot.excusedSeconds ?? 0) * SECOND - timeSpent(shot, now);
+}
+
+export function isOnTheClock({ clockStartedAt, clockStoppedAt }: Shot): boolean {
+  return clockStartedAt !== undefined && clockStoppedAt === undefined;
+}
+
+/** Its `clockStoppedAt`, once the clock has been stopped at this moment or before. */
+export function clockStoppedBy({ clockStartedAt, clockStoppedAt }: Shot, at: string): string | undefined {
+  return clockStoppedAt ?? (clockStartedAt && laterOf(at, clockStartedAt));
+}
+
+/** The minutes of its extension that have been spent. They stay in the day if the shot leaves it. */
+export function usedExtension(shot: Shot, now: number): number {
+  return Math.max(0, shot.extraMinutes - Math.max(0, Math.ceil(timeLeft(shot, now) / MINUTE)));
 }
 
 /** When a rolling shot passes its time. */

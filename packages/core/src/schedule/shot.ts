@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import { Refusal } from '../actions/refusal';
 import { FileRef } from '../files/file-ref';
-import type { Actor } from '../members/roles';
-import { defineCollection } from '../records/collection';
 import {
   CalendarDate,
   Flag,
@@ -47,16 +45,24 @@ export const Shot = ShotFields.extend({
   status: oneOf(['todo', 'rolling', 'done', 'carried_over', 'dropped']),
   /** Negative for a trim. */
   extraMinutes: z.int(),
+  /** How far over it already was when it was extended, so that the extension counts from that moment. */
+  excusedSeconds: z.int().optional(),
   /** Its clock's latest run. Runs before that are summed in `earlierSeconds`. */
   clockStartedAt: Instant.optional(),
   clockStoppedAt: Instant.optional(),
   earlierSeconds: z.int().optional(),
   firstStartedAt: Instant.optional(),
+  /** From its earliest tick. */
   doneAt: Instant.optional(),
   doneBy: Id.optional(),
+  /** Those who had it before its shooter. A note that they wrote with no signal still lands. */
+  formerShooterIds: z.array(Id).optional(),
   addedOnSet: z.literal(true).optional(),
   carriedToShootId: Id.optional(),
+  carriedBy: Id.optional(),
   carriedFromShootId: Id.optional(),
+  /** The shot that it is owed for. */
+  carriedFromShotId: Id.optional(),
   carriedFromDate: CalendarDate.optional(),
 });
 export type Shot = z.infer<typeof Shot>;
@@ -86,22 +92,3 @@ export function isUnfinished({ status }: Shot): boolean {
 export function isLost({ status }: Shot): boolean {
   return status === 'carried_over' || status === 'dropped';
 }
-
-/** A shooter may take back only their own mark. */
-export function mayReopen({ id, role }: Actor, { doneBy }: Shot): boolean {
-  return role !== 'shooter' || doneBy === id;
-}
-
-export const shots = defineCollection({
-  scope: 'shoot',
-  noun: 'shot',
-  schema: Shot,
-  references: { blockId: 'blocks', shooterId: 'members' },
-  plannedTimes: ['lastChance'],
-  duplicated: { part: 'shots', fields: ShotFields.keyof().options },
-  shooterSees: 'all',
-  problem: ({ label, clockStartedAt, clockStoppedAt }) =>
-    clockStartedAt && clockStoppedAt && clockStoppedAt < clockStartedAt
-      ? `${label} cannot end before it starts.`
-      : undefined,
-});

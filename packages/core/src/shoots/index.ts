@@ -7,5 +7,6 @@ export * from './location';
 export * from './new-day';
 export * from './next-day';
 export * from './removal';
+export * from './same-project';
 export * from './shoot';
 export * from './shoot-list';

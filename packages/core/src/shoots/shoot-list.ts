@@ -1,5 +1,6 @@
 import { groupBy, sortBy } from '../records/lists';
 import { DAY, dateIn, toMs } from '../time';
+import { isSameProject } from './same-project';
 import type { Shoot } from './shoot';
 
 const SECTIONS = ['Today', 'Coming up', 'Earlier'] as const;
@@ -35,12 +36,13 @@ export function isOpenDay({ status, archived, calledOff }: Shoot): boolean {
   return status !== 'locked' && !archived && !calledOff;
 }
 
-/** The shoots that a shot may be carried to, the nearest first. */
+/** The shoots that a shot may be carried to: the same project's later days first, and then the nearest. */
 export function carryTargets(shoots: readonly Shoot[], from: Shoot): Shoot[] {
   const open = shoots.filter((shoot) => shoot.id !== from.id && isOpenDay(shoot) && shoot.date >= from.date);
   return sortBy(
     open,
     (shoot) => (shoot.date > from.date && shoot.type === from.type ? 0 : 1),
+    (shoot) => (isSameProject(shoot, from) ? 0 : 1),
     (shoot) => shoot.date,
   );
 }

@@ -27,13 +27,23 @@ export const ShootFields = z.object({
 
 export const CallOff = z.object({ reason: ShortText.optional().describe('Everyone who is told reads it.') });
 
+export const Attendance = z.object({
+  callTime: Instant,
+  checkedInAt: Instant.optional(),
+  checkedOutAt: Instant.optional(),
+  absent: z.literal(true).optional(),
+  removed: z.literal(true).optional(),
+});
+
 export const Shoot = ShootFields.extend({
   ...recordFields,
   status: oneOf(['planned', 'live', 'locked']),
   updatedAt: Instant,
   lockedAt: Instant.optional(),
-  /** Everyone who has ever had a shot here. They keep the shoot when their last one is moved. */
+  /** Everyone who was added as a shooter or has had a shot here, until they are taken off. */
   shooterIds: z.array(Id).optional(),
+  /** Who of them is there, for devices that do not hold the booking: a shooter's, or any once it is removed. */
+  attendance: z.record(Id, Attendance).optional(),
   sample: z.literal(true).optional(),
   projectId: Id.optional(),
   /** It is kept, but off every list except the planner's archive. */
@@ -86,6 +96,7 @@ export const shoots = defineCollection({
     'updatedAt',
     'lockedAt',
     'shooterIds',
+    'attendance',
     'sample',
     'archived',
     'calledOff',

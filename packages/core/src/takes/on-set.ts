@@ -1,8 +1,9 @@
 import { sortBy } from '../records/lists';
 import type { Day } from '../records/scopes';
 import type { Block } from '../schedule/block';
-import { runningBlock, shotsOf, unfinishedShotsOf, workBlocks } from '../schedule/running-order';
-import type { Shot } from '../schedule/shot';
+import { remainingWork } from '../schedule/remaining';
+import { shotsOf, unfinishedShotsOf } from '../schedule/running-order';
+import { isUnfinished, type Shot } from '../schedule/shot';
 import { openTake } from './slate';
 
 /** What the set is working on. */
@@ -15,20 +16,29 @@ export interface OnSet {
   nextBlock?: Block;
 }
 
+/** The shot that the set was last at in this block, unless it was finished before a break. */
+function lastInHand(day: Day, { id, resumedAt, actualEnd }: Block): Shot | undefined {
+  const shots = shotsOf(day, id);
+  const since = shots.some(isUnfinished) ? (actualEnd ?? resumedAt ?? '') : '';
+  const begun = shots.filter(({ firstStartedAt }) => firstStartedAt);
+  const done = begun.filter(({ doneAt }) => doneAt && doneAt > since);
+  const broken = since ? begun.filter(isUnfinished) : [];
+  return sortBy(done, ({ doneAt = '' }) => doneAt).pop() ?? sortBy(broken, (shot) => shot.clockStoppedAt ?? '').pop();
+}
+
 export function onSet(day: Day): OnSet {
-  const blocks = workBlocks(day);
+  const { blocks } = remainingWork(day);
   const shooting = day.shots.get(openTake(day)?.shotId) ?? day.shots.where('status', 'rolling')[0];
-  const block = day.blocks.get(shooting?.blockId) ?? runningBlock(day) ?? blocks.find(({ actualEnd }) => !actualEnd);
+  const block = day.blocks.get(shooting?.blockId) ?? blocks[0];
   if (!block) return {};
 
   const unfinished = unfinishedShotsOf(day, block.id);
-  const done = shotsOf(day, block.id).filter(({ status, firstStartedAt }) => status === 'done' && firstStartedAt);
-  const shot = shooting ?? sortBy(done, ({ doneAt = '' }) => doneAt).pop() ?? unfinished[0];
+  const shot = shooting ?? lastInHand(day, block) ?? unfinished[0];
   const others = unfinished.filter(({ id }) => id !== shot?.id);
   return {
     block,
     shot,
     nextShot: others.find(({ order }) => order > (shot?.order ?? -1)) ?? others[0],
-    nextBlock: blocks.find(({ id, actualEnd }) => id !== block.id && !actualEnd),
+    nextBlock: blocks.find(({ id }) => id !== block.id),
   };
 }

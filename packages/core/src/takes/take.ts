@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { defineCollection } from '../records/collection';
+import { defineCollection, type Invariants } from '../records/collection';
 import { Flag, Id, Instant, Name, Note, oneOf, recordFields, wholeNumber } from '../records/fields';
+import type { Rows } from '../records/table';
 
 export const TakeFields = z.object({
   note: Note.optional(),
@@ -29,6 +30,18 @@ export function takeVerdict({ approved, mark }: Take): string | undefined {
   return approved ? 'Approved' : mark && { hold: 'Hold', no_good: 'No good' }[mark];
 }
 
+const invariants: Invariants<Take, { takes: Rows<Take> }> = {
+  oneOpen(take, day) {
+    const other = take.cutAt ? undefined : day.takes.where('cutAt', undefined).find(({ id }) => id !== take.id);
+    return other && `Take ${other.number} is rolling now, and one take rolls at a time.`;
+  },
+  oneApproved(take, day) {
+    if (!take.approved) return undefined;
+    const other = day.takes.where('shotId', take.shotId).find(({ id, approved }) => approved && id !== take.id);
+    return other && `Take ${other.number} is approved now, and a shot has one approved take.`;
+  },
+};
+
 export const takes = defineCollection({
   scope: 'shoot',
   noun: 'take',
@@ -36,4 +49,5 @@ export const takes = defineCollection({
   references: { shotId: 'shots' },
   problem: ({ number, rolledAt, cutAt }) =>
     cutAt && cutAt < rolledAt ? `Take ${number} cannot be cut before it rolls.` : undefined,
+  invariants,
 });

@@ -39,3 +39,6 @@ export function wellFormed(text: string): string {
 export function messageOf(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }
+
+/** How a line about the day should look. */
+export type Tone = 'late' | 'at risk' | 'good' | 'neutral';

@@ -52,6 +52,7 @@ export const Delay = DelayFields.extend({
   ...recordFields,
   at: Instant,
   notedBy: Id,
+  extensionId: Id.optional().describe('The action that it gives the reason for. Undoing that removes the delay.'),
   /** Its draft of a charge to the client was discarded. */
   notCharged: z.literal(true).optional(),
 });
@@ -67,4 +68,5 @@ export const delays = defineCollection({
   noun: 'delay',
   schema: Delay,
   references: { blockId: 'blocks', shotId: 'shots' },
+  followsFrom: 'extensionId',
 });

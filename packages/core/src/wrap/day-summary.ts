@@ -1,6 +1,6 @@
 import { sum } from '../records/lists';
 import type { Day } from '../records/scopes';
-import type { Block } from '../schedule/block';
+import { realEnd } from '../schedule/block';
 import { orderedShots, workBlocks } from '../schedule/running-order';
 import { isUnfinished, type Shot } from '../schedule/shot';
 import { generalCall } from '../shoots/day-time';
@@ -18,10 +18,6 @@ export interface DaySummary {
   shots: Record<'done' | 'carried' | 'dropped' | 'added' | 'left', Shot[]>;
   takes: number;
   delayMinutes: number;
-}
-
-export function recordedEnd({ actualStart, actualEnd, endInferred }: Block): string | undefined {
-  return actualStart && !endInferred ? actualEnd : undefined;
 }
 
 /** When the camera ran for a shot: its takes, or for a crew that logs none, the shot's own clock. */
@@ -45,7 +41,7 @@ export function daySummary(day: Day): DaySummary {
     call: generalCall(day),
     firstShot: starts[0],
     lunchStart,
-    lunchEnd: lunch && recordedEnd(lunch),
+    lunchEnd: lunch && realEnd(lunch),
     firstShotAfterLunch: lunchStart && starts.find((start) => start > lunchStart),
     cameraWrap: stillShooting ? undefined : inOrder(runs.map(({ end }) => end)).pop(),
     lastOut:

@@ -37,9 +37,9 @@ export function summaryAfterHeld(world: World, action: Envelope, options: RunOpt
   if (makers.length === 0) return undefined;
   try {
     day.shoots.update(day.shoot.id, { status: 'live' });
-    for (const held of new Set(makers)) trial.perform(heldEnvelope(held), held.actor);
+    for (const held of new Set(makers)) trial.perform(heldEnvelope(held), held.actor, 'batch');
     day.shoots.update(day.shoot.id, { status: 'locked' });
-    trial.perform(action, options.actor, true);
+    trial.perform(action, options.actor);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
   } finally {

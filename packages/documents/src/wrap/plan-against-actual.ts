@@ -8,7 +8,7 @@ import {
   HOUR,
   MINUTE,
   minutesBetween,
-  recordedEnd,
+  realEnd,
   toMs,
   workBlocks,
 } from '@shootday/core';
@@ -37,7 +37,7 @@ function plannedSpan({ originalStart, plannedStart, plannedMinutes }: Block): Sp
 
 /** With no recorded end, a tick at its start. With no start either, as is usual at an event, a tick for each shot done. */
 function actualSpans(day: Day, block: Block): Span[] {
-  if (block.actualStart) return [[toMs(block.actualStart), toMs(recordedEnd(block) ?? block.actualStart)]];
+  if (block.actualStart) return [[toMs(block.actualStart), toMs(realEnd(block) ?? block.actualStart)]];
   return day.shots
     .where('blockId', block.id)
     .flatMap(({ doneAt }): Span[] => (doneAt ? [[toMs(doneAt), toMs(doneAt)]] : []));
@@ -65,7 +65,7 @@ export function planAgainstActual({ day, clock }: ReportContext): Content {
   const rows = blocks.map((block) => {
     const planned = plannedSpan(block);
     const late = block.actualStart ? minutesBetween(planned[0], block.actualStart) : 0;
-    return html`<tr><td>${blockTitle(block)}</td><td>${clock(planned[0])}–${clock(planned[1])}</td><td>${block.actualStart && `${clock(block.actualStart)}–${clock(recordedEnd(block))}`}</td><td class="right">${late !== 0 && `${late > 0 ? '+' : ''}${formatMinutes(late)}`}</td><td><div class="track">${bar('planned', planned)}${actualSpans(day, block).map((span) => bar('actual', span))}<div class="due" style="${at(wrap)}"></div></div></td></tr>`;
+    return html`<tr><td>${blockTitle(block)}</td><td>${clock(planned[0])}–${clock(planned[1])}</td><td>${block.actualStart && `${clock(block.actualStart)}–${clock(realEnd(block))}`}</td><td class="right">${late !== 0 && `${late > 0 ? '+' : ''}${formatMinutes(late)}`}</td><td><div class="track">${bar('planned', planned)}${actualSpans(day, block).map((span) => bar('actual', span))}<div class="due" style="${at(wrap)}"></div></div></td></tr>`;
   });
   const hours = hourMarks([whole[0] + MARGIN_MS - MINUTE, whole[1] - MARGIN_MS], day.shoot.timeZone).map(
     (hour) => html`<div class="hour" style="${at(hour)}">${clock(hour)}</div>`,

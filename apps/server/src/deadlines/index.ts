@@ -1,0 +1,72 @@
+import {
+  DEADLINE_STATES,
+  type Deadline,
+  deadlineText,
+  Id,
+  Instant,
+  idsOf,
+  Money,
+  outlook,
+  RANK_OF,
+  STAFF,
+  toIso,
+  toMs,
+} from '@shootday/core';
+import { z } from 'zod';
+import { AtQuery, IdParams } from '../http/params';
+import type { Subject } from '../services';
+import { nextDayOf } from '../shoots/next-day';
+
+const Deadlines = z.object({
+  deadlines: z
+    .array(
+      z.object({
+        id: z.string(),
+        kind: z.enum(Object.keys(RANK_OF) as Deadline['kind'][]),
+        title: z.string(),
+        bookingIds: z.array(Id).describe('Those whom it is about, unless that is everyone.'),
+        due: Instant,
+        expected: Instant.describe('When it is heading for, or happened.'),
+        state: z.enum(DEADLINE_STATES),
+        cost: Money,
+      }),
+    )
+    .describe('The gravest first.'),
+});
+
+export const deadlines: Subject = {
+  routes(app, services) {
+    app.get(
+      '/shoots/:id/deadlines',
+      {
+        config: { access: STAFF },
+        schema: {
+          summary: 'Meals, minors and other deadlines, read against the forecast',
+          params: IdParams,
+          querystring: AtQuery,
+          response: { 200: Deadlines },
+        },
+      },
+      async ({ caller: { ledger }, params, query }) => {
+        const nextDay = await nextDayOf(services, ledger, (await ledger.day(params.id)).shoot);
+        const { prospects } = outlook({
+          day: await ledger.day(params.id),
+          nextDay,
+          now: toMs(query.at ?? services.clock()),
+        });
+        return {
+          deadlines: prospects.map(({ deadline, dueAt, at, state, cost }) => ({
+            id: deadline.id,
+            kind: deadline.kind,
+            title: deadlineText(deadline).title,
+            bookingIds: idsOf(deadline.people ?? []),
+            due: toIso(dueAt),
+            expected: toIso(at),
+            state,
+            cost,
+          })),
+        };
+      },
+    );
+  },
+};

@@ -1,0 +1,37 @@
+import { defineTrigger } from '../actions/define-trigger';
+import { including } from '../records/lists';
+import { Attendance } from '../shoots/shoot';
+import { bookingsOf } from './availability';
+
+/** A shot gives its shooter the shoot, which stays on their phone if the shot moves on. */
+export const rememberShooters = defineTrigger({
+  on: ['shots'],
+  run(day, changes) {
+    for (const { before, after } of changes) {
+      if (after.removed || before?.shooterId === after.shooterId) continue;
+      const { id, shooterIds } = day.shoot;
+      if (after.shooterId) day.shoots.update(id, { shooterIds: including(shooterIds, after.shooterId) });
+      if (before?.shooterId)
+        day.shots.update(after.id, { formerShooterIds: including(after.formerShooterIds, before.shooterId) });
+    }
+  },
+});
+
+export const copyAttendance = defineTrigger({
+  on: ['bookings', 'shoots'],
+  run(day, changes, { office }) {
+    const { id, type, shooterIds = [], attendance: before } = day.shoot;
+    if (type !== 'event') return;
+    const removed = changes.flatMap(({ collection, after }) =>
+      collection === 'bookings' && after.removed ? [after] : [],
+    );
+    const entries = shooterIds.flatMap((shooterId) => {
+      const email = office.members.get(shooterId)?.email;
+      const known =
+        bookingsOf(office, day, shooterId)[0] ?? removed.find((booking) => email && booking.email === email);
+      const attendance = known ? Attendance.parse(known) : before?.[shooterId];
+      return attendance ? [[shooterId, attendance] as const] : [];
+    });
+    day.shoots.update(id, { attendance: entries.length > 0 ? Object.fromEntries(entries) : undefined });
+  },
+});

@@ -1,0 +1,49 @@
+import { remembered } from '../records/remembered';
+import type { Day } from '../records/scopes';
+import { type Block, isRunning, realEnd } from '../schedule/block';
+import { lastWorked } from '../schedule/last-worked';
+import { workBlocks } from '../schedule/running-order';
+import { isUnfinished } from '../schedule/shot';
+import { openTake } from '../takes/slate';
+import { floorToMinute } from '../time';
+import type { Deadline } from './deadline';
+
+/** The day at one minute, with the blocks that still have work, in the order that it will be done. */
+export interface Progress {
+  day: Day;
+  remaining: readonly Block[];
+  minute: number;
+}
+
+type Moment = Pick<Deadline, 'startOf' | 'endOf' | 'notBefore' | 'recorded'>;
+
+/** A scene that is not running and has no shots left to get keeps nobody waiting. */
+export function isStruck(day: Day, block: Block): boolean {
+  const shots = day.shots.where('blockId', block.id);
+  return !isRunning(block) && shots.length > 0 && !shots.some(isUnfinished);
+}
+
+export function startOfBlock({ remaining }: Progress, block: Block): Moment {
+  if (block.actualStart) return { notBefore: floorToMinute(block.actualStart), recorded: true };
+  return remaining.includes(block) ? { startOf: remaining.indexOf(block) } : {};
+}
+
+/** The end of the work on these blocks, pickups included. Nothing, if all were struck with no work done. */
+export function endOfBlocks({ day, remaining, minute }: Progress, blocks: readonly Block[]): Moment | undefined {
+  const notBefore = lastWorked(day, blocks, minute);
+  const last = [...blocks]
+    .reverse()
+    .find((block) => !isStruck(day, block) || lastWorked(day, [block], minute) !== undefined);
+  if (!last) return undefined;
+  const rollingIn = day.shots.get(openTake(day)?.shotId)?.blockId;
+  return {
+    endOf: remaining.flatMap((block, place) => (blocks.includes(block) ? [place] : [])),
+    notBefore,
+    recorded: (realEnd(last) !== undefined || isStruck(day, last)) && !blocks.some(({ id }) => id === rollingIn),
+  };
+}
+
+export const endOfDay = remembered((progress: Progress): Moment => {
+  const { length } = progress.remaining;
+  return { ...endOfBlocks(progress, workBlocks(progress.day)), endOf: undefined, startOf: length || undefined };
+});

@@ -1,0 +1,42 @@
+import { defineCollection, type Invariants } from '../records/collection';
+import type { Rows } from '../records/table';
+import type { Shoot } from '../shoots/shoot';
+import type { Block } from './block';
+import { alreadySettled, isLost, isUnfinished, Shot, ShotFields } from './shot';
+import { usedExtension } from './shot-clock';
+
+const invariants: Invariants<Shot, { shoot: Shoot; blocks: Rows<Block>; shots: Rows<Shot> }> = {
+  notInWrap: ({ blockId }, day) =>
+    day.blocks.get(blockId)?.type === 'wrap' ? 'Block: wrap cannot hold shots.' : undefined,
+  oneRunning(shot, day) {
+    if (shot.status !== 'rolling' || day.shoot.type !== 'production') return undefined;
+    const other = day.shots.where('status', 'rolling').find(({ id }) => id !== shot.id);
+    return other && `${other.label} is being shot now, and one shot runs at a time.`;
+  },
+  lostKeepsOnlyUsedTime: (shot) =>
+    isLost(shot) && shot.extraMinutes !== usedExtension(shot, 0) ? alreadySettled(shot).message : undefined,
+  owedOnce(shot, day, otherDay) {
+    const { carriedFromShootId, carriedFromShotId } = shot;
+    if (!carriedFromShootId || !carriedFromShotId || !isUnfinished(shot)) return undefined;
+    const source = otherDay(carriedFromShootId).shots.getEvenRemoved(carriedFromShotId);
+    return source && source.carriedToShootId !== day.shoot.id
+      ? `${shot.label} is no longer carried over to this day.`
+      : undefined;
+  },
+};
+
+export const shots = defineCollection({
+  scope: 'shoot',
+  noun: 'shot',
+  schema: Shot,
+  references: { blockId: 'blocks', shooterId: 'members' },
+  plannedTimes: ['lastChance'],
+  duplicated: { part: 'shots', fields: ShotFields.keyof().options },
+  shooterSees: 'all',
+  problem: ({ label, clockStartedAt, clockStoppedAt }) =>
+    clockStartedAt && clockStoppedAt && clockStoppedAt < clockStartedAt
+      ? `${label} cannot end before it starts.`
+      : undefined,
+  addsUp: ['extraMinutes', 'excusedSeconds'],
+  invariants,
+});
