@@ -61,6 +61,7 @@ test.for([
   expect(shoot.person('Zoe')).toEqual({
     ...ZOE,
     id: expect.any(String),
+    replacesId: id,
     role: 'Father',
     isTalent: true,
     order: 0,

@@ -44,6 +44,8 @@ export interface GridProps {
   keepsTyping?: boolean;
   text(rowId: string, column: GridColumn): string;
   note?(rowId: string, column: GridColumn): CellNote | undefined;
+  /** The row that has taken the place of one that went, which the cursor then follows. */
+  successorOf?(rowId: string): string | undefined;
   rowNumber?(rowId: string): number;
   /** Throw at once to refuse what was typed, and the cell stays open. Otherwise resolve when it is saved. */
   onEdit(edits: CellEdit[], typed?: string): Promise<unknown> | undefined;

@@ -55,6 +55,8 @@ function dueChange(props: GridProps, state: GridState): Partial<GridState> | und
   if (reveal && reveal !== state.revealed)
     return { ...reveal, revealed: reveal, selection: undefined, nextRowId: undefined, draft: undefined };
   if (!rowId && firstId) return { rowId: firstId };
+  const successor = rowId && index < 0 && props.successorOf?.(rowId);
+  if (successor && rowIds.includes(successor)) return { rowId: successor, selection: undefined };
   if (columns[0] && !columns.some(({ key }) => key === columnKey))
     return { columnKey: columns[0].key, selection: undefined, draft: undefined };
   if (index >= 0 && index !== state.lastIndex) return { lastIndex: index };

@@ -3,6 +3,7 @@ import { useShoots } from '@shootday/client/react';
 import { count, doubleBookings, isMinor, line, neighbouringShoots } from '@shootday/core';
 import { contactSheet } from '@shootday/formats';
 import { type ReactNode, useMemo } from 'react';
+import { useTypedOver } from '../callsheet/use-typed-over';
 import type { CellNote } from '../grid/grid-props';
 import { useDay } from '../shoots/day-context';
 import { AddressBookButton } from './address-book-button';
@@ -15,6 +16,7 @@ const CLASHES_LISTED = 3;
 export function PeopleView(): ReactNode {
   const day = useDay();
   const live = useDaySheet('crew');
+  const { dialog, ...typedOver } = useTypedOver();
   const others = useDays(neighbouringShoots(useShoots(), day.shoot));
   const clashes = useMemo(() => doubleBookings(day, others), [day, others]);
   const people = day.bookings.all();
@@ -38,6 +40,7 @@ export function PeopleView(): ReactNode {
         noun={['person', 'people']}
         live={live}
         note={note}
+        {...typedOver}
         summary={line(
           count(people.length, 'person', 'people'),
           `${people.filter(({ isTalent }) => isTalent).length} talent`,
@@ -45,6 +48,7 @@ export function PeopleView(): ReactNode {
         )}
         tools={() => <AddressBookButton live={live} book={contactSheet} />}
       />
+      {dialog}
       {clashes.size > 0 && (
         <Alert
           color="amber"

@@ -25,7 +25,7 @@ async function fetchImportDialog(): Promise<typeof ImportDialog> {
   return fetched.default;
 }
 
-interface SheetGridProps {
+interface SheetGridProps extends Pick<GridProps, 'successorOf'> {
   title: string;
   noun: [one: string, many?: string];
   live: LiveSheet;
@@ -36,6 +36,8 @@ interface SheetGridProps {
   extra?: [place: number, column: GridColumn];
   /** More buttons, given the selected rows. */
   tools?(selected: string[]): ReactNode;
+  /** May ask about what was typed, and gives the steps to save. */
+  review?(steps: Step[]): Promise<Step[]>;
 }
 
 function KeyHelp(): ReactNode {
@@ -54,7 +56,17 @@ function KeyHelp(): ReactNode {
 }
 
 /** A sheet as a grid, with its search, import and export. */
-export function SheetGrid({ title, noun, live, summary, note, extra, tools }: SheetGridProps): ReactNode {
+export function SheetGrid({
+  title,
+  noun,
+  live,
+  summary,
+  note,
+  extra,
+  tools,
+  review,
+  successorOf,
+}: SheetGridProps): ReactNode {
   const { sheet, locked } = live;
   const client = useClient();
   const [query, setQuery] = useState('');
@@ -107,7 +119,7 @@ export function SheetGrid({ title, noun, live, summary, note, extra, tools }: Sh
     );
     const titles = [...new Set(cells.map(({ column }) => column.title))].join(', ');
     const words = edits.some(({ id }) => rows.has(id)) ? `Edit ${subject}: ${titles}` : `Add ${subject}`;
-    return attempt(() => live.change(words, (now) => write(now, edits))).then(
+    return attempt(() => live.change(words, (now) => review?.(write(now, edits)) ?? write(now, edits))).then(
       (saved) => saved || strandText(client, line(title, titles), typed ?? ''),
     );
   };
@@ -170,6 +182,7 @@ export function SheetGrid({ title, noun, live, summary, note, extra, tools }: Sh
         rowIds={rowIds}
         readOnly={locked}
         keepsTyping
+        successorOf={successorOf}
         text={(id, { key }) => {
           const column = fields.get(key);
           return column && rows.has(id) ? shownText(column, rows.get(id)?.[key], sheet.currency) : '';

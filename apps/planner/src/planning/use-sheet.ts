@@ -12,14 +12,14 @@ export interface LiveSheet {
   owner: string;
   locked: boolean;
   /** Makes one action, with one undo, from the sheet as it stands by then. It throws a refusal. */
-  change(summary: string, stepsFor: (sheet: PlanSheet) => Step[]): Promise<void>;
+  change(summary: string, stepsFor: (sheet: PlanSheet) => Step[] | Promise<Step[]>): Promise<void>;
 }
 
 function useChange(latest: () => PlanSheet, shootId?: string): LiveSheet['change'] {
   const client = useClient();
   return (summary, stepsFor) =>
     inTurn(async () => {
-      const actions = stepsFor(latest());
+      const actions = await stepsFor(latest());
       if (actions.length > 0) await client.dispatch(step('batch', { summary, actions }, shootId));
     });
 }

@@ -11,6 +11,7 @@ import { orderAfter } from '../records/order';
 import { dropPendingReleases, followContacts, followName } from '../releases/follow-booking';
 import { nextFreeSlot } from '../schedule/next-free-slot';
 import { generalCall } from '../shoots/day-time';
+import { isSameName } from '../text';
 import { type Booking, BookingFields, isMinor } from './booking';
 import { asLastSent, isSomeoneElse } from './typed-over';
 
@@ -50,7 +51,7 @@ function takeOff(day: DayDraft, id: string): void {
   dropPendingReleases(day, id);
 }
 
-function replacePerson(day: DayDraft, { before, after }: BookingEdit, { newId }: ActionContext): void {
+function replacePerson(day: DayDraft, { before, after }: BookingEdit, { newId, office }: ActionContext): void {
   const former = asLastSent(day, before);
   const typed = BookingFields.keyof().options.filter((field) => !sameValue(former[field], after[field]));
   day.bookings.put(former);
@@ -59,7 +60,11 @@ function replacePerson(day: DayDraft, { before, after }: BookingEdit, { newId }:
     ...(isMinor(after) && { isMinor: true }),
     ...pick(after, ['personName', ...JOB_FIELDS, ...typed]),
     id: newId('replacement'),
+    replacesId: former.id,
   });
+  // The newcomer's address, if it was typed first, was saved to the address book under the former's name.
+  for (const { id, personName } of before.email ? office.contacts.where('email', before.email) : [])
+    if (isSameName(personName, former.personName)) office.contacts.update(id, { email: former.email });
 }
 
 const EDIT = {

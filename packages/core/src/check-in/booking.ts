@@ -42,6 +42,8 @@ export const Booking = BookingFields.extend({
   /** Marked absent, and not checked in. */
   absent: z.literal(true).optional(),
   erasedAt: Instant.optional(),
+  /** The booking of the person whose place they took. */
+  replacesId: Id.optional(),
 });
 export type Booking = z.infer<typeof Booking>;
 

@@ -1,0 +1,84 @@
+import { Button, Modal, Stack, Text } from '@mantine/core';
+import { useClient } from '@shootday/client/react';
+import { count, type Step, type TypedOverQuestion, typedOverQuestion, type Values } from '@shootday/core';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { flushSync } from 'react-dom';
+import { useDay } from '../shoots/day-context';
+
+type Answer = TypedOverQuestion['answers'][number]['type'];
+
+interface Asking {
+  question: TypedOverQuestion;
+  others: number;
+  answer(answer?: Answer): void;
+}
+
+interface TypedOver {
+  dialog: ReactNode;
+  review(steps: Step[]): Promise<Step[]>;
+  successorOf(bookingId: string): string | undefined;
+}
+
+function QuestionDialog({ question, others, answer }: Asking): ReactNode {
+  return (
+    <Modal opened title={question.title} closeOnClickOutside={false} onClose={() => answer()}>
+      {/* No button takes the focus, so that someone who is still typing answers nothing by accident. */}
+      <Stack tabIndex={-1} data-autofocus style={{ outline: 'none' }}>
+        {question.answers.map(({ type, label, detail }) => (
+          <Stack key={type} gap={4}>
+            <Button variant="default" onClick={() => answer(type)}>
+              {label}
+            </Button>
+            <Text size="sm">{detail}</Text>
+          </Stack>
+        ))}
+        {others > 0 && (
+          <Text size="sm" c="amber">
+            Your answer also goes for {count(others, 'other name')} that you changed.
+          </Text>
+        )}
+      </Stack>
+    </Modal>
+  );
+}
+
+/** Asks "a correction or a replacement?" before the grid saves a new name over someone. */
+export function useTypedOver(): TypedOver {
+  const client = useClient();
+  const day = useDay();
+  const [asking, setAsking] = useState<Asking>();
+  // A colleague's replacement must not draw this cursor on to the newcomer.
+  const [replacedHere] = useState(() => new Set<unknown>());
+  const cancel = useRef<() => void>(undefined);
+  // Later changes wait their turn behind the question.
+  useEffect(() => () => cancel.current?.(), []);
+
+  async function ask(question: TypedOverQuestion, others: number): Promise<Answer | undefined> {
+    const grid = document.activeElement?.closest<HTMLElement>('[role=grid]');
+    const given = await new Promise<Answer | undefined>((answer) => {
+      cancel.current = () => answer(undefined);
+      setAsking({ question, others, answer });
+    });
+    flushSync(() => setAsking(undefined));
+    grid?.focus({ preventScroll: true });
+    return given;
+  }
+
+  return {
+    dialog: asking && <QuestionDialog {...asking} />,
+    successorOf: (id) => (replacedHere.has(id) ? day.bookings.where('replacesId', id)[0]?.id : undefined),
+    async review(steps) {
+      const latest = client.day(day.shoot.id) ?? day;
+      const questions = steps.map(({ type, args }) =>
+        type === 'booking.edit' ? typedOverQuestion(latest, String(args.id), args.set as Values) : undefined,
+      );
+      const [first, ...others] = questions.filter((question) => question !== undefined);
+      if (!first) return steps;
+      const type = await ask(first, others.length);
+      if (!type) return [];
+      const answered = steps.map((step, index) => (questions[index] ? { ...step, type } : step));
+      for (const step of answered) if (step.type === 'booking.replace') replacedHere.add(step.args.id);
+      return answered;
+    },
+  };
+}
