@@ -24,8 +24,8 @@ async function emptyDatabase(name) {
 export async function startPostOffice() {
   const post = { mails: [], answer: () => undefined };
   const sink = await startSmtpSink(async (raw) => post.mails.push(await simpleParser(raw)), {
-    onRcptTo({ address }, _, done) {
-      const responseCode = post.answer(address);
+    async onRcptTo({ address }, _, done) {
+      const responseCode = await post.answer(address);
       done(
         responseCode && Object.assign(new Error(responseCode >= 500 ? 'No such user' : 'Try later'), { responseCode }),
       );

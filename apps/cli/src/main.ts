@@ -63,8 +63,8 @@ program
 
 program
   .command('mail')
-  .description('send or discard the mail that a restore paused')
-  .addArgument(new Argument('<verdict>').choices(['send', 'discard']))
+  .description('send or discard the mail that a restore paused, or retry what the mail server put off')
+  .addArgument(new Argument('<verdict>').choices(['send', 'discard', 'retry']))
   .addOption(data)
   .action(async (verdict, options) => (await import('./backup/commands')).mailCommand(verdict, options));
 

@@ -44,7 +44,7 @@ export const NO_MEMBER_SENDS = `
   member.endSignIn
   person.eraseFromDay person.eraseFromWorkspace shoot.forgetSample shoot.markSample
   release.file release.noteMail release.rejectSignature release.resume release.signByLink
-  restore.apply restore.hold
+  callsheet.recordTestFailure member.noteInvitation restore.apply restore.hold
   wrapReport.fail wrapReport.file wrapReport.noteDelivery`.match(/\S+/g);
 
 /**
@@ -118,7 +118,7 @@ export function actionTable({ ids, office, members, dayId, otherId, lockedId, ne
       'booking.correctTimes': edit(ids.booking, { checkedInAt: at }),
       'booking.checkIn booking.cancelCheckIn booking.markAbsent booking.remove': { id: ids.booking },
       'booking.checkOut addressBook.remember': { ids: [ids.booking], $after: 'booking.checkIn' },
-      'callsheet.send callsheet.sendTest callsheet.remind': { to: 'everyone' },
+      'callsheet.send callsheet.sendTest callsheet.remind callsheet.retry': { to: 'everyone' },
       'callsheet.callOff callsheet.putBackOn': {},
       'callsheet.confirmByPhone': { id: ids.booking },
       'callsheet.moveCalls': { minutes: 30, bookingIds: [ids.booking] },

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { count } from '@shootday/core';
-import { settlePausedMail } from '@shootday/server';
+import { retryMail, settlePausedMail } from '@shootday/server';
 import type { DataOptions } from '../data-folder';
 import { withInstallation } from '../installation';
 import { anyServerRuns } from '../running-servers';
@@ -42,8 +42,10 @@ export async function restoreCommand(path: string, options: DataOptions & { repl
   });
 }
 
-export function mailCommand(verdict: 'send' | 'discard', options: DataOptions): Promise<void> {
+export function mailCommand(verdict: 'send' | 'discard' | 'retry', options: DataOptions): Promise<void> {
   return withInstallation(options, async ({ database }) => {
+    if (verdict === 'retry')
+      return console.log(`${count(await retryMail(database), 'waiting mail')} will be tried now.`);
     console.log(
       `${count(await settlePausedMail(database, verdict), 'paused mail')} will be ${verdict === 'send' ? 'sent' : 'marked failed'}.`,
     );

@@ -30,6 +30,7 @@ import { RecipientRow } from './recipient-row';
 import { RecipientSheet } from './recipient-sheet';
 import { RemindSheet } from './remind-sheet';
 import { SendSheet } from './send-sheet';
+import { UnsentMail } from './unsent-mail';
 
 const FOUND_BY_EYE = 10;
 
@@ -105,6 +106,7 @@ export function CallsheetScreen(): ReactNode {
           <Text kind="smallStrong">Lunch for {lunchCount(day)}</Text>
         </Across>
       </Stack>
+      <UnsentMail />
       {people.length > 0 && <Tools untold={reach.affected} />}
       {day.callsheetMessages.size > 0 && (
         <Button

@@ -10,6 +10,7 @@ export const NOTICE_SCREENS = {
   held_change_dismissed: 'not-applied',
   held_changes_applied: 'schedule',
   release_problem: 'releases',
+  report_problem: 'wrap',
   shot_reassigned: 'shots',
 } as const satisfies Record<Notice['kind'], string>;
 export type NoticeScreen = (typeof NOTICE_SCREENS)[Notice['kind']];

@@ -1,13 +1,15 @@
-import { useClient, useOffice } from '@shootday/client/react';
-import { DELIVERY_LABELS, line, REPORT_COPY_LABELS, ReportCopy } from '@shootday/core';
+import { useClient, useIsOneOf, useOffice } from '@shootday/client/react';
+import { DELIVERY_LABELS, line, PRODUCERS, REPORT_COPY_LABELS, ReportCopy } from '@shootday/core';
 import { fileName, wrapReportPaperwork, wrapReportTitle } from '@shootday/documents';
 import FileText from 'lucide-react-native/icons/file-text';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { Button, Row, SectionHeading, Sheet, Tag } from '../kit';
 import { type PdfUse, presentFile, presentPaperwork, presentPdf } from '../platform/pdf';
 import { useDay } from '../shoots/shoot-context';
 import { useAttempt } from '../sync/take-back';
+import { useAct } from '../sync/use-act';
 
 const DELIVERY_COLOURS = { waiting: 'amber', sent: 'green', failed: 'red' } as const;
 
@@ -16,6 +18,8 @@ export function ReportSheet({ id }: { id?: string }): ReactNode {
   const client = useClient();
   const day = useDay();
   const office = useOffice();
+  const act = useAct();
+  const producer = useIsOneOf(PRODUCERS);
   const attempt = useAttempt();
   const report = day.wrapReports.get(id);
 
@@ -60,6 +64,18 @@ export function ReportSheet({ id }: { id?: string }): ReactNode {
           title={to}
           detail={line(REPORT_COPY_LABELS[copy], reason)}
           trailing={<Tag label={DELIVERY_LABELS[status]} colour={DELIVERY_COLOURS[status]} />}
+          controls={
+            producer &&
+            !!reason && (
+              <Button
+                label={`Send again to ${to}`}
+                icon={RotateCw}
+                iconOnly
+                kind="quiet"
+                onPress={() => act('wrapReport.send', { id: report.id, to, copy })}
+              />
+            )
+          }
         />
       ))}
     </Sheet>

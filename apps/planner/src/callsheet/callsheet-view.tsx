@@ -16,6 +16,7 @@ import { MoveCallsForm } from './move-calls-form';
 import { Preview } from './preview';
 import { RecipientList } from './recipient-list';
 import { RemindForm, SendForm } from './send-forms';
+import { UnsentMail } from './unsent-mail';
 
 function PdfButton(): ReactNode {
   const client = useClient();
@@ -97,6 +98,7 @@ export function CallsheetView(): ReactNode {
             )}
           </Group>
         </Group>
+        <UnsentMail />
         <Flex flex={{ md: 1 }} mih={0} gap="lg" direction={{ base: 'column', md: 'row' }}>
           <Stack w={{ md: 500 }} gap="sm" style={{ flexShrink: 0 }}>
             <SegmentedControl

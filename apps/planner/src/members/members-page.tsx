@@ -50,13 +50,26 @@ function InviteForm(): ReactNode {
   );
 }
 
-function MemberRow({ member: { id, name, email, role }, editable }: { member: Member; editable: boolean }): ReactNode {
+function MemberRow({
+  member: { id, name, email, role, invitationProblem },
+  editable,
+}: {
+  member: Member;
+  editable: boolean;
+}): ReactNode {
   const act = useAct();
   const tell = (message: string) => (done: boolean) => done && notifications.show({ message });
   return (
     <Table.Tr>
       <Table.Td fw={600}>{name}</Table.Td>
-      <Table.Td>{email}</Table.Td>
+      <Table.Td>
+        {email}
+        {invitationProblem && (
+          <Text size="sm" c={invitationProblem.status === 'failed' ? 'red' : 'amber'}>
+            Invitation {invitationProblem.status}: {invitationProblem.reason}
+          </Text>
+        )}
+      </Table.Td>
       <Table.Td data-line="last">
         <Group gap="xs" wrap="nowrap">
           <NativeSelect

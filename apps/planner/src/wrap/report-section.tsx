@@ -1,4 +1,4 @@
-import { NativeSelect, Text, TextInput } from '@mantine/core';
+import { Button, Group, NativeSelect, Text, TextInput } from '@mantine/core';
 import { performOnServer } from '@shootday/client';
 import { useClient, useIsOneOf } from '@shootday/client/react';
 import {
@@ -23,6 +23,7 @@ import { Section } from '../kit/section';
 import { LocalMailNote } from '../members/local-mail-note';
 import { useLoadedOffice } from '../members/office-context';
 import { useClock, useDay } from '../shoots/day-context';
+import { useAct } from '../sync/use-act';
 
 const DELIVERY_COLOURS = { waiting: 'amber', sent: 'green', failed: 'red' };
 
@@ -65,6 +66,7 @@ function SendButton({ report: { id, number } }: { report: WrapReport }): ReactNo
 }
 
 export function ReportSection({ report }: { report: WrapReport }): ReactNode {
+  const act = useAct();
   const clock = useClock();
   const producer = useIsOneOf(PRODUCERS);
   return (
@@ -90,10 +92,22 @@ export function ReportSection({ report }: { report: WrapReport }): ReactNode {
           { head: 'Copy', width: '25%', cell: ({ copy }) => REPORT_COPY_LABELS[copy] },
           {
             head: 'Mail',
-            cell: ({ status, reason }) => (
-              <Text size="sm" fw={600} c={DELIVERY_COLOURS[status]}>
-                {line(DELIVERY_LABELS[status], reason)}
-              </Text>
+            cell: ({ to, copy, status, reason }) => (
+              <Group gap="xs" justify="space-between">
+                <Text size="sm" fw={600} c={DELIVERY_COLOURS[status]}>
+                  {line(DELIVERY_LABELS[status], reason)}
+                </Text>
+                {producer && reason && (
+                  <Button
+                    size="xs"
+                    variant="default"
+                    aria-label={`Send again to ${to}`}
+                    onClick={() => act('wrapReport.send', { id: report.id, to, copy })}
+                  >
+                    Send again
+                  </Button>
+                )}
+              </Group>
             ),
           },
         ]}

@@ -22,7 +22,7 @@ import {
 import { calendarFile, calendarType, callMail, type MailContent, type PersonalCall } from '@shootday/documents';
 import type { NamedFile } from '../files/send-file';
 import { handleJob, type JobHandler } from '../jobs/job-handler';
-import { type Mail, MailFailure } from '../mail/mailer';
+import type { Mail } from '../mail/mailer';
 import type { Services } from '../services';
 import type { Ledger } from '../sync/ledger';
 import { callUrl } from './call-link';
@@ -101,13 +101,10 @@ export function mailCall(services: Services): JobHandler {
         return;
       }
       const mail = { ...compose(personal, callMail(personal, kind), sender, pdf), to };
-      await services.mailer.send(mail).catch(async (error) => {
-        if (error instanceof MailFailure && !error.refused && !send.holdUp)
-          await recordDelivery(job, ledger, error.reason, true);
-        throw error;
-      });
+      await services.mailer.send(mail);
       await recordDelivery(job, ledger);
     },
+    delayed: (job, ledger, reason) => recordDelivery(job, ledger, reason, true),
     giveUp: recordDelivery,
   });
 }
@@ -120,6 +117,14 @@ export function printRevision(services: Services): JobHandler {
       if (revision) await revisionPdf(services, ledger, day.shoot, revision);
     },
   });
+}
+
+async function tellOfTest(
+  { shootId, memberId }: { shootId: string; memberId: string },
+  ledger: Ledger,
+  reason: string,
+): Promise<void> {
+  await ledger.perform(SYSTEM, step('callsheet.recordTestFailure', { memberId, reason }, shootId));
 }
 
 /** The sender's own call, or else the first person's, with no link that could answer for anyone. */
@@ -154,5 +159,7 @@ export function mailTest(services: Services): JobHandler {
       const pdf = await printCallsheet(services, ledger, day.shoot, current);
       await services.mailer.send({ ...compose(personal, callMail(personal, 'test'), member, pdf), to: member.email });
     },
+    delayed: (job, ledger, reason) => tellOfTest(job, ledger, reason),
+    giveUp: (job, ledger, reason) => tellOfTest(job, ledger, reason),
   });
 }

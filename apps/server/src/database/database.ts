@@ -51,6 +51,8 @@ export interface JobDocument extends Job {
   attempts: number;
   /** Its place among the jobs of its action. */
   position?: number;
+  /** Its last attempt failed, and it waits for the next. */
+  failed?: true;
   /** The operator chose not to send it after a restore. */
   discarded?: boolean;
 }

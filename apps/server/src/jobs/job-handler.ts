@@ -5,6 +5,8 @@ export interface JobHandler<Payload = never> {
   kind: string;
   /** It may run more than once, so it must be safe to repeat. A `Refusal` or a refused mail is final; any other error is retried. */
   run(payload: Payload, ledger: Ledger): Promise<void>;
+  /** Shows why its mail has not gone, while it is still being tried. */
+  delayed?(payload: Payload, ledger: Ledger, reason: string): Promise<void>;
   /** Makes a final failure visible to someone. */
   giveUp?(payload: Payload, ledger: Ledger, reason: string): Promise<void>;
 }

@@ -22,7 +22,7 @@ export class JobLane {
     const take = (filter: Filter<JobDocument>): Promise<JobDocument | null> =>
       this.jobs.findOneAndUpdate(
         { ...due, ...filter },
-        { $set: { dueAt: new Date(now + length) }, $inc: { attempts: 1 } },
+        { $set: { dueAt: new Date(now + length) }, $inc: { attempts: 1 }, $unset: { failed: true } },
         // A lease that is lost in a crash only lets the job be taken sooner.
         { sort: LANE_ORDER, returnDocument: 'after', writeConcern: { w: 1, journal: false } },
       );

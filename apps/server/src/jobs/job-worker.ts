@@ -12,10 +12,15 @@ const LEASE_MS = 30 * SECOND;
 const POLL_MS = SECOND;
 // With the backoff below, a job is tried for about a day.
 const MOST_ATTEMPTS = 300;
+const MAX_REASON_LENGTH = 300;
 const backoff = (attempts: number): number => Math.min(5 * MINUTE, SECOND * 2 ** (attempts - 1));
 
 function isFinal(error: unknown): boolean {
   return (error instanceof Refusal && error.code !== 'unavailable') || (error instanceof MailFailure && error.refused);
+}
+
+function unlessFinal(error: unknown): void {
+  if (!isFinal(error)) throw error;
 }
 
 /** Leases jobs from the database and runs them. A job whose process died is taken again when its lease ends. */
@@ -85,8 +90,8 @@ export class JobWorker {
   private async runLeased(job: JobDocument): Promise<void> {
     const { database, clock, log } = this.services;
     const { _id, kind, attempts } = job;
-    const postpone = (delay: number): Promise<unknown> =>
-      database.jobs.updateOne({ _id, attempts }, { $set: { dueAt: new Date(clock() + delay) } });
+    const postpone = (delay: number, failed?: true): Promise<unknown> =>
+      database.jobs.updateOne({ _id, attempts }, { $set: { dueAt: new Date(clock() + delay), failed } });
     const renewal = setInterval(
       () => postpone(LEASE_MS).catch((err) => log.warn({ err, kind }, 'could not renew a lease')),
       LEASE_MS / 3,
@@ -96,7 +101,7 @@ export class JobWorker {
       await database.jobs.deleteOne({ _id });
     } catch (err) {
       log.warn({ err, kind, attempts }, 'job will be retried');
-      await postpone(backoff(attempts));
+      await postpone(backoff(attempts), true);
     } finally {
       clearInterval(renewal);
     }
@@ -109,13 +114,15 @@ export class JobWorker {
       if (discarded) throw new Refusal('blocked', 'It was held back after a backup was restored.');
       await handler?.run(payload as never, ledger);
     } catch (err) {
-      if (!isFinal(err) && attempts < MOST_ATTEMPTS) throw err;
+      const reason = (err instanceof MailFailure ? err.reason : messageOf(err)).slice(0, MAX_REASON_LENGTH);
+      if (!isFinal(err) && attempts < MOST_ATTEMPTS) {
+        // The reason may change, so it is noted again, ever more seldom.
+        if (err instanceof MailFailure && Number.isInteger(Math.log2(attempts)))
+          await handler?.delayed?.(payload as never, ledger, reason).catch(unlessFinal);
+        throw err;
+      }
       this.services.log.warn({ kind, attempts }, 'job given up');
-      await handler
-        ?.giveUp?.(payload as never, ledger, err instanceof MailFailure ? err.reason : messageOf(err))
-        .catch((failure) => {
-          if (!isFinal(failure)) throw failure;
-        });
+      await handler?.giveUp?.(payload as never, ledger, reason).catch(unlessFinal);
     }
   }
 }

@@ -19,3 +19,9 @@ export async function settlePausedMail({ jobs }: Database, verdict: 'send' | 'di
   );
   return modifiedCount;
 }
+
+/** Tries all the mail that is between attempts at once. Returns how many there were. */
+export async function retryMail({ jobs }: Database): Promise<number> {
+  const waiting = { sendsMail: true, failed: true, dueAt: { $lt: PAUSED } } as const;
+  return (await jobs.updateMany(waiting, { $set: { dueAt: new Date(0) } })).matchedCount;
+}

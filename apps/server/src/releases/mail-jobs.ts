@@ -22,10 +22,10 @@ async function note(
   ledger: Ledger,
   { shootId, releaseId }: { shootId: string; releaseId: string },
   mail: 'link' | 'copy',
-  outcome: 'sent' | 'failed',
-  to?: string,
+  outcome: 'sent' | 'waiting' | 'failed',
+  { to, reason }: { to?: string; reason?: string },
 ): Promise<void> {
-  await ledger.perform(SYSTEM, step('release.noteMail', { id: releaseId, mail, outcome, to }, shootId));
+  await ledger.perform(SYSTEM, step('release.noteMail', { id: releaseId, mail, outcome, to, reason }, shootId));
 }
 
 function senderOf({ workspace, members }: Office, { witness }: Release): Pick<Mail, 'fromName' | 'replyTo'> {
@@ -64,9 +64,10 @@ export function mailReleaseLink(services: Services): JobHandler {
         ...senderOf(office, release),
         to: release.invitedEmail,
       });
-      await note(ledger, job, 'link', 'sent', release.invitedEmail);
+      await note(ledger, job, 'link', 'sent', { to: release.invitedEmail });
     },
-    giveUp: (job, ledger) => note(ledger, job, 'link', 'failed'),
+    delayed: (job, ledger, reason) => note(ledger, job, 'link', 'waiting', { reason }),
+    giveUp: (job, ledger, reason) => note(ledger, job, 'link', 'failed', { reason }),
   });
 }
 
@@ -88,8 +89,9 @@ export function mailReleaseCopy(services: Services): JobHandler {
         to,
         attachments: [{ filename: fileName(releaseTitle(shoot, release), 'pdf'), contentType: PDF, content }],
       });
-      await note(ledger, job, 'copy', 'sent', to);
+      await note(ledger, job, 'copy', 'sent', { to });
     },
-    giveUp: (job, ledger) => note(ledger, job, 'copy', 'failed'),
+    delayed: (job, ledger, reason) => note(ledger, job, 'copy', 'waiting', { reason }),
+    giveUp: (job, ledger, reason) => note(ledger, job, 'copy', 'failed', { reason }),
   });
 }

@@ -70,6 +70,12 @@ export function mailWrapReport(services: Services): JobHandler {
         step('wrapReport.noteDelivery', { id: reportId, to, copy, status: 'sent' }, shootId),
       );
     },
+    async delayed({ shootId, reportId, to, copy }, ledger, reason) {
+      await ledger.perform(
+        SYSTEM,
+        step('wrapReport.noteDelivery', { id: reportId, to, copy, status: 'waiting', reason }, shootId),
+      );
+    },
     async giveUp({ shootId, reportId, to, copy }, ledger, reason) {
       await ledger.perform(
         SYSTEM,

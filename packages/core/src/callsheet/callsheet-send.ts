@@ -28,6 +28,8 @@ export const CallsheetSend = z.object({
   waitingReminder: Id.optional(),
   /** Why a mail that is still being tried has not gone yet. */
   holdUp: ShortText.optional(),
+  /** The id of the mail that failed or was held up. Its message still goes with a second try. */
+  unsentMail: Id.optional(),
   /** Its mail never went, because it was no longer true when its turn came. */
   mailStopped: z.literal(true).optional(),
   sentAt: Instant.optional(),

@@ -17,4 +17,5 @@ export * from './sent-messages';
 export * from './slip';
 export * from './steps';
 export * from './summary';
+export * from './unsent-mail';
 export * from './warnings';

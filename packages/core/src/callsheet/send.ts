@@ -23,7 +23,7 @@ import { addresseesOf, readersOf, SendRequest, sendAsSeen } from './send-request
 
 /** A new mail replaces whatever was waiting. A reminder that never went does not use up the half hour. */
 function withFreshMail(last: CallsheetSend): CallsheetSend {
-  return { ...withMailStopped(last), mailStopped: undefined, failure: undefined };
+  return { ...withMailStopped(last), mailStopped: undefined, unsentMail: undefined, failure: undefined };
 }
 
 const UNSEEN = { openedAt: undefined, lastRemindedAt: undefined };

@@ -70,7 +70,7 @@ export function callsheetSummary(day: Day): CallsheetSummary {
 }
 
 export function sendLabel(people: number): string {
-  return people > 0 ? `Send to ${count(people, 'person', 'people')}` : 'Everyone has this revision';
+  return people > 0 ? `Send to ${count(people, 'person', 'people')}` : 'Nothing new to send';
 }
 
 /** The audiences to choose between, where they differ. */

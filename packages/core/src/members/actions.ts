@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import type { ActionContext } from '../actions/context';
 import { defineOfficeAction, IdOnly } from '../actions/define-action';
 import { defineEdit } from '../actions/define-edit';
 import { Refusal } from '../actions/refusal';
 import type { OfficeDraft } from '../records/draft';
 import { Id, ShortText } from '../records/fields';
 import type { Office } from '../records/scopes';
-import { invitationJob } from './invitation';
+import { InvitationProblem, invitationJob } from './invitation';
 import { authUserIdOf, type Member, MemberFields } from './member';
 import { EVERYONE, OWNERS } from './roles';
 import { WorkspaceFields } from './workspace';
@@ -20,6 +21,12 @@ function admit(office: OfficeDraft, member: Omit<Member, 'authUserId'>): void {
   if (office.members.where('email', member.email).length > 0)
     throw new Refusal('exists', 'That address is already a member’s.');
   office.members.add({ ...member, authUserId: authUserIdOf(member.email) });
+}
+
+function mailInvitation({ members }: OfficeDraft, memberId: string, { actor, newId, enqueue }: ActionContext): void {
+  const mailId = newId('invitation');
+  members.update(memberId, { invitationId: mailId, invitationProblem: undefined });
+  enqueue(invitationJob, { memberId, invitedBy: actor.id, mailId });
 }
 
 export const createWorkspace = defineOfficeAction({
@@ -55,9 +62,9 @@ export const inviteMember = defineOfficeAction({
   final: true,
   args: MemberFields.partial({ name: true }).extend({ id: Id }),
   describe: (_, { email }) => `Invite ${email}`,
-  apply(office, member, { actor, enqueue }) {
+  apply(office, member, context) {
     admit(office, { ...member, name: member.name ?? member.email.replace(/@.*/, '') });
-    enqueue(invitationJob, { memberId: member.id, invitedBy: actor.id });
+    mailInvitation(office, member.id, context);
   },
 });
 
@@ -67,8 +74,17 @@ export const inviteMemberAgain = defineOfficeAction({
   final: true,
   args: IdOnly,
   describe: (office, { id }) => `Invite ${office.members.require(id).name} again`,
-  apply: (office, { id }, { actor, enqueue }) =>
-    enqueue(invitationJob, { memberId: office.members.require(id).id, invitedBy: actor.id }),
+  apply: (office, { id }, context) => mailInvitation(office, id, context),
+});
+
+export const noteInvitation = defineOfficeAction({
+  type: 'member.noteInvitation',
+  allowed: ['system'],
+  args: IdOnly.extend({ mailId: Id.optional(), problem: InvitationProblem.optional() }),
+  describe: () => 'Mail an invitation',
+  apply({ members }, { id, mailId, problem }) {
+    if (members.require(id).invitationId === mailId) members.update(id, { invitationProblem: problem });
+  },
 });
 
 export const editMember = defineEdit({

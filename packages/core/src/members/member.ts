@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineCollection } from '../records/collection';
 import { Email, Id, Name, oneOf, recordFields, ShortText } from '../records/fields';
 import { deriveId } from '../records/ids';
+import { InvitationProblem } from './invitation';
 import { ROLES } from './roles';
 
 export const MemberFields = z.object({ name: Name, email: Email, role: oneOf(ROLES) });
@@ -14,6 +15,9 @@ export const Member = MemberFields.extend({
   signInGeneration: z.int().optional(),
   /** Sign-ins of this generation that were ended one at a time. */
   endedSignInIds: z.array(Id).optional(),
+  /** The latest invitation. A job for any other has been replaced. */
+  invitationId: Id.optional(),
+  invitationProblem: InvitationProblem.optional(),
   /** Came with the sample shoots, and leaves with them. */
   sample: z.literal(true).optional(),
 });

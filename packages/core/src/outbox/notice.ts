@@ -15,6 +15,7 @@ export const Notice = z.object({
     'held_change_dismissed',
     'held_changes_applied',
     'release_problem',
+    'report_problem',
     'shot_reassigned',
   ]),
   title: Name,

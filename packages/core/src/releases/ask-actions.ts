@@ -83,6 +83,7 @@ export const inviteToSign = defineAction({
       method: 'link',
       invitedEmail: email,
       invitedAt: undefined,
+      holdUp: undefined,
       linkGeneration: generation,
       problem: undefined,
     });

@@ -70,7 +70,7 @@ export const sendReleaseCopy = defineAction({
   apply(day, { id, email }, { enqueue }) {
     const { status, pdfKey } = day.releases.require(id);
     if (status !== 'signed') throw new Refusal('blocked', 'Only a signed release has a copy to send.');
-    day.releases.update(id, { copyTo: email, copySentAt: undefined, problem: undefined });
+    day.releases.update(id, { copyTo: email, copySentAt: undefined, holdUp: undefined, problem: undefined });
     // Otherwise it goes when the PDF is filed.
     if (pdfKey) enqueue(releaseCopyJob, { shootId: day.shoot.id, releaseId: id });
   },
@@ -120,18 +120,28 @@ export const rejectSignature = defineAction({
 export const noteReleaseMail = defineAction({
   ...JOB_RESULT,
   type: 'release.noteMail',
-  args: IdOnly.extend({ mail: oneOf(['link', 'copy']), outcome: oneOf(['sent', 'failed']), to: Email.optional() }),
+  args: IdOnly.extend({
+    mail: oneOf(['link', 'copy']),
+    outcome: oneOf(['sent', 'waiting', 'failed']),
+    to: Email.optional(),
+    reason: ShortText.optional(),
+  }),
   describe: () => 'Mail a release',
-  apply(day, { id, mail, outcome, to }, context) {
+  apply(day, { id, mail, outcome, to, reason = '' }, context) {
     const release = day.releases.get(id);
     const address = release && (mail === 'link' ? release.invitedEmail : releaseEmail(release));
     // It was readdressed, removed or erased while this mail was on its way.
     if (!address || (to && to !== address)) return;
-    if (outcome === 'sent') day.releases.update(id, { [mail === 'link' ? 'invitedAt' : 'copySentAt']: context.now });
+    day.releases.update(id, { holdUp: outcome === 'waiting' ? reason : undefined });
+    if (outcome === 'waiting') {
+      if (!release.holdUp)
+        alertStaff(day, { id, problem: `The ${mail} is held up, and is still being tried.` }, context);
+    } else if (outcome === 'sent')
+      day.releases.update(id, { [mail === 'link' ? 'invitedAt' : 'copySentAt']: context.now });
     else
       alertStaff(
         day,
-        day.releases.update(id, { problem: `The ${mail} could not be mailed. Check the address.` }),
+        day.releases.update(id, { problem: `The ${mail} could not be mailed. Check the address. ${reason}`.trim() }),
         context,
       );
   },

@@ -93,6 +93,8 @@ export const Release = z.object({
   /** Where the copy goes, if not to the address that the signer gave. */
   copyTo: Email.optional(),
   copySentAt: Instant.optional(),
+  /** Why a link or copy that is still being tried has not gone yet. */
+  holdUp: ShortText.optional(),
   /** Something that staff must look into. */
   problem: ShortText.optional(),
   secondSigningOf: Id.optional(),

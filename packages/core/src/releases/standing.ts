@@ -105,6 +105,7 @@ export function releaseDetail(day: Day, release: Release): string {
     isMinor && 'Minor',
     seenIn(day, release),
     mailed,
+    (mailed || status === 'signed') && release.holdUp && `Still trying: ${release.holdUp}`,
     release.secondSigningOf && 'Signed twice',
     release.broughtBack && 'Was removed',
   );

@@ -1,5 +1,6 @@
 import { defineAction, IdOnly } from '../actions/define-action';
 import { Refusal } from '../actions/refusal';
+import { membersWith } from '../members/access';
 import { PRODUCERS } from '../members/roles';
 import type { DayDraft } from '../records/draft';
 import { waitingDelivery } from './report-readers';
@@ -56,8 +57,20 @@ export const noteDelivery = defineAction({
   type: 'wrapReport.noteDelivery',
   args: IdOnly.extend(Delivery.shape),
   describe: () => 'Mail the wrap report',
-  apply(day, { id, ...outcome }) {
+  apply(day, { id, ...outcome }, { office, notify }) {
     const delivery = day.wrapReports.require(id).deliveries.find((each) => keyOf(each) === keyOf(outcome));
-    if (delivery) putDelivery(day, id, { ...outcome, ...(delivery.memberId && { memberId: delivery.memberId }) });
+    if (!delivery || delivery.status === 'sent') return;
+    putDelivery(day, id, { ...outcome, ...(delivery.memberId && { memberId: delivery.memberId }) });
+    if (outcome.status === 'failed' || (outcome.status === 'waiting' && !delivery.reason))
+      notify(
+        membersWith(office, PRODUCERS).map((member) => member.id),
+        {
+          kind: 'report_problem',
+          replaces: id,
+          shootId: day.shoot.id,
+          title: 'A wrap report has not gone',
+          body: day.shoot.title,
+        },
+      );
   },
 });

@@ -16,7 +16,11 @@ export type CallMailKind = 'callsheet' | 'reminder' | 'test';
 
 function subjectLead(kind: CallMailKind, { revision, send, messages }: PersonalCall, changed: boolean): string {
   if (kind !== 'callsheet') return kind === 'test' ? 'Test callsheet' : 'Reminder';
-  if (send.previousRevision === revision.number && messages.some(({ id }) => id === send.waitingMail)) return 'Message';
+  if (
+    send.previousRevision === revision.number &&
+    messages.some(({ id }) => id === (send.unsentMail ?? send.waitingMail))
+  )
+    return 'Message';
   if (changed) return send.previousCall?.off ? 'Back on' : 'Call changed';
   return revision.number > 1 && send.sentAt ? `Callsheet, revision ${revision.number}` : 'Callsheet';
 }
@@ -88,7 +92,7 @@ function cancellationMail(personal: PersonalCall, kind: CallMailKind): MailConte
     { label: `${whoseCall(booking)} on ${formatDate(date, 'long')}`, figure: 'Cancelled' },
     DO_NOT_COME,
     !!shoot.calledOff && { alert: whyOff(shoot) },
-    messages.find(({ id }) => id === send.waitingMail)?.text,
+    messages.find(({ id }) => id === (send.unsentMail ?? send.waitingMail))?.text,
     !removed && { button: 'Let us know that you have this', url },
     {
       facts: [
