@@ -40,7 +40,8 @@ test('check 12: moving one of A’s four shots to B updates both bars for every 
   await ben.goto(`/app/${(await notificationsOf(ben))[0].data.path}`);
   await expect(ben.getByRole('heading', { name: 'Vows' })).toBeVisible();
   await tap(ben, 'Close');
-  await expect(button(ben, 'Notices, 1 new')).toBeVisible();
+  for (const name of ['Notices, 1 new', 'Close', 'Notices, 0 new']) await tap(ben, name);
+  await expect(ben.getByRole('dialog')).toContainText('Now yours: Vows');
   expect(await notificationsOf(ben)).toHaveLength(1);
 });
 

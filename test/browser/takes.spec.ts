@@ -16,7 +16,7 @@ test('check 04: approving take 3 takes the approval off take 2', async ({ site, 
   for (const number of [1, 2, 3]) {
     await tap(page, `Roll take ${number}`);
     await tap(page, 'Cut');
-    if (number === 2) await page.getByRole('checkbox', { name: 'Approve' }).click();
+    if (number === 2) await page.getByRole('checkbox', { name: 'Approve' }).press('Space');
   }
   await tap(page, 'More');
   const sheet = page.getByRole('dialog');

@@ -40,9 +40,10 @@ export function GridRow({ grid, row, top, cursor, editing, drag, cellId, editor 
     cursor.extend(row, 0, { row: shiftKey ? undefined : row, column: grid.columns.length - 1 });
   }
   function press(event: MouseEvent, index: number, column: GridColumn): void {
-    const { target, currentTarget, shiftKey } = event;
+    const { target, currentTarget, shiftKey, detail: clicks } = event;
     const again = current && index === cursor.column;
-    if ((editor && again) || !editing.commit()) return;
+    const ticksTwice = column.look === 'flag' && clicks > 1;
+    if (ticksTwice || (editor && again) || !editing.commit()) return;
     if (BY_TOUCH && again && currentTarget.closest('table:focus')) {
       // The tap would go on to take the focus from the field that it opens.
       event.preventDefault();
