@@ -72,7 +72,7 @@ test('axe finds nothing serious on a production’s phone screens', async ({ dev
     await tap(page, 'Back');
   }
   for (const [tab, openers] of Object.entries({
-    Schedule: ['Greta, a minor', 'Save the day'],
+    Schedule: ['Greta leaves', 'Save the day'],
     Callsheet: ['Move calls', 'Notes', 'Notices', 'Kaia Farrowby', 'PDF', 'Remind unopened', 'Send'],
     Releases: ['Neighbour', 'Someone on camera', 'Show QR', 'New release'],
     Budget: ['+$500', 'Approve', 'Request a change'],

@@ -24,7 +24,7 @@ test('save the day', async ({ site, phone }) => {
   await page.context().setOffline(true);
 
   await tap(page, 'End scene');
-  await tap(page, 'Greta, a minor, must leave by 16:30, heading for 16:55, +3 risks');
+  await tap(page, 'Greta leaves 25 min late, +3 risks');
   const sheet = page.getByRole('dialog');
   await expect(sheet).toContainText(
     /est\. \$2,800.*Greta Ashgrove’s limit as a minorDue 16:30, heading for 16:5525 min over/s,
@@ -94,4 +94,40 @@ test('the planner sets limits and rates, and shows what the plan breaks', async 
   await tap(page, 'Save as a preset');
   await type('Preset’s name', 'Ours');
   await expect(page.getByRole('option', { name: 'Ours', selected: true })).toBeAttached();
+});
+
+test('a setup ends on time, a scene breaks for lunch and goes on, and a minor’s leaving is recorded', async ({
+  site,
+  phone,
+  waitUntil,
+}) => {
+  const shoot = await site.plan({
+    blocks: [
+      ['10:30', 30, 'Rigging', { type: 'setup' }],
+      ['11:00', 60, 'Kitchen', { shots: [['1A', 60]] }],
+      ['12:00', 60, 'Lunch', { type: 'lunch' }],
+    ],
+    people: [['Mia Okoro', '10:30', { age: 1 }]],
+  });
+  const day = await shoot.day();
+  await shoot.act('booking.checkIn', { id: day.person('Mia Okoro').id }, { at: '10:30' });
+  await shoot.act('block.start', { id: day.block('Rigging').id }, { at: '10:30' });
+  site.setTime(shoot.time('11:20'));
+  const page = await phone('ad', `shoots/${shoot.id}/on-set`);
+  const header = page.getByRole('banner');
+  await expect(header).toContainText('Rigging is 20 min over, so 13:20');
+  await tap(page, 'It ended on time, at 11:00');
+  await tap(page, 'Start shot');
+  await tap(page, 'Break for Lunch');
+  await waitUntil(shoot.time('12:20'));
+  await tap(page, 'Back to Kitchen');
+  await tap(page, 'End scene');
+
+  await waitUntil(shoot.time('15:10'));
+  await expect(header).toContainText('1 risk');
+  await tap(page, 'Record it');
+  await tap(page, 'Earlier');
+  await tap(page, '60 min earlier');
+  await tap(page, 'Save the time');
+  await expect(header).toContainText('On time');
 });

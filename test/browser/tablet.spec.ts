@@ -39,7 +39,7 @@ test('at an event a tablet keeps the team in view, and a shooter leads to their 
   const shoot = await site.plan(SMALL_WEDDING);
   const page = await phone('ad', `shoots/${shoot.id}/check-in`, TABLET);
   await tap(page, 'Ben Tarrow');
-  await expect(page.getByLabel('Search shots or shooters')).toHaveValue('Ben Tarrow');
+  await expect(button(page, 'Show everyone’s shots, not only: Ben Tarrow')).toBeVisible();
   await expect(button(page, 'Vows')).toBeHidden();
   await tap(page, /: Guests$/);
   await expect(button(page, 'Ben Tarrow')).toContainText('1 of 1');

@@ -66,7 +66,7 @@ describe('the reference day', () => {
     const { shoot, next, situation, endKitchen } = await referenceDay('11:40');
     endKitchen();
     expect(figures(shoot, situation())).toEqual(['18:55', 25, '13:25', '16:55', '18:55', 2800]);
-    expect(line(shoot, situation())).toBe('Greta, a minor, must leave by 16:30, heading for 16:55, +3 risks');
+    expect(line(shoot, situation())).toBe('Greta leaves 25 min late, +3 risks');
     shoot.act('shot.carryOver', { id: shoot.shot('4C').id, toShootId: next.id }, { at: '11:40' });
     expect(figures(shoot, situation())).toEqual(['18:25', 0, '12:55', '16:25', '18:25', 0]);
     shoot.act('shot.extend', { id: shoot.shot('7B').id, minutes: -5 });

@@ -139,6 +139,7 @@ describe('a scene that breaks for lunch', () => {
     });
     shoot.act('block.start', onSet(shoot.day).nextBlock, { at: '13:00' });
     expect([onSet(shoot.day).block.sceneLabel, onSet(shoot.day).shot.label]).toEqual(['Kitchen', '1B']);
+    expect(shoot.clock(timetable(shoot.day).slots[2].start)).toBe('13:40');
     for (const [type, name] of [
       ['shot.extend', '1B'],
       ['block.extend', 'Kitchen'],
@@ -210,7 +211,7 @@ describe('a minor whose last scene has ended', () => {
 
 test('the line names a minor who is 80 over before a lunch that is 5 late', () => {
   const shoot = dayOf({ ...KITCHEN_DAY, due: ['11:55', '12:40'] });
-  expect(shoot.at('10:00').line).toBe('Mia, a minor, must leave by 12:40, heading for 14:00, +1 risk');
+  expect(shoot.at('10:00').line).toBe('Mia leaves 1 h 20 late, +1 risk');
 });
 
 test('a gaffer called two hours before the crew is due his meal two hours earlier, unless he had breakfast', () => {

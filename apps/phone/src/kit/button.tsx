@@ -20,7 +20,7 @@ export interface ButtonProps {
   note?: string;
   spokenNote?: string;
   noteColour?: Colour;
-  /** Keeps room for a note of two lines, so that it stays put as the note changes. */
+  /** Keeps room for a note of three lines, so that it stays put as the note changes. */
   tall?: boolean;
   /** The height of Roll, for a tap made without looking. */
   huge?: boolean;
@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
   },
   grown: { flexBasis: 0, paddingHorizontal: SPACE.xs },
   wrapping: { maxWidth: '100%', paddingVertical: SPACE.xs },
-  tall: { minHeight: TARGET + SPACE.s },
+  tall: { minHeight: TARGET + SPACE.l + SPACE.xs },
   huge: { height: 2 * TARGET, flexShrink: 1, borderRadius: 1.5 * RADIUS },
   line: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', gap: 6 },
   label: { flexShrink: 1 },
@@ -100,7 +100,7 @@ export function Button(props: ButtonProps): ReactNode {
           kind="smallStrong"
           colour={kind === 'solid' ? ink : (props.noteColour ?? 'soft')}
           align="center"
-          numberOfLines={2}
+          numberOfLines={props.tall ? 3 : 2}
           style={styles.note}
         >
           {note}

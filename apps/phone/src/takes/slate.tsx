@@ -11,16 +11,14 @@ import {
   shotsOf,
   timeLeft,
 } from '@shootday/core';
-import ListVideo from 'lucide-react-native/icons/list-video';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { StoredImage } from '../files/stored-image';
-import { Across, Button, SPACE, Stack, Tag, Text } from '../kit';
-import { useGo } from '../navigation/use-go';
+import { Across, SPACE, Stack, Tag, Text } from '../kit';
 import { UnsignedNote } from '../releases/unsigned-note';
 import { useClock, useDay } from '../shoots/shoot-context';
 import { Countdown } from './countdown';
-import { MealBreakButton } from './meal-break-button';
+import { SlateButtons } from './slate-buttons';
 
 const styles = StyleSheet.create({
   slate: { flexGrow: 1, paddingHorizontal: SPACE.l, paddingTop: SPACE.s },
@@ -67,7 +65,6 @@ export function Slate(props: SlateProps): ReactNode {
   'use memo';
   const { block, shot, compact } = props;
   const day = useDay();
-  const go = useGo();
   const shots = shotsOf(day, block.id).filter((other) => !isLost(other));
   const heading = shot
     ? line(blockTitle(block), `shot ${shots.findIndex(({ id }) => id === shot.id) + 1} of ${shots.length}`)
@@ -91,8 +88,7 @@ export function Slate(props: SlateProps): ReactNode {
             {shot?.mustGet && <Tag label="Must get" colour="amber" />}
           </Across>
         </Stack>
-        {shot && <MealBreakButton />}
-        <Button label="Shot list" icon={ListVideo} iconOnly={compact} onPress={() => go('ShotList')} />
+        <SlateButtons shooting={shot !== undefined} compact={compact} />
       </Across>
       {!!about && <Text numberOfLines={compact ? 1 : 3}>{about}</Text>}
       <Stack style={styles.middle}>

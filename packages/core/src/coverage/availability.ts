@@ -31,7 +31,7 @@ export function describeAvailability(
   clock: (moment: number) => string,
 ): string | undefined {
   const { from = now, away } = shooterId ? availabilityOf(office, day, shooterId, now) : {};
-  return away ? fieldLabel(away) : from > now ? `Called for ${clock(from)}` : undefined;
+  return away ? fieldLabel(away.replace(/^(?:is|was) /, '')) : from > now ? `Called for ${clock(from)}` : undefined;
 }
 
 /** Added as a shooter, given a shot, or a shooter who is booked. */

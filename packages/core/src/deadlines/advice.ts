@@ -7,7 +7,7 @@ import { unfinishedShotsOf } from '../schedule/running-order';
 import { count, type Tone } from '../text';
 import { MINUTE } from '../time';
 import { gravestFirst, type Outlook, type Prospect } from './outlook';
-import { deadlineText, describeRisk, firstName, type ShowClock, TIGHT_MINUTES } from './wording';
+import { deadlineText, describeLateness, describeRisk, firstName, type ShowClock, TIGHT_MINUTES } from './wording';
 
 export interface Advice {
   text: string;
@@ -48,11 +48,11 @@ export function advice(day: Day, outlook: Outlook, now: number, clock: ShowClock
   const [gravest, ...others] = gravestFirst([...atRisk, ...unrecorded]);
   if (gravest) {
     const { deadline, open, lastPlace } = gravest;
-    return {
-      text: describeRisk(gravest, clock) + (others.length > 0 ? `, +${count(others.length, 'risk')}` : ''),
-      tone: open ? 'late' : 'at risk',
-      toRecord: !open || (deadline.kind === 'minor' && lastPlace < 0) ? gravest : undefined,
-    };
+    const toRecord = !open || (deadline.kind === 'minor' && lastPlace < 0) ? gravest : undefined;
+    const isLeaving = !toRecord && (deadline.kind === 'minor' || deadline.kind === 'hard_out');
+    const text = isLeaving ? describeLateness(gravest) : describeRisk(gravest, clock);
+    const more = others.length > 0 ? `, +${count(others.length, 'risk')}` : '';
+    return { text: text + more, tone: open ? 'late' : 'at risk', toRecord };
   }
 
   const minute = forecastMinute(day, now);

@@ -56,19 +56,18 @@ export function describeConsequence({ situation, outlook: after, worse, better, 
       better.filter(({ minutesOver }) => minutesOver === 0).map(({ deadline }) => deadlineText(deadline).sake),
     ),
   ];
-  const eased = better
-    .filter(({ minutesOver }) => minutesOver > 0)
-    .map((prospect) => `Better: ${describeLateness(prospect)}`);
+  const eased = better.filter(({ minutesOver }) => minutesOver > 0).map(describeLateness);
   const effects = [
     ...worse.map(describeLateness),
     ...(saved.length > 0 ? [`Saves ${saved.join(', ')}`] : []),
-    ...eased,
+    ...(eased.length > 0 ? [`Better, but still: ${eased.join('; ')}`] : []),
   ];
+  const gain = `Gains ${formatMinutes(-minutesLater)}`;
   const harmless = after.atRisk.length > 0 ? 'Nothing new at risk' : 'Breaks nothing';
-  const [first = minutesLater < 0 ? `Gains ${formatMinutes(-minutesLater)}` : harmless, ...others] = effects;
+  const [first = minutesLater < 0 ? gain : harmless, ...others] = effects;
   return {
     brief: [
-      first + (money && others.length > 0 ? '…' : ''),
+      worse.length + saved.length === 0 && minutesLater < 0 ? gain : first,
       money ?? (others.length > 0 && `+${count(others.length, worse.length > 1 ? 'risk' : 'change')}`),
     ]
       .filter(Boolean)

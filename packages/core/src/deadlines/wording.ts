@@ -22,7 +22,7 @@ export const firstName = (name: string): string => name.split(' ')[0] ?? name;
 
 function mealText({ name, people: [first, ...others] = [] }: Deadline): DeadlineText {
   const who = first ? ` for ${first.personName}${others.length > 0 ? ` and ${others.length} more` : ''}` : '';
-  const short = name.replace(/^(A|Another) meal$/, 'Meal');
+  const short = name.replace(/^(A|Another) meal$/, 'Next meal');
   const own = first && `${firstName(first.personName)}’s ${short.toLowerCase()}`;
   return {
     title: name + who,

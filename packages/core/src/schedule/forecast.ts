@@ -1,4 +1,5 @@
 import type { Day } from '../records/scopes';
+import { openTake } from '../takes/slate';
 import { floorToMinute, MINUTE, toMs } from '../time';
 import type { Block } from './block';
 import { lastWorked } from './last-worked';
@@ -48,5 +49,10 @@ export function forecast(day: Day, now: number): Timing {
 
 /** The schedule from what has been recorded. It moves with each tap, and not with the clock. */
 export function timetable(day: Day): Timing {
-  return forecast(day, LONG_AGO);
+  const { blocks, leftBehind } = remainingWork(day);
+  // Work that the set goes back to has no start of its own, so it counts from the last tap.
+  const brokenOff = blocks.find((block) => block.resumedAt || leftBehind.has(block));
+  if (!brokenOff) return forecast(day, LONG_AGO);
+  const lastRoll = toMs(openTake(day)?.rolledAt ?? 0);
+  return forecast(day, lastWorked(day, workBlocks(day), lastRoll) ?? toMs(brokenOff.plannedStart));
 }

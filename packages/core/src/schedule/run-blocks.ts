@@ -10,6 +10,8 @@ import { type Block, BlockTimes, blockTitle, isUntouched, realEnd } from './bloc
 import { closeBlock, openBlock } from './block-progress';
 import { blocksDisplaced, moveUp } from './move-up';
 import { effectiveMinutes } from './projection';
+import { openShot } from './shot-progress';
+import { shotsToGet } from './workload';
 
 function workBlock(day: DayDraft, id: string): Block {
   const block = day.blocks.require(id);
@@ -32,13 +34,17 @@ export const startBlock = defineAction({
   apply(day, { id }, { at }) {
     const block = workBlock(day, id);
     const { actualStart, actualEnd, resumedAt } = block;
-    if (!actualStart || (actualEnd && actualEnd <= at)) openBlock(day, block, at);
     // It was under way already, so this start takes the place of the recorded one, as "Apply mine again" needs.
-    else
+    if (actualStart && !(actualEnd && actualEnd <= at)) {
       day.blocks.update(
         id,
         resumedAt && isNearer(at, resumedAt, actualStart) ? { resumedAt: at } : { actualStart: at },
       );
+      return;
+    }
+    openBlock(day, block, at);
+    const brokenOff = actualEnd && shotsToGet(day, id).find(({ clockStoppedAt }) => clockStoppedAt === actualEnd);
+    if (brokenOff) openShot(day, brokenOff, at);
   },
 });
 

@@ -1,0 +1,37 @@
+import { useSituation } from '@shootday/client/react';
+import { blockTitle, mealToBreakFor, openTake } from '@shootday/core';
+import ListVideo from 'lucide-react-native/icons/list-video';
+import type { ReactNode } from 'react';
+import { Button } from '../kit';
+import { useGo } from '../navigation/use-go';
+import { useDay, useMayChange } from '../shoots/shoot-context';
+import { useAct } from '../sync/use-act';
+
+/** Once a meal is near, a scene can break for it, and goes on after it. */
+export function SlateButtons({ shooting, compact }: { shooting: boolean; compact: boolean }): ReactNode {
+  'use memo';
+  const day = useDay();
+  const act = useAct();
+  const go = useGo();
+  const mayChange = useMayChange();
+  const seen = useSituation(day);
+  const meal = shooting && mayChange && seen ? mealToBreakFor(seen.situation, seen.outlook) : undefined;
+  return (
+    <>
+      {meal && (
+        <Button
+          label="Lunch"
+          spoken={`Break for ${blockTitle(meal)}`}
+          disabled={openTake(day) !== undefined}
+          onPress={() => act('block.start', { id: meal.id })}
+        />
+      )}
+      <Button
+        label="Shot list"
+        icon={ListVideo}
+        iconOnly={compact || meal !== undefined}
+        onPress={() => go('ShotList')}
+      />
+    </>
+  );
+}
