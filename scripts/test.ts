@@ -2,7 +2,7 @@ import { constants, setPriority } from 'node:os';
 import { execa } from 'execa';
 import { globSync } from 'tinyglobby';
 import { EXPO_ENV } from './run';
-import { installTestTools } from './test-tools';
+import { installOtherBrowsers, installTestTools } from './test-tools';
 
 const tool = execa({ preferLocal: true, stdio: 'inherit', env: EXPO_ENV });
 const inPhone = tool({ cwd: 'apps/phone' });
@@ -29,6 +29,10 @@ const STAGES: Record<string, () => Promise<unknown>> = {
   async browser() {
     await tool`tsx scripts/build.ts`;
     await tool`playwright test`;
+  },
+  async long() {
+    await tool`tsx scripts/build.ts`;
+    await tool`vitest run --project long`;
   },
   // Hermes has no compiler for Linux on Arm.
   bundles: () =>
@@ -65,5 +69,6 @@ async function runAll(): Promise<void> {
 
 const named = process.argv.slice(2);
 await installTestTools();
+if (named.includes('long')) await installOtherBrowsers();
 await (named.length > 0 ? runStages(...named) : runAll());
 console.log(`\nAll passed in ${seconds()} s.`);

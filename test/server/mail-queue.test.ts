@@ -84,7 +84,7 @@ test('a report, a release’s copy, an invitation and a test wait with their rea
   expect([(await member()).invitationProblem, (await release()).holdUp]).toEqual([undefined, undefined]);
 });
 
-test('while the mail server hangs a release is still sealed, and a call-off then goes ahead of a crew’s callsheets', async ({
+test('while the mail server hangs a release is still sealed, and a call-off and a sign-in then go ahead of a crew’s callsheets', async ({
   site,
 }) => {
   const [small, large] = [
@@ -107,10 +107,12 @@ test('while the mail server hangs a release is still sealed, and a call-off then
   } finally {
     answer();
   }
+  await site.call(undefined, 'POST', '/auth/code', { email: emailOf('Owner') });
   const order = (await site.mails()).map(addressOf);
-  expect(order).toHaveLength(32);
+  expect(order).toHaveLength(33);
   // Six were already in hand, on three connections.
   expect(order.indexOf(emailOf('Ines'))).toBeLessThan(12);
+  expect(order.indexOf(emailOf('Owner'))).toBeLessThan(25);
 });
 
 test('jobs are taken urgent first, then by workspace in turn, and a small send does not wait for a large one', async ({

@@ -9,12 +9,19 @@ import { LETS_IN, ROLES, ROUTES } from './who-may';
 let site;
 let staged;
 const served = new Set();
+const replies = new Set();
 
 beforeAll(async () => {
-  const listRoutes = ({ fastify }) =>
+  function listRoutes({ fastify }) {
     fastify.addHook('onRoute', ({ method, url }) => {
       for (const each of [method].flat()) served.add(`${each === 'HEAD' ? 'GET' : each} ${url}`);
     });
+    fastify.addHook('onResponse', async ({ method, routeOptions: { url, config } }, reply) => {
+      const [type] = String(reply.getHeader('content-type') ?? '').split(';');
+      if (config?.access)
+        replies.add([method.toLowerCase(), url.replace(/:(\w+)/g, '{$1}'), reply.statusCode, type].join(' '));
+    });
+  }
   subscribe('fastify.initialization', listRoutes);
   site = await startSite({ samples: async () => [] });
   unsubscribe('fastify.initialization', listRoutes);
@@ -161,4 +168,23 @@ test('each role gets what is theirs, and a shooter nothing more', async () => {
       expect.soft(cameSecond ? [409] : [200, 204], `${role}: ${route}`).toContain(status);
       if (role === 'shooter') expect.soft(JSON.stringify(body), route).not.toMatch(/SECRET|@example/);
     }
+});
+
+test('the OpenAPI document has each route’s one success, and every reply that the tests above drew', async () => {
+  const { paths } = (await site.call(undefined, 'GET', '/openapi.json')).body;
+  const documented = Object.entries(paths).flatMap(([path, methods]) =>
+    Object.entries(methods).flatMap(([method, { responses }]) => {
+      expect
+        .soft(
+          Object.keys(responses).filter((status) => status < '400'),
+          path,
+        )
+        .toHaveLength(1);
+      return Object.entries(responses).flatMap(([status, { content = { '': null } }]) =>
+        Object.keys(content).map((type) => [method, path, status, type].join(' ')),
+      );
+    }),
+  );
+  expect(documented).toEqual(expect.arrayContaining(['post /auth/code 204 ', 'post /call/{token} 303 ']));
+  expect([...replies].filter((reply) => !documented.includes(reply))).toEqual([]);
 });

@@ -6,6 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, Linking, ScrollView, StyleSheet } from 'react-native';
 import { Button, Callout, Field, Icon, SPACE, Stack, Text } from '../kit';
 import { servedFrom } from '../platform/device';
+import { InstallGuide } from './install-guide';
 import { serverAddress } from './server-address';
 
 const styles = StyleSheet.create({
@@ -113,6 +114,7 @@ export function SignInScreen(): ReactNode {
           </Text>
           <Text colour="soft">Run the day, with or without signal.</Text>
         </Stack>
+        <InstallGuide />
         <SignInForm key={fragment} fragment={fragment} />
       </ScrollView>
     </KeyboardAvoidingView>

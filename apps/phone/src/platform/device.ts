@@ -34,4 +34,6 @@ export const servedFrom: string | undefined = undefined;
 
 export const reopensOffline: boolean = true;
 
+export const inIosBrowserTab: boolean = false;
+
 export const TWELVE_HOUR = getCalendars()[0]?.uses24hourClock === false;

@@ -15,6 +15,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { type ReactNode, useCallback, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Callout, Empty, List, Row, Screen, SectionHeading, Stack, Tag, Text, TitleBar } from '../kit';
+import { InstallGuide } from '../members/install-guide';
 import { AskForNotifications } from '../members/notification-setting';
 import type { RootScreen } from '../navigation/routes';
 import { reopensOffline } from '../platform/device';
@@ -73,7 +74,7 @@ function ShootList({ navigation }: RootScreen<'Shoots'>): ReactNode {
             />
           </TitleBar>
         }
-        footer={!reopensOffline && <Callout>{PLAIN_HTTP}</Callout>}
+        footer={reopensOffline ? <InstallGuide /> : <Callout>{PLAIN_HTTP}</Callout>}
       >
         <List
           items={rows}

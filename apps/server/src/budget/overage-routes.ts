@@ -87,6 +87,8 @@ export function overageRoutes(app: App, services: Services): void {
       // Checked below, so that a mistake comes back on the form.
       schema: {
         summary: 'The client’s answer',
+        returns: 303,
+        refuses: ['blocked', 'conflict'],
         params: TokenParams,
         body: z.object({ answer: z.string(), name: z.string(), words: z.string() }).partial(),
       },
@@ -113,7 +115,7 @@ export function overageRoutes(app: App, services: Services): void {
 
   app.get(
     '/o/:token/pdf',
-    { config, schema: { summary: 'The client’s copy', params: TokenParams } },
+    { config, schema: { summary: 'The client’s copy', returns: ['application/pdf'], params: TokenParams } },
     async ({ params }, reply) => {
       const opened = await open(services, params.token);
       await count(opened.link);

@@ -34,6 +34,7 @@ export function budgetRoutes(app: App, services: Services): void {
       config: { access: PRODUCERS },
       schema: {
         summary: 'Approves or rejects a pending budget change. The first decision stands.',
+        refuses: ['blocked', 'conflict', 'locked'],
         params: IdParams,
         body: z.object({ decision: Decision }),
         response: { 200: ActionResult },
@@ -53,6 +54,7 @@ export function budgetRoutes(app: App, services: Services): void {
       config: { access: PRODUCERS },
       schema: {
         summary: 'The link on which the client agrees to a change, or declines it',
+        refuses: ['blocked'],
         params: IdParams,
         response: { 200: z.object({ url: z.string(), expiresAt: Instant }) },
       },
@@ -73,7 +75,12 @@ export function budgetRoutes(app: App, services: Services): void {
     '/budget-changes/:id/overage.pdf',
     {
       config: { access: STAFF },
-      schema: { summary: 'A change that the client pays, with their answer', params: IdParams },
+      schema: {
+        summary: 'A change that the client pays, with their answer',
+        returns: ['application/pdf'],
+        refuses: ['blocked'],
+        params: IdParams,
+      },
     },
     async ({ caller, params }, reply) => {
       const found = await find(caller, params.id);

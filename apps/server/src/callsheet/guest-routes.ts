@@ -42,7 +42,13 @@ export function guestRoutes(app: App, services: Services): void {
     {
       config,
       errorHandler,
-      schema: { summary: 'Confirms or declines a call, or warns of being late', params, body: AnswerForm },
+      schema: {
+        summary: 'Confirms or declines a call, or warns of being late',
+        returns: 303,
+        refuses: ['conflict'],
+        params,
+        body: AnswerForm,
+      },
     },
     async (request, reply) => {
       const call = await openCall(services, request.params.token);
@@ -63,7 +69,12 @@ export function guestRoutes(app: App, services: Services): void {
     '/call/:token/opened',
     {
       config,
-      schema: { summary: 'Notes that a person touched their page', params, body: CallAnswer.pick({ saw: true }) },
+      schema: {
+        summary: 'Notes that a person touched their page',
+        returns: 204,
+        params,
+        body: CallAnswer.pick({ saw: true }),
+      },
     },
     async (request, reply) => {
       const call = await openCall(services, request.params.token);
@@ -75,7 +86,10 @@ export function guestRoutes(app: App, services: Services): void {
 
   app.get(
     '/call/:token/pdf',
-    { config, schema: { summary: 'The PDF of the revision that they were sent', params } },
+    {
+      config,
+      schema: { summary: 'The PDF of the revision that they were sent', returns: ['application/pdf'], params },
+    },
     async (request, reply) => {
       const { ledger, day, send, revision } = await openCall(services, request.params.token);
       // They may never have been sent the sheet, which is then still a draft.
@@ -86,7 +100,7 @@ export function guestRoutes(app: App, services: Services): void {
 
   app.get(
     '/call/:token/calendar',
-    { config, schema: { summary: 'One person’s call as a calendar entry', params } },
+    { config, schema: { summary: 'One person’s call as a calendar entry', returns: ['text/calendar'], params } },
     async (request, reply) => {
       const call = await openCall(services, request.params.token);
       return sendFile(reply, calendarAttachment({ ...call, url: services.publicUrl + call.url }, call.sender));

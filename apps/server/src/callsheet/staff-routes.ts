@@ -32,7 +32,12 @@ export function staffRoutes(app: App, services: Services): void {
     '/callsheets/:token',
     {
       config: { access: 'link' },
-      schema: { summary: 'The callsheet as it was sent, or as a draft if it has changed since', params: TokenParams },
+      schema: {
+        summary: 'The callsheet as it was sent, or as a draft if it has changed since',
+        returns: ['application/pdf'],
+        refuses: ['expired'],
+        params: TokenParams,
+      },
     },
     async ({ params }, reply) => {
       const { workspaceId, shootId } = openGuestLink(

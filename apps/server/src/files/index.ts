@@ -60,7 +60,15 @@ function transferRoutes(app: App, services: Services): void {
 
   app.get(
     '/files/:token',
-    { config: { access: 'link' }, schema: { summary: 'Reads the file that a signed URL names', params: TokenParams } },
+    {
+      config: { access: 'link' },
+      schema: {
+        summary: 'Reads the file that a signed URL names',
+        returns: ['application/pdf', ...FileRef.shape.contentType.options],
+        refuses: ['forbidden'],
+        params: TokenParams,
+      },
+    },
     async ({ params }, reply) => {
       const { key, contentType, fileName } = await openUrl(services, 'read', params.token);
       const bytes = await services.storage.read(key);
@@ -79,7 +87,12 @@ function transferRoutes(app: App, services: Services): void {
       bodyLimit: MOST_UPLOAD_BYTES,
       // Before the body, so that nobody without a URL can make the server take one in.
       onRequest: async ({ params }) => void (await openUrl(services, 'write', params.token)),
-      schema: { summary: 'Stores the image that a signed URL names', params: TokenParams },
+      schema: {
+        summary: 'Stores the image that a signed URL names',
+        returns: 204,
+        refuses: ['forbidden', 'blocked'],
+        params: TokenParams,
+      },
     },
     async ({ params, headers, body }, reply) => {
       const { workspaceId, file } = await openUrl(services, 'write', params.token);

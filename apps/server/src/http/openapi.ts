@@ -3,6 +3,7 @@ import { ACTIONS, COLLECTIONS, EVERYONE } from '@shootday/core';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { App } from '../services';
+import { ERROR_SCHEMA, otherReplies } from './route-replies';
 
 const jsonSchema = (schema: z.ZodType): object =>
   z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any', target: 'openapi-3.0' });
@@ -16,7 +17,7 @@ function componentSchemas(): Record<string, object> {
       ? [[`action.${type}`, { ...jsonSchema(args), description: `The args of ${type}. For: ${roles.join(', ')}.` }]]
       : [];
   });
-  return Object.fromEntries([...records, ...actions]);
+  return Object.fromEntries([['error', ERROR_SCHEMA], ...records, ...actions]);
 }
 
 export async function documentApi(app: App): Promise<void> {
@@ -32,12 +33,12 @@ export async function documentApi(app: App): Promise<void> {
         route.route.config?.access ? { ...route, schema: { ...route.schema, hide: false } } : route,
       );
       const access = route.route.config?.access;
-      return {
-        url,
-        schema: Array.isArray(access)
-          ? { ...schema, security: [{ session: [] }], description: `For: ${access.join(', ')}.` }
-          : schema,
+      const response = { ...(schema?.response as object), ...otherReplies(route.route) };
+      const forMembers = Array.isArray(access) && {
+        security: [{ session: [] }],
+        description: `For: ${access.join(', ')}.`,
       };
+      return { url, schema: { ...schema, response, ...forMembers } };
     },
     transformObject(document) {
       if (!('openapiObject' in document)) return document.swaggerObject;

@@ -13,7 +13,15 @@ export function signInRoutes(app: App, services: Services): void {
 
   app.post(
     '/auth/code',
-    { config: { access: 'public' }, schema: { summary: 'Mails a member a sign-in code and link', body: CodeRequest } },
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Mails a member a sign-in code and link',
+        returns: 204,
+        refuses: ['not_invited', 'too_many'],
+        body: CodeRequest,
+      },
+    },
     async ({ body, log }, reply) => {
       const { code, link } = await signIns.request(body.email);
       try {
@@ -33,7 +41,12 @@ export function signInRoutes(app: App, services: Services): void {
     '/auth/token',
     {
       config: { access: 'public' },
-      schema: { summary: 'Spends a code or link for a session token', body: TokenRequest, response: { 200: SignedIn } },
+      schema: {
+        summary: 'Spends a code or link for a session token',
+        refuses: ['unauthorized', 'not_invited', 'too_many'],
+        body: TokenRequest,
+        response: { 200: SignedIn },
+      },
     },
     async ({ body, ip }) => openSession(services, await signIns.spend(body, ip)),
   );
@@ -55,7 +68,14 @@ export function signInRoutes(app: App, services: Services): void {
 
   app.post(
     '/auth/sign-out',
-    { config: { access: 'link' }, schema: { summary: 'Ends the sign-in whose token, or signOutToken, is the bearer' } },
+    {
+      config: { access: 'link' },
+      schema: {
+        summary: 'Ends the sign-in whose token, or signOutToken, is the bearer',
+        returns: 204,
+        refuses: ['unauthorized'],
+      },
+    },
     async (request, reply) => {
       await endSession(services, bearerToken(request));
       return reply.code(204).send();

@@ -28,6 +28,7 @@ export function workspaceRoute(app: App, services: Services): void {
       config: { access: 'link' },
       schema: {
         summary: 'Spends a set-up link to create a workspace and sign its owner in',
+        refuses: ['expired'],
         body: NewWorkspace,
         response: { 200: SignedIn },
       },

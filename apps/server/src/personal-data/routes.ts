@@ -40,7 +40,7 @@ export function personalDataRoutes(app: App, services: Services): void {
       config,
       preHandler,
       bodyLimit: MEGABYTE,
-      schema: { summary: 'A ZIP of these records and their files', body: Chosen },
+      schema: { summary: 'A ZIP of these records and their files', returns: ['application/zip'], body: Chosen },
     },
     async ({ caller, body }, reply) =>
       sendZip(
@@ -57,7 +57,12 @@ export function personalDataRoutes(app: App, services: Services): void {
       config,
       preHandler,
       bodyLimit: MEGABYTE,
-      schema: { summary: 'Erases these records’ personal details and files for good', body: Chosen },
+      schema: {
+        summary: 'Erases these records’ personal details and files for good',
+        returns: 204,
+        refuses: ['blocked'],
+        body: Chosen,
+      },
     },
     async ({ caller, body }, reply) => {
       await erasePersonalData(services, caller.ledger, body.records);

@@ -9,7 +9,7 @@ export function paperRoutes(app: App, services: Services): void {
   function serve(path: string, summary: string, print: (ledger: Ledger, shootId: string) => Promise<NamedFile>): void {
     app.get(
       path,
-      { config: { access: STAFF }, schema: { summary, params: IdParams } },
+      { config: { access: STAFF }, schema: { summary, returns: ['application/pdf'], params: IdParams } },
       async ({ caller, params }, reply) => sendFile(reply, await print(caller.ledger, params.id)),
     );
   }

@@ -117,6 +117,7 @@ function serveWay(app: App, services: Services, way: SigningWay): void {
       },
       schema: {
         summary: 'Signs the release, and spends the link',
+        refuses: ['conflict', 'expired'],
         params: TokenParams,
         body: Submitted,
         response: { 200: z.object({ message: z.string() }) },

@@ -37,6 +37,7 @@ export function releaseRoutes(app: App, services: Services): void {
       config,
       schema: {
         summary: 'The address for a QR code: good for 24 hours and one signature. A new id starts a release.',
+        refuses: ['blocked', 'locked'],
         params: ReleaseParams,
         body: z.object({ bookingId: Id.optional(), kind: ReleaseKind.optional(), isMinor: Flag.optional() }),
         response: { 200: z.object({ url: z.string(), expiresAt: Instant }) },
@@ -74,7 +75,14 @@ export function releaseRoutes(app: App, services: Services): void {
 
   app.get(
     '/shoots/:id/releases.zip',
-    { config, schema: { summary: 'A shoot’s sealed releases, with a log of all of them', params: IdParams } },
+    {
+      config,
+      schema: {
+        summary: 'A shoot’s sealed releases, with a log of all of them',
+        returns: ['application/zip'],
+        params: IdParams,
+      },
+    },
     async ({ caller, params }, reply) => {
       const day = await caller.ledger.day(params.id);
       const filed = listedReleases(day).flatMap((release) => {
@@ -109,7 +117,13 @@ export function releaseRoutes(app: App, services: Services): void {
 
   app.get(
     '/releases/certificate',
-    { config, schema: { summary: 'The certificate that seals this installation’s releases' } },
+    {
+      config,
+      schema: {
+        summary: 'The certificate that seals this installation’s releases',
+        returns: ['application/pkix-cert'],
+      },
+    },
     async (_, reply) =>
       sendFile(reply, {
         filename: 'Shootday seal.cer',

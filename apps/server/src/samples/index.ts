@@ -15,7 +15,7 @@ export const samples: Subject = {
 
     app.post(
       '/samples',
-      { config, schema: { summary: 'Adds the sample shoots afresh, in place of any that are there' } },
+      { config, schema: { summary: 'Adds the sample shoots afresh, in place of any that are there', returns: 204 } },
       async ({ caller }, reply) => {
         await clear(caller.ledger);
         await addSamples(services, caller.ledger);
@@ -25,7 +25,7 @@ export const samples: Subject = {
 
     app.delete(
       '/samples',
-      { config, schema: { summary: 'Removes the sample shoots and their crew' } },
+      { config, schema: { summary: 'Removes the sample shoots and their crew', returns: 204 } },
       async ({ caller }, reply) => {
         await clear(caller.ledger);
         return reply.code(204).send();

@@ -38,6 +38,7 @@ async function staleScopes({ ledger }: Caller, viewer: Viewer, cursors: LiveRequ
 export function liveRoute(app: App, services: Services): void {
   const schema = {
     summary: 'A WebSocket of changes. Send {token, cursors}, then any {actions}; receive deltas and results.',
+    returns: 101,
   };
   const parseJson = promisify(app.getDefaultJsonParser('error', 'error'));
   app.get('/live', { websocket: true, config: { access: 'link' }, schema }, (socket, request) => {

@@ -31,6 +31,7 @@ export function wrapRoutes(app: App, services: Services): void {
       config: { access: PRODUCERS },
       schema: {
         summary: 'Locks the day and sends its wrap report',
+        refuses: ['blocked', 'warnings'],
         params: IdParams,
         body: LockRequest,
         response: { 200: ActionResult },
@@ -49,7 +50,12 @@ export function wrapRoutes(app: App, services: Services): void {
     '/shoots/:id/wrap-preview.pdf',
     {
       config: { access: STAFF },
-      schema: { summary: 'The wrap report as the day stands', params: IdParams, querystring: WhichCopy },
+      schema: {
+        summary: 'The wrap report as the day stands',
+        returns: ['application/pdf'],
+        params: IdParams,
+        querystring: WhichCopy,
+      },
     },
     async ({ caller: { ledger }, params, query }, reply) => {
       const [office, day] = [await ledger.office(), await ledger.day(params.id)];
@@ -87,6 +93,7 @@ export function wrapRoutes(app: App, services: Services): void {
       config: { access: STAFF },
       schema: {
         summary: 'The editor’s log, the timesheet or the budget, as the day stands',
+        returns: ['application/pdf', 'text/csv', 'text/plain'],
         params: IdParams.extend({ name: oneOf(DAY_EXPORT_NAMES) }),
         querystring: z.object({
           fps: oneOf(FRAME_RATES).optional().describe('The frame rate that an ALE declares. The default is 24.'),
