@@ -12,6 +12,7 @@ const STAGES: Record<string, () => Promise<unknown>> = {
   async lint() {
     await tool`biome ci --error-on-warnings`;
     await tool`knip --no-progress`;
+    await tool`tsx scripts/floors.ts`;
   },
   async types() {
     // Each further checker would work out the same schemas again.

@@ -30,7 +30,7 @@ export function OnSetScreen(): ReactNode {
 
   if (!block) {
     return (
-      <Screen>
+      <Screen header={workBlocks(day).length > 0 && <DeadlineLine />}>
         {workBlocks(day).length === 0 ? (
           <NothingScheduled />
         ) : (

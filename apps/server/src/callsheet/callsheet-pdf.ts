@@ -17,7 +17,7 @@ export async function printCallsheet(
   const { workspace } = await ledger.office();
   const logo = await imageDataUri(services, ledger.workspaceId, workspace.logo);
   const today = await ledger.day(shoot.id);
-  const day = (revision && dayAsIssued(revision)) ?? today;
+  const day = (revision && dayAsIssued(today, revision)) ?? today;
   const nextDay = await nextDayOf(services, ledger, { ...today.shoot, ...day.shoot });
   return services.printer.print('callsheet', { workspace, logo, nextDay, revision, day });
 }

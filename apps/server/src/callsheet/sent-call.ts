@@ -20,13 +20,13 @@ export interface SentCall extends PersonalCall {
 export function sentCall(office: Office, today: Day, send: CallsheetSend, url: string): SentCall | undefined {
   const revision = revisionNumbered(today, send.revision);
   const previous = revisionNumbered(today, send.previousRevision ?? 0);
-  const day = (revision && dayAsIssued(revision)) ?? today;
+  const day = (revision && dayAsIssued(today, revision)) ?? today;
   const booking = day.bookings.getEvenRemoved(send.bookingId);
   if (!revision || !booking) return undefined;
   return {
     workspace: office.workspace,
     day,
-    previousDay: previous && dayAsIssued(previous),
+    previousDay: previous && dayAsIssued(today, previous),
     booking,
     send,
     revision,

@@ -5,6 +5,7 @@ import {
   memberName,
   type Office,
   PLAN_COLLECTIONS,
+  pick,
   STAFF,
   SYSTEM,
   type Trace,
@@ -17,6 +18,13 @@ import type { App, Services } from '../services';
 const PAGE_LENGTH = 50;
 const CHANGES_SHOWN = 5;
 
+const BOOKKEEPING = ['updatedAt', 'shooterIds', 'formerShooterIds', 'attendance'];
+
+function withoutBookkeeping(change: FieldChange): FieldChange {
+  const fields = Object.keys(change.after).filter((field) => !BOOKKEEPING.includes(field));
+  return { ...change, after: pick(change.after, fields) };
+}
+
 function isOfThePlan(change: FieldChange): change is FieldChange & HistoryEntry['changes'][number] {
   return (
     PLAN_COLLECTIONS.some((name) => name === change.collection) &&
@@ -26,7 +34,7 @@ function isOfThePlan(change: FieldChange): change is FieldChange & HistoryEntry[
 
 function entryOf({ version, trace = '' }: LogDocument, office: Office): HistoryEntry {
   const { actor, at, summary, changes }: Trace = JSON.parse(trace);
-  const ofThePlan = changes.filter(isOfThePlan);
+  const ofThePlan = changes.map(withoutBookkeeping).filter(isOfThePlan);
   return {
     version,
     at,

@@ -1,28 +1,31 @@
-import { maySee } from '../members/access';
-import type { Actor } from '../members/roles';
-import type { Notice } from '../outbox/notice';
 import type { Change, Draft } from '../records/draft';
 import { deriveId } from '../records/ids';
-import { WORKSPACE } from '../records/scopes';
+import type { ModelTypes } from '../records/model-types';
+import { noSuchShoot, notAllowed, Refusal } from '../records/refusal';
+import { type Day, type Office, WORKSPACE } from '../records/scopes';
 import { checkChange } from './check-change';
-import type { ActionContext, World } from './context';
+import type { ActionContext, Actor, World } from './context';
 import type { Action } from './define-action';
 import type { Trigger } from './define-trigger';
 import type { Envelope, Step } from './envelope';
 import { refuseConflict, type Values, withEmptyAs } from './field-changes';
 import type { Job } from './jobs';
-import { noSuchShoot, notAllowed, Refusal } from './refusal';
-import { ACTIONS } from './registry';
-import { TRIGGERS } from './triggers';
 import { validate } from './validate';
 
-export class DayLocked extends Refusal {
-  constructor(
-    readonly shootId: string,
-    title: string,
-  ) {
-    super('locked', `${title} is locked.`);
-  }
+type Notice = ModelTypes['notice'];
+
+/** All that the engine is told of the subjects. */
+export interface Model {
+  actions: ReadonlyMap<string, Action>;
+  /** They run in this order, and each sees what those before it wrote. */
+  triggers: readonly Trigger[];
+  maySee(actor: Actor, office: Office, day: Day): boolean;
+  refuseLocked(day: Day): void;
+  noticesFor(
+    memberIds: readonly string[],
+    content: ModelTypes['noticeContent'],
+    cause: { actionId: string; actor: Actor; now: string },
+  ): Notice[];
 }
 
 export interface RunOptions {
@@ -45,14 +48,15 @@ export class ActionRun {
   private deriving = false;
 
   constructor(
+    private readonly model: Model,
     private readonly world: World,
     private readonly options: RunOptions,
   ) {}
 
-  /** `within` is the type of the action that this one is a part of. */
-  perform(action: Envelope, actor: Actor, within?: string): void {
+  /** `within` is the action that this one is a part of. */
+  perform(action: Envelope, actor: Actor, within?: Envelope): void {
     const outermost = within === undefined;
-    const rules = ACTIONS.get(action.type);
+    const rules = this.model.actions.get(action.type);
     if (!rules) throw new Refusal('invalid', `There is no action called “${action.type}”.`);
     if (!rules.allowed.includes(actor.role)) throw notAllowed();
     const args = validate(rules.args, action.args) as Values;
@@ -62,7 +66,7 @@ export class ActionRun {
       if (outermost) this.summary = rules.describe(state, args);
     } finally {
       // The lock outranks a record that is missing, which may itself be waiting among the held actions.
-      if (rules.scope === 'shoot' && !rules.afterLock) this.refuseLocked(state);
+      if (rules.scope === 'shoot' && !rules.afterLock) this.model.refuseLocked(state);
     }
     if (outermost && rules.undoWith) this.undoWith = { ...rules.undoWith(args), shootId: action.shootId };
     if (rules.final) this.final = true;
@@ -78,10 +82,9 @@ export class ActionRun {
       }
 
     rules.apply(state, args, context);
-    // Each step of a batch finds the day as if the one before had come alone.
-    if (outermost || within === 'batch') this.runTriggers(context, outermost);
+    if (outermost || this.model.actions.get(within.type)?.steps) this.runTriggers(context, outermost);
     // A batch runs validated copies of its steps, and those are the ones that gained a `was`.
-    if (this.options.witness && action.type === 'batch') action.args.actions = args.actions;
+    if (this.options.witness && rules.steps) action.args[rules.steps] = args[rules.steps];
   }
 
   context(action: Envelope, actor: Actor): ActionContext {
@@ -103,29 +106,21 @@ export class ActionRun {
       },
       day: (shootId, { evenLocked, evenRemoved } = {}) => {
         const day = evenRemoved ? this.draft(shootId).editors : this.open(shootId, actor);
-        if (!evenLocked) this.refuseLocked(day);
+        if (!evenLocked) this.model.refuseLocked(day);
         return day;
       },
       run: (step) =>
         this.perform(
           { ...step, shootId: step.shootId ?? action.shootId, id: `${action.id}/${steps++}`, at: action.at },
           actor,
-          action.type,
+          action,
         ),
-      runAs: (author, earlier) => this.perform(earlier, author, action.type),
+      runAs: (author, earlier) => this.perform(earlier, author, action),
       enqueue: (kind, payload) => {
         this.jobs.push({ kind: kind.name, sendsMail: kind.sendsMail, urgent: kind.urgent, payload });
       },
-      notify: (memberIds, { replaces, ...content }) => {
-        for (const memberId of new Set(memberIds)) {
-          if (memberId === actor.id) continue;
-          this.notices.push({
-            ...content,
-            id: deriveId(memberId, content.kind, replaces ?? action.id),
-            memberId,
-            at: now,
-          });
-        }
+      notify: (memberIds, content) => {
+        this.notices.push(...this.model.noticesFor(memberIds, content, { actionId: action.id, actor, now }));
       },
     };
   }
@@ -133,12 +128,8 @@ export class ActionRun {
   /** Checks all that was written and makes it stand. */
   keep(): Change[] {
     for (const draft of this.drafts.values()) {
-      for (const change of draft.changes()) {
-        checkChange(this.world, change);
-        const { collection, after } = change;
-        if (collection === 'shoots' && !after.removed)
-          draft.editors.shoots.update(after.id, { updatedAt: this.options.now });
-      }
+      for (const change of draft.changes()) checkChange(this.world, change);
+      draft.touch(this.options.now);
     }
     const changes: Change[] = [];
     for (const draft of this.drafts.values()) {
@@ -158,7 +149,7 @@ export class ActionRun {
     const context = { ...actionContext, announced: this.announced };
     this.deriving = true;
     try {
-      for (const trigger of TRIGGERS) {
+      for (const trigger of this.model.triggers) {
         if (trigger.perAction && !last) continue;
         for (const draft of [...this.drafts.values()]) {
           const changes: Change[] = [];
@@ -185,16 +176,11 @@ export class ActionRun {
 
   private open(shootId: string | undefined, actor: Actor, rules?: Action): Draft['editors'] {
     if (!shootId) throw new Refusal('invalid', 'This action needs a shootId.');
-    const day = this.draft(shootId).editors;
+    const { editors: day, root } = this.draft(shootId);
     if (rules?.missingShoot === 'creates') return day;
-    if (rules?.missingShoot === 'brings back') day.shoots.bringBack(shootId);
-    if (!day.shoots.get(shootId)) throw noSuchShoot();
-    if (!maySee(actor, this.draft(WORKSPACE).editors, day)) throw notAllowed();
+    if (rules?.missingShoot === 'brings back') root?.bringBack(shootId);
+    if (!root?.get(shootId)) throw noSuchShoot();
+    if (!this.model.maySee(actor, this.draft(WORKSPACE).editors, day)) throw notAllowed();
     return day;
-  }
-
-  private refuseLocked({ shoots }: Draft['editors']): void {
-    const [shoot] = shoots.all();
-    if (shoot?.status === 'locked') throw new DayLocked(shoot.id, shoot.title);
   }
 }

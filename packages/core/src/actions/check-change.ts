@@ -1,9 +1,9 @@
-import { type CollectionName, collectionNamed } from '../records/collections';
 import type { Change } from '../records/draft';
+import type { CollectionName } from '../records/model-types';
+import { Refusal } from '../records/refusal';
 import { WORKSPACE } from '../records/scopes';
 import { fieldLabel } from '../text';
 import type { World } from './context';
-import { Refusal } from './refusal';
 
 const idsIn = (value: unknown): string[] =>
   value === undefined ? [] : Array.isArray(value) ? value : [value as string];
@@ -11,7 +11,7 @@ const idsIn = (value: unknown): string[] =>
 /** Holds every written record to its collection's rules, so that no action has to remember them. */
 export function checkChange(world: World, { scope, collection, before, after }: Change): void {
   if (after.removed) return;
-  const rules = collectionNamed(collection);
+  const rules = world.draft(scope).tables[collection].collection;
   const problem = rules.problem?.(after);
   if (problem) throw new Refusal('invalid', problem);
 
@@ -26,7 +26,7 @@ export function checkChange(world: World, { scope, collection, before, after }: 
   for (const field in rules.references) {
     if (before?.[field] === after[field]) continue;
     const name = rules.references[field] as CollectionName;
-    const target = collectionNamed(name);
+    const target = world.draft(scope).tables[name].collection;
     const table = world.draft(target.scope === 'shoot' ? scope : WORKSPACE).tables[name];
     const known = idsIn(before?.[field]);
     if (idsIn(after[field]).some((id) => !table.get(id) && !known.includes(id))) {

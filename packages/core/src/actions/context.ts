@@ -1,9 +1,14 @@
-import type { Actor } from '../members/roles';
-import type { NoticeContent } from '../outbox/notice';
-import type { DayDraft, Draft, OfficeDraft } from '../records/draft';
+import type { Change, DayDraft, Draft, OfficeDraft } from '../records/draft';
+import type { ModelTypes } from '../records/model-types';
+import type { Refusal } from '../records/refusal';
 import type { Envelope, Step } from './envelope';
 import type { FieldChange } from './field-changes';
-import type { JobKind } from './jobs';
+import type { Job, JobKind } from './jobs';
+
+export interface Actor {
+  id: string;
+  role: ModelTypes['role'];
+}
 
 /** What the log keeps of an applied action, so that it can be undone or re-timed. */
 export interface Trace {
@@ -16,6 +21,18 @@ export interface Trace {
   announced?: boolean;
   /** The actions that it took back. */
   undoes?: string[];
+}
+
+export interface Outcome {
+  status: 'applied' | 'refused' | 'held';
+  summary: string;
+  /** Why it was not applied. */
+  refusal?: Refusal;
+  /** Present when it was applied. */
+  trace?: Trace;
+  changes: Change[];
+  jobs: Job[];
+  notices: ModelTypes['notice'][];
 }
 
 /** The state that actions run on. The server and each device supply their own. */
@@ -48,5 +65,5 @@ export interface ActionContext {
   /** Asks for work that follows the commit, such as mail or a PDF. */
   enqueue<Payload>(kind: JobKind<Payload>, payload: Payload): void;
   /** Puts a notice in members' outboxes. The actor is never told of their own doing. */
-  notify(memberIds: readonly string[], content: NoticeContent): void;
+  notify(memberIds: readonly string[], content: ModelTypes['noticeContent']): void;
 }

@@ -1,14 +1,13 @@
 import { z } from 'zod';
-import type { ActorRole } from '../members/roles';
 import type { DayDraft, OfficeDraft } from '../records/draft';
 import { Id } from '../records/fields';
-import type { ActionContext } from './context';
+import type { ActionContext, Actor } from './context';
 import type { Step } from './envelope';
 import type { Values } from './field-changes';
 
 export interface ActionRules<Type extends string, Schema extends z.ZodType, State> {
   type: Type;
-  allowed: readonly ActorRole[];
+  allowed: readonly Actor['role'][];
   args: Schema;
   /** The action in a person's words, for Undo, "Not applied" and the history. It runs before `apply`. */
   describe(state: State, args: z.output<Schema>): string;
@@ -26,6 +25,8 @@ export interface ActionRules<Type extends string, Schema extends z.ZodType, Stat
   final?: boolean;
   /** An action that undoes it, where restoring its fields would not be enough. */
   undoWith?(args: z.output<Schema>): Step;
+  /** The argument that holds its steps, each of which finds the records as if the one before had come alone. */
+  steps?: string;
   /** It applies on a locked day, where others are held. */
   afterLock?: boolean;
   /** What it does when its shoot is not there, in place of being refused. */

@@ -1,14 +1,15 @@
 import { z } from 'zod';
-import type { ActorRole } from '../members/roles';
-import { COLLECTIONS, type CollectionIn, type CollectionName, type RecordOf } from '../records/collections';
 import { type DayDraft, editorOf, type OfficeDraft } from '../records/draft';
 import { pick } from '../records/lists';
+import type { CollectionIn, CollectionName, RecordOf } from '../records/model-types';
 import { fieldLabel } from '../text';
-import type { ActionContext } from './context';
+import type { ActionContext, Actor } from './context';
 import { type Action, IdAndWas } from './define-action';
 import { type Values, withEmptyAs } from './field-changes';
 
 type StateOf<C extends CollectionName> = C extends CollectionIn<'shoot'> ? DayDraft : OfficeDraft;
+
+type ScopeOf<C extends CollectionName> = C extends CollectionIn<'shoot'> ? { scope?: 'shoot' } : { scope: 'workspace' };
 
 /** Any of the fields. `null` clears one that is optional. */
 export type Edit<Fields> = { [F in keyof Fields]?: undefined extends Fields[F] ? Fields[F] | null : Fields[F] };
@@ -17,7 +18,7 @@ type EditSchema<Fields> = z.ZodType<EditArgs<Fields>, EditArgs<Fields>>;
 
 interface EditRules<Type, C extends CollectionName, Fields> {
   type: Type;
-  allowed: readonly ActorRole[];
+  allowed: readonly Actor['role'][];
   collection: C;
   /** The fields that a person may type. */
   fields: Fields;
@@ -29,7 +30,7 @@ interface EditRules<Type, C extends CollectionName, Fields> {
 
 /** The `{id, set, was}` action of a collection. Only the fields in `set` can conflict. */
 export function defineEdit<const Type extends string, C extends CollectionName, Fields extends z.ZodObject>(
-  rules: EditRules<Type, C, Fields>,
+  rules: EditRules<Type, C, Fields> & ScopeOf<C>,
 ): Action<Type, EditSchema<z.output<Fields>>> {
   const { type, allowed, collection, final } = rules;
   const settable = Object.entries<z.ZodType>(rules.fields.shape).map(([field, schema]) => [
@@ -40,7 +41,7 @@ export function defineEdit<const Type extends string, C extends CollectionName, 
     type,
     allowed,
     final,
-    scope: COLLECTIONS[collection].scope === 'shoot' ? 'shoot' : 'workspace',
+    scope: rules.scope ?? 'shoot',
     args: IdAndWas.extend({ set: z.strictObject(Object.fromEntries(settable)) }) as unknown as EditSchema<
       z.output<Fields>
     >,

@@ -1,5 +1,5 @@
-import type { CollectionIn, RecordOf } from '../records/collections';
 import type { DayDraft } from '../records/draft';
+import type { CollectionIn, RecordOf } from '../records/model-types';
 import type { ActionContext } from './context';
 
 type ChangeIn<C extends CollectionIn<'shoot'>> = {

@@ -1,8 +1,8 @@
 import { dequal } from 'dequal/lite';
-import type { CollectionName } from '../records/collections';
 import type { Change } from '../records/draft';
+import type { CollectionName } from '../records/model-types';
+import { Refusal } from '../records/refusal';
 import { fieldLabel } from '../text';
-import { Refusal } from './refusal';
 
 /** Field values as they travel, where `null` stands for a field that is not set. */
 export type Values = Record<string, unknown>;
@@ -22,15 +22,12 @@ export function sameValue(a: unknown, b: unknown): boolean {
   return dequal(a ?? null, b ?? null);
 }
 
-// An undo neither restores these nor conflicts on them.
-const BOOKKEEPING = new Set(['id', 'updatedAt']);
-
 export function toFieldChange({ scope, collection, before, after, derived }: Change): FieldChange {
   // A removal keeps the whole record, since a device hears only its id, and may hold an older copy or none.
   const kept = before && (after.removed && !before.removed ? { ...before } : {});
   const change: FieldChange = { scope, collection, id: after.id, before: kept, after: {}, derived };
   function compare(field: string): void {
-    if (sameValue(before?.[field], after[field]) || BOOKKEEPING.has(field)) return;
+    if (sameValue(before?.[field], after[field]) || field === 'id') return;
     if (change.before) change.before[field] = before?.[field] ?? null;
     change.after[field] = after[field] ?? null;
   }

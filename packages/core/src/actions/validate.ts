@@ -1,6 +1,6 @@
 import type { z } from 'zod';
+import { Refusal } from '../records/refusal';
 import { fieldLabel } from '../text';
-import { Refusal } from './refusal';
 
 /** "Planned minutes must be a whole number." Our own messages continue the field's name; zod's follow a colon. */
 export function describeProblem(label: string, message: string): string {

@@ -1,9 +1,9 @@
 import { defineAction, IdOnly } from '../actions/define-action';
-import { Refusal } from '../actions/refusal';
 import { memberName, membersWith } from '../members/access';
 import { PRODUCERS, STAFF } from '../members/roles';
 import { formatMoney } from '../money/money';
 import { Id, ShortText } from '../records/fields';
+import { Refusal } from '../records/refusal';
 import type { Day } from '../records/scopes';
 import { agreementLabel, ClientAnswer, overageWords } from './agreement';
 import { alreadyDecided, type BudgetChange, BudgetChangeFields, budgetMailJob, Decision } from './change';

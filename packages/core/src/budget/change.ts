@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { mailKind } from '../actions/jobs';
-import { Refusal } from '../actions/refusal';
 import { FileRef } from '../files/file-ref';
 import { defineCollection } from '../records/collection';
 import { Id, Instant, Money, oneOf, recordFields, ShortText } from '../records/fields';
+import { Refusal } from '../records/refusal';
 
 export const PAYERS = ['production', 'client', 'vendor'] as const;
 export type Payer = (typeof PAYERS)[number];

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { defineAction, IdOnly } from '../actions/define-action';
 import { defineEdit } from '../actions/define-edit';
-import { Refusal } from '../actions/refusal';
 import { PRODUCERS } from '../members/roles';
 import { Id, oneOf } from '../records/fields';
 import { orderAfter } from '../records/order';
+import { Refusal } from '../records/refusal';
 import { count, fold } from '../text';
 import { BudgetCategoryFields, STARTER_SETS } from './category';
 

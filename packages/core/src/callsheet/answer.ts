@@ -1,10 +1,10 @@
 import type { ActionContext } from '../actions/context';
 import { defineAction, IdAndWas, IdOnly } from '../actions/define-action';
-import { Refusal } from '../actions/refusal';
 import { membersWith } from '../members/access';
 import { STAFF } from '../members/roles';
 import type { NoticeContent } from '../outbox/notice';
 import type { DayDraft } from '../records/draft';
+import { Refusal } from '../records/refusal';
 import { line } from '../text';
 import { callKey, sameTimeAndPlace } from './call';
 import { answerAfterChange, CallAnswer, type CallsheetSend, NO_ANSWER } from './callsheet-send';

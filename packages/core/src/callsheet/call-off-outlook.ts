@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { ShortText } from '../records/fields';
 import type { Day } from '../records/scopes';
 import { orBlank } from '../records/typed';
-import { hasBegun } from '../shoots/going-live';
+import { hasBegun } from '../schedule/going-live';
 import { count } from '../text';
 import { formatDate } from '../time';
 import { needsCancelling, strandedCalls } from './cancellations';

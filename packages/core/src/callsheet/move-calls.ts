@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { defineAction, Was } from '../actions/define-action';
-import { Refusal } from '../actions/refusal';
 import { orderedBookings } from '../check-in/arrivals';
 import type { Booking } from '../check-in/booking';
 import { STAFF } from '../members/roles';
 import type { DayDraft } from '../records/draft';
 import { Flag, Id, wholeNumber } from '../records/fields';
+import { Refusal } from '../records/refusal';
 import { workBlocks } from '../schedule/running-order';
 import { count } from '../text';
 import { formatMinutes, minutesLater } from '../time';

@@ -3,9 +3,9 @@ import type { ActionContext } from '../actions/context';
 import { defineAction, IdOnly, Was } from '../actions/define-action';
 import { sameValue } from '../actions/field-changes';
 import { urgently } from '../actions/jobs';
-import { Refusal } from '../actions/refusal';
 import { STAFF } from '../members/roles';
 import type { DayDraft } from '../records/draft';
+import { Refusal } from '../records/refusal';
 import { sameTimeAndPlace } from './call';
 import {
   answerAfterChange,

@@ -1,4 +1,4 @@
-import type { ActionType, ArgsOf } from '../actions/registry';
+import type { ActionType, ArgsOf } from '../actions/step';
 import { type Booking, isMinor } from '../check-in/booking';
 
 // Each of these is two actions, not a batch: if the send is refused because the sheet has changed, the change still stands.

@@ -1,5 +1,5 @@
 import type { Day } from '../records/scopes';
-import { generalCall } from '../shoots/day-time';
+import { generalCall } from '../schedule/day-time';
 import type { CallsheetSend } from './callsheet-send';
 import { needsCancelling, strandedCalls } from './cancellations';
 import { keyContacts } from './printed';

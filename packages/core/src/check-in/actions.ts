@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import type { ActionContext } from '../actions/context';
 import { defineAction, IdAndWas, IdOnly } from '../actions/define-action';
-import { Refusal } from '../actions/refusal';
 import { STAFF } from '../members/roles';
 import type { DayDraft } from '../records/draft';
 import { FactIds } from '../records/facts';
 import { Instant } from '../records/fields';
 import { idsOf, pick } from '../records/lists';
+import { Refusal } from '../records/refusal';
 import { fieldLabel } from '../text';
 import { checkInsOf } from './arrivals';
 import type { CheckIn } from './check-in';

@@ -1,4 +1,4 @@
 export * from './arrivals';
 export * from './booking';
 export * from './duplicates';
-export * from './typed-over';
+export * from './same-person';

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { defineAction, IdAndWas, Was } from '../actions/define-action';
-import { notAllowed } from '../actions/refusal';
 import { EVERYONE, STAFF } from '../members/roles';
 import type { DayDraft } from '../records/draft';
 import { Id, Note } from '../records/fields';
 import { pick } from '../records/lists';
+import { notAllowed } from '../records/refusal';
 import { alreadySettled, isUnfinished } from '../schedule/shot';
 import { count } from '../text';
 import { mayNote } from './coverage';

@@ -1,6 +1,6 @@
+import type { Actor } from '../actions/context';
 import { memberName } from '../members/access';
 import type { Member } from '../members/member';
-import type { Actor } from '../members/roles';
 import { groupBy, sortBy, sum } from '../records/lists';
 import type { Day, Office } from '../records/scopes';
 import { shootersOf } from '../schedule/credit';

@@ -1,6 +1,6 @@
 import { defineOfficeAction, IdOnly } from '../actions/define-action';
-import { Refusal } from '../actions/refusal';
 import { STAFF } from '../members/roles';
+import { Refusal } from '../records/refusal';
 import { ShotListFields } from './shot-list';
 
 export const addShotList = defineOfficeAction({

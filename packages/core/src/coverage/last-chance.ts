@@ -1,5 +1,5 @@
 import type { Step } from '../actions/envelope';
-import { type ArgsOf, step } from '../actions/registry';
+import { type ArgsOf, step } from '../actions/step';
 import { groupBy, sortBy } from '../records/lists';
 import type { Day, Office } from '../records/scopes';
 import type { Shot } from '../schedule/shot';

@@ -1,5 +1,5 @@
 import type { Step } from '../actions/envelope';
-import { step } from '../actions/registry';
+import { step } from '../actions/step';
 import { pick } from '../records/lists';
 import type { Day } from '../records/scopes';
 import { blockTitle } from '../schedule/block';

@@ -1,9 +1,9 @@
 import { defineTrigger } from '../actions/define-trigger';
 import { groupBy, sortBy } from '../records/lists';
 import type { Day, Office } from '../records/scopes';
+import { isUnderWay } from '../schedule/going-live';
 import { isUnfinished, type Shot } from '../schedule/shot';
 import { shotNames } from '../schedule/shot-labels';
-import { isUnderWay } from '../shoots/going-live';
 import { line } from '../text';
 import { toMs } from '../time';
 import { shooterName } from './coverage';

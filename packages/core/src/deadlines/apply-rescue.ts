@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { defineAction, IdOnly, Was } from '../actions/define-action';
-import { Refusal } from '../actions/refusal';
 import { STAFF } from '../members/roles';
 import { Id, wholeNumber } from '../records/fields';
 import { sum } from '../records/lists';
+import { Refusal } from '../records/refusal';
 import { blockTitle } from '../schedule/block';
 import { shotNames } from '../schedule/shot-labels';
 import { line } from '../text';

@@ -1,16 +1,12 @@
 export * from './advice';
-export * from './consequence';
 export * from './deadline';
 export * from './leeway';
-export { mealToBreakFor } from './lunch-plans';
 export { hasEarlyCall } from './meals';
 export * from './missed';
 export * from './outlook';
 export * from './overage';
 export * from './plan-warnings';
 export * from './presets';
-export * from './rescue';
 export * from './rules';
 export * from './standing';
-export * from './what-if';
 export * from './wording';

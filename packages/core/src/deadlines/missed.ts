@@ -1,8 +1,7 @@
 import type { Day } from '../records/scopes';
+import { hasBegun } from '../schedule/going-live';
 import { lastWorked } from '../schedule/last-worked';
 import { workBlocks } from '../schedule/running-order';
-import { hasBegun } from '../shoots/going-live';
-import { openTake } from '../takes/slate';
 import { toMs } from '../time';
 import { outlook, type Prospect } from './outlook';
 
@@ -10,7 +9,7 @@ import { outlook, type Prospect } from './outlook';
 export function missedDeadlines(day: Day): Prospect[] {
   if (!hasBegun(day)) return [];
   const { shoot } = day;
-  const now = toMs(shoot.lockedAt ?? lastWorked(day, workBlocks(day), toMs(openTake(day)?.rolledAt ?? 0)) ?? 0);
+  const now = toMs(shoot.lockedAt ?? lastWorked(day, workBlocks(day)) ?? 0);
   const { prospects, unrecorded } = outlook({ day: { ...day, shoot: { ...shoot, status: 'locked' } }, now });
   return prospects.filter((prospect) => prospect.state === 'missed' || unrecorded.includes(prospect));
 }

@@ -1,10 +1,9 @@
 import { remembered } from '../records/remembered';
 import type { Day } from '../records/scopes';
 import { type Block, isRunning, realEnd } from '../schedule/block';
-import { lastWorked } from '../schedule/last-worked';
+import { isRollingIn, lastWorked } from '../schedule/last-worked';
 import { workBlocks } from '../schedule/running-order';
 import { isUnfinished } from '../schedule/shot';
-import { openTake } from '../takes/slate';
 import { floorToMinute } from '../time';
 import type { Deadline } from './deadline';
 
@@ -35,11 +34,10 @@ export function endOfBlocks({ day, remaining, minute }: Progress, blocks: readon
     .reverse()
     .find((block) => !isStruck(day, block) || lastWorked(day, [block], minute) !== undefined);
   if (!last) return undefined;
-  const rollingIn = day.shots.get(openTake(day)?.shotId)?.blockId;
   return {
     endOf: remaining.flatMap((block, place) => (blocks.includes(block) ? [place] : [])),
     notBefore,
-    recorded: (realEnd(last) !== undefined || isStruck(day, last)) && !blocks.some(({ id }) => id === rollingIn),
+    recorded: (realEnd(last) !== undefined || isStruck(day, last)) && !isRollingIn(day, blocks),
   };
 }
 

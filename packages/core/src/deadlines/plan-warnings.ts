@@ -1,6 +1,6 @@
 import { isMinor } from '../check-in/booking';
 import type { Day } from '../records/scopes';
-import { clockChangeNote } from '../shoots/day-time';
+import { clockChangeNote } from '../schedule/day-time';
 import { clockIn, toMs } from '../time';
 import { ageBandOf } from './list-deadlines';
 import type { Outlook } from './outlook';

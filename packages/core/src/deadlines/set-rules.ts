@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { defineAction, defineOfficeAction, IdOnly } from '../actions/define-action';
 import { defineEdit } from '../actions/define-edit';
-import { Refusal } from '../actions/refusal';
 import { STAFF } from '../members/roles';
 import { Id } from '../records/fields';
 import { pick } from '../records/lists';
+import { Refusal } from '../records/refusal';
 import { presetIdOf, presetsOf, rulesOf, usualPreset } from './presets';
 import { DeadlinePreset, Rates, RuleFields } from './rules';
 

@@ -1,8 +1,7 @@
-import { type AnyRecord, type CollectionName, collectionNamed } from '../records/collections';
-import { pick } from '../records/lists';
+import type { Actor } from '../actions/context';
 import type { Day, Office } from '../records/scopes';
 import type { Member } from './member';
-import type { Actor, ActorRole, Role } from './roles';
+import type { ActorRole, Role } from './roles';
 
 /** Which records and fields a device receives. */
 export type View = 'staff' | 'shooter';
@@ -27,21 +26,6 @@ export interface SignIn {
 
 export function isSignedOut({ signInGeneration = 0, endedSignInIds = [] }: Member, signIn: SignIn): boolean {
   return signIn.generation !== signInGeneration || endedSignInIds.includes(signIn.id);
-}
-
-export function viewIncludes(view: View, name: CollectionName): boolean {
-  return view === 'staff' || collectionNamed(name).shooterSees !== undefined;
-}
-
-/** A record of a collection that the view includes, cut down to what may leave the server. */
-export function recordInView(view: View, name: CollectionName, record: AnyRecord): AnyRecord {
-  const { shooterSees = [], serverOnly } = collectionNamed(name);
-  if (view === 'shooter' && shooterSees !== 'all') return pick(record, shooterSees) as AnyRecord;
-  if (!serverOnly) return record;
-  return pick(
-    record,
-    Object.keys(record).filter((field) => !serverOnly.includes(field)),
-  ) as AnyRecord;
 }
 
 export function membersWith(office: Office, roles: readonly ActorRole[]): Member[] {

@@ -2,9 +2,9 @@ import { z } from 'zod';
 import type { ActionContext } from '../actions/context';
 import { defineOfficeAction, IdOnly } from '../actions/define-action';
 import { defineEdit } from '../actions/define-edit';
-import { Refusal } from '../actions/refusal';
 import type { OfficeDraft } from '../records/draft';
 import { Id, ShortText } from '../records/fields';
+import { Refusal } from '../records/refusal';
 import type { Office } from '../records/scopes';
 import { InvitationProblem, invitationJob } from './invitation';
 import { authUserIdOf, type Member, MemberFields } from './member';
@@ -42,6 +42,7 @@ export const createWorkspace = defineOfficeAction({
 export const editWorkspace = defineEdit({
   type: 'workspace.edit',
   allowed: OWNERS,
+  scope: 'workspace',
   collection: 'workspaces',
   fields: WorkspaceFields,
   name: ({ name }) => name,
@@ -91,6 +92,7 @@ export const editMember = defineEdit({
   type: 'member.edit',
   allowed: OWNERS,
   final: true,
+  scope: 'workspace',
   collection: 'members',
   fields: MemberFields.omit({ email: true }),
   name: ({ name }) => name,

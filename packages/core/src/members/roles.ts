@@ -1,14 +1,11 @@
+import type { Actor } from '../actions/context';
+
 export const ROLES = ['owner', 'producer', 'ad', 'shooter'] as const;
 export type Role = (typeof ROLES)[number];
 
 /** A guest acts through a link. The system is the server's own jobs. Neither can sign in. */
 export const ACTOR_ROLES = [...ROLES, 'guest', 'system'] as const;
 export type ActorRole = (typeof ACTOR_ROLES)[number];
-
-export interface Actor {
-  id: string;
-  role: ActorRole;
-}
 
 export const SYSTEM: Actor = { id: '00000000-0000-0000-0000-000000000000', role: 'system' };
 

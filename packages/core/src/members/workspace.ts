@@ -25,5 +25,6 @@ export const workspaces = defineCollection({
   scope: 'workspace',
   noun: 'workspace',
   schema: Workspace,
+  root: 'workspace',
   shooterSees: ['id', 'name', 'timeZone'],
 });

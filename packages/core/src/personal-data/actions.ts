@@ -1,14 +1,15 @@
 import { z } from 'zod';
 import { defineAction, defineOfficeAction } from '../actions/define-action';
-import { Refusal } from '../actions/refusal';
 import { callsheetKey, currentRevision, printedRecords } from '../callsheet/printed';
 import { type DayDraft, editorOf, type OfficeDraft } from '../records/draft';
+import { Refusal } from '../records/refusal';
+import { ERASED_NAME } from '../text/wording';
 import { heldEnvelope } from '../wrap/held-action';
 import { cutDown } from './cut-down';
 import { eraseAddressee, eraseFromRevisions, eraseMessage, eraseSend } from './erase-from-callsheet';
 import { heldSteps } from './held-steps';
 import { GUARDIAN_FIELDS, identifiersOf, MAILED_FIELDS, mentions } from './identifiers';
-import { ERASED_NAME, ERASED_SUMMARY, type PersonalCollection, PersonalRecord } from './personal-record';
+import { ERASED_SUMMARY, type PersonalCollection, PersonalRecord } from './personal-record';
 
 // The server runs these for an owner, since files and the log must be cleared along with the records.
 

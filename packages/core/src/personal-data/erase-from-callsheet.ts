@@ -3,8 +3,8 @@ import { sendOf } from '../callsheet/personal-call';
 import type { Booking } from '../check-in/booking';
 import type { DayDraft } from '../records/draft';
 import { pick } from '../records/lists';
+import { ERASED_NAME } from '../text/wording';
 import { cutDown } from './cut-down';
-import { ERASED_NAME } from './personal-record';
 
 export function eraseMessage(day: DayDraft, id: string): void {
   cutDown(day.callsheetMessages, id, ['sentAt', 'sentBy', 'bookingIds'], { text: '', removed: true });

@@ -1,6 +1,6 @@
 import type { Values } from '../actions/field-changes';
 import { fold } from '../text';
-import { ERASED_NAME } from './personal-record';
+import { ERASED_NAME } from '../text/wording';
 
 export const NAME_FIELDS = ['name', 'personName', 'signerName'];
 const OWN_FIELDS = [...NAME_FIELDS, 'description', 'email', 'phone', 'signerContact'];

@@ -16,7 +16,6 @@ export type PersonalCollection = keyof typeof PERSONAL_COLLECTIONS;
 
 const PARTS = { guardian: 'as a guardian', earlier: 'since typed over' };
 
-export const ERASED_NAME = 'Erased person';
 export const ERASED_SUMMARY = 'A change about an erased person';
 export const MAX_PERSONAL_RECORDS = 500;
 

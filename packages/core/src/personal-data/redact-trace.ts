@@ -1,6 +1,6 @@
 import type { Trace } from '../actions/context';
 import type { FieldChange, Values } from '../actions/field-changes';
-import type { CollectionName } from '../records/collections';
+import type { CollectionName } from '../records/model-types';
 import { mentions } from './identifiers';
 import { ERASED_SUMMARY } from './personal-record';
 

@@ -1,7 +1,7 @@
+import type { Outcome } from '../actions/context';
 import type { Envelope } from '../actions/envelope';
 import type { FieldChange } from '../actions/field-changes';
-import type { Outcome } from '../actions/run-action';
-import type { CollectionName } from '../records/collections';
+import type { CollectionName } from '../records/model-types';
 import type { Tables } from '../records/scopes';
 import { IDENTIFYING_FIELDS, identifiersOf } from './identifiers';
 

@@ -1,12 +1,11 @@
 import { type ActorRole, PRODUCERS } from '../members/roles';
-import { collectionNamed, collectionsIn } from '../records/collections';
-import type { Day, Tables } from '../records/scopes';
+import { collectionsOf } from '../records/draft';
+import type { Day } from '../records/scopes';
 
 /** The parts of a day that have something in them, and that this role may take along to a duplicate. */
 export function dayParts(day: Day, role: ActorRole): string[] {
-  const parts = collectionsIn('shoot')
-    .filter((name) => (day as unknown as Tables)[name].size > 0)
-    .filter((name) => name !== 'budgetCategories' || PRODUCERS.includes(role))
-    .flatMap((name) => collectionNamed(name).duplicated?.part ?? []);
+  const parts = collectionsOf(day, 'shoot')
+    .filter(([name, { size }]) => size > 0 && (name !== 'budgetCategories' || PRODUCERS.includes(role)))
+    .flatMap(([, { collection }]) => collection.duplicated?.part ?? []);
   return [...new Set(parts)];
 }

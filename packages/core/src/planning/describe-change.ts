@@ -1,5 +1,4 @@
 import { formatMoney } from '../money/money';
-import { collectionNamed } from '../records/collections';
 import type { Day, Office, Tables } from '../records/scopes';
 import { type Block, blockTitle, formatPages } from '../schedule/block';
 import { CallOff } from '../shoots/shoot';
@@ -32,7 +31,7 @@ export function describeChange(
     return /(Ids?|By)$/.test(field) ? (nameOf(text) ?? 'another') : text;
   }
 
-  const name = nameOf(id) ?? `A ${collectionNamed(collection).noun}`;
+  const name = nameOf(id) ?? `A ${day[collection].collection.noun}`;
   if (after.removed) return `${name}: removed`;
   if (!before || before.removed) return `${name}: ${before ? 'brought back' : 'added'}`;
   if (collection === 'shoots' && 'calledOff' in after)

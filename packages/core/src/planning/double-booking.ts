@@ -1,11 +1,11 @@
 import { orderedBookings } from '../check-in/arrivals';
 import type { Booking } from '../check-in/booking';
+import { personKey, SAME_PERSON } from '../check-in/same-person';
 import { groupBy } from '../records/lists';
+import { pairUp } from '../records/pair-up';
 import type { Day } from '../records/scopes';
 import type { Shoot } from '../shoots/shoot';
 import { daysBetween, formatDate } from '../time';
-import { personKey, SAME_PERSON } from './address-book';
-import { pairUp } from './pair-up';
 
 /** The other shoots that are near enough to want the same people. A night shoot reaches into the next date. */
 export function neighbouringShoots(shoots: readonly Shoot[], shoot: Shoot): Shoot[] {

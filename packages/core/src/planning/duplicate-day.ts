@@ -2,11 +2,11 @@ import { z } from 'zod';
 import type { ActionContext } from '../actions/context';
 import { defineAction } from '../actions/define-action';
 import { STAFF } from '../members/roles';
-import { type AnyRecord, type CollectionName, collectionNamed, collectionsIn } from '../records/collections';
-import { type DayDraft, editorOf } from '../records/draft';
-import { CalendarDate, Id, Name } from '../records/fields';
+import { collectionsOf, type DayDraft, editorOf } from '../records/draft';
+import { type AnyRecord, CalendarDate, Id, Name } from '../records/fields';
 import { pick } from '../records/lists';
-import { keepClockTime } from '../shoots/day-time';
+import type { CollectionName } from '../records/model-types';
+import { keepClockTime } from '../shoots/move-plan';
 import { ShootFields } from '../shoots/shoot';
 import { formatDate } from '../time';
 import { dayParts } from './day-parts';
@@ -31,10 +31,10 @@ function copyRecords(
   if (oldWrap && newWrap) ids.set(oldWrap.id, newWrap.id);
 
   const follow = (id: string, target: CollectionName): string | undefined =>
-    collectionNamed(target).scope === 'shoot' ? ids.get(id) : editorOf(context.office, target).get(id)?.id;
+    editorOf(from, target).collection.scope === 'shoot' ? ids.get(id) : editorOf(context.office, target).get(id)?.id;
 
   for (const name of names) {
-    const { duplicated, references = {}, plannedTimes = [] } = collectionNamed(name);
+    const { duplicated, references = {}, plannedTimes = [] } = editorOf(from, name).collection;
     for (const record of editorOf(from, name).all()) {
       const copy = {
         ...pick(record, duplicated?.fields ?? []),
@@ -75,9 +75,12 @@ export const duplicateDay = defineAction({
     context.run({ type: 'shoot.create', args: { title, type, timeZone, currency, wrapTime, ...heading } });
 
     const chosen = dayParts(from, context.actor.role).filter((part) => parts?.includes(part) ?? true);
-    const goesAlong = (name: CollectionName): boolean => chosen.includes(collectionNamed(name).duplicated?.part ?? '');
+    const goesAlong = (name: CollectionName): boolean =>
+      chosen.includes(editorOf(from, name).collection.duplicated?.part ?? '');
     // A shot cannot be without its scene.
-    const names = collectionsIn('shoot').filter((name) => goesAlong(name) || (name === 'blocks' && goesAlong('shots')));
+    const names = collectionsOf(from, 'shoot')
+      .map(([name]) => name)
+      .filter((name) => goesAlong(name) || (name === 'blocks' && goesAlong('shots')));
     const ids = copyRecords(from, day, names, context);
 
     day.shoots.update(day.shoot.id, {

@@ -4,7 +4,6 @@ export * from './describe-change';
 export * from './double-booking';
 export * from './history';
 export * from './join-job';
-export * from './pair-up';
 export * from './pile';
 export * from './project';
 export * from './snags';

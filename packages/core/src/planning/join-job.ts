@@ -1,5 +1,5 @@
 import type { Step } from '../actions/envelope';
-import { step } from '../actions/registry';
+import { step } from '../actions/step';
 import { groupBy, sortBy } from '../records/lists';
 import type { Office } from '../records/scopes';
 import type { Shoot } from '../shoots/shoot';

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { StoredRecord } from './fields';
+import type { AnyRecord, StoredRecord } from './fields';
 
 export type ScopeKind = 'workspace' | 'shoot' | 'outbox';
 
@@ -14,6 +14,10 @@ export interface Collection<R extends StoredRecord, S extends ScopeKind = ScopeK
   /** What a message calls one of them. */
   noun: string;
   schema: z.ZodType<R>;
+  /** Its one record stands for the whole scope, which has it under this name. */
+  root?: string;
+  /** The field that is set to the time of each change. Undo leaves it alone. */
+  touchedAt?: keyof R;
   /** Fields that hold ids, with the collection that each points into. Every write checks them. */
   references?: { [F in keyof R]?: string };
   /** Planned instants, which keep their clock time when the shoot's date or zone changes. */
@@ -33,6 +37,8 @@ export interface Collection<R extends StoredRecord, S extends ScopeKind = ScopeK
   /** The field that names the action which the record follows from. Undoing that action removes the record. */
   followsFrom?: keyof R;
 }
+
+export type AnyCollection = Collection<AnyRecord>;
 
 export function defineCollection<R extends StoredRecord, S extends ScopeKind>(
   collection: Collection<R, S>,

@@ -1,23 +1,25 @@
-import type { Workspace } from '../members/workspace';
-import type { Shoot } from '../shoots/shoot';
-import {
-  type AnyRecord,
-  COLLECTION_NAMES,
-  type CollectionIn,
-  type CollectionName,
-  collectionNamed,
-  type RecordOf,
-} from './collections';
 import { Editor } from './editor';
-import type { Tables } from './scopes';
+import type { AnyRecord } from './fields';
+import type { CollectionIn, CollectionName, ModelTypes, RecordOf } from './model-types';
+import { type Day, type ScopeType, scopeType, type Tables, tablesIn } from './scopes';
+import type { Rows } from './table';
 
-export type DayDraft = { readonly shoot: Shoot } & { readonly [C in CollectionIn<'shoot'>]: Editor<RecordOf<C>> };
-export type OfficeDraft = { readonly workspace: Workspace } & {
+export type DayDraft = { readonly shoot: ModelTypes['shoot'] } & {
+  readonly [C in CollectionIn<'shoot'>]: Editor<RecordOf<C>>;
+};
+export type OfficeDraft = { readonly workspace: ModelTypes['workspace'] } & {
   readonly [C in CollectionIn<'workspace'>]: Editor<RecordOf<C>>;
 };
 
 export function editorOf(state: DayDraft | OfficeDraft, name: CollectionName): Editor<AnyRecord> {
   return (state as unknown as Record<CollectionName, Editor<AnyRecord>>)[name];
+}
+
+/** A state's collections of one type of scope, by name. */
+export function collectionsOf(state: DayDraft | OfficeDraft, type: ScopeType): [CollectionName, Editor<AnyRecord>][];
+export function collectionsOf(state: Day, type: ScopeType): [CollectionName, Rows<AnyRecord>][];
+export function collectionsOf(state: object, type: ScopeType): [string, Rows<AnyRecord>][] {
+  return Object.entries(state).filter(([, rows]) => rows?.collection?.scope === type);
 }
 
 export interface Change {
@@ -37,6 +39,8 @@ function changedFields(before: AnyRecord | undefined, after: AnyRecord): string[
 export class Draft {
   readonly tables: Tables;
   readonly editors: DayDraft & OfficeDraft;
+  /** The collection whose record stands for this scope. */
+  readonly root: Editor<AnyRecord> | undefined;
   private readonly copied = new Set<CollectionName>();
   private readonly pending = new Map<string, Change>();
   /** What has changed since triggers last ran. */
@@ -48,21 +52,20 @@ export class Draft {
     private readonly scope: string,
     base: Tables,
   ) {
-    const tables = { ...base };
-    const editors: Record<string, unknown> = {
-      get shoot(): unknown {
-        return tables.shoots.all()[0];
-      },
-      get workspace(): unknown {
-        return tables.workspaces.all()[0];
-      },
-    };
-    for (const name of COLLECTION_NAMES) {
-      editors[name] = new Editor<AnyRecord>(
-        collectionNamed(name).noun,
+    const tables = {} as Tables;
+    const editors: Record<string, unknown> = {};
+    for (const [name, table] of tablesIn(base)) {
+      const { collection } = table;
+      const editor = new Editor<AnyRecord>(
+        collection,
         () => tables[name],
         (record, before) => this.write(name, record, before),
       );
+      tables[name] = table;
+      editors[name] = editor;
+      if (!collection.root) continue;
+      Object.defineProperty(editors, collection.root, { enumerable: true, get: () => editor.all()[0] });
+      if (collection.scope === scopeType(scope)) this.root = editor;
     }
     this.tables = tables;
     this.editors = editors as unknown as DayDraft & OfficeDraft;
@@ -71,6 +74,15 @@ export class Draft {
   /** What the running action has changed so far, one entry a record. */
   changes(): Iterable<Change> {
     return this.pending.values();
+  }
+
+  touch(now: string): void {
+    for (const [key, { collection, after, derived = [] }] of this.pending) {
+      const { touchedAt } = this.tables[collection].collection;
+      if (!touchedAt || after.removed) continue;
+      this.write(collection, { ...after, [touchedAt]: now }, after);
+      Object.assign(this.pending.get(key) ?? {}, { derived: [...derived, touchedAt] });
+    }
   }
 
   keep(): void {

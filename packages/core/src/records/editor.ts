@@ -1,12 +1,13 @@
 import { dequal } from 'dequal/lite';
-import { Refusal } from '../actions/refusal';
+import type { AnyCollection } from './collection';
 import type { StoredRecord } from './fields';
+import { Refusal } from './refusal';
 import type { Rows, Table } from './table';
 
 /** How an action reads and changes one collection. */
 export class Editor<R extends StoredRecord> implements Rows<R> {
   constructor(
-    private readonly noun: string,
+    readonly collection: AnyCollection,
     private readonly table: () => Table<R>,
     private readonly write: (record: R, before: R | undefined) => void,
   ) {}
@@ -33,7 +34,7 @@ export class Editor<R extends StoredRecord> implements Rows<R> {
 
   require(id: string): R {
     const record = this.get(id);
-    if (!record) throw new Refusal('not_found', `That ${this.noun} is not there. It may have been removed.`);
+    if (!record) throw new Refusal('not_found', `That ${this.collection.noun} is not there. It may have been removed.`);
     return record;
   }
 
@@ -44,7 +45,8 @@ export class Editor<R extends StoredRecord> implements Rows<R> {
   }
 
   add(record: R): R {
-    if (this.getEvenRemoved(record.id)) throw new Refusal('exists', `Another ${this.noun} already has that id.`);
+    if (this.getEvenRemoved(record.id))
+      throw new Refusal('exists', `Another ${this.collection.noun} already has that id.`);
     return this.put(record);
   }
 

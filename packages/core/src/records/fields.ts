@@ -73,3 +73,6 @@ export interface StoredRecord {
   removed?: true;
   broughtBack?: true;
 }
+
+/** A record as the engine sees it, which serves every collection alike. */
+export type AnyRecord = StoredRecord & Record<string, unknown>;

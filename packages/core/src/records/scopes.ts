@@ -1,29 +1,39 @@
-import type { Workspace } from '../members/workspace';
-import type { Shoot } from '../shoots/shoot';
-import { type AnyRecord, COLLECTION_NAMES, type CollectionIn, type CollectionName, type RecordOf } from './collections';
+import type { AnyRecord } from './fields';
+import type { CollectionIn, CollectionName, ModelTypes, RecordOf } from './model-types';
 import { type Rows, Table } from './table';
 
-// A scope is what one pull and one cursor cover: one of these three, or a shoot, named by its id.
+/** A scope is what one pull and one cursor cover. Every device has the first three, and a shoot is named by its id. */
+export type ScopeType = 'workspace' | 'shoot list' | 'outbox' | 'shoot';
+
 export const WORKSPACE = 'workspace';
 export const SHOOT_LIST = 'shoots';
 export const OUTBOX = 'outbox';
-export const STANDING_SCOPES: readonly string[] = [WORKSPACE, SHOOT_LIST, OUTBOX];
+
+const NAMED_SCOPES = new Map<string, ScopeType>([
+  [WORKSPACE, 'workspace'],
+  [SHOOT_LIST, 'shoot list'],
+  [OUTBOX, 'outbox'],
+]);
+export const STANDING_SCOPES: readonly string[] = [...NAMED_SCOPES.keys()];
+
+/** The server tells members' outboxes apart as `outbox/ID`. */
+export function scopeType(scope: string): ScopeType {
+  return NAMED_SCOPES.get(scope.startsWith(`${OUTBOX}/`) ? OUTBOX : scope) ?? 'shoot';
+}
 
 export function isShootScope(scope: string): boolean {
-  return !STANDING_SCOPES.includes(scope);
+  return scopeType(scope) === 'shoot';
 }
 
 export type Tables = Record<CollectionName, Table<AnyRecord>>;
 
-export function emptyTables(): Tables {
-  return Object.fromEntries(COLLECTION_NAMES.map((name) => [name, new Table<AnyRecord>()])) as Tables;
-}
-
 /** One shoot with all its records. */
-export type Day = { readonly shoot: Shoot } & { readonly [C in CollectionIn<'shoot'>]: Rows<RecordOf<C>> };
+export type Day = { readonly shoot: ModelTypes['shoot'] } & {
+  readonly [C in CollectionIn<'shoot'>]: Rows<RecordOf<C>>;
+};
 
-/** The production office: what a workspace keeps apart from any shoot. */
-export type Office = { readonly workspace: Workspace } & {
+/** What a workspace keeps apart from any shoot. */
+export type Office = { readonly workspace: ModelTypes['workspace'] } & {
   readonly [C in CollectionIn<'workspace'>]: Rows<RecordOf<C>>;
 };
 
@@ -31,12 +41,19 @@ export function rowsOf<C extends CollectionName>(tables: Tables, name: C): Rows<
   return tables[name] as unknown as Rows<RecordOf<C>>;
 }
 
-export function asDay(tables: Tables): Day | undefined {
-  const [shoot] = tables.shoots.all();
-  return shoot && ({ ...tables, shoot } as unknown as Day);
+/** A `Day` is its tables too, with its root record beside them. */
+export function tablesIn(state: Tables | Day): [CollectionName, Table<AnyRecord>][] {
+  return Object.entries(state).filter(
+    (entry): entry is [CollectionName, Table<AnyRecord>] => entry[1] instanceof Table,
+  );
 }
 
-export function asOffice(tables: Tables): Office | undefined {
-  const [workspace] = tables.workspaces.all();
-  return workspace && ({ ...tables, workspace } as unknown as Office);
+function withRoot<State>(tables: Tables, root: string): State | undefined {
+  const record = Object.values(tables)
+    .find(({ collection }) => collection.root === root)
+    ?.all()[0];
+  return record && ({ ...tables, [root]: record } as State);
 }
+
+export const asDay = (tables: Tables): Day | undefined => withRoot(tables, 'shoot');
+export const asOffice = (tables: Tables): Office | undefined => withRoot(tables, 'workspace');

@@ -1,8 +1,10 @@
+import type { AnyCollection } from './collection';
 import type { StoredRecord } from './fields';
 import { IndexedRecords } from './indexed-records';
 
 /** The records of one collection in one scope. Removed ones are left out. */
 export interface Rows<R extends StoredRecord> {
+  readonly collection: AnyCollection;
   readonly size: number;
   get(id: string | undefined): R | undefined;
   /** Only the server is sure to have a removed record. */
@@ -26,6 +28,8 @@ export class Table<R extends StoredRecord> implements Rows<R> {
   private changes: Map<string, R | undefined> | undefined;
   private changed: IndexedRecords<R> | undefined;
   private list: readonly R[] | undefined;
+
+  constructor(readonly collection: AnyCollection) {}
 
   get(id: string | undefined): R | undefined {
     const record = id === undefined ? undefined : this.getEvenRemoved(id);
@@ -73,7 +77,7 @@ export class Table<R extends StoredRecord> implements Rows<R> {
 
   copy(): Table<R> {
     this.changes ??= new Map();
-    const copy = new Table<R>();
+    const copy = new Table<R>(this.collection);
     copy.size = this.size;
     copy.records = this.records;
     copy.changes = new Map(this.changes);

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import type { ActionContext } from '../actions/context';
 import { defineAction, defineOfficeAction, IdOnly, Was } from '../actions/define-action';
-import { Refusal } from '../actions/refusal';
 import { memberName } from '../members/access';
 import { PRODUCERS, STAFF } from '../members/roles';
 import type { DayDraft } from '../records/draft';
 import { Email, Id, oneOf, ShortText } from '../records/fields';
+import { Refusal } from '../records/refusal';
 import { toMs } from '../time';
 import { linkExpiry, type Release, ReleaseKind, releaseLinkJob, releaseName, SignerFields } from './release';
 import { knownSigner } from './signer';

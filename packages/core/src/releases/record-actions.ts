@@ -1,7 +1,7 @@
 import { defineAction, IdAndWas, IdOnly } from '../actions/define-action';
-import { Refusal } from '../actions/refusal';
 import { STAFF } from '../members/roles';
 import { Email, Flag, Instant, oneOf, ShortText } from '../records/fields';
+import { Refusal } from '../records/refusal';
 import { alertStaff } from './alert-staff';
 import { Evidence, ReleaseFiles, releaseCopyJob, releaseEmail, releaseName, sealReleaseJob } from './release';
 import { disputedBooking } from './signer';

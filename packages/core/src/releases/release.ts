@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { jobKind, mailKind } from '../actions/jobs';
 import { FileRef } from '../files/file-ref';
-import { ERASED_NAME } from '../personal-data/personal-record';
 import { defineCollection } from '../records/collection';
 import {
   CalendarDate,
@@ -17,6 +16,7 @@ import {
   textUpTo,
 } from '../records/fields';
 import type { Shoot } from '../shoots/shoot';
+import { ERASED_NAME } from '../text/wording';
 import { DAY, toMs } from '../time';
 import type { TermsKind } from './starting-terms';
 

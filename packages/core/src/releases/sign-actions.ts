@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import type { ActionContext } from '../actions/context';
 import { defineAction } from '../actions/define-action';
-import { Refusal } from '../actions/refusal';
 import { memberName } from '../members/access';
 import { STAFF } from '../members/roles';
 import type { DayDraft } from '../records/draft';
 import { Id, Instant, oneOf, ShortText } from '../records/fields';
 import { pick } from '../records/lists';
+import { Refusal } from '../records/refusal';
 import { dateIn } from '../time';
 import { alertStaff } from './alert-staff';
 import { copyAddress } from './copy';

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { Refusal } from '../actions/refusal';
 import { defineCollection, type Invariants } from '../records/collection';
 import {
   CalendarDate,
@@ -15,6 +14,7 @@ import {
   textUpTo,
   wholeNumber,
 } from '../records/fields';
+import { Refusal } from '../records/refusal';
 import type { Rows } from '../records/table';
 import { minutesLater } from '../time';
 

@@ -1,10 +1,11 @@
 import { defineTrigger } from '../actions/define-trigger';
-import { SAME_PERSON, SAME_PLACE } from '../planning/address-book';
-import { pairUp } from '../planning/pair-up';
+import { SAME_PERSON } from '../check-in/same-person';
 import type { DayDraft } from '../records/draft';
 import { deriveId } from '../records/ids';
 import { including, pick, sum, without } from '../records/lists';
+import { pairUp } from '../records/pair-up';
 import type { Day } from '../records/scopes';
+import { SAME_PLACE } from '../shoots/same-place';
 import { type Block, blockTitle } from './block';
 import { nextFreeSlot } from './next-free-slot';
 import { placeOf } from './place';

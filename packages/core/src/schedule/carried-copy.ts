@@ -1,10 +1,10 @@
 import type { ActionContext } from '../actions/context';
 import { defineTrigger } from '../actions/define-trigger';
-import { Refusal } from '../actions/refusal';
 import { memberName } from '../members/access';
 import type { DayDraft } from '../records/draft';
 import { deriveId } from '../records/ids';
 import { orderAfter } from '../records/order';
+import { Refusal } from '../records/refusal';
 import { line } from '../text';
 import { blockForCarried } from './carried-block';
 import { makeRoom } from './make-room';

@@ -1,7 +1,7 @@
 import { defineAction, IdOnly } from '../actions/define-action';
-import { Refusal } from '../actions/refusal';
 import { STAFF } from '../members/roles';
 import { Id } from '../records/fields';
+import { Refusal } from '../records/refusal';
 import { alreadySettled, isUnfinished } from './shot';
 import { loseShot } from './stop-shot';
 

@@ -1,4 +1,4 @@
-import type { Actor } from '../members/roles';
+import type { Actor } from '../actions/context';
 import type { Day, Office } from '../records/scopes';
 import type { Shot } from './shot';
 import { type Tick, ticksOf } from './tick';

@@ -1,7 +1,7 @@
 import { defineAction, IdOnly } from '../actions/define-action';
-import { Refusal } from '../actions/refusal';
 import { STAFF } from '../members/roles';
 import { wholeNumber } from '../records/fields';
+import { Refusal } from '../records/refusal';
 import { SECOND, toMs } from '../time';
 import { blockTitle } from './block';
 import { effectiveMinutes } from './projection';

@@ -1,5 +1,4 @@
 import type { Day } from '../records/scopes';
-import { openTake } from '../takes/slate';
 import { floorToMinute, MINUTE, toMs } from '../time';
 import type { Block } from './block';
 import { lastWorked } from './last-worked';
@@ -53,6 +52,5 @@ export function timetable(day: Day): Timing {
   // Work that the set goes back to has no start of its own, so it counts from the last tap.
   const brokenOff = blocks.find((block) => block.resumedAt || leftBehind.has(block));
   if (!brokenOff) return forecast(day, LONG_AGO);
-  const lastRoll = toMs(openTake(day)?.rolledAt ?? 0);
-  return forecast(day, lastWorked(day, workBlocks(day), lastRoll) ?? toMs(brokenOff.plannedStart));
+  return forecast(day, lastWorked(day, workBlocks(day)) ?? toMs(brokenOff.plannedStart));
 }

@@ -1,21 +1,19 @@
+import type { RecordOf } from '../records/model-types';
 import { remembered } from '../records/remembered';
 import type { Day } from '../records/scopes';
-import type { Take } from '../takes/take';
 import { floorToMinute, laterOf } from '../time';
 import { type Block, realEnd } from './block';
 
-// It sorts after every instant.
-const STILL_ROLLING = '~';
-
-const lastCuts = remembered((takes: readonly Take[]) => {
+const lastTakes = remembered((takes: readonly RecordOf<'takes'>[]) => {
   const byShot = new Map<string, string>();
-  for (const { shotId, cutAt = STILL_ROLLING } of takes) byShot.set(shotId, laterOf(cutAt, byShot.get(shotId) ?? ''));
+  for (const { shotId, rolledAt, cutAt = rolledAt } of takes)
+    byShot.set(shotId, laterOf(cutAt, byShot.get(shotId) ?? ''));
   return byShot;
 });
 
-/** The latest minute at which work on any of these blocks is on record, pickups included. */
-export function lastWorked(day: Day, blocks: readonly Block[], minute: number): number | undefined {
-  const cuts = lastCuts(day.takes.all());
+/** The latest minute at which work on any of these blocks is on record, pickups included. An open take runs to `minute`. */
+export function lastWorked(day: Day, blocks: readonly Block[], minute = 0): number | undefined {
+  const cuts = lastTakes(day.takes.all());
   let latest = '';
   for (const block of blocks) {
     latest = laterOf(latest, realEnd(block) ?? block.resumedAt ?? block.actualStart ?? '');
@@ -25,5 +23,10 @@ export function lastWorked(day: Day, blocks: readonly Block[], minute: number): 
       latest = laterOf(laterOf(latest, cuts.get(id) ?? ''), onTheClock ?? '');
     }
   }
-  return latest === STILL_ROLLING ? minute : latest ? floorToMinute(latest) : undefined;
+  return latest ? Math.max(floorToMinute(latest), isRollingIn(day, blocks) ? minute : 0) : undefined;
+}
+
+export function isRollingIn(day: Day, blocks: readonly Block[]): boolean {
+  const rolling = day.shots.get(day.takes.where('cutAt', undefined)[0]?.shotId);
+  return rolling !== undefined && blocks.some(({ id }) => id === rolling.blockId);
 }

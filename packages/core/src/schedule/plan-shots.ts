@@ -1,9 +1,9 @@
 import { defineAction, IdOnly } from '../actions/define-action';
 import { defineEdit } from '../actions/define-edit';
-import { notAllowed, Refusal } from '../actions/refusal';
 import { EVERYONE, STAFF } from '../members/roles';
 import { Flag, Id } from '../records/fields';
 import { orderAfter, renumber, reordered } from '../records/order';
+import { notAllowed, Refusal } from '../records/refusal';
 import { makeRoom } from './make-room';
 import { minutesAddedBy } from './projection';
 import { shotsOf } from './running-order';

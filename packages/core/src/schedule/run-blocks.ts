@@ -1,10 +1,10 @@
 import { defineAction, IdAndWas, IdOnly } from '../actions/define-action';
 import { defineEdit } from '../actions/define-edit';
-import { Refusal } from '../actions/refusal';
 import { STAFF } from '../members/roles';
 import type { DayDraft } from '../records/draft';
 import { Id, Instant } from '../records/fields';
 import { pick } from '../records/lists';
+import { Refusal } from '../records/refusal';
 import { minutesLater, toMs } from '../time';
 import { type Block, BlockTimes, blockTitle, isUntouched, realEnd } from './block';
 import { closeBlock, openBlock } from './block-progress';

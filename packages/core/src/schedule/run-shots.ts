@@ -1,9 +1,9 @@
 import { defineAction, IdAndWas, IdOnly } from '../actions/define-action';
-import { notAllowed } from '../actions/refusal';
 import { EVERYONE, STAFF } from '../members/roles';
 import { FactIds } from '../records/facts';
 import { Id } from '../records/fields';
 import { idsOf, pick } from '../records/lists';
+import { notAllowed } from '../records/refusal';
 import { blockTitle, isRunning } from './block';
 import { closeBlock } from './block-progress';
 import { ticksToTakeBack, usualCredit } from './credit';

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { Refusal } from '../actions/refusal';
 import { FileRef } from '../files/file-ref';
 import {
   CalendarDate,
@@ -16,6 +15,7 @@ import {
   textUpTo,
 } from '../records/fields';
 import { pick } from '../records/lists';
+import { Refusal } from '../records/refusal';
 
 export const USUAL_SHOT_MINUTES = 10;
 

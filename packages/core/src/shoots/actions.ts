@@ -4,8 +4,8 @@ import { defineEdit } from '../actions/define-edit';
 import { PRODUCERS, STAFF } from '../members/roles';
 import { Id } from '../records/fields';
 import { keepFigures } from './currency';
-import { movePlan } from './day-time';
 import { LocationFields } from './location';
+import { movePlan } from './move-plan';
 import { whyKept } from './removal';
 import { ShootFields } from './shoot';
 

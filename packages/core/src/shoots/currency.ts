@@ -1,8 +1,9 @@
-import { notAllowed, Refusal } from '../actions/refusal';
-import { type Actor, PRODUCERS } from '../members/roles';
+import type { Actor } from '../actions/context';
+import { PRODUCERS } from '../members/roles';
 import { currencyDigits, formatMoney } from '../money';
-import type { CollectionIn } from '../records/collections';
 import { type DayDraft, editorOf } from '../records/draft';
+import type { CollectionIn } from '../records/model-types';
+import { notAllowed, Refusal } from '../records/refusal';
 
 const AMOUNTS: [collection: CollectionIn<'shoot'>, field: string][] = [
   ['budgetCategories', 'planned'],

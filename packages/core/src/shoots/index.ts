@@ -1,12 +1,11 @@
-export * from './bare-clock';
 export * from './carried-from';
 export { describeCurrencyChange } from './currency';
-export * from './day-time';
-export * from './going-live';
 export * from './location';
+export * from './move-plan';
 export * from './new-day';
 export * from './next-day';
 export * from './removal';
+export * from './same-place';
 export * from './same-project';
 export * from './shoot';
 export * from './shoot-list';

@@ -1,5 +1,5 @@
 import type { Step } from '../actions/envelope';
-import { step } from '../actions/registry';
+import { step } from '../actions/step';
 import type { Shoot } from './shoot';
 
 type NewDay = Pick<Shoot, 'id' | 'title' | 'date' | 'type' | 'timeZone' | 'wrapTime' | 'dayNumber'>;

@@ -1,4 +1,4 @@
-import { Refusal } from '../actions/refusal';
+import { Refusal } from '../records/refusal';
 import type { Day } from '../records/scopes';
 
 /** Why this day cannot be removed, if it cannot. */

@@ -80,6 +80,8 @@ export const shoots = defineCollection({
   scope: 'shoot',
   noun: 'shoot',
   schema: Shoot,
+  root: 'shoot',
+  touchedAt: 'updatedAt',
   references: { mainLocationId: 'locations', projectId: 'projects' },
   plannedTimes: ['wrapTime'],
   shooterSees: [

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { REFUSAL_STATUS, type RefusalCode } from '../actions/refusal';
-import type { AnyRecord, CollectionName } from '../records/collections';
+import type { AnyRecord } from '../records/fields';
 import { Id, Instant, textUpTo } from '../records/fields';
+import type { CollectionName } from '../records/model-types';
+import { REFUSAL_STATUS, type RefusalCode } from '../records/refusal';
 
 export const WORKSPACE_HEADER = 'x-workspace-id';
 export const SERVER_TIME_HEADER = 'x-server-time';

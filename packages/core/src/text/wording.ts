@@ -42,3 +42,5 @@ export function messageOf(error: unknown): string {
 
 /** How a line about the day should look. */
 export type Tone = 'late' | 'at risk' | 'good' | 'neutral';
+
+export const ERASED_NAME = 'Erased person';

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { defineAction, IdOnly } from '../actions/define-action';
 import { defineEdit } from '../actions/define-edit';
-import { Refusal } from '../actions/refusal';
 import { STAFF } from '../members/roles';
 import { Flag, Id, Instant } from '../records/fields';
+import { Refusal } from '../records/refusal';
 import { count } from '../text';
 import { Delay, DelayFields, delayTitle } from './delay';
 import { IncidentFields } from './incident';

@@ -1,4 +1,4 @@
-import type { AnyRecord } from '../records/collections';
+import type { AnyRecord } from '../records/fields';
 import { deriveId } from '../records/ids';
 import { defineUpgrade } from './upgrade';
 

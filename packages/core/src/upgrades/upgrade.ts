@@ -1,6 +1,6 @@
 import type { Step } from '../actions/envelope';
 import type { ScopeKind } from '../records/collection';
-import type { AnyRecord } from '../records/collections';
+import type { AnyRecord } from '../records/fields';
 
 export type RecordsByCollection<Name extends string = string> = Record<Name, AnyRecord[]>;
 

@@ -1,9 +1,9 @@
 import { sum } from '../records/lists';
 import type { Day } from '../records/scopes';
 import { realEnd } from '../schedule/block';
+import { generalCall } from '../schedule/day-time';
 import { orderedShots, workBlocks } from '../schedule/running-order';
 import { isUnfinished, type Shot } from '../schedule/shot';
-import { generalCall } from '../shoots/day-time';
 import { stillOnSite } from '../times/timesheet';
 
 /** The figures of a daily production report. A time that nobody recorded is left out, never guessed. */

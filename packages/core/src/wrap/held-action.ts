@@ -3,7 +3,7 @@ import type { Envelope } from '../actions/envelope';
 import { ACTOR_ROLES } from '../members/roles';
 import { defineCollection } from '../records/collection';
 import { Id, Instant, Order, oneOf, recordFields } from '../records/fields';
-import { SentBack } from '../restore/sent-back';
+import { SentBack } from './sent-back';
 
 /** A permitted change that reached a locked day: not applied, and never dropped. */
 export const HeldAction = z.object({

@@ -1,9 +1,9 @@
 import type { ActionContext } from '../actions/context';
 import type { Envelope } from '../actions/envelope';
-import { Refusal } from '../actions/refusal';
 import { membersWith } from '../members/access';
 import { PRODUCERS } from '../members/roles';
 import type { DayDraft } from '../records/draft';
+import { Refusal } from '../records/refusal';
 import { count } from '../text';
 
 export const HELD_MESSAGE =

@@ -5,5 +5,6 @@ export * from './held-action';
 export * from './lock-request';
 export * from './report-list';
 export * from './report-readers';
+export * from './sent-back';
 export * from './warnings';
 export * from './wrap-report';

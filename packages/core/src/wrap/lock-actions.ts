@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { defineAction, IdOnly } from '../actions/define-action';
-import { Refusal } from '../actions/refusal';
 import { PRODUCERS } from '../members/roles';
 import { Id, Instant } from '../records/fields';
-import { hasBegun } from '../shoots/going-live';
+import { Refusal } from '../records/refusal';
+import { hasBegun } from '../schedule/going-live';
 import { line } from '../text';
 import { toMs } from '../time';
 import { LockRequest } from './lock-request';

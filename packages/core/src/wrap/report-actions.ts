@@ -1,8 +1,8 @@
 import { defineAction, IdOnly } from '../actions/define-action';
-import { Refusal } from '../actions/refusal';
 import { membersWith } from '../members/access';
 import { PRODUCERS } from '../members/roles';
 import type { DayDraft } from '../records/draft';
+import { Refusal } from '../records/refusal';
 import { waitingDelivery } from './report-readers';
 import { Delivery, Recipient, ReportFiles, wrapMailJob } from './wrap-report';
 

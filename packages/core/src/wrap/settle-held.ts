@@ -1,6 +1,6 @@
 import type { ActionContext } from '../actions/context';
-import { Refusal } from '../actions/refusal';
 import type { DayDraft } from '../records/draft';
+import { Refusal } from '../records/refusal';
 import { type HeldAction, heldEnvelope } from './held-action';
 
 export function settle(day: DayDraft, id: string, status: HeldAction['status']): HeldAction {

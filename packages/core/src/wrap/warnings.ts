@@ -10,9 +10,9 @@ import {
   talentWithoutRelease,
   unsignedInApprovedTake,
 } from '../releases/standing';
+import { generalCall } from '../schedule/day-time';
 import { orderedShots } from '../schedule/running-order';
 import { isUnfinished } from '../schedule/shot';
-import { generalCall } from '../shoots/day-time';
 import type { Shoot } from '../shoots/shoot';
 import { openTake } from '../takes/slate';
 import { count } from '../text';

@@ -1,4 +1,7 @@
-import { step } from '../actions/registry';
+import { step } from '../actions/step';
+import type { Deadline } from '../deadlines/deadline';
+import { type Outlook, outlook } from '../deadlines/outlook';
+import type { ShowClock } from '../deadlines/wording';
 import { sortBy, sum } from '../records/lists';
 import { type Block, blockTitle } from '../schedule/block';
 import { forecastMinute } from '../schedule/forecast';
@@ -12,11 +15,8 @@ import { formatDate, formatMinutes, minutesBetween } from '../time';
 import { bestCuts } from './best-cuts';
 import { type Cut, type Shortening, shorteningsOf } from './block-cuts';
 import { type Consequence, consequenceOf } from './consequence';
-import type { Deadline } from './deadline';
 import { lunchMoves, shorterLunch } from './lunch-plans';
-import { type Outlook, outlook } from './outlook';
 import type { Proposal, Situation } from './what-if';
-import type { ShowClock } from './wording';
 
 const MOST_PLANS = 3;
 

@@ -1,6 +1,7 @@
 import { sortBy } from '../records/lists';
 import type { Day } from '../records/scopes';
 import { typed } from '../records/typed';
+import type { Shoot } from '../shoots/shoot';
 import {
   clockIn,
   floorToMinute,
@@ -15,7 +16,6 @@ import {
   twoDigits,
 } from '../time';
 import { generalCall, timeOnDay } from './day-time';
-import type { Shoot } from './shoot';
 
 /** Each time of day that a typed time may mean, the literal one first. */
 export type ClockReadings = readonly [literal: string, otherHalf?: string];

@@ -11,25 +11,30 @@ import { checkIns } from '../check-in/check-in';
 import { shotLists } from '../coverage/shot-list';
 import { deadlinePresets, deadlineRules } from '../deadlines/rules';
 import { members } from '../members/member';
+import type { Workspace } from '../members/workspace';
 import { workspaces } from '../members/workspace';
 import { notices } from '../outbox/notice';
 import { contacts, places } from '../planning/address-book';
 import { projects } from '../planning/project';
 import { unscheduledScenes } from '../planning/unscheduled';
+import type { AnyCollection, ScopeKind } from '../records/collection';
+import type { AnyRecord } from '../records/fields';
+import type { CollectionName } from '../records/model-types';
+import type { Tables } from '../records/scopes';
+import { Table } from '../records/table';
 import { releases } from '../releases/release';
 import { releaseTerms } from '../releases/terms';
 import { blocks } from '../schedule/block';
 import { shots } from '../schedule/shots';
 import { ticks } from '../schedule/tick';
 import { locations } from '../shoots/location';
+import type { Shoot } from '../shoots/shoot';
 import { shoots } from '../shoots/shoot';
 import { takes } from '../takes/take';
 import { delays } from '../times/delay';
 import { incidents } from '../times/incident';
 import { heldActions } from '../wrap/held-action';
 import { wrapReports } from '../wrap/wrap-report';
-import type { Collection, ScopeKind } from './collection';
-import type { StoredRecord } from './fields';
 
 /** A line here gives an entity its database collection, its sync and its table on every device. */
 export const COLLECTIONS = {
@@ -67,22 +72,26 @@ export const COLLECTIONS = {
   wrapReports,
 };
 
-type Collections = typeof COLLECTIONS;
-export type CollectionName = keyof Collections;
-export type RecordOf<C extends CollectionName> = Collections[C]['schema']['_output'];
-export type CollectionIn<S extends ScopeKind> = {
-  [C in CollectionName]: Collections[C]['scope'] extends S ? C : never;
-}[CollectionName];
-
-/** A record as the mechanisms see it, which serve every collection alike. */
-export type AnyRecord = StoredRecord & Record<string, unknown>;
+declare module '../records/model-types' {
+  interface ModelTypes {
+    collections: typeof COLLECTIONS;
+    shoot: Shoot;
+    workspace: Workspace;
+  }
+}
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];
 
-export function collectionNamed(name: CollectionName): Collection<AnyRecord> {
-  return COLLECTIONS[name] as unknown as Collection<AnyRecord>;
+export function collectionNamed(name: CollectionName): AnyCollection {
+  return COLLECTIONS[name] as unknown as AnyCollection;
 }
 
 export function collectionsIn(scope: ScopeKind): CollectionName[] {
   return COLLECTION_NAMES.filter((name) => COLLECTIONS[name].scope === scope);
+}
+
+export function emptyTables(): Tables {
+  return Object.fromEntries(
+    COLLECTION_NAMES.map((name) => [name, new Table<AnyRecord>(collectionNamed(name))]),
+  ) as Tables;
 }

@@ -1,7 +1,9 @@
+import type { Actor } from '../actions/context';
 import type { Step } from '../actions/envelope';
-import { runAction, ScratchWorld } from '../actions/run-action';
-import type { Actor } from '../members/roles';
-import { asDay, type Day, emptyTables, type Office, type Tables, WORKSPACE } from '../records/scopes';
+import { ScratchWorld } from '../actions/scratch-world';
+import { emptyTables } from '../model/collections';
+import { runAction } from '../model/run-action';
+import { asDay, type Day, type Office, type Tables, WORKSPACE } from '../records/scopes';
 import { toIso } from '../time';
 
 /** A day as one person sees it at one moment. */

@@ -1,3 +1,4 @@
+import type { Trigger } from '../actions/define-trigger';
 import { deriveArrivals } from '../check-in/derive-arrivals';
 import { fixCeremonies } from '../coverage/ceremony';
 import { copyAttendance, rememberShooters } from '../coverage/roster-triggers';
@@ -5,10 +6,8 @@ import { tellShooters } from '../coverage/tell-shooters';
 import { fitCarriedBlocks } from '../schedule/carried-block';
 import { syncCarriedCopies } from '../schedule/carried-copy';
 import { deriveDone } from '../schedule/derive-done';
-import { deriveLive } from '../shoots/going-live';
-import type { Trigger } from './define-trigger';
+import { deriveLive } from '../schedule/going-live';
 
-/** They run in this order, and each sees what those before it wrote. */
 export const TRIGGERS: readonly Trigger[] = [
   deriveArrivals,
   deriveDone,

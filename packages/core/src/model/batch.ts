@@ -1,10 +1,10 @@
 import { z } from 'zod';
+import { defineOfficeAction } from '../actions/define-action';
+import { Step } from '../actions/envelope';
 import { EVERYONE } from '../members/roles';
 import { Note } from '../records/fields';
+import { Refusal } from '../records/refusal';
 import { count } from '../text';
-import { defineOfficeAction } from './define-action';
-import { Step } from './envelope';
-import { Refusal } from './refusal';
 
 const MOST_STEPS = 25_000;
 
@@ -13,6 +13,7 @@ export const batch = defineOfficeAction({
   type: 'batch',
   allowed: [...EVERYONE, 'system'],
   args: z.object({ summary: Note.optional(), actions: z.array(Step).max(MOST_STEPS, `must be at most ${MOST_STEPS}`) }),
+  steps: 'actions',
   describe: (_, { summary, actions }) => summary ?? count(actions.length, 'change'),
   apply(_, { actions }, context) {
     for (const step of actions) {

@@ -1,9 +1,9 @@
 import type { Step } from '../actions/envelope';
+import { gravestFirst, type Outlook, outlook, type Prospect } from '../deadlines/outlook';
+import { deadlineText, describeEstimate, describeLateness } from '../deadlines/wording';
 import { count, line, type Tone } from '../text';
 import { formatMinutes, minutesBetween } from '../time';
-import { gravestFirst, type Outlook, outlook, type Prospect } from './outlook';
 import { type Situation, whatIf } from './what-if';
-import { deadlineText, describeEstimate, describeLateness } from './wording';
 
 /** What a tap would break or save. */
 export interface Consequence {

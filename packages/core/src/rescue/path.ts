@@ -1,6 +1,6 @@
+import { costOf, type Deadline, earliestOf, minutesPast, RANK_OF, type Rank } from '../deadlines/deadline';
 import { arrivalAt, endOf, startOf } from '../schedule/workload';
 import type { Cut, Sacrifice, Shortening } from './block-cuts';
-import { costOf, type Deadline, earliestOf, minutesPast, RANK_OF, type Rank } from './deadline';
 
 /** How far a day is past its deadlines. */
 type Harm = Record<Rank | 'cost', number>;

@@ -1,11 +1,12 @@
 import { ActionRun, type RunOptions } from '../actions/action-run';
 import type { World } from '../actions/context';
 import type { Envelope } from '../actions/envelope';
-import { Refusal } from '../actions/refusal';
-import { collectionsIn } from '../records/collections';
 import { type DayDraft, editorOf } from '../records/draft';
 import { sortBy } from '../records/lists';
-import { type HeldAction, heldEnvelope } from './held-action';
+import { Refusal } from '../records/refusal';
+import { type HeldAction, heldEnvelope } from '../wrap/held-action';
+import { collectionsIn } from './collections';
+import { MODEL } from './model';
 
 const NAMING_FIELDS = ['id', 'blockId', 'shotId', 'takeId', 'bookingId'];
 
@@ -27,7 +28,7 @@ function makersOf(day: DayDraft, { args }: Envelope, earlier: readonly HeldActio
  * those changes would leave it, and they are then taken back.
  */
 export function summaryAfterHeld(world: World, action: Envelope, options: RunOptions): string | undefined {
-  const trial = new ActionRun(world, options);
+  const trial = new ActionRun(MODEL, world, options);
   const day = trial.context(action, options.actor).day(action.shootId ?? '', { evenLocked: true });
   const makers = makersOf(
     day,
@@ -37,7 +38,7 @@ export function summaryAfterHeld(world: World, action: Envelope, options: RunOpt
   if (makers.length === 0) return undefined;
   try {
     day.shoots.update(day.shoot.id, { status: 'live' });
-    for (const held of new Set(makers)) trial.perform(heldEnvelope(held), held.actor, 'batch');
+    for (const held of new Set(makers)) trial.perform(heldEnvelope(held), held.actor, action);
     day.shoots.update(day.shoot.id, { status: 'locked' });
     trial.perform(action, options.actor);
   } catch (error) {

@@ -1,8 +1,8 @@
 import { withEmptyAs } from '../actions/field-changes';
 import { sendOf } from '../callsheet/personal-call';
+import { type Booking, isMinor } from '../check-in/booking';
 import type { Day } from '../records/scopes';
 import { isolate, isSameName } from '../text';
-import { type Booking, isMinor } from './booking';
 
 // A booking is one person. Typing someone else over it must not hand them that person's answer, link and release.
 

@@ -3,16 +3,16 @@ import { defineAction, IdOnly } from '../actions/define-action';
 import { defineEdit } from '../actions/define-edit';
 import { sameValue } from '../actions/field-changes';
 import { sendOf } from '../callsheet/personal-call';
+import { type Booking, BookingFields, isMinor } from '../check-in/booking';
 import { STAFF } from '../members/roles';
 import type { DayDraft } from '../records/draft';
 import { Id } from '../records/fields';
 import { pick } from '../records/lists';
 import { orderAfter } from '../records/order';
 import { dropPendingReleases, followContacts, followName } from '../releases/follow-booking';
+import { generalCall } from '../schedule/day-time';
 import { nextFreeSlot } from '../schedule/next-free-slot';
-import { generalCall } from '../shoots/day-time';
 import { isSameName } from '../text';
-import { type Booking, BookingFields, isMinor } from './booking';
 import { asLastSent, isSomeoneElse } from './typed-over';
 
 export const addBooking = defineAction({

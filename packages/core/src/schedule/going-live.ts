@@ -1,16 +1,16 @@
 import { defineTrigger } from '../actions/define-trigger';
 import type { Booking } from '../check-in/booking';
 import type { StoredRecord } from '../records/fields';
+import type { RecordOf } from '../records/model-types';
 import type { Day } from '../records/scopes';
-import type { Block } from '../schedule/block';
-import type { Shot } from '../schedule/shot';
-import type { Take } from '../takes/take';
 import { toMs } from '../time';
+import type { Block } from './block';
 import { generalCall } from './day-time';
+import type { Shot } from './shot';
 
 type DayRecord = StoredRecord &
   Partial<Pick<Block, 'actualStart' | 'actualEnd'>> &
-  Partial<Pick<Booking, 'checkedInAt'> & Pick<Shot, 'doneAt'> & Pick<Take, 'rolledAt'>>;
+  Partial<Pick<Booking, 'checkedInAt'> & Pick<Shot, 'doneAt'> & Pick<RecordOf<'takes'>, 'rolledAt'>>;
 
 function showsWork(record: DayRecord | undefined): boolean {
   if (!record || record.removed) return false;

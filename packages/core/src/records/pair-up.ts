@@ -1,4 +1,4 @@
-import { groupBy } from '../records/lists';
+import { groupBy } from './lists';
 
 /** One way to tell that two entries are the same. */
 export interface Likeness<T> {

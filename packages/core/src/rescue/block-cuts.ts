@@ -1,3 +1,5 @@
+import { blockLeeway, mayLose, shotLeeway } from '../deadlines/leeway';
+import { isStruck } from '../deadlines/moments';
 import { sum } from '../records/lists';
 import type { Day } from '../records/scopes';
 import { type Block, isRunning } from '../schedule/block';
@@ -7,8 +9,6 @@ import type { Shot } from '../schedule/shot';
 import { unspentMinutes, usedExtension } from '../schedule/shot-clock';
 import type { Workload } from '../schedule/workload';
 import { MINUTE } from '../time';
-import { blockLeeway, mayLose, shotLeeway } from './leeway';
-import { isStruck } from './moments';
 
 /** One shot lost, or minutes off a shot or a block. Cuts are linked, so that plans share what they have in common. */
 export interface Cut {

@@ -1,9 +1,8 @@
-import type { z } from 'zod';
+import type { Action } from '../actions/define-action';
+import * as bookings from '../bookings/actions';
 import * as budget from '../budget/actions';
 import * as callsheet from '../callsheet/actions';
 import * as checkIn from '../check-in/actions';
-import * as bookings from '../check-in/booking-actions';
-import * as duplicates from '../check-in/merge-actions';
 import * as coverage from '../coverage/actions';
 import * as deadlines from '../deadlines/actions';
 import * as members from '../members/actions';
@@ -17,9 +16,7 @@ import * as takes from '../takes/actions';
 import * as times from '../times/actions';
 import * as wrap from '../wrap/actions';
 import { batch } from './batch';
-import type { Action } from './define-action';
-import type { Step } from './envelope';
-import { retime, undo } from './undo';
+import { retime, undo } from './take-back';
 
 const all = {
   batch,
@@ -31,7 +28,6 @@ const all = {
   ...coverage,
   ...deadlines,
   ...personalData,
-  ...duplicates,
   ...planning,
   ...releases,
   ...restore,
@@ -44,15 +40,12 @@ const all = {
   ...wrap,
 };
 
-type ArgsByType = { [A in (typeof all)[keyof typeof all] as A['type']]: z.input<A['args']> };
-export type ActionType = keyof ArgsByType;
-export type ArgsOf<Type extends ActionType> = ArgsByType[Type];
+declare module '../records/model-types' {
+  interface ModelTypes {
+    action: (typeof all)[keyof typeof all];
+  }
+}
 
 export const ACTIONS: ReadonlyMap<string, Action> = new Map(
   Object.values(all).map((action) => [action.type, action as Action]),
 );
-
-/** A step whose arguments the compiler has checked. */
-export function step<Type extends ActionType>(type: Type, args: ArgsOf<Type>, shootId?: string): Step {
-  return { type, args: args as Step['args'], shootId };
-}

@@ -1,8 +1,8 @@
-import { step } from '../actions/registry';
+import { step } from '../actions/step';
+import type { Outlook, Prospect } from '../deadlines/outlook';
 import { type Block, blockTitle, isUntouched } from '../schedule/block';
 import { effectiveMinutes } from '../schedule/projection';
 import { minutesBetween } from '../time';
-import type { Outlook, Prospect } from './outlook';
 import type { Proposal, Situation } from './what-if';
 
 const SHORTEST_LUNCH_MINUTES = 30;

@@ -1,8 +1,8 @@
+import { type Deadline, earliestOf } from '../deadlines/deadline';
 import { groupBy, sortBy } from '../records/lists';
 import { endOf, LONG_AGO } from '../schedule/workload';
 import { MINUTE } from '../time';
 import type { Cut, Shortening } from './block-cuts';
-import { type Deadline, earliestOf } from './deadline';
 import { arrive, compareHarm, comparePaths, enter, follow, leave, type Path, pathFrom, type Stage } from './path';
 
 interface Search {

@@ -1,10 +1,10 @@
 import { defineAction, IdOnly } from '../actions/define-action';
-import { Refusal } from '../actions/refusal';
+import { checkInsOf } from '../check-in/arrivals';
+import { type Booking, isMinor } from '../check-in/booking';
 import { STAFF } from '../members/roles';
 import { Id } from '../records/fields';
 import { including, sortBy } from '../records/lists';
-import { checkInsOf } from './arrivals';
-import { type Booking, isMinor } from './booking';
+import { Refusal } from '../records/refusal';
 
 const Pair = IdOnly.extend({ otherId: Id });
 

@@ -1,0 +1,2 @@
+export * from './booking-actions';
+export * from './merge-actions';

@@ -1,0 +1,21 @@
+import type { Likeness } from '../records/pair-up';
+import { remembered } from '../records/remembered';
+import { fold } from '../text';
+import type { Booking } from './booking';
+
+type Someone = Partial<Pick<Booking, 'personName' | 'role' | 'email' | 'phone'>>;
+
+const namesOf = ({ personName = '' }: Someone): string[] => fold(personName).split(/[\s,]+/);
+
+/** A name without case, accents or word order: "Müller, Zoë" is "Zoe Muller". A long list asks again after each edit. */
+export const personKey = remembered((person: Someone): string => namesOf(person).sort().join(' '));
+
+/** Two people may share a name, and a family or an agent's clients share an address, so neither is enough alone. */
+export const SAME_PERSON: readonly Likeness<Someone>[] = [
+  { key: (person) => person.email && `${person.email} ${personKey(person)} ${fold(person.role ?? '')}` },
+  { key: (person) => person.email && `${person.email} ${personKey(person)}` },
+  { key: (person) => person.phone && `${person.phone.replace(/\D/g, '').slice(-7)} ${personKey(person)}` },
+  { key: (person) => person.role && `${personKey(person)} ${fold(person.role)}` },
+  { key: personKey, provided: (a, b) => !a.email || !b.email },
+  { key: (person) => person.email && `${person.email} ${namesOf(person)[0]}` },
+];

@@ -1,0 +1,18 @@
+import type { Model } from '../actions/action-run';
+import { maySee } from '../members/access';
+import type { ActorRole } from '../members/roles';
+import type { Notice, NoticeContent } from '../outbox/notice';
+import { noticesFor } from '../outbox/notices-for';
+import { refuseLocked } from '../shoots/locked';
+import { ACTIONS } from './actions';
+import { TRIGGERS } from './triggers';
+
+declare module '../records/model-types' {
+  interface ModelTypes {
+    role: ActorRole;
+    notice: Notice;
+    noticeContent: NoticeContent;
+  }
+}
+
+export const MODEL: Model = { actions: ACTIONS, triggers: TRIGGERS, maySee, refuseLocked, noticesFor };

@@ -1,0 +1,20 @@
+import type { View } from '../members/access';
+import type { AnyRecord } from '../records/fields';
+import { pick } from '../records/lists';
+import type { CollectionName } from '../records/model-types';
+import { collectionNamed } from './collections';
+
+export function viewIncludes(view: View, name: CollectionName): boolean {
+  return view === 'staff' || collectionNamed(name).shooterSees !== undefined;
+}
+
+/** A record of a collection that the view includes, cut down to what may leave the server. */
+export function recordInView(view: View, name: CollectionName, record: AnyRecord): AnyRecord {
+  const { shooterSees = [], serverOnly } = collectionNamed(name);
+  if (view === 'shooter' && shooterSees !== 'all') return pick(record, shooterSees) as AnyRecord;
+  if (!serverOnly) return record;
+  return pick(
+    record,
+    Object.keys(record).filter((field) => !serverOnly.includes(field)),
+  ) as AnyRecord;
+}
