@@ -14,7 +14,7 @@ const SUBJECTS = [
   'check-in',
   'schedule',
   'takes',
-  'times',
+  'time-cards',
   'coverage',
   'planning',
   'deadlines',

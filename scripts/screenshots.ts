@@ -5,7 +5,7 @@ import { type BrowserContextOptions, chromium, type Page } from '@playwright/tes
 import { execa } from 'execa';
 import getPort from 'get-port';
 import sharp, { type Sharp } from 'sharp';
-import { spaceOutClicks } from '../test/support/browser-test';
+import { spaceOutClicks } from './space-out-clicks';
 import { chromiumOnPath } from './test-tools';
 
 type Open = (path: string, device: BrowserContextOptions) => Promise<Page>;

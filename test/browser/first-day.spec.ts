@@ -1,5 +1,6 @@
 import { rm } from 'node:fs/promises';
-import { button, DESK, expect, openTab, PHONE, spaceOutClicks, tap, test, text } from '../support/browser-test';
+import { spaceOutClicks } from '../../scripts/space-out-clicks';
+import { button, DESK, expect, openTab, PHONE, tap, test, text } from '../support/browser-test';
 import { startCommand, temporaryFolder } from '../support/command';
 import { pdfText } from '../support/pdf';
 import { createShoot, importFile } from '../support/planner-steps';

@@ -15,7 +15,7 @@ import { startFragileSite } from './fragile-site';
 
 const DEVICES = 6;
 const SHOOTS = 8;
-const MOST_WAITING = 100;
+const MAX_WAITING = 100;
 // At least this many for each round of faults, or a slow machine would never get through them.
 const ACTIONS_A_ROUND = 1500;
 const TURNS = [...Object.keys(MOVES), ...Array(8).fill('tally')];
@@ -33,7 +33,7 @@ async function plan(client, description) {
 /** One device's share of the work. Now and then it also uploads a picture, and sends a small shoot's callsheet. */
 async function work(client, device, shootIds, choices, pause, done) {
   for (const [turn, number] of choices.entries()) {
-    await until('the queue to drain', () => client.waiting.length < MOST_WAITING);
+    await until('the queue to drain', () => client.waiting.length < MAX_WAITING);
     if (turn % 5 === 0) await sleep(5 * pause);
     const shootId = shootIds[number % SHOOTS];
     const choice = { number, device, tomorrow: shootIds[(number + 1) % SHOOTS] };

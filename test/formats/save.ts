@@ -13,9 +13,9 @@ const target = `test/formats/fixtures/${process.argv[2]}`;
 const data = await temporaryFolder();
 const server = await startCommand(data, ['--demo']);
 const { session } = await server.signIn('ad@demo.test');
-const shelves = new Map();
+const tx = new Map();
 const [phone, planner] = await Promise.all(
-  [shelves, new Map()].map((held) => Client.open({ session, store: memoryStore(held), randomBytes })),
+  [tx, new Map()].map((held) => Client.open({ session, store: memoryStore(held), randomBytes })),
 );
 await Promise.all([phone.flush(), planner.flush()]);
 
@@ -38,9 +38,9 @@ await rm(data, { recursive: true });
 
 const file = new (await initSqlJs()).Database();
 file.exec(SQLITE_SCHEMA);
-for (const [shelf, values] of shelves)
+for (const [bucket, values] of tx)
   for (const [key, value] of values)
-    file.run('INSERT INTO shelves VALUES (?, ?, ?)', [shelf, key, JSON.stringify(value)]);
+    file.run('INSERT INTO shelves VALUES (?, ?, ?)', [bucket, key, JSON.stringify(value)]);
 await writeFile(`${target}/phone.db`, file.export());
 await writeFile(
   `${target}/session.json`,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { spaceOutClicks } from '../support/browser-test';
+import { spaceOutClicks } from '../../scripts/space-out-clicks';
 import { FIVE_CALLS } from '../support/callsheets';
 import { ENGINES } from '../support/engines';
 import { MEMBERS } from '../support/plans';

@@ -144,7 +144,7 @@ test('a test goes to the sender alone, with nobody’s link, and makes no revisi
 
 test('a sample shoot sends no real mail', async ({ site }) => {
   const shoot = await site.plan(FIVE_CALLS);
-  await site.server.services.ledgers.of(site.workspaceId).perform(SYSTEM, step('shoot.markSample', {}, shoot.id));
+  await site.server.services.workspaceLogs.of(site.workspaceId).perform(SYSTEM, step('shoot.markSample', {}, shoot.id));
   await send(site, shoot);
   expect(site.post.mails).toEqual([]);
   expect(await statuses(shoot)).toEqual(Array(5).fill('failed'));

@@ -20,7 +20,7 @@ test('a done mark made offline survives a reassignment made meanwhile, and keeps
   await ada.refresh();
   expect(ada.notApplied).toEqual([]);
   for (const client of [ada, await device('shooterB'), await device('ad')]) {
-    const { lanes } = coverage(client.office(), client.day(shoot.id));
+    const { lanes } = coverage(client.workspace(), client.day(shoot.id));
     expect(lanes.map(({ done, shots }) => `${done}/${shots.length}`)).toEqual(['1/4', '0/1']);
   }
 });

@@ -47,7 +47,7 @@ test('a shooter, another workspace and an expired URL can read no file', async (
     step('workspace.create', { ...COMPANY, id: rival }),
     step('member.add', { id: randomUUID(), name: 'Rival', email: 'rival@example.test', role: 'owner' }),
   ];
-  await site.server.services.ledgers.of(rival).perform(SYSTEM, step('batch', { actions: setUp }));
+  await site.server.services.workspaceLogs.of(rival).perform(SYSTEM, step('batch', { actions: setUp }));
 
   const pdfPath = `/shoots/${shoot.id}/releases/${id}/pdf`;
   const statusFor = async (who, path) => (await site.call(who, 'GET', path)).status;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { step, toIso } from '@shootday/core';
-import { Ledgers } from '../../apps/server/src/sync/ledgers';
+import { WorkspaceLogs } from '../../apps/server/src/sync/workspace-logs';
 import { recordsOf } from '../support/crew';
 import { MEMBERS, named, THREE_BLOCKS } from '../support/plans';
 import { expect, test } from '../support/server-test';
@@ -8,12 +8,12 @@ import { expect, test } from '../support/server-test';
 /** Another API process on the same database. Unless it is told to, it never gets round to filing its records. */
 function anotherProcess(site, shoot) {
   const { services } = site.server;
-  const ledger = new Ledgers({ ...services, writer: randomUUID(), onJobs() {} }).of(site.workspaceId);
-  ledger.filing.fileSoon = () => undefined;
+  const workspaceLog = new WorkspaceLogs({ ...services, writer: randomUUID(), onJobs() {} }).of(site.workspaceId);
+  workspaceLog.filing.fileSoon = () => undefined;
   return {
-    ledger,
-    send: (...actions) => ledger.submit(MEMBERS.ad, actions),
-    day: () => ledger.catchUp().then(() => ledger.day(shoot.id)),
+    workspaceLog,
+    send: (...actions) => workspaceLog.submit(MEMBERS.ad, actions),
+    day: () => workspaceLog.catchUp().then(() => workspaceLog.day(shoot.id)),
   };
 }
 
@@ -47,7 +47,7 @@ test('what a process logged before it died is all there for the next, before and
 
   expect(await filedMinutes()).toBeLessThan(15);
   expect(recordsOf(await next.day())).toEqual(told);
-  await next.ledger.file();
+  await next.workspaceLog.file();
   expect(await filedMinutes()).toBe(15);
   expect(recordsOf(await last.day())).toEqual(told);
 });
@@ -62,14 +62,14 @@ test('processes that have not heard of each other’s changes add to them, and f
   await other.send(extend(2));
   await one.send(extend(4));
 
-  await one.ledger.file();
-  await other.ledger.file();
+  await one.workspaceLog.file();
+  await other.workspaceLog.file();
   expect([await filedMinutes(), named(await other.day()).shot('1A').extraMinutes]).toEqual([7, 7]);
 });
 
 test('a repeat in the middle of a request is applied once, and so are those around it', async ({ site }) => {
   const { shoot, extend, filedMinutes } = await plannedDay(site);
-  const { send, day, ledger } = anotherProcess(site, shoot);
+  const { send, day, workspaceLog } = anotherProcess(site, shoot);
   const repeated = extend(1);
   const [first] = await send(repeated);
   expect(await send(extend(2), repeated, extend(4))).toMatchObject([
@@ -78,6 +78,6 @@ test('a repeat in the middle of a request is applied once, and so are those arou
     { status: 'applied' },
   ]);
 
-  await ledger.file();
+  await workspaceLog.file();
   expect([await filedMinutes(), named(await day()).shot('1A').extraMinutes]).toEqual([7, 7]);
 });

@@ -22,7 +22,7 @@ const FIXTURES = 'test/formats/fixtures';
 async function asBrowserStore(name, bytes) {
   const [{ values }] = new (await initSqlJs()).Database(bytes).exec('SELECT * FROM shelves');
   const database = await openDB(name, 1, { upgrade: (upgrading) => upgrading.createObjectStore('shelves') });
-  for (const [shelf, key, value] of values) await database.put('shelves', JSON.parse(value), [shelf, key]);
+  for (const [bucket, key, value] of values) await database.put('shelves', JSON.parse(value), [bucket, key]);
   database.close();
   return openIndexedDbStore(name);
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { MOST_BYTES_A_REQUEST, MOST_UPLOAD_BYTES, step, toIso } from '@shootday/core';
+import { MAX_BYTES_PER_REQUEST, MAX_UPLOAD_BYTES, step, toIso } from '@shootday/core';
 import sharp from 'sharp';
 import { expect } from 'vitest';
 import { test } from '../support/own-process';
@@ -40,8 +40,8 @@ test('past each limit the refusal says which, and a 512 MB heap outlasts the wor
   const { url } = (await site.call('ad', 'POST', '/uploads', fileRef(huge, 'image/jpeg'))).body;
   const image = { method: 'PUT', type: 'image/jpeg' };
   expect(await (await open('ad', '/auth/code', 64 * 1024 + 1)).reply).toEqual(tooLarge('64 kB'));
-  expect(await (await open('ad', '/actions', MOST_BYTES_A_REQUEST + 1)).reply).toEqual(tooLarge('12 MB'));
-  expect(await (await open('ad', url, MOST_UPLOAD_BYTES + 1, image)).reply).toEqual(tooLarge('15 MB'));
+  expect(await (await open('ad', '/actions', MAX_BYTES_PER_REQUEST + 1)).reply).toEqual(tooLarge('12 MB'));
+  expect(await (await open('ad', url, MAX_UPLOAD_BYTES + 1, image)).reply).toEqual(tooLarge('15 MB'));
 
   const pixels = await open('ad', url, huge.length, image);
   pixels.call.end(huge);
@@ -68,7 +68,7 @@ test('past each limit the refusal says which, and a 512 MB heap outlasts the wor
   );
   expect(replies.map(({ results }) => results[0].code)).toEqual(Array(12).fill('invalid'));
 
-  const stalled = await Promise.all(Array.from({ length: 9 }, () => open('ad', '/actions', MOST_BYTES_A_REQUEST)));
+  const stalled = await Promise.all(Array.from({ length: 9 }, () => open('ad', '/actions', MAX_BYTES_PER_REQUEST)));
   expect(await Promise.any(stalled.map(({ reply }) => reply))).toMatchObject({ status: 429, code: 'too_many' });
   const actions = Array.from({ length: 25_000 }, () =>
     step('project.edit', { id: site.workspaceId, set: { name: '[{"\\' } }),

@@ -1,4 +1,4 @@
-import { joinJobSteps, step } from '@shootday/core';
+import { joinProjectSteps, step } from '@shootday/core';
 import { describeShoot } from '../support/plans';
 import { expect, test } from '../support/server-test';
 
@@ -10,11 +10,11 @@ test('a job’s new day stays on screen when the socket brings its project befor
   const desk = await device('producer', { live: true });
   const patiently = (read) => expect.poll(read, { timeout: 20_000 });
   await site.act('workspace.edit', { id: site.workspaceId, set: { name: 'Heard live' } });
-  await patiently(() => desk.office().workspace.name).toBe('Heard live');
+  await patiently(() => desk.workspace().settings.name).toBe('Heard live');
 
   const date = '2026-10-15';
   const { id, typed } = describeShoot({ date });
-  const actions = [...typed, ...joinJobSteps(desk.office(), desk.shoots(), { id, date }, desk.newId())];
+  const actions = [...typed, ...joinProjectSteps(desk.workspace(), desk.shoots(), { id, date }, desk.newId())];
   await desk.dispatch(step('batch', { actions }, id));
   const shown = new Set();
   desk.subscribe(() => shown.add(desk.day(id)?.shoot.dayNumber));

@@ -149,10 +149,10 @@ test('booked talent’s code that someone else signs does not count, or reach th
   expect((await site.call('ad', 'GET', '/outbox')).body.records.notices).toHaveLength(2);
 
   const [stranger, tom] = disputedReleases(await shoot.day());
-  await shoot.act('release.settleSigner', { id: stranger.id, samePerson: false });
-  await shoot.act('release.settleSigner', { id: tom.id, samePerson: true });
+  await shoot.act('release.confirmSigner', { id: stranger.id, samePerson: false });
+  await shoot.act('release.confirmSigner', { id: tom.id, samePerson: true });
   const late = { id: tom.id, samePerson: false, was: { samePerson: null } };
-  await expect(shoot.act('release.settleSigner', late, { by: 'secondAd' })).rejects.toThrow('changed meanwhile');
+  await expect(shoot.act('release.confirmSigner', late, { by: 'secondAd' })).rejects.toThrow('changed meanwhile');
   expect([await unsigned(), disputedReleases(await shoot.day()), await site.mails()]).toEqual([['Ines Okoro'], [], []]);
 });
 

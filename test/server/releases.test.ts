@@ -123,7 +123,7 @@ test('a release signed offline survives a killed app, a broken upload and a day 
   const shoot = await site.plan(THREE_BLOCKS);
   const [id, disk] = [randomUUID(), randomUUID()];
   const basement = await device('ad', { disk });
-  const terms = termsFor(basement.office(), basement.day(shoot.id), 'adult');
+  const terms = termsFor(basement.workspace(), basement.day(shoot.id), 'adult');
   const draft = {
     id,
     shootId: shoot.id,

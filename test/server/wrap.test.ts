@@ -210,8 +210,8 @@ test('a producer who is removed before the lock, or while its mail waits, gets n
   expect((await site.mails()).map(addressOf).sort()).toEqual(['client@example.test', 'ira@example.test', owner.email]);
 
   await shoot.act('shoot.reopen', {}, { by: 'owner' });
-  const office = await site.server.services.ledgers.of(site.workspaceId).office();
-  expect(offeredReaders(office, await shoot.day())).toMatchObject({
+  const workspace = await site.server.services.workspaceLogs.of(site.workspaceId).workspace();
+  expect(offeredReaders(workspace, await shoot.day())).toMatchObject({
     leftOutIds: [],
     typed: { alsoTo: 'ira@example.test', clientCopyTo: 'client@example.test', editorCopyTo: '' },
   });

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { test as base } from '@playwright/test';
 import { SERVER_TIME_HEADER, toMs } from '@shootday/core';
+import { spaceOutClicks } from '../../scripts/space-out-clicks';
 import { startSite } from './site';
 
 export { expect } from '@playwright/test';
@@ -47,20 +48,6 @@ function hideServerTimeWhileMoving(header) {
       super.onmessage = ({ data }) => hear?.({ data: window.clockMoves.begun <= this.ended ? data : hidden(data) });
     }
   };
-}
-
-/** The apps ignore the second half of a double tap. Each click is stamped a second after the last, as a person's is. */
-export function spaceOutClicks() {
-  let value = 0;
-  window.msBetweenClicks = 1000;
-  addEventListener(
-    'click',
-    (click) => {
-      value += window.msBetweenClicks;
-      Object.defineProperty(click, 'timeStamp', { value });
-    },
-    { capture: true },
-  );
 }
 
 /** Every notification that the browser accepted from this device, across reloads. */

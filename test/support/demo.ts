@@ -1,5 +1,5 @@
 import { rm } from 'node:fs/promises';
-import { spaceOutClicks } from './browser-test';
+import { spaceOutClicks } from '../../scripts/space-out-clicks';
 import { startCommand, temporaryFolder } from './command';
 
 /** `shootday start --demo` in a folder of its own, with a way to open it in a browser. */

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { asDay, asOffice, emptyTables, runAction, ScratchWorld, SYSTEM, step, WORKSPACE } from '@shootday/core';
+import { asDay, asWorkspace, emptyTables, runAction, ScratchWorld, SYSTEM, step, WORKSPACE } from '@shootday/core';
 import { describeShoot, MEMBERS, named, workspaceSteps } from './plans';
 
 /** Records and traces in memory: the server's, or one phone's. */
@@ -19,7 +19,7 @@ function replica(scopes = new Map()) {
         now: envelope.at,
         ...options,
       });
-      for (const [scope, draft] of world.drafts) scopes.set(scope, draft.tables);
+      for (const [scope, workingCopy] of world.workingCopies) scopes.set(scope, workingCopy.tables);
       traces.set(envelope.id, outcome.trace && asSent(outcome.trace));
       for (const actionId of outcome.trace?.undoes ?? []) undone.add(actionId);
       return { ...outcome, actionId: envelope.id };
@@ -53,7 +53,7 @@ export function rehearse(newId = randomUUID) {
       },
       act(type, args, at) {
         const envelope = asSent({ ...step(type, args, id), id: newId(), at: at.length === 5 ? time(at) : at });
-        const outcome = orThrow(own.run(actor, envelope, { witness: true }));
+        const outcome = orThrow(own.run(actor, envelope, { onDevice: true }));
         queue.push(envelope);
         return outcome;
       },
@@ -90,8 +90,8 @@ export function rehearse(newId = randomUUID) {
 
   run(SYSTEM, step('batch', { actions: workspaceSteps(randomUUID()) }));
   return {
-    get office() {
-      return asOffice(scopes.get(WORKSPACE));
+    get workspace() {
+      return asWorkspace(scopes.get(WORKSPACE));
     },
     act: (type, args, { by = 'owner' } = {}) => run(MEMBERS[by] ?? by, step(type, args)),
     plan: (description = {}) => open(describeShoot(description)),
@@ -107,11 +107,11 @@ export function rehearse(newId = randomUUID) {
 }
 
 /** The day as its AD sees it at a clock time. */
-export function situationOf(workspace, shoot, clock, next) {
+export function situationOf(rehearsal, shoot, clock, next) {
   return {
     day: shoot.day,
     nextDay: next?.day,
-    office: workspace.office,
+    workspace: rehearsal.workspace,
     actor: MEMBERS.ad,
     now: Date.parse(shoot.time(clock)),
   };

@@ -66,8 +66,8 @@ export async function startSite({
   };
   let server = await startServer(options);
   const workspaceId = randomUUID();
-  const ledger = () => server.services.ledgers.of(workspaceId);
-  await ledger().perform(SYSTEM, step('batch', { actions: workspaceSteps(workspaceId) }));
+  const workspaceLog = () => server.services.workspaceLogs.of(workspaceId);
+  await workspaceLog().perform(SYSTEM, step('batch', { actions: workspaceSteps(workspaceId) }));
   const sessions = new Map();
 
   const site = {
@@ -126,7 +126,7 @@ export async function startSite({
         clock: clockOf,
         /** The server's records now, with `block`, `shot` and `person` to find them by name. */
         async day() {
-          const day = await (await server.services.ledgers.current(workspaceId)).day(id);
+          const day = await (await server.services.workspaceLogs.current(workspaceId)).day(id);
           return { ...day, ...named(day) };
         },
         act: (type, args, { by = 'ad', at } = {}) =>

@@ -16,7 +16,7 @@ export async function isDemo(database: Database): Promise<boolean> {
 
 /** Fills an empty database with a workspace, a member of each role and the samples. Returns who can sign in. */
 export async function fillDemo(services: Services): Promise<string[] | undefined> {
-  const { database, ledgers } = services;
+  const { database, workspaceLogs } = services;
   if (!(await database.counters.findOne())) {
     const company = {
       name: 'Kite String Pictures',
@@ -24,12 +24,14 @@ export async function fillDemo(services: Services): Promise<string[] | undefined
       currency: 'USD',
       paper: 'letter',
     } as const;
-    const ledger = ledgers.of(await createWorkspace(services, { ...company, ownerName: 'Odile Marsh', email: OWNER }));
-    await ledger.perform(
+    const workspaceLog = workspaceLogs.of(
+      await createWorkspace(services, { ...company, ownerName: 'Odile Marsh', email: OWNER }),
+    );
+    await workspaceLog.perform(
       SYSTEM,
       step('batch', { actions: MEMBERS.map((member) => step('member.add', { ...member, id: randomUUID() })) }),
     );
-    await addSamples(services, ledger);
+    await addSamples(services, workspaceLog);
   }
   return (await isDemo(database)) ? [OWNER, ...MEMBERS.map(({ email }) => email)] : undefined;
 }

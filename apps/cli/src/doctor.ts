@@ -9,7 +9,7 @@ import { type Installation, withInstallation } from './installation';
 import { anyServerRuns } from './running-servers';
 import { refuseUnsafeStart } from './safe-start';
 
-const LEAST_FREE_GB = 1;
+const MIN_FREE_GB = 1;
 const MAX_ZONE_TABLE_DAYS = 365;
 
 /** Each says what it found, or throws what is wrong. */
@@ -31,7 +31,7 @@ const CHECKS: Record<string, (installation: Installation) => Promise<string>> = 
     await storage.remove(key);
     const { bavail, bsize } = await statfs(folder.path('files'));
     const free = (bavail * bsize) / 1e9;
-    if (free < LEAST_FREE_GB) throw new Error(`Only ${free.toFixed(1)} GB is free.`);
+    if (free < MIN_FREE_GB) throw new Error(`Only ${free.toFixed(1)} GB is free.`);
     return `Writable, with ${Math.floor(free)} GB free`;
   },
 

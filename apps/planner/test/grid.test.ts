@@ -7,10 +7,10 @@ import { driveGrid } from './drive-grid';
 
 /** A grid on a real sheet, with the cursor in its blank row. */
 function open(kind, fields, plan = {}) {
-  const workspace = rehearse();
-  const shoot = workspace.plan(plan);
+  const rehearsal = rehearse();
+  const shoot = rehearsal.plan(plan);
   const sheet = () =>
-    kind === 'contacts' ? contactSheet(workspace.office) : daySheet(kind, shoot.day, workspace.office);
+    kind === 'contacts' ? contactSheet(rehearsal.workspace) : daySheet(kind, shoot.day, rehearsal.workspace);
   const props = {};
   const grid = driveGrid(() => ({
     columns: fields.map((key) => ({ key, multiline: key === 'address' })),

@@ -6,7 +6,7 @@ export { diskStorage } from './files/disk-storage';
 export type { Storage } from './files/storage';
 export { isStorageKey } from './files/storage-key';
 export { keepDrawing } from './files/uploads';
-export { countPausedMail, pauseMail, retryMail, settlePausedMail } from './jobs/paused-mail';
+export { countPausedMail, decidePausedMail, pauseMail, retryMail } from './jobs/paused-mail';
 export type { Mail, Mailer } from './mail/mailer';
 export { smtpMailer } from './mail/smtp-mailer';
 export { Keys } from './members/keys';

@@ -5,7 +5,7 @@ import { JobWorker } from './jobs/job-worker';
 import { Printer } from './pdf/printer';
 import type { App, ServerOptions, Services } from './services';
 import { SUBJECTS } from './subjects';
-import { Ledgers } from './sync/ledgers';
+import { WorkspaceLogs } from './sync/workspace-logs';
 
 export interface Server {
   app: App;
@@ -17,8 +17,13 @@ export interface Server {
 
 export async function startServer(options: ServerOptions): Promise<Server> {
   const app = createApp(options);
-  const ledgers = new Ledgers({ ...options, log: app.log, writer: randomUUID(), onJobs: () => jobs.wake() });
-  const services: Services = { ...options, ledgers, printer: new Printer(options.builtDir), log: app.log };
+  const workspaceLogs = new WorkspaceLogs({
+    ...options,
+    log: app.log,
+    writer: randomUUID(),
+    onJobs: () => jobs.wake(),
+  });
+  const services: Services = { ...options, workspaceLogs, printer: new Printer(options.builtDir), log: app.log };
   const jobs: JobWorker = new JobWorker(
     services,
     SUBJECTS.flatMap((subject) => subject.jobs?.(services) ?? []),
@@ -27,7 +32,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   async function close(): Promise<void> {
     await closeApp(app);
     await jobs.stop();
-    await Promise.all([ledgers.close(), services.printer.close()]);
+    await Promise.all([workspaceLogs.close(), services.printer.close()]);
   }
 
   try {
@@ -37,7 +42,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
     await close();
     throw error;
   }
-  ledgers.followOtherProcesses();
+  workspaceLogs.followOtherProcesses();
   jobs.start();
   return { app, services, jobs, close };
 }

@@ -15,8 +15,8 @@ import type { Grants } from './members/grants';
 import type { Keys } from './members/keys';
 import type { Printer } from './pdf/printer';
 import type { Samples } from './samples/samples';
-import type { Ledger } from './sync/ledger';
-import type { Ledgers } from './sync/ledgers';
+import type { WorkspaceLog } from './sync/workspace-log';
+import type { WorkspaceLogs } from './sync/workspace-logs';
 
 export type Clock = () => number;
 
@@ -39,7 +39,7 @@ export interface ServerOptions {
 }
 
 export interface Services extends ServerOptions {
-  ledgers: Ledgers;
+  workspaceLogs: WorkspaceLogs;
   printer: Printer;
   log: FastifyBaseLogger;
 }
@@ -47,7 +47,7 @@ export interface Services extends ServerOptions {
 /** Who is calling, and their workspace. */
 export interface Caller {
   member: Member;
-  ledger: Ledger;
+  workspaceLog: WorkspaceLog;
   signIn: SignIn;
   grants: Grants;
 }

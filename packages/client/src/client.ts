@@ -1,19 +1,18 @@
 import {
   type Actor,
   asDay,
-  asOffice,
+  asWorkspace,
+  COMMON_SCOPES,
   type Day,
   type Envelope,
   idFromBytes,
-  MOST_BYTES_A_REQUEST,
+  MAX_BYTES_PER_REQUEST,
+  memoize,
   type Notice,
-  type Office,
   OUTBOX,
   Refusal,
-  remembered,
   rowsOf,
   type Shoot,
-  STANDING_SCOPES,
   type Step,
   stampedFields,
   type Tables,
@@ -21,6 +20,7 @@ import {
   UPGRADES,
   type Upgrade,
   WORKSPACE,
+  type Workspace,
 } from '@shootday/core';
 import { Api, NO_CONNECTION } from './api/api';
 import { Files, type WantedFile } from './files/files';
@@ -53,11 +53,9 @@ export interface ClientOptions {
 }
 
 // Every shoot has a wrap block, so tables without one are only the outline of a shoot that was never downloaded.
-const dayOf = remembered((tables: Tables) =>
-  tables.blocks.where('type', 'wrap').length > 0 ? asDay(tables) : undefined,
-);
-const officeOf = remembered(asOffice);
-const unsentOf = remembered((waiting: readonly Waiting[]) => waiting.filter(({ version }) => version === undefined));
+const dayOf = memoize((tables: Tables) => (tables.blocks.where('type', 'wrap').length > 0 ? asDay(tables) : undefined));
+const workspaceOf = memoize(asWorkspace);
+const unsentOf = memoize((waiting: readonly Waiting[]) => waiting.filter(({ version }) => version === undefined));
 
 /** One person's view of one workspace on one device. Reading never waits, and nothing waits for the network. */
 export class Client {
@@ -94,7 +92,7 @@ export class Client {
       session,
       onChange,
       onServerTime,
-      wanted: () => [...STANDING_SCOPES, ...this.shootsInUse()],
+      wanted: () => [...COMMON_SCOPES, ...this.shootsInUse()],
     });
     this.files = new Files({
       store,
@@ -199,9 +197,9 @@ export class Client {
   }
 
   /** Undefined until the first pull. */
-  office(): Office | undefined {
+  workspace(): Workspace | undefined {
     const tables = this.device.replay.tables(WORKSPACE);
-    return tables && officeOf(tables);
+    return tables && workspaceOf(tables);
   }
 
   notices(): readonly Notice[] {
@@ -219,7 +217,7 @@ export class Client {
   }
 
   private picturesInUse(): WantedFile[] {
-    const logo = this.office()?.workspace.logo;
+    const logo = this.workspace()?.settings.logo;
     const frames = this.shootsInUse().flatMap((shootId) =>
       (this.day(shootId)?.shots.all() ?? NONE).flatMap(({ image }) => (image ? [{ file: image, shootId }] : [])),
     );
@@ -236,7 +234,7 @@ export class Client {
   private async send({ type, args, shootId }: Step): Promise<Receipt> {
     // Through JSON, so that the device runs exactly what the server will.
     const json = JSON.stringify({ id: this.newId(), type, at: toIso(this.clock.stamp()), shootId, args });
-    if (json.length > MOST_BYTES_A_REQUEST / 3)
+    if (json.length > MAX_BYTES_PER_REQUEST / 3)
       throw new Refusal('too_large', 'That is too much for one change. Do it in smaller parts.');
     const action: Envelope = JSON.parse(json);
     const { summary, trace } = await this.device.dispatch(action);

@@ -16,9 +16,9 @@ test('when the browser drops the connection, the next saves reconnect, and each 
   const opened = vi.spyOn(indexedDB, 'open');
   const store = await openIndexedDbStore('dropped');
   const count = () =>
-    store.transact(async (shelves) => {
-      const taps = ((await shelves.get('a', 'taps')) ?? 0) + 1;
-      await shelves.put('a', 'taps', taps);
+    store.transact(async (tx) => {
+      const taps = ((await tx.get('a', 'taps')) ?? 0) + 1;
+      await tx.put('a', 'taps', taps);
       return taps;
     });
   await count();

@@ -3,27 +3,27 @@ export function storeContract({ test, expect }, openStore) {
   let opened = 0;
   const freshName = () => `contract-${opened++}`;
 
-  test('lists one shelf in the order of its keys', async () => {
+  test('lists one bucket in the order of its keys', async () => {
     const store = await openStore(freshName());
-    await store.transact((shelves) =>
+    await store.transact((tx) =>
       Promise.all([
-        shelves.put('a', '02', 'two'),
-        shelves.put('a/b', '00', 'other'),
-        shelves.put('a', '10', 'ten'),
-        shelves.put('a', '01', 'one'),
+        tx.put('a', '02', 'two'),
+        tx.put('a/b', '00', 'other'),
+        tx.put('a', '10', 'ten'),
+        tx.put('a', '01', 'one'),
       ]),
     );
-    expect(await store.transact((shelves) => shelves.list('a'))).toEqual(['one', 'two', 'ten']);
+    expect(await store.transact((tx) => tx.list('a'))).toEqual(['one', 'two', 'ten']);
   });
 
-  test('replaces, deletes and clears, and leaves other shelves alone', async () => {
+  test('replaces, deletes and clears, and leaves other buckets alone', async () => {
     const store = await openStore(freshName());
-    const left = await store.transact(async (shelves) => {
-      for (const shelf of ['a', 'b']) for (const key of ['1', '2']) await shelves.put(shelf, key, 'first');
-      await shelves.put('a', '1', 'second');
-      await shelves.delete('a', '2');
-      await shelves.clear('b');
-      return [await shelves.list('a'), await shelves.list('b'), await shelves.get('a', '2')];
+    const left = await store.transact(async (tx) => {
+      for (const bucket of ['a', 'b']) for (const key of ['1', '2']) await tx.put(bucket, key, 'first');
+      await tx.put('a', '1', 'second');
+      await tx.delete('a', '2');
+      await tx.clear('b');
+      return [await tx.list('a'), await tx.list('b'), await tx.get('a', '2')];
     });
     expect(left).toEqual([['second'], [], undefined]);
   });
@@ -32,20 +32,20 @@ export function storeContract({ test, expect }, openStore) {
     const name = freshName();
     const value = { note: `张伟 'Zoë' "🎬"; --\n\u0000`, takes: [1, null] };
     const store = await openStore(name);
-    await store.transact((shelves) => shelves.put("it's", '%', value));
+    await store.transact((tx) => tx.put("it's", '%', value));
     await store.close();
-    expect(await (await openStore(name)).transact((shelves) => shelves.get("it's", '%'))).toEqual(value);
+    expect(await (await openStore(name)).transact((tx) => tx.get("it's", '%'))).toEqual(value);
   });
 
   test('keeps nothing of a transaction that fails, and all of those beside it', async () => {
     const store = await openStore(freshName());
     const count = (fails) =>
-      store.transact(async (shelves) => {
-        await shelves.put('a', 'count', ((await shelves.get('a', 'count')) ?? 0) + 1);
+      store.transact(async (tx) => {
+        await tx.put('a', 'count', ((await tx.get('a', 'count')) ?? 0) + 1);
         if (fails) throw new Error('Disk full');
       });
     const results = await Promise.allSettled([false, true, false, false].map(count));
     expect(results.map(({ reason }) => reason?.message)).toEqual([undefined, 'Disk full', undefined, undefined]);
-    expect(await store.transact((shelves) => shelves.get('a', 'count'))).toBe(3);
+    expect(await store.transact((tx) => tx.get('a', 'count'))).toBe(3);
   });
 }

@@ -21,6 +21,6 @@ export * from './sync';
 export * from './takes';
 export * from './text';
 export * from './time';
-export * from './times';
+export * from './time-cards';
 export * from './upgrades';
 export * from './wrap';

@@ -52,10 +52,10 @@ test('a corrected time is refused for an action that recorded none', () => {
 });
 
 test('the last owner can neither leave nor step down', () => {
-  const workspace = rehearse();
+  const rehearsal = rehearse();
   const { id } = MEMBERS.owner;
-  expect(() => workspace.act('member.remove', { id })).toThrow('A workspace needs an owner.');
-  expect(() => workspace.act('member.edit', { id, set: { role: 'ad' } })).toThrow('A workspace needs an owner.');
+  expect(() => rehearsal.act('member.remove', { id })).toThrow('A workspace needs an owner.');
+  expect(() => rehearsal.act('member.edit', { id, set: { role: 'ad' } })).toThrow('A workspace needs an owner.');
 });
 
 test('a held change that its author corrects or undoes is corrected or withdrawn where it waits', () => {

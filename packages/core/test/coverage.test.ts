@@ -23,12 +23,12 @@ import { rehearse } from '../../../test/support/rehearsal';
 function event(description = SMALL_WEDDING) {
   const world = rehearse();
   const shoot = world.plan(description);
-  const lanes = () => coverage(world.office, shoot.day).lanes;
+  const lanes = () => coverage(world.workspace, shoot.day).lanes;
   return Object.assign(shoot, {
     world,
     lanes,
     bars: () => lanes().map(({ name, done, shots }) => `${name} ${done}/${shots.length}`),
-    risksAt: (clock) => mustGetRisks(world.office, shoot.day, toMs(shoot.time(clock))),
+    risksAt: (clock) => mustGetRisks(world.workspace, shoot.day, toMs(shoot.time(clock))),
   });
 }
 
@@ -147,7 +147,7 @@ test('spreading evenly leaves no shooter more than one shot’s length ahead in 
       blocks: [['15:00', 60, 'Drinks', { shots: minutes.map((length) => ['Shot', length]) }]],
     });
     shoot.act('shot.assignMany', {
-      shots: spreadEvenly(shoot.world.office, shoot.day, shoot.day.shots.all(), [A, B, C]),
+      shots: spreadEvenly(shoot.world.workspace, shoot.day, shoot.day.shots.all(), [A, B, C]),
     });
     const loads = shoot.lanes().map(({ minutesLeft }) => minutesLeft);
     expect(loads).toHaveLength(3);
@@ -165,7 +165,7 @@ test('a shot list joins the blocks that are there, adds nothing twice, and can b
 
   shoot.world.act('shotList.add', { id: randomUUID(), name: 'Ours', scenes: listedScenes(shoot.day) });
   const next = shoot.world.plan({ type: 'event' });
-  next.act('batch', { actions: shotListSteps(next.day, shoot.world.office.shotLists.all()[0], randomUUID) });
+  next.act('batch', { actions: shotListSteps(next.day, shoot.world.workspace.shotLists.all()[0], randomUUID) });
   expect(listedScenes(next.day)).toEqual(listedScenes(shoot.day));
 });
 
@@ -248,17 +248,17 @@ describe('a shooter who is not there', () => {
     const shoot = event(PORTRAITS);
     expect(shoot.risksAt('16:00')).toEqual([]);
     happen(shoot);
-    const { office } = shoot.world;
+    const { workspace } = shoot.world;
     const [risk] = shoot.risksAt('16:00');
-    expect([describeMustGetRisk(office, risk, shoot.clock), risk.rescue.label]).toEqual([
+    expect([describeMustGetRisk(workspace, risk, shoot.clock), risk.rescue.label]).toEqual([
       `Due by 17:30, and ${why}.`,
       'Give to Cleo Vance',
     ]);
-    expect(spreadEvenly(office, shoot.day, shoot.day.shots.all(), [B, C]).map(({ shooterId }) => shooterId)).toEqual(
+    expect(spreadEvenly(workspace, shoot.day, shoot.day.shots.all(), [B, C]).map(({ shooterId }) => shooterId)).toEqual(
       Array(5).fill(C),
     );
     const onAShootersPhone = { ...shoot.day, bookings: rehearse().plan().day.bookings };
-    expect(mustGetRisks(office, onAShootersPhone, toMs(shoot.time('16:00')))).toHaveLength(1);
+    expect(mustGetRisks(workspace, onAShootersPhone, toMs(shoot.time('16:00')))).toHaveLength(1);
   });
 
   test('can be taken off the event, and one with no shots yet stays listed', () => {
@@ -267,7 +267,7 @@ describe('a shooter who is not there', () => {
     shoot.act('shot.finish', { id: shoot.shot('Family').id }, { by: 'shooterB' });
     const { actionId, notices } = shoot.act('shooter.remove', { id: C });
     expect(shoot.bars()).toEqual(['Ada Quill 0/0', 'Ben Tarrow 1/3', 'Unassigned 0/2']);
-    expect([maySee(MEMBERS.shooterC, shoot.world.office, shoot.day), notices[0].title]).toEqual([
+    expect([maySee(MEMBERS.shooterC, shoot.world.workspace, shoot.day), notices[0].title]).toEqual([
       false,
       'No longer yours: Room',
     ]);

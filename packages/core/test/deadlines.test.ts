@@ -6,7 +6,7 @@ import {
   outlook,
   planWarnings,
   presetIdOf,
-  project,
+  projectionOf,
   rescue,
   rulesOf,
   step,
@@ -17,8 +17,8 @@ import { REFERENCE_DAY, referenceDeadlines, SECOND_DAY } from '../../../test/sup
 import { rehearse, situationOf } from '../../../test/support/rehearsal';
 
 async function referenceDay(until) {
-  const workspace = rehearse();
-  const [shoot, next] = [await workspace.load(REFERENCE_DAY), await workspace.load(SECOND_DAY)];
+  const rehearsal = rehearse();
+  const [shoot, next] = [await rehearsal.load(REFERENCE_DAY), await rehearsal.load(SECOND_DAY)];
   shoot.act('batch', { actions: referenceDeadlines(shoot.day) });
   const moveOn = (from, to, at) => shoot.act('batch', { actions: [step('shot.finish', shoot.shot(from)), to] }, { at });
   if (until >= '09:25') shoot.act('shot.start', shoot.shot('2A'), { at: '09:25' });
@@ -26,7 +26,7 @@ async function referenceDay(until) {
     moveOn('2A', step('shot.start', shoot.shot('2B')), '10:15');
     moveOn('2B', step('shot.start', shoot.shot('2C')), '10:55');
   }
-  const situation = () => situationOf(workspace, shoot, until, next);
+  const situation = () => situationOf(rehearsal, shoot, until, next);
   return { shoot, next, situation, endKitchen: () => moveOn('2C', step('block.end', shoot.block('Kitchen')), until) };
 }
 
@@ -34,7 +34,7 @@ async function referenceDay(until) {
 function figures({ clock }, situation) {
   const { prospects, cost } = outlook(situation);
   const at = (kind) => clock(prospects.find(({ deadline }) => deadline.kind === kind && !deadline.unplanned).at);
-  const { wrap, minutesBehind } = project(situation.day);
+  const { wrap, minutesBehind } = projectionOf(situation.day);
   return [clock(wrap), minutesBehind, at('meal'), at('minor'), at('wrap'), cost / 100];
 }
 
@@ -146,9 +146,9 @@ describe('deadlines', () => {
     );
 
   test('a new shoot watches meals, wrap and rest with no set-up, and prices nothing', () => {
-    const workspace = rehearse();
-    const shoot = workspace.plan(DAY);
-    const tomorrow = workspace.plan({ date: '2026-10-15', blocks: [['06:00', 60, 'Dawn']] });
+    const rehearsal = rehearse();
+    const shoot = rehearsal.plan(DAY);
+    const tomorrow = rehearsal.plan({ date: '2026-10-15', blocks: [['06:00', 60, 'Dawn']] });
     expect(dues(shoot, tomorrow.day)).toEqual({
       Lunch: '13:00 for 14:00',
       'Another meal': '22:30 for 20:00',
@@ -190,10 +190,10 @@ describe('deadlines', () => {
   });
 
   test('an edited preset reaches new shoots, and leaves old ones alone', () => {
-    const workspace = rehearse();
-    const before = workspace.plan(DAY);
-    workspace.act('deadlinePreset.save', { name: 'US Crew', limits: { firstMealMinutes: 300, ageBands: [] } });
-    expect([before, workspace.plan(DAY)].map(({ day }) => rulesOf(day).firstMealMinutes)).toEqual([360, 300]);
+    const rehearsal = rehearse();
+    const before = rehearsal.plan(DAY);
+    rehearsal.act('deadlinePreset.save', { name: 'US Crew', limits: { firstMealMinutes: 300, ageBands: [] } });
+    expect([before, rehearsal.plan(DAY)].map(({ day }) => rulesOf(day).firstMealMinutes)).toEqual([360, 300]);
     before.act('deadlines.usePreset', { presetId: presetIdOf('UK commercials') });
     expect(rulesOf(before.day)).toMatchObject({ firstMealMinutes: 330, restMinutes: 660 });
   });

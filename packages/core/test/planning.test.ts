@@ -3,8 +3,8 @@ import {
   blockTitle,
   carryTargets,
   doubleBookings,
+  findPlanProblems,
   orderedShots,
-  planSnags,
   planTotals,
   SYSTEM,
   shootsBySection,
@@ -41,7 +41,7 @@ describe('times follow from lengths', () => {
     expect(starts(shoot)).toBe('09:00 Dress, 10:10 Rings, 10:45 Cars, 11:00 Vows, 12:00 Groups');
     retime(shoot, 'Dress', { plannedMinutes: 85 });
     expect(starts(shoot)).toBe('09:00 Dress, 10:25 Rings, 10:55 Cars, 11:00 Vows, 12:00 Groups');
-    expect(planSnags(shoot.day).map(({ message }) => message)).toEqual(['Cars runs 10 min into Vows.']);
+    expect(findPlanProblems(shoot.day).map(({ message }) => message)).toEqual(['Cars runs 10 min into Vows.']);
   });
 
   test('an earlier start pulls up only what followed on', () => {
@@ -65,15 +65,15 @@ describe('times follow from lengths', () => {
   });
 });
 
-test('a plan’s snags: gaps, overfilled blocks, and ends after a limit, sunset or wrap', async () => {
+test('a plan’s problems: gaps, overfilled blocks, and ends after a limit, sunset or wrap', async () => {
   const shoot = await rehearse().load(REFERENCE_DAY);
-  expect(planSnags(shoot.day)).toEqual([]);
+  expect(findPlanProblems(shoot.day)).toEqual([]);
   shoot.act('block.edit', {
     id: shoot.block('Kitchen').id,
     set: { plannedMinutes: 100, mustEndBy: shoot.time('10:35') },
   });
   shoot.act('block.edit', { id: shoot.block('Golden hour').id, set: { plannedMinutes: 65, endsBySunset: true } });
-  expect(planSnags(shoot.day).map(({ message }) => message)).toEqual([
+  expect(findPlanProblems(shoot.day).map(({ message }) => message)).toEqual([
     'The shots in Kitchen need 20 min more than it has.',
     'Kitchen ends 5 min after it must.',
     '20 min free before Basement.',
@@ -102,7 +102,7 @@ describe('moving work', () => {
     const company = rehearse();
     const shoot = await company.load(SECOND_DAY);
     shoot.act('plan.moveShots', { ids: [shoot.shot('1A').id] });
-    const [waiting] = unscheduledPile(company.office);
+    const [waiting] = unscheduledPile(company.workspace);
     expect(waiting).toMatchObject({ sceneLabel: 'Bedroom', plannedMinutes: 35, shots: [{ label: '1A' }] });
 
     shoot.act('unscheduledScene.schedule', { id: waiting.id });
@@ -111,7 +111,7 @@ describe('moving work', () => {
         .map(({ label }) => label)
         .slice(0, 4),
     ).toEqual(['1B', '1C', '1A', '5A']);
-    expect(unscheduledPile(company.office)).toEqual([]);
+    expect(unscheduledPile(company.workspace)).toEqual([]);
   });
 
   test('what has been shot stays, and a locked day takes nothing', () => {
@@ -147,9 +147,11 @@ test('the address book keeps one entry a person, and never changes a day', () =>
     company.plan({ people: [['Ida Moss', '07:00', { email: 'ida@example.test', ...more }], ['Walk-on']] }),
   );
   for (const shoot of days) shoot.act('addressBook.remember', { ids: shoot.day.bookings.all().map(({ id }) => id) });
-  expect(company.office.contacts.all()).toMatchObject([{ personName: 'Ida Moss', phone: '555 0100', role: 'Gaffer' }]);
+  expect(company.workspace.contacts.all()).toMatchObject([
+    { personName: 'Ida Moss', phone: '555 0100', role: 'Gaffer' },
+  ]);
 
-  company.act('contact.edit', { id: company.office.contacts.all()[0].id, set: { phone: '555 0199' } });
+  company.act('contact.edit', { id: company.workspace.contacts.all()[0].id, set: { phone: '555 0199' } });
   expect(days[0].person('Ida Moss').phone).toBe('555 0100');
 });
 
@@ -163,7 +165,7 @@ test('a sample leaves with its project, pile and contacts', async () => {
   shoot.act('shoot.setProject', { projectId });
   shoot.act('plan.moveScenes', { ids: idsOf(shoot, 'Porch') });
   shoot.act('addressBook.remember', { ids: shoot.day.locations.all().map(({ id }) => id) });
-  const sizes = () => ['projects', 'unscheduledScenes', 'places'].map((name) => company.office[name].size);
+  const sizes = () => ['projects', 'unscheduledScenes', 'places'].map((name) => company.workspace[name].size);
   expect(sizes()).toEqual([1, 1, 3]);
   shoot.act('shoot.remove', {}, { by: SYSTEM });
   expect(sizes()).toEqual([0, 0, 1]);

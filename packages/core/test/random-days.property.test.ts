@@ -201,7 +201,7 @@ test('check-ins, ticks and extensions merge alike in whatever order they arrive'
     return [
       day.shoot.status,
       orderedBookings(day).map(({ checkedInAt }) => checkedInAt),
-      orderedShots(day).map((shot) => [shot.status, shot.doneAt, shootersOf(planned.office, day, shot)]),
+      orderedShots(day).map((shot) => [shot.status, shot.doneAt, shootersOf(planned.workspace, day, shot)]),
       day.blocks.all().map(({ extraMinutes }) => extraMinutes),
     ];
   }

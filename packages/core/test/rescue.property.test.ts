@@ -64,7 +64,7 @@ const days = fc.record({
 
 /** A small day whose deadlines are all within minutes of breaking. */
 function arrange(given) {
-  const workspace = rehearse();
+  const rehearsal = rehearse();
   const clock = (minutes) => toIso(8 * 60 * MINUTE + minutes * MINUTE).slice(11, 16);
   const instant = (minutes) => minutesLater('2026-10-14T15:00:00Z', minutes);
   let elapsed = 0;
@@ -91,7 +91,7 @@ function arrange(given) {
       },
     ];
   });
-  const shoot = workspace.plan({
+  const shoot = rehearsal.plan({
     wrap: clock(elapsed + 3),
     blocks: planned,
     people: [
@@ -138,8 +138,8 @@ function arrange(given) {
     shoot.act('block.start', shoot.block('Block 0'), { at: '08:00' });
     shoot.act('block.start', shoot.block('Block 1'), { at });
   }
-  const next = given.tomorrow ? workspace.plan({ date: '2026-10-15', blocks: [['08:00', 60, 'Tomorrow']] }) : undefined;
-  return { shoot, look: () => situationOf(workspace, shoot, clock(given.late + given.since), next) };
+  const next = given.tomorrow ? rehearsal.plan({ date: '2026-10-15', blocks: [['08:00', 60, 'Tomorrow']] }) : undefined;
+  return { shoot, look: () => situationOf(rehearsal, shoot, clock(given.late + given.since), next) };
 }
 
 /** A plan's place in the ranking, from the day that really follows it. */

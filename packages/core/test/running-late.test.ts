@@ -18,9 +18,9 @@ import { rehearse, situationOf } from '../../../test/support/rehearsal';
 
 /** Mia, a minor, is in the scenes that are `hers`. `due` gives the first meal's time and her limit. */
 function dayOf({ hers = [], due: [meal, minor], people = [], ...plan }) {
-  const workspace = rehearse();
+  const rehearsal = rehearse();
   const call = plan.blocks[0][0];
-  const shoot = workspace.plan({ ...plan, people: [['Mia Okoro', call, { age: 9 }], ...people] });
+  const shoot = rehearsal.plan({ ...plan, people: [['Mia Okoro', call, { age: 9 }], ...people] });
   const minutesTo = (clock) => (Date.parse(shoot.time(clock)) - Date.parse(shoot.time(call))) / 60_000;
   const ageBands = [{ fromAge: 0, onSiteMinutes: minutesTo(minor), earliest: '05:00', latest: '22:00' }];
   shoot.act('deadlines.edit', {
@@ -34,7 +34,7 @@ function dayOf({ hers = [], due: [meal, minor], people = [], ...plan }) {
     tap: (type, name, at, more) =>
       shoot.act(type, { id: (type.startsWith('block') ? shoot.block(name) : shoot.shot(name)).id, ...more }, { at }),
     at(clock) {
-      const situation = situationOf(workspace, shoot, clock);
+      const situation = situationOf(rehearsal, shoot, clock);
       const { day, now } = situation;
       const seen = outlook(situation);
       const stands = standing(day, now);

@@ -3,7 +3,7 @@ import {
   effectiveMinutes,
   forecast,
   placeOf,
-  project,
+  projectionOf,
   shootsBySection,
   standing,
   toMs,
@@ -12,7 +12,7 @@ import { describe, expect, test } from 'vitest';
 import { MEMBERS, REFERENCE_DAY, THREE_BLOCKS } from '../../../test/support/plans';
 import { rehearse } from '../../../test/support/rehearsal';
 
-const starts = (shoot, timing = project(shoot.day)) => timing.slots.map(({ start }) => shoot.clock(start));
+const starts = (shoot, timing = projectionOf(shoot.day)) => timing.slots.map(({ start }) => shoot.clock(start));
 const byTheClock = (shoot, clock) => forecast(shoot.day, toMs(shoot.time(clock)));
 const NIGHT = {
   title: 'Night',
@@ -29,7 +29,7 @@ describe('the projection', () => {
     const shoot = rehearse().plan(NIGHT);
     shoot.act('block.extend', { id: shoot.block('A').id, minutes: 15 });
     expect(starts(shoot)).toEqual(['22:00', '23:45', '00:45', '01:30']);
-    expect(project(shoot.day).minutesBehind).toBe(15);
+    expect(projectionOf(shoot.day).minutesBehind).toBe(15);
   });
 
   test.each([
@@ -42,12 +42,12 @@ describe('the projection', () => {
       wrap: '06:00',
       blocks: [[start, minutes, 'A']],
     });
-    expect(project(shoot.day).wrap).toBe(toMs(end));
+    expect(projectionOf(shoot.day).wrap).toBe(toMs(end));
   });
 
   test('lets a gap absorb a delay, and never starts a block before its plan', () => {
-    const workspace = rehearse();
-    const shoot = workspace.plan({
+    const rehearsal = rehearse();
+    const shoot = rehearsal.plan({
       blocks: [
         [
           '09:00',
@@ -66,7 +66,7 @@ describe('the projection', () => {
     });
     shoot.act('shot.extend', { id: shoot.shot('1').id, minutes: 15 });
     expect(starts(shoot)).toEqual(['09:00', '10:15', '11:05', '18:00']);
-    shoot.act('shot.carryOver', { id: shoot.shot('2').id, toShootId: workspace.plan({ date: '2026-10-15' }).id });
+    shoot.act('shot.carryOver', { id: shoot.shot('2').id, toShootId: rehearsal.plan({ date: '2026-10-15' }).id });
     expect(starts(shoot)).toEqual(['09:00', '10:10', '11:00', '18:00']);
   });
 
@@ -94,7 +94,7 @@ describe('the projection', () => {
         plannedMinutes: 25,
       });
       shoot.act('shot.drop', shoot.shot('1A'));
-      expect(project(shoot.day).minutesBehind).toBe(behind);
+      expect(projectionOf(shoot.day).minutesBehind).toBe(behind);
     }
   });
 });
@@ -102,7 +102,7 @@ describe('the projection', () => {
 describe('the forecast', () => {
   test('equals the projection until the shoot is live', () => {
     const shoot = rehearse().plan(THREE_BLOCKS);
-    expect(byTheClock(shoot, '11:30')).toEqual(project(shoot.day));
+    expect(byTheClock(shoot, '11:30')).toEqual(projectionOf(shoot.day));
   });
 
   test('does not make an on-time day look late when nobody taps its setups', async () => {
@@ -204,13 +204,13 @@ describe('running blocks', () => {
   test('starting a block ahead of unshot scenes moves it up, and keeps the original plan', () => {
     const shoot = rehearse().plan(THREE_BLOCKS);
     shoot.act('block.start', shoot.block('Street'), { at: '09:00' });
-    expect(project(shoot.day).slots.map(({ block }) => block.sceneLabel)).toEqual([
+    expect(projectionOf(shoot.day).slots.map(({ block }) => block.sceneLabel)).toEqual([
       'Street',
       'Kitchen',
       'Garden',
       undefined,
     ]);
-    expect(project(shoot.day).minutesBehind).toBe(0);
+    expect(projectionOf(shoot.day).minutesBehind).toBe(0);
     expect(shoot.clock(shoot.block('Street').originalStart)).toBe('11:00');
   });
 
@@ -224,10 +224,10 @@ describe('running blocks', () => {
 
 describe('carrying over', () => {
   test('lands once, after the last block, without its extension', () => {
-    const workspace = rehearse();
+    const rehearsal = rehearse();
     const [today, tomorrow] = [
-      workspace.plan(THREE_BLOCKS),
-      workspace.plan({ date: '2026-10-15', blocks: [['09:00', 60, 'Porch']] }),
+      rehearsal.plan(THREE_BLOCKS),
+      rehearsal.plan({ date: '2026-10-15', blocks: [['09:00', 60, 'Porch']] }),
     ];
     const carry = { id: today.shot('1C').id, toShootId: tomorrow.id };
     today.act('shot.extend', { id: carry.id, minutes: 10 });
@@ -242,8 +242,8 @@ describe('carrying over', () => {
     ['09:42', 42],
     ['10:30', 60],
   ])('takes away the part of a 30-minute extension that was not used, when carried at %s', (at, minutesLeft) => {
-    const workspace = rehearse();
-    const [today, tomorrow] = [workspace.plan(THREE_BLOCKS), workspace.plan({ date: '2026-10-15' })];
+    const rehearsal = rehearse();
+    const [today, tomorrow] = [rehearsal.plan(THREE_BLOCKS), rehearsal.plan({ date: '2026-10-15' })];
     const { id } = today.shot('1C');
     today.act('shot.extend', { id, minutes: 30 });
     if (at) today.act('shot.start', { id }, { at: '09:00' });
@@ -254,8 +254,8 @@ describe('carrying over', () => {
   });
 
   test('brings the scene’s number, place and cast, and either of two carries can be undone first', () => {
-    const workspace = rehearse();
-    const today = workspace.plan({
+    const rehearsal = rehearse();
+    const today = rehearsal.plan({
       locations: [{ name: 'Miller House' }],
       blocks: [
         [
@@ -274,7 +274,7 @@ describe('carrying over', () => {
       ],
       people: [['June Hale']],
     });
-    const tomorrow = workspace.plan({ date: '2026-10-15', locations: [{ name: 'Diner' }], people: [['June Hale']] });
+    const tomorrow = rehearsal.plan({ date: '2026-10-15', locations: [{ name: 'Diner' }], people: [['June Hale']] });
     today.act('booking.edit', { id: today.person('June Hale').id, set: { blockIds: [today.block('Porch').id] } });
     const plan = () => ['blocks', 'shots', 'locations', 'bookings'].map((name) => tomorrow.day[name].all());
     const before = plan();
@@ -308,9 +308,9 @@ describe('carrying over', () => {
       },
     ],
   ])('yields to %s made with no signal, however far it was carried, and its author is told', (_, get) => {
-    const workspace = rehearse();
+    const rehearsal = rehearse();
     const [today, tomorrow, dayAfter] = [THREE_BLOCKS, { date: '2026-10-15' }, { date: '2026-10-16' }].map(
-      workspace.plan,
+      rehearsal.plan,
     );
     const { id } = today.shot('1B');
     const phone = today.phone('secondAd');
@@ -328,8 +328,8 @@ describe('carrying over', () => {
   });
 
   test('is taken back after the other day has been removed', () => {
-    const workspace = rehearse();
-    const [today, tomorrow] = [workspace.plan(THREE_BLOCKS), workspace.plan({ date: '2026-10-15' })];
+    const rehearsal = rehearse();
+    const [today, tomorrow] = [rehearsal.plan(THREE_BLOCKS), rehearsal.plan({ date: '2026-10-15' })];
     today.act('shot.carryOver', { id: today.shot('1C').id, toShootId: tomorrow.id });
     tomorrow.act('shoot.remove', {}, { by: 'producer' });
     today.act('shot.bringBack', today.shot('1C'));
@@ -337,8 +337,8 @@ describe('carrying over', () => {
   });
 
   test('to a locked day changes neither', () => {
-    const workspace = rehearse();
-    const [today, tomorrow] = [workspace.plan(THREE_BLOCKS), workspace.plan({ title: 'Tomorrow', date: '2026-10-15' })];
+    const rehearsal = rehearse();
+    const [today, tomorrow] = [rehearsal.plan(THREE_BLOCKS), rehearsal.plan({ title: 'Tomorrow', date: '2026-10-15' })];
     tomorrow.act('shoot.lock', {}, { by: 'producer' });
     expect(() => today.act('shot.carryOver', { id: today.shot('1C').id, toShootId: tomorrow.id })).toThrow(
       'Tomorrow is locked.',
@@ -367,8 +367,8 @@ test('a travel block shows the contact of its own place, but never that of the m
 });
 
 test('a live night shoot stays first in the list after midnight', () => {
-  const workspace = rehearse();
-  const [night, next] = [workspace.plan(NIGHT), workspace.plan({ title: 'Another', date: '2026-10-15' })];
+  const rehearsal = rehearse();
+  const [night, next] = [rehearsal.plan(NIGHT), rehearsal.plan({ title: 'Another', date: '2026-10-15' })];
   night.act('block.start', night.block('A'), { at: '22:00' });
   expect(shootsBySection([next.day.shoot, night.day.shoot], toMs(night.time('00:10')))).toMatchObject([
     { section: 'Today', shoots: [{ title: 'Night' }, { title: 'Another' }] },

@@ -70,10 +70,10 @@ test('only a producer changes the currency, and every amount survives a trip to 
 });
 
 test('a removed shoot leaves the list and its project, and is restored whole', () => {
-  const workspace = rehearse();
-  const shoot = workspace.plan(DAY);
+  const rehearsal = rehearse();
+  const shoot = rehearsal.plan(DAY);
   const projectId = randomUUID();
-  workspace.act('project.add', { id: projectId, name: 'Kite' });
+  rehearsal.act('project.add', { id: projectId, name: 'Kite' });
   shoot.act('shoot.setProject', { projectId });
   expect(hasCallsOut(shoot.day)).toBe(false);
   shoot.act('callsheet.send');

@@ -19,7 +19,7 @@ import { read } from './reading';
 const KINDS = ['locations', 'schedule', 'shots', 'crew', 'budget'];
 const newId = randomUUID;
 
-function load(company, shoot, kind, file, sheet = daySheet(kind, shoot.day, company.office)) {
+function load(company, shoot, kind, file, sheet = daySheet(kind, shoot.day, company.workspace)) {
   const reading = read(kind, file, { date: sheet.date, check: sheet.check });
   const outcomes = planImport(sheet, reading, newId).map(({ outcome }) => outcome);
   return { outcomes, ...shoot.act('batch', { actions: stepsToImport(sheet, reading, { newId }) }, { by: 'producer' }) };
@@ -76,16 +76,16 @@ test('every grid exports a file that imports back unchanged, here or onto an emp
   shoot.act('block.edit', { id: shoot.block('Basement').id, set: twin });
 
   for (const kind of KINDS) {
-    const file = exportSheet(daySheet(kind, shoot.day, company.office));
+    const file = exportSheet(daySheet(kind, shoot.day, company.workspace));
     expect(file).not.toMatch(/(^|,)"?[=+@]/m);
     expect(load(company, shoot, kind, file).changes).toEqual([]);
     load(company, copy, kind, file);
-    expect(exportSheet(daySheet(kind, copy.day, company.office))).toBe(file);
+    expect(exportSheet(daySheet(kind, copy.day, company.workspace))).toBe(file);
   }
   expect(copy.day.budgetCategories.size).toBe(3);
 
   copy.act('plan.moveScenes', { ids: [copy.block('Picnic').id] });
-  for (const sheet of [contactSheet, placeSheet, pileSheet].map((open) => open(company.office))) {
+  for (const sheet of [contactSheet, placeSheet, pileSheet].map((open) => open(company.workspace))) {
     expect(sheet.rows).not.toEqual([]);
     expect(load(company, copy, sheet.kind, exportSheet(sheet), sheet).changes).toEqual([]);
   }
@@ -131,10 +131,10 @@ test('nothing is written while a question is open, and one undo takes an import 
   );
 
   const { actionId } = load(company, shoot, 'crew', 'Name,Email,Reports to\nIda Moss,ida@example.test,Barn');
-  expect(company.office.contacts.size).toBe(1);
+  expect(company.workspace.contacts.size).toBe(1);
   shoot.act('undo', { actionId }, { by: 'producer' });
   expect(
-    [shoot.day.shots, shoot.day.bookings, shoot.day.locations, company.office.contacts].map(({ size }) => size),
+    [shoot.day.shots, shoot.day.bookings, shoot.day.locations, company.workspace.contacts].map(({ size }) => size),
   ).toEqual([0, 0, 0, 0]);
 });
 
@@ -162,5 +162,5 @@ test('a date of birth books a minor by the date of the shoot, and is stored nowh
   const shoot = company.plan();
   load(company, shoot, 'crew', 'Name,DOB\nMia Lund,2008-10-15');
   expect(shoot.person('Mia Lund')).toMatchObject({ isMinor: true, age: 17 });
-  expect(JSON.stringify([shoot.day.bookings.all(), company.office.contacts.all()])).not.toContain('2008-10-15');
+  expect(JSON.stringify([shoot.day.bookings.all(), company.workspace.contacts.all()])).not.toContain('2008-10-15');
 });

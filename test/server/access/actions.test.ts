@@ -17,7 +17,7 @@ beforeAll(async () => {
   untouched = await everythingIn(site);
   const { shoots } = (await site.call('owner', 'GET', '/shoots')).body;
   for (const scope of [WORKSPACE, ...shoots.map(({ id }) => id)])
-    scopes.set(scope, (await site.server.services.ledgers.of(site.workspaceId).scope(scope)).tables);
+    scopes.set(scope, (await site.server.services.workspaceLogs.of(site.workspaceId).scope(scope)).tables);
 });
 afterEach(async () => expect(await everythingIn(site)).toEqual(untouched));
 afterAll(() => site.close());
@@ -25,7 +25,7 @@ afterAll(() => site.close());
 /** A row for each action: its type, the roles that may send it, and the steps that end with it. */
 function rows(ids = idsIn(staged.dayId)) {
   const known = { workspaceId: site.workspaceId, heldId: idsIn(staged.lockedId).held, at: toIso(site.now()) };
-  const table = actionTable({ ...staged, ...known, ids, office: idsIn('office'), members: MEMBERS });
+  const table = actionTable({ ...staged, ...known, ids, workspace: idsIn('workspace'), members: MEMBERS });
   const all = Object.entries(table).flatMap(([heading, entries]) =>
     Object.entries(entries).flatMap(([types, { $on = staged.dayId, $after, ...args }]) =>
       types.split(' ').map((type) => ({ type, roles: LETS_IN[heading], action: step(type, args, $on), $after })),

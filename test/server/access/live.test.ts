@@ -22,7 +22,7 @@ test('the live socket tells each listener only what is theirs, and closes when t
   async function write(text) {
     await site.act('booking.edit', { id: idsIn(dayId).booking, set: { notes: `SECRET ${text}` } }, { shootId: dayId });
     await site.act('shot.note', { id: idsIn(otherId).shot, notes: `SECRET ${text}` }, { shootId: otherId });
-    await site.act('contact.edit', { id: idsIn('office').contact, set: { role: `SECRET ${text}` } });
+    await site.act('contact.edit', { id: idsIn('workspace').contact, set: { role: `SECRET ${text}` } });
     await site.act('shot.note', { id: idsIn(dayId).shot, notes: `Shot ${text}` }, { shootId: dayId });
     await site.act('workspace.edit', { id: site.workspaceId, set: { name: `Renamed ${text}` } });
   }

@@ -56,19 +56,19 @@ export async function stageProduction(site) {
   const late = step('booking.checkIn', { id: idsIn(locked.id).booking }, locked.id);
   await site.send('ad', { ...late, id: idsIn(locked.id).held });
 
-  const office = idsIn('office');
+  const workspace = idsIn('workspace');
   const actions = [
-    step('contact.add', { id: office.contact, personName: 'SECRET contact' }),
-    step('place.add', { id: office.place, name: 'SECRET place' }),
-    step('project.add', { id: office.project, name: 'SECRET project' }),
-    step('unscheduledScene.add', { id: office.scene, sceneLabel: 'SECRET scene' }),
-    step('shotList.add', { id: office.shotList, name: 'SECRET list', scenes: SCENES }),
+    step('contact.add', { id: workspace.contact, personName: 'SECRET contact' }),
+    step('place.add', { id: workspace.place, name: 'SECRET place' }),
+    step('project.add', { id: workspace.project, name: 'SECRET project' }),
+    step('unscheduledScene.add', { id: workspace.scene, sceneLabel: 'SECRET scene' }),
+    step('shotList.add', { id: workspace.shotList, name: 'SECRET list', scenes: SCENES }),
     step('deadlinePreset.save', { name: 'SECRET preset', limits: { ageBands: [] } }),
-    step('member.invite', { id: office.removed, email: REMOVED, role: 'owner' }),
+    step('member.invite', { id: workspace.removed, email: REMOVED, role: 'owner' }),
   ];
   await site.act('batch', { actions });
   await site.session(REMOVED);
-  await site.act('member.remove', { id: office.removed });
+  await site.act('member.remove', { id: workspace.removed });
   await createWorkspace(site.server.services, { ...COMPANY, name: 'Rival', ownerName: 'Rex', email: OUTSIDER });
   await site.mails();
   return {
@@ -85,7 +85,7 @@ export async function stageProduction(site) {
 
 /** Every record and job of the site's workspace. */
 export async function everythingIn({ database, server, workspaceId }) {
-  await server.services.ledgers.of(workspaceId).file();
+  await server.services.workspaceLogs.of(workspaceId).file();
   const names = (await database.db.collections()).map(({ collectionName }) => collectionName).sort();
   const kept = names.filter((name) => !['actionLog', 'counters', 'presence'].includes(name));
   return Promise.all(kept.map((name) => database.db.collection(name).find({ workspaceId }).sort('_id').toArray()));

@@ -47,7 +47,7 @@ function callOf(route) {
     sha256: staged.file.sha256,
     name: 'budget.csv',
   };
-  const records = [{ collection: 'contacts', id: idsIn('office').contact }];
+  const records = [{ collection: 'contacts', id: idsIn('workspace').contact }];
   const body = method === 'POST' ? { ...staged.file, actions: [], decision: 'approved', records } : undefined;
   return [method, `${pattern.replace(/:(\w+)/g, (_, name) => params[name])}?search=SECRET`, body];
 }

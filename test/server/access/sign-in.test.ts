@@ -82,7 +82,7 @@ test('150 people behind one address each mistype and sign in, while another ther
   const actions = emails.map((each) =>
     step('member.add', { id: randomUUID(), name: 'Crew', email: each, role: 'shooter' }),
   );
-  await site.server.services.ledgers.of(site.workspaceId).perform(SYSTEM, step('batch', { actions }));
+  await site.server.services.workspaceLogs.of(site.workspaceId).perform(SYSTEM, step('batch', { actions }));
   const replies = await times(150, async (turn) => {
     await post(turn, '/auth/token', { email, code: '00000000' });
     await post(turn, '/auth/code', { email: emails[turn] });

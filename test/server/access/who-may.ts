@@ -43,15 +43,15 @@ export const NO_MEMBER_SENDS = `
   budgetChange.answer callsheet.answer callsheet.markOpened callsheet.recordDelivery member.add workspace.create
   member.endSignIn
   person.eraseFromDay person.eraseFromWorkspace shoot.forgetSample shoot.markSample
-  release.file release.noteMail release.rejectSignature release.resume release.signByLink
+  release.attachPdf release.noteMail release.rejectSignature release.resume release.signByLink
   callsheet.recordTestFailure member.noteInvitation restore.apply restore.hold
-  wrapReport.fail wrapReport.file wrapReport.noteDelivery`.match(/\S+/g);
+  wrapReport.fail wrapReport.attachPdfs wrapReport.noteDelivery`.match(/\S+/g);
 
 /**
- * Each action under those who may send it, with arguments that apply. `ids` are the day's records and `office` the
+ * Each action under those who may send it, with arguments that apply. `ids` are the day's records and `workspace` the
  * workspace's. `$on` names another shoot, and `$after` an action that must come first.
  */
-export function actionTable({ ids, office, members, dayId, otherId, lockedId, newId, file, at, ...staged }) {
+export function actionTable({ ids, workspace, members, dayId, otherId, lockedId, newId, file, at, ...staged }) {
   const edit = (id, set) => ({ id, set });
   return {
     owners: {
@@ -79,7 +79,7 @@ export function actionTable({ ids, office, members, dayId, otherId, lockedId, ne
       'shoot.duplicate': { fromShootId: dayId, date: '2026-10-20', $on: newId },
       'shoot.edit': edit(dayId, { type: 'production' }),
       'shoot.archive shoot.restore schedule.sortByTime deadlines.usePreset': {},
-      'shoot.setProject': { projectId: office.project },
+      'shoot.setProject': { projectId: workspace.project },
       'shoot.rescue': { loseShotIds: [ids.shot], $after: 'shoot.edit' },
       'deadlines.edit': edit(dayId, { graceMinutes: 3 }),
       'deadlinePreset.save': { name: 'New', limits: { ageBands: [] } },
@@ -107,7 +107,7 @@ export function actionTable({ ids, office, members, dayId, otherId, lockedId, ne
       'shot.assign': { id: ids.shot, shooterId: members.shooterB.id },
       'shot.assignMany': { shots: [{ id: ids.shot, shooterId: members.shooterB.id }] },
       'shotList.add': { id: newId, name: 'New', scenes: SCENES },
-      'shotList.remove': { id: office.shotList },
+      'shotList.remove': { id: workspace.shotList },
       'take.roll': { id: newId, shotId: ids.shot },
       'take.cut take.approve take.mark': { id: ids.take },
       'take.edit': edit(ids.take, { note: 'New' }),
@@ -135,7 +135,7 @@ export function actionTable({ ids, office, members, dayId, otherId, lockedId, ne
         signature: file,
       },
       'release.remove': { id: ids.release },
-      'release.settleSigner': { id: ids.signed, samePerson: false },
+      'release.confirmSigner': { id: ids.signed, samePerson: false },
       'release.sendCopy': { id: ids.signed, email: 'new@example.test' },
       'release.void': { id: ids.signed, reason: 'New' },
       'budgetChange.request': { id: newId, categoryId: ids.category, amount: 1, reason: 'New' },
@@ -147,15 +147,15 @@ export function actionTable({ ids, office, members, dayId, otherId, lockedId, ne
       'incident.edit': edit(ids.incident, { note: 'New' }),
       'incident.remove': { id: ids.incident },
       'contact.add': { id: newId, personName: 'New' },
-      'contact.edit': edit(office.contact, { role: 'New' }),
-      'contact.remove': { id: office.contact },
-      'place.edit': edit(office.place, { name: 'New' }),
-      'place.remove': { id: office.place },
-      'project.edit': edit(office.project, { name: 'New' }),
-      'project.remove': { id: office.project },
-      'unscheduledScene.add': { id: newId, projectId: office.project },
-      'unscheduledScene.edit': edit(office.scene, { notes: 'New' }),
-      'unscheduledScene.remove unscheduledScene.schedule': { id: office.scene },
+      'contact.edit': edit(workspace.contact, { role: 'New' }),
+      'contact.remove': { id: workspace.contact },
+      'place.edit': edit(workspace.place, { name: 'New' }),
+      'place.remove': { id: workspace.place },
+      'project.edit': edit(workspace.project, { name: 'New' }),
+      'project.remove': { id: workspace.project },
+      'unscheduledScene.add': { id: newId, projectId: workspace.project },
+      'unscheduledScene.edit': edit(workspace.scene, { notes: 'New' }),
+      'unscheduledScene.remove unscheduledScene.schedule': { id: workspace.scene },
     },
     everyone: {
       'shot.add': { id: newId, blockId: ids.block, label: 'New' },

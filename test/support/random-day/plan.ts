@@ -23,7 +23,7 @@ export const plans = fc.record({
 export function planDay({ type, blocks, lunchAt, mealSlack, minorSlack, wrapSlack }) {
   let ids = 0;
   const newId = () => deriveId('random day', ids++);
-  const workspace = rehearse(newId);
+  const rehearsal = rehearse(newId);
   const clock = (minutes) => toIso((8 * 60 + minutes) * MINUTE).slice(11, 16);
   const due = {};
   let elapsed = 0;
@@ -48,7 +48,7 @@ export function planDay({ type, blocks, lunchAt, mealSlack, minorSlack, wrapSlac
       { type: blockType, shots, notes: block.hasMinor ? 'Mia' : undefined },
     ];
   });
-  const shoot = workspace.plan({
+  const shoot = rehearsal.plan({
     type,
     wrap: clock(elapsed + wrapSlack),
     blocks: planned,
@@ -65,8 +65,8 @@ export function planDay({ type, blocks, lunchAt, mealSlack, minorSlack, wrapSlac
   return {
     shoot,
     newId,
-    office: workspace.office,
-    later: ['2026-10-15', '2026-10-16'].map((date) => workspace.plan({ type, date })),
+    workspace: rehearsal.workspace,
+    later: ['2026-10-15', '2026-10-16'].map((date) => rehearsal.plan({ type, date })),
     due: Object.fromEntries(
       Object.entries({ ...due, wrap: elapsed + wrapSlack }).map(([kind, minutes]) => [
         kind,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { type ArgsOf, type Decision, overageWords } from '@shootday/core';
+import { type ArgsOf, type Decision, overageText } from '@shootday/core';
 import { importSteps, readFile } from '@shootday/formats';
 import budget from './commercial/budget.csv?raw';
 import type { SampleShoot, SampleShoots } from './script';
@@ -37,7 +37,7 @@ export async function addBudget({ dayOne, dayTwo }: SampleShoots): Promise<void>
     'approved',
   );
   for (const change of dayOne.day.budgetChanges.where('id', id)) {
-    const words = overageWords(script.office.workspace.name, dayOne.day.shoot, change);
+    const words = overageText(script.workspace.settings.name, dayOne.day.shoot, change);
     const answer = {
       id,
       words,

@@ -18,7 +18,7 @@ export async function addCoverage({ wedding }: SampleShoots, storage: Storage): 
     wedding.act('shot.edit', { ...wedding.shot(label), set: { people } });
 
   for (const [label, rows] of Object.entries(GROUP_ROWS)) {
-    const image = await keepDrawing({ storage }, wedding.script.office.workspace.id, groupSketch(rows));
+    const image = await keepDrawing({ storage }, wedding.script.workspace.settings.id, groupSketch(rows));
     wedding.act('shot.edit', { ...wedding.shot(label), set: { image } });
   }
 

@@ -12,8 +12,8 @@ import { wedding } from './wedding';
 import { addWrap } from './wrap';
 
 /** The invented shoots that a new workspace can start with. */
-export const sampleShoots: Samples = async ({ office, now, storage }) => {
-  const script = new Script(office, now);
+export const sampleShoots: Samples = async ({ workspace, now, storage }) => {
+  const script = new Script(workspace, now);
   const shoots = { ...commercial(script), wedding: wedding(script) };
   for (const addSubject of [addPlanning, addDeadlines, addCallsheet, addCoverage, addReleases, addBudget, addWrap])
     await addSubject(shoots, storage);

@@ -41,16 +41,16 @@ function load(shoot: SampleShoot, name: string, sheet: PlanSheet, text: string):
 }
 
 export async function addPlanning({ dayOne, dayTwo, wedding }: SampleShoots, storage: Storage): Promise<void> {
-  const { office } = dayOne.script;
+  const { workspace } = dayOne.script;
   const projectId = randomUUID();
   dayOne.act('project.add', { id: projectId, name: dayOne.day.shoot.title });
   for (const shoot of [dayOne, dayTwo]) shoot.act('shoot.setProject', { projectId });
 
   load(dayOne, 'the breakdown', daySheet('schedule', dayOne.day), BREAKDOWN);
   load(dayOne, 'the camera notes', daySheet('shots', dayOne.day), CAMERA_NOTES);
-  load(dayOne, 'the pickups', pileSheet(office, projectId), PICKUPS);
+  load(dayOne, 'the pickups', pileSheet(workspace, projectId), PICKUPS);
   for (const { label, svg } of STORYBOARD) {
-    const image = await keepDrawing({ storage }, office.workspace.id, svg);
+    const image = await keepDrawing({ storage }, workspace.settings.id, svg);
     dayOne.act('shot.edit', { ...dayOne.shot(label), set: { image } });
   }
 

@@ -14,12 +14,12 @@ function scrawl(name: string): string {
 }
 
 async function sign(shoot: SampleShoot, storage: Storage, at: string, who: Partial<Signer>): Promise<void> {
-  const { office } = shoot.script;
+  const { workspace } = shoot.script;
   const { signerName = '', ...signer } = knownSigner(shoot.day, who);
   const hand = (name: string): Promise<FileRef | undefined> =>
-    keepDrawing({ storage }, office.workspace.id, scrawl(name));
+    keepDrawing({ storage }, workspace.settings.id, scrawl(name));
   const evidence = {
-    terms: termsFor(office, shoot.day, termsKindOf(signer)),
+    terms: termsFor(workspace, shoot.day, termsKindOf(signer)),
     signature: await hand(signerName),
     guardianSignature: signer.guardianName ? await hand(signer.guardianName) : undefined,
   };

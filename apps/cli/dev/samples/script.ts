@@ -8,7 +8,6 @@ import {
   emptyTables,
   instantAt,
   minutesLater,
-  type Office,
   runAction,
   ScratchWorld,
   type Step,
@@ -16,6 +15,7 @@ import {
   type Tables,
   toIso,
   WORKSPACE,
+  type Workspace,
 } from '@shootday/core';
 import type { SampleAction } from '@shootday/server';
 
@@ -25,25 +25,25 @@ export class Script {
   private readonly world: ScratchWorld;
 
   constructor(
-    office: Office,
+    workspace: Workspace,
     readonly now: number,
   ) {
-    this.world = new ScratchWorld((scope) => (scope === WORKSPACE ? (office as unknown as Tables) : emptyTables()));
+    this.world = new ScratchWorld((scope) => (scope === WORKSPACE ? (workspace as unknown as Tables) : emptyTables()));
   }
 
-  get office(): Office {
-    return this.world.draft(WORKSPACE).editors;
+  get workspace(): Workspace {
+    return this.world.workingCopy(WORKSPACE).editors;
   }
 
   /** The first member with the first of these roles that anyone has. */
   member(...roles: ('owner' | 'producer' | 'ad')[]): Actor {
-    const [member] = [...roles, 'owner' as const].flatMap((role) => this.office.members.where('role', role));
+    const [member] = [...roles, 'owner' as const].flatMap((role) => this.workspace.members.where('role', role));
     if (!member) throw new Error('The workspace has no owner.');
     return { id: member.id, role: member.role };
   }
 
   day(shootId: string): Day {
-    const day = asDay(this.world.draft(shootId).tables);
+    const day = asDay(this.world.workingCopy(shootId).tables);
     if (!day) throw new Error('The sample shoot has not been created.');
     return day;
   }

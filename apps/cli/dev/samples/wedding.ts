@@ -24,8 +24,8 @@ export function wedding(script: Script): SampleShoot {
   shoot.act('block.edit', { ...shoot.block('Ceremony'), set: { fixed: true } });
 
   const shooterIds = SHOOTERS.map(({ name, email }) => {
-    const id = script.office.members.where('email', email)[0]?.id ?? randomUUID();
-    if (!script.office.members.get(id))
+    const id = script.workspace.members.where('email', email)[0]?.id ?? randomUUID();
+    if (!script.workspace.members.get(id))
       script.play(SYSTEM, step('member.add', { id, name, email, role: 'shooter', sample: true }));
     shoot.act('booking.add', { id: randomUUID(), personName: name, email, role: 'Photographer', department: 'Camera' });
     return id;

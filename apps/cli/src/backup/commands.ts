@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { count } from '@shootday/core';
-import { retryMail, settlePausedMail } from '@shootday/server';
+import { decidePausedMail, retryMail } from '@shootday/server';
 import type { DataOptions } from '../data-folder';
 import { withInstallation } from '../installation';
 import { anyServerRuns } from '../running-servers';
@@ -47,7 +47,7 @@ export function mailCommand(verdict: 'send' | 'discard' | 'retry', options: Data
     if (verdict === 'retry')
       return console.log(`${count(await retryMail(database), 'waiting mail')} will be tried now.`);
     console.log(
-      `${count(await settlePausedMail(database, verdict), 'paused mail')} will be ${verdict === 'send' ? 'sent' : 'marked failed'}.`,
+      `${count(await decidePausedMail(database, verdict), 'paused mail')} will be ${verdict === 'send' ? 'sent' : 'marked failed'}.`,
     );
   });
 }

@@ -2,7 +2,7 @@ import { type BudgetChange, type BudgetFigures, line, overageDrafts, PAYER_LABEL
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Across, Button, type Colour, List, Row, Screen, SectionHeading, Stack, Text, useSheets } from '../kit';
+import { Button, type Colour, HStack, List, Row, Screen, SectionHeading, Stack, Text, useSheets } from '../kit';
 import { useOpenedItem } from '../navigation/use-opened-item';
 import { useDay, useMayChange } from '../shoots/shoot-context';
 import { BudgetBar } from './budget-bar';
@@ -14,7 +14,7 @@ import { RequestChangeSheet } from './request-change-sheet';
 import { useBudget, useMoney } from './use-budget';
 
 // In characters, on the narrowest phone.
-const LONGEST_FIGURE = 12;
+const MAX_FIGURE_LENGTH = 12;
 const styles = StyleSheet.create({
   category: { paddingVertical: 10 },
   first: { flexShrink: 1 },
@@ -28,7 +28,7 @@ function Total({ total }: { total: BudgetFigures }): ReactNode {
   const { planned, actual, variance } = total;
   return (
     <Stack padded gap="xs">
-      <Text kind={money.plain(actual).length > LONGEST_FIGURE ? 'title' : 'figure'}>{money.plain(actual)}</Text>
+      <Text kind={money.plain(actual).length > MAX_FIGURE_LENGTH ? 'title' : 'figure'}>{money.plain(actual)}</Text>
       <Text colour="soft">
         <Text kind="strong" colour={colourOf(variance)}>
           {variance === 0 ? 'On' : `${money.plain(Math.abs(variance))} ${variance > 0 ? 'over' : 'under'}`}
@@ -50,22 +50,22 @@ function CategoryRow({
   const { name, planned, actual, variance, pending } = figures;
   return (
     <Stack padded gap="none" accessible role="group" aria-label={name} style={styles.category}>
-      <Across>
+      <HStack>
         <Text kind="strong" numberOfLines={2} style={styles.first}>
           {name}
         </Text>
         <Text kind="strong" style={styles.last}>
           {money.plain(actual)}
         </Text>
-      </Across>
-      <Across>
+      </HStack>
+      <HStack>
         <Text kind="small" colour="soft" style={styles.first}>
           {line(`Planned ${money.plain(planned)}`, pending !== 0 && `${money.signed(pending)} pending`)}
         </Text>
         <Text kind="smallStrong" colour={colourOf(variance)} style={styles.last}>
           {variance === 0 ? 'On plan' : money.signed(variance)}
         </Text>
-      </Across>
+      </HStack>
       <BudgetBar figures={figures} scale={scale} />
     </Stack>
   );

@@ -10,7 +10,7 @@ import {
 } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Across, Button, Row, SPACE, Tag, Text, useSheets } from '../kit';
+import { Button, HStack, Row, SPACE, Tag, Text, useSheets } from '../kit';
 import { useDay, useMayChange } from '../shoots/shoot-context';
 import { ChangeSheet } from './change-sheet';
 import { useMoney } from './use-budget';
@@ -40,10 +40,10 @@ export function ChangeRow({ change, waiting }: { change: BudgetChange; waiting?:
         </Text>
       </Row>
       {decidable && (
-        <Across style={styles.buttons}>
+        <HStack style={styles.buttons}>
           <Button grow label="Reject" spoken={`Reject: ${reason}`} colour="red" onPress={() => show('rejected')} />
           <Button grow label="Approve" spoken={`Approve: ${reason}`} colour="green" onPress={() => show('approved')} />
-        </Across>
+        </HStack>
       )}
     </>
   );

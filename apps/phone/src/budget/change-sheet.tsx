@@ -1,4 +1,4 @@
-import { useClient, useOffice } from '@shootday/client/react';
+import { useClient, useWorkspace } from '@shootday/client/react';
 import {
   agreementLabel,
   type BudgetChange,
@@ -106,14 +106,14 @@ function AwaitingClient({ change }: { change: BudgetChange }): ReactNode {
 /** With `confirming`, it asks for the second tap that money needs. */
 export function ChangeSheet({ id, confirming }: { id: string; confirming?: Decision }): ReactNode {
   const day = useDay();
-  const office = useOffice();
+  const workspace = useWorkspace();
   const act = useAct();
   const clock = useClock();
   const money = useMoney();
   const { changes, categories, waiting } = useBudget();
   const producer = useMayChange(PRODUCERS);
   const change = changes.find((each) => each.id === id);
-  if (!change || !office) return <Sheet title="This request was withdrawn." />;
+  if (!change || !workspace) return <Sheet title="This request was withdrawn." />;
 
   const { status, decidedAt, receipt } = change;
   const amount = money.signed(change.amount);
@@ -152,12 +152,12 @@ export function ChangeSheet({ id, confirming }: { id: string; confirming?: Decis
       <Row
         title={
           decidedAt
-            ? `${status === 'approved' ? 'Approved' : 'Rejected'} by ${memberName(office, change.decidedBy)}, ${clock(decidedAt)}`
+            ? `${status === 'approved' ? 'Approved' : 'Rejected'} by ${memberName(workspace, change.decidedBy)}, ${clock(decidedAt)}`
             : deciding
               ? 'Your decision is waiting to be sent'
               : `If approved: ${money.plain(actual)} becomes ${money.plain(actual + change.amount)}`
         }
-        detail={`Asked by ${memberName(office, change.requestedBy)}, ${clock(change.requestedAt)}`}
+        detail={`Asked by ${memberName(workspace, change.requestedBy)}, ${clock(change.requestedAt)}`}
       />
       {!confirming && !deciding && <ChangeActions change={change} />}
       {!!receipt && (

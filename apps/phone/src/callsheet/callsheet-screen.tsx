@@ -16,7 +16,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
-import { Across, Bar, Button, Choice, Empty, List, Screen, SearchField, SPACE, Stack, Text, useSheets } from '../kit';
+import { Bar, Button, Choice, Empty, HStack, List, Screen, SearchField, SPACE, Stack, Text, useSheets } from '../kit';
 import { useOpenedItem } from '../navigation/use-opened-item';
 import { NoticesButton } from '../outbox/notices-button';
 import { useDay, useMayChange } from '../shoots/shoot-context';
@@ -42,7 +42,7 @@ function Tools({ untold }: { untold: number }): ReactNode {
   const day = useDay();
   const offer = slipOffer(day, useNow());
   return (
-    <Across>
+    <HStack>
       {day.shoot.calledOff && untold > 0 ? (
         <Button
           grow={3}
@@ -64,7 +64,7 @@ function Tools({ untold }: { untold: number }): ReactNode {
       )}
       <Button grow={1.8} icon={NotebookPen} label="Notes" onPress={() => open(<NotesSheet />)} disabled={!mayChange} />
       <NoticesButton screen="callsheet" ItemSheet={RecipientSheet} />
-    </Across>
+    </HStack>
   );
 }
 
@@ -97,14 +97,14 @@ export function CallsheetScreen(): ReactNode {
         ) : (
           <Bar label="Confirmed" value={confirmed} of={people.length} colour="green" />
         )}
-        <Across>
+        <HStack>
           <Stack grow>
             <Text kind="small" colour={latest && isDraft ? 'amber' : 'soft'} numberOfLines={1}>
               {detail}
             </Text>
           </Stack>
           <Text kind="smallStrong">Lunch for {lunchCount(day)}</Text>
-        </Across>
+        </HStack>
       </Stack>
       <UnsentMail />
       {people.length > 0 && <Tools untold={reach.affected} />}
@@ -127,7 +127,7 @@ export function CallsheetScreen(): ReactNode {
   return (
     <Screen
       footer={
-        <Across>
+        <HStack>
           <Button grow={2} label="PDF" onPress={() => open(<PdfSheet />)} />
           {mayChange && (
             <>
@@ -145,7 +145,7 @@ export function CallsheetScreen(): ReactNode {
               )}
             </>
           )}
-        </Across>
+        </HStack>
       }
     >
       <List

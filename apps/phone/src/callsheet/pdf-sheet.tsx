@@ -15,12 +15,12 @@ async function presentCallsheet(client: Client, day: Day, use: PdfUse): Promise<
   const url = client.connection === 'online' && (await callsheetPdfUrl(client, day.shoot.id).catch(() => undefined));
   if (url) return presentPdf(url, callsheetTitle(day.shoot, revision), use);
 
-  const workspace = client.office()?.workspace;
-  if (!workspace) throw new Error('This phone has not fetched the workspace yet. Try again with signal.');
-  const logo = workspace.logo && (await client.files.uri(workspace.logo).catch(() => undefined));
+  const settings = client.workspace()?.settings;
+  if (!settings) throw new Error('This phone has not fetched the workspace yet. Try again with signal.');
+  const logo = settings.logo && (await client.files.uri(settings.logo).catch(() => undefined));
   const next = nextShootDay(client.shoots(), day.shoot);
   return presentPaperwork(
-    callsheetPaperwork({ workspace, day, revision, logo, nextDay: next && client.day(next.id) }),
+    callsheetPaperwork({ settings, day, revision, logo, nextDay: next && client.day(next.id) }),
     use,
   );
 }

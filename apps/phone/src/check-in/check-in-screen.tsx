@@ -15,7 +15,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useMemo, useState } from 'react';
 import { Button, Choice, Screen, SearchField, SPACE, Stack, Text, TitleBar, useSheets } from '../kit';
 import { useDay, useMayChange } from '../shoots/shoot-context';
-import { CheckOutSheet } from '../times/check-out-sheet';
+import { CheckOutSheet } from '../time-cards/check-out-sheet';
 import { AddPersonSheet } from './add-person-sheet';
 import { PeopleList } from './people-list';
 

@@ -4,12 +4,12 @@ import {
   coverage,
   groupBy,
   line,
-  type Office,
   type Shot,
   sceneNow,
   searchable,
   shooterNames,
   tallyShots,
+  type Workspace,
 } from '@shootday/core';
 import Camera from 'lucide-react-native/icons/camera';
 import X from 'lucide-react-native/icons/x';
@@ -22,7 +22,7 @@ import { UNASSIGNED } from './lane-row';
 type Selection = ReadonlySet<string> | undefined;
 
 interface AllShotsProps {
-  office: Office;
+  workspace: Workspace;
   /** The one lane to show: a shooter's id, or `UNASSIGNED`. */
   laneId: string | undefined;
   onAllLanes(): void;
@@ -34,7 +34,7 @@ interface AllShotsProps {
 }
 
 export function AllShots({
-  office,
+  workspace,
   laneId,
   onAllLanes,
   query,
@@ -45,12 +45,12 @@ export function AllShots({
   const day = useDay();
   const clock = useClock();
   const now = useNow();
-  const whole = useMemo(() => coverage(office, day), [office, day]);
+  const whole = useMemo(() => coverage(workspace, day), [workspace, day]);
   const lane = whole.lanes.find(({ shooterId = UNASSIGNED }) => shooterId === laneId);
   const { shots } = lane ?? whole;
   const currentBlockId = useMemo(() => sceneNow(day, now).current?.block.id, [day, now]);
   const wanted = useDeferredValue(query);
-  const whose = useCallback((shot: Shot) => shooterNames(office, day, shot), [office, day]);
+  const whose = useCallback((shot: Shot) => shooterNames(workspace, day, shot), [workspace, day]);
   const items = useMemo(() => {
     const found = searchable(shots, (shot) => line(shot.label, shot.people, whose(shot)))(wanted);
     return [...groupBy(found, ({ blockId }) => day.blocks.get(blockId))].flatMap(([block, inBlock]) =>

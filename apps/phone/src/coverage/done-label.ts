@@ -3,6 +3,8 @@ import { type Shot, usualCredit } from '@shootday/core';
 
 /** Someone with a camera who ticks off another's shot takes the credit, and the button says so. */
 export function doneLabel(client: Client, shootId: string, shot: Shot): string {
-  const [office, day] = [client.office(), client.day(shootId)];
-  return office && day && usualCredit(office, day, client.actor.id, shot) !== shot.shooterId ? 'I got it' : 'Done';
+  const [workspace, day] = [client.workspace(), client.day(shootId)];
+  return workspace && day && usualCredit(workspace, day, client.actor.id, shot) !== shot.shooterId
+    ? 'I got it'
+    : 'Done';
 }

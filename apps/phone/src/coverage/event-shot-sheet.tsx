@@ -1,4 +1,4 @@
-import { useClient, useOffice } from '@shootday/client/react';
+import { useClient, useWorkspace } from '@shootday/client/react';
 import {
   allowedMinutes,
   EVERYONE,
@@ -33,7 +33,7 @@ import { ShotNoteSheet } from './shot-note-sheet';
 
 export function EventShotSheet({ id }: { id: string }): ReactNode {
   const day = useDay();
-  const office = useOffice();
+  const workspace = useWorkspace();
   const client = useClient();
   const { actor } = client;
   const act = useAct();
@@ -42,9 +42,9 @@ export function EventShotSheet({ id }: { id: string }): ReactNode {
   const staff = useMayChange();
   const unlocked = useMayChange(EVERYONE);
   const shot = day.shots.get(id);
-  if (!shot || !office) return <Sheet title="This shot was removed." />;
+  if (!shot || !workspace) return <Sheet title="This shot was removed." />;
   const { label, status, doneAt, shooterId, mustGet, lastChance, image } = shot;
-  const takesCredit = usualCredit(office, day, actor.id, shot) === actor.id;
+  const takesCredit = usualCredit(workspace, day, actor.id, shot) === actor.id;
   const finish = (
     <Button
       kind="solid"
@@ -61,7 +61,7 @@ export function EventShotSheet({ id }: { id: string }): ReactNode {
       title={label}
       detail={line(
         doneAt ? `Done ${clock(doneAt)}` : SHOT_STATUS_LABELS[status],
-        shooterNames(office, day, shot),
+        shooterNames(workspace, day, shot),
         formatMinutes(allowedMinutes(shot)),
         mustGet && (lastChance ? `Must get by ${clock(lastChance)}` : 'Must get'),
         shot.size,
@@ -75,11 +75,11 @@ export function EventShotSheet({ id }: { id: string }): ReactNode {
         {staff && takesCredit && isUnfinished(shot) && !!shooterId && shooterId !== actor.id && (
           <Button
             icon={Check}
-            label={`${shooterName(office, shooterId)} got it`}
+            label={`${shooterName(workspace, shooterId)} got it`}
             onPress={() => act('shot.finish', { id, shooterId })}
           />
         )}
-        {unlocked && takesCredit && status === 'done' && !shootersOf(office, day, shot).includes(actor.id) && (
+        {unlocked && takesCredit && status === 'done' && !shootersOf(workspace, day, shot).includes(actor.id) && (
           <Button icon={Check} label="I got it too" onPress={() => act('shot.finish', { id })} />
         )}
         <ButtonRow>

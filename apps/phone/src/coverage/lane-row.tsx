@@ -1,4 +1,4 @@
-import { useOffice } from '@shootday/client/react';
+import { useWorkspace } from '@shootday/client/react';
 import { idsOf, isOnTheTeam, isUnfinished, TAKING_OFF_NOTE } from '@shootday/core';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import { memo, type ReactNode } from 'react';
@@ -20,11 +20,11 @@ export const UNASSIGNED = 'unassigned';
 
 function ReassignTheRest({ shooterId, name }: Pick<LaneRowProps, 'shooterId' | 'name'>): ReactNode {
   const day = useDay();
-  const office = useOffice();
+  const workspace = useWorkspace();
   const act = useAct();
   return (
     <ReassignSheet ids={idsOf(day.shots.where('shooterId', shooterId).filter(isUnfinished))}>
-      {!!shooterId && office && isOnTheTeam(office, day, shooterId) && (
+      {!!shooterId && workspace && isOnTheTeam(workspace, day, shooterId) && (
         <Row
           colour="red"
           title={`Take ${name} off this event`}

@@ -5,12 +5,12 @@ import {
   coverage,
   line,
   mustGetsInDanger,
-  type Office,
   type OpenShot,
   openShots,
   type Shot,
   sceneLabel,
   sceneNow,
+  type Workspace,
 } from '@shootday/core';
 import Camera from 'lucide-react-native/icons/camera';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
@@ -29,11 +29,11 @@ const keyOf = (item: Item): string =>
   typeof item === 'string' ? item : 'shot' in item ? `card ${item.shot.id}` : item.id;
 const under = (heading: string, shots: Shot[]): Item[] => (shots.length > 0 ? [heading, ...shots] : []);
 
-export function MyShots({ office, shooterId }: { office: Office; shooterId: string }): ReactNode {
+export function MyShots({ workspace, shooterId }: { workspace: Workspace; shooterId: string }): ReactNode {
   const day = useDay();
   const now = useNow();
   const scene = useMemo(() => sceneNow(day, now), [day, now]);
-  const { lanes } = useMemo(() => coverage(office, day), [office, day]);
+  const { lanes } = useMemo(() => coverage(workspace, day), [workspace, day]);
   const { shots = [], done = 0, mustGetsLeft = 0 } = lanes.find((lane) => lane.shooterId === shooterId) ?? {};
   const { items, inDanger } = useMemo(() => {
     const mine = openShots(day, now).filter(({ shot }) => shot.shooterId === shooterId);
@@ -54,8 +54,8 @@ export function MyShots({ office, shooterId }: { office: Office; shooterId: stri
         shots.filter(({ status }) => status === 'done'),
       ),
     ];
-    return { items, inDanger: mustGetsInDanger(office, day, mine, now) };
-  }, [office, day, now, shooterId, shots]);
+    return { items, inDanger: mustGetsInDanger(workspace, day, mine, now) };
+  }, [workspace, day, now, shooterId, shots]);
 
   function draw(item: Item): ReactElement {
     if (typeof item === 'string') return <SectionHeading title={item} />;

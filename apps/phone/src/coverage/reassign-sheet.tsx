@@ -1,4 +1,4 @@
-import { useNow, useOffice, usePresence } from '@shootday/client/react';
+import { useNow, usePresence, useWorkspace } from '@shootday/client/react';
 import {
   coverage,
   describeAvailability,
@@ -24,17 +24,17 @@ interface ReassignProps {
 
 export function ReassignSheet({ ids, onDone, children }: ReassignProps): ReactNode {
   const day = useDay();
-  const office = useOffice();
+  const workspace = useWorkspace();
   const act = useAct();
   const lastHeard = usePresence();
   const now = useNow();
   const clock = useClock();
   const shots = ids.flatMap((id) => day.shots.get(id) ?? []).filter(isUnfinished);
   const [first] = shots;
-  if (!office || !first) return <Sheet title="There is nothing left to reassign.">{children}</Sheet>;
+  if (!workspace || !first) return <Sheet title="There is nothing left to reassign.">{children}</Sheet>;
 
-  const { lanes } = coverage(office, day);
-  const others = membersWithoutLane(office, lanes);
+  const { lanes } = coverage(workspace, day);
+  const others = membersWithoutLane(workspace, lanes);
   const wouldChange = (shooterId: string | undefined): boolean => shots.some((shot) => shot.shooterId !== shooterId);
   const giveTo = async (shooterId: string | null): Promise<void> => {
     const applied = await (shots.length === 1
@@ -49,13 +49,14 @@ export function ReassignSheet({ ids, onDone, children }: ReassignProps): ReactNo
         (lane) =>
           lane.shooterId &&
           wouldChange(lane.shooterId) &&
-          office.members.get(lane.shooterId) && (
+          workspace.members.get(lane.shooterId) && (
             <Row
               key={lane.shooterId}
               title={lane.name}
               detail={line(
                 workLeft(lane),
-                describeAvailability(office, day, lane.shooterId, now, clock) ?? lastHeardLabel(lane, lastHeard, now),
+                describeAvailability(workspace, day, lane.shooterId, now, clock) ??
+                  lastHeardLabel(lane, lastHeard, now),
               )}
               onPress={() => giveTo(lane.shooterId ?? null)}
             />

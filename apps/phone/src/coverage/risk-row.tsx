@@ -1,9 +1,9 @@
-import { describeMustGetRisk, type MustGetRisk, type Office } from '@shootday/core';
+import { describeMustGetRisk, type MustGetRisk, type Workspace } from '@shootday/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Across, Button, Icon, Press, SPACE, Stack, Text, themedStyles, useSheets } from '../kit';
+import { Button, HStack, Icon, Press, SPACE, Stack, Text, themedStyles, useSheets } from '../kit';
 import { useClock, useMayChange } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { EventShotSheet } from './event-shot-sheet';
@@ -18,7 +18,7 @@ const useStyles = themedStyles((theme) => ({
 }));
 
 /** It is as tall with a risk as without one, unless the shot's name is very long. */
-export function RiskRow({ office, risk }: { office: Office; risk: MustGetRisk | undefined }): ReactNode {
+export function RiskRow({ workspace, risk }: { workspace: Workspace; risk: MustGetRisk | undefined }): ReactNode {
   const styles = useStyles();
   const act = useAct();
   const clock = useClock();
@@ -28,31 +28,31 @@ export function RiskRow({ office, risk }: { office: Office; risk: MustGetRisk | 
   const size = { flex: 1, minHeight: TEXT_HEIGHT * fontScale, justifyContent: 'center' } as const;
   if (!risk)
     return (
-      <Across style={styles.row}>
+      <HStack style={styles.row}>
         <Stack gap="none" accessible style={size}>
-          <Across>
+          <HStack>
             <Icon of={CircleCheck} size={20} colour="green" />
             <Text kind="strong">None at risk</Text>
-          </Across>
+          </HStack>
           <Text kind="small" colour="soft">
             A must-get that its shooter cannot reach in time shows here, with the move that saves it.
           </Text>
         </Stack>
-      </Across>
+      </HStack>
     );
 
   const { shot, passed } = risk;
   return (
-    <Across style={styles.row}>
+    <HStack style={styles.row}>
       <Press pressed="dimmed" style={size} onPress={() => open(<EventShotSheet id={shot.id} />)}>
-        <Across>
+        <HStack>
           <Icon of={TriangleAlert} size={20} colour={passed ? 'red' : 'amber'} />
           <Text kind="strong" style={styles.title}>
             {shot.label}
           </Text>
-        </Across>
+        </HStack>
         <Text kind="small" colour="soft">
-          {describeMustGetRisk(office, risk, clock)}
+          {describeMustGetRisk(workspace, risk, clock)}
         </Text>
       </Press>
       {rescue && (
@@ -66,6 +66,6 @@ export function RiskRow({ office, risk }: { office: Office; risk: MustGetRisk | 
           />
         </Stack>
       )}
-    </Across>
+    </HStack>
   );
 }

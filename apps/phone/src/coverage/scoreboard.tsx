@@ -1,6 +1,6 @@
 import { blockTitle, describeNext, type SceneNow, type ShotTally, sceneLabel } from '@shootday/core';
 import type { ReactNode } from 'react';
-import { Across, Button, Row, SectionHeading, Stack, Text } from '../kit';
+import { Button, HStack, Row, SectionHeading, Stack, Text } from '../kit';
 import { useGo } from '../navigation/use-go';
 import { useClock, useMayChange } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
@@ -41,7 +41,7 @@ export function Scoreboard({ whole, scene }: { whole: ShotTally; scene: SceneNow
   const { done, shots, mustGetsLeft } = whole;
   return (
     <>
-      <Across padded style={{ alignItems: 'flex-start' }}>
+      <HStack padded style={{ alignItems: 'flex-start' }}>
         <Stack gap="none" accessible>
           <Text kind="figure">
             {done} of {shots.length}
@@ -58,7 +58,7 @@ export function Scoreboard({ whole, scene }: { whole: ShotTally; scene: SceneNow
             {mustGetsLeft === 1 ? 'must-get left' : 'must-gets left'}
           </Text>
         </Stack>
-      </Across>
+      </HStack>
       <Scene scene={scene} />
     </>
   );

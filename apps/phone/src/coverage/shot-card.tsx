@@ -4,7 +4,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { StoredImage } from '../files/stored-image';
-import { Across, Button, SPACE, Stack, Tag, Text, themedStyles, useSheets } from '../kit';
+import { Button, HStack, SPACE, Stack, Tag, Text, themedStyles, useSheets } from '../kit';
 import { useClock, useMayChange } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { EventShotSheet } from './event-shot-sheet';
@@ -38,17 +38,17 @@ export function ShotCard({ open: { shot, lastChance }, scene, atRisk }: ShotCard
   const { id, label, mustGet, image } = shot;
   return (
     <Stack style={styles.card}>
-      <Across wrap gap="xs">
+      <HStack wrap gap="xs">
         {mustGet && <Tag label={`Must get by ${clock(lastChance)}`} colour="amber" />}
         {atRisk && <Tag label="At risk" colour="red" />}
         <Text kind="small" colour="soft">
           {line(scene, formatMinutes(allowedMinutes(shot)))}
         </Text>
-      </Across>
+      </HStack>
       <Text kind="title" numberOfLines={3}>
         {label}
       </Text>
-      <Across>
+      <HStack>
         <Button
           grow
           kind="solid"
@@ -59,13 +59,13 @@ export function ShotCard({ open: { shot, lastChance }, scene, atRisk }: ShotCard
           onPress={() => act('shot.finish', { id })}
         />
         <Button label={`More for ${label}`} icon={Ellipsis} iconOnly onPress={() => open(<EventShotSheet id={id} />)} />
-      </Across>
-      <Across gap="m">
+      </HStack>
+      <HStack gap="m">
         <Stack grow gap="none">
           <ShotBrief shot={shot} lines={3} />
         </Stack>
         {image && <StoredImage file={image} label={`Reference for ${label}`} style={styles.picture} />}
-      </Across>
+      </HStack>
     </Stack>
   );
 }

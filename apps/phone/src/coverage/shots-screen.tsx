@@ -1,9 +1,9 @@
-import { useLive, useOffice } from '@shootday/client/react';
-import { EVERYONE, holdsACamera, type Office } from '@shootday/core';
+import { useLive, useWorkspace } from '@shootday/client/react';
+import { EVERYONE, holdsACamera, type Workspace } from '@shootday/core';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useCallback, useState } from 'react';
-import { Across, Button, Choice, Screen, SPACE, Stack, usePane, useSheets } from '../kit';
+import { Button, Choice, HStack, Screen, SPACE, Stack, usePane, useSheets } from '../kit';
 import { useOpenedItem } from '../navigation/use-opened-item';
 import { useParamOnce } from '../navigation/use-param-once';
 import { NoticesButton } from '../outbox/notices-button';
@@ -17,7 +17,7 @@ import { UnplannedShotSheet } from './unplanned-shot-sheet';
 
 type View = 'mine' | 'team' | 'all';
 
-function Shots({ office }: { office: Office }): ReactNode {
+function Shots({ workspace }: { workspace: Workspace }): ReactNode {
   'use memo';
   const day = useDay();
   const { open } = useSheets();
@@ -33,7 +33,7 @@ function Shots({ office }: { office: Office }): ReactNode {
   const teamIsBeside = usePane() === 'main';
   const view = teamIsBeside && chosen === 'team' ? 'all' : chosen;
   const views = {
-    ...(holdsACamera(office, day, me) && { mine: 'My shots' }),
+    ...(holdsACamera(workspace, day, me) && { mine: 'My shots' }),
     ...(!teamIsBeside && { team: 'Team' }),
     all: 'All shots',
   };
@@ -50,7 +50,7 @@ function Shots({ office }: { office: Office }): ReactNode {
   const mayChoose = Object.keys(views).some((other) => other !== view);
   const maySelect = mayReassign && view === 'all';
   const controls = selection ? (
-    <Across>
+    <HStack>
       <Button grow label="Cancel" onPress={() => setSelection(undefined)} />
       <Button
         grow={2}
@@ -59,19 +59,19 @@ function Shots({ office }: { office: Office }): ReactNode {
         disabled={selection.size === 0}
         onPress={() => open(<ReassignSheet ids={[...selection]} onDone={() => setSelection(undefined)} />)}
       />
-    </Across>
+    </HStack>
   ) : (
-    <Across>
+    <HStack>
       <Button
         grow={3}
         disabled={!mayAdd}
         icon={Plus}
         label="Add a shot"
-        onPress={() => open(<UnplannedShotSheet office={office} />)}
+        onPress={() => open(<UnplannedShotSheet workspace={workspace} />)}
       />
       {maySelect && <Button grow={2} icon={ListChecks} label="Select" onPress={() => setSelection(new Set())} />}
       <NoticesButton screen="shots" ItemSheet={EventShotSheet} wide={!maySelect} />
-    </Across>
+    </HStack>
   );
 
   return (
@@ -83,11 +83,11 @@ function Shots({ office }: { office: Office }): ReactNode {
       }
       footer={controls}
     >
-      {view === 'mine' && <MyShots office={office} shooterId={me} />}
-      {view === 'team' && <Team office={office} onShowLane={showLane} />}
+      {view === 'mine' && <MyShots workspace={workspace} shooterId={me} />}
+      {view === 'team' && <Team workspace={workspace} onShowLane={showLane} />}
       {view === 'all' && (
         <AllShots
-          office={office}
+          workspace={workspace}
           laneId={laneId}
           onAllLanes={() => show('all')}
           query={query}
@@ -101,7 +101,7 @@ function Shots({ office }: { office: Office }): ReactNode {
 }
 
 export function ShotsScreen(): ReactNode {
-  const office = useOffice();
+  const workspace = useWorkspace();
   useOpenedItem(EventShotSheet);
-  return office && <Shots office={office} />;
+  return workspace && <Shots workspace={workspace} />;
 }

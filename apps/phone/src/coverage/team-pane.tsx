@@ -1,4 +1,4 @@
-import { useOffice } from '@shootday/client/react';
+import { useWorkspace } from '@shootday/client/react';
 import type { ReactNode } from 'react';
 import { DeadlineLine } from '../deadlines/deadline-line';
 import { Screen } from '../kit';
@@ -8,10 +8,12 @@ import { Team } from './team';
 export function TeamPane(): ReactNode {
   'use memo';
   const go = useGo();
-  const office = useOffice();
+  const workspace = useWorkspace();
   return (
     <Screen header={<DeadlineLine />}>
-      {office && <Team office={office} onShowLane={(lane) => go('Tabs', { screen: 'Shots', params: { lane } })} />}
+      {workspace && (
+        <Team workspace={workspace} onShowLane={(lane) => go('Tabs', { screen: 'Shots', params: { lane } })} />
+      )}
     </Screen>
   );
 }

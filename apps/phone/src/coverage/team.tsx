@@ -4,8 +4,8 @@ import {
   describeAvailability,
   lastHeardLabel,
   mustGetRisks,
-  type Office,
   sceneNow,
+  type Workspace,
   workLeft,
 } from '@shootday/core';
 import Camera from 'lucide-react-native/icons/camera';
@@ -17,26 +17,26 @@ import { RiskRow } from './risk-row';
 import { Scoreboard } from './scoreboard';
 
 interface TeamProps {
-  office: Office;
+  workspace: Workspace;
   onShowLane(laneId: string): void;
 }
 
 /** The most urgent risk has a row that is always there, and the others come last, so that no shooter's row moves. */
-export function Team({ office, onShowLane }: TeamProps): ReactNode {
+export function Team({ workspace, onShowLane }: TeamProps): ReactNode {
   const lastHeard = usePresence();
   const now = useNow();
   const day = useDay();
   const clock = useClock();
-  const whole = useMemo(() => coverage(office, day), [office, day]);
+  const whole = useMemo(() => coverage(workspace, day), [workspace, day]);
   const scene = useMemo(() => sceneNow(day, now), [day, now]);
-  const risks = useMemo(() => mustGetRisks(office, day, now), [office, day, now]);
+  const risks = useMemo(() => mustGetRisks(workspace, day, now), [workspace, day, now]);
   const { lanes } = whole;
   const [mostUrgent, ...others] = risks;
   return (
     <Page>
       <Scoreboard whole={whole} scene={scene} />
       <SectionHeading title="Must-gets at risk" aside={others.length > 0 ? `${others.length} more below` : undefined} />
-      <RiskRow key={mostUrgent?.shot.id} office={office} risk={mostUrgent} />
+      <RiskRow key={mostUrgent?.shot.id} workspace={workspace} risk={mostUrgent} />
       <SectionHeading title="Shooters" />
       {lanes.map((lane) => (
         <LaneRow
@@ -47,7 +47,7 @@ export function Team({ office, onShowLane }: TeamProps): ReactNode {
           total={lane.shots.length}
           detail={[
             workLeft(lane),
-            describeAvailability(office, day, lane.shooterId, now, clock) ?? lastHeardLabel(lane, lastHeard, now),
+            describeAvailability(workspace, day, lane.shooterId, now, clock) ?? lastHeardLabel(lane, lastHeard, now),
           ]
             .filter(Boolean)
             .join('\n')}
@@ -59,7 +59,7 @@ export function Team({ office, onShowLane }: TeamProps): ReactNode {
       )}
       {others.length > 0 && <SectionHeading title="Also at risk" aside={String(others.length)} />}
       {others.map((risk) => (
-        <RiskRow key={risk.shot.id} office={office} risk={risk} />
+        <RiskRow key={risk.shot.id} workspace={workspace} risk={risk} />
       ))}
     </Page>
   );

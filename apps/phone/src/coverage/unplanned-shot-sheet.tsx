@@ -4,11 +4,11 @@ import {
   Flag,
   holdsACamera,
   Name,
-  type Office,
   orBlank,
   ShortText,
   sceneNow,
   step,
+  type Workspace,
   workBlocks,
 } from '@shootday/core';
 import { type ReactNode, useState } from 'react';
@@ -20,7 +20,7 @@ import { useAct } from '../sync/use-act';
 const Unplanned = z.object({ label: Name, people: orBlank(ShortText), mustGet: Flag, got: Flag });
 const USUAL_MINUTES = 5;
 
-export function UnplannedShotSheet({ office }: { office: Office }): ReactNode {
+export function UnplannedShotSheet({ workspace }: { workspace: Workspace }): ReactNode {
   const client = useClient();
   const day = useDay();
   const act = useAct();
@@ -33,7 +33,7 @@ export function UnplannedShotSheet({ office }: { office: Office }): ReactNode {
   const form = useSchemaForm(Unplanned, { label: '', people: '', mustGet: false, got: false });
   if (!blockId) return <Sheet title="The schedule is empty." detail="A shot needs a block. Add one in the planner." />;
 
-  const shooterId = holdsACamera(office, day, client.actor.id) ? client.actor.id : undefined;
+  const shooterId = holdsACamera(workspace, day, client.actor.id) ? client.actor.id : undefined;
   const add = form.handleSubmit(({ got, ...fields }) => {
     const shot = { ...fields, id: client.newId(), blockId, shooterId, plannedMinutes: USUAL_MINUTES };
     if (!got) return act('shot.add', shot);

@@ -5,8 +5,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
-  Across,
   Button,
+  HStack,
   Icon,
   LITTLE_GROWTH,
   Press,
@@ -40,7 +40,7 @@ function Line(): ReactNode {
   const tightest = seen && advice(seen.situation.day, seen.outlook, seen.situation.now, clock);
   const { text, tone, toRecord }: Advice = tightest ?? { text: 'No deadline is ahead', tone: 'neutral' };
   return (
-    <Across gap="none" style={{ backgroundColor: theme[GROUNDS[tone]] }}>
+    <HStack gap="none" style={{ backgroundColor: theme[GROUNDS[tone]] }}>
       <Press pressed="dimmed" onPress={() => open(<DeadlinesSheet />)} style={styles.line}>
         <Icon of={tone === 'late' ? TriangleAlert : Timer} colour={TONE_COLOURS[tone]} size={20} />
         <Text
@@ -60,7 +60,7 @@ function Line(): ReactNode {
           tone === 'late' && <Button kind="quiet" label="Save the day" onPress={() => open(<RescueSheet />)} />
         )}
       </TextGrowth>
-    </Across>
+    </HStack>
   );
 }
 

@@ -2,7 +2,7 @@ import { useTask } from '@shootday/client/react';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
-import { Across, Button, Callout, RADIUS, Stack } from '../kit';
+import { Button, Callout, HStack, RADIUS, Stack } from '../kit';
 import { takePhoto } from '../platform/photo';
 
 const styles = StyleSheet.create({ photo: { width: 96, height: 96, borderRadius: RADIUS } });
@@ -20,11 +20,11 @@ export function PhotoField({ label, photo, onChange }: PhotoFieldProps): ReactNo
   const take = (): Promise<void> => run(async () => onChange((await takePhoto()) ?? photo));
   return (
     <Stack>
-      <Across>
+      <HStack>
         {!!photo && <Image accessible aria-label="The photo" source={{ uri: photo }} style={styles.photo} />}
         <Button grow icon={Camera} label={photo ? 'Retake' : label} onPress={take} />
         {!!photo && <Button kind="quiet" label="Remove" onPress={() => onChange(undefined)} />}
-      </Across>
+      </HStack>
       <Callout colour="amber">{error}</Callout>
     </Stack>
   );

@@ -1,6 +1,6 @@
 import { createContext, type ReactNode, use } from 'react';
 import { StyleSheet } from 'react-native';
-import { Across } from './layout';
+import { HStack } from './layout';
 import { LargeText } from './window';
 
 const styles = StyleSheet.create({ row: { alignItems: 'stretch' } });
@@ -12,8 +12,8 @@ export const ButtonsWrap = createContext(false);
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
   const large = use(LargeText);
   return (
-    <Across wrap={large} style={styles.row}>
+    <HStack wrap={large} style={styles.row}>
       <ButtonsWrap value={large}>{children}</ButtonsWrap>
-    </Across>
+    </HStack>
   );
 }

@@ -6,7 +6,7 @@ import { type ReactNode, type Ref, use } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { Button } from './button';
 import { Icon } from './icon';
-import { Across, Stack } from './layout';
+import { HStack, Stack } from './layout';
 import { Press } from './press';
 import { Text, TextGrowth } from './text';
 import { DARK, DIMMED, RADIUS, SPACE, TARGET, themedStyles, useTheme } from './theme';
@@ -94,7 +94,7 @@ export function SearchField({ label, value, onChange }: Controlled<string>): Rea
   'use memo';
   const styles = useStyles();
   return (
-    <Across>
+    <HStack>
       <Input
         aria-label={label}
         placeholder={label}
@@ -113,7 +113,7 @@ export function SearchField({ label, value, onChange }: Controlled<string>): Rea
           <Button label="Clear the search" icon={X} iconOnly kind="quiet" colour="soft" onPress={() => onChange('')} />
         </View>
       )}
-    </Across>
+    </HStack>
   );
 }
 
@@ -147,7 +147,7 @@ export function Choice<Value extends string>({
   'use memo';
   const styles = useStyles();
   return (
-    <Across wrap gap="xs" role="radiogroup" aria-label={label}>
+    <HStack wrap gap="xs" role="radiogroup" aria-label={label}>
       {(Object.keys(options) as Value[]).map((option) => (
         <Press
           key={option}
@@ -162,6 +162,6 @@ export function Choice<Value extends string>({
           </Text>
         </Press>
       ))}
-    </Across>
+    </HStack>
   );
 }

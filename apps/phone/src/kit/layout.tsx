@@ -24,6 +24,6 @@ export function Stack({ gap = 's', grow, padded, style, ...props }: StackProps):
 }
 
 /** Children side by side. */
-export function Across({ wrap, style, ...props }: StackProps & { wrap?: boolean }): ReactNode {
+export function HStack({ wrap, style, ...props }: StackProps & { wrap?: boolean }): ReactNode {
   return <Stack {...props} style={[styles.across, wrap && styles.wrap, style]} />;
 }

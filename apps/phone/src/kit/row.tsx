@@ -44,7 +44,7 @@ const useStyles = themedStyles((theme) => ({
   },
   wrap: { flexWrap: 'wrap', alignContent: 'center', rowGap: SPACE.xs },
   // What would leave the words less room than this goes on a line of its own.
-  largeWords: { flexGrow: 1, flexBasis: '66%' },
+  largeText: { flexGrow: 1, flexBasis: '66%' },
   controls: { flexDirection: 'row', gap: SPACE.xs, paddingRight: SPACE.s, marginLeft: -SPACE.s },
   heading: {
     flexDirection: 'row',
@@ -78,7 +78,7 @@ export function Row({
   const content = (
     <>
       {icon ? <Icon of={icon} colour={colour} /> : leading}
-      <Stack grow={!large} gap="none" style={large && styles.largeWords}>
+      <Stack grow={!large} gap="none" style={large && styles.largeText}>
         <Text kind="strong" colour={colour} numberOfLines={large ? 6 : 3}>
           {title}
         </Text>

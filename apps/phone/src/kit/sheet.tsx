@@ -3,7 +3,7 @@ import { createContext, type ReactNode, use, useEffect, useMemo, useState } from
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './button';
-import { Across, Stack } from './layout';
+import { HStack, Stack } from './layout';
 import { Press } from './press';
 import { BAR_GROWTH, Text, TextGrowth } from './text';
 import { RADIUS, READABLE_WIDTH, SPACE, themedStyles } from './theme';
@@ -135,7 +135,7 @@ export function Sheet({ title, detail, children, footer }: SheetProps): ReactNod
   // Either would leave no room between a fixed head and the keyboard.
   const headScrolls = useWindowShape() === 'sideways' || use(LargeText);
   const head = (
-    <Across style={styles.head}>
+    <HStack style={styles.head}>
       <Stack grow gap="none">
         <Text
           kind="title"
@@ -152,7 +152,7 @@ export function Sheet({ title, detail, children, footer }: SheetProps): ReactNod
         )}
       </Stack>
       <Button label="Close" icon={X} iconOnly kind="quiet" colour="soft" onPress={close} />
-    </Across>
+    </HStack>
   );
   return (
     <>

@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from './button';
-import { Across, Stack } from './layout';
+import { HStack, Stack } from './layout';
 import { BAR_GROWTH, LITTLE_GROWTH, Text, TextGrowth } from './text';
 import { SPACE, TARGET, themedStyles } from './theme';
 
@@ -35,7 +35,7 @@ export function TitleBar({ title, detail, first, children }: TitleBarProps): Rea
   'use memo';
   const styles = useStyles();
   return (
-    <Across gap="none" style={[styles.bar, first && styles.first]}>
+    <HStack gap="none" style={[styles.bar, first && styles.first]}>
       {!first && <BackButton />}
       <Stack grow gap="none">
         <Text kind={detail ? 'strong' : 'title'} role="heading" maxFontSizeMultiplier={BAR_GROWTH} numberOfLines={1}>
@@ -48,6 +48,6 @@ export function TitleBar({ title, detail, first, children }: TitleBarProps): Rea
         )}
       </Stack>
       <TextGrowth value={LITTLE_GROWTH}>{children}</TextGrowth>
-    </Across>
+    </HStack>
   );
 }

@@ -1,5 +1,5 @@
 import { unsentCount } from '@shootday/client';
-import { useAccount, useClient, useLive, useOffice } from '@shootday/client/react';
+import { useAccount, useClient, useLive, useWorkspace } from '@shootday/client/react';
 import { count, line, ROLE_LABELS, SIGN_IN_NEEDS_SIGNAL } from '@shootday/core';
 import Check from 'lucide-react-native/icons/check';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -47,7 +47,7 @@ export function SettingsScreen({ navigation }: RootScreen<'Settings'>): ReactNod
   const { enter, signOut } = useAccount();
   const { session, actor } = useClient();
   const { open } = useSheets();
-  const me = useOffice()?.members.get(actor.id);
+  const me = useWorkspace()?.members.get(actor.id);
   const unsent = useLive(unsentCount);
   const offline = useLive(({ connection }) => connection === 'offline');
   return (

@@ -1,7 +1,7 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 
-const LONGEST_SIDE = 1600;
+const MAX_SIDE = 1600;
 
 /** A JPEG data URI, small enough to cross a weak signal, or nothing if the person backs out. It works in a browser too. */
 export async function takePhoto(): Promise<string | undefined> {
@@ -11,8 +11,8 @@ export async function takePhoto(): Promise<string | undefined> {
   if (!taken) return undefined;
 
   const editing = ImageManipulator.manipulate(taken.uri);
-  if (Math.max(taken.width, taken.height) > LONGEST_SIDE)
-    editing.resize(taken.width > taken.height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
+  if (Math.max(taken.width, taken.height) > MAX_SIDE)
+    editing.resize(taken.width > taken.height ? { width: MAX_SIDE } : { height: MAX_SIDE });
   const image = await editing.renderAsync().catch(() => {
     throw new Error('That photo could not be read.');
   });

@@ -1,4 +1,4 @@
-import { NEWER_STORE, type Shelves, type Store } from '@shootday/client';
+import { NEWER_STORE, type Store, type StoreTransaction } from '@shootday/client';
 import { openDatabaseAsync } from 'expo-sqlite';
 import pLimit from 'p-limit';
 import { SQLITE_FORMAT, SQLITE_SCHEMA } from './sqlite-schema';
@@ -23,23 +23,23 @@ export async function openSqliteStore(name: string): Promise<Store> {
   async function write(sql: string, ...params: string[]): Promise<void> {
     await database.runAsync(sql, params);
   }
-  const shelves: Shelves = {
-    get: async <T>(shelf: string, key: string) => (await read<T>('shelf = ? AND key = ?', shelf, key))[0],
-    list: (shelf) => read('shelf = ?', shelf),
-    put: (shelf, key, value) =>
-      write('INSERT OR REPLACE INTO shelves VALUES (?, ?, ?)', shelf, key, JSON.stringify(value)),
-    delete: (shelf, key) => write('DELETE FROM shelves WHERE shelf = ? AND key = ?', shelf, key),
-    clear: (shelf) => write('DELETE FROM shelves WHERE shelf = ?', shelf),
+  const tx: StoreTransaction = {
+    get: async <T>(bucket: string, key: string) => (await read<T>('shelf = ? AND key = ?', bucket, key))[0],
+    list: (bucket) => read('shelf = ?', bucket),
+    put: (bucket, key, value) =>
+      write('INSERT OR REPLACE INTO shelves VALUES (?, ?, ?)', bucket, key, JSON.stringify(value)),
+    delete: (bucket, key) => write('DELETE FROM shelves WHERE shelf = ? AND key = ?', bucket, key),
+    clear: (bucket) => write('DELETE FROM shelves WHERE shelf = ?', bucket),
   };
 
   // `withTransactionAsync` lets other queries in, so transactions take turns.
   const inTurn = pLimit(1);
   return {
-    transact: <T>(work: (shelves: Shelves) => Promise<T>) =>
+    transact: <T>(work: (tx: StoreTransaction) => Promise<T>) =>
       inTurn(async () => {
         let result: T | undefined;
         await database.withTransactionAsync(async () => {
-          result = await work(shelves);
+          result = await work(tx);
         });
         return result as T;
       }),

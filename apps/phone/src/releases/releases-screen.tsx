@@ -20,9 +20,9 @@ import QrIcon from 'lucide-react-native/icons/qr-code';
 import Signature from 'lucide-react-native/icons/signature';
 import { type ReactNode, useCallback, useState } from 'react';
 import {
-  Across,
   Button,
   Empty,
+  HStack,
   List,
   Row,
   Screen,
@@ -117,10 +117,10 @@ function Controls(): ReactNode {
   const { open } = useSheets();
   return (
     <>
-      <Across>
+      <HStack>
         <Button grow={3} label="Someone on camera" onPress={() => open(<SomeoneOnCameraSheet />)} />
         <Button grow={2} icon={QrIcon} label="Show QR" onPress={() => open(<QrSheet />)} />
-      </Across>
+      </HStack>
       <Button kind="solid" icon={Signature} label="New release" onPress={() => open(<NewReleaseSheet />)} />
     </>
   );

@@ -22,7 +22,7 @@ export function SignerQuestion({ release }: { release: Release }): ReactNode {
           icon={samePerson ? UserCheck : UserX}
           title={label}
           detail={detail}
-          onPress={() => act('release.settleSigner', { id: release.id, samePerson }, { stay: true })}
+          onPress={() => act('release.confirmSigner', { id: release.id, samePerson }, { stay: true })}
         />
       ))}
     </>

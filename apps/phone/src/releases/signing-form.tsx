@@ -1,5 +1,5 @@
 import { draftProblems, finishSigning, type SigningDraft, saveDraft } from '@shootday/client';
-import { useClient, useOffice, useTask } from '@shootday/client/react';
+import { useClient, useTask, useWorkspace } from '@shootday/client/react';
 import {
   dateIn,
   describeSigningProblems,
@@ -13,7 +13,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Across, Button, Callout, Screen, Stack, TitleBar } from '../kit';
+import { Button, Callout, HStack, Screen, Stack, TitleBar } from '../kit';
 import { currentPosition, type Position } from '../platform/position';
 import { useDay } from '../shoots/shoot-context';
 import { useAttempt } from '../sync/take-back';
@@ -40,7 +40,7 @@ interface SigningFormProps {
 export function SigningForm({ begun, onSigned, onStop }: SigningFormProps): ReactNode {
   const client = useClient();
   const day = useDay();
-  const office = useOffice();
+  const workspace = useWorkspace();
   const insets = useSafeAreaInsets();
   const attempt = useAttempt();
   const { busy, error, run } = useTask();
@@ -67,7 +67,7 @@ export function SigningForm({ begun, onSigned, onStop }: SigningFormProps): Reac
       if (wrong.every((field) => field === 'consent' || field.startsWith('guardian')))
         setTimeout(() => scroll.current?.scrollToEnd(), AFTER_LAYOUT_MS);
     } else if (draft.step === 'details') {
-      const terms = office && termsFor(office, day, termsKindOf(draft));
+      const terms = workspace && termsFor(workspace, day, termsKindOf(draft));
       // Consent and signatures belong to the terms that they were given for.
       change({
         step: 'terms',
@@ -85,7 +85,7 @@ export function SigningForm({ begun, onSigned, onStop }: SigningFormProps): Reac
         <TitleBar
           first
           title={TERMS_TITLES[termsKindOf(draft)]}
-          detail={`Step ${number} of 3 · ${office?.workspace.name}`}
+          detail={`Step ${number} of 3 · ${workspace?.settings.name}`}
         >
           <Button label="Stop" icon={X} iconOnly kind="quiet" colour="soft" onPress={onStop} />
         </TitleBar>
@@ -95,10 +95,10 @@ export function SigningForm({ begun, onSigned, onStop }: SigningFormProps): Reac
           <Callout colour="red">
             {error ?? (draft.step === 'details' ? undefined : describeSigningProblems(problems).join(' '))}
           </Callout>
-          <Across>
+          <HStack>
             {!!before && <Button grow label="Previous" onPress={() => change({ step: before })} />}
             <Button grow={2} kind="solid" label={onward} busy={busy} onPress={() => run(goOn)} />
-          </Across>
+          </HStack>
         </>
       }
     >

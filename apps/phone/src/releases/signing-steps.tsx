@@ -3,7 +3,7 @@ import { CONSENT, describeProblem, SIGNING_LABELS, type SigningField, type Signi
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { PhotoField } from '../files/photo-field';
-import { Across, Button, Field, type FieldProps, RADIUS, Stack, Text, TickBox, themedStyles } from '../kit';
+import { Button, Field, type FieldProps, HStack, RADIUS, Stack, Text, TickBox, themedStyles } from '../kit';
 import { InkPad } from '../platform/ink-pad';
 
 export interface StepProps {
@@ -79,12 +79,12 @@ function SignatureField({
   }
   return (
     <Stack gap="none">
-      <Across>
+      <HStack>
         <Text kind="smallStrong" colour={problems[name] ? 'red' : 'soft'} numberOfLines={2} style={styles.padLabel}>
           {name === 'signature' ? `${label} of ${draft.signerName}` : label}
         </Text>
         <Button kind="quiet" label="Clear" spoken={`Clear: ${label}`} onPress={clear} />
-      </Across>
+      </HStack>
       <View style={[styles.pad, !!problems[name] && styles.wrong]}>
         <InkPad
           key={clearings}

@@ -6,7 +6,7 @@ import { Button, FormField, FormTickBox, Sheet, Stack, useSchemaForm } from '../
 import { useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 
-const Sighting = z.object({ description: ShortText.min(1, 'is required'), isMinor: Flag, inTake: Flag });
+const SituationView = z.object({ description: ShortText.min(1, 'is required'), isMinor: Flag, inTake: Flag });
 
 /** Notes a release to get, from a description alone. Without `takeId`, it offers the latest take. */
 export function SomeoneOnCameraSheet(props: { takeId?: string }): ReactNode {
@@ -14,7 +14,7 @@ export function SomeoneOnCameraSheet(props: { takeId?: string }): ReactNode {
   const day = useDay();
   const act = useAct();
   const [takeId] = useState(() => props.takeId ?? sortBy(day.takes.all(), ({ rolledAt }) => rolledAt).pop()?.id);
-  const form = useSchemaForm(Sighting, { description: '', isMinor: false, inTake: true });
+  const form = useSchemaForm(SituationView, { description: '', isMinor: false, inTake: true });
   const note = form.handleSubmit(({ inTake, ...fields }) =>
     act('release.add', { ...fields, id: client.newId(), takeId: inTake ? takeId : undefined }),
   );

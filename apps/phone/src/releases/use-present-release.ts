@@ -25,8 +25,8 @@ export function usePresentRelease(): (release: Release, use: PdfUse) => Promise<
 
   return (release, use) =>
     attempt(async () => {
-      const workspace = client.office()?.workspace;
-      if (!workspace || (release.pdfKey && client.connection === 'online'))
+      const settings = client.workspace()?.settings;
+      if (!settings || (release.pdfKey && client.connection === 'online'))
         return presentPdf(
           await client.api.signedUrl(`shoots/${shoot.id}/releases/${release.id}/pdf`),
           releaseTitle(shoot, release),
@@ -37,6 +37,6 @@ export function usePresentRelease(): (release: Release, use: PdfUse) => Promise<
         guardianSignature: await imageOf(release.guardianSignature),
         photo: await imageOf(release.photo).catch(() => undefined),
       };
-      return presentPaperwork(releasePaperwork(workspace, shoot, release, images), use);
+      return presentPaperwork(releasePaperwork(settings, shoot, release, images), use);
     });
 }

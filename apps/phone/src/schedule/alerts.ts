@@ -10,10 +10,10 @@ export interface Alert extends Message {
 /** An alert that the system has. Once its time has passed it has been given, and is never given again. */
 type Handed = Pick<Alert, 'id' | 'dueAt'>;
 
-const SHELF = 'alerts';
+const BUCKET = 'alerts';
 const REMEMBERED_MS = 14 * DAY;
 // Out of the way of the tap that changed the day.
-const SETTLE_MS = 200;
+const DEBOUNCE_MS = 200;
 
 /** Gives staff each alert of their live shoots once, across restarts. One that is not yet due moves or goes as the day does. */
 export function watchAlerts(
@@ -23,7 +23,7 @@ export function watchAlerts(
 ): () => void {
   const inTurn = pLimit(1);
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let settling = false;
+  let debouncing = false;
   let stopped = false;
 
   function wanted(now: number): Alert[] {
@@ -34,21 +34,19 @@ export function watchAlerts(
   async function reconcile(): Promise<void> {
     const now = client.now();
     const alerts = wanted(now);
-    if (!settling) wakeIn(Math.min(MINUTE, ...alerts.map(({ dueAt }) => dueAt - now).filter((delay) => delay > 0)));
-    const handed = await client.store.transact((shelves) => shelves.list<Handed>(SHELF));
+    if (!debouncing) wakeIn(Math.min(MINUTE, ...alerts.map(({ dueAt }) => dueAt - now).filter((delay) => delay > 0)));
+    const handed = await client.store.transact((tx) => tx.list<Handed>(BUCKET));
 
     for (const { id, dueAt } of handed) {
       const withdrawn = dueAt > now && !alerts.some((alert) => alert.id === id);
       if (withdrawn) await notifier.later?.cancel(id);
-      if (withdrawn || dueAt < now - REMEMBERED_MS) await client.store.transact((shelves) => shelves.delete(SHELF, id));
+      if (withdrawn || dueAt < now - REMEMBERED_MS) await client.store.transact((tx) => tx.delete(BUCKET, id));
     }
     for (const alert of alerts) {
       const { id, dueAt } = alert;
       const before = handed.find((earlier) => earlier.id === id)?.dueAt;
       if (before === dueAt || (before !== undefined && before <= now) || (dueAt > now && !notifier.later)) continue;
-      await client.store.transact((shelves) =>
-        shelves.put(SHELF, id, { id, dueAt: Math.max(dueAt, now) } satisfies Handed),
-      );
+      await client.store.transact((tx) => tx.put(BUCKET, id, { id, dueAt: Math.max(dueAt, now) } satisfies Handed));
       await notifier.later?.cancel(id);
       await (dueAt > now ? notifier.later?.schedule(alert, dueAt - now) : notifier.raise(alert));
     }
@@ -58,16 +56,16 @@ export function watchAlerts(
     clearTimeout(timer);
     if (stopped) return;
     timer = setTimeout(() => {
-      settling = false;
+      debouncing = false;
       inTurn(reconcile).catch((error) => console.warn('An alert could not be raised.', error));
     }, delay);
   }
 
   const unsubscribe = client.subscribe(() => {
-    if (!settling) wakeIn(SETTLE_MS);
-    settling = true;
+    if (!debouncing) wakeIn(DEBOUNCE_MS);
+    debouncing = true;
   });
-  wakeIn(SETTLE_MS);
+  wakeIn(DEBOUNCE_MS);
   return () => {
     stopped = true;
     clearTimeout(timer);

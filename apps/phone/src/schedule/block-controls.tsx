@@ -2,7 +2,7 @@ import { useNow } from '@shootday/client/react';
 import { type Block, blocksDisplaced, blockTitle, isRunning, isUntouched, step } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { noteOf, usePreview } from '../deadlines/use-preview';
-import { Across, Button, useSheets } from '../kit';
+import { Button, HStack, useSheets } from '../kit';
 import { useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { EndedOnTimeButton } from './ended-on-time-button';
@@ -31,7 +31,7 @@ export function BlockControls({ block }: { block: Block }): ReactNode {
   return (
     <>
       <EndedOnTimeButton block={block} />
-      <Across>
+      <HStack>
         <ExtendButton target={target} minutes={5} />
         <ExtendButton target={target} minutes={10} />
         <Button
@@ -40,8 +40,8 @@ export function BlockControls({ block }: { block: Block }): ReactNode {
           spoken="Extend by a custom length"
           onPress={() => open(<ExtendSheet target={target} />)}
         />
-      </Across>
-      <Across>
+      </HStack>
+      <HStack>
         {mayMoveUp && (
           <Button grow label="Do this next" {...noteOf(movedUp)} onPress={() => act('block.moveUp', { id })} />
         )}
@@ -50,7 +50,7 @@ export function BlockControls({ block }: { block: Block }): ReactNode {
         ) : (
           <Button grow kind="solid" tall label="Start block" onPress={() => startBlock(block)} />
         )}
-      </Across>
+      </HStack>
     </>
   );
 }

@@ -16,7 +16,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
-import { Across, Button, Row, SectionHeading, Stack, Text, useSheets } from '../kit';
+import { Button, HStack, Row, SectionHeading, Stack, Text, useSheets } from '../kit';
 import { useClock, useDay, useMayChange } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { TimeSheet } from './time-sheet';
@@ -98,13 +98,13 @@ export function BlockTimes({ slot }: { slot: Slot }): ReactNode {
         </Text>
       )}
       {!!block.notes && <Text>{block.notes}</Text>}
-      <Across wrap>
+      <HStack wrap>
         <RecordedTime block={block} field="actualStart" name="Started" />
         {(!!block.actualStart || !block.endInferred) && (
           <RecordedTime block={block} field="actualEnd" name={block.endInferred ? 'Over by' : 'Ended'} />
         )}
         {slot.over && !block.actualStart && <RecordButton slot={slot} />}
-      </Across>
+      </HStack>
     </Stack>
   );
 }

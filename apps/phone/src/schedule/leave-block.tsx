@@ -32,12 +32,12 @@ function UnfinishedShotsSheet({ blockId, summary, leaving }: UnfinishedShotsProp
   const act = useAct();
   const { open } = useSheets();
   const shots = unfinishedShotsOf(useDay(), blockId);
-  const settle = (type: 'shot.finish' | 'shot.drop'): Promise<boolean> =>
+  const decide = (type: 'shot.finish' | 'shot.drop'): Promise<boolean> =>
     act('batch', { summary, actions: shots.map(({ id }) => step(type, { id })).concat(leaving ?? []) });
   if (shots.length === 0) return <Sheet title={summary} detail="Its shots have all been settled meanwhile." />;
   return (
     <Sheet title={summary} detail={`What about ${shotNames(shots)}?`}>
-      <Row icon={Check} title="Done" detail="We got them." onPress={() => settle('shot.finish')} />
+      <Row icon={Check} title="Done" detail="We got them." onPress={() => decide('shot.finish')} />
       <Row
         icon={Clock}
         title="Later today"
@@ -50,7 +50,7 @@ function UnfinishedShotsSheet({ blockId, summary, leaving }: UnfinishedShotsProp
         detail="Shoot them on another day."
         onPress={() => open(<CarryOverSheet shots={shots} leaving={leaving} />)}
       />
-      <Row icon={CircleOff} title="Drop" detail="We do without them." onPress={() => settle('shot.drop')} />
+      <Row icon={CircleOff} title="Drop" detail="We do without them." onPress={() => decide('shot.drop')} />
     </Sheet>
   );
 }

@@ -4,7 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { type ReactNode, useState } from 'react';
 import { DeadlineLine } from '../deadlines/deadline-line';
-import { Across, Button, List, Screen, usePane } from '../kit';
+import { Button, HStack, List, Screen, usePane } from '../kit';
 import { useGo } from '../navigation/use-go';
 import { useDay } from '../shoots/shoot-context';
 import { BlockRow } from './block-row';
@@ -14,7 +14,7 @@ function DayButtons(): ReactNode {
   const go = useGo();
   const { booked, present, late } = headcount(useDay(), useNow());
   return (
-    <Across>
+    <HStack>
       <Button
         grow={2}
         label="Check-in"
@@ -24,7 +24,7 @@ function DayButtons(): ReactNode {
         onPress={() => go('CheckIn')}
       />
       <Button grow label="Wrap" spoken="Wrap the day" icon={Flag} onPress={() => go('Wrap')} />
-    </Across>
+    </HStack>
   );
 }
 

@@ -9,7 +9,7 @@ import {
   type Shot,
 } from '@shootday/core';
 import { memo, type ReactNode } from 'react';
-import { Across, Row, type Signal, SPACE, Tag, Text, useSheets } from '../kit';
+import { HStack, Row, type Signal, SPACE, Tag, Text, useSheets } from '../kit';
 import { useFromDay, useMayChange } from '../shoots/shoot-context';
 import { RollButton } from '../takes/roll-button';
 import { ShotSheet } from './shot-sheet';
@@ -29,7 +29,7 @@ export const ShotRow = memo(function ShotRow({ shot }: { shot: Shot }): ReactNod
       onPress={() => open(<ShotSheet id={shot.id} />)}
       controls={mayRoll && <RollButton shot={shot} />}
     >
-      <Across wrap gap="xs" style={{ marginTop: SPACE.xs }}>
+      <HStack wrap gap="xs" style={{ marginTop: SPACE.xs }}>
         <Tag label={SHOT_STATUS_LABELS[shot.status]} colour={STATUS_COLOURS[shot.status]} />
         {shot.mustGet && <Tag label="Must get" colour="amber" />}
         {shot.broughtBack && <Tag label="Was removed" colour="amber" />}
@@ -40,7 +40,7 @@ export const ShotRow = memo(function ShotRow({ shot }: { shot: Shot }): ReactNod
             carriedFrom([shot.carriedFromDate]),
           )}
         </Text>
-      </Across>
+      </HStack>
     </Row>
   );
 });

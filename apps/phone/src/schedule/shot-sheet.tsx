@@ -25,7 +25,7 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, use } from 'react';
 import { carrying, noteOf, usePreview } from '../deadlines/use-preview';
 import { StoredImage } from '../files/stored-image';
-import { Across, Button, ButtonRow, LargeText, SectionHeading, Sheet, Stack, Text, useSheets } from '../kit';
+import { Button, ButtonRow, HStack, LargeText, SectionHeading, Sheet, Stack, Text, useSheets } from '../kit';
 import { useDay, useMayChange } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { TakeRow } from '../takes/take-row';
@@ -72,7 +72,7 @@ function Replanning({ shot }: { shot: Shot }): ReactNode {
         <Button grow icon={CircleOff} label="Drop" onPress={() => act('shot.drop', { id })} />
       </ButtonRow>
       {siblings.length > 1 && (
-        <Across>
+        <HStack>
           <Button
             grow
             iconOnly={large}
@@ -94,7 +94,7 @@ function Replanning({ shot }: { shot: Shot }): ReactNode {
             disabled={position === siblings.length - 1}
             onPress={() => placeBefore(position + 2)}
           />
-        </Across>
+        </HStack>
       )}
     </>
   );

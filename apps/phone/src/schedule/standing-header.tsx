@@ -2,7 +2,7 @@ import { useNow, useSituation } from '@shootday/client/react';
 import { type Standing, standing } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Across, BackButton, SPACE, Stack, Text, TONE_COLOURS, themedStyles, useIsTablet } from '../kit';
+import { BackButton, HStack, SPACE, Stack, Text, TONE_COLOURS, themedStyles, useIsTablet } from '../kit';
 import { useClock, useDay } from '../shoots/shoot-context';
 import { useLateWarning } from './use-late-warning';
 
@@ -29,7 +29,7 @@ function Headline({ headline, tone }: Standing): ReactNode {
       </Text>
     );
   return (
-    <Across accessible gap="none">
+    <HStack accessible gap="none">
       <Text kind="figure" colour={colour} style={styles.headline}>
         {figure}
         <Text kind="small"> </Text>
@@ -37,7 +37,7 @@ function Headline({ headline, tone }: Standing): ReactNode {
       <Text kind="smallStrong" colour={colour} maxFontSizeMultiplier={1.1} numberOfLines={2} style={styles.unit}>
         {headline.slice(figure.length + 1)}
       </Text>
-    </Across>
+    </HStack>
   );
 }
 
@@ -53,7 +53,7 @@ function Cause({ forecast, cause }: Standing): ReactNode {
     numberOfLines: 1,
   } as const;
   return (
-    <Across accessible gap="none" style={styles.cause}>
+    <HStack accessible gap="none" style={styles.cause}>
       <Text {...text} style={styles.shrinks}>
         {late ?? cause}
       </Text>
@@ -62,7 +62,7 @@ function Cause({ forecast, cause }: Standing): ReactNode {
           , so {clock(forecast.wrap)}
         </Text>
       )}
-    </Across>
+    </HStack>
   );
 }
 
@@ -80,7 +80,7 @@ export function StandingHeader(): ReactNode {
   const small = { align: 'right', maxFontSizeMultiplier: 1.1 } as const;
   return (
     <View role="banner" style={styles.header}>
-      <Across gap={tablet ? 'l' : 'none'} style={styles.figures}>
+      <HStack gap={tablet ? 'l' : 'none'} style={styles.figures}>
         {/* On a tablet, a screen below may have a Back of its own. */}
         <BackButton to={tablet ? 'Shoots' : undefined} />
         <Stack grow gap="none">
@@ -94,7 +94,7 @@ export function StandingHeader(): ReactNode {
             Due {clock(day.shoot.wrapTime)}
           </Text>
         </Stack>
-      </Across>
+      </HStack>
       <Cause {...stands} />
     </View>
   );

@@ -1,7 +1,7 @@
 import { useNow } from '@shootday/client/react';
 import { formatMinutes, minutesBetween, minutesLater, toIso, toMs } from '@shootday/core';
 import { type ReactNode, useState } from 'react';
-import { Across, Button, Sheet, Stack, Text } from '../kit';
+import { Button, HStack, Sheet, Stack, Text } from '../kit';
 import { useClock } from '../shoots/shoot-context';
 
 const STEPS = [1, 5, 15, 60];
@@ -34,7 +34,7 @@ export function TimeSheet({ title, detail, time: recorded, onSave }: TimeSheetPr
           {ago > 0 ? `${formatMinutes(ago)} ago` : 'Now'}
         </Text>
         {[-1, 1].map((sign) => (
-          <Across key={sign}>
+          <HStack key={sign}>
             {STEPS.map((minutes) => (
               <Button
                 key={minutes}
@@ -46,7 +46,7 @@ export function TimeSheet({ title, detail, time: recorded, onSave }: TimeSheetPr
                 onPress={() => setTime(toIso(Math.min(latest, toMs(minutesLater(time, sign * minutes)))))}
               />
             ))}
-          </Across>
+          </HStack>
         ))}
       </Stack>
     </Sheet>

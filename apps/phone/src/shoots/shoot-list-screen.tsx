@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { membershipOf } from '@shootday/client';
-import { useClient, useNow, useOffice, useShoots } from '@shootday/client/react';
+import { useClient, useNow, useShoots, useWorkspace } from '@shootday/client/react';
 import {
   dayLabel,
   formatDate,
@@ -55,13 +55,13 @@ function ShootRow({ shoot, onPress }: { shoot: Shoot; onPress(): void }): ReactN
 
 function ShootList({ navigation }: RootScreen<'Shoots'>): ReactNode {
   const client = useClient();
-  const office = useOffice();
+  const workspace = useWorkspace();
   const rows = shootsBySection(useShoots(), useNow()).flatMap(({ section, shoots }) => [section, ...shoots]);
   useFocusEffect(useCallback(() => void client.refresh(), [client]));
 
   return (
     <>
-      <StatusStrip resting={office?.workspace.name ?? membershipOf(client.session).workspaceName} />
+      <StatusStrip resting={workspace?.settings.name ?? membershipOf(client.session).workspaceName} />
       <Screen
         header={
           <TitleBar first title="Shoots">
@@ -88,7 +88,7 @@ function ShootList({ navigation }: RootScreen<'Shoots'>): ReactNode {
             )
           }
           empty={
-            office ? (
+            workspace ? (
               <Empty icon={CalendarDays} title="No shoots yet — shoots are created on the web." />
             ) : (
               <Fetching what="your shoots" />

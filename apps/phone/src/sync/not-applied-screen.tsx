@@ -1,18 +1,18 @@
 import type { NotApplied } from '@shootday/client';
 import { mayApplyAgain } from '@shootday/client';
-import { useClashes, useClient, useLive, useOffice, useShoots, useTask } from '@shootday/client/react';
+import { useClashes, useClient, useLive, useShoots, useTask, useWorkspace } from '@shootday/client/react';
 import { dateIn, dismissalOf, type Envelope, formatDate, line } from '@shootday/core';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactNode } from 'react';
-import { Across, Button, Empty, List, Row, Screen, SectionHeading, SPACE, Stack, Text, TitleBar } from '../kit';
+import { Button, Empty, HStack, List, Row, Screen, SectionHeading, SPACE, Stack, Text, TitleBar } from '../kit';
 import { deviceClock } from '../shoots/shoot-context';
 
 function useWhenAndWhere(): (action: Envelope) => string {
   const shoots = useShoots();
-  const office = useOffice();
+  const workspace = useWorkspace();
   return ({ at, shootId }) => {
     const shoot = shoots.find(({ id }) => id === shootId);
-    const timeZone = shoot?.timeZone ?? office?.workspace.timeZone ?? 'UTC';
+    const timeZone = shoot?.timeZone ?? workspace?.settings.timeZone ?? 'UTC';
     return line(`${formatDate(dateIn(at, timeZone), 'short')}, ${deviceClock(at, timeZone)}`, shoot?.title);
   };
 }
@@ -42,12 +42,12 @@ function RefusedRow({ entry, detail }: { entry: NotApplied; detail: string }): R
           <Version whose="Yours" text={mine} />
         </Stack>
       ))}
-      <Across wrap style={{ marginTop: SPACE.s }}>
+      <HStack wrap style={{ marginTop: SPACE.s }}>
         {mayApplyAgain(entry) && (
           <Button label="Apply mine again" kind="solid" onPress={() => run(() => client.applyAgain(entry))} />
         )}
         <Button label="Dismiss" onPress={() => run(() => client.dismiss(entry.key))} />
-      </Across>
+      </HStack>
     </Row>
   );
 }

@@ -19,7 +19,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import History from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
-import { Across, Button, ButtonRow, Sheet, Stack, useSheets } from '../kit';
+import { Button, ButtonRow, HStack, Sheet, Stack, useSheets } from '../kit';
 import { AddShotSheet } from '../schedule/add-shot-sheet';
 import { EndedOnTimeButton } from '../schedule/ended-on-time-button';
 import { type Extendable, ExtendButton, ExtendSheet } from '../schedule/extend';
@@ -62,12 +62,12 @@ function TimeRow({ target, more, children }: { target: Extendable; more: ReactNo
   'use memo';
   const { open } = useSheets();
   return (
-    <Across>
+    <HStack>
       <ExtendButton target={target} minutes={5} />
       <ExtendButton target={target} minutes={10} />
       <Button tall icon={Ellipsis} iconOnly label="More" onPress={() => open(more)} />
       {children}
-    </Across>
+    </HStack>
   );
 }
 
@@ -117,10 +117,10 @@ export function ShotControls({
   const take = openTake(day) ?? takesOf(day, shot.id).pop();
   return (
     <>
-      <Across>
+      <HStack>
         {take ? <LastTake take={take} /> : <Stack grow />}
         <VerdictButtons take={take} />
-      </Across>
+      </HStack>
       <TimeRow
         target={{ type: 'shot.extend', id: shot.id, name: shot.label }}
         more={

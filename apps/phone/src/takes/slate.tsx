@@ -14,7 +14,7 @@ import {
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { StoredImage } from '../files/stored-image';
-import { Across, SPACE, Stack, Tag, Text } from '../kit';
+import { HStack, SPACE, Stack, Tag, Text } from '../kit';
 import { UnsignedNote } from '../releases/unsigned-note';
 import { useClock, useDay } from '../shoots/shoot-context';
 import { Countdown } from './countdown';
@@ -76,20 +76,20 @@ export function Slate(props: SlateProps): ReactNode {
     : line(placeOf(day, block)?.name, block.notes);
   return (
     <ScrollView contentContainerStyle={styles.slate} alwaysBounceVertical={false}>
-      <Across>
+      <HStack>
         <Stack grow gap="none">
           <Text kind="label" colour="soft" numberOfLines={1}>
             {heading}
           </Text>
-          <Across>
+          <HStack>
             <Text kind="title" role="heading" numberOfLines={1} style={styles.label}>
               {shot?.label ?? blockTitle(block)}
             </Text>
             {shot?.mustGet && <Tag label="Must get" colour="amber" />}
-          </Across>
+          </HStack>
         </Stack>
         <SlateButtons shooting={shot !== undefined} compact={compact} />
-      </Across>
+      </HStack>
       {!!about && <Text numberOfLines={compact ? 1 : 3}>{about}</Text>}
       <Stack style={styles.middle}>
         {shot?.image && !compact && (

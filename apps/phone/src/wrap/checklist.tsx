@@ -10,7 +10,7 @@ import { Linking } from 'react-native';
 import { Icon, Row, type RowProps, SectionHeading, Sheet, Stack, Text, useSheets } from '../kit';
 import { useGo } from '../navigation/use-go';
 import { useDay, useShootId } from '../shoots/shoot-context';
-import { CheckOutSheet } from '../times/check-out-sheet';
+import { CheckOutSheet } from '../time-cards/check-out-sheet';
 
 const LOOKS: Record<WrapWarning['weight'], Pick<RowProps, 'icon' | 'colour'>> = {
   blocks: { icon: OctagonX, colour: 'red' },

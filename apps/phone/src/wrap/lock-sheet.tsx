@@ -1,6 +1,6 @@
 import { lockDay } from '@shootday/client';
-import { useClient, useOffice, useReportReaders, useTask, useWrapWarnings } from '@shootday/client/react';
-import { type Office, TypedRecipients, wrongDayNote } from '@shootday/core';
+import { useClient, useReportReaders, useTask, useWorkspace, useWrapWarnings } from '@shootday/client/react';
+import { TypedRecipients, type Workspace, wrongDayNote } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { Button, Callout, FormField, SectionHeading, Sheet, Stack, TickBox, useSchemaForm, useSheets } from '../kit';
 import { LocalMailNote } from '../members/local-mail-note';
@@ -14,12 +14,12 @@ const ADDRESSES = {
   placeholder: 'Email addresses, if any',
 } as const;
 
-function LockForm({ office }: { office: Office }): ReactNode {
+function LockForm({ workspace }: { workspace: Workspace }): ReactNode {
   const client = useClient();
   const day = useDay();
   const { close } = useSheets();
   const { busy, error, run } = useTask();
-  const { producers, tickedIds, tick, typed, note } = useReportReaders(office, day);
+  const { producers, tickedIds, tick, typed, note } = useReportReaders(workspace, day);
   const form = useSchemaForm(TypedRecipients, typed);
   const all = useWrapWarnings(day);
   const blocker = all.find(({ weight }) => weight === 'blocks');
@@ -86,6 +86,6 @@ function LockForm({ office }: { office: Office }): ReactNode {
 }
 
 export function LockSheet(): ReactNode {
-  const office = useOffice();
-  return office && <LockForm office={office} />;
+  const workspace = useWorkspace();
+  return workspace && <LockForm workspace={workspace} />;
 }

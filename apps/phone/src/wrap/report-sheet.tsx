@@ -1,4 +1,4 @@
-import { useClient, useIsOneOf, useOffice } from '@shootday/client/react';
+import { useClient, useIsOneOf, useWorkspace } from '@shootday/client/react';
 import { DELIVERY_LABELS, line, PRODUCERS, REPORT_COPY_LABELS, ReportCopy } from '@shootday/core';
 import { fileName, wrapReportPaperwork, wrapReportTitle } from '@shootday/documents';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -17,7 +17,7 @@ const DELIVERY_COLOURS = { waiting: 'amber', sent: 'green', failed: 'red' } as c
 export function ReportSheet({ id }: { id?: string }): ReactNode {
   const client = useClient();
   const day = useDay();
-  const office = useOffice();
+  const workspace = useWorkspace();
   const act = useAct();
   const producer = useIsOneOf(PRODUCERS);
   const attempt = useAttempt();
@@ -28,8 +28,8 @@ export function ReportSheet({ id }: { id?: string }): ReactNode {
     const title = wrapReportTitle(day.shoot, report, copy);
     if (report)
       return presentPdf(await api.signedUrl(`shoots/${day.shoot.id}/wrap-reports/${id}/pdf?copy=${copy}`), title, use);
-    if (office && client.connection !== 'online')
-      return presentPaperwork(wrapReportPaperwork(office, day, undefined, copy), use);
+    if (workspace && client.connection !== 'online')
+      return presentPaperwork(wrapReportPaperwork(workspace, day, undefined, copy), use);
     await client.flush();
     return presentFile(
       await api.getBytes(`shoots/${day.shoot.id}/wrap-preview.pdf?copy=${copy}`),

@@ -17,9 +17,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useMoney } from '../budget/use-budget';
-import { Across, Button, Callout, Fact, Page, Row, Screen, SectionHeading, TitleBar, useSheets } from '../kit';
+import { Button, Callout, Fact, HStack, Page, Row, Screen, SectionHeading, TitleBar, useSheets } from '../kit';
 import { useClock, useDay } from '../shoots/shoot-context';
-import { DayNotes } from '../times/day-notes';
+import { DayNotes } from '../time-cards/day-notes';
 import { Checklist } from './checklist';
 import { ExportsSheet } from './exports-sheet';
 import { LockSheet } from './lock-sheet';
@@ -52,10 +52,10 @@ function Controls(): ReactNode {
   return (
     <>
       {!producer && <Callout>A producer locks the day and sends the wrap report.</Callout>}
-      <Across>
+      <HStack>
         <Button grow={2} icon={FileText} label="Preview" onPress={() => open(<ReportSheet />)} />
         {producer && <Button grow={3} kind="solid" icon={Lock} label="Lock day" onPress={() => open(<LockSheet />)} />}
-      </Across>
+      </HStack>
     </>
   );
 }

@@ -14,7 +14,7 @@ import {
 } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { RecordList, TwoLines } from '../kit/record-list';
-import { useLoadedOffice } from '../members/office-context';
+import { useLoadedWorkspace } from '../members/workspace-context';
 import { useClock, useDay } from '../shoots/day-context';
 import { ChangeButtons } from './change-buttons';
 
@@ -27,14 +27,14 @@ const STATUS_COLOURS: Record<BudgetChange['status'], string> = {
 /** The queue first, then the approved, then the rejected. */
 export function ChangeList({ budget: { changes, waiting } }: { budget: ConfirmedBudget }): ReactNode {
   const day = useDay();
-  const office = useLoadedOffice();
+  const workspace = useLoadedWorkspace();
   const clock = useClock();
   const history = (change: BudgetChange): string =>
     line(
       categoryName(day, change),
-      `Asked by ${memberName(office, change.requestedBy)}, ${clock(change.requestedAt)}`,
+      `Asked by ${memberName(workspace, change.requestedBy)}, ${clock(change.requestedAt)}`,
       change.decidedAt &&
-        `${fieldLabel(change.status)} by ${memberName(office, change.decidedBy)}, ${clock(change.decidedAt)}`,
+        `${fieldLabel(change.status)} by ${memberName(workspace, change.decidedBy)}, ${clock(change.decidedAt)}`,
       correctionOf(day, change) && 'Reversed',
     );
   function payer({ id, payer: who, payerNote }: BudgetChange): ReactNode {

@@ -4,7 +4,7 @@ import { useClient, useFileUri, useLive, useShoots } from '@shootday/client/reac
 import { currentRevision, type Day, nextShootDay } from '@shootday/core';
 import { callsheetPaperwork, printable } from '@shootday/documents';
 import { type ReactNode, useDeferredValue, useEffect, useMemo, useState } from 'react';
-import { useLoadedOffice } from '../members/office-context';
+import { useLoadedWorkspace } from '../members/workspace-context';
 import { useDay } from '../shoots/day-context';
 
 const PAPER_PIXELS = { letter: 816, a4: 794 };
@@ -19,12 +19,12 @@ function useNextDay({ shoot }: Day): Day | undefined {
 /** The sheet as it will print, following every edit. */
 export function Preview(): ReactNode {
   const day = useDeferredValue(useDay());
-  const { workspace } = useLoadedOffice();
+  const { settings } = useLoadedWorkspace();
   const nextDay = useNextDay(day);
-  const logo = useFileUri(workspace.logo);
+  const logo = useFileUri(settings.logo);
   const paperwork = useMemo(
-    () => callsheetPaperwork({ workspace, day, nextDay, logo, revision: currentRevision(day) }),
-    [workspace, day, nextDay, logo],
+    () => callsheetPaperwork({ settings, day, nextDay, logo, revision: currentRevision(day) }),
+    [settings, day, nextDay, logo],
   );
   // The frame loads once and its body is swapped, so that an edit neither flashes nor loses the scroll position.
   const [body, setBody] = useState<HTMLElement>();
@@ -34,7 +34,7 @@ export function Preview(): ReactNode {
   }, [body, paperwork.body]);
 
   const { ref, width, height } = useElementSize();
-  const paper = PAPER_PIXELS[workspace.paper];
+  const paper = PAPER_PIXELS[settings.paper];
   const scale = width / paper || 1;
   return (
     <Box

@@ -17,7 +17,7 @@ import {
   tallyShots,
 } from '@shootday/core';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { useLoadedOffice } from '../members/office-context';
+import { useLoadedWorkspace } from '../members/workspace-context';
 import { useClock, useDay } from '../shoots/day-context';
 import { wrapLine } from '../shoots/wrap-line';
 import './board.css';
@@ -51,7 +51,7 @@ function useWakeLock(): void {
 /** Read-only, for a screen across the room. */
 export function BoardView(): ReactNode {
   const day = useDay();
-  const office = useLoadedOffice();
+  const workspace = useLoadedWorkspace();
   const now = useNow();
   const clock = useClock();
   const offline = useLive(({ connection }) => connection === 'offline');
@@ -62,13 +62,13 @@ export function BoardView(): ReactNode {
   const { headline, tone } = stands;
   const scene = sceneNow(day, now);
   const { current, coming } = scene;
-  const whole = coverage(office, day);
+  const whole = coverage(workspace, day);
   const isEvent = day.shoot.type === 'event';
   const shares: Share[] = isEvent
     ? whole.lanes.map((lane) => ({ ...lane, key: lane.shooterId ?? '' }))
     : byScene(day, whole.shots);
   const [shooting] = isEvent ? [] : day.shots.where('status', 'rolling');
-  const atRisk = mustGetRisks(office, day, now).map(({ shot }) => shot);
+  const atRisk = mustGetRisks(workspace, day, now).map(({ shot }) => shot);
 
   return (
     <div className="board-frame" ref={board}>

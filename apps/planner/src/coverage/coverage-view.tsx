@@ -27,7 +27,7 @@ import {
   tallyShots,
 } from '@shootday/core';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
-import { useLoadedOffice } from '../members/office-context';
+import { useLoadedWorkspace } from '../members/workspace-context';
 import { useClock, useDay } from '../shoots/day-context';
 import { useAct } from '../sync/use-act';
 import { LaneColumn } from './lane-column';
@@ -44,7 +44,7 @@ const BY_TOUCH = { activationConstraint: { delay: 250, tolerance: 8 } };
 export function CoverageView(): ReactNode {
   const day = useDay();
   const clock = useClock();
-  const office = useLoadedOffice();
+  const workspace = useLoadedWorkspace();
   const act = useAct();
   const lastHeard = usePresence();
   const now = useNow();
@@ -52,17 +52,17 @@ export function CoverageView(): ReactNode {
   const [draggedId, setDraggedId] = useState<string>();
   const sensors = useSensors(useSensor(MouseSensor, BY_MOUSE), useSensor(TouchSensor, BY_TOUCH));
 
-  const whole = useMemo(() => coverage(office, day), [office, day]);
+  const whole = useMemo(() => coverage(workspace, day), [workspace, day]);
   const lanes = [...new Set([undefined, ...whole.lanes.map(({ shooterId }) => shooterId)])].map(
     (shooterId): Lane =>
       whole.lanes.find((lane) => lane.shooterId === shooterId) ?? {
         shooterId,
-        name: shooterName(office, shooterId),
+        name: shooterName(workspace, shooterId),
         ...tallyShots([]),
       },
   );
-  const shooterIds = lanes.flatMap(({ shooterId }) => office.members.get(shooterId)?.id ?? []);
-  const onTheDay = lanes.filter(({ shooterId }) => isOnTheTeam(office, day, shooterId));
+  const shooterIds = lanes.flatMap(({ shooterId }) => workspace.members.get(shooterId)?.id ?? []);
+  const onTheDay = lanes.filter(({ shooterId }) => isOnTheTeam(workspace, day, shooterId));
   const selected = whole.left.filter(({ id }) => selectedIds.has(id));
   const unassigned = lanes[0]?.left ?? [];
   const locked = day.shoot.status === 'locked';
@@ -85,7 +85,7 @@ export function CoverageView(): ReactNode {
     if (over) void give(dragged, over.data.current?.shooterId);
   }
   const spread = (what: string, shots: readonly Shot[]): ReactNode => (
-    <Menu.Item disabled={shots.length === 0} onClick={() => assign(spreadEvenly(office, day, shots, shooterIds))}>
+    <Menu.Item disabled={shots.length === 0} onClick={() => assign(spreadEvenly(workspace, day, shots, shooterIds))}>
       {what} ({shots.length})
     </Menu.Item>
   );
@@ -119,7 +119,7 @@ export function CoverageView(): ReactNode {
             </>
           )}
           <MenuButton label="Add a shooter" disabled={locked}>
-            {membersWithoutLane(office, lanes).map(({ id, name, role }) => (
+            {membersWithoutLane(workspace, lanes).map(({ id, name, role }) => (
               <Menu.Item key={id} onClick={() => act('shooter.add', { id })}>
                 {line(name, ROLE_LABELS[role])}
               </Menu.Item>
@@ -158,7 +158,7 @@ export function CoverageView(): ReactNode {
               clock={clock}
               lane={lane}
               heard={
-                describeAvailability(office, day, lane.shooterId, now, clock) ??
+                describeAvailability(workspace, day, lane.shooterId, now, clock) ??
                 (day.shoot.status === 'live' ? lastHeardLabel(lane, lastHeard, now) : undefined)
               }
               selectedIds={selectedIds}

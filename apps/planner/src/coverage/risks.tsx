@@ -3,7 +3,7 @@ import { useNow } from '@shootday/client/react';
 import { describeMustGetRisk, mustGetRisks } from '@shootday/core';
 import { TriangleAlert } from 'lucide-react';
 import { type ReactNode, useMemo } from 'react';
-import { useLoadedOffice } from '../members/office-context';
+import { useLoadedWorkspace } from '../members/workspace-context';
 import { useClock, useDay } from '../shoots/day-context';
 import { useAct } from '../sync/use-act';
 
@@ -11,11 +11,11 @@ const SHOWN = 3;
 
 export function Risks(): ReactNode {
   const day = useDay();
-  const office = useLoadedOffice();
+  const workspace = useLoadedWorkspace();
   const now = useNow();
   const clock = useClock();
   const act = useAct();
-  const risks = useMemo(() => mustGetRisks(office, day, now), [office, day, now]);
+  const risks = useMemo(() => mustGetRisks(workspace, day, now), [workspace, day, now]);
   if (risks.length === 0) return null;
   return (
     <Alert
@@ -31,7 +31,7 @@ export function Risks(): ReactNode {
           return (
             <Group key={shot.id} gap="sm">
               <Text size="sm">
-                <b>{shot.label}.</b> {describeMustGetRisk(office, risk, clock)}
+                <b>{shot.label}.</b> {describeMustGetRisk(workspace, risk, clock)}
               </Text>
               {rescue && (
                 <Button size="compact-xs" onClick={() => act('batch', rescue.batch)}>

@@ -14,7 +14,7 @@ import {
 import type { ReactNode } from 'react';
 import { useSchemaForm } from '../kit/form';
 import { Problem } from '../kit/problem';
-import { useLoadedOffice } from '../members/office-context';
+import { useLoadedWorkspace } from '../members/workspace-context';
 import { useDay } from '../shoots/day-context';
 import { useAct, useDispatch } from '../sync/use-act';
 
@@ -98,7 +98,7 @@ function ListRow({ list, onAdded }: { list: ShotListFields & { id?: string }; on
 
 export function ShotLists(): ReactNode {
   const [opened, { open, close }] = useDisclosure();
-  const own = sortBy(useLoadedOffice().shotLists.all(), ({ name }) => name);
+  const own = sortBy(useLoadedWorkspace().shotLists.all(), ({ name }) => name);
   return (
     <>
       <Button variant="default" onClick={open}>

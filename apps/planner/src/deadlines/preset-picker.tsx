@@ -2,7 +2,7 @@ import { Button, Group, NativeSelect, Popover, Stack, Text, TextInput } from '@m
 import { DeadlinePreset, Limits, presetIdOf, presetsOf, rulesOf, sameValue, step } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { useSchemaForm } from '../kit/form';
-import { useLoadedOffice } from '../members/office-context';
+import { useLoadedWorkspace } from '../members/workspace-context';
 import { useDay } from '../shoots/day-context';
 import { useAct } from '../sync/use-act';
 
@@ -35,11 +35,11 @@ function SaveForm({ name: usual, limits }: Pick<DeadlinePreset, 'name' | 'limits
 }
 
 export function PresetPicker(): ReactNode {
-  const office = useLoadedOffice();
+  const workspace = useLoadedWorkspace();
   const act = useAct();
   const rules = rulesOf(useDay());
   const limits = Limits.parse(rules);
-  const presets = presetsOf(office);
+  const presets = presetsOf(workspace);
   const current = presets.find((preset) => preset.name === rules.presetName && sameValue(preset.limits, limits));
   const options = presets.map(({ id, name }) => ({ value: id, label: name }));
   return (
@@ -52,7 +52,7 @@ export function PresetPicker(): ReactNode {
           value={current?.id ?? ''}
           onChange={({ target }) => act('deadlines.usePreset', { presetId: target.value })}
         />
-        {current && office.deadlinePresets.get(current.id) && (
+        {current && workspace.deadlinePresets.get(current.id) && (
           <Button variant="default" onClick={() => act('deadlinePreset.remove', { id: current.id })}>
             Remove your preset
           </Button>

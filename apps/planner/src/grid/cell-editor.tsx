@@ -6,7 +6,7 @@ import styles from './grid.module.css';
 import type { GridColumn } from './grid-props';
 import type { Draft } from './state';
 
-const MOST_SUGGESTIONS = 8;
+const MAX_SUGGESTIONS = 8;
 
 interface CellEditorProps {
   column: GridColumn;
@@ -29,13 +29,13 @@ export function CellEditor({ column, draft, editing, onKey }: CellEditorProps): 
   const id = useId();
   const [picked, setPicked] = useState<number>();
   const search = useMemo(() => searchable([...new Set(column.suggestions)], String), [column.suggestions]);
-  const settled = column.list ? draft.text.slice(0, draft.text.lastIndexOf(';') + 1) : '';
-  const query = draft.touched || column.list ? fold(draft.text.slice(settled.length)) : '';
+  const earlierItems = column.list ? draft.text.slice(0, draft.text.lastIndexOf(';') + 1) : '';
+  const query = draft.touched || column.list ? fold(draft.text.slice(earlierItems.length)) : '';
   const options = sortBy(search(query), (name) =>
     fold(name) === query ? 0 : fold(name).startsWith(query) ? 1 : 2,
-  ).slice(0, MOST_SUGGESTIONS);
+  ).slice(0, MAX_SUGGESTIONS);
   const highlighted = picked ?? (column.closed && query && fold(options[0] ?? '').startsWith(query) ? 0 : -1);
-  const completed = (option: string | undefined): string | undefined => option && `${settled} ${option}`.trim();
+  const completed = (option: string | undefined): string | undefined => option && `${earlierItems} ${option}`.trim();
 
   function onKeyDown(event: KeyboardEvent): void {
     const by = { ArrowDown: 1, ArrowUp: -1 }[event.key];

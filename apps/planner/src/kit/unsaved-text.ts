@@ -1,6 +1,6 @@
 import { type Client, storeName } from '@shootday/client';
 import { useAccount } from '@shootday/client/react';
-import { remembered } from '@shootday/core';
+import { memoize } from '@shootday/core';
 import { useEffect, useMemo, useState } from 'react';
 
 export interface UnsavedText {
@@ -61,7 +61,7 @@ class UnsavedTexts {
   }
 }
 
-export const unsavedTextsOf = remembered((client: Client) => new UnsavedTexts(`unsaved.${storeName(client.session)}`));
+export const unsavedTextsOf = memoize((client: Client) => new UnsavedTexts(`unsaved.${storeName(client.session)}`));
 
 export interface TextKeeper {
   read(): UnsavedText | undefined;

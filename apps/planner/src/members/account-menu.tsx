@@ -1,6 +1,6 @@
 import { Button, Menu, Text } from '@mantine/core';
 import { unsentCount } from '@shootday/client';
-import { useAccount, useClient, useLive, useOffice } from '@shootday/client/react';
+import { useAccount, useClient, useLive, useWorkspace } from '@shootday/client/react';
 import { count, SIGN_IN_NEEDS_SIGNAL } from '@shootday/core';
 import { ChevronDown } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 export function AccountMenu(): ReactNode {
   const { enter, signOut } = useAccount();
   const { session, actor } = useClient();
-  const name = useOffice()?.members.get(actor.id)?.name;
+  const name = useWorkspace()?.members.get(actor.id)?.name;
   const unsent = useLive(unsentCount);
   const offline = useLive(({ connection }) => connection === 'offline');
   const others = session.members.filter(({ workspaceId }) => workspaceId !== session.workspaceId);

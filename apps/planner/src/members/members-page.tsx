@@ -21,7 +21,7 @@ import { useSchemaForm } from '../kit/form';
 import { Page } from '../kit/page';
 import { useAct } from '../sync/use-act';
 import { LocalMailNote } from './local-mail-note';
-import { useLoadedOffice } from './office-context';
+import { useLoadedWorkspace } from './workspace-context';
 
 const Invitation = MemberFields.extend({ name: orBlank(Name) });
 const ROLE_OPTIONS = ROLES.map((value) => ({ value, label: ROLE_LABELS[value] }));
@@ -114,7 +114,7 @@ function MemberRow({
 
 export function MembersPage(): ReactNode {
   const owner = useIsOneOf(OWNERS);
-  const members = sortBy(useLoadedOffice().members.all(), ({ name }) => fold(name));
+  const members = sortBy(useLoadedWorkspace().members.all(), ({ name }) => fold(name));
   return (
     <Page
       title="Members"

@@ -14,7 +14,7 @@ import { useLinkPart } from './use-link-part';
 const Typed = NewWorkspace.omit({ link: true });
 const LETTER_COUNTRIES = ['US', 'CA', 'MX', 'PH', 'CL', 'CO'];
 
-function localHabits(): Pick<NewWorkspace, 'timeZone' | 'currency' | 'paper' | 'twelveHour'> {
+function localeDefaults(): Pick<NewWorkspace, 'timeZone' | 'currency' | 'paper' | 'twelveHour'> {
   const { timeZone, hour12, locale } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
   const { region = 'US' } = new Intl.Locale(locale).maximize();
   const currency = countryToCurrency[region as keyof typeof countryToCurrency] ?? 'USD';
@@ -27,14 +27,14 @@ export function SetUpPage(): ReactNode {
   const link = useLinkPart('link') ?? '';
   const offersSamples = useServerInfo(location.origin)?.samples;
   const { busy, error, run } = useTask();
-  const form = useSchemaForm(Typed, { name: '', ownerName: '', email: '', samples: true, ...localHabits() });
-  async function create(workspace: Omit<NewWorkspace, 'link'>): Promise<void> {
-    await enter(await createWorkspace(location.origin, { ...workspace, link }));
+  const form = useSchemaForm(Typed, { name: '', ownerName: '', email: '', samples: true, ...localeDefaults() });
+  async function create(settings: Omit<NewWorkspace, 'link'>): Promise<void> {
+    await enter(await createWorkspace(location.origin, { ...settings, link }));
     navigate('/shoots', { replace: true });
   }
   return (
     <Doorstep title="Create your workspace" about="You become its owner, signed in to the planner and the phone app.">
-      <form noValidate onSubmit={form.onSubmit((workspace) => run(() => create(workspace)))}>
+      <form noValidate onSubmit={form.onSubmit((settings) => run(() => create(settings)))}>
         <Stack>
           <TextInput
             label="Company"

@@ -1,6 +1,6 @@
 import { Button, Checkbox, Group, Stack, Text, Title } from '@mantine/core';
 import { useClient, useServerInfo, useShoots, useTask } from '@shootday/client/react';
-import type { ArgsOf, Workspace } from '@shootday/core';
+import type { ArgsOf, WorkspaceSettings } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { ImageField } from '../files/image-field';
 import { Page } from '../kit/page';
@@ -8,7 +8,7 @@ import { Problem } from '../kit/problem';
 import { SavedInput } from '../kit/saved-input';
 import { CurrencySelect, PaperSelect, TimeZoneSelect } from '../kit/selects';
 import { useAct, useDispatch } from '../sync/use-act';
-import { useLoadedOffice } from './office-context';
+import { useLoadedWorkspace } from './workspace-context';
 
 function Samples(): ReactNode {
   const client = useClient();
@@ -39,10 +39,10 @@ function Samples(): ReactNode {
 }
 
 export function SettingsPage(): ReactNode {
-  const { workspace } = useLoadedOffice();
+  const { settings } = useLoadedWorkspace();
   const act = useAct();
   const dispatch = useDispatch();
-  const { id } = workspace;
+  const { id } = settings;
   const edit = (set: ArgsOf<'workspace.edit'>['set']): Promise<boolean> => act('workspace.edit', { id, set });
   return (
     <Page title="Settings">
@@ -50,26 +50,29 @@ export function SettingsPage(): ReactNode {
         <Stack>
           <SavedInput
             label="Company"
-            value={workspace.name}
+            value={settings.name}
             onSave={(name) => dispatch('workspace.edit', { id, set: { name } })}
           />
           <ImageField
             label="Logo for callsheets"
-            file={workspace.logo}
+            file={settings.logo}
             onChange={(logo) => dispatch('workspace.edit', { id, set: { logo: logo ?? null } })}
           />
           <TimeZoneSelect
             description="What a new shoot starts with."
-            value={workspace.timeZone}
+            value={settings.timeZone}
             onChange={(timeZone) => timeZone && edit({ timeZone })}
           />
           <Group grow>
-            <CurrencySelect value={workspace.currency} onChange={(currency) => currency && edit({ currency })} />
-            <PaperSelect value={workspace.paper} onChange={(paper) => edit({ paper: paper as Workspace['paper'] })} />
+            <CurrencySelect value={settings.currency} onChange={(currency) => currency && edit({ currency })} />
+            <PaperSelect
+              value={settings.paper}
+              onChange={(paper) => edit({ paper: paper as WorkspaceSettings['paper'] })}
+            />
           </Group>
           <Checkbox
             label="Paperwork and mail say 6:30 PM, not 18:30"
-            checked={workspace.twelveHour ?? false}
+            checked={settings.twelveHour ?? false}
             onChange={({ target }) => edit({ twelveHour: target.checked })}
           />
         </Stack>

@@ -1,19 +1,19 @@
 import { Box, Center, Flex, Group, Loader, Text } from '@mantine/core';
-import { useOffice } from '@shootday/client/react';
+import { useWorkspace } from '@shootday/client/react';
 import { type ReactNode, useLayoutEffect, useRef } from 'react';
 import { useLocation } from 'wouter';
 import { ContainFaults } from '../kit/contain-faults';
 import { StrandedTexts } from '../kit/stranded-texts';
 import { AccountMenu } from '../members/account-menu';
-import { OfficeContext } from '../members/office-context';
 import { PhoneLinkButton } from '../members/phone-link-button';
+import { WorkspaceContext } from '../members/workspace-context';
 import { SyncStatus } from '../sync/sync-status';
 import { UndoButton } from '../sync/undo-button';
 import { PageDrawer } from './page-drawer';
 import { PageLinks } from './page-links';
 
 export function Shell({ children }: { children: ReactNode }): ReactNode {
-  const office = useOffice();
+  const workspace = useWorkspace();
   const [location] = useLocation();
   const main = useRef<HTMLElement>(null);
   useLayoutEffect(() => {
@@ -33,7 +33,7 @@ export function Shell({ children }: { children: ReactNode }): ReactNode {
         <PageDrawer />
         <Box component="img" visibleFrom="md" src="/app/icon.svg" alt="" w={26} h={26} />
         <Text fw={700} mr={{ md: 'md' }} maw={{ md: 220 }} flex={{ base: 1, md: 'none' }} truncate>
-          {office?.workspace.name}
+          {workspace?.settings.name}
         </Text>
         <Group component="nav" visibleFrom="md" gap={2} mr="auto">
           <PageLinks size="compact-sm" />
@@ -47,10 +47,10 @@ export function Shell({ children }: { children: ReactNode }): ReactNode {
       </Flex>
       <StrandedTexts />
       <Box component="main" ref={main} flex={1} mih={0} style={{ overflow: 'auto' }}>
-        {office ? (
-          <OfficeContext value={office}>
+        {workspace ? (
+          <WorkspaceContext value={workspace}>
             <ContainFaults>{children}</ContainFaults>
-          </OfficeContext>
+          </WorkspaceContext>
         ) : (
           <Center h="100%">
             <Loader role="status" aria-label="Fetching the workspace" />

@@ -1,19 +1,19 @@
 import { Button, Checkbox, Modal, Stack, Text, TextInput } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useClient } from '@shootday/client/react';
-import { line, type Office, pairUp, searchable } from '@shootday/core';
+import { line, pairUp, searchable, type Workspace } from '@shootday/core';
 import type { PlanRow, PlanSheet, SheetRow } from '@shootday/formats';
 import { BookUser } from 'lucide-react';
 import { type ReactNode, useMemo, useState } from 'react';
 import { ToolButton } from '../kit/tool-button';
 import { attempt } from '../sync/use-act';
-import { type LiveSheet, useOfficeSheet } from './use-sheet';
+import { type LiveSheet, useWorkspaceSheet } from './use-sheet';
 
-const MOST_LISTED = 100;
+const MAX_LISTED = 100;
 
 interface AddressBookProps {
   live: LiveSheet;
-  book(office: Office): PlanSheet;
+  book(workspace: Workspace): PlanSheet;
 }
 
 const nameOf = (row: PlanRow): string => String(row.personName ?? row.name);
@@ -22,16 +22,16 @@ const detailsOf = (row: PlanRow): string =>
 
 function Picker({ live, book, onDone }: AddressBookProps & { onDone(): void }): ReactNode {
   const client = useClient();
-  const { rows, likenesses } = useOfficeSheet(book).sheet;
+  const { rows, matchers } = useWorkspaceSheet(book).sheet;
   const [query, setQuery] = useState('');
   const [ticked, setTicked] = useState<string[]>([]);
   const search = useMemo(() => {
-    const here = pairUp<SheetRow, PlanRow>(rows, live.sheet.rows, likenesses);
+    const here = pairUp<SheetRow, PlanRow>(rows, live.sheet.rows, matchers);
     return searchable(
       rows.filter((row) => !here.has(row)),
       (row) => `${nameOf(row)} ${detailsOf(row)}`,
     );
-  }, [rows, likenesses, live.sheet]);
+  }, [rows, matchers, live.sheet]);
   const found = search(query);
 
   async function add(): Promise<void> {
@@ -51,13 +51,13 @@ function Picker({ live, book, onDone }: AddressBookProps & { onDone(): void }): 
       />
       <Checkbox.Group aria-label="Entries" value={ticked} onChange={setTicked}>
         <Stack gap="xs" h="45vh" p={4} style={{ overflow: 'auto' }}>
-          {found.slice(0, MOST_LISTED).map((row) => (
+          {found.slice(0, MAX_LISTED).map((row) => (
             <Checkbox key={row.id} value={row.id} label={nameOf(row)} description={detailsOf(row)} />
           ))}
           <Text size="sm" c="dimmed">
             {found.length === 0 &&
               'Nothing that is not already on this day. What you plan on any day is kept here for the next.'}
-            {found.length > MOST_LISTED && `Type above to find ${found.length - MOST_LISTED} more.`}
+            {found.length > MAX_LISTED && `Type above to find ${found.length - MAX_LISTED} more.`}
           </Text>
         </Stack>
       </Checkbox.Group>

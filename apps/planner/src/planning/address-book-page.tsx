@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { useLocation } from 'wouter';
 import { Page } from '../kit/page';
 import { SheetGrid } from './sheet-grid';
-import { useOfficeSheet } from './use-sheet';
+import { useWorkspaceSheet } from './use-sheet';
 
 export function AddressBookPage(): ReactNode {
   const [address, navigate] = useLocation();
   const part = address.endsWith('/locations') ? 'locations' : 'people';
-  const live = useOfficeSheet(part === 'people' ? contactSheet : placeSheet);
+  const live = useWorkspaceSheet(part === 'people' ? contactSheet : placeSheet);
   return (
     <Page
       title="Address book"

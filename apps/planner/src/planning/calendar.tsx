@@ -4,7 +4,7 @@ import { dateIn, dayLabel, daysLater, formatDate, groupBy, line, type Shoot, sor
 import { ChevronLeft, ChevronRight } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { Link } from 'wouter';
-import { useLoadedOffice } from '../members/office-context';
+import { useLoadedWorkspace } from '../members/workspace-context';
 import styles from './calendar.module.css';
 
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
@@ -13,7 +13,7 @@ const firstOfMonth = (date: string): string => `${date.slice(0, 8)}01`;
 
 /** A month of shoots. It opens on the next one to come, or else on the last. */
 export function Calendar({ shoots }: { shoots: readonly Shoot[] }): ReactNode {
-  const today = dateIn(useNow(), useLoadedOffice().workspace.timeZone);
+  const today = dateIn(useNow(), useLoadedWorkspace().settings.timeZone);
   const byDate = groupBy(
     sortBy(shoots, ({ date }) => date),
     ({ date }) => date,

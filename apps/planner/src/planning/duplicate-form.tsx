@@ -1,12 +1,12 @@
 import { Button, Checkbox, Group, Stack, TextInput } from '@mantine/core';
 import { useClient, useShoots, useTask } from '@shootday/client/react';
-import { dayParts, daysLater, daysOfJob, fieldLabel, joinJobSteps, ShootFields, step } from '@shootday/core';
+import { dayParts, daysLater, daysOfProject, fieldLabel, joinProjectSteps, ShootFields, step } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { useLocation } from 'wouter';
 import { z } from 'zod';
 import { useSchemaForm } from '../kit/form';
 import { Problem } from '../kit/problem';
-import { useLoadedOffice } from '../members/office-context';
+import { useLoadedWorkspace } from '../members/workspace-context';
 import { useDay } from '../shoots/day-context';
 import { useDays } from './use-days';
 
@@ -21,9 +21,9 @@ export function DuplicateForm(): ReactNode {
   const [, navigate] = useLocation();
   const { busy, error, run } = useTask();
   const { shoot } = day;
-  const office = useLoadedOffice();
-  const project = office.projects.get(shoot.projectId);
-  const job = daysOfJob(office, useShoots(), shoot);
+  const workspace = useLoadedWorkspace();
+  const project = workspace.projects.get(shoot.projectId);
+  const job = daysOfProject(workspace, useShoots(), shoot);
   useDays(job);
   const parts = dayParts(day, client.actor.role);
   const lastDate = job.at(-1)?.date ?? shoot.date;
@@ -34,7 +34,7 @@ export function DuplicateForm(): ReactNode {
     const actions = [
       step('shoot.duplicate', { ...choices, fromShootId: shoot.id }),
       ...(nextDay
-        ? joinJobSteps(office, job, { id: shootId, date: choices.date }, client.newId())
+        ? joinProjectSteps(workspace, job, { id: shootId, date: choices.date }, client.newId())
         : [step('shoot.setProject', {})]),
     ];
     await client.dispatch(step('batch', { summary: `Duplicate ${shoot.title}`, actions }, shootId));

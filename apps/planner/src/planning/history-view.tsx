@@ -3,7 +3,7 @@ import { useClient, useLive, useTask } from '@shootday/client/react';
 import { dateIn, describeChange, formatDate, type HistoryEntry, type HistoryPage, sortBy } from '@shootday/core';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { Problem } from '../kit/problem';
-import { useLoadedOffice } from '../members/office-context';
+import { useLoadedWorkspace } from '../members/workspace-context';
 import { useClock, useDay } from '../shoots/day-context';
 
 function merged(known: HistoryPage | undefined, page: HistoryPage): HistoryPage {
@@ -14,7 +14,7 @@ function merged(known: HistoryPage | undefined, page: HistoryPage): HistoryPage 
 
 function Entry({ entry: { at, actorName, summary, changes, moreChanges } }: { entry: HistoryEntry }): ReactNode {
   const day = useDay();
-  const office = useLoadedOffice();
+  const workspace = useLoadedWorkspace();
   const clock = useClock();
   return (
     <Table.Tr style={{ verticalAlign: 'top' }}>
@@ -26,7 +26,7 @@ function Entry({ entry: { at, actorName, summary, changes, moreChanges } }: { en
         {summary}
         {changes.map((change) => (
           <Text key={change.id} size="xs" fw={400} c="dimmed" lineClamp={2}>
-            {describeChange(change, day, office, clock)}
+            {describeChange(change, day, workspace, clock)}
           </Text>
         ))}
         {moreChanges > 0 && (

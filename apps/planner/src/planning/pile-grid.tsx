@@ -1,21 +1,21 @@
 import { useClient } from '@shootday/client/react';
-import { count, type Office, step } from '@shootday/core';
+import { count, step, type Workspace } from '@shootday/core';
 import { pileSheet } from '@shootday/formats';
 import { CalendarPlus } from 'lucide-react';
 import { type ReactNode, use, useCallback } from 'react';
 import { ToolButton } from '../kit/tool-button';
-import { useLoadedOffice } from '../members/office-context';
+import { useLoadedWorkspace } from '../members/workspace-context';
 import { attempt, ShootIdContext } from '../sync/use-act';
 import { DayMenu } from './day-menu';
 import { SheetGrid } from './sheet-grid';
-import { useOfficeSheet } from './use-sheet';
+import { useWorkspaceSheet } from './use-sheet';
 
 /** A project's scenes that have no day yet. */
 export function PileGrid({ projectId }: { projectId: string | undefined }): ReactNode {
   const client = useClient();
-  const { unscheduledScenes } = useLoadedOffice();
+  const { unscheduledScenes } = useLoadedWorkspace();
   const openShootId = use(ShootIdContext);
-  const live = useOfficeSheet(useCallback((office: Office) => pileSheet(office, projectId), [projectId]));
+  const live = useWorkspaceSheet(useCallback((workspace: Workspace) => pileSheet(workspace, projectId), [projectId]));
 
   function schedule(ids: string[], shootId: string): void {
     const actions = ids.map((id) => step('unscheduledScene.schedule', { id }));

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useLocation } from 'wouter';
 import { Page } from '../kit/page';
 import { SavedInput } from '../kit/saved-input';
-import { useLoadedOffice } from '../members/office-context';
+import { useLoadedWorkspace } from '../members/workspace-context';
 import { NewShootButton } from '../shoots/new-shoot-form';
 import { useAct, useDispatch } from '../sync/use-act';
 import { Calendar } from './calendar';
@@ -17,7 +17,7 @@ export function ProjectPage({ project: { id, name }, view = 'days' }: { project:
   const dispatch = useDispatch();
   const [, navigate] = useLocation();
   const shoots = shootsOfProject(useShoots(), id);
-  const pile = unscheduledPile(useLoadedOffice(), id);
+  const pile = unscheduledPile(useLoadedWorkspace(), id);
   return (
     <Page title={name} about={projectSpan(shoots)} actions={<NewShootButton projectId={id} />}>
       <Tabs value={view} keepMounted={false} onChange={(chosen) => navigate(`/projects/${id}/${chosen}`)}>

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Link, useLocation, useRoute } from 'wouter';
 import { useSchemaForm } from '../kit/form';
 import { Page } from '../kit/page';
-import { useLoadedOffice } from '../members/office-context';
+import { useLoadedWorkspace } from '../members/workspace-context';
 import { useAct } from '../sync/use-act';
 import { ProjectPage } from './project-page';
 
@@ -31,7 +31,7 @@ function NewProjectForm(): ReactNode {
 }
 
 export function ProjectsPage(): ReactNode {
-  const { projects } = useLoadedOffice();
+  const { projects } = useLoadedWorkspace();
   const shoots = useShoots();
   const [, address] = useRoute('/projects/:id/:view?');
   const open = projects.get(address?.id);

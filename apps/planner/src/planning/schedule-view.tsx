@@ -4,20 +4,20 @@ import {
   carriedFrom,
   count,
   daylight,
+  findPlanProblems,
   formatMinutes,
   formatPages,
   line,
+  type PlanProblem,
   plannedEnd,
-  planSnags,
   planTotals,
-  type Snag,
   unscheduledPile,
 } from '@shootday/core';
 import { Layers, TriangleAlert } from 'lucide-react';
 import { type ReactNode, useMemo } from 'react';
 import type { CellNote } from '../grid/grid-props';
 import { ToolButton } from '../kit/tool-button';
-import { useLoadedOffice } from '../members/office-context';
+import { useLoadedWorkspace } from '../members/workspace-context';
 import { useClock, useDay } from '../shoots/day-context';
 import { WrapInput } from '../shoots/wrap-input';
 import { MoveMenu } from './move-menu';
@@ -29,16 +29,16 @@ import { useDaySheet } from './use-sheet';
 
 const SNAGS_LISTED = 6;
 
-function SnagList({ snags }: { snags: readonly Snag[] }): ReactNode {
+function PlanProblemList({ planProblems }: { planProblems: readonly PlanProblem[] }): ReactNode {
   return (
     <Group role="status" gap="0 16px" mih={22} fz="sm" c="dimmed">
-      {snags.length === 0 && 'No gaps or overlaps, and every block has time for its shots.'}
-      {snags.slice(0, SNAGS_LISTED).map(({ blockId, kind, message }) => (
+      {planProblems.length === 0 && 'No gaps or overlaps, and every block has time for its shots.'}
+      {planProblems.slice(0, SNAGS_LISTED).map(({ blockId, kind, message }) => (
         <Text key={blockId + message} inherit c={kind === 'gap' ? undefined : 'amber'}>
           {kind !== 'gap' && <TriangleAlert size={13} />} {message}
         </Text>
       ))}
-      {snags.length > SNAGS_LISTED && `And ${snags.length - SNAGS_LISTED} more.`}
+      {planProblems.length > SNAGS_LISTED && `And ${planProblems.length - SNAGS_LISTED} more.`}
     </Group>
   );
 }
@@ -47,18 +47,18 @@ export function ScheduleView(): ReactNode {
   const day = useDay();
   const clock = useClock();
   const live = useDaySheet('schedule');
-  const pile = unscheduledPile(useLoadedOffice(), day.shoot.projectId);
+  const pile = unscheduledPile(useLoadedWorkspace(), day.shoot.projectId);
   const [pileOpen, { open, close }] = useDisclosure();
   const pileHeight = useMatches({ base: '85%', sm: '50%' });
-  const snags = useMemo(() => planSnags(day), [day]);
+  const planProblems = useMemo(() => findPlanProblems(day), [day]);
   const { scenes, pageEighths, minutes } = planTotals([day]);
   const { sunrise, sunset } = daylight(day);
 
   function note(id: string, field: string): CellNote | undefined {
     const block = day.blocks.get(id);
-    const warning = (...kinds: Snag['kind'][]): CellNote | undefined => {
-      const snag = snags.find(({ blockId, kind }) => blockId === id && kinds.includes(kind));
-      return snag && { tone: 'warning', message: snag.message };
+    const warning = (...kinds: PlanProblem['kind'][]): CellNote | undefined => {
+      const problem = planProblems.find(({ blockId, kind }) => blockId === id && kinds.includes(kind));
+      return problem && { tone: 'warning', message: problem.message };
     };
     if (block && field === 'plannedStart') return { hint: `to ${clock(plannedEnd(block))}`, ...warning('overlap') };
     if (field === 'plannedMinutes') return warning('overfilled', 'late');
@@ -70,8 +70,8 @@ export function ScheduleView(): ReactNode {
     <Stack h="100%" gap="xs">
       <Group align="start" wrap="nowrap">
         <Stack gap={4} flex={1} miw={0}>
-          <Timeline snags={snags} />
-          {minutes > 0 && <SnagList snags={snags} />}
+          <Timeline planProblems={planProblems} />
+          {minutes > 0 && <PlanProblemList planProblems={planProblems} />}
         </Stack>
         <div style={{ width: 96 }}>
           <WrapInput />

@@ -55,17 +55,17 @@
   color: white;
 }
 
-.snag {
+.problem {
   pointer-events: none;
   border-bottom: 5px solid var(--mantine-color-amber-4);
 }
 
-.snag[data-kind="gap"] {
+.problem[data-kind="gap"] {
   border: 0;
   background: repeating-linear-gradient(135deg, var(--mantine-color-default-border) 0 1px, transparent 1px 6px);
 }
 
-.snag:is([data-kind="overlap"], [data-kind="late"]) {
+.problem:is([data-kind="overlap"], [data-kind="late"]) {
   border: 0;
   background: repeating-linear-gradient(135deg, var(--mantine-color-red-5) 0 3px, transparent 3px 6px);
 }

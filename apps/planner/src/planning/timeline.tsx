@@ -6,8 +6,8 @@ import {
   line,
   MINUTE,
   type Moment,
+  type PlanProblem,
   plannedEnd,
-  type Snag,
   toMs,
   workBlocks,
 } from '@shootday/core';
@@ -15,10 +15,10 @@ import type { CSSProperties, ReactNode } from 'react';
 import { useClock, useDay } from '../shoots/day-context';
 import styles from './timeline.module.css';
 
-const MOST_HOURS = 36;
+const MAX_HOURS = 36;
 
 /** The planned day from left to right, under its daylight, with what does not fit drawn on top. */
-export function Timeline({ snags }: { snags: readonly Snag[] }): ReactNode {
+export function Timeline({ planProblems }: { planProblems: readonly PlanProblem[] }): ReactNode {
   const day = useDay();
   const clock = useClock();
   const { wrapTime, timeZone } = day.shoot;
@@ -28,7 +28,7 @@ export function Timeline({ snags }: { snags: readonly Snag[] }): ReactNode {
   const first = Math.min(...planned.map((block) => toMs(block.plannedStart)));
   const from = first - Number(clockIn(first, timeZone).slice(3)) * MINUTE;
   const last = Math.max(toMs(wrapTime), ...planned.map((block) => toMs(plannedEnd(block))));
-  const hours = Math.min(MOST_HOURS, Math.ceil((last - from) / HOUR + 0.5));
+  const hours = Math.min(MAX_HOURS, Math.ceil((last - from) / HOUR + 0.5));
   const share = (moment: Moment): number => Math.max(0, Math.min(100, (100 * (toMs(moment) - from)) / (hours * HOUR)));
   const span = (start: Moment, end: Moment): CSSProperties => ({
     left: `${share(start)}%`,
@@ -40,7 +40,7 @@ export function Timeline({ snags }: { snags: readonly Snag[] }): ReactNode {
     (_, hour) => hours <= 16 || hour % 2 === 0,
   );
 
-  function snagSpan({ kind, blockId, minutes }: Snag): CSSProperties | undefined {
+  function problemSpan({ kind, blockId, minutes }: PlanProblem): CSSProperties | undefined {
     const block = day.blocks.get(blockId);
     if (!block) return undefined;
     const [start, end, length] = [toMs(block.plannedStart), toMs(plannedEnd(block)), minutes * MINUTE];
@@ -79,12 +79,12 @@ export function Timeline({ snags }: { snags: readonly Snag[] }): ReactNode {
             {blockTitle(block)}
           </span>
         ))}
-        {snags.map((snag) => (
+        {planProblems.map((problem) => (
           <span
-            key={snag.blockId + snag.message}
-            className={styles.snag}
-            data-kind={snag.kind}
-            style={snagSpan(snag)}
+            key={problem.blockId + problem.message}
+            className={styles.problem}
+            data-kind={problem.kind}
+            style={problemSpan(problem)}
           />
         ))}
         <span className={styles.wrap} style={{ left: `${share(wrapTime)}%` }}>

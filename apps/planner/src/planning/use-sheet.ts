@@ -1,8 +1,8 @@
 import { useClient } from '@shootday/client/react';
-import { type Office, type Step, step } from '@shootday/core';
+import { type Step, step, type Workspace } from '@shootday/core';
 import { daySheet, type PlanSheet, type SheetKind } from '@shootday/formats';
 import { useMemo } from 'react';
-import { useLoadedOffice } from '../members/office-context';
+import { useLoadedWorkspace } from '../members/workspace-context';
 import { useDay } from '../shoots/day-context';
 import { inTurn } from '../sync/in-turn';
 
@@ -27,23 +27,23 @@ function useChange(latest: () => PlanSheet, shootId?: string): LiveSheet['change
 export function useDaySheet(kind: SheetKind): LiveSheet {
   const client = useClient();
   const day = useDay();
-  const office = useLoadedOffice();
+  const workspace = useLoadedWorkspace();
   const { id, title, date, status } = day.shoot;
-  const sheet = useMemo(() => daySheet(kind, day, office), [kind, day, office]);
+  const sheet = useMemo(() => daySheet(kind, day, workspace), [kind, day, workspace]);
   const latest = (): PlanSheet =>
-    client.day(id) === day ? sheet : daySheet(kind, client.day(id) ?? day, client.office());
+    client.day(id) === day ? sheet : daySheet(kind, client.day(id) ?? day, client.workspace());
   return { sheet, owner: `${title} ${date}`, locked: status === 'locked', change: useChange(latest, id) };
 }
 
 /** `open` must keep its identity between renders. */
-export function useOfficeSheet(open: (office: Office) => PlanSheet): LiveSheet {
+export function useWorkspaceSheet(open: (workspace: Workspace) => PlanSheet): LiveSheet {
   const client = useClient();
-  const office = useLoadedOffice();
-  const sheet = useMemo(() => open(office), [open, office]);
+  const workspace = useLoadedWorkspace();
+  const sheet = useMemo(() => open(workspace), [open, workspace]);
   return {
     sheet,
-    owner: office.workspace.name,
+    owner: workspace.settings.name,
     locked: false,
-    change: useChange(() => open(client.office() ?? office)),
+    change: useChange(() => open(client.workspace() ?? workspace)),
   };
 }

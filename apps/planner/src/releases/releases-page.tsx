@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useSearchParams } from 'wouter';
 import { DownloadButton } from '../files/download-button';
 import { Page } from '../kit/page';
-import { useLoadedOffice } from '../members/office-context';
+import { useLoadedWorkspace } from '../members/workspace-context';
 import { PersonalDataView } from '../personal-data/personal-data-view';
 import { ReleaseSearch } from './release-search';
 import { TermsEditor } from './terms-editor';
@@ -18,7 +18,7 @@ export function ReleasesPage(): ReactNode {
   const [params, setParams] = useSearchParams();
   const views = useIsOneOf(OWNERS) ? [SEARCH, TERMS, PERSON] : [SEARCH, TERMS];
   const current = views.find(({ name }) => name === params.get('view')) ?? SEARCH;
-  const unread = useLoadedOffice().releaseTerms.size === 0;
+  const unread = useLoadedWorkspace().releaseTerms.size === 0;
   return (
     <Page
       title="Releases"

@@ -76,7 +76,7 @@ function SignerQuestion({ release }: { release: Release }): ReactNode {
               variant="default"
               size="xs"
               miw={120}
-              onClick={() => act('release.settleSigner', { id: release.id, samePerson })}
+              onClick={() => act('release.confirmSigner', { id: release.id, samePerson })}
             >
               {label}
             </Button>

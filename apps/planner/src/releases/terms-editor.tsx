@@ -3,11 +3,11 @@ import { useIsOneOf } from '@shootday/client/react';
 import { PRODUCERS, STARTING_TERMS, TERMS_FIELDS, TERMS_KINDS, TERMS_TITLES, termsTemplate } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { SavedInput } from '../kit/saved-input';
-import { useLoadedOffice } from '../members/office-context';
+import { useLoadedWorkspace } from '../members/workspace-context';
 import { useAct, useDispatch } from '../sync/use-act';
 
 export function TermsEditor(): ReactNode {
-  const office = useLoadedOffice();
+  const workspace = useLoadedWorkspace();
   const act = useAct();
   const dispatch = useDispatch();
   const editable = useIsOneOf(PRODUCERS);
@@ -27,10 +27,10 @@ export function TermsEditor(): ReactNode {
             multiline
             label={TERMS_TITLES[kind]}
             disabled={!editable}
-            value={termsTemplate(office, kind)}
+            value={termsTemplate(workspace, kind)}
             onSave={(text) => dispatch('releaseTerms.set', { kind, text })}
           />
-          {editable && termsTemplate(office, kind) !== STARTING_TERMS[kind] && (
+          {editable && termsTemplate(workspace, kind) !== STARTING_TERMS[kind] && (
             <Button
               variant="subtle"
               size="xs"

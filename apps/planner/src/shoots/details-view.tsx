@@ -6,7 +6,7 @@ import { TimeZoneSelect } from '../kit/selects';
 import { attempt, useDispatch } from '../sync/use-act';
 import { CurrencyField } from './currency-field';
 import { useDay } from './day-context';
-import { Filing } from './filing';
+import { Filing } from './project-and-archive';
 import { WrapInput } from './wrap-input';
 
 export function DetailsView(): ReactNode {

@@ -4,11 +4,11 @@ import { useClient, useShoots, useTask } from '@shootday/client/react';
 import {
   dateIn,
   daysLater,
-  daysOfJob,
+  daysOfProject,
   formatDate,
   isSameTitle,
-  joinJobSteps,
-  latestDaysOfJobs,
+  joinProjectSteps,
+  latestDaysOfProjects,
   likelyCallAndWrap,
   line,
   newDaySteps,
@@ -24,7 +24,7 @@ import type { z } from 'zod';
 import { useSchemaForm } from '../kit/form';
 import { Problem } from '../kit/problem';
 import { TimeZoneSelect } from '../kit/selects';
-import { useLoadedOffice } from '../members/office-context';
+import { useLoadedWorkspace } from '../members/workspace-context';
 import { useDays } from '../planning/use-days';
 import { shownClock } from './day-context';
 
@@ -36,27 +36,27 @@ const NewShoot = ShootFields.pick({ title: true, date: true, type: true }).exten
 function NewShootForm({ projectId }: { projectId?: string }): ReactNode {
   const client = useClient();
   const [, navigate] = useLocation();
-  const office = useLoadedOffice();
-  const { workspace, projects } = office;
+  const workspace = useLoadedWorkspace();
+  const { settings, projects } = workspace;
   const shoots = useShoots();
   const last = shootsOfProject(shoots, projectId ?? '').at(-1);
   const { error, run } = useTask();
   const form = useSchemaForm(NewShoot, {
     title: projects.get(projectId)?.name ?? '',
-    date: last ? daysLater(last.date, 1) : dateIn(client.now(), workspace.timeZone),
+    date: last ? daysLater(last.date, 1) : dateIn(client.now(), settings.timeZone),
     type: last?.type ?? 'production',
     call: shownClock('07:00'),
     wrap: shownClock('18:00'),
   });
   const [chosenId, choose] = useState<string>();
-  const recent = projectId ? [] : latestDaysOfJobs(shoots, form.values);
+  const recent = projectId ? [] : latestDaysOfProjects(shoots, form.values);
   const follows =
     last ??
     recent.find(({ id, title }) => (chosenId === undefined ? isSameTitle(title, form.values.title) : id === chosenId));
-  const job = follows ? daysOfJob(office, shoots, follows) : [];
+  const job = follows ? daysOfProject(workspace, shoots, follows) : [];
   useDays(job);
   const [chosenZone, chooseZone] = useState<string | null>(null);
-  const timeZone = chosenZone ?? (follows ?? workspace).timeZone;
+  const timeZone = chosenZone ?? (follows ?? settings).timeZone;
 
   async function create({ call, wrap, ...typed }: z.output<typeof NewShoot>): Promise<void> {
     const shoot = { ...typed, timeZone };
@@ -71,7 +71,7 @@ function NewShootForm({ projectId }: { projectId?: string }): ReactNode {
         type: 'crew_call',
         plannedStart: callTime,
       }),
-      ...joinJobSteps(office, job, { id: shootId, date: shoot.date }, client.newId()),
+      ...joinProjectSteps(workspace, job, { id: shootId, date: shoot.date }, client.newId()),
     ];
     await client.dispatch(step('batch', { summary: `Create ${shoot.title}`, actions }, shootId));
     navigate(`/shoots/${shootId}/schedule`);

@@ -14,7 +14,7 @@ import {
 import type { ReactNode } from 'react';
 import { Link, useSearchParams } from 'wouter';
 import { Page } from '../kit/page';
-import { useLoadedOffice } from '../members/office-context';
+import { useLoadedWorkspace } from '../members/workspace-context';
 import { Calendar } from '../planning/calendar';
 import { attempt } from '../sync/use-act';
 import { NewShootButton } from './new-shoot-form';
@@ -22,7 +22,7 @@ import { StatusBadge } from './status-badge';
 
 function ShootRows({ heading, shoots }: { heading: string; shoots: readonly Shoot[] }): ReactNode {
   const client = useClient();
-  const { projects } = useLoadedOffice();
+  const { projects } = useLoadedWorkspace();
   return (
     <Table.Tbody>
       <Table.Tr bg="var(--panel)">

@@ -9,7 +9,7 @@ import { ContainFaults } from '../kit/contain-faults';
 import { PageTitle } from '../kit/page';
 import { TONE_COLOURS } from '../kit/theme';
 import { ToolButton } from '../kit/tool-button';
-import { useLoadedOffice } from '../members/office-context';
+import { useLoadedWorkspace } from '../members/workspace-context';
 import { SHOOT_VIEWS } from '../navigation/shoot-views';
 import { DuplicateForm } from '../planning/duplicate-form';
 import { ShootIdContext } from '../sync/use-act';
@@ -29,7 +29,7 @@ function Heading(): ReactNode {
   const clock = useClock();
   const { shoot } = day;
   const stands = standing(day, useNow());
-  const project = useLoadedOffice().projects.get(shoot.projectId);
+  const project = useLoadedWorkspace().projects.get(shoot.projectId);
   const [duplicating, { open, close }] = useDisclosure();
   return (
     <Flex

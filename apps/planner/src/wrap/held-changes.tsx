@@ -15,12 +15,12 @@ import type { ReactNode } from 'react';
 import { Problem } from '../kit/problem';
 import { RecordList } from '../kit/record-list';
 import { Section } from '../kit/section';
-import { useLoadedOffice } from '../members/office-context';
+import { useLoadedWorkspace } from '../members/workspace-context';
 import { useClock, useDay } from '../shoots/day-context';
 
 export function HeldChanges(): ReactNode {
   const client = useClient();
-  const office = useLoadedOffice();
+  const workspace = useLoadedWorkspace();
   const { shoot, heldActions } = useDay();
   const clock = useClock();
   const producer = useIsOneOf(PRODUCERS);
@@ -30,7 +30,7 @@ export function HeldChanges(): ReactNode {
   const locked = shoot.status === 'locked';
   if (all.length === 0) return null;
 
-  function settle(type: 'heldAction.apply' | 'heldAction.dismiss', items: HeldAction[]): Promise<void> {
+  function decide(type: 'heldAction.apply' | 'heldAction.dismiss', items: HeldAction[]): Promise<void> {
     async function oneByOne(): Promise<void> {
       for (const { id, summary } of items)
         await performOnServer(client, step(type, { id }, shoot.id)).catch((failure) => {
@@ -52,7 +52,7 @@ export function HeldChanges(): ReactNode {
         variant="default"
         aria-label={`Dismiss: ${held.summary}`}
         disabled={busy}
-        onClick={() => settle('heldAction.dismiss', [held])}
+        onClick={() => decide('heldAction.dismiss', [held])}
       >
         Dismiss
       </Button>
@@ -60,7 +60,7 @@ export function HeldChanges(): ReactNode {
         size="xs"
         aria-label={`Apply: ${held.summary}`}
         disabled={locked || busy}
-        onClick={() => settle('heldAction.apply', [held])}
+        onClick={() => decide('heldAction.apply', [held])}
       >
         Apply
       </Button>
@@ -74,7 +74,7 @@ export function HeldChanges(): ReactNode {
         producer &&
         !locked &&
         open.length > 1 && (
-          <Button size="xs" loading={busy} onClick={() => settle('heldAction.apply', open)}>
+          <Button size="xs" loading={busy} onClick={() => decide('heldAction.apply', open)}>
             Apply all, in order
           </Button>
         )
@@ -88,7 +88,7 @@ export function HeldChanges(): ReactNode {
           { head: 'Change', line: 'first', cell: ({ summary }) => summary },
           {
             head: 'By',
-            cell: ({ actor }) => (actor.role === 'guest' ? 'A guest, by link' : memberName(office, actor.id)),
+            cell: ({ actor }) => (actor.role === 'guest' ? 'A guest, by link' : memberName(workspace, actor.id)),
           },
           { head: 'Done', cell: (held) => clock(heldEnvelope(held).at) },
           { head: 'Arrived', cell: ({ arrivedAt }) => clock(arrivedAt) },

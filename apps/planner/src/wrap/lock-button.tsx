@@ -6,14 +6,14 @@ import { type ReactNode, useEffect } from 'react';
 import { DialogButton } from '../kit/dialog-button';
 import { useSchemaForm } from '../kit/form';
 import { LocalMailNote } from '../members/local-mail-note';
-import { useLoadedOffice } from '../members/office-context';
+import { useLoadedWorkspace } from '../members/workspace-context';
 import { useDay } from '../shoots/day-context';
 
 export function LockButton({ checklist }: { checklist: WrapWarning[] }): ReactNode {
   const client = useClient();
   const day = useDay();
   const { shoot } = day;
-  const { producers, tickedIds, tick, typed, note } = useReportReaders(useLoadedOffice(), day);
+  const { producers, tickedIds, tick, typed, note } = useReportReaders(useLoadedWorkspace(), day);
   const form = useSchemaForm(TypedRecipients, typed);
   // The page may stay open for hours, so a field that nobody has typed in follows the members.
   useEffect(() => {

@@ -21,7 +21,7 @@ import { useSchemaForm } from '../kit/form';
 import { RecordList } from '../kit/record-list';
 import { Section } from '../kit/section';
 import { LocalMailNote } from '../members/local-mail-note';
-import { useLoadedOffice } from '../members/office-context';
+import { useLoadedWorkspace } from '../members/workspace-context';
 import { useClock, useDay } from '../shoots/day-context';
 import { useAct } from '../sync/use-act';
 
@@ -73,7 +73,7 @@ export function ReportSection({ report }: { report: WrapReport }): ReactNode {
     <Section
       title={`Wrap report ${report.number}`}
       about={line(
-        `Locked ${clock(report.lockedAt)} by ${memberName(useLoadedOffice(), report.lockedBy)}`,
+        `Locked ${clock(report.lockedAt)} by ${memberName(useLoadedWorkspace(), report.lockedBy)}`,
         reportProgress(report),
       )}
       actions={

@@ -9,18 +9,18 @@ import { budgetRoutes } from './routes';
 function mailPendingChange(services: Services): JobHandler {
   const { mailer, localMail } = services;
   return handleJob(budgetMailJob, {
-    async run({ shootId, changeId, memberId }, ledger) {
-      const office = await ledger.office();
-      const day = await ledger.day(shootId);
+    async run({ shootId, changeId, memberId }, workspaceLog) {
+      const workspace = await workspaceLog.workspace();
+      const day = await workspaceLog.day(shootId);
       const change = day.budgetChanges.get(changeId);
-      const producer = office.members.get(memberId);
+      const producer = workspace.members.get(memberId);
       if (change?.status !== 'pending' || !producer || !PRODUCERS.includes(producer.role)) return;
       if (day.shoot.sample && !localMail) return;
       await mailer.send({
-        ...budgetChangeMail(office, day, change, services.publicUrl),
+        ...budgetChangeMail(workspace, day, change, services.publicUrl),
         to: producer.email,
-        fromName: office.workspace.name,
-        replyTo: office.members.get(change.requestedBy)?.email,
+        fromName: workspace.settings.name,
+        replyTo: workspace.members.get(change.requestedBy)?.email,
       });
     },
   });

@@ -4,12 +4,12 @@ import {
   DAY,
   type Day,
   isOverage,
-  type Office,
   REFUSAL_STATUS,
   Refusal,
   step,
   toIso,
   validate,
+  type Workspace,
 } from '@shootday/core';
 import { overagePage } from '@shootday/documents';
 import type { FastifyReply } from 'fastify';
@@ -27,7 +27,7 @@ const LIFETIME_MS = 14 * DAY;
 const USES: Limit = { name: 'overage uses', most: 30, minutes: 10, message: 'That was too many tries.' };
 
 interface Overage {
-  office: Office;
+  workspace: Workspace;
   day: Day;
   change: BudgetChange;
 }
@@ -46,9 +46,9 @@ export function overageLink(
 export async function sendOverage(
   reply: FastifyReply,
   { printer }: Services,
-  { office, day, change }: Overage,
+  { workspace, day, change }: Overage,
 ): Promise<FastifyReply> {
-  return sendFile(reply, await printer.print('overage', office, day, change));
+  return sendFile(reply, await printer.print('overage', workspace, day, change));
 }
 
 async function open(
@@ -56,14 +56,14 @@ async function open(
   token: string,
 ): Promise<Overage & { link: GuestLink; path: string; held: boolean }> {
   const link = openGuestLink(services, PURPOSE, token, 'Ask the producer for a new link.');
-  const ledger = await services.ledgers.current(link.workspaceId);
-  const office = await ledger.office();
-  const day = await ledger.day(link.shootId);
+  const workspaceLog = await services.workspaceLogs.current(link.workspaceId);
+  const workspace = await workspaceLog.workspace();
+  const day = await workspaceLog.day(link.shootId);
   const change = day.budgetChanges.get(link.recordId);
   if (!change || !isOverage(day, change))
     throw new Refusal('expired', 'The production has withdrawn this item. You need do nothing.');
   const held = day.heldActions.where('status', 'held').some(({ actor }) => actor.id === change.id);
-  return { office, day, change, link, held, path: `/o/${encodeURIComponent(token)}` };
+  return { workspace, day, change, link, held, path: `/o/${encodeURIComponent(token)}` };
 }
 
 export function overageRoutes(app: App, services: Services): void {
@@ -75,8 +75,8 @@ export function overageRoutes(app: App, services: Services): void {
     '/o/:token',
     { config, schema: { summary: 'The client’s page for one change', params: TokenParams } },
     async ({ params }, reply) => {
-      const { office, day, change, ...state } = await open(services, params.token);
-      return sendPage(reply, overagePage(office, day, change, state));
+      const { workspace, day, change, ...state } = await open(services, params.token);
+      return sendPage(reply, overagePage(workspace, day, change, state));
     },
   );
 
@@ -94,12 +94,12 @@ export function overageRoutes(app: App, services: Services): void {
       },
     },
     async (request, reply) => {
-      const { office, day, change, link, path, held } = await open(services, request.params.token);
+      const { workspace, day, change, link, path, held } = await open(services, request.params.token);
       if (held || day.clientAgreements.get(change.id)) return reply.redirect(path, 303);
       await count(link);
       try {
         const answer = { ...validate(ClientAnswer, request.body), ...originOf(request), id: change.id };
-        await services.ledgers
+        await services.workspaceLogs
           .of(link.workspaceId)
           .perform(guestOf(link), step('budgetChange.answer', answer, link.shootId));
       } catch (error) {
@@ -107,7 +107,7 @@ export function overageRoutes(app: App, services: Services): void {
         const state = { path, typedName: request.body.name, problem: error.message };
         // An answer that was held, or that came second, is told by the page itself.
         if (error.code !== 'locked' && error.code !== 'exists')
-          return sendPage(reply.code(REFUSAL_STATUS[error.code]), overagePage(office, day, change, state));
+          return sendPage(reply.code(REFUSAL_STATUS[error.code]), overagePage(workspace, day, change, state));
       }
       return reply.redirect(path, 303);
     },

@@ -7,11 +7,11 @@ import {
   Instant,
   isOverage,
   memberName,
-  type Office,
   PRODUCERS,
   Refusal,
   STAFF,
   step,
+  type Workspace,
 } from '@shootday/core';
 import { z } from 'zod';
 import { IdParams } from '../http/params';
@@ -19,13 +19,18 @@ import type { App, Caller, Services } from '../services';
 import { overageLink, sendOverage } from './overage-routes';
 
 export function budgetRoutes(app: App, services: Services): void {
-  async function find({ ledger }: Caller, id: string): Promise<{ office: Office; day: Day; change: BudgetChange }> {
-    const stored = await services.database.records('budgetChanges').findOne({ workspaceId: ledger.workspaceId, id });
-    const office = await ledger.office();
-    const day = stored?.shootId ? await ledger.day(stored.shootId) : undefined;
+  async function find(
+    { workspaceLog }: Caller,
+    id: string,
+  ): Promise<{ workspace: Workspace; day: Day; change: BudgetChange }> {
+    const stored = await services.database
+      .records('budgetChanges')
+      .findOne({ workspaceId: workspaceLog.workspaceId, id });
+    const workspace = await workspaceLog.workspace();
+    const day = stored?.shootId ? await workspaceLog.day(stored.shootId) : undefined;
     const change = day?.budgetChanges.get(id);
     if (!day || !change) throw new Refusal('not_found', 'That budget change is not there.');
-    return { office, day, change };
+    return { workspace, day, change };
   }
 
   app.post(
@@ -41,10 +46,10 @@ export function budgetRoutes(app: App, services: Services): void {
       },
     },
     async ({ caller, params: { id }, body: { decision } }) => {
-      const { office, day, change } = await find(caller, id);
+      const { workspace, day, change } = await find(caller, id);
       // The action checks this too, but on a locked day it would be held before it could say so.
-      if (change.status !== 'pending') throw alreadyDecided(change, memberName(office, change.decidedBy));
-      return caller.ledger.perform(caller.member, step('budgetChange.decide', { id, decision }, day.shoot.id));
+      if (change.status !== 'pending') throw alreadyDecided(change, memberName(workspace, change.decidedBy));
+      return caller.workspaceLog.perform(caller.member, step('budgetChange.decide', { id, decision }, day.shoot.id));
     },
   );
 
@@ -64,7 +69,7 @@ export function budgetRoutes(app: App, services: Services): void {
       if (!isOverage(day, change))
         throw new Refusal('blocked', 'The client is not being asked to pay for that change.');
       return overageLink(services, {
-        workspaceId: caller.ledger.workspaceId,
+        workspaceId: caller.workspaceLog.workspaceId,
         shootId: day.shoot.id,
         recordId: change.id,
       });

@@ -11,7 +11,7 @@ import {
 } from '@shootday/core';
 import { openGuestLink, signGuestLink } from '../links/guest-links';
 import type { Services } from '../services';
-import type { Ledger } from '../sync/ledger';
+import type { WorkspaceLog } from '../sync/workspace-log';
 import { type SentCall, sentCall } from './sent-call';
 
 const PURPOSE = 'call';
@@ -19,7 +19,12 @@ const OUTLIVES_WRAP_MS = 7 * DAY;
 const ADVICE = 'Ask the production to send your call again.';
 
 /** The address of one person's page. */
-export function callUrl(services: Services, { workspaceId }: Ledger, shootId: string, send: CallsheetSend): string {
+export function callUrl(
+  services: Services,
+  { workspaceId }: WorkspaceLog,
+  shootId: string,
+  send: CallsheetSend,
+): string {
   const { id: recordId, generation, call } = send;
   const expiresAt = Math.max(toMs(call.wrapTime), services.clock()) + OUTLIVES_WRAP_MS;
   const token = signGuestLink(services, PURPOSE, { workspaceId, shootId, recordId, generation, expiresAt });
@@ -27,7 +32,7 @@ export function callUrl(services: Services, { workspaceId }: Ledger, shootId: st
 }
 
 export interface OpenedCall extends SentCall {
-  ledger: Ledger;
+  workspaceLog: WorkspaceLog;
   progress: DayProgress;
 }
 
@@ -46,12 +51,12 @@ function wentToOldAddress(day: Day, { bookingId, sentAt, to }: CallsheetSend): b
 
 export async function openCall(services: Services, token: string): Promise<OpenedCall> {
   const { workspaceId, shootId, recordId, generation } = openGuestLink(services, PURPOSE, token, ADVICE);
-  const ledger = await services.ledgers.current(workspaceId);
-  const office = await ledger.office();
-  const day = await ledger.day(shootId);
+  const workspaceLog = await services.workspaceLogs.current(workspaceId);
+  const workspace = await workspaceLog.workspace();
+  const day = await workspaceLog.day(shootId);
   const send = day.callsheetSends.get(recordId);
-  const call = send?.generation === generation && sentCall(office, day, send, `/call/${token}`);
+  const call = send?.generation === generation && sentCall(workspace, day, send, `/call/${token}`);
   if (!call || wentToOldAddress(day, call.send)) throw new Refusal('expired', ADVICE);
   if (call.removed) throw isBookedAgain(day, call.send) ? new Refusal('expired', ADVICE) : new CallRemoved(call);
-  return { ...call, ledger, progress: dayProgress(day, services.clock()) };
+  return { ...call, workspaceLog, progress: dayProgress(day, services.clock()) };
 }

@@ -5,21 +5,21 @@ import type { NamedFile } from '../files/send-file';
 import { PDF } from '../pdf/printer';
 import type { Services } from '../services';
 import { nextDayOf } from '../shoots/next-day';
-import type { Ledger } from '../sync/ledger';
+import type { WorkspaceLog } from '../sync/workspace-log';
 
 /** A revision as it was issued, or with none, a draft of the day as it stands. */
 export async function printCallsheet(
   services: Services,
-  ledger: Ledger,
+  workspaceLog: WorkspaceLog,
   shoot: Shoot,
   revision?: CallsheetRevision,
 ): Promise<NamedFile> {
-  const { workspace } = await ledger.office();
-  const logo = await imageDataUri(services, ledger.workspaceId, workspace.logo);
-  const today = await ledger.day(shoot.id);
+  const { settings } = await workspaceLog.workspace();
+  const logo = await imageDataUri(services, workspaceLog.workspaceId, settings.logo);
+  const today = await workspaceLog.day(shoot.id);
   const day = (revision && dayAsIssued(today, revision)) ?? today;
-  const nextDay = await nextDayOf(services, ledger, { ...today.shoot, ...day.shoot });
-  return services.printer.print('callsheet', { workspace, logo, nextDay, revision, day });
+  const nextDay = await nextDayOf(services, workspaceLog, { ...today.shoot, ...day.shoot });
+  return services.printer.print('callsheet', { settings, logo, nextDay, revision, day });
 }
 
 export function revisionPdfKey(workspaceId: string, shootId: string, revisionId: string): string {
@@ -32,17 +32,17 @@ const underWay = new Map<string, Promise<Buffer>>();
 /** A revision's PDF, which is printed once and then kept as it was sent. */
 export async function revisionPdf(
   services: Services,
-  ledger: Ledger,
+  workspaceLog: WorkspaceLog,
   shoot: Shoot,
   revision: CallsheetRevision,
 ): Promise<NamedFile> {
   const { storage } = services;
-  const key = revisionPdfKey(ledger.workspaceId, shoot.id, revision.id);
+  const key = revisionPdfKey(workspaceLog.workspaceId, shoot.id, revision.id);
 
   async function readOrPrint(): Promise<Buffer> {
     const kept = await storage.read(key);
     if (kept) return kept;
-    const { content } = await printCallsheet(services, ledger, shoot, revision);
+    const { content } = await printCallsheet(services, workspaceLog, shoot, revision);
     await storage.create(key, content);
     return content;
   }

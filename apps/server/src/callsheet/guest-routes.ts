@@ -52,10 +52,10 @@ export function guestRoutes(app: App, services: Services): void {
     },
     async (request, reply) => {
       const call = await openCall(services, request.params.token);
-      await countUse(services.database, services.clock(), ANSWERS, `${call.ledger.workspaceId}/${call.send.id}`);
+      await countUse(services.database, services.clock(), ANSWERS, `${call.workspaceLog.workspaceId}/${call.send.id}`);
       const answer = step('callsheet.answer', { ...request.body, id: call.send.id }, call.day.shoot.id);
       try {
-        await call.ledger.perform(guestOf(call), answer);
+        await call.workspaceLog.perform(guestOf(call), answer);
       } catch (error) {
         if (!(error instanceof Refusal) || error.code !== 'conflict') throw error;
         const changed = await openCall(services, request.params.token);
@@ -79,7 +79,7 @@ export function guestRoutes(app: App, services: Services): void {
     async (request, reply) => {
       const call = await openCall(services, request.params.token);
       const opened = step('callsheet.markOpened', { ...request.body, id: call.send.id }, call.day.shoot.id);
-      if (!call.send.openedAt) await call.ledger.perform(guestOf(call), opened);
+      if (!call.send.openedAt) await call.workspaceLog.perform(guestOf(call), opened);
       return reply.code(204).send();
     },
   );
@@ -91,10 +91,10 @@ export function guestRoutes(app: App, services: Services): void {
       schema: { summary: 'The PDF of the revision that they were sent', returns: ['application/pdf'], params },
     },
     async (request, reply) => {
-      const { ledger, day, send, revision } = await openCall(services, request.params.token);
+      const { workspaceLog, day, send, revision } = await openCall(services, request.params.token);
       // They may never have been sent the sheet, which is then still a draft.
       if (send.call.off) throw new Refusal('expired', 'This call is cancelled, so it has no callsheet.');
-      return sendFile(reply, await revisionPdf(services, ledger, day.shoot, revision));
+      return sendFile(reply, await revisionPdf(services, workspaceLog, day.shoot, revision));
     },
   );
 

@@ -24,7 +24,7 @@ import type { NamedFile } from '../files/send-file';
 import { handleJob, type JobHandler } from '../jobs/job-handler';
 import type { Mail } from '../mail/mailer';
 import type { Services } from '../services';
-import type { Ledger } from '../sync/ledger';
+import type { WorkspaceLog } from '../sync/workspace-log';
 import { callUrl } from './call-link';
 import { printCallsheet, revisionPdf } from './callsheet-pdf';
 import { type SentCall, sentCall } from './sent-call';
@@ -46,7 +46,7 @@ function compose(
 ): Omit<Mail, 'to'> {
   return {
     ...content,
-    fromName: personal.workspace.name,
+    fromName: personal.settings.name,
     replyTo: sender?.email,
     attachments: [...(pdf ? [pdf] : []), calendarAttachment(personal, sender)],
   };
@@ -54,11 +54,14 @@ function compose(
 
 async function recordDelivery(
   { shootId, sendId, mailId }: CallMail,
-  ledger: Ledger,
+  workspaceLog: WorkspaceLog,
   failure?: string,
   willRetry?: boolean,
 ): Promise<void> {
-  await ledger.perform(SYSTEM, step('callsheet.recordDelivery', { id: sendId, mailId, failure, willRetry }, shootId));
+  await workspaceLog.perform(
+    SYSTEM,
+    step('callsheet.recordDelivery', { id: sendId, mailId, failure, willRetry }, shootId),
+  );
 }
 
 function awaiting(day: Day, { sendId, mailId }: CallMail): CallsheetSend | undefined {
@@ -75,19 +78,21 @@ function isOvertaken(day: Day, send: CallsheetSend): boolean {
 /** One person's callsheet, reminder or cancellation. */
 export function mailCall(services: Services): JobHandler {
   return handleJob(callMailJob, {
-    async run(job, ledger) {
+    async run(job, workspaceLog) {
       const { shootId, sendId: id, mailId } = job;
-      const office = await ledger.office();
+      const workspace = await workspaceLog.workspace();
       function dueOn(day: Day): SentCall | undefined {
         const send = awaiting(day, job);
-        return send && sentCall(office, day, send, callUrl(services, ledger, shootId, send));
+        return send && sentCall(workspace, day, send, callUrl(services, workspaceLog, shootId, send));
       }
 
-      const due = dueOn(await ledger.day(shootId));
+      const due = dueOn(await workspaceLog.day(shootId));
       if (!due) return;
-      const pdf = due.send.call.off ? undefined : await revisionPdf(services, ledger, due.day.shoot, due.revision);
+      const pdf = due.send.call.off
+        ? undefined
+        : await revisionPdf(services, workspaceLog, due.day.shoot, due.revision);
       // Printing takes a moment, in which this mail may have been replaced.
-      const day = await ledger.day(shootId);
+      const day = await workspaceLog.day(shootId);
       const personal = dueOn(day);
       const to = personal?.send.to;
       if (!to) return;
@@ -97,42 +102,42 @@ export function mailCall(services: Services): JobHandler {
       if (day.shoot.sample && !services.localMail) throw new Refusal('blocked', 'A sample shoot sends no real mail.');
       const kind = mailId === send.waitingMail ? 'callsheet' : 'reminder';
       if (isOvertaken(day, send) || (kind === 'reminder' && send.openedAt)) {
-        await ledger.perform(SYSTEM, step('callsheet.recordDelivery', { id, mailId, stopped: true }, shootId));
+        await workspaceLog.perform(SYSTEM, step('callsheet.recordDelivery', { id, mailId, stopped: true }, shootId));
         return;
       }
       const mail = { ...compose(personal, callMail(personal, kind), sender, pdf), to };
       await services.mailer.send(mail);
-      await recordDelivery(job, ledger);
+      await recordDelivery(job, workspaceLog);
     },
-    delayed: (job, ledger, reason) => recordDelivery(job, ledger, reason, true),
+    delayed: (job, workspaceLog, reason) => recordDelivery(job, workspaceLog, reason, true),
     giveUp: recordDelivery,
   });
 }
 
 export function printRevision(services: Services): JobHandler {
   return handleJob(printRevisionJob, {
-    async run({ shootId, number }, ledger) {
-      const day = await ledger.day(shootId);
+    async run({ shootId, number }, workspaceLog) {
+      const day = await workspaceLog.day(shootId);
       const revision = revisionNumbered(day, number);
-      if (revision) await revisionPdf(services, ledger, day.shoot, revision);
+      if (revision) await revisionPdf(services, workspaceLog, day.shoot, revision);
     },
   });
 }
 
 async function tellOfTest(
   { shootId, memberId }: { shootId: string; memberId: string },
-  ledger: Ledger,
+  workspaceLog: WorkspaceLog,
   reason: string,
 ): Promise<void> {
-  await ledger.perform(SYSTEM, step('callsheet.recordTestFailure', { memberId, reason }, shootId));
+  await workspaceLog.perform(SYSTEM, step('callsheet.recordTestFailure', { memberId, reason }, shootId));
 }
 
 /** The sender's own call, or else the first person's, with no link that could answer for anyone. */
 export function mailTest(services: Services): JobHandler {
   return handleJob(callsheetTestJob, {
-    async run({ shootId, memberId, message }, ledger) {
-      const { workspace, members } = await ledger.office();
-      const day = await ledger.day(shootId);
+    async run({ shootId, memberId, message }, workspaceLog) {
+      const { settings, members } = await workspaceLog.workspace();
+      const day = await workspaceLog.day(shootId);
       const member = members.get(memberId);
       if (!member) return;
       const [model] = [...day.bookings.where('email', member.email), ...orderedBookings(day)];
@@ -148,7 +153,7 @@ export function mailTest(services: Services): JobHandler {
       };
       const current = currentRevision(day);
       const personal: PersonalCall = {
-        workspace,
+        settings,
         day,
         booking,
         send: { call: callOf(day, booking), sequence: 0 },
@@ -156,10 +161,10 @@ export function mailTest(services: Services): JobHandler {
         messages: message ? [{ id: member.id, text: message }] : [],
         url: `${services.publicUrl}/plan/shoots/${shootId}/callsheet`,
       };
-      const pdf = await printCallsheet(services, ledger, day.shoot, current);
+      const pdf = await printCallsheet(services, workspaceLog, day.shoot, current);
       await services.mailer.send({ ...compose(personal, callMail(personal, 'test'), member, pdf), to: member.email });
     },
-    delayed: (job, ledger, reason) => tellOfTest(job, ledger, reason),
-    giveUp: (job, ledger, reason) => tellOfTest(job, ledger, reason),
+    delayed: (job, workspaceLog, reason) => tellOfTest(job, workspaceLog, reason),
+    giveUp: (job, workspaceLog, reason) => tellOfTest(job, workspaceLog, reason),
   });
 }

@@ -5,8 +5,8 @@ import {
   dayAsIssued,
   type Member,
   messagesTo,
-  type Office,
   revisionNumbered,
+  type Workspace,
 } from '@shootday/core';
 import type { PersonalCall } from '@shootday/documents';
 
@@ -17,14 +17,14 @@ export interface SentCall extends PersonalCall {
 }
 
 /** What one person was sent. Their page, mail, PDF and calendar entry all start here, so they cannot differ. */
-export function sentCall(office: Office, today: Day, send: CallsheetSend, url: string): SentCall | undefined {
+export function sentCall(workspace: Workspace, today: Day, send: CallsheetSend, url: string): SentCall | undefined {
   const revision = revisionNumbered(today, send.revision);
   const previous = revisionNumbered(today, send.previousRevision ?? 0);
   const day = (revision && dayAsIssued(today, revision)) ?? today;
   const booking = day.bookings.getEvenRemoved(send.bookingId);
   if (!revision || !booking) return undefined;
   return {
-    workspace: office.workspace,
+    settings: workspace.settings,
     day,
     previousDay: previous && dayAsIssued(today, previous),
     booking,
@@ -32,7 +32,7 @@ export function sentCall(office: Office, today: Day, send: CallsheetSend, url: s
     revision,
     messages: messagesTo(today, booking.id),
     removed: !today.bookings.get(booking.id),
-    sender: office.members.get(send.sentBy ?? revision.issuedBy),
+    sender: workspace.members.get(send.sentBy ?? revision.issuedBy),
     url,
   };
 }

@@ -20,10 +20,10 @@ export function staffRoutes(app: App, services: Services): void {
       config,
       schema: { summary: 'A signed URL for the callsheet’s PDF', params: IdParams, response: { 200: SignedUrl } },
     },
-    async ({ caller: { ledger }, params }) => {
-      const { id } = (await ledger.day(params.id)).shoot;
+    async ({ caller: { workspaceLog }, params }) => {
+      const { id } = (await workspaceLog.day(params.id)).shoot;
       const expiresAt = services.clock() + 10 * MINUTE;
-      const link = { workspaceId: ledger.workspaceId, shootId: id, recordId: id, generation: 0, expiresAt };
+      const link = { workspaceId: workspaceLog.workspaceId, shootId: id, recordId: id, generation: 0, expiresAt };
       return { url: `/callsheets/${signGuestLink(services, PURPOSE, link)}` };
     },
   );
@@ -46,12 +46,12 @@ export function staffRoutes(app: App, services: Services): void {
         params.token,
         'Open the PDF again from the app.',
       );
-      const ledger = await services.ledgers.current(workspaceId);
-      const day = await ledger.day(shootId);
+      const workspaceLog = await services.workspaceLogs.current(workspaceId);
+      const day = await workspaceLog.day(shootId);
       const revision = currentRevision(day);
       const pdf = revision
-        ? revisionPdf(services, ledger, day.shoot, revision)
-        : printCallsheet(services, ledger, day.shoot);
+        ? revisionPdf(services, workspaceLog, day.shoot, revision)
+        : printCallsheet(services, workspaceLog, day.shoot);
       return sendFile(reply, await pdf);
     },
   );
@@ -66,10 +66,10 @@ export function staffRoutes(app: App, services: Services): void {
         response: { 200: z.object({ url: z.string() }) },
       },
     },
-    async ({ caller: { ledger }, params }) => {
-      const send = sendOf(await ledger.day(params.id), params.bookingId);
+    async ({ caller: { workspaceLog }, params }) => {
+      const send = sendOf(await workspaceLog.day(params.id), params.bookingId);
       if (!send) throw new Refusal('not_found', 'They have no page until they have been sent the callsheet.');
-      return { url: callUrl(services, ledger, params.id, send) };
+      return { url: callUrl(services, workspaceLog, params.id, send) };
     },
   );
 }

@@ -47,10 +47,10 @@ export const deadlines: Subject = {
           response: { 200: Deadlines },
         },
       },
-      async ({ caller: { ledger }, params, query }) => {
-        const nextDay = await nextDayOf(services, ledger, (await ledger.day(params.id)).shoot);
+      async ({ caller: { workspaceLog }, params, query }) => {
+        const nextDay = await nextDayOf(services, workspaceLog, (await workspaceLog.day(params.id)).shoot);
         const { prospects } = outlook({
-          day: await ledger.day(params.id),
+          day: await workspaceLog.day(params.id),
           nextDay,
           now: toMs(query.at ?? services.clock()),
         });

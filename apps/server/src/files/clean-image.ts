@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { type FileRef, MINUTE } from '@shootday/core';
 import pLimit from 'p-limit';
-import { LONGEST_SIDE, openImage, shrinkImage } from './shrink-image';
+import { MAX_SIDE, openImage, shrinkImage } from './shrink-image';
 
 // An interlaced image is unpacked whole, at up to eight bytes a pixel. So a large one gets a process of its own.
 const MAX_PIXELS_IN_PROCESS = 13_000_000;
@@ -39,6 +39,6 @@ export async function cleanImage(bytes: Buffer, builtDir: string): Promise<Buffe
     ? largeTurns(shrinkApart, bytes, builtDir)
     : smallTurns(shrinkImage, bytes).catch(() => undefined));
   // A signature keeps its very bytes, so that the hash on the audit page can be checked against the file.
-  const plain = format === 'png' && Math.max(width, height) <= LONGEST_SIDE && !exif && !xmp && !iptc && !comments;
+  const plain = format === 'png' && Math.max(width, height) <= MAX_SIDE && !exif && !xmp && !iptc && !comments;
   return clean && plain ? bytes : clean;
 }

@@ -1,4 +1,4 @@
-import { EVERYONE, FileRef, Id, MOST_UPLOAD_BYTES, notAllowed, Refusal, STAFF } from '@shootday/core';
+import { EVERYONE, FileRef, Id, MAX_UPLOAD_BYTES, notAllowed, Refusal, STAFF } from '@shootday/core';
 import contentDisposition from 'content-disposition';
 import { z } from 'zod';
 import { TokenParams } from '../http/params';
@@ -28,7 +28,7 @@ function grantRoutes(app: App, services: Services): void {
       config: { access: STAFF },
       schema: { summary: 'A signed URL to PUT one image to', body: FileRef, response: { 200: SignedUrl } },
     },
-    ({ caller, body }) => signWriteUrl(services, { workspaceId: caller.ledger.workspaceId, file: body }),
+    ({ caller, body }) => signWriteUrl(services, { workspaceId: caller.workspaceLog.workspaceId, file: body }),
   );
 
   app.get(
@@ -44,7 +44,7 @@ function grantRoutes(app: App, services: Services): void {
     },
     async ({ caller, params, query }) => {
       if (!(await mayRead(caller, params.sha256, query.shootId))) throw notAllowed();
-      const key = uploadKey(caller.ledger.workspaceId, params);
+      const key = uploadKey(caller.workspaceLog.workspaceId, params);
       const bytes = await services.storage.read(key);
       const contentType = bytes && imageTypeOf(bytes);
       if (!contentType) throw notThere();
@@ -84,7 +84,7 @@ function transferRoutes(app: App, services: Services): void {
     '/files/:token',
     {
       config: { access: 'link' },
-      bodyLimit: MOST_UPLOAD_BYTES,
+      bodyLimit: MAX_UPLOAD_BYTES,
       // Before the body, so that nobody without a URL can make the server take one in.
       onRequest: async ({ params }) => void (await openUrl(services, 'write', params.token)),
       schema: {

@@ -1,6 +1,6 @@
 import type { Sharp } from 'sharp';
 
-export const LONGEST_SIDE = 1600;
+export const MAX_SIDE = 1600;
 // A 108-megapixel phone passes. A small file that unpacks to gigabytes does not.
 export const MAX_PIXELS = 120_000_000;
 
@@ -13,5 +13,5 @@ export async function openImage(bytes: Buffer): Promise<Sharp> {
 
 export async function shrinkImage(bytes: Buffer): Promise<Buffer> {
   const image = await openImage(bytes);
-  return image.autoOrient().resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true }).toBuffer();
+  return image.autoOrient().resize(MAX_SIDE, MAX_SIDE, { fit: 'inside', withoutEnlargement: true }).toBuffer();
 }

@@ -2,8 +2,8 @@ import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import websocket from '@fastify/websocket';
 import {
+  MAX_BYTES_PER_LIVE_MESSAGE,
   MINUTE,
-  MOST_BYTES_A_LIVE_MESSAGE,
   SERVER_TIME_HEADER,
   ServerInfo,
   SHIPPED_ZONE_TABLE,
@@ -45,7 +45,7 @@ export async function serveApi(app: App, services: Services, subjects: readonly 
     // Each chunk of output is a trip to the thread pool, and a usual shoot fits in one.
     brotliOptions: { chunkSize: 64 * 1024, params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
   });
-  await app.register(websocket, { options: { maxPayload: MOST_BYTES_A_LIVE_MESSAGE } });
+  await app.register(websocket, { options: { maxPayload: MAX_BYTES_PER_LIVE_MESSAGE } });
   await app.register(async (site) => serveApps(site, services));
   await documentApi(app);
 

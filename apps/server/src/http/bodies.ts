@@ -7,8 +7,8 @@ import { checkJsonShape } from './json-shape';
 export const MEGABYTE = 1024 * 1024;
 /** What a route takes unless it says otherwise. A body of this size never waits. */
 export const SMALL_BODY_BYTES = 64 * 1024;
-const MOST_BYTES_IN_HAND = 384 * MEGABYTE;
-const MOST_BYTES_A_SENDER = 96 * MEGABYTE;
+const MAX_BYTES_IN_HAND = 384 * MEGABYTE;
+const MAX_BYTES_PER_SENDER = 96 * MEGABYTE;
 
 /** Large bodies wait outside the heap. This bounds them there, and keeps one sender from taking all the room. */
 function boundBytesInHand(app: App): void {
@@ -27,7 +27,7 @@ function boundBytesInHand(app: App): void {
     const bytes = declared > SMALL_BODY_BYTES ? Math.min(declared, request.routeOptions.bodyLimit) : 0;
     if (bytes <= SMALL_BODY_BYTES || reply.raw.destroyed) return done(null, payload);
     const sender = request.caller?.member.id ?? request.ip;
-    if (inAll + bytes > MOST_BYTES_IN_HAND || (bySender.get(sender) ?? 0) + bytes > MOST_BYTES_A_SENDER)
+    if (inAll + bytes > MAX_BYTES_IN_HAND || (bySender.get(sender) ?? 0) + bytes > MAX_BYTES_PER_SENDER)
       return done(new Refusal('too_many', 'Too many large requests are under way. Try again in a moment.'));
     count(sender, bytes);
     reply.raw.once('close', () => count(sender, -bytes));

@@ -3,10 +3,10 @@ import { Refusal } from '@shootday/core';
 
 // Bytes alone do not bound memory: 12 MB of "{}," would parse to 250 MB, and be refused with a complaint about each.
 const DEEPEST = 32;
-const MOST_ENTRIES = 25_000;
-const MOST_CONTAINERS = 120_000;
-const MOST_VALUES = 500_000;
-const LONGEST_KEY = 200;
+const MAX_ENTRIES = 25_000;
+const MAX_CONTAINERS = 120_000;
+const MAX_VALUES = 500_000;
+const MAX_KEY_LENGTH = 200;
 
 const [QUOTE, BACKSLASH, COMMA, COLON, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = Buffer.from('"\\,:[]{}');
 
@@ -29,13 +29,13 @@ export function checkJsonShape(json: Buffer): void {
       while (at < json.length && json[at] !== QUOTE) at += json[at] === BACKSLASH ? 2 : 1;
       textLength = at - start;
     } else if (byte === COLON) {
-      refusePast(LONGEST_KEY, textLength, 'bytes in a field’s name');
+      refusePast(MAX_KEY_LENGTH, textLength, 'bytes in a field’s name');
     } else if (byte === COMMA) {
-      refusePast(MOST_ENTRIES, ++entries, 'entries in one list or object');
-      refusePast(MOST_VALUES, ++values, 'values');
+      refusePast(MAX_ENTRIES, ++entries, 'entries in one list or object');
+      refusePast(MAX_VALUES, ++values, 'values');
     } else if (byte === OPEN_LIST || byte === OPEN_OBJECT) {
       refusePast(DEEPEST, entriesOutside.push(entries), 'levels of nesting');
-      refusePast(MOST_CONTAINERS, ++containers, 'lists and objects');
+      refusePast(MAX_CONTAINERS, ++containers, 'lists and objects');
       entries = 1;
     } else if (byte === CLOSE_LIST || byte === CLOSE_OBJECT) {
       entries = entriesOutside.pop() ?? 0;

@@ -11,7 +11,7 @@ const OTHER_JOBS_AT_ONCE = 4;
 const LEASE_MS = 30 * SECOND;
 const POLL_MS = SECOND;
 // With the backoff below, a job is tried for about a day.
-const MOST_ATTEMPTS = 300;
+const MAX_ATTEMPTS = 300;
 const MAX_REASON_LENGTH = 300;
 const backoff = (attempts: number): number => Math.min(5 * MINUTE, SECOND * 2 ** (attempts - 1));
 
@@ -109,20 +109,20 @@ export class JobWorker {
 
   private async attempt({ kind, payload, workspaceId, attempts, discarded }: JobDocument): Promise<void> {
     const handler = this.handlers.get(kind);
-    const ledger = await this.services.ledgers.current(workspaceId);
+    const workspaceLog = await this.services.workspaceLogs.current(workspaceId);
     try {
       if (discarded) throw new Refusal('blocked', 'It was held back after a backup was restored.');
-      await handler?.run(payload as never, ledger);
+      await handler?.run(payload as never, workspaceLog);
     } catch (err) {
       const reason = (err instanceof MailFailure ? err.reason : messageOf(err)).slice(0, MAX_REASON_LENGTH);
-      if (!isFinal(err) && attempts < MOST_ATTEMPTS) {
+      if (!isFinal(err) && attempts < MAX_ATTEMPTS) {
         // The reason may change, so it is noted again, ever more seldom.
         if (err instanceof MailFailure && Number.isInteger(Math.log2(attempts)))
-          await handler?.delayed?.(payload as never, ledger, reason).catch(unlessFinal);
+          await handler?.delayed?.(payload as never, workspaceLog, reason).catch(unlessFinal);
         throw err;
       }
       this.services.log.warn({ kind, attempts }, 'job given up');
-      await handler?.giveUp?.(payload as never, ledger, reason).catch(unlessFinal);
+      await handler?.giveUp?.(payload as never, workspaceLog, reason).catch(unlessFinal);
     }
   }
 }

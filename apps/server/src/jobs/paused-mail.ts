@@ -12,7 +12,7 @@ export function countPausedMail({ jobs }: Database): Promise<number> {
 }
 
 /** Sends the paused mail, or lets each one fail where its sender can see it. Returns how many there were. */
-export async function settlePausedMail({ jobs }: Database, verdict: 'send' | 'discard'): Promise<number> {
+export async function decidePausedMail({ jobs }: Database, verdict: 'send' | 'discard'): Promise<number> {
   const { modifiedCount } = await jobs.updateMany(
     { dueAt: PAUSED },
     { $set: { dueAt: new Date(0), discarded: verdict === 'discard' } },

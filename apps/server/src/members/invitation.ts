@@ -2,29 +2,33 @@ import { type InvitationMail, type InvitationProblem, invitationJob, memberName,
 import { invitationMail } from '@shootday/documents';
 import { handleJob, type JobHandler } from '../jobs/job-handler';
 import type { Services } from '../services';
-import type { Ledger } from '../sync/ledger';
+import type { WorkspaceLog } from '../sync/workspace-log';
 
-async function note({ memberId, mailId }: InvitationMail, ledger: Ledger, problem?: InvitationProblem): Promise<void> {
-  await ledger.perform(SYSTEM, step('member.noteInvitation', { id: memberId, mailId, problem }));
+async function note(
+  { memberId, mailId }: InvitationMail,
+  workspaceLog: WorkspaceLog,
+  problem?: InvitationProblem,
+): Promise<void> {
+  await workspaceLog.perform(SYSTEM, step('member.noteInvitation', { id: memberId, mailId, problem }));
 }
 
 export function sendInvitation(services: Services): JobHandler {
   return handleJob(invitationJob, {
-    async run(job, ledger) {
+    async run(job, workspaceLog) {
       const { memberId, invitedBy, mailId } = job;
-      const office = await ledger.office();
-      const member = office.members.get(memberId);
+      const workspace = await workspaceLog.workspace();
+      const member = workspace.members.get(memberId);
       if (!member || member.invitationId !== mailId) return;
       const content = invitationMail({
         member,
         publicUrl: services.publicUrl,
-        workspaceName: office.workspace.name,
-        invitedBy: memberName(office, invitedBy),
+        workspaceName: workspace.settings.name,
+        invitedBy: memberName(workspace, invitedBy),
       });
-      await services.mailer.send({ to: member.email, replyTo: office.members.get(invitedBy)?.email, ...content });
-      if (member.invitationProblem) await note(job, ledger);
+      await services.mailer.send({ to: member.email, replyTo: workspace.members.get(invitedBy)?.email, ...content });
+      if (member.invitationProblem) await note(job, workspaceLog);
     },
-    delayed: (job, ledger, reason) => note(job, ledger, { status: 'waiting', reason }),
-    giveUp: (job, ledger, reason) => note(job, ledger, { status: 'failed', reason }),
+    delayed: (job, workspaceLog, reason) => note(job, workspaceLog, { status: 'waiting', reason }),
+    giveUp: (job, workspaceLog, reason) => note(job, workspaceLog, { status: 'failed', reason }),
   });
 }

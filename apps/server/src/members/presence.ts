@@ -7,7 +7,7 @@ const NOTED_EVERY_MS = 45 * SECOND;
 const lastNoted = new LRUCache<string, number>({ max: 50_000 });
 
 /** Records that a member's device was heard from. It is no action: it would wake every other device each minute. */
-export function notePresence(services: Services, { member, ledger: { workspaceId } }: Caller): void {
+export function notePresence(services: Services, { member, workspaceLog: { workspaceId } }: Caller): void {
   const now = services.clock();
   const _id = documentId(workspaceId, member.id);
   if (Math.abs(now - (lastNoted.get(_id) ?? 0)) < NOTED_EVERY_MS) return;
@@ -31,6 +31,6 @@ export function presenceRoute(app: App, services: Services): void {
       config: { access: EVERYONE },
       schema: { summary: 'When each member was last heard from, to the minute', response: { 200: Presence } },
     },
-    async ({ caller }) => ({ members: await lastHeard(services, caller.ledger.workspaceId) }),
+    async ({ caller }) => ({ members: await lastHeard(services, caller.workspaceLog.workspaceId) }),
   );
 }

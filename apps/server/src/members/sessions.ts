@@ -44,7 +44,7 @@ export function bearerToken({ headers }: Pick<FastifyRequest, 'headers'>): strin
 }
 
 export async function openSession(
-  { database, ledgers, keys, clock }: Services,
+  { database, workspaceLogs, keys, clock }: Services,
   { email, grants, parentId = '' }: Identity,
 ): Promise<SignedIn> {
   const standing = await membershipsOf(database, email);
@@ -56,9 +56,9 @@ export async function openSession(
     throw new Refusal('unauthorized', 'You were signed out after that was sent. Ask for a new code.');
   const members = await Promise.all(
     memberships.map(async ({ id, workspaceId, role }) => {
-      const ledger = await ledgers.current(workspaceId);
-      const { workspace } = await ledger.office();
-      return { id, workspaceId, workspaceName: workspace.name, role, epoch: ledger.epoch };
+      const workspaceLog = await workspaceLogs.current(workspaceId);
+      const { settings } = await workspaceLog.workspace();
+      return { id, workspaceId, workspaceName: settings.name, role, epoch: workspaceLog.epoch };
     }),
   );
   const claims = {
@@ -106,19 +106,19 @@ export async function identify(
   const { sub, jti: id, grants, signOutOnly } = await claimsOf(services, token);
   if (signOutOnly) throw signInAgain();
   const named = workspaceId ?? Object.keys(grants)[0] ?? '';
-  if (!Object.hasOwn(grants, named) && !(await services.ledgers.exists(named))) throw notInvited();
+  if (!Object.hasOwn(grants, named) && !(await services.workspaceLogs.exists(named))) throw notInvited();
 
-  const ledger = services.ledgers.of(named);
+  const workspaceLog = services.workspaceLogs.of(named);
   async function find(): Promise<Caller | Refusal> {
-    const [member] = rowsOf((await ledger.scope(WORKSPACE)).tables, 'members').where('authUserId', sub);
+    const [member] = rowsOf((await workspaceLog.scope(WORKSPACE)).tables, 'members').where('authUserId', sub);
     // After a restore even a member whom the backup lacks is asked to sign in, so that their device keeps what it sent.
-    if (!member) return predatesRestore(grants[named], ledger.epoch) ? signInAgain() : notInvited();
+    if (!member) return predatesRestore(grants[named], workspaceLog.epoch) ? signInAgain() : notInvited();
     const signIn = { id, generation: member.signInGeneration ?? 0 };
-    const stands = grants[named] === stampOf(member, ledger.epoch) && !isSignedOut(member, signIn);
-    return stands ? { member, ledger, signIn, grants } : signInAgain();
+    const stands = grants[named] === stampOf(member, workspaceLog.epoch) && !isSignedOut(member, signIn);
+    return stands ? { member, workspaceLog, signIn, grants } : signInAgain();
   }
   const known = cached && (await find());
-  const caller = known && !(known instanceof Refusal) ? known : await ledger.catchUp().then(find);
+  const caller = known && !(known instanceof Refusal) ? known : await workspaceLog.catchUp().then(find);
   if (caller instanceof Refusal) throw caller;
   notePresence(services, caller);
   return caller;
@@ -129,7 +129,7 @@ export async function endSession(services: Services, token: string): Promise<voi
   const { email, jti: signInId } = await claimsOf(services, token);
   for (const { id, workspaceId, endedSignInIds } of await membershipsOf(services.database, email))
     if (!endedSignInIds?.includes(signInId))
-      await services.ledgers.of(workspaceId).perform(SYSTEM, step('member.endSignIn', { id, signInId }));
+      await services.workspaceLogs.of(workspaceId).perform(SYSTEM, step('member.endSignIn', { id, signInId }));
 }
 
 /** What a sign-in may pass on to another device. One that any workspace has ended may be a lost phone's, and passes nothing. */

@@ -11,14 +11,14 @@ export async function createWorkspace(
   services: Services,
   { ownerName, email, samples, ...fields }: Omit<NewWorkspace, 'link'>,
 ): Promise<string> {
-  const ledger = services.ledgers.of(randomUUID());
+  const workspaceLog = services.workspaceLogs.of(randomUUID());
   const actions = [
-    step('workspace.create', { ...fields, id: ledger.workspaceId }),
+    step('workspace.create', { ...fields, id: workspaceLog.workspaceId }),
     step('member.add', { id: randomUUID(), name: ownerName, email, role: 'owner' }),
   ];
-  await ledger.perform(SYSTEM, step('batch', { summary: 'Create the workspace', actions }));
-  if (samples) await addSamples(services, ledger);
-  return ledger.workspaceId;
+  await workspaceLog.perform(SYSTEM, step('batch', { summary: 'Create the workspace', actions }));
+  if (samples) await addSamples(services, workspaceLog);
+  return workspaceLog.workspaceId;
 }
 
 export function workspaceRoute(app: App, services: Services): void {
@@ -33,10 +33,10 @@ export function workspaceRoute(app: App, services: Services): void {
         response: { 200: SignedIn },
       },
     },
-    async ({ body: { link, ...workspace } }) => {
+    async ({ body: { link, ...settings } }) => {
       await new SignIns(services).spendWorkspaceLink(link);
-      const { email } = workspace;
-      const workspaceId = await createWorkspace(services, workspace);
+      const { email } = settings;
+      const workspaceId = await createWorkspace(services, settings);
       // The link's holder may type any address, so this sign-in opens the new workspace and no other.
       return openSession(services, { email, grants: pick(await grantsFor(services.database, email), [workspaceId]) });
     },

@@ -30,7 +30,7 @@ export interface PrintOrder {
 
 export async function print({ template, sources }: PrintOrder): Promise<{ title: string; pdf: Uint8Array }> {
   const layOut = TEMPLATES[template] as (...sources: unknown[]) => Paperwork;
-  const paperwork = layOut(...sources.map(unpackTables));
+  const paperwork = layOut(...sources.map((source) => unpackTables(source)));
   return { title: paperwork.title, pdf: await renderPdf(paperwork, import.meta.dirname) };
 }
 

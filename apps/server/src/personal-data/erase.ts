@@ -6,7 +6,7 @@ import type { Database } from '../database/database';
 import { barUpload } from '../files/uploads';
 import { releasePdfKey, releasesHolding } from '../releases/release-files';
 import type { Services } from '../services';
-import type { Ledger } from '../sync/ledger';
+import type { WorkspaceLog } from '../sync/workspace-log';
 import { withDependents } from './dependents';
 import { redactLog, redactNotices } from './redact';
 import { type Redactions, redactionsFor } from './redactions';
@@ -39,13 +39,13 @@ async function erasePdfs({ storage }: Services, workspaceId: string, redactions:
   });
 }
 
-async function eraseRecords({ clock }: Services, ledger: Ledger, parts: StoredPart[]): Promise<void> {
+async function eraseRecords({ clock }: Services, workspaceLog: WorkspaceLog, parts: StoredPart[]): Promise<void> {
   const actions = [...groupBy(parts, ({ shootId }) => shootId)].map(([shootId, ofOneScope]) => {
     const records = ofOneScope.map(({ document: _, ...record }) => record);
     const erasure = step(shootId ? 'person.eraseFromDay' : 'person.eraseFromWorkspace', { records }, shootId);
     return { ...erasure, id: randomUUID(), at: toIso(clock()) };
   });
-  const refused = (await ledger.submit(SYSTEM, actions)).find(({ status }) => status !== 'applied');
+  const refused = (await workspaceLog.submit(SYSTEM, actions)).find(({ status }) => status !== 'applied');
   if (refused) throw new Refusal(refused.code ?? 'unavailable', refused.message ?? '');
 }
 
@@ -62,9 +62,13 @@ async function eraseOutsideRecords(
 }
 
 /** The records go last: if this fails halfway, they still lead to what is left, and it can be run again. */
-export async function erasePersonalData(services: Services, ledger: Ledger, records: PersonalRecord[]): Promise<void> {
+export async function erasePersonalData(
+  services: Services,
+  workspaceLog: WorkspaceLog,
+  records: PersonalRecord[],
+): Promise<void> {
   const { database } = services;
-  const { workspaceId } = ledger;
+  const { workspaceId } = workspaceLog;
   const parts = await withDependents(database, workspaceId, await readParts(database, workspaceId, records));
   const member = parts.find(({ collection, part, document }) => collection === 'members' && !part && !document.removed);
   if (member)
@@ -73,15 +77,15 @@ export async function erasePersonalData(services: Services, ledger: Ledger, reco
   const redactions = await redactionsFor(database, workspaceId, parts);
   async function eraseTraces(after?: number): Promise<number> {
     const [reached] = await Promise.all([
-      redactLog(database, ledger, redactions, after),
-      redactNotices(database, ledger, redactions),
+      redactLog(database, workspaceLog, redactions, after),
+      redactNotices(database, workspaceLog, redactions),
       erasePdfs(services, workspaceId, redactions),
       eraseOutsideRecords(database, workspaceId, parts),
     ]);
     return reached;
   }
   const [reached] = await Promise.all([eraseTraces(), eraseUploads(services, workspaceId, parts)]);
-  await eraseRecords(services, ledger, parts);
+  await eraseRecords(services, workspaceLog, parts);
   // Once more, for whatever was written or printed meanwhile.
   await eraseTraces(reached);
 }

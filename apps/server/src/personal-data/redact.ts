@@ -1,7 +1,7 @@
 import { ERASED_NAME, mentions, redactTrace, type Trace, UNKNOWN_SUBJECT } from '@shootday/core';
 import type { AnyBulkWriteOperation, UpdateFilter } from 'mongodb';
 import type { Database, LogDocument } from '../database/database';
-import type { Ledger } from '../sync/ledger';
+import type { WorkspaceLog } from '../sync/workspace-log';
 import type { Redactions } from './redactions';
 
 const aboutAny = (redactions: Redactions): { subjects: { $in: string[] } } => ({
@@ -38,10 +38,15 @@ function updateOf({ trace, result }: LogDocument, redactions: Redactions): Updat
 }
 
 /** Redacts the rows after one version, and returns the version that it reached. */
-export async function redactLog({ log }: Database, ledger: Ledger, redactions: Redactions, after = 0): Promise<number> {
-  const { workspaceId } = ledger;
+export async function redactLog(
+  { log }: Database,
+  workspaceLog: WorkspaceLog,
+  redactions: Redactions,
+  after = 0,
+): Promise<number> {
+  const { workspaceId } = workspaceLog;
   // Until a row is filed, its trace is the only copy of what it changed.
-  const filed = await ledger.file();
+  const filed = await workspaceLog.file();
   const writes: AnyBulkWriteOperation<LogDocument>[] = [];
   for await (const row of log.find({ workspaceId, ...aboutAny(redactions), version: { $gt: after, $lte: filed } })) {
     const update = updateOf(row, among(redactions, row.subjects));
@@ -51,8 +56,12 @@ export async function redactLog({ log }: Database, ledger: Ledger, redactions: R
   return filed;
 }
 
-export async function redactNotices(database: Database, ledger: Ledger, redactions: Redactions): Promise<void> {
-  const { workspaceId } = ledger;
+export async function redactNotices(
+  database: Database,
+  workspaceLog: WorkspaceLog,
+  redactions: Redactions,
+): Promise<void> {
+  const { workspaceId } = workspaceLog;
   const notices = database.records('notices');
   const naming = (await notices.find({ workspaceId, ...aboutAny(redactions) }).toArray()).filter(
     ({ title, body, subjects, shootId }) => {
@@ -66,5 +75,5 @@ export async function redactNotices(database: Database, ledger: Ledger, redactio
   // A dismissal stays, since it is how a device knows that its held action will never be applied.
   await notices.updateMany({ ...theirs, kind: { $ne: 'held_change_dismissed' } }, { $set: { removed: true } });
   // Ahead of every cursor, so that each device replaces its copy.
-  await notices.updateMany(theirs, { $set: { title: ERASED_NAME, body: '', version: ledger.version + 1 } });
+  await notices.updateMany(theirs, { $set: { title: ERASED_NAME, body: '', version: workspaceLog.version + 1 } });
 }

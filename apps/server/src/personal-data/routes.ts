@@ -18,7 +18,7 @@ const Chosen = z.object({
 export function personalDataRoutes(app: App, services: Services): void {
   const config = { access: OWNERS };
   // These read bookings from the database, which may lag behind the log.
-  const preHandler = ({ caller }: { caller: Caller }): Promise<number> => caller.ledger.file();
+  const preHandler = ({ caller }: { caller: Caller }): Promise<number> => caller.workspaceLog.file();
 
   app.get(
     '/personal-data',
@@ -31,7 +31,7 @@ export function personalDataRoutes(app: App, services: Services): void {
         response: { 200: FoundPersonalData },
       },
     },
-    ({ caller, query }) => findPersonalData(services.database, caller.ledger.workspaceId, query.search),
+    ({ caller, query }) => findPersonalData(services.database, caller.workspaceLog.workspaceId, query.search),
   );
 
   app.post(
@@ -47,7 +47,7 @@ export function personalDataRoutes(app: App, services: Services): void {
         reply,
         services.storage,
         'Personal data.zip',
-        await exportPersonalData(services, caller.ledger.workspaceId, body.records),
+        await exportPersonalData(services, caller.workspaceLog.workspaceId, body.records),
       ),
   );
 
@@ -65,7 +65,7 @@ export function personalDataRoutes(app: App, services: Services): void {
       },
     },
     async ({ caller, body }, reply) => {
-      await erasePersonalData(services, caller.ledger, body.records);
+      await erasePersonalData(services, caller.workspaceLog, body.records);
       return reply.code(204).send();
     },
   );

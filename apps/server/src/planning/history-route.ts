@@ -3,12 +3,12 @@ import {
   type HistoryEntry,
   HistoryPage,
   memberName,
-  type Office,
   PLAN_COLLECTIONS,
   pick,
   STAFF,
   SYSTEM,
   type Trace,
+  type Workspace,
 } from '@shootday/core';
 import { z } from 'zod';
 import type { LogDocument } from '../database/database';
@@ -32,14 +32,14 @@ function isOfThePlan(change: FieldChange): change is FieldChange & HistoryEntry[
   );
 }
 
-function entryOf({ version, trace = '' }: LogDocument, office: Office): HistoryEntry {
+function entryOf({ version, trace = '' }: LogDocument, workspace: Workspace): HistoryEntry {
   const { actor, at, summary, changes }: Trace = JSON.parse(trace);
   const ofThePlan = changes.map(withoutBookkeeping).filter(isOfThePlan);
   return {
     version,
     at,
     summary,
-    actorName: actor.role === 'guest' ? 'Someone with a link' : memberName(office, actor.id),
+    actorName: actor.role === 'guest' ? 'Someone with a link' : memberName(workspace, actor.id),
     changes: ofThePlan.slice(0, CHANGES_SHOWN),
     moreChanges: Math.max(0, ofThePlan.length - CHANGES_SHOWN),
   };
@@ -57,11 +57,11 @@ export function historyRoute(app: App, { database }: Services): void {
         response: { 200: HistoryPage },
       },
     },
-    async ({ caller: { ledger }, params, query }) => {
-      const { shoot } = await ledger.day(params.id);
+    async ({ caller: { workspaceLog }, params, query }) => {
+      const { shoot } = await workspaceLog.day(params.id);
       const rows = await database.log
         .find({
-          workspaceId: ledger.workspaceId,
+          workspaceId: workspaceLog.workspaceId,
           scopes: shoot.id,
           version: { $lt: query.before ?? Number.MAX_SAFE_INTEGER },
           trace: { $exists: true },
@@ -72,8 +72,8 @@ export function historyRoute(app: App, { database }: Services): void {
         .sort({ version: -1 })
         .limit(PAGE_LENGTH + 1)
         .toArray();
-      const office = await ledger.office();
-      const entries = rows.slice(0, PAGE_LENGTH).map((row) => entryOf(row, office));
+      const workspace = await workspaceLog.workspace();
+      const entries = rows.slice(0, PAGE_LENGTH).map((row) => entryOf(row, workspace));
       return { entries, earlier: rows.length > PAGE_LENGTH ? entries.at(-1)?.version : undefined };
     },
   );

@@ -5,7 +5,7 @@ import {
   type FileRef,
   Instant,
   knownSigner,
-  MOST_UPLOAD_BYTES,
+  MAX_UPLOAD_BYTES,
   PICTURE_FIELDS,
   type PictureField,
   Refusal,
@@ -50,10 +50,10 @@ type Pictures = Record<PictureField, FileRef | undefined>;
 const bytesOf = (uri = ''): Buffer => Buffer.from(uri.slice(uri.indexOf(',') + 1), 'base64');
 
 /** Refuses before anything is stored, and returns the terms that were read. */
-async function check(services: Services, { office, day, release }: OpenedSigning, body: Submitted): Promise<string> {
+async function check(services: Services, { workspace, day, release }: OpenedSigning, body: Submitted): Promise<string> {
   const known = knownSigner(day, release);
   const signer = { ...body, kind: known.kind, isMinor: known.isMinor || body.isMinor === true };
-  const terms = termsFor(office, day, termsKindOf(signer));
+  const terms = termsFor(workspace, day, termsKindOf(signer));
   const problems = signingProblems(signer, dateIn(services.clock(), day.shoot.timeZone));
   for (const field of ['signature', 'guardianSignature'] as const)
     if (body[field]) problems[field] = await checkSignature(await cleanImage(bytesOf(body[field]), services.builtDir));
@@ -100,8 +100,8 @@ function serveWay(app: App, services: Services, way: SigningWay): void {
       schema: { summary: 'The page on which a guest signs a release', params: TokenParams },
     },
     async ({ params }, reply) => {
-      const { office, day, release } = await openSigning(services, way, params.token);
-      return sendPage(reply, signingPage(office, day, shownSigner(way, day, release), sha256Of));
+      const { workspace, day, release } = await openSigning(services, way, params.token);
+      return sendPage(reply, signingPage(workspace, day, shownSigner(way, day, release), sha256Of));
     },
   );
 
@@ -109,7 +109,7 @@ function serveWay(app: App, services: Services, way: SigningWay): void {
     path,
     {
       config: { access: 'link' },
-      bodyLimit: MOST_UPLOAD_BYTES,
+      bodyLimit: MAX_UPLOAD_BYTES,
       // Before the body, so that nobody without a link can make the server take one in.
       async onRequest({ params }) {
         const { link } = await openSigning(services, way, params.token);
@@ -126,17 +126,17 @@ function serveWay(app: App, services: Services, way: SigningWay): void {
     async (request) => {
       const { body } = request;
       const opened = await openSigning(services, way, request.params.token);
-      const { link, ledger } = opened;
+      const { link, workspaceLog } = opened;
       const terms = await check(services, opened, body);
       const { files, brought } = await keepFiles(services, link.workspaceId, body);
       const signing = { ...body, ...files, ...originOf(request), id: link.recordId, terms, method: way };
       try {
-        await ledger.perform(guestOf(link), step('release.signByLink', signing, link.shootId));
+        await workspaceLog.perform(guestOf(link), step('release.signByLink', signing, link.shootId));
       } catch (error) {
         if (error instanceof Refusal) await discardUnusedUploads(services, link.workspaceId, brought);
         throw error;
       }
-      const email = releaseEmail((await ledger.day(link.shootId)).releases.get(link.recordId) ?? {});
+      const email = releaseEmail((await workspaceLog.day(link.shootId)).releases.get(link.recordId) ?? {});
       return {
         message: `Thank you. ${email ? `Your copy is on its way to ${email}.` : 'The crew can share a copy with you.'}`,
       };

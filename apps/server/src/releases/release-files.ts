@@ -29,7 +29,7 @@ export async function resumeReleasesAwaiting(services: Services, workspaceId: st
     id: randomUUID(),
     at,
   }));
-  if (actions.length > 0) await services.ledgers.of(workspaceId).submit(SYSTEM, actions);
+  if (actions.length > 0) await services.workspaceLogs.of(workspaceId).submit(SYSTEM, actions);
 }
 
 /** For a signing that came to nothing: no record would lead to its files, so nobody could erase them later. */

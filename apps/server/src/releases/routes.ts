@@ -43,12 +43,12 @@ export function releaseRoutes(app: App, services: Services): void {
         response: { 200: z.object({ url: z.string(), expiresAt: Instant }) },
       },
     },
-    async ({ caller: { ledger, member }, params: { id: shootId, releaseId }, body }) => {
-      if ((await ledger.day(shootId)).shoot.status === 'locked')
+    async ({ caller: { workspaceLog, member }, params: { id: shootId, releaseId }, body }) => {
+      if ((await workspaceLog.day(shootId)).shoot.status === 'locked')
         throw new Refusal('locked', 'This day is locked, so it takes no new releases.');
-      await ledger.perform(member, step('release.showQr', { ...body, id: releaseId }, shootId));
+      await workspaceLog.perform(member, step('release.showQr', { ...body, id: releaseId }, shootId));
       const expiresAt = services.clock() + QR_LIFETIME_MS;
-      const link = { workspaceId: ledger.workspaceId, shootId, recordId: releaseId, generation: 0, expiresAt };
+      const link = { workspaceId: workspaceLog.workspaceId, shootId, recordId: releaseId, generation: 0, expiresAt };
       return { url: signingUrl(services, 'qr', link), expiresAt: toIso(expiresAt) };
     },
   );
@@ -65,7 +65,7 @@ export function releaseRoutes(app: App, services: Services): void {
     },
     async ({ caller, params }) => {
       // A release outlives a shoot that is removed.
-      const { tables } = await caller.ledger.scope(params.id);
+      const { tables } = await caller.workspaceLog.scope(params.id);
       const release = rowsOf(tables, 'releases').get(params.releaseId);
       if (!release?.pdfKey) throw new Refusal('not_found', 'That release has no sealed PDF.');
       const title = releaseTitle({ title: String(tables.shoots.getEvenRemoved(params.id)?.title) }, release);
@@ -84,7 +84,7 @@ export function releaseRoutes(app: App, services: Services): void {
       },
     },
     async ({ caller, params }, reply) => {
-      const day = await caller.ledger.day(params.id);
+      const day = await caller.workspaceLog.day(params.id);
       const filed = listedReleases(day).flatMap((release) => {
         const name = fileName(releaseName(release), `${release.id.slice(0, 8)}.pdf`);
         return release.pdfKey
@@ -112,7 +112,7 @@ export function releaseRoutes(app: App, services: Services): void {
         response: { 200: FoundReleases },
       },
     },
-    ({ caller, query }) => searchReleases(services.database, caller.ledger.workspaceId, query.search),
+    ({ caller, query }) => searchReleases(services.database, caller.workspaceLog.workspaceId, query.search),
   );
 
   app.get(

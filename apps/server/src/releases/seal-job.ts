@@ -24,16 +24,19 @@ async function inspectFiles(
 export function sealRelease(services: Services): JobHandler {
   const { storage, printer } = services;
   return handleJob(sealReleaseJob, {
-    async run({ shootId, releaseId: id }, ledger) {
-      const { workspaceId } = ledger;
-      const { workspace } = await ledger.office();
-      const { shoot, releases } = await ledger.day(shootId);
+    async run({ shootId, releaseId: id }, workspaceLog) {
+      const { workspaceId } = workspaceLog;
+      const { settings } = await workspaceLog.workspace();
+      const { shoot, releases } = await workspaceLog.day(shootId);
       const release = releases.get(id);
       if (!release?.terms || !release.receivedAt || release.pdfKey) return;
 
       const verdict = await inspectFiles(services, workspaceId, release);
       if (verdict === 'unsigned')
-        await ledger.perform(SYSTEM, step('release.rejectSignature', { id, receivedAt: release.receivedAt }, shootId));
+        await workspaceLog.perform(
+          SYSTEM,
+          step('release.rejectSignature', { id, receivedAt: release.receivedAt }, shootId),
+        );
       if (verdict !== 'good') return;
 
       const images = {
@@ -43,7 +46,7 @@ export function sealRelease(services: Services): JobHandler {
       };
       const seal = await installationSeal(services);
       const audit = { termsSha256: sha256Of(release.terms), certificateSha256: sha256Of(certificateOf(seal)) };
-      const { content } = await printer.print('release', workspace, shoot, release, images, audit);
+      const { content } = await printer.print('release', settings, shoot, release, images, audit);
       const made = await printer.seal(content, {
         seal,
         reason: 'Record of a signed release',
@@ -60,8 +63,8 @@ export function sealRelease(services: Services): JobHandler {
         guardianSignatureKey: keyOf(release.guardianSignature),
         photoKey: images.photo && keyOf(release.photo),
       };
-      await ledger.perform(SYSTEM, step('release.file', { id, ...files }, shootId));
-      if ((await ledger.day(shootId)).releases.get(id)?.erasedAt) await storage.remove(pdfKey);
+      await workspaceLog.perform(SYSTEM, step('release.attachPdf', { id, ...files }, shootId));
+      if ((await workspaceLog.day(shootId)).releases.get(id)?.erasedAt) await storage.remove(pdfKey);
     },
   });
 }

@@ -1,7 +1,7 @@
 import {
   type FoundReleases,
   isOpenCode,
-  MOST_RELEASES_FOUND,
+  MAX_RELEASES_FOUND,
   type Release,
   releaseText,
   searchable,
@@ -53,7 +53,7 @@ export async function searchReleases(database: Database, workspaceId: string, qu
     listed,
     (outline) => `${releaseText(outline)} ${shoots.get(outline.shootId)?.title}`,
   )(query);
-  const newest = sortBy(matches, ({ createdAt }) => createdAt).slice(-MOST_RELEASES_FOUND);
+  const newest = sortBy(matches, ({ createdAt }) => createdAt).slice(-MAX_RELEASES_FOUND);
 
   const documents = await releases
     .find(

@@ -1,7 +1,7 @@
-import { type Day, type Office, Refusal, type Release } from '@shootday/core';
+import { type Day, Refusal, type Release, type Workspace } from '@shootday/core';
 import { type GuestLink, openGuestLink, signGuestLink } from '../links/guest-links';
 import type { Services } from '../services';
-import type { Ledger } from '../sync/ledger';
+import type { WorkspaceLog } from '../sync/workspace-log';
 
 /** The QR code's path is short, to keep the code coarse. */
 export const SIGNING_WAYS = {
@@ -16,8 +16,8 @@ export function signingUrl(services: Services, way: SigningWay, link: GuestLink)
 
 export interface OpenedSigning {
   link: GuestLink;
-  ledger: Ledger;
-  office: Office;
+  workspaceLog: WorkspaceLog;
+  workspace: Workspace;
   day: Day;
   release: Release;
 }
@@ -26,9 +26,9 @@ export interface OpenedSigning {
 export async function openSigning(services: Services, way: SigningWay, token: string): Promise<OpenedSigning> {
   const { advice } = SIGNING_WAYS[way];
   const link = openGuestLink(services, `release ${way}`, token, advice);
-  const ledger = await services.ledgers.current(link.workspaceId);
-  const office = await ledger.office();
-  const day = await ledger.day(link.shootId);
+  const workspaceLog = await services.workspaceLogs.current(link.workspaceId);
+  const workspace = await workspaceLog.workspace();
+  const day = await workspaceLog.day(link.shootId);
   const release = day.releases.get(link.recordId);
   if (release && release.status !== 'pending')
     throw new Refusal(
@@ -38,5 +38,5 @@ export async function openSigning(services: Services, way: SigningWay, token: st
   const unbooked = release?.bookingId && !day.bookings.get(release.bookingId);
   if (!release || unbooked || (way === 'link' && link.generation !== release.linkGeneration))
     throw new Refusal('expired', advice);
-  return { link, ledger, office, day, release };
+  return { link, workspaceLog, workspace, day, release };
 }

@@ -3,7 +3,7 @@ import SignaturePad from 'signature_pad';
 // Runs in the signer's browser, on the page that `signingPage` writes.
 
 const PAD = { width: 800, height: 400 };
-const LONGEST_PHOTO_SIDE = 1600;
+const MAX_PHOTO_SIDE = 1600;
 const DRAFT = `release ${location.pathname}`;
 
 function find<Found extends HTMLElement>(selector: string): Found {
@@ -69,7 +69,7 @@ async function chosenPhoto(): Promise<string | undefined> {
     find<HTMLInputElement>('#photo').value = '';
     throw new Error('The photo could not be read, so it was removed. Choose another, or sign without one.');
   });
-  const shrink = Math.min(1, LONGEST_PHOTO_SIDE / Math.max(image.width, image.height));
+  const shrink = Math.min(1, MAX_PHOTO_SIDE / Math.max(image.width, image.height));
   const canvas = Object.assign(document.createElement('canvas'), {
     width: image.width * shrink,
     height: image.height * shrink,

@@ -1,10 +1,10 @@
-import { type Actor, type Envelope, type Office, Refusal, SYSTEM, step } from '@shootday/core';
+import { type Actor, type Envelope, Refusal, SYSTEM, step, type Workspace } from '@shootday/core';
 import type { Storage } from '../files/storage';
-import type { Ledger } from '../sync/ledger';
+import type { WorkspaceLog } from '../sync/workspace-log';
 
 export interface SampleCast {
   now: number;
-  office: Office;
+  workspace: Workspace;
   storage: Storage;
 }
 
@@ -17,21 +17,21 @@ export type Samples = (cast: SampleCast) => Promise<SampleAction[]>;
 
 export async function addSamples(
   { samples, clock, storage }: { samples?: Samples; clock(): number; storage: Storage },
-  ledger: Ledger,
+  workspaceLog: WorkspaceLog,
 ): Promise<void> {
   if (!samples) throw new Refusal('not_found', 'This server has no sample shoots.');
-  const actions = await samples({ now: clock(), storage, office: await ledger.office() });
-  const results = await Promise.all(actions.map(({ actor, ...action }) => ledger.submit(actor, [action])));
+  const actions = await samples({ now: clock(), storage, workspace: await workspaceLog.workspace() });
+  const results = await Promise.all(actions.map(({ actor, ...action }) => workspaceLog.submit(actor, [action])));
   const failed = results.flat().findIndex(({ status }) => status !== 'applied');
   if (failed >= 0)
     throw new Error(`The sample action ${actions[failed]?.type} was refused: ${results[failed]?.[0]?.message}`);
 }
 
-export async function removeSamples(ledger: Ledger, shootIds: string[]): Promise<void> {
-  const { members } = await ledger.office();
+export async function removeSamples(workspaceLog: WorkspaceLog, shootIds: string[]): Promise<void> {
+  const { members } = await workspaceLog.workspace();
   const actions = [
     ...shootIds.map((id) => step('shoot.remove', {}, id)),
     ...members.where('sample', true).map(({ id }) => step('member.remove', { id })),
   ];
-  await ledger.perform(SYSTEM, step('batch', { summary: 'Remove the samples', actions }));
+  await workspaceLog.perform(SYSTEM, step('batch', { summary: 'Remove the samples', actions }));
 }

@@ -1,12 +1,16 @@
 import { type Day, nextShootDay, type Shoot } from '@shootday/core';
 import type { Services } from '../services';
-import type { Ledger } from '../sync/ledger';
+import type { WorkspaceLog } from '../sync/workspace-log';
 
-export async function nextDayOf({ database }: Services, ledger: Ledger, shoot: Shoot): Promise<Day | undefined> {
+export async function nextDayOf(
+  { database }: Services,
+  workspaceLog: WorkspaceLog,
+  shoot: Shoot,
+): Promise<Day | undefined> {
   const later = await database
     .records('shoots')
-    .find<Shoot>({ workspaceId: ledger.workspaceId, date: { $gt: shoot.date }, removed: { $exists: false } })
+    .find<Shoot>({ workspaceId: workspaceLog.workspaceId, date: { $gt: shoot.date }, removed: { $exists: false } })
     .toArray();
   const next = nextShootDay(later, shoot);
-  return next && ledger.day(next.id);
+  return next && workspaceLog.day(next.id);
 }

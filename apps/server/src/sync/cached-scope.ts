@@ -1,4 +1,4 @@
-import { Draft, emptyTables, type Tables } from '@shootday/core';
+import { emptyTables, type Tables, WorkingCopy } from '@shootday/core';
 import type { Versioned } from './stored-records';
 
 /** One scope in memory. Readers see `tables`, which change only after a commit. Actions run on `draft`. */
@@ -7,7 +7,7 @@ export class CachedScope {
   /** The last version that changed it, which is what its cursor names. */
   version = 0;
   private readonly entries = new Map<string, Versioned>();
-  private working: Draft | undefined;
+  private working: WorkingCopy | undefined;
 
   constructor(readonly scope: string) {}
 
@@ -16,12 +16,12 @@ export class CachedScope {
   }
 
   /** It outlives a commit, which brings `tables` level with it, so a write never copies a table again. */
-  get draft(): Draft {
-    this.working ??= new Draft(this.scope, this.tables);
+  get workingCopy(): WorkingCopy {
+    this.working ??= new WorkingCopy(this.scope, this.tables);
     return this.working;
   }
 
-  discardDraft(): void {
+  discardWorkingCopy(): void {
     this.working = undefined;
   }
 

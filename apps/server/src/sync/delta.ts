@@ -2,19 +2,19 @@ import { type Delta, recordInView, type View, viewIncludes } from '@shootday/cor
 import type { Versioned } from './stored-records';
 
 /** Who is reading. A cursor made under another epoch or view is not followed: that device reloads whole. */
-export interface Lens {
+export interface Reader {
   epoch: string;
   view: View;
 }
 
-export function cursorAt({ epoch, view }: Lens, version: number): string {
+export function cursorAt({ epoch, view }: Reader, version: number): string {
   return `${epoch}.${view}.${version}`;
 }
 
 /** The version that a cursor names, if it can be followed. */
-export function versionOf(lens: Lens, cursor: string | undefined, latest: number): number | undefined {
+export function versionOf(reader: Reader, cursor: string | undefined, latest: number): number | undefined {
   const version = Number(cursor?.split('.').pop());
-  return cursor === cursorAt(lens, version) && version <= latest ? version : undefined;
+  return cursor === cursorAt(reader, version) && version <= latest ? version : undefined;
 }
 
 interface Range {
@@ -24,20 +24,20 @@ interface Range {
   settled?: string[];
 }
 
-export function toDelta(lens: Lens, { from, to, entries, settled = [] }: Range): Delta {
+export function toDelta(reader: Reader, { from, to, entries, settled = [] }: Range): Delta {
   const delta: Delta = {
-    from: from === undefined ? undefined : cursorAt(lens, from),
-    cursor: cursorAt(lens, to),
+    from: from === undefined ? undefined : cursorAt(reader, from),
+    cursor: cursorAt(reader, to),
     version: to,
     records: {},
     removed: {},
     settled,
   };
   for (const { collection, record } of entries) {
-    if (!viewIncludes(lens.view, collection)) continue;
+    if (!viewIncludes(reader.view, collection)) continue;
     if (!record.removed) {
       delta.records[collection] ??= [];
-      delta.records[collection].push(recordInView(lens.view, collection, record));
+      delta.records[collection].push(recordInView(reader.view, collection, record));
     } else if (from !== undefined) {
       delta.removed[collection] ??= [];
       delta.removed[collection].push(record.id);

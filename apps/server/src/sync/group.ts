@@ -66,7 +66,7 @@ export interface GroupStart {
 }
 
 // A MongoDB document holds 16 MB. A larger change still applies, but cannot be undone.
-const LONGEST_TRACE = 5_000_000;
+const MAX_TRACE_LENGTH = 5_000_000;
 
 /** What changes all day on set. Call `ledger.file()` before reading these from the database and not the cache. */
 const MAY_LAG: ReadonlySet<CollectionName> = new Set([
@@ -104,7 +104,7 @@ export class Group {
   private readonly shootsSentBack = new Set<string>();
   private readonly undone: Set<string>;
   private readonly world: World = {
-    draft: (scope) => this.cached(scope).draft,
+    workingCopy: (scope) => this.cached(scope).workingCopy,
     trace: (actionId) => {
       if (!this.log.has(actionId) && !this.start.logged.has(actionId)) throw new Missing('logged action', actionId);
       const row = this.earlier(actionId);
@@ -126,7 +126,7 @@ export class Group {
 
   /** A repeat gets the result that was stored for it. A device that was signed out gets none, and so keeps its queue. */
   run({ actor, actions, signIn }: Submission): ActionResult[] {
-    const member = signIn !== undefined && this.cached(WORKSPACE).draft.editors.members.get(actor.id);
+    const member = signIn !== undefined && this.cached(WORKSPACE).workingCopy.editors.members.get(actor.id);
     if (member && isSignedOut(member, signIn)) return [];
     const results = actions.map((input) => this.earlier(input.id)?.result ?? this.runOne(actor, input));
     this.applyHeldThatFit();
@@ -230,7 +230,7 @@ export class Group {
   /** An undo or a corrected time is about the same people as the action that it names. */
   private subjects(action: Envelope, outcome: Outcome): string[] | undefined {
     const scopes = [WORKSPACE, action.shootId ?? ''].flatMap(
-      (scope) => this.start.scopes.get(scope)?.draft.tables ?? [],
+      (scope) => this.start.scopes.get(scope)?.workingCopy.tables ?? [],
     );
     const { actionId } = action.args;
     const inherited = (typeof actionId === 'string' && this.earlier(actionId)?.subjects) || [];
@@ -247,7 +247,7 @@ export class Group {
 
   private traceJson(trace: Trace): string {
     const json = JSON.stringify(trace);
-    if (json.length <= LONGEST_TRACE) return json;
+    if (json.length <= MAX_TRACE_LENGTH) return json;
     this.mayLag = false;
     return JSON.stringify({ ...trace, changes: [], final: true });
   }
@@ -272,7 +272,7 @@ export class Group {
   /** A member may have been removed, or given another role, since their request was let in. */
   private current(actor: Actor): Actor {
     if (!EVERYONE.includes(actor.role)) return actor;
-    const member = this.cached(WORKSPACE).draft.editors.members.get(actor.id);
+    const member = this.cached(WORKSPACE).workingCopy.editors.members.get(actor.id);
     if (!member) throw notAllowed();
     return { id: member.id, role: member.role };
   }

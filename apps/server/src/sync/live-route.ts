@@ -15,21 +15,25 @@ import { checkJsonShape } from '../http/json-shape';
 import { notePresence } from '../members/presence';
 import { identify } from '../members/sessions';
 import type { App, Caller, Services } from '../services';
-import { tellStale, type Viewer } from './audience';
 import { cursorAt } from './delta';
 import { Actions, submitActions } from './submit-actions';
+import { tellStale, type Viewer } from './subscribers';
 
-const MOST_SCOPES = 50;
-const MOST_MESSAGES_WAITING = 20;
-const MOST_BYTES_UNSENT = 16 * 1024 * 1024;
+const MAX_SCOPES = 50;
+const MAX_MESSAGES_WAITING = 20;
+const MAX_BYTES_UNSENT = 16 * 1024 * 1024;
 const HEARTBEAT = JSON.stringify({ type: 'heartbeat' } satisfies LiveMessage);
 
 /** The scopes that moved between the device's last pull and its joining. */
-async function staleScopes({ ledger }: Caller, viewer: Viewer, cursors: LiveRequest['cursors']): Promise<string[]> {
+async function staleScopes(
+  { workspaceLog }: Caller,
+  viewer: Viewer,
+  cursors: LiveRequest['cursors'],
+): Promise<string[]> {
   const stale: string[] = [];
   for (const scope of viewer.scopes) {
-    const { version } = scope === SHOOT_LIST || scope === OUTBOX ? ledger : await ledger.scope(scope);
-    if (cursors[scope] !== cursorAt({ epoch: ledger.cursorEpoch, view: viewer.view }, version)) stale.push(scope);
+    const { version } = scope === SHOOT_LIST || scope === OUTBOX ? workspaceLog : await workspaceLog.scope(scope);
+    if (cursors[scope] !== cursorAt({ epoch: workspaceLog.cursorEpoch, view: viewer.view }, version)) stale.push(scope);
   }
   return stale;
 }
@@ -49,7 +53,7 @@ export function liveRoute(app: App, services: Services): void {
     let answered = true;
     const close = (): void => socket.terminate();
     const send = (message: string | Buffer): void =>
-      socket.bufferedAmount > MOST_BYTES_UNSENT ? close() : socket.send(message, { binary: false });
+      socket.bufferedAmount > MAX_BYTES_UNSENT ? close() : socket.send(message, { binary: false });
 
     async function hear(bytes: Buffer): Promise<void> {
       checkJsonShape(bytes);
@@ -72,14 +76,14 @@ export function liveRoute(app: App, services: Services): void {
         scopes: new Set(
           Object.keys(cursors)
             .filter((scope) => !isShootScope(scope) || Id.safeParse(scope).success)
-            .slice(0, MOST_SCOPES),
+            .slice(0, MAX_SCOPES),
         ),
         send,
         close,
       };
       leave?.();
-      leave = caller.ledger.audience.join(viewer);
-      await caller.ledger.catchUp();
+      leave = caller.workspaceLog.subscribers.join(viewer);
+      await caller.workspaceLog.catchUp();
       tellStale(viewer, await staleScopes(caller, viewer, cursors));
     }
 
@@ -92,7 +96,7 @@ export function liveRoute(app: App, services: Services): void {
 
     // On any failure the device falls back to HTTP, which tells it what is wrong.
     socket.on('message', (bytes: Buffer) =>
-      inTurn.pendingCount >= MOST_MESSAGES_WAITING ? close() : void inTurn(hear, bytes).catch(close),
+      inTurn.pendingCount >= MAX_MESSAGES_WAITING ? close() : void inTurn(hear, bytes).catch(close),
     );
     socket.on('pong', () => {
       answered = true;

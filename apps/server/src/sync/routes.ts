@@ -2,7 +2,7 @@ import {
   ActionResult,
   EVERYONE,
   Id,
-  MOST_BYTES_A_REQUEST,
+  MAX_BYTES_PER_REQUEST,
   SHIPPED_ZONE_TABLE,
   textUpTo,
   WORKSPACE,
@@ -82,7 +82,7 @@ export function syncRoutes(app: App, { database }: Services): void {
     '/actions',
     {
       config,
-      bodyLimit: MOST_BYTES_A_REQUEST,
+      bodyLimit: MAX_BYTES_PER_REQUEST,
       schema: {
         summary: 'Applies actions in order. A repeated id gets its first result.',
         body: Actions,

@@ -59,7 +59,7 @@ export class SentBackActions {
   /** Applies a shoot's held actions that now fit, in their first order. Each must be logged before the next is asked for. */
   *applyHeld(shootId: string): Generator<{ action: Envelope; outcome: Outcome; sentBack: LogDocument['sentBack'] }> {
     const { world, now } = this;
-    const { heldActions } = world.draft(shootId).editors;
+    const { heldActions } = world.workingCopy(shootId).editors;
     for (const held of sortBy(
       heldActions.where('status', 'held'),
       ({ sentBack }) => sentBack?.version ?? 0,
@@ -77,7 +77,7 @@ export class SentBackActions {
 
   private tryOut(action: Envelope, actor: Actor): Outcome {
     const { world, now } = this;
-    return runAction(new ScratchWorld((scope) => world.draft(scope).tables, world.trace), action, { actor, now });
+    return runAction(new ScratchWorld((scope) => world.workingCopy(scope).tables, world.trace), action, { actor, now });
   }
 
   private fits(action: Envelope, sentBack: SentBack, trial: Outcome): boolean {

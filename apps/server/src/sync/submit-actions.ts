@@ -1,4 +1,4 @@
-import { type ActionResult, Id, MOST_ACTIONS_A_REQUEST } from '@shootday/core';
+import { type ActionResult, Id, MAX_ACTIONS_PER_REQUEST } from '@shootday/core';
 import { z } from 'zod';
 import { signInAgain } from '../members/sessions';
 import type { Caller } from '../services';
@@ -16,14 +16,14 @@ export const Actions = z.object({
         sentBack: z.unknown().optional().describe('After a restore: the {status, version} that it first got.'),
       }),
     )
-    .max(MOST_ACTIONS_A_REQUEST, `must be at most ${MOST_ACTIONS_A_REQUEST} in one request`),
+    .max(MAX_ACTIONS_PER_REQUEST, `must be at most ${MAX_ACTIONS_PER_REQUEST} in one request`),
 });
 
 export async function submitActions(
-  { ledger, member, signIn }: Caller,
+  { workspaceLog, member, signIn }: Caller,
   { actions }: z.infer<typeof Actions>,
 ): Promise<ActionResult[]> {
-  const results = await ledger.submit(member, actions, signIn);
+  const results = await workspaceLog.submit(member, actions, signIn);
   if (results.length < actions.length) throw signInAgain();
   return results;
 }

@@ -21,63 +21,63 @@ const SENT_ALONG: Partial<Record<ReportCopy, DayExport[]>> = {
 
 export function printWrapReport({ printer, storage }: Services): JobHandler {
   return handleJob(wrapReportJob, {
-    async run({ shootId, reportId }, ledger) {
-      const office = await ledger.office();
-      const day = await ledger.day(shootId);
+    async run({ shootId, reportId }, workspaceLog) {
+      const workspace = await workspaceLog.workspace();
+      const day = await workspaceLog.day(shootId);
       const report = day.wrapReports.get(reportId);
       if (!report || report.pdfKey) return;
       // Every copy is made now, wanted or not: later, the day may have been reopened.
       async function file(copy: ReportCopy): Promise<string> {
-        const key = `${ledger.workspaceId}/${shootId}/wrap-report-${reportId}-${copy}.pdf`;
-        await storage.create(key, (await printer.print('wrapReport', office, day, report, copy)).content);
+        const key = `${workspaceLog.workspaceId}/${shootId}/wrap-report-${reportId}-${copy}.pdf`;
+        await storage.create(key, (await printer.print('wrapReport', workspace, day, report, copy)).content);
         return key;
       }
       const [pdfKey, clientPdfKey, editorPdfKey] = await Promise.all([file('full'), file('client'), file('editor')]);
-      await ledger.perform(
+      await workspaceLog.perform(
         SYSTEM,
-        step('wrapReport.file', { id: reportId, pdfKey, clientPdfKey, editorPdfKey }, shootId),
+        step('wrapReport.attachPdfs', { id: reportId, pdfKey, clientPdfKey, editorPdfKey }, shootId),
       );
     },
-    async giveUp({ shootId, reportId }, ledger) {
-      await ledger.perform(SYSTEM, step('wrapReport.fail', { id: reportId }, shootId));
+    async giveUp({ shootId, reportId }, workspaceLog) {
+      await workspaceLog.perform(SYSTEM, step('wrapReport.fail', { id: reportId }, shootId));
     },
   });
 }
 
 export function mailWrapReport(services: Services): JobHandler {
   return handleJob(wrapMailJob, {
-    async run({ shootId, reportId, to, copy }, ledger) {
-      const office = await ledger.office();
-      const day = await ledger.day(shootId);
+    async run({ shootId, reportId, to, copy }, workspaceLog) {
+      const workspace = await workspaceLog.workspace();
+      const day = await workspaceLog.day(shootId);
       const report = day.wrapReports.get(reportId);
       const key = report && reportKey(report, copy);
       const delivery = report?.deliveries.find((each) => each.to === to && each.copy === copy);
       if (!key || delivery?.status !== 'waiting') return;
-      if (hasLeftStaff(office, delivery)) throw new Refusal('blocked', 'They left the staff before it went.');
-      const logs = await Promise.all((SENT_ALONG[copy] ?? []).map((name) => exportDay(services, office, day, name)));
+      if (hasLeftStaff(workspace, delivery)) throw new Refusal('blocked', 'They left the staff before it went.');
+      const logs = await Promise.all((SENT_ALONG[copy] ?? []).map((name) => exportDay(services, workspace, day, name)));
       const content = await services.storage.read(key);
       if (!content) throw new Error('A wrap report’s PDF is missing from storage.');
-      const mail = wrapMail(office, day.shoot, report, copy);
+      const mail = wrapMail(workspace, day.shoot, report, copy);
       await services.mailer.send({
         ...mail,
         to,
-        fromName: office.workspace.name,
-        replyTo: office.members.get(report.lockedBy)?.email,
+        fromName: workspace.settings.name,
+        replyTo: workspace.members.get(report.lockedBy)?.email,
         attachments: [{ filename: fileName(mail.subject, 'pdf'), contentType: PDF, content }, ...logs],
       });
-      await ledger.perform(
+      await workspaceLog.perform(
         SYSTEM,
         step('wrapReport.noteDelivery', { id: reportId, to, copy, status: 'sent' }, shootId),
       );
     },
-    async delayed({ shootId, reportId, to, copy }, ledger, reason) {
-      await ledger.perform(
+    async delayed({ shootId, reportId, to, copy }, workspaceLog, reason) {
+      await workspaceLog.perform(
         SYSTEM,
         step('wrapReport.noteDelivery', { id: reportId, to, copy, status: 'waiting', reason }, shootId),
       );
     },
-    async giveUp({ shootId, reportId, to, copy }, ledger, reason) {
-      await ledger.perform(
+    async giveUp({ shootId, reportId, to, copy }, workspaceLog, reason) {
+      await workspaceLog.perform(
         SYSTEM,
         step('wrapReport.noteDelivery', { id: reportId, to, copy, status: 'failed', reason }, shootId),
       );

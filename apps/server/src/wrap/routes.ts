@@ -37,12 +37,15 @@ export function wrapRoutes(app: App, services: Services): void {
         response: { 200: ActionResult },
       },
     },
-    async ({ caller: { ledger, member }, params, body }) => {
-      const heard = (await lastHeard(services, ledger.workspaceId)).map(({ memberId, lastHeardAt }) => [
+    async ({ caller: { workspaceLog, member }, params, body }) => {
+      const heard = (await lastHeard(services, workspaceLog.workspaceId)).map(({ memberId, lastHeardAt }) => [
         memberId,
         lastHeardAt,
       ]);
-      return ledger.perform(member, step('shoot.lock', { ...body, lastHeard: Object.fromEntries(heard) }, params.id));
+      return workspaceLog.perform(
+        member,
+        step('shoot.lock', { ...body, lastHeard: Object.fromEntries(heard) }, params.id),
+      );
     },
   );
 
@@ -57,9 +60,9 @@ export function wrapRoutes(app: App, services: Services): void {
         querystring: WhichCopy,
       },
     },
-    async ({ caller: { ledger }, params, query }, reply) => {
-      const [office, day] = [await ledger.office(), await ledger.day(params.id)];
-      return sendFile(reply, await services.printer.print('wrapReport', office, day, undefined, query.copy));
+    async ({ caller: { workspaceLog }, params, query }, reply) => {
+      const [workspace, day] = [await workspaceLog.workspace(), await workspaceLog.day(params.id)];
+      return sendFile(reply, await services.printer.print('wrapReport', workspace, day, undefined, query.copy));
     },
   );
 
@@ -75,7 +78,7 @@ export function wrapRoutes(app: App, services: Services): void {
       },
     },
     async ({ caller, params, query: { copy } }) => {
-      const day = await caller.ledger.day(params.id);
+      const day = await caller.workspaceLog.day(params.id);
       const report = day.wrapReports.get(params.reportId);
       const key = report && reportKey(report, copy);
       if (!key) throw new Refusal('not_found', 'That report has no PDF yet.');
@@ -100,10 +103,16 @@ export function wrapRoutes(app: App, services: Services): void {
         }),
       },
     },
-    async ({ caller: { ledger }, params, query }, reply) =>
+    async ({ caller: { workspaceLog }, params, query }, reply) =>
       sendFile(
         reply,
-        await exportDay(services, await ledger.office(), await ledger.day(params.id), params.name, query.fps),
+        await exportDay(
+          services,
+          await workspaceLog.workspace(),
+          await workspaceLog.day(params.id),
+          params.name,
+          query.fps,
+        ),
       ),
   );
 }

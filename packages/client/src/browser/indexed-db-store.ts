@@ -1,25 +1,25 @@
 import { type IDBPDatabase, openDB } from 'idb';
-import { NEWER_STORE, type Shelves, type Store } from '../store/store';
+import { NEWER_STORE, type Store, type StoreTransaction } from '../store/store';
 
-const SHELVES = 'shelves';
+const OBJECT_STORE = 'shelves';
 const FORMAT = 1;
 
-// An array sorts after every string, so this spans all of one shelf's keys.
-const wholeShelf = (shelf: string): IDBKeyRange => IDBKeyRange.bound([shelf], [shelf, []]);
+// An array sorts after every string, so this spans all of one bucket's keys.
+const wholeBucket = (bucket: string): IDBKeyRange => IDBKeyRange.bound([bucket], [bucket, []]);
 
 // iOS ends the process behind IndexedDB while a page is in the background. These are what the page then gets.
 const CONNECTION_LOST = ['UnknownError', 'InvalidStateError', 'AbortError'];
 
 function connect(name: string): Promise<IDBPDatabase> {
-  return openDB(name, FORMAT, { upgrade: (upgrading) => void upgrading.createObjectStore(SHELVES) }).catch(
+  return openDB(name, FORMAT, { upgrade: (upgrading) => void upgrading.createObjectStore(OBJECT_STORE) }).catch(
     (error: Error) => {
       throw error.name === 'VersionError' ? new Error(NEWER_STORE) : error;
     },
   );
 }
 
-async function transact<T>(connection: Promise<IDBPDatabase>, work: (shelves: Shelves) => Promise<T>): Promise<T> {
-  const transaction = (await connection).transaction(SHELVES, 'readwrite', { durability: 'strict' });
+async function transact<T>(connection: Promise<IDBPDatabase>, work: (tx: StoreTransaction) => Promise<T>): Promise<T> {
+  const transaction = (await connection).transaction(OBJECT_STORE, 'readwrite', { durability: 'strict' });
   const { store, done } = transaction;
   // Requests run in order, so a write is not waited for until the end. That saves a tap a round trip.
   const writes: Promise<unknown>[] = [];
@@ -28,11 +28,11 @@ async function transact<T>(connection: Promise<IDBPDatabase>, work: (shelves: Sh
     request.catch(() => undefined);
   }
   const working = work({
-    get: (shelf, key) => store.get([shelf, key]),
-    list: (shelf) => store.getAll(wholeShelf(shelf)),
-    put: async (shelf, key, value) => write(store.put(value, [shelf, key])),
-    delete: async (shelf, key) => write(store.delete([shelf, key])),
-    clear: async (shelf) => write(store.delete(wholeShelf(shelf))),
+    get: (bucket, key) => store.get([bucket, key]),
+    list: (bucket) => store.getAll(wholeBucket(bucket)),
+    put: async (bucket, key, value) => write(store.put(value, [bucket, key])),
+    delete: async (bucket, key) => write(store.delete([bucket, key])),
+    clear: async (bucket) => write(store.delete(wholeBucket(bucket))),
   })
     .catch((error: unknown) => {
       if (!transaction.error) transaction.abort();

@@ -24,10 +24,10 @@ export class Downloads {
 
   /** Old copies go, unless they are still wanted. */
   open(wanted: ReadonlySet<string>): Promise<void> {
-    return this.store.transact(async (shelves) => {
-      for (const { sha256, fetchedAt } of await shelves.list<Download>(ENTRIES)) {
+    return this.store.transact(async (tx) => {
+      for (const { sha256, fetchedAt } of await tx.list<Download>(ENTRIES)) {
         if (wanted.has(sha256) || fetchedAt > this.now() - KEPT_MS) this.held.add(sha256);
-        else await Promise.all([shelves.delete(ENTRIES, sha256), shelves.delete(CONTENT, sha256)]);
+        else await Promise.all([tx.delete(ENTRIES, sha256), tx.delete(CONTENT, sha256)]);
       }
     });
   }
@@ -37,14 +37,14 @@ export class Downloads {
   }
 
   read({ sha256 }: FileRef): Promise<string | undefined> {
-    return this.store.transact((shelves) => shelves.get<string>(CONTENT, sha256));
+    return this.store.transact((tx) => tx.get<string>(CONTENT, sha256));
   }
 
   async fetch({ sha256, contentType }: FileRef, shootId?: string): Promise<string> {
     const uri = toDataUri(await this.api.getSigned(`uploads/${sha256}`, { shootId }), contentType);
     if (this.erased) return uri;
-    await this.store.transact((shelves) =>
-      Promise.all([shelves.put(ENTRIES, sha256, { sha256, fetchedAt: this.now() }), shelves.put(CONTENT, sha256, uri)]),
+    await this.store.transact((tx) =>
+      Promise.all([tx.put(ENTRIES, sha256, { sha256, fetchedAt: this.now() }), tx.put(CONTENT, sha256, uri)]),
     );
     this.held.add(sha256);
     return uri;
@@ -53,6 +53,6 @@ export class Downloads {
   async erase(): Promise<void> {
     this.erased = true;
     this.held.clear();
-    await this.store.transact((shelves) => Promise.all([shelves.clear(ENTRIES), shelves.clear(CONTENT)]));
+    await this.store.transact((tx) => Promise.all([tx.clear(ENTRIES), tx.clear(CONTENT)]));
   }
 }

@@ -1,6 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { FileRef, MINUTE, MOST_UPLOAD_BYTES, Refusal, SECOND, toDataUri } from '@shootday/core';
+import { FileRef, MAX_UPLOAD_BYTES, MINUTE, Refusal, SECOND, toDataUri } from '@shootday/core';
 import pLimit from 'p-limit';
 import type { Api } from '../api/api';
 import type { Store } from '../store/store';
@@ -73,8 +73,8 @@ export class Files {
 
   /** Keeps an image and queues its upload. Put what it returns in an action. */
   async add(bytes: Uint8Array, contentType: string): Promise<FileRef> {
-    if (bytes.length > MOST_UPLOAD_BYTES)
-      throw new Refusal('too_large', `An image must be at most ${MOST_UPLOAD_BYTES / 2 ** 20} MB.`);
+    if (bytes.length > MAX_UPLOAD_BYTES)
+      throw new Refusal('too_large', `An image must be at most ${MAX_UPLOAD_BYTES / 2 ** 20} MB.`);
     const file = FileRef.safeParse({ sha256: bytesToHex(sha256(bytes)), contentType, size: bytes.length }).data;
     if (!file) throw new Refusal('invalid', 'That file is not a JPEG, PNG or WebP image.');
     await this.uploads.add(file, toDataUri(bytes, contentType));

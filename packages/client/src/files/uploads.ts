@@ -1,9 +1,9 @@
 import { bytesOfDataUri, type FileRef, Refusal, sortBy } from '@shootday/core';
 import type { Api } from '../api/api';
-import type { Shelves, Store } from '../store/store';
+import type { Store, StoreTransaction } from '../store/store';
 import { KEPT_FOR_A_RESTORE_MS } from '../sync/acknowledged';
 
-// The bytes have a shelf of their own, so that listing the uploads does not read them.
+// The bytes have a bucket of their own, so that listing the uploads does not read them.
 const ENTRIES = 'uploads';
 const CONTENT = 'upload-content';
 
@@ -13,8 +13,8 @@ interface Upload {
   sentAt?: number;
 }
 
-export async function markAllUnsent(shelves: Shelves): Promise<void> {
-  for (const { file } of await shelves.list<Upload>(ENTRIES)) await shelves.put(ENTRIES, file.sha256, { file });
+export async function markAllUnsent(tx: StoreTransaction): Promise<void> {
+  for (const { file } of await tx.list<Upload>(ENTRIES)) await tx.put(ENTRIES, file.sha256, { file });
 }
 
 /** The files that were made on this device, and their way to the server. */
@@ -34,13 +34,11 @@ export class Uploads {
   }
 
   async add(file: FileRef, uri: string): Promise<void> {
-    await this.change((shelves) =>
-      Promise.all([shelves.put(ENTRIES, file.sha256, { file }), shelves.put(CONTENT, file.sha256, uri)]),
-    );
+    await this.change((tx) => Promise.all([tx.put(ENTRIES, file.sha256, { file }), tx.put(CONTENT, file.sha256, uri)]));
   }
 
   read({ sha256 }: FileRef): Promise<string | undefined> {
-    return this.store.transact((shelves) => shelves.get<string>(CONTENT, sha256));
+    return this.store.transact((tx) => tx.get<string>(CONTENT, sha256));
   }
 
   /** Smallest first, so that a photo on a weak signal never holds up a signature. What fails stays waiting. */
@@ -48,15 +46,15 @@ export class Uploads {
     const unsent = await this.change(async () => undefined);
     for (const { file } of sortBy(unsent, (upload) => upload.file.size)) {
       if (!(await this.upload(file))) continue;
-      await this.change((shelves) => shelves.put(ENTRIES, file.sha256, { file, sentAt: this.now() }));
+      await this.change((tx) => tx.put(ENTRIES, file.sha256, { file, sentAt: this.now() }));
     }
   }
 
   async forgetSent(before = Number.POSITIVE_INFINITY): Promise<void> {
-    await this.change(async (shelves) => {
-      for (const { file, sentAt } of await shelves.list<Upload>(ENTRIES))
+    await this.change(async (tx) => {
+      for (const { file, sentAt } of await tx.list<Upload>(ENTRIES))
         if (sentAt !== undefined && sentAt < before)
-          await Promise.all([shelves.delete(ENTRIES, file.sha256), shelves.delete(CONTENT, file.sha256)]);
+          await Promise.all([tx.delete(ENTRIES, file.sha256), tx.delete(CONTENT, file.sha256)]);
     });
   }
 
@@ -73,10 +71,10 @@ export class Uploads {
   }
 
   /** Returns the unsent uploads as the disk has them: another tab may have added some. */
-  private async change(work: (shelves: Shelves) => Promise<unknown>): Promise<Upload[]> {
-    const unsent = await this.store.transact(async (shelves) => {
-      await work(shelves);
-      return (await shelves.list<Upload>(ENTRIES)).filter(({ sentAt }) => sentAt === undefined);
+  private async change(work: (tx: StoreTransaction) => Promise<unknown>): Promise<Upload[]> {
+    const unsent = await this.store.transact(async (tx) => {
+      await work(tx);
+      return (await tx.list<Upload>(ENTRIES)).filter(({ sentAt }) => sentAt === undefined);
     });
     const hashes = unsent.map(({ file }) => file.sha256);
     if (hashes.join() !== [...this.waiting].join()) {

@@ -39,6 +39,6 @@ export async function signIn(
   return openSession(serverUrl, 'auth/token', validate(TokenRequest, proof));
 }
 
-export function createWorkspace(serverUrl: string, workspace: NewWorkspace): Promise<Session> {
-  return openSession(serverUrl, 'workspaces', workspace);
+export function createWorkspace(serverUrl: string, settings: NewWorkspace): Promise<Session> {
+  return openSession(serverUrl, 'workspaces', settings);
 }

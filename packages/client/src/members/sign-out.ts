@@ -5,7 +5,7 @@ import type { Store } from '../store/store';
 import type { Session } from './session';
 
 const STORE = 'shootday-sign-outs';
-const SHELF = 'waiting';
+const BUCKET = 'waiting';
 
 type Disk = Pick<Platform, 'openStore'>;
 type SignOut = { serverUrl: string; token: string };
@@ -25,20 +25,20 @@ function withStore<Result>(disk: Disk, use: (store: Store) => Promise<Result>): 
 /** Signing out needs no signal. What waits on the disk can end the sign-in, and do nothing else. */
 export function queueSignOut(disk: Disk, { serverUrl, signOutToken: token }: Session): Promise<void> {
   return withStore(disk, (store) =>
-    store.transact((shelves) => shelves.put(SHELF, `${serverUrl} ${token}`, { serverUrl, token })),
+    store.transact((tx) => tx.put(BUCKET, `${serverUrl} ${token}`, { serverUrl, token })),
   );
 }
 
 /** Resolves to whether none is left waiting. */
 export async function sendSignOuts(disk: Disk): Promise<boolean> {
-  const waiting = await withStore(disk, (store) => store.transact((shelves) => shelves.list<SignOut>(SHELF)));
+  const waiting = await withStore(disk, (store) => store.transact((tx) => tx.list<SignOut>(BUCKET)));
   const outcomes = waiting.map(async ({ serverUrl, token }) => {
     try {
       await new Api({ serverUrl, token }).post('auth/sign-out');
     } catch (error) {
       if (!(error instanceof Refusal) || error.code !== 'unauthorized') return false;
     }
-    await withStore(disk, (store) => store.transact((shelves) => shelves.delete(SHELF, `${serverUrl} ${token}`)));
+    await withStore(disk, (store) => store.transact((tx) => tx.delete(BUCKET, `${serverUrl} ${token}`)));
     return true;
   });
   return (await Promise.all(outcomes)).every(Boolean);

@@ -8,7 +8,7 @@ interface Mark {
   read?: string;
 }
 
-const SHELF = 'notice-marks';
+const BUCKET = 'notice-marks';
 const FRESH_FOR_MS = DAY;
 
 function isDue({ kind, at }: Notice, { raised, read }: Mark): boolean {
@@ -72,15 +72,15 @@ export class NoticeMarks {
     needsIt: (notice: Notice, mark: Mark) => boolean,
   ): Promise<readonly Notice[]> {
     const stamped: Notice[] = [];
-    this.marks = await this.client.store.transact(async (shelves) => {
-      const marks = new Map((await shelves.list<Mark>(SHELF)).map((mark) => [mark.id, mark]));
+    this.marks = await this.client.store.transact(async (tx) => {
+      const marks = new Map((await tx.list<Mark>(BUCKET)).map((mark) => [mark.id, mark]));
       for (const notice of notices) {
         const { id, at } = notice;
         const mark = marks.get(id) ?? { id };
         if (!needsIt(notice, mark)) continue;
         marks.set(id, { ...mark, [field]: at });
         stamped.push(notice);
-        await shelves.put(SHELF, id, marks.get(id));
+        await tx.put(BUCKET, id, marks.get(id));
       }
       return marks;
     });

@@ -1,4 +1,4 @@
-import { type ActorRole, type Day, MINUTE, type Office, type ServerInfo, type Shoot } from '@shootday/core';
+import { type ActorRole, type Day, MINUTE, type ServerInfo, type Shoot, type Workspace } from '@shootday/core';
 import { createContext, use, useEffect, useReducer, useState, useSyncExternalStore } from 'react';
 import type { Client } from '../client';
 import { serverInfo } from '../members/sign-in';
@@ -24,8 +24,8 @@ export function useShoots(): readonly Shoot[] {
   return useLive((client) => client.shoots());
 }
 
-export function useOffice(): Office | undefined {
-  return useLive((client) => client.office());
+export function useWorkspace(): Workspace | undefined {
+  return useLive((client) => client.workspace());
 }
 
 export function useIsOneOf(roles: readonly ActorRole[]): boolean {

@@ -1,7 +1,7 @@
 import type { Signer } from '@shootday/core';
 import type { Store } from '../store/store';
 
-const SHELF = 'signing-drafts';
+const BUCKET = 'signing-drafts';
 
 /** A release form as it is being filled in. Its images are data URIs. */
 export interface SigningDraft extends Signer {
@@ -24,14 +24,14 @@ export interface SigningDraft extends Signer {
 }
 
 export function saveDraft(store: Store, draft: SigningDraft): Promise<void> {
-  return store.transact((shelves) => shelves.put(SHELF, draft.id, draft));
+  return store.transact((tx) => tx.put(BUCKET, draft.id, draft));
 }
 
 export function loadDrafts(store: Store): Promise<SigningDraft[]> {
-  return store.transact((shelves) => shelves.list(SHELF));
+  return store.transact((tx) => tx.list(BUCKET));
 }
 
 /** One draft, or all. */
 export function discardDrafts(store: Store, id?: string): Promise<void> {
-  return store.transact((shelves) => (id ? shelves.delete(SHELF, id) : shelves.clear(SHELF)));
+  return store.transact((tx) => (id ? tx.delete(BUCKET, id) : tx.clear(BUCKET)));
 }

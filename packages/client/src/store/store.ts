@@ -1,17 +1,17 @@
-/** JSON values on named shelves. */
-export interface Shelves {
-  get<T>(shelf: string, key: string): Promise<T | undefined>;
+/** JSON values on named buckets. */
+export interface StoreTransaction {
+  get<T>(bucket: string, key: string): Promise<T | undefined>;
   /** In the order of their keys. */
-  list<T>(shelf: string): Promise<T[]>;
-  put(shelf: string, key: string, value: unknown): Promise<void>;
-  delete(shelf: string, key: string): Promise<void>;
-  clear(shelf: string): Promise<void>;
+  list<T>(bucket: string): Promise<T[]>;
+  put(bucket: string, key: string, value: unknown): Promise<void>;
+  delete(bucket: string, key: string): Promise<void>;
+  clear(bucket: string): Promise<void>;
 }
 
 /** One person's disk on one device: SQLite on a phone, IndexedDB in a browser. */
 export interface Store {
-  /** Runs alone, and is on disk whole or not at all. `work` may wait on nothing but the shelves. */
-  transact<T>(work: (shelves: Shelves) => Promise<T>): Promise<T>;
+  /** Runs alone, and is on disk whole or not at all. `work` may wait on nothing but the buckets. */
+  transact<T>(work: (tx: StoreTransaction) => Promise<T>): Promise<T>;
   close(): Promise<void>;
 }
 

@@ -9,7 +9,7 @@ import {
 } from '@shootday/core';
 import { rewriteAcknowledged } from '../sync/acknowledged';
 import { rewriteQueue } from '../sync/queue';
-import { rewriteReplica, shelvedScopes } from '../sync/replica';
+import { rewriteReplica, storedScopes } from '../sync/replica';
 import type { Waiting } from '../sync/waiting';
 import { NEWER_STORE, type Store } from './store';
 
@@ -34,19 +34,19 @@ function upgradeEntry<Entry extends Pick<Waiting, 'action' | 'target'>>(entry: E
 
 /** Brings a device's records and actions to today's shapes in one transaction, with no need of a connection. */
 export function upgradeStore(store: Store, upgrades: readonly Upgrade[]): Promise<void> {
-  return store.transact(async (shelves) => {
-    const applied = (await shelves.get<number>('device', 'upgrades')) ?? 0;
+  return store.transact(async (tx) => {
+    const applied = (await tx.get<number>('device', 'upgrades')) ?? 0;
     if (applied > upgrades.length) throw new Error(NEWER_STORE);
     if (applied === upgrades.length) return;
 
     const due = upgrades.slice(applied).flatMap(withHeldActions);
-    for (const scope of await shelvedScopes(shelves)) {
-      await rewriteReplica(shelves, scope, (stored) =>
+    for (const scope of await storedScopes(tx)) {
+      await rewriteReplica(tx, scope, (stored) =>
         due.reduce((records, upgrade) => upgradeScope(upgrade, records, scope), stored),
       );
     }
-    await rewriteQueue(shelves, (entry) => due.reduce(upgradeEntry, entry));
-    await rewriteAcknowledged(shelves, (entry) => due.reduce(upgradeEntry, entry));
-    await shelves.put('device', 'upgrades', upgrades.length);
+    await rewriteQueue(tx, (entry) => due.reduce(upgradeEntry, entry));
+    await rewriteAcknowledged(tx, (entry) => due.reduce(upgradeEntry, entry));
+    await tx.put('device', 'upgrades', upgrades.length);
   });
 }

@@ -2,7 +2,7 @@ import { markAllUnsent } from '../files/uploads';
 import type { Store } from '../store/store';
 import { forgetAcknowledged, KEPT_FOR_A_RESTORE_MS, listAcknowledged } from './acknowledged';
 import { loadQueue, requeue } from './queue';
-import { eraseReplica, shelvedScopes } from './replica';
+import { eraseReplica, storedScopes } from './replica';
 import type { Waiting } from './waiting';
 
 function asSentBack(entry: Waiting): Waiting {
@@ -15,16 +15,16 @@ function asSentBack(entry: Waiting): Waiting {
  * queue, in its first order. The server answers what it already has from its log.
  */
 export function followEpoch(store: Store, epoch: string, now: number): Promise<void> {
-  return store.transact(async (shelves) => {
-    const known = await shelves.get<string>('device', 'epoch');
-    await forgetAcknowledged(shelves, now - KEPT_FOR_A_RESTORE_MS);
+  return store.transact(async (tx) => {
+    const known = await tx.get<string>('device', 'epoch');
+    await forgetAcknowledged(tx, now - KEPT_FOR_A_RESTORE_MS);
     if (known === epoch) return;
 
-    const applied = (await loadQueue(shelves)).waiting.filter(({ version }) => version !== undefined);
-    await requeue(shelves, [...(await listAcknowledged(shelves)), ...applied].map(asSentBack));
-    await forgetAcknowledged(shelves);
-    await markAllUnsent(shelves);
-    for (const scope of await shelvedScopes(shelves)) await eraseReplica(shelves, scope);
-    await shelves.put('device', 'epoch', epoch);
+    const applied = (await loadQueue(tx)).waiting.filter(({ version }) => version !== undefined);
+    await requeue(tx, [...(await listAcknowledged(tx)), ...applied].map(asSentBack));
+    await forgetAcknowledged(tx);
+    await markAllUnsent(tx);
+    for (const scope of await storedScopes(tx)) await eraseReplica(tx, scope);
+    await tx.put('device', 'epoch', epoch);
   });
 }

@@ -1,6 +1,7 @@
 import {
   type ActionResult,
   type Actor,
+  COMMON_SCOPES,
   type Delta,
   type Envelope,
   fieldLabel,
@@ -8,14 +9,13 @@ import {
   type Outcome,
   rowsOf,
   SHOOT_LIST,
-  STANDING_SCOPES,
   WORKSPACE,
 } from '@shootday/core';
 import pLimit from 'p-limit';
-import type { Shelves, Store } from '../store/store';
-import { dequeue, dismiss, enqueue, fileResults, homeScope, loadQueue, type Queue } from './queue';
+import type { Store, StoreTransaction } from '../store/store';
+import { dequeue, dismiss, enqueue, homeScope, loadQueue, type Queue, storeResults } from './queue';
 import { Replay } from './replay';
-import { advance, eraseReplica, loadReplica, type Replica, saveDelta, shelvedScopes } from './replica';
+import { advance, eraseReplica, loadReplica, type Replica, saveDelta, storedScopes } from './replica';
 
 /** Replicas that a transaction replaces. `undefined` is a scope that the device does not hold. */
 type Replaced = Map<string, Replica | undefined>;
@@ -44,27 +44,27 @@ export class Device {
   }
 
   async open(): Promise<void> {
-    await this.load(STANDING_SCOPES);
+    await this.load(COMMON_SCOPES);
     await this.rereadQueue();
   }
 
   async load(scopes: readonly string[]): Promise<void> {
     if (scopes.every((scope) => this.replicas.has(scope))) return;
-    await this.change(async (shelves, replaced) => {
+    await this.change(async (tx, replaced) => {
       for (const scope of new Set(scopes))
-        if (!this.replicas.has(scope)) replaced.set(scope, await loadReplica(shelves, scope));
+        if (!this.replicas.has(scope)) replaced.set(scope, await loadReplica(tx, scope));
       return this.queue;
     });
   }
 
   /** The queue on disk is the true one: another tab may have added to it. */
   async rereadQueue(): Promise<void> {
-    await this.change(async (shelves, replaced) => {
-      const queue = await loadQueue(shelves);
+    await this.change(async (tx, replaced) => {
+      const queue = await loadQueue(tx);
       if (keysOf(queue) === keysOf(this.queue)) return this.queue;
       // The tab that changed the queue stored the records that go with it.
       const scopes = [...this.queue.waiting, ...queue.waiting].flatMap((entry) => entry.scopes);
-      for (const scope of new Set(scopes)) replaced.set(scope, await loadReplica(shelves, scope));
+      for (const scope of new Set(scopes)) replaced.set(scope, await loadReplica(tx, scope));
       return queue;
     });
   }
@@ -75,8 +75,8 @@ export class Device {
       const { outcome, target, show } = this.replay.tryOut(action, this.actor);
       if (outcome.refusal) throw outcome.refusal;
       const scopes = [...new Set([action.shootId ?? WORKSPACE, ...outcome.changes.map(({ scope }) => scope)])];
-      const entry = await this.store.transact((shelves) =>
-        enqueue(shelves, { action, summary: outcome.summary, scopes, target }),
+      const entry = await this.store.transact((tx) =>
+        enqueue(tx, { action, summary: outcome.summary, scopes, target }),
       );
       this.queue = { ...this.queue, waiting: [...this.queue.waiting, entry] };
       show();
@@ -88,25 +88,25 @@ export class Device {
   /** Stores deltas, and in the same transaction drops the actions that they include. Returns the scopes with a gap. */
   async receive(deltas: Record<string, Delta>): Promise<string[]> {
     const gaps: string[] = [];
-    await this.change(async (shelves, replaced) => {
+    await this.change(async (tx, replaced) => {
       const settled = new Map<string, number>();
       for (const [scope, delta] of Object.entries(deltas)) {
         const held = this.replicas.get(scope);
         if (held?.cursor === delta.cursor) continue;
         const next = !delta.from || delta.from === held?.cursor ? advance(held, delta) : undefined;
-        if (next && (await saveDelta(shelves, scope, delta, next))) {
+        if (next && (await saveDelta(tx, scope, delta, next))) {
           replaced.set(scope, next);
           for (const id of delta.settled) settled.set(`${scope}/${id}`, delta.version);
-          if (scope === SHOOT_LIST) await this.eraseUnlisted(shelves, replaced, delta, next);
+          if (scope === SHOOT_LIST) await this.eraseUnlisted(tx, replaced, delta, next);
         } else {
           gaps.push(scope);
-          if (next) replaced.set(scope, await loadReplica(shelves, scope));
+          if (next) replaced.set(scope, await loadReplica(tx, scope));
         }
       }
-      let queue = gaps.some((scope) => replaced.has(scope)) ? await loadQueue(shelves) : this.queue;
+      let queue = gaps.some((scope) => replaced.has(scope)) ? await loadQueue(tx) : this.queue;
       for (const { key, action } of queue.notApplied) {
         const held = deltas[action.shootId ?? '']?.records.heldActions?.find(({ id }) => id === action.id);
-        if (held?.status === 'applied') queue = await dismiss(shelves, queue, key);
+        if (held?.status === 'applied') queue = await dismiss(tx, queue, key);
       }
       if (settled.size === 0) return queue;
       // With a version that the replica has reached, an action leaves the queue at the end of this transaction.
@@ -120,54 +120,54 @@ export class Device {
   }
 
   settle(results: readonly ActionResult[]): Promise<void> {
-    return this.change((shelves) => fileResults(shelves, this.queue, results));
+    return this.change((tx) => storeResults(tx, this.queue, results));
   }
 
   /** Keeps an action that went straight to the server, so that it too can be sent back after a restore. */
   keepApplied(action: Envelope, version: number): Promise<void> {
-    return this.change(async (shelves) => {
+    return this.change(async (tx) => {
       const summary = fieldLabel(action.type.replace('.', ' '));
-      const entry = await enqueue(shelves, { action, summary, scopes: [action.shootId ?? WORKSPACE], version });
+      const entry = await enqueue(tx, { action, summary, scopes: [action.shootId ?? WORKSPACE], version });
       return { ...this.queue, waiting: [...this.queue.waiting, entry] };
     });
   }
 
   dismiss(key: string): Promise<void> {
-    return this.change((shelves) => dismiss(shelves, this.queue, key));
+    return this.change((tx) => dismiss(tx, this.queue, key));
   }
 
   /** Removes server records: those of the given scopes, or all. Unsent actions and "Not applied" stay. */
   erase(scopes?: readonly string[]): Promise<void> {
-    return this.change(async (shelves, replaced) => {
-      await this.eraseScopes(shelves, replaced, scopes ?? (await shelvedScopes(shelves)));
-      return dequeue(shelves, this.queue, (entry) => entry.version !== undefined && replaced.has(homeScope(entry)));
+    return this.change(async (tx, replaced) => {
+      await this.eraseScopes(tx, replaced, scopes ?? (await storedScopes(tx)));
+      return dequeue(tx, this.queue, (entry) => entry.version !== undefined && replaced.has(homeScope(entry)));
     });
   }
 
-  private async eraseUnlisted(shelves: Shelves, replaced: Replaced, delta: Delta, list: Replica): Promise<void> {
-    const doubtful = delta.from ? (delta.removed.shoots ?? []) : (await shelvedScopes(shelves)).filter(isShootScope);
+  private async eraseUnlisted(tx: StoreTransaction, replaced: Replaced, delta: Delta, list: Replica): Promise<void> {
+    const doubtful = delta.from ? (delta.removed.shoots ?? []) : (await storedScopes(tx)).filter(isShootScope);
     await this.eraseScopes(
-      shelves,
+      tx,
       replaced,
       doubtful.filter((id) => !list.tables.shoots.get(id)),
     );
   }
 
-  private async eraseScopes(shelves: Shelves, replaced: Replaced, scopes: readonly string[]): Promise<void> {
+  private async eraseScopes(tx: StoreTransaction, replaced: Replaced, scopes: readonly string[]): Promise<void> {
     for (const scope of scopes) {
-      await eraseReplica(shelves, scope);
+      await eraseReplica(tx, scope);
       replaced.set(scope, undefined);
     }
   }
 
-  private change(work: (shelves: Shelves, replaced: Replaced) => Promise<Queue>): Promise<void> {
+  private change(work: (tx: StoreTransaction, replaced: Replaced) => Promise<Queue>): Promise<void> {
     return this.inTurn(async () => {
       const replaced: Replaced = new Map();
       const versionOf = (scope: string): number => (replaced.get(scope) ?? this.replicas.get(scope))?.version ?? -1;
-      const queue = await this.store.transact(async (shelves) =>
+      const queue = await this.store.transact(async (tx) =>
         dequeue(
-          shelves,
-          await work(shelves, replaced),
+          tx,
+          await work(tx, replaced),
           (entry) => entry.version !== undefined && entry.version <= versionOf(homeScope(entry)),
         ),
       );

@@ -4,7 +4,7 @@ import {
   HEARTBEAT_MS,
   type LiveMessage,
   type LiveRequest,
-  MOST_BYTES_A_LIVE_MESSAGE,
+  MAX_BYTES_PER_LIVE_MESSAGE,
   SECOND,
 } from '@shootday/core';
 
@@ -12,7 +12,7 @@ export type SocketFactory = (url: string) => WebSocket;
 
 const ANSWER_MS = 5 * SECOND;
 // A character takes up to three bytes.
-const MOST_CHARACTERS = MOST_BYTES_A_LIVE_MESSAGE / 4;
+const MAX_CHARACTERS = MAX_BYTES_PER_LIVE_MESSAGE / 4;
 
 interface Listener {
   request(): LiveRequest;
@@ -49,7 +49,7 @@ export class LiveSocket {
 
   /** Sends a few actions, one request at a time. With no results they must go by HTTP, where a repeat does no harm. */
   async submit(actions: Envelope[], characters: number): Promise<ActionResult[] | undefined> {
-    if (!this.open || characters > MOST_CHARACTERS) return undefined;
+    if (!this.open || characters > MAX_CHARACTERS) return undefined;
     this.socket?.send(JSON.stringify({ actions }));
     this.expectWord(ANSWER_MS);
     return new Promise((resolve) => {

@@ -1,5 +1,5 @@
 import { type ActionResult, type RefusalCode, WORKSPACE } from '@shootday/core';
-import { numberKey, type Shelves } from '../store/store';
+import { numberKey, type StoreTransaction } from '../store/store';
 import { keepAcknowledged } from './acknowledged';
 import type { Waiting } from './waiting';
 
@@ -23,49 +23,50 @@ export function homeScope({ action }: Waiting): string {
   return action.shootId ?? WORKSPACE;
 }
 
-export async function loadQueue(shelves: Shelves): Promise<Queue> {
-  return { waiting: await shelves.list(WAITING), notApplied: await shelves.list(NOT_APPLIED) };
+export async function loadQueue(tx: StoreTransaction): Promise<Queue> {
+  return { waiting: await tx.list(WAITING), notApplied: await tx.list(NOT_APPLIED) };
 }
 
 export async function rewriteQueue(
-  shelves: Shelves,
+  tx: StoreTransaction,
   rewrite: (entry: Waiting | NotApplied) => Waiting | NotApplied,
 ): Promise<void> {
-  for (const shelf of [WAITING, NOT_APPLIED]) {
-    const entries = await shelves.list<Waiting | NotApplied>(shelf);
-    await Promise.all(entries.map((entry) => shelves.put(shelf, entry.key, rewrite(entry))));
+  for (const bucket of [WAITING, NOT_APPLIED]) {
+    const entries = await tx.list<Waiting | NotApplied>(bucket);
+    await Promise.all(entries.map((entry) => tx.put(bucket, entry.key, rewrite(entry))));
   }
 }
 
-export async function enqueue(shelves: Shelves, entry: Omit<Waiting, 'key'>): Promise<Waiting> {
-  const position = ((await shelves.get<number>('device', 'queued')) ?? 0) + 1;
+export async function enqueue(tx: StoreTransaction, entry: Omit<Waiting, 'key'>): Promise<Waiting> {
+  const position = ((await tx.get<number>('device', 'queued')) ?? 0) + 1;
   const waiting = { ...entry, key: numberKey(position) };
-  await Promise.all([shelves.put('device', 'queued', position), shelves.put(WAITING, waiting.key, waiting)]);
+  await Promise.all([tx.put('device', 'queued', position), tx.put(WAITING, waiting.key, waiting)]);
   return waiting;
 }
 
 /** Puts entries back in their old places, as not yet sent. */
-export async function requeue(shelves: Shelves, entries: readonly Waiting[]): Promise<void> {
+export async function requeue(tx: StoreTransaction, entries: readonly Waiting[]): Promise<void> {
   await Promise.all(
     entries.flatMap(({ version, held, ...entry }) => [
-      shelves.put(WAITING, entry.key, entry),
-      shelves.delete(NOT_APPLIED, entry.key),
+      tx.put(WAITING, entry.key, entry),
+      tx.delete(NOT_APPLIED, entry.key),
     ]),
   );
 }
 
-export async function dequeue(shelves: Shelves, queue: Queue, leaves: (entry: Waiting) => boolean): Promise<Queue> {
+export async function dequeue(tx: StoreTransaction, queue: Queue, leaves: (entry: Waiting) => boolean): Promise<Queue> {
   const leaving = new Set(queue.waiting.filter(leaves));
   if (leaving.size === 0) return queue;
-  await Promise.all([
-    keepAcknowledged(shelves, [...leaving]),
-    ...[...leaving].map(({ key }) => shelves.delete(WAITING, key)),
-  ]);
+  await Promise.all([keepAcknowledged(tx, [...leaving]), ...[...leaving].map(({ key }) => tx.delete(WAITING, key))]);
   return { ...queue, waiting: queue.waiting.filter((entry) => !leaving.has(entry)) };
 }
 
 /** An applied action stays, with its version, until a pull includes it. Any other moves to "Not applied". */
-export async function fileResults(shelves: Shelves, queue: Queue, results: readonly ActionResult[]): Promise<Queue> {
+export async function storeResults(
+  tx: StoreTransaction,
+  queue: Queue,
+  results: readonly ActionResult[],
+): Promise<Queue> {
   const byId = new Map(results.map((result) => [result.id, result]));
   const waiting: Waiting[] = [];
   const refused: NotApplied[] = [];
@@ -78,7 +79,7 @@ export async function fileResults(shelves: Shelves, queue: Queue, results: reado
     } else if (result.status === 'applied') {
       const applied = { ...entry, version: result.version };
       waiting.push(applied);
-      writes.push(shelves.put(WAITING, key, applied));
+      writes.push(tx.put(WAITING, key, applied));
     } else {
       const notApplied = {
         key,
@@ -89,8 +90,8 @@ export async function fileResults(shelves: Shelves, queue: Queue, results: reado
         message: result.message ?? '',
       };
       refused.push(notApplied);
-      if (result.status === 'held') writes.push(keepAcknowledged(shelves, [{ ...entry, held: true }]));
-      writes.push(shelves.delete(WAITING, key), shelves.put(NOT_APPLIED, key, notApplied));
+      if (result.status === 'held') writes.push(keepAcknowledged(tx, [{ ...entry, held: true }]));
+      writes.push(tx.delete(WAITING, key), tx.put(NOT_APPLIED, key, notApplied));
     }
   }
   if (writes.length === 0) return queue;
@@ -98,7 +99,7 @@ export async function fileResults(shelves: Shelves, queue: Queue, results: reado
   return { waiting, notApplied: refused.length > 0 ? [...queue.notApplied, ...refused] : queue.notApplied };
 }
 
-export async function dismiss(shelves: Shelves, queue: Queue, key: string): Promise<Queue> {
-  await shelves.delete(NOT_APPLIED, key);
+export async function dismiss(tx: StoreTransaction, queue: Queue, key: string): Promise<Queue> {
+  await tx.delete(NOT_APPLIED, key);
   return { ...queue, notApplied: queue.notApplied.filter((entry) => entry.key !== key) };
 }

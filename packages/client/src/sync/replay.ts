@@ -52,7 +52,7 @@ export class Replay {
       target = this.traces.get(actionId);
       return target;
     });
-    const outcome = runAction(world, action, { actor, now: action.at, witness: true });
+    const outcome = runAction(world, action, { actor, now: action.at, onDevice: true });
     return { outcome, target, show: () => this.adopt(world, action, outcome) };
   }
 
@@ -80,7 +80,7 @@ export class Replay {
   }
 
   private adopt(world: ScratchWorld, action: Envelope, { changes, trace }: Outcome): void {
-    for (const { scope } of changes) this.show(scope, world.draft(scope).tables);
+    for (const { scope } of changes) this.show(scope, world.workingCopy(scope).tables);
     if (trace) this.traces.set(action.id, trace);
     if (this.traces.size > TRACES_KEPT) this.traces.delete(this.traces.keys().next().value ?? '');
   }

@@ -6,7 +6,7 @@ import {
   type RecordsByCollection,
   type Tables,
 } from '@shootday/core';
-import { numberKey, type Shelves } from '../store/store';
+import { numberKey, type StoreTransaction } from '../store/store';
 
 /** The server's records of one scope, as of a cursor. */
 export interface Replica {
@@ -16,16 +16,16 @@ export interface Replica {
 }
 
 // On disk a scope is one whole delta and the small ones after it: a first pull is one write, and opening is one read.
-interface Shelved {
+interface StoredScope {
   scope: string;
   cursor: string;
   deltas: number;
 }
 
 const INDEX = 'scopes';
-const MOST_DELTAS = 300;
+const MAX_DELTAS = 300;
 const NO_CURSOR = 'none';
-const shelfOf = (scope: string): string => `scope/${scope}`;
+const bucketOf = (scope: string): string => `scope/${scope}`;
 
 function absorb(tables: Tables, { records, removed }: Delta, copy: boolean): void {
   for (const name of Object.keys({ ...records, ...removed }) as CollectionName[]) {
@@ -53,8 +53,8 @@ function asWholeDelta({ cursor, version, tables }: Replica): Delta {
   return { cursor, version, records, removed: {}, settled: [] };
 }
 
-export async function loadReplica(shelves: Shelves, scope: string): Promise<Replica | undefined> {
-  const deltas = await shelves.list<Delta>(shelfOf(scope));
+export async function loadReplica(tx: StoreTransaction, scope: string): Promise<Replica | undefined> {
+  const deltas = await tx.list<Delta>(bucketOf(scope));
   const tables = emptyTables();
   for (const delta of deltas) absorb(tables, delta, false);
   const last = deltas.pop();
@@ -67,25 +67,25 @@ function takesAway({ removed, records: { shoots = [], workspaces = [] } }: Delta
 }
 
 /** Stores the delta that led to `replica`. False when it does not follow the cursor on disk, which another tab has moved. */
-export async function saveDelta(shelves: Shelves, scope: string, delta: Delta, replica: Replica): Promise<boolean> {
-  const shelved = await shelves.get<Shelved>(INDEX, scope);
-  if (delta.from && shelved?.cursor !== delta.from) return shelved?.cursor === delta.cursor;
+export async function saveDelta(tx: StoreTransaction, scope: string, delta: Delta, replica: Replica): Promise<boolean> {
+  const stored = await tx.get<StoredScope>(INDEX, scope);
+  if (delta.from && stored?.cursor !== delta.from) return stored?.cursor === delta.cursor;
 
-  const appends = delta.from && shelved && shelved.deltas < MOST_DELTAS && !takesAway(delta);
-  const position = appends ? shelved.deltas : 0;
-  if (!appends) await shelves.clear(shelfOf(scope));
-  await shelves.put(shelfOf(scope), numberKey(position), appends ? { ...delta, settled: [] } : asWholeDelta(replica));
-  await shelves.put(INDEX, scope, { scope, cursor: delta.cursor, deltas: position + 1 } satisfies Shelved);
+  const appends = delta.from && stored && stored.deltas < MAX_DELTAS && !takesAway(delta);
+  const position = appends ? stored.deltas : 0;
+  if (!appends) await tx.clear(bucketOf(scope));
+  await tx.put(bucketOf(scope), numberKey(position), appends ? { ...delta, settled: [] } : asWholeDelta(replica));
+  await tx.put(INDEX, scope, { scope, cursor: delta.cursor, deltas: position + 1 } satisfies StoredScope);
   return true;
 }
 
 /** Replaces a stored scope's records, in collections that may no longer be known. Its next pull is then a whole one. */
 export async function rewriteReplica(
-  shelves: Shelves,
+  tx: StoreTransaction,
   scope: string,
   rewrite: (records: RecordsByCollection) => RecordsByCollection,
 ): Promise<void> {
-  const deltas = await shelves.list<Delta>(shelfOf(scope));
+  const deltas = await tx.list<Delta>(bucketOf(scope));
   const stored = new Map<string, Map<string, AnyRecord>>();
   for (const [name, records] of deltas.flatMap((delta) => Object.entries(delta.records))) {
     const byId = stored.get(name) ?? new Map<string, AnyRecord>();
@@ -94,16 +94,16 @@ export async function rewriteReplica(
   }
   const records = rewrite(Object.fromEntries([...stored].map(([name, byId]) => [name, [...byId.values()]])));
   const whole: Delta = { cursor: NO_CURSOR, version: deltas.at(-1)?.version ?? 0, records, removed: {}, settled: [] };
-  await shelves.clear(shelfOf(scope));
-  await shelves.put(shelfOf(scope), numberKey(0), whole);
-  await shelves.put(INDEX, scope, { scope, cursor: NO_CURSOR, deltas: 1 } satisfies Shelved);
+  await tx.clear(bucketOf(scope));
+  await tx.put(bucketOf(scope), numberKey(0), whole);
+  await tx.put(INDEX, scope, { scope, cursor: NO_CURSOR, deltas: 1 } satisfies StoredScope);
 }
 
-export async function shelvedScopes(shelves: Shelves): Promise<string[]> {
-  return (await shelves.list<Shelved>(INDEX)).map(({ scope }) => scope);
+export async function storedScopes(tx: StoreTransaction): Promise<string[]> {
+  return (await tx.list<StoredScope>(INDEX)).map(({ scope }) => scope);
 }
 
-export async function eraseReplica(shelves: Shelves, scope: string): Promise<void> {
-  await shelves.clear(shelfOf(scope));
-  await shelves.delete(INDEX, scope);
+export async function eraseReplica(tx: StoreTransaction, scope: string): Promise<void> {
+  await tx.clear(bucketOf(scope));
+  await tx.delete(INDEX, scope);
 }

@@ -12,7 +12,7 @@ export class ServerClock {
   ) {}
 
   async load(): Promise<void> {
-    this.offset = (await this.store.transact((shelves) => shelves.get<number>('device', 'clockOffset'))) ?? 0;
+    this.offset = (await this.store.transact((tx) => tx.get<number>('device', 'clockOffset'))) ?? 0;
   }
 
   now(): number {
@@ -32,6 +32,6 @@ export class ServerClock {
     if (Math.abs(offset - this.offset) < Math.max(SECOND, roundTrip)) return;
     this.offset = offset;
     // If it cannot be saved, the next start measures it again.
-    this.store.transact((shelves) => shelves.put('device', 'clockOffset', offset)).catch(() => undefined);
+    this.store.transact((tx) => tx.put('device', 'clockOffset', offset)).catch(() => undefined);
   }
 }

@@ -3,7 +3,7 @@ import type { Api } from '../api/api';
 import type { Store } from '../store/store';
 
 export async function loadZoneTable(store: Store): Promise<void> {
-  const table = await store.transact((shelves) => shelves.get<ZoneTable>('device', 'zoneTable'));
+  const table = await store.transact((tx) => tx.get<ZoneTable>('device', 'zoneTable'));
   if (table) setZoneTable(table);
 }
 
@@ -11,6 +11,6 @@ export async function loadZoneTable(store: Store): Promise<void> {
 export async function followZoneTable(api: Api, store: Store, version: string | undefined): Promise<void> {
   if (!version || version === zoneTable().version) return;
   const table = await api.get<ZoneTable>('time-zones');
-  await store.transact((shelves) => shelves.put('device', 'zoneTable', table));
+  await store.transact((tx) => tx.put('device', 'zoneTable', table));
   setZoneTable(table);
 }

@@ -10,7 +10,7 @@ export type Connection = 'connecting' | 'online' | 'offline' | 'expired' | 'revo
 
 const POLL_MS = 10 * SECOND;
 const FIRST_DEADLINE_MS = 8 * SECOND;
-const LONGEST_BACKOFF_MS = 15 * SECOND;
+const MAX_BACKOFF_MS = 15 * SECOND;
 
 interface SyncOptions {
   api: Api;
@@ -107,7 +107,7 @@ export class SyncLoop {
       } else {
         if (performance.now() - started > this.deadline - SECOND)
           this.deadline = Math.min(TRANSFER_MS, 2 * this.deadline);
-        this.refreshIn(Math.min(LONGEST_BACKOFF_MS, SECOND * 2 ** this.failures++) * (0.5 + Math.random() / 2));
+        this.refreshIn(Math.min(MAX_BACKOFF_MS, SECOND * 2 ** this.failures++) * (0.5 + Math.random() / 2));
         this.report('offline');
       }
     }

@@ -4,7 +4,7 @@ import {
   type Delta,
   type Envelope,
   isShootScope,
-  MOST_ACTIONS_A_REQUEST,
+  MAX_ACTIONS_PER_REQUEST,
   Refusal,
   SHOOT_LIST,
 } from '@shootday/core';
@@ -31,7 +31,7 @@ function nextRequest(device: Device, most: number): { actions: Envelope[]; chara
 
 /** Sends the queue from disk, in order, until the server has answered for all of it. */
 export async function push(api: Api, device: Device, live?: LiveSocket): Promise<void> {
-  let most = MOST_ACTIONS_A_REQUEST;
+  let most = MAX_ACTIONS_PER_REQUEST;
   for (;;) {
     await device.rereadQueue();
     const { actions, characters } = nextRequest(device, most);
@@ -47,7 +47,7 @@ export async function push(api: Api, device: Device, live?: LiveSocket): Promise
       const { code, message } = error;
       if (actions.length === 1)
         await device.settle(actions.map(({ id }) => ({ id, status: 'refused', version: 0, code, message })));
-      most = actions.length === 1 ? MOST_ACTIONS_A_REQUEST : Math.ceil(actions.length / 2);
+      most = actions.length === 1 ? MAX_ACTIONS_PER_REQUEST : Math.ceil(actions.length / 2);
     }
   }
 }

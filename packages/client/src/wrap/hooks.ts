@@ -2,23 +2,23 @@ import {
   type Day,
   type Member,
   membersWith,
-  type Office,
   offeredReaders,
   PRODUCERS,
+  type Workspace,
   type WrapWarning,
   wrapWarnings,
 } from '@shootday/core';
 import { useState } from 'react';
 import { usePresence } from '../members/use-presence';
-import { useClient, useNow, useOffice } from '../react/hooks';
+import { useClient, useNow, useWorkspace } from '../react/hooks';
 
 /** The lock's checklist, with the phones that have gone quiet. */
 export function useWrapWarnings(day: Day): WrapWarning[] {
   const actorId = useClient().actor.id;
-  const office = useOffice();
+  const workspace = useWorkspace();
   const lastHeard = usePresence();
   const now = useNow();
-  return wrapWarnings(day, office && { office, actorId, now, lastHeard });
+  return wrapWarnings(day, workspace && { workspace, actorId, now, lastHeard });
 }
 
 interface ReportReaders extends Omit<ReturnType<typeof offeredReaders>, 'leftOutIds'> {
@@ -28,10 +28,10 @@ interface ReportReaders extends Omit<ReturnType<typeof offeredReaders>, 'leftOut
 }
 
 /** Only the ticks that were changed are held, so the list always follows the members as they are now. */
-export function useReportReaders(office: Office, day: Day): ReportReaders {
+export function useReportReaders(workspace: Workspace, day: Day): ReportReaders {
   const [choices, setChoices] = useState<Record<string, boolean>>({});
-  const { leftOutIds, ...offered } = offeredReaders(office, day);
-  const producers = membersWith(office, PRODUCERS);
+  const { leftOutIds, ...offered } = offeredReaders(workspace, day);
+  const producers = membersWith(workspace, PRODUCERS);
   return {
     ...offered,
     producers,

@@ -1,8 +1,8 @@
-import type { Change, Draft } from '../records/draft';
 import { deriveId } from '../records/ids';
 import type { ModelTypes } from '../records/model-types';
 import { noSuchShoot, notAllowed, Refusal } from '../records/refusal';
-import { type Day, type Office, WORKSPACE } from '../records/scopes';
+import { type Day, WORKSPACE, type Workspace } from '../records/scopes';
+import type { Change, WorkingCopy } from '../records/working-copy';
 import { checkChange } from './check-change';
 import type { ActionContext, Actor, World } from './context';
 import type { Action } from './define-action';
@@ -19,7 +19,7 @@ export interface Model {
   actions: ReadonlyMap<string, Action>;
   /** They run in this order, and each sees what those before it wrote. */
   triggers: readonly Trigger[];
-  maySee(actor: Actor, office: Office, day: Day): boolean;
+  maySee(actor: Actor, workspace: Workspace, day: Day): boolean;
   refuseLocked(day: Day): void;
   noticesFor(
     memberIds: readonly string[],
@@ -32,7 +32,7 @@ export interface RunOptions {
   actor: Actor;
   now: string;
   /** This is the device where the action starts: write what it sees into each step's `was`. */
-  witness?: boolean;
+  onDevice?: boolean;
 }
 
 /** One action as it runs, with the steps inside it and all that they ask for. */
@@ -44,7 +44,7 @@ export class ActionRun {
   undoes: string[] = [];
   jobs: Job[] = [];
   notices: Notice[] = [];
-  private readonly drafts = new Map<string, Draft>();
+  private readonly workingCopies = new Map<string, WorkingCopy>();
   private deriving = false;
 
   constructor(
@@ -60,7 +60,8 @@ export class ActionRun {
     if (!rules) throw new Refusal('invalid', `There is no action called “${action.type}”.`);
     if (!rules.allowed.includes(actor.role)) throw notAllowed();
     const args = validate(rules.args, action.args) as Values;
-    const state = rules.scope === 'shoot' ? this.open(action.shootId, actor, rules) : this.draft(WORKSPACE).editors;
+    const state =
+      rules.scope === 'shoot' ? this.open(action.shootId, actor, rules) : this.workingCopy(WORKSPACE).editors;
 
     try {
       if (outermost) this.summary = rules.describe(state, args);
@@ -72,10 +73,10 @@ export class ActionRun {
     if (rules.final) this.final = true;
     if (rules.announced) this.announced = true;
     if (rules.seen && args.was) refuseConflict(args.was as Values, rules.seen(state, args), rules.wants?.(args));
-    else if (rules.seen && this.options.witness) action.args.was = withEmptyAs(null, rules.seen(state, args));
+    else if (rules.seen && this.options.onDevice) action.args.was = withEmptyAs(null, rules.seen(state, args));
 
     const context = this.context(action, actor);
-    if (rules.observed && this.options.witness)
+    if (rules.observed && this.options.onDevice)
       for (const [field, value] of Object.entries(rules.observed(state, args, context))) {
         args[field] ??= value;
         action.args[field] = args[field];
@@ -84,7 +85,7 @@ export class ActionRun {
     rules.apply(state, args, context);
     if (outermost || this.model.actions.get(within.type)?.steps) this.runTriggers(context, outermost);
     // A batch runs validated copies of its steps, and those are the ones that gained a `was`.
-    if (this.options.witness && rules.steps) action.args[rules.steps] = args[rules.steps];
+    if (this.options.onDevice && rules.steps) action.args[rules.steps] = args[rules.steps];
   }
 
   context(action: Envelope, actor: Actor): ActionContext {
@@ -95,7 +96,7 @@ export class ActionRun {
       now,
       at: action.at,
       shootId: action.shootId,
-      office: this.draft(WORKSPACE).editors,
+      workspace: this.workingCopy(WORKSPACE).editors,
       newId: (name) => deriveId(action.id, name),
       trace: (actionId) => this.world.trace(actionId),
       markUndone: (actionId, { summary, announced = false }) => {
@@ -105,7 +106,7 @@ export class ActionRun {
         this.announced ||= announced;
       },
       day: (shootId, { evenLocked, evenRemoved } = {}) => {
-        const day = evenRemoved ? this.draft(shootId).editors : this.open(shootId, actor);
+        const day = evenRemoved ? this.workingCopy(shootId).editors : this.open(shootId, actor);
         if (!evenLocked) this.model.refuseLocked(day);
         return day;
       },
@@ -127,20 +128,20 @@ export class ActionRun {
 
   /** Checks all that was written and makes it stand. */
   keep(): Change[] {
-    for (const draft of this.drafts.values()) {
-      for (const change of draft.changes()) checkChange(this.world, change);
-      draft.touch(this.options.now);
+    for (const workingCopy of this.workingCopies.values()) {
+      for (const change of workingCopy.changes()) checkChange(this.world, change);
+      workingCopy.touch(this.options.now);
     }
     const changes: Change[] = [];
-    for (const draft of this.drafts.values()) {
-      for (const change of draft.changes()) changes.push(change);
-      draft.keep();
+    for (const workingCopy of this.workingCopies.values()) {
+      for (const change of workingCopy.changes()) changes.push(change);
+      workingCopy.keep();
     }
     return changes;
   }
 
   rollBack(): void {
-    for (const draft of this.drafts.values()) draft.rollBack();
+    for (const workingCopy of this.workingCopies.values()) workingCopy.rollBack();
     this.jobs = [];
     this.notices = [];
   }
@@ -151,36 +152,36 @@ export class ActionRun {
     try {
       for (const trigger of this.model.triggers) {
         if (trigger.perAction && !last) continue;
-        for (const draft of [...this.drafts.values()]) {
+        for (const workingCopy of [...this.workingCopies.values()]) {
           const changes: Change[] = [];
-          for (const change of trigger.perAction ? draft.changes() : draft.recent.values())
+          for (const change of trigger.perAction ? workingCopy.changes() : workingCopy.recent.values())
             if ((trigger.on as readonly string[]).includes(change.collection)) changes.push(change);
-          if (changes.length > 0 && draft.editors.shoot)
-            trigger.run(draft.editors, changes as unknown as Parameters<Trigger['run']>[1], context);
+          if (changes.length > 0 && workingCopy.editors.shoot)
+            trigger.run(workingCopy.editors, changes as unknown as Parameters<Trigger['run']>[1], context);
         }
       }
     } finally {
       this.deriving = false;
     }
-    for (const draft of this.drafts.values()) draft.recent.clear();
+    for (const workingCopy of this.workingCopies.values()) workingCopy.recent.clear();
   }
 
-  private draft(scope: string): Draft {
-    const known = this.drafts.get(scope);
+  private workingCopy(scope: string): WorkingCopy {
+    const known = this.workingCopies.get(scope);
     if (known) return known;
-    const draft = this.world.draft(scope);
-    draft.isDeriving = () => this.deriving;
-    this.drafts.set(scope, draft);
-    return draft;
+    const workingCopy = this.world.workingCopy(scope);
+    workingCopy.isDeriving = () => this.deriving;
+    this.workingCopies.set(scope, workingCopy);
+    return workingCopy;
   }
 
-  private open(shootId: string | undefined, actor: Actor, rules?: Action): Draft['editors'] {
+  private open(shootId: string | undefined, actor: Actor, rules?: Action): WorkingCopy['editors'] {
     if (!shootId) throw new Refusal('invalid', 'This action needs a shootId.');
-    const { editors: day, root } = this.draft(shootId);
+    const { editors: day, root } = this.workingCopy(shootId);
     if (rules?.missingShoot === 'creates') return day;
     if (rules?.missingShoot === 'brings back') root?.bringBack(shootId);
     if (!root?.get(shootId)) throw noSuchShoot();
-    if (!this.model.maySee(actor, this.draft(WORKSPACE).editors, day)) throw notAllowed();
+    if (!this.model.maySee(actor, this.workingCopy(WORKSPACE).editors, day)) throw notAllowed();
     return day;
   }
 }

@@ -1,7 +1,7 @@
-import type { Change } from '../records/draft';
 import type { CollectionName } from '../records/model-types';
 import { Refusal } from '../records/refusal';
 import { WORKSPACE } from '../records/scopes';
+import type { Change } from '../records/working-copy';
 import { fieldLabel } from '../text';
 import type { World } from './context';
 
@@ -11,11 +11,11 @@ const idsIn = (value: unknown): string[] =>
 /** Holds every written record to its collection's rules, so that no action has to remember them. */
 export function checkChange(world: World, { scope, collection, before, after }: Change): void {
   if (after.removed) return;
-  const rules = world.draft(scope).tables[collection].collection;
+  const rules = world.workingCopy(scope).tables[collection].collection;
   const problem = rules.problem?.(after);
   if (problem) throw new Refusal('invalid', problem);
 
-  const stateOf = (id: string): never => world.draft(id).editors as never;
+  const stateOf = (id: string): never => world.workingCopy(id).editors as never;
   for (const breach of Object.values(rules.invariants ?? {})) {
     const message = breach(after, stateOf(scope), stateOf);
     // A record that was stored in breach must stay open to the edit that mends it.
@@ -26,8 +26,8 @@ export function checkChange(world: World, { scope, collection, before, after }: 
   for (const field in rules.references) {
     if (before?.[field] === after[field]) continue;
     const name = rules.references[field] as CollectionName;
-    const target = world.draft(scope).tables[name].collection;
-    const table = world.draft(target.scope === 'shoot' ? scope : WORKSPACE).tables[name];
+    const target = world.workingCopy(scope).tables[name].collection;
+    const table = world.workingCopy(target.scope === 'shoot' ? scope : WORKSPACE).tables[name];
     const known = idsIn(before?.[field]);
     if (idsIn(after[field]).some((id) => !table.get(id) && !known.includes(id))) {
       throw new Refusal('not_found', `${fieldLabel(field)}: that ${target.noun} is not in this ${target.scope}.`);

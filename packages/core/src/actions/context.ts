@@ -1,6 +1,6 @@
-import type { Change, DayDraft, Draft, OfficeDraft } from '../records/draft';
 import type { ModelTypes } from '../records/model-types';
 import type { Refusal } from '../records/refusal';
+import type { Change, MutableDay, MutableWorkspace, WorkingCopy } from '../records/working-copy';
 import type { Envelope, Step } from './envelope';
 import type { FieldChange } from './field-changes';
 import type { Job, JobKind } from './jobs';
@@ -37,7 +37,7 @@ export interface Outcome {
 
 /** The state that actions run on. The server and each device supply their own. */
 export interface World {
-  draft(scope: string): Draft;
+  workingCopy(scope: string): WorkingCopy;
   trace(actionId: string): Trace | undefined;
   /** Only the server, which has the whole log, can tell. */
   isUndone?(actionId: string): boolean;
@@ -50,11 +50,11 @@ export interface ActionContext {
   /** When it is applied: on the server, by the server's clock. */
   readonly now: string;
   readonly shootId: string | undefined;
-  readonly office: OfficeDraft;
+  readonly workspace: MutableWorkspace;
   /** An id for a record that this action makes, the same wherever it runs. */
   newId(name: string): string;
   /** Another shoot, to change in the same action. A locked or removed one refuses, unless it is asked for. */
-  day(shootId: string, options?: { evenLocked?: boolean; evenRemoved?: boolean }): DayDraft;
+  day(shootId: string, options?: { evenLocked?: boolean; evenRemoved?: boolean }): MutableDay;
   trace(actionId: string): Trace | undefined;
   /** Records that this action takes back an earlier one. Each can be taken back once. */
   markUndone(actionId: string, trace: Trace): void;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { DayDraft, OfficeDraft } from '../records/draft';
 import { Id } from '../records/fields';
+import type { MutableDay, MutableWorkspace } from '../records/working-copy';
 import type { ActionContext, Actor } from './context';
 import type { Step } from './envelope';
 import type { Values } from './field-changes';
@@ -34,20 +34,20 @@ export interface ActionRules<Type extends string, Schema extends z.ZodType, Stat
 }
 
 export interface Action<Type extends string = string, Schema extends z.ZodType = z.ZodType>
-  extends ActionRules<Type, Schema, DayDraft & OfficeDraft> {
+  extends ActionRules<Type, Schema, MutableDay & MutableWorkspace> {
   scope: 'shoot' | 'workspace';
 }
 
 /** An action on one shoot. */
 export function defineAction<const Type extends string, Schema extends z.ZodType>(
-  rules: ActionRules<Type, Schema, DayDraft>,
+  rules: ActionRules<Type, Schema, MutableDay>,
 ): Action<Type, Schema> {
   return { ...rules, scope: 'shoot' };
 }
 
 /** An action on what the workspace keeps apart from its shoots. */
-export function defineOfficeAction<const Type extends string, Schema extends z.ZodType>(
-  rules: ActionRules<Type, Schema, OfficeDraft>,
+export function defineWorkspaceAction<const Type extends string, Schema extends z.ZodType>(
+  rules: ActionRules<Type, Schema, MutableWorkspace>,
 ): Action<Type, Schema> {
   return { ...rules, scope: 'workspace' };
 }

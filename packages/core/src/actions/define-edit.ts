@@ -1,13 +1,13 @@
 import { z } from 'zod';
-import { type DayDraft, editorOf, type OfficeDraft } from '../records/draft';
 import { pick } from '../records/lists';
 import type { CollectionIn, CollectionName, RecordOf } from '../records/model-types';
+import { editorOf, type MutableDay, type MutableWorkspace } from '../records/working-copy';
 import { fieldLabel } from '../text';
 import type { ActionContext, Actor } from './context';
 import { type Action, IdAndWas } from './define-action';
 import { type Values, withEmptyAs } from './field-changes';
 
-type StateOf<C extends CollectionName> = C extends CollectionIn<'shoot'> ? DayDraft : OfficeDraft;
+type StateOf<C extends CollectionName> = C extends CollectionIn<'shoot'> ? MutableDay : MutableWorkspace;
 
 type ScopeOf<C extends CollectionName> = C extends CollectionIn<'shoot'> ? { scope?: 'shoot' } : { scope: 'workspace' };
 

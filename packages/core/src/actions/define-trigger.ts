@@ -1,5 +1,5 @@
-import type { DayDraft } from '../records/draft';
 import type { CollectionIn, RecordOf } from '../records/model-types';
+import type { MutableDay } from '../records/working-copy';
 import type { ActionContext } from './context';
 
 type ChangeIn<C extends CollectionIn<'shoot'>> = {
@@ -19,7 +19,7 @@ export interface Trigger<C extends CollectionIn<'shoot'> = CollectionIn<'shoot'>
   on: readonly C[];
   /** It runs once on a batch's net changes, and not after each step. */
   perAction?: boolean;
-  run(day: DayDraft, changes: readonly ChangeIn<C>[], context: TriggerContext): void;
+  run(day: MutableDay, changes: readonly ChangeIn<C>[], context: TriggerContext): void;
 }
 
 export function defineTrigger<C extends CollectionIn<'shoot'>>(trigger: Trigger<C>): Trigger {

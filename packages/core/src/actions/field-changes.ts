@@ -1,7 +1,7 @@
 import { dequal } from 'dequal/lite';
-import type { Change } from '../records/draft';
 import type { CollectionName } from '../records/model-types';
 import { Refusal } from '../records/refusal';
+import type { Change } from '../records/working-copy';
 import { fieldLabel } from '../text';
 
 /** Field values as they travel, where `null` stands for a field that is not set. */

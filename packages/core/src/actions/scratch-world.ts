@@ -1,10 +1,10 @@
-import { Draft } from '../records/draft';
 import type { Tables } from '../records/scopes';
+import { WorkingCopy } from '../records/working-copy';
 import type { Trace, World } from './context';
 
 /** A world that leaves its source untouched: for a device's replay, and for asking "what if". */
 export class ScratchWorld implements World {
-  readonly drafts = new Map<string, Draft>();
+  readonly workingCopies = new Map<string, WorkingCopy>();
 
   constructor(
     private readonly tablesOf: (scope: string) => Tables,
@@ -12,9 +12,9 @@ export class ScratchWorld implements World {
     readonly isUndone?: (actionId: string) => boolean,
   ) {}
 
-  draft(scope: string): Draft {
-    const draft = this.drafts.get(scope) ?? new Draft(scope, this.tablesOf(scope));
-    this.drafts.set(scope, draft);
-    return draft;
+  workingCopy(scope: string): WorkingCopy {
+    const workingCopy = this.workingCopies.get(scope) ?? new WorkingCopy(scope, this.tablesOf(scope));
+    this.workingCopies.set(scope, workingCopy);
+    return workingCopy;
   }
 }

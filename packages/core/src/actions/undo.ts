@@ -1,8 +1,8 @@
-import { collectionsOf, type DayDraft, editorOf, type OfficeDraft } from '../records/draft';
 import type { AnyRecord } from '../records/fields';
 import { pick } from '../records/lists';
 import { notAllowed, Refusal } from '../records/refusal';
 import { scopeType, WORKSPACE } from '../records/scopes';
+import { collectionsOf, editorOf, type MutableDay, type MutableWorkspace } from '../records/working-copy';
 import type { ActionContext, Trace } from './context';
 import { type FieldChange, ownFields, refuseConflict, sameValue, stampedFields, withEmptyAs } from './field-changes';
 
@@ -16,14 +16,14 @@ function ownTrace(context: ActionContext, actionId: string): Trace {
   return trace;
 }
 
-const isOfShoot = ({ office }: ActionContext, { collection }: FieldChange): boolean =>
-  editorOf(office, collection).collection.root === 'shoot';
+const isOfShoot = ({ workspace }: ActionContext, { collection }: FieldChange): boolean =>
+  editorOf(workspace, collection).collection.root === 'shoot';
 const removesShoot = (context: ActionContext, change: FieldChange): boolean =>
   isOfShoot(context, change) && change.after.removed === true;
 
-function stateOf(context: ActionContext, change: FieldChange): DayDraft | OfficeDraft {
+function stateOf(context: ActionContext, change: FieldChange): MutableDay | MutableWorkspace {
   return change.scope === WORKSPACE
-    ? context.office
+    ? context.workspace
     : context.day(change.scope, { evenRemoved: removesShoot(context, change) });
 }
 
@@ -51,7 +51,7 @@ function reverse(context: ActionContext, change: FieldChange): void {
   editor.put({ ...record, ...withEmptyAs(undefined, restored) });
 }
 
-function removeFollowers(day: DayDraft, actionId: string): void {
+function removeFollowers(day: MutableDay, actionId: string): void {
   for (const [, editor] of collectionsOf(day, 'shoot')) {
     const { followsFrom } = editor.collection;
     if (followsFrom) for (const { id } of editor.where(followsFrom, actionId)) editor.remove(id);

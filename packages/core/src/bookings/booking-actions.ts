@@ -5,10 +5,10 @@ import { sameValue } from '../actions/field-changes';
 import { sendOf } from '../callsheet/personal-call';
 import { type Booking, BookingFields, isMinor } from '../check-in/booking';
 import { STAFF } from '../members/roles';
-import type { DayDraft } from '../records/draft';
 import { Id } from '../records/fields';
 import { pick } from '../records/lists';
 import { orderAfter } from '../records/order';
+import type { MutableDay } from '../records/working-copy';
 import { dropPendingReleases, followContacts, followName } from '../releases/follow-booking';
 import { generalCall } from '../schedule/day-time';
 import { nextFreeSlot } from '../schedule/next-free-slot';
@@ -33,7 +33,7 @@ export const addBooking = defineAction({
 type BookingEdit = { before: Booking; after: Booking };
 
 /** What belongs to the job, and so passes to whoever takes it over. */
-const JOB_FIELDS = [
+const POSITION_FIELDS = [
   'role',
   'department',
   'order',
@@ -46,25 +46,25 @@ const JOB_FIELDS = [
   'keyContact',
 ] as const;
 
-function takeOff(day: DayDraft, id: string): void {
+function takeOff(day: MutableDay, id: string): void {
   day.bookings.remove(id);
   dropPendingReleases(day, id);
 }
 
-function replacePerson(day: DayDraft, { before, after }: BookingEdit, { newId, office }: ActionContext): void {
+function replacePerson(day: MutableDay, { before, after }: BookingEdit, { newId, workspace }: ActionContext): void {
   const former = asLastSent(day, before);
   const typed = BookingFields.keyof().options.filter((field) => !sameValue(former[field], after[field]));
   day.bookings.put(former);
   takeOff(day, former.id);
   day.bookings.add({
     ...(isMinor(after) && { isMinor: true }),
-    ...pick(after, ['personName', ...JOB_FIELDS, ...typed]),
+    ...pick(after, ['personName', ...POSITION_FIELDS, ...typed]),
     id: newId('replacement'),
     replacesId: former.id,
   });
   // The newcomer's address, if it was typed first, was saved to the address book under the former's name.
-  for (const { id, personName } of before.email ? office.contacts.where('email', before.email) : [])
-    if (isSameName(personName, former.personName)) office.contacts.update(id, { email: former.email });
+  for (const { id, personName } of before.email ? workspace.contacts.where('email', before.email) : [])
+    if (isSameName(personName, former.personName)) workspace.contacts.update(id, { email: former.email });
 }
 
 const EDIT = {

@@ -24,7 +24,7 @@ export const ClientAgreement = ClientAnswer.extend({
 });
 export type ClientAgreement = z.infer<typeof ClientAgreement>;
 
-export function overageWords(company: string, shoot: Shoot, { amount, reason }: BudgetChange): string {
+export function overageText(company: string, shoot: Shoot, { amount, reason }: BudgetChange): string {
   const money = `${formatMoney(Math.abs(amount), shoot.currency)} (${shoot.currency})`;
   const deal = amount > 0 ? `to pay ${company} an extra ${money}` : `to a credit of ${money} from ${company}`;
   // On one line, because a form sends line breaks back changed.

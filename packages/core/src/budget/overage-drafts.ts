@@ -2,7 +2,7 @@ import { sortBy } from '../records/lists';
 import type { Day } from '../records/scopes';
 import { blockTitle } from '../schedule/block';
 import { formatMinutes } from '../time';
-import type { Delay } from '../times/delay';
+import type { Delay } from '../time-cards/delay';
 import type { BudgetChange } from './change';
 
 /** What a request starts with. */

@@ -3,14 +3,17 @@ import { defineAction, IdAndWas, IdOnly } from '../actions/define-action';
 import { membersWith } from '../members/access';
 import { STAFF } from '../members/roles';
 import type { NoticeContent } from '../outbox/notice';
-import type { DayDraft } from '../records/draft';
 import { Refusal } from '../records/refusal';
+import type { MutableDay } from '../records/working-copy';
 import { line } from '../text';
 import { callKey, sameTimeAndPlace } from './call';
 import { answerAfterChange, CallAnswer, type CallsheetSend, NO_ANSWER } from './callsheet-send';
 import { callOf, sendOf } from './personal-call';
 
-function noticeOf(day: DayDraft, { bookingId, call, declinedAt, lateMinutes, message }: CallsheetSend): NoticeContent {
+function noticeOf(
+  day: MutableDay,
+  { bookingId, call, declinedAt, lateMinutes, message }: CallsheetSend,
+): NoticeContent {
   const { id: shootId, title } = day.shoot;
   const { personName, role } = day.bookings.require(bookingId);
   if (!call.off && (declinedAt || lateMinutes)) {
@@ -33,14 +36,14 @@ function noticeOf(day: DayDraft, { bookingId, call, declinedAt, lateMinutes, mes
   };
 }
 
-function tellStaff({ office, notify }: ActionContext, notice: NoticeContent): void {
+function tellStaff({ workspace, notify }: ActionContext, notice: NoticeContent): void {
   notify(
-    membersWith(office, STAFF).map(({ id }) => id),
+    membersWith(workspace, STAFF).map(({ id }) => id),
     notice,
   );
 }
 
-function recipientName(day: DayDraft, sendId: string): string {
+function recipientName(day: MutableDay, sendId: string): string {
   return day.bookings.get(day.callsheetSends.require(sendId).bookingId)?.personName ?? 'Someone';
 }
 

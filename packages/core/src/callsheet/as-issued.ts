@@ -1,7 +1,7 @@
-import { collectionsOf } from '../records/draft';
 import type { AnyRecord } from '../records/fields';
 import { asDay, type Day, type Tables } from '../records/scopes';
 import { Table } from '../records/table';
+import { collectionsOf } from '../records/working-copy';
 import type { CallsheetRevision } from './revision';
 
 const issued = new WeakMap<CallsheetRevision, Day | undefined>();

@@ -8,8 +8,8 @@ import { TypedMinutes } from '../records/typed';
 import { type Moment, minutesLater } from '../time';
 import { notYetIn, type SlipOffer } from './slip';
 
-export const MOST_CALL_MOVE_MINUTES = 720;
-export const TypedCallMove = z.object({ minutes: TypedMinutes.pipe(wholeNumber(1, MOST_CALL_MOVE_MINUTES)) });
+export const MAX_CALL_MOVE_MINUTES = 720;
+export const TypedCallMove = z.object({ minutes: TypedMinutes.pipe(wholeNumber(1, MAX_CALL_MOVE_MINUTES)) });
 
 export function departmentOf({ department, isTalent }: Booking): string {
   return department ?? (isTalent ? 'Cast' : 'Crew');

@@ -19,7 +19,7 @@ export const recordDelivery = defineAction({
     stopped: Flag.optional(),
   }),
   describe: () => 'Record a callsheet’s delivery',
-  apply(day, { id, mailId, failure: reason, willRetry, stopped }, { at, office, notify }) {
+  apply(day, { id, mailId, failure: reason, willRetry, stopped }, { at, workspace, notify }) {
     const send = day.callsheetSends.require(id);
     const { waitingMail, waitingReminder, bookingId, call, to, personName = to } = send;
     if (mailId !== waitingMail && mailId !== waitingReminder) return;
@@ -31,7 +31,7 @@ export const recordDelivery = defineAction({
     });
     const tell = (title: string): void =>
       notify(
-        membersWith(office, STAFF).map((member) => member.id),
+        membersWith(workspace, STAFF).map((member) => member.id),
         { kind: 'callsheet_problem', replaces: day.shoot.id, shootId: day.shoot.id, title, body: day.shoot.title },
       );
     if (willRetry) {
@@ -45,7 +45,7 @@ export const recordDelivery = defineAction({
     // They are on no list any more, where a failure would show in red.
     if (failure && call.off && !day.bookings.get(bookingId))
       notify(
-        membersWith(office, STAFF).map((member) => member.id),
+        membersWith(workspace, STAFF).map((member) => member.id),
         {
           kind: 'callsheet_problem',
           shootId: day.shoot.id,

@@ -4,8 +4,8 @@ import { defineAction, IdOnly, Was } from '../actions/define-action';
 import { sameValue } from '../actions/field-changes';
 import { urgently } from '../actions/jobs';
 import { STAFF } from '../members/roles';
-import type { DayDraft } from '../records/draft';
 import { Refusal } from '../records/refusal';
+import type { MutableDay } from '../records/working-copy';
 import { sameTimeAndPlace } from './call';
 import {
   answerAfterChange,
@@ -28,7 +28,7 @@ function withFreshMail(last: CallsheetSend): CallsheetSend {
 
 const UNSEEN = { openedAt: undefined, lastRemindedAt: undefined };
 
-function issueRevision(day: DayDraft, context: ActionContext): CallsheetRevision {
+function issueRevision(day: MutableDay, context: ActionContext): CallsheetRevision {
   return day.callsheetRevisions.add({
     id: context.newId('revision'),
     number: day.callsheetRevisions.size + 1,
@@ -61,7 +61,7 @@ function carriedOver(last: CallsheetSend, { call, email }: CallRecipient): Calls
   };
 }
 
-function sendTo(day: DayDraft, person: CallRecipient, revision: number, context: ActionContext): void {
+function sendTo(day: MutableDay, person: CallRecipient, revision: number, context: ActionContext): void {
   const { booking, call, email, send: last } = person;
   const mailId = context.newId('mail');
   const { id } = day.callsheetSends.put({
@@ -78,7 +78,7 @@ function sendTo(day: DayDraft, person: CallRecipient, revision: number, context:
     context.enqueue(call.off ? urgently(callMailJob) : callMailJob, { shootId: day.shoot.id, sendId: id, mailId });
 }
 
-function cancelCall(day: DayDraft, last: CallsheetSend, { at, actor, newId, enqueue }: ActionContext): void {
+function cancelCall(day: MutableDay, last: CallsheetSend, { at, actor, newId, enqueue }: ActionContext): void {
   const mailId = newId('mail');
   day.callsheetSends.put({
     ...withFreshMail(last),
@@ -95,7 +95,7 @@ function cancelCall(day: DayDraft, last: CallsheetSend, { at, actor, newId, enqu
 }
 
 /** It shares its mail's id, by which that mail knows it from earlier messages. */
-function addMessage(day: DayDraft, text: string, people: CallRecipient[], { at, actor, newId }: ActionContext): void {
+function addMessage(day: MutableDay, text: string, people: CallRecipient[], { at, actor, newId }: ActionContext): void {
   const readers = readersOf(day, text);
   if (people.length + readers.size === 0)
     throw new Refusal('blocked', 'This send reaches nobody who is booked, so nobody would read the message.');

@@ -2,22 +2,22 @@ import { z } from 'zod';
 import type { ActionContext } from '../actions/context';
 import { defineAction, IdAndWas, IdOnly } from '../actions/define-action';
 import { STAFF } from '../members/roles';
-import type { DayDraft } from '../records/draft';
 import { FactIds } from '../records/facts';
 import { Instant } from '../records/fields';
 import { idsOf, pick } from '../records/lists';
 import { Refusal } from '../records/refusal';
+import type { MutableDay } from '../records/working-copy';
 import { fieldLabel } from '../text';
 import { checkInsOf } from './arrivals';
 import type { CheckIn } from './check-in';
 
 const CheckInIds = FactIds.optional().describe('The check-ins that you saw. Any other stands.');
 
-const checkInsSeen = (day: DayDraft, { id }: { id: string }): { checkInIds: string[] } => ({
+const checkInsSeen = (day: MutableDay, { id }: { id: string }): { checkInIds: string[] } => ({
   checkInIds: idsOf(checkInsOf(day, id)),
 });
 
-function record(day: DayDraft, fact: Omit<CheckIn, 'id' | 'by'>, { newId, actor }: ActionContext): void {
+function record(day: MutableDay, fact: Omit<CheckIn, 'id' | 'by'>, { newId, actor }: ActionContext): void {
   day.checkIns.put({ ...fact, id: newId('check-in'), by: actor.id });
 }
 

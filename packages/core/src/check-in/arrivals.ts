@@ -1,4 +1,4 @@
-import { standingFacts } from '../records/facts';
+import { uncancelled } from '../records/facts';
 import { sortBy } from '../records/lists';
 import type { Day } from '../records/scopes';
 import { minutesBetween } from '../time';
@@ -7,7 +7,7 @@ import type { CheckIn } from './check-in';
 
 /** A person's check-ins that stand, the earliest first. */
 export function checkInsOf(day: Day, bookingId: string): (CheckIn & { at: string })[] {
-  return standingFacts(day.checkIns.where('bookingId', bookingId));
+  return uncancelled(day.checkIns.where('bookingId', bookingId));
 }
 
 /** In the order of the crew list. */

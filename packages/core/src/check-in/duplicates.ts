@@ -1,17 +1,17 @@
 import { groupBy } from '../records/lists';
-import { remembered } from '../records/remembered';
+import { memoize } from '../records/memoize';
 import type { Day } from '../records/scopes';
 import { fold } from '../text';
 import type { Booking } from './booking';
 
 const PLACEHOLDER = /^(?:tb[acd]|extra|background|\?+)$/;
 
-const nameOf = remembered(({ personName }: Booking) =>
+const nameOf = memoize(({ personName }: Booking) =>
   fold(personName)
     .replace(/[\s.]+/g, ' ')
     .trim(),
 );
-const byName = remembered((bookings: readonly Booking[]) => groupBy(bookings, nameOf));
+const byName = memoize((bookings: readonly Booking[]) => groupBy(bookings, nameOf));
 
 /** Another booking that may be the same person, as when two ADs with no signal add one walk-in. */
 export function duplicateOf(day: Day, booking: Booking): Booking | undefined {

@@ -1,5 +1,5 @@
-import type { Likeness } from '../records/pair-up';
-import { remembered } from '../records/remembered';
+import { memoize } from '../records/memoize';
+import type { Matcher } from '../records/pair-up';
 import { fold } from '../text';
 import type { Booking } from './booking';
 
@@ -8,10 +8,10 @@ type Someone = Partial<Pick<Booking, 'personName' | 'role' | 'email' | 'phone'>>
 const namesOf = ({ personName = '' }: Someone): string[] => fold(personName).split(/[\s,]+/);
 
 /** A name without case, accents or word order: "Müller, Zoë" is "Zoe Muller". A long list asks again after each edit. */
-export const personKey = remembered((person: Someone): string => namesOf(person).sort().join(' '));
+export const personKey = memoize((person: Someone): string => namesOf(person).sort().join(' '));
 
 /** Two people may share a name, and a family or an agent's clients share an address, so neither is enough alone. */
-export const SAME_PERSON: readonly Likeness<Someone>[] = [
+export const SAME_PERSON: readonly Matcher<Someone>[] = [
   { key: (person) => person.email && `${person.email} ${personKey(person)} ${fold(person.role ?? '')}` },
   { key: (person) => person.email && `${person.email} ${personKey(person)}` },
   { key: (person) => person.phone && `${person.phone.replace(/\D/g, '').slice(-7)} ${personKey(person)}` },

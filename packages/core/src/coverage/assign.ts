@@ -1,19 +1,19 @@
 import { z } from 'zod';
 import { defineAction, IdAndWas, Was } from '../actions/define-action';
 import { EVERYONE, STAFF } from '../members/roles';
-import type { DayDraft } from '../records/draft';
 import { Id, Note } from '../records/fields';
 import { pick } from '../records/lists';
 import { notAllowed } from '../records/refusal';
-import { alreadySettled, isUnfinished } from '../schedule/shot';
+import type { MutableDay } from '../records/working-copy';
+import { alreadyFinished, isUnfinished } from '../schedule/shot';
 import { count } from '../text';
 import { mayNote } from './coverage';
 
 const Assignment = z.object({ id: Id, shooterId: Id.nullable().describe('A member, or null for nobody.') });
 
-function handOver(day: DayDraft, assignments: z.infer<typeof Assignment>[]): void {
+function handOver(day: MutableDay, assignments: z.infer<typeof Assignment>[]): void {
   const open = assignments.filter(({ id }) => isUnfinished(day.shots.require(id)));
-  if (assignments[0] && open.length === 0) throw alreadySettled(day.shots.require(assignments[0].id));
+  if (assignments[0] && open.length === 0) throw alreadyFinished(day.shots.require(assignments[0].id));
   for (const { id, shooterId } of open) day.shots.update(id, { shooterId: shooterId ?? undefined });
 }
 

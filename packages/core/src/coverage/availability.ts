@@ -1,19 +1,19 @@
 import type { Booking } from '../check-in/booking';
-import type { Day, Office } from '../records/scopes';
+import type { Day, Workspace } from '../records/scopes';
 import { fieldLabel } from '../text';
 import { floorToMinute } from '../time';
 
-export function bookingsOf(office: Office, day: Day, memberId: string | undefined): Booking[] {
-  const email = office.members.get(memberId)?.email;
+export function bookingsOf(workspace: Workspace, day: Day, memberId: string | undefined): Booking[] {
+  const email = workspace.members.get(memberId)?.email;
   return email ? day.bookings.where('email', email) : [];
 }
 
 /** When a shooter can start work, or why they cannot. `away` follows their name. */
 export type Availability = { from: number; away?: undefined } | { from?: undefined; away: string };
 
-export function availabilityOf(office: Office, day: Day, shooterId: string, now: number): Availability {
-  if (!office.members.get(shooterId)) return { away: 'was removed' };
-  const booking = bookingsOf(office, day, shooterId)[0] ?? day.shoot.attendance?.[shooterId];
+export function availabilityOf(workspace: Workspace, day: Day, shooterId: string, now: number): Availability {
+  if (!workspace.members.get(shooterId)) return { away: 'was removed' };
+  const booking = bookingsOf(workspace, day, shooterId)[0] ?? day.shoot.attendance?.[shooterId];
   if (booking?.removed) return { away: 'is no longer booked' };
   if (booking?.absent) return { away: 'is absent' };
   if (booking?.checkedOutAt) return { away: 'has left' };
@@ -24,19 +24,19 @@ export function availabilityOf(office: Office, day: Day, shooterId: string, now:
 
 /** For a shooter's row, when they cannot take a shot now. */
 export function describeAvailability(
-  office: Office,
+  workspace: Workspace,
   day: Day,
   shooterId: string | undefined,
   now: number,
   clock: (moment: number) => string,
 ): string | undefined {
-  const { from = now, away } = shooterId ? availabilityOf(office, day, shooterId, now) : {};
+  const { from = now, away } = shooterId ? availabilityOf(workspace, day, shooterId, now) : {};
   return away ? fieldLabel(away.replace(/^(?:is|was) /, '')) : from > now ? `Called for ${clock(from)}` : undefined;
 }
 
 /** Added as a shooter, given a shot, or a shooter who is booked. */
-export function isOnTheTeam(office: Office, day: Day, memberId: string | undefined): boolean {
-  const booked = office.members.get(memberId)?.role === 'shooter' && bookingsOf(office, day, memberId).length > 0;
+export function isOnTheTeam(workspace: Workspace, day: Day, memberId: string | undefined): boolean {
+  const booked = workspace.members.get(memberId)?.role === 'shooter' && bookingsOf(workspace, day, memberId).length > 0;
   return booked || (day.shoot.shooterIds?.includes(memberId ?? '') ?? false);
 }
 

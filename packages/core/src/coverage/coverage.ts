@@ -2,7 +2,7 @@ import type { Actor } from '../actions/context';
 import { memberName } from '../members/access';
 import type { Member } from '../members/member';
 import { groupBy, sortBy, sum } from '../records/lists';
-import type { Day, Office } from '../records/scopes';
+import type { Day, Workspace } from '../records/scopes';
 import { shootersOf } from '../schedule/credit';
 import { orderedShots } from '../schedule/running-order';
 import { isLost, isUnfinished, type Shot } from '../schedule/shot';
@@ -48,26 +48,27 @@ export function mayNote(day: Day, { id, role }: Actor, shot: Shot): boolean {
   return role !== 'shooter' || [shot.shooterId, ...(shot.formerShooterIds ?? []), ...tickers].includes(id);
 }
 
-export function shooterName(office: Office, shooterId: string | undefined): string {
-  return shooterId ? memberName(office, shooterId) : 'Unassigned';
+export function shooterName(workspace: Workspace, shooterId: string | undefined): string {
+  return shooterId ? memberName(workspace, shooterId) : 'Unassigned';
 }
 
 /** Who has a shot, or got it. */
-export function shooterNames(office: Office, day: Day, shot: Shot): string {
-  return shootersOf(office, day, shot)
-    .map((shooterId) => shooterName(office, shooterId))
+export function shooterNames(workspace: Workspace, day: Day, shot: Shot): string {
+  return shootersOf(workspace, day, shot)
+    .map((shooterId) => shooterName(workspace, shooterId))
     .join(' and ');
 }
 
-export function coverage(office: Office, day: Day): Coverage {
+export function coverage(workspace: Workspace, day: Day): Coverage {
   const shots = orderedShots(day).filter((shot) => !isLost(shot));
-  const credits = shots.flatMap((shot) => shootersOf(office, day, shot).map((shooterId) => ({ shooterId, shot })));
+  const credits = shots.flatMap((shot) => shootersOf(workspace, day, shot).map((shooterId) => ({ shooterId, shot })));
   const shares = groupBy(credits, ({ shooterId }) => shooterId);
-  for (const { id } of office.members.all()) if (!shares.has(id) && isOnTheTeam(office, day, id)) shares.set(id, []);
+  for (const { id } of workspace.members.all())
+    if (!shares.has(id) && isOnTheTeam(workspace, day, id)) shares.set(id, []);
   const lanes = [...shares].map(
     ([shooterId, share]): Lane => ({
       shooterId,
-      name: shooterName(office, shooterId),
+      name: shooterName(workspace, shooterId),
       ...tallyShots(share.map(({ shot }) => shot)),
     }),
   );
@@ -82,9 +83,9 @@ export function coverage(office: Office, day: Day): Coverage {
 }
 
 /** Members who could be given shots but have none here: shooters, then staff. */
-export function membersWithoutLane(office: Office, lanes: readonly Lane[]): Member[] {
+export function membersWithoutLane(workspace: Workspace, lanes: readonly Lane[]): Member[] {
   return sortBy(
-    office.members.all().filter(({ id }) => !lanes.some(({ shooterId }) => shooterId === id)),
+    workspace.members.all().filter(({ id }) => !lanes.some(({ shooterId }) => shooterId === id)),
     ({ role }) => (role === 'shooter' ? 0 : 1),
     ({ name }) => name,
   );

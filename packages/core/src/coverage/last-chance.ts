@@ -1,7 +1,7 @@
 import type { Step } from '../actions/envelope';
 import { type ArgsOf, step } from '../actions/step';
 import { groupBy, sortBy } from '../records/lists';
-import type { Day, Office } from '../records/scopes';
+import type { Day, Workspace } from '../records/scopes';
 import type { Shot } from '../schedule/shot';
 import { floorToMinute, MINUTE, type Moment } from '../time';
 import { type Availability, availabilityOf } from './availability';
@@ -30,12 +30,12 @@ const UNASSIGNED_WARNING_MS = 30 * MINUTE;
 /** Each shooter's work in order, and when they can start on it. */
 type Queues = (shooterId: string) => Availability & { queue: OpenShot[] };
 
-function queuesOf(office: Office, day: Day, all: readonly OpenShot[], now: number): Queues {
+function queuesOf(workspace: Workspace, day: Day, all: readonly OpenShot[], now: number): Queues {
   const queues = groupBy(
     all.filter(({ leftBehind }) => !leftBehind),
     ({ shot }) => shot.shooterId,
   );
-  return (shooterId) => ({ ...availabilityOf(office, day, shooterId, now), queue: queues.get(shooterId) ?? [] });
+  return (shooterId) => ({ ...availabilityOf(workspace, day, shooterId, now), queue: queues.get(shooterId) ?? [] });
 }
 
 function missedIn(queue: readonly OpenShot[], from: number): OpenShot[] {
@@ -103,12 +103,12 @@ function shootFirst(open: OpenShot, expectedAt: number, queues: Queues): ShotRes
 
 /** The must-gets that will be missed as things stand, each with when its shooter would have it. */
 export function mustGetsInDanger(
-  office: Office,
+  workspace: Workspace,
   day: Day,
   all: readonly OpenShot[],
   now: number,
 ): Map<OpenShot, number | undefined> {
-  const queues = queuesOf(office, day, all, now);
+  const queues = queuesOf(workspace, day, all, now);
   const shooterIds = new Set(all.flatMap(({ shot }) => shot.shooterId ?? []));
   const expected = new Map(
     [...shooterIds].map(queues).flatMap(({ queue, from }) => (from === undefined ? [] : [...finishTimes(queue, from)])),
@@ -121,13 +121,13 @@ export function mustGetsInDanger(
 }
 
 /** Each must-get in danger, with the move that saves it. Those that can be saved come first, the most urgent on top. */
-export function mustGetRisks(office: Office, day: Day, moment: number): MustGetRisk[] {
+export function mustGetRisks(workspace: Workspace, day: Day, moment: number): MustGetRisk[] {
   if (day.shoot.type !== 'event' || day.shoot.status === 'locked') return [];
   const now = floorToMinute(moment);
   const all = openShots(day, now);
-  const queues = queuesOf(office, day, all, now);
-  const { lanes } = coverage(office, day);
-  const risks = [...mustGetsInDanger(office, day, all, now)].map(([open, expectedAt]): MustGetRisk => {
+  const queues = queuesOf(workspace, day, all, now);
+  const { lanes } = coverage(workspace, day);
+  const risks = [...mustGetsInDanger(workspace, day, all, now)].map(([open, expectedAt]): MustGetRisk => {
     const { shot, lastChance } = open;
     if (lastChance < now) return { shot, lastChance, passed: true };
     const asItIs = expectedAt ?? Number.POSITIVE_INFINITY;
@@ -141,11 +141,15 @@ export function mustGetRisks(office: Office, day: Day, moment: number): MustGetR
   );
 }
 
-export function describeMustGetRisk(office: Office, risk: MustGetRisk, clock: (moment: Moment) => string): string {
+export function describeMustGetRisk(
+  workspace: Workspace,
+  risk: MustGetRisk,
+  clock: (moment: Moment) => string,
+): string {
   const { shot, lastChance, expectedAt, away, passed } = risk;
   if (passed) return `Its last chance was ${clock(lastChance)}.`;
   const outlook = shot.shooterId
-    ? `${office.members.get(shot.shooterId)?.name ?? 'its shooter'} ${away ?? `would have it at ${clock(expectedAt ?? lastChance)}`}`
+    ? `${workspace.members.get(shot.shooterId)?.name ?? 'its shooter'} ${away ?? `would have it at ${clock(expectedAt ?? lastChance)}`}`
     : 'nobody has it';
   return `Due by ${clock(lastChance)}, and ${outlook}.`;
 }

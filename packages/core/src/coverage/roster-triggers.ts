@@ -19,16 +19,16 @@ export const rememberShooters = defineTrigger({
 
 export const copyAttendance = defineTrigger({
   on: ['bookings', 'shoots'],
-  run(day, changes, { office }) {
+  run(day, changes, { workspace }) {
     const { id, type, shooterIds = [], attendance: before } = day.shoot;
     if (type !== 'event') return;
     const removed = changes.flatMap(({ collection, after }) =>
       collection === 'bookings' && after.removed ? [after] : [],
     );
     const entries = shooterIds.flatMap((shooterId) => {
-      const email = office.members.get(shooterId)?.email;
+      const email = workspace.members.get(shooterId)?.email;
       const known =
-        bookingsOf(office, day, shooterId)[0] ?? removed.find((booking) => email && booking.email === email);
+        bookingsOf(workspace, day, shooterId)[0] ?? removed.find((booking) => email && booking.email === email);
       const attendance = known ? Attendance.parse(known) : before?.[shooterId];
       return attendance ? [[shooterId, attendance] as const] : [];
     });

@@ -11,8 +11,8 @@ export const addShooter = defineAction({
   args: IdOnly,
   describe: () => 'Add a shooter',
   undoWith: ({ id }) => ({ type: 'shooter.remove', args: { id, keepBooking: true } }),
-  apply({ shoot, shoots }, { id }, { office }) {
-    shoots.update(shoot.id, { shooterIds: including(shoot.shooterIds, office.members.require(id).id) });
+  apply({ shoot, shoots }, { id }, { workspace }) {
+    shoots.update(shoot.id, { shooterIds: including(shoot.shooterIds, workspace.members.require(id).id) });
   },
 });
 
@@ -23,13 +23,13 @@ export const removeShooter = defineAction({
   args: IdOnly.extend({ keepBooking: Flag.optional().describe('They stay on the day as crew.') }),
   describe: () => 'Take a shooter off',
   announced: true,
-  apply(day, { id, keepBooking }, { office, run }) {
+  apply(day, { id, keepBooking }, { workspace, run }) {
     for (const shot of day.shots.where('shooterId', id).filter(isUnfinished))
       day.shots.update(shot.id, { shooterId: undefined });
     const { shoot } = day;
     day.shoots.update(shoot.id, { shooterIds: without(shoot.shooterIds, id) });
     // Staff who put their camera down are still on the day.
-    if (!keepBooking && office.members.get(id)?.role === 'shooter')
-      for (const booking of bookingsOf(office, day, id)) run({ type: 'booking.remove', args: { id: booking.id } });
+    if (!keepBooking && workspace.members.get(id)?.role === 'shooter')
+      for (const booking of bookingsOf(workspace, day, id)) run({ type: 'booking.remove', args: { id: booking.id } });
   },
 });

@@ -1,5 +1,5 @@
 import { groupBy, sortBy } from '../records/lists';
-import type { Day, Office } from '../records/scopes';
+import type { Day, Workspace } from '../records/scopes';
 import { plannedEnd } from '../schedule/block';
 import { isUnfinished, type Shot } from '../schedule/shot';
 import { allowedMinutes } from '../schedule/shot-clock';
@@ -13,7 +13,7 @@ import { availabilityOf } from './availability';
  * not there for.
  */
 export function spreadEvenly(
-  office: Office,
+  workspace: Workspace,
   day: Day,
   shots: readonly Shot[],
   shooterIds: readonly string[],
@@ -32,7 +32,7 @@ export function spreadEvenly(
   const longestFirst = [...groupBy(shots, ({ blockId }) => blockId).values()].flatMap((inBlock) =>
     sortBy(inBlock, (shot) => -allowedMinutes(shot)),
   );
-  const starts = new Map(shooterIds.map((id) => [id, availabilityOf(office, day, id, LONG_AGO).from]));
+  const starts = new Map(shooterIds.map((id) => [id, availabilityOf(workspace, day, id, LONG_AGO).from]));
   return longestFirst.flatMap((shot) => {
     const block = day.blocks.get(shot.blockId);
     const lastChance = toMs(shot.lastChance ?? (block ? plannedEnd(block) : day.shoot.wrapTime));

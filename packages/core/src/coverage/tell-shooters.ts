@@ -1,6 +1,6 @@
 import { defineTrigger } from '../actions/define-trigger';
 import { groupBy, sortBy } from '../records/lists';
-import type { Day, Office } from '../records/scopes';
+import type { Day, Workspace } from '../records/scopes';
 import { isUnderWay } from '../schedule/going-live';
 import { isUnfinished, type Shot } from '../schedule/shot';
 import { shotNames } from '../schedule/shot-labels';
@@ -23,14 +23,14 @@ interface News {
 const GAINED = 'Now yours';
 const isOwed = (shot: Shot | undefined): boolean => shot !== undefined && !shot.removed && isUnfinished(shot);
 
-function newsOf(office: Office, { before, after: shot }: ShotChange): News[] {
+function newsOf(workspace: Workspace, { before, after: shot }: ShotChange): News[] {
   const to = (shooterId: string | undefined, heading: string): News => ({ shooterId, heading, shot });
   const { shooterId, status, removed } = shot;
   if (!isOwed(shot))
     return isOwed(before) && (removed || status !== 'done') ? [to(before?.shooterId, 'No longer needed')] : [];
   if (!isOwed(before)) return [to(shooterId, before ? 'Needed again' : GAINED)];
   if (before?.shooterId === shooterId) return [];
-  const went = shooterId ? `Moved to ${shooterName(office, shooterId)}` : 'No longer yours';
+  const went = shooterId ? `Moved to ${shooterName(workspace, shooterId)}` : 'No longer yours';
   return [to(shooterId, GAINED), to(before?.shooterId, went)];
 }
 
@@ -59,10 +59,10 @@ function newsOfOrder(day: Day, changes: readonly ShotChange[]): News[] {
 export const tellShooters = defineTrigger({
   on: ['shots'],
   perAction: true,
-  run(day, changes, { announced, now, office, notify, newId }) {
+  run(day, changes, { announced, now, workspace, notify, newId }) {
     const concernsShooters = day.shoot.shooterIds || changes.some(({ before }) => before?.shooterId);
     if (!concernsShooters || !(announced || isUnderWay(day, toMs(now)))) return;
-    const all = [...changes.flatMap((change) => newsOf(office, change)), ...newsOfOrder(day, changes)];
+    const all = [...changes.flatMap((change) => newsOf(workspace, change)), ...newsOfOrder(day, changes)];
     for (const [shooterId, news] of groupBy(all, (item) => item.shooterId)) {
       if (!shooterId) continue;
       const gainsFirst = sortBy(news, ({ heading }) => (heading === GAINED ? 0 : 1));

@@ -1,4 +1,4 @@
-import { remembered } from '../records/remembered';
+import { memoize } from '../records/memoize';
 import type { Day } from '../records/scopes';
 import { type Block, isRunning, realEnd } from '../schedule/block';
 import { isRollingIn, lastWorked } from '../schedule/last-worked';
@@ -41,7 +41,7 @@ export function endOfBlocks({ day, remaining, minute }: Progress, blocks: readon
   };
 }
 
-export const endOfDay = remembered((progress: Progress): Moment => {
+export const endOfDay = memoize((progress: Progress): Moment => {
   const { length } = progress.remaining;
   return { ...endOfBlocks(progress, workBlocks(progress.day)), endOf: undefined, startOf: length || undefined };
 });

@@ -1,6 +1,6 @@
 import { deriveId } from '../records/ids';
 import { sortBy } from '../records/lists';
-import type { Day, Office } from '../records/scopes';
+import type { Day, Workspace } from '../records/scopes';
 import type { Shoot } from '../shoots/shoot';
 import { fold } from '../text';
 import type { AgeBand, DeadlinePreset, DeadlineRules, Limits } from './rules';
@@ -38,9 +38,9 @@ const UK_COMMERCIALS = preset('UK commercials', {
 const EVENTS = preset('Events', { restMinutes: 600, ...CALIFORNIA });
 
 /** The built-in presets, as the workspace has edited them, and its own. */
-export function presetsOf(office: Office): DeadlinePreset[] {
-  const builtIn = [US_CREW, US_CAST, UK_COMMERCIALS, EVENTS].filter(({ id }) => !office.deadlinePresets.get(id));
-  return sortBy([...builtIn, ...office.deadlinePresets.all()], ({ name }) => fold(name));
+export function presetsOf(workspace: Workspace): DeadlinePreset[] {
+  const builtIn = [US_CREW, US_CAST, UK_COMMERCIALS, EVENTS].filter(({ id }) => !workspace.deadlinePresets.get(id));
+  return sortBy([...builtIn, ...workspace.deadlinePresets.all()], ({ name }) => fold(name));
 }
 
 export function usualPreset({ type, timeZone }: Shoot): DeadlinePreset {

@@ -1,7 +1,7 @@
 import type { Day } from '../records/scopes';
 import { blockTitle } from '../schedule/block';
 import { forecastMinute } from '../schedule/forecast';
-import { project, type Slot, type Timing } from '../schedule/projection';
+import { projectionOf, type Slot, type Timing } from '../schedule/projection';
 import { runningBlock } from '../schedule/running-order';
 import { blockDueAt, overrunMinutes } from '../schedule/workload';
 import { count, type Tone } from '../text';
@@ -62,7 +62,7 @@ function causeIn(
 }
 
 export function standing(day: Day, now: number, seen: Outlook = outlook({ day, now })): Standing {
-  const projection = project(day);
+  const projection = projectionOf(day);
   const projected = new Map(projection.slots.map((slot) => [slot.block, slot]));
   const minute = forecastMinute(day, now);
   const causes = (): (string | undefined)[] =>

@@ -11,7 +11,7 @@ export interface Pixels {
 const PNG = 0x89504e47;
 const IDAT = 0x49444154;
 const CHANNELS: Record<number, number> = { 0: 1, 4: 2, 2: 3, 6: 4 };
-const MOST_PIXELS = 16_000_000;
+const MAX_PIXELS = 16_000_000;
 
 function predict(filter: number, left: number, above: number, corner: number): number {
   if (filter < 3) return filter === 0 ? 0 : filter === 1 ? left : above;
@@ -37,7 +37,7 @@ function decode(bytes: Uint8Array): Pixels | undefined {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   const [width, height, channels] = [view.getUint32(16), view.getUint32(20), CHANNELS[view.getUint8(25)]];
   const plain = view.getUint32(0) === PNG && view.getUint8(24) === 8 && view.getUint8(28) === 0;
-  if (!plain || !channels || width * height > MOST_PIXELS) return undefined;
+  if (!plain || !channels || width * height > MAX_PIXELS) return undefined;
 
   const stride = width * channels;
   const rows = unzlibSync(packedRows(bytes, view), { out: new Uint8Array((stride + 1) * height) });

@@ -1,5 +1,5 @@
 import type { Actor } from '../actions/context';
-import type { Day, Office } from '../records/scopes';
+import type { Day, Workspace } from '../records/scopes';
 import type { Member } from './member';
 import type { ActorRole, Role } from './roles';
 
@@ -11,9 +11,9 @@ export function viewOf(role: Role): View {
 }
 
 /** A shooter sees the shoots that they are booked on, or have ever had a shot on. */
-export function maySee(actor: Actor, office: Office, day: Day): boolean {
+export function maySee(actor: Actor, workspace: Workspace, day: Day): boolean {
   if (actor.role !== 'shooter' || day.shoot.shooterIds?.includes(actor.id)) return true;
-  const email = office.members.get(actor.id)?.email;
+  const email = workspace.members.get(actor.id)?.email;
   // A shooter's own device holds no addresses, and only the shoots that the server let it have.
   return email === undefined || day.bookings.where('email', email).length > 0;
 }
@@ -28,10 +28,10 @@ export function isSignedOut({ signInGeneration = 0, endedSignInIds = [] }: Membe
   return signIn.generation !== signInGeneration || endedSignInIds.includes(signIn.id);
 }
 
-export function membersWith(office: Office, roles: readonly ActorRole[]): Member[] {
-  return office.members.all().filter(({ role }) => roles.includes(role));
+export function membersWith(workspace: Workspace, roles: readonly ActorRole[]): Member[] {
+  return workspace.members.all().filter(({ role }) => roles.includes(role));
 }
 
-export function memberName(office: Office, id: string | undefined): string {
-  return office.members.get(id)?.name ?? 'A former member';
+export function memberName(workspace: Workspace, id: string | undefined): string {
+  return workspace.members.get(id)?.name ?? 'A former member';
 }

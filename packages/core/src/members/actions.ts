@@ -1,41 +1,45 @@
 import { z } from 'zod';
 import type { ActionContext } from '../actions/context';
-import { defineOfficeAction, IdOnly } from '../actions/define-action';
+import { defineWorkspaceAction, IdOnly } from '../actions/define-action';
 import { defineEdit } from '../actions/define-edit';
-import type { OfficeDraft } from '../records/draft';
 import { Id, ShortText } from '../records/fields';
 import { Refusal } from '../records/refusal';
-import type { Office } from '../records/scopes';
+import type { Workspace } from '../records/scopes';
+import type { MutableWorkspace } from '../records/working-copy';
 import { InvitationProblem, invitationJob } from './invitation';
 import { authUserIdOf, type Member, MemberFields } from './member';
 import { EVERYONE, OWNERS } from './roles';
 import { WorkspaceFields } from './workspace';
 
-function requireAnOwner(office: Office): void {
-  if (office.members.where('role', 'owner').length === 0) {
+function requireAnOwner(workspace: Workspace): void {
+  if (workspace.members.where('role', 'owner').length === 0) {
     throw new Refusal('blocked', 'A workspace needs an owner. Make someone else an owner first.');
   }
 }
 
-function admit(office: OfficeDraft, member: Omit<Member, 'authUserId'>): void {
-  if (office.members.where('email', member.email).length > 0)
+function admit(workspace: MutableWorkspace, member: Omit<Member, 'authUserId'>): void {
+  if (workspace.members.where('email', member.email).length > 0)
     throw new Refusal('exists', 'That address is already a member’s.');
-  office.members.add({ ...member, authUserId: authUserIdOf(member.email) });
+  workspace.members.add({ ...member, authUserId: authUserIdOf(member.email) });
 }
 
-function mailInvitation({ members }: OfficeDraft, memberId: string, { actor, newId, enqueue }: ActionContext): void {
+function mailInvitation(
+  { members }: MutableWorkspace,
+  memberId: string,
+  { actor, newId, enqueue }: ActionContext,
+): void {
   const mailId = newId('invitation');
   members.update(memberId, { invitationId: mailId, invitationProblem: undefined });
   enqueue(invitationJob, { memberId, invitedBy: actor.id, mailId });
 }
 
-export const createWorkspace = defineOfficeAction({
+export const createWorkspace = defineWorkspaceAction({
   type: 'workspace.create',
   allowed: ['system'],
   args: WorkspaceFields.extend({ id: Id }),
   describe: (_, { name }) => `Create ${name}`,
-  apply(office, workspace) {
-    office.workspaces.add(workspace);
+  apply(workspace, settings) {
+    workspace.workspaces.add(settings);
   },
 });
 
@@ -49,7 +53,7 @@ export const editWorkspace = defineEdit({
 });
 
 /** For the first owner and the sample crew, who need no invitation. */
-export const addMember = defineOfficeAction({
+export const addMember = defineWorkspaceAction({
   type: 'member.add',
   allowed: ['system'],
   args: MemberFields.extend({ id: Id, sample: z.literal(true).optional() }),
@@ -57,28 +61,28 @@ export const addMember = defineOfficeAction({
   apply: admit,
 });
 
-export const inviteMember = defineOfficeAction({
+export const inviteMember = defineWorkspaceAction({
   type: 'member.invite',
   allowed: OWNERS,
   final: true,
   args: MemberFields.partial({ name: true }).extend({ id: Id }),
   describe: (_, { email }) => `Invite ${email}`,
-  apply(office, member, context) {
-    admit(office, { ...member, name: member.name ?? member.email.replace(/@.*/, '') });
-    mailInvitation(office, member.id, context);
+  apply(workspace, member, context) {
+    admit(workspace, { ...member, name: member.name ?? member.email.replace(/@.*/, '') });
+    mailInvitation(workspace, member.id, context);
   },
 });
 
-export const inviteMemberAgain = defineOfficeAction({
+export const inviteMemberAgain = defineWorkspaceAction({
   type: 'member.inviteAgain',
   allowed: OWNERS,
   final: true,
   args: IdOnly,
-  describe: (office, { id }) => `Invite ${office.members.require(id).name} again`,
-  apply: (office, { id }, context) => mailInvitation(office, id, context),
+  describe: (workspace, { id }) => `Invite ${workspace.members.require(id).name} again`,
+  apply: (workspace, { id }, context) => mailInvitation(workspace, id, context),
 });
 
-export const noteInvitation = defineOfficeAction({
+export const noteInvitation = defineWorkspaceAction({
   type: 'member.noteInvitation',
   allowed: ['system'],
   args: IdOnly.extend({ mailId: Id.optional(), problem: InvitationProblem.optional() }),
@@ -99,21 +103,21 @@ export const editMember = defineEdit({
   follow: requireAnOwner,
 });
 
-export const removeMember = defineOfficeAction({
+export const removeMember = defineWorkspaceAction({
   type: 'member.remove',
   allowed: [...OWNERS, 'system'],
   final: true,
   args: IdOnly,
-  describe: (office, { id }) => `Remove ${office.members.require(id).name}`,
-  apply(office, { id }) {
-    office.members.remove(id);
-    requireAnOwner(office);
+  describe: (workspace, { id }) => `Remove ${workspace.members.require(id).name}`,
+  apply(workspace, { id }) {
+    workspace.members.remove(id);
+    requireAnOwner(workspace);
   },
 });
 
-function endEverySignIn(office: OfficeDraft, id: string): void {
-  const { signInGeneration = 0 } = office.members.require(id);
-  office.members.update(id, {
+function endEverySignIn(workspace: MutableWorkspace, id: string): void {
+  const { signInGeneration = 0 } = workspace.members.require(id);
+  workspace.members.update(id, {
     signInGeneration: signInGeneration + 1,
     endedSignInIds: undefined,
     pushToken: undefined,
@@ -121,37 +125,37 @@ function endEverySignIn(office: OfficeDraft, id: string): void {
 }
 
 /** For a lost phone. */
-export const signOutMember = defineOfficeAction({
+export const signOutMember = defineWorkspaceAction({
   type: 'member.signOut',
   allowed: OWNERS,
   final: true,
   args: IdOnly,
-  describe: (office, { id }) => `Sign ${office.members.require(id).name} out everywhere`,
-  apply: (office, { id }) => endEverySignIn(office, id),
+  describe: (workspace, { id }) => `Sign ${workspace.members.require(id).name} out everywhere`,
+  apply: (workspace, { id }) => endEverySignIn(workspace, id),
 });
 
 // None may be forgotten, so past this many the member starts a new generation.
 const MAX_ENDED_SIGN_INS = 2000;
 
-export const endSignIn = defineOfficeAction({
+export const endSignIn = defineWorkspaceAction({
   type: 'member.endSignIn',
   allowed: ['system'],
   args: IdOnly.extend({ signInId: Id }),
   describe: () => 'Sign out on one device',
-  apply(office, { id, signInId }) {
-    const endedSignInIds = [...new Set(office.members.require(id).endedSignInIds).add(signInId)];
-    if (endedSignInIds.length > MAX_ENDED_SIGN_INS) endEverySignIn(office, id);
-    else office.members.update(id, { endedSignInIds });
+  apply(workspace, { id, signInId }) {
+    const endedSignInIds = [...new Set(workspace.members.require(id).endedSignInIds).add(signInId)];
+    if (endedSignInIds.length > MAX_ENDED_SIGN_INS) endEverySignIn(workspace, id);
+    else workspace.members.update(id, { endedSignInIds });
   },
 });
 
-export const setPushToken = defineOfficeAction({
+export const setPushToken = defineWorkspaceAction({
   type: 'member.setPushToken',
   allowed: EVERYONE,
   final: true,
   args: z.object({ pushToken: ShortText }),
   describe: () => 'Register this phone for notifications',
-  apply(office, { pushToken }, { actor }) {
-    office.members.update(actor.id, { pushToken });
+  apply(workspace, { pushToken }, { actor }) {
+    workspace.members.update(actor.id, { pushToken });
   },
 });

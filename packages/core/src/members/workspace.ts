@@ -14,17 +14,17 @@ export const WorkspaceFields = z.object({
   twelveHour: Flag.optional(),
 });
 
-export const Workspace = WorkspaceFields.extend({
+export const WorkspaceSettings = WorkspaceFields.extend({
   ...recordFields,
   /** A device that hears of it writes its copy afresh, so that no erased value stays on its disk. */
   lastErasureAt: Instant.optional(),
 });
-export type Workspace = z.infer<typeof Workspace>;
+export type WorkspaceSettings = z.infer<typeof WorkspaceSettings>;
 
 export const workspaces = defineCollection({
   scope: 'workspace',
   noun: 'workspace',
-  schema: Workspace,
-  root: 'workspace',
+  schema: WorkspaceSettings,
+  root: 'settings',
   shooterSees: ['id', 'name', 'timeZone'],
 });

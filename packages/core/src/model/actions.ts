@@ -13,7 +13,7 @@ import * as restore from '../restore/actions';
 import * as schedule from '../schedule/actions';
 import * as shoots from '../shoots/actions';
 import * as takes from '../takes/actions';
-import * as times from '../times/actions';
+import * as timeCards from '../time-cards/actions';
 import * as wrap from '../wrap/actions';
 import { batch } from './batch';
 import { retime, undo } from './take-back';
@@ -31,7 +31,7 @@ const all = {
   ...planning,
   ...releases,
   ...restore,
-  ...times,
+  ...timeCards,
   ...checkIn,
   ...members,
   ...schedule,

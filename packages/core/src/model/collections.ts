@@ -11,7 +11,7 @@ import { checkIns } from '../check-in/check-in';
 import { shotLists } from '../coverage/shot-list';
 import { deadlinePresets, deadlineRules } from '../deadlines/rules';
 import { members } from '../members/member';
-import type { Workspace } from '../members/workspace';
+import type { WorkspaceSettings } from '../members/workspace';
 import { workspaces } from '../members/workspace';
 import { notices } from '../outbox/notice';
 import { contacts, places } from '../planning/address-book';
@@ -31,8 +31,8 @@ import { locations } from '../shoots/location';
 import type { Shoot } from '../shoots/shoot';
 import { shoots } from '../shoots/shoot';
 import { takes } from '../takes/take';
-import { delays } from '../times/delay';
-import { incidents } from '../times/incident';
+import { delays } from '../time-cards/delay';
+import { incidents } from '../time-cards/incident';
 import { heldActions } from '../wrap/held-action';
 import { wrapReports } from '../wrap/wrap-report';
 
@@ -76,7 +76,7 @@ declare module '../records/model-types' {
   interface ModelTypes {
     collections: typeof COLLECTIONS;
     shoot: Shoot;
-    workspace: Workspace;
+    settings: WorkspaceSettings;
   }
 }
 

@@ -1,9 +1,9 @@
 import { ActionRun, type RunOptions } from '../actions/action-run';
 import type { World } from '../actions/context';
 import type { Envelope } from '../actions/envelope';
-import { type DayDraft, editorOf } from '../records/draft';
 import { sortBy } from '../records/lists';
 import { Refusal } from '../records/refusal';
+import { editorOf, type MutableDay } from '../records/working-copy';
 import { type HeldAction, heldEnvelope } from '../wrap/held-action';
 import { collectionsIn } from './collections';
 import { MODEL } from './model';
@@ -11,7 +11,7 @@ import { MODEL } from './model';
 const NAMING_FIELDS = ['id', 'blockId', 'shotId', 'takeId', 'bookingId'];
 
 /** The held changes that make the records which this action names, with those that they need in turn. */
-function makersOf(day: DayDraft, { args }: Envelope, earlier: readonly HeldAction[]): HeldAction[] {
+function makersOf(day: MutableDay, { args }: Envelope, earlier: readonly HeldAction[]): HeldAction[] {
   const isMissing = (id: unknown): boolean =>
     typeof id === 'string' && collectionsIn('shoot').every((name) => !editorOf(day, name).getEvenRemoved(id));
   return NAMING_FIELDS.map((field) => args[field])

@@ -40,7 +40,7 @@ export function runAction(world: World, action: Envelope, options: RunOptions): 
   } catch (error) {
     run.rollBack();
     if (!(error instanceof Refusal)) throw error;
-    if (!(error instanceof DayLocked) || error.shootId !== action.shootId || options.witness)
+    if (!(error instanceof DayLocked) || error.shootId !== action.shootId || options.onDevice)
       return outcome('refused', error);
     run.summary = summaryAfterHeld(world, action, options) ?? run.summary;
     const context = run.context(action, actor);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { ActionContext } from '../actions/context';
-import { defineOfficeAction } from '../actions/define-action';
+import { defineWorkspaceAction } from '../actions/define-action';
 import { retimeAction, undoAction } from '../actions/undo';
 import { EVERYONE } from '../members/roles';
 import { Id, Instant } from '../records/fields';
@@ -20,7 +20,7 @@ function amendHeld(
   return true;
 }
 
-export const undo = defineOfficeAction({
+export const undo = defineWorkspaceAction({
   type: 'undo',
   allowed: EVERYONE,
   args: z.object({ actionId: Id }),
@@ -31,7 +31,7 @@ export const undo = defineOfficeAction({
 });
 
 /** "This happened five minutes ago". */
-export const retime = defineOfficeAction({
+export const retime = defineWorkspaceAction({
   type: 'retime',
   allowed: EVERYONE,
   args: z.object({ actionId: Id, to: Instant }),

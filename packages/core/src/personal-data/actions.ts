@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { defineAction, defineOfficeAction } from '../actions/define-action';
+import { defineAction, defineWorkspaceAction } from '../actions/define-action';
 import { callsheetKey, currentRevision, printedRecords } from '../callsheet/printed';
-import { type DayDraft, editorOf, type OfficeDraft } from '../records/draft';
 import { Refusal } from '../records/refusal';
+import { editorOf, type MutableDay, type MutableWorkspace } from '../records/working-copy';
 import { ERASED_NAME } from '../text/wording';
 import { heldEnvelope } from '../wrap/held-action';
 import { cutDown } from './cut-down';
@@ -17,7 +17,7 @@ const Erasure = PersonalRecord.extend({ identifiers: z.array(z.string()) });
 type Erasure = z.infer<typeof Erasure>;
 const Erasures = z.object({ records: z.array(Erasure) });
 
-function eraseGuardian(state: DayDraft | OfficeDraft, { collection, id }: Erasure): void {
+function eraseGuardian(state: MutableDay | MutableWorkspace, { collection, id }: Erasure): void {
   const editor = editorOf(state, collection);
   const cleared = [...GUARDIAN_FIELDS, ...MAILED_FIELDS, 'invitedAt'].map((field) => [field, undefined]);
   const record = editor.getEvenRemoved(id) ?? editor.require(id);
@@ -26,14 +26,14 @@ function eraseGuardian(state: DayDraft | OfficeDraft, { collection, id }: Erasur
 }
 
 /** Hours that were worked stay. Someone who is still expected is taken off the day, so that nobody chases them. */
-function eraseBooking(day: DayDraft, { id }: Erasure, now: string): void {
+function eraseBooking(day: MutableDay, { id }: Erasure, now: string): void {
   const isRecord = day.bookings.get(id)?.checkedInAt || day.shoots.all()[0]?.status === 'locked';
   const kept = ['order', 'department', 'isTalent', 'callTime', 'checkedInAt', 'checkedOutAt', 'absent'] as const;
   cutDown(day.bookings, id, kept, { personName: ERASED_NAME, erasedAt: now, ...(!isRecord && { removed: true }) });
   eraseSend(day, id);
 }
 
-const ERASERS: Partial<Record<PersonalCollection, (day: DayDraft, erasure: Erasure, now: string) => void>> = {
+const ERASERS: Partial<Record<PersonalCollection, (day: MutableDay, erasure: Erasure, now: string) => void>> = {
   bookings: eraseBooking,
   releases: (day, { id }, erasedAt) =>
     cutDown(day.releases, id, ['kind', 'method', 'createdAt'], { status: 'void', isMinor: false, erasedAt }),
@@ -54,7 +54,7 @@ const ERASERS: Partial<Record<PersonalCollection, (day: DayDraft, erasure: Erasu
 };
 
 /** A held batch keeps its steps about other people. */
-function eraseHeldActions({ heldActions }: DayDraft, erasures: readonly Erasure[]): void {
+function eraseHeldActions({ heldActions }: MutableDay, erasures: readonly Erasure[]): void {
   const ids = new Set<unknown>(erasures.flatMap(({ id, part }) => (part ? [] : id)));
   for (const held of heldActions.all()) {
     const steps = heldSteps(held);
@@ -104,20 +104,21 @@ export const eraseFromDay = defineAction({
   },
 });
 
-export const eraseFromWorkspace = defineOfficeAction({
+export const eraseFromWorkspace = defineWorkspaceAction({
   type: 'person.eraseFromWorkspace',
   allowed: ['system'],
   args: Erasures,
   describe: () => 'Erase a person’s data',
-  apply(office, { records }, { now }) {
+  apply(workspace, { records }, { now }) {
     for (const erasure of records) {
       const { collection, id, part } = erasure;
-      if (part === 'guardian') eraseGuardian(office, erasure);
+      if (part === 'guardian') eraseGuardian(workspace, erasure);
       if (part) continue;
-      if (collection === 'contacts') cutDown(office.contacts, id, [], { personName: ERASED_NAME, removed: true });
-      else if (office.members.get(id)) throw new Refusal('blocked', 'Remove the member first.');
-      else cutDown(office.members, id, ['role'], { name: ERASED_NAME, email: `${id}@erased.invalid`, authUserId: id });
+      if (collection === 'contacts') cutDown(workspace.contacts, id, [], { personName: ERASED_NAME, removed: true });
+      else if (workspace.members.get(id)) throw new Refusal('blocked', 'Remove the member first.');
+      else
+        cutDown(workspace.members, id, ['role'], { name: ERASED_NAME, email: `${id}@erased.invalid`, authUserId: id });
     }
-    office.workspaces.update(office.workspace.id, { lastErasureAt: now });
+    workspace.workspaces.update(workspace.settings.id, { lastErasureAt: now });
   },
 });

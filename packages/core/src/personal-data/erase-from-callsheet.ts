@@ -1,16 +1,16 @@
 import { withMailStopped } from '../callsheet/callsheet-send';
 import { sendOf } from '../callsheet/personal-call';
 import type { Booking } from '../check-in/booking';
-import type { DayDraft } from '../records/draft';
 import { pick } from '../records/lists';
+import type { MutableDay } from '../records/working-copy';
 import { ERASED_NAME } from '../text/wording';
 import { cutDown } from './cut-down';
 
-export function eraseMessage(day: DayDraft, id: string): void {
+export function eraseMessage(day: MutableDay, id: string): void {
   cutDown(day.callsheetMessages, id, ['sentAt', 'sentBy', 'bookingIds'], { text: '', removed: true });
 }
 
-export function eraseSend(day: DayDraft, bookingId: string): void {
+export function eraseSend(day: MutableDay, bookingId: string): void {
   const send = sendOf(day, bookingId);
   if (send)
     cutDown(day.callsheetSends, send.id, ['bookingId', 'revision', 'call', 'sequence', 'generation'], {
@@ -19,7 +19,7 @@ export function eraseSend(day: DayDraft, bookingId: string): void {
 }
 
 /** The person stays booked and keeps their answer. Whoever had their mail loses the link. */
-export function eraseAddressee(day: DayDraft, bookingId: string, identifiers: readonly string[]): void {
+export function eraseAddressee(day: MutableDay, bookingId: string, identifiers: readonly string[]): void {
   const send = sendOf(day, bookingId);
   if (send?.personName && identifiers.includes(send.personName)) eraseSend(day, bookingId);
   else if (send?.to && identifiers.includes(send.to))
@@ -34,7 +34,7 @@ export function eraseAddressee(day: DayDraft, bookingId: string, identifiers: re
 }
 
 /** A revision keeps its own copy of the people whom it listed. */
-export function eraseFromRevisions({ callsheetRevisions }: DayDraft, isErased: (listed: Booking) => boolean): void {
+export function eraseFromRevisions({ callsheetRevisions }: MutableDay, isErased: (listed: Booking) => boolean): void {
   for (const { id, records } of callsheetRevisions.all()) {
     const issued: { bookings?: Booking[] } = JSON.parse(records ?? '{}');
     if (!issued.bookings?.some(isErased)) continue;

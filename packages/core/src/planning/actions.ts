@@ -1,6 +1,6 @@
 export * from './address-book-actions';
 export * from './arrange';
 export * from './duplicate-day';
-export * from './filing';
 export * from './forget-sample';
 export * from './move-scenes';
+export * from './project-actions';

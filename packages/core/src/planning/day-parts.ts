@@ -1,6 +1,6 @@
 import { type ActorRole, PRODUCERS } from '../members/roles';
-import { collectionsOf } from '../records/draft';
 import type { Day } from '../records/scopes';
+import { collectionsOf } from '../records/working-copy';
 
 /** The parts of a day that have something in them, and that this role may take along to a duplicate. */
 export function dayParts(day: Day, role: ActorRole): string[] {

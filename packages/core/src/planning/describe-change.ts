@@ -1,5 +1,5 @@
 import { formatMoney } from '../money/money';
-import type { Day, Office, Tables } from '../records/scopes';
+import type { Day, Tables, Workspace } from '../records/scopes';
 import { type Block, blockTitle, formatPages } from '../schedule/block';
 import { CallOff } from '../shoots/shoot';
 import { fieldLabel, plainLine } from '../text';
@@ -9,14 +9,14 @@ import { type HistoryEntry, PLAN_COLLECTIONS } from './history';
 export function describeChange(
   { collection, id, before, after }: HistoryEntry['changes'][number],
   day: Day,
-  office: Office,
+  workspace: Workspace,
   clock: (instant: string) => string,
 ): string {
   function nameOf(recordId: string): string | undefined {
     const record = PLAN_COLLECTIONS.map((name) => (day as unknown as Tables)[name].getEvenRemoved(recordId)).find(
       Boolean,
     );
-    if (!record) return (office.members.get(recordId) ?? office.projects.get(recordId))?.name;
+    if (!record) return (workspace.members.get(recordId) ?? workspace.projects.get(recordId))?.name;
     return String(record.personName ?? record.label ?? record.name ?? record.title ?? blockTitle(record as Block));
   }
   function show(field: string, value: unknown): string {

@@ -2,10 +2,10 @@ import { z } from 'zod';
 import type { ActionContext } from '../actions/context';
 import { defineAction } from '../actions/define-action';
 import { STAFF } from '../members/roles';
-import { collectionsOf, type DayDraft, editorOf } from '../records/draft';
 import { type AnyRecord, CalendarDate, Id, Name } from '../records/fields';
 import { pick } from '../records/lists';
 import type { CollectionName } from '../records/model-types';
+import { collectionsOf, editorOf, type MutableDay } from '../records/working-copy';
 import { keepClockTime } from '../shoots/move-plan';
 import { ShootFields } from '../shoots/shoot';
 import { formatDate } from '../time';
@@ -19,8 +19,8 @@ const UNTOUCHED: Partial<Record<CollectionName, object>> = {
 
 /** Copies the collections, and returns each copy's id by its original's. */
 function copyRecords(
-  from: DayDraft,
-  to: DayDraft,
+  from: MutableDay,
+  to: MutableDay,
   names: CollectionName[],
   context: ActionContext,
 ): Map<string, string> {
@@ -31,7 +31,7 @@ function copyRecords(
   if (oldWrap && newWrap) ids.set(oldWrap.id, newWrap.id);
 
   const follow = (id: string, target: CollectionName): string | undefined =>
-    editorOf(from, target).collection.scope === 'shoot' ? ids.get(id) : editorOf(context.office, target).get(id)?.id;
+    editorOf(from, target).collection.scope === 'shoot' ? ids.get(id) : editorOf(context.workspace, target).get(id)?.id;
 
   for (const name of names) {
     const { duplicated, references = {}, plannedTimes = [] } = editorOf(from, name).collection;
@@ -85,7 +85,7 @@ export const duplicateDay = defineAction({
 
     day.shoots.update(day.shoot.id, {
       mainLocationId: ids.get(mainLocationId),
-      projectId: context.office.projects.get(projectId)?.id,
+      projectId: context.workspace.projects.get(projectId)?.id,
       dayCount: dayCount && Math.max(dayCount, heading.dayNumber ?? 0),
     });
   },

@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { defineAction } from '../actions/define-action';
 
-/** What a sample shoot put in the office leaves with it. Its addresses are invented, so nothing real has them. */
+/** What a sample shoot put in the workspace leaves with it. Its addresses are invented, so nothing real has them. */
 export const forgetSample = defineAction({
   type: 'shoot.forgetSample',
   allowed: ['system'],
   afterLock: true,
   args: z.object({}),
   describe: () => 'Take a sample out of the address book and the projects',
-  apply({ shoot, bookings, locations }, _, { office: { contacts, places, projects, unscheduledScenes } }) {
+  apply({ shoot, bookings, locations }, _, { workspace: { contacts, places, projects, unscheduledScenes } }) {
     for (const { email } of bookings.all())
       for (const { id } of email ? contacts.where('email', email) : []) contacts.remove(id);
     for (const { address } of locations.all())

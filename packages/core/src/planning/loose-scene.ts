@@ -1,9 +1,9 @@
 import type { ActionContext } from '../actions/context';
-import type { DayDraft } from '../records/draft';
 import { pick } from '../records/lists';
 import { pairUp } from '../records/pair-up';
 import { Refusal } from '../records/refusal';
 import type { Day } from '../records/scopes';
+import type { MutableDay } from '../records/working-copy';
 import { type Block, wrapIsFixed } from '../schedule/block';
 import { sameScene } from '../schedule/carried-block';
 import { nextFreeSlot } from '../schedule/next-free-slot';
@@ -12,12 +12,12 @@ import { workBlocks } from '../schedule/running-order';
 import type { Shot } from '../schedule/shot';
 import { LocationFields } from '../shoots/location';
 import { SAME_PLACE } from '../shoots/same-place';
+import { shotMinutes } from './plan-problems';
 import { reflow } from './reflow';
-import { shotMinutes } from './snags';
 import { type LooseScene, LooseShot, SceneFields } from './unscheduled';
 
 /** A scene with these of its shots, ready to leave its day. What has happened on set stays on that day's record. */
-export function loosen(day: Day, block: Block, shots: readonly Shot[]): LooseScene {
+export function detachScene(day: Day, block: Block, shots: readonly Shot[]): LooseScene {
   if (block.type === 'wrap') throw wrapIsFixed();
   for (const { status, firstStartedAt, label } of shots) {
     if (firstStartedAt || (status !== 'todo' && status !== 'dropped'))
@@ -33,7 +33,7 @@ export function loosen(day: Day, block: Block, shots: readonly Shot[]): LooseSce
 }
 
 /** Puts a scene after the day's last block. If the day already has that scene, its shots join it. Returns its id. */
-export function settleScene(day: DayDraft, scene: LooseScene, key: string, context: ActionContext): string {
+export function placeScene(day: MutableDay, scene: LooseScene, key: string, context: ActionContext): string {
   const run = (type: string, args: Record<string, unknown>): void => context.run({ type, args, shootId: day.shoot.id });
   function locationId(): string | undefined {
     if (!scene.location) return undefined;
@@ -54,7 +54,7 @@ export function settleScene(day: DayDraft, scene: LooseScene, key: string, conte
       extraMinutes: 0,
     });
   for (const [index, shot] of scene.shots.entries()) {
-    const shooterId = context.office.members.get(shot.shooterId)?.id;
+    const shooterId = context.workspace.members.get(shot.shooterId)?.id;
     run('shot.add', { ...shot, id: context.newId(`${key}/${index}`), blockId, shooterId, onSet: false });
   }
   if (same && shotMinutes(day, blockId) > same.plannedMinutes) {

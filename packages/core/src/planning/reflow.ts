@@ -1,4 +1,4 @@
-import type { DayDraft } from '../records/draft';
+import type { MutableDay } from '../records/working-copy';
 import { type Block, plannedEnd } from '../schedule/block';
 import { workBlocks } from '../schedule/running-order';
 import { laterOf, minutesBetween, minutesLater } from '../time';
@@ -8,7 +8,7 @@ import { laterOf, minutesBetween, minutesLater } from '../time';
  * runs into it, and a block that is fixed, begun or `typed` stays where it is.
  */
 export function reflow(
-  day: DayDraft,
+  day: MutableDay,
   before: readonly Block[],
   { typed, moved }: { typed?: string; moved?: readonly string[] } = {},
 ): void {

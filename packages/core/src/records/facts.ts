@@ -18,7 +18,7 @@ type Fact = z.infer<typeof Fact>;
 export const FactIds = z.array(Id).max(10_000, 'must be at most 10000');
 
 /** Those that nothing cancels, the earliest first. */
-export function standingFacts<F extends Fact>(facts: readonly F[]): (F & { at: string })[] {
+export function uncancelled<F extends Fact>(facts: readonly F[]): (F & { at: string })[] {
   const cancelled = new Set(facts.flatMap(({ cancels = [] }) => cancels));
   return sortBy(
     facts.filter((fact): fact is F & { at: string } => fact.at !== undefined && !cancelled.has(fact.id)),

@@ -1,7 +1,7 @@
 import { groupBy } from './lists';
 
 /** One way to tell that two entries are the same. */
-export interface Likeness<T> {
+export interface Matcher<T> {
   /** Entries with no key are never alike. */
   key(entry: T): string | false | undefined;
   provided?(incoming: T, known: T): boolean;
@@ -11,11 +11,11 @@ export interface Likeness<T> {
 export function pairUp<T, Known extends T>(
   incoming: readonly T[],
   known: readonly Known[],
-  likenesses: readonly Likeness<T>[],
+  matchers: readonly Matcher<T>[],
 ): Map<T, Known> {
   const pairs = new Map<T, Known>();
   const free = new Set(known);
-  for (const { key, provided } of likenesses) {
+  for (const { key, provided } of matchers) {
     if (free.size === 0 || pairs.size === incoming.length) break;
     const byKey = groupBy(free, key);
     for (const entry of incoming) {

@@ -14,7 +14,7 @@ const NAMED_SCOPES = new Map<string, ScopeType>([
   [SHOOT_LIST, 'shoot list'],
   [OUTBOX, 'outbox'],
 ]);
-export const STANDING_SCOPES: readonly string[] = [...NAMED_SCOPES.keys()];
+export const COMMON_SCOPES: readonly string[] = [...NAMED_SCOPES.keys()];
 
 /** The server tells members' outboxes apart as `outbox/ID`. */
 export function scopeType(scope: string): ScopeType {
@@ -33,7 +33,7 @@ export type Day = { readonly shoot: ModelTypes['shoot'] } & {
 };
 
 /** What a workspace keeps apart from any shoot. */
-export type Office = { readonly workspace: ModelTypes['workspace'] } & {
+export type Workspace = { readonly settings: ModelTypes['settings'] } & {
   readonly [C in CollectionIn<'workspace'>]: Rows<RecordOf<C>>;
 };
 
@@ -56,4 +56,4 @@ function withRoot<State>(tables: Tables, root: string): State | undefined {
 }
 
 export const asDay = (tables: Tables): Day | undefined => withRoot(tables, 'shoot');
-export const asOffice = (tables: Tables): Office | undefined => withRoot(tables, 'workspace');
+export const asWorkspace = (tables: Tables): Workspace | undefined => withRoot(tables, 'settings');

@@ -14,7 +14,7 @@ export interface Rows<R extends StoredRecord> {
   where<F extends keyof R>(field: F, value: R[F]): R[];
 }
 
-const MOST_OWN_CHANGES = 64;
+const MAX_OWN_CHANGES = 64;
 const stands = <R extends StoredRecord>(record: R | undefined): record is R => record !== undefined && !record.removed;
 
 /**
@@ -67,7 +67,7 @@ export class Table<R extends StoredRecord> implements Rows<R> {
     this.list = undefined;
     (this.changes ?? this.records).set(id, record);
     this.changed?.set(id, record);
-    if (!this.changes || this.changes.size <= MOST_OWN_CHANGES) return;
+    if (!this.changes || this.changes.size <= MAX_OWN_CHANGES) return;
 
     this.records = new IndexedRecords(new Map(this.records.byId));
     for (const change of this.changes) this.records.set(...change);

@@ -7,10 +7,10 @@ import type { Release } from './release';
 export function alertStaff(
   day: Day,
   { id, problem = '' }: Pick<Release, 'id' | 'problem'>,
-  { office, notify }: ActionContext,
+  { workspace, notify }: ActionContext,
 ): void {
   notify(
-    membersWith(office, STAFF).map((member) => member.id),
+    membersWith(workspace, STAFF).map((member) => member.id),
     {
       kind: 'release_problem',
       replaces: id,

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import type { ActionContext } from '../actions/context';
-import { defineAction, defineOfficeAction, IdOnly, Was } from '../actions/define-action';
+import { defineAction, defineWorkspaceAction, IdOnly, Was } from '../actions/define-action';
 import { memberName } from '../members/access';
 import { PRODUCERS, STAFF } from '../members/roles';
-import type { DayDraft } from '../records/draft';
 import { Email, Id, oneOf, ShortText } from '../records/fields';
 import { Refusal } from '../records/refusal';
+import type { MutableDay } from '../records/working-copy';
 import { toMs } from '../time';
 import { linkExpiry, type Release, ReleaseKind, releaseLinkJob, releaseName, SignerFields } from './release';
 import { knownSigner } from './signer';
@@ -22,7 +22,7 @@ const Wanted = SignerFields.partial().extend({
 });
 type Wanted = z.infer<typeof Wanted>;
 
-function addPending(day: DayDraft, wanted: Wanted, at: string): Release {
+function addPending(day: MutableDay, wanted: Wanted, at: string): Release {
   if (wanted.bookingId) day.bookings.require(wanted.bookingId);
   // A take that was undone meanwhile does not take the note of who was seen with it.
   if (wanted.takeId && !day.takes.getEvenRemoved(wanted.takeId)) day.takes.require(wanted.takeId);
@@ -36,12 +36,12 @@ function addPending(day: DayDraft, wanted: Wanted, at: string): Release {
 }
 
 /** The pending release that a link is about to open, made if need be. */
-function offer(day: DayDraft, wanted: Wanted, { at, actor, office }: ActionContext): Release {
+function offer(day: MutableDay, wanted: Wanted, { at, actor, workspace }: ActionContext): Release {
   const release = day.releases.get(wanted.id) ?? addPending(day, wanted, at);
   if (release.status !== 'pending') throw new Refusal('blocked', `${releaseName(release)} has already signed.`);
   return day.releases.update(release.id, {
     isMinor: release.isMinor || wanted.isMinor === true,
-    witness: { id: actor.id, name: memberName(office, actor.id) },
+    witness: { id: actor.id, name: memberName(workspace, actor.id) },
   });
 }
 
@@ -103,14 +103,14 @@ export const removeRelease = defineAction({
   },
 });
 
-export const setReleaseTerms = defineOfficeAction({
+export const setReleaseTerms = defineWorkspaceAction({
   type: 'releaseTerms.set',
   allowed: PRODUCERS,
   args: z.object({ kind: oneOf(TERMS_KINDS), text: TermsTemplate, was: Was }),
   describe: (_, { kind }) => `Edit the terms: ${TERMS_TITLES[kind]}`,
-  seen: (office, { kind }) => ({ text: termsTemplate(office, kind) }),
+  seen: (workspace, { kind }) => ({ text: termsTemplate(workspace, kind) }),
   wants: ({ text }) => ({ text }),
-  apply(office, { kind, text }) {
-    office.releaseTerms.put({ id: termsId(kind), kind, text });
+  apply(workspace, { kind, text }) {
+    workspace.releaseTerms.put({ id: termsId(kind), kind, text });
   },
 });

@@ -1,16 +1,16 @@
 import type { Booking } from '../check-in/booking';
-import type { DayDraft } from '../records/draft';
+import type { MutableDay } from '../records/working-copy';
 import type { Release } from './release';
 import { isSignedBy, signerOf } from './signer';
 
 // What happens to a person's releases when their booking changes.
 
-function pendingFor(day: DayDraft, bookingId: string): Release[] {
+function pendingFor(day: MutableDay, bookingId: string): Release[] {
   return day.releases.where('bookingId', bookingId).filter(({ status }) => status === 'pending');
 }
 
 /** That ends their links. Someone who was noted in a take must still sign. */
-export function dropPendingReleases(day: DayDraft, bookingId: string): void {
+export function dropPendingReleases(day: MutableDay, bookingId: string): void {
   for (const { id, takeId } of pendingFor(day, bookingId)) {
     if (takeId) day.releases.update(id, { bookingId: undefined });
     else day.releases.remove(id);
@@ -18,7 +18,7 @@ export function dropPendingReleases(day: DayDraft, bookingId: string): void {
 }
 
 /** A link that went to an address which has been corrected ends. */
-export function followContacts(day: DayDraft, before: Booking, after: Booking): void {
+export function followContacts(day: MutableDay, before: Booking, after: Booking): void {
   const [was, now] = [signerOf(before), signerOf(after)];
   for (const release of pendingFor(day, after.id)) {
     const { id, invitedEmail, linkGeneration = 0 } = release;
@@ -32,7 +32,7 @@ export function followContacts(day: DayDraft, before: Booking, after: Booking): 
 }
 
 /** Staff have said that it is the same person, so what they signed still counts. */
-export function followName(day: DayDraft, before: Booking, { id, personName }: Booking): void {
+export function followName(day: MutableDay, before: Booking, { id, personName }: Booking): void {
   if (before.personName === personName) return;
   for (const release of day.releases.where('bookingId', id)) {
     if (release.status === 'pending') day.releases.update(release.id, { signerName: personName });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { CalendarDate, Id, Name, TimeZone } from '../records/fields';
 import { Release } from './release';
 
-export const MOST_RELEASES_FOUND = 200;
+export const MAX_RELEASES_FOUND = 200;
 
 export const FoundReleases = z.object({
   total: z.int(),

@@ -3,10 +3,10 @@ import type { ActionContext } from '../actions/context';
 import { defineAction } from '../actions/define-action';
 import { memberName } from '../members/access';
 import { STAFF } from '../members/roles';
-import type { DayDraft } from '../records/draft';
 import { Id, Instant, oneOf, ShortText } from '../records/fields';
 import { pick } from '../records/lists';
 import { Refusal } from '../records/refusal';
+import type { MutableDay } from '../records/working-copy';
 import { dateIn } from '../time';
 import { alertStaff } from './alert-staff';
 import { copyAddress } from './copy';
@@ -29,12 +29,12 @@ const Signing = SignerFields.partial({ isMinor: true }).extend({
 });
 
 function sign(
-  day: DayDraft,
+  day: MutableDay,
   { consent: _, ...signing }: z.infer<typeof Signing> & Pick<Release, 'method'> & Partial<Release>,
   asked: Release | undefined,
   context: ActionContext,
 ): Release {
-  const { at, now, office, enqueue } = context;
+  const { at, now, workspace, enqueue } = context;
   const { id: shootId, title, date, timeZone } = day.shoot;
   const known = knownSigner(day, { ...signing, ...asked });
   const signer = {
@@ -54,7 +54,7 @@ function sign(
     status: 'signed',
     signedAt: at,
     receivedAt: now,
-    signedFor: { company: office.workspace.name, production: title, date },
+    signedFor: { company: workspace.settings.name, production: title, date },
   });
   if (disputedBooking(day, release))
     alertStaff(
@@ -75,13 +75,13 @@ export const signRelease = defineAction({
   args: Signing.extend({ kind: ReleaseKind.optional(), bookingId: Id.optional() }),
   describe: (_, { signerName }) => `Release signed by ${signerName}`,
   apply(day, signing, context) {
-    const { actor, office, newId } = context;
+    const { actor, workspace, newId } = context;
     const asked = day.releases.getEvenRemoved(signing.id) && day.releases.bringBack(signing.id);
     const booked = asked?.bookingId ?? signing.bookingId;
     // The booking may itself be waiting among the held actions.
     const bookingId = booked && day.bookings.getEvenRemoved(booked) && day.bookings.bringBack(booked).id;
     const second = asked && asked.status !== 'pending' && { id: newId('second signing'), secondSigningOf: asked.id };
-    const witness = { id: actor.id, name: memberName(office, actor.id) };
+    const witness = { id: actor.id, name: memberName(workspace, actor.id) };
     sign(day, { ...signing, ...second, bookingId, witness, method: 'on_device' }, asked, context);
   },
 });
@@ -104,7 +104,7 @@ export const signReleaseByLink = defineAction({
     if (asked.status !== 'pending')
       throw new Refusal('expired', 'Someone has just signed with this link. Ask the crew for a new one.');
     const release = sign(day, signing, asked, context);
-    if (release.terms !== termsFor(context.office, day, termsKindOf(release)))
+    if (release.terms !== termsFor(context.workspace, day, termsKindOf(release)))
       throw new Refusal('conflict', 'The terms have changed. Reload this page and read them again.');
   },
 });

@@ -1,8 +1,8 @@
 import type { Pixels } from '../files/read-png';
 
 const INK_DARKNESS = 0.3;
-const MOST_INK = 0.5;
-const SHORTEST_STROKE = { share: 0.07, pixels: 16 };
+const MAX_INK = 0.5;
+const MIN_STROKE = { share: 0.07, pixels: 16 };
 
 /** Why a drawing is no signature, in words that continue the field's name. Phone and server both ask this. */
 export function signatureProblem(pixels: Pixels | undefined): string | undefined {
@@ -21,11 +21,11 @@ export function signatureProblem(pixels: Pixels | undefined): string | undefined
     rows.add(Math.floor(pixel / width));
   }
   if (ink === 0) return 'is required';
-  if (ink > MOST_INK * width * height) return 'is filled in, not written. Clear it and sign again';
+  if (ink > MAX_INK * width * height) return 'is filled in, not written. Clear it and sign again';
 
   const long = Math.max(columns.size, rows.size);
   const short = Math.min(columns.size, rows.size);
-  const tiny = long < Math.max(SHORTEST_STROKE.pixels, SHORTEST_STROKE.share * Math.max(width, height));
+  const tiny = long < Math.max(MIN_STROKE.pixels, MIN_STROKE.share * Math.max(width, height));
   const blot = long < 1.5 * short && ink > 0.7 * long * short;
   return tiny || blot ? 'is only a dot. Sign across the box' : undefined;
 }

@@ -5,7 +5,7 @@ import { effectiveMinutes } from '../schedule/projection';
 import { minutesBetween } from '../time';
 import type { Proposal, Situation } from './what-if';
 
-const SHORTEST_LUNCH_MINUTES = 30;
+const MIN_LUNCH_MINUTES = 30;
 /** Nobody is sent to lunch longer than this before it is due. */
 const MAX_MINUTES_EARLY = 180;
 /** Nor does a scene break for lunch longer than this before it is planned or due. */
@@ -45,9 +45,7 @@ export function lunchMoves(situation: Situation, before: Outlook): Proposal[] {
 
 export function shorterLunch({ day }: Situation, { remaining }: Outlook): Proposal[] {
   const lunch = remaining.find(({ block }) => block.type === 'lunch')?.block;
-  const minutes = lunch ? SHORTEST_LUNCH_MINUTES - effectiveMinutes(day, lunch) : 0;
+  const minutes = lunch ? MIN_LUNCH_MINUTES - effectiveMinutes(day, lunch) : 0;
   if (!lunch || minutes >= 0) return [];
-  return [
-    { changes: [`A ${SHORTEST_LUNCH_MINUTES}-minute lunch`], step: step('block.extend', { id: lunch.id, minutes }) },
-  ];
+  return [{ changes: [`A ${MIN_LUNCH_MINUTES}-minute lunch`], step: step('block.extend', { id: lunch.id, minutes }) }];
 }

@@ -5,7 +5,7 @@ import type { ShowClock } from '../deadlines/wording';
 import { sortBy, sum } from '../records/lists';
 import { type Block, blockTitle } from '../schedule/block';
 import { forecastMinute } from '../schedule/forecast';
-import { effectiveMinutes, project } from '../schedule/projection';
+import { effectiveMinutes, projectionOf } from '../schedule/projection';
 import { remainingWork } from '../schedule/remaining';
 import { unfinishedShotsOf } from '../schedule/running-order';
 import type { Shot } from '../schedule/shot';
@@ -18,7 +18,7 @@ import { type Consequence, consequenceOf } from './consequence';
 import { lunchMoves, shorterLunch } from './lunch-plans';
 import type { Proposal, Situation } from './what-if';
 
-const MOST_PLANS = 3;
+const MAX_PLANS = 3;
 
 export interface Plan extends Proposal {
   consequence: Consequence;
@@ -91,7 +91,7 @@ function* proposals(situation: Situation, { prospects }: Outlook): Generator<Pro
     shortenings,
   );
 
-  for (let made = 0; made < MOST_PLANS; made++) {
+  for (let made = 0; made < MAX_PLANS; made++) {
     const cuts = bestCuts(shortenings, deadlines, since, minute);
     if (cuts.length > 0) yield proposalFrom(situation, cuts);
     const longest = sortBy(lostIn(cuts), ({ plannedMinutes }) => plannedMinutes).pop();
@@ -123,7 +123,7 @@ export function describeKnockOn(
   if (!nextDay || !after.nextDay) return undefined;
   const date = formatDate(nextDay.shoot.date, 'short');
   if (after.nextDay.shots === nextDay.shots) return `${date} is unchanged.`;
-  const { wrap, minutesBehind } = project(after.nextDay);
+  const { wrap, minutesBehind } = projectionOf(after.nextDay);
   const spare = minutesBetween(wrap, nextDay.shoot.wrapTime);
   return `${date} then ends ${clock(wrap)}, ${minutesBehind > 0 ? `${formatMinutes(minutesBehind)} past` : spare > 0 ? `${formatMinutes(spare)} before` : 'right on'} its wrap.`;
 }

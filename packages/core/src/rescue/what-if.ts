@@ -3,7 +3,7 @@ import type { Step } from '../actions/envelope';
 import { ScratchWorld } from '../actions/scratch-world';
 import { emptyTables } from '../model/collections';
 import { runAction } from '../model/run-action';
-import { asDay, type Day, type Office, type Tables, WORKSPACE } from '../records/scopes';
+import { asDay, type Day, type Tables, WORKSPACE, type Workspace } from '../records/scopes';
 import { toIso } from '../time';
 
 /** A day as one person sees it at one moment. */
@@ -11,7 +11,7 @@ export interface Situation {
   day: Day;
   /** Where shots are carried to, and whose call the crew must be rested for. */
   nextDay?: Day;
-  office: Office;
+  workspace: Workspace;
   actor: Actor;
   now: number;
 }
@@ -25,15 +25,15 @@ export interface Proposal {
 
 /** The situation after an action, by running the action itself on a copy. Nothing, if it would be refused. */
 export function whatIf(situation: Situation, step: Step): Situation | undefined {
-  const { day, nextDay, office, actor, now } = situation;
+  const { day, nextDay, workspace, actor, now } = situation;
   const scopes = new Map<string | undefined, unknown>([
-    [WORKSPACE, office],
+    [WORKSPACE, workspace],
     [day.shoot.id, day],
     [nextDay?.shoot.id, nextDay],
   ]);
   const world = new ScratchWorld((scope) => (scopes.get(scope) as Tables | undefined) ?? emptyTables());
   const at = toIso(now);
   const { status } = runAction(world, { ...step, id: day.shoot.id, shootId: day.shoot.id, at }, { actor, now: at });
-  const after = (before: Day): Day => asDay(world.draft(before.shoot.id).tables) ?? before;
+  const after = (before: Day): Day => asDay(world.workingCopy(before.shoot.id).tables) ?? before;
   return status === 'applied' ? { ...situation, day: after(day), nextDay: nextDay && after(nextDay) } : undefined;
 }

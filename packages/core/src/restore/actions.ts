@@ -1,8 +1,8 @@
 import { defineAction, IdOnly } from '../actions/define-action';
 import { membersWith } from '../members/access';
 import { PRODUCERS } from '../members/roles';
+import { applyHeld } from '../wrap/decide-held';
 import { HeldAction } from '../wrap/held-action';
-import { applyHeld } from '../wrap/settle-held';
 
 const BY_SERVER = { allowed: ['system'], final: true, afterLock: true } as const;
 
@@ -11,10 +11,10 @@ export const holdSentBack = defineAction({
   type: 'restore.hold',
   args: HeldAction.pick({ id: true, actionJson: true, actor: true, summary: true, sentBack: true }),
   describe: (_, { summary }) => `Hold “${summary}”`,
-  apply({ shoot, heldActions }, held, { now, office, notify }) {
+  apply({ shoot, heldActions }, held, { now, workspace, notify }) {
     heldActions.put({ ...held, order: heldActions.size, arrivedAt: now, status: 'held' });
     notify(
-      membersWith(office, PRODUCERS).map(({ id }) => id),
+      membersWith(workspace, PRODUCERS).map(({ id }) => id),
       {
         kind: 'change_held',
         replaces: shoot.id,

@@ -1,4 +1,4 @@
-import type { DayDraft } from '../records/draft';
+import type { MutableDay } from '../records/working-copy';
 import { laterOf, minutesBetween } from '../time';
 import { type Block, isRunning, isUntouched } from './block';
 import { blocksJumped, moveUp } from './move-up';
@@ -8,12 +8,12 @@ import { stopShot } from './stop-shot';
 
 // How blocks start and stop. Several actions lead to each of these.
 
-function leaveShots(day: DayDraft, at: string, isLeft: (shot: Shot) => boolean): void {
+function leaveShots(day: MutableDay, at: string, isLeft: (shot: Shot) => boolean): void {
   for (const shot of day.shots.where('status', 'rolling'))
     if (isLeft(shot) && (shot.clockStartedAt ?? at) <= at) stopShot(day, shot, at, { status: 'todo' });
 }
 
-export function closeBlock(day: DayDraft, block: Block, at: string, inferred = false): void {
+export function closeBlock(day: MutableDay, block: Block, at: string, inferred = false): void {
   leaveShots(day, at, ({ blockId }) => blockId === block.id);
   day.blocks.update(block.id, { actualEnd: laterOf(at, block.actualStart ?? at), endInferred: inferred || undefined });
 }
@@ -23,7 +23,7 @@ function startsAfter({ actualStart, resumedAt }: Block, at: string): string[] {
 }
 
 /** Ends the running block, and every earlier one with no unfinished shots. */
-function closeOthers(day: DayDraft, starting: Block, at: string): void {
+function closeOthers(day: MutableDay, starting: Block, at: string): void {
   const blocks = workBlocks(day);
   const position = blocks.findIndex(({ id }) => id === starting.id);
   for (const [index, other] of blocks.entries()) {
@@ -35,7 +35,7 @@ function closeOthers(day: DayDraft, starting: Block, at: string): void {
 }
 
 /** Starts a block, or goes back into one that has ended. */
-export function openBlock(day: DayDraft, block: Block, at: string): void {
+export function openBlock(day: MutableDay, block: Block, at: string): void {
   if (isRunning(block)) return;
   const { id, actualStart, actualEnd, excusedMinutes = 0 } = block;
 

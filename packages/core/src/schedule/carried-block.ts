@@ -1,10 +1,10 @@
 import { defineTrigger } from '../actions/define-trigger';
 import { SAME_PERSON } from '../check-in/same-person';
-import type { DayDraft } from '../records/draft';
 import { deriveId } from '../records/ids';
 import { including, pick, sum, without } from '../records/lists';
 import { pairUp } from '../records/pair-up';
 import type { Day } from '../records/scopes';
+import type { MutableDay } from '../records/working-copy';
 import { SAME_PLACE } from '../shoots/same-place';
 import { type Block, blockTitle } from './block';
 import { nextFreeSlot } from './next-free-slot';
@@ -23,13 +23,13 @@ export function sameScene(day: Day, scene: Pick<Block, 'type' | 'sceneLabel' | '
 }
 
 /** Puts those of a scene's cast who are booked on the other day in its block there. */
-export function copyCast(from: Day, blockId: string, to: DayDraft, toBlockId: string): void {
+export function copyCast(from: Day, blockId: string, to: MutableDay, toBlockId: string): void {
   const cast = from.bookings.all().filter(({ blockIds }) => blockIds?.includes(blockId));
   for (const { id, blockIds } of pairUp(cast, to.bookings.all(), SAME_PERSON).values())
     to.bookings.update(id, { blockIds: including(blockIds, toBlockId) });
 }
 
-function copyPlace(from: Day, scene: Block, to: DayDraft): string | undefined {
+function copyPlace(from: Day, scene: Block, to: MutableDay): string | undefined {
   const place = placeOf(from, scene);
   if (!place) return undefined;
   const [known] = pairUp([place], to.locations.all(), SAME_PLACE).values();
@@ -37,7 +37,7 @@ function copyPlace(from: Day, scene: Block, to: DayDraft): string | undefined {
 }
 
 /** Where a scene's shots land on another day: in its block there, or in a new one after that day's last. */
-export function blockForCarried(from: Day, scene: Block, to: DayDraft): Block {
+export function blockForCarried(from: Day, scene: Block, to: MutableDay): Block {
   const named = scene.sceneLabel ?? scene.sceneNumber;
   // Derived, so that two phones carrying shots offline make the same block.
   const id = deriveId(to.shoot.id, scene.id);
@@ -60,7 +60,7 @@ export function blockForCarried(from: Day, scene: Block, to: DayDraft): Block {
 }
 
 /** Removes the block with what came along with it. */
-function removeCarriedBlock(day: DayDraft, { id, locationId }: Block): void {
+function removeCarriedBlock(day: MutableDay, { id, locationId }: Block): void {
   day.blocks.remove(id);
   for (const booking of day.bookings.all().filter(({ blockIds }) => blockIds?.includes(id)))
     day.bookings.update(booking.id, { blockIds: without(booking.blockIds, id) });

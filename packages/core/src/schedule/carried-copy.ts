@@ -1,17 +1,17 @@
 import type { ActionContext } from '../actions/context';
 import { defineTrigger } from '../actions/define-trigger';
 import { memberName } from '../members/access';
-import type { DayDraft } from '../records/draft';
 import { deriveId } from '../records/ids';
 import { orderAfter } from '../records/order';
 import { Refusal } from '../records/refusal';
+import type { MutableDay } from '../records/working-copy';
 import { line } from '../text';
 import { blockForCarried } from './carried-block';
 import { makeRoom } from './make-room';
 import { planOf, type Shot } from './shot';
 import { loseShot } from './stop-shot';
 
-function land(day: DayDraft, shot: Shot, toShootId: string, context: ActionContext): void {
+function land(day: MutableDay, shot: Shot, toShootId: string, context: ActionContext): void {
   // A shooter who undoes their tick may not see that day, and their device does not hold it.
   const target = context.day(toShootId, { evenRemoved: true });
   if (!target.shoot) return;
@@ -28,7 +28,7 @@ function land(day: DayDraft, shot: Shot, toShootId: string, context: ActionConte
     id,
     blockId: block.id,
     order: orderAfter(target.shots.where('blockId', block.id)),
-    shooterId: context.office.members.get(shot.shooterId)?.id,
+    shooterId: context.workspace.members.get(shot.shooterId)?.id,
     lastChance: undefined,
     status: 'todo',
     extraMinutes: 0,
@@ -50,14 +50,14 @@ function withdraw(shotId: string, fromShootId: string, got: boolean, context: Ac
   if (copy.carriedToShootId) withdraw(copy.id, copy.carriedToShootId, got, context);
   if (target.shoot?.status === 'locked') return;
 
-  const settled = { carriedToShootId: undefined, carriedBy: undefined };
+  const notCarried = { carriedToShootId: undefined, carriedBy: undefined };
   if (!begun) {
-    target.shots.put({ ...copy, ...settled, status: 'todo', removed: true });
+    target.shots.put({ ...copy, ...notCarried, status: 'todo', removed: true });
     if (target.shoot && !copy.removed) makeRoom(target, copy.blockId, -copy.plannedMinutes);
     return;
   }
   // It stays on that day's record, as a shot of its own.
-  const own = { ...settled, carriedFromShotId: undefined };
+  const own = { ...notCarried, carriedFromShotId: undefined };
   if (copy.status === 'done') target.shots.update(copy.id, own);
   else loseShot(target, copy, context.at, { ...own, status: 'dropped' });
 }
@@ -67,12 +67,12 @@ const NEWS: Partial<Record<Shot['status'], string>> = {
   carried_over: 'is carried over again',
 };
 
-function tellCarrier(day: DayDraft, carrier: string, shot: Shot, { notify, office, actor }: ActionContext): void {
+function tellCarrier(day: MutableDay, carrier: string, shot: Shot, { notify, workspace, actor }: ActionContext): void {
   notify([carrier], {
     kind: 'carry_changed',
     replaces: shot.id,
     title: `${shot.label.slice(0, 150)} ${NEWS[shot.status] ?? 'is no longer carried over'}`,
-    body: line(memberName(office, actor.id), day.shoot.title),
+    body: line(memberName(workspace, actor.id), day.shoot.title),
     shootId: day.shoot.id,
     subjectId: shot.blockId,
   });

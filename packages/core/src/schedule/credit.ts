@@ -1,24 +1,25 @@
 import type { Actor } from '../actions/context';
-import type { Day, Office } from '../records/scopes';
+import type { Day, Workspace } from '../records/scopes';
 import type { Shot } from './shot';
 import { type Tick, ticksOf } from './tick';
 
-const isShooter = (office: Office, memberId: string): boolean => office.members.get(memberId)?.role === 'shooter';
+const isShooter = (workspace: Workspace, memberId: string): boolean =>
+  workspace.members.get(memberId)?.role === 'shooter';
 
 /** A shooter by role, or staff who have been given shots here. */
-export function holdsACamera(office: Office, day: Day, memberId: string): boolean {
-  return isShooter(office, memberId) || (day.shoot.shooterIds?.includes(memberId) ?? false);
+export function holdsACamera(workspace: Workspace, day: Day, memberId: string): boolean {
+  return isShooter(workspace, memberId) || (day.shoot.shooterIds?.includes(memberId) ?? false);
 }
 
 /** Who would have the credit if this member ticked the shot now. Staff with no camera tick it off for its shooter. */
-export function usualCredit(office: Office, day: Day, memberId: string, { shooterId }: Shot): string | undefined {
-  return holdsACamera(office, day, memberId) ? memberId : shooterId;
+export function usualCredit(workspace: Workspace, day: Day, memberId: string, { shooterId }: Shot): string | undefined {
+  return holdsACamera(workspace, day, memberId) ? memberId : shooterId;
 }
 
 /** Everyone who got the shot, or until someone has, its shooter. `undefined` stands for nobody. */
-export function shootersOf(office: Office, day: Day, shot: Shot): (string | undefined)[] {
+export function shootersOf(workspace: Workspace, day: Day, shot: Shot): (string | undefined)[] {
   const credits = shot.status === 'done' ? ticksOf(day, shot.id) : [];
-  const shooterIds = credits.flatMap(({ shooterId, by }) => shooterId ?? (isShooter(office, by) ? by : []));
+  const shooterIds = credits.flatMap(({ shooterId, by }) => shooterId ?? (isShooter(workspace, by) ? by : []));
   return shooterIds.length > 0 ? [...new Set(shooterIds)] : [shot.shooterId];
 }
 

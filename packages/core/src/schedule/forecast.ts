@@ -2,7 +2,7 @@ import type { Day } from '../records/scopes';
 import { floorToMinute, MINUTE, toMs } from '../time';
 import type { Block } from './block';
 import { lastWorked } from './last-worked';
-import { clashMinutes, effectiveMinutes, project, type Slot, type Timing, timingOf } from './projection';
+import { clashMinutes, effectiveMinutes, projectionOf, type Slot, type Timing, timingOf } from './projection';
 import { remainingWork } from './remaining';
 import { workBlocks } from './running-order';
 import { endOf, LONG_AGO, startOf, workloadOf } from './workload';
@@ -24,7 +24,7 @@ export function pastSlot(day: Day, block: Block): Slot {
 
 /** The schedule "by the clock": unlike the projection, it sees a block that is overrunning now, and every shot left. */
 export function forecast(day: Day, now: number): Timing {
-  if (day.shoot.status === 'planned') return project(day);
+  if (day.shoot.status === 'planned') return projectionOf(day);
   const minute = forecastMinute(day, now);
   const { blocks, leftBehind, since } = remainingWork(day);
   const remaining = new Map<Block, Slot>();

@@ -1,10 +1,10 @@
+import { memoize } from '../records/memoize';
 import type { RecordOf } from '../records/model-types';
-import { remembered } from '../records/remembered';
 import type { Day } from '../records/scopes';
 import { floorToMinute, laterOf } from '../time';
 import { type Block, realEnd } from './block';
 
-const lastTakes = remembered((takes: readonly RecordOf<'takes'>[]) => {
+const lastTakes = memoize((takes: readonly RecordOf<'takes'>[]) => {
   const byShot = new Map<string, string>();
   for (const { shotId, rolledAt, cutAt = rolledAt } of takes)
     byShot.set(shotId, laterOf(cutAt, byShot.get(shotId) ?? ''));

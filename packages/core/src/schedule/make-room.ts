@@ -1,7 +1,7 @@
-import type { DayDraft } from '../records/draft';
+import type { MutableDay } from '../records/working-copy';
 
 /** Work that arrives or leaves changes its block's length, unless shooters work side by side. */
-export function makeRoom(day: DayDraft, blockId: string, minutes: number): void {
+export function makeRoom(day: MutableDay, blockId: string, minutes: number): void {
   const block = day.blocks.get(blockId);
   if (block && day.shoot.type === 'production' && !block.holdsCarried)
     day.blocks.update(blockId, { extraMinutes: block.extraMinutes + minutes });

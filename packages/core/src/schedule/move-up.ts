@@ -1,6 +1,6 @@
-import type { DayDraft } from '../records/draft';
 import { renumber, reordered } from '../records/order';
 import type { Day } from '../records/scopes';
+import type { MutableDay } from '../records/working-copy';
 import { type Moment, minutesLater, toMs } from '../time';
 import { type Block, isUntouched } from './block';
 import { runningBlock, shotsOf, workBlocks } from './running-order';
@@ -40,7 +40,7 @@ export function blocksDisplaced(day: Day, blockId: string, at: Moment, beforeId?
 }
 
 /** Gives `block` the place and time of the first of `displaced`, which all move later by its length. */
-export function moveUp(day: DayDraft, block: Block, displaced: readonly Block[]): void {
+export function moveUp(day: MutableDay, block: Block, displaced: readonly Block[]): void {
   const [first] = displaced;
   if (!first) return;
   const retime = ({ id, originalStart, plannedStart }: Block, to: string): Block =>

@@ -53,7 +53,7 @@ export function timingOf(day: Day, work: Slot[], end: number): Timing {
 }
 
 /** The schedule by its planned lengths and recorded ends. It takes no notice of the clock. */
-export function project(day: Day): Timing {
+export function projectionOf(day: Day): Timing {
   let previousEnd = Number.NEGATIVE_INFINITY;
   const slots = workBlocks(day).map((block, index): Slot => {
     const { plannedStart, actualStart = plannedStart, actualEnd } = block;

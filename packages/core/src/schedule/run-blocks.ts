@@ -1,10 +1,10 @@
 import { defineAction, IdAndWas, IdOnly } from '../actions/define-action';
 import { defineEdit } from '../actions/define-edit';
 import { STAFF } from '../members/roles';
-import type { DayDraft } from '../records/draft';
 import { Id, Instant } from '../records/fields';
 import { pick } from '../records/lists';
 import { Refusal } from '../records/refusal';
+import type { MutableDay } from '../records/working-copy';
 import { minutesLater, toMs } from '../time';
 import { type Block, BlockTimes, blockTitle, isUntouched, realEnd } from './block';
 import { closeBlock, openBlock } from './block-progress';
@@ -13,7 +13,7 @@ import { effectiveMinutes } from './projection';
 import { openShot } from './shot-progress';
 import { shotsToGet } from './workload';
 
-function workBlock(day: DayDraft, id: string): Block {
+function workBlock(day: MutableDay, id: string): Block {
   const block = day.blocks.require(id);
   if (block.type === 'wrap') throw new Refusal('blocked', 'Wrap is a fixed time. End the last block instead.');
   return block;

@@ -1,10 +1,10 @@
 import { sortBy } from '../records/lists';
-import { remembered } from '../records/remembered';
+import { memoize } from '../records/memoize';
 import type { Day } from '../records/scopes';
 import { type Block, isRunning } from './block';
 import { isUnfinished, type Shot } from './shot';
 
-const inOrder = remembered((blocks: readonly Block[]) =>
+const inOrder = memoize((blocks: readonly Block[]) =>
   sortBy(
     blocks,
     (block) => (block.type === 'wrap' ? 1 : 0),

@@ -1,5 +1,5 @@
 import type { ActionContext } from '../actions/context';
-import type { DayDraft } from '../records/draft';
+import type { MutableDay } from '../records/working-copy';
 import { SECOND, toMs } from '../time';
 import { closeBlock, openBlock } from './block-progress';
 import { runningBlock } from './running-order';
@@ -12,7 +12,7 @@ import type { Tick } from './tick';
 
 /** What happened on set outranks a carry or a drop that was made meanwhile. */
 export function completeShot(
-  day: DayDraft,
+  day: MutableDay,
   shot: Shot,
   { at, actor, newId }: ActionContext,
   fields: Pick<Tick, 'shooterId' | 'byApproval'>,
@@ -22,12 +22,12 @@ export function completeShot(
     stopShot(day, shot, at, { status: 'done', carriedToShootId: undefined, carriedBy: undefined });
 }
 
-export function cancelTicks(day: DayDraft, shotId: string, cancels: string[], { actor, newId }: ActionContext): void {
+export function cancelTicks(day: MutableDay, shotId: string, cancels: string[], { actor, newId }: ActionContext): void {
   if (cancels.length > 0) day.ticks.put({ id: newId('tick'), shotId, by: actor.id, cancels });
 }
 
 /** Starts a shot's clock, and with it the shot's block. A pickup never restarts a block that has ended. */
-export function openShot(day: DayDraft, shot: Shot, at: string): void {
+export function openShot(day: MutableDay, shot: Shot, at: string): void {
   const block = day.blocks.bringBack(shot.blockId);
   if (!block.actualEnd) openBlock(day, block, at);
   if (shot.status !== 'todo') return;

@@ -80,7 +80,7 @@ export function planOf(shot: Shot): z.infer<typeof ShotFields> {
   return pick(shot, ShotFields.keyof().options);
 }
 
-export function alreadySettled(shot: Shot): Refusal {
+export function alreadyFinished(shot: Shot): Refusal {
   return new Refusal('blocked', `${shot.label} is already ${SHOT_STATUS_LABELS[shot.status].toLowerCase()}.`);
 }
 

@@ -2,7 +2,7 @@ import { defineCollection, type Invariants } from '../records/collection';
 import type { Rows } from '../records/table';
 import type { Shoot } from '../shoots/shoot';
 import type { Block } from './block';
-import { alreadySettled, isLost, isUnfinished, Shot, ShotFields } from './shot';
+import { alreadyFinished, isLost, isUnfinished, Shot, ShotFields } from './shot';
 import { usedExtension } from './shot-clock';
 
 const invariants: Invariants<Shot, { shoot: Shoot; blocks: Rows<Block>; shots: Rows<Shot> }> = {
@@ -14,7 +14,7 @@ const invariants: Invariants<Shot, { shoot: Shoot; blocks: Rows<Block>; shots: R
     return other && `${other.label} is being shot now, and one shot runs at a time.`;
   },
   lostKeepsOnlyUsedTime: (shot) =>
-    isLost(shot) && shot.extraMinutes !== usedExtension(shot, 0) ? alreadySettled(shot).message : undefined,
+    isLost(shot) && shot.extraMinutes !== usedExtension(shot, 0) ? alreadyFinished(shot).message : undefined,
   owedOnce(shot, day, otherDay) {
     const { carriedFromShootId, carriedFromShotId } = shot;
     if (!carriedFromShootId || !carriedFromShotId || !isUnfinished(shot)) return undefined;

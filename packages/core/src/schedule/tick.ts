@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineCollection } from '../records/collection';
-import { Fact, standingFacts } from '../records/facts';
+import { Fact, uncancelled } from '../records/facts';
 import { Id } from '../records/fields';
 import type { Rows } from '../records/table';
 
@@ -16,7 +16,7 @@ export type Tick = z.infer<typeof Tick>;
 
 /** A shot's ticks that stand, the earliest first. It is done for as long as there is one. */
 export function ticksOf(day: { ticks: Rows<Tick> }, shotId: string): (Tick & { at: string })[] {
-  return standingFacts(day.ticks.where('shotId', shotId));
+  return uncancelled(day.ticks.where('shotId', shotId));
 }
 
 export const ticks = defineCollection({

@@ -16,8 +16,12 @@ export const createShoot = defineAction({
   afterLock: true,
   args: ShootFields.omit({ mainLocationId: true }).partial({ currency: true, timeZone: true, type: true }),
   describe: (_, { title }) => `Create ${title}`,
-  apply(day, fields, { shootId = '', office, now, newId, run }) {
-    const { currency = office.workspace.currency, timeZone = office.workspace.timeZone, type = 'production' } = fields;
+  apply(day, fields, { shootId = '', workspace, now, newId, run }) {
+    const {
+      currency = workspace.settings.currency,
+      timeZone = workspace.settings.timeZone,
+      type = 'production',
+    } = fields;
     day.shoots.add({ ...fields, id: shootId, type, currency, timeZone, status: 'planned', updatedAt: now });
     day.blocks.add({
       id: newId('wrap'),

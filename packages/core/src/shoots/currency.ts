@@ -1,9 +1,9 @@
 import type { Actor } from '../actions/context';
 import { PRODUCERS } from '../members/roles';
 import { currencyDigits, formatMoney } from '../money';
-import { type DayDraft, editorOf } from '../records/draft';
 import type { CollectionIn } from '../records/model-types';
 import { notAllowed, Refusal } from '../records/refusal';
+import { editorOf, type MutableDay } from '../records/working-copy';
 
 const AMOUNTS: [collection: CollectionIn<'shoot'>, field: string][] = [
   ['budgetCategories', 'planned'],
@@ -17,7 +17,7 @@ const MAX_DIGITS = 4;
 const scaleOf = (currency: string): number => 10 ** (MAX_DIGITS - currencyDigits(currency));
 
 /** Nothing is converted: 500 stays 500. What was asked for or decided must keep its currency. */
-export function keepFigures(day: DayDraft, from: string, actor: Actor): void {
+export function keepFigures(day: MutableDay, from: string, actor: Actor): void {
   if (!PRODUCERS.some((role) => role === actor.role)) throw notAllowed();
   if (day.budgetChanges.size > 0)
     throw new Refusal('blocked', 'The currency cannot change once there are budget changes.');

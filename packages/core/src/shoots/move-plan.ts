@@ -1,4 +1,4 @@
-import { collectionsOf, type DayDraft } from '../records/draft';
+import { collectionsOf, type MutableDay } from '../records/working-copy';
 import { clockIn, dateIn, daysBetween, daysLater, instantAt } from '../time';
 import type { Shoot } from './shoot';
 
@@ -11,7 +11,7 @@ export function keepClockTime(instant: string, from: DateAndZone, to: DateAndZon
 }
 
 /** Moves every planned time after the shoot's date or zone has changed. What really happened stays put. */
-export function movePlan(day: DayDraft, from: DateAndZone): void {
+export function movePlan(day: MutableDay, from: DateAndZone): void {
   const to = day.shoot;
   for (const [, editor] of collectionsOf(day, 'shoot')) {
     const { plannedTimes } = editor.collection;

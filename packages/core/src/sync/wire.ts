@@ -7,9 +7,9 @@ import { REFUSAL_STATUS, type RefusalCode } from '../records/refusal';
 export const WORKSPACE_HEADER = 'x-workspace-id';
 export const SERVER_TIME_HEADER = 'x-server-time';
 export const ZONE_TABLE_HEADER = 'x-zone-table';
-export const MOST_ACTIONS_A_REQUEST = 2000;
-export const MOST_BYTES_A_REQUEST = 12 * 1024 * 1024;
-export const MOST_BYTES_A_LIVE_MESSAGE = 64 * 1024;
+export const MAX_ACTIONS_PER_REQUEST = 2000;
+export const MAX_BYTES_PER_REQUEST = 12 * 1024 * 1024;
+export const MAX_BYTES_PER_LIVE_MESSAGE = 64 * 1024;
 export const HEARTBEAT_MS = 25_000;
 
 const Code = z.enum(Object.keys(REFUSAL_STATUS) as RefusalCode[]);

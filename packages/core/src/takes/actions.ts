@@ -2,28 +2,28 @@ import type { ActionContext } from '../actions/context';
 import { defineAction, IdAndWas, IdOnly } from '../actions/define-action';
 import { defineEdit } from '../actions/define-edit';
 import { STAFF } from '../members/roles';
-import type { DayDraft } from '../records/draft';
 import { Id } from '../records/fields';
 import { idsOf, pick } from '../records/lists';
+import type { MutableDay } from '../records/working-copy';
 import { cancelTicks, completeShot, openShot } from '../schedule/shot-progress';
 import { ticksOf } from '../schedule/tick';
 import { laterOf } from '../time';
 import { approvedTake, nextTakeNumber, openTake } from './slate';
 import { type Take, TakeFields, TakeMark, TakeNumber } from './take';
 
-function takeName(day: DayDraft, id: string): string {
+function takeName(day: MutableDay, id: string): string {
   const { shotId, number } = day.takes.require(id);
   return `${day.shots.require(shotId).label} take ${number}`;
 }
 
 /** A take that is both cut and approved, in either order, finishes its shot. */
-function finishIfInTheCan(day: DayDraft, take: Take, context: ActionContext): void {
+function finishIfInTheCan(day: MutableDay, take: Take, context: ActionContext): void {
   if (take.approved && take.cutAt && !ticksOf(day, take.shotId).some(({ byApproval }) => byApproval))
     completeShot(day, day.shots.require(take.shotId), context, { byApproval: true });
 }
 
 /** The tick that an approval gave goes with it, and so does the "Next shot" with which its author moved on. */
-function withdrawApproval(day: DayDraft, shotId: string, context: ActionContext): void {
+function withdrawApproval(day: MutableDay, shotId: string, context: ActionContext): void {
   const ticks = ticksOf(day, shotId);
   const approval = ticks.find(({ byApproval }) => byApproval);
   if (!approval) return;

@@ -4,7 +4,7 @@ import { realEnd } from '../schedule/block';
 import { generalCall } from '../schedule/day-time';
 import { orderedShots, workBlocks } from '../schedule/running-order';
 import { isUnfinished, type Shot } from '../schedule/shot';
-import { stillOnSite } from '../times/timesheet';
+import { stillOnSite } from '../time-cards/timesheet';
 
 /** The figures of a daily production report. A time that nobody recorded is left out, never guessed. */
 export interface DaySummary {

@@ -2,24 +2,24 @@ import type { ActionContext } from '../actions/context';
 import type { Envelope } from '../actions/envelope';
 import { membersWith } from '../members/access';
 import { PRODUCERS } from '../members/roles';
-import type { DayDraft } from '../records/draft';
 import { Refusal } from '../records/refusal';
+import type { MutableDay } from '../records/working-copy';
 import { count } from '../text';
 
 export const HELD_MESSAGE =
   'The day was locked first. This is held for the producer, who can reopen the day and apply it.';
 
 // It is kept as one record, and a MongoDB document holds 16 MB.
-const LONGEST_HELD = 5_000_000;
+const MAX_HELD_LENGTH = 5_000_000;
 
 export function hold(
-  day: DayDraft,
+  day: MutableDay,
   action: Envelope,
   summary: string,
-  { actor, now, office, notify }: ActionContext,
+  { actor, now, workspace, notify }: ActionContext,
 ): void {
   const actionJson = JSON.stringify(action);
-  if (actionJson.length > LONGEST_HELD)
+  if (actionJson.length > MAX_HELD_LENGTH)
     throw new Refusal('too_large', 'The day is locked, and this change is too large to be held.');
   day.heldActions.put({
     id: action.id,
@@ -31,7 +31,7 @@ export function hold(
     status: 'held',
   });
   notify(
-    membersWith(office, PRODUCERS).map(({ id }) => id),
+    membersWith(workspace, PRODUCERS).map(({ id }) => id),
     {
       kind: 'change_held',
       replaces: day.shoot.id,

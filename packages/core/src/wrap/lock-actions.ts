@@ -6,9 +6,9 @@ import { Refusal } from '../records/refusal';
 import { hasBegun } from '../schedule/going-live';
 import { line } from '../text';
 import { toMs } from '../time';
+import { applyHeld, decideHeld, tellOfApplied } from './decide-held';
 import { LockRequest } from './lock-request';
 import { deliveriesFor } from './report-readers';
-import { applyHeld, settle, tellOfApplied } from './settle-held';
 import { type WrapWarning, wrapWarnings } from './warnings';
 import { wrapReportJob } from './wrap-report';
 
@@ -27,10 +27,10 @@ export const lockShoot = defineAction({
     lastHeard: z.record(Id, Instant).default({}).describe('By member. The lock route fills it in.'),
   }),
   describe: () => 'Lock the day',
-  apply(day, { overrideWarnings, lastHeard, ...request }, { actor, now, office, newId, enqueue }) {
+  apply(day, { overrideWarnings, lastHeard, ...request }, { actor, now, workspace, newId, enqueue }) {
     const shootId = day.shoot.id;
     if (day.shoot.status === 'locked') return;
-    const heard = { office, actorId: actor.id, now: toMs(now), lastHeard: new Map(Object.entries(lastHeard)) };
+    const heard = { workspace, actorId: actor.id, now: toMs(now), lastHeard: new Map(Object.entries(lastHeard)) };
     const warnings = wrapWarnings(day, heard).filter(({ weight }) => weight !== 'reminds');
     if (warnings.some(({ weight }) => weight === 'blocks')) refuse('blocked', warnings);
     if (overrideWarnings !== true && warnings.some(({ kind }) => !(overrideWarnings || []).includes(kind)))
@@ -42,7 +42,7 @@ export const lockShoot = defineAction({
       lockedAt: now,
       lockedBy: actor.id,
       overrides: warnings.map(({ message }) => message),
-      deliveries: deliveriesFor(office, request),
+      deliveries: deliveriesFor(workspace, request),
       sentTo: [],
     });
     day.shoots.update(shootId, { status: 'locked', lockedAt: now });
@@ -81,7 +81,7 @@ export const dismissHeldAction = defineAction({
   args: IdOnly,
   describe: (day, { id }) => `Dismiss “${day.heldActions.require(id).summary}”`,
   apply(day, { id }, context) {
-    const held = settle(day, id, 'dismissed');
+    const held = decideHeld(day, id, 'dismissed');
     if (held.actor.role !== 'guest')
       context.notify([held.actor.id], {
         kind: 'held_change_dismissed',

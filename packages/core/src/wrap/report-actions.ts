@@ -1,8 +1,8 @@
 import { defineAction, IdOnly } from '../actions/define-action';
 import { membersWith } from '../members/access';
 import { PRODUCERS } from '../members/roles';
-import type { DayDraft } from '../records/draft';
 import { Refusal } from '../records/refusal';
+import type { MutableDay } from '../records/working-copy';
 import { waitingDelivery } from './report-readers';
 import { Delivery, Recipient, ReportFiles, wrapMailJob } from './wrap-report';
 
@@ -10,7 +10,7 @@ const JOB_RESULT = { allowed: ['system'], afterLock: true } as const;
 
 const keyOf = ({ copy, to }: Recipient): string => `${copy} ${to}`;
 
-function putDelivery(day: DayDraft, reportId: string, delivery: Delivery): void {
+function putDelivery(day: MutableDay, reportId: string, delivery: Delivery): void {
   const report = day.wrapReports.require(reportId);
   const deliveries = new Map([...report.deliveries, delivery].map((each) => [keyOf(each), each]));
   const sentTo = delivery.status === 'sent' ? [...new Set([...report.sentTo, delivery.to])] : report.sentTo;
@@ -25,16 +25,16 @@ export const sendWrapReport = defineAction({
   afterLock: true,
   args: IdOnly.extend(Recipient.shape),
   describe: (_, { to }) => `Send the wrap report to ${to}`,
-  apply(day, { id, ...recipient }, { office, enqueue }) {
+  apply(day, { id, ...recipient }, { workspace, enqueue }) {
     if (!day.wrapReports.require(id).pdfKey) throw new Refusal('blocked', 'That report has no PDF yet.');
-    putDelivery(day, id, waitingDelivery(office, recipient));
+    putDelivery(day, id, waitingDelivery(workspace, recipient));
     enqueue(wrapMailJob, { ...recipient, shootId: day.shoot.id, reportId: id });
   },
 });
 
-export const fileWrapReport = defineAction({
+export const attachReportPdfs = defineAction({
   ...JOB_RESULT,
-  type: 'wrapReport.file',
+  type: 'wrapReport.attachPdfs',
   args: IdOnly.extend(ReportFiles.shape),
   describe: () => 'File the wrap report',
   apply(day, { id, ...files }, { enqueue }) {
@@ -57,13 +57,13 @@ export const noteDelivery = defineAction({
   type: 'wrapReport.noteDelivery',
   args: IdOnly.extend(Delivery.shape),
   describe: () => 'Mail the wrap report',
-  apply(day, { id, ...outcome }, { office, notify }) {
+  apply(day, { id, ...outcome }, { workspace, notify }) {
     const delivery = day.wrapReports.require(id).deliveries.find((each) => keyOf(each) === keyOf(outcome));
     if (!delivery || delivery.status === 'sent') return;
     putDelivery(day, id, { ...outcome, ...(delivery.memberId && { memberId: delivery.memberId }) });
     if (outcome.status === 'failed' || (outcome.status === 'waiting' && !delivery.reason))
       notify(
-        membersWith(office, PRODUCERS).map((member) => member.id),
+        membersWith(workspace, PRODUCERS).map((member) => member.id),
         {
           kind: 'report_problem',
           replaces: id,

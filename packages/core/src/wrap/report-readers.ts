@@ -1,25 +1,25 @@
 import type { z } from 'zod';
 import { membersWith } from '../members/access';
 import { PRODUCERS, STAFF } from '../members/roles';
-import type { Day, Office } from '../records/scopes';
+import type { Day, Workspace } from '../records/scopes';
 import type { LockRequest, TypedRecipients } from './lock-request';
 import { latestReportsFirst } from './report-list';
 import type { Delivery, Recipient, ReportCopy } from './wrap-report';
 
-export function waitingDelivery(office: Office, recipient: Recipient): Delivery {
-  const member = membersWith(office, STAFF).find(({ email }) => email === recipient.to);
+export function waitingDelivery(workspace: Workspace, recipient: Recipient): Delivery {
+  const member = membersWith(workspace, STAFF).find(({ email }) => email === recipient.to);
   return { ...recipient, status: 'waiting', ...(member && { memberId: member.id }) };
 }
 
-export function hasLeftStaff(office: Office, { memberId }: Delivery): boolean {
-  return memberId !== undefined && !membersWith(office, STAFF).some(({ id }) => id === memberId);
+export function hasLeftStaff(workspace: Workspace, { memberId }: Delivery): boolean {
+  return memberId !== undefined && !membersWith(workspace, STAFF).some(({ id }) => id === memberId);
 }
 
-export function deliveriesFor(office: Office, request: LockRequest): Delivery[] {
+export function deliveriesFor(workspace: Workspace, request: LockRequest): Delivery[] {
   const { sendTo, sendToMembers, clientCopyTo, editorCopyTo } = request;
-  const producers = membersWith(office, PRODUCERS).filter(({ id }) => sendToMembers?.includes(id) ?? !sendTo);
+  const producers = membersWith(workspace, PRODUCERS).filter(({ id }) => sendToMembers?.includes(id) ?? !sendTo);
   const each = (copy: ReportCopy, addresses: string[] = []): Delivery[] =>
-    [...new Set(addresses)].map((to) => waitingDelivery(office, { to, copy }));
+    [...new Set(addresses)].map((to) => waitingDelivery(workspace, { to, copy }));
   return [
     ...each('full', [...producers.map(({ email }) => email), ...(sendTo ?? [])]),
     ...each('client', clientCopyTo),
@@ -35,12 +35,12 @@ interface OfferedReaders {
 }
 
 /** Whoever has the last report should get the one that replaces it. */
-export function offeredReaders(office: Office, day: Day): OfferedReaders {
+export function offeredReaders(workspace: Workspace, day: Day): OfferedReaders {
   const [last] = latestReportsFirst(day);
-  const producers = membersWith(office, PRODUCERS);
+  const producers = membersWith(workspace, PRODUCERS);
   const addresses = (copy: ReportCopy): string[] =>
     (last?.deliveries ?? []).flatMap((delivery) =>
-      delivery.copy === copy && delivery.status !== 'failed' && !hasLeftStaff(office, delivery) ? delivery.to : [],
+      delivery.copy === copy && delivery.status !== 'failed' && !hasLeftStaff(workspace, delivery) ? delivery.to : [],
     );
   const leftOut = producers.filter(({ email }) => last?.deliveries.every(({ to }) => to !== email));
   return {

@@ -1,7 +1,7 @@
 import { budgetOf, isDeclinedByClient } from '../budget/totals';
 import { maySee } from '../members/access';
 import { formatMoney } from '../money/money';
-import type { Day, Office } from '../records/scopes';
+import type { Day, Workspace } from '../records/scopes';
 import { releaseName } from '../releases/release';
 import {
   disputedReleases,
@@ -17,10 +17,10 @@ import type { Shoot } from '../shoots/shoot';
 import { openTake } from '../takes/slate';
 import { count } from '../text';
 import { DAY, formatDate, formatMinutes, minutesBetween, toMs } from '../time';
-import { stillOnSite } from '../times/timesheet';
+import { stillOnSite } from '../time-cards/timesheet';
 
 const QUIET_MINUTES = 15;
-const MOST_NAMED = 6;
+const MAX_NAMED = 6;
 
 /** What each kind does to the lock: it blocks it, must be overridden on the record, or only reminds. */
 const WEIGHTS = {
@@ -48,23 +48,23 @@ export interface WrapWarning {
 
 /** Who is asking, and when each member's device was last heard from. */
 export interface Heard {
-  office: Office;
+  workspace: Workspace;
   actorId: string;
   now: number;
   lastHeard: ReadonlyMap<string, string>;
 }
 
 function named(names: readonly string[]): string {
-  const more = names.length - MOST_NAMED;
-  return names.slice(0, MOST_NAMED).join(', ') + (more > 0 ? ` and ${more} more` : '');
+  const more = names.length - MAX_NAMED;
+  return names.slice(0, MAX_NAMED).join(', ') + (more > 0 ? ` and ${more} more` : '');
 }
 
 /** Members whose device had this day and has since gone silent, so may hold changes. */
-function quietMembers(day: Day, { office, actorId, now, lastHeard }: Heard): string[] {
+function quietMembers(day: Day, { workspace, actorId, now, lastHeard }: Heard): string[] {
   const eve = toMs(generalCall(day) ?? day.shoot.wrapTime) - DAY;
-  return office.members.all().flatMap((member) => {
+  return workspace.members.all().flatMap((member) => {
     const heardAt = lastHeard.get(member.id);
-    if (!heardAt || toMs(heardAt) < eve || member.id === actorId || !maySee(member, office, day)) return [];
+    if (!heardAt || toMs(heardAt) < eve || member.id === actorId || !maySee(member, workspace, day)) return [];
     const silence = minutesBetween(heardAt, now);
     return silence > QUIET_MINUTES ? `${member.name} (${formatMinutes(silence)})` : [];
   });

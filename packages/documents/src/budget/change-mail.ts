@@ -5,12 +5,12 @@ import {
   formatMoney,
   line,
   memberName,
-  type Office,
   PAYER_LABELS,
+  type Workspace,
 } from '@shootday/core';
 import { type MailContent, mail } from '../layout';
 
-export function budgetChangeMail(office: Office, day: Day, change: BudgetChange, publicUrl: string): MailContent {
+export function budgetChangeMail(workspace: Workspace, day: Day, change: BudgetChange, publicUrl: string): MailContent {
   const { shoot } = day;
   const amount = formatMoney(change.amount, shoot.currency, { signed: true });
   const category = categoryName(day, change);
@@ -20,7 +20,7 @@ export function budgetChangeMail(office: Office, day: Day, change: BudgetChange,
       facts: [
         ['Reason', change.reason],
         ['Who pays', line(PAYER_LABELS[change.payer], change.payerNote)],
-        ['Asked by', memberName(office, change.requestedBy)],
+        ['Asked by', memberName(workspace, change.requestedBy)],
       ],
     },
     { button: 'Approve or reject', url: `${publicUrl}/app/shoots/${shoot.id}/budget?open=${change.id}` },

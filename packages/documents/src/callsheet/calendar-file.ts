@@ -15,7 +15,7 @@ export function calendarType(personal: PersonalCall): string {
  * It is published, not an invitation: a calendar's Accept button would look like a confirmation and be none.
  */
 export function calendarFile(personal: PersonalCall, organizer?: { name: string; email: string }): string {
-  const { workspace, day, booking, send, revision, url } = personal;
+  const { settings, day, booking, send, revision, url } = personal;
   const { callTime, wrapTime } = send.call;
   const parking = reportingPlace(personal)?.parking;
   const calendar = new ICalCalendar({ prodId: '//Shootday//Callsheet//EN', method: methodOf(personal) });
@@ -28,7 +28,7 @@ export function calendarFile(personal: PersonalCall, organizer?: { name: string;
     status: send.call.off ? ICalEventStatus.CANCELLED : null,
     summary: line(send.call.off && 'Cancelled', day.shoot.title, whoseCall(booking)),
     location: placeLine(send.call) || null,
-    description: [`Call ${paperClock(workspace, day.shoot)(callTime)}, set time`, parking && `Parking: ${parking}`, url]
+    description: [`Call ${paperClock(settings, day.shoot)(callTime)}, set time`, parking && `Parking: ${parking}`, url]
       .filter(Boolean)
       .join('\n'),
     organizer: organizer && { name: organizer.name, email: organizer.email },

@@ -34,10 +34,10 @@ function whomToAsk({ day }: PersonalCall): string {
 
 /** Their own call and address come first, in the subject too, for someone who reads no further. */
 function standingCallMail(personal: PersonalCall, kind: CallMailKind): MailContent {
-  const { workspace, day, booking, send, revision, messages, url } = personal;
+  const { settings, day, booking, send, revision, messages, url } = personal;
   const { shoot } = day;
   const { call, confirmedAt, declinedAt } = send;
-  const clock = paperClock(workspace, shoot);
+  const clock = paperClock(settings, shoot);
   const date = callDate(personal, call);
   const changes = callChanges(personal);
   const news = revisionChanges(personal);
@@ -76,14 +76,14 @@ function standingCallMail(personal: PersonalCall, kind: CallMailKind): MailConte
     },
     !!map && { link: 'Open the map', url: map },
     {
-      small: `Revision ${revision.number} from ${workspace.name}. The full callsheet and a calendar entry are attached. Times are local to the set. The link is yours alone, so please do not forward this.`,
+      small: `Revision ${revision.number} from ${settings.name}. The full callsheet and a calendar entry are attached. Times are local to the set. The link is yours alone, so please do not forward this.`,
     },
   ]);
 }
 
 /** Someone taken off the day has no page any more. Anyone else is asked to say that they know. */
 function cancellationMail(personal: PersonalCall, kind: CallMailKind): MailContent {
-  const { workspace, day, booking, send, messages, removed, url } = personal;
+  const { settings, day, booking, send, messages, removed, url } = personal;
   const { shoot } = day;
   const date = callDate(personal, send.call);
   const lead = { callsheet: 'Cancelled', reminder: 'Reminder, cancelled', test: 'Test cancellation' }[kind];
@@ -96,12 +96,12 @@ function cancellationMail(personal: PersonalCall, kind: CallMailKind): MailConte
     !removed && { button: 'Let us know that you have this', url },
     {
       facts: [
-        ['It was', line(paperClock(workspace, shoot)(send.call.callTime), placeLine(send.call))],
+        ['It was', line(paperClock(settings, shoot)(send.call.callTime), placeLine(send.call))],
         ['For', line(booking.personName, booking.role)],
         ['Questions', whomToAsk(personal)],
       ],
     },
-    { small: `From ${workspace.name}. Open the attached file to take the call off your calendar.` },
+    { small: `From ${settings.name}. Open the attached file to take the call off your calendar.` },
   ]);
 }
 

@@ -98,8 +98,8 @@ function whomToRing(personal: PersonalCall): Content {
   ];
 }
 
-function schedule({ workspace, day }: PersonalCall, { status, now, runningTimes }: DayProgress): Html {
-  const clock = paperClock(workspace, day.shoot);
+function schedule({ settings, day }: PersonalCall, { status, now, runningTimes }: DayProgress): Html {
+  const clock = paperClock(settings, day.shoot);
   const live = status === 'live';
   const blocks = orderedBlocks(day);
   const startOf = (block: Block): number => runningTimes.starts.get(block.id) ?? toMs(block.plannedStart);
@@ -124,9 +124,9 @@ function messageSection({ messages }: PersonalCall): Content {
 }
 
 function standingCall(personal: PersonalCall, progress: DayProgress): Content {
-  const { workspace, day, send, revision, url } = personal;
+  const { settings, day, send, revision, url } = personal;
   const { place, makeUpTime, onSetTime } = send.call;
-  const clock = paperClock(workspace, day.shoot);
+  const clock = paperClock(settings, day.shoot);
   const changes = callChanges(personal);
   return [
     refreshed('summary', [
@@ -171,12 +171,12 @@ function callFigure(personal: PersonalCall, figure: string, off: boolean | undef
 
 /** One person's page. It shows the revision that they were sent. Only `progress` comes from the day as it is now. */
 export function callPage(personal: PersonalCall, progress: DayProgress, problem?: string): string {
-  const { workspace, day, booking, send, revision } = personal;
+  const { settings, day, booking, send, revision } = personal;
   const { call } = send;
-  const figure = call.off ? 'Cancelled' : paperClock(workspace, day.shoot)(call.callTime);
+  const figure = call.off ? 'Cancelled' : paperClock(settings, day.shoot)(call.callTime);
   const body = [
     refreshed('heading', [
-      html`<p class="soft">${line(workspace.name, dayLabel(day.shoot), `Revision ${revision.number}`)}</p><h1>${day.shoot.title}</h1>`,
+      html`<p class="soft">${line(settings.name, dayLabel(day.shoot), `Revision ${revision.number}`)}</p><h1>${day.shoot.title}</h1>`,
       html`<p>${line(booking.personName, booking.role)}</p>`,
     ]),
     problem && html`<p class="panel error" role="alert">${problem}</p>`,
@@ -191,7 +191,7 @@ export function callPage(personal: PersonalCall, progress: DayProgress, problem?
 export function removedCallPage(personal: PersonalCall): string {
   const { title } = personal.day.shoot;
   const body = [
-    html`<p class="soft">${personal.workspace.name}</p><h1>${title}</h1>`,
+    html`<p class="soft">${personal.settings.name}</p><h1>${title}</h1>`,
     callFigure(personal, 'Cancelled', true),
     paragraph(DO_NOT_COME),
     paragraph('If that is news, ring the production.'),

@@ -18,7 +18,7 @@ import {
   mapLink,
   type Shoot,
   sortBy,
-  type Workspace,
+  type WorkspaceSettings,
   workBlocks,
 } from '@shootday/core';
 import {
@@ -37,7 +37,7 @@ import { whyOff } from './personal-call';
 import { nextDaySection, scheduleSection } from './schedule-sections';
 
 export interface CallsheetSource {
-  workspace: Workspace;
+  settings: WorkspaceSettings;
   day: Day;
   /** Without one, the sheet says that it is a draft. */
   revision?: CallsheetRevision;
@@ -68,19 +68,19 @@ export function callsheetTitle(shoot: Shoot, revision?: CallsheetRevision): stri
   return `Callsheet: ${shoot.title}, ${formatDate(shoot.date)}${edition}`;
 }
 
-function heading({ workspace, day: { shoot }, revision, logo }: CallsheetSource): Html {
+function heading({ settings, day: { shoot }, revision, logo }: CallsheetSource): Html {
   const issued = revision
-    ? `Revision ${revision.number} · ${formatDate(dateIn(revision.issuedAt, shoot.timeZone), 'short')}, ${paperClock(workspace, shoot)(revision.issuedAt)}`
+    ? `Revision ${revision.number} · ${formatDate(dateIn(revision.issuedAt, shoot.timeZone), 'short')}, ${paperClock(settings, shoot)(revision.issuedAt)}`
     : 'Draft, not yet sent';
   const detail = html`<b>${formatDate(shoot.date, 'long')}</b><br>${issued}`;
-  return html`<div class="brand">${logo && html`<img src="${logo}" alt="">`}${masthead(workspace.name, shoot.title, line('Callsheet', dayLabel(shoot)), detail)}</div>`;
+  return html`<div class="brand">${logo && html`<img src="${logo}" alt="">`}${masthead(settings.name, shoot.title, line('Callsheet', dayLabel(shoot)), detail)}</div>`;
 }
 
 const pair = (name: Content, value: string | undefined): Content =>
   value !== '' && html`<div class="pair"><span>${name}</span><b>${value}</b></div>`;
 
-function topBoxes({ workspace, day }: CallsheetSource): Html {
-  const clock = paperClock(workspace, day.shoot);
+function topBoxes({ settings, day }: CallsheetSource): Html {
+  const clock = paperClock(settings, day.shoot);
   const startOf = (type: string): string => clock(workBlocks(day).find((block) => block.type === type)?.plannedStart);
   const { sunrise, sunset } = daylight(day);
   const contacts = keyContacts(day).map(({ role, personName, phone }) => pair(line(role, personName), phone));
@@ -140,7 +140,7 @@ function locationSection(locations: readonly Location[]): Content {
 
 /** The one template behind the planner's preview, the server's PDF and the phone's. */
 export function callsheetPaperwork(source: CallsheetSource): Paperwork {
-  const { workspace, day, revision, nextDay } = source;
+  const { settings, day, revision, nextDay } = source;
   const { shoot } = day;
   const note = (kind: CallsheetNoteKind): [string, string] => [CALLSHEET_NOTE_LABELS[kind], callsheetNote(day, kind)];
   const locations = sortBy(
@@ -154,12 +154,12 @@ export function callsheetPaperwork(source: CallsheetSource): Paperwork {
     noteBoxes([['Nearest hospital', hospitals(locations)], note('safety')]),
     noteBoxes([['Clock change', clockChangeNote(day) ?? ''], note('general')]),
     locationSection(locations),
-    scheduleSection(workspace, day),
-    castSections(workspace, day),
-    crewSection(workspace, day),
+    scheduleSection(settings, day),
+    castSections(settings, day),
+    crewSection(settings, day),
     noteBoxes([note('departments'), note('radio')]),
-    nextDay && nextDaySection(workspace, nextDay),
+    nextDay && nextDaySection(settings, nextDay),
     noteBoxes([note('nextDay')]),
   ];
-  return paperwork(workspace, callsheetTitle(shoot, revision), body, CSS);
+  return paperwork(settings, callsheetTitle(shoot, revision), body, CSS);
 }

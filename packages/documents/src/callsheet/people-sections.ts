@@ -5,7 +5,7 @@ import {
   departmentOf,
   groupBy,
   orderedBookings,
-  type Workspace,
+  type WorkspaceSettings,
   workBlocks,
 } from '@shootday/core';
 import { type Column, type Content, type Html, html, tableSection } from '../layout';
@@ -17,8 +17,8 @@ function elsewhere(day: Day, { locationId }: Booking): string | undefined {
   return locationId === day.shoot.mainLocationId ? undefined : day.locations.get(locationId)?.name;
 }
 
-export function castSections(workspace: Workspace, day: Day): Content {
-  const clock = sheetTime(workspace, day.shoot);
+export function castSections(settings: WorkspaceSettings, day: Day): Content {
+  const clock = sheetTime(settings, day.shoot);
   const blocks = workBlocks(day);
   const cast = castList(day);
   const scenesOf = (booking: Booking): string =>
@@ -73,8 +73,8 @@ function crewColumns(crew: readonly Booking[]): CrewLine[][] {
 }
 
 /** Crew by department, two columns to a page, as the back of a callsheet has them. */
-export function crewSection(workspace: Workspace, day: Day): Content {
-  const clock = sheetTime(workspace, day.shoot);
+export function crewSection(settings: WorkspaceSettings, day: Day): Content {
+  const clock = sheetTime(settings, day.shoot);
   const crew = orderedBookings(day).filter(({ isTalent }) => !isTalent);
   if (crew.length === 0) return null;
 

@@ -11,13 +11,13 @@ import {
   isolate,
   type Location,
   type Shoot,
-  type Workspace,
+  type WorkspaceSettings,
 } from '@shootday/core';
 import { paperClock } from '../layout';
 
 /** All that one person's mail, page and calendar file are made from. */
 export interface PersonalCall {
-  workspace: Workspace;
+  settings: WorkspaceSettings;
   /** As their revision had it, and never a draft. */
   day: Day;
   /** As they had it before this revision. */
@@ -63,7 +63,7 @@ export function callDate({ day }: PersonalCall, { callTime }: Call): string {
 export function callChanges(personal: PersonalCall): string[] {
   const { call, previousCall: was, confirmedAt } = personal.send;
   if (!was || confirmedAt) return [];
-  const clock = paperClock(personal.workspace, personal.day.shoot);
+  const clock = paperClock(personal.settings, personal.day.shoot);
   const dated = callDate(personal, was) !== callDate(personal, call);
   const when = (of: Call): string =>
     `${dated ? `${formatDate(callDate(personal, of), 'short')}, ` : ''}${clock(of.callTime)}`;

@@ -32,9 +32,9 @@ function placeFacts(place: Location): Record<string, string | undefined> {
 }
 
 /** What this revision says that the last one which reached them did not, apart from their own time and place. */
-export function revisionChanges({ workspace, day, previousDay: was, booking }: PersonalCall): string[] {
+export function revisionChanges({ settings, day, previousDay: was, booking }: PersonalCall): string[] {
   if (!was) return [];
-  const clock = paperClock(workspace, day.shoot);
+  const clock = paperClock(settings, day.shoot);
   const changes: string[] = [];
   function text(label: string, before = '', after = ''): void {
     if (before !== after) changes.push(`${label}: ${after || 'removed'}`);

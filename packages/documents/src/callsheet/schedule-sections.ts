@@ -13,7 +13,7 @@ import {
   orderedBlocks,
   placeOf,
   sum,
-  type Workspace,
+  type WorkspaceSettings,
 } from '@shootday/core';
 import { type Column, type Content, html, multiline, paperClock, tableSection } from '../layout';
 import { appearsIn, castList, isBackground, plays } from './cast';
@@ -28,8 +28,8 @@ export function whereabouts(day: Day, block: Block): string {
   return line(place && `To ${place}`, contact?.name, contact?.phone);
 }
 
-function sceneColumns(workspace: Workspace, day: Day): Column<Block>[] {
-  const clock = sheetTime(workspace, day.shoot);
+function sceneColumns(settings: WorkspaceSettings, day: Day): Column<Block>[] {
+  const clock = sheetTime(settings, day.shoot);
   const title = (block: Block): Content =>
     block.type === 'scene'
       ? html`<b>${line(blockTitle(block), carriedFrom(block.carriedFromDates))}</b>`
@@ -46,7 +46,7 @@ function sceneColumns(workspace: Workspace, day: Day): Column<Block>[] {
   ];
 }
 
-export function scheduleSection(workspace: Workspace, day: Day): Content {
+export function scheduleSection(settings: WorkspaceSettings, day: Day): Content {
   const blocks = orderedBlocks(day);
   const cast = castList(day);
   const background = day.bookings.all().filter(isBackground);
@@ -59,15 +59,15 @@ export function scheduleSection(workspace: Workspace, day: Day): Content {
   const eighths = sum(blocks, ({ pageEighths = 0 }) => pageEighths);
   const zone = `${day.shoot.timeZone.replace(/.*\//, '').replaceAll('_', ' ')} time`;
   return tableSection(line('Schedule', zone, eighths > 0 && `${formatPages(eighths)} pages`), blocks, [
-    ...sceneColumns(workspace, day),
+    ...sceneColumns(settings, day),
     { head: 'Cast', width: 3.5, optional: true, cell: castIn },
   ]);
 }
 
-export function nextDaySection(workspace: Workspace, next: Day): Content {
+export function nextDaySection(settings: WorkspaceSettings, next: Day): Content {
   const { shoot } = next;
-  const call = paperClock(workspace, shoot)(generalCall(next));
+  const call = paperClock(settings, shoot)(generalCall(next));
   const heading = line('Next day', formatDate(shoot.date), dayLabel(shoot), call && `Planned call ${call}`);
   const scenes = orderedBlocks(next).filter(({ type }) => type === 'scene');
-  return tableSection(heading, scenes, sceneColumns(workspace, next)) || html`<p class="label notes">${heading}</p>`;
+  return tableSection(heading, scenes, sceneColumns(settings, next)) || html`<p class="label notes">${heading}</p>`;
 }

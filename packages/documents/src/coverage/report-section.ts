@@ -4,11 +4,11 @@ import {
   type Day,
   isLost,
   isolate,
-  type Office,
   orderedShots,
   SHOT_STATUS_LABELS,
   type ShotTally,
   shooterName,
+  type Workspace,
 } from '@shootday/core';
 import { type Content, tableSection } from '../layout';
 
@@ -18,9 +18,9 @@ function mustGetsDone({ shots, mustGetsLeft }: ShotTally): string {
 }
 
 /** For an event: what each shooter got, and each must-get that nobody did, including any that was dropped. */
-export function coverageSection(office: Office, day: Day): Content {
+export function coverageSection(workspace: Workspace, day: Day): Content {
   if (day.shoot.type !== 'event') return null;
-  const whole = coverage(office, day);
+  const whole = coverage(workspace, day);
   const lanes = whole.lanes.filter(({ shots }) => shots.length > 0);
   const missed = orderedShots(day).filter(({ mustGet, status }) => mustGet && status !== 'done');
   return [
@@ -33,7 +33,7 @@ export function coverageSection(office: Office, day: Day): Content {
     tableSection('Must-gets missed', missed, [
       { head: 'Shot', width: 3, cell: ({ label }) => label },
       { head: 'Scene', width: 2, cell: ({ blockId }) => blockTitle(day.blocks.get(blockId) ?? { type: 'scene' }) },
-      { head: 'Shooter', width: 2, cell: ({ shooterId }) => isolate(shooterName(office, shooterId)) },
+      { head: 'Shooter', width: 2, cell: ({ shooterId }) => isolate(shooterName(workspace, shooterId)) },
       { head: 'Outcome', width: 1.5, cell: (shot) => (isLost(shot) ? SHOT_STATUS_LABELS[shot.status] : 'Not done') },
       { head: 'Notes', width: 3, optional: true, cell: ({ notes }) => notes },
     ]),

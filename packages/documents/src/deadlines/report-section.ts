@@ -5,12 +5,12 @@ import {
   formatMoney,
   isolate,
   missedDeadlines,
-  type Office,
+  type Workspace,
 } from '@shootday/core';
 import { type Content, paperClock, tableSection } from '../layout';
 
-export function deadlinesSection({ workspace }: Office, day: Day): Content {
-  const clock = paperClock(workspace, day.shoot);
+export function deadlinesSection({ settings }: Workspace, day: Day): Content {
+  const clock = paperClock(settings, day.shoot);
   return tableSection('Deadlines missed or not recorded', missedDeadlines(day), [
     { head: 'Deadline', width: 5, cell: ({ deadline }) => isolate(deadlineText(deadline).title) },
     { head: 'Due', width: 1, cell: ({ dueAt }) => clock(dueAt) },

@@ -1,10 +1,10 @@
-import { clockIn, dateIn, formatDate, type Moment, type Shoot, type Workspace } from '@shootday/core';
+import { clockIn, dateIn, formatDate, type Moment, type Shoot, type WorkspaceSettings } from '@shootday/core';
 import { type Content, Html, html, htmlDocument } from './html';
 
 /** A printed document, ready for the server's PDF engine, a browser or expo-print. */
 export interface Paperwork {
   title: string;
-  paper: Workspace['paper'];
+  paper: WorkspaceSettings['paper'];
   css: string;
   body: string;
 }
@@ -31,8 +31,8 @@ const PAPER_CSS = `
 .sheet .figure { font-size: 14px; font-weight: 700; }
 `;
 
-export function paperwork(workspace: Workspace, title: string, body: Content, css = ''): Paperwork {
-  return { title, paper: workspace.paper, css: PAPER_CSS + css, body: html`<div class="sheet">${body}</div>`.markup };
+export function paperwork(settings: WorkspaceSettings, title: string, body: Content, css = ''): Paperwork {
+  return { title, paper: settings.paper, css: PAPER_CSS + css, body: html`<div class="sheet">${body}</div>`.markup };
 }
 
 export function masthead(company: Content, title: Content, kind: Content, detail: Content): Html {
@@ -47,26 +47,26 @@ export function printable({ title, paper, css, body }: Paperwork): string {
 }
 
 // File systems allow 255 bytes, and a Chinese character takes three.
-const LONGEST_NAME = 80;
+const MAX_NAME_LENGTH = 80;
 
 /** A title as a file name that every system accepts. */
 export function fileName(title: string, extension: string): string {
   const safe = [...title.replace(/[\\/:*?"<>|\s]+/g, ' ')].filter((character) => character >= ' ');
   return `${
     safe
-      .slice(0, LONGEST_NAME)
+      .slice(0, MAX_NAME_LENGTH)
       .join('')
       .replace(/^[ .]+|[ .]+$/g, '') || 'Untitled'
   }.${extension}`;
 }
 
 /** Set time, in the workspace's 12- or 24-hour habit. Blank where there is no time. */
-export function paperClock(workspace: Workspace, shoot: Shoot): (moment: Moment | undefined) => string {
-  return (moment) => (moment === undefined ? '' : clockIn(moment, shoot.timeZone, workspace.twelveHour));
+export function paperClock(settings: WorkspaceSettings, shoot: Shoot): (moment: Moment | undefined) => string {
+  return (moment) => (moment === undefined ? '' : clockIn(moment, shoot.timeZone, settings.twelveHour));
 }
 
 /** Set time with its date, for what may have happened on another day. */
-export function paperMoment(workspace: Workspace, shoot: Shoot): (moment: Moment | undefined) => string {
-  const clock = paperClock(workspace, shoot);
+export function paperMoment(settings: WorkspaceSettings, shoot: Shoot): (moment: Moment | undefined) => string {
+  const clock = paperClock(settings, shoot);
   return (moment) => (moment === undefined ? '' : `${formatDate(dateIn(moment, shoot.timeZone))}, ${clock(moment)}`);
 }

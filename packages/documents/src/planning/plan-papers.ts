@@ -11,7 +11,6 @@ import {
   isLost,
   isolate,
   line,
-  type Office,
   orderedBlocks,
   orderedBookings,
   placeOf,
@@ -19,6 +18,7 @@ import {
   planTotals,
   type Shot,
   shotsOf,
+  type Workspace,
   workBlocks,
 } from '@shootday/core';
 import {
@@ -35,15 +35,15 @@ import {
   tableSection,
 } from '../layout';
 
-function planPaper({ workspace }: Office, { shoot }: Day, kind: string, body: Content): Paperwork {
-  const heading = masthead(workspace.name, shoot.title, kind, line(formatDate(shoot.date, 'long'), dayLabel(shoot)));
-  return paperwork(workspace, `${kind}: ${shoot.title}, ${formatDate(shoot.date)}`, [heading, body]);
+function planPaper({ settings }: Workspace, { shoot }: Day, kind: string, body: Content): Paperwork {
+  const heading = masthead(settings.name, shoot.title, kind, line(formatDate(shoot.date, 'long'), dayLabel(shoot)));
+  return paperwork(settings, `${kind}: ${shoot.title}, ${formatDate(shoot.date)}`, [heading, body]);
 }
 
 const plannedShots = (day: Day, block: Block): Shot[] => shotsOf(day, block.id).filter((shot) => !isLost(shot));
 
-export function schedulePaperwork(office: Office, day: Day): Paperwork {
-  const clock = paperClock(office.workspace, day.shoot);
+export function schedulePaperwork(workspace: Workspace, day: Day): Paperwork {
+  const clock = paperClock(workspace.settings, day.shoot);
   const { sunrise, sunset } = daylight(day);
   const { scenes, pageEighths, shots } = planTotals([day]);
   const talent = orderedBookings(day).filter(({ isTalent }) => isTalent);
@@ -51,7 +51,7 @@ export function schedulePaperwork(office: Office, day: Day): Paperwork {
   const castOf = ({ id, cast }: Block): string[] =>
     cast ?? [...new Set(talent.flatMap(({ blockIds, role }) => (role && blockIds?.includes(id) ? role : [])))];
 
-  return planPaper(office, day, 'Schedule', [
+  return planPaper(workspace, day, 'Schedule', [
     figures([
       ['Crew call', clock(generalCall(day))],
       ['Wrap', clock(day.shoot.wrapTime)],
@@ -96,11 +96,11 @@ export function schedulePaperwork(office: Office, day: Day): Paperwork {
 
 /** `frames` holds each storyboard frame as a data URI, by its shot's id. */
 export function shotListPaperwork(
-  office: Office,
+  workspace: Workspace,
   day: Day,
   frames: ReadonlyMap<string, string | undefined>,
 ): Paperwork {
-  const clock = paperClock(office.workspace, day.shoot);
+  const clock = paperClock(workspace.settings, day.shoot);
   const columns: Column<Shot>[] = [
     {
       head: 'Shot',
@@ -126,7 +126,7 @@ export function shotListPaperwork(
     { head: 'Size', width: 7, optional: true, cell: (shot) => shot.size },
     { head: 'Movement', width: 11, optional: true, cell: (shot) => shot.movement },
     { head: 'Lens', width: 8, optional: true, cell: (shot) => shot.lens },
-    { head: 'Shooter', width: 12, optional: true, cell: (shot) => office.members.get(shot.shooterId)?.name },
+    { head: 'Shooter', width: 12, optional: true, cell: (shot) => workspace.members.get(shot.shooterId)?.name },
     { head: 'Min', width: 5, right: true, cell: (shot) => shot.plannedMinutes },
     { head: 'Done', width: 6, cell: () => '' },
   ];
@@ -142,5 +142,5 @@ export function shotListPaperwork(
     );
     return tableSection(heading, plannedShots(day, block), used);
   });
-  return planPaper(office, day, 'Shot list', scenes.some(Boolean) ? scenes : html`<p>No shots are planned.</p>`);
+  return planPaper(workspace, day, 'Shot list', scenes.some(Boolean) ? scenes : html`<p>No shots are planned.</p>`);
 }

@@ -1,10 +1,10 @@
-import { dateIn, formatDate, linkExpiry, type Office, type Release, releaseName, type Shoot } from '@shootday/core';
+import { dateIn, formatDate, linkExpiry, type Release, releaseName, type Shoot, type Workspace } from '@shootday/core';
 import { type MailContent, mail } from '../layout';
 
-export function releaseLinkMail({ workspace }: Office, shoot: Shoot, release: Release, url: string): MailContent {
+export function releaseLinkMail({ settings }: Workspace, shoot: Shoot, release: Release, url: string): MailContent {
   const whose = release.isMinor ? `a release for ${release.signerName ?? 'your child'}` : 'a release';
   return mail(`Please sign a release for ${shoot.title}`, shoot.title, [
-    `${workspace.name} asks you to read and sign ${whose}, for the shoot on ${formatDate(shoot.date, 'long')}. It takes about a minute, and needs no account.`,
+    `${settings.name} asks you to read and sign ${whose}, for the shoot on ${formatDate(shoot.date, 'long')}. It takes about a minute, and needs no account.`,
     { button: 'Read and sign', url },
     {
       small: `This link is for you alone. It works for one signature, until ${formatDate(dateIn(linkExpiry(shoot), shoot.timeZone), 'long')}.`,
@@ -12,14 +12,14 @@ export function releaseLinkMail({ workspace }: Office, shoot: Shoot, release: Re
   ]);
 }
 
-export function releaseCopyMail({ workspace }: Office, shoot: Shoot, release: Release): MailContent {
+export function releaseCopyMail({ settings }: Workspace, shoot: Shoot, release: Release): MailContent {
   return mail(`Your signed release for ${shoot.title}`, 'Thank you for signing', [
     'Your copy is attached. Please keep it.',
     {
       facts: [
         ['For', releaseName(release)],
         ['Production', shoot.title],
-        ['Producer', workspace.name],
+        ['Producer', settings.name],
         ['Shoot date', formatDate(shoot.date, 'long')],
       ],
     },

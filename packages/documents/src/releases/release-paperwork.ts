@@ -9,7 +9,7 @@ import {
   type Shoot,
   TERMS_TITLES,
   termsKindOf,
-  type Workspace,
+  type WorkspaceSettings,
 } from '@shootday/core';
 import { type Content, factTable, html, masthead, type Paperwork, paperMoment, paperwork, paragraphs } from '../layout';
 
@@ -76,14 +76,14 @@ function auditPage(
 
 /** Without `audit`, it is the copy that a phone makes before the server has sealed one. */
 export function releasePaperwork(
-  workspace: Workspace,
+  settings: WorkspaceSettings,
   shoot: Shoot,
   release: Release,
   images: ReleaseImages,
   audit?: ReleaseAudit,
 ): Paperwork {
-  const { company = workspace.name, production = shoot.title, date = shoot.date } = release.signedFor ?? {};
-  const when = paperMoment(workspace, shoot);
+  const { company = settings.name, production = shoot.title, date = shoot.date } = release.signedFor ?? {};
+  const when = paperMoment(settings, shoot);
   const signed = (image: string | undefined, role: string, name = ''): Content =>
     image &&
     html`<div class="share"><img class="ink" alt="" src="${image}"><div class="signed"><p><b>${isolate(name)}</b>, ${role}</p><p>${when(release.signedAt)}</p></div></div>`;
@@ -96,7 +96,7 @@ export function releasePaperwork(
     ['Guardian’s contact', release.guardianContact],
   ]);
   return paperwork(
-    workspace,
+    settings,
     releaseTitle({ title: production }, release),
     [
       masthead(company, TERMS_TITLES[termsKindOf(release)], production, formatDate(date, 'long')),

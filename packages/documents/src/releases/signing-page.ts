@@ -3,13 +3,13 @@ import {
   type Day,
   formatDate,
   line,
-  type Office,
   SIGNING_LABELS,
   type Signer,
   TERMS_TITLES,
   type TermsKind,
   termsFor,
   termsKindOf,
+  type Workspace,
 } from '@shootday/core';
 import { type Content, guestPage, Html, html, paragraphs } from '../layout';
 
@@ -33,19 +33,19 @@ function pad(name: 'signature' | 'guardianSignature'): Content {
 }
 
 /** The form behind a QR code or a mailed link. `hashOf` names the terms that it shows, for the submit to quote. */
-export function signingPage(office: Office, day: Day, signer: Signer, hashOf: (terms: string) => string): string {
+export function signingPage(workspace: Workspace, day: Day, signer: Signer, hashOf: (terms: string) => string): string {
   const person = signer.kind === 'person';
   const title = TERMS_TITLES[termsKindOf(signer)];
   const field = (name: Typed, attributes: string, hint?: string): Content =>
     html`<label for="${name}">${SIGNING_LABELS[name]}${hint && html` <span class="soft">${hint}</span>`}</label><input id="${name}" name="${name}" value="${signer[name]}" ${new Html(attributes)}>`;
   const terms = (kind: TermsKind): Content => {
-    const text = termsFor(office, day, kind);
+    const text = termsFor(workspace, day, kind);
     return html`<div class="panel" data-terms="${hashOf(text)}" data-for="${kind === 'minor' ? 'minor' : 'adult'}"${(kind === 'minor') !== signer.isMinor && ' hidden'}>${paragraphs(text)}</div>`;
   };
   const contact = 'inputmode="email" autocapitalize="none" maxlength="254"';
   const address = 'autocomplete="street-address" maxlength="500"';
 
-  const body = html`<h1>${title}</h1><p class="soft">${line(day.shoot.title, office.workspace.name, formatDate(day.shoot.date))}</p>
+  const body = html`<h1>${title}</h1><p class="soft">${line(day.shoot.title, workspace.settings.name, formatDate(day.shoot.date))}</p>
 <noscript><p class="error">Signing needs JavaScript. Or ask the crew to let you sign on their phone.</p></noscript>
 <form method="post">
 ${field('signerName', 'required autocomplete="name" maxlength="200"', person ? 'of the person on camera' : undefined)}

@@ -39,7 +39,7 @@ function changeColumns(context: ReportContext): Record<'reason' | 'amount' | 'cl
 }
 
 export function budgetSections(context: ReportContext): Content {
-  const { office, day } = context;
+  const { workspace, day } = context;
   const { categories, total, payers, changes } = budgetOf(day);
   if (categories.length === 0) return null;
   type Line = BudgetFigures & { name: string; id?: string };
@@ -61,12 +61,12 @@ export function budgetSections(context: ReportContext): Content {
         amount,
         { head: 'Who pays', width: 2.2, cell: ({ payer, payerNote }) => line(payer, payerNote) },
         client,
-        { head: 'Asked by', width: 2, cell: ({ requestedBy }) => isolate(memberName(office, requestedBy)) },
+        { head: 'Asked by', width: 2, cell: ({ requestedBy }) => isolate(memberName(workspace, requestedBy)) },
         {
           head: 'Decided by',
           width: 2,
           optional: true,
-          cell: ({ decidedBy }) => decidedBy && isolate(memberName(office, decidedBy)),
+          cell: ({ decidedBy }) => decidedBy && isolate(memberName(workspace, decidedBy)),
         },
       ],
     );

@@ -71,7 +71,7 @@ export function delaysSection({ day, clock }: ReportContext): Content {
   ]);
 }
 
-export function incidentsSection({ office, day, clock }: ReportContext): Content {
+export function incidentsSection({ workspace, day, clock }: ReportContext): Content {
   return tableSection(
     'Incidents',
     sortBy(day.incidents.all(), ({ at }) => at),
@@ -79,7 +79,7 @@ export function incidentsSection({ office, day, clock }: ReportContext): Content
       { head: 'Noted', width: 1, cell: ({ at }) => clock(at) },
       { head: 'Kind', width: 1.5, cell: ({ kind }) => INCIDENT_KIND_LABELS[kind] },
       { head: 'What happened', width: 6.5, cell: ({ note }) => multiline(note) },
-      { head: 'Noted by', width: 2, cell: ({ notedBy }) => isolate(memberName(office, notedBy)) },
+      { head: 'Noted by', width: 2, cell: ({ notedBy }) => isolate(memberName(workspace, notedBy)) },
     ],
   );
 }

@@ -10,11 +10,11 @@ import {
   type LoggedShot,
   type LoggedTake,
   line,
-  type Office,
   type Shoot,
   shotOutcome,
   takeLength,
   takeVerdict,
+  type Workspace,
 } from '@shootday/core';
 import {
   type Column,
@@ -32,9 +32,9 @@ export function exportFileName(shoot: Shoot, name: DayExport): string {
   return fileName(`${DAY_EXPORTS[name]} ${shoot.date} ${shoot.title}`, exportFormat(name).extension);
 }
 
-export function editorLogPaperwork({ workspace }: Office, day: Day): Paperwork {
+export function editorLogPaperwork({ settings }: Workspace, day: Day): Paperwork {
   const { shoot } = day;
-  const clock = paperClock(workspace, shoot);
+  const clock = paperClock(settings, shoot);
   const { shots, takes, owed } = editorLog(day);
   const marked = ({ take }: LoggedTake, text: Content): Content =>
     take.approved && text ? html`<b>${text}</b>` : text;
@@ -49,8 +49,8 @@ export function editorLogPaperwork({ workspace }: Office, day: Day): Paperwork {
         line(shotOutcome(shot), shot.status === 'done' ? clock(shot.doneAt) : shot.mustGet && 'must get'),
     },
   ];
-  return paperwork(workspace, `Editor’s log: ${shoot.title}, ${formatDate(shoot.date)}`, [
-    masthead(workspace.name, shoot.title, 'Editor’s log', line(formatDate(shoot.date, 'long'), dayLabel(shoot))),
+  return paperwork(settings, `Editor’s log: ${shoot.title}, ${formatDate(shoot.date)}`, [
+    masthead(settings.name, shoot.title, 'Editor’s log', line(formatDate(shoot.date, 'long'), dayLabel(shoot))),
     takes.length > 0
       ? html`<p>Times and lengths come from the phone that logged each take, in set time. They are not camera timecode.</p>`
       : html`<p>No takes were logged.</p>`,

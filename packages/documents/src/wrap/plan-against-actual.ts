@@ -26,7 +26,7 @@ export const CHART_CSS = `
 `;
 
 const MARGIN_MS = 45 * MINUTE;
-const MOST_HOUR_MARKS = 7;
+const MAX_HOUR_MARKS = 7;
 
 type Span = readonly [start: number, end: number];
 
@@ -45,7 +45,7 @@ function actualSpans(day: Day, block: Block): Span[] {
 
 function hourMarks([from, to]: Span, timeZone: string): number[] {
   const first = floorToMinute(from) + (60 - Number(clockIn(from, timeZone).slice(3))) * MINUTE;
-  const every = Math.ceil((to - from) / HOUR / MOST_HOUR_MARKS) * HOUR;
+  const every = Math.ceil((to - from) / HOUR / MAX_HOUR_MARKS) * HOUR;
   return Array.from({ length: Math.ceil((to - first) / every) }, (_, index) => first + index * every);
 }
 

@@ -1,8 +1,8 @@
-import type { Day, Moment, Office } from '@shootday/core';
+import type { Day, Moment, Workspace } from '@shootday/core';
 
 /** What every section of a report is written from. */
 export interface ReportContext {
-  office: Office;
+  workspace: Workspace;
   day: Day;
   clock(moment: Moment | undefined): string;
 }

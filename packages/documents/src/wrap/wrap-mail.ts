@@ -1,4 +1,4 @@
-import { formatDate, memberName, type Office, type ReportCopy, type Shoot, type WrapReport } from '@shootday/core';
+import { formatDate, memberName, type ReportCopy, type Shoot, type Workspace, type WrapReport } from '@shootday/core';
 import { type MailContent, mail, paperClock } from '../layout';
 import { wrapReportTitle } from './wrap-report';
 
@@ -8,14 +8,17 @@ const ATTACHED: Record<ReportCopy, string> = {
   editor: 'The day’s times and shots are attached, with the log of takes as PDF, CSV and ALE.',
 };
 
-export function wrapMail(office: Office, shoot: Shoot, report: WrapReport, copy: ReportCopy): MailContent {
+export function wrapMail(workspace: Workspace, shoot: Shoot, report: WrapReport, copy: ReportCopy): MailContent {
   return mail(wrapReportTitle(shoot, report, copy), `That’s a wrap on ${shoot.title}`, [
     ATTACHED[copy],
     report.number > 1 && `It replaces report ${report.number - 1}: the day was reopened and corrected.`,
     {
       facts: [
         ['Date', formatDate(shoot.date, 'long')],
-        ['Locked', `${paperClock(office.workspace, shoot)(report.lockedAt)} by ${memberName(office, report.lockedBy)}`],
+        [
+          'Locked',
+          `${paperClock(workspace.settings, shoot)(report.lockedAt)} by ${memberName(workspace, report.lockedBy)}`,
+        ],
       ],
     },
   ]);

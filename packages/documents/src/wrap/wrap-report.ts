@@ -9,10 +9,10 @@ import {
   keyTimes,
   line,
   memberName,
-  type Office,
   REPORT_COPY_LABELS,
   type ReportCopy,
   type Shoot,
+  type Workspace,
   type WrapReport,
 } from '@shootday/core';
 import { coverageSection } from '../coverage/report-section';
@@ -51,23 +51,23 @@ export function wrapReportTitle(shoot: Shoot, report: WrapReport | undefined, co
   return `${reportName(report)}${whose}: ${shoot.title}, ${formatDate(shoot.date)}`;
 }
 
-function provenance({ office, day }: ReportContext, report: WrapReport | undefined): string {
+function provenance({ workspace, day }: ReportContext, report: WrapReport | undefined): string {
   const { shoot } = day;
   const zone = `Times are set time (${shoot.timeZone}). ${clockChangeNote(day) ?? ''}`.trim();
   if (!report) return `A preview: the day may still change. ${zone}`;
   const replaces =
     report.number > 1 ? ` The day was reopened after report ${report.number - 1}, and this one replaces it.` : '';
-  return `Locked ${paperMoment(office.workspace, shoot)(report.lockedAt)} by ${isolate(memberName(office, report.lockedBy))}.${replaces} ${zone}`;
+  return `Locked ${paperMoment(workspace.settings, shoot)(report.lockedAt)} by ${isolate(memberName(workspace, report.lockedBy))}.${replaces} ${zone}`;
 }
 
 /** All that stays inside the production. */
 function ownSections(context: ReportContext, report: WrapReport | undefined): Content {
-  const { office, day } = context;
+  const { workspace, day } = context;
   return [
-    coverageSection(office, day),
+    coverageSection(workspace, day),
     delaysSection(context),
     incidentsSection(context),
-    deadlinesSection(office, day),
+    deadlinesSection(workspace, day),
     tableSection('Warnings overridden at the lock', report?.overrides ?? [], [
       { head: 'Warning', width: 1, cell: (warning) => warning },
     ]),
@@ -79,16 +79,16 @@ function ownSections(context: ReportContext, report: WrapReport | undefined): Co
 
 /** The daily production report. */
 export function wrapReportPaperwork(
-  office: Office,
+  workspace: Workspace,
   day: Day,
   report: WrapReport | undefined,
   copy: ReportCopy = 'full',
 ): Paperwork {
-  const { workspace } = office;
+  const { settings } = workspace;
   const { shoot } = day;
-  const context = { office, day, clock: paperClock(workspace, shoot) };
+  const context = { workspace, day, clock: paperClock(settings, shoot) };
   const summary = daySummary(day);
-  const kind = line(workspace.name, 'Daily production report', copy !== 'full' && REPORT_COPY_LABELS[copy]);
+  const kind = line(settings.name, 'Daily production report', copy !== 'full' && REPORT_COPY_LABELS[copy]);
   const body = [
     masthead(kind, shoot.title, reportName(report), line(formatDate(shoot.date, 'long'), dayLabel(shoot))),
     figures(keyTimes(summary, context.clock)),
@@ -98,5 +98,5 @@ export function wrapReportPaperwork(
     copy === 'client' && clientChangesSection(context),
     copy === 'full' && ownSections(context, report),
   ];
-  return paperwork(workspace, wrapReportTitle(shoot, report, copy), body, CSS);
+  return paperwork(settings, wrapReportTitle(shoot, report, copy), body, CSS);
 }

@@ -1,10 +1,10 @@
 import { Refusal } from '@shootday/core';
 
 const MEGABYTE = 1024 * 1024;
-const MOST_MEGABYTES = 20;
-const MOST_UNPACKED_MEGABYTES = 50;
-export const MOST_ROWS = 10_000;
-export const MOST_COLUMNS = 500;
+const MAX_MEGABYTES = 20;
+const MAX_UNPACKED_MEGABYTES = 50;
+export const MAX_ROWS = 10_000;
+export const MAX_COLUMNS = 500;
 /** How far down a sheet its header may be. */
 export const HEADER_DEPTH = 100;
 
@@ -13,15 +13,15 @@ export function tooLarge(fact: string): Refusal {
 }
 
 export function checkFileSize(bytes: number): void {
-  if (bytes > MOST_MEGABYTES * MEGABYTE) throw tooLarge(`The file is over ${MOST_MEGABYTES} MB`);
+  if (bytes > MAX_MEGABYTES * MEGABYTE) throw tooLarge(`The file is over ${MAX_MEGABYTES} MB`);
 }
 
 export function checkUnpackedSize(bytes: number): void {
-  if (bytes > MOST_UNPACKED_MEGABYTES * MEGABYTE)
-    throw tooLarge(`The workbook unpacks to over ${MOST_UNPACKED_MEGABYTES} MB`);
+  if (bytes > MAX_UNPACKED_MEGABYTES * MEGABYTE)
+    throw tooLarge(`The workbook unpacks to over ${MAX_UNPACKED_MEGABYTES} MB`);
 }
 
 export function checkExtent(rows: number, columns = 0): void {
-  if (rows > MOST_ROWS) throw tooLarge(`The sheet has over ${MOST_ROWS.toLocaleString('en')} rows`);
-  if (columns > MOST_COLUMNS) throw tooLarge(`The sheet has over ${MOST_COLUMNS} columns`);
+  if (rows > MAX_ROWS) throw tooLarge(`The sheet has over ${MAX_ROWS.toLocaleString('en')} rows`);
+  if (columns > MAX_COLUMNS) throw tooLarge(`The sheet has over ${MAX_COLUMNS} columns`);
 }

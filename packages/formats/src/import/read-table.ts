@@ -15,11 +15,11 @@ import { shots } from './kinds/shots';
 import type { Reading } from './reading';
 import { reviewColumns } from './review-columns';
 import { askAboutStruckRows, siftRows } from './sift-rows';
-import { type Habits, type ReadOptions, Worksheet } from './worksheet';
+import { type KindRules, type ReadOptions, Worksheet } from './worksheet';
 
 export { columnLetters, type ReadOptions } from './worksheet';
 
-const HABITS: Record<SheetKind, Habits> = { budget, crew, locations, schedule, script, shots };
+const KIND_RULES: Record<SheetKind, KindRules> = { budget, crew, locations, schedule, script, shots };
 
 const NOTHING = /^([-–—.]+|none|null)$/i;
 const DASH = /^[-–—]+$/;
@@ -59,21 +59,21 @@ export function readTable(table: Table, asked: SheetKind, options: ReadOptions =
     const [what, where] = kind === 'crew' ? ['contacts', 'people'] : ['a screenplay', 'a script or a schedule'];
     throw new Refusal('invalid', `The file holds ${what}. Import it as ${where}.`);
   }
-  const habits = HABITS[kind];
-  const sheet = new Worksheet(table, kind, options, habits);
+  const kindRules = KIND_RULES[kind];
+  const sheet = new Worksheet(table, kind, options, kindRules);
   if (sheet.lines.length === 0)
     sheet.aboutFile(
       'question',
       `The file has no ${kind === 'script' ? 'scenes, which start like “INT. KITCHEN - DAY”' : 'rows'}.`,
     );
-  siftRows(sheet, habits);
+  siftRows(sheet, kindRules);
   fillDown(sheet);
   joinHalfDays(sheet);
-  reviewColumns(sheet, habits);
+  reviewColumns(sheet, kindRules);
   askAboutGarbledText(sheet);
-  if (!sheet.has(...habits.names)) sheet.lines = [];
+  if (!sheet.has(...kindRules.names)) sheet.lines = [];
   for (const column of SHEETS[kind]) if (sheet.has(column.field)) readColumn(sheet, column);
-  habits.finish(sheet);
+  kindRules.finish(sheet);
   if (!table.holds) askAboutStruckRows(sheet);
   for (const line of sheet.lines)
     if (table.hiddenRows?.has(line.row)) sheet.note(line, undefined, 'It is read, though the workbook hides it.');

@@ -2,9 +2,9 @@ import { BY_A_WORD, candidatesFor } from '../sheets/headings';
 import { SHEETS } from '../sheets/sheets';
 import { couldHold } from './guess-columns';
 import type { Answer } from './reading';
-import { columnLetters, type Habits, type Worksheet } from './worksheet';
+import { columnLetters, type KindRules, type Worksheet } from './worksheet';
 
-const MOST_OFFERS = 6;
+const MAX_OFFERS = 6;
 
 const nameOf = ({ headings }: Worksheet, index: number): string => headings[index] || `column ${columnLetters(index)}`;
 const titleOf = ({ kind }: Worksheet, field: string): string | undefined =>
@@ -15,11 +15,11 @@ export function offersFor(sheet: Worksheet, field: string): Answer[] {
   const { mapping, table, headerRow } = sheet;
   return [...mapping.keys()]
     .filter((index) => !mapping[index] && couldHold(table, headerRow, index).includes(field))
-    .slice(0, MOST_OFFERS)
+    .slice(0, MAX_OFFERS)
     .map((index) => ({ label: `Use ${nameOf(sheet, index)}`, mapping: mapping.with(index, field) }));
 }
 
-function askForMissing(sheet: Worksheet, { names, wanted = [] }: Habits): void {
+function askForMissing(sheet: Worksheet, { names, wanted = [] }: KindRules): void {
   const { mapping, headerRow, options, table } = sheet;
   const [name = ''] = names;
   const missing = (field: string): string => `No column was found for “${titleOf(sheet, field)}”. Choose one.`;
@@ -55,7 +55,7 @@ export function askAboutRivals(sheet: Worksheet, field: string): void {
     'question',
     `${rivals.length} columns could give “${titleOf(sheet, field)}”. Choose one.`,
     rivals
-      .slice(0, MOST_OFFERS)
+      .slice(0, MAX_OFFERS)
       .map((index) => ({ label: `Use ${nameOf(sheet, index)}`, mapping: without.with(index, field) })),
   );
 }
@@ -80,11 +80,11 @@ function askAboutTwins(sheet: Worksheet, field: string): void {
 }
 
 /** Asks about the columns that a sheet needs and lacks, and says which of the file's are not read. */
-export function reviewColumns(sheet: Worksheet, habits: Habits): void {
-  askForMissing(sheet, habits);
+export function reviewColumns(sheet: Worksheet, kindRules: KindRules): void {
+  askForMissing(sheet, kindRules);
   const unread = sheet.mapping.flatMap((field, index) =>
     !field && sheet.lines.some(({ cells }) => cells[index]) ? nameOf(sheet, index) : [],
   );
   if (unread.length > 0) sheet.aboutFile('note', `These columns are not read: ${unread.join(', ')}.`);
-  askAboutTwins(sheet, habits.names[0] ?? '');
+  askAboutTwins(sheet, kindRules.names[0] ?? '');
 }

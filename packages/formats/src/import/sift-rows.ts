@@ -1,7 +1,7 @@
 import { describeDoubt } from '../sheets/column';
 import { isShouted } from '../sheets/text-cells';
 import { isHeader } from './header';
-import type { Habits, Line, Worksheet } from './worksheet';
+import type { KindRules, Line, Worksheet } from './worksheet';
 
 const TOTAL = '(?:(?:grand|sub|sous)[ -]?)?(?:totals?|sum|summe|zwischensumme|gesamt(?:summe|betrag|kosten)?)';
 const BARE_TOTAL = new RegExp(
@@ -34,7 +34,7 @@ export function standsOut(text: string, field: string, sheet: Worksheet): boolea
 }
 
 /** Sets aside what is not a row of data: repeated headers, rules, totals, remarks and the heads of sections. */
-export function siftRows(sheet: Worksheet, { isSection, checksTotals, otherRow }: Habits): void {
+export function siftRows(sheet: Worksheet, { isSection, checksTotals, otherRow }: KindRules): void {
   const { kind, headings, options, table } = sheet;
   const header = headings.filter(Boolean).join().toLowerCase();
   const isFurniture = ({ cells }: Line): boolean =>

@@ -28,7 +28,7 @@ export interface Line {
 }
 
 /** What sets one kind of sheet apart when it is read. */
-export interface Habits {
+export interface KindRules {
   /** A row must fill one of these fields. The first is the one to ask for. */
   names: string[];
   /** Fields to ask for where no heading names them but a column could hold them. */
@@ -64,7 +64,7 @@ export class Worksheet {
     readonly table: Table,
     readonly kind: SheetKind,
     readonly options: ReadOptions,
-    { adjust = (mapping) => mapping }: Habits,
+    { adjust = (mapping) => mapping }: KindRules,
   ) {
     const headerRow = options.headerRow ?? (table.typed ? -1 : findHeaderRow(table, kind));
     const width = table.rows.reduce((widest, cells) => Math.max(widest, cells.findLastIndex(Boolean) + 1), 0);

@@ -4,8 +4,7 @@ import {
   fold,
   groupBy,
   isMinor,
-  type Likeness,
-  type Office,
+  type Matcher,
   orderAfter,
   orderedBookings,
   PersonFields,
@@ -13,6 +12,7 @@ import {
   type Step,
   step,
   timeOnDay,
+  type Workspace,
 } from '@shootday/core';
 import { Doubt } from '../sheets/cell-type';
 import type { SheetRow } from '../sheets/column';
@@ -21,16 +21,16 @@ import { locationFinder, locationNames } from './location-sheet';
 import { byOrder, given, gridColumns, type PlanSheet, removeSteps, rowOf, saveSteps } from './plan-sheet';
 import { sceneNames } from './scene-names';
 
-export const SAME_PERSON_ROW = SAME_PERSON as readonly Likeness<SheetRow>[];
+export const SAME_PERSON_ROW = SAME_PERSON as readonly Matcher<SheetRow>[];
 
 export const UNNAMED = { personName: 'To be named' };
 
 /** A longer list is a crowd. It would swamp the address book, which every staff phone downloads. */
-const MOST_REMEMBERED = 1000;
+const MAX_MEMOIZED = 1000;
 
 const nameOf = ({ personName }: { personName?: unknown }): string => fold(String(personName));
 
-export function crewSheet(day: Day, office?: Office): PlanSheet {
+export function crewSheet(day: Day, workspace?: Workspace): PlanSheet {
   const columns = gridColumns('crew');
   const bookings = orderedBookings(day);
   const scenes = sceneNames(day);
@@ -55,11 +55,12 @@ export function crewSheet(day: Day, office?: Office): PlanSheet {
     columns,
     rows,
     // Within one day, a corrected address is likelier than a namesake, if no role tells them apart.
-    likenesses: [...SAME_PERSON_ROW, { key: nameOf, provided: (a, b) => !a.role && !b.role }],
+    matchers: [...SAME_PERSON_ROW, { key: nameOf, provided: (a, b) => !a.role && !b.role }],
     names: {
-      personName: office?.contacts.all().flatMap(({ personName }) => (booked.has(personName) ? [] : personName)) ?? [],
+      personName:
+        workspace?.contacts.all().flatMap(({ personName }) => (booked.has(personName) ? [] : personName)) ?? [],
       guardianName: [...booked],
-      location: locationNames(day, office),
+      location: locationNames(day, workspace),
       scenes: [...scenes.byId.values()],
     },
     check(field, value) {
@@ -74,11 +75,11 @@ export function crewSheet(day: Day, office?: Office): PlanSheet {
     write(edits, { newId, fromFile, time: instantOf = (at) => timeOnDay(day, at) }) {
       const steps: Step[] = [];
       const time = once(instantOf);
-      const locationId = locationFinder(day, office, { newId, fromFile }, steps);
+      const locationId = locationFinder(day, workspace, { newId, fromFile }, steps);
       const edited = edits.map(({ values }) => values);
       const namesGuardian = edited.some(({ guardianName }) => guardianName);
       const people = groupBy<Record<string, unknown>, string>(namesGuardian ? [...edited, ...rows] : [], nameOf);
-      const contacts = groupBy(office?.contacts.all() ?? [], nameOf);
+      const contacts = groupBy(workspace?.contacts.all() ?? [], nameOf);
       const end = orderAfter(bookings);
 
       for (const [index, { id, values }] of edits.entries()) {
@@ -103,7 +104,7 @@ export function crewSheet(day: Day, office?: Office): PlanSheet {
       const recast = edits.filter(({ values }) => (values.isTalent || values.role) && !values.scenes);
       if (recast.length > 0 && day.blocks.all().some(({ cast }) => cast))
         steps.push(step('cast.match', { ids: recast.map(({ id }) => id) }));
-      if (office && ids.length > 0 && ids.length <= MOST_REMEMBERED) steps.push(step('addressBook.remember', { ids }));
+      if (workspace && ids.length > 0 && ids.length <= MAX_MEMOIZED) steps.push(step('addressBook.remember', { ids }));
       return steps;
     },
     remove: removeSteps('booking'),

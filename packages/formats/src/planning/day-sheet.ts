@@ -1,4 +1,4 @@
-import { type Day, fold, type Office, orderAfter, orderedCategories } from '@shootday/core';
+import { type Day, fold, orderAfter, orderedCategories, type Workspace } from '@shootday/core';
 import type { SheetKind } from '../sheets/sheets';
 import { crewSheet } from './crew-sheet';
 import { locationSheet } from './location-sheet';
@@ -17,7 +17,7 @@ function budgetSheet(day: Day): PlanSheet {
     currency: day.shoot.currency,
     columns,
     rows: categories.map((category) => rowOf(category, columns)),
-    likenesses: [{ key: ({ name }) => fold(String(name)) }],
+    matchers: [{ key: ({ name }) => fold(String(name)) }],
     write: (edits) =>
       edits.flatMap(({ id, values }, index) =>
         saveSteps(
@@ -32,7 +32,7 @@ function budgetSheet(day: Day): PlanSheet {
   };
 }
 
-const DAY_SHEETS: Record<SheetKind, (day: Day, office?: Office) => PlanSheet> = {
+const DAY_SHEETS: Record<SheetKind, (day: Day, workspace?: Workspace) => PlanSheet> = {
   budget: budgetSheet,
   crew: crewSheet,
   locations: locationSheet,
@@ -41,7 +41,7 @@ const DAY_SHEETS: Record<SheetKind, (day: Day, office?: Office) => PlanSheet> = 
   shots: shotSheet,
 };
 
-/** One part of a day as a sheet. With the office, it also knows the members, and uses and feeds the address book. */
-export function daySheet(kind: SheetKind, day: Day, office?: Office): PlanSheet {
-  return { ...DAY_SHEETS[kind](day, office), day };
+/** One part of a day as a sheet. With the workspace, it also knows the members, and uses and feeds the address book. */
+export function daySheet(kind: SheetKind, day: Day, workspace?: Workspace): PlanSheet {
+  return { ...DAY_SHEETS[kind](day, workspace), day };
 }

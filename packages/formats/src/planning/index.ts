@@ -1,4 +1,4 @@
 export * from './day-sheet';
-export * from './office-sheets';
 export * from './plan-sheet';
 export * from './read-edits';
+export * from './workspace-sheets';

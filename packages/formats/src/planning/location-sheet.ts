@@ -1,20 +1,20 @@
-import { type Day, fold, LocationFields, type Office, type Step, sortBy, step } from '@shootday/core';
+import { type Day, fold, LocationFields, type Step, sortBy, step, type Workspace } from '@shootday/core';
 import { gridColumns, type PlanSheet, removeSteps, rowOf, saveSteps, type WriteOptions } from './plan-sheet';
 
 /** The address book's details for a typed name that only one of its places has. A file's "House" may be any house. */
-function fromAddressBook(office: Office | undefined, name: string): object {
-  const [place, other] = office?.places.all().filter((known) => fold(known.name) === fold(name)) ?? [];
+function fromAddressBook(workspace: Workspace | undefined, name: string): object {
+  const [place, other] = workspace?.places.all().filter((known) => fold(known.name) === fold(name)) ?? [];
   return place && !other ? LocationFields.parse(place) : { name };
 }
 
-export function locationNames(day: Day, office: Office | undefined): string[] {
-  return [...new Set([...day.locations.all(), ...(office?.places.all() ?? [])].map(({ name }) => name))];
+export function locationNames(day: Day, workspace: Workspace | undefined): string[] {
+  return [...new Set([...day.locations.all(), ...(workspace?.places.all() ?? [])].map(({ name }) => name))];
 }
 
 /** Finds locations by name. For one that the day lacks, it adds the step that makes it to `steps`. */
 export function locationFinder(
   day: Day,
-  office: Office | undefined,
+  workspace: Workspace | undefined,
   { newId, fromFile }: WriteOptions,
   steps: Step[],
 ): (name: string) => string {
@@ -22,28 +22,28 @@ export function locationFinder(
   return (name) => {
     const id = ids.get(fold(name)) ?? newId();
     if (!ids.has(fold(name)))
-      steps.push(...saveSteps('location', id, {}, fromAddressBook(fromFile ? undefined : office, name)));
+      steps.push(...saveSteps('location', id, {}, fromAddressBook(fromFile ? undefined : workspace, name)));
     ids.set(fold(name), id);
     return id;
   };
 }
 
-export function locationSheet(day: Day, office?: Office): PlanSheet {
+export function locationSheet(day: Day, workspace?: Workspace): PlanSheet {
   const columns = gridColumns('locations');
   return {
     kind: 'locations',
     currency: day.shoot.currency,
     columns,
     rows: sortBy(day.locations.all(), ({ name }) => fold(name)).map((location) => rowOf(location, columns)),
-    likenesses: [{ key: ({ name }) => fold(String(name)) }],
-    names: { name: office?.places.all().map(({ name }) => name) ?? [] },
+    matchers: [{ key: ({ name }) => fold(String(name)) }],
+    names: { name: workspace?.places.all().map(({ name }) => name) ?? [] },
     write: (edits, { fromFile }) => [
       ...edits.flatMap(({ id, values }) => {
-        const book = values.address || fromFile ? undefined : office;
+        const book = values.address || fromFile ? undefined : workspace;
         const fresh = !day.locations.get(id) && fromAddressBook(book, String(values.name ?? 'New location'));
         return saveSteps('location', id, values, fresh);
       }),
-      ...(office && edits.length > 0 ? [step('addressBook.remember', { ids: edits.map(({ id }) => id) })] : []),
+      ...(workspace && edits.length > 0 ? [step('addressBook.remember', { ids: edits.map(({ id }) => id) })] : []),
     ],
     remove: removeSteps('location'),
   };

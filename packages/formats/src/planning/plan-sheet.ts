@@ -1,4 +1,4 @@
-import { type Day, type Likeness, reordered, type Step } from '@shootday/core';
+import { type Day, type Matcher, reordered, type Step } from '@shootday/core';
 import { writeCsv } from '../export/write-csv';
 import type { Doubt, Value } from '../sheets/cell-type';
 import { type Column, cellText, type SheetRow } from '../sheets/column';
@@ -33,7 +33,7 @@ export interface PlanSheet {
   columns: readonly Column[];
   rows: readonly PlanRow[];
   /** How a file's row is known to be one of these. */
-  likenesses: readonly Likeness<SheetRow>[];
+  matchers: readonly Matcher<SheetRow>[];
   /** Fields that only identify a row, so a file's other spelling of them is no change. */
   identity?: readonly string[];
   /** What a field may name: scenes, locations, shooters. */

@@ -4,17 +4,17 @@ import {
   type Day,
   daysLater,
   instantAt,
-  type Likeness,
+  type Matcher,
   minutesBetween,
   minutesLater,
   nextFreeSlot,
-  type Office,
   orderedBlocks,
   Refusal,
   type Step,
   step,
   timeOnDay,
   USUAL_BLOCK_MINUTES,
+  type Workspace,
   workBlocks,
 } from '@shootday/core';
 import { blockType, typeFromTitle } from '../sheets/choice-cells';
@@ -29,7 +29,7 @@ const agreeOn = (field: string, a: SheetRow, b: SheetRow): boolean =>
   !a[field] || !b[field] || nameKey(a[field]) === nameKey(b[field]);
 const numbersAgree = (a: SheetRow, b: SheetRow): boolean => agreeOn('sceneNumber', a, b);
 
-export const SAME_SCENE: readonly Likeness<SheetRow>[] = [
+export const SAME_SCENE: readonly Matcher<SheetRow>[] = [
   { key: ({ type }) => type === 'wrap' && type },
   { key: (row) => `${titleKey(row)}/${nameKey(row.sceneNumber)}/${row.plannedStart}/${row.setting}/${row.timeOfDay}` },
   {
@@ -58,7 +58,7 @@ function startReader(day: Day): (clock: string, isWrap: boolean) => string {
   };
 }
 
-export function scheduleSheet(day: Day, office?: Office): PlanSheet {
+export function scheduleSheet(day: Day, workspace?: Workspace): PlanSheet {
   const columns = gridColumns('schedule');
   const clock = once((instant: string | undefined) => instant && clockIn(instant, day.shoot.timeZone));
   return {
@@ -73,15 +73,15 @@ export function scheduleSheet(day: Day, office?: Office): PlanSheet {
         location: day.locations.get(block.locationId)?.name,
       }),
     ),
-    likenesses: SAME_SCENE,
+    matchers: SAME_SCENE,
     names: {
-      location: locationNames(day, office),
+      location: locationNames(day, workspace),
       timeOfDay: ['DAY', 'NIGHT', 'DAWN', 'DUSK'],
       cast: day.bookings.where('isTalent', true).map(({ role, personName }) => role ?? personName),
     },
     write(edits, { newId, fromFile, time, tell }) {
       const steps: Step[] = [];
-      const locationId = locationFinder(day, office, { newId, fromFile }, steps);
+      const locationId = locationFinder(day, workspace, { newId, fromFile }, steps);
       const typedTime = time ?? ((at: string) => timeOnDay(day, at));
       const startOf = fromFile && !time ? startReader(day) : typedTime;
       let free = nextFreeSlot(day);

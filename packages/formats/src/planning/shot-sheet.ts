@@ -5,7 +5,6 @@ import {
   groupBy,
   type Member,
   nextShotLabel,
-  type Office,
   orderAfter,
   orderedShots,
   reordered,
@@ -14,6 +13,7 @@ import {
   sum,
   timeOnDay,
   USUAL_SHOT_MINUTES,
+  type Workspace,
   workBlocks,
 } from '@shootday/core';
 import { Doubt } from '../sheets/cell-type';
@@ -33,11 +33,11 @@ function memberCalled(members: readonly Member[], text: string): Member | undefi
   );
 }
 
-export function shotSheet(day: Day, office?: Office): PlanSheet {
+export function shotSheet(day: Day, workspace?: Workspace): PlanSheet {
   const columns = gridColumns('shots');
   const shots = orderedShots(day);
   const scenes = sceneNames(day);
-  const members = office?.members.all() ?? [];
+  const members = workspace?.members.all() ?? [];
   const shooterNames = new Map(
     members.map((member) => {
       const clear = memberCalled(members, member.name) === member && !/[,;&/]| and /.test(member.name);
@@ -57,7 +57,7 @@ export function shotSheet(day: Day, office?: Office): PlanSheet {
         lastChance: shot.lastChance && clockIn(shot.lastChance, day.shoot.timeZone),
       }),
     ),
-    likenesses: [
+    matchers: [
       { key: ({ sceneLabel, label }) => `${sceneKey(sceneLabel)}/${label}` },
       { key: ({ sceneLabel, label }) => `${sceneKey(sceneLabel)}/${nameKey(label)}` },
       { key: ({ label }) => nameKey(label), provided: ({ sceneLabel }) => !sceneLabel },

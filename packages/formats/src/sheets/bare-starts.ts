@@ -3,7 +3,7 @@ import { clockAt, HALF_DAY, minutesOn } from './time-cells';
 
 /** How far one start may lie from the last and still plainly follow it. */
 const SURE_STEP = 6 * 60;
-const LONGEST_STEP = 9 * 60;
+const MAX_STEP = 9 * 60;
 
 /** A start as it was written, and the one in the row above, as minutes of the day. */
 interface WrittenStart {
@@ -15,7 +15,7 @@ interface WrittenStart {
 
 /** In the other half of the day, it could follow the row above. */
 export function mayFollow({ text, start, previous, isWrap }: WrittenStart): boolean {
-  return minutesOn(previous, start + HALF_DAY) <= (!isBare(text) ? SURE_STEP : isWrap ? HALF_DAY - 1 : LONGEST_STEP);
+  return minutesOn(previous, start + HALF_DAY) <= (!isBare(text) ? SURE_STEP : isWrap ? HALF_DAY - 1 : MAX_STEP);
 }
 
 /** It surely does: "1:00" after "12:00" is 13:00. */

@@ -25,7 +25,7 @@ export interface Column {
 }
 
 /** It also bounds the time that the patterns for times and amounts can take. */
-const LONGEST_FIGURE = 200;
+const MAX_FIGURE_LENGTH = 200;
 
 /** Full-width digits and "4.5E+01" as ordinary figures. */
 function plainFigures(text: string): string {
@@ -38,7 +38,7 @@ export function cellReader({ type, rule }: Column, surroundings: Surroundings): 
   const read = type.reader(surroundings);
   return once((text: string) => {
     const isWords = type.look === 'text' || type.look === 'list';
-    if (!isWords && text.length > LONGEST_FIGURE) return new Doubt('is too long to be one value');
+    if (!isWords && text.length > MAX_FIGURE_LENGTH) return new Doubt('is too long to be one value');
     const value = read(isWords ? text : plainFigures(text));
     const broken = value instanceof Doubt ? undefined : rule?.safeParse(value).error?.issues[0]?.message;
     return broken ? new Doubt(broken) : value;

@@ -1,5 +1,5 @@
 import { fold, sortBy } from '@shootday/core';
-import { MOST_COLUMNS } from '../files/limits';
+import { MAX_COLUMNS } from '../files/limits';
 import type { Column } from './column';
 import { SHEETS, type SheetKind } from './sheets';
 import { squash } from './text-cells';
@@ -55,7 +55,7 @@ export function candidatesFor(heading: string, index: number, kind: SheetKind): 
 
 /** How many of a sheet's fields these cells name. */
 export function headingCount(cells: readonly string[], kind: SheetKind): number {
-  const named = cells.slice(0, MOST_COLUMNS).flatMap((cell, index) => {
+  const named = cells.slice(0, MAX_COLUMNS).flatMap((cell, index) => {
     const [nearest] = sortBy(candidatesFor(cell, index, kind), ({ distance }) => distance);
     return nearest ?? [];
   });

@@ -17,4 +17,4 @@ export const CAMERA_MOVE = /\b(static|lock|push|pull|pan|tilt|track|dolly|hand-?
 export const SCENE_HEAD = /^(scene|sc\.?|int\.|ext\.)\s/i;
 
 /** A shot with no number goes by its description, up to this length. */
-export const LONGEST_SHOT_NAME = 60;
+export const MAX_SHOT_NAME_LENGTH = 60;

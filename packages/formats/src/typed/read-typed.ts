@@ -1,4 +1,4 @@
-import { checkExtent, HEADER_DEPTH, MOST_ROWS } from '../files/limits';
+import { checkExtent, HEADER_DEPTH, MAX_ROWS } from '../files/limits';
 import type { Table } from '../files/table';
 import { headingCount } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
@@ -17,9 +17,9 @@ const READERS: Partial<Record<SheetKind, (lines: TypedLine[]) => Table | undefin
   shots: readTypedShots,
 };
 
-const LONGEST_LINE = 1000;
+const MAX_LINE_LENGTH = 1000;
 /** Blank ones included. */
-const MOST_LINES = 3 * MOST_ROWS;
+const MAX_LINES = 3 * MAX_ROWS;
 /** People put a space after a comma, and programs do not. A word processor puts a tab after each bullet. */
 const SEPARATOR = /(?<!^\s*(?:[^\p{L}\d]|\d+[.)])?)\t|[;|]|,(?! |\d{3}\b|$)|\D,\d|",/u;
 
@@ -32,13 +32,13 @@ function namesColumns(line: string, separator: RegExp, kind: SheetKind): boolean
 export function readTyped(text: string, kind: SheetKind): Table | undefined {
   const prose = kind === 'crew' ? onePersonALine(text) : text;
   const top = prose.split('\n', HEADER_DEPTH).filter((line) => line.trim());
-  if (top.some(({ length }) => length > LONGEST_LINE)) return undefined;
+  if (top.some(({ length }) => length > MAX_LINE_LENGTH)) return undefined;
   if (top.filter((line) => SEPARATOR.test(line)).length * 2 > top.length) return undefined;
   if (top.some((line) => namesColumns(line, /[\t,;|]/, kind))) return undefined;
 
   const written = prose.trimEnd().split('\n');
   checkExtent(written.filter(Boolean).length - HEADER_DEPTH);
-  if (written.length > MOST_LINES || written.some(({ length }) => length > LONGEST_LINE)) return undefined;
+  if (written.length > MAX_LINES || written.some(({ length }) => length > MAX_LINE_LENGTH)) return undefined;
   const lines = written.map(typedLine);
   const separator = [DASH, / {2,}/].find((each) => namesColumns(top[0] ?? '', each, kind));
   return separator ? { rows: lines.map((line) => line.text.split(separator)) } : READERS[kind]?.(lines);

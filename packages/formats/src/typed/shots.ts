@@ -1,7 +1,7 @@
 import type { Table } from '../files/table';
 import { headingCount } from '../sheets/headings';
 import { isShouted } from '../sheets/text-cells';
-import { LONGEST_SHOT_NAME, SCENE_HEAD, SHOT_SIZE } from '../sheets/trade-words';
+import { MAX_SHOT_NAME_LENGTH, SCENE_HEAD, SHOT_SIZE } from '../sheets/trade-words';
 import { splitLength } from './lengths';
 import { areEnough, DASH, hangsFrom, type TypedLine } from './lines';
 
@@ -12,7 +12,7 @@ const NUMBERED =
 const SET_OFF = /^(shot |#|\S+([.:)]| [-–—]+) )/i;
 const MUST_GET =
   /^[⭐★]\ufe0f? ?| ?(?:[([]must(?:[ -](?:have|get))?!*[)\]]|[-–—] must(?:[ -](?:have|get))?!*|[*⭐★]+\ufe0f?)$/iu;
-const LONGEST_HEAD_WORDS = 7;
+const MAX_HEAD_WORDS = 7;
 
 const isMarked = ({ text, isListed }: TypedLine): boolean => isListed || NUMBERED.test(text);
 
@@ -36,7 +36,7 @@ function cellsOf(line: string, place: number, hasNumbers: boolean): string[] {
   const [opening = '', ...more] = rest.split(new RegExp(`${DASH.source}|: `));
   const size = more.length > 0 && opening.split(' ').length < 4 && SHOT_SIZE.test(opening) ? opening : '';
   const description = size ? more.join(' - ') : rest;
-  const label = number ?? (description.length > LONGEST_SHOT_NAME ? String(place) : description);
+  const label = number ?? (description.length > MAX_SHOT_NAME_LENGTH ? String(place) : description);
   return ['', label, label === description ? '' : description, size, length, MUST_GET.test(line) ? 'yes' : ''];
 }
 
@@ -51,7 +51,7 @@ export function readTypedShots(lines: TypedLine[]): Table | undefined {
   const rows = lines.map(({ text }, row) => {
     if (!heads[row]) return text ? cellsOf(text, ++place, hasNumbers) : [];
     const next = lines[row + 1]?.text ? row + 1 : row + 2;
-    const isTitle = SCENE_HEAD.test(text) || text.split(' ').length <= LONGEST_HEAD_WORDS;
+    const isTitle = SCENE_HEAD.test(text) || text.split(' ').length <= MAX_HEAD_WORDS;
     if (!isTitle || heads[next] || !lines[next]?.text) return ['', '', '', '', '', '', text];
     place = 0;
     return [text];

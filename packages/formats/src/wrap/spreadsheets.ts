@@ -8,7 +8,6 @@ import {
   listedReleases,
   METHOD_LABELS,
   memberName,
-  type Office,
   plainAmount,
   RELEASE_STATE_LABELS,
   releaseName,
@@ -17,6 +16,7 @@ import {
   termsKindOf,
   timeCardGap,
   timesheet,
+  type Workspace,
 } from '@shootday/core';
 import { writeCsv } from '../export/write-csv';
 import { timeCell } from './time-cell';
@@ -62,7 +62,7 @@ export function budgetTotalsCsv(day: Day): string {
   ]);
 }
 
-export function budgetChangesCsv(office: Office, day: Day): string {
+export function budgetChangesCsv(workspace: Workspace, day: Day): string {
   const { shoot } = day;
   return writeCsv([
     [
@@ -89,9 +89,9 @@ export function budgetChangesCsv(office: Office, day: Day): string {
         change.payer,
         change.payerNote,
         change.status,
-        memberName(office, change.requestedBy),
+        memberName(workspace, change.requestedBy),
         timeCell(shoot, change.requestedAt),
-        change.decidedBy && memberName(office, change.decidedBy),
+        change.decidedBy && memberName(workspace, change.decidedBy),
         timeCell(shoot, change.decidedAt),
         agreement && agreementLabel(agreement),
       ];

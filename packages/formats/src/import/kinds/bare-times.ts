@@ -21,7 +21,7 @@ export function askIfAfternoon(sheet: Worksheet, line: Line, field: string, earl
 const startOf = ({ values }: Line): number => minuteOfDay(String(values.plannedStart));
 
 /** The day's first start has none before it, so the first that says its half of the day places it. */
-function settleOpening(sheet: Worksheet, line: Line, timed: Line[]): number {
+function inferOpening(sheet: Worksheet, line: Line, timed: Line[]): number {
   const [text, start] = [sheet.text(line, 'plannedStart'), startOf(line)];
   if (!isBare(text)) return start;
   const place = timed.findIndex((each) => !isBare(sheet.text(each, 'plannedStart')));
@@ -46,13 +46,13 @@ function settleOpening(sheet: Worksheet, line: Line, timed: Line[]): number {
 }
 
 /** Puts each of a schedule's starts in its half of the day, given the start before it. */
-export function startSettler(sheet: Worksheet, lines: readonly Line[]): (line: Line, previous?: number) => number {
+export function startResolver(sheet: Worksheet, lines: readonly Line[]): (line: Line, previous?: number) => number {
   const timed = lines.filter(({ values }) => values.plannedStart);
   // As the file has them: an answer such as "Afternoon" retypes a cell on the 24-hour clock.
   const cells = timed.map(({ row }) => sheet.table.rows[row]?.[sheet.mapping.indexOf('plannedStart')] ?? '');
   const has24Hours = cells.some((text) => /^(1[3-9]|2\d)[:.h]/.test(text));
   return (line, previous) => {
-    if (previous === undefined) return settleOpening(sheet, line, timed);
+    if (previous === undefined) return inferOpening(sheet, line, timed);
     const [text, start] = [sheet.text(line, 'plannedStart'), startOf(line)];
     const meant = clockAt(start + HALF_DAY);
     const isWrap = line.values.type === 'wrap';

@@ -69,7 +69,7 @@ function ageOf({ written, meanings }: Birth, orders: Order[], date: string): num
 }
 
 /** Gives each minor their age on the day, from a date of birth. The date itself is not kept. */
-export function settleAges(sheet: Worksheet): void {
+export function inferAges(sheet: Worksheet): void {
   const births = birthsIn(sheet);
   const orders = ordersOf(births, sheet.heading('birthDate'));
   for (const birth of births) {

@@ -3,7 +3,7 @@ import { describeDoubt } from '../../sheets/column';
 import { carryGroups } from '../fill-down';
 import { askAboutRivals, offersFor } from '../review-columns';
 import { standsOut } from '../sift-rows';
-import type { Habits, Line, Worksheet } from '../worksheet';
+import type { KindRules, Line, Worksheet } from '../worksheet';
 import { findFactors, multiplyRates } from './budget-rates';
 import { leaveOutTotals } from './budget-totals';
 
@@ -53,7 +53,7 @@ function addUpCategories(sheet: Worksheet): void {
   });
 }
 
-export const budget: Habits = {
+export const budget: KindRules = {
   names: ['name'],
   checksTotals: true,
   adjust: findFactors,

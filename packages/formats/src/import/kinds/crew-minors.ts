@@ -2,7 +2,7 @@ import { isMinor } from '@shootday/core';
 import { markMinors } from '../../sheets/minors';
 import { MINOR } from '../../sheets/trade-words';
 import type { Line, Worksheet } from '../worksheet';
-import { settleAges } from './birth-dates';
+import { inferAges } from './birth-dates';
 
 export const CHILDREN = new RegExp(`^(?:(?:${MINOR}|kid)s?|children)(?: cast| talent)?$`, 'i');
 /** An American callsheet adds a K to a minor's cast number. */
@@ -20,8 +20,8 @@ function signOfChild({ mapping, headings }: Worksheet, { values, cells }: Line):
 }
 
 /** Marks each minor by the surest thing that the file says of them. */
-export function settleMinors(sheet: Worksheet): void {
-  settleAges(sheet);
+export function inferMinors(sheet: Worksheet): void {
+  inferAges(sheet);
   for (const { values } of sheet.lines) if (isMinor({ age: Number(values.age) })) values.isMinor = true;
   markMinors(
     sheet.lines.map((line) => ({
@@ -33,8 +33,8 @@ export function settleMinors(sheet: Worksheet): void {
   for (const line of sheet.lines) {
     const { values } = line;
     if (NO_GUARDIAN.test(sheet.text(line, 'guardianName'))) values.guardianName = undefined;
-    const isSettled = sheet.has('isMinor') || values.isMinor || values.birthDate || values.age !== undefined;
-    const sign = !isSettled && signOfChild(sheet, line);
+    const isKnown = sheet.has('isMinor') || values.isMinor || values.birthDate || values.age !== undefined;
+    const sign = !isKnown && signOfChild(sheet, line);
     if (!sign) continue;
     values.isMinor = true;
     sheet.note(line, undefined, `${sign}, so they are marked as a minor.`);

@@ -2,9 +2,9 @@ import { fold } from '@shootday/core';
 import { ADDRESS, isShouted, PHONE_NUMBER } from '../../sheets/text-cells';
 import { carryGroups } from '../fill-down';
 import { loneText, standsOut } from '../sift-rows';
-import type { Habits, Line, Worksheet } from '../worksheet';
+import type { KindRules, Line, Worksheet } from '../worksheet';
 import { askIfAfternoon } from './bare-times';
-import { CHILDREN, settleMinors } from './crew-minors';
+import { CHILDREN, inferMinors } from './crew-minors';
 
 const DEPARTMENT =
   /^(?:(?:production|direction|directing|camera|electrics?|electrical|lighting|grips?|g ?& ?e|sound|audio|art|props|wardrobe|costumes?|hair|make-? ?up|hmu|locations?|transport(ation)?|catering|stunts|[vs]fx|post|video|photo(graphy)?|client|agency|cast|talent|background|extras|crew|other|department|dept|team|and|produktion|regie|kamera|licht|ton|maske|kostum|image|son|realisation|produccion|direccion|camara|sonido|arte)\b[\s,&/.+-]*)+$/i;
@@ -69,7 +69,7 @@ function leaveOutRepeats(sheet: Worksheet): void {
   });
 }
 
-export const crew: Habits = {
+export const crew: KindRules = {
   names: NAME_FIELDS,
   wanted: ['callTime', 'isMinor'],
   // On a cast list, "Talent" heads the names.
@@ -103,7 +103,7 @@ export const crew: Habits = {
       if (isCastList || [ON_CAMERA, CHILDREN].some((group) => group.test(String(values.department))))
         values.isTalent ??= true;
     }
-    settleMinors(sheet);
+    inferMinors(sheet);
     callAtMakeUp(sheet);
     sheet.leaveOut((line) => {
       const { personName, email, phone } = line.values;

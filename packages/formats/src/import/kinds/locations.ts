@@ -1,5 +1,5 @@
 import { PHONE_NUMBER } from '../../sheets/text-cells';
-import type { Habits, Line } from '../worksheet';
+import type { KindRules, Line } from '../worksheet';
 
 const NAME_AND_NUMBER = new RegExp(String.raw`^(\p{L}[^\d+]{0,100}?)[\s,:/–—-]{1,3}(${PHONE_NUMBER})$`, 'u');
 
@@ -9,7 +9,7 @@ function partContact({ values }: Line): void {
   if (number) Object.assign(values, { onSiteContactName: name, onSiteContactPhone: number });
 }
 
-export const locations: Habits = {
+export const locations: KindRules = {
   names: ['name'],
   otherRow: (line, sheet) => Boolean(sheet.table.typed) && !sheet.text(line, 'name') && 'it has no address',
   finish(sheet) {

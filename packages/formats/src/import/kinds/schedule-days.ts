@@ -13,7 +13,7 @@ const DAY_HEADINGS = [
   new RegExp(String.raw`^(\d+([./-])\d+\2\d+(?![.:]\d)|${MONTH}\.? \d|\d\d?(st|nd|rd|th|\.)?[ -]${MONTH}\b)`, 'i'),
 ];
 const DAY_BREAK = /^\W*end (of )?(shoot(ing)? )?day\b/i;
-const LONGEST_NIGHT_GAP = 5 * 60;
+const MAX_NIGHT_GAP = 5 * 60;
 
 export const marksADay = (text: string): boolean => [...DAY_HEADINGS, DAY_BREAK].some((pattern) => pattern.test(text));
 
@@ -38,7 +38,7 @@ export function askAboutDays(sheet: Worksheet): Line[] {
       line.section ??
       date;
     const now = minuteOfDay(String(plannedStart ?? end));
-    const pastMidnight = now < minute && minutesOn(minute, now) <= LONGEST_NIGHT_GAP;
+    const pastMidnight = now < minute && minutesOn(minute, now) <= MAX_NIGHT_GAP;
     if (written !== date && !pastMidnight) day = written;
     [date, minute] = [written, now];
     return day;

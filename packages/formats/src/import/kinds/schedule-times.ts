@@ -11,12 +11,12 @@ import {
 } from '../../sheets/time-cells';
 import type { Answer } from '../reading';
 import type { Line, Worksheet } from '../worksheet';
-import { startSettler } from './bare-times';
+import { startResolver } from './bare-times';
 
 export const TIME_FIELDS = ['plannedStart', 'end', 'plannedMinutes'];
 
 /** "5:00" is five minutes, not hours, where the next row starts five minutes later. */
-function settleStopwatch(sheet: Worksheet, lines: readonly Line[]): void {
+function inferStopwatch(sheet: Worksheet, lines: readonly Line[]): void {
   const isClocked = (line: Line): boolean => MINUTES_AND_SECONDS.test(sheet.text(line, 'plannedMinutes'));
   const misses = lines.flatMap((line, index) => {
     const [start, next] = [line.values.plannedStart, lines[index + 1]?.values.plannedStart];
@@ -64,9 +64,9 @@ function lengthToEnd(sheet: Worksheet, line: Line, start: number): number | unde
 }
 
 /** Gives each row a start and a length, from whichever of start, end and length the file has. A blank start follows on. */
-export function settleTimes(sheet: Worksheet, lines: readonly Line[]): void {
-  settleStopwatch(sheet, lines);
-  const settleStart = startSettler(sheet, lines);
+export function inferTimes(sheet: Worksheet, lines: readonly Line[]): void {
+  inferStopwatch(sheet, lines);
+  const resolveStart = startResolver(sheet, lines);
   const firstToEnd = lines.find(({ values }) => values.end);
   let previous: number | undefined;
   let free: number | undefined;
@@ -75,7 +75,7 @@ export function settleTimes(sheet: Worksheet, lines: readonly Line[]): void {
     const end = values.end ? minuteOfDay(String(values.end)) : undefined;
     const countedBack =
       end !== undefined && values.plannedMinutes !== undefined ? end - Number(values.plannedMinutes) : undefined;
-    const start = values.plannedStart ? settleStart(line, previous) : (countedBack ?? free);
+    const start = values.plannedStart ? resolveStart(line, previous) : (countedBack ?? free);
     if (start !== undefined) {
       values.plannedStart = clockAt(start);
       values.plannedMinutes = lengthToEnd(sheet, line, start);

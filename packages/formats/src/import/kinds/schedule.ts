@@ -4,14 +4,14 @@ import { describeDoubt } from '../../sheets/column';
 import { candidatesFor } from '../../sheets/headings';
 import type { Mapping } from '../reading';
 import { NAMED_TOTAL } from '../sift-rows';
-import type { Habits, Line, Worksheet } from '../worksheet';
+import type { KindRules, Line, Worksheet } from '../worksheet';
 import { askAboutDays, marksADay } from './schedule-days';
-import { settleTimes, TIME_FIELDS } from './schedule-times';
+import { inferTimes, TIME_FIELDS } from './schedule-times';
 
-const LONGEST_TITLE = 120;
+const MAX_TITLE_LENGTH = 120;
 
 /** A file's own kinds of block, such as "Keynote", need no decision: the title or "Scene" stands in. */
-function settleTypes(sheet: Worksheet): void {
+function inferTypes(sheet: Worksheet): void {
   const column = sheet.mapping.indexOf('type');
   sheet.problems = sheet.problems.filter((problem) => problem.column !== column);
   for (const line of sheet.lines) {
@@ -58,13 +58,13 @@ function findTitles(mapping: Mapping, headings: string[], lines: readonly Line[]
   const couldBe = candidatesFor(headings[notes] ?? '', notes, 'schedule').some(
     ({ column }) => column.field === 'sceneLabel',
   );
-  const areShort = lines.every(({ cells }) => (cells[notes] ?? '').length <= LONGEST_TITLE);
+  const areShort = lines.every(({ cells }) => (cells[notes] ?? '').length <= MAX_TITLE_LENGTH);
   if (!couldBe || !areShort || mapping.includes('sceneLabel')) return mapping;
   const other = headings.findIndex((heading, index) => !mapping[index] && /note|comment|remark/i.test(heading));
   return mapping.map((field, index) => (index === notes ? 'sceneLabel' : index === other ? 'notes' : field));
 }
 
-export const schedule: Habits = {
+export const schedule: KindRules = {
   names: ['sceneLabel', 'type', 'sceneNumber'],
   wanted: ['plannedStart'],
   adjust: (mapping, headings, lines) => findTitles(findEnds(mapping, headings, lines), headings, lines),
@@ -90,8 +90,8 @@ export const schedule: Habits = {
       );
     });
     const firstDay = askAboutDays(sheet);
-    settleTypes(sheet);
-    settleTimes(sheet, firstDay);
+    inferTypes(sheet);
+    inferTimes(sheet, firstDay);
     for (const { values } of sheet.lines) if (values.type === 'wrap') values.plannedMinutes = undefined;
   },
 };

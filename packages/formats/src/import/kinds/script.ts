@@ -1,10 +1,10 @@
-import type { Habits } from '../worksheet';
+import type { KindRules } from '../worksheet';
 
 const SETTING = /^(?:(INT\.?\s*[/-]\s*EXT|EXT\.?\s*[/-]\s*INT|I\.?\/E|E\/I)|(INT)|EXT|EST)\b[.\s:-]*/i;
 const TIME_OF_DAY =
   /(?:\s+[-–—]+|\s*--|[.,])\s*((?:(?:early|late|next|that|the|same|moments?|minutes|a|few|mid|(?:mon|tues|wednes|thurs|fri|satur|sun)day)[ -]?)*(?:day|night|morning|afternoon|evening|noon|dawn|dusk|sunrise|sunset|twilight|magic hour|golden hour|continuous|later|same|same time|tag|nacht|morgen|abend|jour|nuit|matin|soir|d[ií]a|noche|tarde))\b\.?(?=\s*(?:$|[-–—([]))/i;
 
-export const script: Habits = {
+export const script: KindRules = {
   names: ['sceneLabel'],
   finish(sheet) {
     sheet.leaveOut((line) => {

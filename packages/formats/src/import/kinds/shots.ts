@@ -4,12 +4,12 @@ import { typeFromTitle } from '../../sheets/choice-cells';
 import { describeDoubt } from '../../sheets/column';
 import { MONTH } from '../../sheets/dates';
 import { HALF_DAY, minuteOfDay, minutesOn } from '../../sheets/time-cells';
-import { LONGEST_SHOT_NAME, SCENE_HEAD, SHOT_SIZE } from '../../sheets/trade-words';
+import { MAX_SHOT_NAME_LENGTH, SCENE_HEAD, SHOT_SIZE } from '../../sheets/trade-words';
 import type { Mapping } from '../reading';
 import { loneText, standsOut } from '../sift-rows';
-import type { Habits, Line, Worksheet } from '../worksheet';
+import type { KindRules, Line, Worksheet } from '../worksheet';
 
-const LONGEST_LIKELY_SHOT = 6 * 60;
+const MAX_LIKELY_SHOT = 6 * 60;
 const SCENE_PARTS = ['episode', 'sequence', 'sceneLabel'];
 const DATE = new RegExp(String.raw`^(20\d\d-\d\d-\d\d|\d\d?-${MONTH})$`, 'i');
 
@@ -56,7 +56,7 @@ function leaveOutSpareRows(sheet: Worksheet): void {
   if (last && sheet.has('description')) sheet.leaveOut(({ row }) => row > last.row && 'it has only a number');
 }
 
-function settleLengths(sheet: Worksheet): void {
+function inferLengths(sheet: Worksheet): void {
   if (sheet.has('setupMinutes'))
     sheet.aboutFile('note', `Each shot’s minutes include ${sheet.heading('setupMinutes')}.`);
   for (const line of sheet.lines) {
@@ -67,7 +67,7 @@ function settleLengths(sheet: Worksheet): void {
     // A list may leave out AM and PM.
     const span = minutesOn(minuteOfDay(`${start}`), minuteOfDay(`${end}`)) % HALF_DAY;
     values.plannedMinutes ??= span;
-    if (span > LONGEST_LIKELY_SHOT)
+    if (span > MAX_LIKELY_SHOT)
       sheet.ask(line, 'end', describeDoubt(sheet.text(line, 'end'), `makes the shot ${formatMinutes(span)} long`), [
         sheet.confirming(line, 'end', 'Keep it'),
         sheet.retyping(line, 'end', BLANK.text, BLANK.label),
@@ -90,7 +90,7 @@ function checkLabels(sheet: Worksheet): void {
   }
 }
 
-export const shots: Habits = {
+export const shots: KindRules = {
   names: ['label', 'description'],
   adjust: (mapping, headings, lines) => findSizes(withoutSpareTimes(mapping, headings), headings, lines),
   otherRow(line, sheet) {
@@ -121,7 +121,7 @@ export const shots: Habits = {
     sheet.leaveOut((line) => !sheet.text(line, 'label') && !sheet.text(line, 'description') && 'it names no shot');
     leaveOutSpareRows(sheet);
     checkLabels(sheet);
-    settleLengths(sheet);
+    inferLengths(sheet);
 
     for (const line of sheet.lines) {
       const { values } = line;
@@ -129,7 +129,7 @@ export const shots: Habits = {
       counts.set(values.sceneLabel, place);
       if (sheet.text(line, 'label') || !values.description) continue;
       const description = String(values.description);
-      const label = description.length <= LONGEST_SHOT_NAME ? description : String(place);
+      const label = description.length <= MAX_SHOT_NAME_LENGTH ? description : String(place);
       if (sheet.has('label'))
         sheet.ask(line, 'label', 'The shot has no number or name.', [
           sheet.retyping(line, 'label', label, `Call it “${label}”`),

@@ -3,21 +3,20 @@ import {
   type ActionResult,
   type Actor,
   asDay,
-  asOffice,
+  asWorkspace,
   type Day,
   groupBy,
   noSuchShoot,
-  type Office,
   Refusal,
   type SignIn,
   type Step,
   toIso,
   WORKSPACE,
+  type Workspace,
 } from '@shootday/core';
 import type { FastifyBaseLogger } from 'fastify';
 import pLimit from 'p-limit';
 import type { Database, LogDocument } from '../database/database';
-import { Audience } from './audience';
 import { CachedScope } from './cached-scope';
 import { FIRST_EPOCH, Filing } from './filing';
 import { FirstOrder } from './first-order';
@@ -25,12 +24,13 @@ import { Group, Missing, type Submission } from './group';
 import { idsNamed } from './ids-named';
 import { latestRecords, readSnapshot, type Settled } from './snapshot';
 import { documentId, type Versioned } from './stored-records';
+import { Subscribers } from './subscribers';
 
-const MOST_ACTIONS_A_GROUP = 4000;
-const MOST_TRIES = 50;
+const MAX_ACTIONS_PER_GROUP = 4000;
+const MAX_TRIES = 50;
 const busy = (): Refusal => new Refusal('unavailable', 'The server is busy. Try again.');
 
-export interface LedgerOptions {
+export interface WorkspaceLogOptions {
   database: Database;
   clock(): number;
   log: FastifyBaseLogger;
@@ -48,14 +48,14 @@ interface Waiting extends Submission {
  * One workspace's write path and cache. Commits, loads and catching up take turns, so every cached scope is always as of
  * `version`. Requests that arrive during a commit wait, and all go into the next one.
  */
-export class Ledger {
+export class WorkspaceLog {
   version = 0;
   epoch = FIRST_EPOCH;
   /** What cursors begin with. A restore or an upgrade changes it, so that devices pull afresh. */
   cursorEpoch = FIRST_EPOCH;
   private restoredAt: number | undefined;
   private upgradedAt: Record<string, number> = {};
-  readonly audience = new Audience();
+  readonly subscribers = new Subscribers();
   private readonly scopes = new Map<string, CachedScope>();
   private readonly inTurn = pLimit(1);
   private readonly waiting: Waiting[] = [];
@@ -63,7 +63,7 @@ export class Ledger {
 
   constructor(
     readonly workspaceId: string,
-    private readonly options: LedgerOptions,
+    private readonly options: WorkspaceLogOptions,
     private readonly onUse: (scope: CachedScope) => void,
   ) {
     this.filing = new Filing(options.database, workspaceId, (err) =>
@@ -103,10 +103,10 @@ export class Ledger {
     return day;
   }
 
-  async office(): Promise<Office> {
-    const office = asOffice((await this.scope(WORKSPACE)).tables);
-    if (!office) throw new Refusal('not_found', 'That workspace is not there.');
-    return office;
+  async workspace(): Promise<Workspace> {
+    const workspace = asWorkspace((await this.scope(WORKSPACE)).tables);
+    if (!workspace) throw new Refusal('not_found', 'That workspace is not there.');
+    return workspace;
   }
 
   /** Takes in what other processes have committed, up to `version` if it is known. */
@@ -138,7 +138,7 @@ export class Ledger {
     let actions = 0;
     const overflow = this.waiting.findIndex((submission, index) => {
       actions += submission.actions.length;
-      return index > 0 && actions > MOST_ACTIONS_A_GROUP;
+      return index > 0 && actions > MAX_ACTIONS_PER_GROUP;
     });
     const submissions = this.waiting.splice(0, overflow < 0 ? this.waiting.length : overflow);
     if (this.waiting.length > 0) void this.inTurn(() => this.commitWaiting());
@@ -146,7 +146,7 @@ export class Ledger {
       const results = await this.commitGroup(submissions);
       for (const [index, { resolve }] of submissions.entries()) resolve(results[index] ?? []);
     } catch (error) {
-      this.discardDrafts();
+      this.discardWorkingCopies();
       for (const { reject } of submissions) reject(error);
     }
   }
@@ -160,7 +160,7 @@ export class Ledger {
     // Repeats are rare, so the first try assumes that there are none, and the log's unique key catches one.
     const logged = new Map<string, LogDocument | undefined>();
     await this.lookUp(logged, idsNamed(actions, ['actionId']));
-    for (let tries = 0; tries < MOST_TRIES;) {
+    for (let tries = 0; tries < MAX_TRIES;) {
       const firstOrder =
         this.restoredAt !== undefined && actions.some(({ sentBack }) => sentBack)
           ? await FirstOrder.read(database, workspaceId, this.restoredAt)
@@ -194,7 +194,7 @@ export class Ledger {
         if (!(error instanceof Missing)) throw error;
         await (error.kind === 'scope' ? this.load([error.id]) : this.lookUp(logged, [error.id]));
       }
-      this.discardDrafts();
+      this.discardWorkingCopies();
     }
     throw busy();
   }
@@ -221,7 +221,7 @@ export class Ledger {
   private async refresh(wanted: string[]): Promise<void> {
     const whole = [...new Set([WORKSPACE, ...wanted])].filter((scope) => !this.scopes.has(scope));
     const held = [...this.scopes.keys()];
-    const since = held.length > 0 || this.audience.size > 0 ? this.version : undefined;
+    const since = held.length > 0 || this.subscribers.size > 0 ? this.version : undefined;
     const snapshot = await readSnapshot(this.options.database, this.workspaceId, { whole, held, since });
     const { counter, version, unfiled, settled } = snapshot;
     // A primary that was just elected may answer from a moment ago.
@@ -241,7 +241,7 @@ export class Ledger {
     this.restoredAt = counter.restoredAt;
     this.upgradedAt = counter.upgradedAt ?? {};
     this.filing.resume(counter.version, version, unfiled);
-    this.discardDrafts();
+    this.discardWorkingCopies();
     this.advance(
       version,
       changed.filter(({ scope }) => !loaded.has(scope)),
@@ -261,11 +261,11 @@ export class Ledger {
       return [{ cached, from, entries }];
     });
     const tables = this.scopes.get(WORKSPACE)?.tables;
-    const office = this.audience.size > 0 && tables && asOffice(tables);
-    if (office) this.audience.publish({ epoch: this.cursorEpoch, office, ranges, settled });
+    const workspace = this.subscribers.size > 0 && tables && asWorkspace(tables);
+    if (workspace) this.subscribers.publish({ epoch: this.cursorEpoch, workspace, ranges, settled });
   }
 
-  private discardDrafts(): void {
-    for (const cached of this.scopes.values()) cached.discardDraft();
+  private discardWorkingCopies(): void {
+    for (const cached of this.scopes.values()) cached.discardWorkingCopy();
   }
 }

@@ -1,4 +1,4 @@
-import { fold, type Likeness, type Office, PersonFields, SAME_PLACE, sortBy, unscheduledPile } from '@shootday/core';
+import { fold, type Matcher, PersonFields, SAME_PLACE, sortBy, unscheduledPile, type Workspace } from '@shootday/core';
 import type { Column, SheetRow } from '../sheets/column';
 import { SAME_PERSON_ROW, UNNAMED } from './crew-sheet';
 import { gridColumns, type PlanSheet, removeSteps, rowOf, saveSteps } from './plan-sheet';
@@ -6,15 +6,15 @@ import { SAME_SCENE } from './schedule-sheet';
 
 /** A sheet whose columns are all fields of its records. */
 function plainSheet(
-  office: Office,
+  workspace: Workspace,
   noun: string,
   records: readonly { id: string }[],
   columns: readonly Column[],
   fresh: object,
-): Omit<PlanSheet, 'kind' | 'likenesses'> {
+): Omit<PlanSheet, 'kind' | 'matchers'> {
   const known = new Set(records.map(({ id }) => id));
   return {
-    currency: office.workspace.currency,
+    currency: workspace.settings.currency,
     columns,
     rows: records.map((record) => rowOf(record, columns)),
     write: (edits) =>
@@ -30,33 +30,33 @@ function plainSheet(
   };
 }
 
-export function contactSheet(office: Office): PlanSheet {
-  const contacts = sortBy(office.contacts.all(), ({ personName }) => fold(personName));
+export function contactSheet(workspace: Workspace): PlanSheet {
+  const contacts = sortBy(workspace.contacts.all(), ({ personName }) => fold(personName));
   const columns = gridColumns('crew').filter(({ field }) => field in PersonFields.shape);
   return {
-    ...plainSheet(office, 'contact', contacts, columns, UNNAMED),
+    ...plainSheet(workspace, 'contact', contacts, columns, UNNAMED),
     kind: 'crew',
-    likenesses: SAME_PERSON_ROW,
+    matchers: SAME_PERSON_ROW,
   };
 }
 
-export function placeSheet(office: Office): PlanSheet {
-  const places = sortBy(office.places.all(), ({ name }) => fold(name));
+export function placeSheet(workspace: Workspace): PlanSheet {
+  const places = sortBy(workspace.places.all(), ({ name }) => fold(name));
   return {
-    ...plainSheet(office, 'place', places, gridColumns('locations'), { name: 'New location' }),
+    ...plainSheet(workspace, 'place', places, gridColumns('locations'), { name: 'New location' }),
     kind: 'locations',
-    likenesses: SAME_PLACE as unknown as Likeness<SheetRow>[],
+    matchers: SAME_PLACE as unknown as Matcher<SheetRow>[],
   };
 }
 
-export function pileSheet(office: Office, projectId: string | undefined): PlanSheet {
-  const fresh = { projectId: office.projects.get(projectId)?.id };
+export function pileSheet(workspace: Workspace, projectId: string | undefined): PlanSheet {
+  const fresh = { projectId: workspace.projects.get(projectId)?.id };
   const columns = gridColumns('script').map((column) =>
     column.field === 'sceneLabel' ? { ...column, title: 'Set' } : column,
   );
   return {
-    ...plainSheet(office, 'unscheduledScene', unscheduledPile(office, projectId), columns, fresh),
+    ...plainSheet(workspace, 'unscheduledScene', unscheduledPile(workspace, projectId), columns, fresh),
     kind: 'script',
-    likenesses: SAME_SCENE,
+    matchers: SAME_SCENE,
   };
 }

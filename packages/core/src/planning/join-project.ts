@@ -1,25 +1,25 @@
 import type { Step } from '../actions/envelope';
 import { step } from '../actions/step';
 import { groupBy, sortBy } from '../records/lists';
-import type { Office } from '../records/scopes';
+import type { Workspace } from '../records/scopes';
 import type { Shoot } from '../shoots/shoot';
 import { DAY, toMs } from '../time';
 import { shootsOfProject } from './project';
 
-const LONGEST_GAP_MS = 30 * DAY;
+const MAX_GAP_MS = 30 * DAY;
 
 /** The jobs that a new day might go on with, each by its latest day before that one. The nearest is first. */
-export function latestDaysOfJobs(shoots: readonly Shoot[], { date, type }: Pick<Shoot, 'date' | 'type'>): Shoot[] {
+export function latestDaysOfProjects(shoots: readonly Shoot[], { date, type }: Pick<Shoot, 'date' | 'type'>): Shoot[] {
   const gapTo = (shoot: Shoot): number => toMs(date) - toMs(shoot.date);
   const recent = shoots.filter(
-    (shoot) => shoot.type === type && !shoot.archived && gapTo(shoot) > 0 && gapTo(shoot) <= LONGEST_GAP_MS,
+    (shoot) => shoot.type === type && !shoot.archived && gapTo(shoot) > 0 && gapTo(shoot) <= MAX_GAP_MS,
   );
   const jobs = groupBy(sortBy(recent, gapTo), ({ id, projectId }) => projectId ?? id);
   return [...jobs.values()].flatMap((days) => days.slice(0, 1));
 }
 
 /** The days of the shoot's project in date order, or the shoot alone. */
-export function daysOfJob({ projects }: Office, shoots: readonly Shoot[], shoot: Shoot): Shoot[] {
+export function daysOfProject({ projects }: Workspace, shoots: readonly Shoot[], shoot: Shoot): Shoot[] {
   const project = projects.get(shoot.projectId);
   return project ? shootsOfProject(shoots, project.id) : [shoot];
 }
@@ -28,8 +28,8 @@ export function daysOfJob({ projects }: Office, shoots: readonly Shoot[], shoot:
  * Files a new day with a job's other days, making a project of them if need be, and numbers them all by date.
  * A locked day is a record, and keeps its number.
  */
-export function joinJobSteps(
-  { projects }: Office,
+export function joinProjectSteps(
+  { projects }: Workspace,
   job: readonly Shoot[],
   newDay: Pick<Shoot, 'id' | 'date'>,
   newProjectId: string,

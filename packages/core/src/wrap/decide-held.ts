@@ -1,9 +1,9 @@
 import type { ActionContext } from '../actions/context';
-import type { DayDraft } from '../records/draft';
 import { Refusal } from '../records/refusal';
+import type { MutableDay } from '../records/working-copy';
 import { type HeldAction, heldEnvelope } from './held-action';
 
-export function settle(day: DayDraft, id: string, status: HeldAction['status']): HeldAction {
+export function decideHeld(day: MutableDay, id: string, status: HeldAction['status']): HeldAction {
   const held = day.heldActions.require(id);
   if (held.status !== 'held') throw new Refusal('blocked', `That change has already been ${held.status}.`);
   return day.heldActions.update(id, { status });
@@ -11,7 +11,7 @@ export function settle(day: DayDraft, id: string, status: HeldAction['status']):
 
 /** Tells an author that their changes are in, once none of them is still held. */
 export function tellOfApplied(
-  { shoot, heldActions }: DayDraft,
+  { shoot, heldActions }: MutableDay,
   { actor }: HeldAction,
   { notify }: ActionContext,
 ): void {
@@ -25,8 +25,8 @@ export function tellOfApplied(
   });
 }
 
-export function applyHeld(day: DayDraft, id: string, context: ActionContext): void {
-  const held = settle(day, id, 'applied');
+export function applyHeld(day: MutableDay, id: string, context: ActionContext): void {
+  const held = decideHeld(day, id, 'applied');
   context.runAs(held.actor, heldEnvelope(held));
   tellOfApplied(day, held, context);
 }

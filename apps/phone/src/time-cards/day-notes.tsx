@@ -2,7 +2,7 @@ import { delayTitle, INCIDENT_KIND_LABELS, line, sortBy } from '@shootday/core';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
-import { Across, Button, Row, SectionHeading, SPACE, useSheets } from '../kit';
+import { Button, HStack, Row, SectionHeading, SPACE, useSheets } from '../kit';
 import { useClock, useDay, useMayChange } from '../shoots/shoot-context';
 import { DelaySheet } from './delay-sheet';
 import { IncidentSheet } from './incident-sheet';
@@ -36,10 +36,10 @@ export function DayNotes(): ReactNode {
         />
       ))}
       {mayChange && (
-        <Across style={{ padding: SPACE.s }}>
+        <HStack style={{ padding: SPACE.s }}>
           <Button grow label="Note a delay" onPress={() => open(<DelaySheet />)} />
           <Button grow label="Note an incident" onPress={() => open(<IncidentSheet />)} />
-        </Across>
+        </HStack>
       )}
     </>
   );

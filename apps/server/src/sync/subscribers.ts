@@ -6,11 +6,11 @@ import {
   type LiveMessage,
   type Member,
   maySee,
-  type Office,
   OUTBOX,
   type Role,
   type SignIn,
   type View,
+  type Workspace,
 } from '@shootday/core';
 import type { CachedScope } from './cached-scope';
 import { toDelta } from './delta';
@@ -31,17 +31,17 @@ export interface Viewer {
 
 interface Commit {
   epoch: string;
-  office: Office;
+  workspace: Workspace;
   /** What changed in each cached scope. */
   ranges: { cached: CachedScope; from: number; entries: Versioned[] }[];
   settled: Settled[];
 }
 
-export function mayRead(member: Member, office: Office, { scope, tables }: CachedScope): boolean {
+export function mayRead(member: Member, workspace: Workspace, { scope, tables }: CachedScope): boolean {
   if (!isShootScope(scope)) return true;
   if (member.role !== 'shooter') return tables.shoots.size > 0;
   const day = asDay(tables);
-  return day !== undefined && maySee(member, office, day);
+  return day !== undefined && maySee(member, workspace, day);
 }
 
 export function tellStale(viewer: Viewer, scopes: string[]): void {
@@ -49,7 +49,7 @@ export function tellStale(viewer: Viewer, scopes: string[]): void {
 }
 
 /** The devices that follow one workspace live. */
-export class Audience {
+export class Subscribers {
   private readonly viewers = new Set<Viewer>();
 
   get size(): number {
@@ -66,7 +66,7 @@ export class Audience {
     for (const viewer of this.viewers) viewer.close();
   }
 
-  publish({ epoch, office, ranges, settled }: Commit): void {
+  publish({ epoch, workspace, ranges, settled }: Commit): void {
     const settledIn = groupBy(
       settled.flatMap(({ result, scopes }) => scopes.map((scope) => ({ result, scope }))),
       ({ scope }) => scope,
@@ -95,13 +95,15 @@ export class Audience {
     };
 
     for (const viewer of this.viewers) {
-      const member = office.members.get(viewer.memberId);
+      const member = workspace.members.get(viewer.memberId);
       if (!member || member.role !== viewer.role || isSignedOut(member, viewer.signIn)) {
         this.viewers.delete(viewer);
         viewer.close();
         continue;
       }
-      const visible = ranges.filter(({ cached }) => viewer.scopes.has(cached.scope) && mayRead(member, office, cached));
+      const visible = ranges.filter(
+        ({ cached }) => viewer.scopes.has(cached.scope) && mayRead(member, workspace, cached),
+      );
       if (visible.length > 0) viewer.send(messageFor(viewer.view, visible));
       const stale = [...settledIn.keys()].filter(
         (scope) => viewer.scopes.has(scope) && !visible.some(({ cached }) => cached.scope === scope),

@@ -1,5 +1,5 @@
 /** Remembers a result for as long as its argument lives, so that it is the same object until the data changes. */
-export function remembered<From extends object, To>(derive: (from: From) => To): (from: From) => To {
+export function memoize<From extends object, To>(derive: (from: From) => To): (from: From) => To {
   const results = new WeakMap<From, To>();
   return (from) => {
     if (!results.has(from)) results.set(from, derive(from));

@@ -4,47 +4,47 @@ import { LRUCache } from 'lru-cache';
 import type { ChangeStream } from 'mongodb';
 import type { LogDocument } from '../database/database';
 import type { CachedScope } from './cached-scope';
-import { Ledger, type LedgerOptions } from './ledger';
+import { WorkspaceLog, type WorkspaceLogOptions } from './workspace-log';
 
 const RECORDS_CACHED = 400_000;
 // What an empty scope's tables weigh, in records.
 const SCOPE_OVERHEAD = 30;
 
-/** Every workspace's ledger in this process, under one bound on memory. */
-export class Ledgers {
-  private readonly ledgers = new Map<string, Ledger>();
-  private readonly recent = new LRUCache<CachedScope, { ledger: Ledger }>({
+/** Every workspace's log in this process, under one bound on memory. */
+export class WorkspaceLogs {
+  private readonly workspaceLogs = new Map<string, WorkspaceLog>();
+  private readonly recent = new LRUCache<CachedScope, { workspaceLog: WorkspaceLog }>({
     maxSize: RECORDS_CACHED,
-    dispose: ({ ledger }, scope, reason) => reason === 'evict' && ledger.evict(scope),
+    dispose: ({ workspaceLog }, scope, reason) => reason === 'evict' && workspaceLog.evict(scope),
   });
   private stream: ChangeStream<LogDocument> | undefined;
   private closed = false;
 
-  constructor(private readonly options: LedgerOptions) {}
+  constructor(private readonly options: WorkspaceLogOptions) {}
 
   /** It may lag another process by a moment. That is safe to write through, since the log refuses a stale commit. */
-  of(workspaceId: string): Ledger {
-    const ledger: Ledger =
-      this.ledgers.get(workspaceId) ??
-      new Ledger(workspaceId, this.options, (scope) =>
-        this.recent.set(scope, { ledger }, { size: Math.min(RECORDS_CACHED, scope.size + SCOPE_OVERHEAD) }),
+  of(workspaceId: string): WorkspaceLog {
+    const workspaceLog: WorkspaceLog =
+      this.workspaceLogs.get(workspaceId) ??
+      new WorkspaceLog(workspaceId, this.options, (scope) =>
+        this.recent.set(scope, { workspaceLog }, { size: Math.min(RECORDS_CACHED, scope.size + SCOPE_OVERHEAD) }),
       );
-    this.ledgers.set(workspaceId, ledger);
-    return ledger;
+    this.workspaceLogs.set(workspaceId, workspaceLog);
+    return workspaceLog;
   }
 
   async exists(workspaceId: string): Promise<boolean> {
     return (
-      this.ledgers.has(workspaceId) ||
+      this.workspaceLogs.has(workspaceId) ||
       (await this.options.database.counters.findOne({ _id: workspaceId, workspaceId })) !== null
     );
   }
 
-  /** A ledger that holds every commit made before this call, by any process. */
-  async current(workspaceId: string): Promise<Ledger> {
-    const ledger = this.of(workspaceId);
-    await ledger.catchUp();
-    return ledger;
+  /** A log that holds every commit made before this call, by any process. */
+  async current(workspaceId: string): Promise<WorkspaceLog> {
+    const workspaceLog = this.of(workspaceId);
+    await workspaceLog.catchUp();
+    return workspaceLog;
   }
 
   /** Passes other processes' commits on to the devices that are connected to this one. */
@@ -59,14 +59,21 @@ export class Ledgers {
 
   async close(): Promise<void> {
     this.closed = true;
-    await Promise.all([this.stream?.close(), ...[...this.ledgers.values()].map((ledger) => ledger.close())]);
+    await Promise.all([
+      this.stream?.close(),
+      ...[...this.workspaceLogs.values()].map((workspaceLog) => workspaceLog.close()),
+    ]);
   }
 
   private async follow(): Promise<void> {
     const { log, db } = this.options.database;
     const { operationTime } = await db.command({ ping: 1 });
     // Whatever was committed while there was no stream is fetched here, and all that follows comes through it.
-    await Promise.all([...this.ledgers.values()].map((ledger) => ledger.audience.size > 0 && ledger.catchUp()));
+    await Promise.all(
+      [...this.workspaceLogs.values()].map(
+        (workspaceLog) => workspaceLog.subscribers.size > 0 && workspaceLog.catchUp(),
+      ),
+    );
     if (this.closed) return;
     this.stream = log.watch(
       [
@@ -77,11 +84,11 @@ export class Ledgers {
     );
     for await (const change of this.stream) {
       if (change.operationType !== 'insert') continue;
-      const ledger = this.ledgers.get(change.fullDocument.workspaceId);
-      if (!ledger?.audience.size) continue;
-      ledger.catchUp(change.fullDocument.version).catch((err) => {
+      const workspaceLog = this.workspaceLogs.get(change.fullDocument.workspaceId);
+      if (!workspaceLog?.subscribers.size) continue;
+      workspaceLog.catchUp(change.fullDocument.version).catch((err) => {
         this.options.log.warn({ err }, 'could not catch up');
-        ledger.audience.dismiss();
+        workspaceLog.subscribers.dismiss();
       });
     }
   }

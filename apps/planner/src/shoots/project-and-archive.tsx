@@ -2,7 +2,7 @@ import { Button, Group, NativeSelect, Text } from '@mantine/core';
 import { useIsOneOf } from '@shootday/client/react';
 import { PRODUCERS, whyKept } from '@shootday/core';
 import type { ReactNode } from 'react';
-import { useLoadedOffice } from '../members/office-context';
+import { useLoadedWorkspace } from '../members/workspace-context';
 import { useAct } from '../sync/use-act';
 import { useDay } from './day-context';
 import { DeleteShootButton, RemoveShootButton } from './remove-button';
@@ -11,7 +11,7 @@ import { DeleteShootButton, RemoveShootButton } from './remove-button';
 export function Filing(): ReactNode {
   const day = useDay();
   const { shoot } = day;
-  const { projects } = useLoadedOffice();
+  const { projects } = useLoadedWorkspace();
   const act = useAct();
   const mayRemove = useIsOneOf(PRODUCERS) && !whyKept(day);
   return (

@@ -8,7 +8,7 @@ import { isLost } from '../schedule/shot';
 import { formatMinutes, type Moment, minutesBetween } from '../time';
 
 /** Something in a day's plan that does not fit. */
-export interface Snag {
+export interface PlanProblem {
   kind: 'gap' | 'overlap' | 'overfilled' | 'late';
   blockId: string;
   minutes: number;
@@ -22,12 +22,13 @@ export function shotMinutes(day: Day, blockId: string): number {
   return Math.max(0, ...[...queues.values()].map((queue) => sum(queue, (shot) => shot.plannedMinutes)));
 }
 
-export function planSnags(day: Day): Snag[] {
+export function findPlanProblems(day: Day): PlanProblem[] {
   return workBlocks(day).flatMap((block, index, blocks) => {
-    const snags: Snag[] = [];
+    const planProblems: PlanProblem[] = [];
     const title = blockTitle(block);
-    function note(kind: Snag['kind'], minutes: number, wording: (length: string) => string): void {
-      if (minutes > 0) snags.push({ kind, blockId: block.id, minutes, message: wording(formatMinutes(minutes)) });
+    function note(kind: PlanProblem['kind'], minutes: number, wording: (length: string) => string): void {
+      if (minutes > 0)
+        planProblems.push({ kind, blockId: block.id, minutes, message: wording(formatMinutes(minutes)) });
     }
     function noteLate(limit: Moment | undefined, name: string): void {
       if (limit) note('late', minutesBetween(limit, plannedEnd(block)), (by) => `${title} ends ${by} after ${name}.`);
@@ -44,6 +45,6 @@ export function planSnags(day: Day): Snag[] {
     noteLate(block.mustEndBy, 'it must');
     if (block.endsBySunset) noteLate(daylight(day, placeOf(day, block)).sunset, 'sunset');
     if (index === blocks.length - 1) noteLate(day.shoot.wrapTime, 'wrap');
-    return snags;
+    return planProblems;
   });
 }

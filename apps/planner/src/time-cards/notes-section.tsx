@@ -14,7 +14,7 @@ import { DialogButton } from '../kit/dialog-button';
 import { useSchemaForm } from '../kit/form';
 import { RecordList, TwoLines } from '../kit/record-list';
 import { Section } from '../kit/section';
-import { useLoadedOffice } from '../members/office-context';
+import { useLoadedWorkspace } from '../members/workspace-context';
 import { useClock, useDay } from '../shoots/day-context';
 import { useAct, useDispatch } from '../sync/use-act';
 
@@ -59,7 +59,7 @@ function NoteButtons(): ReactNode {
 
 export function NotesSection(): ReactNode {
   const { shoot, delays, incidents } = useDay();
-  const office = useLoadedOffice();
+  const workspace = useLoadedWorkspace();
   const clock = useClock();
   const act = useAct();
   const open = shoot.status !== 'locked';
@@ -86,7 +86,7 @@ export function NotesSection(): ReactNode {
             right: true,
             cell: ({ id, at, notedBy, title, removal }) => (
               <>
-                {clock(at)} by {memberName(office, notedBy)}
+                {clock(at)} by {memberName(workspace, notedBy)}
                 {open && (
                   <Button
                     size="xs"

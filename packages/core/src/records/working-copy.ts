@@ -4,19 +4,22 @@ import type { CollectionIn, CollectionName, ModelTypes, RecordOf } from './model
 import { type Day, type ScopeType, scopeType, type Tables, tablesIn } from './scopes';
 import type { Rows } from './table';
 
-export type DayDraft = { readonly shoot: ModelTypes['shoot'] } & {
+export type MutableDay = { readonly shoot: ModelTypes['shoot'] } & {
   readonly [C in CollectionIn<'shoot'>]: Editor<RecordOf<C>>;
 };
-export type OfficeDraft = { readonly workspace: ModelTypes['workspace'] } & {
+export type MutableWorkspace = { readonly settings: ModelTypes['settings'] } & {
   readonly [C in CollectionIn<'workspace'>]: Editor<RecordOf<C>>;
 };
 
-export function editorOf(state: DayDraft | OfficeDraft, name: CollectionName): Editor<AnyRecord> {
+export function editorOf(state: MutableDay | MutableWorkspace, name: CollectionName): Editor<AnyRecord> {
   return (state as unknown as Record<CollectionName, Editor<AnyRecord>>)[name];
 }
 
 /** A state's collections of one type of scope, by name. */
-export function collectionsOf(state: DayDraft | OfficeDraft, type: ScopeType): [CollectionName, Editor<AnyRecord>][];
+export function collectionsOf(
+  state: MutableDay | MutableWorkspace,
+  type: ScopeType,
+): [CollectionName, Editor<AnyRecord>][];
 export function collectionsOf(state: Day, type: ScopeType): [CollectionName, Rows<AnyRecord>][];
 export function collectionsOf(state: object, type: ScopeType): [string, Rows<AnyRecord>][] {
   return Object.entries(state).filter(([, rows]) => rows?.collection?.scope === type);
@@ -36,9 +39,9 @@ function changedFields(before: AnyRecord | undefined, after: AnyRecord): string[
 }
 
 /** One scope as actions change it. The tables that it starts from are never altered: each is copied on its first write. */
-export class Draft {
+export class WorkingCopy {
   readonly tables: Tables;
-  readonly editors: DayDraft & OfficeDraft;
+  readonly editors: MutableDay & MutableWorkspace;
   /** The collection whose record stands for this scope. */
   readonly root: Editor<AnyRecord> | undefined;
   private readonly copied = new Set<CollectionName>();
@@ -68,7 +71,7 @@ export class Draft {
       if (collection.scope === scopeType(scope)) this.root = editor;
     }
     this.tables = tables;
-    this.editors = editors as unknown as DayDraft & OfficeDraft;
+    this.editors = editors as unknown as MutableDay & MutableWorkspace;
   }
 
   /** What the running action has changed so far, one entry a record. */
