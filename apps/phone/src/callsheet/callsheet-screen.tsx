@@ -108,18 +108,24 @@ export function CallsheetScreen(): ReactNode {
       </Stack>
       <UnsentMail />
       {people.length > 0 && <Tools untold={reach.affected} />}
-      {day.callsheetMessages.size > 0 && (
-        <Button
-          icon={MessageSquareText}
-          label={`${count(day.callsheetMessages.size, 'message')} on people’s pages`}
-          onPress={() => open(<MessagesSheet />)}
-        />
-      )}
       {people.length > FOUND_BY_EYE && <SearchField label="Search by name or role" value={query} onChange={setQuery} />}
       {latest && (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-          <Choice<RecipientFilter> label="Show" value={filter} onChange={setFilter} options={recipientCounts(people)} />
-        </ScrollView>
+        <Across>
+          <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+            <Choice<RecipientFilter>
+              label="Show"
+              value={filter}
+              onChange={setFilter}
+              options={recipientCounts(people)}
+            />
+          </ScrollView>
+          <Button
+            icon={MessageSquareText}
+            label={String(day.callsheetMessages.size)}
+            spoken={`Messages, ${day.callsheetMessages.size}`}
+            onPress={() => open(<MessagesSheet />)}
+          />
+        </Across>
       )}
     </Stack>
   );

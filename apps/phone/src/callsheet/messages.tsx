@@ -6,8 +6,9 @@ import {
   sentMessages,
   TypedMessage,
 } from '@shootday/core';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactNode } from 'react';
-import { Button, FormField, Row, Sheet, Stack, Text, useSchemaForm } from '../kit';
+import { Button, Empty, FormField, Row, Sheet, Stack, Text, useSchemaForm } from '../kit';
 import { LocalMailNote } from '../members/local-mail-note';
 import { useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
@@ -53,12 +54,20 @@ export function MessageRows({ messages }: { messages: CallsheetMessage[] }): Rea
 }
 
 export function MessagesSheet(): ReactNode {
+  const messages = sentMessages(useDay());
   return (
     <Sheet
       title="Messages"
       detail="Withdrawing one takes it off pages and later mail. Mail that has gone stays as it is."
     >
-      <MessageRows messages={sentMessages(useDay())} />
+      <MessageRows messages={messages} />
+      {messages.length === 0 && (
+        <Empty
+          icon={MessageSquareText}
+          title="No messages on people’s pages."
+          hint="Add one to a send, or tap a person to write to them alone."
+        />
+      )}
     </Sheet>
   );
 }

@@ -67,9 +67,9 @@ export function MoveCallsSheet({ only, offer }: { only?: Booking; offer?: SlipOf
         {!only && (
           <Choice
             label="Whose calls"
-            value={String(chosen)}
-            onChange={(index) => choose({ chosen: Number(index) })}
-            options={Object.fromEntries(groups.map(({ label }, index) => [index, label]))}
+            value={chosen}
+            onChange={(key) => choose({ chosen: key })}
+            options={Object.fromEntries(groups.map(({ key, label }) => [key, label]))}
           />
         )}
         {wholeDay && (

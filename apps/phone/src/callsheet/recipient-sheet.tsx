@@ -79,7 +79,7 @@ export function RecipientSheet({ id }: { id: string }): ReactNode {
           onPress={() => act('booking.edit', { id, set: { keyContact: !booking.keyContact } })}
         />
       )}
-      <MessageRows messages={messagesTo(day, id)} />
+      <MessageRows messages={messagesTo(day, id).filter(({ bookingIds }) => bookingIds.length === 1)} />
     </Sheet>
   );
 }

@@ -37,9 +37,12 @@ export function MoveCallsForm({ only, offer }: { only?: Booking; offer?: SlipOff
       )}
       <NativeSelect
         label="Whose calls"
-        data={groups.map(({ label }, index) => ({ value: String(index), label }))}
+        data={[
+          ...(bookingIds.length === 0 ? [{ value: chosen, label: 'Nobody' }] : []),
+          ...groups.map(({ key, label }) => ({ value: key, label })),
+        ]}
         value={chosen}
-        onChange={({ target }) => choose({ chosen: Number(target.value) })}
+        onChange={({ target }) => choose({ chosen: target.value })}
       />
       <Group grow align="start">
         <TextInput

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useClient } from '../react/hooks';
 
 interface Choices {
-  /** Its place among `groups`. */
-  chosen: number;
+  /** A group's key. Its people follow the day, so someone who is booked or checks in meanwhile is treated rightly. */
+  chosen: string;
   direction: 'Later' | 'Earlier';
   withSchedule: boolean;
 }
@@ -21,9 +21,13 @@ export interface CallMove extends Choices {
 /** Moving calls, without its look. */
 export function useCallMove(day: Day, whose: { only?: Booking; offer?: SlipOffer }): CallMove {
   const client = useClient();
-  const [groups] = useState(() => callGroups(day, client.now(), whose));
-  const [choices, setChoices] = useState<Choices>({ chosen: 0, direction: 'Later', withSchedule: true });
-  const { bookingIds = [] } = groups[choices.chosen] ?? {};
+  const groups = callGroups(day, client.now(), whose);
+  const [choices, setChoices] = useState<Choices>({
+    chosen: groups[0]?.key ?? '',
+    direction: 'Later',
+    withSchedule: true,
+  });
+  const { bookingIds = [] } = groups.find(({ key }) => key === choices.chosen) ?? {};
   const wholeDay = !whose.only && mayMoveSchedule(day, bookingIds);
   return {
     ...choices,

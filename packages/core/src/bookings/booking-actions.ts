@@ -89,7 +89,7 @@ export const correctBooking = defineEdit({
   type: 'booking.correct',
   follow(day, { before, after }) {
     const send = sendOf(day, after.id);
-    followName(day, asLastSent(day, before), after);
+    followName(day, before, after);
     followContacts(day, before, after);
     if (send) day.callsheetSends.update(send.id, { personName: after.personName });
     // A minor with no guardian's address is reached through the booking that has the guardian's name.

@@ -17,25 +17,25 @@ export function departmentOf({ department, isTalent }: Booking): string {
 
 /** People whose calls move together. */
 export interface CallGroup {
+  key: string;
   label: string;
   bookingIds: string[];
 }
 
 /** The likeliest first: those who would wait, those not yet in, everyone, then each department. */
 export function callGroups(day: Day, now: number, { only, offer }: { only?: Booking; offer?: SlipOffer }): CallGroup[] {
-  if (only) return [{ label: only.personName, bookingIds: [only.id] }];
+  if (only) return [{ key: only.id, label: only.personName, bookingIds: [only.id] }];
   const everyone = orderedBookings(day);
   const expected = day.shoot.status === 'live' ? notYetIn(day, now) : [];
   const waiting = expected.filter(({ id }) => offer?.bookingIds.includes(id));
-  const groups: [string, Booking[]][] = [
-    ['Would wait', waiting.length < expected.length ? waiting : []],
-    ['Not yet in', expected],
-    ['Everyone', everyone],
-    ...groupBy(everyone, departmentOf),
+  const group = (name: string, people: Booking[], key = name): CallGroup[] =>
+    people.length > 0 ? [{ key, label: `${name} (${people.length})`, bookingIds: people.map(({ id }) => id) }] : [];
+  return [
+    ...group('Would wait', waiting.length < expected.length ? waiting : []),
+    ...group('Not yet in', expected),
+    ...group('Everyone', everyone),
+    ...[...groupBy(everyone, departmentOf)].flatMap(([name, people]) => group(name, people, `Department ${name}`)),
   ];
-  return groups.flatMap(([name, people]) =>
-    people.length > 0 ? [{ label: `${name} (${people.length})`, bookingIds: people.map(({ id }) => id) }] : [],
-  );
 }
 
 /** Pushing every call before the day begins usually means pushing the day. */

@@ -32,6 +32,7 @@ export const moveCalls = defineAction({
     if (day.shoot.calledOff)
       throw new Refusal('blocked', 'The day is called off. Put it back on before you move a call.');
     const people = chosen(day, bookingIds);
+    if (people.length === 0 && !withSchedule) throw new Refusal('invalid', 'Choose whose calls to move.');
     for (const { id, callTime, makeUpTime, onSetTime } of people) {
       day.bookings.update(id, {
         callTime: minutesLater(callTime, minutes),
