@@ -1,6 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { keepDraftsPruned, loadDrafts, saveDraft } from '@shootday/client';
-import { callsheetSummary, callsheetWarnings, HOUR, step, talentWithoutRelease, wrapWarnings } from '@shootday/core';
+import {
+  callsheetSummary,
+  callsheetWarnings,
+  doubleBookings,
+  duplicateOf,
+  HOUR,
+  step,
+  talentWithoutRelease,
+  wrapWarnings,
+} from '@shootday/core';
 import { openDB } from 'idb';
 import { addressOf, emailOf, FIVE_CALLS, loadPage, pageOf } from '../support/callsheets';
 import { pdfText } from '../support/pdf';
@@ -228,4 +237,14 @@ test('a member can be erased once they are removed', async ({ site }) => {
   await site.act('member.remove', { id: MEMBERS.producer.id });
   await erase(site, (await find(site, 'priya')).found);
   expect(await holding(site, /priya|producer@/i)).toEqual([]);
+});
+
+test('two erased people are not taken for one, and a late edit does not bring their details back', async ({ site }) => {
+  const shoot = await site.plan({ people: [['Anouk Ruiz'], ['Beppe Ruiz']] });
+  const ids = (await shoot.day()).bookings.all().map(({ id }) => id);
+  for (const id of ids) await shoot.act('booking.checkIn', { id });
+  await erase(site, (await find(site, 'ruiz')).found);
+  const day = await shoot.day();
+  expect([duplicateOf(day, day.bookings.get(ids[0])), doubleBookings(day, []).size]).toEqual([undefined, 0]);
+  await expect(shoot.act('booking.edit', { id: ids[0], set: { phone: '555 0101' } })).rejects.toThrow('was erased');
 });

@@ -42,7 +42,10 @@ test('registers its push token, raises a notice silently, texts a link, and shar
   await tap('PDF');
   await tap('Share');
   await waitFor(() =>
-    expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/Callsheet Test shoot.*\.pdf$/), expect.anything()),
+    expect(shareAsync).toHaveBeenCalledWith(
+      expect.stringMatching(/Callsheet%20Test%20shoot.*\.pdf$/),
+      expect.anything(),
+    ),
   );
   expect(printToFileAsync.mock.lastCall[0].html).toMatch(/Revision 1.*Ines Park.*07:00/s);
 });

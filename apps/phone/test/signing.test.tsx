@@ -56,7 +56,7 @@ test('signs and shares a release offline with camera and location denied, then u
   await tap('Crew: back to Releases');
   await tap('Share PDF');
   await waitFor(() =>
-    expect(shareAsync).toHaveBeenCalledWith(expect.stringContaining('Release Ines Okoro'), expect.anything()),
+    expect(shareAsync).toHaveBeenCalledWith(expect.stringContaining('Release%20Ines%20Okoro'), expect.anything()),
   );
   expect(printToFileAsync.mock.calls[0][0].html).toContain('src="data:image/png;base64,');
 

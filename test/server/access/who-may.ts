@@ -176,13 +176,13 @@ export const NOBODY_TYPES = `
   shooterIds authUserId
   signInGeneration endedSignInIds approved extraMinutes doneBy doneAt carriedToShootId checkInCancelledAt requestedBy decidedBy decidedAt
   correctsId notedBy witness signedAt receivedAt method ipAddress linkGeneration voidedBy erasedAt confirmedBy
-  signatureKey guardianSignatureKey photoKey pdfKey pdfSha256`.match(/\S+/g);
+  replacesId acceptedFor copyTo signatureKey guardianSignatureKey photoKey pdfKey pdfSha256`.match(/\S+/g);
 
 /** Each kind of notice, under the roles that may read it. One that was sent before a change of role follows the new role. */
 export const NOTICES = {
   everyone: 'shot_reassigned held_change_dismissed held_changes_applied',
-  staff: 'budget_change_decided callsheet_confirmed callsheet_problem release_problem',
-  producers: 'budget_change_pending change_held',
+  staff: 'budget_change_decided callsheet_confirmed callsheet_problem carry_changed release_problem',
+  producers: 'budget_change_pending change_held report_problem',
 };
 
 const ON_THE_SHEET = 'sentNote keyContactPhone crewName talentName';

@@ -110,7 +110,7 @@ export function CallsheetScreen(): ReactNode {
       {people.length > 0 && <Tools untold={reach.affected} />}
       {people.length > FOUND_BY_EYE && <SearchField label="Search by name or role" value={query} onChange={setQuery} />}
       {latest && (
-        <Across>
+        <HStack>
           <ScrollView horizontal showsHorizontalScrollIndicator={false}>
             <Choice<RecipientFilter>
               label="Show"
@@ -125,7 +125,7 @@ export function CallsheetScreen(): ReactNode {
             spoken={`Messages, ${day.callsheetMessages.size}`}
             onPress={() => open(<MessagesSheet />)}
           />
-        </Across>
+        </HStack>
       )}
     </Stack>
   );

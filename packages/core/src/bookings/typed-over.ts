@@ -25,7 +25,12 @@ function hasHistory(day: Day, { id, checkedInAt }: Booking): boolean {
 
 function mayBeSomeoneElse(day: Day, before: Booking, after: Booking): boolean {
   const touched = before.personName !== after.personName || CONTACTS.some((field) => before[field] !== after[field]);
-  return touched && hasHistory(day, before) && !isSameName(asLastSent(day, before).personName, after.personName);
+  return (
+    touched &&
+    !before.erasedAt &&
+    hasHistory(day, before) &&
+    !isSameName(asLastSent(day, before).personName, after.personName)
+  );
 }
 
 /** A new name with new contacts. */

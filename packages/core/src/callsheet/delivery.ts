@@ -20,7 +20,9 @@ export const recordDelivery = defineAction({
   }),
   describe: () => 'Record a callsheet’s delivery',
   apply(day, { id, mailId, failure: reason, willRetry, stopped }, { at, workspace, notify }) {
-    const send = day.callsheetSends.require(id);
+    const send = day.callsheetSends.get(id);
+    // They were erased while it was on its way.
+    if (!send) return;
     const { waitingMail, waitingReminder, bookingId, call, to, personName = to } = send;
     if (mailId !== waitingMail && mailId !== waitingReminder) return;
     if (stopped) return void day.callsheetSends.put(withMailStopped(send));

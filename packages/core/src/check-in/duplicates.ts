@@ -21,5 +21,5 @@ export function duplicateOf(day: Day, booking: Booking): Booking | undefined {
     !(email && booking.email && email !== booking.email) &&
     !distinctFromIds?.includes(booking.id) &&
     !booking.distinctFromIds?.includes(id);
-  return PLACEHOLDER.test(name) ? undefined : byName(day.bookings.all()).get(name)?.find(mayBeSame);
+  return booking.erasedAt || PLACEHOLDER.test(name) ? undefined : byName(day.bookings.all()).get(name)?.find(mayBeSame);
 }

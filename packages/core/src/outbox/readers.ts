@@ -7,6 +7,7 @@ const READERS: Partial<Record<Notice['kind'], readonly ActorRole[]>> = {
   change_held: PRODUCERS,
   held_change_dismissed: EVERYONE,
   held_changes_applied: EVERYONE,
+  report_problem: PRODUCERS,
   shot_reassigned: EVERYONE,
 };
 

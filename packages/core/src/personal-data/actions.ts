@@ -28,7 +28,16 @@ function eraseGuardian(state: MutableDay | MutableWorkspace, { collection, id }:
 /** Hours that were worked stay. Someone who is still expected is taken off the day, so that nobody chases them. */
 function eraseBooking(day: MutableDay, { id }: Erasure, now: string): void {
   const isRecord = day.bookings.get(id)?.checkedInAt || day.shoots.all()[0]?.status === 'locked';
-  const kept = ['order', 'department', 'isTalent', 'callTime', 'checkedInAt', 'checkedOutAt', 'absent'] as const;
+  const kept = [
+    'order',
+    'department',
+    'isTalent',
+    'callTime',
+    'checkedInAt',
+    'checkedOutAt',
+    'markedAbsent',
+    'absent',
+  ] as const;
   cutDown(day.bookings, id, kept, { personName: ERASED_NAME, erasedAt: now, ...(!isRecord && { removed: true }) });
   eraseSend(day, id);
 }

@@ -17,7 +17,7 @@ export function neighbouringShoots(shoots: readonly Shoot[], shoot: Shoot): Shoo
 /** A warning, by booking id, for each person who is on this day twice or is wanted elsewhere at the same time. */
 export function doubleBookings(day: Day, others: readonly Day[]): Map<string, string> {
   const warnings = new Map<string, string>();
-  const bookings = orderedBookings(day);
+  const bookings = orderedBookings(day).filter(({ erasedAt }) => !erasedAt);
   const namesakes = [...groupBy(bookings, personKey).values()].filter(({ length }) => length > 1);
   const reachable = namesakes.flat().filter(({ email, phone }) => email || phone);
   const alike = groupBy(reachable, (booking) => `${personKey(booking)} ${booking.email ?? booking.phone}`);

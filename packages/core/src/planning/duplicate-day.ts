@@ -36,6 +36,7 @@ function copyRecords(
   for (const name of names) {
     const { duplicated, references = {}, plannedTimes = [] } = editorOf(from, name).collection;
     for (const record of editorOf(from, name).all()) {
+      if (record.erasedAt) continue;
       const copy = {
         ...pick(record, duplicated?.fields ?? []),
         ...UNTOUCHED[name],

@@ -104,8 +104,10 @@ export function releasesSection({ day, clock }: ReportContext, lockedAt: string 
       };
     });
   const asked = new Set(releases.map(({ bookingId }) => bookingId));
-  const unasked = timesheet(day).flatMap(({ booking: { id, isTalent, absent, personName, role = '' } }) =>
-    isTalent && !absent && !asked.has(id) ? { status: 'Not signed', name: personName, about: role, signed: '' } : [],
+  const unasked = timesheet(day).flatMap(({ booking: { id, isTalent, absent, erasedAt, personName, role = '' } }) =>
+    isTalent && !absent && !erasedAt && !asked.has(id)
+      ? { status: 'Not signed', name: personName, about: role, signed: '' }
+      : [],
   );
   const rows = [...releases, ...unasked];
   return tableSection(`Releases: ${rows.filter(({ status }) => status === 'Signed').length} signed`, rows, [
