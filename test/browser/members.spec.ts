@@ -76,3 +76,10 @@ test('the logo that an owner chooses in Settings is printed on the callsheet', a
   await openTab(page, 'Callsheet');
   expect(pdfImages(await downloaded(page, 'PDF')).sizes).toEqual([[300, 100]]);
 });
+
+test('signing out on a device ends its token', async ({ site, planner }) => {
+  const desk = await planner('producer');
+  await tap(desk, 'Priya Raman');
+  await desk.getByRole('menuitem', { name: 'Sign out' }).click();
+  await expect.poll(async () => (await site.call('producer', 'GET', '/workspace')).status).toBe(401);
+});

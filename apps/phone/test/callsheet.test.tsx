@@ -27,7 +27,7 @@ test('registers its push token, raises a notice silently, texts a link, and shar
   await followInvitation(site);
   await tap('Callsheet, 1 waiting', 'tab');
   await waitFor(() => {
-    expect(phoneSystem.raised).toMatchObject([{ content: { title: 'Ines Park can’t make it', sound: false } }]);
+    expect(phoneSystem.raised).toMatchObject([{ content: { title: 'Ines Park can’t make it' }, audible: false }]);
     expect(requests.mock.calls.map(([request]) => request._bodyInit).join()).toContain('"pushToken":"device-token"');
   });
 
