@@ -107,3 +107,25 @@ test('a producer fills an event from a starter list, spreads it, drags a shot, a
   await shoot.act('shot.finish', { id: (await shoot.day()).shot('Arrivals').id }, { by: 'shooterC' });
   await expect(text(page, '1 of 22 shots')).toBeVisible();
 });
+
+test('a note that a colleague saves while the sheet is open is shown before it is replaced', async ({
+  site,
+  phone,
+}) => {
+  const shoot = await site.plan(SMALL_WEDDING);
+  const vows = async () => (await shoot.day()).shot('Vows');
+  const page = await phone('ad', `shoots/${shoot.id}/shots`);
+  await choose(page, 'All shots');
+  await tap(page, 'Vows');
+  await tap(page, 'Notes');
+  await page.getByRole('textbox', { name: 'Notes' }).fill('From the left');
+  await shoot.act('shot.edit', { id: (await vows()).id, set: { notes: 'No flash' } }, { by: 'producer' });
+  await shoot.act('shot.edit', { id: (await shoot.day()).shot('Rings').id, set: { label: 'Both rings' } });
+  await expect(page.getByText('Both rings').first()).toBeAttached();
+
+  await tap(page, 'Save the notes');
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('Notes: No flash');
+  expect((await vows()).notes).toBe('No flash');
+  await tap(page, 'Save the notes');
+  await expect.poll(async () => (await vows()).notes).toBe('From the left');
+});

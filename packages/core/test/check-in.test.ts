@@ -85,3 +85,21 @@ test('a walk-in whom two ADs added is flagged, and becomes one person with what 
     '09:05',
   ]);
 });
+
+test('whoever checks out a person who was already checked out is told', () => {
+  const { id, A, B } = withBob();
+  for (const phone of [A, B]) phone.act('booking.checkIn', { id }, '07:00');
+  A.act('booking.checkOut', { ids: [id] }, '12:00');
+  B.act('booking.checkOut', { ids: [id] }, '17:30');
+  A.sync();
+  expect(B.sync()[1].refusal.message).toBe('They had already been checked out, and that time stands.');
+});
+
+test('a time out that outlived its check-in does not block the real arrival', () => {
+  const { shoot, inAt, id } = withBob();
+  const { actionId } = shoot.act('booking.checkIn', { id }, { at: '07:00' });
+  shoot.act('booking.checkOut', { ids: [id] }, { at: '07:30' });
+  shoot.act('undo', { actionId });
+  shoot.act('booking.checkIn', { id }, { at: '08:00' });
+  expect([inAt(), shoot.person('Bob').checkedOutAt]).toEqual(['08:00', undefined]);
+});

@@ -341,3 +341,11 @@ test.each([
 ])('an event’s block called “%s” starts with fixed as %s', (title, fixed) => {
   expect(event({ type: 'event', blocks: [['15:00', 30, title]] }).block(title).fixed).toBe(fixed);
 });
+
+test('a must-get that was missed stays listed once the day is locked', () => {
+  const shoot = event();
+  shoot.act('shoot.lock', { overrideWarnings: true }, { at: '16:30', by: 'producer' });
+  expect(shoot.risksAt('16:35')).toMatchObject([
+    { shot: { label: 'Toast' }, passed: true, lastChance: toMs(shoot.time('16:30')) },
+  ]);
+});

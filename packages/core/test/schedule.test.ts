@@ -6,6 +6,7 @@ import {
   projectionOf,
   shootsBySection,
   standing,
+  timeSpent,
   toMs,
 } from '@shootday/core';
 import { describe, expect, test } from 'vitest';
@@ -383,4 +384,33 @@ test('changing the date and the zone keeps every clock time', () => {
     '2027-01-04T23:30:00.000Z',
     '2027-01-05T00:30:00.000Z',
   ]);
+});
+
+describe('a shot’s clock runs only where the set is', () => {
+  function shooting() {
+    const shoot = rehearse().plan(THREE_BLOCKS);
+    const { actionId } = shoot.act('block.start', shoot.block('Kitchen'), { at: '09:00' });
+    shoot.act('shot.start', shoot.shot('1A'), { at: '09:01' });
+    const clock = () => [shoot.shot('1A').status, timeSpent(shoot.shot('1A'), toMs(shoot.time('10:00'))) / 60_000];
+    return { shoot, clock, blockStart: { actionId } };
+  }
+
+  test('its block’s start cannot be undone meanwhile', () => {
+    const { shoot, blockStart } = shooting();
+    expect(() => shoot.act('undo', blockStart)).toThrow('1A is being shot now, so Kitchen has started.');
+  });
+
+  test('undoing Done after its block ended leaves it to do', () => {
+    const { shoot, clock } = shooting();
+    const { actionId } = shoot.act('shot.finish', shoot.shot('1A'), { at: '09:05' });
+    shoot.act('block.start', shoot.block('Garden'), { at: '09:06' });
+    shoot.act('undo', { actionId }, { at: '09:30' });
+    expect(clock()).toEqual(['todo', 5]);
+  });
+
+  test('moving it to a later scene stops it', () => {
+    const { shoot, clock } = shooting();
+    shoot.act('shot.move', { id: shoot.shot('1A').id, blockId: shoot.block('Street').id }, { at: '09:05' });
+    expect(clock()).toEqual(['todo', 4]);
+  });
 });

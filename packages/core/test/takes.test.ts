@@ -127,3 +127,49 @@ test('Next shot finishes its shot though the next one was dropped meanwhile', ()
   phone.sync();
   expect([shoot.shot('1A').status, shoot.shot('1B').status]).toEqual(['done', 'dropped']);
 });
+
+test.each([
+  ['take.cut', 'take.approve'],
+  ['take.approve', 'take.cut'],
+])('undoing %s after %s reopens the shot, and redoing it finishes it again', (first, second) => {
+  const shoot = rehearse().plan(THREE_BLOCKS);
+  const take = roll(shoot, '1A', '09:00');
+  let { actionId } = shoot.act(first, take, { at: '09:01' });
+  shoot.act(second, take, { at: '09:02' });
+  for (const status of ['todo', 'done', 'todo']) {
+    ({ actionId } = shoot.act('undo', { actionId }, { at: '09:03' }));
+    expect(shoot.shot('1A').status).toBe(status);
+  }
+});
+
+test('undoing an approval that another has replaced leaves the shot done', () => {
+  const shoot = rehearse().plan(THREE_BLOCKS);
+  const takes = ['09:00', '09:02'].map((at) => roll(shoot, '1A', at));
+  shoot.act('take.cut', takes[1], { at: '09:03' });
+  const [{ actionId }] = takes.map((take) => shoot.act('take.approve', take, { at: '09:04' }));
+  shoot.act('undo', { actionId }, { at: '09:05' });
+  expect(shoot.shot('1A').status).toBe('done');
+});
+
+test.each([
+  ['shot.remove', '1B'],
+  ['block.remove', '2A'],
+])('a late take outlasts %s of what was running, and leaves %s running', (type, next) => {
+  const shoot = rehearse().plan(THREE_BLOCKS);
+  const { id, blockId } = shoot.shot('1A');
+  shoot.act('shot.start', { id }, { at: '09:00' });
+  const phone = shoot.phone('secondAd');
+  phone.act('take.roll', { id: crypto.randomUUID(), shotId: id }, '09:02');
+  shoot.act(type, { id: type === 'shot.remove' ? id : blockId }, { at: '09:05' });
+  shoot.act('shot.start', shoot.shot(next), { at: '09:06' });
+  expect(phone.sync()).toMatchObject([{ status: 'applied' }]);
+  expect([takesOf(shoot.day, id).length, shoot.shot(next).status]).toEqual([1, 'rolling']);
+});
+
+test('a take that syncs after its scene broke off does not count the shot’s minutes twice', () => {
+  const shoot = rehearse().plan(THREE_BLOCKS);
+  shoot.act('shot.start', shoot.shot('1C'), { at: '09:00' });
+  shoot.act('block.end', shoot.block('Kitchen'), { at: '09:15' });
+  roll(shoot, '1C', '09:02', { by: 'secondAd' });
+  expect(timeSpent(shoot.shot('1C'), toMs(shoot.time('09:30')))).toBe(15 * 60_000);
+});

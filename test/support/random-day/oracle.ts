@@ -1,4 +1,4 @@
-import { effectiveMinutes, floorToMinute, MINUTE, timeLeft, workBlocks } from '@shootday/core';
+import { effectiveMinutes, floorToMinute, MINUTE, ticksOf, timeLeft, workBlocks } from '@shootday/core';
 
 // A second opinion, which shares no code with the engine's rules, the forecast or the deadlines.
 
@@ -18,6 +18,13 @@ export function brokenRules([day, ...later]) {
     'one running block': day.blocks.all().filter(({ actualStart, actualEnd }) => actualStart && !actualEnd).length <= 1,
     'one running shot': day.shoot.type === 'event' || today.filter(isRunning).length <= 1,
     'a clock runs only while shooting': today.every((shot) => isRunning(shot) === (shot.status === 'rolling')),
+    'a running shot’s block has begun': today.filter(isRunning).every(({ blockId }) => {
+      const { actualStart, actualEnd } = day.blocks.get(blockId);
+      return actualStart ?? actualEnd;
+    }),
+    'a shot that an approval finished has an approved take': today.every(
+      ({ id }) => approved.includes(id) || !ticksOf(day, id).some(({ byApproval }) => byApproval),
+    ),
     'a lost shot keeps no unused time': today.every(
       (shot) =>
         isOpen(shot) ||

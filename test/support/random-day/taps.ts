@@ -111,6 +111,9 @@ export function hadEffect({ type, args, at }, before, day, earlier) {
   return own.every(({ collection, id, before: was, derived = [] }) => {
     const record = day[collection].get(id);
     if (!was || was.removed) return !record;
+    // A shot or take whose block has ended since comes back stopped at that end.
+    const end = day.blocks.get((day.shots.get(record.shotId) ?? record).blockId)?.actualEnd;
+    if (end && ((was.status === 'rolling' && record.status === 'todo') || record.cutAt === end)) return true;
     // Minutes add up, and another person's tick keeps a shot done.
     const merges = (field) => /^(extra|excused)/.test(field) || derived.includes(field) || record.status === 'done';
     return Object.entries(was).every(

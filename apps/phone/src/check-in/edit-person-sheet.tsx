@@ -1,24 +1,21 @@
-import { type Booking, isMinor, pick, sameValue, typedOverQuestion, withEmptyAs } from '@shootday/core';
+import { type Booking, isMinor, pick, typedOverQuestion, type Values, withEmptyAs } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { Button, Row, Sheet, useSchemaForm, useSheets } from '../kit';
 import { useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
+import { useEdit } from '../sync/use-edit';
 import { PersonFields, TypedPerson, typedPerson } from './person-fields';
 
-/** `booking` is the record as it was when the sheet opened, so only what is typed here is sent. */
 export function EditPersonSheet({ booking }: { booking: Booking }): ReactNode {
   const act = useAct();
   const day = useDay();
-  const { open, close } = useSheets();
+  const { open } = useSheets();
   const form = useSchemaForm(TypedPerson, typedPerson(booking));
-  const save = form.handleSubmit((typed) => {
-    const before = { ...booking, isMinor: isMinor(booking) };
-    // An age under 18 would keep them a minor.
-    const after = { ...typed, age: before.isMinor && !typed.isMinor ? undefined : typed.age };
-    const fields = TypedPerson.keyof().options.filter((field) => !sameValue(before[field], after[field]));
-    if (fields.length === 0) return close();
-    const [set, was] = [withEmptyAs(null, pick(after, fields)), withEmptyAs(null, pick(booking, fields))];
-    const edit = { id: booking.id, set, was };
+  const current = day.bookings.get(booking.id) ?? booking;
+  const { warning, save: saveChanged } = useEdit({ ...current, isMinor: isMinor(current) });
+  function send(changed: Values): unknown {
+    const set = withEmptyAs(null, changed);
+    const edit = { id: booking.id, set, was: withEmptyAs(null, pick<Values, string>(current, Object.keys(set))) };
     const question = typedOverQuestion(day, booking.id, set);
     if (!question) return act('booking.edit', edit);
     return open(
@@ -28,9 +25,17 @@ export function EditPersonSheet({ booking }: { booking: Booking }): ReactNode {
         ))}
       </Sheet>,
     );
-  });
+  }
+  const save = form.handleSubmit((typed) =>
+    // An age under 18 would keep them a minor.
+    saveChanged({ ...typed, age: isMinor(booking) && !typed.isMinor ? undefined : typed.age }, send),
+  );
   return (
-    <Sheet title={`Correct ${booking.personName}`} footer={<Button kind="solid" label="Save" onPress={save} />}>
+    <Sheet
+      title={`Correct ${booking.personName}`}
+      warning={warning}
+      footer={<Button kind="solid" label="Save" onPress={save} />}
+    >
       <PersonFields form={form} />
     </Sheet>
   );

@@ -30,7 +30,15 @@ export function PersonSheet({ id }: { id: string }): ReactNode {
     const save = (corrected: string): Promise<boolean> =>
       act('booking.correctTimes', { id, set: { [field]: corrected } });
     const correct = (): void =>
-      open(<TimeSheet title={`Checked ${word.toLowerCase()}`} detail={personName} time={time} onSave={save} />);
+      open(
+        <TimeSheet
+          title={`Checked ${word.toLowerCase()}`}
+          detail={personName}
+          time={time}
+          timeIn={({ bookings }) => bookings.get(id)?.[field]}
+          onSave={save}
+        />,
+      );
     return <Row icon={Clock} title={`${word} at ${clock(time)}`} detail="Correct the time" onPress={correct} />;
   }
   return (

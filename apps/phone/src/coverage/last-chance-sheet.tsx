@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { Button, FormField, FormTickBox, Sheet, Stack, useSchemaForm } from '../kit';
 import { useClock, useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
+import { useEdit } from '../sync/use-edit';
 
 const LastChance = z.object({ mustGet: Flag, time: orBlank(TypedClock) });
 
@@ -12,11 +13,14 @@ export function LastChanceSheet({ shot: { id, label, lastChance } }: { shot: Sho
   const act = useAct();
   const clock = useClock();
   const form = useSchemaForm(LastChance, { mustGet: true, time: lastChance ? clock(lastChance) : '' });
+  const edit = useEdit(day.shots.get(id) ?? {});
   const save = form.handleSubmit(({ mustGet, time }) =>
-    act('shot.edit', { id, set: { mustGet, lastChance: mustGet && time ? timeOnDay(day, time) : null } }),
+    edit.save({ mustGet, lastChance: mustGet && time ? timeOnDay(day, time) : null }, (set) =>
+      act('shot.edit', { id, set }),
+    ),
   );
   return (
-    <Sheet title={label} footer={<Button kind="solid" label="Save" onPress={save} />}>
+    <Sheet title={label} warning={edit.warning} footer={<Button kind="solid" label="Save" onPress={save} />}>
       <Stack padded gap="m">
         <FormTickBox form={form} name="mustGet" label="Must get" />
         <FormField

@@ -60,6 +60,7 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.rule,
   },
   body: { flexGrow: 0 },
+  warning: { maxHeight: 110 },
   foot: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
 }));
 
@@ -126,9 +127,11 @@ interface SheetProps {
   children?: ReactNode;
   /** Its buttons, which stay in view while the rest scrolls. */
   footer?: ReactNode;
+  /** Something to read before pressing them. */
+  warning?: string;
 }
 
-export function Sheet({ title, detail, children, footer }: SheetProps): ReactNode {
+export function Sheet({ title, detail, children, footer, warning }: SheetProps): ReactNode {
   const styles = useStyles();
   const { close } = useSheets();
   const failed = useToast()?.failed;
@@ -164,6 +167,13 @@ export function Sheet({ title, detail, children, footer }: SheetProps): ReactNod
       {(!!footer || failed) && (
         <Stack style={styles.foot}>
           {failed && <Toast />}
+          {!!warning && (
+            <ScrollView tabIndex={0} style={styles.warning}>
+              <Text kind="smallStrong" colour="amber" role="alert" selectable>
+                {warning}
+              </Text>
+            </ScrollView>
+          )}
           <TextGrowth value={BAR_GROWTH}>{footer}</TextGrowth>
         </Stack>
       )}

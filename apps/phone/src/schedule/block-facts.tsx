@@ -43,6 +43,7 @@ function RecordedTime({
         title={name}
         detail={blockTitle(block)}
         time={time}
+        timeIn={({ blocks }) => blocks.get(block.id)?.[field]}
         onSave={(to) => act('block.correctTimes', { id: block.id, set: { [field]: to } })}
       />,
     );

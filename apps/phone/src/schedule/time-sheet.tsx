@@ -1,8 +1,9 @@
 import { useNow } from '@shootday/client/react';
-import { formatMinutes, minutesBetween, minutesLater, toIso, toMs } from '@shootday/core';
+import { type Day, formatMinutes, minutesBetween, minutesLater, toIso, toMs } from '@shootday/core';
 import { type ReactNode, useState } from 'react';
 import { Button, HStack, Sheet, Stack, Text } from '../kit';
-import { useClock } from '../shoots/shoot-context';
+import { useClock, useDay } from '../shoots/shoot-context';
+import { useEdit } from '../sync/use-edit';
 
 const STEPS = [1, 5, 15, 60];
 
@@ -10,21 +11,26 @@ interface TimeSheetProps {
   title: string;
   detail?: string;
   time: string;
+  /** Where the day keeps the time, if someone else may correct it too. */
+  timeIn?(day: Day): string | undefined;
   onSave(time: string): unknown;
 }
 
 /** Corrects when something happened. It steps by elapsed minutes, so midnight and a clock change need no thought. */
-export function TimeSheet({ title, detail, time: recorded, onSave }: TimeSheetProps): ReactNode {
+export function TimeSheet({ title, detail, time: recorded, timeIn, onSave }: TimeSheetProps): ReactNode {
   const clock = useClock();
   const now = useNow();
   const [time, setTime] = useState(recorded);
+  const day = useDay();
+  const edit = useEdit({ time: timeIn?.(day) });
   const ago = minutesBetween(time, now);
   const latest = Math.max(now, toMs(recorded));
   return (
     <Sheet
       title={title}
       detail={detail}
-      footer={<Button label="Save the time" kind="solid" onPress={() => onSave(time)} />}
+      warning={edit.warning}
+      footer={<Button label="Save the time" kind="solid" onPress={() => edit.save({ time }, () => onSave(time))} />}
     >
       <Stack padded>
         <Text kind="clock" align="center">

@@ -7,6 +7,7 @@ import { SomeoneOnCameraSheet } from '../releases/someone-on-camera-sheet';
 import { TimeSheet } from '../schedule/time-sheet';
 import { useClock, useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
+import { useEdit } from '../sync/use-edit';
 import { VerdictButtons } from './verdict-buttons';
 
 const Notes = z.object({
@@ -30,13 +31,13 @@ export function TakeSheet({ take: opened }: { take: Take }): ReactNode {
   const take = day.takes.get(opened.id) ?? opened;
   const title = `${day.shots.get(take.shotId)?.label} take ${take.number}`;
   const form = useSchemaForm(Notes, { note: take.note ?? '', clips: take.clips?.join(', ') ?? '' });
-  const { dirtyFields, isDirty } = form.formState;
+  const { isDirty } = form.formState;
+  const { warning, save } = useEdit({ note: take.note, clips: take.clips ?? [] });
   const edit = (set: ArgsOf<'take.edit'>['set']): Promise<boolean> => act('take.edit', { id: take.id, set });
 
-  // Only what was typed here is sent, so a clip name from another phone survives a note from this one.
   const saveThen = (next: () => void): (() => Promise<unknown>) =>
     form.handleSubmit(async ({ note = null, clips }) => {
-      if (!isDirty || (await edit({ ...(dirtyFields.note && { note }), ...(dirtyFields.clips && { clips }) }))) next();
+      if (!isDirty || (await save({ note, clips }, edit))) next();
     });
   const timeButton = (name: string, field: 'rolledAt' | 'cutAt', time: string): ReactNode => (
     <Button
@@ -44,12 +45,20 @@ export function TakeSheet({ take: opened }: { take: Take }): ReactNode {
       label={`${name} ${clock(time)}`}
       note="Correct the time"
       onPress={saveThen(() =>
-        open(<TimeSheet title={name} detail={title} time={time} onSave={(to) => edit({ [field]: to })} />),
+        open(
+          <TimeSheet
+            title={name}
+            detail={title}
+            time={time}
+            timeIn={({ takes }) => takes.get(take.id)?.[field]}
+            onSave={(to) => edit({ [field]: to })}
+          />,
+        ),
       )}
     />
   );
   return (
-    <Sheet title={title} footer={<Button kind="solid" label="Save" onPress={saveThen(close)} />}>
+    <Sheet title={title} warning={warning} footer={<Button kind="solid" label="Save" onPress={saveThen(close)} />}>
       <Stack padded gap="m">
         <ButtonRow>
           <VerdictButtons take={take} />

@@ -4,13 +4,16 @@ import type { ReactNode } from 'react';
 import { FormChoice, FormField, useSchemaForm } from '../kit';
 import { useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
+import { useEdit } from '../sync/use-edit';
 import { NoteSheet } from './note-sheet';
 
 /** Notes a delay against the shot in hand, or edits one. */
 export function DelaySheet({ delay }: { delay?: Delay }): ReactNode {
   const client = useClient();
   const act = useAct();
-  const { block, shot } = onSet(useDay());
+  const day = useDay();
+  const { block, shot } = onSet(day);
+  const edit = useEdit(day.delays.get(delay?.id) ?? delay ?? {});
   const form = useSchemaForm(TypedDelay, {
     minutes: String(delay?.minutes ?? ''),
     reason: delay?.reason ?? 'other',
@@ -18,7 +21,7 @@ export function DelaySheet({ delay }: { delay?: Delay }): ReactNode {
   });
   const save = form.handleSubmit((fields) =>
     delay
-      ? act('delay.edit', { id: delay.id, set: { ...fields, note: fields.note ?? null } })
+      ? edit.save({ ...fields, note: fields.note ?? null }, (set) => act('delay.edit', { id: delay.id, set }))
       : act('delay.add', { ...fields, id: client.newId(), blockId: block?.id, shotId: shot?.id }),
   );
   return (
@@ -26,6 +29,7 @@ export function DelaySheet({ delay }: { delay?: Delay }): ReactNode {
       noun="delay"
       title={delay ? 'Delay' : 'Note a delay'}
       detail="It goes in the wrap report, and does not move the schedule."
+      warning={edit.warning}
       onSave={save}
       onRemove={delay && (() => act('delay.remove', { id: delay.id }))}
     >

@@ -2,16 +2,19 @@ import { useClient } from '@shootday/client/react';
 import { INCIDENT_KIND_LABELS, type Incident, IncidentFields } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { FormChoice, FormField, useSchemaForm } from '../kit';
+import { useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
+import { useEdit } from '../sync/use-edit';
 import { NoteSheet } from './note-sheet';
 
 export function IncidentSheet({ incident }: { incident?: Incident }): ReactNode {
   const client = useClient();
   const act = useAct();
   const form = useSchemaForm(IncidentFields, { kind: incident?.kind ?? 'other', note: incident?.note ?? '' });
+  const edit = useEdit(useDay().incidents.get(incident?.id) ?? incident ?? {});
   const save = form.handleSubmit((fields) =>
     incident
-      ? act('incident.edit', { id: incident.id, set: fields })
+      ? edit.save(fields, (set) => act('incident.edit', { id: incident.id, set }))
       : act('incident.add', { ...fields, id: client.newId() }),
   );
   return (
@@ -19,6 +22,7 @@ export function IncidentSheet({ incident }: { incident?: Incident }): ReactNode 
       noun="note"
       title={incident ? 'Incident' : 'Note an incident'}
       detail="It goes in the whole report, never in the client’s or the editor’s copy."
+      warning={edit.warning}
       onSave={save}
       onRemove={incident && (() => act('incident.remove', { id: incident.id }))}
     >

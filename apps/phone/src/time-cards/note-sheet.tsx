@@ -5,6 +5,7 @@ interface NoteSheetProps {
   noun: string;
   title: string;
   detail: string;
+  warning?: string;
   /** Its fields. */
   children: ReactNode;
   onSave(): unknown;

@@ -101,7 +101,11 @@ export function BoardView(): ReactNode {
           <h2>Coverage</h2>
           <p className="board-large">{`${whole.done} of ${count(whole.shots.length, 'shot')}`}</p>
           <p className="board-soft">{count(whole.mustGetsLeft, 'must-get')} left</p>
-          {atRisk.length > 0 && <p data-tone="at risk">At risk: {shotNames(atRisk)}</p>}
+          {atRisk.length > 0 && (
+            <p data-tone="at risk">
+              {day.shoot.status === 'locked' ? 'Missed' : 'At risk'}: {shotNames(atRisk)}
+            </p>
+          )}
           <div className="board-shares" data-many={shares.length > 5}>
             {shares.map(({ key, name, done, shots }) => (
               <label key={key}>

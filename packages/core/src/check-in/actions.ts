@@ -27,7 +27,12 @@ export const checkIn = defineAction({
   missingShoot: 'brings back',
   args: IdOnly,
   describe: (day, { id }) => `Check in ${day.bookings.getEvenRemoved(id)?.personName ?? 'someone'}`,
-  apply: (day, { id }, context) => record(day, { bookingId: day.bookings.bringBack(id).id, at: context.at }, context),
+  apply(day, { id }, context) {
+    const { checkedInAt, checkedOutAt } = day.bookings.bringBack(id);
+    // Someone who arrives only now has not left.
+    if (!checkedInAt && checkedOutAt && checkedOutAt < context.at) day.bookings.update(id, { checkedOutAt: undefined });
+    record(day, { bookingId: id, at: context.at }, context);
+  },
 });
 
 /** "Not here after all". */

@@ -122,9 +122,14 @@ export function mustGetsInDanger(
 
 /** Each must-get in danger, with the move that saves it. Those that can be saved come first, the most urgent on top. */
 export function mustGetRisks(workspace: Workspace, day: Day, moment: number): MustGetRisk[] {
-  if (day.shoot.type !== 'event' || day.shoot.status === 'locked') return [];
+  if (day.shoot.type !== 'event') return [];
   const now = floorToMinute(moment);
   const all = openShots(day, now);
+  if (day.shoot.status === 'locked') {
+    const end = floorToMinute(day.shoot.lockedAt ?? now);
+    const missed = all.filter(({ shot }) => shot.mustGet);
+    return missed.map(({ shot, lastChance }) => ({ shot, lastChance: Math.min(lastChance, end), passed: true }));
+  }
   const queues = queuesOf(workspace, day, all, now);
   const { lanes } = coverage(workspace, day);
   const risks = [...mustGetsInDanger(workspace, day, all, now)].map(([open, expectedAt]): MustGetRisk => {

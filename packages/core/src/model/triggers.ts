@@ -7,10 +7,14 @@ import { fitCarriedBlocks } from '../schedule/carried-block';
 import { syncCarriedCopies } from '../schedule/carried-copy';
 import { deriveDone } from '../schedule/derive-done';
 import { deriveLive } from '../schedule/going-live';
+import { stopLeftShots } from '../schedule/stop-left-shots';
+import { followApproval } from '../takes/approval';
 
 export const TRIGGERS: readonly Trigger[] = [
   deriveArrivals,
+  followApproval,
   deriveDone,
+  stopLeftShots,
   syncCarriedCopies,
   fitCarriedBlocks,
   fixCeremonies,

@@ -16,7 +16,9 @@ import {
 } from '../records/fields';
 import { Refusal } from '../records/refusal';
 import type { Rows } from '../records/table';
+import type { Take } from '../takes/take';
 import { minutesLater } from '../time';
+import type { Shot } from './shot';
 
 export const WORK_BLOCK_TYPES = ['crew_call', 'setup', 'talent_call', 'scene', 'lunch', 'travel'] as const;
 
@@ -107,7 +109,13 @@ export function formatPages(eighths: number): string {
   return [Math.floor(eighths / 8), eighths % 8 && `${eighths % 8}/8`].filter(Boolean).join(' ') || '0';
 }
 
-const invariants: Invariants<Block, { blocks: Rows<Block> }> = {
+const invariants: Invariants<Block, { blocks: Rows<Block>; shots: Rows<Shot>; takes: Rows<Take> }> = {
+  startedWhileShooting(block, day) {
+    if (!isUntouched(block)) return undefined;
+    const onCamera = day.takes.where('cutAt', undefined).flatMap(({ shotId }) => day.shots.get(shotId) ?? []);
+    const shot = [...day.shots.where('status', 'rolling'), ...onCamera].find(({ blockId }) => blockId === block.id);
+    return shot && `${shot.label} is being shot now, so ${blockTitle(block)} has started.`;
+  },
   oneRunning(block, day) {
     if (!isRunning(block)) return undefined;
     const other = day.blocks.all().find((candidate) => candidate.id !== block.id && isRunning(candidate));

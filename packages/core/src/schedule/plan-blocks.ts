@@ -3,7 +3,8 @@ import { defineEdit } from '../actions/define-edit';
 import { STAFF } from '../members/roles';
 import { Id } from '../records/fields';
 import { renumber, reordered } from '../records/order';
-import { BlockFields, blockTitle, USUAL_BLOCK_MINUTES, wrapIsFixed } from './block';
+import { BlockFields, blockTitle, isRunning, USUAL_BLOCK_MINUTES, wrapIsFixed } from './block';
+import { closeBlock } from './block-progress';
 import { nextFreeSlot } from './next-free-slot';
 import { workBlocks } from './running-order';
 
@@ -41,7 +42,10 @@ export const removeBlock = defineAction({
   args: IdOnly,
   describe: (day, { id }) => `Remove ${blockTitle(day.blocks.require(id))}`,
   apply(day, { id }, context) {
-    if (day.blocks.require(id).type === 'wrap') throw wrapIsFixed();
+    const block = day.blocks.require(id);
+    if (block.type === 'wrap') throw wrapIsFixed();
+    // A late take may bring it back while another block is running.
+    if (isRunning(block)) closeBlock(day, block, context.at, true);
     day.blocks.remove(id);
     for (const shot of day.shots.where('blockId', id)) context.run({ type: 'shot.remove', args: { id: shot.id } });
   },

@@ -17,13 +17,13 @@ export function completeShot(
   { at, actor, newId }: ActionContext,
   fields: Pick<Tick, 'shooterId' | 'byApproval'>,
 ): void {
-  day.ticks.put({ ...fields, id: newId('tick'), shotId: shot.id, at, by: actor.id });
+  day.ticks.put({ ...fields, id: newId(`tick/${shot.id}`), shotId: shot.id, at, by: actor.id });
   if (shot.status !== 'done')
     stopShot(day, shot, at, { status: 'done', carriedToShootId: undefined, carriedBy: undefined });
 }
 
 export function cancelTicks(day: MutableDay, shotId: string, cancels: string[], { actor, newId }: ActionContext): void {
-  if (cancels.length > 0) day.ticks.put({ id: newId('tick'), shotId, by: actor.id, cancels });
+  if (cancels.length > 0) day.ticks.put({ id: newId(`untick/${shotId}`), shotId, by: actor.id, cancels });
 }
 
 /** Starts a shot's clock, and with it the shot's block. A pickup never restarts a block that has ended. */
@@ -42,12 +42,18 @@ export function openShot(day: MutableDay, shot: Shot, at: string): void {
   const [overtakenAt] = [...others.map(({ clockStartedAt }) => clockStartedAt), day.blocks.require(block.id).actualEnd]
     .filter((moment) => moment && moment > at)
     .sort();
+  const firstStartedAt = shot.firstStartedAt && shot.firstStartedAt < at ? shot.firstStartedAt : at;
+  // Another phone has already counted those minutes.
+  if (overtakenAt && shot.clockStartedAt && (shot.clockStoppedAt ?? at) > at) {
+    day.shots.update(shot.id, { firstStartedAt });
+    return;
+  }
   if (!overtakenAt) for (const other of others) stopShot(day, other, at, { status: 'todo' });
   day.shots.update(shot.id, {
     status: overtakenAt ? 'todo' : 'rolling',
     clockStartedAt: at,
     clockStoppedAt: overtakenAt,
     earlierSeconds: Math.round(timeSpent(shot, toMs(at)) / SECOND) || undefined,
-    firstStartedAt: shot.firstStartedAt && shot.firstStartedAt < at ? shot.firstStartedAt : at,
+    firstStartedAt,
   });
 }

@@ -1,34 +1,18 @@
-import type { ActionContext } from '../actions/context';
 import { defineAction, IdAndWas, IdOnly } from '../actions/define-action';
 import { defineEdit } from '../actions/define-edit';
 import { STAFF } from '../members/roles';
 import { Id } from '../records/fields';
-import { idsOf, pick } from '../records/lists';
+import { pick } from '../records/lists';
 import type { MutableDay } from '../records/working-copy';
-import { cancelTicks, completeShot, openShot } from '../schedule/shot-progress';
-import { ticksOf } from '../schedule/tick';
+import { openShot } from '../schedule/shot-progress';
 import { laterOf } from '../time';
+import { finishIfInTheCan, isDoneByApproval, withdrawApproval } from './approval';
 import { approvedTake, nextTakeNumber, openTake } from './slate';
-import { type Take, TakeFields, TakeMark, TakeNumber } from './take';
+import { TakeFields, TakeMark, TakeNumber } from './take';
 
 function takeName(day: MutableDay, id: string): string {
   const { shotId, number } = day.takes.require(id);
   return `${day.shots.require(shotId).label} take ${number}`;
-}
-
-/** A take that is both cut and approved, in either order, finishes its shot. */
-function finishIfInTheCan(day: MutableDay, take: Take, context: ActionContext): void {
-  if (take.approved && take.cutAt && !ticksOf(day, take.shotId).some(({ byApproval }) => byApproval))
-    completeShot(day, day.shots.require(take.shotId), context, { byApproval: true });
-}
-
-/** The tick that an approval gave goes with it, and so does the "Next shot" with which its author moved on. */
-function withdrawApproval(day: MutableDay, shotId: string, context: ActionContext): void {
-  const ticks = ticksOf(day, shotId);
-  const approval = ticks.find(({ byApproval }) => byApproval);
-  if (!approval) return;
-  const resting = ticks.filter(({ byApproval, by, at }) => byApproval || (by === approval.by && at >= approval.at));
-  cancelTicks(day, shotId, idsOf(resting), context);
 }
 
 /** Never refused for another open take: two phones without signal may both roll, and both takes happened. */
@@ -82,6 +66,7 @@ export const approveTake = defineAction({
   wants: ({ id }) => ({ approvedTakeId: id }),
   apply(day, { id }, context) {
     const earlier = approvedTake(day, day.takes.require(id).shotId);
+    if (earlier?.id === id && isDoneByApproval(day, earlier.shotId)) return;
     if (earlier) day.takes.update(earlier.id, { approved: false });
     finishIfInTheCan(day, day.takes.update(id, { approved: true, mark: undefined }), context);
   },

@@ -20,7 +20,9 @@ export const checkOut = defineAction({
       .flatMap((id) => day.bookings.get(id) ?? [])
       .filter(({ checkedInAt }) => checkedInAt && checkedInAt <= at);
     if (arrived.length === 0) throw new Refusal('blocked', 'Only someone who has checked in can be checked out.');
-    for (const { id, checkedOutAt = at } of arrived) day.bookings.update(id, { checkedOutAt });
+    const leaving = arrived.filter(({ checkedOutAt }) => !checkedOutAt);
+    if (leaving.length === 0) throw new Refusal('blocked', 'They had already been checked out, and that time stands.');
+    for (const { id } of leaving) day.bookings.update(id, { checkedOutAt: at });
   },
 });
 
