@@ -134,20 +134,22 @@ function runDay(plan, events, seen = new Set()) {
 }
 
 // Some days keep to a few kinds of tap, which brings out the rare orders of those.
-const MIXES = [
-  [...WEIGHTED_TAPS, ...Array(6).fill('signal'), ...Array(3).fill('replan')],
-  [...WEIGHTED_TAPS.filter((type) => type !== 'undo'), 'undo', 'signal'],
-  'take.roll take.cut take.approve take.approve take.approve take.mark take.mark take.mark undo undo undo'.split(' '),
-  'shot.start shot.start shot.finish shot.reopen shot.drop shot.extend undo undo undo signal'.split(' '),
-  'shot.carryOver shot.carryOver shot.bringBack shot.finish replan replan undo undo signal'.split(' '),
-  'block.start block.end block.moveUp shot.moveOn shot.moveOn take.roll take.cut undo signal'.split(' '),
-];
-const wholeDays = (seen) =>
-  fc.property(plans, fc.oneof(...MIXES.map((mix) => eventsOf(mix, 70))), (plan, events) => runDay(plan, events, seen));
+const MIXES = {
+  all: [...WEIGHTED_TAPS, ...Array(6).fill('signal'), ...Array(3).fill('replan')],
+  fewUndos: [...WEIGHTED_TAPS.filter((type) => type !== 'undo'), 'undo', 'signal'],
+  takes: 'take.roll take.cut take.approve take.approve take.approve take.mark take.mark take.mark undo undo undo'.split(
+    ' ',
+  ),
+  shots: 'shot.start shot.start shot.finish shot.reopen shot.drop shot.extend undo undo undo signal'.split(' '),
+  carries: 'shot.carryOver shot.carryOver shot.bringBack shot.finish replan replan undo undo signal'.split(' '),
+  blocks: 'block.start block.end block.moveUp shot.moveOn shot.moveOn take.roll take.cut undo signal'.split(' '),
+};
+const wholeDays = (mixes, seen) =>
+  fc.property(plans, fc.oneof(...mixes.map((mix) => eventsOf(mix, 70))), (plan, events) => runDay(plan, events, seen));
 
 test('through whole random days the rules hold, each applied action has its effect, and nothing late reads as met', () => {
   const seen = new Set();
-  fc.assert(wholeDays(seen), { seed, numRuns, endOnFailure: true });
+  fc.assert(wholeDays(Object.values(MIXES), seen), { seed, numRuns, endOnFailure: true });
   const states = ['meal', 'minor'].flatMap((kind) =>
     ['ahead', 'at_risk', 'met', 'missed', 'unrecorded'].map((state) => `${kind} ${state}`),
   );
@@ -161,14 +163,15 @@ test.each([
   ['takes', 'oneApproved', 'one approved take'],
   ['blocks', 'oneRunning', 'one running block'],
   ['shots', 'oneRunning', 'one running shot'],
+  ['blocks', 'startedWhileShooting', 'block has begun', 'all'],
   ['shots', 'lostKeepsOnlyUsedTime', 'a lost shot keeps no unused time'],
-  ['shots', 'owedOnce', /owed/],
-])('those days go wrong without the rule %s.%s', (collection, name, rule) => {
+  ['shots', 'owedOnce', /owed/, 'carries'],
+])('those days go wrong without the rule %s.%s', (collection, name, rule, mix = collection) => {
   const { invariants } = COLLECTIONS[collection];
   const kept = { ...invariants };
   onTestFinished(() => Object.assign(invariants, kept));
   invariants[name] = () => undefined;
-  const { errorInstance } = fc.check(wholeDays(), { seed: 1109, numRuns: 100, endOnFailure: true });
+  const { errorInstance } = fc.check(wholeDays([MIXES[mix]]), { seed: 1109, numRuns: 100, endOnFailure: true });
   expect(String(errorInstance?.actual)).toMatch(rule);
 });
 

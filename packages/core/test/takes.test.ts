@@ -173,3 +173,11 @@ test('a take that syncs after its scene broke off does not count the shot’s mi
   roll(shoot, '1C', '09:02', { by: 'secondAd' });
   expect(timeSpent(shoot.shot('1C'), toMs(shoot.time('09:30')))).toBe(15 * 60_000);
 });
+
+test('undoing an approval that someone else had already given is refused', () => {
+  const shoot = rehearse().plan(THREE_BLOCKS);
+  const take = roll(shoot, '1A', '09:00');
+  shoot.act('take.approve', take, { by: 'secondAd' });
+  const { actionId } = shoot.act('take.approve', take);
+  expect(() => shoot.act('undo', { actionId })).toThrow('Someone else had already done');
+});

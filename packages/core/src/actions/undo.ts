@@ -11,7 +11,7 @@ function ownTrace(context: ActionContext, actionId: string): Trace {
   if (!trace) throw new Refusal('not_found', 'That change was never applied.');
   if (trace.actor.id !== context.actor.id || trace.actor.role !== context.actor.role) throw notAllowed();
   if (trace.final) throw new Refusal('blocked', `“${trace.summary}” cannot be taken back.`);
-  if (trace.changes.length === 0)
+  if (trace.changes.every(({ after }) => Object.keys(after).length === 0))
     throw new Refusal('blocked', `Someone else had already done “${trace.summary}”, and that stands.`);
   return trace;
 }

@@ -1,13 +1,19 @@
 import { defineCollection, type Invariants } from '../records/collection';
 import type { Rows } from '../records/table';
 import type { Shoot } from '../shoots/shoot';
-import type { Block } from './block';
+import { type Block, blockTitle, isUntouched } from './block';
 import { alreadyFinished, isLost, isUnfinished, Shot, ShotFields } from './shot';
 import { usedExtension } from './shot-clock';
 
 const invariants: Invariants<Shot, { shoot: Shoot; blocks: Rows<Block>; shots: Rows<Shot> }> = {
   notInWrap: ({ blockId }, day) =>
     day.blocks.get(blockId)?.type === 'wrap' ? 'Block: wrap cannot hold shots.' : undefined,
+  blockHasBegun({ status, blockId, label }, day) {
+    const block = status === 'rolling' ? day.blocks.get(blockId) : undefined;
+    return block && isUntouched(block)
+      ? `${label} cannot run in ${blockTitle(block)}, which has not started.`
+      : undefined;
+  },
   oneRunning(shot, day) {
     if (shot.status !== 'rolling' || day.shoot.type !== 'production') return undefined;
     const other = day.shots.where('status', 'rolling').find(({ id }) => id !== shot.id);

@@ -67,7 +67,7 @@ export const approveTake = defineAction({
   apply(day, { id }, context) {
     const earlier = approvedTake(day, day.takes.require(id).shotId);
     if (earlier?.id === id && isDoneByApproval(day, earlier.shotId)) return;
-    if (earlier) day.takes.update(earlier.id, { approved: false });
+    if (earlier && earlier.id !== id) day.takes.update(earlier.id, { approved: false });
     finishIfInTheCan(day, day.takes.update(id, { approved: true, mark: undefined }), context);
   },
 });
