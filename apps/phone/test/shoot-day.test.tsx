@@ -63,7 +63,7 @@ test('hands the system one silent late alert, which follows an extension and a r
   selectionAsync.mockClear();
   await tap(/^Roll take 1/);
   await waitFor(() => expect(minutesToAlerts()).toEqual([10]));
-  expect(lateAlerts()[0].content).toMatchObject({ title: '1A is running late', sound: false });
+  expect(lateAlerts()[0]).toMatchObject({ content: { title: '1A is running late' }, audible: false });
   expect(setNotificationChannelAsync.mock.calls[0]?.[1]).toEqual(
     Platform.OS === 'android' ? expect.objectContaining({ sound: null, enableVibrate: false }) : undefined,
   );

@@ -72,3 +72,14 @@ test('a hidden sheet is passed over, and a hidden row is pointed out', async () 
     messages: ['Row 2: It is read, though the workbook hides it.'],
   });
 });
+
+test.each([
+  ['is indented', (xml) => xml.replace(/><(?!\/[tv]>)/g, '>\r\n  <')],
+  ['has single quotes', (xml) => xml.replaceAll('"', "'")],
+  ['starts with a byte order mark', (xml) => `\ufeff${xml}`],
+  ['prefixes its tags', (xml) => xml.replace(/<(\/?)(?=\w+[ />])/g, '<$1x:').replace('xmlns=', 'xmlns:x=')],
+])('a workbook whose XML %s keeps its formats', async (_, edit) => {
+  const Shots = [['Shot'], [{ value: 7, format: '000' }]];
+  const { rows } = await readBook('shots', { Shots }, { workbook: edit, styles: edit, 'worksheets/sheet1': edit });
+  expect(rows.map(({ label }) => label)).toEqual(['007']);
+});

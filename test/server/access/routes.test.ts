@@ -129,7 +129,7 @@ test('a link opens its own routes and no other, and not once it is altered', asy
 });
 
 test('no page may run a script that is not ours, and a guest’s page may do nothing but its job', async () => {
-  const policyOf = async (path) => (await send(['GET', path])).headers.get('content-security-policy').split('; ');
+  const policyOf = async (path) => (await send(['GET', path])).headers.get('content-security-policy').split(';');
   const { url } = (await site.call('ad', ...callOf('GET /shoots/:id/bookings/:bookingId/call-link'))).body;
   const guestPages = [new URL(url).pathname, '/r/wrong'];
   for (const path of ['/plan/', '/app/', '/nowhere', ...guestPages])
@@ -141,6 +141,11 @@ test('no page may run a script that is not ours, and a guest’s page may do not
     expect((await policyOf(path)).join()).not.toContain('unsafe');
     expect((await send(['GET', path])).headers.get('referrer-policy')).toBe('no-referrer');
   }
+});
+
+test('over plain HTTP, no header asks a browser for HTTPS', async () => {
+  const { headers } = await send(['GET', '/app/']);
+  expect([...headers].join()).not.toMatch(/strict-transport|upgrade-insecure|opener-policy|agent-cluster/);
 });
 
 test('a guest’s link takes only so many posts', async () => {

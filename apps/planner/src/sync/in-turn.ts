@@ -1,8 +1,4 @@
-let latest: Promise<unknown> = Promise.resolve();
+import pLimit, { type LimitFunction } from 'p-limit';
 
-/** Runs work after all that was asked for before it, so that a fast typist's next change sees the last one. */
-export function inTurn<T>(work: () => Promise<T>): Promise<T> {
-  const result = latest.then(work);
-  latest = result.catch(() => undefined);
-  return result;
-}
+/** Edits and undos run one at a time, so that a fast typist's next change sees the last one. */
+export const inTurn: LimitFunction = pLimit(1);

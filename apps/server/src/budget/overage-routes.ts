@@ -24,7 +24,7 @@ import type { App, Services } from '../services';
 
 const PURPOSE = 'overage';
 const LIFETIME_MS = 14 * DAY;
-const USES: Limit = { name: 'overage uses', most: 30, minutes: 10, message: 'That was too many tries.' };
+const USES: Limit = { name: 'overage uses', max: 30, minutes: 10, message: 'That was too many tries.' };
 
 interface Overage {
   workspace: Workspace;

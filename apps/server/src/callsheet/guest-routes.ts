@@ -12,7 +12,7 @@ import { revisionPdf } from './callsheet-pdf';
 import { calendarAttachment } from './jobs';
 
 // Each answer alerts the staff's phones.
-const ANSWERS: Limit = { name: 'call answers', most: 30, minutes: 10, message: 'That was too many answers.' };
+const ANSWERS: Limit = { name: 'call answers', max: 30, minutes: 10, message: 'That was too many answers.' };
 
 const AnswerForm = CallAnswer.extend({ minutes: z.coerce.number('must be a number').optional() });
 

@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import contentDisposition from 'content-disposition';
 import type { FastifyReply } from 'fastify';
-import { ZipFile } from 'yazl';
+import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import type { Storage } from './storage';
 
 export interface NamedFile {
@@ -20,29 +20,31 @@ export function sendFile(
 /** A file in an archive: some text, or what is stored under a key. */
 export type ZipEntry = { path: string } & ({ text: string } | { key: string });
 
-/** Stored files are read one at a time as the download goes, so an archive of any size takes little memory. */
+/** Stored files are read one at a time as the download goes, so a large archive takes little memory. */
+async function* zipChunks(storage: Storage, entries: readonly ZipEntry[]): AsyncGenerator<Uint8Array> {
+  const chunks: Uint8Array[] = [];
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    chunks.push(chunk);
+  });
+  for (const entry of entries) {
+    const bytes = 'text' in entry ? Buffer.from(entry.text) : await storage.read(entry.key);
+    if (!bytes) throw new Error('A file is missing from storage.');
+    const file = 'text' in entry ? new ZipDeflate(entry.path) : new ZipPassThrough(entry.path);
+    zip.add(file);
+    file.push(bytes, true);
+    yield* chunks.splice(0);
+  }
+  zip.end();
+  yield* chunks;
+}
+
 export function sendZip(
   reply: FastifyReply,
   storage: Storage,
   filename: string,
   entries: readonly ZipEntry[],
 ): FastifyReply {
-  const zip = new ZipFile();
-  const content = zip.outputStream as Readable;
-  zip.on('error', (error) => content.destroy(error));
-  for (const entry of entries) {
-    if ('text' in entry) zip.addBuffer(Buffer.from(entry.text), entry.path);
-    else
-      zip.addReadStreamLazy(entry.path, { compress: false }, (done) =>
-        storage
-          .read(entry.key)
-          .then((bytes) => bytes ?? Promise.reject(new Error('A file is missing from storage.')))
-          .then(
-            (bytes) => done(null, Readable.from(bytes)),
-            (error) => content.destroy(error),
-          ),
-      );
-  }
-  zip.end();
+  const content = Readable.from(zipChunks(storage, entries), { objectMode: false });
   return sendFile(reply, { filename, contentType: 'application/zip', content });
 }

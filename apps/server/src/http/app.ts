@@ -36,7 +36,7 @@ export async function serveApi(app: App, services: Services, subjects: readonly 
   const { publicUrl, localMail, samples, database, clock } = services;
   validateWithZod(app);
   answerErrors(app);
-  sendSecurityHeaders(app, publicUrl);
+  await sendSecurityHeaders(app, publicUrl);
   readBodies(app);
 
   await app.register(compress, {

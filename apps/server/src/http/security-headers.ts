@@ -1,42 +1,45 @@
 import { createHash } from 'node:crypto';
-import { IncomingMessage, type OutgoingHttpHeaders, ServerResponse } from 'node:http';
-import { Socket } from 'node:net';
-import helmet from 'helmet';
+import helmet from '@fastify/helmet';
+import type { FastifyReply } from 'fastify';
 import type { App } from '../services';
 
-const POLICY = 'content-security-policy';
-const NOTHING = "default-src 'none'; frame-ancestors 'none'";
-const OWN_SCRIPTS =
-  "script-src 'self'; img-src 'self' data: blob:; form-action 'self'; base-uri 'none'; object-src 'none'";
+const [SELF, NONE] = [["'self'"], ["'none'"]];
+const OWN_FILES = [...SELF, 'data:', 'blob:'];
+const OWN_SCRIPTS = { scriptSrc: SELF, imgSrc: OWN_FILES, formAction: SELF, baseUri: NONE, objectSrc: NONE };
+const GUEST_PAGES = { ...OWN_SCRIPTS, defaultSrc: NONE, frameAncestors: NONE, connectSrc: SELF };
 // React Native for Web writes its styles into the page, and the apps show paperwork in frames of their own.
-const APPS = `default-src 'self'; frame-ancestors 'self'; ${OWN_SCRIPTS}; connect-src 'self' data: blob:; style-src 'self' 'unsafe-inline'`;
+const APPS = {
+  ...OWN_SCRIPTS,
+  defaultSrc: SELF,
+  frameAncestors: SELF,
+  connectSrc: OWN_FILES,
+  styleSrc: [...SELF, "'unsafe-inline'"],
+};
+// A browser never shows the reply to a request with a token as a page, so it needs no other headers.
+const API_HEADERS = {
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'x-content-type-options': 'nosniff',
+};
 
 /** A guest's page may use our scripts and the one style sheet in its head. */
-export function guestPagePolicy(page: string): OutgoingHttpHeaders {
+export function setGuestPagePolicy(reply: FastifyReply, page: string): void {
   const css = /<style>(.*?)<\/style>/s.exec(page)?.[1] ?? '';
-  const hash = createHash('sha256').update(css).digest('base64');
-  return { [POLICY]: `${NOTHING}; ${OWN_SCRIPTS}; connect-src 'self'; style-src 'sha256-${hash}'` };
+  const styleSrc = [`'sha256-${createHash('sha256').update(css).digest('base64')}'`];
+  reply.helmet({ contentSecurityPolicy: { useDefaults: false, directives: { ...GUEST_PAGES, styleSrc } } });
 }
 
-/** Helmet's headers never vary, so it runs once and not for every request. */
-function helmetHeaders(secure: boolean): OutgoingHttpHeaders {
-  const response = new ServerResponse(new IncomingMessage(new Socket()));
-  const setHeaders = helmet({
-    contentSecurityPolicy: false,
+export async function sendSecurityHeaders(app: App, publicUrl: string): Promise<void> {
+  const secure = publicUrl.startsWith('https:');
+  await app.register(helmet, {
+    global: false,
+    contentSecurityPolicy: { useDefaults: false, directives: APPS },
     strictTransportSecurity: secure,
     crossOriginOpenerPolicy: secure,
     originAgentCluster: secure,
   });
-  setHeaders(response.req, response, () => undefined);
-  return response.getHeaders();
-}
-
-export function sendSecurityHeaders(app: App, publicUrl: string): void {
-  const forBrowsers = { ...helmetHeaders(publicUrl.startsWith('https:')), [POLICY]: APPS };
-  // A browser never opens an address that needs a token as a page, so the rest would be dead weight.
-  const forData = { [POLICY]: NOTHING, 'x-content-type-options': 'nosniff' };
   app.addHook('onRequest', (request, reply, done) => {
-    reply.headers(request.headers.authorization?.startsWith('Bearer ') ? forData : forBrowsers);
+    if (request.headers.authorization?.startsWith('Bearer ')) reply.headers(API_HEADERS);
+    else reply.helmet();
     done();
   });
 }

@@ -1,6 +1,7 @@
 import type { FastifyReply } from 'fastify';
-import { guestPagePolicy } from './security-headers';
+import { setGuestPagePolicy } from './security-headers';
 
 export function sendPage(reply: FastifyReply, page: string): FastifyReply {
-  return reply.type('text/html; charset=utf-8').headers(guestPagePolicy(page)).send(page);
+  setGuestPagePolicy(reply, page);
+  return reply.type('text/html; charset=utf-8').send(page);
 }

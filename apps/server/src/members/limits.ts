@@ -3,7 +3,7 @@ import type { Database, LimitDocument } from '../database/database';
 
 export interface Limit {
   name: string;
-  most: number;
+  max: number;
   minutes: number;
   message: string;
 }
@@ -20,13 +20,13 @@ export async function countUse(database: Database, now: number, limit: Limit, ke
     { $inc: { used: 1 }, $setOnInsert: { expiresAt: new Date(now + limit.minutes * MINUTE) } },
     { upsert: true, returnDocument: 'after' },
   );
-  if (counted && counted.used > limit.most) throw tooMany(limit, counted, now);
+  if (counted && counted.used > limit.max) throw tooMany(limit, counted, now);
 }
 
 /** For a limit that counts only failures: refuses once they are used up, and counts nothing. */
 export async function requireUsesLeft(database: Database, now: number, limit: Limit, key: string): Promise<void> {
   const counted = await database.limits.findOne({ _id: `${limit.name}/${key}`, expiresAt: { $gt: new Date(now) } });
-  if (counted && counted.used >= limit.most) throw tooMany(limit, counted, now);
+  if (counted && counted.used >= limit.max) throw tooMany(limit, counted, now);
 }
 
 export async function forgetUses(database: Database, limits: Limit[], key: string): Promise<void> {

@@ -9,20 +9,20 @@ import { countUse, forgetUses, type Limit, requireUsesLeft } from './limits';
 // Both count by address, not by network: a whole crew signs in from behind one set's Wi-Fi.
 const SENDS: Limit = {
   name: 'sign-in sends',
-  most: 8,
+  max: 8,
   minutes: 15,
   message: 'Too many codes were sent to this address.',
 };
 const TRIES: Limit = {
   name: 'sign-in tries',
-  most: 8,
+  max: 8,
   minutes: 15,
   message: 'Too many wrong codes. The link in the mail still works.',
 };
 // Stops guesses that are spread over many addresses. It is above all the wrong tries of 150 people, and never stops a link.
 const WRONG_FROM_A_NETWORK: Limit = {
   name: 'wrong sign-ins',
-  most: 1500,
+  max: 1500,
   minutes: 15,
   message: 'Too many wrong tries came from this network. The link in a new mail still works.',
 };

@@ -32,7 +32,7 @@ import { checkSignature } from './check-signature';
 import { discardUnusedUploads } from './release-files';
 import { type OpenedSigning, openSigning, SIGNING_WAYS, type SigningWay } from './signing-links';
 
-const TRIES: Limit = { name: 'release tries', most: 40, minutes: 10, message: 'That was too many tries.' };
+const TRIES: Limit = { name: 'release tries', max: 40, minutes: 10, message: 'That was too many tries.' };
 
 const Picture = z.string('must be an image as a data URI').optional();
 const Submitted = SignerFields.partial({ isMinor: true }).extend({

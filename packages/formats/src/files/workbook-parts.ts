@@ -1,4 +1,6 @@
+/// <reference path="./saxen.d.ts" />
 import { strFromU8, unzipSync } from 'fflate';
+import { Parser } from 'saxen';
 import { checkExtent, checkUnpackedSize, HEADER_DEPTH } from './limits';
 import type { Merge } from './table';
 
@@ -13,15 +15,29 @@ export interface SheetParts {
   padded: { row: number; column: number; format: string }[];
 }
 
-const FILLED_CELL =
-  /<(?:\w+:)?c ([^<>]*)(?<!\/)>(?=<[^/])(<(?:\w+:)?f\b[^<>]*>(?:[^<]*<\/(?:\w+:)?f>)?)?(?:<(?:\w+:)?v>([^<]*))?/g;
+type Attributes = Partial<Record<string, string>>;
+
 const BUILT_IN_FORMATS = [['2', '0.00']] as const;
 
 const fileName = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
-const tagsIn = (xml: string, name: string): string[] => xml.match(new RegExp(`<(\\w+:)?${name}\\b[^<>]*>`, 'g')) ?? [];
-const attribute = (tag: string, name: string): string => new RegExp(`[ :]${name}="([^"]*)"`).exec(tag)?.[1] ?? '';
+const localName = (name: string): string => name.slice(name.indexOf(':') + 1);
 
-function placeOf(reference: string): { row: number; column: number } {
+/** The attributes of each child of the element called `parent`. */
+function childrenOf(xml: string, parent: string): Attributes[] {
+  const children: Attributes[] = [];
+  const path: string[] = [];
+  new Parser()
+    .on('openTag', (name, attributes) => {
+      if (path.at(-1) === parent)
+        children.push(Object.fromEntries(Object.entries(attributes()).map(([key, value]) => [localName(key), value])));
+      path.push(localName(name));
+    })
+    .on('closeTag', () => path.pop())
+    .parse(xml);
+  return children;
+}
+
+function placeOf(reference = ''): { row: number; column: number } {
   const [, letters = '', row] = /^([A-Z]+)(\d+)$/.exec(reference) ?? [];
   const column = [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
   return { row: Number(row) - 1, column: column - 1 };
@@ -29,38 +45,49 @@ function placeOf(reference: string): { row: number; column: number } {
 
 /** For each cell style, its number format if that is only zeros. */
 function paddingFormats(styles: string): (string | undefined)[] {
-  const custom = tagsIn(styles, 'numFmt').map(
-    (tag) => [attribute(tag, 'numFmtId'), attribute(tag, 'formatCode')] as const,
-  );
-  const formats = new Map<string, string>([
-    ...BUILT_IN_FORMATS,
-    ...custom.filter(([, code]) => /^0+\.?0+$/.test(code)),
-  ]);
-  return tagsIn(styles.split('cellXfs')[1] ?? '', 'xf').map((tag) => formats.get(attribute(tag, 'numFmtId')));
+  const formats = new Map<string | undefined, string>(BUILT_IN_FORMATS);
+  for (const { numFmtId, formatCode = '' } of childrenOf(styles, 'numFmts'))
+    if (/^0+\.?0+$/.test(formatCode)) formats.set(numFmtId, formatCode);
+  return childrenOf(styles, 'cellXfs').map(({ numFmtId }) => formats.get(numFmtId));
 }
 
-function scanCells(xml: string, formats: (string | undefined)[]): Pick<SheetParts, 'faults' | 'padded'> {
-  const found: Pick<SheetParts, 'faults' | 'padded'> = { faults: [], padded: [] };
-  for (const [, attributes = '', formula, value] of xml.matchAll(FILLED_CELL)) {
-    const place = placeOf(/\br="(\w+)"/.exec(attributes)?.[1] ?? '');
-    checkExtent(place.row + 1 - HEADER_DEPTH, place.column + 1);
-    const format = formats[Number(/\bs="(\d+)"/.exec(attributes)?.[1])];
-    if (attributes.includes('t="e"')) found.faults.push({ ...place, text: value ?? '#N/A' });
-    else if (formula && !value && !/t="(str|inlineStr)"/.test(attributes))
-      found.faults.push({ ...place, text: '#N/A' });
-    else if (format) found.padded.push({ ...place, format });
+/** A sheet is read as a stream, since building its tree would take longer than the rest of the import. */
+function partsOf(xml: string, formats: (string | undefined)[]): SheetParts {
+  const parts: SheetParts = { hidden: false, hiddenRows: new Set(), merges: [], faults: [], padded: [] };
+  let tag = '';
+  let cell: Attributes = {};
+  let content: Attributes | undefined;
+
+  function open(name: string, attributes: () => Attributes): void {
+    tag = localName(name);
+    if (tag === 'c') [cell, content] = [attributes(), undefined];
+    else if (tag === 'f' || tag === 'v' || tag === 'is') content = { ...content, [tag]: '' };
+    else if (tag === 'row') {
+      const { hidden, r } = attributes();
+      if (hidden === '1' || hidden === 'true') parts.hiddenRows.add(Number(r) - 1);
+    } else if (tag === 'mergeCell') {
+      const [first, last] = attributes().ref?.split(':').map(placeOf) ?? [];
+      if (first && last && last.row > first.row) parts.merges.push({ ...first, lastRow: last.row });
+    }
   }
-  return found;
-}
 
-function partsOf(xml: string, formats: (string | undefined)[]): Omit<SheetParts, 'hidden'> {
-  const merges = tagsIn(xml, 'mergeCell').flatMap((tag) => {
-    const [first, last] = attribute(tag, 'ref').split(':').map(placeOf);
-    return first && last && last.row > first.row ? { ...first, lastRow: last.row } : [];
-  });
-  const hidden = tagsIn(xml, 'row').filter((tag) => / hidden="(1|true)"/.test(tag));
-  const hiddenRows = new Set(hidden.map((tag) => Number(attribute(tag, 'r')) - 1));
-  return { ...scanCells(xml, formats), hiddenRows, merges };
+  function close(name: string): void {
+    tag = '';
+    if (!content || localName(name) !== 'c') return;
+    const place = placeOf(cell.r);
+    checkExtent(place.row + 1 - HEADER_DEPTH, place.column + 1);
+    const format = formats[Number(cell.s)];
+    const noResult = 'f' in content && !content.v && cell.t !== 'str' && cell.t !== 'inlineStr';
+    if (cell.t === 'e' || noResult) parts.faults.push({ ...place, text: content.v || '#N/A' });
+    else if (format) parts.padded.push({ ...place, format });
+  }
+
+  function text(value: string): void {
+    if (content && tag === 'v') content.v = value;
+  }
+
+  new Parser().on('openTag', open).on('closeTag', close).on('text', text).parse(xml);
+  return parts;
 }
 
 /**
@@ -77,15 +104,15 @@ export function readSheetParts(bytes: Uint8Array): SheetParts[] {
       return !name.includes('sharedStrings');
     },
   });
-  const part = (path: string): string => strFromU8(files[path] ?? new Uint8Array());
+  const part = (path: string): string => (files[path] ? strFromU8(files[path]) : '<missing/>');
   const formats = paddingFormats(part('xl/styles.xml'));
   const paths = Object.keys(files).filter((path) => /worksheets\/[^/]+\.xml$/.test(path));
   const sheets = new Map(paths.map((path) => [fileName(path), partsOf(part(path), formats)]));
-  const links = tagsIn(part('xl/_rels/workbook.xml.rels'), 'Relationship').filter((tag) => tag.includes('/worksheet"'));
+  const links = childrenOf(part('xl/_rels/workbook.xml.rels'), 'Relationships');
 
-  return tagsIn(part('xl/workbook.xml'), 'sheet').flatMap((tab) => {
-    const link = links.find((tag) => attribute(tag, 'Id') === attribute(tab, 'id')) ?? '';
-    const sheet = sheets.get(fileName(attribute(link, 'Target')));
-    return sheet ? { ...sheet, hidden: /hidden/i.test(attribute(tab, 'state')) } : [];
+  return childrenOf(part('xl/workbook.xml'), 'sheets').flatMap(({ id, state = '' }) => {
+    const link = links.find(({ Id, Type }) => Id === id && Type?.endsWith('/worksheet'));
+    const sheet = sheets.get(fileName(link?.Target ?? ''));
+    return sheet ? { ...sheet, hidden: /hidden/i.test(state) } : [];
   });
 }
