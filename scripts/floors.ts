@@ -26,7 +26,7 @@ const SUBJECTS = [
   'personal-data',
   'restore',
 ];
-const TOP = ['model', 'rescue', 'index.ts'];
+const TOP = ['model', 'rescue', 'permissions', 'index.ts'];
 const ORDER = [...GROUND, ...ENGINE, ...SUBJECTS, ...TOP];
 
 const CORE = 'packages/core/src';

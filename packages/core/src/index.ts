@@ -10,6 +10,7 @@ export * from './members';
 export * from './model';
 export * from './money';
 export * from './outbox';
+export * from './permissions';
 export * from './personal-data';
 export * from './planning';
 export * from './records';

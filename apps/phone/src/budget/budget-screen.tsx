@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, type Colour, HStack, List, Row, Screen, SectionHeading, Stack, Text, useSheets } from '../kit';
 import { useOpenedItem } from '../navigation/use-opened-item';
-import { useDay, useMayChange } from '../shoots/shoot-context';
+import { useDay, useMay } from '../shoots/shoot-context';
 import { BudgetBar } from './budget-bar';
 import { ChangeRow } from './change-row';
 import { ChangeSheet } from './change-sheet';
@@ -76,7 +76,7 @@ export function BudgetScreen(): ReactNode {
   const money = useMoney();
   const { total, categories, payers, changes, waiting } = useBudget();
   const drafts = overageDrafts(useDay());
-  const mayChange = useMayChange();
+  const mayChange = useMay('budgetChange.request');
   useOpenedItem(ChangeSheet);
 
   const section = (title: string, aside: string | undefined, rows: ReactElement[]): ReactElement[] =>

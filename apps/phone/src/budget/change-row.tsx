@@ -6,12 +6,11 @@ import {
   type Decision,
   line,
   PAYER_LABELS,
-  PRODUCERS,
 } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, HStack, Row, SPACE, Tag, Text, useSheets } from '../kit';
-import { useDay, useMayChange } from '../shoots/shoot-context';
+import { useDay, useMay } from '../shoots/shoot-context';
 import { ChangeSheet } from './change-sheet';
 import { useMoney } from './use-budget';
 
@@ -23,7 +22,7 @@ export function ChangeRow({ change, waiting }: { change: BudgetChange; waiting?:
   const { id, reason } = change;
   const amount = useMoney().signed(change.amount);
   const agreement = day.clientAgreements.get(id);
-  const decidable = useMayChange(PRODUCERS) && change.status === 'pending' && waiting !== 'decision';
+  const decidable = useMay('budgetChange.decide', { id, decision: 'approved' }) && waiting !== 'decision';
   const show = (confirming?: Decision): void => open(<ChangeSheet id={id} confirming={confirming} />);
   return (
     <>

@@ -1,15 +1,14 @@
 import { useClient, useWorkspace } from '@shootday/client/react';
 import {
   agreementLabel,
+  awaitsClient,
   type BudgetChange,
   categoryName,
-  correctionOf,
   type Decision,
-  isOverage,
   line,
   memberName,
   PAYER_LABELS,
-  PRODUCERS,
+  reversingAmount,
 } from '@shootday/core';
 import { fileName, overageTitle } from '@shootday/documents';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -20,7 +19,7 @@ import { StoredImage } from '../files/stored-image';
 import { Button, ButtonRow, Row, Sheet, Stack, Text, useSheets } from '../kit';
 import { LinkCode } from '../links/link-code';
 import { presentFile } from '../platform/pdf';
-import { useClock, useDay, useMayChange } from '../shoots/shoot-context';
+import { useClock, useDay, useMay } from '../shoots/shoot-context';
 import { useAttempt } from '../sync/take-back';
 import { useAct } from '../sync/use-act';
 import { useBudget, useMoney } from './use-budget';
@@ -39,9 +38,10 @@ function ClientLinkSheet({ change }: { change: BudgetChange }): ReactNode {
   );
 }
 
-function ReverseSheet({ change: { id, status, amount, reason } }: { change: BudgetChange }): ReactNode {
+function ReverseSheet({ change }: { change: BudgetChange }): ReactNode {
   const act = useAct();
-  const correction = useMoney().signed(status === 'approved' ? -amount : amount);
+  const { id, reason } = change;
+  const correction = useMoney().signed(reversingAmount(change));
   return (
     <Sheet
       title="Reverse the decision?"
@@ -61,10 +61,10 @@ function ChangeActions({ change }: { change: BudgetChange }): ReactNode {
   const act = useAct();
   const attempt = useAttempt();
   const { open } = useSheets();
-  const producer = useMayChange(PRODUCERS);
-  const mine = useMayChange() && change.requestedBy === client.actor.id;
-  const { id, status } = change;
-  const answered = day.clientAgreements.get(id);
+  const { id } = change;
+  const mayAskClient = useMay('budgetChange.decide') && awaitsClient(day, change);
+  const mayWithdraw = useMay('budgetChange.withdraw', { id });
+  const mayReverse = useMay('budgetChange.reverse', { id });
   const sharePdf = async (): Promise<void> =>
     presentFile(
       await client.api.getBytes(`budget-changes/${id}/overage.pdf`),
@@ -73,7 +73,7 @@ function ChangeActions({ change }: { change: BudgetChange }): ReactNode {
     );
   return (
     <>
-      {producer && isOverage(day, change) && !answered && (
+      {mayAskClient && (
         <Row
           icon={QrIcon}
           title="Ask the client to agree"
@@ -84,10 +84,10 @@ function ChangeActions({ change }: { change: BudgetChange }): ReactNode {
       {change.payer === 'client' && (
         <Row icon={FileText} title="Share the overage PDF" onPress={() => attempt(sharePdf)} />
       )}
-      {mine && status === 'pending' && !answered && (
+      {mayWithdraw && (
         <Row icon={Undo} title="Withdraw the request" onPress={() => act('budgetChange.withdraw', { id })} />
       )}
-      {producer && status !== 'pending' && !correctionOf(day, change) && (
+      {mayReverse && (
         <Row icon={Undo} title="Reverse the decision" onPress={() => open(<ReverseSheet change={change} />)} />
       )}
     </>
@@ -111,7 +111,7 @@ export function ChangeSheet({ id, confirming }: { id: string; confirming?: Decis
   const clock = useClock();
   const money = useMoney();
   const { changes, categories, waiting } = useBudget();
-  const producer = useMayChange(PRODUCERS);
+  const mayDecide = useMay('budgetChange.decide', { id, decision: 'approved' });
   const change = changes.find((each) => each.id === id);
   if (!change || !workspace) return <Sheet title="This request was withdrawn." />;
 
@@ -138,10 +138,7 @@ export function ChangeSheet({ id, confirming }: { id: string; confirming?: Decis
     </ButtonRow>
   );
   return (
-    <Sheet
-      title={`${amount} to ${categoryName(day, change)}`}
-      footer={producer && status === 'pending' && !deciding && buttons}
-    >
+    <Sheet title={`${amount} to ${categoryName(day, change)}`} footer={mayDecide && !deciding && buttons}>
       <Row title="Reason">
         <Text>{change.reason}</Text>
       </Row>

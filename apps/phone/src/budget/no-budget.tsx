@@ -1,13 +1,13 @@
-import { PRODUCERS, STARTER_SETS, type StarterSet } from '@shootday/core';
+import { STARTER_SETS, type StarterSet } from '@shootday/core';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { Button, Empty } from '../kit';
-import { useMayChange } from '../shoots/shoot-context';
+import { useMay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 
 export function NoBudget(): ReactNode {
   const act = useAct();
-  const sets = useMayChange(PRODUCERS) ? (Object.keys(STARTER_SETS) as StarterSet[]) : [];
+  const sets = useMay('budgetCategory.addStarterSet') ? (Object.keys(STARTER_SETS) as StarterSet[]) : [];
   return (
     <Empty
       icon={Wallet}

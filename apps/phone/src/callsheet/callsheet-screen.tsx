@@ -19,7 +19,7 @@ import { ScrollView } from 'react-native';
 import { Bar, Button, Choice, Empty, HStack, List, Screen, SearchField, SPACE, Stack, Text, useSheets } from '../kit';
 import { useOpenedItem } from '../navigation/use-opened-item';
 import { NoticesButton } from '../outbox/notices-button';
-import { useDay, useMayChange } from '../shoots/shoot-context';
+import { useDay, useMay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { BackOnSheet } from './back-on-sheet';
 import { MessagesSheet } from './messages';
@@ -38,7 +38,7 @@ const FOUND_BY_EYE = 10;
 function Tools({ untold }: { untold: number }): ReactNode {
   const act = useAct();
   const { open } = useSheets();
-  const mayChange = useMayChange();
+  const mayChange = useMay('callsheet.moveCalls');
   const day = useDay();
   const offer = slipOffer(day, useNow());
   return (
@@ -71,7 +71,7 @@ function Tools({ untold }: { untold: number }): ReactNode {
 export function CallsheetScreen(): ReactNode {
   const day = useDay();
   const { open } = useSheets();
-  const mayChange = useMayChange();
+  const mayChange = useMay('callsheet.send');
   const [filter, setFilter] = useState<RecipientFilter>('all');
   const [query, setQuery] = useState('');
   useOpenedItem(RecipientSheet);

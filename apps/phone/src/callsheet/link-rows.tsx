@@ -7,7 +7,7 @@ import ShareIcon from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { Linking, Platform, Share } from 'react-native';
 import { Row, useSheets, useShowToast } from '../kit';
-import { useClock, useFromDay, useMayChange } from '../shoots/shoot-context';
+import { useClock, useFromDay, useMay } from '../shoots/shoot-context';
 import { useAttempt } from '../sync/take-back';
 import { useAct } from '../sync/use-act';
 
@@ -21,7 +21,7 @@ export function LinkRows({ person }: { person: CallRecipient }): ReactNode {
   const act = useAct();
   const attempt = useAttempt();
   const clock = useClock();
-  const mayChange = useMayChange();
+  const mayChange = useMay('callsheet.send');
   const showToast = useShowToast();
   const { close } = useSheets();
   const { booking, call, email, phone, send } = person;

@@ -8,7 +8,7 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { Row, Sheet, useSheets } from '../kit';
-import { useClock, useDay, useMayChange } from '../shoots/shoot-context';
+import { useClock, useDay, useMay } from '../shoots/shoot-context';
 import { useAttempt } from '../sync/take-back';
 import { useAct } from '../sync/use-act';
 import { LinkRows } from './link-rows';
@@ -22,7 +22,7 @@ export function RecipientSheet({ id }: { id: string }): ReactNode {
   const attempt = useAttempt();
   const clock = useClock();
   const { open } = useSheets();
-  const mayChange = useMayChange();
+  const mayChange = useMay('callsheet.send');
   const booking = day.bookings.get(id);
   if (!booking) return <Sheet title="This person was removed from the day." />;
   const person = recipientOf(day, booking);

@@ -14,7 +14,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useMemo, useState } from 'react';
 import { Button, Choice, Screen, SearchField, SPACE, Stack, Text, TitleBar, useSheets } from '../kit';
-import { useDay, useMayChange } from '../shoots/shoot-context';
+import { useDay, useMay } from '../shoots/shoot-context';
 import { CheckOutSheet } from '../time-cards/check-out-sheet';
 import { AddPersonSheet } from './add-person-sheet';
 import { PeopleList } from './people-list';
@@ -33,7 +33,7 @@ export function CheckInScreen(): ReactNode {
   const day = useDay();
   const now = useNow();
   const { open } = useSheets();
-  const mayChange = useMayChange();
+  const mayChange = useMay('booking.add');
   const [query, setQuery] = useState('');
   // Whoever a filter has shown stays until another is chosen, so that checking one person in never moves the next.
   const [view, setView] = useState({ filter: 'all' as Filter, shown: new Set<string>() });

@@ -2,7 +2,7 @@ import { duplicateOf, minutesOverdue } from '@shootday/core';
 import Users from 'lucide-react-native/icons/users';
 import { memo, type ReactNode } from 'react';
 import { Empty, List } from '../kit';
-import { useFromDay, useMayChange } from '../shoots/shoot-context';
+import { useFromDay, useMay } from '../shoots/shoot-context';
 import { PersonRow } from './person-row';
 
 interface PeopleListProps {
@@ -27,7 +27,7 @@ function listsTheSame(a: PeopleListProps, b: PeopleListProps): boolean {
 export const PeopleList = memo(function PeopleList({ ids, search, now }: PeopleListProps): ReactNode {
   'use memo';
   const nobodyBooked = useFromDay(({ bookings }) => bookings.size === 0);
-  const mayChange = useMayChange();
+  const mayChange = useMay('booking.add');
   return (
     <List
       items={ids}

@@ -7,7 +7,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { memo, type ReactNode } from 'react';
 import { Button, type Colour, type Glyph, Icon, Row, Tag, Text, useSheets } from '../kit';
-import { useClock, useMayChange } from '../shoots/shoot-context';
+import { useClock, useMay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { PersonSheet } from './person-sheet';
 
@@ -37,7 +37,7 @@ export const PersonRow = memo(function PersonRow({
   const act = useAct();
   const clock = useClock();
   const { open } = useSheets();
-  const mayChange = useMayChange();
+  const mayChange = useMay('booking.checkIn');
   const { id, personName, checkedInAt } = booking;
   const { icon, colour, state } = lookOf(booking, overdue, clock);
   const details = (): void => open(<PersonSheet id={id} />);

@@ -11,7 +11,7 @@ import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { Row, Sheet, Text, useSheets } from '../kit';
 import { TimeSheet } from '../schedule/time-sheet';
-import { useClock, useFromDay, useMayChange } from '../shoots/shoot-context';
+import { useClock, useFromDay, useMay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { DuplicateRows } from './duplicate-rows';
 import { EditPersonSheet } from './edit-person-sheet';
@@ -20,7 +20,7 @@ export function PersonSheet({ id }: { id: string }): ReactNode {
   const act = useAct();
   const clock = useClock();
   const { open } = useSheets();
-  const mayChange = useMayChange();
+  const mayChange = useMay('booking.edit');
   const booking = useFromDay((day) => day.bookings.get(id));
   const early = useFromDay((day) => booking !== undefined && hasEarlyCall(day)(booking));
   if (!booking) return <Sheet title="This person was removed from the day." />;

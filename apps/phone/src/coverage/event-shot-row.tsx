@@ -1,12 +1,12 @@
 import { useLive } from '@shootday/client/react';
-import { EVERYONE, line, type Shot } from '@shootday/core';
+import { line, type Shot } from '@shootday/core';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { memo, type ReactNode } from 'react';
 import { Button, Icon, Row, Text, useSheets } from '../kit';
-import { useMayChange, useShootId } from '../shoots/shoot-context';
+import { useMay, useShootId } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { doneLabel } from './done-label';
 import { EventShotSheet } from './event-shot-sheet';
@@ -32,8 +32,8 @@ export const EventShotRow = memo(function EventShotRow({
   const finish = useLive((client) => doneLabel(client, shootId, shot));
   const { id, label, mustGet } = shot;
   const done = shot.status === 'done';
-  const mayMark = useMayChange(EVERYONE) && !done;
-  const mayReassign = useMayChange() && !done;
+  const mayMark = useMay('shot.finish') && !done;
+  const mayReassign = useMay('shot.assign') && !done;
   const picking = selected !== undefined && !done;
   const reassign = (): void => open(<ReassignSheet ids={[id]} />);
   return (

@@ -1,7 +1,6 @@
 import { useClient, useWorkspace } from '@shootday/client/react';
 import {
   allowedMinutes,
-  EVERYONE,
   formatMinutes,
   isUnfinished,
   line,
@@ -23,7 +22,7 @@ import type { ReactNode } from 'react';
 import { StoredImage } from '../files/stored-image';
 import { Button, ButtonRow, Sheet, Stack, useSheets } from '../kit';
 import { ShotSheet } from '../schedule/shot-sheet';
-import { useClock, useDay, useMayChange } from '../shoots/shoot-context';
+import { useClock, useDay, useMay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { doneLabel } from './done-label';
 import { LastChanceSheet } from './last-chance-sheet';
@@ -39,8 +38,8 @@ export function EventShotSheet({ id }: { id: string }): ReactNode {
   const act = useAct();
   const clock = useClock();
   const { open } = useSheets();
-  const staff = useMayChange();
-  const unlocked = useMayChange(EVERYONE);
+  const mayAssign = useMay('shot.assign');
+  const mayFinish = useMay('shot.finish');
   const shot = day.shots.get(id);
   if (!shot || !workspace) return <Sheet title="This shot was removed." />;
   const { label, status, doneAt, shooterId, mustGet, lastChance, image } = shot;
@@ -67,30 +66,30 @@ export function EventShotSheet({ id }: { id: string }): ReactNode {
         shot.size,
         shot.lens,
       )}
-      footer={unlocked && (isUnfinished(shot) ? finish : reopen)}
+      footer={mayFinish && (isUnfinished(shot) ? finish : reopen)}
     >
       <Stack padded>
         {image && <StoredImage file={image} label={`Reference for ${label}`} />}
         <ShotBrief shot={shot} />
-        {staff && takesCredit && isUnfinished(shot) && !!shooterId && shooterId !== actor.id && (
+        {mayAssign && takesCredit && isUnfinished(shot) && !!shooterId && shooterId !== actor.id && (
           <Button
             icon={Check}
             label={`${shooterName(workspace, shooterId)} got it`}
             onPress={() => act('shot.finish', { id, shooterId })}
           />
         )}
-        {unlocked && takesCredit && status === 'done' && !shootersOf(workspace, day, shot).includes(actor.id) && (
+        {mayFinish && takesCredit && status === 'done' && !shootersOf(workspace, day, shot).includes(actor.id) && (
           <Button icon={Check} label="I got it too" onPress={() => act('shot.finish', { id })} />
         )}
         <ButtonRow>
-          {unlocked && mayNote(day, actor, shot) && (
+          {mayFinish && mayNote(day, actor, shot) && (
             <Button grow icon={NotebookPen} label="Notes" onPress={() => open(<ShotNoteSheet shot={shot} />)} />
           )}
-          {staff && isUnfinished(shot) && (
+          {mayAssign && isUnfinished(shot) && (
             <Button grow icon={ArrowRightLeft} label="Reassign" onPress={() => open(<ReassignSheet ids={[id]} />)} />
           )}
         </ButtonRow>
-        {staff && isUnfinished(shot) && (
+        {mayAssign && isUnfinished(shot) && (
           <ButtonRow>
             <Button grow icon={Hourglass} label="Last chance" onPress={() => open(<LastChanceSheet shot={shot} />)} />
             <Button grow icon={CalendarClock} label="Move or drop" onPress={() => open(<ShotSheet id={id} />)} />

@@ -3,7 +3,7 @@ import { idsOf, isOnTheTeam, isUnfinished, TAKING_OFF_NOTE } from '@shootday/cor
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import { memo, type ReactNode } from 'react';
 import { Bar, Button, Row, SPACE, Stack, Text, useSheets } from '../kit';
-import { useDay, useMayChange } from '../shoots/shoot-context';
+import { useDay, useMay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { ReassignSheet } from './reassign-sheet';
 
@@ -46,7 +46,7 @@ export const LaneRow = memo(function LaneRow({
   onPress,
 }: LaneRowProps): ReactNode {
   const { open } = useSheets();
-  const mayChange = useMayChange();
+  const mayChange = useMay('shot.assignMany');
   return (
     <Row
       title={name}

@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, HStack, Icon, Press, SPACE, Stack, Text, themedStyles, useSheets } from '../kit';
-import { useClock, useMayChange } from '../shoots/shoot-context';
+import { useClock, useMay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { EventShotSheet } from './event-shot-sheet';
 
@@ -24,7 +24,7 @@ export function RiskRow({ workspace, risk }: { workspace: Workspace; risk: MustG
   const clock = useClock();
   const { open } = useSheets();
   const { fontScale } = useWindowDimensions();
-  const rescue = useMayChange() && risk?.rescue;
+  const rescue = useMay('shot.assign') && risk?.rescue;
   const size = { flex: 1, minHeight: TEXT_HEIGHT * fontScale, justifyContent: 'center' } as const;
   if (!risk)
     return (

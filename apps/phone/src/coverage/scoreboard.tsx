@@ -2,14 +2,14 @@ import { blockTitle, describeNext, type SceneNow, type ShotTally, sceneLabel } f
 import type { ReactNode } from 'react';
 import { Button, HStack, Row, SectionHeading, Stack, Text } from '../kit';
 import { useGo } from '../navigation/use-go';
-import { useClock, useMayChange } from '../shoots/shoot-context';
+import { useClock, useMay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 
 function Scene({ scene }: { scene: SceneNow }): ReactNode {
   const act = useAct();
   const clock = useClock();
   const go = useGo();
-  const mayChange = useMayChange();
+  const mayChange = useMay('block.start');
   const { current, bySchedule, coming } = scene;
   const toStart = (bySchedule ? current : coming[0])?.block;
   return (

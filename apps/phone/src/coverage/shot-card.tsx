@@ -1,11 +1,11 @@
-import { allowedMinutes, EVERYONE, formatMinutes, line, type OpenShot } from '@shootday/core';
+import { allowedMinutes, formatMinutes, line, type OpenShot } from '@shootday/core';
 import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { StoredImage } from '../files/stored-image';
 import { Button, HStack, SPACE, Stack, Tag, Text, themedStyles, useSheets } from '../kit';
-import { useClock, useMayChange } from '../shoots/shoot-context';
+import { useClock, useMay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { EventShotSheet } from './event-shot-sheet';
 import { ShotBrief } from './shot-brief';
@@ -34,7 +34,7 @@ export function ShotCard({ open: { shot, lastChance }, scene, atRisk }: ShotCard
   const clock = useClock();
   const { open } = useSheets();
   const act = useAct();
-  const mayChange = useMayChange(EVERYONE);
+  const mayChange = useMay('shot.finish');
   const { id, label, mustGet, image } = shot;
   return (
     <Stack style={styles.card}>

@@ -1,5 +1,5 @@
 import { useLive, useWorkspace } from '@shootday/client/react';
-import { EVERYONE, holdsACamera, type Workspace } from '@shootday/core';
+import { holdsACamera, type Workspace } from '@shootday/core';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useCallback, useState } from 'react';
@@ -7,7 +7,7 @@ import { Button, Choice, HStack, Screen, SPACE, Stack, usePane, useSheets } from
 import { useOpenedItem } from '../navigation/use-opened-item';
 import { useParamOnce } from '../navigation/use-param-once';
 import { NoticesButton } from '../outbox/notices-button';
-import { useDay, useMayChange } from '../shoots/shoot-context';
+import { useDay, useMay } from '../shoots/shoot-context';
 import { AllShots } from './all-shots';
 import { EventShotSheet } from './event-shot-sheet';
 import { MyShots } from './my-shots';
@@ -23,8 +23,8 @@ function Shots({ workspace }: { workspace: Workspace }): ReactNode {
   const { open } = useSheets();
   const me = useLive(({ actor }) => actor.id);
   const isShooter = useLive(({ actor }) => actor.role === 'shooter');
-  const mayAdd = useMayChange(EVERYONE);
-  const mayReassign = useMayChange();
+  const mayAdd = useMay('shot.add');
+  const mayReassign = useMay('shot.assignMany');
   const [chosen, choose] = useState<View>(isShooter ? 'mine' : 'team');
   const [query, setQuery] = useState('');
   const [laneId, setLaneId] = useState<string>();

@@ -2,7 +2,7 @@ import { useAfterPaint, useNow, useWorkspace } from '@shootday/client/react';
 import { type Day, floorToMinute, isUnderWay, mustGetsInDanger, openShots, type Workspace } from '@shootday/core';
 import { useMemo } from 'react';
 import { useUnread } from '../outbox/use-unread';
-import { useFromDay, useMayChange } from '../shoots/shoot-context';
+import { useFromDay, useMay } from '../shoots/shoot-context';
 
 function stillToSave(workspace: Workspace, day: Day, now: number): number {
   const inDanger = mustGetsInDanger(workspace, day, openShots(day, now), now);
@@ -13,7 +13,7 @@ function stillToSave(workspace: Workspace, day: Day, now: number): number {
 export function useShotsBadge(): number {
   const now = floorToMinute(useNow());
   const workspace = useWorkspace();
-  const staff = useMayChange();
+  const staff = useMay('shot.assign');
   const watched = useAfterPaint(
     useFromDay((day) => (staff && day.shoot.type === 'event' && isUnderWay(day, now) ? day : undefined)),
   );

@@ -19,7 +19,7 @@ import {
   useSheets,
   useTheme,
 } from '../kit';
-import { useClock, useDay, useMayChange } from '../shoots/shoot-context';
+import { useClock, useDay, useMay } from '../shoots/shoot-context';
 import { DeadlinesSheet } from './deadlines-sheet';
 import { RecordSheet } from './record-sheet';
 import { RescueSheet } from './rescue-sheet';
@@ -66,5 +66,5 @@ function Line(): ReactNode {
 
 /** The tightest deadline, for those who can act on it. Its place is always kept, so nothing moves when it changes. */
 export function DeadlineLine(): ReactNode {
-  return useMayChange() && <Line />;
+  return useMay('shoot.rescue') && <Line />;
 }

@@ -16,7 +16,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StoredImage } from '../files/stored-image';
 import { Button, ButtonRow, Callout, Row, Sheet, Stack, useSheets } from '../kit';
-import { useClock, useDay, useMayChange } from '../shoots/shoot-context';
+import { useClock, useDay, useMay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { MailCopySheet } from './mail-copy-sheet';
 import { MailLinkSheet } from './mail-link-sheet';
@@ -41,7 +41,7 @@ export function UnsignedSheet({ wanted }: { wanted: Wanted }): ReactNode {
   const act = useAct();
   const start = useStartSigning();
   const { open } = useSheets();
-  const mayChange = useMayChange();
+  const mayChange = useMay('release.add');
   const release = day.releases.get(wanted.id);
   return (
     <Sheet

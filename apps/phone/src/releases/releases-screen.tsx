@@ -35,7 +35,7 @@ import {
   useSheets,
 } from '../kit';
 import { useOpenedItem } from '../navigation/use-opened-item';
-import { useDay, useMayChange } from '../shoots/shoot-context';
+import { useDay, useMay } from '../shoots/shoot-context';
 import { NewReleaseSheet } from './new-release-sheet';
 import { QrSheet } from './qr-sheet';
 import { ReleaseSheet, UnsignedSheet } from './release-sheet';
@@ -135,7 +135,7 @@ export function ReleasesScreen(): ReactNode {
     return found.length > 0 ? [{ key: title, title, detail: String(found.length) }, ...found] : [];
   });
   return (
-    <Screen footer={useMayChange() && <Controls />}>
+    <Screen footer={useMay('release.add') && <Controls />}>
       {(!!query || lines.length > SEARCHED_FROM) && (
         <Stack style={{ padding: SPACE.s }}>
           <SearchField label="Search releases" value={query} onChange={setQuery} />

@@ -17,7 +17,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { Button, HStack, Row, SectionHeading, Stack, Text, useSheets } from '../kit';
-import { useClock, useDay, useMayChange } from '../shoots/shoot-context';
+import { useClock, useDay, useMay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { TimeSheet } from './time-sheet';
 
@@ -33,7 +33,7 @@ function RecordedTime({
   const act = useAct();
   const clock = useClock();
   const { open } = useSheets();
-  const mayChange = useMayChange();
+  const mayChange = useMay('block.correctTimes');
   const time = block[field];
   if (!time) return null;
   const label = `${name} ${clock(time)}`;
@@ -66,7 +66,7 @@ function RecordButton({ slot: { block, start } }: { slot: Slot }): ReactNode {
         onSave={(time) => act('block.record', { id: block.id, start: time })}
       />,
     );
-  return useMayChange() && <Button label="Record when it was" onPress={ask} />;
+  return useMay('block.record') && <Button label="Record when it was" onPress={ask} />;
 }
 
 export function BlockTimes({ slot }: { slot: Slot }): ReactNode {

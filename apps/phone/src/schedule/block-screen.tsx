@@ -4,7 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { Empty, List, Row, Screen, SectionHeading, TitleBar, usePane, useSheets } from '../kit';
 import type { ShootScreen } from '../navigation/routes';
-import { useDay, useMayChange } from '../shoots/shoot-context';
+import { useDay, useMay } from '../shoots/shoot-context';
 import { RollButton } from '../takes/roll-button';
 import { AddShotSheet } from './add-shot-sheet';
 import { BlockControls } from './block-controls';
@@ -15,7 +15,7 @@ import { ShotRow } from './shot-row';
 export function BlockScreen({ route }: ShootScreen<'Block'>): ReactNode {
   const day = useDay();
   const { open } = useSheets();
-  const mayChange = useMayChange();
+  const mayChange = useMay('block.start');
   const besideOnSet = usePane() === 'main';
   const slot = timetable(day).slots.find(({ block }) => block.id === route.params.blockId);
   if (!slot)

@@ -10,7 +10,7 @@ import {
 } from '@shootday/core';
 import { memo, type ReactNode } from 'react';
 import { HStack, Row, type Signal, SPACE, Tag, Text, useSheets } from '../kit';
-import { useFromDay, useMayChange } from '../shoots/shoot-context';
+import { useFromDay, useMay } from '../shoots/shoot-context';
 import { RollButton } from '../takes/roll-button';
 import { ShotSheet } from './shot-sheet';
 
@@ -20,7 +20,7 @@ export const ShotRow = memo(function ShotRow({ shot }: { shot: Shot }): ReactNod
   const { open } = useSheets();
   const takes = useFromDay((day) => day.takes.where('shotId', shot.id).length);
   const slated = useFromDay(({ shoot }) => shoot.type === 'production');
-  const mayRoll = useMayChange() && slated && !isLost(shot);
+  const mayRoll = useMay('take.roll') && slated && !isLost(shot);
   return (
     <Row
       title={shot.label}

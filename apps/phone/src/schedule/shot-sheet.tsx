@@ -2,7 +2,6 @@ import { useClient, useShoots } from '@shootday/client/react';
 import {
   allowedMinutes,
   carriedFrom,
-  EVERYONE,
   formatDate,
   formatMinutes,
   isUnfinished,
@@ -26,7 +25,7 @@ import { type ReactNode, use } from 'react';
 import { carrying, noteOf, usePreview } from '../deadlines/use-preview';
 import { StoredImage } from '../files/stored-image';
 import { Button, ButtonRow, HStack, LargeText, SectionHeading, Sheet, Stack, Text, useSheets } from '../kit';
-import { useDay, useMayChange } from '../shoots/shoot-context';
+import { useDay, useMay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { TakeRow } from '../takes/take-row';
 import { CarryOverSheet } from './carry-over-sheet';
@@ -102,17 +101,17 @@ function Replanning({ shot }: { shot: Shot }): ReactNode {
 
 function Progress({ shot }: { shot: Shot }): ReactNode {
   const act = useAct();
-  const staff = useMayChange();
+  const mayStart = useMay('shot.start');
   const day = useDay();
   const actor = useClient().actor;
   const shotsLeft = useShotsLeftFollowUp();
   const { id, status } = shot;
   if (status === 'carried_over')
-    return staff && <Button icon={Undo} label="Bring back to today" onPress={() => act('shot.bringBack', { id })} />;
+    return mayStart && <Button icon={Undo} label="Bring back to today" onPress={() => act('shot.bringBack', { id })} />;
   return (
     <ButtonRow>
       {status === 'todo'
-        ? staff && (
+        ? mayStart && (
             <Button grow icon={Play} label="Shoot now" onPress={() => act('shot.start', { id }, shotsLeft(shot))} />
           )
         : mayReopen(day, actor, shot) && (
@@ -126,8 +125,8 @@ function Progress({ shot }: { shot: Shot }): ReactNode {
 /** All that can be done to one shot, with its takes. `children` adds to the buttons. */
 export function ShotSheet({ id, children }: { id: string; children?: ReactNode }): ReactNode {
   const day = useDay();
-  const staff = useMayChange();
-  const open = useMayChange(EVERYONE);
+  const mayReplan = useMay('shot.move');
+  const mayFinish = useMay('shot.finish');
   const shot = day.shots.get(id);
   const carriedTo = useShoots().find((shoot) => shoot.id === shot?.carriedToShootId);
   if (!shot) return <Sheet title="This shot was removed." />;
@@ -149,8 +148,8 @@ export function ShotSheet({ id, children }: { id: string; children?: ReactNode }
         {shot.image && <StoredImage file={shot.image} label={`Storyboard frame for ${shot.label}`} />}
         {!!shot.description && <Text>{shot.description}</Text>}
         {!!shot.notes && <Text colour="soft">{shot.notes}</Text>}
-        {staff && isUnfinished(shot) && <Replanning shot={shot} />}
-        {open && <Progress shot={shot} />}
+        {mayReplan && isUnfinished(shot) && <Replanning shot={shot} />}
+        {mayFinish && <Progress shot={shot} />}
         {children}
       </Stack>
       {takes.length > 0 && <SectionHeading title="Takes" />}

@@ -1,5 +1,5 @@
-import { useIsOneOf, useLive } from '@shootday/client/react';
-import { type ActorRole, clockIn, type Day, type Moment, STAFF } from '@shootday/core';
+import { useLive, useMayIn } from '@shootday/client/react';
+import { type ActionType, type ArgsOf, clockIn, type Day, type Moment } from '@shootday/core';
 import { createContext, use, useRef } from 'react';
 import { TWELVE_HOUR } from '../platform/device';
 
@@ -36,8 +36,6 @@ export function deviceClock(moment: Moment, timeZone: string): string {
   return clockIn(moment, timeZone, TWELVE_HOUR);
 }
 
-/** Whether this person may change the day: they have the role, and it is not locked. */
-export function useMayChange(roles: readonly ActorRole[] = STAFF): boolean {
-  const open = useFromDay(({ shoot }) => shoot.status !== 'locked');
-  return useIsOneOf(roles) && open;
+export function useMay<Type extends ActionType>(type: Type, args?: ArgsOf<Type>): boolean {
+  return useMayIn(useShootId(), type, args);
 }

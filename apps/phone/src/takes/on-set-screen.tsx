@@ -6,7 +6,7 @@ import { DeadlineLine } from '../deadlines/deadline-line';
 import { Button, Callout, Empty, LITTLE_GROWTH, PressSubject, Screen, Text, TextGrowth, useIsTablet } from '../kit';
 import { useGo } from '../navigation/use-go';
 import { NothingScheduled } from '../schedule/nothing-scheduled';
-import { useDay, useMayChange } from '../shoots/shoot-context';
+import { useDay, useMay } from '../shoots/shoot-context';
 import { LatestTakes } from './latest-takes';
 import { PlainBlockControls, ShotControls } from './on-set-controls';
 import { Slate } from './slate';
@@ -22,7 +22,7 @@ export function OnSetScreen(): ReactNode {
   'use memo';
   const day = useDay();
   const go = useGo();
-  const mayChange = useMayChange();
+  const mayChange = useMay('take.roll');
   const { height, fontScale } = useWindowDimensions();
   const tall = useIsTablet() && height / fontScale >= TALL_HEIGHT;
   const { block, shot, nextShot, nextBlock } = onSet(day);

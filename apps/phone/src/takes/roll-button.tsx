@@ -5,7 +5,7 @@ import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { Button, SPACE, Stack } from '../kit';
 import { useShotsLeftFollowUp } from '../schedule/leave-block';
-import { useFromDay, useMayChange } from '../shoots/shoot-context';
+import { useFromDay, useMay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 
 /** Rolls the shot's next take, and turns into Cut. It is unavailable while another shot's take rolls. */
@@ -36,7 +36,7 @@ export function RollButton({ shot, huge }: { shot: Shot; huge?: boolean }): Reac
 /** Under every sheet while a take rolls, so that nothing covers Cut. */
 export function CutBar(): ReactNode {
   const shot = useFromDay((day) => day.shots.get(openTake(day)?.shotId));
-  const mayCut = useMayChange();
+  const mayCut = useMay('take.cut');
   return (
     mayCut &&
     shot && (

@@ -5,12 +5,12 @@ import { type ReactNode, useState } from 'react';
 import { Button, Empty, List, Screen, SectionHeading, TitleBar, useSheets } from '../kit';
 import { AddShotSheet } from '../schedule/add-shot-sheet';
 import { ShotRow } from '../schedule/shot-row';
-import { useDay, useMayChange } from '../shoots/shoot-context';
+import { useDay, useMay } from '../shoots/shoot-context';
 
 export function ShotListScreen(): ReactNode {
   const day = useDay();
   const { open } = useSheets();
-  const mayChange = useMayChange();
+  const mayChange = useMay('shot.edit');
   const blocks = workBlocks(day);
   const inHand = onSet(day).block ?? blocks.at(-1);
   const rows = blocks.flatMap((block): (Block | Shot)[] => {

@@ -4,7 +4,7 @@ import ListVideo from 'lucide-react-native/icons/list-video';
 import type { ReactNode } from 'react';
 import { Button } from '../kit';
 import { useGo } from '../navigation/use-go';
-import { useDay, useMayChange } from '../shoots/shoot-context';
+import { useDay, useMay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 
 /** Once a meal is near, a scene can break for it, and goes on after it. */
@@ -13,7 +13,7 @@ export function SlateButtons({ shooting, compact }: { shooting: boolean; compact
   const day = useDay();
   const act = useAct();
   const go = useGo();
-  const mayChange = useMayChange();
+  const mayChange = useMay('block.start');
   const seen = useSituation(day);
   const meal = shooting && mayChange && seen ? mealToBreakFor(seen.situation, seen.outlook) : undefined;
   return (

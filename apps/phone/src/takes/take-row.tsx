@@ -2,7 +2,7 @@ import { formatStopwatch, line, sharesNumber, type Take, takeLength, takeVerdict
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { Button, Row, Tag, Text, useSheets } from '../kit';
-import { useClock, useFromDay, useMayChange } from '../shoots/shoot-context';
+import { useClock, useFromDay, useMay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { TakeSheet } from './take-sheet';
 
@@ -10,7 +10,7 @@ export function TakeRow({ take }: { take: Take }): ReactNode {
   const act = useAct();
   const clock = useClock();
   const { open } = useSheets();
-  const mayChange = useMayChange();
+  const mayChange = useMay('take.edit');
   const doubled = useFromDay((day) => sharesNumber(day, take));
   const { id, number, approved, cutAt } = take;
   const verdict = takeVerdict(take);

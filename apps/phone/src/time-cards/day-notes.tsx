@@ -3,7 +3,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
 import { Button, HStack, Row, SectionHeading, SPACE, useSheets } from '../kit';
-import { useClock, useDay, useMayChange } from '../shoots/shoot-context';
+import { useClock, useDay, useMay } from '../shoots/shoot-context';
 import { DelaySheet } from './delay-sheet';
 import { IncidentSheet } from './incident-sheet';
 
@@ -11,7 +11,7 @@ export function DayNotes(): ReactNode {
   const { delays, incidents } = useDay();
   const clock = useClock();
   const { open } = useSheets();
-  const mayChange = useMayChange();
+  const mayChange = useMay('delay.add');
   const opens = (sheet: ReactNode): (() => void) | undefined => (mayChange ? () => open(sheet) : undefined);
   if (!mayChange && delays.size + incidents.size === 0) return null;
   return (

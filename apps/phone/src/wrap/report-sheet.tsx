@@ -1,5 +1,5 @@
-import { useClient, useIsOneOf, useWorkspace } from '@shootday/client/react';
-import { DELIVERY_LABELS, line, PRODUCERS, REPORT_COPY_LABELS, ReportCopy } from '@shootday/core';
+import { useClient, useWorkspace } from '@shootday/client/react';
+import { DELIVERY_LABELS, line, REPORT_COPY_LABELS, ReportCopy } from '@shootday/core';
 import { fileName, wrapReportPaperwork, wrapReportTitle } from '@shootday/documents';
 import FileText from 'lucide-react-native/icons/file-text';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -7,7 +7,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { Button, Row, SectionHeading, Sheet, Tag } from '../kit';
 import { type PdfUse, presentFile, presentPaperwork, presentPdf } from '../platform/pdf';
-import { useDay } from '../shoots/shoot-context';
+import { useDay, useMay } from '../shoots/shoot-context';
 import { useAttempt } from '../sync/take-back';
 import { useAct } from '../sync/use-act';
 
@@ -19,7 +19,7 @@ export function ReportSheet({ id }: { id?: string }): ReactNode {
   const day = useDay();
   const workspace = useWorkspace();
   const act = useAct();
-  const producer = useIsOneOf(PRODUCERS);
+  const maySend = useMay('wrapReport.send');
   const attempt = useAttempt();
   const report = day.wrapReports.get(id);
 
@@ -65,7 +65,7 @@ export function ReportSheet({ id }: { id?: string }): ReactNode {
           detail={line(REPORT_COPY_LABELS[copy], reason)}
           trailing={<Tag label={DELIVERY_LABELS[status]} colour={DELIVERY_COLOURS[status]} />}
           controls={
-            producer &&
+            maySend &&
             !!reason && (
               <Button
                 label={`Send again to ${to}`}

@@ -1,4 +1,3 @@
-import { useIsOneOf } from '@shootday/client/react';
 import {
   budgetOf,
   count,
@@ -8,7 +7,6 @@ import {
   keyTimes,
   latestReportsFirst,
   line,
-  PRODUCERS,
   reportProgress,
 } from '@shootday/core';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -18,7 +16,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useMoney } from '../budget/use-budget';
 import { Button, Callout, Fact, HStack, Page, Row, Screen, SectionHeading, TitleBar, useSheets } from '../kit';
-import { useClock, useDay } from '../shoots/shoot-context';
+import { useClock, useDay, useMay } from '../shoots/shoot-context';
 import { DayNotes } from '../time-cards/day-notes';
 import { Checklist } from './checklist';
 import { ExportsSheet } from './exports-sheet';
@@ -48,13 +46,13 @@ function Locked(): ReactNode {
 
 function Controls(): ReactNode {
   const { open } = useSheets();
-  const producer = useIsOneOf(PRODUCERS);
+  const mayLock = useMay('shoot.lock');
   return (
     <>
-      {!producer && <Callout>A producer locks the day and sends the wrap report.</Callout>}
+      {!mayLock && <Callout>A producer locks the day and sends the wrap report.</Callout>}
       <HStack>
         <Button grow={2} icon={FileText} label="Preview" onPress={() => open(<ReportSheet />)} />
-        {producer && <Button grow={3} kind="solid" icon={Lock} label="Lock day" onPress={() => open(<LockSheet />)} />}
+        {mayLock && <Button grow={3} kind="solid" icon={Lock} label="Lock day" onPress={() => open(<LockSheet />)} />}
       </HStack>
     </>
   );

@@ -1,21 +1,13 @@
 import { Button, Group, Stack, Text } from '@mantine/core';
 import { confirmedBudget } from '@shootday/client';
-import { useIsOneOf, useLive } from '@shootday/client/react';
-import {
-  type Budget,
-  barShares,
-  describePayers,
-  formatMoney,
-  PRODUCERS,
-  STARTER_SETS,
-  type StarterSet,
-} from '@shootday/core';
+import { useLive } from '@shootday/client/react';
+import { type Budget, barShares, describePayers, formatMoney, STARTER_SETS, type StarterSet } from '@shootday/core';
 import type { CSSProperties, ReactNode } from 'react';
 import { Figures } from '../kit/figures';
 import { RecordList } from '../kit/record-list';
 import { Section } from '../kit/section';
 import { useDay } from '../shoots/day-context';
-import { useAct } from '../sync/use-act';
+import { useAct, useMay } from '../sync/use-act';
 import { CategoryGrid } from './category-grid';
 import { ChangeList } from './change-list';
 import { DraftList } from './draft-list';
@@ -74,9 +66,10 @@ export function BudgetView(): ReactNode {
     day,
     useLive((client) => client.waiting),
   );
-  const { currency, status } = day.shoot;
+  const { currency } = day.shoot;
   const { planned, actual, variance, pending } = budget.total;
-  const plans = useIsOneOf(PRODUCERS) && status !== 'locked';
+  const plans = useMay('budgetCategory.edit');
+  const mayRequest = useMay('budgetChange.request');
   const signed = (amount: number): string => formatMoney(amount, currency, { signed: true });
   const starters = (Object.keys(STARTER_SETS) as StarterSet[]).map((set) => (
     <Button key={set} size="xs" variant="default" onClick={() => act('budgetCategory.addStarterSet', { set })}>
@@ -107,7 +100,7 @@ export function BudgetView(): ReactNode {
       <Section
         title="Changes"
         about={`Approved, by payer: ${describePayers(budget, signed)}`}
-        actions={status !== 'locked' && <RequestButton />}
+        actions={mayRequest && <RequestButton />}
       >
         <ChangeList budget={budget} />
       </Section>

@@ -1,6 +1,5 @@
 import { Center, Flex, Loader, Text } from '@mantine/core';
-import { useClient, useIsOneOf } from '@shootday/client/react';
-import { type BudgetChange, correctionOf, type Decision, formatMoney, isOverage, PRODUCERS } from '@shootday/core';
+import { awaitsClient, type BudgetChange, type Decision, formatMoney, reversingAmount } from '@shootday/core';
 import { fileName, overageTitle } from '@shootday/documents';
 import type { ReactNode } from 'react';
 import { DownloadButton } from '../files/download-button';
@@ -11,7 +10,7 @@ import { Problem } from '../kit/problem';
 import { QrCode } from '../kit/qr-code';
 import { useAnswer } from '../kit/use-answer';
 import { useDay } from '../shoots/day-context';
-import { useDispatch } from '../sync/use-act';
+import { useDispatch, useMay } from '../sync/use-act';
 
 function ClientLink({ id }: { id: string }): ReactNode {
   const { answer, error } = useAnswer<{ url: string }>(`budget-changes/${id}/client-link`);
@@ -30,11 +29,11 @@ function ClientLink({ id }: { id: string }): ReactNode {
 export function ChangeButtons({ change }: { change: BudgetChange }): ReactNode {
   const day = useDay();
   const dispatch = useDispatch();
-  const { id, reason, status, receipt } = change;
-  const open = day.shoot.status !== 'locked';
-  const producer = useIsOneOf(PRODUCERS) && open;
-  const mine = useClient().actor.id === change.requestedBy && open;
-  const answered = day.clientAgreements.get(id);
+  const { id, reason, receipt } = change;
+  const mayAskClient = useMay('budgetChange.decide') && awaitsClient(day, change);
+  const mayWithdraw = useMay('budgetChange.withdraw', { id });
+  const mayDecide = useMay('budgetChange.decide', { id, decision: 'approved' });
+  const mayReverse = useMay('budgetChange.reverse', { id });
   const signed = (amount: number): string => formatMoney(amount, day.shoot.currency, { signed: true });
   const asking = (label: string): { label: string; 'aria-label': string; title: string; confirm: string } => ({
     label,
@@ -58,17 +57,17 @@ export function ChangeButtons({ change }: { change: BudgetChange }): ReactNode {
           Overage
         </DownloadButton>
       )}
-      {producer && isOverage(day, change) && !answered && (
+      {mayAskClient && (
         <DialogButton label="Ask the client" title="Ask the client to agree">
           <ClientLink id={id} />
         </DialogButton>
       )}
-      {!producer && mine && status === 'pending' && !answered && (
+      {mayWithdraw && (
         <DialogButton {...asking('Withdraw')} onConfirm={() => dispatch('budgetChange.withdraw', { id })}>
           <Text>{reason}</Text>
         </DialogButton>
       )}
-      {producer && status === 'pending' && (
+      {mayDecide && (
         <Flex gap={6}>
           <DialogButton {...asking('Reject')} color="red" onConfirm={() => decide('rejected')}>
             <Text>{reason}</Text>
@@ -78,15 +77,14 @@ export function ChangeButtons({ change }: { change: BudgetChange }): ReactNode {
           </DialogButton>
         </Flex>
       )}
-      {producer && status !== 'pending' && !correctionOf(day, change) && (
+      {mayReverse && (
         <DialogButton
           {...asking('Reverse')}
           confirm="Reverse the decision"
           onConfirm={() => dispatch('budgetChange.reverse', { id })}
         >
           <Text>
-            The decision stays on record, and a linked change of{' '}
-            {signed(status === 'approved' ? -change.amount : change.amount)} puts it right.
+            The decision stays on record, and a linked change of {signed(reversingAmount(change))} puts it right.
           </Text>
         </DialogButton>
       )}

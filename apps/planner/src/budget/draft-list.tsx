@@ -4,14 +4,15 @@ import type { ReactNode } from 'react';
 import { RecordList } from '../kit/record-list';
 import { Section } from '../kit/section';
 import { useDay } from '../shoots/day-context';
-import { useAct } from '../sync/use-act';
+import { useAct, useMay } from '../sync/use-act';
 import { RequestButton } from './request-button';
 
 export function DraftList(): ReactNode {
   const day = useDay();
   const act = useAct();
   const drafts = overageDrafts(day);
-  if (drafts.length === 0 || day.shoot.status === 'locked') return null;
+  const mayRequest = useMay('budgetChange.request');
+  if (drafts.length === 0 || !mayRequest) return null;
   return (
     <Section title="Drafts" about="Time that the client cost. Submit a draft to charge for it.">
       <RecordList

@@ -7,7 +7,7 @@ import { callsheetTitle, fileName } from '@shootday/documents';
 import ky from 'ky';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useDay } from '../shoots/day-context';
-import { attempt, useAct } from '../sync/use-act';
+import { attempt, useAct, useMay } from '../sync/use-act';
 import { BackOnForm, CallOffForm } from './call-off-forms';
 import { DetailsForm } from './details-form';
 import { type Dialog, DialogContext } from './dialog';
@@ -41,7 +41,7 @@ export function CallsheetView(): ReactNode {
   const [pane, setPane] = useState(latest ? 'people' : 'details');
   const [dialog, show] = useState<Dialog>();
   const offer = slipOffer(day, useNow());
-  const [locked, calledOff] = [day.shoot.status === 'locked', day.shoot.calledOff !== undefined];
+  const [locked, calledOff] = [!useMay('callsheet.send'), day.shoot.calledOff !== undefined];
   const closed = locked || people.length + reach.everyone === 0;
   return (
     <DialogContext value={show}>

@@ -13,7 +13,7 @@ import {
 import type { ReactNode } from 'react';
 import { SavedInput } from '../kit/saved-input';
 import { useDay } from '../shoots/day-context';
-import { useAct, useDispatch } from '../sync/use-act';
+import { useAct, useDispatch, useMay } from '../sync/use-act';
 import { CallsheetWarnings } from './warnings';
 
 const EXAMPLES: Record<CallsheetNoteKind, string> = {
@@ -40,7 +40,7 @@ function KeyContacts(): ReactNode {
       description="Theirs are the only crew phone numbers on the sheet."
       searchable
       limit={50}
-      disabled={day.shoot.status === 'locked'}
+      disabled={!useMay('booking.edit')}
       data={adults.map(({ id, personName, role }) => ({ value: id, label: line(personName, role) }))}
       value={keyContacts(day).map(({ id }) => id)}
       onChange={choose}
@@ -53,7 +53,7 @@ export function DetailsForm(): ReactNode {
   const day = useDay();
   const dispatch = useDispatch();
   return (
-    <Fieldset variant="unstyled" disabled={day.shoot.status === 'locked'}>
+    <Fieldset variant="unstyled" disabled={!useMay('callsheet.note')}>
       <Stack gap="sm">
         <CallsheetWarnings />
         <KeyContacts />

@@ -17,7 +17,7 @@ import { useSchemaForm } from '../kit/form';
 import { LinkField } from '../kit/link-field';
 import { LocalMailNote } from '../members/local-mail-note';
 import { useClock, useDay } from '../shoots/day-context';
-import { useAct } from '../sync/use-act';
+import { useAct, useMay } from '../sync/use-act';
 import { DialogContext, useActAndClose } from './dialog';
 import { MessageForm } from './messages';
 import { MoveCallsForm } from './move-calls-form';
@@ -54,17 +54,17 @@ export function RecipientForm({ id }: { id: string }): ReactNode {
   const act = useAct();
   const actAndClose = useActAndClose();
   const show = use(DialogContext);
+  const mayChange = useMay('callsheet.send');
   const booking = day.bookings.get(id);
   if (!booking) return <Text>This person was removed from the day.</Text>;
   const person = recipientOf(day, booking);
   const { status, affected, phone, email } = person;
-  const open = day.shoot.status !== 'locked';
   return (
     <Stack>
       <Text size="sm" c={status === 'failed' ? 'red' : 'dimmed'}>
         {line(`Call ${clock(booking.callTime)}`, CALL_STATUSES[status].label, statusDetail(person, clock))}
       </Text>
-      {open && <Resend person={person} />}
+      {mayChange && <Resend person={person} />}
       {!affected && <PageLink person={person} />}
       <SimpleGrid cols={1} spacing="xs">
         {phone && (
@@ -72,17 +72,17 @@ export function RecipientForm({ id }: { id: string }): ReactNode {
             Ring {phone}
           </Button>
         )}
-        {open && affected && !email && (
+        {mayChange && affected && !email && (
           <Button variant="default" onClick={() => act('callsheet.send', { to: [id] })}>
             Get their link
           </Button>
         )}
-        {open && !affected && status !== 'confirmed' && (
+        {mayChange && !affected && status !== 'confirmed' && (
           <Button variant="default" onClick={() => actAndClose('callsheet.confirmByPhone', { id })}>
             Mark confirmed by phone
           </Button>
         )}
-        {open && (
+        {mayChange && (
           <Button
             variant="default"
             onClick={() =>
@@ -92,7 +92,7 @@ export function RecipientForm({ id }: { id: string }): ReactNode {
             Write them a message
           </Button>
         )}
-        {open && !day.shoot.calledOff && (
+        {mayChange && !day.shoot.calledOff && (
           <Button
             variant="default"
             onClick={() => show({ title: 'Move a call', content: <MoveCallsForm only={booking} /> })}

@@ -29,7 +29,7 @@ import {
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useLoadedWorkspace } from '../members/workspace-context';
 import { useClock, useDay } from '../shoots/day-context';
-import { useAct } from '../sync/use-act';
+import { useAct, useMay } from '../sync/use-act';
 import { LaneColumn } from './lane-column';
 import { MenuButton } from './menu-button';
 import { Risks } from './risks';
@@ -65,7 +65,7 @@ export function CoverageView(): ReactNode {
   const onTheDay = lanes.filter(({ shooterId }) => isOnTheTeam(workspace, day, shooterId));
   const selected = whole.left.filter(({ id }) => selectedIds.has(id));
   const unassigned = lanes[0]?.left ?? [];
-  const locked = day.shoot.status === 'locked';
+  const locked = !useMay('shot.assign');
 
   const toggle = useCallback(
     (id: string) =>

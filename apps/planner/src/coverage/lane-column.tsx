@@ -15,6 +15,7 @@ import {
 } from '@shootday/core';
 import { useVirtualizer } from '@tanstack/react-virtual';
 import { memo, type ReactNode, useRef } from 'react';
+import { useMay } from '../sync/use-act';
 import { CARD_HEIGHT, ShotCard } from './shot-card';
 
 const HEADING_HEIGHT = 26;
@@ -34,6 +35,7 @@ const isShot = (item: Shot | Block | undefined): item is Shot => item !== undefi
 function Column({ day, clock, lane, heard, selectedIds, onToggle }: LaneColumnProps): ReactNode {
   const { shooterId, name, shots, done } = lane;
   const { setNodeRef, isOver } = useDroppable({ id: shooterId ?? 'unassigned', data: { shooterId } });
+  const mayAssign = useMay('shot.assign');
   const scroller = useRef<HTMLDivElement>(null);
   const items = [...groupBy(shots, ({ blockId }) => day.blocks.get(blockId))].flatMap(([block, inBlock]) => [
     block,
@@ -50,7 +52,7 @@ function Column({ day, clock, lane, heard, selectedIds, onToggle }: LaneColumnPr
   function draw(item: Shot | Block | undefined): ReactNode {
     if (isShot(item)) {
       const detail = line(formatMinutes(item.plannedMinutes), item.lastChance && `by ${clock(item.lastChance)}`);
-      const fixed = item.status === 'done' || day.shoot.status === 'locked';
+      const fixed = item.status === 'done' || !mayAssign;
       return (
         <ShotCard shot={item} detail={detail} fixed={fixed} selected={selectedIds.has(item.id)} onToggle={onToggle} />
       );

@@ -16,7 +16,7 @@ import { useSchemaForm } from '../kit/form';
 import { Problem } from '../kit/problem';
 import { useLoadedWorkspace } from '../members/workspace-context';
 import { useDay } from '../shoots/day-context';
-import { useAct, useDispatch } from '../sync/use-act';
+import { useAct, useDispatch, useMay } from '../sync/use-act';
 
 const Naming = ShotListFields.pick({ name: true });
 
@@ -87,7 +87,7 @@ function ListRow({ list, onAdded }: { list: ShotListFields & { id?: string }; on
               Remove
             </Button>
           )}
-          <Button size="xs" disabled={allPresent || day.shoot.status === 'locked'} onClick={add}>
+          <Button size="xs" disabled={!useMay('shot.add') || allPresent} onClick={add}>
             {allPresent ? 'All here' : 'Add to the day'}
           </Button>
         </Group>

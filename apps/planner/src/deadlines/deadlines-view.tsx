@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { RecordList } from '../kit/record-list';
 import { TONE_COLOURS } from '../kit/theme';
 import { useClock, useDay } from '../shoots/day-context';
+import { useMay } from '../sync/use-act';
 import { DeadlineWarnings } from './deadline-warnings';
 import { MinorsLimits } from './minors-limits';
 import { PresetPicker } from './preset-picker';
@@ -48,7 +49,7 @@ export function DeadlinesView(): ReactNode {
           scenes, and anyone’s hard out. Deadlines warn, and never block.
         </Text>
       </Stack>
-      <Fieldset variant="unstyled" disabled={useDay().shoot.status === 'locked'}>
+      <Fieldset variant="unstyled" disabled={!useMay('deadlines.edit')}>
         <Stack>
           <Title order={2}>Limits</Title>
           <PresetPicker />

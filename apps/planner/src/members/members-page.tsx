@@ -1,12 +1,11 @@
 import { Anchor, Button, Group, Menu, NativeSelect, Table, Text, TextInput } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
-import { useClient, useIsOneOf } from '@shootday/client/react';
+import { useClient } from '@shootday/client/react';
 import {
   fold,
   type Member,
   MemberFields,
   Name,
-  OWNERS,
   orBlank,
   ROLE_LABELS,
   ROLE_POWERS,
@@ -19,7 +18,7 @@ import type { ReactNode } from 'react';
 import { Link } from 'wouter';
 import { useSchemaForm } from '../kit/form';
 import { Page } from '../kit/page';
-import { useAct } from '../sync/use-act';
+import { useAct, useMay } from '../sync/use-act';
 import { LocalMailNote } from './local-mail-note';
 import { useLoadedWorkspace } from './workspace-context';
 
@@ -113,14 +112,14 @@ function MemberRow({
 }
 
 export function MembersPage(): ReactNode {
-  const owner = useIsOneOf(OWNERS);
+  const mayManage = useMay('member.edit');
   const members = sortBy(useLoadedWorkspace().members.all(), ({ name }) => fold(name));
   return (
     <Page
       title="Members"
       about="Only members can sign in. Crew and talent need no account to confirm a call or sign a release."
     >
-      {owner && <InviteForm />}
+      {mayManage && <InviteForm />}
       <Table className="stacked" style={{ overflowWrap: 'anywhere' }}>
         <Table.Thead>
           <Table.Tr>
@@ -131,11 +130,11 @@ export function MembersPage(): ReactNode {
         </Table.Thead>
         <Table.Tbody>
           {members.map((member) => (
-            <MemberRow key={member.id} member={member} editable={owner} />
+            <MemberRow key={member.id} member={member} editable={mayManage} />
           ))}
         </Table.Tbody>
       </Table>
-      {owner && (
+      {mayManage && (
         <Text size="sm" c="dimmed">
           A removed member’s name and email are kept until you{' '}
           <Anchor component={Link} href="/releases?view=person" underline="always" inherit>
@@ -144,7 +143,7 @@ export function MembersPage(): ReactNode {
           .
         </Text>
       )}
-      {owner && <LocalMailNote />}
+      {mayManage && <LocalMailNote />}
     </Page>
   );
 }

@@ -1,13 +1,13 @@
 import { Menu } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useDay } from '../shoots/day-context';
-import { useAct } from '../sync/use-act';
+import { useAct, useMay } from '../sync/use-act';
 import { DayMenu } from './day-menu';
 
 export function MoveMenu({ type, ids }: { type: 'plan.moveScenes' | 'plan.moveShots'; ids: string[] }): ReactNode {
   const { shoot } = useDay();
   const act = useAct();
-  if (shoot.status === 'locked') return null;
+  if (!useMay(type)) return null;
   return (
     <DayMenu
       label="Move to"

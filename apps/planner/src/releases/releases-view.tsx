@@ -25,7 +25,7 @@ import { RecordList, TwoLines } from '../kit/record-list';
 import { Section } from '../kit/section';
 import { LocalMailNote } from '../members/local-mail-note';
 import { useClock, useDay } from '../shoots/day-context';
-import { useAct, useDispatch } from '../sync/use-act';
+import { useAct, useDispatch, useMay } from '../sync/use-act';
 import { MailButton } from './mail-button';
 import { ContactCell, SignedButtons, StateCell } from './release-cells';
 
@@ -35,7 +35,7 @@ function MailLinkButton({ wanted }: { wanted: Partial<Release> }): ReactNode {
   const client = useClient();
   const dispatch = useDispatch();
   return (
-    useDay().shoot.status !== 'locked' && (
+    useMay('release.invite') && (
       <MailButton
         label="Mail a link"
         title={`Mail a link to ${releaseName(wanted)}`}
@@ -92,6 +92,7 @@ function UnsignedTalent(): ReactNode {
   const client = useClient();
   const day = useDay();
   const dispatch = useDispatch();
+  const mayInvite = useMay('release.invite');
   const talent = talentWithoutRelease(day).map(({ id, role }) => ({
     id,
     role,
@@ -112,7 +113,7 @@ function UnsignedTalent(): ReactNode {
     <Section
       title="Talent with no release"
       actions={
-        day.shoot.status !== 'locked' &&
+        mayInvite &&
         reachable.length > 1 && (
           <DialogButton
             label="Mail links to all"

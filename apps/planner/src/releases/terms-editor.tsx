@@ -1,16 +1,15 @@
 import { Alert, Button, Stack, Text } from '@mantine/core';
-import { useIsOneOf } from '@shootday/client/react';
-import { PRODUCERS, STARTING_TERMS, TERMS_FIELDS, TERMS_KINDS, TERMS_TITLES, termsTemplate } from '@shootday/core';
+import { STARTING_TERMS, TERMS_FIELDS, TERMS_KINDS, TERMS_TITLES, termsTemplate } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { SavedInput } from '../kit/saved-input';
 import { useLoadedWorkspace } from '../members/workspace-context';
-import { useAct, useDispatch } from '../sync/use-act';
+import { useAct, useDispatch, useMay } from '../sync/use-act';
 
 export function TermsEditor(): ReactNode {
   const workspace = useLoadedWorkspace();
   const act = useAct();
   const dispatch = useDispatch();
-  const editable = useIsOneOf(PRODUCERS);
+  const editable = useMay('releaseTerms.set');
   return (
     <Stack maw={800} gap="lg">
       <Alert role="note" color="amber" title="Have a lawyer read these before you rely on them">

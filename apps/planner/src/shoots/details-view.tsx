@@ -3,7 +3,7 @@ import type { ArgsOf } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { SavedInput } from '../kit/saved-input';
 import { TimeZoneSelect } from '../kit/selects';
-import { attempt, useDispatch } from '../sync/use-act';
+import { attempt, useDispatch, useMay } from '../sync/use-act';
 import { CurrencyField } from './currency-field';
 import { useDay } from './day-context';
 import { Filing } from './project-and-archive';
@@ -17,7 +17,7 @@ export function DetailsView(): ReactNode {
   const numberIn = (text: string): number | null => (text.trim() ? Number(text) || 0 : null);
   return (
     <Stack maw={520}>
-      <Fieldset variant="unstyled" disabled={shoot.status === 'locked'}>
+      <Fieldset variant="unstyled" disabled={!useMay('shoot.edit')}>
         <Stack>
           <SavedInput label="Title" value={shoot.title} onSave={(title) => edit({ title })} />
           <SavedInput label="Date" type="date" value={shoot.date} onSave={(date) => edit({ date })} />

@@ -1,9 +1,8 @@
 import { Button, Group, NativeSelect, Text } from '@mantine/core';
-import { useIsOneOf } from '@shootday/client/react';
-import { PRODUCERS, whyKept } from '@shootday/core';
+import { whyKept } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { useLoadedWorkspace } from '../members/workspace-context';
-import { useAct } from '../sync/use-act';
+import { useAct, useMay } from '../sync/use-act';
 import { useDay } from './day-context';
 import { DeleteShootButton, RemoveShootButton } from './remove-button';
 
@@ -13,7 +12,7 @@ export function Filing(): ReactNode {
   const { shoot } = day;
   const { projects } = useLoadedWorkspace();
   const act = useAct();
-  const mayRemove = useIsOneOf(PRODUCERS) && !whyKept(day);
+  const mayRemove = useMay('shoot.remove') && !whyKept(day);
   return (
     <>
       <NativeSelect

@@ -1,6 +1,6 @@
 import { notifications } from '@mantine/notifications';
 import type { Client } from '@shootday/client';
-import { useClient } from '@shootday/client/react';
+import { useClient, useMayIn } from '@shootday/client/react';
 import { type ActionType, type ArgsOf, messageOf, step } from '@shootday/core';
 import { createContext, use, useCallback } from 'react';
 
@@ -10,6 +10,10 @@ export const ShootIdContext = createContext<string | undefined>(undefined);
 /** The shoot has been locked or removed, so nothing typed for it can be saved. */
 export function isClosed(client: Client, shootId: string | undefined): boolean {
   return shootId !== undefined && (client.day(shootId)?.shoot.status ?? 'locked') === 'locked';
+}
+
+export function useMay<Type extends ActionType>(type: Type, args?: ArgsOf<Type>): boolean {
+  return useMayIn(use(ShootIdContext), type, args);
 }
 
 type Dispatch<Result> = <Type extends ActionType>(type: Type, args: ArgsOf<Type>) => Promise<Result>;

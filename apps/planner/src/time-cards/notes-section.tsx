@@ -16,7 +16,7 @@ import { RecordList, TwoLines } from '../kit/record-list';
 import { Section } from '../kit/section';
 import { useLoadedWorkspace } from '../members/workspace-context';
 import { useClock, useDay } from '../shoots/day-context';
-import { useAct, useDispatch } from '../sync/use-act';
+import { useAct, useDispatch, useMay } from '../sync/use-act';
 
 const optionsOf = (labels: Record<string, string>): { value: string; label: string }[] =>
   Object.entries(labels).map(([value, label]) => ({ value, label }));
@@ -58,11 +58,11 @@ function NoteButtons(): ReactNode {
 }
 
 export function NotesSection(): ReactNode {
-  const { shoot, delays, incidents } = useDay();
+  const { delays, incidents } = useDay();
   const workspace = useLoadedWorkspace();
   const clock = useClock();
   const act = useAct();
-  const open = shoot.status !== 'locked';
+  const mayNote = useMay('delay.add');
   const notes = [
     ...delays
       .all()
@@ -74,7 +74,7 @@ export function NotesSection(): ReactNode {
     })),
   ];
   return (
-    <Section title="Delays and incidents" actions={open && <NoteButtons />}>
+    <Section title="Delays and incidents" actions={mayNote && <NoteButtons />}>
       <RecordList
         empty="None were noted."
         rows={sortBy(notes, ({ at }) => at)}
@@ -87,7 +87,7 @@ export function NotesSection(): ReactNode {
             cell: ({ id, at, notedBy, title, removal }) => (
               <>
                 {clock(at)} by {memberName(workspace, notedBy)}
-                {open && (
+                {mayNote && (
                   <Button
                     size="xs"
                     ml="sm"

@@ -17,7 +17,7 @@ import { SavedInput } from '../kit/saved-input';
 import { Section } from '../kit/section';
 import { TickBox } from '../kit/tick-box';
 import { useClock, useDay } from '../shoots/day-context';
-import { useAct, useDispatch } from '../sync/use-act';
+import { useAct, useDispatch, useMay } from '../sync/use-act';
 
 function TimeCell({ booking, field }: { booking: Booking; field: 'checkedInAt' | 'checkedOutAt' }): ReactNode {
   const day = useDay();
@@ -25,7 +25,7 @@ function TimeCell({ booking, field }: { booking: Booking; field: 'checkedInAt' |
   const { id, personName, checkedInAt } = booking;
   const shown = useClock()(booking[field]);
   const out = field === 'checkedOutAt';
-  if (day.shoot.status === 'locked') return shown;
+  if (!useMay('booking.correctTimes')) return shown;
 
   function write(text: string): Promise<unknown> {
     if (!text.trim())
@@ -55,7 +55,7 @@ export function TimesheetSection(): ReactNode {
   const day = useDay();
   const clock = useClock();
   const act = useAct();
-  const locked = day.shoot.status === 'locked';
+  const locked = !useMay('booking.checkOut');
   const ids = stillOnSite(day).map(({ id }) => id);
   return (
     <Section

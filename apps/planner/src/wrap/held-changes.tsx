@@ -1,29 +1,21 @@
 import { Button, Group } from '@mantine/core';
 import { performOnServer } from '@shootday/client';
-import { useClient, useIsOneOf, useTask } from '@shootday/client/react';
-import {
-  fieldLabel,
-  type HeldAction,
-  heldEnvelope,
-  memberName,
-  messageOf,
-  PRODUCERS,
-  sortBy,
-  step,
-} from '@shootday/core';
+import { useClient, useTask } from '@shootday/client/react';
+import { fieldLabel, type HeldAction, heldEnvelope, memberName, messageOf, sortBy, step } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { Problem } from '../kit/problem';
 import { RecordList } from '../kit/record-list';
 import { Section } from '../kit/section';
 import { useLoadedWorkspace } from '../members/workspace-context';
 import { useClock, useDay } from '../shoots/day-context';
+import { useMay } from '../sync/use-act';
 
 export function HeldChanges(): ReactNode {
   const client = useClient();
   const workspace = useLoadedWorkspace();
   const { shoot, heldActions } = useDay();
   const clock = useClock();
-  const producer = useIsOneOf(PRODUCERS);
+  const mayDecide = useMay('heldAction.dismiss');
   const { busy, error, run } = useTask();
   const all = sortBy(heldActions.all(), ({ order }) => order);
   const open = all.filter(({ status }) => status === 'held');
@@ -71,7 +63,7 @@ export function HeldChanges(): ReactNode {
       title={all.some(({ sentBack }) => sentBack) ? 'Held after a lock or a restore' : 'Arrived after the lock'}
       about={`In the order they arrived. ${locked && open.length > 0 ? 'Reopen the day to apply them.' : 'Each keeps its own author and time.'}`}
       actions={
-        producer &&
+        mayDecide &&
         !locked &&
         open.length > 1 && (
           <Button size="xs" loading={busy} onClick={() => decide('heldAction.apply', open)}>
@@ -95,7 +87,7 @@ export function HeldChanges(): ReactNode {
           {
             head: 'Status',
             right: true,
-            cell: (held) => (producer && held.status === 'held' ? buttons(held) : fieldLabel(held.status)),
+            cell: (held) => (mayDecide && held.status === 'held' ? buttons(held) : fieldLabel(held.status)),
           },
         ]}
       />

@@ -1,11 +1,10 @@
 import { Button, Group, NativeSelect, Text, TextInput } from '@mantine/core';
 import { performOnServer } from '@shootday/client';
-import { useClient, useIsOneOf } from '@shootday/client/react';
+import { useClient } from '@shootday/client/react';
 import {
   DELIVERY_LABELS,
   line,
   memberName,
-  PRODUCERS,
   REPORT_COPY_LABELS,
   Recipient,
   ReportCopy,
@@ -23,7 +22,7 @@ import { Section } from '../kit/section';
 import { LocalMailNote } from '../members/local-mail-note';
 import { useLoadedWorkspace } from '../members/workspace-context';
 import { useClock, useDay } from '../shoots/day-context';
-import { useAct } from '../sync/use-act';
+import { useAct, useMay } from '../sync/use-act';
 
 const DELIVERY_COLOURS = { waiting: 'amber', sent: 'green', failed: 'red' };
 
@@ -68,7 +67,7 @@ function SendButton({ report: { id, number } }: { report: WrapReport }): ReactNo
 export function ReportSection({ report }: { report: WrapReport }): ReactNode {
   const act = useAct();
   const clock = useClock();
-  const producer = useIsOneOf(PRODUCERS);
+  const maySend = useMay('wrapReport.send');
   return (
     <Section
       title={`Wrap report ${report.number}`}
@@ -80,7 +79,7 @@ export function ReportSection({ report }: { report: WrapReport }): ReactNode {
         report.pdfKey && (
           <>
             <CopyButtons report={report} />
-            {producer && <SendButton report={report} />}
+            {maySend && <SendButton report={report} />}
           </>
         )
       }
@@ -97,7 +96,7 @@ export function ReportSection({ report }: { report: WrapReport }): ReactNode {
                 <Text size="sm" fw={600} c={DELIVERY_COLOURS[status]}>
                   {line(DELIVERY_LABELS[status], reason)}
                 </Text>
-                {producer && reason && (
+                {maySend && reason && (
                   <Button
                     size="xs"
                     variant="default"

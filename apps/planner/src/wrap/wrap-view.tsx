@@ -1,7 +1,7 @@
 import { Anchor, Group, Stack, Text } from '@mantine/core';
 import { performOnServer } from '@shootday/client';
-import { useClient, useIsOneOf, useWrapWarnings } from '@shootday/client/react';
-import { daySummary, keyCounts, keyTimes, latestReportsFirst, PRODUCERS, step, type WrapWarning } from '@shootday/core';
+import { useClient, useWrapWarnings } from '@shootday/client/react';
+import { daySummary, keyCounts, keyTimes, latestReportsFirst, step, type WrapWarning } from '@shootday/core';
 import { Info, OctagonX, TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'wouter';
@@ -9,6 +9,7 @@ import { DialogButton } from '../kit/dialog-button';
 import { Figures } from '../kit/figures';
 import { Section } from '../kit/section';
 import { useClock, useDay } from '../shoots/day-context';
+import { useMay } from '../sync/use-act';
 import { NotesSection } from '../time-cards/notes-section';
 import { TimesheetSection } from '../time-cards/timesheet-section';
 import { ExportsSection } from './exports-section';
@@ -47,12 +48,12 @@ function FixLink({ warning: { kind, blockId } }: { warning: WrapWarning }): Reac
 
 function Checklist(): ReactNode {
   const checklist = useWrapWarnings(useDay());
-  const producer = useIsOneOf(PRODUCERS);
+  const mayLock = useMay('shoot.lock');
   return (
     <Section
       title="Before you lock"
-      about={producer ? undefined : 'A producer locks the day and sends the wrap report.'}
-      actions={producer && <LockButton checklist={checklist} />}
+      about={mayLock ? undefined : 'A producer locks the day and sends the wrap report.'}
+      actions={mayLock && <LockButton checklist={checklist} />}
     >
       {checklist.map((warning) => {
         const { Shape, colour } = LOOKS[warning.weight];
@@ -95,7 +96,7 @@ function Locked(): ReactNode {
     <Section
       title="This day is locked."
       about="It can be read, but not changed."
-      actions={useIsOneOf(PRODUCERS) && reopen}
+      actions={useMay('shoot.reopen') && reopen}
     />
   );
 }

@@ -1,4 +1,14 @@
-import { type ActorRole, type Day, MINUTE, type ServerInfo, type Shoot, type Workspace } from '@shootday/core';
+import {
+  type ActionType,
+  type ActorRole,
+  type ArgsOf,
+  type Day,
+  MINUTE,
+  may,
+  type ServerInfo,
+  type Shoot,
+  type Workspace,
+} from '@shootday/core';
 import { createContext, use, useEffect, useReducer, useState, useSyncExternalStore } from 'react';
 import type { Client } from '../client';
 import { serverInfo } from '../members/sign-in';
@@ -28,6 +38,19 @@ export function useWorkspace(): Workspace | undefined {
   return useLive((client) => client.workspace());
 }
 
+/** Whether to offer an action, on a shoot or with none on the workspace. */
+export function useMayIn<Type extends ActionType>(
+  shootId: string | undefined,
+  type: Type,
+  args?: ArgsOf<Type>,
+): boolean {
+  return useLive((client) => {
+    const day = shootId ? client.day(shootId) : undefined;
+    return may({ actor: client.actor, now: client.now(), day, workspace: client.workspace() }, type, args);
+  });
+}
+
+/** For which screens a member has. A button asks `useMayIn`. */
 export function useIsOneOf(roles: readonly ActorRole[]): boolean {
   return useLive((client) => roles.includes(client.actor.role));
 }

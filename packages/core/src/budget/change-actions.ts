@@ -7,7 +7,7 @@ import { Refusal } from '../records/refusal';
 import type { Day } from '../records/scopes';
 import { agreementLabel, ClientAnswer, overageText } from './agreement';
 import { alreadyDecided, type BudgetChange, BudgetChangeFields, budgetMailJob, Decision } from './change';
-import { catchAllCategory, correctionOf, isOverage } from './totals';
+import { catchAllCategory, correctionOf, isOverage, reversingAmount } from './totals';
 
 function signedAmount({ shoot }: Day, { amount }: Pick<BudgetChange, 'amount'>): string {
   return formatMoney(amount, shoot.currency, { signed: true, short: true });
@@ -87,7 +87,7 @@ export const decideBudgetChange = defineAction({
   },
 });
 
-/** A decision never changes. An approval is cancelled by its opposite, and a rejection is granted after all. */
+/** A decision never changes. A linked change corrects it. */
 export const reverseBudgetChange = defineAction({
   type: 'budgetChange.reverse',
   allowed: PRODUCERS,
@@ -98,13 +98,12 @@ export const reverseBudgetChange = defineAction({
     const wrong = day.budgetChanges.require(id);
     if (wrong.status === 'pending') throw new Refusal('blocked', 'That change has not been decided yet.');
     if (correctionOf(day, wrong)) throw new Refusal('blocked', 'That decision has already been reversed.');
-    const cancels = wrong.status === 'approved';
     day.budgetChanges.add({
       ...wrong,
       id: newId('reversal'),
       correctsId: id,
-      amount: cancels ? -wrong.amount : wrong.amount,
-      reason: `${cancels ? 'Reverses' : 'Approved after all'}: ${wrong.reason}`.slice(0, 500),
+      amount: reversingAmount(wrong),
+      reason: `${wrong.status === 'approved' ? 'Reverses' : 'Approved after all'}: ${wrong.reason}`.slice(0, 500),
       status: 'approved',
       requestedBy: actor.id,
       requestedAt: at,

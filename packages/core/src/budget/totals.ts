@@ -83,6 +83,15 @@ export function isOverage(day: Day, change: BudgetChange): boolean {
   return change.payer === 'client' && change.status !== 'rejected' && !correctionOf(day, change);
 }
 
+export function awaitsClient(day: Day, change: BudgetChange): boolean {
+  return isOverage(day, change) && !day.clientAgreements.get(change.id);
+}
+
+/** An approval is cancelled by its opposite, and a rejection is granted after all. */
+export function reversingAmount({ status, amount }: BudgetChange): number {
+  return status === 'approved' ? -amount : amount;
+}
+
 /** It stands approved for the client to pay, and their last word on it, or on a decision that it corrects, was no. */
 export function isDeclinedByClient(day: Day, change: BudgetChange): boolean {
   if (change.status !== 'approved' || !isOverage(day, change)) return false;
