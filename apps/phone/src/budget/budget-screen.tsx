@@ -1,4 +1,4 @@
-import { type BudgetChange, type BudgetFigures, line, overageDrafts, PAYER_LABELS } from '@shootday/core';
+import { BUDGET_TEXT, type BudgetChange, type BudgetFigures, line, overageDrafts, PAYER_LABELS } from '@shootday/core';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -90,7 +90,7 @@ export function BudgetScreen(): ReactNode {
     ...section('Pending', money.signed(total.pending), changesThatAre('pending')),
     ...section('Drafts', undefined, mayChange ? drafts.map((draft) => <DraftRow key={draft.id} draft={draft} />) : []),
     ...section(
-      'By category',
+      BUDGET_TEXT.byCategory,
       'Actual',
       categories.map((figures) => <CategoryRow key={figures.id} figures={figures} scale={categories} />),
     ),
@@ -116,7 +116,7 @@ export function BudgetScreen(): ReactNode {
     <Screen
       footer={
         mayChange && (
-          <Button kind="solid" icon={Plus} label="Request a change" onPress={() => open(<RequestChangeSheet />)} />
+          <Button kind="solid" icon={Plus} label={BUDGET_TEXT.request} onPress={() => open(<RequestChangeSheet />)} />
         )
       }
     >

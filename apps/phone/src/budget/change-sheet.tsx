@@ -2,6 +2,7 @@ import { useClient, useWorkspace } from '@shootday/client/react';
 import {
   agreementLabel,
   awaitsClient,
+  BUDGET_TEXT,
   type BudgetChange,
   categoryName,
   type Decision,
@@ -27,11 +28,11 @@ import { useBudget, useMoney } from './use-budget';
 function ClientLinkSheet({ change }: { change: BudgetChange }): ReactNode {
   const { api } = useClient();
   return (
-    <Sheet title="Ask the client" detail={`${useMoney().signed(change.amount)}: ${change.reason}`}>
+    <Sheet title={BUDGET_TEXT.askClient} detail={`${useMoney().signed(change.amount)}: ${change.reason}`}>
       <Stack padded>
         <LinkCode ask={() => api.get(`budget-changes/${change.id}/client-link`)} />
         <Text kind="small" colour="soft" align="center">
-          They see only this item, type their name, and agree or decline.
+          {BUDGET_TEXT.aboutClientLink}
         </Text>
       </Stack>
     </Sheet>
@@ -49,7 +50,7 @@ function ReverseSheet({ change }: { change: BudgetChange }): ReactNode {
       footer={<Button kind="solid" label={`Add ${correction}`} onPress={() => act('budgetChange.reverse', { id })} />}
     >
       <Stack padded>
-        <Text>The decision stays on record, and a linked change of {correction} puts it right.</Text>
+        <Text>{BUDGET_TEXT.aboutReversing(correction)}</Text>
       </Stack>
     </Sheet>
   );
@@ -76,7 +77,7 @@ function ChangeActions({ change }: { change: BudgetChange }): ReactNode {
       {mayAskClient && (
         <Row
           icon={QrIcon}
-          title="Ask the client to agree"
+          title={BUDGET_TEXT.askClientToAgree}
           detail="By QR code or link"
           onPress={() => open(<AwaitingClient change={change} />)}
         />
@@ -88,7 +89,7 @@ function ChangeActions({ change }: { change: BudgetChange }): ReactNode {
         <Row icon={Undo} title="Withdraw the request" onPress={() => act('budgetChange.withdraw', { id })} />
       )}
       {mayReverse && (
-        <Row icon={Undo} title="Reverse the decision" onPress={() => open(<ReverseSheet change={change} />)} />
+        <Row icon={Undo} title={BUDGET_TEXT.reverse} onPress={() => open(<ReverseSheet change={change} />)} />
       )}
     </>
   );
@@ -154,12 +155,12 @@ export function ChangeSheet({ id, confirming }: { id: string; confirming?: Decis
               ? 'Your decision is waiting to be sent'
               : `If approved: ${money.plain(actual)} becomes ${money.plain(actual + change.amount)}`
         }
-        detail={`Asked by ${memberName(workspace, change.requestedBy)}, ${clock(change.requestedAt)}`}
+        detail={BUDGET_TEXT.askedBy(memberName(workspace, change.requestedBy), clock(change.requestedAt))}
       />
       {!confirming && !deciding && <ChangeActions change={change} />}
       {!!receipt && (
         <Stack padded>
-          <StoredImage file={receipt} label="The receipt" style={{ width: '100%', aspectRatio: 1 }} />
+          <StoredImage file={receipt} label={BUDGET_TEXT.receipt} style={{ width: '100%', aspectRatio: 1 }} />
         </Stack>
       )}
     </Sheet>

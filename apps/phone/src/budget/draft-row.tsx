@@ -1,4 +1,4 @@
-import type { ChangeDraft } from '@shootday/core';
+import { BUDGET_TEXT, type ChangeDraft } from '@shootday/core';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { Button, Row, useSheets } from '../kit';
@@ -14,7 +14,7 @@ export function DraftRow({ draft }: { draft: ChangeDraft & { id: string; reason:
   return (
     <Row
       title={reason}
-      detail={amount ? `About ${money.plain(amount)}` : 'Not priced'}
+      detail={amount ? `About ${money.plain(amount)}` : BUDGET_TEXT.notPriced}
       controls={
         <>
           <Button

@@ -1,5 +1,6 @@
 import { useClient } from '@shootday/client/react';
 import {
+  BUDGET_TEXT,
   bytesOfDataUri,
   type ChangeDraft,
   categoryChoices,
@@ -33,12 +34,14 @@ export function RequestChangeSheet({ draft = {} }: { draft?: ChangeDraft }): Rea
   );
   return (
     <Sheet
-      title="Request a change"
-      footer={<Button kind="solid" label="Send the request" busy={form.formState.isSubmitting} onPress={request} />}
+      title={BUDGET_TEXT.request}
+      footer={
+        <Button kind="solid" label={BUDGET_TEXT.sendRequest} busy={form.formState.isSubmitting} onPress={request} />
+      }
     >
       <Stack padded gap="m">
         <FormChoice form={form} name="direction" label="The change" options={DIRECTION_LABELS} />
-        <FormField form={form} name="amount" label={`Amount in ${currency}`} inputMode="decimal" />
+        <FormField form={form} name="amount" label={BUDGET_TEXT.amountIn(currency)} inputMode="decimal" />
         <FormField form={form} name="reason" label="Reason" />
         <FormChoice
           form={form}
@@ -46,11 +49,11 @@ export function RequestChangeSheet({ draft = {} }: { draft?: ChangeDraft }): Rea
           label="Category"
           options={Object.fromEntries(categories.map(({ id, name }) => [id, name]))}
         />
-        <FormChoice form={form} name="payer" label="Who pays" options={PAYER_LABELS} />
+        <FormChoice form={form} name="payer" label={BUDGET_TEXT.payer} options={PAYER_LABELS} />
         <FormField
           form={form}
           name="payerNote"
-          label="Note on the payer"
+          label={BUDGET_TEXT.payerNote}
           placeholder="Optional. The client never sees it."
         />
         <PhotoField label="Add a receipt (optional)" photo={photo} onChange={setPhoto} />

@@ -1,4 +1,4 @@
-import { backOnOutlook } from '@shootday/core';
+import { backOnOutlook, CALLSHEET_TEXT } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { Button, Callout, Sheet, Stack, Text, useSheets } from '../kit';
 import { useDay } from '../shoots/shoot-context';
@@ -15,7 +15,7 @@ export function BackOnSheet(): ReactNode {
     if ((await act('callsheet.putBackOn', {}, { stay })) && stay) open(<SendSheet />);
   }
   return (
-    <Sheet title="Put the day back on" footer={<Button kind="solid" label={label} onPress={putBackOn} />}>
+    <Sheet title={CALLSHEET_TEXT.putDayBackOn} footer={<Button kind="solid" label={label} onPress={putBackOn} />}>
       <Stack padded gap="m">
         <Text>{detail}</Text>
         <Callout colour="amber">{warnings.join('\n')}</Callout>

@@ -1,4 +1,4 @@
-import { callOffOutlook, TypedCallOff } from '@shootday/core';
+import { CALLSHEET_TEXT, callOffOutlook, TypedCallOff } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { Button, Callout, FormField, Sheet, Stack, useSchemaForm } from '../kit';
 import { LocalMailNote } from '../members/local-mail-note';
@@ -12,13 +12,13 @@ export function CallOffSheet(): ReactNode {
   const callOff = form.handleSubmit((typed) => act('callsheet.callOff', typed));
   return (
     <Sheet
-      title="Call off the day"
+      title={CALLSHEET_TEXT.callOff}
       detail={detail}
       footer={<Button kind="solid" colour="red" label={label} onPress={callOff} />}
     >
       <Stack padded gap="m">
         <Callout colour="amber">{warnings.join('\n')}</Callout>
-        <FormField form={form} name="reason" label="Reason (optional)" multiline />
+        <FormField form={form} name="reason" label={CALLSHEET_TEXT.callOffReason} multiline />
         <LocalMailNote />
       </Stack>
     </Sheet>

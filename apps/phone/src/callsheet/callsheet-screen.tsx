@@ -1,10 +1,12 @@
 import { useNow } from '@shootday/client/react';
 import {
+  CALLSHEET_TEXT,
   callsheetSummary,
   count,
   filterRecipients,
   line,
   lunchCount,
+  PEOPLE_TEXT,
   type RecipientFilter,
   recipientCounts,
   searchable,
@@ -55,7 +57,7 @@ function Tools({ untold }: { untold: number }): ReactNode {
         <Button
           grow={3}
           icon={ClockArrowUp}
-          label="Move calls"
+          label={CALLSHEET_TEXT.moveCalls}
           note={offer && `${count(offer.bookingIds.length, 'call')} ${offer.minutes} min later?`}
           noteColour="amber"
           disabled={!mayChange || day.shoot.calledOff !== undefined}
@@ -103,12 +105,12 @@ export function CallsheetScreen(): ReactNode {
               {detail}
             </Text>
           </Stack>
-          <Text kind="smallStrong">Lunch for {lunchCount(day)}</Text>
+          <Text kind="smallStrong">{PEOPLE_TEXT.lunchFor(lunchCount(day))}</Text>
         </HStack>
       </Stack>
       <UnsentMail />
       {people.length > 0 && <Tools untold={reach.affected} />}
-      {people.length > FOUND_BY_EYE && <SearchField label="Search by name or role" value={query} onChange={setQuery} />}
+      {people.length > FOUND_BY_EYE && <SearchField label={PEOPLE_TEXT.search} value={query} onChange={setQuery} />}
       {latest && (
         <HStack>
           <ScrollView horizontal showsHorizontalScrollIndicator={false}>
@@ -137,9 +139,9 @@ export function CallsheetScreen(): ReactNode {
           <Button grow={2} label="PDF" onPress={() => open(<PdfSheet />)} />
           {mayChange && (
             <>
-              <Button grow={5} label="Remind unopened" disabled={!latest} onPress={() => open(<RemindSheet />)} />
+              <Button grow={5} label={CALLSHEET_TEXT.remind} disabled={!latest} onPress={() => open(<RemindSheet />)} />
               {day.shoot.calledOff ? (
-                <Button grow={3.5} label="Put back on" onPress={() => open(<BackOnSheet />)} />
+                <Button grow={3.5} label={CALLSHEET_TEXT.putBackOn} onPress={() => open(<BackOnSheet />)} />
               ) : (
                 <Button
                   grow={2.5}
@@ -162,7 +164,7 @@ export function CallsheetScreen(): ReactNode {
         empty={
           <Empty
             icon={ClipboardList}
-            title={people.length === 0 ? 'Nobody is booked yet.' : 'Nobody matches.'}
+            title={people.length === 0 ? 'Nobody is booked yet.' : PEOPLE_TEXT.noMatch}
             hint={people.length === 0 ? 'Add people in Check-in, or import a crew list in the planner.' : undefined}
           />
         }

@@ -1,5 +1,5 @@
 import { useCallLink } from '@shootday/client/react';
-import { type CallRecipient, dateIn, formatDate } from '@shootday/core';
+import { CALLSHEET_TEXT, type CallRecipient, dateIn, formatDate } from '@shootday/core';
 import { setStringAsync } from 'expo-clipboard';
 import Link from 'lucide-react-native/icons/link';
 import MessageSquare from 'lucide-react-native/icons/message-square';
@@ -29,7 +29,10 @@ export function LinkRows({ person }: { person: CallRecipient }): ReactNode {
 
   if (person.affected) {
     const issue = (): Promise<boolean> => act('callsheet.send', { to: [booking.id] }, { stay: true });
-    return mayChange && !email && <Row icon={Link} title="Get their link" detail="To text or share" onPress={issue} />;
+    return (
+      mayChange &&
+      !email && <Row icon={Link} title={CALLSHEET_TEXT.getLink} detail="To text or share" onPress={issue} />
+    );
   }
 
   const when = `${clock(call.callTime)} on ${formatDate(dateIn(call.callTime, shoot.timeZone), 'short')}`;

@@ -1,5 +1,6 @@
 import {
   type Booking,
+  CALLSHEET_TEXT,
   type CallsheetMessage,
   describeReaders,
   messageOutlook,
@@ -20,9 +21,9 @@ export function MessageSheet({ booking }: { booking: Booking }): ReactNode {
   const send = form.handleSubmit(({ message }) => act('callsheet.send', { to: [booking.id], message }));
   return (
     <Sheet
-      title={`Message to ${booking.personName}`}
+      title={CALLSHEET_TEXT.messageTo(booking.personName)}
       detail={messageOutlook(day, booking)}
-      footer={<Button kind="solid" label="Send the message" onPress={send} />}
+      footer={<Button kind="solid" label={CALLSHEET_TEXT.sendMessage} onPress={send} />}
     >
       <Stack padded gap="m">
         <FormField form={form} name="message" label="Message" multiline />

@@ -1,12 +1,11 @@
-import { useCallMove } from '@shootday/client/react';
+import { useCallMove, type WhoseCalls } from '@shootday/client/react';
 import {
   type ArgsOf,
-  type Booking,
+  CALLSHEET_TEXT,
   count,
   latestRevision,
   moveCallsAndSend,
   previewMove,
-  type SlipOffer,
   TypedCallMove,
 } from '@shootday/core';
 import type { ReactNode } from 'react';
@@ -15,14 +14,12 @@ import { LocalMailNote } from '../members/local-mail-note';
 import { useClock, useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 
-export function MoveCallsSheet({ only, offer }: { only?: Booking; offer?: SlipOffer }): ReactNode {
+export function MoveCallsSheet(whose: WhoseCalls): ReactNode {
+  const { only, offer } = whose;
   const day = useDay();
   const act = useAct();
   const clock = useClock();
-  const { groups, chosen, direction, withSchedule, bookingIds, wholeDay, choose, moveBy } = useCallMove(day, {
-    only,
-    offer,
-  });
+  const { groups, chosen, direction, withSchedule, bookingIds, wholeDay, choose, moveBy } = useCallMove(day, whose);
   const form = useSchemaForm(TypedCallMove, { minutes: String(offer?.minutes ?? 30) });
 
   const submit = (run: (move: ArgsOf<'callsheet.moveCalls'>) => unknown): (() => Promise<unknown>) =>
@@ -32,19 +29,16 @@ export function MoveCallsSheet({ only, offer }: { only?: Booking; offer?: SlipOf
 
   return (
     <Sheet
-      title={only ? `Move ${only.personName}’s call` : 'Move calls'}
-      detail={
-        offer &&
-        `The day has slipped, and ${count(offer.bookingIds.length, 'person', 'people')} not yet in would only wait.`
-      }
+      title={only ? `Move ${only.personName}’s call` : CALLSHEET_TEXT.moveCalls}
+      detail={offer && CALLSHEET_TEXT.slipped(offer.bookingIds.length)}
       footer={
         latestRevision(day) ? (
           <ButtonRow>
-            <Button grow={2} label="Move only" onPress={move} />
+            <Button grow={2} label={CALLSHEET_TEXT.moveOnly} onPress={move} />
             <Button
               grow={3}
               kind="solid"
-              label={`Move and send to ${bookingIds.length}`}
+              label={CALLSHEET_TEXT.moveAndSend(bookingIds.length)}
               onPress={submit((args) => moveCallsAndSend(act, args))}
             />
           </ButtonRow>
@@ -66,7 +60,7 @@ export function MoveCallsSheet({ only, offer }: { only?: Booking; offer?: SlipOf
         </Text>
         {!only && (
           <Choice
-            label="Whose calls"
+            label={CALLSHEET_TEXT.whoseCalls}
             value={chosen}
             onChange={(key) => choose({ chosen: key })}
             options={Object.fromEntries(groups.map(({ key, label }) => [key, label]))}
@@ -74,7 +68,7 @@ export function MoveCallsSheet({ only, offer }: { only?: Booking; offer?: SlipOf
         )}
         {wholeDay && (
           <TickBox
-            label="Move the schedule too. Wrap stays."
+            label={CALLSHEET_TEXT.moveSchedule}
             value={withSchedule}
             onChange={(ticked) => choose({ withSchedule: ticked })}
           />

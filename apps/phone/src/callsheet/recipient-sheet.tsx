@@ -1,4 +1,14 @@
-import { CALL_STATUSES, isMinor, line, messagesTo, phoneLink, recipientOf, statusDetail } from '@shootday/core';
+import {
+  CALL_STATUSES,
+  CALLSHEET_TEXT,
+  isMinor,
+  line,
+  messagesTo,
+  PEOPLE_TEXT,
+  phoneLink,
+  recipientOf,
+  statusDetail,
+} from '@shootday/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClockArrowUp from 'lucide-react-native/icons/clock-arrow-up';
 import Mail from 'lucide-react-native/icons/mail';
@@ -24,7 +34,7 @@ export function RecipientSheet({ id }: { id: string }): ReactNode {
   const { open } = useSheets();
   const mayChange = useMay('callsheet.send');
   const booking = day.bookings.get(id);
-  if (!booking) return <Sheet title="This person was removed from the day." />;
+  if (!booking) return <Sheet title={PEOPLE_TEXT.removed} />;
   const person = recipientOf(day, booking);
   const { email, phone, status } = person;
   return (
@@ -48,7 +58,7 @@ export function RecipientSheet({ id }: { id: string }): ReactNode {
       {mayChange && !person.affected && status !== 'confirmed' && (
         <Row
           icon={CircleCheck}
-          title="Mark confirmed by phone"
+          title={CALLSHEET_TEXT.confirmByPhone}
           onPress={() => act('callsheet.confirmByPhone', { id })}
         />
       )}
@@ -63,11 +73,15 @@ export function RecipientSheet({ id }: { id: string }): ReactNode {
           />
           <Row
             icon={MessageSquareText}
-            title="Write them a message"
+            title={CALLSHEET_TEXT.writeMessage}
             onPress={() => open(<MessageSheet booking={booking} />)}
           />
           {!day.shoot.calledOff && (
-            <Row icon={ClockArrowUp} title="Move their call" onPress={() => open(<MoveCallsSheet only={booking} />)} />
+            <Row
+              icon={ClockArrowUp}
+              title={CALLSHEET_TEXT.moveTheirCall}
+              onPress={() => open(<MoveCallsSheet only={booking} />)}
+            />
           )}
         </>
       )}

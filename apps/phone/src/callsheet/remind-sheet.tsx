@@ -1,5 +1,5 @@
 import { useNow } from '@shootday/client/react';
-import { REMINDER_MINUTES, recipients, reminderOutlook, SECOND } from '@shootday/core';
+import { CALLSHEET_TEXT, REMINDER_MINUTES, recipients, reminderOutlook, SECOND } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { Button, Sheet, Stack, Text } from '../kit';
 import { LocalMailNote } from '../members/local-mail-note';
@@ -11,7 +11,7 @@ export function RemindSheet(): ReactNode {
   const { due, label, whyNobody } = reminderOutlook(recipients(useDay()), useNow(5 * SECOND), useClock());
   return (
     <Sheet
-      title="Remind unopened"
+      title={CALLSHEET_TEXT.remind}
       detail={`Nobody is reminded more than once in ${REMINDER_MINUTES} minutes.`}
       footer={
         <Button kind="solid" label={label} disabled={due.length === 0} onPress={() => act('callsheet.remind', {})} />

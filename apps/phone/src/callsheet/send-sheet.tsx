@@ -1,5 +1,13 @@
 import { useCallsheetSending } from '@shootday/client/react';
-import { type Audience, audienceChoices, callsheetWarnings, orBlank, ShortText, sendLabel } from '@shootday/core';
+import {
+  type Audience,
+  audienceChoices,
+  CALLSHEET_TEXT,
+  callsheetWarnings,
+  orBlank,
+  ShortText,
+  sendLabel,
+} from '@shootday/core';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
 import { DeadlineWarnings } from '../deadlines/deadline-warnings';
@@ -29,12 +37,12 @@ export function SendSheet(): ReactNode {
   return (
     <Sheet
       title={summary.sendTitle}
-      detail="Each person gets their own call, the PDF and a calendar entry."
+      detail={CALLSHEET_TEXT.aboutSending}
       footer={
         changedMeanwhile ? (
           <>
-            <Callout colour="red">Someone has just changed the callsheet.</Callout>
-            <Button label="Go on with their change" onPress={acceptChange} />
+            <Callout colour="red">{CALLSHEET_TEXT.changedMeanwhile}</Callout>
+            <Button label={CALLSHEET_TEXT.acceptChange} onPress={acceptChange} />
           </>
         ) : (
           <Button kind="solid" label={sendLabel(reach)} disabled={reach === 0} onPress={send} />
@@ -42,15 +50,15 @@ export function SendSheet(): ReactNode {
       }
     >
       <Stack padded gap="m">
-        {choices && <Choice<Audience> label="Send to" value={to} onChange={setTo} options={choices} />}
+        {choices && <Choice<Audience> label={CALLSHEET_TEXT.sendTo} value={to} onChange={setTo} options={choices} />}
         <Callout colour="amber">{callsheetWarnings(day).join('\n')}</Callout>
         <DeadlineWarnings />
-        <FormField form={form} name="message" label="Message (optional)" multiline />
+        <FormField form={form} name="message" label={CALLSHEET_TEXT.message} multiline />
         <Text kind="small" colour="soft">
           {readers}
         </Text>
-        <Button label="Send a test to me" note={tested ? 'One is on its way' : undefined} onPress={test} />
-        <Button kind="quiet" colour="red" label="Call off the day" onPress={() => open(<CallOffSheet />)} />
+        <Button label={CALLSHEET_TEXT.sendTest} note={tested ? 'One is on its way' : undefined} onPress={test} />
+        <Button kind="quiet" colour="red" label={CALLSHEET_TEXT.callOff} onPress={() => open(<CallOffSheet />)} />
         <LocalMailNote />
       </Stack>
     </Sheet>

@@ -1,5 +1,5 @@
 import { useClient } from '@shootday/client/react';
-import { floorToMinute, step, toIso } from '@shootday/core';
+import { COMMON_TEXT, floorToMinute, step, toIso } from '@shootday/core';
 import { type ReactNode, useState } from 'react';
 import { Button, Sheet, TickBox, useSchemaForm } from '../kit';
 import { useFromDay } from '../shoots/shoot-context';
@@ -21,7 +21,7 @@ export function AddPersonSheet({ name }: { name: string }): ReactNode {
     return act('batch', { summary: `Add and check in ${person.personName}`, actions });
   });
   return (
-    <Sheet title="Add a person" footer={<Button kind="solid" label="Add to the day" onPress={add} />}>
+    <Sheet title="Add a person" footer={<Button kind="solid" label={COMMON_TEXT.addToDay} onPress={add} />}>
       <PersonFields form={form}>
         <TickBox label="Here now: check them in" value={here} onChange={setHere} />
       </PersonFields>

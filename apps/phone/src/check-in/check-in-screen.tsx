@@ -7,6 +7,7 @@ import {
   line,
   lunchCount,
   minutesOverdue,
+  PEOPLE_TEXT,
   searchable,
   sortBy,
 } from '@shootday/core';
@@ -79,12 +80,12 @@ export function CheckInScreen(): ReactNode {
       }
       underToast={
         <Text colour={twice ? 'amber' : 'soft'} numberOfLines={2}>
-          {line(`Lunch for ${lunchCount(day)}`, twice && `${twice.personName} may be listed twice`)}
+          {line(PEOPLE_TEXT.lunchFor(lunchCount(day)), twice && `${twice.personName} may be listed twice`)}
         </Text>
       }
     >
       <Stack style={{ padding: SPACE.s }}>
-        <SearchField label="Search by name or role" value={query} onChange={setQuery} />
+        <SearchField label={PEOPLE_TEXT.search} value={query} onChange={setQuery} />
         <Choice
           label="Show"
           value={view.filter}

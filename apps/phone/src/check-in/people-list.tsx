@@ -1,4 +1,4 @@
-import { duplicateOf, minutesOverdue } from '@shootday/core';
+import { duplicateOf, minutesOverdue, PEOPLE_TEXT } from '@shootday/core';
 import Users from 'lucide-react-native/icons/users';
 import { memo, type ReactNode } from 'react';
 import { Empty, List } from '../kit';
@@ -37,7 +37,7 @@ export const PeopleList = memo(function PeopleList({ ids, search, now }: PeopleL
       empty={
         <Empty
           icon={Users}
-          title={nobodyBooked ? 'Nobody is booked yet.' : 'Nobody matches.'}
+          title={nobodyBooked ? 'Nobody is booked yet.' : PEOPLE_TEXT.noMatch}
           hint={mayChange ? 'Tap Add for someone who is not on the list.' : undefined}
         />
       }

@@ -1,4 +1,4 @@
-import { type Booking, formatMinutes, isMinor, line } from '@shootday/core';
+import { type Booking, COMMON_TEXT, formatMinutes, isMinor, line } from '@shootday/core';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -50,7 +50,7 @@ export const PersonRow = memo(function PersonRow({
       onPress={mayChange && !checkedInAt ? () => act('booking.checkIn', { id }) : details}
       controls={
         <Button
-          label={`More for ${personName}`}
+          label={COMMON_TEXT.moreFor(personName)}
           icon={Ellipsis}
           iconOnly
           kind="quiet"

@@ -1,4 +1,4 @@
-import { hasEarlyCall, line, phoneLink } from '@shootday/core';
+import { hasEarlyCall, line, PEOPLE_TEXT, phoneLink } from '@shootday/core';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Clock from 'lucide-react-native/icons/clock';
 import Coffee from 'lucide-react-native/icons/coffee';
@@ -23,7 +23,7 @@ export function PersonSheet({ id }: { id: string }): ReactNode {
   const mayChange = useMay('booking.edit');
   const booking = useFromDay((day) => day.bookings.get(id));
   const early = useFromDay((day) => booking !== undefined && hasEarlyCall(day)(booking));
-  if (!booking) return <Sheet title="This person was removed from the day." />;
+  if (!booking) return <Sheet title={PEOPLE_TEXT.removed} />;
 
   const { personName, checkedInAt, checkedOutAt, absent, hadBreakfast, phone, guardianPhone } = booking;
   function timeRow(word: string, field: 'checkedInAt' | 'checkedOutAt', time: string): ReactNode {

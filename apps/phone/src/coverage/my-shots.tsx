@@ -1,6 +1,7 @@
 import { useNow } from '@shootday/client/react';
 import {
   blockTitle,
+  COVERAGE_TEXT,
   count,
   coverage,
   line,
@@ -77,11 +78,14 @@ export function MyShots({ workspace, shooterId }: { workspace: Workspace; shoote
       header={
         <Stack gap="xs" style={{ paddingHorizontal: SPACE.l, paddingVertical: SPACE.s }}>
           <Text kind="strong">
-            {line(`${done} of ${shots.length} done`, mustGetsLeft > 0 && `${count(mustGetsLeft, 'must-get')} left`)}
+            {line(
+              COVERAGE_TEXT.progress(done, shots.length),
+              mustGetsLeft > 0 && `${count(mustGetsLeft, 'must-get')} left`,
+            )}
           </Text>
           <Bar label="My shots" value={done} of={shots.length} colour="green" />
           <Text kind="small" colour="soft" numberOfLines={1}>
-            {scene.current ? `${sceneLabel(scene)}: ${blockTitle(scene.current.block)}` : 'Nothing is running'}
+            {scene.current ? `${sceneLabel(scene)}: ${blockTitle(scene.current.block)}` : COVERAGE_TEXT.nothingRunning}
           </Text>
         </Stack>
       }

@@ -1,5 +1,6 @@
 import { useNow, usePresence, useWorkspace } from '@shootday/client/react';
 import {
+  COVERAGE_TEXT,
   coverage,
   describeAvailability,
   isUnfinished,
@@ -44,7 +45,7 @@ export function ReassignSheet({ ids, onDone, children }: ReassignProps): ReactNo
   };
 
   return (
-    <Sheet title={`Give ${shotNames(shots)} to`}>
+    <Sheet title={COVERAGE_TEXT.giveTo(shotNames(shots))}>
       {lanes.map(
         (lane) =>
           lane.shooterId &&

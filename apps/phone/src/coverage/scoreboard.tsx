@@ -1,4 +1,4 @@
-import { blockTitle, describeNext, type SceneNow, type ShotTally, sceneLabel } from '@shootday/core';
+import { blockTitle, COVERAGE_TEXT, describeNext, type SceneNow, type ShotTally, sceneLabel } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { Button, HStack, Row, SectionHeading, Stack, Text } from '../kit';
 import { useGo } from '../navigation/use-go';
@@ -17,7 +17,7 @@ function Scene({ scene }: { scene: SceneNow }): ReactNode {
       <SectionHeading title={sceneLabel(scene)} />
       <Row
         current={current !== undefined}
-        title={current ? blockTitle(current.block) : 'Nothing is running'}
+        title={current ? blockTitle(current.block) : COVERAGE_TEXT.nothingRunning}
         detail={describeNext(scene, clock)}
         onPress={current && (() => go('Block', { blockId: current.block.id }))}
         controls={

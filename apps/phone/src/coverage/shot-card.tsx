@@ -1,4 +1,4 @@
-import { allowedMinutes, formatMinutes, line, type OpenShot } from '@shootday/core';
+import { allowedMinutes, COMMON_TEXT, formatMinutes, line, type OpenShot } from '@shootday/core';
 import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
@@ -58,7 +58,12 @@ export function ShotCard({ open: { shot, lastChance }, scene, atRisk }: ShotCard
           disabled={!mayChange}
           onPress={() => act('shot.finish', { id })}
         />
-        <Button label={`More for ${label}`} icon={Ellipsis} iconOnly onPress={() => open(<EventShotSheet id={id} />)} />
+        <Button
+          label={COMMON_TEXT.moreFor(label)}
+          icon={Ellipsis}
+          iconOnly
+          onPress={() => open(<EventShotSheet id={id} />)}
+        />
       </HStack>
       <HStack gap="m">
         <Stack grow gap="none">

@@ -1,5 +1,6 @@
 import { useNow, usePresence } from '@shootday/client/react';
 import {
+  COVERAGE_TEXT,
   coverage,
   describeAvailability,
   lastHeardLabel,
@@ -35,7 +36,10 @@ export function Team({ workspace, onShowLane }: TeamProps): ReactNode {
   return (
     <Page>
       <Scoreboard whole={whole} scene={scene} />
-      <SectionHeading title="Must-gets at risk" aside={others.length > 0 ? `${others.length} more below` : undefined} />
+      <SectionHeading
+        title={COVERAGE_TEXT.risks}
+        aside={others.length > 0 ? `${others.length} more below` : undefined}
+      />
       <RiskRow key={mostUrgent?.shot.id} workspace={workspace} risk={mostUrgent} />
       <SectionHeading title="Shooters" />
       {lanes.map((lane) => (

@@ -1,5 +1,5 @@
 import { useClient } from '@shootday/client/react';
-import { messageOf } from '@shootday/core';
+import { COMMON_TEXT, messageOf } from '@shootday/core';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -33,7 +33,7 @@ export function LinkCode({ ask: firstAsk, instead }: LinkCodeProps): ReactNode {
     return (
       <Stack>
         <Callout colour="red">{error}</Callout>
-        <Button label="Try again" onPress={fetchLink} />
+        <Button label={COMMON_TEXT.tryAgain} onPress={fetchLink} />
         {instead}
       </Stack>
     );

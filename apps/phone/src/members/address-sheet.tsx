@@ -1,4 +1,4 @@
-import { Email } from '@shootday/core';
+import { Email, PEOPLE_TEXT } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { Button, Callout, FormField, Sheet, Stack, useSchemaForm } from '../kit';
@@ -29,7 +29,7 @@ export function AddressSheet(props: AddressSheetProps): ReactNode {
         <FormField
           form={form}
           name="email"
-          label={isMinor ? 'Guardian’s email' : 'Email'}
+          label={isMinor ? PEOPLE_TEXT.guardianEmail : 'Email'}
           inputMode="email"
           autoCapitalize="none"
           autoCorrect={false}

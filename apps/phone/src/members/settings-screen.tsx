@@ -1,6 +1,6 @@
 import { unsentCount } from '@shootday/client';
 import { useAccount, useClient, useLive, useWorkspace } from '@shootday/client/react';
-import { count, line, ROLE_LABELS, SIGN_IN_NEEDS_SIGNAL } from '@shootday/core';
+import { count, line, ROLE_LABELS, SIGN_IN_NEEDS_SIGNAL, SIGN_IN_TEXT } from '@shootday/core';
 import Check from 'lucide-react-native/icons/check';
 import LogOut from 'lucide-react-native/icons/log-out';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -32,12 +32,7 @@ function SignOutSheet({ unsent, offline }: { unsent: number; offline: boolean })
     <Sheet title="Sign out?" footer={<Button label="Sign out anyway" kind="solid" colour="red" onPress={signOut} />}>
       <Stack padded>
         {offline && <Text>{SIGN_IN_NEEDS_SIGNAL}</Text>}
-        {unsent > 0 && (
-          <Text>
-            The server does not have {count(unsent, 'change')} of yours. This phone keeps them for your next sign-in,
-            and nobody else can see them.
-          </Text>
-        )}
+        {unsent > 0 && <Text>{SIGN_IN_TEXT.unsent(unsent, 'phone')} Nobody else can see them.</Text>}
       </Stack>
     </Sheet>
   );
@@ -95,7 +90,7 @@ export function SettingsScreen({ navigation }: RootScreen<'Settings'>): ReactNod
         <Row
           icon={LogOut}
           colour="red"
-          title="Sign out"
+          title={SIGN_IN_TEXT.signOut}
           detail={line(me?.name, session.email)}
           onPress={unsent > 0 || offline ? () => open(<SignOutSheet unsent={unsent} offline={offline} />) : signOut}
         />

@@ -1,5 +1,5 @@
 import { useAccount, useServerInfo, useSignIn } from '@shootday/client/react';
-import { LOCAL_MAIL_NOTE } from '@shootday/core';
+import { LOCAL_MAIL_NOTE, SIGN_IN_TEXT } from '@shootday/core';
 import { useLinkingURL } from 'expo-linking';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import { type ReactNode, useState } from 'react';
@@ -46,8 +46,8 @@ function SignInForm({ fragment }: { fragment: string }): ReactNode {
       <>
         <Text colour="soft">This link signs you in to {server} on this phone.</Text>
         {problem}
-        <Button label="Sign in" kind="solid" busy={flow.busy} onPress={() => flow.followLink(link)} />
-        <Button label="Use a code instead" kind="quiet" onPress={() => setLink(null)} />
+        <Button label={SIGN_IN_TEXT.signIn} kind="solid" busy={flow.busy} onPress={() => flow.followLink(link)} />
+        <Button label={SIGN_IN_TEXT.codeInstead} kind="quiet" onPress={() => setLink(null)} />
         {handOver}
       </>
     );
@@ -67,8 +67,8 @@ function SignInForm({ fragment }: { fragment: string }): ReactNode {
           onSubmitEditing={() => flow.enterCode(code)}
         />
         {problem}
-        <Button label="Sign in" kind="solid" busy={flow.busy} onPress={() => flow.enterCode(code)} />
-        <Button label="Ask for another code" kind="quiet" onPress={() => flow.setAskingCode(false)} />
+        <Button label={SIGN_IN_TEXT.signIn} kind="solid" busy={flow.busy} onPress={() => flow.enterCode(code)} />
+        <Button label={SIGN_IN_TEXT.anotherCode} kind="quiet" onPress={() => flow.setAskingCode(false)} />
         {localMail && <Callout>{LOCAL_MAIL_NOTE}</Callout>}
       </>
     );
@@ -95,8 +95,8 @@ function SignInForm({ fragment }: { fragment: string }): ReactNode {
         {...VERBATIM}
       />
       {problem}
-      <Button label="Send me a code" kind="solid" busy={flow.busy} onPress={flow.sendCode} />
-      <Button label="I have a code" kind="quiet" onPress={() => flow.setAskingCode(true)} />
+      <Button label={SIGN_IN_TEXT.sendCode} kind="solid" busy={flow.busy} onPress={flow.sendCode} />
+      <Button label={SIGN_IN_TEXT.haveCode} kind="quiet" onPress={() => flow.setAskingCode(true)} />
       {handOver}
     </>
   );

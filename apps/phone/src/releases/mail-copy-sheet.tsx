@@ -1,4 +1,4 @@
-import { copyAddress, type Release } from '@shootday/core';
+import { copyAddress, RELEASE_TEXT, type Release } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { AddressSheet } from '../members/address-sheet';
 import { useDay } from '../shoots/shoot-context';
@@ -13,7 +13,7 @@ export function MailCopySheet({ release }: { release: Release }): ReactNode {
       email={copyAddress(useDay(), release)}
       isMinor={release.isMinor}
       failure={release.problem}
-      sendLabel="Send the copy"
+      sendLabel={RELEASE_TEXT.sendCopy}
       onSend={(email) => act('release.sendCopy', { id: release.id, email })}
     />
   );

@@ -1,5 +1,5 @@
 import { useClient } from '@shootday/client/react';
-import { knownSigner, releaseEmail } from '@shootday/core';
+import { knownSigner, RELEASE_TEXT, releaseEmail } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { AddressSheet } from '../members/address-sheet';
 import { useDay } from '../shoots/shoot-context';
@@ -13,11 +13,11 @@ export function MailLinkSheet({ wanted }: { wanted: Wanted }): ReactNode {
   const signer = knownSigner(day, wanted);
   return (
     <AddressSheet
-      title="Mail a link"
+      title={RELEASE_TEXT.mailLink}
       detail="It works for one signature, until a week after the shoot."
       email={day.releases.get(wanted.id)?.invitedEmail ?? releaseEmail(signer)}
       isMinor={signer.isMinor}
-      sendLabel="Send the link"
+      sendLabel={RELEASE_TEXT.sendLink}
       onSend={(email) => act('release.invite', { id: wanted.id ?? client.newId(), bookingId: wanted.bookingId, email })}
     />
   );

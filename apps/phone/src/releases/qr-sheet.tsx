@@ -1,5 +1,5 @@
 import { useClient } from '@shootday/client/react';
-import { knownSigner, line, listedReleases, releaseName, TERMS_TITLES, termsKindOf } from '@shootday/core';
+import { COMMON_TEXT, knownSigner, line, listedReleases, releaseName, TERMS_TITLES, termsKindOf } from '@shootday/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import QrIcon from 'lucide-react-native/icons/qr-code';
 import { Fragment, type ReactNode, useState } from 'react';
@@ -69,7 +69,7 @@ export function QrButton({ name, wanted }: { name: string; wanted: Wanted }): Re
   const { open } = useSheets();
   return (
     <Button
-      label={`QR code for ${name}`}
+      label={COMMON_TEXT.qrCodeFor(name)}
       icon={QrIcon}
       iconOnly
       kind="quiet"

@@ -2,6 +2,7 @@ import {
   copyProgress,
   knownSigner,
   METHOD_LABELS,
+  RELEASE_TEXT,
   type Release,
   releaseDetail,
   releaseName,
@@ -54,7 +55,7 @@ export function UnsignedSheet({ wanted }: { wanted: Wanted }): ReactNode {
         <>
           <Row icon={Signature} title="Sign on this phone" onPress={() => start(wanted)} />
           <Row icon={QrIcon} title="Show a QR code" onPress={() => open(<QrSheet wanted={wanted} />)} />
-          <Row icon={Mail} title="Mail a link" onPress={() => open(<MailLinkSheet wanted={wanted} />)} />
+          <Row icon={Mail} title={RELEASE_TEXT.mailLink} onPress={() => open(<MailLinkSheet wanted={wanted} />)} />
           {!!release && (
             <Row icon={Trash} title="No release is needed" onPress={() => act('release.remove', { id: release.id })} />
           )}

@@ -6,8 +6,10 @@ import {
   isMinor,
   line,
   listedReleases,
+  PEOPLE_TEXT,
   pendingReleases,
   RELEASE_STATE_LABELS,
+  RELEASE_TEXT,
   type Release,
   type ReleaseState,
   releaseDetail,
@@ -107,7 +109,7 @@ function useSections(): [heading: string, lines: Line[]][] {
     ['Half-finished', drafts],
     ['Signed in another name', disputed.map(lineOf)],
     ['Pending', pendingReleases(day).map(lineOf)],
-    ['Talent with no release', talent],
+    [RELEASE_TEXT.unsignedTalent, talent],
     ['Signed', latestWith('signed')],
     ['Void', latestWith('void')],
   ];
@@ -138,7 +140,7 @@ export function ReleasesScreen(): ReactNode {
     <Screen footer={useMay('release.add') && <Controls />}>
       {(!!query || lines.length > SEARCHED_FROM) && (
         <Stack style={{ padding: SPACE.s }}>
-          <SearchField label="Search releases" value={query} onChange={setQuery} />
+          <SearchField label={RELEASE_TEXT.search} value={query} onChange={setQuery} />
         </Stack>
       )}
       <List
@@ -155,7 +157,7 @@ export function ReleasesScreen(): ReactNode {
         empty={
           <Empty
             icon={Signature}
-            title={query ? 'Nobody matches.' : 'No releases yet.'}
+            title={query ? PEOPLE_TEXT.noMatch : 'No releases yet.'}
             hint="Anyone on camera can sign on this phone, even with no signal, or on their own by QR code."
           />
         }

@@ -1,7 +1,7 @@
 import type { NotApplied } from '@shootday/client';
 import { mayApplyAgain } from '@shootday/client';
 import { useClashes, useClient, useLive, useShoots, useTask, useWorkspace } from '@shootday/client/react';
-import { dateIn, dismissalOf, type Envelope, formatDate, line } from '@shootday/core';
+import { COMMON_TEXT, dateIn, dismissalOf, type Envelope, formatDate, line } from '@shootday/core';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactNode } from 'react';
 import { Button, Empty, HStack, List, Row, Screen, SectionHeading, SPACE, Stack, Text, TitleBar } from '../kit';
@@ -44,7 +44,7 @@ function RefusedRow({ entry, detail }: { entry: NotApplied; detail: string }): R
       ))}
       <HStack wrap style={{ marginTop: SPACE.s }}>
         {mayApplyAgain(entry) && (
-          <Button label="Apply mine again" kind="solid" onPress={() => run(() => client.applyAgain(entry))} />
+          <Button label={COMMON_TEXT.applyAgain} kind="solid" onPress={() => run(() => client.applyAgain(entry))} />
         )}
         <Button label="Dismiss" onPress={() => run(() => client.dismiss(entry.key))} />
       </HStack>

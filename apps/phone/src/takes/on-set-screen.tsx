@@ -1,4 +1,4 @@
-import { blockTitle, line, onSet, workBlocks } from '@shootday/core';
+import { blockTitle, line, onSet, WRAP_TEXT, workBlocks } from '@shootday/core';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -59,7 +59,7 @@ export function OnSetScreen(): ReactNode {
       footer={
         <TextGrowth value={LITTLE_GROWTH}>
           {!mayChange ? (
-            <Callout>This day is locked.</Callout>
+            <Callout>{WRAP_TEXT.locked}</Callout>
           ) : shot ? (
             <PressSubject value={shot.id}>
               <ShotControls block={block} shot={shot} nextShot={nextShot} />

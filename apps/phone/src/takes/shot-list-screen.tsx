@@ -1,4 +1,4 @@
-import { type Block, blockTitle, isLost, onSet, type Shot, shotsOf, workBlocks } from '@shootday/core';
+import { type Block, blockTitle, COVERAGE_TEXT, isLost, onSet, type Shot, shotsOf, workBlocks } from '@shootday/core';
 import ListVideo from 'lucide-react-native/icons/list-video';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
@@ -23,7 +23,10 @@ export function ShotListScreen(): ReactNode {
       rows.findIndex(({ id }) => id === inHand?.id),
     ),
   );
-  const progress = `${day.shots.where('status', 'done').length} of ${day.shots.all().filter((shot) => !isLost(shot)).length} done`;
+  const progress = COVERAGE_TEXT.progress(
+    day.shots.where('status', 'done').length,
+    day.shots.all().filter((shot) => !isLost(shot)).length,
+  );
   return (
     <Screen
       header={

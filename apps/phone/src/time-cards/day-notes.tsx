@@ -1,4 +1,4 @@
-import { delayTitle, INCIDENT_KIND_LABELS, line, sortBy } from '@shootday/core';
+import { DAY_NOTES_TEXT, delayTitle, INCIDENT_KIND_LABELS, line, sortBy } from '@shootday/core';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
@@ -16,7 +16,7 @@ export function DayNotes(): ReactNode {
   if (!mayChange && delays.size + incidents.size === 0) return null;
   return (
     <>
-      <SectionHeading title="Delays and incidents" />
+      <SectionHeading title={DAY_NOTES_TEXT.title} />
       {sortBy(delays.all(), ({ at }) => at).map((delay) => (
         <Row
           key={delay.id}
@@ -37,8 +37,8 @@ export function DayNotes(): ReactNode {
       ))}
       {mayChange && (
         <HStack style={{ padding: SPACE.s }}>
-          <Button grow label="Note a delay" onPress={() => open(<DelaySheet />)} />
-          <Button grow label="Note an incident" onPress={() => open(<IncidentSheet />)} />
+          <Button grow label={DAY_NOTES_TEXT.addDelay} onPress={() => open(<DelaySheet />)} />
+          <Button grow label={DAY_NOTES_TEXT.addIncident} onPress={() => open(<IncidentSheet />)} />
         </HStack>
       )}
     </>

@@ -1,5 +1,5 @@
 import { useClient } from '@shootday/client/react';
-import { DELAY_REASON_LABELS, type Delay, onSet, TypedDelay } from '@shootday/core';
+import { DAY_NOTES_TEXT, DELAY_REASON_LABELS, type Delay, onSet, TypedDelay } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { FormChoice, FormField, useSchemaForm } from '../kit';
 import { useDay } from '../shoots/shoot-context';
@@ -27,13 +27,13 @@ export function DelaySheet({ delay }: { delay?: Delay }): ReactNode {
   return (
     <NoteSheet
       noun="delay"
-      title={delay ? 'Delay' : 'Note a delay'}
+      title={delay ? 'Delay' : DAY_NOTES_TEXT.addDelay}
       detail="It goes in the wrap report, and does not move the schedule."
       warning={edit.warning}
       onSave={save}
       onRemove={delay && (() => act('delay.remove', { id: delay.id }))}
     >
-      <FormField form={form} name="minutes" label="Minutes lost" inputMode="numeric" />
+      <FormField form={form} name="minutes" label={DAY_NOTES_TEXT.minutesLost} inputMode="numeric" />
       <FormChoice form={form} name="reason" label="Reason" options={DELAY_REASON_LABELS} />
       <FormField form={form} name="note" label="Note" />
     </NoteSheet>

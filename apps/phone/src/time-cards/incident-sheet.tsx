@@ -1,5 +1,5 @@
 import { useClient } from '@shootday/client/react';
-import { INCIDENT_KIND_LABELS, type Incident, IncidentFields } from '@shootday/core';
+import { DAY_NOTES_TEXT, INCIDENT_KIND_LABELS, type Incident, IncidentFields } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { FormChoice, FormField, useSchemaForm } from '../kit';
 import { useDay } from '../shoots/shoot-context';
@@ -20,14 +20,14 @@ export function IncidentSheet({ incident }: { incident?: Incident }): ReactNode 
   return (
     <NoteSheet
       noun="note"
-      title={incident ? 'Incident' : 'Note an incident'}
+      title={incident ? 'Incident' : DAY_NOTES_TEXT.addIncident}
       detail="It goes in the whole report, never in the client’s or the editor’s copy."
       warning={edit.warning}
       onSave={save}
       onRemove={incident && (() => act('incident.remove', { id: incident.id }))}
     >
       <FormChoice form={form} name="kind" label="Kind" options={INCIDENT_KIND_LABELS} />
-      <FormField form={form} name="note" label="What happened" multiline />
+      <FormField form={form} name="note" label={DAY_NOTES_TEXT.whatHappened} multiline />
     </NoteSheet>
   );
 }

@@ -1,5 +1,5 @@
 import { useClient, useWrapWarnings } from '@shootday/client/react';
-import type { WrapWarning } from '@shootday/core';
+import { WRAP_TEXT, type WrapWarning } from '@shootday/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
@@ -75,11 +75,11 @@ export function Checklist(): ReactNode {
   const warnings = useWrapWarnings(useDay());
   return (
     <>
-      <SectionHeading title="Before you lock" />
+      <SectionHeading title={WRAP_TEXT.checklist} />
       {warnings.map((warning) => (
         <WarningRow key={warning.kind} warning={warning} />
       ))}
-      {warnings.length === 0 && <Row icon={CircleCheck} colour="green" title="Nothing is left open." />}
+      {warnings.length === 0 && <Row icon={CircleCheck} colour="green" title={WRAP_TEXT.nothingOpen} />}
     </>
   );
 }

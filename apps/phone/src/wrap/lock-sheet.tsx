@@ -1,6 +1,6 @@
 import { lockDay } from '@shootday/client';
 import { useClient, useReportReaders, useTask, useWorkspace, useWrapWarnings } from '@shootday/client/react';
-import { TypedRecipients, type Workspace, wrongDayNote } from '@shootday/core';
+import { TypedRecipients, type Workspace, WRAP_TEXT, wrongDayNote } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { Button, Callout, FormField, SectionHeading, Sheet, Stack, TickBox, useSchemaForm, useSheets } from '../kit';
 import { LocalMailNote } from '../members/local-mail-note';
@@ -41,14 +41,14 @@ function LockForm({ workspace }: { workspace: Workspace }): ReactNode {
     );
   return (
     <Sheet
-      title="Lock the day?"
+      title={WRAP_TEXT.lockQuestion}
       detail="It becomes read-only, and the wrap report goes out."
       footer={
         <>
           <Callout colour="red">{error}</Callout>
           <Button
             kind="solid"
-            label={warnings.length > 0 ? 'Lock anyway and send' : 'Lock and send'}
+            label={warnings.length > 0 ? WRAP_TEXT.lockAnyway : WRAP_TEXT.lockAndSend}
             busy={busy}
             onPress={lock}
           />
@@ -60,11 +60,11 @@ function LockForm({ workspace }: { workspace: Workspace }): ReactNode {
           <Callout colour="amber">{wrongDay}</Callout>
         </Stack>
       )}
-      {warnings.length > 0 && <SectionHeading title="The report will record" />}
+      {warnings.length > 0 && <SectionHeading title={WRAP_TEXT.warnings} />}
       {warnings.map((warning) => (
         <WarningRow key={warning.kind} warning={warning} />
       ))}
-      <SectionHeading title="Send the whole report to" />
+      <SectionHeading title={WRAP_TEXT.reportTo} />
       <Stack padded gap="m">
         <Callout>{note}</Callout>
         <Stack gap="none">
@@ -72,9 +72,9 @@ function LockForm({ workspace }: { workspace: Workspace }): ReactNode {
             <TickBox key={id} label={name} value={tickedIds.includes(id)} onChange={(ticked) => tick(id, ticked)} />
           ))}
         </Stack>
-        <FormField form={form} name="alsoTo" label="Also to" {...ADDRESSES} />
-        <FormField form={form} name="clientCopyTo" label="Client’s copy to" {...ADDRESSES} />
-        <FormField form={form} name="editorCopyTo" label="Editor’s copy to" {...ADDRESSES} />
+        <FormField form={form} name="alsoTo" label={WRAP_TEXT.alsoTo} {...ADDRESSES} />
+        <FormField form={form} name="clientCopyTo" label={WRAP_TEXT.clientCopyTo} {...ADDRESSES} />
+        <FormField form={form} name="editorCopyTo" label={WRAP_TEXT.editorCopyTo} {...ADDRESSES} />
         <Callout>
           Copies hold only the day’s times and shots. The client’s adds the changes that they pay for, and the editor’s
           the log of takes.

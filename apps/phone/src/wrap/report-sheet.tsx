@@ -1,5 +1,5 @@
 import { useClient, useWorkspace } from '@shootday/client/react';
-import { DELIVERY_LABELS, line, REPORT_COPY_LABELS, ReportCopy } from '@shootday/core';
+import { DELIVERY_LABELS, line, REPORT_COPY_LABELS, ReportCopy, WRAP_TEXT } from '@shootday/core';
 import { fileName, wrapReportPaperwork, wrapReportTitle } from '@shootday/documents';
 import FileText from 'lucide-react-native/icons/file-text';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -39,7 +39,7 @@ export function ReportSheet({ id }: { id?: string }): ReactNode {
   }
 
   return (
-    <Sheet title={report ? `Wrap report ${report.number}` : 'Preview the report'}>
+    <Sheet title={report ? WRAP_TEXT.report(report.number) : 'Preview the report'}>
       {ReportCopy.options.map((copy) => (
         <Row
           key={copy}
@@ -68,7 +68,7 @@ export function ReportSheet({ id }: { id?: string }): ReactNode {
             maySend &&
             !!reason && (
               <Button
-                label={`Send again to ${to}`}
+                label={WRAP_TEXT.sendAgain(to)}
                 icon={RotateCw}
                 iconOnly
                 kind="quiet"

@@ -8,6 +8,7 @@ import {
   latestReportsFirst,
   line,
   reportProgress,
+  WRAP_TEXT,
 } from '@shootday/core';
 import FileText from 'lucide-react-native/icons/file-text';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -29,7 +30,7 @@ function Locked(): ReactNode {
     <>
       <Row
         icon={Lock}
-        title="This day is locked."
+        title={WRAP_TEXT.locked}
         detail="It can be read, but not changed. A producer can reopen it on the web."
       />
       {length > 0 && (
@@ -49,10 +50,12 @@ function Controls(): ReactNode {
   const mayLock = useMay('shoot.lock');
   return (
     <>
-      {!mayLock && <Callout>A producer locks the day and sends the wrap report.</Callout>}
+      {!mayLock && <Callout>{WRAP_TEXT.whoLocks}</Callout>}
       <HStack>
         <Button grow={2} icon={FileText} label="Preview" onPress={() => open(<ReportSheet />)} />
-        {mayLock && <Button grow={3} kind="solid" icon={Lock} label="Lock day" onPress={() => open(<LockSheet />)} />}
+        {mayLock && (
+          <Button grow={3} kind="solid" icon={Lock} label={WRAP_TEXT.lock} onPress={() => open(<LockSheet />)} />
+        )}
       </HStack>
     </>
   );
@@ -88,13 +91,13 @@ export function WrapScreen(): ReactNode {
           <Row
             key={report.id}
             icon={FileText}
-            title={`Wrap report ${report.number}`}
+            title={WRAP_TEXT.report(report.number)}
             detail={line(`Locked ${clock(report.lockedAt)}`, reportProgress(report))}
             onPress={report.pdfKey ? () => open(<ReportSheet id={report.id} />) : undefined}
           />
         ))}
         <DayNotes />
-        <SectionHeading title="The day" />
+        <SectionHeading title={WRAP_TEXT.summary} />
         {facts.map(([name, value]) => (
           <Fact key={name} name={name} value={value === '' ? '–' : value} />
         ))}

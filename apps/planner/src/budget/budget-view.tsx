@@ -1,7 +1,15 @@
 import { Button, Group, Stack, Text } from '@mantine/core';
 import { confirmedBudget } from '@shootday/client';
 import { useLive } from '@shootday/client/react';
-import { type Budget, barShares, describePayers, formatMoney, STARTER_SETS, type StarterSet } from '@shootday/core';
+import {
+  BUDGET_TEXT,
+  type Budget,
+  barShares,
+  describePayers,
+  formatMoney,
+  STARTER_SETS,
+  type StarterSet,
+} from '@shootday/core';
 import type { CSSProperties, ReactNode } from 'react';
 import { Figures } from '../kit/figures';
 import { RecordList } from '../kit/record-list';
@@ -106,7 +114,7 @@ export function BudgetView(): ReactNode {
       </Section>
       <DraftList />
       {status === 'planned' && plan}
-      <Section title="By category">
+      <Section title={BUDGET_TEXT.byCategory}>
         <Categories budget={budget} />
       </Section>
       {status !== 'planned' && plan}

@@ -1,5 +1,12 @@
 import { Center, Flex, Loader, Text } from '@mantine/core';
-import { awaitsClient, type BudgetChange, type Decision, formatMoney, reversingAmount } from '@shootday/core';
+import {
+  awaitsClient,
+  BUDGET_TEXT,
+  type BudgetChange,
+  type Decision,
+  formatMoney,
+  reversingAmount,
+} from '@shootday/core';
 import { fileName, overageTitle } from '@shootday/documents';
 import type { ReactNode } from 'react';
 import { DownloadButton } from '../files/download-button';
@@ -20,7 +27,7 @@ function ClientLink({ id }: { id: string }): ReactNode {
       <Center>
         <QrCode url={answer.url} />
       </Center>
-      <Text size="sm">They see only this item, type their name, and agree or decline.</Text>
+      <Text size="sm">{BUDGET_TEXT.aboutClientLink}</Text>
       <LinkField label="Link" url={answer.url} />
     </>
   );
@@ -46,7 +53,7 @@ export function ChangeButtons({ change }: { change: BudgetChange }): ReactNode {
     <Flex gap={6} justify={{ sm: 'end' }} wrap={{ base: 'wrap', lg: 'nowrap' }} miw={150}>
       {receipt && (
         <DialogButton label="Receipt" title={reason}>
-          <StoredImage file={receipt} label="The receipt" style={{ width: '100%', minHeight: 200 }} />
+          <StoredImage file={receipt} label={BUDGET_TEXT.receipt} style={{ width: '100%', minHeight: 200 }} />
         </DialogButton>
       )}
       {change.payer === 'client' && (
@@ -58,7 +65,7 @@ export function ChangeButtons({ change }: { change: BudgetChange }): ReactNode {
         </DownloadButton>
       )}
       {mayAskClient && (
-        <DialogButton label="Ask the client" title="Ask the client to agree">
+        <DialogButton label={BUDGET_TEXT.askClient} title={BUDGET_TEXT.askClientToAgree}>
           <ClientLink id={id} />
         </DialogButton>
       )}
@@ -80,12 +87,10 @@ export function ChangeButtons({ change }: { change: BudgetChange }): ReactNode {
       {mayReverse && (
         <DialogButton
           {...asking('Reverse')}
-          confirm="Reverse the decision"
+          confirm={BUDGET_TEXT.reverse}
           onConfirm={() => dispatch('budgetChange.reverse', { id })}
         >
-          <Text>
-            The decision stays on record, and a linked change of {signed(reversingAmount(change))} puts it right.
-          </Text>
+          <Text>{BUDGET_TEXT.aboutReversing(signed(reversingAmount(change)))}</Text>
         </DialogButton>
       )}
     </Flex>

@@ -2,6 +2,7 @@ import { Badge } from '@mantine/core';
 import type { ConfirmedBudget } from '@shootday/client';
 import {
   agreementLabel,
+  BUDGET_TEXT,
   type BudgetChange,
   categoryName,
   correctionOf,
@@ -32,7 +33,7 @@ export function ChangeList({ budget: { changes, waiting } }: { budget: Confirmed
   const history = (change: BudgetChange): string =>
     line(
       categoryName(day, change),
-      `Asked by ${memberName(workspace, change.requestedBy)}, ${clock(change.requestedAt)}`,
+      BUDGET_TEXT.askedBy(memberName(workspace, change.requestedBy), clock(change.requestedAt)),
       change.decidedAt &&
         `${fieldLabel(change.status)} by ${memberName(workspace, change.decidedBy)}, ${clock(change.decidedAt)}`,
       correctionOf(day, change) && 'Reversed',
@@ -68,7 +69,7 @@ export function ChangeList({ budget: { changes, waiting } }: { budget: Confirmed
           width: '35%',
           cell: (change) => <TwoLines first={change.reason} second={history(change)} />,
         },
-        { head: 'Who pays', cell: payer },
+        { head: BUDGET_TEXT.payer, cell: payer },
         {
           head: 'Actions',
           line: 'last',

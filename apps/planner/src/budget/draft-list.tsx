@@ -1,5 +1,5 @@
 import { Button, Flex } from '@mantine/core';
-import { formatMoney, overageDrafts } from '@shootday/core';
+import { BUDGET_TEXT, formatMoney, overageDrafts } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { RecordList } from '../kit/record-list';
 import { Section } from '../kit/section';
@@ -22,7 +22,7 @@ export function DraftList(): ReactNode {
           {
             head: 'Estimate',
             right: true,
-            cell: ({ amount }) => (amount ? formatMoney(amount, day.shoot.currency) : 'Not priced'),
+            cell: ({ amount }) => (amount ? formatMoney(amount, day.shoot.currency) : BUDGET_TEXT.notPriced),
           },
           {
             head: 'Actions',

@@ -1,6 +1,7 @@
 import { Group, NativeSelect, SegmentedControl, TextInput } from '@mantine/core';
 import { useClient } from '@shootday/client/react';
 import {
+  BUDGET_TEXT,
   type ChangeDraft,
   categoryChoices,
   DIRECTION_LABELS,
@@ -38,10 +39,10 @@ export function RequestButton({ draft }: { draft?: ChangeDraft }): ReactNode {
   }
   return (
     <DialogButton
-      label={draft ? 'Submit' : 'Request a change'}
+      label={draft ? 'Submit' : BUDGET_TEXT.request}
       aria-label={draft && `Submit: ${draft.reason}`}
-      title="Request a change"
-      confirm="Send the request"
+      title={BUDGET_TEXT.request}
+      confirm={BUDGET_TEXT.sendRequest}
       onConfirm={request}
     >
       <SegmentedControl
@@ -49,7 +50,12 @@ export function RequestButton({ draft }: { draft?: ChangeDraft }): ReactNode {
         data={Object.entries(DIRECTION_LABELS).map(([value, label]) => ({ value, label }))}
         {...form.getInputProps('direction', { withError: false })}
       />
-      <TextInput label={`Amount in ${currency}`} inputMode="decimal" data-autofocus {...form.getInputProps('amount')} />
+      <TextInput
+        label={BUDGET_TEXT.amountIn(currency)}
+        inputMode="decimal"
+        data-autofocus
+        {...form.getInputProps('amount')}
+      />
       <TextInput label="Reason" {...form.getInputProps('reason')} />
       <Group grow align="start">
         <NativeSelect
@@ -61,13 +67,13 @@ export function RequestButton({ draft }: { draft?: ChangeDraft }): ReactNode {
           {...form.getInputProps('categoryId')}
         />
         <NativeSelect
-          label="Who pays"
+          label={BUDGET_TEXT.payer}
           data={PAYERS.map((value) => ({ value, label: PAYER_LABELS[value] }))}
           {...form.getInputProps('payer')}
         />
       </Group>
       <TextInput
-        label="Note on the payer"
+        label={BUDGET_TEXT.payerNote}
         description="The client never sees it."
         {...form.getInputProps('payerNote')}
       />

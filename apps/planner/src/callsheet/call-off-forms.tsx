@@ -1,5 +1,5 @@
 import { Button, Stack, Text, Textarea } from '@mantine/core';
-import { backOnOutlook, callOffOutlook, TypedCallOff } from '@shootday/core';
+import { backOnOutlook, CALLSHEET_TEXT, callOffOutlook, TypedCallOff } from '@shootday/core';
 import { type ReactNode, use } from 'react';
 import { useSchemaForm } from '../kit/form';
 import { LocalMailNote } from '../members/local-mail-note';
@@ -18,7 +18,13 @@ export function CallOffForm(): ReactNode {
       <Stack>
         <Text size="sm">{detail}</Text>
         <Warnings warnings={warnings} />
-        <Textarea label="Reason (optional)" autosize minRows={2} data-autofocus {...form.getInputProps('reason')} />
+        <Textarea
+          label={CALLSHEET_TEXT.callOffReason}
+          autosize
+          minRows={2}
+          data-autofocus
+          {...form.getInputProps('reason')}
+        />
         <LocalMailNote />
         <Button type="submit" ml="auto" color="red">
           {label}

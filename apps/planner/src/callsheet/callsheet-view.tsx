@@ -2,7 +2,16 @@ import { Box, Button, Flex, Group, Modal, Progress, SegmentedControl, Stack, Tex
 import { callsheetPdfUrl } from '@shootday/client';
 import { saveFile } from '@shootday/client/browser';
 import { useClient, useNow, useTask } from '@shootday/client/react';
-import { callsheetSummary, count, currentRevision, line, lunchCount, slipOffer } from '@shootday/core';
+import {
+  CALLSHEET_TEXT,
+  callsheetSummary,
+  count,
+  currentRevision,
+  line,
+  lunchCount,
+  PEOPLE_TEXT,
+  slipOffer,
+} from '@shootday/core';
 import { callsheetTitle, fileName } from '@shootday/documents';
 import ky from 'ky';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -55,16 +64,18 @@ export function CallsheetView(): ReactNode {
               value={100 * (progress ? progress.sent / progress.of : confirmed / (people.length || 1))}
             />
             <Text size="sm" c={latest && isDraft ? 'amber' : 'dimmed'}>
-              {line(detail, `Lunch for ${lunchCount(day)}`)}
+              {line(detail, PEOPLE_TEXT.lunchFor(lunchCount(day)))}
             </Text>
           </Stack>
           <Group gap="xs">
             <Button
               {...(offer ? { variant: 'outline', color: 'amber' } : { variant: 'default' })}
               disabled={closed || calledOff || people.length === 0}
-              onClick={() => show({ title: 'Move calls', content: <MoveCallsForm offer={offer} /> })}
+              onClick={() => show({ title: CALLSHEET_TEXT.moveCalls, content: <MoveCallsForm offer={offer} /> })}
             >
-              {offer ? `Move ${count(offer.bookingIds.length, 'call')} ${offer.minutes} min later?` : 'Move calls'}
+              {offer
+                ? `Move ${count(offer.bookingIds.length, 'call')} ${offer.minutes} min later?`
+                : CALLSHEET_TEXT.moveCalls}
             </Button>
             <Button
               variant="default"
@@ -72,20 +83,20 @@ export function CallsheetView(): ReactNode {
               onClick={() =>
                 show(
                   calledOff
-                    ? { title: 'Put the day back on', content: <BackOnForm /> }
-                    : { title: 'Call off the day', content: <CallOffForm /> },
+                    ? { title: CALLSHEET_TEXT.putDayBackOn, content: <BackOnForm /> }
+                    : { title: CALLSHEET_TEXT.callOff, content: <CallOffForm /> },
                 )
               }
             >
-              {calledOff ? 'Put back on' : 'Call off the day'}
+              {calledOff ? CALLSHEET_TEXT.putBackOn : CALLSHEET_TEXT.callOff}
             </Button>
             <PdfButton />
             <Button
               variant="default"
               disabled={closed || !latest}
-              onClick={() => show({ title: 'Remind unopened', content: <RemindForm /> })}
+              onClick={() => show({ title: CALLSHEET_TEXT.remind, content: <RemindForm /> })}
             >
-              Remind unopened
+              {CALLSHEET_TEXT.remind}
             </Button>
             {calledOff && reach.affected > 0 ? (
               <Button disabled={closed} onClick={() => act('callsheet.send', { to: 'affected' })}>

@@ -1,5 +1,12 @@
 import { Button, Group, Paper, Stack, Text, Textarea } from '@mantine/core';
-import { type Booking, describeReaders, messageOutlook, sentMessages, TypedMessage } from '@shootday/core';
+import {
+  type Booking,
+  CALLSHEET_TEXT,
+  describeReaders,
+  messageOutlook,
+  sentMessages,
+  TypedMessage,
+} from '@shootday/core';
 import type { ReactNode } from 'react';
 import { useSchemaForm } from '../kit/form';
 import { LocalMailNote } from '../members/local-mail-note';
@@ -18,7 +25,7 @@ export function MessageForm({ booking }: { booking: Booking }): ReactNode {
         <Textarea label="Message" autosize minRows={3} autoFocus {...form.getInputProps('message')} />
         <LocalMailNote />
         <Button type="submit" ml="auto">
-          Send the message
+          {CALLSHEET_TEXT.sendMessage}
         </Button>
       </Stack>
     </form>
@@ -34,7 +41,7 @@ export function MessageList(): ReactNode {
       <Group wrap="nowrap" justify="space-between" align="start">
         <Stack gap={0} miw={0}>
           <Text size="xs" c="dimmed">
-            Message to {describeReaders(day, bookingIds)}
+            {CALLSHEET_TEXT.messageTo(describeReaders(day, bookingIds))}
           </Text>
           <Text size="sm" style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>
             {text}

@@ -1,28 +1,18 @@
 import { Button, Checkbox, Group, NativeSelect, SegmentedControl, Stack, Text, TextInput } from '@mantine/core';
-import { useCallMove } from '@shootday/client/react';
-import {
-  type Booking,
-  count,
-  latestRevision,
-  moveCallsAndSend,
-  previewMove,
-  type SlipOffer,
-  TypedCallMove,
-} from '@shootday/core';
+import { useCallMove, type WhoseCalls } from '@shootday/client/react';
+import { CALLSHEET_TEXT, count, latestRevision, moveCallsAndSend, previewMove, TypedCallMove } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { useSchemaForm } from '../kit/form';
 import { LocalMailNote } from '../members/local-mail-note';
 import { useClock, useDay } from '../shoots/day-context';
 import { useActAndClose } from './dialog';
 
-export function MoveCallsForm({ only, offer }: { only?: Booking; offer?: SlipOffer }): ReactNode {
+export function MoveCallsForm(whose: WhoseCalls): ReactNode {
+  const { only, offer } = whose;
   const day = useDay();
   const clock = useClock();
   const actAndClose = useActAndClose();
-  const { groups, chosen, direction, withSchedule, bookingIds, wholeDay, choose, moveBy } = useCallMove(day, {
-    only,
-    offer,
-  });
+  const { groups, chosen, direction, withSchedule, bookingIds, wholeDay, choose, moveBy } = useCallMove(day, whose);
   const form = useSchemaForm(TypedCallMove, { minutes: String(offer?.minutes ?? 30) });
 
   const move = moveBy(TypedCallMove.safeParse(form.values).data?.minutes ?? 0);
@@ -30,13 +20,9 @@ export function MoveCallsForm({ only, offer }: { only?: Booking; offer?: SlipOff
 
   return (
     <Stack>
-      {offer && (
-        <Text size="sm">
-          The day has slipped, and {count(offer.bookingIds.length, 'person', 'people')} not yet in would only wait.
-        </Text>
-      )}
+      {offer && <Text size="sm">{CALLSHEET_TEXT.slipped(offer.bookingIds.length)}</Text>}
       <NativeSelect
-        label="Whose calls"
+        label={CALLSHEET_TEXT.whoseCalls}
         data={[
           ...(bookingIds.length === 0 ? [{ value: chosen, label: 'Nobody' }] : []),
           ...groups.map(({ key, label }) => ({ value: key, label })),
@@ -62,7 +48,7 @@ export function MoveCallsForm({ only, offer }: { only?: Booking; offer?: SlipOff
       </Group>
       {wholeDay && (
         <Checkbox
-          label="Move the schedule too. Wrap stays."
+          label={CALLSHEET_TEXT.moveSchedule}
           checked={withSchedule}
           onChange={({ target }) => choose({ withSchedule: target.checked })}
         />
@@ -76,11 +62,11 @@ export function MoveCallsForm({ only, offer }: { only?: Booking; offer?: SlipOff
           variant={sent ? 'default' : 'filled'}
           onClick={() => form.validate().hasErrors || actAndClose('callsheet.moveCalls', move)}
         >
-          {sent ? 'Move only' : `Move ${count(bookingIds.length, 'call')}`}
+          {sent ? CALLSHEET_TEXT.moveOnly : `Move ${count(bookingIds.length, 'call')}`}
         </Button>
         {sent && (
           <Button onClick={() => form.validate().hasErrors || moveCallsAndSend(actAndClose, move)}>
-            Move and send to {bookingIds.length}
+            {CALLSHEET_TEXT.moveAndSend(bookingIds.length)}
           </Button>
         )}
       </Group>

@@ -2,10 +2,12 @@ import { Button, Group, SimpleGrid, Stack, Text, TextInput } from '@mantine/core
 import { useCallLink } from '@shootday/client/react';
 import {
   CALL_STATUSES,
+  CALLSHEET_TEXT,
   type CallRecipient,
   Email,
   isMinor,
   line,
+  PEOPLE_TEXT,
   phoneLink,
   recipientOf,
   resendTo,
@@ -32,7 +34,7 @@ function Resend({ person: { booking, email = '' } }: { person: CallRecipient }):
       <Group align="start" gap="xs">
         <TextInput
           flex={{ base: '100%', xs: 1 }}
-          label={isMinor(booking) ? 'Guardian’s email' : 'Email'}
+          label={isMinor(booking) ? PEOPLE_TEXT.guardianEmail : 'Email'}
           {...form.getInputProps('email')}
         />
         <Button type="submit" mt={{ xs: 25 }} flex={{ base: 1, xs: 'none' }}>
@@ -56,7 +58,7 @@ export function RecipientForm({ id }: { id: string }): ReactNode {
   const show = use(DialogContext);
   const mayChange = useMay('callsheet.send');
   const booking = day.bookings.get(id);
-  if (!booking) return <Text>This person was removed from the day.</Text>;
+  if (!booking) return <Text>{PEOPLE_TEXT.removed}</Text>;
   const person = recipientOf(day, booking);
   const { status, affected, phone, email } = person;
   return (
@@ -74,22 +76,22 @@ export function RecipientForm({ id }: { id: string }): ReactNode {
         )}
         {mayChange && affected && !email && (
           <Button variant="default" onClick={() => act('callsheet.send', { to: [id] })}>
-            Get their link
+            {CALLSHEET_TEXT.getLink}
           </Button>
         )}
         {mayChange && !affected && status !== 'confirmed' && (
           <Button variant="default" onClick={() => actAndClose('callsheet.confirmByPhone', { id })}>
-            Mark confirmed by phone
+            {CALLSHEET_TEXT.confirmByPhone}
           </Button>
         )}
         {mayChange && (
           <Button
             variant="default"
             onClick={() =>
-              show({ title: `Message to ${booking.personName}`, content: <MessageForm booking={booking} /> })
+              show({ title: CALLSHEET_TEXT.messageTo(booking.personName), content: <MessageForm booking={booking} /> })
             }
           >
-            Write them a message
+            {CALLSHEET_TEXT.writeMessage}
           </Button>
         )}
         {mayChange && !day.shoot.calledOff && (
@@ -97,7 +99,7 @@ export function RecipientForm({ id }: { id: string }): ReactNode {
             variant="default"
             onClick={() => show({ title: 'Move a call', content: <MoveCallsForm only={booking} /> })}
           >
-            Move their call
+            {CALLSHEET_TEXT.moveTheirCall}
           </Button>
         )}
       </SimpleGrid>

@@ -4,6 +4,7 @@ import {
   type CallRecipient,
   filterRecipients,
   line,
+  PEOPLE_TEXT,
   type RecipientFilter,
   recipientCounts,
   searchable,
@@ -76,8 +77,8 @@ export function RecipientList({ people }: { people: readonly CallRecipient[] }):
         ))}
       </Group>
       <TextInput
-        aria-label="Search by name or role"
-        placeholder="Search by name or role"
+        aria-label={PEOPLE_TEXT.search}
+        placeholder={PEOPLE_TEXT.search}
         value={query}
         onChange={({ target }) => setQuery(target.value)}
       />
@@ -101,7 +102,7 @@ export function RecipientList({ people }: { people: readonly CallRecipient[] }):
       </Table>
       {shown.length === 0 && (
         <Text size="sm" c="dimmed" ta="center">
-          {people.length === 0 ? 'Nobody is booked yet. Add them under People.' : 'Nobody matches.'}
+          {people.length === 0 ? 'Nobody is booked yet. Add them under People.' : PEOPLE_TEXT.noMatch}
         </Text>
       )}
     </Stack>

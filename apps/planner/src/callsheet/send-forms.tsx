@@ -1,7 +1,15 @@
 import { Button, Group, SegmentedControl, Stack, Text, Textarea } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
 import { useCallsheetSending, useNow } from '@shootday/client/react';
-import { type Audience, audienceChoices, recipients, reminderOutlook, SECOND, sendLabel } from '@shootday/core';
+import {
+  type Audience,
+  audienceChoices,
+  CALLSHEET_TEXT,
+  recipients,
+  reminderOutlook,
+  SECOND,
+  sendLabel,
+} from '@shootday/core';
 import { type ReactNode, useState } from 'react';
 import { DeadlineWarnings } from '../deadlines/deadline-warnings';
 import { useFormKeeper } from '../kit/form';
@@ -28,10 +36,10 @@ export function SendForm(): ReactNode {
   }
   return (
     <Stack>
-      <Text size="sm">Each person gets their own call, the PDF and a calendar entry.</Text>
+      <Text size="sm">{CALLSHEET_TEXT.aboutSending}</Text>
       {choices && (
         <SegmentedControl
-          aria-label="Send to"
+          aria-label={CALLSHEET_TEXT.sendTo}
           value={to}
           onChange={(audience) => setTo(audience as Audience)}
           data={Object.entries(choices).map(([value, label]) => ({ value, label }))}
@@ -40,7 +48,7 @@ export function SendForm(): ReactNode {
       <CallsheetWarnings />
       <DeadlineWarnings />
       <Textarea
-        label="Message (optional)"
+        label={CALLSHEET_TEXT.message}
         description={readers}
         autosize
         minRows={2}
@@ -51,14 +59,14 @@ export function SendForm(): ReactNode {
         }}
       />
       <LocalMailNote />
-      {changedMeanwhile && <Problem>Someone has just changed the callsheet.</Problem>}
+      {changedMeanwhile && <Problem>{CALLSHEET_TEXT.changedMeanwhile}</Problem>}
       <Group justify="space-between">
         <Button variant="default" onClick={test}>
-          Send a test to me
+          {CALLSHEET_TEXT.sendTest}
         </Button>
         {changedMeanwhile ? (
           <Button variant="default" onClick={acceptChange}>
-            Go on with their change
+            {CALLSHEET_TEXT.acceptChange}
           </Button>
         ) : (
           <Button disabled={reach === 0} onClick={() => actAndClose('callsheet.send', args)}>

@@ -2,6 +2,7 @@ import { Button } from '@mantine/core';
 import { useLive, useNow } from '@shootday/client/react';
 import {
   blockTitle,
+  COVERAGE_TEXT,
   count,
   coverage,
   type Day,
@@ -87,7 +88,7 @@ export function BoardView(): ReactNode {
         </div>
         <section>
           <h2>{sceneLabel(scene)}</h2>
-          <p className="board-large">{current ? blockTitle(current.block) : 'Nothing is running'}</p>
+          <p className="board-large">{current ? blockTitle(current.block) : COVERAGE_TEXT.nothingRunning}</p>
           <p>{line(shooting?.label, shooting?.description)}</p>
           <p className="board-soft">{current && `${clock(current.start)} to ${clock(current.end)}`}</p>
           {coming.length > 0 && <h2>Next</h2>}

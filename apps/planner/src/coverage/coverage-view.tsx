@@ -11,6 +11,7 @@ import {
 import { Button, Flex, Group, Menu, Stack, Text, Title } from '@mantine/core';
 import { useNow, usePresence } from '@shootday/client/react';
 import {
+  COVERAGE_TEXT,
   count,
   coverage,
   describeAvailability,
@@ -95,7 +96,10 @@ export function CoverageView(): ReactNode {
       <Group justify="space-between">
         <div>
           <Title order={2}>
-            {line(`${whole.done} of ${whole.shots.length} done`, `${count(whole.mustGetsLeft, 'must-get')} left`)}
+            {line(
+              COVERAGE_TEXT.progress(whole.done, whole.shots.length),
+              `${count(whole.mustGetsLeft, 'must-get')} left`,
+            )}
           </Title>
           <Text size="sm" c="dimmed">
             {whole.shots.length > 0
@@ -109,7 +113,7 @@ export function CoverageView(): ReactNode {
               <Button variant="subtle" onClick={() => select(NONE)}>
                 Untick all
               </Button>
-              <MenuButton label={`Give ${count(selected.length, 'shot')} to`} variant="filled">
+              <MenuButton label={COVERAGE_TEXT.giveTo(count(selected.length, 'shot'))} variant="filled">
                 {lanes.map(({ shooterId, name }) => (
                   <Menu.Item key={shooterId ?? ''} onClick={() => give(selected, shooterId)}>
                     {name}

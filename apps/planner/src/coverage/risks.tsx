@@ -1,6 +1,6 @@
 import { Alert, Button, Group, Stack, Text } from '@mantine/core';
 import { useNow } from '@shootday/client/react';
-import { describeMustGetRisk, mustGetRisks } from '@shootday/core';
+import { COVERAGE_TEXT, describeMustGetRisk, mustGetRisks } from '@shootday/core';
 import { TriangleAlert } from 'lucide-react';
 import { type ReactNode, useMemo } from 'react';
 import { useLoadedWorkspace } from '../members/workspace-context';
@@ -22,7 +22,7 @@ export function Risks(): ReactNode {
       role="note"
       color="amber"
       py="xs"
-      icon={<TriangleAlert aria-label="Must-gets at risk" />}
+      icon={<TriangleAlert aria-label={COVERAGE_TEXT.risks} />}
       style={{ flexShrink: 0 }}
     >
       <Stack gap={4}>

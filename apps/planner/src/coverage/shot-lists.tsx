@@ -2,6 +2,7 @@ import { Button, Group, Modal, Stack, Table, Text, TextInput } from '@mantine/co
 import { useDisclosure } from '@mantine/hooks';
 import { useClient, useTask } from '@shootday/client/react';
 import {
+  COMMON_TEXT,
   count,
   line,
   listedScenes,
@@ -88,7 +89,7 @@ function ListRow({ list, onAdded }: { list: ShotListFields & { id?: string }; on
             </Button>
           )}
           <Button size="xs" disabled={!useMay('shot.add') || allPresent} onClick={add}>
-            {allPresent ? 'All here' : 'Add to the day'}
+            {allPresent ? 'All here' : COMMON_TEXT.addToDay}
           </Button>
         </Group>
       </Table.Td>

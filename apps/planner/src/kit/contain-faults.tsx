@@ -1,4 +1,5 @@
 import { Alert, Button, Stack } from '@mantine/core';
+import { COMMON_TEXT } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useLocation } from 'wouter';
@@ -8,7 +9,7 @@ function Fault({ error, resetErrorBoundary }: FallbackProps): ReactNode {
     <Alert m="lg" color="red" title="This page could not be shown. Your changes are safe.">
       <Stack align="start">
         {String(error)}
-        <Button onClick={resetErrorBoundary}>Try again</Button>
+        <Button onClick={resetErrorBoundary}>{COMMON_TEXT.tryAgain}</Button>
       </Stack>
     </Alert>
   );

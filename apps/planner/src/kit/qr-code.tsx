@@ -1,3 +1,4 @@
+import { COMMON_TEXT } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { renderSVG } from 'uqr';
 
@@ -5,7 +6,7 @@ export function QrCode({ url }: { url: string }): ReactNode {
   return (
     <img
       src={`data:image/svg+xml,${encodeURIComponent(renderSVG(url, { border: 4 }))}`}
-      alt={`QR code for ${url}`}
+      alt={COMMON_TEXT.qrCodeFor(url)}
       width={260}
       height={260}
     />

@@ -1,7 +1,7 @@
 import { Button, Menu, Text } from '@mantine/core';
 import { unsentCount } from '@shootday/client';
 import { useAccount, useClient, useLive, useWorkspace } from '@shootday/client/react';
-import { count, SIGN_IN_NEEDS_SIGNAL } from '@shootday/core';
+import { SIGN_IN_NEEDS_SIGNAL, SIGN_IN_TEXT } from '@shootday/core';
 import { ChevronDown } from 'lucide-react';
 import type { ReactNode } from 'react';
 
@@ -27,7 +27,7 @@ export function AccountMenu(): ReactNode {
           </Menu.Item>
         ))}
         <Menu.Item onClick={signOut}>
-          Sign out
+          {SIGN_IN_TEXT.signOut}
           {offline && (
             <Text size="xs" c="red">
               {SIGN_IN_NEEDS_SIGNAL}
@@ -35,8 +35,7 @@ export function AccountMenu(): ReactNode {
           )}
           {unsent > 0 && (
             <Text size="xs" c="red">
-              The server does not have {count(unsent, 'change')} of yours. This browser keeps them for your next
-              sign-in.
+              {SIGN_IN_TEXT.unsent(unsent, 'browser')}
             </Text>
           )}
         </Menu.Item>

@@ -2,6 +2,7 @@ import { Anchor, Button, Group, Menu, NativeSelect, Table, Text, TextInput } fro
 import { notifications } from '@mantine/notifications';
 import { useClient } from '@shootday/client/react';
 import {
+  COMMON_TEXT,
   fold,
   type Member,
   MemberFields,
@@ -82,7 +83,7 @@ function MemberRow({
           {editable && (
             <Menu position="bottom-end">
               <Menu.Target>
-                <Button variant="subtle" color="gray" px="xs" aria-label={`More for ${name}`}>
+                <Button variant="subtle" color="gray" px="xs" aria-label={COMMON_TEXT.moreFor(name)}>
                   <Ellipsis size={18} />
                 </Button>
               </Menu.Target>

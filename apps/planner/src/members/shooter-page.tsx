@@ -1,5 +1,6 @@
 import { Button } from '@mantine/core';
 import { useAccount } from '@shootday/client/react';
+import { SIGN_IN_TEXT } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { Doorstep } from '../kit/page';
 
@@ -10,7 +11,7 @@ export function ShooterPage(): ReactNode {
         Open the phone app
       </Button>
       <Button variant="subtle" onClick={useAccount().signOut}>
-        Sign out
+        {SIGN_IN_TEXT.signOut}
       </Button>
     </Doorstep>
   );

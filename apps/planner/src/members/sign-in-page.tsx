@@ -1,5 +1,6 @@
 import { Button, Stack, TextInput } from '@mantine/core';
 import { useAccount, useSignIn } from '@shootday/client/react';
+import { SIGN_IN_TEXT } from '@shootday/core';
 import { type ReactNode, type SubmitEvent, useState } from 'react';
 import { Doorstep } from '../kit/page';
 import { Problem } from '../kit/problem';
@@ -53,15 +54,15 @@ export function SignInPage(): ReactNode {
           )}
           <Problem>{flow.error ?? ended?.message}</Problem>
           <Button type="submit" loading={flow.busy}>
-            {link || askingCode ? 'Sign in' : 'Send me a code'}
+            {link || askingCode ? SIGN_IN_TEXT.signIn : SIGN_IN_TEXT.sendCode}
           </Button>
           {link ? (
             <Button variant="subtle" component="a" href="#code">
-              Use a code instead
+              {SIGN_IN_TEXT.codeInstead}
             </Button>
           ) : (
             <Button variant="subtle" onClick={() => flow.setAskingCode(!askingCode)}>
-              {askingCode ? 'Ask for another code' : 'I have a code'}
+              {askingCode ? SIGN_IN_TEXT.anotherCode : SIGN_IN_TEXT.haveCode}
             </Button>
           )}
           {askingCode && <LocalMailNote />}

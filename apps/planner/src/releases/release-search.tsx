@@ -1,6 +1,6 @@
 import { Anchor, Stack, Text, TextInput } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
-import { type FoundReleases, formatDate, line, releaseName, SECOND } from '@shootday/core';
+import { type FoundReleases, formatDate, line, RELEASE_TEXT, releaseName, SECOND } from '@shootday/core';
 import { Search } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { Link } from 'wouter';
@@ -22,7 +22,7 @@ export function ReleaseSearch(): ReactNode {
   return (
     <Stack>
       <TextInput
-        aria-label="Search releases"
+        aria-label={RELEASE_TEXT.search}
         placeholder="Search by name, contact, description or shoot"
         leftSection={<Search size={16} />}
         value={typed}

@@ -9,6 +9,7 @@ import {
   line,
   listedReleases,
   METHOD_LABELS,
+  RELEASE_TEXT,
   type Release,
   releaseDetail,
   releaseEmail,
@@ -37,9 +38,9 @@ function MailLinkButton({ wanted }: { wanted: Partial<Release> }): ReactNode {
   return (
     useMay('release.invite') && (
       <MailButton
-        label="Mail a link"
+        label={RELEASE_TEXT.mailLink}
         title={`Mail a link to ${releaseName(wanted)}`}
-        confirm="Send the link"
+        confirm={RELEASE_TEXT.sendLink}
         about={ABOUT_LINKS}
         address={wanted.invitedEmail ?? releaseEmail(wanted)}
         onSend={(email) =>
@@ -56,7 +57,7 @@ function MailCopyButton({ release }: { release: Release }): ReactNode {
     <MailButton
       label="Mail copy"
       title={`Mail a copy to ${releaseName(release)}`}
-      confirm="Send the copy"
+      confirm={RELEASE_TEXT.sendCopy}
       about={`${copyProgress(release, useClock())}. The release itself does not change.`}
       address={copyAddress(useDay(), release)}
       onSend={(email) => dispatch('release.sendCopy', { id: release.id, email })}
@@ -111,7 +112,7 @@ function UnsignedTalent(): ReactNode {
   if (talent.length === 0) return null;
   return (
     <Section
-      title="Talent with no release"
+      title={RELEASE_TEXT.unsignedTalent}
       actions={
         mayInvite &&
         reachable.length > 1 && (

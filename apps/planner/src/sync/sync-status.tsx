@@ -1,6 +1,7 @@
 import { Button, Group, Popover, Stack, Text } from '@mantine/core';
 import { mayApplyAgain, type NotApplied, syncBanner } from '@shootday/client';
 import { useClashes, useClient, useLive } from '@shootday/client/react';
+import { COMMON_TEXT } from '@shootday/core';
 import { type ReactNode, useSyncExternalStore } from 'react';
 import { unsavedTextsOf } from '../kit/unsaved-text';
 import { attempt } from './use-act';
@@ -26,7 +27,7 @@ function Refused({ entry }: { entry: NotApplied }): ReactNode {
       <Group gap="xs" mt={4}>
         {mayApplyAgain(entry) && (
           <Button size="compact-sm" onClick={() => attempt(() => client.applyAgain(entry))}>
-            Apply mine again
+            {COMMON_TEXT.applyAgain}
           </Button>
         )}
         <Button size="compact-sm" variant="default" onClick={() => client.dismiss(entry.key)}>

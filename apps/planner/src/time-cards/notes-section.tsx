@@ -1,6 +1,7 @@
 import { Button, NativeSelect, Textarea, TextInput } from '@mantine/core';
 import { useClient } from '@shootday/client/react';
 import {
+  DAY_NOTES_TEXT,
   DELAY_REASON_LABELS,
   delayTitle,
   INCIDENT_KIND_LABELS,
@@ -29,21 +30,21 @@ function NoteButtons(): ReactNode {
   return (
     <>
       <DialogButton
-        label="Note a delay"
-        title="Note a delay"
+        label={DAY_NOTES_TEXT.addDelay}
+        title={DAY_NOTES_TEXT.addDelay}
         confirm="Save the delay"
         onConfirm={() =>
           !delay.validate().hasErrors &&
           dispatch('delay.add', { ...delay.getTransformedValues(), id: client.newId() }).then(delay.reset)
         }
       >
-        <TextInput label="Minutes lost" data-autofocus {...delay.getInputProps('minutes')} />
+        <TextInput label={DAY_NOTES_TEXT.minutesLost} data-autofocus {...delay.getInputProps('minutes')} />
         <NativeSelect label="Reason" data={optionsOf(DELAY_REASON_LABELS)} {...delay.getInputProps('reason')} />
         <TextInput label="Note" {...delay.getInputProps('note')} />
       </DialogButton>
       <DialogButton
-        label="Note an incident"
-        title="Note an incident"
+        label={DAY_NOTES_TEXT.addIncident}
+        title={DAY_NOTES_TEXT.addIncident}
         confirm="Save the note"
         onConfirm={() =>
           !incident.validate().hasErrors &&
@@ -51,7 +52,13 @@ function NoteButtons(): ReactNode {
         }
       >
         <NativeSelect label="Kind" data={optionsOf(INCIDENT_KIND_LABELS)} {...incident.getInputProps('kind')} />
-        <Textarea label="What happened" autosize minRows={3} data-autofocus {...incident.getInputProps('note')} />
+        <Textarea
+          label={DAY_NOTES_TEXT.whatHappened}
+          autosize
+          minRows={3}
+          data-autofocus
+          {...incident.getInputProps('note')}
+        />
       </DialogButton>
     </>
   );
@@ -74,7 +81,7 @@ export function NotesSection(): ReactNode {
     })),
   ];
   return (
-    <Section title="Delays and incidents" actions={mayNote && <NoteButtons />}>
+    <Section title={DAY_NOTES_TEXT.title} actions={mayNote && <NoteButtons />}>
       <RecordList
         empty="None were noted."
         rows={sortBy(notes, ({ at }) => at)}

@@ -1,7 +1,7 @@
 import { Alert, Checkbox, Input, List, Stack, TextInput } from '@mantine/core';
 import { lockDay } from '@shootday/client';
 import { useClient, useReportReaders } from '@shootday/client/react';
-import { TypedRecipients, type WrapWarning, wrongDayNote } from '@shootday/core';
+import { TypedRecipients, WRAP_TEXT, type WrapWarning, wrongDayNote } from '@shootday/core';
 import { type ReactNode, useEffect } from 'react';
 import { DialogButton } from '../kit/dialog-button';
 import { useSchemaForm } from '../kit/form';
@@ -37,17 +37,17 @@ export function LockButton({ checklist }: { checklist: WrapWarning[] }): ReactNo
   }
   return (
     <DialogButton
-      label="Lock day"
+      label={WRAP_TEXT.lock}
       variant="filled"
       size="sm"
       disabled={checklist.some(({ weight }) => weight === 'blocks')}
-      title="Lock the day?"
-      confirm={warnings.length > 0 ? 'Lock anyway and send' : 'Lock and send'}
+      title={WRAP_TEXT.lockQuestion}
+      confirm={warnings.length > 0 ? WRAP_TEXT.lockAnyway : WRAP_TEXT.lockAndSend}
       onConfirm={lock}
     >
       {wrongDayNote(shoot) && <Alert color="amber">{wrongDayNote(shoot)}</Alert>}
       {warnings.length > 0 && (
-        <Alert color="amber" title="The report will record">
+        <Alert color="amber" title={WRAP_TEXT.warnings}>
           <List size="sm">
             {warnings.map(({ kind, message }) => (
               <List.Item key={kind}>{message}</List.Item>
@@ -57,9 +57,9 @@ export function LockButton({ checklist }: { checklist: WrapWarning[] }): ReactNo
       )}
       <Input.Wrapper
         role="group"
-        aria-label="Send the whole report to"
+        aria-label={WRAP_TEXT.reportTo}
         labelElement="div"
-        label="Send the whole report to"
+        label={WRAP_TEXT.reportTo}
         description={note}
       >
         <Stack gap={6} mt={6}>
@@ -74,17 +74,17 @@ export function LockButton({ checklist }: { checklist: WrapWarning[] }): ReactNo
         </Stack>
       </Input.Wrapper>
       <TextInput
-        label="Also to"
+        label={WRAP_TEXT.alsoTo}
         description="Email addresses, with commas between."
         {...form.getInputProps('alsoTo')}
       />
       <TextInput
-        label="Client’s copy to"
+        label={WRAP_TEXT.clientCopyTo}
         description="The day’s times and shots, and the changes that they pay for."
         {...form.getInputProps('clientCopyTo')}
       />
       <TextInput
-        label="Editor’s copy to"
+        label={WRAP_TEXT.editorCopyTo}
         description="The day’s times and shots, and the log of takes."
         {...form.getInputProps('editorCopyTo')}
       />

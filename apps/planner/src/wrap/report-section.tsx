@@ -10,6 +10,7 @@ import {
   ReportCopy,
   reportProgress,
   step,
+  WRAP_TEXT,
   type WrapReport,
 } from '@shootday/core';
 import { fileName, wrapReportTitle } from '@shootday/documents';
@@ -70,7 +71,7 @@ export function ReportSection({ report }: { report: WrapReport }): ReactNode {
   const maySend = useMay('wrapReport.send');
   return (
     <Section
-      title={`Wrap report ${report.number}`}
+      title={WRAP_TEXT.report(report.number)}
       about={line(
         `Locked ${clock(report.lockedAt)} by ${memberName(useLoadedWorkspace(), report.lockedBy)}`,
         reportProgress(report),
@@ -100,7 +101,7 @@ export function ReportSection({ report }: { report: WrapReport }): ReactNode {
                   <Button
                     size="xs"
                     variant="default"
-                    aria-label={`Send again to ${to}`}
+                    aria-label={WRAP_TEXT.sendAgain(to)}
                     onClick={() => act('wrapReport.send', { id: report.id, to, copy })}
                   >
                     Send again

@@ -1,7 +1,7 @@
 import { Anchor, Group, Stack, Text } from '@mantine/core';
 import { performOnServer } from '@shootday/client';
 import { useClient, useWrapWarnings } from '@shootday/client/react';
-import { daySummary, keyCounts, keyTimes, latestReportsFirst, step, type WrapWarning } from '@shootday/core';
+import { daySummary, keyCounts, keyTimes, latestReportsFirst, step, WRAP_TEXT, type WrapWarning } from '@shootday/core';
 import { Info, OctagonX, TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'wouter';
@@ -51,8 +51,8 @@ function Checklist(): ReactNode {
   const mayLock = useMay('shoot.lock');
   return (
     <Section
-      title="Before you lock"
-      about={mayLock ? undefined : 'A producer locks the day and sends the wrap report.'}
+      title={WRAP_TEXT.checklist}
+      about={mayLock ? undefined : WRAP_TEXT.whoLocks}
       actions={mayLock && <LockButton checklist={checklist} />}
     >
       {checklist.map((warning) => {
@@ -66,7 +66,7 @@ function Checklist(): ReactNode {
           </Group>
         );
       })}
-      {checklist.length === 0 && <Text c="green">Nothing is left open.</Text>}
+      {checklist.length === 0 && <Text c="green">{WRAP_TEXT.nothingOpen}</Text>}
       <Group gap="xs" mt="xs">
         <Text size="sm">Preview:</Text>
         <CopyButtons />
@@ -94,7 +94,7 @@ function Locked(): ReactNode {
   );
   return (
     <Section
-      title="This day is locked."
+      title={WRAP_TEXT.locked}
       about="It can be read, but not changed."
       actions={useMay('shoot.reopen') && reopen}
     />
@@ -112,7 +112,7 @@ export function WrapView(): ReactNode {
       {latestReportsFirst(day).map((report) => (
         <ReportSection key={report.id} report={report} />
       ))}
-      <Section title="The day">
+      <Section title={WRAP_TEXT.summary}>
         <Figures of={[...keyTimes(summary, clock), ...keyCounts(summary)]} />
       </Section>
       <ExportsSection />

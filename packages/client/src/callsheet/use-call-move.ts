@@ -2,6 +2,8 @@ import { type ArgsOf, type Booking, callGroups, type Day, mayMoveSchedule, type 
 import { useState } from 'react';
 import { useClient } from '../react/hooks';
 
+export type WhoseCalls = { only?: Booking; offer?: SlipOffer };
+
 interface Choices {
   /** A group's key. Its people follow the day, so someone who is booked or checks in meanwhile is treated rightly. */
   chosen: string;
@@ -18,8 +20,8 @@ export interface CallMove extends Choices {
   moveBy(minutes: number): ArgsOf<'callsheet.moveCalls'>;
 }
 
-/** Moving calls, without its look. */
-export function useCallMove(day: Day, whose: { only?: Booking; offer?: SlipOffer }): CallMove {
+/** The state of the form that moves calls, for both apps. */
+export function useCallMove(day: Day, whose: WhoseCalls): CallMove {
   const client = useClient();
   const groups = callGroups(day, client.now(), whose);
   const [choices, setChoices] = useState<Choices>({

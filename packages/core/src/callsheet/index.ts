@@ -12,6 +12,7 @@ export * from './personal-call';
 export * from './printed';
 export * from './recipients';
 export * from './revision';
+export * from './screen-text';
 export * from './send-request';
 export * from './sent-messages';
 export * from './slip';

@@ -1,5 +1,6 @@
 export * from './copy';
 export * from './release';
+export * from './screen-text';
 export * from './search';
 export * from './signature';
 export * from './signer';

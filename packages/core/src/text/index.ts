@@ -1,2 +1,3 @@
+export * from './screen-text';
 export * from './search';
 export * from './wording';

@@ -1,3 +1,4 @@
 export * from './delay';
 export * from './incident';
+export * from './screen-text';
 export * from './timesheet';

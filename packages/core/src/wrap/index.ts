@@ -5,6 +5,7 @@ export * from './held-action';
 export * from './lock-request';
 export * from './report-list';
 export * from './report-readers';
+export * from './screen-text';
 export * from './sent-back';
 export * from './warnings';
 export * from './wrap-report';

@@ -1,0 +1,18 @@
+export const WRAP_TEXT = {
+  summary: 'The day',
+  checklist: 'Before you lock',
+  nothingOpen: 'Nothing is left open.',
+  whoLocks: 'A producer locks the day and sends the wrap report.',
+  lock: 'Lock day',
+  lockQuestion: 'Lock the day?',
+  warnings: 'The report will record',
+  reportTo: 'Send the whole report to',
+  alsoTo: 'Also to',
+  clientCopyTo: 'Client’s copy to',
+  editorCopyTo: 'Editor’s copy to',
+  lockAndSend: 'Lock and send',
+  lockAnyway: 'Lock anyway and send',
+  locked: 'This day is locked.',
+  report: (number: number): string => `Wrap report ${number}`,
+  sendAgain: (address: string): string => `Send again to ${address}`,
+} as const;
