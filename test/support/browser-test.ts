@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
-import { test as base } from '@playwright/test';
+import { test as base, expect } from '@playwright/test';
 import { SERVER_TIME_HEADER, toMs } from '@shootday/core';
 import { spaceOutClicks } from '../../scripts/space-out-clicks';
 import { startSite } from './site';
 
-export { expect } from '@playwright/test';
+export { expect };
 
 // Neither device is in a shoot's time zone, so a time that is not set time shows up as wrong.
 export const PHONE = {
@@ -70,6 +70,7 @@ export const test = base.extend({
     async function open(who, path, options) {
       const localStorage = who ? [{ name: 'shootday.session', value: JSON.stringify(await site.session(who)) }] : [];
       const context = await browser.newContext({
+        reducedMotion: 'reduce',
         ...options,
         baseURL: site.url,
         storageState: { cookies: [], origins: [{ origin: site.url, localStorage }] },
@@ -83,6 +84,11 @@ export const test = base.extend({
       await context.addInitScript(spaceOutClicks);
       await context.addInitScript(hideServerTimeWhileMoving, SERVER_TIME_HEADER);
       const page = await context.newPage();
+      // A sheet closes once its change is saved. Every step and assertion first waits for that.
+      await page.addLocatorHandler(
+        page.locator('[role=dialog] :is(div, form)[aria-busy=true]').first(),
+        async () => {},
+      );
       await page.goto(path);
       return page;
     }
@@ -121,8 +127,10 @@ export function button(scope, name) {
   });
 }
 
-export function tap(scope, name) {
-  return button(scope, name).click();
+/** A click alone fails at once on two matches, though one may be on a screen that is just going. */
+export async function tap(scope, name) {
+  await expect(button(scope, name)).toHaveCount(1);
+  await button(scope, name).click();
 }
 
 /** Text that is on screen. The phone app keeps hidden screens in the page. */

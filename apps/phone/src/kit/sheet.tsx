@@ -18,7 +18,7 @@ export interface Sheets {
   closeAfter<Result>(work: Promise<Result>): Promise<Result>;
 }
 
-function sheetsShownBy(show: (sheet: ReactNode) => void): Sheets {
+function sheetsShownBy(show: (sheet: ReactNode) => void, setClosing: (closing: boolean) => void): Sheets {
   let opened = 0;
   return {
     open(sheet) {
@@ -28,7 +28,8 @@ function sheetsShownBy(show: (sheet: ReactNode) => void): Sheets {
     close: () => show(undefined),
     async closeAfter(work) {
       const before = opened;
-      const result = await work;
+      setClosing(true);
+      const result = await work.finally(() => setClosing(false));
       if (opened === before) show(undefined);
       return result;
     },
@@ -70,8 +71,9 @@ export function SheetHost({ children, pinned }: { children: ReactNode; pinned?: 
   const insets = useSafeAreaInsets();
   const tablet = useIsTablet();
   const [sheet, show] = useState<ReactNode>();
+  const [closing, setClosing] = useState(false);
   const [typing, setTyping] = useState(false);
-  const sheets = useMemo(() => ({ ...sheetsShownBy(show), setTyping }), []);
+  const sheets = useMemo(() => ({ ...sheetsShownBy(show, setClosing), setTyping }), []);
   const dismiss = (): void => void (typing || sheets.close());
   return (
     <SheetsContext value={sheets}>
@@ -88,6 +90,7 @@ export function SheetHost({ children, pinned }: { children: ReactNode; pinned?: 
           <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, tablet && styles.centred]}>
             <Press role="none" accessible={false} tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
             <View
+              aria-busy={closing}
               style={[
                 styles.panel,
                 { marginTop: insets.top + SPACE.xl },
@@ -135,7 +138,7 @@ export function Sheet({ title, detail, children, footer, warning }: SheetProps):
   const styles = useStyles();
   const { close } = useSheets();
   const failed = useToast()?.failed;
-  // Either would leave no room between a fixed head and the keyboard.
+  // Sideways or with large text, a fixed heading would leave no room above the keyboard.
   const headScrolls = useWindowShape() === 'sideways' || use(LargeText);
   const head = (
     <HStack style={styles.head}>

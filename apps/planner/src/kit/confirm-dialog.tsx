@@ -30,6 +30,7 @@ export function ConfirmDialog({
     <Modal {...modal} closeOnClickOutside={!confirm} onClose={close}>
       <form
         noValidate
+        aria-busy={busy}
         onSubmit={(event) => {
           event.preventDefault();
           void run(async () => (await onConfirm?.()) === false || onClose());

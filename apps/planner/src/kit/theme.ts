@@ -45,6 +45,7 @@ export const theme = createTheme({
       '#523200',
     ],
   },
+  respectReducedMotion: true,
   defaultRadius: 'sm',
   fontFamily: 'system-ui, sans-serif',
   headings: { sizes: { h1: { fontSize: '1.5rem' }, h2: { fontSize: '1.125rem' }, h3: { fontSize: '1rem' } } },
