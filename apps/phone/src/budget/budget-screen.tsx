@@ -13,7 +13,7 @@ import { NoBudget } from './no-budget';
 import { RequestChangeSheet } from './request-change-sheet';
 import { useBudget, useMoney } from './use-budget';
 
-// In characters, on the narrowest phone.
+// The longest amount, in characters, that fits the narrowest phone.
 const MAX_FIGURE_LENGTH = 12;
 const styles = StyleSheet.create({
   category: { paddingVertical: 10 },

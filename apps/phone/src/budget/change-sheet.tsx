@@ -95,7 +95,7 @@ function ChangeActions({ change }: { change: BudgetChange }): ReactNode {
   );
 }
 
-/** The code gives way to the answer when that arrives. */
+/** Shows the QR code until the client's answer arrives. */
 function AwaitingClient({ change }: { change: BudgetChange }): ReactNode {
   return useDay().clientAgreements.get(change.id) ? (
     <ChangeSheet id={change.id} />

@@ -36,7 +36,7 @@ import { UnsentMail } from './unsent-mail';
 
 const FOUND_BY_EYE = 10;
 
-/** The offer to follow a slip rides on a button that is always there, so the list never jumps. */
+/** The offer to move calls after a delay shows on an existing button, so that the list does not jump. */
 function Tools({ untold }: { untold: number }): ReactNode {
   const act = useAct();
   const { open } = useSheets();

@@ -36,7 +36,7 @@ export function CheckInScreen(): ReactNode {
   const { open } = useSheets();
   const mayChange = useMay('booking.add');
   const [query, setQuery] = useState('');
-  // Whoever a filter has shown stays until another is chosen, so that checking one person in never moves the next.
+  // People stay listed until the filter changes, so that checking one in does not move the next row.
   const [view, setView] = useState({ filter: 'all' as Filter, shown: new Set<string>() });
 
   const bookings = day.bookings.all();

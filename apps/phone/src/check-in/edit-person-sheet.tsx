@@ -27,7 +27,7 @@ export function EditPersonSheet({ booking }: { booking: Booking }): ReactNode {
     );
   }
   const save = form.handleSubmit((typed) =>
-    // An age under 18 would keep them a minor.
+    // Unticking Minor clears the age too, since an age under 18 would keep them a minor.
     saveChanged({ ...typed, age: isMinor(booking) && !typed.isMinor ? undefined : typed.age }, send),
   );
   return (

@@ -65,7 +65,7 @@ export function AllShots({
       }),
     [onSelect],
   );
-  // Halfway through the day, the morning's shots are not what anyone came for.
+  // The list opens at the current block, since earlier shots are mostly done.
   const current = wanted ? -1 : items.findIndex(({ id }) => id === currentBlockId);
   return (
     <>

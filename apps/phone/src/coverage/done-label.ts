@@ -1,7 +1,7 @@
 import type { Client } from '@shootday/client';
 import { type Shot, usualCredit } from '@shootday/core';
 
-/** Someone with a camera who ticks off another's shot takes the credit, and the button says so. */
+/** A shooter who ticks off another's shot takes the credit, so the label says so. */
 export function doneLabel(client: Client, shootId: string, shot: Shot): string {
   const [workspace, day] = [client.workspace(), client.day(shootId)];
   return workspace && day && usualCredit(workspace, day, client.actor.id, shot) !== shot.shooterId

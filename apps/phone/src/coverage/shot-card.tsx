@@ -23,7 +23,7 @@ const useStyles = themedStyles((theme) => ({
 interface ShotCardProps {
   open: OpenShot;
   scene?: string;
-  /** Taken in turn, it would come too late. */
+  /** In list order, the shooter would reach it after its last chance. */
   atRisk: boolean;
 }
 

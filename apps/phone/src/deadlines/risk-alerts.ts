@@ -3,7 +3,7 @@ import { type Day, deadlineText, describeRisk, nextShootDay, outlook } from '@sh
 import type { Alert } from '../schedule/alerts';
 import { deviceClock } from '../shoots/shoot-context';
 
-/** They are not scheduled ahead: a phone asleep in a pocket cannot know that the set has moved on. */
+/** These alerts are not scheduled ahead, since a sleeping phone would miss the changes that cancel them. */
 export function riskAlerts(client: Client, day: Day, now: number): Alert[] {
   const { shoot } = day;
   const nextDay = client.day(nextShootDay(client.shoots(), shoot)?.id ?? '');

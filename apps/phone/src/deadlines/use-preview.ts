@@ -15,7 +15,7 @@ import { useDay } from '../shoots/shoot-context';
 /** What a step would break or save, before it is taken. */
 export function usePreview(stepFor: (situation: Situation) => Step | undefined): Consequence | undefined {
   const seen = useSituation(useDay());
-  // A step is made afresh on each render, so it is known by its content.
+  // The step is a new object on each render, so it is compared by content.
   const stepJson = seen && JSON.stringify(stepFor(seen.situation));
   return useMemo(
     () => (seen && stepJson ? consequenceOf(seen.situation, JSON.parse(stepJson), seen.outlook) : undefined),
@@ -23,7 +23,7 @@ export function usePreview(stepFor: (situation: Situation) => Step | undefined):
   );
 }
 
-/** Puts a consequence on its button. */
+/** A button's note for what its tap would break or save. */
 export function noteOf(
   consequence: Consequence | undefined,
 ): Pick<ButtonProps, 'note' | 'spokenNote' | 'noteColour' | 'tall'> {
@@ -32,7 +32,7 @@ export function noteOf(
   return { tall: true, note: brief, spokenNote: full, noteColour: tone === 'neutral' ? 'soft' : TONE_COLOURS[tone] };
 }
 
-/** Today gains the same whichever day the shots go to. */
+/** A preview can assume the next day, since today gains the same time whichever day takes the shots. */
 export function carrying(shots: readonly Shot[]): (situation: Situation) => Step {
   return ({ nextDay }) =>
     step('batch', {

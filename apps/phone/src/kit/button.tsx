@@ -11,7 +11,7 @@ export interface ButtonProps {
   /** What a screen reader says, where the label alone would not do. */
   spoken?: string;
   onPress(): unknown;
-  /** `solid` is a screen's main action. `quiet` has no ground. */
+  /** `solid` is a screen's main action. `quiet` has no background. */
   kind?: 'solid' | 'plain' | 'quiet';
   colour?: Colour;
   icon?: Glyph;

@@ -43,7 +43,7 @@ export function FormField<Typed extends FieldValues, Checked>({
   return (
     <Field
       {...props}
-      // A refused form then moves to its first fault, which may be scrolled out of sight.
+      // This lets a refused form focus its first invalid field, which may be out of sight.
       ref={field.ref}
       value={field.value ?? ''}
       onChangeText={field.onChange}

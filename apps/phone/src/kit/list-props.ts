@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 export interface ListProps<Item> {
   items: readonly Item[];
-  /** Never a position: a button must not come to mean another record under a finger. */
+  /** The record's id. With an index, a row could switch records under a finger. */
   keyOf(item: Item): string;
   /** A phone reuses a row for another of the same kind. */
   kindOf?(item: Item): string;
   draw(item: Item, index: number): ReactElement;
-  /** The typed text that found the items. As it changes, a browser gives the rows new words, which is quicker. */
+  /** The search text. When it changes, the browser build reuses its rows, which is quicker than mounting new ones. */
   search?: string;
   /** The index of the row that is at the top when it opens. */
   opensAt?: number;

@@ -15,7 +15,7 @@ export function List<Item>({ items, keyOf, kindOf, draw, opensAt, header, footer
       getItemType={kindOf}
       renderItem={({ item, index }) => <PressSubject value={keyOf(item)}>{draw(item, index)}</PressSubject>}
       initialScrollIndex={opensAt || undefined}
-      // It steadies a list that opens below rows not yet measured, but would scroll away from the top of a search.
+      // Only for a list that opens part way down. It would scroll a search away from its first result.
       maintainVisibleContentPosition={{ disabled: !opensAt }}
       ListHeaderComponent={header}
       ListFooterComponent={footer}

@@ -29,7 +29,7 @@ function Slot<Item>({ item, id, index, draw, measure }: SlotProps<Item>): ReactN
 }
 const KeptSlot = memo(Slot) as typeof Slot;
 
-/** Keeps the same rows until few are left beyond the view, so that most frames of a scroll have nothing to paint. */
+/** Changes the range only when few spare rows are left, so that most frames of a scroll render nothing. */
 function steadyRange(): (range: Range) => number[] {
   let kept: number[] = [];
   return (range) => {
@@ -40,7 +40,7 @@ function steadyRange(): (range: Range) => number[] {
   };
 }
 
-/** Each search hands out the rows by place. A record then keeps its row until the next one, whatever a sync does. */
+/** Rows are keyed by position at each new search, so that they are reused. Between searches a key stays with its record. */
 function useRowKeys<Item>({ items, keyOf, search }: ListProps<Item>): (index: number) => string {
   // biome-ignore lint/correctness/useExhaustiveDependencies: items that change under one search must keep their rows
   const places = useMemo(
@@ -72,7 +72,7 @@ function Rows<Item>(props: RowsProps<Item>): ReactNode {
     estimateSize: () => USUAL_HEIGHT,
     overscan: ROWS_BEYOND_VIEW,
     rangeExtractor,
-    // The rows beyond the view give React until the next frame, so that it works between frames.
+    // Spare rows beyond the view cover the next frame, so React need not render synchronously.
     useFlushSync: false,
     scrollMargin: headerHeight,
     initialOffset: opensAt * USUAL_HEIGHT,

@@ -2,12 +2,12 @@ import { PressGuard } from '@shootday/client';
 import { createContext, type KeyboardEvent, type ReactNode, use, useRef } from 'react';
 import { type GestureResponderEvent, Pressable, type PressableProps, type ViewProps } from 'react-native';
 import { DIMMED, themedStyles } from './theme';
-import { useSteady } from './use-steady';
+import { useStableHandler } from './use-stable-handler';
 
 interface PressProps
   extends Pick<ViewProps, 'role' | 'style' | 'children' | 'aria-label' | 'aria-checked' | 'aria-selected'>,
     Pick<PressableProps, 'accessible' | 'tabIndex' | 'hitSlop'> {
-  /** How it shows that it is pressed. What has no ground of its own is shaded. */
+  /** How it shows that it is pressed. A control with no background is shaded. */
   pressed?: 'dimmed' | 'shaded';
   /** Names what it does, where that can change, as from Roll to Cut. */
   does?: string;
@@ -44,14 +44,14 @@ export function Press({ pressed: look, does, repeats, onPress, onLongPress, styl
   const touched = useRef<Handlers & { offer: string }>(undefined);
   const asTouched = (): Handlers | undefined => (touched.current?.offer === offer ? touched.current : undefined);
 
-  const touch = useSteady(() => {
+  const touch = useStableHandler(() => {
     touched.current = { offer, onPress, onLongPress };
   });
-  const release = useSteady(() => {
+  const release = useStableHandler(() => {
     touched.current = undefined;
   });
-  const hold = useSteady(() => asTouched()?.onLongPress?.());
-  const press = useSteady((event: GestureResponderEvent) => {
+  const hold = useStableHandler(() => asTouched()?.onLongPress?.());
+  const press = useStableHandler((event: GestureResponderEvent) => {
     // A browser sends a finger's click to whatever is under it as it lifts, which may never have been touched.
     const act = isByPointer(event) ? asTouched()?.onPress : onPress;
     const area = event.currentTarget.getBoundingClientRect();
@@ -59,7 +59,7 @@ export function Press({ pressed: look, does, repeats, onPress, onLongPress, styl
     if (act && guard.admits({ at: event.timeStamp, area, repeats: repeats ? offer : undefined })) act();
   });
   // In a browser, Space presses only a button by itself, and not a tick box, choice or tab.
-  const onKeyDown = useSteady((event: GestureResponderEvent & Pick<KeyboardEvent, 'key'>) => {
+  const onKeyDown = useStableHandler((event: GestureResponderEvent & Pick<KeyboardEvent, 'key'>) => {
     if (event.key !== ' ' || props.disabled || (props.role ?? 'button') === 'button') return;
     event.preventDefault();
     press(event);

@@ -43,7 +43,7 @@ const useStyles = themedStyles((theme) => ({
     paddingHorizontal: SPACE.l,
   },
   wrap: { flexWrap: 'wrap', alignContent: 'center', rowGap: SPACE.xs },
-  // What would leave the words less room than this goes on a line of its own.
+  // With large text, anything that would leave the title under two thirds of the row wraps to its own line.
   largeText: { flexGrow: 1, flexBasis: '66%' },
   controls: { flexDirection: 'row', gap: SPACE.xs, paddingRight: SPACE.s, marginLeft: -SPACE.s },
   heading: {

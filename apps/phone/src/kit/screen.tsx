@@ -45,7 +45,7 @@ export function Screen({ header, children, footer, underToast, toastOnTop }: Scr
   const shape = useWindowShape();
   const alone = shape === 'tablet' && !pane;
   const sideways = shape === 'sideways';
-  // Of two screens, the one at the side shows it, so that Undo is always in one place.
+  // With two panes, the side pane shows the toast, so that Undo is always in one place.
   const showsToast = useIsFocused() && pane !== 'main';
   return (
     <View style={[styles.screen, alone && styles.column, sideways && styles.sideways]}>

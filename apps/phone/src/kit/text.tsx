@@ -35,7 +35,7 @@ export interface TextProps extends NativeTextProps {
 
 /** How far text follows the system's text size. Controls that must share one screen lower it. */
 export const TextGrowth = createContext(1.8);
-/** For what stays in view while the rest scrolls, and must leave it room. */
+/** The limit for fixed bars, which must leave room for the content. */
 export const BAR_GROWTH = 1.3;
 export const LITTLE_GROWTH = 1.1;
 

@@ -38,7 +38,7 @@ export const DARK: Theme = {
   greenWash: '#0a2715',
 };
 
-/** The colours that mean something. Each has a wash to stand on. */
+/** The status colours. Each has a matching pale background. */
 export type Signal = 'accent' | 'red' | 'amber' | 'green';
 export type Colour = Signal | 'ink' | 'soft' | 'ground';
 

@@ -12,14 +12,14 @@ export interface ToastContent {
   buttons?: Pick<ButtonProps, 'label' | 'icon' | 'iconOnly' | 'onPress'>[];
 }
 
-interface Board {
+interface ToastStore {
   shown(): ToastContent | undefined;
   show(toast: ToastContent | undefined): void;
   subscribe(listener: () => void): () => void;
 }
 
 /** It is kept outside React, as the day is, so that a change and its toast are painted in the same frame. */
-function createBoard(): Board {
+function createToastStore(): ToastStore {
   const listeners = new Set<() => void>();
   let shown: ToastContent | undefined;
   return {
@@ -35,7 +35,7 @@ function createBoard(): Board {
   };
 }
 
-const BoardContext = createContext(createBoard());
+const ToastContext = createContext(createToastStore());
 
 function Announcer(): ReactNode {
   const toast = useToast();
@@ -50,21 +50,21 @@ function Announcer(): ReactNode {
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
-  const [board] = useState(createBoard);
+  const [store] = useState(createToastStore);
   return (
-    <BoardContext value={board}>
+    <ToastContext value={store}>
       <Announcer />
       {children}
-    </BoardContext>
+    </ToastContext>
   );
 }
 
-export function useShowToast(): Board['show'] {
-  return use(BoardContext).show;
+export function useShowToast(): ToastStore['show'] {
+  return use(ToastContext).show;
 }
 
 export function useToast(): ToastContent | undefined {
-  const { subscribe, shown } = use(BoardContext);
+  const { subscribe, shown } = use(ToastContext);
   return useSyncExternalStore(subscribe, shown);
 }
 

@@ -11,7 +11,7 @@ const LARGE_FONT_SCALE = 1.2;
 
 function windowShape(): WindowShape {
   const { width } = Dimensions.get('window');
-  // The window's height would not do, since a keyboard can take half of it.
+  // It does not use the window's height, since a keyboard can take half of that.
   const screen = Dimensions.get('screen');
   if (Math.min(screen.width, screen.height) < TABLET_SIDE) return width < TABLET_SIDE ? 'phone' : 'sideways';
   return width < TWO_PANES_WIDTH ? 'phone' : 'tablet';
@@ -33,7 +33,7 @@ export function useIsTablet(): boolean {
 /** The system's text is so large that lines must wrap, where they would otherwise be cut. */
 export const LargeText = createContext(false);
 
-/** Every row asks, so the window is watched once for all. */
+/** Every row needs this value, so one provider watches the window for all. */
 export function LargeTextProvider({ children }: { children: ReactNode }): ReactNode {
   const large = useSyncExternalStore(onResize, () => Dimensions.get('window').fontScale > LARGE_FONT_SCALE);
   return <LargeText value={large}>{children}</LargeText>;

@@ -11,7 +11,7 @@ const THIS_COMPUTER = /^https?:\/\/(localhost|127\.0\.0\.1)[:/]/;
 
 interface LinkCodeProps {
   ask(): Promise<{ url: string }>;
-  /** Another way, offered when there is no code to be had. */
+  /** What to offer when the server cannot give a code. */
   instead?: ReactNode;
 }
 

@@ -9,7 +9,7 @@ async function registerPushToken(client: Client): Promise<void> {
   if (token) await client.dispatch(step('member.setPushToken', { pushToken: token }));
 }
 
-/** They would otherwise read "not applied" for good. */
+/** Drops held changes that a producer has applied, which would otherwise stay under "Not applied". */
 async function forgetHeldChanges(client: Client, { shootId, at }: Notice): Promise<void> {
   for (const { key, status, action } of client.notApplied)
     if (status === 'held' && action.shootId === shootId && action.at <= at && !dismissalOf(client.notices(), action.id))

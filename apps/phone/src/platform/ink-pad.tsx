@@ -11,7 +11,7 @@ export function InkPad({ label, startsWith, onDrawing, onChange }: InkPadProps):
   const canvas = useRef<SignatureViewRef>(null);
   const [earlier] = useState(startsWith);
   return (
-    // The touch itself stops the scrolling: the web view's own word that a stroke began comes too late on Android.
+    // Scrolling stops on touch, since on Android the web view reports a stroke too late.
     <View
       aria-label={label}
       style={StyleSheet.absoluteFill}

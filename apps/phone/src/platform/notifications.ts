@@ -44,7 +44,7 @@ async function schedule(
 export const notifier: Notifier = {
   async permission() {
     const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    // From Android 13, a fresh install answers as one that has refused once does.
+    // From Android 13 a fresh install reports "denied", so the app remembers whether it has asked.
     return !granted && canAskAgain && !readPreference(ASKED) ? 'undetermined' : status;
   },
   async requestPermission() {

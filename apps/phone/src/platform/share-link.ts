@@ -1,6 +1,6 @@
 import { Share } from 'react-native';
 
-/** Resolves to whether the link was copied, for want of a share sheet. */
+/** Resolves to true if there was no share sheet and the link was copied instead. */
 export async function shareLink(url: string): Promise<boolean> {
   await Share.share({ message: url });
   return false;

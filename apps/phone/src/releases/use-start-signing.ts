@@ -35,7 +35,7 @@ export function useStartSigning(): (wanted: Wanted) => Promise<boolean> {
           step: 'details',
         });
       sheets.close();
-      // It may offer to undo the crew's last tap.
+      // The toast may offer Undo, which the signer must not reach.
       showToast(undefined);
       go('Signing', { releaseId: begun?.id ?? id });
     });

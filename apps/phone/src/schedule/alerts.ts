@@ -7,12 +7,12 @@ export interface Alert extends Message {
   dueAt: number;
 }
 
-/** An alert that the system has. Once its time has passed it has been given, and is never given again. */
-type Handed = Pick<Alert, 'id' | 'dueAt'>;
+/** An alert that was passed to the system. Once its time has passed it counts as shown, and is not shown again. */
+type ScheduledAlert = Pick<Alert, 'id' | 'dueAt'>;
 
 const BUCKET = 'alerts';
 const REMEMBERED_MS = 14 * DAY;
-// Out of the way of the tap that changed the day.
+// Alerts are updated a moment later, so that the work does not delay a tap.
 const DEBOUNCE_MS = 200;
 
 /** Gives staff each alert of their live shoots once, across restarts. One that is not yet due moves or goes as the day does. */
@@ -35,7 +35,7 @@ export function watchAlerts(
     const now = client.now();
     const alerts = wanted(now);
     if (!debouncing) wakeIn(Math.min(MINUTE, ...alerts.map(({ dueAt }) => dueAt - now).filter((delay) => delay > 0)));
-    const handed = await client.store.transact((tx) => tx.list<Handed>(BUCKET));
+    const handed = await client.store.transact((tx) => tx.list<ScheduledAlert>(BUCKET));
 
     for (const { id, dueAt } of handed) {
       const withdrawn = dueAt > now && !alerts.some((alert) => alert.id === id);
@@ -46,7 +46,9 @@ export function watchAlerts(
       const { id, dueAt } = alert;
       const before = handed.find((earlier) => earlier.id === id)?.dueAt;
       if (before === dueAt || (before !== undefined && before <= now) || (dueAt > now && !notifier.later)) continue;
-      await client.store.transact((tx) => tx.put(BUCKET, id, { id, dueAt: Math.max(dueAt, now) } satisfies Handed));
+      await client.store.transact((tx) =>
+        tx.put(BUCKET, id, { id, dueAt: Math.max(dueAt, now) } satisfies ScheduledAlert),
+      );
       await notifier.later?.cancel(id);
       await (dueAt > now ? notifier.later?.schedule(alert, dueAt - now) : notifier.raise(alert));
     }

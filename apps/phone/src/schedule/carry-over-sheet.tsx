@@ -18,7 +18,7 @@ import { useAct } from '../sync/use-act';
 
 interface CarryOverProps {
   shots: readonly Shot[];
-  /** What ends their block along with it. */
+  /** The step that ends their block in the same action. */
   leaving?: Step;
 }
 

@@ -100,7 +100,7 @@ export function useStartBlock(): (block: Block) => void {
   };
 }
 
-/** No question may stand before Roll, so the shots that it leaves behind are offered beside its Undo. */
+/** Roll must never wait for a question, so any unfinished shots that it leaves are offered in its toast. */
 export function useShotsLeftFollowUp(): (shot: Shot) => Parameters<Act>[2] {
   const client = useClient();
   const shootId = useShootId();

@@ -13,7 +13,7 @@ const useStyles = themedStyles((theme) => ({
   keeps: { flexShrink: 0 },
   shrinks: { flexShrink: 1 },
   headline: { lineHeight: 42, maxHeight: 46, flexShrink: 0 },
-  // On a narrow phone it takes two lines.
+  // It wraps to two lines on a narrow phone.
   unit: { flexShrink: 1, alignSelf: 'flex-end', lineHeight: 16, paddingBottom: 5 },
 }));
 

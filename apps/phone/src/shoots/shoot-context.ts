@@ -25,7 +25,7 @@ export function useDay(): Day {
   return useFromDay((day) => day);
 }
 
-/** Shows set time, in the device's 12- or 24-hour habit. */
+/** Shows set time, in the device's 12- or 24-hour format. */
 export function useClock(): (moment: Moment) => string {
   'use memo';
   const timeZone = useFromDay(({ shoot }) => shoot.timeZone);

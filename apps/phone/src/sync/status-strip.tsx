@@ -15,7 +15,7 @@ const useStyles = themedStyles((theme) => ({
 
 interface StatusStripProps {
   resting: string;
-  /** `resting` must not be missed. */
+  /** Shows `resting` as a warning. */
   warns?: boolean;
   clock?: string;
 }

@@ -43,7 +43,7 @@ export function useAct(): Act {
         showToast({ message: receipt.summary, buttons });
 
         const day = client.day(shootId);
-        // A phone with no motor has nothing to report.
+        // It rejects on a phone with no vibration motor, which is harmless.
         if (day && !openTake(day)) selectionAsync().catch(() => undefined);
       }),
     [client, shootId, sheets, showToast, attempt, undo],

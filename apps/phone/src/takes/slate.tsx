@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
 interface SlateProps {
   block: Block;
   shot: Shot | undefined;
-  /** The screen is short, so lesser lines give way. */
+  /** Hides the less important lines, on a short screen. */
   compact: boolean;
 }
 

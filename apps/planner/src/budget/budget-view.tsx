@@ -84,7 +84,7 @@ export function BudgetView(): ReactNode {
       Add the {STARTER_SETS[set].title} set
     </Button>
   ));
-  // Before the day it stands above the list that it feeds, which would push it down with each row typed.
+  // Before the day the plan comes first. Below the totals, it would be pushed down by each row typed.
   const plan = plans && (
     <Section
       key="plan"

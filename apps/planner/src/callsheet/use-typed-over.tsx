@@ -47,10 +47,10 @@ export function useTypedOver(): TypedOver {
   const client = useClient();
   const day = useDay();
   const [asking, setAsking] = useState<Asking>();
-  // A colleague's replacement must not draw this cursor on to the newcomer.
+  // The cursor follows only replacements made here, and not a colleague's.
   const [replacedHere] = useState(() => new Set<unknown>());
   const cancel = useRef<() => void>(undefined);
-  // Later changes wait their turn behind the question.
+  // Later edits queue behind an open question, so it is cancelled when the view closes.
   useEffect(() => () => cancel.current?.(), []);
 
   async function ask(question: TypedOverQuestion, others: number): Promise<Answer | undefined> {

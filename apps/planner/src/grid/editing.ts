@@ -5,7 +5,7 @@ import type { Cursor } from './cursor';
 import type { CellEdit, GridColumn, GridProps } from './grid-props';
 import { type Draft, type GridState, selectedTexts, type Update } from './state';
 
-/** Whatever changes cells without opening one throws a refusal, for the caller to show. */
+/** Methods that change cells without opening one throw a refusal, for the caller to show. */
 export interface Editing {
   draft: Draft | undefined;
   /** Opens the cell: with its text, or afresh with `typed`. A flag is ticked instead. */

@@ -23,7 +23,7 @@ export interface GridRowProps {
 }
 
 /** The button is held, and went down on a cell rather than on a row's number. */
-function isSweeping({ buttons, currentTarget }: MouseEvent): boolean {
+function isDragSelecting({ buttons, currentTarget }: MouseEvent): boolean {
   return buttons === 1 && Boolean(currentTarget.closest('tbody')?.querySelector('td:active'));
 }
 
@@ -45,7 +45,7 @@ export function GridRow({ grid, row, top, cursor, editing, drag, cellId, editor 
     const ticksTwice = column.look === 'flag' && clicks > 1;
     if (ticksTwice || (editor && again) || !editing.commit()) return;
     if (BY_TOUCH && again && currentTarget.closest('table:focus')) {
-      // The tap would go on to take the focus from the field that it opens.
+      // Otherwise the same tap would take the focus from the field that it opens.
       event.preventDefault();
       editing.open();
       return;
@@ -71,7 +71,7 @@ export function GridRow({ grid, row, top, cursor, editing, drag, cellId, editor 
       style={{ top }}
       data-landing={drag.landing === row || undefined}
       onMouseDown={inCell(press)}
-      onMouseOver={inCell((event, index) => isSweeping(event) && !editor && cursor.extend(row, index))}
+      onMouseOver={inCell((event, index) => isDragSelecting(event) && !editor && cursor.extend(row, index))}
       onDoubleClick={inCell((_event, _index, { look }) => !editor && look !== 'flag' && editing.open())}
       {...drag.target(row)}
     >

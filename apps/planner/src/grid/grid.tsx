@@ -20,8 +20,8 @@ import { keyHandler } from './keys';
 import { useGridState } from './use-grid-state';
 import { useRowDrag } from './use-row-drag';
 
-/** On a phone, any column fits beside the naming one. */
-const leastWidth = ({ width, naming }: GridColumn): string => `min(${width}px, ${naming ? 38 : 52}vw)`;
+/** Capped so that, on a phone, any column fits beside the pinned name column. */
+const minWidthOf = ({ width, naming }: GridColumn): string => `min(${width}px, ${naming ? 38 : 52}vw)`;
 
 /** A spreadsheet's way of working on cells of text. */
 export function Grid(props: GridProps): ReactNode {
@@ -94,9 +94,9 @@ export function Grid(props: GridProps): ReactNode {
   const sizes = {
     '--row': `${ROW_HEIGHT}px`,
     '--pinned': `calc(var(--number) + ${columns[0]?.width ?? 0}px)`,
-    '--width': `calc(var(--number) + ${columns.map(leastWidth).join(' + ')})`,
+    '--width': `calc(var(--number) + ${columns.map(minWidthOf).join(' + ')})`,
     '--columns': columns
-      .map((each) => (each.look ? leastWidth(each) : `minmax(${leastWidth(each)}, ${each.width}fr)`))
+      .map((each) => (each.look ? minWidthOf(each) : `minmax(${minWidthOf(each)}, ${each.width}fr)`))
       .join(' '),
   };
   return (

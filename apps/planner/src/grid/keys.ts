@@ -57,7 +57,7 @@ export function keyHandler(
   }
 
   function move([down, across]: [number, number], extend = false): void {
-    // The row that took a lost one's place is the next one down.
+    // If the cursor's row was removed, the next row is already at its index.
     const toRow = row + down - (lost && down > 0 ? 1 : 0);
     if (down === 0 && (lost || !extend)) cursor.goAcross(column + across);
     else if (extend) cursor.extend(toRow, column + across);

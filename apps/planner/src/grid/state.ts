@@ -60,7 +60,7 @@ function dueChange(props: GridProps, state: GridState): Partial<GridState> | und
   if (columns[0] && !columns.some(({ key }) => key === columnKey))
     return { columnKey: columns[0].key, selection: undefined, draft: undefined };
   if (index >= 0 && index !== state.lastIndex) return { lastIndex: index };
-  // The typist's own last change may still fill this cell, and that is no clash.
+  // The old values are noted only after this person's own saves finish, so that those are not taken for a conflict.
   if (draft && !draft.was && state.saving === 0) return { draft: { ...draft, was: selectedTexts(props, state) } };
   return undefined;
 }

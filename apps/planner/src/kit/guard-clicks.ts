@@ -14,6 +14,6 @@ export function guardClicks(): void {
     event.stopPropagation();
   }
   addEventListener('click', check, { capture: true });
-  // Enter after more typing submits something new.
+  // After more typing, a second Enter is a new submit and not a double click.
   addEventListener('beforeinput', () => guard.reset(), { capture: true });
 }

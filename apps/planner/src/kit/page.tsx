@@ -44,7 +44,7 @@ export function Page({ title, about, actions, children }: PageProps): ReactNode 
 }
 
 /** A page for someone who is not signed in yet. */
-export function Doorstep({ title, about, children }: Omit<PageProps, 'actions'>): ReactNode {
+export function SignedOutPage({ title, about, children }: Omit<PageProps, 'actions'>): ReactNode {
   return (
     <Stack component="main" maw={460} mx="auto" p="lg" pt="10vh">
       <img src="/app/icon.svg" alt="" width={48} height={48} />

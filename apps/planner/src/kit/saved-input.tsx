@@ -74,6 +74,6 @@ function Field({ label, labelHidden, recordId, value = '', multiline, onSave, ..
 export function SavedInput(props: SavedInputProps): ReactNode {
   const shootId = use(ShootIdContext);
   const disabled = useLive((client) => isClosed(client, shootId)) || Boolean(props.disabled);
-  // A new key leaves typed text behind, for the top of the page to show.
+  // When the record changes or locks, the field remounts, and its unsaved text shows at the top of the page.
   return <Field key={`${props.recordId} ${disabled}`} {...props} disabled={disabled} />;
 }

@@ -6,7 +6,7 @@ import countryToCurrency from 'country-to-currency';
 import type { ReactNode } from 'react';
 import { useLocation } from 'wouter';
 import { useSchemaForm } from '../kit/form';
-import { Doorstep } from '../kit/page';
+import { SignedOutPage } from '../kit/page';
 import { Problem } from '../kit/problem';
 import { CurrencySelect, PaperSelect, TimeZoneSelect } from '../kit/selects';
 import { useLinkPart } from './use-link-part';
@@ -33,7 +33,10 @@ export function SetUpPage(): ReactNode {
     navigate('/shoots', { replace: true });
   }
   return (
-    <Doorstep title="Create your workspace" about="You become its owner, signed in to the planner and the phone app.">
+    <SignedOutPage
+      title="Create your workspace"
+      about="You become its owner, signed in to the planner and the phone app."
+    >
       <form noValidate onSubmit={form.onSubmit((settings) => run(() => create(settings)))}>
         <Stack>
           <TextInput
@@ -62,6 +65,6 @@ export function SetUpPage(): ReactNode {
           </Button>
         </Stack>
       </form>
-    </Doorstep>
+    </SignedOutPage>
   );
 }

@@ -2,17 +2,20 @@ import { Button } from '@mantine/core';
 import { useAccount } from '@shootday/client/react';
 import { SIGN_IN_TEXT } from '@shootday/core';
 import type { ReactNode } from 'react';
-import { Doorstep } from '../kit/page';
+import { SignedOutPage } from '../kit/page';
 
 export function ShooterPage(): ReactNode {
   return (
-    <Doorstep title="Your shots are in the phone app" about="The planner is for producers and assistant directors.">
+    <SignedOutPage
+      title="Your shots are in the phone app"
+      about="The planner is for producers and assistant directors."
+    >
       <Button component="a" href="/app/">
         Open the phone app
       </Button>
       <Button variant="subtle" onClick={useAccount().signOut}>
         {SIGN_IN_TEXT.signOut}
       </Button>
-    </Doorstep>
+    </SignedOutPage>
   );
 }

@@ -2,7 +2,7 @@ import { Button, Stack, TextInput } from '@mantine/core';
 import { useAccount, useSignIn } from '@shootday/client/react';
 import { SIGN_IN_TEXT } from '@shootday/core';
 import { type ReactNode, type SubmitEvent, useState } from 'react';
-import { Doorstep } from '../kit/page';
+import { SignedOutPage } from '../kit/page';
 import { Problem } from '../kit/problem';
 import { LocalMailNote } from './local-mail-note';
 import { useLinkPart } from './use-link-part';
@@ -20,7 +20,7 @@ export function SignInPage(): ReactNode {
     else flow.sendCode();
   }
   return (
-    <Doorstep
+    <SignedOutPage
       title="Sign in to Shootday"
       about={
         link
@@ -68,6 +68,6 @@ export function SignInPage(): ReactNode {
           {askingCode && <LocalMailNote />}
         </Stack>
       </form>
-    </Doorstep>
+    </SignedOutPage>
   );
 }

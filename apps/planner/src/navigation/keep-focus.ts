@@ -1,14 +1,14 @@
 /** A control that had the focus. The browser keeps the range at its spot, whatever is removed around it. */
-interface Held {
+interface LastFocus {
   control: HTMLElement;
   spot: Range;
 }
 
 const LAYERS = '[role=dialog], [role=menu], body';
-// Never another control: a second Enter would press it, and a field would raise a phone's keyboard.
+// The focus goes to a container. A second Enter would press a button, and a field would raise a phone's keyboard.
 const PLACES = 'tr, section, [role=tabpanel], [role=dialog], header, main, :has(> [role=grid])';
 
-/** The row or section that came in a removed one's stead or is beside it, or else the one around the spot. */
+/** The container at or beside the place of a removed control, or else the one around it. */
 function placeAt({ startContainer, startOffset }: Range): HTMLElement | undefined {
   const { childNodes } = startContainer;
   const place = [
@@ -19,7 +19,7 @@ function placeAt({ startContainer, startOffset }: Range): HTMLElement | undefine
   return place?.querySelector<HTMLElement>(':scope > [role=grid]') ?? place;
 }
 
-function restore({ control, spot }: Held): void {
+function restore({ control, spot }: LastFocus): void {
   // A busy button is disabled only for a while, and then gets the focus back.
   if (control.isConnected && control.hasAttribute('data-loading')) return;
   const target = control.isConnected && !control.matches(':disabled') ? control : placeAt(spot);
@@ -29,15 +29,15 @@ function restore({ control, spot }: Held): void {
   if (target.matches(':focus-visible')) target.scrollIntoView({ block: 'nearest' });
 }
 
-function touches({ type, target, removedNodes }: MutationRecord, { control }: Held): boolean {
+function touches({ type, target, removedNodes }: MutationRecord, { control }: LastFocus): boolean {
   return (type === 'attributes' ? [target] : [...removedNodes]).some((node) => node.contains(control));
 }
 
 /** A browser drops the focus when its control is removed, moved or disabled. From now on it stays where the work was. */
 export function keepFocus(): void {
   // One for the page and one for each dialog or menu over it, the latest last.
-  const held = new Map<Element, Held>();
-  const latest = (): Held | undefined => [...held.values()].at(-1);
+  const held = new Map<Element, LastFocus>();
+  const latest = (): LastFocus | undefined => [...held.values()].at(-1);
 
   document.addEventListener('focusin', ({ target: control }) => {
     if (!(control instanceof HTMLElement)) return;

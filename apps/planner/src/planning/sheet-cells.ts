@@ -66,7 +66,7 @@ export function gridColumn(sheet: PlanSheet, column: Column): GridColumn {
   };
 }
 
-/** A value as this device shows it: money with its symbol, and times in its 12- or 24-hour habit. */
+/** A value as this device shows it: money with its symbol, and times in its 12- or 24-hour format. */
 export function shownText(column: Column, value: Value | undefined, currency: string): string {
   if (value !== undefined && column.type.look === 'money') return formatMoney(Number(value), currency);
   if (value && TWELVE_HOUR && column.type.look === 'clock') return shownClock(String(value));

@@ -6,7 +6,7 @@ import { TimeZoneSelect } from '../kit/selects';
 import { attempt, useDispatch, useMay } from '../sync/use-act';
 import { CurrencyField } from './currency-field';
 import { useDay } from './day-context';
-import { Filing } from './project-and-archive';
+import { ProjectAndArchive } from './project-and-archive';
 import { WrapInput } from './wrap-input';
 
 export function DetailsView(): ReactNode {
@@ -51,7 +51,7 @@ export function DetailsView(): ReactNode {
           />
         </Stack>
       </Fieldset>
-      <Filing />
+      <ProjectAndArchive />
     </Stack>
   );
 }

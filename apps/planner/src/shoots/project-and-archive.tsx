@@ -6,8 +6,8 @@ import { useAct, useMay } from '../sync/use-act';
 import { useDay } from './day-context';
 import { DeleteShootButton, RemoveShootButton } from './remove-button';
 
-/** Where a shoot is kept. A locked day can be filed too. */
-export function Filing(): ReactNode {
+/** These work on a locked day too. */
+export function ProjectAndArchive(): ReactNode {
   const day = useDay();
   const { shoot } = day;
   const { projects } = useLoadedWorkspace();

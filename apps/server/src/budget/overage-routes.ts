@@ -105,7 +105,7 @@ export function overageRoutes(app: App, services: Services): void {
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
         const state = { path, typedName: request.body.name, problem: error.message };
-        // An answer that was held, or that came second, is told by the page itself.
+        // The page itself explains an answer that was held or came second, so those need no error.
         if (error.code !== 'locked' && error.code !== 'exists')
           return sendPage(reply.code(REFUSAL_STATUS[error.code]), overagePage(workspace, day, change, state));
       }

@@ -43,7 +43,7 @@ export class CallRemoved extends Refusal {
   }
 }
 
-/** Whoever reads an address that was corrected may be a stranger, so their link ends before the next send. */
+/** The old address may be a stranger's, so its link stops working as soon as the address is corrected. */
 function wentToOldAddress(day: Day, { bookingId, sentAt, to }: CallsheetSend): boolean {
   const booking = day.bookings.get(bookingId);
   return booking !== undefined && sentAt !== undefined && (reachOf(day, booking).email ?? to) !== to;

@@ -92,7 +92,7 @@ export function guestRoutes(app: App, services: Services): void {
     },
     async (request, reply) => {
       const { workspaceLog, day, send, revision } = await openCall(services, request.params.token);
-      // They may never have been sent the sheet, which is then still a draft.
+      // A cancellation can be someone's first mail, and must not give them a draft of the sheet.
       if (send.call.off) throw new Refusal('expired', 'This call is cancelled, so it has no callsheet.');
       return sendFile(reply, await revisionPdf(services, workspaceLog, day.shoot, revision));
     },

@@ -69,8 +69,8 @@ function awaiting(day: Day, { sendId, mailId }: CallMail): CallsheetSend | undef
   return mailId === send?.waitingMail || mailId === send?.waitingReminder ? send : undefined;
 }
 
-/** While it waited, its address was corrected, or what it cancels was put back on. */
-function isOvertaken(day: Day, send: CallsheetSend): boolean {
+/** While the mail waited, its address was corrected or its cancellation was reversed. */
+function isObsolete(day: Day, send: CallsheetSend): boolean {
   const booking = day.bookings.get(send.bookingId);
   return isCancellationReversed(day, send) || (booking !== undefined && reachOf(day, booking).email !== send.to);
 }
@@ -101,7 +101,7 @@ export function mailCall(services: Services): JobHandler {
       if (removed && !send.call.off) throw new Refusal('blocked', 'They were taken off the day before it went.');
       if (day.shoot.sample && !services.localMail) throw new Refusal('blocked', 'A sample shoot sends no real mail.');
       const kind = mailId === send.waitingMail ? 'callsheet' : 'reminder';
-      if (isOvertaken(day, send) || (kind === 'reminder' && send.openedAt)) {
+      if (isObsolete(day, send) || (kind === 'reminder' && send.openedAt)) {
         await workspaceLog.perform(SYSTEM, step('callsheet.recordDelivery', { id, mailId, stopped: true }, shootId));
         return;
       }

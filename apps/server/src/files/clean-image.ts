@@ -21,7 +21,7 @@ export function imageTypeOf(bytes: Buffer): FileRef['contentType'] | undefined {
 }
 
 /** It throws if the process is killed for want of memory, which is no fault of the image. */
-async function shrinkApart(bytes: Buffer, builtDir: string): Promise<Buffer | undefined> {
+async function shrinkInOwnProcess(bytes: Buffer, builtDir: string): Promise<Buffer | undefined> {
   const options = { encoding: 'buffer', maxBuffer: Number.POSITIVE_INFINITY, timeout: 2 * MINUTE } as const;
   const running = promisify(execFile)(process.execPath, [join(builtDir, 'image-worker.js')], options);
   running.child.stdin?.on('error', () => undefined).end(bytes);
@@ -36,7 +36,7 @@ export async function cleanImage(bytes: Buffer, builtDir: string): Promise<Buffe
   if (!metadata) return undefined;
   const { format, width, height, exif, xmp, iptc, comments } = metadata;
   const clean = await (width * height > MAX_PIXELS_IN_PROCESS
-    ? largeTurns(shrinkApart, bytes, builtDir)
+    ? largeTurns(shrinkInOwnProcess, bytes, builtDir)
     : smallTurns(shrinkImage, bytes).catch(() => undefined));
   // A signature keeps its very bytes, so that the hash on the audit page can be checked against the file.
   const plain = format === 'png' && Math.max(width, height) <= MAX_SIDE && !exif && !xmp && !iptc && !comments;

@@ -25,7 +25,7 @@ export function createApp({ logLevel, publicUrl }: ServerOptions): App {
     logger: loggerOptions(logLevel),
     bodyLimit: SMALL_BODY_BYTES,
     requestTimeout: 5 * MINUTE,
-    // Without HTTPS there is no proxy in front, and a private address is somebody's phone.
+    // Without HTTPS there is no proxy, so a private address is a client and its forwarding headers are not trusted.
     trustProxy: publicUrl.startsWith('https:') ? 'loopback, uniquelocal' : 'loopback',
     routerOptions: { maxParamLength: 2000 },
     forceCloseConnections: 'idle',

@@ -10,8 +10,8 @@ export const SMALL_BODY_BYTES = 64 * 1024;
 const MAX_BYTES_IN_HAND = 384 * MEGABYTE;
 const MAX_BYTES_PER_SENDER = 96 * MEGABYTE;
 
-/** Large bodies wait outside the heap. This bounds them there, and keeps one sender from taking all the room. */
-function boundBytesInHand(app: App): void {
+/** Limits the bytes of request bodies held at once, in all and for each sender. */
+function limitBufferedBytes(app: App): void {
   const bySender = new Map<string, number>();
   let inAll = 0;
   function count(sender: string, bytes: number): void {
@@ -80,7 +80,7 @@ export function notJson(): Refusal {
 
 export function readBodies(app: App): void {
   app.removeAllContentTypeParsers();
-  boundBytesInHand(app);
+  limitBufferedBytes(app);
   parseJsonInTurn(app);
   parseForms(app);
 }

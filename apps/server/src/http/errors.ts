@@ -25,8 +25,8 @@ function asRefusal(
   if (error instanceof Refusal) return error;
   if (error.statusCode === 415 && method === 'POST') return notJson();
   if (error.statusCode === 413) {
-    const most = bodyLimit < MEGABYTE ? `${bodyLimit / 1024} kB` : `${bodyLimit / MEGABYTE} MB`;
-    return new Refusal('too_large', `That request is too large. It may be at most ${most}.`);
+    const max = bodyLimit < MEGABYTE ? `${bodyLimit / 1024} kB` : `${bodyLimit / MEGABYTE} MB`;
+    return new Refusal('too_large', `That request is too large. It may be at most ${max}.`);
   }
   return error.statusCode && error.statusCode < 500 ? new Refusal('invalid', error.message) : undefined;
 }

@@ -10,8 +10,8 @@ const MAX_KEY_LENGTH = 200;
 
 const [QUOTE, BACKSLASH, COMMA, COLON, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = Buffer.from('"\\,:[]{}');
 
-function refusePast(most: number, found: number, what: string): void {
-  if (found > most) throw new Refusal('too_large', `A request may have at most ${most.toLocaleString('en')} ${what}.`);
+function refusePast(max: number, found: number, what: string): void {
+  if (found > max) throw new Refusal('too_large', `A request may have at most ${max.toLocaleString('en')} ${what}.`);
 }
 
 /** Refuses JSON that would be garbled or costly to parse, and builds nothing. Its syntax is the parser's concern. */

@@ -23,7 +23,7 @@ export class JobLane {
       this.jobs.findOneAndUpdate(
         { ...due, ...filter },
         { $set: { dueAt: new Date(now + length) }, $inc: { attempts: 1 }, $unset: { failed: true } },
-        // A lease that is lost in a crash only lets the job be taken sooner.
+        // The lease is not journalled: if a crash loses it, the job is only retried sooner.
         { sort: LANE_ORDER, returnDocument: 'after', writeConcern: { w: 1, journal: false } },
       );
     return this.inTurn(async () => {

@@ -15,7 +15,7 @@ const ABOUT_THE_ACCOUNT = /sender|sending|submission|relay|authenticat|daily|hou
  * Whether the fault lies with this recipient or this message, so that trying again cannot help. Providers answer a
  * spent quota, a wrong password or a wrong sender with 5xx too, and that mail should wait until it is put right.
  */
-export function isLasting({ command, response = '', responseCode = 0 }: SmtpError): boolean {
+export function isPermanent({ command, response = '', responseCode = 0 }: SmtpError): boolean {
   if (responseCode < 550 || (command !== 'RCPT TO' && command !== 'DATA')) return false;
   if (ABOUT_THE_ACCOUNT.test(response.replace(/\S+@\S+/g, ''))) return false;
   const [, status] = /^\d{3}[ -](5\.[1-46-7]\.\d+)/.exec(response) ?? [];

@@ -1,7 +1,7 @@
 import { openThread } from '../thread';
 import type { Account } from './mail-worker';
 import { type Mailer, MailFailure } from './mailer';
-import { isLasting, type SmtpError } from './smtp-error';
+import { isPermanent, type SmtpError } from './smtp-error';
 
 // Microsoft 365 allows no more.
 const USUAL_CONNECTIONS = 3;
@@ -28,7 +28,7 @@ export function smtpMailer(
   return {
     connections,
     async send(mail) {
-      // Tasks that queue while the thread starts would be handed to it one at a time.
+      // Mail waits for the thread to start, since the pool would run tasks queued before that one at a time.
       starting ??= thread.run(undefined, { name: 'start' }).finally(() => {
         starting = undefined;
       });
@@ -36,7 +36,7 @@ export function smtpMailer(
       const error: SmtpError | undefined = await thread.run(mail, { name: 'send' });
       if (!error) return;
       const { code = 'unknown', response, message } = error;
-      throw new MailFailure(code, code === 'ETLS' && requireTls ? NO_TLS : (response ?? message), isLasting(error));
+      throw new MailFailure(code, code === 'ETLS' && requireTls ? NO_TLS : (response ?? message), isPermanent(error));
     },
     verify: () => thread.run(undefined, { name: 'verify' }),
     close: () => thread.destroy(),

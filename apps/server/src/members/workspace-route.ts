@@ -37,7 +37,7 @@ export function workspaceRoute(app: App, services: Services): void {
       await new SignIns(services).spendWorkspaceLink(link);
       const { email } = settings;
       const workspaceId = await createWorkspace(services, settings);
-      // The link's holder may type any address, so this sign-in opens the new workspace and no other.
+      // The typed address is unverified, so this sign-in opens only the new workspace.
       return openSession(services, { email, grants: pick(await grantsFor(services.database, email), [workspaceId]) });
     },
   );

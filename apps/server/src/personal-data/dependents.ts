@@ -2,7 +2,7 @@ import type { Delivery } from '@shootday/core';
 import type { Database, RecordDocument } from '../database/database';
 import type { StoredPart } from './stored-parts';
 
-/** What goes with a person unasked: messages sent to them alone, and their address among a report's readers. */
+/** Adds what is erased along with a person: messages sent to them alone, and their address among a report's readers. */
 export async function withDependents(
   database: Database,
   workspaceId: string,

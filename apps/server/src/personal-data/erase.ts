@@ -3,7 +3,7 @@ import { filesOf, groupBy, type PersonalRecord, Refusal, SYSTEM, step, toIso, wr
 import pLimit from 'p-limit';
 import { revisionPdfKey } from '../callsheet/callsheet-pdf';
 import type { Database } from '../database/database';
-import { barUpload } from '../files/uploads';
+import { blockUpload } from '../files/uploads';
 import { releasePdfKey, releasesHolding } from '../releases/release-files';
 import type { Services } from '../services';
 import type { WorkspaceLog } from '../sync/workspace-log';
@@ -27,7 +27,7 @@ async function eraseUploads(services: Services, workspaceId: string, parts: Stor
   const others = (await releasesHolding(services, workspaceId, ...files)).filter(({ id }) => !ids.has(id));
   const shared = new Set(others.flatMap(filesOf).map(({ sha256 }) => sha256));
   const own = files.filter(({ sha256 }) => !shared.has(sha256));
-  await eachFile(own, (file) => barUpload(services, workspaceId, file));
+  await eachFile(own, (file) => blockUpload(services, workspaceId, file));
 }
 
 /** A callsheet is printed again, without them, when it is next asked for. */

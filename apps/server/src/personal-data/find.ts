@@ -57,7 +57,7 @@ const nameIn = (document: RecordDocument): string => identifiersOf(document, NAM
 
 function withCaution(match: StoredPart, asGuardian: ReadonlySet<RecordDocument>): Match {
   const { collection, document, part } = match;
-  // A family shares a surname, and often an address.
+  // A search for a guardian often finds the child too, by their shared surname or address.
   if (!part && asGuardian.has(document)) return { ...match, caution: 'This is the child’s own record.' };
   if (collection === 'releases' && part === 'guardian' && document.status !== 'pending') {
     const caution = `They signed it for ${nameIn(document)}. Erasing it destroys that child’s release.`;

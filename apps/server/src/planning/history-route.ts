@@ -66,7 +66,7 @@ export function historyRoute(app: App, { database }: Services): void {
           version: { $lt: query.before ?? Number.MAX_SAFE_INTEGER },
           trace: { $exists: true },
           actorId: { $ne: SYSTEM.id },
-          // A signer can be erased, and must not live on here.
+          // Releases are left out, since they name signers who may be erased later.
           type: { $not: /^release/ },
         })
         .sort({ version: -1 })

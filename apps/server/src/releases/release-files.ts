@@ -20,7 +20,7 @@ export function releasesHolding({ database }: Services, workspaceId: string, ...
     .toArray();
 }
 
-/** A signing looks for its files after it commits, and a file looks for its signing after it is stored, so they always meet. */
+/** A signing checks for its files after it commits, and an upload for its signing after it is stored, so either may come first. */
 export async function resumeReleasesAwaiting(services: Services, workspaceId: string, file: FileRef): Promise<void> {
   const waiting = (await releasesHolding(services, workspaceId, file)).filter(({ pdfKey }) => !pdfKey);
   const at = toIso(services.clock());

@@ -2,7 +2,7 @@ import { type Budget, type BudgetChange, budgetOf, type Day } from '@shootday/co
 import type { Waiting } from '../sync/waiting';
 
 export interface ConfirmedBudget extends Budget {
-  /** What this device has done to a change that the server has yet to confirm, by the change's id. */
+  /** By change id, this device's requests and decisions that the server has yet to confirm. */
   waiting: ReadonlyMap<string, 'request' | 'decision'>;
 }
 

@@ -25,7 +25,7 @@ export interface CallsheetSending {
   args: ArgsOf<'callsheet.send'>;
 }
 
-/** Sending the callsheet, without its look. */
+/** The state of the form that sends the callsheet, for both apps. */
 export function useCallsheetSending(day: Day, typedMessage: string): CallsheetSending {
   const [summary, content] = useMemo(() => {
     const affected = addresseesOf(day, { to: 'affected' }).map(({ booking }) => booking.id);

@@ -7,7 +7,7 @@ export interface SituationView {
   outlook: Outlook;
 }
 
-// Every button with a preview asks for the same one.
+// Memoized, since every button with a preview needs the same result.
 let latest: SituationView | undefined;
 
 function situationViewOf(situation: Situation): SituationView {

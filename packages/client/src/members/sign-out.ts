@@ -1,4 +1,5 @@
 import { Refusal } from '@shootday/core';
+import pLimit from 'p-limit';
 import { Api } from '../api/api';
 import type { Platform } from '../react/platform';
 import type { Store } from '../store/store';
@@ -11,18 +12,16 @@ type Disk = Pick<Platform, 'openStore'>;
 type SignOut = { serverUrl: string; token: string };
 
 // A phone shares one connection between all who open a store, so one user's close would break the next.
-let lastUse: Promise<unknown> = Promise.resolve();
+const inTurn = pLimit(1);
 
 function withStore<Result>(disk: Disk, use: (store: Store) => Promise<Result>): Promise<Result> {
-  const result = lastUse.then(async () => {
+  return inTurn(async () => {
     const store = await disk.openStore(STORE);
     return use(store).finally(() => store.close());
   });
-  lastUse = result.catch(() => undefined);
-  return result;
 }
 
-/** Signing out needs no signal. What waits on the disk can end the sign-in, and do nothing else. */
+/** Signing out works offline. The stored token can only end that sign-in. */
 export function queueSignOut(disk: Disk, { serverUrl, signOutToken: token }: Session): Promise<void> {
   return withStore(disk, (store) =>
     store.transact((tx) => tx.put(BUCKET, `${serverUrl} ${token}`, { serverUrl, token })),

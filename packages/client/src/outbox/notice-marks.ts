@@ -13,7 +13,7 @@ const FRESH_FOR_MS = DAY;
 
 function isDue({ kind, at }: Notice, { raised, read }: Mark): boolean {
   if (raised === at || read === at) return false;
-  // While one notice of confirmations lies unread, further ones only update it.
+  // While a notice of confirmations is unread, further confirmations update it without a new alert.
   return kind !== 'callsheet_confirmed' || raised === undefined || (read !== undefined && read >= raised);
 }
 

@@ -4,6 +4,6 @@ import { useLive } from './hooks';
 
 /** Both people's texts, for a change that was refused because someone else had typed there. */
 export function useClashes(entry: NotApplied): Clash[] {
-  // As a string, so that an unchanged answer draws nothing again.
+  // It is read as a string, so that an equal result causes no render.
   return JSON.parse(useLive((client) => JSON.stringify(client.clashes(entry))));
 }

@@ -17,7 +17,7 @@ export interface SignInFlow {
   followLink(link: string): void;
 }
 
-/** Signing in, without its look. `serverUrl` may throw, to say what is wrong with a typed address. */
+/** The state of the sign-in form, for both apps. `serverUrl` may throw, to say what is wrong with a typed address. */
 export function useSignIn(app: 'phone' | 'planner', serverUrl: () => string, invitedEmail?: string): SignInFlow {
   const { enter, ended } = useAccount();
   const [email, setEmail] = useState(invitedEmail ?? ended?.session?.email ?? '');

@@ -3,7 +3,7 @@ import type { Client } from '../client';
 import { discardDrafts, loadDrafts, type SigningDraft } from './signing-drafts';
 
 /** Its person has signed some other way, or was removed or erased. */
-function isOvertaken(day: Day, { id, kind, bookingId, signerName, wasPending, signedBefore }: SigningDraft): boolean {
+function isObsolete(day: Day, { id, kind, bookingId, signerName, wasPending, signedBefore }: SigningDraft): boolean {
   const release = day.releases.get(id);
   if (release ? release.status !== 'pending' : wasPending) return true;
   const booking = day.bookings.get(bookingId);
@@ -24,7 +24,7 @@ function isSpent(client: Client, draft: SigningDraft): boolean {
   if (client.actor.role === 'shooter' || client.isGone(draft.shootId)) return true;
   return (
     (shoot !== undefined && client.now() > Math.max(linkExpiry(shoot), (draft.begunAt ?? 0) + DAY)) ||
-    (day !== undefined && isOvertaken(day, draft))
+    (day !== undefined && isObsolete(day, draft))
   );
 }
 

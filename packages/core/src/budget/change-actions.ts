@@ -61,7 +61,7 @@ export const withdrawBudgetChange = defineAction({
     if (day.clientAgreements.get(id))
       throw new Refusal('blocked', 'The client has answered it, so a producer must decide it.');
     day.budgetChanges.remove(id);
-    // Its id is spent, so the draft that it came from must not return.
+    // A request made from a delay has the delay's id, which cannot be used twice, so its draft is discarded too.
     if (day.delays.get(id)) day.delays.update(id, { notCharged: true });
   },
 });

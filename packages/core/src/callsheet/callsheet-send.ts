@@ -30,7 +30,7 @@ export const CallsheetSend = z.object({
   holdUp: ShortText.optional(),
   /** The id of the mail that failed or was held up. Its message still goes with a second try. */
   unsentMail: Id.optional(),
-  /** Its mail never went, because it was no longer true when its turn came. */
+  /** Its mail was not sent, because it was out of date when its turn came. */
   mailStopped: z.literal(true).optional(),
   sentAt: Instant.optional(),
   /** They were taken off the day, and the last mail says so. */

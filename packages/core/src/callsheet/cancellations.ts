@@ -10,7 +10,7 @@ export function isBookedAgain(day: Day, { to, personName }: CallsheetSend): bool
     .some((other) => reachOf(day, other).email === to && (!personName || fold(other.personName) === fold(personName)));
 }
 
-/** The calls that reached someone who was then taken off the day. */
+/** Calls that were sent to people who have since been removed from the day. */
 export function strandedCalls(day: Day): CallsheetSend[] {
   return day.callsheetSends
     .all()

@@ -44,7 +44,7 @@ export const recordDelivery = defineAction({
       return;
     }
     if (failure && day.bookings.get(bookingId)) tell('A callsheet did not go');
-    // They are on no list any more, where a failure would show in red.
+    // A removed person has no row to show the failure in, so staff get a notice.
     if (failure && call.off && !day.bookings.get(bookingId))
       notify(
         membersWith(workspace, STAFF).map((member) => member.id),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineCollection } from '../records/collection';
 import { Id, Instant, recordFields, ShortText } from '../records/fields';
 
-/** Words that went with a send. Only those it was sent to read it, until it is withdrawn. */
+/** A message that went with a send. Only its recipients see it, until it is withdrawn. */
 export const CallsheetMessage = z.object({
   ...recordFields,
   text: ShortText,

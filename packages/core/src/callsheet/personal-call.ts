@@ -17,7 +17,7 @@ function plannedCall(day: Day, { callTime, makeUpTime, onSetTime, locationId }: 
 
 export function callOf(day: Day, booking: Booking): Call {
   if (!day.shoot.calledOff) return plannedCall(day, booking);
-  // What is off is the call that they were sent, though the plan may have moved to its new date.
+  // A cancellation names the call that they were sent, even if the plan has moved to a new date.
   return { ...(sendOf(day, booking.id)?.call ?? plannedCall(day, booking)), off: true };
 }
 

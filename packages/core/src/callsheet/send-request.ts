@@ -19,7 +19,7 @@ export const SendRequest = z.object({
 });
 export type SendRequest = z.infer<typeof SendRequest>;
 
-/** Those who have these very words already. */
+/** Those who were already sent this exact message. */
 export function readersOf(day: Day, text: string): Set<string> {
   return new Set(day.callsheetMessages.where('text', text).flatMap(({ bookingIds }) => bookingIds));
 }

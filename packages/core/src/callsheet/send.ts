@@ -40,7 +40,7 @@ function issueRevision(day: MutableDay, context: ActionContext): CallsheetRevisi
 }
 
 /** What a new send keeps of the last one. */
-function carriedOver(last: CallsheetSend, { call, email }: CallRecipient): CallsheetSend {
+function keptFromLastSend(last: CallsheetSend, { call, email }: CallRecipient): CallsheetSend {
   const moved = !sameTimeAndPlace(last.call, call);
   const mayHaveGone = last.sentAt !== undefined || (last.waitingMail !== undefined && !last.holdUp);
   // Whoever reads the old address may have answered, and must not go on seeing the page.
@@ -65,7 +65,7 @@ function sendTo(day: MutableDay, person: CallRecipient, revision: number, contex
   const { booking, call, email, send: last } = person;
   const mailId = context.newId('mail');
   const { id } = day.callsheetSends.put({
-    ...(last ? carriedOver(last, person) : { id: context.newId(booking.id), sequence: 0, generation: 0 }),
+    ...(last ? keptFromLastSend(last, person) : { id: context.newId(booking.id), sequence: 0, generation: 0 }),
     bookingId: booking.id,
     personName: booking.personName,
     revision,
@@ -94,7 +94,7 @@ function cancelCall(day: MutableDay, last: CallsheetSend, { at, actor, newId, en
   enqueue(urgently(callMailJob), { shootId: day.shoot.id, sendId: last.id, mailId });
 }
 
-/** It shares its mail's id, by which that mail knows it from earlier messages. */
+/** The message takes its mail's id, so that the mail can tell it from earlier messages. */
 function addMessage(day: MutableDay, text: string, people: CallRecipient[], { at, actor, newId }: ActionContext): void {
   const readers = readersOf(day, text);
   if (people.length + readers.size === 0)
@@ -133,7 +133,7 @@ export const sendCallsheet = defineAction({
     for (const person of recipients(day))
       if (!person.affected && person.send?.waitingMail && person.send.holdUp && person.send.revision !== number)
         sendTo(day, person, number, context);
-    // The first mail prints the PDF. With none, it must still be printed before the next day's plan moves on.
+    // The first mail normally prints the revision's PDF. With no mail to send, a job prints it before the plan changes.
     if (people.length > 0 && people.every(({ email, call }) => !email && !call.off))
       context.enqueue(printRevisionJob, { shootId: day.shoot.id, number });
   },

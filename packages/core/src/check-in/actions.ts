@@ -29,7 +29,7 @@ export const checkIn = defineAction({
   describe: (day, { id }) => `Check in ${day.bookings.getEvenRemoved(id)?.personName ?? 'someone'}`,
   apply(day, { id }, context) {
     const { checkedInAt, checkedOutAt } = day.bookings.bringBack(id);
-    // Someone who arrives only now has not left.
+    // A check-out from before their first check-in was a mistake.
     if (!checkedInAt && checkedOutAt && checkedOutAt < context.at) day.bookings.update(id, { checkedOutAt: undefined });
     record(day, { bookingId: id, at: context.at }, context);
   },

@@ -28,7 +28,7 @@ export const removeShooter = defineAction({
       day.shots.update(shot.id, { shooterId: undefined });
     const { shoot } = day;
     day.shoots.update(shoot.id, { shooterIds: without(shoot.shooterIds, id) });
-    // Staff who put their camera down are still on the day.
+    // Only a shooter loses their booking. Staff who stop shooting still work that day.
     if (!keepBooking && workspace.members.get(id)?.role === 'shooter')
       for (const booking of bookingsOf(workspace, day, id)) run({ type: 'booking.remove', args: { id: booking.id } });
   },

@@ -16,7 +16,7 @@ export interface OpenShot {
   length: number;
   /** Its last chance is only its block's end, and that block is still running. */
   stillOn: boolean;
-  /** Its moment is long gone, so it is no longer work that stands in the way of the rest. */
+  /** Its time is long past, so it no longer delays the shooter's other shots. */
   leftBehind: boolean;
 }
 

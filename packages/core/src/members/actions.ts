@@ -134,7 +134,7 @@ export const signOutMember = defineWorkspaceAction({
   apply: (workspace, { id }) => endEverySignIn(workspace, id),
 });
 
-// None may be forgotten, so past this many the member starts a new generation.
+// An ended sign-in must never be dropped from the list, so past this many the member is signed out everywhere.
 const MAX_ENDED_SIGN_INS = 2000;
 
 export const endSignIn = defineWorkspaceAction({

@@ -45,7 +45,7 @@ export const notices = defineCollection({
   serverOnly: ['subjects'],
 });
 
-/** The word that a held action will never be applied. */
+/** The notice that a held action was dismissed. */
 export function dismissalOf(outbox: readonly Notice[], actionId: string): Notice | undefined {
   return outbox.find(({ kind, subjectId }) => kind === 'held_change_dismissed' && subjectId === actionId);
 }

@@ -2,7 +2,7 @@ import type { Actor } from '../actions/context';
 import { deriveId } from '../records/ids';
 import type { Notice, NoticeContent } from './notice';
 
-/** Nobody is told of their own doing. */
+/** The actor gets no notice of their own action. */
 export function noticesFor(
   memberIds: readonly string[],
   { replaces, ...content }: NoticeContent,

@@ -24,7 +24,7 @@ type Wanted = z.infer<typeof Wanted>;
 
 function addPending(day: MutableDay, wanted: Wanted, at: string): Release {
   if (wanted.bookingId) day.bookings.require(wanted.bookingId);
-  // A take that was undone meanwhile does not take the note of who was seen with it.
+  // An unknown take is refused. One that was undone is accepted, since the person was still on camera.
   if (wanted.takeId && !day.takes.getEvenRemoved(wanted.takeId)) day.takes.require(wanted.takeId);
   return day.releases.add({
     ...wanted,

@@ -97,7 +97,7 @@ export const attachReleasePdf = defineAction({
   },
 });
 
-/** The signature that arrived is none, and a release without one is pending. */
+/** An empty or unreadable signature puts the release back to pending. */
 export const rejectSignature = defineAction({
   ...JOB_RESULT,
   type: 'release.rejectSignature',

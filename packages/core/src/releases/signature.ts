@@ -13,7 +13,7 @@ export function signatureProblem(pixels: Pixels | undefined): string | undefined
   let ink = 0;
   for (let pixel = 0, at = 0; pixel < width * height; pixel++, at += channels) {
     const opacity = channels % 2 === 0 ? (data[at + channels - 1] ?? 0) : 255;
-    // Green stands for brightness: it is most of what the eye sees.
+    // The green channel is a good enough measure of brightness.
     const brightness = data[channels > 2 ? at + 1 : at] ?? 255;
     if ((255 - brightness) * opacity < INK_DARKNESS * 255 * 255) continue;
     ink += 1;

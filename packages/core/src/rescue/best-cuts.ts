@@ -14,8 +14,8 @@ interface Search {
 const least = <T>(items: readonly T[], compare: (a: T, b: T) => number): T =>
   items.reduce((best, item) => (compare(item, best) < 0 ? item : best));
 
-/** Paths that differ in nothing but their end and their score, and so can be compared. */
-function strandsOf(paths: readonly Path[]): Path[][] {
+/** Groups the paths that differ only in their end and score, since only those can be compared. */
+function comparableGroups(paths: readonly Path[]): Path[][] {
   return [
     ...groupBy(paths, ({ mealEnd, charged }) => (charged ? JSON.stringify([mealEnd, charged]) : mealEnd)).values(),
   ];
@@ -120,13 +120,13 @@ export function bestCuts(
   for (const stage of stages) {
     // A struck block may start at another time, and keeps nobody waiting.
     const kinds = [...groupBy(stage.shortenings, ({ struck }) => struck).values()];
-    strands = strandsOf(
+    strands = comparableGroups(
       strands.flatMap((strand) => kinds.flatMap((shortenings) => cross(strand, stage, shortenings, minute))),
     );
     // Ending earlier is no gain where it would bring a meal forward, and with it the time by which the next is due.
     const mealAhead = stages.some(({ isMeal, place }) => isMeal && place > stage.place);
     if (!mealAhead) strands = strands.map(frontier);
-    if (strands.length > 1) strands = strandsOf(contenders(strands.flat(), search, stage.place));
+    if (strands.length > 1) strands = comparableGroups(contenders(strands.flat(), search, stage.place));
   }
 
   const cuts: Cut[] = [];

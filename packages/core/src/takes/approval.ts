@@ -16,7 +16,7 @@ export function finishIfInTheCan(day: MutableDay, take: Take, context: ActionCon
   if (take.approved && take.cutAt) completeShot(day, day.shots.require(take.shotId), context, { byApproval: true });
 }
 
-/** The tick that an approval gave goes with it, and so does the "Next shot" with which its author moved on. */
+/** Cancels the tick that the approval gave, and its author's "Next shot" tick after it. */
 export function withdrawApproval(day: MutableDay, shotId: string, context: ActionContext): void {
   const ticks = ticksOf(day, shotId);
   const approval = ticks.find(({ byApproval }) => byApproval);

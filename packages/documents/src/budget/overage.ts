@@ -31,7 +31,7 @@ export function overageTitle(shoot: Shoot, change: BudgetChange): string {
 }
 
 /** Once the client has answered, the words and the amount are those that they saw. */
-function dealOf({ settings }: Workspace, day: Day, change: BudgetChange): { words: string; amount: string } {
+function overageAsShown({ settings }: Workspace, day: Day, change: BudgetChange): { words: string; amount: string } {
   const {
     words = overageText(settings.name, day.shoot, change),
     amount = change.amount,
@@ -52,7 +52,7 @@ export interface OveragePageState {
 /** The client sees this one item, and nothing else of the budget. */
 export function overagePage(workspace: Workspace, day: Day, change: BudgetChange, state: OveragePageState): string {
   const { shoot } = day;
-  const { words, amount } = dealOf(workspace, day, change);
+  const { words, amount } = overageAsShown(workspace, day, change);
   const agreement = day.clientAgreements.get(change.id);
   // The disabled first button keeps Enter in the name field from agreeing.
   let ending: Content = html`<form method="post"><input type="hidden" name="words" value="${words}"><button disabled hidden></button><label for="name">Your full name</label><input id="name" name="name" required autocomplete="name" maxlength="200" value="${state.typedName}">${state.problem && html`<p class="error" role="alert">${state.problem}</p>`}<button name="answer" value="agreed">I agree</button><button name="answer" value="declined" class="quiet">Decline</button></form><h2>What is kept</h2><p class="soft">Your name and answer, these words, the time, and your network address and browser.</p>`;
@@ -71,7 +71,7 @@ export function overagePaperwork(workspace: Workspace, day: Day, change: BudgetC
   const { settings } = workspace;
   const { shoot } = day;
   const when = paperMoment(settings, shoot);
-  const { words, amount } = dealOf(workspace, day, change);
+  const { words, amount } = overageAsShown(workspace, day, change);
   const agreement = day.clientAgreements.get(change.id);
   const approval =
     change.status === 'approved' &&

@@ -60,7 +60,7 @@ export function fileName(title: string, extension: string): string {
   }.${extension}`;
 }
 
-/** Set time, in the workspace's 12- or 24-hour habit. Blank where there is no time. */
+/** Set time, in the workspace's 12- or 24-hour format. Blank where there is no time. */
 export function paperClock(settings: WorkspaceSettings, shoot: Shoot): (moment: Moment | undefined) => string {
   return (moment) => (moment === undefined ? '' : clockIn(moment, shoot.timeZone, settings.twelveHour));
 }

@@ -13,7 +13,7 @@ function dateText(date: Date, isAmongTimes: boolean): string {
 
 /** With the zeros that a format such as "000" or "0.00" adds. It is never rounded to fit. */
 function numberText(number: number, format?: string): string {
-  // Excel shows 15 digits, and keeps binary dust beyond them.
+  // Excel shows 15 digits, and stores rounding noise beyond them.
   const text = String(Number(number.toPrecision(15)));
   if (!format || !/^[\d.]+$/.test(text)) return text;
   const [[whole = '', fraction = ''], [before = '', after = '']] = [text.split('.'), format.split('.')];

@@ -42,7 +42,7 @@ export function askAboutGarbledText(sheet: Worksheet): void {
     if (mend(example.text) === example.text || answers.has(label)) continue;
     const cells = accented.map(({ line, column, text }) => [cellKey(line.row, column), mend(text)]);
     answers.set(label, { label, cells: Object.fromEntries(cells) });
-    // Nothing is sound UTF-8 by chance.
+    // Bytes are almost never valid UTF-8 by chance, so no other encoding is offered.
     if (real === 'utf-8') break;
   }
   const cause = 'looks garbled. Choose its spelling to mend every cell, or save the file as CSV UTF-8';

@@ -14,7 +14,7 @@ import { most, samplesBelow } from './samples';
 const isCode = (text: string): boolean => /^\S{0,3}\d\S{0,4}$/.test(text);
 
 /** Whether a column's cells bear its heading out: "Time" may hold lengths, and "Scene" numbers or titles. */
-function bearsOut({ column, distance }: Candidate, heading: string, texts: string[], kind: SheetKind): boolean {
+function fitsHeading({ column, distance }: Candidate, heading: string, texts: string[], kind: SheetKind): boolean {
   if (texts.length === 0) return true;
   // A shot's seconds are its time on screen, not the time that it takes to shoot.
   if (kind === 'shots' && column.field === 'plannedMinutes' && distance > 0)
@@ -73,7 +73,7 @@ export function mapColumns(table: Table, kind: SheetKind, headerRow: number): Ma
   for (const candidate of candidates) {
     const { column, index } = candidate;
     if (mapping[index] || (!column.repeats && mapping.includes(column.field))) continue;
-    if (bearsOut(candidate, headings[index] ?? '', samples[index] ?? [], kind)) mapping[index] = column.field;
+    if (fitsHeading(candidate, headings[index] ?? '', samples[index] ?? [], kind)) mapping[index] = column.field;
   }
   return mapping;
 }

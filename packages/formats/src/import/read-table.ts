@@ -23,7 +23,7 @@ const KIND_RULES: Record<SheetKind, KindRules> = { budget, crew, locations, sche
 
 const NOTHING = /^([-–—.]+|none|null)$/i;
 const DASH = /^[-–—]+$/;
-/** Text, but a dash here would add a place or a scene of that name. */
+/** These name other records, so a dash means blank here and must not create a place or scene. */
 const LINKS = ['location', 'sceneNumber'];
 const NOT_YET = /^(tb[acd]|\?+|n\/?a|nan|unknown|unassigned|[on]\/c|w\/n|on call|no call|off|hold|will notify)$/i;
 const FORMULA_ERROR =

@@ -21,7 +21,7 @@ export function mayFollow({ text, start, previous, isWrap }: WrittenStart): bool
 /** It surely does: "1:00" after "12:00" is 13:00. */
 export function followsInOtherHalf(written: WrittenStart, has24Hours = false): boolean {
   const { text, start, previous, isWrap } = written;
-  // On the 24-hour clock, a step back to "9:00" may as well start another room or unit.
+  // In a list on the 24-hour clock, an earlier "9:00" may start another room or unit, so it is not moved.
   const isNear = minutesOn(previous, start + HALF_DAY) <= SURE_STEP && !has24Hours;
   return isBare(text) && mayFollow(written) && (clockAt(start) < EARLIEST_LIKELY || isWrap || isNear);
 }

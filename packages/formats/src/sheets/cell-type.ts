@@ -18,7 +18,7 @@ export class Doubt {
 }
 
 /** A cell is read with its column in view: the neighbours show what "1.000" or "30:00" means. */
-export interface Surroundings {
+export interface ColumnContext {
   heading: string;
   currency: string;
   texts: readonly string[];
@@ -34,6 +34,6 @@ export interface CellType {
   blanks?: RegExp;
   choices?: readonly string[];
   /** The reader is never given a blank. */
-  reader(surroundings: Surroundings): (text: string) => Value | Doubt;
+  reader(surroundings: ColumnContext): (text: string) => Value | Doubt;
   write(value: Value, currency: string): string;
 }

@@ -39,7 +39,7 @@ export const blockType = choice([
 ]);
 
 const LEADING_TYPE = /^(?:(?:crew|unit|talent|cast) call|wrap)(?= ?[,:;(&+/–—]| - )/i;
-// "Lunchbox".
+// A word such as "Lunchbox" is not a meal.
 const NO_MEAL = /^lunch(?!time|break|eon)\p{L}/iu;
 
 /** What a block's title says that it is: "Company move" is travel. Only the last row of a file can be wrap. */

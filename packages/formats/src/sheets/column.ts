@@ -1,4 +1,4 @@
-import { type CellType, Doubt, type Surroundings, type Value } from './cell-type';
+import { type CellType, type ColumnContext, Doubt, type Value } from './cell-type';
 import { once } from './once';
 
 /** One row of a sheet, by field. A time of day is "HH:MM", and a scene or a place goes by its name. */
@@ -34,7 +34,7 @@ function plainFigures(text: string): string {
 }
 
 /** Reads one column's cells, and holds each to the rule of the record that it is for. */
-export function cellReader({ type, rule }: Column, surroundings: Surroundings): (text: string) => Value | Doubt {
+export function cellReader({ type, rule }: Column, surroundings: ColumnContext): (text: string) => Value | Doubt {
   const read = type.reader(surroundings);
   return once((text: string) => {
     const isWords = type.look === 'text' || type.look === 'list';

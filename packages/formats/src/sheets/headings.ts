@@ -7,7 +7,7 @@ import { THIRD_PARTY } from './trade-words';
 
 const FILLER =
   /\(.*?\)|\[.*?]|#|\bn°|\b(of (the )?(shot|scene|event|activity|work|item)$|no|nr|num|number|est|estimated|planned|scheduled|timer|primary|value|1|in (?=min|hour)|mins?|minutes|hours|usd|eur|gbp|netto|ht)\b/g;
-/** The bracket in "Phone (agent)" is no filler. */
+/** Matches a bracket that says whose detail a column holds, as in "Phone (agent)". */
 const WHOSE = new RegExp(String.raw`\(((?:${THIRD_PARTY})[\w/]*)(?: contact)?\)`);
 /** What a row is, which exports put before each heading: "Venue city", "Session start". */
 const SUBJECTS: Partial<Record<SheetKind, RegExp>> = {

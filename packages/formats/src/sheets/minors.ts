@@ -60,7 +60,7 @@ function readAsides(row: PersonRow, field: string, isNumbered: boolean): void {
 /** Marks the minors that are known by an aside, such as "Mia Lund (9)" or "Daughter - minor". */
 export function markMinors(rows: readonly PersonRow[]): void {
   for (const field of ['personName', 'role', 'notes']) {
-    // A callsheet numbers its cast, and its waiters, from one.
+    // If both 1 and 2 occur, the figures are cast numbers and not ages.
     const asides = new Set(rows.flatMap(({ values }) => `${values[field] ?? ''}`.match(ASIDE) ?? []));
     const isNumbered = asides.has('1') && asides.has('2');
     for (const row of rows) readAsides(row, field, isNumbered);

@@ -1,7 +1,7 @@
 import type { Table } from '../files/table';
 import { MONTH } from '../sheets/dates';
 import { ROUGHLY } from '../sheets/trade-words';
-import { areEnough, type TypedLine } from './lines';
+import { isMostlyList, type TypedLine } from './lines';
 
 const SHAPES = [
   /^(?<amount>\p{Sc} ?\d[\d.,]*k?|\d[\d.,]* ?\p{Sc})(?: [-–—]|:| for)? (?<name>\p{L}.*)/u,
@@ -24,7 +24,7 @@ export function readTypedBudget(lines: TypedLine[]): Table | undefined {
     NUMBERED_TITLE.test(text) ? undefined : SHAPES.map((shape) => shape.exec(text)?.groups).find(Boolean),
   );
   const amounts = entries.map((entry) => /\p{Sc}|\d[\d.,k]/u.test(entry?.amount ?? ''));
-  if (!areEnough(amounts, lines)) return undefined;
+  if (!isMostlyList(amounts, lines)) return undefined;
   const split = lines.find(({ text }) => /\p{L} \d{1,3} \d{3}$/u.test(text));
   const doubt = split && `“${split.text}” is read as one amount. If the name ends in a number, correct its cells.`;
   return {

@@ -2,7 +2,7 @@ import type { Table } from '../files/table';
 import { headingCount } from '../sheets/headings';
 import { CREW_ROLE } from '../sheets/trade-words';
 import { BARE_NAME, CALL_HEAD, DETAILS, type Entry, entryIn, hasRole, isPerson, isReachable } from './crew-line';
-import { areEnough, type TypedLine } from './lines';
+import { isMostlyList, type TypedLine } from './lines';
 
 const ADDRESS_LIST = /^\s*(?:(?:to|cc): )?(?:[^<>@\n]{0,100}<[^\s<>@]+@[^\s<>@]+>(?:[,;]\n?|\s*$)){2,}$/i;
 
@@ -35,7 +35,7 @@ function gatherCards(lines: TypedLine[]): string[] {
 }
 
 /** A call on a line of its own holds for the people below it, in a list that opens with one. */
-function handDownCalls(entries: Entry[]): void {
+function applyCallsBelow(entries: Entry[]): void {
   const isCall = ({ texts, details }: Entry): boolean => Boolean(details.callTime) && CALL_HEAD.test(texts.join(''));
   if (!entries.slice(0, entries.findIndex(isPerson)).some(isCall)) return;
   let call = '';
@@ -57,11 +57,11 @@ function lean(entries: Entry[], pattern: RegExp): number {
 export function readTypedCrew(lines: TypedLine[]): Table | undefined {
   const texts = gatherCards(lines);
   const written = texts.map(entryIn);
-  handDownCalls(written);
+  applyCallsBelow(written);
   const entries = written.map((entry) => (isPerson(entry) ? entry : undefined));
   const people = entries.filter((entry) => entry !== undefined);
   const isKnown = people.some((entry) => hasRole(entry) || Object.values(entry.details).some(Boolean));
-  if (!areEnough(people, lines) || (!isKnown && headingCount(texts.slice(0, 1), 'crew') > 0)) return undefined;
+  if (!isMostlyList(people, lines) || (!isKnown && headingCount(texts.slice(0, 1), 'crew') > 0)) return undefined;
 
   // One mail may give its crew as "Role: Name" and its cast as "Name - Part".
   const [afterDash, afterColon] = [false, true].map((hasColon) => {
@@ -81,7 +81,7 @@ export function readTypedCrew(lines: TypedLine[]): Table | undefined {
       return [...(nameIsSecond ? [second, first] : [first, second]), ...Object.values(entry.details), entry.notes];
     }
     if (row > start && (signOff < 0 || row < signOff) && BARE_NAME.test(text)) return [text];
-    // With its colon, "Here is the crew:" would head a department.
+    // A sentence such as "Here is the crew:" loses its colon, or it would be read as a department.
     return ['', '', '', '', '', text.split(' ').length > 2 ? text.replace(/:$/, '') : text];
   });
   const isSure = people.some(hasRole) || people.every((entry) => !entry.texts[1]);

@@ -24,12 +24,12 @@ export function typedLine(line: string): TypedLine {
 }
 
 /** Whether a line is set in, or bulleted, under another. */
-export function hangsFrom(line: TypedLine, above: TypedLine): boolean {
+export function isNestedUnder(line: TypedLine, above: TypedLine): boolean {
   return Boolean(line.text) && (line.indent > above.indent || (line.isListed && !above.isListed));
 }
 
 /** Whether enough lines have a list's shape for the rest to be greetings, heads and remarks. */
-export function areEnough(entries: readonly unknown[], lines: readonly TypedLine[]): boolean {
+export function isMostlyList(entries: readonly unknown[], lines: readonly TypedLine[]): boolean {
   const [found, written] = [entries.filter(Boolean).length, lines.filter(({ text }) => text).length];
   return found * 2 >= written || (found > 1 && found * 5 >= written);
 }

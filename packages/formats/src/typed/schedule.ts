@@ -1,7 +1,7 @@
 import type { Table } from '../files/table';
 import { ROUGHLY } from '../sheets/trade-words';
 import { splitLength } from './lengths';
-import { areEnough, hangsFrom, type TypedLine } from './lines';
+import { isMostlyList, isNestedUnder, type TypedLine } from './lines';
 
 const HALF = String.raw`(?: ?[ap]\.?m\b\.?|[ap]\b)`;
 const TIME = String.raw`(?:(?:12(?::00)? )?(?:noon|midnight)\b|\d\d?(?:[:.h]\d\d(?:${HALF}| uhr)?|${HALF}|h\b| uhr|(?=-?ish))(?:-?ish)?|[0-2]\d[0-5][05]\b)`;
@@ -43,7 +43,7 @@ function entriesIn(lines: TypedLine[]): (Entry | undefined)[] {
     withoutStrays(lines.map((line) => entryIn(line, shape))),
   );
   if (last.filter(Boolean).length > first.filter(Boolean).length) return last.map((entry, row) => first[row] ?? entry);
-  // Someone who leaves out AM and PM leaves out ":00" too.
+  // In a list without AM and PM, a bare hour counts as a time too.
   const isCasual = first.some((entry) => /^[1-9][:.]\d\d$/.test(entry?.time ?? ''));
   return lines.map((line, row) => first[row] ?? (isCasual && !line.indent ? entryIn(line, HOUR_FIRST) : undefined));
 }
@@ -58,12 +58,13 @@ function cellsOf({ time, title, notes }: Entry): string[] {
 /** "2:00 PM - First look", "Ceremony: 4pm", or a time with its title on the next line. */
 export function readTypedSchedule(lines: TypedLine[]): Table | undefined {
   const entries = entriesIn(lines);
-  if (!areEnough(entries, lines)) return undefined;
+  if (!isMostlyList(entries, lines)) return undefined;
   let open: { entry: Entry; line: TypedLine } | undefined;
   const remarks = lines.map((line, row) => {
     const entry = entries[row];
     if (entry) open = { entry, line };
-    else if (open && (hangsFrom(line, open.line) || (line.text && !open.entry.title))) open.entry.notes.push(line.text);
+    else if (open && (isNestedUnder(line, open.line) || (line.text && !open.entry.title)))
+      open.entry.notes.push(line.text);
     else if (line.text || open?.entry.notes.length) open = undefined;
     return open ? [] : ['', line.text];
   });

@@ -3,7 +3,7 @@ import { headingCount } from '../sheets/headings';
 import { isShouted } from '../sheets/text-cells';
 import { MAX_SHOT_NAME_LENGTH, SCENE_HEAD, SHOT_SIZE } from '../sheets/trade-words';
 import { splitLength } from './lengths';
-import { areEnough, DASH, hangsFrom, type TypedLine } from './lines';
+import { DASH, isMostlyList, isNestedUnder, type TypedLine } from './lines';
 
 /** A bare number needs its dash or colon, since "3 bridesmaids" starts with one too. */
 const NUMBERED =
@@ -23,7 +23,7 @@ function findHeads(lines: TypedLine[], hasMarks: boolean): boolean[] {
     const [above, below] = [lines[row - 1], lines[row + 1]];
     if (SCENE_HEAD.test(line.text) || line.text.endsWith(':')) return true;
     if (!line.text || NUMBERED.test(line.text)) return false;
-    if (below && hangsFrom(below, line)) return !line.isListed || !hasPlainHeads;
+    if (below && isNestedUnder(below, line)) return !line.isListed || !hasPlainHeads;
     if (hasMarks) return !line.isListed;
     const opensParagraph = hasParagraphs && !above?.text && Boolean(below?.text);
     return opensParagraph || (isShouted(line.text) && !isShouted(below?.text ?? line.text));
@@ -42,7 +42,7 @@ function cellsOf(line: string, place: number, hasNumbers: boolean): string[] {
 
 /** A checklist under heads, or "3A - WS - Dad opens the door (15 min)". */
 export function readTypedShots(lines: TypedLine[]): Table | undefined {
-  const hasMarks = areEnough(lines.map(isMarked), lines);
+  const hasMarks = isMostlyList(lines.map(isMarked), lines);
   if (headingCount([lines.find(({ text }) => text)?.text ?? ''], 'shots') > 0 && !hasMarks) return undefined;
   const heads = findHeads(lines, hasMarks);
   const shots = lines.filter(({ text }, row) => text && !heads[row]);

@@ -27,7 +27,7 @@ function monthsOld(born: string, date: string): number {
   return month(date) - month(born) - Number(date.slice(8) < born.slice(8));
 }
 
-/** An adult's age is nobody's business. A baby's hours go by the month. */
+/** Only a minor's age is kept. A baby's is in months, since their working limits are. */
 function minorsAge(born: string, date: string): number | undefined {
   const months = monthsOld(born, date);
   const age = months < 24 ? yearsOf(months, true) : Math.floor(months / 12);
@@ -37,7 +37,7 @@ function minorsAge(born: string, date: string): number | undefined {
 function birthsIn(sheet: Worksheet): Birth[] {
   return sheet.lines.flatMap((line) => {
     const field = sheet.text(line, 'birthDate') ? 'birthDate' : 'notes';
-    // As with any aside, a cell that settles the matter outranks the notes.
+    // A filled Age or Minor cell outranks a date in the notes.
     if (field === 'notes' && (sheet.text(line, 'age') || (sheet.text(line, 'isMinor') && !line.values.isMinor)))
       return [];
     const written = line.values.birthDate?.toString() ?? BORN_ON.exec(sheet.text(line, field))?.[1];

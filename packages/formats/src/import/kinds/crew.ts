@@ -15,7 +15,7 @@ const NAME_AND_ADDRESS = /^"?(.+?)"? ?<([^\s<>@]+@[^\s<>@]+\.[a-z]{2,})>$/i;
 const NAME_FIELDS = ['personName', 'firstName', 'lastName'];
 
 /** "CAMERA" as "Camera". Initials such as "HMU" stay. */
-function calm(section: string): string {
+function inSentenceCase(section: string): string {
   return isShouted(section) && /\p{L}{4}|^ART$/u.test(section) ? section[0] + section.slice(1).toLowerCase() : section;
 }
 
@@ -30,7 +30,7 @@ function fullName({ values: { personName, firstName, middleName, lastName } }: L
 }
 
 /** Under "Contact", one cell may hold an address, a number or both. */
-function partContacts(sheet: Worksheet, email: string, phone: string): void {
+function splitContacts(sheet: Worksheet, email: string, phone: string): void {
   if (sheet.has(email) === sheet.has(phone)) return;
   const field = sheet.has(email) ? email : phone;
   const parted = new Set<number | undefined>();
@@ -87,8 +87,8 @@ export const crew: KindRules = {
     );
     const isSurnameFirst = /(last|surname).*first/i.test(sheet.heading('personName'));
     carryGroups(sheet, 'department');
-    partContacts(sheet, 'email', 'phone');
-    partContacts(sheet, 'guardianEmail', 'guardianPhone');
+    splitContacts(sheet, 'email', 'phone');
+    splitContacts(sheet, 'guardianEmail', 'guardianPhone');
     for (const line of sheet.lines) {
       const { values, section } = line;
       const full = fullName(line) ?? '';
@@ -99,7 +99,7 @@ export const crew: KindRules = {
       values.phone ??= values.otherPhone;
       for (const field of ['callTime', 'makeUpTime', 'onSetTime']) askIfAfternoon(sheet, line, field);
       askIfAfternoon(sheet, line, 'hardOut', '10:00');
-      values.department ??= section && calm(section);
+      values.department ??= section && inSentenceCase(section);
       if (isCastList || [ON_CAMERA, CHILDREN].some((group) => group.test(String(values.department))))
         values.isTalent ??= true;
     }

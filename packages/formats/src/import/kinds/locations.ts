@@ -4,7 +4,7 @@ import type { KindRules, Line } from '../worksheet';
 const NAME_AND_NUMBER = new RegExp(String.raw`^(\p{L}[^\d+]{0,100}?)[\s,:/–—-]{1,3}(${PHONE_NUMBER})$`, 'u');
 
 /** One column often gives both who to call and their number. */
-function partContact({ values }: Line): void {
+function splitContact({ values }: Line): void {
   const [, name, number] = NAME_AND_NUMBER.exec(String(values.onSiteContactName ?? values.onSiteContactPhone)) ?? [];
   if (number) Object.assign(values, { onSiteContactName: name, onSiteContactPhone: number });
 }
@@ -22,7 +22,7 @@ export const locations: KindRules = {
         line.values.lat ??= Number(coordinates[0]);
         line.values.lng ??= Number(coordinates[1]);
       }
-      if (sheet.has('onSiteContactName') !== sheet.has('onSiteContactPhone')) partContact(line);
+      if (sheet.has('onSiteContactName') !== sheet.has('onSiteContactPhone')) splitContact(line);
       if (!name) sheet.ask(line, 'name', 'The location has no name.');
     }
   },
