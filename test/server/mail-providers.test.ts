@@ -39,6 +39,8 @@ test('a fault of the sender’s account is tried again, and one of the recipient
     ['onRcptTo', '553 That domain is not in my list', false],
     ['onRcptTo', '451 4.3.0 Try later', false],
     ['onRcptTo', '550 5.1.1 <relay@example.test>: User unknown', true],
+    ['onRcptTo', '550 5.1.1 User unknown in relay recipient table', true],
+    ['onRcptTo', '550 Relay not permitted', false],
     ['onRcptTo', '553 5.1.3 Not a valid address', true],
     ['onRcptTo', '552 5.2.2 Mailbox over quota', true],
     ['onRcptTo', '550 No such user', true],
@@ -101,4 +103,26 @@ test('a password that would leave this computer is sent only over TLS', async ({
   await expect(mailer.verify()).rejects.toThrow('STARTTLS');
   expect(await mailer.send(MAIL).catch(({ reason }) => reason)).toContain('password was not sent');
   expect(passwords).toEqual([]);
+});
+
+test('a refused login is not repeated for each mail, though a sign-in code still tries it', async ({ provider }) => {
+  let [logins, locked] = [0, true];
+  const mailer = await provider({
+    account: (url) => ({ url: url.replace('//', '//user:secret@') }),
+    disabledCommands: ['STARTTLS'],
+    allowInsecureAuth: true,
+    onAuth(_, __, done) {
+      logins += 1;
+      done(locked ? new Error('Account locked') : null, { user: 'user' });
+    },
+  });
+  for (const _ of upTo(20)) {
+    const { reason, refused } = await mailer.send(MAIL).catch((failure) => failure);
+    expect([reason, refused]).toEqual(['535 Account locked', false]);
+  }
+  expect(logins).toBe(1);
+
+  locked = false;
+  await mailer.send({ ...MAIL, interactive: true });
+  await expect(mailer.send(MAIL)).resolves.toBeUndefined();
 });

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { performOnServer } from '@shootday/client';
+import { lockDay, performOnServer } from '@shootday/client';
 import { step } from '@shootday/core';
 import { backUp } from '../../apps/cli/src/backup/back-up';
 import { restore } from '../../apps/cli/src/backup/restore';
@@ -35,8 +35,9 @@ const test = base.extend({
       },
       held: async () => (await shoot.day()).heldActions.where('status', 'held').map(({ summary }) => summary),
       backUp: () => backUp(installation, join(folder, 'backup')),
-      async restore() {
+      async restore({ intoEmpty } = {}) {
         await site.stop();
+        if (intoEmpty) for (const collection of await site.database.db.collections()) await collection.deleteMany({});
         await restore(installation, join(folder, 'backup'));
         site.setTime(Date.now() + 1000);
         site.sessions.clear();
@@ -123,4 +124,38 @@ test('outside a shoot, the author of a change that came back out of order is tol
   await stage.restore();
   await stage.reconnect('producer', 'ad');
   expect(stage.devices.producer.notApplied).toMatchObject([{ code: 'conflict' }]);
+});
+
+test.for(ORDERS)('a lock since the backup waits for the producer, with the %s back first', async (order, { stage }) => {
+  const { id, shoot, act, devices } = stage;
+  await stage.backUp();
+  await act('ad', 'shot.extend', { id, minutes: 5 });
+  await lockDay(devices.producer, shoot.id, { overrideWarnings: true, sendTo: ['office@example.test'] });
+  expect(devices.producer.waiting).toEqual([]);
+  await stage.restore();
+  await stage.reconnect(...order);
+  expect(await stage.held()).toEqual(['Lock the day']);
+
+  const [lock] = (await shoot.day()).heldActions.all();
+  await performOnServer(devices.producer, step('heldAction.apply', { id: lock.id }, shoot.id));
+  const day = await shoot.day();
+  expect([day.shoot.status, day.shots.get(id).extraMinutes]).toEqual(['locked', 5]);
+  expect(day.wrapReports.all()).toMatchObject([{ deliveries: [{ to: 'office@example.test' }] }]);
+});
+
+test('a lock that the backup holds is not asked about again', async ({ stage }) => {
+  await lockDay(stage.devices.producer, stage.shoot.id, { overrideWarnings: true });
+  await stage.backUp();
+  await stage.restore();
+  await stage.reconnect('producer');
+  expect([(await stage.shoot.day()).shoot.status, await stage.held()]).toEqual(['locked', []]);
+});
+
+test('in an empty installation, a member is removed again once the owner’s device is back', async ({ site, stage }) => {
+  await stage.backUp();
+  await stage.act('owner', 'member.remove', { id: MEMBERS.secondAd.id }, null);
+  await stage.restore({ intoEmpty: true });
+  await stage.reconnect('secondAd', 'owner');
+  expect((await site.call('secondAd', 'GET', '/shoots')).status).toBeOneOf([401, 403]);
+  expect((await site.call(undefined, 'POST', '/auth/code', { email: MEMBERS.secondAd.email })).status).toBe(403);
 });

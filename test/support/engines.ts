@@ -43,7 +43,7 @@ async function webKit() {
     return value;
   }
   await until('WebKitWebDriver', () => call('status'));
-  const [binary] = await glob('/usr/lib/*/webkit2gtk-*/MiniBrowser', { absolute: true });
+  const [binary] = await glob('/usr/lib/*/webkit*gtk-*/MiniBrowser', { absolute: true });
   const { sessionId } = await call('session', {
     capabilities: { alwaysMatch: { 'webkitgtk:browserOptions': { binary, args: ['--automation'] } } },
   });

@@ -41,7 +41,7 @@ export const ROUTES = {
 /** Only a guest's page or the server's own jobs send these. */
 export const NO_MEMBER_SENDS = `
   budgetChange.answer callsheet.answer callsheet.markOpened callsheet.recordDelivery member.add workspace.create
-  member.endSignIn
+  budgetChange.noteMail member.endSignIn
   person.eraseFromDay person.eraseFromWorkspace shoot.forgetSample shoot.markSample
   release.attachPdf release.noteMail release.rejectSignature release.resume release.signByLink
   callsheet.recordTestFailure member.noteInvitation restore.apply restore.hold
@@ -139,7 +139,7 @@ export function actionTable({ ids, workspace, members, dayId, otherId, lockedId,
       'release.sendCopy': { id: ids.signed, email: 'new@example.test' },
       'release.void': { id: ids.signed, reason: 'New' },
       'budgetChange.request': { id: newId, categoryId: ids.category, amount: 1, reason: 'New' },
-      'budgetChange.withdraw': { id: newId, $after: 'budgetChange.request' },
+      'budgetChange.withdraw budgetChange.mailAgain': { id: newId, $after: 'budgetChange.request' },
       'delay.add': { id: newId, minutes: 5, reason: 'client', blockId: ids.block, shotId: ids.shot },
       'delay.edit': edit(ids.delay, { minutes: 9 }),
       'delay.remove delay.discardDraft': { id: ids.delay },
@@ -181,8 +181,9 @@ export const NOBODY_TYPES = `
 /** Each kind of notice, under the roles that may read it. One that was sent before a change of role follows the new role. */
 export const NOTICES = {
   everyone: 'shot_reassigned held_change_dismissed held_changes_applied',
-  staff: 'budget_change_decided callsheet_confirmed callsheet_problem carry_changed release_problem',
+  staff: 'budget_change_decided budget_problem callsheet_confirmed callsheet_problem carry_changed release_problem',
   producers: 'budget_change_pending change_held report_problem',
+  owners: 'invitation_problem',
 };
 
 const ON_THE_SHEET = 'sentNote keyContactPhone crewName talentName';

@@ -4,6 +4,7 @@ import {
   awaitsClient,
   BUDGET_TEXT,
   type BudgetChange,
+  budgetMailProblem,
   categoryName,
   type Decision,
   line,
@@ -13,6 +14,7 @@ import {
 } from '@shootday/core';
 import { fileName, overageTitle } from '@shootday/documents';
 import FileText from 'lucide-react-native/icons/file-text';
+import Mail from 'lucide-react-native/icons/mail';
 import QrIcon from 'lucide-react-native/icons/qr-code';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
@@ -66,6 +68,7 @@ function ChangeActions({ change }: { change: BudgetChange }): ReactNode {
   const mayAskClient = useMay('budgetChange.decide') && awaitsClient(day, change);
   const mayWithdraw = useMay('budgetChange.withdraw', { id });
   const mayReverse = useMay('budgetChange.reverse', { id });
+  const mailProblem = budgetMailProblem(change);
   const sharePdf = async (): Promise<void> =>
     presentFile(
       await client.api.getBytes(`budget-changes/${id}/overage.pdf`),
@@ -74,6 +77,14 @@ function ChangeActions({ change }: { change: BudgetChange }): ReactNode {
     );
   return (
     <>
+      {!!mailProblem && (
+        <Row
+          icon={Mail}
+          title={BUDGET_TEXT.mailAgain}
+          detail={mailProblem}
+          onPress={() => act('budgetChange.mailAgain', { id })}
+        />
+      )}
       {mayAskClient && (
         <Row
           icon={QrIcon}

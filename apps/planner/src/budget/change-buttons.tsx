@@ -3,6 +3,7 @@ import {
   awaitsClient,
   BUDGET_TEXT,
   type BudgetChange,
+  budgetMailProblem,
   type Decision,
   formatMoney,
   reversingAmount,
@@ -41,6 +42,7 @@ export function ChangeButtons({ change }: { change: BudgetChange }): ReactNode {
   const mayWithdraw = useMay('budgetChange.withdraw', { id });
   const mayDecide = useMay('budgetChange.decide', { id, decision: 'approved' });
   const mayReverse = useMay('budgetChange.reverse', { id });
+  const mailProblem = budgetMailProblem(change);
   const signed = (amount: number): string => formatMoney(amount, day.shoot.currency, { signed: true });
   const asking = (label: string): { label: string; 'aria-label': string; title: string; confirm: string } => ({
     label,
@@ -63,6 +65,16 @@ export function ChangeButtons({ change }: { change: BudgetChange }): ReactNode {
         >
           Overage
         </DownloadButton>
+      )}
+      {mailProblem && (
+        <DialogButton
+          label="Not mailed"
+          title={reason}
+          confirm={BUDGET_TEXT.mailAgain}
+          onConfirm={() => dispatch('budgetChange.mailAgain', { id })}
+        >
+          <Text style={{ overflowWrap: 'anywhere' }}>{mailProblem}</Text>
+        </DialogButton>
       )}
       {mayAskClient && (
         <DialogButton label={BUDGET_TEXT.askClient} title={BUDGET_TEXT.askClientToAgree}>

@@ -1,12 +1,10 @@
-import { Select, type SelectProps } from '@mantine/core';
+import { type ComboboxItem, Select, type SelectProps } from '@mantine/core';
 import { timeZoneNames } from '@shootday/core';
 import type { ReactNode } from 'react';
 
 const currencyNames = new Intl.DisplayNames('en', { type: 'currency' });
-const CURRENCIES = Intl.supportedValuesOf('currency').map((value) => ({
-  value,
-  label: `${value} · ${currencyNames.of(value)}`,
-}));
+const currencyOption = (value: string): ComboboxItem => ({ value, label: `${value} · ${currencyNames.of(value)}` });
+const CURRENCIES = Intl.supportedValuesOf('currency').map(currencyOption);
 
 export function TimeZoneSelect(props: SelectProps): ReactNode {
   // The value may be an older name for a zone.
@@ -24,7 +22,10 @@ export function TimeZoneSelect(props: SelectProps): ReactNode {
 }
 
 export function CurrencySelect(props: SelectProps): ReactNode {
-  return <Select label="Currency" searchable allowDeselect={false} limit={50} data={CURRENCIES} {...props} />;
+  // Another browser may have chosen a currency that this one does not list.
+  const unlisted = CURRENCIES.every(({ value }) => value !== props.value) && props.value;
+  const options = unlisted ? [currencyOption(unlisted), ...CURRENCIES] : CURRENCIES;
+  return <Select label="Currency" searchable allowDeselect={false} limit={50} data={options} {...props} />;
 }
 
 export function PaperSelect(props: SelectProps): ReactNode {

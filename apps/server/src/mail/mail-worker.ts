@@ -1,4 +1,4 @@
-import { createTransport } from 'nodemailer';
+import { createTransport, type Transporter } from 'nodemailer';
 import addressparser from 'nodemailer/lib/addressparser';
 import Tinypool from 'tinypool';
 import type { Mail } from './mailer';
@@ -13,17 +13,26 @@ export interface Account {
 
 const { url, from, requireTls, connections }: Account = Tinypool.workerData;
 const address = addressparser(from, { flatten: true })[0]?.address ?? from;
-const transport = createTransport({
+const settings = {
   url,
-  pool: true,
-  maxConnections: connections,
   ...(requireTls && { requireTLS: true }),
   connectionTimeout: 10_000,
   greetingTimeout: 10_000,
   socketTimeout: 60_000,
-});
+};
+const pool = createTransport({ ...settings, pool: true, maxConnections: connections });
 
-export async function send({ fromName, attachments, ...content }: Mail): Promise<SmtpError | undefined> {
+export const send = (mail: Mail): Promise<SmtpError | undefined> => sendOver(pool, mail);
+
+export async function sendUnpooled(mail: Mail): Promise<SmtpError | undefined> {
+  const transport = createTransport(settings);
+  return sendOver(transport, mail).finally(() => transport.close());
+}
+
+async function sendOver(
+  transport: Pick<Transporter, 'sendMail'>,
+  { fromName, attachments, interactive: _, ...content }: Mail,
+): Promise<SmtpError | undefined> {
   try {
     await transport.sendMail({
       ...content,
@@ -39,7 +48,7 @@ export async function send({ fromName, attachments, ...content }: Mail): Promise
   }
 }
 
-export const verify = (): Promise<unknown> => transport.verify();
+export const verify = (): Promise<unknown> => pool.verify();
 
 /** Does nothing, so that its answer says that the thread is up. */
 export const start = (): void => undefined;

@@ -7,6 +7,8 @@ export interface Mail extends MailContent {
   fromName?: string;
   replyTo?: string;
   attachments?: NamedFile[];
+  /** Someone is waiting for it at a screen, so no other mail's trouble may hold it up. */
+  interactive?: true;
 }
 
 export interface Mailer {

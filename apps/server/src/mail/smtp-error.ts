@@ -9,7 +9,8 @@ export interface SmtpError {
 
 // Enhanced status codes (RFC 3463): a bad or full mailbox, a domain that takes no mail, or a message too large.
 const LASTING_STATUS = /^5\.(1\.([1-46]|10)|2\.[1-3]|3\.4|4\.[14]|6\.\d+)$/;
-const ABOUT_THE_ACCOUNT = /sender|sending|submission|relay|authenticat|daily|hourly|rate.?limit|too many/i;
+const ABOUT_THE_ACCOUNT =
+  /sender|sending|submission|relay(?! recipient)|authenticat|daily|hourly|rate.?limit|too many/i;
 
 /**
  * Whether the fault lies with this recipient or this message, so that trying again cannot help. Providers answer a

@@ -27,6 +27,7 @@ export function signInRoutes(app: App, services: Services): void {
       try {
         await services.mailer.send({
           to: body.email,
+          interactive: true,
           ...signInMail(code, signInUrl(body.app === 'planner' ? 'plan' : 'app', link)),
         });
       } catch (err) {

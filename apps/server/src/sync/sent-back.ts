@@ -81,6 +81,8 @@ export class SentBackActions {
   }
 
   private fits(action: Envelope, sentBack: SentBack, trial: Outcome): boolean {
+    // A lock prints the day as it stands, and only the producer can tell that every device is back.
+    if (action.type === 'shoot.lock') return false;
     return sentBack.status === 'applied' && hasEffect(trial) && !this.order.overwritesLater(action, sentBack, trial);
   }
 }

@@ -4,7 +4,12 @@ import type { Client } from '../client';
 /** Locks on the server alone, after all that this device did has arrived there. */
 export async function lockDay(client: Client, shootId: string, request: LockRequest): Promise<void> {
   await client.flush();
-  await client.api.post(`shoots/${shootId}/lock`, request).finally(() => client.refresh());
+  try {
+    const { id, version } = await client.api.post<ActionResult>(`shoots/${shootId}/lock`, request);
+    await client.keepApplied({ type: 'shoot.lock', args: request, shootId, id, at: toIso(client.now()) }, version);
+  } finally {
+    await client.refresh();
+  }
 }
 
 /** Runs an action on the server and waits for its answer, for what must never be shown as done before it is. */

@@ -1,2 +1,3 @@
 export * from './change-actions';
+export * from './mail-actions';
 export * from './plan-actions';

@@ -76,7 +76,7 @@ export const decideBudgetChange = defineAction({
   apply(day, { id, decision }, { actor, at, workspace, notify }) {
     const change = day.budgetChanges.require(id);
     if (change.status !== 'pending') throw alreadyDecided(change, memberName(workspace, change.decidedBy));
-    day.budgetChanges.update(id, { status: decision, decidedBy: actor.id, decidedAt: at });
+    day.budgetChanges.update(id, { status: decision, decidedBy: actor.id, decidedAt: at, mails: undefined });
     notify([change.requestedBy], {
       kind: 'budget_change_decided',
       shootId: day.shoot.id,

@@ -30,6 +30,8 @@ export const BudgetChange = BudgetChangeFields.extend({
   decidedAt: Instant.optional(),
   /** The wrong decision that this change puts right. */
   correctsId: Id.optional(),
+  /** Each producer whose mail met trouble: their latest mail, and why it has not gone. */
+  mails: z.array(z.object({ memberId: Id, mailId: Id.optional(), problem: ShortText.optional() })).optional(),
 });
 export type BudgetChange = z.infer<typeof BudgetChange>;
 
@@ -37,7 +39,25 @@ export function alreadyDecided({ status, reason }: BudgetChange, decider: string
   return new Refusal('blocked', `${decider} has already ${status} “${reason}”, and that decision stands.`);
 }
 
-export const budgetMailJob = mailKind<{ shootId: string; changeId: string; memberId: string }>('budget.mail');
+export interface BudgetMail {
+  shootId: string;
+  changeId: string;
+  memberId: string;
+  /** The first mail has none. */
+  mailId?: string;
+}
+
+export const budgetMailJob = mailKind<BudgetMail>('budget.mail');
+
+/** False once the request is decided, or a later mail has taken this one's place. */
+export function isMailOwed({ status, mails }: BudgetChange, mail: Pick<BudgetMail, 'memberId' | 'mailId'>): boolean {
+  return status === 'pending' && mails?.find(({ memberId }) => memberId === mail.memberId)?.mailId === mail.mailId;
+}
+
+export function budgetMailProblem({ mails }: BudgetChange): string | undefined {
+  const problem = mails?.find((mail) => mail.problem)?.problem;
+  return problem && `A producer’s mail has not gone: ${problem}`;
+}
 
 export const budgetChanges = defineCollection({
   scope: 'shoot',

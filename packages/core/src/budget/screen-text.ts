@@ -2,6 +2,7 @@ export const BUDGET_TEXT = {
   byCategory: 'By category',
   request: 'Request a change',
   sendRequest: 'Send the request',
+  mailAgain: 'Mail it again',
   amountIn: (currency: string): string => `Amount in ${currency}`,
   payer: 'Who pays',
   payerNote: 'Note on the payer',

@@ -87,8 +87,20 @@ export const noteInvitation = defineWorkspaceAction({
   allowed: ['system'],
   args: IdOnly.extend({ mailId: Id.optional(), problem: InvitationProblem.optional() }),
   describe: () => 'Mail an invitation',
-  apply({ members }, { id, mailId, problem }) {
-    if (members.require(id).invitationId === mailId) members.update(id, { invitationProblem: problem });
+  apply({ members }, { id, mailId, problem }, { notify }) {
+    const { invitationId, invitationProblem } = members.require(id);
+    if (invitationId !== mailId) return;
+    members.update(id, { invitationProblem: problem });
+    if (problem && problem.status !== invitationProblem?.status)
+      notify(
+        members.where('role', 'owner').map((owner) => owner.id),
+        {
+          kind: 'invitation_problem',
+          replaces: 'invitations',
+          title: 'An invitation has not gone',
+          body: 'See why in the planner, under Members.',
+        },
+      );
   },
 });
 

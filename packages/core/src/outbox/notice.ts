@@ -8,19 +8,21 @@ export const Notice = z.object({
   kind: oneOf([
     'budget_change_pending',
     'budget_change_decided',
+    'budget_problem',
     'callsheet_confirmed',
     'callsheet_problem',
     'carry_changed',
     'change_held',
     'held_change_dismissed',
     'held_changes_applied',
+    'invitation_problem',
     'release_problem',
     'report_problem',
     'shot_reassigned',
   ]),
   title: Name,
   body: ShortText,
-  shootId: Id,
+  shootId: Id.optional(),
   /** The record that a tap opens. */
   subjectId: Id.optional(),
   /** Its body quotes nothing that a shooter may not read. */

@@ -1,4 +1,4 @@
-import { type ActorRole, EVERYONE, PRODUCERS, type Role, STAFF } from '../members/roles';
+import { type ActorRole, EVERYONE, OWNERS, PRODUCERS, type Role, STAFF } from '../members/roles';
 import type { Notice } from './notice';
 
 /** A kind that is not listed is for staff. */
@@ -7,6 +7,7 @@ const READERS: Partial<Record<Notice['kind'], readonly ActorRole[]>> = {
   change_held: PRODUCERS,
   held_change_dismissed: EVERYONE,
   held_changes_applied: EVERYONE,
+  invitation_problem: OWNERS,
   report_problem: PRODUCERS,
   shot_reassigned: EVERYONE,
 };
