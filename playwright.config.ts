@@ -1,6 +1,10 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumOnPath, headlessShellOnPath } from './scripts/test-tools';
 
+/** Whole days, faults, other devices, and the audit of every screen. */
+const LONG = ['days/*.spec.ts', '{first-day,screen-faults,phone-browsers,tablet,small-planner,access}.spec.ts'];
+const SHELL = { launchOptions: { executablePath: headlessShellOnPath() ?? chromiumOnPath() } };
+
 export default defineConfig({
   testDir: 'test/browser',
   globalSetup: './test/support/mongod.ts',
@@ -12,11 +16,9 @@ export default defineConfig({
   reporter: 'list',
   use: { actionTimeout: 20_000, screenshot: 'only-on-failure' },
   projects: [
-    {
-      name: 'shell',
-      grepInvert: /@notifications/,
-      use: { launchOptions: { executablePath: headlessShellOnPath() ?? chromiumOnPath() } },
-    },
+    // Caching the app on each new device costs a sixth of a test. One that reopens it offline allows the worker.
+    { name: 'shell', testIgnore: LONG, grepInvert: /@notifications/, use: { ...SHELL, serviceWorkers: 'block' } },
+    { name: 'days', testMatch: LONG, grepInvert: /@notifications/, use: SHELL },
     // The headless shell refuses notifications.
     {
       name: 'chromium',

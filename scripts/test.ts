@@ -8,6 +8,11 @@ const tool = execa({ preferLocal: true, stdio: 'inherit', env: EXPO_ENV });
 const inPhone = tool({ cwd: 'apps/phone' });
 const seconds = (): number => Math.round(process.uptime());
 
+// By default vitest leaves a core idle, which on two cores is half of them.
+const vitest = (...projects: string[]): Promise<unknown> =>
+  tool`vitest run --maxWorkers 100% ${projects.map((name) => `--project=${name}`)}`;
+const build = (...targets: string[]): Promise<unknown> => tool`tsx scripts/build.ts ${targets}`;
+
 const STAGES: Record<string, () => Promise<unknown>> = {
   async lint() {
     await tool`biome ci --error-on-warnings`;
@@ -19,20 +24,16 @@ const STAGES: Record<string, () => Promise<unknown>> = {
     for (const project of globSync('{.,apps/*,packages/*}/tsconfig.json'))
       await tool`tsc --checkers 1 --project ${project}`;
   },
-  async node() {
-    await tool`tsx scripts/build.ts server`;
-    await tool`vitest run --project rules --project server`;
-  },
-  async native() {
-    await tool`tsx scripts/build.ts server`;
-    await inPhone`jest`;
-  },
-  async browser() {
-    await tool`tsx scripts/build.ts`;
-    await tool`playwright test`;
-  },
-  async long() {
-    await tool`tsx scripts/build.ts`;
+  rules: () => vitest('rules'),
+  server: () => build('server').then(() => vitest('server')),
+  browser: () => build().then(() => tool`playwright test --project shell --project chromium`),
+
+  native: () => build('server').then(() => inPhone`jest`),
+  hosting: () => build().then(() => vitest('hosting')),
+  days: () => build().then(() => tool`playwright test --project days`),
+  async system() {
+    await installOtherBrowsers();
+    await build();
     await tool`vitest run --project long`;
   },
   // Hermes has no compiler for Linux on Arm.
@@ -58,18 +59,16 @@ async function inSpareTime(...script: string[]): Promise<void> {
   if (failed) process.exit(1);
 }
 
-async function runAll(): Promise<void> {
-  const apps = inSpareTime('scripts/build.ts', 'planner', 'phone');
-  const bundles = apps.then(() => inSpareTime('scripts/test.ts', 'bundles'));
-  await runStages('lint', 'types');
-  // A server reads the apps' folders, so no test runs while they are being replaced.
+async function runQuick(): Promise<void> {
+  const apps = inSpareTime('scripts/build.ts');
+  await runStages('lint', 'types', 'rules');
+  // A server reads the apps' folders, so none starts while they are being replaced.
   await apps;
-  await runStages('node', 'native', 'browser');
-  await bundles;
+  await runStages('server', 'browser');
 }
 
-const named = process.argv.slice(2);
+const LONG = ['native', 'bundles', 'hosting', 'days', 'system'];
+const named = process.argv.slice(2).flatMap((name) => (name === 'long' ? LONG : name));
 await installTestTools();
-if (named.includes('long')) await installOtherBrowsers();
-await (named.length > 0 ? runStages(...named) : runAll());
+await (named.length > 0 ? runStages(...named) : runQuick());
 console.log(`\nAll passed in ${seconds()} s.`);

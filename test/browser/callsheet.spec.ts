@@ -61,8 +61,8 @@ test('an AD sees answers live, fixes a failed address, and has the PDF with or w
   await tom.getByRole('textbox').fill('Flu');
   await tap(tom, /can’t come/);
   await expect(button(ad, 'Tom')).toContainText(/Flu.*Declined/);
-  // Notifications were never allowed here.
-  await expect(ad.getByRole('tab', { name: 'Callsheet, 1 waiting' })).toBeVisible();
+  // The failed mail and the answer. Notifications were never allowed here.
+  await expect(ad.getByRole('tab', { name: 'Callsheet, 2 waiting' })).toBeVisible();
   await tap(ad, 'Notices');
   await tap(ad, /Tom can’t make it/);
   await tap(ad, 'Move their call');

@@ -41,7 +41,7 @@ test('with the network up but the server down, the app opens where it was left, 
   waitUntil,
 }) => {
   const shoot = await site.plan(FIVE);
-  const page = await phone('ad');
+  const page = await phone('ad', '', { serviceWorkers: 'allow' });
   await tap(page, 'Test shoot');
   await tap(page, 'Check-in');
   await page.waitForFunction(() => navigator.serviceWorker.controller);

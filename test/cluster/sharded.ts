@@ -21,7 +21,9 @@ try {
   const database = await connectDatabase(TEST_MONGODB_URL);
   await shardByWorkspace(database).finally(() => database.client.close());
   const tests = execa({ preferLocal: true, stdio: 'inherit', reject: false, env: { TEST_MONGODB_URL } });
-  process.exitCode = (await tests`vitest run --project server --maxWorkers 1 ${process.argv.slice(2)}`).exitCode;
+  process.exitCode = (
+    await tests`vitest run --project server --project hosting --maxWorkers 1 ${process.argv.slice(2)}`
+  ).exitCode;
 } finally {
   router.kill();
   await Promise.all([config, ...shards].map((set) => set.stop()));

@@ -10,7 +10,11 @@ import { simpleParser } from 'mailparser';
 import { startSmtpSink } from '../../apps/cli/dev/inbox/smtp-sink';
 import { grantsFor } from '../../apps/server/src/members/grants';
 import { openSession } from '../../apps/server/src/members/sessions';
+import { Printer } from '../../apps/server/src/pdf/printer';
 import { describeShoot, MEMBERS, named, workspaceSteps } from './plans';
+
+/** Starting the PDF engine takes longer than most tests, so each test process keeps one. */
+const printer = new Printer(resolve('dist'));
 
 /** Making collections is slow, so each test process keeps one database and empties it. */
 async function emptyDatabase(name) {
@@ -56,6 +60,7 @@ export async function startSite({
     publicUrl: url,
     database,
     mailer,
+    printer,
     localMail: false,
     storage: diskStorage(folder),
     keys: new Keys(randomUUID()),

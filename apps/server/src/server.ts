@@ -23,7 +23,8 @@ export async function startServer(options: ServerOptions): Promise<Server> {
     writer: randomUUID(),
     onJobs: () => jobs.wake(),
   });
-  const services: Services = { ...options, workspaceLogs, printer: new Printer(options.builtDir), log: app.log };
+  const printer = options.printer ?? new Printer(options.builtDir);
+  const services: Services = { ...options, workspaceLogs, printer, log: app.log };
   const jobs: JobWorker = new JobWorker(
     services,
     SUBJECTS.flatMap((subject) => subject.jobs?.(services) ?? []),
@@ -32,7 +33,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   async function close(): Promise<void> {
     await closeApp(app);
     await jobs.stop();
-    await Promise.all([workspaceLogs.close(), services.printer.close()]);
+    await Promise.all([workspaceLogs.close(), !options.printer && printer.close()]);
   }
 
   try {

@@ -34,6 +34,8 @@ export interface ServerOptions {
   clock: Clock;
   /** The build's output: the two apps, page scripts, fonts and workers. */
   builtDir: string;
+  /** Servers in one process can share a printer, which is slow to start. It is then the caller's to close. */
+  printer?: Printer;
   samples?: Samples;
   logLevel: string;
 }
