@@ -3,6 +3,7 @@ import { lockDay, performOnServer } from '@shootday/client';
 import { step } from '@shootday/core';
 import { backUp } from '../../apps/cli/src/backup/back-up';
 import { restore } from '../../apps/cli/src/backup/restore';
+import { whoCanSignIn } from '../../apps/cli/src/backup/restored-members';
 import { DataFolder } from '../../apps/cli/src/data-folder';
 import { MEMBERS, THREE_BLOCKS } from '../support/plans';
 import { test as base, expect } from '../support/server-test';
@@ -155,7 +156,22 @@ test('in an empty installation, a member is removed again once the owner’s dev
   await stage.backUp();
   await stage.act('owner', 'member.remove', { id: MEMBERS.secondAd.id }, null);
   await stage.restore({ intoEmpty: true });
+  expect(await whoCanSignIn(site.database)).toEqual([expect.stringContaining(`${MEMBERS.secondAd.email} (ad)`)]);
   await stage.reconnect('secondAd', 'owner');
   expect((await site.call('secondAd', 'GET', '/shoots')).status).toBeOneOf([401, 403]);
   expect((await site.call(undefined, 'POST', '/auth/code', { email: MEMBERS.secondAd.email })).status).toBe(403);
+});
+
+test('a late device does not set off an old reopening, once the producer has locked again', async ({ site, stage }) => {
+  const { id, shoot, act, devices } = stage;
+  const lock = () => lockDay(devices.producer, shoot.id, { overrideWarnings: true, sendTo: [] }).then(site.mails);
+  await stage.backUp();
+  await act('ad', 'shot.extend', { id, minutes: 5 });
+  await lock();
+  await performOnServer(devices.producer, step('shoot.reopen', {}, shoot.id));
+  await stage.restore();
+  await stage.reconnect('producer');
+  await lock();
+  await stage.reconnect('ad');
+  expect((await shoot.day()).shoot.status).toBe('locked');
 });

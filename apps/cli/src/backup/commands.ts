@@ -11,7 +11,8 @@ import { whoCanSignIn } from './restored-members';
 
 const AFTERWARDS = `Everyone must sign in again. Their devices then send back what they did since.
 Mail that may already have gone out is paused: “shootday mail send” sends it, and “shootday mail discard” marks it failed.`;
-const CHECK_MEMBERS = 'These people can sign in. If anyone has left since the backup, an owner must remove them again:';
+const CHECK_MEMBERS =
+  'These people can sign in. If anyone has left or changed role since the backup, an owner must see to it again:';
 
 export function backupCommand(path: string, options: DataOptions): Promise<void> {
   if (existsSync(path)) throw new Error(`${path} is already there. Choose another name.`);

@@ -16,7 +16,12 @@ export async function removeAgain({ records }: Database, ids: string[]): Promise
 /** A line for each workspace. */
 export async function whoCanSignIn({ records }: Database): Promise<string[]> {
   const lines: string[] = [];
-  for await (const { workspaceId, name } of records('workspaces').find())
-    lines.push(`  ${name}: ${(await records('members').distinct('email', { ...STANDING, workspaceId })).join(', ')}`);
+  for await (const { workspaceId, name } of records('workspaces').find()) {
+    const members = await records('members')
+      .find({ ...STANDING, workspaceId })
+      .sort('email')
+      .toArray();
+    lines.push(`  ${name}: ${members.map(({ email, role }) => `${email} (${role})`).join(', ')}`);
+  }
   return lines;
 }

@@ -68,6 +68,8 @@ export class SentBackActions {
       const { id, actor, sentBack } = held;
       if (sentBack?.status !== 'applied' || heldActions.get(id)?.status !== 'held') continue;
       const first = heldEnvelope(held);
+      // Its own lock was held, so the lock that it would now lift is a later one.
+      if (first.type === 'shoot.reopen') continue;
       if (!this.fits(first, sentBack, this.tryOut(first, actor))) continue;
       const action = { ...step('restore.apply', { id }, shootId), id: deriveId(id, 'after a restore'), at: first.at };
       const outcome = runAction(world, action, { actor: SYSTEM, now });
