@@ -141,10 +141,11 @@ describe('screenplays', () => {
         set: 'BARN - LOFT',
         setting: 'INT',
         timeOfDay: 'NIGHT',
+        pageEighths: 2,
         cast: ['IDA', 'MCCOY'],
       },
-      { sceneLabel: 'THE DREAM', set: 'THE DREAM' },
-      { sceneLabel: 'I/E CAR - DAWN', set: 'CAR', setting: 'INT/EXT', timeOfDay: 'DAWN' },
+      { sceneLabel: 'THE DREAM', set: 'THE DREAM', pageEighths: 1 },
+      { sceneLabel: 'I/E CAR - DAWN', set: 'CAR', setting: 'INT/EXT', timeOfDay: 'DAWN', pageEighths: 1 },
     ]);
   });
 
@@ -158,6 +159,28 @@ describe('screenplays', () => {
       { sceneNumber: '04', set: 'BAR & GRILL', pageEighths: 10, cast: ['IDA', 'JO'] },
     ]);
     expect(() => read('script', file.slice(0, 200))).toThrow('is damaged');
+  });
+
+  test('Fountain and Final Draft give the same text for a scene, and a note hides nothing', () => {
+    const fountain =
+      'INT. BARN - NIGHT #7# [[check]]\n\nDust. [[more?]]\n\nIDA\n(low)\nWho?\n\nEXT. PIER - DAY\n\nRain.';
+    const paragraphs = Object.entries({
+      'Scene Heading': 'Int. Barn - Night',
+      Action: 'Dust.',
+      Character: 'Ida',
+      Parenthetical: '(low)',
+      Dialogue: 'Who?',
+      General: 'EXT. PIER - DAY',
+      Shot: 'Rain.',
+    });
+    const fdx = `<FinalDraft><Content>${paragraphs.map(([type, text]) => `<Paragraph Type="${type}"><Text>${text}</Text></Paragraph>`).join('')}</Content></FinalDraft>`;
+    for (const file of [fountain, fdx])
+      expect(openText(bytesOf(file), 'script').scripts).toEqual(['', 'Dust.\n\nIDA\n(low)\nWho?', 'Rain.']);
+    expect(read('script', fountain).rows[0]).toMatchObject({ sceneNumber: '7', timeOfDay: 'NIGHT' });
+  });
+
+  test('a scene with no stated length is measured', () => {
+    expect(read('script', `INT. BARN - DAY${'\n\nDust falls.'.repeat(40)}`).column('pageEighths')).toEqual([12]);
   });
 
   test('a shot list with scene headings between its rows is still a table', () => {

@@ -88,7 +88,7 @@ test.each([
     'script',
     'headings under transitions',
     'FADE IN:\nint. mill\nDust.\n\nIDA\nHello.\n\nCUT TO:\next. weir\n\nRain.\nINT. VAN - DAY',
-    'int. mill\n\nIDA\nHello.\n\next. weir\n\nINT. VAN - DAY',
+    'int. mill\n\nDust.\n\nIDA\nHello.\n\nCUT TO:\n\next. weir\n\nINT. VAN - DAY',
   ],
 ])('%s with %s reads as a clean file does', (kind, _, typed, clean) => {
   const { rows, questions } = read(kind, typed);

@@ -1,15 +1,27 @@
-import { Refusal } from '@shootday/core';
-import { XMLParser } from 'fast-xml-parser';
-import { Fountain } from 'fountain-js';
+import { formatPages, sum } from '@shootday/core';
 import { cleanCell, type Table } from './table';
 
-interface Scene {
-  heading: string;
+/** One paragraph of a screenplay, whatever its file's format. */
+export interface ScriptElement {
+  type: 'heading' | 'action' | 'character' | 'dialogue' | 'synopsis';
+  text: string;
+  /** A heading's scene number and length, where the file has them. */
   number?: string;
   pages?: string;
-  synopsis?: string;
-  cues: string[];
 }
+
+interface Scene {
+  heading: ScriptElement;
+  body: ScriptElement[];
+}
+
+/** The usual page, in 12-point Courier. */
+const LINES_PER_PAGE = 55;
+const ACTION_WIDTH = 61;
+const DIALOGUE_WIDTH = 35;
+
+/** "INT." or "EXT." in capitals opens a scene, whichever style its paragraph was given. */
+export const SLUGLINE = /^(?:INT|EXT|I\/E)[./ ][^\na-z]*$/;
 
 /** "@McCoy (V.O.) (CONT'D) ^" is MCCOY. */
 function characterIn(cue: string): string {
@@ -19,87 +31,52 @@ function characterIn(cue: string): string {
     .toUpperCase();
 }
 
-function tableOf(scenes: Scene[]): Table {
-  const rows = scenes.map(({ number = '', heading, pages = '', cues, synopsis = '' }) => {
-    // Two captions in a row, "SUPER: 1984", look like a cue and its speech.
-    const cast = [...new Set(cues.map(characterIn))].filter((name) => name && !name.includes(': '));
-    return [number, heading.replace(/\s+/g, ' '), pages, cast.map((name) => `${name};`).join(' '), synopsis].map(
-      cleanCell,
-    );
+function estimatePages({ body }: Scene): string {
+  const lines = sum(body, ({ type, text }) => {
+    if (type === 'synopsis') return 0;
+    const width = type === 'dialogue' ? DIALOGUE_WIDTH : ACTION_WIDTH;
+    return Number(type !== 'dialogue') + sum(text.split('\n'), ({ length }) => Math.ceil(length / width));
   });
-  return { holds: 'script', rows: [['Scene no.', 'Heading', 'Pages', 'Cast', 'Synopsis'], ...rows] };
+  return formatPages(Math.max(1, Math.round(((lines + 2) / LINES_PER_PAGE) * 8)));
 }
 
-// Writers often leave out the blank lines around a heading, and their editors forgive it.
-const CROWDED_HEADING =
-  /(?<=^|\n[ \t]*\n)([ \t]*(?:(?:INT|EXT|I\/E)[./ ][^\na-z]*|(?:INT|EXT|[Ii]nt|[Ee]xt)\. .*)\n)(?=[ \t]*\S)/g;
-const HEADING_UNDER_TEXT =
-  /(?<!\n)\n(?=[ \t]*(?:INT|EXT)[./][^\na-z]*$)|(?<= (?:TO|IN):)\n(?=(?:INT|EXT|[Ii]nt|[Ee]xt)\.)/gm;
-// A shooting script saved as text has its scene numbers in the margins.
-const NUMBERED_HEADING = /^[ \t]*(\d+[A-Z]?)\.?[ \t]+((?:INT|EXT|I\/E)[./ ].{0,200}?)(?:[ \t]+\1\.?)?[ \t]*$/gm;
+function fountainOf({ body }: Scene): string {
+  return body
+    .flatMap(({ type, text }) => {
+      if (type === 'synopsis') return [];
+      return type === 'dialogue' ? `\n${text}` : `\n\n${type === 'character' ? text.toUpperCase() : text}`;
+    })
+    .join('')
+    .trim();
+}
 
-export function readFountain(text: string): Table {
+function rowOf(scene: Scene): string[] {
+  const { number = '', text, pages } = scene.heading;
+  const texts = (wanted: ScriptElement['type']): string[] =>
+    scene.body.flatMap((element) => (element.type === wanted ? element.text : []));
+  // Two captions in a row, "SUPER: 1984", look like a cue and its speech.
+  const cast = [...new Set(texts('character').map(characterIn))].filter((name) => name && !name.includes(': '));
+  return [
+    number,
+    text.replace(/\s+/g, ' '),
+    pages || estimatePages(scene),
+    cast.map((name) => `${name};`).join(' '),
+    texts('synopsis')[0] ?? '',
+  ].map(cleanCell);
+}
+
+/** A row for each scene, with its text beside the rows. */
+export function screenplayTable(elements: readonly ScriptElement[]): Table {
   const scenes: Scene[] = [];
-  const tidy = text
-    .replace(NUMBERED_HEADING, '$2 #$1#')
-    .replace(HEADING_UNDER_TEXT, '\n\n')
-    .replace(CROWDED_HEADING, '$1\n');
-  const { tokens } = new Fountain().parse(tidy, true);
-  for (const { type, text: content = '', scene_number: number } of tokens) {
-    const scene = scenes.at(-1);
-    const plain = content.replace(/\[\[.*?]]/gs, '').replace(/^[*_]+|[*_]+$/g, '');
-    if (type === 'scene_heading') scenes.push({ heading: plain, number, cues: [] });
-    else if (type === 'character') scene?.cues.push(plain);
-    else if (type === 'synopsis' && scene) scene.synopsis ??= plain;
+  for (const element of elements) {
+    const tidy = { ...element, text: cleanCell(element.text) };
+    if (!tidy.text) continue;
+    if (tidy.type === 'heading') scenes.push({ heading: tidy, body: [] });
+    else scenes.at(-1)?.body.push(tidy);
   }
-  return tableOf(scenes);
-}
-
-interface Paragraphs {
-  Paragraph?: Paragraph[];
-}
-
-interface Paragraph {
-  Type?: string;
-  Number?: string;
-  Text?: { '#text'?: string }[];
-  SceneProperties?: { Length?: string; Summary?: Paragraphs };
-  DualDialogue?: Paragraphs;
-}
-
-const textOf = ({ Text = [] }: Paragraph): string => Text.map((run) => run['#text'] ?? '').join('');
-
-/** Only the script's own content counts: title pages and element settings have "Scene Heading" paragraphs too. */
-function contentOf(xml: string): Paragraph[] {
-  const parser = new XMLParser({
-    ignoreAttributes: false,
-    attributeNamePrefix: '',
-    trimValues: false,
-    parseTagValue: false,
-    alwaysCreateTextNode: true,
-    htmlEntities: true,
-    isArray: (name, _path, _isLeaf, isAttribute) => !isAttribute && (name === 'Paragraph' || name === 'Text'),
-  });
-  try {
-    return parser.parse(xml.trimStart(), true).FinalDraft.Content.Paragraph ?? [];
-  } catch {
-    throw new Refusal('invalid', 'The Final Draft file is damaged. Save it again as FDX.');
-  }
-}
-
-export function readFinalDraft(xml: string): Table {
-  const scenes: Scene[] = [];
-  for (const paragraph of contentOf(xml).flatMap((outer) => outer.DualDialogue?.Paragraph ?? outer)) {
-    if (paragraph.Type === 'Character') scenes.at(-1)?.cues.push(textOf(paragraph));
-    if (paragraph.Type !== 'Scene Heading' || !textOf(paragraph).trim()) continue;
-    scenes.push({
-      // Final Draft shows a heading in capitals however it was typed.
-      heading: textOf(paragraph).toUpperCase(),
-      number: paragraph.Number,
-      pages: paragraph.SceneProperties?.Length,
-      synopsis: paragraph.SceneProperties?.Summary?.Paragraph?.map(textOf).join(' '),
-      cues: [],
-    });
-  }
-  return tableOf(scenes);
+  return {
+    holds: 'script',
+    rows: [['Scene no.', 'Heading', 'Pages', 'Cast', 'Synopsis'], ...scenes.map(rowOf)],
+    scripts: ['', ...scenes.map(fountainOf)],
+  };
 }

@@ -10,6 +10,8 @@ export interface Table {
   /** A workbook's name for the sheet. */
   name?: string;
   rows: string[][];
+  /** For a screenplay, each row's scene as Fountain text, without its heading. */
+  scripts?: string[];
   /** What the format can only be. */
   holds?: 'crew' | 'script';
   /** Typed lines have no headings, but their shape says which field each column is, unless there is a doubt. */
