@@ -9,14 +9,12 @@ import {
   recipientCounts,
   searchable,
   statusDetail,
-  type Tone,
 } from '@shootday/core';
 import { type ReactNode, use, useState } from 'react';
+import { TONE_COLOURS } from '../kit/theme';
 import { useClock } from '../shoots/day-context';
 import { DialogContext } from './dialog';
 import { RecipientForm } from './recipient-form';
-
-const BADGE_COLOURS: Record<Tone, string> = { late: 'red', 'at risk': 'amber', good: 'green', neutral: 'gray' };
 
 const SNUG = { base: 0, sm: 'xs' };
 
@@ -46,7 +44,11 @@ function RecipientRow({ person }: { person: CallRecipient }): ReactNode {
       </Table.Td>
       <Table.Td px={SNUG}>{clock(callTime)}</Table.Td>
       <Table.Td px={SNUG}>
-        <Badge variant="light" radius="sm" color={person.status === 'opened' ? 'accent' : BADGE_COLOURS[tone]}>
+        <Badge
+          variant="light"
+          radius="sm"
+          color={person.status === 'opened' ? 'accent' : (TONE_COLOURS[tone] ?? 'gray')}
+        >
           {label}
         </Badge>
       </Table.Td>

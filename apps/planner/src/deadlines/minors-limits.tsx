@@ -32,36 +32,19 @@ export function MinorsLimits(): ReactNode {
     dispatch('deadlines.edit', { id: day.shoot.id, set: { ageBands: sortBy(ageBands, ({ fromAge }) => fromAge) } });
   const change = (band: AgeBand, field: keyof AgeBand) => (text: string) =>
     save(bands.map((other) => (other === band ? { ...band, ...validate(TypedBand, { [field]: text }) } : other)));
+  const input = (band: AgeBand, field: keyof AgeBand, label: string, value: string): ReactNode => (
+    <SavedInput label={label} recordId={String(band.fromAge)} value={value} onSave={change(band, field)} />
+  );
   return (
     <Stack component="section" aria-label="Limits by age" gap="xs">
       {bands.map((band, place) => (
         // biome-ignore lint/suspicious/noArrayIndexKey: a band has only its age, and changing that must not replace the fields
         <Group key={place} wrap="nowrap" align="start" gap="xs">
           <SimpleGrid cols={{ base: 2, xs: 4 }} spacing="xs" verticalSpacing={4} mb={{ base: 'md', xs: 0 }} flex={1}>
-            <SavedInput
-              label="From age"
-              recordId={String(band.fromAge)}
-              value={String(band.fromAge)}
-              onSave={change(band, 'fromAge')}
-            />
-            <SavedInput
-              label="Longest on site"
-              recordId={String(band.fromAge)}
-              value={formatMinutes(band.onSiteMinutes)}
-              onSave={change(band, 'onSiteMinutes')}
-            />
-            <SavedInput
-              label="Not before"
-              recordId={String(band.fromAge)}
-              value={shownClock(band.earliest)}
-              onSave={change(band, 'earliest')}
-            />
-            <SavedInput
-              label="Not after"
-              recordId={String(band.fromAge)}
-              value={shownClock(band.latest)}
-              onSave={change(band, 'latest')}
-            />
+            {input(band, 'fromAge', 'From age', String(band.fromAge))}
+            {input(band, 'onSiteMinutes', 'Longest on site', formatMinutes(band.onSiteMinutes))}
+            {input(band, 'earliest', 'Not before', shownClock(band.earliest))}
+            {input(band, 'latest', 'Not after', shownClock(band.latest))}
           </SimpleGrid>
           <CloseButton
             mt={28}
