@@ -3,6 +3,7 @@ import { button, expect, openTab, tap, test, text } from '../support/browser-tes
 import { pdfText } from '../support/pdf';
 import {
   acceptImport,
+  cell,
   createShoot,
   expectAccessible,
   gridLines,
@@ -13,7 +14,6 @@ import {
 import { referenceFile, THREE_BLOCKS } from '../support/plans';
 
 const expectLines = (page, grid, ...titles) => expect.poll(() => gridLines(page, grid, ...titles));
-const cell = (page, name) => page.getByRole('gridcell', { name }).first();
 
 async function press(page, ...keys) {
   for (const key of keys) await page.keyboard.press(key);
@@ -120,7 +120,7 @@ test('people are pasted, imported with a question answered, remembered, and noti
   await expectAccessible(desk);
 });
 
-test('a day becomes a project, its scenes move by way of the pile, and an archived day leaves the phone', async ({
+test('a day becomes a project, its scenes move among its days, and an archived day leaves the phone', async ({
   site,
   planner,
   phone,
@@ -138,10 +138,11 @@ test('a day becomes a project, its scenes move by way of the pile, and an archiv
   await desk.goBack();
   await cell(desk, 'Garden').click();
   await tap(desk, 'Move to');
-  await desk.getByRole('menuitem', { name: 'The unscheduled pile' }).click();
+  await desk.getByRole('menuitem', { name: 'Unscheduled' }).click();
   await expectLines(desk, 'Schedule', 'Start', 'Title').toEqual(['09:00 Kitchen', '10:00 Street']);
   await desk.getByRole('link', { name: 'Test shoot' }).click();
-  await openTab(desk, 'Unscheduled (1)');
+  await openTab(desk, 'Scenes');
+  await cell(desk, 'Garden').click();
   await tap(desk, 'Schedule on');
   await desk.getByRole('menuitem', { name: 'Pickups' }).click();
   await openTab(desk, 'Days');
@@ -181,6 +182,7 @@ test('a producer goes from files to a sent callsheet and a duplicated day 2', as
   await expectLines(desk, 'Schedule', 'Start', 'Title', 'Location').toContain('09:00 Kitchen House');
   await expectLines(desk, 'Schedule', 'Title').toHaveLength(11);
   await desk.getByRole('link', { name: 'Morning Kite' }).click();
+  await openTab(desk, 'Days');
   await expect(desk.getByRole('row', { name: /^Total 10 .* 120 \$132,200/ })).toBeVisible();
 });
 

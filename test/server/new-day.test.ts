@@ -1,8 +1,8 @@
-import { joinProjectSteps, step } from '@shootday/core';
+import { step } from '@shootday/core';
 import { describeShoot } from '../support/plans';
 import { expect, test } from '../support/server-test';
 
-test('a job’s new day stays on screen when the socket brings its project before the day is pulled', async ({
+test('a project’s new day stays on screen when the socket brings its project before the day is pulled', async ({
   site,
   device,
 }) => {
@@ -14,7 +14,7 @@ test('a job’s new day stays on screen when the socket brings its project befor
 
   const date = '2026-10-15';
   const { id, typed } = describeShoot({ date });
-  const actions = [...typed, ...joinProjectSteps(desk.workspace(), desk.shoots(), { id, date }, desk.newId())];
+  const actions = [...typed, step('shoot.setProject', { projectId: desk.shoots()[0].projectId })];
   await desk.dispatch(step('batch', { actions }, id));
   const shown = new Set();
   desk.subscribe(() => shown.add(desk.day(id)?.shoot.dayNumber));

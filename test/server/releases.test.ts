@@ -223,6 +223,8 @@ test('an owner exports and erases all that is held on a person, on locked and re
     'releases',
     'bookings',
     'bookings',
+    'people',
+    'people',
   ]);
 
   expect((await site.call('producer', 'POST', '/personal-data/erase', { records })).status).toBe(403);

@@ -78,3 +78,5 @@ export async function graveFaults(page, rules) {
 export async function expectAccessible(page) {
   expect(await graveFaults(page)).toEqual([]);
 }
+
+export const cell = (page, name) => page.getByRole('gridcell', { name }).first();

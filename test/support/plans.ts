@@ -79,9 +79,16 @@ export const THREE_BLOCKS = {
  * A shoot from a short description. Blocks are `[start, minutes, title, fields]`, with shots as
  * `[label, minutes, fields]`, and people are `[name, call, fields]`. `steps` takes a way to read the day so far.
  */
-export function describeShoot({ blocks = [], people = [], locations = [], files = {}, wrap = '18:00', ...heading }) {
+export function describeShoot({
+  blocks = [],
+  people = [],
+  locations = [],
+  files = {},
+  wrap = '18:00',
+  id = randomUUID(),
+  ...heading
+}) {
   const { date = '2026-10-14', timeZone = LOS_ANGELES } = heading;
-  const id = randomUUID();
   const call = blocks[0]?.[0] ?? '07:00';
   // On a night shoot, the small hours belong to the next date.
   const opens = instantAt(date, wrap < call ? '12:00' : '00:00', timeZone);
@@ -102,13 +109,13 @@ export function describeShoot({ blocks = [], people = [], locations = [], files 
           locationId: location && deriveId(id, location),
           ...fields,
         }),
-        ...shots.map(([label, minutes, more]) =>
-          step('shot.add', { id: randomUUID(), blockId, label, plannedMinutes: minutes, ...more }),
+        ...shots.map(([label, minutes, more], index) =>
+          step('shot.add', { id: deriveId(blockId, index), blockId, label, plannedMinutes: minutes, ...more }),
         ),
       ];
     }),
-    ...people.map(([personName, at = call, fields]) =>
-      step('booking.add', { id: randomUUID(), personName, callTime: time(at), ...fields }),
+    ...people.map(([personName, at = call, fields], index) =>
+      step('booking.add', { id: deriveId(id, 'booking', index), personName, callTime: time(at), ...fields }),
     ),
   ];
   const imports = Object.entries(files).map(

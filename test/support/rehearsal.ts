@@ -1,5 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { asDay, asWorkspace, emptyTables, runAction, ScratchWorld, SYSTEM, step, WORKSPACE } from '@shootday/core';
+import {
+  asDay,
+  asProject,
+  asWorkspace,
+  emptyTables,
+  projectScope,
+  runAction,
+  ScratchWorld,
+  SYSTEM,
+  step,
+  WORKSPACE,
+} from '@shootday/core';
 import { describeShoot, MEMBERS, named, workspaceSteps } from './plans';
 
 /** Records and traces in memory: the server's, or one phone's. */
@@ -51,6 +62,9 @@ export function rehearse(newId = randomUUID) {
       get day() {
         return asDay(own.scopes.get(id));
       },
+      get project() {
+        return asProject(own.scopes.get(projectScope(phone.day.shoot.projectId)));
+      },
       act(type, args, at) {
         const envelope = asSent({ ...step(type, args, id), id: newId(), at: at.length === 5 ? time(at) : at });
         const outcome = orThrow(own.run(actor, envelope, { onDevice: true }));
@@ -76,6 +90,9 @@ export function rehearse(newId = randomUUID) {
       get day() {
         return asDay(scopes.get(id));
       },
+      get project() {
+        return asProject(scopes.get(projectScope(shoot.day.shoot.projectId)));
+      },
       block: (title) => named(shoot.day).block(title),
       shot: (label) => named(shoot.day).shot(label),
       person: (name) => named(shoot.day).person(name),
@@ -93,8 +110,10 @@ export function rehearse(newId = randomUUID) {
     get workspace() {
       return asWorkspace(scopes.get(WORKSPACE));
     },
-    act: (type, args, { by = 'owner' } = {}) => run(MEMBERS[by] ?? by, step(type, args)),
-    plan: (description = {}) => open(describeShoot(description)),
+    act: (type, args, { by = 'owner', scope } = {}) => run(MEMBERS[by] ?? by, step(type, args, scope)),
+    /** A shoot that an action has made. */
+    open: (id) => open({ ...describeShoot(asDay(scopes.get(id)).shoot), typed: [] }),
+    plan: (description = {}) => open(describeShoot({ id: newId(), ...description })),
     /** For a description that names files. */
     async load(description) {
       const described = describeShoot(description);

@@ -5,6 +5,7 @@ import { files } from './files';
 import { members } from './members';
 import { personalData } from './personal-data';
 import { planning } from './planning';
+import { projects } from './projects';
 import { releases } from './releases';
 import { samples } from './samples';
 import { schedule } from './schedule';
@@ -20,6 +21,7 @@ export const SUBJECTS: readonly Subject[] = [
   members,
   personalData,
   planning,
+  projects,
   releases,
   samples,
   schedule,

@@ -1,19 +1,25 @@
 import {
   type Actor,
   asDay,
+  asProject,
   asWorkspace,
   COMMON_SCOPES,
   type Day,
   type Envelope,
   idFromBytes,
+  isShootScope,
   MAX_BYTES_PER_REQUEST,
   memoize,
   type Notice,
   OUTBOX,
+  type Project,
+  projectScope,
   Refusal,
   rowsOf,
   type Shoot,
+  STAFF,
   type Step,
+  scopeOf,
   stampedFields,
   type Tables,
   toIso,
@@ -54,6 +60,7 @@ export interface ClientOptions {
 
 // Every shoot has a wrap block, so tables without one are only the outline of a shoot that was never downloaded.
 const dayOf = memoize((tables: Tables) => (tables.blocks.where('type', 'wrap').length > 0 ? asDay(tables) : undefined));
+const projectOf = memoize(asProject);
 const workspaceOf = memoize(asWorkspace);
 const unsentOf = memoize((waiting: readonly Waiting[]) => waiting.filter(({ version }) => version === undefined));
 
@@ -92,7 +99,7 @@ export class Client {
       session,
       onChange,
       onServerTime,
-      wanted: () => [...COMMON_SCOPES, ...this.shootsInUse()],
+      wanted: () => [...COMMON_SCOPES, ...this.scopesInUse()],
     });
     this.files = new Files({
       store,
@@ -111,7 +118,7 @@ export class Client {
     await Promise.all([client.clock.load(), loadZoneTable(client.store)]);
     await followEpoch(client.store, membershipOf(client.session).epoch, client.now());
     await client.device.open();
-    await client.device.load(client.shootsInUse());
+    await client.device.load(client.scopesInUse());
     await client.files.open();
     return client;
   }
@@ -154,12 +161,13 @@ export class Client {
     return () => this.listeners.delete(listener);
   };
 
-  /** Fetches a shoot's latest records, and follows it until the returned function is called. */
-  watch(shootId: string): () => void {
-    this.watched.push(shootId);
-    void this.device.load([shootId]);
-    this.sync.nudge([shootId]);
-    return () => void this.watched.splice(this.watched.indexOf(shootId), 1);
+  /** Fetches a shoot's or a project's latest records, and follows them until the returned function is called. */
+  watch(scope: string): () => void {
+    const scopes = this.withProjects([scope]);
+    this.watched.push(scope);
+    void this.device.load(scopes);
+    this.sync.nudge(scopes);
+    return () => void this.watched.splice(this.watched.indexOf(scope), 1);
   }
 
   get connection(): Connection {
@@ -192,8 +200,13 @@ export class Client {
     return tables && dayOf(tables);
   }
 
-  isGone(shootId: string): boolean {
-    return this.sync.gone.has(shootId);
+  project(projectId: string | undefined): Project | undefined {
+    const tables = projectId ? this.device.replay.tables(projectScope(projectId)) : undefined;
+    return tables && projectOf(tables);
+  }
+
+  isGone(scope: string): boolean {
+    return this.sync.gone.has(scope);
   }
 
   /** Undefined until the first pull. */
@@ -213,7 +226,19 @@ export class Client {
 
   /** The shoots that are open, and those that must work offline without having been opened. */
   shootsInUse(): string[] {
-    return [...new Set([...this.watched, ...this.list.keptReady(this.now())])];
+    return [...new Set([...this.watched.filter(isShootScope), ...this.list.keptReady(this.now())])];
+  }
+
+  private scopesInUse(): string[] {
+    return this.withProjects([...this.watched, ...this.shootsInUse()]);
+  }
+
+  /** Staff get a shoot's project with it, so that they can move its scenes with no signal. */
+  private withProjects(scopes: readonly string[]): string[] {
+    const projectIds = STAFF.includes(this.actor.role)
+      ? scopes.flatMap((id) => this.list.get(id)?.projectId ?? [])
+      : [];
+    return [...new Set([...projectIds.map(projectScope), ...scopes])];
   }
 
   private picturesInUse(): WantedFile[] {
@@ -231,9 +256,9 @@ export class Client {
     return receipt;
   }
 
-  private async send({ type, args, shootId }: Step): Promise<Receipt> {
+  private async send({ type, args, shootId, projectId }: Step): Promise<Receipt> {
     // Through JSON, so that the device runs exactly what the server will.
-    const json = JSON.stringify({ id: this.newId(), type, at: toIso(this.clock.stamp()), shootId, args });
+    const json = JSON.stringify({ id: this.newId(), type, at: toIso(this.clock.stamp()), shootId, projectId, args });
     if (json.length > MAX_BYTES_PER_REQUEST / 3)
       throw new Refusal('too_large', 'That is too much for one change. Do it in smaller parts.');
     const action: Envelope = JSON.parse(json);
@@ -250,7 +275,7 @@ export class Client {
 
   /** "Apply mine again": the same change at its own time, over the values that stand now. */
   async applyAgain(entry: NotApplied): Promise<void> {
-    await this.device.load([entry.action.shootId ?? WORKSPACE]);
+    await this.device.load(this.withProjects([scopeOf(entry.action)]));
     const again = overruling(entry, this.newId());
     const { refusal, changes, jobs } = this.device.replay.tryOut(again, this.actor).outcome;
     if (!refusal && changes.length + jobs.length === 0)

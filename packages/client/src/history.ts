@@ -1,4 +1,4 @@
-import { type Envelope, messageOf, Refusal, type Step, step, toMs } from '@shootday/core';
+import { type Envelope, messageOf, Refusal, type Step, scopeOf, step, toMs } from '@shootday/core';
 
 const KEPT = 100;
 
@@ -62,9 +62,9 @@ export class History {
 
   async retime(receipt: Receipt, to: string): Promise<void> {
     if (toMs(to) > this.now()) throw new Refusal('invalid', 'That time has not come yet.');
-    const { id: actionId, shootId } = receipt.action;
+    const { action } = receipt;
     if (this.corrections.has(receipt)) await this.afterCorrection(receipt, 'Correct a time');
-    this.corrections.set(receipt, await this.send(step('retime', { actionId, to }, shootId)));
+    this.corrections.set(receipt, await this.send(step('retime', { actionId: action.id, to }, scopeOf(action))));
   }
 
   private keep(receipt: Receipt): void {
@@ -81,7 +81,7 @@ export class History {
   private async afterCorrection(receipt: Receipt, summary: string, ...steps: Step[]): Promise<Receipt> {
     const correction = this.corrections.get(receipt);
     const actions = correction ? [step('undo', { actionId: correction.action.id }), ...steps] : steps;
-    const sent = await this.send(step('batch', { summary, actions }, receipt.action.shootId));
+    const sent = await this.send(step('batch', { summary, actions }, scopeOf(receipt.action)));
     this.corrections.delete(receipt);
     return sent;
   }

@@ -9,7 +9,6 @@ import {
   SYSTEM,
   shootsBySection,
   toMs,
-  unscheduledPile,
   workBlocks,
 } from '@shootday/core';
 import { describe, expect, test } from 'vitest';
@@ -98,28 +97,28 @@ describe('moving work', () => {
     expect(planTotals([first.day, second.day])).toEqual(totals);
   });
 
-  test('shots wait in the pile, and rejoin their scene', async () => {
+  test('shots wait in the project, and rejoin their scene', async () => {
     const company = rehearse();
     const shoot = await company.load(SECOND_DAY);
     shoot.act('plan.moveShots', { ids: [shoot.shot('1A').id] });
-    const [waiting] = unscheduledPile(company.workspace);
-    expect(waiting).toMatchObject({ sceneLabel: 'Bedroom', plannedMinutes: 35, shots: [{ label: '1A' }] });
+    const [waiting] = shoot.project.sceneShots.all();
+    expect(waiting).toMatchObject({ sceneId: shoot.block('Bedroom').sceneId, label: '1A' });
 
-    shoot.act('unscheduledScene.schedule', { id: waiting.id });
+    shoot.act('scene.move', { id: waiting.sceneId, toShootId: shoot.id });
     expect(
       orderedShots(shoot.day)
         .map(({ label }) => label)
         .slice(0, 4),
     ).toEqual(['1B', '1C', '1A', '5A']);
-    expect(unscheduledPile(company.workspace)).toEqual([]);
+    expect(shoot.project.sceneShots.all()).toEqual([]);
   });
 
   test('what has been shot stays, and a locked day takes nothing', () => {
     const company = rehearse();
     const [shoot, locked] = [company.plan(THREE_BLOCKS), company.plan()];
-    shoot.act('take.roll', { id: randomUUID(), shotId: shoot.shot('1A').id });
+    shoot.act('shot.finish', { id: shoot.shot('1A').id });
     locked.act('shoot.lock', { overrideWarnings: true }, { by: 'producer' });
-    expect(() => shoot.act('plan.moveShots', { ids: [shoot.shot('1A').id] })).toThrow('1A was begun');
+    expect(() => shoot.act('plan.moveShots', { ids: [shoot.shot('1A').id] })).toThrow('1A is already');
     expect(() => shoot.act('plan.moveScenes', { ids: idsOf(shoot, 'Garden'), toShootId: locked.id })).toThrow(
       'is locked',
     );
@@ -155,7 +154,7 @@ test('the address book keeps one entry a person, and never changes a day', () =>
   expect(days[0].person('Ida Moss').phone).toBe('555 0100');
 });
 
-test('a sample leaves with its project, pile and contacts', async () => {
+test('a sample leaves with its project and contacts', async () => {
   const company = rehearse();
   const shoot = await company.load(SECOND_DAY);
   const projectId = randomUUID();
@@ -165,10 +164,10 @@ test('a sample leaves with its project, pile and contacts', async () => {
   shoot.act('shoot.setProject', { projectId });
   shoot.act('plan.moveScenes', { ids: idsOf(shoot, 'Porch') });
   shoot.act('addressBook.remember', { ids: shoot.day.locations.all().map(({ id }) => id) });
-  const sizes = () => ['projects', 'unscheduledScenes', 'places'].map((name) => company.workspace[name].size);
-  expect(sizes()).toEqual([1, 1, 3]);
+  const sizes = () => ['projects', 'places'].map((name) => company.workspace[name].size);
+  expect(sizes()).toEqual([1, 3]);
   shoot.act('shoot.remove', {}, { by: SYSTEM });
-  expect(sizes()).toEqual([0, 0, 1]);
+  expect(sizes()).toEqual([0, 1]);
 });
 
 test('someone is booked twice only where the hours meet, and a namesake is someone else', () => {

@@ -61,7 +61,9 @@ test.for([
   expect(shoot.person('Zoe')).toEqual({
     ...ZOE,
     id: expect.any(String),
+    personId: expect.any(String),
     replacesId: id,
+    castNumber: 1,
     role: 'Father',
     isTalent: true,
     order: 0,

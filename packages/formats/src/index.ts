@@ -2,5 +2,6 @@ export * from './export';
 export * from './files';
 export * from './import';
 export * from './planning';
+export * from './projects';
 export * from './sheets';
 export * from './wrap';

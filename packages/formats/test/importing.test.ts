@@ -5,7 +5,6 @@ import {
   contactSheet,
   daySheet,
   exportSheet,
-  pileSheet,
   placeSheet,
   planImport,
   readEdits,
@@ -84,8 +83,7 @@ test('every grid exports a file that imports back unchanged, here or onto an emp
   }
   expect(copy.day.budgetCategories.size).toBe(3);
 
-  copy.act('plan.moveScenes', { ids: [copy.block('Picnic').id] });
-  for (const sheet of [contactSheet, placeSheet, pileSheet].map((open) => open(company.workspace))) {
+  for (const sheet of [contactSheet, placeSheet].map((open) => open(company.workspace))) {
     expect(sheet.rows).not.toEqual([]);
     expect(load(company, copy, sheet.kind, exportSheet(sheet), sheet).changes).toEqual([]);
   }
@@ -120,7 +118,9 @@ test('a location that a file only names does not take another job’s address', 
   const shoot = company.plan();
   company.act('place.add', { id: newId(), name: 'House', address: '1 Other Street' });
   load(company, shoot, 'schedule', 'Start,Title,Location\n09:00,Kitchen,House');
-  expect(shoot.day.locations.all()).toEqual([{ id: expect.any(String), name: 'House' }]);
+  expect(shoot.day.locations.all()).toEqual([
+    { id: expect.any(String), projectLocationId: expect.any(String), name: 'House' },
+  ]);
 });
 
 test('nothing is written while a question is open, and one undo takes an import back', () => {

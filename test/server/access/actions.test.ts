@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { ACTIONS, emptyTables, runAction, ScratchWorld, step, toIso, WORKSPACE } from '@shootday/core';
+import { ACTIONS, emptyTables, projectScope, runAction, ScratchWorld, step, toIso, WORKSPACE } from '@shootday/core';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { MEMBERS } from '../../support/plans';
 import { startSite } from '../../support/site';
-import { everythingIn, idsIn, OUTSIDER, REMOVED, stageProduction } from './production';
+import { everythingIn, FREELANCER, idsIn, OUTSIDER, REMOVED, stageProduction } from './production';
 import { actionTable, LETS_IN, NO_MEMBER_SENDS, NOBODY_TYPES, ROLES, WRAPPERS } from './who-may';
 
 let site;
@@ -16,7 +16,7 @@ beforeAll(async () => {
   staged = await stageProduction(site);
   untouched = await everythingIn(site);
   const { shoots } = (await site.call('owner', 'GET', '/shoots')).body;
-  for (const scope of [WORKSPACE, ...shoots.map(({ id }) => id)])
+  for (const scope of [WORKSPACE, ...shoots.flatMap(({ id, projectId }) => [id, projectScope(projectId)])])
     scopes.set(scope, (await site.server.services.workspaceLogs.of(site.workspaceId).scope(scope)).tables);
 });
 afterEach(async () => expect(await everythingIn(site)).toEqual(untouched));
@@ -99,6 +99,18 @@ test('a shooter can do nothing on a shoot that is not theirs, nor with what is a
   ];
   const results = [...(await sendAll('shooterB', onTheDay)).results, ...(await sendAll('shooterA', overreach)).results];
   expect(results.filter(({ code }) => code !== 'forbidden')).toEqual([]);
+});
+
+test('a producer can change nothing of a project that is not theirs, nor the address book', async () => {
+  const ofTheWorkspace = /^(shoot.create|project.add|member.setPushToken|(releaseTerms|deadlinePreset|shotList)\..*)$/;
+  const attempts = rows().filter(({ type }) => !ofTheWorkspace.test(type));
+  const { results } = await sendAll(
+    FREELANCER,
+    attempts.map(({ action }) => action),
+  );
+  const isRefused = ({ code }) => code === 'forbidden' || code === 'not_found';
+  expect(attempts.filter((_, index) => !isRefused(results[index]))).toEqual([]);
+  expect(JSON.stringify(results)).not.toMatch(/SECRET|Wedding/);
 });
 
 test('nobody and a removed member are turned away, and another workspace reaches nothing with our ids', async () => {

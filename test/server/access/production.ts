@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { deriveId, step } from '@shootday/core';
+import { deriveId, projectScope, step } from '@shootday/core';
 import { createWorkspace } from '@shootday/server';
 import { COMPANY, MEMBERS } from '../../support/plans';
 import { signature, upload } from '../../support/signing';
 import { SCENES } from './who-may';
 
 export const OUTSIDER = 'rival@example.test';
+/** A producer who has none of these projects. */
+export const FREELANCER = 'freelancer@example.test';
 export const REMOVED = 'gone@example.test';
 
 /** `ids.shot` is the id of that scope's shot, and so on for any name. */
@@ -61,7 +63,15 @@ export async function stageProduction(site) {
     step('contact.add', { id: workspace.contact, personName: 'SECRET contact' }),
     step('place.add', { id: workspace.place, name: 'SECRET place' }),
     step('project.add', { id: workspace.project, name: 'SECRET project' }),
-    step('unscheduledScene.add', { id: workspace.scene, sceneLabel: 'SECRET scene' }),
+    ...[
+      ['scene.add', { id: workspace.scene, title: 'SECRET scene' }],
+      ['sceneShot.add', { id: workspace.shot, sceneId: workspace.scene, label: 'SECRET shot' }],
+      ...[workspace.person, workspace.otherPerson].map((id) => ['person.add', { id, name: 'SECRET person' }]),
+      ['character.add', { id: workspace.character, name: 'SECRET character' }],
+      ['projectLocation.add', { id: workspace.place, name: 'SECRET place' }],
+      ['project.addDays', { days: [{ id: workspace.day, date: '2026-11-01' }] }],
+    ].map(([type, args]) => step(type, args, projectScope(workspace.project))),
+    step('member.invite', { id: workspace.freelancer, email: FREELANCER, role: 'producer', projectIds: [] }),
     step('shotList.add', { id: workspace.shotList, name: 'SECRET list', scenes: SCENES }),
     step('deadlinePreset.save', { name: 'SECRET preset', limits: { ageBands: [] } }),
     step('member.invite', { id: workspace.removed, email: REMOVED, role: 'owner' }),

@@ -3,7 +3,7 @@ import { WORKSPACE_HEADER } from '@shootday/core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { COMPANY } from '../../support/plans';
 import { startSite } from '../../support/site';
-import { everythingIn, idsIn, OUTSIDER, REMOVED, stageProduction } from './production';
+import { everythingIn, FREELANCER, idsIn, OUTSIDER, REMOVED, stageProduction } from './production';
 import { LETS_IN, ROLES, ROUTES } from './who-may';
 
 let site;
@@ -40,7 +40,7 @@ function callOf(route) {
   const shootId = /wrap-reports|lock/.test(route) ? staged.lockedId : staged.dayId;
   const ids = idsIn(shootId);
   const params = {
-    id: pattern.startsWith('/budget-changes') ? ids.change : shootId,
+    id: { 'budget-changes': ids.change, projects: idsIn('workspace').project }[pattern.split('/')[1]] ?? shootId,
     bookingId: ids.booking,
     releaseId: method === 'GET' ? ids.signed : ids.release,
     reportId: staged.reportId,
@@ -91,9 +91,11 @@ test('the wrong role, another workspace, a removed member and nobody learn nothi
     for (const [status, headers] of strangers) expect.soft((await send(call, headers)).status, route).toBe(status);
     for (const [role, who] of Object.entries(ROLES))
       if (!roles.includes(role)) expect.soft((await site.call(who, ...call)).status, `${role}: ${route}`).toBe(403);
-    for (const who of [OUTSIDER, 'shooterB']) {
+    for (const who of [OUTSIDER, 'shooterB', FREELANCER]) {
       const { status, text } = await send(call, await bearer(who));
-      expect.soft(text, `${who}: ${route}`).not.toMatch(/SECRET|Wedding/);
+      expect
+        .soft(text, `${who}: ${route}`)
+        .not.toMatch(who === FREELANCER ? /SECRET(?! list| preset)|Wedding/ : /SECRET|Wedding/);
       if (route.includes(':')) expect.soft([403, 404], `${who}: ${route}`).toContain(status);
     }
   }

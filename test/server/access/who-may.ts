@@ -1,5 +1,7 @@
 // Written from the access rules, and never from the server's own tables: a new route, action, notice or mail must be added here.
 
+import { projectScope } from '@shootday/core';
+
 export const SCENES = [{ title: 'Vows', minutes: 5, shots: [{ label: 'Rings', plannedMinutes: 5, mustGet: true }] }];
 
 export const ROLES = { owner: 'owner', producer: 'producer', ad: 'ad', shooter: 'shooterA' };
@@ -29,6 +31,8 @@ export const ROUTES = {
     POST /uploads  GET /uploads/:sha256  GET /budget-changes/:id/overage.pdf
     GET /shoots/:id/callsheet/pdf  GET /shoots/:id/bookings/:bookingId/call-link
     GET /shoots/:id/deadlines  GET /shoots/:id/history  GET /shoots/:id/schedule/pdf  GET /shoots/:id/shot-list/pdf
+    GET /projects/:id  GET /projects/:id/stripboard
+    GET /projects/:id/day-out-of-days.pdf  GET /projects/:id/day-out-of-days.csv
     GET /releases  GET /releases/certificate  GET /shoots/:id/releases.zip
     POST /shoots/:id/releases/:releaseId/qr  GET /shoots/:id/releases/:releaseId/pdf
     GET /shoots/:id/wrap-preview.pdf  GET /shoots/:id/wrap-reports/:reportId/pdf  GET /shoots/:id/exports/:name`,
@@ -49,10 +53,11 @@ export const NO_MEMBER_SENDS = `
 
 /**
  * Each action under those who may send it, with arguments that apply. `ids` are the day's records and `workspace` the
- * workspace's. `$on` names another shoot, and `$after` an action that must come first.
+ * workspace's. `$on` names another scope, and `$after` an action that must come first.
  */
 export function actionTable({ ids, workspace, members, dayId, otherId, lockedId, newId, file, at, ...staged }) {
   const edit = (id, set) => ({ id, set });
+  const inProject = (args) => ({ ...args, $on: projectScope(workspace.project) });
   return {
     owners: {
       'workspace.edit': edit(staged.workspaceId, { name: 'New' }),
@@ -69,6 +74,8 @@ export function actionTable({ ids, workspace, members, dayId, otherId, lockedId,
       'budgetChange.reverse': { id: ids.decided },
       'releaseTerms.set': { kind: 'adult', text: 'I allow the filming, and I am owed nothing for it.' },
       'shoot.lock': { overrideWarnings: true, $on: lockedId },
+      'person.merge': inProject({ id: workspace.person, intoId: workspace.otherPerson }),
+      'person.split': inProject({ id: workspace.person, newId, shootIds: [workspace.day] }),
       'shoot.reopen': { $on: lockedId },
       'shoot.discard shoot.remove': { $on: newId, $after: 'shoot.create' },
       'heldAction.apply heldAction.dismiss': { id: staged.heldId, $on: lockedId, $after: 'shoot.reopen' },
@@ -95,7 +102,7 @@ export function actionTable({ ids, workspace, members, dayId, otherId, lockedId,
       'block.record': { id: ids.laterBlock, start: at },
       'block.end': { id: ids.block },
       'block.extend': { id: ids.block, minutes: 5 },
-      'schedule.reorder schedule.takeOut cast.match': { ids: [ids.laterBlock] },
+      'schedule.reorder schedule.takeOut': { ids: [ids.laterBlock] },
       'plan.moveScenes': { ids: [ids.laterBlock], toShootId: otherId },
       'plan.moveShots': { ids: [ids.shot], toShootId: otherId },
       'shot.edit': edit(ids.shot, { label: 'New' }),
@@ -153,9 +160,21 @@ export function actionTable({ ids, workspace, members, dayId, otherId, lockedId,
       'place.remove': { id: workspace.place },
       'project.edit': edit(workspace.project, { name: 'New' }),
       'project.remove': { id: workspace.project },
-      'unscheduledScene.add': { id: newId, projectId: workspace.project },
-      'unscheduledScene.edit': edit(workspace.scene, { notes: 'New' }),
-      'unscheduledScene.remove unscheduledScene.schedule': { id: workspace.scene },
+      'project.editDetails': inProject(edit(workspace.project, { client: 'New' })),
+      'project.addDays': inProject({ days: [{ id: newId, date: '2026-10-20' }] }),
+      'person.add character.add projectLocation.add scene.add': inProject({ id: newId, name: 'New' }),
+      'person.edit person.correct person.replace': inProject(edit(workspace.person, { name: 'New' })),
+      'person.remove': inProject({ id: workspace.person }),
+      'person.book': inProject({ ids: [workspace.person] }),
+      'character.edit': inProject(edit(workspace.character, { name: 'New' })),
+      'character.remove': inProject({ id: workspace.character }),
+      'projectLocation.edit': inProject(edit(workspace.place, { name: 'New' })),
+      'projectLocation.remove': inProject({ id: workspace.place }),
+      'scene.edit': inProject(edit(workspace.scene, { synopsis: 'New' })),
+      'scene.remove scene.move scene.cast': inProject({ id: workspace.scene, toShootId: workspace.day, cast: ['New'] }),
+      'sceneShot.add': inProject({ id: newId, sceneId: workspace.scene, label: 'New' }),
+      'sceneShot.edit': inProject(edit(workspace.shot, { label: 'New' })),
+      'sceneShot.remove': inProject({ id: workspace.shot }),
     },
     everyone: {
       'shot.add': { id: newId, blockId: ids.block, label: 'New' },

@@ -8,6 +8,7 @@ import { addDeadlines } from './deadlines';
 import { addPlanning } from './planning';
 import { addReleases } from './releases';
 import { Script } from './script';
+import { addShort } from './short';
 import { wedding } from './wedding';
 import { addWrap } from './wrap';
 
@@ -18,5 +19,6 @@ export const sampleShoots: Samples = async ({ workspace, now, storage }) => {
   for (const addSubject of [addPlanning, addDeadlines, addCallsheet, addCoverage, addReleases, addBudget, addWrap])
     await addSubject(shoots, storage);
   addCalledOffDay(script);
+  await addShort(script, storage);
   return script.actions;
 };

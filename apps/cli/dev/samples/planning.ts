@@ -1,7 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { daySheet, type PlanSheet, pileSheet, readFile, stepsToImport } from '@shootday/formats';
+import { step } from '@shootday/core';
+import {
+  daySheet,
+  openFile,
+  type PlanSheet,
+  readTable,
+  sceneSheet,
+  stepsToImport,
+  withOwnColumns,
+} from '@shootday/formats';
 import { keepDrawing, type Storage } from '@shootday/server';
-import type { SampleShoot, SampleShoots } from './script';
+import type { SampleShoots, Script } from './script';
 import { STORYBOARD } from './storyboard';
 
 const BREAKDOWN = `Title,Scene no.,I/E,D/N,Pages,Cast
@@ -35,9 +44,11 @@ EXT. HILLTOP - DUSK #8#
 = The kite comes down.
 `;
 
-function load(shoot: SampleShoot, name: string, sheet: PlanSheet, text: string): void {
-  const actions = stepsToImport(sheet, readFile(new TextEncoder().encode(text), sheet.kind), { newId: randomUUID });
-  shoot.act('batch', { summary: `Import ${name}`, actions }, { by: shoot.script.member('producer') });
+export async function load(script: Script, scope: string, name: string, sheet: PlanSheet, text: string): Promise<void> {
+  const [table = { rows: [] }] = await openFile(new TextEncoder().encode(text), sheet.kind);
+  const reading = withOwnColumns(sheet, table, readTable(table, sheet.kind));
+  const actions = stepsToImport(sheet, reading, { newId: randomUUID });
+  script.play(script.member('producer'), step('batch', { summary: `Import ${name}`, actions }, scope));
 }
 
 export async function addPlanning({ dayOne, dayTwo, wedding }: SampleShoots, storage: Storage): Promise<void> {
@@ -46,9 +57,9 @@ export async function addPlanning({ dayOne, dayTwo, wedding }: SampleShoots, sto
   dayOne.act('project.add', { id: projectId, name: dayOne.day.shoot.title });
   for (const shoot of [dayOne, dayTwo]) shoot.act('shoot.setProject', { projectId });
 
-  load(dayOne, 'the breakdown', daySheet('schedule', dayOne.day), BREAKDOWN);
-  load(dayOne, 'the camera notes', daySheet('shots', dayOne.day), CAMERA_NOTES);
-  load(dayOne, 'the pickups', pileSheet(workspace, projectId), PICKUPS);
+  await load(dayOne.script, dayOne.id, 'the breakdown', daySheet('schedule', dayOne.day), BREAKDOWN);
+  await load(dayOne.script, dayOne.id, 'the camera notes', daySheet('shots', dayOne.day), CAMERA_NOTES);
+  await load(dayOne.script, dayOne.id, 'the pickups', sceneSheet(dayOne.script.projectSource(projectId)), PICKUPS);
   for (const { label, svg } of STORYBOARD) {
     const image = await keepDrawing({ storage }, workspace.settings.id, svg);
     dayOne.act('shot.edit', { ...dayOne.shot(label), set: { image } });

@@ -13,7 +13,7 @@ function scrawl(name: string): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="400"><path d="M 90 290 ${loops.join(' ')}" ${pen}/></svg>`;
 }
 
-async function sign(shoot: SampleShoot, storage: Storage, at: string, who: Partial<Signer>): Promise<void> {
+export async function sign(shoot: SampleShoot, storage: Storage, at: string, who: Partial<Signer>): Promise<void> {
   const { workspace } = shoot.script;
   const { signerName = '', ...signer } = knownSigner(shoot.day, who);
   const hand = (name: string): Promise<FileRef | undefined> =>

@@ -8,6 +8,7 @@ import {
   emptyTables,
   instantAt,
   minutesLater,
+  projectScope,
   runAction,
   ScratchWorld,
   type Step,
@@ -17,6 +18,7 @@ import {
   WORKSPACE,
   type Workspace,
 } from '@shootday/core';
+import type { ProjectSource } from '@shootday/formats';
 import type { SampleAction } from '@shootday/server';
 
 /** Collects sample actions, and runs each as it comes, so that later ones can look up what earlier ones made. */
@@ -46,6 +48,11 @@ export class Script {
     const day = asDay(this.world.workingCopy(shootId).tables);
     if (!day) throw new Error('The sample shoot has not been created.');
     return day;
+  }
+
+  projectSource(projectId: string): ProjectSource {
+    const project = this.world.workingCopy(projectScope(projectId)).editors;
+    return { workspace: this.workspace, project, today: toIso(this.now).slice(0, 10), seesRates: true };
   }
 
   play(actor: Actor, action: Step, at = toIso(this.now)): void {

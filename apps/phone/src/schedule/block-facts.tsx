@@ -6,6 +6,7 @@ import {
   formatMinutes,
   line,
   mapLink,
+  numberedCast,
   phoneLink,
   placeOf,
   type Slot,
@@ -17,6 +18,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { Button, HStack, Row, SectionHeading, Stack, Text, useSheets } from '../kit';
+import { MoveSceneButton } from '../scenes/move-scene-button';
 import { useClock, useDay, useMay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { TimeSheet } from './time-sheet';
@@ -99,12 +101,14 @@ export function BlockTimes({ slot }: { slot: Slot }): ReactNode {
         </Text>
       )}
       {!!block.notes && <Text>{block.notes}</Text>}
+      {!!block.cast && <Text kind="smallStrong">Cast: {numberedCast(block)}</Text>}
       <HStack wrap>
         <RecordedTime block={block} field="actualStart" name="Started" />
         {(!!block.actualStart || !block.endInferred) && (
           <RecordedTime block={block} field="actualEnd" name={block.endInferred ? 'Over by' : 'Ended'} />
         )}
         {slot.over && !block.actualStart && <RecordButton slot={slot} />}
+        <MoveSceneButton block={block} />
       </HStack>
     </Stack>
   );

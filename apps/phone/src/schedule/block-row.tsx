@@ -1,5 +1,4 @@
 import {
-  BLOCK_TYPE_LABELS,
   blockTitle,
   carriedFrom,
   contactOf,
@@ -11,10 +10,12 @@ import {
   isRunning,
   isUnfinished,
   line,
+  numberedKind,
   placeOf,
   realEnd,
   type Shot,
   type Slot,
+  sceneLine,
   shotsOf,
   slipOf,
 } from '@shootday/core';
@@ -35,6 +36,7 @@ const styles = StyleSheet.create({
 /** Only a block whose work is on record reads "Done". */
 export function BlockState({ day, slot: { block, over, clashMinutes } }: { day: Day; slot: Slot }): ReactNode {
   if (isRunning(block)) return <Tag label="Now" colour="accent" />;
+  if (block.movedTo) return <Tag label={block.actualStart ? 'Rest moved' : 'Moved'} />;
   if (over || block.actualEnd) {
     const shots = shotsOf(day, block.id);
     const left = shots.filter(isUnfinished).length;
@@ -72,7 +74,7 @@ export function BlockRow({ day, slot, byTheClock }: { day: Day; slot: Slot; byTh
   const { block, over } = slot;
   const { start: expected, resumesAt } = byTheClock;
   const title = blockTitle(block);
-  const kind = BLOCK_TYPE_LABELS[block.type];
+  const kind = numberedKind(block);
   const contact = contactOf(day, block);
   const shots = shotsOf(day, block.id).filter((shot) => !isLost(shot));
   const start = clock(slot.start);
@@ -81,7 +83,8 @@ export function BlockRow({ day, slot, byTheClock }: { day: Day; slot: Slot; byTh
       title={title}
       colour={over ? 'soft' : 'ink'}
       detail={line(
-        carriedFrom(block.carriedFromDates) ?? (kind !== title && kind),
+        kind !== title && kind,
+        carriedFrom(block.carriedFromDates),
         block.type !== 'wrap' && formatMinutes(effectiveMinutes(day, block)),
         placeOf(day, block)?.name,
       )}
@@ -101,6 +104,11 @@ export function BlockRow({ day, slot, byTheClock }: { day: Day; slot: Slot; byTh
       trailing={<BlockState day={day} slot={byTheClock} />}
       onPress={() => go('Block', { blockId: block.id })}
     >
+      {!!sceneLine(block) && (
+        <Text kind="small" colour="soft">
+          {sceneLine(block)}
+        </Text>
+      )}
       {(resumesAt !== undefined || expected > slot.start) && (
         <Text kind="smallStrong" colour="amber">
           {resumesAt ? `Goes on at ${clock(resumesAt)}` : `Heading for ${clock(expected)}`}

@@ -1,4 +1,4 @@
-import { BLOCK_TYPE_LABELS, blockTitle, formatPages, line, openTake, shotsOf, timetable } from '@shootday/core';
+import { blockTitle, line, numberedKind, openTake, sceneLine, shotsOf, timetable } from '@shootday/core';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
@@ -29,13 +29,7 @@ export function BlockScreen({ route }: ShootScreen<'Block'>): ReactNode {
   const shots = shotsOf(day, block.id);
   const rolling = !besideOnSet && day.shots.get(openTake(day)?.shotId);
   const runnable = mayChange && block.type !== 'wrap';
-  const kind = [BLOCK_TYPE_LABELS[block.type], block.sceneNumber].join(' ').trim();
-  const detail = line(
-    kind,
-    block.setting,
-    block.timeOfDay,
-    !!block.pageEighths && `${formatPages(block.pageEighths)} pages`,
-  );
+  const detail = line(numberedKind(block), sceneLine({ ...block, castNumbers: undefined }));
   return (
     <Screen
       header={

@@ -6,6 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { DeadlineLine } from '../deadlines/deadline-line';
 import { Button, HStack, List, Screen, usePane } from '../kit';
 import { useGo } from '../navigation/use-go';
+import { PullSceneRow } from '../scenes/pull-scene-sheet';
 import { useDay } from '../shoots/shoot-context';
 import { BlockRow } from './block-row';
 import { NothingScheduled } from './nothing-scheduled';
@@ -38,7 +39,12 @@ export function ScheduleScreen(): ReactNode {
       <List
         items={slots}
         opensAt={opensAt}
-        footer={slots.length > 1 ? null : <NothingScheduled />}
+        footer={
+          <>
+            {slots.length <= 1 && <NothingScheduled />}
+            <PullSceneRow />
+          </>
+        }
         keyOf={({ block }) => block.id}
         draw={(item, index) => <BlockRow day={day} slot={item} byTheClock={byTheClock[index] ?? item} />}
       />

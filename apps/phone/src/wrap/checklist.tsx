@@ -46,6 +46,8 @@ export function WarningRow({ warning: { kind, weight, message, blockId = '' } }:
     client_declined: toBudget,
     open_take: toBlock,
     must_get_left: toBlock,
+    scenes_owed: toBlock,
+    scenes_unshot: toBlock,
     unsigned: toReleases,
     signer_differs: toReleases,
     files_waiting: toReleases,

@@ -1,9 +1,7 @@
 import { Button, Modal, Stack, Text } from '@mantine/core';
-import { useClient } from '@shootday/client/react';
-import { count, type Step, type TypedOverQuestion, typedOverQuestion, type Values } from '@shootday/core';
+import { count, type Step, type TypedOverQuestion } from '@shootday/core';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { flushSync } from 'react-dom';
-import { useDay } from '../shoots/day-context';
 
 type Answer = TypedOverQuestion['answers'][number]['type'];
 
@@ -16,7 +14,7 @@ interface Asking {
 interface TypedOver {
   dialog: ReactNode;
   review(steps: Step[]): Promise<Step[]>;
-  successorOf(bookingId: string): string | undefined;
+  successorOf(id: string): string | undefined;
 }
 
 function QuestionDialog({ question, others, answer }: Asking): ReactNode {
@@ -43,9 +41,10 @@ function QuestionDialog({ question, others, answer }: Asking): ReactNode {
 }
 
 /** Asks "a correction or a replacement?" before the grid saves a new name over someone. */
-export function useTypedOver(): TypedOver {
-  const client = useClient();
-  const day = useDay();
+export function useTypedOver(
+  questionFor: (step: Step) => TypedOverQuestion | undefined,
+  successorOf?: (id: string) => string | undefined,
+): TypedOver {
   const [asking, setAsking] = useState<Asking>();
   // The cursor follows only replacements made here, and not a colleague's.
   const [replacedHere] = useState(() => new Set<unknown>());
@@ -66,18 +65,15 @@ export function useTypedOver(): TypedOver {
 
   return {
     dialog: asking && <QuestionDialog {...asking} />,
-    successorOf: (id) => (replacedHere.has(id) ? day.bookings.where('replacesId', id)[0]?.id : undefined),
+    successorOf: (id) => (replacedHere.has(id) ? successorOf?.(id) : undefined),
     async review(steps) {
-      const latest = client.day(day.shoot.id) ?? day;
-      const questions = steps.map(({ type, args }) =>
-        type === 'booking.edit' ? typedOverQuestion(latest, String(args.id), args.set as Values) : undefined,
-      );
+      const questions = steps.map(questionFor);
       const [first, ...others] = questions.filter((question) => question !== undefined);
       if (!first) return steps;
       const type = await ask(first, others.length);
       if (!type) return [];
       const answered = steps.map((step, index) => (questions[index] ? { ...step, type } : step));
-      for (const step of answered) if (step.type === 'booking.replace') replacedHere.add(step.args.id);
+      for (const step of answered) if (step.type.endsWith('.replace')) replacedHere.add(step.args.id);
       return answered;
     },
   };

@@ -14,6 +14,7 @@ import {
   readTable,
   stepsToImport,
   type Table,
+  withOwnColumns,
 } from '@shootday/formats';
 import { type ReactNode, useMemo, useState } from 'react';
 import { Problem } from '../kit/problem';
@@ -31,13 +32,11 @@ interface ImportPreviewProps {
 
 const NO_CELLS: Table = { rows: [] };
 
-function tryReading(
-  table: Table,
-  { kind, currency, date, check }: PlanSheet,
-  corrections: Corrections,
-): { reading?: Reading; refusal?: string } {
+function tryReading(table: Table, sheet: PlanSheet, corrections: Corrections): { reading?: Reading; refusal?: string } {
+  const { kind, currency, date, check } = sheet;
   try {
-    return { reading: readTable(table, kind, { ...corrections, currency, date, check }) };
+    const reading = readTable(table, kind, { ...corrections, currency, date, check });
+    return { reading: withOwnColumns(sheet, table, reading, corrections) };
   } catch (error) {
     return { refusal: messageOf(error) };
   }

@@ -3,7 +3,7 @@ import { useAccount } from '@shootday/client/react';
 import { describeIssue } from '@shootday/core';
 import { use, useEffect, useState } from 'react';
 import type { z } from 'zod';
-import { isClosed, ShootIdContext } from '../sync/use-act';
+import { isClosed, ScopeContext } from '../sync/use-act';
 import { useTextKeeper } from './unsaved-text';
 
 export type Form<Typed, Checked> = UseFormReturnType<Typed, Checked>;
@@ -11,16 +11,16 @@ export type Form<Typed, Checked> = UseFormReturnType<Typed, Checked>;
 /** Keeps a form's text for when a reload or the day's lock takes the form away. Closing the form drops it. */
 export function useFormKeeper(): (where: string, text: string) => void {
   const { client } = useAccount();
-  const shootId = use(ShootIdContext);
+  const scope = use(ScopeContext);
   const [name] = useState(() => client?.newId());
   const keeper = useTextKeeper(name);
   useEffect(() => {
-    const isOpen = (): boolean => client !== undefined && !isClosed(client, shootId);
+    const isOpen = (): boolean => client !== undefined && !isClosed(client, scope);
     const wasOpen = isOpen();
     return () => {
       if (isOpen() || !wasOpen) keeper.keep(undefined);
     };
-  }, [keeper, client, shootId]);
+  }, [keeper, client, scope]);
   return (where, text) => keeper.keep({ where, text });
 }
 

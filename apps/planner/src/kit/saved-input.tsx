@@ -2,7 +2,7 @@ import { Textarea, TextInput, type TextInputProps } from '@mantine/core';
 import { useLive } from '@shootday/client/react';
 import { messageOf } from '@shootday/core';
 import { type ChangeEvent, type KeyboardEvent, type ReactNode, use, useState } from 'react';
-import { isClosed, ShootIdContext } from '../sync/use-act';
+import { isClosed, ScopeContext } from '../sync/use-act';
 import { changedMeanwhile, NOT_SAVED_YET } from './typing-messages';
 import { useTextKeeper } from './unsaved-text';
 
@@ -72,8 +72,8 @@ function Field({ label, labelHidden, recordId, value = '', multiline, onSave, ..
 
 /** A field that saves when it is left. It never replaces, unasked, what a colleague saved meanwhile. */
 export function SavedInput(props: SavedInputProps): ReactNode {
-  const shootId = use(ShootIdContext);
-  const disabled = useLive((client) => isClosed(client, shootId)) || Boolean(props.disabled);
+  const scope = use(ScopeContext);
+  const disabled = useLive((client) => isClosed(client, scope)) || Boolean(props.disabled);
   // When the record changes or locks, the field remounts, and its unsaved text shows at the top of the page.
   return <Field key={`${props.recordId} ${disabled}`} {...props} disabled={disabled} />;
 }

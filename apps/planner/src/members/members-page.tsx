@@ -1,62 +1,18 @@
-import { Anchor, Button, Group, Menu, NativeSelect, Table, Text, TextInput } from '@mantine/core';
+import { Anchor, Button, Group, Menu, NativeSelect, Table, Text } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
-import { useClient } from '@shootday/client/react';
-import {
-  COMMON_TEXT,
-  fold,
-  type Member,
-  MemberFields,
-  Name,
-  orBlank,
-  ROLE_LABELS,
-  ROLE_POWERS,
-  ROLES,
-  type Role,
-  sortBy,
-} from '@shootday/core';
+import { COMMON_TEXT, fold, type Member, type Role, sortBy } from '@shootday/core';
 import { Ellipsis } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'wouter';
-import { useSchemaForm } from '../kit/form';
 import { Page } from '../kit/page';
 import { useAct, useMay } from '../sync/use-act';
+import { InviteForm, ROLE_OPTIONS } from './invite-form';
 import { LocalMailNote } from './local-mail-note';
+import { MemberProjects } from './member-projects';
 import { useLoadedWorkspace } from './workspace-context';
 
-const Invitation = MemberFields.extend({ name: orBlank(Name) });
-const ROLE_OPTIONS = ROLES.map((value) => ({ value, label: ROLE_LABELS[value] }));
-
-function InviteForm(): ReactNode {
-  const client = useClient();
-  const act = useAct();
-  const form = useSchemaForm(Invitation, { name: '', email: '', role: 'ad' });
-  const invite = form.onSubmit(async (member) => {
-    if (await act('member.invite', { ...member, id: client.newId() })) form.setValues({ name: '', email: '' });
-  });
-  return (
-    <form noValidate onSubmit={invite}>
-      <Group align="start">
-        <TextInput label="Email" type="email" flex={2} miw={200} {...form.getInputProps('email')} />
-        <TextInput label="Name" flex={2} miw={160} {...form.getInputProps('name')} />
-        <NativeSelect label="Role" data={ROLE_OPTIONS} {...form.getInputProps('role')} />
-        <Button type="submit" mt={25}>
-          Invite
-        </Button>
-      </Group>
-      <Text size="sm" c="dimmed" mt={4}>
-        {ROLE_LABELS[form.values.role]}: {ROLE_POWERS[form.values.role]}.
-      </Text>
-    </form>
-  );
-}
-
-function MemberRow({
-  member: { id, name, email, role, invitationProblem },
-  editable,
-}: {
-  member: Member;
-  editable: boolean;
-}): ReactNode {
+function MemberRow({ member, editable }: { member: Member; editable: boolean }): ReactNode {
+  const { id, name, email, role, invitationProblem } = member;
   const act = useAct();
   const tell = (message: string) => (done: boolean) => done && notifications.show({ message });
   return (
@@ -69,6 +25,9 @@ function MemberRow({
             Invitation {invitationProblem.status}: {invitationProblem.reason}
           </Text>
         )}
+      </Table.Td>
+      <Table.Td>
+        <MemberProjects member={member} editable={editable} />
       </Table.Td>
       <Table.Td data-line="last">
         <Group gap="xs" wrap="nowrap">
@@ -126,6 +85,7 @@ export function MembersPage(): ReactNode {
           <Table.Tr>
             <Table.Th>Name</Table.Th>
             <Table.Th>Email</Table.Th>
+            <Table.Th>Projects</Table.Th>
             <Table.Th w={260}>Role</Table.Th>
           </Table.Tr>
         </Table.Thead>

@@ -1,13 +1,12 @@
 import { Button, type ButtonProps } from '@mantine/core';
-import { useLive } from '@shootday/client/react';
 import type { ReactNode } from 'react';
 import { Link, useLocation } from 'wouter';
-import { PAGES } from './pages';
+import { usePages } from './pages';
 
 export function PageLinks(props: ButtonProps & { onClick?(): void }): ReactNode {
   const [location] = useLocation();
-  const role = useLive(({ actor }) => actor.role);
-  return PAGES.filter(({ shownTo }) => shownTo.includes(role)).map(({ path, title }) => (
+  const pages = usePages();
+  return pages.map(({ path, title }) => (
     <Button
       key={path}
       component={Link}

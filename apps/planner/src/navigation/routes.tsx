@@ -1,4 +1,4 @@
-import { useAccount, useForgetLink, useIsOneOf, useLive } from '@shootday/client/react';
+import { useAccount, useForgetLink, useIsOneOf } from '@shootday/client/react';
 import { STAFF } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { Redirect, Route, Switch } from 'wouter';
@@ -6,11 +6,11 @@ import { SetUpPage } from '../members/set-up-page';
 import { ShooterPage } from '../members/shooter-page';
 import { SignInPage } from '../members/sign-in-page';
 import { ShootPage } from '../shoots/shoot-page';
-import { PAGES } from './pages';
+import { usePages } from './pages';
 import { Shell } from './shell';
 
 function SignedIn(): ReactNode {
-  const role = useLive(({ actor }) => actor.role);
+  const pages = usePages();
   if (!useIsOneOf(STAFF)) return <ShooterPage />;
   return (
     <Shell>
@@ -18,7 +18,7 @@ function SignedIn(): ReactNode {
         <Route path="/shoots/:shootId/:view?">
           {({ shootId, view }) => <ShootPage key={shootId} shootId={shootId} view={view} />}
         </Route>
-        {PAGES.filter(({ shownTo }) => shownTo.includes(role)).map(({ path, component }) => (
+        {pages.map(({ path, component }) => (
           <Route key={path} path={`${path}/*?`} component={component} />
         ))}
         <Redirect to="/shoots" replace />

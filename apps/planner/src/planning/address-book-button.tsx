@@ -1,11 +1,12 @@
 import { Button, Checkbox, Modal, Stack, Text, TextInput } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useClient } from '@shootday/client/react';
-import { line, pairUp, searchable, type Workspace } from '@shootday/core';
+import { hasAddressBook, line, pairUp, searchable, type Workspace } from '@shootday/core';
 import type { PlanRow, PlanSheet, SheetRow } from '@shootday/formats';
 import { BookUser } from 'lucide-react';
 import { type ReactNode, useMemo, useState } from 'react';
 import { ToolButton } from '../kit/tool-button';
+import { useLoadedWorkspace } from '../members/workspace-context';
 import { attempt } from '../sync/use-act';
 import { type LiveSheet, useWorkspaceSheet } from './use-sheet';
 
@@ -56,13 +57,13 @@ function Picker({ live, book, onDone }: AddressBookProps & { onDone(): void }): 
           ))}
           <Text size="sm" c="dimmed">
             {found.length === 0 &&
-              'Nothing that is not already on this day. What you plan on any day is kept here for the next.'}
+              'Nothing that is not already here. What you plan on any day is kept here for the next.'}
             {found.length > MAX_LISTED && `Type above to find ${found.length - MAX_LISTED} more.`}
           </Text>
         </Stack>
       </Checkbox.Group>
       <Button disabled={ticked.length === 0} onClick={() => attempt(add)}>
-        Add {ticked.length} to this day
+        Add {ticked.length} to this {live.sheet.day ? 'day' : 'project'}
       </Button>
     </Stack>
   );
@@ -70,7 +71,8 @@ function Picker({ live, book, onDone }: AddressBookProps & { onDone(): void }): 
 
 export function AddressBookButton(props: AddressBookProps): ReactNode {
   const [opened, { open, close }] = useDisclosure();
-  if (props.live.locked) return null;
+  const isOffered = hasAddressBook(useClient().actor, useLoadedWorkspace());
+  if (props.live.locked || !isOffered) return null;
   return (
     <>
       <ToolButton icon={BookUser} onClick={open}>

@@ -1,6 +1,6 @@
 import { Button, Checkbox, Group, Stack, TextInput } from '@mantine/core';
 import { useClient, useShoots, useTask } from '@shootday/client/react';
-import { dayParts, daysLater, daysOfProject, fieldLabel, joinProjectSteps, ShootFields, step } from '@shootday/core';
+import { dayParts, daysLater, fieldLabel, ShootFields, shootsOfProject, step } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { useLocation } from 'wouter';
 import { z } from 'zod';
@@ -8,7 +8,6 @@ import { useSchemaForm } from '../kit/form';
 import { Problem } from '../kit/problem';
 import { useLoadedWorkspace } from '../members/workspace-context';
 import { useDay } from '../shoots/day-context';
-import { useDays } from './use-days';
 
 const Duplicate = ShootFields.pick({ title: true, date: true }).extend({
   parts: z.array(z.string()),
@@ -23,20 +22,13 @@ export function DuplicateForm(): ReactNode {
   const { shoot } = day;
   const workspace = useLoadedWorkspace();
   const project = workspace.projects.get(shoot.projectId);
-  const job = daysOfProject(workspace, useShoots(), shoot);
-  useDays(job);
   const parts = dayParts(day, client.actor.role);
-  const lastDate = job.at(-1)?.date ?? shoot.date;
+  const lastDate = shootsOfProject(useShoots(), shoot.projectId ?? '').at(-1)?.date ?? shoot.date;
   const form = useSchemaForm(Duplicate, { title: shoot.title, date: daysLater(lastDate, 1), parts, nextDay: true });
 
   async function duplicate({ nextDay, ...choices }: z.output<typeof Duplicate>): Promise<void> {
     const shootId = client.newId();
-    const actions = [
-      step('shoot.duplicate', { ...choices, fromShootId: shoot.id }),
-      ...(nextDay
-        ? joinProjectSteps(workspace, job, { id: shootId, date: choices.date }, client.newId())
-        : [step('shoot.setProject', {})]),
-    ];
+    const actions = [step('shoot.duplicate', { ...choices, fromShootId: shoot.id, alone: !nextDay })];
     await client.dispatch(step('batch', { summary: `Duplicate ${shoot.title}`, actions }, shootId));
     navigate(`/shoots/${shootId}/schedule`);
   }

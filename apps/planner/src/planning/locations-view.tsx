@@ -1,3 +1,5 @@
+import { useProject } from '@shootday/client/react';
+import { unavailableOn } from '@shootday/core';
 import { placeSheet } from '@shootday/formats';
 import { MapPin } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -9,7 +11,9 @@ import { SheetGrid } from './sheet-grid';
 import { useDaySheet } from './use-sheet';
 
 export function LocationsView(): ReactNode {
-  const { shoot, locations } = useDay();
+  const day = useDay();
+  const { shoot, locations } = day;
+  const closed = unavailableOn(day, useProject(shoot.projectId));
   const act = useAct();
   const live = useDaySheet('locations');
   const main = locations.get(shoot.mainLocationId);
@@ -19,7 +23,14 @@ export function LocationsView(): ReactNode {
       noun={['location']}
       live={live}
       summary={main && `${main.name} is the main location. Blocks and people with no location of their own are there.`}
-      note={(id, field) => (field === 'name' && id === main?.id ? { hint: 'Main' } : undefined)}
+      note={(id, field) =>
+        field === 'name'
+          ? {
+              hint: id === main?.id ? 'Main' : undefined,
+              ...(closed.has(id) && { tone: 'warning', message: closed.get(id) }),
+            }
+          : undefined
+      }
       tools={([id, another]) => (
         <>
           <AddressBookButton live={live} book={placeSheet} />

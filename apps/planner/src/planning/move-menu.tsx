@@ -16,7 +16,7 @@ export function MoveMenu({ type, ids }: { type: 'plan.moveScenes' | 'plan.moveSh
       disabled={ids.length === 0}
       onChoose={(toShootId) => act(type, { ids, toShootId })}
     >
-      <Menu.Item onClick={() => act(type, { ids })}>The unscheduled pile</Menu.Item>
+      <Menu.Item onClick={() => act(type, { ids })}>{shoot.status === 'planned' ? 'Unscheduled' : 'Owed'}</Menu.Item>
     </DayMenu>
   );
 }

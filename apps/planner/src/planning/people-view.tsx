@@ -1,6 +1,15 @@
 import { Alert, Stack } from '@mantine/core';
-import { useShoots } from '@shootday/client/react';
-import { count, doubleBookings, isMinor, line, neighbouringShoots } from '@shootday/core';
+import { useClient, useProject, useShoots } from '@shootday/client/react';
+import {
+  count,
+  doubleBookings,
+  isMinor,
+  line,
+  neighbouringShoots,
+  typedOverQuestion,
+  unavailableOn,
+  type Values,
+} from '@shootday/core';
 import { contactSheet } from '@shootday/formats';
 import { type ReactNode, useMemo } from 'react';
 import { useTypedOver } from '../callsheet/use-typed-over';
@@ -14,17 +23,28 @@ import { useDaySheet } from './use-sheet';
 const CLASHES_LISTED = 3;
 
 export function PeopleView(): ReactNode {
+  const client = useClient();
   const day = useDay();
+  const project = useProject(day.shoot.projectId);
   const live = useDaySheet('crew');
-  const { dialog, ...typedOver } = useTypedOver();
+  const { dialog, ...typedOver } = useTypedOver(
+    ({ type, args: { id, set } }) =>
+      type === 'booking.edit'
+        ? typedOverQuestion(client.day(day.shoot.id) ?? day, String(id), set as Values)
+        : undefined,
+    (id) => day.bookings.where('replacesId', id)[0]?.id,
+  );
   const others = useDays(neighbouringShoots(useShoots(), day.shoot));
   const clashes = useMemo(() => doubleBookings(day, others), [day, others]);
+  const unavailable = useMemo(() => unavailableOn(day, project), [day, project]);
+  const cannotWork = [...unavailable].flatMap(([id, message]) => (day.bookings.get(id) ? message : []));
   const people = day.bookings.all();
   const minors = people.filter(isMinor).length;
 
   function note(id: string, field: string): CellNote | undefined {
     const booking = day.bookings.get(id);
-    if (field === 'personName' && clashes.has(id)) return { tone: 'warning', message: clashes.get(id) };
+    const message = unavailable.get(id) ?? clashes.get(id);
+    if (field === 'personName' && message) return { tone: 'warning', message };
     if (!booking || !isMinor(booking)) return undefined;
     const unguarded = !booking.guardianName && { tone: 'warning' as const, message: 'A minor needs a guardian.' };
     if (field === 'personName') return { hint: 'Minor', ...unguarded };
@@ -49,6 +69,11 @@ export function PeopleView(): ReactNode {
         tools={() => <AddressBookButton live={live} book={contactSheet} />}
       />
       {dialog}
+      {cannotWork.length > 0 && (
+        <Alert color="amber" py="xs" flex="none">
+          {cannotWork.slice(0, CLASHES_LISTED).join(' ')}
+        </Alert>
+      )}
       {clashes.size > 0 && (
         <Alert
           color="amber"

@@ -1,5 +1,4 @@
-import { Drawer, Group, Stack, Text, useMatches } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { Group, Stack, Text } from '@mantine/core';
 import {
   carriedFrom,
   count,
@@ -11,34 +10,32 @@ import {
   type PlanProblem,
   plannedEnd,
   planTotals,
-  unscheduledPile,
 } from '@shootday/core';
-import { Layers, TriangleAlert } from 'lucide-react';
+import { TriangleAlert } from 'lucide-react';
 import { type ReactNode, useMemo } from 'react';
 import type { CellNote } from '../grid/grid-props';
-import { ToolButton } from '../kit/tool-button';
-import { useLoadedWorkspace } from '../members/workspace-context';
+import { UnneededCast } from '../projects/unneeded-cast';
+import { UnscheduledButton } from '../projects/unscheduled-button';
 import { useClock, useDay } from '../shoots/day-context';
 import { WrapInput } from '../shoots/wrap-input';
 import { MoveMenu } from './move-menu';
-import { PileGrid } from './pile-grid';
 import { PrintButton } from './print-button';
 import { SheetGrid } from './sheet-grid';
 import { Timeline } from './timeline';
 import { useDaySheet } from './use-sheet';
 
-const SNAGS_LISTED = 6;
+const PROBLEMS_LISTED = 6;
 
 function PlanProblemList({ planProblems }: { planProblems: readonly PlanProblem[] }): ReactNode {
   return (
     <Group role="status" gap="0 16px" mih={22} fz="sm" c="dimmed">
       {planProblems.length === 0 && 'No gaps or overlaps, and every block has time for its shots.'}
-      {planProblems.slice(0, SNAGS_LISTED).map(({ blockId, kind, message }) => (
+      {planProblems.slice(0, PROBLEMS_LISTED).map(({ blockId, kind, message }) => (
         <Text key={blockId + message} inherit c={kind === 'gap' ? undefined : 'amber'}>
           {kind !== 'gap' && <TriangleAlert size={13} />} {message}
         </Text>
       ))}
-      {planProblems.length > SNAGS_LISTED && `And ${planProblems.length - SNAGS_LISTED} more.`}
+      {planProblems.length > PROBLEMS_LISTED && `And ${planProblems.length - PROBLEMS_LISTED} more.`}
     </Group>
   );
 }
@@ -47,9 +44,6 @@ export function ScheduleView(): ReactNode {
   const day = useDay();
   const clock = useClock();
   const live = useDaySheet('schedule');
-  const pile = unscheduledPile(useLoadedWorkspace(), day.shoot.projectId);
-  const [pileOpen, { open, close }] = useDisclosure();
-  const pileHeight = useMatches({ base: '85%', sm: '50%' });
   const planProblems = useMemo(() => findPlanProblems(day), [day]);
   const { scenes, pageEighths, minutes } = planTotals([day]);
   const { sunrise, sunset } = daylight(day);
@@ -93,23 +87,12 @@ export function ScheduleView(): ReactNode {
         tools={(ids) => (
           <>
             <PrintButton paper="schedule" />
-            <ToolButton icon={Layers} onClick={open}>
-              Unscheduled ({pile.length})
-            </ToolButton>
+            <UnscheduledButton />
             <MoveMenu type="plan.moveScenes" ids={ids} />
           </>
         )}
       />
-      <Drawer
-        title="Unscheduled scenes"
-        position="bottom"
-        size={pileHeight}
-        opened={pileOpen}
-        onClose={close}
-        overlayProps={{ backgroundOpacity: 0.15 }}
-      >
-        <PileGrid projectId={day.shoot.projectId} />
-      </Drawer>
+      <UnneededCast />
     </Stack>
   );
 }

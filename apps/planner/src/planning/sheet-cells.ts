@@ -37,6 +37,10 @@ const WIDTHS: Record<string, number> = {
   size: 64,
   timeOfDay: 72,
   type: 96,
+  unavailable: 220,
+  kind: 104,
+  dayRate: 104,
+  dayFee: 104,
 };
 
 const MULTILINE_FIELDS = ['address', 'hospital', 'notes', 'parking'];

@@ -33,7 +33,9 @@ interface SheetGridProps extends Pick<GridProps, 'successorOf'> {
   summary?: string;
   note?(rowId: string, field: string): CellNote | undefined;
   /** A column of the view's own, and its place among the sheet's. */
-  extra?: [place: number, column: GridColumn];
+  extra?: [place: number, column: GridColumn, text?: (rowId: string) => string];
+  /** Which rows it lists. The default is all. */
+  lists?(rowId: string): boolean;
   /** More buttons, given the selected rows. */
   tools?(selected: string[]): ReactNode;
   /** May ask about what was typed, and gives the steps to save. */
@@ -63,6 +65,7 @@ export function SheetGrid({
   summary,
   note,
   extra,
+  lists,
   tools,
   review,
   successorOf,
@@ -81,13 +84,13 @@ export function SheetGrid({
   const fields = useMemo(() => new Map(sheet.columns.map((column) => [column.field, column])), [sheet]);
   const columns = useMemo(() => sheet.columns.map((column) => gridColumn(sheet, column)), [sheet]);
   const search = useMemo(() => {
-    const listed = sheet.rows.filter(({ type }) => type !== 'wrap');
+    const listed = sheet.rows.filter(({ id, type }) => type !== 'wrap' && (lists?.(id) ?? true));
     return searchable(listed, ({ id: _, ...row }) =>
       Object.values(row)
         .filter((value) => typeof value !== 'boolean')
         .join(' '),
     );
-  }, [sheet]);
+  }, [sheet, lists]);
   const rowIds = useMemo(() => {
     const shown = new Set([...search(query).map(({ id }) => id), ...editedWhileFound]);
     return [...rows.keys()].filter((id) => shown.has(id));
@@ -185,7 +188,9 @@ export function SheetGrid({
         successorOf={successorOf}
         text={(id, { key }) => {
           const column = fields.get(key);
-          return column && rows.has(id) ? shownText(column, rows.get(id)?.[key], sheet.currency) : '';
+          return column && rows.has(id)
+            ? shownText(column, rows.get(id)?.[key], sheet.currency)
+            : (key === extra?.[1].key && extra[2]?.(id)) || '';
         }}
         note={note && ((id, { key }) => note(id, key))}
         adding={locked || query ? undefined : { prompt: `New ${noun[0]}`, newId }}

@@ -15,12 +15,12 @@ export interface LiveSheet {
   change(summary: string, stepsFor: (sheet: PlanSheet) => Step[] | Promise<Step[]>): Promise<void>;
 }
 
-function useChange(latest: () => PlanSheet, shootId?: string): LiveSheet['change'] {
+export function useChange(latest: () => PlanSheet, scope?: string): LiveSheet['change'] {
   const client = useClient();
   return (summary, stepsFor) =>
     inTurn(async () => {
       const actions = await stepsFor(latest());
-      if (actions.length > 0) await client.dispatch(step('batch', { summary, actions }, shootId));
+      if (actions.length > 0) await client.dispatch(step('batch', { summary, actions }, scope));
     });
 }
 

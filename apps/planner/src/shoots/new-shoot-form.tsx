@@ -3,15 +3,12 @@ import { useDisclosure } from '@mantine/hooks';
 import { useClient, useShoots, useTask } from '@shootday/client/react';
 import {
   dateIn,
-  daysLater,
-  daysOfProject,
   formatDate,
   isSameTitle,
-  joinProjectSteps,
   latestDaysOfProjects,
   likelyCallAndWrap,
   line,
-  newDaySteps,
+  projectScope,
   ShootFields,
   shootsOfProject,
   step,
@@ -33,28 +30,25 @@ const NewShoot = ShootFields.pick({ title: true, date: true, type: true }).exten
   wrap: TypedReadings,
 });
 
-function NewShootForm({ projectId }: { projectId?: string }): ReactNode {
+function NewShootForm(): ReactNode {
   const client = useClient();
   const [, navigate] = useLocation();
-  const workspace = useLoadedWorkspace();
-  const { settings, projects } = workspace;
+  const { settings } = useLoadedWorkspace();
   const shoots = useShoots();
-  const last = shootsOfProject(shoots, projectId ?? '').at(-1);
   const { error, run } = useTask();
   const form = useSchemaForm(NewShoot, {
-    title: projects.get(projectId)?.name ?? '',
-    date: last ? daysLater(last.date, 1) : dateIn(client.now(), settings.timeZone),
-    type: last?.type ?? 'production',
+    title: '',
+    date: dateIn(client.now(), settings.timeZone),
+    type: 'production',
     call: shownClock('07:00'),
     wrap: shownClock('18:00'),
   });
   const [chosenId, choose] = useState<string>();
-  const recent = projectId ? [] : latestDaysOfProjects(shoots, form.values);
-  const follows =
-    last ??
-    recent.find(({ id, title }) => (chosenId === undefined ? isSameTitle(title, form.values.title) : id === chosenId));
-  const job = follows ? daysOfProject(workspace, shoots, follows) : [];
-  useDays(job);
+  const recent = latestDaysOfProjects(shoots, form.values);
+  const follows = recent.find(({ id, title }) =>
+    chosenId === undefined ? isSameTitle(title, form.values.title) : id === chosenId,
+  );
+  useDays(shootsOfProject(shoots, follows?.projectId ?? '').slice(-1));
   const [chosenZone, chooseZone] = useState<string | null>(null);
   const timeZone = chosenZone ?? (follows ?? settings).timeZone;
 
@@ -62,17 +56,18 @@ function NewShootForm({ projectId }: { projectId?: string }): ReactNode {
     const shoot = { ...typed, timeZone };
     const { callTime, wrapTime } = likelyCallAndWrap(shoot, call, wrap);
     const shootId = client.newId();
-    const dayNumber = projectId ? 1 : undefined;
-    const actions = [
-      ...newDaySteps({ ...shoot, id: shootId, dayNumber, wrapTime }, follows),
-      step('shoot.setProject', { projectId }),
-      step('block.add', {
-        id: client.newId(),
-        type: 'crew_call',
-        plannedStart: callTime,
-      }),
-      ...joinProjectSteps(workspace, job, { id: shootId, date: shoot.date }, client.newId()),
-    ];
+    const actions = follows?.projectId
+      ? [
+          step(
+            'project.addDays',
+            { days: [{ ...shoot, id: shootId, callTime, wrapTime }] },
+            projectScope(follows.projectId),
+          ),
+        ]
+      : [
+          step('shoot.create', { ...shoot, wrapTime }),
+          step('block.add', { id: client.newId(), type: 'crew_call', plannedStart: callTime }),
+        ];
     await client.dispatch(step('batch', { summary: `Create ${shoot.title}`, actions }, shootId));
     navigate(`/shoots/${shootId}/schedule`);
   }
@@ -94,11 +89,11 @@ function NewShootForm({ projectId }: { projectId?: string }): ReactNode {
         {recent.length > 0 && (
           <NativeSelect
             label="Next day of"
-            description="It takes that day’s time zone, currency, limits and rates, and shots carry over to it."
+            description="It starts with that project’s crew, notes, limits and usual shape."
             value={follows?.id ?? ''}
             onChange={({ target }) => choose(target.value)}
             data={[
-              { value: '', label: 'Nothing: it is a new job' },
+              { value: '', label: 'Nothing: it is a new project' },
               ...recent.map(({ id, title, date }) => ({ value: id, label: line(title, formatDate(date, 'short')) })),
             ]}
           />
@@ -111,17 +106,15 @@ function NewShootForm({ projectId }: { projectId?: string }): ReactNode {
   );
 }
 
-/** With a project, it adds that project's next day. */
-export function NewShootButton({ projectId }: { projectId?: string }): ReactNode {
+export function NewShootButton(): ReactNode {
   const [creating, { open, close }] = useDisclosure();
-  const title = projectId ? 'New day' : 'New shoot';
   return (
     <>
       <Button leftSection={<Plus size={16} />} onClick={open}>
-        {title}
+        New shoot
       </Button>
-      <Modal title={title} opened={creating} onClose={close}>
-        <NewShootForm projectId={projectId} />
+      <Modal title="New shoot" opened={creating} onClose={close}>
+        <NewShootForm />
       </Modal>
     </>
   );

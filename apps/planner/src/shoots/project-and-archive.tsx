@@ -1,5 +1,6 @@
 import { Button, Group, NativeSelect, Text } from '@mantine/core';
-import { whyKept } from '@shootday/core';
+import { useShoots } from '@shootday/client/react';
+import { listedProjects, standsAlone, whyKept } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { useLoadedWorkspace } from '../members/workspace-context';
 import { useAct, useMay } from '../sync/use-act';
@@ -10,15 +11,15 @@ import { DeleteShootButton, RemoveShootButton } from './remove-button';
 export function ProjectAndArchive(): ReactNode {
   const day = useDay();
   const { shoot } = day;
-  const { projects } = useLoadedWorkspace();
+  const projects = listedProjects(useLoadedWorkspace(), useShoots());
   const act = useAct();
   const mayRemove = useMay('shoot.remove') && !whyKept(day);
   return (
     <>
       <NativeSelect
         label="Project"
-        data={[{ value: '', label: 'None' }, ...projects.all().map(({ id, name }) => ({ value: id, label: name }))]}
-        value={projects.get(shoot.projectId)?.id ?? ''}
+        data={[{ value: '', label: 'None' }, ...projects.map(({ id, name }) => ({ value: id, label: name }))]}
+        value={standsAlone(shoot) ? '' : shoot.projectId}
         onChange={({ target }) => act('shoot.setProject', { projectId: target.value || undefined })}
       />
       <Group gap="xs">

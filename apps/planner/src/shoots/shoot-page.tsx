@@ -1,28 +1,24 @@
-import { ActionIcon, Anchor, Box, Flex, Modal, Tabs, Text } from '@mantine/core';
-import { useDisclosure, useMediaQuery } from '@mantine/hooks';
+import { ActionIcon, Anchor, Box, Flex, Modal, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
 import { useNow, useWatchedDay } from '@shootday/client/react';
-import { dayLabel, formatDate, line, standing } from '@shootday/core';
+import { dayLabel, formatDate, line, standing, standsAlone } from '@shootday/core';
 import { Copy } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { Link, Redirect, useLocation } from 'wouter';
-import { ContainFaults } from '../kit/contain-faults';
+import { Link } from 'wouter';
 import { PageTitle } from '../kit/page';
+import { TabbedPage } from '../kit/tabbed-page';
 import { TONE_COLOURS } from '../kit/theme';
 import { ToolButton } from '../kit/tool-button';
 import { useLoadedWorkspace } from '../members/workspace-context';
 import { SHOOT_VIEWS } from '../navigation/shoot-views';
 import { DuplicateForm } from '../planning/duplicate-form';
-import { ShootIdContext } from '../sync/use-act';
+import { MissingScope } from '../sync/missing-scope';
+import { ScopeContext } from '../sync/use-act';
 import { DayContext, useClock, useDay } from './day-context';
-import { MissingShoot } from './missing-shoot';
 import { StatusBadge } from './status-badge';
 import { wrapLine } from './wrap-line';
 
 const SMALL = { base: 'xs', sm: 'sm' };
-
-function bringIntoView(tab: HTMLElement | null): void {
-  tab?.scrollIntoView({ block: 'nearest', inline: 'nearest' });
-}
 
 function Heading(): ReactNode {
   const day = useDay();
@@ -59,7 +55,7 @@ function Heading(): ReactNode {
           </Modal>
         </Flex>
         <Text size="sm" fz={SMALL} c="dimmed">
-          {project && (
+          {project && !standsAlone(shoot) && (
             <>
               <Anchor component={Link} href={`/projects/${project.id}`} inherit underline="always">
                 Project: {project.name}
@@ -83,49 +79,16 @@ function Heading(): ReactNode {
 }
 
 export function ShootPage({ shootId, view }: { shootId: string; view?: string }): ReactNode {
-  const [, navigate] = useLocation();
-  // On a phone, held either way, the heading scrolls out of the view's way.
-  const roomy = useMediaQuery('(width >= 48em) and (height >= 32em)', undefined, { getInitialValueInEffect: false });
   const day = useWatchedDay(shootId);
-  if (!day) return <MissingShoot shootId={shootId} />;
-
+  if (!day) return <MissingScope scope={shootId} />;
   const views = SHOOT_VIEWS.filter(({ only = day.shoot.type }) => only === day.shoot.type);
-  const current = views.find(({ path }) => path === view);
-  if (!current) return <Redirect to={`/shoots/${shootId}/schedule`} replace />;
   return (
-    <ShootIdContext value={shootId}>
+    <ScopeContext value={shootId}>
       <DayContext value={day}>
-        <Tabs
-          value={current.path}
-          onChange={(path) => navigate(`/shoots/${shootId}/${path}`)}
-          h={roomy ? '100%' : undefined}
-        >
-          <Flex direction="column" h="100%">
-            <Heading />
-            <Tabs.List px="lg">
-              {views.map(({ path, title }) => (
-                <Tabs.Tab key={path} value={path} ref={path === view ? bringIntoView : undefined}>
-                  {title}
-                </Tabs.Tab>
-              ))}
-            </Tabs.List>
-            <Tabs.Panel
-              tabIndex={0}
-              key={current.path}
-              value={current.path}
-              flex={1}
-              mih={0}
-              p="lg"
-              style={{ overflow: 'auto' }}
-            >
-              <ContainFaults>
-                {' '}
-                <current.component />
-              </ContainFaults>
-            </Tabs.Panel>
-          </Flex>
-        </Tabs>
+        <TabbedPage base={`/shoots/${shootId}`} views={views} view={view}>
+          <Heading />
+        </TabbedPage>
       </DayContext>
-    </ShootIdContext>
+    </ScopeContext>
   );
 }

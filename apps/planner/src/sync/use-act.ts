@@ -1,19 +1,19 @@
 import { notifications } from '@mantine/notifications';
 import type { Client } from '@shootday/client';
 import { useClient, useMayIn } from '@shootday/client/react';
-import { type ActionType, type ArgsOf, messageOf, step } from '@shootday/core';
+import { type ActionType, type ArgsOf, isShootScope, messageOf, step } from '@shootday/core';
 import { createContext, use, useCallback } from 'react';
 
-/** The shoot that actions go to. Outside one, they go to the workspace. */
-export const ShootIdContext = createContext<string | undefined>(undefined);
+/** The shoot or project that actions go to. Outside one, they go to the workspace. */
+export const ScopeContext = createContext<string | undefined>(undefined);
 
 /** The shoot has been locked or removed, so nothing typed for it can be saved. */
-export function isClosed(client: Client, shootId: string | undefined): boolean {
-  return shootId !== undefined && (client.day(shootId)?.shoot.status ?? 'locked') === 'locked';
+export function isClosed(client: Client, scope: string | undefined): boolean {
+  return scope !== undefined && isShootScope(scope) && (client.day(scope)?.shoot.status ?? 'locked') === 'locked';
 }
 
 export function useMay<Type extends ActionType>(type: Type, args?: ArgsOf<Type>): boolean {
-  return useMayIn(use(ShootIdContext), type, args);
+  return useMayIn(use(ScopeContext), type, args);
 }
 
 type Dispatch<Result> = <Type extends ActionType>(type: Type, args: ArgsOf<Type>) => Promise<Result>;
@@ -32,8 +32,8 @@ export async function attempt(work: () => unknown): Promise<boolean> {
 /** Throws a refusal, for a field or form that shows it in place. */
 export function useDispatch(): Dispatch<unknown> {
   const client = useClient();
-  const shootId = use(ShootIdContext);
-  return useCallback((type, args) => client.dispatch(step(type, args, shootId)), [client, shootId]);
+  const scope = use(ScopeContext);
+  return useCallback((type, args) => client.dispatch(step(type, args, scope)), [client, scope]);
 }
 
 export function useAct(): Dispatch<boolean> {

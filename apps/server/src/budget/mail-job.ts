@@ -1,4 +1,4 @@
-import { type BudgetMail, budgetMailJob, isMailOwed, PRODUCERS, SYSTEM, step } from '@shootday/core';
+import { type BudgetMail, budgetMailJob, isMailOwed, membersWith, PRODUCERS, SYSTEM, step } from '@shootday/core';
 import { budgetChangeMail } from '@shootday/documents';
 import { handleJob, type JobHandler } from '../jobs/job-handler';
 import type { Services } from '../services';
@@ -23,9 +23,9 @@ export function mailPendingChange(services: Services): JobHandler {
       const workspace = await workspaceLog.workspace();
       const day = await workspaceLog.day(job.shootId);
       const change = day.budgetChanges.get(job.changeId);
-      const producer = workspace.members.get(job.memberId);
+      const producer = membersWith(workspace, PRODUCERS, day.shoot).find(({ id }) => id === job.memberId);
       if (!change || !isMailOwed(change, job) || (day.shoot.sample && !localMail)) return;
-      if (producer && PRODUCERS.includes(producer.role))
+      if (producer)
         await mailer.send({
           ...budgetChangeMail(workspace, day, change, services.publicUrl),
           to: producer.email,

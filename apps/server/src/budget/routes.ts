@@ -16,18 +16,17 @@ import {
 import { z } from 'zod';
 import { IdParams } from '../http/params';
 import type { App, Caller, Services } from '../services';
+import { readableDay } from '../sync/pulls';
 import { overageLink, sendOverage } from './overage-routes';
 
 export function budgetRoutes(app: App, services: Services): void {
-  async function find(
-    { workspaceLog }: Caller,
-    id: string,
-  ): Promise<{ workspace: Workspace; day: Day; change: BudgetChange }> {
+  async function find(caller: Caller, id: string): Promise<{ workspace: Workspace; day: Day; change: BudgetChange }> {
+    const { workspaceLog } = caller;
     const stored = await services.database
       .records('budgetChanges')
       .findOne({ workspaceId: workspaceLog.workspaceId, id });
     const workspace = await workspaceLog.workspace();
-    const day = stored?.shootId ? await workspaceLog.day(stored.shootId) : undefined;
+    const day = stored?.shootId ? await readableDay(caller, stored.shootId) : undefined;
     const change = day?.budgetChanges.get(id);
     if (!day || !change) throw new Refusal('not_found', 'That budget change is not there.');
     return { workspace, day, change };

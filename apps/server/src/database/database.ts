@@ -2,7 +2,13 @@ import type { ActionResult, AnyRecord, CollectionName, Job } from '@shootday/cor
 import type { Collection, Db, MongoClient } from 'mongodb';
 
 /** A record as stored. `shootId` is its scope, where it belongs to a shoot. */
-export type RecordDocument = AnyRecord & { _id: string; workspaceId: string; shootId?: string; version: number };
+export type RecordDocument = AnyRecord & {
+  _id: string;
+  workspaceId: string;
+  shootId?: string;
+  projectId?: string;
+  version: number;
+};
 
 /** One a workspace. */
 export interface CounterDocument {

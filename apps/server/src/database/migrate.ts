@@ -2,6 +2,7 @@ import { COLLECTION_NAMES, COLLECTIONS, UPGRADES, type Upgrade, withHeldActions 
 import type { Collection, Db } from 'mongodb';
 import { fileWholeLog } from '../sync/filing';
 import type { Database } from './database';
+import { moveDaysIntoProjects } from './days-into-projects';
 import { MIGRATIONS, type Migration } from './migrations';
 import { upgradeRecords } from './upgrade-records';
 
@@ -10,6 +11,8 @@ export function migrationsWith(upgrades: readonly Upgrade[]): Migration[] {
     upgrades
       .flatMap(withHeldActions)
       .map((upgrade) => ({ name: upgrade.name, up: (database) => upgradeRecords(database, upgrade) })),
+    // It runs today's actions, so it needs today's shapes.
+    { name: 'days into projects', up: moveDaysIntoProjects },
   );
 }
 
@@ -46,7 +49,12 @@ export async function migrate(
   }
 
   // Every entity is read by its scope, so a new one needs no migration.
-  const scopeKey = { workspace: {}, shoot: { shootId: 1 }, outbox: { memberId: 1, version: 1 } } as const;
+  const scopeKey = {
+    workspace: {},
+    project: { projectId: 1 },
+    shoot: { shootId: 1 },
+    outbox: { memberId: 1, version: 1 },
+  } as const;
   await Promise.all(
     COLLECTION_NAMES.map((name) =>
       db.collection(name).createIndex({ workspaceId: 1, ...scopeKey[COLLECTIONS[name].scope] }),

@@ -1,7 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
-import { type AnyRecord, OUTBOX, type RecordsByCollection, type Upgrade, WORKSPACE } from '@shootday/core';
+import {
+  type AnyRecord,
+  idOfScope,
+  OUTBOX,
+  projectScope,
+  type RecordsByCollection,
+  type Upgrade,
+  WORKSPACE,
+} from '@shootday/core';
 import type { AnyBulkWriteOperation, ClientSession } from 'mongodb';
-import { toDocument } from '../sync/stored-records';
+import { SCOPE_FIELDS, toDocument } from '../sync/stored-records';
 import type { CounterDocument, Database, RecordDocument } from './database';
 
 /** Each scope is upgraded in one transaction that also notes it on the counter, so none is upgraded twice. */
@@ -27,6 +35,8 @@ export async function upgradeRecords(database: Database, upgrade: Upgrade): Prom
 }
 
 async function scopesOf({ records }: Database, workspaceId: string, { scope }: Upgrade): Promise<string[]> {
+  if (scope === 'project')
+    return (await records('projectDetails').distinct('id', { workspaceId })).sort().map(projectScope);
   if (scope !== 'shoot') return [scope === 'outbox' ? OUTBOX : WORKSPACE];
   return (await records('shoots').distinct('id', { workspaceId })).sort();
 }
@@ -38,7 +48,8 @@ async function upgradeScope(
   scope: string,
   upgrade: Upgrade,
 ): Promise<void> {
-  const filter = upgrade.scope === 'shoot' ? { workspaceId, shootId: scope } : { workspaceId };
+  const field = SCOPE_FIELDS[upgrade.scope];
+  const filter = { workspaceId, ...(field && { [field]: idOfScope(scope) }) };
   const projection = Object.fromEntries(['_id', 'version', ...Object.keys(filter)].map((field) => [field, 0]));
   const documentOf = (record: AnyRecord): RecordDocument => toDocument(workspaceId, { scope, record, version });
 

@@ -1,7 +1,18 @@
-import { EVERYONE, FileRef, Id, MAX_UPLOAD_BYTES, notAllowed, Refusal, STAFF } from '@shootday/core';
+import {
+  chosenProjectIds,
+  EVERYONE,
+  FileRef,
+  Id,
+  MAX_UPLOAD_BYTES,
+  notAllowed,
+  PICTURE_FIELDS,
+  Refusal,
+  STAFF,
+} from '@shootday/core';
 import contentDisposition from 'content-disposition';
 import { z } from 'zod';
 import { TokenParams } from '../http/params';
+import { inTheirShoots } from '../members/chosen-projects';
 import { resumeReleasesAwaiting } from '../releases/release-files';
 import type { App, Caller, Services, Subject } from '../services';
 import { readableDay } from '../sync/pulls';
@@ -14,9 +25,24 @@ export { imageDataUri } from './uploads';
 
 const notThere = (): Refusal => new Refusal('not_found', 'That file is not there.');
 
+/** Staff with chosen projects read the logo and the files of those projects. */
+async function isInTheirProjects({ database }: Services, caller: Caller, sha256: string): Promise<boolean> {
+  const { workspaceLog, member } = caller;
+  const [{ workspaceId }, chosen] = [workspaceLog, chosenProjectIds(member)];
+  if (!chosen || (await workspaceLog.workspace()).settings.logo?.sha256 === sha256) return true;
+  const holds = { workspaceId, $or: ['image', ...PICTURE_FIELDS].map((field) => ({ [`${field}.sha256`]: sha256 })) };
+  const onShoots = { ...holds, ...(await inTheirShoots(database, caller)) };
+  const holders = await Promise.all([
+    database.records('shots').findOne(onShoots),
+    database.records('releases').findOne(onShoots),
+    database.records('sceneShots').findOne({ ...holds, projectId: { $in: chosen } }),
+  ]);
+  return holders.some(Boolean);
+}
+
 /** A shooter may read the pictures of their own shoots' shots, and no other file. */
-async function mayRead(caller: Caller, sha256: string, shootId: string | undefined): Promise<boolean> {
-  if (STAFF.includes(caller.member.role)) return true;
+async function mayRead(services: Services, caller: Caller, sha256: string, shootId?: string): Promise<boolean> {
+  if (STAFF.includes(caller.member.role)) return isInTheirProjects(services, caller, sha256);
   if (!shootId) return false;
   return (await readableDay(caller, shootId)).shots.all().some(({ image }) => image?.sha256 === sha256);
 }
@@ -43,7 +69,7 @@ function grantRoutes(app: App, services: Services): void {
       },
     },
     async ({ caller, params, query }) => {
-      if (!(await mayRead(caller, params.sha256, query.shootId))) throw notAllowed();
+      if (!(await mayRead(services, caller, params.sha256, query.shootId))) throw notAllowed();
       const key = uploadKey(caller.workspaceLog.workspaceId, params);
       const bytes = await services.storage.read(key);
       const contentType = bytes && imageTypeOf(bytes);

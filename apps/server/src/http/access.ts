@@ -1,4 +1,5 @@
 import { type ActorRole, notAllowed, WORKSPACE_HEADER } from '@shootday/core';
+import { requireProjectOf } from '../members/chosen-projects';
 import { bearerToken, identify } from '../members/sessions';
 import type { App, Caller, Services } from '../services';
 
@@ -30,5 +31,8 @@ export function guardRoutes(app: App, services: Services): void {
     const cached = url === '/actions';
     request.caller = await identify(services, token, request.headers[WORKSPACE_HEADER]?.toString(), { cached });
     if (!access?.includes(request.caller.member.role)) throw notAllowed();
+  });
+  app.addHook<{ Params: { id: string } }>('preHandler', async ({ routeOptions, caller, params }) => {
+    if (routeOptions.url?.startsWith('/shoots/:id')) await requireProjectOf(caller, params.id);
   });
 }

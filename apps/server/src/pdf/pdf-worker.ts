@@ -1,5 +1,6 @@
 import {
   callsheetPaperwork,
+  dayOutOfDaysPaperwork,
   editorLogPaperwork,
   overagePaperwork,
   type Paperwork,
@@ -14,6 +15,7 @@ import type { Seal, Sealing } from './seal';
 
 const TEMPLATES = {
   callsheet: callsheetPaperwork,
+  dayOutOfDays: dayOutOfDaysPaperwork,
   editorLog: editorLogPaperwork,
   overage: overagePaperwork,
   release: releasePaperwork,

@@ -1,8 +1,30 @@
-import type { Delivery } from '@shootday/core';
+import { type Delivery, groupBy } from '@shootday/core';
 import type { Database, RecordDocument } from '../database/database';
-import type { StoredPart } from './stored-parts';
+import { partsOf, type StoredPart } from './stored-parts';
 
-/** Adds what is erased along with a person: messages sent to them alone, and their address among a report's readers. */
+/** The project's person goes with the last of their bookings, and a part of them with the same part of any. */
+async function peopleOf(database: Database, workspaceId: string, chosen: StoredPart[]): Promise<StoredPart[]> {
+  const partsByPerson = groupBy(chosen, ({ document }) => document.personId);
+  const $in = [...partsByPerson.keys()].filter((id) => typeof id === 'string');
+  const $nin = chosen.flatMap(({ part, document }) => (part ? [] : document._id));
+  const [people, stillBooked] = await Promise.all([
+    database.records('people').find({ workspaceId, id: { $in } }).toArray(),
+    database
+      .records('bookings')
+      .distinct('personId', { workspaceId, personId: { $in }, _id: { $nin }, removed: { $exists: false } }),
+  ]);
+  const parts = await partsOf(
+    database,
+    workspaceId,
+    people.map((document) => ({ collection: 'people', document })),
+  );
+  return parts.filter(
+    ({ id, part }) =>
+      (part || !stillBooked.includes(id)) && partsByPerson.get(id)?.some((other) => other.part === part),
+  );
+}
+
+/** Adds what is erased along with a person: their project's record, messages to them alone, and reports' readers. */
 export async function withDependents(
   database: Database,
   workspaceId: string,
@@ -29,6 +51,7 @@ export async function withDependents(
   });
   return [
     ...chosen,
+    ...(await peopleOf(database, workspaceId, chosen)),
     ...messages.map(
       (message): StoredPart => ({ ...whereIs(message), collection: 'callsheetMessages', identifiers: [] }),
     ),

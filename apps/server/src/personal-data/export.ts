@@ -23,7 +23,7 @@ export async function exportPersonalData(
     const shoot = shoots.get(shootId ?? '');
     if (part || email) return { kind, shoot, part, details: identifiers };
     const send = sends.find((each) => each.bookingId === id && each.shootId === shootId);
-    const fields = { shootId, ...recordInView('staff', kind, toRecord(kind, document)) };
+    const fields = { shootId, ...recordInView('producer', kind, toRecord(kind, document)) };
     return { kind, shoot, fields, callsheet: send && toRecord('callsheetSends', send) };
   });
 

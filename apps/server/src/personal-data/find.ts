@@ -26,6 +26,7 @@ import { partsOf, type StoredPart } from './stored-parts';
 const SEARCHED: [PersonalCollection, Filter<RecordDocument>?][] = [
   ['releases'],
   ['bookings'],
+  ['people', { name: { $ne: ERASED_NAME } }],
   ['contacts'],
   ['clientAgreements'],
   ['members', { name: { $ne: ERASED_NAME } }],
@@ -38,6 +39,8 @@ const FIELDS_READ = [
   ...[
     'id',
     'shootId',
+    'projectId',
+    'personId',
     'removed',
     'role',
     'status',
@@ -141,7 +144,10 @@ export async function findPersonalData(
   );
 
   const isSought = personSearch(query);
-  const direct = everything.filter(({ identifiers }) => isSought(identifiers));
+  const sought = everything.filter(({ identifiers }) => isSought(identifiers));
+  // A project's person goes with their bookings, so one who has any is not listed too.
+  const booked = new Set(sought.map(({ document, part }) => `${document.personId}/${part}`));
+  const direct = sought.filter(({ id, part }) => !booked.has(`${id}/${part}`));
   const asGuardian = new Set(direct.flatMap(({ part, document }) => (part === 'guardian' ? document : [])));
   const matches = [...direct.map((match) => withCaution(match, asGuardian)), ...tiedTo(direct, everything, asGuardian)];
   const whole = new Set(matches.flatMap(({ caution, part, document }) => (caution || part ? [] : document)));

@@ -11,9 +11,10 @@ import {
   type PersonalRecord,
   personalRecordKey,
   type Release,
+  scopeOf,
 } from '@shootday/core';
 import type { Database, RecordDocument } from '../database/database';
-import { documentId } from '../sync/stored-records';
+import { documentIdIn } from '../sync/stored-records';
 import { earlierDetails } from './earlier-details';
 
 /** A record, or a part of one, with the names and contact details of the person whom that part is about. */
@@ -41,8 +42,8 @@ export async function partsOf(
   const guardianAddresses = new Map(minorsSends.map(({ bookingId, to }) => [bookingId, to as string | undefined]));
 
   return records.flatMap(({ collection, document }): StoredPart[] => {
-    const { id, shootId } = document;
-    const record = { collection, id, shootId, document };
+    const { id, shootId, projectId } = document;
+    const record = { collection, id, shootId, projectId, document };
     if (collection === 'heldActions')
       return [{ ...record, identifiers: heldIdentifiers(document as unknown as HeldAction) }];
     if (collection === 'wrapReports') {
@@ -72,7 +73,7 @@ export async function readParts(
   wanted: readonly PersonalRecord[],
 ): Promise<StoredPart[]> {
   const reads = [...groupBy(wanted, ({ collection }) => collection)].map(([collection, records]) => {
-    const $in = records.map(({ id, shootId }) => documentId(workspaceId, ...(shootId ? [shootId, id] : [id])));
+    const $in = records.map((record) => documentIdIn(workspaceId, scopeOf(record), record.id));
     return database
       .records(collection)
       .find({ workspaceId, _id: { $in } })

@@ -8,6 +8,8 @@ import {
   sortBy,
 } from '@shootday/core';
 import type { Database } from '../database/database';
+import { inTheirShoots } from '../members/chosen-projects';
+import type { Caller } from '../services';
 import { toRecord } from '../sync/stored-records';
 
 type Found = FoundReleases['found'][number];
@@ -37,11 +39,12 @@ export async function shootHeadings(database: Database, workspaceId: string): Pr
 }
 
 /** Matched here and not in the database, so that "zolc" finds Żółć as it does in every other search. */
-export async function searchReleases(database: Database, workspaceId: string, query: string): Promise<FoundReleases> {
+export async function searchReleases(database: Database, caller: Caller, query: string): Promise<FoundReleases> {
+  const { workspaceId } = caller.workspaceLog;
   const releases = database.records('releases');
   const [outlines, shoots] = await Promise.all([
     releases
-      .find({ workspaceId, removed: { $exists: false } })
+      .find({ workspaceId, removed: { $exists: false }, ...(await inTheirShoots(database, caller)) })
       .project<Partial<Release> & { _id: string; shootId: string; createdAt: string }>(
         Object.fromEntries(SEARCHED.map((field) => [field, 1])),
       )

@@ -16,6 +16,7 @@ import {
   SHOOT_LIST,
   type SignIn,
   SYSTEM,
+  scopeOf,
   subjectsOf,
   type Trace,
   toIso,
@@ -44,7 +45,7 @@ export interface Submission {
 export class Missing extends Error {
   constructor(
     readonly kind: 'scope' | 'logged action',
-    readonly id: string,
+    readonly ids: string[],
   ) {
     super(`The ${kind} is not loaded.`);
   }
@@ -79,10 +80,11 @@ const MAY_LAG: ReadonlySet<CollectionName> = new Set([
   'callsheetSends',
 ]);
 
-/** A booking's address decides which shoots a shooter's list holds. */
+/** A booking's address decides which shoots a shooter's list holds, and a member's projects decide theirs. */
 function altersShootList({ collection, before, after }: Change): boolean {
   return (
     collection === 'shoots' ||
+    (collection === 'members' && before?.projectIds !== after.projectIds) ||
     (collection === 'bookings' && (before?.email !== after.email || before?.removed !== after.removed))
   );
 }
@@ -105,8 +107,12 @@ export class Group {
   private readonly undone: Set<string>;
   private readonly world: World = {
     workingCopy: (scope) => this.cached(scope).workingCopy,
+    expect: (scopes) => {
+      const missing = scopes.filter((scope) => !this.start.scopes.has(scope));
+      if (missing.length > 0) throw new Missing('scope', missing);
+    },
     trace: (actionId) => {
-      if (!this.log.has(actionId) && !this.start.logged.has(actionId)) throw new Missing('logged action', actionId);
+      if (!this.log.has(actionId) && !this.start.logged.has(actionId)) throw new Missing('logged action', [actionId]);
       const row = this.earlier(actionId);
       if (!row?.trace) return undefined;
       const trace: Trace = JSON.parse(row.trace);
@@ -194,6 +200,7 @@ export class Group {
       this.scopeVersions.set(change.scope, this.version);
       scopes.add(change.scope);
       if (altersShootList(change)) scopes.add(SHOOT_LIST);
+      if (change.collection === 'members') scopes.add(outboxOf(change.after.id));
     }
     for (const content of notices) {
       const notice = { ...content, subjects: [actor.id, ...(subjects ?? [])] };
@@ -211,7 +218,7 @@ export class Group {
 
     for (const actionId of trace?.undoes ?? []) this.undone.add(actionId);
 
-    const home = action.shootId ?? WORKSPACE;
+    const home = scopeOf(action);
     const version = this.scopeVersions.get(home) ?? this.start.scopes.get(home)?.version ?? 0;
     const why = refusal && { code: refusal.code, message: refusal.message, reasons: refusal.reasons };
     return this.logResult(
@@ -229,7 +236,7 @@ export class Group {
 
   /** An undo or a corrected time is about the same people as the action that it names. */
   private subjects(action: Envelope, outcome: Outcome): string[] | undefined {
-    const scopes = [WORKSPACE, action.shootId ?? ''].flatMap(
+    const scopes = [...new Set([WORKSPACE, scopeOf(action)])].flatMap(
       (scope) => this.start.scopes.get(scope)?.workingCopy.tables ?? [],
     );
     const { actionId } = action.args;
@@ -283,7 +290,7 @@ export class Group {
 
   private cached(scope: string): CachedScope {
     const cached = this.start.scopes.get(scope);
-    if (!cached) throw new Missing('scope', scope);
+    if (!cached) throw new Missing('scope', [scope]);
     return cached;
   }
 }

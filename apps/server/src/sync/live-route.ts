@@ -1,8 +1,9 @@
 import { promisify } from 'node:util';
 import {
+  COMMON_SCOPES,
   HEARTBEAT_MS,
   Id,
-  isShootScope,
+  idOfScope,
   type LiveMessage,
   LiveRequest,
   OUTBOX,
@@ -75,7 +76,7 @@ export function liveRoute(app: App, services: Services): void {
         view: viewOf(caller.member.role),
         scopes: new Set(
           Object.keys(cursors)
-            .filter((scope) => !isShootScope(scope) || Id.safeParse(scope).success)
+            .filter((scope) => COMMON_SCOPES.includes(scope) || Id.safeParse(idOfScope(scope)).success)
             .slice(0, MAX_SCOPES),
         ),
         send,

@@ -1,18 +1,29 @@
 import { createHash } from 'node:crypto';
 import {
+  asProject,
   type CollectionName,
+  chosenProjectIds,
   collectionsIn,
   type Day,
   type Delta,
+  emptyTables,
+  isInChosenProjects,
   isShootScope,
   type Notice,
+  noSuchProject,
   noSuchShoot,
   noticeAsReadBy,
+  type Project,
+  projectScope,
+  recordInView,
+  scopeType,
   viewIncludes,
   viewOf,
+  WORKSPACE,
 } from '@shootday/core';
 import type { Filter } from 'mongodb';
 import type { Database, RecordDocument } from '../database/database';
+import { inTheirShoots } from '../members/chosen-projects';
 import type { Caller } from '../services';
 import type { CachedScope } from './cached-scope';
 import { type Reader, toDelta, versionOf } from './delta';
@@ -25,11 +36,17 @@ function readerOf({ workspaceLog, member }: Caller): Reader {
   return { epoch: workspaceLog.cursorEpoch, view: viewOf(member.role) };
 }
 
-/** A shoot that the caller may not see is answered like one that does not exist. */
+/** What decides which records they get is part of the epoch, so a change to it reloads the scope whole. */
+function narrowedBy(reader: Reader, limits: unknown): Reader {
+  const epoch = createHash('sha256').update(JSON.stringify([reader.epoch, limits]));
+  return { ...reader, epoch: epoch.digest('hex').slice(0, 12) };
+}
+
+/** A shoot or project that the caller may not see is answered like one that does not exist. */
 async function readable({ workspaceLog, member }: Caller, scope: string): Promise<CachedScope> {
   const workspace = await workspaceLog.workspace();
   const cached = await workspaceLog.scope(scope);
-  if (!mayRead(member, workspace, cached)) throw noSuchShoot();
+  if (!mayRead(member, workspace, cached)) throw isShootScope(scope) ? noSuchShoot() : noSuchProject();
   return cached;
 }
 
@@ -39,7 +56,17 @@ export async function readableDay(caller: Caller, shootId: string): Promise<Day>
   return caller.workspaceLog.day(shootId);
 }
 
-/** The workspace or a shoot, from the cache: records and cursor are read in one step. */
+/** Without rates, unless the caller may have them. */
+export async function readableProject(caller: Caller, projectId: string): Promise<Project> {
+  const tables = emptyTables();
+  for (const { collection, record } of (await readable(caller, projectScope(projectId))).changedSince(-1))
+    tables[collection].set(record.id, recordInView(viewOf(caller.member.role), collection, record));
+  const project = asProject(tables);
+  if (!project) throw noSuchProject();
+  return project;
+}
+
+/** The workspace, a project or a shoot, from the cache: records and cursor are read in one step. */
 export async function pullScope(
   database: Database,
   caller: Caller,
@@ -47,13 +74,16 @@ export async function pullScope(
   since: string | undefined,
 ): Promise<Delta> {
   const cached = await readable(caller, scope);
-  const reader = readerOf(caller);
+  const chosen = scope === WORKSPACE ? chosenProjectIds(caller.member) : undefined;
+  const reader = chosen ? narrowedBy(readerOf(caller), chosen) : readerOf(caller);
   const to = cached.version;
   const from = versionOf(reader, since, to);
-  const delta = toDelta(reader, { from, to, entries: cached.changedSince(from ?? -1) });
+  const entries = cached
+    .changedSince(from ?? -1)
+    .filter(({ collection, record }) => !chosen || isInChosenProjects(chosen, collection, record));
+  const delta = toDelta(reader, { from, to, entries });
   if (from === undefined) {
-    for (const name of collectionsIn(isShootScope(scope) ? 'shoot' : 'workspace'))
-      if (viewIncludes(reader.view, name)) delta.records[name] ??= [];
+    for (const name of collectionsIn(scopeType(scope))) if (viewIncludes(reader.view, name)) delta.records[name] ??= [];
   } else if (from < to) {
     const own = {
       workspaceId: caller.workspaceLog.workspaceId,
@@ -101,12 +131,11 @@ async function pullFeed(
 
 export async function pullOutbox(database: Database, caller: Caller, since: string | undefined): Promise<Delta> {
   const { id: memberId, role } = caller.member;
-  const reader = readerOf(caller);
+  const theirShoots = await inTheirShoots(database, caller);
   const delta = await pullFeed(database, caller, since, {
     collection: 'notices',
-    filter: { memberId },
-    // The role is part of the epoch, so a device drops the notices of a role that its member has lost.
-    reader: { ...reader, epoch: `${reader.epoch}-${role}` },
+    filter: { memberId, ...theirShoots },
+    reader: narrowedBy(readerOf(caller), [role, theirShoots]),
     most: NOTICES_IN_A_FIRST_PULL,
   });
   delta.records.notices &&= delta.records.notices.flatMap((notice) => noticeAsReadBy(role, notice as Notice) ?? []);
@@ -114,23 +143,15 @@ export async function pullOutbox(database: Database, caller: Caller, since: stri
 }
 
 export async function pullShootList(database: Database, caller: Caller, since: string | undefined): Promise<Delta> {
-  const reader = readerOf(caller);
-  if (reader.view === 'staff') return pullFeed(database, caller, since, { collection: 'shoots', filter: {}, reader });
+  const chosen = chosenProjectIds(caller.member);
+  const pullThose = (filter: Feed['filter']): Promise<Delta> =>
+    pullFeed(database, caller, since, { collection: 'shoots', filter, reader: narrowedBy(readerOf(caller), filter) });
+  if (caller.member.role !== 'shooter') return pullThose(chosen ? { projectId: { $in: chosen } } : {});
 
   const standing = { workspaceId: caller.workspaceLog.workspaceId, removed: { $exists: false } };
   const found = await Promise.all([
     database.records('bookings').distinct('shootId', { ...standing, email: caller.member.email }),
     database.records('shoots').distinct('shootId', { ...standing, shooterIds: caller.member.id }),
   ]);
-  const shootIds = [...new Set(found.flat())].sort();
-  // The set of shoots is part of the epoch, so gaining or losing one reloads the list whole.
-  const epoch = createHash('sha256')
-    .update([reader.epoch, ...shootIds].join())
-    .digest('hex')
-    .slice(0, 12);
-  return pullFeed(database, caller, since, {
-    collection: 'shoots',
-    filter: { shootId: { $in: shootIds } },
-    reader: { ...reader, epoch },
-  });
+  return pullThose({ shootId: { $in: [...new Set(found.flat())].sort() } });
 }

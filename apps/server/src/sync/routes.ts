@@ -3,7 +3,9 @@ import {
   EVERYONE,
   Id,
   MAX_BYTES_PER_REQUEST,
+  projectScope,
   SHIPPED_ZONE_TABLE,
+  STAFF,
   textUpTo,
   WORKSPACE,
 } from '@shootday/core';
@@ -54,6 +56,15 @@ export function syncRoutes(app: App, { database }: Services): void {
     '/shoots/:id',
     { config, schema: { ...pull, params: IdParams, summary: 'A shoot’s records' } },
     ({ caller, params, query }) => pullScope(database, caller, params.id, query.since),
+  );
+
+  app.get(
+    '/projects/:id',
+    {
+      config: { access: STAFF },
+      schema: { ...pull, params: IdParams, summary: 'A project’s scenes, people and other records' },
+    },
+    ({ caller, params, query }) => pullScope(database, caller, projectScope(params.id), query.since),
   );
 
   app.get(

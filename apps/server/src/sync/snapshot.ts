@@ -1,9 +1,9 @@
-import { type CollectionName, collectionsIn, isShootScope, sortBy, WORKSPACE } from '@shootday/core';
+import { type CollectionName, collectionsIn, idOfScope, scopeType, sortBy, WORKSPACE } from '@shootday/core';
 import type { Document } from 'mongodb';
 import type { CounterDocument, Database, LogDocument, RecordDocument } from '../database/database';
 import type { CachedScope } from './cached-scope';
 import { type Patch, patched, patchesIn } from './patches';
-import { recordKey, toRecord, type Versioned } from './stored-records';
+import { recordKey, SCOPE_FIELDS, scopeOfDocument, toRecord, type Versioned } from './stored-records';
 
 /** An action, and the scopes that it changed. Holding one changes a scope too. */
 export type Settled = Pick<LogDocument, 'scopes'> & { result: Pick<LogDocument['result'], 'id' | 'status'> };
@@ -38,18 +38,21 @@ function pipelineFor(
   const from = (coll: string, match: Document, ...stages: Document[]): Document => ({
     $unionWith: { coll, pipeline: [{ $match: { workspaceId, ...match } }, ...stages, { $set: { _id: coll } }] },
   });
-  const [wholeShoots, heldShoots] = [whole.filter(isShootScope), held.filter(isShootScope)];
-  const inShoots = {
-    $or: [
-      { shootId: { $in: wholeShoots } },
-      ...(heldShoots.length > 0 ? [{ shootId: { $in: heldShoots }, ...newer }] : []),
-    ],
-  };
+  function inScopes(type: 'shoot' | 'project'): Document[] {
+    const field = SCOPE_FIELDS[type] ?? '';
+    const among = (scopes: string[], match: Document = {}): Document[] => {
+      const $in = scopes.filter((scope) => scopeType(scope) === type).map(idOfScope);
+      return $in.length > 0 ? [{ [field]: { $in }, ...match }] : [];
+    };
+    const $or = [...among(whole), ...among(held, newer)];
+    return $or.length > 0 ? collectionsIn(type).map((name) => from(name, { $or })) : [];
+  }
   const trace = { $cond: [{ $gt: ['$version', filed] }, '$trace', '$$REMOVE'] };
   return [
     { $match: { _id: workspaceId, workspaceId } },
     ...collectionsIn('workspace').map((name) => from(name, held.includes(WORKSPACE) ? newer : {})),
-    ...(wholeShoots.length + heldShoots.length > 0 ? collectionsIn('shoot').map((name) => from(name, inShoots)) : []),
+    ...inScopes('project'),
+    ...inScopes('shoot'),
     from(
       log.collectionName,
       { version: { $gt: Math.min(filed, since ?? filed) } },
@@ -80,7 +83,7 @@ export async function readSnapshot(database: Database, workspaceId: string, want
     } else {
       const collection = document._id as CollectionName;
       const record = toRecord(collection, document as RecordDocument);
-      const scope = 'shootId' in record ? WORKSPACE : (document.shootId ?? WORKSPACE);
+      const scope = scopeOfDocument(collection, document as RecordDocument);
       records.push({ scope, collection, record, version: document.version });
     }
   }

@@ -1,15 +1,22 @@
 import {
   asDay,
+  chosenProjectIds,
   groupBy,
+  hasProject,
+  idOfScope,
   isShootScope,
   isSignedOut,
   type LiveMessage,
   type Member,
   maySee,
+  mayUseProject,
   OUTBOX,
   type Role,
+  rowsOf,
   type SignIn,
+  scopeType,
   type View,
+  WORKSPACE,
   type Workspace,
 } from '@shootday/core';
 import type { CachedScope } from './cached-scope';
@@ -38,8 +45,10 @@ interface Commit {
 }
 
 export function mayRead(member: Member, workspace: Workspace, { scope, tables }: CachedScope): boolean {
+  if (scopeType(scope) === 'project') return mayUseProject(member, workspace, idOfScope(scope));
   if (!isShootScope(scope)) return true;
-  if (member.role !== 'shooter') return tables.shoots.size > 0;
+  const shoot = rowsOf(tables, 'shoots').get(scope);
+  if (member.role !== 'shooter') return shoot !== undefined && hasProject(member, workspace, shoot.projectId);
   const day = asDay(tables);
   return day !== undefined && maySee(member, workspace, day);
 }
@@ -101,8 +110,11 @@ export class Subscribers {
         viewer.close();
         continue;
       }
+      // Someone with chosen projects has a workspace of their own, which they pull.
+      const pulled = chosenProjectIds(member) && WORKSPACE;
       const visible = ranges.filter(
-        ({ cached }) => viewer.scopes.has(cached.scope) && mayRead(member, workspace, cached),
+        ({ cached }) =>
+          viewer.scopes.has(cached.scope) && cached.scope !== pulled && mayRead(member, workspace, cached),
       );
       if (visible.length > 0) viewer.send(messageFor(viewer.view, visible));
       const stale = [...settledIn.keys()].filter(

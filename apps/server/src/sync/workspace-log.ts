@@ -7,14 +7,16 @@ import {
   type Day,
   groupBy,
   noSuchShoot,
+  ownProjectId,
+  projectScope,
   Refusal,
+  rowsOf,
   type SignIn,
   type Step,
   toIso,
   WORKSPACE,
   type Workspace,
 } from '@shootday/core';
-import type { FastifyBaseLogger } from 'fastify';
 import pLimit from 'p-limit';
 import type { Database, LogDocument } from '../database/database';
 import { CachedScope } from './cached-scope';
@@ -33,7 +35,7 @@ const busy = (): Refusal => new Refusal('unavailable', 'The server is busy. Try 
 export interface WorkspaceLogOptions {
   database: Database;
   clock(): number;
-  log: FastifyBaseLogger;
+  log: Record<'warn' | 'error', (details: { err: unknown }, message: string) => void>;
   onJobs(): void;
   /** Tells this process’s commits from those of others. */
   writer: string;
@@ -155,7 +157,11 @@ export class WorkspaceLog {
     const { database, clock, log, onJobs, writer } = this.options;
     const { workspaceId, scopes } = this;
     const actions = submissions.flatMap((submission) => submission.actions);
-    await this.load(idsNamed(actions, ['shootId', 'toShootId']));
+    const shootIds = idsNamed(actions, ['shootId', 'toShootId']);
+    await this.load(shootIds);
+    await this.load(
+      [...idsNamed(actions, ['projectId']), ...shootIds.map((id) => this.projectIdOf(id))].map(projectScope),
+    );
 
     // Repeats are rare, so the first try assumes that there are none, and the log's unique key catches one.
     const logged = new Map<string, LogDocument | undefined>();
@@ -192,11 +198,16 @@ export class WorkspaceLog {
         );
       } catch (error) {
         if (!(error instanceof Missing)) throw error;
-        await (error.kind === 'scope' ? this.load([error.id]) : this.lookUp(logged, [error.id]));
+        await (error.kind === 'scope' ? this.load(error.ids) : this.lookUp(logged, error.ids));
       }
       this.discardWorkingCopies();
     }
     throw busy();
+  }
+
+  private projectIdOf(shootId: string): string {
+    const tables = this.scopes.get(shootId)?.tables;
+    return (tables && rowsOf(tables, 'shoots').get(shootId)?.projectId) ?? ownProjectId(shootId);
   }
 
   private async lookUp(logged: Map<string, LogDocument | undefined>, ids: string[]): Promise<void> {

@@ -53,7 +53,8 @@ export function mailWrapReport(services: Services): JobHandler {
       const key = report && reportKey(report, copy);
       const delivery = report?.deliveries.find((each) => each.to === to && each.copy === copy);
       if (!key || delivery?.status !== 'waiting') return;
-      if (hasLeftStaff(workspace, delivery)) throw new Refusal('blocked', 'They left the staff before it went.');
+      if (hasLeftStaff(workspace, day.shoot, delivery))
+        throw new Refusal('blocked', 'They left the staff before it went.');
       const logs = await Promise.all((SENT_ALONG[copy] ?? []).map((name) => exportDay(services, workspace, day, name)));
       const content = await services.storage.read(key);
       if (!content) throw new Error('A wrap report’s PDF is missing from storage.');

@@ -10,6 +10,7 @@ import {
   ReportCopy,
   reportKey,
   STAFF,
+  sceneProgress,
   step,
 } from '@shootday/core';
 import { fileName, wrapReportTitle } from '@shootday/documents';
@@ -20,6 +21,7 @@ import { IdParams } from '../http/params';
 import { lastHeard } from '../members/presence';
 import { PDF } from '../pdf/printer';
 import type { App, Services } from '../services';
+import { readableProject } from '../sync/pulls';
 import { exportDay } from './day-exports';
 
 const WhichCopy = z.object({ copy: ReportCopy.default('full') });
@@ -60,9 +62,18 @@ export function wrapRoutes(app: App, services: Services): void {
         querystring: WhichCopy,
       },
     },
-    async ({ caller: { workspaceLog }, params, query }, reply) => {
+    async ({ caller, params, query }, reply) => {
+      const { workspaceLog } = caller;
       const [workspace, day] = [await workspaceLog.workspace(), await workspaceLog.day(params.id)];
-      return sendFile(reply, await services.printer.print('wrapReport', workspace, day, undefined, query.copy));
+      const progress = sceneProgress(
+        await readableProject(caller, day.shoot.projectId ?? ''),
+        params.id,
+        services.clock(),
+      );
+      return sendFile(
+        reply,
+        await services.printer.print('wrapReport', workspace, day, undefined, query.copy, progress),
+      );
     },
   );
 

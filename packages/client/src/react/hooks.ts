@@ -5,6 +5,7 @@ import {
   type Day,
   MINUTE,
   may,
+  type Project,
   type ServerInfo,
   type Shoot,
   type Workspace,
@@ -60,6 +61,11 @@ export function useWatchedDay(shootId: string): Day | undefined {
   const client = useClient();
   useEffect(() => client.watch(shootId), [client, shootId]);
   return useLive(() => client.day(shootId));
+}
+
+/** A project that is open, or that an open shoot is in. */
+export function useProject(projectId: string | undefined): Project | undefined {
+  return useLive((client) => client.project(projectId));
 }
 
 /** The corrected time, rounded down to `step`. Only the component that calls it renders on each tick. */

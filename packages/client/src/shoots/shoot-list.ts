@@ -31,6 +31,11 @@ export class ShootList {
     return this.shoots;
   }
 
+  get(id: string): Shoot | undefined {
+    const tables = this.device.replay.changed.get(id) ?? this.device.replicas.get(SHOOT_LIST)?.tables;
+    return tables && rowsOf(tables, 'shoots').get(id);
+  }
+
   /** Today's shoots and the next few. */
   keptReady(now: number): string[] {
     const [all, since] = [this.all(), toIso(now - 3 * DAY).slice(0, 10)];

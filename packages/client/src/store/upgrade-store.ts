@@ -1,8 +1,7 @@
 import {
-  isShootScope,
-  OUTBOX,
   type RecordsByCollection,
   SHOOT_LIST,
+  scopeType,
   type Upgrade,
   upgradeAction,
   withHeldActions,
@@ -18,7 +17,7 @@ function upgradeScope(upgrade: Upgrade, records: RecordsByCollection, scope: str
     const { shoots = [] } = records;
     return { shoots: shoots.flatMap((shoot) => upgradeScope(upgrade, { shoots: [shoot] }, shoot.id).shoots ?? []) };
   }
-  if (upgrade.scope !== (isShootScope(scope) ? 'shoot' : scope === OUTBOX ? 'outbox' : 'workspace')) return records;
+  if (upgrade.scope !== scopeType(scope)) return records;
   const given = Object.fromEntries(upgrade.collections.map((name) => [name, records[name] ?? []]));
   const upgraded = { ...records };
   for (const [name, list] of Object.entries(upgrade.records?.(given, scope) ?? {})) if (list) upgraded[name] = list;

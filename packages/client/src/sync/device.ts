@@ -5,10 +5,12 @@ import {
   type Delta,
   type Envelope,
   fieldLabel,
-  isShootScope,
+  idOfScope,
   type Outcome,
   rowsOf,
   SHOOT_LIST,
+  scopeOf,
+  scopeType,
   WORKSPACE,
 } from '@shootday/core';
 import pLimit from 'p-limit';
@@ -74,7 +76,7 @@ export class Device {
     return this.inTurn(async () => {
       const { outcome, target, show } = this.replay.tryOut(action, this.actor);
       if (outcome.refusal) throw outcome.refusal;
-      const scopes = [...new Set([action.shootId ?? WORKSPACE, ...outcome.changes.map(({ scope }) => scope)])];
+      const scopes = [...new Set([scopeOf(action), ...outcome.changes.map(({ scope }) => scope)])];
       const entry = await this.store.transact((tx) =>
         enqueue(tx, { action, summary: outcome.summary, scopes, target }),
       );
@@ -97,7 +99,8 @@ export class Device {
         if (next && (await saveDelta(tx, scope, delta, next))) {
           replaced.set(scope, next);
           for (const id of delta.settled) settled.set(`${scope}/${id}`, delta.version);
-          if (scope === SHOOT_LIST) await this.eraseUnlisted(tx, replaced, delta, next);
+          if (scope === SHOOT_LIST) await this.eraseUnlisted(tx, replaced, 'shoot', delta, next);
+          if (scope === WORKSPACE) await this.eraseUnlisted(tx, replaced, 'project', delta, next);
         } else {
           gaps.push(scope);
           if (next) replaced.set(scope, await loadReplica(tx, scope));
@@ -127,7 +130,7 @@ export class Device {
   keepApplied(action: Envelope, version: number): Promise<void> {
     return this.change(async (tx) => {
       const summary = fieldLabel(action.type.replace('.', ' '));
-      const entry = await enqueue(tx, { action, summary, scopes: [action.shootId ?? WORKSPACE], version });
+      const entry = await enqueue(tx, { action, summary, scopes: [scopeOf(action)], version });
       return { ...this.queue, waiting: [...this.queue.waiting, entry] };
     });
   }
@@ -144,13 +147,17 @@ export class Device {
     });
   }
 
-  private async eraseUnlisted(tx: StoreTransaction, replaced: Replaced, delta: Delta, list: Replica): Promise<void> {
-    const doubtful = delta.from ? (delta.removed.shoots ?? []) : (await storedScopes(tx)).filter(isShootScope);
-    await this.eraseScopes(
-      tx,
-      replaced,
-      doubtful.filter((id) => !list.tables.shoots.get(id)),
-    );
+  private async eraseUnlisted(
+    tx: StoreTransaction,
+    replaced: Replaced,
+    type: 'shoot' | 'project',
+    delta: Delta,
+    { tables }: Replica,
+  ): Promise<void> {
+    if (delta.from && !delta.removed[`${type}s`]) return;
+    const isUnlisted = (scope: string): boolean =>
+      scopeType(scope) === type && !tables[`${type}s`].get(idOfScope(scope));
+    await this.eraseScopes(tx, replaced, (await storedScopes(tx)).filter(isUnlisted));
   }
 
   private async eraseScopes(tx: StoreTransaction, replaced: Replaced, scopes: readonly string[]): Promise<void> {

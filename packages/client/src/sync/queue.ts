@@ -1,4 +1,4 @@
-import { type ActionResult, type RefusalCode, WORKSPACE } from '@shootday/core';
+import { type ActionResult, type RefusalCode, scopeOf } from '@shootday/core';
 import { numberKey, type StoreTransaction } from '../store/store';
 import { keepAcknowledged } from './acknowledged';
 import type { Waiting } from './waiting';
@@ -20,7 +20,7 @@ const NOT_APPLIED = 'not-applied';
 
 /** The scope whose pull settles an action. */
 export function homeScope({ action }: Waiting): string {
-  return action.shootId ?? WORKSPACE;
+  return scopeOf(action);
 }
 
 export async function loadQueue(tx: StoreTransaction): Promise<Queue> {

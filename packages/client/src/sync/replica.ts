@@ -62,8 +62,11 @@ export async function loadReplica(tx: StoreTransaction, scope: string): Promise<
 }
 
 /** Earlier deltas on the disk hold what this one removed or erased. */
-function takesAway({ removed, records: { shoots = [], workspaces = [] } }: Delta): boolean {
-  return Object.keys(removed).length > 0 || [...shoots, ...workspaces].some(({ lastErasureAt }) => lastErasureAt);
+function takesAway({ removed, records: { shoots = [], projectDetails = [], workspaces = [] } }: Delta): boolean {
+  return (
+    Object.keys(removed).length > 0 ||
+    [...shoots, ...projectDetails, ...workspaces].some(({ lastErasureAt }) => lastErasureAt)
+  );
 }
 
 /** Stores the delta that led to `replica`. False when it does not follow the cursor on disk, which another tab has moved. */

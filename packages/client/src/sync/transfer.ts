@@ -1,12 +1,14 @@
 import {
   type ActionResult,
   type AnyRecord,
+  COMMON_SCOPES,
   type Delta,
   type Envelope,
-  isShootScope,
+  idOfScope,
   MAX_ACTIONS_PER_REQUEST,
   Refusal,
   SHOOT_LIST,
+  scopeType,
 } from '@shootday/core';
 import type { Api } from '../api/api';
 import type { Device } from './device';
@@ -54,14 +56,16 @@ export async function push(api: Api, device: Device, live?: LiveSocket): Promise
 
 type ShootList = Pick<Delta, 'from' | 'cursor' | 'version'> & { shoots: AnyRecord[]; removed: string[] };
 
-/** Nothing, for a shoot that is gone or no longer this person's to see. */
+/** Nothing, for a shoot or project that is gone or no longer this person's to see. */
 async function fetchDelta(api: Api, scope: string, since: string | undefined): Promise<Delta | undefined> {
   if (scope === SHOOT_LIST) {
     const { shoots, removed, ...range } = await api.get<ShootList>('shoots', { since });
     return { ...range, records: { shoots }, removed: removed.length > 0 ? { shoots: removed } : {}, settled: [] };
   }
   try {
-    return await api.get<Delta>(isShootScope(scope) ? `shoots/${scope}` : scope, { since });
+    return await api.get<Delta>(COMMON_SCOPES.includes(scope) ? scope : `${scopeType(scope)}s/${idOfScope(scope)}`, {
+      since,
+    });
   } catch (error) {
     if (error instanceof Refusal && (error.code === 'not_found' || error.code === 'invalid')) return undefined;
     throw error;

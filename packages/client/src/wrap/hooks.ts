@@ -31,7 +31,7 @@ interface ReportReaders extends Omit<ReturnType<typeof offeredReaders>, 'leftOut
 export function useReportReaders(workspace: Workspace, day: Day): ReportReaders {
   const [choices, setChoices] = useState<Record<string, boolean>>({});
   const { leftOutIds, ...offered } = offeredReaders(workspace, day);
-  const producers = membersWith(workspace, PRODUCERS);
+  const producers = membersWith(workspace, PRODUCERS, day.shoot);
   return {
     ...offered,
     producers,

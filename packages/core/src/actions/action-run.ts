@@ -1,8 +1,9 @@
 import { deriveId } from '../records/ids';
+import { pick } from '../records/lists';
 import type { ModelTypes } from '../records/model-types';
-import { noSuchShoot, notAllowed, Refusal } from '../records/refusal';
-import { type Day, WORKSPACE, type Workspace } from '../records/scopes';
-import type { Change, WorkingCopy } from '../records/working-copy';
+import { noSuchProject, noSuchShoot, notAllowed, Refusal } from '../records/refusal';
+import { type Day, projectScope, WORKSPACE, type Workspace } from '../records/scopes';
+import type { Change, MutableDay, WorkingCopy } from '../records/working-copy';
 import { checkChange } from './check-change';
 import type { ActionContext, Actor, World } from './context';
 import type { Action } from './define-action';
@@ -20,7 +21,12 @@ export interface Model {
   /** They run in this order, and each sees what those before it wrote. */
   triggers: readonly Trigger[];
   maySee(actor: Actor, workspace: Workspace, day: Day): boolean;
-  refuseLocked(day: Day): void;
+  mayUseProject(actor: Actor, workspace: Workspace, projectId: string): boolean;
+  projectIdOf(day: Day): string | undefined;
+  /** Deals with an action whose record has left its day. It may give the step to run in its place. */
+  reroute(day: MutableDay, action: Step, context: ActionContext): Step | undefined;
+  /** Why the day cannot change, if it cannot. */
+  lockOf(day: Day): Refusal | undefined;
   noticesFor(
     memberIds: readonly string[],
     content: ModelTypes['noticeContent'],
@@ -60,14 +66,20 @@ export class ActionRun {
     if (!rules) throw new Refusal('invalid', `There is no action called “${action.type}”.`);
     if (!rules.allowed.includes(actor.role)) throw notAllowed();
     const args = validate(rules.args, action.args) as Values;
-    const state =
-      rules.scope === 'shoot' ? this.open(action.shootId, actor, rules) : this.workingCopy(WORKSPACE).editors;
+    if (rules.permits?.(actor, args, this.workingCopy(WORKSPACE).editors) === false) throw notAllowed();
+    const state = this.stateFor(action, actor, rules);
+    const context = this.context(action, actor);
+    const elsewhere = rules.scope === 'shoot' && this.model.reroute(state, { ...action, args }, context);
+    if (elsewhere) {
+      this.perform({ ...elsewhere, id: action.id, at: action.at }, actor, within);
+      return;
+    }
 
     try {
       if (outermost) this.summary = rules.describe(state, args);
     } finally {
       // The lock outranks a record that is missing, which may itself be waiting among the held actions.
-      if (rules.scope === 'shoot' && !rules.afterLock) this.model.refuseLocked(state);
+      if (rules.scope === 'shoot' && !rules.afterLock) this.refuseLocked(state);
     }
     if (outermost && rules.undoWith) this.undoWith = { ...rules.undoWith(args), shootId: action.shootId };
     if (rules.final) this.final = true;
@@ -75,7 +87,6 @@ export class ActionRun {
     if (rules.seen && args.was) refuseConflict(args.was as Values, rules.seen(state, args), rules.wants?.(args));
     else if (rules.seen && this.options.onDevice) action.args.was = withEmptyAs(null, rules.seen(state, args));
 
-    const context = this.context(action, actor);
     if (rules.observed && this.options.onDevice)
       for (const [field, value] of Object.entries(rules.observed(state, args, context))) {
         args[field] ??= value;
@@ -107,12 +118,27 @@ export class ActionRun {
       },
       day: (shootId, { evenLocked, evenRemoved } = {}) => {
         const day = evenRemoved ? this.workingCopy(shootId).editors : this.open(shootId, actor);
-        if (!evenLocked) this.model.refuseLocked(day);
+        if (!evenLocked) this.refuseLocked(day);
         return day;
+      },
+      project: (projectId, { evenEmpty } = {}) => {
+        const project = projectId === undefined ? undefined : this.workingCopy(projectScope(projectId));
+        return evenEmpty || project?.root?.size ? project?.editors : undefined;
+      },
+      openDays: (ids) => {
+        const shootIds = [...new Set(ids)];
+        this.world.expect?.(shootIds);
+        const days = shootIds.map((shootId) => this.workingCopy(shootId).editors);
+        return days.filter((day) => day.shoot && !this.model.lockOf(day));
       },
       run: (step) =>
         this.perform(
-          { ...step, shootId: step.shootId ?? action.shootId, id: `${action.id}/${steps++}`, at: action.at },
+          {
+            ...step,
+            ...(!step.shootId && !step.projectId && pick(action, ['shootId', 'projectId'])),
+            id: `${action.id}/${steps++}`,
+            at: action.at,
+          },
           actor,
           action,
         ),
@@ -147,7 +173,7 @@ export class ActionRun {
   }
 
   private runTriggers(actionContext: ActionContext, last: boolean): void {
-    const context = { ...actionContext, announced: this.announced };
+    const context = { ...actionContext, announced: this.announced, undoing: this.undoes.length > 0 };
     this.deriving = true;
     try {
       for (const trigger of this.model.triggers) {
@@ -156,7 +182,7 @@ export class ActionRun {
           const changes: Change[] = [];
           for (const change of trigger.perAction ? workingCopy.changes() : workingCopy.recent.values())
             if ((trigger.on as readonly string[]).includes(change.collection)) changes.push(change);
-          if (changes.length > 0 && workingCopy.editors.shoot)
+          if (changes.length > 0 && (workingCopy.root?.size || trigger.evenRemoved))
             trigger.run(workingCopy.editors, changes as unknown as Parameters<Trigger['run']>[1], context);
         }
       }
@@ -173,6 +199,21 @@ export class ActionRun {
     workingCopy.isDeriving = () => this.deriving;
     this.workingCopies.set(scope, workingCopy);
     return workingCopy;
+  }
+
+  private refuseLocked(day: Day): void {
+    const lock = this.model.lockOf(day);
+    if (lock) throw lock;
+  }
+
+  private stateFor({ shootId, projectId }: Envelope, actor: Actor, rules: Action): WorkingCopy['editors'] {
+    const workspace = this.workingCopy(WORKSPACE).editors;
+    if (rules.scope !== 'project') return rules.scope === 'shoot' ? this.open(shootId, actor, rules) : workspace;
+    const id = projectId ?? (shootId && this.model.projectIdOf(this.open(shootId, actor)));
+    if (!id) throw new Refusal('invalid', 'This action needs a projectId.');
+    const project = this.model.mayUseProject(actor, workspace, id) ? this.workingCopy(projectScope(id)) : undefined;
+    if (!project?.root?.size) throw noSuchProject();
+    return project.editors;
   }
 
   private open(shootId: string | undefined, actor: Actor, rules?: Action): WorkingCopy['editors'] {

@@ -27,7 +27,7 @@ export function checkChange(world: World, { scope, collection, before, after }: 
     if (before?.[field] === after[field]) continue;
     const name = rules.references[field] as CollectionName;
     const target = world.workingCopy(scope).tables[name].collection;
-    const table = world.workingCopy(target.scope === 'shoot' ? scope : WORKSPACE).tables[name];
+    const table = world.workingCopy(target.scope === 'workspace' ? WORKSPACE : scope).tables[name];
     const known = idsIn(before?.[field]);
     if (idsIn(after[field]).some((id) => !table.get(id) && !known.includes(id))) {
       throw new Refusal('not_found', `${fieldLabel(field)}: that ${target.noun} is not in this ${target.scope}.`);

@@ -1,6 +1,6 @@
 import type { ModelTypes } from '../records/model-types';
 import type { Refusal } from '../records/refusal';
-import type { Change, MutableDay, MutableWorkspace, WorkingCopy } from '../records/working-copy';
+import type { Change, MutableDay, MutableProject, MutableWorkspace, WorkingCopy } from '../records/working-copy';
 import type { Envelope, Step } from './envelope';
 import type { FieldChange } from './field-changes';
 import type { Job, JobKind } from './jobs';
@@ -38,6 +38,8 @@ export interface Outcome {
 /** The state that actions run on. The server and each device supply their own. */
 export interface World {
   workingCopy(scope: string): WorkingCopy;
+  /** These scopes will be needed, so a world that must fetch them can do so together. */
+  expect?(scopes: readonly string[]): void;
   trace(actionId: string): Trace | undefined;
   /** Only the server, which has the whole log, can tell. */
   isUndone?(actionId: string): boolean;
@@ -56,6 +58,10 @@ export interface ActionContext {
   /** Another shoot, to change in the same action. A locked or removed one refuses, unless it is asked for. */
   day(shootId: string, options?: { evenLocked?: boolean; evenRemoved?: boolean }): MutableDay;
   trace(actionId: string): Trace | undefined;
+  /** A project, whoever is acting. A device that does not hold it gets nothing, and the server does the rest. */
+  project(projectId: string | undefined, options?: { evenEmpty?: boolean }): MutableProject | undefined;
+  /** Those of these shoots that are neither locked nor removed, whoever is acting. */
+  openDays(shootIds: Iterable<string>): MutableDay[];
   /** Records that this action takes back an earlier one. Each can be taken back once. */
   markUndone(actionId: string, trace: Trace): void;
   /** Runs another action as part of this one. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { Id } from '../records/fields';
-import type { MutableDay, MutableWorkspace } from '../records/working-copy';
+import type { Workspace } from '../records/scopes';
+import type { MutableDay, MutableProject, MutableWorkspace } from '../records/working-copy';
 import type { ActionContext, Actor } from './context';
 import type { Step } from './envelope';
 import type { Values } from './field-changes';
@@ -9,6 +10,8 @@ export interface ActionRules<Type extends string, Schema extends z.ZodType, Stat
   type: Type;
   allowed: readonly Actor['role'][];
   args: Schema;
+  /** Narrows `allowed`, where the role is not enough to decide. */
+  permits?(actor: Actor, args: z.output<Schema>, workspace: Workspace): boolean;
   /** The action in a person's words, for Undo, "Not applied" and the history. It runs before `apply`. */
   describe(state: State, args: z.output<Schema>): string;
   /** Pure. Throw a `Refusal` to refuse: all that it changed is then rolled back. */
@@ -34,8 +37,8 @@ export interface ActionRules<Type extends string, Schema extends z.ZodType, Stat
 }
 
 export interface Action<Type extends string = string, Schema extends z.ZodType = z.ZodType>
-  extends ActionRules<Type, Schema, MutableDay & MutableWorkspace> {
-  scope: 'shoot' | 'workspace';
+  extends ActionRules<Type, Schema, MutableDay & MutableProject & MutableWorkspace> {
+  scope: 'shoot' | 'project' | 'workspace';
 }
 
 /** An action on one shoot. */
@@ -43,6 +46,13 @@ export function defineAction<const Type extends string, Schema extends z.ZodType
   rules: ActionRules<Type, Schema, MutableDay>,
 ): Action<Type, Schema> {
   return { ...rules, scope: 'shoot' };
+}
+
+/** An action on one project. Sent for a shoot, it is on that shoot's project. */
+export function defineProjectAction<const Type extends string, Schema extends z.ZodType>(
+  rules: ActionRules<Type, Schema, MutableProject>,
+): Action<Type, Schema> {
+  return { ...rules, scope: 'project' };
 }
 
 /** An action on what the workspace keeps apart from its shoots. */

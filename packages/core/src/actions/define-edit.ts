@@ -1,15 +1,20 @@
 import { z } from 'zod';
 import { pick } from '../records/lists';
 import type { CollectionIn, CollectionName, RecordOf } from '../records/model-types';
-import { editorOf, type MutableDay, type MutableWorkspace } from '../records/working-copy';
+import type { Workspace } from '../records/scopes';
+import { editorOf, type MutableDay, type MutableProject, type MutableWorkspace } from '../records/working-copy';
 import { fieldLabel } from '../text';
 import type { ActionContext, Actor } from './context';
 import { type Action, IdAndWas } from './define-action';
 import { type Values, withEmptyAs } from './field-changes';
 
-type StateOf<C extends CollectionName> = C extends CollectionIn<'shoot'> ? MutableDay : MutableWorkspace;
+type StateOf<C extends CollectionName> =
+  C extends CollectionIn<'shoot'> ? MutableDay : C extends CollectionIn<'project'> ? MutableProject : MutableWorkspace;
 
-type ScopeOf<C extends CollectionName> = C extends CollectionIn<'shoot'> ? { scope?: 'shoot' } : { scope: 'workspace' };
+type ScopeOf<C extends CollectionName> =
+  C extends CollectionIn<'shoot'>
+    ? { scope?: 'shoot' }
+    : { scope: C extends CollectionIn<'project'> ? 'project' : 'workspace' };
 
 /** Any of the fields. `null` clears one that is optional. */
 export type Edit<Fields> = { [F in keyof Fields]?: undefined extends Fields[F] ? Fields[F] | null : Fields[F] };
@@ -19,6 +24,7 @@ type EditSchema<Fields> = z.ZodType<EditArgs<Fields>, EditArgs<Fields>>;
 interface EditRules<Type, C extends CollectionName, Fields> {
   type: Type;
   allowed: readonly Actor['role'][];
+  permits?(actor: Actor, args: object, workspace: Workspace): boolean;
   collection: C;
   /** The fields that a person may type. */
   fields: Fields;
@@ -32,7 +38,7 @@ interface EditRules<Type, C extends CollectionName, Fields> {
 export function defineEdit<const Type extends string, C extends CollectionName, Fields extends z.ZodObject>(
   rules: EditRules<Type, C, Fields> & ScopeOf<C>,
 ): Action<Type, EditSchema<z.output<Fields>>> {
-  const { type, allowed, collection, final } = rules;
+  const { type, allowed, permits, collection, final } = rules;
   const settable = Object.entries<z.ZodType>(rules.fields.shape).map(([field, schema]) => [
     field,
     schema instanceof z.ZodOptional ? schema.nullable().optional() : schema.optional(),
@@ -40,6 +46,7 @@ export function defineEdit<const Type extends string, C extends CollectionName, 
   return {
     type,
     allowed,
+    permits,
     final,
     scope: rules.scope ?? 'shoot',
     args: IdAndWas.extend({ set: z.strictObject(Object.fromEntries(settable)) }) as unknown as EditSchema<

@@ -1,8 +1,8 @@
 import type { AnyRecord } from '../records/fields';
 import { pick } from '../records/lists';
-import { notAllowed, Refusal } from '../records/refusal';
-import { scopeType, WORKSPACE } from '../records/scopes';
-import { collectionsOf, editorOf, type MutableDay, type MutableWorkspace } from '../records/working-copy';
+import { noSuchProject, notAllowed, Refusal } from '../records/refusal';
+import { idOfScope, isShootScope, scopeType, WORKSPACE } from '../records/scopes';
+import { collectionsOf, editorOf, type MutableDay, type MutableState } from '../records/working-copy';
 import type { ActionContext, Trace } from './context';
 import { type FieldChange, ownFields, refuseConflict, sameValue, stampedFields, withEmptyAs } from './field-changes';
 
@@ -21,10 +21,12 @@ const isOfShoot = ({ workspace }: ActionContext, { collection }: FieldChange): b
 const removesShoot = (context: ActionContext, change: FieldChange): boolean =>
   isOfShoot(context, change) && change.after.removed === true;
 
-function stateOf(context: ActionContext, change: FieldChange): MutableDay | MutableWorkspace {
-  return change.scope === WORKSPACE
-    ? context.workspace
-    : context.day(change.scope, { evenRemoved: removesShoot(context, change) });
+function stateOf(context: ActionContext, change: FieldChange): MutableState {
+  const { scope } = change;
+  if (isShootScope(scope)) return context.day(scope, { evenRemoved: removesShoot(context, change) });
+  const state = scope === WORKSPACE ? context.workspace : context.project(idOfScope(scope));
+  if (!state) throw noSuchProject();
+  return state;
 }
 
 /** A device does not keep a removed shoot, so it leaves bringing one back to the server. */
@@ -37,9 +39,9 @@ function isForgotten(context: ActionContext, change: FieldChange): boolean {
 function reverse(context: ActionContext, change: FieldChange): void {
   const { id, collection, before, after } = change;
   const editor = editorOf(stateOf(context, change), collection);
-  const { addsUp = [] } = editor.collection;
+  const { addsUp = [], onlyGrows = [] } = editor.collection;
   const record: AnyRecord = after.removed ? (editor.getEvenRemoved(id) ?? { id, removed: true }) : editor.require(id);
-  const fields = ownFields(change);
+  const fields = ownFields(change).filter((field) => !onlyGrows.includes(field));
   const overwritten = fields.filter((field) => !before || !addsUp.includes(field));
   refuseConflict(after, pick(record, overwritten), before);
 
@@ -92,7 +94,7 @@ export function undoAction(context: ActionContext, actionId: string): void {
   for (const change of ordered) reverse(context, change);
   const staying = ordered.filter(({ scope }) => !leaving.has(scope));
   for (const scope of new Set(staying.map((change) => change.scope)))
-    if (scope !== WORKSPACE) removeFollowers(context.day(scope), actionId);
+    if (isShootScope(scope)) removeFollowers(context.day(scope), actionId);
   for (const change of staying) if (!change.before || change.before.removed) refuseOrphans(context, change);
 }
 

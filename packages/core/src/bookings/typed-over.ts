@@ -2,6 +2,7 @@ import { withEmptyAs } from '../actions/field-changes';
 import { sendOf } from '../callsheet/personal-call';
 import { type Booking, isMinor } from '../check-in/booking';
 import type { Day } from '../records/scopes';
+import { standsAlone } from '../shoots/same-project';
 import { isolate, isSameName } from '../text';
 
 // A booking is one person. Typing someone else over it must not hand them that person's answer, link and release.
@@ -19,8 +20,11 @@ export function asLastSent(day: Day, booking: Booking): Booking {
   };
 }
 
+/** In a project of several days, they may have that history on another one. */
 function hasHistory(day: Day, { id, checkedInAt }: Booking): boolean {
-  return Boolean(checkedInAt || sendOf(day, id) || day.releases.where('bookingId', id).length > 0);
+  return Boolean(
+    !standsAlone(day.shoot) || checkedInAt || sendOf(day, id) || day.releases.where('bookingId', id).length > 0,
+  );
 }
 
 function mayBeSomeoneElse(day: Day, before: Booking, after: Booking): boolean {
@@ -43,8 +47,10 @@ export function isSomeoneElse(day: Day, before: Booking, after: Booking): boolea
 
 export interface TypedOverQuestion {
   title: string;
-  answers: { type: 'booking.correct' | 'booking.replace'; label: string; detail: string }[];
+  answers: { type: `${'booking' | 'person'}.${'correct' | 'replace'}`; label: string; detail: string }[];
 }
+
+export const CORRECTION_OR_REPLACEMENT = 'A correction or a replacement?';
 
 /** What a screen asks before it saves an edit that may have put someone else in a row. */
 export function typedOverQuestion(day: Day, id: string, set: Record<string, unknown>): TypedOverQuestion | undefined {
@@ -53,7 +59,7 @@ export function typedOverQuestion(day: Day, id: string, set: Record<string, unkn
   if (!after || !mayBeSomeoneElse(day, before, after)) return undefined;
   const [former, typed] = [asLastSent(day, before).personName, after.personName].map(isolate);
   return {
-    title: 'A correction or a replacement?',
+    title: CORRECTION_OR_REPLACEMENT,
     answers: [
       {
         type: 'booking.correct',

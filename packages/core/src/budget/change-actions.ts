@@ -36,7 +36,7 @@ export const requestBudgetChange = defineAction({
       requestedBy: actor.id,
       requestedAt: at,
     });
-    const producers = membersWith(workspace, PRODUCERS).flatMap(({ id }) => (id === actor.id ? [] : id));
+    const producers = membersWith(workspace, PRODUCERS, day.shoot).flatMap(({ id }) => (id === actor.id ? [] : id));
     notify(producers, {
       kind: 'budget_change_pending',
       shootId,
@@ -133,7 +133,7 @@ export const answerOverage = defineAction({
       answeredAt: at,
     });
     notify(
-      membersWith(workspace, PRODUCERS).map(({ id }) => id),
+      membersWith(workspace, PRODUCERS, shoot).map(({ id }) => id),
       {
         kind: 'budget_change_decided',
         shootId: shoot.id,

@@ -4,6 +4,7 @@ import { membersWith } from '../members/access';
 import { STAFF } from '../members/roles';
 import type { NoticeContent } from '../outbox/notice';
 import { Refusal } from '../records/refusal';
+import type { Day } from '../records/scopes';
 import type { MutableDay } from '../records/working-copy';
 import { line } from '../text';
 import { callKey, sameTimeAndPlace } from './call';
@@ -36,9 +37,9 @@ function noticeOf(
   };
 }
 
-function tellStaff({ workspace, notify }: ActionContext, notice: NoticeContent): void {
+function tellStaff({ shoot }: Day, { workspace, notify }: ActionContext, notice: NoticeContent): void {
   notify(
-    membersWith(workspace, STAFF).map(({ id }) => id),
+    membersWith(workspace, STAFF, shoot).map(({ id }) => id),
     notice,
   );
 }
@@ -87,7 +88,7 @@ export const answerCall = defineAction({
       openedAt: before.openedAt ?? at,
       failure: undefined,
     });
-    tellStaff(context, noticeOf(day, send));
+    tellStaff(day, context, noticeOf(day, send));
   },
 });
 

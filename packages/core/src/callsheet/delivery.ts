@@ -33,7 +33,7 @@ export const recordDelivery = defineAction({
     });
     const tell = (title: string): void =>
       notify(
-        membersWith(workspace, STAFF).map((member) => member.id),
+        membersWith(workspace, STAFF, day.shoot).map((member) => member.id),
         { kind: 'callsheet_problem', replaces: day.shoot.id, shootId: day.shoot.id, title, body: day.shoot.title },
       );
     if (willRetry) {
@@ -47,7 +47,7 @@ export const recordDelivery = defineAction({
     // A removed person has no row to show the failure in, so staff get a notice.
     if (failure && call.off && !day.bookings.get(bookingId))
       notify(
-        membersWith(workspace, STAFF).map((member) => member.id),
+        membersWith(workspace, STAFF, day.shoot).map((member) => member.id),
         {
           kind: 'callsheet_problem',
           shootId: day.shoot.id,

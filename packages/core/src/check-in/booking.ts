@@ -33,6 +33,13 @@ export const BookingFields = z.object({
 
 export const Booking = BookingFields.extend({
   ...recordFields,
+  /** The project's person, whom its name and contacts follow. */
+  personId: Id.optional(),
+  castNumber: z.int().optional(),
+  /** It was made because a scene needs them. */
+  forScenes: z.literal(true).optional(),
+  /** They have signed a release that covers the whole project. */
+  releasedInProject: z.literal(true).optional(),
   /** The earliest of their check-ins. */
   checkedInAt: Instant.optional(),
   checkedOutAt: Instant.optional(),
@@ -52,13 +59,21 @@ export function isMinor(booking: Pick<Booking, 'isMinor' | 'age'>): boolean {
   return booking.isMinor === true || (booking.age !== undefined && booking.age < 18);
 }
 
+export function isBackground({
+  isTalent,
+  department,
+  role,
+}: Pick<Booking, 'isTalent' | 'department' | 'role'>): boolean {
+  return isTalent && /\b(?:background|extras?|bg|supporting artiste?s?|stand-ins?)\b/i.test(department ?? role ?? '');
+}
+
 export const bookings = defineCollection({
   scope: 'shoot',
   noun: 'person',
   schema: Booking,
   references: { locationId: 'locations', blockIds: 'blocks' },
   plannedTimes: ['callTime', 'makeUpTime', 'onSetTime', 'hardOut'],
-  duplicated: { part: 'people', fields: BookingFields.keyof().options },
+  duplicated: { part: 'people', fields: [...BookingFields.keyof().options, 'personId'] },
   problem: ({ personName, checkedInAt, checkedOutAt }) =>
     checkedInAt && checkedOutAt && checkedOutAt < checkedInAt
       ? `${personName} cannot leave before they arrive.`

@@ -11,10 +11,15 @@ const namesOf = ({ personName = '' }: Someone): string[] => fold(personName).spl
 export const personKey = memoize((person: Someone): string => namesOf(person).sort().join(' '));
 
 /** Two people may share a name, and a family or an agent's clients share an address, so neither is enough alone. */
-export const SAME_PERSON: readonly Matcher<Someone>[] = [
+export const SURELY_SAME_PERSON: readonly Matcher<Someone>[] = [
   { key: (person) => person.email && `${person.email} ${personKey(person)} ${fold(person.role ?? '')}` },
   { key: (person) => person.email && `${person.email} ${personKey(person)}` },
   { key: (person) => person.phone && `${person.phone.replace(/\D/g, '').slice(-7)} ${personKey(person)}` },
+];
+
+/** For someone who is typing or importing, and sees the result. */
+export const SAME_PERSON: readonly Matcher<Someone>[] = [
+  ...SURELY_SAME_PERSON,
   { key: (person) => person.role && `${personKey(person)} ${fold(person.role)}` },
   { key: personKey, provided: (a, b) => !a.email || !b.email },
   { key: (person) => person.email && `${person.email} ${namesOf(person)[0]}` },

@@ -5,7 +5,16 @@ import { deriveId } from '../records/ids';
 import { InvitationProblem } from './invitation';
 import { ROLES } from './roles';
 
-export const MemberFields = z.object({ name: Name, email: Email, role: oneOf(ROLES) });
+export const MemberFields = z.object({
+  name: Name,
+  email: Email,
+  role: oneOf(ROLES),
+  projectIds: z
+    .array(Id)
+    .max(10_000)
+    .optional()
+    .describe('The only projects that a producer or an AD has. Without it, they have all.'),
+});
 
 export const Member = MemberFields.extend({
   ...recordFields,

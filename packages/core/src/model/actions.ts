@@ -8,6 +8,7 @@ import * as deadlines from '../deadlines/actions';
 import * as members from '../members/actions';
 import * as personalData from '../personal-data/actions';
 import * as planning from '../planning/actions';
+import * as projects from '../projects/actions';
 import * as releases from '../releases/actions';
 import * as restore from '../restore/actions';
 import * as schedule from '../schedule/actions';
@@ -29,6 +30,7 @@ const all = {
   ...deadlines,
   ...personalData,
   ...planning,
+  ...projects,
   ...releases,
   ...restore,
   ...timeCards,

@@ -14,16 +14,19 @@ import { members } from '../members/member';
 import type { WorkspaceSettings } from '../members/workspace';
 import { workspaces } from '../members/workspace';
 import { notices } from '../outbox/notice';
+import { people } from '../people/person';
 import { contacts, places } from '../planning/address-book';
-import { projects } from '../planning/project';
-import { unscheduledScenes } from '../planning/unscheduled';
-import type { AnyCollection, ScopeKind } from '../records/collection';
+import { type ProjectDetails, projectDays, projectDetails, projects } from '../projects/project';
+import type { AnyCollection } from '../records/collection';
 import type { AnyRecord } from '../records/fields';
 import type { CollectionName } from '../records/model-types';
-import type { Tables } from '../records/scopes';
+import type { ScopeType, Tables } from '../records/scopes';
 import { Table } from '../records/table';
 import { releases } from '../releases/release';
 import { releaseTerms } from '../releases/terms';
+import { characters } from '../scenes/character';
+import { projectLocations } from '../scenes/project-location';
+import { sceneShots, scenes, strips } from '../scenes/scene';
 import { blocks } from '../schedule/block';
 import { shots } from '../schedule/shots';
 import { ticks } from '../schedule/tick';
@@ -47,6 +50,7 @@ export const COLLECTIONS = {
   callsheetNotes,
   callsheetRevisions,
   callsheetSends,
+  characters,
   checkIns,
   clientAgreements,
   contacts,
@@ -58,16 +62,22 @@ export const COLLECTIONS = {
   locations,
   members,
   notices,
+  people,
   places,
+  projectDays,
+  projectDetails,
+  projectLocations,
   projects,
   releaseTerms,
   releases,
+  sceneShots,
+  scenes,
   shoots,
   shotLists,
   shots,
+  strips,
   takes,
   ticks,
-  unscheduledScenes,
   workspaces,
   wrapReports,
 };
@@ -76,6 +86,7 @@ declare module '../records/model-types' {
   interface ModelTypes {
     collections: typeof COLLECTIONS;
     shoot: Shoot;
+    details: ProjectDetails;
     settings: WorkspaceSettings;
   }
 }
@@ -86,7 +97,7 @@ export function collectionNamed(name: CollectionName): AnyCollection {
   return COLLECTIONS[name] as unknown as AnyCollection;
 }
 
-export function collectionsIn(scope: ScopeKind): CollectionName[] {
+export function collectionsIn(scope: ScopeType): CollectionName[] {
   return COLLECTION_NAMES.filter((name) => COLLECTIONS[name].scope === scope);
 }
 

@@ -1,9 +1,10 @@
 import type { Model } from '../actions/action-run';
-import { maySee } from '../members/access';
+import { maySee, mayUseProject } from '../members/access';
 import type { ActorRole } from '../members/roles';
 import type { Notice, NoticeContent } from '../outbox/notice';
 import { noticesFor } from '../outbox/notices-for';
-import { refuseLocked } from '../shoots/locked';
+import { reroute } from '../projects/reroute';
+import { lockOf } from '../shoots/locked';
 import { ACTIONS } from './actions';
 import { TRIGGERS } from './triggers';
 
@@ -15,4 +16,13 @@ declare module '../records/model-types' {
   }
 }
 
-export const MODEL: Model = { actions: ACTIONS, triggers: TRIGGERS, maySee, refuseLocked, noticesFor };
+export const MODEL: Model = {
+  actions: ACTIONS,
+  triggers: TRIGGERS,
+  maySee,
+  mayUseProject,
+  projectIdOf: ({ shoot }) => shoot.projectId,
+  lockOf,
+  reroute,
+  noticesFor,
+};

@@ -3,12 +3,22 @@ import { deriveArrivals } from '../check-in/derive-arrivals';
 import { fixCeremonies } from '../coverage/ceremony';
 import { copyAttendance, rememberShooters } from '../coverage/roster-triggers';
 import { tellShooters } from '../coverage/tell-shooters';
+import { followPeopleAndLocations, followScenes } from '../projects/follow-project';
+import { indexDay, tidyAfterScenes } from '../projects/index-day';
+import { joinProject } from '../projects/join-project';
+import { linkLocations } from '../projects/link-locations';
+import { linkPeople } from '../projects/link-people';
+import { castFromBookings, followMainLocation, linkScenes } from '../projects/link-scenes';
+import { numberDays } from '../projects/number-days';
+import { oweAtLock } from '../projects/owe-at-lock';
 import { fitCarriedBlocks } from '../schedule/carried-block';
 import { syncCarriedCopies } from '../schedule/carried-copy';
+import { followCrewCall } from '../schedule/default-calls';
 import { deriveDone } from '../schedule/derive-done';
 import { deriveLive } from '../schedule/going-live';
 import { stopLeftShots } from '../schedule/stop-left-shots';
 import { followApproval } from '../takes/approval';
+import { countScenesAtLock } from '../wrap/count-scenes';
 
 export const TRIGGERS: readonly Trigger[] = [
   deriveArrivals,
@@ -17,9 +27,23 @@ export const TRIGGERS: readonly Trigger[] = [
   stopLeftShots,
   syncCarriedCopies,
   fitCarriedBlocks,
+  followCrewCall,
+  joinProject,
+  linkLocations,
+  linkPeople,
+  linkScenes,
+  followMainLocation,
+  castFromBookings,
+  followScenes,
+  tidyAfterScenes,
+  oweAtLock,
   fixCeremonies,
   rememberShooters,
   copyAttendance,
   deriveLive,
+  indexDay,
+  followPeopleAndLocations,
+  numberDays,
+  countScenesAtLock,
   tellShooters,
 ];

@@ -5,16 +5,22 @@ import type { CollectionName } from '../records/model-types';
 import { collectionNamed } from './collections';
 
 export function viewIncludes(view: View, name: CollectionName): boolean {
-  return view === 'staff' || collectionNamed(name).shooterSees !== undefined;
+  return view !== 'shooter' || collectionNamed(name).shooterSees !== undefined;
 }
 
 /** A record of a collection that the view includes, cut down to what may leave the server. */
 export function recordInView(view: View, name: CollectionName, record: AnyRecord): AnyRecord {
-  const { shooterSees = [], serverOnly } = collectionNamed(name);
+  const { shooterSees = [], serverOnly = [], producersOnly = [] } = collectionNamed(name);
   if (view === 'shooter' && shooterSees !== 'all') return pick(record, shooterSees) as AnyRecord;
-  if (!serverOnly) return record;
+  const hidden = view === 'producer' ? serverOnly : serverOnly.concat(producersOnly);
+  if (hidden.length === 0) return record;
   return pick(
     record,
-    Object.keys(record).filter((field) => !serverOnly.includes(field)),
+    Object.keys(record).filter((field) => !hidden.includes(field)),
   ) as AnyRecord;
+}
+
+/** Whether one of the workspace's records goes to a member who has only these projects. */
+export function isInChosenProjects(projectIds: readonly string[], name: CollectionName, { id }: AnyRecord): boolean {
+  return name === 'projects' ? projectIds.includes(id) : name !== 'contacts' && name !== 'places';
 }

@@ -1,14 +1,15 @@
 import { z } from 'zod';
 import { defineAction, defineWorkspaceAction } from '../actions/define-action';
 import { callsheetKey, currentRevision, printedRecords } from '../callsheet/printed';
+import { GUARDIAN_FIELDS, identifiersOf, MAILED_FIELDS, mentions } from '../people/identifiers';
+import { handOver } from '../projects/casting';
 import { Refusal } from '../records/refusal';
-import { editorOf, type MutableDay, type MutableWorkspace } from '../records/working-copy';
+import { editorOf, type MutableDay, type MutableProject, type MutableState } from '../records/working-copy';
 import { ERASED_NAME } from '../text/wording';
 import { heldEnvelope } from '../wrap/held-action';
 import { cutDown } from './cut-down';
 import { eraseAddressee, eraseFromRevisions, eraseMessage, eraseSend } from './erase-from-callsheet';
 import { heldSteps } from './held-steps';
-import { GUARDIAN_FIELDS, identifiersOf, MAILED_FIELDS, mentions } from './identifiers';
 import { ERASED_SUMMARY, type PersonalCollection, PersonalRecord } from './personal-record';
 
 // The server runs these for an owner, since files and the log must be cleared along with the records.
@@ -17,7 +18,7 @@ const Erasure = PersonalRecord.extend({ identifiers: z.array(z.string()) });
 type Erasure = z.infer<typeof Erasure>;
 const Erasures = z.object({ records: z.array(Erasure) });
 
-function eraseGuardian(state: MutableDay | MutableWorkspace, { collection, id }: Erasure): void {
+function eraseGuardian(state: MutableState, { collection, id }: Erasure): void {
   const editor = editorOf(state, collection);
   const cleared = [...GUARDIAN_FIELDS, ...MAILED_FIELDS, 'invitedAt'].map((field) => [field, undefined]);
   const record = editor.getEvenRemoved(id) ?? editor.require(id);
@@ -113,16 +114,29 @@ export const eraseFromDay = defineAction({
   },
 });
 
+function eraseFromProject(project: MutableProject, erasure: Erasure, now: string): void {
+  const { id, part } = erasure;
+  if (part === 'guardian') eraseGuardian(project, erasure);
+  if (!part) {
+    handOver(project, id);
+    cutDown(project.people, id, ['kind', 'order'], { name: ERASED_NAME, removed: true });
+  }
+  project.projectDetails.update(project.details.id, { lastErasureAt: now });
+}
+
+/** For all that belongs to no shoot. */
 export const eraseFromWorkspace = defineWorkspaceAction({
   type: 'person.eraseFromWorkspace',
   allowed: ['system'],
   args: Erasures,
   describe: () => 'Erase a person’s data',
-  apply(workspace, { records }, { now }) {
+  apply(workspace, { records }, { now, project: projectOf }) {
     for (const erasure of records) {
-      const { collection, id, part } = erasure;
-      if (part === 'guardian') eraseGuardian(workspace, erasure);
-      if (part) continue;
+      const { collection, id, part, projectId } = erasure;
+      const project = projectOf(projectId);
+      if (project) eraseFromProject(project, erasure, now);
+      else if (part === 'guardian') eraseGuardian(workspace, erasure);
+      if (part || project) continue;
       if (collection === 'contacts') cutDown(workspace.contacts, id, [], { personName: ERASED_NAME, removed: true });
       else if (workspace.members.get(id)) throw new Refusal('blocked', 'Remove the member first.');
       else

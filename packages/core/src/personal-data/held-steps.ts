@@ -1,7 +1,7 @@
 import type { Step } from '../actions/envelope';
 import type { Values } from '../actions/field-changes';
+import { identifiersOf } from '../people/identifiers';
 import { type HeldAction, heldEnvelope } from '../wrap/held-action';
-import { identifiersOf } from './identifiers';
 
 export function heldSteps(held: HeldAction): Step[] {
   const action = heldEnvelope(held);

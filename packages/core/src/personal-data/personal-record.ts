@@ -5,6 +5,7 @@ import { Email, Id, oneOf } from '../records/fields';
 const PERSONAL_COLLECTIONS = {
   releases: 'Release',
   bookings: 'Booking',
+  people: 'Person in a project',
   contacts: 'Address book',
   clientAgreements: 'Answer as a client',
   members: 'Member',
@@ -23,6 +24,7 @@ export const PersonalRecord = z.object({
   collection: oneOf(Object.keys(PERSONAL_COLLECTIONS) as PersonalCollection[]),
   id: Id,
   shootId: Id.optional(),
+  projectId: Id.optional(),
   part: oneOf(['guardian', 'earlier'])
     .optional()
     .describe('Only the guardian’s details, or only details that were typed over. The rest of the record stays.'),
@@ -44,8 +46,8 @@ export const FoundPersonalData = z.object({
 });
 export type FoundPersonalData = z.infer<typeof FoundPersonalData>;
 
-export function personalRecordKey({ collection, shootId, id, part, email }: PersonalRecord): string {
-  return [collection, shootId, id, part, email].join('/');
+export function personalRecordKey({ collection, shootId, projectId, id, part, email }: PersonalRecord): string {
+  return [collection, shootId ?? projectId, id, part, email].join('/');
 }
 
 export function personalRecordKind({ collection, part }: PersonalRecord): string {

@@ -1,7 +1,7 @@
 import type { Trace } from '../actions/context';
 import type { FieldChange, Values } from '../actions/field-changes';
+import { mentions } from '../people/identifiers';
 import type { CollectionName } from '../records/model-types';
-import { mentions } from './identifiers';
 import { ERASED_SUMMARY } from './personal-record';
 
 /** What must go from all that was written about one record. */

@@ -1,9 +1,9 @@
 import type { Outcome } from '../actions/context';
 import type { Envelope } from '../actions/envelope';
 import type { FieldChange } from '../actions/field-changes';
+import { IDENTIFYING_FIELDS, identifiersOf } from '../people/identifiers';
 import type { CollectionName } from '../records/model-types';
 import type { Tables } from '../records/scopes';
-import { IDENTIFYING_FIELDS, identifiersOf } from './identifiers';
 
 // A log row or a notice lists its subjects: the ids of the records that hold whoever it is about. Erasing goes by these.
 
@@ -21,6 +21,7 @@ const HOLD_PEOPLE: readonly CollectionName[] = [
   'contacts',
   'heldActions',
   'members',
+  'people',
   'releases',
   'wrapReports',
 ];

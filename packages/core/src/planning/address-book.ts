@@ -2,10 +2,10 @@ import type { z } from 'zod';
 import { BookingFields } from '../check-in/booking';
 import { defineCollection } from '../records/collection';
 import { recordFields } from '../records/fields';
-import { Location } from '../shoots/location';
+import { LocationFields } from '../shoots/location';
 
 /** What is true of a person on any day. A shoot books a copy, so a change here never alters a day. */
-export const PersonFields = BookingFields.pick({
+export const ContactFields = BookingFields.pick({
   personName: true,
   role: true,
   department: true,
@@ -19,8 +19,12 @@ export const PersonFields = BookingFields.pick({
   guardianPhone: true,
 }).partial({ isTalent: true });
 
-export const Person = PersonFields.extend(recordFields);
-export type Person = z.infer<typeof Person>;
+export const AddressBookContact = ContactFields.extend(recordFields);
+export type AddressBookContact = z.infer<typeof AddressBookContact>;
 
-export const contacts = defineCollection({ scope: 'workspace', noun: 'contact', schema: Person });
-export const places = defineCollection({ scope: 'workspace', noun: 'place', schema: Location });
+export const contacts = defineCollection({ scope: 'workspace', noun: 'contact', schema: AddressBookContact });
+export const places = defineCollection({
+  scope: 'workspace',
+  noun: 'place',
+  schema: LocationFields.extend(recordFields),
+});

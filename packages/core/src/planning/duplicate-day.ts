@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { ActionContext } from '../actions/context';
 import { defineAction } from '../actions/define-action';
 import { STAFF } from '../members/roles';
-import { type AnyRecord, CalendarDate, Id, Name } from '../records/fields';
+import { type AnyRecord, CalendarDate, Flag, Id, Name } from '../records/fields';
 import { pick } from '../records/lists';
 import type { CollectionName } from '../records/model-types';
 import { collectionsOf, editorOf, type MutableDay } from '../records/working-copy';
@@ -66,14 +66,18 @@ export const duplicateDay = defineAction({
     .extend({
       fromShootId: Id,
       date: CalendarDate,
+      alone: Flag.optional().describe('It gets a project of its own, and does not join that day’s.'),
       parts: z.array(Name).optional().describe('Such as schedule, shots, people and locations. The default is all.'),
     }),
   describe: (_, { date }) => `Duplicate a day to ${formatDate(date)}`,
-  apply(day, { fromShootId, parts, ...heading }, context) {
+  apply(day, { fromShootId, parts, alone, ...heading }, context) {
     const from = context.day(fromShootId, { evenLocked: true });
-    const { title, type, timeZone, currency, dayCount, projectId, mainLocationId = '' } = from.shoot;
+    const { title, type, timeZone, currency, projectId, mainLocationId = '' } = from.shoot;
     const wrapTime = keepClockTime(from.shoot.wrapTime, from.shoot, { date: heading.date, timeZone });
-    context.run({ type: 'shoot.create', args: { title, type, timeZone, currency, wrapTime, ...heading } });
+    context.run({
+      type: 'shoot.create',
+      args: { title, type, timeZone, currency, wrapTime, ...heading, projectId: alone ? undefined : projectId },
+    });
 
     const chosen = dayParts(from, context.actor.role).filter((part) => parts?.includes(part) ?? true);
     const goesAlong = (name: CollectionName): boolean =>
@@ -84,10 +88,6 @@ export const duplicateDay = defineAction({
       .filter((name) => goesAlong(name) || (name === 'blocks' && goesAlong('shots')));
     const ids = copyRecords(from, day, names, context);
 
-    day.shoots.update(day.shoot.id, {
-      mainLocationId: ids.get(mainLocationId),
-      projectId: context.workspace.projects.get(projectId)?.id,
-      dayCount: dayCount && Math.max(dayCount, heading.dayNumber ?? 0),
-    });
+    day.shoots.update(day.shoot.id, { mainLocationId: ids.get(mainLocationId) });
   },
 });

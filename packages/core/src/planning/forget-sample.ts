@@ -8,14 +8,12 @@ export const forgetSample = defineAction({
   afterLock: true,
   args: z.object({}),
   describe: () => 'Take a sample out of the address book and the projects',
-  apply({ shoot, bookings, locations }, _, { workspace: { contacts, places, projects, unscheduledScenes } }) {
+  apply({ shoot, bookings, locations }, _, { workspace: { contacts, places, projects } }) {
     for (const { email } of bookings.all())
       for (const { id } of email ? contacts.where('email', email) : []) contacts.remove(id);
     for (const { address } of locations.all())
       for (const { id } of address ? places.where('address', address) : []) places.remove(id);
     const project = projects.get(shoot.projectId);
-    if (project?.name !== shoot.title) return;
-    for (const { id } of unscheduledScenes.where('projectId', project.id)) unscheduledScenes.remove(id);
-    projects.remove(project.id);
+    if (project?.name === shoot.title) projects.remove(project.id);
   },
 });

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import type { AnyRecord, StoredRecord } from './fields';
 
-export type ScopeKind = 'workspace' | 'shoot' | 'outbox';
+export type ScopeKind = 'workspace' | 'project' | 'shoot' | 'outbox';
 
 /** Why a record may not stand beside the others, or nothing if it may. */
 type Invariant<R, Scope> = (record: R, scope: Scope, otherScope: (id: string) => Scope) => string | undefined;
@@ -26,6 +26,8 @@ export interface Collection<R extends StoredRecord, S extends ScopeKind = ScopeK
   duplicated?: { part: string; fields: readonly (keyof R)[] };
   /** What reaches a shooter's device. Nothing does unless it is listed. */
   shooterSees?: 'all' | readonly (keyof R)[];
+  /** Fields that reach only owners and producers. */
+  producersOnly?: readonly (keyof R)[];
   /** Fields that never leave the server. */
   serverOnly?: readonly (keyof R)[];
   /** Why a record may not be stored, where the rule spans its fields. */
@@ -34,6 +36,8 @@ export interface Collection<R extends StoredRecord, S extends ScopeKind = ScopeK
   invariants?: Invariants<R, never>;
   /** Numbers in which several people's changes add up, so undo subtracts its own part. */
   addsUp?: readonly (keyof R)[];
+  /** Counters, which undo leaves as they are. */
+  onlyGrows?: readonly (keyof R)[];
   /** The field that names the action which the record follows from. Undoing that action removes the record. */
   followsFrom?: keyof R;
 }

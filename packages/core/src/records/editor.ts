@@ -10,6 +10,7 @@ export class Editor<R extends StoredRecord> implements Rows<R> {
     readonly collection: AnyCollection,
     private readonly table: () => Table<R>,
     private readonly write: (record: R, before: R | undefined) => void,
+    private readonly announce: (record: R) => void,
   ) {}
 
   get size(): number {
@@ -30,6 +31,10 @@ export class Editor<R extends StoredRecord> implements Rows<R> {
 
   where<F extends keyof R>(field: F, value: R[F]): R[] {
     return this.table().where(field, value);
+  }
+
+  whereKey<Value>(key: (record: R) => Value, value: Value): R[] {
+    return this.table().whereKey(key, value);
   }
 
   require(id: string): R {
@@ -57,6 +62,11 @@ export class Editor<R extends StoredRecord> implements Rows<R> {
 
   remove(id: string): void {
     this.put({ ...this.require(id), removed: true });
+  }
+
+  /** Writes a record so that triggers meet it as if it had just come back. */
+  rewrite(record: R): void {
+    this.announce(this.put(record));
   }
 
   put(fields: R): R {

@@ -2,24 +2,29 @@ import type { StoredRecord } from './fields';
 
 type Index<R> = Map<unknown, Map<string, R>>;
 
-function file<R extends StoredRecord>(index: Index<R>, value: unknown, record: R): void {
+/** A field, or a function of the record. A function is known by its identity, so it must be made once. */
+export type IndexKey<R> = keyof R | ((record: R) => unknown);
+
+const keyValue = <R>(record: R, key: IndexKey<R>): unknown => (typeof key === 'function' ? key(record) : record[key]);
+
+function insert<R extends StoredRecord>(index: Index<R>, value: unknown, record: R): void {
   const group = index.get(value);
   if (group) group.set(record.id, record);
   else index.set(value, new Map([[record.id, record]]));
 }
 
-/** Records by id, and by any field that has been asked for. An index is built on first use and then kept current. */
+/** Records by id, and by any key that has been asked for. An index is built on first use and then kept current. */
 export class IndexedRecords<R extends StoredRecord> {
-  private readonly indexes = new Map<PropertyKey, Index<R>>();
+  private readonly indexes = new Map<unknown, Index<R>>();
 
   constructor(readonly byId = new Map<string, R>()) {}
 
-  where<F extends keyof R>(field: F, value: R[F]): R[] {
-    let index = this.indexes.get(field);
+  where(key: IndexKey<R>, value: unknown): R[] {
+    let index = this.indexes.get(key);
     if (!index) {
       index = new Map();
-      for (const record of this.byId.values()) if (!record.removed) file(index, record[field], record);
-      this.indexes.set(field, index);
+      for (const record of this.byId.values()) if (!record.removed) insert(index, keyValue(record, key), record);
+      this.indexes.set(key, index);
     }
     const group = index.get(value);
     return group ? [...group.values()] : [];
@@ -28,10 +33,11 @@ export class IndexedRecords<R extends StoredRecord> {
   set(id: string, record: R | undefined): void {
     const before = this.byId.get(id);
     const after = record?.removed ? undefined : record;
-    for (const [key, index] of this.indexes) {
-      const field = key as keyof R;
-      if (before && (!after || before[field] !== after[field])) index.get(before[field])?.delete(id);
-      if (after) file(index, after[field], after);
+    for (const [anyKey, index] of this.indexes) {
+      const key = anyKey as IndexKey<R>;
+      if (before && (!after || keyValue(before, key) !== keyValue(after, key)))
+        index.get(keyValue(before, key))?.delete(id);
+      if (after) insert(index, keyValue(after, key), after);
     }
     if (record) this.byId.set(id, record);
     else this.byId.delete(id);

@@ -45,3 +45,8 @@ export function without(ids: readonly string[] | undefined, id: string): string[
   const others = ids?.filter((other) => other !== id);
   return others?.length ? others : undefined;
 }
+
+/** The fields that have a value. */
+export function defined<T extends object>(record: T): Partial<T> {
+  return Object.fromEntries(Object.entries(record).filter(([, value]) => value !== undefined)) as Partial<T>;
+}

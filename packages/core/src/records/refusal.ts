@@ -36,3 +36,7 @@ export function notAllowed(): Refusal {
 export function noSuchShoot(): Refusal {
   return new Refusal('not_found', 'That shoot is not there. It may have been removed.');
 }
+
+export function noSuchProject(): Refusal {
+  return new Refusal('not_found', 'That project is not there. It may have been removed.');
+}

@@ -2,8 +2,8 @@ import type { AnyRecord } from './fields';
 import type { CollectionIn, CollectionName, ModelTypes, RecordOf } from './model-types';
 import { type Rows, Table } from './table';
 
-/** A scope is what one pull and one cursor cover. Every device has the first three, and a shoot is named by its id. */
-export type ScopeType = 'workspace' | 'shoot list' | 'outbox' | 'shoot';
+/** A scope is what one pull and one cursor cover. Every device has the first three. A shoot is named by its id. */
+export type ScopeType = 'workspace' | 'shoot list' | 'outbox' | 'project' | 'shoot';
 
 export const WORKSPACE = 'workspace';
 export const SHOOT_LIST = 'shoots';
@@ -16,8 +16,16 @@ const NAMED_SCOPES = new Map<string, ScopeType>([
 ]);
 export const COMMON_SCOPES: readonly string[] = [...NAMED_SCOPES.keys()];
 
+const PROJECT = 'project/';
+
+export const projectScope = (projectId: string): string => PROJECT + projectId;
+
+/** The id of a project's or a shoot's scope. */
+export const idOfScope = (scope: string): string => scope.replace(PROJECT, '');
+
 /** The server tells members' outboxes apart as `outbox/ID`. */
 export function scopeType(scope: string): ScopeType {
+  if (scope.startsWith(PROJECT)) return 'project';
   return NAMED_SCOPES.get(scope.startsWith(`${OUTBOX}/`) ? OUTBOX : scope) ?? 'shoot';
 }
 
@@ -30,6 +38,11 @@ export type Tables = Record<CollectionName, Table<AnyRecord>>;
 /** One shoot with all its records. */
 export type Day = { readonly shoot: ModelTypes['shoot'] } & {
   readonly [C in CollectionIn<'shoot'>]: Rows<RecordOf<C>>;
+};
+
+/** What outlives a day: scenes, characters, people and locations. */
+export type Project = { readonly details: ModelTypes['details'] } & {
+  readonly [C in CollectionIn<'project'>]: Rows<RecordOf<C>>;
 };
 
 /** What a workspace keeps apart from any shoot. */
@@ -56,4 +69,5 @@ function withRoot<State>(tables: Tables, root: string): State | undefined {
 }
 
 export const asDay = (tables: Tables): Day | undefined => withRoot(tables, 'shoot');
+export const asProject = (tables: Tables): Project | undefined => withRoot(tables, 'details');
 export const asWorkspace = (tables: Tables): Workspace | undefined => withRoot(tables, 'settings');

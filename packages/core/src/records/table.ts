@@ -1,6 +1,6 @@
 import type { AnyCollection } from './collection';
 import type { StoredRecord } from './fields';
-import { IndexedRecords } from './indexed-records';
+import { IndexedRecords, type IndexKey } from './indexed-records';
 
 /** The records of one collection in one scope. Removed ones are left out. */
 export interface Rows<R extends StoredRecord> {
@@ -12,6 +12,7 @@ export interface Rows<R extends StoredRecord> {
   /** In no set order. The array keeps its identity until a record changes, so screens can memoise on it. */
   all(): readonly R[];
   where<F extends keyof R>(field: F, value: R[F]): R[];
+  whereKey<Value>(key: (record: R) => Value, value: Value): R[];
 }
 
 const MAX_OWN_CHANGES = 64;
@@ -52,6 +53,10 @@ export class Table<R extends StoredRecord> implements Rows<R> {
   }
 
   where<F extends keyof R>(field: F, value: R[F]): R[] {
+    return this.whereKey(field, value);
+  }
+
+  whereKey(field: IndexKey<R>, value: unknown): R[] {
     const { records, changes } = this;
     if (!changes?.size) return records.where(field, value);
     this.changed ??= new IndexedRecords(new Map([...changes].filter(([, record]) => record) as [string, R][]));

@@ -7,19 +7,20 @@ import type { Rows } from './table';
 export type MutableDay = { readonly shoot: ModelTypes['shoot'] } & {
   readonly [C in CollectionIn<'shoot'>]: Editor<RecordOf<C>>;
 };
+export type MutableProject = { readonly details: ModelTypes['details'] } & {
+  readonly [C in CollectionIn<'project'>]: Editor<RecordOf<C>>;
+};
+export type MutableState = MutableDay | MutableProject | MutableWorkspace;
 export type MutableWorkspace = { readonly settings: ModelTypes['settings'] } & {
   readonly [C in CollectionIn<'workspace'>]: Editor<RecordOf<C>>;
 };
 
-export function editorOf(state: MutableDay | MutableWorkspace, name: CollectionName): Editor<AnyRecord> {
+export function editorOf(state: MutableState, name: CollectionName): Editor<AnyRecord> {
   return (state as unknown as Record<CollectionName, Editor<AnyRecord>>)[name];
 }
 
 /** A state's collections of one type of scope, by name. */
-export function collectionsOf(
-  state: MutableDay | MutableWorkspace,
-  type: ScopeType,
-): [CollectionName, Editor<AnyRecord>][];
+export function collectionsOf(state: MutableState, type: ScopeType): [CollectionName, Editor<AnyRecord>][];
 export function collectionsOf(state: Day, type: ScopeType): [CollectionName, Rows<AnyRecord>][];
 export function collectionsOf(state: object, type: ScopeType): [string, Rows<AnyRecord>][] {
   return Object.entries(state).filter(([, rows]) => rows?.collection?.scope === type);
@@ -41,7 +42,7 @@ function changedFields(before: AnyRecord | undefined, after: AnyRecord): string[
 /** One scope as actions change it. The tables that it starts from are never altered: each is copied on its first write. */
 export class WorkingCopy {
   readonly tables: Tables;
-  readonly editors: MutableDay & MutableWorkspace;
+  readonly editors: MutableDay & MutableProject & MutableWorkspace;
   /** The collection whose record stands for this scope. */
   readonly root: Editor<AnyRecord> | undefined;
   private readonly copied = new Set<CollectionName>();
@@ -63,6 +64,13 @@ export class WorkingCopy {
         collection,
         () => tables[name],
         (record, before) => this.write(name, record, before),
+        (after) =>
+          this.recent.set(`${name}/${after.id}`, {
+            scope,
+            collection: name,
+            before: { ...after, removed: true },
+            after,
+          }),
       );
       tables[name] = table;
       editors[name] = editor;
@@ -71,7 +79,7 @@ export class WorkingCopy {
       if (collection.scope === scopeType(scope)) this.root = editor;
     }
     this.tables = tables;
-    this.editors = editors as unknown as MutableDay & MutableWorkspace;
+    this.editors = editors as unknown as MutableDay & MutableProject & MutableWorkspace;
   }
 
   /** What the running action has changed so far, one entry a record. */

@@ -10,7 +10,7 @@ export function alertStaff(
   { workspace, notify }: ActionContext,
 ): void {
   notify(
-    membersWith(workspace, STAFF).map((member) => member.id),
+    membersWith(workspace, STAFF, day.shoot).map((member) => member.id),
     {
       kind: 'release_problem',
       replaces: id,

@@ -43,7 +43,9 @@ export function listedReleases(day: Day): Release[] {
 function hasSigned(day: Day, bookingId: string | undefined): boolean {
   const booking = day.bookings.get(bookingId);
   return (
-    booking !== undefined && day.releases.where('bookingId', bookingId).some((release) => isSignedBy(release, booking))
+    booking !== undefined &&
+    (booking.releasedInProject ??
+      day.releases.where('bookingId', bookingId).some((release) => isSignedBy(release, booking)))
   );
 }
 

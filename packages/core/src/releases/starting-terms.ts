@@ -12,7 +12,7 @@ const USES =
 
 export const STARTING_TERMS: Record<TermsKind, string> = {
   adult: [
-    'I allow {company} (“the Producer”) to film, photograph and record me for “{production}” on {date}.',
+    'I allow {company} (“the Producer”) to film, photograph and record me for “{production}” {days}.',
     `I allow the Producer to edit those recordings, to use them and my name, likeness and voice ${USES}.`,
     'The Producer owns the recordings and need not use them. I will not be asked to approve how they are used, and I am owed no payment beyond any that we have agreed in writing.',
     'I will make no claim against the Producer, or those it passes these rights to, for a use that this release allows. This does not take away rights that the law says I cannot give up.',
@@ -21,7 +21,7 @@ export const STARTING_TERMS: Record<TermsKind, string> = {
   ].join('\n\n'),
   minor: [
     'I am the parent or legal guardian of the minor named in this release, and I have the right to sign for them.',
-    'I allow {company} (“the Producer”) to film, photograph and record the minor for “{production}” on {date}.',
+    'I allow {company} (“the Producer”) to film, photograph and record the minor for “{production}” {days}.',
     `I allow the Producer to edit those recordings, to use them and the minor’s likeness and voice ${USES}.`,
     'The Producer owns the recordings and need not use them. Neither of us will be asked to approve how they are used, and we are owed no payment beyond any that has been agreed in writing.',
     'For myself and the minor, I will make no claim against the Producer, or those it passes these rights to, for a use that this release allows. This does not take away rights that the law says cannot be given up.',
@@ -30,7 +30,7 @@ export const STARTING_TERMS: Record<TermsKind, string> = {
   ].join('\n\n'),
   location: [
     'I own the property named in this release, or I have the owner’s authority to sign.',
-    'I allow {company} (“the Producer”) to enter it with people and equipment on {date}, and to film, photograph and record there for “{production}”.',
+    'I allow {company} (“the Producer”) to enter it with people and equipment {days}, and to film, photograph and record there for “{production}”.',
     `I allow the Producer to edit those recordings, to use them ${USES}.`,
     'The Producer will leave the property as it found it, apart from ordinary wear, and will put right any damage that it causes.',
     'The Producer owns the recordings and need not use them. I am owed no payment beyond any that we have agreed in writing.',

@@ -4,7 +4,7 @@ import { oneOf, recordFields, textUpTo } from '../records/fields';
 import { deriveId } from '../records/ids';
 import { TERMS_KINDS, type TermsKind } from './starting-terms';
 
-export const TERMS_FIELDS = ['{company}', '{production}', '{date}', '{location}'] as const;
+export const TERMS_FIELDS = ['{company}', '{production}', '{date}', '{days}', '{location}'] as const;
 export type TermsField = (typeof TERMS_FIELDS)[number];
 export const FIELD = /\{[^{}\n]{1,40}\}/g;
 

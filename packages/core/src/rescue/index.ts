@@ -1,4 +1,5 @@
 export * from './consequence';
 export { mealToBreakFor } from './lunch-plans';
 export * from './rescue';
+export * from './scene-move';
 export * from './what-if';

@@ -3,7 +3,7 @@ import type { Step } from '../actions/envelope';
 import { ScratchWorld } from '../actions/scratch-world';
 import { emptyTables } from '../model/collections';
 import { runAction } from '../model/run-action';
-import { asDay, type Day, type Tables, WORKSPACE, type Workspace } from '../records/scopes';
+import { asDay, type Day, type Project, projectScope, type Tables, WORKSPACE, type Workspace } from '../records/scopes';
 import { toIso } from '../time';
 
 /** A day as one person sees it at one moment. */
@@ -11,6 +11,8 @@ export interface Situation {
   day: Day;
   /** Where shots are carried to, and whose call the crew must be rested for. */
   nextDay?: Day;
+  /** Only a move of a scene needs it. */
+  project?: Project;
   workspace: Workspace;
   actor: Actor;
   now: number;
@@ -25,9 +27,10 @@ export interface Proposal {
 
 /** The situation after an action, by running the action itself on a copy. Nothing, if it would be refused. */
 export function whatIf(situation: Situation, step: Step): Situation | undefined {
-  const { day, nextDay, workspace, actor, now } = situation;
+  const { day, nextDay, project, workspace, actor, now } = situation;
   const scopes = new Map<string | undefined, unknown>([
     [WORKSPACE, workspace],
+    [project && projectScope(project.details.id), project],
     [day.shoot.id, day],
     [nextDay?.shoot.id, nextDay],
   ]);

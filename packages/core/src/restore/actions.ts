@@ -14,7 +14,7 @@ export const holdSentBack = defineAction({
   apply({ shoot, heldActions }, held, { now, workspace, notify }) {
     heldActions.put({ ...held, order: heldActions.size, arrivedAt: now, status: 'held' });
     notify(
-      membersWith(workspace, PRODUCERS).map(({ id }) => id),
+      membersWith(workspace, PRODUCERS, shoot).map(({ id }) => id),
       {
         kind: 'change_held',
         replaces: shoot.id,

@@ -16,7 +16,6 @@ import {
 } from '../records/fields';
 import { Refusal } from '../records/refusal';
 import type { Rows } from '../records/table';
-import type { Take } from '../takes/take';
 import { minutesLater } from '../time';
 import type { Shot } from './shot';
 
@@ -54,6 +53,14 @@ export const Block = BlockFields.extend({
   ...recordFields,
   ...BlockTimes.shape,
   type: oneOf([...WORK_BLOCK_TYPES, 'wrap']),
+  /** The project's scene, which its number, title, pages, cast and place follow. */
+  sceneId: Id.optional(),
+  /** The numbers of the characters in `cast`. */
+  castNumbers: z.array(z.int()).optional(),
+  /** The project's people whom the scene needs. */
+  personIds: z.array(Id).optional(),
+  /** Where what was left of it went: a shoot's id, or its project's scope. */
+  movedTo: z.string().optional(),
   extraMinutes: z.int(),
   /** Time that does not count against its length: a break, or how far over it already was when it was extended. */
   excusedMinutes: z.int().optional(),
@@ -109,7 +116,10 @@ export function formatPages(eighths: number): string {
   return [Math.floor(eighths / 8), eighths % 8 && `${eighths % 8}/8`].filter(Boolean).join(' ') || '0';
 }
 
-const invariants: Invariants<Block, { blocks: Rows<Block>; shots: Rows<Shot>; takes: Rows<Take> }> = {
+const invariants: Invariants<
+  Block,
+  { blocks: Rows<Block>; shots: Rows<Shot>; takes: Rows<{ id: string; shotId: string; cutAt?: string }> }
+> = {
   startedWhileShooting(block, day) {
     if (!isUntouched(block)) return undefined;
     const onCamera = day.takes.where('cutAt', undefined).flatMap(({ shotId }) => day.shots.get(shotId) ?? []);

@@ -3,13 +3,13 @@ import { defineTrigger } from '../actions/define-trigger';
 import { memberName } from '../members/access';
 import { deriveId } from '../records/ids';
 import { orderAfter } from '../records/order';
-import { Refusal } from '../records/refusal';
 import type { MutableDay } from '../records/working-copy';
 import { line } from '../text';
+import { formatDate } from '../time';
 import { blockForCarried } from './carried-block';
 import { makeRoom } from './make-room';
 import { planOf, type Shot } from './shot';
-import { loseShot } from './stop-shot';
+import { withdrawShot } from './withdraw-shot';
 
 function land(day: MutableDay, shot: Shot, toShootId: string, context: ActionContext): void {
   // A shooter who undoes their tick may not see that day, and their device does not hold it.
@@ -39,29 +39,6 @@ function land(day: MutableDay, shot: Shot, toShootId: string, context: ActionCon
   makeRoom(target, block.id, shot.plannedMinutes);
 }
 
-/** A shot that was got is owed nowhere, however far it had been carried. One that is only taken back must be untouched. */
-function withdraw(shotId: string, fromShootId: string, got: boolean, context: ActionContext): void {
-  const target = context.day(fromShootId, { evenRemoved: true, evenLocked: got });
-  const copy = target.shots.getEvenRemoved(deriveId(shotId, fromShootId));
-  if (!copy) return;
-  const begun = !copy.removed && (copy.firstStartedAt ?? copy.doneAt ?? target.takes.where('shotId', copy.id)[0]);
-  if (!got && target.shoot && begun)
-    throw new Refusal('blocked', `${copy.label} has already been taken up on ${target.shoot.title}.`);
-  if (copy.carriedToShootId) withdraw(copy.id, copy.carriedToShootId, got, context);
-  if (target.shoot?.status === 'locked') return;
-
-  const notCarried = { carriedToShootId: undefined, carriedBy: undefined };
-  if (!begun) {
-    target.shots.put({ ...copy, ...notCarried, status: 'todo', removed: true });
-    if (target.shoot && !copy.removed) makeRoom(target, copy.blockId, -copy.plannedMinutes);
-    return;
-  }
-  // It stays on that day's record, as a shot of its own.
-  const own = { ...notCarried, carriedFromShotId: undefined };
-  if (copy.status === 'done') target.shots.update(copy.id, own);
-  else loseShot(target, copy, context.at, { ...own, status: 'dropped' });
-}
-
 const NEWS: Partial<Record<Shot['status'], string>> = {
   done: 'was got, and is no longer carried over',
   carried_over: 'is carried over again',
@@ -71,7 +48,7 @@ function tellCarrier(day: MutableDay, carrier: string, shot: Shot, { notify, wor
   notify([carrier], {
     kind: 'carry_changed',
     replaces: shot.id,
-    title: `${shot.label.slice(0, 150)} ${NEWS[shot.status] ?? 'is no longer carried over'}`,
+    title: `${shot.label.slice(0, 150)} ${NEWS[shot.status] ?? `is back on ${formatDate(day.shoot.date, 'short')}`}`,
     body: line(memberName(workspace, actor.id), day.shoot.title),
     shootId: day.shoot.id,
     subjectId: shot.blockId,
@@ -83,9 +60,16 @@ export const syncCarriedCopies = defineTrigger({
   on: ['shots'],
   run(day, changes, context) {
     for (const { before, after } of changes) {
-      if (!before || before.carriedToShootId === after.carriedToShootId) continue;
-      if (before.carriedToShootId) withdraw(after.id, before.carriedToShootId, after.status === 'done', context);
-      if (after.carriedToShootId) land(day, after, after.carriedToShootId, context);
+      if (!before) continue;
+      const got = after.status === 'done';
+      if (after.movedTo && !after.removed && got !== (before.status === 'done')) {
+        if (got) withdrawShot(after, true, context);
+        // Its tick was taken back, so it is owed here now.
+        else day.shots.update(after.id, { status: 'todo', movedTo: undefined });
+      } else if (before.carriedToShootId !== after.carriedToShootId) {
+        if (before.carriedToShootId) withdrawShot(before, got, context);
+        if (after.carriedToShootId) land(day, after, after.carriedToShootId, context);
+      } else if (!before.movedTo || after.movedTo) continue;
       const carrier = before.carriedBy ?? after.carriedBy;
       if (carrier) tellCarrier(day, carrier, after, context);
     }

@@ -7,6 +7,7 @@ export * from './forecast';
 export * from './going-live';
 export * from './move-up';
 export * from './next-free-slot';
+export * from './open-take';
 export * from './place';
 export * from './projection';
 export * from './remaining';

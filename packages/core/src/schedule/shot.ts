@@ -59,7 +59,12 @@ export const Shot = ShotFields.extend({
   formerShooterIds: z.array(Id).optional(),
   addedOnSet: z.literal(true).optional(),
   carriedToShootId: Id.optional(),
+  /** Where it went under the same id: a shoot's id, or its project's scope. */
+  movedTo: z.string().optional(),
+  /** Who carried or moved it. */
   carriedBy: Id.optional(),
+  /** The day that it was carried to, if it has since been moved from there. */
+  carriedVia: Id.optional(),
   carriedFromShootId: Id.optional(),
   /** The shot that it is owed for. */
   carriedFromShotId: Id.optional(),

@@ -25,7 +25,7 @@ const invariants: Invariants<Shot, { shoot: Shoot; blocks: Rows<Block>; shots: R
     const { carriedFromShootId, carriedFromShotId } = shot;
     if (!carriedFromShootId || !carriedFromShotId || !isUnfinished(shot)) return undefined;
     const source = otherDay(carriedFromShootId).shots.getEvenRemoved(carriedFromShotId);
-    return source && source.carriedToShootId !== day.shoot.id
+    return source && source.carriedToShootId !== (shot.carriedVia ?? day.shoot.id)
       ? `${shot.label} is no longer carried over to this day.`
       : undefined;
   },

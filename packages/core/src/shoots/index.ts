@@ -2,7 +2,6 @@ export * from './carried-from';
 export { describeCurrencyChange } from './currency';
 export * from './location';
 export * from './move-plan';
-export * from './new-day';
 export * from './next-day';
 export * from './removal';
 export * from './same-place';

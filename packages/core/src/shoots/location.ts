@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineCollection } from '../records/collection';
-import { Name, numberBetween, Phone, recordFields, ShortText } from '../records/fields';
+import { Id, Name, numberBetween, Phone, recordFields, ShortText } from '../records/fields';
 import { wellFormed } from '../text';
 
 export const LocationFields = z.object({
@@ -14,7 +14,15 @@ export const LocationFields = z.object({
   hospital: ShortText.optional(),
 });
 
-export const Location = LocationFields.extend(recordFields);
+export const Location = LocationFields.extend({
+  ...recordFields,
+  /** The project's location, which it follows. */
+  projectLocationId: Id.optional(),
+  /** It came with a scene, and goes with the last one. */
+  forScenes: z.literal(true).optional(),
+  /** A release for it covers the whole project. */
+  releasedInProject: z.literal(true).optional(),
+});
 export type Location = z.infer<typeof Location>;
 
 /** A link that opens the phone's map app, or a map in the browser. */
@@ -31,6 +39,6 @@ export const locations = defineCollection({
   scope: 'shoot',
   noun: 'location',
   schema: Location,
-  duplicated: { part: 'locations', fields: LocationFields.keyof().options },
+  duplicated: { part: 'locations', fields: [...LocationFields.keyof().options, 'projectLocationId'] },
   shooterSees: 'all',
 });

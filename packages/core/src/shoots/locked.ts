@@ -10,6 +10,6 @@ export class DayLocked extends Refusal {
   }
 }
 
-export function refuseLocked({ shoot }: Partial<Day>): void {
-  if (shoot?.status === 'locked') throw new DayLocked(shoot.id, shoot.title);
+export function lockOf({ shoot }: Partial<Day>): DayLocked | undefined {
+  return shoot?.status === 'locked' ? new DayLocked(shoot.id, shoot.title) : undefined;
 }

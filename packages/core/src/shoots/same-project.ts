@@ -1,3 +1,4 @@
+import { deriveId } from '../records/ids';
 import { fold } from '../text';
 import type { Shoot } from './shoot';
 
@@ -8,10 +9,10 @@ export function isSameTitle(one: string, other: string): boolean {
   return withoutDay(one) === withoutDay(other);
 }
 
-/** In the same project, or with none, the next numbered day of the same title. */
-export function isSameProject({ projectId, dayNumber, title }: Shoot, from: Shoot): boolean {
-  return (
-    projectId === from.projectId &&
-    (projectId !== undefined || (dayNumber === (from.dayNumber ?? 1) + 1 && isSameTitle(title, from.title)))
-  );
+/** The project that a shoot gets when it is made alone. */
+export const ownProjectId = (shootId: string): string => deriveId(shootId, 'project');
+
+/** A one-day shoot never has to see its project. */
+export function standsAlone({ id, projectId, dayCount = 1 }: Shoot): boolean {
+  return projectId === undefined || (dayCount === 1 && projectId === ownProjectId(id));
 }

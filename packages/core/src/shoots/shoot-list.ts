@@ -1,6 +1,5 @@
 import { groupBy, sortBy } from '../records/lists';
 import { DAY, dateIn, toMs } from '../time';
-import { isSameProject } from './same-project';
 import type { Shoot } from './shoot';
 
 const SECTIONS = ['Today', 'Coming up', 'Earlier'] as const;
@@ -42,7 +41,7 @@ export function carryTargets(shoots: readonly Shoot[], from: Shoot): Shoot[] {
   return sortBy(
     open,
     (shoot) => (shoot.date > from.date && shoot.type === from.type ? 0 : 1),
-    (shoot) => (isSameProject(shoot, from) ? 0 : 1),
+    (shoot) => (shoot.projectId === from.projectId ? 0 : 1),
     (shoot) => shoot.date,
   );
 }

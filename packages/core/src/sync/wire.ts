@@ -48,7 +48,7 @@ export type LiveMessage =
 export const LiveRequest = z.object({
   token: textUpTo(2000),
   workspaceId: Id.optional(),
-  cursors: z.record(textUpTo(36), textUpTo(100).nullable()),
+  cursors: z.record(textUpTo(50), textUpTo(100).nullable()),
 });
 export type LiveRequest = z.infer<typeof LiveRequest>;
 

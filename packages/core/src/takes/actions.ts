@@ -4,10 +4,11 @@ import { STAFF } from '../members/roles';
 import { Id } from '../records/fields';
 import { pick } from '../records/lists';
 import type { MutableDay } from '../records/working-copy';
+import { openTake } from '../schedule/open-take';
 import { openShot } from '../schedule/shot-progress';
 import { laterOf } from '../time';
 import { finishIfInTheCan, isDoneByApproval, withdrawApproval } from './approval';
-import { approvedTake, nextTakeNumber, openTake } from './slate';
+import { approvedTake, nextTakeNumber } from './slate';
 import { TakeFields, TakeMark, TakeNumber } from './take';
 
 function takeName(day: MutableDay, id: string): string {

@@ -1,10 +1,10 @@
 import { sortBy } from '../records/lists';
 import type { Day } from '../records/scopes';
 import type { Block } from '../schedule/block';
+import { openTake } from '../schedule/open-take';
 import { remainingWork } from '../schedule/remaining';
 import { shotsOf, unfinishedShotsOf } from '../schedule/running-order';
 import { isUnfinished, type Shot } from '../schedule/shot';
-import { openTake } from './slate';
 
 /** What the set is working on. */
 export interface OnSet {

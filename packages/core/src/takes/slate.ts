@@ -12,11 +12,6 @@ export function takesOf(day: Day, shotId: string): Take[] {
   );
 }
 
-/** The take that is rolling now. A shoot has at most one. */
-export function openTake(day: Day): Take | undefined {
-  return day.takes.where('cutAt', undefined)[0];
-}
-
 export function approvedTake(day: Day, shotId: string): Take | undefined {
   return day.takes.where('shotId', shotId).find((take) => take.approved);
 }

@@ -1,2 +1,3 @@
+export { sceneFromPile } from './piles-into-projects';
 export * from './upgrade';
 export * from './upgrades';

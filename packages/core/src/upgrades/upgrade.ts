@@ -19,7 +19,7 @@ export interface Upgrade<Name extends string = string> {
    * A device passes only what it may see: a shooter's lacks fields, and a shoot in the list comes without its day.
    */
   records?(records: RecordsByCollection<Name>, scope: string): Partial<RecordsByCollection<Name>>;
-  /** Rewrites a queued or held action, or one step of a batch. */
+  /** Rewrites a queued or held action, or one step of a batch. It may give a batch. */
   step?(step: Step): Step;
 }
 
@@ -27,10 +27,19 @@ export function defineUpgrade<const Name extends string>(upgrade: Upgrade<Name>)
   return upgrade;
 }
 
+const stepsIn = ({ type, args }: Step): Step[] | undefined =>
+  type === 'batch' && Array.isArray(args?.actions) ? args.actions : undefined;
+
+const flattened = (step: Step): Step[] => stepsIn(step)?.flatMap(flattened) ?? [step];
+
 export function upgradeAction<Action extends Step>(upgrade: Upgrade, action: Action): Action {
-  const { actions } = action.args ?? {};
-  if (action.type !== 'batch' || !Array.isArray(actions)) return { ...action, ...upgrade.step?.(action) };
-  return { ...action, args: { ...action.args, actions: actions.map((step) => upgradeAction(upgrade, step)) } };
+  const upgraded = { ...action, ...upgrade.step?.(action) };
+  const actions = stepsIn(upgraded)?.flatMap((step) =>
+    flattened(
+      stepsIn(action) ? upgradeAction(upgrade, action.shootId ? { shootId: action.shootId, ...step } : step) : step,
+    ),
+  );
+  return actions ? { ...upgraded, args: { ...upgraded.args, actions } } : upgraded;
 }
 
 /** Held actions are records, so an upgrade that rewrites actions brings a second one for them. */

@@ -31,7 +31,7 @@ export function hold(
     status: 'held',
   });
   notify(
-    membersWith(workspace, PRODUCERS).map(({ id }) => id),
+    membersWith(workspace, PRODUCERS, day.shoot).map(({ id }) => id),
     {
       kind: 'change_held',
       replaces: day.shoot.id,

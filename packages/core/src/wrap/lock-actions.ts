@@ -42,7 +42,7 @@ export const lockShoot = defineAction({
       lockedAt: now,
       lockedBy: actor.id,
       overrides: warnings.map(({ message }) => message),
-      deliveries: deliveriesFor(workspace, request),
+      deliveries: deliveriesFor(workspace, day.shoot, request),
       sentTo: [],
     });
     day.shoots.update(shootId, { status: 'locked', lockedAt: now });

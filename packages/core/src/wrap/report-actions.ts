@@ -27,7 +27,7 @@ export const sendWrapReport = defineAction({
   describe: (_, { to }) => `Send the wrap report to ${to}`,
   apply(day, { id, ...recipient }, { workspace, enqueue }) {
     if (!day.wrapReports.require(id).pdfKey) throw new Refusal('blocked', 'That report has no PDF yet.');
-    putDelivery(day, id, waitingDelivery(workspace, recipient));
+    putDelivery(day, id, waitingDelivery(workspace, day.shoot, recipient));
     enqueue(wrapMailJob, { ...recipient, shootId: day.shoot.id, reportId: id });
   },
 });
@@ -63,7 +63,7 @@ export const noteDelivery = defineAction({
     putDelivery(day, id, { ...outcome, ...(delivery.memberId && { memberId: delivery.memberId }) });
     if (outcome.status === 'failed' || (outcome.status === 'waiting' && !delivery.reason))
       notify(
-        membersWith(workspace, PRODUCERS).map((member) => member.id),
+        membersWith(workspace, PRODUCERS, day.shoot).map((member) => member.id),
         {
           kind: 'report_problem',
           replaces: id,

@@ -2,24 +2,25 @@ import type { z } from 'zod';
 import { membersWith } from '../members/access';
 import { PRODUCERS, STAFF } from '../members/roles';
 import type { Day, Workspace } from '../records/scopes';
+import type { Shoot } from '../shoots/shoot';
 import type { LockRequest, TypedRecipients } from './lock-request';
 import { latestReportsFirst } from './report-list';
 import type { Delivery, Recipient, ReportCopy } from './wrap-report';
 
-export function waitingDelivery(workspace: Workspace, recipient: Recipient): Delivery {
-  const member = membersWith(workspace, STAFF).find(({ email }) => email === recipient.to);
+export function waitingDelivery(workspace: Workspace, shoot: Shoot, recipient: Recipient): Delivery {
+  const member = membersWith(workspace, STAFF, shoot).find(({ email }) => email === recipient.to);
   return { ...recipient, status: 'waiting', ...(member && { memberId: member.id }) };
 }
 
-export function hasLeftStaff(workspace: Workspace, { memberId }: Delivery): boolean {
-  return memberId !== undefined && !membersWith(workspace, STAFF).some(({ id }) => id === memberId);
+export function hasLeftStaff(workspace: Workspace, shoot: Shoot, { memberId }: Delivery): boolean {
+  return memberId !== undefined && !membersWith(workspace, STAFF, shoot).some(({ id }) => id === memberId);
 }
 
-export function deliveriesFor(workspace: Workspace, request: LockRequest): Delivery[] {
+export function deliveriesFor(workspace: Workspace, shoot: Shoot, request: LockRequest): Delivery[] {
   const { sendTo, sendToMembers, clientCopyTo, editorCopyTo } = request;
-  const producers = membersWith(workspace, PRODUCERS).filter(({ id }) => sendToMembers?.includes(id) ?? !sendTo);
+  const producers = membersWith(workspace, PRODUCERS, shoot).filter(({ id }) => sendToMembers?.includes(id) ?? !sendTo);
   const each = (copy: ReportCopy, addresses: string[] = []): Delivery[] =>
-    [...new Set(addresses)].map((to) => waitingDelivery(workspace, { to, copy }));
+    [...new Set(addresses)].map((to) => waitingDelivery(workspace, shoot, { to, copy }));
   return [
     ...each('full', [...producers.map(({ email }) => email), ...(sendTo ?? [])]),
     ...each('client', clientCopyTo),
@@ -36,11 +37,14 @@ interface OfferedReaders {
 
 /** Whoever has the last report should get the one that replaces it. */
 export function offeredReaders(workspace: Workspace, day: Day): OfferedReaders {
+  const { shoot } = day;
   const [last] = latestReportsFirst(day);
-  const producers = membersWith(workspace, PRODUCERS);
+  const producers = membersWith(workspace, PRODUCERS, shoot);
   const addresses = (copy: ReportCopy): string[] =>
     (last?.deliveries ?? []).flatMap((delivery) =>
-      delivery.copy === copy && delivery.status !== 'failed' && !hasLeftStaff(workspace, delivery) ? delivery.to : [],
+      delivery.copy === copy && delivery.status !== 'failed' && !hasLeftStaff(workspace, shoot, delivery)
+        ? delivery.to
+        : [],
     );
   const leftOut = producers.filter(({ email }) => last?.deliveries.every(({ to }) => to !== email));
   return {

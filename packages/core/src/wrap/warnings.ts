@@ -10,11 +10,14 @@ import {
   talentWithoutRelease,
   unsignedInApprovedTake,
 } from '../releases/standing';
+import { numberedTitle } from '../scenes/scene-line';
+import { hasWorkLeft, progressOf } from '../scenes/scene-state';
 import { generalCall } from '../schedule/day-time';
-import { orderedShots } from '../schedule/running-order';
+import { openTake } from '../schedule/open-take';
+import { orderedShots, workBlocks } from '../schedule/running-order';
 import { isUnfinished } from '../schedule/shot';
+import { standsAlone } from '../shoots/same-project';
 import type { Shoot } from '../shoots/shoot';
-import { openTake } from '../takes/slate';
 import { count } from '../text';
 import { DAY, formatDate, formatMinutes, minutesBetween, toMs } from '../time';
 import { stillOnSite } from '../time-cards/timesheet';
@@ -30,8 +33,10 @@ const WEIGHTS = {
   unsigned: 'warns',
   signer_differs: 'warns',
   must_get_left: 'warns',
+  scenes_owed: 'warns',
   quiet_phones: 'warns',
   held_changes: 'warns',
+  scenes_unshot: 'reminds',
   files_waiting: 'reminds',
   talent_without_release: 'reminds',
   not_checked_out: 'reminds',
@@ -108,6 +113,15 @@ export function wrapWarnings(day: Day, heard?: Heard): WrapWarning[] {
     `${count(owed.length, 'must-get shot')} left: ${named(owed.map(({ label }) => label))}.`,
     owed[0]?.blockId,
   );
+
+  const asLocked = { ...day, shoot: { ...day.shoot, status: 'locked' as const } };
+  const unshot = workBlocks(day).filter(
+    (block) => block.sceneId && hasWorkLeft({ progress: progressOf(asLocked, block) }),
+  );
+  const scenes = `${count(unshot.length, 'scene is', 'scenes are')} not shot`;
+  const titles = named(unshot.map(numberedTitle));
+  if (standsAlone(day.shoot)) add('scenes_unshot', unshot, `${scenes}: ${titles}.`, unshot[0]?.id);
+  else add('scenes_owed', unshot, `${scenes}, and will be owed: ${titles}.`, unshot[0]?.id);
 
   const quiet = heard ? quietMembers(day, heard) : [];
   add('quiet_phones', quiet, `Not heard from lately, and may hold changes: ${named(quiet)}.`);

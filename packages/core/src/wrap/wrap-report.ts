@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { jobKind, mailKind } from '../actions/jobs';
 import { defineCollection } from '../records/collection';
 import { Email, Id, Instant, oneOf, recordFields } from '../records/fields';
+import { SceneProgress } from '../scenes/scene-state';
 
 export const ReportCopy = oneOf(['full', 'client', 'editor']);
 export type ReportCopy = z.infer<typeof ReportCopy>;
@@ -39,6 +40,8 @@ export const WrapReport = z.object({
   lockedBy: Id,
   /** The warnings that stood when the day was locked. */
   overrides: z.array(z.string()),
+  /** The project's scenes as they stood at the lock. */
+  progress: SceneProgress.optional(),
   deliveries: z.array(Delivery),
   sentTo: z.array(Email),
   /** The server gave up making its PDFs. */

@@ -1,5 +1,6 @@
 import { callsheetNote, dayLabel, formatDate, keyContacts, line, mapLink } from '@shootday/core';
 import { type MailContent, mail, paperClock } from '../layout';
+import { sceneLinesOf } from './cast';
 import {
   callChanges,
   callDate,
@@ -56,6 +57,7 @@ function standingCallMail(personal: PersonalCall, kind: CallMailKind): MailConte
         ['Make-up', clock(call.makeUpTime)],
         ['On set', clock(call.onSetTime)],
         ['For', line(booking.personName, booking.role)],
+        ['Scenes', sceneLinesOf(day, booking).join('\n')],
       ],
     },
     kind === 'reminder' && 'We have not heard from you yet. Please let us know that you have this.',

@@ -1,6 +1,5 @@
 import {
   type Block,
-  blockTitle,
   CALLSHEET_NOTE_LABELS,
   callKey,
   callsheetNote,
@@ -12,12 +11,14 @@ import {
   keyContacts,
   line,
   mapLink,
+  numberedTitle,
   orderedBlocks,
   phoneLink,
   sortBy,
   toMs,
 } from '@shootday/core';
 import { type Content, guestPage, type Html, html, multiline, paperClock } from '../layout';
+import { sceneLinesOf } from './cast';
 import {
   callChanges,
   callDate,
@@ -107,7 +108,7 @@ function schedule({ settings, day }: PersonalCall, { status, now, runningTimes }
     const [start, planned] = [clock(startOf(block)), clock(block.plannedStart)];
     const current = block.id === runningTimes.currentId;
     const detail = line(whereabouts(day, block), start !== planned && `Planned ${planned}`);
-    return html`<div class="row ${current && 'now'}"><time>${start}</time><span>${blockTitle(block)}<small>${detail}</small></span>${current && html`<b>Now</b>`}</div>`;
+    return html`<div class="row ${current && 'now'}"><time>${start}</time><span>${numberedTitle(block)}<small>${detail}</small></span>${current && html`<b>Now</b>`}</div>`;
   });
   const note = live && html`<p class="soft">As of ${clock(now)}. Your call stands unless we send you a new one.</p>`;
   return html`<section id="schedule"><h2>${live ? 'Live schedule' : 'Schedule'}</h2>${note}${rows}</section>`;
@@ -138,6 +139,7 @@ function standingCall(personal: PersonalCall, progress: DayProgress): Content {
     refreshed('details', [
       messageSection(personal),
       section(`New in revision ${revision.number}`, revisionChanges(personal).map(paragraph)),
+      section('Scenes', sceneLinesOf(day, personal.booking).map(paragraph)),
       section('Where to go', directions(personal)),
       section('Whom to ring', whomToRing(personal)),
       section('Clock change', paragraph(clockChangeNote(day))),

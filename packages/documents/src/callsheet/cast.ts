@@ -1,23 +1,39 @@
-import { type Block, type Booking, type Day, fold, isMinor, isolate, orderedBookings } from '@shootday/core';
+import {
+  type Block,
+  type Booking,
+  type Day,
+  isBackground,
+  isMinor,
+  isolate,
+  line,
+  numberedTitle,
+  orderedBookings,
+  sceneLine,
+  sortBy,
+  workBlocks,
+} from '@shootday/core';
 
 /** The sheet goes to everyone and gets left in vans, so a minor is on it by role alone. */
-export function printedName(booking: Booking): string {
+export function printedName(booking: Pick<Booking, 'personName' | 'isMinor' | 'age'>): string {
   return isMinor(booking) ? 'Minor' : isolate(booking.personName);
 }
 
-export function isBackground({ isTalent, department, role }: Booking): boolean {
-  return isTalent && /\b(?:background|extras?|bg|supporting artiste?s?|stand-ins?)\b/i.test(department ?? role ?? '');
-}
-
-/** In the order of their numbers on the sheet, from 1. */
+/** In the order of their numbers. A device that does not hold the project has no numbers yet, and counts from 1. */
 export function castList(day: Day): Booking[] {
-  return orderedBookings(day).filter((booking) => booking.isTalent && !isBackground(booking));
+  const cast = orderedBookings(day).filter((booking) => booking.isTalent && !isBackground(booking));
+  return sortBy(
+    cast.map((booking, index) => ({ castNumber: index + 1, ...booking })),
+    ({ castNumber }) => castNumber,
+  );
 }
 
-export function plays({ role = '' }: Booking, character: string): boolean {
-  return fold(role) === fold(character);
+export function appearsIn({ blockIds = [] }: Booking, { id }: Block): boolean {
+  return blockIds.includes(id);
 }
 
-export function appearsIn(booking: Booking, { id, cast = [] }: Block): boolean {
-  return booking.blockIds?.includes(id) || cast.some((character) => plays(booking, character));
+/** A line for each of their scenes. */
+export function sceneLinesOf(day: Day, booking: Booking): string[] {
+  return workBlocks(day).flatMap((block) =>
+    appearsIn(booking, block) ? line(numberedTitle(block), sceneLine(block)) : [],
+  );
 }

@@ -4,12 +4,13 @@ import {
   type Day,
   departmentOf,
   groupBy,
+  isBackground,
   orderedBookings,
   type WorkspaceSettings,
   workBlocks,
 } from '@shootday/core';
 import { type Column, type Content, type Html, html, tableSection } from '../layout';
-import { appearsIn, castList, isBackground, printedName } from './cast';
+import { appearsIn, castList, printedName } from './cast';
 import { sheetTime } from './sheet-time';
 
 /** Where someone reports, if not at the main location. */
@@ -32,7 +33,7 @@ export function castSections(settings: WorkspaceSettings, day: Day): Content {
   ];
   return [
     tableSection('Cast', cast, [
-      { head: '#', width: 0.9, cell: (booking) => cast.indexOf(booking) + 1 },
+      { head: '#', width: 0.9, cell: ({ castNumber }) => castNumber },
       { head: 'Name', width: 5, cell: printedName },
       { head: 'Character', width: 4, optional: true, cell: ({ role }) => role },
       ...calls,

@@ -9,6 +9,7 @@ import {
   formatMinutes,
   formatPages,
   generalCall,
+  isBackground,
   line,
   orderedBlocks,
   placeOf,
@@ -16,7 +17,7 @@ import {
   type WorkspaceSettings,
 } from '@shootday/core';
 import { type Column, type Content, html, multiline, paperClock, tableSection } from '../layout';
-import { appearsIn, castList, isBackground, plays } from './cast';
+import { appearsIn, castList } from './cast';
 import { sheetTime } from './sheet-time';
 
 /** Where a block is. A move also says whom to ring at the other end, which is never the main location's contact. */
@@ -51,8 +52,11 @@ export function scheduleSection(settings: WorkspaceSettings, day: Day): Content 
   const cast = castList(day);
   const background = day.bookings.all().filter(isBackground);
   function castIn(block: Block): string {
-    const numbers = cast.flatMap((booking, index) => (appearsIn(booking, block) ? [index + 1] : []));
-    const unbooked = (block.cast ?? []).filter((character) => !cast.some((booking) => plays(booking, character)));
+    const numbers = cast.flatMap((booking) => (appearsIn(booking, block) ? [booking.castNumber] : []));
+    const { cast: characters = [], castNumbers } = block;
+    const unbooked = characters.filter((_, index) =>
+      castNumbers ? !numbers.includes(castNumbers[index]) : numbers.length === 0,
+    );
     const extras = background.filter((booking) => appearsIn(booking, block)).length;
     return line([...numbers, ...unbooked].join(', '), extras > 0 && `${extras} BG`);
   }

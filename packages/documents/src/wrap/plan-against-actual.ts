@@ -1,6 +1,5 @@
 import {
   type Block,
-  blockTitle,
   clockIn,
   type Day,
   floorToMinute,
@@ -8,7 +7,9 @@ import {
   HOUR,
   MINUTE,
   minutesBetween,
+  numberedTitle,
   realEnd,
+  sceneLine,
   toMs,
   workBlocks,
 } from '@shootday/core';
@@ -65,10 +66,10 @@ export function planAgainstActual({ day, clock }: ReportContext): Content {
   const rows = blocks.map((block) => {
     const planned = plannedSpan(block);
     const late = block.actualStart ? minutesBetween(planned[0], block.actualStart) : 0;
-    return html`<tr><td>${blockTitle(block)}</td><td>${clock(planned[0])}–${clock(planned[1])}</td><td>${block.actualStart && `${clock(block.actualStart)}–${clock(realEnd(block))}`}</td><td class="right">${late !== 0 && `${late > 0 ? '+' : ''}${formatMinutes(late)}`}</td><td><div class="track">${bar('planned', planned)}${actualSpans(day, block).map((span) => bar('actual', span))}<div class="due" style="${at(wrap)}"></div></div></td></tr>`;
+    return html`<tr><td>${numberedTitle(block)}${sceneLine(block) && html`<p class="aside">${sceneLine(block)}</p>`}</td><td>${clock(planned[0])}–${clock(planned[1])}</td><td>${block.actualStart && `${clock(block.actualStart)}–${clock(realEnd(block))}`}</td><td class="right">${late !== 0 && `${late > 0 ? '+' : ''}${formatMinutes(late)}`}</td><td><div class="track">${bar('planned', planned)}${actualSpans(day, block).map((span) => bar('actual', span))}<div class="due" style="${at(wrap)}"></div></div></td></tr>`;
   });
   const hours = hourMarks([whole[0] + MARGIN_MS - MINUTE, whole[1] - MARGIN_MS], day.shoot.timeZone).map(
     (hour) => html`<div class="hour" style="${at(hour)}">${clock(hour)}</div>`,
   );
-  return html`<h2>Plan against actual</h2><table><thead><tr><th style="width:18%">Block</th><th style="width:16%">Planned</th><th style="width:16%">Actual</th><th class="right" style="width:8%">Start</th><th style="width:42%"><div class="track">${hours}</div></th></tr></thead><tbody>${rows}</tbody></table><p class="aside">An outline is the plan, a solid bar or tick what happened, and the upright line the planned wrap, ${clock(wrap)}. A time that nobody recorded is left blank.</p>`;
+  return html`<h2>Plan against actual</h2><table><thead><tr><th style="width:24%">Block</th><th style="width:16%">Planned</th><th style="width:16%">Actual</th><th class="right" style="width:8%">Start</th><th style="width:36%"><div class="track">${hours}</div></th></tr></thead><tbody>${rows}</tbody></table><p class="aside">An outline is the plan, a solid bar or tick what happened, and the upright line the planned wrap, ${clock(wrap)}. A time that nobody recorded is left blank.</p>`;
 }

@@ -11,6 +11,7 @@ import {
   memberName,
   REPORT_COPY_LABELS,
   type ReportCopy,
+  type SceneProgress,
   type Shoot,
   type Workspace,
   type WrapReport,
@@ -29,7 +30,7 @@ import {
   tableSection,
 } from '../layout';
 import { budgetSections, clientChangesSection } from './budget-sections';
-import { delaysSection, incidentsSection, shotsSection } from './day-sections';
+import { delaysSection, incidentsSection, progressSection, shotsSection } from './day-sections';
 import { peopleSections, releasesSection } from './people-sections';
 import { CHART_CSS, planAgainstActual } from './plan-against-actual';
 import type { ReportContext } from './report-context';
@@ -83,6 +84,7 @@ export function wrapReportPaperwork(
   day: Day,
   report: WrapReport | undefined,
   copy: ReportCopy = 'full',
+  progress: SceneProgress | undefined = report?.progress,
 ): Paperwork {
   const { settings } = workspace;
   const { shoot } = day;
@@ -93,6 +95,7 @@ export function wrapReportPaperwork(
     masthead(kind, shoot.title, reportName(report), line(formatDate(shoot.date, 'long'), dayLabel(shoot))),
     figures(keyTimes(summary, context.clock)),
     html`<div class="counts">${figures(keyCounts(summary))}</div><p class="aside">${provenance(context, report)}</p>`,
+    progress && progressSection(context, progress),
     planAgainstActual(context),
     shotsSection(context),
     copy === 'client' && clientChangesSection(context),

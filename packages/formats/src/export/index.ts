@@ -1,1 +1,2 @@
+export * from './day-out-of-days';
 export * from './write-csv';

@@ -12,7 +12,7 @@ export interface RowImport extends RowEdit {
 export function planImport(sheet: PlanSheet, reading: Reading, newId: () => string): RowImport[] {
   // A block is called by its set, and shows the rest of a heading in fields of its own.
   const rows = reading.rows.map(({ set, ...row }): SheetRow => (set ? { ...row, sceneLabel: set } : row));
-  const known = pairUp(rows, sheet.rows, sheet.matchers);
+  const known = pairUp(rows, sheet.rows.concat(sheet.unlistedRows ?? []), sheet.matchers);
   return rows.map((row) => {
     const match = known.get(row);
     if (!match) return { id: newId(), values: row, outcome: 'new' };

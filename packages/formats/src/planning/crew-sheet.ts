@@ -1,4 +1,5 @@
 import {
+  ContactFields,
   clockIn,
   type Day,
   fold,
@@ -7,7 +8,6 @@ import {
   type Matcher,
   orderAfter,
   orderedBookings,
-  PersonFields,
   SAME_PERSON,
   type Step,
   step,
@@ -26,7 +26,7 @@ export const SAME_PERSON_ROW = SAME_PERSON as readonly Matcher<SheetRow>[];
 export const UNNAMED = { personName: 'To be named' };
 
 /** A longer list is a crowd. It would swamp the address book, which every staff phone downloads. */
-const MAX_MEMOIZED = 1000;
+const MAX_REMEMBERED = 1000;
 
 const nameOf = ({ personName }: { personName?: unknown }): string => fold(String(personName));
 
@@ -75,7 +75,7 @@ export function crewSheet(day: Day, workspace?: Workspace): PlanSheet {
     write(edits, { newId, fromFile, time: instantOf = (at) => timeOnDay(day, at) }) {
       const steps: Step[] = [];
       const time = once(instantOf);
-      const locationId = locationFinder(day, workspace, { newId, fromFile }, steps);
+      const locationId = locationFinder('location', day.locations, workspace, { newId, fromFile }, steps);
       const edited = edits.map(({ values }) => values);
       const namesGuardian = edited.some(({ guardianName }) => guardianName);
       const people = groupBy<Record<string, unknown>, string>(namesGuardian ? [...edited, ...rows] : [], nameOf);
@@ -86,7 +86,7 @@ export function crewSheet(day: Day, workspace?: Workspace): PlanSheet {
         const { scenes: inScenes, location, ...fields } = values;
         const [guardian] = (values.guardianName && people.get(fold(String(values.guardianName)))) || [];
         const [contact, namesake] = (!values.email && !values.phone && contacts.get(nameOf(values))) || [];
-        const known = contact && !namesake ? PersonFields.parse(contact) : UNNAMED;
+        const known = contact && !namesake ? ContactFields.parse(contact) : UNNAMED;
         const booking = {
           ...fields,
           guardianEmail: values.guardianEmail === undefined ? guardian?.email : values.guardianEmail,
@@ -101,10 +101,8 @@ export function crewSheet(day: Day, workspace?: Workspace): PlanSheet {
         steps.push(...saveSteps('booking', id, booking, !day.bookings.get(id) && { ...known, order: end + index }));
       }
       const ids = edits.map(({ id }) => id);
-      const recast = edits.filter(({ values }) => (values.isTalent || values.role) && !values.scenes);
-      if (recast.length > 0 && day.blocks.all().some(({ cast }) => cast))
-        steps.push(step('cast.match', { ids: recast.map(({ id }) => id) }));
-      if (workspace && ids.length > 0 && ids.length <= MAX_MEMOIZED) steps.push(step('addressBook.remember', { ids }));
+      if (workspace && ids.length > 0 && ids.length <= MAX_REMEMBERED)
+        steps.push(step('addressBook.remember', { ids }));
       return steps;
     },
     remove: removeSteps('booking'),

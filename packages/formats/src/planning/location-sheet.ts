@@ -2,7 +2,7 @@ import { type Day, fold, LocationFields, type Step, sortBy, step, type Workspace
 import { gridColumns, type PlanSheet, removeSteps, rowOf, saveSteps, type WriteOptions } from './plan-sheet';
 
 /** The address book's details for a typed name that only one of its places has. A file's "House" may be any house. */
-function fromAddressBook(workspace: Workspace | undefined, name: string): object {
+export function fromAddressBook(workspace: Workspace | undefined, name: string): object {
   const [place, other] = workspace?.places.all().filter((known) => fold(known.name) === fold(name)) ?? [];
   return place && !other ? LocationFields.parse(place) : { name };
 }
@@ -11,18 +11,19 @@ export function locationNames(day: Day, workspace: Workspace | undefined): strin
   return [...new Set([...day.locations.all(), ...(workspace?.places.all() ?? [])].map(({ name }) => name))];
 }
 
-/** Finds locations by name. For one that the day lacks, it adds the step that makes it to `steps`. */
+/** Finds a day's or a project's locations by name. For one that it lacks, it adds the step that makes it to `steps`. */
 export function locationFinder(
-  day: Day,
+  noun: 'location' | 'projectLocation',
+  known: { all(): readonly { id: string; name: string }[] },
   workspace: Workspace | undefined,
   { newId, fromFile }: WriteOptions,
   steps: Step[],
 ): (name: string) => string {
-  const ids = new Map(day.locations.all().map(({ name, id }) => [fold(name), id]));
+  const ids = new Map(known.all().map(({ name, id }) => [fold(name), id]));
   return (name) => {
     const id = ids.get(fold(name)) ?? newId();
     if (!ids.has(fold(name)))
-      steps.push(...saveSteps('location', id, {}, fromAddressBook(fromFile ? undefined : workspace, name)));
+      steps.push(...saveSteps(noun, id, {}, fromAddressBook(fromFile ? undefined : workspace, name)));
     ids.set(fold(name), id);
     return id;
   };

@@ -32,6 +32,8 @@ export interface PlanSheet {
   date?: string;
   columns: readonly Column[];
   rows: readonly PlanRow[];
+  /** Rows that a file may update, though another grid lists them. */
+  unlistedRows?: readonly PlanRow[];
   /** How a file's row is known to be one of these. */
   matchers: readonly Matcher<SheetRow>[];
   /** Fields that only identify a row, so a file's other spelling of them is no change. */

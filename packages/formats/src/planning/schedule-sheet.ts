@@ -29,6 +29,8 @@ const agreeOn = (field: string, a: SheetRow, b: SheetRow): boolean =>
   !a[field] || !b[field] || nameKey(a[field]) === nameKey(b[field]);
 const numbersAgree = (a: SheetRow, b: SheetRow): boolean => agreeOn('sceneNumber', a, b);
 
+export const TIMES_OF_DAY = ['DAY', 'NIGHT', 'DAWN', 'DUSK'];
+
 export const SAME_SCENE: readonly Matcher<SheetRow>[] = [
   { key: ({ type }) => type === 'wrap' && type },
   { key: (row) => `${titleKey(row)}/${nameKey(row.sceneNumber)}/${row.plannedStart}/${row.setting}/${row.timeOfDay}` },
@@ -76,12 +78,12 @@ export function scheduleSheet(day: Day, workspace?: Workspace): PlanSheet {
     matchers: SAME_SCENE,
     names: {
       location: locationNames(day, workspace),
-      timeOfDay: ['DAY', 'NIGHT', 'DAWN', 'DUSK'],
+      timeOfDay: TIMES_OF_DAY,
       cast: day.bookings.where('isTalent', true).map(({ role, personName }) => role ?? personName),
     },
     write(edits, { newId, fromFile, time, tell }) {
       const steps: Step[] = [];
-      const locationId = locationFinder(day, workspace, { newId, fromFile }, steps);
+      const locationId = locationFinder('location', day.locations, workspace, { newId, fromFile }, steps);
       const typedTime = time ?? ((at: string) => timeOnDay(day, at));
       const startOf = fromFile && !time ? startReader(day) : typedTime;
       let free = nextFreeSlot(day);
@@ -132,8 +134,6 @@ export function scheduleSheet(day: Day, workspace?: Workspace): PlanSheet {
           };
         }
       }
-      const recast = edits.filter(({ values }) => values.cast).map(({ id }) => id);
-      if (recast.length > 0) steps.push(step('cast.match', { ids: recast }));
       const timed = edits.some(({ id, values }) => values.plannedStart && (fromFile || !day.blocks.get(id)));
       return timed ? [...steps, step('schedule.sortByTime', {})] : steps;
     },

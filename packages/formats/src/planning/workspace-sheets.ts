@@ -1,8 +1,7 @@
-import { fold, type Matcher, PersonFields, SAME_PLACE, sortBy, unscheduledPile, type Workspace } from '@shootday/core';
+import { ContactFields, fold, type Matcher, SAME_PLACE, sortBy, type Workspace } from '@shootday/core';
 import type { Column, SheetRow } from '../sheets/column';
 import { SAME_PERSON_ROW, UNNAMED } from './crew-sheet';
 import { gridColumns, type PlanSheet, removeSteps, rowOf, saveSteps } from './plan-sheet';
-import { SAME_SCENE } from './schedule-sheet';
 
 /** A sheet whose columns are all fields of its records. */
 function plainSheet(
@@ -32,7 +31,7 @@ function plainSheet(
 
 export function contactSheet(workspace: Workspace): PlanSheet {
   const contacts = sortBy(workspace.contacts.all(), ({ personName }) => fold(personName));
-  const columns = gridColumns('crew').filter(({ field }) => field in PersonFields.shape);
+  const columns = gridColumns('crew').filter(({ field }) => field in ContactFields.shape);
   return {
     ...plainSheet(workspace, 'contact', contacts, columns, UNNAMED),
     kind: 'crew',
@@ -46,17 +45,5 @@ export function placeSheet(workspace: Workspace): PlanSheet {
     ...plainSheet(workspace, 'place', places, gridColumns('locations'), { name: 'New location' }),
     kind: 'locations',
     matchers: SAME_PLACE as unknown as Matcher<SheetRow>[],
-  };
-}
-
-export function pileSheet(workspace: Workspace, projectId: string | undefined): PlanSheet {
-  const fresh = { projectId: workspace.projects.get(projectId)?.id };
-  const columns = gridColumns('script').map((column) =>
-    column.field === 'sceneLabel' ? { ...column, title: 'Set' } : column,
-  );
-  return {
-    ...plainSheet(workspace, 'unscheduledScene', unscheduledPile(workspace, projectId), columns, fresh),
-    kind: 'script',
-    matchers: SAME_SCENE,
   };
 }

@@ -1,3 +1,4 @@
+import { PERSON_KIND_LABELS } from '@shootday/core';
 import { type CellType, Doubt, offerOf } from './cell-type';
 import { squash } from './text-cells';
 
@@ -49,6 +50,13 @@ export function typeFromTitle(title: unknown, mayBeWrap = false): string {
   const type = blockType.reader({ heading: '', currency: '', texts: [] })(LEADING_TYPE.exec(written)?.[0] ?? written);
   return type instanceof Doubt || (type === 'wrap' && !mayBeWrap) ? 'scene' : String(type);
 }
+
+export const personKind = choice([
+  ['crew', PERSON_KIND_LABELS.crew, /^crew$/],
+  ['cast', PERSON_KIND_LABELS.cast, /^(cast|talent|actor)$/],
+  ['background', PERSON_KIND_LABELS.background, /^(background|bg|extras?)$/],
+  ['client', PERSON_KIND_LABELS.client, /^(client|agency)$/],
+]);
 
 export const setting = choice([
   ['INT', 'INT', /^(i|int|interior|interieur|inside|indoors?|innen)$/],

@@ -1,0 +1,118 @@
+import { NativeSelect, SimpleGrid, Stack, Text } from '@mantine/core';
+import { useIsOneOf } from '@shootday/client/react';
+import { type ArgsOf, count, currencyOf, membersWith, OWNERS, presetsOf, STAFF } from '@shootday/core';
+import type { ReactNode } from 'react';
+import { DialogButton } from '../kit/dialog-button';
+import { SavedInput } from '../kit/saved-input';
+import { Section } from '../kit/section';
+import { CurrencySelect, TimeZoneSelect } from '../kit/selects';
+import { InviteForm } from '../members/invite-form';
+import { useLoadedWorkspace } from '../members/workspace-context';
+import { attempt, useDispatch } from '../sync/use-act';
+import { useOpenProject } from './project-context';
+
+const NAMES = {
+  client: 'Client',
+  agency: 'Agency',
+  number: 'Project number',
+  purchaseOrder: 'Purchase order',
+} as const;
+const NOTES = { generalNote: 'General note', safetyNote: 'Safety note', radioNote: 'Radio channels' } as const;
+
+export function DetailsView(): ReactNode {
+  const workspace = useLoadedWorkspace();
+  const project = useOpenProject();
+  const dispatch = useDispatch();
+  const owner = useIsOneOf(OWNERS);
+  const { details, scenes, strips } = project;
+  const { id } = details;
+  const save = (set: ArgsOf<'project.editDetails'>['set']): Promise<unknown> =>
+    dispatch('project.editDetails', { id, set });
+  const inputs = (labels: typeof NAMES | typeof NOTES): ReactNode =>
+    Object.entries(labels).map(([field, label]) => (
+      <SavedInput
+        key={field}
+        label={label}
+        recordId={id}
+        multiline={labels === NOTES}
+        value={details[field as keyof typeof NAMES]}
+        onSave={(text) => save({ [field]: text.trim() || null })}
+      />
+    ));
+  const dayless = scenes
+    .all()
+    .filter((scene) => strips.where('sceneId', scene.id).every(({ progress }) => progress === 'moved'));
+  return (
+    <Stack maw={760} gap="xl">
+      <Stack>
+        <SavedInput
+          label="Name"
+          recordId={id}
+          value={workspace.projects.get(id)?.name}
+          onSave={(name) => dispatch('project.edit', { id, set: { name } })}
+        />
+        <SimpleGrid cols={{ base: 1, xs: 2 }}>{inputs(NAMES)}</SimpleGrid>
+        <SavedInput
+          label="Drop cast after"
+          description="Over a gap of this many days or more, an actor is dropped and not paid. Leave it blank to hold them throughout."
+          recordId={id}
+          value={details.dropDays?.toString()}
+          onSave={(text) => save({ dropDays: text.trim() ? Number(text) : null })}
+        />
+      </Stack>
+      <Section title="A new day starts with" about="What is blank here comes from the project’s last day.">
+        <SimpleGrid cols={{ base: 1, xs: 3 }}>
+          <CurrencySelect
+            value={currencyOf(workspace, project)}
+            onChange={(currency) => attempt(() => save({ currency }))}
+          />
+          <TimeZoneSelect
+            value={details.timeZone ?? null}
+            clearable
+            onChange={(timeZone) => attempt(() => save({ timeZone }))}
+          />
+          <NativeSelect
+            label="Limits"
+            data={[
+              { value: '', label: '' },
+              ...presetsOf(workspace).map((preset) => ({ value: preset.id, label: preset.name })),
+            ]}
+            value={details.presetId ?? ''}
+            onChange={({ target }) => attempt(() => save({ presetId: target.value || null }))}
+          />
+        </SimpleGrid>
+        {inputs(NOTES)}
+      </Section>
+      <Section
+        title="Who has this project"
+        about={membersWith(workspace, STAFF, { projectId: id })
+          .map(({ name }) => name)
+          .join(', ')}
+      >
+        {owner && (
+          <>
+            <InviteForm projectIds={[id]} />
+            <Text size="sm" c="dimmed">
+              Someone whom you invite here gets this project alone.
+            </Text>
+          </>
+        )}
+      </Section>
+      <DialogButton
+        label="Remove the project and keep its days"
+        title="Remove the project?"
+        confirm="Remove the project"
+        variant="light"
+        color="red"
+        size="sm"
+        mr="auto"
+        onConfirm={() => dispatch('project.remove', { id })}
+      >
+        <Text size="sm">
+          Each day stays, as a shoot of its own. Rates, details and {count(dayless.length, 'scene')} with no day go with
+          the project.
+        </Text>
+      </DialogButton>
+    </Stack>
+  );
+}

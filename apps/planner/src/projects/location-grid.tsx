@@ -1,0 +1,17 @@
+import { placeSheet, projectLocationSheet } from '@shootday/formats';
+import type { ReactNode } from 'react';
+import { AddressBookButton } from '../planning/address-book-button';
+import { SheetGrid } from '../planning/sheet-grid';
+import { useProjectSheet } from './project-context';
+
+export function LocationGrid(): ReactNode {
+  const live = useProjectSheet(projectLocationSheet);
+  return (
+    <SheetGrid
+      title="Locations"
+      noun={['location']}
+      live={live}
+      tools={() => <AddressBookButton live={live} book={placeSheet} />}
+    />
+  );
+}

@@ -1,0 +1,125 @@
+import { Anchor, SimpleGrid, Stack, Table, Text } from '@mantine/core';
+import { useNow } from '@shootday/client/react';
+import {
+  countScenes,
+  groupBy,
+  line,
+  projectDayName,
+  type Scene,
+  type SceneState,
+  sceneCountText,
+  sceneDetails,
+  sceneName,
+  sceneState,
+  stripboard,
+  unsignedPeople,
+} from '@shootday/core';
+import { type ReactNode, useMemo } from 'react';
+import { Link } from 'wouter';
+import { Figures } from '../kit/figures';
+import { Section } from '../kit/section';
+import { DayMenu } from '../planning/day-menu';
+import { useAct } from '../sync/use-act';
+import { DayOutOfDays } from './day-out-of-days';
+import { useOpenProject } from './project-context';
+
+const MAX_OWED_LISTED = 20;
+
+function OwedScenes({ scenes }: { scenes: readonly Scene[] }): ReactNode {
+  const project = useOpenProject();
+  const act = useAct();
+  const about =
+    scenes.length > MAX_OWED_LISTED
+      ? `The first ${MAX_OWED_LISTED}. The rest are under Scenes.`
+      : 'Their days went by without them.';
+  return (
+    <Section title="Owed" about={scenes.length === 0 ? 'No scene is owed.' : about}>
+      <Table verticalSpacing={4}>
+        <Table.Tbody>
+          {scenes.slice(0, MAX_OWED_LISTED).map((scene) => (
+            <Table.Tr key={scene.id}>
+              <Table.Td pl={0}>
+                <Text fw={600} size="sm">
+                  {sceneName(scene)}
+                </Text>
+                <Text size="sm" c="dimmed">
+                  {sceneDetails(project, scene)}
+                </Text>
+              </Table.Td>
+              <Table.Td align="right" pr={0}>
+                <DayMenu
+                  label="Schedule on"
+                  projectId={project.details.id}
+                  disabled={false}
+                  onChoose={(toShootId) => act('scene.move', { id: scene.id, toShootId })}
+                />
+              </Table.Td>
+            </Table.Tr>
+          ))}
+        </Table.Tbody>
+      </Table>
+    </Section>
+  );
+}
+
+export function Overview(): ReactNode {
+  const project = useOpenProject();
+  const now = useNow();
+  const { days, owed } = useMemo(() => stripboard(project, now), [project, now]);
+  const byState = useMemo(
+    () => groupBy(project.scenes.all(), (scene) => sceneState(project, scene, now)),
+    [project, now],
+  );
+  const unsigned = unsignedPeople(project);
+  function figure(...states: SceneState[]): string {
+    return sceneCountText(countScenes(states.flatMap((state) => byState.get(state) ?? [])));
+  }
+  return (
+    <Stack gap="xl" maw={1200}>
+      <Figures
+        of={[
+          ['Shot', figure('shot')],
+          ['Owed', figure('owed'), owed.length > 0 ? 'amber' : undefined],
+          ['Scheduled', figure('scheduled', 'part_shot')],
+          ['Unscheduled', figure('unscheduled')],
+        ]}
+      />
+      <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="xl">
+        <OwedScenes scenes={owed} />
+        <Section
+          title="Not signed"
+          about={
+            unsigned.length === 0
+              ? 'Nobody who is booked lacks a release.'
+              : 'They have no release for the whole project.'
+          }
+        >
+          <Text size="sm">{unsigned.map(({ name, role }) => (role ? `${name} (${role})` : name)).join(', ')}</Text>
+        </Section>
+      </SimpleGrid>
+      <DayOutOfDays />
+      <Section
+        title="Scenes by day"
+        about={days.length === 0 ? 'Add days, then schedule scenes on them under Scenes.' : undefined}
+      >
+        <Table className="stacked" tabularNums>
+          <Table.Tbody>
+            {days.map(({ day, scenes }) => (
+              <Table.Tr key={day.id}>
+                <Table.Td data-line="first" style={{ whiteSpace: 'nowrap' }}>
+                  <Anchor component={Link} href={`/shoots/${day.id}/schedule`} inherit fw={600}>
+                    {projectDayName(day)}
+                  </Anchor>
+                </Table.Td>
+                <Table.Td>{line(day.off && 'Called off', ...scenes.map(sceneName)) || 'No scenes yet'}</Table.Td>
+                <Table.Td c="dimmed" align="right" style={{ whiteSpace: 'nowrap' }}>
+                  {sceneCountText(countScenes(scenes))}
+                </Table.Td>
+              </Table.Tr>
+            ))}
+          </Table.Tbody>
+        </Table>
+      </Section>
+    </Stack>
+  );
+}

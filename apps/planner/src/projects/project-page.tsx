@@ -1,0 +1,62 @@
+import { Group, Text } from '@mantine/core';
+import { useClient, useProject, useShoots } from '@shootday/client/react';
+import { line, projectScope, projectSpan, shootsOfProject } from '@shootday/core';
+import { type ReactNode, useEffect } from 'react';
+import { PageTitle } from '../kit/page';
+import { TabbedPage, type View } from '../kit/tabbed-page';
+import { Calendar } from '../planning/calendar';
+import { MissingScope } from '../sync/missing-scope';
+import { ScopeContext } from '../sync/use-act';
+import { AddDaysButton } from './add-days-button';
+import { BookingGrid } from './booking-grid';
+import { DetailsView } from './details-view';
+import { LocationGrid } from './location-grid';
+import { Overview } from './overview';
+import { CastGrid, CrewGrid } from './people-grids';
+import { ProjectContext, useProjectShoots } from './project-context';
+import { ProjectDays } from './project-days';
+import { SceneGrid } from './scene-grid';
+
+function ProjectCalendar(): ReactNode {
+  return <Calendar shoots={useProjectShoots()} />;
+}
+
+const VIEWS: View[] = [
+  { path: 'overview', title: 'Overview', component: Overview },
+  { path: 'scenes', title: 'Scenes', component: () => <SceneGrid /> },
+  { path: 'cast', title: 'Cast', component: CastGrid },
+  { path: 'crew', title: 'Crew', component: CrewGrid },
+  { path: 'bookings', title: 'Bookings', component: BookingGrid },
+  { path: 'locations', title: 'Locations', component: LocationGrid },
+  { path: 'days', title: 'Days', component: ProjectDays },
+  { path: 'calendar', title: 'Calendar', component: ProjectCalendar },
+  { path: 'details', title: 'Details', component: DetailsView },
+];
+
+export function ProjectPage({ id, name, view }: { id: string; name: string; view?: string }): ReactNode {
+  const client = useClient();
+  const scope = projectScope(id);
+  useEffect(() => client.watch(scope), [client, scope]);
+  const project = useProject(id);
+  const shoots = shootsOfProject(useShoots(), id);
+  if (!project) return <MissingScope scope={scope} />;
+  return (
+    <ScopeContext value={scope}>
+      <ProjectContext value={project}>
+        <TabbedPage base={`/projects/${id}`} views={VIEWS} view={view}>
+          <Group justify="space-between" wrap="nowrap" px="lg" pt={{ base: 'xs', sm: 'md' }} pb="xs">
+            <div>
+              <PageTitle lineClamp={2} fz={{ base: 'h2', sm: 'h1' }}>
+                {name}
+              </PageTitle>
+              <Text size="sm" c="dimmed">
+                {line(project.details.client, projectSpan(shoots))}
+              </Text>
+            </div>
+            <AddDaysButton />
+          </Group>
+        </TabbedPage>
+      </ProjectContext>
+    </ScopeContext>
+  );
+}

@@ -1,0 +1,3 @@
+export * from './as-booked';
+export * from './identifiers';
+export * from './person';

@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import { BookingFields } from '../check-in/booking';
+import { defineCollection } from '../records/collection';
+import { CalendarDate, Flag, Id, Name, oneOf, recordFields, wholeNumber } from '../records/fields';
+
+export const PERSON_KIND_LABELS = { crew: 'Crew', cast: 'Cast', background: 'Background', client: 'Client' };
+
+export const Dates = z.array(CalendarDate).max(1000, 'must be at most 1000');
+export const DayRate = wholeNumber(0, 1e11);
+
+/** What is the same on every day that a person works. */
+export const OWN_DETAILS = [
+  'email',
+  'phone',
+  'isMinor',
+  'age',
+  'guardianName',
+  'guardianEmail',
+  'guardianPhone',
+] as const;
+
+/** What a day starts from, and may change for itself. */
+export const USUAL_POSITION = ['role', 'department', 'keyContact'] as const;
+
+export const PersonFields = BookingFields.pick({
+  role: true,
+  department: true,
+  keyContact: true,
+  email: true,
+  phone: true,
+  isMinor: true,
+  age: true,
+  guardianName: true,
+  guardianEmail: true,
+  guardianPhone: true,
+}).extend({
+  name: Name,
+  kind: oneOf(['crew', 'cast', 'background', 'client']),
+  birthDate: CalendarDate.optional().describe('A minor’s. It gives their age on each day.'),
+  unavailable: Dates.optional().describe('The dates that they cannot work.'),
+  dayRate: DayRate.optional(),
+  everyDay: Flag.optional().describe('Each day that is added to the project starts with them.'),
+});
+
+/** On a record that was made by typing into a day. It goes with its last day, unless the project has taken it up. */
+export const FromDay = z.literal(true).optional();
+
+export const Person = PersonFields.extend({
+  ...recordFields,
+  order: z.int(),
+  fromDay: FromDay,
+  /** The days that they are booked on. */
+  shootIds: z.array(Id).optional(),
+  /** The days that hold a release of theirs for the whole project. */
+  releasedOn: z.array(Id).optional(),
+});
+export type Person = z.infer<typeof Person>;
+
+export const people = defineCollection({
+  scope: 'project',
+  noun: 'person',
+  schema: Person,
+  producersOnly: ['dayRate'],
+});

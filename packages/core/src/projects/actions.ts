@@ -1,0 +1,6 @@
+export * from './add-days';
+export * from './location-actions';
+export * from './move-actions';
+export * from './person-actions';
+export * from './project-actions';
+export * from './scene-actions';

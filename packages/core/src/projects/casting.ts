@@ -1,0 +1,121 @@
+import { type Booking, isBackground } from '../check-in/booking';
+import { deriveId } from '../records/ids';
+import { idsOf, including, sortBy, without } from '../records/lists';
+import type { Project } from '../records/scopes';
+import type { MutableProject } from '../records/working-copy';
+import type { Character } from '../scenes/character';
+import type { Scene } from '../scenes/scene';
+import { sceneLine } from '../scenes/scene-line';
+import { fold } from '../text';
+import type { DayInProject } from './in-project';
+
+const foldedName = ({ name }: Character): string => fold(name);
+
+export function charactersNamed(project: Project, name: string | undefined): Character[] {
+  return name ? sortBy(project.characters.whereKey(foldedName, fold(name)), ({ number }) => number) : [];
+}
+
+export function partsOf(project: Project, personId: string | undefined): Character[] {
+  return personId ? sortBy(project.characters.where('personId', personId), ({ number }) => number) : [];
+}
+
+export function charactersIn(project: Project, { characterIds = [] }: Scene): Character[] {
+  return sortBy(
+    characterIds.flatMap((id) => project.characters.get(id) ?? []),
+    ({ number }) => number,
+  );
+}
+
+/** Its cast, and the others whom it needs. */
+export function peopleIn(project: Project, scene: Scene): string[] {
+  const cast = charactersIn(project, scene).flatMap(({ personId }) => personId ?? []);
+  return [...new Set([...cast, ...(scene.extraIds ?? [])])].filter((id) => project.people.get(id));
+}
+
+export function scenesWith(project: Project, characterId: string): Scene[] {
+  return project.scenes.all().filter(({ characterIds }) => characterIds?.includes(characterId));
+}
+
+export function nextCastNumber(project: Project): number {
+  return project.characters.all().reduce((last, { number }) => Math.max(last, number), 0) + 1;
+}
+
+/** `key` makes its id the same on every device. */
+function addCharacterFromDay(
+  project: MutableProject,
+  key: string,
+  name: string | undefined,
+  personId?: string,
+): Character {
+  const number = nextCastNumber(project);
+  // Nobody's own name stands in for a part, since a part's name is printed for a minor too.
+  return project.characters.put({
+    id: deriveId(project.details.id, key, number),
+    name: name ?? `Cast ${number}`,
+    number,
+    personId,
+    fromDay: true,
+  });
+}
+
+/** Characters as people type them, by name or number. One that is not known is made. */
+export function characterIdsOf(
+  project: MutableProject,
+  cast: readonly string[] = [],
+  scene?: Scene,
+): string[] | undefined {
+  const inScene = scene ? charactersIn(project, scene) : [];
+  const ids = cast.flatMap((name) => {
+    const named = charactersNamed(project, name);
+    const kept = named.filter((character) => inScene.includes(character));
+    const [numbered] = /^\d+$/.test(name) ? project.characters.where('number', Number(name)) : [];
+    return kept.length > 0 ? idsOf(kept) : (named[0] ?? numbered ?? addCharacterFromDay(project, fold(name), name)).id;
+  });
+  return ids.length > 0 ? [...new Set(ids)] : undefined;
+}
+
+/** Removes a character. Its successor, if it has one, takes over its scenes. */
+export function retire(project: MutableProject, part: Character, successor?: Character): void {
+  for (const { id, characterIds } of scenesWith(project, part.id)) {
+    const others = without(characterIds, part.id);
+    project.scenes.update(id, { characterIds: successor ? including(others, successor.id) : others });
+  }
+  project.characters.remove(part.id);
+}
+
+/** Hands a person's parts and scenes to another, or to nobody. */
+export function handOver(project: MutableProject, fromId: string, toId?: string): void {
+  for (const { id } of partsOf(project, fromId)) project.characters.update(id, { personId: toId });
+  for (const { id, extraIds } of project.scenes.all().filter((scene) => scene.extraIds?.includes(fromId))) {
+    const others = without(extraIds, fromId);
+    project.scenes.update(id, { extraIds: toId ? including(others, toId) : others });
+  }
+}
+
+/** Talent who are typed into a day play the character that their role names. */
+export function castBooking({ day, project }: DayInProject, booking: Booking, before: Booking | undefined): void {
+  const { personId, role, personName } = booking;
+  const [part] = partsOf(project, personId);
+  const isOnlyHere = (id: string | undefined): boolean =>
+    (project.people.get(id)?.shootIds ?? []).every((shootId) => shootId === day.shoot.id);
+  const madeHere = part?.fromDay && isOnlyHere(personId) ? part : undefined;
+  if (!booking.isTalent || isBackground(booking)) {
+    if (madeHere && scenesWith(project, madeHere.id).length === 0) retire(project, madeHere);
+    return;
+  }
+  if (!personId || (part && (!madeHere || !before || before.role === role))) return;
+
+  const isFree = (character: Character): boolean =>
+    isOnlyHere(character.personId) &&
+    (!character.personId || (!!character.fromDay && day.bookings.where('personId', character.personId).length === 0));
+  const free = [...charactersNamed(project, role), ...charactersNamed(project, personName)].find(isFree);
+  if (free) project.characters.update(free.id, { personId });
+  if (free && part) retire(project, part, free);
+  else if (part) project.characters.update(part.id, { name: role ?? part.name });
+  else if (!free) addCharacterFromDay(project, personId, role, personId);
+}
+
+/** "INT Day · 1 3/8 pages · Cast 1, 3". */
+export function sceneDetails(project: Project, scene: Scene): string {
+  return sceneLine({ ...scene, castNumbers: charactersIn(project, scene).map(({ number }) => number) });
+}

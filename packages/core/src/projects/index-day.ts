@@ -1,0 +1,169 @@
+import type { ChangeIn } from '../actions/define-trigger';
+import type { Editor } from '../records/editor';
+import { deriveId } from '../records/ids';
+import { including, pick, without } from '../records/lists';
+import type { MutableProject } from '../records/working-copy';
+import { isSignedBy } from '../releases/signer';
+import { coversProject } from '../releases/terms-in-force';
+import { hasWorkLeft, progressOf } from '../scenes/scene-state';
+import { fold } from '../text';
+import { partsOf, scenesWith } from './casting';
+import { type DayInProject, defineDayInProjectTrigger, unlessRemoved } from './in-project';
+import { dropUnneeded } from './show-on-day';
+
+// The project keeps what it must know of each day, so that nobody has to open sixty days to see where it stands.
+
+interface OnDays {
+  id: string;
+  fromDay?: true;
+  shootIds?: string[];
+  releasedOn?: string[];
+}
+
+const withDay = (ids: string[] | undefined, shootId: string, isOn: boolean): string[] | undefined =>
+  isOn === (ids?.includes(shootId) ?? false) ? ids : (isOn ? including : without)(ids, shootId);
+
+/** Returns whether the record went, which one that was only typed into a day does with its last day. */
+function noteDay(
+  editor: Editor<OnDays>,
+  id: string | undefined,
+  shootId: string,
+  isOn: boolean,
+  isReleased: boolean,
+): boolean {
+  const record = editor.get(id);
+  if (!record) return false;
+  const [shootIds, releasedOn] = [
+    withDay(record.shootIds, shootId, isOn),
+    withDay(record.releasedOn, shootId, isReleased),
+  ];
+  if (shootIds !== record.shootIds || releasedOn !== record.releasedOn)
+    editor.update(record.id, { shootIds, releasedOn });
+  const goes = record.fromDay === true && !shootIds;
+  if (goes) editor.remove(record.id);
+  return goes;
+}
+
+function notePerson(
+  project: MutableProject,
+  personId: string | undefined,
+  shootId: string,
+  isOn: boolean,
+  isReleased: boolean,
+): void {
+  if (!noteDay(project.people as unknown as Editor<OnDays>, personId, shootId, isOn, isReleased)) return;
+  for (const part of partsOf(project, personId)) {
+    if (part.fromDay && scenesWith(project, part.id).length === 0) project.characters.remove(part.id);
+    else project.characters.update(part.id, { personId: undefined });
+  }
+}
+
+function indexPerson({ day, project }: DayInProject, personId: string | undefined): void {
+  if (!personId) return;
+  const [booking] = day.bookings.where('personId', personId);
+  const signed =
+    booking &&
+    day.releases
+      .where('bookingId', booking.id)
+      .some((release) => isSignedBy(release, booking) && coversProject(release));
+  notePerson(project, personId, day.shoot.id, booking !== undefined, signed === true);
+}
+
+/** A location release is for the place with its address, or else for the day's main one. */
+function indexLocation({ day, project }: DayInProject, projectLocationId: string | undefined): void {
+  const [location] = projectLocationId ? day.locations.where('projectLocationId', projectLocationId) : [];
+  const signed = day.releases.where('kind', 'location').some((release) => {
+    const named = day.locations.all().find(({ address }) => address && fold(address) === fold(release.address ?? ''));
+    return (
+      release.status === 'signed' && coversProject(release) && (named?.id ?? day.shoot.mainLocationId) === location?.id
+    );
+  });
+  noteDay(
+    project.projectLocations as unknown as Editor<OnDays>,
+    projectLocationId,
+    day.shoot.id,
+    location !== undefined,
+    signed,
+  );
+}
+
+function dropStrip(project: MutableProject, id: string, wasMoved: boolean): void {
+  const scene = project.scenes.get(project.strips.require(id).sceneId);
+  project.strips.remove(id);
+  if (!scene?.fromDay) return;
+  if (wasMoved) project.scenes.update(scene.id, { fromDay: undefined });
+  else if (
+    project.strips.where('sceneId', scene.id).length + project.sceneShots.where('sceneId', scene.id).length ===
+    0
+  )
+    project.scenes.remove(scene.id);
+}
+
+function indexBlock({ day, project }: DayInProject, blockId: string): void {
+  const shootId = day.shoot.id;
+  const block = day.blocks.getEvenRemoved(blockId);
+  const sceneId = unlessRemoved(block)?.sceneId;
+  const strip = project.strips.where('blockId', blockId).find((each) => each.shootId === shootId);
+  if (strip && strip.sceneId !== sceneId) dropStrip(project, strip.id, block?.movedTo !== undefined);
+  if (!block || !sceneId) return;
+  const id = strip?.id ?? deriveId(shootId, blockId, 'strip');
+  project.strips.put({ id, sceneId, shootId, blockId, order: block.order, progress: progressOf(day, block) });
+}
+
+/** Scenes that it had not finished stay with the project, unless it was the only day. */
+export function forgetDay(project: MutableProject, shootId: string, movesAway: boolean): void {
+  if (project.projectDays.get(shootId)) project.projectDays.remove(shootId);
+  for (const strip of project.strips.where('shootId', shootId))
+    dropStrip(project, strip.id, !movesAway && project.projectDays.size > 0 && hasWorkLeft(strip));
+  const wasOn = ({ shootIds }: OnDays): boolean | undefined => shootIds?.includes(shootId);
+  for (const { id } of project.people.all().filter(wasOn)) notePerson(project, id, shootId, false, false);
+  for (const { id } of project.projectLocations.all().filter(wasOn))
+    noteDay(project.projectLocations as unknown as Editor<OnDays>, id, shootId, false, false);
+}
+
+export const tidyAfterScenes = defineDayInProjectTrigger(['blocks'], ({ day, context }, changes) => {
+  for (const { before, after } of changes) {
+    if (!before || before.removed || !after.removed) continue;
+    for (const booking of day.bookings.all().filter(({ blockIds }) => blockIds?.includes(before.id)))
+      day.bookings.update(booking.id, { blockIds: without(booking.blockIds, before.id) });
+    dropUnneeded(day, before, context.undoing);
+  }
+});
+
+const INDEXED = ['shoots', 'blocks', 'shots', 'bookings', 'locations', 'releases'] as const;
+
+function index(within: DayInProject, { collection, before, after }: ChangeIn<(typeof INDEXED)[number]>): void {
+  const { day, project } = within;
+  const cameOrWent = before?.removed !== after.removed || !before;
+  if (collection === 'shoots')
+    project.projectDays.put({
+      ...pick(after, ['id', 'date', 'status', 'wrapTime', 'dayNumber']),
+      off: after.calledOff && true,
+    });
+  if (collection === 'shoots' && (before?.status === 'locked') !== (after.status === 'locked'))
+    for (const { id } of day.blocks.all()) indexBlock(within, id);
+  if (collection === 'blocks') indexBlock(within, after.id);
+  if (
+    collection === 'shots' &&
+    (cameOrWent ||
+      before.status !== after.status ||
+      before.blockId !== after.blockId ||
+      before.movedTo !== after.movedTo)
+  )
+    for (const blockId of new Set([before?.blockId ?? after.blockId, after.blockId])) indexBlock(within, blockId);
+  if (
+    collection === 'bookings' &&
+    (cameOrWent || before.personId !== after.personId || before.personName !== after.personName)
+  )
+    for (const personId of new Set([after.personId, before?.personId])) indexPerson(within, personId);
+  if (collection === 'locations') indexLocation(within, after.projectLocationId);
+  if (collection !== 'releases') return;
+  for (const bookingId of new Set([before?.bookingId, after.bookingId]))
+    indexPerson(within, day.bookings.get(bookingId)?.personId);
+  if (after.kind === 'location')
+    for (const { projectLocationId } of day.locations.all()) indexLocation(within, projectLocationId);
+}
+
+export const indexDay = defineDayInProjectTrigger(INDEXED, (within, changes) => {
+  for (const change of changes) index(within, change);
+});

@@ -1,0 +1,9 @@
+import type { ActionContext } from '../actions/context';
+import { including } from '../records/lists';
+
+/** Gives a new project its scope. Someone who has only chosen projects has the ones that they make too. */
+export function openProject(id: string, { project, workspace: { members }, actor }: ActionContext): void {
+  if (!project(id)) project(id, { evenEmpty: true })?.projectDetails.put({ id });
+  const chosen = members.get(actor.id)?.projectIds;
+  if (chosen) members.update(actor.id, { projectIds: including(chosen, id) });
+}

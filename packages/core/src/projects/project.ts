@@ -1,0 +1,96 @@
+import { z } from 'zod';
+import { defineCollection } from '../records/collection';
+import { Currency, Id, Instant, Name, Note, recordFields, TimeZone, wholeNumber } from '../records/fields';
+import { sortBy } from '../records/lists';
+import type { Workspace } from '../records/scopes';
+import type { Rows } from '../records/table';
+import { Shoot } from '../shoots/shoot';
+import { count, line } from '../text';
+import { formatDate } from '../time';
+
+export const ProjectFields = z.object({ name: Name });
+
+/** The workspace's list of projects holds only their names. The rest is in each project's own scope. */
+export const projects = defineCollection({
+  scope: 'workspace',
+  noun: 'project',
+  schema: ProjectFields.extend(recordFields),
+});
+
+export const DetailFields = z.object({
+  client: Name.optional(),
+  agency: Name.optional(),
+  number: Name.optional(),
+  purchaseOrder: Name.optional(),
+  currency: Currency.optional(),
+  timeZone: TimeZone.optional(),
+  presetId: Id.optional().describe('The limits that a new day starts with. Without it, they are the last day’s.'),
+  dropDays: wholeNumber(1, 365)
+    .optional()
+    .describe('Cast are dropped, and not paid, over a gap of this many days or more.'),
+  generalNote: Note.optional(),
+  safetyNote: Note.optional(),
+  radioNote: Note.optional(),
+});
+
+/** Under the project's id. A new day starts from these. */
+export const ProjectDetails = DetailFields.extend({
+  ...recordFields,
+  /** The `order` of the last person or scene that was added. */
+  lastOrder: z.int().optional(),
+  lastErasureAt: Instant.optional(),
+});
+export type ProjectDetails = z.infer<typeof ProjectDetails>;
+
+export const projectDetails = defineCollection({
+  scope: 'project',
+  noun: 'project',
+  schema: ProjectDetails,
+  root: 'details',
+  onlyGrows: ['lastOrder'],
+});
+
+export function currencyOf({ settings }: Workspace, { details }: { details: ProjectDetails }): string {
+  return details.currency ?? settings.currency;
+}
+
+/** A shoot as its project knows it, under the shoot's id. */
+export const ProjectDay = Shoot.pick({ date: true, status: true, wrapTime: true, dayNumber: true }).extend({
+  ...recordFields,
+  /** It is called off. */
+  off: z.literal(true).optional(),
+});
+export type ProjectDay = z.infer<typeof ProjectDay>;
+
+export const projectDays = defineCollection({ scope: 'project', noun: 'day', schema: ProjectDay });
+
+export function orderedDays(project: { projectDays: Rows<ProjectDay> }): ProjectDay[] {
+  return sortBy(
+    project.projectDays.all(),
+    ({ date }) => date,
+    ({ wrapTime }) => wrapTime,
+    ({ id }) => id,
+  );
+}
+
+/** "Day 2 · Tue 13 Oct". */
+export function projectDayName({ dayNumber, date }: Pick<ProjectDay, 'dayNumber' | 'date'>): string {
+  return line(dayNumber !== undefined && `Day ${dayNumber}`, formatDate(date, 'short'));
+}
+
+/** In date order, archived days included, since they are part of its totals. */
+export function shootsOfProject(shoots: readonly Shoot[], projectId: string): Shoot[] {
+  return sortBy(
+    shoots.filter((shoot) => shoot.projectId === projectId && !shoot.discarded),
+    ({ date }) => date,
+    ({ dayNumber = 0 }) => dayNumber,
+  );
+}
+
+/** "2 days · Wed 14 Oct 2026 to Thu 15 Oct 2026", for shoots in date order. */
+export function projectSpan(shoots: readonly Shoot[]): string {
+  const ends = new Set(
+    [shoots[0], shoots[shoots.length - 1]].flatMap((shoot) => (shoot ? formatDate(shoot.date) : [])),
+  );
+  return line(count(shoots.length, 'day'), [...ends].join(' to '));
+}

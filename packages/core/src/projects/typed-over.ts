@@ -1,0 +1,26 @@
+import type { Values } from '../actions/field-changes';
+import { CORRECTION_OR_REPLACEMENT, type TypedOverQuestion } from '../bookings/typed-over';
+import type { Project } from '../records/scopes';
+import { isolate, isSameName } from '../text';
+
+/** What a screen asks before it saves a new name over someone who is booked. */
+export function typedOverPerson(project: Project, id: string, { name }: Values): TypedOverQuestion | undefined {
+  const person = project.people.get(id);
+  if (!person?.shootIds || typeof name !== 'string' || isSameName(person.name, name)) return undefined;
+  const [former, typed] = [person.name, name].map(isolate);
+  return {
+    title: CORRECTION_OR_REPLACEMENT,
+    answers: [
+      {
+        type: 'person.correct',
+        label: 'Correct the name',
+        detail: `${former} and ${typed} are the same person. Every day that is not locked follows.`,
+      },
+      {
+        type: 'person.replace',
+        label: `Replace ${former}`,
+        detail: `${typed} takes over the role and the days still to come, and nothing else. ${former} keeps the days already worked.`,
+      },
+    ],
+  };
+}

@@ -1,0 +1,165 @@
+import {
+  asPerson,
+  ContactFields,
+  charactersNamed,
+  defined,
+  fold,
+  groupBy,
+  type Person,
+  PersonFields,
+  partsOf,
+  personKey,
+  pick,
+  type Step,
+  sortBy,
+} from '@shootday/core';
+import { SAME_PERSON_ROW, UNNAMED } from '../planning/crew-sheet';
+import {
+  gridColumns,
+  type PlanRow,
+  type PlanSheet,
+  type RowEdit,
+  removeSteps,
+  rowOf,
+  saveSteps,
+} from '../planning/plan-sheet';
+import { personKind } from '../sheets/choice-cells';
+import type { Column, SheetRow } from '../sheets/column';
+import { birthDateBefore } from '../sheets/date-cells';
+import { flag } from '../sheets/flag-cells';
+import { type ProjectSource, rateColumns, sheetBasics, unavailableColumn } from './project-columns';
+
+const crewColumns = (...fields: string[]): Column[] =>
+  gridColumns('crew').filter(({ field }) => fields.includes(field));
+const retitled = (field: string, title: string): Column[] => crewColumns(field).map((column) => ({ ...column, title }));
+
+function ownColumns(source: ProjectSource): Column[] {
+  return [
+    ...crewColumns('email', 'phone'),
+    ...rateColumns(source, 'dayRate', 'Day rate'),
+    unavailableColumn(source, 'Cannot work'),
+    ...crewColumns('isMinor', 'age'),
+    { field: 'birthDate', title: 'Date of birth', type: birthDateBefore(source.today), aliases: '' },
+    ...crewColumns('guardianName', 'guardianEmail', 'guardianPhone'),
+  ];
+}
+
+const personRow = (person: Person, columns: Column[]): PlanRow => rowOf(person, columns, { personName: person.name });
+
+/** Adds or edits the person of a row. A new name that only one contact has brings their details. */
+function personWriter({ workspace, project }: ProjectSource): (id: string, values: RowEdit['values']) => Step[] {
+  const contacts = groupBy(workspace.contacts.all(), personKey);
+  return (id, values) => {
+    const fields = { ...pick(values, PersonFields.keyof().options), name: values.personName };
+    if (project.people.get(id)) return saveSteps('person', id, { ...fields, kind: values.kind ?? undefined });
+    const [contact, namesake] = (!values.email && !values.phone && contacts.get(personKey(values))) || [];
+    const known = contact && !namesake ? ContactFields.parse(contact) : UNNAMED;
+    return saveSteps(
+      'person',
+      id,
+      fields,
+      defined(
+        asPerson({
+          isTalent: false,
+          ...known,
+          ...(defined(pick(values, ['isTalent', 'role', 'department'])) as object),
+        }),
+      ),
+    );
+  };
+}
+
+/** Everyone who plays no character. */
+export function projectCrewSheet(source: ProjectSource): PlanSheet {
+  const { workspace, project } = source;
+  const columns = [
+    ...crewColumns('personName', 'role', 'department'),
+    { field: 'kind', title: 'Kind', type: personKind, aliases: '' },
+    { field: 'everyDay', title: 'Every day', type: flag, aliases: 'all days' },
+    ...crewColumns('keyContact'),
+    ...ownColumns(source),
+  ];
+  const people = sortBy(project.people.all(), ({ order }) => order);
+  const rowsOf = (plays: boolean): PlanRow[] =>
+    people.filter(({ id }) => partsOf(project, id).length > 0 === plays).map((person) => personRow(person, columns));
+  return {
+    ...sheetBasics(source),
+    kind: 'crew',
+    columns,
+    rows: rowsOf(false),
+    unlistedRows: rowsOf(true),
+    matchers: SAME_PERSON_ROW,
+    names: { personName: workspace.contacts.all().map(({ personName }) => personName) },
+    write(edits, { newId }) {
+      const write = personWriter(source);
+      return edits.flatMap(({ id, values }) => {
+        const steps = write(id, values);
+        // A file that lists the whole unit has its cast too.
+        const isNewActor = values.role && steps[0]?.args.kind === 'cast';
+        const free = isNewActor && charactersNamed(project, String(values.role)).find(({ personId }) => !personId);
+        if (!isNewActor) return steps;
+        return [
+          ...steps,
+          ...saveSteps('character', free ? free.id : newId(), { personId: id }, !free && { name: values.role }),
+        ];
+      });
+    },
+    remove: removeSteps('person'),
+  };
+}
+
+/** The characters, each with who plays it. */
+export function castSheet(source: ProjectSource): PlanSheet {
+  const { workspace, project } = source;
+  const columns = [...retitled('role', 'Character'), ...retitled('personName', 'Actor'), ...ownColumns(source)];
+  return {
+    ...sheetBasics(source),
+    kind: 'crew',
+    columns,
+    rows: sortBy(project.characters.all(), ({ number }) => number).map(({ id, name, personId }) => {
+      const person = project.people.get(personId);
+      return { ...(person && personRow(person, columns)), id, role: name };
+    }),
+    matchers: [
+      { key: ({ role }) => !!role && fold(String(role)) },
+      ...SAME_PERSON_ROW.map((matcher) => ({ ...matcher, provided: (row: SheetRow) => !row.role })),
+    ],
+    identity: ['role'],
+    names: {
+      personName: [
+        ...new Set([
+          ...project.people.all().map(({ name }) => name),
+          ...workspace.contacts.all().map(({ personName }) => personName),
+        ]),
+      ],
+    },
+    write(edits, { newId }) {
+      const write = personWriter(source);
+      const named = groupBy(project.people.all(), ({ name }) => fold(name));
+      const added = new Map<string, string>();
+      return edits.flatMap(({ id, values: { role, ...values } }) => {
+        const character = project.characters.get(id);
+        const name = fold(String(values.personName ?? ''));
+        const [known, namesake] = named.get(name) ?? [];
+        const isKnown = known && !namesake && (!values.email || !known.email || known.email === values.email);
+        const earlierId = added.get(name);
+        const isFilled = Object.values(values).some((value) => value !== null && value !== false);
+        const personId =
+          values.personName === null
+            ? null
+            : (earlierId ?? (isKnown ? known.id : (character?.personId ?? (isFilled ? newId() : undefined))));
+        if (name && personId) added.set(name, personId);
+        return [
+          ...(personId && !earlierId ? write(personId, { ...values, isTalent: true }) : []),
+          ...saveSteps(
+            'character',
+            id,
+            { name: role, personId: personId === character?.personId ? undefined : personId },
+            !character && { name: 'New character' },
+          ),
+        ];
+      });
+    },
+    remove: removeSteps('character'),
+  };
+}
