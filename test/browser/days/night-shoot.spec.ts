@@ -59,7 +59,7 @@ test('a New York night crosses midnight and the clock change, and a phone comes 
   await shootOneTake(ad);
   await waitUntil('2026-10-31T23:30:00-04:00');
   await tap(ad, 'End scene');
-  await tap(ad, 'Start Lunch');
+  await tap(ad, /^Start Lunch$/);
 
   await waitUntil('2026-11-01T00:30:00-04:00');
   await tap(ad, 'Skip ahead to 2A');
