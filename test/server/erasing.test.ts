@@ -30,7 +30,7 @@ async function erase(site, records) {
 
 /** The collections that still hold a match. */
 async function holding(site, pattern) {
-  await site.server.services.workspaceLogs.of(site.workspaceId).file();
+  await site.server.services.workspaceLogs.of(site.workspaceId).checkpointer.run();
   const names = [];
   for (const collection of await site.database.db.collections())
     if (pattern.test(JSON.stringify(await collection.find().toArray()))) names.push(collection.collectionName);

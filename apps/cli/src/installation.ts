@@ -1,5 +1,5 @@
 import { messageOf } from '@shootday/core';
-import { connectDatabase, type Database, diskStorage, Keys, SignIns, type Storage } from '@shootday/server';
+import { connectDatabase, diskStorage, Keys, SignIns, type Storage, type WholeDatabase } from '@shootday/server';
 import { SERVER_KEY } from './backup/archive';
 import { keepBackup } from './backup/own-backups';
 import { DataFolder, type DataOptions } from './data-folder';
@@ -10,7 +10,7 @@ import { readSettings, type Settings } from './settings';
 export interface Installation {
   settings: Settings;
   folder: DataFolder;
-  database: Database;
+  database: WholeDatabase;
   storage: Storage;
   keys: Keys;
   signIns: SignIns;
@@ -26,8 +26,8 @@ export async function withInstallation(
   const storage = diskStorage(folder.path('files'));
   const managed = settings.MONGODB_URL ? undefined : await reachMongod(folder, import.meta.dirname, options.newKeys);
   const beforeUpgrade =
-    managed && ((database: Database) => keepBackup({ database, folder, storage }, 'before-upgrade'));
-  let database: Database | undefined;
+    managed && ((database: WholeDatabase) => keepBackup({ database, folder, storage }, 'before-upgrade'));
+  let database: WholeDatabase | undefined;
   try {
     database = await connectDatabase(managed?.url ?? settings.MONGODB_URL ?? '', beforeUpgrade).catch((error) => {
       throw new Error(`The database could not be opened. ${messageOf(error)}`);

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { SECOND } from '@shootday/core';
-import type { Database } from '@shootday/server';
+import type { WholeDatabase } from '@shootday/server';
 
 const BEAT_MS = 5 * SECOND;
 
 /** Lets commands on any machine see that a server is using the database. The returned function withdraws that. */
-export async function announceServer(database: Database): Promise<() => Promise<unknown>> {
+export async function announceServer(database: WholeDatabase): Promise<() => Promise<unknown>> {
   const _id = randomUUID();
   // A missed beat is made up by the next.
   const beat = (): Promise<unknown> =>
@@ -18,6 +18,6 @@ export async function announceServer(database: Database): Promise<() => Promise<
   };
 }
 
-export async function anyServerRuns(database: Database): Promise<boolean> {
+export async function anyServerRuns(database: WholeDatabase): Promise<boolean> {
   return (await database.servers.countDocuments({ heardAt: { $gt: new Date(Date.now() - 3 * BEAT_MS) } })) > 0;
 }

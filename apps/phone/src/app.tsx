@@ -20,7 +20,7 @@ export function App(): ReactNode {
   return (
     <SafeAreaProvider>
       <ThemeProvider>
-        <AccountProvider platform={platform}>
+        <AccountProvider brief platform={platform}>
           <ToastProvider>
             <LargeTextProvider>
               <Entrance />

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { HOUR } from '@shootday/core';
 import { createApp, serveApi } from './http/app';
 import { closeApp } from './http/close-app';
 import { JobWorker } from './jobs/job-worker';
 import { Printer } from './pdf/printer';
+import { trimLogs } from './planning/trim-log';
 import type { App, ServerOptions, Services } from './services';
 import { SUBJECTS } from './subjects';
 import { WorkspaceLogs } from './sync/workspace-logs';
@@ -30,7 +32,13 @@ export async function startServer(options: ServerOptions): Promise<Server> {
     SUBJECTS.flatMap((subject) => subject.jobs?.(services) ?? []),
   );
 
+  const trimming = setInterval(
+    () => trimLogs(options.database, options.clock()).catch((err) => app.log.warn({ err }, 'could not trim the log')),
+    HOUR,
+  );
+
   async function close(): Promise<void> {
+    clearInterval(trimming);
     await closeApp(app);
     await jobs.stop();
     await Promise.all([workspaceLogs.close(), !options.printer && printer.close()]);

@@ -7,7 +7,7 @@ import type {
   RawServerDefault,
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import type { Database } from './database/database';
+import type { Database, WholeDatabase } from './database/database';
 import type { Storage } from './files/storage';
 import type { JobHandler } from './jobs/job-handler';
 import type { Mailer } from './mail/mailer';
@@ -25,7 +25,7 @@ export interface ServerOptions {
   port: number;
   /** Where people reach the server, for links in mail and QR codes. No trailing slash. On a LAN it may change. */
   publicUrl: string;
-  database: Database;
+  database: WholeDatabase;
   mailer: Mailer;
   /** Mail stays on this computer, and every screen that sends says so. */
   localMail: boolean;
@@ -40,7 +40,8 @@ export interface ServerOptions {
   logLevel: string;
 }
 
-export interface Services extends ServerOptions {
+export interface Services extends Omit<ServerOptions, 'database'> {
+  database: Database;
   workspaceLogs: WorkspaceLogs;
   printer: Printer;
   log: FastifyBaseLogger;

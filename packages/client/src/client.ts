@@ -3,10 +3,13 @@ import {
   asDay,
   asProject,
   asWorkspace,
+  BRIEF_PULL_LENGTH,
   COMMON_SCOPES,
+  DAY,
   type Day,
   type Envelope,
   idFromBytes,
+  idOfScope,
   isShootScope,
   MAX_BYTES_PER_REQUEST,
   memoize,
@@ -42,11 +45,13 @@ import { type Clash, clashesIn, overruling } from './sync/apply-again';
 import { Device } from './sync/device';
 import type { SocketFactory } from './sync/live-socket';
 import type { NotApplied } from './sync/queue';
+import { storedScopes } from './sync/replica';
 import { ServerClock } from './sync/server-clock';
 import { loadZoneTable } from './sync/server-zones';
 import { type Connection, SyncLoop } from './sync/sync-loop';
 import type { Waiting } from './sync/waiting';
 
+const PAST_SHOOTS_KEPT_MS = 30 * DAY;
 const NONE: readonly never[] = [];
 
 export interface ClientOptions {
@@ -56,6 +61,8 @@ export interface ClientOptions {
   deviceNow?(): number;
   fetch?: typeof fetch;
   upgrades?: readonly Upgrade[];
+  /** For a phone, which starts without a large address book or years of past shoots. */
+  brief?: boolean;
 }
 
 // Every shoot has a wrap block, so tables without one are only the outline of a shoot that was never downloaded.
@@ -93,14 +100,17 @@ export class Client {
     this.api = new Api({ ...session, fetch, onServerTime });
     this.device = new Device(store, membershipOf(session), onChange);
     this.list = new ShootList(this.device);
-    this.sync = new SyncLoop({
-      api: this.api,
-      device: this.device,
-      session,
-      onChange,
-      onServerTime,
-      wanted: () => [...COMMON_SCOPES, ...this.scopesInUse()],
-    });
+    this.sync = new SyncLoop(
+      {
+        api: this.api,
+        device: this.device,
+        session,
+        onChange,
+        onServerTime,
+        wanted: () => [...COMMON_SCOPES, ...this.scopesInUse()],
+      },
+      options.brief,
+    );
     this.files = new Files({
       store,
       api: this.api,
@@ -120,6 +130,7 @@ export class Client {
     await client.device.open();
     await client.device.load(client.scopesInUse());
     await client.files.open();
+    await client.dropPastShoots();
     return client;
   }
 
@@ -172,6 +183,19 @@ export class Client {
 
   get connection(): Connection {
     return this.sync.connection;
+  }
+
+  get outdated(): string | undefined {
+    return this.sync.outdated;
+  }
+
+  get mayLackEarlierShoots(): boolean {
+    return this.sync.brief && this.shoots().length >= BRIEF_PULL_LENGTH;
+  }
+
+  fetchEarlierShoots(): Promise<void> {
+    this.sync.brief = false;
+    return this.flush();
   }
 
   get actor(): Actor {
@@ -227,6 +251,19 @@ export class Client {
   /** The shoots that are open, and those that must work offline without having been opened. */
   shootsInUse(): string[] {
     return [...new Set([...this.watched.filter(isShootScope), ...this.list.keptReady(this.now())])];
+  }
+
+  /** They are fetched again when they are opened. */
+  private async dropPastShoots(): Promise<void> {
+    const since = toIso(this.now() - PAST_SHOOTS_KEPT_MS);
+    const queued = this.device.queue.waiting.flatMap(({ scopes }) => scopes);
+    const stored = await this.store.transact(storedScopes);
+    const recent = stored.filter((scope) => (this.list.get(scope)?.wrapTime ?? '') > since);
+    const kept = new Set([...COMMON_SCOPES, ...this.withProjects([...recent, ...queued])]);
+    const past = stored.filter(
+      (scope) => !kept.has(scope) && (isShootScope(scope) || this.list.hasDaysOnlyBefore(idOfScope(scope), since)),
+    );
+    if (past.length > 0) await this.device.erase(past);
   }
 
   private scopesInUse(): string[] {

@@ -95,7 +95,7 @@ export async function stageProduction(site) {
 
 /** Every record and job of the site's workspace. */
 export async function everythingIn({ database, server, workspaceId }) {
-  await server.services.workspaceLogs.of(workspaceId).file();
+  await server.services.workspaceLogs.of(workspaceId).checkpointer.run();
   const names = (await database.db.collections()).map(({ collectionName }) => collectionName).sort();
   const kept = names.filter((name) => !['actionLog', 'counters', 'presence'].includes(name));
   return Promise.all(kept.map((name) => database.db.collection(name).find({ workspaceId }).sort('_id').toArray()));

@@ -1,13 +1,13 @@
 import { existsSync } from 'node:fs';
 import { readdir, stat, statfs } from 'node:fs/promises';
 import { dirname, join, relative, sep } from 'node:path';
-import { type Database, formatOf, type Storage } from '@shootday/server';
+import { formatOf, type Storage, type WholeDatabase } from '@shootday/server';
 import type { DataFolder } from '../data-folder';
 import { BACKUP_FORMAT, type Entry, MANIFEST, type Manifest, SERVER_KEY, writeArchive } from './archive';
 import { databaseParts } from './database-parts';
 
 export interface Source {
-  database: Database;
+  database: WholeDatabase;
   folder: DataFolder;
   storage: Storage;
 }

@@ -1,4 +1,4 @@
-import type { Database } from '@shootday/server';
+import type { WholeDatabase } from '@shootday/server';
 import { BSON, type Document } from 'mongodb';
 import type { Entry } from './archive';
 
@@ -7,7 +7,7 @@ export const DATABASE_PART = /^database\/(\w+)\/\d+\.bson$/;
 const DOCUMENTS_A_PART = 2000;
 
 /** Every collection as of one moment, whatever is written meanwhile. */
-export async function* databaseParts(database: Database): AsyncGenerator<Entry> {
+export async function* databaseParts(database: WholeDatabase): AsyncGenerator<Entry> {
   const { client, db, limits, presence, servers, signIns } = database;
   // They mean nothing once their minutes have passed.
   const fleeting = [limits, presence, servers, signIns].map(({ collectionName }) => collectionName);

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { membershipOf } from '@shootday/client';
-import { useClient, useNow, useShoots, useWorkspace } from '@shootday/client/react';
+import { useClient, useLive, useNow, useShoots, useWorkspace } from '@shootday/client/react';
 import {
   dayLabel,
   formatDate,
@@ -20,6 +20,7 @@ import { AskForNotifications } from '../members/notification-setting';
 import type { RootScreen } from '../navigation/routes';
 import { reopensOffline } from '../platform/device';
 import { StatusStrip } from '../sync/status-strip';
+import { useAttempt } from '../sync/take-back';
 import { Fetching } from './fetching';
 
 const PLAIN_HTTP =
@@ -50,6 +51,17 @@ function ShootRow({ shoot, onPress }: { shoot: Shoot; onPress(): void }): ReactN
         </Text>
       )}
     </Row>
+  );
+}
+
+function EarlierShootsRow(): ReactNode {
+  const client = useClient();
+  const attempt = useAttempt();
+  const shown = useLive(() => client.mayLackEarlierShoots);
+  return (
+    shown && (
+      <Row colour="accent" title="Fetch earlier shoots" onPress={() => attempt(() => client.fetchEarlierShoots())} />
+    )
   );
 }
 
@@ -94,7 +106,12 @@ function ShootList({ navigation }: RootScreen<'Shoots'>): ReactNode {
               <Fetching what="your shoots" />
             )
           }
-          footer={<AskForNotifications />}
+          footer={
+            <>
+              <EarlierShootsRow />
+              <AskForNotifications />
+            </>
+          }
         />
       </Screen>
     </>

@@ -22,9 +22,10 @@ import { overageLink, sendOverage } from './overage-routes';
 export function budgetRoutes(app: App, services: Services): void {
   async function find(caller: Caller, id: string): Promise<{ workspace: Workspace; day: Day; change: BudgetChange }> {
     const { workspaceLog } = caller;
-    const stored = await services.database
-      .records('budgetChanges')
-      .findOne({ workspaceId: workspaceLog.workspaceId, id });
+    const stored = await (await workspaceLog.records('budgetChanges')).findOne({
+      workspaceId: workspaceLog.workspaceId,
+      id,
+    });
     const workspace = await workspaceLog.workspace();
     const day = stored?.shootId ? await readableDay(caller, stored.shootId) : undefined;
     const change = day?.budgetChanges.get(id);

@@ -18,7 +18,7 @@ export async function printCallsheet(
   const logo = await imageDataUri(services, workspaceLog.workspaceId, settings.logo);
   const today = await workspaceLog.day(shoot.id);
   const day = (revision && dayAsIssued(today, revision)) ?? today;
-  const nextDay = await nextDayOf(services, workspaceLog, { ...today.shoot, ...day.shoot });
+  const nextDay = await nextDayOf(workspaceLog, { ...today.shoot, ...day.shoot });
   return services.printer.print('callsheet', { settings, logo, nextDay, revision, day });
 }
 

@@ -1,9 +1,12 @@
 import { MongoClient } from 'mongodb';
-import type { Database } from './database';
+import type { WholeDatabase } from './database';
 import { migrate } from './migrate';
 
 /** Connects, and brings the database up to this program's format. */
-export async function connectDatabase(url: string, beforeUpgrade?: (database: Database) => unknown): Promise<Database> {
+export async function connectDatabase(
+  url: string,
+  beforeUpgrade?: (database: WholeDatabase) => unknown,
+): Promise<WholeDatabase> {
   const client = await MongoClient.connect(url, {
     appName: 'shootday',
     ignoreUndefined: true,
@@ -12,7 +15,7 @@ export async function connectDatabase(url: string, beforeUpgrade?: (database: Da
     serverSelectionTimeoutMS: 15_000,
   });
   const db = client.db(client.options.dbName === 'test' ? 'shootday' : undefined);
-  const database: Database = {
+  const database: WholeDatabase = {
     client,
     db,
     records: (name) => db.collection(name),

@@ -1,5 +1,5 @@
 import { type AnyRecord, currencyDigits, defineUpgrade, type Upgrade } from '@shootday/core';
-import type { Database } from './database';
+import type { WholeDatabase } from './database';
 import { upgradeRecords } from './upgrade-records';
 
 type Digits = (currency: string) => number;
@@ -43,7 +43,7 @@ function toOurDigits(digitsBefore: Digits): Upgrade {
  * Format 2 counted amounts in the digits that Node's `Intl` gave, and those differ between Node's releases. Each keeps
  * the value that this Node printed. Only the server can tell that, so devices get the result by pulling.
  */
-export async function adoptOurDigits(database: Database, digitsBefore: Digits = digitsInThisNode): Promise<void> {
+export async function adoptOurDigits(database: WholeDatabase, digitsBefore: Digits = digitsInThisNode): Promise<void> {
   const currencies = (await database.records('shoots').distinct('currency')).map(String);
   if (currencies.some((currency) => digitsBefore(currency) !== currencyDigits(currency)))
     await upgradeRecords(database, toOurDigits(digitsBefore));

@@ -1,5 +1,5 @@
-import type { ActionResult, AnyRecord, CollectionName, Job } from '@shootday/core';
-import type { Collection, Db, MongoClient } from 'mongodb';
+import type { ActionResult, AnyRecord, CollectionIn, CollectionName, Job } from '@shootday/core';
+import type { Binary, Collection, Db, MongoClient } from 'mongodb';
 
 /** A record as stored. `shootId` is its scope, where it belongs to a shoot. */
 export type RecordDocument = AnyRecord & {
@@ -24,6 +24,8 @@ export interface CounterDocument {
   upgrades?: Record<string, string>;
   /** For each collection, the version at which its records last changed shape. */
   upgradedAt?: Record<string, number>;
+  /** Traces up to this version have been cut down to what the history shows. */
+  trimmedTo?: number;
 }
 
 /** One an action. Both its id and its version are unique, so a repeat or a stale process cannot write. */
@@ -41,8 +43,10 @@ export interface LogDocument {
   /** The ids of the people whom it is about, by which it is found when one is erased. */
   subjects?: string[];
   result: ActionResult;
-  /** An applied action's `Trace`, as JSON. It must stay until the row is filed. */
+  /** An applied action's `Trace`, as JSON. It must stay whole until the row's checkpoint. */
   trace?: string;
+  /** What the checkpoint must write beyond the trace, as gzipped JSON. The checkpoint removes it. */
+  pending?: Binary;
   /** For an action that came back after a restore: what it was, and the version that it first had. */
   sentBack?: { type: string; version: number };
   /** The actions that it took back. */
@@ -86,10 +90,11 @@ export interface PresenceDocument {
   lastHeardAt: string;
 }
 
+/** Only a workspace's own records are always up to date. Read any other through `workspaceLog.records`. */
 export interface Database {
   client: MongoClient;
   db: Db;
-  records(name: CollectionName): Collection<RecordDocument>;
+  records: (name: CollectionIn<'workspace'>) => Collection<RecordDocument>;
   counters: Collection<CounterDocument>;
   log: Collection<LogDocument>;
   jobs: Collection<JobDocument>;
@@ -98,4 +103,8 @@ export interface Database {
   presence: Collection<PresenceDocument>;
   /** The API processes that are running. */
   servers: Collection<{ _id: string; heardAt: Date }>;
+}
+
+export interface WholeDatabase extends Database {
+  records: (name: CollectionName) => Collection<RecordDocument>;
 }

@@ -14,7 +14,7 @@ import {
 } from '@shootday/core';
 import { documentIdIn, toDocument } from '../sync/stored-records';
 import { WorkspaceLog } from '../sync/workspace-log';
-import type { CounterDocument, Database } from './database';
+import type { CounterDocument, WholeDatabase } from './database';
 
 const LOOSE_SCENES = deriveId('unscheduled scenes');
 const standing = { removed: { $exists: false } };
@@ -22,7 +22,10 @@ const standing = { removed: { $exists: false } };
 /** Runs a step once, however often the migration is begun. */
 type Once = (key: string, step: Step) => Promise<unknown>;
 
-async function openProjects({ records }: Database, { workspaceId, version }: CounterDocument): Promise<Set<unknown>> {
+async function openProjects(
+  { records }: WholeDatabase,
+  { workspaceId, version }: CounterDocument,
+): Promise<Set<unknown>> {
   const ids = await records('projects').distinct('id', { workspaceId, ...standing });
   for (const id of ids) {
     const { _id, ...details } = toDocument(workspaceId, { scope: projectScope(id), record: { id }, version });
@@ -32,7 +35,7 @@ async function openProjects({ records }: Database, { workspaceId, version }: Cou
 }
 
 async function moveDay(
-  { records }: Database,
+  { records }: WholeDatabase,
   workspaceLog: WorkspaceLog,
   once: Once,
   id: string,
@@ -48,7 +51,7 @@ async function moveDay(
       { workspaceId, _id: documentIdIn(workspaceId, id, sent.id) },
       { $set: { content } },
     );
-  for (const scope of [id, projectScope(ownProjectId(id))]) workspaceLog.evict(await workspaceLog.scope(scope));
+  for (const scope of [id, projectScope(ownProjectId(id))]) workspaceLog.cache.evict(await workspaceLog.scope(scope));
 }
 
 /** The pile that the days in no project shared becomes a project of its own. */
@@ -66,7 +69,7 @@ function fail({ err }: { err: unknown }): never {
 }
 
 /** Finds or makes each day's scenes, people and locations in its project, by the rules that a day typed today meets. */
-export async function moveDaysIntoProjects(database: Database): Promise<void> {
+export async function moveDaysIntoProjects(database: WholeDatabase): Promise<void> {
   const options = { database, clock: Date.now, log: { error: fail, warn() {} }, onJobs() {}, writer: randomUUID() };
   const pile = database.db.collection<AnyRecord>('unscheduledScenes');
   for (const counter of await database.counters.find().toArray()) {
@@ -83,7 +86,7 @@ export async function moveDaysIntoProjects(database: Database): Promise<void> {
       .find(mine, { sort: { date: 1, id: 1 } })
       .toArray())
       await moveDay(database, workspaceLog, once, shoot.id, projectOf(shoot));
-    await workspaceLog.file();
+    await workspaceLog.checkpointer.run();
   }
   await pile.drop();
 }

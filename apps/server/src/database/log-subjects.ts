@@ -1,6 +1,6 @@
 import { type FieldChange, subjectsOfChange, type Trace, UNKNOWN_SUBJECT } from '@shootday/core';
 import type { AnyBulkWriteOperation } from 'mongodb';
-import type { Database, LogDocument } from './database';
+import type { LogDocument, WholeDatabase } from './database';
 
 const ROWS_A_WRITE = 2000;
 
@@ -13,7 +13,7 @@ function subjectsOfRow({ trace, result }: LogDocument): string[] {
 }
 
 /** Gives subjects to the log rows and notices that were written without them. */
-export async function addSubjects({ log, jobs, records }: Database): Promise<void> {
+export async function addSubjects({ log, jobs, records }: WholeDatabase): Promise<void> {
   // An erasure used to log what it took away, and leave it to a job to clear that.
   for (const { _id, workspaceId, payload } of await jobs.find({ kind: 'person.eraseTraces' }).toArray()) {
     const $in = (payload as { ids: string[] }).ids.map((id) => new RegExp(id));

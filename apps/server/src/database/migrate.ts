@@ -1,7 +1,7 @@
 import { COLLECTION_NAMES, COLLECTIONS, UPGRADES, type Upgrade, withHeldActions } from '@shootday/core';
 import type { Collection, Db } from 'mongodb';
-import { fileWholeLog } from '../sync/filing';
-import type { Database } from './database';
+import { checkpointEveryWorkspace } from '../sync/checkpointer';
+import type { WholeDatabase } from './database';
 import { moveDaysIntoProjects } from './days-into-projects';
 import { MIGRATIONS, type Migration } from './migrations';
 import { upgradeRecords } from './upgrade-records';
@@ -26,7 +26,7 @@ export function formatOf(db: Db): Promise<number> {
 }
 
 export async function migrate(
-  database: Database,
+  database: WholeDatabase,
   beforeUpgrade?: () => unknown,
   migrations = migrationsWith(UPGRADES),
 ): Promise<void> {
@@ -40,8 +40,8 @@ export async function migrate(
   const due = migrations.filter(({ name }) => !done.includes(name));
   if (done.length > 0 && due.length > 0) {
     await beforeUpgrade?.();
-    // Rows that a crash left unfiled are in the old shape.
-    await fileWholeLog(database);
+    // Rows that a crash left without a checkpoint are in the old shape.
+    await checkpointEveryWorkspace(database);
   }
   for (const [index, { name, up }] of due.entries()) {
     await up(database);
@@ -50,9 +50,9 @@ export async function migrate(
 
   // Every entity is read by its scope, so a new one needs no migration.
   const scopeKey = {
-    workspace: {},
-    project: { projectId: 1 },
-    shoot: { shootId: 1 },
+    workspace: { version: 1 },
+    project: { projectId: 1, version: 1 },
+    shoot: { shootId: 1, version: 1 },
     outbox: { memberId: 1, version: 1 },
   } as const;
   await Promise.all(

@@ -1,13 +1,18 @@
+import { collectionsIn } from '@shootday/core';
 import type { MongoServerError } from 'mongodb';
 import { adoptOurDigits } from './currency-digits';
-import type { Database } from './database';
+import type { WholeDatabase } from './database';
 import { addSubjects } from './log-subjects';
 import { addMembersToReports } from './report-members';
 
 export interface Migration {
   name: string;
   /** It must be safe to run twice: two processes may start together, and one may die halfway. */
-  up(database: Database): Promise<unknown>;
+  up(database: WholeDatabase): Promise<unknown>;
+}
+
+function unlessMissing(error: MongoServerError): void {
+  if (error.codeName !== 'IndexNotFound' && error.codeName !== 'NamespaceNotFound') throw error;
 }
 
 /** For what only the server stores. Records change by `UPGRADES` in core. Never rename one that was released. */
@@ -34,9 +39,7 @@ export const MIGRATIONS: readonly Migration[] = [
     async up({ db }) {
       const log = db.collection('actionLog');
       await log.createIndex({ workspaceId: 1, version: -1 }, { unique: true });
-      await log.dropIndex('workspaceId_1_version_1').catch((error: MongoServerError) => {
-        if (error.codeName !== 'IndexNotFound') throw error;
-      });
+      await log.dropIndex('workspaceId_1_version_1').catch(unlessMissing);
     },
   },
   { name: 'currency digits', up: adoptOurDigits },
@@ -49,5 +52,15 @@ export const MIGRATIONS: readonly Migration[] = [
   {
     name: 'undone actions',
     up: ({ log }) => log.createIndex({ undoes: 1 }, { sparse: true }),
+  },
+  {
+    name: 'indexes with versions',
+    up: ({ records }) =>
+      Promise.all([
+        records('releases').createIndex({ workspaceId: 1, version: 1 }),
+        ...collectionsIn('shoot').map((name) =>
+          records(name).dropIndex('workspaceId_1_shootId_1').catch(unlessMissing),
+        ),
+      ]),
   },
 ];

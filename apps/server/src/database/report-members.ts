@@ -1,7 +1,7 @@
-import type { Database } from './database';
+import type { WholeDatabase } from './database';
 
 /** Ties a report's readers to the members whose addresses they are, so that one who has left is not offered the next. */
-export async function addMembersToReports({ records }: Database): Promise<void> {
+export async function addMembersToReports({ records }: WholeDatabase): Promise<void> {
   for await (const { _id, workspaceId, deliveries } of records('wrapReports').find()) {
     // Someone who was invited again has two records, and the one that stands comes last.
     const members = await records('members')

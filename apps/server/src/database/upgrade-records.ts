@@ -10,10 +10,10 @@ import {
 } from '@shootday/core';
 import type { AnyBulkWriteOperation, ClientSession } from 'mongodb';
 import { SCOPE_FIELDS, toDocument } from '../sync/stored-records';
-import type { CounterDocument, Database, RecordDocument } from './database';
+import type { CounterDocument, RecordDocument, WholeDatabase } from './database';
 
 /** Each scope is upgraded in one transaction that also notes it on the counter, so none is upgraded twice. */
-export async function upgradeRecords(database: Database, upgrade: Upgrade): Promise<void> {
+export async function upgradeRecords(database: WholeDatabase, upgrade: Upgrade): Promise<void> {
   if (!upgrade.records) return;
   const progress = `upgrades.${upgrade.name}`;
   for (const counter of await database.counters.find().toArray()) {
@@ -34,7 +34,7 @@ export async function upgradeRecords(database: Database, upgrade: Upgrade): Prom
   }
 }
 
-async function scopesOf({ records }: Database, workspaceId: string, { scope }: Upgrade): Promise<string[]> {
+async function scopesOf({ records }: WholeDatabase, workspaceId: string, { scope }: Upgrade): Promise<string[]> {
   if (scope === 'project')
     return (await records('projectDetails').distinct('id', { workspaceId })).sort().map(projectScope);
   if (scope !== 'shoot') return [scope === 'outbox' ? OUTBOX : WORKSPACE];
@@ -42,7 +42,7 @@ async function scopesOf({ records }: Database, workspaceId: string, { scope }: U
 }
 
 async function upgradeScope(
-  { db }: Database,
+  { db }: WholeDatabase,
   session: ClientSession,
   { workspaceId, version }: CounterDocument,
   scope: string,

@@ -48,7 +48,7 @@ export const deadlines: Subject = {
         },
       },
       async ({ caller: { workspaceLog }, params, query }) => {
-        const nextDay = await nextDayOf(services, workspaceLog, (await workspaceLog.day(params.id)).shoot);
+        const nextDay = await nextDayOf(workspaceLog, (await workspaceLog.day(params.id)).shoot);
         const { prospects } = outlook({
           day: await workspaceLog.day(params.id),
           nextDay,

@@ -26,12 +26,13 @@ export { imageDataUri } from './uploads';
 const notThere = (): Refusal => new Refusal('not_found', 'That file is not there.');
 
 /** Staff with chosen projects read the logo and the files of those projects. */
-async function isInTheirProjects({ database }: Services, caller: Caller, sha256: string): Promise<boolean> {
+async function isInTheirProjects(caller: Caller, sha256: string): Promise<boolean> {
   const { workspaceLog, member } = caller;
   const [{ workspaceId }, chosen] = [workspaceLog, chosenProjectIds(member)];
   if (!chosen || (await workspaceLog.workspace()).settings.logo?.sha256 === sha256) return true;
   const holds = { workspaceId, $or: ['image', ...PICTURE_FIELDS].map((field) => ({ [`${field}.sha256`]: sha256 })) };
-  const onShoots = { ...holds, ...(await inTheirShoots(database, caller)) };
+  const onShoots = { ...holds, ...(await inTheirShoots(caller)) };
+  const database = await workspaceLog.database();
   const holders = await Promise.all([
     database.records('shots').findOne(onShoots),
     database.records('releases').findOne(onShoots),
@@ -41,8 +42,8 @@ async function isInTheirProjects({ database }: Services, caller: Caller, sha256:
 }
 
 /** A shooter may read the pictures of their own shoots' shots, and no other file. */
-async function mayRead(services: Services, caller: Caller, sha256: string, shootId?: string): Promise<boolean> {
-  if (STAFF.includes(caller.member.role)) return isInTheirProjects(services, caller, sha256);
+async function mayRead(caller: Caller, sha256: string, shootId?: string): Promise<boolean> {
+  if (STAFF.includes(caller.member.role)) return isInTheirProjects(caller, sha256);
   if (!shootId) return false;
   return (await readableDay(caller, shootId)).shots.all().some(({ image }) => image?.sha256 === sha256);
 }
@@ -69,7 +70,7 @@ function grantRoutes(app: App, services: Services): void {
       },
     },
     async ({ caller, params, query }) => {
-      if (!(await mayRead(services, caller, params.sha256, query.shootId))) throw notAllowed();
+      if (!(await mayRead(caller, params.sha256, query.shootId))) throw notAllowed();
       const key = uploadKey(caller.workspaceLog.workspaceId, params);
       const bytes = await services.storage.read(key);
       const contentType = bytes && imageTypeOf(bytes);

@@ -4,6 +4,8 @@ import websocket from '@fastify/websocket';
 import {
   MAX_BYTES_PER_LIVE_MESSAGE,
   MINUTE,
+  PROTOCOL,
+  PROTOCOL_HEADER,
   SERVER_TIME_HEADER,
   ServerInfo,
   SHIPPED_ZONE_TABLE,
@@ -18,6 +20,7 @@ import { readBodies, SMALL_BODY_BYTES } from './bodies';
 import { answerErrors, validateWithZod } from './errors';
 import { loggerOptions } from './logging';
 import { documentApi } from './openapi';
+import { requireProtocol } from './protocol';
 import { sendSecurityHeaders } from './security-headers';
 
 export function createApp({ logLevel, publicUrl }: ServerOptions): App {
@@ -50,9 +53,11 @@ export async function serveApi(app: App, services: Services, subjects: readonly 
   await documentApi(app);
 
   await app.register(async (api: App) => {
+    api.addHook('onRequest', async ({ headers }) => requireProtocol(headers[PROTOCOL_HEADER]));
     guardRoutes(api, services);
     api.addHook('onSend', (_, reply, payload, done) => {
       reply
+        .header(PROTOCOL_HEADER, PROTOCOL)
         .header(SERVER_TIME_HEADER, clock())
         .header(ZONE_TABLE_HEADER, SHIPPED_ZONE_TABLE.version)
         .header('cache-control', 'no-store');
@@ -68,6 +73,7 @@ export async function serveApi(app: App, services: Services, subjects: readonly 
         await database.db.command({ ping: 1 });
         return {
           product: 'shootday' as const,
+          protocol: PROTOCOL,
           publicUrl: services.publicUrl,
           localMail,
           samples: samples !== undefined,

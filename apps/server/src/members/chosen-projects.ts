@@ -1,6 +1,6 @@
 import { chosenProjectIds, noSuchShoot, rowsOf } from '@shootday/core';
 import type { Filter } from 'mongodb';
-import type { Database, RecordDocument } from '../database/database';
+import type { RecordDocument } from '../database/database';
 import type { Caller } from '../services';
 
 /** A shoot of another project is answered like one that does not exist. A removed one still has its project. */
@@ -12,13 +12,13 @@ export async function requireProjectOf({ member, workspaceLog }: Caller, shootId
 }
 
 /** Narrows a query to the shoots of the caller's projects. */
-export async function inTheirShoots(
-  database: Database,
-  { member, workspaceLog }: Caller,
-): Promise<Filter<RecordDocument>> {
+export async function inTheirShoots({ member, workspaceLog }: Caller): Promise<Filter<RecordDocument>> {
   const chosen = chosenProjectIds(member);
   if (!chosen) return {};
   const { workspaceId } = workspaceLog;
-  const shootIds = await database.records('shoots').distinct('id', { workspaceId, projectId: { $in: chosen } });
+  const shootIds = await (await workspaceLog.records('shoots')).distinct('id', {
+    workspaceId,
+    projectId: { $in: chosen },
+  });
   return { shootId: { $in: shootIds.sort() } };
 }

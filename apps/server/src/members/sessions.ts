@@ -58,7 +58,7 @@ export async function openSession(
     memberships.map(async ({ id, workspaceId, role }) => {
       const workspaceLog = await workspaceLogs.current(workspaceId);
       const { settings } = await workspaceLog.workspace();
-      return { id, workspaceId, workspaceName: settings.name, role, epoch: workspaceLog.epoch };
+      return { id, workspaceId, workspaceName: settings.name, role, epoch: workspaceLog.cache.counter.epoch };
     }),
   );
   const claims = {
@@ -112,9 +112,9 @@ export async function identify(
   async function find(): Promise<Caller | Refusal> {
     const [member] = rowsOf((await workspaceLog.scope(WORKSPACE)).tables, 'members').where('authUserId', sub);
     // After a restore even a member whom the backup lacks is asked to sign in, so that their device keeps what it sent.
-    if (!member) return predatesRestore(grants[named], workspaceLog.epoch) ? signInAgain() : notInvited();
+    if (!member) return predatesRestore(grants[named], workspaceLog.cache.counter.epoch) ? signInAgain() : notInvited();
     const signIn = { id, generation: member.signInGeneration ?? 0 };
-    const stands = grants[named] === stampOf(member, workspaceLog.epoch) && !isSignedOut(member, signIn);
+    const stands = grants[named] === stampOf(member, workspaceLog.cache.counter.epoch) && !isSignedOut(member, signIn);
     return stands ? { member, workspaceLog, signIn, grants } : signInAgain();
   }
   const known = cached && (await find());

@@ -2,7 +2,7 @@ import { randomBytes, randomInt } from 'node:crypto';
 import { DAY, MINUTE, Refusal, SIGN_IN_MINUTES } from '@shootday/core';
 import type { Filter } from 'mongodb';
 import type { SignInDocument } from '../database/database';
-import type { ServerOptions } from '../services';
+import type { Services } from '../services';
 import { type Grants, grantsFor } from './grants';
 import { countUse, forgetUses, type Limit, requireUsesLeft } from './limits';
 
@@ -37,7 +37,7 @@ export interface Identity {
 
 /** One-time codes and links: random, short-lived, and stored only as keyed hashes. */
 export class SignIns {
-  constructor(private readonly options: Pick<ServerOptions, 'database' | 'keys' | 'clock'>) {}
+  constructor(private readonly options: Pick<Services, 'database' | 'keys' | 'clock'>) {}
 
   /** For a member who asks by mail. */
   async request(email: string): Promise<{ code: string; link: string }> {

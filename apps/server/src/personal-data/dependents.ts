@@ -1,9 +1,9 @@
 import { type Delivery, groupBy } from '@shootday/core';
-import type { Database, RecordDocument } from '../database/database';
+import type { RecordDocument, WholeDatabase } from '../database/database';
 import { partsOf, type StoredPart } from './stored-parts';
 
 /** The project's person goes with the last of their bookings, and a part of them with the same part of any. */
-async function peopleOf(database: Database, workspaceId: string, chosen: StoredPart[]): Promise<StoredPart[]> {
+async function peopleOf(database: WholeDatabase, workspaceId: string, chosen: StoredPart[]): Promise<StoredPart[]> {
   const partsByPerson = groupBy(chosen, ({ document }) => document.personId);
   const $in = [...partsByPerson.keys()].filter((id) => typeof id === 'string');
   const $nin = chosen.flatMap(({ part, document }) => (part ? [] : document._id));
@@ -26,7 +26,7 @@ async function peopleOf(database: Database, workspaceId: string, chosen: StoredP
 
 /** Adds what is erased along with a person: their project's record, messages to them alone, and reports' readers. */
 export async function withDependents(
-  database: Database,
+  database: WholeDatabase,
   workspaceId: string,
   chosen: StoredPart[],
 ): Promise<StoredPart[]> {

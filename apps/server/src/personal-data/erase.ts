@@ -67,7 +67,7 @@ export async function erasePersonalData(
   workspaceLog: WorkspaceLog,
   records: PersonalRecord[],
 ): Promise<void> {
-  const { database } = services;
+  const database = await workspaceLog.database();
   const { workspaceId } = workspaceLog;
   const parts = await withDependents(database, workspaceId, await readParts(database, workspaceId, records));
   const member = parts.find(({ collection, part, document }) => collection === 'members' && !part && !document.removed);

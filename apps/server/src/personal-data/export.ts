@@ -4,15 +4,18 @@ import { uploadKey } from '../files/uploads';
 import { shootHeadings } from '../releases/search';
 import type { Services } from '../services';
 import { toRecord } from '../sync/stored-records';
+import type { WorkspaceLog } from '../sync/workspace-log';
 import { withDependents } from './dependents';
 import { readParts, wholeReleases } from './stored-parts';
 
 /** The records as JSON, with every file that their releases hold. A part of a record gives away nothing else in it. */
 export async function exportPersonalData(
-  { database, storage }: Services,
-  workspaceId: string,
+  { storage }: Services,
+  workspaceLog: WorkspaceLog,
   records: PersonalRecord[],
 ): Promise<ZipEntry[]> {
+  const { workspaceId } = workspaceLog;
+  const database = await workspaceLog.database();
   const shoots = await shootHeadings(database, workspaceId);
   const parts = await withDependents(database, workspaceId, await readParts(database, workspaceId, records));
   const sends = await database

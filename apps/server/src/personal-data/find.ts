@@ -18,7 +18,7 @@ import {
   personSearch,
 } from '@shootday/core';
 import type { Filter } from 'mongodb';
-import type { Database, RecordDocument } from '../database/database';
+import type { RecordDocument, WholeDatabase } from '../database/database';
 import { shootHeadings } from '../releases/search';
 import { partsOf, type StoredPart } from './stored-parts';
 
@@ -120,7 +120,7 @@ function messagesNaming(
 }
 
 export async function findPersonalData(
-  database: Database,
+  database: WholeDatabase,
   workspaceId: string,
   query: string,
 ): Promise<FoundPersonalData> {

@@ -1,6 +1,6 @@
 import { ERASED_NAME, mentions, redactTrace, type Trace, UNKNOWN_SUBJECT } from '@shootday/core';
 import type { AnyBulkWriteOperation, UpdateFilter } from 'mongodb';
-import type { Database, LogDocument } from '../database/database';
+import type { LogDocument, WholeDatabase } from '../database/database';
 import type { WorkspaceLog } from '../sync/workspace-log';
 import type { Redactions } from './redactions';
 
@@ -39,25 +39,25 @@ function updateOf({ trace, result }: LogDocument, redactions: Redactions): Updat
 
 /** Redacts the rows after one version, and returns the version that it reached. */
 export async function redactLog(
-  { log }: Database,
+  { log }: WholeDatabase,
   workspaceLog: WorkspaceLog,
   redactions: Redactions,
   after = 0,
 ): Promise<number> {
   const { workspaceId } = workspaceLog;
-  // Until a row is filed, its trace is the only copy of what it changed.
-  const filed = await workspaceLog.file();
+  // Until its checkpoint, a row's trace is the only copy of what it changed.
+  const reached = await workspaceLog.checkpointer.run();
   const writes: AnyBulkWriteOperation<LogDocument>[] = [];
-  for await (const row of log.find({ workspaceId, ...aboutAny(redactions), version: { $gt: after, $lte: filed } })) {
+  for await (const row of log.find({ workspaceId, ...aboutAny(redactions), version: { $gt: after, $lte: reached } })) {
     const update = updateOf(row, among(redactions, row.subjects));
     if (update) writes.push({ updateOne: { filter: { _id: row._id, workspaceId }, update } });
   }
   if (writes.length > 0) await log.bulkWrite(writes, { ordered: false });
-  return filed;
+  return reached;
 }
 
 export async function redactNotices(
-  database: Database,
+  database: WholeDatabase,
   workspaceLog: WorkspaceLog,
   redactions: Redactions,
 ): Promise<void> {

@@ -1,5 +1,5 @@
 import { type CollectionName, groupBy, identifiersOf, type Redaction } from '@shootday/core';
-import type { Database, RecordDocument } from '../database/database';
+import type { RecordDocument, WholeDatabase } from '../database/database';
 import { earlierDetails } from './earlier-details';
 import type { StoredPart } from './stored-parts';
 
@@ -7,7 +7,11 @@ import type { StoredPart } from './stored-parts';
 export type Redactions = Map<string, Redaction & { shootId?: string }>;
 
 /** What must go from the log and from notices: about these records, and about the sends and revisions that copy them. */
-export async function redactionsFor(database: Database, workspaceId: string, parts: StoredPart[]): Promise<Redactions> {
+export async function redactionsFor(
+  database: WholeDatabase,
+  workspaceId: string,
+  parts: StoredPart[],
+): Promise<Redactions> {
   const redactions: Redactions = new Map();
   function add(
     collection: CollectionName,

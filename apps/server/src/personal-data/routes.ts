@@ -2,7 +2,7 @@ import { FoundPersonalData, MAX_PERSONAL_RECORDS, OWNERS, PersonalRecord, textUp
 import { z } from 'zod';
 import { sendZip } from '../files/send-file';
 import { MEGABYTE } from '../http/bodies';
-import type { App, Caller, Services } from '../services';
+import type { App, Services } from '../services';
 import { erasePersonalData } from './erase';
 import { exportPersonalData } from './export';
 import { findPersonalData } from './find';
@@ -17,28 +17,25 @@ const Chosen = z.object({
 /** Two people may share a name, so the owner finds records first, and then names the ones to export or erase. */
 export function personalDataRoutes(app: App, services: Services): void {
   const config = { access: OWNERS };
-  // These read bookings from the database, which may lag behind the log.
-  const preHandler = ({ caller }: { caller: Caller }): Promise<number> => caller.workspaceLog.file();
 
   app.get(
     '/personal-data',
     {
       config,
-      preHandler,
       schema: {
         summary: 'Finds the records about a person, by name, email or phone',
         querystring: z.object({ search: textUpTo(200).min(2, 'must be at least 2 characters') }),
         response: { 200: FoundPersonalData },
       },
     },
-    ({ caller, query }) => findPersonalData(services.database, caller.workspaceLog.workspaceId, query.search),
+    async ({ caller, query }) =>
+      findPersonalData(await caller.workspaceLog.database(), caller.workspaceLog.workspaceId, query.search),
   );
 
   app.post(
     '/personal-data/export',
     {
       config,
-      preHandler,
       bodyLimit: MEGABYTE,
       schema: { summary: 'A ZIP of these records and their files', returns: ['application/zip'], body: Chosen },
     },
@@ -47,7 +44,7 @@ export function personalDataRoutes(app: App, services: Services): void {
         reply,
         services.storage,
         'Personal data.zip',
-        await exportPersonalData(services, caller.workspaceLog.workspaceId, body.records),
+        await exportPersonalData(services, caller.workspaceLog, body.records),
       ),
   );
 
@@ -55,7 +52,6 @@ export function personalDataRoutes(app: App, services: Services): void {
     '/personal-data/erase',
     {
       config,
-      preHandler,
       bodyLimit: MEGABYTE,
       schema: {
         summary: 'Erases these records’ personal details and files for good',

@@ -13,7 +13,7 @@ import {
   type Release,
   scopeOf,
 } from '@shootday/core';
-import type { Database, RecordDocument } from '../database/database';
+import type { RecordDocument, WholeDatabase } from '../database/database';
 import { documentIdIn } from '../sync/stored-records';
 import { earlierDetails } from './earlier-details';
 
@@ -25,7 +25,7 @@ export interface StoredPart extends PersonalRecord {
 
 /** Splits records into the people whom they hold: their own, a guardian, and anyone who was typed over. */
 export async function partsOf(
-  database: Database,
+  database: WholeDatabase,
   workspaceId: string,
   records: readonly Pick<StoredPart, 'collection' | 'document'>[],
 ): Promise<StoredPart[]> {
@@ -68,7 +68,7 @@ export async function partsOf(
 
 /** What is stored for these records. One that is not there is left out. */
 export async function readParts(
-  database: Database,
+  database: WholeDatabase,
   workspaceId: string,
   wanted: readonly PersonalRecord[],
 ): Promise<StoredPart[]> {

@@ -1,48 +1,15 @@
-import {
-  type FieldChange,
-  type HistoryEntry,
-  HistoryPage,
-  memberName,
-  PLAN_COLLECTIONS,
-  pick,
-  STAFF,
-  SYSTEM,
-  type Trace,
-  type Workspace,
-} from '@shootday/core';
+import { type HistoryEntry, HistoryPage, memberName, STAFF, SYSTEM, type Workspace } from '@shootday/core';
 import { z } from 'zod';
 import type { LogDocument } from '../database/database';
 import { IdParams } from '../http/params';
 import type { App, Services } from '../services';
+import { trimmed } from './trim-log';
 
 const PAGE_LENGTH = 50;
-const CHANGES_SHOWN = 5;
-
-const BOOKKEEPING = ['updatedAt', 'shooterIds', 'formerShooterIds', 'attendance'];
-
-function withoutBookkeeping(change: FieldChange): FieldChange {
-  const fields = Object.keys(change.after).filter((field) => !BOOKKEEPING.includes(field));
-  return { ...change, after: pick(change.after, fields) };
-}
-
-function isOfThePlan(change: FieldChange): change is FieldChange & HistoryEntry['changes'][number] {
-  return (
-    PLAN_COLLECTIONS.some((name) => name === change.collection) &&
-    Object.keys(change.after).some((field) => field !== 'order')
-  );
-}
-
 function entryOf({ version, trace = '' }: LogDocument, workspace: Workspace): HistoryEntry {
-  const { actor, at, summary, changes }: Trace = JSON.parse(trace);
-  const ofThePlan = changes.map(withoutBookkeeping).filter(isOfThePlan);
-  return {
-    version,
-    at,
-    summary,
-    actorName: actor.role === 'guest' ? 'Someone with a link' : memberName(workspace, actor.id),
-    changes: ofThePlan.slice(0, CHANGES_SHOWN),
-    moreChanges: Math.max(0, ofThePlan.length - CHANGES_SHOWN),
-  };
+  const { actor, at, summary, changes, moreChanges } = trimmed(trace);
+  const actorName = actor.role === 'guest' ? 'Someone with a link' : memberName(workspace, actor.id);
+  return { version, at, summary, actorName, changes, moreChanges };
 }
 
 export function historyRoute(app: App, { database }: Services): void {

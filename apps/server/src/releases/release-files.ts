@@ -10,11 +10,15 @@ export function releasePdfKey(workspaceId: string, shootId: string, releaseId: s
 }
 
 /** The releases that name any of these files. */
-export function releasesHolding({ database }: Services, workspaceId: string, ...files: FileRef[]): Promise<Holder[]> {
+export async function releasesHolding(
+  { workspaceLogs }: Services,
+  workspaceId: string,
+  ...files: FileRef[]
+): Promise<Holder[]> {
   const $in = files.map(({ sha256 }) => sha256);
   const $or = PICTURE_FIELDS.map((field) => ({ [`${field}.sha256`]: { $in } }));
-  return database
-    .records('releases')
+  const workspaceLog = await workspaceLogs.current(workspaceId);
+  return (await workspaceLog.records('releases'))
     .find({ workspaceId, $or })
     .project<Holder>({ id: 1, shootId: 1, pdfKey: 1, signature: 1, guardianSignature: 1, photo: 1 })
     .toArray();

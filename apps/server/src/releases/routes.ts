@@ -112,7 +112,7 @@ export function releaseRoutes(app: App, services: Services): void {
         response: { 200: FoundReleases },
       },
     },
-    ({ caller, query }) => searchReleases(services.database, caller, query.search),
+    ({ caller, query }) => searchReleases(caller, query.search),
   );
 
   app.get(

@@ -1,13 +1,16 @@
 import {
+  chosenProjectIds,
   type FoundReleases,
   isOpenCode,
   MAX_RELEASES_FOUND,
+  MINUTE,
   type Release,
   releaseText,
   searchable,
   sortBy,
 } from '@shootday/core';
-import type { Database } from '../database/database';
+import { LRUCache } from 'lru-cache';
+import type { WholeDatabase } from '../database/database';
 import { inTheirShoots } from '../members/chosen-projects';
 import type { Caller } from '../services';
 import { toRecord } from '../sync/stored-records';
@@ -29,7 +32,10 @@ const SEARCHED = [
 ];
 
 /** Every shoot by its id, removed ones too, since a release outlives its shoot. Removed samples are left out. */
-export async function shootHeadings(database: Database, workspaceId: string): Promise<Map<string, Found['shoot']>> {
+export async function shootHeadings(
+  database: WholeDatabase,
+  workspaceId: string,
+): Promise<Map<string, Found['shoot']>> {
   const shoots = await database
     .records('shoots')
     .find({ workspaceId, $nor: [{ sample: true, removed: true }] })
@@ -39,12 +45,13 @@ export async function shootHeadings(database: Database, workspaceId: string): Pr
 }
 
 /** Matched here and not in the database, so that "zolc" finds Żółć as it does in every other search. */
-export async function searchReleases(database: Database, caller: Caller, query: string): Promise<FoundReleases> {
+async function scanReleases(caller: Caller, query: string): Promise<FoundReleases> {
+  const database = await caller.workspaceLog.database();
   const { workspaceId } = caller.workspaceLog;
   const releases = database.records('releases');
   const [outlines, shoots] = await Promise.all([
     releases
-      .find({ workspaceId, removed: { $exists: false }, ...(await inTheirShoots(database, caller)) })
+      .find({ workspaceId, removed: { $exists: false }, ...(await inTheirShoots(caller)) })
       .project<Partial<Release> & { _id: string; shootId: string; createdAt: string }>(
         Object.fromEntries(SEARCHED.map((field) => [field, 1])),
       )
@@ -69,4 +76,24 @@ export async function searchReleases(database: Database, caller: Caller, query: 
     return shoot ? { shoot, release: toRecord('releases', document) as Release } : [];
   });
   return { total: matches.length, found };
+}
+
+// An open list asks every few seconds.
+const recentAnswers = new LRUCache<string, FoundReleases>({ max: 50, ttl: MINUTE, updateAgeOnGet: true });
+
+export async function searchReleases(caller: Caller, query: string): Promise<FoundReleases> {
+  const { workspaceLog, member } = caller;
+  const { workspaceId } = workspaceLog;
+  const lastChangeTo = async (name: 'releases' | 'shoots'): Promise<unknown> =>
+    (await workspaceLog.records(name)).findOne({ workspaceId }, { sort: { version: -1 }, projection: { version: 1 } });
+  const key = JSON.stringify([
+    workspaceId,
+    chosenProjectIds(member),
+    query,
+    await lastChangeTo('releases'),
+    await lastChangeTo('shoots'),
+  ]);
+  const answer = recentAnswers.get(key) ?? (await scanReleases(caller, query));
+  recentAnswers.set(key, answer);
+  return answer;
 }

@@ -7,9 +7,11 @@ export const samples: Subject = {
   routes(app, services) {
     const config = { access: OWNERS };
     async function clear(workspaceLog: WorkspaceLog): Promise<void> {
-      const shootIds = await services.database
-        .records('shoots')
-        .distinct('id', { workspaceId: workspaceLog.workspaceId, sample: true, removed: { $exists: false } });
+      const shootIds = await (await workspaceLog.records('shoots')).distinct('id', {
+        workspaceId: workspaceLog.workspaceId,
+        sample: true,
+        removed: { $exists: false },
+      });
       await removeSamples(workspaceLog, shootIds);
     }
 

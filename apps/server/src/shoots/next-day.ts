@@ -1,14 +1,8 @@
 import { type Day, nextShootDay, type Shoot } from '@shootday/core';
-import type { Services } from '../services';
 import type { WorkspaceLog } from '../sync/workspace-log';
 
-export async function nextDayOf(
-  { database }: Services,
-  workspaceLog: WorkspaceLog,
-  shoot: Shoot,
-): Promise<Day | undefined> {
-  const later = await database
-    .records('shoots')
+export async function nextDayOf(workspaceLog: WorkspaceLog, shoot: Shoot): Promise<Day | undefined> {
+  const later = await (await workspaceLog.records('shoots'))
     .find<Shoot>({ workspaceId: workspaceLog.workspaceId, date: { $gt: shoot.date }, removed: { $exists: false } })
     .toArray();
   const next = nextShootDay(later, shoot);

@@ -3,7 +3,6 @@ import {
   type Actor,
   type AnyRecord,
   type Change,
-  type CollectionName,
   Envelope,
   EVERYONE,
   isSignedOut,
@@ -19,6 +18,7 @@ import {
   scopeOf,
   subjectsOf,
   type Trace,
+  toFieldChange,
   toIso,
   toMs,
   validate,
@@ -30,7 +30,7 @@ import type { JobDocument, LogDocument } from '../database/database';
 import { PAUSED } from '../jobs/paused-mail';
 import type { CachedScope } from './cached-scope';
 import type { FirstOrder } from './first-order';
-import { type Patch, patchOf } from './patches';
+import { packWrites } from './log-rows';
 import { SentBackActions } from './sent-back';
 import { documentId, recordKey, type Versioned } from './stored-records';
 
@@ -41,7 +41,7 @@ export interface Submission {
   actions: readonly ({ id: string } & { [Field in keyof Envelope | 'sentBack']?: unknown })[];
 }
 
-/** Thrown to stop a group that needs something which is not in memory. The ledger fetches it and runs the group again. */
+/** Thrown to stop a group that needs something which is not in memory. It is then fetched, and the group runs again. */
 export class Missing extends Error {
   constructor(
     readonly kind: 'scope' | 'logged action',
@@ -66,20 +66,6 @@ export interface GroupStart {
   onFault(error: unknown): void;
 }
 
-// A MongoDB document holds 16 MB. A larger change still applies, but cannot be undone.
-const MAX_TRACE_LENGTH = 5_000_000;
-
-/** What changes all day on set. Call `ledger.file()` before reading these from the database and not the cache. */
-const MAY_LAG: ReadonlySet<CollectionName> = new Set([
-  'blocks',
-  'shots',
-  'takes',
-  'ticks',
-  'bookings',
-  'checkIns',
-  'callsheetSends',
-]);
-
 /** A booking's address decides which shoots a shooter's list holds, and a member's projects decide theirs. */
 function altersShootList({ collection, before, after }: Change): boolean {
   return (
@@ -94,12 +80,8 @@ export const outboxOf = (memberId: string): string => `${OUTBOX}/${memberId}`;
 /** Runs waiting actions in memory, and gathers all that must be written for them. */
 export class Group {
   version: number;
-  /** The log rows say all that happened, so the records can be filed later. */
-  mayLag = true;
   readonly records = new Map<string, Versioned>();
-  readonly patches: Patch[] = [];
   readonly log = new Map<string, LogDocument>();
-  readonly jobs: JobDocument[] = [];
   private readonly scopeVersions = new Map<string, number>();
   private readonly now: string;
   private readonly sentBack: SentBackActions | undefined;
@@ -192,11 +174,11 @@ export class Group {
     const subjects = this.subjects(action, outcome);
     // An erasure's trace would hold all that it took away.
     const trace = action.type.startsWith('person.erase') ? undefined : outcome.trace;
-    if (trace !== outcome.trace) this.mayLag = false;
+    const untraced = trace ? [] : changes.map(toFieldChange);
     const { workspaceId, epoch, now } = this.start;
     const scopes = new Set<string>();
     for (const change of changes) {
-      this.write(change.after, patchOf(change, this.version));
+      this.write(change, change.after);
       this.scopeVersions.set(change.scope, this.version);
       scopes.add(change.scope);
       if (altersShootList(change)) scopes.add(SHOOT_LIST);
@@ -204,17 +186,17 @@ export class Group {
     }
     for (const content of notices) {
       const notice = { ...content, subjects: [actor.id, ...(subjects ?? [])] };
-      const fields = { ...withEmptyAs(null, notice), id: notice.id };
-      this.write(notice, { scope: OUTBOX, collection: 'notices', version: this.version, fields, isNew: false });
+      const inOutbox = { scope: OUTBOX, collection: 'notices' } as const;
+      this.write(inOutbox, notice);
+      untraced.push({ ...inOutbox, id: notice.id, before: {}, after: withEmptyAs(null, notice) });
       scopes.add(outboxOf(notice.memberId));
     }
-    for (const [index, job] of jobs.entries()) {
+    const jobDocuments = jobs.map((job, index): JobDocument => {
       // An action from before a restore may have sent its mail already.
       const dueAt = job.sendsMail && toMs(action.at) < Number(epoch) ? PAUSED : new Date(now);
       const _id = documentId(workspaceId, `${this.version}`, `${index}`);
-      this.jobs.push({ ...job, _id, workspaceId, dueAt, attempts: 0, position: index });
-    }
-    if (jobs.length > 0 || scopes.has(SHOOT_LIST)) this.mayLag = false;
+      return { ...job, _id, workspaceId, dueAt, attempts: 0, position: index };
+    });
 
     for (const actionId of trace?.undoes ?? []) this.undone.add(actionId);
 
@@ -228,7 +210,7 @@ export class Group {
         actorId: actor.id,
         scopes: [...scopes],
         subjects,
-        trace: trace && this.traceJson(trace),
+        ...packWrites(trace, { changes: untraced, jobs: jobDocuments }),
         undoes: trace?.undoes,
       },
     );
@@ -245,23 +227,13 @@ export class Group {
     return subjects.size > 0 ? [...subjects] : undefined;
   }
 
-  private write(record: AnyRecord, patch: Patch): void {
-    const { scope, collection, version } = patch;
-    this.records.set(recordKey(patch, record.id), { scope, collection, record, version });
-    this.patches.push(patch);
-    if (!MAY_LAG.has(collection)) this.mayLag = false;
-  }
-
-  private traceJson(trace: Trace): string {
-    const json = JSON.stringify(trace);
-    if (json.length <= MAX_TRACE_LENGTH) return json;
-    this.mayLag = false;
-    return JSON.stringify({ ...trace, changes: [], final: true });
+  private write({ scope, collection }: Pick<Change, 'scope' | 'collection'>, record: AnyRecord): void {
+    this.records.set(recordKey({ scope, collection }, record.id), { scope, collection, record, version: this.version });
   }
 
   private logResult(
     result: ActionResult,
-    row: Pick<LogDocument, 'type' | 'actorId' | 'scopes' | 'subjects' | 'trace' | 'undoes'>,
+    row: Pick<LogDocument, 'type' | 'actorId' | 'scopes' | 'subjects' | 'trace' | 'pending' | 'undoes'>,
   ): ActionResult {
     const { workspaceId, writer, now } = this.start;
     this.log.set(result.id, {

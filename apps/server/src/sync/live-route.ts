@@ -13,6 +13,7 @@ import {
 } from '@shootday/core';
 import pLimit from 'p-limit';
 import { checkJsonShape } from '../http/json-shape';
+import { requireProtocol } from '../http/protocol';
 import { notePresence } from '../members/presence';
 import { identify } from '../members/sessions';
 import type { App, Caller, Services } from '../services';
@@ -20,7 +21,6 @@ import { cursorAt } from './delta';
 import { Actions, submitActions } from './submit-actions';
 import { tellStale, type Viewer } from './subscribers';
 
-const MAX_SCOPES = 50;
 const MAX_MESSAGES_WAITING = 20;
 const MAX_BYTES_UNSENT = 16 * 1024 * 1024;
 const HEARTBEAT = JSON.stringify({ type: 'heartbeat' } satisfies LiveMessage);
@@ -34,7 +34,8 @@ async function staleScopes(
   const stale: string[] = [];
   for (const scope of viewer.scopes) {
     const { version } = scope === SHOOT_LIST || scope === OUTBOX ? workspaceLog : await workspaceLog.scope(scope);
-    if (cursors[scope] !== cursorAt({ epoch: workspaceLog.cursorEpoch, view: viewer.view }, version)) stale.push(scope);
+    if (cursors[scope] !== cursorAt({ epoch: workspaceLog.cache.cursorEpoch, view: viewer.view }, version))
+      stale.push(scope);
   }
   return stale;
 }
@@ -61,6 +62,7 @@ export function liveRoute(app: App, services: Services): void {
       const message = (await parseJson(request, bytes.toString())) as object;
       const acts = 'actions' in message;
       if (!acts || !following) following = validate(LiveRequest, message);
+      requireProtocol(following.protocol);
       caller = await identify(services, following.token, following.workspaceId, { cached: true });
       if (!acts) return follow(caller, following);
       const results = await submitActions(caller, validate(Actions, message));
@@ -75,15 +77,15 @@ export function liveRoute(app: App, services: Services): void {
         role: caller.member.role,
         view: viewOf(caller.member.role),
         scopes: new Set(
-          Object.keys(cursors)
-            .filter((scope) => COMMON_SCOPES.includes(scope) || Id.safeParse(idOfScope(scope)).success)
-            .slice(0, MAX_SCOPES),
+          Object.keys(cursors).filter(
+            (scope) => COMMON_SCOPES.includes(scope) || Id.safeParse(idOfScope(scope)).success,
+          ),
         ),
         send,
         close,
       };
       leave?.();
-      leave = caller.workspaceLog.subscribers.join(viewer);
+      leave = caller.workspaceLog.cache.subscribers.join(viewer);
       await caller.workspaceLog.catchUp();
       tellStale(viewer, await staleScopes(caller, viewer, cursors));
     }

@@ -1,6 +1,6 @@
-import type { AnyRecord, Change, CollectionName, Trace, Values } from '@shootday/core';
+import type { AnyRecord, CollectionName, FieldChange, Values } from '@shootday/core';
 import type { AnyBulkWriteOperation } from 'mongodb';
-import type { LogDocument, RecordDocument } from '../database/database';
+import type { RecordDocument } from '../database/database';
 import { recordKey, toDocument } from './stored-records';
 
 /** What one action did to one record. */
@@ -13,21 +13,8 @@ export interface Patch {
   isNew: boolean;
 }
 
-export function patchOf({ scope, collection, before, after }: Change, version: number): Patch {
-  const fields = { ...after };
-  for (const field in before) fields[field] ??= null;
-  return { scope, collection, version, fields, isNew: !before };
-}
-
-export function patchesIn({ trace, version }: LogDocument): Patch[] {
-  const changes = trace ? (JSON.parse(trace) as Trace).changes : [];
-  return changes.map(({ scope, collection, id, before, after }) => ({
-    scope,
-    collection,
-    version,
-    fields: { id, ...after },
-    isNew: !before,
-  }));
+export function patchOf({ scope, collection, id, before, after }: FieldChange, version: number): Patch {
+  return { scope, collection, version, fields: { id, ...after }, isNew: !before };
 }
 
 export function patched(record: AnyRecord | undefined, { fields }: Patch): AnyRecord {

@@ -1,13 +1,13 @@
 import { createHash } from 'node:crypto';
 import {
   asProject,
+  BRIEF_PULL_LENGTH,
   type CollectionName,
   chosenProjectIds,
   collectionsIn,
   type Day,
   type Delta,
   emptyTables,
-  isInChosenProjects,
   isShootScope,
   type Notice,
   noSuchProject,
@@ -32,8 +32,16 @@ import { mayRead } from './subscribers';
 
 const NOTICES_IN_A_FIRST_PULL = 200;
 
+interface PullQuery {
+  since?: string;
+  /** Leaves out a large address book and the older shoots, unless the cursor already has them. */
+  brief?: boolean;
+}
+
+const isAddressBook = (name: CollectionName): boolean => name === 'contacts' || name === 'places';
+
 function readerOf({ workspaceLog, member }: Caller): Reader {
-  return { epoch: workspaceLog.cursorEpoch, view: viewOf(member.role) };
+  return { epoch: workspaceLog.cache.cursorEpoch, view: viewOf(member.role) };
 }
 
 /** What decides which records they get is part of the epoch, so a change to it reloads the scope whole. */
@@ -71,16 +79,22 @@ export async function pullScope(
   database: Database,
   caller: Caller,
   scope: string,
-  since: string | undefined,
+  { since, brief }: PullQuery,
 ): Promise<Delta> {
   const cached = await readable(caller, scope);
   const chosen = scope === WORKSPACE ? chosenProjectIds(caller.member) : undefined;
-  const reader = chosen ? narrowedBy(readerOf(caller), chosen) : readerOf(caller);
+  const whole = chosen ? narrowedBy(readerOf(caller), chosen) : readerOf(caller);
   const to = cached.version;
+  const isBrief = brief && cached.tables.contacts.size > BRIEF_PULL_LENGTH && versionOf(whole, since, to) === undefined;
+  const reader = isBrief ? narrowedBy(whole, 'brief') : whole;
   const from = versionOf(reader, since, to);
   const entries = cached
     .changedSince(from ?? -1)
-    .filter(({ collection, record }) => !chosen || isInChosenProjects(chosen, collection, record));
+    .filter(({ collection, record }) =>
+      isAddressBook(collection)
+        ? !chosen && !isBrief
+        : collection !== 'projects' || (chosen?.includes(record.id) ?? true),
+    );
   const delta = toDelta(reader, { from, to, entries });
   if (from === undefined) {
     for (const name of collectionsIn(scopeType(scope))) if (viewIncludes(reader.view, name)) delta.records[name] ??= [];
@@ -106,21 +120,24 @@ interface Feed {
   reader: Reader;
   /** How many of the latest a first pull brings. */
   most?: number;
+  latestBy?: string;
 }
 
 /** Records across scopes, from the database. The cursor is read first, so a record may come twice but is never missed. */
 async function pullFeed(
-  database: Database,
   { workspaceLog }: Caller,
   since: string | undefined,
-  { collection, filter, reader, most = 0 }: Feed,
+  { collection, filter, reader, most = 0, latestBy = 'version' }: Feed,
 ): Promise<Delta> {
   const to = workspaceLog.version;
   const from = versionOf(reader, since, to);
-  const query = { ...filter, workspaceId: workspaceLog.workspaceId, version: { $gt: from ?? 0 } };
-  const documents = await database
-    .records(collection)
-    .find(query, { sort: { version: -1 }, limit: from === undefined ? most : 0 })
+  const query = {
+    ...filter,
+    workspaceId: workspaceLog.workspaceId,
+    ...(from === undefined ? { removed: { $exists: false } } : { version: { $gt: from } }),
+  };
+  const documents = await (await workspaceLog.records(collection))
+    .find(query, { sort: { [latestBy]: -1 }, limit: from === undefined ? most : 0 })
     .toArray();
   return toDelta(reader, {
     from,
@@ -129,10 +146,10 @@ async function pullFeed(
   });
 }
 
-export async function pullOutbox(database: Database, caller: Caller, since: string | undefined): Promise<Delta> {
+export async function pullOutbox(caller: Caller, since: string | undefined): Promise<Delta> {
   const { id: memberId, role } = caller.member;
-  const theirShoots = await inTheirShoots(database, caller);
-  const delta = await pullFeed(database, caller, since, {
+  const theirShoots = await inTheirShoots(caller);
+  const delta = await pullFeed(caller, since, {
     collection: 'notices',
     filter: { memberId, ...theirShoots },
     reader: narrowedBy(readerOf(caller), [role, theirShoots]),
@@ -142,16 +159,25 @@ export async function pullOutbox(database: Database, caller: Caller, since: stri
   return delta;
 }
 
-export async function pullShootList(database: Database, caller: Caller, since: string | undefined): Promise<Delta> {
+export async function pullShootList(caller: Caller, { since, brief }: PullQuery): Promise<Delta> {
   const chosen = chosenProjectIds(caller.member);
-  const pullThose = (filter: Feed['filter']): Promise<Delta> =>
-    pullFeed(database, caller, since, { collection: 'shoots', filter, reader: narrowedBy(readerOf(caller), filter) });
+  const { workspaceId, version } = caller.workspaceLog;
+  const shoots = await caller.workspaceLog.records('shoots');
+  async function pullThose(filter: Feed['filter']): Promise<Delta> {
+    const reader = narrowedBy(readerOf(caller), filter);
+    const isBrief =
+      brief &&
+      versionOf(reader, since, version) === undefined &&
+      (await shoots.findOne({ ...filter, workspaceId }, { skip: BRIEF_PULL_LENGTH }));
+    const latest = isBrief && { reader: narrowedBy(reader, 'brief'), most: BRIEF_PULL_LENGTH, latestBy: 'date' };
+    return pullFeed(caller, since, { collection: 'shoots', filter, reader, ...latest });
+  }
   if (caller.member.role !== 'shooter') return pullThose(chosen ? { projectId: { $in: chosen } } : {});
 
-  const standing = { workspaceId: caller.workspaceLog.workspaceId, removed: { $exists: false } };
+  const standing = { workspaceId, removed: { $exists: false } };
   const found = await Promise.all([
-    database.records('bookings').distinct('shootId', { ...standing, email: caller.member.email }),
-    database.records('shoots').distinct('shootId', { ...standing, shooterIds: caller.member.id }),
+    (await caller.workspaceLog.records('bookings')).distinct('shootId', { ...standing, email: caller.member.email }),
+    shoots.distinct('shootId', { ...standing, shooterIds: caller.member.id }),
   ]);
   return pullThose({ shootId: { $in: [...new Set(found.flat())].sort() } });
 }

@@ -18,6 +18,9 @@ import { Actions, submitActions } from './submit-actions';
 const Since = z.object({
   since: textUpTo(100).optional().describe('The cursor of your last pull. Leave it out to get everything.'),
 });
+const SinceAndBrief = Since.extend({
+  brief: z.stringbool().optional().describe('Leaves out a large address book, and all but the latest 200 shoots.'),
+});
 const Records = z.array(z.looseObject({ id: Id })).describe('See the record.* schemas.');
 const Range = z.object({
   from: z
@@ -44,18 +47,25 @@ export function syncRoutes(app: App, { database }: Services): void {
 
   app.get(
     '/workspace',
-    { config, schema: { ...pull, summary: 'The workspace, its members and all else that belongs to no shoot' } },
-    ({ caller, query }) => pullScope(database, caller, WORKSPACE, query.since),
+    {
+      config,
+      schema: {
+        ...pull,
+        querystring: SinceAndBrief,
+        summary: 'The workspace, its members and all else that belongs to no shoot',
+      },
+    },
+    ({ caller, query }) => pullScope(database, caller, WORKSPACE, query),
   );
 
   app.get('/outbox', { config, schema: { ...pull, summary: 'Your notices' } }, ({ caller, query }) =>
-    pullOutbox(database, caller, query.since),
+    pullOutbox(caller, query.since),
   );
 
   app.get(
     '/shoots/:id',
     { config, schema: { ...pull, params: IdParams, summary: 'A shoot’s records' } },
-    ({ caller, params, query }) => pullScope(database, caller, params.id, query.since),
+    ({ caller, params, query }) => pullScope(database, caller, params.id, query),
   );
 
   app.get(
@@ -64,7 +74,7 @@ export function syncRoutes(app: App, { database }: Services): void {
       config: { access: STAFF },
       schema: { ...pull, params: IdParams, summary: 'A project’s scenes, people and other records' },
     },
-    ({ caller, params, query }) => pullScope(database, caller, projectScope(params.id), query.since),
+    ({ caller, params, query }) => pullScope(database, caller, projectScope(params.id), query),
   );
 
   app.get(
@@ -73,12 +83,12 @@ export function syncRoutes(app: App, { database }: Services): void {
       config,
       schema: {
         summary: 'The shoots that you may see',
-        querystring: Since,
+        querystring: SinceAndBrief,
         response: { 200: Range.extend({ shoots: Records, removed: z.array(Id) }) },
       },
     },
     async ({ caller, query }) => {
-      const { from, cursor, version, records, removed } = await pullShootList(database, caller, query.since);
+      const { from, cursor, version, records, removed } = await pullShootList(caller, query);
       return { from, cursor, version, shoots: records.shoots ?? [], removed: removed.shoots ?? [] };
     },
   );

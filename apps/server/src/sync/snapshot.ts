@@ -2,11 +2,14 @@ import { type CollectionName, collectionsIn, idOfScope, scopeType, sortBy, WORKS
 import type { Document } from 'mongodb';
 import type { CounterDocument, Database, LogDocument, RecordDocument } from '../database/database';
 import type { CachedScope } from './cached-scope';
-import { type Patch, patched, patchesIn } from './patches';
+import { type LogRow, patchesIn } from './log-rows';
+import { patched } from './patches';
 import { recordKey, SCOPE_FIELDS, scopeOfDocument, toRecord, type Versioned } from './stored-records';
 
 /** An action, and the scopes that it changed. Holding one changes a scope too. */
-export type Settled = Pick<LogDocument, 'scopes'> & { result: Pick<LogDocument['result'], 'id' | 'status'> };
+export type Settled = Pick<LogDocument, 'scopes' | 'version'> & {
+  result: Pick<LogDocument['result'], 'id' | 'status'>;
+};
 
 export interface Snapshot {
   counter?: CounterDocument;
@@ -15,7 +18,7 @@ export interface Snapshot {
   /** As of the counter. */
   records: Versioned[];
   /** What the log holds beyond the counter, in order. */
-  unfiled: Patch[];
+  recent: LogRow[];
   settled: Settled[];
 }
 
@@ -32,7 +35,7 @@ function pipelineFor(
   { log }: Database,
   workspaceId: string,
   { whole, held, since }: Wanted,
-  filed: number,
+  checkpoint: number,
 ): Document[] {
   const newer = { version: { $gt: since } };
   const from = (coll: string, match: Document, ...stages: Document[]): Document => ({
@@ -47,16 +50,17 @@ function pipelineFor(
     const $or = [...among(whole), ...among(held, newer)];
     return $or.length > 0 ? collectionsIn(type).map((name) => from(name, { $or })) : [];
   }
-  const trace = { $cond: [{ $gt: ['$version', filed] }, '$trace', '$$REMOVE'] };
+  const trace = { $cond: [{ $gt: ['$version', checkpoint] }, '$trace', '$$REMOVE'] };
+  const ofWorkspace = [...whole, ...held].includes(WORKSPACE) ? collectionsIn('workspace') : [];
   return [
     { $match: { _id: workspaceId, workspaceId } },
-    ...collectionsIn('workspace').map((name) => from(name, held.includes(WORKSPACE) ? newer : {})),
+    ...ofWorkspace.map((name) => from(name, held.includes(WORKSPACE) ? newer : {})),
     ...inScopes('project'),
     ...inScopes('shoot'),
     from(
       log.collectionName,
-      { version: { $gt: Math.min(filed, since ?? filed) } },
-      { $project: { version: 1, scopes: 1, 'result.id': 1, 'result.status': 1, trace } },
+      { version: { $gt: Math.min(checkpoint, since ?? checkpoint) } },
+      { $project: { version: 1, scopes: 1, 'result.id': 1, 'result.status': 1, trace, pending: 1 } },
     ),
   ];
 }
@@ -90,23 +94,23 @@ export async function readSnapshot(database: Database, workspaceId: string, want
 
   const rows = sortBy(logged, ({ version }) => version);
   const after = (version: number): LogDocument[] => rows.filter((row) => row.version > version);
-  const filed = counter?.version ?? 0;
+  const checkpoint = counter?.version ?? 0;
   return {
     counter,
     records,
-    version: rows.at(-1)?.version ?? filed,
-    unfiled: after(filed).flatMap(patchesIn),
+    version: rows.at(-1)?.version ?? checkpoint,
+    recent: after(checkpoint),
     settled: wanted.since === undefined ? [] : after(wanted.since),
   };
 }
 
 /** The records that are news to the cache, with the unfiled part of the log applied. */
 export function latestRecords(
-  { records, unfiled }: Snapshot,
+  { records, recent }: Snapshot,
   cacheOf: (scope: string) => CachedScope | undefined,
 ): Versioned[] {
   const latest = new Map(records.map((entry) => [recordKey(entry, entry.record.id), entry]));
-  for (const patch of unfiled) {
+  for (const patch of recent.flatMap(patchesIn)) {
     const { scope, collection, version, fields } = patch;
     const cached = cacheOf(scope);
     if (!cached || version <= cached.version) continue;

@@ -13,21 +13,26 @@ const SCOPE_OVERHEAD = 30;
 /** Every workspace's log in this process, under one bound on memory. */
 export class WorkspaceLogs {
   private readonly workspaceLogs = new Map<string, WorkspaceLog>();
-  private readonly recent = new LRUCache<CachedScope, { workspaceLog: WorkspaceLog }>({
-    maxSize: RECORDS_CACHED,
-    dispose: ({ workspaceLog }, scope, reason) => reason === 'evict' && workspaceLog.evict(scope),
-  });
+  private readonly recent: LRUCache<CachedScope, { workspaceLog: WorkspaceLog }>;
   private stream: ChangeStream<LogDocument> | undefined;
   private closed = false;
 
-  constructor(private readonly options: WorkspaceLogOptions) {}
+  constructor(
+    private readonly options: WorkspaceLogOptions,
+    recordsCached = RECORDS_CACHED,
+  ) {
+    this.recent = new LRUCache({
+      maxSize: recordsCached,
+      dispose: ({ workspaceLog }, scope, reason) => reason === 'evict' && workspaceLog.cache.evict(scope),
+    });
+  }
 
   /** It may lag another process by a moment. That is safe to write through, since the log refuses a stale commit. */
   of(workspaceId: string): WorkspaceLog {
     const workspaceLog: WorkspaceLog =
       this.workspaceLogs.get(workspaceId) ??
       new WorkspaceLog(workspaceId, this.options, (scope) =>
-        this.recent.set(scope, { workspaceLog }, { size: Math.min(RECORDS_CACHED, scope.size + SCOPE_OVERHEAD) }),
+        this.recent.set(scope, { workspaceLog }, { size: Math.min(this.recent.maxSize, scope.size + SCOPE_OVERHEAD) }),
       );
     this.workspaceLogs.set(workspaceId, workspaceLog);
     return workspaceLog;
@@ -71,7 +76,7 @@ export class WorkspaceLogs {
     // Whatever was committed while there was no stream is fetched here, and all that follows comes through it.
     await Promise.all(
       [...this.workspaceLogs.values()].map(
-        (workspaceLog) => workspaceLog.subscribers.size > 0 && workspaceLog.catchUp(),
+        (workspaceLog) => workspaceLog.cache.subscribers.size > 0 && workspaceLog.catchUp(),
       ),
     );
     if (this.closed) return;
@@ -85,10 +90,10 @@ export class WorkspaceLogs {
     for await (const change of this.stream) {
       if (change.operationType !== 'insert') continue;
       const workspaceLog = this.workspaceLogs.get(change.fullDocument.workspaceId);
-      if (!workspaceLog?.subscribers.size) continue;
+      if (!workspaceLog?.cache.subscribers.size) continue;
       workspaceLog.catchUp(change.fullDocument.version).catch((err) => {
         this.options.log.warn({ err }, 'could not catch up');
-        workspaceLog.subscribers.dismiss();
+        workspaceLog.cache.subscribers.dismiss();
       });
     }
   }

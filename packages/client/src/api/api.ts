@@ -1,6 +1,9 @@
 import {
   ErrorReply,
   MINUTE,
+  outdated,
+  PROTOCOL,
+  PROTOCOL_HEADER,
   Refusal,
   SECOND,
   SERVER_TIME_HEADER,
@@ -36,7 +39,11 @@ export class Api {
       prefixUrl: serverUrl,
       timeout: HEADERS_MS,
       retry: { limit: 1, delay: () => 100 },
-      headers: { authorization: token && `Bearer ${token}`, [WORKSPACE_HEADER]: workspaceId },
+      headers: {
+        authorization: token && `Bearer ${token}`,
+        [WORKSPACE_HEADER]: workspaceId,
+        [PROTOCOL_HEADER]: String(PROTOCOL),
+      },
       ...(fetch && { fetch }),
     });
   }
@@ -118,11 +125,14 @@ export class Api {
     try {
       const response = await this.http(path.replace(/^\//, ''), options);
       const serverTime = Number(response.headers.get(SERVER_TIME_HEADER));
+      const server = Number(response.headers.get(PROTOCOL_HEADER));
+      if (serverTime && server !== PROTOCOL) throw outdated({ app: PROTOCOL, server });
       if (serverTime) this.options.onServerTime?.(serverTime, performance.now() - sentAt);
       const zoneTable = response.headers.get(ZONE_TABLE_HEADER);
       if (zoneTable) this.options.onZoneTable?.(zoneTable);
       return response.status === 204 ? (undefined as T) : await read(response);
     } catch (error) {
+      if (error instanceof Refusal) throw error;
       // A captive portal or a proxy also answers with error statuses, but never in our words.
       const reply =
         error instanceof HTTPError

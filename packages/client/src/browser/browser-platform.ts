@@ -1,5 +1,6 @@
 import type { Platform } from '../react/platform';
 import { openIndexedDbStore } from './indexed-db-store';
+import { keepUpdated } from './keep-updated';
 
 // The planner and the phone app share one origin, so one sign-in serves both.
 const SESSION_KEY = 'shootday.session';
@@ -24,6 +25,7 @@ export const browserPlatform: Platform = {
   },
   // `randomUUID` is missing over plain HTTP on a LAN. This is not.
   randomBytes: (length) => crypto.getRandomValues(new Uint8Array(length)),
+  keepUpdated,
   onWake(listener) {
     const stop = new AbortController();
     const wake = (): void => void (document.hidden || listener());

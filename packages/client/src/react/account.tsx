@@ -26,7 +26,15 @@ const EXPIRED = 'Your sign-in has expired. Sign in again: changes that were wait
 const AccountContext = createContext<Account | undefined>(undefined);
 
 /** Opens a client for whoever is signed in, and keeps it in sync. */
-export function AccountProvider({ platform, children }: { platform: Platform; children: ReactNode }): ReactNode {
+export function AccountProvider({
+  platform,
+  brief,
+  children,
+}: {
+  platform: Platform;
+  brief?: boolean;
+  children: ReactNode;
+}): ReactNode {
   const [state, setState] = useState<{ session?: Session; ended?: Ended }>();
   const [opened, setOpened] = useState<Client>();
   const session = state?.session;
@@ -54,7 +62,7 @@ export function AccountProvider({ platform, children }: { platform: Platform; ch
     if (!session) return;
     const opening = platform
       .openStore(storeName(session))
-      .then((store) => Client.open({ session, store, randomBytes: platform.randomBytes }));
+      .then((store) => Client.open({ session, store, brief, randomBytes: platform.randomBytes }));
     opening.then(setOpened, (error) =>
       setState({ ended: { session, message: `This device’s storage could not be opened. ${messageOf(error)}` } }),
     );
@@ -63,12 +71,13 @@ export function AccountProvider({ platform, children }: { platform: Platform; ch
         (open) => open.close(),
         () => undefined,
       );
-  }, [platform, session]);
+  }, [platform, session, brief]);
 
   useEffect(() => {
     if (!client) return;
     client.connect();
     const stopWaking = platform.onWake(() => void client.refresh());
+    const stopUpdating = platform.keepUpdated?.(client);
     const stopPruning = keepDraftsPruned(client);
     const stopListening = client.subscribe(async () => {
       const { connection } = client;
@@ -79,6 +88,7 @@ export function AccountProvider({ platform, children }: { platform: Platform; ch
     });
     return () => {
       stopWaking();
+      stopUpdating?.();
       stopPruning();
       stopListening();
     };

@@ -1,3 +1,4 @@
+import type { Client } from '../client';
 import type { Session } from '../members/session';
 import type { Store } from '../store/store';
 
@@ -9,6 +10,8 @@ export interface Platform {
   onSessionChange?(listener: () => void): () => void;
   openStore(name: string): Promise<Store>;
   randomBytes(length: number): Uint8Array;
+  /** Updates the app when its server has been. A native build is updated by its store. */
+  keepUpdated?(client: Client): () => void;
   /** The app came to the front, or the network changed. */
   onWake(listener: () => void): () => void;
 }

@@ -36,6 +36,11 @@ export class ShootList {
     return tables && rowsOf(tables, 'shoots').get(id);
   }
 
+  hasDaysOnlyBefore(projectId: string, instant: string): boolean {
+    const days = this.all().filter((shoot) => shoot.projectId === projectId);
+    return days.length > 0 && days.every(({ wrapTime }) => wrapTime < instant);
+  }
+
   /** Today's shoots and the next few. */
   keptReady(now: number): string[] {
     const [all, since] = [this.all(), toIso(now - 3 * DAY).slice(0, 10)];

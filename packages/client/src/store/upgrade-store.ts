@@ -1,4 +1,5 @@
 import {
+  PROTOCOL,
   type RecordsByCollection,
   SHOOT_LIST,
   scopeType,
@@ -35,8 +36,9 @@ function upgradeEntry<Entry extends Pick<Waiting, 'action' | 'target'>>(entry: E
 export function upgradeStore(store: Store, upgrades: readonly Upgrade[]): Promise<void> {
   return store.transact(async (tx) => {
     const applied = (await tx.get<number>('device', 'upgrades')) ?? 0;
-    if (applied > upgrades.length) throw new Error(NEWER_STORE);
-    if (applied === upgrades.length) return;
+    const protocol = (await tx.get<number>('device', 'protocol')) ?? 0;
+    if (applied > upgrades.length || protocol > PROTOCOL) throw new Error(NEWER_STORE);
+    if (applied === upgrades.length && protocol === PROTOCOL) return;
 
     const due = upgrades.slice(applied).flatMap(withHeldActions);
     for (const scope of await storedScopes(tx)) {
@@ -47,5 +49,6 @@ export function upgradeStore(store: Store, upgrades: readonly Upgrade[]): Promis
     await rewriteQueue(tx, (entry) => due.reduce(upgradeEntry, entry));
     await rewriteAcknowledged(tx, (entry) => due.reduce(upgradeEntry, entry));
     await tx.put('device', 'upgrades', upgrades.length);
+    await tx.put('device', 'protocol', PROTOCOL);
   });
 }

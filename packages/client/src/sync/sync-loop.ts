@@ -1,4 +1,4 @@
-import { type LiveMessage, Refusal, SECOND, zoneTable } from '@shootday/core';
+import { type LiveMessage, messageOf, PROTOCOL, Refusal, SECOND, zoneTable } from '@shootday/core';
 import { type Api, TRANSFER_MS } from '../api/api';
 import type { Session } from '../members/session';
 import type { Device } from './device';
@@ -25,6 +25,8 @@ interface SyncOptions {
 /** Sends the queue, then pulls what is stale, again and again. Online means that the API answered, whatever the network claims. */
 export class SyncLoop {
   connection: Connection = 'connecting';
+  /** Which side to update, while that is why the device is offline. */
+  outdated: string | undefined;
   /** Shoots that the server says are not there. */
   readonly gone = new Set<string>();
   private readonly current = new Set<string>();
@@ -36,7 +38,10 @@ export class SyncLoop {
   private deadline = FIRST_DEADLINE_MS;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
-  constructor(private readonly options: SyncOptions) {}
+  constructor(
+    private readonly options: SyncOptions,
+    public brief = false,
+  ) {}
 
   /** From now on it syncs by itself. Until then, only `refresh` syncs. */
   start(connect: SocketFactory): void {
@@ -46,6 +51,7 @@ export class SyncLoop {
       request: () => ({
         token,
         workspaceId,
+        protocol: PROTOCOL,
         cursors: Object.fromEntries(wanted().map((scope) => [scope, device.replicas.get(scope)?.cursor ?? null])),
       }),
       onMessage: (message) => void this.hear(message),
@@ -108,7 +114,7 @@ export class SyncLoop {
         if (performance.now() - started > this.deadline - SECOND)
           this.deadline = Math.min(TRANSFER_MS, 2 * this.deadline);
         this.refreshIn(Math.min(MAX_BACKOFF_MS, SECOND * 2 ** this.failures++) * (0.5 + Math.random() / 2));
-        this.report('offline');
+        this.report('offline', code === 'outdated' ? messageOf(error) : undefined);
       }
     }
   }
@@ -116,6 +122,8 @@ export class SyncLoop {
   private async pass(): Promise<void> {
     const { device, wanted, onChange } = this.options;
     const api = this.options.api.with({ deadline: this.deadline });
+    // A server from before protocol numbers would take actions that it does not understand.
+    if (this.connection !== 'online' && device.queue.waiting.length > 0) await api.get('health');
     // A refresh means that the connection is in doubt, and only HTTP fails at once.
     await push(api, device, this.current.size > 0 ? this.live : undefined);
     // What the live socket has not already brought back must be pulled.
@@ -125,7 +133,7 @@ export class SyncLoop {
 
     for (const scope of stale) this.current.add(scope);
     const zones = zoneTable();
-    const { gaps, gone } = await pull(api, device, stale);
+    const { gaps, gone } = await pull(api, device, stale, this.brief);
     for (const scope of gaps) this.current.delete(scope);
     for (const scope of stale) this.gone[gone.includes(scope) ? 'add' : 'delete'](scope);
     if (gone.length > 0 || zones !== zoneTable()) onChange();
@@ -133,9 +141,10 @@ export class SyncLoop {
     this.again ||= gaps.length > 0 || wanted().some((scope) => !this.current.has(scope));
   }
 
-  private report(connection: Connection): void {
+  private report(connection: Connection, outdated?: string): void {
     this.running = undefined;
-    if (connection === this.connection) return;
+    if (connection === this.connection && outdated === this.outdated) return;
+    this.outdated = outdated;
     this.connection = connection;
     this.options.onChange();
   }

@@ -57,15 +57,20 @@ export async function push(api: Api, device: Device, live?: LiveSocket): Promise
 type ShootList = Pick<Delta, 'from' | 'cursor' | 'version'> & { shoots: AnyRecord[]; removed: string[] };
 
 /** Nothing, for a shoot or project that is gone or no longer this person's to see. */
-async function fetchDelta(api: Api, scope: string, since: string | undefined): Promise<Delta | undefined> {
+async function fetchDelta(
+  api: Api,
+  scope: string,
+  query: { since?: string; brief?: string },
+): Promise<Delta | undefined> {
   if (scope === SHOOT_LIST) {
-    const { shoots, removed, ...range } = await api.get<ShootList>('shoots', { since });
+    const { shoots, removed, ...range } = await api.get<ShootList>('shoots', query);
     return { ...range, records: { shoots }, removed: removed.length > 0 ? { shoots: removed } : {}, settled: [] };
   }
   try {
-    return await api.get<Delta>(COMMON_SCOPES.includes(scope) ? scope : `${scopeType(scope)}s/${idOfScope(scope)}`, {
-      since,
-    });
+    return await api.get<Delta>(
+      COMMON_SCOPES.includes(scope) ? scope : `${scopeType(scope)}s/${idOfScope(scope)}`,
+      query,
+    );
   } catch (error) {
     if (error instanceof Refusal && (error.code === 'not_found' || error.code === 'invalid')) return undefined;
     throw error;
@@ -77,6 +82,7 @@ export async function pull(
   api: Api,
   device: Device,
   scopes: readonly string[],
+  brief: boolean,
 ): Promise<{ gaps: string[]; gone: string[] }> {
   await device.load(scopes);
   const deltas: Record<string, Delta> = {};
@@ -89,7 +95,10 @@ export async function pull(
   });
   await Promise.all(
     scopes.map(async (scope) => {
-      const delta = await fetchDelta(noting, scope, device.replicas.get(scope)?.cursor);
+      const delta = await fetchDelta(noting, scope, {
+        since: device.replicas.get(scope)?.cursor,
+        brief: brief ? 'true' : undefined,
+      });
       if (delta) deltas[scope] = delta;
       else gone.push(scope);
     }),

@@ -49,6 +49,7 @@ export type NewWorkspace = z.infer<typeof NewWorkspace>;
 
 export const ServerInfo = z.object({
   product: z.literal('shootday'),
+  protocol: z.int(),
   publicUrl: z.string(),
   /** Mail goes to an inbox on the server's computer and no further. */
   localMail: z.boolean(),

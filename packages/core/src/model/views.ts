@@ -19,8 +19,3 @@ export function recordInView(view: View, name: CollectionName, record: AnyRecord
     Object.keys(record).filter((field) => !hidden.includes(field)),
   ) as AnyRecord;
 }
-
-/** Whether one of the workspace's records goes to a member who has only these projects. */
-export function isInChosenProjects(projectIds: readonly string[], name: CollectionName, { id }: AnyRecord): boolean {
-  return name === 'projects' ? projectIds.includes(id) : name !== 'contacts' && name !== 'places';
-}

@@ -12,6 +12,7 @@ export const REFUSAL_STATUS = {
   locked: 409,
   expired: 410,
   too_large: 413,
+  outdated: 426,
   too_many: 429,
   unavailable: 503,
 } as const;

@@ -10,6 +10,8 @@ export const ZONE_TABLE_HEADER = 'x-zone-table';
 export const MAX_ACTIONS_PER_REQUEST = 2000;
 export const MAX_BYTES_PER_REQUEST = 12 * 1024 * 1024;
 export const MAX_BYTES_PER_LIVE_MESSAGE = 64 * 1024;
+/** A phone's first pull stops at this many shoots, and leaves out a longer address book. */
+export const BRIEF_PULL_LENGTH = 200;
 export const HEARTBEAT_MS = 25_000;
 
 const Code = z.enum(Object.keys(REFUSAL_STATUS) as RefusalCode[]);
@@ -47,6 +49,7 @@ export type LiveMessage =
 /** What a device first says on the live socket: who it is, and the cursor of each scope that it wants to follow. */
 export const LiveRequest = z.object({
   token: textUpTo(2000),
+  protocol: z.int().optional(),
   workspaceId: Id.optional(),
   cursors: z.record(textUpTo(50), textUpTo(100).nullable()),
 });
