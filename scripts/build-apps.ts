@@ -40,7 +40,7 @@ export async function buildPhone(): Promise<void> {
     globDirectory: 'dist/app',
     globPatterns: ['**/*.{html,js,css,png,svg,webmanifest}'],
     swDest: 'dist/app/sw.js',
-    importScripts: ['notification-tap.js'],
+    importScripts: ['notifications.js'],
     navigateFallback: '/app/index.html',
     dontCacheBustURLsMatching: /^_expo\//,
     maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,

@@ -8,6 +8,7 @@ const GROUND = ['text', 'time', 'money'];
 const ENGINE = ['records', 'actions', 'sync', 'upgrades'];
 const SUBJECTS = [
   'files',
+  'deliveries',
   'members',
   'outbox',
   'shoots',

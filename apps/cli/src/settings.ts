@@ -16,6 +16,7 @@ const Settings = z
       .regex(/^https?:\/\/[^/?#\s]+\/?$/, 'must look like https://shoots.example.com, with no path')
       .transform((url) => url.replace(/\/$/, ''))
       .optional(),
+    EXPO_ACCESS_TOKEN: z.string().optional(),
     LOG_LEVEL: oneOf(['error', 'warn', 'info', 'debug']).default('warn'),
   })
   .refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, {

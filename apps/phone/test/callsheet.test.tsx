@@ -28,7 +28,9 @@ test('registers its push token, raises a notice silently, texts a link, and shar
   await tap('Callsheet, 1 waiting', 'tab');
   await waitFor(() => {
     expect(phoneSystem.raised).toMatchObject([{ content: { title: 'Ines Park can’t make it' }, audible: false }]);
-    expect(requests.mock.calls.map(([request]) => request._bodyInit).join()).toContain('"pushToken":"device-token"');
+    expect(requests.mock.calls.map(([request]) => request._bodyInit).join()).toContain(
+      '"expoToken":"ExponentPushToken[phone]"',
+    );
   });
 
   await tap(/^Ines Park/);

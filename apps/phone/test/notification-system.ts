@@ -36,7 +36,8 @@ export function notificationSystem(state) {
       state.asked += 1;
       return permission();
     },
-    getDevicePushTokenAsync: async () => ({ data: 'device-token' }),
+    getExpoPushTokenAsync: async () => ({ data: 'ExponentPushToken[phone]' }),
+    unregisterForNotificationsAsync: async () => undefined,
     async scheduleNotificationAsync(request) {
       const notification = await presented(request);
       if (request.trigger?.date) state.scheduled.set(request.identifier, notification);

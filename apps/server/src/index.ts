@@ -12,6 +12,7 @@ export { smtpMailer } from './mail/smtp-mailer';
 export { Keys } from './members/keys';
 export { SignIns } from './members/sign-ins';
 export { createWorkspace } from './members/workspace-route';
+export { PUBLIC_PUSH_SERVICES } from './push/push-services';
 export { addSamples, type SampleAction, type SampleCast, type Samples } from './samples/samples';
 export { type Server, startServer } from './server';
 export type { ServerOptions, Services } from './services';

@@ -3,6 +3,7 @@ import { HOUR } from '@shootday/core';
 import { createApp, serveApi } from './http/app';
 import { closeApp } from './http/close-app';
 import { JobWorker } from './jobs/job-worker';
+import { repeat } from './jobs/repeat';
 import { Printer } from './pdf/printer';
 import { trimLogs } from './planning/trim-log';
 import type { App, ServerOptions, Services } from './services';
@@ -26,7 +27,15 @@ export async function startServer(options: ServerOptions): Promise<Server> {
     onJobs: () => jobs.wake(),
   });
   const printer = options.printer ?? new Printer(options.builtDir);
-  const services: Services = { ...options, workspaceLogs, printer, log: app.log };
+  const services: Services = {
+    ...options,
+    workspaceLogs,
+    printer,
+    log: app.log,
+    get jobs() {
+      return jobs;
+    },
+  };
   const jobs: JobWorker = new JobWorker(
     services,
     SUBJECTS.flatMap((subject) => subject.jobs?.(services) ?? []),
@@ -36,10 +45,12 @@ export async function startServer(options: ServerOptions): Promise<Server> {
     () => trimLogs(options.database, options.clock()).catch((err) => app.log.warn({ err }, 'could not trim the log')),
     HOUR,
   );
+  let watches: (() => Promise<void>)[] = [];
 
   async function close(): Promise<void> {
     clearInterval(trimming);
     await closeApp(app);
+    await Promise.all(watches.map((stop) => stop()));
     await jobs.stop();
     await Promise.all([workspaceLogs.close(), !options.printer && printer.close()]);
   }
@@ -53,5 +64,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   }
   workspaceLogs.followOtherProcesses();
   jobs.start();
+  const onFault = (err: unknown): void => app.log.warn({ err }, 'a watch failed');
+  watches = SUBJECTS.flatMap(({ watch }) => (watch ? repeat(() => watch(services), onFault) : []));
   return { app, services, jobs, close };
 }

@@ -9,11 +9,12 @@ import type {
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Database, WholeDatabase } from './database/database';
 import type { Storage } from './files/storage';
-import type { JobHandler } from './jobs/job-handler';
+import type { JobHandler, JobQueue } from './jobs/job-handler';
 import type { Mailer } from './mail/mailer';
 import type { Grants } from './members/grants';
 import type { Keys } from './members/keys';
 import type { Printer } from './pdf/printer';
+import type { PushServices } from './push/push-services';
 import type { Samples } from './samples/samples';
 import type { WorkspaceLog } from './sync/workspace-log';
 import type { WorkspaceLogs } from './sync/workspace-logs';
@@ -29,6 +30,8 @@ export interface ServerOptions {
   mailer: Mailer;
   /** Mail stays on this computer, and every screen that sends says so. */
   localMail: boolean;
+  /** Without them, nothing is pushed. */
+  push?: PushServices;
   storage: Storage;
   keys: Keys;
   clock: Clock;
@@ -43,6 +46,7 @@ export interface ServerOptions {
 export interface Services extends Omit<ServerOptions, 'database'> {
   database: Database;
   workspaceLogs: WorkspaceLogs;
+  jobs: JobQueue;
   printer: Printer;
   log: FastifyBaseLogger;
 }
@@ -67,4 +71,6 @@ export type App = FastifyInstance<
 export interface Subject {
   routes?(app: App, services: Services): void;
   jobs?(services: Services): JobHandler[];
+  /** Looks for what no action announces. It runs again after the milliseconds that it returns. */
+  watch?(services: Services): Promise<number>;
 }

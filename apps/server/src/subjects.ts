@@ -6,6 +6,7 @@ import { members } from './members';
 import { personalData } from './personal-data';
 import { planning } from './planning';
 import { projects } from './projects';
+import { push } from './push';
 import { releases } from './releases';
 import { samples } from './samples';
 import { schedule } from './schedule';
@@ -22,6 +23,7 @@ export const SUBJECTS: readonly Subject[] = [
   personalData,
   planning,
   projects,
+  push,
   releases,
   samples,
   schedule,

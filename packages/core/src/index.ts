@@ -5,6 +5,7 @@ export * from './callsheet';
 export * from './check-in';
 export * from './coverage';
 export * from './deadlines';
+export * from './deliveries';
 export * from './files';
 export * from './members';
 export * from './model';

@@ -19,7 +19,11 @@ const statusOf = (shoot, name) => recipientOf(shoot.day, shoot.person(name)).sta
 
 function deliver(shoot, outcome, failure?) {
   for (const { sendId, mailId } of mailsOf(outcome))
-    shoot.act('callsheet.recordDelivery', { id: sendId, mailId, failure }, { by: SYSTEM });
+    shoot.act(
+      'callsheet.recordDelivery',
+      { id: sendId, mailId, status: failure ? 'failed' : 'sent', reason: failure },
+      { by: SYSTEM },
+    );
   return mailsOf(outcome).length;
 }
 

@@ -35,7 +35,7 @@ const FOR_MEMBERS = Object.entries(LETS_IN).flatMap(([heading, roles]) =>
 );
 
 /** A call that succeeds for those who may make it, as `[method, path, body]`. */
-function callOf(route) {
+function callOf(route, own = {}) {
   const [method, pattern] = route.split(' ');
   const shootId = /wrap-reports|lock/.test(route) ? staged.lockedId : staged.dayId;
   const ids = idsIn(shootId);
@@ -48,7 +48,7 @@ function callOf(route) {
     name: 'budget.csv',
   };
   const records = [{ collection: 'contacts', id: idsIn('workspace').contact }];
-  const body = method === 'POST' ? { ...staged.file, actions: [], decision: 'approved', records } : undefined;
+  const body = method === 'POST' ? { ...staged.file, actions: [], decision: 'approved', records, ...own } : undefined;
   return [method, `${pattern.replace(/:(\w+)/g, (_, name) => params[name])}?search=SECRET`, body];
 }
 
@@ -170,7 +170,7 @@ test('a guest’s link takes only so many posts', async () => {
 test('each role gets what is theirs, and a shooter nothing more', async () => {
   for (const { route, roles } of FOR_MEMBERS)
     for (const role of roles) {
-      const { status, body } = await site.call(ROLES[role], ...callOf(route));
+      const { status, body } = await site.call(ROLES[role], ...callOf(route, { expoToken: 'ExpoPushToken[a]' }));
       const cameSecond = role === 'producer' && route.endsWith('/decision');
       expect.soft(cameSecond ? [409] : [200, 204], `${role}: ${route}`).toContain(status);
       if (role === 'shooter') expect.soft(JSON.stringify(body), route).not.toMatch(/SECRET|@example/);

@@ -25,7 +25,8 @@ export const ROUTES = {
     GET /o/:token  POST /o/:token  GET /o/:token/pdf`,
   everyone: `
     POST /actions  POST /auth/phone-link  GET /presence  GET /workspace  GET /outbox  GET /time-zones
-    GET /shoots  GET /shoots/:id  GET /shoots/:id/schedule`,
+    GET /shoots  GET /shoots/:id  GET /shoots/:id/schedule
+    GET /push/key  POST /push/device  POST /push/claims  POST /push/test`,
   // A shooter reads no upload but the pictures of their own shoots' shots.
   staff: `
     POST /uploads  GET /uploads/:sha256  GET /budget-changes/:id/overage.pdf
@@ -45,7 +46,7 @@ export const ROUTES = {
 /** Only a guest's page or the server's own jobs send these. */
 export const NO_MEMBER_SENDS = `
   budgetChange.answer callsheet.answer callsheet.markOpened callsheet.recordDelivery member.add workspace.create
-  budgetChange.noteMail member.endSignIn
+  budgetChange.noteMail member.endSignIn callsheet.recordBounce
   person.eraseFromDay person.eraseFromWorkspace shoot.forgetSample shoot.markSample
   release.attachPdf release.noteMail release.rejectSignature release.resume release.signByLink
   callsheet.recordTestFailure member.noteInvitation restore.apply restore.hold

@@ -30,8 +30,8 @@ export function answerMostMails(shoot: SampleShoot, sentAt: string): void {
   const sends = recipients(shoot.day).flatMap(({ send }) => (send?.waitingMail ? [send] : []));
   const bounced = sends.at(-1);
   const deliveries = sends.map(({ id, waitingMail: mailId = '' }): Step => {
-    const failure = id === bounced?.id ? '550 No such user here' : undefined;
-    return step('callsheet.recordDelivery', { id, mailId, failure }, shootId);
+    const reason = id === bounced?.id ? '550 No such user here' : undefined;
+    return step('callsheet.recordDelivery', { id, mailId, status: reason ? 'failed' : 'sent', reason }, shootId);
   });
   script.play(SYSTEM, step('batch', { actions: deliveries }, shootId), sentAt);
 

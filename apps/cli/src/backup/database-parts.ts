@@ -8,9 +8,11 @@ const DOCUMENTS_A_PART = 2000;
 
 /** Every collection as of one moment, whatever is written meanwhile. */
 export async function* databaseParts(database: WholeDatabase): AsyncGenerator<Entry> {
-  const { client, db, limits, presence, servers, signIns } = database;
-  // They mean nothing once their minutes have passed.
-  const fleeting = [limits, presence, servers, signIns].map(({ collectionName }) => collectionName);
+  const { client, db, deliveries, limits, presence, pushClaims, pushDevices, servers, signIns } = database;
+  // They mean nothing once their time has passed, or a restore has ended every sign-in.
+  const fleeting = [deliveries, limits, presence, pushClaims, pushDevices, servers, signIns].map(
+    ({ collectionName }) => collectionName,
+  );
   const session = client.startSession({ snapshot: true });
   try {
     for (const collection of await db.collections()) {

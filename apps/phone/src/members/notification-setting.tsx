@@ -1,9 +1,12 @@
+import { useClient } from '@shootday/client/react';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { Linking, Platform } from 'react-native';
 import { Button, definePreference, Row, usePreference } from '../kit';
+import { DevicePush } from '../outbox/device-push';
+import { PushRow } from '../outbox/push-row';
 import { platform, servedFrom } from '../platform/device';
 import { notifier } from '../platform/notifications';
 import type { Permission } from '../platform/notifier';
@@ -19,12 +22,16 @@ const DELAYS_ALARMS = Platform.OS === 'android' && Platform.Version >= 31;
 const exactAlarms = definePreference<'unseen' | 'shown'>('exact-alarms', 'unseen');
 
 function usePermission(): [Permission | undefined, () => void] {
+  const client = useClient();
   const [permission, setPermission] = useState<Permission>();
   useEffect(() => {
     const check = (): void => void notifier.permission().then(setPermission);
     check();
     return platform.onWake(check);
   }, []);
+  useEffect(() => {
+    if (permission === 'granted') void DevicePush.of(client).connect();
+  }, [client, permission]);
   return [permission, useCallback(() => void notifier.requestPermission().then(setPermission), [])];
 }
 
@@ -59,6 +66,7 @@ export function NotificationSetting(): ReactNode {
   return (
     <>
       {permission && <PermissionRow permission={permission} onAllow={ask} />}
+      {permission && <PushRow permission={permission} />}
       {DELAYS_ALARMS && <ExactAlarmRow />}
     </>
   );

@@ -23,11 +23,21 @@ import {
   useSheets,
 } from '../kit';
 import type { RootScreen } from '../navigation/routes';
+import { pushService } from '../platform/push';
 import { displayOnSet } from '../takes/stay-awake';
 import { NotificationSetting } from './notification-setting';
 
-function SignOutSheet({ unsent, offline }: { unsent: number; offline: boolean }): ReactNode {
+/** The server hears of a sign-out only once there is signal, so the device also ends its push itself. */
+function useSignOut(): () => Promise<void> {
   const { signOut } = useAccount();
+  return () => {
+    pushService.unsubscribe().catch((error) => console.warn('Push could not be turned off.', error));
+    return signOut();
+  };
+}
+
+function SignOutSheet({ unsent, offline }: { unsent: number; offline: boolean }): ReactNode {
+  const signOut = useSignOut();
   return (
     <Sheet title="Sign out?" footer={<Button label="Sign out anyway" kind="solid" colour="red" onPress={signOut} />}>
       <Stack padded>
@@ -39,7 +49,8 @@ function SignOutSheet({ unsent, offline }: { unsent: number; offline: boolean })
 }
 
 export function SettingsScreen({ navigation }: RootScreen<'Settings'>): ReactNode {
-  const { enter, signOut } = useAccount();
+  const { enter } = useAccount();
+  const signOut = useSignOut();
   const { session, actor } = useClient();
   const { open } = useSheets();
   const me = useWorkspace()?.members.get(actor.id);

@@ -12,14 +12,12 @@ import { storeName } from '@shootday/client';
 import { useClient } from '@shootday/client/react';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { Linking } from 'react-native';
-import { riskAlerts } from '../deadlines/risk-alerts';
 import { DARK, SheetHost, useTheme } from '../kit';
 import { SettingsScreen } from '../members/settings-screen';
 import { watchOutbox } from '../outbox/watch-outbox';
 import { notifier } from '../platform/notifications';
 import { readPreference, savePreference } from '../platform/preferences';
 import { watchAlerts } from '../schedule/alerts';
-import { lateAlerts } from '../schedule/late-alerts';
 import { ShootListScreen } from '../shoots/shoot-list-screen';
 import { NotAppliedScreen } from '../sync/not-applied-screen';
 import { PATHS, type RootRoutes } from './routes';
@@ -58,10 +56,7 @@ export function Navigator(): ReactNode {
   );
 
   useEffect(() => watchOutbox(client, notifier), [client]);
-  useEffect(
-    () => watchAlerts(client, notifier, (day, now) => [...lateAlerts(day), ...riskAlerts(client, day, now)]),
-    [client],
-  );
+  useEffect(() => watchAlerts(client, notifier), [client]);
   useEffect(() => {
     if (ready) return notifier.onTap((path) => container.resetRoot(getStateFromPath(`app/${path}`, PATHS)));
   }, [ready, container]);

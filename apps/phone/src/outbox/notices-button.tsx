@@ -1,12 +1,11 @@
 import { NoticeMarks } from '@shootday/client';
 import { useClient } from '@shootday/client/react';
-import { line, type Notice } from '@shootday/core';
+import { line, type Notice, type NoticeScreen } from '@shootday/core';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ComponentType, ReactNode } from 'react';
 import { Button, Empty, Row, Sheet, Tag, useSheets } from '../kit';
 import { useClock } from '../shoots/shoot-context';
 import { useAttempt } from '../sync/take-back';
-import type { NoticeScreen } from './notice-path';
 import { useNotices, useUnread } from './use-unread';
 
 interface OpensItems {

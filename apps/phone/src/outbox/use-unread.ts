@@ -1,9 +1,8 @@
 import { NoticeMarks } from '@shootday/client';
 import { useClient, useLive } from '@shootday/client/react';
-import { type Notice, sortBy, toMs } from '@shootday/core';
+import { NOTICE_SCREENS, type Notice, type NoticeScreen, sortBy, toMs } from '@shootday/core';
 import { useSyncExternalStore } from 'react';
 import { useShootId } from '../shoots/shoot-context';
-import { NOTICE_SCREENS, type NoticeScreen } from './notice-path';
 
 function useForScreen(screen: NoticeScreen, notices: readonly Notice[]): Notice[] {
   const shootId = useShootId();

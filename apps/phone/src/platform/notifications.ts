@@ -1,6 +1,7 @@
+import type { PhoneMessage } from '@shootday/core';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { Message, Notifier } from './notifier';
+import type { Notifier } from './notifier';
 import { readPreference, savePreference } from './preferences';
 
 const channelId = 'silent';
@@ -19,7 +20,7 @@ Notifications.setNotificationHandler({
 });
 
 // On Android the channel decides the sound, and the permission is asked for only once a channel exists.
-async function openChannel(): Promise<void> {
+export async function openChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(channelId, {
     name: 'On set',
@@ -30,7 +31,7 @@ async function openChannel(): Promise<void> {
 }
 
 async function schedule(
-  { id, title, body, path }: Message,
+  { id, title, body, path }: PhoneMessage,
   trigger: Notifications.NotificationTriggerInput,
 ): Promise<void> {
   await openChannel();

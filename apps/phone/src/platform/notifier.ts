@@ -1,11 +1,4 @@
-export interface Message {
-  /** A second message with the same id takes the first one's place. */
-  id: string;
-  title: string;
-  body: string;
-  /** The screen that a tap opens, as a path within the app. */
-  path: string;
-}
+import type { PhoneMessage, PushTarget } from '@shootday/core';
 
 export type Permission = 'granted' | 'denied' | 'undetermined';
 
@@ -13,11 +6,19 @@ export type Permission = 'granted' | 'denied' | 'undetermined';
 export interface Notifier {
   permission(): Promise<Permission>;
   requestPermission(): Promise<Permission>;
-  raise(message: Message): Promise<void>;
+  raise(message: PhoneMessage): Promise<void>;
   /** Where the system can deliver a message later, with the app closed. */
   later?: {
-    schedule(message: Message, delay: number): Promise<void>;
+    schedule(message: PhoneMessage, delay: number): Promise<void>;
     cancel(id: string): Promise<void>;
   };
   onTap(listener: (path: string) => void): () => void;
+}
+
+/** The system's push service. */
+export interface PushService {
+  /** Why this device cannot have push, whatever its user allows. */
+  obstacle?: string;
+  subscribe(serverKey: string): Promise<PushTarget>;
+  unsubscribe(): Promise<unknown>;
 }

@@ -1,11 +1,9 @@
 import type { Client } from '@shootday/client';
-import { DAY, type Day, MINUTE, STAFF } from '@shootday/core';
+import { type Alert, alertsOf, DAY, MINUTE, nextShootDay, STAFF } from '@shootday/core';
 import pLimit from 'p-limit';
-import type { Message, Notifier } from '../platform/notifier';
-
-export interface Alert extends Message {
-  dueAt: number;
-}
+import { DevicePush } from '../outbox/device-push';
+import type { Notifier } from '../platform/notifier';
+import { deviceClock } from '../shoots/shoot-context';
 
 /** An alert that was passed to the system. Once its time has passed it counts as shown, and is not shown again. */
 type ScheduledAlert = Pick<Alert, 'id' | 'dueAt'>;
@@ -16,19 +14,20 @@ const REMEMBERED_MS = 14 * DAY;
 const DEBOUNCE_MS = 200;
 
 /** Gives staff each alert of their live shoots once, across restarts. One that is not yet due moves or goes as the day does. */
-export function watchAlerts(
-  client: Client,
-  notifier: Notifier,
-  alertsOf: (day: Day, now: number) => Alert[],
-): () => void {
+export function watchAlerts(client: Client, notifier: Notifier): () => void {
   const inTurn = pLimit(1);
+  const push = DevicePush.of(client);
   let timer: ReturnType<typeof setTimeout> | undefined;
   let debouncing = false;
   let stopped = false;
 
   function wanted(now: number): Alert[] {
     const days = stopped || !STAFF.includes(client.actor.role) ? [] : client.shootsInUse().map((id) => client.day(id));
-    return days.flatMap((day) => (day?.shoot.status === 'live' && !day.shoot.calledOff ? alertsOf(day, now) : []));
+    return days.flatMap((day) => {
+      if (!day) return [];
+      const nextDay = client.day(nextShootDay(client.shoots(), day.shoot)?.id ?? '');
+      return alertsOf({ day, nextDay, now }, (moment) => deviceClock(moment, day.shoot.timeZone));
+    });
   }
 
   async function reconcile(): Promise<void> {
@@ -39,7 +38,7 @@ export function watchAlerts(
 
     for (const { id, dueAt } of handed) {
       const withdrawn = dueAt > now && !alerts.some((alert) => alert.id === id);
-      if (withdrawn) await notifier.later?.cancel(id);
+      if (withdrawn) await Promise.all([notifier.later?.cancel(id), push.release(id)]);
       if (withdrawn || dueAt < now - REMEMBERED_MS) await client.store.transact((tx) => tx.delete(BUCKET, id));
     }
     for (const alert of alerts) {
@@ -50,7 +49,9 @@ export function watchAlerts(
         tx.put(BUCKET, id, { id, dueAt: Math.max(dueAt, now) } satisfies ScheduledAlert),
       );
       await notifier.later?.cancel(id);
-      await (dueAt > now ? notifier.later?.schedule(alert, dueAt - now) : notifier.raise(alert));
+      if (!(await push.claim(id))) continue;
+      const delay = dueAt - client.now();
+      await (delay > 0 ? notifier.later?.schedule(alert, delay) : notifier.raise(alert));
     }
   }
 

@@ -11,7 +11,7 @@ import { useDay, useMay } from '../shoots/shoot-context';
 import { useAttempt } from '../sync/take-back';
 import { useAct } from '../sync/use-act';
 
-const DELIVERY_COLOURS = { waiting: 'amber', sent: 'green', failed: 'red' } as const;
+const DELIVERY_COLOURS = { waiting: 'amber', sent: 'green', delivered: 'green', failed: 'red' } as const;
 
 /** A report's copies and where they went. Without an id, it previews the day as it stands. */
 export function ReportSheet({ id }: { id?: string }): ReactNode {

@@ -25,7 +25,7 @@ import { useLoadedWorkspace } from '../members/workspace-context';
 import { useClock, useDay } from '../shoots/day-context';
 import { useAct, useMay } from '../sync/use-act';
 
-const DELIVERY_COLOURS = { waiting: 'amber', sent: 'green', failed: 'red' };
+const DELIVERY_COLOURS = { waiting: 'amber', sent: 'green', delivered: 'green', failed: 'red' };
 
 /** Without a report, they preview the day as it stands. */
 export function CopyButtons({ report }: { report?: WrapReport }): ReactNode {

@@ -1,40 +1,42 @@
 import { type BudgetMail, budgetMailJob, isMailOwed, membersWith, PRODUCERS, SYSTEM, step } from '@shootday/core';
 import { budgetChangeMail } from '@shootday/documents';
-import { handleJob, type JobHandler } from '../jobs/job-handler';
+import { handleDelivery } from '../deliveries/handle-delivery';
+import type { JobHandler } from '../jobs/job-handler';
 import type { Services } from '../services';
 import type { WorkspaceLog } from '../sync/workspace-log';
 
-async function note(
-  { shootId, changeId, ...mail }: BudgetMail,
+async function record(
+  { shootId, changeId: id, ...mail }: BudgetMail,
   workspaceLog: WorkspaceLog,
-  problem?: string,
+  { reason: problem }: { reason?: string },
 ): Promise<void> {
-  await workspaceLog.perform(
-    SYSTEM,
-    step('budgetChange.noteMail', { ...mail, id: changeId, ...(problem && { problem }) }, shootId),
-  );
+  if (problem || (await workspaceLog.day(shootId)).budgetChanges.get(id)?.mails)
+    await workspaceLog.perform(
+      SYSTEM,
+      step('budgetChange.noteMail', { ...mail, id, ...(problem && { problem }) }, shootId),
+    );
 }
 
-/** A closed app hears nothing, so producers are told by mail too. */
+/** Not every producer has push, so they are told by mail too. */
 export function mailPendingChange(services: Services): JobHandler {
-  const { mailer, localMail } = services;
-  return handleJob(budgetMailJob, {
-    async run(job, workspaceLog) {
+  const { localMail } = services;
+  return handleDelivery(services, budgetMailJob, {
+    async prepare(job, workspaceLog) {
       const workspace = await workspaceLog.workspace();
       const day = await workspaceLog.day(job.shootId);
       const change = day.budgetChanges.get(job.changeId);
       const producer = membersWith(workspace, PRODUCERS, day.shoot).find(({ id }) => id === job.memberId);
       if (!change || !isMailOwed(change, job) || (day.shoot.sample && !localMail)) return;
       if (producer)
-        await mailer.send({
+        return {
           ...budgetChangeMail(workspace, day, change, services.publicUrl),
           to: producer.email,
           fromName: workspace.settings.name,
           replyTo: workspace.members.get(change.requestedBy)?.email,
-        });
-      if (change.mails) await note(job, workspaceLog);
+        };
+      await record(job, workspaceLog, {});
+      return undefined;
     },
-    delayed: note,
-    giveUp: note,
+    record,
   });
 }

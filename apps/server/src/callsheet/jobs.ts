@@ -20,11 +20,11 @@ import {
   toIso,
 } from '@shootday/core';
 import { calendarFile, calendarType, callMail, type MailContent, type PersonalCall } from '@shootday/documents';
+import { handleDelivery } from '../deliveries/handle-delivery';
 import type { NamedFile } from '../files/send-file';
 import { handleJob, type JobHandler } from '../jobs/job-handler';
 import type { Mail } from '../mail/mailer';
 import type { Services } from '../services';
-import type { WorkspaceLog } from '../sync/workspace-log';
 import { callUrl } from './call-link';
 import { printCallsheet, revisionPdf } from './callsheet-pdf';
 import { type SentCall, sentCall } from './sent-call';
@@ -52,18 +52,6 @@ function compose(
   };
 }
 
-async function recordDelivery(
-  { shootId, sendId, mailId }: CallMail,
-  workspaceLog: WorkspaceLog,
-  failure?: string,
-  willRetry?: boolean,
-): Promise<void> {
-  await workspaceLog.perform(
-    SYSTEM,
-    step('callsheet.recordDelivery', { id: sendId, mailId, failure, willRetry }, shootId),
-  );
-}
-
 function awaiting(day: Day, { sendId, mailId }: CallMail): CallsheetSend | undefined {
   const send = day.callsheetSends.get(sendId);
   return mailId === send?.waitingMail || mailId === send?.waitingReminder ? send : undefined;
@@ -77,8 +65,8 @@ function isObsolete(day: Day, send: CallsheetSend): boolean {
 
 /** One person's callsheet, reminder or cancellation. */
 export function mailCall(services: Services): JobHandler {
-  return handleJob(callMailJob, {
-    async run(job, workspaceLog) {
+  return handleDelivery(services, callMailJob, {
+    async prepare(job, workspaceLog) {
       const { shootId, sendId: id, mailId } = job;
       const workspace = await workspaceLog.workspace();
       function dueOn(day: Day): SentCall | undefined {
@@ -102,15 +90,18 @@ export function mailCall(services: Services): JobHandler {
       if (day.shoot.sample && !services.localMail) throw new Refusal('blocked', 'A sample shoot sends no real mail.');
       const kind = mailId === send.waitingMail ? 'callsheet' : 'reminder';
       if (isObsolete(day, send) || (kind === 'reminder' && send.openedAt)) {
-        await workspaceLog.perform(SYSTEM, step('callsheet.recordDelivery', { id, mailId, stopped: true }, shootId));
+        await workspaceLog.perform(SYSTEM, step('callsheet.recordDelivery', { id, mailId }, shootId));
         return;
       }
-      const mail = { ...compose(personal, callMail(personal, kind), sender, pdf), to };
-      await services.mailer.send(mail);
-      await recordDelivery(job, workspaceLog);
+      return { ...compose(personal, callMail(personal, kind), sender, pdf), to };
     },
-    delayed: (job, workspaceLog, reason) => recordDelivery(job, workspaceLog, reason, true),
-    giveUp: recordDelivery,
+    record: ({ shootId, sendId: id, mailId }, workspaceLog, { status, reason, to }) =>
+      workspaceLog.perform(
+        SYSTEM,
+        status === 'failed' && to
+          ? step('callsheet.recordBounce', { id, to, reason }, shootId)
+          : step('callsheet.recordDelivery', { id, mailId, status, reason }, shootId),
+      ),
   });
 }
 
@@ -124,18 +115,10 @@ export function printRevision(services: Services): JobHandler {
   });
 }
 
-async function tellOfTest(
-  { shootId, memberId }: { shootId: string; memberId: string },
-  workspaceLog: WorkspaceLog,
-  reason: string,
-): Promise<void> {
-  await workspaceLog.perform(SYSTEM, step('callsheet.recordTestFailure', { memberId, reason }, shootId));
-}
-
 /** The sender's own call, or else the first person's, with no link that could answer for anyone. */
 export function mailTest(services: Services): JobHandler {
-  return handleJob(callsheetTestJob, {
-    async run({ shootId, memberId, message }, workspaceLog) {
+  return handleDelivery(services, callsheetTestJob, {
+    async prepare({ shootId, memberId, message }, workspaceLog) {
       const { settings, members } = await workspaceLog.workspace();
       const day = await workspaceLog.day(shootId);
       const member = members.get(memberId);
@@ -162,9 +145,11 @@ export function mailTest(services: Services): JobHandler {
         url: `${services.publicUrl}/plan/shoots/${shootId}/callsheet`,
       };
       const pdf = await printCallsheet(services, workspaceLog, day.shoot, current);
-      await services.mailer.send({ ...compose(personal, callMail(personal, 'test'), member, pdf), to: member.email });
+      return { ...compose(personal, callMail(personal, 'test'), member, pdf), to: member.email };
     },
-    delayed: (job, workspaceLog, reason) => tellOfTest(job, workspaceLog, reason),
-    giveUp: (job, workspaceLog, reason) => tellOfTest(job, workspaceLog, reason),
+    async record({ shootId, memberId }, workspaceLog, { reason }) {
+      if (reason)
+        await workspaceLog.perform(SYSTEM, step('callsheet.recordTestFailure', { memberId, reason }, shootId));
+    },
   });
 }

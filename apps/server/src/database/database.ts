@@ -1,4 +1,13 @@
-import type { ActionResult, AnyRecord, CollectionIn, CollectionName, Job } from '@shootday/core';
+import type {
+  ActionResult,
+  AnyRecord,
+  CollectionIn,
+  CollectionName,
+  DeliveryStatus,
+  Job,
+  PushTarget,
+  SignIn,
+} from '@shootday/core';
 import type { Binary, Collection, Db, MongoClient } from 'mongodb';
 
 /** A record as stored. `shootId` is its scope, where it belongs to a shoot. */
@@ -67,6 +76,32 @@ export interface JobDocument extends Job {
   discarded?: boolean;
 }
 
+/** A mail or text that has left, kept for a month so that a late report or a reply can find what it was about. */
+export interface DeliveryDocument extends Pick<JobDocument, '_id' | 'workspaceId' | 'kind' | 'payload'> {
+  channel: 'mail' | 'text';
+  to: string;
+  status: DeliveryStatus;
+  createdAt: Date;
+}
+
+export interface PushDeviceDocument {
+  /** The sign-in's id. */
+  _id: string;
+  workspaceId: string;
+  memberId: string;
+  signIn: SignIn;
+  /** The target's endpoint or token. */
+  address: string;
+  target: PushTarget;
+  createdAt: Date;
+}
+
+export interface PushClaimDocument {
+  _id: string;
+  by: 'device' | 'server';
+  createdAt: Date;
+}
+
 export interface SignInDocument {
   purpose: 'sign-in' | 'workspace';
   email?: string;
@@ -98,6 +133,9 @@ export interface Database {
   counters: Collection<CounterDocument>;
   log: Collection<LogDocument>;
   jobs: Collection<JobDocument>;
+  deliveries: Collection<DeliveryDocument>;
+  pushDevices: Collection<PushDeviceDocument>;
+  pushClaims: Collection<PushClaimDocument>;
   signIns: Collection<SignInDocument>;
   limits: Collection<LimitDocument>;
   presence: Collection<PresenceDocument>;

@@ -1,5 +1,6 @@
 import { collectionsIn } from '@shootday/core';
 import type { MongoServerError } from 'mongodb';
+import { addDeliveries } from './add-deliveries';
 import { adoptOurDigits } from './currency-digits';
 import type { WholeDatabase } from './database';
 import { addSubjects } from './log-subjects';
@@ -43,10 +44,7 @@ export const MIGRATIONS: readonly Migration[] = [
     },
   },
   { name: 'currency digits', up: adoptOurDigits },
-  {
-    name: 'job lanes',
-    up: ({ jobs }) => jobs.createIndex({ sendsMail: 1, urgent: -1, workspaceId: 1, position: 1, dueAt: 1 }),
-  },
+  { name: 'deliveries', up: addDeliveries },
   { name: 'subjects in the log', up: addSubjects },
   { name: 'members among the readers of reports', up: addMembersToReports },
   {

@@ -1,14 +1,34 @@
-import type { JobKind } from '@shootday/core';
+import type { DeliveryState, Job, JobKind } from '@shootday/core';
+import type { JobDocument } from '../database/database';
 import type { WorkspaceLog } from '../sync/workspace-log';
+
+export interface DeliveryOutcome extends DeliveryState {
+  /** Where it went, if it left the server. A failure with this set was reported later, as a bounce is. */
+  to?: string;
+}
+
+export interface TextReply {
+  /** The same each time that the provider repeats it, and fit to be an action's id. */
+  id: string;
+  body: string;
+}
 
 export interface JobHandler<Payload = never> {
   kind: string;
-  /** It may run more than once, so it must be safe to repeat. A `Refusal` or a refused mail is final; any other error is retried. */
-  run(payload: Payload, workspaceLog: WorkspaceLog): Promise<void>;
-  /** Shows why its mail has not gone, while it is still being tried. */
-  delayed?(payload: Payload, workspaceLog: WorkspaceLog, reason: string): Promise<void>;
+  /** It may run more than once, so it must be safe to repeat. A `Refusal` or a refused message is final; any other error is retried. */
+  run(payload: Payload, workspaceLog: WorkspaceLog, job: JobDocument): Promise<void>;
   /** Makes a final failure visible to someone. */
-  giveUp?(payload: Payload, workspaceLog: WorkspaceLog, reason: string): Promise<void>;
+  giveUp?(payload: Payload, workspaceLog: WorkspaceLog): Promise<void>;
+  /** Shows a delivery's state on the record that it is about. */
+  record?(payload: Payload, workspaceLog: WorkspaceLog, outcome: DeliveryOutcome): Promise<unknown>;
+  /** Takes an answer to a text. */
+  reply?(payload: Payload, workspaceLog: WorkspaceLog, reply: TextReply): Promise<unknown>;
+}
+
+export interface JobQueue {
+  /** For work that follows from no action. A job is left out if one with its `_id` is waiting. */
+  enqueue(workspaceId: string, jobs: readonly (Job & { _id?: string })[], delay?: number): Promise<void>;
+  handlerOf(kind: string): JobHandler | undefined;
 }
 
 export function handleJob<Payload>(kind: JobKind<Payload>, handler: Omit<JobHandler<Payload>, 'kind'>): JobHandler {

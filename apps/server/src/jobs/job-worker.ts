@@ -1,22 +1,25 @@
-import { MINUTE, messageOf, Refusal, SECOND } from '@shootday/core';
+import { randomUUID } from 'node:crypto';
+import { type Job, MINUTE, messageOf, Refusal, SECOND } from '@shootday/core';
 import type { JobDocument } from '../database/database';
-import { MailFailure } from '../mail/mailer';
+import { DeliveryFailure, MAX_REASON_LENGTH } from '../deliveries/delivery-failure';
 import type { Services } from '../services';
 import { givingWay } from './giving-way';
-import type { JobHandler } from './job-handler';
+import type { JobHandler, JobQueue } from './job-handler';
 import { JobLane } from './job-lane';
 
 // PDFs are printed one at a time, so more than this would only queue out of turn.
 const OTHER_JOBS_AT_ONCE = 4;
+const AT_ONCE = { text: 12, 'web push': 12, 'expo push': 6, quick: 4 };
 const LEASE_MS = 30 * SECOND;
 const POLL_MS = SECOND;
 // With the backoff below, a job is tried for about a day.
 const MAX_ATTEMPTS = 300;
-const MAX_REASON_LENGTH = 300;
 const backoff = (attempts: number): number => Math.min(5 * MINUTE, SECOND * 2 ** (attempts - 1));
 
 function isFinal(error: unknown): boolean {
-  return (error instanceof Refusal && error.code !== 'unavailable') || (error instanceof MailFailure && error.refused);
+  return (
+    (error instanceof Refusal && error.code !== 'unavailable') || (error instanceof DeliveryFailure && error.refused)
+  );
 }
 
 function unlessFinal(error: unknown): void {
@@ -24,7 +27,7 @@ function unlessFinal(error: unknown): void {
 }
 
 /** Leases jobs from the database and runs them. A job whose process died is taken again when its lease ends. */
-export class JobWorker {
+export class JobWorker implements JobQueue {
   private readonly handlers: Map<string, JobHandler>;
   private readonly lanes: JobLane[];
   private readonly giveWay = givingWay();
@@ -37,10 +40,11 @@ export class JobWorker {
     this.handlers = new Map(handlers.map((handler) => [handler.kind, handler]));
     const { database, mailer } = services;
     const kind = { $in: [...this.handlers.keys()] };
+    // While one mail is on each connection, the next is being made ready.
+    const named = Object.entries({ ...AT_ONCE, mail: 2 * mailer.connections }) as [Job['lane'], number][];
     this.lanes = [
-      // While one mail is on each connection, the next is being made ready.
-      new JobLane(database.jobs, { kind, sendsMail: true }, 2 * mailer.connections),
-      new JobLane(database.jobs, { kind, sendsMail: { $exists: false } }, OTHER_JOBS_AT_ONCE),
+      ...named.map(([lane, atOnce]) => new JobLane(database.jobs, { kind, lane }, atOnce)),
+      new JobLane(database.jobs, { kind, lane: { $exists: false } }, OTHER_JOBS_AT_ONCE),
     ];
   }
 
@@ -57,6 +61,25 @@ export class JobWorker {
 
   wake(): void {
     for (const lane of this.lanes) this.addRunner(lane);
+  }
+
+  handlerOf(kind: string): JobHandler | undefined {
+    return this.handlers.get(kind);
+  }
+
+  async enqueue(workspaceId: string, jobs: readonly (Job & { _id?: string })[], delay = 0): Promise<void> {
+    if (jobs.length === 0) return;
+    const dueAt = new Date(this.services.clock() + delay);
+    await this.services.database.jobs.bulkWrite(
+      jobs.map(({ _id = randomUUID(), ...job }, position) => ({
+        updateOne: {
+          filter: { _id },
+          update: { $setOnInsert: { ...job, workspaceId, dueAt, position, attempts: 0 } },
+          upsert: true,
+        },
+      })),
+    );
+    this.wake();
   }
 
   /** Resolves when no job is due or running. */
@@ -107,22 +130,24 @@ export class JobWorker {
     }
   }
 
-  private async attempt({ kind, payload, workspaceId, attempts, discarded }: JobDocument): Promise<void> {
+  private async attempt(job: JobDocument): Promise<void> {
+    const { kind, payload, workspaceId, attempts, discarded } = job;
     const handler = this.handlers.get(kind);
     const workspaceLog = await this.services.workspaceLogs.current(workspaceId);
     try {
       if (discarded) throw new Refusal('blocked', 'It was held back after a backup was restored.');
-      await handler?.run(payload as never, workspaceLog);
+      await handler?.run(payload as never, workspaceLog, job);
     } catch (err) {
-      const reason = (err instanceof MailFailure ? err.reason : messageOf(err)).slice(0, MAX_REASON_LENGTH);
+      const reason = (err instanceof DeliveryFailure ? err.reason : messageOf(err)).slice(0, MAX_REASON_LENGTH);
       if (!isFinal(err) && attempts < MAX_ATTEMPTS) {
         // The reason may change, so it is noted again, ever more seldom.
-        if (err instanceof MailFailure && Number.isInteger(Math.log2(attempts)))
-          await handler?.delayed?.(payload as never, workspaceLog, reason).catch(unlessFinal);
+        if (err instanceof DeliveryFailure && Number.isInteger(Math.log2(attempts)))
+          await handler?.record?.(payload as never, workspaceLog, { status: 'waiting', reason }).catch(unlessFinal);
         throw err;
       }
       this.services.log.warn({ kind, attempts }, 'job given up');
-      await handler?.giveUp?.(payload as never, workspaceLog, reason).catch(unlessFinal);
+      await handler?.record?.(payload as never, workspaceLog, { status: 'failed', reason }).catch(unlessFinal);
+      await handler?.giveUp?.(payload as never, workspaceLog).catch(unlessFinal);
     }
   }
 }

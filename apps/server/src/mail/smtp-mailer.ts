@@ -1,8 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@shootday/core';
+import { DeliveryFailure } from '../deliveries/delivery-failure';
 import { openThread } from '../thread';
 import type { Account } from './mail-worker';
-import { type Mail, type Mailer, MailFailure } from './mailer';
+import type { Mail, Mailer } from './mailer';
 import { isPermanent, type SmtpError } from './smtp-error';
 
 // Microsoft 365 allows no more.
@@ -30,7 +31,7 @@ export function smtpMailer(
     useAtomics: false,
   });
   let starting: Promise<unknown> | undefined;
-  let failedLogin: { failure: MailFailure; until: number } | undefined;
+  let failedLogin: { failure: DeliveryFailure; until: number } | undefined;
   const inPool = new Set<Promise<unknown>>();
 
   async function poolIsStalled(): Promise<boolean> {
@@ -61,7 +62,7 @@ export function smtpMailer(
       }
       const { code = 'unknown', response, message } = error;
       const reason = code === 'ETLS' && requireTls ? NO_TLS : (response ?? message);
-      const failure = new MailFailure(code, reason, isPermanent(error));
+      const failure = new DeliveryFailure(code, reason, isPermanent(error));
       if (code === 'EAUTH') failedLogin = { failure, until: performance.now() + PAUSE_AFTER_FAILED_LOGIN_MS };
       throw failure;
     },

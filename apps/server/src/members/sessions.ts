@@ -127,6 +127,7 @@ export async function identify(
 /** Ends one device's sign-in, in every workspace. */
 export async function endSession(services: Services, token: string): Promise<void> {
   const { email, jti: signInId } = await claimsOf(services, token);
+  await services.database.pushDevices.deleteOne({ _id: signInId });
   for (const { id, workspaceId, endedSignInIds } of await membershipsOf(services.database, email))
     if (!endedSignInIds?.includes(signInId))
       await services.workspaceLogs.of(workspaceId).perform(SYSTEM, step('member.endSignIn', { id, signInId }));

@@ -1,4 +1,4 @@
-import { type Delivery, groupBy } from '@shootday/core';
+import { groupBy, type ReportDelivery } from '@shootday/core';
 import type { RecordDocument, WholeDatabase } from '../database/database';
 import { partsOf, type StoredPart } from './stored-parts';
 
@@ -56,7 +56,7 @@ export async function withDependents(
       (message): StoredPart => ({ ...whereIs(message), collection: 'callsheetMessages', identifiers: [] }),
     ),
     ...reports.flatMap((report) =>
-      (report.deliveries as Delivery[])
+      (report.deliveries as ReportDelivery[])
         .filter(({ to }) => addresses.has(to))
         .map(({ to }): StoredPart => ({ ...whereIs(report), collection: 'wrapReports', email: to, identifiers: [to] })),
     ),

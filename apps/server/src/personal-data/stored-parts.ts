@@ -1,6 +1,5 @@
 import {
   type Booking,
-  type Delivery,
   groupBy,
   guardianIdentifiers,
   type HeldAction,
@@ -11,6 +10,7 @@ import {
   type PersonalRecord,
   personalRecordKey,
   type Release,
+  type ReportDelivery,
   scopeOf,
 } from '@shootday/core';
 import type { RecordDocument, WholeDatabase } from '../database/database';
@@ -47,7 +47,7 @@ export async function partsOf(
     if (collection === 'heldActions')
       return [{ ...record, identifiers: heldIdentifiers(document as unknown as HeldAction) }];
     if (collection === 'wrapReports') {
-      const readers = new Set((document.deliveries as Delivery[]).map(({ to }) => to));
+      const readers = new Set((document.deliveries as ReportDelivery[]).map(({ to }) => to));
       return [...readers].map((email) => ({ ...record, email, identifiers: [email] }));
     }
     const current = identifiersOf(document);

@@ -11,7 +11,8 @@ import {
   type Workspace,
 } from '@shootday/core';
 import { fileName, releaseCopyMail, releaseLinkMail, releaseTitle } from '@shootday/documents';
-import { handleJob, type JobHandler } from '../jobs/job-handler';
+import { handleDelivery } from '../deliveries/handle-delivery';
+import type { DeliveryOutcome, JobHandler } from '../jobs/job-handler';
 import type { Mail } from '../mail/mailer';
 import { PDF } from '../pdf/printer';
 import type { Services } from '../services';
@@ -22,8 +23,7 @@ async function note(
   workspaceLog: WorkspaceLog,
   { shootId, releaseId }: { shootId: string; releaseId: string },
   mail: 'link' | 'copy',
-  outcome: 'sent' | 'waiting' | 'failed',
-  { to, reason }: { to?: string; reason?: string },
+  { status: outcome, to, reason }: DeliveryOutcome,
 ): Promise<void> {
   await workspaceLog.perform(SYSTEM, step('release.noteMail', { id: releaseId, mail, outcome, to, reason }, shootId));
 }
@@ -38,8 +38,8 @@ function refuseInvented({ localMail }: Services, { sample }: Shoot, to: string):
 }
 
 export function mailReleaseLink(services: Services): JobHandler {
-  return handleJob(releaseLinkJob, {
-    async run(job, workspaceLog) {
+  return handleDelivery(services, releaseLinkJob, {
+    async prepare(job, workspaceLog) {
       const { shootId, releaseId, generation } = job;
       const workspace = await workspaceLog.workspace();
       const { shoot, releases } = await workspaceLog.day(shootId);
@@ -59,22 +59,20 @@ export function mailReleaseLink(services: Services): JobHandler {
         generation,
         expiresAt: linkExpiry(shoot),
       });
-      await services.mailer.send({
+      return {
         ...releaseLinkMail(workspace, shoot, release, url),
         ...senderOf(workspace, release),
         to: release.invitedEmail,
-      });
-      await note(workspaceLog, job, 'link', 'sent', { to: release.invitedEmail });
+      };
     },
-    delayed: (job, workspaceLog, reason) => note(workspaceLog, job, 'link', 'waiting', { reason }),
-    giveUp: (job, workspaceLog, reason) => note(workspaceLog, job, 'link', 'failed', { reason }),
+    record: (job, workspaceLog, outcome) => note(workspaceLog, job, 'link', outcome),
   });
 }
 
 export function mailReleaseCopy(services: Services): JobHandler {
-  const { mailer, storage } = services;
-  return handleJob(releaseCopyJob, {
-    async run(job, workspaceLog) {
+  const { storage } = services;
+  return handleDelivery(services, releaseCopyJob, {
+    async prepare(job, workspaceLog) {
       const workspace = await workspaceLog.workspace();
       const { shoot, releases } = await workspaceLog.day(job.shootId);
       const release = releases.get(job.releaseId);
@@ -83,15 +81,13 @@ export function mailReleaseCopy(services: Services): JobHandler {
       refuseInvented(services, shoot, to);
       const content = await storage.read(release.pdfKey);
       if (!content) throw new Error('A release’s PDF is missing from storage.');
-      await mailer.send({
+      return {
         ...releaseCopyMail(workspace, shoot, release),
         ...senderOf(workspace, release),
         to,
         attachments: [{ filename: fileName(releaseTitle(shoot, release), 'pdf'), contentType: PDF, content }],
-      });
-      await note(workspaceLog, job, 'copy', 'sent', { to });
+      };
     },
-    delayed: (job, workspaceLog, reason) => note(workspaceLog, job, 'copy', 'waiting', { reason }),
-    giveUp: (job, workspaceLog, reason) => note(workspaceLog, job, 'copy', 'failed', { reason }),
+    record: (job, workspaceLog, outcome) => note(workspaceLog, job, 'copy', outcome),
   });
 }

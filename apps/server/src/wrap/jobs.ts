@@ -10,6 +10,7 @@ import {
   wrapReportJob,
 } from '@shootday/core';
 import { fileName, wrapMail } from '@shootday/documents';
+import { handleDelivery } from '../deliveries/handle-delivery';
 import { handleJob, type JobHandler } from '../jobs/job-handler';
 import { PDF } from '../pdf/printer';
 import type { Services } from '../services';
@@ -45,8 +46,8 @@ export function printWrapReport({ printer, storage }: Services): JobHandler {
 }
 
 export function mailWrapReport(services: Services): JobHandler {
-  return handleJob(wrapMailJob, {
-    async run({ shootId, reportId, to, copy }, workspaceLog) {
+  return handleDelivery(services, wrapMailJob, {
+    async prepare({ shootId, reportId, to, copy }, workspaceLog) {
       const workspace = await workspaceLog.workspace();
       const day = await workspaceLog.day(shootId);
       const report = day.wrapReports.get(reportId);
@@ -59,28 +60,19 @@ export function mailWrapReport(services: Services): JobHandler {
       const content = await services.storage.read(key);
       if (!content) throw new Error('A wrap report’s PDF is missing from storage.');
       const mail = wrapMail(workspace, day.shoot, report, copy);
-      await services.mailer.send({
+      return {
         ...mail,
         to,
         fromName: workspace.settings.name,
         replyTo: workspace.members.get(report.lockedBy)?.email,
         attachments: [{ filename: fileName(mail.subject, 'pdf'), contentType: PDF, content }, ...logs],
-      });
-      await workspaceLog.perform(
-        SYSTEM,
-        step('wrapReport.noteDelivery', { id: reportId, to, copy, status: 'sent' }, shootId),
-      );
+      };
     },
-    async delayed({ shootId, reportId, to, copy }, workspaceLog, reason) {
-      await workspaceLog.perform(
+    record({ shootId, reportId: id, ...reader }, workspaceLog, { to, ...state }) {
+      const bounced = state.status === 'failed' && to !== undefined;
+      return workspaceLog.perform(
         SYSTEM,
-        step('wrapReport.noteDelivery', { id: reportId, to, copy, status: 'waiting', reason }, shootId),
-      );
-    },
-    async giveUp({ shootId, reportId, to, copy }, workspaceLog, reason) {
-      await workspaceLog.perform(
-        SYSTEM,
-        step('wrapReport.noteDelivery', { id: reportId, to, copy, status: 'failed', reason }, shootId),
+        step('wrapReport.noteDelivery', { id, ...reader, ...state, bounced }, shootId),
       );
     },
   });

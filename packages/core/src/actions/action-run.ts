@@ -10,7 +10,7 @@ import type { Action } from './define-action';
 import type { Trigger } from './define-trigger';
 import type { Envelope, Step } from './envelope';
 import { refuseConflict, type Values, withEmptyAs } from './field-changes';
-import type { Job } from './jobs';
+import { type Job, jobOf } from './jobs';
 import { validate } from './validate';
 
 type Notice = ModelTypes['notice'];
@@ -144,7 +144,7 @@ export class ActionRun {
         ),
       runAs: (author, earlier) => this.perform(earlier, author, action),
       enqueue: (kind, payload) => {
-        this.jobs.push({ kind: kind.name, sendsMail: kind.sendsMail, urgent: kind.urgent, payload });
+        this.jobs.push(jobOf(kind, payload));
       },
       notify: (memberIds, content) => {
         this.notices.push(...this.model.noticesFor(memberIds, content, { actionId: action.id, actor, now }));

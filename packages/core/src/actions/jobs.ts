@@ -1,18 +1,34 @@
-/** Names a kind of job, and carries its payload's type from the action that asks for it to the server that runs it. */
-export interface JobKind<Payload> {
-  name: string;
+/** The ways in which something leaves the server for a person. */
+export type Channel = 'mail' | 'text' | 'web push' | 'expo push';
+
+interface Routing {
+  /** What it waits on: a channel, or for `quick`, only the database. Without one it takes its turn with the PDFs. */
+  lane?: Channel | 'quick';
+  /** A restore pauses it, since its mail or text may have gone out after the backup was made. */
   sendsMail?: true;
   urgent?: true;
+}
+
+/** Names a kind of job, and carries its payload's type from the action that asks for it to the server that runs it. */
+export interface JobKind<Payload> extends Routing {
+  name: string;
   readonly payload?: Payload;
 }
 
-export function jobKind<Payload>(name: string): JobKind<Payload> {
-  return { name };
+export interface DeliveryKind<Payload, On extends Channel> extends JobKind<Payload> {
+  lane: On;
 }
 
-/** A restore pauses these jobs, since their mail may have gone out after the backup was made. */
-export function mailKind<Payload>(name: string): JobKind<Payload> {
-  return { name, sendsMail: true };
+export function jobKind<Payload>(name: string, lane?: Routing['lane']): JobKind<Payload> {
+  return { name, lane };
+}
+
+export function mailKind<Payload>(name: string): DeliveryKind<Payload, 'mail'> {
+  return { name, lane: 'mail', sendsMail: true };
+}
+
+export function textKind<Payload>(name: string): DeliveryKind<Payload, 'text'> {
+  return { name, lane: 'text', sendsMail: true };
 }
 
 /** The same job, ahead of all that are not urgent. */
@@ -20,9 +36,11 @@ export function urgently<Payload>(kind: JobKind<Payload>): JobKind<Payload> {
   return { ...kind, urgent: true };
 }
 
-export interface Job {
+export interface Job extends Routing {
   kind: string;
-  sendsMail?: true;
-  urgent?: true;
   payload: unknown;
+}
+
+export function jobOf<Payload>({ name, lane, sendsMail, urgent }: JobKind<Payload>, payload: Payload): Job {
+  return { kind: name, lane, sendsMail, urgent, payload };
 }

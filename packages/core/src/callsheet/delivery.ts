@@ -1,32 +1,29 @@
 import { z } from 'zod';
 import { defineAction } from '../actions/define-action';
 import { urgently } from '../actions/jobs';
+import { DeliveryState } from '../deliveries/delivery';
 import { membersWith } from '../members/access';
 import { STAFF } from '../members/roles';
-import { Flag, Id, ShortText } from '../records/fields';
+import { Email, Id, ShortText } from '../records/fields';
 import { callMailJob, withMailStopped } from './callsheet-send';
+import { nameOn, tellOfProblem } from './tell-of-problem';
 import { unsentMail } from './unsent-mail';
 
 export const recordDelivery = defineAction({
   type: 'callsheet.recordDelivery',
   allowed: ['system'],
   afterLock: true,
-  args: z.object({
-    id: Id,
-    mailId: Id,
-    failure: z.string().optional(),
-    willRetry: Flag.optional(),
-    stopped: Flag.optional(),
-  }),
+  // It has no status if it was out of date when its turn came.
+  args: DeliveryState.partial().extend({ id: Id, mailId: Id }),
   describe: () => 'Record a callsheet’s delivery',
-  apply(day, { id, mailId, failure: reason, willRetry, stopped }, { at, workspace, notify }) {
+  apply(day, { id, mailId, status, reason: failure }, { at, workspace, notify }) {
     const send = day.callsheetSends.get(id);
     // They were erased while it was on its way.
     if (!send) return;
     const { waitingMail, waitingReminder, bookingId, call, to, personName = to } = send;
     if (mailId !== waitingMail && mailId !== waitingReminder) return;
-    if (stopped) return void day.callsheetSends.put(withMailStopped(send));
-    const failure = reason?.slice(0, 300);
+    if (!status) return void day.callsheetSends.put(withMailStopped(send));
+    const willRetry = status === 'waiting';
     day.callsheetSends.update(id, {
       holdUp: willRetry ? failure : undefined,
       unsentMail: failure ? (send.unsentMail ?? waitingMail) : undefined,
@@ -63,6 +60,22 @@ export const recordDelivery = defineAction({
         waitingReminder: undefined,
         ...(failure && { failure, lastRemindedAt: undefined }),
       });
+  },
+});
+
+/** A mail that the mail server took has come back. */
+export const recordBounce = defineAction({
+  type: 'callsheet.recordBounce',
+  allowed: ['system'],
+  afterLock: true,
+  args: z.object({ id: Id, to: Email, reason: ShortText.default('It bounced.') }),
+  describe: () => 'Record a callsheet’s bounce',
+  apply(day, { id, to, reason }, context) {
+    const send = day.callsheetSends.get(id);
+    // The address was corrected meanwhile, or a newer mail is on its way.
+    if (send?.to !== to || send.waitingMail) return;
+    day.callsheetSends.update(id, { failure: reason });
+    tellOfProblem(day, send, `The mail to ${nameOn(send)} bounced`, reason, context);
   },
 });
 

@@ -1,4 +1,5 @@
 export * from './advice';
+export * from './alerts';
 export * from './deadline';
 export * from './leeway';
 export { hasEarlyCall } from './meals';

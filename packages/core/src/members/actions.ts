@@ -2,11 +2,12 @@ import { z } from 'zod';
 import type { ActionContext } from '../actions/context';
 import { defineWorkspaceAction, IdOnly } from '../actions/define-action';
 import { defineEdit } from '../actions/define-edit';
+import { DeliveryState } from '../deliveries/delivery';
 import { Id, ShortText } from '../records/fields';
 import { Refusal } from '../records/refusal';
 import type { Workspace } from '../records/scopes';
 import type { MutableWorkspace } from '../records/working-copy';
-import { InvitationProblem, invitationJob } from './invitation';
+import { invitationJob } from './invitation';
 import { authUserIdOf, type Member, MemberFields } from './member';
 import { EVERYONE, OWNERS } from './roles';
 import { WorkspaceFields } from './workspace';
@@ -85,7 +86,7 @@ export const inviteMemberAgain = defineWorkspaceAction({
 export const noteInvitation = defineWorkspaceAction({
   type: 'member.noteInvitation',
   allowed: ['system'],
-  args: IdOnly.extend({ mailId: Id.optional(), problem: InvitationProblem.optional() }),
+  args: IdOnly.extend({ mailId: Id.optional(), problem: DeliveryState.optional() }),
   describe: () => 'Mail an invitation',
   apply({ members }, { id, mailId, problem }, { notify }) {
     const { invitationId, invitationProblem } = members.require(id);

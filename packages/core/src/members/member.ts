@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { DeliveryState } from '../deliveries/delivery';
 import { defineCollection } from '../records/collection';
 import { Email, Id, Name, oneOf, recordFields, ShortText } from '../records/fields';
 import { deriveId } from '../records/ids';
-import { InvitationProblem } from './invitation';
 import { ROLES } from './roles';
 
 export const MemberFields = z.object({
@@ -26,7 +26,7 @@ export const Member = MemberFields.extend({
   endedSignInIds: z.array(Id).optional(),
   /** The latest invitation. A job for any other has been replaced. */
   invitationId: Id.optional(),
-  invitationProblem: InvitationProblem.optional(),
+  invitationProblem: DeliveryState.optional(),
   /** Came with the sample shoots, and leaves with them. */
   sample: z.literal(true).optional(),
 });

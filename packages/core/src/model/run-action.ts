@@ -2,6 +2,7 @@ import { ActionRun, type RunOptions } from '../actions/action-run';
 import type { Outcome, World } from '../actions/context';
 import type { Envelope } from '../actions/envelope';
 import { toFieldChange } from '../actions/field-changes';
+import { pushNotices } from '../outbox/push-notices';
 import { Refusal } from '../records/refusal';
 import { DayLocked } from '../shoots/locked';
 import { fieldLabel } from '../text';
@@ -18,7 +19,7 @@ export function runAction(world: World, action: Envelope, options: RunOptions): 
     refusal,
     summary: run.summary ?? fieldLabel(action.type.replace('.', ' ')),
     changes: run.keep(),
-    jobs: run.jobs,
+    jobs: [...run.jobs, ...pushNotices(run.notices)],
     notices: run.notices,
   });
 

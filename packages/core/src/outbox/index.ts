@@ -1,2 +1,4 @@
 export * from './notice';
+export * from './notice-message';
+export { pushNoticesJob } from './push-notices';
 export * from './readers';

@@ -1,4 +1,5 @@
 import { defineAction, IdAndWas, IdOnly } from '../actions/define-action';
+import { DeliveryState } from '../deliveries/delivery';
 import { STAFF } from '../members/roles';
 import { Email, Flag, Instant, oneOf, ShortText } from '../records/fields';
 import { Refusal } from '../records/refusal';
@@ -122,7 +123,7 @@ export const noteReleaseMail = defineAction({
   type: 'release.noteMail',
   args: IdOnly.extend({
     mail: oneOf(['link', 'copy']),
-    outcome: oneOf(['sent', 'waiting', 'failed']),
+    outcome: DeliveryState.shape.status,
     to: Email.optional(),
     reason: ShortText.optional(),
   }),
@@ -136,7 +137,7 @@ export const noteReleaseMail = defineAction({
     if (outcome === 'waiting') {
       if (!release.holdUp)
         alertStaff(day, { id, problem: `The ${mail} is held up, and is still being tried.` }, context);
-    } else if (outcome === 'sent')
+    } else if (outcome !== 'failed')
       day.releases.update(id, { [mail === 'link' ? 'invitedAt' : 'copySentAt']: context.now });
     else
       alertStaff(

@@ -1,16 +1,17 @@
 import { defineAction, IdOnly } from '../actions/define-action';
 import { membersWith } from '../members/access';
 import { PRODUCERS } from '../members/roles';
+import { Flag } from '../records/fields';
 import { Refusal } from '../records/refusal';
 import type { MutableDay } from '../records/working-copy';
 import { waitingDelivery } from './report-readers';
-import { Delivery, Recipient, ReportFiles, wrapMailJob } from './wrap-report';
+import { Recipient, ReportDelivery, ReportFiles, wrapMailJob } from './wrap-report';
 
 const JOB_RESULT = { allowed: ['system'], afterLock: true } as const;
 
 const keyOf = ({ copy, to }: Recipient): string => `${copy} ${to}`;
 
-function putDelivery(day: MutableDay, reportId: string, delivery: Delivery): void {
+function putDelivery(day: MutableDay, reportId: string, delivery: ReportDelivery): void {
   const report = day.wrapReports.require(reportId);
   const deliveries = new Map([...report.deliveries, delivery].map((each) => [keyOf(each), each]));
   const sentTo = delivery.status === 'sent' ? [...new Set([...report.sentTo, delivery.to])] : report.sentTo;
@@ -55,11 +56,11 @@ export const failWrapReport = defineAction({
 export const noteDelivery = defineAction({
   ...JOB_RESULT,
   type: 'wrapReport.noteDelivery',
-  args: IdOnly.extend(Delivery.shape),
+  args: IdOnly.extend({ ...ReportDelivery.shape, bounced: Flag.optional() }),
   describe: () => 'Mail the wrap report',
-  apply(day, { id, ...outcome }, { workspace, notify }) {
+  apply(day, { id, bounced, ...outcome }, { workspace, notify }) {
     const delivery = day.wrapReports.require(id).deliveries.find((each) => keyOf(each) === keyOf(outcome));
-    if (!delivery || delivery.status === 'sent') return;
+    if (!delivery || (delivery.status === 'sent') !== !!bounced) return;
     putDelivery(day, id, { ...outcome, ...(delivery.memberId && { memberId: delivery.memberId }) });
     if (outcome.status === 'failed' || (outcome.status === 'waiting' && !delivery.reason))
       notify(

@@ -1,11 +1,11 @@
 import { sortBy } from '../records/lists';
 import type { Day } from '../records/scopes';
 import { line } from '../text';
-import type { Delivery, WrapReport } from './wrap-report';
+import type { ReportDelivery, WrapReport } from './wrap-report';
 
 export function reportProgress({ pdfKey, failed, deliveries }: WrapReport): string {
   if (!pdfKey) return failed ? 'It could not be written. Reopen the day and lock it again.' : 'Being written';
-  const thatAre = (status: Delivery['status']): number =>
+  const thatAre = (status: ReportDelivery['status']): number =>
     deliveries.filter((delivery) => delivery.status === status).length;
   return line(
     `Sent to ${thatAre('sent')} of ${deliveries.length}`,

@@ -5,21 +5,21 @@ import type { Day, Workspace } from '../records/scopes';
 import type { Shoot } from '../shoots/shoot';
 import type { LockRequest, TypedRecipients } from './lock-request';
 import { latestReportsFirst } from './report-list';
-import type { Delivery, Recipient, ReportCopy } from './wrap-report';
+import type { Recipient, ReportCopy, ReportDelivery } from './wrap-report';
 
-export function waitingDelivery(workspace: Workspace, shoot: Shoot, recipient: Recipient): Delivery {
+export function waitingDelivery(workspace: Workspace, shoot: Shoot, recipient: Recipient): ReportDelivery {
   const member = membersWith(workspace, STAFF, shoot).find(({ email }) => email === recipient.to);
   return { ...recipient, status: 'waiting', ...(member && { memberId: member.id }) };
 }
 
-export function hasLeftStaff(workspace: Workspace, shoot: Shoot, { memberId }: Delivery): boolean {
+export function hasLeftStaff(workspace: Workspace, shoot: Shoot, { memberId }: ReportDelivery): boolean {
   return memberId !== undefined && !membersWith(workspace, STAFF, shoot).some(({ id }) => id === memberId);
 }
 
-export function deliveriesFor(workspace: Workspace, shoot: Shoot, request: LockRequest): Delivery[] {
+export function deliveriesFor(workspace: Workspace, shoot: Shoot, request: LockRequest): ReportDelivery[] {
   const { sendTo, sendToMembers, clientCopyTo, editorCopyTo } = request;
   const producers = membersWith(workspace, PRODUCERS, shoot).filter(({ id }) => sendToMembers?.includes(id) ?? !sendTo);
-  const each = (copy: ReportCopy, addresses: string[] = []): Delivery[] =>
+  const each = (copy: ReportCopy, addresses: string[] = []): ReportDelivery[] =>
     [...new Set(addresses)].map((to) => waitingDelivery(workspace, shoot, { to, copy }));
   return [
     ...each('full', [...producers.map(({ email }) => email), ...(sendTo ?? [])]),

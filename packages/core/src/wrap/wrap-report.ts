@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { jobKind, mailKind } from '../actions/jobs';
+import { DeliveryState } from '../deliveries/delivery';
 import { defineCollection } from '../records/collection';
 import { Email, Id, Instant, oneOf, recordFields } from '../records/fields';
 import { SceneProgress } from '../scenes/scene-state';
@@ -16,19 +17,12 @@ export const REPORT_COPY_LABELS: Record<ReportCopy, string> = {
 export const Recipient = z.object({ to: Email, copy: ReportCopy });
 export type Recipient = z.infer<typeof Recipient>;
 
-export const Delivery = Recipient.extend({
-  status: oneOf(['waiting', 'sent', 'failed']),
-  reason: z.string().optional(),
+export const ReportDelivery = Recipient.extend({
+  ...DeliveryState.shape,
   /** The member of staff whose address it is. It does not go once they are staff no more. */
   memberId: Id.optional(),
 });
-export type Delivery = z.infer<typeof Delivery>;
-
-export const DELIVERY_LABELS: Record<Delivery['status'], string> = {
-  waiting: 'Waiting',
-  sent: 'Sent',
-  failed: 'Failed',
-};
+export type ReportDelivery = z.infer<typeof ReportDelivery>;
 
 export const ReportFiles = z.object({ pdfKey: z.string(), clientPdfKey: z.string(), editorPdfKey: z.string() });
 
@@ -42,7 +36,7 @@ export const WrapReport = z.object({
   overrides: z.array(z.string()),
   /** The project's scenes as they stood at the lock. */
   progress: SceneProgress.optional(),
-  deliveries: z.array(Delivery),
+  deliveries: z.array(ReportDelivery),
   sentTo: z.array(Email),
   /** The server gave up making its PDFs. */
   failed: z.literal(true).optional(),
