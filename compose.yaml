@@ -9,6 +9,8 @@ services:
       PUBLIC_URL: https://${DOMAIN:?Copy .env.example to .env and fill it in}
       SMTP_URL: ${SMTP_URL:?}
       MAIL_FROM: ${MAIL_FROM:?}
+      IMAP_URL: ${IMAP_URL:-}
+      EXPO_ACCESS_TOKEN: ${EXPO_ACCESS_TOKEN:-}
       MONGODB_URL: mongodb://mongo/shootday?replicaSet=shootday
     volumes: [data:/data]
     networks: [default, database]

@@ -95,7 +95,7 @@ test('a row whose checkpoint failed still gives its mail and notices, once', asy
   const { jobs, log, records } = site.database;
   const counts = () =>
     Promise.all([
-      jobs.countDocuments(),
+      jobs.countDocuments({ lane: 'mail' }),
       records('notices').countDocuments(),
       log.countDocuments({ pending: { $exists: true } }),
     ]);

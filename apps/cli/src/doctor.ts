@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { statfs } from 'node:fs/promises';
 import { count, DAY, messageOf, SECOND, ServerInfo, SHIPPED_ZONE_TABLE, toMs } from '@shootday/core';
-import { countPausedMail, smtpMailer } from '@shootday/server';
+import { countPausedMail, smtpMailer, withMailbox } from '@shootday/server';
 import { requireRoom } from './backup/back-up';
 import { BACKUP_FAILURE, lastBackupAt } from './backup/own-backups';
 import type { DataOptions } from './data-folder';
@@ -40,6 +40,24 @@ const CHECKS: Record<string, (installation: Installation) => Promise<string>> = 
     const mailer = smtpMailer({ url: SMTP_URL, from: MAIL_FROM }, import.meta.dirname);
     await mailer.verify().finally(mailer.close);
     return `${new URL(SMTP_URL).host} accepts the connection`;
+  },
+
+  async Bounces({ settings: { IMAP_URL } }) {
+    if (!IMAP_URL) return 'A late bounce goes unseen. Set IMAP_URL to read them.';
+    return withMailbox(IMAP_URL, async (_, { path }) => `${path} on ${new URL(IMAP_URL).host} can be read`);
+  },
+
+  async Push({ settings, database }) {
+    const registered = `${count(await database.pushDevices.countDocuments(), 'device')} registered`;
+    const heldUp = await database.jobs.distinct('lane', {
+      lane: { $in: ['web push', 'expo push'] },
+      attempts: { $gt: 3 },
+    });
+    if (heldUp.length > 0)
+      throw new Error(`${registered}, but ${heldUp.join(' and ')} keeps failing. The server’s log says why.`);
+    return settings.PUBLIC_URL?.startsWith('https:')
+      ? registered
+      : `${registered}. Phones’ browsers need an https:// PUBLIC_URL.`;
   },
 
   async Jobs({ database }) {

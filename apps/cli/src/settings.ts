@@ -11,6 +11,9 @@ const Settings = z
       .url({ protocol: /^smtps?$/, error: 'must look like smtps://user:password@mail.example.com' })
       .optional(),
     MAIL_FROM: z.string().includes('@', { error: 'must hold an email address' }).optional(),
+    IMAP_URL: z
+      .url({ protocol: /^imaps?$/, error: 'must look like imaps://user:password@mail.example.com' })
+      .optional(),
     PUBLIC_URL: z
       .string()
       .regex(/^https?:\/\/[^/?#\s]+\/?$/, 'must look like https://shoots.example.com, with no path')

@@ -63,6 +63,7 @@ export async function start(options: StartOptions): Promise<void> {
       keys,
       mailer,
       localMail: inbox !== undefined,
+      imapUrl: settings.IMAP_URL,
       push: { ...PUBLIC_PUSH_SERVICES, expoAccessToken: settings.EXPO_ACCESS_TOKEN },
       storage,
       clock: Date.now,

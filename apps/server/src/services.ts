@@ -32,6 +32,8 @@ export interface ServerOptions {
   localMail: boolean;
   /** Without them, nothing is pushed. */
   push?: PushServices;
+  /** The mailbox that bounces come back to. */
+  imapUrl?: string;
   storage: Storage;
   keys: Keys;
   clock: Clock;

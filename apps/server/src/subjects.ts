@@ -2,6 +2,7 @@ import { budget } from './budget';
 import { callsheet } from './callsheet';
 import { deadlines } from './deadlines';
 import { files } from './files';
+import { bounces } from './mail/bounces';
 import { members } from './members';
 import { personalData } from './personal-data';
 import { planning } from './planning';
@@ -15,6 +16,7 @@ import { sync } from './sync';
 import { wrap } from './wrap';
 
 export const SUBJECTS: readonly Subject[] = [
+  bounces,
   budget,
   callsheet,
   deadlines,

@@ -23,6 +23,7 @@ export async function connectDatabase(
     log: db.collection('actionLog'),
     jobs: db.collection('jobs'),
     deliveries: db.collection('deliveries'),
+    mailboxes: db.collection('mailboxes'),
     pushDevices: db.collection('pushDevices'),
     pushClaims: db.collection('pushClaims'),
     signIns: db.collection('signIns'),

@@ -134,6 +134,8 @@ export interface Database {
   log: Collection<LogDocument>;
   jobs: Collection<JobDocument>;
   deliveries: Collection<DeliveryDocument>;
+  /** How far each mailbox has been read for bounces. */
+  mailboxes: Collection<{ _id: string; lastUid: number }>;
   pushDevices: Collection<PushDeviceDocument>;
   pushClaims: Collection<PushClaimDocument>;
   signIns: Collection<SignInDocument>;

@@ -1,2 +1,3 @@
 export * from './delivery';
+export * from './phone-number';
 export * from './push';
