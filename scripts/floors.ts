@@ -26,6 +26,7 @@ const SUBJECTS = [
   'releases',
   'bookings',
   'projects',
+  'arranging',
   'wrap',
   'personal-data',
   'restore',

@@ -20,7 +20,7 @@ const [phone, planner] = await Promise.all(
 await Promise.all([phone.flush(), planner.flush()]);
 
 // The phone is left with one change refused and two waiting.
-const shootId = phone.shoots().find(({ dayNumber }) => dayNumber === 1).id;
+const shootId = phone.shoots().find(({ dayNumber, dayCount }) => dayNumber === 1 && dayCount === 2).id;
 const { shot, person } = named(phone.day(shootId));
 for (const [client, lens] of [
   [planner, '50'],

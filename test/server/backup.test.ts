@@ -31,7 +31,7 @@ test('after a restore, a phone signs in again and brings back what it did since,
   }
   const first = await startCommand(data, ['--demo']);
   const phone = await signIn(first);
-  const shootId = phone.shoots().find(({ dayNumber }) => dayNumber === 1).id;
+  const shootId = phone.shoots().find(({ dayNumber, dayCount }) => dayNumber === 1 && dayCount === 2).id;
   const [{ id }] = phone.day(shootId).shots.where('label', '4B');
   await phone.dispatch(step('shot.extend', { id, minutes: 5 }, shootId));
   await phone.refresh();

@@ -179,3 +179,36 @@ test('days from before projects join them with nothing lost, and people merge on
   const { projects } = (await site.call('owner', 'GET', '/workspace')).body.records;
   expect(projects.map(({ name }) => name).sort()).toEqual(['Kite', 'Test shoot', 'Unscheduled scenes']);
 });
+
+test('an arrangement changes nothing until its action is sent', async ({ site }) => {
+  const read = await withFilm(site);
+  const before = await read('producer', '/stripboard');
+  const [plan] = (await site.call('producer', 'POST', `/projects/${PROJECT_ID}/arrangements`, { aim: 'cost' })).body
+    .plans;
+  expect([plan.cost, plan.unplaced, await read('producer', '/stripboard')]).toEqual([100_000, [], before]);
+  await site.send('producer', plan.action);
+  expect((await read('producer', '/stripboard')).days).toEqual(plan.days);
+});
+
+test('a scene’s text is in the sides, and its elements on the callsheet and the shooting schedule', async ({
+  site,
+  device,
+}) => {
+  const read = await withFilm(site);
+  const scene = {
+    id: idOf('7'),
+    text: 'Eli turns a <b>spoon</b>.\n\nELI\nCheque, please.',
+    kind: 'prop',
+    name: 'spoon',
+  };
+  for (const type of ['scene.setScript', 'scene.tag']) await site.act(type, scene, { projectId: PROJECT_ID });
+  const { api } = await device('ad');
+  expect(await pdfText(await api.getBytes(`shoots/${DAY_IDS[2]}/sides/pdf`))).toMatch(
+    /7 BOOTH\s+Eli turns a <b>spoon<\/b>\.\s+ELI\s+Cheque/,
+  );
+  expect(await pdfText(await api.getSigned(`shoots/${DAY_IDS[2]}/callsheet/pdf`))).toMatch(/Props\s+spoon \(7\)/);
+  expect(await pdfText(await api.getBytes(`projects/${PROJECT_ID}/one-liner.pdf`))).toMatch(
+    /DAY 3.*7\s+Booth\s+Diner\s+3/s,
+  );
+  expect(await read('ad', '/shooting-schedule.csv')).toContain('3,2026-10-14,7,,Booth,,4,60,Diner,,Eli,spoon,,,');
+});

@@ -1,4 +1,5 @@
 export * from './actions';
+export * from './arranging';
 export * from './bookings';
 export * from './budget';
 export * from './callsheet';

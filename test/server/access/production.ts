@@ -69,7 +69,7 @@ export async function stageProduction(site) {
       ...[workspace.person, workspace.otherPerson].map((id) => ['person.add', { id, name: 'SECRET person' }]),
       ['character.add', { id: workspace.character, name: 'SECRET character' }],
       ['projectLocation.add', { id: workspace.place, name: 'SECRET place' }],
-      ['project.addDays', { days: [{ id: workspace.day, date: '2026-11-01' }] }],
+      ['project.addDays', { days: [workspace.day, workspace.otherDay].map((id) => ({ id, date: '2026-11-01' })) }],
     ].map(([type, args]) => step(type, args, projectScope(workspace.project))),
     step('member.invite', { id: workspace.freelancer, email: FREELANCER, role: 'producer', projectIds: [] }),
     step('shotList.add', { id: workspace.shotList, name: 'SECRET list', scenes: SCENES }),

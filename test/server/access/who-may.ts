@@ -34,6 +34,8 @@ export const ROUTES = {
     GET /shoots/:id/deadlines  GET /shoots/:id/history  GET /shoots/:id/schedule/pdf  GET /shoots/:id/shot-list/pdf
     GET /projects/:id  GET /projects/:id/stripboard
     GET /projects/:id/day-out-of-days.pdf  GET /projects/:id/day-out-of-days.csv
+    GET /projects/:id/one-liner.pdf  GET /projects/:id/one-liner.csv  POST /projects/:id/arrangements
+    GET /projects/:id/shooting-schedule.pdf  GET /projects/:id/shooting-schedule.csv  GET /shoots/:id/sides/pdf
     GET /releases  GET /releases/certificate  GET /shoots/:id/releases.zip
     POST /shoots/:id/releases/:releaseId/qr  GET /shoots/:id/releases/:releaseId/pdf
     GET /shoots/:id/wrap-preview.pdf  GET /shoots/:id/wrap-reports/:reportId/pdf  GET /shoots/:id/exports/:name`,
@@ -173,6 +175,20 @@ export function actionTable({ ids, workspace, members, dayId, otherId, lockedId,
       'projectLocation.remove': inProject({ id: workspace.place }),
       'scene.edit': inProject(edit(workspace.scene, { synopsis: 'New' })),
       'scene.remove scene.move scene.cast': inProject({ id: workspace.scene, toShootId: workspace.day, cast: ['New'] }),
+      'scene.setScript scene.tag scene.untag': inProject({
+        id: workspace.scene,
+        text: 'New',
+        kind: 'prop',
+        name: 'New',
+      }),
+      'scene.reorder': inProject({ ids: [workspace.scene] }),
+      'scene.split': inProject({
+        id: workspace.scene,
+        fromShootId: workspace.day,
+        toShootId: workspace.otherDay,
+        $after: 'scene.move',
+      }),
+      'schedule.orderScenes cast.release': { sceneIds: [] },
       'sceneShot.add': inProject({ id: newId, sceneId: workspace.scene, label: 'New' }),
       'sceneShot.edit': inProject(edit(workspace.shot, { label: 'New' })),
       'sceneShot.remove': inProject({ id: workspace.shot }),

@@ -9,6 +9,7 @@ import cast from './short/cast.csv?raw';
 import crew from './short/crew.csv?raw';
 import locations from './short/locations.csv?raw';
 import scenes from './short/scenes.csv?raw';
+import { ELEMENTS, SCRIPT } from './short/script';
 import { somewhereAt } from './somewhere';
 
 const TITLE = 'The Last Ferry';
@@ -71,6 +72,14 @@ export async function addShort(script: Script, storage: Storage): Promise<void> 
     ['the scenes', sceneSheet, scenes],
   ] as const)
     await load(script, scope, name, sheet(script.projectSource(projectId)), text);
+
+  const idOf = (number: string): string =>
+    script.projectSource(projectId).project.scenes.where('number', number)[0]?.id ?? number;
+  const actions = [
+    ...Object.entries(SCRIPT).map(([number, text]) => step('scene.setScript', { id: idOf(number), text })),
+    ...ELEMENTS.map(([number, kind, name]) => step('scene.tag', { id: idOf(number), kind, name })),
+  ];
+  script.play(script.member('ad'), step('batch', { summary: 'Break the script down', actions }, scope));
 
   const [dayOne, dayTwo] = DAYS.map((names, index) => {
     const shoot = new SampleShoot(script, { ...today, date: daysLater(today.date, index - 1) });

@@ -18,6 +18,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
+import { ArrangeRow } from '../arranging/arrange-sheet';
 import { Bar, Button, Choice, Empty, HStack, List, Screen, SearchField, SPACE, Stack, Text, useSheets } from '../kit';
 import { useOpenedItem } from '../navigation/use-opened-item';
 import { NoticesButton } from '../outbox/notices-button';
@@ -160,7 +161,12 @@ export function CallsheetScreen(): ReactNode {
         items={shown}
         keyOf={({ booking }) => booking.id}
         draw={(item) => <RecipientRow person={item} />}
-        header={heading}
+        header={
+          <>
+            {heading}
+            {day.shoot.calledOff && <ArrangeRow />}
+          </>
+        }
         empty={
           <Empty
             icon={ClipboardList}

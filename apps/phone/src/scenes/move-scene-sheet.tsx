@@ -62,11 +62,11 @@ export function MoveSceneSheet({ block }: { block: Block }): ReactNode {
   const left = unfinishedShotsOf(day, block.id).length;
 
   function move(toShootId: string | null): Promise<boolean> {
-    const release = (): void => void act('batch', { summary: `Release ${names}`, actions: releaseSteps(freed) });
+    const release = (): void => void act('batch', { summary: `Let ${names} go`, actions: releaseSteps(freed) });
     return act(
       'scene.move',
       to(toShootId),
-      freed.length > 0 ? { followUp: { label: `Release ${freed.length}`, onPress: release } } : {},
+      freed.length > 0 ? { followUp: { label: `Let ${freed.length} go`, onPress: release } } : {},
     );
   }
   return (

@@ -4,6 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { Empty, List, Row, Screen, SectionHeading, TitleBar, usePane, useSheets } from '../kit';
 import type { ShootScreen } from '../navigation/routes';
+import { SidesRow } from '../scenes/sides-sheet';
 import { useDay, useMay } from '../shoots/shoot-context';
 import { RollButton } from '../takes/roll-button';
 import { AddShotSheet } from './add-shot-sheet';
@@ -21,7 +22,14 @@ export function BlockScreen({ route }: ShootScreen<'Block'>): ReactNode {
   if (!slot)
     return (
       <Screen header={<TitleBar title="Block" />}>
-        <Empty icon={SearchX} title="This block was removed from the schedule." />
+        <Empty
+          icon={SearchX}
+          title={
+            day.blocks.getEvenRemoved(route.params.blockId)?.movedTo
+              ? 'This scene was moved off the day.'
+              : 'This block was removed from the schedule.'
+          }
+        />
       </Screen>
     );
 
@@ -46,6 +54,7 @@ export function BlockScreen({ route }: ShootScreen<'Block'>): ReactNode {
         header={
           <>
             <BlockTimes slot={slot} />
+            <SidesRow blockId={block.id} />
             {shots.length === 0 && <BlockPlace block={block} />}
             {(shots.length > 0 || runnable) && <SectionHeading title="Shots" />}
           </>

@@ -3,10 +3,12 @@ import { forecast, headcount, isRunning, STAFF, timetable } from '@shootday/core
 import Flag from 'lucide-react-native/icons/flag';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { type ReactNode, useState } from 'react';
+import { ArrangeRow } from '../arranging/arrange-sheet';
 import { DeadlineLine } from '../deadlines/deadline-line';
 import { Button, HStack, List, Screen, usePane } from '../kit';
 import { useGo } from '../navigation/use-go';
 import { PullSceneRow } from '../scenes/pull-scene-sheet';
+import { SidesRow } from '../scenes/sides-sheet';
 import { useDay } from '../shoots/shoot-context';
 import { BlockRow } from './block-row';
 import { NothingScheduled } from './nothing-scheduled';
@@ -42,7 +44,9 @@ export function ScheduleScreen(): ReactNode {
         footer={
           <>
             {slots.length <= 1 && <NothingScheduled />}
+            <SidesRow />
             <PullSceneRow />
+            <ArrangeRow />
           </>
         }
         keyOf={({ block }) => block.id}

@@ -1,6 +1,6 @@
 import { Button, Group, NativeSelect, Stack, Text } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
-import { useClient, useTask } from '@shootday/client/react';
+import { useClient, useProject, useTask } from '@shootday/client/react';
 import { count, groupBy, line, messageOf } from '@shootday/core';
 import {
   type Corrections,
@@ -19,6 +19,7 @@ import {
 import { type ReactNode, useMemo, useState } from 'react';
 import { Problem } from '../kit/problem';
 import type { LiveSheet } from '../planning/use-sheet';
+import { RevisionPreview } from '../scenes/revision-preview';
 import { PreviewGrid } from './preview-grid';
 import { ProblemList } from './problem-list';
 
@@ -45,6 +46,7 @@ function tryReading(table: Table, sheet: PlanSheet, corrections: Corrections): {
 export function ImportPreview({ name, tables, live, onBack, onDone }: ImportPreviewProps): ReactNode {
   const { sheet } = live;
   const client = useClient();
+  const project = useProject(live.projectId);
   const { busy, error, run } = useTask();
   const [chosen, setChosen] = useState(() => likeliestSheet(tables, sheet.kind));
   const [corrections, setCorrections] = useState<Corrections>({});
@@ -68,6 +70,8 @@ export function ImportPreview({ name, tables, live, onBack, onDone }: ImportPrev
     onDone();
   }
 
+  if (table.scripts && reading && project && questions === 0)
+    return <RevisionPreview {...{ name, table, reading, project, onBack, onDone }} shootId={sheet.day?.shoot.id} />;
   return (
     <Stack gap="sm" mah="calc(92dvh - 80px)">
       <Group gap="sm" display={table.holds ? 'none' : undefined}>

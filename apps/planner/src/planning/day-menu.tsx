@@ -9,6 +9,8 @@ interface DayMenuProps {
   label: string;
   /** Its days come first. */
   projectId: string | undefined;
+  /** It offers no other project's days. */
+  ownOnly?: boolean;
   exceptId?: string;
   disabled: boolean;
   onChoose(shootId: string): void;
@@ -17,9 +19,19 @@ interface DayMenuProps {
 }
 
 /** A choice among the days that can still take work. */
-export function DayMenu({ label, projectId, exceptId, disabled, onChoose, children }: DayMenuProps): ReactNode {
+export function DayMenu({
+  label,
+  projectId,
+  ownOnly,
+  exceptId,
+  disabled,
+  onChoose,
+  children,
+}: DayMenuProps): ReactNode {
   const now = useNow();
-  const open = useShoots().filter((shoot) => shoot.id !== exceptId && isOpenDay(shoot));
+  const open = useShoots().filter(
+    (shoot) => shoot.id !== exceptId && isOpenDay(shoot) && (!ownOnly || shoot.projectId === projectId),
+  );
   const days = sortBy(
     open,
     (shoot) => (shoot.projectId === projectId ? 0 : 1),

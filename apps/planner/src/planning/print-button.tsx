@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { DownloadButton } from '../files/download-button';
 import { useDay } from '../shoots/day-context';
 
-export function PrintButton({ paper }: { paper: 'schedule' | 'shot-list' }): ReactNode {
+export function PrintButton({ paper }: { paper: 'schedule' | 'shot-list' | 'sides' }): ReactNode {
   const { id, title, date } = useDay().shoot;
   return (
     <DownloadButton
@@ -13,7 +13,7 @@ export function PrintButton({ paper }: { paper: 'schedule' | 'shot-list' }): Rea
       fileName={fileName(`${title} ${date} ${paper}`, 'pdf')}
       from={(api) => api.getBytes(`shoots/${id}/${paper}/pdf`)}
     >
-      PDF
+      {paper === 'sides' ? 'Sides' : 'PDF'}
     </DownloadButton>
   );
 }

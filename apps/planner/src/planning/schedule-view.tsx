@@ -1,4 +1,5 @@
 import { Group, Stack, Text } from '@mantine/core';
+import { useProject } from '@shootday/client/react';
 import {
   carriedFrom,
   count,
@@ -10,6 +11,7 @@ import {
   type PlanProblem,
   plannedEnd,
   planTotals,
+  sidesOf,
 } from '@shootday/core';
 import { TriangleAlert } from 'lucide-react';
 import { type ReactNode, useMemo } from 'react';
@@ -46,6 +48,7 @@ export function ScheduleView(): ReactNode {
   const live = useDaySheet('schedule');
   const planProblems = useMemo(() => findPlanProblems(day), [day]);
   const { scenes, pageEighths, minutes } = planTotals([day]);
+  const hasSides = sidesOf(day, useProject(day.shoot.projectId)).length > 0;
   const { sunrise, sunset } = daylight(day);
 
   function note(id: string, field: string): CellNote | undefined {
@@ -87,6 +90,7 @@ export function ScheduleView(): ReactNode {
         tools={(ids) => (
           <>
             <PrintButton paper="schedule" />
+            {hasSides && <PrintButton paper="sides" />}
             <UnscheduledButton />
             <MoveMenu type="plan.moveScenes" ids={ids} />
           </>

@@ -11,6 +11,8 @@ export interface LiveSheet {
   /** What an exported file is named after. */
   owner: string;
   locked: boolean;
+  /** The project that a screenplay's scenes go to. */
+  projectId?: string;
   /** Makes one action, with one undo, from the sheet as it stands by then. It throws a refusal. */
   change(summary: string, stepsFor: (sheet: PlanSheet) => Step[] | Promise<Step[]>): Promise<void>;
 }
@@ -28,11 +30,17 @@ export function useDaySheet(kind: SheetKind): LiveSheet {
   const client = useClient();
   const day = useDay();
   const workspace = useLoadedWorkspace();
-  const { id, title, date, status } = day.shoot;
+  const { id, title, date, status, type, projectId } = day.shoot;
   const sheet = useMemo(() => daySheet(kind, day, workspace), [kind, day, workspace]);
   const latest = (): PlanSheet =>
     client.day(id) === day ? sheet : daySheet(kind, client.day(id) ?? day, client.workspace());
-  return { sheet, owner: `${title} ${date}`, locked: status === 'locked', change: useChange(latest, id) };
+  return {
+    sheet,
+    owner: `${title} ${date}`,
+    locked: status === 'locked',
+    projectId: type === 'event' ? undefined : projectId,
+    change: useChange(latest, id),
+  };
 }
 
 /** `open` must keep its identity between renders. */

@@ -1,14 +1,24 @@
 import { Button, Chip, Group, Modal, Stack, Text, TextInput } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { useClient, useShoots, useTask } from '@shootday/client/react';
-import { CalendarDate, count, dateIn, daysBetween, daysLater, formatDate, shootsOfProject } from '@shootday/core';
+import { useClient, useTask } from '@shootday/client/react';
+import {
+  CalendarDate,
+  count,
+  dateIn,
+  daysBetween,
+  daysLater,
+  daysNeeded,
+  formatDate,
+  problemOf,
+  stripboard,
+} from '@shootday/core';
 import { Plus } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { Problem } from '../kit/problem';
 import { useLoadedWorkspace } from '../members/workspace-context';
 import { useDays } from '../planning/use-days';
 import { useDispatch } from '../sync/use-act';
-import { useOpenProject } from './project-context';
+import { useOpenProject, useProjectShoots } from './project-context';
 
 const MAX_DATES = 200;
 
@@ -23,18 +33,26 @@ function AddDaysForm({ onDone }: { onDone(): void }): ReactNode {
   const client = useClient();
   const dispatch = useDispatch();
   const { settings } = useLoadedWorkspace();
-  const shoots = shootsOfProject(useShoots(), useOpenProject().details.id);
+  const project = useOpenProject();
+  const shoots = useProjectShoots();
+  const [lacking] = useState(() => {
+    const problem = problemOf(project, stripboard(project, client.now()), client.now());
+    return Math.max(1, daysNeeded(problem) - problem.days.filter(({ open }) => open).length);
+  });
   useDays(shoots.slice(-1));
   const { busy, error, run } = useTask();
   const latest = shoots.at(-1);
   const [first, setFirst] = useState(latest ? daysLater(latest.date, 1) : dateIn(client.now(), settings.timeZone));
   const [typedLast, setLast] = useState<string>();
   const [leftOut, setLeftOut] = useState(shoots.map(({ date }) => date));
-  const last = typedLast ?? first;
+  const last = typedLast ?? (first && daysLater(first, lacking - 1));
   const offered = datesFrom(first, last);
   const dates = offered.filter((date) => !leftOut.includes(date));
   const add = (): Promise<void> =>
-    dispatch('project.addDays', { days: dates.map((date) => ({ id: client.newId(), date })) }).then(onDone);
+    dispatch('project.addDays', {
+      days: dates.map((date) => ({ id: client.newId(), date })),
+      lunch: shoots.length === 0,
+    }).then(onDone);
   return (
     <Stack>
       <Group grow>
@@ -67,8 +85,8 @@ function AddDaysForm({ onDone }: { onDone(): void }): ReactNode {
         </Group>
       </Chip.Group>
       <Text size="sm" c="dimmed">
-        Untick the days off. Each day starts with the project’s crew, key contacts, standing notes, limits and usual
-        shape.
+        {lacking > 1 && `The scenes need about ${lacking} more days. `}Untick the days off. Each day starts with the
+        project’s crew, key contacts, standing notes, limits and usual shape.
       </Text>
       <Problem>{error}</Problem>
       <Button disabled={dates.length === 0} loading={busy} onClick={() => run(add)}>

@@ -1,10 +1,9 @@
 import { Table, Text } from '@mantine/core';
 import { currencyOf, dayOutOfDays, dayOutOfDaysKey, formatDate, formatMoney, sum } from '@shootday/core';
-import { fileName } from '@shootday/documents';
 import { type ReactNode, useMemo } from 'react';
-import { DownloadButton } from '../files/download-button';
 import { Section } from '../kit/section';
 import { useLoadedWorkspace } from '../members/workspace-context';
+import { PaperButtons } from './papers-menu';
 import { useOpenProject } from './project-context';
 
 const PINNED = { position: 'sticky', left: 0, background: 'var(--mantine-color-body)', whiteSpace: 'nowrap' } as const;
@@ -13,24 +12,13 @@ const WORKS = { fontWeight: 700, background: 'var(--mantine-primary-color-light)
 export function DayOutOfDays(): ReactNode {
   const workspace = useLoadedWorkspace();
   const project = useOpenProject();
-  const { id } = project.details;
   const { days, cast } = useMemo(() => dayOutOfDays(project), [project]);
   const total = sum(cast, ({ cost = 0 }) => cost);
   const money = (amount: number): string => formatMoney(amount, currencyOf(workspace, project), { short: true });
-  const downloads = ['pdf', 'csv'].map((format) => (
-    <DownloadButton
-      key={format}
-      aria-label={`Day out of days as ${format.toUpperCase()}`}
-      fileName={fileName(`Day out of days ${workspace.projects.get(id)?.name}`, format)}
-      from={(api) => api.getBytes(`projects/${id}/day-out-of-days.${format}`)}
-    >
-      {format.toUpperCase()}
-    </DownloadButton>
-  ));
   if (cast.length === 0)
     return <Section title="Day out of days" about="Give your scenes a cast, and each actor’s days show here." />;
   return (
-    <Section title="Day out of days" about={dayOutOfDaysKey(cast)} actions={downloads}>
+    <Section title="Day out of days" about={dayOutOfDaysKey(cast)} actions={<PaperButtons paper="day-out-of-days" />}>
       <Table.ScrollContainer minWidth={0} type="native" tabIndex={0}>
         <Table tabularNums withColumnBorders withTableBorder verticalSpacing={4} w="auto">
           <Table.Thead>

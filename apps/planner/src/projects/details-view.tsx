@@ -1,7 +1,17 @@
 import { NativeSelect, SimpleGrid, Stack, Text } from '@mantine/core';
 import { useIsOneOf } from '@shootday/client/react';
-import { type ArgsOf, count, currencyOf, membersWith, OWNERS, presetsOf, STAFF } from '@shootday/core';
-import type { ReactNode } from 'react';
+import {
+  type ArgsOf,
+  count,
+  currencyOf,
+  membersWith,
+  OWNERS,
+  presetsOf,
+  STAFF,
+  USUAL_MINUTES_PER_PAGE,
+  USUAL_MOVE_MINUTES,
+} from '@shootday/core';
+import type { ComponentProps, ReactNode } from 'react';
 import { DialogButton } from '../kit/dialog-button';
 import { SavedInput } from '../kit/saved-input';
 import { Section } from '../kit/section';
@@ -39,6 +49,13 @@ export function DetailsView(): ReactNode {
         onSave={(text) => save({ [field]: text.trim() || null })}
       />
     ));
+  const figure = (
+    field: 'minutesPerPage' | 'moveMinutes' | 'dropDays',
+  ): Pick<ComponentProps<typeof SavedInput>, 'recordId' | 'value' | 'onSave'> => ({
+    recordId: id,
+    value: details[field]?.toString(),
+    onSave: (text) => save({ [field]: text.trim() ? Number(text) : null }),
+  });
   const dayless = scenes
     .all()
     .filter((scene) => strips.where('sceneId', scene.id).every(({ progress }) => progress === 'moved'));
@@ -52,12 +69,24 @@ export function DetailsView(): ReactNode {
           onSave={(name) => dispatch('project.edit', { id, set: { name } })}
         />
         <SimpleGrid cols={{ base: 1, xs: 2 }}>{inputs(NAMES)}</SimpleGrid>
+        <SimpleGrid cols={{ base: 1, xs: 2 }}>
+          <SavedInput
+            label="Minutes to shoot a page"
+            description="Scenes whose minutes you have not typed follow it."
+            placeholder={String(USUAL_MINUTES_PER_PAGE)}
+            {...figure('minutesPerPage')}
+          />
+          <SavedInput
+            label="Minutes for a company move"
+            description="A day loses them for each location after its first."
+            placeholder={String(USUAL_MOVE_MINUTES)}
+            {...figure('moveMinutes')}
+          />
+        </SimpleGrid>
         <SavedInput
           label="Drop cast after"
           description="Over a gap of this many days or more, an actor is dropped and not paid. Leave it blank to hold them throughout."
-          recordId={id}
-          value={details.dropDays?.toString()}
-          onSave={(text) => save({ dropDays: text.trim() ? Number(text) : null })}
+          {...figure('dropDays')}
         />
       </Stack>
       <Section title="A new day starts with" about="What is blank here comes from the project’s last day.">

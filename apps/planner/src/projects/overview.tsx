@@ -2,9 +2,11 @@ import { Anchor, SimpleGrid, Stack, Table, Text } from '@mantine/core';
 import { useNow } from '@shootday/client/react';
 import {
   countScenes,
+  formatMinutes,
   groupBy,
   line,
   projectDayName,
+  realPace,
   type Scene,
   type SceneState,
   sceneCountText,
@@ -16,6 +18,7 @@ import {
 } from '@shootday/core';
 import { type ReactNode, useMemo } from 'react';
 import { Link } from 'wouter';
+import { ArrangeButton } from '../arranging/arrange-button';
 import { Figures } from '../kit/figures';
 import { Section } from '../kit/section';
 import { DayMenu } from '../planning/day-menu';
@@ -33,7 +36,11 @@ function OwedScenes({ scenes }: { scenes: readonly Scene[] }): ReactNode {
       ? `The first ${MAX_OWED_LISTED}. The rest are under Scenes.`
       : 'Their days went by without them.';
   return (
-    <Section title="Owed" about={scenes.length === 0 ? 'No scene is owed.' : about}>
+    <Section
+      title="Owed"
+      about={scenes.length === 0 ? 'No scene is owed.' : about}
+      actions={scenes.length > 0 && <ArrangeButton project={project} />}
+    >
       <Table verticalSpacing={4}>
         <Table.Tbody>
           {scenes.slice(0, MAX_OWED_LISTED).map((scene) => (
@@ -70,6 +77,7 @@ export function Overview(): ReactNode {
     () => groupBy(project.scenes.all(), (scene) => sceneState(project, scene, now)),
     [project, now],
   );
+  const pace = useMemo(() => realPace(project, now), [project, now]);
   const unsigned = unsignedPeople(project);
   function figure(...states: SceneState[]): string {
     return sceneCountText(countScenes(states.flatMap((state) => byState.get(state) ?? [])));
@@ -84,8 +92,15 @@ export function Overview(): ReactNode {
           ['Unscheduled', figure('unscheduled')],
         ]}
       />
+      {pace && (
+        <Text c={pace.needed > pace.room ? 'amber' : undefined}>
+          So far a page takes {formatMinutes(pace.minutesPerPage)}. At that pace the rest needs{' '}
+          {formatMinutes(pace.needed)}, and the days that are left have {formatMinutes(pace.room)}:{' '}
+          <b>{pace.needed > pace.room ? 'it will not fit' : 'it fits'}</b>.
+        </Text>
+      )}
       <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="xl">
-        <OwedScenes scenes={owed} />
+        <OwedScenes scenes={byState.get('owed') ?? []} />
         <Section
           title="Not signed"
           about={
@@ -104,16 +119,18 @@ export function Overview(): ReactNode {
       >
         <Table className="stacked" tabularNums>
           <Table.Tbody>
-            {days.map(({ day, scenes }) => (
+            {days.map(({ day, strips, pageEighths }) => (
               <Table.Tr key={day.id}>
                 <Table.Td data-line="first" style={{ whiteSpace: 'nowrap' }}>
                   <Anchor component={Link} href={`/shoots/${day.id}/schedule`} inherit fw={600}>
                     {projectDayName(day)}
                   </Anchor>
                 </Table.Td>
-                <Table.Td>{line(day.off && 'Called off', ...scenes.map(sceneName)) || 'No scenes yet'}</Table.Td>
+                <Table.Td>
+                  {line(day.off && 'Called off', ...strips.map(({ scene }) => sceneName(scene))) || 'No scenes yet'}
+                </Table.Td>
                 <Table.Td c="dimmed" align="right" style={{ whiteSpace: 'nowrap' }}>
-                  {sceneCountText(countScenes(scenes))}
+                  {sceneCountText({ scenes: strips.length, pageEighths })}
                 </Table.Td>
               </Table.Tr>
             ))}

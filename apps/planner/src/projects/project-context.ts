@@ -33,6 +33,7 @@ export function useProjectSheet(open: (source: ProjectSource) => PlanSheet): Liv
     sheet,
     owner: workspace.projects.get(id)?.name ?? '',
     locked: false,
+    projectId: id,
     change: useChange(latest, projectScope(id)),
   };
 }

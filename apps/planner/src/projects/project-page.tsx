@@ -2,6 +2,7 @@ import { Group, Text } from '@mantine/core';
 import { useClient, useProject, useShoots } from '@shootday/client/react';
 import { line, projectScope, projectSpan, shootsOfProject } from '@shootday/core';
 import { type ReactNode, useEffect } from 'react';
+import { Stripboard } from '../arranging/stripboard';
 import { PageTitle } from '../kit/page';
 import { TabbedPage, type View } from '../kit/tabbed-page';
 import { Calendar } from '../planning/calendar';
@@ -24,6 +25,7 @@ function ProjectCalendar(): ReactNode {
 const VIEWS: View[] = [
   { path: 'overview', title: 'Overview', component: Overview },
   { path: 'scenes', title: 'Scenes', component: () => <SceneGrid /> },
+  { path: 'stripboard', title: 'Stripboard', component: Stripboard },
   { path: 'cast', title: 'Cast', component: CastGrid },
   { path: 'crew', title: 'Crew', component: CrewGrid },
   { path: 'bookings', title: 'Bookings', component: BookingGrid },

@@ -16,7 +16,7 @@ function NewProjectForm(): ReactNode {
   const form = useSchemaForm(ProjectFields, { name: '' });
   async function create(name: string): Promise<void> {
     const id = client.newId();
-    if (await act('project.add', { id, name })) navigate(`/projects/${id}`);
+    if (await act('project.add', { id, name })) navigate(`/projects/${id}/scenes`);
   }
   return (
     <form noValidate onSubmit={form.onSubmit(({ name }) => create(name))}>

@@ -2,12 +2,14 @@ import { Menu } from '@mantine/core';
 import { useNow } from '@shootday/client/react';
 import { count, countScenes, sceneCountText, sceneName, sceneStanding, sceneState, step } from '@shootday/core';
 import { sceneSheet } from '@shootday/formats';
-import { CalendarPlus } from 'lucide-react';
+import { BookOpen, CalendarPlus } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { useState } from 'react';
 import type { CellNote, GridColumn } from '../grid/grid-props';
 import { ToolButton } from '../kit/tool-button';
 import { DayMenu } from '../planning/day-menu';
 import { SheetGrid } from '../planning/sheet-grid';
+import { ScriptDrawer } from '../scenes/script-drawer';
 import { attempt } from '../sync/use-act';
 import { useOpenProject, useProjectSheet } from './project-context';
 
@@ -23,6 +25,7 @@ export function SceneGrid({ shootId, lists }: SceneGridProps): ReactNode {
   const project = useOpenProject();
   const now = useNow();
   const live = useProjectSheet(sceneSheet);
+  const [readId, read] = useState<string>();
   const { scenes, sceneShots, details } = project;
 
   function move(ids: string[], toShootId: string | null): void {
@@ -42,28 +45,38 @@ export function SceneGrid({ shootId, lists }: SceneGridProps): ReactNode {
     return shots ? { hint: count(shots, 'shot') } : undefined;
   }
   return (
-    <SheetGrid
-      title={lists ? 'Unscheduled scenes' : 'Scenes'}
-      noun={['scene']}
-      {...{ live, lists, note }}
-      extra={[2, STANDING, standing]}
-      summary={sceneCountText(countScenes(scenes.all().filter(({ id, omitted }) => !omitted && (lists?.(id) ?? true))))}
-      tools={(ids) =>
-        shootId ? (
-          <ToolButton icon={CalendarPlus} disabled={ids.length === 0} onClick={() => move(ids, shootId)}>
-            Schedule on this day
-          </ToolButton>
-        ) : (
-          <DayMenu
-            label="Schedule on"
-            projectId={details.id}
-            disabled={ids.length === 0}
-            onChoose={(id) => move(ids, id)}
-          >
-            <Menu.Item onClick={() => move(ids, null)}>No day</Menu.Item>
-          </DayMenu>
-        )
-      }
-    />
+    <>
+      <SheetGrid
+        title={lists ? 'Unscheduled scenes' : 'Scenes'}
+        noun={['scene']}
+        {...{ live, lists, note }}
+        extra={[2, STANDING, standing]}
+        summary={sceneCountText(
+          countScenes(scenes.all().filter(({ id, omitted }) => !omitted && (lists?.(id) ?? true))),
+        )}
+        tools={(ids) => (
+          <>
+            {shootId ? (
+              <ToolButton icon={CalendarPlus} disabled={ids.length === 0} onClick={() => move(ids, shootId)}>
+                Schedule on this day
+              </ToolButton>
+            ) : (
+              <DayMenu
+                label="Schedule on"
+                projectId={details.id}
+                disabled={ids.length === 0}
+                onChoose={(id) => move(ids, id)}
+              >
+                <Menu.Item onClick={() => move(ids, null)}>No day</Menu.Item>
+              </DayMenu>
+            )}
+            <ToolButton icon={BookOpen} disabled={ids.length !== 1} onClick={() => read(ids[0])}>
+              Script
+            </ToolButton>
+          </>
+        )}
+      />
+      <ScriptDrawer sceneId={readId} onClose={() => read(undefined)} />
+    </>
   );
 }

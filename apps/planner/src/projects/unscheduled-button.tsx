@@ -1,7 +1,7 @@
 import { Drawer, useMatches } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useNow, useProject } from '@shootday/client/react';
-import { idsOf, stripboard } from '@shootday/core';
+import { sceneIdsOf, stripboard } from '@shootday/core';
 import { Layers } from 'lucide-react';
 import { type ReactNode, useCallback, useMemo } from 'react';
 import { ToolButton } from '../kit/tool-button';
@@ -20,7 +20,7 @@ export function UnscheduledButton(): ReactNode {
     () => (project ? stripboard(project, now) : { unscheduled: [], owed: [] }),
     [project, now],
   );
-  const waiting = useMemo(() => new Set(idsOf([...unscheduled, ...owed])), [unscheduled, owed]);
+  const waiting = useMemo(() => new Set(sceneIdsOf([...unscheduled, ...owed])), [unscheduled, owed]);
   const lists = useCallback((id: string) => waiting.has(id), [waiting]);
   if (!project || shoot.type === 'event') return null;
   return (

@@ -5,6 +5,7 @@ import { dayLabel, formatDate, line, standing, standsAlone } from '@shootday/cor
 import { Copy } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'wouter';
+import { ReplanOffer } from '../arranging/replan-offer';
 import { PageTitle } from '../kit/page';
 import { TabbedPage } from '../kit/tabbed-page';
 import { TONE_COLOURS } from '../kit/theme';
@@ -87,6 +88,7 @@ export function ShootPage({ shootId, view }: { shootId: string; view?: string })
       <DayContext value={day}>
         <TabbedPage base={`/shoots/${shootId}`} views={views} view={view}>
           <Heading />
+          <ReplanOffer />
         </TabbedPage>
       </DayContext>
     </ScopeContext>

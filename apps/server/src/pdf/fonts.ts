@@ -7,6 +7,7 @@ interface Typeface {
 
 const TYPEFACES: Typeface[] = [
   { family: 'Noto Sans', bold: true },
+  { family: 'Courier Prime', bold: true },
   {
     family: 'Noto Sans Arabic',
     bold: true,

@@ -2,11 +2,14 @@ import {
   callsheetPaperwork,
   dayOutOfDaysPaperwork,
   editorLogPaperwork,
+  oneLinerPaperwork,
   overagePaperwork,
   type Paperwork,
   releasePaperwork,
   schedulePaperwork,
+  shootingSchedulePaperwork,
   shotListPaperwork,
+  sidesPaperwork,
   wrapReportPaperwork,
 } from '@shootday/documents';
 import { unpackTables } from './packed-tables';
@@ -17,10 +20,13 @@ const TEMPLATES = {
   callsheet: callsheetPaperwork,
   dayOutOfDays: dayOutOfDaysPaperwork,
   editorLog: editorLogPaperwork,
+  oneLiner: oneLinerPaperwork,
   overage: overagePaperwork,
   release: releasePaperwork,
   schedule: schedulePaperwork,
   shotList: shotListPaperwork,
+  shootingSchedule: shootingSchedulePaperwork,
+  sides: sidesPaperwork,
   wrapReport: wrapReportPaperwork,
 };
 export type Templates = typeof TEMPLATES;

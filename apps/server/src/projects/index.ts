@@ -1,14 +1,45 @@
-import { dayOutOfDays, Id, idsOf, Money, STAFF, stripboard } from '@shootday/core';
-import { fileName } from '@shootday/documents';
-import { dayOutOfDaysCsv } from '@shootday/formats';
+import { setImmediate } from 'node:timers/promises';
+import {
+  type Arrangement,
+  arrange,
+  arrangementStep,
+  type Board,
+  dayOutOfDays,
+  Id,
+  Money,
+  oneOf,
+  problemOf,
+  STAFF,
+  Step,
+  sceneIdsOf,
+  stripboard,
+} from '@shootday/core';
+import pLimit from 'p-limit';
 import { z } from 'zod';
-import { sendFile } from '../files/send-file';
 import { IdParams } from '../http/params';
 import type { Subject } from '../services';
 import { readableProject } from '../sync/pulls';
+import { paperRoutes } from './paper-routes';
+
+const SEARCHES_AT_ONCE = 2;
+
+const Days = z.array(z.object({ shootId: Id, sceneIds: z.array(Id) }));
+const daysOf = ({ days }: Board | Arrangement): z.infer<typeof Days> =>
+  days.map(({ day, strips }) => ({ shootId: day.id, sceneIds: sceneIdsOf(strips) }));
+
+const Plans = z.object({
+  plans: z.array(
+    z.object({
+      days: Days,
+      unplaced: z.array(z.object({ sceneId: Id, reason: z.string() })),
+      cost: Money.describe('Without rates, or for an AD, each cast or location day counts one.'),
+      action: Step.describe('It applies the plan.'),
+    }),
+  ),
+});
 
 const Stripboard = z.object({
-  days: z.array(z.object({ shootId: Id, sceneIds: z.array(Id) })),
+  days: Days,
   unscheduled: z.array(Id),
   owed: z.array(Id),
   cast: z.array(
@@ -24,6 +55,7 @@ const Stripboard = z.object({
 export const projects: Subject = {
   routes(app, services) {
     const config = { access: STAFF };
+    const inTurn = pLimit(SEARCHES_AT_ONCE);
 
     app.get(
       '/projects/:id/stripboard',
@@ -37,11 +69,11 @@ export const projects: Subject = {
       },
       async ({ caller, params }) => {
         const project = await readableProject(caller, params.id);
-        const { days, unscheduled, owed } = stripboard(project, services.clock());
+        const board = stripboard(project, services.clock());
         return {
-          days: days.map(({ day, scenes }) => ({ shootId: day.id, sceneIds: idsOf(scenes) })),
-          unscheduled: idsOf(unscheduled),
-          owed: idsOf(owed),
+          days: daysOf(board),
+          unscheduled: sceneIdsOf(board.unscheduled),
+          owed: sceneIdsOf(board.owed),
           cast: dayOutOfDays(project).cast.map(({ character: { id, number }, codes, cost }) => ({
             characterId: id,
             number,
@@ -52,30 +84,27 @@ export const projects: Subject = {
       },
     );
 
-    app.get(
-      '/projects/:id/day-out-of-days.pdf',
-      { config, schema: { summary: 'The day out of days as a PDF', returns: ['application/pdf'], params: IdParams } },
-      async ({ caller, params }, reply) => {
+    app.post(
+      '/projects/:id/arrangements',
+      {
+        config,
+        schema: {
+          summary: 'Finds the best arrangement of the scenes over the days. It changes nothing.',
+          params: IdParams,
+          body: z.object({ aim: oneOf(['cost', 'change']).default('cost') }),
+          response: { 200: Plans },
+        },
+      },
+      async ({ caller, params, body }) => {
         const project = await readableProject(caller, params.id);
-        return sendFile(
-          reply,
-          await services.printer.print('dayOutOfDays', await caller.workspaceLog.workspace(), project),
-        );
+        const problem = problemOf(project, stripboard(project, services.clock()), services.clock());
+        const plan = await inTurn(() => arrange(problem, body.aim, () => setImmediate()));
+        const unplaced = plan.unplaced.map(({ strip, reason }) => ({ sceneId: strip.scene.id, reason }));
+        return {
+          plans: [{ days: daysOf(plan), unplaced, cost: plan.figures.cost, action: arrangementStep(params.id, plan) }],
+        };
       },
     );
-
-    app.get(
-      '/projects/:id/day-out-of-days.csv',
-      { config, schema: { summary: 'The day out of days as a spreadsheet', returns: ['text/csv'], params: IdParams } },
-      async ({ caller, params }, reply) => {
-        const project = await readableProject(caller, params.id);
-        const workspace = await caller.workspaceLog.workspace();
-        return sendFile(reply, {
-          filename: fileName(`Day out of days ${workspace.projects.get(params.id)?.name}`, 'csv'),
-          contentType: 'text/csv; charset=utf-8',
-          content: Buffer.from(dayOutOfDaysCsv(workspace, project)),
-        });
-      },
-    );
+    paperRoutes(app, services);
   },
 };

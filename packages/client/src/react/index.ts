@@ -1,3 +1,4 @@
+export * from '../arranging/use-arrangement';
 export * from '../callsheet/hooks';
 export * from '../callsheet/use-call-move';
 export * from '../callsheet/use-send';

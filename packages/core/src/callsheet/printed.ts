@@ -16,7 +16,7 @@ export function keyContacts(day: Day): Booking[] {
 const PRINTED = {
   shoot: ['id', 'title', 'date', 'timeZone', 'wrapTime', 'mainLocationId', 'dayNumber', 'dayCount', 'calledOff'],
   block: ['id', 'type', 'plannedStart', 'plannedMinutes', 'locationId', 'sceneLabel', 'notes', 'carriedFromDates'],
-  scene: ['sceneNumber', 'setting', 'timeOfDay', 'pageEighths', 'cast', 'castNumbers'],
+  scene: ['sceneNumber', 'setting', 'timeOfDay', 'pageEighths', 'cast', 'castNumbers', 'elements'],
   person: ['id', 'personName', 'role', 'department', 'isTalent', 'blockIds', 'castNumber'],
   call: ['callTime', 'makeUpTime', 'onSetTime', 'locationId'],
 } as const;

@@ -13,7 +13,7 @@ import { endOfBlocks, endOfDay, type Progress, startOfBlock } from './moments';
 import { rulesOf } from './presets';
 import type { AgeBand, DeadlineRules } from './rules';
 
-export function ageBandOf({ ageBands }: DeadlineRules, age: number): AgeBand | undefined {
+export function ageBandOf({ ageBands }: Pick<DeadlineRules, 'ageBands'>, age: number): AgeBand | undefined {
   return sortBy(
     ageBands.filter(({ fromAge }) => fromAge <= age),
     ({ fromAge }) => fromAge,

@@ -1,4 +1,5 @@
 import type { Action } from '../actions/define-action';
+import * as arranging from '../arranging/actions';
 import * as bookings from '../bookings/actions';
 import * as budget from '../budget/actions';
 import * as callsheet from '../callsheet/actions';
@@ -23,6 +24,7 @@ const all = {
   batch,
   retime,
   undo,
+  ...arranging,
   ...bookings,
   ...budget,
   ...callsheet,

@@ -27,6 +27,7 @@ import { releaseTerms } from '../releases/terms';
 import { characters } from '../scenes/character';
 import { projectLocations } from '../scenes/project-location';
 import { sceneShots, scenes, strips } from '../scenes/scene';
+import { sceneScripts } from '../scenes/script';
 import { blocks } from '../schedule/block';
 import { shots } from '../schedule/shots';
 import { ticks } from '../schedule/tick';
@@ -70,6 +71,7 @@ export const COLLECTIONS = {
   projects,
   releaseTerms,
   releases,
+  sceneScripts,
   sceneShots,
   scenes,
   shoots,

@@ -4,3 +4,4 @@ export * from './move-actions';
 export * from './person-actions';
 export * from './project-actions';
 export * from './scene-actions';
+export * from './script-actions';

@@ -1,12 +1,16 @@
 import type { ChangeIn } from '../actions/define-trigger';
+import { rulesOf } from '../deadlines/presets';
 import type { Editor } from '../records/editor';
 import { deriveId } from '../records/ids';
-import { including, pick, without } from '../records/lists';
+import { including, pick, sum, without } from '../records/lists';
 import type { MutableProject } from '../records/working-copy';
 import { isSignedBy } from '../releases/signer';
 import { coversProject } from '../releases/terms-in-force';
 import { hasWorkLeft, progressOf } from '../scenes/scene-state';
+import { nextFreeSlot } from '../schedule/next-free-slot';
+import { workBlocks } from '../schedule/running-order';
 import { fold } from '../text';
+import { minutesBetween } from '../time';
 import { partsOf, scenesWith } from './casting';
 import { type DayInProject, defineDayInProjectTrigger, unlessRemoved } from './in-project';
 import { dropUnneeded } from './show-on-day';
@@ -107,7 +111,9 @@ function indexBlock({ day, project }: DayInProject, blockId: string): void {
   if (strip && strip.sceneId !== sceneId) dropStrip(project, strip.id, block?.movedTo !== undefined);
   if (!block || !sceneId) return;
   const id = strip?.id ?? deriveId(shootId, blockId, 'strip');
-  project.strips.put({ id, sceneId, shootId, blockId, order: block.order, progress: progressOf(day, block) });
+  const { order, plannedMinutes: minutes, actualStart, actualEnd } = block;
+  const shotMinutes = actualStart && actualEnd ? minutesBetween(actualStart, actualEnd) : undefined;
+  project.strips.put({ id, sceneId, shootId, blockId, order, minutes, shotMinutes, progress: progressOf(day, block) });
 }
 
 /** Scenes that it had not finished stay with the project, unless it was the only day. */
@@ -130,16 +136,39 @@ export const tidyAfterScenes = defineDayInProjectTrigger(['blocks'], ({ day, con
   }
 });
 
-const INDEXED = ['shoots', 'blocks', 'shots', 'bookings', 'locations', 'releases'] as const;
+function indexShoot({ day, project }: DayInProject): void {
+  const { shoot } = day;
+  const blocks = workBlocks(day);
+  const others = blocks.filter(({ sceneId }) => !sceneId);
+  const start = (blocks[0] ?? nextFreeSlot(day)).plannedStart;
+  project.projectDays.put({
+    ...pick(shoot, ['id', 'date', 'status', 'wrapTime', 'timeZone', 'dayNumber']),
+    off: shoot.calledOff && true,
+    sent: day.callsheetRevisions.size > 0 || undefined,
+    start,
+    room:
+      shoot.type === 'event'
+        ? 0
+        : minutesBetween(start, shoot.wrapTime) - sum(others, ({ plannedMinutes }) => plannedMinutes),
+    moves: others.filter(({ type }) => type === 'travel').length,
+    ageBands: rulesOf(day).ageBands,
+  });
+}
+
+const INDEXED = [
+  'shoots',
+  'blocks',
+  'shots',
+  'bookings',
+  'locations',
+  'releases',
+  'deadlineRules',
+  'callsheetRevisions',
+] as const;
 
 function index(within: DayInProject, { collection, before, after }: ChangeIn<(typeof INDEXED)[number]>): void {
-  const { day, project } = within;
+  const { day } = within;
   const cameOrWent = before?.removed !== after.removed || !before;
-  if (collection === 'shoots')
-    project.projectDays.put({
-      ...pick(after, ['id', 'date', 'status', 'wrapTime', 'dayNumber']),
-      off: after.calledOff && true,
-    });
   if (collection === 'shoots' && (before?.status === 'locked') !== (after.status === 'locked'))
     for (const { id } of day.blocks.all()) indexBlock(within, id);
   if (collection === 'blocks') indexBlock(within, after.id);
@@ -166,4 +195,5 @@ function index(within: DayInProject, { collection, before, after }: ChangeIn<(ty
 
 export const indexDay = defineDayInProjectTrigger(INDEXED, (within, changes) => {
   for (const change of changes) index(within, change);
+  if (changes.some(({ collection }) => collection !== 'shots' && collection !== 'bookings')) indexShoot(within);
 });

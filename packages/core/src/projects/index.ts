@@ -1,11 +1,12 @@
-export { charactersIn, charactersNamed, partsOf, sceneDetails } from './casting';
+export { charactersIn, charactersNamed, partsOf, peopleIn, sceneDetails } from './casting';
 export * from './day-out-of-days';
 export * from './listed-projects';
+export * from './pace';
 export * from './project';
 export * from './recent-projects';
+export * from './scene-standing';
 export * from './scenes-to-pull';
 export { sceneAsBlock } from './show-on-day';
-export * from './stripboard';
 export * from './typed-over';
 export * from './unavailable';
 export * from './unneeded-cast';

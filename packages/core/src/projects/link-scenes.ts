@@ -64,6 +64,7 @@ function link(within: DayInProject, block: Block): Scene {
   const typed = defined({
     ...blockAsScene(block),
     characterIds: characterIdsOf(project, block.cast, found),
+    elements: block.elements,
     locationId,
   });
   if (found && (!isUnattended(within) || agree<Scene>(typed, found))) return project.scenes.put({ ...found, ...typed });
@@ -75,7 +76,8 @@ function link(within: DayInProject, block: Block): Scene {
 function correct(within: DayInProject, scene: Scene, before: Block, after: Block): void {
   const { day, project } = within;
   const changed = changedValues(before, after);
-  const isWholeScene = (): boolean => !after.holdsCarried && project.strips.where('sceneId', scene.id).length <= 1;
+  const isWholeScene = (): boolean =>
+    !after.holdsCarried && !after.isPart && project.strips.where('sceneId', scene.id).length <= 1;
   const fields = {
     ...changedValues(blockAsScene(before), blockAsScene(after)),
     ...('cast' in changed && { characterIds: characterIdsOf(project, after.cast, scene) }),

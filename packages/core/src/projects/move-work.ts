@@ -6,13 +6,14 @@ import { orderAfter } from '../records/order';
 import type { Day, Project } from '../records/scopes';
 import type { MutableDay, MutableProject } from '../records/working-copy';
 import { type Scene, TravellingShot } from '../scenes/scene';
-import { type Block, isRunning, isUntouched } from '../schedule/block';
+import { type Block, isRunning, isUntouched, plannedEnd } from '../schedule/block';
 import { closeBlock } from '../schedule/block-progress';
 import { copyPlace } from '../schedule/carried-block';
 import { nextFreeSlot } from '../schedule/next-free-slot';
 import { shotsOf, workBlocks } from '../schedule/running-order';
 import type { Shot } from '../schedule/shot';
 import { loseShot } from '../schedule/stop-shot';
+import { minutesBetween } from '../time';
 import { charactersIn } from './casting';
 import { sceneAsBlock } from './show-on-day';
 
@@ -89,6 +90,15 @@ export function landShots(
   }
 }
 
+/** After the last block, unless that is a lunch with room before it. */
+function slotFor(day: MutableDay, minutes: number): Pick<Block, 'order' | 'plannedStart'> {
+  const [last, previous] = workBlocks(day).reverse();
+  const isFree = day.shoot.status === 'planned' && last?.type === 'lunch' && previous;
+  if (!isFree || minutesBetween(plannedEnd(previous), last.plannedStart) < minutes) return nextFreeSlot(day);
+  day.blocks.update(last.id, { order: last.order + 1 });
+  return { order: last.order, plannedStart: plannedEnd(previous) };
+}
+
 /** Puts a scene in its block on the day, or else after the last, and returns its id. `from` is the block that it left whole. */
 export function landScene(
   day: MutableDay,
@@ -108,11 +118,13 @@ export function landScene(
     plannedMinutes: minutes,
     extraMinutes: 0,
     shortestMinutes: from?.shortestMinutes,
+    isPart: from?.isPart,
   } as const;
-  day.blocks.put(known ? { ...known, movedTo: undefined } : { ...fresh, ...nextFreeSlot(day) });
+  day.blocks.put(known ? { ...known, movedTo: undefined } : { ...fresh, ...slotFor(day, minutes) });
   landShots(day, id, shots, context);
-  if (!known || known.holdsCarried || shotMinutes(day, id) <= known.plannedMinutes) return id;
-  day.blocks.update(id, { plannedMinutes: shotMinutes(day, id) });
+  if (!known || known.holdsCarried) return id;
+  const plannedMinutes = Math.max(shotMinutes(day, id), known.plannedMinutes + (from?.isPart ? minutes : 0));
+  day.blocks.update(id, { plannedMinutes });
   reflow(day, before);
   return id;
 }

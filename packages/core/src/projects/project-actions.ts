@@ -7,6 +7,7 @@ import { Id } from '../records/fields';
 import { noSuchProject } from '../records/refusal';
 import { ownProjectId } from '../shoots/same-project';
 import { openProject } from './open-project';
+import { minutesForPages } from './pace';
 import { DetailFields, ProjectFields } from './project';
 
 export const addProject = defineWorkspaceAction({
@@ -39,6 +40,11 @@ export const editProjectDetails = defineEdit({
   collection: 'projectDetails',
   fields: DetailFields,
   name: () => 'the project',
+  follow({ scenes }, { before, after }) {
+    for (const { id, minutes, pageEighths } of before.minutesPerPage === after.minutesPerPage ? [] : scenes.all())
+      if (minutes === minutesForPages(pageEighths, before))
+        scenes.update(id, { minutes: minutesForPages(pageEighths, after) });
+  },
 });
 
 /** Each of its days stays, as a shoot of its own. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { Limits } from '../deadlines/rules';
 import { defineCollection } from '../records/collection';
-import { Currency, Id, Instant, Name, Note, recordFields, TimeZone, wholeNumber } from '../records/fields';
+import { Currency, Id, Instant, Minutes, Name, Note, recordFields, TimeZone, wholeNumber } from '../records/fields';
 import { sortBy } from '../records/lists';
 import type { Workspace } from '../records/scopes';
 import type { Rows } from '../records/table';
@@ -17,6 +18,9 @@ export const projects = defineCollection({
   schema: ProjectFields.extend(recordFields),
 });
 
+export const USUAL_MINUTES_PER_PAGE = 120;
+export const USUAL_MOVE_MINUTES = 60;
+
 export const DetailFields = z.object({
   client: Name.optional(),
   agency: Name.optional(),
@@ -28,6 +32,8 @@ export const DetailFields = z.object({
   dropDays: wholeNumber(1, 365)
     .optional()
     .describe('Cast are dropped, and not paid, over a gap of this many days or more.'),
+  minutesPerPage: wholeNumber(1, 1440).optional().describe('The pace that gives a new scene its minutes.'),
+  moveMinutes: Minutes.optional().describe('How long a company move takes.'),
   generalNote: Note.optional(),
   safetyNote: Note.optional(),
   radioNote: Note.optional(),
@@ -55,10 +61,24 @@ export function currencyOf({ settings }: Workspace, { details }: { details: Proj
 }
 
 /** A shoot as its project knows it, under the shoot's id. */
-export const ProjectDay = Shoot.pick({ date: true, status: true, wrapTime: true, dayNumber: true }).extend({
+export const ProjectDay = Shoot.pick({
+  date: true,
+  status: true,
+  wrapTime: true,
+  timeZone: true,
+  dayNumber: true,
+}).extend({
   ...recordFields,
   /** It is called off. */
   off: z.literal(true).optional(),
+  /** Its calls have gone out. */
+  sent: z.literal(true).optional(),
+  start: Instant,
+  /** The minutes from its start to wrap, less its blocks that are not scenes. */
+  room: z.int(),
+  /** How many of those blocks are company moves. */
+  moves: z.int(),
+  ageBands: Limits.shape.ageBands,
 });
 export type ProjectDay = z.infer<typeof ProjectDay>;
 
@@ -94,3 +114,9 @@ export function projectSpan(shoots: readonly Shoot[]): string {
   );
   return line(count(shoots.length, 'day'), [...ends].join(' to '));
 }
+
+export const PROJECT_PAPERS = {
+  'one-liner': 'One-liner',
+  'shooting-schedule': 'Shooting schedule',
+  'day-out-of-days': 'Day out of days',
+};

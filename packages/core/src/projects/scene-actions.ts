@@ -9,10 +9,11 @@ import type { MutableProject } from '../records/working-copy';
 import { Character, CharacterFields } from '../scenes/character';
 import { SceneFields, SceneShotFields, sceneName } from '../scenes/scene';
 import { hasWorkLeft } from '../scenes/scene-state';
-import { BlockFields, USUAL_BLOCK_MINUTES } from '../schedule/block';
+import { BlockFields } from '../schedule/block';
 import { USUAL_SHOT_MINUTES } from '../schedule/shot';
 import { characterIdsOf, nextCastNumber, partsOf, scenesWith } from './casting';
 import { nextOrder } from './in-project';
+import { minutesForPages } from './pace';
 
 const Cast = BlockFields.shape.cast.describe('Characters by name or number. One that is not known is made.');
 
@@ -21,11 +22,11 @@ export const addScene = defineProjectAction({
   allowed: [...STAFF, 'system'],
   args: SceneFields.partial({ minutes: true }).extend({ id: Id, cast: Cast }),
   describe: (_, scene) => `Add ${sceneName(scene)}`,
-  apply: (project, { minutes = USUAL_BLOCK_MINUTES, cast, ...scene }) =>
+  apply: (project, { cast, ...scene }) =>
     void project.scenes.add({
       characterIds: characterIdsOf(project, cast),
       ...scene,
-      minutes,
+      minutes: scene.minutes ?? minutesForPages(scene.pageEighths, project.details),
       order: nextOrder(project),
     }),
 });
@@ -68,6 +69,7 @@ export const removeScene = defineProjectAction({
     for (const { shootId, blockId } of strips)
       if (day(shootId).blocks.get(blockId)) run({ type: 'schedule.takeOut', shootId, args: { ids: [blockId] } });
     for (const shot of project.sceneShots.where('sceneId', id)) project.sceneShots.remove(shot.id);
+    if (project.sceneScripts.get(id)) project.sceneScripts.remove(id);
     project.scenes.remove(id);
   },
 });

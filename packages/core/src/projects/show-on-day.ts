@@ -96,6 +96,7 @@ export function showScene(within: Within, block: Block, scene: Scene, hadIds = b
     cast: unlessEmpty(characters.map(({ name }) => name)),
     castNumbers: unlessEmpty(characters.map(({ number }) => number)),
     personIds: unlessEmpty(personIds),
+    elements: scene.elements,
     ...(placeOf(day, block)?.projectLocationId !== place?.id && { locationId: place && bringLocation(day, place) }),
   });
 

@@ -3,3 +3,4 @@ export * from './project-location';
 export * from './scene';
 export * from './scene-line';
 export * from './scene-state';
+export * from './script';

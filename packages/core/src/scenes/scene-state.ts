@@ -93,3 +93,7 @@ export function sceneProgress(project: Project, shootId: string, now: number): S
     remaining: countScenes(kept.filter((scene) => !isShot(scene))),
   };
 }
+
+export function owedCount(project: Project, now: number): number {
+  return project.scenes.all().filter((scene) => sceneState(project, scene, now) === 'owed').length;
+}

@@ -3,6 +3,7 @@ import { FromDay } from '../people/person';
 import { defineCollection } from '../records/collection';
 import { Flag, Id, Minutes, Name, Note, oneOf, recordFields } from '../records/fields';
 import { BlockFields } from '../schedule/block';
+import { SceneElements } from '../schedule/element';
 import { Shot, ShotFields } from '../schedule/shot';
 
 export const SceneFields = BlockFields.pick({
@@ -20,12 +21,14 @@ export const SceneFields = BlockFields.pick({
   extraIds: z.array(Id).max(10_000).optional().describe('Other people whom it needs, such as background.'),
   locationId: Id.optional(),
   omitted: Flag.optional(),
+  pinned: Flag.optional().describe('No arrangement moves it from its day.'),
 });
 
 export const Scene = SceneFields.extend({
   ...recordFields,
   order: z.int(),
   fromDay: FromDay,
+  elements: SceneElements.optional(),
   /** A day went by without it. */
   owed: z.literal(true).optional(),
 });
@@ -72,6 +75,9 @@ export const Strip = z.object({
   shootId: Id,
   blockId: Id,
   order: z.int(),
+  minutes: Minutes,
+  /** How long it took, once it is shot. */
+  shotMinutes: z.int().optional(),
   progress: oneOf(['to_shoot', 'begun', 'shot', 'moved', 'dropped']),
 });
 export type Strip = z.infer<typeof Strip>;

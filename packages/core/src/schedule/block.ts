@@ -17,6 +17,7 @@ import {
 import { Refusal } from '../records/refusal';
 import type { Rows } from '../records/table';
 import { minutesLater } from '../time';
+import { SceneElements } from './element';
 import type { Shot } from './shot';
 
 export const WORK_BLOCK_TYPES = ['crew_call', 'setup', 'talent_call', 'scene', 'lunch', 'travel'] as const;
@@ -57,6 +58,9 @@ export const Block = BlockFields.extend({
   sceneId: Id.optional(),
   /** The numbers of the characters in `cast`. */
   castNumbers: z.array(z.int()).optional(),
+  elements: SceneElements.optional(),
+  /** Its scene was split, so its length is not the scene's. */
+  isPart: z.literal(true).optional(),
   /** The project's people whom the scene needs. */
   personIds: z.array(Id).optional(),
   /** Where what was left of it went: a shoot's id, or its project's scope. */

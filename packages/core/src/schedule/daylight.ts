@@ -9,7 +9,7 @@ export type Daylight = Partial<Record<'sunrise' | 'goldenHour' | 'sunset', numbe
 // Every preview asks for the same one.
 let latest: { key: string; sun: Daylight } | undefined;
 
-function sunAt(noon: string, lat: number, lng: number): Daylight {
+export function sunAt(noon: string, lat: number, lng: number): Daylight {
   const key = `${noon} ${lat} ${lng}`;
   if (latest?.key === key) return latest.sun;
   const times = getTimes(new Date(noon), lat, lng);

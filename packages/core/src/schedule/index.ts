@@ -3,6 +3,7 @@ export * from './block';
 export * from './credit';
 export * from './day-time';
 export * from './daylight';
+export * from './element';
 export * from './forecast';
 export * from './going-live';
 export * from './move-up';

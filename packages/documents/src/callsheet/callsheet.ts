@@ -34,7 +34,7 @@ import {
 } from '../layout';
 import { castSections, crewSection } from './people-sections';
 import { whyOff } from './personal-call';
-import { nextDaySection, scheduleSection } from './schedule-sections';
+import { elementsSection, nextDaySection, scheduleSection } from './schedule-sections';
 
 export interface CallsheetSource {
   settings: WorkspaceSettings;
@@ -156,6 +156,7 @@ export function callsheetPaperwork(source: CallsheetSource): Paperwork {
     locationSection(locations),
     scheduleSection(settings, day),
     castSections(settings, day),
+    elementsSection(day),
     crewSection(settings, day),
     noteBoxes([note('departments'), note('radio')]),
     nextDay && nextDaySection(settings, nextDay),

@@ -5,10 +5,12 @@ import {
   contactOf,
   type Day,
   dayLabel,
+  ELEMENT_LABELS,
   formatDate,
   formatMinutes,
   formatPages,
   generalCall,
+  groupBy,
   isBackground,
   line,
   orderedBlocks,
@@ -66,6 +68,24 @@ export function scheduleSection(settings: WorkspaceSettings, day: Day): Content 
     ...sceneColumns(settings, day),
     { head: 'Cast', width: 3.5, optional: true, cell: castIn },
   ]);
+}
+
+export function elementsSection(day: Day): Content {
+  const needs = orderedBlocks(day).flatMap((block) =>
+    (block.elements ?? []).map((element) => ({ ...element, scene: block.sceneNumber || blockTitle(block) })),
+  );
+  const withScenes = (alike: typeof needs): string =>
+    [...groupBy(alike, ({ name }) => name)]
+      .map(([name, uses]) => `${name} (${uses.map(({ scene }) => scene).join(', ')})`)
+      .join(' · ');
+  return tableSection(
+    'Elements, with their scenes',
+    [...groupBy(needs, ({ kind }) => kind)],
+    [
+      { head: 'Department', width: 1, cell: ([kind]) => html`<b>${ELEMENT_LABELS[kind]}</b>` },
+      { head: 'Needs', width: 6, cell: ([, alike]) => withScenes(alike) },
+    ],
+  );
 }
 
 export function nextDaySection(settings: WorkspaceSettings, next: Day): Content {

@@ -14,12 +14,12 @@ import {
   type Workspace,
 } from '@shootday/core';
 import { printedName } from '../callsheet/cast';
-import { type Column, html, masthead, type Paperwork, paperwork, tableSection } from '../layout';
+import { type Column, html, type Paperwork, tableSection } from '../layout';
+import { projectPaper } from './schedule-papers';
 
 const DAYS_ACROSS = 10;
 
 export function dayOutOfDaysPaperwork(workspace: Workspace, project: Project): Paperwork {
-  const name = workspace.projects.get(project.details.id)?.name;
   const { days, cast } = dayOutOfDays(project);
   const money = (amount: number | undefined): string | undefined =>
     amount ? formatMoney(amount, currencyOf(workspace, project)) : undefined;
@@ -37,8 +37,7 @@ export function dayOutOfDaysPaperwork(workspace: Workspace, project: Project): P
   const parts = [...groupBy(dayColumns, (column) => Math.floor(dayColumns.indexOf(column) / DAYS_ACROSS)).values()];
   const total = money(sum(cast, ({ cost = 0 }) => cost));
 
-  return paperwork(workspace.settings, `Day out of days: ${name}`, [
-    masthead(workspace.settings.name, name, 'Day out of days', line(project.details.client, project.details.number)),
+  return projectPaper(workspace, project, 'Day out of days', [
     cast.length === 0 && html`<p>The project has no characters yet.</p>`,
     parts.map((columns, index) => tableSection(index === 0 ? 'Days' : 'Days, continued', cast, [...who, ...columns])),
     html`<p style="margin-top:3px">${dayOutOfDaysKey(cast)}</p>`,

@@ -1,2 +1,3 @@
 export * from './day-out-of-days';
+export * from './project-schedules';
 export * from './write-csv';

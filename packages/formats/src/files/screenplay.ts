@@ -24,7 +24,7 @@ const DIALOGUE_WIDTH = 35;
 export const SLUGLINE = /^(?:INT|EXT|I\/E)[./ ][^\na-z]*$/;
 
 /** "@McCoy (V.O.) (CONT'D) ^" is MCCOY. */
-function characterIn(cue: string): string {
+export function characterIn(cue: string): string {
   return cue
     .replace(/\(.*|[@^*_]/gs, '')
     .trim()

@@ -1,0 +1,39 @@
+import { type BoardDay, count, type DropEffect, dayBreakLine, formatMoney, line, projectDayName } from '@shootday/core';
+import type { ReactNode } from 'react';
+import { Link } from 'wouter';
+import styles from './stripboard.module.css';
+
+interface DayBreakProps {
+  boardDay: BoardDay;
+  effect: DropEffect | undefined;
+  dragging: boolean;
+  /** Without it, no cost is shown. */
+  currency: string | undefined;
+}
+
+function effectText({ effect, dragging, currency }: DayBreakProps): string {
+  const { faults = [], holdDays = 0, cost = 0 } = effect ?? {};
+  const sign = (change: number): string => (change > 0 ? '+' : '−');
+  return line(
+    dragging && faults.length === 0 && 'Fits',
+    ...faults,
+    holdDays !== 0 && sign(holdDays) + count(Math.abs(holdDays), 'hold day'),
+    cost !== 0 && currency && sign(cost) + formatMoney(Math.abs(cost), currency, { short: true }),
+  );
+}
+
+export function DayBreak(props: DayBreakProps): ReactNode {
+  const { boardDay, effect } = props;
+  const { day, open } = boardDay;
+  const totals = dayBreakLine(boardDay);
+  const isGood = open && effect?.faults.length === 0 && effect.cost <= 0;
+  return (
+    <div className={styles.dayBreak}>
+      <Link href={`/shoots/${day.id}/schedule`} draggable={false}>
+        {projectDayName(day)}
+      </Link>
+      <span title={totals}>{totals}</span>
+      <strong data-good={isGood || undefined}>{open ? effectText(props) : day.off ? 'Called off' : 'Over'}</strong>
+    </div>
+  );
+}

@@ -1,0 +1,63 @@
+import { formatMoney } from '../money/money';
+import { projectDayName } from '../projects/project';
+import { sceneName } from '../scenes/scene';
+import { count, line } from '../text';
+import type { Aim, Arrangement } from './arrange';
+import type { Problem } from './problem';
+
+export const ARRANGE_THE_DAYS = 'Arrange the days';
+export const AIM_LABELS: Record<Aim, string> = { change: 'Least change', cost: 'Cheapest' };
+
+/** Once calls have gone out, the plan of least change is offered first. */
+export function aimsFor({ days }: Problem): Aim[] {
+  return days.some(({ day }) => day.sent || day.status !== 'planned') ? ['change', 'cost'] : ['cost'];
+}
+
+export interface ArrangementText {
+  headline: string;
+  detail: string;
+  sections: { title: string; lines: string[]; warns?: boolean }[];
+}
+
+export function arrangementText(
+  { figures, otherwise, priced, moved, unplaced, toTell, days }: Arrangement,
+  currency: string,
+): ArrangementText {
+  const amount = (cost: number): string =>
+    priced ? formatMoney(cost, currency, { short: true }) : count(cost, 'cast or location day');
+  const saving = figures.unplaced === otherwise.unplaced ? otherwise.cost - figures.cost : 0;
+  const against = moved.every(({ strip }) => strip.shootId) ? '' : ' over script order';
+  const arriving = new Set(moved.map(({ strip }) => strip));
+  const changes = days.flatMap(({ day, strips }) => {
+    const names = strips.filter((strip) => arriving.has(strip)).map(({ scene }) => sceneName(scene));
+    return names.length > 0 ? `${projectDayName(day)} gets ${names.join(', ')}` : [];
+  });
+  const effect =
+    saving === 0
+      ? `Moves ${count(moved.length, 'scene')}`
+      : saving > 0
+        ? `Saves ${amount(saving)}${against}`
+        : `Costs ${amount(-saving)} more`;
+  return {
+    headline: moved.length > 0 ? effect : 'Nothing better was found',
+    detail: line(
+      priced ? `${amount(figures.cost)} for cast and locations` : amount(figures.cost),
+      count(figures.holdDays, 'hold day'),
+      count(figures.moves, 'company move'),
+    ),
+    sections: [
+      {
+        title: 'Does not fit',
+        warns: true,
+        lines: unplaced.map(({ strip, reason }) => `${sceneName(strip.scene)}. ${reason}`),
+      },
+      {
+        title: 'Must be told',
+        warns: true,
+        lines:
+          toTell.length > 0 ? [`${toTell.join(', ')}. Nothing goes out until you send those days’ callsheets.`] : [],
+      },
+      { title: 'What moves', lines: changes },
+    ].filter(({ lines }) => lines.length > 0),
+  };
+}

@@ -1,0 +1,143 @@
+import { isMinor } from '../check-in/booking';
+import { ageBandOf } from '../deadlines/list-deadlines';
+import { asBooked } from '../people/as-booked';
+import type { Person } from '../people/person';
+import { peopleIn } from '../projects/casting';
+import { type ProjectDay, USUAL_MOVE_MINUTES } from '../projects/project';
+import { sortBy, sum } from '../records/lists';
+import type { Project } from '../records/scopes';
+import { DAY, instantAt, MINUTE, minutesBetween, toMs } from '../time';
+import type { Board, BoardDay, BoardStrip } from './board';
+import { lightNeeded, sunOn } from './light';
+
+// A project as numbers. Days, cast and locations are known by their places in these lists.
+
+export const NO_DAY = -1;
+
+export interface Work {
+  strip: BoardStrip;
+  minutes: number;
+  cast: number[];
+  /** −1 for none. */
+  location: number;
+  light: ReturnType<typeof lightNeeded>;
+  /** Where it is now. */
+  day: number;
+  fixed: boolean;
+  /** For each day, the names of its people and place that cannot be had. */
+  unavailable: string[][];
+}
+
+export interface Problem {
+  work: Work[];
+  days: (Pick<BoardDay, 'day' | 'open'> & Record<'room' | 'daylight' | 'darkness' | 'calendarDay', number>)[];
+  /** `limits` are a minor's minutes on each day, and `worked` the days that they were called for and have begun. */
+  cast: { name: string; isCharacter: boolean; rate: number; limits?: number[]; worked: number[] }[];
+  fees: number[];
+  /** Without rates and fees, each day counts one. */
+  priced: boolean;
+  moveMinutes: number;
+  dropDays: number;
+}
+
+/** The minutes of a day's hours that fall in a span, or in the same span on the next date. */
+function minutesWithin({ start, wrapTime }: ProjectDay, from: number, to: number): number {
+  const overlap = (shift: number): number =>
+    Math.max(0, Math.min(toMs(wrapTime), to + shift) - Math.max(toMs(start), from + shift));
+  return Math.round((overlap(0) + overlap(DAY)) / MINUTE);
+}
+
+function minorsMinutes(person: Person, day: ProjectDay): number {
+  const booked = asBooked(person, day);
+  const band = isMinor(booked) && ageBandOf(day, booked.age ?? 0);
+  if (!band) return Number.POSITIVE_INFINITY;
+  const [from = 0, to = 0] = [band.earliest, band.latest].map((clock) =>
+    toMs(instantAt(day.date, clock, day.timeZone)),
+  );
+  return Math.min(
+    booked.age === undefined ? Number.POSITIVE_INFINITY : band.onSiteMinutes,
+    minutesWithin(day, from, to > from ? to : to + DAY),
+  );
+}
+
+/** A day that is under way has only the time until its wrap for what has not begun. */
+function roomOf({ day, strips }: BoardDay, now: number): number {
+  const begun = sum(strips, ({ progress, minutes }) => (progress === 'to_shoot' ? 0 : minutes));
+  return day.status === 'live' ? Math.min(day.room, begun + Math.max(0, minutesBetween(now, day.wrapTime))) : day.room;
+}
+
+export function problemOf(project: Project, board: Board, now: number): Problem {
+  const lastBegun = board.days.map(({ day }) => day.status !== 'planned').lastIndexOf(true);
+  const days = board.days.map((boardDay) => {
+    const { day, open } = boardDay;
+    const { sunrise, sunset } = sunOn(project, day);
+    const daylight = minutesWithin(day, sunrise, sunset);
+    const darkness = minutesBetween(day.start, day.wrapTime) - daylight;
+    const isPassed = day.date < (board.days[lastBegun]?.day.date ?? '');
+    return {
+      day,
+      open: open && !isPassed,
+      room: roomOf(boardDay, now),
+      daylight,
+      darkness,
+      calendarDay: toMs(day.date) / DAY,
+    };
+  });
+
+  const characters = sortBy(project.characters.all(), ({ number }) => number);
+  const extraIds = [...new Set(project.scenes.all().flatMap((scene) => scene.extraIds ?? []))].sort();
+  const parts = [...characters, ...extraIds.map((id) => ({ id, personId: id, name: undefined }))];
+  const places = sortBy(project.projectLocations.all(), ({ id }) => id);
+  const priced =
+    places.some(({ dayFee }) => dayFee) || characters.some(({ personId }) => project.people.get(personId)?.dayRate);
+  const cast = parts.map(({ name, personId }) => {
+    const person = project.people.get(personId);
+    const mayBeMinor = person && (person.birthDate || isMinor(person));
+    const rate = priced ? (person?.dayRate ?? 0) : 1;
+    return {
+      name: person?.name ?? name ?? '',
+      isCharacter: name !== undefined,
+      rate: name ? rate : 0,
+      limits: mayBeMinor ? days.map(({ day }) => minorsMinutes(person, day)) : undefined,
+      worked: days.flatMap(({ day }, index) =>
+        day.status !== 'planned' && !day.off && person?.shootIds?.includes(day.id) ? index : [],
+      ),
+    };
+  });
+
+  const indexOf = new Map([parts, places].flatMap((list) => list.map(({ id }, index) => [id, index] as const)));
+  function workOf(strip: BoardStrip, day: number): Work {
+    const { scene, minutes, progress, isPart } = strip;
+    const needs = [
+      ...peopleIn(project, scene).map((id) => project.people.get(id)),
+      project.projectLocations.get(scene.locationId),
+    ];
+    const limited = needs.flatMap((each) => (each?.unavailable ? each : []));
+    return {
+      strip,
+      minutes,
+      cast: [...new Set([...(scene.characterIds ?? []), ...(scene.extraIds ?? [])])].flatMap(
+        (id) => indexOf.get(id) ?? [],
+      ),
+      location: indexOf.get(scene.locationId ?? '') ?? -1,
+      light: lightNeeded(scene),
+      day,
+      fixed: day !== NO_DAY && (scene.pinned === true || progress !== 'to_shoot' || isPart),
+      unavailable: days.map(({ day: { date } }) =>
+        limited.flatMap(({ name, unavailable }) => (unavailable?.includes(date) ? name : [])),
+      ),
+    };
+  }
+  return {
+    work: [
+      ...board.days.flatMap(({ strips }, day) => strips.map((strip) => workOf(strip, day))),
+      ...[...board.owed, ...board.unscheduled].map((strip) => workOf(strip, NO_DAY)),
+    ],
+    days,
+    cast,
+    fees: places.map(({ dayFee = 0 }) => (priced ? dayFee : 1)),
+    priced,
+    moveMinutes: project.details.moveMinutes ?? USUAL_MOVE_MINUTES,
+    dropDays: project.details.dropDays ?? Number.POSITIVE_INFINITY,
+  };
+}

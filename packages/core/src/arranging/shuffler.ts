@@ -1,0 +1,139 @@
+// biome-ignore-all lint/style/noNonNullAssertion: every index is made from these lists, and this is the search's inner loop
+import { NO_DAY, type Problem } from './problem';
+import type { Tally } from './tally';
+
+/** Makes the search's random changes, and takes each back if it is not wanted. The same problem gets the same ones. */
+export class Shuffler {
+  readonly movable: number[];
+  private seed = 1;
+  private readonly open: number[];
+  /** The movable work on each day. */
+  private readonly onDay: number[][];
+  /** For each piece of work, the others that share its location or one of its cast, once for each thing shared. */
+  private readonly related: number[][][];
+  private readonly chanceOfDays: number;
+  /** The change in hand: each piece of work, followed by its other day. */
+  private readonly change: number[] = [];
+  private changeLength = 0;
+
+  constructor(
+    private readonly problem: Problem,
+    private readonly tally: Tally,
+  ) {
+    const { work, days, cast, fees } = problem;
+    const having = (test: (each: Problem['work'][number]) => boolean): number[] =>
+      work.flatMap((each, index) => (test(each) ? index : []));
+    const withCast = cast.map((_, who) => having((each) => each.cast.includes(who)));
+    const atLocation = fees.map((_, location) => having((each) => each.location === location));
+    this.movable = having(({ fixed }) => !fixed);
+    this.open = days.flatMap(({ open }, day) => (open ? day : []));
+    this.onDay = days.map(() => []);
+    this.related = work.map((each) => [
+      ...each.cast.map((who) => withCast[who]!),
+      atLocation[each.location] ?? this.movable,
+    ]);
+    // With one scene a day, the order of the days is the whole problem.
+    this.chanceOfDays = Math.min(0.8, 0.8 * (this.open.length / this.movable.length) ** 2.5);
+  }
+
+  /** What a change takes to try, against one that only moves scenes. */
+  get effort(): number {
+    return 1 + 2.5 * this.chanceOfDays;
+  }
+
+  /** From 0 up to 1, by Marsaglia's xorshift. */
+  random(): number {
+    this.seed ^= this.seed << 13;
+    this.seed ^= this.seed >>> 17;
+    this.seed ^= this.seed << 5;
+    return (this.seed >>> 0) / 4_294_967_296;
+  }
+
+  allows(index: number, day: number): boolean {
+    return day === NO_DAY || (this.problem.days[day]!.open && this.problem.work[index]!.unavailable[day]!.length === 0);
+  }
+
+  startFrom(dayOf: Int32Array): void {
+    this.tally.putAll(dayOf);
+    for (const day of this.open) this.onDay[day] = this.movable.filter((index) => dayOf[index] === day);
+  }
+
+  /** False if it found nothing that it may change. */
+  shuffle(): boolean {
+    this.changeLength = 0;
+    if (this.random() < this.chanceOfDays) this.reorderDays();
+    else this.moveWork();
+    for (let at = 0; at < this.changeLength; at += 2)
+      if (!this.allows(this.change[at]!, this.change[at + 1]!)) return false;
+    this.flip();
+    return this.changeLength > 0;
+  }
+
+  /** Makes the change in hand, or takes it back. */
+  flip(): void {
+    const { change, tally, onDay } = this;
+    for (let at = 0; at < this.changeLength; at += 2) {
+      const index = change[at]!;
+      const to = change[at + 1]!;
+      const from = tally.dayOf[index]!;
+      if (from !== NO_DAY) {
+        const left = onDay[from]!;
+        left[left.indexOf(index)] = left[left.length - 1]!;
+        left.pop();
+      }
+      if (to !== NO_DAY) onDay[to]!.push(index);
+      tally.put(index, to);
+      change[at + 1] = from;
+    }
+    tally.recount();
+  }
+
+  private anyOf<Item>(list: readonly Item[]): Item {
+    return list[Math.floor(this.random() * list.length)]!;
+  }
+
+  private propose(index: number, day: number): void {
+    this.change[this.changeLength++] = index;
+    this.change[this.changeLength++] = day;
+  }
+
+  /** Moves one scene, swaps two, or does either with all that share their locations. */
+  private moveWork(): void {
+    const { dayOf } = this.tally;
+    const index = this.anyOf(this.movable);
+    const from = dayOf[index]!;
+    const whither = this.random();
+    const to =
+      whither < 0.02
+        ? NO_DAY
+        : whither < 0.3
+          ? this.anyOf(this.open)
+          : dayOf[this.anyOf(this.anyOf(this.related[index]!))]!;
+    if (to === from) return;
+    const withLocation = this.random() < 0.25;
+    this.proposeWith(index, to, withLocation);
+    if (to !== NO_DAY && this.onDay[to]!.length > 0 && this.random() < 0.6)
+      this.proposeWith(this.anyOf(this.onDay[to]!), from, withLocation);
+  }
+
+  private proposeWith(index: number, to: number, withLocation: boolean): void {
+    const { work } = this.problem;
+    const from = this.tally.dayOf[index]!;
+    if (!withLocation || from === NO_DAY) this.propose(index, to);
+    else
+      for (const other of this.onDay[from]!)
+        if (work[other]!.location === work[index]!.location) this.propose(other, to);
+  }
+
+  /** Reverses a run of days, or moves some from one end of it to the other. */
+  private reorderDays(): void {
+    const { open } = this;
+    const length = 2 + Math.floor(this.random() * this.random() * (open.length - 1));
+    const first = Math.floor(this.random() * (open.length - length + 1));
+    const shift = this.random() < 0.4 ? 0 : 1 + Math.floor(this.random() * (length - 1));
+    for (let offset = 0; length <= open.length && offset < length; offset++) {
+      const to = open[first + (shift ? (offset + shift) % length : length - 1 - offset)]!;
+      for (const index of this.onDay[open[first + offset]!]!) this.propose(index, to);
+    }
+  }
+}

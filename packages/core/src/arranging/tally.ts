@@ -1,0 +1,185 @@
+// biome-ignore-all lint/style/noNonNullAssertion: every index is made from these lists, and this is the search's inner loop
+import { NO_DAY, type Problem } from './problem';
+
+/** What a day has too much of. */
+export interface Excess {
+  room: number;
+  daylight: number;
+  darkness: number;
+  minors: number;
+}
+
+const zeros = (length: number): Float64Array => new Float64Array(length);
+
+/** Where each piece of work is, with the figures that rank that arrangement. Moving one recounts only what it touches. */
+export class Tally {
+  readonly dayOf: Int32Array;
+  /** The minutes by which days pass their limits, beyond what their fixed work already does. */
+  excess = 0;
+  unplaced = 0;
+  cost = 0;
+  moves = 0;
+  /** The sum of the squares of the days' minutes, which is least when they are even. */
+  unevenness = 0;
+  callsChanged = 0;
+  moved = 0;
+
+  private readonly dayCount: number;
+  private readonly minors: number[];
+  /** By cast or location, then by day. */
+  private readonly scenes: Float64Array;
+  private readonly castMinutes: Float64Array;
+  private readonly atLocation: Float64Array;
+  private called: Float64Array | undefined;
+  private readonly byDay: Record<'minutes' | 'daylight' | 'darkness' | 'locations' | 'excess', Float64Array>;
+  private readonly byCast: Record<'cost' | 'changed', Float64Array>;
+  private readonly fixedExcess: number[];
+  /** How many days before each are not called off. */
+  private readonly shootDaysBefore: number[] = [0];
+  private readonly staleDays: number[] = [];
+  private readonly staleCast: number[] = [];
+
+  constructor(private readonly problem: Problem) {
+    const { work, days, cast, fees } = problem;
+    const { length } = days;
+    this.dayCount = length;
+    this.dayOf = new Int32Array(work.length).fill(NO_DAY);
+    this.minors = cast.flatMap(({ limits }, index) => (limits ? index : []));
+    this.scenes = zeros(cast.length * length);
+    this.castMinutes = zeros(cast.length * length);
+    this.atLocation = zeros(fees.length * length);
+    this.byDay = {
+      minutes: zeros(length),
+      daylight: zeros(length),
+      darkness: zeros(length),
+      locations: zeros(length),
+      excess: zeros(length),
+    };
+    this.byCast = { cost: zeros(cast.length), changed: zeros(cast.length) };
+    for (const [index, { day }] of days.entries())
+      this.shootDaysBefore.push(this.shootDaysBefore[index]! + Number(!day.off));
+    for (const [index, { worked }] of cast.entries()) {
+      for (const day of worked) this.scenes[index * length + day] = 1;
+      this.staleCast.push(index);
+    }
+    for (const index of work.keys()) this.count(index, NO_DAY, 1);
+    for (const [index, { day, fixed }] of work.entries()) if (fixed) this.put(index, day);
+    this.fixedExcess = days.map((_, day) => this.totalExcessOn(day));
+    for (const [index, { day }] of work.entries()) this.put(index, day);
+    if (days.some(({ day }) => day.sent)) this.called = this.scenes.slice();
+    this.recount();
+  }
+
+  /** Call `recount` before reading the figures. */
+  put(index: number, day: number): void {
+    this.count(index, this.dayOf[index]!, -1);
+    this.count(index, day, 1);
+    this.dayOf[index] = day;
+  }
+
+  putAll(dayOf: ArrayLike<number>): void {
+    for (const index of this.dayOf.keys()) this.put(index, dayOf[index]!);
+    this.recount();
+  }
+
+  recount(): void {
+    const { byDay, byCast } = this;
+    for (let day = this.staleDays.pop(); day !== undefined; day = this.staleDays.pop()) {
+      const excess = this.totalExcessOn(day) - this.fixedExcess[day]!;
+      this.excess += excess - byDay.excess[day]!;
+      byDay.excess[day] = excess;
+    }
+    for (let who = this.staleCast.pop(); who !== undefined; who = this.staleCast.pop()) {
+      const cost = this.paidDays(who) * this.problem.cast[who]!.rate;
+      const changed = Number(this.isCallChanged(who));
+      this.cost += cost - byCast.cost[who]!;
+      this.callsChanged += changed - byCast.changed[who]!;
+      byCast.cost[who] = cost;
+      byCast.changed[who] = changed;
+    }
+  }
+
+  excessOn(day: number): Excess {
+    const { minutes, locations, daylight, darkness } = this.byDay;
+    const limits = this.problem.days[day]!;
+    const moving = Math.max(0, locations[day]! - 1 - limits.day.moves) * this.problem.moveMinutes;
+    let minors = 0;
+    for (const who of this.minors) minors += this.minorsExcess(who, day);
+    return {
+      room: Math.max(0, minutes[day]! + moving - limits.room),
+      daylight: Math.max(0, daylight[day]! - limits.daylight),
+      darkness: Math.max(0, darkness[day]! - limits.darkness),
+      minors,
+    };
+  }
+
+  minorsExcess(who: number, day: number): number {
+    const { limits } = this.problem.cast[who]!;
+    return limits ? Math.max(0, this.castMinutes[who * this.dayCount + day]! - limits[day]!) : 0;
+  }
+
+  works(who: number, day: number): boolean {
+    return this.scenes[who * this.dayCount + day]! > 0;
+  }
+
+  /** Work and hold days. */
+  paidDays(who: number): number {
+    const { dayCount, shootDaysBefore } = this;
+    const { days, dropDays } = this.problem;
+    let first = 0;
+    let last = dayCount - 1;
+    while (first < dayCount && !this.works(who, first)) first++;
+    if (first === dayCount) return 0;
+    while (!this.works(who, last)) last--;
+    let paid = shootDaysBefore[last + 1]! - shootDaysBefore[first]!;
+    for (let day = first + 1, previous = first; dropDays < Number.POSITIVE_INFINITY && day <= last; day++) {
+      if (!this.works(who, day)) continue;
+      if (days[day]!.calendarDay - days[previous]!.calendarDay > dropDays)
+        paid -= shootDaysBefore[day]! - shootDaysBefore[previous + 1]!;
+      previous = day;
+    }
+    return paid;
+  }
+
+  /** They gain or lose a day whose calls have gone out. */
+  isCallChanged(who: number): boolean {
+    const { called, dayCount, problem } = this;
+    for (let day = 0; called && day < dayCount; day++)
+      if (called[who * dayCount + day]! > 0 !== this.works(who, day) && problem.days[day]!.day.sent) return true;
+    return false;
+  }
+
+  private totalExcessOn(day: number): number {
+    const { room, daylight, darkness, minors } = this.excessOn(day);
+    return room + daylight + darkness + minors;
+  }
+
+  private count(index: number, day: number, sign: 1 | -1): void {
+    const work = this.problem.work[index]!;
+    const { dayCount, byDay, staleDays, staleCast } = this;
+    const minutes = sign * work.minutes;
+    const isFirstOrLast = sign > 0 ? 1 : 0;
+    if (work.day !== NO_DAY && work.day !== day) this.moved += sign;
+    if (day === NO_DAY) {
+      this.unplaced += minutes || sign;
+      return;
+    }
+    this.unevenness += minutes * (2 * byDay.minutes[day]! + minutes);
+    byDay.minutes[day]! += minutes;
+    if (work.light) (work.light === 'daylight' ? byDay.daylight : byDay.darkness)[day]! += minutes;
+    if (!staleDays.includes(day)) staleDays.push(day);
+    for (const who of work.cast) {
+      const at = who * dayCount + day;
+      this.scenes[at]! += sign;
+      this.castMinutes[at]! += minutes;
+      if (this.scenes[at] === isFirstOrLast && !staleCast.includes(who)) staleCast.push(who);
+    }
+    if (work.location < 0) return;
+    const at = work.location * dayCount + day;
+    this.atLocation[at]! += sign;
+    if (this.atLocation[at] !== isFirstOrLast) return;
+    byDay.locations[day]! += sign;
+    this.cost += sign * this.problem.fees[work.location]!;
+    if (byDay.locations[day] !== isFirstOrLast) this.moves += sign;
+  }
+}

@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { orderedScenes, sceneName, step } from '@shootday/core';
+import { openFile, readTable, scenesIn, scriptRevision } from '@shootday/formats';
+import { expect, test } from 'vitest';
+import { rehearse } from '../../../test/support/rehearsal';
+
+const SCENES = {
+  cafe: ['INT. CAFE - DAY', 'Steam.\n\nBO\nNext.'],
+  street: ['EXT. STREET - DAY', 'Steam.\n\nCOP\nNext.'],
+  beach: ['EXT. BEACH - DAY', 'Mia drags a red kayak over wet stones towards the grey water.\n\nMIA\nWait.'],
+  cove: [
+    'EXT. COVE - DUSK',
+    'Mia drags a red kayak over wet stones towards the black water.\n\nMIA\nWait.\n\nDAD\nNo.',
+  ],
+  pier: ['EXT. PIER - DUSK', 'Gulls.\n\nDAD\nHome.'],
+};
+
+function draftsOf(numbered) {
+  const shoot = rehearse().plan();
+  async function load(...names) {
+    const text = names
+      .map((name, index) => `${SCENES[name][0]}${numbered ? ` #${index + 1}#` : ''}\n\n${SCENES[name][1]}\n`)
+      .join('\n');
+    const [table] = await openFile(new TextEncoder().encode(text), 'script');
+    const { changes, order } = scriptRevision(shoot.project, scenesIn(table, readTable(table, 'script')), randomUUID());
+    shoot.act('batch', { actions: [...changes.flatMap(({ steps }) => steps), step('scene.reorder', { ids: order })] });
+    return changes.map(({ kinds, name }) => `${kinds} ${name}`);
+  }
+  return { shoot, load };
+}
+
+test('a revision is told from its words, so a renumbered or renamed scene keeps its day and shots', async () => {
+  const { shoot, load } = draftsOf(true);
+  await load('cafe', 'beach', 'pier');
+  const [beach] = shoot.project.scenes.where('title', 'BEACH');
+  shoot.act('scene.move', { id: beach.id, toShootId: shoot.id });
+  shoot.act('sceneShot.add', { id: randomUUID(), sceneId: beach.id, label: 'A' });
+  shoot.act('scene.cast', { id: beach.id, cast: ['MIA', 'Dog'] });
+  expect(await load('cafe', 'beach', 'pier')).toEqual([]);
+  expect(await load('cafe', 'street', 'beach', 'pier')).toEqual([
+    'Added 2 STREET',
+    'Renumbered 3 BEACH',
+    'Renumbered 4 PIER',
+  ]);
+  expect(await load('cafe', 'street', 'cove')).toEqual(['Changed 3 COVE', 'Omitted 4 PIER']);
+  expect(shoot.block('COVE')).toMatchObject({
+    id: shoot.shot('A').blockId,
+    sceneNumber: '3',
+    cast: ['MIA', 'DAD', 'Dog'],
+  });
+  expect(await load('cafe', 'street', 'cove', 'pier')).toEqual(['Changed 4 PIER']);
+});
+
+test('a script without numbers is numbered once, and a scene that is put in later takes a letter', async () => {
+  const { shoot, load } = draftsOf(false);
+  await load('cafe', 'beach', 'cafe');
+  expect(await load('cafe', 'street', 'beach', 'cafe', 'pier')).toEqual(['Added 1A STREET', 'Added 4 PIER']);
+  expect(orderedScenes(shoot.project).map(sceneName)).toEqual(['1 CAFE', '1A STREET', '2 BEACH', '3 CAFE', '4 PIER']);
+});
