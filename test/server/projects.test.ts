@@ -51,6 +51,16 @@ test('rates reach a producer, and never an AD', async ({ site, device }) => {
   expect(JSON.stringify(told)).not.toMatch(/dayRate|cost|777\.00/i);
 });
 
+test('a day’s history shows nothing of another project’s day', async ({ site }) => {
+  await withFilm(site);
+  const other = await site.plan({ date: '2026-10-20' });
+  await site.act('scene.move', { id: idOf('7'), toShootId: other.id }, { projectId: PROJECT_ID });
+  const latest = async (id) => (await site.call('ad', 'GET', `/shoots/${id}/history`)).body.entries[0].changes;
+  const blocksRemoved = async (id) =>
+    (await latest(id)).filter(({ collection }) => collection === 'blocks').map(({ after }) => after.removed === true);
+  expect([await blocksRemoved(DAY_IDS[2]), await blocksRemoved(other.id)]).toEqual([[true], [false]]);
+});
+
 test('a phone moves a scene with no signal, reopens, and agrees with the server once it is back', async ({
   site,
   device,

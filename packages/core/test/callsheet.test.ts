@@ -87,6 +87,17 @@ describe('sending', () => {
     expect(mailsOf(shoot.act('callsheet.send'))).toEqual([]);
   });
 
+  test('a minor’s mail does not go to someone who only shares the guardian’s name', async () => {
+    const shoot = await rehearse().load(REFERENCE_DAY);
+    const [{ id }, grip] = [shoot.person('Greta Ashgrove'), shoot.person('Bram Oakhurst')];
+    shoot.act('booking.edit', { id, set: { guardianName: grip.personName, guardianEmail: null, guardianPhone: null } });
+    shoot.act('callsheet.send');
+    expect(sendOf(shoot.day, id)?.to).toBeUndefined();
+    shoot.act('booking.edit', { id, set: { guardianPhone: grip.phone } });
+    shoot.act('callsheet.send');
+    expect(sendOf(shoot.day, id).to).toBe(grip.email);
+  });
+
   test('warns of a missing hospital, address, call time and email', () => {
     const shoot = rehearse().plan({ locations: [{ name: 'Barn' }], people: [['Ines', '07:00']] });
     expect(callsheetWarnings(shoot.day)).toEqual([

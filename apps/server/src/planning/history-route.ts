@@ -6,8 +6,8 @@ import type { App, Services } from '../services';
 import { trimmed } from './trim-log';
 
 const PAGE_LENGTH = 50;
-function entryOf({ version, trace = '' }: LogDocument, workspace: Workspace): HistoryEntry {
-  const { actor, at, summary, changes, moreChanges } = trimmed(trace);
+function entryOf({ version, trace = '' }: LogDocument, workspace: Workspace, shootId: string): HistoryEntry {
+  const { actor, at, summary, changes, moreChanges } = trimmed(trace, shootId);
   const actorName = actor.role === 'guest' ? 'Someone with a link' : memberName(workspace, actor.id);
   return { version, at, summary, actorName, changes, moreChanges };
 }
@@ -40,7 +40,7 @@ export function historyRoute(app: App, { database }: Services): void {
         .limit(PAGE_LENGTH + 1)
         .toArray();
       const workspace = await workspaceLog.workspace();
-      const entries = rows.slice(0, PAGE_LENGTH).map((row) => entryOf(row, workspace));
+      const entries = rows.slice(0, PAGE_LENGTH).map((row) => entryOf(row, workspace, shoot.id));
       return { entries, earlier: rows.length > PAGE_LENGTH ? entries.at(-1)?.version : undefined };
     },
   );

@@ -18,6 +18,7 @@ const BOOKKEEPING = [
   'projectLocationId',
   'forScenes',
   'movedTo',
+  'emailIsNewUntil',
   'releasedInProject',
 ];
 
@@ -35,10 +36,13 @@ function isOfThePlan(change: FieldChange): change is FieldChange & HistoryEntry[
 
 type TrimmedTrace = Trace & Pick<HistoryEntry, 'changes' | 'moreChanges'>;
 
-/** Only what the history shows of an action. */
-export function trimmed(json: string): TrimmedTrace {
+/** Only what the history shows of an action. One day's history leaves out what it did to other days. */
+export function trimmed(json: string, shootId?: string): TrimmedTrace {
   const { actor, at, summary, changes, moreChanges = 0 }: Trace & { moreChanges?: number } = JSON.parse(json);
-  const ofThePlan = changes.map(withoutBookkeeping).filter(isOfThePlan);
+  const ofThePlan = changes
+    .filter(({ scope }) => !shootId || scope === shootId)
+    .map(withoutBookkeeping)
+    .filter(isOfThePlan);
   const shown = ofThePlan.slice(0, CHANGES_SHOWN);
   return {
     actor,

@@ -173,7 +173,8 @@ export class ActionRun {
   }
 
   private runTriggers(actionContext: ActionContext, last: boolean): void {
-    const context = { ...actionContext, announced: this.announced, undoing: this.undoes.length > 0 };
+    const undone = this.undoes.flatMap((actionId) => this.world.trace(actionId) ?? []);
+    const context = { ...actionContext, announced: this.announced, undone };
     this.deriving = true;
     try {
       for (const trigger of this.model.triggers) {

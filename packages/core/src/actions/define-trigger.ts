@@ -1,6 +1,6 @@
 import type { CollectionIn, CollectionName, RecordOf } from '../records/model-types';
 import type { MutableDay, MutableProject } from '../records/working-copy';
-import type { ActionContext } from './context';
+import type { ActionContext, Trace } from './context';
 
 export type ChangeIn<C extends CollectionName> = {
   [Name in C]: { collection: Name; before: RecordOf<Name> | undefined; after: RecordOf<Name> };
@@ -9,7 +9,8 @@ export type ChangeIn<C extends CollectionName> = {
 export interface TriggerContext extends ActionContext {
   /** The action, or the one that it undoes, is meant to tell those whom it concerns. */
   readonly announced: boolean;
-  readonly undoing: boolean;
+  /** What the action takes back. */
+  readonly undone: readonly Trace[];
 }
 
 /**

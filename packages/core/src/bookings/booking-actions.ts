@@ -2,6 +2,7 @@ import type { ActionContext } from '../actions/context';
 import { defineAction, IdOnly } from '../actions/define-action';
 import { defineEdit } from '../actions/define-edit';
 import { sameValue } from '../actions/field-changes';
+import { sendOf } from '../callsheet/personal-call';
 import { type Booking, BookingFields, isMinor } from '../check-in/booking';
 import { STAFF } from '../members/roles';
 import { asBooked } from '../people/as-booked';
@@ -11,7 +12,9 @@ import { defined, pick } from '../records/lists';
 import { Refusal } from '../records/refusal';
 import type { MutableDay } from '../records/working-copy';
 import { dropPendingReleases, followContacts } from '../releases/follow-booking';
+import { standsAlone } from '../shoots/same-project';
 import { isSameName } from '../text';
+import { minutesLater } from '../time/instants';
 import { correctName, defaultBooking } from './booking-changes';
 import { asLastSent, isSomeoneElse } from './typed-over';
 
@@ -56,8 +59,21 @@ function takeOff(day: MutableDay, id: string): void {
   dropPendingReleases(day, id);
 }
 
-function replacePerson(day: MutableDay, { before, after }: BookingEdit, { newId, workspace }: ActionContext): void {
-  const former = asLastSent(day, before);
+const MINUTES_TO_TYPE_A_ROW = 5;
+
+/**
+ * In a project, an email reaches the person's other days at once, and may have been corrected on one of them. So it is
+ * the newcomer's only if it was just typed here.
+ */
+function formerPerson(day: MutableDay, booking: Booking, at: string): Booking {
+  const sent = asLastSent(day, booking);
+  if (standsAlone(day.shoot) || isMinor(booking)) return sent;
+  const isNew = at < (booking.emailIsNewUntil ?? at);
+  return { ...sent, email: isNew ? sendOf(day, booking.id)?.to : booking.email };
+}
+
+function replacePerson(day: MutableDay, { before, after }: BookingEdit, { newId, workspace, at }: ActionContext): void {
+  const former = formerPerson(day, before, at);
   const typed = BookingFields.keyof().options.filter((field) => !sameValue(former[field], after[field]));
   day.bookings.put(former);
   takeOff(day, former.id);
@@ -94,8 +110,11 @@ export const editBooking = defineEdit({
   type: 'booking.edit',
   follow(day, edit, context) {
     refuseIfErased(edit);
-    if (isSomeoneElse(day, edit.before, edit.after)) replacePerson(day, edit, context);
-    else followContacts(day, edit.before, edit.after);
+    const { before, after } = edit;
+    if (isSomeoneElse(day, before, after)) return replacePerson(day, edit, context);
+    followContacts(day, before, after);
+    if (before.email !== after.email && !standsAlone(day.shoot))
+      day.bookings.update(after.id, { emailIsNewUntil: minutesLater(context.at, MINUTES_TO_TYPE_A_ROW) });
   },
 });
 

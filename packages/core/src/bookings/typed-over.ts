@@ -37,12 +37,16 @@ function mayBeSomeoneElse(day: Day, before: Booking, after: Booking): boolean {
   );
 }
 
-/** A new name with new contacts. */
-export function isSomeoneElse(day: Day, before: Booking, after: Booking): boolean {
-  if (!mayBeSomeoneElse(day, before, after)) return false;
-  const known = asLastSent(day, before);
+type Contacts = Pick<Booking, (typeof CONTACTS)[number]>;
+
+export function hasNewContacts(known: Contacts, after: Contacts): boolean {
   if (known.email && known.email === after.email) return false;
   return CONTACTS.some((field) => after[field] && after[field] !== known[field]);
+}
+
+/** A new name with new contacts. */
+export function isSomeoneElse(day: Day, before: Booking, after: Booking): boolean {
+  return mayBeSomeoneElse(day, before, after) && hasNewContacts(asLastSent(day, before), after);
 }
 
 export interface TypedOverQuestion {

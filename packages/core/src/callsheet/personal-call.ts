@@ -21,11 +21,21 @@ export function callOf(day: Day, booking: Booking): Call {
   return { ...(sendOf(day, booking.id)?.call ?? plannedCall(day, booking)), off: true };
 }
 
+const GUARDIAN_ROLE = /\b(?:guardian|parent|mother|father|m[ou]m|dad|chaperone?)s?\b/i;
+
+/** A name alone may be a namesake's, so something else must agree. */
+function isGuardianOf(day: Day, minor: Booking, { role = '', department = '', email, phone }: Booking): boolean {
+  const known = [minor.guardianEmail, minor.guardianPhone, sendOf(day, minor.id)?.to];
+  return GUARDIAN_ROLE.test(`${role} ${department}`) || [email, phone].some((each) => each && known.includes(each));
+}
+
 /** How to reach someone. A minor is reached through their guardian, who may be booked too. */
 export function reachOf(day: Day, booking: Booking): Pick<Booking, 'email' | 'phone'> {
   if (!isMinor(booking)) return booking;
   const { guardianName = '', guardianEmail, guardianPhone } = booking;
-  const namesakes = day.bookings.where('personName', guardianName).filter((other) => !isMinor(other));
+  const namesakes = day.bookings
+    .where('personName', guardianName)
+    .filter((other) => !isMinor(other) && isGuardianOf(day, booking, other));
   const guardian = namesakes.length === 1 ? namesakes[0] : undefined;
   return { email: guardianEmail ?? guardian?.email, phone: guardianPhone ?? guardian?.phone };
 }

@@ -48,6 +48,8 @@ export const Booking = BookingFields.extend({
   markedAbsent: z.literal(true).optional(),
   /** Marked absent, and not checked in. */
   absent: z.literal(true).optional(),
+  /** Until then, an email that was just typed may be the first cell of someone who replaces them. */
+  emailIsNewUntil: Instant.optional(),
   erasedAt: Instant.optional(),
   /** The booking of the person whose place they took. */
   replacesId: Id.optional(),

@@ -8,7 +8,7 @@ import { indexDay, tidyAfterScenes } from '../projects/index-day';
 import { joinProject } from '../projects/join-project';
 import { linkLocations } from '../projects/link-locations';
 import { linkPeople } from '../projects/link-people';
-import { castFromBookings, followMainLocation, linkScenes } from '../projects/link-scenes';
+import { castFromBookings, followMainLocation, linkScenes, retireStandIns } from '../projects/link-scenes';
 import { numberDays } from '../projects/number-days';
 import { oweAtLock } from '../projects/owe-at-lock';
 import { fitCarriedBlocks } from '../schedule/carried-block';
@@ -34,6 +34,7 @@ export const TRIGGERS: readonly Trigger[] = [
   linkScenes,
   followMainLocation,
   castFromBookings,
+  retireStandIns,
   followScenes,
   tidyAfterScenes,
   oweAtLock,

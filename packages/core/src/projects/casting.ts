@@ -83,6 +83,28 @@ export function retire(project: MutableProject, part: Character, successor?: Cha
   project.characters.remove(part.id);
 }
 
+/** No scene would miss it, since each of its scenes has another character of that name. */
+export function isSpare(project: Project, part: Character): boolean {
+  const namesakeIds = idsOf(charactersNamed(project, part.name)).filter((id) => id !== part.id);
+  return scenesWith(project, part.id).every(({ characterIds }) => namesakeIds.some((id) => characterIds?.includes(id)));
+}
+
+/** Where someone else plays a part on some days, the scenes that are on those days alone no longer need the first. */
+export function handOverScenes(
+  project: MutableProject,
+  fromId: string,
+  toId: string,
+  shootIds: readonly string[],
+): void {
+  const [[part, ...otherParts], [successor]] = [partsOf(project, fromId), partsOf(project, toId)];
+  if (!part || !successor || otherParts.length > 0) return;
+  for (const { id, characterIds } of scenesWith(project, part.id)) {
+    const strips = project.strips.where('sceneId', id);
+    if (strips.length > 0 && strips.every(({ shootId }) => shootIds.includes(shootId)))
+      project.scenes.update(id, { characterIds: including(without(characterIds, part.id), successor.id) });
+  }
+}
+
 /** Hands a person's parts and scenes to another, or to nobody. */
 export function handOver(project: MutableProject, fromId: string, toId?: string): void {
   for (const { id } of partsOf(project, fromId)) project.characters.update(id, { personId: toId });
@@ -93,7 +115,11 @@ export function handOver(project: MutableProject, fromId: string, toId?: string)
 }
 
 /** Talent who are typed into a day play the character that their role names. */
-export function castBooking({ day, project }: DayInProject, booking: Booking, before: Booking | undefined): void {
+export function castBooking(
+  { day, project }: Pick<DayInProject, 'day' | 'project'>,
+  booking: Booking,
+  before: Booking | undefined,
+): void {
   const { personId, role, personName } = booking;
   const [part] = partsOf(project, personId);
   const isOnlyHere = (id: string | undefined): boolean =>
@@ -105,14 +131,20 @@ export function castBooking({ day, project }: DayInProject, booking: Booking, be
   }
   if (!personId || (part && (!madeHere || !before || before.role === role))) return;
 
-  const isFree = (character: Character): boolean =>
-    isOnlyHere(character.personId) &&
-    (!character.personId || (!!character.fromDay && day.bookings.where('personId', character.personId).length === 0));
+  function isFree({ personId: actorId, fromDay }: Character): boolean {
+    if (!actorId) return true;
+    if (!isOnlyHere(actorId) || day.bookings.where('personId', actorId).length > 0) return false;
+    // The project still lists this day for someone whom this very action replaces.
+    return fromDay === true || project.people.get(actorId)?.shootIds !== undefined;
+  }
   const free = [...charactersNamed(project, role), ...charactersNamed(project, personName)].find(isFree);
   if (free) project.characters.update(free.id, { personId });
   if (free && part) retire(project, part, free);
   else if (part) project.characters.update(part.id, { name: role ?? part.name });
   else if (!free) addCharacterFromDay(project, personId, role, personId);
+
+  const formerId = !before && booking.replacesId && day.bookings.getEvenRemoved(booking.replacesId)?.personId;
+  if (formerId) handOverScenes(project, formerId, personId, [day.shoot.id]);
 }
 
 /** "INT Day · 1 3/8 pages · Cast 1, 3". */

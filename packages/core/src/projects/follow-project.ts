@@ -29,7 +29,7 @@ function followScene(project: MutableProject, scene: Scene, was: Scene | undefin
   for (const day of context.openDays([...strips.map(({ shootId }) => shootId), context.shootId ?? []].flat())) {
     for (const block of day.blocks.where('sceneId', scene.id)) {
       showScene({ day, project }, block, scene);
-      dropUnneeded(day, block, context.undoing);
+      dropUnneeded(day, block, context);
       if (!resized || block.holdsCarried || !isUntouched(block) || block.plannedMinutes === scene.minutes) continue;
       const before = workBlocks(day);
       day.blocks.update(block.id, { plannedMinutes: scene.minutes });

@@ -132,7 +132,7 @@ export const tidyAfterScenes = defineDayInProjectTrigger(['blocks'], ({ day, con
     if (!before || before.removed || !after.removed) continue;
     for (const booking of day.bookings.all().filter(({ blockIds }) => blockIds?.includes(before.id)))
       day.bookings.update(booking.id, { blockIds: without(booking.blockIds, before.id) });
-    dropUnneeded(day, before, context.undoing);
+    dropUnneeded(day, before, context);
   }
 });
 

@@ -37,12 +37,13 @@ export const joinProject = defineTrigger({
     const [from, to] = [projectIdOf(before), projectIdOf(shoot)];
 
     const left = from === to ? undefined : context.project(from);
-    if (left) forgetDay(left, shoot.id, to !== undefined || context.undoing);
+    if (left) forgetDay(left, shoot.id, to !== undefined || context.undone.length > 0);
     const leavesOwn = before?.projectId === own && (shoot.removed || shoot.projectId !== own);
     if (leavesOwn && context.project(own)?.projectDays.size === 0 && projects.get(own)) projects.remove(own);
     if (!to) return;
-    if (to === own && from !== to && !projects.get(own)) projects.put({ id: own, name: shoot.title });
-    if (from !== to && (to === own || context.actor.role === 'system')) openProject(to, context);
+    const makesOwn = to === own && from !== to && !projects.get(own);
+    if (makesOwn) projects.put({ id: own, name: shoot.title });
+    if (makesOwn || (from !== to && context.actor.role === 'system')) openProject(to, context);
     if (from && from !== to) day.shoots.update(shoot.id, { dayNumber: undefined, dayCount: undefined });
     if (before && (from !== to || before.type !== shoot.type)) relink(day, before.projectId === to);
     if (to === own && projects.get(own)?.name === before?.title && standsAlone(shoot))

@@ -4,7 +4,7 @@ import type { Scene } from '../scenes/scene';
 import type { Block } from '../schedule/block';
 import { placeOf } from '../schedule/place';
 import { fold } from '../text';
-import { characterIdsOf, partsOf, peopleIn } from './casting';
+import { characterIdsOf, isSpare, partsOf, peopleIn, retire, scenesWith } from './casting';
 import {
   agree,
   changedValues,
@@ -162,5 +162,14 @@ export const castFromBookings = defineDayInProjectTrigger(['bookings'], ({ day, 
           parts[0] ? { characterIds: including(characterIds, parts[0]) } : { extraIds: including(extraIds, personId) },
         );
     }
+  }
+});
+
+/** Someone who stood in on one day takes their cast number away once the first actor is back in its scenes. */
+export const retireStandIns = defineDayInProjectTrigger(['bookings'], ({ project }, changes) => {
+  for (const { after } of changes) {
+    if (!after.removed || !after.replacesId || project.people.get(after.personId)?.shootIds?.length !== 1) continue;
+    for (const part of partsOf(project, after.personId))
+      if (part.fromDay && scenesWith(project, part.id).length > 0 && isSpare(project, part)) retire(project, part);
   }
 });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { ActionContext } from '../actions/context';
 import { defineProjectAction, IdOnly } from '../actions/define-action';
 import { defineEdit } from '../actions/define-edit';
+import { hasNewContacts } from '../bookings/typed-over';
 import { PRODUCERS, STAFF } from '../members/roles';
 import { OWN_DETAILS, type Person, PersonFields, USUAL_POSITION } from '../people/person';
 import { Flag, Id } from '../records/fields';
@@ -9,7 +10,7 @@ import { idsOf, pick } from '../records/lists';
 import { Refusal } from '../records/refusal';
 import type { MutableProject } from '../records/working-copy';
 import { count, fold, isSameName } from '../text';
-import { handOver, partsOf, retire } from './casting';
+import { castBooking, handOver, handOverScenes, partsOf, retire } from './casting';
 import { changedValues, nextOrder } from './in-project';
 import { maySetRates } from './rates';
 import { book } from './show-on-day';
@@ -81,9 +82,7 @@ export const editPerson = defineEdit({
   type: 'person.edit',
   follow(project, edit, context) {
     const { before, after } = edit;
-    const isSomeoneElse =
-      !isSameName(before.name, after.name) &&
-      (['email', 'phone'] as const).some((field) => before[field] && after[field] && before[field] !== after[field]);
+    const isSomeoneElse = !isSameName(before.name, after.name) && hasNewContacts(before, after);
     if (isSomeoneElse && before.shootIds) return replace(project, edit, context);
     correct(project, edit, context);
   },
@@ -182,8 +181,10 @@ export const splitPerson = defineProjectAction({
     const person = project.people.update(id, { fromDay: undefined });
     project.people.add({ ...pick(person, ['name', 'kind', 'order', ...OWN_DETAILS, ...USUAL_POSITION]), id: newId });
     for (const shootId of shootIds) {
-      const { bookings } = context.day(project.projectDays.require(shootId).id, { evenLocked: true });
-      for (const booking of bookings.where('personId', id)) bookings.update(booking.id, { personId: newId });
+      const day = context.day(project.projectDays.require(shootId).id, { evenLocked: true });
+      for (const booking of day.bookings.where('personId', id))
+        castBooking({ day, project }, day.bookings.update(booking.id, { personId: newId }), booking);
     }
+    handOverScenes(project, id, newId, shootIds);
   },
 });

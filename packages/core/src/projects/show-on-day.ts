@@ -1,3 +1,5 @@
+import type { Trace } from '../actions/context';
+import type { TriggerContext } from '../actions/define-trigger';
 import { correctName, defaultBooking } from '../bookings/booking-changes';
 import { sendOf } from '../callsheet/personal-call';
 import type { Booking } from '../check-in/booking';
@@ -113,14 +115,20 @@ export function showScene(within: Within, block: Block, scene: Scene, hadIds = b
   }
 }
 
-/** What came only for scenes goes when they do. A booking goes only with an undo, and only if nothing has come of it. */
-export function dropUnneeded(day: MutableDay, { personIds = [], locationId }: Block, undoing: boolean): void {
+/** A redo takes back an undo, and must not drop anyone whom the first action left booked. */
+function mayHaveBooked({ undoes, changes }: Trace, bookingId: string): boolean {
+  return !undoes?.length || changes.some(({ id, before }) => id === bookingId && (!before || before.removed));
+}
+
+/** What came only for scenes goes when they do. A booking goes only if what made it is undone, and nothing has come of it. */
+export function dropUnneeded(day: MutableDay, { personIds = [], locationId }: Block, { undone }: TriggerContext): void {
   const blocks = day.blocks.all();
   for (const { id, personId = '', forScenes, checkedInAt } of personIds.flatMap((each) =>
     day.bookings.where('personId', each),
   )) {
     const unneeded = forScenes && !blocks.some((block) => block.personIds?.includes(personId));
-    if (undoing && unneeded && !checkedInAt && !sendOf(day, id)) day.bookings.remove(id);
+    if (unneeded && !checkedInAt && !sendOf(day, id) && undone.some((trace) => mayHaveBooked(trace, id)))
+      day.bookings.remove(id);
   }
   const location = day.locations.get(locationId);
   const inUse = ({ id }: Location): boolean =>
