@@ -15,6 +15,7 @@ import { addressOf, emailOf, FIVE_CALLS, loadPage, pageOf } from '../support/cal
 import { pdfText } from '../support/pdf';
 import { MEMBERS, THREE_BLOCKS } from '../support/plans';
 import { expect, test } from '../support/server-test';
+import { idOf, PROJECT_ID, shortFilmSteps } from '../support/short-film';
 import { download, signature, upload } from '../support/signing';
 
 const QUILLA = { personName: 'Quilla "Q" Brandt (Jr.)', email: 'quilla+set@example.test' };
@@ -247,4 +248,18 @@ test('two erased people are not taken for one, and a late edit does not bring th
   const day = await shoot.day();
   expect([duplicateOf(day, day.bookings.get(ids[0])), doubleBookings(day, []).size]).toEqual([undefined, 0]);
   await expect(shoot.act('booking.edit', { id: ids[0], set: { phone: '555 0101' } })).rejects.toThrow('was erased');
+});
+
+test('erasing a project’s person or guardian reaches every day, and the records merged into them', async ({ site }) => {
+  const act = (type, args) => site.act(type, args, { projectId: PROJECT_ID });
+  const guardian = { guardianName: 'Lev Oak', guardianEmail: 'lev@example.test' };
+  await site.act('batch', { actions: shortFilmSteps() });
+  await act('person.add', { id: idOf('twin'), name: 'A. Smithers', birthDate: '2018-03-04', ...guardian });
+  await act('person.merge', { id: idOf('twin'), intoId: idOf('Ava') });
+
+  await erase(site, (await find(site, 'lev@example.test')).found);
+  expect(await holding(site, /Lev Oak|lev@/)).toEqual([]);
+  expect(await holding(site, /2018-03-04/)).toContain('people');
+  await erase(site, (await find(site, 'ava@example.test')).found);
+  expect(await holding(site, /\bAva\b|ava@|Smithers|2018-03-04/)).toEqual([]);
 });

@@ -24,6 +24,21 @@ async function peopleOf(database: WholeDatabase, workspaceId: string, chosen: St
   );
 }
 
+/** The records that were merged into these people, and into those in turn. */
+async function mergedInto(database: WholeDatabase, workspaceId: string, parts: StoredPart[]): Promise<StoredPart[]> {
+  const people = parts.filter(({ collection, part }) => collection === 'people' && part !== 'earlier');
+  if (people.length === 0) return [];
+  const records = await database
+    .records('people')
+    .find({ workspaceId, removed: true, mergedIntoId: { $in: people.map(({ id }) => id) } })
+    .map((document) => ({ collection: 'people' as const, document }))
+    .toArray();
+  const merged = (await partsOf(database, workspaceId, records)).filter(({ document, part }) =>
+    people.some((person) => person.id === document.mergedIntoId && person.part === part),
+  );
+  return [...merged, ...(await mergedInto(database, workspaceId, merged))];
+}
+
 /** Adds what is erased along with a person: their project's record, messages to them alone, and reports' readers. */
 export async function withDependents(
   database: WholeDatabase,
@@ -49,9 +64,10 @@ export async function withDependents(
     shootId: document.shootId,
     document,
   });
+  const own = [...chosen, ...(await peopleOf(database, workspaceId, chosen))];
   return [
-    ...chosen,
-    ...(await peopleOf(database, workspaceId, chosen)),
+    ...own,
+    ...(await mergedInto(database, workspaceId, own)),
     ...messages.map(
       (message): StoredPart => ({ ...whereIs(message), collection: 'callsheetMessages', identifiers: [] }),
     ),

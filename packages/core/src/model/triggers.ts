@@ -11,6 +11,7 @@ import { linkPeople } from '../projects/link-people';
 import { castFromBookings, followMainLocation, linkScenes, retireStandIns } from '../projects/link-scenes';
 import { numberDays } from '../projects/number-days';
 import { oweAtLock } from '../projects/owe-at-lock';
+import { handBackLateScenes } from '../projects/removed-day';
 import { fitCarriedBlocks } from '../schedule/carried-block';
 import { syncCarriedCopies } from '../schedule/carried-copy';
 import { followCrewCall } from '../schedule/default-calls';
@@ -43,6 +44,7 @@ export const TRIGGERS: readonly Trigger[] = [
   copyAttendance,
   deriveLive,
   indexDay,
+  handBackLateScenes,
   followPeopleAndLocations,
   numberDays,
   countScenesAtLock,

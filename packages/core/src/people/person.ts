@@ -53,6 +53,8 @@ export const Person = PersonFields.extend({
   shootIds: z.array(Id).optional(),
   /** The days that hold a release of theirs for the whole project. */
   releasedOn: z.array(Id).optional(),
+  /** So that erasing that person reaches this record too. */
+  mergedIntoId: Id.optional(),
 });
 export type Person = z.infer<typeof Person>;
 

@@ -3,6 +3,7 @@ import { shotMinutes } from '../planning/plan-problems';
 import { reflow } from '../planning/reflow';
 import { sortBy, sum } from '../records/lists';
 import { orderAfter } from '../records/order';
+import { Refusal } from '../records/refusal';
 import type { Day, Project } from '../records/scopes';
 import type { MutableDay, MutableProject } from '../records/working-copy';
 import { type Scene, TravellingShot } from '../scenes/scene';
@@ -108,6 +109,7 @@ export function landScene(
   context: ActionContext,
   from?: Block,
 ): string {
+  if (day.shoot.discarded) throw new Refusal('blocked', 'That day has been removed. Choose another.');
   const before = workBlocks(day);
   const known = day.blocks.where('sceneId', scene.id).find((block) => isRunning(block) || isUntouched(block));
   const id = known?.id ?? (from && !day.blocks.get(from.id) ? from.id : context.newId(scene.id));

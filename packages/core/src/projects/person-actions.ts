@@ -167,7 +167,7 @@ export const mergePeople = defineProjectAction({
       if (same) retire(project, part, same);
     }
     handOver(project, id, intoId);
-    project.people.remove(id);
+    project.people.update(id, { mergedIntoId: intoId, removed: true });
   },
 });
 

@@ -7,9 +7,9 @@ import { STAFF } from '../members/roles';
 import { Id } from '../records/fields';
 import { noSuchProject, Refusal } from '../records/refusal';
 import type { Workspace } from '../records/scopes';
-import { ownProjectId, standsAlone } from '../shoots/same-project';
+import { isOwnProject, standsAlone } from '../shoots/same-project';
 import { bringWaitingScenes } from './bring-waiting-scenes';
-import { openProject } from './open-project';
+import { openProject, unusedOwnProjectId } from './open-project';
 import { minutesForPages } from './pace';
 import { DetailFields, ProjectFields } from './project';
 
@@ -59,10 +59,11 @@ export const removeProject = defineWorkspaceAction({
   permits: isTheirs,
   args: IdOnly,
   describe: (workspace, { id }) => `Remove the project ${workspace.projects.require(id).name}`,
-  apply(workspace, { id }, { project, run }) {
+  apply(workspace, { id }, { project, day, run }) {
     const days = project(id)?.projectDays.all() ?? [];
-    for (const day of days) run({ type: 'shoot.setProject', shootId: day.id, args: {} });
-    if (!days.some((day) => ownProjectId(day.id) === id) && workspace.projects.get(id)) workspace.projects.remove(id);
+    for (const { id: shootId } of days) run({ type: 'shoot.setProject', shootId, args: {} });
+    const isKept = days.some((each) => day(each.id, { evenLocked: true }).shoot.projectId === id);
+    if (!isKept && workspace.projects.get(id)) workspace.projects.remove(id);
   },
 });
 
@@ -75,16 +76,13 @@ export const setProject = defineAction({
   describe: ({ shoot }, { projectId }) => `Move ${shoot.title} ${projectId ? 'to a' : 'out of its'} project`,
   apply({ shoot, shoots }, { projectId }, { actor, workspace, project }) {
     if (projectId && !mayUseProject(actor, workspace, projectId)) throw noSuchProject();
-    const own = ownProjectId(shoot.id);
-    if (!projectId && workspace.projects.get(own) && !hasProject(actor, workspace, own))
-      throw new Refusal(
-        'blocked',
-        'This day would go back to a project that you do not have. Ask an owner to move it.',
-      );
     const [from, to] = [project(shoot.projectId), project(projectId)];
+    const staysAlone = isOwnProject(shoot) && (from ? from.projectDays.size < 2 : standsAlone(shoot));
+    const nextId = projectId ?? (staysAlone ? shoot.projectId : unusedOwnProjectId(workspace, shoot.id));
+    if (!nextId) throw new Refusal('blocked', 'Two projects began with this day. Add another, and move the day there.');
     if (from && to && from !== to && standsAlone(shoot)) bringWaitingScenes(from, to);
     // An upgrade names the project that the day already had, which does not know its records yet.
-    shoots[actor.role === 'system' ? 'rewrite' : 'put']({ ...shoot, projectId: projectId ?? own });
+    shoots[actor.role === 'system' ? 'rewrite' : 'put']({ ...shoot, projectId: nextId });
   },
 });
 

@@ -1,10 +1,10 @@
-import { isSameTitle, ownProjectId } from './same-project';
+import { isOwnProject, isSameTitle } from './same-project';
 import type { Shoot } from './shoot';
 import { carryTargets } from './shoot-list';
 
 /** Days that a script made one by one, under one title. */
 function isNumberedAfter(shoot: Shoot, from: Shoot): boolean {
-  const areAlone = [shoot, from].every(({ id, projectId }) => projectId === ownProjectId(id));
+  const areAlone = [shoot, from].every(isOwnProject);
   return shoot.dayNumber === (from.dayNumber ?? 1) + 1 && areAlone && isSameTitle(shoot.title, from.title);
 }
 

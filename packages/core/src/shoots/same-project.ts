@@ -12,7 +12,14 @@ export function isSameTitle(one: string, other: string): boolean {
 /** The project that a shoot gets when it is made alone. */
 export const ownProjectId = (shootId: string): string => deriveId(shootId, 'project');
 
+/** The one that it gets if it leaves the first to other days. */
+export const secondProjectId = (shootId: string): string => deriveId(shootId, 'second project');
+
+export function isOwnProject({ id, projectId }: Shoot): boolean {
+  return projectId === ownProjectId(id) || projectId === secondProjectId(id);
+}
+
 /** A one-day shoot never has to see its project. */
-export function standsAlone({ id, projectId, dayCount = 1 }: Shoot): boolean {
-  return projectId === undefined || (dayCount === 1 && projectId === ownProjectId(id));
+export function standsAlone(shoot: Shoot): boolean {
+  return shoot.projectId === undefined || ((shoot.dayCount ?? 1) === 1 && isOwnProject(shoot));
 }
