@@ -205,7 +205,7 @@ describe('refuses', () => {
   });
 
   test.each([
-    ['%PDF-1.7', 'is a PDF'],
+    ['%PDF-1.7', 'is damaged'],
     ['PK\x03\x04 cut short', 'is damaged'],
     [' \n', 'is empty'],
   ])('what it cannot read, and says why: %j', (text, why) =>

@@ -1,6 +1,6 @@
 import { Refusal } from '@shootday/core';
 import { XMLParser } from 'fast-xml-parser';
-import { type ScriptElement, SLUGLINE, screenplayTable } from './screenplay';
+import { type ScriptElement, sceneHeadingIn, screenplayTable } from './screenplay';
 import type { Table } from './table';
 
 interface Paragraphs {
@@ -40,7 +40,7 @@ function elementsOf(paragraph: Paragraph): ScriptElement[] {
   const text = textOf(paragraph).trim();
   if (Type === 'Character') return [{ type: 'character', text }];
   if (Type === 'Dialogue' || Type === 'Parenthetical') return [{ type: 'dialogue', text }];
-  if (Type !== 'Scene Heading' && !SLUGLINE.test(text)) return [{ type: 'action', text }];
+  if (Type !== 'Scene Heading' && !sceneHeadingIn(text)) return [{ type: 'action', text }];
   return [
     // Final Draft shows a heading in capitals however it was typed.
     { type: 'heading', text: text.toUpperCase(), number, pages: scene?.Length },

@@ -1,4 +1,5 @@
 import { formatPages, sum } from '@shootday/core';
+import type { SheetKind } from '../sheets/sheets';
 import { cleanCell, type Table } from './table';
 
 /** One paragraph of a screenplay, whatever its file's format. */
@@ -20,8 +21,33 @@ const LINES_PER_PAGE = 55;
 const ACTION_WIDTH = 61;
 const DIALOGUE_WIDTH = 35;
 
+const NUMBER = String.raw`[A-Z]{0,2}\d+[A-Z]{0,2}`;
+export const SCENE_NUMBER = new RegExp(`^${NUMBER}\\.?$`);
+const SLUGLINE = new RegExp(String.raw`^(?:(${NUMBER})\.? +)?((?:INT|EXT|I/E)[./ ][^\na-z]*)$`);
+const MAX_CUE_LENGTH = 40;
+
 /** "INT." or "EXT." in capitals opens a scene, whichever style its paragraph was given. */
-export const SLUGLINE = /^(?:INT|EXT|I\/E)[./ ][^\na-z]*$/;
+export function sceneHeadingIn(line: string, isStyledAsOne = false): ScriptElement | undefined {
+  const [, number, text = isStyledAsOne ? line : ''] = SLUGLINE.exec(line) ?? [];
+  const isRepeated = number && text.endsWith(` ${number}`);
+  return text ? { type: 'heading', number, text: isRepeated ? text.slice(0, -number.length) : text } : undefined;
+}
+
+/** A name in capitals, and no sentence or transition. */
+export function isCue(line: string, maxLength = MAX_CUE_LENGTH): boolean {
+  const [name = ''] = line.split(' (');
+  return name.length <= maxLength && /^(?=.*\p{Lu})\P{Ll}*[^\p{Ll}.:!?)]$/u.test(name);
+}
+
+/** A document with scene headings, and not laid out in columns as a schedule is. */
+export function isScreenplay(rows: readonly string[][], kind: SheetKind): boolean {
+  const lines = rows.filter(({ length }) => length > 0);
+  const headings = lines.filter((cells) => cells.length <= 3 && sceneHeadingIn(cells.join(' ')));
+  const inColumns = lines.filter(
+    (cells) => cells.filter((cell) => cell.length > 1 && !SCENE_NUMBER.test(cell)).length > 1,
+  );
+  return (kind === 'script' || kind === 'schedule') && headings.length > 0 && inColumns.length * 6 < lines.length;
+}
 
 /** "@McCoy (V.O.) (CONT'D) ^" is MCCOY. */
 export function characterIn(cue: string): string {

@@ -5,6 +5,21 @@ export interface Merge {
   lastRow: number;
 }
 
+/** A rectangle of cells, with its edges. Rows and columns count from 0. */
+export interface Region {
+  top: number;
+  bottom: number;
+  left: number;
+  right: number;
+}
+
+export interface CharsetDoubt {
+  /** Each is labelled with some of the file's words, as it spells them. */
+  choices: { charset: string; label: string }[];
+  /** The character sets that are easily mistaken for each other agree on this file. */
+  isSlight: boolean;
+}
+
 /** Cells as text. Every kind of file is read into these, so one preview can show and fix them all. */
 export interface Table {
   /** A workbook's name for the sheet. */
@@ -22,14 +37,26 @@ export interface Table {
   /** The workbook does not show this sheet. */
   hidden?: boolean;
   hiddenRows?: ReadonlySet<number>;
+  /** How far each row of a document is set in. */
+  indents?: number[];
+  /** What a person must confirm about the way that it was read. */
+  doubts?: string[];
+  charsetDoubt?: CharsetDoubt;
 }
 
 /** Without the outer spaces and invisible marks that come along when text is copied. */
 export function cleanCell(cell: string): string {
   if (!/[^ -~]/.test(cell)) return cell.trim();
   return cell
-    .replace(/[\0\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
+    .replace(/[\0\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g, '')
     .replace(/[\u00a0\u202f]/g, ' ')
     .normalize('NFC')
     .trim();
+}
+
+export interface OpenOptions {
+  /** That of a text file that is not Unicode. */
+  charset?: string;
+  /** Called with the share of a PDF's pages that have been read. */
+  onProgress?(share: number): void;
 }

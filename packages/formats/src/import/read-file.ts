@@ -1,4 +1,4 @@
-import { openText } from '../files/open-file';
+import { openText } from '../files/open-text';
 import type { SheetKind } from '../sheets/sheets';
 import { readTable } from './read-table';
 import type { Reading } from './reading';

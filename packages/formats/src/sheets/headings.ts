@@ -63,3 +63,21 @@ export function headingCount(cells: readonly string[], kind: SheetKind): number 
   // A row of data may well hold one heading's word.
   return fields > 1 || named.some(({ distance }) => distance < BY_A_WORD) ? fields : 0;
 }
+
+export const KINDS = Object.keys(SHEETS) as SheetKind[];
+let vocabulary: Set<string> | undefined;
+
+/** Whether a text is a heading in any kind of sheet, just as it stands. */
+export function isHeadingWord(cell: string): boolean {
+  vocabulary ??= new Set(Object.values(SHEETS).flat().flatMap(spellingsOf));
+  return cell.length <= 40 && vocabulary.has(spelling(cell));
+}
+
+export const holdsData = (cells: readonly string[]): boolean => cells.some((cell) => /^\W?\d|@/.test(cell));
+
+/** Whether at least this share of a row's texts are the headings of one kind of sheet. */
+export function isHeaderOfAnyKind(cells: readonly string[], share = 0.5): boolean {
+  const texts = [...new Set(cells)].filter(Boolean);
+  if (texts.length < 2 || holdsData(texts) || !texts.some(isHeadingWord)) return false;
+  return KINDS.some((kind) => headingCount(texts, kind) >= Math.max(Math.min(3, texts.length), texts.length * share));
+}

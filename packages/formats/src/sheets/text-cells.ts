@@ -11,6 +11,12 @@ export function isShouted(text: string): boolean {
   return /\p{Lu}{3}/u.test(text) && text === text.toUpperCase();
 }
 
+/** A time, an amount, a phone number or an email address, as against words. */
+export function isFigure(cell: string): boolean {
+  if (cell.includes('@') && !cell.includes(' ')) return true;
+  return /^\W{0,2}\d/.test(cell) && (cell.match(/\p{L}/gu)?.length ?? 0) <= Math.max(2, cell.length / 2);
+}
+
 export const text: CellType = { look: 'text', takesAnyText: true, reader: () => (cell) => cell, write: String };
 
 export const PHONE_NUMBER = String.raw`(?!${WHOLE_DATE})(?:\+|\((?=\d{2,5}\))|\b)\d(?:[ ()./–-]{0,2}\d){6,19}(?![\d:]| ?[ap]m\b)(?: ?(?:x|ext)\.? ?\d+)?`;

@@ -1,7 +1,6 @@
-import { DAY, MINUTE, Refusal } from '@shootday/core';
-import readXlsx from 'read-excel-file/universal';
+import { DAY, MINUTE } from '@shootday/core';
 import { cleanCell, type Table } from './table';
-import { readSheetParts, type SheetParts } from './workbook-parts';
+import type { SheetParts } from './xlsx-parts';
 
 /** A workbook has no time zones: the reader gives its clock times as UTC, and a bare time on a date in 1899. */
 function dateText(date: Date, isAmongTimes: boolean): string {
@@ -20,7 +19,12 @@ function numberText(number: number, format?: string): string {
   return [whole.padStart(before.length, '0'), fraction.padEnd(after.length, '0')].filter(Boolean).join('.');
 }
 
-function tableOf(name: string, data: unknown[][], { faults = [], padded = [], ...layout }: Partial<SheetParts>): Table {
+/** A workbook's sheet of values as text. */
+export function sheetTable(
+  name: string,
+  data: unknown[][],
+  { faults = [], padded = [], ...layout }: Partial<SheetParts>,
+): Table {
   const numbers = new Set<string>();
   // A date alone and its midnight are one value, so the rest of its column tells them apart.
   const timed = new Set(
@@ -44,15 +48,4 @@ function tableOf(name: string, data: unknown[][], { faults = [], padded = [], ..
   for (const { row, column, format } of padded) put(row, column, textOf(data[row]?.[column], column, format));
   for (const { row, column, text } of faults) put(row, column, text);
   return { name, rows, numbers, ...layout };
-}
-
-export async function readWorkbook(bytes: Uint8Array): Promise<Table[]> {
-  try {
-    const parts = readSheetParts(bytes);
-    const sheets = await readXlsx(new Blob([new Uint8Array(bytes)]));
-    return sheets.map(({ sheet, data }, index) => tableOf(sheet, data, parts[index] ?? {}));
-  } catch (error) {
-    if (error instanceof Refusal) throw error;
-    throw new Refusal('invalid', 'The file is not an XLSX workbook, or is damaged. Save it again as XLSX or CSV.');
-  }
 }

@@ -1,7 +1,7 @@
 /// <reference path="./saxen.d.ts" />
-import { strFromU8, unzipSync } from 'fflate';
+import { strFromU8, type Unzipped } from 'fflate';
 import { Parser } from 'saxen';
-import { checkExtent, checkUnpackedSize, HEADER_DEPTH } from './limits';
+import { checkExtent, HEADER_DEPTH } from './limits';
 import type { Merge } from './table';
 
 /** What a sheet shows on screen that the XLSX reader does not pass on. Rows and columns count from 0. */
@@ -94,16 +94,7 @@ function partsOf(xml: string, formats: (string | undefined)[]): SheetParts {
  * The parts of each sheet, in the order of its tabs. It refuses a workbook that is too large, before the reader lays
  * out every row and column up to the farthest cell.
  */
-export function readSheetParts(bytes: Uint8Array): SheetParts[] {
-  let unpacked = 0;
-  const files = unzipSync(bytes, {
-    filter({ name, originalSize }) {
-      if (!/\.(xml|rels)$/.test(name)) return false;
-      unpacked += originalSize;
-      checkUnpackedSize(unpacked);
-      return !name.includes('sharedStrings');
-    },
-  });
+export function readSheetParts(files: Unzipped): SheetParts[] {
   const part = (path: string): string => (files[path] ? strFromU8(files[path]) : '<missing/>');
   const formats = paddingFormats(part('xl/styles.xml'));
   const paths = Object.keys(files).filter((path) => /worksheets\/[^/]+\.xml$/.test(path));

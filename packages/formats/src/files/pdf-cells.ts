@@ -1,0 +1,98 @@
+/** Text at a place on a page. Lengths are in points, from the top left. */
+export interface Piece {
+  text: string;
+  left: number;
+  right: number;
+  /** The baseline of the line that it belongs to. */
+  y: number;
+  /** Its own first and last baselines. */
+  top: number;
+  bottom: number;
+  size: number;
+  /** Some of its letters are printed over others, as accents may be, and so may be misread. */
+  overprints?: boolean;
+  /** What a tagged PDF says that it is part of. */
+  row?: object;
+  cell?: object;
+  paragraph?: object;
+}
+
+// As shares of the type's size.
+const MIN_SPACE = 0.12;
+const MAX_SPACE = 0.7;
+export const SAME_BASELINE = 0.35;
+/** The lines of one wrapped cell are no farther apart than this. */
+export const MAX_LEADING = 1.6;
+
+const RIGHT_TO_LEFT = /^[\p{sc=Arabic}\p{sc=Hebrew}]/u;
+
+/** Two pieces of one cell. Another paragraph or size of type starts a new line, and any other line was only wrapped. */
+export function joined(first: Piece, next: Piece): Piece {
+  const isBelow = next.top - first.bottom >= next.size * SAME_BASELINE;
+  const space = (next.left - first.right) / next.size;
+  const breaks = isBelow && (Math.abs(first.size - next.size) > 0.2 || first.paragraph !== next.paragraph);
+  const touches = isBelow ? /\p{L}-$/u.test(first.text) : space < MIN_SPACE;
+  const texts = [first.text, next.text];
+  if (!isBelow && texts.every((text) => RIGHT_TO_LEFT.test(text))) texts.reverse();
+  return {
+    ...next,
+    text: texts.join(breaks ? '\n' : touches ? '' : ' '),
+    left: Math.min(first.left, next.left),
+    top: first.top,
+    overprints: first.overprints || next.overprints || (!isBelow && space < -0.25),
+  };
+}
+
+export function wholeCell(pieces: Piece[]): Piece {
+  return { ...pieces.reduce(joined), right: Math.max(...pieces.map(({ right }) => right)) };
+}
+
+/** Joins each piece to the one before it, where no more than a space parts them. */
+function phrasesOf(pieces: Piece[]): Piece[] {
+  const phrases: Piece[] = [];
+  for (const piece of pieces) {
+    const last = phrases.at(-1);
+    if (!last || Math.abs(piece.y - last.y) >= piece.size * SAME_BASELINE) phrases.push(piece);
+    // Some programs make type bold by printing it twice.
+    else if (last.text.endsWith(piece.text) && Math.abs(last.right - piece.right) < 1) continue;
+    else if (piece.left < last.left || piece.left - last.right > piece.size * MAX_SPACE) phrases.push(piece);
+    else phrases.splice(-1, 1, joined(last, piece));
+  }
+  return phrases;
+}
+
+function isJustUnder(upper: Piece, lower: Piece): boolean {
+  const [drop, left, right] = [lower.y - upper.y, lower.left - upper.left, lower.right - upper.right];
+  if (drop <= 0 || drop > lower.size * MAX_LEADING) return false;
+  const isAligned = [left, right, (left + right) / 2].some((offset) => Math.abs(offset) < lower.size / 3);
+  return isAligned || (/^\p{Ll}\P{N}*$/u.test(lower.text) && upper.text.length > 40);
+}
+
+/**
+ * Programs write a table cell by cell, so a wrapped cell's lines follow each other in the file. They are told from
+ * the lines of a list by the cells that are written just before and after them, to their left and right.
+ */
+export function cellsOf(pieces: Piece[]): Piece[] {
+  const stacks: Piece[][] = [];
+  for (const phrase of phrasesOf(pieces)) {
+    const upper = stacks.at(-1)?.at(-1);
+    if (upper && isJustUnder(upper, phrase)) stacks.at(-1)?.push(phrase);
+    else stacks.push([phrase]);
+  }
+  const cells: Piece[] = [];
+  for (const [index, stack] of stacks.entries()) {
+    const [whole, before, following = []] = [wholeCell(stack), cells.at(-1), stacks[index + 1]];
+    const isLevel = ({ top, bottom }: Piece): boolean => top <= whole.bottom + 1 && bottom >= whole.top - 1;
+    const after = following.length > 0 ? wholeCell(following) : undefined;
+    const left = before && before.right <= whole.left && isLevel(before) ? before : undefined;
+    const right = after && after.left > (stack.at(-1)?.right ?? 0) && isLevel(after) ? after : undefined;
+    // Two long stacks of one length are columns, each written whole.
+    const isColumn = [left && stacks[index - 1], right && following].some(
+      (other) => stack.length > 2 && other?.length === stack.length,
+    );
+    const first = left ? 0 : stack.findIndex(({ y, size }) => right && y > right.top - size * 0.8);
+    if (isColumn || first < 0) cells.push(...stack);
+    else cells.push(...stack.slice(0, first), { ...wholeCell(stack.slice(first)), y: left?.y ?? whole.y });
+  }
+  return cells;
+}

@@ -1,0 +1,86 @@
+import { sortBy } from '@shootday/core';
+import { isFigure } from '../sheets/text-cells';
+import { joined, type Piece } from './pdf-cells';
+import type { PrintedLine } from './pdf-lines';
+
+export interface Span {
+  left: number;
+  right: number;
+}
+
+const overlap = (a: Span, b: Span): number => Math.min(a.right, b.right) - Math.max(a.left, b.left);
+export const under = <T extends Span>(columns: readonly T[], cell: Span): T[] =>
+  columns.filter((column) => overlap(column, cell) > 0);
+
+function widen(column: Span, { left, right }: Span): void {
+  Object.assign(column, { left: Math.min(column.left, left), right: Math.max(column.right, right) });
+}
+
+const FIGURE_THEN_WORDS = /^(\W?\d[\d.,:/-]*(?: [AP]M)?) (.+)/s;
+/** As a share of the type's size. */
+const DIGIT_WIDTH = 0.5;
+
+/** A spreadsheet sets figures to the right, so that less than a space parts one from the next cell's words. */
+export function partFigures(cells: Piece[], headings: readonly Span[]): Piece[] {
+  return cells.flatMap((cell, index) => {
+    const [, figure = '', words] = (!isFigure(cell.text) && FIGURE_THEN_WORDS.exec(cell.text)) || [];
+    const heading = headings.findLast(({ left }) => left <= cell.left + 1);
+    const edge = cell.left + figure.length * cell.size * DIGIT_WIDTH;
+    if (!words || !heading || cells.length >= headings.length || heading === headings.at(-1)) return cell;
+    const isSetRight = cell.left - heading.left > 1 && edge > heading.right - cell.size;
+    if (!isSetRight || (cells[index - 1]?.right ?? 0) > heading.left) return cell;
+    return [
+      { ...cell, text: figure, right: edge - cell.size / 3 },
+      { ...cell, text: words, left: Math.min(edge + cell.size, cell.right - 1) },
+    ];
+  });
+}
+
+/** A heading may be centred, and figures set to the right, so that one column's texts never overlap. */
+function joinMisaligned(columns: Span[], lines: readonly PrintedLine[], headings: readonly Span[]): Span[] {
+  const filledBy = new Map(
+    columns.map((column) => [column, new Set(lines.filter(({ cells }) => under(cells, column).length > 0))]),
+  );
+  const isHeaded = (column: Span): boolean => under(headings, column).length > 0;
+  return columns.filter((column, index) => {
+    const own = [...(filledBy.get(column) ?? [])];
+    const free = [columns[index - 1], columns[index + 1]].filter(
+      (other): other is Span => !!other && isHeaded(other) && !own.some((line) => filledBy.get(other)?.has(line)),
+    );
+    const holdsFigures = own.every(({ cells }) => under(cells, column).every(({ text }) => isFigure(text)));
+    const [home] = sortBy(
+      free,
+      (other) => Math.min(2, filledBy.get(other)?.size ?? 0),
+      (other) => (holdsFigures ? other.left : -overlap(column, other)),
+    );
+    if (isHeaded(column) || !home) return true;
+    widen(home, column);
+    for (const line of own) filledBy.get(home)?.add(line);
+    return false;
+  });
+}
+
+/** The strips of the page that a table's texts stand in. A text that crosses two is a merged cell, and makes none. */
+export function columnsOf(lines: readonly PrintedLine[], headings?: readonly Span[]): Span[] {
+  const columns: Span[] = [];
+  for (const { cells } of sortBy(lines, ({ cells: { length } }) => -length))
+    for (const { left, right } of cells.length > 1 ? cells : []) {
+      const [column, another] = under(columns, { left, right });
+      if (!column) columns.push({ left, right });
+      else if (!another) widen(column, { left, right });
+    }
+  const inOrder = sortBy(columns, ({ left }) => left);
+  return headings ? joinMisaligned(inOrder, lines, headings) : inOrder;
+}
+
+/** A line's texts, each in its column. */
+export function placed(cells: readonly Piece[], columns: readonly Span[]): (Piece | undefined)[] {
+  const row: (Piece | undefined)[] = Array.from({ length: Math.max(1, columns.length) });
+  for (const cell of cells) {
+    const column = under(columns, cell)[0] ?? sortBy(columns, (each) => -overlap(each, cell))[0];
+    const index = column ? columns.indexOf(column) : 0;
+    const earlier = row[index];
+    row[index] = earlier ? joined(earlier, cell) : cell;
+  }
+  return row;
+}

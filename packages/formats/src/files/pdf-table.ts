@@ -1,0 +1,113 @@
+import { isHeaderOfAnyKind } from '../sheets/headings';
+import { isFigure } from '../sheets/text-cells';
+import { joined, MAX_LEADING, type Piece } from './pdf-cells';
+import { columnsOf, partFigures, placed, type Span, under } from './pdf-columns';
+import type { PrintedLine } from './pdf-lines';
+import type { Table } from './table';
+
+/** A line, with its distance below the last in sizes of its type. The first on a page is infinitely far. */
+type SpacedLine = PrintedLine & { gap: number };
+type Row = (Piece | undefined)[];
+
+/** Lines that share their columns. */
+interface Block {
+  lines: SpacedLine[];
+  headings?: Span[];
+}
+
+/** A table whose rows are this close has no padding to tell them from wrapped lines. */
+const SOLID = 1.25;
+/** A gap of this many usual ones is a blank line. */
+const BLANK_LINE = 1.45;
+const RECENT_LINES = 12;
+const INDENT_POINTS = 12;
+const JOINED_SCRIPTS = /[\p{sc=Arabic}\p{Mc}]/u;
+
+const median = (numbers: number[]): number => numbers.toSorted((a, b) => a - b)[(numbers.length - 1) >> 1] ?? 0;
+
+function fits({ cells }: PrintedLine, { lines }: Block): boolean {
+  const columns = columnsOf(lines.slice(-RECENT_LINES));
+  const homes = cells.map((cell) => under(columns, cell));
+  return homes.every(({ length }) => length === 1) && new Set(homes.flat()).size === cells.length;
+}
+
+/** A block starts at a row of headings, and after a gap or a title wherever the columns change. */
+function blocksOf(lines: SpacedLine[], usualGap: number): Block[] {
+  const blocks: Block[] = [];
+  for (const line of lines) {
+    const block = blocks.at(-1);
+    const above = block?.lines.at(-1);
+    const isSetOff = line.gap > usualGap * BLANK_LINE || (above?.cells.length === 1 && above.gap > MAX_LEADING);
+    const isHeadings = isHeaderOfAnyKind(line.cells.map(({ text }) => text));
+    if (block?.headings && block.lines.length < 3 && line.gap < (isHeadings ? MAX_LEADING : SOLID / 2)) {
+      block.lines.push(line);
+      block.headings.push(...line.cells);
+    } else if (isHeadings) {
+      // A heading that wraps may begin above the others.
+      const upper = line.gap < Math.min(SOLID, usualGap * 0.95) ? (block?.lines.splice(-1) ?? []) : [];
+      blocks.push({ lines: [...upper, line], headings: [...upper, line].flatMap(({ cells }) => cells) });
+    } else if (!block || (isSetOff && line.cells.length > 1 && !fits(line, block))) blocks.push({ lines: [line] });
+    else block.lines.push(line);
+  }
+  return blocks;
+}
+
+const isFull = (row: Row): boolean => row.filter(Boolean).length > Math.max(1, row.length / 2);
+
+/** The usual gap between two rows: the widest on the way from one well-filled line to the next. */
+function rowGap(lines: SpacedLine[], rows: Row[]): number {
+  const full = rows.flatMap((row, index) => (isFull(row) ? index : []));
+  return median(
+    full.slice(1).map((end, at) => Math.max(...lines.slice((full[at] ?? 0) + 1, end + 1).map(({ gap }) => gap))),
+  );
+}
+
+/** Whether a line holds the rest of some wrapped cells of the row above. */
+function continues(above: Row, row: Row, gap: number, usual: number): boolean {
+  const hasFigure = (cell?: Piece): boolean => isFigure(cell?.text ?? '');
+  if (gap > MAX_LEADING || (isFull(row) && row.some((cell, at) => hasFigure(cell) && hasFigure(above[at]))))
+    return false;
+  if (gap < usual * 0.95) return true;
+  return usual < SOLID && !isFull(row) && !row[0] && row.every((cell, at) => !cell || (above[at] && !hasFigure(cell)));
+}
+
+function rowsOf({ lines, headings }: Block, usualGap: number): Row[] {
+  const parted = lines.map((line) => ({ ...line, cells: partFigures(line.cells, headings ?? []) }));
+  const columns = columnsOf(parted, headings);
+  const printed = parted.map(({ cells }) => placed(cells, columns));
+  const usual = rowGap(lines, printed);
+  const [firstFull, lastFull] = [printed.findIndex(isFull), printed.findLastIndex(isFull)];
+  const rows: Row[] = [];
+  // What stands below a table is prose, whose lines are closer than the table's rows.
+  let isProse = usual === 0;
+  for (const [index, row] of printed.entries()) {
+    const [{ gap = 0, isRow = false } = {}, above] = [lines[index], rows.at(-1)];
+    const mayWrap = !isProse && index >= firstFull && !isRow && !lines[index - 1]?.isRow;
+    if (above && mayWrap && continues(above, row, gap, usual)) {
+      for (const [at, cell] of row.entries()) if (cell) above[at] = above[at] ? joined(above[at], cell) : cell;
+      continue;
+    }
+    isProse ||= index > lastFull + 2 || (index > lastFull && gap > usual * 1.1);
+    if (index === 0 || (!isRow && Number.isFinite(gap) && gap > (usual || usualGap) * BLANK_LINE)) rows.push([]);
+    rows.push(row);
+  }
+  return rows;
+}
+
+/** Printed pages as the rows of one sheet, with a blank row wherever the layout changes. */
+export function printedTable(pages: PrintedLine[][]): Table {
+  const lines = pages.flatMap((page) =>
+    page.map((line, at) => ({ ...line, gap: (line.top - (page[at - 1]?.bottom ?? -Infinity)) / line.size })),
+  );
+  const usualGap = median(lines.map(({ gap }) => gap));
+  const rows = blocksOf(lines, usualGap)
+    .flatMap((block) => rowsOf(block, usualGap))
+    .slice(1);
+  const [shaky, ...more] = rows.flat().filter((cell) => cell && (cell.overprints || JOINED_SCRIPTS.test(cell.text)));
+  const examples = [shaky, ...more.slice(0, 4)].map((cell) => `“${cell?.text.slice(0, 40)}”`).join(', ');
+  return {
+    doubts: shaky && [`A PDF may misspell joined or stacked letters. Check ${examples}.`],
+    rows: rows.map((row) => row.map((cell) => cell?.text ?? '')),
+    indents: rows.map((row) => Math.round((row.find(Boolean)?.left ?? 0) / INDENT_POINTS)),
+  };
+}

@@ -1,0 +1,104 @@
+import { zipSync } from 'fflate';
+import mammoth from 'mammoth';
+import type { SheetKind } from '../sheets/sheets';
+import { unpack } from './file-type';
+import { checkExtent, HEADER_DEPTH } from './limits';
+import { isCue, isScreenplay, type ScriptElement, sceneHeadingIn, screenplayTable } from './screenplay';
+import { cleanCell, type Merge, type Table } from './table';
+import { pictureOnly } from './unreadable';
+
+/** A node of mammoth's document tree. */
+interface WordNode {
+  type: string;
+  value?: string;
+  children?: WordNode[];
+  styleName?: string | null;
+  numbering?: { level: string } | null;
+  colSpan?: number;
+  rowSpan?: number;
+}
+
+interface Page {
+  rows: string[][];
+  merges: Merge[];
+  indents: number[];
+  styles: (string | undefined)[];
+}
+
+const MARKS: Partial<Record<string, string>> = { tab: '\t', break: '\n', paragraph: '\n' };
+/** People line text up with any number of tabs or spaces. */
+const GAP = /\s*\t\s*| {3,}/;
+
+const textOf = ({ type, value, children = [] }: WordNode): string =>
+  (value ?? children.map(textOf).join('')) + (MARKS[type] ?? '');
+const holdsTable = ({ children = [] }: WordNode): boolean =>
+  children.some((child) => child.type === 'table' || holdsTable(child));
+
+function addParagraph(page: Page, paragraph: WordNode): void {
+  const { numbering, styleName } = paragraph;
+  for (const [index, line] of textOf(paragraph).slice(0, -1).split('\n').entries()) {
+    const text = cleanCell(line);
+    page.indents[page.rows.length] = Number(numbering?.level ?? 0) + line.length - line.trimStart().length;
+    page.styles[page.rows.length] = styleName?.toLowerCase();
+    page.rows.push(text ? `${numbering && index === 0 ? '• ' : ''}${text}`.split(GAP) : []);
+  }
+}
+
+function addTable({ rows, merges }: Page, { children: tableRows = [] }: WordNode): void {
+  const mergedUntil: number[] = [];
+  if (rows.at(-1)?.length) rows.push([]);
+  for (const { children: tableCells = [] } of tableRows) {
+    const [row, cells] = [rows.length, [] as string[]];
+    for (const cell of tableCells) {
+      const { colSpan = 1, rowSpan = 1 } = cell;
+      while ((mergedUntil[cells.length] ?? -1) >= row) cells.push('');
+      const [column, lastRow] = [cells.length, row + rowSpan - 1];
+      checkExtent(0, column + colSpan);
+      if (lastRow > row) merges.push({ row, column, lastRow });
+      for (let spanned = 0; spanned < colSpan; spanned++) {
+        mergedUntil[cells.length] = lastRow;
+        cells.push(spanned === 0 ? cleanCell(textOf(cell).replaceAll('\t', ' ')) : '');
+      }
+    }
+    rows.push(cells);
+  }
+  rows.push([]);
+}
+
+function add(page: Page, node: WordNode): void {
+  if (node.type === 'paragraph') addParagraph(page, node);
+  // A table of tables only arranges the page.
+  else if (node.type === 'table' && !holdsTable(node)) addTable(page, node);
+  else for (const child of node.children ?? []) add(page, child);
+}
+
+function elementsOf({ rows, styles }: Page): ScriptElement[] {
+  let isSpeaking = false;
+  return rows.map((cells, row): ScriptElement => {
+    const [text, style, next = []] = [cells.join(' '), styles[row], rows[row + 1]];
+    const heading = sceneHeadingIn(style === 'scene heading' ? text.toUpperCase() : text, style === 'scene heading');
+    const isSpoken = isSpeaking || style === 'dialogue' || style === 'parenthetical';
+    const names = style === 'character' || (style !== 'action' && !isSpoken && isCue(text) && next.length > 0);
+    isSpeaking = !heading && !sceneHeadingIn(next.join(' ')) && (names || (isSpoken && text.startsWith('(')));
+    return heading ?? { text, type: names && isSpeaking ? 'character' : isSpoken ? 'dialogue' : 'action' };
+  });
+}
+
+/** A Word file's paragraphs and tables, in order, as the rows of one sheet. */
+export async function readWord(bytes: Uint8Array, kind: SheetKind): Promise<Table[]> {
+  const page: Page = { rows: [], merges: [], indents: [], styles: [] };
+  const { buffer } = zipSync(unpack(bytes), { level: 0 });
+  // The library takes `buffer` in Node, and `arrayBuffer` in a browser.
+  const input = { buffer, arrayBuffer: buffer };
+  await mammoth.convertToHtml(input, {
+    transformDocument(document: WordNode): WordNode {
+      add(page, document);
+      return { ...document, children: [] };
+    },
+  });
+  const { rows, merges, indents } = page;
+  if (!rows.some((cells) => cells.some(Boolean))) throw pictureOnly('an empty document or one of pictures');
+  if (isScreenplay(rows, kind)) return [screenplayTable(elementsOf(page))];
+  checkExtent(rows.filter(({ length }) => length > 0).length - HEADER_DEPTH);
+  return [{ rows, merges, indents }];
+}
