@@ -25,13 +25,14 @@ program
 
 program
   .command('read <file>')
-  .description('print how a spreadsheet, vCard or screenplay would be imported, as JSON')
+  .description('print how a spreadsheet, document, vCard or screenplay would be imported, as JSON')
   .addOption(
     new Option('--as <kind>', 'what the file holds')
       .choices(['crew', 'shots', 'schedule', 'budget', 'script', 'locations'])
       .makeOptionMandatory(),
   )
   .option('--sheet <name>', 'the sheet of a workbook, if not the one that fits best')
+  .option('--charset <name>', 'the character set of a text file that is not Unicode, such as cp1252')
   .option('--currency <code>', 'the currency of a budget', 'USD')
   .option('--date <date>', 'the day of the shoot, on which ages are counted (default: today)')
   .action(async (file, options) => (await import('./read')).read(file, options));

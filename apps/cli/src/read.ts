@@ -3,10 +3,9 @@ import { CalendarDate, Currency, messageOf, Refusal } from '@shootday/core';
 import {
   checkFileSize,
   columnLetters,
-  likeliestSheet,
   openFile,
   type Problem,
-  readTable,
+  readTables,
   type SheetKind,
   type SheetRow,
 } from '@shootday/formats';
@@ -16,6 +15,7 @@ interface ReadOptions {
   sheet?: string;
   currency: string;
   date?: string;
+  charset?: string;
 }
 
 interface Report {
@@ -23,7 +23,7 @@ interface Report {
   problems: (Pick<Problem, 'severity' | 'message' | 'row'> & { column?: string; options?: string[] })[];
 }
 
-async function report(file: string, { as: kind, sheet, currency, date }: ReadOptions): Promise<Report> {
+async function report(file: string, { as: kind, sheet, currency, date, charset }: ReadOptions): Promise<Report> {
   if (!Currency.safeParse(currency).success) throw new Refusal('invalid', '--currency must be a code, such as USD.');
   if (!CalendarDate.optional().safeParse(date).success)
     throw new Refusal('invalid', '--date must be a date, such as 2026-10-14.');
@@ -31,23 +31,36 @@ async function report(file: string, { as: kind, sheet, currency, date }: ReadOpt
   if (!found || found.isDirectory()) throw new Refusal('not_found', `There is no file called ${file}.`);
   checkFileSize(found.size);
 
-  const tables = await openFile(await readFile(file), kind);
+  const tables = await openFile(await readFile(file), kind, { charset });
   const names = tables.map(({ name }) => name).join(', ');
-  const table = sheet ? tables.find(({ name }) => name === sheet) : tables[likeliestSheet(tables, kind)];
-  if (!table)
+  const named = sheet ? tables.findIndex(({ name }) => name === sheet) : undefined;
+  if (named === -1)
     throw new Refusal('not_found', `The file has no sheet called “${sheet}”. ${names && `It has: ${names}.`}`);
 
-  const { rows, problems, headings } = readTable(table, kind, { currency: currency.toUpperCase(), date });
+  // With nobody to confirm it, a guess at the character set stands where its look-alikes agree with it.
+  const { isSlight, choices = [] } = tables[0]?.charsetDoubt ?? {};
+  const options = {
+    sheet: named,
+    currency: currency.toUpperCase(),
+    date,
+    charset: isSlight ? choices[0]?.charset : charset,
+  };
+  const { rows, problems, sheet: chosen } = readTables(tables, kind, options);
+  const table = tables[chosen];
+  if (choices[0]) {
+    const message = `It was read as ${choices[0].charset}. Name the character set with --charset: ${choices.map((each) => each.charset).join(', ')}.`;
+    problems.push({ severity: 'note', message, answers: [] });
+  }
   if (tables.length > 1) {
-    const message = `The sheet “${table.name}” was read, of: ${names}. Choose another with --sheet.`;
+    const message = `The sheet “${table?.name}” was read, of: ${names}. Choose another with --sheet.`;
     problems.unshift({ severity: 'note', message, answers: [] });
   }
   return {
     rows,
-    problems: problems.map(({ severity, row, column, message, answers }) => ({
+    problems: problems.map(({ severity, row, column, heading, message, answers }) => ({
       severity,
-      row: row === undefined || table.holds ? row : row + 1,
-      column: column === undefined ? undefined : headings[column] || columnLetters(column),
+      row: row === undefined || table?.holds ? row : row + 1,
+      column: column === undefined ? undefined : heading || columnLetters(column),
       message,
       options: answers.length > 0 ? answers.map(({ label }) => label) : undefined,
     })),

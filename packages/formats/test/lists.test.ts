@@ -50,7 +50,7 @@ test.each([
   ['schedule', 'a year in its title', '2025 Wedding\n2pm Dress\n3pm Vows', 'Start,Title\n14:00,Dress\n15:00,Vows'],
   ['locations', 'a title above typed lines', 'Our places\nThe Mill, 1 Weir Rd', 'Name,Address\nThe Mill,1 Weir Rd'],
   ['crew', 'calls as heads', '6:30am\nIda Moss (gaffer)\nJo Penn\n\nCrew Call 7am\nAl Roy (DP)\n\nThanks,\nKay Ames', 'Name,Role,Call\nIda Moss,gaffer,06:30\nJo Penn,,06:30\nAl Roy,DP,07:00'],
-  ['crew', 'actors as their parts', 'CAST\nNell Varga as Driver - 7:00 AM\nPia Holt (9) as Meg - 9:30 AM', 'Name,Role,Call\nCAST,,\nNell Varga,Driver,07:00\nPia Holt (9),Meg,09:30'],
+  ['crew', 'actors as their parts', 'CAST\nNell Varga as Driver - 7:00 AM\nPia Holt (age 9) as Meg - 9:30 AM', 'Name,Role,Call\nCAST,,\nNell Varga,Driver,07:00\nPia Holt (age 9),Meg,09:30'],
   ['crew', 'adults and minors in words', 'Name,Adult/Minor,Age,DOB\nNell,Adult,18+,over 18\nPia,Minor,,', 'Name,Minor\nNell,no\nPia,yes'],
   ['crew', 'a unit list’s headings', 'GRADE,NAME,UNIT CALL\nLoader,Bea,07.30', 'Name,Role,Call\nBea,Loader,07:30'],
   ['shots', 'a storyboard’s seconds', 'Frame,Visual,Dur.\n1,Sun,:03\n2,Apple,:02', 'Shot,Description\n1,Sun\n2,Apple'],
@@ -114,8 +114,8 @@ test('numbered parts mark no minors', () => {
   expect(rows.map(({ isMinor }) => isMinor)).toEqual([undefined, undefined, undefined]);
 });
 
-test('with no headings, 0700 is a time and plain lines are shots, once a person agrees', () => {
-  expect(read('schedule', '0700\tDock\n1300\tPier').answer('The columns are right').times[0]).toBe('07:00/360');
+test('with no headings, 0700 is a time, and plain lines are shots once a person agrees', () => {
+  expect(read('schedule', '0700\tDock\n1300\tPier').times[0]).toBe('07:00/360');
   expect(read('shots', 'Bride, groom\nRings').answer('The columns are right').column('label')).toEqual([
     'Bride, groom',
     'Rings',

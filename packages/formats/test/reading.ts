@@ -1,4 +1,4 @@
-import { corrected, openText, questionsIn, readTable } from '@shootday/formats';
+import { corrected, openFile, questionsIn, readFile, readTables } from '@shootday/formats';
 import writeXlsx from 'write-excel-file/node';
 
 export const workbook = (sheets) =>
@@ -6,9 +6,19 @@ export const workbook = (sheets) =>
 
 export const bytesOf = (text) => new TextEncoder().encode(text);
 
-/** Reads text or bytes. `answer(label)` reads it again, with the first question answered so. */
-export function read(kind, file, options = {}) {
-  const reading = readTable(openText(typeof file === 'string' ? bytesOf(file) : file, kind), kind, options);
+/** Reads text or its bytes. */
+export const read = (kind, file, options = {}) =>
+  answerable((given) => readFile(typeof file === 'string' ? bytesOf(file) : file, kind, given), options);
+
+/** Reads a file of any format. */
+export async function readAny(kind, file, options = {}) {
+  const tables = await openFile(await file, kind);
+  return answerable((given) => readTables(tables, kind, given), options);
+}
+
+/** `answer(label)` reads it again, with the first question answered so. */
+function answerable(readWith, options) {
+  const reading = readWith(options);
   const questions = questionsIn(reading);
   return {
     ...reading,
@@ -19,7 +29,7 @@ export function read(kind, file, options = {}) {
     answer(label) {
       const answer = questions[0].answers.find((offered) => offered.label === label);
       if (!answer) throw new Error(`“${label}” is not among ${questions[0].answers.map((offered) => offered.label)}.`);
-      return read(kind, file, corrected(options, answer));
+      return answerable(readWith, corrected(options, answer));
     },
   };
 }

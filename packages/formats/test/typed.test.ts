@@ -16,7 +16,7 @@ test.each([
   ],
   ['shots', 'bodies under “Camera”', 'Shot,Camera\n1,A Cam', 'Shot\n1'],
   ['script', 'captions', 'EXT. WEIR\n\nSUPER: "LEEDS"\nSUPER: "Later"', 'EXT. WEIR'],
-  ['schedule', 'dashes for blanks', 'Title,Scene no.,Location\nLunch,—,-', 'Title\nLunch'],
+  ['schedule', 'dashes for blanks', 'Start,Title,Scene no.,Location\n1pm,Lunch,—,-', 'Start,Title\n1pm,Lunch'],
   [
     'crew',
     'dashes',
@@ -115,20 +115,29 @@ test('a dash inside a cell parts nothing', () => {
 test.each([
   ['Mia Lund (minor)', 'Daughter', undefined],
   ['Mia Lund - MINOR', 'Daughter', undefined],
-  ['Mia Lund (9)', 'Daughter', 9],
-  ['Mia Lund, 9', 'Daughter', 9],
   ['Mia Lund age 9', 'Daughter', 9],
   ['Mia Lund (minor, 9 yrs)', 'Daughter', 9],
   ['Mia Lund (18 months)', 'Baby', 1.5],
   ['Mia Lund', 'Daughter (minor)', undefined],
-  ['Mia Lund', 'Daughter (9)', 9],
-  ['Mia Lund', '9-year-old girl', 9],
   ['Mia Lund', 'Runner (age 17)', 17],
   ['Mia Lund', 'Child actor', undefined],
 ])('%s as %s is a minor, with a note', (name, role, age) => {
   const { rows, notes } = read('crew', `Name\tRole\n${name}\t${role}`);
   expect(rows).toEqual([{ personName: 'Mia Lund', role, isMinor: true, age }]);
   expect(notes).toEqual([expect.stringMatching(/^Row 2, (Name|Role): .* marks them as a minor/)]);
+});
+
+test.each([
+  'Mia Lund (9)\tDaughter\t',
+  'Mia Lund, 9\tDaughter\t',
+  'Mia Lund\tExtras (9)\t',
+  'Mia Lund\tWaiter - 9\t',
+  'Mia Lund\t9-year-old girl\t',
+  'Mia Lund\tMother\t9 year old son comes along',
+])('%j makes a minor only if a person says so', (row) => {
+  const reading = read('crew', `Name\tRole\tNotes\n${row}`);
+  expect(reading.answer('A minor')).toMatchObject({ questions: [], rows: [{ personName: 'Mia Lund', isMinor: true, age: 9 }] });
+  expect(reading.answer('Not a minor').column('isMinor')).toEqual([undefined]);
 });
 
 test('surnames, counts, cast numbers and adults’ ages mark no minor', () => {
@@ -138,7 +147,7 @@ test('surnames, counts, cast numbers and adults’ ages mark no minor', () => {
 });
 
 test('a Minor cell outranks an aside, with a note, and a blank one does not', () => {
-  const { column, notes } = read('crew', 'Name,Role,Minor\nIda,Nora (16),no\nMia,Sam (9),');
+  const { column, notes } = read('crew', 'Name,Role,Minor\nIda,Nora (16),no\nMia,Sam (age 9),');
   expect(column('isMinor')).toEqual([false, true]);
   expect(notes[0]).toBe('Row 2, Minor: “Nora (16)” suggests a minor, but this cell is followed.');
 });

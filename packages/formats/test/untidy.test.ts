@@ -157,9 +157,9 @@ test('what a spreadsheet turned into a date is asked about', () => {
 test('a cost beside a quantity asks whether it is for one', () => {
   const budget = read('budget', 'Item,Qty,Cost\nRadios,10,15\nTotal,,150');
   expect(budget.answer('Amounts are for one')).toMatchObject({ questions: [], rows: [{ planned: 15000 }] });
-  expect(budget.answer('Amounts are for all').notes.at(-1)).toBe(
-    'Row 3: Left out: it is a total, though the rows above add up to $15.00.',
-  );
+  expect(budget.answer('Amounts are for all').questions).toEqual([
+    'Row 3 gives a total of $150.00, but the rows above add up to $15.00.',
+  ]);
 });
 
 test('a range of lengths offers its ends', () => {

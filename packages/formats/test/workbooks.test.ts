@@ -1,4 +1,4 @@
-import { likeliestSheet, openFile, readTable } from '@shootday/formats';
+import { openFile, readTables } from '@shootday/formats';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { workbook } from './reading';
@@ -9,7 +9,7 @@ async function readBook(kind, sheets, edits = {}) {
   for (const [name, edit] of Object.entries(edits))
     parts[`xl/${name}.xml`] = strToU8(edit(strFromU8(parts[`xl/${name}.xml`])));
   const tables = await openFile(zipSync(parts));
-  const { rows, problems } = readTable(tables[likeliestSheet(tables, kind)], kind);
+  const { rows, problems } = readTables(tables, kind);
   return { rows, messages: problems.map(({ message }) => message) };
 }
 

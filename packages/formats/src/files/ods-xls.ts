@@ -14,7 +14,8 @@ const ROW_WRAPPER = /<\/?table:table-(?:header-rows|row-group|rows)\b[^>]*>/g;
 const TO_THE_EDGE = / table:number-(?:rows|columns)-repeated="(?:[5-9]\d\d|\d{4,})"/g;
 
 function tablesOf({ sheets }: Workbook): Table[] {
-  return sheets.map(({ name, rows, merges = [] }) => {
+  return sheets.map(({ name, rows: sparse, merges = [] }) => {
+    const rows = Array.from(sparse, (cells = []) => Array.from(cells, (cell = null) => cell));
     const widths = rows.map((cells) => cells.findLastIndex((cell) => cell !== null) + 1);
     const [height, width] = [widths.findLastIndex(Boolean) + 1, widths.reduce((a, b) => Math.max(a, b), 0)];
     checkExtent(height - HEADER_DEPTH, width);

@@ -23,6 +23,9 @@ const MAX_SPACE = 0.7;
 export const SAME_BASELINE = 0.35;
 /** The lines of one wrapped cell are no farther apart than this. */
 export const MAX_LEADING = 1.6;
+/** Lines that are this close have no padding between them. */
+export const SOLID = 1.25;
+const MAX_WRAPPED_LINES = 5;
 
 const RIGHT_TO_LEFT = /^[\p{sc=Arabic}\p{sc=Hebrew}]/u;
 
@@ -37,7 +40,7 @@ export function joined(first: Piece, next: Piece): Piece {
   return {
     ...next,
     text: texts.join(breaks ? '\n' : touches ? '' : ' '),
-    left: Math.min(first.left, next.left),
+    left: first.left,
     top: first.top,
     overprints: first.overprints || next.overprints || (!isBelow && space < -0.25),
   };
@@ -61,38 +64,56 @@ function phrasesOf(pieces: Piece[]): Piece[] {
   return phrases;
 }
 
-function isJustUnder(upper: Piece, lower: Piece): boolean {
+function isJustUnder(upper: Piece, lower: Piece, leading: number): boolean {
   const [drop, left, right] = [lower.y - upper.y, lower.left - upper.left, lower.right - upper.right];
-  if (drop <= 0 || drop > lower.size * MAX_LEADING) return false;
+  if (drop <= 0 || drop > lower.size * leading) return false;
   const isAligned = [left, right, (left + right) / 2].some((offset) => Math.abs(offset) < lower.size / 3);
   return isAligned || (/^\p{Ll}\P{N}*$/u.test(lower.text) && upper.text.length > 40);
 }
 
-/**
- * Programs write a table cell by cell, so a wrapped cell's lines follow each other in the file. They are told from
- * the lines of a list by the cells that are written just before and after them, to their left and right.
- */
-export function cellsOf(pieces: Piece[]): Piece[] {
+function stacksOf(phrases: Piece[], leading: number): Piece[][] {
   const stacks: Piece[][] = [];
-  for (const phrase of phrasesOf(pieces)) {
+  for (const phrase of phrases) {
     const upper = stacks.at(-1)?.at(-1);
-    if (upper && isJustUnder(upper, phrase)) stacks.at(-1)?.push(phrase);
+    if (upper && isJustUnder(upper, phrase, leading)) stacks.at(-1)?.push(phrase);
     else stacks.push([phrase]);
   }
+  return stacks;
+}
+
+const isLevel = (a: Piece, b: Piece): boolean => a.top <= b.bottom + 1 && a.bottom >= b.top - 1;
+
+/** Lines that open a row are one cell from the height at which the next cell starts. Any above that are titles. */
+function asFirstCell(stack: Piece[], following: Piece[]): Piece[] {
+  const [next] = following;
+  // Two long stacks of one length are columns, each written whole.
+  const isColumn = stack.length > 2 && following.length === stack.length;
+  if (!next || isColumn || next.left <= (stack.at(-1)?.right ?? 0)) return stack;
+  const first = stack.findIndex(({ y, size }) => y > next.top - size * 0.8);
+  if (first < 0 || stack.length - first > MAX_WRAPPED_LINES || !isLevel(wholeCell(stack), wholeCell(following)))
+    return stack;
+  return [...stack.slice(0, first), wholeCell(stack.slice(first))];
+}
+
+/**
+ * Programs write a table cell by cell, so a wrapped cell's lines follow each other in the file. Unlike the lines of
+ * a list, they stand beside just one row of what was written before them.
+ */
+export function cellsOf(pieces: Piece[]): Piece[] {
   const cells: Piece[] = [];
+  const rowsBeside = (cell: Piece): number[] => [
+    ...new Set(cells.flatMap((other) => (isLevel(cell, other) ? Math.round(other.y) : []))),
+  ];
+  function inItsRow(stack: Piece[]): Piece | undefined {
+    const [y, another] = rowsBeside(wholeCell(stack));
+    return y === undefined || another !== undefined ? undefined : { ...wholeCell(stack), y };
+  }
+  const stacks = stacksOf(phrasesOf(pieces), MAX_LEADING);
   for (const [index, stack] of stacks.entries()) {
-    const [whole, before, following = []] = [wholeCell(stack), cells.at(-1), stacks[index + 1]];
-    const isLevel = ({ top, bottom }: Piece): boolean => top <= whole.bottom + 1 && bottom >= whole.top - 1;
-    const after = following.length > 0 ? wholeCell(following) : undefined;
-    const left = before && before.right <= whole.left && isLevel(before) ? before : undefined;
-    const right = after && after.left > (stack.at(-1)?.right ?? 0) && isLevel(after) ? after : undefined;
-    // Two long stacks of one length are columns, each written whole.
-    const isColumn = [left && stacks[index - 1], right && following].some(
-      (other) => stack.length > 2 && other?.length === stack.length,
-    );
-    const first = left ? 0 : stack.findIndex(({ y, size }) => right && y > right.top - size * 0.8);
-    if (isColumn || first < 0) cells.push(...stack);
-    else cells.push(...stack.slice(0, first), { ...wholeCell(stack.slice(first)), y: left?.y ?? whole.y });
+    const cell = inItsRow(stack);
+    if (cell) cells.push(cell);
+    else if (rowsBeside(wholeCell(stack)).length === 0) cells.push(...asFirstCell(stack, stacks[index + 1] ?? []));
+    else cells.push(...stacksOf(stack, SOLID).flatMap((part) => inItsRow(part) ?? part));
   }
   return cells;
 }

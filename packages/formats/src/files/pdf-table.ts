@@ -1,6 +1,6 @@
 import { isHeaderOfAnyKind } from '../sheets/headings';
 import { isFigure } from '../sheets/text-cells';
-import { joined, MAX_LEADING, type Piece } from './pdf-cells';
+import { joined, MAX_LEADING, type Piece, SOLID } from './pdf-cells';
 import { columnsOf, partFigures, placed, type Span, under } from './pdf-columns';
 import type { PrintedLine } from './pdf-lines';
 import type { Table } from './table';
@@ -15,8 +15,6 @@ interface Block {
   headings?: Span[];
 }
 
-/** A table whose rows are this close has no padding to tell them from wrapped lines. */
-const SOLID = 1.25;
 /** A gap of this many usual ones is a blank line. */
 const BLANK_LINE = 1.45;
 const RECENT_LINES = 12;

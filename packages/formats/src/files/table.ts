@@ -37,6 +37,8 @@ export interface Table {
   /** The workbook does not show this sheet. */
   hidden?: boolean;
   hiddenRows?: ReadonlySet<number>;
+  /** The part of its sheet that it was cut from. The cells outside are blank. */
+  region?: Region;
   /** How far each row of a document is set in. */
   indents?: number[];
   /** What a person must confirm about the way that it was read. */

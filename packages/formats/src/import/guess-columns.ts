@@ -9,6 +9,10 @@ const GIVEAWAYS: [RegExp, string[]][] = [
   [new RegExp(`^(${MINOR}|${ADULT})$`, 'i'), ['isMinor']],
   [/^\d\d?([:h]\d\d|\s*[ap]m?$)/i, ['callTime', 'plannedStart', 'end']],
   [/^(?!\d{4}-\d\d-\d\d$)[\d\s()+.-]{9,}$/, ['phone', 'onSiteContactPhone', 'planned']],
+  [/^(INT|EXT|I\/E)[./EXT]*$/i, ['setting']],
+  [/^(day|night|dawn|dusk|morning|evening|d|n)$/i, ['timeOfDay']],
+  [/\d\/8\b|\bpgs\b/, ['pageEighths']],
+  [/^\d\d?(, \d\d?)+$/, ['cast']],
   [/^\W{0,2}[\d.,\s]+(\W|min|h)?$/, ['planned', 'label', 'plannedMinutes']],
   [CREW_ROLE, ['role', 'name', 'label', 'description', 'sceneLabel']],
   [/\p{L}/u, ['personName', 'role', 'name', 'address', 'label', 'description', 'sceneLabel', 'notes']],
@@ -24,11 +28,15 @@ export function couldHold(table: Table, headerRow: number, index: number): strin
   return GIVEAWAYS.find(([pattern]) => most(shapes, (text) => pattern.test(text)))?.[1] ?? [];
 }
 
-/** For cells with no header: a first guess from what they hold, for a person to confirm. */
-export function guessColumns(table: Table, kind: SheetKind, width: number): Mapping {
+/** For cells with no headings that are known: a first guess from what they hold, for a person to confirm. */
+export function guessColumns(table: Table, kind: SheetKind, headerRow: number, width: number): Mapping {
   const mapping: Mapping = [];
   const free = (field: string): boolean =>
     !mapping.includes(field) && SHEETS[kind].some((column) => column.field === field);
-  for (let index = 0; index < width; index++) mapping.push(couldHold(table, -1, index).find(free));
-  return mapping;
+  for (let index = 0; index < width; index++) mapping.push(couldHold(table, headerRow, index).find(free));
+  // Beside pages or INT and EXT, the first figures are the scene's number, and any later ones its cast's.
+  if (!mapping.includes('pageEighths') && !mapping.includes('setting')) return mapping;
+  const figures = [...mapping.keys()].filter((index) => couldHold(table, headerRow, index).includes('plannedMinutes'));
+  const fields = ['sceneNumber', 'cast'].filter(free);
+  return mapping.map((field, index) => (figures.includes(index) ? fields[figures.indexOf(index)] : field));
 }

@@ -1,12 +1,11 @@
 import { HEADER_DEPTH } from '../files/limits';
 import type { Table } from '../files/table';
-import { headingCount, spelling, spellingsOf } from '../sheets/headings';
+import { headingCount, holdsData, spelling, spellingsOf } from '../sheets/headings';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
-
-const holdsData = (cells: readonly string[]): boolean => cells.some((cell) => /^\W?\d|@/.test(cell));
+import { figureColumns, isTelling } from './samples';
 
 /** Whether two rows make one header: both hold headings, and the lower splits a heading of the upper. */
-function isTwoTier(upper: readonly string[], lower: readonly string[], kind: SheetKind): boolean {
+export function isTwoTier(upper: readonly string[], lower: readonly string[], kind: SheetKind): boolean {
   const isHeadings = (cells: readonly string[], least: number): boolean =>
     !holdsData(cells) && cells.filter(Boolean).length > 1 && headingCount(cells, kind) >= least;
   const splits = lower.some((cell, index) => cell && !upper[index]);
@@ -16,9 +15,17 @@ function isTwoTier(upper: readonly string[], lower: readonly string[], kind: She
   );
 }
 
+/** Headings in any language are words, over columns of which some hold figures. */
+function wordsOverFigures(rows: string[][]): number {
+  const row = rows.findIndex((cells) => cells.filter(Boolean).length > 1);
+  const cells = rows[row] ?? [];
+  const figures = holdsData(cells) ? [] : figureColumns(rows.slice(row + 1));
+  return figures.length > 0 && figures.every((column) => isTelling(cells[column] ?? '')) ? row : -1;
+}
+
 /** The first row that names the most fields, or −1. Of a header in two rows, it is the lower. */
-export function findHeaderRow({ rows }: Table, kind: SheetKind): number {
-  const top = rows.slice(0, HEADER_DEPTH);
+export function findHeaderRow({ rows, region }: Table, kind: SheetKind): number {
+  const top = rows.slice(0, (region?.top ?? 0) + HEADER_DEPTH);
   const widest = Math.max(0, ...top.map((cells) => cells.filter(Boolean).length));
   const counts = top.map((cells) => {
     const named = headingCount(cells, kind);
@@ -27,13 +34,12 @@ export function findHeaderRow({ rows }: Table, kind: SheetKind): number {
     return named === 1 && alone ? 0 : named;
   });
   const most = Math.max(0, ...counts);
-  if (most === 0) return -1;
-  // A callsheet may hold several tables. The first that comes near the best is read, and the rest are asked about.
+  if (most === 0) return wordsOverFigures(top);
   const best = counts.findIndex((named, row) => named === most || (named > 2 && isHeader(top[row] ?? [], kind)));
   return isTwoTier(rows[best] ?? [], rows[best + 1] ?? [], kind) ? best + 1 : best;
 }
 
-export function isHeader(cells: readonly string[], kind: SheetKind): boolean {
+function isHeader(cells: readonly string[], kind: SheetKind): boolean {
   const filled = cells.filter(Boolean);
   if (filled.length < 2 || holdsData(filled)) return false;
   return headingCount(filled, kind) >= Math.max(3, filled.length * 0.7);

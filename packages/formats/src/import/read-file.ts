@@ -1,10 +1,38 @@
 import { openText } from '../files/open-text';
+import type { Table } from '../files/table';
 import type { SheetKind } from '../sheets/sheets';
+import { findParts } from './find-parts';
+import { castNumbersIn, type FileChoices, fileQuestions, joinReadings } from './read-parts';
 import { readTable } from './read-table';
 import type { Reading } from './reading';
 import type { ReadOptions } from './worksheet';
 
-/** Reads a text file in one call. A workbook needs `openFile`, and a choice among its sheets. */
-export function readFile(bytes: Uint8Array, kind: SheetKind, options?: ReadOptions): Reading {
-  return readTable(openText(bytes, kind), kind, options);
+type Options = ReadOptions & FileChoices & { sheet?: number };
+
+/** All that an opened file has of one kind. Corrections apply to the first of its tables. */
+export function readTables(
+  tables: readonly Table[],
+  kind: SheetKind,
+  options: Options = {},
+): Reading & { sheet: number } {
+  const parts = findParts(tables, kind, options.sheet);
+  const { currency, date, check, allDays } = options;
+  const shared = { currency, date, check, allDays, characters: castNumbersIn(parts) };
+  const [first, ...others] = parts.filter(
+    (part, index) => part.kind === kind && (options.taken?.[index] ?? part.taken),
+  );
+  const reading = joinReadings([
+    readTable(first?.table ?? { rows: [] }, kind, { ...options, ...shared, loose: first?.loose }),
+    ...others.map(({ table }) => readTable(table, kind, shared)),
+  ]);
+  return {
+    ...reading,
+    sheet: first?.sheet ?? 0,
+    problems: [...fileQuestions(tables, parts, options), ...reading.problems],
+  };
+}
+
+/** Reads a text file in one call. Other formats need `openFile`. */
+export function readFile(bytes: Uint8Array, kind: SheetKind, options: Options = {}): Reading {
+  return readTables([openText(bytes, kind, options.charset)], kind, options);
 }

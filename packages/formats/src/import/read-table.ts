@@ -2,24 +2,20 @@ import { Refusal, sortBy } from '@shootday/core';
 import type { Table } from '../files/table';
 import { BLANK, Doubt } from '../sheets/cell-type';
 import { type Column, cellReader, describeDoubt } from '../sheets/column';
-import { SHEETS, type SheetKind } from '../sheets/sheets';
+import { KIND_TITLES, SHEETS, type SheetKind } from '../sheets/sheets';
 import { fillDown } from './fill-down';
-import { askAboutGarbledText } from './garbled-text';
 import { joinHalfDays } from './half-days';
-import { budget } from './kinds/budget';
-import { crew } from './kinds/crew';
-import { locations } from './kinds/locations';
-import { schedule } from './kinds/schedule';
-import { script } from './kinds/script';
-import { shots } from './kinds/shots';
-import type { Reading } from './reading';
+import { KIND_RULES } from './kind-rules';
+import { askAboutLeftOut } from './left-out';
+import { questionsIn, type Reading } from './reading';
+import { wholeOf } from './regions';
 import { reviewColumns } from './review-columns';
+import { readSecondLines } from './second-lines';
 import { askAboutStruckRows, siftRows } from './sift-rows';
-import { type KindRules, type ReadOptions, Worksheet } from './worksheet';
+import { fitOf, kindOf } from './table-kind';
+import { type ReadOptions, Worksheet } from './worksheet';
 
 export { columnLetters, type ReadOptions } from './worksheet';
-
-const KIND_RULES: Record<SheetKind, KindRules> = { budget, crew, locations, schedule, script, shots };
 
 const NOTHING = /^([-–—.]+|none|null)$/i;
 const DASH = /^[-–—]+$/;
@@ -32,7 +28,10 @@ const FORMULA_ERROR =
 function readColumn(sheet: Worksheet, column: Column): void {
   const { field, type } = column;
   const { currency, options } = sheet;
-  const texts = sheet.lines.map((line) => sheet.text(line, field));
+  const written = sheet.lines.map((line) => sheet.text(line, field));
+  // Some programs write every whole number as "4.0".
+  const arePadded = type.takesAnyText && written.every((text) => /^(\d+\.0)?$/.test(text));
+  const texts = arePadded ? written.map((text) => text.slice(0, -2)) : written;
   const read = cellReader(column, { heading: sheet.heading(field), currency, texts, numbers: sheet.table.numbers });
   for (const [index, line] of sheet.lines.entries()) {
     const text = texts[index] ?? '';
@@ -50,6 +49,19 @@ function readColumn(sheet: Worksheet, column: Column): void {
     const answers = offers.map((offer) => sheet.retyping(line, field, offer.text, offer.label));
     sheet.ask(line, field, describeDoubt(text, doubt.cause), answers);
   }
+}
+
+/** "Name" and "Call" would make a crew list pass for a schedule. */
+function askAboutKind(sheet: Worksheet): void {
+  const { table, kind } = sheet;
+  const region = table.region ?? wholeOf(table);
+  const other = !table.holds && !table.typed && !sheet.options.mapping && kindOf(table, region, kind);
+  if (other && other !== kind && fitOf(table, region, other) > Math.max(1.5, sheet.mapping.filter(Boolean).length) * 1.4)
+    sheet.askOnce(
+      'kind',
+      `These headings fit ${KIND_TITLES[other]} better than ${KIND_TITLES[kind]}.`,
+      'Import it here',
+    );
 }
 
 /** A table's rows as a sheet of this kind, with all that a person must decide or should know. */
@@ -70,15 +82,19 @@ export function readTable(table: Table, asked: SheetKind, options: ReadOptions =
   fillDown(sheet);
   joinHalfDays(sheet);
   reviewColumns(sheet, kindRules);
-  askAboutGarbledText(sheet);
+  askAboutKind(sheet);
+  readSecondLines(sheet, kindRules);
   if (!sheet.has(...kindRules.names)) sheet.lines = [];
   for (const column of SHEETS[kind]) if (sheet.has(column.field)) readColumn(sheet, column);
   kindRules.finish(sheet);
   if (!table.holds) askAboutStruckRows(sheet);
+  if (sheet.has(...kindRules.names)) askAboutLeftOut(sheet, kindRules);
+  if (sheet.lines.length === 0 && questionsIn(sheet).length === 0 && !options.rows)
+    sheet.aboutFile('question', `No row could be read for ${KIND_TITLES[kind]}.`);
   for (const line of sheet.lines)
     if (table.hiddenRows?.has(line.row)) sheet.note(line, undefined, 'It is read, though the workbook hides it.');
 
-  const fields = [...SHEETS[kind].flatMap(({ field, importOnly }) => (importOnly ? [] : field)), 'set'];
+  const fields = [...SHEETS[kind].flatMap(({ field, importOnly }) => (importOnly ? [] : field)), 'set', 'day'];
   return {
     kind,
     headerRow: sheet.headerRow,

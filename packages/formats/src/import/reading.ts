@@ -13,7 +13,7 @@ export interface Corrections {
   without?: string[];
   /** New text, by `cellKey`. */
   cells?: Record<string, string>;
-  /** Cells that were questioned and are right as they stand, by `cellKey`. */
+  /** What was questioned and is right as it stands: cells by `cellKey`, and other doubts by their names. */
   confirmed?: Record<string, true>;
   /** Whether a row is imported, whatever it looks like. */
   rows?: Record<number, boolean>;
@@ -42,6 +42,8 @@ export interface Problem {
   message: string;
   row?: number;
   column?: number;
+  /** That of its column. */
+  heading?: string;
   answers: Answer[];
 }
 
@@ -50,12 +52,13 @@ export interface Reading {
   headerRow: number;
   headings: string[];
   mapping: Mapping;
+  /** A scene's also has its `set`, and a schedule's its `day` where all days are read. */
   rows: SheetRow[];
   /** For each of `rows`, the table's row that it came from. */
   sources: number[];
   problems: Problem[];
 }
 
-export function questionsIn({ problems }: Reading): Problem[] {
+export function questionsIn({ problems }: Pick<Reading, 'problems'>): Problem[] {
   return problems.filter(({ severity }) => severity === 'question');
 }

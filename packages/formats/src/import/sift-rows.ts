@@ -1,6 +1,6 @@
 import { describeDoubt } from '../sheets/column';
+import { isHeaderOfAnyKind } from '../sheets/headings';
 import { isShouted } from '../sheets/text-cells';
-import { isHeader } from './header';
 import type { KindRules, Line, Worksheet } from './worksheet';
 
 const TOTAL = '(?:(?:grand|sub|sous)[ -]?)?(?:totals?|sum|summe|zwischensumme|gesamt(?:summe|betrag|kosten)?)';
@@ -9,13 +9,13 @@ const BARE_TOTAL = new RegExp(
   'i',
 );
 export const NAMED_TOTAL = new RegExp(String.raw`^${TOTAL}\b|\b${TOTAL}:?$`, 'i');
-const REMARK =
+export const REMARK =
   /^(#\s|\/\/|\*|(notes?|source)\b(?! \w)|(exported|generated|printed|updated|last updated|page \d+|end of (report|list|file))\b|\(?\d+ rows)/i;
 
 const STRUCK = /^(omit(ted)?|cancell?ed|released|declined|dropped|(not |un)available)$/i;
 
 /** The only text in a row. A merged cell may repeat it across the columns. */
-export function loneText({ cells }: Line): string | undefined {
+export function loneText({ cells }: Pick<Line, 'cells'>): string | undefined {
   const first = cells.find(Boolean);
   return cells.every((cell) => !cell || cell === first) ? first : undefined;
 }
@@ -33,42 +33,47 @@ export function standsOut(text: string, field: string, sheet: Worksheet): boolea
   return text.endsWith(':') || (isShouted(text) && sheet.lines.slice(0, 50).some(quiet));
 }
 
-/** Sets aside what is not a row of data: repeated headers, rules, totals, remarks and the heads of sections. */
-export function siftRows(sheet: Worksheet, { isSection, checksTotals, otherRow }: KindRules): void {
-  const { kind, headings, options, table } = sheet;
-  const header = headings.filter(Boolean).join().toLowerCase();
-  const isFurniture = ({ cells }: Line): boolean =>
-    cells.every((cell) => /^([-=_*:\s]*|```\w*)$/.test(cell ?? '')) ||
-    cells.filter(Boolean).join().toLowerCase() === header;
-  sheet.lines = sheet.lines.filter((line) => options.rows?.[line.row] ?? !isFurniture(line));
-  if (table.holds) return;
-
-  let section: string | undefined;
-  sheet.leaveOut((line) => {
-    if (!checksTotals && isBareTotal(line)) return 'it is a total';
-    const text = loneText(line);
-    if (text && REMARK.test(text)) return 'it is a remark';
-    return otherRow?.(line, sheet);
-  });
+/** Gives each row its section. `titles` are the rows just above a repeat of the headings. */
+function findSections(sheet: Worksheet, { isSection, isFirstSection }: KindRules, titles: Set<Line>): void {
+  const { table, headerRow } = sheet;
+  const plain = (text: string): string => text.slice(0, 200).replace(/^[-=*—\s]+|[-=*—:\s]+$/g, '');
+  const cells = table.rows.slice(0, Math.max(0, headerRow)).findLast((each) => each.some(Boolean)) ?? [];
+  const title = loneText({ cells });
+  const hasTitles = sheet.lines.some((line) => titles.has(line) && loneText(line));
+  let section = title && isSection && (hasTitles || isFirstSection?.(title)) ? plain(title) : undefined;
   const heads = new Map<Line, string>();
   for (const line of sheet.lines) {
-    const text = loneText(line);
-    if (text && !sheet.isWanted(line) && isSection?.(text, sheet.mapping[line.cells.indexOf(text)], sheet)) {
-      section = text.slice(0, 200).replace(/^[-=*—\s]+|[-=*—:\s]+$/g, '');
+    const text = isSection && !sheet.isWanted(line) && loneText(line);
+    if (text && (titles.has(line) || isSection(text, sheet.mapping[line.cells.indexOf(text)], sheet))) {
+      section = plain(text);
       heads.set(line, `“${section}” heads the rows below it`);
     }
     line.section = section;
   }
   sheet.leaveOut((line) => heads.get(line));
+}
 
-  const second = sheet.lines.findIndex((line) => !sheet.isWanted(line) && isHeader(line.cells, kind));
-  const rest = second < 0 ? [] : sheet.lines.splice(second);
-  if (rest[0]) {
-    sheet.ask(rest[0], undefined, 'Another table starts here, with other columns. Import one at a time.', [
-      sheet.omitting(rest, 'Read the table above'),
-      { label: 'Read this one', headerRow: rest[0].row, mapping: undefined },
-    ]);
-  }
+/** Sets aside what is not a row of data: repeated headers, rules, totals, remarks and the heads of sections. */
+export function siftRows(sheet: Worksheet, rules: KindRules): void {
+  const { headings, options, table } = sheet;
+  const header = headings.filter(Boolean).join().toLowerCase();
+  const repeatsHeader = (line?: Line): boolean => line?.cells.filter(Boolean).join().toLowerCase() === header;
+  const isRule = ({ cells }: Line): boolean => cells.every((cell) => /^([-=_*:\s]*|```\w*)$/.test(cell ?? ''));
+  const titles = new Set(sheet.lines.filter((_, at) => repeatsHeader(sheet.lines[at + 1])));
+  sheet.lines = sheet.lines.filter((line) => options.rows?.[line.row] ?? !(isRule(line) || repeatsHeader(line)));
+  if (table.holds) return;
+
+  const firstRow = sheet.headerRow < 0 && !table.typed ? (sheet.lines.slice(0, 4).find((line) => !loneText(line))?.row ?? 0) : 0;
+  sheet.leaveOut(({ row }) => row < firstRow && 'it is a title');
+  sheet.setAside((line) => {
+    if (!rules.checksTotals && isBareTotal(line)) return 'it is a total';
+    const text = loneText(line);
+    if (text && REMARK.test(text)) return 'it is a remark';
+    if (text && isShouted(text) && isHeaderOfAnyKind(text.split(' '), 0.7) && text.split(' ').length > 3)
+      return 'it is a row of headings';
+    return rules.otherRow?.(line, sheet);
+  });
+  findSections(sheet, rules, titles);
 
   for (const line of headings.length > 0 ? sheet.lines : []) {
     const extra = line.cells.findIndex((cell, index) => cell && index >= headings.length && !sheet.mapping[index]);

@@ -3,13 +3,25 @@ import { checkExtent } from '../files/limits';
 import type { Table } from '../files/table';
 import type { Doubt, Value } from '../sheets/cell-type';
 import type { SheetRow } from '../sheets/column';
+import { headingCount } from '../sheets/headings';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
 import { guessColumns } from './guess-columns';
 import { findHeaderRow, headingsAt } from './header';
 import { mapColumns } from './map-columns';
 import { type Answer, type Corrections, cellKey, type Mapping, type Problem } from './reading';
 
+/** A row of a sheet that is in none of its tables. */
+export interface LooseRow {
+  row: number;
+  cells: string[];
+}
+
 export interface ReadOptions extends Corrections {
+  loose?: readonly LooseRow[];
+  /** The character that each cast number stands for. */
+  characters?: ReadonlyMap<string, string>;
+  /** Reads every day of a schedule, and does not ask which. */
+  allDays?: boolean;
   /** The default is US dollars. */
   currency?: string;
   /** The day on which ages are counted. The default is today. */
@@ -31,6 +43,8 @@ export interface Line {
 export interface KindRules {
   /** A row must fill one of these fields. The first is the one to ask for. */
   names: string[];
+  /** Beside one of `names`, one of these tells this kind's headings from another's. */
+  telling?: string[];
   /** Fields to ask for where no heading names them but a column could hold them. */
   wanted?: string[];
   /** Its totals are left in for `finish`, which holds them against the rows. */
@@ -41,6 +55,10 @@ export interface KindRules {
   otherRow?(line: Line, sheet: Worksheet): string | false;
   /** Whether a row with only this text heads a section. `field` is that of the column that it stands in. */
   isSection?(text: string, field: string | undefined, sheet: Worksheet): boolean;
+  /** Whether the title over a table's headings is the head of its first section. */
+  isFirstSection?(title: string): boolean;
+  /** What a row that is not imported has that should not be lost unasked, such as "a time". */
+  worthOf?(row: LooseRow, place: 'above' | 'within' | 'below', sheet: Worksheet): string | false;
   /** Settles what spans cells or rows, once each cell has been read. */
   finish(sheet: Worksheet): void;
 }
@@ -57,7 +75,11 @@ export class Worksheet {
   readonly mapping: Mapping;
   readonly currency: string;
   readonly date: string;
+  /** No heading was known, so the cells alone gave the mapping. */
+  readonly isGuessed: boolean;
   lines: Line[];
+  /** The rows that were left out for want of something, and not as totals or repeats. */
+  readonly dropped: Line[] = [];
   problems: Problem[] = [];
 
   constructor(
@@ -82,10 +104,11 @@ export class Worksheet {
     this.date = options.date ?? dateIn(Date.now(), new Intl.DateTimeFormat().resolvedOptions().timeZone);
     this.headerRow = headerRow;
     this.headings = headingsAt(table, kind, headerRow);
+    this.isGuessed = !options.mapping && headingCount(this.headings, kind) === 0;
     const found =
       options.mapping ??
-      (headerRow < 0
-        ? (table.typed?.fields ?? guessColumns(table, kind, width))
+      (this.isGuessed
+        ? (table.typed?.fields ?? guessColumns(table, kind, headerRow, width))
         : adjust(mapColumns(table, kind, headerRow), this.headings, this.lines));
     this.mapping = Array.from({ length: Math.max(width, options.mapping?.length ?? 0) }, (_, index) => found[index]);
   }
@@ -123,8 +146,26 @@ export class Worksheet {
     this.problems.push({ severity, message, answers });
   }
 
-  /** Leaves out each row for which there is a reason, and says so. */
+  isConfirmed(doubt: string): boolean {
+    return Boolean(this.options.confirmed?.[doubt]);
+  }
+
+  /** Asks about the table as a whole, until the answer called `label` confirms the doubt of this name. */
+  askOnce(doubt: string, message: string, label: string, others: Answer[] = []): void {
+    if (!this.isConfirmed(doubt))
+      this.aboutFile('question', message, [...others, { label, confirmed: { [doubt]: true } }]);
+  }
+
+  /** As `setAside`, for rows that may yet be asked about. */
   leaveOut(reasonFor: (line: Line) => string | false | undefined): void {
+    const before = this.lines;
+    this.setAside(reasonFor);
+    const kept = new Set(this.lines);
+    for (const line of before) if (!kept.has(line)) this.dropped.push(line);
+  }
+
+  /** Leaves out each row for which there is a reason, and says so. */
+  setAside(reasonFor: (line: Line) => string | false | undefined): void {
     const reasons = new Map(this.lines.map((line) => [line.row, !this.isWanted(line) && reasonFor(line)]));
     this.problems = this.problems.filter(({ row }) => row === undefined || !reasons.get(row));
     for (const line of this.lines)
@@ -170,6 +211,13 @@ export class Worksheet {
       const title = SHEETS[this.kind].find(({ field }) => field === this.mapping[column])?.title;
       place.push(this.headings[column] || title || `column ${columnLetters(column)}`);
     }
-    this.problems.push({ severity, row, column, answers, message: `${place.join(', ')}: ${cause}` });
+    this.problems.push({
+      severity,
+      row,
+      column,
+      heading: this.headings[column ?? -1],
+      answers,
+      message: `${place.join(', ')}: ${cause}`,
+    });
   }
 }

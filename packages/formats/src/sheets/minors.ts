@@ -22,6 +22,8 @@ interface PersonRow {
   values: Record<string, Value | null | undefined>;
   text(field: string): string;
   note?(field: string, message: string): void;
+  /** Whether a person has said that this aside makes a minor. Where nobody has, it asks. */
+  confirm?(field: string, age: number | undefined): boolean | undefined;
 }
 
 function asidesIn(text: string, field: string, isNumbered: boolean): string[] {
@@ -48,7 +50,10 @@ function readAsides(row: PersonRow, field: string, isNumbered: boolean): void {
     if (!values.isMinor) row.note?.(stated, describeDoubt(text, 'suggests a minor, but this cell is followed'));
     return;
   }
-  if (!values.isMinor) row.note?.(field, describeDoubt(text, 'marks them as a minor'));
+  // A bare figure may be a count or a cast number, and an age in a role or a note may be someone else's.
+  const isPlain = asides.some((aside) => (field === 'personName' ? /\p{L}/u : /^\p{L}/u).test(aside));
+  if (!isPlain && !values.isMinor && !(row.confirm?.(field, age) ?? field === 'personName')) return;
+  if (isPlain && !values.isMinor) row.note?.(field, describeDoubt(text, 'marks them as a minor'));
   values.isMinor = true;
   values.age ??= age;
   if (field === 'personName')

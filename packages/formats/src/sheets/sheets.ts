@@ -9,3 +9,12 @@ import { shots } from './columns/shots';
 export const SHEETS = { crew, shots, schedule, budget, locations, script };
 
 export type SheetKind = keyof typeof SHEETS;
+
+export const KIND_TITLES: Record<SheetKind, string> = {
+  crew: 'People',
+  shots: 'Shots',
+  schedule: 'Schedule',
+  budget: 'Budget',
+  locations: 'Locations',
+  script: 'Scenes',
+};

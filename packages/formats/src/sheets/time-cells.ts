@@ -61,11 +61,13 @@ export function splitRange(cell: string): [start: string, end: string] | undefin
 const bareDecimal = (cell: string): number | undefined =>
   /^\d*[.,]\d+$/.test(cell) ? Number(cell.replace(',', '.')) : undefined;
 
-/** It offers each time that stands among the cell's words. */
-function notATime(cell: string): Doubt {
+/** The times that stand among a text's words. */
+export function timesAmong(cell: string): string[] {
   const inside = cell.match(/\b\d\d?(?:(?:[:.h]\d\d)? ?[ap]m?\b|[:h]\d\d|(?=-?ish))/gi) ?? [];
-  return new Doubt('is not a time, such as 07:30', [...new Set(inside)].filter(parseClock).map(offerOf));
+  return [...new Set(inside)].filter(parseClock);
 }
+
+const notATime = (cell: string): Doubt => new Doubt('is not a time, such as 07:30', timesAmong(cell).map(offerOf));
 
 export const clock: CellType = {
   look: 'clock',

@@ -18,3 +18,9 @@ export const SCENE_HEAD = /^(scene|sc\.?|int\.|ext\.)\s/i;
 
 /** A shot with no number goes by its description, up to this length. */
 export const MAX_SHOT_NAME_LENGTH = 60;
+
+/** The day's particulars, which a mail or a call sheet gives in the same form as "Gaffer: Ida Moss". */
+export const PARTICULAR =
+  /^(where|when|location|venue|address|parking|(nearest )?hospital|weather|sunrise|sunset|wi-?fi|project|production|job|title|notes?|lunch):?$/i;
+
+export const STREET = /^\d+[a-z]?,? \p{L}{3}/u;

@@ -1,6 +1,6 @@
 import { BORN_ON } from '../sheets/minors';
 import { PHONE_NUMBER } from '../sheets/text-cells';
-import { CREW_ROLE } from '../sheets/trade-words';
+import { CREW_ROLE, PARTICULAR } from '../sheets/trade-words';
 import { DASH } from './lines';
 
 export const BARE_NAME = /^\p{Lu}\p{Ll}[^\s:]*( (?:\p{Ll}{2,3} )*\p{Lu}[^\s:]*){1,3}( \(.*\))?$/u;
@@ -8,9 +8,6 @@ export const BARE_NAME = /^\p{Lu}\p{Ll}[^\s:]*( (?:\p{Ll}{2,3} )*\p{Lu}[^\s:]*){
 const NO_CALL = String.raw`\p{Sc}|\d[:.]|\b(?:until|till?|by|before|after|(?:leav|wrap|finish)\w*|out|off|scenes?|sc\.?|stage|room)(?: at| @|:)? `;
 export const CALL_HEAD = /^(crew|unit|general)? ?(call( time)?)?$/i;
 const MAIL_HEADER = /^(from|to|cc|subject|date|sent)$/i;
-/** The day's particulars, which a mail gives in the same form as "Gaffer: Ida Moss". */
-const PARTICULAR =
-  /^(where|when|location|venue|address|parking|(nearest )?hospital|weather|project|production|job|title|notes?|lunch)$/i;
 /** These are known by their shape, wherever in the line they stand. */
 export const DETAILS = {
   email: /(?:\be(?:-?mail:?|:) )?(?<![^\s<(,;:/])([^\s<>(),;:/@]+@[^\s<>(),;/]*\w)/i,
@@ -43,6 +40,16 @@ function textsIn(rest: string): string[] {
   return others.length === 0 && parts.some((part) => CREW_ROLE.test(part)) ? parts : [first, ...others];
 }
 
+/** Text that was copied from a PDF has only a space between its cells: "Key Grip Bea Tollan". */
+function partRole(texts: string[], { email, phone }: Entry['details']): string[] {
+  const [first = '', ...others] = texts;
+  if (!(email || phone) || others.some((text) => BARE_NAME.test(text))) return texts;
+  const words = first.split(' ');
+  const splits = words.map((_, at) => [words.slice(0, at).join(' '), words.slice(at).join(' ')]);
+  const found = splits.findLast(([role = '', name = '']) => CREW_ROLE.test(role) && BARE_NAME.test(name));
+  return found ? [...found, ...others] : texts;
+}
+
 export function entryIn(text: string): Entry {
   let rest = text;
   const details: Entry['details'] = {};
@@ -50,7 +57,7 @@ export function entryIn(text: string): Entry {
     details[field] = shape.exec(rest)?.[1] ?? '';
     rest = rest.replace(shape, '\n');
   }
-  const [first = '', second = '', ...notes] = textsIn(rest.replace(/[(<[][\s,/]+[)>\]]/g, '\n'));
+  const [first = '', second = '', ...notes] = partRole(textsIn(rest.replace(/[(<[][\s,/]+[)>\]]/g, '\n')), details);
   return { texts: [first, second], details, notes: notes.join(' - '), hasColon: text.startsWith(`${first}:`) };
 }
 

@@ -45,7 +45,17 @@ function entriesIn(lines: TypedLine[]): (Entry | undefined)[] {
   if (last.filter(Boolean).length > first.filter(Boolean).length) return last.map((entry, row) => first[row] ?? entry);
   // In a list without AM and PM, a bare hour counts as a time too.
   const isCasual = first.some((entry) => /^[1-9][:.]\d\d$/.test(entry?.time ?? ''));
-  return lines.map((line, row) => first[row] ?? (isCasual && !line.indent ? entryIn(line, HOUR_FIRST) : undefined));
+  const [start, end] = [first.findIndex(Boolean), first.findLastIndex(Boolean)];
+  return lines.map((line, row) => {
+    // Amid the list, "Ceremony: 4pm" is one of its lines all the same.
+    const isAmid = row > start && row < end && !isNestedUnder(line, lines[start] ?? line);
+    const labelled = isAmid && line.text.startsWith(`${last[row]?.title}:`) ? last[row] : undefined;
+    return (
+      first[row] ??
+      labelled ??
+      (isCasual && line.indent <= (lines[start]?.indent ?? 0) ? entryIn(line, HOUR_FIRST) : undefined)
+    );
+  });
 }
 
 function cellsOf({ time, title, notes }: Entry): string[] {

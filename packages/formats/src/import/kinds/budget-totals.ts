@@ -1,6 +1,7 @@
 import { formatMoney, sum } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
-import type { Answer } from '../reading';
+import { type Answer, questionsIn } from '../reading';
+import { offersFor } from '../review-columns';
 import { isBareTotal, NAMED_TOTAL, standsOut } from '../sift-rows';
 import type { Line, Worksheet } from '../worksheet';
 
@@ -13,41 +14,77 @@ const amountOf = ({ values }: Line): number => Number(values.planned ?? 0);
 const totalIn = ({ cells, values: { name } }: Line): string | undefined =>
   cells.find((cell) => NAMED_TOTAL.test(cell) && (!name || cell === name || !/^totals? [a-z]\b/i.test(cell)));
 
-/** "CAMERA 800" above lines of 500 and 300 would be counted twice. */
-function leaveOutHeads(sheet: Worksheet): void {
-  const below = new Map<Line, number>();
-  let head: Line | undefined;
-  for (const line of sheet.lines.filter((each) => each.values.name && !totalIn(each))) {
-    if (
-      standsOut(sheet.text(line, 'name'), 'name', sheet) &&
-      (!head || (below.get(head) ?? 0) + amountOf(line) > amountOf(head))
-    )
-      head = line;
-    else if (head) below.set(head, (below.get(head) ?? 0) + amountOf(line));
+/** How far a subtotal may lie from the first of its rows. */
+const MAX_GROUP = 200;
+/** Each row may have been rounded. */
+const ROUNDING = [0, 1, -1, 2, -2];
+
+/** The rows whose amount is that of at least `least` rows next to them, on the side that `step` gives. */
+function sumsAmong(costs: Line[], step: 1 | -1, least: (line: Line) => number): Line[] {
+  const [sums, inOrder] = [[] as Line[], step < 0 ? costs : costs.toReversed()];
+  let group: number[] = [];
+  for (const line of inOrder) {
+    let running = 0;
+    const isSum = group.slice(0, MAX_GROUP).some((amount, at) => {
+      running += amount;
+      return at + 1 >= least(line) && running === amountOf(line);
+    });
+    if (isSum) sums.push(line);
+    group = isSum ? [] : [amountOf(line), ...group.slice(0, MAX_GROUP)];
   }
-  // One match may be chance: "HMU" is in capitals too.
-  const heads = new Set([...below].flatMap(([line, sum]) => (sum > 0 && sum === amountOf(line) ? line : [])));
-  if (heads.size > 1) sheet.leaveOut((line) => heads.has(line) && 'it is the total of the rows below');
+  return sums;
 }
 
-/** A total may go by any name: "All in", "That comes to". Two rows often add up to a third by chance. */
-function askAboutLastRow(sheet: Worksheet): void {
-  const costs = sheet.lines.filter(amountOf);
-  const last = costs.pop();
-  if (!last || costs.length < 3 || sheet.isWanted(last) || sum(costs, amountOf) !== amountOf(last)) return;
-  sheet.ask(last, undefined, 'Its amount is the sum of the rows above, so it may be their total.', [asCost(last)]);
+/**
+ * A subtotal may go by any name, above or below its rows. It is left out where that makes the rest add up to the
+ * file's own total. With no total to go by it is asked about, since rows may add up to another by chance.
+ */
+function findSubtotals(sheet: Worksheet): void {
+  const isTotal = (line: Line): boolean => isBareTotal(line) || Boolean(totalIn(line));
+  const isHead = (line: Line): boolean => standsOut(sheet.text(line, 'name'), 'name', sheet);
+  const costs = sheet.lines.filter(
+    (line) => amountOf(line) && line.values.name && !isTotal(line) && !BALANCE.test(`${line.values.name}`),
+  );
+  const stated = sheet.lines.filter(isTotal).map(amountOf);
+  const all = sum(costs, amountOf);
+  if (stated.includes(all) || sum(stated, Number) === all) return;
+
+  const heads = sumsAmong(costs, 1, (line) => (isHead(line) ? 1 : 2));
+  const guesses = [heads, sumsAmong(costs, -1, () => 2), sumsAmong(costs, 1, () => 1)];
+  const proven = guesses.find((lines) => lines.length > 0 && stated.includes(all - sum(lines, amountOf)));
+  const sure = new Set(proven ?? (heads.length > 1 && heads.every(isHead) ? heads : []));
+  sheet.setAside((line) => sure.has(line) && 'it is the total of the rows beside it');
+  if (sure.size > 0) return;
+  // Heads that cover all the other rows are no chance.
+  const above =
+    sum(heads, amountOf) * 2 === all && costs.length > 3
+      ? heads
+      : sumsAmong(costs, 1, (line) => (isHead(line) ? 2 : Infinity));
+  const last =
+    costs.length > 3
+      ? costs.filter((line, at) => at > 2 && at < MAX_GROUP && sum(costs.slice(0, at), amountOf) === amountOf(line))
+      : [];
+  for (const [side, lines] of Object.entries({ below: above, above: last }))
+    for (const line of lines.filter((each) => !sheet.isWanted(each)))
+      sheet.ask(line, 'planned', `It is the sum of the rows ${side}, so it may be their total.`, [asCost(line)]);
 }
 
 /** "Crew total", or an amount alone, is a total if the rows just above add up to it. "Total station hire" is not. */
 export function leaveOutTotals(sheet: Worksheet): void {
-  leaveOutHeads(sheet);
+  findSubtotals(sheet);
   let running = 0;
   const passed = new Set([running]);
-  sheet.leaveOut((line) => {
+  const unmet: string[] = [];
+  sheet.setAside((line) => {
     const { name } = line.values;
-    const addsUp = passed.has(running - amountOf(line));
-    if (isBareTotal(line))
-      return `it is a total${addsUp ? '' : `, though the rows above add up to ${formatMoney(running, sheet.currency)}`}`;
+    const addsUp = ROUNDING.some((error) => passed.has(running - amountOf(line) + error));
+    if (isBareTotal(line)) {
+      const [stated, found] = [amountOf(line), running].map((amount) => formatMoney(amount, sheet.currency));
+      // A total may also stand above its rows.
+      if (!addsUp && running !== 0)
+        unmet.push(`Row ${line.row + 1} gives a total of ${stated}, but the rows above add up to ${found}.`);
+      return 'it is a total';
+    }
     if (!name && !sheet.text(line, 'planned') && !sheet.text(line, 'rate')) return 'it has no category and no amount';
     if (BALANCE.test(`${name}`)) return 'it is a balance, not a cost';
     if (sheet.has('planned', 'rate') && !sheet.text(line, 'planned') && !sheet.text(line, 'rate')) {
@@ -66,5 +103,6 @@ export function leaveOutTotals(sheet: Worksheet): void {
     passed.add(running);
     return undefined;
   });
-  askAboutLastRow(sheet);
+  // Another question's answer may yet make it add up.
+  if (unmet[0] && questionsIn(sheet).length === 0) sheet.askOnce('totals', unmet[0], 'The rows are right', offersFor(sheet, 'planned'));
 }

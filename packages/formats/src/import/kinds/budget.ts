@@ -1,11 +1,15 @@
-import { fold, formatMoney } from '@shootday/core';
+import { fold, formatMoney, parseMoney, sortBy } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
+import { candidatesFor, spelling } from '../../sheets/headings';
+import { isFigure } from '../../sheets/text-cells';
 import { carryGroups } from '../fill-down';
-import { askAboutRivals, offersFor } from '../review-columns';
-import { standsOut } from '../sift-rows';
+import { offersFor, readingFrom } from '../review-columns';
+import { NAMED_TOTAL, standsOut } from '../sift-rows';
 import type { KindRules, Line, Worksheet } from '../worksheet';
 import { findFactors, multiplyRates } from './budget-rates';
 import { leaveOutTotals } from './budget-totals';
+
+const INCOME = /^(income|revenues?|funding|money in)\b/i;
 
 /** Nothing is converted, so a second currency would be added up as if it were the first. */
 function checkCurrencies(sheet: Worksheet): void {
@@ -22,11 +26,45 @@ function checkCurrencies(sheet: Worksheet): void {
   }
 }
 
-/** Its figure may have slipped a column. */
-function noteMissingAmounts(sheet: Worksheet): void {
-  for (const line of sheet.has('planned') ? sheet.lines : [])
-    if (!sheet.text(line, 'planned') && line.cells.some((cell, index) => !sheet.mapping[index] && /^\W?\d/.test(cell)))
+/** "Low estimate" has no better claim than "High estimate", and a row's figure may stand in a column of its own. */
+function askAboutRivals(sheet: Worksheet): void {
+  const { mapping, headings, lines, options } = sheet;
+  const chosen = mapping.indexOf('planned');
+  if (options.mapping || chosen < 0) return;
+  const hasFigure = ({ cells }: Line, index: number): boolean =>
+    Boolean(parseMoney(cells[index] ?? '', sheet.currency));
+  const blank = lines.filter(({ values }) => values.name && values.planned === undefined);
+  const rivals = [...mapping.keys()].filter((index) => {
+    if (mapping[index] || index < mapping.indexOf('name')) return false;
+    const fields = candidatesFor(headings[index] ?? '', index, 'budget').map(({ column }) => column.field);
+    const differs = lines.some((line) => hasFigure(line, index) && line.cells[index] !== line.cells[chosen]);
+    const fillsGaps = blank.filter((line) => hasFigure(line, index)).length * 2 >= lines.length;
+    return differs && (fillsGaps || (fields.includes('planned') && !isPlainlyTheAmount(sheet)));
+  });
+  if (rivals.length === 0) {
+    for (const line of blank.filter(
+      ({ cells }) => !cells[chosen] && cells.some((cell, index) => !mapping[index] && isFigure(cell)),
+    ))
       sheet.note(line, 'planned', 'It is blank, though the row has other figures.');
+    return;
+  }
+  const answers = sortBy([chosen, ...rivals], Number).map((index) => readingFrom(sheet, index, 'planned'));
+  sheet.aboutFile('question', `${answers.length} columns could give “Planned”. Choose one.`, answers);
+}
+
+/** It has the field's own title, or is a line's total beside a quantity. */
+function isPlainlyTheAmount(sheet: Worksheet): boolean {
+  const heading = spelling(sheet.heading('planned'));
+  const counts = sheet.headings.some((each) =>
+    candidatesFor(each, 0, 'budget').some(({ column }) => column.type.look === 'figure'),
+  );
+  return heading === 'planned' || (counts && ['total', 'linetotal'].includes(heading));
+}
+
+function askAboutIncome(sheet: Worksheet): void {
+  const lines = sheet.lines.filter(({ section = '' }) => INCOME.test(section));
+  const message = `The rows under “${lines[0]?.section}” may be money coming in, and not costs.`;
+  if (lines.length > 0) sheet.askOnce('income', message, 'They are costs', [sheet.omitting(lines, 'Leave them out')]);
 }
 
 function addUpCategories(sheet: Worksheet): void {
@@ -55,13 +93,21 @@ function addUpCategories(sheet: Worksheet): void {
 
 export const budget: KindRules = {
   names: ['name'],
+  telling: ['planned', 'rate'],
   checksTotals: true,
+  isFirstSection: (title) => INCOME.test(title),
+  worthOf: ({ cells }, place, { currency }) =>
+    place !== 'within' &&
+    !cells.some((cell) => NAMED_TOTAL.test(cell)) &&
+    // Above the table, a figure with no sign is a date or a job's number.
+    cells.some((cell) => parseMoney(cell.slice(0, 40), currency) && (place === 'below' || /\p{Sc}/u.test(cell))) &&
+    'an amount',
   adjust: findFactors,
   isSection: (text, field, sheet) =>
     field !== 'planned' &&
     field !== 'rate' &&
     sheet.has('planned', 'rate') &&
-    (field !== 'name' || standsOut(text, field, sheet)),
+    (field !== 'name' || standsOut(text, field, sheet) || INCOME.test(text) || /^(expenses|costs)$/i.test(text)),
   finish(sheet) {
     if (sheet.has('name') && !sheet.has('planned', 'rate') && sheet.mapping.length > 1 && !sheet.options.mapping) {
       const answer = { label: 'Import the names alone', mapping: sheet.mapping };
@@ -70,12 +116,12 @@ export const budget: KindRules = {
         answer,
       ]);
     }
-    askAboutRivals(sheet, 'planned');
     multiplyRates(sheet);
+    askAboutRivals(sheet);
     leaveOutTotals(sheet);
     checkCurrencies(sheet);
     carryGroups(sheet, 'name');
-    noteMissingAmounts(sheet);
+    askAboutIncome(sheet);
     addUpCategories(sheet);
   },
 };

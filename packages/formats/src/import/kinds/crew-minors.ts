@@ -1,4 +1,5 @@
 import { isMinor } from '@shootday/core';
+import { describeDoubt } from '../../sheets/column';
 import { markMinors } from '../../sheets/minors';
 import { MINOR } from '../../sheets/trade-words';
 import type { Line, Worksheet } from '../worksheet';
@@ -19,6 +20,16 @@ function signOfChild({ mapping, headings }: Worksheet, { values, cells }: Line):
   return number && `Their number is ${number}`;
 }
 
+function confirmAge(sheet: Worksheet, line: Line, field: string, age: number | undefined): boolean | undefined {
+  const [yes, no] = [`minor ${line.row} ${field}`, `adult ${line.row} ${field}`];
+  if (sheet.isConfirmed(yes) || sheet.isConfirmed(no)) return sheet.isConfirmed(yes);
+  sheet.ask(line, field, describeDoubt(sheet.text(line, field), `may mean that they are a minor, aged ${age}`), [
+    { label: 'A minor', confirmed: { [yes]: true } },
+    { label: 'Not a minor', confirmed: { [no]: true } },
+  ]);
+  return undefined;
+}
+
 /** Marks each minor by the surest thing that the file says of them. */
 export function inferMinors(sheet: Worksheet): void {
   inferAges(sheet);
@@ -28,6 +39,7 @@ export function inferMinors(sheet: Worksheet): void {
       values: line.values,
       text: (field) => sheet.text(line, field),
       note: (field, message) => sheet.note(line, field, message),
+      confirm: (field, age) => confirmAge(sheet, line, field, age),
     })),
   );
   for (const line of sheet.lines) {

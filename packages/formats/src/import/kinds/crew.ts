@@ -5,14 +5,18 @@ import { loneText, standsOut } from '../sift-rows';
 import type { KindRules, Line, Worksheet } from '../worksheet';
 import { askIfAfternoon } from './bare-times';
 import { CHILDREN, inferMinors } from './crew-minors';
+import { askAboutDates, checkNames, namesSomeone, splitLists } from './crew-names';
 
 const DEPARTMENT =
   /^(?:(?:production|direction|directing|camera|electrics?|electrical|lighting|grips?|g ?& ?e|sound|audio|art|props|wardrobe|costumes?|hair|make-? ?up|hmu|locations?|transport(ation)?|catering|stunts|[vs]fx|post|video|photo(graphy)?|client|agency|cast|talent|background|extras|crew|other|department|dept|team|and|produktion|regie|kamera|licht|ton|maske|kostum|image|son|realisation|produccion|direccion|camara|sonido|arte)\b[\s,&/.+-]*)+$/i;
 const ON_CAMERA =
-  /^((main|principal|supporting) )?(cast|talent|actors?|artiste?s|background|extras|models|performers|principals)$/i;
+  /(^|[/&,] ?| and )((main|principal|supporting) )?(cast|talent|actors?|artiste?s|background|extras|models|performers|principals)($| ?[/&,]| and )/i;
 const VACANT = /^(tb[acdh]|n\/a|vacant|[-–—?]+)$/i;
 const NAME_AND_ADDRESS = /^"?(.+?)"? ?<([^\s<>@]+@[^\s<>@]+\.[a-z]{2,})>$/i;
 const NAME_FIELDS = ['personName', 'firstName', 'lastName'];
+
+const isOnCamera = (group: string): boolean =>
+  (ON_CAMERA.test(group) || CHILDREN.test(group)) && !fold(group).includes('crew');
 
 /** "CAMERA" as "Camera". Initials such as "HMU" stay. */
 function inSentenceCase(section: string): string {
@@ -58,14 +62,13 @@ function callAtMakeUp(sheet: Worksheet): void {
 }
 
 function leaveOutRepeats(sheet: Worksheet): void {
-  const seen = new Map<string, number>();
-  sheet.leaveOut(({ row, values }) => {
+  const seen = new Set<string>();
+  sheet.lines = sheet.lines.filter((line) => {
+    const { workDate, ...values } = line.values;
     const key = JSON.stringify(values);
-    const first = seen.get(key) ?? row;
-    seen.set(key, first);
-    return (
-      first !== row && Boolean(values.email || values.phone) && `it repeats ${values.personName ?? 'an earlier one'}`
-    );
+    if (!seen.has(key) || !(values.email || values.phone || workDate)) return seen.add(key);
+    sheet.note(line, undefined, `Left out: it repeats ${values.personName ?? 'an earlier one'}.`);
+    return false;
   });
 }
 
@@ -81,7 +84,10 @@ export const crew: KindRules = {
     if (/[\d@]/.test(text) || text.length > 60) return false;
     return !field || field === 'department' || DEPARTMENT.test(fold(text)) || standsOut(text, field, sheet);
   },
+  isFirstSection: isOnCamera,
+  worthOf: (row, place) => namesSomeone(row, place !== 'above') && 'a name',
   finish(sheet) {
+    const nameField = NAME_FIELDS.find((field) => sheet.has(field)) ?? '';
     const isCastList = /character|actor|artist|performer|talent|^cast/.test(
       fold(`${sheet.heading('personName')} ${sheet.heading('role')}`),
     );
@@ -100,8 +106,7 @@ export const crew: KindRules = {
       for (const field of ['callTime', 'makeUpTime', 'onSetTime']) askIfAfternoon(sheet, line, field);
       askIfAfternoon(sheet, line, 'hardOut', '10:00');
       values.department ??= section && inSentenceCase(section);
-      if (isCastList || [ON_CAMERA, CHILDREN].some((group) => group.test(String(values.department))))
-        values.isTalent ??= true;
+      if (isCastList || isOnCamera(String(values.department))) values.isTalent ??= true;
     }
     inferMinors(sheet);
     callAtMakeUp(sheet);
@@ -110,8 +115,10 @@ export const crew: KindRules = {
       const text = sheet.table.typed && loneText(line);
       return !personName && !email && !phone && `${text ? `“${text}”` : 'it'} names nobody`;
     });
+    askAboutDates(sheet);
+    splitLists(sheet, nameField);
     leaveOutRepeats(sheet);
-    const nameField = NAME_FIELDS.find((field) => sheet.has(field)) ?? '';
+    if (!sheet.table.holds) checkNames(sheet, nameField);
     for (const line of sheet.lines.filter(({ values }) => !values.personName)) {
       const known = String(line.values.email ?? line.values.phone);
       sheet.ask(line, nameField, `${known} has no name.`, [

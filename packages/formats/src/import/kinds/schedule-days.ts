@@ -1,6 +1,6 @@
-import { groupBy } from '@shootday/core';
+import { groupBy, sortBy } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
-import { MONTH } from '../../sheets/dates';
+import { MONTH, WHOLE_DATE } from '../../sheets/dates';
 import { minuteOfDay, minutesOn, splitDate } from '../../sheets/time-cells';
 import type { Line, Worksheet } from '../worksheet';
 import { TIME_FIELDS } from './schedule-times';
@@ -12,23 +12,27 @@ const DAY_HEADINGS = [
   /^(lunes|martes|mi[eé]rcoles|jueves|viernes|s[aá]bado|domingo)\b/i,
   new RegExp(String.raw`^(\d+([./-])\d+\2\d+(?![.:]\d)|${MONTH}\.? \d|\d\d?(st|nd|rd|th|\.)?[ -]${MONTH}\b)`, 'i'),
 ];
-const DAY_BREAK = /^\W*end (of )?(shoot(ing)? )?day\b/i;
+export const DAY_BREAK = /^\W*end (of )?(shoot(ing)? )?day\b/i;
 const MAX_NIGHT_GAP = 5 * 60;
 
 export const marksADay = (text: string): boolean => [...DAY_HEADINGS, DAY_BREAK].some((pattern) => pattern.test(text));
 
 /** A stripboard marks where each day ends, not where it starts. */
-function numberDays(sheet: Worksheet): void {
-  const sections = [...new Set(sheet.lines.map(({ section }) => section))];
-  if (sections.some((section = '') => DAY_BREAK.test(section)))
-    for (const line of sheet.lines) line.section = `Day ${sections.indexOf(line.section) + 1}`;
+function numberDays({ lines, dropped }: Worksheet): void {
+  const breaks = sortBy(dropped, ({ row }) => row).filter(({ cells }) => DAY_BREAK.test(cells.find(Boolean) ?? ''));
+  for (const line of breaks.length > 0 ? lines : []) {
+    const before = breaks.filter(({ row }) => row < line.row).length;
+    const text = breaks[before]?.cells.join(' ') ?? '';
+    const [number = before + 1] = /(?<=day\W{0,3})\d+/i.exec(text.slice(0, 25)) ?? [];
+    line.section = [`Day ${number}`, ...(new RegExp(WHOLE_DATE, 'i').exec(text) ?? [])].join(', ');
+  }
 }
 
-/** A shoot is one day. A date that changes as the work runs through midnight is still that day. */
-export function askAboutDays(sheet: Worksheet): Line[] {
+/** A date that changes as the work runs through midnight is still one day. */
+function daysIn(sheet: Worksheet): Map<string, Line[]> {
   numberDays(sheet);
   let [day, date, minute] = ['', '', Number.NaN];
-  const days = groupBy(sheet.lines, (line) => {
+  return groupBy(sheet.lines, (line) => {
     const { plannedStart, end } = line.values;
     const written =
       splitDate(sheet.text(line, 'date')).date ??
@@ -43,14 +47,29 @@ export function askAboutDays(sheet: Worksheet): Line[] {
     [date, minute] = [written, now];
     return day;
   });
-  const [first, second] = [...days].filter(([name]) => name);
+}
+
+/** The rows of each day that is read. Unless all are wanted, it asks which. */
+export function chooseDays(sheet: Worksheet): Line[][] {
+  const days = daysIn(sheet);
+  if (sheet.options.allDays) {
+    for (const [name, lines] of days)
+      for (const { values } of lines) values.day = name || sheet.table.name || 'No date';
+    return [...days.values()];
+  }
+  const [first, second] = days;
   const line = second?.[1][0];
-  if (!first || !line) return sheet.lines;
+  if (!first || !line || sheet.isConfirmed('one day')) return [sheet.lines];
   const answers = [...days].slice(0, 30).map(([name, lines]) => {
     const others = [...days.values()].flatMap((other) => (other === lines ? [] : other));
     return sheet.omitting(others, `Only ${name || 'the rows with no date'}`);
   });
   const at = ['date', ...TIME_FIELDS].find((field) => sheet.text(line, field).includes(second[0]));
-  sheet.ask(line, at, describeDoubt(second[0], `is another day than “${first[0]}”. Import one day at a time`), answers);
-  return first[1];
+  sheet.ask(
+    line,
+    at,
+    describeDoubt(second[0], `is another day than ${first[0] ? `“${first[0]}”` : 'the rows above'}`),
+    [...answers, { label: 'It is all one day', confirmed: { 'one day': true } }],
+  );
+  return [first[1]];
 }

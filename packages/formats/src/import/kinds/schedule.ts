@@ -5,20 +5,23 @@ import { candidatesFor } from '../../sheets/headings';
 import type { Mapping } from '../reading';
 import { NAMED_TOTAL } from '../sift-rows';
 import type { KindRules, Line, Worksheet } from '../worksheet';
-import { askAboutDays, marksADay } from './schedule-days';
+import { checkDay, hasOtherTime } from './schedule-checks';
+import { chooseDays, DAY_BREAK, marksADay } from './schedule-days';
 import { inferTimes, TIME_FIELDS } from './schedule-times';
+import { nameCast } from './script';
 
 const MAX_TITLE_LENGTH = 120;
 
 /** A file's own kinds of block, such as "Keynote", need no decision: the title or "Scene" stands in. */
-function inferTypes(sheet: Worksheet): void {
+function inferTypes(sheet: Worksheet, days: Line[][]): void {
+  const closing = new Set(days.map((lines) => lines.at(-1)));
   const column = sheet.mapping.indexOf('type');
   sheet.problems = sheet.problems.filter((problem) => problem.column !== column);
   for (const line of sheet.lines) {
     const { values } = line;
     if (!values.type) {
       values.type =
-        values.setting || values.pageEighths ? 'scene' : typeFromTitle(values.sceneLabel, line === sheet.lines.at(-1));
+        values.setting || values.pageEighths ? 'scene' : typeFromTitle(values.sceneLabel, closing.has(line));
       const written = sheet.text(line, 'type');
       if (written) sheet.note(line, 'type', describeDoubt(written, `is read as ${blockType.write(values.type, '')}`));
       values.sceneLabel ??= written.slice(0, 200) || (values.sceneNumber && `Scene ${values.sceneNumber}`);
@@ -66,6 +69,7 @@ function findTitles(mapping: Mapping, headings: string[], lines: readonly Line[]
 
 export const schedule: KindRules = {
   names: ['sceneLabel', 'type', 'sceneNumber'],
+  telling: [...TIME_FIELDS, 'pageEighths', 'setting', 'timeOfDay'],
   wanted: ['plannedStart'],
   adjust: (mapping, headings, lines) => findTitles(findEnds(mapping, headings, lines), headings, lines),
   otherRow: (line, sheet) =>
@@ -73,11 +77,16 @@ export const schedule: KindRules = {
     (sheet.has('plannedStart') || line === sheet.lines.at(-1)) &&
     NAMED_TOTAL.test(sheet.text(line, 'sceneLabel')) &&
     'it is a total',
-  isSection: marksADay,
+  isSection: (text) => marksADay(text) || /^(advance|tomorrow)\b/i.test(text),
+  isFirstSection: marksADay,
+  worthOf: (row, place, sheet) => hasOtherTime(row, place === 'within', sheet) && 'a time',
   finish(sheet) {
     const isTimed = (line: Line): boolean =>
       TIME_FIELDS.some((field) => /\d|noon|midnight|^tb/i.test(sheet.text(line, field)));
     const anyTimed = sheet.lines.some(isTimed);
+    sheet.leaveOut(
+      ({ cells }) => DAY_BREAK.test(cells.find(Boolean) ?? '') && !sheet.has('plannedStart') && 'it ends a day',
+    );
     borrowTitles(sheet);
     sheet.leaveOut((line) => {
       const { sceneLabel, type, sceneNumber, pageEighths } = line.values;
@@ -89,9 +98,13 @@ export const schedule: KindRules = {
         !sceneLabel && !sceneNumber && !sheet.text(line, 'type') && !sheet.text(line, 'sceneLabel') && 'it has no title'
       );
     });
-    const firstDay = askAboutDays(sheet);
-    inferTypes(sheet);
-    inferTimes(sheet, firstDay);
+    const days = chooseDays(sheet);
+    inferTypes(sheet, days);
+    nameCast(sheet);
+    for (const lines of days) {
+      inferTimes(sheet, lines);
+      checkDay(sheet, lines);
+    }
     for (const { values } of sheet.lines) if (values.type === 'wrap') values.plannedMinutes = undefined;
   },
 };

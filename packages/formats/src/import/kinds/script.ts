@@ -1,12 +1,23 @@
-import type { KindRules } from '../worksheet';
+import type { KindRules, Worksheet } from '../worksheet';
+import { marksADay } from './schedule-days';
 
 const SETTING = /^(?:(INT\.?\s*[/-]\s*EXT|EXT\.?\s*[/-]\s*INT|I\.?\/E|E\/I)|(INT)|EXT|EST)\b[.\s:-]*/i;
 const TIME_OF_DAY =
   /(?:\s+[-–—]+|\s*--|[.,])\s*((?:(?:early|late|next|that|the|same|moments?|minutes|a|few|mid|(?:mon|tues|wednes|thurs|fri|satur|sun)day)[ -]?)*(?:day|night|morning|afternoon|evening|noon|dawn|dusk|sunrise|sunset|twilight|magic hour|golden hour|continuous|later|same|same time|tag|nacht|morgen|abend|jour|nuit|matin|soir|d[ií]a|noche|tarde))\b\.?(?=\s*(?:$|[-–—([]))/i;
 
+/** Puts each character's name for its number, where the file's cast list gives it. */
+export function nameCast({ lines, options: { characters } }: Worksheet): void {
+  for (const { values } of lines)
+    if (Array.isArray(values.cast))
+      values.cast = values.cast.map((name) => characters?.get(name.split(' ')[0] ?? '') ?? name);
+}
+
 export const script: KindRules = {
   names: ['sceneLabel'],
+  telling: ['sceneNumber', 'pageEighths', 'setting', 'timeOfDay'],
+  otherRow: ({ cells }) => cells.filter(Boolean).length < 3 && marksADay(cells.find(Boolean) ?? '') && 'it marks a day',
   finish(sheet) {
+    nameCast(sheet);
     sheet.leaveOut((line) => {
       const heading = sheet.text(line, 'sceneLabel');
       return heading ? /^\W*omit(ted)?\W*$/i.test(heading) && 'the scene is omitted' : 'it has no heading';

@@ -1,15 +1,17 @@
-import { formatMinutes } from '@shootday/core';
+import { formatMinutes, sum } from '@shootday/core';
 import { BLANK } from '../../sheets/cell-type';
 import { typeFromTitle } from '../../sheets/choice-cells';
 import { describeDoubt } from '../../sheets/column';
 import { MONTH } from '../../sheets/dates';
-import { HALF_DAY, minuteOfDay, minutesOn } from '../../sheets/time-cells';
+import { spelling } from '../../sheets/headings';
+import { DAY_MINUTES, HALF_DAY, minuteOfDay, minutesOn } from '../../sheets/time-cells';
 import { MAX_SHOT_NAME_LENGTH, SCENE_HEAD, SHOT_SIZE } from '../../sheets/trade-words';
 import type { Mapping } from '../reading';
 import { loneText, standsOut } from '../sift-rows';
 import type { KindRules, Line, Worksheet } from '../worksheet';
 
 const MAX_LIKELY_SHOT = 6 * 60;
+const LEADING_TIMES = /^\d\d?:\d\d[-–]\d\d?:\d\d\W+(?=\w)/;
 const SCENE_PARTS = ['episode', 'sequence', 'sceneLabel'];
 const DATE = new RegExp(String.raw`^(20\d\d-\d\d-\d\d|\d\d?-${MONTH})$`, 'i');
 
@@ -28,15 +30,19 @@ function isAmongCodes(sheet: Worksheet, field: string): boolean {
   return top.filter((line) => isCode(sheet.text(line, field))).length * 2 >= top.length;
 }
 
-/** Beside a column of numbers, "Shot" may head the sizes. */
+/** Beside a column of numbers, "Shot" may head the sizes or the descriptions. */
 function findSizes(mapping: Mapping, headings: string[], lines: readonly Line[]): Mapping {
   const label = mapping.indexOf('label');
   const number = headings.findIndex(
     (heading, index) => !mapping[index] && /^(shot )?(#|no\.?|number|id)$/i.test(heading),
   );
   const sizes = lines.filter(({ cells }) => SHOT_SIZE.test(cells[label] ?? ''));
-  if (number < 0 || mapping.includes('size') || sizes.length * 2 <= lines.length) return mapping;
-  return mapping.with(label, 'size').with(number, 'label');
+  const codes = lines.filter(({ cells }) => isCode(cells[label] ?? ''));
+  const isShotNumber = spelling(headings[number] ?? '').startsWith('shot') && codes.length * 2 < lines.length;
+  const field = sizes.length * 2 > lines.length ? 'size' : isShotNumber && 'description';
+  return number < 0 || label < 0 || !field || mapping.includes(field)
+    ? mapping
+    : mapping.with(label, field).with(number, 'label');
 }
 
 /** A total needs no set-up added, and a start and an end matter only as a pair that gives a missing length. */
@@ -75,6 +81,28 @@ function inferLengths(sheet: Worksheet): void {
   }
 }
 
+/** An animation's or an edit's list gives lengths in frames or seconds. */
+function checkLengths(sheet: Worksheet): void {
+  const { lines, headings, mapping } = sheet;
+  const heading = sheet.heading('plannedMinutes');
+  const total = sum(lines, ({ values }) => Number(values.plannedMinutes ?? 0));
+  const areBare =
+    !/min|hour/i.test(heading) && lines.every((line) => !Number.isNaN(Number(sheet.text(line, 'plannedMinutes'))));
+  const countsFrames = headings.some((each) => /frames|\w frame$|frame (in|out)|fps/i.test(each));
+  if (!heading || !total || !areBare || !(countsFrames || total > DAY_MINUTES)) return;
+  sheet.askOnce(
+    'lengths',
+    `As minutes, ${heading} adds up to ${formatMinutes(total)}. It may count frames or seconds.`,
+    'They are minutes',
+    [
+      {
+        label: `Do not read ${heading}`,
+        mapping: mapping.map((field) => (field === 'plannedMinutes' ? undefined : field)),
+      },
+    ],
+  );
+}
+
 function checkLabels(sheet: Worksheet): void {
   const firstRows = new Map<string, number>();
   for (const line of sheet.lines) {
@@ -108,13 +136,15 @@ export const shots: KindRules = {
       (!isCode(text) && (isAmongCodes(sheet, field) || standsOut(text, field, sheet) || isGrouped(sheet)))
     );
   },
+  isFirstSection: (title) => SCENE_HEAD.test(title),
+  worthOf: ({ cells }, place) => place === 'below' && cells.filter(Boolean).length > 2 && 'a name',
   finish(sheet) {
     const above: Record<string, unknown> = {};
     const counts = new Map<unknown, number>();
     for (const [index, line] of sheet.lines.entries()) {
       const { values, section } = line;
       // A scene is often written once, in a cell merged down over its shots.
-      if (section !== sheet.lines[index - 1]?.section) above.sceneLabel = section;
+      if (section !== sheet.lines[index - 1]?.section) above.sceneLabel = section?.replace(LEADING_TIMES, '');
       for (const part of SCENE_PARTS) above[part] = values[part] ?? above[part];
       values.sceneLabel = SCENE_PARTS.flatMap((part) => above[part] ?? []).join(' ') || undefined;
     }
@@ -122,6 +152,7 @@ export const shots: KindRules = {
     leaveOutSpareRows(sheet);
     checkLabels(sheet);
     inferLengths(sheet);
+    checkLengths(sheet);
 
     for (const line of sheet.lines) {
       const { values } = line;

@@ -29,7 +29,7 @@ export const crew = columnsOf(BookingFields.shape, translations.CREW, {
   role: [
     'Role',
     text,
-    'position, job title, job, occupation, character, character name, crew role, title, function, credit, part, organization title, vendor type, service, playing, plays, grade, bg type, vendor, supplier',
+    'position, job title, job, occupation, character, character name, crew role, title, function, credit, part, organization title, vendor type, service, playing, plays, as, grade, bg type, vendor, supplier',
     { like: /\b(role|position)\b/ },
   ],
   department: [
@@ -46,6 +46,7 @@ export const crew = columnsOf(BookingFields.shape, translations.CREW, {
     clock,
     'crew call, unit call, report, report time, arrival, arrival time, arrives, arrive, arriving, time in, load in, in, start, start time, time',
   ],
+  workDate: ['Shoot date', text, 'shoot day', { importOnly }],
   isTalent: ['Talent', talentFlag, 'is cast, on camera, cast/crew, crew/cast, type'],
   scenes: ['Scenes', list, 'scene, sc, blocks'],
   location: ['Reports to', text, 'report to, call location, location', { rule: Name }],

@@ -7,7 +7,7 @@ import * as translations from './translations';
 
 export const shots = columnsOf(ShotFields.shape, translations.SHOTS, {
   episode: ['Episode', text, 'ep', { importOnly }],
-  sequence: ['Sequence', text, 'seq', { importOnly }],
+  sequence: ['Sequence', text, 'seq, sq', { importOnly }],
   sceneLabel: [
     'Scene',
     text,

@@ -1,0 +1,117 @@
+import { sortBy } from '@shootday/core';
+import { HEADER_DEPTH } from '../files/limits';
+import type { Region, Table } from '../files/table';
+import { headingCount, KINDS } from '../sheets/headings';
+import type { SheetKind } from '../sheets/sheets';
+import { readTyped } from '../typed/read-typed';
+import { findHeaderRow } from './header';
+import { readLabelled } from './labelled-lines';
+import { likeliestSheets } from './likeliest-sheet';
+import { cropped, findRegions, wholeOf } from './regions';
+import { fitOf, kindOf } from './table-kind';
+import type { LooseRow } from './worksheet';
+
+/** One table of a file. */
+export interface Part {
+  kind: SheetKind;
+  /** The sheet that it is on, by its place, and where on it. */
+  sheet: number;
+  region: Region;
+  table: Table;
+  /** Whether it is imported. Without this, a person must say. */
+  taken?: boolean;
+  /** The sheet's rows that are in no part. Only the first part has them. */
+  loose?: LooseRow[];
+}
+
+/** A sheet that falls into more is one table that was misjudged. */
+const MAX_REGIONS = 200;
+/** A second table of these may be tomorrow's, or the income, or the same costs in more detail. */
+const ONE_AT_A_TIME: SheetKind[] = ['schedule', 'budget'];
+
+function looseRows({ rows }: Table, regions: Region[]): LooseRow[] {
+  return regions.flatMap(({ top, bottom, left, right }) =>
+    rows
+      .slice(top, bottom + 1)
+      .map((cells, at) => ({ row: top + at, cells: cells.slice(left, right + 1) }))
+      .filter(({ cells }) => cells.some(Boolean)),
+  );
+}
+
+/** A document's paragraphs, or a sheet with a line in each row, read as a typed list. */
+function asTypedLines(table: Table, loose: LooseRow[], kind: SheetKind): Table | undefined {
+  const lines = table.rows.map(() => '');
+  for (const { row, cells } of loose)
+    lines[row] = ' '.repeat(table.indents?.[row] ?? 0) + cells.filter(Boolean).join(' - ').replaceAll('\n', ' - ');
+  const wide = loose.filter(({ cells }) => cells.filter(Boolean).length > 2);
+  const typed = wide.length * 4 < loose.length ? readTyped(lines.join('\n'), kind) : undefined;
+  return typed?.typed && { ...typed, name: table.name, numbers: table.numbers };
+}
+
+/** What is read where no table has this kind's headings: labelled lines, a typed list, or the likeliest region. */
+function lastResort(table: Table, regions: Region[], unknown: Region[], kind: SheetKind): [Table, used: Region[]] {
+  const [region = wholeOf(table)] = sortBy(
+    regions,
+    (each) => (unknown.includes(each) && each.bottom - each.top > 2 ? 0 : 1) - Math.min(1.5, fitOf(table, each, kind)),
+    ({ top, bottom }) => top - bottom,
+  );
+  const likeliest = regions.length > 1 ? cropped(table, region) : table;
+  const headings = likeliest.rows[findHeaderRow(likeliest, kind)] ?? [];
+  const hasHeadings =
+    unknown.includes(region) && headings.filter(Boolean).length > 1 && headingCount(headings, kind) > 0;
+  const typed = hasHeadings ? undefined : asTypedLines(table, looseRows(table, unknown), kind);
+  return typed && (unknown.includes(region) || !typed.typed?.doubt) ? [typed, unknown] : [likeliest, [region]];
+}
+
+function partsOfSheet(table: Table, sheet: number, asked: SheetKind): Part[] {
+  const whole = wholeOf(table);
+  const regions = table.holds || table.typed ? [] : findRegions(table, asked);
+  if (regions.length === 0 || regions.length > MAX_REGIONS)
+    return [{ kind: asked, sheet, region: whole, table, taken: true }];
+
+  let parts = regions.flatMap((region): Part[] => {
+    const kind = kindOf(table, region, asked, regions.length > 1);
+    return kind
+      ? [{ kind, sheet, region, table: regions.length > 1 ? cropped(table, region) : table, taken: kind === asked }]
+      : [];
+  });
+  let unknown = regions.filter((region) => !parts.some((part) => part.region === region));
+  const named = new Set<number>();
+  const labelled = KINDS.flatMap((kind): Part[] => {
+    const found = readLabelled(looseRows(table, unknown).slice(0, HEADER_DEPTH), kind);
+    const hasTable = parts.some((part) => part.kind === kind);
+    if (!found || (kind === asked && kind === 'crew' && !hasTable)) return [];
+    if (kind === asked) for (const row of found.rows) named.add(row);
+    const region = { ...whole, top: Math.min(...found.rows), bottom: Math.max(...found.rows) };
+    return [
+      { kind, sheet, region, table: found.table, taken: kind === asked && hasTable ? undefined : kind === asked },
+    ];
+  });
+  if (![...parts, ...labelled].some(({ kind }) => kind === asked)) {
+    const [read, used] = lastResort(table, regions, unknown, asked);
+    const region = { ...whole, ...used[0], bottom: used.at(-1)?.bottom ?? 0 };
+    parts = [
+      { kind: asked, sheet, region, table: read, taken: true },
+      ...parts.filter((part) => !used.includes(part.region)),
+    ];
+    unknown = unknown.filter((each) => !used.includes(each));
+  }
+
+  return sortBy([...parts, ...labelled], ({ kind }) => (kind === asked ? 0 : 1)).map((part, index) => {
+    if (index === 0) return { ...part, loose: looseRows(table, unknown).filter(({ row }) => !named.has(row)) };
+    return part.taken && ONE_AT_A_TIME.includes(asked) ? { ...part, taken: undefined } : part;
+  });
+}
+
+/** The tables of one sheet, with those of the asked kind first. With no sheet named, its close rivals' are added. */
+export function findParts(tables: readonly Table[], asked: SheetKind, sheet?: number): Part[] {
+  return (sheet === undefined ? likeliestSheets(tables, asked) : [sheet]).flatMap((index, rank) => {
+    const parts = partsOfSheet(tables[index] ?? { rows: [] }, index, asked);
+    return rank === 0 ? parts : parts.flatMap((part) => (part.taken ? { ...part, taken: undefined } : []));
+  });
+}
+
+/** The table that a person has marked on a sheet. */
+export function markedPart(tables: readonly Table[], kind: SheetKind, sheet: number, region: Region): Part {
+  return { kind, sheet, region, table: cropped(tables[sheet] ?? { rows: [] }, region), taken: true };
+}

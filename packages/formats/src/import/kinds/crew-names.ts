@@ -1,0 +1,73 @@
+import { groupBy } from '@shootday/core';
+import { describeDoubt } from '../../sheets/column';
+import { CREW_ROLE, MINOR, PARTICULAR } from '../../sheets/trade-words';
+import { BARE_NAME, entryIn } from '../../typed/crew-line';
+import { textOfRow } from '../left-out';
+import { offersFor } from '../review-columns';
+import type { Line, LooseRow, Worksheet } from '../worksheet';
+
+const CAST_NUMBER = /^\d{1,3}\. ?(?=\p{L})/u;
+const NOT_NAMES: [RegExp, string][] = [
+  [/^\P{L}+$|^\d\d?[:.]\d\d/u, 'is a number, not a name'],
+  [STREET, 'looks like an address, not a name'],
+  [/\d{4}|@.+\./, 'has a number or an address in it'],
+  [new RegExp(`^(${MINOR}|yes|no)$`, 'i'), 'names nobody'],
+  [/^(\S+ ){7}/, 'is too long for a name'],
+];
+
+/** "Moss, Ida" is one person, and "Ida Moss, Jo Penn" two. */
+function namesIn(cell: string): string[] {
+  const names = cell.split(/ ?[,;&/\n] ?| and /).map((name) => name.replace(CAST_NUMBER, '').trim());
+  const areWhole = names.every((name) => name.includes(' ') && !name.includes('(')) || names.filter(Boolean).length > 3;
+  return areWhole && names.length > 1 ? names.filter(Boolean) : [cell];
+}
+
+/** Gives each of the people in one cell a row. Unless each has a cast number, it asks first. */
+export function splitLists(sheet: Worksheet, field: string): void {
+  sheet.lines = sheet.lines.flatMap((line) => {
+    const cell = String(line.values.personName ?? '');
+    const names = namesIn(cell);
+    const doubt = `list ${line.row}`;
+    if (CAST_NUMBER.test(cell) || sheet.isConfirmed(doubt))
+      return names.map((name) => ({ ...line, values: { ...line.values, personName: name.replace(CAST_NUMBER, '') } }));
+    if (names.length > 1)
+      sheet.ask(line, field, describeDoubt(cell, `may be ${names.length} people`), [
+        { label: 'A row for each', confirmed: { [doubt]: true } },
+        sheet.confirming(line, field, 'It is one name'),
+      ]);
+    return line;
+  });
+}
+
+export function checkNames(sheet: Worksheet, field: string): void {
+  const doubts = sheet.lines.flatMap((line) => {
+    const { personName, email, phone } = line.values;
+    const isOwn = personName && personName !== email && personName !== phone;
+    const cause = isOwn && NOT_NAMES.find(([shape]) => shape.test(String(personName)))?.[1];
+    return cause ? { line, message: describeDoubt(String(personName), cause) } : [];
+  });
+  const offers = doubts.length * 2 > sheet.lines.length ? offersFor(sheet, 'personName') : [];
+  for (const { line, message } of doubts)
+    sheet.ask(line, field, message, [sheet.confirming(line, field, 'Keep it'), ...offers]);
+}
+
+/** A cast list may give every day of a shoot. */
+export function askAboutDates(sheet: Worksheet): void {
+  const dates = groupBy(
+    sheet.lines.filter(({ values }) => values.workDate),
+    ({ values }) => values.workDate,
+  );
+  const others = (own: Line[]): Line[] => [...dates.values()].flatMap((lines) => (lines === own ? [] : lines));
+  const answers = [...dates].slice(0, 30).map(([date, lines]) => sheet.omitting(others(lines), `Only ${date}`));
+  if (dates.size > 1) sheet.askOnce('dates', `The people are listed for ${dates.size} dates.`, 'Everyone', answers);
+}
+
+/** A title has the look of a name too, so there must be more to the row. */
+export function namesSomeone(row: LooseRow, isInATable: boolean): boolean {
+  const { texts, details, notes } = entryIn(textOfRow(row).slice(0, 300));
+  const all = [...texts, ...notes.split(' - ')].filter(Boolean);
+  const hasName = all.some((text) => BARE_NAME.test(text) && !CREW_ROLE.test(text));
+  const hasMore =
+    details.email || all.some((text) => CREW_ROLE.test(text)) || (isInATable && (details.phone || all.length > 1));
+  return hasName && Boolean(hasMore) && !PARTICULAR.test(texts[0]);
+}

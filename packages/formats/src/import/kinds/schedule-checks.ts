@@ -1,0 +1,46 @@
+import { formatMinutes, parseClock, sum } from '@shootday/core';
+import { DAY_MINUTES, HALF_DAY, splitDate, timesAmong } from '../../sheets/time-cells';
+import { textOfRow } from '../left-out';
+import { REMARK } from '../sift-rows';
+import type { Line, LooseRow, Worksheet } from '../worksheet';
+import { marksADay } from './schedule-days';
+import { TIME_FIELDS } from './schedule-times';
+
+const SUN = /sun(rise|set)\W*\d\S*( [ap]m)?/gi;
+
+/** Whether a row has a time that the schedule lacks. A title's date stamp and sunrise are no part of one. */
+export function hasOtherTime(row: LooseRow, isInTable: boolean, { lines }: Worksheet): boolean {
+  const text = textOfRow(row).slice(0, 500);
+  if (isInTable)
+    return (
+      timesAmong(text).some(({ length }) => length > 2) && !(marksADay(text) && row.cells.filter(Boolean).length === 1)
+    );
+  if (REMARK.test(text) || row.cells.every((cell) => !cell || splitDate(cell).date)) return false;
+  const isKnown = (time: string): boolean => lines.some(({ values }) => values.plannedStart === parseClock(time));
+  return timesAmong(text.replace(SUN, '')).some((time) => time.length > 2 && !isKnown(time));
+}
+
+/** Asks about a day that has no times, or more than it can hold. A list of scenes with their pages needs no times. */
+export function checkDay(sheet: Worksheet, lines: readonly Line[]): void {
+  if (lines.length === 0 || sheet.problems.some(({ severity, row }) => severity === 'question' && row === undefined))
+    return;
+  const lengths = lines.map(({ values }) => Number(values.plannedMinutes ?? 0));
+  const total = sum(lengths, Number);
+  // Rooms or units that run side by side may add up to more.
+  const mayOverlap = lines.every((line, at) => sheet.text(line, 'plannedStart') && (lengths[at] ?? 0) <= HALF_DAY);
+  if (!lines.some((line) => line.values.pageEighths || TIME_FIELDS.some((field) => sheet.text(line, field))))
+    sheet.askOnce(
+      'no times',
+      'No row has a start, an end or a length, so this may not be a schedule.',
+      'Import it with no times',
+    );
+  else if (total > DAY_MINUTES && !mayOverlap && sheet.has('plannedMinutes')) {
+    const mapping = sheet.mapping.map((field) => (field === 'plannedMinutes' ? undefined : field));
+    sheet.askOnce(
+      'overflow',
+      `The lengths add up to ${formatMinutes(total)}, which is more than a day.`,
+      'They are right',
+      [{ label: 'Do not read the lengths', mapping }],
+    );
+  }
+}

@@ -1,0 +1,96 @@
+import { fold, groupBy } from '@shootday/core';
+import type { Table } from '../files/table';
+import type { SheetRow } from '../sheets/column';
+import { KIND_TITLES } from '../sheets/sheets';
+import type { Part } from './find-parts';
+import { readTable } from './read-table';
+import type { Problem, Reading } from './reading';
+import { columnLetters, type ReadOptions } from './worksheet';
+
+/** What a person has decided about a file as a whole. */
+export interface FileChoices {
+  /** The file must be opened again with it. */
+  charset?: string;
+  /** Whether each part is imported, by its place. */
+  taken?: Record<number, boolean>;
+  doubtsSeen?: boolean;
+}
+
+export interface FileQuestion extends Problem {
+  answers: (FileChoices & { label: string })[];
+}
+
+const MAX_NAMED = 4;
+
+/** "Cast, rows 4–12". Its columns are named only where it does not start at the first. */
+export function placeOfPart({ region: { top, bottom, left, right }, sheet }: Part, tables: readonly Table[]): string {
+  const rows = top === bottom ? `row ${top + 1}` : `rows ${top + 1}–${bottom + 1}`;
+  const columns = left > 0 && `columns ${columnLetters(left)}–${columnLetters(right)}`;
+  return [tables.length > 1 && `“${tables[sheet]?.name}”`, rows, columns].filter(Boolean).join(', ');
+}
+
+/** What must be settled before a file's parts are worth reading closely. */
+export function fileQuestions(
+  tables: readonly Table[],
+  parts: readonly Part[],
+  choices: FileChoices = {},
+): FileQuestion[] {
+  const { charsetDoubt, doubts = [] } = tables[parts[0]?.sheet ?? 0] ?? {};
+  const questions: FileQuestion[] = [];
+  const ask = (message: string, answers: FileQuestion['answers']): number =>
+    questions.push({ severity: 'question', message, answers });
+  if (charsetDoubt && !choices.charset)
+    ask('The file does not say which character set it uses. Which spelling is right?', charsetDoubt.choices);
+  if (doubts.length > 0 && !choices.doubtsSeen) ask(doubts.join(' '), [{ label: 'Go on', doubtsSeen: true }]);
+
+  const open = [...parts.entries()].filter(([index, { taken }]) => (choices.taken?.[index] ?? taken) === undefined);
+  const places = open.slice(0, MAX_NAMED).map(([, part]) => placeOfPart(part, tables));
+  const deciding = (taken: boolean): FileChoices['taken'] => ({
+    ...choices.taken,
+    ...Object.fromEntries(open.map(([index]) => [index, taken])),
+  });
+  if (open[0])
+    ask(
+      `There may be more for ${KIND_TITLES[open[0][1].kind]} in ${places.join('; ')}${open.length > MAX_NAMED ? ' and elsewhere' : ''}.`,
+      [
+        { label: 'Import that too', taken: deciding(true) },
+        { label: 'Leave that out', taken: deciding(false) },
+      ],
+    );
+  return questions;
+}
+
+/** A call sheet numbers its characters in the cast's table, and its scenes give only the numbers. */
+export function castNumbersIn(parts: readonly Part[]): ReadOptions['characters'] {
+  if (!parts.some(({ kind }) => kind === 'schedule' || kind === 'script')) return undefined;
+  const characters = new Map<string, string>();
+  for (const { table } of parts.filter(({ kind }) => kind === 'crew')) {
+    const { rows, sources } = readTable(table, 'crew');
+    for (const [index, { role, isTalent }] of rows.entries()) {
+      const number = Number.parseInt(table.rows[sources[index] ?? -1]?.find(Boolean) ?? '', 10);
+      if (isTalent && role && number) characters.set(String(number), String(role));
+    }
+  }
+  return characters;
+}
+
+/** A call sheet may name its director at the top, and again in the crew's table. */
+function isListed(row: SheetRow, listed: SheetRow): boolean {
+  return ['role', 'email'].every(
+    (field) => !row[field] || !listed[field] || fold(`${row[field]}`) === fold(`${listed[field]}`),
+  );
+}
+
+/** The readings of several tables of one kind, as one. Its headings and sources are those of the first. */
+export function joinReadings([first, ...others]: [Reading, ...Reading[]]): Reading {
+  const rows = first.rows.map((row) => ({ ...row }));
+  for (const other of others) {
+    const people = groupBy(rows, ({ personName }) => personName);
+    for (const row of other.rows) {
+      const same = row.personName && people.get(row.personName)?.find((listed) => isListed(row, listed));
+      if (same) Object.assign(same, { ...row, ...same });
+      else rows.push({ ...row });
+    }
+  }
+  return { ...first, rows, problems: [first, ...others].flatMap(({ problems }) => problems) };
+}

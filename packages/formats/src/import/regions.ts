@@ -1,0 +1,158 @@
+import type { Region, Table } from '../files/table';
+import { headingCount, holdsData, isHeaderOfAnyKind, isHeadingWord, KINDS } from '../sheets/headings';
+import type { SheetKind } from '../sheets/sheets';
+import { isFigure } from '../sheets/text-cells';
+import { PARTICULAR, THIRD_PARTY } from '../sheets/trade-words';
+import { isTwoTier } from './header';
+import { figureColumns, isTelling, most } from './samples';
+import { kindOf } from './table-kind';
+
+/** How many rows are enough to tell a table's shape. */
+const SAMPLE_ROWS = 20;
+const NAMES_A_THIRD_PARTY = new RegExp(THIRD_PARTY, 'i');
+
+const textsOf = (cells: readonly string[] = []): string[] => [...new Set(cells)].filter(Boolean);
+const keyOf = (cells: readonly string[] = []): string => cells.join('\t').trimEnd().toLowerCase();
+const isWords = (cell = ''): boolean => isTelling(cell) && !isFigure(cell);
+
+export function wholeOf({ rows }: Table): Region {
+  const width = rows.reduce((widest, cells) => Math.max(widest, cells.findLastIndex(Boolean) + 1), 1);
+  return { top: 0, bottom: rows.length - 1, left: 0, right: width - 1 };
+}
+
+/** The table with all that is outside a region made blank, so that its rows and columns keep their numbers. */
+export function cropped(table: Table, region: Region): Table {
+  const { top, bottom, left, right } = region;
+  const rows = table.rows.map((cells, row) =>
+    row < top || row > bottom ? [] : cells.slice(0, right + 1).fill('', 0, left),
+  );
+  return { ...table, rows, region };
+}
+
+const rowsOf = ({ rows }: Table, { top, bottom, left, right }: Region, limit = Infinity): string[][] =>
+  rows.slice(top, Math.min(bottom + 1, top + limit)).map((cells) => cells.slice(left, right + 1));
+
+/** The rows of several cells from here to the next blank row. */
+function blockAt(rows: string[][], at: number): string[][] {
+  const next = [...rows.slice(at, at + SAMPLE_ROWS), []];
+  return next
+    .slice(
+      0,
+      next.findIndex((cells) => !cells.some(Boolean)),
+    )
+    .filter((cells) => textsOf(cells).length > 1);
+}
+
+/** Amid a table's rows it takes plain headings to start another. After a gap or a title, the layout may show it. */
+function isHeaderAt(rows: string[][], at: number, isInTable: boolean): boolean {
+  const cells = rows[at] ?? [];
+  const texts = textsOf(cells);
+  if (texts.length < 2 || holdsData(texts) || !texts.some(isHeadingWord)) return false;
+  if (isInTable && textsOf(rows[at - 1]).length > 1) return texts.length > 2 && isHeaderOfAnyKind(cells, 0.7);
+  const runs = cells.join('\t').split('\t\t');
+  if (isHeaderOfAnyKind(cells) || runs.some((run) => isHeaderOfAnyKind(run.split('\t')))) return true;
+  const figures = isInTable && !PARTICULAR.test(texts[0] ?? '') ? figureColumns(blockAt(rows, at + 1)) : [];
+  return figures.length > 0 && figures.every((column) => isWords(cells[column]));
+}
+
+/** Whether rows below a gap are no part of the table above: they have words where it has figures, or other labels. */
+function isForeign(block: string[][], above: string[][]): boolean {
+  const figures = figureColumns(above);
+  const labels = block.map((cells) => textsOf(cells)[0] ?? '');
+  if (block.length < 2 || block.some((cells) => figures.some((column) => isFigure(cells[column] ?? '')))) return false;
+  return (
+    most(labels, (label) => PARTICULAR.test(label)) || block.every((cells) => figures.some((at) => isWords(cells[at])))
+  );
+}
+
+/** A table starts at the upper tier of its headings, or at the title over them. */
+function startOf(rows: string[][], headerAt: number): number {
+  if (KINDS.some((kind) => isTwoTier(rows[headerAt - 1] ?? [], rows[headerAt] ?? [], kind))) return headerAt - 1;
+  const above = headerAt - (rows[headerAt - 1]?.some(Boolean) ? 1 : 2);
+  return textsOf(rows[above]).length === 1 ? above : headerAt;
+}
+
+function halves(region: Region, column: number, bottom: number): [Region, Region] {
+  return [
+    { ...region, bottom, right: region.left + column - 1 },
+    { ...region, bottom, left: region.left + column },
+  ];
+}
+
+/** "Role, Name, Role, Name" is one list in two columns. */
+function asTwins(region: Region, rows: string[][], headerAt: number): [Region, Region] | undefined {
+  const cells = rows[headerAt] ?? [];
+  const [filled, first] = [cells.filter(Boolean), cells.findIndex(Boolean)];
+  const period = filled.indexOf(filled[0] ?? '', 1);
+  if (period < 2 || filled.length % period > 0 || filled.some((text, at) => text !== filled[at % period]))
+    return undefined;
+  const end = rows.findIndex(
+    (other, at) => at > headerAt && keyOf(other) !== keyOf(cells) && isHeaderAt(rows, at, true),
+  );
+  const height = end < 0 ? rows.length : Math.max(headerAt + 1, startOf(rows, end));
+  return halves(region, cells.indexOf(cells[first] ?? '', first + 1), region.top + height - 1);
+}
+
+/** A blank column parts two tables, and not the columns of one, where each side has headings that stand alone. */
+function atGutter(
+  table: Table,
+  region: Region,
+  rows: string[][],
+  headerAt: number,
+  asked: SheetKind,
+): [Region, Region] | undefined {
+  const header = rows[headerAt] ?? [];
+  for (let column = 2; column < region.right - region.left - 1; column++) {
+    const crossed = rows.findIndex((cells, at) => at >= headerAt && cells[column]);
+    if (crossed >= 0 && crossed <= headerAt + 1) continue;
+    const height = crossed < 0 ? rows.length : Math.max(headerAt + 1, startOf(rows, crossed));
+    const sides = halves(region, column + 1, region.top + height - 1);
+    const samples = sides.map((side) => rowsOf(table, side, SAMPLE_ROWS));
+    if (!samples[1]?.some(([cell]) => cell)) continue;
+    const [left, right] = [textsOf(header.slice(0, column)), textsOf(header.slice(column))];
+    if (right.length > 1 && NAMES_A_THIRD_PARTY.test(right.join())) continue;
+    if (left.some((text) => right.includes(text)) && isWords(rows[headerAt + 1]?.[column + 1])) return sides;
+
+    const [leftAt = -1, rightAt = -1] = samples.map((sample) => sample.findIndex((cells) => isHeaderOfAnyKind(cells)));
+    const kinds = leftAt < 0 || rightAt < 0 ? [] : sides.flatMap((side) => kindOf(table, side, asked) ?? []);
+    const repeatsAField = (kind: SheetKind): boolean =>
+      headingCount(header, kind) < headingCount(left, kind) + headingCount(right, kind);
+    if (kinds.length === 2 && (leftAt !== rightAt || kinds.some(repeatsAField))) return sides;
+  }
+  return undefined;
+}
+
+/** Splits a sheet into its tables and the text between them, by headings and by blank rows and columns. */
+export function findRegions(table: Table, asked: SheetKind, region = wholeOf(table)): Region[] {
+  const rows = rowsOf(table, region);
+  const regions: Region[] = [];
+  let start = 0;
+  let headerAt: number | undefined;
+  function closeBefore(end: number): void {
+    const filled = rows.slice(start, end).flatMap((cells, at) => (cells.some(Boolean) ? region.top + start + at : []));
+    const [top, bottom] = [filled[0], filled.at(-1)];
+    if (top !== undefined && bottom !== undefined) regions.push({ ...region, top, bottom });
+    [start, headerAt] = [Math.max(start, end), undefined];
+  }
+
+  for (let at = 0; at < rows.length; at++) {
+    if (isHeaderAt(rows, at, headerAt !== undefined)) {
+      if (headerAt !== undefined && (at === headerAt + 1 || keyOf(rows[at]) === keyOf(rows[headerAt]))) continue;
+      closeBefore(startOf(rows, at));
+      const [rest, below] = [{ ...region, top: region.top + start }, rows.slice(start)];
+      const sides = NAMES_A_THIRD_PARTY.test(rows[at - 1]?.slice(1).join() ?? '')
+        ? undefined
+        : (asTwins(rest, below, at - start) ?? atGutter(table, rest, below, at - start, asked));
+      if (sides) {
+        regions.push(...sides.flatMap((side) => findRegions(table, asked, side)));
+        at = sides[0].bottom - region.top;
+        start = at + 1;
+      } else headerAt = at;
+    } else if (headerAt !== undefined && !rows[at - 1]?.some(Boolean)) {
+      const above = rows.slice(headerAt + 1, Math.min(at, headerAt + SAMPLE_ROWS));
+      if (above.some((cells) => textsOf(cells).length > 1) && isForeign(blockAt(rows, at), above)) closeBefore(at);
+    }
+  }
+  closeBefore(rows.length);
+  return regions;
+}

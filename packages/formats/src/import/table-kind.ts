@@ -1,0 +1,48 @@
+import { sortBy, sum } from '@shootday/core';
+import { HEADER_DEPTH } from '../files/limits';
+import type { Region, Table } from '../files/table';
+import { candidatesFor, headingCount, holdsData, isHeaderOfAnyKind, KINDS } from '../sheets/headings';
+import type { SheetKind } from '../sheets/sheets';
+import { findHeaderRow, headingsAt } from './header';
+import { KIND_RULES } from './kind-rules';
+import { mapColumns } from './map-columns';
+
+/** A heading this far down a field's names counts for half. */
+const FAR = 20;
+const BENEFIT_OF_THE_DOUBT = 1.1;
+
+/** About how many of a region's headings are this kind's. It is 0 where they lack what that kind needs. */
+export function fitOf({ rows }: Table, { top, bottom, left, right }: Region, kind: SheetKind): number {
+  const end = Math.min(bottom, top + HEADER_DEPTH + 20) + 1;
+  const sample = { rows: rows.slice(top, end).map((cells) => cells.slice(left, right + 1)) };
+  const headerRow = findHeaderRow(sample, kind);
+  const headings = headingsAt(sample, kind, headerRow);
+  const { names, telling = names, adjust } = KIND_RULES[kind];
+  const matched = mapColumns(sample, kind, headerRow);
+  const mapping = adjust?.(matched, headings, []) ?? matched;
+  if (![names, telling].every((fields) => fields.some((field) => mapping.includes(field)))) return 0;
+  return sum([...headings.entries()], ([index, heading]) => {
+    const field = matched[index] ?? mapping[index];
+    const { distance = FAR } = candidatesFor(heading, index, kind).find(({ column }) => column.field === field) ?? {};
+    return field ? 1 - Math.min(distance, FAR) / (2 * FAR) : 0;
+  });
+}
+
+/** What a region's headings say that it lists. Among others, it must open with them, or it is only text. */
+export function kindOf(table: Table, region: Region, asked: SheetKind, isAmongOthers = false): SheetKind | undefined {
+  const { top, bottom, left, right } = region;
+  const opening = table.rows.slice(top, Math.min(bottom, top + 3)).map((cells) => cells.slice(left, right + 1));
+  const mayBeHeadings = (cells: string[]): boolean =>
+    !holdsData(cells) &&
+    (isHeaderOfAnyKind(cells) ||
+      (!cells.some((cell) => cell.endsWith(':')) &&
+        headingCount(cells, asked) * 2 > Math.max(2, cells.filter(Boolean).length)));
+  if (isAmongOthers && !opening.some(mayBeHeadings)) return undefined;
+  // A list of scenes is a script only where one is asked for.
+  const fits = KINDS.filter((kind) => kind !== (asked === 'script' ? 'schedule' : 'script')).map((kind) => ({
+    kind,
+    fit: fitOf(table, region, kind),
+  }));
+  const [best] = sortBy(fits, ({ kind, fit }) => -fit * (kind === asked ? BENEFIT_OF_THE_DOUBT : 1));
+  return best && best.fit > 1 ? best.kind : undefined;
+}
