@@ -93,6 +93,7 @@ test('people are pasted, imported with a question answered, remembered, and noti
   await previewFile(desk, { name: 'crew.csv', mimeType: 'text/csv', buffer });
   await expect(button(desk, 'Import 2 rows')).toBeDisabled();
   await expectAccessible(desk);
+  await tap(desk, 'Müller, Zoë (Western)');
   await desk.getByLabel('Gig is read as').selectOption('Role');
   await tap(desk, '07:30');
   await tap(desk, 'Show');

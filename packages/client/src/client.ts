@@ -287,15 +287,23 @@ export class Client {
   }
 
   /** Applies an action here at once and queues it for the server. It throws a `Refusal` if the action cannot apply. */
-  async dispatch(step: Step): Promise<Receipt> {
-    const receipt = await this.send(step);
+  async dispatch(step: Step, id?: string): Promise<Receipt> {
+    const receipt = await this.send(step, id);
     this.history.record(receipt);
     return receipt;
   }
 
-  private async send({ type, args, shootId, projectId }: Step): Promise<Receipt> {
+  /** The days as an action would leave them. Dispatched with the same id, it gives their new records the same ids. */
+  daysAfter(step: Step, id: string): (shootId: string) => Day | undefined {
+    const action = JSON.parse(JSON.stringify({ ...step, id, at: toIso(this.now()) }));
+    const { outcome, tables } = this.device.replay.tryOut(action, this.actor);
+    if (outcome.refusal) throw outcome.refusal;
+    return (shootId) => dayOf(tables(shootId));
+  }
+
+  private async send({ type, args, shootId, projectId }: Step, id = this.newId()): Promise<Receipt> {
     // Through JSON, so that the device runs exactly what the server will.
-    const json = JSON.stringify({ id: this.newId(), type, at: toIso(this.clock.stamp()), shootId, projectId, args });
+    const json = JSON.stringify({ id, type, at: toIso(this.clock.stamp()), shootId, projectId, args });
     if (json.length > MAX_BYTES_PER_REQUEST / 3)
       throw new Refusal('too_large', 'That is too much for one change. Do it in smaller parts.');
     const action: Envelope = JSON.parse(json);

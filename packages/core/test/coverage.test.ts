@@ -5,9 +5,11 @@ import {
   describeMustGetRisk,
   forecast,
   isUnderWay,
+  likelyTargets,
   listedScenes,
   maySee,
   mustGetRisks,
+  NO_BLOCK,
   STARTER_SHOT_LISTS,
   sceneNow,
   shotListSteps,
@@ -154,6 +156,18 @@ test('spreading evenly leaves no shooter more than one shot’s length ahead in 
     expect(Math.max(...loads) - Math.min(...loads)).toBeLessThanOrEqual(Math.max(...minutes));
   };
   fc.assert(fc.property(lengths, evensOut), { seed: 6, numRuns: 30 });
+});
+
+test('a shot list’s scenes go to the blocks that a person chose, and no block is added unasked', () => {
+  const shoot = event();
+  const [wedding] = STARTER_SHOT_LISTS;
+  const [{ blockId }, blocks] = [shoot.shot('Aisle'), shoot.day.blocks.size];
+  expect(likelyTargets(shoot.day, wedding).slice(0, 2)).toEqual([undefined, blockId]);
+  const targets = wedding.scenes.map((_, index) => (index < 2 ? blockId : NO_BLOCK));
+  shoot.act('batch', { actions: shotListSteps(shoot.day, wedding, randomUUID, targets) });
+  expect(shoot.shot('Getting dressed').blockId).toBe(blockId);
+  expect(shoot.day.blocks.size).toBe(blocks);
+  expect(likelyTargets(shoot.day, wedding)[0]).toBe(blockId);
 });
 
 test('a shot list joins the blocks that are there, adds nothing twice, and can be kept for another event', () => {

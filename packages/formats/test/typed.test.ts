@@ -136,7 +136,10 @@ test.each([
   'Mia Lund\tMother\t9 year old son comes along',
 ])('%j makes a minor only if a person says so', (row) => {
   const reading = read('crew', `Name\tRole\tNotes\n${row}`);
-  expect(reading.answer('A minor')).toMatchObject({ questions: [], rows: [{ personName: 'Mia Lund', isMinor: true, age: 9 }] });
+  expect(reading.answer('A minor')).toMatchObject({
+    questions: [],
+    rows: [{ personName: 'Mia Lund', isMinor: true, age: 9 }],
+  });
   expect(reading.answer('Not a minor').column('isMinor')).toEqual([undefined]);
 });
 

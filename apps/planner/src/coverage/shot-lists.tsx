@@ -4,20 +4,24 @@ import { useClient, useTask } from '@shootday/client/react';
 import {
   COMMON_TEXT,
   count,
+  likelyTargets,
   line,
   listedScenes,
+  NEW_BLOCK,
+  type SceneTarget,
   ShotListFields,
   STARTER_SHOT_LISTS,
   shotListSteps,
   sortBy,
   sum,
 } from '@shootday/core';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useSchemaForm } from '../kit/form';
 import { Problem } from '../kit/problem';
 import { useLoadedWorkspace } from '../members/workspace-context';
 import { useDay } from '../shoots/day-context';
 import { useAct, useDispatch, useMay } from '../sync/use-act';
+import { ListTargets } from './list-targets';
 
 const Naming = ShotListFields.pick({ name: true });
 
@@ -48,15 +52,16 @@ function SaveList(): ReactNode {
   );
 }
 
-function ListRow({ list, onAdded }: { list: ShotListFields & { id?: string }; onAdded(): void }): ReactNode {
-  const client = useClient();
+function ListRow({
+  list,
+  onAdd,
+}: {
+  list: ShotListFields & { id?: string };
+  onAdd(list: ShotListFields): void;
+}): ReactNode {
   const day = useDay();
   const act = useAct();
   const { id, name, scenes } = list;
-  async function add(): Promise<void> {
-    const actions = shotListSteps(day, list, () => client.newId());
-    if (await act('batch', { summary: `Add the shot list ${name}`, actions })) onAdded();
-  }
   const allPresent = shotListSteps(day, list, () => '').length === 0;
   return (
     <Table.Tr>
@@ -88,7 +93,7 @@ function ListRow({ list, onAdded }: { list: ShotListFields & { id?: string }; on
               Remove
             </Button>
           )}
-          <Button size="xs" disabled={!useMay('shot.add') || allPresent} onClick={add}>
+          <Button size="xs" disabled={!useMay('shot.add') || allPresent} onClick={() => onAdd(list)}>
             {allPresent ? 'All here' : COMMON_TEXT.addToDay}
           </Button>
         </Group>
@@ -98,28 +103,46 @@ function ListRow({ list, onAdded }: { list: ShotListFields & { id?: string }; on
 }
 
 export function ShotLists(): ReactNode {
-  const [opened, { open, close }] = useDisclosure();
+  const client = useClient();
+  const day = useDay();
+  const act = useAct();
+  const [chosen, setChosen] = useState<ShotListFields>();
+  const [opened, { open, close }] = useDisclosure(false, { onOpen: () => setChosen(undefined) });
   const own = sortBy(useLoadedWorkspace().shotLists.all(), ({ name }) => name);
+
+  async function add(list: ShotListFields, targets: SceneTarget[]): Promise<void> {
+    const actions = shotListSteps(day, list, () => client.newId(), targets);
+    if (await act('batch', { summary: `Add the shot list ${list.name}`, actions })) close();
+  }
+  function choose(list: ShotListFields): void {
+    const targets = likelyTargets(day, list);
+    if (targets.every((target) => target === NEW_BLOCK)) void add(list, targets);
+    else setChosen(list);
+  }
+
   return (
     <>
       <Button variant="default" onClick={open}>
         Shot lists
       </Button>
       <Modal opened={opened} onClose={close} title="Shot lists" size="lg">
-        <Stack>
-          <Text size="sm">Shots join the block with the same title. A block that is missing is added at the end.</Text>
-          <Table className="stacked" horizontalSpacing={0}>
-            <Table.Tbody>
-              {own.map((list) => (
-                <ListRow key={list.id} list={list} onAdded={close} />
-              ))}
-              {STARTER_SHOT_LISTS.map((list) => (
-                <ListRow key={list.name} list={list} onAdded={close} />
-              ))}
-            </Table.Tbody>
-          </Table>
-          <SaveList />
-        </Stack>
+        {chosen ? (
+          <ListTargets list={chosen} onAdd={(targets) => add(chosen, targets)} onBack={() => setChosen(undefined)} />
+        ) : (
+          <Stack>
+            <Table className="stacked" horizontalSpacing={0}>
+              <Table.Tbody>
+                {own.map((list) => (
+                  <ListRow key={list.id} list={list} onAdd={choose} />
+                ))}
+                {STARTER_SHOT_LISTS.map((list) => (
+                  <ListRow key={list.name} list={list} onAdd={choose} />
+                ))}
+              </Table.Tbody>
+            </Table>
+            <SaveList />
+          </Stack>
+        )}
       </Modal>
     </>
   );

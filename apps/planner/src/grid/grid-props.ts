@@ -31,7 +31,7 @@ export interface CellEdit {
 export interface CellNote {
   /** Quiet text beside the value. */
   hint?: string;
-  tone?: 'question' | 'warning' | 'faded';
+  tone?: 'question' | 'warning' | 'faded' | 'marked';
   message?: string;
 }
 
@@ -58,6 +58,10 @@ export interface GridProps {
   onPaste?(cells: string[][]): boolean;
   /** A new object moves the cursor there. */
   reveal?: { rowId: string; columnKey: string };
-  /** Shown above the grid, given the rows that are selected. */
-  toolbar?(selected: string[], rows: Record<'insert' | 'remove', () => void>): ReactNode;
+  /** Shown above the grid, given the rows that are selected, and the first and last of the columns. */
+  toolbar?(
+    selected: string[],
+    rows: Record<'insert' | 'remove', () => void>,
+    columns: Record<'left' | 'right', number>,
+  ): ReactNode;
 }

@@ -167,6 +167,10 @@
   color: var(--mantine-color-red-light-color);
 }
 
+.grid [data-tone="marked"] {
+  background-image: linear-gradient(var(--mantine-color-green-light) 0 0);
+}
+
 .grid [data-tone="faded"] {
   color: var(--mantine-color-dimmed);
   font-style: italic;

@@ -78,13 +78,17 @@ export function Grid(props: GridProps): ReactNode {
   // biome-ignore lint/correctness/useExhaustiveDependencies: the tools depend only on the cursor, and typing must not redraw them
   const tools = useMemo(
     () =>
-      toolbar?.(cursor.selected, {
-        remove: editing.remove,
-        insert() {
-          editing.insert();
-          table.current?.focus();
+      toolbar?.(
+        cursor.selected,
+        {
+          remove: editing.remove,
+          insert() {
+            editing.insert();
+            table.current?.focus();
+          },
         },
-      }),
+        cursor.range,
+      ),
     [cursor],
   );
   const column = columns[cursor.column];

@@ -1,17 +1,17 @@
-import { Button, FileButton, Modal, Paper, Stack, Text, Textarea } from '@mantine/core';
-import { useTask } from '@shootday/client/react';
-import { checkFileSize, openFile, type SheetKind, type Table } from '@shootday/formats';
+import { Button, FileButton, Modal, Paper, Progress, Stack, Text, Textarea } from '@mantine/core';
+import type { SheetKind, Table } from '@shootday/formats';
 import { FileSpreadsheet } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { Problem } from '../kit/problem';
 import type { LiveSheet } from '../planning/use-sheet';
 import { ImportPreview } from './import-preview';
+import { useFileReader } from './use-file-reader';
 
-const SPREADSHEETS = 'Excel (XLSX), CSV or TSV';
+const USUAL = 'A spreadsheet (XLSX, XLS, ODS or CSV), a PDF or a Word file';
 const FORMATS: Partial<Record<SheetKind, string>> = {
-  crew: `${SPREADSHEETS}, or contacts as vCard`,
-  schedule: `${SPREADSHEETS}, or a Fountain or Final Draft screenplay. A whole script is best imported under Unscheduled`,
-  script: `A Fountain or Final Draft screenplay, or a breakdown as ${SPREADSHEETS}`,
+  crew: `${USUAL}, or contacts as vCard`,
+  schedule: `${USUAL}. A whole script is best imported under the project’s Scenes`,
+  script: 'A screenplay as PDF, Final Draft, Fountain or Word, or a breakdown as a spreadsheet',
 };
 const PASTED = 'pasted text';
 
@@ -23,18 +23,15 @@ interface ImportDialogProps {
 }
 
 export default function ImportDialog({ title, live, pasted, onClose }: ImportDialogProps): ReactNode {
-  const [source, setSource] = useState<{ name: string; tables: Table[] } | undefined>(
+  const [source, setSource] = useState<{ name: string; tables: Table[]; file?: File; charset?: string } | undefined>(
     pasted && { name: PASTED, tables: [{ rows: pasted }] },
   );
   const [opener] = useState(document.activeElement);
-  const { busy, error, run } = useTask();
+  const { progress, error, read, cancel } = useFileReader();
 
-  function load(file: File | null | undefined): void {
-    if (!file) return;
-    void run(async () => {
-      checkFileSize(file.size);
-      setSource({ name: file.name, tables: await openFile(new Uint8Array(await file.arrayBuffer()), live.sheet.kind) });
-    });
+  function load(file: File | null | undefined, charset?: string): void {
+    if (file)
+      read({ file, kind: live.sheet.kind, charset }, (tables) => setSource({ name: file.name, tables, file, charset }));
   }
   function close(): void {
     onClose();
@@ -50,8 +47,26 @@ export default function ImportDialog({ title, live, pasted, onClose }: ImportDia
       yOffset="4dvh"
       title={source ? `Import ${source.name} into ${title}` : `Import into ${title}`}
     >
-      {source ? (
-        <ImportPreview {...source} live={live} onBack={() => setSource(undefined)} onDone={close} />
+      {progress !== undefined ? (
+        <Stack align="end">
+          <Progress.Root w="100%">
+            <Progress.Section aria-label="Reading the file" value={progress * 100 || 100} animated={!progress} />
+          </Progress.Root>
+          <Button variant="default" autoFocus onClick={cancel}>
+            Cancel
+          </Button>
+        </Stack>
+      ) : source ? (
+        <ImportPreview
+          {...source}
+          live={live}
+          onCharset={(charset) => {
+            setSource(undefined);
+            load(source.file, charset);
+          }}
+          onBack={() => setSource(undefined)}
+          onDone={close}
+        />
       ) : (
         <Stack
           onDragOver={(event) => event.preventDefault()}
@@ -63,15 +78,15 @@ export default function ImportDialog({ title, live, pasted, onClose }: ImportDia
           <Paper withBorder p="xl" bg="var(--panel)" style={{ borderStyle: 'dashed' }}>
             <Stack align="center" gap="xs">
               <FileSpreadsheet size={32} />
-              <FileButton onChange={load} inputProps={{ 'aria-label': 'File to import' }}>
+              <FileButton onChange={(file) => load(file)} inputProps={{ 'aria-label': 'File to import' }}>
                 {(props) => (
-                  <Button data-autofocus loading={busy} {...props}>
+                  <Button data-autofocus {...props}>
                     Choose a file
                   </Button>
                 )}
               </FileButton>
               <Text size="sm" c="dimmed" ta="center">
-                Or drop it here. {FORMATS[live.sheet.kind] ?? SPREADSHEETS}.
+                Or drop it here. {FORMATS[live.sheet.kind] ?? USUAL}.
               </Text>
             </Stack>
           </Paper>

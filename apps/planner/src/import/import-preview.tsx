@@ -1,117 +1,190 @@
-import { Button, Group, NativeSelect, Stack, Text } from '@mantine/core';
+import { Button, Checkbox, Group, NativeSelect, SegmentedControl, Stack, Text } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
-import { useClient, useProject, useTask } from '@shootday/client/react';
-import { count, groupBy, line, messageOf } from '@shootday/core';
-import {
-  type Corrections,
-  corrected,
-  HEADER_DEPTH,
-  likeliestSheet,
-  type PlanSheet,
-  planImport,
-  questionsIn,
-  type Reading,
-  readTable,
-  stepsToImport,
-  type Table,
-  withOwnColumns,
-} from '@shootday/formats';
-import { type ReactNode, useMemo, useState } from 'react';
+import { useProject, useTask } from '@shootday/client/react';
+import { count, groupBy, line, sum } from '@shootday/core';
+import { fileQuestions, HEADER_DEPTH, type ImportChoices, questionsIn, type Table } from '@shootday/formats';
+import { type ReactNode, useState } from 'react';
 import { Problem } from '../kit/problem';
 import type { LiveSheet } from '../planning/use-sheet';
 import { RevisionPreview } from '../scenes/revision-preview';
+import { ChangeList } from './change-list';
+import { DayDates, FileQuestions, PairQuestions } from './file-questions';
+import { PartList } from './part-list';
 import { PreviewGrid } from './preview-grid';
 import { ProblemList } from './problem-list';
+import { SourceGrid } from './source-grid';
+import { useImport } from './use-import';
 
 interface ImportPreviewProps {
   name: string;
   tables: Table[];
+  charset?: string;
   live: LiveSheet;
+  onCharset(charset: string): void;
   onBack(): void;
   onDone(): void;
 }
 
-const NO_CELLS: Table = { rows: [] };
+const [ROWS, SOURCE, CHANGES] = ['Rows', 'Whole file', 'Changes'];
 
-function tryReading(table: Table, sheet: PlanSheet, corrections: Corrections): { reading?: Reading; refusal?: string } {
-  const { kind, currency, date, check } = sheet;
-  try {
-    const reading = readTable(table, kind, { ...corrections, currency, date, check });
-    return { reading: withOwnColumns(sheet, table, reading, corrections) };
-  } catch (error) {
-    return { refusal: messageOf(error) };
-  }
+function headerChoices({ rows, region }: Table): { value: string; label: string }[] {
+  const choices = rows.slice(0, (region?.top ?? 0) + HEADER_DEPTH).flatMap((cells, row) => {
+    const words = cells.filter(Boolean).join(', ').slice(0, 60);
+    return words ? { value: String(row), label: `Row ${row + 1}: ${words}` } : [];
+  });
+  return [{ value: '-1', label: 'None' }, ...choices];
 }
 
-export function ImportPreview({ name, tables, live, onBack, onDone }: ImportPreviewProps): ReactNode {
-  const { sheet } = live;
-  const client = useClient();
+export function ImportPreview({
+  name,
+  tables,
+  charset,
+  live,
+  onCharset,
+  onBack,
+  onDone,
+}: ImportPreviewProps): ReactNode {
+  const { parts, choices, plan, refusal, isInProject, choose, correct, mark, chooseSheet, save } = useImport(
+    tables,
+    live,
+    charset,
+  );
   const project = useProject(live.projectId);
   const { busy, error, run } = useTask();
-  const [chosen, setChosen] = useState(() => likeliestSheet(tables, sheet.kind));
-  const [corrections, setCorrections] = useState<Corrections>({});
+  const [view, setView] = useState(ROWS);
+  const [picked, setPicked] = useState<number>();
   const [shown, setShown] = useState<{ row: number; column?: number }>();
-  const table = tables[chosen] ?? NO_CELLS;
-  const { reading, refusal } = useMemo(() => tryReading(table, sheet, corrections), [table, sheet, corrections]);
-  const plan = useMemo(() => (reading ? planImport(sheet, reading, () => '') : []), [sheet, reading]);
-  const correct = (more: Corrections): void => setCorrections((earlier) => corrected(earlier, more));
 
-  const outcomes = groupBy(plan, ({ outcome }) => outcome);
+  const { imports = [], days = [], readings } = plan ?? {};
+  const [asking] = [...(readings ?? [])].find(([, each]) => questionsIn(each).length > 0) ?? [];
+  const index = picked ?? asking ?? 0;
+  const [part, reading] = [parts[index], readings?.get(index)];
+  const source = tables[part?.sheet ?? 0];
+  const isTaken = (at: number): boolean => Boolean(choices.taken?.[at] ?? parts[at]?.taken);
+
+  const rows = imports.flatMap((each) => each.plan);
+  const outcomes = groupBy(rows, ({ outcome }) => outcome);
   const [added = 0, updated = 0, same = 0] = (['new', 'update', 'same'] as const).map(
     (outcome) => outcomes.get(outcome)?.length,
   );
-  const questions = reading ? questionsIn(reading).length : 0;
+  const missing = imports.flatMap((each) => each.missing);
+  const removed = missing.filter(({ id }) => choices.removed?.includes(id)).length;
+  const aboutFile = fileQuestions(tables, parts, choices);
+  const aboutRows = sum([...(readings?.values() ?? [])], (each) => questionsIn(each).length);
+  // A row may yet change, so it is paired only once it is read.
+  const unpaired = aboutFile.length + aboutRows > 0 ? [] : rows.filter(({ likely }) => likely);
+  const questions = aboutFile.length + aboutRows + unpaired.length + days.filter(({ date }) => !date).length;
+  const isReady = questions === 0 && added + updated + removed + days.length > 0;
+  const hasDays = choices.allDays || reading?.hasDays || parts.filter(({ kind }) => kind === 'schedule').length > 1;
 
   async function accept(): Promise<void> {
-    if (!reading) return;
-    await live.change(`Import ${name}`, (now) => stepsToImport(now, reading, { newId: () => client.newId() }));
+    await save(`Import ${name}`);
     notifications.clean();
-    notifications.show({ message: `Imported ${name}: ${added} added, ${updated} updated. Undo takes it all back.` });
+    const gone = removed > 0 ? `, ${removed} removed` : '';
+    notifications.show({
+      message: `Imported ${name}: ${added} added, ${updated} updated${gone}. Undo takes it all back.`,
+    });
     onDone();
   }
+  const onChoose = (more: ImportChoices): void => (more.charset ? onCharset(more.charset) : choose(more));
 
-  if (table.scripts && reading && project && questions === 0)
-    return <RevisionPreview {...{ name, table, reading, project, onBack, onDone }} shootId={sheet.day?.shoot.id} />;
+  if (source?.scripts && reading && project && aboutFile.length + aboutRows === 0)
+    return <RevisionPreview {...{ name, reading, project, onBack, onDone }} table={source} shootId={live.sheet.day?.shoot.id} />;
   return (
     <Stack gap="sm" mah="calc(92dvh - 80px)">
-      <Group gap="sm" display={table.holds ? 'none' : undefined}>
+      {parts.length > 1 && (
+        <PartList
+          shown={index}
+          onShow={setPicked}
+          onTake={(taken) => choose({ taken: { ...choices.taken, ...taken } })}
+          {...{ tables, parts, readings, isTaken }}
+        />
+      )}
+      <Group gap="sm" align="end">
+        <SegmentedControl
+          size="xs"
+          aria-label="View"
+          data={source?.holds || source?.typed ? [ROWS, CHANGES] : [ROWS, SOURCE, CHANGES]}
+          value={view}
+          onChange={setView}
+        />
         {tables.length > 1 && (
           <NativeSelect
             label="Sheet"
             size="xs"
-            data={tables.map((each, index) => ({ value: String(index), label: each.name ?? '' }))}
-            value={chosen}
+            data={tables.map((each, at) => ({ value: String(at), label: each.name ?? '' }))}
+            value={part?.sheet}
             onChange={({ target }) => {
-              setChosen(Number(target.value));
-              setCorrections({});
+              chooseSheet(Number(target.value));
+              setPicked(undefined);
             }}
           />
         )}
-        <NativeSelect
-          label="Headings"
-          size="xs"
-          w={360}
-          data={[
-            { value: '-1', label: 'None' },
-            ...table.rows.slice(0, Math.max(HEADER_DEPTH, (reading?.headerRow ?? 0) + 1)).flatMap((cells, row) => {
-              const words = cells.filter(Boolean).join(', ').slice(0, 60);
-              return words ? { value: String(row), label: `Row ${row + 1}: ${words}` } : [];
-            }),
-          ]}
-          value={reading?.headerRow ?? -1}
-          onChange={({ target }) => correct({ headerRow: Number(target.value), mapping: undefined })}
-        />
-      </Group>
-      {reading && (
-        <>
-          <ProblemList reading={reading} onCorrect={correct} onShow={setShown} />
-          <PreviewGrid
-            key={chosen}
-            currency={sheet.currency}
-            onCorrect={correct}
-            {...{ table, reading, plan, corrections, shown }}
+        {part && reading && view === ROWS && !part.table.holds && !part.table.typed && (
+          <NativeSelect
+            label="Headings"
+            size="xs"
+            w={360}
+            maw="100%"
+            data={headerChoices(part.table)}
+            value={reading.headerRow}
+            onChange={({ target }) => correct(index, { headerRow: Number(target.value), mapping: undefined })}
           />
-        </>
+        )}
+        {hasDays && isInProject && (
+          <Checkbox
+            mb={6}
+            label="Fill the project’s days"
+            checked={Boolean(choices.allDays)}
+            onChange={({ target }) => choose({ allDays: target.checked })}
+          />
+        )}
+      </Group>
+      <DayDates {...{ days, choices, onChoose }} />
+      <FileQuestions questions={aboutFile} onChoose={onChoose} />
+      <PairQuestions rows={unpaired} {...{ choices, onChoose }} />
+      {reading && (
+        <ProblemList
+          reading={reading}
+          onCorrect={(more) => correct(index, more)}
+          onShow={(cell) => {
+            setView(ROWS);
+            setShown(cell);
+          }}
+        />
+      )}
+      {view === CHANGES ? (
+        <ChangeList imports={imports} removed={choices.removed ?? []} onRemove={(ids) => choose({ removed: ids })} />
+      ) : view === ROWS && part && reading && plan ? (
+        <PreviewGrid
+          key={`${part.sheet} ${index}`}
+          table={part.table}
+          currency={live.sheet.currency}
+          corrections={choices.corrections?.[index] ?? {}}
+          outcomeOf={(row) => plan.outcomeOf(index, row)}
+          onCorrect={(more) => {
+            setPicked(index);
+            correct(index, more);
+          }}
+          {...{ reading, shown }}
+        />
+      ) : (
+        part &&
+        source &&
+        !source.holds && (
+          <SourceGrid
+            key={`${part.sheet} ${index}`}
+            table={source}
+            regions={[part, ...parts.filter((other, at) => other.sheet === part.sheet && isTaken(at))].map(
+              ({ region }) => region,
+            )}
+            onMark={(region) => {
+              mark(index, region);
+              setPicked(index);
+              setView(ROWS);
+            }}
+          />
+        )
       )}
       <Problem>{refusal ?? error}</Problem>
       <Group gap="sm">
@@ -120,14 +193,17 @@ export function ImportPreview({ name, tables, live, onBack, onDone }: ImportPrev
             `${added} new`,
             `${updated} to update`,
             same > 0 && `${same} already here`,
+            missing.length > removed && `${missing.length - removed} missing from the file, and kept`,
+            removed > 0 && `${removed} to remove`,
             questions > 0 && `${count(questions, 'question')} to answer first`,
           )}
         </Text>
-        <Button variant="default" autoFocus={questions > 0 || added + updated === 0} onClick={onBack}>
+        <Button variant="default" autoFocus={!isReady} onClick={onBack}>
           Another file
         </Button>
-        <Button autoFocus loading={busy} disabled={questions > 0 || added + updated === 0} onClick={() => run(accept)}>
-          Import {count(added + updated, 'row')}
+        <Button autoFocus loading={busy} disabled={!isReady} onClick={() => run(accept)}>
+          Import {count(days.length > 0 ? rows.length : added + updated, 'row')}
+          {removed > 0 && `, remove ${removed}`}
         </Button>
       </Group>
     </Stack>

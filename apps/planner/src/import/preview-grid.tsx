@@ -18,7 +18,8 @@ import { columnWidth, shownText } from '../planning/sheet-cells';
 interface PreviewGridProps {
   table: Table;
   reading: Reading;
-  plan: RowImport[];
+  /** What becomes of each of the reading's rows. */
+  outcomeOf(place: number): RowImport['outcome'];
   currency: string;
   corrections: Corrections;
   /** The cell to bring into view. */
@@ -34,7 +35,7 @@ const RESULTS: Record<RowImport['outcome'], string> = { new: 'New', update: 'Upd
 export function PreviewGrid({
   table,
   reading,
-  plan,
+  outcomeOf,
   currency,
   corrections,
   shown,
@@ -87,7 +88,8 @@ export function PreviewGrid({
   });
 
   function text(id: string, column: GridColumn): string {
-    const outcome = plan[places.get(id) ?? -1]?.outcome;
+    const place = places.get(id);
+    const outcome = place !== undefined && outcomeOf(place);
     if (column === TAKE) return outcome ? 'yes' : 'no';
     if (column === RESULT) return outcome ? RESULTS[outcome] : 'Left out';
     const [row, index] = [Number(id), Number(column.key)];

@@ -1,7 +1,8 @@
-import { Anchor, Button, Group, Paper, Stack, Text } from '@mantine/core';
+import { Anchor, Button, Stack, Text } from '@mantine/core';
 import { count } from '@shootday/core';
 import { type Answer, type Corrections, type Problem, questionsIn, type Reading } from '@shootday/formats';
 import type { ReactNode } from 'react';
+import { AnswerButton, Question } from './question';
 
 const QUESTIONS_SHOWN = 3;
 const NOTES_SHOWN = 200;
@@ -40,47 +41,32 @@ export function ProblemList({ reading, onCorrect, onShow }: ProblemListProps): R
           (other) => column !== undefined && other.column === column && other.answers.length === answers.length,
         );
         return (
-          <Paper
+          <Question
             // biome-ignore lint/suspicious/noArrayIndexKey: the next question takes this one's place, and keeps the focus
             key={index}
-            component="fieldset"
-            aria-label={message}
-            m={0}
-            px="sm"
-            py={6}
-            withBorder
-            style={{ borderLeft: '3px solid var(--mantine-color-red-text)' }}
+            message={message}
+            link={
+              row !== undefined && (
+                <Anchor component="button" inherit underline="always" onClick={() => onShow({ row, column })}>
+                  Show
+                </Anchor>
+              )
+            }
           >
-            <Group gap={6}>
-              <Text size="sm" mr="auto">
-                {message}{' '}
-                {row !== undefined && (
-                  <Anchor component="button" inherit underline="always" onClick={() => onShow({ row, column })}>
-                    Show
-                  </Anchor>
+            {answersTo(question).map(({ label, ...answer }, place) => (
+              <Button.Group key={label}>
+                <AnswerButton onClick={() => onCorrect(answer)}>{label}</AnswerButton>
+                {alike.length > 1 && alike[0] === question && !answer.mapping && (
+                  <AnswerButton
+                    aria-label={`${label}, and likewise for all ${alike.length}`}
+                    onClick={() => onCorrect(forAll(alike, label, place))}
+                  >
+                    all {alike.length}
+                  </AnswerButton>
                 )}
-              </Text>
-              <Group gap={6}>
-                {answersTo(question).map(({ label, ...answer }, place) => (
-                  <Button.Group key={label}>
-                    <Button variant="default" size="compact-sm" onClick={() => onCorrect(answer)}>
-                      {label}
-                    </Button>
-                    {alike.length > 1 && alike[0] === question && (
-                      <Button
-                        variant="default"
-                        size="compact-sm"
-                        aria-label={`${label}, and likewise for all ${alike.length}`}
-                        onClick={() => onCorrect(forAll(alike, label, place))}
-                      >
-                        all {alike.length}
-                      </Button>
-                    )}
-                  </Button.Group>
-                ))}
-              </Group>
-            </Group>
-          </Paper>
+              </Button.Group>
+            ))}
+          </Question>
         );
       })}
       {notes.length > 0 && (

@@ -14,15 +14,15 @@ export interface LiveSheet {
   /** The project that a screenplay's scenes go to. */
   projectId?: string;
   /** Makes one action, with one undo, from the sheet as it stands by then. It throws a refusal. */
-  change(summary: string, stepsFor: (sheet: PlanSheet) => Step[] | Promise<Step[]>): Promise<void>;
+  change(summary: string, stepsFor: (sheet: PlanSheet) => Step[] | Promise<Step[]>, actionId?: string): Promise<void>;
 }
 
 export function useChange(latest: () => PlanSheet, scope?: string): LiveSheet['change'] {
   const client = useClient();
-  return (summary, stepsFor) =>
+  return (summary, stepsFor, actionId) =>
     inTurn(async () => {
       const actions = await stepsFor(latest());
-      if (actions.length > 0) await client.dispatch(step('batch', { summary, actions }, scope));
+      if (actions.length > 0) await client.dispatch(step('batch', { summary, actions }, scope), actionId);
     });
 }
 

@@ -19,6 +19,8 @@ export interface Trial {
   outcome: Outcome;
   /** The earlier action that it looked up, if it is an undo or a correction. */
   target?: Trace;
+  /** A scope as the action would leave it. */
+  tables(scope: string): Tables;
   show(): void;
 }
 
@@ -53,7 +55,12 @@ export class Replay {
       return target;
     });
     const outcome = runAction(world, action, { actor, now: action.at, onDevice: true });
-    return { outcome, target, show: () => this.adopt(world, action, outcome) };
+    return {
+      outcome,
+      target,
+      tables: (scope) => world.workingCopy(scope).tables,
+      show: () => this.adopt(world, action, outcome),
+    };
   }
 
   /** An action that no longer applies here is passed over. Only the server may refuse it. */

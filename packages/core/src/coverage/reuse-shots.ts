@@ -15,12 +15,36 @@ export function listedScenes(day: Day): ShotListFields['scenes'] {
   });
 }
 
-/** Adds a list's shots to the blocks of the same title, making those that are missing. Shots already there are left. */
-export function shotListSteps(day: Day, { scenes }: ShotListFields, newId: () => string): Step[] {
-  const unmatched = new Set(workBlocks(day));
-  return scenes.flatMap(({ title, minutes, shots }) => {
-    const block = [...unmatched].find((candidate) => fold(blockTitle(candidate)) === fold(title));
-    if (block) unmatched.delete(block);
+/** Where the shots of one of a list's scenes go: to a block of the day, by its id, to a new block, or nowhere. */
+export type SceneTarget = string | undefined;
+export const NEW_BLOCK = 'new';
+export const NO_BLOCK = 'none';
+
+/** For each of a list's scenes, the day's block that has its title or its shots. Only an empty day gets new ones unasked. */
+export function likelyTargets(day: Day, { scenes }: ShotListFields): SceneTarget[] {
+  const blocks = workBlocks(day);
+  const free = new Set(blocks);
+  const isEmpty = !blocks.some(({ type }) => type === 'scene');
+  return scenes.map(({ title, shots }) => {
+    const block =
+      [...free].find((candidate) => fold(blockTitle(candidate)) === fold(title)) ??
+      blocks.find(({ id }) => shots.every(({ label }) => shotsOf(day, id).some((shot) => shot.label === label))) ??
+      [...free].find((candidate) => fold(blockTitle(candidate)).includes(fold(title)));
+    if (block) free.delete(block);
+    return block?.id ?? (isEmpty ? NEW_BLOCK : undefined);
+  });
+}
+
+/** Adds a list's shots to their targets. A scene with none makes a block. Shots already there are left. */
+export function shotListSteps(
+  day: Day,
+  list: ShotListFields,
+  newId: () => string,
+  targets = likelyTargets(day, list),
+): Step[] {
+  return list.scenes.flatMap(({ title, minutes, shots }, index) => {
+    if (targets[index] === NO_BLOCK) return [];
+    const block = day.blocks.get(targets[index]);
     const blockId = block?.id ?? newId();
     const present = new Set(shotsOf(day, blockId).map(({ label }) => fold(label)));
     return [

@@ -37,7 +37,9 @@ function blocksOf(lines: SpacedLine[], usualGap: number): Block[] {
     const above = block?.lines.at(-1);
     const isSetOff = line.gap > usualGap * BLANK_LINE || (above?.cells.length === 1 && above.gap > MAX_LEADING);
     const isHeadings = isHeaderOfAnyKind(line.cells.map(({ text }) => text));
-    if (block?.headings && block.lines.length < 3 && line.gap < (isHeadings ? MAX_LEADING : SOLID / 2)) {
+    const isUnderHeadings =
+      above?.cells.some((cell) => block?.headings?.includes(cell)) && !line.cells.some(({ text }) => isFigure(text));
+    if (block?.headings && isUnderHeadings && line.gap < (isHeadings ? MAX_LEADING : SOLID / 2)) {
       block.lines.push(line);
       block.headings.push(...line.cells);
     } else if (isHeadings) {

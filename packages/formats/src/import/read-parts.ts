@@ -14,6 +14,8 @@ export interface FileChoices {
   /** Whether each part is imported, by its place. */
   taken?: Record<number, boolean>;
   doubtsSeen?: boolean;
+  /** Each day of a schedule goes to its own day of the project. */
+  allDays?: boolean;
 }
 
 export interface FileQuestion extends Problem {
@@ -83,13 +85,13 @@ function isListed(row: SheetRow, listed: SheetRow): boolean {
 
 /** The readings of several tables of one kind, as one. Its headings and sources are those of the first. */
 export function joinReadings([first, ...others]: [Reading, ...Reading[]]): Reading {
-  const rows = first.rows.map((row) => ({ ...row }));
+  const rows = [...first.rows];
   for (const other of others) {
     const people = groupBy(rows, ({ personName }) => personName);
     for (const row of other.rows) {
       const same = row.personName && people.get(row.personName)?.find((listed) => isListed(row, listed));
       if (same) Object.assign(same, { ...row, ...same });
-      else rows.push({ ...row });
+      else rows.push(row);
     }
   }
   return { ...first, rows, problems: [first, ...others].flatMap(({ problems }) => problems) };

@@ -15,7 +15,7 @@ import { askAboutStruckRows, siftRows } from './sift-rows';
 import { fitOf, kindOf } from './table-kind';
 import { type ReadOptions, Worksheet } from './worksheet';
 
-export { columnLetters, type ReadOptions } from './worksheet';
+export { columnLetters } from './worksheet';
 
 const NOTHING = /^([-–—.]+|none|null)$/i;
 const DASH = /^[-–—]+$/;
@@ -56,7 +56,11 @@ function askAboutKind(sheet: Worksheet): void {
   const { table, kind } = sheet;
   const region = table.region ?? wholeOf(table);
   const other = !table.holds && !table.typed && !sheet.options.mapping && kindOf(table, region, kind);
-  if (other && other !== kind && fitOf(table, region, other) > Math.max(1.5, sheet.mapping.filter(Boolean).length) * 1.4)
+  if (
+    other &&
+    other !== kind &&
+    fitOf(table, region, other) > Math.max(1.5, sheet.mapping.filter(Boolean).length) * 1.4
+  )
     sheet.askOnce(
       'kind',
       `These headings fit ${KIND_TITLES[other]} better than ${KIND_TITLES[kind]}.`,
@@ -103,6 +107,7 @@ export function readTable(table: Table, asked: SheetKind, options: ReadOptions =
     rows: sheet.lines.map(({ values }) =>
       Object.fromEntries(fields.filter((field) => values[field] !== undefined).map((field) => [field, values[field]])),
     ),
+    hasDays: sheet.hasDays,
     sources: sheet.lines.map(({ row }) => row),
     problems: sortBy(sheet.problems, ({ row = -1 }) => row),
   };

@@ -4,6 +4,12 @@ import type { SheetKind } from '../sheets/sheets';
 /** The field that each column of a table fills. */
 export type Mapping = (string | undefined)[];
 
+/** Mappings that a person corrected in earlier files, by `headingsKey`. Once stored, a column that is not read is null. */
+export type KnownMappings = Record<string, (string | null | undefined)[]>;
+
+export const headingsKey = (kind: SheetKind, headings: readonly string[]): string =>
+  [kind, ...headings].join('\t').trimEnd().toLowerCase();
+
 /** What a person has decided about a table. Rows and columns count from 0. */
 export interface Corrections {
   /** −1 where the table has none. */
@@ -57,6 +63,8 @@ export interface Reading {
   /** For each of `rows`, the table's row that it came from. */
   sources: number[];
   problems: Problem[];
+  /** It is a schedule of more than one day. */
+  hasDays?: boolean;
 }
 
 export function questionsIn({ problems }: Pick<Reading, 'problems'>): Problem[] {

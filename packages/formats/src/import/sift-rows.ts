@@ -63,7 +63,8 @@ export function siftRows(sheet: Worksheet, rules: KindRules): void {
   sheet.lines = sheet.lines.filter((line) => options.rows?.[line.row] ?? !(isRule(line) || repeatsHeader(line)));
   if (table.holds) return;
 
-  const firstRow = sheet.headerRow < 0 && !table.typed ? (sheet.lines.slice(0, 4).find((line) => !loneText(line))?.row ?? 0) : 0;
+  const firstRow =
+    sheet.headerRow < 0 && !table.typed ? (sheet.lines.slice(0, 4).find((line) => !loneText(line))?.row ?? 0) : 0;
   sheet.leaveOut(({ row }) => row < firstRow && 'it is a title');
   sheet.setAside((line) => {
     if (!rules.checksTotals && isBareTotal(line)) return 'it is a total';

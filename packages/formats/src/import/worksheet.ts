@@ -8,7 +8,15 @@ import { SHEETS, type SheetKind } from '../sheets/sheets';
 import { guessColumns } from './guess-columns';
 import { findHeaderRow, headingsAt } from './header';
 import { mapColumns } from './map-columns';
-import { type Answer, type Corrections, cellKey, type Mapping, type Problem } from './reading';
+import {
+  type Answer,
+  type Corrections,
+  cellKey,
+  headingsKey,
+  type KnownMappings,
+  type Mapping,
+  type Problem,
+} from './reading';
 
 /** A row of a sheet that is in none of its tables. */
 export interface LooseRow {
@@ -17,6 +25,7 @@ export interface LooseRow {
 }
 
 export interface ReadOptions extends Corrections {
+  knownMappings?: KnownMappings;
   loose?: readonly LooseRow[];
   /** The character that each cast number stands for. */
   characters?: ReadonlyMap<string, string>;
@@ -70,6 +79,7 @@ export function columnLetters(index: number): string {
 
 /** A table as it is being read, with all that there is to ask or say about it. */
 export class Worksheet {
+  readonly options: ReadOptions;
   readonly headerRow: number;
   readonly headings: string[];
   readonly mapping: Mapping;
@@ -81,11 +91,12 @@ export class Worksheet {
   /** The rows that were left out for want of something, and not as totals or repeats. */
   readonly dropped: Line[] = [];
   problems: Problem[] = [];
+  hasDays = false;
 
   constructor(
     readonly table: Table,
     readonly kind: SheetKind,
-    readonly options: ReadOptions,
+    options: ReadOptions,
     { adjust = (mapping) => mapping }: KindRules,
   ) {
     const headerRow = options.headerRow ?? (table.typed ? -1 : findHeaderRow(table, kind));
@@ -104,13 +115,18 @@ export class Worksheet {
     this.date = options.date ?? dateIn(Date.now(), new Intl.DateTimeFormat().resolvedOptions().timeZone);
     this.headerRow = headerRow;
     this.headings = headingsAt(table, kind, headerRow);
-    this.isGuessed = !options.mapping && headingCount(this.headings, kind) === 0;
+    const known = options.knownMappings?.[headingsKey(kind, this.headings)]?.map((field) => field ?? undefined);
+    const chosen = options.mapping ?? known;
+    if (known && !options.mapping)
+      this.aboutFile('note', 'The columns are read as you last set them for these headings.');
+    this.options = { ...options, mapping: chosen };
+    this.isGuessed = !chosen && headingCount(this.headings, kind) === 0;
     const found =
-      options.mapping ??
+      chosen ??
       (this.isGuessed
         ? (table.typed?.fields ?? guessColumns(table, kind, headerRow, width))
         : adjust(mapColumns(table, kind, headerRow), this.headings, this.lines));
-    this.mapping = Array.from({ length: Math.max(width, options.mapping?.length ?? 0) }, (_, index) => found[index]);
+    this.mapping = Array.from({ length: Math.max(width, chosen?.length ?? 0) }, (_, index) => found[index]);
   }
 
   has(...fields: string[]): boolean {

@@ -104,5 +104,6 @@ export function leaveOutTotals(sheet: Worksheet): void {
     return undefined;
   });
   // Another question's answer may yet make it add up.
-  if (unmet[0] && questionsIn(sheet).length === 0) sheet.askOnce('totals', unmet[0], 'The rows are right', offersFor(sheet, 'planned'));
+  if (unmet[0] && questionsIn(sheet).length === 0)
+    sheet.askOnce('totals', unmet[0], 'The rows are right', offersFor(sheet, 'planned'));
 }

@@ -1,6 +1,6 @@
 import { groupBy } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
-import { CREW_ROLE, MINOR, PARTICULAR } from '../../sheets/trade-words';
+import { CREW_ROLE, MINOR, PARTICULAR, STREET } from '../../sheets/trade-words';
 import { BARE_NAME, entryIn } from '../../typed/crew-line';
 import { textOfRow } from '../left-out';
 import { offersFor } from '../review-columns';
@@ -10,7 +10,7 @@ const CAST_NUMBER = /^\d{1,3}\. ?(?=\p{L})/u;
 const NOT_NAMES: [RegExp, string][] = [
   [/^\P{L}+$|^\d\d?[:.]\d\d/u, 'is a number, not a name'],
   [STREET, 'looks like an address, not a name'],
-  [/\d{4}|@.+\./, 'has a number or an address in it'],
+  [/\d{5}|\d{3}\W\d{3}|@.+\./, 'has a number or an address in it'],
   [new RegExp(`^(${MINOR}|yes|no)$`, 'i'), 'names nobody'],
   [/^(\S+ ){7}/, 'is too long for a name'],
 ];

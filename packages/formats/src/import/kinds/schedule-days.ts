@@ -52,6 +52,7 @@ function daysIn(sheet: Worksheet): Map<string, Line[]> {
 /** The rows of each day that is read. Unless all are wanted, it asks which. */
 export function chooseDays(sheet: Worksheet): Line[][] {
   const days = daysIn(sheet);
+  sheet.hasDays = days.size > 1;
   if (sheet.options.allDays) {
     for (const [name, lines] of days)
       for (const { values } of lines) values.day = name || sheet.table.name || 'No date';

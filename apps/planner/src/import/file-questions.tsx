@@ -1,0 +1,69 @@
+import { Group, Text, TextInput } from '@mantine/core';
+import { type FilePlan, type FileQuestion, type ImportChoices, type RowImport, rowName } from '@shootday/formats';
+import type { ReactNode } from 'react';
+import { AnswerButton, Question } from './question';
+
+const PAIRS_SHOWN = 3;
+
+interface Asking {
+  choices: ImportChoices;
+  onChoose(more: ImportChoices): void;
+}
+
+export function FileQuestions({
+  questions,
+  onChoose,
+}: Pick<Asking, 'onChoose'> & { questions: FileQuestion[] }): ReactNode {
+  return questions.map(({ message, answers }) => (
+    <Question key={message} message={message}>
+      {answers.map(({ label, ...answer }) => (
+        <AnswerButton key={label} onClick={() => onChoose(answer)}>
+          {label}
+        </AnswerButton>
+      ))}
+    </Question>
+  ));
+}
+
+/** Asks of each new row that is like one which the file lacks whether the two are one. */
+export function PairQuestions({ rows, choices, onChoose }: Asking & { rows: RowImport[] }): ReactNode {
+  const decide = (decided: RowImport[], areOne: boolean): void =>
+    onChoose({
+      pairs: { ...choices.pairs, ...Object.fromEntries(decided.map(({ likely }) => [likely?.pair, areOne])) },
+    });
+  return rows.slice(0, PAIRS_SHOWN).map((row, index) => (
+    <Question
+      // biome-ignore lint/suspicious/noArrayIndexKey: the next question takes this one's place, and keeps the focus
+      key={index}
+      message={`“${rowName(row.values)}” may be “${rowName(row.likely?.known ?? {})}”, which the file lacks.`}
+    >
+      <AnswerButton onClick={() => decide([row], true)}>The same</AnswerButton>
+      <AnswerButton onClick={() => decide([row], false)}>Keep both</AnswerButton>
+      {index === 0 && rows.length > PAIRS_SHOWN && (
+        <AnswerButton onClick={() => decide(rows, false)}>Keep both, for all {rows.length}</AnswerButton>
+      )}
+    </Question>
+  ));
+}
+
+export function DayDates({ days, choices, onChoose }: Asking & Pick<FilePlan, 'days'>): ReactNode {
+  if (days.length === 0) return null;
+  return (
+    <Group gap="xs" align="end" mah={140} style={{ overflow: 'auto', flexShrink: 0 }}>
+      {days.map(({ name, date = '' }) => (
+        <TextInput
+          key={name}
+          type="date"
+          size="xs"
+          label={name}
+          value={date}
+          error={!date}
+          onChange={({ target }) => onChoose({ dates: { ...choices.dates, [name]: target.value } })}
+        />
+      ))}
+      <Text size="sm" c="dimmed">
+        Each needs its date. Days that the project lacks are added, and its numbered scenes move to theirs.
+      </Text>
+    </Group>
+  );
+}

@@ -1,0 +1,110 @@
+import { useLocalStorage } from '@mantine/hooks';
+import { useClient, useProject, useShoots } from '@shootday/client/react';
+import { messageOf, shootsOfProject, step } from '@shootday/core';
+import {
+  type Corrections,
+  corrected,
+  type FilePlan,
+  findParts,
+  headingsKey,
+  type ImportChoices,
+  type KnownMappings,
+  markedPart,
+  type Part,
+  type PlanSheet,
+  planFile,
+  type Region,
+  type Table,
+} from '@shootday/formats';
+import { useMemo, useState } from 'react';
+import { useDays } from '../planning/use-days';
+import type { LiveSheet } from '../planning/use-sheet';
+import { useMay } from '../sync/use-act';
+
+const MAX_KNOWN_MAPPINGS = 100;
+
+interface Import {
+  parts: Part[];
+  choices: ImportChoices;
+  plan?: FilePlan;
+  /** Why there is no plan. */
+  refusal?: string;
+  isInProject: boolean;
+  choose(more: ImportChoices): void;
+  correct(part: number, more: Corrections): void;
+  mark(part: number, region: Region): void;
+  chooseSheet(sheet: number): void;
+  save(summary: string): Promise<void>;
+}
+
+/** A file on its way into a sheet, with all that a person has decided about it. */
+export function useImport(tables: Table[], { sheet, change }: LiveSheet, charset?: string): Import {
+  const client = useClient();
+  const mayBudget = useMay('budgetCategory.add');
+  const partsOf = (index?: number): Part[] =>
+    findParts(tables, sheet.kind, index).filter(
+      ({ kind }) => kind === sheet.kind || (sheet.day && (kind !== 'budget' || mayBudget)),
+    );
+  const [parts, setParts] = useState(partsOf);
+  const [choices, setChoices] = useState<ImportChoices>({ charset });
+  const [knownMappings, setKnownMappings] = useLocalStorage<KnownMappings>({
+    key: 'shootday.import-mappings',
+    defaultValue: {},
+    getInitialValueInEffect: false,
+  });
+  const { id: shootId, projectId } = sheet.day?.shoot ?? {};
+  const project = useProject(projectId);
+  const shoots = useShoots();
+  const days = useDays(choices.allDays && projectId ? shootsOfProject(shoots, projectId) : []);
+
+  const planFor = (into: PlanSheet, actionId: string): FilePlan =>
+    planFile(
+      parts,
+      { ...choices, knownMappings },
+      {
+        sheet: into,
+        workspace: client.workspace(),
+        project: client.project(projectId),
+        newId: () => client.newId(),
+        daysAfter: (actions) => client.daysAfter(step('batch', { actions }, shootId), actionId),
+      },
+    );
+
+  // biome-ignore lint/correctness/useExhaustiveDependencies: the plan reads the project and its days through the client
+  const planned = useMemo(() => {
+    try {
+      return { plan: planFor(sheet, client.newId()) };
+    } catch (error) {
+      return { refusal: messageOf(error) };
+    }
+  }, [parts, choices, sheet, project, days]);
+
+  const correcting = (part: number, next: (earlier: Corrections) => Corrections): void =>
+    setChoices((now) => ({ ...now, corrections: { ...now.corrections, [part]: next(now.corrections?.[part] ?? {}) } }));
+
+  return {
+    ...planned,
+    parts,
+    choices,
+    isInProject: Boolean(project),
+    choose: (more) => setChoices((now) => ({ ...now, ...more })),
+    correct: (part, more) => correcting(part, (earlier) => corrected(earlier, more)),
+    mark(index, region) {
+      setParts(parts.map((part, at) => (at === index ? markedPart(tables, part.kind, part.sheet, region) : part)));
+      correcting(index, () => ({}));
+    },
+    chooseSheet(index) {
+      setParts(partsOf(index));
+      setChoices({ charset });
+    },
+    async save(summary) {
+      const actionId = client.newId();
+      await change(summary, (now) => planFor(now, actionId).steps(), actionId);
+      const learnt = [...(planned.plan?.readings ?? [])].flatMap(([part, { kind, headings, mapping }]) =>
+        choices.corrections?.[part]?.mapping && headings.length > 0 ? [[headingsKey(kind, headings), mapping]] : [],
+      );
+      if (learnt.length > 0)
+        setKnownMappings(Object.fromEntries([...Object.entries(knownMappings), ...learnt].slice(-MAX_KNOWN_MAPPINGS)));
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { groupBy, orderedDays, type Project, projectScope, type Step, step } from '@shootday/core';
+import { nameKey } from '../planning/scene-names';
+import type { SheetRow } from '../sheets/column';
+import { datesNear } from '../sheets/date-cells';
+
+const DAY_NUMBER = /\b(?:day|(?:dreh)?tag|jour|d[ií]a) ?#?(\d+)(?: of \d+)?/i;
+
+/** The date that a file's "Day 2" or "Sat 12 June" stands for. Nothing, where it could be more than one. */
+export function dateOfDay(name: string, project: Project, near: string): string | undefined {
+  const [label = '', number] = DAY_NUMBER.exec(name) ?? [];
+  const rest = name
+    .replace(label, '')
+    .replace(/[,–—:()]| - /g, ' ')
+    .trim();
+  if (!/\d/.test(rest)) return number ? orderedDays(project)[Number(number) - 1]?.date : undefined;
+  const dates = datesNear(near).reader({ heading: '', currency: '', texts: [] })(rest);
+  return Array.isArray(dates) && dates.length === 1 ? dates[0] : undefined;
+}
+
+/** Finds or adds the project's day for each date, and moves there the scenes that the file gives by number. */
+export function arrangeDays(
+  project: Project,
+  rowsByDate: ReadonlyMap<string, SheetRow[]>,
+  newId: () => string,
+): { shootIds: Map<string, string>; steps: Step[] } {
+  const scope = projectScope(project.details.id);
+  const days = orderedDays(project).filter(({ off }) => !off);
+  const shootIds = new Map(
+    [...rowsByDate.keys()].map((date) => [date, days.find((day) => day.date === date)?.id ?? newId()]),
+  );
+  const added = [...shootIds].flatMap(([date, id]) => (project.projectDays.get(id) ? [] : { id, date }));
+  const listed = groupBy(
+    [...rowsByDate].flatMap(([date, rows]) =>
+      rows.map(({ sceneNumber }) => ({ sceneNumber, shootId: shootIds.get(date) })),
+    ),
+    ({ sceneNumber }) => nameKey(sceneNumber),
+  );
+  const moves = project.scenes.all().flatMap(({ id, number }) => {
+    const wanted = (number ? listed.get(nameKey(number)) : undefined)?.map(({ shootId }) => shootId) ?? [];
+    const stays = project.strips
+      .where('sceneId', id)
+      .some(({ shootId, progress }) => wanted.includes(shootId) || progress !== 'to_shoot');
+    return wanted[0] && !stays ? step('scene.move', { id, toShootId: wanted[0] }, scope) : [];
+  });
+  return {
+    shootIds,
+    steps: [...(added.length > 0 ? [step('project.addDays', { days: added }, scope)] : []), ...moves],
+  };
+}

@@ -1,0 +1,118 @@
+import { type Day, formatDate, groupBy, type Project, Refusal, type Step, type Workspace } from '@shootday/core';
+import { daySheet } from '../planning/day-sheet';
+import type { PlanRow, PlanSheet } from '../planning/plan-sheet';
+import { KIND_TITLES, type SheetKind } from '../sheets/sheets';
+import { arrangeDays, dateOfDay } from './file-days';
+import type { Part } from './find-parts';
+import { type Decisions, missingRows, planImport, type RowImport, stepsOfPlan } from './import-steps';
+import { withOwnColumns } from './own-columns';
+import { castNumbersIn, type FileChoices, joinReadings } from './read-parts';
+import { readTable } from './read-table';
+import type { Corrections, KnownMappings, Reading } from './reading';
+
+/** All that a person has decided about an import. */
+export interface ImportChoices extends FileChoices, Decisions {
+  knownMappings?: KnownMappings;
+  /** By the part's place. */
+  corrections?: Record<number, Corrections>;
+  /** The date of each of the file's days, where a person has given it. */
+  dates?: Record<string, string>;
+}
+
+/** Where a file is imported. */
+export interface Destination {
+  sheet: PlanSheet;
+  workspace?: Workspace;
+  project?: Project;
+  newId(): string;
+  /** The days as they would stand after these steps. It throws a `Refusal` if they would be refused. */
+  daysAfter(steps: Step[]): (shootId: string) => Day | undefined;
+}
+
+/** What a file does to one sheet. */
+export interface SheetImport {
+  title: string;
+  sheet: PlanSheet;
+  plan: RowImport[];
+  missing: PlanRow[];
+}
+
+export interface FilePlan {
+  /** Of each part that is imported, by its place. */
+  readings: Map<number, Reading>;
+  outcomeOf(part: number, row: number): RowImport['outcome'];
+  imports: SheetImport[];
+  /** The file's days, where all are imported. One with no date waits for a person to give it. */
+  days: { name: string; date?: string }[];
+  steps(): Step[];
+}
+
+/** Each may name what those before it add. */
+const ORDER: SheetKind[] = ['locations', 'script', 'schedule', 'shots', 'crew', 'budget'];
+
+/** What importing a file's parts would do, all as one action. */
+export function planFile(parts: readonly Part[], choices: ImportChoices, destination: Destination): FilePlan {
+  const { sheet: opened, workspace, project, newId, daysAfter } = destination;
+  const { allDays, knownMappings } = choices;
+  const readings = new Map<number, Reading>();
+  const outcomes = new Map<unknown, RowImport['outcome']>();
+  const [imports, days]: [SheetImport[], FilePlan['days']] = [[], []];
+  const [written, unwritten]: [Step[], SheetImport[]] = [[], []];
+  const characters = castNumbersIn(parts);
+
+  // A preview of one sheet needs no steps, and they are slow to make for a long list.
+  function steps(): Step[] {
+    for (const { sheet, plan } of unwritten.splice(0))
+      for (const each of stepsOfPlan(sheet, plan, { newId }, choices))
+        written.push(sheet.day && days.length > 0 ? { shootId: sheet.day.shoot.id, ...each } : each);
+    return written;
+  }
+  function sheetOf(kind: SheetKind): PlanSheet {
+    if (!opened.day || (imports.length === 0 && kind === opened.kind)) return opened;
+    return daySheet(kind, daysAfter(steps())(opened.day.shoot.id) ?? opened.day, workspace);
+  }
+  function add(title: string, sheet: PlanSheet, reading: Reading): void {
+    const plan = planImport(sheet, reading, newId, choices);
+    for (const [index, { outcome }] of plan.entries()) outcomes.set(reading.rows[index], outcome);
+    const planned = { title, sheet, plan, missing: missingRows(sheet, plan) };
+    imports.push(planned);
+    unwritten.push(planned);
+  }
+  function addDays(reading: Reading, into: Project, near: string): void {
+    for (const name of new Set(reading.rows.map(({ day }) => String(day))))
+      days.push({ name, date: choices.dates?.[name] ?? dateOfDay(name, into, near) });
+    const byDate = groupBy(reading.rows, (row) => days.find(({ name }) => name === row.day)?.date ?? '');
+    byDate.delete('');
+    const { shootIds, steps: arranging } = arrangeDays(into, byDate, newId);
+    steps().push(...arranging);
+    const dayAfter = daysAfter(written);
+    for (const [date, rows] of byDate) {
+      const day = dayAfter(shootIds.get(date) ?? '');
+      if (!day) throw new Refusal('blocked', 'The project’s days are still being fetched. That needs a connection.');
+      add(formatDate(date, 'short'), daySheet('schedule', day, workspace), { ...reading, rows });
+    }
+  }
+
+  for (const kind of ORDER) {
+    const own = [...parts.entries()].filter(
+      ([index, part]) => part.kind === kind && (choices.taken?.[index] ?? part.taken),
+    );
+    if (own.length === 0) continue;
+    const sheet = sheetOf(kind);
+    const { currency, date, check } = sheet;
+    const [first, ...others] = own.map(([index, { table, loose }]) => {
+      const corrections = choices.corrections?.[index];
+      const options = { ...corrections, currency, date, check, loose, characters, allDays, knownMappings };
+      const reading = withOwnColumns(sheet, table, readTable(table, kind, options), corrections);
+      readings.set(index, reading);
+      return reading;
+    });
+    if (!first) continue;
+    const reading = joinReadings([first, ...others]);
+    if (allDays && kind === 'schedule' && project && opened.day) addDays(reading, project, opened.day.shoot.date);
+    else add(KIND_TITLES[kind], sheet, reading);
+  }
+  const outcomeOf = (part: number, row: number): RowImport['outcome'] =>
+    outcomes.get(readings.get(part)?.rows[row]) ?? 'same';
+  return { readings, outcomeOf, imports, days, steps };
+}

@@ -1,0 +1,63 @@
+import { randomUUID as newId } from 'node:crypto';
+import { daySheet, missingRows, planImport, rowName, stepsToImport } from '@shootday/formats';
+import { expect, test } from 'vitest';
+import { rehearse } from '../../../test/support/rehearsal';
+import { read } from './reading';
+
+function loaded(kind, first) {
+  const shoot = rehearse().plan();
+  const sheet = () => daySheet(kind, shoot.day, shoot.world.workspace);
+  const load = (file, decisions) =>
+    shoot.act('batch', { actions: stepsToImport(sheet(), read(kind, file), { newId }, decisions) }, { by: 'producer' });
+  load(first);
+  return {
+    load,
+    sheet,
+    rows: () => missingRows(sheet(), []),
+    plan: (file, decisions) => planImport(sheet(), read(kind, file), newId, decisions),
+  };
+}
+
+// biome-ignore format: a case to a line
+test.each([
+  ['crew', 'Name,Email', 'Jon Smith,js@example.test', 'John Smith,js@example.test', 'John Smith'],
+  ['budget', 'Category,Planned', 'Caterng,500', 'Catering,600', 'Catering'],
+  ['schedule', 'Start,Title', '09:00,Vows', '09:00,The ceremony', 'The ceremony'],
+  ['shots', 'Scene,Shot,Description', 'Barn,4A,Keys', 'Pier,4A,Keys', 'Pier · 4A'],
+  ['locations', 'Name,Address', 'Mill,1 Weir Rd', 'Unit base,1 Weir Rd', 'Unit base'],
+])('%s: a corrected row is offered as a pair, and then keeps its record', (kind, headings, before, after, name) => {
+  const { load, plan, rows } = loaded(kind, `${headings}\n${before}`);
+  const [file, [{ id }]] = [`${headings}\n${after}`, rows()];
+  const [{ likely }] = plan(file);
+  expect(plan(file, { pairs: { [likely.pair]: false } })).toMatchObject([{ outcome: 'new', likely: undefined }]);
+  load(file, { pairs: { [likely.pair]: true } });
+  expect(rows().map((row) => [row.id, rowName(row)])).toEqual([[id, name]]);
+  expect(plan(file)).toMatchObject([{ outcome: 'same' }]);
+});
+
+test('the next of some numbered rows is no likely pair', () => {
+  expect(loaded('crew', 'Name,Role\nPasser-by 1,Extra').plan('Name,Role\nPasser-by 2,Extra')[0].likely).toBeUndefined();
+});
+
+test('a row that the file lacks stays unless it is to go, and the others keep the file’s times', () => {
+  const { load, plan, rows, sheet } = loaded(
+    'schedule',
+    'Start,Minutes,Title\n09:00,60,Barn\n10:00,60,Lane\n11:00,60,Pier',
+  );
+  const file = 'Start,Minutes,Title\n09:00,60,Barn\n11:00,60,Pier';
+  const missing = missingRows(sheet(), plan(file));
+  expect(missing.map(rowName)).toEqual(['Lane']);
+  load(file);
+  expect(rows()).toHaveLength(3);
+  load(file, { removed: [missing[0].id] });
+  expect(rows().map(({ plannedStart }) => plannedStart)).toEqual(['09:00', '11:00']);
+});
+
+test('a scene that is put into a script renumbers the later ones, and renames none', () => {
+  const script = (...sets) => sets.map((set, index) => `EXT. ${set} - DAY #${index + 1}#\n\nWind.\n`).join('\n');
+  const { load, rows } = loaded('schedule', script('CAFE', 'BEACH', 'PIER'));
+  const [, beach, pier] = rows();
+  load(script('CAFE', 'STREET', 'BEACH', 'PIER'));
+  expect(rows().map(rowName)).toEqual(['1 · CAFE', '3 · BEACH', '4 · PIER', '2 · STREET']);
+  expect(rows().slice(1, 3)).toMatchObject([{ id: beach.id }, { id: pier.id }]);
+});

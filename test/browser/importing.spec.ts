@@ -1,0 +1,112 @@
+import { zipSync } from 'fflate';
+import writeXlsx from 'write-excel-file/node';
+import { button, expect, openTab, tap, test, text } from '../support/browser-test';
+import { CALL_SHEETS, ods } from '../support/documents';
+import { acceptImport, expectAccessible, gridLines, previewFile } from '../support/planner-steps';
+
+const file = (content) => ({ name: 'file', mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+const expectLines = (page, grid, ...titles) => expect.poll(() => gridLines(page, grid, ...titles));
+const choose = (page, content) => page.getByLabel('File to import').setInputFiles(file(content));
+
+test('a PDF call sheet fills a day in one go, a corrected list is paired with it, and one undo takes each back', async ({
+  site,
+  planner,
+}) => {
+  const desk = await planner('producer', `shoots/${(await site.plan()).id}/people`);
+  const people = () => expectLines(desk, 'People', 'Name', 'Scenes');
+  await previewFile(desk, file(CALL_SHEETS.PDF));
+  await tap(desk, 'Take all 5');
+  /*S1*/
+  await text(desk, 'Whole file').click();
+  await expectAccessible(desk);
+  /*S2*/
+  await tap(desk, 'Import 9 rows');
+  await people().toEqual(['Suki Lorne Oars; Jetty', 'Al Roy Jetty', 'Yara Stoll', 'Dov Acht', 'Olu Marsh']);
+
+  await previewFile(desk, file(CALL_SHEETS.DOCX));
+  await tap(desk, 'Take all 5');
+  await expect(text(desk, '0 new · 0 to update · 9 already here')).toBeVisible();
+  await tap(desk, 'Another file');
+  const corrected = ods([
+    ['Name', 'Gig', 'Fee'],
+    ['Yara Stohl', 'Camera', '1'],
+    ['Kit Ray', 'Sound', '2'],
+  ]);
+  await choose(desk, corrected);
+  await text(desk, 'Whole file').click();
+  await desk.getByRole('gridcell', { name: 'Name', exact: true }).click();
+  await desk
+    .getByRole('dialog')
+    .getByRole('gridcell', { name: '1', exact: true })
+    .click({ modifiers: ['Shift'] });
+  await tap(desk, 'Read the selected cells');
+  await desk.getByLabel('Gig is read as').selectOption('Role');
+  /*S3*/
+  await tap(desk, 'The same');
+  await text(desk, 'Changes').click();
+  await desk.getByLabel('Remove Dov Acht').check();
+  await expectAccessible(desk);
+  /*S4*/
+  await tap(desk, 'Import 1 row, remove 1');
+  await people().toEqual(['Suki Lorne Oars; Jetty', 'Al Roy Jetty', 'Yara Stohl', 'Olu Marsh']);
+
+  await previewFile(desk, file(corrected));
+  await expect(desk.getByLabel('Gig is read as')).toHaveValue('role');
+  await desk.keyboard.press('Escape');
+  await openTab(desk, 'Locations');
+  await expectLines(desk, 'Locations', 'Name', 'Address').toEqual(['The Boathouse 48 Tanner St']);
+  await tap(desk, /^Undo/);
+  await tap(desk, /^Undo/);
+  await expectLines(desk, 'Locations', 'Name').toEqual([]);
+});
+
+test('a file with many dates fills a project’s days', async ({ site, planner }) => {
+  /*PROJECT*/
+  const desk = await planner('producer', `shoots/${shoot.id}/schedule`);
+  await previewFile(desk, file('Date,Start,Minutes,Scene,Title\nDay 1,09:00,60,4,Barn\nDay 1,10:00,60,7,Pier'));
+  await acceptImport(desk);
+  await previewFile(
+    desk,
+    file('Date,Start,Minutes,Scene,Title\nDay 1,09:00,60,4,Barn\n20 Oct,08:00,90,7,Pier\n11/12/26,10:00,30,9,Lane'),
+  );
+  await desk.getByLabel('Fill the project’s days').check();
+  await expect(desk.getByLabel('20 Oct', { exact: true })).toHaveValue('2026-10-20');
+  await expect(button(desk, /^Import \d/)).toBeDisabled();
+  /*S5*/
+  await desk.getByLabel('11/12/26').fill('2026-11-12');
+  await acceptImport(desk);
+  await expectLines(desk, 'Schedule', 'Start', 'Title').toEqual(['09:00 Barn']);
+  await desk.goto(`/plan/projects/${projectId}/scenes`);
+  await expectLines(desk, 'Scenes', 'Set', 'Day').toEqual(
+    [/Barn.*14 Oct/, /Pier.*20 Oct/, /Lane.*12 Nov/].map(expect.stringMatching),
+  );
+});
+
+test('a large workbook is read, each limit is told, and a reading can be cancelled or run out of time', async ({
+  planner,
+}) => {
+  const desk = await planner('producer', 'address-book');
+  const people = (length) =>
+    writeXlsx([['Name', 'Role'], ...Array.from({ length }, (_, n) => [`Extra ${n.toString(36)}`, 'Crowd'])]).toBuffer();
+  await previewFile(desk, file(await people(10_000)));
+  await expect(button(desk, 'Import 10000 rows')).toBeEnabled();
+  await tap(desk, 'Another file');
+  for (const [limit, content] of Object.entries({
+    'over 20 MB': Buffer.alloc(20 * 2 ** 20 + 1),
+    'unpacks to over 50 MB': zipSync({ 'xl/styles.xml': new Uint8Array(51 * 2 ** 20) }, { level: 1 }),
+    'over 10,000 rows': `Name,Role\n${'Ida,Grip\n'.repeat(11_000)}`,
+    'over 500 columns': await writeXlsx([Array(501).fill('Name')]).toBuffer(),
+  })) {
+    await choose(desk, content);
+    await expect(desk.getByRole('alert')).toContainText(limit);
+  }
+
+  await desk.context().route(/file-worker/, (route) => route.fulfill({ contentType: 'text/javascript', body: '' }));
+  await choose(desk, 'Name\nIda');
+  /*S6*/
+  await tap(desk, 'Cancel');
+  await choose(desk, 'Name\nIda');
+  await expect(desk.getByRole('progressbar')).toBeVisible();
+  await desk.clock.fastForward(60_000);
+  await expect(desk.getByRole('dialog').getByRole('alert')).toContainText('took over 60 seconds');
+});
