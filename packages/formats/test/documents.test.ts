@@ -36,7 +36,7 @@ describe('a schedule reads as its CSV does', () => {
     ['10:15', '15', 'Tea', ''],
   ];
   const page = (number, body) => [
-    [40, 30, 'Launch at 08:00'],
+    [40, 30, 'Launch, Tuesday'],
     ...printed(100, [40, 100, 160, 300], [headings, ...body]),
     [280, 770, `Page ${number} of 2`],
   ];

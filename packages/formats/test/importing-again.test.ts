@@ -5,8 +5,9 @@ import { rehearse } from '../../../test/support/rehearsal';
 import { read } from './reading';
 
 function loaded(kind, first) {
-  const shoot = rehearse().plan();
-  const sheet = () => daySheet(kind, shoot.day, shoot.world.workspace);
+  const rehearsal = rehearse();
+  const shoot = rehearsal.plan();
+  const sheet = () => daySheet(kind, shoot.day, rehearsal.workspace);
   const load = (file, decisions) =>
     shoot.act('batch', { actions: stepsToImport(sheet(), read(kind, file), { newId }, decisions) }, { by: 'producer' });
   load(first);

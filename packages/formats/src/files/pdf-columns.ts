@@ -1,5 +1,6 @@
-import { sortBy } from '@shootday/core';
+import { parseClock, parseMinutes, sortBy } from '@shootday/core';
 import { isFigure } from '../sheets/text-cells';
+import { splitRange } from '../sheets/time-cells';
 import { joined, type Piece } from './pdf-cells';
 import type { PrintedLine } from './pdf-lines';
 
@@ -16,14 +17,17 @@ function widen(column: Span, { left, right }: Span): void {
   Object.assign(column, { left: Math.min(column.left, left), right: Math.max(column.right, right) });
 }
 
-const FIGURE_THEN_WORDS = /^(\W?\d[\d.,:/-]*(?: [AP]M)?) (.+)/s;
+const FIGURE_THEN_WORDS = /^(\W?\d[\d.,:/-]*(?: [AP]M)?) (\p{L}.*)/su;
 /** As a share of the type's size. */
 const DIGIT_WIDTH = 0.5;
+
+const isOneValue = (text: string): boolean =>
+  text.length < 30 && Boolean(parseMinutes(text) ?? parseClock(text) ?? splitRange(text));
 
 /** A spreadsheet sets figures to the right, so that less than a space parts one from the next cell's words. */
 export function partFigures(cells: Piece[], headings: readonly Span[]): Piece[] {
   return cells.flatMap((cell, index) => {
-    const [, figure = '', words] = (!isFigure(cell.text) && FIGURE_THEN_WORDS.exec(cell.text)) || [];
+    const [, figure = '', words] = (!isOneValue(cell.text) && FIGURE_THEN_WORDS.exec(cell.text)) || [];
     const heading = headings.findLast(({ left }) => left <= cell.left + 1);
     const edge = cell.left + figure.length * cell.size * DIGIT_WIDTH;
     if (!words || !heading || cells.length >= headings.length || heading === headings.at(-1)) return cell;
@@ -39,7 +43,10 @@ export function partFigures(cells: Piece[], headings: readonly Span[]): Piece[] 
 /** A heading may be centred, and figures set to the right, so that one column's texts never overlap. */
 function joinMisaligned(columns: Span[], lines: readonly PrintedLine[], headings: readonly Span[]): Span[] {
   const filledBy = new Map(
-    columns.map((column) => [column, new Set(lines.filter(({ cells }) => under(cells, column).length > 0))]),
+    columns.map((column) => [
+      column,
+      new Set(lines.filter(({ cells }) => under(cells, column).some((cell) => under(columns, cell)[0] === column))),
+    ]),
   );
   const isHeaded = (column: Span): boolean => under(headings, column).length > 0;
   return columns.filter((column, index) => {

@@ -52,7 +52,9 @@ export function planImport(
   { pairs = {} }: Decisions = {},
 ): RowImport[] {
   // A block is called by its set, and shows the rest of a heading in fields of its own.
-  const rows = reading.rows.map(({ set, day: _, ...row }): SheetRow => (set ? { ...row, sceneLabel: set } : row));
+  const rows = reading.rows.map(
+    ({ set, day: _, ...row }): SheetRow => (set ? { ...row, sceneLabel: set } : (sheet.respell?.(row) ?? row)),
+  );
   const all = sheet.rows.concat(sheet.unlistedRows ?? []);
   const sure = pairUp(rows, all, [renumbered(rows, all), ...sheet.matchers]);
   const unsure = likelyPairs(

@@ -112,7 +112,10 @@ export function planFile(parts: readonly Part[], choices: ImportChoices, destina
     if (allDays && kind === 'schedule' && project && opened.day) addDays(reading, project, opened.day.shoot.date);
     else add(KIND_TITLES[kind], sheet, reading);
   }
-  const outcomeOf = (part: number, row: number): RowImport['outcome'] =>
-    outcomes.get(readings.get(part)?.rows[row]) ?? 'same';
+  function outcomeOf(part: number, place: number): RowImport['outcome'] {
+    const row = readings.get(part)?.rows[place];
+    // It is in no plan while its day has no date, or where an earlier table has the same person.
+    return outcomes.get(row) ?? (row?.day ? 'new' : 'same');
+  }
   return { readings, outcomeOf, imports, days, steps };
 }

@@ -63,6 +63,10 @@ export function crewSheet(day: Day, workspace?: Workspace): PlanSheet {
       location: locationNames(day, workspace),
       scenes: [...scenes.byId.values()],
     },
+    respell: (row) =>
+      Array.isArray(row.scenes)
+        ? { ...row, scenes: row.scenes.map((name) => scenes.byId.get(scenes.find(name)?.id ?? '') ?? name) }
+        : row,
     check(field, value) {
       const named = field === 'scenes' ? [value].flat() : [];
       const unknown = named.find((name) => !scenes.find(name));

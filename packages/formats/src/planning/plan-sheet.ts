@@ -40,6 +40,8 @@ export interface PlanSheet {
   identity?: readonly string[];
   /** What a field may name: scenes, locations, shooters. */
   names?: Record<string, readonly string[]>;
+  /** A file's row, with what it names spelt as this sheet shows it. */
+  respell?(row: SheetRow): SheetRow;
   check?(field: string, value: Value): Doubt | undefined;
   write(edits: readonly RowEdit[], options: WriteOptions): Step[];
   remove(ids: readonly string[]): Step[];

@@ -10,7 +10,7 @@ const FIGURE = String.raw`\d\d?(?: ?(?:y|yrs?|years?|months?))?`;
 const STATED = String.raw`\baged?:? ?${FIGURE}\b(?: old)?|\b\d\d?[ -]?(?:y[/.]?o\b\.?|(?:yr|year|month)s?[ -]old)`;
 /** A word or a figure counts only where it is set off, since "Kate Minor" and "Guard 2" say nothing of age. */
 const ASIDE = new RegExp(
-  String.raw`${STATED}|(?<=^|[([,;] ?|\D/ ?|[-–—] )(?:${WORD}|${FIGURE})(?= ?(?:$|[()\],;]|[./:](?!\d)|[-–—] ))`,
+  String.raw`${STATED}|(?<=^|[([,;] ?|\D/ ?|[-–—] )(?:${WORD}|${FIGURE})(?= ?(?:$|[()\],;]|[/:](?!\d)|\.(?!\w)|[-–—] ))`,
   'gi',
 );
 
