@@ -89,7 +89,13 @@ export function ImportPreview({
   const onChoose = (more: ImportChoices): void => (more.charset ? onCharset(more.charset) : choose(more));
 
   if (source?.scripts && reading && project && aboutFile.length + aboutRows === 0)
-    return <RevisionPreview {...{ name, reading, project, onBack, onDone }} table={source} shootId={live.sheet.day?.shoot.id} />;
+    return (
+      <RevisionPreview
+        {...{ name, reading, project, onBack, onDone }}
+        table={source}
+        shootId={live.sheet.day?.shoot.id}
+      />
+    );
   return (
     <Stack gap="sm" mah="calc(92dvh - 80px)">
       {parts.length > 1 && (
