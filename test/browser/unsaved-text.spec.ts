@@ -59,3 +59,23 @@ test('a new currency and a removal ask first, the crew are told, and Archive bri
   await openTab(desk, 'List');
   await expect(desk.getByRole('row', { name: 'Test shoot' })).toContainText('Called off');
 });
+
+test('an AD has no Settings, a bare curfew is in the evening, and a removed shoot can be deleted', async ({
+  site,
+  planner,
+}) => {
+  const shoot = await site.plan(THREE_BLOCKS);
+  const pull = () => site.call('producer', 'GET', `/shoots/${shoot.id}`);
+  await expect(await planner('ad', 'settings')).toHaveURL(/shoots$/);
+
+  const desk = await planner('producer', `shoots/${shoot.id}/deadlines`);
+  await desk.getByRole('textbox', { name: 'Not after' }).first().fill('7');
+  await desk.keyboard.press('Enter');
+  await expect.poll(async () => (await pull()).body.records.deadlineRules[0]?.ageBands?.[0].latest).toBe('19:00');
+
+  await shoot.act('shoot.discard', {}, { by: 'producer' });
+  await openTab(desk, 'Details');
+  await tap(desk, 'Delete for good');
+  await tap(desk.getByRole('dialog'), 'Delete');
+  await expect.poll(async () => (await pull()).status).toBe(404);
+});

@@ -51,6 +51,11 @@ export const NAME_FIELDS = ['personName', 'label', 'name'];
 /** A block may go without a title. */
 export const NAMING_FIELDS = [...NAME_FIELDS, 'sceneLabel'];
 
+/** A cast list begins with the character, who may have no actor yet. */
+function namingField(fields: readonly string[]): string | undefined {
+  return fields[0] === 'role' ? 'role' : NAMING_FIELDS.find((name) => fields.includes(name));
+}
+
 export function columnWidth({ field, type }: Column): number {
   return WIDTHS[field] ?? USUAL_WIDTHS[type.look];
 }
@@ -61,7 +66,7 @@ export function gridColumn(sheet: PlanSheet, column: Column): GridColumn {
     key: field,
     title,
     width: columnWidth(column),
-    naming: field === NAMING_FIELDS.find((name) => sheet.columns.some((other) => other.field === name)),
+    naming: field === namingField(sheet.columns.map((other) => other.field)),
     look: type.look === 'flag' ? 'flag' : type.look === 'figure' || type.look === 'money' ? 'figure' : undefined,
     suggestions: type.choices?.filter((choice) => choice !== 'Wrap') ?? sheet.names?.[field],
     closed: type.choices !== undefined || field === 'shooter' || field === 'scenes',

@@ -80,7 +80,9 @@ export function Overview(): ReactNode {
   const pace = useMemo(() => realPace(project, now), [project, now]);
   const unsigned = unsignedPeople(project);
   function figure(...states: SceneState[]): string {
-    return sceneCountText(countScenes(states.flatMap((state) => byState.get(state) ?? [])));
+    const text = sceneCountText(countScenes(states.flatMap((state) => byState.get(state) ?? [])));
+    // A line that broke inside "9 3/8 pages" would be misread.
+    return text.replace(/(\d) /g, '$1\u00a0');
   }
   return (
     <Stack gap="xl" maw={1200}>
