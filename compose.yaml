@@ -10,6 +10,10 @@ services:
       SMTP_URL: ${SMTP_URL:?}
       MAIL_FROM: ${MAIL_FROM:?}
       IMAP_URL: ${IMAP_URL:-}
+      SMS_URL: ${SMS_URL:-}
+      SMS_FROM: ${SMS_FROM:-}
+      SMS_SIGNING_KEY: ${SMS_SIGNING_KEY:-}
+      SMS_DAILY_CAP: ${SMS_DAILY_CAP:-}
       EXPO_ACCESS_TOKEN: ${EXPO_ACCESS_TOKEN:-}
       MONGODB_URL: mongodb://mongo/shootday?replicaSet=shootday
     volumes: [data:/data]

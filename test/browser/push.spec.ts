@@ -73,6 +73,7 @@ test('a push shows with the app’s page closed, and a late shot gives one alert
   await shoot.act('shot.start', { id: shot('1B').id });
   await shoot.act('budgetCategory.add', { id: categoryId, name: 'Catering', planned: 100 }, { by: 'owner' });
   await shoot.act('budgetChange.request', { id: randomUUID(), categoryId, amount: 500, reason: 'Second meal' });
+  await site.server.jobs.drain();
   await waitUntil(shoot.time('09:33'));
   expect(await deliver()).toHaveLength(2);
   await expect

@@ -4,6 +4,7 @@ import {
   carryTargets,
   describeChange,
   headcount,
+  recipientOf,
   recipients,
   resendTo,
   standing,
@@ -47,7 +48,7 @@ test('a day that is called off tells everyone once, shows who knows, and comes b
 
   // Moving the plan tells nobody, and a late cancellation is still of the old date.
   await shoot.act('shoot.edit', { id: shoot.id, set: { date: '2026-10-16' } });
-  await resendTo(shoot.act, (await shoot.day()).person('Kit'), emailOf('Kit2'));
+  await resendTo(shoot.act, recipientOf(await shoot.day(), (await shoot.day()).person('Kit')), emailOf('Kit2'));
   expect((await lastMailTo(site, 'Kit2')).subject).toBe(off.subject);
   expect(callsheetSummary(await shoot.day()).detail).toBe('2 of 5 know');
 

@@ -1,4 +1,14 @@
-import { callsheetSummary, callsheetWarnings, DAY, recipients, resendTo, SYSTEM, sendOf, step } from '@shootday/core';
+import {
+  callsheetSummary,
+  callsheetWarnings,
+  DAY,
+  recipientOf,
+  recipients,
+  resendTo,
+  SYSTEM,
+  sendOf,
+  step,
+} from '@shootday/core';
 import { addressOf, attachmentOf, emailOf, FIVE_CALLS, loadPage, pageOf } from '../support/callsheets';
 import { pdfText } from '../support/pdf';
 import { MEMBERS, REFERENCE_DAY } from '../support/plans';
@@ -93,7 +103,7 @@ test('a refusal marks one person failed, and a corrected address gets their mail
   const day = await shoot.day();
   expect(await statuses(shoot)).toEqual(['failed', 'sent', 'sent', 'sent', 'sent']);
   expect(sendOf(day, day.person('Ines').id).failure).toContain('No such user');
-  await resendTo(shoot.act, day.person('Ines'), 'ines.park@example.test');
+  await resendTo(shoot.act, recipientOf(await shoot.day(), day.person('Ines')), 'ines.park@example.test');
   expect(await mailsTo(site, 'ines.park@example.test')).toHaveLength(1);
   expect(await statuses(shoot)).toEqual(Array(5).fill('sent'));
 });

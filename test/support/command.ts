@@ -7,9 +7,17 @@ import getPort from 'get-port';
 
 export const temporaryFolder = () => mkdtemp(join(tmpdir(), 'shootday-'));
 
+// An account that is set in the developer's shell must never be used by a test.
+const NO_ACCOUNTS = { SMTP_URL: '', IMAP_URL: '', SMS_URL: '' };
+
 /** Runs the built `shootday` command. A failure is a result, not an error. */
 export function shootday(args, { root = '.', ...options } = {}) {
-  return execa(process.execPath, [resolve(root, 'bin/shootday.js'), ...args], { reject: false, all: true, ...options });
+  return execa(process.execPath, [resolve(root, 'bin/shootday.js'), ...args], {
+    reject: false,
+    all: true,
+    ...options,
+    env: { ...NO_ACCOUNTS, ...options.env },
+  });
 }
 
 /** Runs `shootday start` until it says where to go. */

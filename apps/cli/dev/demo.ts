@@ -22,6 +22,7 @@ export async function fillDemo(services: Services): Promise<string[] | undefined
       name: 'Kite String Pictures',
       timeZone: 'America/Los_Angeles',
       currency: 'USD',
+      country: 'US',
       paper: 'letter',
     } as const;
     const workspaceLog = workspaceLogs.of(

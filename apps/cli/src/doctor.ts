@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { statfs } from 'node:fs/promises';
 import { count, DAY, messageOf, SECOND, ServerInfo, SHIPPED_ZONE_TABLE, toMs } from '@shootday/core';
-import { countPausedMail, smtpMailer, withMailbox } from '@shootday/server';
+import { countPausedMail, DeliveryFailure, smtpMailer, withMailbox } from '@shootday/server';
 import { requireRoom } from './backup/back-up';
 import { BACKUP_FAILURE, lastBackupAt } from './backup/own-backups';
 import type { DataOptions } from './data-folder';
 import { type Installation, withInstallation } from './installation';
 import { anyServerRuns } from './running-servers';
 import { refuseUnsafeStart } from './safe-start';
+import { smsProvider } from './sms';
 
 const MIN_FREE_GB = 1;
 const MAX_ZONE_TABLE_DAYS = 365;
@@ -45,6 +46,12 @@ const CHECKS: Record<string, (installation: Installation) => Promise<string>> = 
   async Bounces({ settings: { IMAP_URL } }) {
     if (!IMAP_URL) return 'A late bounce goes unseen. Set IMAP_URL to read them.';
     return withMailbox(IMAP_URL, async (_, { path }) => `${path} on ${new URL(IMAP_URL).host} can be read`);
+  },
+
+  async Texts({ settings }) {
+    return (
+      smsProvider(settings)?.verify?.() ?? 'Members send them from their own phones. Set SMS_URL for the server to.'
+    );
   },
 
   async Push({ settings, database }) {
@@ -113,7 +120,7 @@ export function doctor(options: DataOptions): Promise<void> {
     for (const [name, check] of Object.entries(CHECKS)) {
       await check(installation).then(
         (found) => print('ok', name, found),
-        (error) => print('FAIL', name, messageOf(error)),
+        (error) => print('FAIL', name, error instanceof DeliveryFailure ? error.reason : messageOf(error)),
       );
     }
   }).catch((error) => {

@@ -1,4 +1,5 @@
-import { CodeRequest, validate } from '@shootday/core';
+import { Email, validate } from '@shootday/core';
+import { z } from 'zod';
 import type { DataOptions } from './data-folder';
 import { withInstallation } from './installation';
 
@@ -11,6 +12,6 @@ export function printWorkspaceLink(options: DataOptions): Promise<void> {
 }
 
 export function printCode(email: string, options: DataOptions): Promise<void> {
-  const request = validate(CodeRequest, { email });
+  const request = validate(z.object({ email: Email }), { email });
   return withInstallation(options, async ({ signIns }) => console.log((await signIns.issue(request)).code));
 }

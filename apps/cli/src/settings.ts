@@ -1,5 +1,11 @@
 import { describeIssue, oneOf } from '@shootday/core';
 import { z } from 'zod';
+import { isPublic } from './network';
+
+const SMS_URL_SHAPE = 'must look like https://ACCOUNT:TOKEN@api.twilio.com';
+
+/** Only Twilio's account ids look like this. Any other user is the gateway app's. */
+export const isTwilio = (smsUrl: string): boolean => /^https?:\/\/AC[0-9a-f]{32}:/i.test(smsUrl);
 
 const Settings = z
   .object({
@@ -19,6 +25,21 @@ const Settings = z
       .regex(/^https?:\/\/[^/?#\s]+\/?$/, 'must look like https://shoots.example.com, with no path')
       .transform((url) => url.replace(/\/$/, ''))
       .optional(),
+    SMS_URL: z
+      .url({ protocol: /^https?$/, abort: true, error: SMS_URL_SHAPE })
+      .regex(/\/\/[^/:]+:[^/]+@/, SMS_URL_SHAPE)
+      .refine(
+        (url) => url.startsWith('https:') || !isPublic(url),
+        'must start with https://, unless it is on your own network',
+      )
+      .refine(
+        (url) => isTwilio(url) || !url.includes('twilio.com'),
+        'must have the account’s SID, which starts with AC',
+      )
+      .optional(),
+    SMS_FROM: z.string().optional(),
+    SMS_SIGNING_KEY: z.string().optional(),
+    SMS_DAILY_CAP: z.string().regex(/^\d+$/, 'must be a whole number').transform(Number).optional(),
     EXPO_ACCESS_TOKEN: z.string().optional(),
     LOG_LEVEL: oneOf(['error', 'warn', 'info', 'debug']).default('warn'),
   })
@@ -29,6 +50,14 @@ const Settings = z
   .refine(({ SMTP_URL, PUBLIC_URL }) => !SMTP_URL || PUBLIC_URL, {
     path: ['PUBLIC_URL'],
     error: 'is required with SMTP_URL, for the links in mail',
+  })
+  .refine(({ SMS_URL = '', SMS_FROM }) => !isTwilio(SMS_URL) || SMS_FROM, {
+    path: ['SMS_FROM'],
+    error: 'is required with Twilio',
+  })
+  .refine(({ SMS_URL, PUBLIC_URL }) => !SMS_URL || PUBLIC_URL, {
+    path: ['PUBLIC_URL'],
+    error: 'is required with SMS_URL, for the links in texts',
   });
 
 export type Settings = z.infer<typeof Settings>;

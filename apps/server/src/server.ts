@@ -9,6 +9,7 @@ import { trimLogs } from './planning/trim-log';
 import type { App, ServerOptions, Services } from './services';
 import { SUBJECTS } from './subjects';
 import { WorkspaceLogs } from './sync/workspace-logs';
+import { tellWorkspacesOfProvider } from './texts';
 
 export interface Server {
   app: App;
@@ -57,6 +58,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
 
   try {
     await serveApi(app, services, SUBJECTS);
+    await tellWorkspacesOfProvider(services);
     await app.listen({ host: options.host, port: options.port });
   } catch (error) {
     await close();

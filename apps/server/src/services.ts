@@ -18,6 +18,7 @@ import type { PushServices } from './push/push-services';
 import type { Samples } from './samples/samples';
 import type { WorkspaceLog } from './sync/workspace-log';
 import type { WorkspaceLogs } from './sync/workspace-logs';
+import type { SmsProvider } from './texts/sms-provider';
 
 export type Clock = () => number;
 
@@ -34,6 +35,10 @@ export interface ServerOptions {
   push?: PushServices;
   /** The mailbox that bounces come back to. */
   imapUrl?: string;
+  /** Without one, members send texts from their own phones. */
+  sms?: SmsProvider;
+  /** In segments, for all workspaces together. */
+  dailyTextCap?: number;
   storage: Storage;
   keys: Keys;
   clock: Clock;

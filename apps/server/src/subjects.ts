@@ -13,6 +13,7 @@ import { samples } from './samples';
 import { schedule } from './schedule';
 import type { Subject } from './services';
 import { sync } from './sync';
+import { texts } from './texts';
 import { wrap } from './wrap';
 
 export const SUBJECTS: readonly Subject[] = [
@@ -30,5 +31,6 @@ export const SUBJECTS: readonly Subject[] = [
   samples,
   schedule,
   sync,
+  texts,
   wrap,
 ];

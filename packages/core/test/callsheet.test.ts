@@ -104,7 +104,7 @@ describe('sending', () => {
       'No nearest hospital for Barn.',
       'No address for Barn.',
       'There is no general call time, because the schedule is empty.',
-      'No email for Ines.',
+      'No email or phone for Ines.',
       'There is no key contact with a phone number.',
     ]);
   });

@@ -26,7 +26,13 @@ async function fullDay(site, file, shooterId) {
     ),
     step('shot.add', { id: ids.shot, blockId: ids.laterBlock, label: '2', shooterId }),
     step('take.roll', { id: ids.take, shotId: ids.filmed }),
-    step('booking.add', { id: ids.booking, personName: 'SECRET guest', email: 'guest@example.test' }),
+    step('booking.add', {
+      id: ids.booking,
+      personName: 'SECRET guest',
+      email: 'guest@example.test',
+      phone: '+1 213 555 0100',
+      reachBy: 'both',
+    }),
     ...[ids.category, ids.emptyCategory].map((id) => step('budgetCategory.add', { id, name: `SECRET ${id}` })),
     ...[ids.change, ids.decided].map((id) => step('budgetChange.request', { ...change, id })),
     step('budgetChange.decide', { id: ids.decided, decision: 'approved' }),
@@ -88,6 +94,7 @@ export async function stageProduction(site) {
     lockedId: locked.id,
     newId: randomUUID(),
     reportId: (await locked.day()).wrapReports.all()[0].id,
+    send: (await day.day()).callsheetSends.all()[0],
     messageId: (await day.day()).callsheetMessages.all()[0].id,
     presetId: (await site.call('owner', 'GET', '/workspace')).body.records.deadlinePresets[0].id,
   };

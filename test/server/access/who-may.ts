@@ -22,7 +22,7 @@ export const ROUTES = {
     POST /auth/sign-out  POST /workspaces  GET /live  GET /files/:token  PUT /files/:token  GET /callsheets/:token
     GET /call/:token  POST /call/:token  POST /call/:token/opened  GET /call/:token/pdf  GET /call/:token/calendar
     GET /r/:token  POST /r/:token  GET /sign/:token  POST /sign/:token
-    GET /o/:token  POST /o/:token  GET /o/:token/pdf`,
+    GET /o/:token  POST /o/:token  GET /o/:token/pdf  GET /t/:code  POST /texts/events`,
   everyone: `
     POST /actions  POST /auth/phone-link  GET /presence  GET /workspace  GET /outbox  GET /time-zones
     GET /shoots  GET /shoots/:id  GET /shoots/:id/schedule
@@ -30,7 +30,7 @@ export const ROUTES = {
   // A shooter reads no upload but the pictures of their own shoots' shots.
   staff: `
     POST /uploads  GET /uploads/:sha256  GET /budget-changes/:id/overage.pdf
-    GET /shoots/:id/callsheet/pdf  GET /shoots/:id/bookings/:bookingId/call-link
+    GET /shoots/:id/callsheet/pdf  GET /shoots/:id/bookings/:bookingId/call-link  GET /shoots/:id/text-links
     GET /shoots/:id/deadlines  GET /shoots/:id/history  GET /shoots/:id/schedule/pdf  GET /shoots/:id/shot-list/pdf
     GET /projects/:id  GET /projects/:id/stripboard
     GET /projects/:id/day-out-of-days.pdf  GET /projects/:id/day-out-of-days.csv
@@ -49,6 +49,7 @@ export const ROUTES = {
 export const NO_MEMBER_SENDS = `
   budgetChange.answer callsheet.answer callsheet.markOpened callsheet.recordDelivery member.add workspace.create
   budgetChange.noteMail member.endSignIn callsheet.recordBounce
+  callsheet.recordText callsheet.recordReply release.noteReply workspace.noteTextProvider
   person.eraseFromDay person.eraseFromWorkspace shoot.forgetSample shoot.markSample
   release.attachPdf release.noteMail release.rejectSignature release.resume release.signByLink
   callsheet.recordTestFailure member.noteInvitation restore.apply restore.hold
@@ -131,6 +132,7 @@ export function actionTable({ ids, workspace, members, dayId, otherId, lockedId,
       'callsheet.send callsheet.sendTest callsheet.remind callsheet.retry': { to: 'everyone' },
       'callsheet.callOff callsheet.putBackOn': {},
       'callsheet.confirmByPhone': { id: ids.booking },
+      'callsheet.markTexted': { id: staged.send?.id, textId: staged.send?.text.id },
       'callsheet.moveCalls': { minutes: 30, bookingIds: [ids.booking] },
       'callsheet.withdrawMessage': { id: staged.messageId },
       'callsheet.note': { kind: 'general', text: 'New' },
@@ -253,6 +255,7 @@ export const MAIL = {
   producer: 'clientsChange ownChange payerNote',
 };
 
-/** The jobs that send that mail. */
+/** The jobs that send that mail, and texts. */
 export const MAIL_JOBS = `
-  budget.mail callsheet.mail callsheet.test member.invitation release.copy release.link wrap.mail`.match(/\S+/g);
+  budget.mail callsheet.mail callsheet.test callsheet.text member.invitation
+  release.copy release.link release.text wrap.mail`.match(/\S+/g);

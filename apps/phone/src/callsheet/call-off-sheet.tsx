@@ -1,3 +1,4 @@
+import { useWorkspace } from '@shootday/client/react';
 import { CALLSHEET_TEXT, callOffOutlook, TypedCallOff } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { Button, Callout, FormField, Sheet, Stack, useSchemaForm } from '../kit';
@@ -7,7 +8,7 @@ import { useAct } from '../sync/use-act';
 
 export function CallOffSheet(): ReactNode {
   const act = useAct();
-  const { detail, warnings, label } = callOffOutlook(useDay());
+  const { detail, warnings, label } = callOffOutlook(useDay(), useWorkspace()?.settings);
   const form = useSchemaForm(TypedCallOff, { reason: '' });
   const callOff = form.handleSubmit((typed) => act('callsheet.callOff', typed));
   return (

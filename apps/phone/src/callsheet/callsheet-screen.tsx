@@ -24,6 +24,7 @@ import { useOpenedItem } from '../navigation/use-opened-item';
 import { NoticesButton } from '../outbox/notices-button';
 import { useDay, useMay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
+import { TextNextButton } from '../texts/text-next-button';
 import { BackOnSheet } from './back-on-sheet';
 import { MessagesSheet } from './messages';
 import { MoveCallsSheet } from './move-calls-sheet';
@@ -110,6 +111,7 @@ export function CallsheetScreen(): ReactNode {
         </HStack>
       </Stack>
       <UnsentMail />
+      <TextNextButton />
       {people.length > 0 && <Tools untold={reach.affected} />}
       {people.length > FOUND_BY_EYE && <SearchField label={PEOPLE_TEXT.search} value={query} onChange={setQuery} />}
       {latest && (

@@ -1,19 +1,14 @@
 import { useCallLink } from '@shootday/client/react';
-import { CALLSHEET_TEXT, type CallRecipient, dateIn, formatDate } from '@shootday/core';
-import { setStringAsync } from 'expo-clipboard';
+import { awaitsHandText, CALLSHEET_TEXT, type CallRecipient, dateIn, formatDate } from '@shootday/core';
 import Link from 'lucide-react-native/icons/link';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import ShareIcon from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
-import { Linking, Platform, Share } from 'react-native';
 import { Row, useSheets, useShowToast } from '../kit';
 import { useClock, useFromDay, useMay } from '../shoots/shoot-context';
 import { useAttempt } from '../sync/take-back';
 import { useAct } from '../sync/use-act';
-
-function smsLink(phone: string, message: string): string {
-  return `sms:${phone.replace(/[^\d+]/g, '')}${Platform.OS === 'ios' ? '&' : '?'}body=${encodeURIComponent(message)}`;
-}
+import { openSms, shareOrCopy } from '../texts/text-apps';
 
 /** Ways to get someone's page to them without mail. */
 export function LinkRows({ person }: { person: CallRecipient }): ReactNode {
@@ -31,7 +26,8 @@ export function LinkRows({ person }: { person: CallRecipient }): ReactNode {
     const issue = (): Promise<boolean> => act('callsheet.send', { to: [booking.id] }, { stay: true });
     return (
       mayChange &&
-      !email && <Row icon={Link} title={CALLSHEET_TEXT.getLink} detail="To text or share" onPress={issue} />
+      !email &&
+      !person.textTo && <Row icon={Link} title={CALLSHEET_TEXT.getLink} detail="To text or share" onPress={issue} />
     );
   }
 
@@ -39,25 +35,23 @@ export function LinkRows({ person }: { person: CallRecipient }): ReactNode {
   const news = call.off ? `at ${when} is CANCELLED` : `is ${when}`;
   const message = `${shoot.title}: the call for ${booking.personName} ${news}. Details and confirm: ${url}`;
 
+  async function text(): Promise<void> {
+    await openSms(phone ?? '', message);
+    if (mayChange && send?.text && awaitsHandText(send))
+      await act('callsheet.markTexted', { id: send.id, textId: send.text.id }, { stay: true });
+  }
+
   async function share(): Promise<void> {
-    try {
-      await Share.share({ message });
-    } catch (error) {
-      if (error instanceof Error && error.name === 'AbortError') return;
-      // Not every browser has a share sheet.
-      await setStringAsync(message);
-      close();
-      showToast({ message: 'Their call and link are copied.' });
-    }
+    if (!(await shareOrCopy(message))) return;
+    close();
+    showToast({ message: 'Their call and link are copied.' });
   }
 
   const offer = (work: () => Promise<unknown>): object =>
     url ? { onPress: () => attempt(work) } : { colour: 'soft', detail: problem };
   return (
     <>
-      {!!phone && (
-        <Row icon={MessageSquare} title="Text their link" {...offer(() => Linking.openURL(smsLink(phone, message)))} />
-      )}
+      {!!phone && <Row icon={MessageSquare} title="Text their link" {...offer(text)} />}
       <Row icon={ShareIcon} title="Share their link" {...offer(share)} />
     </>
   );

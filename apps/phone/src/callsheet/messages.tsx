@@ -1,3 +1,4 @@
+import { useWorkspace } from '@shootday/client/react';
 import {
   type Booking,
   CALLSHEET_TEXT,
@@ -13,6 +14,7 @@ import { Button, Empty, FormField, Row, Sheet, Stack, Text, useSchemaForm } from
 import { LocalMailNote } from '../members/local-mail-note';
 import { useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
+import { GroupChatRow } from '../texts/text-next-sheet';
 
 export function MessageSheet({ booking }: { booking: Booking }): ReactNode {
   const day = useDay();
@@ -56,11 +58,13 @@ export function MessageRows({ messages }: { messages: CallsheetMessage[] }): Rea
 
 export function MessagesSheet(): ReactNode {
   const messages = sentMessages(useDay());
+  const settings = useWorkspace()?.settings;
   return (
     <Sheet
       title="Messages"
       detail="Withdrawing one takes it off pages and later mail. Mail that has gone stays as it is."
     >
+      {settings && <GroupChatRow settings={settings} />}
       <MessageRows messages={messages} />
       {messages.length === 0 && (
         <Empty

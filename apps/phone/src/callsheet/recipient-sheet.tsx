@@ -6,6 +6,7 @@ import {
   messagesTo,
   PEOPLE_TEXT,
   phoneLink,
+  reachOf,
   recipientOf,
   statusDetail,
 } from '@shootday/core';
@@ -17,7 +18,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
-import { Row, Sheet, useSheets } from '../kit';
+import { Choice, Row, Sheet, Stack, Text, useSheets } from '../kit';
 import { useClock, useDay, useMay } from '../shoots/shoot-context';
 import { useAttempt } from '../sync/take-back';
 import { useAct } from '../sync/use-act';
@@ -36,7 +37,7 @@ export function RecipientSheet({ id }: { id: string }): ReactNode {
   const booking = day.bookings.get(id);
   if (!booking) return <Sheet title={PEOPLE_TEXT.removed} />;
   const person = recipientOf(day, booking);
-  const { email, phone, status } = person;
+  const { email, phone, textTo, status } = person;
   return (
     <Sheet
       title={booking.personName}
@@ -67,8 +68,8 @@ export function RecipientSheet({ id }: { id: string }): ReactNode {
         <>
           <Row
             icon={Mail}
-            title={email ? 'Send to them, or fix the address' : 'Add an address and send'}
-            detail={email}
+            title={email || textTo ? 'Send to them, or fix the address' : 'Add an address and send'}
+            detail={line(email, textTo)}
             onPress={() => open(<ResendSheet person={person} />)}
           />
           <Row
@@ -92,6 +93,17 @@ export function RecipientSheet({ id }: { id: string }): ReactNode {
           detail="A key contact’s number is printed on the sheet."
           onPress={() => act('booking.edit', { id, set: { keyContact: !booking.keyContact } })}
         />
+      )}
+      {mayChange && !!phone && !!reachOf(day, booking).email && (
+        <Stack padded>
+          <Text kind="smallStrong">{CALLSHEET_TEXT.reachBy}</Text>
+          <Choice
+            label={CALLSHEET_TEXT.reachBy}
+            value={booking.reachBy ?? 'mail'}
+            options={CALLSHEET_TEXT.ways}
+            onChange={(reachBy) => act('booking.edit', { id, set: { reachBy } }, { stay: true })}
+          />
+        </Stack>
       )}
       <MessageRows messages={messagesTo(day, id).filter(({ bookingIds }) => bookingIds.length === 1)} />
     </Sheet>

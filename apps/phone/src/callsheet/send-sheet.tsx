@@ -24,7 +24,7 @@ export function SendSheet(): ReactNode {
   const act = useAct();
   const { open } = useSheets();
   const form = useSchemaForm(Covering, { message: '' });
-  const { summary, to, setTo, reach, readers, changedMeanwhile, acceptChange, args } = useCallsheetSending(
+  const { summary, to, setTo, reach, readers, texts, changedMeanwhile, acceptChange, args } = useCallsheetSending(
     day,
     form.watch('message') ?? '',
   );
@@ -51,12 +51,13 @@ export function SendSheet(): ReactNode {
     >
       <Stack padded gap="m">
         {choices && <Choice<Audience> label={CALLSHEET_TEXT.sendTo} value={to} onChange={setTo} options={choices} />}
-        <Callout colour="amber">{callsheetWarnings(day).join('\n')}</Callout>
+        <Callout colour="amber">{[...texts.doubts, ...callsheetWarnings(day)].join('\n')}</Callout>
         <DeadlineWarnings />
         <FormField form={form} name="message" label={CALLSHEET_TEXT.message} multiline />
         <Text kind="small" colour="soft">
           {readers}
         </Text>
+        <Callout>{texts.cost}</Callout>
         <Button label={CALLSHEET_TEXT.sendTest} note={tested ? 'One is on its way' : undefined} onPress={test} />
         <Button kind="quiet" colour="red" label={CALLSHEET_TEXT.callOff} onPress={() => open(<CallOffSheet />)} />
         <LocalMailNote />

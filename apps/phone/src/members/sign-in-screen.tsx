@@ -55,7 +55,7 @@ function SignInForm({ fragment }: { fragment: string }): ReactNode {
   if (flow.askingCode) {
     return (
       <>
-        <Text colour="soft">Type the 8 digits that were mailed to {flow.email.trim()}.</Text>
+        <Text colour="soft">{SIGN_IN_TEXT.typeCode(flow.email)}</Text>
         <Field
           key="code"
           label="Code"
@@ -86,7 +86,7 @@ function SignInForm({ fragment }: { fragment: string }): ReactNode {
         />
       )}
       <Field
-        label="Email"
+        label={SIGN_IN_TEXT.address}
         value={flow.email}
         onChangeText={flow.setEmail}
         inputMode="email"

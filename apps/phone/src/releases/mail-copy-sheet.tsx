@@ -10,7 +10,8 @@ export function MailCopySheet({ release }: { release: Release }): ReactNode {
     <AddressSheet
       title="Mail their copy"
       detail="The release itself does not change."
-      email={copyAddress(useDay(), release)}
+      mailOnly
+      address={copyAddress(useDay(), release)}
       isMinor={release.isMinor}
       failure={release.problem}
       sendLabel={RELEASE_TEXT.sendCopy}

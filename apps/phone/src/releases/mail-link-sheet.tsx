@@ -1,5 +1,5 @@
 import { useClient } from '@shootday/client/react';
-import { knownSigner, RELEASE_TEXT, releaseEmail } from '@shootday/core';
+import { knownSigner, linkAddress, RELEASE_TEXT, typedAddress } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { AddressSheet } from '../members/address-sheet';
 import { useDay } from '../shoots/shoot-context';
@@ -15,10 +15,16 @@ export function MailLinkSheet({ wanted }: { wanted: Wanted }): ReactNode {
     <AddressSheet
       title={RELEASE_TEXT.mailLink}
       detail="It works for one signature, until a week after the shoot."
-      email={day.releases.get(wanted.id)?.invitedEmail ?? releaseEmail(signer)}
+      address={linkAddress({ ...day.releases.get(wanted.id), ...signer })}
       isMinor={signer.isMinor}
       sendLabel={RELEASE_TEXT.sendLink}
-      onSend={(email) => act('release.invite', { id: wanted.id ?? client.newId(), bookingId: wanted.bookingId, email })}
+      onSend={(address) =>
+        act('release.invite', {
+          id: wanted.id ?? client.newId(),
+          bookingId: wanted.bookingId,
+          ...typedAddress(address),
+        })
+      }
     />
   );
 }

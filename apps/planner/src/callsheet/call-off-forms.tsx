@@ -1,4 +1,5 @@
 import { Button, Stack, Text, Textarea } from '@mantine/core';
+import { useWorkspace } from '@shootday/client/react';
 import { backOnOutlook, CALLSHEET_TEXT, callOffOutlook, TypedCallOff } from '@shootday/core';
 import { type ReactNode, use } from 'react';
 import { useSchemaForm } from '../kit/form';
@@ -11,7 +12,7 @@ import { Warnings } from './warnings';
 
 export function CallOffForm(): ReactNode {
   const actAndClose = useActAndClose();
-  const { detail, warnings, label } = callOffOutlook(useDay());
+  const { detail, warnings, label } = callOffOutlook(useDay(), useWorkspace()?.settings);
   const form = useSchemaForm(TypedCallOff, { reason: '' });
   return (
     <form onSubmit={form.onSubmit((typed) => actAndClose('callsheet.callOff', typed))}>

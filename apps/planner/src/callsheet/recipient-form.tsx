@@ -1,16 +1,18 @@
-import { Button, Group, SimpleGrid, Stack, Text, TextInput } from '@mantine/core';
+import { Button, Group, Input, SegmentedControl, SimpleGrid, Stack, Text, TextInput } from '@mantine/core';
 import { useCallLink } from '@shootday/client/react';
 import {
   CALL_STATUSES,
   CALLSHEET_TEXT,
   type CallRecipient,
-  Email,
+  EmailOrPhone,
   isMinor,
   line,
   PEOPLE_TEXT,
   phoneLink,
+  reachOf,
   recipientOf,
   resendTo,
+  SIGNING_LABELS,
   statusDetail,
 } from '@shootday/core';
 import { type ReactNode, use } from 'react';
@@ -24,18 +26,18 @@ import { DialogContext, useActAndClose } from './dialog';
 import { MessageForm } from './messages';
 import { MoveCallsForm } from './move-calls-form';
 
-const Address = z.object({ email: Email });
+const Typed = z.object({ address: EmailOrPhone });
 
-function Resend({ person: { booking, email = '' } }: { person: CallRecipient }): ReactNode {
+function Resend({ person }: { person: CallRecipient }): ReactNode {
   const actAndClose = useActAndClose();
-  const form = useSchemaForm(Address, { email });
+  const form = useSchemaForm(Typed, { address: person.email ?? person.textTo ?? '' });
   return (
-    <form onSubmit={form.onSubmit((address) => resendTo(actAndClose, booking, address.email))}>
+    <form onSubmit={form.onSubmit(({ address }) => resendTo(actAndClose, person, address))}>
       <Group align="start" gap="xs">
         <TextInput
           flex={{ base: '100%', xs: 1 }}
-          label={isMinor(booking) ? PEOPLE_TEXT.guardianEmail : 'Email'}
-          {...form.getInputProps('email')}
+          label={isMinor(person.booking) ? SIGNING_LABELS.guardianContact : SIGNING_LABELS.signerContact}
+          {...form.getInputProps('address')}
         />
         <Button type="submit" mt={{ xs: 25 }} flex={{ base: 1, xs: 'none' }}>
           Send to them
@@ -67,6 +69,17 @@ export function RecipientForm({ id }: { id: string }): ReactNode {
         {line(`Call ${clock(booking.callTime)}`, CALL_STATUSES[status].label, statusDetail(person, clock))}
       </Text>
       {mayChange && <Resend person={person} />}
+      {mayChange && phone && reachOf(day, booking).email && (
+        <Input.Wrapper label={CALLSHEET_TEXT.reachBy}>
+          <SegmentedControl
+            fullWidth
+            aria-label={CALLSHEET_TEXT.reachBy}
+            value={booking.reachBy ?? 'mail'}
+            data={Object.entries(CALLSHEET_TEXT.ways).map(([value, label]) => ({ value, label }))}
+            onChange={(way) => act('booking.edit', { id, set: { reachBy: way as typeof booking.reachBy } })}
+          />
+        </Input.Wrapper>
+      )}
       {!affected && <PageLink person={person} />}
       <SimpleGrid cols={1} spacing="xs">
         {phone && (
@@ -74,7 +87,7 @@ export function RecipientForm({ id }: { id: string }): ReactNode {
             Ring {phone}
           </Button>
         )}
-        {mayChange && affected && !email && (
+        {mayChange && affected && !email && !phone && (
           <Button variant="default" onClick={() => act('callsheet.send', { to: [id] })}>
             {CALLSHEET_TEXT.getLink}
           </Button>

@@ -26,7 +26,7 @@ export function SendForm(): ReactNode {
   const actAndClose = useActAndClose();
   const [message, setMessage] = useState('');
   const keep = useFormKeeper();
-  const { summary, to, setTo, reach, readers, changedMeanwhile, acceptChange, args } = useCallsheetSending(
+  const { summary, to, setTo, reach, readers, texts, changedMeanwhile, acceptChange, args } = useCallsheetSending(
     day,
     message,
   );
@@ -45,7 +45,7 @@ export function SendForm(): ReactNode {
           data={Object.entries(choices).map(([value, label]) => ({ value, label }))}
         />
       )}
-      <CallsheetWarnings />
+      <CallsheetWarnings first={texts.doubts} />
       <DeadlineWarnings />
       <Textarea
         label={CALLSHEET_TEXT.message}
@@ -58,6 +58,7 @@ export function SendForm(): ReactNode {
           keep('Message', target.value);
         }}
       />
+      {texts.cost && <Text size="sm">{texts.cost}</Text>}
       <LocalMailNote />
       {changedMeanwhile && <Problem>{CALLSHEET_TEXT.changedMeanwhile}</Problem>}
       <Group justify="space-between">

@@ -15,8 +15,8 @@ export function Warnings({ warnings }: { warnings: string[] }): ReactNode {
   );
 }
 
-export function CallsheetWarnings(): ReactNode {
+export function CallsheetWarnings({ first = [] }: { first?: string[] }): ReactNode {
   const day = useDay();
   const nobody = day.bookings.size === 0 ? ['Nobody is booked yet. Add them under People.'] : [];
-  return <Warnings warnings={[...nobody, ...callsheetWarnings(day)]} />;
+  return <Warnings warnings={[...first, ...nobody, ...callsheetWarnings(day)]} />;
 }

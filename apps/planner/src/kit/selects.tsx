@@ -1,5 +1,5 @@
 import { type ComboboxItem, Select, type SelectProps } from '@mantine/core';
-import { timeZoneNames } from '@shootday/core';
+import { countryCodes, sortBy, timeZoneNames } from '@shootday/core';
 import type { ReactNode } from 'react';
 
 const currencyNames = new Intl.DisplayNames('en', { type: 'currency' });
@@ -26,6 +26,23 @@ export function CurrencySelect(props: SelectProps): ReactNode {
   const unlisted = CURRENCIES.every(({ value }) => value !== props.value) && props.value;
   const options = unlisted ? [currencyOption(unlisted), ...CURRENCIES] : CURRENCIES;
   return <Select label="Currency" searchable allowDeselect={false} limit={50} data={options} {...props} />;
+}
+
+const regionNames = new Intl.DisplayNames('en', { type: 'region' });
+
+export function CountrySelect(props: SelectProps): ReactNode {
+  const countries = countryCodes().map((value) => ({ value, label: regionNames.of(value) ?? value }));
+  return (
+    <Select
+      label="Country"
+      description="For phone numbers that have no country code."
+      searchable
+      allowDeselect={false}
+      limit={50}
+      data={sortBy(countries, ({ label }) => label)}
+      {...props}
+    />
+  );
 }
 
 export function PaperSelect(props: SelectProps): ReactNode {

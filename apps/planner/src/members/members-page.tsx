@@ -5,7 +5,8 @@ import { Ellipsis } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'wouter';
 import { Page } from '../kit/page';
-import { useAct, useMay } from '../sync/use-act';
+import { SavedInput } from '../kit/saved-input';
+import { useAct, useDispatch, useMay } from '../sync/use-act';
 import { InviteForm, ROLE_OPTIONS } from './invite-form';
 import { LocalMailNote } from './local-mail-note';
 import { MemberProjects } from './member-projects';
@@ -14,6 +15,7 @@ import { useLoadedWorkspace } from './workspace-context';
 function MemberRow({ member, editable }: { member: Member; editable: boolean }): ReactNode {
   const { id, name, email, role, invitationProblem } = member;
   const act = useAct();
+  const dispatch = useDispatch();
   const tell = (message: string) => (done: boolean) => done && notifications.show({ message });
   return (
     <Table.Tr>
@@ -24,6 +26,20 @@ function MemberRow({ member, editable }: { member: Member; editable: boolean }):
           <Text size="sm" c={invitationProblem.status === 'failed' ? 'red' : 'amber'}>
             Invitation {invitationProblem.status}: {invitationProblem.reason}
           </Text>
+        )}
+      </Table.Td>
+      <Table.Td>
+        {editable ? (
+          <SavedInput
+            labelHidden
+            recordId={id}
+            label={`Phone of ${name}`}
+            placeholder="To sign in by text"
+            value={member.phone ?? ''}
+            onSave={(phone) => dispatch('member.edit', { id, set: { phone: phone || null } })}
+          />
+        ) : (
+          member.phone
         )}
       </Table.Td>
       <Table.Td>
@@ -85,6 +101,7 @@ export function MembersPage(): ReactNode {
           <Table.Tr>
             <Table.Th>Name</Table.Th>
             <Table.Th>Email</Table.Th>
+            <Table.Th w={170}>Phone</Table.Th>
             <Table.Th>Projects</Table.Th>
             <Table.Th w={260}>Role</Table.Th>
           </Table.Tr>

@@ -1,24 +1,30 @@
 import { Button, Checkbox, Group, Stack, TextInput } from '@mantine/core';
 import { createWorkspace } from '@shootday/client';
 import { useAccount, useServerInfo, useTask } from '@shootday/client/react';
-import { NewWorkspace } from '@shootday/core';
+import { Country, NewWorkspace } from '@shootday/core';
 import countryToCurrency from 'country-to-currency';
 import type { ReactNode } from 'react';
 import { useLocation } from 'wouter';
 import { useSchemaForm } from '../kit/form';
 import { SignedOutPage } from '../kit/page';
 import { Problem } from '../kit/problem';
-import { CurrencySelect, PaperSelect, TimeZoneSelect } from '../kit/selects';
+import { CountrySelect, CurrencySelect, PaperSelect, TimeZoneSelect } from '../kit/selects';
 import { useLinkPart } from './use-link-part';
 
 const Typed = NewWorkspace.omit({ link: true });
 const LETTER_COUNTRIES = ['US', 'CA', 'MX', 'PH', 'CL', 'CO'];
 
-function localeDefaults(): Pick<NewWorkspace, 'timeZone' | 'currency' | 'paper' | 'twelveHour'> {
+function localeDefaults(): Pick<NewWorkspace, 'timeZone' | 'country' | 'currency' | 'paper' | 'twelveHour'> {
   const { timeZone, hour12, locale } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
   const { region = 'US' } = new Intl.Locale(locale).maximize();
   const currency = countryToCurrency[region as keyof typeof countryToCurrency] ?? 'USD';
-  return { timeZone, currency, paper: LETTER_COUNTRIES.includes(region) ? 'letter' : 'a4', twelveHour: hour12 };
+  return {
+    timeZone,
+    country: Country.safeParse(region).data,
+    currency,
+    paper: LETTER_COUNTRIES.includes(region) ? 'letter' : 'a4',
+    twelveHour: hour12,
+  };
 }
 
 export function SetUpPage(): ReactNode {
@@ -48,6 +54,7 @@ export function SetUpPage(): ReactNode {
           <TextInput label="Your name" autoComplete="name" {...form.getInputProps('ownerName')} />
           <TextInput label="Your email" type="email" autoComplete="email" {...form.getInputProps('email')} />
           <TimeZoneSelect {...form.getInputProps('timeZone')} />
+          <CountrySelect {...form.getInputProps('country')} />
           <Group grow align="start">
             <CurrencySelect {...form.getInputProps('currency')} />
             <PaperSelect {...form.getInputProps('paper')} />

@@ -6,7 +6,7 @@ import { ImageField } from '../files/image-field';
 import { Page } from '../kit/page';
 import { Problem } from '../kit/problem';
 import { SavedInput } from '../kit/saved-input';
-import { CurrencySelect, PaperSelect, TimeZoneSelect } from '../kit/selects';
+import { CountrySelect, CurrencySelect, PaperSelect, TimeZoneSelect } from '../kit/selects';
 import { useAct, useDispatch } from '../sync/use-act';
 import { useLoadedWorkspace } from './workspace-context';
 
@@ -63,6 +63,7 @@ export function SettingsPage(): ReactNode {
             value={settings.timeZone}
             onChange={(timeZone) => timeZone && edit({ timeZone })}
           />
+          <CountrySelect value={settings.country ?? null} onChange={(country) => country && edit({ country })} />
           <Group grow>
             <CurrencySelect value={settings.currency} onChange={(currency) => currency && edit({ currency })} />
             <PaperSelect

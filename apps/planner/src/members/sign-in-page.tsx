@@ -26,16 +26,16 @@ export function SignInPage(): ReactNode {
         link
           ? 'This link signs you in on this browser.'
           : askingCode
-            ? `Type the 8 digits that were mailed to ${email.trim()}.`
-            : 'There is no password. You get a code by mail.'
+            ? SIGN_IN_TEXT.typeCode(email)
+            : 'There is no password. You get a code by mail or text.'
       }
     >
       <form noValidate onSubmit={submit}>
         <Stack>
           {!link && !askingCode && (
             <TextInput
-              label="Email"
-              type="email"
+              label={SIGN_IN_TEXT.address}
+              inputMode="email"
               autoComplete="email"
               autoFocus
               value={email}

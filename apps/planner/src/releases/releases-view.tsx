@@ -7,16 +7,19 @@ import {
   disputedReleases,
   knownSigner,
   line,
+  linkAddress,
   listedReleases,
   METHOD_LABELS,
   RELEASE_TEXT,
   type Release,
+  readPhone,
   releaseDetail,
   releaseEmail,
   releaseName,
   signerQuestion,
   step,
   talentWithoutRelease,
+  typedAddress,
 } from '@shootday/core';
 import { fileName } from '@shootday/documents';
 import type { ReactNode } from 'react';
@@ -25,6 +28,7 @@ import { DialogButton } from '../kit/dialog-button';
 import { RecordList, TwoLines } from '../kit/record-list';
 import { Section } from '../kit/section';
 import { LocalMailNote } from '../members/local-mail-note';
+import { useLoadedWorkspace } from '../members/workspace-context';
 import { useClock, useDay } from '../shoots/day-context';
 import { useAct, useDispatch, useMay } from '../sync/use-act';
 import { MailButton } from './mail-button';
@@ -39,12 +43,17 @@ function MailLinkButton({ wanted }: { wanted: Partial<Release> }): ReactNode {
     useMay('release.invite') && (
       <MailButton
         label={RELEASE_TEXT.mailLink}
-        title={`Mail a link to ${releaseName(wanted)}`}
+        title={`Send a link to ${releaseName(wanted)}`}
         confirm={RELEASE_TEXT.sendLink}
         about={ABOUT_LINKS}
-        address={wanted.invitedEmail ?? releaseEmail(wanted)}
-        onSend={(email) =>
-          dispatch('release.invite', { id: wanted.id ?? client.newId(), bookingId: wanted.bookingId, email })
+        takesPhone
+        address={linkAddress(wanted)}
+        onSend={(address) =>
+          dispatch('release.invite', {
+            id: wanted.id ?? client.newId(),
+            bookingId: wanted.bookingId,
+            ...typedAddress(address),
+          })
         }
       />
     )
@@ -94,19 +103,21 @@ function UnsignedTalent(): ReactNode {
   const day = useDay();
   const dispatch = useDispatch();
   const mayInvite = useMay('release.invite');
+  const { textProvider, country } = useLoadedWorkspace().settings;
   const talent = talentWithoutRelease(day).map(({ id, role }) => ({
     id,
     role,
     signer: knownSigner(day, { bookingId: id }),
   }));
   const reachable = talent.flatMap(({ id: bookingId, signer }) => {
-    const email = releaseEmail(signer);
-    return email ? { bookingId, email } : [];
+    const { email, phone } = typedAddress(linkAddress(signer) ?? '');
+    const textable = phone && textProvider && readPhone(phone, country).number;
+    return textable || releaseEmail(signer) ? { bookingId, email, phone } : [];
   });
   const links = count(reachable.length, 'link');
   const mailAll = (): Promise<unknown> =>
     dispatch('batch', {
-      summary: `Mail ${links} to sign`,
+      summary: `Send ${links} to sign`,
       actions: reachable.map((to) => step('release.invite', { ...to, id: client.newId() })),
     });
   if (talent.length === 0) return null;
@@ -117,12 +128,12 @@ function UnsignedTalent(): ReactNode {
         mayInvite &&
         reachable.length > 1 && (
           <DialogButton
-            label="Mail links to all"
-            title={`Mail ${links}?`}
+            label="Send links to all"
+            title={`Send ${links}?`}
             confirm={`Send ${links}`}
             onConfirm={mailAll}
           >
-            <Text>Everyone here who has an email address gets their own. {ABOUT_LINKS}</Text>
+            <Text>Everyone here who can be mailed or texted gets their own. {ABOUT_LINKS}</Text>
             <LocalMailNote />
           </DialogButton>
         )

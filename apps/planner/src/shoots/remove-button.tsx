@@ -1,5 +1,6 @@
 import { Checkbox, Text } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
+import { useWorkspace } from '@shootday/client/react';
 import { callOffOutlook, hasCallsOut, step } from '@shootday/core';
 import { type ReactNode, useState } from 'react';
 import { useLocation } from 'wouter';
@@ -17,7 +18,8 @@ export function RemoveShootButton(): ReactNode {
   const [, navigate] = useLocation();
   const [tellThem, setTellThem] = useState(true);
   const { title } = day.shoot;
-  const callOff = hasCallsOut(day) ? callOffOutlook(day) : undefined;
+  const settings = useWorkspace()?.settings;
+  const callOff = hasCallsOut(day) ? callOffOutlook(day, settings) : undefined;
   const callsOff = callOff !== undefined && tellThem;
   async function remove(): Promise<void> {
     const actions = [...(callsOff ? [step('callsheet.callOff', {})] : []), step('shoot.discard', {})];

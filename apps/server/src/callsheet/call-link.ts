@@ -1,15 +1,15 @@
 import {
   type CallsheetSend,
   DAY,
-  type Day,
   type DayProgress,
   dayProgress,
   isBookedAgain,
   Refusal,
-  reachOf,
   toMs,
+  wentElsewhere,
 } from '@shootday/core';
-import { openGuestLink, signGuestLink } from '../links/guest-links';
+import { type GuestLink, openGuestLink, signGuestLink } from '../links/guest-links';
+import { shortLink } from '../links/short-links';
 import type { Services } from '../services';
 import type { WorkspaceLog } from '../sync/workspace-log';
 import { type SentCall, sentCall } from './sent-call';
@@ -18,17 +18,29 @@ const PURPOSE = 'call';
 const OUTLIVES_WRAP_MS = 7 * DAY;
 const ADVICE = 'Ask the production to send your call again.';
 
+function linkOf({ clock }: Services, { workspaceId }: WorkspaceLog, shootId: string, send: CallsheetSend): GuestLink {
+  const { id: recordId, generation, call } = send;
+  return {
+    workspaceId,
+    shootId,
+    recordId,
+    generation,
+    expiresAt: Math.max(toMs(call.wrapTime), clock()) + OUTLIVES_WRAP_MS,
+  };
+}
+
 /** The address of one person's page. */
-export function callUrl(
+export function callUrl(services: Services, workspaceLog: WorkspaceLog, shootId: string, send: CallsheetSend): string {
+  return `${services.publicUrl}/call/${signGuestLink(services, PURPOSE, linkOf(services, workspaceLog, shootId, send))}`;
+}
+
+export function shortCallUrl(
   services: Services,
-  { workspaceId }: WorkspaceLog,
+  workspaceLog: WorkspaceLog,
   shootId: string,
   send: CallsheetSend,
-): string {
-  const { id: recordId, generation, call } = send;
-  const expiresAt = Math.max(toMs(call.wrapTime), services.clock()) + OUTLIVES_WRAP_MS;
-  const token = signGuestLink(services, PURPOSE, { workspaceId, shootId, recordId, generation, expiresAt });
-  return `${services.publicUrl}/call/${token}`;
+): Promise<string> {
+  return shortLink(services, { ...linkOf(services, workspaceLog, shootId, send), path: '/call', purpose: PURPOSE });
 }
 
 export interface OpenedCall extends SentCall {
@@ -43,12 +55,6 @@ export class CallRemoved extends Refusal {
   }
 }
 
-/** The old address may be a stranger's, so its link stops working as soon as the address is corrected. */
-function wentToOldAddress(day: Day, { bookingId, sentAt, to }: CallsheetSend): boolean {
-  const booking = day.bookings.get(bookingId);
-  return booking !== undefined && sentAt !== undefined && (reachOf(day, booking).email ?? to) !== to;
-}
-
 export async function openCall(services: Services, token: string): Promise<OpenedCall> {
   const { workspaceId, shootId, recordId, generation } = openGuestLink(services, PURPOSE, token, ADVICE);
   const workspaceLog = await services.workspaceLogs.current(workspaceId);
@@ -56,7 +62,7 @@ export async function openCall(services: Services, token: string): Promise<Opene
   const day = await workspaceLog.day(shootId);
   const send = day.callsheetSends.get(recordId);
   const call = send?.generation === generation && sentCall(workspace, day, send, `/call/${token}`);
-  if (!call || wentToOldAddress(day, call.send)) throw new Refusal('expired', ADVICE);
+  if (!call || wentElsewhere(day, call.send)) throw new Refusal('expired', ADVICE);
   if (call.removed) throw isBookedAgain(day, call.send) ? new Refusal('expired', ADVICE) : new CallRemoved(call);
   return { ...call, workspaceLog, progress: dayProgress(day, services.clock()) };
 }

@@ -13,8 +13,8 @@ import {
   orderedBookings,
   printRevisionJob,
   Refusal,
-  reachOf,
   revisionNumbered,
+  routesOf,
   SYSTEM,
   step,
   toIso,
@@ -60,7 +60,7 @@ function awaiting(day: Day, { sendId, mailId }: CallMail): CallsheetSend | undef
 /** While the mail waited, its address was corrected or its cancellation was reversed. */
 function isObsolete(day: Day, send: CallsheetSend): boolean {
   const booking = day.bookings.get(send.bookingId);
-  return isCancellationReversed(day, send) || (booking !== undefined && reachOf(day, booking).email !== send.to);
+  return isCancellationReversed(day, send) || (booking !== undefined && routesOf(day, booking).email !== send.to);
 }
 
 /** One person's callsheet, reminder or cancellation. */

@@ -24,6 +24,8 @@ export async function connectDatabase(
     jobs: db.collection('jobs'),
     deliveries: db.collection('deliveries'),
     mailboxes: db.collection('mailboxes'),
+    optOuts: db.collection('optOuts'),
+    shortLinks: db.collection('shortLinks'),
     pushDevices: db.collection('pushDevices'),
     pushClaims: db.collection('pushClaims'),
     signIns: db.collection('signIns'),

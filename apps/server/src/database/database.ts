@@ -81,6 +81,21 @@ export interface DeliveryDocument extends Pick<JobDocument, '_id' | 'workspaceId
   channel: 'mail' | 'text';
   to: string;
   status: DeliveryStatus;
+  /** Attempts at a text that the provider neither took nor refused, as far as we know. */
+  unanswered?: number;
+  createdAt: Date;
+}
+
+/** What a texted link stands for: a guest's link, not yet signed. */
+export interface ShortLinkDocument {
+  _id: string;
+  path: string;
+  purpose: string;
+  workspaceId: string;
+  shootId: string;
+  recordId: string;
+  generation: number;
+  expiresAt: number;
   createdAt: Date;
 }
 
@@ -136,6 +151,9 @@ export interface Database {
   deliveries: Collection<DeliveryDocument>;
   /** How far each mailbox has been read for bounces. */
   mailboxes: Collection<{ _id: string; lastUid: number }>;
+  /** The numbers that have replied STOP. */
+  optOuts: Collection<{ _id: string }>;
+  shortLinks: Collection<ShortLinkDocument>;
   pushDevices: Collection<PushDeviceDocument>;
   pushClaims: Collection<PushClaimDocument>;
   signIns: Collection<SignInDocument>;

@@ -6,10 +6,12 @@ import { type ExpoPush, sendExpoPush } from '../push/expo-push';
 import { sendWebPush, type WebPush } from '../push/web-push';
 import type { Services } from '../services';
 import type { WorkspaceLog } from '../sync/workspace-log';
+import { sendText, type Text } from '../texts/send-text';
 import { type Delivery, deliveryOf } from './tracking';
 
 interface Messages {
   mail: Mail;
+  text: Text;
   'web push': WebPush;
   'expo push': ExpoPush;
 }
@@ -17,8 +19,9 @@ interface Messages {
 /** It throws a `DeliveryFailure` or a `Refusal` if the message did not go. */
 type Adapter<Message> = (services: Services, message: Message, delivery: Delivery) => Promise<DeliveryOutcome>;
 
-const ADAPTERS: { [On in keyof Messages]: Adapter<Messages[On]> } = {
+const ADAPTERS: { [On in Channel]: Adapter<Messages[On]> } = {
   mail: sendMail,
+  text: sendText,
   'web push': sendWebPush,
   'expo push': sendExpoPush,
 };
@@ -29,7 +32,7 @@ interface DeliveryHandler<Payload, Message> extends Pick<JobHandler<Payload>, 'r
 }
 
 /** Everything that leaves the server for a person goes through here. */
-export function handleDelivery<Payload, On extends Channel & keyof Messages>(
+export function handleDelivery<Payload, On extends Channel>(
   services: Services,
   kind: DeliveryKind<Payload, On>,
   { prepare, record, reply }: DeliveryHandler<Payload, Messages[On]>,

@@ -13,11 +13,11 @@ function tooMany({ message }: Limit, { expiresAt }: LimitDocument, now: number):
 }
 
 /** Counts one use in the database, so that the limit holds across processes, and refuses past it. */
-export async function countUse(database: Database, now: number, limit: Limit, key: string): Promise<void> {
+export async function countUse(database: Database, now: number, limit: Limit, key: string, uses = 1): Promise<void> {
   await database.limits.deleteMany({ expiresAt: { $lte: new Date(now) } });
   const counted = await database.limits.findOneAndUpdate(
     { _id: `${limit.name}/${key}` },
-    { $inc: { used: 1 }, $setOnInsert: { expiresAt: new Date(now + limit.minutes * MINUTE) } },
+    { $inc: { used: uses }, $setOnInsert: { expiresAt: new Date(now + limit.minutes * MINUTE) } },
     { upsert: true, returnDocument: 'after' },
   );
   if (counted && counted.used > limit.max) throw tooMany(limit, counted, now);

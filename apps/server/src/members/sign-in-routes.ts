@@ -2,6 +2,7 @@ import { CANNOT_SIGN_IN, CodeRequest, EVERYONE, Refusal, SignedIn, TokenRequest 
 import { signInMail } from '@shootday/documents';
 import { z } from 'zod';
 import type { App, Services } from '../services';
+import { identityOfPhone, textCode } from './phone-sign-in';
 import { bearerToken, endSession, identityToPassOn, openSession } from './sessions';
 import { SignIns } from './sign-ins';
 
@@ -16,23 +17,28 @@ export function signInRoutes(app: App, services: Services): void {
     {
       config: { access: 'public' },
       schema: {
-        summary: 'Mails a member a sign-in code and link',
+        summary: 'Mails a member a sign-in code and link, or texts them a code',
         returns: 204,
-        refuses: ['not_invited', 'too_many'],
+        refuses: ['not_invited', 'too_many', 'blocked'],
         body: CodeRequest,
       },
     },
     async ({ body, log }, reply) => {
-      const { code, link } = await signIns.request(body.email);
-      try {
-        await services.mailer.send({
-          to: body.email,
-          interactive: true,
-          ...signInMail(code, signInUrl(body.app === 'planner' ? 'plan' : 'app', link)),
-        });
-      } catch (err) {
-        log.error({ err }, 'could not mail a sign-in code');
+      function refuse(err: unknown): never {
+        if (err instanceof Refusal) throw err;
+        log.error({ err }, 'could not send a sign-in code');
         throw new Refusal('unavailable', CANNOT_SIGN_IN);
+      }
+      if (body.email) {
+        const { code, link } = await signIns.request(body.email);
+        const content = signInMail(code, signInUrl(body.app === 'planner' ? 'plan' : 'app', link));
+        await services.mailer.send({ ...content, to: body.email, interactive: true }).catch(refuse);
+      } else {
+        if (!services.sms)
+          throw new Refusal('blocked', 'This server sends no texts. Use your email, or ask for a new invitation.');
+        const identity = await identityOfPhone(services, body.phone ?? '');
+        const { code } = await signIns.request(identity.email, identity.grants);
+        await textCode(services, identity, code).catch(refuse);
       }
       return reply.code(204).send();
     },
@@ -49,7 +55,10 @@ export function signInRoutes(app: App, services: Services): void {
         response: { 200: SignedIn },
       },
     },
-    async ({ body, ip }) => openSession(services, await signIns.spend(body, ip)),
+    async ({ body, ip }) => {
+      const email = body.email ?? (body.phone && (await identityOfPhone(services, body.phone)).email);
+      return openSession(services, await signIns.spend({ ...body, email }, ip));
+    },
   );
 
   app.post(

@@ -39,10 +39,10 @@ export interface Identity {
 export class SignIns {
   constructor(private readonly options: Pick<Services, 'database' | 'keys' | 'clock'>) {}
 
-  /** For a member who asks by mail. */
-  async request(email: string): Promise<{ code: string; link: string }> {
+  /** For a member who asks. By mail, it opens all their workspaces. */
+  async request(email: string, only?: Grants): Promise<{ code: string; link: string }> {
     const { database, clock } = this.options;
-    const grants = await grantsFor(database, email);
+    const grants = only ?? (await grantsFor(database, email));
     await countUse(database, clock(), SENDS, this.hash(email));
     return this.create('sign-in', SIGN_IN_MINUTES * MINUTE, { email, grants });
   }

@@ -15,6 +15,7 @@ export async function createWorkspace(
   const actions = [
     step('workspace.create', { ...fields, id: workspaceLog.workspaceId }),
     step('member.add', { id: randomUUID(), name: ownerName, email, role: 'owner' }),
+    step('workspace.noteTextProvider', { present: services.sms !== undefined }),
   ];
   await workspaceLog.perform(SYSTEM, step('batch', { summary: 'Create the workspace', actions }));
   if (samples) await addSamples(services, workspaceLog);

@@ -7,6 +7,7 @@ import { blockUpload } from '../files/uploads';
 import { releasePdfKey, releasesHolding } from '../releases/release-files';
 import type { Services } from '../services';
 import type { WorkspaceLog } from '../sync/workspace-log';
+import { deliveriesTo } from './deliveries';
 import { withDependents } from './dependents';
 import { redactLog, redactNotices } from './redact';
 import { type Redactions, redactionsFor } from './redactions';
@@ -51,14 +52,15 @@ async function eraseRecords({ clock }: Services, workspaceLog: WorkspaceLog, par
 
 /** Other jobs hold only ids, and find nobody to write to once the record is erased. */
 async function eraseOutsideRecords(
-  { jobs, presence }: Database,
+  { jobs, presence, pushDevices }: Database,
   workspaceId: string,
   parts: StoredPart[],
 ): Promise<void> {
   const $or = parts.flatMap(({ id, email }) => (email ? { 'payload.reportId': id, 'payload.to': email } : []));
   if ($or.length > 0) await jobs.deleteMany({ workspaceId, kind: wrapMailJob.name, $or });
   const memberIds = parts.flatMap(({ collection, id, part }) => (collection === 'members' && !part ? id : []));
-  await presence.deleteMany({ workspaceId, memberId: { $in: memberIds } });
+  const theirs = { workspaceId, memberId: { $in: memberIds } };
+  await Promise.all([presence.deleteMany(theirs), pushDevices.deleteMany(theirs)]);
 }
 
 /** The records go last: if this fails halfway, they still lead to what is left, and it can be run again. */
@@ -75,11 +77,17 @@ export async function erasePersonalData(
     throw new Refusal('blocked', `${member.document.name} is still a member. Remove them under Members first.`);
 
   const redactions = await redactionsFor(database, workspaceId, parts);
+  const delivered = await deliveriesTo(
+    database,
+    workspaceId,
+    [...redactions.values()].flatMap(({ identifiers }) => [...identifiers]),
+  );
   async function eraseTraces(after?: number): Promise<number> {
     const [reached] = await Promise.all([
       redactLog(database, workspaceLog, redactions, after),
       redactNotices(database, workspaceLog, redactions),
       erasePdfs(services, workspaceId, redactions),
+      database.deliveries.deleteMany(delivered),
       eraseOutsideRecords(database, workspaceId, parts),
     ]);
     return reached;

@@ -5,6 +5,7 @@ import { shootHeadings } from '../releases/search';
 import type { Services } from '../services';
 import { toRecord } from '../sync/stored-records';
 import type { WorkspaceLog } from '../sync/workspace-log';
+import { deliveriesTo } from './deliveries';
 import { withDependents } from './dependents';
 import { readParts, wholeReleases } from './stored-parts';
 
@@ -31,6 +32,17 @@ export async function exportPersonalData(
   });
 
   const entries: ZipEntry[] = [{ path: 'Records.json', text: JSON.stringify(held, null, 2) }];
+  const deliveries = await database.deliveries
+    .find(
+      await deliveriesTo(
+        database,
+        workspaceId,
+        parts.flatMap(({ identifiers }) => identifiers),
+      ),
+    )
+    .map(({ channel, to, kind, status, createdAt }) => ({ channel, to, kind, status, createdAt }))
+    .toArray();
+  if (deliveries.length > 0) entries.push({ path: 'Deliveries.json', text: JSON.stringify(deliveries, null, 2) });
   for (const release of wholeReleases(parts)) {
     if (release.pdfKey) entries.push({ path: `${release.id}/Release.pdf`, key: release.pdfKey });
     for (const name of PICTURE_FIELDS) {

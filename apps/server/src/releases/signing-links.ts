@@ -1,5 +1,6 @@
 import { type Day, Refusal, type Release, type Workspace } from '@shootday/core';
 import { type GuestLink, openGuestLink, signGuestLink } from '../links/guest-links';
+import { shortLink } from '../links/short-links';
 import type { Services } from '../services';
 import type { WorkspaceLog } from '../sync/workspace-log';
 
@@ -12,6 +13,10 @@ export type SigningWay = keyof typeof SIGNING_WAYS;
 
 export function signingUrl(services: Services, way: SigningWay, link: GuestLink): string {
   return `${services.publicUrl}${SIGNING_WAYS[way].path}/${signGuestLink(services, `release ${way}`, link)}`;
+}
+
+export function shortSigningUrl(services: Services, link: GuestLink): Promise<string> {
+  return shortLink(services, { ...link, path: SIGNING_WAYS.link.path, purpose: 'release link' });
 }
 
 export interface OpenedSigning {

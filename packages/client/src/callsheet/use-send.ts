@@ -8,8 +8,11 @@ import {
   type Day,
   describeReaders,
   sendAsSeen,
+  type TextOutlook,
+  textOutlook,
 } from '@shootday/core';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useClient, useWorkspace } from '../react/hooks';
 
 export interface CallsheetSending {
   summary: CallsheetSummary;
@@ -19,6 +22,7 @@ export interface CallsheetSending {
   reach: number;
   /** Says who would read a message. */
   readers: string;
+  texts: TextOutlook;
   /** Someone changed the sheet, or whom it affects, since this was opened. */
   changedMeanwhile: boolean;
   acceptChange(): void;
@@ -33,6 +37,13 @@ export function useCallsheetSending(day: Day, typedMessage: string): CallsheetSe
   }, [day]);
   const [to, setTo] = useState(summary.usualAudience);
   const [seen, setSeen] = useState(content);
+  const { serverUrl } = useClient().session;
+  const settings = useWorkspace()?.settings;
+  const message = useDeferredValue(typedMessage.trim() || undefined);
+  const texts = useMemo(
+    () => (settings ? textOutlook(settings, day, { to, message }, serverUrl) : { doubts: [] }),
+    [settings, day, to, message, serverUrl],
+  );
   const request = { to, message: typedMessage.trim() || undefined };
   const readerIds = addresseesOf(day, request).map(({ booking }) => booking.id);
   return {
@@ -41,6 +52,7 @@ export function useCallsheetSending(day: Day, typedMessage: string): CallsheetSe
     setTo,
     reach: readerIds.length + summary.cancellations,
     readers: `For ${to === 'everyone' ? to : describeReaders(day, readerIds)}, until you withdraw it.`,
+    texts,
     changedMeanwhile: seen !== content,
     acceptChange: () => setSeen(content),
     args: { ...request, was: sendAsSeen(day, request) },

@@ -1,4 +1,5 @@
 import {
+  type Address,
   CANNOT_SIGN_IN,
   CodeRequest,
   type NewWorkspace,
@@ -6,6 +7,7 @@ import {
   type ServerInfo,
   type SignedIn,
   TokenRequest,
+  typedAddress,
   validate,
 } from '@shootday/core';
 import { Api } from '../api/api';
@@ -28,13 +30,13 @@ export function serverInfo(serverUrl: string): Promise<ServerInfo> {
   return new Api({ serverUrl }).get('health');
 }
 
-export async function requestCode(serverUrl: string, email: string, app: 'phone' | 'planner'): Promise<void> {
-  await ask(new Api({ serverUrl }).post('auth/code', validate(CodeRequest, { email, app })));
+export async function requestCode(serverUrl: string, address: string, app: 'phone' | 'planner'): Promise<void> {
+  await ask(new Api({ serverUrl }).post('auth/code', validate(CodeRequest, { ...typedAddress(address), app })));
 }
 
 export async function signIn(
   serverUrl: string,
-  proof: { email: string; code: string } | { link: string },
+  proof: (Address & { code: string }) | { link: string },
 ): Promise<Session> {
   return openSession(serverUrl, 'auth/token', validate(TokenRequest, proof));
 }

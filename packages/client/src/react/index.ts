@@ -2,6 +2,7 @@ export * from '../arranging/use-arrangement';
 export * from '../callsheet/hooks';
 export * from '../callsheet/use-call-move';
 export * from '../callsheet/use-send';
+export * from '../callsheet/use-text-links';
 export * from '../deadlines/use-situation';
 export * from '../files/hooks';
 export * from '../members/use-forget-link';

@@ -1,10 +1,11 @@
-import { CodeRequest, validate } from '@shootday/core';
+import { CodeRequest, typedAddress, validate } from '@shootday/core';
 import { useState } from 'react';
 import { requestCode, signIn } from '../members/sign-in';
 import { useAccount } from './account';
 import { useTask } from './use-task';
 
 export interface SignInFlow {
+  /** Or a phone number. */
   email: string;
   setEmail(email: string): void;
   /** Whether the form is asking for the code. */
@@ -32,14 +33,14 @@ export function useSignIn(app: 'phone' | 'planner', serverUrl: () => string, inv
         // A code is good only with its email and its server, and the next form has no field for either.
         if (asking) {
           serverUrl();
-          validate(CodeRequest, { email: email.trim() || undefined });
+          validate(CodeRequest, email.trim() ? typedAddress(email) : {});
         }
         setAskingCode(asking);
       }),
     busy,
     error,
     sendCode: () => run(() => requestCode(serverUrl(), email, app).then(() => setAskingCode(true))),
-    enterCode: (code) => run(() => signIn(serverUrl(), { email, code }).then(enter)),
+    enterCode: (code) => run(() => signIn(serverUrl(), { ...typedAddress(email), code }).then(enter)),
     followLink: (link) => run(() => signIn(serverUrl(), { link }).then(enter)),
   };
 }

@@ -16,7 +16,7 @@ export function asLastSent(day: Day, booking: Booking): Booking {
   return {
     ...booking,
     personName: send.personName ?? booking.personName,
-    ...(!isMinor(booking) && { email: send.to }),
+    ...(!isMinor(booking) && { email: send.to, phone: send.textTo ?? booking.phone }),
   };
 }
 

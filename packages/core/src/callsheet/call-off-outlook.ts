@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { WorkspaceSettings } from '../members/workspace';
 import { ShortText } from '../records/fields';
 import type { Day } from '../records/scopes';
 import { orBlank } from '../records/typed';
@@ -20,16 +21,19 @@ interface Outlook {
 
 const people = (number: number): string => count(number, 'person', 'people');
 
-export function callOffOutlook(day: Day): Outlook {
+export function callOffOutlook(day: Day, settings?: WorkspaceSettings): Outlook {
   const off = { ...day, shoot: { ...day.shoot, calledOff: {} } };
   const untold = [
     ...recipients(off)
       .filter(({ affected }) => affected)
-      .map(({ booking: { personName }, email }) => ({ personName, to: email })),
+      .map(({ booking: { personName }, email, textTo }) => ({ personName, to: email, textTo })),
     ...strandedCalls(off).filter(needsCancelling),
   ];
-  const toRing = untold.flatMap(({ personName = 'someone', to }) => (to ? [] : personName));
-  const mails = untold.length - toRing.length;
+  const toRing = untold.flatMap(({ personName = 'someone', to, textTo }) =>
+    to || (textTo && settings?.textProvider) ? [] : personName,
+  );
+  const told = untold.length - toRing.length;
+  const verb = settings?.textProvider && untold.some(({ textTo }) => textTo) ? 'tell' : 'mail';
   const onSet = day.bookings.all().filter(({ checkedInAt }) => checkedInAt).length;
   return {
     detail: 'Each person is told that their call is cancelled, and you see who knows. The plan is kept.',
@@ -37,7 +41,7 @@ export function callOffOutlook(day: Day): Outlook {
       onSet > 0 && `${people(onSet)} already checked in. Tell them on set as well.`,
       naming('No email, so ring or text', [...new Set(toRing)]),
     ].filter((warning) => warning !== false),
-    label: mails > 0 ? `Call off and mail ${people(mails)}` : 'Call off',
+    label: told > 0 ? `Call off and ${verb} ${people(told)}` : 'Call off',
   };
 }
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineAction, Was } from '../actions/define-action';
 import { STAFF } from '../members/roles';
 import { CallOff } from '../shoots/shoot';
-import { withMailStopped } from './callsheet-send';
+import { withMailStopped, withTextStopped } from './callsheet-send';
 import { callsToCancel, isCancellationReversed } from './cancellations';
 
 /** The plan and the bookings stay, for when the day is back on. Each person confirms this as they would a new call. */
@@ -32,6 +32,6 @@ export const putDayBackOn = defineAction({
     if (!calledOff) return;
     day.shoots.update(id, { calledOff: undefined, timesBackOn: timesBackOn + 1 });
     for (const send of day.callsheetSends.all())
-      if (isCancellationReversed(day, send)) day.callsheetSends.put(withMailStopped(send));
+      if (isCancellationReversed(day, send)) day.callsheetSends.put(withTextStopped(withMailStopped(send)));
   },
 });

@@ -1,8 +1,32 @@
 import { z } from 'zod';
-import { mailKind } from '../actions/jobs';
+import { mailKind, textKind } from '../actions/jobs';
+import { DeliveryState } from '../deliveries/delivery';
 import { defineCollection } from '../records/collection';
-import { Email, Id, Instant, Name, oneOf, recordFields, ShortText, textUpTo, wholeNumber } from '../records/fields';
+import {
+  Email,
+  Id,
+  Instant,
+  Name,
+  oneOf,
+  Phone,
+  recordFields,
+  ShortText,
+  textUpTo,
+  wholeNumber,
+} from '../records/fields';
 import { Call } from './call';
+
+const CallText = DeliveryState.extend({
+  /** A job for any other has been replaced. */
+  id: Id,
+  queuedAt: Instant,
+  reminder: z.literal(true).optional(),
+  /** The message that goes with it, if its send had one. */
+  messageId: Id.optional(),
+  /** It goes from a member's phone. */
+  byHand: z.literal(true).optional(),
+  textedBy: Id.optional(),
+});
 
 /** What one person was last sent, and what came of it. */
 export const CallsheetSend = z.object({
@@ -16,6 +40,12 @@ export const CallsheetSend = z.object({
   /** The member who sent it, and gets any reply. */
   sentBy: Id.optional(),
   to: Email.optional(),
+  /** The number that texts go to, as it was typed. */
+  textTo: Phone.optional(),
+  text: CallText.optional(),
+  /** Their last answer to a text, other than a yes. */
+  reply: ShortText.optional(),
+  textsStopped: z.literal(true).optional(),
   call: Call,
   /** The call that this one replaced, until they answer. */
   previousCall: Call.optional(),
@@ -64,6 +94,29 @@ export function withMailStopped({ waitingMail, waitingReminder, holdUp: _, ...se
   return { ...send, ...(waitingMail && { mailStopped: true }), ...(waitingReminder && { lastRemindedAt: undefined }) };
 }
 
+export function withTextStopped(send: CallsheetSend): CallsheetSend {
+  if (send.text?.status !== 'waiting') return send;
+  return { ...send, text: undefined, ...(!send.text.reminder && { mailStopped: true }) };
+}
+
+/** They have opened their page or answered since, so it no longer matters whether the text arrives. */
+function isHeardFromSinceText({ text, openedAt, confirmedAt, declinedAt }: CallsheetSend): boolean {
+  return [openedAt, confirmedAt, declinedAt].some((at) => at && text && at > text.queuedAt);
+}
+
+export function textFailure(send: CallsheetSend): string | undefined {
+  return send.text?.status === 'failed' && !isHeardFromSinceText(send) ? send.text.reason : undefined;
+}
+
+export function awaitsHandText(send: CallsheetSend): boolean {
+  return send.text?.status === 'waiting' && send.text.byHand === true && !isHeardFromSinceText(send);
+}
+
+/** The server has yet to send their mail or text. A reminder does not count. */
+export function isOnItsWay({ waitingMail, text }: CallsheetSend): boolean {
+  return waitingMail !== undefined || (text?.status === 'waiting' && !text.byHand && !text.reminder);
+}
+
 export const CallAnswer = z.object({
   answer: oneOf(['confirm', 'late', 'decline']),
   saw: Id.describe('The key of the call that the page showed.'),
@@ -78,6 +131,15 @@ export interface CallMail {
 }
 
 export const callMailJob = mailKind<CallMail>('callsheet.mail');
+
+/** `saw` and `generation` tell whether a reply is to the call that stands, and from the right number. */
+export const callTextJob = textKind<{
+  shootId: string;
+  sendId: string;
+  textId: string;
+  saw: string;
+  generation: number;
+}>('callsheet.text');
 
 export const callsheetTestJob = mailKind<{ shootId: string; memberId: string; message?: string }>('callsheet.test');
 

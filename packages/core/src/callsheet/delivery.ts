@@ -5,9 +5,11 @@ import { DeliveryState } from '../deliveries/delivery';
 import { membersWith } from '../members/access';
 import { STAFF } from '../members/roles';
 import { Email, Id, ShortText } from '../records/fields';
+import { pick } from '../records/lists';
 import { callMailJob, withMailStopped } from './callsheet-send';
-import { nameOn, tellOfProblem } from './tell-of-problem';
-import { unsentMail } from './unsent-mail';
+import { queueText } from './queue-text';
+import { nameOn, tellOfProblem, tellStaffOfSend } from './tell-of-problem';
+import { textToRetry, unsentMail } from './unsent-mail';
 
 export const recordDelivery = defineAction({
   type: 'callsheet.recordDelivery',
@@ -16,7 +18,8 @@ export const recordDelivery = defineAction({
   // It has no status if it was out of date when its turn came.
   args: DeliveryState.partial().extend({ id: Id, mailId: Id }),
   describe: () => 'Record a callsheet’s delivery',
-  apply(day, { id, mailId, status, reason: failure }, { at, workspace, notify }) {
+  apply(day, { id, mailId, status, reason: failure }, context) {
+    const { at, workspace, notify } = context;
     const send = day.callsheetSends.get(id);
     // They were erased while it was on its way.
     if (!send) return;
@@ -28,11 +31,7 @@ export const recordDelivery = defineAction({
       holdUp: willRetry ? failure : undefined,
       unsentMail: failure ? (send.unsentMail ?? waitingMail) : undefined,
     });
-    const tell = (title: string): void =>
-      notify(
-        membersWith(workspace, STAFF, day.shoot).map((member) => member.id),
-        { kind: 'callsheet_problem', replaces: day.shoot.id, shootId: day.shoot.id, title, body: day.shoot.title },
-      );
+    const tell = (title: string): void => tellStaffOfSend(day, title, context);
     if (willRetry) {
       // A spent quota holds up a whole send, and staff are told once.
       const alongside = day.callsheetSends.where(mailId === waitingMail ? 'waitingMail' : 'waitingReminder', mailId);
@@ -86,9 +85,13 @@ export const retryCallsheet = defineAction({
   afterLock: true,
   args: z.object({}),
   describe: () => 'Try the callsheet’s mail again',
-  apply(day, _, { newId, enqueue }) {
+  apply(day, _, context) {
+    const { newId, enqueue } = context;
     const mailId = newId('mail');
-    for (const { id, waitingReminder, call } of unsentMail(day)) {
+    for (const send of unsentMail(day)) {
+      const { id, waitingReminder, call, text, failure, holdUp } = send;
+      if (text && textToRetry(send)) queueText(day, id, pick(text, ['reminder', 'messageId']), context);
+      if (!failure && !holdUp) continue;
       const waiting = waitingReminder ? { waitingReminder: mailId } : { waitingMail: mailId };
       day.callsheetSends.update(id, { ...waiting, failure: undefined, holdUp: undefined });
       enqueue(call.off ? urgently(callMailJob) : callMailJob, { shootId: day.shoot.id, sendId: id, mailId });

@@ -1,4 +1,5 @@
 import { type Booking, isMinor } from '../check-in/booking';
+import { isSamePhone } from '../deliveries/phone-number';
 import type { Day } from '../records/scopes';
 import type { Call } from './call';
 import type { CallsheetSend } from './callsheet-send';
@@ -38,6 +39,21 @@ export function reachOf(day: Day, booking: Booking): Pick<Booking, 'email' | 'ph
     .filter((other) => !isMinor(other) && isGuardianOf(day, booking, other));
   const guardian = namesakes.length === 1 ? namesakes[0] : undefined;
   return { email: guardianEmail ?? guardian?.email, phone: guardianPhone ?? guardian?.phone };
+}
+
+/** Where their mail and their texts go. A choice that has no address behind it gives way to the one that they have. */
+export function routesOf(day: Day, booking: Booking): { email?: string; textTo?: string } {
+  const { email, phone } = reachOf(day, booking);
+  const reachBy = !phone ? 'mail' : !email ? 'text' : (booking.reachBy ?? 'mail');
+  return { email: reachBy === 'text' ? undefined : email, textTo: reachBy === 'mail' ? undefined : phone };
+}
+
+/** The address or number that it went to has been corrected, and may be a stranger's. */
+export function wentElsewhere(day: Day, { bookingId, sentAt, to, textTo }: CallsheetSend): boolean {
+  const booking = day.bookings.get(bookingId);
+  if (!booking || !sentAt) return false;
+  const { email = to, phone = textTo } = reachOf(day, booking);
+  return (to !== undefined && email !== to) || (textTo !== undefined && !isSamePhone(phone, textTo));
 }
 
 export function sendOf(day: Day, bookingId: string): CallsheetSend | undefined {

@@ -1,12 +1,15 @@
 import { orderedBookings } from '../check-in/arrivals';
 import type { Booking } from '../check-in/booking';
+import { DELIVERY_LABELS } from '../deliveries/delivery';
+import { isSamePhone } from '../deliveries/phone-number';
+import { TEXTS_STOPPED } from '../deliveries/text-message';
 import type { Day } from '../records/scopes';
 import type { Tone } from '../text';
 import { line } from '../text';
 import { MINUTE, type Moment, toMs } from '../time';
 import { type Call, sameTimeAndPlace } from './call';
-import type { CallsheetSend } from './callsheet-send';
-import { callOf, reachOf, sendOf } from './personal-call';
+import { awaitsHandText, type CallsheetSend, isOnItsWay, textFailure } from './callsheet-send';
+import { callOf, reachOf, routesOf, sendOf } from './personal-call';
 import type { CallsheetRevision } from './revision';
 
 export const REMINDER_MINUTES = 30;
@@ -14,10 +17,12 @@ export const REMINDER_MINUTES = 30;
 export const CALL_STATUSES = {
   unsent: { label: 'Not sent', tone: 'neutral' },
   changed: { label: 'Changed', tone: 'at risk' },
-  no_email: { label: 'No email', tone: 'at risk' },
-  waiting: { label: 'Waiting', tone: 'neutral' },
-  failed: { label: 'Failed', tone: 'late' },
-  sent: { label: 'Sent', tone: 'neutral' },
+  no_contact: { label: 'No contact', tone: 'at risk' },
+  to_text: { label: 'To text', tone: 'at risk' },
+  waiting: { label: DELIVERY_LABELS.waiting, tone: 'neutral' },
+  failed: { label: DELIVERY_LABELS.failed, tone: 'late' },
+  sent: { label: DELIVERY_LABELS.sent, tone: 'neutral' },
+  delivered: { label: DELIVERY_LABELS.delivered, tone: 'neutral' },
   opened: { label: 'Opened', tone: 'neutral' },
   confirmed: { label: 'Confirmed', tone: 'good' },
   declined: { label: 'Declined', tone: 'late' },
@@ -27,8 +32,11 @@ export type CallStatus = keyof typeof CALL_STATUSES;
 /** Someone booked, with their call as the plan has it now and what they were last sent. */
 export interface CallRecipient {
   booking: Booking;
+  /** Where their mail goes, if they get any. */
   email?: string;
   phone?: string;
+  /** Their phone, if they get texts. */
+  textTo?: string;
   call: Call;
   send?: CallsheetSend;
   /** Their own call, place or address is not what they were last sent. */
@@ -36,11 +44,17 @@ export interface CallRecipient {
   status: CallStatus;
 }
 
-function isUpToDate(send: CallsheetSend, call: Call, email: string | undefined): boolean {
+function isUpToDate(
+  send: CallsheetSend,
+  call: Call,
+  { email, textTo }: Pick<CallRecipient, 'email' | 'textTo'>,
+): boolean {
   return (
     !send.cancelledAt &&
     !send.mailStopped &&
-    send.to === email &&
+    // Someone who has their call need not have it again, only because they are now reached another way.
+    (send.to === email || (!!send.openedAt && !email && !!textTo)) &&
+    (isSamePhone(send.textTo, textTo) || (!!send.openedAt && !(send.textTo && textTo))) &&
     sameTimeAndPlace(send.call, call) &&
     send.call.makeUpTime === call.makeUpTime &&
     send.call.onSetTime === call.onSetTime
@@ -52,18 +66,21 @@ function statusOf({ send, call, email, affected }: Omit<CallRecipient, 'status'>
   if (send.declinedAt && send.to === email && !call.off) return 'declined';
   if (send.cancelledAt || send.mailStopped) return 'unsent';
   if (affected) return 'changed';
-  if (send.failure) return 'failed';
+  if (send.failure || textFailure(send)) return 'failed';
   if (send.confirmedAt) return 'confirmed';
-  if (send.waitingMail) return 'waiting';
+  if (isOnItsWay(send)) return 'waiting';
   if (send.openedAt) return 'opened';
-  return send.to ? 'sent' : 'no_email';
+  if (awaitsHandText(send)) return 'to_text';
+  if (send.text?.status === 'delivered') return 'delivered';
+  return send.to || send.textTo ? 'sent' : 'no_contact';
 }
 
 export function recipientOf(day: Day, booking: Booking): CallRecipient {
-  const { email, phone } = reachOf(day, booking);
+  const { phone } = reachOf(day, booking);
+  const routes = routesOf(day, booking);
   const call = callOf(day, booking);
   const send = sendOf(day, booking.id);
-  const person = { booking, email, phone, call, send, affected: !send || !isUpToDate(send, call, email) };
+  const person = { ...routes, booking, phone, call, send, affected: !send || !isUpToDate(send, call, routes) };
   return { ...person, status: statusOf(person) };
 }
 
@@ -95,7 +112,7 @@ export function usualAudience(
 
 /** When they may next be reminded. Never before their mail has gone, once they have opened or declined it, or if it is out of date. */
 export function remindableFrom({ send, affected, status }: CallRecipient): number | undefined {
-  if (!send?.sentAt || send.waitingMail || send.openedAt || affected || status === 'declined') return undefined;
+  if (!send?.sentAt || isOnItsWay(send) || send.openedAt || affected || status === 'declined') return undefined;
   return send.lastRemindedAt ? toMs(send.lastRemindedAt) + REMINDER_MINUTES * MINUTE : 0;
 }
 
@@ -105,7 +122,7 @@ export function mayRemind(person: CallRecipient, now: Moment): boolean {
 
 export const RECIPIENT_FILTERS = {
   all: { label: 'All', statuses: Object.keys(CALL_STATUSES) as CallStatus[] },
-  problems: { label: 'To sort out', statuses: ['unsent', 'changed', 'no_email', 'failed', 'declined'] },
+  problems: { label: 'To sort out', statuses: ['unsent', 'changed', 'no_contact', 'to_text', 'failed', 'declined'] },
   unopened: { label: 'Unopened', statuses: ['waiting', 'sent'] },
   opened: { label: 'Opened', statuses: ['opened'] },
   confirmed: { label: 'Confirmed', statuses: ['confirmed'] },
@@ -127,7 +144,10 @@ export function recipientCounts(people: readonly CallRecipient[]): Record<Recipi
 }
 
 /** What lies behind a status, in a line. */
-export function statusDetail({ send, status, call, email }: CallRecipient, clock: (moment: Moment) => string): string {
+export function statusDetail(
+  { send, status, call, email, textTo }: CallRecipient,
+  clock: (moment: Moment) => string,
+): string {
   if (!send) return '';
   if (send.call.off && !call.off && status !== 'declined')
     return send.mailStopped
@@ -135,13 +155,20 @@ export function statusDetail({ send, status, call, email }: CallRecipient, clock
       : 'Their call was cancelled. They have not been told that it is back on.';
   if (status === 'changed') {
     if (send.call.callTime !== call.callTime) return `Was told ${clock(send.call.callTime)}. The change is not sent.`;
-    return send.to === email ? 'The change is not sent.' : 'Nothing has gone to their new address.';
+    if (textTo && !isSamePhone(send.textTo, textTo)) return 'Nothing has gone to their number.';
+    return send.to === email || !email ? 'The change is not sent.' : 'Nothing has gone to their new address.';
   }
-  if (status === 'no_email') return 'Text them their link, or ring.';
+  if (status === 'no_contact') return 'Add an email or a phone, or share their link.';
   const reminded = send.lastRemindedAt && `Reminded ${clock(send.lastRemindedAt)}`;
+  const { text } = send;
+  const holdUp = send.holdUp ?? (text?.status === 'waiting' && text.reason);
+  const texted = (text?.status === 'sent' || text?.status === 'delivered') && !send.openedAt;
   return line(
-    send.holdUp && `Still trying: ${send.holdUp}`,
+    holdUp && `Still trying: ${holdUp}`,
     send.failure,
+    send.textsStopped ? TEXTS_STOPPED : textFailure(send),
+    texted && (text.byHand ? 'Texted from a phone' : send.to ? 'By mail and text' : 'By text'),
+    send.reply && !send.textsStopped && `Replied “${send.reply}”`,
     send.failure && send.confirmedAt && 'Confirmed earlier',
     call.off && send.confirmedAt && 'Knows not to come',
     send.confirmedBy && 'By phone',

@@ -3,6 +3,8 @@ import { count } from '../text';
 export const CALLSHEET_TEXT = {
   aboutSending: 'Each person gets their own call, the PDF and a calendar entry.',
   sendTo: 'Send to',
+  reachBy: 'Reach them by',
+  ways: { mail: 'Mail', text: 'Text', both: 'Both' },
   sendTest: 'Send a test to me',
   changedMeanwhile: 'Someone has just changed the callsheet.',
   acceptChange: 'Go on with their change',

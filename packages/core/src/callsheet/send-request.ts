@@ -5,7 +5,7 @@ import { Flag, Id, oneOf, ShortText } from '../records/fields';
 import { deriveId } from '../records/ids';
 import type { Day } from '../records/scopes';
 import { callsToCancel } from './cancellations';
-import { reachOf } from './personal-call';
+import { routesOf } from './personal-call';
 import { callsheetKey, currentRevision } from './printed';
 import { audienceOf, type CallRecipient, recipients, usualAudience } from './recipients';
 
@@ -47,7 +47,9 @@ export function sendAsSeen(day: Day, request: SendRequest): Values {
 /** What a message to one person would do, as the phone and the planner both say it. */
 export function messageOutlook(day: Day, booking: Booking): string {
   const reader = isMinor(booking) ? 'their guardian reads' : 'they read';
-  const where = reachOf(day, booking).email ? 'in a mail and on their page' : 'on their page, since they have no email';
+  const { email, textTo } = routesOf(day, booking);
+  const ways = [email && 'in a mail', textTo && 'in a text'].filter(Boolean).join(', ');
+  const where = ways ? `${ways} and on their page` : 'on their page, since they have no email or phone';
   const draft = currentRevision(day)
     ? ''
     : ' They also get the callsheet as it stands, with changes that you have not sent.';

@@ -3,6 +3,7 @@ import type { ActionContext } from '../actions/context';
 import { defineAction, IdOnly, Was } from '../actions/define-action';
 import { sameValue } from '../actions/field-changes';
 import { urgently } from '../actions/jobs';
+import { isSamePhone } from '../deliveries/phone-number';
 import { STAFF } from '../members/roles';
 import { Refusal } from '../records/refusal';
 import type { MutableDay } from '../records/working-copy';
@@ -16,7 +17,9 @@ import {
   withMailStopped,
 } from './callsheet-send';
 import { callsToCancel } from './cancellations';
+import { reachOf } from './personal-call';
 import { callsheetKey, currentRevision, printedRecords } from './printed';
+import { queueText } from './queue-text';
 import { type CallRecipient, mayRemind, recipients } from './recipients';
 import { type CallsheetRevision, printRevisionJob } from './revision';
 import { addresseesOf, readersOf, SendRequest, sendAsSeen } from './send-request';
@@ -40,16 +43,21 @@ function issueRevision(day: MutableDay, context: ActionContext): CallsheetRevisi
 }
 
 /** What a new send keeps of the last one. */
-function keptFromLastSend(last: CallsheetSend, { call, email }: CallRecipient): CallsheetSend {
+function keptFromLastSend(day: MutableDay, last: CallsheetSend, { booking, call }: CallRecipient): CallsheetSend {
+  const { email, phone } = reachOf(day, booking);
+  const renumbered = last.textTo !== undefined && !isSamePhone(last.textTo, phone);
   const moved = !sameTimeAndPlace(last.call, call);
-  const mayHaveGone = last.sentAt !== undefined || (last.waitingMail !== undefined && !last.holdUp);
+  const mayHaveGone =
+    last.sentAt !== undefined || last.text !== undefined || (last.waitingMail !== undefined && !last.holdUp);
   // Whoever reads the old address may have answered, and must not go on seeing the page.
-  const misdirected = mayHaveGone && last.to !== email;
+  const misdirected = mayHaveGone && (renumbered || (last.to ?? email) !== email);
   return {
     ...withFreshMail(last),
     previousRevision: last.waitingMail || last.failure || last.call.off ? last.previousRevision : last.revision,
     sequence: last.sequence + (sameValue(last.call, call) && !last.cancelledAt ? 0 : 1),
     cancelledAt: undefined,
+    reply: undefined,
+    ...(renumbered && { textsStopped: undefined }),
     ...(moved && { ...answerAfterChange(last), ...UNSEEN, previousCall: last.call }),
     ...(misdirected && {
       ...NO_ANSWER,
@@ -61,24 +69,32 @@ function keptFromLastSend(last: CallsheetSend, { call, email }: CallRecipient): 
   };
 }
 
+/** A text that is replaced before it goes hands its message on. */
+function unsentMessageId(last: CallsheetSend | undefined): string | undefined {
+  return last?.text?.status === 'waiting' ? last.text.messageId : undefined;
+}
+
 function sendTo(day: MutableDay, person: CallRecipient, revision: number, context: ActionContext): void {
-  const { booking, call, email, send: last } = person;
+  const { booking, call, email, textTo, send: last } = person;
   const mailId = context.newId('mail');
   const { id } = day.callsheetSends.put({
-    ...(last ? keptFromLastSend(last, person) : { id: context.newId(booking.id), sequence: 0, generation: 0 }),
+    ...(last ? keptFromLastSend(day, last, person) : { id: context.newId(booking.id), sequence: 0, generation: 0 }),
     bookingId: booking.id,
     personName: booking.personName,
     revision,
     sentBy: context.actor.id,
     to: email,
+    textTo,
     call,
     waitingMail: email && mailId,
   });
   if (email)
     context.enqueue(call.off ? urgently(callMailJob) : callMailJob, { shootId: day.shoot.id, sendId: id, mailId });
+  queueText(day, id, { messageId: day.callsheetMessages.get(mailId)?.id ?? unsentMessageId(last) }, context);
 }
 
-function cancelCall(day: MutableDay, last: CallsheetSend, { at, actor, newId, enqueue }: ActionContext): void {
+function cancelCall(day: MutableDay, last: CallsheetSend, context: ActionContext): void {
+  const { at, actor, newId, enqueue } = context;
   const mailId = newId('mail');
   day.callsheetSends.put({
     ...withFreshMail(last),
@@ -89,9 +105,10 @@ function cancelCall(day: MutableDay, last: CallsheetSend, { at, actor, newId, en
     cancelledAt: at,
     sentBy: actor.id,
     sequence: last.sequence + 1,
-    waitingMail: mailId,
+    waitingMail: last.to && mailId,
   });
-  enqueue(urgently(callMailJob), { shootId: day.shoot.id, sendId: last.id, mailId });
+  queueText(day, last.id, {}, context);
+  if (last.to) enqueue(urgently(callMailJob), { shootId: day.shoot.id, sendId: last.id, mailId });
 }
 
 /** The message takes its mail's id, so that the mail can tell it from earlier messages. */
@@ -168,12 +185,15 @@ export const remindUnopened = defineAction({
   final: true,
   args: z.object({}),
   describe: () => 'Remind those who have not opened the callsheet',
-  apply(day, _, { now, newId, enqueue }) {
+  apply(day, _, context) {
+    const { now, newId, enqueue } = context;
     const mailId = newId('reminder');
     for (const person of recipients(day)) {
       if (!person.send || !mayRemind(person, now)) continue;
-      day.callsheetSends.update(person.send.id, { lastRemindedAt: now, waitingReminder: mailId, failure: undefined });
-      enqueue(callMailJob, { shootId: day.shoot.id, sendId: person.send.id, mailId });
+      const { id, to, text } = person.send;
+      day.callsheetSends.update(id, { lastRemindedAt: now, waitingReminder: to && mailId, failure: undefined });
+      if (to) enqueue(callMailJob, { shootId: day.shoot.id, sendId: id, mailId });
+      if (text?.status !== 'waiting') queueText(day, id, { reminder: true }, context);
     }
   },
 });

@@ -1,6 +1,7 @@
 import type { Day } from '../records/scopes';
 import { count, line } from '../text';
 import type { Moment } from '../time';
+import { isOnItsWay } from './callsheet-send';
 import { callsToCancel } from './cancellations';
 import { currentRevision, latestRevision } from './printed';
 import {
@@ -38,8 +39,10 @@ export function callsheetSummary(day: Day): CallsheetSummary {
   const latest = latestRevision(day);
   const current = currentRevision(day);
   const confirmed = people.filter(({ status }) => status === 'confirmed').length;
-  const batch = people.filter(({ send }) => send?.to && (send.waitingMail || send.revision === latest?.number));
-  const waiting = batch.filter(({ send }) => send?.waitingMail).length;
+  const batch = people.filter(
+    ({ send }) => (send?.to || send?.textTo) && (isOnItsWay(send) || send.revision === latest?.number),
+  );
+  const waiting = batch.filter(({ send }) => send && isOnItsWay(send)).length;
   const number = current?.number ?? day.callsheetRevisions.size + 1;
   const cancellations = callsToCancel(day).length;
   const behind = audienceOf(people, 'everyone', current).length;

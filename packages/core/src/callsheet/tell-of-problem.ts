@@ -21,3 +21,11 @@ export function tellOfProblem(
     { kind: 'callsheet_problem', replaces: id, shootId: shoot.id, subjectId: bookings.get(bookingId)?.id, title, body },
   );
 }
+
+/** One notice a shoot, however many of a send's mails or texts it is about. */
+export function tellStaffOfSend({ shoot }: Day, title: string, { workspace, notify }: ActionContext): void {
+  notify(
+    membersWith(workspace, STAFF, shoot).map((member) => member.id),
+    { kind: 'callsheet_problem', replaces: shoot.id, shootId: shoot.id, title, body: shoot.title },
+  );
+}

@@ -1,6 +1,6 @@
 import type { Day } from '../records/scopes';
 import { generalCall } from '../schedule/day-time';
-import type { CallsheetSend } from './callsheet-send';
+import { type CallsheetSend, textFailure } from './callsheet-send';
 import { needsCancelling, strandedCalls } from './cancellations';
 import { keyContacts } from './printed';
 import { recipients } from './recipients';
@@ -17,7 +17,7 @@ export function callsheetWarnings(day: Day): string[] {
   const lacking = (field: 'address' | 'hospital'): string[] =>
     day.locations.all().flatMap((location) => (location[field] ? [] : [location.name]));
   const people = recipients(day);
-  const unreachable = people.flatMap(({ booking, email }) => (email ? [] : [booking.personName]));
+  const unreachable = people.flatMap(({ booking, email, textTo }) => (email || textTo ? [] : [booking.personName]));
   const afterWrap = people.flatMap(({ booking, call }) => (call.callTime < call.wrapTime ? [] : [booking.personName]));
   const removed = strandedCalls(day);
   const removedWith = (test: (send: CallsheetSend) => unknown): string[] =>
@@ -25,18 +25,18 @@ export function callsheetWarnings(day: Day): string[] {
   return [
     naming(
       'No longer booked, so this send cancels the call of',
-      removedWith((send) => send.to && needsCancelling(send)),
+      removedWith((send) => (send.to ?? send.textTo) && needsCancelling(send)),
     ),
     naming(
       'No longer booked, and mail cannot tell them:',
-      removedWith(({ to, call, failure }) => !to || (call.off && failure)),
+      removedWith((send) => !(send.to ?? send.textTo) || (send.call.off && (send.failure ?? textFailure(send)))),
     ),
     !day.locations.get(day.shoot.mainLocationId) && 'There is no main location, so no address or hospital to give.',
     naming('No nearest hospital for', lacking('hospital')),
     naming('No address for', lacking('address')),
     !generalCall(day) && 'There is no general call time, because the schedule is empty.',
     naming('No call time before wrap for', afterWrap),
-    naming('No email for', unreachable),
+    naming('No email or phone for', unreachable),
     !keyContacts(day).some(({ phone }) => phone) && 'There is no key contact with a phone number.',
   ].filter((warning) => warning !== false);
 }

@@ -1,6 +1,18 @@
 import { z } from 'zod';
 import { defineCollection } from '../records/collection';
-import { Email, Flag, Id, Instant, Name, Note, numberBetween, Order, Phone, recordFields } from '../records/fields';
+import {
+  Email,
+  Flag,
+  Id,
+  Instant,
+  Name,
+  Note,
+  numberBetween,
+  Order,
+  oneOf,
+  Phone,
+  recordFields,
+} from '../records/fields';
 
 export const BookingFields = z.object({
   personName: Name,
@@ -10,6 +22,7 @@ export const BookingFields = z.object({
   order: Order,
   email: Email.optional(),
   phone: Phone.optional(),
+  reachBy: oneOf(['mail', 'text', 'both']).optional().describe('The default is mail, or with no email, text.'),
   callTime: Instant,
   /** Where to report, if not at the main location. */
   locationId: Id.optional(),

@@ -1,3 +1,4 @@
 export * from './delivery';
 export * from './phone-number';
 export * from './push';
+export * from './text-message';

@@ -3,7 +3,8 @@ import type { ActionContext } from '../actions/context';
 import { defineWorkspaceAction, IdOnly } from '../actions/define-action';
 import { defineEdit } from '../actions/define-edit';
 import { DeliveryState } from '../deliveries/delivery';
-import { Id, ShortText } from '../records/fields';
+import { requireNumber } from '../deliveries/phone-number';
+import { Flag, Id, ShortText } from '../records/fields';
 import { Refusal } from '../records/refusal';
 import type { Workspace } from '../records/scopes';
 import type { MutableWorkspace } from '../records/working-copy';
@@ -18,10 +19,18 @@ function requireAnOwner(workspace: Workspace): void {
   }
 }
 
+function numberOf({ settings }: Workspace, typed: string | undefined): string | undefined {
+  return typed ? requireNumber(typed, settings.country) : undefined;
+}
+
 function admit(workspace: MutableWorkspace, member: Omit<Member, 'authUserId'>): void {
   if (workspace.members.where('email', member.email).length > 0)
     throw new Refusal('exists', 'That address is already a member’s.');
-  workspace.members.add({ ...member, authUserId: authUserIdOf(member.email) });
+  workspace.members.add({
+    ...member,
+    phone: numberOf(workspace, member.phone),
+    authUserId: authUserIdOf(member.email),
+  });
 }
 
 function mailInvitation(
@@ -51,6 +60,16 @@ export const editWorkspace = defineEdit({
   collection: 'workspaces',
   fields: WorkspaceFields,
   name: ({ name }) => name,
+});
+
+export const noteTextProvider = defineWorkspaceAction({
+  type: 'workspace.noteTextProvider',
+  allowed: ['system'],
+  args: z.object({ present: Flag }),
+  describe: (_, { present }) => `Turn texts ${present ? 'on' : 'off'}`,
+  apply({ settings, workspaces }, { present }) {
+    workspaces.update(settings.id, { textProvider: present || undefined });
+  },
 });
 
 /** For the first owner and the sample crew, who need no invitation. */
@@ -113,7 +132,10 @@ export const editMember = defineEdit({
   collection: 'members',
   fields: MemberFields.omit({ email: true }),
   name: ({ name }) => name,
-  follow: requireAnOwner,
+  follow(workspace, { after: { id, phone } }) {
+    workspace.members.update(id, { phone: numberOf(workspace, phone) });
+    requireAnOwner(workspace);
+  },
 });
 
 export const removeMember = defineWorkspaceAction({

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { DeliveryState } from '../deliveries/delivery';
 import { defineCollection } from '../records/collection';
-import { Email, Id, Name, oneOf, recordFields, ShortText } from '../records/fields';
+import { Email, Id, Name, oneOf, Phone, recordFields, ShortText } from '../records/fields';
 import { deriveId } from '../records/ids';
 import { ROLES } from './roles';
 
 export const MemberFields = z.object({
   name: Name,
   email: Email,
+  phone: Phone.optional().describe('They can sign in with it. It is kept in international form.'),
   role: oneOf(ROLES),
   projectIds: z
     .array(Id)

@@ -2,6 +2,8 @@ import { count } from '../text';
 
 export const SIGN_IN_TEXT = {
   signIn: 'Sign in',
+  address: 'Email or phone',
+  typeCode: (address: string): string => `Type the 8 digits that were sent to ${address.trim()}.`,
   sendCode: 'Send me a code',
   haveCode: 'I have a code',
   codeInstead: 'Use a code instead',

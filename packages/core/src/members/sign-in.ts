@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { Address } from '../deliveries/phone-number';
 import { Email, Flag, Id, Name, oneOf, textUpTo } from '../records/fields';
 import { ROLES } from './roles';
 import { WorkspaceFields } from './workspace';
@@ -11,17 +12,17 @@ export const SIGN_IN_MINUTES = 15;
 
 export const SignInCode = textUpTo(20)
   .overwrite((code) => code.replace(/[\s-]/g, ''))
-  .regex(/^\d{8}$/, 'must be the 8 digits from the mail');
+  .regex(/^\d{8}$/, 'must be the 8 digits that you were sent');
 const LinkToken = textUpTo(200);
 
-export const CodeRequest = z.object({
-  email: Email,
+export const CodeRequest = Address.extend({
   app: oneOf(['phone', 'planner']).optional().describe('Which app the mailed link opens.'),
-});
+}).refine(({ email, phone }) => email ?? phone, { path: ['email'], error: 'is required' });
 
-export const TokenRequest = z
-  .object({ email: Email.optional(), code: SignInCode.optional(), link: LinkToken.optional() })
-  .refine(({ email, code, link }) => link ?? (email && code), 'Give an email and a code, or a link');
+export const TokenRequest = Address.extend({ code: SignInCode.optional(), link: LinkToken.optional() }).refine(
+  ({ email, phone, code, link }) => link ?? ((email ?? phone) && code),
+  'Give an email or a phone with a code, or a link',
+);
 
 export const SignedIn = z.object({
   token: z.string(),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { Country } from '../deliveries/phone-number';
 import { FileRef } from '../files/file-ref';
 import { defineCollection } from '../records/collection';
 import { Currency, Flag, Instant, Name, oneOf, recordFields, TimeZone } from '../records/fields';
@@ -10,12 +11,15 @@ export const WorkspaceFields = z.object({
   timeZone: TimeZone,
   currency: Currency,
   paper: oneOf(['letter', 'a4']),
+  country: Country.optional().describe('Where phone numbers that have no country code are.'),
   /** Paperwork and mail say 6:30 PM, not 18:30. Screens follow their device. */
   twelveHour: Flag.optional(),
 });
 
 export const WorkspaceSettings = WorkspaceFields.extend({
   ...recordFields,
+  /** The server can send texts. Without that, members send them from their phones. */
+  textProvider: z.literal(true).optional(),
   /** A device that hears of it writes its copy afresh, so that no erased value stays on its disk. */
   lastErasureAt: Instant.optional(),
 });

@@ -6,7 +6,7 @@ export const NAME_FIELDS = ['name', 'personName', 'signerName'];
 const OWN_FIELDS = [...NAME_FIELDS, 'description', 'email', 'phone', 'signerContact'];
 export const GUARDIAN_FIELDS = ['guardianName', 'guardianEmail', 'guardianPhone', 'guardianContact'];
 /** Where a release's mail went, which for a minor is to the guardian. */
-export const MAILED_FIELDS = ['invitedEmail', 'copyTo'];
+export const MAILED_FIELDS = ['invitedEmail', 'invitedPhone', 'copyTo'];
 export const IDENTIFYING_FIELDS = [...OWN_FIELDS, ...GUARDIAN_FIELDS, ...MAILED_FIELDS];
 
 /** The names and contact details in a record. */

@@ -12,6 +12,7 @@ export const DayRate = wholeNumber(0, 1e11);
 export const OWN_DETAILS = [
   'email',
   'phone',
+  'reachBy',
   'isMinor',
   'age',
   'guardianName',
@@ -28,6 +29,7 @@ export const PersonFields = BookingFields.pick({
   keyContact: true,
   email: true,
   phone: true,
+  reachBy: true,
   isMinor: true,
   age: true,
   guardianName: true,

@@ -1,4 +1,4 @@
-import { withMailStopped } from '../callsheet/callsheet-send';
+import { withMailStopped, withTextStopped } from '../callsheet/callsheet-send';
 import { sendOf } from '../callsheet/personal-call';
 import type { Booking } from '../check-in/booking';
 import { pick } from '../records/lists';
@@ -22,10 +22,14 @@ export function eraseSend(day: MutableDay, bookingId: string): void {
 export function eraseAddressee(day: MutableDay, bookingId: string, identifiers: readonly string[]): void {
   const send = sendOf(day, bookingId);
   if (send?.personName && identifiers.includes(send.personName)) eraseSend(day, bookingId);
-  else if (send?.to && identifiers.includes(send.to))
+  else if (send && [send.to, send.textTo].some((address) => address && identifiers.includes(address)))
     day.callsheetSends.put({
-      ...withMailStopped(send),
+      ...withTextStopped(withMailStopped(send)),
       to: undefined,
+      textTo: undefined,
+      text: undefined,
+      reply: undefined,
+      textsStopped: undefined,
       sentAt: undefined,
       failure: undefined,
       message: undefined,

@@ -1,4 +1,5 @@
 import type { Booking } from '../check-in/booking';
+import { isSamePhone } from '../deliveries/phone-number';
 import type { MutableDay } from '../records/working-copy';
 import type { Release } from './release';
 import { isSignedBy, signerOf } from './signer';
@@ -21,7 +22,11 @@ export function dropPendingReleases(day: MutableDay, bookingId: string): void {
 export function followContacts(day: MutableDay, before: Booking, after: Booking): void {
   const [was, now] = [signerOf(before), signerOf(after)];
   for (const release of pendingFor(day, after.id)) {
-    const { id, invitedEmail, linkGeneration = 0 } = release;
+    const { id, invitedEmail, invitedPhone, linkGeneration = 0 } = release;
+    const hasNumber = ({ phone, guardianPhone }: Booking): boolean =>
+      [phone, guardianPhone].some((each) => isSamePhone(each, invitedPhone));
+    if (invitedPhone && hasNumber(before) && !hasNumber(after))
+      day.releases.update(id, { invitedPhone: undefined, invitedAt: undefined, linkGeneration: linkGeneration + 1 });
     for (const field of ['signerContact', 'guardianContact'] as const) {
       if (was[field] === now[field]) continue;
       if (release[field] === was[field]) day.releases.update(id, { [field]: now[field] });

@@ -130,7 +130,8 @@ export const noteReleaseMail = defineAction({
   describe: () => 'Mail a release',
   apply(day, { id, mail, outcome, to, reason = '' }, context) {
     const release = day.releases.get(id);
-    const address = release && (mail === 'link' ? release.invitedEmail : releaseEmail(release));
+    const address =
+      release && (mail === 'link' ? (release.invitedEmail ?? release.invitedPhone) : releaseEmail(release));
     // It was readdressed, removed or erased while this mail was on its way.
     if (!address || (to && to !== address)) return;
     day.releases.update(id, { holdUp: outcome === 'waiting' ? reason : undefined });
@@ -142,8 +143,24 @@ export const noteReleaseMail = defineAction({
     else
       alertStaff(
         day,
-        day.releases.update(id, { problem: `The ${mail} could not be mailed. Check the address. ${reason}`.trim() }),
+        day.releases.update(id, {
+          problem:
+            `The ${mail} could not be ${address.includes('@') ? 'mailed. Check the address' : 'texted. Check the number'}. ${reason}`.trim(),
+        }),
         context,
       );
+  },
+});
+
+export const noteReleaseReply = defineAction({
+  type: 'release.noteReply',
+  allowed: ['system'],
+  afterLock: true,
+  args: IdOnly.extend({ reply: ShortText }),
+  describe: () => 'Record a reply to a text',
+  apply(day, { id, reply }, context) {
+    const { invitedPhone } = day.releases.require(id);
+    // With the number in it, erasing that person finds the notice.
+    if (invitedPhone) alertStaff(day, { id, problem: `${invitedPhone} replied: ${reply}`.slice(0, 500) }, context);
   },
 });

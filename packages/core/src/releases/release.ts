@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { jobKind, mailKind } from '../actions/jobs';
+import { jobKind, mailKind, textKind } from '../actions/jobs';
 import { FileRef } from '../files/file-ref';
 import { defineCollection } from '../records/collection';
 import {
@@ -11,6 +11,7 @@ import {
   Name,
   numberBetween,
   oneOf,
+  Phone,
   recordFields,
   ShortText,
   textUpTo,
@@ -77,6 +78,7 @@ export const Release = z.object({
   takeId: Id.optional(),
   qrShownAt: Instant.optional(),
   invitedEmail: Email.optional(),
+  invitedPhone: Phone.optional(),
   invitedAt: Instant.optional(),
   /** Only the latest mailed link works. */
   linkGeneration: z.int().optional(),
@@ -121,8 +123,14 @@ export function termsKindOf({ kind, isMinor }: Pick<Release, 'kind' | 'isMinor'>
   return kind === 'location' ? kind : isMinor ? 'minor' : 'adult';
 }
 
-export function releaseName({ signerName, description, invitedEmail, erasedAt }: Partial<Release>): string {
-  return erasedAt ? ERASED_NAME : (signerName ?? description ?? invitedEmail ?? 'Someone');
+export function releaseName({
+  signerName,
+  description,
+  invitedEmail,
+  invitedPhone,
+  erasedAt,
+}: Partial<Release>): string {
+  return erasedAt ? ERASED_NAME : (signerName ?? description ?? invitedEmail ?? invitedPhone ?? 'Someone');
 }
 
 export const PICTURE_FIELDS = ['signature', 'guardianSignature', 'photo'] as const;
@@ -146,5 +154,12 @@ type OneRelease = { shootId: string; releaseId: string };
 export const sealReleaseJob = jobKind<OneRelease>('release.seal');
 export const releaseCopyJob = mailKind<OneRelease>('release.copy');
 export const releaseLinkJob = mailKind<OneRelease & { generation: number }>('release.link');
+export const releaseTextJob = textKind<OneRelease & { generation: number }>('release.text');
+
+/** The email address or phone number that a signing link would go to. */
+export function linkAddress(release: Partial<Release>): string | undefined {
+  const { invitedEmail, invitedPhone, isMinor, guardianContact, signerContact } = release;
+  return invitedEmail ?? invitedPhone ?? releaseEmail(release) ?? (isMinor ? guardianContact : signerContact);
+}
 
 export const releases = defineCollection({ scope: 'shoot', noun: 'release', schema: Release });

@@ -23,6 +23,16 @@ export type FoundReleases = z.infer<typeof FoundReleases>;
 
 /** What a release is found by. */
 export function releaseText(release: Partial<Release>): string {
-  const { signerName, signerContact, guardianName, guardianContact, invitedEmail, description, address } = release;
-  return [signerName, signerContact, guardianName, guardianContact, invitedEmail, description, address].join(' ');
+  const { signerName, signerContact, guardianName, guardianContact, invitedEmail, invitedPhone, description, address } =
+    release;
+  return [
+    signerName,
+    signerContact,
+    guardianName,
+    guardianContact,
+    invitedEmail,
+    invitedPhone,
+    description,
+    address,
+  ].join(' ');
 }

@@ -49,7 +49,16 @@ function sign(
   const release = day.releases.put({
     createdAt: now,
     ...(asked &&
-      pick(asked, ['createdAt', 'description', 'takeId', 'witness', 'invitedEmail', 'linkGeneration', 'broughtBack'])),
+      pick(asked, [
+        'createdAt',
+        'description',
+        'takeId',
+        'witness',
+        'invitedEmail',
+        'invitedPhone',
+        'linkGeneration',
+        'broughtBack',
+      ])),
     ...signer,
     status: 'signed',
     signedAt: at,

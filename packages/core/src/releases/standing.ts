@@ -27,8 +27,17 @@ export function releaseState({
 }
 
 /** A QR code that was shown to nobody in particular, and has not been used. */
-export function isOpenCode({ status, signerName, description, invitedEmail, qrShownAt }: Partial<Release>): boolean {
-  return status === 'pending' && qrShownAt !== undefined && !signerName && !description && !invitedEmail;
+export function isOpenCode({
+  status,
+  signerName,
+  description,
+  invitedEmail,
+  invitedPhone,
+  qrShownAt,
+}: Partial<Release>): boolean {
+  return (
+    status === 'pending' && qrShownAt !== undefined && !signerName && !description && !invitedEmail && !invitedPhone
+  );
 }
 
 /** Every release that is about someone, oldest first. */
@@ -93,12 +102,10 @@ export function seenIn(day: Day, { takeId }: Pick<Release, 'takeId'>): string | 
 
 /** A release's second line in a list. */
 export function releaseDetail(day: Day, release: Release): string {
-  const { kind, isMinor, status, invitedEmail, invitedAt } = release;
+  const { kind, isMinor, status, invitedAt } = release;
+  const invited = release.invitedEmail ?? release.invitedPhone;
   const mailed =
-    status === 'pending' &&
-    invitedEmail &&
-    !release.problem &&
-    `Link ${invitedAt ? 'sent' : 'waiting to go'} to ${invitedEmail}`;
+    status === 'pending' && invited && !release.problem && `Link ${invitedAt ? 'sent' : 'waiting to go'} to ${invited}`;
   const role =
     kind === 'location' ? 'Location' : release.bookingId ? day.bookings.get(release.bookingId)?.role : 'Walk-on';
   const disputed = disputedBooking(day, release);

@@ -1,0 +1,89 @@
+import { useTextLinks } from '@shootday/client/react';
+import {
+  count,
+  groupChatMessage,
+  type HandText,
+  idsOf,
+  line,
+  readPhone,
+  textsByHand,
+  type WorkspaceSettings,
+} from '@shootday/core';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactNode, useState } from 'react';
+import { Button, ButtonRow, Callout, Row, Sheet, Stack, Text } from '../kit';
+import { useDay } from '../shoots/shoot-context';
+import { useAttempt } from '../sync/take-back';
+import { useAct } from '../sync/use-act';
+import { openSms, openWhatsApp, shareOrCopy } from './text-apps';
+
+export function GroupChatRow({ settings }: { settings: WorkspaceSettings }): ReactNode {
+  const day = useDay();
+  const attempt = useAttempt();
+  const [copied, setCopied] = useState(false);
+  return (
+    <Row
+      icon={Users}
+      title="One message for a group chat"
+      detail={copied ? 'Copied.' : 'Everyone’s call and place, with nobody’s link.'}
+      onPress={() => attempt(() => shareOrCopy(groupChatMessage(settings, day)).then(setCopied))}
+    />
+  );
+}
+
+/** With no provider, texts go from this phone, one person at a time. */
+export function TextNextSheet({ settings }: { settings: WorkspaceSettings }): ReactNode {
+  const day = useDay();
+  const act = useAct();
+  const attempt = useAttempt();
+  const [skipped, setSkipped] = useState<string[]>([]);
+  const left = textsByHand(settings, day).filter(({ id }) => !skipped.includes(id));
+  const { urls, loading } = useTextLinks(day.shoot.id, idsOf(left));
+  const [next] = left;
+  if (!next)
+    return (
+      <Sheet title="Nobody is left to text." detail={skipped.length > 0 ? `You skipped ${skipped.length}.` : undefined}>
+        <GroupChatRow settings={settings} />
+      </Sheet>
+    );
+
+  const body = next.body(urls[next.id]);
+  const { number, doubt } = readPhone(next.phone, settings.country);
+  async function send({ name, done }: HandText, openApp: () => Promise<unknown>): Promise<void> {
+    if (await attempt(openApp))
+      await act('batch', { summary: `Text ${name}`.slice(0, 200), actions: [done] }, { stay: true });
+  }
+  return (
+    <Sheet
+      title={`Text ${next.name}`}
+      detail={line(next.phone, `${count(left.length, 'person', 'people')} left`)}
+      footer={
+        <ButtonRow>
+          <Button grow={2} label="Skip" onPress={() => setSkipped([...skipped, next.id])} />
+          <Button
+            grow={3}
+            label="WhatsApp"
+            disabled={loading || !number}
+            onPress={() => send(next, () => openWhatsApp(number ?? '', body))}
+          />
+          <Button
+            grow={3}
+            kind="solid"
+            icon={MessageSquare}
+            label="SMS"
+            disabled={loading}
+            onPress={() => send(next, () => openSms(number ?? next.phone, body))}
+          />
+        </ButtonRow>
+      }
+    >
+      <Stack padded>
+        <Text>{body}</Text>
+        <Callout colour="amber">{doubt && `This number ${doubt}.`}</Callout>
+        <Callout>{loading || urls[next.id] ? undefined : 'With no connection, it goes without their link.'}</Callout>
+      </Stack>
+      <GroupChatRow settings={settings} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,56 @@
+import {
+  callKey,
+  callText,
+  callTextJob,
+  HOUR,
+  isTextObsolete,
+  keywordOf,
+  requireNumber,
+  SYSTEM,
+  step,
+  wentElsewhere,
+} from '@shootday/core';
+import { handleDelivery } from '../deliveries/handle-delivery';
+import type { JobHandler } from '../jobs/job-handler';
+import type { Services } from '../services';
+import { refuseSample } from '../texts/refuse-sample';
+import { shortCallUrl } from './call-link';
+
+const VALID_MS = 4 * HOUR;
+
+/** One person's call, change, reminder or cancellation. */
+export function textCall(services: Services): JobHandler {
+  return handleDelivery(services, callTextJob, {
+    async prepare({ shootId, sendId: id, textId }, workspaceLog) {
+      const { settings } = await workspaceLog.workspace();
+      const day = await workspaceLog.day(shootId);
+      const send = day.callsheetSends.get(id);
+      if (!send?.textTo || send.text?.id !== textId || send.text.status !== 'waiting') return undefined;
+      if (isTextObsolete(day, send)) {
+        await workspaceLog.perform(SYSTEM, step('callsheet.recordText', { id, textId }, shootId));
+        return undefined;
+      }
+      refuseSample(services, day.shoot);
+      const to = requireNumber(send.textTo, settings.country);
+      const url = await shortCallUrl(services, workspaceLog, shootId, send);
+      return { to, body: callText(settings, day, send, url), validMs: VALID_MS };
+    },
+
+    record: ({ shootId, sendId: id, textId }, workspaceLog, { status, reason }) =>
+      workspaceLog.perform(SYSTEM, step('callsheet.recordText', { id, textId, status, reason }, shootId)),
+
+    async reply({ shootId, sendId: id, saw, generation }, workspaceLog, reply) {
+      const day = await workspaceLog.day(shootId);
+      const send = day.callsheetSends.get(id);
+      // The number has been corrected, so this is from a stranger.
+      if (send?.generation !== generation || wentElsewhere(day, send)) return;
+      const stands = saw === callKey(send.call) && day.shoot.status !== 'locked' && day.bookings.get(send.bookingId);
+      if (stands && keywordOf(reply.body) === 'yes') {
+        const guest = { id: send.bookingId, role: 'guest' } as const;
+        await workspaceLog.perform(guest, step('callsheet.answer', { id, saw, answer: 'confirm' }, shootId), reply.id);
+      } else {
+        await workspaceLog.perform(SYSTEM, step('callsheet.recordReply', { id, reply: reply.body }, shootId), reply.id);
+      }
+    },
+  });
+}

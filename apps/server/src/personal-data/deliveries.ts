@@ -1,0 +1,16 @@
+import { readPhone } from '@shootday/core';
+import type { Filter } from 'mongodb';
+import type { Database, DeliveryDocument } from '../database/database';
+
+/** Finds the mail and texts that went to any of these addresses and numbers. */
+export async function deliveriesTo(
+  database: Database,
+  workspaceId: string,
+  identifiers: readonly string[],
+): Promise<Filter<DeliveryDocument>> {
+  const settings = await database.records('workspaces').findOne<{ country?: string }>({ workspaceId });
+  const addresses = identifiers.flatMap((each) =>
+    each.includes('@') ? each : (readPhone(each, settings?.country).number ?? []),
+  );
+  return { workspaceId, to: { $in: addresses } };
+}

@@ -1,0 +1,71 @@
+import { DAY, notAllowed, STAFF, SYSTEM, sendsToTextByHand, step } from '@shootday/core';
+import { z } from 'zod';
+import { shortCallUrl } from '../callsheet/call-link';
+import { reportDelivery, unlessRefused } from '../deliveries/tracking';
+import { IdParams } from '../http/params';
+import { shortLinkRoute } from '../links/short-links';
+import type { App, Services, Subject } from '../services';
+import { takeReply } from './replies';
+import { TEXT_EVENTS_PATH } from './sms-provider';
+
+function eventsRoute(app: App, services: Services): void {
+  // A signature covers the body exactly as it was sent.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'string' }, (_, body, done) => done(null, body));
+  app.post(
+    TEXT_EVENTS_PATH,
+    {
+      config: { access: 'link' },
+      schema: { summary: 'Takes the text provider’s signed reports and replies', returns: 204, refuses: ['forbidden'] },
+    },
+    async ({ url, headers, body }, reply) => {
+      if (!services.sms?.hear) throw notAllowed();
+      const event = services.sms.hear({ query: url.replace(/^[^?]*/, ''), headers, body: String(body ?? '') });
+      if (event && 'deliveryId' in event) await reportDelivery(services, event.deliveryId, event.state);
+      else if (event) await takeReply(services, event).catch(unlessRefused);
+      return reply.code(204).send();
+    },
+  );
+}
+
+function linksRoute(app: App, services: Services): void {
+  app.get(
+    '/shoots/:id/text-links',
+    {
+      config: { access: STAFF },
+      schema: {
+        summary: 'A short link for each text that waits to be sent from a phone, by its record’s id',
+        params: IdParams,
+        response: { 200: z.object({ urls: z.record(z.string(), z.string()) }) },
+      },
+    },
+    async ({ caller: { workspaceLog }, params }) => {
+      const day = await workspaceLog.day(params.id);
+      const calls = sendsToTextByHand(day).map(async (send) => [
+        send.id,
+        await shortCallUrl(services, workspaceLog, params.id, send),
+      ]);
+      return { urls: Object.fromEntries(await Promise.all(calls)) };
+    },
+  );
+}
+
+/** Rules run on devices too, so each workspace's own record says whether the server has a provider. */
+export async function tellWorkspacesOfProvider({ database, workspaceLogs, sms }: Services): Promise<void> {
+  for (const workspaceId of await database
+    .records('workspaces')
+    .distinct('workspaceId', { textProvider: { $exists: !sms } }))
+    await workspaceLogs.of(workspaceId).perform(SYSTEM, step('workspace.noteTextProvider', { present: !!sms }));
+}
+
+export const texts: Subject = {
+  routes(app, services) {
+    void app.register(async (own: App) => eventsRoute(own, services));
+    linksRoute(app, services);
+    shortLinkRoute(app, services);
+  },
+  async watch({ sms }) {
+    await sms?.listen?.();
+    return DAY;
+  },
+};
