@@ -23,6 +23,7 @@ const SUBJECTS = [
   'deadlines',
   'budget',
   'callsheet',
+  'announcements',
   'releases',
   'bookings',
   'projects',

@@ -1,3 +1,4 @@
+import { announcements } from './announcements';
 import { budget } from './budget';
 import { callsheet } from './callsheet';
 import { deadlines } from './deadlines';
@@ -17,6 +18,7 @@ import { texts } from './texts';
 import { wrap } from './wrap';
 
 export const SUBJECTS: readonly Subject[] = [
+  announcements,
   bounces,
   budget,
   callsheet,

@@ -1,4 +1,5 @@
 export * from './actions';
+export * from './announcements';
 export * from './arranging';
 export * from './bookings';
 export * from './budget';

@@ -1,3 +1,4 @@
+export * from './announcements';
 export * from './budget';
 export * from './callsheet';
 export * from './layout';

@@ -47,6 +47,7 @@ async function fullDay(site, file, shooterId) {
     step('delay.add', { id: ids.delay, minutes: 5, reason: 'client', note: 'SECRET' }),
     step('incident.add', { id: ids.incident, note: 'SECRET' }),
     step('callsheet.send', { message: 'SECRET message' }),
+    step('announcement.send', { text: 'SECRET news', bookingIds: [ids.booking] }),
   ];
   await shoot.act('batch', { actions }, { by: 'owner' });
   await shoot.act('shot.finish', { id: ids.done }, { by: shooterId ? 'shooterA' : 'ad' });
@@ -95,6 +96,7 @@ export async function stageProduction(site) {
     newId: randomUUID(),
     reportId: (await locked.day()).wrapReports.all()[0].id,
     send: (await day.day()).callsheetSends.all()[0],
+    receiptId: (await day.day()).announcementReceipts.all()[0].id,
     messageId: (await day.day()).callsheetMessages.all()[0].id,
     presetId: (await site.call('owner', 'GET', '/workspace')).body.records.deadlinePresets[0].id,
   };

@@ -114,7 +114,7 @@ test('a link opens its own routes and no other, and not once it is altered', asy
     ' /live': (await site.session('owner')).token,
   };
   const untouched = await everythingIn(site);
-  const body = { answer: 'confirm', saw: staged.newId };
+  const body = { answer: 'confirm', saw: staged.newId, id: staged.newId };
   for (const route of under('linkHolders').filter((each) => each.includes(':token'))) {
     const [method, path] = route.split(' ');
     const open = (token) => send([method, path.replace(':token', token), method === 'GET' ? undefined : body]);

@@ -22,7 +22,8 @@ export const ROUTES = {
     POST /auth/sign-out  POST /workspaces  GET /live  GET /files/:token  PUT /files/:token  GET /callsheets/:token
     GET /call/:token  POST /call/:token  POST /call/:token/opened  GET /call/:token/pdf  GET /call/:token/calendar
     GET /r/:token  POST /r/:token  GET /sign/:token  POST /sign/:token
-    GET /o/:token  POST /o/:token  GET /o/:token/pdf  GET /t/:code  POST /texts/events`,
+    GET /o/:token  POST /o/:token  GET /o/:token/pdf  GET /t/:code  POST /texts/events
+    GET /a/:token  POST /a/:token  POST /call/:token/got-it`,
   everyone: `
     POST /actions  POST /auth/phone-link  GET /presence  GET /workspace  GET /outbox  GET /time-zones
     GET /shoots  GET /shoots/:id  GET /shoots/:id/schedule
@@ -50,6 +51,7 @@ export const NO_MEMBER_SENDS = `
   budgetChange.answer callsheet.answer callsheet.markOpened callsheet.recordDelivery member.add workspace.create
   budgetChange.noteMail member.endSignIn callsheet.recordBounce
   callsheet.recordText callsheet.recordReply release.noteReply workspace.noteTextProvider
+  announcement.recordDelivery announcement.recordReply
   person.eraseFromDay person.eraseFromWorkspace shoot.forgetSample shoot.markSample
   release.attachPdf release.noteMail release.rejectSignature release.resume release.signByLink
   callsheet.recordTestFailure member.noteInvitation restore.apply restore.hold
@@ -133,6 +135,8 @@ export function actionTable({ ids, workspace, members, dayId, otherId, lockedId,
       'callsheet.callOff callsheet.putBackOn': {},
       'callsheet.confirmByPhone': { id: ids.booking },
       'callsheet.markTexted': { id: staged.send?.id, textId: staged.send?.text.id },
+      'announcement.send': { text: 'New' },
+      'announcement.markTexted': { id: staged.receiptId },
       'callsheet.moveCalls': { minutes: 30, bookingIds: [ids.booking] },
       'callsheet.withdrawMessage': { id: staged.messageId },
       'callsheet.note': { kind: 'general', text: 'New' },
@@ -200,6 +204,7 @@ export function actionTable({ ids, workspace, members, dayId, otherId, lockedId,
       'shot.finish': { id: ids.shot },
       'shot.reopen': { id: ids.done },
       'shot.note': { id: ids.shot, notes: 'New' },
+      'announcement.acknowledge': { id: newId },
       'member.setPushToken': { pushToken: 'New' },
     },
   };
@@ -218,7 +223,7 @@ export const NOBODY_TYPES = `
 
 /** Each kind of notice, under the roles that may read it. One that was sent before a change of role follows the new role. */
 export const NOTICES = {
-  everyone: 'shot_reassigned held_change_dismissed held_changes_applied',
+  everyone: 'announcement shot_reassigned held_change_dismissed held_changes_applied',
   staff: 'budget_change_decided budget_problem callsheet_confirmed callsheet_problem carry_changed release_problem',
   producers: 'budget_change_pending change_held report_problem',
   owners: 'invitation_problem',
@@ -257,5 +262,5 @@ export const MAIL = {
 
 /** The jobs that send that mail, and texts. */
 export const MAIL_JOBS = `
-  budget.mail callsheet.mail callsheet.test callsheet.text member.invitation
+  announcement.mail announcement.text budget.mail callsheet.mail callsheet.test callsheet.text member.invitation
   release.copy release.link release.text wrap.mail`.match(/\S+/g);

@@ -1,5 +1,7 @@
 import { useNow } from '@shootday/client/react';
 import {
+  ANNOUNCEMENT_TEXT,
+  acknowledgements,
   CALLSHEET_TEXT,
   callsheetSummary,
   count,
@@ -10,14 +12,17 @@ import {
   type RecipientFilter,
   recipientCounts,
   searchable,
+  sentMessages,
   slipOffer,
 } from '@shootday/core';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ClockArrowUp from 'lucide-react-native/icons/clock-arrow-up';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
+import { TellSheet } from '../announcements/tell-sheet';
 import { ArrangeRow } from '../arranging/arrange-sheet';
 import { Bar, Button, Choice, Empty, HStack, List, Screen, SearchField, SPACE, Stack, Text, useSheets } from '../kit';
 import { useOpenedItem } from '../navigation/use-opened-item';
@@ -72,6 +77,32 @@ function Tools({ untold }: { untold: number }): ReactNode {
   );
 }
 
+function Announcing(): ReactNode {
+  const { open } = useSheets();
+  const day = useDay();
+  const [latest] = sentMessages(day);
+  const { size } = day.callsheetMessages;
+  return (
+    <HStack>
+      <Button
+        grow
+        icon={Megaphone}
+        label={ANNOUNCEMENT_TEXT.title}
+        disabled={!useMay('announcement.send')}
+        onPress={() => open(<TellSheet />)}
+      />
+      <Button
+        grow
+        icon={MessageSquareText}
+        label={count(size, 'message')}
+        spoken={`Messages, ${size}`}
+        note={latest && acknowledgements(day, latest.id)?.headline}
+        onPress={() => open(<MessagesSheet />)}
+      />
+    </HStack>
+  );
+}
+
 export function CallsheetScreen(): ReactNode {
   const day = useDay();
   const { open } = useSheets();
@@ -113,6 +144,7 @@ export function CallsheetScreen(): ReactNode {
       <UnsentMail />
       <TextNextButton />
       {people.length > 0 && <Tools untold={reach.affected} />}
+      <Announcing />
       {people.length > FOUND_BY_EYE && <SearchField label={PEOPLE_TEXT.search} value={query} onChange={setQuery} />}
       {latest && (
         <HStack>
@@ -124,12 +156,6 @@ export function CallsheetScreen(): ReactNode {
               options={recipientCounts(people)}
             />
           </ScrollView>
-          <Button
-            icon={MessageSquareText}
-            label={String(day.callsheetMessages.size)}
-            spoken={`Messages, ${day.callsheetMessages.size}`}
-            onPress={() => open(<MessagesSheet />)}
-          />
         </HStack>
       )}
     </Stack>

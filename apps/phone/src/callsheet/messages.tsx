@@ -1,5 +1,6 @@
 import { useWorkspace } from '@shootday/client/react';
 import {
+  acknowledgements,
   type Booking,
   CALLSHEET_TEXT,
   type CallsheetMessage,
@@ -10,7 +11,8 @@ import {
 } from '@shootday/core';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactNode } from 'react';
-import { Button, Empty, FormField, Row, Sheet, Stack, Text, useSchemaForm } from '../kit';
+import { AcknowledgementsSheet } from '../announcements/acknowledgements-sheet';
+import { Button, Empty, FormField, Row, Sheet, Stack, Text, useSchemaForm, useSheets } from '../kit';
 import { LocalMailNote } from '../members/local-mail-note';
 import { useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
@@ -38,22 +40,28 @@ export function MessageSheet({ booking }: { booking: Booking }): ReactNode {
 export function MessageRows({ messages }: { messages: CallsheetMessage[] }): ReactNode {
   const day = useDay();
   const act = useAct();
-  return messages.map(({ id, text, bookingIds }) => (
-    <Row
-      key={id}
-      title={`To ${describeReaders(day, bookingIds)}`}
-      controls={
-        <Button
-          kind="quiet"
-          label="Withdraw"
-          spoken={`Withdraw “${text}”`}
-          onPress={() => act('callsheet.withdrawMessage', { id })}
-        />
-      }
-    >
-      <Text>{text}</Text>
-    </Row>
-  ));
+  const { open } = useSheets();
+  return messages.map(({ id, text, bookingIds }) => {
+    const standing = acknowledgements(day, id);
+    return (
+      <Row
+        key={id}
+        detail={standing?.headline}
+        onPress={standing && (() => open(<AcknowledgementsSheet id={id} />))}
+        title={`To ${describeReaders(day, bookingIds)}`}
+        controls={
+          <Button
+            kind="quiet"
+            label="Withdraw"
+            spoken={`Withdraw “${text}”`}
+            onPress={() => act('callsheet.withdrawMessage', { id })}
+          />
+        }
+      >
+        <Text>{text}</Text>
+      </Row>
+    );
+  });
 }
 
 export function MessagesSheet(): ReactNode {

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useClient, useIsOneOf, useLive } from '@shootday/client/react';
 import { STAFF } from '@shootday/core';
 import { type ReactNode, useEffect } from 'react';
+import { AnnouncementBanner } from '../announcements/announcement-banner';
 import { CheckInScreen } from '../check-in/check-in-screen';
 import { SheetHost } from '../kit';
 import { SigningScreen } from '../releases/signing-screen';
@@ -42,6 +43,7 @@ export function ShootNavigator({ route }: RootScreen<'Shoot'>): ReactNode {
             </>
           )}
         </Stack.Navigator>
+        <AnnouncementBanner />
       </SheetHost>
     </ShootContext>
   );

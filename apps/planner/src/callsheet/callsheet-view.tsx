@@ -3,6 +3,7 @@ import { callsheetPdfUrl } from '@shootday/client';
 import { saveFile } from '@shootday/client/browser';
 import { useClient, useNow, useTask } from '@shootday/client/react';
 import {
+  ANNOUNCEMENT_TEXT,
   CALLSHEET_TEXT,
   callsheetSummary,
   count,
@@ -15,6 +16,7 @@ import {
 import { callsheetTitle, fileName } from '@shootday/documents';
 import ky from 'ky';
 import { type ReactNode, useMemo, useState } from 'react';
+import { TellForm } from '../announcements/tell-form';
 import { useDay } from '../shoots/day-context';
 import { attempt, useAct, useMay } from '../sync/use-act';
 import { BackOnForm, CallOffForm } from './call-off-forms';
@@ -89,6 +91,13 @@ export function CallsheetView(): ReactNode {
               }
             >
               {calledOff ? CALLSHEET_TEXT.putBackOn : CALLSHEET_TEXT.callOff}
+            </Button>
+            <Button
+              variant="default"
+              disabled={locked}
+              onClick={() => show({ title: ANNOUNCEMENT_TEXT.title, content: <TellForm /> })}
+            >
+              {ANNOUNCEMENT_TEXT.title}
             </Button>
             <PdfButton />
             <Button

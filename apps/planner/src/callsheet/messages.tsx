@@ -8,6 +8,7 @@ import {
   TypedMessage,
 } from '@shootday/core';
 import type { ReactNode } from 'react';
+import { AcknowledgementList } from '../announcements/acknowledgements';
 import { useSchemaForm } from '../kit/form';
 import { LocalMailNote } from '../members/local-mail-note';
 import { useDay } from '../shoots/day-context';
@@ -46,6 +47,7 @@ export function MessageList(): ReactNode {
           <Text size="sm" style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>
             {text}
           </Text>
+          <AcknowledgementList messageId={id} />
         </Stack>
         <Button
           variant="default"

@@ -6,6 +6,7 @@ import {
   type Member,
   messagesTo,
   revisionNumbered,
+  unacknowledged,
   type Workspace,
 } from '@shootday/core';
 import type { PersonalCall } from '@shootday/documents';
@@ -31,6 +32,7 @@ export function sentCall(workspace: Workspace, today: Day, send: CallsheetSend, 
     send,
     revision,
     messages: messagesTo(today, booking.id),
+    announcements: unacknowledged(today, booking.id),
     removed: !today.bookings.get(booking.id),
     sender: workspace.members.get(send.sentBy ?? revision.issuedBy),
     url,

@@ -19,16 +19,24 @@ export async function exportPersonalData(
   const database = await workspaceLog.database();
   const shoots = await shootHeadings(database, workspaceId);
   const parts = await withDependents(database, workspaceId, await readParts(database, workspaceId, records));
-  const sends = await database
-    .records('callsheetSends')
-    .find({ workspaceId, bookingId: { $in: records.map(({ id }) => id) } })
-    .toArray();
+  const theirs = { workspaceId, bookingId: { $in: records.map(({ id }) => id) } };
+  const sends = await database.records('callsheetSends').find(theirs).toArray();
+  const receipts = await database.records('announcementReceipts').find(theirs).toArray();
   const held = parts.map(({ collection: kind, id, shootId, part, email, identifiers, document }) => {
     const shoot = shoots.get(shootId ?? '');
     if (part || email) return { kind, shoot, part, details: identifiers };
     const send = sends.find((each) => each.bookingId === id && each.shootId === shootId);
     const fields = { shootId, ...recordInView('producer', kind, toRecord(kind, document)) };
-    return { kind, shoot, fields, callsheet: send && toRecord('callsheetSends', send) };
+    const announcements = receipts.flatMap((each) =>
+      each.bookingId === id && each.shootId === shootId ? toRecord('announcementReceipts', each) : [],
+    );
+    return {
+      kind,
+      shoot,
+      fields,
+      callsheet: send && toRecord('callsheetSends', send),
+      ...(announcements.length > 0 && { announcements }),
+    };
   });
 
   const entries: ZipEntry[] = [{ path: 'Records.json', text: JSON.stringify(held, null, 2) }];

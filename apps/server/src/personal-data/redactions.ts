@@ -43,17 +43,22 @@ export async function redactionsFor(
         { projection: { id: 1, shootId: 1, bookingId: 1, actionJson: 1 } },
       )
       .toArray();
-  const [sends, revisions, held] = await Promise.all([
+  const [receipts, sends, revisions, held] = await Promise.all([
+    read('announcementReceipts'),
     read('callsheetSends'),
     read('callsheetRevisions'),
     read('heldActions'),
   ]);
   const onShootOf = ({ shootId = '' }: RecordDocument): StoredPart[] => byShoot.get(shootId) ?? [];
 
-  for (const send of sends) {
-    const person = redactions.get(String(send.bookingId));
-    if (person) add('callsheetSends', send, person.identifiers, true);
-  }
+  for (const [collection, documents] of [
+    ['callsheetSends', sends],
+    ['announcementReceipts', receipts],
+  ] as const)
+    for (const document of documents) {
+      const person = redactions.get(String(document.bookingId));
+      if (person) add(collection, document, person.identifiers, true);
+    }
   for (const revision of revisions)
     if (onShootOf(revision).some(({ collection, part }) => collection === 'bookings' && part !== 'guardian'))
       add('callsheetRevisions', revision, [], true);

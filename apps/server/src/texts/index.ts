@@ -1,5 +1,6 @@
-import { DAY, notAllowed, STAFF, SYSTEM, sendsToTextByHand, step } from '@shootday/core';
+import { announcementsToTextByHand, DAY, notAllowed, STAFF, SYSTEM, sendsToTextByHand, step } from '@shootday/core';
 import { z } from 'zod';
+import { announcementUrl } from '../announcements/links';
 import { shortCallUrl } from '../callsheet/call-link';
 import { reportDelivery, unlessRefused } from '../deliveries/tracking';
 import { IdParams } from '../http/params';
@@ -45,7 +46,11 @@ function linksRoute(app: App, services: Services): void {
         send.id,
         await shortCallUrl(services, workspaceLog, params.id, send),
       ]);
-      return { urls: Object.fromEntries(await Promise.all(calls)) };
+      const announcements = announcementsToTextByHand(day).map(async ({ receipt: { id } }) => [
+        id,
+        await announcementUrl(services, workspaceLog, params.id, id),
+      ]);
+      return { urls: Object.fromEntries(await Promise.all([...calls, ...announcements])) };
     },
   );
 }

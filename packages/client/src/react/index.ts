@@ -1,3 +1,4 @@
+export * from '../announcements/use-audience';
 export * from '../arranging/use-arrangement';
 export * from '../callsheet/hooks';
 export * from '../callsheet/use-call-move';

@@ -29,7 +29,7 @@ export function sendsToTextByHand(day: Day): CallsheetSend[] {
   return day.callsheetSends.all().filter((send) => awaitsHandText(send) && !isTextObsolete(day, send));
 }
 
-export function textsByHand(settings: WorkspaceSettings, day: Day): HandText[] {
+export function callsByHand(settings: WorkspaceSettings, day: Day): HandText[] {
   return sortBy(
     sendsToTextByHand(day),
     ({ call }) => call.callTime,

@@ -1,4 +1,5 @@
 import type { Action } from '../actions/define-action';
+import * as announcements from '../announcements/actions';
 import * as arranging from '../arranging/actions';
 import * as bookings from '../bookings/actions';
 import * as budget from '../budget/actions';
@@ -25,6 +26,7 @@ const all = {
   retime,
   undo,
   ...arranging,
+  ...announcements,
   ...bookings,
   ...budget,
   ...callsheet,

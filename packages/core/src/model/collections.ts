@@ -1,3 +1,4 @@
+import { announcementReceipts } from '../announcements/receipt';
 import { clientAgreements } from '../budget/agreement';
 import { budgetCategories } from '../budget/category';
 import { budgetChanges } from '../budget/change';
@@ -42,6 +43,7 @@ import { wrapReports } from '../wrap/wrap-report';
 
 /** A line here gives an entity its database collection, its sync and its table on every device. */
 export const COLLECTIONS = {
+  announcementReceipts,
   blocks,
   bookings,
   budgetCategories,

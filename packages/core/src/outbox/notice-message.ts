@@ -3,6 +3,7 @@ import { HOUR, toMs } from '../time';
 import type { Notice } from './notice';
 
 export const NOTICE_SCREENS = {
+  announcement: 'schedule',
   budget_change_pending: 'budget',
   budget_change_decided: 'budget',
   budget_problem: 'budget',
@@ -32,6 +33,7 @@ const WITHOUT_BODY = { body: OPEN_TO_READ };
 
 /** What takes the place of words that may hold an amount or someone's message. Each kind must say. */
 const ON_A_LOCK_SCREEN: Record<Notice['kind'], Partial<PhoneMessage>> = {
+  announcement: WITHOUT_BODY,
   budget_change_pending: { title: 'A budget change needs a decision', body: OPEN_TO_READ },
   budget_change_decided: { title: 'A budget change has an answer', body: OPEN_TO_READ },
   budget_problem: WITHOUT_BODY,

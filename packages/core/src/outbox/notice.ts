@@ -6,6 +6,7 @@ export const Notice = z.object({
   ...recordFields,
   memberId: Id,
   kind: oneOf([
+    'announcement',
     'budget_change_pending',
     'budget_change_decided',
     'budget_problem',

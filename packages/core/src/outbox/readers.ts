@@ -3,6 +3,7 @@ import type { Notice } from './notice';
 
 /** A kind that is not listed is for staff. */
 const READERS: Partial<Record<Notice['kind'], readonly ActorRole[]>> = {
+  announcement: EVERYONE,
   budget_change_pending: PRODUCERS,
   change_held: PRODUCERS,
   held_change_dismissed: EVERYONE,

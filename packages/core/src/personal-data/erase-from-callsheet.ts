@@ -10,7 +10,14 @@ export function eraseMessage(day: MutableDay, id: string): void {
   cutDown(day.callsheetMessages, id, ['sentAt', 'sentBy', 'bookingIds'], { text: '', removed: true });
 }
 
+/** A reply is their words, and a reason may quote their address. */
+function eraseReceipts({ announcementReceipts }: MutableDay, bookingId: string): void {
+  for (const { id } of announcementReceipts.where('bookingId', bookingId))
+    cutDown(announcementReceipts, id, ['messageId', 'bookingId', 'status', 'acknowledgedAt'], {});
+}
+
 export function eraseSend(day: MutableDay, bookingId: string): void {
+  eraseReceipts(day, bookingId);
   const send = sendOf(day, bookingId);
   if (send)
     cutDown(day.callsheetSends, send.id, ['bookingId', 'revision', 'call', 'sequence', 'generation'], {
@@ -20,6 +27,7 @@ export function eraseSend(day: MutableDay, bookingId: string): void {
 
 /** The person stays booked and keeps their answer. Whoever had their mail loses the link. */
 export function eraseAddressee(day: MutableDay, bookingId: string, identifiers: readonly string[]): void {
+  eraseReceipts(day, bookingId);
   const send = sendOf(day, bookingId);
   if (send?.personName && identifiers.includes(send.personName)) eraseSend(day, bookingId);
   else if (send && [send.to, send.textTo].some((address) => address && identifiers.includes(address)))

@@ -13,6 +13,7 @@ export const UNKNOWN_SUBJECT = 'unknown';
 export const TYPED_OVER_SUBJECT = 'typed over';
 
 const HOLD_PEOPLE: readonly CollectionName[] = [
+  'announcementReceipts',
   'bookings',
   'callsheetMessages',
   'callsheetRevisions',

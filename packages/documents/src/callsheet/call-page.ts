@@ -114,13 +114,20 @@ function schedule({ settings, day }: PersonalCall, { status, now, runningTimes }
   return html`<section id="schedule"><h2>${live ? 'Live schedule' : 'Schedule'}</h2>${note}${rows}</section>`;
 }
 
-/** The page's script keeps these parts fresh. None holds a form, so a half-typed message is never disturbed. */
+/** The page's script keeps these parts fresh. None holds a field, so a half-typed message is never disturbed. */
 const refreshed = (id: string, content: Content): Html => html`<div id="${id}" data-refreshed>${content}</div>`;
 
-function messageSection({ messages }: PersonalCall): Content {
+function messageSection({ messages, announcements }: PersonalCall): Content {
   return section(
     'From the production',
-    messages.map(({ text }) => paragraph(text)),
+    messages.map(({ id, text }) => !announcements?.some((open) => open.id === id) && paragraph(text)),
+  );
+}
+
+function announcementPanels({ announcements, url }: PersonalCall): Content {
+  return announcements?.map(
+    ({ id, text }) =>
+      html`<form class="panel" method="post" action="${url}/got-it"><input type="hidden" name="id" value="${id}"><b>${multiline(text)}</b><button>Got it</button></form>`,
   );
 }
 
@@ -177,6 +184,7 @@ export function callPage(personal: PersonalCall, progress: DayProgress, problem?
   const { call } = send;
   const figure = call.off ? 'Cancelled' : paperClock(settings, day.shoot)(call.callTime);
   const body = [
+    refreshed('announcements', announcementPanels(personal)),
     refreshed('heading', [
       html`<p class="soft">${line(settings.name, dayLabel(day.shoot), `Revision ${revision.number}`)}</p><h1>${day.shoot.title}</h1>`,
       html`<p>${line(booking.personName, booking.role)}</p>`,

@@ -27,6 +27,8 @@ export interface PersonalCall {
   revision: Pick<CallsheetRevision, 'number' | 'issuedAt'>;
   /** Those sent to them, the latest first. */
   messages: Pick<CallsheetMessage, 'id' | 'text'>[];
+  /** Those of them that they have yet to acknowledge. */
+  announcements?: Pick<CallsheetMessage, 'id' | 'text'>[];
   /** They have been taken off the day, and have no page any more. */
   removed?: boolean;
   /** The address of their page. */

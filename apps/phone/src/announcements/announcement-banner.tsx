@@ -1,0 +1,38 @@
+import { NoticeMarks } from '@shootday/client';
+import { useClient } from '@shootday/client/react';
+import { DAY, toMs } from '@shootday/core';
+import type { ReactNode } from 'react';
+import { Button, HStack, SPACE, Stack, Text, themedStyles } from '../kit';
+import { useUnread } from '../outbox/use-unread';
+import { useAttempt } from '../sync/take-back';
+import { useAct } from '../sync/use-act';
+
+const useStyles = themedStyles((theme) => ({
+  banner: { position: 'absolute', top: 0, left: 0, right: 0, padding: SPACE.m, backgroundColor: theme.amberWash },
+}));
+
+/** It lies over the top of any of the shoot's screens, so that nothing moves under a thumb when it arrives. */
+export function AnnouncementBanner(): ReactNode {
+  const client = useClient();
+  const act = useAct();
+  const attempt = useAttempt();
+  const notice = useUnread('schedule').find(({ kind, at }) => kind === 'announcement' && toMs(at) > client.now() - DAY);
+  const id = notice?.subjectId;
+  if (!id) return null;
+  const acknowledge = (): Promise<unknown> =>
+    act('announcement.acknowledge', { id }, { stay: true }).then(() =>
+      attempt(() => NoticeMarks.of(client).markRead([notice])),
+    );
+  return <Banner text={notice.body} onAcknowledge={acknowledge} />;
+}
+
+function Banner({ text, onAcknowledge }: { text: string; onAcknowledge(): unknown }): ReactNode {
+  return (
+    <HStack role="alert" style={useStyles().banner}>
+      <Stack grow>
+        <Text kind="strong">{text}</Text>
+      </Stack>
+      <Button kind="solid" label="Got it" onPress={onAcknowledge} />
+    </HStack>
+  );
+}

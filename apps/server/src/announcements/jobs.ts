@@ -1,0 +1,84 @@
+import {
+  type AnnouncementJob,
+  announcementMailJob,
+  announcementSms,
+  announcementTextJob,
+  type Day,
+  HOUR,
+  Refusal,
+  reachOf,
+  requireNumber,
+  SYSTEM,
+  step,
+  type Told,
+  toldBy,
+  toMs,
+  type Workspace,
+} from '@shootday/core';
+import { announcementMail } from '@shootday/documents';
+import { handleDelivery } from '../deliveries/handle-delivery';
+import type { JobHandler } from '../jobs/job-handler';
+import type { Services } from '../services';
+import type { WorkspaceLog } from '../sync/workspace-log';
+import { refuseSample } from '../texts/refuse-sample';
+import { announcementUrl } from './links';
+
+const FRESH_MS = 6 * HOUR;
+
+interface Due {
+  workspace: Workspace;
+  day: Day;
+  told: Told;
+  address: string;
+  url: string;
+}
+
+function recordBy(by: 'text' | 'mail'): JobHandler<AnnouncementJob>['record'] {
+  return ({ shootId, receiptId: id }, workspaceLog, { status, reason }) =>
+    workspaceLog.perform(SYSTEM, step('announcement.recordDelivery', { id, by, status, reason }, shootId));
+}
+
+export function announcementJobs(services: Services): JobHandler[] {
+  async function dueBy(
+    by: 'text' | 'mail',
+    { shootId, receiptId }: AnnouncementJob,
+    workspaceLog: WorkspaceLog,
+  ): Promise<Due | undefined> {
+    const workspace = await workspaceLog.workspace();
+    const day = await workspaceLog.day(shootId);
+    const told = toldBy(day, day.announcementReceipts.get(receiptId));
+    if (told?.receipt.by !== by || told.receipt.status !== 'waiting') return undefined;
+    if (services.clock() > toMs(told.message.sentAt) + FRESH_MS)
+      throw new Refusal('expired', 'It was over six hours old, so it was not sent.');
+    const address = reachOf(day, told.booking)[by === 'text' ? 'phone' : 'email'];
+    if (!address) throw new Refusal('blocked', 'Their address was removed before it went.');
+    return { workspace, day, told, address, url: await announcementUrl(services, workspaceLog, shootId, receiptId) };
+  }
+
+  return [
+    handleDelivery(services, announcementTextJob, {
+      async prepare(job, workspaceLog) {
+        const due = await dueBy('text', job, workspaceLog);
+        if (!due) return undefined;
+        const { workspace, day, told, address, url } = due;
+        refuseSample(services, day.shoot);
+        const body = announcementSms(workspace.settings, day, told.message.text, url);
+        return { to: requireNumber(address, workspace.settings.country), body, validMs: HOUR };
+      },
+      record: recordBy('text'),
+      reply: ({ shootId, receiptId: id }, workspaceLog, reply) =>
+        workspaceLog.perform(SYSTEM, step('announcement.recordReply', { id, reply: reply.body }, shootId), reply.id),
+    }),
+    handleDelivery(services, announcementMailJob, {
+      async prepare(job, workspaceLog) {
+        const due = await dueBy('mail', job, workspaceLog);
+        if (!due) return undefined;
+        const { workspace, day, told, address: to, url } = due;
+        if (day.shoot.sample && !services.localMail) throw new Refusal('blocked', 'A sample shoot sends no real mail.');
+        const replyTo = workspace.members.get(told.message.sentBy)?.email;
+        return { ...announcementMail(day, told, url), to, fromName: workspace.settings.name, replyTo };
+      },
+      record: recordBy('mail'),
+    }),
+  ];
+}
