@@ -264,7 +264,7 @@ describe('a shooter who is not there', () => {
     happen(shoot);
     const { workspace } = shoot.world;
     const [risk] = shoot.risksAt('16:00');
-    expect([describeMustGetRisk(workspace, risk, shoot.clock), risk.rescue.label]).toEqual([
+    expect([describeMustGetRisk(workspace, shoot.day, risk, shoot.clock), risk.rescue.label]).toEqual([
       `Due by 17:30, and ${why}.`,
       'Give to Cleo Vance',
     ]);

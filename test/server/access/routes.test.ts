@@ -1,7 +1,7 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { WORKSPACE_HEADER } from '@shootday/core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { COMPANY } from '../../support/plans';
+import { COMPANY, MEMBERS } from '../../support/plans';
 import { startSite } from '../../support/site';
 import { everythingIn, FREELANCER, idsIn, OUTSIDER, REMOVED, stageProduction } from './production';
 import { LETS_IN, ROLES, ROUTES } from './who-may';
@@ -41,6 +41,7 @@ function callOf(route, own = {}) {
   const ids = idsIn(shootId);
   const params = {
     id: { 'budget-changes': ids.change, projects: idsIn('workspace').project }[pattern.split('/')[1]] ?? shootId,
+    memberId: MEMBERS.shooterA.id,
     bookingId: ids.booking,
     releaseId: method === 'GET' ? ids.signed : ids.release,
     reportId: staged.reportId,

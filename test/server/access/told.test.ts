@@ -80,6 +80,8 @@ async function playDay(site) {
   await act('booking.remove', { id: removed });
   await act('callsheet.send', {});
   await act('callsheet.note', { kind: 'general', text: fact('draftNote') });
+  const announced = await act('announcement.send', { text: fact('newsForAna'), bookingIds: [ana] });
+  links.anasNews = (await fetch(/http\S+/.exec(announced.at(-1).text)[0])).url;
   await act('callsheet.remind', {});
   await act('callsheet.sendTest', {});
 

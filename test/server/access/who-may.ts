@@ -43,7 +43,8 @@ export const ROUTES = {
   producers: `
     POST /budget-changes/:id/decision  GET /budget-changes/:id/client-link  POST /shoots/:id/lock`,
   owners: `
-    GET /personal-data  POST /personal-data/export  POST /personal-data/erase  POST /samples  DELETE /samples`,
+    GET /personal-data  POST /personal-data/export  POST /personal-data/erase  POST /samples  DELETE /samples
+    POST /shoots/:id/shooters/:memberId/invitation-link`,
 };
 
 /** Only a guest's page or the server's own jobs send these. */
@@ -68,6 +69,7 @@ export function actionTable({ ids, workspace, members, dayId, otherId, lockedId,
     owners: {
       'workspace.edit': edit(staged.workspaceId, { name: 'New' }),
       'member.invite': { id: newId, email: 'new@example.test', role: 'owner' },
+      'shooter.invite': { id: ids.booking, by: 'mail' },
       'member.edit': edit(members.shooterA.id, { role: 'owner' }),
       'member.inviteAgain member.remove member.signOut': { id: members.shooterC.id },
     },
@@ -118,6 +120,7 @@ export function actionTable({ ids, workspace, members, dayId, otherId, lockedId,
       'shot.carryOver': { id: ids.shot, toShootId: otherId },
       'shot.bringBack': { id: ids.carried },
       'shot.assign': { id: ids.shot, shooterId: members.shooterB.id },
+      'shot.share': { ids: [ids.shot], shooterId: members.shooterB.id },
       'shot.assignMany': { shots: [{ id: ids.shot, shooterId: members.shooterB.id }] },
       'shotList.add': { id: newId, name: 'New', scenes: SCENES },
       'shotList.remove': { id: workspace.shotList },
@@ -216,7 +219,7 @@ export const WRAPPERS = ['batch', 'undo', 'retime'];
 /** Status, decisions, authorship, file keys and where a record belongs. */
 export const NOBODY_TYPES = `
   _id workspaceId shootId version removed broughtBack sample status lockedAt lockedBy archived discarded unroundedAmounts
-  shooterIds authUserId
+  shooterIds authUserId uninvited personIds sharedWithIds textProvider textedBy acknowledgedAt
   signInGeneration endedSignInIds approved extraMinutes doneBy doneAt carriedToShootId checkInCancelledAt requestedBy decidedBy decidedAt
   correctsId notedBy witness signedAt receivedAt method ipAddress linkGeneration voidedBy erasedAt confirmedBy
   replacesId acceptedFor copyTo signatureKey guardianSignatureKey photoKey pdfKey pdfSha256`.match(/\S+/g);
@@ -233,7 +236,8 @@ const ON_THE_SHEET = 'sentNote keyContactPhone crewName talentName';
 
 /** The facts that each guest's page holds, with its PDF and calendar entry. It holds no other. */
 export const PAGES = {
-  ana: `${ON_THE_SHEET} messageToAll messageToAna`,
+  ana: `${ON_THE_SHEET} messageToAll messageToAna newsForAna`,
+  anasNews: 'newsForAna',
   tom: `${ON_THE_SHEET} messageToAll`,
   guardian: `${ON_THE_SHEET} messageToAll minorName`,
   removed: '',
@@ -263,4 +267,4 @@ export const MAIL = {
 /** The jobs that send that mail, and texts. */
 export const MAIL_JOBS = `
   announcement.mail announcement.text budget.mail callsheet.mail callsheet.test callsheet.text member.invitation
-  release.copy release.link release.text wrap.mail`.match(/\S+/g);
+  member.invitationText  release.copy release.link release.text wrap.mail`.match(/\S+/g);

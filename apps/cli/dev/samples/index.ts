@@ -9,6 +9,7 @@ import { addPlanning } from './planning';
 import { addReleases } from './releases';
 import { Script } from './script';
 import { addShort } from './short';
+import { addTexts } from './texts';
 import { wedding } from './wedding';
 import { addWrap } from './wrap';
 
@@ -16,7 +17,16 @@ import { addWrap } from './wrap';
 export const sampleShoots: Samples = async ({ workspace, now, storage }) => {
   const script = new Script(workspace, now);
   const shoots = { ...commercial(script), wedding: wedding(script) };
-  for (const addSubject of [addPlanning, addDeadlines, addCallsheet, addCoverage, addReleases, addBudget, addWrap])
+  for (const addSubject of [
+    addPlanning,
+    addDeadlines,
+    addCallsheet,
+    addCoverage,
+    addTexts,
+    addReleases,
+    addBudget,
+    addWrap,
+  ])
     await addSubject(shoots, storage);
   addCalledOffDay(script);
   await addShort(script, storage);

@@ -1,6 +1,6 @@
 import { acknowledgements } from '@shootday/core';
 import type { ReactNode } from 'react';
-import { Row, Sheet, Tag, TONE_COLOURS } from '../kit';
+import { Row, Sheet, Text, TONE_COLOURS } from '../kit';
 import { useDay } from '../shoots/shoot-context';
 
 export function AcknowledgementsSheet({ id }: { id: string }): ReactNode {
@@ -13,7 +13,11 @@ export function AcknowledgementsSheet({ id }: { id: string }): ReactNode {
           key={bookingId}
           title={name}
           detail={detail}
-          trailing={<Tag label={label} colour={TONE_COLOURS[tone]} />}
+          trailing={
+            <Text kind="smallStrong" colour={TONE_COLOURS[tone]}>
+              {label}
+            </Text>
+          }
         />
       ))}
     </Sheet>

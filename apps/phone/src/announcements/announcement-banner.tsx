@@ -2,13 +2,21 @@ import { NoticeMarks } from '@shootday/client';
 import { useClient } from '@shootday/client/react';
 import { DAY, toMs } from '@shootday/core';
 import type { ReactNode } from 'react';
-import { Button, HStack, SPACE, Stack, Text, themedStyles } from '../kit';
+import { Button, HStack, SPACE, Stack, TARGET, Text, themedStyles } from '../kit';
 import { useUnread } from '../outbox/use-unread';
 import { useAttempt } from '../sync/take-back';
 import { useAct } from '../sync/use-act';
 
 const useStyles = themedStyles((theme) => ({
-  banner: { position: 'absolute', top: 0, left: 0, right: 0, padding: SPACE.m, backgroundColor: theme.amberWash },
+  banner: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    minHeight: 2 * TARGET + SPACE.s,
+    padding: SPACE.m,
+    backgroundColor: theme.amberWash,
+  },
 }));
 
 /** It lies over the top of any of the shoot's screens, so that nothing moves under a thumb when it arrives. */

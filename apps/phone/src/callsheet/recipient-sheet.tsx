@@ -18,6 +18,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
+import { InviteRows } from '../coverage/invite-rows';
 import { Choice, Row, Sheet, Stack, Text, useSheets } from '../kit';
 import { useClock, useDay, useMay } from '../shoots/shoot-context';
 import { useAttempt } from '../sync/take-back';
@@ -94,6 +95,7 @@ export function RecipientSheet({ id }: { id: string }): ReactNode {
           onPress={() => act('booking.edit', { id, set: { keyContact: !booking.keyContact } })}
         />
       )}
+      {day.shoot.type === 'event' && <InviteRows booking={booking} />}
       {mayChange && !!phone && !!reachOf(day, booking).email && (
         <Stack padded>
           <Text kind="smallStrong">{CALLSHEET_TEXT.reachBy}</Text>

@@ -18,6 +18,7 @@ import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Undo from 'lucide-react-native/icons/undo-2';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { StoredImage } from '../files/stored-image';
 import { Button, ButtonRow, Sheet, Stack, useSheets } from '../kit';
@@ -27,6 +28,7 @@ import { useAct } from '../sync/use-act';
 import { doneLabel } from './done-label';
 import { LastChanceSheet } from './last-chance-sheet';
 import { ReassignSheet } from './reassign-sheet';
+import { ShareSheet } from './share-sheet';
 import { ShotBrief } from './shot-brief';
 import { ShotNoteSheet } from './shot-note-sheet';
 
@@ -74,7 +76,7 @@ export function EventShotSheet({ id }: { id: string }): ReactNode {
         {mayAssign && takesCredit && isUnfinished(shot) && !!shooterId && shooterId !== actor.id && (
           <Button
             icon={Check}
-            label={`${shooterName(workspace, shooterId)} got it`}
+            label={`${shooterName(workspace, day, shooterId)} got it`}
             onPress={() => act('shot.finish', { id, shooterId })}
           />
         )}
@@ -94,6 +96,9 @@ export function EventShotSheet({ id }: { id: string }): ReactNode {
             <Button grow icon={Hourglass} label="Last chance" onPress={() => open(<LastChanceSheet shot={shot} />)} />
             <Button grow icon={CalendarClock} label="Move or drop" onPress={() => open(<ShotSheet id={id} />)} />
           </ButtonRow>
+        )}
+        {mayAssign && isUnfinished(shot) && (
+          <Button icon={Users} label="Share between shooters" onPress={() => open(<ShareSheet id={id} />)} />
         )}
       </Stack>
     </Sheet>

@@ -1,5 +1,6 @@
 import { useNow } from '@shootday/client/react';
 import {
+  assigneesOf,
   blockTitle,
   COVERAGE_TEXT,
   count,
@@ -19,13 +20,15 @@ import { Bar, Empty, List, SectionHeading, SPACE, Stack, Text } from '../kit';
 import { useDay } from '../shoots/shoot-context';
 import { EventShotRow } from './event-shot-row';
 import { ShotCard } from './shot-card';
+import { TickBlockButton } from './tick-block-button';
 
 const SHOWN_LARGE = 3;
 
-/** A heading, a large card or a row. */
-type Item = string | OpenShot | Shot;
+/** A heading, a large card, a row, or the button that ticks off a block's shots. */
+type Item = string | OpenShot | Shot | { id: 'block'; blockId: string; shots: Shot[] };
 
-const typeOf = (item: Item): string => (typeof item === 'string' ? 'heading' : 'shot' in item ? 'card' : 'row');
+const typeOf = (item: Item): string =>
+  typeof item === 'string' ? 'heading' : 'shot' in item ? 'card' : 'shots' in item ? 'button' : 'row';
 const keyOf = (item: Item): string =>
   typeof item === 'string' ? item : 'shot' in item ? `card ${item.shot.id}` : item.id;
 const under = (heading: string, shots: Shot[]): Item[] => (shots.length > 0 ? [heading, ...shots] : []);
@@ -37,11 +40,14 @@ export function MyShots({ workspace, shooterId }: { workspace: Workspace; shoote
   const { lanes } = useMemo(() => coverage(workspace, day), [workspace, day]);
   const { shots = [], done = 0, mustGetsLeft = 0 } = lanes.find((lane) => lane.shooterId === shooterId) ?? {};
   const { items, inDanger } = useMemo(() => {
-    const mine = openShots(day, now).filter(({ shot }) => shot.shooterId === shooterId);
+    const mine = openShots(day, now).filter(({ shot }) => assigneesOf(shot).includes(shooterId));
     const ahead = mine.filter(({ leftBehind }) => !leftBehind);
     const queue = ahead.length > 0 ? ahead : mine;
+    const blockId = queue[0]?.shot.blockId ?? '';
+    const inBlock = mine.flatMap(({ shot }) => (shot.blockId === blockId ? shot : []));
     const items = [
       ...queue.slice(0, SHOWN_LARGE),
+      ...(inBlock.length > 1 ? [{ id: 'block' as const, blockId, shots: inBlock }] : []),
       ...under(
         'Later',
         queue.slice(SHOWN_LARGE).map(({ shot }) => shot),
@@ -62,6 +68,7 @@ export function MyShots({ workspace, shooterId }: { workspace: Workspace; shoote
     if (typeof item === 'string') return <SectionHeading title={item} />;
     const block = day.blocks.get('shot' in item ? item.shot.blockId : item.blockId);
     const title = block && blockTitle(block);
+    if ('shots' in item) return <TickBlockButton title={title ?? 'this block'} shots={item.shots} />;
     return 'shot' in item ? (
       <ShotCard open={item} scene={title} atRisk={inDanger.has(item)} />
     ) : (

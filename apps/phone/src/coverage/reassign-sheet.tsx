@@ -1,5 +1,7 @@
 import { useNow, usePresence, useWorkspace } from '@shootday/client/react';
 import {
+  type Booking,
+  bookedWithoutLane,
   COVERAGE_TEXT,
   coverage,
   describeAvailability,
@@ -8,6 +10,7 @@ import {
   line,
   membersWithoutLane,
   ROLE_LABELS,
+  shooterIdOf,
   shotNames,
   workLeft,
 } from '@shootday/core';
@@ -44,6 +47,12 @@ export function ReassignSheet({ ids, onDone, children }: ReassignProps): ReactNo
     if (applied) onDone?.();
   };
 
+  const booked = bookedWithoutLane(workspace, day);
+  const giveToBooked = async (booking: Booking): Promise<void> => {
+    const id = shooterIdOf(workspace, booking);
+    if (await act('shooter.add', { id, bookingId: booking.id }, { stay: true })) await giveTo(id);
+  };
+
   return (
     <Sheet title={COVERAGE_TEXT.giveTo(shotNames(shots))}>
       {lanes.map(
@@ -65,6 +74,10 @@ export function ReassignSheet({ ids, onDone, children }: ReassignProps): ReactNo
       )}
       {wouldChange(undefined) && <Row title="Nobody" detail="Leave unassigned" onPress={() => giveTo(null)} />}
       {children}
+      {booked.length > 0 && <SectionHeading title="Booked, without the app" />}
+      {booked.map((booking) => (
+        <Row key={booking.id} title={booking.personName} detail={booking.role} onPress={() => giveToBooked(booking)} />
+      ))}
       {others.length > 0 && <SectionHeading title="Others in the workspace" />}
       {others.map(({ id, name, role }) => (
         <Row key={id} title={name} detail={ROLE_LABELS[role]} onPress={() => giveTo(id)} />

@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, HStack, Icon, Press, SPACE, Stack, Text, themedStyles, useSheets } from '../kit';
-import { useClock, useMay } from '../shoots/shoot-context';
+import { useClock, useDay, useMay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { EventShotSheet } from './event-shot-sheet';
 
@@ -21,6 +21,7 @@ const useStyles = themedStyles((theme) => ({
 export function RiskRow({ workspace, risk }: { workspace: Workspace; risk: MustGetRisk | undefined }): ReactNode {
   const styles = useStyles();
   const act = useAct();
+  const day = useDay();
   const clock = useClock();
   const { open } = useSheets();
   const { fontScale } = useWindowDimensions();
@@ -52,7 +53,7 @@ export function RiskRow({ workspace, risk }: { workspace: Workspace; risk: MustG
           </Text>
         </HStack>
         <Text kind="small" colour="soft">
-          {describeMustGetRisk(workspace, risk, clock)}
+          {describeMustGetRisk(workspace, day, risk, clock)}
         </Text>
       </Press>
       {rescue && (

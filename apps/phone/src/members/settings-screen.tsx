@@ -1,6 +1,6 @@
 import { unsentCount } from '@shootday/client';
 import { useAccount, useClient, useLive, useWorkspace } from '@shootday/client/react';
-import { count, line, ROLE_LABELS, SIGN_IN_NEEDS_SIGNAL, SIGN_IN_TEXT } from '@shootday/core';
+import { count, line, mailAddressOf, ROLE_LABELS, SIGN_IN_NEEDS_SIGNAL, SIGN_IN_TEXT } from '@shootday/core';
 import Check from 'lucide-react-native/icons/check';
 import LogOut from 'lucide-react-native/icons/log-out';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -102,7 +102,7 @@ export function SettingsScreen({ navigation }: RootScreen<'Settings'>): ReactNod
           icon={LogOut}
           colour="red"
           title={SIGN_IN_TEXT.signOut}
-          detail={line(me?.name, session.email)}
+          detail={line(me?.name, mailAddressOf(session))}
           onPress={unsent > 0 || offline ? () => open(<SignOutSheet unsent={unsent} offline={offline} />) : signOut}
         />
       </Page>

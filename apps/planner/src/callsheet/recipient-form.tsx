@@ -17,6 +17,7 @@ import {
 } from '@shootday/core';
 import { type ReactNode, use } from 'react';
 import { z } from 'zod';
+import { InviteButtons } from '../coverage/invite-buttons';
 import { useSchemaForm } from '../kit/form';
 import { LinkField } from '../kit/link-field';
 import { LocalMailNote } from '../members/local-mail-note';
@@ -115,6 +116,7 @@ export function RecipientForm({ id }: { id: string }): ReactNode {
             {CALLSHEET_TEXT.moveTheirCall}
           </Button>
         )}
+        {day.shoot.type === 'event' && <InviteButtons shootId={day.shoot.id} booking={booking} />}
       </SimpleGrid>
       <LocalMailNote />
     </Stack>

@@ -42,7 +42,9 @@ function RecipientRow({ person }: { person: CallRecipient }): ReactNode {
           {statusDetail(person, clock)}
         </Text>
       </Table.Td>
-      <Table.Td px={SNUG}>{clock(callTime)}</Table.Td>
+      <Table.Td px={SNUG} style={{ whiteSpace: 'nowrap' }}>
+        {clock(callTime)}
+      </Table.Td>
       <Table.Td px={SNUG}>
         <Badge
           variant="light"

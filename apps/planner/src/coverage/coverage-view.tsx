@@ -11,10 +11,14 @@ import {
 import { Button, Flex, Group, Menu, Stack, Text, Title } from '@mantine/core';
 import { useNow, usePresence } from '@shootday/client/react';
 import {
+  assigneesOf,
+  bookedWithoutLane,
+  bookingsOf,
   COVERAGE_TEXT,
   count,
   coverage,
   describeAvailability,
+  idsOf,
   isOnTheTeam,
   type Lane,
   lastHeardLabel,
@@ -22,6 +26,7 @@ import {
   membersWithoutLane,
   ROLE_LABELS,
   type Shot,
+  shooterIdOf,
   shooterName,
   spreadEvenly,
   TAKING_OFF_NOTE,
@@ -58,7 +63,7 @@ export function CoverageView(): ReactNode {
     (shooterId): Lane =>
       whole.lanes.find((lane) => lane.shooterId === shooterId) ?? {
         shooterId,
-        name: shooterName(workspace, shooterId),
+        name: shooterName(workspace, day, shooterId),
         ...tallyShots([]),
       },
   );
@@ -120,12 +125,34 @@ export function CoverageView(): ReactNode {
                   </Menu.Item>
                 ))}
               </MenuButton>
+              <MenuButton label="Share with">
+                {onTheDay.map(({ shooterId = '', name }) => {
+                  const shares = !selected.every((shot) => assigneesOf(shot).includes(shooterId));
+                  return (
+                    <Menu.Item
+                      key={shooterId}
+                      onClick={() => act('shot.share', { ids: idsOf(selected), shooterId, shares })}
+                    >
+                      {shares ? name : `No longer ${name}`}
+                    </Menu.Item>
+                  );
+                })}
+                <Menu.Label>{COVERAGE_TEXT.aboutSharing}</Menu.Label>
+              </MenuButton>
             </>
           )}
           <MenuButton label="Add a shooter" disabled={locked}>
             {membersWithoutLane(workspace, lanes).map(({ id, name, role }) => (
               <Menu.Item key={id} onClick={() => act('shooter.add', { id })}>
                 {line(name, ROLE_LABELS[role])}
+              </Menu.Item>
+            ))}
+            {bookedWithoutLane(workspace, day).map((booking) => (
+              <Menu.Item
+                key={booking.id}
+                onClick={() => act('shooter.add', { id: shooterIdOf(workspace, booking), bookingId: booking.id })}
+              >
+                {line(booking.personName, booking.role ?? 'Booked')}
               </Menu.Item>
             ))}
             <Menu.Label>The owner invites others under Members.</Menu.Label>
@@ -161,6 +188,9 @@ export function CoverageView(): ReactNode {
               day={day}
               clock={clock}
               lane={lane}
+              uninvited={
+                workspace.members.get(lane.shooterId)?.uninvited && bookingsOf(workspace, day, lane.shooterId)[0]
+              }
               heard={
                 describeAvailability(workspace, day, lane.shooterId, now, clock) ??
                 (day.shoot.status === 'live' ? lastHeardLabel(lane, lastHeard, now) : undefined)

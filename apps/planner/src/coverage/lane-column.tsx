@@ -3,6 +3,7 @@ import { Box, Group, Progress, Stack, Text, Title } from '@mantine/core';
 import { shallowEqual } from '@mantine/hooks';
 import {
   type Block,
+  type Booking,
   blockTitle,
   type Day,
   formatMinutes,
@@ -14,8 +15,9 @@ import {
   workLeft,
 } from '@shootday/core';
 import { useVirtualizer } from '@tanstack/react-virtual';
-import { memo, type ReactNode, useRef } from 'react';
+import { memo, type ReactNode, useRef, useState } from 'react';
 import { useMay } from '../sync/use-act';
+import { InviteButtons } from './invite-buttons';
 import { CARD_HEIGHT, ShotCard } from './shot-card';
 
 const HEADING_HEIGHT = 26;
@@ -26,13 +28,18 @@ interface LaneColumnProps {
   clock(moment: Moment): string;
   lane: Lane;
   heard?: string;
+  /** Their booking, if they do not have the app. */
+  uninvited?: Booking;
   selectedIds: ReadonlySet<string>;
   onToggle(id: string): void;
 }
 
 const isShot = (item: Shot | Block | undefined): item is Shot => item !== undefined && 'blockId' in item;
 
-function Column({ day, clock, lane, heard, selectedIds, onToggle }: LaneColumnProps): ReactNode {
+function Column({ day, clock, lane, heard, uninvited, selectedIds, onToggle }: LaneColumnProps): ReactNode {
+  // The buttons stay once they have been used, to say what came of it.
+  const [inviteeId] = useState(uninvited?.id);
+  const invitee = day.bookings.get(inviteeId);
   const { shooterId, name, shots, done } = lane;
   const { setNodeRef, isOver } = useDroppable({ id: shooterId ?? 'unassigned', data: { shooterId } });
   const mayAssign = useMay('shot.assign');
@@ -51,7 +58,11 @@ function Column({ day, clock, lane, heard, selectedIds, onToggle }: LaneColumnPr
 
   function draw(item: Shot | Block | undefined): ReactNode {
     if (isShot(item)) {
-      const detail = line(formatMinutes(item.plannedMinutes), item.lastChance && `by ${clock(item.lastChance)}`);
+      const detail = line(
+        formatMinutes(item.plannedMinutes),
+        item.lastChance && `by ${clock(item.lastChance)}`,
+        item.sharedWithIds && 'Shared',
+      );
       const fixed = item.status === 'done' || !mayAssign;
       return (
         <ShotCard shot={item} detail={detail} fixed={fixed} selected={selectedIds.has(item.id)} onToggle={onToggle} />
@@ -91,8 +102,9 @@ function Column({ day, clock, lane, heard, selectedIds, onToggle }: LaneColumnPr
           value={Math.round((100 * done) / (shots.length || 1))}
         />
         <Text size="xs" c="dimmed">
-          {line(workLeft(lane), heard)}
+          {line(workLeft(lane), uninvited ? 'On their call page' : heard)}
         </Text>
+        {invitee && <InviteButtons shootId={day.shoot.id} booking={invitee} size="xs" />}
       </Stack>
       <Box ref={scroller} flex={1} mih={0} px="xs" tabIndex={0} style={{ overflowY: 'auto' }}>
         <div style={{ position: 'relative', height: rows.getTotalSize() }}>
@@ -107,8 +119,8 @@ function Column({ day, clock, lane, heard, selectedIds, onToggle }: LaneColumnPr
   );
 }
 
-function drawnFrom({ day, lane, heard, selectedIds, onToggle }: LaneColumnProps): unknown[] {
-  return [day.shoot, day.blocks, heard, selectedIds, onToggle, lane.name, ...lane.shots];
+function drawnFrom({ day, lane, heard, uninvited, selectedIds, onToggle }: LaneColumnProps): unknown[] {
+  return [day.shoot, day.blocks, heard, uninvited, selectedIds, onToggle, lane.name, ...lane.shots];
 }
 
 /** A done mark draws one shooter's column again, and not the whole team's. */

@@ -31,7 +31,7 @@ export function Risks(): ReactNode {
           return (
             <Group key={shot.id} gap="sm">
               <Text size="sm">
-                <b>{shot.label}.</b> {describeMustGetRisk(workspace, risk, clock)}
+                <b>{shot.label}.</b> {describeMustGetRisk(workspace, day, risk, clock)}
               </Text>
               {rescue && (
                 <Button size="compact-xs" onClick={() => act('batch', rescue.batch)}>

@@ -1,6 +1,6 @@
 import { Anchor, Button, Group, Menu, NativeSelect, Table, Text } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
-import { COMMON_TEXT, fold, type Member, type Role, sortBy } from '@shootday/core';
+import { COMMON_TEXT, fold, type Member, mailAddressOf, type Role, sortBy } from '@shootday/core';
 import { Ellipsis } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'wouter';
@@ -13,7 +13,8 @@ import { MemberProjects } from './member-projects';
 import { useLoadedWorkspace } from './workspace-context';
 
 function MemberRow({ member, editable }: { member: Member; editable: boolean }): ReactNode {
-  const { id, name, email, role, invitationProblem } = member;
+  const { id, name, role, invitationProblem } = member;
+  const email = mailAddressOf(member);
   const act = useAct();
   const dispatch = useDispatch();
   const tell = (message: string) => (done: boolean) => done && notifications.show({ message });
@@ -21,7 +22,7 @@ function MemberRow({ member, editable }: { member: Member; editable: boolean }):
     <Table.Tr>
       <Table.Td fw={600}>{name}</Table.Td>
       <Table.Td>
-        {email}
+        {email ?? 'No email'}
         {invitationProblem && (
           <Text size="sm" c={invitationProblem.status === 'failed' ? 'red' : 'amber'}>
             Invitation {invitationProblem.status}: {invitationProblem.reason}
@@ -65,7 +66,9 @@ function MemberRow({ member, editable }: { member: Member; editable: boolean }):
               <Menu.Dropdown>
                 <Menu.Item
                   onClick={() =>
-                    act('member.inviteAgain', { id }).then(tell(`Another invitation will go to ${email}.`))
+                    act('member.inviteAgain', { id }).then(
+                      tell(`Another invitation will go to ${email ?? member.phone}.`),
+                    )
                   }
                 >
                   Send the invitation again
@@ -89,7 +92,12 @@ function MemberRow({ member, editable }: { member: Member; editable: boolean }):
 
 export function MembersPage(): ReactNode {
   const mayManage = useMay('member.edit');
-  const members = sortBy(useLoadedWorkspace().members.all(), ({ name }) => fold(name));
+  const members = sortBy(
+    useLoadedWorkspace()
+      .members.all()
+      .filter(({ uninvited }) => !uninvited),
+    ({ name }) => fold(name),
+  );
   return (
     <Page
       title="Members"

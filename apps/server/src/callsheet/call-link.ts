@@ -1,10 +1,14 @@
 import {
+  assigneesOf,
   type CallsheetSend,
   DAY,
   type DayProgress,
   dayProgress,
   isBookedAgain,
+  isLost,
+  orderedShots,
   Refusal,
+  shooterIdOf,
   toMs,
   wentElsewhere,
 } from '@shootday/core';
@@ -64,5 +68,7 @@ export async function openCall(services: Services, token: string): Promise<Opene
   const call = send?.generation === generation && sentCall(workspace, day, send, `/call/${token}`);
   if (!call || wentElsewhere(day, call.send)) throw new Refusal('expired', ADVICE);
   if (call.removed) throw isBookedAgain(day, call.send) ? new Refusal('expired', ADVICE) : new CallRemoved(call);
-  return { ...call, workspaceLog, progress: dayProgress(day, services.clock()) };
+  const shooterId = shooterIdOf(workspace, day.bookings.get(call.booking.id) ?? call.booking);
+  const shots = orderedShots(day).filter((shot) => !isLost(shot) && assigneesOf(shot).includes(shooterId));
+  return { ...call, shots, workspaceLog, progress: dayProgress(day, services.clock()) };
 }

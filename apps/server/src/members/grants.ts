@@ -17,7 +17,10 @@ type Membership = Member & { workspaceId: string; stamp: string };
 
 export async function membershipsOf({ records, counters }: Database, email: string): Promise<Membership[]> {
   const members = await records('members')
-    .find<Member & { workspaceId: string }>({ email, removed: { $exists: false } }, { sort: { _id: 1 } })
+    .find<Member & { workspaceId: string }>(
+      { email, removed: { $exists: false }, uninvited: { $exists: false } },
+      { sort: { _id: 1 } },
+    )
     .toArray();
   return Promise.all(
     members.map(async (member) => {

@@ -1,5 +1,5 @@
 import type { Subject } from '../services';
-import { sendInvitation } from './invitation';
+import { invitationJobs, invitationRoute } from './invitation';
 import { presenceRoute } from './presence';
 import { signInRoutes } from './sign-in-routes';
 import { workspaceRoute } from './workspace-route';
@@ -8,7 +8,8 @@ export const members: Subject = {
   routes(app, services) {
     signInRoutes(app, services);
     workspaceRoute(app, services);
+    invitationRoute(app, services);
     presenceRoute(app, services);
   },
-  jobs: (services) => [sendInvitation(services)],
+  jobs: invitationJobs,
 };

@@ -1,5 +1,5 @@
 import { randomBytes, randomInt } from 'node:crypto';
-import { DAY, MINUTE, Refusal, SIGN_IN_MINUTES } from '@shootday/core';
+import { DAY, INVITATION_DAYS, MINUTE, Refusal, SIGN_IN_MINUTES } from '@shootday/core';
 import type { Filter } from 'mongodb';
 import type { SignInDocument } from '../database/database';
 import type { Services } from '../services';
@@ -58,6 +58,11 @@ export class SignIns {
     return this.create('sign-in', SIGN_IN_MINUTES * MINUTE, identity);
   }
 
+  /** An invitation's link. */
+  async invite(identity: Identity): Promise<string> {
+    return (await this.create('sign-in', INVITATION_DAYS * DAY, identity)).link;
+  }
+
   /** Spends a code or a link, and returns what it proves. */
   async spend(
     { email, code, link }: { email?: string; code?: string; link?: string },
@@ -109,7 +114,8 @@ export class SignIns {
     await database.signIns.insertOne({
       purpose,
       ...identity,
-      codeHash: identity && this.hash(`${identity.email} ${code}`),
+      // Eight digits are too few to stand for days.
+      codeHash: identity && lifetime <= SIGN_IN_MINUTES * MINUTE ? this.hash(`${identity.email} ${code}`) : undefined,
       linkHash: this.hash(link),
       expiresAt: new Date(clock() + lifetime),
     });

@@ -52,7 +52,7 @@ async function eraseRecords({ clock }: Services, workspaceLog: WorkspaceLog, par
 
 /** Other jobs hold only ids, and find nobody to write to once the record is erased. */
 async function eraseOutsideRecords(
-  { jobs, presence, pushDevices }: Database,
+  { jobs, presence, pushDevices, signIns }: Database,
   workspaceId: string,
   parts: StoredPart[],
 ): Promise<void> {
@@ -60,7 +60,9 @@ async function eraseOutsideRecords(
   if ($or.length > 0) await jobs.deleteMany({ workspaceId, kind: wrapMailJob.name, $or });
   const memberIds = parts.flatMap(({ collection, id, part }) => (collection === 'members' && !part ? id : []));
   const theirs = { workspaceId, memberId: { $in: memberIds } };
-  await Promise.all([presence.deleteMany(theirs), pushDevices.deleteMany(theirs)]);
+  const emails = parts.flatMap(({ id, document }) => (memberIds.includes(id) ? String(document.email) : []));
+  const invitations = { email: { $in: emails }, [`grants.${workspaceId}`]: { $exists: true } };
+  await Promise.all([presence.deleteMany(theirs), pushDevices.deleteMany(theirs), signIns.deleteMany(invitations)]);
 }
 
 /** The records go last: if this fails halfway, they still lead to what is left, and it can be run again. */

@@ -8,6 +8,7 @@ export * from '../deadlines/use-situation';
 export * from '../files/hooks';
 export * from '../members/use-forget-link';
 export * from '../members/use-presence';
+export * from '../members/use-shooter-invitation';
 export * from '../wrap/hooks';
 export * from './account';
 export * from './hooks';

@@ -1,4 +1,4 @@
-import { CodeRequest, typedAddress, validate } from '@shootday/core';
+import { CodeRequest, mailAddressOf, typedAddress, validate } from '@shootday/core';
 import { useState } from 'react';
 import { requestCode, signIn } from '../members/sign-in';
 import { useAccount } from './account';
@@ -21,7 +21,7 @@ export interface SignInFlow {
 /** The state of the sign-in form, for both apps. `serverUrl` may throw, to say what is wrong with a typed address. */
 export function useSignIn(app: 'phone' | 'planner', serverUrl: () => string, invitedEmail?: string): SignInFlow {
   const { enter, ended } = useAccount();
-  const [email, setEmail] = useState(invitedEmail ?? ended?.session?.email ?? '');
+  const [email, setEmail] = useState(invitedEmail ?? mailAddressOf(ended?.session ?? {}) ?? '');
   const [askingCode, setAskingCode] = useState(false);
   const { busy, error, run } = useTask();
   return {

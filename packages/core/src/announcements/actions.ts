@@ -90,7 +90,7 @@ export const acknowledge = defineAction({
   afterLock: true,
   final: true,
   args: IdOnly.describe('The id is the message’s.'),
-  describe: () => 'Acknowledge a message',
+  describe: () => 'Got the message',
   apply(day, { id }, { actor, workspace, at }) {
     const own = actor.role === 'guest' ? [actor.id] : idsOf(bookingsOf(workspace, day, actor.id));
     for (const receipt of own.flatMap((bookingId) => day.announcementReceipts.where('bookingId', bookingId)))

@@ -4,8 +4,9 @@ import { fieldLabel } from '../text';
 import { floorToMinute } from '../time';
 
 export function bookingsOf(workspace: Workspace, day: Day, memberId: string | undefined): Booking[] {
-  const email = workspace.members.get(memberId)?.email;
-  return email ? day.bookings.where('email', email) : [];
+  const { email, personIds = [] } = workspace.members.get(memberId) ?? {};
+  const byEmail = email ? day.bookings.where('email', email) : [];
+  return byEmail.length > 0 ? byEmail : personIds.flatMap((personId) => day.bookings.where('personId', personId));
 }
 
 /** When a shooter can start work, or why they cannot. `away` follows their name. */
@@ -36,7 +37,8 @@ export function describeAvailability(
 
 /** Added as a shooter, given a shot, or a shooter who is booked. */
 export function isOnTheTeam(workspace: Workspace, day: Day, memberId: string | undefined): boolean {
-  const booked = workspace.members.get(memberId)?.role === 'shooter' && bookingsOf(workspace, day, memberId).length > 0;
+  const { role, uninvited } = workspace.members.get(memberId) ?? {};
+  const booked = role === 'shooter' && !uninvited && bookingsOf(workspace, day, memberId).length > 0;
   return booked || (day.shoot.shooterIds?.includes(memberId ?? '') ?? false);
 }
 

@@ -5,11 +5,11 @@ import { groupBy, sortBy, sum } from '../records/lists';
 import type { Day, Workspace } from '../records/scopes';
 import { shootersOf } from '../schedule/credit';
 import { orderedShots } from '../schedule/running-order';
-import { isLost, isUnfinished, type Shot } from '../schedule/shot';
+import { assigneesOf, isLost, isUnfinished, type Shot } from '../schedule/shot';
 import { allowedMinutes } from '../schedule/shot-clock';
 import { count, line } from '../text';
 import { formatMinutes, laterOf, minutesBetween } from '../time';
-import { isOnTheTeam } from './availability';
+import { bookingsOf, isOnTheTeam } from './availability';
 
 export interface ShotTally {
   /** In running order, without those carried over or dropped. */
@@ -45,17 +45,19 @@ export function tallyShots(shots: Shot[]): ShotTally {
 /** A shooter may write on a shot that they have, had or got. */
 export function mayNote(day: Day, { id, role }: Actor, shot: Shot): boolean {
   const tickers = day.ticks.where('shotId', shot.id).map(({ by }) => by);
-  return role !== 'shooter' || [shot.shooterId, ...(shot.formerShooterIds ?? []), ...tickers].includes(id);
+  return role !== 'shooter' || [...assigneesOf(shot), ...(shot.formerShooterIds ?? []), ...tickers].includes(id);
 }
 
-export function shooterName(workspace: Workspace, shooterId: string | undefined): string {
-  return shooterId ? memberName(workspace, shooterId) : 'Unassigned';
+export function shooterName(workspace: Workspace, day: Day, shooterId: string | undefined): string {
+  if (!shooterId) return 'Unassigned';
+  const booking = workspace.members.get(shooterId)?.uninvited && bookingsOf(workspace, day, shooterId)[0];
+  return booking?.personName ?? memberName(workspace, shooterId);
 }
 
 /** Who has a shot, or got it. */
 export function shooterNames(workspace: Workspace, day: Day, shot: Shot): string {
   return shootersOf(workspace, day, shot)
-    .map((shooterId) => shooterName(workspace, shooterId))
+    .map((shooterId) => shooterName(workspace, day, shooterId))
     .join(' and ');
 }
 
@@ -68,7 +70,7 @@ export function coverage(workspace: Workspace, day: Day): Coverage {
   const lanes = [...shares].map(
     ([shooterId, share]): Lane => ({
       shooterId,
-      name: shooterName(workspace, shooterId),
+      name: shooterName(workspace, day, shooterId),
       ...tallyShots(share.map(({ shot }) => shot)),
     }),
   );
@@ -85,7 +87,9 @@ export function coverage(workspace: Workspace, day: Day): Coverage {
 /** Members who could be given shots but have none here: shooters, then staff. */
 export function membersWithoutLane(workspace: Workspace, lanes: readonly Lane[]): Member[] {
   return sortBy(
-    workspace.members.all().filter(({ id }) => !lanes.some(({ shooterId }) => shooterId === id)),
+    workspace.members
+      .all()
+      .filter(({ id, uninvited }) => !uninvited && !lanes.some(({ shooterId }) => shooterId === id)),
     ({ role }) => (role === 'shooter' ? 0 : 1),
     ({ name }) => name,
   );

@@ -1,4 +1,5 @@
 export * from './availability';
+export * from './booked-shooters';
 export * from './coverage';
 export * from './last-chance';
 export * from './reuse-shots';

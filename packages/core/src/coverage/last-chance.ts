@@ -2,10 +2,10 @@ import type { Step } from '../actions/envelope';
 import { type ArgsOf, step } from '../actions/step';
 import { groupBy, sortBy } from '../records/lists';
 import type { Day, Workspace } from '../records/scopes';
-import type { Shot } from '../schedule/shot';
+import { assigneesOf, type Shot } from '../schedule/shot';
 import { floorToMinute, MINUTE, type Moment } from '../time';
 import { type Availability, availabilityOf } from './availability';
-import { coverage, type Lane } from './coverage';
+import { coverage, type Lane, shooterName } from './coverage';
 import { finishTime, finishTimes, type OpenShot, openShots } from './workload';
 
 /** One move that gets a must-get in time, and costs no other. */
@@ -31,9 +31,11 @@ const UNASSIGNED_WARNING_MS = 30 * MINUTE;
 type Queues = (shooterId: string) => Availability & { queue: OpenShot[] };
 
 function queuesOf(workspace: Workspace, day: Day, all: readonly OpenShot[], now: number): Queues {
-  const queues = groupBy(
-    all.filter(({ leftBehind }) => !leftBehind),
-    ({ shot }) => shot.shooterId,
+  const shares = all.flatMap((open) =>
+    open.leftBehind ? [] : assigneesOf(open.shot).map((shooterId) => ({ shooterId, open })),
+  );
+  const queues = new Map(
+    [...groupBy(shares, ({ shooterId }) => shooterId)].map(([id, own]) => [id, own.map(({ open }) => open)]),
   );
   return (shooterId) => ({ ...availabilityOf(workspace, day, shooterId, now), queue: queues.get(shooterId) ?? [] });
 }
@@ -109,10 +111,12 @@ export function mustGetsInDanger(
   now: number,
 ): Map<OpenShot, number | undefined> {
   const queues = queuesOf(workspace, day, all, now);
-  const shooterIds = new Set(all.flatMap(({ shot }) => shot.shooterId ?? []));
-  const expected = new Map(
-    [...shooterIds].map(queues).flatMap(({ queue, from }) => (from === undefined ? [] : [...finishTimes(queue, from)])),
-  );
+  const shooterIds = new Set(all.flatMap(({ shot }) => assigneesOf(shot)));
+  const times = [...shooterIds]
+    .map(queues)
+    .flatMap(({ queue, from }) => (from === undefined ? [] : [...finishTimes(queue, from)]));
+  // A shared shot is had when the first of its shooters gets to it.
+  const expected = new Map(sortBy(times, ([, time]) => -time));
   function isSafe(open: OpenShot): boolean {
     if (!open.shot.shooterId) return Math.min(open.opens, open.lastChance) > now + UNASSIGNED_WARNING_MS;
     return (expected.get(open) ?? Number.POSITIVE_INFINITY) <= open.lastChance;
@@ -131,7 +135,8 @@ export function mustGetRisks(workspace: Workspace, day: Day, moment: number): Mu
     return missed.map(({ shot, lastChance }) => ({ shot, lastChance: Math.min(lastChance, end), passed: true }));
   }
   const queues = queuesOf(workspace, day, all, now);
-  const { lanes } = coverage(workspace, day);
+  // Someone without the app would not hear of a shot in time.
+  const lanes = coverage(workspace, day).lanes.filter(({ shooterId }) => !workspace.members.get(shooterId)?.uninvited);
   const risks = [...mustGetsInDanger(workspace, day, all, now)].map(([open, expectedAt]): MustGetRisk => {
     const { shot, lastChance } = open;
     if (lastChance < now) return { shot, lastChance, passed: true };
@@ -148,13 +153,14 @@ export function mustGetRisks(workspace: Workspace, day: Day, moment: number): Mu
 
 export function describeMustGetRisk(
   workspace: Workspace,
+  day: Day,
   risk: MustGetRisk,
   clock: (moment: Moment) => string,
 ): string {
   const { shot, lastChance, expectedAt, away, passed } = risk;
   if (passed) return `Its last chance was ${clock(lastChance)}.`;
   const outlook = shot.shooterId
-    ? `${workspace.members.get(shot.shooterId)?.name ?? 'its shooter'} ${away ?? `would have it at ${clock(expectedAt ?? lastChance)}`}`
+    ? `${workspace.members.get(shot.shooterId) ? shooterName(workspace, day, shot.shooterId) : 'its shooter'} ${away ?? `would have it at ${clock(expectedAt ?? lastChance)}`}`
     : 'nobody has it';
   return `Due by ${clock(lastChance)}, and ${outlook}.`;
 }

@@ -1,5 +1,6 @@
 import { defineTrigger } from '../actions/define-trigger';
 import { including } from '../records/lists';
+import { assigneesOf } from '../schedule/shot';
 import { Attendance } from '../shoots/shoot';
 import { bookingsOf } from './availability';
 
@@ -8,11 +9,14 @@ export const rememberShooters = defineTrigger({
   on: ['shots'],
   run(day, changes) {
     for (const { before, after } of changes) {
-      if (after.removed || before?.shooterId === after.shooterId) continue;
-      const { id, shooterIds } = day.shoot;
-      if (after.shooterId) day.shoots.update(id, { shooterIds: including(shooterIds, after.shooterId) });
-      if (before?.shooterId)
-        day.shots.update(after.id, { formerShooterIds: including(after.formerShooterIds, before.shooterId) });
+      if (after.removed || (before?.shooterId === after.shooterId && before?.sharedWithIds === after.sharedWithIds))
+        continue;
+      const [had, have] = [assigneesOf(before ?? {}), assigneesOf(after)];
+      for (const id of have)
+        if (!had.includes(id)) day.shoots.update(day.shoot.id, { shooterIds: including(day.shoot.shooterIds, id) });
+      const former = had.filter((id) => !have.includes(id));
+      if (former.length > 0)
+        day.shots.update(after.id, { formerShooterIds: former.reduce(including, after.formerShooterIds) });
     }
   },
 });

@@ -1,12 +1,12 @@
 import { defineTrigger } from '../actions/define-trigger';
+import { memberName } from '../members/access';
 import { groupBy, sortBy } from '../records/lists';
 import type { Day, Workspace } from '../records/scopes';
 import { isUnderWay } from '../schedule/going-live';
-import { isUnfinished, type Shot } from '../schedule/shot';
+import { assigneesOf, isUnfinished, type Shot } from '../schedule/shot';
 import { shotNames } from '../schedule/shot-labels';
 import { line } from '../text';
 import { toMs } from '../time';
-import { shooterName } from './coverage';
 
 interface ShotChange {
   before: Shot | undefined;
@@ -24,14 +24,15 @@ const GAINED = 'Now yours';
 const isOwed = (shot: Shot | undefined): boolean => shot !== undefined && !shot.removed && isUnfinished(shot);
 
 function newsOf(workspace: Workspace, { before, after: shot }: ShotChange): News[] {
-  const to = (shooterId: string | undefined, heading: string): News => ({ shooterId, heading, shot });
-  const { shooterId, status, removed } = shot;
-  if (!isOwed(shot))
-    return isOwed(before) && (removed || status !== 'done') ? [to(before?.shooterId, 'No longer needed')] : [];
-  if (!isOwed(before)) return [to(shooterId, before ? 'Needed again' : GAINED)];
-  if (before?.shooterId === shooterId) return [];
-  const went = shooterId ? `Moved to ${shooterName(workspace, shooterId)}` : 'No longer yours';
-  return [to(shooterId, GAINED), to(before?.shooterId, went)];
+  const to = (shooterIds: string[], heading: string): News[] =>
+    shooterIds.map((shooterId) => ({ shooterId, heading, shot }));
+  const { status, removed } = shot;
+  const [had, have] = [assigneesOf(before ?? {}), assigneesOf(shot)];
+  if (!isOwed(shot)) return isOwed(before) && (removed || status !== 'done') ? to(had, 'No longer needed') : [];
+  if (!isOwed(before)) return to(have, before ? 'Needed again' : GAINED);
+  const [gained, lost] = [have.filter((id) => !had.includes(id)), had.filter((id) => !have.includes(id))];
+  const went = gained[0] ? `Moved to ${memberName(workspace, gained[0])}` : 'No longer yours';
+  return [...to(gained, GAINED), ...to(lost, went)];
 }
 
 /** Tells each shooter whose next shot in a block is another one, now that shots were put in a new order. */

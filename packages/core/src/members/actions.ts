@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import type { ActionContext } from '../actions/context';
 import { defineWorkspaceAction, IdOnly } from '../actions/define-action';
 import { defineEdit } from '../actions/define-edit';
 import { DeliveryState } from '../deliveries/delivery';
@@ -8,9 +7,9 @@ import { Flag, Id, ShortText } from '../records/fields';
 import { Refusal } from '../records/refusal';
 import type { Workspace } from '../records/scopes';
 import type { MutableWorkspace } from '../records/working-copy';
-import { invitationJob } from './invitation';
 import { authUserIdOf, type Member, MemberFields } from './member';
 import { EVERYONE, OWNERS } from './roles';
+import { sendInvitation } from './send-invitation';
 import { WorkspaceFields } from './workspace';
 
 function requireAnOwner(workspace: Workspace): void {
@@ -31,16 +30,6 @@ function admit(workspace: MutableWorkspace, member: Omit<Member, 'authUserId'>):
     phone: numberOf(workspace, member.phone),
     authUserId: authUserIdOf(member.email),
   });
-}
-
-function mailInvitation(
-  { members }: MutableWorkspace,
-  memberId: string,
-  { actor, newId, enqueue }: ActionContext,
-): void {
-  const mailId = newId('invitation');
-  members.update(memberId, { invitationId: mailId, invitationProblem: undefined });
-  enqueue(invitationJob, { memberId, invitedBy: actor.id, mailId });
 }
 
 export const createWorkspace = defineWorkspaceAction({
@@ -89,7 +78,7 @@ export const inviteMember = defineWorkspaceAction({
   describe: (_, { email }) => `Invite ${email}`,
   apply(workspace, member, context) {
     admit(workspace, { ...member, name: member.name ?? member.email.replace(/@.*/, '') });
-    mailInvitation(workspace, member.id, context);
+    sendInvitation(member.id, {}, context);
   },
 });
 
@@ -99,7 +88,11 @@ export const inviteMemberAgain = defineWorkspaceAction({
   final: true,
   args: IdOnly,
   describe: (workspace, { id }) => `Invite ${workspace.members.require(id).name} again`,
-  apply: (workspace, { id }, context) => mailInvitation(workspace, id, context),
+  apply({ members }, { id }, context) {
+    if (members.require(id).uninvited)
+      throw new Refusal('blocked', 'Invite them from their row on a shoot’s callsheet.');
+    sendInvitation(id, {}, context);
+  },
 });
 
 export const noteInvitation = defineWorkspaceAction({

@@ -28,6 +28,10 @@ export const Member = MemberFields.extend({
   /** The latest invitation. A job for any other has been replaced. */
   invitationId: Id.optional(),
   invitationProblem: DeliveryState.optional(),
+  /** They were given shots from a booking, and cannot sign in until an owner invites them. */
+  uninvited: z.literal(true).optional(),
+  /** The projects' people whom they stand for, which finds their bookings where no email does. */
+  personIds: z.array(Id).optional(),
   /** Came with the sample shoots, and leaves with them. */
   sample: z.literal(true).optional(),
 });
@@ -38,10 +42,26 @@ export function authUserIdOf(email: string): string {
   return deriveId('user', email);
 }
 
+// A reserved domain, to which no mail can go.
+const NO_EMAIL = '@no-email.invalid';
+
+/** Sign-ins are kept by address, so a member who has none is given this. */
+export function placeholderEmail(memberId: string): string {
+  return memberId.toLowerCase() + NO_EMAIL;
+}
+
+export function mailAddressOf({ email }: { email?: string }): string | undefined {
+  return email?.endsWith(NO_EMAIL) ? undefined : email;
+}
+
 export const members = defineCollection({
   scope: 'workspace',
   noun: 'member',
   schema: Member,
+  problem: (member) =>
+    member.role === 'shooter' || !member.email?.endsWith(NO_EMAIL)
+      ? undefined
+      : 'Staff need an email address. Invite them with one.',
   shooterSees: ['id', 'name', 'role'],
   serverOnly: ['pushToken', 'endedSignInIds'],
 });

@@ -140,7 +140,11 @@ export const eraseFromWorkspace = defineWorkspaceAction({
       if (collection === 'contacts') cutDown(workspace.contacts, id, [], { personName: ERASED_NAME, removed: true });
       else if (workspace.members.get(id)) throw new Refusal('blocked', 'Remove the member first.');
       else
-        cutDown(workspace.members, id, ['role'], { name: ERASED_NAME, email: `${id}@erased.invalid`, authUserId: id });
+        cutDown(workspace.members, id, ['role', 'signInGeneration'], {
+          name: ERASED_NAME,
+          email: `${id}@erased.invalid`,
+          authUserId: id,
+        });
     }
     workspace.workspaces.update(workspace.settings.id, { lastErasureAt: now });
   },

@@ -1,6 +1,6 @@
 import type { Actor } from '../actions/context';
 import type { Day, Workspace } from '../records/scopes';
-import type { Shot } from './shot';
+import { assigneesOf, type Shot } from './shot';
 import { type Tick, ticksOf } from './tick';
 
 const isShooter = (workspace: Workspace, memberId: string): boolean =>
@@ -16,11 +16,12 @@ export function usualCredit(workspace: Workspace, day: Day, memberId: string, { 
   return holdsACamera(workspace, day, memberId) ? memberId : shooterId;
 }
 
-/** Everyone who got the shot, or until someone has, its shooter. `undefined` stands for nobody. */
+/** Everyone who got the shot, or until someone has, those who have it. `undefined` stands for nobody. */
 export function shootersOf(workspace: Workspace, day: Day, shot: Shot): (string | undefined)[] {
   const credits = shot.status === 'done' ? ticksOf(day, shot.id) : [];
   const shooterIds = credits.flatMap(({ shooterId, by }) => shooterId ?? (isShooter(workspace, by) ? by : []));
-  return shooterIds.length > 0 ? [...new Set(shooterIds)] : [shot.shooterId];
+  if (shooterIds.length > 0) return [...new Set(shooterIds)];
+  return shot.sharedWithIds ? assigneesOf(shot) : [shot.shooterId];
 }
 
 /** Staff may take back any tick, and a shooter only their own. */

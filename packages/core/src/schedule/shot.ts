@@ -55,6 +55,8 @@ export const Shot = ShotFields.extend({
   /** From its earliest tick. */
   doneAt: Instant.optional(),
   doneBy: Id.optional(),
+  /** Others who have it too. Anyone's tick finishes it. */
+  sharedWithIds: z.array(Id).optional(),
   /** Those who had it before its shooter. A note that they wrote with no signal still lands. */
   formerShooterIds: z.array(Id).optional(),
   addedOnSet: z.literal(true).optional(),
@@ -83,6 +85,15 @@ export const SHOT_STATUS_LABELS: Record<Shot['status'], string> = {
 /** What was planned for a shot, without what became of it. */
 export function planOf(shot: Shot): z.infer<typeof ShotFields> {
   return pick(shot, ShotFields.keyof().options);
+}
+
+/** Its shooter, then those who share it. */
+export function assigneesOf({ shooterId, sharedWithIds = [] }: Partial<Shot>): string[] {
+  return shooterId ? [shooterId, ...sharedWithIds.filter((id) => id !== shooterId)] : sharedWithIds;
+}
+
+export function withAssignees([shooterId, ...others]: readonly string[]): Pick<Shot, 'shooterId' | 'sharedWithIds'> {
+  return { shooterId, sharedWithIds: others.length > 0 ? others : undefined };
 }
 
 export function alreadyFinished(shot: Shot): Refusal {

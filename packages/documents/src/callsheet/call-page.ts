@@ -1,5 +1,6 @@
 import {
   type Block,
+  blockTitle,
   CALLSHEET_NOTE_LABELS,
   callKey,
   callsheetNote,
@@ -99,6 +100,14 @@ function whomToRing(personal: PersonalCall): Content {
   ];
 }
 
+function shotRows({ day, shots = [] }: PersonalCall): Content {
+  return shots.map(({ label, blockId, people, description, mustGet, status }) => {
+    const block = day.blocks.get(blockId);
+    const detail = line(mustGet && 'Must get', block && blockTitle(block), people, description);
+    return html`<div class="row"><span>${label}<small>${detail}</small></span>${status === 'done' && html`<b class="good">✓ Done</b>`}</div>`;
+  });
+}
+
 function schedule({ settings, day }: PersonalCall, { status, now, runningTimes }: DayProgress): Html {
   const clock = paperClock(settings, day.shoot);
   const live = status === 'live';
@@ -148,6 +157,7 @@ function standingCall(personal: PersonalCall, progress: DayProgress): Content {
       section(`New in revision ${revision.number}`, revisionChanges(personal).map(paragraph)),
       section('Scenes', sceneLinesOf(day, personal.booking).map(paragraph)),
       section('Where to go', directions(personal)),
+      section('Your shots', shotRows(personal)),
       section('Whom to ring', whomToRing(personal)),
       section('Clock change', paragraph(clockChangeNote(day))),
       schedule(personal, progress),

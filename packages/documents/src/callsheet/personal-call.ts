@@ -11,6 +11,7 @@ import {
   isolate,
   type Location,
   type Shoot,
+  type Shot,
   type WorkspaceSettings,
 } from '@shootday/core';
 import { paperClock } from '../layout';
@@ -29,6 +30,8 @@ export interface PersonalCall {
   messages: Pick<CallsheetMessage, 'id' | 'text'>[];
   /** Those of them that they have yet to acknowledge. */
   announcements?: Pick<CallsheetMessage, 'id' | 'text'>[];
+  /** The shots that they have now. Like the running times, these follow the day without a send. */
+  shots?: Shot[];
   /** They have been taken off the day, and have no page any more. */
   removed?: boolean;
   /** The address of their page. */

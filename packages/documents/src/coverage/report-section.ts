@@ -33,7 +33,7 @@ export function coverageSection(workspace: Workspace, day: Day): Content {
     tableSection('Must-gets missed', missed, [
       { head: 'Shot', width: 3, cell: ({ label }) => label },
       { head: 'Scene', width: 2, cell: ({ blockId }) => blockTitle(day.blocks.get(blockId) ?? { type: 'scene' }) },
-      { head: 'Shooter', width: 2, cell: ({ shooterId }) => isolate(shooterName(workspace, shooterId)) },
+      { head: 'Shooter', width: 2, cell: ({ shooterId }) => isolate(shooterName(workspace, day, shooterId)) },
       { head: 'Outcome', width: 1.5, cell: (shot) => (isLost(shot) ? SHOT_STATUS_LABELS[shot.status] : 'Not done') },
       { head: 'Notes', width: 3, optional: true, cell: ({ notes }) => notes },
     ]),

@@ -1,4 +1,4 @@
-import { type Member, ROLE_LABELS, SIGN_IN_MINUTES } from '@shootday/core';
+import { INVITATION_DAYS, type Member, ROLE_LABELS, SIGN_IN_MINUTES } from '@shootday/core';
 import { type MailContent, mail } from '../layout';
 
 export function signInMail(code: string, url: string): MailContent {
@@ -16,12 +16,14 @@ interface Invitation {
   workspaceName: string;
   invitedBy: string;
   publicUrl: string;
+  /** It signs them in. */
+  url: string;
 }
 
-export function invitationMail({ member, workspaceName, invitedBy, publicUrl }: Invitation): MailContent {
+export function invitationMail({ member, workspaceName, invitedBy, publicUrl, url }: Invitation): MailContent {
   const signIn = `sign-in#email=${encodeURIComponent(member.email)}`;
   return mail(`${invitedBy} invited you to ${workspaceName} on Shootday`, `Join ${workspaceName}`, [
-    `${invitedBy} runs shoots on Shootday and has added you. There is no password: you sign in with a code sent to this address.`,
+    `${invitedBy} runs shoots on Shootday and has added you. There is no password. The button signs you in, once, within ${INVITATION_DAYS} days.`,
     {
       facts: [
         ['Your role', ROLE_LABELS[member.role]],
@@ -29,7 +31,8 @@ export function invitationMail({ member, workspaceName, invitedBy, publicUrl }: 
         ['Server address', publicUrl],
       ],
     },
-    { button: 'Open the phone app', url: `${publicUrl}/app/${signIn}` },
+    { button: member.role === 'shooter' ? 'Open my shots' : 'Open the phone app', url },
+    { link: 'Sign in with a code instead', url: `${publicUrl}/app/${signIn}` },
     member.role !== 'shooter' && { link: 'Open the planner', url: `${publicUrl}/plan/${signIn}` },
   ]);
 }

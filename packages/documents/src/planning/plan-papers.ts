@@ -17,6 +17,7 @@ import {
   plannedEnd,
   planTotals,
   type Shot,
+  shooterNames,
   shotsOf,
   type Workspace,
   workBlocks,
@@ -126,7 +127,12 @@ export function shotListPaperwork(
     { head: 'Size', width: 7, optional: true, cell: (shot) => shot.size },
     { head: 'Movement', width: 11, optional: true, cell: (shot) => shot.movement },
     { head: 'Lens', width: 8, optional: true, cell: (shot) => shot.lens },
-    { head: 'Shooter', width: 12, optional: true, cell: (shot) => workspace.members.get(shot.shooterId)?.name },
+    {
+      head: 'Shooter',
+      width: 12,
+      optional: true,
+      cell: (shot) => shot.shooterId && shooterNames(workspace, day, shot),
+    },
     { head: 'Min', width: 5, right: true, cell: (shot) => shot.plannedMinutes },
     { head: 'Done', width: 6, cell: () => '' },
   ];
