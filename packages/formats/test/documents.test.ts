@@ -77,6 +77,16 @@ test('a timeline in Word is lined up with tabs or spaces, above a table of vendo
   });
 });
 
+test('a department’s name is no part of the role that is printed under it', async () => {
+  const rows = [
+    ['Role', 'Name', 'Role', 'Name'],
+    ['DP', 'Kim Oro', 'GRIP'],
+    ['', '', 'Key grip', 'Uma Vale'],
+  ];
+  const crew = await readAny('crew', pdf(printed(100, [40, 120, 300, 400], rows)));
+  expect(crew.rows[1]).toEqual({ personName: 'Uma Vale', role: 'Key grip', department: 'Grip' });
+});
+
 test('a one-liner has no headings, and ends each day with its date', async () => {
   const strips = [
     ['4', 'INT', 'BARN', 'Day', '1 2/8 pgs', '1, 2'],

@@ -13,6 +13,7 @@ function loaded(kind, first) {
   load(first);
   return {
     load,
+    shoot,
     sheet,
     rows: () => missingRows(sheet(), []),
     plan: (file, decisions) => planImport(sheet(), read(kind, file), newId, decisions),
@@ -34,6 +35,14 @@ test.each([
   load(file, { pairs: { [likely.pair]: true } });
   expect(rows().map((row) => [row.id, rowName(row)])).toEqual([[id, name]]);
   expect(plan(file)).toMatchObject([{ outcome: 'same' }]);
+});
+
+test('someone who is paired keeps their check-in, though both their name and their email changed', () => {
+  const { load, plan, rows, shoot } = loaded('crew', 'Name,Email\nJon Smith,jon@example.test');
+  const [file, [{ id }]] = ['Name,Email\nJohn Smith,john@example.test', rows()];
+  shoot.act('booking.checkIn', { id });
+  load(file, { pairs: { [plan(file)[0].likely.pair]: true } });
+  expect(shoot.person('John Smith')).toMatchObject({ id, checkedInAt: expect.any(String) });
 });
 
 test('the next of some numbered rows is no likely pair', () => {

@@ -59,6 +59,9 @@ function phrasesOf(pieces: Piece[]): Piece[] {
     // Some programs make type bold by printing it twice.
     else if (last.text.endsWith(piece.text) && Math.abs(last.right - piece.right) < 1) continue;
     else if (piece.left < last.left || piece.left - last.right > piece.size * MAX_SPACE) phrases.push(piece);
+    // A spreadsheet hides the end of a long text under the next cell, but still writes it.
+    else if (last.right - piece.left > piece.size / 2 && piece.text.length > 2 && last.text.length > 8)
+      phrases.splice(-1, 1, { ...last, right: piece.left - 1 }, piece);
     else phrases.splice(-1, 1, joined(last, piece));
   }
   return phrases;
@@ -66,7 +69,7 @@ function phrasesOf(pieces: Piece[]): Piece[] {
 
 function isJustUnder(upper: Piece, lower: Piece, leading: number): boolean {
   const [drop, left, right] = [lower.y - upper.y, lower.left - upper.left, lower.right - upper.right];
-  if (drop <= 0 || drop > lower.size * leading) return false;
+  if (drop < lower.size * 0.8 || drop > lower.size * leading) return false;
   const isAligned = [left, right, (left + right) / 2].some((offset) => Math.abs(offset) < lower.size / 3);
   return isAligned || (/^\p{Ll}\P{N}*$/u.test(lower.text) && upper.text.length > 40);
 }
@@ -95,6 +98,13 @@ function asFirstCell(stack: Piece[], following: Piece[]): Piece[] {
   return [...stack.slice(0, first), wholeCell(stack.slice(first))];
 }
 
+/** Whether a stack's first line ends one row, and its last is followed by the rest of another. */
+function opensNextRow(stack: Piece[], before?: Piece, after?: Piece): boolean {
+  const [first, last] = [stack[0], stack.at(-1)];
+  if (!first || !last || first === last || !before || !after) return false;
+  return isLevel(before, first) && !isLevel(before, last) && isLevel(last, after) && after.left > last.right;
+}
+
 /**
  * Programs write a table cell by cell, so a wrapped cell's lines follow each other in the file. Unlike the lines of
  * a list, they stand beside just one row of what was written before them.
@@ -105,15 +115,24 @@ export function cellsOf(pieces: Piece[]): Piece[] {
     ...new Set(cells.flatMap((other) => (isLevel(cell, other) ? Math.round(other.y) : []))),
   ];
   function inItsRow(stack: Piece[]): Piece | undefined {
-    const [y, another] = rowsBeside(wholeCell(stack));
-    return y === undefined || another !== undefined ? undefined : { ...wholeCell(stack), y };
+    const whole = wholeCell(stack);
+    const rows = rowsBeside(whole);
+    const rowAt = (height: number): number | undefined => rows.find((y) => Math.abs(y - height) < 1);
+    // Text that is too tall for its row reaches into the next, but its middle, foot or top is on its own.
+    const [anchored] = [(whole.top + whole.bottom) / 2, whole.bottom, whole.top].flatMap((at) => rowAt(at) ?? []);
+    const y = rows.length === 1 ? rows[0] : stack.every((line) => rowAt(line.y)) ? undefined : anchored;
+    return y === undefined ? undefined : { ...whole, y };
   }
   const stacks = stacksOf(phrasesOf(pieces), MAX_LEADING);
-  for (const [index, stack] of stacks.entries()) {
-    const cell = inItsRow(stack);
-    if (cell) cells.push(cell);
-    else if (rowsBeside(wholeCell(stack)).length === 0) cells.push(...asFirstCell(stack, stacks[index + 1] ?? []));
-    else cells.push(...stacksOf(stack, SOLID).flatMap((part) => inItsRow(part) ?? part));
+  for (const [index, written] of stacks.entries()) {
+    const following = stacks[index + 1] ?? [];
+    for (const stack of opensNextRow(written, cells.at(-1), following[0])
+      ? [written.slice(0, -1), written.slice(-1)]
+      : [written]) {
+      const { length } = rowsBeside(wholeCell(stack));
+      const parts = length > 1 ? stacksOf(stack, SOLID) : [stack];
+      cells.push(...(length === 0 ? asFirstCell(stack, following) : parts.flatMap((part) => inItsRow(part) ?? part)));
+    }
   }
   return cells;
 }

@@ -1,4 +1,5 @@
 import { parseClock, parseMinutes, sortBy } from '@shootday/core';
+import { isHeadingWord } from '../sheets/headings';
 import { isFigure } from '../sheets/text-cells';
 import { splitRange } from '../sheets/time-cells';
 import { joined, type Piece } from './pdf-cells';
@@ -22,7 +23,7 @@ const FIGURE_THEN_WORDS = /^(\W?\d[\d.,:/-]*(?: [AP]M)?) (\p{L}.*)/su;
 const DIGIT_WIDTH = 0.5;
 
 const isOneValue = (text: string): boolean =>
-  text.length < 30 && Boolean(parseMinutes(text) ?? parseClock(text) ?? splitRange(text));
+  text.length < 30 && !/ [A-Z]$/.test(text) && Boolean(parseMinutes(text) ?? parseClock(text) ?? splitRange(text));
 
 /** A spreadsheet sets figures to the right, so that less than a space parts one from the next cell's words. */
 export function partFigures(cells: Piece[], headings: readonly Span[]): Piece[] {
@@ -36,6 +37,21 @@ export function partFigures(cells: Piece[], headings: readonly Span[]): Piece[] 
     return [
       { ...cell, text: figure, right: edge - cell.size / 3 },
       { ...cell, text: words, left: Math.min(edge + cell.size, cell.right - 1) },
+    ];
+  });
+}
+
+/** A heading that fills its cell runs into the next. It is parted at the space where the rows below start a column. */
+export function partHeadings(headings: Piece[], lines: readonly PrintedLine[]): Piece[] {
+  return headings.flatMap((heading) => {
+    const { text, left, right } = heading;
+    const [, next] = lines.map(({ cells }) => under(cells, heading)).find(({ length }) => length === 2) ?? [];
+    const place = next ? Math.round(((next.left - left) / (right - left)) * text.length) : Number.NaN;
+    const space = [-1, 0, -2, 1].map((offset) => place + offset).find((at) => text[at] === ' ');
+    if (!next || !space || !isHeadingWord(text.slice(space))) return heading;
+    return [
+      { ...heading, text: text.slice(0, space), right: next.left - 1 },
+      { ...heading, text: text.slice(space + 1), left: next.left },
     ];
   });
 }

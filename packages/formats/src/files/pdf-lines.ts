@@ -51,7 +51,7 @@ export function linesOf(pieces: Piece[]): PrintedLine[] {
       true,
     );
   });
-  return sortBy(lines, ({ top }) => top);
+  return sortBy(lines, ({ top, isRow, cells }) => (isRow ? top : (cells[0]?.y ?? top)));
 }
 
 export const textOfLine = ({ cells }: PrintedLine): string => cells.map(({ text }) => text).join(' ');

@@ -1,7 +1,7 @@
 import { isHeaderOfAnyKind } from '../sheets/headings';
 import { isFigure } from '../sheets/text-cells';
 import { joined, MAX_LEADING, type Piece, SOLID } from './pdf-cells';
-import { columnsOf, partFigures, placed, type Span, under } from './pdf-columns';
+import { columnsOf, partFigures, partHeadings, placed, type Span, under } from './pdf-columns';
 import type { PrintedLine } from './pdf-lines';
 import type { Table } from './table';
 
@@ -71,8 +71,20 @@ function continues(above: Row, row: Row, gap: number, usual: number): boolean {
   return usual < SOLID && !isFull(row) && !row[0] && row.every((cell, at) => !cell || (above[at] && !hasFigure(cell)));
 }
 
-function rowsOf({ lines, headings }: Block, usualGap: number): Row[] {
-  const parted = lines.map((line) => ({ ...line, cells: partFigures(line.cells, headings ?? []) }));
+/** Headings that are not the usual ones are still words, in a line as full as any below. */
+function likelyHeadings(lines: SpacedLine[]): Span[] | undefined {
+  const { cells = [] } = lines.find((line) => line.cells.length > 1) ?? {};
+  const isFullest = lines.every((line) => line.cells.length <= cells.length);
+  return isFullest && !cells.some(({ text }) => isFigure(text)) ? cells : undefined;
+}
+
+function rowsOf({ lines, headings = likelyHeadings(lines) }: Block, usualGap: number): Row[] {
+  const parted = lines.map((line) => ({
+    ...line,
+    cells: line.cells.some((cell) => headings?.includes(cell))
+      ? partHeadings(line.cells, lines)
+      : partFigures(line.cells, headings ?? []),
+  }));
   const columns = columnsOf(parted, headings);
   const printed = parted.map(({ cells }) => placed(cells, columns));
   const usual = rowGap(lines, printed);

@@ -1,4 +1,5 @@
 /// <reference path="./pdf-worker.d.ts" />
+// In Node, the library does not load without `@napi-rs/canvas`, which the root package therefore lists.
 import { getDocument, type PDFPageProxy, Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
 // With its worker's code loaded here, the library starts no worker of its own.
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';

@@ -81,7 +81,7 @@ export function planImport(
       return cellText(column, row[field], sheet.currency) !== cellText(column, known[field], sheet.currency);
     });
     const values = Object.fromEntries(changed.map(({ field }) => [field, row[field]]));
-    return { id: known.id, values, known, outcome: changed.length > 0 ? 'update' : 'same' };
+    return { id: known.id, values, known, corrects: pairs[pair], outcome: changed.length > 0 ? 'update' : 'same' };
   });
 }
 
@@ -95,9 +95,9 @@ export function stepsOfPlan(
   const going = new Set(removed);
   const ids = missingRows(sheet, plan).flatMap(({ id }) => (going.has(id) ? id : []));
   // Removing a block moves those after it, so each start is then written again.
-  const edits = plan.flatMap(({ id, values, known, outcome }) => {
+  const edits = plan.flatMap(({ id, values, known, corrects, outcome }) => {
     if (ids.length > 0 && known?.plannedStart) return { id, values: { plannedStart: known.plannedStart, ...values } };
-    return outcome === 'same' ? [] : { id, values };
+    return outcome === 'same' ? [] : { id, values, corrects };
   });
   return [...(ids.length > 0 ? sheet.remove(ids) : []), ...sheet.write(edits, { ...options, fromFile: true })];
 }

@@ -1,10 +1,10 @@
 import { openText } from '../files/open-text';
 import type { Table } from '../files/table';
-import type { SheetKind } from '../sheets/sheets';
+import { KIND_TITLES, type SheetKind } from '../sheets/sheets';
 import { findParts } from './find-parts';
-import { castNumbersIn, type FileChoices, fileQuestions, joinReadings } from './read-parts';
+import { castNumbersIn, type FileChoices, fileQuestions, joinReadings, placeOfPart } from './read-parts';
 import { readTable } from './read-table';
-import type { Reading } from './reading';
+import type { Problem, Reading } from './reading';
 import type { ReadOptions } from './worksheet';
 
 type Options = ReadOptions & FileChoices & { sheet?: number };
@@ -16,8 +16,8 @@ export function readTables(
   options: Options = {},
 ): Reading & { sheet: number } {
   const parts = findParts(tables, kind, options.sheet);
-  const { currency, date, check, allDays } = options;
-  const shared = { currency, date, check, allDays, characters: castNumbersIn(parts) };
+  const { currency, date, check } = options;
+  const shared = { currency, date, check, characters: castNumbersIn(parts) };
   const [first, ...others] = parts.filter(
     (part, index) => part.kind === kind && (options.taken?.[index] ?? part.taken),
   );
@@ -25,10 +25,16 @@ export function readTables(
     readTable(first?.table ?? { rows: [] }, kind, { ...options, ...shared, loose: first?.loose }),
     ...others.map(({ table }) => readTable(table, kind, shared)),
   ]);
+  const notes = parts
+    .filter((part) => part.kind !== kind)
+    .map((part): Problem => {
+      const message = `Left out: ${placeOfPart(part, tables)}, which may be imported into ${KIND_TITLES[part.kind]}.`;
+      return { severity: 'note', message, answers: [] };
+    });
   return {
     ...reading,
     sheet: first?.sheet ?? 0,
-    problems: [...fileQuestions(tables, parts, options), ...reading.problems],
+    problems: [...fileQuestions(tables, parts, options), ...reading.problems, ...notes],
   };
 }
 

@@ -48,11 +48,13 @@ function isHeaderAt(rows: string[][], at: number, isInTable: boolean): boolean {
   const cells = rows[at] ?? [];
   const texts = textsOf(cells);
   if (texts.length < 2 || holdsData(texts) || !texts.some(isHeadingWord)) return false;
+  const figures = isInTable ? figureColumns(blockAt(rows, at + 1)) : [];
+  // "Location, Parking" is a cost with no amount yet, if the amounts below it would have no heading.
+  if (figures.length > 0 && figures.every((column) => column > 0 && !cells[column])) return false;
   if (isInTable && textsOf(rows[at - 1]).length > 1) return texts.length > 2 && isHeaderOfAnyKind(cells, 0.7);
   const runs = cells.join('\t').split('\t\t');
   if (isHeaderOfAnyKind(cells) || runs.some((run) => isHeaderOfAnyKind(run.split('\t')))) return true;
-  const figures = isInTable && !PARTICULAR.test(texts[0] ?? '') ? figureColumns(blockAt(rows, at + 1)) : [];
-  return figures.length > 0 && figures.every((column) => isWords(cells[column]));
+  return figures.length > 0 && !PARTICULAR.test(texts[0] ?? '') && figures.every((column) => isWords(cells[column]));
 }
 
 /** Whether rows below a gap are no part of the table above: they have words where it has figures, or other labels. */

@@ -1,6 +1,7 @@
 import { SHEETS } from '../sheets/sheets';
 import { couldHold } from './guess-columns';
 import type { Answer } from './reading';
+import { isTelling } from './samples';
 import { columnLetters, type KindRules, type Worksheet } from './worksheet';
 
 const MAX_OFFERS = 6;
@@ -42,13 +43,14 @@ function askForMissing(sheet: Worksheet, { names, wanted = [] }: KindRules): voi
     }
 }
 
+const isMostlyFilled = ({ lines }: Worksheet, index: number): boolean =>
+  lines.filter(({ cells }) => isTelling(cells[index] ?? '')).length * 2 > lines.length;
+
 /** A template's own column is often left blank, and the words are in another. */
 function askAboutEmptyColumn(sheet: Worksheet, field: string): void {
   const { lines, mapping, options } = sheet;
-  const isMostlyFilled = (index: number): boolean =>
-    lines.filter(({ cells }) => cells[index]).length * 2 > lines.length;
   const filled = lines.filter((line) => sheet.text(line, field)).length;
-  const offers = offersFor(sheet, field).filter((offer) => isMostlyFilled(offer.mapping?.indexOf(field) ?? -1));
+  const offers = offersFor(sheet, field).filter((offer) => isMostlyFilled(sheet, offer.mapping?.indexOf(field) ?? -1));
   if (options.mapping || !sheet.has(field) || filled * 4 >= lines.length || offers.length === 0) return;
   sheet.aboutFile(
     'question',
@@ -63,6 +65,13 @@ export function reviewColumns(sheet: Worksheet, kindRules: KindRules): void {
   const unread = sheet.mapping.flatMap((field, index) =>
     !field && sheet.lines.some(({ cells }) => cells[index]) ? nameOf(sheet, index) : [],
   );
+  // A document's columns are worked out from its layout, so one with no heading may have lost it.
+  const lost = sheet.mapping.findIndex(
+    (field, index) =>
+      !field && sheet.headings[index] === '' && sheet.headings[index - 1] && isMostlyFilled(sheet, index),
+  );
+  if (sheet.table.indents && lost > 0 && !sheet.options.mapping)
+    sheet.askOnce('no heading', `Column ${columnLetters(lost)} has no heading. Say what it holds.`, 'Do not read it');
   if (unread.length > 0) sheet.aboutFile('note', `These columns are not read: ${unread.join(', ')}.`);
   for (const field of sheet.headerRow < 0 ? [] : [...kindRules.names, ...(kindRules.wanted ?? [])])
     askAboutEmptyColumn(sheet, field);

@@ -86,7 +86,7 @@ export function crewSheet(day: Day, workspace?: Workspace): PlanSheet {
       const contacts = groupBy(workspace?.contacts.all() ?? [], nameOf);
       const end = orderAfter(bookings);
 
-      for (const [index, { id, values }] of edits.entries()) {
+      for (const [index, { id, values, corrects }] of edits.entries()) {
         const { scenes: inScenes, location, ...fields } = values;
         const [guardian] = (values.guardianName && people.get(fold(String(values.guardianName)))) || [];
         const [contact, namesake] = (!values.email && !values.phone && contacts.get(nameOf(values))) || [];
@@ -102,7 +102,8 @@ export function crewSheet(day: Day, workspace?: Workspace): PlanSheet {
           locationId: given(location, locationId),
           blockIds: inScenes && [inScenes].flat().flatMap((name) => scenes.find(name)?.id ?? []),
         };
-        steps.push(...saveSteps('booking', id, booking, !day.bookings.get(id) && { ...known, order: end + index }));
+        const saving = saveSteps('booking', id, booking, !day.bookings.get(id) && { ...known, order: end + index });
+        steps.push(...saving.map((each) => (corrects ? { ...each, type: 'booking.correct' } : each)));
       }
       const ids = edits.map(({ id }) => id);
       if (workspace && ids.length > 0 && ids.length <= MAX_REMEMBERED)

@@ -10,6 +10,8 @@ export type PlanRow = SheetRow & { id: string };
 export interface RowEdit {
   id: string;
   values: Record<string, Value | null | undefined>;
+  /** A person has said that it is the same row, however much changes. */
+  corrects?: boolean;
 }
 
 export interface WriteOptions {

@@ -79,5 +79,6 @@ export const holdsData = (cells: readonly string[]): boolean => cells.some((cell
 export function isHeaderOfAnyKind(cells: readonly string[], share = 0.5): boolean {
   const texts = [...new Set(cells)].filter(Boolean);
   if (texts.length < 2 || holdsData(texts) || !texts.some(isHeadingWord)) return false;
+  if (texts.filter(isHeadingWord).length >= Math.max(3, texts.length * 0.7)) return true;
   return KINDS.some((kind) => headingCount(texts, kind) >= Math.max(Math.min(3, texts.length), texts.length * share));
 }

@@ -7,7 +7,7 @@ import { TIME_FIELDS } from './schedule-times';
 
 const DAY_HEADINGS = [
   /^\W*((shoot(ing)? )?day|(dreh)?tag|jour|d[ií]a)\s*#?(\d|(one|two|three|four|five)\b)/i,
-  /^((mon|tues|wednes|thurs|fri|satur|sun)day\b|(mon|tue|wed|thu|fri|sat|sun)[., ]+(\w+ )?\d)/i,
+  /^((advance|tomorrow)\b|(mon|tues|wednes|thurs|fri|satur|sun)day\b|(mon|tue|wed|thu|fri|sat|sun)[., ]+(\w+ )?\d)/i,
   /^((mon|diens|donners|frei|sams|sonn)tag|mittwoch|(lun|mar|mercre|jeu|vendre|same)di|dimanche)\b/i,
   /^(lunes|martes|mi[eé]rcoles|jueves|viernes|s[aá]bado|domingo)\b/i,
   new RegExp(String.raw`^(\d+([./-])\d+\2\d+(?![.:]\d)|${MONTH}\.? \d|\d\d?(st|nd|rd|th|\.)?[ -]${MONTH}\b)`, 'i'),
@@ -43,7 +43,9 @@ function daysIn(sheet: Worksheet): Map<string, Line[]> {
       date;
     const now = minuteOfDay(String(plannedStart ?? end));
     const pastMidnight = now < minute && minutesOn(minute, now) <= MAX_NIGHT_GAP;
-    if (written !== date && !pastMidnight) day = written;
+    // "Afternoon" is no new day, so long as the clock goes on.
+    const goesOn = written === line.section && !marksADay(written) && now >= minute;
+    if (written !== date && !pastMidnight && !goesOn) day = written;
     [date, minute] = [written, now];
     return day;
   });

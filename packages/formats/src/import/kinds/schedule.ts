@@ -8,7 +8,7 @@ import type { KindRules, Line, Worksheet } from '../worksheet';
 import { checkDay, hasOtherTime } from './schedule-checks';
 import { chooseDays, DAY_BREAK, marksADay } from './schedule-days';
 import { inferTimes, TIME_FIELDS } from './schedule-times';
-import { nameCast } from './script';
+import { joinSynopses, nameCast } from './script';
 
 const MAX_TITLE_LENGTH = 120;
 
@@ -77,7 +77,7 @@ export const schedule: KindRules = {
     (sheet.has('plannedStart') || line === sheet.lines.at(-1)) &&
     NAMED_TOTAL.test(sheet.text(line, 'sceneLabel')) &&
     'it is a total',
-  isSection: (text) => marksADay(text) || /^(advance|tomorrow)\b/i.test(text),
+  isSection: marksADay,
   isFirstSection: marksADay,
   worthOf: (row, place, sheet) => hasOtherTime(row, place === 'within', sheet) && 'a time',
   finish(sheet) {
@@ -87,6 +87,7 @@ export const schedule: KindRules = {
     sheet.leaveOut(
       ({ cells }) => DAY_BREAK.test(cells.find(Boolean) ?? '') && !sheet.has('plannedStart') && 'it ends a day',
     );
+    joinSynopses(sheet);
     borrowTitles(sheet);
     sheet.leaveOut((line) => {
       const { sceneLabel, type, sceneNumber, pageEighths } = line.values;

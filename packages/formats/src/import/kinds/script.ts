@@ -1,7 +1,18 @@
-import type { KindRules, Worksheet } from '../worksheet';
+import { typeFromTitle } from '../../sheets/choice-cells';
+import type { KindRules, Line, Worksheet } from '../worksheet';
 import { marksADay } from './schedule-days';
 
 const SETTING = /^(?:(INT\.?\s*[/-]\s*EXT|EXT\.?\s*[/-]\s*INT|I\.?\/E|E\/I)|(INT)|EXT|EST)\b[.\s:-]*/i;
+const OWN_DETAILS = [
+  'sceneNumber',
+  'pageEighths',
+  'setting',
+  'timeOfDay',
+  'plannedStart',
+  'end',
+  'plannedMinutes',
+  'type',
+];
 const TIME_OF_DAY =
   /(?:\s+[-–—]+|\s*--|[.,])\s*((?:(?:early|late|next|that|the|same|moments?|minutes|a|few|mid|(?:mon|tues|wednes|thurs|fri|satur|sun)day)[ -]?)*(?:day|night|morning|afternoon|evening|noon|dawn|dusk|sunrise|sunset|twilight|magic hour|golden hour|continuous|later|same|same time|tag|nacht|morgen|abend|jour|nuit|matin|soir|d[ií]a|noche|tarde))\b\.?(?=\s*(?:$|[-–—([]))/i;
 
@@ -12,12 +23,32 @@ export function nameCast({ lines, options: { characters } }: Worksheet): void {
       values.cast = values.cast.map((name) => characters?.get(name.split(' ')[0] ?? '') ?? name);
 }
 
+/** A call sheet gives each scene a second row, with its synopsis under its set. */
+export function joinSynopses(sheet: Worksheet): void {
+  const synopses = new Set<Line>();
+  for (const [index, line] of sheet.lines.entries()) {
+    const [above, text] = [sheet.lines[index - 1], sheet.text(line, 'sceneLabel')];
+    const standsAlone = OWN_DETAILS.some((field) => sheet.text(line, field)) || SETTING.test(text);
+    if (!text || standsAlone || typeFromTitle(text, true) !== 'scene') continue;
+    if (
+      above?.row !== line.row - 1 ||
+      !above.values.sceneNumber ||
+      !(above.values.pageEighths || above.values.timeOfDay)
+    )
+      continue;
+    above.values.notes = [text, above.values.notes].filter(Boolean).join('\n');
+    synopses.add(line);
+  }
+  sheet.setAside((line) => synopses.has(line) && 'it is read as the synopsis of the scene above');
+}
+
 export const script: KindRules = {
   names: ['sceneLabel'],
   telling: ['sceneNumber', 'pageEighths', 'setting', 'timeOfDay'],
   otherRow: ({ cells }) => cells.filter(Boolean).length < 3 && marksADay(cells.find(Boolean) ?? '') && 'it marks a day',
   finish(sheet) {
     nameCast(sheet);
+    joinSynopses(sheet);
     sheet.leaveOut((line) => {
       const heading = sheet.text(line, 'sceneLabel');
       return heading ? /^\W*omit(ted)?\W*$/i.test(heading) && 'the scene is omitted' : 'it has no heading';
