@@ -10,6 +10,7 @@ test.each([
   ['budget', 'Item,Amount\nINCOME,\nGrant,90\nCOSTS,\nVan,6', 'may be money coming in', 'Leave them out', 'name', ['Van']],
   ['budget', 'Voce,Spesa\nLuci,45\nAuto,6', 'No heading is a usual one', 'The columns are right', 'name', ['Luci', 'Auto']],
   ['crew', 'Name,Role\n48 Tanner St.,DP', 'looks like an address', 'Keep it', 'role', ['DP']],
+  ['crew', 'Name,Role\nIda Moss,Child', 'may mean that they are a minor.', 'Not a minor', 'isMinor', [undefined]],
   ['crew', 'Name,Known as,Role\n1041,Ida Moss,DP', 'is a number', 'Use Known as', 'personName', ['Ida Moss']],
   ['crew', 'Name,Role\n"Bo Li, Cy Oh",PA', 'may be 2 people', 'A row for each', 'personName', ['Bo Li', 'Cy Oh']],
   ['crew', 'Shoot date,Cast\n3 May,"1.BO LI, 4.CY OH"\n3 May,1.BO LI\n4 May,2.AL ROY', 'listed for 2 dates', 'Only 3 May', 'personName', ['BO LI', 'CY OH']],

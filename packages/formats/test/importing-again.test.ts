@@ -49,6 +49,10 @@ test('the next of some numbered rows is no likely pair', () => {
   expect(loaded('crew', 'Name,Role\nPasser-by 1,Extra').plan('Name,Role\nPasser-by 2,Extra')[0].likely).toBeUndefined();
 });
 
+test('a block that starts at the crew call is not taken for it', () => {
+  expect(loaded('schedule', 'Start,Title\n09:00,Crew call').plan('Start,Title\n09:00,Vows')[0].likely).toBeUndefined();
+});
+
 test('a row that the file lacks stays unless it is to go, and the others keep the file’s times', () => {
   const { load, plan, rows, sheet } = loaded(
     'schedule',

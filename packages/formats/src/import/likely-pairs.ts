@@ -51,5 +51,10 @@ export function likelyPairs(kind: SheetKind, added: SheetRow[], missing: PlanRow
       areAlike(names.get(a) ?? '', names.get(b) ?? '') && (kind !== 'shots' || names.get(a) !== names.get(b)),
   });
   const matchers = [...LIKENESSES[kind], spelt(isMisspelling), spelt(extendsName), LAST_RESORTS[kind] ?? []];
-  return pairUp(added, missing, matchers.flat());
+  // Every new day has a crew call, and a file's first block often starts at it.
+  return pairUp(
+    added,
+    missing.filter(({ type }) => type !== 'crew_call'),
+    matchers.flat(),
+  );
 }

@@ -50,8 +50,8 @@ function readAsides(row: PersonRow, field: string, isNumbered: boolean): void {
     if (!values.isMinor) row.note?.(stated, describeDoubt(text, 'suggests a minor, but this cell is followed'));
     return;
   }
-  // A bare figure may be a count or a cast number, and an age in a role or a note may be someone else's.
-  const isPlain = asides.some((aside) => (field === 'personName' ? /\p{L}/u : /^\p{L}/u).test(aside));
+  // A bare figure may be a count or a cast number, and an age or a child in a role or a note may be someone else.
+  const isPlain = asides.some((aside) => (field === 'personName' ? /\p{L}/u : /^(?!child$)\p{L}/iu).test(aside));
   if (!isPlain && !values.isMinor && !(row.confirm?.(field, age) ?? field === 'personName')) return;
   if (isPlain && !values.isMinor) row.note?.(field, describeDoubt(text, 'marks them as a minor'));
   values.isMinor = true;

@@ -21,12 +21,18 @@ function signOfChild({ mapping, headings }: Worksheet, { values, cells }: Line):
 }
 
 function confirmAge(sheet: Worksheet, line: Line, field: string, age: number | undefined): boolean | undefined {
+  if (line.values.guardianEmail || line.values.guardianPhone) return true;
   const [yes, no] = [`minor ${line.row} ${field}`, `adult ${line.row} ${field}`];
   if (sheet.isConfirmed(yes) || sheet.isConfirmed(no)) return sheet.isConfirmed(yes);
-  sheet.ask(line, field, describeDoubt(sheet.text(line, field), `may mean that they are a minor, aged ${age}`), [
-    { label: 'A minor', confirmed: { [yes]: true } },
-    { label: 'Not a minor', confirmed: { [no]: true } },
-  ]);
+  sheet.ask(
+    line,
+    field,
+    describeDoubt(sheet.text(line, field), `may mean that they are a minor${age ? `, aged ${age}` : ''}`),
+    [
+      { label: 'A minor', confirmed: { [yes]: true } },
+      { label: 'Not a minor', confirmed: { [no]: true } },
+    ],
+  );
   return undefined;
 }
 

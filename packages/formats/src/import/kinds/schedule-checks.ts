@@ -6,6 +6,7 @@ import type { Line, LooseRow, Worksheet } from '../worksheet';
 import { marksADay } from './schedule-days';
 import { TIME_FIELDS } from './schedule-times';
 
+const TIMING = [...TIME_FIELDS, 'pageEighths', 'fixed', 'mustEndBy', 'endsBySunset', 'shortestMinutes'];
 const SUN = /sun(rise|set)\W*\d\S*( [ap]m)?/gi;
 
 /** Whether a row has a time that the schedule lacks. A title's date stamp and sunrise are no part of one. */
@@ -28,7 +29,7 @@ export function checkDay(sheet: Worksheet, lines: readonly Line[]): void {
   const total = sum(lengths, Number);
   // Rooms or units that run side by side may add up to more.
   const mayOverlap = lines.every((line, at) => sheet.text(line, 'plannedStart') && (lengths[at] ?? 0) <= HALF_DAY);
-  if (!lines.some((line) => line.values.pageEighths || TIME_FIELDS.some((field) => sheet.text(line, field))))
+  if (!lines.some((line) => TIMING.some((field) => sheet.text(line, field))))
     sheet.askOnce(
       'no times',
       'No row has a start, an end or a length, so this may not be a schedule.',
