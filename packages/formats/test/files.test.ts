@@ -180,6 +180,14 @@ describe('screenplays', () => {
     expect(read('script', fountain).rows[0]).toMatchObject({ sceneNumber: '7', timeOfDay: 'NIGHT' });
   });
 
+  test.for(['They wait, and listen.\n\n', 'They wait, and listen.\n', 'Rain; wind\n\n', 'Cold, dark, wet!\n\n'])(
+    'a script that is nearly all lines like %j is no table',
+    (action) => {
+      for (const kind of ['script', 'schedule'])
+        expect(openText(bytesOf(`INT. BARN - DAY\n\n${action.repeat(22)}`), kind).holds).toBe('script');
+    },
+  );
+
   test('a scene with no stated length is measured', () => {
     expect(read('script', `INT. BARN - DAY${'\n\nDust falls.'.repeat(40)}`).column('pageEighths')).toEqual([12]);
   });

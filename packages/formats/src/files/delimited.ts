@@ -31,8 +31,13 @@ function bestFit(text: string): { delimiter: string; rows: number; share: number
   return best?.rows ? best : { delimiter: '\t', rows: 0, share: 0 };
 }
 
+/** A line that ends a sentence or a paragraph, and does not start with a row's number. */
+const PROSE = /^[^\d\n].*(?:[.!?…]["”’]? *$|(?=\n\n))/gm;
+
+/** Indents, and the commas of prose, make no columns. */
 export function isTabular(text: string): boolean {
-  const { rows, share } = bestFit(text.slice(0, 100_000).replace(/^\t+/gm, ''));
+  const sample = text.slice(0, 100_000).replace(/^\t+/gm, '');
+  const { rows, share } = bestFit(sample.replace(PROSE, (line) => line.replace(/[,;] /g, ' ')));
   return rows > 2 && share > 0.5;
 }
 
