@@ -4,7 +4,9 @@ import {
   arrangementText,
   daysNeeded,
   dropEffects,
+  moveStep,
   numberedTitle,
+  placeOf,
   problemOf,
   realPace,
   stripboard,
@@ -130,4 +132,96 @@ test('minutes follow the pace until they are typed, and the real pace comes from
   film.days[1].act('block.start', { id }, { at: '08:00' });
   film.days[1].act('block.end', { id }, { at: '10:40' });
   expect(realPace(film.project, 0)).toEqual({ minutesPerPage: 160, needed: 880, room: 5 * 630 - 160 });
+});
+
+async function cheapestAt(film, clock) {
+  const now = Date.parse(film.days[1].time(clock));
+  const { days, toTell } = await arrange(problemOf(film.project, stripboard(film.project, now), now), 'cost');
+  return { today: days[0].strips.map(({ scene }) => scene.number), toTell };
+}
+
+test('a day under way is not changed for a saving, and takes only waiting work that it has the cast and place for', async () => {
+  const film = rehearseShortFilm();
+  film.move('6', undefined);
+  film.days[1].act('block.start', { id: film.days[1].block('Kitchen').id }, { at: '07:30' });
+  expect(await cheapestAt(film, '08:00')).toEqual({ today: ['1', '11', '4', '6'], toTell: [] });
+});
+
+test('a day under way keeps the scene that is rolling, and who loses theirs must be told though nothing was sent', async () => {
+  const film = rehearseShortFilm();
+  film.move('7', 1);
+  film.days[1].act('block.start', { id: film.days[1].block('Kitchen').id }, { at: '07:30' });
+  film.days[1].act('block.start', { id: film.days[1].block('Bedroom').id }, { at: '17:30' });
+  expect(await cheapestAt(film, '17:40')).toEqual({ today: ['1', '11'], toTell: ['Luis'] });
+});
+
+test('a company move gets its time, and the crew call and lunch are where the company is', () => {
+  const film = rehearseShortFilm();
+  const second = film.days[2];
+  const places = () =>
+    plan(second).map((line, at) => `${line}, ${placeOf(second.day, workBlocks(second.day)[at])?.name}`);
+  const order = (...numbers) => second.act('schedule.orderScenes', { sceneIds: numbers.map(idOf) });
+  edit(film, '6', { minutes: 270 });
+  film.move('7', 2);
+  second.act('block.add', { id: idOf('lunch'), type: 'lunch', plannedMinutes: 60 });
+  for (const _ of ['once', 'twice']) order('6', '7');
+  const houseFirst = [
+    '07:00 Crew call, Miller House',
+    '07:30 6 Attic, Miller House',
+    '12:00 Lunch, Miller House',
+    '14:00 7 Booth, Diner',
+  ];
+  expect(places()).toEqual(houseFirst);
+  second.act('undo', { actionId: order('7', '6').actionId });
+  expect(places()).toEqual(houseFirst);
+
+  second.act('block.add', { id: idOf('move'), type: 'travel', plannedMinutes: 20 });
+  order('7', '6');
+  expect(places()).toEqual([
+    '07:00 Crew call, Diner',
+    '07:30 7 Booth, Diner',
+    '08:30 Lunch, Diner',
+    '09:30 Travel, Miller House',
+    '09:50 6 Attic, Miller House',
+  ]);
+  film.move('6', 3);
+  expect(second.day.locations.all().map(({ name }) => name)).toEqual(['Diner']);
+});
+
+test('the part of a scene that waits is moved without the part that has a day', () => {
+  const film = rehearseShortFilm();
+  film.days[1].act('plan.moveShots', { ids: [idOf('11B')] });
+  const waiting = stripboard(film.project, 0).unscheduled.find(({ isPart }) => isPart);
+  const { type, args } = moveStep(waiting, film.days[2].id);
+  film.act(type, args);
+  expect([film.days[1].day.shots.size, film.days[2].day.shots.size]).toEqual([1, 1]);
+  expect(() => film.act(type, args)).toThrow('All of 11 Bedroom already has a day.');
+});
+
+test('half of a scene with no shots is not lost when it leaves the days', () => {
+  const film = rehearseShortFilm();
+  const [, first, second] = film.days;
+  const waiting = () => stripboard(film.project, 0).unscheduled.filter(({ isPart }) => isPart);
+  film.act('scene.split', { id: idOf('1'), fromShootId: first.id, toShootId: second.id });
+  film.move('1', undefined, { fromShootId: second.id });
+  expect(waiting()).toMatchObject([{ minutes: 30 }]);
+  first.act('block.start', { id: first.block('Kitchen').id }, { at: '07:30' });
+  first.act('block.end', { id: first.block('Kitchen').id }, { at: '08:00' });
+  expect(film.stateOf('1')).toBe('part_shot');
+  film.act('scene.move', moveStep(waiting()[0], second.id).args);
+  expect([waiting(), second.block('Kitchen').plannedMinutes]).toEqual([[], 30]);
+});
+
+test('the second half of a scene is owed when its day is locked without it, until the day is reopened', () => {
+  const film = rehearseShortFilm();
+  const [, first, second] = film.days;
+  film.act('scene.split', { id: idOf('1'), fromShootId: first.id, toShootId: second.id });
+  first.act('block.start', { id: first.block('Kitchen').id }, { at: '07:30' });
+  first.act('block.end', { id: first.block('Kitchen').id }, { at: '08:00' });
+  second.act('block.start', { id: second.block('Attic').id }, { at: '07:30' });
+  second.act('shoot.lock', { overrideWarnings: true, sendToMembers: [] }, { at: '18:00', by: 'producer' });
+  expect(stripboard(film.project, 0).owed).toMatchObject([{ scene: { number: '1' }, minutes: 30 }]);
+  second.act('wrapReport.fail', { id: second.day.wrapReports.all()[0].id }, { by: { id: PROJECT_ID, role: 'system' } });
+  second.act('shoot.reopen', {}, { at: '18:10', by: 'producer' });
+  expect([film.stateOf('1'), stripboard(film.project, 0).owed]).toEqual(['part_shot', []]);
 });

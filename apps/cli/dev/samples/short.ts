@@ -86,6 +86,9 @@ export async function addShort(script: Script, storage: Storage): Promise<void> 
     plan(shoot, projectId, names);
     return shoot;
   }) as [SampleShoot, SampleShoot];
+  const { locationId } = dayTwo.day.blocks.require(dayTwo.block('Diner counter').id);
+  for (const { id, type } of workBlocks(dayTwo.day))
+    if (type === 'travel' || type === 'lunch') dayTwo.act('block.edit', { id, set: { locationId } });
   await shootDayOne(dayOne, storage);
   for (const { id } of dayTwo.day.bookings.all()) dayTwo.act('booking.checkIn', { id }, { at: '07:55' });
   dayTwo.act('block.start', dayTwo.block('Miller attic'), { at: '08:30' });

@@ -65,6 +65,7 @@ export function RevisionPreview({
               <>
                 <b>{change.kinds.join(', ')}:</b> {change.name}
                 {change.was && `, which was ${change.was}`}
+                {change.isShot && <b> · Already shot, in whole or part</b>}
               </>
             }
             onChange={({ target }) => setTicks({ ...ticks, [change.id]: target.checked })}

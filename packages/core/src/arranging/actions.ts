@@ -3,6 +3,7 @@ import { defineAction, defineProjectAction, IdOnly } from '../actions/define-act
 import { STAFF } from '../members/roles';
 import { reflow } from '../planning/reflow';
 import { landScene, takeShotsOff } from '../projects/move-work';
+import { USUAL_MOVE_MINUTES } from '../projects/project';
 import { castWithoutScenes, releaseSteps } from '../projects/unneeded-cast';
 import { Id } from '../records/fields';
 import { sum } from '../records/lists';
@@ -20,7 +21,7 @@ export const orderScenes = defineAction({
   describe: () => 'Put the scenes in order',
   apply(day, { sceneIds }, context) {
     const project = context.project(day.shoot.projectId);
-    if (project) layOut(day, sceneIds, sunOn(project, day.shoot));
+    if (project) layOut(day, sceneIds, sunOn(project, day.shoot), project.details.moveMinutes ?? USUAL_MOVE_MINUTES);
   },
 });
 

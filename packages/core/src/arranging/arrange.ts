@@ -16,7 +16,7 @@ export interface Arrangement {
   days: { day: ProjectDay; strips: BoardStrip[]; changed: boolean }[];
   moved: { strip: BoardStrip; to?: ProjectDay }[];
   unplaced: { strip: BoardStrip; reason: string }[];
-  /** Those who gain or lose a day whose calls have gone out. */
+  /** Those who gain or lose a day that is under way, or whose calls have gone out. */
   toTell: string[];
   priced: boolean;
   figures: Figures;
@@ -55,7 +55,7 @@ function whyUnplaced(problem: Problem, tally: Tally, index: number): string {
   const tries = problem.days.flatMap(({ day, open }, at) => {
     tally.put(index, at);
     const isBarred = Number(problem.work[index]?.unavailable[at]?.length);
-    return open
+    return open && !problem.work[index]?.tooLateFor.includes(at)
       ? { day, isBarred, excess: sum(Object.values(tally.excessOn(at)), Number), faults: faultsOn(problem, tally, at) }
       : [];
   });
@@ -65,7 +65,8 @@ function whyUnplaced(problem: Problem, tally: Tally, index: number): string {
     ({ isBarred }) => isBarred,
     ({ excess }) => excess,
   );
-  return nearest ? `Nearest is ${projectDayName(nearest.day)}: ${nearest.faults.join(', ')}.` : 'No day is open.';
+  if (nearest) return `Nearest is ${projectDayName(nearest.day)}: ${nearest.faults.join(', ')}.`;
+  return problem.days.some(({ open }) => open) ? 'The last day began without its cast or location.' : 'No day is open.';
 }
 
 /** It changes nothing. The same problem always gives the same arrangement. */
@@ -108,8 +109,9 @@ export async function arrange(
   };
 }
 
-export function moveStep({ scene, shootId }: BoardStrip, toShootId: string | undefined): Step {
-  return step('scene.move', { id: scene.id, fromShootId: shootId, toShootId: toShootId ?? null });
+export function moveStep({ scene, shootId, isPart }: BoardStrip, toShootId: string | undefined): Step {
+  const fromShootId = shootId ?? (isPart ? null : undefined);
+  return step('scene.move', { id: scene.id, fromShootId, toShootId: toShootId ?? null });
 }
 
 /** One action, with one undo. */

@@ -5,7 +5,7 @@ import { sortBy, sum } from '../records/lists';
 import type { Project } from '../records/scopes';
 import type { Scene, Strip } from '../scenes/scene';
 import { pagesText } from '../scenes/scene-line';
-import { hasWorkLeft, isStillToCome, orderedScenes, sceneState } from '../scenes/scene-state';
+import { hasWaitingPart, hasWorkLeft, isStillToCome, orderedScenes, sceneState } from '../scenes/scene-state';
 import { count, line } from '../text';
 import { formatMinutes } from '../time';
 
@@ -48,7 +48,7 @@ function stripsOf(project: Project, scene: Scene, now: number): BoardStrip[] {
   const shots = project.sceneShots.where('sceneId', scene.id);
   const waits =
     state !== 'omitted' &&
-    (shots.length > 0 || ((state === 'owed' || state === 'unscheduled') && !all.some(hasWorkLeft)));
+    (hasWaitingPart(project, scene) || ((state === 'owed' || state === 'unscheduled') && !all.some(hasWorkLeft)));
   const parts: Pick<BoardStrip, 'shootId' | 'minutes' | 'progress'>[] = [
     ...sortBy(all, ({ shootId }) => project.projectDays.get(shootId)?.date ?? ''),
     ...(waits

@@ -3,14 +3,14 @@ import { projectDayName } from '../projects/project';
 import { sceneName } from '../scenes/scene';
 import { count, line } from '../text';
 import type { Aim, Arrangement } from './arrange';
-import type { Problem } from './problem';
+import { isCalled, type Problem } from './problem';
 
 export const ARRANGE_THE_DAYS = 'Arrange the days';
 export const AIM_LABELS: Record<Aim, string> = { change: 'Least change', cost: 'Cheapest' };
 
 /** Once calls have gone out, the plan of least change is offered first. */
 export function aimsFor({ days }: Problem): Aim[] {
-  return days.some(({ day }) => day.sent || day.status !== 'planned') ? ['change', 'cost'] : ['cost'];
+  return days.some(({ day }) => isCalled(day)) ? ['change', 'cost'] : ['cost'];
 }
 
 export interface ArrangementText {

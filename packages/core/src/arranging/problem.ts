@@ -6,6 +6,7 @@ import { peopleIn } from '../projects/casting';
 import { type ProjectDay, USUAL_MOVE_MINUTES } from '../projects/project';
 import { sortBy, sum } from '../records/lists';
 import type { Project } from '../records/scopes';
+import type { Scene } from '../scenes/scene';
 import { DAY, instantAt, MINUTE, minutesBetween, toMs } from '../time';
 import type { Board, BoardDay, BoardStrip } from './board';
 import { lightNeeded, sunOn } from './light';
@@ -26,6 +27,8 @@ export interface Work {
   fixed: boolean;
   /** For each day, the names of its people and place that cannot be had. */
   unavailable: string[][];
+  /** The days under way that a plan may not add it to. */
+  tooLateFor: number[];
 }
 
 export interface Problem {
@@ -65,6 +68,27 @@ function roomOf({ day, strips }: BoardDay, now: number): number {
   const begun = sum(strips, ({ progress, minutes }) => (progress === 'to_shoot' ? 0 : minutes));
   return day.status === 'live' ? Math.min(day.room, begun + Math.max(0, minutesBetween(now, day.wrapTime))) : day.room;
 }
+
+function needsOf(project: Project, scene: Scene): Pick<Person, 'name' | 'unavailable' | 'shootIds'>[] {
+  const people = peopleIn(project, scene).map((id) => project.people.get(id));
+  return [...people, project.projectLocations.get(scene.locationId)].flatMap((each) => each ?? []);
+}
+
+/** A day under way keeps what has started, and in running order all that it can still shoot. */
+function stayingOn(project: Project, boardDay: BoardDay, now: number): BoardStrip[] {
+  const started = project.strips.where('shootId', boardDay.day.id).filter((strip) => strip.started);
+  let room = roomOf(boardDay, now);
+  return boardDay.strips.filter(({ scene, minutes }) => {
+    const isPossible =
+      minutes <= room && !needsOf(project, scene).some(({ unavailable }) => unavailable?.includes(boardDay.day.date));
+    const stays = isPossible || started.some(({ sceneId }) => sceneId === scene.id);
+    if (stays) room -= minutes;
+    return stays;
+  });
+}
+
+/** People are counting on it, whether they heard through Shootday or not. */
+export const isCalled = ({ sent, status }: ProjectDay): boolean => sent ?? status !== 'planned';
 
 export function problemOf(project: Project, board: Board, now: number): Problem {
   const lastBegun = board.days.map(({ day }) => day.status !== 'planned').lastIndexOf(true);
@@ -106,13 +130,15 @@ export function problemOf(project: Project, board: Board, now: number): Problem 
   });
 
   const indexOf = new Map([parts, places].flatMap((list) => list.map(({ id }, index) => [id, index] as const)));
+  const live = board.days.filter(({ day }) => day.status === 'live');
+  const staying = new Set(live.flatMap((boardDay) => stayingOn(project, boardDay, now)));
   function workOf(strip: BoardStrip, day: number): Work {
     const { scene, minutes, progress, isPart } = strip;
-    const needs = [
-      ...peopleIn(project, scene).map((id) => project.people.get(id)),
-      project.projectLocations.get(scene.locationId),
-    ];
-    const limited = needs.flatMap((each) => (each?.unavailable ? each : []));
+    const needs = needsOf(project, scene);
+    const limited = needs.filter(({ unavailable }) => unavailable);
+    // A day under way takes only work that has no day, and whose people and place it already has.
+    const mayJoin = ({ day: { id } }: BoardDay): boolean =>
+      day === NO_DAY ? needs.every(({ shootIds }) => shootIds?.includes(id)) : strip.shootId === id;
     return {
       strip,
       minutes,
@@ -122,7 +148,8 @@ export function problemOf(project: Project, board: Board, now: number): Problem 
       location: indexOf.get(scene.locationId ?? '') ?? -1,
       light: lightNeeded(scene),
       day,
-      fixed: day !== NO_DAY && (scene.pinned === true || progress !== 'to_shoot' || isPart),
+      fixed: day !== NO_DAY && (scene.pinned === true || progress !== 'to_shoot' || isPart || staying.has(strip)),
+      tooLateFor: live.flatMap((each) => (mayJoin(each) ? [] : board.days.indexOf(each))),
       unavailable: days.map(({ day: { date } }) =>
         limited.flatMap(({ name, unavailable }) => (unavailable?.includes(date) ? name : [])),
       ),

@@ -50,7 +50,9 @@ export class Shuffler {
   }
 
   allows(index: number, day: number): boolean {
-    return day === NO_DAY || (this.problem.days[day]!.open && this.problem.work[index]!.unavailable[day]!.length === 0);
+    if (day === NO_DAY) return true;
+    const { unavailable, tooLateFor } = this.problem.work[index]!;
+    return this.problem.days[day]!.open && unavailable[day]!.length === 0 && !tooLateFor.includes(day);
   }
 
   startFrom(dayOf: Int32Array): void {

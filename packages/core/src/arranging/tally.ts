@@ -1,5 +1,5 @@
 // biome-ignore-all lint/style/noNonNullAssertion: every index is made from these lists, and this is the search's inner loop
-import { NO_DAY, type Problem } from './problem';
+import { isCalled, NO_DAY, type Problem } from './problem';
 
 /** What a day has too much of. */
 export interface Excess {
@@ -66,7 +66,7 @@ export class Tally {
     for (const [index, { day, fixed }] of work.entries()) if (fixed) this.put(index, day);
     this.fixedExcess = days.map((_, day) => this.totalExcessOn(day));
     for (const [index, { day }] of work.entries()) this.put(index, day);
-    if (days.some(({ day }) => day.sent)) this.called = this.scenes.slice();
+    if (days.some(({ day }) => isCalled(day))) this.called = this.scenes.slice();
     this.recount();
   }
 
@@ -141,11 +141,16 @@ export class Tally {
     return paid;
   }
 
-  /** They gain or lose a day whose calls have gone out. */
+  /** They gain or lose a day that is under way, or whose calls have gone out. */
   isCallChanged(who: number): boolean {
     const { called, dayCount, problem } = this;
-    for (let day = 0; called && day < dayCount; day++)
-      if (called[who * dayCount + day]! > 0 !== this.works(who, day) && problem.days[day]!.day.sent) return true;
+    for (let day = 0; called && day < dayCount; day++) {
+      const before = called[who * dayCount + day]!;
+      const after = this.scenes[who * dayCount + day]!;
+      if (before === after || !isCalled(problem.days[day]!.day)) continue;
+      // A day that they have begun counts one, even with no scene left on it.
+      if (before === 0 || after === Number(problem.cast[who]!.worked.includes(day))) return true;
+    }
     return false;
   }
 

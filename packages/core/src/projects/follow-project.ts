@@ -1,9 +1,11 @@
 import { type ChangeIn, defineProjectTrigger, type TriggerContext } from '../actions/define-trigger';
 import type { Person } from '../people/person';
 import { reflow } from '../planning/reflow';
+import { sum } from '../records/lists';
 import type { MutableProject } from '../records/working-copy';
 import type { Scene } from '../scenes/scene';
-import { isUntouched } from '../schedule/block';
+import { hasWorkLeft } from '../scenes/scene-state';
+import { type Block, isUntouched } from '../schedule/block';
 import { workBlocks } from '../schedule/running-order';
 import { scenesWith } from './casting';
 import { changedValues } from './in-project';
@@ -25,14 +27,34 @@ function followPerson(project: MutableProject, person: Person, was: Person, cont
 
 function followScene(project: MutableProject, scene: Scene, was: Scene | undefined, context: TriggerContext): void {
   const strips = project.strips.where('sceneId', scene.id);
-  const resized = was && was.minutes !== scene.minutes && strips.length === 1;
-  for (const day of context.openDays([...strips.map(({ shootId }) => shootId), context.shootId ?? []].flat())) {
+  const resized = was && was.minutes !== scene.minutes;
+  const days = context.openDays([...strips.map(({ shootId }) => shootId), context.shootId ?? []].flat());
+  const open = strips
+    .filter(hasWorkLeft)
+    .map(({ blockId }) => blockId)
+    .sort();
+  // The parts of a split scene share what they lack of its minutes.
+  const lacking =
+    scene.minutes -
+    sum(
+      strips,
+      ({ shootId, blockId, minutes }) =>
+        days.find(({ shoot }) => shoot.id === shootId)?.blocks.get(blockId)?.plannedMinutes ?? minutes,
+    );
+  const shareUpTo = (end: number): number => Math.trunc((lacking * end) / open.length);
+  function minutesOf({ id, isPart, plannedMinutes }: Block): number {
+    if (strips.length === 1) return scene.minutes;
+    const at = isPart ? open.indexOf(id) : -1;
+    return at < 0 ? plannedMinutes : Math.max(1, plannedMinutes + shareUpTo(at + 1) - shareUpTo(at));
+  }
+  for (const day of days) {
     for (const block of day.blocks.where('sceneId', scene.id)) {
       showScene({ day, project }, block, scene);
       dropUnneeded(day, block, context);
-      if (!resized || block.holdsCarried || !isUntouched(block) || block.plannedMinutes === scene.minutes) continue;
+      const plannedMinutes = minutesOf(block);
+      if (!resized || block.holdsCarried || !isUntouched(block) || block.plannedMinutes === plannedMinutes) continue;
       const before = workBlocks(day);
-      day.blocks.update(block.id, { plannedMinutes: scene.minutes });
+      day.blocks.update(block.id, { plannedMinutes });
       reflow(day, before);
     }
   }

@@ -113,7 +113,8 @@ function indexBlock({ day, project }: DayInProject, blockId: string): void {
   const id = strip?.id ?? deriveId(shootId, blockId, 'strip');
   const { order, plannedMinutes: minutes, actualStart, actualEnd } = block;
   const shotMinutes = actualStart && actualEnd ? minutesBetween(actualStart, actualEnd) : undefined;
-  project.strips.put({ id, sceneId, shootId, blockId, order, minutes, shotMinutes, progress: progressOf(day, block) });
+  const [started, progress] = [actualStart ? (true as const) : undefined, progressOf(day, block)];
+  project.strips.put({ id, sceneId, shootId, blockId, order, minutes, shotMinutes, started, progress });
 }
 
 /** Scenes that it had not finished stay with the project, unless it was the only day. */

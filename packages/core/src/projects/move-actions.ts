@@ -18,6 +18,7 @@ import { alreadyFinished, isUnfinished } from '../schedule/shot';
 import { count } from '../text';
 import {
   copyScene,
+  keepMinutesWaiting,
   keepWaiting,
   landScene,
   landShots,
@@ -43,7 +44,9 @@ export const moveScene = defineProjectAction({
   announced: true,
   args: IdOnly.extend({
     toShootId: Id.nullable().describe('Null takes it off the days. A day of another project gets a copy.'),
-    fromShootId: Id.optional().describe('Moves only the part that is on this day. The default is all that is left.'),
+    fromShootId: Id.nullish().describe(
+      'Moves only the part that is on this day, or with null on none. The default is all that is left.',
+    ),
     pullUp: Flag.optional().describe('The blocks after it close up. The default is yes until the day has begun.'),
   }),
   describe(project, { id, toShootId }) {
@@ -58,14 +61,21 @@ export const moveScene = defineProjectAction({
     const to = toShootId ?? projectScope(project.details.id);
     const strips = project.strips.where('sceneId', id);
     const open = strips.filter(hasWorkLeft);
-    const leaving = open.filter(({ shootId }) => shootId !== toShootId && (!fromShootId || shootId === fromShootId));
+    const leaving = open.filter(
+      ({ shootId }) => shootId !== toShootId && (fromShootId === undefined || shootId === fromShootId),
+    );
     const shots = target && !fromShootId ? takeWaitingShots(project, id, to) : [];
     const begun = strips.some(({ progress }) => progress === 'shot' || progress === 'begun');
-    if (leaving.length + shots.length === 0 && (fromShootId || (begun && open.length === 0 && !scene.owed)))
+    const waitingMinutes = fromShootId ? 0 : (scene.waitingMinutes ?? 0);
+    const movesNothing = leaving.length + shots.length + waitingMinutes === 0;
+    if (movesNothing && (fromShootId || (begun && open.length === 0 && !scene.owed)))
       throw new Refusal(
         'blocked',
         `Nothing of ${sceneName(scene)} is left ${fromShootId ? 'on that day' : 'to shoot'}.`,
       );
+
+    if (movesNothing && fromShootId === null && open.length > 0)
+      throw new Refusal('blocked', `All of ${sceneName(scene)} already has a day.`);
 
     let [whole, owed]: [Block | undefined, boolean] = [undefined, false];
     for (const { shootId, blockId } of leaving) {
@@ -74,18 +84,24 @@ export const moveScene = defineProjectAction({
       owed ||= owes(day);
       if (!block) continue;
       if (leavesWhole(day, block) && leaving.length === 1) whole = block;
-      shots.push(...takeBlockOff(day, block, to, context));
+      const taken = takeBlockOff(day, block, to, context);
+      shots.push(...taken);
+      if (!target && taken.length === 0) keepMinutesWaiting(project, block);
       if (day.shoot.status === 'planned' && closesUp !== false) reflow(day, before);
       else if (closesUp) pullUp(day, before.slice(before.indexOf(block) + 1), context.at);
     }
     if (!target) return takeOffTheDays(project, scene, shots, owed);
-    project.scenes.update(id, { omitted: undefined, ...(!fromShootId && { owed: undefined }) });
+    project.scenes.update(id, {
+      omitted: undefined,
+      ...(!fromShootId && { owed: undefined, waitingMinutes: undefined }),
+    });
     const isPart = begun || leaving.length < open.length;
+    const minutes = isPart ? minutesOfPart(scene, shots) : scene.minutes;
     const blockId = landScene(
       target,
       scene,
       shots,
-      whole?.plannedMinutes ?? (isPart ? minutesOfPart(scene, shots) : scene.minutes),
+      whole ? whole.plannedMinutes + waitingMinutes : minutes,
       context,
       whole,
     );

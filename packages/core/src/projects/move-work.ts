@@ -71,6 +71,12 @@ export function keepWaiting(project: MutableProject, sceneId: string, shots: rea
   for (const [index, shot] of shots.entries()) project.sceneShots.put({ ...shot, sceneId, order: first + index });
 }
 
+/** A part with no shots has only its minutes to show that it is still to shoot. */
+export function keepMinutesWaiting({ scenes }: MutableProject, { sceneId, isPart, plannedMinutes }: Block): void {
+  const scene = scenes.get(sceneId);
+  if (scene && isPart) scenes.update(scene.id, { waitingMinutes: (scene.waitingMinutes ?? 0) + plannedMinutes });
+}
+
 export function landShots(
   day: MutableDay,
   blockId: string,
@@ -120,12 +126,12 @@ export function landScene(
     plannedMinutes: minutes,
     extraMinutes: 0,
     shortestMinutes: from?.shortestMinutes,
-    isPart: from?.isPart,
+    isPart: scene.waitingMinutes ? true : from?.isPart,
   } as const;
   day.blocks.put(known ? { ...known, movedTo: undefined } : { ...fresh, ...slotFor(day, minutes) });
   landShots(day, id, shots, context);
   if (!known || known.holdsCarried) return id;
-  const plannedMinutes = Math.max(shotMinutes(day, id), known.plannedMinutes + (from?.isPart ? minutes : 0));
+  const plannedMinutes = Math.max(shotMinutes(day, id), known.plannedMinutes + (fresh.isPart ? minutes : 0));
   day.blocks.update(id, { plannedMinutes });
   reflow(day, before);
   return id;
@@ -144,6 +150,7 @@ export function minutesOfPart(scene: Scene, shots: readonly TravellingShot[]): n
     Math.min(
       24 * 60,
       sum(shots, ({ plannedMinutes }) => plannedMinutes),
-    ) || scene.minutes
+    ) ||
+    (scene.waitingMinutes ?? scene.minutes)
   );
 }

@@ -3,7 +3,7 @@ import { hasWorkLeft, progressOf } from '../scenes/scene-state';
 import { unfinishedShotsOf, workBlocks } from '../schedule/running-order';
 import { isUnfinished } from '../schedule/shot';
 import { type DayInProject, defineDayInProjectTrigger } from './in-project';
-import { keepWaiting, travelling } from './move-work';
+import { keepMinutesWaiting, keepWaiting, travelling } from './move-work';
 
 /** The day still reads as it did. Its unshot work waits in the project, since a locked day cannot give it up later. */
 function owe({ day, project }: DayInProject): void {
@@ -18,6 +18,7 @@ function owe({ day, project }: DayInProject): void {
       sceneId,
       shots.map((shot) => ({ ...travelling(day, shot), carriedFromDate: day.shoot.date })),
     );
+    if (shots.length === 0) keepMinutesWaiting(project, block);
     day.blocks.update(id, { movedTo });
     project.scenes.update(sceneId, { owed: true, fromDay: undefined });
   }
@@ -35,13 +36,16 @@ function takeBack({ day, project }: DayInProject): void {
         : { status: 'carried_over', extraMinutes: 0, clockStoppedAt: shot.clockStoppedAt ?? shot.clockStartedAt },
     );
   }
-  for (const { id, sceneId, movedTo, actualStart } of day.blocks.all()) {
+  for (const { id, sceneId, movedTo, actualStart, isPart, plannedMinutes } of day.blocks.all()) {
     if (!movedTo || !sceneId) continue;
     const elsewhere = project.strips
       .where('sceneId', sceneId)
       .some((strip) => strip.blockId !== id && strip.progress !== 'moved');
     const isUnlisted = day.shots.where('blockId', id).length === 0;
-    if (isUnlisted ? !elsewhere && !actualStart : unfinishedShotsOf(day, id).length > 0)
+    const { waitingMinutes = 0 } = project.scenes.get(sceneId) ?? {};
+    const waits = isUnlisted && isPart && !actualStart && waitingMinutes >= plannedMinutes;
+    if (waits) project.scenes.update(sceneId, { waitingMinutes: waitingMinutes - plannedMinutes || undefined });
+    if (isUnlisted ? waits || (!elsewhere && !actualStart) : unfinishedShotsOf(day, id).length > 0)
       day.blocks.update(id, { movedTo: undefined });
   }
 }

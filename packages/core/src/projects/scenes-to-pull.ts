@@ -1,7 +1,7 @@
 import { sortBy } from '../records/lists';
 import type { Day, Project } from '../records/scopes';
 import type { Scene } from '../scenes/scene';
-import { hasWorkLeft, orderedScenes, sceneState } from '../scenes/scene-state';
+import { hasWaitingPart, hasWorkLeft, orderedScenes, sceneState } from '../scenes/scene-state';
 import { peopleIn } from './casting';
 
 export interface SceneToPull {
@@ -20,7 +20,7 @@ export function scenesToPull({ shoot, bookings, locations }: Day, project: Proje
     const state = sceneState(project, scene, now);
     const open = project.strips.where('sceneId', scene.id).filter(hasWorkLeft);
     const fromShootId = open.find(({ shootId }) => shootId !== shoot.id)?.shootId;
-    const isAllHere = open.length > 0 && !fromShootId && project.sceneShots.where('sceneId', scene.id).length === 0;
+    const isAllHere = open.length > 0 && !fromShootId && !hasWaitingPart(project, scene);
     if (state === 'shot' || state === 'omitted' || isAllHere) return [];
     const place = project.projectLocations.get(scene.locationId);
     const missing = [

@@ -131,12 +131,16 @@ export function dropUnneeded(day: MutableDay, { personIds = [], locationId }: Bl
       day.bookings.remove(id);
   }
   const location = day.locations.get(locationId);
+  const followsScenes = ({ type }: Block): boolean =>
+    day.shoot.status === 'planned' && (type === 'lunch' || type === 'travel');
   const inUse = ({ id }: Location): boolean =>
-    blocks.some((block) => (block.sceneId ? placeOf(day, block)?.id : block.locationId) === id) ||
-    day.bookings.where('locationId', id).length > 0;
+    blocks.some(
+      (block) => !followsScenes(block) && (block.sceneId ? placeOf(day, block)?.id : block.locationId) === id,
+    ) || day.bookings.where('locationId', id).length > 0;
   if (!location?.forScenes || inUse(location)) return;
   // People have been told to come there.
   if (location.id === day.shoot.mainLocationId && day.callsheetSends.size > 0) return;
+  for (const { id } of day.blocks.where('locationId', location.id)) day.blocks.update(id, { locationId: undefined });
   day.locations.remove(location.id);
   if (location.id === day.shoot.mainLocationId)
     day.shoots.update(day.shoot.id, { mainLocationId: day.locations.all()[0]?.id });

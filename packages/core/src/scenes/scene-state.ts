@@ -47,13 +47,17 @@ export function isStillToCome(project: Project, shootId: string, now: number): b
   );
 }
 
+export function hasWaitingPart({ sceneShots }: Project, { id, waitingMinutes }: Scene): boolean {
+  return waitingMinutes !== undefined || sceneShots.where('sceneId', id).length > 0;
+}
+
 export function sceneState(project: Project, scene: Scene, now: number): SceneState {
   if (scene.omitted) return 'omitted';
   const strips = project.strips.where('sceneId', scene.id);
   const open = strips.filter(hasWorkLeft);
   const has = (progress: Strip['progress']): boolean => strips.some((strip) => strip.progress === progress);
   const begun = has('shot') || has('begun');
-  const waiting = project.sceneShots.where('sceneId', scene.id).length > 0;
+  const waiting = hasWaitingPart(project, scene);
   if (open.some(({ shootId }) => !isStillToCome(project, shootId, now)) || (waiting && scene.owed)) return 'owed';
   if (open.length > 0) return begun ? 'part_shot' : 'scheduled';
   if (begun) return waiting ? 'part_shot' : 'shot';

@@ -29,6 +29,8 @@ export const Scene = SceneFields.extend({
   order: z.int(),
   fromDay: FromDay,
   elements: SceneElements.optional(),
+  /** The length of a part that was split off with no shots, and has no day. */
+  waitingMinutes: z.int().optional(),
   /** A day went by without it. */
   owed: z.literal(true).optional(),
 });
@@ -78,6 +80,8 @@ export const Strip = z.object({
   minutes: Minutes,
   /** How long it took, once it is shot. */
   shotMinutes: z.int().optional(),
+  /** Its block has started on set, though no shot may be done yet. */
+  started: z.literal(true).optional(),
   progress: oneOf(['to_shoot', 'begun', 'shot', 'moved', 'dropped']),
 });
 export type Strip = z.infer<typeof Strip>;

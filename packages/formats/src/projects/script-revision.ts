@@ -20,22 +20,31 @@ import { pairScenes, type WrittenScene } from './pair-scenes';
 
 export interface SceneChange {
   id: string;
-  kinds: ('Added' | 'Changed' | 'Renumbered' | 'Omitted')[];
+  kinds: ('Added' | 'Changed' | 'Renumbered' | 'Omitted' | 'Restored')[];
   name: string;
   /** Its name before, if that differs. */
   was?: string;
+  /** Some or all of it has been shot. */
+  isShot?: boolean;
   steps: Step[];
 }
 
+/** A shooting script keeps the number of a scene that was cut, under this heading. */
+const OMITTED = /^\(?(scene )?omit(ted)?\)?\.?$/i;
+
 export function scenesIn({ scripts = [] }: Table, { rows, sources }: Reading): WrittenScene[] {
-  return rows.map(
+  const scenes = rows.map(
     ({ sceneNumber: number, set: title, notes: synopsis, setting, timeOfDay, pageEighths, cast = [] }, index) => ({
       ...(defined({ number, title, synopsis, setting, timeOfDay, pageEighths }) as Partial<Scene>),
       cast: cast as string[],
       text: scripts[sources[index] ?? -1] ?? '',
     }),
   );
+  return scenes.filter((_, index) => !OMITTED.test(String(rows[index]?.sceneLabel)));
 }
+
+const isShot = ({ strips }: Project, { id }: Scene): boolean =>
+  strips.where('sceneId', id).some(({ progress }) => progress === 'shot' || progress === 'begun');
 
 /** A first draft counts from 1. After that, a scene that is put in after 2 is 2A, so that no other number moves. */
 function withNumbers(
@@ -92,9 +101,13 @@ function revise(
     steps.push(step('scene.setScript', { id, text }), step('scene.cast', { id, cast: [...cast, ...silent] }));
   }
   const [name, was] = [sceneName({ ...scene, ...set }), sceneName(scene)];
-  const isChanged = text !== oldText || Object.keys(set).some((field) => field !== 'number');
-  const kinds = [...(isChanged ? ['Changed' as const] : []), ...('number' in set ? ['Renumbered' as const] : [])];
-  return { id, kinds, name, was: was === name ? undefined : was, steps };
+  const isChanged = text !== oldText || Object.keys(set).some((field) => field !== 'number' && field !== 'omitted');
+  const kinds = [
+    ...(scene.omitted ? ['Restored' as const] : []),
+    ...(isChanged ? ['Changed' as const] : []),
+    ...('number' in set ? ['Renumbered' as const] : []),
+  ];
+  return { id, kinds, name, was: was === name ? undefined : was, isShot: isShot(project, scene), steps };
 }
 
 /** What a screenplay would change in a project. Scenes are known by their words, so they keep their days and shots. */
@@ -128,6 +141,7 @@ export function scriptRevision(
         id: scene.id,
         kinds: ['Omitted'],
         name: sceneName(scene),
+        isShot: isShot(project, scene),
         steps: saveSteps('scene', scene.id, { omitted: true }),
       }),
     );
