@@ -86,7 +86,7 @@ export async function addShort(script: Script, storage: Storage): Promise<void> 
     plan(shoot, projectId, names);
     return shoot;
   }) as [SampleShoot, SampleShoot];
-  const { locationId } = dayTwo.day.blocks.require(dayTwo.block('Diner counter').id);
+  const locationId = dayTwo.day.blocks.get(dayTwo.block('Diner counter').id)?.locationId;
   for (const { id, type } of workBlocks(dayTwo.day))
     if (type === 'travel' || type === 'lunch') dayTwo.act('block.edit', { id, set: { locationId } });
   await shootDayOne(dayOne, storage);
