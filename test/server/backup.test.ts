@@ -153,6 +153,8 @@ test('while a day is live there is a backup each hour, and three are kept', asyn
   const shoot = await site.plan({ ...THREE_BLOCKS, date: toIso(Date.now()).slice(0, 10) });
   expect([await kindsAfter(0), await kindsAfter(61)]).toEqual(['daily', 'daily']);
   await shoot.act('block.start', { id: (await shoot.day()).block('Kitchen').id }, { at: '09:00' });
+  // The stored records follow the log a moment later.
+  await site.server.services.workspaceLogs.of(site.workspaceId).records('shoots');
   expect([await kindsAfter(59), await kindsAfter(61)]).toEqual(['daily', 'daily,hourly']);
   for (const _ of upTo(2)) await kindsAfter(61);
   expect(await kindsAfter(61)).toBe('daily,hourly,hourly,hourly');

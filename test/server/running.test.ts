@@ -52,7 +52,7 @@ test('a day’s log at debug level is JSON lines with no token or personal detai
   expect(messages).toEqual(
     expect.arrayContaining([
       'request completed',
-      'could not mail a sign-in code',
+      'could not send a sign-in code',
       'job will be retried',
       'job given up',
     ]),
