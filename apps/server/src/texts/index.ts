@@ -17,14 +17,19 @@ function eventsRoute(app: App, services: Services): void {
     TEXT_EVENTS_PATH,
     {
       config: { access: 'link' },
-      schema: { summary: 'Takes the text provider’s signed reports and replies', returns: 204, refuses: ['forbidden'] },
+      schema: {
+        summary: 'Takes the text provider’s signed reports and replies',
+        returns: ['text/xml'],
+        refuses: ['forbidden'],
+      },
     },
     async ({ url, headers, body }, reply) => {
       if (!services.sms?.hear) throw notAllowed();
       const event = services.sms.hear({ query: url.replace(/^[^?]*/, ''), headers, body: String(body ?? '') });
       if (event && 'deliveryId' in event) await reportDelivery(services, event.deliveryId, event.state);
       else if (event) await takeReply(services, event).catch(unlessRefused);
-      return reply.code(204).send();
+      // Twilio wants TwiML in answer to a reply, and the gateway looks only at the status.
+      return reply.type('text/xml').send('<Response/>');
     },
   );
 }

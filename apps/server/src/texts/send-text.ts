@@ -40,9 +40,9 @@ export async function sendText(
   const { sms, database } = services;
   const { to } = text;
   if (!sms) throw new Refusal('blocked', 'This server sends no texts.');
-  const earlier = await database.deliveries.findOne({ _id });
+  const [earlier, optedOut] = await Promise.all([database.deliveries.findOne({ _id }), hasOptedOut(services, to)]);
   if (earlier && earlier.status !== 'waiting') return { status: 'sent', to };
-  if (await hasOptedOut(services, to)) throw new Refusal('blocked', TEXTS_STOPPED);
+  if (optedOut) throw new Refusal('blocked', TEXTS_STOPPED);
   if (!earlier) await countAgainstCap(services, text.body);
   const unanswered = earlier?.unanswered ?? 0;
   if (unanswered >= MAX_UNANSWERED)
