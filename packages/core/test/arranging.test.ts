@@ -147,6 +147,12 @@ test('a day under way is not changed for a saving, and takes only waiting work t
   expect(await cheapestAt(film, '08:00')).toEqual({ today: ['1', '11', '4', '6'], toTell: [] });
 });
 
+test('a day is under way from the call that was sent, though the set has no signal', async () => {
+  const film = rehearseShortFilm();
+  film.days[1].act('callsheet.send');
+  expect(await cheapestAt(film, '08:00')).toEqual({ today: ['1', '11', '4'], toTell: [] });
+});
+
 test('a day under way keeps the scene that is rolling, and who loses theirs must be told though nothing was sent', async () => {
   const film = rehearseShortFilm();
   film.move('7', 1);

@@ -63,10 +63,15 @@ function minorsMinutes(person: Person, day: ProjectDay): number {
   );
 }
 
+/** Live, or past the call that was sent, though no tap has come from the set. */
+function isUnderWay({ status, sent, start, wrapTime }: ProjectDay, now: number): boolean {
+  return status === 'live' || (status === 'planned' && sent === true && toMs(start) <= now && now < toMs(wrapTime));
+}
+
 /** A day that is under way has only the time until its wrap for what has not begun. */
 function roomOf({ day, strips }: BoardDay, now: number): number {
   const begun = sum(strips, ({ progress, minutes }) => (progress === 'to_shoot' ? 0 : minutes));
-  return day.status === 'live' ? Math.min(day.room, begun + Math.max(0, minutesBetween(now, day.wrapTime))) : day.room;
+  return isUnderWay(day, now) ? Math.min(day.room, begun + Math.max(0, minutesBetween(now, day.wrapTime))) : day.room;
 }
 
 function needsOf(project: Project, scene: Scene): Pick<Person, 'name' | 'unavailable' | 'shootIds'>[] {
@@ -130,8 +135,8 @@ export function problemOf(project: Project, board: Board, now: number): Problem 
   });
 
   const indexOf = new Map([parts, places].flatMap((list) => list.map(({ id }, index) => [id, index] as const)));
-  const live = board.days.filter(({ day }) => day.status === 'live');
-  const staying = new Set(live.flatMap((boardDay) => stayingOn(project, boardDay, now)));
+  const underWay = board.days.filter(({ day }) => isUnderWay(day, now));
+  const staying = new Set(underWay.flatMap((boardDay) => stayingOn(project, boardDay, now)));
   function workOf(strip: BoardStrip, day: number): Work {
     const { scene, minutes, progress, isPart } = strip;
     const needs = needsOf(project, scene);
@@ -149,7 +154,7 @@ export function problemOf(project: Project, board: Board, now: number): Problem 
       light: lightNeeded(scene),
       day,
       fixed: day !== NO_DAY && (scene.pinned === true || progress !== 'to_shoot' || isPart || staying.has(strip)),
-      tooLateFor: live.flatMap((each) => (mayJoin(each) ? [] : board.days.indexOf(each))),
+      tooLateFor: underWay.flatMap((each) => (mayJoin(each) ? [] : board.days.indexOf(each))),
       unavailable: days.map(({ day: { date } }) =>
         limited.flatMap(({ name, unavailable }) => (unavailable?.includes(date) ? name : [])),
       ),
