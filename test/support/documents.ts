@@ -4,7 +4,7 @@ const escaped = (text) => String(text).replaceAll('&', '&amp;').replaceAll('<', 
 const zipped = (files) =>
   Buffer.from(zipSync(Object.fromEntries(Object.entries(files).map(([name, text]) => [name, strToU8(text)]))));
 
-/** A PDF in 10-point Courier. Each page is a list of `[x, y, text]`, in points from the top left. */
+/** A PDF in 10-point Courier. Each page is a list of `[x, y, text, actualText?]`, in points from the top left. */
 export function pdf(...pages) {
   const objects = [
     '<< /Type /Catalog /Pages 2 0 R >>',
@@ -12,7 +12,11 @@ export function pdf(...pages) {
     '<< /Type /Font /Subtype /Type1 /BaseFont /Courier /Encoding /WinAnsiEncoding >>',
     ...pages.flatMap((texts, page) => {
       const content = texts
-        .map(([x, y, text]) => `BT /F 10 Tf ${x} ${792 - y} Td (${text.replace(/[()\\]/g, '\\$&')}) Tj ET`)
+        .map(([x, y, text, actual]) => {
+          const drawn = `BT /F 10 Tf ${x} ${792 - y} Td (${text.replace(/[()\\]/g, '\\$&')}) Tj ET`;
+          const hex = actual && Buffer.from(actual, 'utf16le').swap16().toString('hex');
+          return hex ? `/Span <</ActualText <feff${hex}>>> BDC ${drawn} EMC` : drawn;
+        })
         .join('\n');
       return [
         `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 612 792] /Resources << /Font << /F 3 0 R >> >> /Contents ${5 + page * 2} 0 R >>`,

@@ -1,3 +1,9 @@
+/** Where a cell goes on in its next line: the place of the space in its text, and how far right the line reached. */
+export interface Wrap {
+  at: number;
+  right: number;
+}
+
 /** Text at a place on a page. Lengths are in points, from the top left. */
 export interface Piece {
   text: string;
@@ -11,6 +17,7 @@ export interface Piece {
   size: number;
   /** Some of its letters are printed over others, as accents may be, and so may be misread. */
   overprints?: boolean;
+  wraps?: Wrap[];
   /** What a tagged PDF says that it is part of. */
   row?: object;
   cell?: object;
@@ -37,9 +44,16 @@ export function joined(first: Piece, next: Piece): Piece {
   const touches = isBelow ? /\p{L}-$/u.test(first.text) : space < MIN_SPACE;
   const texts = [first.text, next.text];
   if (!isBelow && texts.every((text) => RIGHT_TO_LEFT.test(text))) texts.reverse();
+  const separator = breaks ? '\n' : touches ? '' : ' ';
+  const { length } = first.text;
   return {
     ...next,
-    text: texts.join(breaks ? '\n' : touches ? '' : ' '),
+    text: texts.join(separator),
+    wraps: [
+      ...(first.wraps ?? []),
+      ...(isBelow && separator === ' ' ? [{ at: length, right: first.right }] : []),
+      ...(next.wraps ?? []).map((wrap) => ({ ...wrap, at: wrap.at + length + separator.length })),
+    ],
     left: first.left,
     top: first.top,
     overprints: first.overprints || next.overprints || (!isBelow && space < -0.25),

@@ -41,13 +41,18 @@ export function partFigures(cells: Piece[], headings: readonly Span[]): Piece[] 
   });
 }
 
+/** The place of the space that stands about this far right in a text. */
+export function spaceNear({ text, left, right }: Piece, edge: number): number | undefined {
+  const place = Math.round(((edge - left) / (right - left)) * text.length);
+  return [-1, 0, -2, 1].map((offset) => place + offset).find((at) => text[at] === ' ');
+}
+
 /** A heading that fills its cell runs into the next. It is parted at the space where the rows below start a column. */
 export function partHeadings(headings: Piece[], lines: readonly PrintedLine[]): Piece[] {
   return headings.flatMap((heading) => {
-    const { text, left, right } = heading;
+    const { text } = heading;
     const [, next] = lines.map(({ cells }) => under(cells, heading)).find(({ length }) => length === 2) ?? [];
-    const place = next ? Math.round(((next.left - left) / (right - left)) * text.length) : Number.NaN;
-    const space = [-1, 0, -2, 1].map((offset) => place + offset).find((at) => text[at] === ' ');
+    const space = next && spaceNear(heading, next.left);
     if (!next || !space || !isHeadingWord(text.slice(space))) return heading;
     return [
       { ...heading, text: text.slice(0, space), right: next.left - 1 },

@@ -2,12 +2,12 @@ import { isHeaderOfAnyKind } from '../sheets/headings';
 import { isFigure } from '../sheets/text-cells';
 import { joined, MAX_LEADING, type Piece, SOLID } from './pdf-cells';
 import { columnsOf, partFigures, partHeadings, placed, type Span, under } from './pdf-columns';
+import { type Row, withinEdges } from './pdf-edges';
 import type { PrintedLine } from './pdf-lines';
 import type { Table } from './table';
 
 /** A line, with its distance below the last in sizes of its type. The first on a page is infinitely far. */
 type SpacedLine = PrintedLine & { gap: number };
-type Row = (Piece | undefined)[];
 
 /** Lines that share their columns. */
 interface Block {
@@ -103,7 +103,7 @@ function rowsOf({ lines, headings = likelyHeadings(lines) }: Block, usualGap: nu
     if (index === 0 || (!isRow && Number.isFinite(gap) && gap > (usual || usualGap) * BLANK_LINE)) rows.push([]);
     rows.push(row);
   }
-  return rows;
+  return withinEdges(rows, columns);
 }
 
 /** Printed pages as the rows of one sheet, with a blank row wherever the layout changes. */
@@ -119,6 +119,7 @@ export function printedTable(pages: PrintedLine[][]): Table {
   const examples = [shaky, ...more.slice(0, 4)].map((cell) => `“${cell?.text.slice(0, 40)}”`).join(', ');
   return {
     doubts: shaky && [`A PDF may misspell joined or stacked letters. Check ${examples}.`],
+    cellDoubts: new Map(rows.flat().flatMap((cell) => (cell?.doubt ? [[cell.text, cell.doubt]] : []))),
     rows: rows.map((row) => row.map((cell) => cell?.text ?? '')),
     indents: rows.map((row) => Math.round((row.find(Boolean)?.left ?? 0) / INDENT_POINTS)),
   };

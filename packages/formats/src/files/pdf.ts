@@ -28,11 +28,38 @@ function collectTags(node: StructTreeNode | null, above: Tags, found: Map<string
   return found;
 }
 
-async function readPage(page: PDFPageProxy): Promise<PrintedPage> {
+type ActualTexts = (page: number) => Promise<(string | undefined)[]>;
+
+/** Its library is fetched only for a file that has spans. */
+function actualTextsOf(bytes: Uint8Array): ActualTexts {
+  let read: ((page: number) => (string | undefined)[]) | undefined;
+  return async (page) => {
+    read ??= await (await import('./pdf-actual-text')).openActualTexts(bytes);
+    return read(page);
+  };
+}
+
+/** Gives each span's pieces the text that the file states for them. If the two lists do not pair up, they are in doubt. */
+function respell(spans: Piece[][], texts: (string | undefined)[]): void {
+  for (const [index, span] of spans.entries()) {
+    const [first, text] = [span[0], texts[index]];
+    if (first && texts.length !== spans.length) first.overprints = texts.some(Boolean);
+    else if (first && text !== undefined) {
+      for (const piece of span) piece.text = '';
+      first.text = cleanCell(text);
+      first.left = Math.min(...span.map(({ left }) => left));
+      first.right = Math.max(...span.map(({ right }) => right));
+    }
+  }
+}
+
+async function readPage(page: PDFPageProxy, actualTexts: ActualTexts): Promise<PrintedPage> {
   const { transform, height } = page.getViewport({ scale: 1 });
   const tags = collectTags(await page.getStructTree(), {}, new Map());
   const marks: (Tags | undefined)[] = [];
   const pieces: Piece[] = [];
+  const spans: Piece[][] = [];
+  const openSpans: (Piece[] | undefined)[] = [];
   // Safari cannot iterate a stream, which `getTextContent` does.
   const reader: ReadableStreamDefaultReader<TextContent> = page
     .streamTextContent({ includeMarkedContent: true })
@@ -43,23 +70,37 @@ async function readPage(page: PDFPageProxy): Promise<PrintedPage> {
         const [across = 0, slope = 0, , size = 0, left = 0, y = 0] = Util.transform(transform, item.transform);
         // Word's bullet is a private character of the Symbol font.
         const text = cleanCell(item.str).replace('\uf0b7', '•');
+        const lastInSpan = spans.at(-1)?.at(-1);
+        // An accent's glyph may claim some of the space that follows its letter.
+        if (item.str === ' ' && lastInSpan && lastInSpan === pieces.at(-1) && left > lastInSpan.left)
+          lastInSpan.right = Math.min(lastInSpan.right, left);
         // Slanted or upright text is a watermark or a label in the margin.
-        if (text && Math.abs(slope) < across / 10)
-          pieces.push({
-            text,
-            left,
-            right: left + item.width,
-            y,
-            top: y,
-            bottom: y,
-            size: Math.abs(size),
-            ...marks.findLast(Boolean),
-          });
-      } else if (item.type === 'endMarkedContent') marks.pop();
-      else marks.push(tags.get(item.id));
+        if (!text || Math.abs(slope) >= across / 10) continue;
+        const piece = {
+          text,
+          left,
+          right: left + item.width,
+          y,
+          top: y,
+          bottom: y,
+          size: Math.abs(size),
+          ...marks.findLast(Boolean),
+        };
+        pieces.push(piece);
+        openSpans.findLast(Boolean)?.push(piece);
+      } else if (item.type === 'endMarkedContent') {
+        marks.pop();
+        openSpans.pop();
+      } else {
+        const isSpan = item.type === 'beginMarkedContentProps' && !item.id && 'tag' in item && item.tag === 'Span';
+        if (isSpan) spans.push([]);
+        marks.push(tags.get(item.id));
+        openSpans.push(isSpan ? spans.at(-1) : undefined);
+      }
     }
   page.cleanup();
-  return { height, lines: linesOf(pieces) };
+  if (spans.length > 0) respell(spans, await actualTexts(page.pageNumber));
+  return { height, lines: linesOf(pieces.filter(({ text }) => text)) };
 }
 
 /** Takes a PDF's text only. Nothing in it is drawn or run. */
@@ -71,11 +112,12 @@ export async function readPdf(bytes: Uint8Array, kind: SheetKind, { onProgress }
     verbosity: 0,
   });
   const pages: PrintedPage[] = [];
+  const actualTexts = actualTextsOf(bytes);
   try {
     const document = await task.promise;
     checkPageCount(document.numPages);
     while (pages.length < document.numPages) {
-      pages.push(await readPage(await document.getPage(pages.length + 1)));
+      pages.push(await readPage(await document.getPage(pages.length + 1), actualTexts));
       onProgress?.(pages.length / document.numPages);
     }
   } catch (error) {

@@ -20,6 +20,12 @@ export interface CharsetDoubt {
   isSlight: boolean;
 }
 
+/** Why a cell's text may not be what was written, and what else it could be. */
+export interface CellDoubt {
+  cause: string;
+  alternative?: string;
+}
+
 /** Cells as text. Every kind of file is read into these, so one preview can show and fix them all. */
 export interface Table {
   /** A workbook's name for the sheet. */
@@ -31,6 +37,8 @@ export interface Table {
   holds?: 'crew' | 'script';
   /** Typed lines have no headings, but their shape says which field each column is, unless there is a doubt. */
   typed?: { fields: readonly (string | undefined)[]; doubt?: string };
+  /** The rows that have a typed list's shape, but may belong to the text around it. */
+  strays?: readonly number[];
   /** The texts that a workbook held as numbers. */
   numbers?: ReadonlySet<string>;
   merges?: readonly Merge[];
@@ -43,6 +51,8 @@ export interface Table {
   indents?: number[];
   /** What a person must confirm about the way that it was read. */
   doubts?: string[];
+  /** By the cell's text. */
+  cellDoubts?: ReadonlyMap<string, CellDoubt>;
   charsetDoubt?: CharsetDoubt;
 }
 

@@ -1,9 +1,10 @@
-import { sortBy } from '@shootday/core';
+import { sortBy, sum } from '@shootday/core';
 import { HEADER_DEPTH } from '../files/limits';
 import type { Region, Table } from '../files/table';
 import { headingCount, KINDS } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
 import { readTyped } from '../typed/read-typed';
+import { guessColumns } from './guess-columns';
 import { findHeaderRow } from './header';
 import { readLabelled } from './labelled-lines';
 import { likeliestSheets } from './likeliest-sheet';
@@ -48,11 +49,20 @@ function asTypedLines(table: Table, loose: LooseRow[], kind: SheetKind): Table |
   return typed?.typed && { ...typed, name: table.name, numbers: table.numbers };
 }
 
+/** How well a region's cells alone suit a kind: the columns that could be its fields, less twice those that could not. */
+function fitOfCells(table: Table, { top, bottom, left, right }: Region, kind: SheetKind): number {
+  const rows = table.rows.slice(top, bottom + 1).map((cells) => cells.slice(left, right + 1));
+  const fields = guessColumns({ rows }, kind, -1, wholeOf({ rows }).right + 1);
+  return sum(fields, (field) => (field ? 1 : -2));
+}
+
 /** What is read where no table has this kind's headings: labelled lines, a typed list, or the likeliest region. */
 function lastResort(table: Table, regions: Region[], unknown: Region[], kind: SheetKind): [Table, used: Region[]] {
+  const mayBeTable = (each: Region): boolean => unknown.includes(each) && each.bottom - each.top > 2;
   const [region = wholeOf(table)] = sortBy(
     regions,
-    (each) => (unknown.includes(each) && each.bottom - each.top > 2 ? 0 : 1) - Math.min(1.5, fitOf(table, each, kind)),
+    (each) => (mayBeTable(each) ? 0 : 1) - Math.min(1.5, fitOf(table, each, kind)),
+    (each) => (mayBeTable(each) ? -Math.max(0, fitOfCells(table, each, kind)) : 0),
     ({ top, bottom }) => top - bottom,
   );
   const likeliest = regions.length > 1 ? cropped(table, region) : table;

@@ -1,6 +1,6 @@
 import { HEADER_DEPTH } from '../files/limits';
 import type { Table } from '../files/table';
-import { headingCount, holdsData, spelling, spellingsOf } from '../sheets/headings';
+import { headingCount, holdsData, isHeadingWord, spelling, spellingsOf } from '../sheets/headings';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
 import { figureColumns, isTelling } from './samples';
 
@@ -12,6 +12,15 @@ export function isTwoTier(upper: readonly string[], lower: readonly string[], ki
   const isLabelled = upper.some((cell) => cell.endsWith(':'));
   return (
     splits && !isLabelled && isHeadings(upper, 1) && isHeadings(lower, Math.max(2, lower.filter(Boolean).length * 0.7))
+  );
+}
+
+/** "Location, 48 Tanner St, Hospital, St Mary’s" is labels with their values, and heads no columns. */
+export function isLabelledRow(cells: readonly string[]): boolean {
+  const texts = cells.filter(Boolean);
+  const alternates = texts.length % 2 === 0 && texts.every((text, at) => isHeadingWord(text) === (at % 2 === 0));
+  return (
+    texts.length > 2 && alternates && texts.some((text) => text.split(' ').length > 2 && holdsData(text.split(' ')))
   );
 }
 
@@ -31,7 +40,7 @@ export function findHeaderRow({ rows, region }: Table, kind: SheetKind): number 
     const named = headingCount(cells, kind);
     // One match may be a title such as "Budget", or a value that happens to be a heading's word.
     const alone = cells.filter(Boolean).length < Math.min(2, widest) || holdsData(cells);
-    return named === 1 && alone ? 0 : named;
+    return (named === 1 && alone) || isLabelledRow(cells) ? 0 : named;
   });
   const most = Math.max(0, ...counts);
   if (most === 0) return wordsOverFigures(top);

@@ -12,6 +12,9 @@ function quote(line: LooseRow): string {
   return `row ${line.row + 1}, “${text.length > MAX_QUOTE_LENGTH ? `${text.slice(0, MAX_QUOTE_LENGTH)}…` : text}”`;
 }
 
+export const quoteRows = (lines: readonly LooseRow[]): string =>
+  lines.slice(0, MAX_QUOTED).map(quote).join('; ') + (lines.length > MAX_QUOTED ? '; and more' : '');
+
 /** Accounts for every row that is not imported, and asks once about all those that have a time, a name or an amount. */
 export function askAboutLeftOut(sheet: Worksheet, { worthOf }: KindRules): void {
   const { table, headerRow, options, dropped } = sheet;
@@ -30,11 +33,11 @@ export function askAboutLeftOut(sheet: Worksheet, { worthOf }: KindRules): void 
   });
   if (!doubtful[0]) return;
   const [has, is, them] = doubtful.length > 1 ? ['have', 'are', 'them'] : ['has', 'is', 'it'];
-  const quoted = doubtful.slice(0, MAX_QUOTED).map(({ line }) => quote(line));
+  const quoted = quoteRows(doubtful.map(({ line }) => line));
   const wanted = doubtful.flatMap(({ line }) => (inside.has(line) ? [[line.row, true]] : []));
   sheet.askOnce(
     'left out',
-    `${count(doubtful.length, 'row')} that ${has} ${doubtful[0].worth} ${is} left out: ${quoted.join('; ')}${doubtful.length > MAX_QUOTED ? '; and more' : ''}.`,
+    `${count(doubtful.length, 'row')} that ${has} ${doubtful[0].worth} ${is} left out: ${quoted}.`,
     `Leave ${them} out`,
     wanted.length > 0
       ? [

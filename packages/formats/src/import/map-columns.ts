@@ -4,7 +4,7 @@ import { Doubt } from '../sheets/cell-type';
 import { WHOLE_DATE } from '../sheets/dates';
 import { type Candidate, candidatesFor, spelling } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
-import { phone } from '../sheets/text-cells';
+import { cardIn, phone } from '../sheets/text-cells';
 import { IN_SECONDS } from '../sheets/time-cells';
 import { CAMERA_MOVE, CREW_ROLE } from '../sheets/trade-words';
 import { headingsAt } from './header';
@@ -13,9 +13,13 @@ import { most, samplesBelow } from './samples';
 
 const isCode = (text: string): boolean => /^\S{0,3}\d\S{0,4}$/.test(text);
 
+/** Under "Contact", each cell may give a name and then how to reach them. */
+const holdsCards = (texts: string[]): boolean =>
+  texts.length > 0 && most(texts, (text) => Boolean(cardIn(text)?.name.includes(' ')));
+
 /** Whether a column's cells bear its heading out: "Time" may hold lengths, and "Scene" numbers or titles. */
 function fitsHeading({ column, distance }: Candidate, heading: string, texts: string[], kind: SheetKind): boolean {
-  if (texts.length === 0) return true;
+  if (texts.length === 0 || (column.field === 'personName' && holdsCards(texts))) return true;
   // A shot's seconds are its time on screen, not the time that it takes to shoot.
   if (kind === 'shots' && column.field === 'plannedMinutes' && distance > 0)
     if (
@@ -65,9 +69,12 @@ export function mapColumns(table: Table, kind: SheetKind, headerRow: number): Ma
   const headings = headingsAt(table, kind, headerRow);
   const mapping: Mapping = headings.map(() => undefined);
   const samples = headings.map((_, index) => samplesBelow(table, headerRow, index));
+  const areCards = samples.map((texts) => kind === 'crew' && holdsCards(texts));
   const candidates = sortBy(
     headings.flatMap((heading, index) => candidatesFor(heading, index, kind)),
     ({ index, distance }) => (samples[index]?.length === 0 && distance > 0 ? 1 : 0),
+    // A column of contacts is read as phones or emails only once it is known that another gives the names.
+    ({ column, index }) => (column.field !== 'personName' && areCards[index] ? 1 : 0),
     ({ distance }) => distance,
   );
   for (const candidate of candidates) {

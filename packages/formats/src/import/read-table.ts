@@ -12,6 +12,7 @@ import { wholeOf } from './regions';
 import { reviewColumns } from './review-columns';
 import { readSecondLines } from './second-lines';
 import { askAboutStruckRows, siftRows } from './sift-rows';
+import { askAboutCells, askAboutStrays } from './source-doubts';
 import { fitOf, kindOf } from './table-kind';
 import { type ReadOptions, Worksheet } from './worksheet';
 
@@ -87,10 +88,12 @@ export function readTable(table: Table, asked: SheetKind, options: ReadOptions =
   joinHalfDays(sheet);
   reviewColumns(sheet, kindRules);
   askAboutKind(sheet);
+  askAboutCells(sheet);
   readSecondLines(sheet, kindRules);
   if (!sheet.has(...kindRules.names)) sheet.lines = [];
   for (const column of SHEETS[kind]) if (sheet.has(column.field)) readColumn(sheet, column);
   kindRules.finish(sheet);
+  askAboutStrays(sheet);
   if (!table.holds) askAboutStruckRows(sheet);
   if (sheet.has(...kindRules.names)) askAboutLeftOut(sheet, kindRules);
   if (sheet.lines.length === 0 && questionsIn(sheet).length === 0 && !options.rows)

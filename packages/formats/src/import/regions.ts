@@ -3,7 +3,7 @@ import { headingCount, holdsData, isHeaderOfAnyKind, isHeadingWord, KINDS } from
 import type { SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
 import { PARTICULAR, THIRD_PARTY } from '../sheets/trade-words';
-import { isTwoTier } from './header';
+import { isLabelledRow, isTwoTier } from './header';
 import { figureColumns, isTelling, most } from './samples';
 import { kindOf } from './table-kind';
 
@@ -65,6 +65,13 @@ function isForeign(block: string[][], above: string[][]): boolean {
   return (
     most(labels, (label) => PARTICULAR.test(label)) || block.every((cells) => figures.some((at) => isWords(cells[at])))
   );
+}
+
+/** Tables with no headings are told apart by where their figures stand. */
+function differInShape(block: string[][], above: string[][]): boolean {
+  if (block.length < 2 || above.length < 2) return false;
+  const [own, others] = [figureColumns(block), figureColumns(above)];
+  return own.length > 0 && !own.some((column) => others.includes(column));
 }
 
 /** A table starts at the upper tier of its headings, or at the title over them. */
@@ -153,6 +160,14 @@ export function findRegions(table: Table, asked: SheetKind, region = wholeOf(tab
     } else if (headerAt !== undefined && !rows[at - 1]?.some(Boolean)) {
       const above = rows.slice(headerAt + 1, Math.min(at, headerAt + SAMPLE_ROWS));
       if (above.some((cells) => textsOf(cells).length > 1) && isForeign(blockAt(rows, at), above)) closeBefore(at);
+    } else if (headerAt === undefined && textsOf(rows[at]).length > 1 && textsOf(rows[at - 1]).length < 2) {
+      const above = rows.slice(Math.max(start, at - SAMPLE_ROWS), at).filter((cells) => textsOf(cells).length > 1);
+      const top = startOf(rows, at);
+      const last = rows.lastIndexOf(above.at(-1) ?? [], above.length > 0 ? at : 0);
+      // A row of words that stands alone may be this table's own headings.
+      const isHeaded = textsOf(rows[last - 1]).length < 2 && !holdsData(rows[last]?.join(' ').split(' ') ?? []);
+      const isAnother = above.some(isLabelledRow) || differInShape(blockAt(rows, at), above);
+      if (isAnother && !isHeaded && !rows[top - 1]?.some(Boolean)) closeBefore(top);
     }
   }
   closeBefore(rows.length);

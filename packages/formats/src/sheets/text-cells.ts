@@ -72,3 +72,15 @@ export const onePerson: CellType = {
     return names.length < 2 ? cell : new Doubt(`names ${names.length} people, and a shot has one shooter`, offers);
   },
 };
+
+/** A name that is followed in its cell by a phone, an email or both, and by nothing else. */
+export function cardIn(cell: string): { name: string; email?: string; phone?: string } | undefined {
+  const address = cell.match(ADDRESS)?.[0];
+  const number = cell.replace(ADDRESS, '').match(PHONE_NUMBER)?.[0];
+  const details = [address, number].filter((detail) => detail !== undefined);
+  if (details.length === 0) return undefined;
+  const start = Math.min(...details.map((detail) => cell.indexOf(detail)));
+  const rest = details.reduce((left, detail) => left.replace(detail, ''), cell.slice(start));
+  const name = /^"?(\p{L}[^\d\n]{0,100}?)[\s"<(,;:/–—-]*$/u.exec(cell.slice(0, start))?.[1];
+  return name && !squash(rest) ? { name, email: address?.toLowerCase(), phone: number } : undefined;
+}

@@ -3,6 +3,7 @@ import { headingCount } from '../sheets/headings';
 import { CREW_ROLE } from '../sheets/trade-words';
 import { BARE_NAME, CALL_HEAD, DETAILS, type Entry, entryIn, hasRole, isPerson, isReachable } from './crew-line';
 import { isMostlyList, type TypedLine } from './lines';
+import { opensWithTime } from './schedule';
 
 const ADDRESS_LIST = /^\s*(?:(?:to|cc): )?(?:[^<>@\n]{0,100}<[^\s<>@]+@[^\s<>@]+>(?:[,;]\n?|\s*$)){2,}$/i;
 
@@ -53,6 +54,22 @@ function lean(entries: Entry[], pattern: RegExp): number {
   return fitting(0) - fitting(1);
 }
 
+/** A line that can be read only one way keeps its own order, whatever that of the others. */
+function hasRoleFirst(first: string, second: string): boolean | undefined {
+  const areInOrder = (role: string, name: string): boolean =>
+    CREW_ROLE.test(role) && !BARE_NAME.test(role) && BARE_NAME.test(name);
+  return areInOrder(first, second) || (areInOrder(second, first) ? false : undefined);
+}
+
+/** A timeline may stand with its vendors. "2:30 First Look" and the heads beside it then have the shape of people. */
+function timelineRows(lines: TypedLine[], entries: (Entry | undefined)[]): number[] {
+  const timed = lines.map(opensWithTime);
+  const sure = entries.map((entry, row) => entry && (isReachable(entry) || (hasRole(entry) && !timed[row])));
+  if (!sure.some((isSure, row) => isSure && !timed[row])) return [];
+  const isEvent = (row: number): boolean => Boolean(timed[row]) && !sure[row];
+  return [...lines.keys()].filter((row) => !sure[row] && [row - 1, row, row + 1].some(isEvent));
+}
+
 /** "Ida Moss - Gaffer - 555 0101", or "Gaffer: Ida Moss (ida@example.com)". */
 export function readTypedCrew(lines: TypedLine[]): Table | undefined {
   const texts = gatherCards(lines);
@@ -77,7 +94,9 @@ export function readTypedCrew(lines: TypedLine[]): Table | undefined {
     if (entry) {
       const [first = '', second = ''] =
         hasRoles && !entry.texts[1] ? entry.texts[0].split(/, (?![^(]*\))(.+)/) : entry.texts;
-      const nameIsSecond = second ? (entry.hasColon ? afterColon : afterDash) : hasRole(entry);
+      const nameIsSecond = second
+        ? (hasRoleFirst(first, second) ?? (entry.hasColon ? afterColon : afterDash))
+        : hasRole(entry);
       return [...(nameIsSecond ? [second, first] : [first, second]), ...Object.values(entry.details), entry.notes];
     }
     if (row > start && (signOff < 0 || row < signOff) && BARE_NAME.test(text)) return [text];
@@ -86,5 +105,9 @@ export function readTypedCrew(lines: TypedLine[]): Table | undefined {
   });
   const isSure = people.some(hasRole) || people.every((entry) => !entry.texts[1]);
   const doubt = isSure ? undefined : 'No role is one of the trade’s usual ones. Check which column holds the names.';
-  return { rows, typed: { fields: ['personName', 'role', ...Object.keys(DETAILS), 'notes'], doubt } };
+  return {
+    rows,
+    strays: timelineRows(lines, entries),
+    typed: { fields: ['personName', 'role', ...Object.keys(DETAILS), 'notes'], doubt },
+  };
 }

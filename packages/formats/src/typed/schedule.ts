@@ -29,6 +29,8 @@ function entryIn({ text }: TypedLine, shape: RegExp): Entry | undefined {
   return time ? { time, title: title + more, notes: [] } : undefined;
 }
 
+export const opensWithTime = (line: TypedLine): boolean => Boolean(entryIn(line, TIME_FIRST)?.title);
+
 /** Among times that are written another way, "2025" is a year and "1200" a house's number. */
 function withoutStrays(entries: (Entry | undefined)[]): (Entry | undefined)[] {
   const isNumber = (entry?: Entry): boolean => /^[12]\d{3}$/.test(entry?.time ?? '');
@@ -46,10 +48,14 @@ function entriesIn(lines: TypedLine[]): (Entry | undefined)[] {
   // In a list without AM and PM, a bare hour counts as a time too.
   const isCasual = first.some((entry) => /^[1-9][:.]\d\d$/.test(entry?.time ?? ''));
   const [start, end] = [first.findIndex(Boolean), first.findLastIndex(Boolean)];
+  const top = lines.findLastIndex(({ isListed }, row) => row < start && !isListed);
+  const bottom = [...lines, undefined].findIndex((line, row) => row > end && !line?.isListed);
   return lines.map((line, row) => {
-    // Amid the list, "Ceremony: 4pm" is one of its lines all the same.
+    // Amid the list, "Ceremony: 4pm" is one of its lines all the same. So is any of its own bullets.
     const isAmid = row > start && row < end && !isNestedUnder(line, lines[start] ?? line);
-    const labelled = isAmid && line.text.startsWith(`${last[row]?.title}:`) ? last[row] : undefined;
+    const isItem =
+      line.isListed && lines[start]?.isListed && line.indent === lines[start].indent && row >= top && row < bottom;
+    const labelled = isItem || (isAmid && line.text.startsWith(`${last[row]?.title}:`)) ? last[row] : undefined;
     return (
       first[row] ??
       labelled ??

@@ -51,6 +51,19 @@ export function checkNames(sheet: Worksheet, field: string): void {
     sheet.ask(line, field, message, [sheet.confirming(line, field, 'Keep it'), ...offers]);
 }
 
+/** An actor may well be called Driver and play Mae Jones, so only the crew are asked about. */
+export function askIfSwapped(sheet: Worksheet): void {
+  for (const line of sheet.lines.filter(({ values }) => !values.isTalent)) {
+    const [name, role] = [sheet.text(line, 'personName'), sheet.text(line, 'role')];
+    if (!CREW_ROLE.test(name) || CREW_ROLE.test(role) || !BARE_NAME.test(role)) continue;
+    const cells = { ...sheet.retyping(line, 'personName', role).cells, ...sheet.retyping(line, 'role', name).cells };
+    sheet.ask(line, 'personName', describeDoubt(name, `may be the role, and “${role}” the name`), [
+      { label: 'Swap them', cells },
+      sheet.confirming(line, 'personName', 'Keep it'),
+    ]);
+  }
+}
+
 /** A cast list may give every day of a shoot. */
 export function askAboutDates(sheet: Worksheet): void {
   const dates = groupBy(

@@ -1,18 +1,17 @@
 import { fold } from '@shootday/core';
-import { ADDRESS, isShouted, PHONE_NUMBER } from '../../sheets/text-cells';
+import { ADDRESS, cardIn, isShouted, PHONE_NUMBER } from '../../sheets/text-cells';
 import { carryGroups } from '../fill-down';
 import { loneText, standsOut } from '../sift-rows';
 import type { KindRules, Line, Worksheet } from '../worksheet';
 import { askIfAfternoon } from './bare-times';
 import { CHILDREN, inferMinors } from './crew-minors';
-import { askAboutDates, checkNames, namesSomeone, splitLists } from './crew-names';
+import { askAboutDates, askIfSwapped, checkNames, namesSomeone, splitLists } from './crew-names';
 
 const DEPARTMENT =
   /^(?:(?:production|direction|directing|camera|electrics?|electrical|lighting|grips?|g ?& ?e|sound|audio|art|props|wardrobe|costumes?|hair|make-? ?up|hmu|locations?|transport(ation)?|catering|stunts|[vs]fx|post|video|photo(graphy)?|client|agency|cast|talent|background|extras|crew|other|department|dept|team|and|produktion|regie|kamera|licht|ton|maske|kostum|image|son|realisation|produccion|direccion|camara|sonido|arte)\b[\s,&/.+-]*)+$/i;
 const ON_CAMERA =
   /(^|[/&,] ?| and )((main|principal|supporting) )?(cast|talent|actors?|artiste?s|background|extras|models|performers|principals)($| ?[/&,]| and )/i;
 const VACANT = /^(tb[acdh]|n\/a|vacant|[-–—?]+)$/i;
-const NAME_AND_ADDRESS = /^"?(.+?)"? ?<([^\s<>@]+@[^\s<>@]+\.[a-z]{2,})>$/i;
 const NAME_FIELDS = ['personName', 'firstName', 'lastName'];
 
 const isOnCamera = (group: string): boolean =>
@@ -99,10 +98,10 @@ export const crew: KindRules = {
       const { values, section } = line;
       const full = fullName(line) ?? '';
       const written = isSurnameFirst ? full.replace(/^([^,]+), ?([^,(]*[^,( ])/, '$2 $1') : full;
-      const [, name = written, address] = NAME_AND_ADDRESS.exec(written) ?? [];
+      const { name = written, email, phone } = cardIn(written) ?? {};
       values.personName = name && !VACANT.test(name) ? name : undefined;
-      values.email ??= address?.toLowerCase();
-      values.phone ??= values.otherPhone;
+      values.email ??= email;
+      values.phone ??= values.otherPhone ?? phone;
       for (const field of ['callTime', 'makeUpTime', 'onSetTime']) askIfAfternoon(sheet, line, field);
       askIfAfternoon(sheet, line, 'hardOut', '10:00');
       values.department ??= section && inSentenceCase(section);
@@ -119,6 +118,7 @@ export const crew: KindRules = {
     splitLists(sheet, nameField);
     leaveOutRepeats(sheet);
     if (!sheet.table.holds) checkNames(sheet, nameField);
+    askIfSwapped(sheet);
     for (const line of sheet.lines.filter(({ values }) => !values.personName)) {
       const known = String(line.values.email ?? line.values.phone);
       sheet.ask(line, nameField, `${known} has no name.`, [

@@ -25,6 +25,12 @@ export function nameCast({ lines, options: { characters } }: Worksheet): void {
 
 /** A call sheet gives each scene a second row, with its synopsis under its set. */
 export function joinSynopses(sheet: Worksheet): void {
+  // A document may also set it in the title's own cell.
+  for (const { values } of sheet.table.indents ? sheet.lines : []) {
+    const [title, ...rest] = String(values.sceneLabel).split('\n');
+    if (rest.length > 0)
+      Object.assign(values, { sceneLabel: title, notes: [...rest, values.notes].filter(Boolean).join('\n') });
+  }
   const synopses = new Set<Line>();
   for (const [index, line] of sheet.lines.entries()) {
     const [above, text] = [sheet.lines[index - 1], sheet.text(line, 'sceneLabel')];

@@ -1,0 +1,80 @@
+import { ADDRESS, PHONE_NUMBER } from '../sheets/text-cells';
+import type { Piece, Wrap } from './pdf-cells';
+import { type Span, spaceNear } from './pdf-columns';
+import type { CellDoubt } from './table';
+
+export type Row = ((Piece & { doubt?: CellDoubt }) | undefined)[];
+
+// As shares of the type's size.
+const PADDING = 1;
+const WIDE_LETTER = 0.75;
+
+const isAddress = (text: string): boolean => text.match(ADDRESS)?.[0] === text;
+const isContact = (text: string): boolean => isAddress(text) || text.match(PHONE_NUMBER)?.[0] === text;
+
+/** How far right a column's text may reach. Only a neighbour that is set to the left shows where its own cells start. */
+function edgeOf(rows: readonly Row[], columns: readonly Span[], index: number): number {
+  const { right = 0 } = columns[index] ?? {};
+  const [first, ...others] = rows.flatMap((row) => row[index + 1] ?? []);
+  const isSetLeft = first && others.length > 0 && others.every(({ left }) => Math.abs(left - first.left) < 1);
+  return isSetLeft ? Math.max(right, first.left - first.size * PADDING) : right;
+}
+
+/** A line that had room for the next word was ended by its writer. One that a single word fills may have cut that word. */
+function settleWraps(cell: Piece, edge: number): NonNullable<Row[number]> {
+  const { text, size, wraps = [] } = cell;
+  const lines = [-1, ...wraps.map(({ at }) => at)].map((at, index) => text.slice(at + 1, wraps[index]?.at));
+  const rejoined = (separator: (wrap: Wrap, above: string, below: string) => string): string =>
+    wraps.reduce((all, wrap, index) => {
+      const [above = '', below = ''] = lines.slice(index);
+      return all + separator(wrap, above, below) + below;
+    }, lines[0] ?? '');
+  const isFilled = ({ right }: Wrap, line: string): boolean => !line.includes(' ') && edge - right < size * WIDE_LETTER;
+  const isCapital = (letter = ''): boolean => letter !== letter.toLowerCase();
+
+  const closedUp = rejoined((wrap, above) => (isFilled(wrap, above) ? '' : ' '));
+  if (isAddress(closedUp) && !lines.slice(1).some(isAddress)) return { ...cell, text: closedUp };
+  const asWritten = ({ right }: Wrap, _: string, below: string): string => {
+    const [word = ''] = below.split(' ');
+    return isCapital(word[0]) && right + (word.length + 1) * size * WIDE_LETTER < edge ? '\n' : ' ';
+  };
+  const alternative = rejoined((wrap, above, below) => {
+    const goesOn = isCapital(below[0]?.toUpperCase()) && isCapital(below[0]) === isCapital(above.at(-1));
+    return isFilled(wrap, above) && goesOn && isCapital(above.at(-1)?.toUpperCase())
+      ? ''
+      : asWritten(wrap, above, below);
+  });
+  const settled = rejoined(asWritten);
+  const cause = 'may have a word that the PDF cut at the end of a line';
+  return { ...cell, text: settled, doubt: alternative === settled ? undefined : { cause, alternative } };
+}
+
+/** A text that fills its cell comes out of the PDF joined to the next cell's, with a space where the column starts. */
+function partAtEdges(row: Row, columns: readonly Span[]): Row {
+  const parted = [...row];
+  for (const [index, { left }] of columns.slice(1).entries()) {
+    const cell = parted[index];
+    const space =
+      cell && !cell.cell && !cell.wraps?.length && !parted[index + 1] && cell.right > left && spaceNear(cell, left);
+    if (!cell || !space) continue;
+    const [own, rest] = [cell.text.slice(0, space), cell.text.slice(space + 1)];
+    if (isContact(own) || isContact(rest))
+      parted.splice(index, 2, { ...cell, text: own, right: left - 1 }, { ...cell, text: rest, left });
+    else if (row.filter(Boolean).length === columns.length - 1)
+      parted[index] = { ...cell, doubt: { cause: 'reaches into the next column, and may be two cells' } };
+  }
+  return parted;
+}
+
+/** Settles what only the edges of a table's columns can tell about its texts. */
+export function withinEdges(rows: readonly Row[], columns: readonly Span[]): Row[] {
+  const isInTable = (row: Row): boolean => row.filter(Boolean).length > 1;
+  const edges = columns.map((_, index) => edgeOf(rows.filter(isInTable), columns, index));
+  return rows.map((row) =>
+    isInTable(row)
+      ? partAtEdges(row, columns).map((cell, index) =>
+          cell?.wraps?.length ? settleWraps(cell, edges[index] ?? 0) : cell,
+        )
+      : row,
+  );
+}
