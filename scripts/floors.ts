@@ -28,6 +28,8 @@ const SUBJECTS = [
   'bookings',
   'projects',
   'arranging',
+  'payroll',
+  'spending',
   'wrap',
   'personal-data',
   'restore',

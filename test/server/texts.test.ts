@@ -261,3 +261,16 @@ test('a number and a reply are exported and erased, and a STOP outlasts that', a
   ).toEqual([]);
   expect(await statuses(await sentTo(site))).toEqual(['failed', 'sent']);
 });
+
+test('someone with no email is texted their time card', async ({ site, provider }) => {
+  const sms = await provider(PROVIDERS[0]);
+  const shoot = await site.plan(BY_PHONE);
+  const { id } = (await shoot.day()).bookings.all().find(({ personName }) => personName.startsWith('Ines'));
+  await shoot.act('booking.checkIn', { id }, { at: '03:00' });
+  await shoot.act('booking.checkOut', { ids: [id] }, { at: '05:30' });
+  await shoot.act('timeCard.send', { ids: [id] }, { by: 'producer' });
+  await site.server.jobs.drain();
+  const text = await sms.latestTo(INES);
+  expect(text.body).toContain('2.50 hours on Wed 14 Oct');
+  expect(await (await fetch(linkIn(text))).text()).toContain('This is right');
+});

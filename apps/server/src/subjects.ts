@@ -5,6 +5,7 @@ import { deadlines } from './deadlines';
 import { files } from './files';
 import { bounces } from './mail/bounces';
 import { members } from './members';
+import { payroll } from './payroll';
 import { personalData } from './personal-data';
 import { planning } from './planning';
 import { projects } from './projects';
@@ -13,6 +14,7 @@ import { releases } from './releases';
 import { samples } from './samples';
 import { schedule } from './schedule';
 import type { Subject } from './services';
+import { spending } from './spending';
 import { sync } from './sync';
 import { texts } from './texts';
 import { wrap } from './wrap';
@@ -25,6 +27,7 @@ export const SUBJECTS: readonly Subject[] = [
   deadlines,
   files,
   members,
+  payroll,
   personalData,
   planning,
   projects,
@@ -32,6 +35,7 @@ export const SUBJECTS: readonly Subject[] = [
   releases,
   samples,
   schedule,
+  spending,
   sync,
   texts,
   wrap,

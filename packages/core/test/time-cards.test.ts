@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { rehearse } from '../../../test/support/rehearsal';
-import { daySummary, timeCardGap, timesheet } from '../src';
+import { daySummary, GAP_LABELS, timesheet } from '../src';
 
 test('hours are elapsed time across midnight and a clock change, less the lunch that a person was there for', () => {
   const blocks = [
@@ -24,7 +24,7 @@ test('hours are elapsed time across midnight and a clock change, less the lunch 
   shoot.act('booking.checkOut', { ids: [tomas] }, { at: '23:10' });
   expect(daySummary(shoot.day).lastOut).toBeUndefined();
   const { actionId } = shoot.act('booking.checkOut', { ids: [ines, tomas, umar] }, { at: '04:00' });
-  const cards = () => timesheet(shoot.day).map(({ booking, minutesWorked }) => minutesWorked ?? timeCardGap(booking));
+  const cards = () => timesheet(shoot.day).map(({ gap, minutesWorked }) => minutesWorked ?? GAP_LABELS[gap]);
   expect(cards()).toEqual([9 * 60 - 30, 180, 'Absent']);
   expect(shoot.clock(daySummary(shoot.day).lastOut)).toBe('04:00');
 

@@ -3,6 +3,8 @@ export * from './budget';
 export * from './callsheet';
 export * from './layout';
 export * from './members';
+export * from './payroll';
 export * from './planning';
 export * from './releases';
+export * from './spending';
 export * from './wrap';

@@ -17,6 +17,7 @@ export const idsIn = (scope) => new Proxy({}, { get: (_, name) => deriveId(scope
 async function fullDay(site, file, shooterId) {
   const shoot = await site.plan({ type: 'event', title: shooterId ? 'Wedding' : 'SECRET job' });
   const ids = idsIn(shoot.id);
+  const personId = deriveId(shoot.id, ids.worker);
   const change = { categoryId: ids.category, amount: 500, reason: 'SECRET cake', payer: 'client' };
   const actions = [
     step('location.add', { id: ids.location, name: 'Barn' }),
@@ -47,9 +48,17 @@ async function fullDay(site, file, shooterId) {
     step('delay.add', { id: ids.delay, minutes: 5, reason: 'client', note: 'SECRET' }),
     step('incident.add', { id: ids.incident, note: 'SECRET' }),
     step('callsheet.send', { message: 'SECRET message' }),
+    step('booking.add', { id: ids.client, personName: 'SECRET client', role: 'Client', email: 'client@example.test' }),
+    step('booking.add', { id: ids.worker, personName: 'SECRET worker', email: 'worker@example.test' }),
+    step('booking.checkIn', { id: ids.worker }),
+    step('booking.checkOut', { ids: [ids.worker] }),
+    step('person.edit', { id: personId, set: { dayRate: 60_000 } }),
+    step('float.add', { id: ids.float, personId, amount: 500 }),
     step('announcement.send', { text: 'SECRET news', bookingIds: [ids.booking] }),
   ];
   await shoot.act('batch', { actions }, { by: 'owner' });
+  const receipt = step('expense.send', { id: ids.receipt, personId, amount: 42, note: 'SECRET' }, shoot.id);
+  await site.server.services.workspaceLogs.of(site.workspaceId).perform({ id: ids.worker, role: 'guest' }, receipt);
   await shoot.act('shot.finish', { id: ids.done }, { by: shooterId ? 'shooterA' : 'ad' });
   return shoot;
 }

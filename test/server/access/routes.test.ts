@@ -110,6 +110,7 @@ test('a link opens its own routes and no other, and not once it is altered', asy
     'PUT /files/': await tokenFrom('POST /uploads'),
     ' /callsheets/': await tokenFrom('GET /shoots/:id/callsheet/pdf'),
     ' /call/': await tokenFrom('GET /shoots/:id/bookings/:bookingId/call-link'),
+    ' /card/': await tokenFrom('GET /shoots/:id/time-cards/:bookingId/link'),
     ' /r/': await tokenFrom('POST /shoots/:id/releases/:releaseId/qr'),
     ' /o/': await tokenFrom('GET /budget-changes/:id/client-link'),
     ' /live': (await site.session('owner')).token,

@@ -68,7 +68,7 @@ async function playDay(site) {
       person('removed', 'Wes'),
     ],
   });
-  const [ana, , minor, removed] = core.orderedBookings(await shoot.day()).map(({ id }) => id);
+  const [ana, tom, minor, removed] = core.orderedBookings(await shoot.day()).map(({ id }) => id);
   const act = (type, args, by) => shoot.act(type, args, { by }).then(site.mails);
   const links = {};
 
@@ -108,6 +108,10 @@ async function playDay(site) {
   await act('budgetChange.request', { ...change, id, reason: fact('ownChange') });
   for (const each of [changeId, id]) await act('budgetChange.decide', { id: each, decision: 'approved' }, 'owner');
   links.client = (await site.call('owner', 'GET', `/budget-changes/${changeId}/client-link`)).body.url;
+
+  await act('booking.checkIn', { id: tom });
+  await act('booking.checkOut', { ids: [tom] });
+  [links.tomsCard] = /http\S+/.exec((await act('timeCard.send', { ids: [tom] }, 'owner')).at(-1).text);
 
   await act('member.invite', { id, email: emailOf('invited'), role: 'shooter' }, 'owner');
   await act('member.edit', { id: MEMBERS.producer.id, set: { role: 'shooter' } }, 'owner');

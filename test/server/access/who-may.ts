@@ -1,6 +1,6 @@
 // Written from the access rules, and never from the server's own tables: a new route, action, notice or mail must be added here.
 
-import { projectScope } from '@shootday/core';
+import { deriveId, projectScope } from '@shootday/core';
 
 export const SCENES = [{ title: 'Vows', minutes: 5, shots: [{ label: 'Rings', plannedMinutes: 5, mustGet: true }] }];
 
@@ -22,7 +22,8 @@ export const ROUTES = {
     POST /auth/sign-out  POST /workspaces  GET /live  GET /files/:token  PUT /files/:token  GET /callsheets/:token
     GET /call/:token  POST /call/:token  POST /call/:token/opened  GET /call/:token/pdf  GET /call/:token/calendar
     GET /r/:token  POST /r/:token  GET /sign/:token  POST /sign/:token
-    GET /o/:token  POST /o/:token  GET /o/:token/pdf  GET /t/:code  POST /texts/events
+    GET /o/:token  POST /o/:token  GET /o/:token/pdf  GET /card/:token  POST /card/:token
+    GET /call/:token/receipts  POST /call/:token/receipts  GET /t/:code  POST /texts/events
     GET /a/:token  POST /a/:token  POST /call/:token/got-it`,
   everyone: `
     POST /actions  POST /auth/phone-link  GET /presence  GET /workspace  GET /outbox  GET /time-zones
@@ -37,10 +38,12 @@ export const ROUTES = {
     GET /projects/:id/day-out-of-days.pdf  GET /projects/:id/day-out-of-days.csv
     GET /projects/:id/one-liner.pdf  GET /projects/:id/one-liner.csv  POST /projects/:id/arrangements
     GET /projects/:id/shooting-schedule.pdf  GET /projects/:id/shooting-schedule.csv  GET /shoots/:id/sides/pdf
+    GET /projects/:id/budget  GET /shoots/:id/time-cards  GET /shoots/:id/time-cards.pdf  GET /shoots/:id/time-cards.csv
     GET /releases  GET /releases/certificate  GET /shoots/:id/releases.zip
     POST /shoots/:id/releases/:releaseId/qr  GET /shoots/:id/releases/:releaseId/pdf
     GET /shoots/:id/wrap-preview.pdf  GET /shoots/:id/wrap-reports/:reportId/pdf  GET /shoots/:id/exports/:name`,
   producers: `
+    GET /projects/:id/books.zip  GET /shoots/:id/time-cards/:bookingId/link
     POST /budget-changes/:id/decision  GET /budget-changes/:id/client-link  POST /shoots/:id/lock`,
   owners: `
     GET /personal-data  POST /personal-data/export  POST /personal-data/erase  POST /samples  DELETE /samples
@@ -53,6 +56,7 @@ export const NO_MEMBER_SENDS = `
   budgetChange.noteMail member.endSignIn callsheet.recordBounce
   callsheet.recordText callsheet.recordReply release.noteReply workspace.noteTextProvider
   announcement.recordDelivery announcement.recordReply
+  budgetChange.noteClientMail expense.send timeCard.answer timeCard.recordDelivery
   person.eraseFromDay person.eraseFromWorkspace shoot.forgetSample shoot.markSample
   release.attachPdf release.noteMail release.rejectSignature release.resume release.signByLink
   callsheet.recordTestFailure member.noteInvitation restore.apply restore.hold
@@ -80,6 +84,19 @@ export function actionTable({ ids, workspace, members, dayId, otherId, lockedId,
       'budgetCategory.remove': { id: ids.emptyCategory },
       'budgetChange.decide': { id: ids.change, decision: 'approved' },
       'budgetChange.reverse': { id: ids.decided },
+      'budgetChange.mailClient': { id: ids.decided, personId: deriveId(dayId, ids.client) },
+      'budgetLine.add': { id: newId, category: 'New' },
+      'budgetLine.edit': edit(ids.category, { rate: 1 }),
+      'budgetLine.remove': { id: ids.category },
+      'budgetLine.moveToProject': inProject({ shootId: workspace.day }),
+      'projectCategory.edit': edit(ids.category, { name: 'New' }),
+      'float.add': inProject({ id: newId, personId: workspace.person, amount: 1 }),
+      'float.edit': edit(ids.float, { amount: 9 }),
+      'float.topUp float.return float.remove': { id: ids.float, amount: 1 },
+      'expense.accept expense.decline': { id: ids.receipt, categoryId: ids.category },
+      'expense.repay': { repaid: [] },
+      'timeCard.send timeCard.approve deadlines.fillOvertimeRate': { ids: [ids.worker] },
+      'timeCard.withdrawApproval': { id: ids.worker, $after: 'timeCard.approve' },
       'releaseTerms.set': { kind: 'adult', text: 'I allow the filming, and I am owed nothing for it.' },
       'shoot.lock': { overrideWarnings: true, $on: lockedId },
       'person.merge': inProject({ id: workspace.person, intoId: workspace.otherPerson }),
@@ -94,7 +111,7 @@ export function actionTable({ ids, workspace, members, dayId, otherId, lockedId,
       'shoot.duplicate': { fromShootId: dayId, date: '2026-10-20', $on: newId },
       'shoot.edit': edit(dayId, { type: 'production' }),
       'shoot.archive shoot.restore schedule.sortByTime deadlines.usePreset': {},
-      'shoot.setProject': { projectId: workspace.project },
+      'shoot.setProject': { projectId: workspace.project, $on: workspace.day },
       'shoot.rescue': { loseShotIds: [ids.shot], $after: 'shoot.edit' },
       'deadlines.edit': edit(dayId, { graceMinutes: 3 }),
       'deadlinePreset.save': { name: 'New', limits: { ageBands: [] } },
@@ -159,6 +176,10 @@ export function actionTable({ ids, workspace, members, dayId, otherId, lockedId,
       'release.void': { id: ids.signed, reason: 'New' },
       'budgetChange.request': { id: newId, categoryId: ids.category, amount: 1, reason: 'New' },
       'budgetChange.withdraw budgetChange.mailAgain': { id: newId, $after: 'budgetChange.request' },
+      'expense.add': { id: newId, categoryId: ids.category, floatId: ids.float, amount: 1 },
+      'expense.remove': { id: newId, $after: 'expense.add' },
+      'expense.edit': { ...edit(newId, { amount: 2 }), $after: 'expense.add' },
+      'booking.logBreaks': { ids: [ids.booking], meals: [] },
       'delay.add': { id: newId, minutes: 5, reason: 'client', blockId: ids.block, shotId: ids.shot },
       'delay.edit': edit(ids.delay, { minutes: 9 }),
       'delay.remove delay.discardDraft': { id: ids.delay },
@@ -222,13 +243,14 @@ export const NOBODY_TYPES = `
   shooterIds authUserId uninvited personIds sharedWithIds textProvider textedBy acknowledgedAt
   signInGeneration endedSignInIds approved extraMinutes doneBy doneAt carriedToShootId checkInCancelledAt requestedBy decidedBy decidedAt
   correctsId notedBy witness signedAt receivedAt method ipAddress linkGeneration voidedBy erasedAt confirmedBy
+  addedBy repaid corrections overageNumber clientMail isClient billing
   replacesId acceptedFor copyTo signatureKey guardianSignatureKey photoKey pdfKey pdfSha256`.match(/\S+/g);
 
 /** Each kind of notice, under the roles that may read it. One that was sent before a change of role follows the new role. */
 export const NOTICES = {
   everyone: 'announcement shot_reassigned held_change_dismissed held_changes_applied',
   staff: 'budget_change_decided budget_problem callsheet_confirmed callsheet_problem carry_changed release_problem',
-  producers: 'budget_change_pending change_held report_problem',
+  producers: 'budget_change_pending change_held receipt_waiting report_problem time_card_disputed',
   owners: 'invitation_problem',
 };
 
@@ -244,6 +266,7 @@ export const PAGES = {
   minorsCode: 'minorName',
   minorsLink: 'minorName guardianName homeAddress',
   client: 'clientsChange',
+  tomsCard: 'crewName',
 };
 
 const THE_REPORT = 'crewName talentName minorName guardianName walkOnName clientsChange ownChange payerNote';
@@ -266,5 +289,6 @@ export const MAIL = {
 
 /** The jobs that send that mail, and texts. */
 export const MAIL_JOBS = `
-  announcement.mail announcement.text budget.mail callsheet.mail callsheet.test callsheet.text member.invitation
-  member.invitationText  release.copy release.link release.text wrap.mail`.match(/\S+/g);
+  announcement.mail announcement.text budget.mail callsheet.mail callsheet.test callsheet.text
+  member.invitation member.invitationText overage.mail release.copy release.link release.text
+  timeCard.mail timeCard.text wrap.mail`.match(/\S+/g);

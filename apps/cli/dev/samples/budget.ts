@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { type ArgsOf, type Decision, overageText } from '@shootday/core';
 import { importSteps, readFile } from '@shootday/formats';
 import budget from './commercial/budget.csv?raw';
+import budgetLines from './commercial/budget-lines.csv?raw';
 import type { SampleShoot, SampleShoots } from './script';
 
 type Request = Omit<ArgsOf<'budgetChange.request'>, 'id' | 'categoryId'>;
@@ -17,7 +18,13 @@ function request(shoot: SampleShoot, at: string, category: string, fields: Reque
 export async function addBudget({ dayOne, dayTwo }: SampleShoots): Promise<void> {
   const { script } = dayOne;
   for (const shoot of [dayOne, dayTwo]) {
-    const actions = importSteps(shoot.day, readFile(new TextEncoder().encode(budget), 'budget'), { newId: randomUUID });
+    const actions = importSteps(
+      shoot.day,
+      readFile(new TextEncoder().encode(shoot === dayOne ? budgetLines : budget), 'budget', { keepLines: true }),
+      {
+        newId: randomUUID,
+      },
+    );
     shoot.act('batch', { summary: 'Import the budget', actions }, { by: script.member('producer') });
   }
 
@@ -33,7 +40,16 @@ export async function addBudget({ dayOne, dayTwo }: SampleShoots): Promise<void>
     dayOne,
     '09:10',
     'Art',
-    { amount: 42_000, reason: 'New cereal boxes, with the revised logo', payer: 'client' },
+    {
+      amount: 42_000,
+      reason: 'New cereal boxes, with the revised logo',
+      payer: 'client',
+      lines: [
+        { description: 'Printing twelve boxes', amount: 29_000 },
+        { description: 'Courier', amount: 6_000 },
+      ],
+      markupPercent: 20,
+    },
     'approved',
   );
   for (const change of dayOne.day.budgetChanges.where('id', id)) {

@@ -9,6 +9,7 @@ import { addPlanning } from './planning';
 import { addReleases } from './releases';
 import { Script } from './script';
 import { addShort } from './short';
+import { addSpending } from './spending';
 import { addTexts } from './texts';
 import { wedding } from './wedding';
 import { addWrap } from './wrap';
@@ -25,6 +26,7 @@ export const sampleShoots: Samples = async ({ workspace, now, storage }) => {
     addTexts,
     addReleases,
     addBudget,
+    addSpending,
     addWrap,
   ])
     await addSubject(shoots, storage);

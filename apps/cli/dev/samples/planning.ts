@@ -56,6 +56,15 @@ export async function addPlanning({ dayOne, dayTwo, wedding }: SampleShoots, sto
   const projectId = randomUUID();
   dayOne.act('project.add', { id: projectId, name: dayOne.day.shoot.title });
   for (const shoot of [dayOne, dayTwo]) shoot.act('shoot.setProject', { projectId });
+  const set = {
+    client: 'Kite Foods',
+    agency: 'Northlight',
+    number: '2614',
+    purchaseOrder: '88104',
+    feePercent: 20,
+    contingencyPercent: 5,
+  };
+  dayOne.act('project.editDetails', { id: projectId, set }, { by: dayOne.script.member('producer') });
 
   await load(dayOne.script, dayOne.id, 'the breakdown', daySheet('schedule', dayOne.day), BREAKDOWN);
   await load(dayOne.script, dayOne.id, 'the camera notes', daySheet('shots', dayOne.day), CAMERA_NOTES);

@@ -6,9 +6,12 @@ import {
   type BudgetChange,
   budgetMailProblem,
   categoryName,
+  clientContacts,
+  clientMailLabel,
   type Decision,
   line,
   memberName,
+  overageName,
   PAYER_LABELS,
   reversingAmount,
 } from '@shootday/core';
@@ -22,13 +25,15 @@ import { StoredImage } from '../files/stored-image';
 import { Button, ButtonRow, Row, Sheet, Stack, Text, useSheets } from '../kit';
 import { LinkCode } from '../links/link-code';
 import { presentFile } from '../platform/pdf';
-import { useClock, useDay, useMay } from '../shoots/shoot-context';
+import { useClock, useDay, useDaysProject, useMay } from '../shoots/shoot-context';
 import { useAttempt } from '../sync/take-back';
 import { useAct } from '../sync/use-act';
 import { useBudget, useMoney } from './use-budget';
 
 function ClientLinkSheet({ change }: { change: BudgetChange }): ReactNode {
   const { api } = useClient();
+  const act = useAct();
+  const contacts = clientContacts(useDaysProject());
   return (
     <Sheet title={BUDGET_TEXT.askClient} detail={`${useMoney().signed(change.amount)}: ${change.reason}`}>
       <Stack padded>
@@ -37,6 +42,15 @@ function ClientLinkSheet({ change }: { change: BudgetChange }): ReactNode {
           {BUDGET_TEXT.aboutClientLink}
         </Text>
       </Stack>
+      {contacts.map(({ id, name, role }) => (
+        <Row
+          key={id}
+          icon={Mail}
+          title={BUDGET_TEXT.mailTo(name)}
+          detail={line(role, BUDGET_TEXT.aboutMailing)}
+          onPress={() => act('budgetChange.mailClient', { id: change.id, personId: id })}
+        />
+      ))}
     </Sheet>
   );
 }
@@ -89,7 +103,7 @@ function ChangeActions({ change }: { change: BudgetChange }): ReactNode {
         <Row
           icon={QrIcon}
           title={BUDGET_TEXT.askClientToAgree}
-          detail="By QR code or link"
+          detail={clientMailLabel(change) ?? 'By QR code, link or mail'}
           onPress={() => open(<AwaitingClient change={change} />)}
         />
       )}
@@ -151,8 +165,16 @@ export function ChangeSheet({ id, confirming }: { id: string; confirming?: Decis
   );
   return (
     <Sheet title={`${amount} to ${categoryName(day, change)}`} footer={mayDecide && !deciding && buttons}>
-      <Row title="Reason">
+      <Row title={change.overageNumber ? overageName(change) : 'Reason'}>
         <Text>{change.reason}</Text>
+        {!!change.lines && (
+          <Text kind="small" colour="soft">
+            {line(
+              ...change.lines.map((each) => `${each.description} ${money.plain(each.amount)}`),
+              !!change.markupPercent && `Markup ${change.markupPercent}%`,
+            )}
+          </Text>
+        )}
       </Row>
       <Row
         title={`${PAYER_LABELS[change.payer]} pays`}

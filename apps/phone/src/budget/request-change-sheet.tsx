@@ -10,10 +10,11 @@ import {
   typedChange,
 } from '@shootday/core';
 import { type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { PhotoField } from '../files/photo-field';
 import { Button, FormChoice, FormField, Sheet, Stack, useSchemaForm } from '../kit';
 import { LocalMailNote } from '../members/local-mail-note';
-import { useDay } from '../shoots/shoot-context';
+import { useDay, useDaysProject } from '../shoots/shoot-context';
 import { useAttempt } from '../sync/take-back';
 import { useAct } from '../sync/use-act';
 
@@ -23,9 +24,11 @@ export function RequestChangeSheet({ draft = {} }: { draft?: ChangeDraft }): Rea
   const act = useAct();
   const attempt = useAttempt();
   const { currency } = day.shoot;
-  const categories = categoryChoices(day);
+  const project = useDaysProject();
+  const categories = categoryChoices(day, project);
   const [photo, setPhoto] = useState<string>();
-  const form = useSchemaForm(typedChange(currency), startingChange(day, draft));
+  const form = useSchemaForm(typedChange(currency), startingChange(day, project, draft));
+  const payer = useWatch({ control: form.control, name: 'payer' });
   const request = form.handleSubmit((fields) =>
     attempt(async () => {
       const receipt = photo ? await client.files.add(bytesOfDataUri(photo), 'image/jpeg') : undefined;
@@ -50,6 +53,24 @@ export function RequestChangeSheet({ draft = {} }: { draft?: ChangeDraft }): Rea
           options={Object.fromEntries(categories.map(({ id, name }) => [id, name]))}
         />
         <FormChoice form={form} name="payer" label={BUDGET_TEXT.payer} options={PAYER_LABELS} />
+        {payer === 'client' && (
+          <>
+            <FormField
+              form={form}
+              name="lines"
+              label={BUDGET_TEXT.lines}
+              placeholder={BUDGET_TEXT.aboutLines}
+              multiline
+            />
+            <FormField
+              form={form}
+              name="markupPercent"
+              label={BUDGET_TEXT.markup}
+              placeholder={BUDGET_TEXT.aboutMarkup}
+              inputMode="decimal"
+            />
+          </>
+        )}
         <FormField
           form={form}
           name="payerNote"

@@ -1,7 +1,7 @@
 import { type ConfirmedBudget, confirmedBudget } from '@shootday/client';
 import { useLive } from '@shootday/client/react';
 import { formatMoney } from '@shootday/core';
-import { useDay, useFromDay } from '../shoots/shoot-context';
+import { useDay, useDaysProject, useFromDay } from '../shoots/shoot-context';
 
 export function useBudget(): ConfirmedBudget {
   return confirmedBudget(
@@ -10,9 +10,18 @@ export function useBudget(): ConfirmedBudget {
   );
 }
 
-export function useMoney(): Record<'plain' | 'signed', (amount: number) => string> {
-  const currency = useFromDay(({ shoot }) => shoot.currency);
+export interface Money extends Record<'plain' | 'signed', (amount: number) => string> {
+  currency: string;
+}
+
+/** Spending is in the project's currency. */
+export const useProjectMoney = (): Money => useMoney(useDaysProject()?.details.currency);
+
+/** The default is the day's currency. */
+export function useMoney(inCurrency?: string): Money {
+  const currency = useFromDay(({ shoot }) => inCurrency ?? shoot.currency);
   return {
+    currency,
     plain: (amount) => formatMoney(amount, currency, { short: true }),
     signed: (amount) => formatMoney(amount, currency, { short: true, signed: true }),
   };

@@ -1,5 +1,5 @@
-import { useLive, useMayIn } from '@shootday/client/react';
-import { type ActionType, type ArgsOf, clockIn, type Day, type Moment } from '@shootday/core';
+import { useLive, useMayIn, useProject } from '@shootday/client/react';
+import { type ActionType, type ArgsOf, clockIn, type Day, type Moment, type Project } from '@shootday/core';
 import { createContext, use, useRef } from 'react';
 import { TWELVE_HOUR } from '../platform/device';
 
@@ -38,4 +38,9 @@ export function deviceClock(moment: Moment, timeZone: string): string {
 
 export function useMay<Type extends ActionType>(type: Type, args?: ArgsOf<Type>): boolean {
   return useMayIn(useShootId(), type, args);
+}
+
+/** The open shoot's project, once it has been fetched. A shooter never has it. */
+export function useDaysProject(): Project | undefined {
+  return useProject(useFromDay(({ shoot }) => shoot.projectId));
 }

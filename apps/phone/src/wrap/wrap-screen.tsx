@@ -19,6 +19,7 @@ import { useMoney } from '../budget/use-budget';
 import { Button, Callout, Fact, HStack, Page, Row, Screen, SectionHeading, TitleBar, useSheets } from '../kit';
 import { useClock, useDay, useMay } from '../shoots/shoot-context';
 import { DayNotes } from '../time-cards/day-notes';
+import { TimeCardsRow } from '../time-cards/time-cards-row';
 import { Checklist } from './checklist';
 import { ExportsSheet } from './exports-sheet';
 import { LockSheet } from './lock-sheet';
@@ -96,6 +97,7 @@ export function WrapScreen(): ReactNode {
             onPress={report.pdfKey ? () => open(<ReportSheet id={report.id} />) : undefined}
           />
         ))}
+        <TimeCardsRow />
         <DayNotes />
         <SectionHeading title={WRAP_TEXT.summary} />
         {facts.map(([name, value]) => (

@@ -1,109 +1,60 @@
-import { Button, Group, Stack, Text } from '@mantine/core';
+import { Stack } from '@mantine/core';
 import { confirmedBudget } from '@shootday/client';
-import { useLive } from '@shootday/client/react';
+import { useIsOneOf, useLive, useProject } from '@shootday/client/react';
 import {
   BUDGET_TEXT,
-  type Budget,
-  barShares,
+  dayBeside,
   describePayers,
+  fieldLabel,
   formatMoney,
-  STARTER_SETS,
-  type StarterSet,
+  overspendingDraft,
+  PRODUCERS,
+  SPENDING_TEXT,
+  standsAlone,
 } from '@shootday/core';
-import type { CSSProperties, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Figures } from '../kit/figures';
-import { RecordList } from '../kit/record-list';
 import { Section } from '../kit/section';
+import { InDaysProject } from '../projects/in-days-project';
 import { useDay } from '../shoots/day-context';
-import { useAct, useMay } from '../sync/use-act';
-import { CategoryGrid } from './category-grid';
+import { Spending } from '../spending/spending';
+import { useMay } from '../sync/use-act';
 import { ChangeList } from './change-list';
+import { CostTable, colourOf, isChange } from './cost-table';
+import { DayPlan } from './day-plan';
 import { DraftList } from './draft-list';
 import { RequestButton } from './request-button';
 
-const BAR_PARTS: Record<'within' | 'saved' | 'over', CSSProperties> = {
-  within: { background: 'var(--mantine-primary-color-filled)' },
-  saved: { border: '1px solid var(--mantine-color-green-text)' },
-  over: { background: 'var(--mantine-color-red-text)' },
-};
-
-const colourOf = (variance: number): string | undefined => (variance > 0 ? 'red' : variance < 0 ? 'green' : undefined);
-
-function Categories({ budget: { categories } }: { budget: Budget }): ReactNode {
-  const { currency } = useDay().shoot;
-  const signed = (amount: number): string => (amount === 0 ? '–' : formatMoney(amount, currency, { signed: true }));
-  return (
-    <RecordList
-      rows={categories}
-      empty="This shoot has no budget categories yet."
-      columns={[
-        { head: 'Category', line: 'first', cell: ({ name }) => name },
-        { head: 'Planned', right: true, cell: ({ planned }) => formatMoney(planned, currency) },
-        { head: 'Actual', right: true, cell: ({ actual }) => <b>{formatMoney(actual, currency)}</b> },
-        {
-          head: 'Variance',
-          right: true,
-          cell: ({ variance }) => (
-            <Text inherit c={colourOf(variance)}>
-              {signed(variance)}
-            </Text>
-          ),
-        },
-        { head: 'Pending', right: true, cell: ({ pending }) => signed(pending) },
-        {
-          head: 'Against the plan',
-          line: 'last',
-          width: '30%',
-          cell: (figures) => (
-            <Group gap={2} wrap="nowrap" aria-hidden>
-              {barShares(figures, categories).map(([part, percent]) => (
-                <div key={part} style={{ ...BAR_PARTS[part], height: 10, width: `${percent}%` }} />
-              ))}
-            </Group>
-          ),
-        },
-      ]}
-    />
-  );
-}
+const FIGURES = ['planned', 'actual', 'variance', 'pending', 'spent', 'left'] as const;
 
 export function BudgetView(): ReactNode {
   const day = useDay();
-  const act = useAct();
   const budget = confirmedBudget(
     day,
     useLive((client) => client.waiting),
   );
-  const { currency } = day.shoot;
-  const { planned, actual, variance, pending } = budget.total;
-  const plans = useMay('budgetCategory.edit');
+  const { id, currency, status, projectId } = day.shoot;
+  const { categories, total } = dayBeside(useProject(projectId), day, budget);
+  const producer = useIsOneOf(PRODUCERS);
   const mayRequest = useMay('budgetChange.request');
   const signed = (amount: number): string => formatMoney(amount, currency, { signed: true });
-  const starters = (Object.keys(STARTER_SETS) as StarterSet[]).map((set) => (
-    <Button key={set} size="xs" variant="default" onClick={() => act('budgetCategory.addStarterSet', { set })}>
-      Add the {STARTER_SETS[set].title} set
-    </Button>
-  ));
+  const labels: Record<string, string> = standsAlone(day.shoot)
+    ? {}
+    : { spent: 'Spent this day', left: 'Left in project' };
   // Before the day the plan comes first. Below the totals, it would be pushed down by each row typed.
-  const plan = plans && (
-    <Section
-      key="plan"
-      title="Plan"
-      about="Type, paste or import categories and their planned amounts."
-      actions={starters}
-    >
-      <CategoryGrid />
-    </Section>
+  const plan = producer && (
+    <InDaysProject key="plan">
+      <DayPlan />
+    </InDaysProject>
   );
   return (
     <Stack gap="xl" maw={1200}>
       <Figures
-        of={[
-          ['Planned', formatMoney(planned, currency)],
-          ['Actual', formatMoney(actual, currency)],
-          ['Variance', signed(variance), colourOf(variance)],
-          ['Pending', signed(pending), pending === 0 ? undefined : 'amber'],
-        ]}
+        of={FIGURES.map((figure) => [
+          labels[figure] ?? fieldLabel(figure),
+          formatMoney(total[figure], currency, { signed: isChange(figure) }),
+          colourOf(figure, total[figure]),
+        ])}
       />
       <Section
         title="Changes"
@@ -114,9 +65,22 @@ export function BudgetView(): ReactNode {
       </Section>
       <DraftList />
       {status === 'planned' && plan}
-      <Section title={BUDGET_TEXT.byCategory}>
-        <Categories budget={budget} />
+      <Section
+        title={BUDGET_TEXT.byCategory}
+        about={`${SPENDING_TEXT.aboutFigures} ${producer ? '' : SPENDING_TEXT.withoutPay}`}
+      >
+        <CostTable
+          head="Category"
+          rows={categories}
+          currency={currency}
+          figures={FIGURES}
+          labels={labels}
+          actions={(row) => mayRequest && overspendingDraft(row) && <RequestButton draft={overspendingDraft(row)} />}
+        />
       </Section>
+      <InDaysProject>
+        <Spending shootId={id} />
+      </InDaysProject>
       {status !== 'planned' && plan}
     </Stack>
   );

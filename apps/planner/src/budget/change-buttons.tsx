@@ -1,11 +1,16 @@
-import { Center, Flex, Loader, Text } from '@mantine/core';
+import { Button, Flex, Stack, Text } from '@mantine/core';
+import { useProject } from '@shootday/client/react';
 import {
   awaitsClient,
   BUDGET_TEXT,
   type BudgetChange,
   budgetMailProblem,
+  clientContacts,
+  clientMailLabel,
   type Decision,
   formatMoney,
+  line,
+  overageName,
   reversingAmount,
 } from '@shootday/core';
 import { fileName, overageTitle } from '@shootday/documents';
@@ -13,24 +18,28 @@ import type { ReactNode } from 'react';
 import { DownloadButton } from '../files/download-button';
 import { StoredImage } from '../files/stored-image';
 import { DialogButton } from '../kit/dialog-button';
-import { LinkField } from '../kit/link-field';
-import { Problem } from '../kit/problem';
-import { QrCode } from '../kit/qr-code';
-import { useAnswer } from '../kit/use-answer';
+import { FetchedLink } from '../kit/fetched-link';
 import { useDay } from '../shoots/day-context';
-import { useDispatch, useMay } from '../sync/use-act';
+import { useAct, useDispatch, useMay } from '../sync/use-act';
 
-function ClientLink({ id }: { id: string }): ReactNode {
-  const { answer, error } = useAnswer<{ url: string }>(`budget-changes/${id}/client-link`);
-  if (!answer) return error ? <Problem>{error}</Problem> : <Loader mx="auto" />;
+function MailButtons({ change }: { change: BudgetChange }): ReactNode {
+  const act = useAct();
+  const contacts = clientContacts(useProject(useDay().shoot.projectId));
   return (
-    <>
-      <Center>
-        <QrCode url={answer.url} />
-      </Center>
-      <Text size="sm">{BUDGET_TEXT.aboutClientLink}</Text>
-      <LinkField label="Link" url={answer.url} />
-    </>
+    <Stack gap={6}>
+      {contacts.map(({ id, name, role }) => (
+        <Button
+          key={id}
+          variant="default"
+          onClick={() => act('budgetChange.mailClient', { id: change.id, personId: id })}
+        >
+          {line(BUDGET_TEXT.mailTo(name), role)}
+        </Button>
+      ))}
+      <Text size="sm" c="dimmed" role="status">
+        {clientMailLabel(change) ?? (contacts.length > 0 ? BUDGET_TEXT.aboutMailing : BUDGET_TEXT.nobodyToMail)}
+      </Text>
+    </Stack>
   );
 }
 
@@ -63,7 +72,7 @@ export function ChangeButtons({ change }: { change: BudgetChange }): ReactNode {
           fileName={fileName(overageTitle(day.shoot, change), 'pdf')}
           from={(api) => api.getBytes(`budget-changes/${id}/overage.pdf`)}
         >
-          Overage
+          {overageName(change)}
         </DownloadButton>
       )}
       {mailProblem && (
@@ -78,7 +87,8 @@ export function ChangeButtons({ change }: { change: BudgetChange }): ReactNode {
       )}
       {mayAskClient && (
         <DialogButton label={BUDGET_TEXT.askClient} title={BUDGET_TEXT.askClientToAgree}>
-          <ClientLink id={id} />
+          <FetchedLink path={`budget-changes/${id}/client-link`} about={BUDGET_TEXT.aboutClientLink} />
+          <MailButtons change={change} />
         </DialogButton>
       )}
       {mayWithdraw && (

@@ -5,6 +5,7 @@ import {
   BUDGET_TEXT,
   type BudgetChange,
   categoryName,
+  clientMailLabel,
   correctionOf,
   fieldLabel,
   formatMoney,
@@ -38,9 +39,15 @@ export function ChangeList({ budget: { changes, waiting } }: { budget: Confirmed
         `${fieldLabel(change.status)} by ${memberName(workspace, change.decidedBy)}, ${clock(change.decidedAt)}`,
       correctionOf(day, change) && 'Reversed',
     );
-  function payer({ id, payer: who, payerNote }: BudgetChange): ReactNode {
+  function payer(change: BudgetChange): ReactNode {
+    const { id, payer: who, payerNote } = change;
     const agreement = day.clientAgreements.get(id);
-    return <TwoLines first={PAYER_LABELS[who]} second={line(payerNote, agreement && agreementLabel(agreement))} />;
+    return (
+      <TwoLines
+        first={PAYER_LABELS[who]}
+        second={line(payerNote, agreement ? agreementLabel(agreement) : clientMailLabel(change))}
+      />
+    );
   }
   return (
     <RecordList

@@ -1,13 +1,15 @@
-import { Group, NativeSelect, SegmentedControl, TextInput } from '@mantine/core';
-import { useClient } from '@shootday/client/react';
+import { Group, NativeSelect, SegmentedControl, Textarea, TextInput } from '@mantine/core';
+import { useClient, useProject } from '@shootday/client/react';
 import {
   BUDGET_TEXT,
   type ChangeDraft,
   categoryChoices,
   DIRECTION_LABELS,
   type FileRef,
+  formatMoney,
   PAYER_LABELS,
   PAYERS,
+  SPENDING_TEXT,
   startingChange,
   typedChange,
 } from '@shootday/core';
@@ -19,13 +21,17 @@ import { LocalMailNote } from '../members/local-mail-note';
 import { useDay } from '../shoots/day-context';
 import { useDispatch } from '../sync/use-act';
 
-export function RequestButton({ draft }: { draft?: ChangeDraft }): ReactNode {
+function RequestDialog({ draft }: { draft?: ChangeDraft }): ReactNode {
   const client = useClient();
   const day = useDay();
   const dispatch = useDispatch();
-  const { currency } = day.shoot;
+  const { currency, projectId } = day.shoot;
+  const project = useProject(projectId);
   const [receipt, setReceipt] = useState<FileRef>();
-  const form = useSchemaForm(typedChange(currency), startingChange(day, draft));
+  const form = useSchemaForm(typedChange(currency), startingChange(day, project, draft));
+  const submit = draft?.categoryId
+    ? SPENDING_TEXT.request(formatMoney(draft.amount ?? 0, currency, { short: true }))
+    : 'Submit';
   async function request(): Promise<boolean> {
     if (form.validate().hasErrors) return false;
     await dispatch('budgetChange.request', {
@@ -39,8 +45,9 @@ export function RequestButton({ draft }: { draft?: ChangeDraft }): ReactNode {
   }
   return (
     <DialogButton
-      label={draft ? 'Submit' : BUDGET_TEXT.request}
-      aria-label={draft && `Submit: ${draft.reason}`}
+      label={draft ? submit : BUDGET_TEXT.request}
+      aria-label={draft && `${submit}: ${draft.reason}`}
+      flex="none"
       title={BUDGET_TEXT.request}
       confirm={BUDGET_TEXT.sendRequest}
       onConfirm={request}
@@ -62,7 +69,7 @@ export function RequestButton({ draft }: { draft?: ChangeDraft }): ReactNode {
           label="Category"
           data={[
             { value: '', label: 'Choose' },
-            ...categoryChoices(day).map(({ id, name }) => ({ value: id, label: name })),
+            ...categoryChoices(day, project).map(({ id, name }) => ({ value: id, label: name })),
           ]}
           {...form.getInputProps('categoryId')}
         />
@@ -72,6 +79,23 @@ export function RequestButton({ draft }: { draft?: ChangeDraft }): ReactNode {
           {...form.getInputProps('payer')}
         />
       </Group>
+      {form.getValues().payer === 'client' && (
+        <>
+          <Textarea
+            autosize
+            minRows={2}
+            label={BUDGET_TEXT.lines}
+            description={BUDGET_TEXT.aboutLines}
+            {...form.getInputProps('lines')}
+          />
+          <TextInput
+            label={BUDGET_TEXT.markup}
+            description={BUDGET_TEXT.aboutMarkup}
+            inputMode="decimal"
+            {...form.getInputProps('markupPercent')}
+          />
+        </>
+      )}
       <TextInput
         label={BUDGET_TEXT.payerNote}
         description="The client never sees it."
@@ -81,4 +105,9 @@ export function RequestButton({ draft }: { draft?: ChangeDraft }): ReactNode {
       <LocalMailNote />
     </DialogButton>
   );
+}
+
+/** The form starts afresh when its draft's amount changes. */
+export function RequestButton({ draft }: { draft?: ChangeDraft }): ReactNode {
+  return <RequestDialog key={draft?.amount} draft={draft} />;
 }

@@ -7,6 +7,7 @@ import { TONE_COLOURS } from '../kit/theme';
 import { useClock, useDay } from '../shoots/day-context';
 import { useMay } from '../sync/use-act';
 import { DeadlineWarnings } from './deadline-warnings';
+import { FillOvertimeRate } from './fill-overtime-rate';
 import { MinorsLimits } from './minors-limits';
 import { PresetPicker } from './preset-picker';
 import { RuleInput } from './rule-input';
@@ -70,6 +71,7 @@ export function DeadlinesView(): ReactNode {
             <RuleInput field="overtimeRate" label="Overtime, whole crew" />
             <RuleInput field="overtimePeriodMinutes" label="Overtime, for each started" />
           </SimpleGrid>
+          <FillOvertimeRate />
           <Title order={2}>Minors</Title>
           <MinorsLimits />
         </Stack>

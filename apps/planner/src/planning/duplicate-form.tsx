@@ -24,7 +24,13 @@ export function DuplicateForm(): ReactNode {
   const project = workspace.projects.get(shoot.projectId);
   const parts = dayParts(day, client.actor.role);
   const lastDate = shootsOfProject(useShoots(), shoot.projectId ?? '').at(-1)?.date ?? shoot.date;
-  const form = useSchemaForm(Duplicate, { title: shoot.title, date: daysLater(lastDate, 1), parts, nextDay: true });
+  // A day's budget is often the whole job's, and a copy would double it.
+  const form = useSchemaForm(Duplicate, {
+    title: shoot.title,
+    date: daysLater(lastDate, 1),
+    parts: parts.filter((part) => part !== 'budget'),
+    nextDay: true,
+  });
 
   async function duplicate({ nextDay, ...choices }: z.output<typeof Duplicate>): Promise<void> {
     const shootId = client.newId();
@@ -45,7 +51,7 @@ export function DuplicateForm(): ReactNode {
         <TextInput label="Title" {...form.getInputProps('title')} />
         <Checkbox.Group
           label="Take along"
-          description="Shots bring the schedule with them. Nothing that happened on set is copied."
+          description="Shots bring the schedule with them. Budget plans this day’s amounts a second time. Nothing that happened on set is copied."
           {...form.getInputProps('parts')}
         >
           <Group mt="xs">

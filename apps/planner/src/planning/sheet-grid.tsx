@@ -40,6 +40,8 @@ interface SheetGridProps extends Pick<GridProps, 'successorOf'> {
   tools?(selected: string[]): ReactNode;
   /** May ask about what was typed, and gives the steps to save. */
   review?(steps: Step[]): Promise<Step[]>;
+  /** May ask something first, and says whether the import goes ahead. */
+  beforeImport?(): Promise<boolean>;
 }
 
 function KeyHelp(): ReactNode {
@@ -68,6 +70,7 @@ export function SheetGrid({
   lists,
   tools,
   review,
+  beforeImport,
   successorOf,
 }: SheetGridProps): ReactNode {
   const { sheet, locked } = live;
@@ -77,7 +80,10 @@ export function SheetGrid({
   const [editedWhileFound, setEditedWhileFound] = useState<string[]>([]);
   const [importing, setImporting] = useState<{ Dialog: typeof ImportDialog; pasted?: string[][] }>();
   const startImport = (pasted?: string[][]): Promise<boolean> =>
-    attempt(async () => setImporting({ Dialog: await fetchImportDialog(), pasted }));
+    attempt(
+      async () =>
+        (!beforeImport || (await beforeImport())) && setImporting({ Dialog: await fetchImportDialog(), pasted }),
+    );
   const newId = (): string => client.newId();
 
   const rows = useMemo(() => new Map(sheet.rows.map((row) => [row.id, row])), [sheet]);

@@ -1,11 +1,11 @@
 import { NativeSelect, SimpleGrid, Stack, Text } from '@mantine/core';
 import { useIsOneOf } from '@shootday/client/react';
 import {
-  type ArgsOf,
   count,
   currencyOf,
   membersWith,
   OWNERS,
+  PRODUCERS,
   presetsOf,
   STAFF,
   USUAL_MINUTES_PER_PAGE,
@@ -19,36 +19,19 @@ import { CurrencySelect, TimeZoneSelect } from '../kit/selects';
 import { InviteForm } from '../members/invite-form';
 import { useLoadedWorkspace } from '../members/workspace-context';
 import { attempt, useDispatch } from '../sync/use-act';
-import { useOpenProject } from './project-context';
-
-const NAMES = {
-  client: 'Client',
-  agency: 'Agency',
-  number: 'Project number',
-  purchaseOrder: 'Purchase order',
-} as const;
-const NOTES = { generalNote: 'General note', safetyNote: 'Safety note', radioNote: 'Radio channels' } as const;
+import { OvertimeSteps } from '../time-cards/rates-button';
+import { BillingInputs, StandingNotes } from './detail-inputs';
+import { useOpenProject, useSaveDetails } from './project-context';
 
 export function DetailsView(): ReactNode {
   const workspace = useLoadedWorkspace();
   const project = useOpenProject();
   const dispatch = useDispatch();
+  const producer = useIsOneOf(PRODUCERS);
   const owner = useIsOneOf(OWNERS);
   const { details, scenes, strips } = project;
   const { id } = details;
-  const save = (set: ArgsOf<'project.editDetails'>['set']): Promise<unknown> =>
-    dispatch('project.editDetails', { id, set });
-  const inputs = (labels: typeof NAMES | typeof NOTES): ReactNode =>
-    Object.entries(labels).map(([field, label]) => (
-      <SavedInput
-        key={field}
-        label={label}
-        recordId={id}
-        multiline={labels === NOTES}
-        value={details[field as keyof typeof NAMES]}
-        onSave={(text) => save({ [field]: text.trim() || null })}
-      />
-    ));
+  const save = useSaveDetails();
   const figure = (
     field: 'minutesPerPage' | 'moveMinutes' | 'dropDays',
   ): Pick<ComponentProps<typeof SavedInput>, 'recordId' | 'value' | 'onSave'> => ({
@@ -68,7 +51,7 @@ export function DetailsView(): ReactNode {
           value={workspace.projects.get(id)?.name}
           onSave={(name) => dispatch('project.edit', { id, set: { name } })}
         />
-        <SimpleGrid cols={{ base: 1, xs: 2 }}>{inputs(NAMES)}</SimpleGrid>
+        <BillingInputs />
         <SimpleGrid cols={{ base: 1, xs: 2 }}>
           <SavedInput
             label="Minutes to shoot a page"
@@ -88,10 +71,12 @@ export function DetailsView(): ReactNode {
           description="Over a gap of this many days or more, an actor is dropped and not paid. Leave it blank to hold them throughout."
           {...figure('dropDays')}
         />
+        {producer && <OvertimeSteps />}
       </Stack>
       <Section title="A new day starts with" about="What is blank here comes from the project’s last day.">
         <SimpleGrid cols={{ base: 1, xs: 3 }}>
           <CurrencySelect
+            disabled={!producer}
             value={currencyOf(workspace, project)}
             onChange={(currency) => attempt(() => save({ currency }))}
           />
@@ -110,7 +95,7 @@ export function DetailsView(): ReactNode {
             onChange={({ target }) => attempt(() => save({ presetId: target.value || null }))}
           />
         </SimpleGrid>
-        {inputs(NOTES)}
+        <StandingNotes />
       </Section>
       <Section
         title="Who has this project"
@@ -138,8 +123,8 @@ export function DetailsView(): ReactNode {
         onConfirm={() => dispatch('project.remove', { id })}
       >
         <Text size="sm">
-          Each day stays, as a shoot of its own. Rates, details and {count(dayless.length, 'scene')} with no day go with
-          the project.
+          Each day stays, as a shoot of its own. Its budget, details and {count(dayless.length, 'scene')} with no day go
+          with the project.
         </Text>
       </DialogButton>
     </Stack>

@@ -1,9 +1,20 @@
 import { useClient, useIsOneOf, useShoots } from '@shootday/client/react';
-import { dateIn, PRODUCERS, type Project, projectScope, type Shoot, shootsOfProject } from '@shootday/core';
+import {
+  type ArgsOf,
+  currencyOf,
+  dateIn,
+  formatMoney,
+  PRODUCERS,
+  type Project,
+  projectScope,
+  type Shoot,
+  shootsOfProject,
+} from '@shootday/core';
 import type { PlanSheet, ProjectSource } from '@shootday/formats';
 import { createContext, use, useMemo } from 'react';
 import { useLoadedWorkspace } from '../members/workspace-context';
 import { type LiveSheet, useChange } from '../planning/use-sheet';
+import { useDispatch } from '../sync/use-act';
 
 export const ProjectContext = createContext<Project | undefined>(undefined);
 
@@ -40,4 +51,19 @@ export function useProjectSheet(open: (source: ProjectSource) => PlanSheet): Liv
 
 export function useProjectShoots(): Shoot[] {
   return shootsOfProject(useShoots(), useOpenProject().details.id);
+}
+
+export function useCurrency(): string {
+  return currencyOf(useLoadedWorkspace(), useOpenProject());
+}
+
+export function useMoney(): (amount: number) => string {
+  const currency = useCurrency();
+  return (amount) => formatMoney(amount, currency);
+}
+
+export function useSaveDetails(): (set: ArgsOf<'project.editDetails'>['set']) => Promise<unknown> {
+  const dispatch = useDispatch();
+  const { id } = useOpenProject().details;
+  return (set) => dispatch('project.editDetails', { id, set });
 }

@@ -3,6 +3,7 @@ import { useClient, useProject, useShoots } from '@shootday/client/react';
 import { line, projectScope, projectSpan, shootsOfProject } from '@shootday/core';
 import { type ReactNode, useEffect } from 'react';
 import { Stripboard } from '../arranging/stripboard';
+import { ProjectBudget } from '../budget/project-budget';
 import { PageTitle } from '../kit/page';
 import { TabbedPage, type View } from '../kit/tabbed-page';
 import { Calendar } from '../planning/calendar';
@@ -31,6 +32,7 @@ const VIEWS: View[] = [
   { path: 'bookings', title: 'Bookings', component: BookingGrid },
   { path: 'locations', title: 'Locations', component: LocationGrid },
   { path: 'days', title: 'Days', component: ProjectDays },
+  { path: 'budget', title: 'Budget', component: ProjectBudget },
   { path: 'calendar', title: 'Calendar', component: ProjectCalendar },
   { path: 'details', title: 'Details', component: DetailsView },
 ];

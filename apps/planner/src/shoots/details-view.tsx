@@ -3,6 +3,8 @@ import type { ArgsOf } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { SavedInput } from '../kit/saved-input';
 import { TimeZoneSelect } from '../kit/selects';
+import { BillingInputs } from '../projects/detail-inputs';
+import { InDaysProject } from '../projects/in-days-project';
 import { attempt, useDispatch, useMay } from '../sync/use-act';
 import { CurrencyField } from './currency-field';
 import { useDay } from './day-context';
@@ -51,6 +53,9 @@ export function DetailsView(): ReactNode {
           />
         </Stack>
       </Fieldset>
+      <InDaysProject>
+        <BillingInputs />
+      </InDaysProject>
       <ProjectAndArchive />
     </Stack>
   );

@@ -1,52 +1,91 @@
-import { Button } from '@mantine/core';
+import { Button, Group, Text } from '@mantine/core';
+import { useTimeCards } from '@shootday/client/react';
 import {
-  type Booking,
+  cardNotes,
+  cardStanding,
   decimalHours,
-  likelyCall,
-  likelyCheckOut,
+  formatMoney,
+  idsOf,
   line,
   stillOnSite,
-  TypedReadings,
-  timeOnDay,
-  timesheet,
-  validate,
+  sum,
+  TIME_CARD_TEXT,
+  type TimeCard,
 } from '@shootday/core';
+import { fileName } from '@shootday/documents';
 import type { ReactNode } from 'react';
+import { DownloadButton } from '../files/download-button';
 import { RecordList, TwoLines } from '../kit/record-list';
-import { SavedInput } from '../kit/saved-input';
 import { Section } from '../kit/section';
+import { TONE_COLOURS } from '../kit/theme';
 import { TickBox } from '../kit/tick-box';
+import { InDaysProject } from '../projects/in-days-project';
 import { useClock, useDay } from '../shoots/day-context';
-import { useAct, useDispatch, useMay } from '../sync/use-act';
+import { useAct, useMay } from '../sync/use-act';
+import { BreaksButton } from './breaks-button';
+import { ApproveButton, CardButton, SendButton } from './card-buttons';
+import { RatesButton } from './rates-button';
+import { TimeCell } from './time-cell';
 
-function TimeCell({ booking, field }: { booking: Booking; field: 'checkedInAt' | 'checkedOutAt' }): ReactNode {
+function Tools({ cards }: { cards: TimeCard[] }): ReactNode {
   const day = useDay();
-  const dispatch = useDispatch();
-  const { id, personName, checkedInAt } = booking;
-  const shown = useClock()(booking[field]);
-  const out = field === 'checkedOutAt';
-  if (!useMay('booking.correctTimes')) return shown;
-
-  function write(text: string): Promise<unknown> {
-    if (!text.trim())
-      return out
-        ? dispatch('booking.correctTimes', { id, set: { checkedOutAt: null } })
-        : dispatch('booking.cancelCheckIn', { id, sawCheckedInAt: checkedInAt });
-    const readings = validate(TypedReadings, text, 'Time');
-    const instant =
-      out && checkedInAt ? likelyCheckOut(day, checkedInAt, readings) : timeOnDay(day, likelyCall(day, readings));
-    return dispatch('booking.correctTimes', { id, set: { [field]: instant } });
-  }
+  const act = useAct();
+  const { id, title, date } = day.shoot;
+  const ids = idsOf(stillOnSite(day));
   return (
-    <SavedInput
-      size="xs"
-      w={{ base: 96, sm: 'auto' }}
-      label={`${personName}: ${out ? 'out' : 'in'}`}
-      labelHidden
-      recordId={id}
-      disabled={out ? !checkedInAt : booking.absent}
-      value={shown}
-      onSave={write}
+    <>
+      {useMay('booking.checkOut') && ids.length > 0 && (
+        <Button size="xs" variant="default" onClick={() => act('booking.checkOut', { ids })}>
+          Check out everyone left ({ids.length})
+        </Button>
+      )}
+      {['pdf', 'csv'].map((format) => (
+        <DownloadButton
+          key={format}
+          aria-label={`${TIME_CARD_TEXT.title} as ${format.toUpperCase()}`}
+          fileName={fileName(`${TIME_CARD_TEXT.title} ${title} ${date}`, format)}
+          from={(api) => api.getBytes(`shoots/${id}/time-cards.${format}`)}
+        >
+          {format.toUpperCase()}
+        </DownloadButton>
+      ))}
+      {useMay('timeCard.approve') && (
+        <>
+          <InDaysProject>
+            <RatesButton bookings={cards.map(({ booking }) => booking)} />
+          </InDaysProject>
+          <SendButton cards={cards} />
+          <ApproveButton cards={cards} />
+        </>
+      )}
+    </>
+  );
+}
+
+function Standing({ card }: { card: TimeCard }): ReactNode {
+  const act = useAct();
+  const { id, personName, absent = false, checkedInAt } = card.booking;
+  const { label, tone } = cardStanding(card);
+  const locked = !useMay('booking.markAbsent');
+  if (!checkedInAt)
+    return (
+      <TickBox
+        size="xs"
+        label="Absent"
+        aria-label={`${personName}: absent`}
+        checked={absent}
+        disabled={locked}
+        onChange={() => act('booking.markAbsent', { id, absent: !absent })}
+      />
+    );
+  return (
+    <TwoLines
+      first={
+        <Text span inherit c={card.gap === 'out' ? 'dimmed' : TONE_COLOURS[tone]}>
+          {label}
+        </Text>
+      }
+      second={cardNotes(card)}
     />
   );
 }
@@ -54,26 +93,27 @@ function TimeCell({ booking, field }: { booking: Booking; field: 'checkedInAt' |
 export function TimesheetSection(): ReactNode {
   const day = useDay();
   const clock = useClock();
-  const act = useAct();
-  const locked = !useMay('booking.checkOut');
-  const ids = stillOnSite(day).map(({ id }) => id);
+  const cards = useTimeCards(day);
+  const seesPay = useMay('timeCard.approve');
+  const money = (amount: number): string => formatMoney(amount, day.shoot.currency);
+  const total = sum(cards, ({ pay }) => pay?.total ?? 0);
+  const overtime = ({ pay }: TimeCard): string | undefined =>
+    pay?.overtime.map(({ minutes, factor }) => `${decimalHours(minutes)} at ${factor}×`).join(', ');
+  const about = [
+    'Hours are from in to out, less meals.',
+    total > 0 && `Pay comes to ${money(total)}, as an estimate for payroll.`,
+    day.shoot.status === 'locked' && 'To correct a time, reopen the day.',
+  ];
   return (
     <Section
       id="times"
-      title="Times"
-      about="Hours are from in to out, less a timed lunch."
-      actions={
-        !locked &&
-        ids.length > 0 && (
-          <Button size="xs" variant="default" onClick={() => act('booking.checkOut', { ids })}>
-            Check out everyone left ({ids.length})
-          </Button>
-        )
-      }
+      title={TIME_CARD_TEXT.title}
+      about={about.filter(Boolean).join(' ')}
+      actions={<Tools cards={cards} />}
     >
       <RecordList
         empty="Nobody is booked."
-        rows={timesheet(day).map((card) => ({ ...card, id: card.booking.id }))}
+        rows={cards}
         columns={[
           {
             head: 'Name',
@@ -82,23 +122,31 @@ export function TimesheetSection(): ReactNode {
               <TwoLines first={booking.personName} second={line(booking.role, booking.department)} />
             ),
           },
-          { head: 'Call', width: 100, cell: ({ booking }) => clock(booking.callTime) },
-          { head: 'In', width: 120, cell: ({ booking }) => <TimeCell booking={booking} field="checkedInAt" /> },
-          { head: 'Out', width: 120, cell: ({ booking }) => <TimeCell booking={booking} field="checkedOutAt" /> },
+          { head: 'Call', width: 84, cell: ({ booking }) => clock(booking.callTime) },
+          { head: 'In', width: 104, cell: ({ booking }) => <TimeCell booking={booking} field="checkedInAt" /> },
+          { head: TIME_CARD_TEXT.meals, width: 150, cell: (card) => <BreaksButton card={card} /> },
+          { head: 'Out', width: 104, cell: ({ booking }) => <TimeCell booking={booking} field="checkedOutAt" /> },
           {
-            head: 'Absent',
-            width: 80,
-            cell: ({ booking: { id, personName, absent = false, checkedInAt } }) =>
-              !checkedInAt && (
-                <TickBox
-                  aria-label={`${personName}: absent`}
-                  checked={absent}
-                  disabled={locked}
-                  onChange={() => act('booking.markAbsent', { id, absent: !absent })}
-                />
-              ),
+            head: 'Hours',
+            right: true,
+            cell: (card) => <TwoLines first={decimalHours(card.minutesWorked)} second={overtime(card)} />,
           },
-          { head: 'Hours', width: 80, right: true, cell: ({ minutesWorked }) => decimalHours(minutesWorked) },
+          { head: 'Status', cell: (card) => <Standing card={card} /> },
+          ...(seesPay
+            ? [
+                {
+                  head: 'Pay',
+                  right: true,
+                  cell: (card: TimeCard) =>
+                    card.booking.checkedInAt && (
+                      <Group gap="xs" justify="end" wrap="nowrap">
+                        {card.pay && <b>{money(card.pay.total)}</b>}
+                        <CardButton card={card} />
+                      </Group>
+                    ),
+                },
+              ]
+            : []),
         ]}
       />
     </Section>

@@ -36,7 +36,7 @@ function FixLink({ warning: { kind, blockId } }: { warning: WrapWarning }): Reac
   if (kind === 'not_checked_in' || kind === 'not_checked_out')
     return (
       <Anchor underline="always" href="#times">
-        Go to Times
+        Go to Time cards
       </Anchor>
     );
   return (

@@ -18,6 +18,7 @@ import {
 import { announcementMail } from '@shootday/documents';
 import { handleDelivery } from '../deliveries/handle-delivery';
 import type { JobHandler } from '../jobs/job-handler';
+import { refuseSampleMail } from '../mail/sample-mail';
 import type { Services } from '../services';
 import type { WorkspaceLog } from '../sync/workspace-log';
 import { refuseSample } from '../texts/refuse-sample';
@@ -74,7 +75,7 @@ export function announcementJobs(services: Services): JobHandler[] {
         const due = await dueBy('mail', job, workspaceLog);
         if (!due) return undefined;
         const { workspace, day, told, address: to, url } = due;
-        if (day.shoot.sample && !services.localMail) throw new Refusal('blocked', 'A sample shoot sends no real mail.');
+        refuseSampleMail(services, day.shoot);
         const replyTo = workspace.members.get(told.message.sentBy)?.email;
         return { ...announcementMail(day, told, url), to, fromName: workspace.settings.name, replyTo };
       },

@@ -1,5 +1,6 @@
 import type { Subject } from '../services';
 import { mailPendingChange } from './mail-job';
+import { mailOverage } from './overage-mail-job';
 import { overageRoutes } from './overage-routes';
 import { budgetRoutes } from './routes';
 
@@ -8,5 +9,5 @@ export const budget: Subject = {
     budgetRoutes(app, services);
     overageRoutes(app, services);
   },
-  jobs: (services) => [mailPendingChange(services)],
+  jobs: (services) => [mailPendingChange(services), mailOverage(services)],
 };

@@ -1,17 +1,5 @@
-import {
-  type BudgetChange,
-  ClientAnswer,
-  DAY,
-  type Day,
-  isOverage,
-  REFUSAL_STATUS,
-  Refusal,
-  step,
-  toIso,
-  validate,
-  type Workspace,
-} from '@shootday/core';
-import { overagePage } from '@shootday/documents';
+import { ClientAnswer, DAY, isOverage, REFUSAL_STATUS, Refusal, step, toIso, validate } from '@shootday/core';
+import { type Overage, overagePage } from '@shootday/documents';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { sendFile } from '../files/send-file';
@@ -20,17 +8,12 @@ import { sendPage } from '../http/send-page';
 import { guestOf, originOf } from '../links/guest';
 import { type GuestLink, openGuestLink, signGuestLink } from '../links/guest-links';
 import { countUse, type Limit } from '../members/limits';
+import { projectOf } from '../projects/project-of';
 import type { App, Services } from '../services';
 
 const PURPOSE = 'overage';
 const LIFETIME_MS = 14 * DAY;
 const USES: Limit = { name: 'overage uses', max: 30, minutes: 10, message: 'That was too many tries.' };
-
-interface Overage {
-  workspace: Workspace;
-  day: Day;
-  change: BudgetChange;
-}
 
 export function overageLink(
   services: Services,
@@ -46,9 +29,9 @@ export function overageLink(
 export async function sendOverage(
   reply: FastifyReply,
   { printer }: Services,
-  { workspace, day, change }: Overage,
+  { workspace, project, day, change }: Overage,
 ): Promise<FastifyReply> {
-  return sendFile(reply, await printer.print('overage', workspace, day, change));
+  return sendFile(reply, await printer.print('overage', workspace, project, day, change));
 }
 
 async function open(
@@ -63,7 +46,15 @@ async function open(
   if (!change || !isOverage(day, change))
     throw new Refusal('expired', 'The production has withdrawn this item. You need do nothing.');
   const held = day.heldActions.where('status', 'held').some(({ actor }) => actor.id === change.id);
-  return { workspace, day, change, link, held, path: `/o/${encodeURIComponent(token)}` };
+  return {
+    workspace,
+    project: await projectOf(workspaceLog, day),
+    day,
+    change,
+    link,
+    held,
+    path: `/o/${encodeURIComponent(token)}`,
+  };
 }
 
 export function overageRoutes(app: App, services: Services): void {
@@ -75,8 +66,8 @@ export function overageRoutes(app: App, services: Services): void {
     '/o/:token',
     { config, schema: { summary: 'The client’s page for one change', params: TokenParams } },
     async ({ params }, reply) => {
-      const { workspace, day, change, ...state } = await open(services, params.token);
-      return sendPage(reply, overagePage(workspace, day, change, state));
+      const opened = await open(services, params.token);
+      return sendPage(reply, overagePage(opened, opened));
     },
   );
 
@@ -94,7 +85,8 @@ export function overageRoutes(app: App, services: Services): void {
       },
     },
     async (request, reply) => {
-      const { workspace, day, change, link, path, held } = await open(services, request.params.token);
+      const opened = await open(services, request.params.token);
+      const { day, change, link, path, held } = opened;
       if (held || day.clientAgreements.get(change.id)) return reply.redirect(path, 303);
       await count(link);
       try {
@@ -107,7 +99,7 @@ export function overageRoutes(app: App, services: Services): void {
         const state = { path, typedName: request.body.name, problem: error.message };
         // The page itself explains an answer that was held or came second, so those need no error.
         if (error.code !== 'locked' && error.code !== 'exists')
-          return sendPage(reply.code(REFUSAL_STATUS[error.code]), overagePage(workspace, day, change, state));
+          return sendPage(reply.code(REFUSAL_STATUS[error.code]), overagePage(opened, state));
       }
       return reply.redirect(path, 303);
     },

@@ -15,6 +15,7 @@ import {
 } from '@shootday/core';
 import { z } from 'zod';
 import { IdParams } from '../http/params';
+import { projectOf } from '../projects/project-of';
 import type { App, Caller, Services } from '../services';
 import { readableDay } from '../sync/pulls';
 import { overageLink, sendOverage } from './overage-routes';
@@ -90,7 +91,7 @@ export function budgetRoutes(app: App, services: Services): void {
     async ({ caller, params }, reply) => {
       const found = await find(caller, params.id);
       if (found.change.payer !== 'client') throw new Refusal('blocked', 'The client does not pay for that change.');
-      return sendOverage(reply, services, found);
+      return sendOverage(reply, services, { ...found, project: await projectOf(caller.workspaceLog, found.day) });
     },
   );
 }

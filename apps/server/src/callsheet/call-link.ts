@@ -70,5 +70,12 @@ export async function openCall(services: Services, token: string): Promise<Opene
   if (call.removed) throw isBookedAgain(day, call.send) ? new Refusal('expired', ADVICE) : new CallRemoved(call);
   const shooterId = shooterIdOf(workspace, day.bookings.get(call.booking.id) ?? call.booking);
   const shots = orderedShots(day).filter((shot) => !isLost(shot) && assigneesOf(shot).includes(shooterId));
-  return { ...call, shots, workspaceLog, progress: dayProgress(day, services.clock()) };
+  const { personId, isClient } = day.bookings.get(call.send.bookingId) ?? {};
+  return {
+    ...call,
+    sendsReceipts: personId !== undefined && !isClient,
+    shots,
+    workspaceLog,
+    progress: dayProgress(day, services.clock()),
+  };
 }

@@ -1,8 +1,7 @@
-import { type CallsheetRevision, dayAsIssued, type Shoot } from '@shootday/core';
+import { type CallsheetRevision, dayAsIssued, PDF, type Shoot } from '@shootday/core';
 import { callsheetTitle, fileName } from '@shootday/documents';
 import { imageDataUri } from '../files';
 import type { NamedFile } from '../files/send-file';
-import { PDF } from '../pdf/printer';
 import type { Services } from '../services';
 import { nextDayOf } from '../shoots/next-day';
 import type { WorkspaceLog } from '../sync/workspace-log';

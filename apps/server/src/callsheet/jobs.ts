@@ -24,6 +24,7 @@ import { handleDelivery } from '../deliveries/handle-delivery';
 import type { NamedFile } from '../files/send-file';
 import { handleJob, type JobHandler } from '../jobs/job-handler';
 import type { Mail } from '../mail/mailer';
+import { refuseSampleMail } from '../mail/sample-mail';
 import type { Services } from '../services';
 import { callUrl } from './call-link';
 import { printCallsheet, revisionPdf } from './callsheet-pdf';
@@ -87,7 +88,7 @@ export function mailCall(services: Services): JobHandler {
 
       const { send, removed, sender } = personal;
       if (removed && !send.call.off) throw new Refusal('blocked', 'They were taken off the day before it went.');
-      if (day.shoot.sample && !services.localMail) throw new Refusal('blocked', 'A sample shoot sends no real mail.');
+      refuseSampleMail(services, day.shoot);
       const kind = mailId === send.waitingMail ? 'callsheet' : 'reminder';
       if (isObsolete(day, send) || (kind === 'reminder' && send.openedAt)) {
         await workspaceLog.perform(SYSTEM, step('callsheet.recordDelivery', { id, mailId }, shootId));

@@ -1,10 +1,12 @@
 import {
   chosenProjectIds,
+  DocumentRef,
   EVERYONE,
   FileRef,
   Id,
   MAX_UPLOAD_BYTES,
   notAllowed,
+  PDF,
   PICTURE_FIELDS,
   Refusal,
   STAFF,
@@ -19,7 +21,7 @@ import { readableDay } from '../sync/pulls';
 import { imageTypeOf } from './clean-image';
 import { MAX_PIXELS } from './shrink-image';
 import { openUrl, SignedUrl, signReadUrl, signWriteUrl } from './signed-urls';
-import { blockUpload, keepUpload, sha256Of, uploadKey } from './uploads';
+import { blockUpload, keepDocument, sha256Of, uploadKey } from './uploads';
 
 export { imageDataUri } from './uploads';
 
@@ -30,13 +32,17 @@ async function isInTheirProjects(caller: Caller, sha256: string): Promise<boolea
   const { workspaceLog, member } = caller;
   const [{ workspaceId }, chosen] = [workspaceLog, chosenProjectIds(member)];
   if (!chosen || (await workspaceLog.workspace()).settings.logo?.sha256 === sha256) return true;
-  const holds = { workspaceId, $or: ['image', ...PICTURE_FIELDS].map((field) => ({ [`${field}.sha256`]: sha256 })) };
+  const holds = {
+    workspaceId,
+    $or: ['image', 'receipt', ...PICTURE_FIELDS].map((field) => ({ [`${field}.sha256`]: sha256 })),
+  };
   const onShoots = { ...holds, ...(await inTheirShoots(caller)) };
   const database = await workspaceLog.database();
   const holders = await Promise.all([
-    database.records('shots').findOne(onShoots),
-    database.records('releases').findOne(onShoots),
-    database.records('sceneShots').findOne({ ...holds, projectId: { $in: chosen } }),
+    ...(['shots', 'releases', 'budgetChanges'] as const).map((name) => database.records(name).findOne(onShoots)),
+    ...(['sceneShots', 'expenses'] as const).map((name) =>
+      database.records(name).findOne({ ...holds, projectId: { $in: chosen } }),
+    ),
   ]);
   return holders.some(Boolean);
 }
@@ -53,7 +59,7 @@ function grantRoutes(app: App, services: Services): void {
     '/uploads',
     {
       config: { access: STAFF },
-      schema: { summary: 'A signed URL to PUT one image to', body: FileRef, response: { 200: SignedUrl } },
+      schema: { summary: 'A signed URL to PUT one image or PDF to', body: DocumentRef, response: { 200: SignedUrl } },
     },
     ({ caller, body }) => signWriteUrl(services, { workspaceId: caller.workspaceLog.workspaceId, file: body }),
   );
@@ -63,7 +69,7 @@ function grantRoutes(app: App, services: Services): void {
     {
       config: { access: EVERYONE },
       schema: {
-        summary: 'A signed URL for an uploaded image',
+        summary: 'A signed URL for an uploaded image or PDF',
         params: FileRef.pick({ sha256: true }),
         querystring: z.object({ shootId: Id.optional().describe('A shooter must name the shot’s shoot.') }),
         response: { 200: SignedUrl },
@@ -71,17 +77,19 @@ function grantRoutes(app: App, services: Services): void {
     },
     async ({ caller, params, query }) => {
       if (!(await mayRead(caller, params.sha256, query.shootId))) throw notAllowed();
-      const key = uploadKey(caller.workspaceLog.workspaceId, params);
-      const bytes = await services.storage.read(key);
-      const contentType = bytes && imageTypeOf(bytes);
-      if (!contentType) throw notThere();
-      return signReadUrl(services, { key, contentType, fileName: contentType.replace('/', '.') });
+      for (const stated of [undefined, PDF] as const) {
+        const key = uploadKey(caller.workspaceLog.workspaceId, { ...params, contentType: stated });
+        const bytes = await services.storage.read(key);
+        const contentType = bytes && (stated ?? imageTypeOf(bytes));
+        if (contentType) return signReadUrl(services, { key, contentType, fileName: contentType.replace('/', '.') });
+      }
+      throw notThere();
     },
   );
 }
 
 function transferRoutes(app: App, services: Services): void {
-  app.addContentTypeParser(FileRef.shape.contentType.options, { parseAs: 'buffer' }, (_, body, done) =>
+  app.addContentTypeParser(DocumentRef.shape.contentType.options, { parseAs: 'buffer' }, (_, body, done) =>
     done(null, body),
   );
 
@@ -91,7 +99,7 @@ function transferRoutes(app: App, services: Services): void {
       config: { access: 'link' },
       schema: {
         summary: 'Reads the file that a signed URL names',
-        returns: ['application/pdf', ...FileRef.shape.contentType.options],
+        returns: DocumentRef.shape.contentType.options,
         refuses: ['forbidden'],
         params: TokenParams,
       },
@@ -115,7 +123,7 @@ function transferRoutes(app: App, services: Services): void {
       // Before the body, so that nobody without a URL can make the server take one in.
       onRequest: async ({ params }) => void (await openUrl(services, 'write', params.token)),
       schema: {
-        summary: 'Stores the image that a signed URL names',
+        summary: 'Stores the file that a signed URL names',
         returns: 204,
         refuses: ['forbidden', 'blocked'],
         params: TokenParams,
@@ -127,13 +135,13 @@ function transferRoutes(app: App, services: Services): void {
       if (!sameKind || body.length !== file.size || sha256Of(body) !== file.sha256)
         throw new Refusal('invalid', 'The type, size or SHA-256 differs from the one that this address is for.');
 
-      const kept = await keepUpload(services, workspaceId, body);
+      const kept = await keepDocument(services, workspaceId, body, file.contentType);
       if (!kept) await blockUpload(services, workspaceId, file);
       await resumeReleasesAwaiting(services, workspaceId, file);
       if (!kept)
         throw new Refusal(
           'blocked',
-          `That file is not a whole JPEG, PNG or WebP image of at most ${MAX_PIXELS / 1e6} megapixels, or it has been erased.`,
+          `That file is not a PDF or a whole JPEG, PNG or WebP image of at most ${MAX_PIXELS / 1e6} megapixels, or it has been erased.`,
         );
       return reply.code(204).send();
     },

@@ -17,18 +17,20 @@ export function sendFile(
   return reply.type(contentType).header('content-disposition', contentDisposition(filename)).send(content);
 }
 
-/** A file in an archive: some text, or what is stored under a key. */
-export type ZipEntry = { path: string } & ({ text: string } | { key: string });
+/** A file in an archive: some text, some bytes, or what is stored under a key. */
+export type ZipEntry = { path: string } & ({ text: string } | { bytes: Buffer } | { key: string });
+type ZipEntries = Iterable<ZipEntry> | AsyncIterable<ZipEntry>;
 
 /** Stored files are read one at a time as the download goes, so a large archive takes little memory. */
-async function* zipChunks(storage: Storage, entries: readonly ZipEntry[]): AsyncGenerator<Uint8Array> {
+async function* zipChunks(storage: Storage, entries: ZipEntries): AsyncGenerator<Uint8Array> {
   const chunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
     chunks.push(chunk);
   });
-  for (const entry of entries) {
-    const bytes = 'text' in entry ? Buffer.from(entry.text) : await storage.read(entry.key);
+  for await (const entry of entries) {
+    const bytes =
+      'text' in entry ? Buffer.from(entry.text) : 'bytes' in entry ? entry.bytes : await storage.read(entry.key);
     if (!bytes) throw new Error('A file is missing from storage.');
     const file = 'text' in entry ? new ZipDeflate(entry.path) : new ZipPassThrough(entry.path);
     zip.add(file);
@@ -39,12 +41,7 @@ async function* zipChunks(storage: Storage, entries: readonly ZipEntry[]): Async
   yield* chunks;
 }
 
-export function sendZip(
-  reply: FastifyReply,
-  storage: Storage,
-  filename: string,
-  entries: readonly ZipEntry[],
-): FastifyReply {
+export function sendZip(reply: FastifyReply, storage: Storage, filename: string, entries: ZipEntries): FastifyReply {
   const content = Readable.from(zipChunks(storage, entries), { objectMode: false });
   return sendFile(reply, { filename, contentType: 'application/zip', content });
 }

@@ -1,4 +1,4 @@
-import { type FileRef, MINUTE, Refusal } from '@shootday/core';
+import { type DocumentRef, MINUTE, Refusal } from '@shootday/core';
 import { jwtVerify, SignJWT } from 'jose';
 import { z } from 'zod';
 import type { Services } from '../services';
@@ -13,7 +13,7 @@ export type SignedUrl = z.infer<typeof SignedUrl>;
 /** What a URL allows. Each method signs with its own key, so one never passes for the other. */
 interface Grants {
   read: { key: string; contentType: string; fileName: string };
-  write: { workspaceId: string; file: FileRef };
+  write: { workspaceId: string; file: DocumentRef };
 }
 
 async function signUrl<Use extends keyof Grants>(

@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto';
-import type { FileRef } from '@shootday/core';
+import { type DocumentRef, type FileRef, isPdf, PDF } from '@shootday/core';
 import { cleanImage, imageTypeOf } from './clean-image';
 import { openImage } from './shrink-image';
 import type { Storage } from './storage';
 
-type Named = Pick<FileRef, 'sha256'>;
+type Named = Pick<DocumentRef, 'sha256'> & Partial<DocumentRef>;
 interface WithStorage {
   storage: Storage;
 }
@@ -14,8 +14,9 @@ export function sha256Of(content: Uint8Array | string): string {
 }
 
 /** An upload is kept under the hash of the bytes that were sent, so sending them again changes nothing. */
-export function uploadKey(workspaceId: string, { sha256 }: Named): string {
-  return `${workspaceId}/uploads/${sha256}`;
+export function uploadKey(workspaceId: string, { sha256, contentType }: Named): string {
+  // A PDF has a key of its own, so that it is never opened as an image.
+  return `${workspaceId}/uploads/${sha256}${contentType === PDF ? '-pdf' : ''}`;
 }
 
 // An empty file that says that the upload will never be there: it was no image, or it has been erased.
@@ -43,6 +44,20 @@ export async function keepUpload(
   if (!contentType || !clean || (await isBarred(services, workspaceId, named))) return undefined;
   await services.storage.create(uploadKey(workspaceId, named), clean);
   return { ...named, contentType, size: bytes.length };
+}
+
+/** Stores an image as `keepUpload` does, and a PDF as it came. */
+export async function keepDocument(
+  services: WithStorage & { builtDir: string },
+  workspaceId: string,
+  bytes: Buffer,
+  contentType: string | undefined,
+): Promise<DocumentRef | undefined> {
+  if (contentType !== PDF) return keepUpload(services, workspaceId, bytes);
+  if (!isPdf(bytes)) return undefined;
+  const file = { sha256: sha256Of(bytes), contentType, size: bytes.length } as const;
+  await services.storage.create(uploadKey(workspaceId, file), bytes);
+  return file;
 }
 
 /** Stores a picture that our own code drew, such as a sample's signature, as a PNG. */

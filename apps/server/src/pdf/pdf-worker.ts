@@ -1,7 +1,9 @@
 import {
   callsheetPaperwork,
+  costReportPaperwork,
   dayOutOfDaysPaperwork,
   editorLogPaperwork,
+  floatStatementsPaperwork,
   oneLinerPaperwork,
   overagePaperwork,
   type Paperwork,
@@ -10,6 +12,7 @@ import {
   shootingSchedulePaperwork,
   shotListPaperwork,
   sidesPaperwork,
+  timeCardsPaperwork,
   wrapReportPaperwork,
 } from '@shootday/documents';
 import { unpackTables } from './packed-tables';
@@ -18,8 +21,10 @@ import type { Seal, Sealing } from './seal';
 
 const TEMPLATES = {
   callsheet: callsheetPaperwork,
+  costReport: costReportPaperwork,
   dayOutOfDays: dayOutOfDaysPaperwork,
   editorLog: editorLogPaperwork,
+  floatStatements: floatStatementsPaperwork,
   oneLiner: oneLinerPaperwork,
   overage: overagePaperwork,
   release: releasePaperwork,
@@ -27,6 +32,7 @@ const TEMPLATES = {
   shotList: shotListPaperwork,
   shootingSchedule: shootingSchedulePaperwork,
   sides: sidesPaperwork,
+  timeCards: timeCardsPaperwork,
   wrapReport: wrapReportPaperwork,
 };
 export type Templates = typeof TEMPLATES;

@@ -1,3 +1,4 @@
+import { PDF } from '@shootday/core';
 import { fileName } from '@shootday/documents';
 import type Tinypool from 'tinypool';
 import type { NamedFile } from '../files/send-file';
@@ -5,8 +6,6 @@ import { openThread } from '../thread';
 import { packTables } from './packed-tables';
 import type { PrintOrder, Templates } from './pdf-worker';
 import type { Seal, Sealing } from './seal';
-
-export const PDF = 'application/pdf';
 
 /** Lays out and renders PDFs on a thread of their own: both are synchronous, and would stall every live update. */
 export class Printer {

@@ -1,4 +1,4 @@
-import { type CollectionName, groupBy, identifiersOf, type Redaction } from '@shootday/core';
+import { type CollectionName, groupBy, identifiersOf, type Redaction, timeCardId } from '@shootday/core';
 import type { RecordDocument, WholeDatabase } from '../database/database';
 import { earlierDetails } from './earlier-details';
 import type { StoredPart } from './stored-parts';
@@ -15,7 +15,7 @@ export async function redactionsFor(
   const redactions: Redactions = new Map();
   function add(
     collection: CollectionName,
-    { id, shootId }: RecordDocument,
+    { id, shootId }: Pick<RecordDocument, 'id' | 'shootId'>,
     identifiers: Iterable<string>,
     whole: boolean,
   ): void {
@@ -59,6 +59,8 @@ export async function redactionsFor(
       const person = redactions.get(String(document.bookingId));
       if (person) add(collection, document, person.identifiers, true);
     }
+  for (const { collection, id, shootId = '' } of parts)
+    if (collection === 'bookings') add('timeCards', { id: timeCardId(shootId, id) }, [], true);
   for (const revision of revisions)
     if (onShootOf(revision).some(({ collection, part }) => collection === 'bookings' && part !== 'guardian'))
       add('callsheetRevisions', revision, [], true);

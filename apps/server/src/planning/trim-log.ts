@@ -20,11 +20,22 @@ const BOOKKEEPING = [
   'movedTo',
   'emailIsNewUntil',
   'releasedInProject',
+  'isClient',
+  'billing',
+  'meals',
+  'projectCategoryId',
+  // ADs read the history, and a line may be one person's rate.
+  'lines',
 ];
 
 function withoutBookkeeping(change: FieldChange): FieldChange {
-  const fields = Object.keys(change.after).filter((field) => !BOOKKEEPING.includes(field));
-  return { ...change, after: pick(change.after, fields) };
+  const shown = (values: FieldChange['after']): FieldChange['after'] =>
+    pick(
+      values,
+      Object.keys(values).filter((field) => !BOOKKEEPING.includes(field)),
+    );
+  const { before, after } = change;
+  return { ...change, before: before && shown(before), after: shown(after) };
 }
 
 function isOfThePlan(change: FieldChange): change is FieldChange & HistoryEntry['changes'][number] {

@@ -1,9 +1,8 @@
-import { PROJECT_PAPERS, STAFF } from '@shootday/core';
+import { PDF, PROJECT_PAPERS, STAFF } from '@shootday/core';
 import { fileName } from '@shootday/documents';
 import { dayOutOfDaysCsv, oneLinerCsv, shootingScheduleCsv } from '@shootday/formats';
 import { sendFile } from '../files/send-file';
 import { IdParams } from '../http/params';
-import { PDF } from '../pdf/printer';
 import type { App, Services } from '../services';
 import { readableProject } from '../sync/pulls';
 

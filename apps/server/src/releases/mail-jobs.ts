@@ -1,5 +1,6 @@
 import {
   linkExpiry,
+  PDF,
   Refusal,
   type Release,
   releaseCopyJob,
@@ -14,7 +15,6 @@ import { fileName, releaseCopyMail, releaseLinkMail, releaseTitle } from '@shoot
 import { handleDelivery } from '../deliveries/handle-delivery';
 import type { DeliveryOutcome, JobHandler } from '../jobs/job-handler';
 import type { Mail } from '../mail/mailer';
-import { PDF } from '../pdf/printer';
 import type { Services } from '../services';
 import type { WorkspaceLog } from '../sync/workspace-log';
 import { signingUrl } from './signing-links';

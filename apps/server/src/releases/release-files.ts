@@ -13,7 +13,7 @@ export function releasePdfKey(workspaceId: string, shootId: string, releaseId: s
 export async function releasesHolding(
   { workspaceLogs }: Services,
   workspaceId: string,
-  ...files: FileRef[]
+  ...files: Pick<FileRef, 'sha256'>[]
 ): Promise<Holder[]> {
   const $in = files.map(({ sha256 }) => sha256);
   const $or = PICTURE_FIELDS.map((field) => ({ [`${field}.sha256`]: { $in } }));
@@ -25,7 +25,11 @@ export async function releasesHolding(
 }
 
 /** A signing checks for its files after it commits, and an upload for its signing after it is stored, so either may come first. */
-export async function resumeReleasesAwaiting(services: Services, workspaceId: string, file: FileRef): Promise<void> {
+export async function resumeReleasesAwaiting(
+  services: Services,
+  workspaceId: string,
+  file: Pick<FileRef, 'sha256'>,
+): Promise<void> {
   const waiting = (await releasesHolding(services, workspaceId, file)).filter(({ pdfKey }) => !pdfKey);
   const at = toIso(services.clock());
   const actions = waiting.map(({ id, shootId }) => ({

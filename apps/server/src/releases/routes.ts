@@ -4,6 +4,7 @@ import {
   Id,
   Instant,
   listedReleases,
+  PDF,
   QR_LIFETIME_MS,
   Refusal,
   ReleaseKind,
@@ -21,7 +22,6 @@ import { sendFile, sendZip } from '../files/send-file';
 import { SignedUrl, signReadUrl } from '../files/signed-urls';
 import { IdParams } from '../http/params';
 import { certificateOf, installationSeal } from '../pdf/installation-seal';
-import { PDF } from '../pdf/printer';
 import type { App, Services } from '../services';
 import { searchReleases } from './search';
 import { signingUrl } from './signing-links';

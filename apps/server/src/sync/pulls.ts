@@ -67,8 +67,9 @@ export async function readableDay(caller: Caller, shootId: string): Promise<Day>
 /** Without rates, unless the caller may have them. */
 export async function readableProject(caller: Caller, projectId: string): Promise<Project> {
   const tables = emptyTables();
+  const view = viewOf(caller.member.role);
   for (const { collection, record } of (await readable(caller, projectScope(projectId))).changedSince(-1))
-    tables[collection].set(record.id, recordInView(viewOf(caller.member.role), collection, record));
+    if (viewIncludes(view, collection)) tables[collection].set(record.id, recordInView(view, collection, record));
   const project = asProject(tables);
   if (!project) throw noSuchProject();
   return project;

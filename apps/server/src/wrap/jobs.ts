@@ -1,6 +1,9 @@
 import {
   type DayExport,
   hasLeftStaff,
+  membersWith,
+  PDF,
+  PRODUCERS,
   Refusal,
   type ReportCopy,
   reportKey,
@@ -12,7 +15,7 @@ import {
 import { fileName, wrapMail } from '@shootday/documents';
 import { handleDelivery } from '../deliveries/handle-delivery';
 import { handleJob, type JobHandler } from '../jobs/job-handler';
-import { PDF } from '../pdf/printer';
+import { projectOf } from '../projects/project-of';
 import type { Services } from '../services';
 import { exportDay } from './day-exports';
 
@@ -59,7 +62,8 @@ export function mailWrapReport(services: Services): JobHandler {
       const logs = await Promise.all((SENT_ALONG[copy] ?? []).map((name) => exportDay(services, workspace, day, name)));
       const content = await services.storage.read(key);
       if (!content) throw new Error('A wrap report’s PDF is missing from storage.');
-      const mail = wrapMail(workspace, day.shoot, report, copy);
+      const seesPay = copy === 'full' && membersWith(workspace, PRODUCERS, day.shoot).some(({ email }) => email === to);
+      const mail = wrapMail(workspace, day, report, copy, seesPay ? await projectOf(workspaceLog, day) : undefined);
       return {
         ...mail,
         to,

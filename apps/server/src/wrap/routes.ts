@@ -5,6 +5,7 @@ import {
   Id,
   LockRequest,
   oneOf,
+  PDF,
   PRODUCERS,
   Refusal,
   ReportCopy,
@@ -19,7 +20,6 @@ import { sendFile } from '../files/send-file';
 import { SignedUrl, signReadUrl } from '../files/signed-urls';
 import { IdParams } from '../http/params';
 import { lastHeard } from '../members/presence';
-import { PDF } from '../pdf/printer';
 import type { App, Services } from '../services';
 import { readableProject } from '../sync/pulls';
 import { exportDay } from './day-exports';

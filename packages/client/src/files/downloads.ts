@@ -1,4 +1,4 @@
-import { DAY, type FileRef, toDataUri } from '@shootday/core';
+import { DAY, type DocumentRef, toDataUri } from '@shootday/core';
 import type { Api } from '../api/api';
 import type { Store } from '../store/store';
 
@@ -32,15 +32,15 @@ export class Downloads {
     });
   }
 
-  has({ sha256 }: FileRef): boolean {
+  has({ sha256 }: DocumentRef): boolean {
     return this.held.has(sha256);
   }
 
-  read({ sha256 }: FileRef): Promise<string | undefined> {
+  read({ sha256 }: DocumentRef): Promise<string | undefined> {
     return this.store.transact((tx) => tx.get<string>(CONTENT, sha256));
   }
 
-  async fetch({ sha256, contentType }: FileRef, shootId?: string): Promise<string> {
+  async fetch({ sha256, contentType }: DocumentRef, shootId?: string): Promise<string> {
     const uri = toDataUri(await this.api.getSigned(`uploads/${sha256}`, { shootId }), contentType);
     if (this.erased) return uri;
     await this.store.transact((tx) =>

@@ -1,6 +1,16 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { FileRef, MAX_UPLOAD_BYTES, MINUTE, Refusal, SECOND, toDataUri } from '@shootday/core';
+import {
+  type DocumentRef,
+  FileRef,
+  isPdf,
+  MAX_UPLOAD_BYTES,
+  MINUTE,
+  PDF,
+  Refusal,
+  SECOND,
+  toDataUri,
+} from '@shootday/core';
 import pLimit from 'p-limit';
 import type { Api } from '../api/api';
 import type { Store } from '../store/store';
@@ -25,7 +35,13 @@ interface FilesOptions {
   onChange(): void;
 }
 
-/** Images. Each goes to the device's disk first, and travels apart from the action that names it. */
+function describe(bytes: Uint8Array, kind: string): Omit<FileRef, 'contentType'> {
+  if (bytes.length > MAX_UPLOAD_BYTES)
+    throw new Refusal('too_large', `${kind} must be at most ${MAX_UPLOAD_BYTES / 2 ** 20} MB.`);
+  return { sha256: bytesToHex(sha256(bytes)), size: bytes.length };
+}
+
+/** Images and PDFs. Each goes to the device's disk first, and travels apart from the action that names it. */
 export class Files {
   private readonly uploads: Uploads;
   private readonly downloads: Downloads;
@@ -73,17 +89,24 @@ export class Files {
 
   /** Keeps an image and queues its upload. Put what it returns in an action. */
   async add(bytes: Uint8Array, contentType: string): Promise<FileRef> {
-    if (bytes.length > MAX_UPLOAD_BYTES)
-      throw new Refusal('too_large', `An image must be at most ${MAX_UPLOAD_BYTES / 2 ** 20} MB.`);
-    const file = FileRef.safeParse({ sha256: bytesToHex(sha256(bytes)), contentType, size: bytes.length }).data;
+    const file = FileRef.safeParse({ ...describe(bytes, 'An image'), contentType }).data;
     if (!file) throw new Refusal('invalid', 'That file is not a JPEG, PNG or WebP image.');
-    await this.uploads.add(file, toDataUri(bytes, contentType));
+    return this.queue(file, bytes);
+  }
+
+  async addPdf(bytes: Uint8Array): Promise<DocumentRef> {
+    if (!isPdf(bytes)) throw new Refusal('invalid', 'That file is not a PDF.');
+    return this.queue({ ...describe(bytes, 'A PDF'), contentType: PDF }, bytes);
+  }
+
+  private async queue<Ref extends DocumentRef>(file: Ref, bytes: Uint8Array): Promise<Ref> {
+    await this.uploads.add(file, toDataUri(bytes, file.contentType));
     if (this.timer) void this.send();
     return file;
   }
 
   /** The image as a data URI, from the device if it is there. Otherwise it needs a connection, and may throw a `Refusal`. */
-  async uri(file: FileRef, shootId?: string): Promise<string> {
+  async uri(file: DocumentRef, shootId?: string): Promise<string> {
     return (await this.downloads.read(file)) ?? (await this.uploads.read(file)) ?? this.downloads.fetch(file, shootId);
   }
 

@@ -1,4 +1,4 @@
-import { bytesOfDataUri, type FileRef, Refusal, sortBy } from '@shootday/core';
+import { bytesOfDataUri, type DocumentRef, Refusal, sortBy } from '@shootday/core';
 import type { Api } from '../api/api';
 import type { Store, StoreTransaction } from '../store/store';
 import { KEPT_FOR_A_RESTORE_MS } from '../sync/acknowledged';
@@ -8,7 +8,7 @@ const ENTRIES = 'uploads';
 const CONTENT = 'upload-content';
 
 interface Upload {
-  file: FileRef;
+  file: DocumentRef;
   /** When the server gave its final answer. */
   sentAt?: number;
 }
@@ -33,11 +33,11 @@ export class Uploads {
     return this.forgetSent(this.now() - KEPT_FOR_A_RESTORE_MS);
   }
 
-  async add(file: FileRef, uri: string): Promise<void> {
+  async add(file: DocumentRef, uri: string): Promise<void> {
     await this.change((tx) => Promise.all([tx.put(ENTRIES, file.sha256, { file }), tx.put(CONTENT, file.sha256, uri)]));
   }
 
-  read({ sha256 }: FileRef): Promise<string | undefined> {
+  read({ sha256 }: DocumentRef): Promise<string | undefined> {
     return this.store.transact((tx) => tx.get<string>(CONTENT, sha256));
   }
 
@@ -59,7 +59,7 @@ export class Uploads {
   }
 
   /** Resolves to whether the server gave its final answer. */
-  private async upload(file: FileRef): Promise<boolean> {
+  private async upload(file: DocumentRef): Promise<boolean> {
     try {
       const { url } = await this.api.post<{ url: string }>('uploads', file);
       await this.api.putBytes(url, bytesOfDataUri((await this.read(file)) ?? ''), file.contentType);

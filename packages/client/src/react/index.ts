@@ -9,6 +9,7 @@ export * from '../files/hooks';
 export * from '../members/use-forget-link';
 export * from '../members/use-presence';
 export * from '../members/use-shooter-invitation';
+export * from '../payroll/use-time-cards';
 export * from '../wrap/hooks';
 export * from './account';
 export * from './hooks';

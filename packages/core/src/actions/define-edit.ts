@@ -34,24 +34,28 @@ interface EditRules<Type, C extends CollectionName, Fields> {
   final?: boolean;
 }
 
+export function editOf<Fields extends z.ZodObject>(
+  fields: Fields,
+): z.ZodType<Edit<z.output<Fields>>, Edit<z.output<Fields>>> {
+  const settable = Object.entries<z.ZodType>(fields.shape).map(([field, schema]) => [
+    field,
+    schema instanceof z.ZodOptional ? schema.nullable().optional() : schema.optional(),
+  ]);
+  return z.strictObject(Object.fromEntries(settable)) as never;
+}
+
 /** The `{id, set, was}` action of a collection. Only the fields in `set` can conflict. */
 export function defineEdit<const Type extends string, C extends CollectionName, Fields extends z.ZodObject>(
   rules: EditRules<Type, C, Fields> & ScopeOf<C>,
 ): Action<Type, EditSchema<z.output<Fields>>> {
   const { type, allowed, permits, collection, final } = rules;
-  const settable = Object.entries<z.ZodType>(rules.fields.shape).map(([field, schema]) => [
-    field,
-    schema instanceof z.ZodOptional ? schema.nullable().optional() : schema.optional(),
-  ]);
   return {
     type,
     allowed,
     permits,
     final,
     scope: rules.scope ?? 'shoot',
-    args: IdAndWas.extend({ set: z.strictObject(Object.fromEntries(settable)) }) as unknown as EditSchema<
-      z.output<Fields>
-    >,
+    args: IdAndWas.extend({ set: editOf(rules.fields) }) as unknown as EditSchema<z.output<Fields>>,
     describe(state, { id, set }) {
       const name = rules.name(editorOf(state, collection).require(id) as RecordOf<C>);
       return `Edit ${name}: ${Object.keys(set).map(fieldLabel).join(', ').toLowerCase()}`;

@@ -1,7 +1,11 @@
 import { defineAction, IdOnly } from '../actions/define-action';
-import { STAFF } from '../members/roles';
+import { DeliveryState, supersedes } from '../deliveries/delivery';
+import { PRODUCERS, STAFF } from '../members/roles';
 import { Id, ShortText } from '../records/fields';
-import { budgetMailJob, budgetMailProblem, isMailOwed } from './change';
+import { Refusal } from '../records/refusal';
+import { budgetMailJob, budgetMailProblem, isMailOwed, overageMailJob } from './change';
+import { agencyProducerOf } from './overage';
+import { awaitsClient } from './totals';
 
 export const noteBudgetMail = defineAction({
   type: 'budgetChange.noteMail',
@@ -42,5 +46,38 @@ export const mailBudgetChangeAgain = defineAction({
     budgetChanges.update(id, {
       mails: mails.map((mail) => (mail.problem ? { memberId: mail.memberId, mailId } : mail)),
     });
+  },
+});
+
+export const mailOverage = defineAction({
+  type: 'budgetChange.mailClient',
+  allowed: PRODUCERS,
+  final: true,
+  afterLock: true,
+  args: IdOnly.extend({ personId: Id.optional().describe('They then get each later overage too, as it is approved.') }),
+  describe: () => 'Mail an overage',
+  apply(day, { id, personId }, context) {
+    const project = context.project(day.shoot.projectId);
+    if (personId) project?.projectDetails.update(project.details.id, { agencyProducerId: personId });
+    const person = agencyProducerOf(project);
+    if (!person)
+      throw new Refusal('blocked', 'Choose one of the client’s or the agency’s people who has an email address.');
+    if (!awaitsClient(day, day.budgetChanges.require(id)))
+      throw new Refusal('blocked', 'The client has nothing to answer on that change.');
+    const mailId = context.newId('overage mail');
+    day.budgetChanges.update(id, { clientMail: { mailId, status: 'waiting' } });
+    context.enqueue(overageMailJob, { shootId: day.shoot.id, changeId: id, personId: person.id, mailId });
+  },
+});
+
+export const noteOverageMail = defineAction({
+  type: 'budgetChange.noteClientMail',
+  allowed: ['system'],
+  afterLock: true,
+  args: DeliveryState.extend({ id: Id, mailId: Id }),
+  describe: () => 'Mail an overage',
+  apply({ budgetChanges }, { id, ...mail }) {
+    const known = budgetChanges.get(id)?.clientMail;
+    if (known?.mailId === mail.mailId && supersedes(mail, known)) budgetChanges.update(id, { clientMail: mail });
   },
 });

@@ -6,7 +6,7 @@ import type { Delay } from '../time-cards/delay';
 import type { BudgetChange } from './change';
 
 /** What a request starts with. */
-export type ChangeDraft = Partial<Pick<BudgetChange, 'id' | 'amount' | 'reason' | 'payer'>>;
+export type ChangeDraft = Partial<Pick<BudgetChange, 'id' | 'categoryId' | 'amount' | 'reason' | 'payer'>>;
 
 /** The change that would charge the client for time that they cost. It takes the delay's id. */
 export function overageDraft(

@@ -3,6 +3,7 @@ import { defineAction, IdOnly } from '../actions/define-action';
 import { defineEdit } from '../actions/define-edit';
 import { PRODUCERS } from '../members/roles';
 import { Id, oneOf } from '../records/fields';
+import { defined, pick } from '../records/lists';
 import { orderAfter } from '../records/order';
 import { Refusal } from '../records/refusal';
 import { count, fold } from '../text';
@@ -37,6 +38,13 @@ export const editBudgetCategory = defineEdit({
   collection: 'budgetCategories',
   fields: BudgetCategoryFields,
   name: ({ name }) => name,
+  follow({ budgetCategories }, { before, after: { id, name, planned, lines } }) {
+    if (!lines || planned === before.planned) return;
+    if (lines.length > 1)
+      throw new Refusal('blocked', `${name} is the sum of ${count(lines.length, 'line')}. Change one of those.`);
+    const [line = { id }] = lines.map((only) => defined(pick(only, ['id', 'description'])));
+    budgetCategories.update(id, { lines: [{ id, ...line, amount: planned }] });
+  },
 });
 
 export const removeBudgetCategory = defineAction({

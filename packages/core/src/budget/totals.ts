@@ -1,8 +1,9 @@
 import { deriveId } from '../records/ids';
 import { groupBy, sortBy, sum } from '../records/lists';
-import type { Day } from '../records/scopes';
+import type { Day, Project } from '../records/scopes';
+import type { Rows } from '../records/table';
 import { line } from '../text';
-import type { BudgetCategory } from './category';
+import type { BudgetCategory, PlannedCategory } from './category';
 import { type BudgetChange, PAYER_LABELS, PAYERS, type Payer } from './change';
 
 export interface BudgetFigures {
@@ -22,9 +23,9 @@ export interface Budget {
   changes: BudgetChange[];
 }
 
-export function orderedCategories(day: Day): BudgetCategory[] {
+export function orderedCategories<Category extends PlannedCategory>(categories: Rows<Category>): Category[] {
   return sortBy(
-    day.budgetCategories.all(),
+    categories.all(),
     ({ order }) => order,
     ({ id }) => id,
   );
@@ -41,7 +42,7 @@ function figuresOf(planned: number, changes: readonly BudgetChange[] = []): Budg
 
 export function budgetOf(day: Day, changes: readonly BudgetChange[] = day.budgetChanges.all()): Budget {
   const byCategory = groupBy(changes, ({ categoryId }) => categoryId);
-  const categories = orderedCategories(day).map(({ id, name, planned }) => ({
+  const categories = orderedCategories(day.budgetCategories).map(({ id, name, planned }) => ({
     id,
     name,
     ...figuresOf(planned, byCategory.get(id)),
@@ -110,25 +111,17 @@ export function describePayers({ payers }: Pick<Budget, 'payers'>, money: (amoun
   );
 }
 
-/** A bar's parts, as percentages of the largest figure in `scale`. */
-export function barShares(
-  { planned, actual, variance }: BudgetFigures,
-  scale: readonly BudgetFigures[],
-): [part: 'within' | 'saved' | 'over', percent: number][] {
-  const largest = Math.max(1, ...scale.flatMap((figures) => [figures.planned, figures.actual]));
-  const parts = [
-    ['within', Math.min(planned, actual)],
-    ['saved', Math.min(planned, -variance)],
-    ['over', Math.min(actual, variance)],
-  ] as const;
-  return parts.filter(([, amount]) => amount > 0).map(([part, amount]) => [part, (100 * amount) / largest]);
-}
-
 /** The category that a request makes for itself on a shoot with no budget, so that an AD can always ask. */
 export function catchAllCategory({ shoot }: Day): BudgetCategory {
   return { id: deriveId(shoot.id, 'catch-all category'), name: 'Other', planned: 0, order: 0 };
 }
 
-export function categoryChoices(day: Day): BudgetCategory[] {
-  return day.budgetCategories.size > 0 ? orderedCategories(day) : [catchAllCategory(day)];
+/** The day's own categories, and then the rest of its project's. */
+export function categoryChoices(day: Day, project?: Project): PlannedCategory[] {
+  const others = project ? orderedCategories(project.projectCategories) : [];
+  const choices = [
+    ...orderedCategories(day.budgetCategories),
+    ...others.filter(({ id }) => day.budgetCategories.where('projectCategoryId', id).length === 0),
+  ];
+  return choices.length > 0 ? choices : [catchAllCategory(day)];
 }

@@ -14,7 +14,18 @@ export function keyContacts(day: Day): Booking[] {
 }
 
 const PRINTED = {
-  shoot: ['id', 'title', 'date', 'timeZone', 'wrapTime', 'mainLocationId', 'dayNumber', 'dayCount', 'calledOff'],
+  shoot: [
+    'id',
+    'title',
+    'date',
+    'timeZone',
+    'wrapTime',
+    'mainLocationId',
+    'dayNumber',
+    'dayCount',
+    'calledOff',
+    'billing',
+  ],
   block: ['id', 'type', 'plannedStart', 'plannedMinutes', 'locationId', 'sceneLabel', 'notes', 'carriedFromDates'],
   scene: ['sceneNumber', 'setting', 'timeOfDay', 'pageEighths', 'cast', 'castNumbers', 'elements'],
   person: ['id', 'personName', 'role', 'department', 'isTalent', 'blockIds', 'castNumber'],

@@ -5,6 +5,7 @@ import {
   Flag,
   Id,
   Instant,
+  Minutes,
   Name,
   Note,
   numberBetween,
@@ -44,8 +45,31 @@ export const BookingFields = z.object({
   guardianPhone: Phone.optional(),
 });
 
+export const BookingIds = z.array(Id).min(1, 'must name someone').max(10_000, 'must be at most 10000');
+
+const Meal = z.object({ start: Instant, end: Instant });
+export type Meal = z.infer<typeof Meal>;
+
+/** What a time card needs beside the day's taps. */
+export const Breaks = z.object({
+  meals: z
+    .array(Meal)
+    .max(4, 'must be at most 4')
+    .refine(
+      (meals) => meals.every(({ start, end }, index) => start < end && (meals[index - 1]?.end ?? '') <= start),
+      'must each end after they start, and be in order',
+    )
+    .optional()
+    .describe('Their own, in place of the crew’s. An empty list says that they had none.'),
+  schoolMinutes: Minutes.optional(),
+  restMinutes: Minutes.optional().describe('A minor’s rest and recreation.'),
+});
+
 export const Booking = BookingFields.extend({
   ...recordFields,
+  ...Breaks.shape,
+  /** They are with the client or the agency, and have no time card. */
+  isClient: z.literal(true).optional(),
   /** The project's person, whom its name and contacts follow. */
   personId: Id.optional(),
   castNumber: z.int().optional(),

@@ -12,7 +12,7 @@ export function toDataUri(bytes: Uint8Array, contentType: string): string {
 }
 
 /** Empty for anything but a well-formed base64 data URI. */
-export function bytesOfDataUri(uri: string): Uint8Array {
+export function bytesOfDataUri(uri: string): Uint8Array<ArrayBuffer> {
   const start = /^data:[^,]*;base64,/.exec(uri)?.[0].length ?? uri.length;
   try {
     const binary = atob(uri.slice(start));

@@ -10,3 +10,11 @@ export const FileRef = z.object({
   size: wholeNumber(1, MAX_UPLOAD_BYTES),
 });
 export type FileRef = z.infer<typeof FileRef>;
+
+export const PDF = 'application/pdf';
+
+/** A photo of a receipt, or an invoice as a PDF. */
+export const DocumentRef = FileRef.extend({ contentType: oneOf([...FileRef.shape.contentType.options, PDF]) });
+export type DocumentRef = z.infer<typeof DocumentRef>;
+
+export const isPdf = (bytes: Uint8Array): boolean => String.fromCharCode(...bytes.subarray(0, 1024)).includes('%PDF-');

@@ -8,6 +8,7 @@ import * as checkIn from '../check-in/actions';
 import * as coverage from '../coverage/actions';
 import * as deadlines from '../deadlines/actions';
 import * as members from '../members/actions';
+import * as payroll from '../payroll/actions';
 import * as personalData from '../personal-data/actions';
 import * as planning from '../planning/actions';
 import * as projects from '../projects/actions';
@@ -15,6 +16,7 @@ import * as releases from '../releases/actions';
 import * as restore from '../restore/actions';
 import * as schedule from '../schedule/actions';
 import * as shoots from '../shoots/actions';
+import * as spending from '../spending/actions';
 import * as takes from '../takes/actions';
 import * as timeCards from '../time-cards/actions';
 import * as wrap from '../wrap/actions';
@@ -32,6 +34,7 @@ const all = {
   ...callsheet,
   ...coverage,
   ...deadlines,
+  ...payroll,
   ...personalData,
   ...planning,
   ...projects,
@@ -42,6 +45,7 @@ const all = {
   ...members,
   ...schedule,
   ...shoots,
+  ...spending,
   ...takes,
   ...wrap,
 };

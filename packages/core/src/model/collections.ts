@@ -15,6 +15,7 @@ import { members } from '../members/member';
 import type { WorkspaceSettings } from '../members/workspace';
 import { workspaces } from '../members/workspace';
 import { notices } from '../outbox/notice';
+import { timeCards } from '../payroll/time-card';
 import { people } from '../people/person';
 import { contacts, places } from '../planning/address-book';
 import { type ProjectDetails, projectDays, projectDetails, projects } from '../projects/project';
@@ -35,6 +36,9 @@ import { ticks } from '../schedule/tick';
 import { locations } from '../shoots/location';
 import type { Shoot } from '../shoots/shoot';
 import { shoots } from '../shoots/shoot';
+import { expenses } from '../spending/expense';
+import { floats, floatTransfers } from '../spending/float';
+import { dayBudgets, projectCategories } from '../spending/project-category';
 import { takes } from '../takes/take';
 import { delays } from '../time-cards/delay';
 import { incidents } from '../time-cards/incident';
@@ -57,9 +61,13 @@ export const COLLECTIONS = {
   checkIns,
   clientAgreements,
   contacts,
+  dayBudgets,
   deadlinePresets,
   deadlineRules,
   delays,
+  expenses,
+  floats,
+  floatTransfers,
   heldActions,
   incidents,
   locations,
@@ -67,6 +75,7 @@ export const COLLECTIONS = {
   notices,
   people,
   places,
+  projectCategories,
   projectDays,
   projectDetails,
   projectLocations,
@@ -82,6 +91,7 @@ export const COLLECTIONS = {
   strips,
   takes,
   ticks,
+  timeCards,
   workspaces,
   wrapReports,
 };

@@ -8,7 +8,7 @@ import { EVERYONE } from '../members/roles';
 import { Id, Instant } from '../records/fields';
 import { noSuchProject } from '../records/refusal';
 import { idOfScope, scopeType } from '../records/scopes';
-import type { HeldAction } from '../wrap/held-action';
+import { type HeldAction, heldEnvelope } from '../wrap/held-action';
 
 /** An action that is held on a locked day was never applied, so it is taken back or corrected where it waits. */
 function amendHeld(
@@ -59,8 +59,8 @@ export const retime = defineWorkspaceAction({
   args: z.object({ actionId: Id, to: Instant }),
   describe: () => 'Correct a time',
   apply(_, { actionId, to }, context) {
-    const retimed = ({ actionJson }: HeldAction): Partial<HeldAction> => ({
-      actionJson: JSON.stringify({ ...JSON.parse(actionJson), at: to }),
+    const retimed = (held: HeldAction): Partial<HeldAction> => ({
+      actionJson: JSON.stringify({ ...heldEnvelope(held), at: to }),
     });
     if (!amendHeld(context, actionId, retimed)) retimeAction(context, actionId, to);
   },

@@ -3,6 +3,7 @@ import { deriveArrivals } from '../check-in/derive-arrivals';
 import { fixCeremonies } from '../coverage/ceremony';
 import { copyAttendance, rememberShooters } from '../coverage/roster-triggers';
 import { tellShooters } from '../coverage/tell-shooters';
+import { followBilling, takeBilling } from '../projects/follow-billing';
 import { followPeopleAndLocations, followScenes } from '../projects/follow-project';
 import { indexDay, tidyAfterScenes } from '../projects/index-day';
 import { joinProject } from '../projects/join-project';
@@ -18,6 +19,22 @@ import { followCrewCall } from '../schedule/default-calls';
 import { deriveDone } from '../schedule/derive-done';
 import { deriveLive } from '../schedule/going-live';
 import { stopLeftShots } from '../schedule/stop-left-shots';
+import {
+  followCategories,
+  forgetBudget,
+  indexBudget,
+  keepUsedCategories,
+  linkCategories,
+} from '../spending/index-budget';
+import {
+  anchorEntries,
+  bringRates,
+  followOnlyDaysCurrency,
+  keepDaysWithSpending,
+  keepPaidBookings,
+  keepPaidDays,
+  keepPaidPeople,
+} from '../spending/keep-the-books';
 import { followApproval } from '../takes/approval';
 import { countScenesAtLock } from '../wrap/count-scenes';
 
@@ -47,6 +64,20 @@ export const TRIGGERS: readonly Trigger[] = [
   handBackLateScenes,
   followPeopleAndLocations,
   numberDays,
+  takeBilling,
+  followBilling,
+  keepDaysWithSpending,
+  keepPaidDays,
+  keepPaidBookings,
+  keepPaidPeople,
+  followOnlyDaysCurrency,
+  bringRates,
+  forgetBudget,
+  linkCategories,
+  followCategories,
+  indexBudget,
+  keepUsedCategories,
+  anchorEntries,
   countScenesAtLock,
   tellShooters,
 ];

@@ -5,7 +5,8 @@ import type { CollectionName } from '../records/model-types';
 import { collectionNamed } from './collections';
 
 export function viewIncludes(view: View, name: CollectionName): boolean {
-  return view !== 'shooter' || collectionNamed(name).shooterSees !== undefined;
+  const { shooterSees, producersOnly } = collectionNamed(name);
+  return { producer: true, ad: producersOnly !== 'all', shooter: shooterSees !== undefined }[view];
 }
 
 /** A record of a collection that the view includes, cut down to what may leave the server. */

@@ -1,3 +1,4 @@
 export * from './currencies';
+export * from './lines';
 export * from './money';
 export * from './parse-money';

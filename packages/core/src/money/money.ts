@@ -15,3 +15,5 @@ export function formatMoney(amount: number, currency: string, { signed, short }:
   const figures = units.toFixed(short && Number.isInteger(units) ? 0 : digits);
   return sign + currencySymbol(currency) + figures.replace(/^\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
 }
+
+export const percentOf = (amount: number, percent = 0): number => Math.round((amount * percent) / 100) || 0;

@@ -14,9 +14,11 @@ export const NOTICE_SCREENS = {
   held_change_dismissed: 'not-applied',
   held_changes_applied: 'schedule',
   invitation_problem: 'shoots',
+  receipt_waiting: 'budget',
   release_problem: 'releases',
   report_problem: 'wrap',
   shot_reassigned: 'shots',
+  time_card_disputed: 'wrap',
 } as const satisfies Record<Notice['kind'], string>;
 export type NoticeScreen = (typeof NOTICE_SCREENS)[Notice['kind']];
 
@@ -44,9 +46,11 @@ const ON_A_LOCK_SCREEN: Record<Notice['kind'], Partial<PhoneMessage>> = {
   held_change_dismissed: WITHOUT_BODY,
   held_changes_applied: {},
   invitation_problem: {},
+  receipt_waiting: {},
   release_problem: WITHOUT_BODY,
   report_problem: {},
   shot_reassigned: {},
+  time_card_disputed: WITHOUT_BODY,
 };
 
 /** A notice as it shows outside the app, where anyone nearby can read it. */

@@ -9,8 +9,10 @@ const READERS: Partial<Record<Notice['kind'], readonly ActorRole[]>> = {
   held_change_dismissed: EVERYONE,
   held_changes_applied: EVERYONE,
   invitation_problem: OWNERS,
+  receipt_waiting: PRODUCERS,
   report_problem: PRODUCERS,
   shot_reassigned: EVERYONE,
+  time_card_disputed: PRODUCERS,
 };
 
 /** What a member may read of their own notice, in the role that they have now. */

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { BookingFields } from '../check-in/booking';
 import { defineCollection } from '../records/collection';
-import { CalendarDate, Flag, Id, Name, oneOf, recordFields, wholeNumber } from '../records/fields';
+import { CalendarDate, Flag, Id, Name, numberBetween, oneOf, recordFields, wholeNumber } from '../records/fields';
 
 export const PERSON_KIND_LABELS = { crew: 'Crew', cast: 'Cast', background: 'Background', client: 'Client' };
 
 export const Dates = z.array(CalendarDate).max(1000, 'must be at most 1000');
 export const DayRate = wholeNumber(0, 1e11);
+export const RateHours = numberBetween(1, 24);
 
 /** What is the same on every day that a person works. */
 export const OWN_DETAILS = [
@@ -41,6 +42,7 @@ export const PersonFields = BookingFields.pick({
   birthDate: CalendarDate.optional().describe('A minor’s. It gives their age on each day.'),
   unavailable: Dates.optional().describe('The dates that they cannot work.'),
   dayRate: DayRate.optional(),
+  rateHours: RateHours.optional().describe('The hours that the day rate is for. The default is 10.'),
   everyDay: Flag.optional().describe('Each day that is added to the project starts with them.'),
 });
 
@@ -64,5 +66,5 @@ export const people = defineCollection({
   scope: 'project',
   noun: 'person',
   schema: Person,
-  producersOnly: ['dayRate'],
+  producersOnly: ['dayRate', 'rateHours'],
 });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineAction, defineWorkspaceAction } from '../actions/define-action';
 import { callsheetKey, currentRevision, printedRecords } from '../callsheet/printed';
+import { timeCardId } from '../payroll/time-card';
 import { GUARDIAN_FIELDS, identifiersOf, MAILED_FIELDS, mentions } from '../people/identifiers';
 import { handOver } from '../projects/casting';
 import { Refusal } from '../records/refusal';
@@ -41,6 +42,14 @@ function eraseBooking(day: MutableDay, { id }: Erasure, now: string): void {
   ] as const;
   cutDown(day.bookings, id, kept, { personName: ERASED_NAME, erasedAt: now, ...(!isRecord && { removed: true }) });
   eraseSend(day, id);
+}
+
+/** What they were paid stays in the books. What they wrote about it goes. */
+function eraseCardReplies(project: MutableProject | undefined, shootId: string, erasures: readonly Erasure[]): void {
+  for (const { id } of erasures) {
+    const card = project?.timeCards.get(timeCardId(shootId, id));
+    if (card) project?.timeCards.update(card.id, { reply: undefined, delivery: undefined });
+  }
 }
 
 const ERASERS: Partial<Record<PersonalCollection, (day: MutableDay, erasure: Erasure, now: string) => void>> = {
@@ -90,8 +99,9 @@ export const eraseFromDay = defineAction({
   missingShoot: 'creates',
   args: Erasures,
   describe: () => 'Erase a person’s data',
-  apply(day, { records }, { now }) {
+  apply(day, { records }, { now, project }) {
     const [shoot] = day.shoots.all();
+    if (shoot) eraseCardReplies(project(shoot.projectId), shoot.id, records);
     const current = shoot && currentRevision(day);
     eraseHeldActions(day, records);
     for (const erasure of records) {

@@ -24,6 +24,7 @@ const HOLD_PEOPLE: readonly CollectionName[] = [
   'members',
   'people',
   'releases',
+  'timeCards',
   'wrapReports',
 ];
 

@@ -12,7 +12,18 @@ import { changedValues } from './in-project';
 import { dropUnneeded, showLocation, showPerson, showScene } from './show-on-day';
 
 /** The fields that no day shows. A change to these alone opens no day. */
-const NOT_SHOWN = ['shootIds', 'order', 'fromDay', 'dayRate', 'dayFee', 'unavailable', 'everyDay', 'owed', 'pinned'];
+const NOT_SHOWN = [
+  'shootIds',
+  'order',
+  'fromDay',
+  'dayRate',
+  'rateHours',
+  'dayFee',
+  'unavailable',
+  'everyDay',
+  'owed',
+  'pinned',
+];
 
 function isShown<R extends { removed?: true }>({ before, after }: { before: R | undefined; after: R }): boolean {
   return (

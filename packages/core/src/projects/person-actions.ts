@@ -167,6 +167,8 @@ export const mergePeople = defineProjectAction({
       if (same) retire(project, part, same);
     }
     handOver(project, id, intoId);
+    for (const entry of project.floats.where('personId', id)) project.floats.update(entry.id, { personId: intoId });
+    for (const entry of project.expenses.where('personId', id)) project.expenses.update(entry.id, { personId: intoId });
     project.people.update(id, { mergedIntoId: intoId, removed: true });
   },
 });

@@ -1,13 +1,25 @@
 import { z } from 'zod';
 import { Limits } from '../deadlines/rules';
 import { defineCollection } from '../records/collection';
-import { Currency, Id, Instant, Minutes, Name, Note, recordFields, TimeZone, wholeNumber } from '../records/fields';
+import {
+  Currency,
+  Id,
+  Instant,
+  Minutes,
+  Name,
+  Note,
+  numberBetween,
+  Percent,
+  recordFields,
+  TimeZone,
+  wholeNumber,
+} from '../records/fields';
 import { sortBy } from '../records/lists';
-import type { Workspace } from '../records/scopes';
+import type { Project, Workspace } from '../records/scopes';
 import type { Rows } from '../records/table';
-import { Shoot } from '../shoots/shoot';
+import { Billing, Shoot } from '../shoots/shoot';
 import { count, line } from '../text';
-import { formatDate } from '../time';
+import { dateIn, formatDate, type Moment } from '../time';
 
 export const ProjectFields = z.object({ name: Name });
 
@@ -21,11 +33,25 @@ export const projects = defineCollection({
 export const USUAL_MINUTES_PER_PAGE = 120;
 export const USUAL_MOVE_MINUTES = 60;
 
-export const DetailFields = z.object({
-  client: Name.optional(),
-  agency: Name.optional(),
-  number: Name.optional(),
-  purchaseOrder: Name.optional(),
+export const OvertimeSteps = z
+  .array(
+    z.object({
+      afterHours: numberBetween(0, 24).describe('A step never starts before the hours of a person’s rate are up.'),
+      factor: numberBetween(0, 10).describe('Times the hourly share of the day rate.'),
+    }),
+  )
+  .max(6, 'must be at most 6')
+  .refine(
+    (steps) => steps.every(({ afterHours }, index) => afterHours > (steps[index - 1]?.afterHours ?? -1)),
+    'must each start later than the one before',
+  );
+export type OvertimeSteps = z.infer<typeof OvertimeSteps>;
+
+export const DetailFields = Billing.extend({
+  agencyProducerId: Id.optional().describe('The person to whom overages are mailed.'),
+  feePercent: Percent.optional(),
+  contingencyPercent: Percent.optional(),
+  overtimeSteps: OvertimeSteps.optional(),
   currency: Currency.optional(),
   timeZone: TimeZone.optional(),
   presetId: Id.optional().describe('The limits that a new day starts with. Without it, they are the last day’s.'),
@@ -44,6 +70,7 @@ export const ProjectDetails = DetailFields.extend({
   ...recordFields,
   /** The `order` of the last person or scene that was added. */
   lastOrder: z.int().optional(),
+  lastOverageNumber: z.int().optional(),
   lastErasureAt: Instant.optional(),
 });
 export type ProjectDetails = z.infer<typeof ProjectDetails>;
@@ -53,7 +80,9 @@ export const projectDetails = defineCollection({
   noun: 'project',
   schema: ProjectDetails,
   root: 'details',
-  onlyGrows: ['lastOrder'],
+  references: { agencyProducerId: 'people' },
+  onlyGrows: ['lastOrder', 'lastOverageNumber'],
+  producersOnly: ['feePercent', 'contingencyPercent'],
 });
 
 export function currencyOf({ settings }: Workspace, { details }: { details: ProjectDetails }): string {
@@ -91,6 +120,11 @@ export function orderedDays(project: { projectDays: Rows<ProjectDay> }): Project
     ({ wrapTime }) => wrapTime,
     ({ id }) => id,
   );
+}
+
+/** The date of a moment where the project is shot. */
+export function projectDate({ settings }: Workspace, project: Project, moment: Moment): string {
+  return dateIn(moment, project.details.timeZone ?? orderedDays(project)[0]?.timeZone ?? settings.timeZone);
 }
 
 /** "Day 2 · Tue 13 Oct". */

@@ -44,6 +44,7 @@ export function showPerson({ day, project }: Within, booking: Booking, person: P
     ...(inScenes.length > 0 && { blockIds: [...new Set([...(booking.blockIds ?? []), ...inScenes])] }),
     castNumber: partsOf(project, person.id)[0]?.number,
     releasedInProject: person.releasedOn && true,
+    isClient: person.kind === 'client' || undefined,
   });
   if (was && (['personName', ...OWN_DETAILS] as const).some((field) => booking[field] !== shown[field]))
     correctName(day, booking, shown);

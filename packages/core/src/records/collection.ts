@@ -26,8 +26,8 @@ export interface Collection<R extends StoredRecord, S extends ScopeKind = ScopeK
   duplicated?: { part: string; fields: readonly (keyof R)[] };
   /** What reaches a shooter's device. Nothing does unless it is listed. */
   shooterSees?: 'all' | readonly (keyof R)[];
-  /** Fields that reach only owners and producers. */
-  producersOnly?: readonly (keyof R)[];
+  /** What reaches only owners and producers. */
+  producersOnly?: 'all' | readonly (keyof R)[];
   /** Fields that never leave the server. */
   serverOnly?: readonly (keyof R)[];
   /** Why a record may not be stored, where the rule spans its fields. */

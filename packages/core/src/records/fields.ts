@@ -61,6 +61,8 @@ export const Currency = textUpTo(3)
 /** An amount in the currency's smallest unit. */
 export const Money = wholeNumber(-1e13, 1e13);
 
+export const Percent = numberBetween(0, 100);
+
 export const recordFields = {
   id: Id,
   /** Removal only marks a record, so that a late take or check-in can bring it back. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseMoney } from '../money';
 import { parseClock, parseMinutes } from '../time';
 
 // Fields as a person types them into a form: text first, then the record's own rule.
@@ -30,3 +31,12 @@ export const TypedHours = typed(
   (text) => parseMinutes(Number(text.replace(',', '.')) <= MAX_BARE_HOURS ? `${text} h` : text),
   'a length, such as 6 or 5h30',
 );
+
+export const TypedNumber = typed((text) => {
+  const figure = /^\s*(\d+(?:[.,]\d+)?)\s*[%x×]?\s*$/.exec(text)?.[1];
+  return figure === undefined ? undefined : Number(figure.replace(',', '.'));
+}, 'a number, such as 12.5');
+
+export function typedMoney(currency: string): z.ZodType<number, string> {
+  return typed((text) => parseMoney(text, currency), 'an amount, such as 500');
+}

@@ -1,6 +1,6 @@
 import type { Actor } from '../actions/context';
 import { PRODUCERS } from '../members/roles';
-import { currencyDigits, formatMoney } from '../money';
+import { currencyDigits, formatMoney, scaleLines } from '../money';
 import type { CollectionIn } from '../records/model-types';
 import { notAllowed, Refusal } from '../records/refusal';
 import { editorOf, type MutableDay } from '../records/working-copy';
@@ -23,17 +23,23 @@ export function keepFigures(day: MutableDay, from: string, actor: Actor): void {
     throw new Refusal('blocked', 'The currency cannot change once there are budget changes.');
   const [before, after] = [scaleOf(from), scaleOf(day.shoot.currency)];
   const unrounded: Record<string, number> = {};
+  function scale(key: string, amount: number): number {
+    const kept = day.shoot.unroundedAmounts?.[key];
+    const exact = kept !== undefined && Math.round(kept / before) === amount ? kept : amount * before;
+    if (exact % after !== 0) unrounded[key] = exact;
+    return Math.round(exact / after);
+  }
   for (const [collection, field] of AMOUNTS) {
     const editor = editorOf(day, collection);
-    for (const { id, [field]: amount } of editor.all()) {
-      if (typeof amount !== 'number') continue;
-      const key = `${field} ${id}`;
-      const kept = day.shoot.unroundedAmounts?.[key];
-      const exact = kept !== undefined && Math.round(kept / before) === amount ? kept : amount * before;
-      if (exact % after !== 0) unrounded[key] = exact;
-      editor.update(id, { [field]: Math.round(exact / after) });
-    }
+    for (const { id, [field]: amount } of editor.all())
+      if (typeof amount === 'number') editor.update(id, { [field]: scale(`${field} ${id}`, amount) });
   }
+  for (const { id, lines } of day.budgetCategories.all())
+    if (lines)
+      day.budgetCategories.update(
+        id,
+        scaleLines(lines, (amount, key) => scale(key, amount)),
+      );
   day.shoots.update(day.shoot.id, { unroundedAmounts: Object.keys(unrounded).length > 0 ? unrounded : undefined });
 }
 

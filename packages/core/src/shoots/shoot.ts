@@ -12,6 +12,7 @@ import {
   TimeZone,
   wholeNumber,
 } from '../records/fields';
+import { line } from '../text';
 
 export const ShootFields = z.object({
   title: Name,
@@ -26,6 +27,25 @@ export const ShootFields = z.object({
 });
 
 export const CallOff = z.object({ reason: ShortText.optional().describe('Everyone who is told reads it.') });
+
+/** Whom the work is for. Every document carries it. */
+export const Billing = z.object({
+  client: Name.optional(),
+  agency: Name.optional(),
+  number: Name.optional(),
+  purchaseOrder: Name.optional(),
+});
+export type Billing = z.infer<typeof Billing>;
+
+/** "Client: Kite Foods · Project 2614 · PO 88-104". */
+export function billingLine({ client, agency, number, purchaseOrder }: Billing = {}): string {
+  return line(
+    client && `Client: ${client}`,
+    agency && `Agency: ${agency}`,
+    number && `Project ${number}`,
+    purchaseOrder && `PO ${purchaseOrder}`,
+  );
+}
 
 export const Attendance = z.object({
   callTime: Instant,
@@ -46,6 +66,8 @@ export const Shoot = ShootFields.extend({
   attendance: z.record(Id, Attendance).optional(),
   sample: z.literal(true).optional(),
   projectId: Id.optional(),
+  /** A copy of its project's. */
+  billing: Billing.optional(),
   /** It is kept, but off every list except the planner's archive. */
   archived: z.literal(true).optional(),
   /** It was removed: archived, and no longer one of its project's days. */

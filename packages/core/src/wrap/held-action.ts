@@ -20,8 +20,14 @@ export const HeldAction = z.object({
 });
 export type HeldAction = z.infer<typeof HeldAction>;
 
-export function heldEnvelope({ actionJson }: HeldAction): Envelope {
+/** It is empty on an AD's device, since an action may hold a rate. */
+export function heldEnvelope({ actionJson = '{}' }: HeldAction): Envelope {
   return JSON.parse(actionJson);
 }
 
-export const heldActions = defineCollection({ scope: 'shoot', noun: 'held change', schema: HeldAction });
+export const heldActions = defineCollection({
+  scope: 'shoot',
+  noun: 'held change',
+  schema: HeldAction,
+  producersOnly: ['actionJson'],
+});

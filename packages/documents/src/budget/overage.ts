@@ -1,6 +1,7 @@
 import {
   agreementLabel,
   type BudgetChange,
+  billingLine,
   type Day,
   formatDate,
   formatMoney,
@@ -8,26 +9,50 @@ import {
   isolate,
   line,
   memberName,
+  overageName,
+  overagesSoFar,
   overageText,
+  type Project,
+  priceOf,
   type Shoot,
   type Workspace,
 } from '@shootday/core';
 import {
   type Content,
+  factList,
   factTable,
   guestPage,
   html,
+  type MailContent,
+  mail,
   masthead,
   multiline,
   type Paperwork,
   paperMoment,
   paperwork,
+  tableSection,
 } from '../layout';
 
-const kindOf = ({ amount }: BudgetChange): string => (amount > 0 ? 'Overage' : 'Credit');
+export interface Overage {
+  workspace: Workspace;
+  project: Project | undefined;
+  day: Day;
+  change: BudgetChange;
+}
 
 export function overageTitle(shoot: Shoot, change: BudgetChange): string {
-  return `${kindOf(change)} ${change.id.slice(0, 8)}: ${shoot.title}`;
+  return `${overageName(change)}: ${shoot.title}`;
+}
+
+/** Its lines, its markup and the project's running total. */
+function priceRows({ project, day: { shoot }, change }: Overage): [label: string, amount: string][] {
+  const { lines = [], markupPercent, amount, overageNumber = 0 } = change;
+  const soFar = overagesSoFar(project, change, shoot.currency);
+  const rows = lines.map((each): [string, number] => [each.description, each.amount]);
+  if (markupPercent) rows.push([`Markup, ${markupPercent}%`, priceOf(change).markup]);
+  if (rows.length > 0) rows.push([`Total of ${overageName(change).toLowerCase()}`, amount]);
+  if (soFar !== undefined && overageNumber > 1) rows.push([`Running total, numbers 1 to ${overageNumber}`, soFar]);
+  return rows.map(([label, figure]) => [label, formatMoney(figure, shoot.currency)]);
 }
 
 /** Once the client has answered, the words and the amount are those that they saw. */
@@ -50,7 +75,8 @@ export interface OveragePageState {
 }
 
 /** The client sees this one item, and nothing else of the budget. */
-export function overagePage(workspace: Workspace, day: Day, change: BudgetChange, state: OveragePageState): string {
+export function overagePage(overage: Overage, state: OveragePageState): string {
+  const { workspace, project, day, change } = overage;
   const { shoot } = day;
   const { words, amount } = overageAsShown(workspace, day, change);
   const agreement = day.clientAgreements.get(change.id);
@@ -61,13 +87,29 @@ export function overagePage(workspace: Workspace, day: Day, change: BudgetChange
   else if (state.held)
     ending = html`<p class="good" role="status">Thank you. The day had already been closed, so your answer has been passed to the producer.</p>`;
   return guestPage({
-    title: `${kindOf(change)}: ${shoot.title}`,
+    title: overageTitle(shoot, change),
     css: `.figure { font-size: min(48px, ${Math.floor(150 / amount.length)}vw); }`,
-    body: html`<h1>${kindOf(change)} on ${shoot.title}</h1><p class="soft">${line(workspace.settings.name, formatDate(shoot.date))}</p><p class="figure">${amount}</p><p>${multiline(change.reason)}</p><p class="panel">${words}</p>${ending}`,
+    body: html`<h1>${overageName(change)} on ${shoot.title}</h1><p class="soft">${line(workspace.settings.name, formatDate(shoot.date), billingLine(project?.details))}</p><p class="figure">${amount}</p><p>${multiline(change.reason)}</p>${factList(priceRows(overage))}<p class="panel">${words}</p>${ending}`,
   });
 }
 
-export function overagePaperwork(workspace: Workspace, day: Day, change: BudgetChange): Paperwork {
+export function overageMail(overage: Overage, url: string): MailContent {
+  const { workspace, project, day, change } = overage;
+  return mail(overageTitle(day.shoot, change), day.shoot.title, [
+    { label: overageName(change), figure: overageAsShown(workspace, day, change).amount },
+    change.reason,
+    { facts: priceRows(overage) },
+    { button: 'Agree or decline', url },
+    { small: line(workspace.settings.name, formatDate(day.shoot.date), billingLine(project?.details)) },
+  ]);
+}
+
+export function overagePaperwork(
+  workspace: Workspace,
+  project: Project | undefined,
+  day: Day,
+  change: BudgetChange,
+): Paperwork {
   const { settings } = workspace;
   const { shoot } = day;
   const when = paperMoment(settings, shoot);
@@ -76,14 +118,29 @@ export function overagePaperwork(workspace: Workspace, day: Day, change: BudgetC
   const approval =
     change.status === 'approved' &&
     `Approved by ${isolate(memberName(workspace, change.decidedBy))}, ${when(change.decidedAt)}`;
+  const heading = (kind: string): Content =>
+    masthead(settings.name, { title: shoot.title, billing: project?.details }, kind, formatDate(shoot.date, 'long'));
+  const audit = agreement && [
+    heading('Audit page'),
+    factTable([
+      ['Reference', change.id],
+      ['Answered', `${agreement.answeredAt} (${shoot.timeZone} on set)`],
+      ['Network address', agreement.ipAddress],
+      ['Browser', agreement.browser],
+      ['Identity', 'The name was typed by whoever held the link. It was not verified.'],
+    ]),
+  ];
   return paperwork(settings, overageTitle(shoot, change), [
-    masthead(settings.name, shoot.title, kindOf(change), formatDate(shoot.date, 'long')),
+    heading(overageName(change)),
     factTable([
       ['Amount', html`<p class="figure">${amount}</p>`],
       ['For', multiline(change.reason)],
       ['Raised', when(change.requestedAt)],
       ['Production', isOverage(day, change) ? approval : 'Withdrawn'],
-      ['Reference', change.id],
+    ]),
+    tableSection('How it adds up', priceRows({ workspace, project, day, change }), [
+      { head: 'Item', width: 4, cell: ([label]) => label },
+      { head: 'Amount', width: 1, right: true, cell: ([, figure]) => figure },
     ]),
     html`<h2>The client’s answer</h2>`,
     factTable([
@@ -92,10 +149,8 @@ export function overagePaperwork(workspace: Workspace, day: Day, change: BudgetC
         'Answer',
         html`<p class="figure">${agreement ? agreementLabel({ ...agreement, name: isolate(agreement.name) }) : 'None yet'}</p>`,
       ],
-      ['Answered', agreement && `${when(agreement.answeredAt)} (${shoot.timeZone}) · ${agreement.answeredAt}`],
-      ['Network address', agreement?.ipAddress],
-      ['Browser', agreement?.browser],
-      ['Identity', agreement && 'The name was typed by whoever held the link. It was not verified.'],
+      ['Answered', when(agreement?.answeredAt)],
     ]),
+    audit && html`<div class="new-page">${audit}</div>`,
   ]);
 }

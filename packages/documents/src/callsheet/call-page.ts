@@ -167,6 +167,7 @@ function standingCall(personal: PersonalCall, progress: DayProgress): Content {
       section('Nearest hospital', paragraph(reportingPlace(personal)?.hospital)),
     ]),
     html`<a class="button quiet" href="${url}/pdf">Full callsheet (PDF)</a><a class="button quiet" href="${url}/calendar">Add to my calendar</a>`,
+    personal.sendsReceipts && html`<a class="button quiet" href="${url}/receipts">Send a receipt</a>`,
   ];
 }
 

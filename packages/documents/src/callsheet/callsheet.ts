@@ -73,7 +73,7 @@ function heading({ settings, day: { shoot }, revision, logo }: CallsheetSource):
     ? `Revision ${revision.number} · ${formatDate(dateIn(revision.issuedAt, shoot.timeZone), 'short')}, ${paperClock(settings, shoot)(revision.issuedAt)}`
     : 'Draft, not yet sent';
   const detail = html`<b>${formatDate(shoot.date, 'long')}</b><br>${issued}`;
-  return html`<div class="brand">${logo && html`<img src="${logo}" alt="">`}${masthead(settings.name, shoot.title, line('Callsheet', dayLabel(shoot)), detail)}</div>`;
+  return html`<div class="brand">${logo && html`<img src="${logo}" alt="">`}${masthead(settings.name, shoot, line('Callsheet', dayLabel(shoot)), detail)}</div>`;
 }
 
 const pair = (name: Content, value: string | undefined): Content =>

@@ -18,6 +18,8 @@ import { paperClock } from '../layout';
 
 /** All that one person's mail, page and calendar file are made from. */
 export interface PersonalCall {
+  /** Their page takes receipts. A client's does not. */
+  sendsReceipts?: boolean;
   settings: WorkspaceSettings;
   /** As their revision had it, and never a draft. */
   day: Day;

@@ -19,6 +19,9 @@ button:active, .button:active { opacity: 0.7; }
 .soft { color: var(--soft); }
 .figure { margin: 0; font-size: 48px; font-weight: 700; line-height: 1.1; }
 .panel { margin: 12px 0; padding: 12px 16px; border-radius: 8px; background: var(--panel); }
+dl { margin: 12px 0; } dd { margin: 0; font-weight: 600; text-align: right; }
+dl > div { display: flex; justify-content: space-between; gap: 16px; padding: 10px 0; border-top: 1px solid var(--rule); }
+dd { flex: none; max-width: 60%; }
 .error { color: var(--red); font-weight: 600; }
 .good { color: var(--green); font-weight: 600; }
 `;
@@ -35,6 +38,12 @@ export interface GuestPage {
 export function guestPage({ title, body, css = '', script }: GuestPage): string {
   const head = html`<meta name="robots" content="noindex"><link rel="icon" href="data:,">${script && html`<script defer src="/pages/${script}.js"></script>`}`;
   return htmlDocument({ title, css: GUEST_CSS + css, head, body: html`<main>${body}</main>` });
+}
+
+/** Labels with their values opposite. One without a value is left out. */
+export function factList(facts: readonly (readonly [label: Content, value: Content])[]): Content {
+  const rows = facts.flatMap(([label, value]) => (value ? html`<div><dt>${label}</dt><dd>${value}</dd></div>` : []));
+  return rows.length > 0 && html`<dl>${rows}</dl>`;
 }
 
 export function messagePage(title: string, message: string): string {

@@ -1,4 +1,13 @@
-import { clockIn, dateIn, formatDate, type Moment, type Shoot, type WorkspaceSettings } from '@shootday/core';
+import {
+  type Billing,
+  billingLine,
+  clockIn,
+  dateIn,
+  formatDate,
+  type Moment,
+  type Shoot,
+  type WorkspaceSettings,
+} from '@shootday/core';
 import { type Content, Html, html, htmlDocument } from './html';
 
 /** A printed document, ready for the server's PDF engine, a browser or expo-print. */
@@ -24,6 +33,7 @@ const PAPER_CSS = `
 .sheet th { background: #e8e8e8; font-size: 8px; font-weight: 700; text-transform: uppercase; letter-spacing: 0.3px; }
 .sheet .long { line-height: 1.5; }
 .sheet .right { text-align: right; }
+.sheet .new-page { break-before: page; }
 .sheet .together { break-inside: avoid; }
 .sheet .masthead { display: flex; justify-content: space-between; align-items: flex-end; gap: 16px; border-bottom: 2px solid #000; padding-bottom: 6px; margin-bottom: 8px; }
 .sheet .masthead .right { flex-shrink: 0; max-width: 45%; }
@@ -35,8 +45,13 @@ export function paperwork(settings: WorkspaceSettings, title: string, body: Cont
   return { title, paper: settings.paper, css: PAPER_CSS + css, body: html`<div class="sheet">${body}</div>`.markup };
 }
 
-export function masthead(company: Content, title: Content, kind: Content, detail: Content): Html {
-  return html`<div class="masthead"><div><p class="label">${company}</p><h1>${title}</h1></div><div class="right"><p class="figure">${kind}</p><p>${detail}</p></div></div>`;
+export function masthead(
+  company: Content,
+  { title, billing }: { title: Content; billing?: Billing },
+  kind: Content,
+  detail: Content,
+): Html {
+  return html`<div class="masthead"><div><p class="label">${company}</p><h1>${title}</h1><p>${billingLine(billing)}</p></div><div class="right"><p class="figure">${kind}</p><p>${detail}</p></div></div>`;
 }
 
 /** The whole page, for a browser or expo-print. */

@@ -37,7 +37,7 @@ import {
 } from '../layout';
 
 function planPaper({ settings }: Workspace, { shoot }: Day, kind: string, body: Content): Paperwork {
-  const heading = masthead(settings.name, shoot.title, kind, line(formatDate(shoot.date, 'long'), dayLabel(shoot)));
+  const heading = masthead(settings.name, shoot, kind, line(formatDate(shoot.date, 'long'), dayLabel(shoot)));
   return paperwork(settings, `${kind}: ${shoot.title}, ${formatDate(shoot.date)}`, [heading, body]);
 }
 

@@ -28,10 +28,16 @@ import {
   tableSection,
 } from '../layout';
 
-export function projectPaper(workspace: Workspace, { details }: Project, kind: string, body: Content): Paperwork {
+export function projectPaper(
+  workspace: Workspace,
+  { details }: Project,
+  kind: string,
+  body: Content,
+  detail?: string,
+): Paperwork {
   const name = workspace.projects.get(details.id)?.name;
   return paperwork(workspace.settings, `${kind}: ${name}`, [
-    masthead(workspace.settings.name, name, kind, line(details.client, details.number)),
+    masthead(workspace.settings.name, { title: name, billing: details }, kind, detail),
     body,
   ]);
 }

@@ -33,7 +33,7 @@ export function sidesPaperwork({ settings }: Workspace, day: Day, project: Proje
     return html`<div class="script">${groups.map((group) => html`<div class="together">${group}</div>`)}</div>`;
   });
   const body = [
-    masthead(settings.name, shoot.title, 'Sides', line(formatDate(shoot.date, 'long'), dayLabel(shoot))),
+    masthead(settings.name, shoot, 'Sides', line(formatDate(shoot.date, 'long'), dayLabel(shoot))),
     scenes.length > 0 ? scenes : html`<p>None of this day’s scenes has a text. Import the script into the project.</p>`,
   ];
   return paperwork(settings, `Sides: ${shoot.title}, ${formatDate(shoot.date)}`, body, CSS);

@@ -51,7 +51,7 @@ function auditPage(
   when: (at?: string) => string,
 ): Content {
   const { signedAt, deviceTime = signedAt, receivedAt, gpsLat, gpsLng, photo } = release;
-  return html`<div class="audit">${masthead(release.signedFor?.company, 'Audit page', 'Record of signing', release.id)}${factTable(
+  return html`<div class="audit">${masthead(release.signedFor?.company, { title: 'Audit page' }, 'Record of signing', release.id)}${factTable(
     [
       ['Signer', isolate(releaseName(release))],
       ['Method', METHOD_LABELS[release.method]],
@@ -99,7 +99,7 @@ export function releasePaperwork(
     settings,
     releaseTitle({ title: production }, release),
     [
-      masthead(company, TERMS_TITLES[termsKindOf(release)], production, formatDate(date, 'long')),
+      masthead(company, { title: TERMS_TITLES[termsKindOf(release)] }, production, formatDate(date, 'long')),
       html`<div class="beside"><div class="share">${details}</div>${images.photo && html`<img class="photo" alt="" src="${images.photo}">`}</div>`,
       html`<h2>Terms</h2><div class="terms">${paragraphs(release.terms ?? '')}</div>`,
       html`<div class="together"><div class="terms"><p><b>${CONSENT}</b></p></div><div class="beside">${signed(images.signature, release.isMinor ? 'minor' : 'signer', release.signerName)}${signed(images.guardianSignature, 'parent or guardian', release.guardianName)}</div>${!audit && html`<p class="note">This copy was made on a crew phone. The producer holds the sealed record, ${release.id}.</p>`}</div>`,

@@ -50,7 +50,7 @@ export function editorLogPaperwork({ settings }: Workspace, day: Day): Paperwork
     },
   ];
   return paperwork(settings, `Editor’s log: ${shoot.title}, ${formatDate(shoot.date)}`, [
-    masthead(settings.name, shoot.title, 'Editor’s log', line(formatDate(shoot.date, 'long'), dayLabel(shoot))),
+    masthead(settings.name, shoot, 'Editor’s log', line(formatDate(shoot.date, 'long'), dayLabel(shoot))),
     takes.length > 0
       ? html`<p>Times and lengths come from the phone that logged each take, in set time. They are not camera timecode.</p>`
       : html`<p>No takes were logged.</p>`,

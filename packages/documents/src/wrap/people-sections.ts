@@ -2,6 +2,8 @@ import {
   decimalHours,
   disputedBooking,
   formatMinutes,
+  GAP_LABELS,
+  type Hours,
   isMinor,
   isolate,
   line,
@@ -11,8 +13,6 @@ import {
   releaseName,
   seenIn,
   sum,
-  type TimeCard,
-  timeCardGap,
   timesheet,
 } from '@shootday/core';
 import { type Column, type Content, html, tableSection } from '../layout';
@@ -23,8 +23,8 @@ export function peopleSections({ day, clock }: ReportContext): Content {
   const present = cards.filter(({ booking }) => booking.checkedInAt).length;
   const worked = sum(cards, ({ minutesWorked = 0 }) => minutesWorked);
   const hours = worked > 0 ? `, ${decimalHours(worked)} hours recorded` : '';
-  const name: Column<TimeCard> = { head: 'Name', width: 3, cell: ({ booking }) => isolate(booking.personName) };
-  const times: Column<TimeCard>[] = [
+  const name: Column<Hours> = { head: 'Name', width: 3, cell: ({ booking }) => isolate(booking.personName) };
+  const times: Column<Hours>[] = [
     { head: 'Call', width: 1.3, cell: ({ booking }) => clock(booking.callTime) },
     { head: 'In', width: 1.3, cell: ({ booking }) => clock(booking.checkedInAt) },
     { head: 'Out', width: 1.3, cell: ({ booking }) => clock(booking.checkedOutAt) },
@@ -36,11 +36,11 @@ export function peopleSections({ day, clock }: ReportContext): Content {
       cell: ({ mealMinutes }) => !!mealMinutes && formatMinutes(mealMinutes),
     },
   ];
-  const gap: Column<TimeCard> = {
+  const gap: Column<Hours> = {
     head: 'Note',
     width: 2.1,
     optional: true,
-    cell: ({ booking }) => timeCardGap(booking),
+    cell: (hours) => hours.gap && GAP_LABELS[hours.gap],
   };
   return [
     tableSection(
@@ -67,8 +67,7 @@ export function peopleSections({ day, clock }: ReportContext): Content {
       { head: 'Hours', width: 1.1, right: true, cell: ({ minutesWorked }) => decimalHours(minutesWorked) },
       gap,
     ]),
-    cards.length > 0 &&
-      html`<p class="aside">Hours are decimal, from in to out, less the part of a timed lunch that the person was there for.</p>`,
+    cards.length > 0 && html`<p class="aside">Hours are decimal, from in to out, less meals. Clients are left out.</p>`,
   ];
 }
 

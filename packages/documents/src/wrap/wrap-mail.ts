@@ -1,5 +1,14 @@
-import { formatDate, memberName, type ReportCopy, type Shoot, type Workspace, type WrapReport } from '@shootday/core';
+import {
+  type Day,
+  formatDate,
+  memberName,
+  type Project,
+  type ReportCopy,
+  type Workspace,
+  type WrapReport,
+} from '@shootday/core';
 import { type MailContent, mail, paperClock } from '../layout';
+import { dayCostParts } from '../spending/day-cost';
 import { wrapReportTitle } from './wrap-report';
 
 const ATTACHED: Record<ReportCopy, string> = {
@@ -8,8 +17,17 @@ const ATTACHED: Record<ReportCopy, string> = {
   editor: 'The day’s times and shots are attached, with the log of takes as PDF, CSV and ALE.',
 };
 
-export function wrapMail(workspace: Workspace, shoot: Shoot, report: WrapReport, copy: ReportCopy): MailContent {
+/** Given the project, it opens with what the day cost. */
+export function wrapMail(
+  workspace: Workspace,
+  day: Day,
+  report: WrapReport,
+  copy: ReportCopy,
+  project?: Project,
+): MailContent {
+  const { shoot } = day;
   return mail(wrapReportTitle(shoot, report, copy), `That’s a wrap on ${shoot.title}`, [
+    ...(project ? dayCostParts(workspace, project, day) : []),
     ATTACHED[copy],
     report.number > 1 && `It replaces report ${report.number - 1}: the day was reopened and corrected.`,
     {

@@ -92,7 +92,7 @@ export function wrapReportPaperwork(
   const summary = daySummary(day);
   const kind = line(settings.name, 'Daily production report', copy !== 'full' && REPORT_COPY_LABELS[copy]);
   const body = [
-    masthead(kind, shoot.title, reportName(report), line(formatDate(shoot.date, 'long'), dayLabel(shoot))),
+    masthead(kind, shoot, reportName(report), line(formatDate(shoot.date, 'long'), dayLabel(shoot))),
     figures(keyTimes(summary, context.clock)),
     html`<div class="counts">${figures(keyCounts(summary))}</div><p class="aside">${provenance(context, report)}</p>`,
     progress && progressSection(context, progress),

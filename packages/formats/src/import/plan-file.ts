@@ -102,7 +102,17 @@ export function planFile(parts: readonly Part[], choices: ImportChoices, destina
     const { currency, date, check } = sheet;
     const [first, ...others] = own.map(([index, { table, loose }]) => {
       const corrections = choices.corrections?.[index];
-      const options = { ...corrections, currency, date, check, loose, characters, allDays, knownMappings };
+      const options = {
+        ...corrections,
+        currency,
+        date,
+        check,
+        loose,
+        characters,
+        allDays,
+        knownMappings,
+        keepLines: true,
+      };
       const reading = withOwnColumns(sheet, table, readTable(table, kind, options), corrections);
       readings.set(index, reading);
       return reading;

@@ -16,8 +16,8 @@ export function readTables(
   options: Options = {},
 ): Reading & { sheet: number } {
   const parts = findParts(tables, kind, options.sheet);
-  const { currency, date, check } = options;
-  const shared = { currency, date, check, characters: castNumbersIn(parts) };
+  const { currency, date, check, keepLines } = options;
+  const shared = { currency, date, check, keepLines, characters: castNumbersIn(parts) };
   const [first, ...others] = parts.filter(
     (part, index) => part.kind === kind && (options.taken?.[index] ?? part.taken),
   );

@@ -2,6 +2,7 @@ import { Refusal, sortBy } from '@shootday/core';
 import type { Table } from '../files/table';
 import { BLANK, Doubt } from '../sheets/cell-type';
 import { type Column, cellReader, describeDoubt } from '../sheets/column';
+import { LINE_COLUMNS } from '../sheets/columns/budget';
 import { KIND_TITLES, SHEETS, type SheetKind } from '../sheets/sheets';
 import { fillDown } from './fill-down';
 import { joinHalfDays } from './half-days';
@@ -102,6 +103,7 @@ export function readTable(table: Table, asked: SheetKind, options: ReadOptions =
     if (table.hiddenRows?.has(line.row)) sheet.note(line, undefined, 'It is read, though the workbook hides it.');
 
   const fields = [...SHEETS[kind].flatMap(({ field, importOnly }) => (importOnly ? [] : field)), 'set', 'day'];
+  if (kind === 'budget' && options.keepLines) fields.push(...LINE_COLUMNS.map(({ field }) => field));
   return {
     kind,
     headerRow: sheet.headerRow,

@@ -31,6 +31,8 @@ export interface ReadOptions extends Corrections {
   characters?: ReadonlyMap<string, string>;
   /** Reads every day of a schedule, and does not ask which. */
   allDays?: boolean;
+  /** Keeps a budget's lines, and does not add up each category's. */
+  keepLines?: boolean;
   /** The default is US dollars. */
   currency?: string;
   /** The day on which ages are counted. The default is today. */

@@ -1,39 +1,14 @@
-import { type Day, fold, orderAfter, orderedCategories, type Workspace } from '@shootday/core';
+import type { Day, Workspace } from '@shootday/core';
 import type { SheetKind } from '../sheets/sheets';
+import { budgetSheet } from './budget-sheet';
 import { crewSheet } from './crew-sheet';
 import { locationSheet } from './location-sheet';
-import { byOrder, gridColumns, type PlanSheet, removeSteps, rowOf, saveSteps } from './plan-sheet';
+import type { PlanSheet } from './plan-sheet';
 import { scheduleSheet } from './schedule-sheet';
 import { shotSheet } from './shot-sheet';
 
-const BLANK = { name: 'New category' };
-
-function budgetSheet(day: Day): PlanSheet {
-  const columns = gridColumns('budget');
-  const categories = orderedCategories(day);
-  const end = orderAfter(categories);
-  return {
-    kind: 'budget',
-    currency: day.shoot.currency,
-    columns,
-    rows: categories.map((category) => rowOf(category, columns)),
-    matchers: [{ key: ({ name }) => fold(String(name)) }],
-    write: (edits) =>
-      edits.flatMap(({ id, values }, index) =>
-        saveSteps(
-          'budgetCategory',
-          id,
-          { ...values, planned: values.planned === null ? 0 : values.planned },
-          !day.budgetCategories.get(id) && { ...BLANK, order: end + index },
-        ),
-      ),
-    remove: removeSteps('budgetCategory'),
-    ...byOrder('budgetCategory', categories, BLANK),
-  };
-}
-
 const DAY_SHEETS: Record<SheetKind, (day: Day, workspace?: Workspace) => PlanSheet> = {
-  budget: budgetSheet,
+  budget: ({ budgetCategories, shoot }) => budgetSheet(budgetCategories, shoot.currency),
   crew: crewSheet,
   locations: locationSheet,
   schedule: scheduleSheet,

@@ -1,3 +1,4 @@
+export * from './budget-sheet';
 export * from './day-sheet';
 export * from './plan-sheet';
 export * from './read-edits';

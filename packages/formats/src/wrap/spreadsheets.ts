@@ -4,6 +4,7 @@ import {
   categoryName,
   type Day,
   decimalHours,
+  GAP_LABELS,
   isMinor,
   listedReleases,
   METHOD_LABELS,
@@ -14,7 +15,6 @@ import {
   releaseState,
   seenIn,
   termsKindOf,
-  timeCardGap,
   timesheet,
   type Workspace,
 } from '@shootday/core';
@@ -36,7 +36,7 @@ export function timesheetCsv(day: Day): string {
       'Hours worked',
       'Note',
     ],
-    ...timesheet(day).map(({ booking, minutesOnSite, mealMinutes, minutesWorked }) => [
+    ...timesheet(day).map(({ booking, gap, minutesOnSite, mealMinutes, minutesWorked }) => [
       booking.personName,
       booking.department,
       booking.role,
@@ -45,7 +45,7 @@ export function timesheetCsv(day: Day): string {
       decimalHours(minutesOnSite),
       mealMinutes,
       decimalHours(minutesWorked),
-      timeCardGap(booking),
+      gap && GAP_LABELS[gap],
     ]),
   ]);
 }

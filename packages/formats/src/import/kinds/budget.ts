@@ -6,6 +6,7 @@ import { carryGroups } from '../fill-down';
 import { offersFor, readingFrom } from '../review-columns';
 import { NAMED_TOTAL, standsOut } from '../sift-rows';
 import type { KindRules, Line, Worksheet } from '../worksheet';
+import { describeLines } from './budget-lines';
 import { findFactors, multiplyRates } from './budget-rates';
 import { leaveOutTotals } from './budget-totals';
 
@@ -83,7 +84,7 @@ function addUpCategories(sheet: Worksheet): void {
       return true;
     }
     above = String(name);
-    const first = categories.get(fold(above));
+    const first = !sheet.options.keepLines && categories.get(fold(above));
     if (!first) return categories.set(fold(above), line);
     first.values.planned = Number(first.values.planned ?? 0) + Number(planned);
     if (sheet.text(line, 'name')) sheet.note(line, 'name', `Added to “${first.values.name}” in row ${first.row + 1}.`);
@@ -123,5 +124,6 @@ export const budget: KindRules = {
     carryGroups(sheet, 'name');
     askAboutIncome(sheet);
     addUpCategories(sheet);
+    if (sheet.options.keepLines) describeLines(sheet);
   },
 };

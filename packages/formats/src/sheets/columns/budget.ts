@@ -1,4 +1,5 @@
-import { BudgetCategoryFields } from '@shootday/core';
+import { BudgetCategoryFields, BudgetLineFields } from '@shootday/core';
+import type { Column } from '../column';
 import { money, quantity } from '../number-cells';
 import { text } from '../text-cells';
 import { columnsOf, importOnly } from './shared';
@@ -28,3 +29,14 @@ export const budget = columnsOf(BudgetCategoryFields.shape, translations.BUDGET,
     { like: /^(?!.*(actual|remain|left|variance)).*(budget|estimate|total)/ },
   ],
 });
+
+const { shape } = BudgetLineFields;
+
+/** What a grid shows of a line beside its category and amount. `describeLines` finds them in a file. */
+export const LINE_COLUMNS: Column[] = [
+  { field: 'description', title: 'Description', type: text, rule: shape.description },
+  { field: 'quantity', title: 'Quantity', type: quantity, rule: shape.quantity },
+  { field: 'unit', title: 'Unit', type: text, rule: shape.unit },
+  { field: 'periods', title: 'Days', type: quantity, rule: shape.periods },
+  { field: 'rate', title: 'Rate', type: money, rule: shape.rate },
+].map((column) => ({ ...column, aliases: '' }));

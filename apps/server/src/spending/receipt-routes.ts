@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+import {
+  currencyOf,
+  type Day,
+  Id,
+  MAX_UPLOAD_BYTES,
+  orBlank,
+  type Project,
+  Refusal,
+  ShortText,
+  step,
+  typedCash,
+  validate,
+} from '@shootday/core';
+import { receiptsPage } from '@shootday/documents';
+import { z } from 'zod';
+import { type OpenedCall, openCall } from '../callsheet/call-link';
+import { keepDocument } from '../files/uploads';
+import { TokenParams } from '../http/params';
+import { sendPage } from '../http/send-page';
+import { countUse, type Limit } from '../members/limits';
+import { projectOf } from '../projects/project-of';
+import type { App, Services } from '../services';
+
+const RECEIPTS: Limit = { name: 'receipts', max: 40, minutes: 60, message: 'That was too many receipts at once.' };
+
+const ReceiptFields = z.object({
+  id: Id,
+  amount: z.string(),
+  note: z.string().optional(),
+  floatId: z.string().optional(),
+});
+
+interface Sender extends Pick<OpenedCall, 'workspaceLog' | 'url' | 'booking'> {
+  day: Day;
+  project: Project;
+  personId: string;
+  currency: string;
+}
+
+async function open(services: Services, token: string): Promise<Sender> {
+  const { workspaceLog, url, booking, sendsReceipts, day: asSent } = await openCall(services, token);
+  const day = await workspaceLog.day(asSent.shoot.id);
+  const project = await projectOf(workspaceLog, day);
+  const personId = day.bookings.get(booking.id)?.personId;
+  if (!sendsReceipts || !project || !personId) throw new Refusal('not_found', 'This page takes no receipts.');
+  return {
+    workspaceLog,
+    url,
+    booking,
+    day,
+    project,
+    personId,
+    currency: currencyOf(await workspaceLog.workspace(), project),
+  };
+}
+
+/** Someone with no account sends receipts from the page of their call. */
+export function receiptRoutes(app: App, services: Services): void {
+  app.get(
+    '/call/:token/receipts',
+    {
+      config: { access: 'link', page: true },
+      schema: { summary: 'One person’s receipts and float', params: TokenParams },
+    },
+    async ({ params }, reply) => {
+      const sender = await open(services, params.token);
+      return sendPage(reply, receiptsPage({ ...sender, shoot: sender.day.shoot, nextId: randomUUID() }));
+    },
+  );
+
+  app.post(
+    '/call/:token/receipts',
+    {
+      config: { access: 'link' },
+      bodyLimit: MAX_UPLOAD_BYTES,
+      // Before the body, so that nobody without a link can make the server take one in.
+      async onRequest({ params }) {
+        const { workspaceLog, booking } = await open(services, params.token);
+        await countUse(services.database, services.clock(), RECEIPTS, `${workspaceLog.workspaceId}/${booking.id}`);
+      },
+      schema: {
+        summary: 'Sends one receipt, whose image or PDF is the body',
+        returns: 204,
+        params: TokenParams,
+        querystring: ReceiptFields,
+      },
+    },
+    async ({ params, query, headers, body }, reply) => {
+      const { workspaceLog, booking, day, project, personId, currency } = await open(services, params.token);
+      const fields = validate(
+        z.object({ id: Id, amount: typedCash(currency), note: orBlank(ShortText), floatId: orBlank(Id) }),
+        query,
+      );
+      const receipt =
+        Buffer.isBuffer(body) &&
+        (await keepDocument(services, workspaceLog.workspaceId, body, headers['content-type']));
+      if (!receipt) throw new Refusal('invalid', 'That file is not a PDF, or a JPEG, PNG or WebP image.');
+      const isRepeat = project.expenses.get(fields.id)?.receipt?.sha256 === receipt.sha256;
+      if (!isRepeat)
+        await workspaceLog.perform(
+          { id: booking.id, role: 'guest' },
+          step('expense.send', { ...fields, personId, receipt }, day.shoot.id),
+        );
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,3 @@
+export * from './expense-actions';
+export * from './float-actions';
+export * from './line-actions';

@@ -1,0 +1,124 @@
+import { defineProjectTrigger, defineTrigger } from '../actions/define-trigger';
+import { findOrAddCategory } from '../budget/find-category';
+import { timeCardId } from '../payroll/time-card';
+import { changeCurrency, hasSpending } from '../projects/change-currency';
+import { defineDayInProjectTrigger } from '../projects/in-project';
+import { currencyOf } from '../projects/project';
+import { pick } from '../records/lists';
+import { Refusal } from '../records/refusal';
+import type { MutableProject } from '../records/working-copy';
+
+// Money that has changed hands stays on record, whatever becomes of the day, person or category that it names.
+
+/** A project of one day has that day's currency. */
+export const followOnlyDaysCurrency = defineDayInProjectTrigger(['shoots'], ({ day, project, context }, [change]) => {
+  const { currency } = day.shoot;
+  const isChanged = change?.before !== undefined && change.before.currency !== currency;
+  if (project.projectDays.size === 1 && (isChanged || !project.details.currency))
+    changeCurrency(project, currencyOf(context.workspace, project), currency);
+});
+
+export const keepDaysWithSpending = defineTrigger({
+  on: ['shoots'],
+  run({ shoot }, [change], context) {
+    const from = change?.before?.projectId;
+    const left = from === shoot.projectId ? undefined : context.project(from);
+    if (!left) return;
+    const goesToo = left.projectDays.size === 0;
+    if (!context.workspace.projects.get(from) && left.projectCategories.all().some(({ planned }) => planned !== 0))
+      throw new Refusal(
+        'blocked',
+        'This day’s project has a budget of its own, which would be lost. Move the other days to it instead.',
+      );
+    if (hasSpending(left, goesToo ? undefined : shoot.id))
+      throw new Refusal(
+        'blocked',
+        'This day has expenses, floats or approved time cards, so it stays in its project. Move the other days to it instead.',
+      );
+  },
+});
+
+/** A removed day's expenses stay with the project. Its time cards cannot, and nor can the books of its own project. */
+export const keepPaidDays = defineTrigger({
+  on: ['shoots'],
+  evenRemoved: true,
+  run(_, [change], { project: projectOf, workspace }) {
+    const { id, projectId, removed, discarded, sample } = change?.after ?? {};
+    const project = (removed || discarded) && !sample ? projectOf(projectId) : undefined;
+    if (!project || !id) return;
+    if (
+      project.timeCards.where('shootId', id).some(({ approval }) => approval) ||
+      (!workspace.projects.get(projectId) && hasSpending(project))
+    )
+      throw new Refusal('blocked', 'A day with spending is a record, and cannot be removed. Archive it instead.');
+  },
+});
+
+/** People who come to a project with their day bring their rates, unless they have one there. */
+export const bringRates = {
+  ...defineDayInProjectTrigger(['shoots', 'bookings'], ({ project, context }, changes) => {
+    const [fromId] = changes.flatMap(({ collection, before }) => (collection === 'shoots' && before?.projectId) || []);
+    const from = fromId === project.details.id ? undefined : context.project(fromId);
+    if (!from || currencyOf(context.workspace, from) !== currencyOf(context.workspace, project)) return;
+    for (const { collection, before, after } of changes) {
+      if (collection !== 'bookings') continue;
+      const [was, person] = [from.people.getEvenRemoved(before?.personId ?? ''), project.people.get(after.personId)];
+      if (was && person && person.dayRate === undefined)
+        project.people.update(person.id, pick(was, ['dayRate', 'rateHours']));
+    }
+  }),
+  perAction: true,
+};
+
+export const keepPaidBookings = defineDayInProjectTrigger(['bookings'], ({ day, project }, changes) => {
+  for (const { after } of changes)
+    if (
+      (after.removed || after.isClient) &&
+      !after.erasedAt &&
+      project.timeCards.get(timeCardId(day.shoot.id, after.id))?.approval
+    )
+      throw new Refusal(
+        'blocked',
+        `${after.personName} has an approved time card. A producer must withdraw the approval first.`,
+      );
+});
+
+export const keepPaidPeople = defineProjectTrigger({
+  on: ['people'],
+  run({ floats, expenses }, changes, { actor }) {
+    for (const { id, name, removed, mergedIntoId } of changes.map(({ after }) => after)) {
+      if (!removed || actor.role === 'system' || mergedIntoId) continue;
+      if (floats.where('personId', id).length + expenses.where('personId', id).length > 0)
+        throw new Refusal('blocked', `${name} has a float or receipts, so they stay in the project.`);
+    }
+  },
+});
+
+/** The id of the category as it stands, brought back if it had gone. */
+function standingCategoryId({ projectCategories }: MutableProject, id: string): string {
+  const category = projectCategories.getEvenRemoved(id);
+  return category?.removed ? findOrAddCategory(projectCategories, category.name, id).id : id;
+}
+
+/** An entry fixes the currency, and keeps its person and its category in the project. */
+export const anchorEntries = defineProjectTrigger({
+  on: ['expenses', 'floats', 'timeCards'],
+  run(project, changes, { workspace }) {
+    project.projectDetails.update(project.details.id, { currency: currencyOf(workspace, project) });
+    for (const { collection, after } of changes) {
+      if (after.removed) continue;
+      if (collection === 'timeCards') {
+        const { id, approval } = after;
+        if (approval)
+          project.timeCards.update(id, {
+            approval: { ...approval, categoryId: standingCategoryId(project, approval.categoryId) },
+          });
+        continue;
+      }
+      if (after.personId && project.people.get(after.personId))
+        project.people.update(after.personId, { fromDay: undefined });
+      if (collection === 'expenses' && after.categoryId)
+        project.expenses.update(after.id, { categoryId: standingCategoryId(project, after.categoryId) });
+    }
+  },
+});

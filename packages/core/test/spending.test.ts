@@ -1,0 +1,213 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { PAID_DAY } from '../../../test/support/paid-day';
+import { rehearse } from '../../../test/support/rehearsal';
+import {
+  bottomLines,
+  budgetOf,
+  costsByDay,
+  costsOf,
+  expenseEdit,
+  expenseHistory,
+  floatStatements,
+  likelyDuplicates,
+  linesOf,
+  overagesSoFar,
+  overspendingDraft,
+  owedOutOfPocket,
+  projectScope,
+  repayment,
+  startingExpense,
+  typedChange,
+  typedExpense,
+} from '../src';
+
+function catering() {
+  const rehearsal = rehearse();
+  const shoot = rehearsal.plan(PAID_DAY);
+  const act = (type, args, on = shoot) => on.act(type, args, { by: 'producer' });
+  const inProject = (type, args) =>
+    rehearsal.act(type, args, { by: 'producer', scope: projectScope(shoot.day.shoot.projectId) });
+  const [categoryId, floatId, { personId }] = [randomUUID(), randomUUID(), shoot.person('Rue')];
+  act('budgetCategory.add', { id: categoryId, name: 'Catering', planned: 120_000 });
+  function spend(amount, fields) {
+    const id = randomUUID();
+    act('expense.add', { id, categoryId, amount, ...fields });
+    return id;
+  }
+  function change(amount, fields, on = shoot) {
+    const id = randomUUID();
+    act('budgetChange.request', { id, categoryId, amount, reason: 'More', ...fields }, on);
+    act('budgetChange.decide', { id, decision: fields?.decision ?? 'approved' }, on);
+    return on.day.budgetChanges.get(id);
+  }
+  function duplicate(parts) {
+    const id = randomUUID();
+    rehearsal.act('shoot.duplicate', { fromShootId: shoot.id, date: '2026-10-15', parts }, { scope: id });
+    return rehearsal.open(id);
+  }
+  return {
+    rehearsal,
+    shoot,
+    act,
+    inProject,
+    spend,
+    change,
+    duplicate,
+    categoryId,
+    floatId,
+    personId,
+    costs: () => costsOf(shoot.project),
+  };
+}
+
+test('a float is not spending, and its receipts are', () => {
+  const { shoot, act, spend, change, costs, floatId, personId } = catering();
+  change(50_000);
+  act('float.add', { id: floatId, personId, amount: 50_000 });
+  for (const amount of [4200, 11_850]) spend(amount, { floatId });
+  act('shoot.lock', { overrideWarnings: true });
+  spend(90_000);
+  const balance = () => floatStatements(shoot.project)[0].balance;
+  expect(costs().categories).toMatchObject([{ planned: 120_000, actual: 170_000, spent: 106_050, left: 63_950 }]);
+  expect(balance()).toBe(33_950);
+  act('float.topUp', { id: floatId, amount: 10_000 });
+  act('float.return', { id: floatId, amount: 43_000 });
+  expect(() => act('float.return', { id: floatId, amount: 43_000 })).toThrow('Rue holds only $9.50.');
+  expect(() => act('float.remove', { id: floatId })).toThrow('2 receipts');
+  spend(70_000);
+  expect(overspendingDraft(costs().categories[0])).toMatchObject({ amount: 6050 });
+});
+
+test('a duplicated day copies only its own lines, and any day can use any category', () => {
+  const { shoot, act, inProject, duplicate, change, costs, categoryId } = catering();
+  inProject('budgetLine.add', { id: randomUUID(), category: 'Post', quantity: 2, periods: 5, rate: 45_000 });
+  const second = duplicate();
+  expect(costsByDay(shoot.project).map(({ planned }) => planned)).toEqual([120_000, 120_000, 450_000]);
+  change(9000, { categoryId: costs().categories[1].id }, second);
+  change(100, { categoryId }, second);
+  expect(budgetOf(second.day).categories).toMatchObject([
+    { name: 'Catering', actual: 120_100 },
+    { name: 'Post', actual: 9000 },
+  ]);
+
+  const moved = inProject('budgetLine.moveToProject', { shootId: shoot.id });
+  expect(costsByDay(shoot.project).map(({ planned }) => planned)).toEqual([0, 120_000, 570_000]);
+  inProject('undo', moved);
+  act('project.editDetails', { id: shoot.project.details.id, set: { feePercent: 20, contingencyPercent: 5 } });
+  expect(bottomLines(shoot.project).map(({ actual }) => actual)).toEqual([699_100, 34_500, 138_000, 871_600]);
+});
+
+test('a new name reaches every open day, and its undo does too', () => {
+  const { shoot, act, duplicate, costs, categoryId } = catering();
+  const second = duplicate();
+  const names = () =>
+    [costs().categories, budgetOf(shoot.day).categories, budgetOf(second.day).categories]
+      .flat()
+      .map(({ name }) => name);
+  const renamed = act('budgetCategory.edit', { id: categoryId, set: { name: 'Food' } });
+  expect(names()).toEqual(['Food', 'Food', 'Food']);
+  act('undo', renamed);
+  expect(names()).toEqual(['Catering', 'Catering', 'Catering']);
+  act('budgetLine.edit', { id: categoryId, set: { category: 'Vans' } });
+  expect(names()).toEqual(['Catering', 'Vans', 'Vans', 'Catering']);
+});
+
+test('a line’s amount follows its factors, unless it is typed', () => {
+  const { shoot, act, categoryId } = catering();
+  const id = randomUUID();
+  const category = () => shoot.day.budgetCategories.get(categoryId);
+  act('budgetLine.add', { id, category: 'catering', quantity: 60, rate: 2800 });
+  act('budgetLine.edit', { id, set: { quantity: 50 } });
+  expect(category().planned).toBe(260_000);
+  expect(() => act('budgetLine.edit', { id, set: { quantity: 70 }, was: { quantity: 60 } })).toThrow(/quantity/i);
+  act('budgetLine.edit', { id, set: { amount: 100_000 } });
+  expect(linesOf(category())[1]).toEqual({ id, quantity: 50, amount: 100_000 });
+  expect(() => act('budgetCategory.edit', { id: categoryId, set: { planned: 1 } })).toThrow('sum of 2 lines');
+  act('shoot.edit', { id: shoot.id, set: { currency: 'JPY' } });
+  expect([category().planned, shoot.project.details.currency, costsOf(shoot.project).total.planned]).toEqual([
+    2200,
+    'JPY',
+    2200,
+  ]);
+});
+
+test('a correction keeps its history, leaves a colleague’s alone, and reopens what is owed', () => {
+  const { rehearsal, shoot, act, spend, personId } = catering();
+  const id = spend(2400, { paidWith: 'own_money', personId });
+  const opened = shoot.project.expenses.get(id);
+  act('expense.repay', repayment(owedOutOfPocket(shoot.project)[0]));
+  expect(owedOutOfPocket(shoot.project)).toEqual([]);
+  act('expense.edit', { id, set: { vendor: 'Corner Coffee' } });
+  act(
+    'expense.edit',
+    expenseEdit(opened, typedExpense('USD').parse({ ...startingExpense(shoot.project, 'USD', opened), amount: '42' })),
+  );
+  const corrected = shoot.project.expenses.get(id);
+  expect(corrected).toMatchObject({ amount: 4200, vendor: 'Corner Coffee' });
+  expect(
+    expenseHistory(rehearsal.workspace, shoot.project, corrected, 'USD').map((entry) => entry.split(': ')[1]),
+  ).toEqual([undefined, 'the vendor was blank', 'the amount was $24.00']);
+  expect(owedOutOfPocket(shoot.project)).toMatchObject([{ name: 'Rue', amount: 1800 }]);
+  expect(() => shoot.act('expense.edit', { id, set: { amount: 1 } })).toThrow('Only a producer');
+});
+
+test('the same amount on one date is a likely duplicate, unless the vendors differ', () => {
+  const { shoot, act, spend } = catering();
+  const flagged = () => [...likelyDuplicates(shoot.project.expenses)];
+  for (const vendor of ['Corner Coffee', 'Taxi', 'corner coffee']) spend(4200, { vendor });
+  expect(flagged()).toHaveLength(1);
+  act('expense.edit', { id: flagged()[0], set: { notADuplicate: true } });
+  expect(flagged()).toEqual([]);
+});
+
+test('a receipt that waited on a phone outlives its category and its float', () => {
+  const { shoot, act, costs, categoryId, floatId, personId } = catering();
+  act('float.add', { id: floatId, personId, amount: 50_000 });
+  const phone = shoot.phone('ad');
+  phone.act('expense.add', { id: randomUUID(), categoryId, floatId, amount: 4200 }, '08:00');
+  act('float.remove', { id: floatId });
+  act('budgetCategory.remove', { id: categoryId });
+  expect(costs().categories).toEqual([]);
+  expect(phone.sync()[0].refusal).toBeUndefined();
+  expect(costs().categories).toMatchObject([{ name: 'Catering', spent: 4200 }]);
+});
+
+test('spending keeps its day, person, project and currency', () => {
+  const { rehearsal, shoot, act, spend, personId } = catering();
+  const projectId = randomUUID();
+  rehearsal.act('project.add', { id: projectId, name: 'Other' });
+  act('person.edit', { id: personId, set: { dayRate: 30_000 } });
+  const id = spend(100, { paidWith: 'own_money', personId });
+  expect(() => act('shoot.setProject', { projectId })).toThrow('stays in its project');
+  expect(() => rehearsal.act('project.remove', { id: shoot.project.details.id })).toThrow('so it stays');
+  expect(() => act('shoot.remove')).toThrow('A day with spending is a record');
+  expect(() => act('person.remove', { id: personId })).toThrow('has a float or receipts');
+  expect(() => act('shoot.edit', { id: shoot.id, set: { currency: 'EUR' } })).toThrow('currency cannot change');
+  act('expense.remove', { id });
+  act('shoot.setProject', { projectId });
+  expect(shoot.project.people.get(shoot.person('Rue').personId).dayRate).toBe(30_000);
+});
+
+test('overages are numbered through the project, with markup and a running total', () => {
+  const { shoot, change, duplicate, categoryId } = catering();
+  const typed = {
+    direction: 'cost',
+    amount: '1,000',
+    reason: 'Crane',
+    payer: 'client',
+    categoryId,
+    markupPercent: '15%',
+  };
+  const form = typedChange('USD');
+  expect(form.safeParse({ ...typed, lines: 'Crane hire: 900' }).error.issues[0].message).toContain('come to $900.00');
+  const first = change(0, form.parse({ ...typed, lines: 'Crane hire: $900\n\nOperator 100' }));
+  expect(first).toMatchObject({ amount: 115_000, lines: [{ description: 'Crane hire' }, { amount: 10_000 }] });
+  change(700);
+  change(5000, { payer: 'client', decision: 'rejected' });
+  const third = change(20_000, { payer: 'client' }, duplicate([]));
+  expect([first, third].map((each) => [each.overageNumber, overagesSoFar(shoot.project, each, 'USD')])).toEqual([
+    [1, 115_000],
+    [3, 135_000],
+  ]);
+});

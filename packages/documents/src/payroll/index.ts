@@ -1,0 +1,2 @@
+export * from './card-page';
+export * from './time-cards';

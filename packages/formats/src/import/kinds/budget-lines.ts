@@ -1,0 +1,39 @@
+import { Doubt } from '../../sheets/cell-type';
+import { cellReader } from '../../sheets/column';
+import { LINE_COLUMNS } from '../../sheets/columns/budget';
+import { candidatesFor, spelling } from '../../sheets/headings';
+import { most } from '../samples';
+import type { Worksheet } from '../worksheet';
+
+const UNITS = ['unit', 'units', 'per', 'uom', 'einheit', 'unite', 'unidad'];
+
+function fieldOf(heading: string, index: number, texts: string[]): string | undefined {
+  const holdsWords = most(texts, (text) => /^\p{L}/u.test(text));
+  if (holdsWords && UNITS.includes(spelling(heading))) return 'unit';
+  const fields = candidatesFor(heading, index, 'budget').map(({ column }) => column.field);
+  if (holdsWords) return fields.includes('name') ? 'description' : undefined;
+  return fields.find((field) => LINE_COLUMNS.some((column) => column.field === field));
+}
+
+/** Adds what each line is and what its amount is made of, from the columns that the amount did not need. */
+export function describeLines(sheet: Worksheet): void {
+  const { headings, mapping, lines, currency } = sheet;
+  const filled = new Set(mapping);
+  for (const [index, heading] of headings.entries()) {
+    const texts = mapping[index] ? [] : lines.flatMap(({ cells }) => cells[index] || []);
+    const field = texts.length > 0 && fieldOf(heading, index, texts);
+    const column = LINE_COLUMNS.find((each) => each.field === field && !filled.has(field));
+    if (!column) continue;
+    filled.add(column.field);
+    const read = cellReader(column, { heading, currency, texts });
+    sheet.problems = sheet.problems.filter((problem) => problem.column !== index || problem.severity !== 'note');
+    for (const line of lines) {
+      const value = line.cells[index] ? read(line.cells[index]) : undefined;
+      if (value instanceof Doubt) sheet.note(line, undefined, `Its ${heading} ${value.cause}, and is left blank.`);
+      else line.values[column.field] = value;
+    }
+  }
+  for (const { values } of lines)
+    if (values.prepDays || values.wrapDays)
+      values.periods = Number(values.prepDays ?? 0) + Number(values.periods ?? 0) + Number(values.wrapDays ?? 0);
+}
