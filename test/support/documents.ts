@@ -89,7 +89,9 @@ const PLACE = ['Location: The Boathouse, 48 Tanner St', 'Parking: Behind the mil
 export const CALL_SHEETS = {
   DOCX: docx('Harbour Soup', ...PLACE, 'Schedule', SCHEDULE, 'Cast', CAST, 'Crew', CREW),
   PDF: pdf([
-    ...printed(90, [40], [['Harbour Soup'], ...PLACE.map((line) => [line])]),
+    [40, 90, 'Harbour Soup'],
+    [40, 102, PLACE[0]],
+    [40, 114, 'Parking: Behind the mi?', PLACE[1]],
     ...printed(160, [40, 100, 160, 300, 380], [['Schedule'], ...SCHEDULE]),
     ...printed(260, [40, 80, 200, 320, 420], [['Cast'], ...CAST]),
     ...printed(350, [40, 110, 220, 300, 380, 500], [['Crew'], ...CREW]),

@@ -71,6 +71,16 @@ test('a contact’s cell gives the name too, unless another column does', () => 
   const details = { phone: '555-201-0141', email: 'kit@example.com' };
   expect(read('crew', `Company,Contact\nLowe Light,${card}`).rows).toEqual([{ personName: 'Kit Lowe', ...details }]);
   expect(read('crew', `Artist,Contact\nAl Roy,${card}`).rows).toMatchObject([{ personName: 'Al Roy', ...details }]);
+  expect(read('crew', `First,Last,Contact\nAl,Roy,${card}`).column('personName')).toEqual(['Al Roy']);
+});
+
+test('a name’s second line is asked about, and people in one cell each keep their own phone', () => {
+  const crew = read('crew', 'Name,Phone\n"Bo Li\nCy Oh","555 0142\n555 0143"\n"Ida Moss\nVegan",');
+  expect(crew.answer('A row for each').answer('Ida Moss').rows).toEqual([
+    { personName: 'Bo Li', phone: '555 0142' },
+    { personName: 'Cy Oh', phone: '555 0143' },
+    { personName: 'Ida Moss' },
+  ]);
 });
 
 describe('in typed lines', () => {
@@ -101,5 +111,6 @@ describe('in typed lines', () => {
     const schedule = read('schedule', '- 7am meet\n- 8:15 interview\n- lunch at 12:30\n- 2-4pm b-roll\n- wrap by 6pm');
     expect(schedule.questions).toEqual([]);
     expect(schedule.column('plannedStart')).toEqual(['07:00', '08:15', '12:30', '14:00', '18:00']);
+    expect(read('schedule', '- 7am meet\n- 9am interview\n- sunset is at 8:40pm').rows).toHaveLength(2);
   });
 });

@@ -19,7 +19,7 @@ const holdsCards = (texts: string[]): boolean =>
 
 /** Whether a column's cells bear its heading out: "Time" may hold lengths, and "Scene" numbers or titles. */
 function fitsHeading({ column, distance }: Candidate, heading: string, texts: string[], kind: SheetKind): boolean {
-  if (texts.length === 0 || (column.field === 'personName' && holdsCards(texts))) return true;
+  if (texts.length === 0) return true;
   // A shot's seconds are its time on screen, not the time that it takes to shoot.
   if (kind === 'shots' && column.field === 'plannedMinutes' && distance > 0)
     if (
@@ -77,10 +77,13 @@ export function mapColumns(table: Table, kind: SheetKind, headerRow: number): Ma
     ({ column, index }) => (column.field !== 'personName' && areCards[index] ? 1 : 0),
     ({ distance }) => distance,
   );
+  const hasFirstNames = candidates.some(({ column }) => column.field === 'firstName');
   for (const candidate of candidates) {
     const { column, index } = candidate;
     if (mapping[index] || (!column.repeats && mapping.includes(column.field))) continue;
-    if (fitsHeading(candidate, headings[index] ?? '', samples[index] ?? [], kind)) mapping[index] = column.field;
+    const givesNames = column.field === 'personName' && areCards[index] && !hasFirstNames;
+    if (givesNames || fitsHeading(candidate, headings[index] ?? '', samples[index] ?? [], kind))
+      mapping[index] = column.field;
   }
   return mapping;
 }

@@ -165,7 +165,8 @@ export function findRegions(table: Table, asked: SheetKind, region = wholeOf(tab
       const top = startOf(rows, at);
       const last = rows.lastIndexOf(above.at(-1) ?? [], above.length > 0 ? at : 0);
       // A row of words that stands alone may be this table's own headings.
-      const isHeaded = textsOf(rows[last - 1]).length < 2 && !holdsData(rows[last]?.join(' ').split(' ') ?? []);
+      const isHeaded =
+        textsOf(rows[last - 1]).length < 2 && ![holdsData, isLabelledRow].some((is) => is(rows[last] ?? []));
       const isAnother = above.some(isLabelledRow) || differInShape(blockAt(rows, at), above);
       if (isAnother && !isHeaded && !rows[top - 1]?.some(Boolean)) closeBefore(top);
     }

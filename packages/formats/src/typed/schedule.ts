@@ -13,7 +13,7 @@ const TIME_FIRST = new RegExp(
   'iu',
 );
 const TIME_LAST = new RegExp(
-  String.raw`^(?<title>\p{L}.*?)(?: at | from | ?@ ?| ?\.{2,} ?| \(|${JOINT})(?<time>${SPAN})\)?(?<more>(?: [-–—(@]|,| at | in ).*)?\.?$`,
+  String.raw`^(?<title>\p{L}.*?)(?: at | by | from | ?@ ?| ?\.{2,} ?| \(|${JOINT})(?<time>${SPAN})\)?(?<more>(?: [-–—(@]|,| at | in ).*)?\.?$`,
   'iu',
 );
 const HOUR_FIRST = new RegExp(String.raw`^(?<time>(?:1[0-2]|[1-9])(?:[-–]\d\d?)?)${JOINT}(?<title>\p{L}.*)`, 'u');
@@ -55,7 +55,9 @@ function entriesIn(lines: TypedLine[]): (Entry | undefined)[] {
     const isAmid = row > start && row < end && !isNestedUnder(line, lines[start] ?? line);
     const isItem =
       line.isListed && lines[start]?.isListed && line.indent === lines[start].indent && row >= top && row < bottom;
-    const labelled = isItem || (isAmid && line.text.startsWith(`${last[row]?.title}:`)) ? last[row] : undefined;
+    const isRemark = last[row]?.title.endsWith(' is') || line.text.toLowerCase().startsWith('sun');
+    const labelled =
+      (isItem && !isRemark) || (isAmid && line.text.startsWith(`${last[row]?.title}:`)) ? last[row] : undefined;
     return (
       first[row] ??
       labelled ??

@@ -22,6 +22,16 @@ function namesIn(cell: string): string[] {
   return areWhole && names.length > 1 ? names.filter(Boolean) : [cell];
 }
 
+/** Beside names that stand one under another, a cell with as many lines has one for each. */
+function shareOf({ values }: Line, place: number, people: number): Line['values'] {
+  return Object.fromEntries(
+    Object.entries(values).map(([field, value]) => {
+      const lines = typeof value === 'string' ? value.split('\n') : [];
+      return [field, lines.length === people ? lines[place] : value];
+    }),
+  );
+}
+
 /** Gives each of the people in one cell a row. Unless each has a cast number, it asks first. */
 export function splitLists(sheet: Worksheet, field: string): void {
   sheet.lines = sheet.lines.flatMap((line) => {
@@ -29,12 +39,24 @@ export function splitLists(sheet: Worksheet, field: string): void {
     const names = namesIn(cell);
     const doubt = `list ${line.row}`;
     if (CAST_NUMBER.test(cell) || sheet.isConfirmed(doubt))
-      return names.map((name) => ({ ...line, values: { ...line.values, personName: name.replace(CAST_NUMBER, '') } }));
+      return names.map((name, place) => ({
+        ...line,
+        values: { ...shareOf(line, place, names.length), personName: name.replace(CAST_NUMBER, '') },
+      }));
     if (names.length > 1)
       sheet.ask(line, field, describeDoubt(cell, `may be ${names.length} people`), [
         { label: 'A row for each', confirmed: { [doubt]: true } },
         sheet.confirming(line, field, 'It is one name'),
       ]);
+    else if (cell.includes('\n'))
+      sheet.ask(
+        line,
+        field,
+        describeDoubt(cell, 'has more lines than a name'),
+        [cell.slice(0, cell.indexOf('\n')), cell.replaceAll('\n', ' ')].map((name) =>
+          sheet.retyping(line, field, name),
+        ),
+      );
     return line;
   });
 }
