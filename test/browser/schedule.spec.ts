@@ -47,7 +47,7 @@ test('check 03: carrying a shot over pulls the day in, and puts the shot on tomo
 
   await tap(page, 'Back');
   await tap(page, 'Tomorrow');
-  await tap(page, '10:00 Kitchen From Wed 14 Oct');
+  await tap(page, '10:00 Kitchen Scene · From Wed 14 Oct');
   await expect(button(page, '1C')).toContainText(/To do.*From Wed 14 Oct/);
   await expect.poll(async () => (await tomorrow.day()).shots.where('status', 'todo').length).toBe(2);
 });

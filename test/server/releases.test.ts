@@ -215,6 +215,7 @@ test('an owner exports and erases all that is held on a person, on locked and re
   const archive = unzipSync(await download(site, 'owner', '/personal-data/export', { records }));
   expect(Object.keys(archive).map((path) => path.replace(/.*\//, ''))).toEqual([
     'Records.json',
+    'Deliveries.json',
     'Release.pdf',
     'signature.png',
     'photo.jpeg',

@@ -6,3 +6,9 @@ export function memoize<From extends object, To>(derive: (from: From) => To): (f
     return results.get(from) as To;
   };
 }
+
+/** The server changes a table in place, so a result is kept by the table's list of records, and not by the table. */
+export function memoizeRows<Row, To>(derive: (records: readonly Row[]) => To): (rows: { all(): readonly Row[] }) => To {
+  const fromList = memoize(derive);
+  return (rows) => fromList(rows.all());
+}

@@ -2,30 +2,30 @@ import { memberName } from '../members/access';
 import { formatMoney } from '../money';
 import { projectDate, projectDayName } from '../projects/project';
 import { sortBy } from '../records/lists';
-import { memoize } from '../records/memoize';
+import { memoizeRows } from '../records/memoize';
 import type { Project, Workspace } from '../records/scopes';
 import { fold } from '../text';
 import { formatDate } from '../time';
 import { type Expense, PAYMENT_LABELS } from './expense';
 import { personName } from './float';
 
-/** Oldest first. */
-export const orderedExpenses = memoize((expenses: Project['expenses']): Expense[] =>
+const oldestFirst = (expenses: readonly Expense[]): Expense[] =>
   sortBy(
-    expenses.all(),
+    expenses,
     ({ date }) => date,
     ({ addedAt }) => addedAt,
     ({ id }) => id,
-  ),
-);
+  );
+
+export const orderedExpenses = memoizeRows(oldestFirst);
 
 /**
  * The ids of expenses that may repeat an earlier one: by their file, or by their amount on one date, unless the two name
  * different vendors.
  */
-export const likelyDuplicates = memoize((expenses: Project['expenses']): ReadonlySet<string> => {
+export const likelyDuplicates = memoizeRows((expenses: readonly Expense[]): ReadonlySet<string> => {
   const [duplicates, files, vendorsOf] = [new Set<string>(), new Set<string>(), new Map<string, Set<string>>()];
-  for (const { id, status, receipt, date, amount, vendor = '', notADuplicate } of orderedExpenses(expenses)) {
+  for (const { id, status, receipt, date, amount, vendor = '', notADuplicate } of oldestFirst(expenses)) {
     if (status === 'declined') continue;
     const key = `${date} ${amount}`;
     const vendors = vendorsOf.get(key) ?? new Set();
