@@ -20,7 +20,7 @@ test('every kind of notice and of mail has an entry', () => {
   expect(words(Object.values(NOTICES).join(' '))).toEqual([...core.Notice.shape.kind.options].sort());
   expect(MAIL_JOBS).toEqual(
     Object.values(core)
-      .flatMap((each) => (each?.sendsMail ? each.name : []))
+      .flatMap((each) => (core.LANES_PAUSED_BY_RESTORE.includes(each?.lane) ? each.name : []))
       .sort(),
   );
 });

@@ -16,7 +16,7 @@ export function addDeliveries({
   records,
 }: Database): Promise<unknown> {
   return Promise.all([
-    jobs.updateMany({ sendsMail: true, lane: { $exists: false } }, { $set: { lane: 'mail' } }),
+    jobs.updateMany({ sendsMail: true }, { $set: { lane: 'mail' }, $unset: { sendsMail: true } }),
     jobs.createIndex({ lane: 1, urgent: -1, workspaceId: 1, position: 1, dueAt: 1 }),
     deliveries.createIndexes([keptFor(30), { key: { to: 1, createdAt: -1 } }]),
     // As long as a sign-in lasts.

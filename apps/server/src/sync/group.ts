@@ -6,6 +6,7 @@ import {
   Envelope,
   EVERYONE,
   isSignedOut,
+  LANES_PAUSED_BY_RESTORE,
   notAllowed,
   OUTBOX,
   type Outcome,
@@ -193,7 +194,8 @@ export class Group {
     }
     const jobDocuments = jobs.map((job, index): JobDocument => {
       // An action from before a restore may have sent its mail already.
-      const dueAt = job.sendsMail && toMs(action.at) < Number(epoch) ? PAUSED : new Date(now);
+      const dueAt =
+        LANES_PAUSED_BY_RESTORE.includes(job.lane) && toMs(action.at) < Number(epoch) ? PAUSED : new Date(now);
       const _id = documentId(workspaceId, `${this.version}`, `${index}`);
       return { ...job, _id, workspaceId, dueAt, attempts: 0, position: index };
     });

@@ -4,10 +4,11 @@ export type Channel = 'mail' | 'text' | 'web push' | 'expo push';
 interface Routing {
   /** What it waits on: a channel, or for `quick`, only the database. Without one it takes its turn with the PDFs. */
   lane?: Channel | 'quick';
-  /** A restore pauses it, since its mail or text may have gone out after the backup was made. */
-  sendsMail?: true;
   urgent?: true;
 }
+
+/** A mail or text may have gone out after the backup was made. */
+export const LANES_PAUSED_BY_RESTORE: readonly Routing['lane'][] = ['mail', 'text'];
 
 /** Names a kind of job, and carries its payload's type from the action that asks for it to the server that runs it. */
 export interface JobKind<Payload> extends Routing {
@@ -24,11 +25,11 @@ export function jobKind<Payload>(name: string, lane?: Routing['lane']): JobKind<
 }
 
 export function mailKind<Payload>(name: string): DeliveryKind<Payload, 'mail'> {
-  return { name, lane: 'mail', sendsMail: true };
+  return { name, lane: 'mail' };
 }
 
 export function textKind<Payload>(name: string): DeliveryKind<Payload, 'text'> {
-  return { name, lane: 'text', sendsMail: true };
+  return { name, lane: 'text' };
 }
 
 /** The same job, ahead of all that are not urgent. */
@@ -41,6 +42,6 @@ export interface Job extends Routing {
   payload: unknown;
 }
 
-export function jobOf<Payload>({ name, lane, sendsMail, urgent }: JobKind<Payload>, payload: Payload): Job {
-  return { kind: name, lane, sendsMail, urgent, payload };
+export function jobOf<Payload>({ name, lane, urgent }: JobKind<Payload>, payload: Payload): Job {
+  return { kind: name, lane, urgent, payload };
 }
