@@ -2,6 +2,7 @@ import { useDroppable } from '@dnd-kit/core';
 import { Box, Group, Progress, Stack, Text, Title } from '@mantine/core';
 import { shallowEqual } from '@mantine/hooks';
 import {
+  assigneesOf,
   type Block,
   type Booking,
   blockTitle,
@@ -61,7 +62,7 @@ function Column({ day, clock, lane, heard, uninvited, selectedIds, onToggle }: L
       const detail = line(
         formatMinutes(item.plannedMinutes),
         item.lastChance && `by ${clock(item.lastChance)}`,
-        item.sharedWithIds && 'Shared',
+        assigneesOf(item).length > 1 && 'Shared',
       );
       const fixed = item.status === 'done' || !mayAssign;
       return (

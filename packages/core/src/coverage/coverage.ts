@@ -48,10 +48,15 @@ export function mayNote(day: Day, { id, role }: Actor, shot: Shot): boolean {
   return role !== 'shooter' || [...assigneesOf(shot), ...(shot.formerShooterIds ?? []), ...tickers].includes(id);
 }
 
+export function nameAmongShooters(workspace: Workspace, { shoot }: Day, shooterId: string): string {
+  if (!workspace.members.getEvenRemoved(shooterId)?.uninvited) return memberName(workspace, shooterId);
+  return shoot.attendance?.[shooterId]?.knownAs ?? 'Booked crew';
+}
+
 export function shooterName(workspace: Workspace, day: Day, shooterId: string | undefined): string {
   if (!shooterId) return 'Unassigned';
   const booking = workspace.members.get(shooterId)?.uninvited && bookingsOf(workspace, day, shooterId)[0];
-  return booking?.personName ?? memberName(workspace, shooterId);
+  return booking?.personName ?? nameAmongShooters(workspace, day, shooterId);
 }
 
 /** Who has a shot, or got it. */

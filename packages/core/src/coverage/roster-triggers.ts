@@ -30,10 +30,12 @@ export const copyAttendance = defineTrigger({
       collection === 'bookings' && after.removed ? [after] : [],
     );
     const entries = shooterIds.flatMap((shooterId) => {
-      const email = workspace.members.get(shooterId)?.email;
+      const { email, uninvited } = workspace.members.get(shooterId) ?? {};
       const known =
         bookingsOf(workspace, day, shooterId)[0] ?? removed.find((booking) => email && booking.email === email);
-      const attendance = known ? Attendance.parse(known) : before?.[shooterId];
+      const attendance = known
+        ? { ...Attendance.parse(known), ...(uninvited && known.role && { knownAs: known.role }) }
+        : before?.[shooterId];
       return attendance ? [[shooterId, attendance] as const] : [];
     });
     day.shoots.update(id, { attendance: entries.length > 0 ? Object.fromEntries(entries) : undefined });

@@ -1,5 +1,4 @@
 import { defineTrigger } from '../actions/define-trigger';
-import { memberName } from '../members/access';
 import { groupBy, sortBy } from '../records/lists';
 import type { Day, Workspace } from '../records/scopes';
 import { isUnderWay } from '../schedule/going-live';
@@ -7,6 +6,7 @@ import { assigneesOf, isUnfinished, type Shot } from '../schedule/shot';
 import { shotNames } from '../schedule/shot-labels';
 import { line } from '../text';
 import { toMs } from '../time';
+import { nameAmongShooters } from './coverage';
 
 interface ShotChange {
   before: Shot | undefined;
@@ -15,7 +15,7 @@ interface ShotChange {
 
 /** One thing that a shooter must hear of. `heading` is followed by the shots' names. */
 interface News {
-  shooterId: string | undefined;
+  shooterId: string;
   heading: string;
   shot: Shot;
 }
@@ -23,7 +23,7 @@ interface News {
 const GAINED = 'Now yours';
 const isOwed = (shot: Shot | undefined): boolean => shot !== undefined && !shot.removed && isUnfinished(shot);
 
-function newsOf(workspace: Workspace, { before, after: shot }: ShotChange): News[] {
+function newsOf(workspace: Workspace, day: Day, { before, after: shot }: ShotChange): News[] {
   const to = (shooterIds: string[], heading: string): News[] =>
     shooterIds.map((shooterId) => ({ shooterId, heading, shot }));
   const { status, removed } = shot;
@@ -31,7 +31,7 @@ function newsOf(workspace: Workspace, { before, after: shot }: ShotChange): News
   if (!isOwed(shot)) return isOwed(before) && (removed || status !== 'done') ? to(had, 'No longer needed') : [];
   if (!isOwed(before)) return to(have, before ? 'Needed again' : GAINED);
   const [gained, lost] = [have.filter((id) => !had.includes(id)), had.filter((id) => !have.includes(id))];
-  const went = gained[0] ? `Moved to ${memberName(workspace, gained[0])}` : 'No longer yours';
+  const went = gained[0] ? `Moved to ${nameAmongShooters(workspace, day, gained[0])}` : 'No longer yours';
   return [...to(gained, GAINED), ...to(lost, went)];
 }
 
@@ -42,15 +42,15 @@ function newsOfOrder(day: Day, changes: readonly ShotChange[]): News[] {
   );
   const orderBefore = new Map(moved.map(({ before, after }) => [after.id, before?.order]));
   const blockIds = new Set(moved.map(({ after }) => after.blockId));
-  return [...blockIds].flatMap((blockId) =>
-    [...groupBy(day.shots.where('blockId', blockId).filter(isUnfinished), (shot) => shot.shooterId)].flatMap(
-      ([shooterId, shots]) => {
-        const [shot] = sortBy(shots, ({ order }) => order);
-        const [wasFirst] = sortBy(shots, ({ id, order }) => orderBefore.get(id) ?? order);
-        return shot && shot !== wasFirst ? [{ shooterId, heading: 'Shoot first', shot }] : [];
-      },
-    ),
-  );
+  return [...blockIds].flatMap((blockId) => {
+    const owed = day.shots.where('blockId', blockId).filter(isUnfinished);
+    return [...new Set(owed.flatMap(assigneesOf))].flatMap((shooterId) => {
+      const shots = owed.filter((shot) => assigneesOf(shot).includes(shooterId));
+      const [shot] = sortBy(shots, ({ order }) => order);
+      const [wasFirst] = sortBy(shots, ({ id, order }) => orderBefore.get(id) ?? order);
+      return shot && shot !== wasFirst ? [{ shooterId, heading: 'Shoot first', shot }] : [];
+    });
+  });
 }
 
 /**
@@ -63,14 +63,13 @@ export const tellShooters = defineTrigger({
   run(day, changes, { announced, now, workspace, notify, newId }) {
     const concernsShooters = day.shoot.shooterIds || changes.some(({ before }) => before?.shooterId);
     if (!concernsShooters || !(announced || isUnderWay(day, toMs(now)))) return;
-    const all = [...changes.flatMap((change) => newsOf(workspace, change)), ...newsOfOrder(day, changes)];
+    const all = [...changes.flatMap((change) => newsOf(workspace, day, change)), ...newsOfOrder(day, changes)];
     for (const [shooterId, news] of groupBy(all, (item) => item.shooterId)) {
-      if (!shooterId) continue;
       const gainsFirst = sortBy(news, ({ heading }) => (heading === GAINED ? 0 : 1));
       const [title = '', ...more] = [...groupBy(gainsFirst, ({ heading }) => heading)].map(
         ([heading, items]) => `${heading}: ${shotNames(items.map(({ shot }) => shot))}`,
       );
-      const mustGet = news.some(({ shot }) => shot.mustGet && shot.shooterId === shooterId && isOwed(shot));
+      const mustGet = news.some(({ shot }) => shot.mustGet && assigneesOf(shot).includes(shooterId) && isOwed(shot));
       const [only, ...others] = news;
       notify([shooterId], {
         kind: 'shot_reassigned',

@@ -62,6 +62,6 @@ export const members = defineCollection({
     member.role === 'shooter' || !member.email?.endsWith(NO_EMAIL)
       ? undefined
       : 'Staff need an email address. Invite them with one.',
-  shooterSees: ['id', 'name', 'role'],
+  shooterSees: ['id', 'name', 'role', 'uninvited'],
   serverOnly: ['pushToken', 'endedSignInIds'],
 });

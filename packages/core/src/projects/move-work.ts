@@ -12,7 +12,7 @@ import { closeBlock } from '../schedule/block-progress';
 import { copyPlace } from '../schedule/carried-block';
 import { nextFreeSlot } from '../schedule/next-free-slot';
 import { shotsOf, workBlocks } from '../schedule/running-order';
-import type { Shot } from '../schedule/shot';
+import { remainingAssignees, type Shot } from '../schedule/shot';
 import { loseShot } from '../schedule/stop-shot';
 import { minutesBetween } from '../time';
 import { charactersIn } from './casting';
@@ -85,7 +85,7 @@ export function landShots(
 ): void {
   const first = orderAfter(day.shots.where('blockId', blockId));
   for (const [index, shot] of shots.entries()) {
-    const shooterId = workspace.members.get(shot.shooterId)?.id;
+    const assignees = remainingAssignees(workspace, shot);
     // One that comes back to a day where it was begun keeps its clock and takes there.
     const { movedTo, carriedBy, ...kept } = day.shots.get(shot.id) ?? {
       extraMinutes: 0,
@@ -93,7 +93,7 @@ export function landShots(
       carriedBy: undefined,
     };
     const carriedFromDate = shot.carriedFromDate === day.shoot.date ? undefined : shot.carriedFromDate;
-    day.shots.put({ ...kept, ...shot, carriedFromDate, blockId, order: first + index, shooterId, status: 'todo' });
+    day.shots.put({ ...kept, ...shot, ...assignees, carriedFromDate, blockId, order: first + index, status: 'todo' });
   }
 }
 

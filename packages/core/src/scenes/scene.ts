@@ -53,6 +53,7 @@ export const SceneShotFields = ShotFields.omit({ blockId: true, lastChance: true
 /** What a shot takes along from day to day. */
 export const TravellingShot = Shot.pick({
   id: true,
+  sharedWithIds: true,
   carriedFromShootId: true,
   carriedFromShotId: true,
   carriedFromDate: true,

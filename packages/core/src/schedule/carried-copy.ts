@@ -8,7 +8,7 @@ import { line } from '../text';
 import { formatDate } from '../time';
 import { blockForCarried } from './carried-block';
 import { makeRoom } from './make-room';
-import { planOf, type Shot } from './shot';
+import { planOf, remainingAssignees, type Shot } from './shot';
 import { withdrawShot } from './withdraw-shot';
 
 function land(day: MutableDay, shot: Shot, toShootId: string, context: ActionContext): void {
@@ -28,7 +28,7 @@ function land(day: MutableDay, shot: Shot, toShootId: string, context: ActionCon
     id,
     blockId: block.id,
     order: orderAfter(target.shots.where('blockId', block.id)),
-    shooterId: context.workspace.members.get(shot.shooterId)?.id,
+    ...remainingAssignees(context.workspace, shot),
     lastChance: undefined,
     status: 'todo',
     extraMinutes: 0,

@@ -21,7 +21,7 @@ export function shootersOf(workspace: Workspace, day: Day, shot: Shot): (string 
   const credits = shot.status === 'done' ? ticksOf(day, shot.id) : [];
   const shooterIds = credits.flatMap(({ shooterId, by }) => shooterId ?? (isShooter(workspace, by) ? by : []));
   if (shooterIds.length > 0) return [...new Set(shooterIds)];
-  return shot.sharedWithIds ? assigneesOf(shot) : [shot.shooterId];
+  return shot.sharedWithIds?.length ? assigneesOf(shot) : [shot.shooterId];
 }
 
 /** Staff may take back any tick, and a shooter only their own. */

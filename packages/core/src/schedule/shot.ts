@@ -16,6 +16,7 @@ import {
 } from '../records/fields';
 import { pick } from '../records/lists';
 import { Refusal } from '../records/refusal';
+import type { Workspace } from '../records/scopes';
 
 export const USUAL_SHOT_MINUTES = 10;
 
@@ -94,6 +95,14 @@ export function assigneesOf({ shooterId, sharedWithIds = [] }: Partial<Shot>): s
 
 export function withAssignees([shooterId, ...others]: readonly string[]): Pick<Shot, 'shooterId' | 'sharedWithIds'> {
   return { shooterId, sharedWithIds: others.length > 0 ? others : undefined };
+}
+
+/** Whom it goes to on another day: those who had it, and are still members. */
+export function remainingAssignees(
+  { members }: Workspace,
+  shot: Partial<Shot>,
+): Pick<Shot, 'shooterId' | 'sharedWithIds'> {
+  return withAssignees(assigneesOf(shot).filter((id) => members.get(id)));
 }
 
 export function alreadyFinished(shot: Shot): Refusal {

@@ -35,9 +35,9 @@ export const shots = defineCollection({
   scope: 'shoot',
   noun: 'shot',
   schema: Shot,
-  references: { blockId: 'blocks', shooterId: 'members' },
+  references: { blockId: 'blocks', shooterId: 'members', sharedWithIds: 'members' },
   plannedTimes: ['lastChance'],
-  duplicated: { part: 'shots', fields: ShotFields.keyof().options },
+  duplicated: { part: 'shots', fields: [...ShotFields.keyof().options, 'sharedWithIds'] },
   shooterSees: 'all',
   problem: ({ label, clockStartedAt, clockStoppedAt }) =>
     clockStartedAt && clockStoppedAt && clockStoppedAt < clockStartedAt

@@ -53,6 +53,8 @@ export const Attendance = z.object({
   checkedOutAt: Instant.optional(),
   absent: z.literal(true).optional(),
   removed: z.literal(true).optional(),
+  /** The job of someone who is not a member. Shooters see no booking, and so no name. */
+  knownAs: z.string().optional(),
 });
 
 export const Shoot = ShootFields.extend({

@@ -9,6 +9,7 @@ import {
   orderedShots,
   reordered,
   type Step,
+  shooterName,
   step,
   sum,
   timeOnDay,
@@ -33,11 +34,19 @@ function memberCalled(members: readonly Member[], text: string): Member | undefi
   );
 }
 
+/** A booked person is listed only on their own days, by their booking's name. */
+function possibleShooters(workspace: Workspace, day: Day): Member[] {
+  return workspace.members
+    .all()
+    .filter(({ id, uninvited }) => !uninvited || day.shoot.shooterIds?.includes(id))
+    .map((member) => ({ ...member, name: shooterName(workspace, day, member.id) }));
+}
+
 export function shotSheet(day: Day, workspace?: Workspace): PlanSheet {
   const columns = gridColumns('shots');
   const shots = orderedShots(day);
   const scenes = sceneNames(day);
-  const members = workspace?.members.all() ?? [];
+  const members = workspace ? possibleShooters(workspace, day) : [];
   const shooterNames = new Map(
     members.map((member) => {
       const clear = memberCalled(members, member.name) === member && !/[,;&/]| and /.test(member.name);
