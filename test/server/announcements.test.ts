@@ -98,3 +98,29 @@ test('one that was queued for hours is not sent, and a reply to one is erased wi
   await site.call('owner', 'POST', '/personal-data/erase', { records });
   expect((await held()).match(/.{0,80}(in hospital|5550101)/g)).toBeNull();
 });
+
+test('only a yes is an acknowledgement, and nothing counts from a number that was then corrected', async ({
+  site,
+  provider,
+}) => {
+  const sms = await provider();
+  const people = [
+    ['Ines', '07:00', { phone: INES, role: 'Guardian' }],
+    ['Mia', '07:00', { age: 9, guardianName: 'Ines' }],
+    ['Tom', '07:00', { phone: TOM }],
+  ];
+  const shoot = await site.plan({ ...BY_PHONE, people });
+  const { person } = await shoot.day();
+  await shoot.act('announcement.send', { text });
+  const toInes = (await sms.sent()).filter(({ to }) => to === INES);
+  expect(toInes.map(({ body }) => body.includes('For Mia: ')).sort()).toEqual([false, true]);
+  await sms.reply(TOM, 'I am driving, and will see your message later');
+  await sms.reply(INES, 'YES');
+  expect(await standing(shoot)).toEqual({ Ines: 'Got it', Mia: 'Got it', Tom: 'Sent' });
+
+  await shoot.act('booking.correct', { id: person('Ines').id, set: { phone: '213 555 0111' } });
+  await shoot.act('booking.correct', { id: person('Tom').id, set: { phone: '213 555 0102' } });
+  await sms.reply(INES, 'YES');
+  expect(await standing(shoot)).toEqual({ Ines: 'Failed', Mia: 'Failed', Tom: 'Sent' });
+  for (const sent of toInes) expect((await fetch(linkIn(sent))).status).toBe(410);
+});

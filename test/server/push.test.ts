@@ -202,3 +202,21 @@ test('only the browsers’ own push services are taken as endpoints', async ({ s
       (await site.call('ad', 'POST', '/push/device', { subscription: { ...subscription, ...wrong } })).status,
     ).toBe(400);
 });
+
+test('an announcement is not pushed once it is withdrawn, or too old to text', async ({ site, push }) => {
+  await push.register(site, 'producer');
+  const shoot = await site.plan(THREE_BLOCKS);
+  site.setTime(shoot.time('16:00'));
+  await shoot.act('announcement.send', { text: 'Queued all day' }, { at: '09:00' });
+  await shoot.act('announcement.send', { text: 'Indoors' });
+  expect(await push.take()).toMatchObject([{ title: 'Indoors' }]);
+
+  push.fault = () => [429];
+  await shoot.act('announcement.send', { text: 'Outdoors' });
+  await push.take();
+  const [{ id }] = (await shoot.day()).callsheetMessages.where('text', 'Outdoors');
+  await shoot.act('callsheet.withdrawMessage', { id });
+  push.fault = () => undefined;
+  site.setTime(shoot.time('16:05'));
+  expect(await push.take()).toEqual([]);
+});

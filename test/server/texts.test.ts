@@ -67,6 +67,9 @@ describe.for(PROVIDERS)('through %s', (name) => {
 
     await sms.reply(TOM, 'stop');
     expect((await details(shoot))[1]).toContain('They replied STOP');
+    const unsent = await site.plan(BY_PHONE);
+    const stopped = async () => (await site.call('ad', 'GET', `/shoots/${unsent.id}/stopped-texts`)).body.phones;
+    expect(await stopped()).toEqual(['213.555.0102']);
     const next = await sentTo(site);
     expect([await statuses(next), (await details(next))[1], sms.texts.length]).toEqual([
       ['sent', 'failed'],
@@ -74,6 +77,7 @@ describe.for(PROVIDERS)('through %s', (name) => {
       3,
     ]);
     await sms.reply(TOM, 'START');
+    expect(await stopped()).toEqual([]);
     await next.act('callsheet.send', { to: [(await next.day()).person('Tom').id] });
     expect([(await sms.sent()).length, (await details(next))[1]]).toEqual([4, 'By text']);
   });
@@ -194,7 +198,6 @@ test('the daily cap stops a text, which can be sent the next day', async ({ site
 test('a signing link is texted, and one that does not arrive is shown', async ({ site, provider }) => {
   const shoot = await site.plan(BY_PHONE);
   const invitation = { id: randomUUID(), bookingId: (await shoot.day()).person('Ines').id, phone: '213 555 0101' };
-  await expect(shoot.act('release.invite', invitation)).rejects.toThrow('sends no texts');
   const sms = await provider();
   await shoot.act('release.invite', invitation);
   const text = await sms.latestTo(INES);
@@ -203,6 +206,26 @@ test('a signing link is texted, and one that does not arrive is shown', async ({
   expect(releaseDetail(await shoot.day(), await release())).toContain('Link sent to 213 555 0101');
   await sms.report(text, 'failed');
   expect((await release()).problem).toContain('could not be texted');
+});
+
+test('with no provider, a signing link waits for a phone, and a corrected number ends it', async ({ site }) => {
+  const shoot = await site.plan({ ...BY_PHONE, people: [['Ines', '07:00', { phone: INES }]] });
+  const invitation = { id: randomUUID(), bookingId: (await shoot.day()).person('Ines').id, phone: INES };
+  const left = async () => textsByHand(COMPANY, await shoot.day());
+  const detail = async () => releaseDetail(await shoot.day(), (await shoot.day()).releases.get(invitation.id));
+  await shoot.act('release.invite', invitation);
+  const [text] = await left();
+  const { urls } = (await site.call('ad', 'GET', `/shoots/${shoot.id}/text-links`)).body;
+  const opens = async () => (await fetch(linkIn({ body: text.body(urls[text.id]) }))).status;
+  expect([text.phone, await opens(), await detail()]).toEqual([INES, 200, expect.stringContaining('Link to text')]);
+  await shoot.act(text.done.type, text.done.args);
+  expect([await left(), await detail()]).toEqual([[], expect.stringContaining('Link sent')]);
+
+  await shoot.act('booking.correct', { id: invitation.bookingId, set: { phone: TOM } });
+  expect([await left(), await opens()]).toEqual([[], 410]);
+  await shoot.act('release.invite', { ...invitation, phone: TOM });
+  await expect(shoot.act(text.done.type, text.done.args)).rejects.toThrow('replaced');
+  expect(await left()).toMatchObject([{ phone: TOM }]);
 });
 
 test('a number signs a member in, however they write it, and only to the workspace that has it', async ({
@@ -262,8 +285,12 @@ test('a number and a reply are exported and erased, and a STOP outlasts that', a
   expect(await statuses(await sentTo(site))).toEqual(['failed', 'sent']);
 });
 
-test('someone with no email is texted their time card', async ({ site, provider }) => {
+test('someone with no email is texted their time card, and an OK to it confirms no call', async ({
+  site,
+  provider,
+}) => {
   const sms = await provider(PROVIDERS[0]);
+  const other = await sentTo(site);
   const shoot = await site.plan(BY_PHONE);
   const { id } = (await shoot.day()).bookings.all().find(({ personName }) => personName.startsWith('Ines'));
   await shoot.act('booking.checkIn', { id }, { at: '03:00' });
@@ -273,4 +300,6 @@ test('someone with no email is texted their time card', async ({ site, provider 
   const text = await sms.latestTo(INES);
   expect(text.body).toContain('2.50 hours on Wed 14 Oct');
   expect(await (await fetch(linkIn(text))).text()).toContain('This is right');
+  await sms.reply(INES, 'OK');
+  expect([await statuses(other), (await details(other))[0]]).toEqual([['sent', 'sent'], expect.stringContaining('OK')]);
 });

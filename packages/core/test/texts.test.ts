@@ -67,13 +67,20 @@ test('a send says what its texts cost and which numbers are doubtful, and a grou
     ['Mia', '08:00', { age: 9, role: 'Child' }],
   ];
   const { day } = rehearse().plan({ ...FIVE_CALLS, people });
-  const outlook = (message) =>
-    textOutlook({ ...COMPANY, country: 'US', textProvider: true }, day, { message }, 'https://a.example');
+  const outlook = (message, stoppedPhones) =>
+    textOutlook(
+      { ...COMPANY, country: 'US', textProvider: true },
+      day,
+      { message },
+      'https://a.example',
+      stoppedPhones,
+    );
   expect(outlook()).toEqual({
     cost: 'Texting 2 people costs 2 texts.',
     doubts: ['Tom: 555 is not a whole phone number.'],
   });
   expect(outlook('Bring boots. '.repeat(30)).cost).toBe('Texting 2 people costs 4 texts.');
+  expect(outlook(undefined, ['213 555 0101']).doubts[0]).toBe('Ines replied STOP, so no text will reach them.');
   expect(groupChatMessage(COMPANY, day)).toBe(
     'Test shoot, Wed 14 Oct\nAt House, 14 Example Terrace:\n07:00 Ines, Tom\n08:00 Child',
   );

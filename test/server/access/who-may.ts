@@ -33,6 +33,7 @@ export const ROUTES = {
   staff: `
     POST /uploads  GET /uploads/:sha256  GET /budget-changes/:id/overage.pdf
     GET /shoots/:id/callsheet/pdf  GET /shoots/:id/bookings/:bookingId/call-link  GET /shoots/:id/text-links
+    GET /shoots/:id/stopped-texts
     GET /shoots/:id/deadlines  GET /shoots/:id/history  GET /shoots/:id/schedule/pdf  GET /shoots/:id/shot-list/pdf
     GET /projects/:id  GET /projects/:id/stripboard
     GET /projects/:id/day-out-of-days.pdf  GET /projects/:id/day-out-of-days.csv
@@ -170,6 +171,7 @@ export function actionTable({ ids, workspace, members, dayId, otherId, lockedId,
         consent: true,
         signature: file,
       },
+      'release.markTexted': { id: ids.release, generation: 0 },
       'release.remove': { id: ids.release },
       'release.confirmSigner': { id: ids.signed, samePerson: false },
       'release.sendCopy': { id: ids.signed, email: 'new@example.test' },
@@ -240,7 +242,7 @@ export const WRAPPERS = ['batch', 'undo', 'retime'];
 /** Status, decisions, authorship, file keys and where a record belongs. */
 export const NOBODY_TYPES = `
   _id workspaceId shootId version removed broughtBack sample status lockedAt lockedBy archived discarded unroundedAmounts
-  shooterIds authUserId uninvited personIds sharedWithIds textProvider textedBy acknowledgedAt
+  shooterIds authUserId uninvited personIds sharedWithIds textProvider textedBy textByHand acknowledgedAt misaddressed
   signInGeneration endedSignInIds approved extraMinutes doneBy doneAt carriedToShootId checkInCancelledAt requestedBy decidedBy decidedAt
   correctsId notedBy witness signedAt receivedAt method ipAddress linkGeneration voidedBy erasedAt confirmedBy
   addedBy repaid corrections overageNumber clientMail isClient billing

@@ -15,6 +15,7 @@ import {
   releaseDetail,
   releaseName,
   releaseState,
+  releasesToTextByHand,
   searchable,
   talentWithoutRelease,
 } from '@shootday/core';
@@ -38,6 +39,7 @@ import {
 } from '../kit';
 import { useOpenedItem } from '../navigation/use-opened-item';
 import { useDay, useMay } from '../shoots/shoot-context';
+import { TextNextButton } from '../texts/text-next-button';
 import { NewReleaseSheet } from './new-release-sheet';
 import { QrSheet } from './qr-sheet';
 import { ReleaseSheet, UnsignedSheet } from './release-sheet';
@@ -117,8 +119,10 @@ function useSections(): [heading: string, lines: Line[]][] {
 
 function Controls(): ReactNode {
   const { open } = useSheets();
+  const linksWait = releasesToTextByHand(useDay()).length > 0;
   return (
     <>
+      {linksWait && <TextNextButton />}
       <HStack>
         <Button grow={3} label="Someone on camera" onPress={() => open(<SomeoneOnCameraSheet />)} />
         <Button grow={2} icon={QrIcon} label="Show QR" onPress={() => open(<QrSheet />)} />

@@ -3,7 +3,6 @@ import {
   count,
   groupChatMessage,
   type HandText,
-  idsOf,
   line,
   readPhone,
   textsByHand,
@@ -39,7 +38,7 @@ export function TextNextSheet({ settings }: { settings: WorkspaceSettings }): Re
   const attempt = useAttempt();
   const [skipped, setSkipped] = useState<string[]>([]);
   const left = textsByHand(settings, day).filter(({ id }) => !skipped.includes(id));
-  const { urls, loading } = useTextLinks(day.shoot.id, idsOf(left));
+  const { url, loading } = useTextLinks(day.shoot.id, left);
   const [next] = left;
   if (!next)
     return (
@@ -48,7 +47,11 @@ export function TextNextSheet({ settings }: { settings: WorkspaceSettings }): Re
       </Sheet>
     );
 
-  const body = next.body(urls[next.id]);
+  const body = next.body(url);
+  const waits = loading || (next.needsLink && !url);
+  const withoutLink = next.needsLink
+    ? 'A link to sign needs a connection.'
+    : 'With no connection, it goes without their link.';
   const { number, doubt } = readPhone(next.phone, settings.country);
   async function send({ name, done }: HandText, openApp: () => Promise<unknown>): Promise<void> {
     if (await attempt(openApp))
@@ -64,7 +67,7 @@ export function TextNextSheet({ settings }: { settings: WorkspaceSettings }): Re
           <Button
             grow={3}
             label="WhatsApp"
-            disabled={loading || !number}
+            disabled={waits || !number}
             onPress={() => send(next, () => openWhatsApp(number ?? '', body))}
           />
           <Button
@@ -72,7 +75,7 @@ export function TextNextSheet({ settings }: { settings: WorkspaceSettings }): Re
             kind="solid"
             icon={MessageSquare}
             label="SMS"
-            disabled={loading}
+            disabled={waits}
             onPress={() => send(next, () => openSms(number ?? next.phone, body))}
           />
         </ButtonRow>
@@ -81,7 +84,7 @@ export function TextNextSheet({ settings }: { settings: WorkspaceSettings }): Re
       <Stack padded>
         <Text>{body}</Text>
         <Callout colour="amber">{doubt && `This number ${doubt}.`}</Callout>
-        <Callout>{loading || urls[next.id] ? undefined : 'With no connection, it goes without their link.'}</Callout>
+        <Callout>{loading || url ? undefined : withoutLink}</Callout>
       </Stack>
       <GroupChatRow settings={settings} />
     </Sheet>

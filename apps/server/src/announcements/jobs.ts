@@ -1,4 +1,5 @@
 import {
+  ANNOUNCEMENT_FRESH_MS,
   type AnnouncementJob,
   announcementMailJob,
   announcementSms,
@@ -24,8 +25,6 @@ import type { WorkspaceLog } from '../sync/workspace-log';
 import { refuseSample } from '../texts/refuse-sample';
 import { announcementUrl } from './links';
 
-const FRESH_MS = 6 * HOUR;
-
 interface Due {
   workspace: Workspace;
   day: Day;
@@ -49,7 +48,7 @@ export function announcementJobs(services: Services): JobHandler[] {
     const day = await workspaceLog.day(shootId);
     const told = toldBy(day, day.announcementReceipts.get(receiptId));
     if (told?.receipt.by !== by || told.receipt.status !== 'waiting') return undefined;
-    if (services.clock() > toMs(told.message.sentAt) + FRESH_MS)
+    if (services.clock() > toMs(told.message.sentAt) + ANNOUNCEMENT_FRESH_MS)
       throw new Refusal('expired', 'It was over six hours old, so it was not sent.');
     const address = reachOf(day, told.booking)[by === 'text' ? 'phone' : 'email'];
     if (!address) throw new Refusal('blocked', 'Their address was removed before it went.');
@@ -63,12 +62,16 @@ export function announcementJobs(services: Services): JobHandler[] {
         if (!due) return undefined;
         const { workspace, day, told, address, url } = due;
         refuseSample(services, day.shoot);
-        const body = announcementSms(workspace.settings, day, told.message.text, url);
+        const body = announcementSms(workspace.settings, day, told, url);
         return { to: requireNumber(address, workspace.settings.country), body, validMs: HOUR };
       },
       record: recordBy('text'),
       reply: ({ shootId, receiptId: id }, workspaceLog, reply) =>
-        workspaceLog.perform(SYSTEM, step('announcement.recordReply', { id, reply: reply.body }, shootId), reply.id),
+        workspaceLog.perform(
+          SYSTEM,
+          step('announcement.recordReply', { id, reply: reply.body, confirms: reply.confirms }, shootId),
+          reply.id,
+        ),
     }),
     handleDelivery(services, announcementMailJob, {
       async prepare(job, workspaceLog) {

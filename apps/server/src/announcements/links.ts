@@ -34,6 +34,6 @@ export async function openAnnouncement(
   const workspaceLog = await services.workspaceLogs.current(workspaceId);
   const day = await workspaceLog.day(shootId);
   const told = toldBy(day, day.announcementReceipts.get(recordId));
-  if (!told) throw new Refusal('expired', ADVICE);
+  if (!told || told.receipt.misaddressed) throw new Refusal('expired', ADVICE);
   return { workspaceLog, day, told };
 }

@@ -4,7 +4,6 @@ import {
   callTextJob,
   HOUR,
   isTextObsolete,
-  keywordOf,
   requireNumber,
   SYSTEM,
   step,
@@ -45,7 +44,7 @@ export function textCall(services: Services): JobHandler {
       // The number has been corrected, so this is from a stranger.
       if (send?.generation !== generation || wentElsewhere(day, send)) return;
       const stands = saw === callKey(send.call) && day.shoot.status !== 'locked' && day.bookings.get(send.bookingId);
-      if (stands && keywordOf(reply.body) === 'yes') {
+      if (stands && reply.confirms) {
         const guest = { id: send.bookingId, role: 'guest' } as const;
         await workspaceLog.perform(guest, step('callsheet.answer', { id, saw, answer: 'confirm' }, shootId), reply.id);
       } else {

@@ -11,6 +11,8 @@ export interface TextReply {
   /** The same each time that the provider repeats it, and fit to be an action's id. */
   id: string;
   body: string;
+  /** It is a bare yes, and no later text could have been meant. */
+  confirms: boolean;
 }
 
 export interface JobHandler<Payload = never> {

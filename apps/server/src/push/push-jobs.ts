@@ -1,5 +1,6 @@
 import {
   type Alert,
+  ANNOUNCEMENT_FRESH_MS,
   alertsOf,
   asDay,
   clockIn,
@@ -93,6 +94,13 @@ async function readNotices(workspaceLog: WorkspaceLog, memberIds: string[], ids:
     .toArray();
 }
 
+/** An announcement is pushed only while it would be texted. */
+async function expiryOf(workspaceLog: WorkspaceLog, { kind, at, shootId, subjectId }: Notice): Promise<number> {
+  if (kind !== 'announcement' || !shootId) return toMs(at) + NOTICE_FRESH_MS;
+  const message = (await workspaceLog.day(shootId)).callsheetMessages.get(subjectId);
+  return message ? toMs(message.sentAt) + ANNOUNCEMENT_FRESH_MS : 0;
+}
+
 async function messageFor(
   services: Services,
   workspaceLog: WorkspaceLog,
@@ -107,7 +115,7 @@ async function messageFor(
   const [stored] = await readNotices(workspaceLog, [member.id], [job.noticeId]);
   const notice = stored && noticeKey(stored) === job.key && noticeAsReadBy(member.role, stored);
   if (!notice || !(await mayHearOf(workspaceLog, member, notice.shootId))) return undefined;
-  const ttl = toMs(notice.at) + NOTICE_FRESH_MS - services.clock();
+  const ttl = (await expiryOf(workspaceLog, notice)) - services.clock();
   return ttl > 0 ? [noticeMessage(notice), ttl] : undefined;
 }
 

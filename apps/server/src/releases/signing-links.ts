@@ -1,4 +1,4 @@
-import { type Day, Refusal, type Release, type Workspace } from '@shootday/core';
+import { type Day, linkExpiry, Refusal, type Release, type Shoot, type Workspace } from '@shootday/core';
 import { type GuestLink, openGuestLink, signGuestLink } from '../links/guest-links';
 import { shortLink } from '../links/short-links';
 import type { Services } from '../services';
@@ -15,7 +15,13 @@ export function signingUrl(services: Services, way: SigningWay, link: GuestLink)
   return `${services.publicUrl}${SIGNING_WAYS[way].path}/${signGuestLink(services, `release ${way}`, link)}`;
 }
 
-export function shortSigningUrl(services: Services, link: GuestLink): Promise<string> {
+export function shortSigningUrl(
+  services: Services,
+  { workspaceId }: WorkspaceLog,
+  shoot: Shoot,
+  { id: recordId, linkGeneration: generation = 0 }: Release,
+): Promise<string> {
+  const link = { workspaceId, shootId: shoot.id, recordId, generation, expiresAt: linkExpiry(shoot) };
   return shortLink(services, { ...link, path: SIGNING_WAYS.link.path, purpose: 'release link' });
 }
 

@@ -1,11 +1,24 @@
-import { announcementsToTextByHand, DAY, notAllowed, STAFF, SYSTEM, sendsToTextByHand, step } from '@shootday/core';
+import {
+  announcementsToTextByHand,
+  DAY,
+  notAllowed,
+  reachOf,
+  readPhone,
+  releasesToTextByHand,
+  STAFF,
+  SYSTEM,
+  sendsToTextByHand,
+  step,
+} from '@shootday/core';
 import { z } from 'zod';
 import { announcementUrl } from '../announcements/links';
 import { shortCallUrl } from '../callsheet/call-link';
 import { reportDelivery, unlessRefused } from '../deliveries/tracking';
 import { IdParams } from '../http/params';
 import { shortLinkRoute } from '../links/short-links';
+import { shortSigningUrl } from '../releases/signing-links';
 import type { App, Services, Subject } from '../services';
+import { haveOptedOut } from './opt-outs';
 import { takeReply } from './replies';
 import { TEXT_EVENTS_PATH } from './sms-provider';
 
@@ -55,7 +68,33 @@ function linksRoute(app: App, services: Services): void {
         id,
         await announcementUrl(services, workspaceLog, params.id, id),
       ]);
-      return { urls: Object.fromEntries(await Promise.all([...calls, ...announcements])) };
+      const releases = releasesToTextByHand(day).map(async (release) => [
+        release.id,
+        await shortSigningUrl(services, workspaceLog, day.shoot, release),
+      ]);
+      return { urls: Object.fromEntries(await Promise.all([...calls, ...announcements, ...releases])) };
+    },
+  );
+}
+
+function stoppedRoute(app: App, services: Services): void {
+  app.get(
+    '/shoots/:id/stopped-texts',
+    {
+      config: { access: STAFF },
+      schema: {
+        summary: 'The phones on this day that have replied STOP to any text, as their bookings write them',
+        params: IdParams,
+        response: { 200: z.object({ phones: z.array(z.string()) }) },
+      },
+    },
+    async ({ caller: { workspaceLog }, params }) => {
+      const { country } = (await workspaceLog.workspace()).settings;
+      const day = await workspaceLog.day(params.id);
+      const phones = day.bookings.all().flatMap((booking) => reachOf(day, booking).phone ?? []);
+      const numbers = phones.map((phone) => readPhone(phone, country).number ?? phone);
+      const stopped = await haveOptedOut(services, numbers);
+      return { phones: phones.filter((_, index) => stopped[index]) };
     },
   );
 }
@@ -72,6 +111,7 @@ export const texts: Subject = {
   routes(app, services) {
     void app.register(async (own: App) => eventsRoute(own, services));
     linksRoute(app, services);
+    stoppedRoute(app, services);
     shortLinkRoute(app, services);
   },
   async watch({ sms }) {

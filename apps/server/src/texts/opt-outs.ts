@@ -4,8 +4,11 @@ import type { Services } from '../services';
 
 const idOf = ({ keys }: Services, number: string): string => keys.hash('opt-out', number).toString('base64url');
 
-export async function hasOptedOut(services: Services, number: string): Promise<boolean> {
-  return (await services.database.optOuts.findOne({ _id: idOf(services, number) })) !== null;
+/** Says of each number whether it has. */
+export async function haveOptedOut(services: Services, numbers: readonly string[]): Promise<boolean[]> {
+  const ids = numbers.map((number) => idOf(services, number));
+  const found = await services.database.optOuts.find({ _id: { $in: ids } }).toArray();
+  return ids.map((id) => found.some(({ _id }) => _id === id));
 }
 
 export async function setOptedOut(services: Services, number: string, optedOut: boolean): Promise<void> {

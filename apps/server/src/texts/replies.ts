@@ -40,9 +40,15 @@ export async function takeReply(services: Services, { messageId, from, body }: I
   if (!latest) return;
   await countUse(services.database, services.clock(), REPLIES, latest._id);
   const workspaceLog = await services.workspaceLogs.current(latest.workspaceId);
+  // An OK to a time card must not confirm an earlier call. Nobody answers a sign-in code, which has no handler.
+  const confirms = keyword === 'yes' && latest === texts.find(({ kind }) => services.jobs.handlerOf(kind));
   for (const text of texts) {
     if (text.workspaceId !== latest.workspaceId || sendOf(text) !== sendOf(latest)) continue;
-    const reply = { id: deriveId(messageId, text._id), body: body.trim().slice(0, MAX_REPLY_LENGTH) || '(No words)' };
+    const reply = {
+      id: deriveId(messageId, text._id),
+      body: body.trim().slice(0, MAX_REPLY_LENGTH) || '(No words)',
+      confirms,
+    };
     await services.jobs
       .handlerOf(text.kind)
       ?.reply?.(text.payload as never, workspaceLog, reply)

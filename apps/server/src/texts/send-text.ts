@@ -5,7 +5,7 @@ import type { Delivery } from '../deliveries/tracking';
 import type { DeliveryOutcome } from '../jobs/job-handler';
 import { countUse } from '../members/limits';
 import type { Services } from '../services';
-import { hasOptedOut, setOptedOut } from './opt-outs';
+import { haveOptedOut, setOptedOut } from './opt-outs';
 import { OPTED_OUT } from './sms-provider';
 
 export interface Text {
@@ -40,7 +40,7 @@ export async function sendText(
   const { sms, database } = services;
   const { to } = text;
   if (!sms) throw new Refusal('blocked', 'This server sends no texts.');
-  const [earlier, optedOut] = await Promise.all([database.deliveries.findOne({ _id }), hasOptedOut(services, to)]);
+  const [earlier, [optedOut]] = await Promise.all([database.deliveries.findOne({ _id }), haveOptedOut(services, [to])]);
   if (earlier && earlier.status !== 'waiting') return { status: 'sent', to };
   if (optedOut) throw new Refusal('blocked', TEXTS_STOPPED);
   if (!earlier) await countAgainstCap(services, text.body);

@@ -1,4 +1,5 @@
 import { createHmac } from 'node:crypto';
+import { TEXTS_STOPPED } from '@shootday/core';
 import { z } from 'zod';
 import { DeliveryFailure } from '../deliveries/delivery-failure';
 import { callProvider, NO_ANSWER, type ProviderReply } from '../deliveries/provider-http';
@@ -13,17 +14,19 @@ import {
 
 const UNSUBSCRIBED = 21610;
 // The fault lies with this number or this text. Any other is the account's, and the text waits until it is put right.
-const LASTING = [21211, 21217, 21265, 21266, 21408, 21608, 21612, 21614, 21617, 21635];
+const LASTING = [21211, 21214, 21217, 21265, 21266, 21268, 21408, 21608, 21612, 21614, 21617, 21635];
 
 // A status report carries only the code.
 const REASONS: Record<string, string> = {
-  30001: 'It waited too long in Twilio’s queue.',
+  [UNSUBSCRIBED]: TEXTS_STOPPED,
+  30001: 'Twilio’s queue was full.',
   30003: 'The phone is off or out of reach.',
   30004: 'The number blocks these texts.',
   30005: 'There is no such number.',
   30006: 'It is a landline, or its carrier takes no texts.',
   30007: 'The carrier filtered it out.',
   30034: 'The sender is not registered for texts in the US.',
+  30036: 'It waited too long in Twilio’s queue.',
 };
 
 const Fault = z.object({ code: z.number(), message: z.string() });

@@ -13,6 +13,7 @@ import {
 } from '@shootday/core';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useClient, useWorkspace } from '../react/hooks';
+import { useStoppedPhones } from './use-stopped-phones';
 
 export interface CallsheetSending {
   summary: CallsheetSummary;
@@ -40,9 +41,10 @@ export function useCallsheetSending(day: Day, typedMessage: string): CallsheetSe
   const { serverUrl } = useClient().session;
   const settings = useWorkspace()?.settings;
   const message = useDeferredValue(typedMessage.trim() || undefined);
+  const stoppedPhones = useStoppedPhones(day.shoot.id);
   const texts = useMemo(
-    () => (settings ? textOutlook(settings, day, { to, message }, serverUrl) : { doubts: [] }),
-    [settings, day, to, message, serverUrl],
+    () => (settings ? textOutlook(settings, day, { to, message }, serverUrl, stoppedPhones) : { doubts: [] }),
+    [settings, day, to, message, serverUrl, stoppedPhones],
   );
   const request = { to, message: typedMessage.trim() || undefined };
   const readerIds = addresseesOf(day, request).map(({ booking }) => booking.id);

@@ -10,7 +10,7 @@ import { DeliveryState, supersedes } from '../deliveries/delivery';
 import { keywordOf } from '../deliveries/text-message';
 import { maySee, membersWith } from '../members/access';
 import { EVERYONE, STAFF } from '../members/roles';
-import { Id, ShortText } from '../records/fields';
+import { Flag, Id, ShortText } from '../records/fields';
 import { idsOf } from '../records/lists';
 import type { MutableDay } from '../records/working-copy';
 import { type AnnouncementReceipt, AnnouncementText, announcementMailJob, announcementTextJob, Way } from './receipt';
@@ -57,7 +57,7 @@ export const announce = defineAction({
 
     const members = workspace.members
       .all()
-      .filter((member) => maySee(member, workspace, day))
+      .filter((member) => !member.uninvited && maySee(member, workspace, day))
       .map(({ id }) => ({ id, booked: idsOf(bookingsOf(workspace, day, id)) }))
       .filter(({ booked }) => !bookingIds || booked.some((id) => chosen.has(id)));
     notify(idsOf(members), {
@@ -138,13 +138,15 @@ export const recordAnnouncementReply = defineAction({
   type: 'announcement.recordReply',
   allowed: ['system'],
   afterLock: true,
-  args: IdOnly.extend({ reply: ShortText }),
+  args: IdOnly.extend({ reply: ShortText, confirms: Flag }),
   describe: () => 'Record a reply to a text',
-  apply({ shoot, bookings, announcementReceipts }, { id, reply }, { at, workspace, notify }) {
-    const { bookingId, acknowledgedAt = at } = announcementReceipts.require(id);
+  apply({ shoot, bookings, announcementReceipts }, { id, reply, confirms }, { at, workspace, notify }) {
+    const { bookingId, misaddressed, acknowledgedAt = at } = announcementReceipts.require(id);
+    if (misaddressed) return;
+    // Other words may be "Who is this?", or a phone's own answer while its owner drives.
+    announcementReceipts.update(id, confirms ? { acknowledgedAt } : { reply });
+    if (confirms) return;
     const keyword = keywordOf(reply);
-    announcementReceipts.update(id, { acknowledgedAt, ...(keyword !== 'yes' && { reply }) });
-    if (keyword === 'yes') return;
     notify(idsOf(membersWith(workspace, STAFF, shoot)), {
       kind: 'callsheet_problem',
       replaces: id,

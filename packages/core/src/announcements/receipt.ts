@@ -1,10 +1,13 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { mailKind, textKind } from '../actions/jobs';
 import { DeliveryState } from '../deliveries/delivery';
 import { defineCollection } from '../records/collection';
 import { Id, Instant, oneOf, recordFields, ShortText, textUpTo } from '../records/fields';
+import { HOUR } from '../time';
 
 export const AnnouncementText = textUpTo(200).min(1, 'is required');
+
+export const ANNOUNCEMENT_FRESH_MS = 6 * HOUR;
 
 export const Way = oneOf(['text', 'mail', 'hand', 'app']);
 
@@ -17,6 +20,8 @@ export const AnnouncementReceipt = DeliveryState.extend({
   by: Way.optional(),
   acknowledgedAt: Instant.optional(),
   reply: ShortText.optional(),
+  /** It went to an address that has since been corrected, so its link and any reply are a stranger's. */
+  misaddressed: z.literal(true).optional(),
 });
 export type AnnouncementReceipt = z.infer<typeof AnnouncementReceipt>;
 

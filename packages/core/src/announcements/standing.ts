@@ -1,9 +1,10 @@
 import { step } from '../actions/step';
-import { callsByHand, type HandText } from '../callsheet/hand-texts';
+import type { HandText } from '../callsheet/hand-texts';
 import type { CallsheetMessage } from '../callsheet/message';
 import { reachOf } from '../callsheet/personal-call';
 import { messagesTo } from '../callsheet/sent-messages';
-import type { Booking } from '../check-in/booking';
+import { type Booking, isMinor } from '../check-in/booking';
+import { firstName } from '../deadlines/wording';
 import { DELIVERY_LABELS } from '../deliveries/delivery';
 import { composeText } from '../deliveries/text-message';
 import type { WorkspaceSettings } from '../members/workspace';
@@ -41,11 +42,18 @@ export function unacknowledged(day: Day, bookingId: string): CallsheetMessage[] 
 export function announcementSms(
   { textProvider }: WorkspaceSettings,
   { shoot }: Day,
-  text: string,
+  { booking, message }: Told,
   url: string | undefined,
 ): string {
   const ask = textProvider ? 'Reply YES if you got this. ' : 'Got it? ';
-  return composeText([{ typed: shoot.title, after: ': ' }, { typed: text, after: '. ' }, url && ask + url]);
+  // A guardian gets one for each child, with a link of its own.
+  const child = isMinor(booking) && { before: 'For ', typed: firstName(booking.personName), after: ': ' };
+  return composeText([
+    { typed: shoot.title, after: ': ' },
+    child,
+    { typed: message.text, after: '. ' },
+    url && ask + url,
+  ]);
 }
 
 export function announcementsToTextByHand(day: Day): Told[] {
@@ -54,14 +62,14 @@ export function announcementsToTextByHand(day: Day): Told[] {
     .flatMap((receipt) => (receipt.status === 'waiting' && !receipt.acknowledgedAt && toldBy(day, receipt)) || []);
 }
 
-/** Announcements first, then calls. */
-export function textsByHand(settings: WorkspaceSettings, day: Day): HandText[] {
-  const announcements = announcementsToTextByHand(day).flatMap(({ receipt: { id }, booking, message }) => {
+export function announcementsByHand(settings: WorkspaceSettings, day: Day): HandText[] {
+  const announcements = announcementsToTextByHand(day).flatMap((told) => {
+    const [{ id }, booking] = [told.receipt, told.booking];
     const { phone } = reachOf(day, booking);
-    const body: HandText['body'] = (url) => announcementSms(settings, day, message.text, url);
+    const body: HandText['body'] = (url) => announcementSms(settings, day, told, url);
     return phone ? { id, name: booking.personName, phone, body, done: step('announcement.markTexted', { id }) } : [];
   });
-  return [...sortBy(announcements, ({ name }) => name), ...callsByHand(settings, day)];
+  return sortBy(announcements, ({ name }) => name);
 }
 
 const WAYS = { text: 'By text', mail: 'By mail', hand: 'From a phone', app: 'In the app' };

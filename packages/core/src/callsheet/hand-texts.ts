@@ -13,7 +13,9 @@ export interface HandText {
   id: string;
   name: string;
   phone: string;
-  /** With no signal there is no link, and the text goes without. */
+  /** It is of no use without its link, so it waits for a connection. */
+  needsLink?: true;
+  /** With no signal there is no link. */
   body(url: string | undefined): string;
   /** Records that it has gone. */
   done: Step;

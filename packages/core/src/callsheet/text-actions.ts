@@ -59,7 +59,7 @@ export const recordReply = defineAction({
     const keyword = keywordOf(reply);
     const send = day.callsheetSends.update(id, {
       reply,
-      ...(keyword && { textsStopped: keyword === 'stop' || undefined }),
+      ...(keyword && keyword !== 'yes' && { textsStopped: keyword === 'stop' || undefined }),
     });
     tellOfProblem(day, send, `${nameOn(send)} ${keyword === 'stop' ? 'has stopped texts' : 'replied'}`, reply, context);
   },

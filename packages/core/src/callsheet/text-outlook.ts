@@ -29,6 +29,8 @@ export function textOutlook(
   day: Day,
   request: SendRequest,
   serverUrl: string,
+  /** The server's word on who has replied STOP. With no connection, only this day's replies are known. */
+  stoppedPhones?: readonly string[],
 ): TextOutlook {
   const people = addresseesOf(day, request).filter(({ textTo }) => textTo);
   const url = `${serverUrl}/t/${'x'.repeat(SHORT_CODE_LENGTH)}`;
@@ -47,7 +49,8 @@ export function textOutlook(
     ),
   ];
   const doubts = people.flatMap(({ booking: { personName }, textTo = '', send }) => {
-    if (send?.textsStopped && send.textTo === textTo) return `${personName} replied STOP, so no text will reach them.`;
+    if (stoppedPhones?.includes(textTo) ?? (send?.textsStopped && send.textTo === textTo))
+      return `${personName} replied STOP, so no text will reach them.`;
     const { doubt } = readPhone(textTo, settings.country);
     return doubt ? `${personName}: ${textTo} ${doubt}.` : [];
   });

@@ -1,4 +1,5 @@
 import type { Trigger } from '../actions/define-trigger';
+import { failMisaddressedAnnouncements } from '../announcements/follow-corrections';
 import { deriveArrivals } from '../check-in/derive-arrivals';
 import { fixCeremonies } from '../coverage/ceremony';
 import { copyAttendance, rememberShooters } from '../coverage/roster-triggers';
@@ -59,6 +60,7 @@ export const TRIGGERS: readonly Trigger[] = [
   fixCeremonies,
   rememberShooters,
   copyAttendance,
+  failMisaddressedAnnouncements,
   deriveLive,
   indexDay,
   handBackLateScenes,

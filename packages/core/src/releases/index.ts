@@ -1,4 +1,5 @@
 export * from './copy';
+export * from './hand-texts';
 export * from './release';
 export * from './screen-text';
 export * from './search';

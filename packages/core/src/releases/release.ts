@@ -80,6 +80,8 @@ export const Release = z.object({
   invitedEmail: Email.optional(),
   invitedPhone: Phone.optional(),
   invitedAt: Instant.optional(),
+  /** With no provider, the link is texted from a member's phone. */
+  textByHand: z.literal(true).optional(),
   /** Only the latest mailed link works. */
   linkGeneration: z.int().optional(),
   /** What a guest's own clock said, which nothing corrects. */

@@ -104,8 +104,9 @@ export function seenIn(day: Day, { takeId }: Pick<Release, 'takeId'>): string | 
 export function releaseDetail(day: Day, release: Release): string {
   const { kind, isMinor, status, invitedAt } = release;
   const invited = release.invitedEmail ?? release.invitedPhone;
+  const waiting = release.textByHand ? 'to text from the phone app' : 'waiting to go';
   const mailed =
-    status === 'pending' && invited && !release.problem && `Link ${invitedAt ? 'sent' : 'waiting to go'} to ${invited}`;
+    status === 'pending' && invited && !release.problem && `Link ${invitedAt ? 'sent' : waiting} to ${invited}`;
   const role =
     kind === 'location' ? 'Location' : release.bookingId ? day.bookings.get(release.bookingId)?.role : 'Walk-on';
   const disputed = disputedBooking(day, release);

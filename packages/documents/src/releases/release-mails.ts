@@ -1,13 +1,4 @@
-import {
-  composeText,
-  dateIn,
-  formatDate,
-  linkExpiry,
-  type Release,
-  releaseName,
-  type Shoot,
-  type Workspace,
-} from '@shootday/core';
+import { dateIn, formatDate, linkExpiry, type Release, releaseName, type Shoot, type Workspace } from '@shootday/core';
 import { type MailContent, mail } from '../layout';
 
 export function releaseLinkMail({ settings }: Workspace, shoot: Shoot, release: Release, url: string): MailContent {
@@ -35,14 +26,5 @@ export function releaseCopyMail({ settings }: Workspace, shoot: Shoot, release: 
     {
       small: `If you did not sign this, or have a question, reply to this mail. The attached file’s SHA-256 is ${release.pdfSha256}.`,
     },
-  ]);
-}
-
-export function releaseLinkText({ settings }: Workspace, shoot: Shoot, { isMinor }: Release, url: string): string {
-  return composeText([
-    { typed: settings.name, after: ': ' },
-    `Please sign ${isMinor ? 'your child’s' : 'a'} release`,
-    { before: ' for ', typed: shoot.title },
-    `. ${url}`,
   ]);
 }
