@@ -95,6 +95,15 @@ test('no rate or pay reaches an AD by pull, history, notice, mail or export', as
   );
 });
 
+test('a rate that a change of currency rounded is not in an AD’s pull or history', async ({ site }) => {
+  const { shoot, act, bytes } = await workedDay(site);
+  await act('budgetLine.add', { id: randomUUID(), category: 'Catering', description: 'Gaffer', rate: 61_250 });
+  await act('shoot.edit', { id: shoot.id, set: { currency: 'JPY' } });
+  expect(String(await bytes(`/shoots/${shoot.id}`))).toContain(':6125000');
+  for (const path of ['/shoots', `/shoots/${shoot.id}`, `/shoots/${shoot.id}/history`])
+    expect(String(await bytes(path, 'ad'))).not.toContain(':6125000');
+});
+
 test('receipts come from a person’s page and the planner, and one ZIP holds the books', async ({ site }) => {
   const { shoot, act, get, bytes, person, categoryId, projectId, budget } = await workedDay(site);
   const [id, floatId, { personId }] = [randomUUID(), randomUUID(), person('Rue')];

@@ -3,11 +3,13 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { Client } from '@shootday/client';
 import { openIndexedDbStore } from '@shootday/client/browser';
-import { COLLECTION_NAMES, collectionNamed, UPGRADES, withHeldActions } from '@shootday/core';
+import { COLLECTION_NAMES, collectionNamed, sum, UPGRADES, withHeldActions } from '@shootday/core';
 import { DATABASE_FORMAT, migrate } from '@shootday/server';
 import { openDB } from 'idb';
+import { BSON } from 'mongodb';
 import initSqlJs from 'sql.js';
-import { MANIFEST, writeArchive } from '../../apps/cli/src/backup/archive';
+import { MANIFEST, readArchive, writeArchive } from '../../apps/cli/src/backup/archive';
+import { documentsIn } from '../../apps/cli/src/backup/database-parts';
 import { checkBackup, restore } from '../../apps/cli/src/backup/restore';
 import { DataFolder } from '../../apps/cli/src/data-folder';
 import { migrationsWith } from '../../apps/server/src/database/migrate';
@@ -117,6 +119,35 @@ test('a person who was stored in format 2 can be erased, from its log and notice
   const records = (await site.call(email, 'GET', '/personal-data?search=sami+juniper')).body.found;
   await site.call(email, 'POST', '/personal-data/erase', { records });
   expect(await holders()).toEqual([]);
+});
+
+test('the days of format 2 show their budgets in their project’s, in their own currency', async ({ site, folder }) => {
+  async function* inEuros() {
+    for await (const { name, bytes } of readArchive(join(FIXTURES, '2', 'backup.tar.gz'))) {
+      const shoots = name.startsWith('database/shoots/') && documentsIn(bytes);
+      yield {
+        name,
+        bytes: shoots ? Buffer.concat(shoots.map((shoot) => BSON.serialize({ ...shoot, currency: 'EUR' }))) : bytes,
+      };
+    }
+  }
+  const [{ database }, path] = [site, join(folder, 'backup.tar.gz')];
+  await writeArchive(path, inEuros());
+  await site.stop();
+  await restore({ database, storage: site.options.storage, folder: new DataFolder({ data: folder }) }, path);
+  await site.startAgain();
+  const { email } = await database.records('members').findOne({ role: 'owner' });
+  const planned = [];
+  for (const projectId of await database.records('shoots').distinct('projectId')) {
+    const shootId = { $in: await database.records('shoots').distinct('id', { projectId }) };
+    const categories = await database.records('budgetCategories').find({ shootId, removed: null }).toArray();
+    planned.push(sum(categories, (category) => category.planned));
+    expect((await site.call(email, 'GET', `/projects/${projectId}/budget`)).body).toMatchObject({
+      currency: 'EUR',
+      totals: [{ planned: planned.at(-1) }],
+    });
+  }
+  expect(Math.max(...planned)).toBeGreaterThan(0);
 });
 
 test('a revision’s message becomes a message to those who have that revision', () => {

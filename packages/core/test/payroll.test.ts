@@ -3,8 +3,11 @@ import { expect, test } from 'vitest';
 import { PAID_DAY, paidDayTaps } from '../../../test/support/paid-day';
 import { rehearse } from '../../../test/support/rehearsal';
 import {
+  addressKeyOf,
   cardNotes,
+  cardRoute,
   cardStanding,
+  cardsToSend,
   costOfDay,
   costsOf,
   describeSteps,
@@ -149,4 +152,38 @@ test('the overtime rate is what a period costs for those who have a rate', () =>
   act('person.edit', { id: shoot.person('Rue').personId, set: { dayRate: 24_000, rateHours: 12 } });
   act('deadlines.fillOvertimeRate');
   expect(rulesOf(shoot.day).overtimeRate).toBe(2250 + 750);
+});
+
+test('a dispute stops an approval of many that waited on a phone, and moves with its day', () => {
+  const { rehearsal, shoot, act, card, gus } = workedDay();
+  const phone = shoot.phone('producer');
+  phone.act('timeCard.approve', { ids: [gus.id, card('Rue').id] }, '19:00');
+  const dispute = { id: gus.id, key: card('Gus').key, answer: 'disputed', message: 'No lunch' };
+  shoot.act('timeCard.answer', dispute, { by: { id: gus.id, role: 'guest' } });
+  expect(phone.sync()[0].refusal.message).toContain('Gus disputes their card');
+  const projectId = randomUUID();
+  rehearsal.act('project.add', { id: projectId, name: 'Other' });
+  act('shoot.setProject', { projectId });
+  expect(cardStanding(card('Gus')).label).toContain('No lunch');
+});
+
+test('a corrected number or email ends a card’s link, and it can go again, after the lock too', () => {
+  const { rehearsal, act, card, gus } = workedDay();
+  act('shoot.lock', { overrideWarnings: true });
+  const due = () => cardsToSend(rehearsal.workspace, [card('Gus')]).length;
+  for (const set of [{ phone: '+1 202 555 0143' }, { email: 'gustav@example.test' }]) {
+    act('timeCard.send', { ids: [gus.id] });
+    const [key, dueBefore] = [addressKeyOf(card('Gus')), due()];
+    act('person.edit', { id: gus.personId, set });
+    expect([dueBefore, due(), addressKeyOf(card('Gus')) === key]).toEqual([0, 1, false]);
+  }
+  expect(cardRoute(rehearsal.workspace, card('Gus')).to).toBe('gustav@example.test');
+});
+
+test('an undo cannot approve the card of someone who has been taken off the day', () => {
+  const { act, gus } = workedDay();
+  act('timeCard.approve', { ids: [gus.id] });
+  const withdrawn = act('timeCard.withdrawApproval', { id: gus.id });
+  act('booking.remove', { id: gus.id });
+  expect(() => act('undo', withdrawn)).toThrow('no longer in this project');
 });

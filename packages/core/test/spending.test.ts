@@ -16,6 +16,7 @@ import {
   overspendingDraft,
   owedOutOfPocket,
   projectScope,
+  recordInView,
   repayment,
   startingExpense,
   typedChange,
@@ -210,4 +211,104 @@ test('overages are numbered through the project, with markup and a running total
     [1, 115_000],
     [3, 135_000],
   ]);
+});
+
+test('the public names work with their least arguments, sent for the project alone', () => {
+  const { shoot, inProject, costs } = catering();
+  const [id, personId, floatId, expenseId] = [randomUUID(), randomUUID(), randomUUID(), randomUUID()];
+  inProject('budgetCategory.add', { id, name: 'Post', planned: 9000 });
+  expect(() => inProject('budgetCategory.add', { id: randomUUID(), name: 'post' })).toThrow('already has');
+  inProject('budgetCategory.edit', { id, set: { planned: 8000 } });
+  inProject('person.add', { id: personId, name: 'Lev' });
+  inProject('float.add', { id: floatId, personId, amount: 500 });
+  inProject('expense.add', { id: expenseId, categoryId: id, amount: 42 });
+  expect(costs().categories[1]).toMatchObject({ id, planned: 8000, spent: 42, left: 7958 });
+  expect(shoot.day.budgetCategories.size).toBe(1);
+  expect(() => inProject('budgetCategory.remove', { id })).toThrow('has spending');
+  inProject('expense.remove', { id: expenseId });
+  inProject('budgetCategory.remove', { id });
+  expect(costs().total.planned).toBe(120_000);
+  expect(() => inProject('expense.add', { id: randomUUID(), categoryId: floatId, amount: 1 })).toThrow('category');
+});
+
+test('a receipt that waited on a phone outlives a change of currency, and its day’s move to another project', () => {
+  const { rehearsal, shoot, act, inProject, duplicate, costs, personId } = catering();
+  const [categoryId, projectId] = [randomUUID(), randomUUID()];
+  duplicate();
+  inProject('budgetCategory.add', { id: categoryId, name: 'Post', planned: 9000 });
+  const phone = shoot.phone('ad');
+  const paid = { amount: 420_000, tax: 20_000, paidWith: 'own_money', personId };
+  phone.act('expense.add', { id: randomUUID(), categoryId, ...paid }, '08:00');
+  inProject('project.editDetails', { id: shoot.project.details.id, set: { currency: 'JPY' } });
+  rehearsal.act('project.add', { id: projectId, name: 'Other' });
+  act('shoot.setProject', { projectId });
+  expect(phone.sync()[0].refusal).toBeUndefined();
+  expect(costs().categories).toMatchObject([{ planned: 1200 }, { name: 'Post', spent: 4200 }]);
+  expect(owedOutOfPocket(shoot.project)).toMatchObject([
+    { id: shoot.person('Rue').personId, receipts: [{ tax: 200 }] },
+  ]);
+});
+
+test.each([
+  ['person.merge', 'Gus'],
+  ['person.remove', 'Rue'],
+])('a receipt and a float that waited on a phone outlive %s', (type, name) => {
+  const { shoot, act, categoryId, floatId, personId } = catering();
+  const phone = shoot.phone('producer');
+  phone.act('expense.add', { id: randomUUID(), categoryId, amount: 4200, paidWith: 'own_money', personId }, '08:00');
+  phone.act('float.add', { id: floatId, personId, amount: 500 }, '08:00');
+  act(type, { id: personId, ...(type === 'person.merge' && { intoId: shoot.person('Gus').personId }) });
+  expect(phone.sync().map(({ refusal }) => refusal)).toEqual([undefined, undefined]);
+  expect([...owedOutOfPocket(shoot.project), ...floatStatements(shoot.project)]).toMatchObject([
+    { name, amount: 4200 },
+    { holder: name },
+  ]);
+});
+
+test('an undo cannot take out a receipt that was paid back, or tie one to a float that has gone', () => {
+  const { shoot, act, spend, categoryId, floatId, personId } = catering();
+  const added = act('expense.add', { id: randomUUID(), categoryId, amount: 4200, paidWith: 'own_money', personId });
+  act('expense.repay', repayment(owedOutOfPocket(shoot.project)[0]));
+  expect(() => act('undo', added)).toThrow('paid back');
+  act('float.add', { id: floatId, personId, amount: 500 });
+  const id = spend(100, { floatId });
+  const removed = act('expense.remove', { id });
+  act('float.remove', { id: floatId });
+  act('undo', removed);
+  expect(shoot.project.expenses.get(id).paidWith).toBe('cash');
+});
+
+test('a project and its days change currency together, and an undo cannot relabel spending', () => {
+  const { shoot, act, inProject, duplicate, spend, costs } = catering();
+  const days = [shoot, duplicate()];
+  const state = () => [shoot.project.details.currency, costs().total.planned];
+  for (const day of days) act('shoot.edit', { id: day.id, set: { currency: 'EUR' } }, day);
+  expect(state()).toEqual(['EUR', 240_000]);
+  const toYen = () => inProject('project.editDetails', { id: shoot.project.details.id, set: { currency: 'JPY' } });
+  inProject('undo', toYen());
+  expect(state()).toEqual(['EUR', 240_000]);
+  const changed = toYen();
+  expect(state()).toEqual(['JPY', 2400]);
+  spend(4200);
+  expect(() => inProject('undo', changed)).toThrow('currency cannot change');
+});
+
+test('a rate that a change of currency rounded does not reach an AD', () => {
+  const { shoot, act } = catering();
+  act('budgetLine.add', { id: randomUUID(), category: 'Catering', description: 'Gaffer', rate: 61_250 });
+  act('shoot.edit', { id: shoot.id, set: { currency: 'JPY' } });
+  const hasRate = (view) => JSON.stringify(recordInView(view, 'shoots', shoot.day.shoot)).includes('6125000');
+  expect(['producer', 'ad', 'shooter'].map(hasRate)).toEqual([true, false, false]);
+});
+
+test('a declined receipt, which no screen lists, keeps neither its sender nor its day', () => {
+  const { rehearsal, shoot, act, personId } = catering();
+  const [id, projectId] = [randomUUID(), randomUUID()];
+  rehearsal.act('project.add', { id: projectId, name: 'Other' });
+  shoot.act('expense.send', { id, personId, amount: 4200 }, { by: { id: shoot.person('Rue').id, role: 'guest' } });
+  expect(() => act('shoot.setProject', { projectId })).toThrow('stays in its project');
+  act('expense.decline', { id });
+  act('person.remove', { id: personId });
+  act('shoot.setProject', { projectId });
+  expect(shoot.day.shoot.projectId).toBe(projectId);
 });

@@ -67,6 +67,11 @@ const MOVES = [
   ({ float }, n, amount) => [n % 2 ? 'float.topUp' : 'float.return', { id: float?.id, amount }],
   ({ booking }, n, dayRate) => ['person.edit', { id: booking.personId, set: { dayRate, rateHours: 7 + (n % 5) } }],
   ({ booking }) => ['timeCard.approve', { ids: [booking.id] }],
+  ({ booking }) => ['booking.correctTimes', { id: booking.id, set: { checkedInAt: null, checkedOutAt: null } }],
+  ({ shoot, booking }, n) => [
+    'booking.correctTimes',
+    { id: booking.id, set: { checkedInAt: shoot.time('06:00'), checkedOutAt: shoot.time(`${15 + (n % 9)}:10`) } },
+  ],
   ({ done }, n) => ['undo', { actionId: nth(done, n) }],
 ];
 

@@ -6,6 +6,7 @@ import {
   decimalHours,
   idsOf,
   isApproved,
+  isOnPayroll,
   line,
   replyTo,
   sortBy,
@@ -22,7 +23,7 @@ import { useDay, useMay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { CardSheet } from './card-sheet';
 
-const useWorkedCards = (): TimeCard[] => useTimeCards(useDay()).filter(({ booking }) => booking.checkedInAt);
+const useWorkedCards = (): TimeCard[] => useTimeCards(useDay()).filter(isOnPayroll);
 const wantsAnAnswer = (card: TimeCard): boolean =>
   cardStanding(card).tone === 'late' || (!!card.missing && card.gap !== 'out');
 
@@ -60,9 +61,8 @@ function TimeCardsSheet(): ReactNode {
   const { open } = useSheets();
   const money = useMoney();
   const cards = useWorkedCards();
-  const day = useDay();
   const workspace = useWorkspace();
-  const [toSend, toApprove] = [workspace ? cardsToSend(workspace, day, cards) : [], cardsToApprove(cards)];
+  const [toSend, toApprove] = [workspace ? cardsToSend(workspace, cards) : [], cardsToApprove(cards)];
   const buttons = (
     <ButtonRow>
       {toSend.length > 0 && (

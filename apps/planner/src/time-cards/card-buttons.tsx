@@ -24,10 +24,9 @@ import { useDay } from '../shoots/day-context';
 import { useAct, useDispatch } from '../sync/use-act';
 
 export function SendButton({ cards }: { cards: TimeCard[] }): ReactNode {
-  const day = useDay();
   const dispatch = useDispatch();
   const workspace = useLoadedWorkspace();
-  const due = cardsToSend(workspace, day, cards);
+  const due = cardsToSend(workspace, cards);
   const label = TIME_CARD_TEXT.send(due.length);
   if (due.length === 0) return null;
   return (
@@ -39,7 +38,7 @@ export function SendButton({ cards }: { cards: TimeCard[] }): ReactNode {
     >
       <Text size="sm">{TIME_CARD_TEXT.aboutSending}</Text>
       <Text size="xs" c="dimmed" style={{ whiteSpace: 'pre-line' }}>
-        {due.map(({ booking }) => `${booking.personName}: ${cardRoute(workspace, day, booking)?.to}`).join('\n')}
+        {due.map((card) => `${card.booking.personName}: ${cardRoute(workspace, card)?.to}`).join('\n')}
       </Text>
       <LocalMailNote />
     </DialogButton>

@@ -1,12 +1,11 @@
 import {
-  type Booking,
+  addressKeyOf,
   DAY,
   type Day,
-  deriveId,
   type Project,
   previousShootId,
   Refusal,
-  reachOf,
+  type TimeCard,
   timeCardsOf,
 } from '@shootday/core';
 import type { OwnCard } from '@shootday/documents';
@@ -19,18 +18,14 @@ const PURPOSE = 'time card';
 const LIFETIME_MS = 30 * DAY;
 const ADVICE = 'Ask the production to send your time card again.';
 
-/** A link ends when the card's person or address changes, since the old one may be a stranger's. */
-function generationOf(day: Day, booking: Booking): number {
-  const { email, phone } = reachOf(day, booking);
-  return Number.parseInt(deriveId(booking.personId ?? '', email ?? phone ?? '').slice(0, 6), 16);
-}
+const generationOf = (card: TimeCard): number => Number.parseInt(addressKeyOf(card).slice(0, 6), 16);
 
-export function cardUrl(services: Services, { workspaceId }: WorkspaceLog, day: Day, booking: Booking): string {
+export function cardUrl(services: Services, { workspaceId }: WorkspaceLog, day: Day, card: TimeCard): string {
   const link = {
     workspaceId,
     shootId: day.shoot.id,
-    recordId: booking.id,
-    generation: generationOf(day, booking),
+    recordId: card.id,
+    generation: generationOf(card),
     expiresAt: services.clock() + LIFETIME_MS,
   };
   return `${services.publicUrl}/card/${signGuestLink(services, PURPOSE, link)}`;
@@ -62,6 +57,6 @@ export async function ownCard(
 export async function openCard(services: Services, token: string): Promise<OwnCard & { link: GuestLink }> {
   const link = openGuestLink(services, PURPOSE, token, ADVICE);
   const own = await ownCard(await services.workspaceLogs.current(link.workspaceId), link.shootId, link.recordId);
-  if (!own || generationOf(own.day, own.card.booking) !== link.generation) throw new Refusal('expired', ADVICE);
+  if (!own || generationOf(own.card) !== link.generation) throw new Refusal('expired', ADVICE);
   return { ...own, link };
 }

@@ -1,7 +1,6 @@
 import {
   HOUR,
   Refusal,
-  reachOf,
   requireNumber,
   SYSTEM,
   step,
@@ -33,9 +32,9 @@ export function timeCardJobs(services: Services): JobHandler[] {
     const own = await ownCard(workspaceLog, shootId, bookingId);
     const { delivery } = own?.card.record ?? {};
     if (!own || delivery?.deliveryId !== deliveryId || delivery.status !== 'waiting') return undefined;
-    const to = reachOf(own.day, own.card.booking)[address];
+    const to = own.card.address[address];
     if (!to) throw new Refusal('blocked', 'Their address was removed before it went.');
-    return { ...own, to, url: cardUrl(services, workspaceLog, own.day, own.card.booking) };
+    return { ...own, to, url: cardUrl(services, workspaceLog, own.day, own.card) };
   }
 
   return [

@@ -112,10 +112,10 @@ export function staffRoutes(app: App, services: Services): void {
       },
     },
     async ({ caller, params }) => {
-      const day = await readableDay(caller, params.id);
-      const booking = day.bookings.get(params.bookingId);
-      if (!booking || booking.isClient) throw new Refusal('not_found', 'That person has no time card on this day.');
-      return { url: cardUrl(services, caller.workspaceLog, day, booking) };
+      const { day, cards } = await open(caller, params.id);
+      const card = cards.find(({ id }) => id === params.bookingId);
+      if (!card) throw new Refusal('not_found', 'That person has no time card on this day.');
+      return { url: cardUrl(services, caller.workspaceLog, day, card) };
     },
   );
 }

@@ -26,6 +26,7 @@ const BOOKKEEPING = [
   'projectCategoryId',
   // ADs read the history, and a line may be one person's rate.
   'lines',
+  'unroundedAmounts',
 ];
 
 function withoutBookkeeping(change: FieldChange): FieldChange {

@@ -64,6 +64,10 @@ export class ActionRun {
     const outermost = within === undefined;
     const rules = this.model.actions.get(action.type);
     if (!rules) throw new Refusal('invalid', `There is no action called “${action.type}”.`);
+    if (rules.onProject && action.projectId && !action.shootId) {
+      this.perform({ ...action, type: rules.onProject }, actor, within);
+      return;
+    }
     if (!rules.allowed.includes(actor.role)) throw notAllowed();
     const args = validate(rules.args, action.args) as Values;
     if (rules.permits?.(actor, args, this.workingCopy(WORKSPACE).editors) === false) throw notAllowed();

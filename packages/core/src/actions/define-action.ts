@@ -32,6 +32,8 @@ export interface ActionRules<Type extends string, Schema extends z.ZodType, Stat
   steps?: string;
   /** It applies on a locked day, where others are held. */
   afterLock?: boolean;
+  /** The action that runs in its place when it is sent for a project. */
+  onProject?: string;
   /** What it does when its shoot is not there, in place of being refused. */
   missingShoot?: 'creates' | 'brings back';
 }

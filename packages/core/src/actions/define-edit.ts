@@ -32,6 +32,7 @@ interface EditRules<Type, C extends CollectionName, Fields> {
   /** What else must follow from the edit, or forbids it. */
   follow?(state: StateOf<C>, edit: { before: RecordOf<C>; after: RecordOf<C> }, context: ActionContext): void;
   final?: boolean;
+  onProject?: string;
 }
 
 export function editOf<Fields extends z.ZodObject>(
@@ -48,12 +49,13 @@ export function editOf<Fields extends z.ZodObject>(
 export function defineEdit<const Type extends string, C extends CollectionName, Fields extends z.ZodObject>(
   rules: EditRules<Type, C, Fields> & ScopeOf<C>,
 ): Action<Type, EditSchema<z.output<Fields>>> {
-  const { type, allowed, permits, collection, final } = rules;
+  const { type, allowed, permits, collection, final, onProject } = rules;
   return {
     type,
     allowed,
     permits,
     final,
+    onProject,
     scope: rules.scope ?? 'shoot',
     args: IdAndWas.extend({ set: editOf(rules.fields) }) as unknown as EditSchema<z.output<Fields>>,
     describe(state, { id, set }) {

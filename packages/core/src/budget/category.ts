@@ -3,6 +3,7 @@ import { defineCollection } from '../records/collection';
 import { Id, Money, Name, numberBetween, Order, recordFields, ShortText } from '../records/fields';
 
 export const BudgetCategoryFields = z.object({ name: Name, planned: Money, order: Order });
+export const NewCategory = BudgetCategoryFields.partial({ order: true, planned: true }).extend({ id: Id });
 
 const Quantity = numberBetween(0, 1_000_000);
 

@@ -2,17 +2,18 @@ import { z } from 'zod';
 import { defineAction, IdOnly } from '../actions/define-action';
 import { defineEdit } from '../actions/define-edit';
 import { PRODUCERS } from '../members/roles';
-import { Id, oneOf } from '../records/fields';
-import { defined, pick } from '../records/lists';
+import { oneOf } from '../records/fields';
 import { orderAfter } from '../records/order';
 import { Refusal } from '../records/refusal';
 import { count, fold } from '../text';
-import { BudgetCategoryFields, STARTER_SETS } from './category';
+import { BudgetCategoryFields, NewCategory, STARTER_SETS } from './category';
+import { followPlanned } from './follow-planned';
 
 export const addBudgetCategory = defineAction({
   type: 'budgetCategory.add',
+  onProject: 'projectCategory.add',
   allowed: PRODUCERS,
-  args: BudgetCategoryFields.partial({ order: true, planned: true }).extend({ id: Id }),
+  args: NewCategory,
   describe: (_, { name }) => `Add ${name} to the budget`,
   apply(day, { planned = 0, order = orderAfter(day.budgetCategories.all()), ...fields }) {
     day.budgetCategories.add({ ...fields, planned, order });
@@ -34,21 +35,17 @@ export const addStarterSet = defineAction({
 
 export const editBudgetCategory = defineEdit({
   type: 'budgetCategory.edit',
+  onProject: 'projectCategory.edit',
   allowed: PRODUCERS,
   collection: 'budgetCategories',
   fields: BudgetCategoryFields,
   name: ({ name }) => name,
-  follow({ budgetCategories }, { before, after: { id, name, planned, lines } }) {
-    if (!lines || planned === before.planned) return;
-    if (lines.length > 1)
-      throw new Refusal('blocked', `${name} is the sum of ${count(lines.length, 'line')}. Change one of those.`);
-    const [line = { id }] = lines.map((only) => defined(pick(only, ['id', 'description'])));
-    budgetCategories.update(id, { lines: [{ id, ...line, amount: planned }] });
-  },
+  follow: (day, edit) => followPlanned(day.budgetCategories, edit),
 });
 
 export const removeBudgetCategory = defineAction({
   type: 'budgetCategory.remove',
+  onProject: 'projectCategory.remove',
   allowed: PRODUCERS,
   args: IdOnly,
   describe: (day, { id }) => `Remove ${day.budgetCategories.require(id).name} from the budget`,

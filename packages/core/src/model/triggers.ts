@@ -30,11 +30,15 @@ import {
 import {
   anchorEntries,
   bringRates,
-  followOnlyDaysCurrency,
+  bringTimeCards,
+  followDaysCurrency,
+  keepCurrencyOfSpending,
   keepDaysWithSpending,
   keepPaidBookings,
   keepPaidDays,
   keepPaidPeople,
+  keepRepaidExpenses,
+  refuseApprovalsWithoutCards,
 } from '../spending/keep-the-books';
 import { followApproval } from '../takes/approval';
 import { countScenesAtLock } from '../wrap/count-scenes';
@@ -72,8 +76,12 @@ export const TRIGGERS: readonly Trigger[] = [
   keepPaidDays,
   keepPaidBookings,
   keepPaidPeople,
-  followOnlyDaysCurrency,
+  keepRepaidExpenses,
+  refuseApprovalsWithoutCards,
+  followDaysCurrency,
+  keepCurrencyOfSpending,
   bringRates,
+  bringTimeCards,
   forgetBudget,
   linkCategories,
   followCategories,

@@ -13,7 +13,7 @@ import { noSuchProject, Refusal } from '../records/refusal';
 import type { Day } from '../records/scopes';
 import type { MutableProject } from '../records/working-copy';
 import { count } from '../text';
-import { isApproved, type TimeCard, timeCardsOf } from './cards';
+import { addressKeyOf, deliveryOf, isApproved, replyTo, type TimeCard, timeCardsOf } from './cards';
 import { cardRoute, usualCategoryName } from './next-steps';
 import { crewOvertimeRate } from './pay';
 import { CardAnswer, type TimeCardRecord, timeCardId, timeCardMailJob, timeCardTextJob } from './time-card';
@@ -51,13 +51,14 @@ export const sendTimeCards = defineAction({
   args: Cards,
   describe: (_, { ids }) => `Send ${count(ids.length, 'time card')}`,
   apply(day, { ids }, context) {
-    for (const { id, key, booking, record } of completeCards(day, context, ids)) {
-      const route = cardRoute(context.workspace, day, booking);
+    for (const card of completeCards(day, context, ids)) {
+      const { id, key, booking } = card;
+      const route = cardRoute(context.workspace, card);
       if (!route)
         throw new Refusal('blocked', `${booking.personName} cannot be mailed or texted. Give them the link instead.`);
-      if (record?.delivery?.status === 'waiting' && record.delivery.key === key) continue;
+      if (deliveryOf(card)?.status === 'waiting') continue;
       const deliveryId = context.newId(id);
-      note(day, context, id, { delivery: { deliveryId, key, status: 'waiting' } });
+      note(day, context, id, { delivery: { deliveryId, key, addressKey: addressKeyOf(card), status: 'waiting' } });
       context.enqueue(route.by === 'text' ? timeCardTextJob : timeCardMailJob, {
         shootId: day.shoot.id,
         bookingId: id,
@@ -76,7 +77,7 @@ export const recordTimeCardDelivery = defineAction({
   apply(day, { id, ...delivery }, context) {
     const known = projectOf(day, context).timeCards.get(timeCardId(day.shoot.id, id))?.delivery;
     if (known?.deliveryId === delivery.deliveryId && supersedes(delivery, known))
-      note(day, context, id, { delivery: { ...delivery, key: known.key } });
+      note(day, context, id, { delivery: { ...delivery, key: known.key, addressKey: known.addressKey } });
   },
 });
 
@@ -117,10 +118,13 @@ export const approveTimeCards = defineAction({
   apply(day, { ids, categoryId, keys }, context) {
     const project = projectOf(day, context);
     const { projectCategories } = project;
-    for (const [index, card] of completeCards(day, context, ids).entries()) {
+    const cards = completeCards(day, context, ids);
+    for (const [index, card] of cards.entries()) {
       const { id, key, pay, booking, record } = card;
       if (keys && keys[index] !== key)
         throw new Refusal('conflict', `${booking.personName}’s card has changed since you saw it.`);
+      if (cards.length > 1 && replyTo(card)?.answer === 'disputed' && !isApproved(card))
+        throw new Refusal('conflict', `${booking.personName} disputes their card. Read why, and approve it by itself.`);
       const name = usualCategoryName(project, card);
       const chosen = categoryId
         ? projectCategories.require(categoryId)

@@ -1,8 +1,9 @@
-import { isMinor } from '../check-in/booking';
+import { reachOf } from '../callsheet/personal-call';
+import { type Booking, isMinor } from '../check-in/booking';
 import { rulesOf } from '../deadlines/presets';
 import { orderedDays } from '../projects/project';
 import { deriveId } from '../records/ids';
-import { sum } from '../records/lists';
+import { pick, sum } from '../records/lists';
 import type { Day, Project } from '../records/scopes';
 import { count, line, type Tone } from '../text';
 import { formatMinutes, minutesBetween } from '../time';
@@ -29,7 +30,26 @@ export interface TimeCard extends Hours {
   pay?: Pay;
   /** It changes with the card, so that an answer or an approval is known to be of an earlier one. */
   key: string;
+  /** Where the card goes. */
+  address: Pick<Booking, 'email' | 'phone'>;
   record?: TimeCardRecord;
+}
+
+/** A locked day keeps the address that it had, so a correction is read from the project. */
+function addressOf(day: Day, project: Project | undefined, booking: Booking): TimeCard['address'] {
+  const { email, phone, guardianEmail, guardianPhone } = project?.people.get(booking.personId) ?? booking;
+  return pick(reachOf(day, { ...booking, email, phone, guardianEmail, guardianPhone }), ['email', 'phone']);
+}
+
+/** It changes with the card's person or address, since the old one may be a stranger's. */
+export function addressKeyOf({ booking, address: { email, phone } }: TimeCard): string {
+  return deriveId(JSON.stringify([booking.personId, email, phone]));
+}
+
+/** The delivery of the card as it stands, to the address that they now have. */
+export function deliveryOf(card: TimeCard): TimeCardRecord['delivery'] {
+  const { delivery } = card.record ?? {};
+  return delivery?.key === card.key && delivery.addressKey === addressKeyOf(card) ? delivery : undefined;
 }
 
 /** The day from whose end people's rest is counted. */
@@ -76,11 +96,14 @@ export function timeCardsOf(day: Day, project: Project | undefined, previous?: D
       shortRestMinutes: shortRest(hours, previous),
       pay,
       key: deriveId(JSON.stringify([checkedInAt, checkedOutAt, meals, schoolMinutes, restMinutes, pay?.total])),
+      address: addressOf(day, project, booking),
       record,
     };
   });
 }
 
+/** An approved amount stands even if the check-in behind it was taken back. */
+export const isOnPayroll = ({ booking, record }: TimeCard): boolean => !!(booking.checkedInAt || record?.approval);
 export const isApproved = ({ record, key }: TimeCard): boolean => record?.approval?.key === key;
 export const replyTo = ({ record, key }: TimeCard): TimeCardRecord['reply'] =>
   record?.reply?.key === key ? record.reply : undefined;
@@ -96,6 +119,7 @@ export function cardStanding(card: TimeCard): { label: string; tone: Tone } {
       : { label: line('Disputed', reply.message), tone: 'late' };
   if (delivery?.key !== key)
     return { label: delivery || reply ? 'Changed since they saw it' : 'Complete', tone: 'neutral' };
+  if (!deliveryOf(card)) return { label: 'Not sent to their new address', tone: 'neutral' };
   if (delivery.status === 'failed') return { label: line('Not sent', delivery.reason), tone: 'late' };
   return { label: delivery.status === 'waiting' ? line('Sending', delivery.reason) : 'Sent', tone: 'neutral' };
 }

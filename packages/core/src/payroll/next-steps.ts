@@ -1,26 +1,22 @@
 import { orderedCategories } from '../budget/totals';
-import { reachOf } from '../callsheet/personal-call';
-import type { Booking } from '../check-in/booking';
-import type { Day, Project, Workspace } from '../records/scopes';
-import { isApproved, replyTo, type TimeCard } from './cards';
+import type { Project, Workspace } from '../records/scopes';
+import { deliveryOf, isApproved, replyTo, type TimeCard } from './cards';
 
 /** A card goes once: by mail, unless they have no email or have asked for texts. */
 export function cardRoute(
   { settings }: Workspace,
-  day: Day,
-  booking: Booking,
+  { booking, address: { email, phone } }: TimeCard,
 ): { by: 'mail' | 'text'; to: string } | undefined {
-  const { email, phone } = reachOf(day, booking);
   if (phone && settings.textProvider && (!email || booking.reachBy === 'text')) return { by: 'text', to: phone };
   return email ? { by: 'mail', to: email } : undefined;
 }
 
 /** The cards that are complete, and that their person has not been given as they now stand. */
-export function cardsToSend(workspace: Workspace, day: Day, cards: readonly TimeCard[]): TimeCard[] {
+export function cardsToSend(workspace: Workspace, cards: readonly TimeCard[]): TimeCard[] {
   return cards.filter((card) => {
-    const { delivery } = card.record ?? {};
-    const isSent = delivery?.key === card.key && delivery.status !== 'failed';
-    return !card.missing && !isSent && !isApproved(card) && !replyTo(card) && cardRoute(workspace, day, card.booking);
+    const delivery = deliveryOf(card);
+    const isSent = delivery && delivery.status !== 'failed';
+    return !card.missing && !isSent && !isApproved(card) && !replyTo(card) && cardRoute(workspace, card);
   });
 }
 

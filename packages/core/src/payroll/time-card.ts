@@ -22,7 +22,7 @@ const TimeCardRecord = z.object({
   ...recordFields,
   shootId: Id,
   bookingId: Id,
-  delivery: DeliveryState.extend({ deliveryId: Id, key: Id }).optional(),
+  delivery: DeliveryState.extend({ deliveryId: Id, key: Id, addressKey: Id }).optional(),
   reply: CardAnswer.extend({ at: Instant }).optional(),
   /** A later change of rate leaves an approved card alone. */
   approval: z

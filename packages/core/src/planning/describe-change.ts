@@ -37,8 +37,7 @@ export function describeChange(
   if (collection === 'shoots' && 'calledOff' in after)
     return `${name}: ${after.calledOff ? plainLine('called off', CallOff.parse(after.calledOff).reason) : 'back on'}`;
   if ('discarded' in after) return `${name}: ${after.discarded ? 'removed' : 'brought back'}`;
-  const { unroundedAmounts: _, ...shown } = after;
-  const fields = Object.entries(shown).map(([field, value]) => {
+  const fields = Object.entries(after).map(([field, value]) => {
     const was = before[field] === null ? '' : `${show(field, before[field])} → `;
     return `${fieldLabel(field).toLowerCase()} ${was}${show(field, value)}`;
   });

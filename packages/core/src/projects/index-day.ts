@@ -143,7 +143,7 @@ function indexShoot({ day, project }: DayInProject): void {
   const others = blocks.filter(({ sceneId }) => !sceneId);
   const start = (blocks[0] ?? nextFreeSlot(day)).plannedStart;
   project.projectDays.put({
-    ...pick(shoot, ['id', 'date', 'status', 'wrapTime', 'timeZone', 'dayNumber']),
+    ...pick(shoot, ['id', 'date', 'currency', 'status', 'wrapTime', 'timeZone', 'dayNumber']),
     off: shoot.calledOff && true,
     sent: day.callsheetRevisions.size > 0 || undefined,
     start,

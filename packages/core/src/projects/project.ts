@@ -92,6 +92,7 @@ export function currencyOf({ settings }: Workspace, { details }: { details: Proj
 /** A shoot as its project knows it, under the shoot's id. */
 export const ProjectDay = Shoot.pick({
   date: true,
+  currency: true,
   status: true,
   wrapTime: true,
   timeZone: true,

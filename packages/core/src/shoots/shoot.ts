@@ -108,6 +108,8 @@ export const shoots = defineCollection({
   touchedAt: 'updatedAt',
   references: { mainLocationId: 'locations', projectId: 'projects' },
   plannedTimes: ['wrapTime'],
+  // It may hold a budget line's rate.
+  producersOnly: ['unroundedAmounts'],
   shooterSees: [
     'id',
     'title',

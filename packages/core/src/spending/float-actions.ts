@@ -19,7 +19,7 @@ export const addFloat = defineProjectAction({
   type: 'float.add',
   allowed: PRODUCERS,
   args: FloatFields.extend({ id: Id }),
-  describe: (project, { personId }) => `Hand ${project.people.require(personId).name} a float`,
+  describe: (project, { personId }) => `Hand ${project.people.getEvenRemoved(personId)?.name ?? 'someone'} a float`,
   apply: ({ floats }, float, { at }) => void floats.add({ ...float, at }),
 });
 

@@ -7,15 +7,29 @@ import { currencyOf } from '../projects/project';
 import { pick } from '../records/lists';
 import { Refusal } from '../records/refusal';
 import type { MutableProject } from '../records/working-copy';
+import { ERASED_NAME } from '../text';
 
 // Money that has changed hands stays on record, whatever becomes of the day, person or category that it names.
 
-/** A project of one day has that day's currency. */
-export const followOnlyDaysCurrency = defineDayInProjectTrigger(['shoots'], ({ day, project, context }, [change]) => {
+/** A project takes its first day's currency, and then any that all its days are changed to. */
+export const followDaysCurrency = defineDayInProjectTrigger(['shoots'], ({ day, project, context }, [change]) => {
   const { currency } = day.shoot;
+  const { details, projectDays } = project;
   const isChanged = change?.before !== undefined && change.before.currency !== currency;
-  if (project.projectDays.size === 1 && (isChanged || !project.details.currency))
+  if ((isChanged || !details.currency) && projectDays.where('currency', currency).length === projectDays.size)
     changeCurrency(project, currencyOf(context.workspace, project), currency);
+});
+
+export const keepCurrencyOfSpending = defineProjectTrigger({
+  on: ['projectDetails'],
+  run(project, [change], { workspace }) {
+    const details = change?.before;
+    if (details && currencyOf(workspace, { details }) !== currencyOf(workspace, project) && hasSpending(project))
+      throw new Refusal(
+        'blocked',
+        'The currency cannot change once there are expenses, floats or approved time cards.',
+      );
+  },
 });
 
 export const keepDaysWithSpending = defineTrigger({
@@ -70,6 +84,43 @@ export const bringRates = {
   perAction: true,
 };
 
+/** What was said of a day's cards goes with it to another project. */
+export const bringTimeCards = defineDayInProjectTrigger(['shoots'], ({ day, project, context }, [change]) => {
+  const fromId = change?.before?.projectId;
+  const from = fromId === project.details.id ? undefined : context.project(fromId);
+  for (const card of from?.timeCards.where('shootId', day.shoot.id) ?? []) {
+    project.timeCards.put(card);
+    from?.timeCards.remove(card.id);
+  }
+});
+
+/** An undo may bring back an approval whose card has gone since. */
+export const refuseApprovalsWithoutCards = defineProjectTrigger({
+  on: ['timeCards'],
+  run({ projectDays }, changes, { openDays }) {
+    for (const { before, after } of changes) {
+      if (!after.approval || before?.approval) continue;
+      const [day] = openDays([after.shootId]);
+      const booking = day?.bookings.get(after.bookingId);
+      if (!projectDays.get(after.shootId) || (day && (!booking || booking.isClient)))
+        throw new Refusal('conflict', 'That time card is no longer in this project.');
+    }
+  },
+});
+
+export const keepRepaidExpenses = defineProjectTrigger({
+  on: ['expenses'],
+  run(_, changes) {
+    for (const { before, after } of changes) {
+      if (!before?.repaid) continue;
+      if (after.removed)
+        throw new Refusal('blocked', 'It has been paid back, so it stays in the books. Add a refund instead.');
+      if (before.paidWith !== after.paidWith)
+        throw new Refusal('blocked', 'It has been paid back, so how it was paid cannot change.');
+    }
+  },
+});
+
 export const keepPaidBookings = defineDayInProjectTrigger(['bookings'], ({ day, project }, changes) => {
   for (const { after } of changes)
     if (
@@ -88,7 +139,8 @@ export const keepPaidPeople = defineProjectTrigger({
   run({ floats, expenses }, changes, { actor }) {
     for (const { id, name, removed, mergedIntoId } of changes.map(({ after }) => after)) {
       if (!removed || actor.role === 'system' || mergedIntoId) continue;
-      if (floats.where('personId', id).length + expenses.where('personId', id).length > 0)
+      const receipts = expenses.where('personId', id).filter(({ status }) => status !== 'declined');
+      if (floats.where('personId', id).length + receipts.length > 0)
         throw new Refusal('blocked', `${name} has a float or receipts, so they stay in the project.`);
     }
   },
@@ -98,6 +150,14 @@ export const keepPaidPeople = defineProjectTrigger({
 function standingCategoryId({ projectCategories }: MutableProject, id: string): string {
   const category = projectCategories.getEvenRemoved(id);
   return category?.removed ? findOrAddCategory(projectCategories, category.name, id).id : id;
+}
+
+/** Whoever they were merged into, or else themselves, brought back if they had gone. */
+function standingPersonId(project: MutableProject, id: string): string {
+  const person = project.people.getEvenRemoved(id);
+  if (!person?.removed || person.name === ERASED_NAME) return id;
+  if (person.mergedIntoId) return standingPersonId(project, person.mergedIntoId);
+  return project.people.put({ ...person, removed: undefined, shootIds: undefined, everyDay: undefined }).id;
 }
 
 /** An entry fixes the currency, and keeps its person and its category in the project. */
@@ -115,10 +175,17 @@ export const anchorEntries = defineProjectTrigger({
           });
         continue;
       }
-      if (after.personId && project.people.get(after.personId))
-        project.people.update(after.personId, { fromDay: undefined });
-      if (collection === 'expenses' && after.categoryId)
-        project.expenses.update(after.id, { categoryId: standingCategoryId(project, after.categoryId) });
+      if (after.personId) {
+        const personId = standingPersonId(project, after.personId);
+        project[collection].update(after.id, { personId });
+        if (project.people.get(personId)) project.people.update(personId, { fromDay: undefined });
+      }
+      if (collection !== 'expenses') continue;
+      const { id, categoryId, floatId } = after;
+      project.expenses.update(id, {
+        categoryId: categoryId && standingCategoryId(project, categoryId),
+        ...(floatId && project.floats.getEvenRemoved(floatId)?.removed && { floatId: undefined, paidWith: 'cash' }),
+      });
     }
   },
 });

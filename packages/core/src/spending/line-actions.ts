@@ -1,16 +1,10 @@
 import { z } from 'zod';
 import type { ActionContext } from '../actions/context';
 import { defineProjectAction, IdAndWas, IdOnly } from '../actions/define-action';
-import { defineEdit, editOf } from '../actions/define-edit';
+import { editOf } from '../actions/define-edit';
 import { refuseConflict, withEmptyAs } from '../actions/field-changes';
 import { validate } from '../actions/validate';
-import {
-  BudgetCategoryFields,
-  type BudgetLine,
-  BudgetLineFields,
-  linesOf,
-  type PlannedCategory,
-} from '../budget/category';
+import { type BudgetLine, BudgetLineFields, linesOf, type PlannedCategory } from '../budget/category';
 import { categoryNamed, findOrAddCategory } from '../budget/find-category';
 import { orderedCategories } from '../budget/totals';
 import { PRODUCERS } from '../members/roles';
@@ -20,7 +14,7 @@ import { Id, Money, Name } from '../records/fields';
 import { defined, pick } from '../records/lists';
 import { Refusal } from '../records/refusal';
 import type { MutableDay, MutableProject } from '../records/working-copy';
-import { daysUsing, dropIfUnused, refuseSecondName } from './project-category';
+import { daysUsing, dropIfUnused } from './project-category';
 
 const MAX_LINES = 1000;
 
@@ -158,14 +152,4 @@ export const moveLinesToProject = defineProjectAction({
       day.budgetCategories.update(category.id, withLines([]));
     }
   },
-});
-
-export const editProjectCategory = defineEdit({
-  type: 'projectCategory.edit',
-  allowed: PRODUCERS,
-  scope: 'project',
-  collection: 'projectCategories',
-  fields: BudgetCategoryFields.omit({ planned: true }),
-  name: ({ name }) => name,
-  follow: (project, { after }) => refuseSecondName(project, after.name),
 });

@@ -2,6 +2,7 @@ import {
   cardStanding,
   type Day,
   decimalHours,
+  isOnPayroll,
   minorsWorkMinutes,
   plainAmount,
   sortBy,
@@ -19,7 +20,7 @@ export interface DaysCards {
 /** One row for each day that a person worked, with a pair of columns for each overtime factor. */
 export function payrollCsv(days: readonly DaysCards[]): string {
   const worked = days.flatMap(({ day, cards }) =>
-    cards.flatMap((card) => (card.booking.checkedInAt ? { ...card, shoot: day.shoot } : [])),
+    cards.flatMap((card) => (isOnPayroll(card) ? { ...card, shoot: day.shoot } : [])),
   );
   const factors = sortBy(
     [...new Set(worked.flatMap(({ pay }) => pay?.terms.steps.map(({ factor }) => factor) ?? []))],
