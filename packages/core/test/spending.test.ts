@@ -312,3 +312,14 @@ test('a declined receipt, which no screen lists, keeps neither its sender nor it
   act('shoot.setProject', { projectId });
   expect(shoot.day.shoot.projectId).toBe(projectId);
 });
+
+test('an AD cannot remove a project’s budget along with the project', () => {
+  const { rehearsal, shoot, act, inProject, costs } = catering();
+  const id = randomUUID();
+  rehearsal.act('project.add', { id, name: 'Other' });
+  act('shoot.setProject', { projectId: id });
+  inProject('budgetLine.add', { id: randomUUID(), category: 'Post', amount: 9000 });
+  expect(() => rehearsal.act('project.remove', { id }, { by: 'ad' })).toThrow('only a producer');
+  rehearsal.act('undo', rehearsal.act('project.remove', { id }));
+  expect([shoot.day.shoot.projectId, costs().total.planned]).toEqual([id, 129_000]);
+});

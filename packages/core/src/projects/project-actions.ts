@@ -3,7 +3,7 @@ import type { ActionContext, Actor } from '../actions/context';
 import { defineAction, defineWorkspaceAction, IdOnly } from '../actions/define-action';
 import { defineEdit } from '../actions/define-edit';
 import { hasProject, mayUseProject } from '../members/access';
-import { STAFF } from '../members/roles';
+import { PRODUCERS, STAFF } from '../members/roles';
 import { Id } from '../records/fields';
 import { idsOf } from '../records/lists';
 import { noSuchProject, Refusal } from '../records/refusal';
@@ -76,13 +76,15 @@ export const removeProject = defineWorkspaceAction({
   permits: isTheirs,
   args: IdOnly,
   describe: (workspace, { id }) => `Remove the project ${workspace.projects.require(id).name}`,
-  apply(workspace, { id }, { project, day, run }) {
+  apply(workspace, { id }, { actor, project, day, run }) {
     const removed = project(id);
     if (removed && hasSpending(removed))
       throw new Refusal(
         'blocked',
         'This project has expenses, floats or approved time cards, so it stays. Archive its days instead.',
       );
+    if (!PRODUCERS.includes(actor.role) && removed?.projectCategories.all().some(({ planned }) => planned !== 0))
+      throw new Refusal('forbidden', 'This project has a budget of its own, so only a producer can remove it.');
     const days = removed?.projectDays.all() ?? [];
     for (const { id: shootId } of days) run({ type: 'shoot.setProject', shootId, args: {} });
     const isKept = days.some((each) => day(each.id, { evenLocked: true }).shoot.projectId === id);
