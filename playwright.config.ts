@@ -1,8 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumOnPath, headlessShellOnPath } from './scripts/test-tools';
 
-/** Whole days, faults, other devices, and the audit of every screen. */
-const LONG = ['days/*.spec.ts', '{first-day,screen-faults,phone-browsers,tablet,small-planner,access}.spec.ts'];
+/** Whole days, faults, other devices, real footage, and the audit of every screen. */
+const LONG = ['days/*.spec.ts', '{first-day,footage,screen-faults,phone-browsers,tablet,small-planner,access}.spec.ts'];
 const SHELL = { launchOptions: { executablePath: headlessShellOnPath() ?? chromiumOnPath() } };
 
 export default defineConfig({

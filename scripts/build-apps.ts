@@ -6,7 +6,7 @@ import { run } from './run';
 
 /** Browsers offer Brotli only over HTTPS and on localhost, so a phone on a LAN needs the gzip copy. */
 async function precompress(directory: string): Promise<void> {
-  for (const file of await glob(`${directory}/**/*.{js,css}`)) {
+  for (const file of await glob(`${directory}/**/*.{js,css,wasm}`)) {
     const bytes = await readFile(file);
     await writeFile(
       `${file}.br`,

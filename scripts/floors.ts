@@ -17,6 +17,7 @@ const SUBJECTS = [
   'people',
   'scenes',
   'takes',
+  'footage',
   'time-cards',
   'coverage',
   'planning',

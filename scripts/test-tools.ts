@@ -32,6 +32,13 @@ export async function installTestTools(): Promise<void> {
   await run('brew', ['install', 'poppler']);
 }
 
+/** Makes the clips that the planner reads. */
+export async function installFfmpeg(): Promise<void> {
+  if (onPath('ffmpeg') || (await aptInstall('ffmpeg'))) return;
+  if (!onPath('brew')) throw new Error('These tests make their footage with ffmpeg. Install it, then run them again.');
+  await run('brew', ['install', 'ffmpeg']);
+}
+
 export async function installOtherBrowsers(): Promise<void> {
   const packages = ['firefox-esr', 'webkit2gtk-driver', 'xvfb'];
   if ((firefoxOnPath() && onPath('WebKitWebDriver') && onPath('Xvfb')) || (await aptInstall(...packages))) return;

@@ -2,7 +2,7 @@ import { constants, setPriority } from 'node:os';
 import { execa } from 'execa';
 import { globSync } from 'tinyglobby';
 import { EXPO_ENV } from './run';
-import { installOtherBrowsers, installTestTools } from './test-tools';
+import { installFfmpeg, installOtherBrowsers, installTestTools } from './test-tools';
 
 const tool = execa({ preferLocal: true, stdio: 'inherit', env: EXPO_ENV });
 const inPhone = tool({ cwd: 'apps/phone' });
@@ -30,7 +30,11 @@ const STAGES: Record<string, () => Promise<unknown>> = {
 
   native: () => build('server').then(() => inPhone`jest`),
   hosting: () => build().then(() => vitest('hosting')),
-  days: () => build().then(() => tool`playwright test --project days`),
+  async days() {
+    await installFfmpeg();
+    await build();
+    await tool`playwright test --project days`;
+  },
   async system() {
     await installOtherBrowsers();
     await build();

@@ -3,6 +3,7 @@ import { budget } from './budget';
 import { callsheet } from './callsheet';
 import { deadlines } from './deadlines';
 import { files } from './files';
+import { footage } from './footage';
 import { bounces } from './mail/bounces';
 import { members } from './members';
 import { payroll } from './payroll';
@@ -26,6 +27,7 @@ export const SUBJECTS: readonly Subject[] = [
   callsheet,
   deadlines,
   files,
+  footage,
   members,
   payroll,
   personalData,

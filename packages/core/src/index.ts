@@ -9,6 +9,7 @@ export * from './coverage';
 export * from './deadlines';
 export * from './deliveries';
 export * from './files';
+export * from './footage';
 export * from './members';
 export * from './model';
 export * from './money';

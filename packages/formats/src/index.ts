@@ -1,5 +1,6 @@
 export * from './export';
 export * from './files';
+export * from './footage';
 export * from './import';
 export * from './planning';
 export * from './projects';

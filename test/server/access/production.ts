@@ -27,6 +27,10 @@ async function fullDay(site, file, shooterId) {
     ),
     step('shot.add', { id: ids.shot, blockId: ids.laterBlock, label: '2', shooterId }),
     step('take.roll', { id: ids.take, shotId: ids.filmed }),
+    step('camera.add', { id: ids.camera, name: 'SECRET camera' }),
+    step('clip.addMany', {
+      clips: [{ id: ids.clip, name: 'SECRET clip', camera: 'A', startedAt: shoot.time('09:00'), seconds: 5 }],
+    }),
     step('booking.add', {
       id: ids.booking,
       personName: 'SECRET guest',

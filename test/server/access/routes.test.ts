@@ -47,6 +47,7 @@ function callOf(route, own = {}) {
     reportId: staged.reportId,
     sha256: staged.file.sha256,
     name: 'budget.csv',
+    file: 'resolve.csv',
   };
   const records = [{ collection: 'contacts', id: idsIn('workspace').contact }];
   const body = method === 'POST' ? { ...staged.file, actions: [], decision: 'approved', records, ...own } : undefined;

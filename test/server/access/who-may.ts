@@ -42,7 +42,8 @@ export const ROUTES = {
     GET /projects/:id/budget  GET /shoots/:id/time-cards  GET /shoots/:id/time-cards.pdf  GET /shoots/:id/time-cards.csv
     GET /releases  GET /releases/certificate  GET /shoots/:id/releases.zip
     POST /shoots/:id/releases/:releaseId/qr  GET /shoots/:id/releases/:releaseId/pdf
-    GET /shoots/:id/wrap-preview.pdf  GET /shoots/:id/wrap-reports/:reportId/pdf  GET /shoots/:id/exports/:name`,
+    GET /shoots/:id/wrap-preview.pdf  GET /shoots/:id/wrap-reports/:reportId/pdf  GET /shoots/:id/exports/:name
+    GET /projects/:id/exports/:file`,
   producers: `
     GET /projects/:id/books.zip  GET /shoots/:id/time-cards/:bookingId/link
     POST /budget-changes/:id/decision  GET /budget-changes/:id/client-link  POST /shoots/:id/lock`,
@@ -146,6 +147,15 @@ export function actionTable({ ids, workspace, members, dayId, otherId, lockedId,
       'shotList.remove': { id: workspace.shotList },
       'take.roll': { id: newId, shotId: ids.shot },
       'take.cut take.approve take.mark': { id: ids.take },
+      'take.flag': { id: ids.take, flag: 'pickup' },
+      'camera.add': { id: newId, name: 'New' },
+      'camera.carryOn': { fromShootId: dayId, $on: workspace.day },
+      'camera.edit': edit(ids.camera, { name: 'New' }),
+      'camera.remove camera.changeCard camera.sitOut camera.setCounter': { id: ids.camera, clip: 'C0002' },
+      'camera.correctTake': { id: ids.camera, takeId: ids.take },
+      'clip.addMany': { clips: [{ id: newId, name: 'New', camera: 'A', startedAt: at, seconds: 5 }] },
+      'clip.removeMany clip.setCamera': { ids: [ids.clip], camera: 'New' },
+      'clip.match': { id: ids.clip, takeId: ids.take },
       'take.edit': edit(ids.take, { note: 'New' }),
       'booking.add': { id: newId, personName: 'New', locationId: ids.location, blockIds: [ids.block] },
       'booking.edit booking.correct booking.replace': edit(ids.booking, { role: 'New' }),

@@ -6,6 +6,7 @@ import secondShots from './commercial/day-2-shots.csv?raw';
 import locations from './commercial/locations.csv?raw';
 import schedule from './commercial/schedule.csv?raw';
 import shots from './commercial/shots.csv?raw';
+import { setUpCameras } from './footage';
 import { planFromFiles } from './plan';
 import type { SampleShoot, Script } from './script';
 import { somewhereAt } from './somewhere';
@@ -30,13 +31,7 @@ function shootTakes(shoot: SampleShoot, label: string, times: string[], approve:
     const cutAt = toIso(toMs(shoot.time(at)) + (34 + index * 7) * SECOND);
     shoot.act('take.roll', { id, shotId: shoot.shot(label).id }, { at });
     shoot.script.play(ad, step('take.cut', { id }, shoot.id), cutAt);
-    shoot.act('take.edit', {
-      id,
-      set: {
-        clips: [`A001C${String(shoot.day.takes.size).padStart(3, '0')}`],
-        ...(index === 0 && { note: 'Boom in frame' }),
-      },
-    });
+    if (index === 0) shoot.act('take.edit', { id, set: { note: 'Boom in frame' } });
     if (index === 0) shoot.act('take.mark', { id, mark: 'no_good' });
     if (approve && index === times.length - 1) shoot.script.play(ad, step('take.approve', { id }, shoot.id), cutAt);
   }
@@ -64,6 +59,7 @@ export function commercial(script: Script): { dayOne: SampleShoot; dayTwo: Sampl
   ]);
 
   checkInTheMorning(dayOne);
+  setUpCameras(dayOne);
   for (const [title, at] of [
     ['Crew call', '07:00'],
     ['Light the kitchen', '07:30'],

@@ -5,6 +5,7 @@ import { addCallsheet } from './callsheet';
 import { commercial } from './commercial';
 import { addCoverage } from './coverage';
 import { addDeadlines } from './deadlines';
+import { addFootage } from './footage';
 import { addPlanning } from './planning';
 import { addReleases } from './releases';
 import { Script } from './script';
@@ -27,6 +28,7 @@ export const sampleShoots: Samples = async ({ workspace, now, storage }) => {
     addReleases,
     addBudget,
     addSpending,
+    addFootage,
     addWrap,
   ])
     await addSubject(shoots, storage);

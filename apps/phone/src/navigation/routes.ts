@@ -19,6 +19,7 @@ export type ShootRoutes = {
   Block: { blockId: string };
   CheckIn: undefined;
   ShotList: undefined;
+  Slate: undefined;
   Signing: { releaseId: string };
   Wrap: undefined;
 };
@@ -47,6 +48,7 @@ const SHOOT_PATHS: Record<Exclude<keyof ShootRoutes, 'Tabs'>, string> = {
   Block: 'blocks/:blockId',
   CheckIn: 'check-in',
   ShotList: 'shot-list',
+  Slate: 'slate',
   Signing: 'signing/:releaseId',
   Wrap: 'wrap',
 };

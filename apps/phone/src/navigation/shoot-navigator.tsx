@@ -4,6 +4,7 @@ import { STAFF } from '@shootday/core';
 import { type ReactNode, useEffect } from 'react';
 import { AnnouncementBanner } from '../announcements/announcement-banner';
 import { CheckInScreen } from '../check-in/check-in-screen';
+import { SlateScreen } from '../footage/slate-screen';
 import { SheetHost } from '../kit';
 import { SigningScreen } from '../releases/signing-screen';
 import { BlockScreen } from '../schedule/block-screen';
@@ -39,6 +40,7 @@ export function ShootNavigator({ route }: RootScreen<'Shoot'>): ReactNode {
               <Stack.Screen name="CheckIn" getComponent={() => CheckInScreen} />
               <Stack.Screen name="ShotList" getComponent={() => ShotListScreen} />
               <Stack.Screen name="Signing" getComponent={() => SigningScreen} options={{ gestureEnabled: false }} />
+              <Stack.Screen name="Slate" getComponent={() => SlateScreen} />
               <Stack.Screen name="Wrap" getComponent={() => WrapScreen} />
             </>
           )}

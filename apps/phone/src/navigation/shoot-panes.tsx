@@ -8,12 +8,14 @@ import { StandingHeader } from '../schedule/standing-header';
 import { useFromDay } from '../shoots/shoot-context';
 import { OnSetScreen } from '../takes/on-set-screen';
 
-function ShootPanes({ signing, children }: { signing: boolean; children: ReactNode }): ReactNode {
+// A stranger who is signing must not see the day, or reach Roll. The slate fills the screen.
+const ALONE = ['Signing', 'Slate'];
+
+function ShootPanes({ alone, children }: { alone: boolean; children: ReactNode }): ReactNode {
   'use memo';
   const staff = useIsOneOf(STAFF);
   const type = useFromDay(({ shoot }) => shoot.type);
-  // A stranger who is signing must not see the day, or reach Roll.
-  const showsTheDay = useIsTablet() && !signing;
+  const showsTheDay = useIsTablet() && !alone;
   const side = type === 'event' ? <TeamPane /> : staff && <OnSetScreen />;
   return (
     <Panes header={showsTheDay && <StandingHeader />} side={showsTheDay && side}>
@@ -24,5 +26,5 @@ function ShootPanes({ signing, children }: { signing: boolean; children: ReactNo
 
 /** A navigator layout. On a tablet, what is happening now stays beside whichever screen is open. */
 export function inShootPanes({ state, children }: { state: NavigationState; children: ReactNode }): ReactElement {
-  return <ShootPanes signing={state.routes[state.index]?.name === 'Signing'}>{children}</ShootPanes>;
+  return <ShootPanes alone={ALONE.includes(state.routes[state.index]?.name ?? '')}>{children}</ShootPanes>;
 }

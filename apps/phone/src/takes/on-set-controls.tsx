@@ -18,7 +18,10 @@ import {
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import History from 'lucide-react-native/icons/rotate-ccw';
+import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
+import { CameraBar } from '../footage/camera-bar';
+import { CamerasSheet } from '../footage/cameras-sheet';
 import { Button, ButtonRow, HStack, Sheet, Stack, useSheets } from '../kit';
 import { AddShotSheet } from '../schedule/add-shot-sheet';
 import { EndedOnTimeButton } from '../schedule/ended-on-time-button';
@@ -54,6 +57,7 @@ function MoreButtons({ block }: { block: Block }): ReactNode {
       {isRunning(block) && <Button label={`End ${blockTitle(block)}`} onPress={() => endBlock(block)} />}
       {isRunning(block) && meal && <Button label={`Break for ${blockTitle(meal)}`} onPress={() => startBlock(meal)} />}
       {!isRunning(block) && <Button label={startLabel(block)} onPress={() => startBlock(block)} />}
+      <Button kind="quiet" icon={Video} label="Cameras and slate" onPress={() => open(<CamerasSheet />)} />
     </>
   );
 }
@@ -107,16 +111,19 @@ export function ShotControls({
   block,
   shot,
   nextShot,
+  compact,
 }: {
   block: Block;
   shot: Shot;
   nextShot: Shot | undefined;
+  compact: boolean;
 }): ReactNode {
   'use memo';
   const day = useDay();
   const take = openTake(day) ?? takesOf(day, shot.id).pop();
   return (
     <>
+      {day.cameras.size > 0 && <CameraBar shot={shot} take={take} compact={compact} />}
       <HStack>
         {take ? <LastTake take={take} /> : <Stack grow />}
         <VerdictButtons take={take} />

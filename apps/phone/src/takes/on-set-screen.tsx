@@ -17,6 +17,7 @@ const TALL_HEIGHT = 1000;
 const ROOMY_HEIGHT = 740;
 // On a shorter phone there is no room for the toast below the countdown.
 const TIGHT_HEIGHT = 660;
+const CAMERA_ROW_HEIGHT = 56;
 
 export function OnSetScreen(): ReactNode {
   'use memo';
@@ -43,12 +44,14 @@ export function OnSetScreen(): ReactNode {
     );
   }
 
-  const compact = height / fontScale < ROOMY_HEIGHT;
+  const short = height / fontScale < ROOMY_HEIGHT;
+  const room = height / fontScale - (day.cameras.size > 0 ? CAMERA_ROW_HEIGHT * (short ? 1 : 2) : 0);
+  const compact = room < ROOMY_HEIGHT;
   const next = nextShot ? line(nextShot.label, nextShot.description) : nextBlock ? blockTitle(nextBlock) : 'Wrap';
   return (
     <Screen
       header={<DeadlineLine />}
-      toastOnTop={height / fontScale < TIGHT_HEIGHT}
+      toastOnTop={room < TIGHT_HEIGHT}
       underToast={
         compact ? undefined : (
           <Text colour="soft" numberOfLines={2}>
@@ -62,7 +65,7 @@ export function OnSetScreen(): ReactNode {
             <Callout>{WRAP_TEXT.locked}</Callout>
           ) : shot ? (
             <PressSubject value={shot.id}>
-              <ShotControls block={block} shot={shot} nextShot={nextShot} />
+              <ShotControls block={block} shot={shot} nextShot={nextShot} compact={short} />
             </PressSubject>
           ) : (
             <PressSubject value={block.id}>

@@ -1,4 +1,13 @@
-import { formatStopwatch, line, sharesNumber, type Take, takeLength, takeVerdict } from '@shootday/core';
+import {
+  clipNames,
+  formatStopwatch,
+  line,
+  sharesNumber,
+  type Take,
+  takeFlags,
+  takeLength,
+  takeVerdict,
+} from '@shootday/core';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { Button, Row, Tag, Text, useSheets } from '../kit';
@@ -12,13 +21,14 @@ export function TakeRow({ take }: { take: Take }): ReactNode {
   const { open } = useSheets();
   const mayChange = useMay('take.edit');
   const doubled = useFromDay((day) => sharesNumber(day, take));
+  const clips = useFromDay((day) => clipNames(day, take).join(', '));
   const { id, number, approved, cutAt } = take;
   const verdict = takeVerdict(take);
   const length = cutAt ? `${take.cutEstimated ? 'about ' : ''}${formatStopwatch(takeLength(take, 0))}` : 'Rolling';
   return (
     <Row
       title={`Take ${number}`}
-      detail={line(clock(take.rolledAt), length, take.clips?.join(', '), take.note)}
+      detail={line(clock(take.rolledAt), length, ...takeFlags(take), clips, take.note)}
       trailing={
         verdict && <Tag label={verdict} colour={approved ? 'green' : take.mark === 'hold' ? 'amber' : undefined} />
       }

@@ -1,13 +1,15 @@
-import { type ArgsOf, Note, orBlank, type Take, TakeFields } from '@shootday/core';
+import { type ArgsOf, Note, orBlank, type Take, TakeFields, takeFlags, takeName } from '@shootday/core';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
+import { TakeClips } from '../footage/take-clips';
 import { Button, ButtonRow, FormField, Sheet, Stack, useSchemaForm, useSheets } from '../kit';
 import { SomeoneOnCameraSheet } from '../releases/someone-on-camera-sheet';
 import { TimeSheet } from '../schedule/time-sheet';
 import { useClock, useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { useEdit } from '../sync/use-edit';
+import { FlagButtons } from './flag-buttons';
 import { VerdictButtons } from './verdict-buttons';
 
 const Notes = z.object({
@@ -29,7 +31,8 @@ export function TakeSheet({ take: opened }: { take: Take }): ReactNode {
   const clock = useClock();
   const { open, close } = useSheets();
   const take = day.takes.get(opened.id) ?? opened;
-  const title = `${day.shots.get(take.shotId)?.label} take ${take.number}`;
+  const title = takeName(day, take);
+  const hasCameras = day.cameras.size > 0;
   const form = useSchemaForm(Notes, { note: take.note ?? '', clips: take.clips?.join(', ') ?? '' });
   const { isDirty } = form.formState;
   const { warning, save } = useEdit({ note: take.note, clips: take.clips ?? [] });
@@ -63,15 +66,23 @@ export function TakeSheet({ take: opened }: { take: Take }): ReactNode {
         <ButtonRow>
           <VerdictButtons take={take} />
         </ButtonRow>
+        {(hasCameras || takeFlags(opened).length > 0) && (
+          <ButtonRow>
+            <FlagButtons take={take} />
+          </ButtonRow>
+        )}
         <FormField form={form} name="note" label="Note" multiline />
-        <FormField
-          form={form}
-          name="clips"
-          label="Clips"
-          placeholder="A001C003, B001C002"
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
+        <TakeClips take={take} onOpen={(sheet) => saveThen(() => open(sheet))()} />
+        {(!hasCameras || !!opened.clips?.length) && (
+          <FormField
+            form={form}
+            name="clips"
+            label="Clips"
+            placeholder="A001C003, B001C002"
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        )}
         <ButtonRow>
           {timeButton('Rolled', 'rolledAt', take.rolledAt)}
           {!!take.cutAt && timeButton('Cut at', 'cutAt', take.cutAt)}

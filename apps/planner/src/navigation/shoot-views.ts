@@ -5,6 +5,7 @@ import { CallsheetView } from '../callsheet/callsheet-view';
 import { BoardView } from '../coverage/board-view';
 import { CoverageView } from '../coverage/coverage-view';
 import { DeadlinesView } from '../deadlines/deadlines-view';
+import { LazyFootageView } from '../footage';
 import { HistoryView } from '../planning/history-view';
 import { LocationsView } from '../planning/locations-view';
 import { PeopleView } from '../planning/people-view';
@@ -26,6 +27,7 @@ export const SHOOT_VIEWS: { path: string; title: string; only?: Shoot['type']; c
   { path: 'budget', title: 'Budget', component: BudgetView },
   { path: 'releases', title: 'Releases', component: ReleasesView },
   { path: 'wrap', title: 'Wrap', component: WrapView },
+  { path: 'footage', title: 'Footage', only: 'production', component: LazyFootageView },
   { path: 'board', title: 'Board', component: BoardView },
   { path: 'history', title: 'History', component: HistoryView },
   { path: 'details', title: 'Details', component: DetailsView },

@@ -7,10 +7,13 @@ import { Section } from '../kit/section';
 import { useDay } from '../shoots/day-context';
 
 export function ExportsSection(): ReactNode {
-  const { shoot } = useDay();
+  const { shoot, clips } = useDay();
   const [fps, setFps] = useState<string>(USUAL_FRAME_RATE);
   return (
-    <Section title="Exports" about="Times in the editor’s log are the phone’s, not camera timecode.">
+    <Section
+      title="Exports"
+      about={clips.size > 0 ? undefined : 'The editor’s log has no camera timecode until the cards are read.'}
+    >
       <Group gap="xs">
         {DAY_EXPORT_NAMES.map((name) => (
           <Group key={name} gap={2} wrap="nowrap">
@@ -20,7 +23,7 @@ export function ExportsSection(): ReactNode {
             >
               {DAY_EXPORTS[name]} {exportFormat(name).extension.toUpperCase()}
             </DownloadButton>
-            {name === 'editor-log.ale' && (
+            {name === 'editor-log.ale' && !clips.all().some(({ frameRate }) => frameRate) && (
               <NativeSelect
                 size="xs"
                 aria-label="The ALE’s frame rate"

@@ -15,6 +15,9 @@ const APPS = {
   connectSrc: OWN_FILES,
   styleSrc: [...SELF, "'unsafe-inline'"],
 };
+// A worker has a policy of its own, so only the one that reads footage may compile WebAssembly.
+const FOOTAGE_WORKER = /^\/plan\/assets\/footage-worker-[\w-]+\.js$/;
+const WITH_WASM = { useDefaults: false, directives: { ...APPS, scriptSrc: [...SELF, "'wasm-unsafe-eval'"] } };
 // A browser never shows the reply to a request with a token as a page, so it needs no other headers.
 const API_HEADERS = {
   'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
@@ -39,6 +42,7 @@ export async function sendSecurityHeaders(app: App, publicUrl: string): Promise<
   });
   app.addHook('onRequest', (request, reply, done) => {
     if (request.headers.authorization?.startsWith('Bearer ')) reply.headers(API_HEADERS);
+    else if (FOOTAGE_WORKER.test(request.url)) reply.helmet({ contentSecurityPolicy: WITH_WASM });
     else reply.helmet();
     done();
   });

@@ -1,7 +1,7 @@
 import {
   ActionResult,
   DAY_EXPORT_NAMES,
-  FRAME_RATES,
+  FOOTAGE_EXPORT_NAMES,
   Id,
   LockRequest,
   oneOf,
@@ -18,6 +18,7 @@ import { fileName, wrapReportTitle } from '@shootday/documents';
 import { z } from 'zod';
 import { sendFile } from '../files/send-file';
 import { SignedUrl, signReadUrl } from '../files/signed-urls';
+import { FootageQuery } from '../footage/exports';
 import { IdParams } from '../http/params';
 import { lastHeard } from '../members/presence';
 import type { App, Services } from '../services';
@@ -106,12 +107,10 @@ export function wrapRoutes(app: App, services: Services): void {
     {
       config: { access: STAFF },
       schema: {
-        summary: 'The editor’s log, the timesheet or the budget, as the day stands',
-        returns: ['application/pdf', 'text/csv', 'text/plain'],
-        params: IdParams.extend({ name: oneOf(DAY_EXPORT_NAMES) }),
-        querystring: z.object({
-          fps: oneOf(FRAME_RATES).optional().describe('The frame rate that an ALE declares. The default is 24.'),
-        }),
+        summary: 'The editor’s log, the clips, the timesheet or the budget, as the day stands',
+        returns: ['application/pdf', 'text/csv', 'text/plain', 'application/xml'],
+        params: IdParams.extend({ name: oneOf([...new Set([...DAY_EXPORT_NAMES, ...FOOTAGE_EXPORT_NAMES])]) }),
+        querystring: FootageQuery,
       },
     },
     async ({ caller: { workspaceLog }, params, query }, reply) =>
@@ -122,7 +121,7 @@ export function wrapRoutes(app: App, services: Services): void {
           await workspaceLog.workspace(),
           await workspaceLog.day(params.id),
           params.name,
-          query.fps,
+          query,
         ),
       ),
   );

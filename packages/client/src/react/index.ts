@@ -6,6 +6,7 @@ export * from '../callsheet/use-send';
 export * from '../callsheet/use-text-links';
 export * from '../deadlines/use-situation';
 export * from '../files/hooks';
+export * from '../footage/use-earlier-cameras';
 export * from '../members/use-forget-link';
 export * from '../members/use-presence';
 export * from '../members/use-shooter-invitation';

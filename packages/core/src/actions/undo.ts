@@ -23,7 +23,8 @@ const removesShoot = (context: ActionContext, change: FieldChange): boolean =>
 
 function stateOf(context: ActionContext, change: FieldChange): MutableState {
   const { scope } = change;
-  if (isShootScope(scope)) return context.day(scope, { evenRemoved: removesShoot(context, change) });
+  const evenLocked = editorOf(context.workspace, change.collection).collection.afterLock;
+  if (isShootScope(scope)) return context.day(scope, { evenLocked, evenRemoved: removesShoot(context, change) });
   const state = scope === WORKSPACE ? context.workspace : context.project(idOfScope(scope));
   if (!state) throw noSuchProject();
   return state;
@@ -94,7 +95,7 @@ export function undoAction(context: ActionContext, actionId: string): void {
   for (const change of ordered) reverse(context, change);
   const staying = ordered.filter(({ scope }) => !leaving.has(scope));
   for (const scope of new Set(staying.map((change) => change.scope)))
-    if (isShootScope(scope)) removeFollowers(context.day(scope), actionId);
+    if (isShootScope(scope)) removeFollowers(context.day(scope, { evenLocked: true }), actionId);
   for (const change of staying) if (!change.before || change.before.removed) refuseOrphans(context, change);
 }
 

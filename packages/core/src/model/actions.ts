@@ -7,6 +7,7 @@ import * as callsheet from '../callsheet/actions';
 import * as checkIn from '../check-in/actions';
 import * as coverage from '../coverage/actions';
 import * as deadlines from '../deadlines/actions';
+import * as footage from '../footage/actions';
 import * as members from '../members/actions';
 import * as payroll from '../payroll/actions';
 import * as personalData from '../personal-data/actions';
@@ -34,6 +35,7 @@ const all = {
   ...callsheet,
   ...coverage,
   ...deadlines,
+  ...footage,
   ...payroll,
   ...personalData,
   ...planning,

@@ -11,6 +11,8 @@ import { bookings } from '../check-in/booking';
 import { checkIns } from '../check-in/check-in';
 import { shotLists } from '../coverage/shot-list';
 import { deadlinePresets, deadlineRules } from '../deadlines/rules';
+import { cameraChanges, cameras } from '../footage/camera';
+import { clips } from '../footage/clip';
 import { members } from '../members/member';
 import type { WorkspaceSettings } from '../members/workspace';
 import { workspaces } from '../members/workspace';
@@ -57,9 +59,12 @@ export const COLLECTIONS = {
   callsheetNotes,
   callsheetRevisions,
   callsheetSends,
+  cameraChanges,
+  cameras,
   characters,
   checkIns,
   clientAgreements,
+  clips,
   contacts,
   dayBudgets,
   deadlinePresets,

@@ -4,6 +4,7 @@ import { deriveArrivals } from '../check-in/derive-arrivals';
 import { fixCeremonies } from '../coverage/ceremony';
 import { copyAttendance, rememberShooters } from '../coverage/roster-triggers';
 import { tellShooters } from '../coverage/tell-shooters';
+import { deriveMatches } from '../footage/derive-matches';
 import { followBilling, takeBilling } from '../projects/follow-billing';
 import { followPeopleAndLocations, followScenes } from '../projects/follow-project';
 import { indexDay, tidyAfterScenes } from '../projects/index-day';
@@ -48,6 +49,7 @@ export const TRIGGERS: readonly Trigger[] = [
   followApproval,
   deriveDone,
   stopLeftShots,
+  deriveMatches,
   syncCarriedCopies,
   fitCarriedBlocks,
   followCrewCall,

@@ -36,6 +36,8 @@ export interface Collection<R extends StoredRecord, S extends ScopeKind = ScopeK
   invariants?: Invariants<R, never>;
   /** Numbers in which several people's changes add up, so undo subtracts its own part. */
   addsUp?: readonly (keyof R)[];
+  /** The lock does not close it, so a change to it can be undone on a locked day. */
+  afterLock?: boolean;
   /** Counters, which undo leaves as they are. */
   onlyGrows?: readonly (keyof R)[];
   /** The field that names the action which the record follows from. Undoing that action removes the record. */

@@ -12,6 +12,11 @@ export function takesOf(day: Day, shotId: string): Take[] {
   );
 }
 
+/** "4A take 2". */
+export function takeName(day: Day, { shotId, number }: Take): string {
+  return `${day.shots.getEvenRemoved(shotId)?.label ?? 'A shot’s'} take ${number}`;
+}
+
 export function approvedTake(day: Day, shotId: string): Take | undefined {
   return day.takes.where('shotId', shotId).find((take) => take.approved);
 }

@@ -13,6 +13,15 @@ export const TakeFields = z.object({
 
 export const TakeNumber = wholeNumber(1, 9999);
 export const TakeMark = oneOf(['hold', 'no_good']);
+export const TakeFlag = oneOf(['noSound', 'wildTrack', 'pickup', 'falseStart']);
+export type TakeFlag = z.infer<typeof TakeFlag>;
+
+export const TAKE_FLAGS: Record<TakeFlag, string> = {
+  noSound: 'No sound',
+  wildTrack: 'Wild track',
+  pickup: 'Pickup',
+  falseStart: 'False start',
+};
 
 export const Take = TakeFields.extend({
   ...recordFields,
@@ -21,6 +30,10 @@ export const Take = TakeFields.extend({
   cutAt: Instant.optional(),
   approved: Flag,
   mark: TakeMark.optional(),
+  noSound: z.literal(true).optional(),
+  wildTrack: z.literal(true).optional(),
+  pickup: z.literal(true).optional(),
+  falseStart: z.literal(true).optional(),
   /** Something else ended it, and its own cut has not arrived. */
   cutEstimated: z.literal(true).optional(),
 });
@@ -30,11 +43,17 @@ export function takeVerdict({ approved, mark }: Take): string | undefined {
   return approved ? 'Approved' : mark && { hold: 'Hold', no_good: 'No good' }[mark];
 }
 
+export function takeFlags(take: Take): string[] {
+  return TakeFlag.options.filter((flag) => take[flag]).map((flag) => TAKE_FLAGS[flag]);
+}
+
 const invariants: Invariants<Take, { takes: Rows<Take> }> = {
   oneOpen(take, day) {
     const other = take.cutAt ? undefined : day.takes.where('cutAt', undefined).find(({ id }) => id !== take.id);
     return other && `Take ${other.number} is rolling now, and one take rolls at a time.`;
   },
+  soundOrPicture: ({ number, noSound, wildTrack }) =>
+    noSound && wildTrack && `Take ${number} cannot be a wild track with no sound.`,
   oneApproved(take, day) {
     if (!take.approved) return undefined;
     const other = day.takes.where('shotId', take.shotId).find(({ id, approved }) => approved && id !== take.id);

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { DAY, MINUTE, type Moment, toIso, toMs } from './instants';
+import { DAY, MINUTE, type Moment, SECOND, toIso, toMs } from './instants';
 import { offsetAt } from './zones';
 
 /** The minutes that the clocks go forward between two moments. Negative when they go back. */
@@ -35,6 +35,17 @@ export function instantAt(date: string, clock: string, timeZone: string): string
   const before = wall - offsetAt(wall - DAY, timeZone);
   const after = wall - offsetAt(wall + DAY, timeZone);
   return toIso([before, after].find((instant) => instant + offsetAt(instant, timeZone) === wall) ?? before);
+}
+
+/** The same for a date and time with seconds and no offset, such as 2026-10-14T09:41:07. */
+export function instantOfWallTime(text: string, timeZone: string): string {
+  const minute = instantAt(text.slice(0, 10), text.slice(11, 16), timeZone);
+  return toIso(toMs(minute) + Number(text.slice(17)) * SECOND);
+}
+
+/** The clock on set to the second: "18:30:07". */
+export function timeOfDayIn(moment: Moment, timeZone: string): string {
+  return wallTime(moment, timeZone).slice(11, 19);
 }
 
 export function daysLater(date: string, days: number): string {

@@ -3,11 +3,12 @@ import { blockTitle } from '../schedule/block';
 import { orderedShots } from '../schedule/running-order';
 import { isUnfinished, SHOT_STATUS_LABELS, type Shot } from '../schedule/shot';
 import { sharesNumber, takesOf } from '../takes/slate';
-import type { Take } from '../takes/take';
+import { type Take, takeFlags } from '../takes/take';
 import { plainLine } from '../text';
 
 export interface LoggedShot {
   scene: string;
+  sceneNumber?: string;
   shot: Shot;
 }
 
@@ -25,13 +26,18 @@ export function shotOutcome(shot: Shot): string {
 export function editorLog(day: Day): { shots: LoggedShot[]; takes: LoggedTake[]; owed: LoggedShot[] } {
   const shots = orderedShots(day).map((shot) => {
     const block = day.blocks.get(shot.blockId);
-    return { shot, scene: block ? plainLine(block.sceneNumber, blockTitle(block)) : '' };
+    return {
+      shot,
+      sceneNumber: block?.sceneNumber,
+      scene: block ? plainLine(block.sceneNumber, blockTitle(block)) : '',
+    };
   });
   const takes = shots.flatMap((logged) =>
     takesOf(day, logged.shot.id).map((take) => ({
       ...logged,
       take,
       notes: plainLine(
+        ...takeFlags(take),
         take.note,
         sharesNumber(day, take) && 'Number used twice',
         take.cutEstimated && 'Length estimated',

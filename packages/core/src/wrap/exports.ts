@@ -10,13 +10,25 @@ export const DAY_EXPORTS = {
 export type DayExport = keyof typeof DAY_EXPORTS;
 export const DAY_EXPORT_NAMES = Object.keys(DAY_EXPORTS) as DayExport[];
 
-const CONTENT_TYPES = { pdf: 'application/pdf', csv: 'text/csv', ale: 'text/plain' };
+/** The clips with their takes, for each editing program. A project has these too, for all its days. */
+export const FOOTAGE_EXPORTS = {
+  'editor-log.ale': 'Avid',
+  'resolve.csv': 'Resolve',
+  'premiere.xml': 'Premiere',
+  'final-cut.fcpxml': 'Final Cut',
+};
+export type FootageExport = keyof typeof FOOTAGE_EXPORTS;
+export const FOOTAGE_EXPORT_NAMES = Object.keys(FOOTAGE_EXPORTS) as FootageExport[];
 
-export function exportFormat(name: DayExport): { extension: string; contentType: string } {
-  const extension = name.slice(-3) as keyof typeof CONTENT_TYPES;
+const CONTENT_TYPES = {
+  pdf: 'application/pdf',
+  csv: 'text/csv',
+  ale: 'text/plain',
+  xml: 'application/xml',
+  fcpxml: 'application/xml',
+};
+
+export function exportFormat(name: DayExport | FootageExport): { extension: string; contentType: string } {
+  const extension = name.split('.')[1] as keyof typeof CONTENT_TYPES;
   return { extension, contentType: CONTENT_TYPES[extension] };
 }
-
-export const FRAME_RATES = ['23.976', '24', '25', '29.97', '30', '50', '59.94', '60'] as const;
-export type FrameRate = (typeof FRAME_RATES)[number];
-export const USUAL_FRAME_RATE: FrameRate = '24';

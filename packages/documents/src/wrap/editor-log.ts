@@ -1,10 +1,14 @@
 import {
+  clipNames,
+  clipsOfTake,
   DAY_EXPORTS,
   type Day,
   type DayExport,
   dayLabel,
   editorLog,
   exportFormat,
+  FOOTAGE_EXPORTS,
+  type FootageExport,
   formatDate,
   formatStopwatch,
   type LoggedShot,
@@ -28,8 +32,10 @@ import {
   tableSection,
 } from '../layout';
 
-export function exportFileName(shoot: Shoot, name: DayExport): string {
-  return fileName(`${DAY_EXPORTS[name]} ${shoot.date} ${shoot.title}`, exportFormat(name).extension);
+/** `of` is the day, or the name of the project. */
+export function exportFileName(of: Shoot | string, name: DayExport | FootageExport): string {
+  const subject = typeof of === 'string' ? of : `${of.date} ${of.title}`;
+  return fileName(`${{ ...FOOTAGE_EXPORTS, ...DAY_EXPORTS }[name]} ${subject}`, exportFormat(name).extension);
 }
 
 export function editorLogPaperwork({ settings }: Workspace, day: Day): Paperwork {
@@ -52,7 +58,7 @@ export function editorLogPaperwork({ settings }: Workspace, day: Day): Paperwork
   return paperwork(settings, `Editor’s log: ${shoot.title}, ${formatDate(shoot.date)}`, [
     masthead(settings.name, shoot, 'Editor’s log', line(formatDate(shoot.date, 'long'), dayLabel(shoot))),
     takes.length > 0
-      ? html`<p>Times and lengths come from the phone that logged each take, in set time. They are not camera timecode.</p>`
+      ? html`<p>Times and lengths come from the phone that logged each take, in set time. ${day.clips.size > 0 ? 'Timecode is that of each take’s first clip.' : 'They are not camera timecode.'}</p>`
       : html`<p>No takes were logged.</p>`,
     tableSection('Takes', takes, [
       { head: 'Scene', width: 2, cell: (row) => opensShot.has(row) && row.scene },
@@ -63,7 +69,13 @@ export function editorLogPaperwork({ settings }: Workspace, day: Day): Paperwork
       },
       { head: 'Take', width: 0.9, right: true, cell: (row) => marked(row, row.take.number) },
       { head: 'Verdict', width: 1.7, cell: (row) => marked(row, takeVerdict(row.take)) },
-      { head: 'Clips', width: 2.4, optional: true, cell: (row) => marked(row, row.take.clips?.join(', ')) },
+      {
+        head: 'Clips',
+        width: day.clips.size > 0 ? 4.6 : 2.4,
+        optional: true,
+        cell: (row) => marked(row, clipNames(day, row.take).join(', ')),
+      },
+      { head: 'Timecode', width: 2.3, optional: true, cell: ({ take }) => clipsOfTake(day, take)[0]?.timecode },
       { head: 'Phone time', width: 1.7, cell: ({ take }) => clock(take.rolledAt) },
       {
         head: 'Length',

@@ -1,0 +1,2 @@
+export * from './camera-actions';
+export * from './clip-actions';

@@ -1,0 +1,10 @@
+export * from './camera';
+export * from './clip';
+export { reelIn, withoutExtension } from './clip-names';
+export * from './counters';
+export * from './screen-text';
+export { takesInOrderRolled } from './spans';
+export * from './take-clips';
+export * from './timecode';
+export * from './timeline';
+export * from './tracks';

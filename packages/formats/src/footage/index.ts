@@ -1,0 +1,3 @@
+export { cardAndCamera, footageKind } from './cards';
+export * from './read-clip';
+export * from './write-footage';
