@@ -27,11 +27,11 @@ test('save the day', async ({ site, phone }) => {
   await tap(page, 'Greta leaves 25 min late, +3 risks');
   const sheet = page.getByRole('dialog');
   await expect(sheet).toContainText(
-    /est\. \$2,800.*Greta Ashgrove’s limit as a minorDue 16:30, heading for 16:5525 min over/s,
+    /About \$2,800 extra.*Greta Ashgrove’s limit as a minorDue 16:30, heading for 16:5525 min over/s,
   );
   await tap(sheet, 'Save the day');
   await expect(sheet).toContainText(/Best planMeets every deadline.*Today ends 18:20\. Thu 15 Oct then ends/);
-  await tap(sheet, 'Apply: Carry 4C to Thu 15 Oct, Trim 7B by 5 min, to 30');
+  await tap(sheet, 'Apply: Carry 4C to Thu 15 Oct, Trim 7B by 5 min, to 30 min');
   await expect(page.getByRole('banner')).toContainText(/On time.*Wrap 18:20/);
 
   await tap(page, 'Undo');
@@ -41,7 +41,10 @@ test('save the day', async ({ site, phone }) => {
   await expect(button(page, 'End Basement by 12:55 for the light')).toBeVisible();
   await expect(button(page, '+5 min on 4A. 5 min of light lost')).toBeVisible();
   await expect(
-    button(page, '+10 min on 4A. Greta leaves 5 min late · 10 min of light lost · Lunch 5 min late · est. +$1,000'),
+    button(
+      page,
+      '+10 min on 4A. Greta leaves 5 min late · 10 min of light lost · Lunch 5 min late · About $1,000 extra',
+    ),
   ).toContainText('$1,000');
 
   await page.context().setOffline(false);
@@ -61,12 +64,12 @@ test('a deadline that comes to be at risk raises one silent alert', { tag: '@not
   await tap(page, 'Skip ahead to 2A');
   await tap(page, '+10 min on 2A. 5 min of light lost');
   const alerts = [
-    { title: 'At risk: Light for Golden hour', body: 'The light goes 18:20, heading for 18:25.', silent: true },
+    { title: 'At risk: Light for Golden hour', body: 'Daylight ends 18:20, heading for 18:25.', silent: true },
   ];
   await expect.poll(() => notificationsOf(page)).toMatchObject(alerts);
 
   await tap(page, '+5');
-  await expect(button(page, 'The light goes 18:20, heading for 18:30')).toBeVisible();
+  await expect(button(page, 'Daylight ends 18:20, heading for 18:30')).toBeVisible();
   await page.reload();
   await waitUntil(shoot.time('09:02'));
   await expect(page.getByRole('timer')).toContainText('1:02');
@@ -77,7 +80,7 @@ test('the planner sets limits and rates, and shows what the plan breaks', async 
   const shoot = await site.plan(REFERENCE_DAY);
   const page = await planner('producer', `shoots/${shoot.id}/deadlines`);
   const lunch = page.getByRole('row', { name: /^Lunch/ });
-  await expect(lunch).toContainText('15 min spare');
+  await expect(lunch).toContainText('15 min to spare');
   await page.getByLabel('Preset').selectOption('UK commercials');
   await expect(text(page, 'Lunch is due 12:30, heading for 12:45.')).toBeVisible();
 
@@ -86,11 +89,11 @@ test('the planner sets limits and rates, and shows what the plan breaks', async 
     await page.keyboard.press('Enter');
   }
   await type('Late meal, a head', '25');
-  await expect(lunch).toContainText('est. $1,500');
+  await expect(lunch).toContainText('About $1,500 extra');
   await type('Grace', 'a bit');
   await expect(text(page, 'Grace must be a length, such as 15 or 1h30.')).toBeVisible();
   await type('Grace', '15');
-  await expect(lunch).toContainText('No slack');
+  await expect(lunch).toContainText('None to spare');
   await tap(page, 'Save as a preset');
   await type('Preset’s name', 'Ours');
   await expect(page.getByRole('option', { name: 'Ours', selected: true })).toBeAttached();
@@ -115,7 +118,7 @@ test('a setup ends on time, a scene breaks for lunch and goes on, and a minor’
   site.setTime(shoot.time('11:20'));
   const page = await phone('ad', `shoots/${shoot.id}/on-set`);
   const header = page.getByRole('banner');
-  await expect(header).toContainText('Rigging is 20 min over, so 13:20');
+  await expect(header).toContainText('Rigging is 20 min over, so wrap 13:20');
   await tap(page, 'It ended on time, at 11:00');
   await tap(page, 'Start shot');
   await tap(page, 'Break for Lunch');
@@ -124,7 +127,7 @@ test('a setup ends on time, a scene breaks for lunch and goes on, and a minor’
   await tap(page, 'End scene');
 
   await waitUntil(shoot.time('15:10'));
-  await expect(header).toContainText('1 risk');
+  await expect(header).toContainText('1 deadline at risk');
   await tap(page, 'Record it');
   await tap(page, 'Earlier');
   await tap(page, '60 min earlier');

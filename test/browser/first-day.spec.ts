@@ -82,7 +82,7 @@ test('the reference day goes from its files to a locked report, partly offline, 
   const header = ad.getByRole('banner');
   await expect(button(ad, 'Check-in')).toContainText('0 of 60 in');
   await expect(button(ad, '07:00 Crew call')).toBeVisible();
-  await expect(header).toContainText(/Not started.*Wrap 18:15.*Due 18:30/);
+  await expect(header).toContainText(/Not started.*Wrap 18:15.*planned 18:30/);
 
   await at('09:25');
   await openTab(ad, 'On Set');
@@ -99,7 +99,7 @@ test('the reference day goes from its files to a locked report, partly offline, 
     await tap(ad, 'Next shot');
   }
   await at('11:40');
-  await expect(header).toContainText(/10 min behind.*Wrap 18:40.*over.*, so 18:55/);
+  await expect(header).toContainText(/10 min behind.*Wrap 18:40.*over.*, so wrap 18:55/);
   await tap(ad, 'End scene');
   await expect(header).toContainText(/25 min behind.*Wrap 18:55/);
   await tap(ad, 'Shot list');

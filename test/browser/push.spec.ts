@@ -86,7 +86,7 @@ test('a push shows with the app’s page closed, and a late shot gives one alert
   );
   await page.goto(`/app/shoots/${shoot.id}/on-set`);
   await asked;
-  await expect(page.getByRole('banner')).toContainText('over on 1B');
+  await expect(page.getByRole('banner')).toContainText(/1B\sis (out of time|\d+ min over)/);
   expect([await deliver(), await raised()]).toEqual([[], raisedWhileOpen]);
   push.close();
 });

@@ -18,7 +18,7 @@ test('check 02: extending a shot moves the later blocks, and leaves wrap where i
   await expect(button(page, '10:15 10:00 Garden')).toBeVisible();
   await expect(button(page, '11:15 11:00 Street')).toBeVisible();
   await expect(button(page, '12:00 Wrap')).toBeVisible();
-  await expect(page.getByRole('banner')).toContainText(/15 min behind.*Wrap 12:15.*Due 12:00/);
+  await expect(page.getByRole('banner')).toContainText(/15 min behind.*Wrap 12:15.*planned 12:00/);
   await expect
     .poll(async () => (await site.call('ad', 'GET', `/shoots/${shoot.id}/schedule`)).body.minutesBehind)
     .toBe(15);
@@ -47,7 +47,7 @@ test('check 03: carrying a shot over pulls the day in, and puts the shot on tomo
 
   await tap(page, 'Back');
   await tap(page, 'Tomorrow');
-  await tap(page, '10:00 Kitchen Scene · From Wed 14 Oct');
+  await tap(page, '10:00 Kitchen 1C · 1B Scene · From Wed 14 Oct');
   await expect(button(page, '1C')).toContainText(/To do.*From Wed 14 Oct/);
   await expect.poll(async () => (await tomorrow.day()).shots.where('status', 'todo').length).toBe(2);
 });
@@ -59,7 +59,9 @@ test('check 08: a travel block shows no on-site contact', async ({ site, phone }
   await expect(text(page, 'On-site contact')).toBeVisible();
   await tap(page, 'Back');
 
-  await expect(button(page, '13:45 Company move')).not.toContainText('555');
+  await expect(button(page, '12:45 Lunch')).toContainText('Site representative');
+  await expect(button(page, 'Ring Site representative').first()).toBeVisible();
+  await expect(button(page, '13:45 Company move')).not.toContainText('Site representative');
   await tap(page, '13:45 Company move');
   await expect(page.getByRole('heading', { name: 'Company move' })).toBeVisible();
   await expect(text(page, /On-site contact|Site representative|555/)).toHaveCount(0);

@@ -43,7 +43,7 @@ test('check 05: a ten-minute shot that runs for eleven alerts the AD and the pro
   await waitUntil(shoot.time('09:11'));
   await expect.poll(() => lateAlerts(page)).toMatchObject(LATE);
   await expect.poll(() => lateAlerts(producer)).toMatchObject(LATE);
-  await expect(page.getByRole('banner')).toContainText('over on 1A');
+  await expect(page.getByRole('banner')).toContainText(/1A\sis (out of time|\d+ min over)/);
 
   await page.reload();
   await expect(button(page, 'Cut')).toBeVisible();
@@ -76,7 +76,7 @@ test('with notifications denied, a late shot still shows in the app', async ({ s
   const { shoot, page } = await onSetAtNine({ site, phone }, { permissions: [] });
   await tap(page, 'Roll take 1');
   await waitUntil(shoot.time('09:11'));
-  await expect(page.getByRole('banner')).toContainText('over on 1A');
+  await expect(page.getByRole('banner')).toContainText(/1A\sis (out of time|\d+ min over)/);
 });
 
 test('no sheet covers Cut', async ({ site, phone }) => {

@@ -100,12 +100,12 @@ test('on the web a producer decides, locks, takes in what arrived late, and send
   await tap(desk, 'Approve: Fewer');
   await tap(desk, 'Approve −$120.00');
   await expect(desk.getByRole('region', { name: 'By category' })).toContainText('$2,000.00$1,880.00−$120.00');
-  await tap(desk, 'Discard: Client: 5 min');
-  await tap(desk, 'Submit: Client: 20 min');
+  await tap(desk, 'Discard: 5 extra minutes');
+  await tap(desk, 'Submit: 20 extra minutes');
   await desk.getByLabel('Amount in USD').fill('300');
   await tap(desk, 'Send the request');
   await expect(desk.getByRole('region', { name: 'Drafts' })).toBeHidden();
-  await tap(desk, 'Approve: Client: 20 min');
+  await tap(desk, 'Approve: 20 extra minutes');
   await tap(desk, 'Approve +$300.00');
   await expect(text(desk, 'Client +$300.00')).toBeVisible();
   await openTab(desk, 'Wrap');

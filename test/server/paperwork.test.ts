@@ -1,4 +1,4 @@
-import { html, multiline, paperwork, table, tableSection } from '@shootday/documents';
+import { figures, html, masthead, multiline, paperwork, section, table, tableSection } from '@shootday/documents';
 import { execa } from 'execa';
 import { expect, test } from 'vitest';
 import { renderPdf } from '../../apps/server/src/pdf/render-pdf';
@@ -19,9 +19,9 @@ test('a table’s heads fill their columns, on every page', async () => {
 
 test('a heading and a table’s head never end a page without a row', async () => {
   const rows = Array.from({ length: 20 }, (_, row) => `Row ${row}`);
-  const section = tableSection('People', rows, [{ head: 'Name', width: 1, cell: (row) => row }]);
+  const people = tableSection('People', rows, [{ head: 'Name', width: 1, cell: (row) => row }]);
   for (let height = 980; height <= 1030; height += 10) {
-    const [first] = await print([html`<p style="height:${height}px">Before</p>`, section]);
+    const [first] = await print([html`<p style="height:${height}px">Before</p>`, people]);
     expect(first.includes('Row 0')).toBe(first.includes('PEOPLE'));
   }
 });
@@ -44,4 +44,18 @@ test('each script prints in a font that has its letters', async () => {
       .sort()
       .join(' '),
   ).toBe('Armenian Ethiopic Georgian Gujarati Gurmukhi Kannada Khmer Lao Malayalam Myanmar Sinhala Telugu');
+});
+
+test('a title with no spaces stays on the page, beside the paper’s name', async () => {
+  const [page] = await print(masthead('Acme', { title: 'W'.repeat(200) }, 'Wrap report', 'Monday'));
+  expect(page.match(/W(?!rap)/g)).toHaveLength(200);
+  expect(page).toContain('Wrap report');
+});
+
+test('a box goes to the next page whole, with its heading', async () => {
+  for (let height = 980; height <= 1030; height += 10) {
+    const box = section('Money', figures([['Planned', '$900']]));
+    const pages = await print([html`<p style="height:${height}px">Before</p>`, box]);
+    expect(pages.at(-1)).toMatch(/MONEY.*PLANNED.*\$900/s);
+  }
 });

@@ -23,7 +23,8 @@ test('the report of the whole reference day has every figure, and the copies onl
   for (const figures of [
     '07:00 09:41 12:55–13:55 15:58 18:18 19:15',
     '9 0 0 1 0 16',
-    'Kitchen 09:00–11:00 09:25–11:40 +25 min',
+    'Kitchen Plan 09:00–11:00 Started 25 min late',
+    'Actual 09:25–11:40',
     '2A Wide, family at breakfast Done 10:16 3 3',
     '25 min Lighting Kitchen The generator tripped',
     'A stand scuffed the hall door.',
@@ -37,8 +38,18 @@ test('the report of the whole reference day has every figure, and the copies onl
     'Rosa Ivesley Park extra 15:00 15:00 19:15 4.25',
   ])
     expect(flat(content).replaceAll(' ', '')).toContain(figures.replaceAll(' ', ''));
-  expect(flat(content)).toMatch(/IN NO TOTAL.*A crane for the kite.*Umar Corrow \D+[\d:]+ Absent/);
+  expect(flat(content)).toMatch(/NOT IN THE TOTALS.*A crane for the kite.*Umar Corrow \D+[\d:]+ Absent/);
   expect(pdfPages(content).filter((page) => page.trim().split('\n').length < 3)).toEqual([]);
+
+  const HEADLINE = 'Got 9 of 10 shots. The last shot ended at 18:18, 12 min before the planned wrap of 18:30.';
+  const firstPage = pdfPages(content)[0].replace(/\s+/g, ' ');
+  expect(firstPage).toContain(HEADLINE);
+  expect(firstPage).toMatch(/\$13,600.00 \+\$150.00 \$13,750.00 \+\$500.00.*not signed.*Golden hour Plan/);
+  const mailFor = async (to) => (await site.mailTo(to, /Wrap report/)).text;
+  expect(await mailFor(MEMBERS.owner.email)).toMatch(/Delays cost 25 min.*Camera wrap: 18:18.*Planned: \$13,600.00/s);
+  expect(await mailFor('client@example.test')).toContain(HEADLINE);
+  expect((await mailFor('client@example.test')).match(/\$\S+|Delays|signed/g)).toEqual(['$500.00']);
+  expect(await mailFor('editor@example.test')).not.toMatch(/\$|Delays|signed/);
 
   const [clients] = await filesFor('client@example.test');
   const [editors, ...logs] = await filesFor('editor@example.test');
@@ -53,6 +64,27 @@ test('the report of the whole reference day has every figure, and the copies onl
   expect(await csv('timesheet')).toContain('Child,Yes,2026-10-14 08:00,2026-10-14 08:00,2026-10-14 16:28,8.47,60,7.47');
   expect(await csv('budget')).toContain('Camera,6200.00,5850.00,-350.00,0.00,USD');
   expect(await csv('budget-changes')).toContain('Catering,500.00,USD,Twelve more lunches,client,Per Femi,approved');
+});
+
+test('a day with no shot list reports its scenes’ times, and the scene that it still owes', async ({ site }) => {
+  const shoot = await site.plan({
+    blocks: [
+      ['09:00', 60, 'Kitchen'],
+      ['10:00', 60, 'Garden'],
+    ],
+  });
+  const { id } = (await shoot.day()).block('Kitchen');
+  for (const [time, type] of [
+    ['09:10', 'block.start'],
+    ['10:40', 'block.end'],
+  ]) {
+    site.setTime(shoot.time(time));
+    await shoot.act(type, { id });
+  }
+  await lock(site, shoot, { overrideWarnings: true });
+  const { text, attachments } = await site.mailTo(MEMBERS.owner.email, /Wrap report/);
+  expect(text).toMatch(/First shot: 09:10\nCamera wrap: 10:40.*Scenes not finished: Garden\n/s);
+  expect(flat(attachments[0].content)).toContain('SCENES NOT FINISHED Garden');
 });
 
 test('warnings stop a lock until they are overridden, which is recorded, and locking twice gives one report', async ({

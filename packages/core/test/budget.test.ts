@@ -2,7 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { THREE_BLOCKS } from '../../../test/support/plans';
 import { rehearse } from '../../../test/support/rehearsal';
-import { budgetOf, categoryChoices, formatMoney, overageDrafts, typedChange, wrapWarnings } from '../src';
+import {
+  budgetOf,
+  categoryChoices,
+  formatMoney,
+  overageDrafts,
+  reasonForClient,
+  typedChange,
+  wrapWarnings,
+} from '../src';
 
 const BY_PRODUCER = { by: 'producer' };
 
@@ -62,10 +70,13 @@ test('a client’s delay is a draft that blocks nothing until it is submitted, e
     estimate: 90_000,
   });
   const [draft] = overageDrafts(shoot.day);
-  expect([draft.reason, draft.amount, blockers()]).toEqual(['Client: 10 min more on 1A', 90_000, 0]);
+  expect([draft.reason, draft.amount, blockers()]).toEqual(['10 extra minutes on shot 1A', 90_000, 0]);
 
   shoot.act('budgetChange.request', { ...draft, categoryId: categoryChoices(shoot.day)[0].id });
   expect([overageDrafts(shoot.day), blockers()]).toEqual([[], 1]);
+  const change = shoot.day.budgetChanges.get(draft.id);
+  expect(reasonForClient(shoot.day, change)).toBe('10 extra minutes on shot 1A, at your request');
+  expect(reasonForClient(shoot.day, { ...change, reason: 'A new logo' })).toBe('A new logo');
   expect(() => shoot.act('budgetChange.withdraw', { id: draft.id }, { by: 'secondAd' })).toThrow(
     'Only the person who asked',
   );

@@ -78,12 +78,12 @@ describe('the reference day', () => {
     endKitchen();
     const { plans, lastResorts } = rescue(situation());
     expect(plans.map(({ changes }) => changes)).toEqual([
-      ['Carry 4C to Thu 15 Oct', 'Trim 7B by 5 min, to 30'],
-      ['Trim 7B by 5 min, to 30'],
+      ['Carry 4C to Thu 15 Oct', 'Trim 7B by 5 min, to 30 min'],
+      ['Trim 7B by 5 min, to 30 min'],
     ]);
     expect([plans[0].consequence.outlook.atRisk, lastResorts]).toEqual([[], []]);
     expect(describeConsequence(plans[0].consequence).full).toBe(
-      'Saves Greta’s hours, the light, lunch, wrap · est. $2,800 less',
+      'Saves Greta’s hours, the light, lunch, wrap · About $2,800 saved',
     );
     expect(describeKnockOn(situation(), plans[0].consequence, shoot.clock)).toMatch(
       /^Thu 15 Oct then ends \d\d:\d\d, /,
@@ -103,7 +103,7 @@ describe('the reference day', () => {
     [
       10,
       ['18:30', 0, '13:05', '16:35', '18:30', 1000],
-      'Greta leaves 5 min late · 10 min of light lost · Lunch 5 min late · est. +$1,000',
+      'Greta leaves 5 min late · 10 min of light lost · Lunch 5 min late · About $1,000 extra',
     ],
   ])('from the rescue, the preview of +%i on 4A', async (minutes, row, words) => {
     const { shoot, situation, endKitchen } = await referenceDay('11:40');
@@ -117,7 +117,7 @@ describe('the reference day', () => {
     const { shoot, situation, endKitchen } = await referenceDay('12:00');
     endKitchen();
     const { plans, lastResorts } = rescue(situation());
-    expect(plans[0].changes).toEqual(['Carry 4C to Thu 15 Oct', 'Trim 7B by 5 min, to 30']);
+    expect(plans[0].changes).toEqual(['Carry 4C to Thu 15 Oct', 'Trim 7B by 5 min, to 30 min']);
     expect(figures(shoot, plans[0].consequence.situation)).toEqual(['18:40', 10, '13:15', '16:45', '18:40', 1900]);
     expect(
       lastResorts.map(({ changes, consequence }) => [changes[0], ...figures(shoot, consequence.situation).slice(2, 5)]),

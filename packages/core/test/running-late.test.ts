@@ -166,7 +166,7 @@ describe('a meal that nobody started', () => {
     const shoot = kitchenShot();
     expect(shoot.at('12:10')).toMatchObject({ headline: 'On time', meal: 'ahead 12:10', line: 'Start Lunch by 12:15' });
     expect(shoot.at('12:30')).toMatchObject({
-      headline: '1 risk',
+      headline: '1 deadline at risk',
       meal: 'unrecorded',
       line: 'Lunch is due 12:15, and is not recorded',
     });

@@ -97,7 +97,7 @@ test('the commercial’s two days, from its files to the editor’s log', async 
       await tap(ad, 'Next shot');
     }
     await at('11:40');
-    await expect(header).toContainText(/Wrap 18:40.*over.*, so 18:55/);
+    await expect(header).toContainText(/Wrap 18:40.*over.*, so wrap 18:55/);
     await tap(ad, 'End scene');
     await expect(header).toContainText(/25\smin\sbehind.*Wrap 18:55/);
     await tap(ad, 'Save the day');

@@ -57,7 +57,7 @@ function useChangeRows(): Record<'open' | 'decided', ReactElement[]> {
       ...section('Pending', money.signed(total.pending), changesThatAre('pending')),
       ...section(
         'Drafts',
-        undefined,
+        'Delays to charge the client',
         mayChange ? drafts.map((draft) => <DraftRow key={draft.id} draft={draft} />) : [],
       ),
     ],

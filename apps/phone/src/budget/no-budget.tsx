@@ -17,7 +17,7 @@ export function NoBudget(): ReactNode {
       {sets.map((set) => (
         <Button
           key={set}
-          label={`Start with the ${STARTER_SETS[set].title} set`}
+          label={`Start with the ${STARTER_SETS[set].title} categories`}
           onPress={() => act('budgetCategory.addStarterSet', { set })}
         />
       ))}

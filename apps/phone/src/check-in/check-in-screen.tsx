@@ -83,21 +83,23 @@ export function CheckInScreen(): ReactNode {
           {line(PEOPLE_TEXT.lunchFor(lunchCount(day)), twice && `${twice.personName} may be listed twice`)}
         </Text>
       }
+      tools={
+        <Stack style={{ padding: SPACE.s }}>
+          <SearchField label={PEOPLE_TEXT.search} value={query} onChange={setQuery} />
+          <Choice
+            label="Show"
+            value={view.filter}
+            onChange={choose}
+            options={{
+              all: `All ${booked}`,
+              expected: `Not in ${booked - present}`,
+              late: `Late ${late}`,
+              in: `In ${present}`,
+            }}
+          />
+        </Stack>
+      }
     >
-      <Stack style={{ padding: SPACE.s }}>
-        <SearchField label={PEOPLE_TEXT.search} value={query} onChange={setQuery} />
-        <Choice
-          label="Show"
-          value={view.filter}
-          onChange={choose}
-          options={{
-            all: `All ${booked}`,
-            expected: `Not in ${booked - present}`,
-            late: `Late ${late}`,
-            in: `In ${present}`,
-          }}
-        />
-      </Stack>
       <PeopleList ids={people.map(({ id }) => id)} search={query} now={now} />
     </Screen>
   );

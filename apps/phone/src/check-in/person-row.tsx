@@ -44,8 +44,8 @@ export const PersonRow = memo(function PersonRow({
   return (
     <Row
       title={personName}
-      detail={line(booking.role, isMinor(booking) && 'Minor', booking.broughtBack && 'Was removed')}
-      trailing={duplicated && <Tag label="Twice?" colour="amber" />}
+      detail={line(booking.role, isMinor(booking) && 'Minor', booking.broughtBack && 'Removed, then brought back')}
+      trailing={duplicated && <Tag label="Duplicate?" colour="amber" />}
       leading={<Icon of={icon} colour={colour} size={28} />}
       onPress={mayChange && !checkedInAt ? () => act('booking.checkIn', { id }) : details}
       controls={

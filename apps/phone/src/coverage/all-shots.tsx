@@ -3,6 +3,7 @@ import {
   blockTitle,
   coverage,
   groupBy,
+  type Lane,
   line,
   type Shot,
   sceneNow,
@@ -12,42 +13,28 @@ import {
   type Workspace,
 } from '@shootday/core';
 import Camera from 'lucide-react-native/icons/camera';
-import X from 'lucide-react-native/icons/x';
 import { type Dispatch, type ReactNode, type SetStateAction, useCallback, useDeferredValue, useMemo } from 'react';
-import { Button, Empty, List, SearchField, SectionHeading, SPACE, Stack } from '../kit';
+import { Empty, List, SectionHeading } from '../kit';
 import { useClock, useDay } from '../shoots/shoot-context';
 import { EventShotRow } from './event-shot-row';
-import { UNASSIGNED } from './lane-row';
 
 type Selection = ReadonlySet<string> | undefined;
 
 interface AllShotsProps {
   workspace: Workspace;
-  /** The one lane to show: a shooter's id, or `UNASSIGNED`. */
-  laneId: string | undefined;
-  onAllLanes(): void;
+  /** The one lane to show. */
+  lane: Lane | undefined;
   query: string;
-  onQuery(query: string): void;
   /** Present while shots are being picked to reassign. */
   selection: Selection;
   onSelect: Dispatch<SetStateAction<Selection>>;
 }
 
-export function AllShots({
-  workspace,
-  laneId,
-  onAllLanes,
-  query,
-  onQuery,
-  selection,
-  onSelect,
-}: AllShotsProps): ReactNode {
+export function AllShots({ workspace, lane, query, selection, onSelect }: AllShotsProps): ReactNode {
   const day = useDay();
   const clock = useClock();
   const now = useNow();
-  const whole = useMemo(() => coverage(workspace, day), [workspace, day]);
-  const lane = whole.lanes.find(({ shooterId = UNASSIGNED }) => shooterId === laneId);
-  const { shots } = lane ?? whole;
+  const { shots } = useMemo(() => lane ?? coverage(workspace, day), [lane, workspace, day]);
   const currentBlockId = useMemo(() => sceneNow(day, now).current?.block.id, [day, now]);
   const wanted = useDeferredValue(query);
   const whose = useCallback((shot: Shot) => shooterNames(workspace, day, shot), [workspace, day]);
@@ -68,37 +55,23 @@ export function AllShots({
   // The list opens at the current block, since earlier shots are mostly done.
   const current = wanted ? -1 : items.findIndex(({ id }) => id === currentBlockId);
   return (
-    <>
-      <Stack style={{ padding: SPACE.s, paddingTop: 0 }}>
-        {lane ? (
-          <Button
-            icon={X}
-            label={lane.name}
-            spoken={`Show everyone’s shots, not only: ${lane.name}`}
-            onPress={onAllLanes}
+    <List
+      key={wanted ? 'found' : lane?.name}
+      opensAt={Math.max(0, current)}
+      items={items}
+      keyOf={({ id }) => id}
+      kindOf={(item) => ('block' in item ? 'heading' : 'shot')}
+      draw={(item) =>
+        'block' in item ? (
+          <SectionHeading
+            title={`${clock(item.block.plannedStart)} ${blockTitle(item.block)}`}
+            aside={`${item.tally.done} of ${item.tally.shots.length}`}
           />
         ) : (
-          <SearchField label="Search shots or shooters" value={query} onChange={onQuery} />
-        )}
-      </Stack>
-      <List
-        key={wanted ? 'found' : laneId}
-        opensAt={Math.max(0, current)}
-        items={items}
-        keyOf={({ id }) => id}
-        kindOf={(item) => ('block' in item ? 'heading' : 'shot')}
-        draw={(item) =>
-          'block' in item ? (
-            <SectionHeading
-              title={`${clock(item.block.plannedStart)} ${blockTitle(item.block)}`}
-              aside={`${item.tally.done} of ${item.tally.shots.length}`}
-            />
-          ) : (
-            <EventShotRow shot={item} detail={whose(item)} selected={selection?.has(item.id)} onToggle={toggle} />
-          )
-        }
-        empty={<Empty icon={Camera} title={shots.length === 0 ? 'No shots yet.' : 'No shot matches.'} />}
-      />
-    </>
+          <EventShotRow shot={item} detail={whose(item)} selected={selection?.has(item.id)} onToggle={toggle} />
+        )
+      }
+      empty={<Empty icon={Camera} title={shots.length === 0 ? 'No shots yet.' : 'No shot matches.'} />}
+    />
   );
 }

@@ -45,9 +45,7 @@ export function ShotCard({ open: { shot, lastChance }, scene, atRisk }: ShotCard
           {line(scene, formatMinutes(allowedMinutes(shot)))}
         </Text>
       </HStack>
-      <Text kind="title" numberOfLines={3}>
-        {label}
-      </Text>
+      <Text kind="title">{label}</Text>
       <HStack>
         <Button
           grow

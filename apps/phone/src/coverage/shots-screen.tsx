@@ -1,15 +1,17 @@
 import { useLive, useWorkspace } from '@shootday/client/react';
-import { holdsACamera, type Workspace } from '@shootday/core';
+import { coverage, holdsACamera, type Workspace } from '@shootday/core';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useCallback, useState } from 'react';
-import { Button, Choice, HStack, Screen, SPACE, Stack, usePane, useSheets } from '../kit';
+import { Button, Choice, HStack, Screen, SearchField, SPACE, Stack, usePane, useSheets } from '../kit';
 import { useOpenedItem } from '../navigation/use-opened-item';
 import { useParamOnce } from '../navigation/use-param-once';
 import { NoticesButton } from '../outbox/notices-button';
 import { useDay, useMay } from '../shoots/shoot-context';
 import { AllShots } from './all-shots';
 import { EventShotSheet } from './event-shot-sheet';
+import { UNASSIGNED } from './lane-row';
 import { MyShots } from './my-shots';
 import { ReassignSheet } from './reassign-sheet';
 import { Team } from './team';
@@ -49,6 +51,19 @@ function Shots({ workspace }: { workspace: Workspace }): ReactNode {
 
   const mayChoose = Object.keys(views).some((other) => other !== view);
   const maySelect = mayReassign && view === 'all';
+  const shownLane = laneId
+    ? coverage(workspace, day).lanes.find(({ shooterId }) => (shooterId ?? UNASSIGNED) === laneId)
+    : undefined;
+  const filter = shownLane ? (
+    <Button
+      icon={X}
+      label={shownLane.name}
+      spoken={`Show everyone’s shots, not only: ${shownLane.name}`}
+      onPress={() => show('all')}
+    />
+  ) : (
+    <SearchField label="Search shots or shooters" value={query} onChange={setQuery} />
+  );
   const controls = selection ? (
     <HStack>
       <Button grow label="Cancel" onPress={() => setSelection(undefined)} />
@@ -76,9 +91,10 @@ function Shots({ workspace }: { workspace: Workspace }): ReactNode {
 
   return (
     <Screen
-      header={
-        <Stack style={mayChoose ? { padding: SPACE.s } : { paddingTop: SPACE.s }}>
+      tools={
+        <Stack style={mayChoose || view === 'all' ? { padding: SPACE.s } : { paddingTop: SPACE.s }}>
           {mayChoose && <Choice<View> label="Show" value={view} onChange={(next) => show(next)} options={views} />}
+          {view === 'all' && filter}
         </Stack>
       }
       footer={controls}
@@ -86,15 +102,7 @@ function Shots({ workspace }: { workspace: Workspace }): ReactNode {
       {view === 'mine' && <MyShots workspace={workspace} shooterId={me} />}
       {view === 'team' && <Team workspace={workspace} onShowLane={showLane} />}
       {view === 'all' && (
-        <AllShots
-          workspace={workspace}
-          laneId={laneId}
-          onAllLanes={() => show('all')}
-          query={query}
-          onQuery={setQuery}
-          selection={selection}
-          onSelect={setSelection}
-        />
+        <AllShots workspace={workspace} lane={shownLane} query={query} selection={selection} onSelect={setSelection} />
       )}
     </Screen>
   );

@@ -26,9 +26,13 @@ import { RescueSheet } from './rescue-sheet';
 
 const GROUNDS: Record<Tone, keyof Theme> = { late: 'redWash', 'at risk': 'amberWash', good: 'panel', neutral: 'panel' };
 
+const LONG_TEXT = 40;
+
 const styles = StyleSheet.create({
   line: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.s, minHeight: TARGET, paddingLeft: SPACE.m },
   words: { flex: 1 },
+  // Three such lines are as tall as the bar.
+  dense: { fontSize: 14, lineHeight: 16 },
 });
 
 function Line(): ReactNode {
@@ -46,9 +50,9 @@ function Line(): ReactNode {
         <Text
           kind="smallStrong"
           colour={TONE_COLOURS[tone]}
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.2}
-          style={styles.words}
+          numberOfLines={3}
+          maxFontSizeMultiplier={LITTLE_GROWTH}
+          style={[styles.words, text.length > LONG_TEXT && styles.dense]}
         >
           {text}
         </Text>

@@ -15,7 +15,7 @@ export function DeadlinesSheet(): ReactNode {
   return (
     <Sheet
       title="Deadlines"
-      detail={line('By the clock', describeEstimate(day, cost))}
+      detail={line('As the day stands now', describeEstimate(day, cost))}
       footer={atRisk.length > 0 && <Button kind="solid" label="Save the day" onPress={() => open(<RescueSheet />)} />}
     >
       {prospects.map((prospect) => {

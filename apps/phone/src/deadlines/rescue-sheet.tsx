@@ -14,9 +14,9 @@ import { Button, Callout, Empty, SectionHeading, Sheet, Stack, Text, TONE_COLOUR
 import { useClock, useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 
-const NOT_ENOUGH = 'No plan meets every deadline. This is the least bad.';
+const NOT_ENOUGH = 'No plan meets every deadline. This one comes closest.';
 const NOTHING_TO_CUT =
-  'No plan helps: nothing that is left can be lost or trimmed. A shot that is not a must-get can be lost, and one with a shortest length can be trimmed.';
+  'No plan helps: nothing before the deadline can be dropped or shortened. In the planner, give a shot a shortest length or clear its must-get.';
 
 function Offer({
   name,

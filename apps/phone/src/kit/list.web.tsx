@@ -1,6 +1,16 @@
 import { InView } from '@shootday/client/react';
 import { defaultRangeExtractor, observeElementRect, type Range, useVirtualizer } from '@tanstack/react-virtual';
-import { cloneElement, memo, type ReactNode, type RefCallback, use, useCallback, useMemo, useState } from 'react';
+import {
+  cloneElement,
+  memo,
+  type ReactNode,
+  type RefCallback,
+  use,
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import type { ListProps } from './list-props';
 import { PressSubject } from './press';
@@ -80,6 +90,11 @@ function Rows<Item>(props: RowsProps<Item>): ReactNode {
     useCachedMeasurements: !use(InView),
     observeElementRect: (list, resize) => observeElementRect(list, (box) => box.height > 0 && resize(box)),
   });
+  // The first offset assumed rows of the usual height.
+  // biome-ignore lint/correctness/useExhaustiveDependencies: only as the list opens
+  useLayoutEffect(() => {
+    if (scroller && opensAt > 0) rows.scrollToIndex(opensAt, { align: 'start' });
+  }, [scroller]);
   const shown = rows.getVirtualItems();
   // Padding stands for the rows that are not drawn, so measuring those that are changes nothing on the page.
   const paddingTop = (shown[0]?.start ?? headerHeight) - headerHeight;

@@ -9,6 +9,8 @@ import { LargeText } from './window';
 
 export interface RowProps {
   title: string;
+  /** Beside the title, where it leaves the lines below their whole width. */
+  tag?: ReactNode;
   detail?: string;
   colour?: Colour;
   icon?: Glyph;
@@ -45,6 +47,14 @@ const useStyles = themedStyles((theme) => ({
   wrap: { flexWrap: 'wrap', alignContent: 'center', rowGap: SPACE.xs },
   // With large text, anything that would leave the title under two thirds of the row wraps to its own line.
   largeText: { flexGrow: 1, flexBasis: '66%' },
+  title: { maxWidth: '100%' },
+  tagged: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.s,
+  },
   controls: { flexDirection: 'row', gap: SPACE.xs, paddingRight: SPACE.s, marginLeft: -SPACE.s },
   heading: {
     flexDirection: 'row',
@@ -60,6 +70,7 @@ const useStyles = themedStyles((theme) => ({
 /** One ruled line of a list. */
 export function Row({
   title,
+  tag,
   detail,
   colour,
   icon,
@@ -75,13 +86,23 @@ export function Row({
   const styles = useStyles();
   const large = use(LargeText);
   const body = large ? [styles.body, styles.wrap] : styles.body;
+  const name = (
+    <Text kind="strong" colour={colour} style={styles.title}>
+      {title}
+    </Text>
+  );
   const content = (
     <>
       {icon ? <Icon of={icon} colour={colour} /> : leading}
       <Stack grow={!large} gap="none" style={large && styles.largeText}>
-        <Text kind="strong" colour={colour} numberOfLines={large ? 6 : 3}>
-          {title}
-        </Text>
+        {tag ? (
+          <View style={styles.tagged}>
+            {name}
+            {tag}
+          </View>
+        ) : (
+          name
+        )}
         {!!detail && (
           <Text kind="small" colour="soft" numberOfLines={large ? 8 : 4}>
             {detail}

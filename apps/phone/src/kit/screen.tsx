@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Stack } from './layout';
 import { usePane } from './panes';
 import { BAR_GROWTH, TextGrowth } from './text';
@@ -10,6 +10,8 @@ import { useWindowShape } from './window';
 
 interface ScreenProps {
   header?: ReactNode;
+  /** A list's search, filters or warning: above it, or at the right of a phone on its side, so the list keeps its height. */
+  tools?: ReactNode;
   children: ReactNode;
   /** Its controls, under the thumb: at the bottom, or at the right of a phone on its side. */
   footer?: ReactNode;
@@ -33,12 +35,18 @@ const useStyles = themedStyles((theme) => ({
   top: { top: SPACE.s },
   bottom: { bottom: SPACE.xs },
   sideways: { flexDirection: 'row' },
-  footer: { padding: SPACE.s, borderColor: theme.rule },
-  below: { borderTopWidth: StyleSheet.hairlineWidth },
-  beside: { width: '45%', justifyContent: 'flex-end', borderLeftWidth: StyleSheet.hairlineWidth },
+  footer: { padding: SPACE.s },
+  shrinks: { flexShrink: 1 },
+  below: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: theme.rule },
+  beside: {
+    width: '45%',
+    justifyContent: 'flex-end',
+    borderLeftWidth: StyleSheet.hairlineWidth,
+    borderColor: theme.rule,
+  },
 }));
 
-export function Screen({ header, children, footer, underToast, toastOnTop }: ScreenProps): ReactNode {
+export function Screen({ header, tools, children, footer, underToast, toastOnTop }: ScreenProps): ReactNode {
   'use memo';
   const styles = useStyles();
   const pane = usePane();
@@ -47,20 +55,40 @@ export function Screen({ header, children, footer, underToast, toastOnTop }: Scr
   const sideways = shape === 'sideways';
   // With two panes, the side pane shows the toast, so that Undo is always in one place.
   const showsToast = useIsFocused() && pane !== 'main';
+  const toolsBeside = sideways && !!tools;
+  const toast = (
+    <>
+      {underToast !== undefined && <View style={styles.toastPlace}>{underToast}</View>}
+      <View style={[styles.toast, toastOnTop ? styles.top : styles.bottom]}>{showsToast && <Toast />}</View>
+    </>
+  );
+  const controls = !!footer && (
+    <Stack style={[styles.footer, sideways ? styles.shrinks : styles.below]}>
+      <TextGrowth value={BAR_GROWTH}>{footer}</TextGrowth>
+    </Stack>
+  );
   return (
     <View style={[styles.screen, alone && styles.column, sideways && styles.sideways]}>
       <View style={styles.screen}>
         {header}
+        {!sideways && tools}
         <Stack grow gap="none">
           {children}
-          {underToast !== undefined && <View style={styles.toastPlace}>{underToast}</View>}
-          <View style={[styles.toast, toastOnTop ? styles.top : styles.bottom]}>{showsToast && <Toast />}</View>
+          {!toolsBeside && toast}
         </Stack>
       </View>
-      {!!footer && (
-        <Stack style={[styles.footer, sideways ? styles.beside : styles.below]}>
-          <TextGrowth value={BAR_GROWTH}>{footer}</TextGrowth>
-        </Stack>
+      {sideways && (toolsBeside || controls) ? (
+        <View style={styles.beside}>
+          {toolsBeside && (
+            <Stack grow gap="none">
+              <ScrollView keyboardShouldPersistTaps="handled">{tools}</ScrollView>
+              {toast}
+            </Stack>
+          )}
+          {controls}
+        </View>
+      ) : (
+        controls
       )}
     </View>
   );

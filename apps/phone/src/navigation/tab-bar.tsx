@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Press, SPACE, TARGET, Text, themedStyles, useTheme } from '../kit';
+import { Press, SPACE, TARGET, Text, themedStyles, useTheme, useWindowShape } from '../kit';
 import { useBadges } from './use-badges';
 
 const useStyles = themedStyles((theme) => ({
@@ -18,12 +18,11 @@ const useStyles = themedStyles((theme) => ({
     borderTopWidth: 2,
     borderColor: 'transparent',
   },
+  low: { minHeight: TARGET, flexDirection: 'row', gap: SPACE.xs },
   chosen: { borderColor: theme.accent },
   title: { fontSize: 12, lineHeight: 18 },
+  onIcon: { position: 'absolute', top: 2, left: '55%' },
   badge: {
-    position: 'absolute',
-    top: 2,
-    left: '55%',
     minWidth: 18,
     paddingHorizontal: 5,
     borderRadius: 9,
@@ -37,6 +36,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
   const badges = useBadges();
   const styles = useStyles();
   const theme = useTheme();
+  const sideways = useWindowShape() === 'sideways';
   if (state.routes.length < 2) return null;
   return (
     <View role="tablist" style={styles.bar}>
@@ -53,14 +53,14 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
             aria-label={badge ? `${title}, ${badge} waiting` : title}
             pressed="shaded"
             onPress={() => navigation.navigate(name)}
-            style={[styles.tab, focused && styles.chosen]}
+            style={[styles.tab, sideways && styles.low, focused && styles.chosen]}
           >
             {tabBarIcon?.({ focused, color: theme[colour], size: 24 })}
             <Text kind="smallStrong" colour={colour} maxFontSizeMultiplier={1.1} numberOfLines={1} style={styles.title}>
               {title}
             </Text>
             {!!badge && (
-              <View style={styles.badge}>
+              <View style={[styles.badge, !sideways && styles.onIcon]}>
                 <Text
                   kind="smallStrong"
                   colour="ground"

@@ -21,7 +21,7 @@ export function PushRow({ permission }: { permission: Permission }): ReactNode {
   return (
     <Row
       icon={Smartphone}
-      title="Push"
+      title="Push, for alerts with the app closed"
       detail={error ?? standing}
       controls={permission === 'granted' && <Button label="Send me a test" busy={busy} onPress={() => run(test)} />}
     />

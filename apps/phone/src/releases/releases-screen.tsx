@@ -83,7 +83,7 @@ function useSections(): [heading: string, lines: Line[]][] {
       title: releaseName(release),
       detail: line(releaseDetail(day, release), release.problem),
       tag: disputed.includes(release) ? (
-        <Tag label="Check" colour="amber" />
+        <Tag label="Check name" colour="amber" />
       ) : (
         <Tag label={RELEASE_STATE_LABELS[state]} colour={release.problem ? 'red' : STATE_COLOURS[state]} />
       ),
@@ -141,12 +141,16 @@ export function ReleasesScreen(): ReactNode {
     return found.length > 0 ? [{ key: title, title, detail: String(found.length) }, ...found] : [];
   });
   return (
-    <Screen footer={useMay('release.add') && <Controls />}>
-      {(!!query || lines.length > SEARCHED_FROM) && (
-        <Stack style={{ padding: SPACE.s }}>
-          <SearchField label={RELEASE_TEXT.search} value={query} onChange={setQuery} />
-        </Stack>
-      )}
+    <Screen
+      footer={useMay('release.add') && <Controls />}
+      tools={
+        (!!query || lines.length > SEARCHED_FROM) && (
+          <Stack style={{ padding: SPACE.s }}>
+            <SearchField label={RELEASE_TEXT.search} value={query} onChange={setQuery} />
+          </Stack>
+        )
+      }
+    >
       <List
         items={lines}
         keyOf={({ key }) => key}

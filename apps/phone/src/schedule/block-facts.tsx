@@ -105,7 +105,7 @@ export function BlockTimes({ slot }: { slot: Slot }): ReactNode {
       <HStack wrap>
         <RecordedTime block={block} field="actualStart" name="Started" />
         {(!!block.actualStart || !block.endInferred) && (
-          <RecordedTime block={block} field="actualEnd" name={block.endInferred ? 'Over by' : 'Ended'} />
+          <RecordedTime block={block} field="actualEnd" name={block.endInferred ? 'Ended by' : 'Ended'} />
         )}
         {slot.over && !block.actualStart && <RecordButton slot={slot} />}
         <MoveSceneButton block={block} />

@@ -1,5 +1,5 @@
 import {
-  blockTitle,
+  BLOCK_TYPE_LABELS,
   carriedFrom,
   contactOf,
   count,
@@ -8,49 +8,37 @@ import {
   formatMinutes,
   isLost,
   isRunning,
-  isUnfinished,
   line,
-  numberedKind,
+  numberedTitle,
+  phoneLink,
   placeOf,
-  realEnd,
   type Shot,
   type Slot,
+  STRIP_COLOURS,
   sceneLine,
   shotsOf,
   slipOf,
+  stripColour,
 } from '@shootday/core';
+import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Row, Stack, Tag, Text } from '../kit';
+import { Linking, View } from 'react-native';
+import { Button, Row, SPACE, Stack, TARGET, Text, themedStyles } from '../kit';
 import { useGo } from '../navigation/use-go';
 import { useClock } from '../shoots/shoot-context';
+import { BlockState } from './block-state';
 
 const SHOTS_NAMED = 8;
 // An event names its shots in words, so fewer fit.
 const EVENT_SHOTS_NAMED = 6;
-const styles = StyleSheet.create({
+const useStyles = themedStyles((theme) => ({
   times: { alignSelf: 'flex-start' },
   struck: { textDecorationLine: 'line-through' },
-});
-
-/** Only a block whose work is on record reads "Done". */
-export function BlockState({ day, slot: { block, over, clashMinutes } }: { day: Day; slot: Slot }): ReactNode {
-  if (isRunning(block)) return <Tag label="Now" colour="accent" />;
-  if (block.movedTo) return <Tag label={block.actualStart ? 'Rest moved' : 'Moved'} />;
-  if (over || block.actualEnd) {
-    const shots = shotsOf(day, block.id);
-    const left = shots.filter(isUnfinished).length;
-    if (left > 0) return <Tag label={`${count(left, 'shot')} left`} colour="amber" />;
-    const recorded = block.actualStart || realEnd(block) || shots.some(({ status }) => status === 'done');
-    return recorded ? (
-      <Tag label="Done" colour="green" />
-    ) : (
-      <Tag label={shots.length > 0 ? 'Not shot' : 'Not recorded'} />
-    );
-  }
-  if (clashMinutes > 0) return <Tag label={`${clashMinutes} min clash`} colour="amber" />;
-  return (block.fixed || block.type === 'wrap') && <Tag label="Fixed" />;
-}
+  // The outline shows a white strip on a white screen.
+  strip: { position: 'absolute', top: 2, bottom: 2, left: -1, width: 10, borderWidth: 1, borderColor: theme.soft },
+  besideRing: { paddingRight: TARGET - SPACE.s },
+  ring: { position: 'absolute', right: SPACE.xs, bottom: SPACE.xs },
+}));
 
 function shotLine({ shoot }: Day, shots: readonly Shot[]): string {
   if (shoot.type === 'event' && shots.length > EVENT_SHOTS_NAMED) {
@@ -69,61 +57,72 @@ function shotLine({ shoot }: Day, shots: readonly Shot[]): string {
 
 export function BlockRow({ day, slot, byTheClock }: { day: Day; slot: Slot; byTheClock: Slot }): ReactNode {
   'use memo';
+  const styles = useStyles();
   const go = useGo();
   const clock = useClock();
   const { block, over } = slot;
   const { start: expected, resumesAt } = byTheClock;
-  const title = blockTitle(block);
-  const kind = numberedKind(block);
+  const title = numberedTitle(block);
+  const kind = BLOCK_TYPE_LABELS[block.type];
   const contact = contactOf(day, block);
+  const { name: contactName = 'On-site contact', phone } = contact ?? {};
   const shots = shotsOf(day, block.id).filter((shot) => !isLost(shot));
   const start = clock(slot.start);
+  const facts = line(
+    kind !== title && kind,
+    carriedFrom(block.carriedFromDates),
+    block.type !== 'wrap' && formatMinutes(effectiveMinutes(day, block)),
+    placeOf(day, block)?.name,
+  );
   return (
-    <Row
-      title={title}
-      colour={over ? 'soft' : 'ink'}
-      detail={line(
-        kind !== title && kind,
-        carriedFrom(block.carriedFromDates),
-        block.type !== 'wrap' && formatMinutes(effectiveMinutes(day, block)),
-        placeOf(day, block)?.name,
-      )}
-      current={isRunning(block)}
-      leading={
-        <Stack gap="none" style={[styles.times, { minWidth: start.length > 5 ? 82 : 52 }]}>
-          <Text kind="strong" colour={over ? 'soft' : slipOf(slot) > 0 ? 'red' : 'ink'}>
-            {start}
-          </Text>
-          {slipOf(slot) !== 0 && (
-            <Text kind="small" colour="soft" accessibilityHint="as planned" style={styles.struck}>
-              {clock(block.plannedStart)}
+    <View>
+      <Row
+        title={title}
+        tag={<BlockState day={day} slot={byTheClock} />}
+        colour={over ? 'soft' : 'ink'}
+        detail={sceneLine(block)}
+        current={isRunning(block)}
+        leading={
+          <Stack gap="none" style={[!!facts && styles.times, { minWidth: start.length > 5 ? 78 : 48 }]}>
+            <Text kind="strong" colour={over ? 'soft' : slipOf(slot) > 0 ? 'red' : 'ink'}>
+              {start}
             </Text>
-          )}
-        </Stack>
-      }
-      trailing={<BlockState day={day} slot={byTheClock} />}
-      onPress={() => go('Block', { blockId: block.id })}
-    >
-      {!!sceneLine(block) && (
-        <Text kind="small" colour="soft">
-          {sceneLine(block)}
-        </Text>
+            {slipOf(slot) !== 0 && (
+              <Text kind="small" colour="soft" accessibilityHint="as planned" style={styles.struck}>
+                {clock(block.plannedStart)}
+              </Text>
+            )}
+          </Stack>
+        }
+        onPress={() => go('Block', { blockId: block.id })}
+      >
+        {(resumesAt !== undefined || expected > slot.start) && (
+          <Text kind="smallStrong" colour="amber">
+            {resumesAt ? `Continues at ${clock(resumesAt)}` : `Likely to start ${clock(expected)}`}
+          </Text>
+        )}
+        {shots.length > 0 && <Text kind="smallStrong">{shotLine(day, shots)}</Text>}
+        {!!facts && (
+          <Text kind="small" colour="soft" style={!!phone && styles.besideRing}>
+            {contact ? `${facts}\n${contactName}` : facts}
+          </Text>
+        )}
+      </Row>
+      {!!(block.setting || block.timeOfDay) && (
+        <View style={[styles.strip, { backgroundColor: STRIP_COLOURS[stripColour(block)] }]} />
       )}
-      {(resumesAt !== undefined || expected > slot.start) && (
-        <Text kind="smallStrong" colour="amber">
-          {resumesAt ? `Goes on at ${clock(resumesAt)}` : `Heading for ${clock(expected)}`}
-        </Text>
+      {!!phone && (
+        <View style={styles.ring}>
+          <Button
+            label={`Ring ${contactName}`}
+            icon={Phone}
+            iconOnly
+            kind="quiet"
+            colour="soft"
+            onPress={() => Linking.openURL(phoneLink(phone))}
+          />
+        </View>
       )}
-      {contact && (
-        <Text kind="small" colour="soft" numberOfLines={1}>
-          {line(contact.name, contact.phone)}
-        </Text>
-      )}
-      {shots.length > 0 && (
-        <Text kind="smallStrong" numberOfLines={2}>
-          {shotLine(day, shots)}
-        </Text>
-      )}
-    </Row>
+    </View>
   );
 }

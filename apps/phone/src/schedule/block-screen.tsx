@@ -10,7 +10,7 @@ import { RollButton } from '../takes/roll-button';
 import { AddShotSheet } from './add-shot-sheet';
 import { BlockControls } from './block-controls';
 import { BlockPlace, BlockTimes } from './block-facts';
-import { BlockState } from './block-row';
+import { BlockState } from './block-state';
 import { ShotRow } from './shot-row';
 
 export function BlockScreen({ route }: ShootScreen<'Block'>): ReactNode {

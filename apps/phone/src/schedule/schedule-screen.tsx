@@ -33,11 +33,12 @@ function DayButtons(): ReactNode {
 
 export function ScheduleScreen(): ReactNode {
   const day = useDay();
+  const staff = useIsOneOf(STAFF);
   const { slots } = timetable(day);
   const byTheClock = forecast(day, useNow()).slots;
   const [opensAt] = useState(() => Math.max(0, slots.findIndex(({ block }) => isRunning(block)) - 1));
   return (
-    <Screen header={!usePane() && <DeadlineLine />} footer={useIsOneOf(STAFF) && <DayButtons />}>
+    <Screen tools={!usePane() && staff && <DeadlineLine />} footer={staff && <DayButtons />}>
       <List
         items={slots}
         opensAt={opensAt}

@@ -65,7 +65,7 @@ function Replanning({ shot }: { shot: Shot }): ReactNode {
         <Button
           grow
           icon={ArrowRightLeft}
-          label="Other block"
+          label="Move to a block"
           onPress={() => open(<MoveShotsSheet shots={[shot]} />)}
         />
         <Button grow icon={CircleOff} label="Drop" onPress={() => act('shot.drop', { id })} />

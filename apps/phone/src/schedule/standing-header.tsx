@@ -1,8 +1,8 @@
 import { useNow, useSituation } from '@shootday/client/react';
-import { type Standing, standing } from '@shootday/core';
+import { describePlannedWrap, type Standing, standing } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { BackButton, HStack, SPACE, Stack, Text, TONE_COLOURS, themedStyles, useIsTablet } from '../kit';
+import { BackButton, HStack, SPACE, Stack, Text, TONE_COLOURS, themedStyles, useWindowShape } from '../kit';
 import { useClock, useDay } from '../shoots/shoot-context';
 import { useLateWarning } from './use-late-warning';
 
@@ -10,6 +10,7 @@ const useStyles = themedStyles((theme) => ({
   header: { borderBottomWidth: 2, borderColor: theme.ink },
   figures: { height: 50, paddingRight: SPACE.l },
   cause: { height: 22, alignItems: 'flex-start', justifyContent: 'flex-end', paddingHorizontal: SPACE.l },
+  between: { flex: 2 },
   keeps: { flexShrink: 0 },
   shrinks: { flexShrink: 1 },
   headline: { lineHeight: 42, maxHeight: 46, flexShrink: 0 },
@@ -17,14 +18,14 @@ const useStyles = themedStyles((theme) => ({
   unit: { flexShrink: 1, alignSelf: 'flex-end', lineHeight: 16, paddingBottom: 5 },
 }));
 
-function Headline({ headline, tone }: Standing): ReactNode {
+function Headline({ headline, tone }: Pick<Standing, 'headline' | 'tone'>): ReactNode {
   'use memo';
   const colour = TONE_COLOURS[tone];
   const styles = useStyles();
   const [figure] = /^\d+/.exec(headline) ?? [];
   if (!figure)
     return (
-      <Text kind="title" colour={colour} maxFontSizeMultiplier={1.1} numberOfLines={1} style={styles.headline}>
+      <Text kind="title" colour={colour} maxFontSizeMultiplier={1} numberOfLines={1} style={styles.headline}>
         {headline}
       </Text>
     );
@@ -34,7 +35,7 @@ function Headline({ headline, tone }: Standing): ReactNode {
         {figure}
         <Text kind="small"> </Text>
       </Text>
-      <Text kind="smallStrong" colour={colour} maxFontSizeMultiplier={1.1} numberOfLines={2} style={styles.unit}>
+      <Text kind="smallStrong" colour={colour} maxFontSizeMultiplier={1} numberOfLines={2} style={styles.unit}>
         {headline.slice(figure.length + 1)}
       </Text>
     </HStack>
@@ -42,26 +43,27 @@ function Headline({ headline, tone }: Standing): ReactNode {
 }
 
 /** Why the day will not end as projected. A shot that is over its time is said even when it changes nothing. */
-function Cause({ forecast, cause }: Standing): ReactNode {
+function CauseLine({ projection, forecast, cause }: Standing): ReactNode {
+  'use memo';
   const styles = useStyles();
   const clock = useClock();
   const late = useLateWarning();
+  const { name, fact } = late ?? cause ?? {};
+  const result = cause && forecast.wrap !== projection.wrap ? `, so wrap ${clock(forecast.wrap)}` : '';
   const text = {
     kind: 'smallStrong',
     colour: late || forecast.minutesBehind > 0 ? 'red' : 'soft',
-    maxFontSizeMultiplier: 1.1,
+    maxFontSizeMultiplier: 1,
     numberOfLines: 1,
   } as const;
   return (
     <HStack accessible gap="none" style={styles.cause}>
       <Text {...text} style={styles.shrinks}>
-        {late ?? cause}
+        {name}
       </Text>
-      {!!cause && (
-        <Text {...text} style={styles.keeps}>
-          , so {clock(forecast.wrap)}
-        </Text>
-      )}
+      <Text {...text} style={styles.keeps}>
+        {fact && `\u00a0${fact}${result}`}
+      </Text>
     </HStack>
   );
 }
@@ -72,30 +74,33 @@ export function StandingHeader(): ReactNode {
   const styles = useStyles();
   const day = useDay();
   const clock = useClock();
-  const tablet = useIsTablet();
+  const shape = useWindowShape();
+  const tablet = shape === 'tablet';
   const now = useNow();
   const seen = useSituation(day);
   const stands = seen ? standing(seen.situation.day, now, seen.outlook) : standing(day, now);
   const { projection } = stands;
-  const small = { align: 'right', maxFontSizeMultiplier: 1.1 } as const;
+  const cause = <CauseLine {...stands} />;
+  const small = { align: 'right', maxFontSizeMultiplier: 1 } as const;
   return (
     <View role="banner" style={styles.header}>
       <HStack gap={tablet ? 'l' : 'none'} style={styles.figures}>
         {/* On a tablet, a screen below may have a Back of its own. */}
         <BackButton to={tablet ? 'Shoots' : undefined} />
         <Stack grow gap="none">
-          <Headline {...stands} />
+          <Headline headline={stands.headline} tone={stands.tone} />
         </Stack>
+        {shape === 'sideways' && <View style={styles.between}>{cause}</View>}
         <Stack gap="none">
           <Text kind="strong" {...small}>
             Wrap {clock(projection.wrap)}
           </Text>
           <Text kind="small" colour="soft" {...small}>
-            Due {clock(day.shoot.wrapTime)}
+            {describePlannedWrap(stands, day.shoot, clock)}
           </Text>
         </Stack>
       </HStack>
-      <Cause {...stands} />
+      {shape !== 'sideways' && cause}
     </View>
   );
 }

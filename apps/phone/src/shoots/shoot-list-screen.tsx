@@ -24,7 +24,7 @@ import { useAttempt } from '../sync/take-back';
 import { Fetching } from './fetching';
 
 const PLAIN_HTTP =
-  'Keep this tab open: it works with no signal, but reopening it offline needs HTTPS or the native build.';
+  'Keep this tab open. It works with no signal, but cannot reopen without one, because this server’s address is not https://.';
 const styles = StyleSheet.create({ date: { minWidth: 40 } });
 
 function ShootRow({ shoot, onPress }: { shoot: Shoot; onPress(): void }): ReactNode {

@@ -1,4 +1,13 @@
-import { type Block, blockTitle, COVERAGE_TEXT, isLost, onSet, type Shot, shotsOf, workBlocks } from '@shootday/core';
+import {
+  type Block,
+  COVERAGE_TEXT,
+  isLost,
+  numberedTitle,
+  onSet,
+  type Shot,
+  shotsOf,
+  workBlocks,
+} from '@shootday/core';
 import ListVideo from 'lucide-react-native/icons/list-video';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
@@ -42,7 +51,7 @@ export function ShotListScreen(): ReactNode {
         opensAt={opensAt}
         keyOf={({ id }) => id}
         kindOf={(row) => ('label' in row ? 'shot' : 'block')}
-        draw={(item) => ('label' in item ? <ShotRow shot={item} /> : <SectionHeading title={blockTitle(item)} />)}
+        draw={(item) => ('label' in item ? <ShotRow shot={item} /> : <SectionHeading title={numberedTitle(item)} />)}
         empty={<Empty icon={ListVideo} title="No shots yet." hint="Plan them on the web, or add one here." />}
       />
     </Screen>

@@ -12,17 +12,24 @@ import {
   timeLeft,
 } from '@shootday/core';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { StoredImage } from '../files/stored-image';
-import { HStack, SPACE, Stack, Tag, Text } from '../kit';
+import { BAR_GROWTH, HStack, LITTLE_GROWTH, SPACE, Stack, Tag, Text, TextGrowth } from '../kit';
 import { UnsignedNote } from '../releases/unsigned-note';
 import { useClock, useDay } from '../shoots/shoot-context';
 import { Countdown } from './countdown';
 import { SlateButtons } from './slate-buttons';
 
+const LONG_NAME = 20;
+
 const styles = StyleSheet.create({
-  slate: { flexGrow: 1, paddingHorizontal: SPACE.l, paddingTop: SPACE.s },
-  label: { flexShrink: 1 },
+  slate: { flex: 1, paddingHorizontal: SPACE.l, paddingTop: SPACE.xs },
+  // Where room is short the words scroll, and the countdown stays.
+  words: { flexGrow: 0 },
+  label: { maxWidth: '100%' },
+  shrinks: { flexShrink: 1 },
+  keeps: { flexShrink: 0 },
+  name: { rowGap: 0 },
   frame: { flex: 1, minHeight: 80, maxHeight: 320, marginTop: SPACE.s, backgroundColor: 'transparent' },
   middle: { flexGrow: 1, justifyContent: 'center' },
 });
@@ -66,38 +73,48 @@ export function Slate(props: SlateProps): ReactNode {
   const { block, shot, compact } = props;
   const day = useDay();
   const shots = shotsOf(day, block.id).filter((other) => !isLost(other));
-  const heading = shot
-    ? line(blockTitle(block), `shot ${shots.findIndex(({ id }) => id === shot.id) + 1} of ${shots.length}`)
-    : block.actualStart
-      ? 'Now'
-      : 'Up next';
+  const heading = shot ? blockTitle(block) : block.actualStart ? 'Now' : 'Up next';
+  const name = shot?.label ?? blockTitle(block);
   const about = shot
     ? line(shot.description, shot.size, shot.movement, shot.lens)
     : line(placeOf(day, block)?.name, block.notes);
   return (
-    <ScrollView contentContainerStyle={styles.slate} alwaysBounceVertical={false}>
-      <HStack>
-        <Stack grow gap="none">
-          <Text kind="label" colour="soft" numberOfLines={1}>
-            {heading}
-          </Text>
+    <View style={styles.slate}>
+      <ScrollView style={styles.words} alwaysBounceVertical={false}>
+        <TextGrowth value={compact ? LITTLE_GROWTH : BAR_GROWTH}>
           <HStack>
-            <Text kind="title" role="heading" numberOfLines={1} style={styles.label}>
-              {shot?.label ?? blockTitle(block)}
-            </Text>
-            {shot?.mustGet && <Tag label="Must get" colour="amber" />}
+            <Stack grow gap="none">
+              <HStack accessible gap="none">
+                <Text kind="label" colour="soft" numberOfLines={1} style={styles.shrinks}>
+                  {heading}
+                </Text>
+                {shot && (
+                  <Text kind="label" colour="soft" style={styles.keeps}>
+                    {`\u00a0· shot ${shots.findIndex(({ id }) => id === shot.id) + 1} of ${shots.length}`}
+                  </Text>
+                )}
+              </HStack>
+              <HStack wrap style={styles.name}>
+                <Text kind={name.length > LONG_NAME ? 'strong' : 'title'} role="heading" style={styles.label}>
+                  {name}
+                </Text>
+                {shot?.mustGet && <Tag label="Must get" colour="amber" />}
+              </HStack>
+            </Stack>
+            <SlateButtons shooting={shot !== undefined} compact={compact} />
           </HStack>
-        </Stack>
-        <SlateButtons shooting={shot !== undefined} compact={compact} />
-      </HStack>
-      {!!about && <Text numberOfLines={compact ? 1 : 3}>{about}</Text>}
+        </TextGrowth>
+        {!!about && <Text maxFontSizeMultiplier={BAR_GROWTH}>{about}</Text>}
+      </ScrollView>
       <Stack style={styles.middle}>
         {shot?.image && !compact && (
           <StoredImage file={shot.image} label={`Storyboard frame for ${shot.label}`} style={styles.frame} />
         )}
-        <TimeInHand {...props} />
-        {shot && <UnsignedNote shotId={shot.id} />}
+        <TextGrowth value={LITTLE_GROWTH}>
+          <TimeInHand {...props} />
+          {shot && <UnsignedNote shotId={shot.id} />}
+        </TextGrowth>
       </Stack>
-    </ScrollView>
+    </View>
   );
 }

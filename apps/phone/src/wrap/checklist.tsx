@@ -20,7 +20,7 @@ const LOOKS: Record<WrapWarning['weight'], Pick<RowProps, 'icon' | 'colour'>> = 
 
 function QuietPhonesSheet({ message }: { message: string }): ReactNode {
   return (
-    <Sheet title="Quiet phones">
+    <Sheet title="Phones that are offline">
       <Stack padded>
         <Text>{message}</Text>
         <Text>
@@ -63,13 +63,13 @@ export function WarningRow({ warning: { kind, weight, message, blockId = '' } }:
   }
   const [title = message, ...names] = message.split(': ');
   return (
-    <Row
-      {...LOOKS[weight]}
-      title={title}
-      detail={names.join(': ')}
-      trailing={<Icon of={ChevronRight} colour="soft" />}
-      onPress={fix}
-    />
+    <Row {...LOOKS[weight]} title={title} trailing={<Icon of={ChevronRight} colour="soft" />} onPress={fix}>
+      {names.length > 0 && (
+        <Text kind="small" colour="soft">
+          {names.join(': ')}
+        </Text>
+      )}
+    </Row>
   );
 }
 

@@ -17,7 +17,7 @@ export function renderPdf({ title, paper, css, body }: Paperwork, builtDir: stri
     ranges,
     data: () => readFile(join(builtDir, 'fonts', file)),
   }));
-  const footer = html`<div style="display:flex;justify-content:space-between;gap:16px;width:100%;padding:0 36px;font-size:8px;font-family:'Noto Sans'"><div>${title}</div><div style="flex-shrink:0">Page <span class="pageNumber"></span> of <span class="totalPages"></span></div></div>`;
+  const footer = html`<div style="display:flex;justify-content:space-between;gap:16px;width:100%;padding:0 36px;font-size:8px;font-family:'Noto Sans'"><div style="min-width:0;overflow:hidden;white-space:nowrap;text-overflow:ellipsis">${title}</div><div style="flex-shrink:0">Page <span class="pageNumber"></span> of <span class="totalPages"></span></div></div>`;
   return render(body, {
     css: css + FULL_CELLS + ROOM_UNDER_HEADINGS,
     fonts,

@@ -115,6 +115,6 @@ export function lastHeardLabel(lane: Lane, lastHeard: ReadonlyMap<string, string
   if (!shooterId || lastHeard.size === 0) return undefined;
   const marks = shots.flatMap(({ doneBy, doneAt }) => (doneBy === shooterId && doneAt ? [doneAt] : []));
   const minutes = minutesBetween(marks.reduce(laterOf, lastHeard.get(shooterId) ?? '') || 0, now);
-  if (minutes >= 24 * 60) return 'Not heard from today';
-  return minutes <= IN_TOUCH_MINUTES ? 'Heard just now' : `Heard ${formatMinutes(minutes)} ago`;
+  if (minutes >= 24 * 60) return 'Not online today';
+  return minutes <= IN_TOUCH_MINUTES ? 'Online just now' : `Last online ${formatMinutes(minutes)} ago`;
 }

@@ -1,7 +1,7 @@
 import { isMinor } from '../check-in/booking';
 import type { Day } from '../records/scopes';
 import { clockChangeNote } from '../schedule/day-time';
-import { clockIn, toMs } from '../time';
+import { clockIn, instantAt, toMs } from '../time';
 import { ageBandOf } from './list-deadlines';
 import type { Outlook } from './outlook';
 import { rulesOf } from './presets';
@@ -15,7 +15,9 @@ function minorWarnings(day: Day, clock: ShowClock): string[] {
       if (age === undefined) return [`${personName} is a minor with no age, so their time on site is not watched.`];
       const earliest = ageBandOf(rulesOf(day), age)?.earliest ?? '';
       return clockIn(callTime, day.shoot.timeZone) < earliest
-        ? [`${personName}, a minor, is called ${clock(Date.parse(callTime))}, before ${earliest}.`]
+        ? [
+            `${personName}, a minor, is called ${clock(toMs(callTime))}, but may not start before ${clock(toMs(instantAt(day.shoot.date, earliest, day.shoot.timeZone)))}.`,
+          ]
         : [];
     });
 }

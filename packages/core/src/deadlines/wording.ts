@@ -50,26 +50,26 @@ const TEXTS: Record<Deadline['kind'], (deadline: Deadline) => DeadlineText> = {
     title: `${name} starts`,
     due: `${name} is fixed at`,
     sake: name,
-    late: (by) => `${by} into ${name}`,
+    late: (by) => `Runs ${by} into ${name}`,
   }),
   must_end: ({ name }) => ({
     title: `${name} must end`,
-    due: `${name} must end`,
+    due: `${name} must end by`,
     sake: name,
     late: (by) => `${name} ends ${by} late`,
   }),
   light: ({ name }) => ({
     title: `Light for ${name}`,
-    due: 'The light goes',
+    due: 'Daylight ends',
     sake: 'the light',
     late: (by) => `${by} of light lost`,
   }),
   wrap: () => ({ title: 'Wrap', due: 'Wrap is due', sake: 'wrap', late: (by) => `Wrap ${by} late` }),
   rest: () => ({
     title: 'Rest before the next call',
-    due: 'Rest must start',
+    due: 'Overnight rest needs wrap by',
     sake: 'rest before the next call',
-    late: (by) => `Rest ${by} short`,
+    late: (by) => `Overnight rest ${by} short`,
   }),
 };
 
@@ -91,9 +91,9 @@ export function describeRisk({ deadline, state, open, dueAt, at, lastPlace }: Pr
 }
 
 /** Money is only ever an estimate. Nothing, where there is no cost. */
-export function describeEstimate({ shoot }: Day, amount: number, signed = false): string | undefined {
+export function describeEstimate({ shoot }: Day, amount: number): string | undefined {
   if (amount === 0) return undefined;
-  return `est. ${formatMoney(Math.abs(amount), shoot.currency, { signed: signed && amount > 0, short: true })}${amount < 0 ? ' less' : ''}`;
+  return `About ${formatMoney(Math.abs(amount), shoot.currency, { short: true })} ${amount < 0 ? 'saved' : 'extra'}`;
 }
 
 /** "Due 13:00, heading for 13:25". */
@@ -106,7 +106,7 @@ export function describeSlack({ deadline, state, slackMinutes, open }: Prospect)
   if (state === 'met') return { text: 'Met', tone: 'good' };
   if (slackMinutes < 0) return { text: `${formatMinutes(-slackMinutes)} ${open ? 'over' : 'late'}`, tone: 'late' };
   return {
-    text: slackMinutes === 0 ? 'No slack' : `${formatMinutes(slackMinutes)} spare`,
+    text: slackMinutes === 0 ? 'None to spare' : `${formatMinutes(slackMinutes)} to spare`,
     tone: slackMinutes <= TIGHT_MINUTES ? 'at risk' : 'neutral',
   };
 }

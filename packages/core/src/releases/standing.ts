@@ -117,6 +117,6 @@ export function releaseDetail(day: Day, release: Release): string {
     mailed,
     (mailed || status === 'signed') && release.holdUp && `Still trying: ${release.holdUp}`,
     release.secondSigningOf && 'Signed twice',
-    release.broughtBack && 'Was removed',
+    release.broughtBack && 'Removed, then brought back',
   );
 }

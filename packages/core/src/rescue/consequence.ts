@@ -1,6 +1,7 @@
 import type { Step } from '../actions/envelope';
 import { gravestFirst, type Outlook, outlook, type Prospect } from '../deadlines/outlook';
 import { deadlineText, describeEstimate, describeLateness } from '../deadlines/wording';
+import { formatMoney } from '../money';
 import { count, line, type Tone } from '../text';
 import { formatMinutes, minutesBetween } from '../time';
 import { type Situation, whatIf } from './what-if';
@@ -50,7 +51,7 @@ export function describeConsequence({ situation, outlook: after, worse, better, 
   full: string;
   tone: Tone;
 } {
-  const money = describeEstimate(situation.day, cost, true);
+  const money = describeEstimate(situation.day, cost);
   const saved = [
     ...new Set(
       better.filter(({ minutesOver }) => minutesOver === 0).map(({ deadline }) => deadlineText(deadline).sake),
@@ -63,12 +64,14 @@ export function describeConsequence({ situation, outlook: after, worse, better, 
     ...(eased.length > 0 ? [`Better, but still: ${eased.join('; ')}`] : []),
   ];
   const gain = `Gains ${formatMinutes(-minutesLater)}`;
-  const harmless = after.atRisk.length > 0 ? 'Nothing new at risk' : 'Breaks nothing';
+  const harmless = after.atRisk.length > 0 ? 'Nothing new at risk' : 'Nothing at risk';
   const [first = minutesLater < 0 ? gain : harmless, ...others] = effects;
   return {
     brief: [
       worse.length + saved.length === 0 && minutesLater < 0 ? gain : first,
-      money ?? (others.length > 0 && `+${count(others.length, worse.length > 1 ? 'risk' : 'change')}`),
+      money
+        ? `est. ${formatMoney(cost, situation.day.shoot.currency, { signed: true, short: true })}`
+        : others.length > 0 && `+${count(others.length, worse.length > 1 ? 'risk' : 'change')}`,
     ]
       .filter(Boolean)
       .join('\n'),

@@ -47,7 +47,7 @@ function proposalFrom({ day, nextDay }: Situation, cuts: readonly Cut[]): Propos
     if (shot) shotTrims.push({ id: shot.id, minutes });
     else blockTrims.push({ id: block.id, minutes });
     const length = shot ? allowedMinutes(shot) : effectiveMinutes(day, block);
-    changes.push(`Trim ${shot?.label ?? blockTitle(block)} by ${minutes} min, to ${length - minutes}`);
+    changes.push(`Trim ${shot?.label ?? blockTitle(block)} by ${minutes} min, to ${length - minutes} min`);
   }
   return {
     changes,

@@ -52,7 +52,7 @@ export function costOfDay(day: Day, project: Project): DayCost {
   }).filter(([, amount]) => amount !== 0);
   const doubts: [number, string, string][] = [
     [cards.filter((card) => card.pay && !isApproved(card)).length, 'time card', 'counted but not yet approved'],
-    [cards.length - pay.length, 'time card', 'left out for want of a time or a rate'],
+    [cards.length - pay.length, 'time card', 'left out, with a time or a rate missing'],
     [expenses.filter(({ status }) => status === 'waiting').length, 'receipt', 'left out until accepted'],
   ];
   return {

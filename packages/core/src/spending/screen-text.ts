@@ -5,7 +5,7 @@ export const SPENDING_TEXT = {
   add: 'Add an expense',
   vendor: 'Vendor',
   note: 'What it was for',
-  tax: 'Tax in that',
+  tax: 'Tax included',
   payment: 'Paid with',
   payer: 'Whose money',
   duplicate: 'Likely duplicate',

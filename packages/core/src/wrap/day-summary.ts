@@ -1,6 +1,7 @@
 import { sum } from '../records/lists';
 import type { Day } from '../records/scopes';
-import { realEnd } from '../schedule/block';
+import { hasWorkLeft, progressOf } from '../scenes/scene-state';
+import { type Block, realEnd } from '../schedule/block';
 import { generalCall } from '../schedule/day-time';
 import { orderedShots, workBlocks } from '../schedule/running-order';
 import { isUnfinished, type Shot } from '../schedule/shot';
@@ -32,18 +33,26 @@ const inOrder = (times: (string | undefined)[]): string[] => times.filter((time)
 
 export function daySummary(day: Day): DaySummary {
   const shots = orderedShots(day);
-  const runs = shots.flatMap((shot) => cameraTimes(day, shot));
+  const unlisted = workBlocks(day)
+    .filter(
+      ({ id, type, actualStart }) => type === 'scene' && actualStart && day.shots.where('blockId', id).length === 0,
+    )
+    .map((scene) => ({ start: scene.actualStart, end: realEnd(scene) }));
+  // A scene with no shot list counts as one shot.
+  const runs = [...shots.flatMap((shot) => cameraTimes(day, shot)), ...unlisted];
+  const lastEnd = inOrder(runs.map(({ end }) => end)).pop() ?? '';
   const starts = inOrder(runs.map(({ start }) => start));
   const lunch = workBlocks(day).find(({ type, actualStart }) => type === 'lunch' && actualStart);
   const lunchStart = lunch?.actualStart;
-  const stillShooting = day.shoot.status !== 'locked' && shots.some(isUnfinished);
+  const stillShooting = day.shoot.status !== 'locked' && (shots.some(isUnfinished) || unshotScenes(day).length > 0);
+  const endIsUnknown = !lastEnd || unlisted.some(({ start = '', end }) => !end && start >= lastEnd);
   return {
     call: generalCall(day),
     firstShot: starts[0],
     lunchStart,
     lunchEnd: lunch && realEnd(lunch),
     firstShotAfterLunch: lunchStart && starts.find((start) => start > lunchStart),
-    cameraWrap: stillShooting ? undefined : inOrder(runs.map(({ end }) => end)).pop(),
+    cameraWrap: stillShooting || endIsUnknown ? undefined : lastEnd,
     lastOut:
       stillOnSite(day).length > 0
         ? undefined
@@ -58,6 +67,12 @@ export function daySummary(day: Day): DaySummary {
     takes: day.takes.size,
     delayMinutes: sum(day.delays.all(), ({ minutes }) => minutes),
   };
+}
+
+/** The scenes that would have work left if the day ended now. */
+export function unshotScenes(day: Day): Block[] {
+  const asLocked = { ...day, shoot: { ...day.shoot, status: 'locked' as const } };
+  return workBlocks(day).filter((block) => block.sceneId && hasWorkLeft({ progress: progressOf(asLocked, block) }));
 }
 
 /** The six times that head a report, as `clock` writes them. */

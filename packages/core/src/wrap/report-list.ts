@@ -5,6 +5,7 @@ import type { ReportDelivery, WrapReport } from './wrap-report';
 
 export function reportProgress({ pdfKey, failed, deliveries }: WrapReport): string {
   if (!pdfKey) return failed ? 'It could not be written. Reopen the day and lock it again.' : 'Being written';
+  if (deliveries.length === 0) return 'Not mailed to anyone';
   const thatAre = (status: ReportDelivery['status']): number =>
     deliveries.filter((delivery) => delivery.status === status).length;
   return line(

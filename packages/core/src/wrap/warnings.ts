@@ -11,16 +11,16 @@ import {
   unsignedInApprovedTake,
 } from '../releases/standing';
 import { numberedTitle } from '../scenes/scene-line';
-import { hasWorkLeft, progressOf } from '../scenes/scene-state';
 import { generalCall } from '../schedule/day-time';
 import { openTake } from '../schedule/open-take';
-import { orderedShots, workBlocks } from '../schedule/running-order';
+import { orderedShots } from '../schedule/running-order';
 import { isUnfinished } from '../schedule/shot';
 import { standsAlone } from '../shoots/same-project';
 import type { Shoot } from '../shoots/shoot';
 import { count } from '../text';
 import { DAY, formatDate, formatMinutes, minutesBetween, toMs } from '../time';
 import { stillOnSite } from '../time-cards/timesheet';
+import { unshotScenes } from './day-summary';
 
 const QUIET_MINUTES = 15;
 const MAX_NAMED = 6;
@@ -114,10 +114,7 @@ export function wrapWarnings(day: Day, heard?: Heard): WrapWarning[] {
     owed[0]?.blockId,
   );
 
-  const asLocked = { ...day, shoot: { ...day.shoot, status: 'locked' as const } };
-  const unshot = workBlocks(day).filter(
-    (block) => block.sceneId && hasWorkLeft({ progress: progressOf(asLocked, block) }),
-  );
+  const unshot = unshotScenes(day);
   const scenes = `${count(unshot.length, 'scene is', 'scenes are')} not shot`;
   const titles = named(unshot.map(numberedTitle));
   if (standsAlone(day.shoot)) add('scenes_unshot', unshot, `${scenes}: ${titles}.`, unshot[0]?.id);

@@ -14,6 +14,7 @@ import {
   overageText,
   type Project,
   priceOf,
+  reasonForClient,
   type Shoot,
   type Workspace,
 } from '@shootday/core';
@@ -30,6 +31,7 @@ import {
   type Paperwork,
   paperMoment,
   paperwork,
+  section,
   tableSection,
 } from '../layout';
 
@@ -89,7 +91,7 @@ export function overagePage(overage: Overage, state: OveragePageState): string {
   return guestPage({
     title: overageTitle(shoot, change),
     css: `.figure { font-size: min(48px, ${Math.floor(150 / amount.length)}vw); }`,
-    body: html`<h1>${overageName(change)} on ${shoot.title}</h1><p class="soft">${line(workspace.settings.name, formatDate(shoot.date), billingLine(project?.details))}</p><p class="figure">${amount}</p><p>${multiline(change.reason)}</p>${factList(priceRows(overage))}<p class="panel">${words}</p>${ending}`,
+    body: html`<h1>${overageName(change)} on ${shoot.title}</h1><p class="soft">${line(workspace.settings.name, formatDate(shoot.date), billingLine(project?.details))}</p><p class="figure">${amount}</p><p>${multiline(reasonForClient(day, change))}</p>${factList(priceRows(overage))}<p class="panel">${words}</p>${ending}`,
   });
 }
 
@@ -97,7 +99,7 @@ export function overageMail(overage: Overage, url: string): MailContent {
   const { workspace, project, day, change } = overage;
   return mail(overageTitle(day.shoot, change), day.shoot.title, [
     { label: overageName(change), figure: overageAsShown(workspace, day, change).amount },
-    change.reason,
+    reasonForClient(day, change),
     { facts: priceRows(overage) },
     { button: 'Agree or decline', url },
     { small: line(workspace.settings.name, formatDate(day.shoot.date), billingLine(project?.details)) },
@@ -134,23 +136,25 @@ export function overagePaperwork(
     heading(overageName(change)),
     factTable([
       ['Amount', html`<p class="figure">${amount}</p>`],
-      ['For', multiline(change.reason)],
-      ['Raised', when(change.requestedAt)],
-      ['Production', isOverage(day, change) ? approval : 'Withdrawn'],
+      ['For', multiline(reasonForClient(day, change))],
+      ['Requested', when(change.requestedAt)],
+      ['Status', isOverage(day, change) ? approval : 'Withdrawn'],
     ]),
     tableSection('How it adds up', priceRows({ workspace, project, day, change }), [
       { head: 'Item', width: 4, cell: ([label]) => label },
       { head: 'Amount', width: 1, right: true, cell: ([, figure]) => figure },
     ]),
-    html`<h2>The client’s answer</h2>`,
-    factTable([
-      ['Words shown', words],
-      [
-        'Answer',
-        html`<p class="figure">${agreement ? agreementLabel({ ...agreement, name: isolate(agreement.name) }) : 'None yet'}</p>`,
-      ],
-      ['Answered', when(agreement?.answeredAt)],
-    ]),
+    section(
+      'The client’s answer',
+      factTable([
+        ['What they were asked', words],
+        [
+          'Answer',
+          html`<p class="figure">${agreement ? agreementLabel({ ...agreement, name: isolate(agreement.name) }) : 'None yet'}</p>`,
+        ],
+        ['Answered', when(agreement?.answeredAt)],
+      ]),
+    ),
     audit && html`<div class="new-page">${audit}</div>`,
   ]);
 }

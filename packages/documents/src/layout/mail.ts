@@ -55,7 +55,7 @@ export function mail(
   allParts: readonly (MailPart | false | undefined)[],
 ): MailContent {
   const parts = allParts.filter((part): part is MailPart => Boolean(part));
-  const body = html`<div style="max-width:560px;margin:0 auto;padding:24px 16px;font:16px/1.45 system-ui,-apple-system,'Segoe UI',sans-serif;color:#0b0d10;background:#fff"><h1 style="margin:0 0 16px;padding-bottom:12px;border-bottom:2px solid #0b0d10;font-size:20px">${heading}</h1>${parts.map(asHtml)}</div>`;
+  const body = html`<div style="max-width:560px;margin:0 auto;padding:24px 16px;font:16px/1.45 system-ui,-apple-system,'Segoe UI',sans-serif;color:#0b0d10;background:#fff;word-break:break-word"><h1 style="margin:0 0 16px;padding-bottom:12px;border-bottom:2px solid #0b0d10;font-size:20px">${heading}</h1>${parts.map(asHtml)}</div>`;
   return {
     subject: subject.replace(/\s+/g, ' '),
     text: [heading, ...parts.map(asText)].join('\n\n'),

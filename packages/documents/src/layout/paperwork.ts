@@ -22,7 +22,7 @@ export interface Paperwork {
 // The PDF engine breaks a page only where lines leave a gap, so long text is set more openly.
 const PAPER_CSS = `
 .sheet, .sheet * { box-sizing: border-box; }
-.sheet { font-family: 'Noto Sans', system-ui, sans-serif; font-size: 10px; line-height: 1.3; color: #000; width: 100%; }
+.sheet { font-family: 'Noto Sans', system-ui, sans-serif; font-size: 10px; line-height: 1.3; color: #000; width: 100%; overflow-wrap: anywhere; }
 .sheet h1, .sheet h2, .sheet p { margin: 0; }
 .sheet h1 { font-size: 20px; font-weight: 700; line-height: 1.15; }
 .sheet h2 { font-size: 10px; font-weight: 700; text-transform: uppercase; letter-spacing: 0.6px; margin: 10px 0 3px; break-after: avoid; }
@@ -34,9 +34,10 @@ const PAPER_CSS = `
 .sheet .long { line-height: 1.5; }
 .sheet .right { text-align: right; }
 .sheet .new-page { break-before: page; }
-.sheet .together { break-inside: avoid; }
+.sheet .together, .sheet .masthead, .sheet img { break-inside: avoid; }
 .sheet .masthead { display: flex; justify-content: space-between; align-items: flex-end; gap: 16px; border-bottom: 2px solid #000; padding-bottom: 6px; margin-bottom: 8px; }
-.sheet .masthead .right { flex-shrink: 0; max-width: 45%; }
+.sheet .masthead > div { flex: 1 1 0; min-width: 0; }
+.sheet .masthead > .right { flex: 0 0 auto; max-width: 45%; }
 .sheet .label { font-size: 8px; font-weight: 700; text-transform: uppercase; letter-spacing: 0.5px; }
 .sheet .figure { font-size: 14px; font-weight: 700; }
 `;

@@ -39,6 +39,11 @@ export function table<Row>(rows: readonly Row[], allColumns: readonly Column<NoI
   return html`<table><thead><tr>${heads}</tr></thead><tbody>${body}</tbody></table>`;
 }
 
+/** A box under a heading, both on one page. */
+export function section(heading: string, box: Content): Html {
+  return html`<div class="together"><h2>${heading}</h2>${box}</div>`;
+}
+
 const ROWS_KEPT_TOGETHER = 12;
 
 /** A table under a heading. With no rows it vanishes, and a short one stays on one page. */

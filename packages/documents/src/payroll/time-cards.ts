@@ -47,7 +47,7 @@ export function timeCardsPaperwork(
       { head: 'Meals', width: 2.4, cell: (card) => describeMeals(card, clock) },
       { head: 'Out', width: 1.9, cell: ({ booking }) => clock(booking.checkedOutAt) },
       { head: 'Hours', width: 1.5, right: true, cell: ({ minutesWorked }) => decimalHours(minutesWorked) },
-      { head: 'Made of', width: 5, optional: true, cell: (card) => card.pay && working(card) },
+      { head: 'How it adds up', width: 5, optional: true, cell: (card) => card.pay && working(card) },
       {
         head: 'Pay',
         width: 2.2,

@@ -24,7 +24,7 @@ export function releaseCopyMail({ settings }: Workspace, shoot: Shoot, release: 
       ],
     },
     {
-      small: `If you did not sign this, or have a question, reply to this mail. The attached file’s SHA-256 is ${release.pdfSha256}.`,
+      small: `If you did not sign this, or have a question, reply to this mail. To prove that a copy is unchanged, keep this fingerprint (SHA-256): ${release.pdfSha256}.`,
     },
   ]);
 }

@@ -84,8 +84,8 @@ export function budgetSections(context: ReportContext): Content {
     section('Budget changes approved', 'approved'),
     changes.some(({ status }) => status === 'approved') &&
       html`<p class="sum"><b>By payer:</b> ${describePayers({ payers }, (figure) => signed(context, figure))}</p>`,
-    section('Still pending, and in no total', 'pending'),
-    section('Rejected, and in no total', 'rejected'),
+    section('Pending changes, not in the totals', 'pending'),
+    section('Rejected changes, not in the totals', 'rejected'),
   ];
 }
 

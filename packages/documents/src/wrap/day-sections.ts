@@ -8,25 +8,12 @@ import {
   isolate,
   line,
   memberName,
-  type SceneProgress,
-  sceneCountText,
   shotOutcome,
   sortBy,
-  standsAlone,
   sum,
 } from '@shootday/core';
-import { type Content, figures, html, multiline, tableSection } from '../layout';
+import { type Content, html, multiline, tableSection } from '../layout';
 import type { ReportContext } from './report-context';
-
-export function progressSection({ day }: ReportContext, { today, toDate, remaining }: SceneProgress): Content {
-  if (toDate.scenes + remaining.scenes === 0) return null;
-  const counts = Object.entries({
-    'Shot today': today,
-    ...(!standsAlone(day.shoot) && { 'To date': toDate }),
-    Remaining: remaining,
-  });
-  return html`<h2>Scenes and pages</h2>${figures(counts.map(([label, scenes]) => [label, sceneCountText(scenes)]))}`;
-}
 
 export function shotsSection({ day, clock }: ReportContext): Content {
   return tableSection('Shots', editorLog(day).shots, [

@@ -67,7 +67,8 @@ export function peopleSections({ day, clock }: ReportContext): Content {
       { head: 'Hours', width: 1.1, right: true, cell: ({ minutesWorked }) => decimalHours(minutesWorked) },
       gap,
     ]),
-    cards.length > 0 && html`<p class="aside">Hours are decimal, from in to out, less meals. Clients are left out.</p>`,
+    cards.length > 0 &&
+      html`<p class="aside">Hours run from in to out, less meals: 10.75 is 10 h 45. Clients are left out.</p>`,
   ];
 }
 
@@ -77,7 +78,15 @@ function statusAt({ receivedAt, voidedAt }: Release, lockedAt: string | undefine
   return counts(voidedAt) ? 'Void' : counts(receivedAt) ? 'Signed' : 'Not signed';
 }
 
-export function releasesSection({ day, clock }: ReportContext, lockedAt: string | undefined): Content {
+interface ReleaseRow {
+  status: string;
+  name: string;
+  about: string;
+  signed: string | false;
+}
+
+/** Each release as it stood at the lock, and the talent who had none. */
+export function releaseRows({ day, clock }: ReportContext, lockedAt: string | undefined): ReleaseRow[] {
   const releases = listedReleases(day)
     .filter(({ createdAt }) => !lockedAt || createdAt <= lockedAt)
     .map((release) => {
@@ -108,7 +117,11 @@ export function releasesSection({ day, clock }: ReportContext, lockedAt: string 
       ? { status: 'Not signed', name: personName, about: role, signed: '' }
       : [],
   );
-  const rows = [...releases, ...unasked];
+  return [...releases, ...unasked];
+}
+
+export function releasesSection(context: ReportContext, lockedAt: string | undefined): Content {
+  const rows = releaseRows(context, lockedAt);
   return tableSection(`Releases: ${rows.filter(({ status }) => status === 'Signed').length} signed`, rows, [
     { head: 'Name', width: 3, cell: ({ name }) => isolate(name) },
     { head: 'For', width: 2.5, optional: true, cell: ({ about }) => about },

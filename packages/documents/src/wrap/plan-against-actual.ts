@@ -1,10 +1,12 @@
 import {
   type Block,
   clockIn,
+  count,
   type Day,
   floorToMinute,
   formatMinutes,
   HOUR,
+  line,
   MINUTE,
   minutesBetween,
   numberedTitle,
@@ -18,16 +20,22 @@ import type { ReportContext } from './report-context';
 
 // Bars are borders, because a browser prints no backgrounds unless it is asked to.
 export const CHART_CSS = `
-.sheet .track { position: relative; height: 13px; }
+.sheet .chart td { padding-top: 1px; padding-bottom: 1px; }
+.sheet .chart .aside { margin: 0; }
+.sheet .pair { display: flex; gap: 4px; font-size: 9px; line-height: 13px; white-space: nowrap; }
+.sheet .pair .which { flex: none; width: 29px; }
+.sheet .track { position: relative; height: 26px; }
+.sheet th .track { height: 11px; }
 .sheet .track div { position: absolute; }
-.sheet .track .planned { top: 0; height: 6px; border: 0.7px solid #000; }
-.sheet .track .actual { top: 7px; border-top: 6px solid #000; }
-.sheet .track .due { top: -2px; height: 17px; border-left: 0.8px solid #000; }
-.sheet .track .hour { top: 1px; width: 50px; margin-left: -25px; text-align: center; font-size: 7px; }
+.sheet .track .grid { top: -1px; height: 28px; border-left: 0.5px solid #aaa; }
+.sheet .track .due { top: -1px; height: 28px; border-left: 1.5px solid #000; }
+.sheet .track .planned { top: 2px; height: 10px; border: 0.8px solid #000; background: #fff; }
+.sheet .track .actual { top: 14px; border-top: 10px solid #000; }
+.sheet .track .hour { top: 0; width: 40px; margin-left: -20px; text-align: center; }
 `;
 
-const MARGIN_MS = 45 * MINUTE;
-const MAX_HOUR_MARKS = 7;
+const MARGIN_MS = 40 * MINUTE;
+const MAX_HOUR_MARKS = 9;
 
 type Span = readonly [start: number, end: number];
 
@@ -50,8 +58,22 @@ function hourMarks([from, to]: Span, timeZone: string): number[] {
   return Array.from({ length: Math.ceil((to - first) / every) }, (_, index) => first + index * every);
 }
 
+function describeActual({ day, clock }: ReportContext, block: Block): string {
+  const { actualStart } = block;
+  const end = realEnd(block);
+  if (actualStart) return end ? `${clock(actualStart)}–${clock(end)}` : `from ${clock(actualStart)}`;
+  const ticks = actualSpans(day, block).length;
+  return ticks > 0 ? `${count(ticks, 'shot')} done` : '';
+}
+
+function describeStart(block: Block): string | undefined {
+  const late = block.actualStart ? minutesBetween(plannedSpan(block)[0], block.actualStart) : 0;
+  return late === 0 ? undefined : `Started ${formatMinutes(Math.abs(late))} ${late > 0 ? 'late' : 'early'}`;
+}
+
 /** The original plan and what happened, as times and as a picture. */
-export function planAgainstActual({ day, clock }: ReportContext): Content {
+export function planAgainstActual(context: ReportContext): Content {
+  const { day, clock } = context;
   const blocks = workBlocks(day);
   if (blocks.length === 0) return null;
   const wrap = toMs(day.shoot.wrapTime);
@@ -63,13 +85,18 @@ export function planAgainstActual({ day, clock }: ReportContext): Content {
     span &&
     html`<div class="${kind}" style="${at(span[0])};width:${share(Math.max(span[1] - span[0], 4 * MINUTE))}"></div>`;
 
+  const hours = hourMarks([whole[0] + MARGIN_MS - MINUTE, whole[1] - MARGIN_MS], day.shoot.timeZone);
+  const rules = html`${hours.map((hour) => html`<div class="grid" style="${at(hour)}"></div>`)}<div class="due" style="${at(wrap)}"></div>`;
+  const pair = (which: string, times: Content): Content =>
+    html`<div class="pair"><div class="which">${which}</div><div>${times}</div></div>`;
+
   const rows = blocks.map((block) => {
     const planned = plannedSpan(block);
-    const late = block.actualStart ? minutesBetween(planned[0], block.actualStart) : 0;
-    return html`<tr><td>${numberedTitle(block)}${sceneLine(block) && html`<p class="aside">${sceneLine(block)}</p>`}</td><td>${clock(planned[0])}–${clock(planned[1])}</td><td>${block.actualStart && `${clock(block.actualStart)}–${clock(realEnd(block))}`}</td><td class="right">${late !== 0 && `${late > 0 ? '+' : ''}${formatMinutes(late)}`}</td><td><div class="track">${bar('planned', planned)}${actualSpans(day, block).map((span) => bar('actual', span))}<div class="due" style="${at(wrap)}"></div></div></td></tr>`;
+    const actual = describeActual(context, block);
+    return html`<tr><td><b>${numberedTitle(block)}</b><p class="aside">${line(describeStart(block), sceneLine(block))}</p></td><td>${pair('Plan', planned.map(clock).join('–'))}${pair('Actual', actual ? html`<b>${actual}</b>` : 'not recorded')}</td><td><div class="track">${rules}${bar('planned', planned)}${actualSpans(day, block).map((span) => bar('actual', span))}</div></td></tr>`;
   });
-  const hours = hourMarks([whole[0] + MARGIN_MS - MINUTE, whole[1] - MARGIN_MS], day.shoot.timeZone).map(
-    (hour) => html`<div class="hour" style="${at(hour)}">${clock(hour)}</div>`,
+  const axis = hours.map(
+    (hour) => html`<div class="hour" style="${at(hour)}">${clock(hour).replace(/:00(?=\s)/, '')}</div>`,
   );
-  return html`<h2>Plan against actual</h2><table><thead><tr><th style="width:24%">Block</th><th style="width:16%">Planned</th><th style="width:16%">Actual</th><th class="right" style="width:8%">Start</th><th style="width:36%"><div class="track">${hours}</div></th></tr></thead><tbody>${rows}</tbody></table><p class="aside">An outline is the plan, a solid bar or tick what happened, and the upright line the planned wrap, ${clock(wrap)}. A time that nobody recorded is left blank.</p>`;
+  return html`<div class="running"><h2>Plan against actual</h2><table class="chart"><thead><tr><th style="width:31%">Block</th><th style="width:19%">Times</th><th style="width:50%"><div class="track">${axis}</div></th></tr></thead><tbody>${rows}</tbody></table></div><p class="aside">An outline is the plan, and a solid bar what happened. A tick is a start with no recorded end, or a shot done. The heavy line is the planned wrap, ${clock(wrap)}.</p>`;
 }

@@ -7,8 +7,9 @@ import {
   type Workspace,
   type WrapReport,
 } from '@shootday/core';
-import { type MailContent, mail, paperClock } from '../layout';
+import { type MailContent, type MailPart, mail, paperClock } from '../layout';
 import { dayCostParts } from '../spending/day-cost';
+import { reportSummary } from './summary';
 import { wrapReportTitle } from './wrap-report';
 
 const ATTACHED: Record<ReportCopy, string> = {
@@ -17,7 +18,7 @@ const ATTACHED: Record<ReportCopy, string> = {
   editor: 'The day’s times and shots are attached, with the log of takes as PDF, CSV and ALE.',
 };
 
-/** Given the project, it opens with what the day cost. */
+/** It repeats the report's first page. Given the project, it adds what the day cost. */
 export function wrapMail(
   workspace: Workspace,
   day: Day,
@@ -26,17 +27,25 @@ export function wrapMail(
   project?: Project,
 ): MailContent {
   const { shoot } = day;
-  return mail(wrapReportTitle(shoot, report, copy), `That’s a wrap on ${shoot.title}`, [
+  const clock = paperClock(workspace.settings, shoot);
+  const { headline, times, scenes, money, owed } = reportSummary({ workspace, day, clock }, copy, report.progress);
+  const summary: (MailPart | false)[] = [
+    headline,
     ...(project ? dayCostParts(workspace, project, day) : []),
+    { facts: [...times, ...scenes, ...money] },
+    owed.length > 0 && { alert: 'Still owed' },
+    owed.length > 0 && { facts: owed },
+  ];
+  // Once the day has been reopened, its records no longer say what this report does.
+  const isCurrent = shoot.status === 'locked' && report.number === day.wrapReports.size;
+  return mail(wrapReportTitle(shoot, report, copy), `That’s a wrap on ${shoot.title}`, [
+    ...(isCurrent ? summary : []),
     ATTACHED[copy],
     report.number > 1 && `It replaces report ${report.number - 1}: the day was reopened and corrected.`,
     {
       facts: [
         ['Date', formatDate(shoot.date, 'long')],
-        [
-          'Locked',
-          `${paperClock(workspace.settings, shoot)(report.lockedAt)} by ${memberName(workspace, report.lockedBy)}`,
-        ],
+        ['Locked', `${clock(report.lockedAt)} by ${memberName(workspace, report.lockedBy)}`],
       ],
     },
   ]);
