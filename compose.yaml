@@ -10,6 +10,8 @@ services:
       SMTP_URL: ${SMTP_URL:?}
       MAIL_FROM: ${MAIL_FROM:?}
       IMAP_URL: ${IMAP_URL:-}
+      WEATHER_URL: ${WEATHER_URL:-}
+      PLACES_URL: ${PLACES_URL:-}
       SMS_URL: ${SMS_URL:-}
       SMS_FROM: ${SMS_FROM:-}
       SMS_SIGNING_KEY: ${SMS_SIGNING_KEY:-}

@@ -66,7 +66,7 @@ test('an AD sees answers live, fixes a failed address, and has the PDF with or w
   await tap(ad, 'Notices');
   await tap(ad, /Tom can’t make it/);
   await tap(ad, 'Move their call');
-  await tap(ad, 'Move and send to 1');
+  await tap(ad, 'Move and tell 1 person');
   expect((await site.mailTo('tom.reed@example.test', /^Call changed/)).subject).toContain('07:30');
   await tap(ad, 'Ines');
   await tap(ad, 'Mark confirmed by phone');
@@ -87,14 +87,14 @@ test('the planner previews what is typed, stops a send for an unseen change, and
   const shoot = await site.plan(FIVE_CALLS);
   const page = await planner('producer', `shoots/${shoot.id}/callsheet`);
   const preview = page.frameLocator('iframe').locator('body');
-  await page.getByLabel('Weather').fill('Fog until ten');
+  await page.getByLabel('Weather note').fill('Fog until ten');
   await page.keyboard.press('Tab');
   await expect(preview).toContainText(/Draft.*Fog until ten/s);
 
   await tap(page, 'Send');
-  await expect(page.getByRole('dialog')).toContainText('There is no key contact');
+  await expect(page.getByRole('dialog')).toContainText('Nobody has a number to ring');
   await shoot.act('callsheet.note', { kind: 'safety', text: 'Hard hats' });
-  await tap(page, 'Go on with their change');
+  await tap(page, 'Use the new version');
   await tap(page, 'Send to 5 people');
   await expect(preview).toContainText(/Revision 1.*Hard hats/s);
   await page.getByText('Who has it').click();
@@ -106,12 +106,12 @@ test('the planner previews what is typed, stops a send for an unseen change, and
 
   await tap(page, 'Move calls');
   await page.getByLabel('Minutes').fill('soon');
-  await tap(page, 'Move and send to 5');
+  await tap(page, 'Move and tell 5 people');
   await expect(page.getByLabel('Minutes')).toHaveAttribute('aria-invalid', 'true');
   await page.getByLabel('Minutes').fill('45');
   await page.getByText('Earlier').click();
   await expect(page.getByRole('dialog')).toContainText('from 07:00 to 06:15');
-  await tap(page, 'Move and send to 5');
+  await tap(page, 'Move and tell 5 people');
   expect((await site.mailTo(emailOf('Lou'), /^Call changed/)).text).toContain('was 07:00, and is now 06:15');
   await expect(preview).toContainText(/Revision 2.*08:15.*Kitchen.*12:00Wrap/s);
 
@@ -131,7 +131,6 @@ test('an AD calls the day off and sees who knows, and the producer puts it back 
 }) => {
   const shoot = await site.plan(FIVE_CALLS);
   const ad = await phone('ad', `shoots/${shoot.id}/callsheet`);
-  await tap(ad, 'Send');
   await tap(ad, 'Call off the day');
   await ad.getByLabel('Reason').fill('Gales');
   await tap(ad, 'Call off and mail 5 people');
@@ -139,7 +138,7 @@ test('an AD calls the day off and sees who knows, and the producer puts it back 
   const page = await guest(pageOf(await site.mailTo(emailOf('Lou'), /^Cancelled/)));
   await expect(text(page, 'The day is called off. Gales')).toBeVisible();
   await tap(page, 'I have seen this');
-  await expect(text(ad, '1 of 5 know')).toBeVisible();
+  await expect(text(ad, '1 of 5 know not to come')).toBeVisible();
 
   const producer = await planner('producer', `shoots/${shoot.id}/callsheet`);
   await tap(producer, 'Put back on');

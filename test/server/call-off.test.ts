@@ -35,7 +35,10 @@ test('a day that is called off tells everyone once, shows who knows, and comes b
 
   // Confirming the call is not knowing that it is off.
   expect((await stale.answer({ answer: 'confirm' })).status).toBe(409);
-  expect(callsheetSummary(await shoot.day())).toMatchObject({ headline: 'Called off', detail: '0 of 5 know' });
+  expect(callsheetSummary(await shoot.day())).toMatchObject({
+    headline: 'Called off',
+    detail: '0 of 5 know not to come',
+  });
   const page = await loadPage(pageOf(off));
   expect(page.html).toContain('The day is called off. Gales &lt;b&gt;');
   expect((await page.answer({ answer: 'late', minutes: 10 })).status).toBe(400);
@@ -50,7 +53,7 @@ test('a day that is called off tells everyone once, shows who knows, and comes b
   await shoot.act('shoot.edit', { id: shoot.id, set: { date: '2026-10-16' } });
   await resendTo(shoot.act, recipientOf(await shoot.day(), (await shoot.day()).person('Kit')), emailOf('Kit2'));
   expect((await lastMailTo(site, 'Kit2')).subject).toBe(off.subject);
-  expect(callsheetSummary(await shoot.day()).detail).toBe('2 of 5 know');
+  expect(callsheetSummary(await shoot.day()).detail).toBe('2 of 5 know not to come');
 
   await shoot.act('callsheet.putBackOn', {});
   expect(statusDetail(recipients(await shoot.day())[0], String)).toContain('not been told that it is back on');
@@ -74,7 +77,7 @@ test('calling off reaches people who never had a call, or are on set, and stops 
 
   await shoot.act('booking.add', { id: crypto.randomUUID(), personName: 'Kit', email: emailOf('Kit') });
   const [day, evening] = [await shoot.day(), Date.parse('2026-10-15T02:00Z')];
-  expect(callsheetSummary(day).detail).toBe('0 of 4 know · 1 not told');
+  expect(callsheetSummary(day).detail).toBe('0 of 4 know not to come · 1 not told yet');
   expect([standing(day, evening).headline, headcount(day, evening).late]).toEqual(['Called off', 0]);
   expect(carryTargets([day.shoot], { ...day.shoot, id: 'the day before', date: '2026-10-13' })).toEqual([]);
 });

@@ -96,7 +96,7 @@ test('a renamed place with no address is confirmed again, and a revision’s mai
   await shoot.act('callsheet.send', {});
   const { text } = await lastMailTo(site, 'Ines');
   expect(text).toContain('New in revision 3: Wrap: 13:00 (was 12:00)\nSafety: Life jackets\n\n');
-  expect(text).toContain('your confirmation stands');
+  expect(text).toContain('you need not confirm again');
 });
 
 test('an offline “Move and send” that meets an edited note still moves the calls, and sends nothing unseen', async ({

@@ -54,7 +54,7 @@ test('changing one call among 60 asks one person to confirm again, and shows the
   expect(revised[0].text).toContain('The time was 07:00, and is now 07:45. Please confirm again.');
 
   await shoot.act('callsheet.send', { to: 'everyone' });
-  expect((await site.mails()).filter(({ text }) => text.includes('your confirmation stands'))).toHaveLength(59);
+  expect((await site.mails()).filter(({ text }) => text.includes('you need not confirm again'))).toHaveLength(59);
   expect((await statuses(shoot)).filter((status) => status !== 'confirmed')).toEqual(['sent']);
 });
 
@@ -181,7 +181,7 @@ test('someone taken off the day gets one cancellation with the next send, and a 
   const cancellation = await send(site, shoot);
   expect(cancellation.subject).toBe('Cancelled: Your call on Wed 14 Oct · Test shoot');
   expect(cancellation.attachments.map(({ filename }) => filename)).toEqual(['call.ics']);
-  expect(callsheetWarnings(await shoot.day())).toContain('No longer booked, and mail cannot tell them: Tom.');
+  expect(callsheetWarnings(await shoot.day())).toContain('Taken off the day, and you need to tell them yourself: Tom.');
   await send(site, shoot);
   expect((await site.mails()).slice(5).map(addressOf).sort()).toEqual([INES, emailOf('Kit')]);
 

@@ -4,11 +4,13 @@ import { join, resolve } from 'node:path';
 import { Api, signIn } from '@shootday/client';
 import { execa } from 'execa';
 import getPort from 'get-port';
+import { startLocalLookUps } from '../../apps/cli/dev/look-ups/local-look-ups';
 
 export const temporaryFolder = () => mkdtemp(join(tmpdir(), 'shootday-'));
 
 // An account that is set in the developer's shell must never be used by a test.
 const NO_ACCOUNTS = { SMTP_URL: '', IMAP_URL: '', SMS_URL: '' };
+const { weatherUrl: WEATHER_URL, placesUrl: PLACES_URL } = await startLocalLookUps();
 
 /** Runs the built `shootday` command. A failure is a result, not an error. */
 export function shootday(args, { root = '.', ...options } = {}) {
@@ -16,7 +18,7 @@ export function shootday(args, { root = '.', ...options } = {}) {
     reject: false,
     all: true,
     ...options,
-    env: { ...NO_ACCOUNTS, ...options.env },
+    env: { ...NO_ACCOUNTS, WEATHER_URL, PLACES_URL, ...options.env },
   });
 }
 

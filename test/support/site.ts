@@ -11,6 +11,7 @@ import { startSmtpSink } from '../../apps/cli/dev/inbox/smtp-sink';
 import { grantsFor } from '../../apps/server/src/members/grants';
 import { openSession } from '../../apps/server/src/members/sessions';
 import { Printer } from '../../apps/server/src/pdf/printer';
+import { startLookUps } from './look-ups';
 import { describeShoot, MEMBERS, named, workspaceSteps } from './plans';
 
 /** Starting the PDF engine takes longer than most tests, so each test process keeps one. */
@@ -54,6 +55,7 @@ export async function startSite({
   const url = `http://127.0.0.1:${port}`;
   const clock = () => Date.now() + offset;
   const mailer = smtpMailer({ url: post.smtpUrl, from: 'Shootday <shootday@example.test>' }, resolve('dist'));
+  const lookUps = await startLookUps(clock);
   const options = {
     host: '127.0.0.1',
     port,
@@ -62,6 +64,7 @@ export async function startSite({
     mailer,
     printer,
     localMail: false,
+    lookUps: lookUps.services,
     storage: diskStorage(folder),
     keys: new Keys(randomUUID()),
     clock,
@@ -81,6 +84,7 @@ export async function startSite({
     database,
     options,
     post,
+    lookUps,
     sessions,
     now: clock,
     get server() {
@@ -165,6 +169,7 @@ export async function startSite({
     async close() {
       await server.close();
       await mailer.close();
+      lookUps.close();
       await Promise.all([post.close(), database.client.close(), rm(folder, { recursive: true })]);
     },
   };

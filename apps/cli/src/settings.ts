@@ -1,4 +1,5 @@
 import { describeIssue, oneOf } from '@shootday/core';
+import { type LookUpServices, PUBLIC_LOOK_UP_SERVICES } from '@shootday/server';
 import { z } from 'zod';
 import { isPublic } from './network';
 
@@ -6,6 +7,13 @@ const SMS_URL_SHAPE = 'must look like https://ACCOUNT:TOKEN@api.twilio.com';
 
 /** Only Twilio's account ids look like this. Any other user is the gateway app's. */
 export const isTwilio = (smsUrl: string): boolean => /^https?:\/\/AC[0-9a-f]{32}:/i.test(smsUrl);
+
+const serviceUrl = (example: string): z.ZodType<string | undefined> =>
+  z
+    .url({ protocol: /^https?$/, abort: true, error: `must look like ${example}` })
+    .regex(/^[^?#@]*$/, `must look like ${example}`)
+    .transform((url) => url.replace(/\/$/, ''))
+    .optional();
 
 const Settings = z
   .object({
@@ -40,6 +48,8 @@ const Settings = z
     SMS_FROM: z.string().optional(),
     SMS_SIGNING_KEY: z.string().optional(),
     SMS_DAILY_CAP: z.string().regex(/^\d+$/, 'must be a whole number').transform(Number).optional(),
+    WEATHER_URL: serviceUrl(PUBLIC_LOOK_UP_SERVICES.weatherUrl),
+    PLACES_URL: serviceUrl(PUBLIC_LOOK_UP_SERVICES.placesUrl),
     EXPO_ACCESS_TOKEN: z.string().optional(),
     LOG_LEVEL: oneOf(['error', 'warn', 'info', 'debug']).default('warn'),
   })
@@ -68,4 +78,8 @@ export function readSettings(environment: NodeJS.ProcessEnv = process.env): Sett
   if (!parsed.success)
     throw new Error(parsed.error.issues.map((issue) => describeIssue(issue, String(issue.path[0]))).join('\n'));
   return parsed.data;
+}
+
+export function lookUpServices({ WEATHER_URL, PLACES_URL }: Settings, usual: LookUpServices): LookUpServices {
+  return { ...(WEATHER_URL ? { weatherUrl: WEATHER_URL } : usual), placesUrl: PLACES_URL ?? usual.placesUrl };
 }

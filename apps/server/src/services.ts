@@ -14,6 +14,7 @@ import type { Mailer } from './mail/mailer';
 import type { Grants } from './members/grants';
 import type { Keys } from './members/keys';
 import type { Printer } from './pdf/printer';
+import type { LookUpServices } from './places/look-up-services';
 import type { PushServices } from './push/push-services';
 import type { Samples } from './samples/samples';
 import type { WorkspaceLog } from './sync/workspace-log';
@@ -39,6 +40,7 @@ export interface ServerOptions {
   sms?: SmsProvider;
   /** In segments, for all workspaces together. */
   dailyTextCap?: number;
+  lookUps: LookUpServices;
   storage: Storage;
   keys: Keys;
   clock: Clock;

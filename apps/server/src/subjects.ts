@@ -8,6 +8,7 @@ import { bounces } from './mail/bounces';
 import { members } from './members';
 import { payroll } from './payroll';
 import { personalData } from './personal-data';
+import { places } from './places';
 import { planning } from './planning';
 import { projects } from './projects';
 import { push } from './push';
@@ -31,6 +32,7 @@ export const SUBJECTS: readonly Subject[] = [
   members,
   payroll,
   personalData,
+  places,
   planning,
   projects,
   push,

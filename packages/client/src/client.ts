@@ -117,7 +117,7 @@ export class Client {
       onChange,
       now: () => this.now(),
       online: () => this.connection === 'online',
-      wanted: () => this.picturesInUse(),
+      wanted: () => this.filesInUse(),
     });
   }
 
@@ -278,12 +278,13 @@ export class Client {
     return [...new Set([...projectIds.map(projectScope), ...scopes])];
   }
 
-  private picturesInUse(): WantedFile[] {
+  private filesInUse(): WantedFile[] {
     const logo = this.workspace()?.settings.logo;
     const frames = this.shootsInUse().flatMap((shootId) =>
       (this.day(shootId)?.shots.all() ?? NONE).flatMap(({ image }) => (image ? [{ file: image, shootId }] : [])),
     );
-    return logo ? [{ file: logo }, ...frames] : frames;
+    const attached = this.shootsInUse().flatMap((shootId) => this.day(shootId)?.attachments.all() ?? NONE);
+    return [...(logo ? [{ file: logo }] : []), ...attached, ...frames];
   }
 
   /** Applies an action here at once and queues it for the server. It throws a `Refusal` if the action cannot apply. */

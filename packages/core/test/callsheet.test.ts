@@ -103,9 +103,9 @@ describe('sending', () => {
     expect(callsheetWarnings(shoot.day)).toEqual([
       'No nearest hospital for Barn.',
       'No address for Barn.',
-      'There is no general call time, because the schedule is empty.',
+      'The schedule is empty, so the sheet has no crew call.',
       'No email or phone for Ines.',
-      'There is no key contact with a phone number.',
+      'Nobody has a number to ring. Make someone with a phone a key contact.',
     ]);
   });
 });

@@ -60,7 +60,7 @@ test('the commercial’s two days, from its files to the editor’s log', async 
 
     await tap(ad, 'Mara Kestrel');
     await tap(ad, 'Move their call');
-    await tap(ad, 'Move and send to 1');
+    await tap(ad, 'Move and tell 1 person');
     await site.mailTo('person3@example.test', /^Call changed/);
     const changed = (await site.mails()).filter(({ subject }) => subject.startsWith('Call changed'));
     expect(changed.map(addressOf)).toEqual(['person3@example.test']);

@@ -51,6 +51,7 @@ async function fullDay(site, file, shooterId) {
     }),
     step('delay.add', { id: ids.delay, minutes: 5, reason: 'client', note: 'SECRET' }),
     step('incident.add', { id: ids.incident, note: 'SECRET' }),
+    step('attachment.add', { id: ids.attachment, name: 'SECRET map', file }),
     step('callsheet.send', { message: 'SECRET message' }),
     step('booking.add', { id: ids.client, personName: 'SECRET client', role: 'Client', email: 'client@example.test' }),
     step('booking.add', { id: ids.worker, personName: 'SECRET worker', email: 'worker@example.test' }),

@@ -43,6 +43,7 @@ function callOf(route, own = {}) {
     id: { 'budget-changes': ids.change, projects: idsIn('workspace').project }[pattern.split('/')[1]] ?? shootId,
     memberId: MEMBERS.shooterA.id,
     bookingId: ids.booking,
+    locationId: ids.location,
     releaseId: method === 'GET' ? ids.signed : ids.release,
     reportId: staged.reportId,
     sha256: staged.file.sha256,
@@ -119,7 +120,7 @@ test('a link opens its own routes and no other, and not once it is altered', asy
   const untouched = await everythingIn(site);
   const body = { answer: 'confirm', saw: staged.newId, id: staged.newId };
   for (const route of under('linkHolders').filter((each) => each.includes(':token'))) {
-    const [method, path] = route.split(' ');
+    const [method, path] = route.replace(':attachmentId', idsIn(staged.dayId).attachment).split(' ');
     const open = (token) => send([method, path.replace(':token', token), method === 'GET' ? undefined : body]);
     for (const [opens, token] of Object.entries(tokens)) {
       const altered = token.replace(/(?<=^.{40})./, (letter) => (letter === 'A' ? 'B' : 'A'));

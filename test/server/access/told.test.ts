@@ -56,6 +56,8 @@ test('notices follow their member’s role, on a device that has them already', 
   }
 });
 
+const attachmentId = randomUUID();
+
 /** A day on which every kind of mail goes out. It returns each guest's address. */
 async function playDay(site) {
   const person = (who, name, fields) => [name, '07:00', { email: emailOf(who), ...fields }];
@@ -73,6 +75,8 @@ async function playDay(site) {
   const links = {};
 
   await act('callsheet.note', { kind: 'general', text: fact('sentNote') });
+  const file = await upload(site, await signature());
+  await act('attachment.add', { id: attachmentId, file, name: fact('fileForAna'), bookingIds: [ana] });
   for (const mail of await act('callsheet.send', { message: fact('messageToAll') }))
     links[addressOf(mail).split('@')[0]] = pageOf(mail);
   await act('callsheet.send', { to: [ana], message: fact('messageToAna') });
@@ -94,7 +98,7 @@ async function playDay(site) {
   });
   [links.minorsLink] = /http\S+/.exec(mails.at(-1).text);
   links.minorsCode = (await site.call('ad', 'POST', `/shoots/${shoot.id}/releases/${id}/qr`, {})).body.url;
-  const signing = { terms: 'Yes.', consent: true, signature: await upload(site, await signature()) };
+  const signing = { terms: 'Yes.', consent: true, signature: file };
   await act('release.sign', {
     ...signing,
     id: randomUUID(),
@@ -131,7 +135,7 @@ test('each guest’s page, and each address’s mail, holds its own facts and no
   for (const [who, url] of Object.entries(links)) {
     const [, prefix] = new URL(url).pathname.split('/');
     for (const route of guestRoutes.filter((each) => each.startsWith(`/${prefix}/`))) {
-      const reply = await fetch(url + route.split(':token')[1]);
+      const reply = await fetch(url + route.replace(':attachmentId', attachmentId).split(':token')[1]);
       pages[who] += textOf(reply.headers.get('content-type'), Buffer.from(await reply.arrayBuffer()));
       if (reply.ok) visited.add(route);
     }

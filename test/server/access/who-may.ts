@@ -24,7 +24,7 @@ export const ROUTES = {
     GET /r/:token  POST /r/:token  GET /sign/:token  POST /sign/:token
     GET /o/:token  POST /o/:token  GET /o/:token/pdf  GET /card/:token  POST /card/:token
     GET /call/:token/receipts  POST /call/:token/receipts  GET /t/:code  POST /texts/events
-    GET /a/:token  POST /a/:token  POST /call/:token/got-it`,
+    GET /a/:token  POST /a/:token  POST /call/:token/got-it  GET /call/:token/attachments/:attachmentId`,
   everyone: `
     POST /actions  POST /auth/phone-link  GET /presence  GET /workspace  GET /outbox  GET /time-zones
     GET /shoots  GET /shoots/:id  GET /shoots/:id/schedule
@@ -33,7 +33,8 @@ export const ROUTES = {
   staff: `
     POST /uploads  GET /uploads/:sha256  GET /budget-changes/:id/overage.pdf
     GET /shoots/:id/callsheet/pdf  GET /shoots/:id/bookings/:bookingId/call-link  GET /shoots/:id/text-links
-    GET /shoots/:id/stopped-texts
+    GET /shoots/:id/stopped-texts  GET /look-ups  POST /shoots/:id/look-ups
+    GET /shoots/:id/locations/:locationId/matches  GET /shoots/:id/locations/:locationId/hospitals
     GET /shoots/:id/deadlines  GET /shoots/:id/history  GET /shoots/:id/schedule/pdf  GET /shoots/:id/shot-list/pdf
     GET /projects/:id  GET /projects/:id/stripboard
     GET /projects/:id/day-out-of-days.pdf  GET /projects/:id/day-out-of-days.csv
@@ -55,7 +56,7 @@ export const ROUTES = {
 /** Only a guest's page or the server's own jobs send these. */
 export const NO_MEMBER_SENDS = `
   budgetChange.answer callsheet.answer callsheet.markOpened callsheet.recordDelivery member.add workspace.create
-  budgetChange.noteMail member.endSignIn callsheet.recordBounce
+  budgetChange.noteMail member.endSignIn callsheet.recordBounce location.recordLookUp weather.record
   callsheet.recordText callsheet.recordReply release.noteReply workspace.noteTextProvider
   announcement.recordDelivery announcement.recordReply
   budgetChange.noteClientMail expense.send timeCard.answer timeCard.recordDelivery
@@ -172,6 +173,10 @@ export function actionTable({ ids, workspace, members, dayId, otherId, lockedId,
       'announcement.markTexted': { id: staged.receiptId },
       'callsheet.moveCalls': { minutes: 30, bookingIds: [ids.booking] },
       'callsheet.withdrawMessage': { id: staged.messageId },
+      'booking.resetCall': { id: ids.booking },
+      'attachment.add': { id: newId, name: 'New', file, bookingIds: [ids.booking] },
+      'attachment.edit': edit(ids.attachment, { name: 'New' }),
+      'attachment.remove': { id: ids.attachment },
       'callsheet.note': { kind: 'general', text: 'New' },
       'release.add release.showQr': { id: newId, bookingId: ids.booking, takeId: ids.take },
       'release.invite': { id: newId, bookingId: ids.booking, email: 'new@example.test' },
@@ -272,7 +277,7 @@ const ON_THE_SHEET = 'sentNote keyContactPhone crewName talentName';
 
 /** The facts that each guest's page holds, with its PDF and calendar entry. It holds no other. */
 export const PAGES = {
-  ana: `${ON_THE_SHEET} messageToAll messageToAna newsForAna`,
+  ana: `${ON_THE_SHEET} messageToAll messageToAna newsForAna fileForAna`,
   anasNews: 'newsForAna',
   tom: `${ON_THE_SHEET} messageToAll`,
   guardian: `${ON_THE_SHEET} messageToAll minorName`,
@@ -295,7 +300,7 @@ export const MAIL = {
   client: 'clientsChange',
   editor: '',
   invited: '',
-  ad: `draftNote keyContactPhone crewName talentName`,
+  ad: `draftNote keyContactPhone crewName talentName fileForAna`,
   owner: THE_REPORT,
   // They were made a shooter between the requests and the lock.
   producer: 'clientsChange ownChange payerNote',

@@ -1,5 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { type CallsheetNoteKind, callKey, minutesLater, recipients, type Step, SYSTEM, step } from '@shootday/core';
+import { keepDrawing, type Storage } from '@shootday/server';
+import { PARKING_MAP } from './parking-map';
 import type { SampleShoot, SampleShoots } from './script';
+import { forecastFor } from './weather';
 
 const KEY_ROLES = ['Producer', 'Production manager', '1st AD', '2nd AD', 'Set medic'];
 
@@ -19,7 +23,11 @@ function prepare(shoot: SampleShoot): void {
     if (department === 'Cast')
       shoot.act('booking.edit', {
         id,
-        set: { makeUpTime: minutesLater(callTime, 10), onSetTime: minutesLater(callTime, 50) },
+        set: {
+          pickUpTime: role === 'Child' ? undefined : minutesLater(callTime, -30),
+          makeUpTime: minutesLater(callTime, 10),
+          onSetTime: minutesLater(callTime, 50),
+        },
       });
   }
 }
@@ -46,19 +54,24 @@ export function answerMostMails(shoot: SampleShoot, sentAt: string): void {
   }
 }
 
-export async function addCallsheet({ dayOne, dayTwo, wedding }: SampleShoots): Promise<void> {
+export async function addCallsheet({ dayOne, dayTwo, wedding }: SampleShoots, storage: Storage): Promise<void> {
   write(dayOne, {
     ...STANDING_NOTES,
-    weather: 'Clear, high 24°. A breeze after lunch.',
     general:
       'Breakfast is served half an hour before call. The house is a family’s home: shoe covers indoors, and no pictures on social media.',
     departments:
       'Art: two spare kites on standby.\nSound: radio mics for the picnic.\nLocations: cones in the north lot before the move.',
   });
-  write(dayTwo, { ...STANDING_NOTES, weather: 'Cloud until mid-morning, high 21°.' });
-  write(wedding, { weather: 'Sunny spells, high 22°.', general: 'Dark, smart clothes. No flash during the ceremony.' });
+  write(dayTwo, STANDING_NOTES);
+  write(wedding, { general: 'Dark, smart clothes. No flash during the ceremony.' });
   prepare(dayOne);
   prepare(dayTwo);
+  forecastFor(dayOne, [15, 17]);
+  forecastFor(dayTwo);
+  forecastFor(wedding);
+  const file = await keepDrawing({ storage }, dayOne.script.workspace.settings.id, PARKING_MAP);
+  for (const shoot of [dayOne, dayTwo])
+    if (file) shoot.act('attachment.add', { id: randomUUID(), name: 'Parking map', file });
   const lastNight = minutesLater(dayOne.time('07:00'), -13 * 60);
   dayOne.script.play(
     dayOne.script.member('ad'),

@@ -11,6 +11,7 @@ import locations from './short/locations.csv?raw';
 import scenes from './short/scenes.csv?raw';
 import { ELEMENTS, SCRIPT } from './short/script';
 import { somewhereAt } from './somewhere';
+import { forecastFor } from './weather';
 
 const TITLE = 'The Last Ferry';
 const DAYS = [
@@ -81,9 +82,16 @@ export async function addShort(script: Script, storage: Storage): Promise<void> 
   ];
   script.play(script.member('ad'), step('batch', { summary: 'Break the script down', actions }, scope));
 
+  for (const { id } of script.projectSource(projectId).project.projectLocations.all())
+    script.play(
+      script.member('ad'),
+      step('projectLocation.edit', { id, set: { lat: today.lat, lng: today.lng } }, scope),
+    );
+
   const [dayOne, dayTwo] = DAYS.map((names, index) => {
     const shoot = new SampleShoot(script, { ...today, date: daysLater(today.date, index - 1) });
     plan(shoot, projectId, names);
+    forecastFor(shoot, names.includes('9') ? [12, 15] : undefined);
     return shoot;
   }) as [SampleShoot, SampleShoot];
   const locationId = dayTwo.day.blocks.get(dayTwo.block('Diner counter').id)?.locationId;

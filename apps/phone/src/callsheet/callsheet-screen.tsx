@@ -31,6 +31,7 @@ import { useDay, useMay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { TextNextButton } from '../texts/text-next-button';
 import { BackOnSheet } from './back-on-sheet';
+import { DayButtons } from './day-buttons';
 import { MessagesSheet } from './messages';
 import { MoveCallsSheet } from './move-calls-sheet';
 import { NotesSheet } from './notes-sheet';
@@ -56,7 +57,7 @@ function Tools({ untold }: { untold: number }): ReactNode {
         <Button
           grow={3}
           kind="solid"
-          label={`Tell ${untold} more`}
+          label={CALLSHEET_TEXT.tellMore(untold)}
           disabled={!mayChange}
           onPress={() => act('callsheet.send', { to: 'affected' })}
         />
@@ -134,7 +135,7 @@ export function CallsheetScreen(): ReactNode {
         )}
         <HStack>
           <Stack grow>
-            <Text kind="small" colour={latest && isDraft ? 'amber' : 'soft'} numberOfLines={1}>
+            <Text kind="small" colour={latest && isDraft ? 'amber' : 'soft'}>
               {detail}
             </Text>
           </Stack>
@@ -145,6 +146,7 @@ export function CallsheetScreen(): ReactNode {
       <TextNextButton />
       {people.length > 0 && <Tools untold={reach.affected} />}
       <Announcing />
+      <DayButtons />
       {people.length > FOUND_BY_EYE && <SearchField label={PEOPLE_TEXT.search} value={query} onChange={setQuery} />}
       {latest && (
         <HStack>

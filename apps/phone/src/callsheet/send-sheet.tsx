@@ -11,18 +11,16 @@ import {
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
 import { DeadlineWarnings } from '../deadlines/deadline-warnings';
-import { Button, Callout, Choice, FormField, Sheet, Stack, Text, useSchemaForm, useSheets } from '../kit';
+import { Button, Callout, Choice, FormField, Sheet, Stack, Text, useSchemaForm } from '../kit';
 import { LocalMailNote } from '../members/local-mail-note';
 import { useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
-import { CallOffSheet } from './call-off-sheet';
 
 const Covering = z.object({ message: orBlank(ShortText) });
 
 export function SendSheet(): ReactNode {
   const day = useDay();
   const act = useAct();
-  const { open } = useSheets();
   const form = useSchemaForm(Covering, { message: '' });
   const { summary, to, setTo, reach, readers, texts, changedMeanwhile, acceptChange, args } = useCallsheetSending(
     day,
@@ -59,7 +57,6 @@ export function SendSheet(): ReactNode {
         </Text>
         <Callout>{texts.cost}</Callout>
         <Button label={CALLSHEET_TEXT.sendTest} note={tested ? 'One is on its way' : undefined} onPress={test} />
-        <Button kind="quiet" colour="red" label={CALLSHEET_TEXT.callOff} onPress={() => open(<CallOffSheet />)} />
         <LocalMailNote />
       </Stack>
     </Sheet>

@@ -10,9 +10,13 @@ const PAPER_POINTS = { letter: { width: 612, height: 792 }, a4: { width: 595, he
 // iOS ignores the margins in a page's CSS. Android ignores these.
 const margins = { top: 28, right: 28, bottom: 28, left: 28 };
 
+function utiOf(mimeType: string): string {
+  return mimeType === PDF ? 'com.adobe.pdf' : mimeType.startsWith('image/') ? 'public.image' : 'public.text';
+}
+
 /** The system's print preview is the one PDF viewer that both platforms have. */
 async function present({ uri }: File, use: PdfUse, mimeType = PDF): Promise<void> {
-  if (use === 'share') return shareAsync(uri, { mimeType, UTI: mimeType === PDF ? 'com.adobe.pdf' : 'public.text' });
+  if (use === 'share') return shareAsync(uri, { mimeType, UTI: utiOf(mimeType) });
   // iOS rejects when the preview is closed without printing.
   await Print.printAsync({ uri }).catch((error) => {
     if (error?.code !== 'ERR_PRINT_INCOMPLETE') throw error;

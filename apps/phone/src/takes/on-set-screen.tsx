@@ -7,6 +7,7 @@ import { Button, Callout, Empty, LITTLE_GROWTH, PressSubject, Screen, Text, Text
 import { useGo } from '../navigation/use-go';
 import { NothingScheduled } from '../schedule/nothing-scheduled';
 import { useDay, useMay } from '../shoots/shoot-context';
+import { RainLine } from '../weather/rain-line';
 import { LatestTakes } from './latest-takes';
 import { PlainBlockControls, ShotControls } from './on-set-controls';
 import { Slate } from './slate';
@@ -50,7 +51,12 @@ export function OnSetScreen(): ReactNode {
   const next = nextShot ? line(nextShot.label, nextShot.description) : nextBlock ? blockTitle(nextBlock) : 'Wrap';
   return (
     <Screen
-      header={<DeadlineLine />}
+      header={
+        <>
+          <DeadlineLine />
+          <RainLine />
+        </>
+      }
       toastOnTop={room < TIGHT_HEIGHT}
       underToast={
         compact ? undefined : (

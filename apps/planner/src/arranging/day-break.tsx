@@ -1,6 +1,20 @@
-import { type BoardDay, count, type DropEffect, dayBreakLine, formatMoney, line, projectDayName } from '@shootday/core';
+import { useNow } from '@shootday/client/react';
+import {
+  type BoardDay,
+  count,
+  DAY,
+  type DropEffect,
+  dayBreakLine,
+  FORECAST_DAYS,
+  formatMoney,
+  HOUR,
+  line,
+  projectDayName,
+  toMs,
+} from '@shootday/core';
 import type { ReactNode } from 'react';
 import { Link } from 'wouter';
+import { RainOnDay } from '../weather/rain-note';
 import styles from './stripboard.module.css';
 
 interface DayBreakProps {
@@ -26,14 +40,18 @@ export function DayBreak(props: DayBreakProps): ReactNode {
   const { boardDay, effect } = props;
   const { day, open } = boardDay;
   const totals = dayBreakLine(boardDay);
+  const isForecast = Math.abs(toMs(day.start) - useNow(HOUR)) < FORECAST_DAYS * DAY;
   const isGood = open && effect?.faults.length === 0 && effect.cost <= 0;
   return (
-    <div className={styles.dayBreak}>
-      <Link href={`/shoots/${day.id}/schedule`} draggable={false}>
-        {projectDayName(day)}
-      </Link>
-      <span title={totals}>{totals}</span>
-      <strong data-good={isGood || undefined}>{open ? effectText(props) : day.off ? 'Called off' : 'Over'}</strong>
-    </div>
+    <>
+      <div className={styles.dayBreak}>
+        <Link href={`/shoots/${day.id}/schedule`} draggable={false}>
+          {projectDayName(day)}
+        </Link>
+        <span title={totals}>{totals}</span>
+        <strong data-good={isGood || undefined}>{open ? effectText(props) : day.off ? 'Called off' : 'Over'}</strong>
+      </div>
+      {open && isForecast && <RainOnDay shootId={day.id} />}
+    </>
   );
 }

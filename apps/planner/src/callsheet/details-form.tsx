@@ -1,23 +1,32 @@
-import { Fieldset, MultiSelect, Stack } from '@mantine/core';
+import { MultiSelect, Stack } from '@mantine/core';
+import type { LookUpState } from '@shootday/client/react';
 import {
   CALLSHEET_NOTE_LABELS,
   CallsheetNoteKind,
   callsheetNote,
+  firstSceneOf,
   isMinor,
   keyContacts,
   line,
   orderedBookings,
-  sortBy,
   step,
 } from '@shootday/core';
+import { Drama, NotebookPen } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { AttachmentsPanel } from '../attachments/attachments-panel';
 import { SavedInput } from '../kit/saved-input';
+import { FirstLocationPanel, LocationPanels } from '../places/location-panels';
+import { LookUpNotes } from '../places/look-up-notes';
+import { InDaysProject } from '../projects/in-days-project';
 import { useDay } from '../shoots/day-context';
 import { useAct, useDispatch, useMay } from '../sync/use-act';
+import { WeatherPanel } from '../weather/weather-panel';
+import { MakeUpInput } from './make-up-input';
+import { Panel } from './panel';
 import { CallsheetWarnings } from './warnings';
 
 const EXAMPLES: Record<CallsheetNoteKind, string> = {
-  weather: 'For example: clear, high 24°, light wind',
+  weather: 'For example: bring boots, the field is muddy',
   safety: 'For example: safety meeting at call, closed shoes only',
   general: 'For example: breakfast from 06:30',
   departments: 'One to a line, as in “Art: spare kite on standby”',
@@ -48,36 +57,49 @@ function KeyContacts(): ReactNode {
   );
 }
 
-/** What the callsheet needs beyond the schedule, the people and the locations. */
-export function DetailsForm(): ReactNode {
-  const day = useDay();
+function NoteInput({
+  kind,
+  label = CALLSHEET_NOTE_LABELS[kind],
+}: {
+  kind: CallsheetNoteKind;
+  label?: string;
+}): ReactNode {
   const dispatch = useDispatch();
   return (
-    <Fieldset variant="unstyled" disabled={!useMay('callsheet.note')}>
-      <Stack gap="sm">
-        <CallsheetWarnings />
+    <SavedInput
+      label={label}
+      placeholder={EXAMPLES[kind]}
+      multiline
+      value={callsheetNote(useDay(), kind)}
+      onSave={(text) => dispatch('callsheet.note', { kind, text })}
+    />
+  );
+}
+
+/** What the callsheet needs beyond the schedule and the people. */
+export function DetailsForm({ lookUp }: { lookUp: LookUpState }): ReactNode {
+  const day = useDay();
+  const { locations, bookings } = day;
+  return (
+    <Stack gap="sm">
+      <CallsheetWarnings />
+      <LookUpNotes lookUp={lookUp} />
+      {locations.size > 0 ? <LocationPanels finding={lookUp.busy} /> : <FirstLocationPanel />}
+      <WeatherPanel>
+        <NoteInput kind="weather" label="Weather note" />
+      </WeatherPanel>
+      <AttachmentsPanel />
+      {bookings.all().some((booking) => firstSceneOf(day, booking)) && (
+        <InDaysProject>
+          <Panel title="Cast calls" icon={Drama}>
+            <MakeUpInput />
+          </Panel>
+        </InDaysProject>
+      )}
+      <Panel title="Contacts and notes" icon={NotebookPen}>
         <KeyContacts />
-        {sortBy(day.locations.all(), ({ name }) => name).map(({ id, name, hospital }) => (
-          <SavedInput
-            key={id}
-            recordId={id}
-            label={`Nearest hospital to ${name}`}
-            placeholder="Name, address and phone"
-            value={hospital}
-            onSave={(text) => dispatch('location.edit', { id, set: { hospital: text.trim() || null } })}
-          />
-        ))}
-        {CallsheetNoteKind.options.map((kind) => (
-          <SavedInput
-            key={kind}
-            label={CALLSHEET_NOTE_LABELS[kind]}
-            placeholder={EXAMPLES[kind]}
-            multiline
-            value={callsheetNote(day, kind)}
-            onSave={(text) => dispatch('callsheet.note', { kind, text })}
-          />
-        ))}
-      </Stack>
-    </Fieldset>
+        {CallsheetNoteKind.options.map((kind) => kind !== 'weather' && <NoteInput key={kind} kind={kind} />)}
+      </Panel>
+    </Stack>
   );
 }

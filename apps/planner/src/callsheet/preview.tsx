@@ -1,11 +1,23 @@
-import { Box } from '@mantine/core';
+import { Box, Button, Group, SegmentedControl, Stack, Text } from '@mantine/core';
 import { useElementSize } from '@mantine/hooks';
-import { useClient, useFileUri, useLive, useShoots } from '@shootday/client/react';
-import { currentRevision, type Day, nextShootDay } from '@shootday/core';
-import { callsheetPaperwork, printable } from '@shootday/documents';
+import { callsheetPdfUrl } from '@shootday/client';
+import { saveFile } from '@shootday/client/browser';
+import { useClient, useFileUri, useLive, useProject, useShoots, useTask } from '@shootday/client/react';
+import {
+  CALLSHEET_COPY_LABELS,
+  CallsheetCopy,
+  castStatuses,
+  currentRevision,
+  type Day,
+  nextShootDay,
+} from '@shootday/core';
+import { callsheetPaperwork, callsheetTitle, fileName, printable } from '@shootday/documents';
+import ky from 'ky';
+import { Download } from 'lucide-react';
 import { type ReactNode, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useLoadedWorkspace } from '../members/workspace-context';
 import { useDay } from '../shoots/day-context';
+import { attempt } from '../sync/use-act';
 
 const PAPER_PIXELS = { letter: 816, a4: 794 };
 
@@ -16,15 +28,24 @@ function useNextDay({ shoot }: Day): Day | undefined {
   return useLive(() => (id ? client.day(id) : undefined));
 }
 
-/** The sheet as it will print, following every edit. */
-export function Preview(): ReactNode {
+function Page({ copy }: { copy: CallsheetCopy }): ReactNode {
   const day = useDeferredValue(useDay());
   const { settings } = useLoadedWorkspace();
   const nextDay = useNextDay(day);
+  const project = useProject(day.shoot.projectId);
   const logo = useFileUri(settings.logo);
   const paperwork = useMemo(
-    () => callsheetPaperwork({ settings, day, nextDay, logo, revision: currentRevision(day) }),
-    [settings, day, nextDay, logo],
+    () =>
+      callsheetPaperwork({
+        settings,
+        day,
+        nextDay,
+        logo,
+        copy,
+        revision: currentRevision(day),
+        statuses: castStatuses(day, project),
+      }),
+    [settings, day, nextDay, logo, copy, project],
   );
   // The frame loads once and its body is swapped, so that an edit neither flashes nor loses the scroll position.
   const [body, setBody] = useState<HTMLElement>();
@@ -40,12 +61,9 @@ export function Preview(): ReactNode {
     <Box
       ref={ref}
       flex={1}
-      miw={0}
-      maw={1100}
       mih={{ base: '125vw', md: 0 }}
       pos="relative"
-      bd="1px solid var(--mantine-color-default-border)"
-      style={{ overflow: 'hidden' }}
+      style={{ overflow: 'hidden', boxShadow: 'var(--mantine-shadow-md)' }}
     >
       <iframe
         title="Callsheet preview"
@@ -54,5 +72,51 @@ export function Preview(): ReactNode {
         style={{ position: 'absolute', border: 0, width: paper, height: height / scale, scale, transformOrigin: '0 0' }}
       />
     </Box>
+  );
+}
+
+function PdfButton({ copy }: { copy: CallsheetCopy }): ReactNode {
+  const client = useClient();
+  const day = useDay();
+  const { busy, run } = useTask();
+  async function download(): Promise<void> {
+    const pdf = await ky(await callsheetPdfUrl(client, day.shoot.id, copy), { timeout: false }).blob();
+    saveFile(
+      new File([pdf], fileName(callsheetTitle(day.shoot, currentRevision(day), copy), 'pdf'), { type: pdf.type }),
+    );
+  }
+  return (
+    <Button
+      variant="default"
+      size="xs"
+      leftSection={<Download size={14} />}
+      loading={busy}
+      onClick={() => run(() => attempt(download))}
+    >
+      PDF
+    </Button>
+  );
+}
+
+/** The sheet as it will print, following every edit. */
+export function Preview(): ReactNode {
+  const [copy, setCopy] = useState<CallsheetCopy>('crew');
+  return (
+    <Stack flex={1} miw={0} maw={1100} gap="xs" p="sm" bg="var(--panel)" bdrs="md">
+      <Group gap="xs">
+        <SegmentedControl
+          size="xs"
+          aria-label="Which copy"
+          value={copy}
+          onChange={setCopy}
+          data={CallsheetCopy.options.map((value) => ({ value, label: CALLSHEET_COPY_LABELS[value] }))}
+        />
+        <Text size="xs" c="dimmed" flex={1} visibleFrom="sm">
+          {copy === 'client' && 'It goes to anyone whose department is Client or Agency.'}
+        </Text>
+        <PdfButton copy={copy} />
+      </Group>
+      <Page copy={copy} />
+    </Stack>
   );
 }

@@ -72,7 +72,7 @@ export function RecipientList({ people }: { people: readonly CallRecipient[] }):
             size="compact-xs"
             h={28}
             flex="1 0 auto"
-            variant={name === filter ? 'filled' : 'default'}
+            variant={name === filter ? 'light' : 'default'}
             aria-pressed={name === filter}
             onClick={() => setFilter(name as RecipientFilter)}
           >

@@ -1,6 +1,6 @@
 import type { Client } from '@shootday/client';
 import { useClient } from '@shootday/client/react';
-import { FileRef } from '@shootday/core';
+import { type DocumentRef, FileRef, PDF } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { FileField } from './file-field';
 import { StoredImage } from './stored-image';
@@ -18,6 +18,10 @@ export async function addImage(files: Client['files'], chosen: File): Promise<Fi
   if (!picture) throw new Error(`${chosen.name} is not a JPEG, PNG or WebP image.`);
   picture.close();
   return files.add(new Uint8Array(await chosen.arrayBuffer()), chosen.type);
+}
+
+export async function addDocument(files: Client['files'], chosen: File): Promise<DocumentRef> {
+  return chosen.type === PDF ? files.addPdf(new Uint8Array(await chosen.arrayBuffer())) : addImage(files, chosen);
 }
 
 export function ImageField({ label, file, disabled, onChange }: ImageFieldProps): ReactNode {

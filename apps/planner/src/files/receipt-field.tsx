@@ -6,7 +6,7 @@ import { Download } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { attempt } from '../sync/use-act';
 import { FileField } from './file-field';
-import { addImage } from './image-field';
+import { addDocument } from './image-field';
 import { StoredImage } from './stored-image';
 
 /** A photo shows. A PDF is saved, to open in the person's own viewer. */
@@ -34,14 +34,12 @@ export function ReceiptField({
   onChange(file: DocumentRef | undefined): void;
 }): ReactNode {
   const { files } = useClient();
-  const add = async (chosen: File): Promise<DocumentRef> =>
-    chosen.type === PDF ? files.addPdf(new Uint8Array(await chosen.arrayBuffer())) : addImage(files, chosen);
   return (
     <FileField
       label="Receipt or invoice"
       prompt="Choose a PDF or an image"
       types={DocumentRef.shape.contentType.options}
-      onChange={async (chosen) => onChange(chosen && (await add(chosen)))}
+      onChange={async (chosen) => onChange(chosen && (await addDocument(files, chosen)))}
     >
       {file && <Receipt file={file} />}
     </FileField>

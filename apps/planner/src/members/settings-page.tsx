@@ -1,12 +1,13 @@
 import { Button, Checkbox, Group, Stack, Text, Title } from '@mantine/core';
 import { useClient, useServerInfo, useShoots, useTask } from '@shootday/client/react';
-import type { ArgsOf, WorkspaceSettings } from '@shootday/core';
+import { type ArgsOf, type LookUpHosts, PLACES_TEXT, type WorkspaceSettings } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { ImageField } from '../files/image-field';
 import { Page } from '../kit/page';
 import { Problem } from '../kit/problem';
 import { SavedInput } from '../kit/saved-input';
 import { CountrySelect, CurrencySelect, PaperSelect, TimeZoneSelect } from '../kit/selects';
+import { useAnswer } from '../kit/use-answer';
 import { useAct, useDispatch } from '../sync/use-act';
 import { useLoadedWorkspace } from './workspace-context';
 
@@ -42,6 +43,7 @@ export function SettingsPage(): ReactNode {
   const { settings } = useLoadedWorkspace();
   const act = useAct();
   const dispatch = useDispatch();
+  const { answer: hosts } = useAnswer<LookUpHosts>('look-ups');
   const { id } = settings;
   const edit = (set: ArgsOf<'workspace.edit'>['set']): Promise<boolean> => act('workspace.edit', { id, set });
   return (
@@ -75,6 +77,12 @@ export function SettingsPage(): ReactNode {
             label="Paperwork and mail say 6:30 PM, not 18:30"
             checked={settings.twelveHour ?? false}
             onChange={({ target }) => edit({ twelveHour: target.checked })}
+          />
+          <Checkbox
+            label="Look up addresses, hospitals and the weather"
+            description={hosts && PLACES_TEXT.whatIsSent(hosts)}
+            checked={settings.lookUps ?? false}
+            onChange={({ target }) => edit({ lookUps: target.checked })}
           />
         </Stack>
         {useServerInfo(location.origin)?.samples && <Samples />}

@@ -1,8 +1,13 @@
 import { Alert, Stack } from '@mantine/core';
 import { useClient, useProject, useShoots } from '@shootday/client/react';
 import {
+  type Booking,
+  callFollows,
+  castCallText,
   count,
+  type Day,
   doubleBookings,
+  isCalledTooLate,
   isMinor,
   line,
   neighbouringShoots,
@@ -21,6 +26,16 @@ import { useDays } from './use-days';
 import { useDaySheet } from './use-sheet';
 
 const CLASHES_LISTED = 3;
+
+function callNote(day: Day, booking: Booking): CellNote | undefined {
+  const message = castCallText(day, booking);
+  if (!message) return undefined;
+  return {
+    message,
+    hint: callFollows(day, booking) ? 'auto' : undefined,
+    tone: isCalledTooLate(day, booking) ? 'warning' : undefined,
+  };
+}
 
 export function PeopleView(): ReactNode {
   const client = useClient();
@@ -45,6 +60,7 @@ export function PeopleView(): ReactNode {
     const booking = day.bookings.get(id);
     const message = unavailable.get(id) ?? clashes.get(id);
     if (field === 'personName' && message) return { tone: 'warning', message };
+    if (booking && field === 'callTime') return callNote(day, booking);
     if (!booking || !isMinor(booking)) return undefined;
     const unguarded = !booking.guardianName && { tone: 'warning' as const, message: 'A minor needs a guardian.' };
     if (field === 'personName') return { hint: 'Minor', ...unguarded };

@@ -15,6 +15,7 @@ const USUAL_WIDTHS: Record<Column['type']['look'], number> = {
 const WIDTHS: Record<string, number> = {
   address: 270,
   age: 52,
+  callTime: TWELVE_HOUR ? 124 : 100,
   description: 260,
   email: 190,
   guardianEmail: 190,
@@ -23,6 +24,7 @@ const WIDTHS: Record<string, number> = {
   lat: 84,
   lens: 70,
   lng: 88,
+  makeUpMinutes: 120,
   movement: 96,
   name: 170,
   notes: 220,
@@ -42,6 +44,9 @@ const WIDTHS: Record<string, number> = {
   dayRate: 104,
   dayFee: 104,
 };
+
+/** A pin comes from the address or a map link, so no grid asks for one. Files still carry it. */
+export const isTyped = ({ field }: Column): boolean => field !== 'lat' && field !== 'lng';
 
 const MULTILINE_FIELDS = ['address', 'hospital', 'notes', 'parking'];
 

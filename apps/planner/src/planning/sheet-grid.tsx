@@ -15,7 +15,7 @@ import { ToolButton } from '../kit/tool-button';
 import { BY_TOUCH } from '../kit/touch';
 import { strandText } from '../kit/unsaved-text';
 import { attempt } from '../sync/use-act';
-import { gridColumn, NAMING_FIELDS, shownText } from './sheet-cells';
+import { gridColumn, isTyped, NAMING_FIELDS, shownText } from './sheet-cells';
 import type { LiveSheet } from './use-sheet';
 
 // The readers weigh more than the grids, and most visits import nothing.
@@ -88,7 +88,7 @@ export function SheetGrid({
 
   const rows = useMemo(() => new Map(sheet.rows.map((row) => [row.id, row])), [sheet]);
   const fields = useMemo(() => new Map(sheet.columns.map((column) => [column.field, column])), [sheet]);
-  const columns = useMemo(() => sheet.columns.map((column) => gridColumn(sheet, column)), [sheet]);
+  const columns = useMemo(() => sheet.columns.filter(isTyped).map((column) => gridColumn(sheet, column)), [sheet]);
   const search = useMemo(() => {
     const listed = sheet.rows.filter(({ id, type }) => type !== 'wrap' && (lists?.(id) ?? true));
     return searchable(listed, ({ id: _, ...row }) =>

@@ -12,6 +12,7 @@ import {
   USUAL_MOVE_MINUTES,
 } from '@shootday/core';
 import type { ComponentProps, ReactNode } from 'react';
+import { MakeUpInput } from '../callsheet/make-up-input';
 import { DialogButton } from '../kit/dialog-button';
 import { SavedInput } from '../kit/saved-input';
 import { Section } from '../kit/section';
@@ -71,6 +72,7 @@ export function DetailsView(): ReactNode {
           description="Over a gap of this many days or more, an actor is dropped and not paid. Leave it blank to hold them throughout."
           {...figure('dropDays')}
         />
+        <MakeUpInput />
         {producer && <OvertimeSteps />}
       </Stack>
       <Section title="A new day starts with" about="What is blank here comes from the project’s last day.">

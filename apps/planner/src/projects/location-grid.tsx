@@ -11,6 +11,7 @@ export function LocationGrid(): ReactNode {
       title="Locations"
       noun={['location']}
       live={live}
+      summary="An address can be a pasted map link. Each day that uses a location gets its sun, forecast and hospitals."
       tools={() => <AddressBookButton live={live} book={placeSheet} />}
     />
   );

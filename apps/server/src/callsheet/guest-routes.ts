@@ -1,7 +1,8 @@
-import { type Actor, CallAnswer, Refusal, step } from '@shootday/core';
+import { type Actor, CallAnswer, DocumentRef, Id, Refusal, step } from '@shootday/core';
 import { callPage, removedCallPage } from '@shootday/documents';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { attachedFile } from '../attachments/attached-file';
 import { sendFile } from '../files/send-file';
 import { TokenParams } from '../http/params';
 import { sendPage } from '../http/send-page';
@@ -91,10 +92,28 @@ export function guestRoutes(app: App, services: Services): void {
       schema: { summary: 'The PDF of the revision that they were sent', returns: ['application/pdf'], params },
     },
     async (request, reply) => {
-      const { workspaceLog, day, send, revision } = await openCall(services, request.params.token);
+      const { workspaceLog, day, send, revision, copy } = await openCall(services, request.params.token);
       // A cancellation can be someone's first mail, and must not give them a draft of the sheet.
       if (send.call.off) throw new Refusal('expired', 'This call is cancelled, so it has no callsheet.');
-      return sendFile(reply, await revisionPdf(services, workspaceLog, day.shoot, revision));
+      return sendFile(reply, await revisionPdf(services, workspaceLog, day.shoot, revision, copy));
+    },
+  );
+
+  app.get(
+    '/call/:token/attachments/:attachmentId',
+    {
+      config,
+      schema: {
+        summary: 'A file that was attached for them',
+        returns: DocumentRef.shape.contentType.options,
+        params: params.extend({ attachmentId: Id }),
+      },
+    },
+    async (request, reply) => {
+      const { workspaceLog, attachments } = await openCall(services, request.params.token);
+      const attachment = attachments.find(({ id }) => id === request.params.attachmentId);
+      if (!attachment) throw new Refusal('not_found', 'This file is no longer attached to your callsheet.');
+      return sendFile(reply, await attachedFile(services, workspaceLog.workspaceId, attachment));
     },
   );
 

@@ -1,12 +1,15 @@
 import {
+  attachmentsFor,
   type Booking,
   type CallMail,
   type CallsheetSend,
   callMailJob,
   callOf,
   callsheetTestJob,
+  copyFor,
   currentRevision,
   type Day,
+  dayWeather,
   generalCall,
   isCancellationReversed,
   type Member,
@@ -79,7 +82,7 @@ export function mailCall(services: Services): JobHandler {
       if (!due) return;
       const pdf = due.send.call.off
         ? undefined
-        : await revisionPdf(services, workspaceLog, due.day.shoot, due.revision);
+        : await revisionPdf(services, workspaceLog, due.day.shoot, due.revision, due.copy);
       // Printing takes a moment, in which this mail may have been replaced.
       const day = await workspaceLog.day(shootId);
       const personal = dueOn(day);
@@ -111,7 +114,9 @@ export function printRevision(services: Services): JobHandler {
     async run({ shootId, number }, workspaceLog) {
       const day = await workspaceLog.day(shootId);
       const revision = revisionNumbered(day, number);
-      if (revision) await revisionPdf(services, workspaceLog, day.shoot, revision);
+      if (revision)
+        for (const copy of new Set(day.bookings.all().map(copyFor)))
+          await revisionPdf(services, workspaceLog, day.shoot, revision, copy);
     },
   });
 }
@@ -141,11 +146,17 @@ export function mailTest(services: Services): JobHandler {
         day,
         booking,
         send: { call: callOf(day, booking), sequence: 0 },
-        revision: current ?? { number: day.callsheetRevisions.size + 1, issuedAt: toIso(services.clock()) },
+        revision: current ?? {
+          number: day.callsheetRevisions.size + 1,
+          issuedAt: toIso(services.clock()),
+          weather: dayWeather(day),
+        },
+        copy: 'crew',
+        attachments: attachmentsFor(day, model ?? booking),
         messages: message ? [{ id: member.id, text: message }] : [],
         url: `${services.publicUrl}/plan/shoots/${shootId}/callsheet`,
       };
-      const pdf = await printCallsheet(services, workspaceLog, day.shoot, current);
+      const pdf = await printCallsheet(services, workspaceLog, day.shoot, current, 'crew');
       return { ...compose(personal, callMail(personal, 'test'), member, pdf), to: member.email };
     },
     async record({ shootId, memberId }, workspaceLog, { reason }) {

@@ -1,8 +1,11 @@
 import {
+  attachmentsFor,
   type CallsheetRevision,
   type CallsheetSend,
+  copyFor,
   type Day,
   dayAsIssued,
+  idsOf,
   type Member,
   messagesTo,
   revisionNumbered,
@@ -24,6 +27,9 @@ export function sentCall(workspace: Workspace, today: Day, send: CallsheetSend, 
   const day = (revision && dayAsIssued(today, revision)) ?? today;
   const booking = day.bookings.getEvenRemoved(send.bookingId);
   if (!revision || !booking) return undefined;
+  const booked = today.bookings.get(booking.id);
+  // A file that went by mistake leaves their page at once.
+  const stillTheirs = idsOf(booked ? attachmentsFor(today, booked) : []);
   return {
     settings: workspace.settings,
     day,
@@ -33,7 +39,9 @@ export function sentCall(workspace: Workspace, today: Day, send: CallsheetSend, 
     revision,
     messages: messagesTo(today, booking.id),
     announcements: unacknowledged(today, booking.id),
-    removed: !today.bookings.get(booking.id),
+    copy: copyFor(booked?.isClient ? booked : booking),
+    attachments: send.call.off ? [] : attachmentsFor(day, booking).filter(({ id }) => stillTheirs.includes(id)),
+    removed: !booked,
     sender: workspace.members.get(send.sentBy ?? revision.issuedBy),
     url,
   };

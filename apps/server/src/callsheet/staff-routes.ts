@@ -1,4 +1,4 @@
-import { currentRevision, Id, MINUTE, Refusal, STAFF, sendOf } from '@shootday/core';
+import { CallsheetCopy, currentRevision, Id, MINUTE, Refusal, STAFF, sendOf } from '@shootday/core';
 import { z } from 'zod';
 import { sendFile } from '../files/send-file';
 import { SignedUrl } from '../files/signed-urls';
@@ -37,9 +37,10 @@ export function staffRoutes(app: App, services: Services): void {
         returns: ['application/pdf'],
         refuses: ['expired'],
         params: TokenParams,
+        querystring: z.object({ copy: CallsheetCopy.default('crew') }),
       },
     },
-    async ({ params }, reply) => {
+    async ({ params, query: { copy } }, reply) => {
       const { workspaceId, shootId } = openGuestLink(
         services,
         PURPOSE,
@@ -50,8 +51,8 @@ export function staffRoutes(app: App, services: Services): void {
       const day = await workspaceLog.day(shootId);
       const revision = currentRevision(day);
       const pdf = revision
-        ? revisionPdf(services, workspaceLog, day.shoot, revision)
-        : printCallsheet(services, workspaceLog, day.shoot);
+        ? revisionPdf(services, workspaceLog, day.shoot, revision, copy)
+        : printCallsheet(services, workspaceLog, day.shoot, undefined, copy);
       return sendFile(reply, await pdf);
     },
   );

@@ -11,6 +11,7 @@ export const NO_ANSWER = 'no answer';
 export interface ProviderReply {
   ok: boolean;
   status: number;
+  headers: Headers;
   /** Nothing, unless it is JSON. */
   body: unknown;
 }
@@ -32,7 +33,12 @@ export async function callProvider(
       timeout: false,
       signal: AbortSignal.timeout(timeout),
     });
-    return { ok: reply.ok, status: reply.status, body: await reply.json().catch(() => undefined) };
+    return {
+      ok: reply.ok,
+      status: reply.status,
+      headers: reply.headers,
+      body: await reply.json().catch(() => undefined),
+    };
   } catch (error) {
     const code = (error as { cause?: { code?: string } }).cause?.code ?? '';
     throw NEVER_CONNECTED.test(code)

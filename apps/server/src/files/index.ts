@@ -34,12 +34,14 @@ async function isInTheirProjects(caller: Caller, sha256: string): Promise<boolea
   if (!chosen || (await workspaceLog.workspace()).settings.logo?.sha256 === sha256) return true;
   const holds = {
     workspaceId,
-    $or: ['image', 'receipt', ...PICTURE_FIELDS].map((field) => ({ [`${field}.sha256`]: sha256 })),
+    $or: ['file', 'image', 'receipt', ...PICTURE_FIELDS].map((field) => ({ [`${field}.sha256`]: sha256 })),
   };
   const onShoots = { ...holds, ...(await inTheirShoots(caller)) };
   const database = await workspaceLog.database();
   const holders = await Promise.all([
-    ...(['shots', 'releases', 'budgetChanges'] as const).map((name) => database.records(name).findOne(onShoots)),
+    ...(['attachments', 'shots', 'releases', 'budgetChanges'] as const).map((name) =>
+      database.records(name).findOne(onShoots),
+    ),
     ...(['sceneShots', 'expenses'] as const).map((name) =>
       database.records(name).findOne({ ...holds, projectId: { $in: chosen } }),
     ),

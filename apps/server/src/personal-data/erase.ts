@@ -1,5 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { filesOf, groupBy, type PersonalRecord, Refusal, SYSTEM, step, toIso, wrapMailJob } from '@shootday/core';
+import {
+  CallsheetCopy,
+  filesOf,
+  groupBy,
+  type PersonalRecord,
+  Refusal,
+  SYSTEM,
+  step,
+  toIso,
+  wrapMailJob,
+} from '@shootday/core';
 import pLimit from 'p-limit';
 import { revisionPdfKey } from '../callsheet/callsheet-pdf';
 import type { Database } from '../database/database';
@@ -36,7 +46,8 @@ async function erasePdfs({ storage }: Services, workspaceId: string, redactions:
   await eachFile([...redactions], async ([id, { collection, shootId, whole }]) => {
     if (!shootId || !whole) return;
     if (collection === 'releases') await storage.remove(releasePdfKey(workspaceId, shootId, id));
-    if (collection === 'callsheetRevisions') await storage.remove(revisionPdfKey(workspaceId, shootId, id));
+    if (collection === 'callsheetRevisions')
+      for (const copy of CallsheetCopy.options) await storage.remove(revisionPdfKey(workspaceId, shootId, id, copy));
   });
 }
 

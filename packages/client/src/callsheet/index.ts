@@ -1,2 +1,3 @@
 export * from './call-link';
 export * from './callsheet-pdf';
+export * from './print-sides';

@@ -53,7 +53,7 @@ export function useCallsheetSending(day: Day, typedMessage: string): CallsheetSe
     to,
     setTo,
     reach: readerIds.length + summary.cancellations,
-    readers: `For ${to === 'everyone' ? to : describeReaders(day, readerIds)}, until you withdraw it.`,
+    readers: `It goes to ${to === 'everyone' ? to : describeReaders(day, readerIds)}, and stays on their page until you withdraw it.`,
     texts,
     changedMeanwhile: seen !== content,
     acceptChange: () => setSeen(content),

@@ -21,7 +21,7 @@ const LOOK_AGAIN_MS = 3 * SECOND;
 const ASK_AGAIN_MS = MINUTE / 2;
 
 export interface WantedFile {
-  file: FileRef;
+  file: DocumentRef;
   shootId?: string;
 }
 
@@ -87,6 +87,11 @@ export class Files {
     return this.uploads.waiting;
   }
 
+  /** Whether it opens with no signal. */
+  holds(file: DocumentRef): boolean {
+    return this.downloads.has(file) || this.waiting.has(file.sha256);
+  }
+
   /** Keeps an image and queues its upload. Put what it returns in an action. */
   async add(bytes: Uint8Array, contentType: string): Promise<FileRef> {
     const file = FileRef.safeParse({ ...describe(bytes, 'An image'), contentType }).data;
@@ -122,14 +127,14 @@ export class Files {
   }
 
   fetchAhead(): Promise<void> {
-    const { wanted, online, now } = this.options;
+    const { wanted, online, now, onChange } = this.options;
     return this.fetching(async () => {
       for (const { file, shootId } of wanted()) {
         const askedLately = now() - (this.lastAsked.get(file.sha256) ?? 0) < ASK_AGAIN_MS;
         if (!online() || askedLately || this.downloads.has(file) || this.waiting.has(file.sha256)) continue;
         this.lastAsked.set(file.sha256, now());
         // Its own device may not have uploaded it yet.
-        await this.downloads.fetch(file, shootId).catch(() => undefined);
+        await this.downloads.fetch(file, shootId).then(onChange, () => undefined);
       }
     });
   }

@@ -11,6 +11,8 @@ export * from '../members/use-forget-link';
 export * from '../members/use-presence';
 export * from '../members/use-shooter-invitation';
 export * from '../payroll/use-time-cards';
+export * from '../places/hooks';
+export * from '../weather/use-cover-sets';
 export * from '../wrap/hooks';
 export * from './account';
 export * from './hooks';

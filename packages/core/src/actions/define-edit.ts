@@ -30,7 +30,11 @@ interface EditRules<Type, C extends CollectionName, Fields> {
   fields: Fields;
   name(record: RecordOf<C>): string;
   /** What else must follow from the edit, or forbids it. */
-  follow?(state: StateOf<C>, edit: { before: RecordOf<C>; after: RecordOf<C> }, context: ActionContext): void;
+  follow?(
+    state: StateOf<C>,
+    edit: { before: RecordOf<C>; after: RecordOf<C>; set: Values },
+    context: ActionContext,
+  ): void;
   final?: boolean;
   onProject?: string;
 }
@@ -68,7 +72,7 @@ export function defineEdit<const Type extends string, C extends CollectionName, 
       const editor = editorOf(state, collection);
       const before = editor.require(id) as RecordOf<C>;
       const after = editor.update(id, withEmptyAs(undefined, set)) as RecordOf<C>;
-      rules.follow?.(state as StateOf<C>, { before, after }, context);
+      rules.follow?.(state as StateOf<C>, { before, after, set }, context);
     },
   };
 }

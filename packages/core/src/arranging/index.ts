@@ -1,5 +1,6 @@
 export * from './arrange';
 export * from './board';
+export * from './cover-set';
 export * from './days-needed';
 export * from './drop-effects';
 export { STRIP_COLOURS, stripColour } from './light';

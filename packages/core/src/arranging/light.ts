@@ -1,5 +1,6 @@
 import type { Project } from '../records/scopes';
 import type { Scene } from '../scenes/scene';
+import { isExterior } from '../schedule/block';
 import { sunAt } from '../schedule/daylight';
 import type { Shoot } from '../shoots/shoot';
 import { fold } from '../text';
@@ -7,7 +8,6 @@ import { instantAt, toMs } from '../time';
 
 type Heading = Pick<Scene, 'setting' | 'timeOfDay'>;
 
-const isExterior = ({ setting }: Heading): boolean => setting?.includes('EXT') === true;
 const isNight = ({ timeOfDay = '' }: Heading): boolean => /night|^n$|nacht|nuit|noche/.test(fold(timeOfDay));
 
 export const STRIP_COLOURS = { white: '#ffffff', yellow: '#fff1a8', blue: '#c5dcfa', green: '#c3e9c0' };

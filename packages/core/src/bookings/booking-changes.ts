@@ -10,10 +10,11 @@ import { nextFreeSlot } from '../schedule/next-free-slot';
 export function defaultBooking(
   day: MutableDay,
   given: Partial<Booking> = {},
-): Pick<Booking, 'callTime' | 'order' | 'isTalent'> {
+): Pick<Booking, 'callTime' | 'order' | 'isTalent' | 'followsSchedule'> {
   const { callTime = generalCall(day) ?? nextFreeSlot(day).plannedStart, order = orderAfter(day.bookings.all()) } =
     given;
-  return { callTime, order, isTalent: false };
+  const isTyped = given.callTime ?? given.makeUpTime ?? given.onSetTime;
+  return { callTime, order, isTalent: false, followsSchedule: isTyped ? undefined : true };
 }
 
 /** It is the same person, so their answer, link and release stand. */

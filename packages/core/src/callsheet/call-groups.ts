@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { orderedBookings } from '../check-in/arrivals';
-import type { Booking } from '../check-in/booking';
+import { type Booking, departmentOf } from '../check-in/booking';
 import { wholeNumber } from '../records/fields';
 import { groupBy } from '../records/lists';
 import type { Day } from '../records/scopes';
@@ -10,10 +10,6 @@ import { notYetIn, type SlipOffer } from './slip';
 
 export const MAX_CALL_MOVE_MINUTES = 720;
 export const TypedCallMove = z.object({ minutes: TypedMinutes.pipe(wholeNumber(1, MAX_CALL_MOVE_MINUTES)) });
-
-export function departmentOf({ department, isTalent }: Booking): string {
-  return department ?? (isTalent ? 'Cast' : 'Crew');
-}
 
 /** People whose calls move together. */
 export interface CallGroup {
@@ -31,8 +27,8 @@ export function callGroups(day: Day, now: number, { only, offer }: { only?: Book
   const group = (name: string, people: Booking[], key = name): CallGroup[] =>
     people.length > 0 ? [{ key, label: `${name} (${people.length})`, bookingIds: people.map(({ id }) => id) }] : [];
   return [
-    ...group('Would wait', waiting.length < expected.length ? waiting : []),
-    ...group('Not yet in', expected),
+    ...group('Would arrive too early', waiting.length < expected.length ? waiting : []),
+    ...group('Not arrived yet', expected),
     ...group('Everyone', everyone),
     ...[...groupBy(everyone, departmentOf)].flatMap(([name, people]) => group(name, people, `Department ${name}`)),
   ];

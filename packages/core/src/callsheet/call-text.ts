@@ -30,7 +30,13 @@ export function wordCall({ twelveHour, textProvider }: WorkspaceSettings, shoot:
   const whose = booking && isMinor(booking) ? { typed: firstName(booking.personName), after: "'s " } : 'your ';
   const news: TextPart[] = call.off
     ? [`call at ${when} is CANCELLED. Do not come. `, { typed: shoot.calledOff?.reason, after: '. ' }]
-    : [`call is ${when}`, { before: ', at ', typed: call.place }, { before: ', ', typed: call.address }, '. '];
+    : [
+        `call is ${when}`,
+        { before: ', at ', typed: call.place },
+        { before: ', ', typed: call.address },
+        '. ',
+        call.pickUpTime && `Pick-up ${clockIn(call.pickUpTime, timeZone, twelveHour)}. `,
+      ];
   // With no provider, a reply reaches only the phone that sent the text.
   const ask = confirmedAt ? '' : textProvider ? 'Reply YES to confirm. ' : 'Confirm: ';
   return composeText([

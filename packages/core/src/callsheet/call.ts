@@ -5,6 +5,7 @@ import { deriveId } from '../records/ids';
 /** When and where one person is wanted. */
 export const Call = z.object({
   callTime: Instant,
+  pickUpTime: Instant.optional(),
   makeUpTime: Instant.optional(),
   onSetTime: Instant.optional(),
   wrapTime: Instant,

@@ -47,6 +47,8 @@ export const CallsheetSend = z.object({
   reply: ShortText.optional(),
   textsStopped: z.literal(true).optional(),
   call: Call,
+  /** Those that went to them and not to everyone. */
+  attachmentIds: z.array(Id).optional(),
   /** The call that this one replaced, until they answer. */
   previousCall: Call.optional(),
   /** Rises when the calendar entry changes. */

@@ -7,16 +7,20 @@ import type { Shoot } from '../shoots/shoot';
 export interface DayProgress {
   status: Shoot['status'];
   now: number;
+  weatherForecasts: Day['weatherForecasts'];
   runningTimes: { starts: ReadonlyMap<string, number>; currentId?: string };
 }
 
 export function dayProgress(day: Day, now: number): DayProgress {
-  const { status } = day.shoot;
-  if (status !== 'live') return { status, now, runningTimes: { starts: new Map() } };
+  const {
+    shoot: { status },
+    weatherForecasts,
+  } = day;
+  if (status !== 'live') return { status, now, weatherForecasts, runningTimes: { starts: new Map() } };
   // Wrap is fixed, and a block that was passed over has no start of its own to show.
   const timed = forecast(day, now).slots.filter(
     ({ block }) => block.type !== 'wrap' && (block.actualStart || !block.actualEnd),
   );
   const starts = new Map(timed.map(({ block, start }) => [block.id, start]));
-  return { status, now, runningTimes: { starts, currentId: sceneNow(day, now).current?.block.id } };
+  return { status, now, weatherForecasts, runningTimes: { starts, currentId: sceneNow(day, now).current?.block.id } };
 }

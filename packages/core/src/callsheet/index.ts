@@ -6,6 +6,8 @@ export * from './call-off-outlook';
 export * from './call-text';
 export * from './callsheet-send';
 export * from './cancellations';
+export * from './cast-call';
+export * from './copy';
 export * from './day-progress';
 export * from './hand-texts';
 export * from './message';

@@ -10,6 +10,7 @@ import { workBlocks } from '../schedule/running-order';
 import { count } from '../text';
 import { formatMinutes, minutesLater } from '../time';
 import { MAX_CALL_MOVE_MINUTES } from './call-groups';
+import { timesMovedBy } from './cast-call';
 
 function chosen(day: MutableDay, bookingIds: string[] | undefined): Booking[] {
   return bookingIds ? [...new Set(bookingIds)].map((id) => day.bookings.require(id)) : orderedBookings(day);
@@ -33,13 +34,11 @@ export const moveCalls = defineAction({
       throw new Refusal('blocked', 'The day is called off. Put it back on before you move a call.');
     const people = chosen(day, bookingIds);
     if (people.length === 0 && !withSchedule) throw new Refusal('invalid', 'Choose whose calls to move.');
-    for (const { id, callTime, makeUpTime, onSetTime } of people) {
-      day.bookings.update(id, {
-        callTime: minutesLater(callTime, minutes),
-        makeUpTime: makeUpTime && minutesLater(makeUpTime, minutes),
-        onSetTime: onSetTime && minutesLater(onSetTime, minutes),
+    for (const booking of people)
+      day.bookings.update(booking.id, {
+        ...timesMovedBy(booking, minutes),
+        ...(!withSchedule && { followsSchedule: undefined }),
       });
-    }
     if (withSchedule) {
       for (const { id, plannedStart, fixed, actualStart } of workBlocks(day))
         if (!fixed && !actualStart) day.blocks.update(id, { plannedStart: minutesLater(plannedStart, minutes) });

@@ -4,11 +4,12 @@ import type { Day } from '../records/scopes';
 import type { Call } from './call';
 import type { CallsheetSend } from './callsheet-send';
 
-function plannedCall(day: Day, { callTime, makeUpTime, onSetTime, locationId }: Booking): Call {
+function plannedCall(day: Day, { callTime, pickUpTime, makeUpTime, onSetTime, locationId }: Booking): Call {
   const location = day.locations.get(locationId ?? day.shoot.mainLocationId);
   return {
     callTime,
     wrapTime: day.shoot.wrapTime,
+    ...(pickUpTime && { pickUpTime }),
     ...(makeUpTime && { makeUpTime }),
     ...(onSetTime && { onSetTime }),
     ...(location && { locationId: location.id, place: location.name }),

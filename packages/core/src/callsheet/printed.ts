@@ -1,10 +1,11 @@
+import { orderedAttachments } from '../attachments/attachment';
 import { orderedBookings } from '../check-in/arrivals';
 import { type Booking, isMinor } from '../check-in/booking';
 import { deriveId } from '../records/ids';
 import { pick, sortBy } from '../records/lists';
 import type { Day } from '../records/scopes';
 import { orderedBlocks } from '../schedule/running-order';
-import { LocationFields } from '../shoots/location';
+import { LocationFields, NO_PIN } from '../shoots/location';
 import { CallsheetNoteKind } from './notes';
 import type { CallsheetRevision } from './revision';
 
@@ -28,17 +29,18 @@ const PRINTED = {
   ],
   block: ['id', 'type', 'plannedStart', 'plannedMinutes', 'locationId', 'sceneLabel', 'notes', 'carriedFromDates'],
   scene: ['sceneNumber', 'setting', 'timeOfDay', 'pageEighths', 'cast', 'castNumbers', 'elements'],
-  person: ['id', 'personName', 'role', 'department', 'isTalent', 'blockIds', 'castNumber'],
-  call: ['callTime', 'makeUpTime', 'onSetTime', 'locationId'],
+  person: ['id', 'personName', 'role', 'department', 'isTalent', 'blockIds', 'castNumber', 'isClient'],
+  attachment: ['id', 'order', 'name', 'file', 'departments', 'bookingIds'],
+  call: ['callTime', 'pickUpTime', 'makeUpTime', 'onSetTime', 'locationId'],
 } as const;
 
 /** All that the day puts on its callsheet, as the same JSON on every device. A check-in, a take or a corrected email leaves it alone. */
-export function printedRecords(day: Day): string {
+export function printedRecords(day: Day, locations = day.locations.all()): string {
   const contacts = keyContacts(day);
   return JSON.stringify({
     shoots: [pick(day.shoot, PRINTED.shoot)],
     callsheetNotes: CallsheetNoteKind.options.map((kind) => ({ id: kind, kind, text: callsheetNote(day, kind) })),
-    locations: sortBy(day.locations.all(), ({ id }) => id).map((location) =>
+    locations: sortBy(locations, ({ id }) => id).map((location) =>
       pick(location, ['id', ...LocationFields.keyof().options]),
     ),
     blocks: orderedBlocks(day).map((block, order) => ({ ...pick(block, [...PRINTED.block, ...PRINTED.scene]), order })),
@@ -48,11 +50,16 @@ export function printedRecords(day: Day): string {
       isMinor: isMinor(booking),
       order,
     })),
+    ...(day.attachments.size > 0 && {
+      attachments: orderedAttachments(day).map((each) => pick(each, PRINTED.attachment)),
+    }),
   });
 }
 
+/** A pin that the server finds by itself is left out, so that it neither makes a revision nor gets a send refused. */
 export function callsheetKey(day: Day): string {
-  return deriveId(printedRecords(day));
+  const locations = day.locations.all().map((location) => (location.lookUp ? { ...location, ...NO_PIN } : location));
+  return deriveId(printedRecords(day, locations));
 }
 
 export function revisionNumbered(day: Day, number: number): CallsheetRevision | undefined {

@@ -1,3 +1,4 @@
+import { ownAttachmentIds } from '../attachments/attachment';
 import { orderedBookings } from '../check-in/arrivals';
 import type { Booking } from '../check-in/booking';
 import { DELIVERY_LABELS } from '../deliveries/delivery';
@@ -39,7 +40,7 @@ export interface CallRecipient {
   textTo?: string;
   call: Call;
   send?: CallsheetSend;
-  /** Their own call, place or address is not what they were last sent. */
+  /** Their own call, place, address or attachment is not what they were last sent. */
   affected: boolean;
   status: CallStatus;
 }
@@ -56,6 +57,7 @@ function isUpToDate(
     (send.to === email || (!!send.openedAt && !email && !!textTo)) &&
     (isSamePhone(send.textTo, textTo) || (!!send.openedAt && !(send.textTo && textTo))) &&
     sameTimeAndPlace(send.call, call) &&
+    send.call.pickUpTime === call.pickUpTime &&
     send.call.makeUpTime === call.makeUpTime &&
     send.call.onSetTime === call.onSetTime
   );
@@ -80,7 +82,9 @@ export function recipientOf(day: Day, booking: Booking): CallRecipient {
   const routes = routesOf(day, booking);
   const call = callOf(day, booking);
   const send = sendOf(day, booking.id);
-  const person = { ...routes, booking, phone, call, send, affected: !send || !isUpToDate(send, call, routes) };
+  const lacksAttachment = !call.off && ownAttachmentIds(day, booking).some((id) => !send?.attachmentIds?.includes(id));
+  const affected = !send || lacksAttachment || !isUpToDate(send, call, routes);
+  const person = { ...routes, booking, phone, call, send, affected };
   return { ...person, status: statusOf(person) };
 }
 
@@ -122,7 +126,7 @@ export function mayRemind(person: CallRecipient, now: Moment): boolean {
 
 export const RECIPIENT_FILTERS = {
   all: { label: 'All', statuses: Object.keys(CALL_STATUSES) as CallStatus[] },
-  problems: { label: 'To sort out', statuses: ['unsent', 'changed', 'no_contact', 'to_text', 'failed', 'declined'] },
+  problems: { label: 'Needs you', statuses: ['unsent', 'changed', 'no_contact', 'to_text', 'failed', 'declined'] },
   unopened: { label: 'Unopened', statuses: ['waiting', 'sent'] },
   opened: { label: 'Opened', statuses: ['opened'] },
   confirmed: { label: 'Confirmed', statuses: ['confirmed'] },

@@ -3,10 +3,12 @@ import type { ActionContext } from '../actions/context';
 import { defineAction, IdOnly, Was } from '../actions/define-action';
 import { sameValue } from '../actions/field-changes';
 import { urgently } from '../actions/jobs';
+import { ownAttachmentIds } from '../attachments/attachment';
 import { isSamePhone } from '../deliveries/phone-number';
 import { STAFF } from '../members/roles';
 import { Refusal } from '../records/refusal';
 import type { MutableDay } from '../records/working-copy';
+import { dayWeather } from '../weather/day-weather';
 import { sameTimeAndPlace } from './call';
 import {
   answerAfterChange,
@@ -37,6 +39,7 @@ function issueRevision(day: MutableDay, context: ActionContext): CallsheetRevisi
     number: day.callsheetRevisions.size + 1,
     content: callsheetKey(day),
     records: printedRecords(day),
+    weather: dayWeather(day),
     issuedAt: context.at,
     issuedBy: context.actor.id,
   });
@@ -77,6 +80,7 @@ function unsentMessageId(last: CallsheetSend | undefined): string | undefined {
 function sendTo(day: MutableDay, person: CallRecipient, revision: number, context: ActionContext): void {
   const { booking, call, email, textTo, send: last } = person;
   const mailId = context.newId('mail');
+  const attachmentIds = ownAttachmentIds(day, booking);
   const { id } = day.callsheetSends.put({
     ...(last ? keptFromLastSend(day, last, person) : { id: context.newId(booking.id), sequence: 0, generation: 0 }),
     bookingId: booking.id,
@@ -86,6 +90,7 @@ function sendTo(day: MutableDay, person: CallRecipient, revision: number, contex
     to: email,
     textTo,
     call,
+    attachmentIds: attachmentIds.length > 0 ? attachmentIds : undefined,
     waitingMail: email && mailId,
   });
   if (email)

@@ -50,19 +50,27 @@ export function callsheetSummary(day: Day): CallsheetSummary {
     affected: audienceOf(people, 'affected', current).length + cancellations,
     everyone: behind + cancellations,
   };
-  const state = current ? behind > 0 && `To ${people.length - behind} of ${people.length}` : 'Changed since';
+  const state = current
+    ? behind > 0 && `Sent to ${people.length - behind} of ${people.length}`
+    : 'New changes not sent';
   const edition = latest
     ? line(`Revision ${latest.number}`, cancellations > 0 ? `${count(cancellations, 'call')} to cancel` : state)
     : 'Draft';
   const [headline, standing] = day.shoot.calledOff
-    ? ['Called off', line(`${confirmed} of ${people.length} know`, reach.affected > 0 && `${reach.affected} not told`)]
+    ? [
+        'Called off',
+        line(
+          `${confirmed} of ${people.length} know not to come`,
+          reach.affected > 0 && `${reach.affected} not told yet`,
+        ),
+      ]
     : [latest ? `${confirmed} of ${people.length} confirmed` : 'Not sent yet', edition];
   return {
     people,
     latest,
     isDraft: !current,
     headline,
-    detail: waiting > 0 ? `${waiting} of ${batch.length} waiting to go` : standing,
+    detail: waiting > 0 ? `${waiting} of ${batch.length} waiting to be sent` : standing,
     progress: waiting > 0 ? { sent: batch.length - waiting, of: batch.length } : undefined,
     confirmed,
     sendTitle: number > 1 ? `Send revision ${number}` : 'Send the callsheet',
@@ -79,7 +87,7 @@ export function sendLabel(people: number): string {
 /** The audiences to choose between, where they differ. */
 export function audienceChoices({ reach }: CallsheetSummary): Record<Audience, string> | undefined {
   if (reach.affected === 0 || reach.affected === reach.everyone) return undefined;
-  return { affected: `Those affected (${reach.affected})`, everyone: `Everyone (${reach.everyone})` };
+  return { affected: `Only those affected (${reach.affected})`, everyone: `Everyone (${reach.everyone})` };
 }
 
 /** Who "Remind unopened" would reach now, and if nobody, why. */

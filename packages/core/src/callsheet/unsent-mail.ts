@@ -2,6 +2,8 @@ import type { Day } from '../records/scopes';
 import { count } from '../text';
 import { type CallsheetSend, textFailure } from './callsheet-send';
 import { recipientOf } from './recipients';
+import { nameOn } from './tell-of-problem';
+import { naming } from './warnings';
 
 /** Why their text failed, if another may do better. One that is only held up is left to its job, which knows if it may have gone. */
 export function textToRetry(send: CallsheetSend): string | undefined {
@@ -24,6 +26,9 @@ export function unsentMailOffer(day: Day): { label: string; reason: string } | u
   const [textReason] = sends.flatMap((send) => textToRetry(send) ?? []);
   const reason = sends.find(({ holdUp }) => holdUp)?.holdUp ?? sends[0]?.failure ?? textReason;
   return reason
-    ? { label: `Try ${count(sends.length, textReason ? 'message' : 'mail')} again now`, reason: `Not sent: ${reason}` }
+    ? {
+        label: `Try ${count(sends.length, textReason ? 'message' : 'mail')} again now`,
+        reason: `${naming('It has not reached', sends.map(nameOn))} The reason given: ${reason}`,
+      }
     : undefined;
 }

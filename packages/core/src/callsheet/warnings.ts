@@ -2,6 +2,7 @@ import type { Day } from '../records/scopes';
 import { generalCall } from '../schedule/day-time';
 import { type CallsheetSend, textFailure } from './callsheet-send';
 import { needsCancelling, strandedCalls } from './cancellations';
+import { isCalledTooLate } from './cast-call';
 import { keyContacts } from './printed';
 import { recipients } from './recipients';
 
@@ -19,6 +20,7 @@ export function callsheetWarnings(day: Day): string[] {
   const people = recipients(day);
   const unreachable = people.flatMap(({ booking, email, textTo }) => (email || textTo ? [] : [booking.personName]));
   const afterWrap = people.flatMap(({ booking, call }) => (call.callTime < call.wrapTime ? [] : [booking.personName]));
+  const tooLate = people.flatMap(({ booking }) => (isCalledTooLate(day, booking) ? booking.personName : []));
   const removed = strandedCalls(day);
   const removedWith = (test: (send: CallsheetSend) => unknown): string[] =>
     removed.filter(test).flatMap(({ personName, to }) => personName ?? to ?? []);
@@ -28,15 +30,17 @@ export function callsheetWarnings(day: Day): string[] {
       removedWith((send) => (send.to ?? send.textTo) && needsCancelling(send)),
     ),
     naming(
-      'No longer booked, and mail cannot tell them:',
+      'Taken off the day, and you need to tell them yourself:',
       removedWith((send) => !(send.to ?? send.textTo) || (send.call.off && (send.failure ?? textFailure(send)))),
     ),
-    !day.locations.get(day.shoot.mainLocationId) && 'There is no main location, so no address or hospital to give.',
+    !day.locations.get(day.shoot.mainLocationId) && 'There is no location yet, so the sheet cannot say where to go.',
     naming('No nearest hospital for', lacking('hospital')),
     naming('No address for', lacking('address')),
-    !generalCall(day) && 'There is no general call time, because the schedule is empty.',
-    naming('No call time before wrap for', afterWrap),
+    !generalCall(day) && 'The schedule is empty, so the sheet has no crew call.',
+    naming('Called at or after wrap:', afterWrap),
+    naming('Called after their first scene starts:', tooLate),
     naming('No email or phone for', unreachable),
-    !keyContacts(day).some(({ phone }) => phone) && 'There is no key contact with a phone number.',
+    !keyContacts(day).some(({ phone }) => phone) &&
+      'Nobody has a number to ring. Make someone with a phone a key contact.',
   ].filter((warning) => warning !== false);
 }

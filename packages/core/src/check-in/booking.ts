@@ -28,8 +28,10 @@ export const BookingFields = z.object({
   /** Where to report, if not at the main location. */
   locationId: Id.optional(),
   isTalent: Flag,
+  pickUpTime: Instant.optional(),
   makeUpTime: Instant.optional(),
   onSetTime: Instant.optional(),
+  makeUpMinutes: Minutes.optional().describe('How long before their first scene they are called.'),
   hardOut: Instant.optional(),
   /** The blocks that they appear in. */
   blockIds: z.array(Id).max(1000).optional(),
@@ -73,6 +75,8 @@ export const Booking = BookingFields.extend({
   /** The project's person, whom its name and contacts follow. */
   personId: Id.optional(),
   castNumber: z.int().optional(),
+  /** Nobody has typed their call. If they are in a scene, it is counted back from that. */
+  followsSchedule: z.literal(true).optional(),
   /** It was made because a scene needs them. */
   forScenes: z.literal(true).optional(),
   /** They have signed a release that covers the whole project. */
@@ -98,6 +102,10 @@ export function isMinor(booking: Pick<Booking, 'isMinor' | 'age'>): boolean {
   return booking.isMinor === true || (booking.age !== undefined && booking.age < 18);
 }
 
+export function departmentOf({ department, isTalent, isClient }: Booking): string {
+  return department ?? (isTalent ? 'Cast' : isClient ? 'Client' : 'Crew');
+}
+
 export function isBackground({
   isTalent,
   department,
@@ -111,8 +119,8 @@ export const bookings = defineCollection({
   noun: 'person',
   schema: Booking,
   references: { locationId: 'locations', blockIds: 'blocks' },
-  plannedTimes: ['callTime', 'makeUpTime', 'onSetTime', 'hardOut'],
-  duplicated: { part: 'people', fields: [...BookingFields.keyof().options, 'personId'] },
+  plannedTimes: ['callTime', 'pickUpTime', 'makeUpTime', 'onSetTime', 'hardOut'],
+  duplicated: { part: 'people', fields: [...BookingFields.keyof().options, 'personId', 'followsSchedule'] },
   problem: ({ personName, checkedInAt, checkedOutAt }) =>
     checkedInAt && checkedOutAt && checkedOutAt < checkedInAt
       ? `${personName} cannot leave before they arrive.`

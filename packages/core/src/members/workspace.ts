@@ -14,6 +14,7 @@ export const WorkspaceFields = z.object({
   country: Country.optional().describe('Where phone numbers that have no country code are.'),
   /** Paperwork and mail say 6:30 PM, not 18:30. Screens follow their device. */
   twelveHour: Flag.optional(),
+  lookUps: Flag.optional().describe('Addresses and pins may be sent to the map and weather services.'),
 });
 
 export const WorkspaceSettings = WorkspaceFields.extend({

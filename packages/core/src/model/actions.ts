@@ -1,6 +1,7 @@
 import type { Action } from '../actions/define-action';
 import * as announcements from '../announcements/actions';
 import * as arranging from '../arranging/actions';
+import * as attachments from '../attachments/actions';
 import * as bookings from '../bookings/actions';
 import * as budget from '../budget/actions';
 import * as callsheet from '../callsheet/actions';
@@ -11,6 +12,7 @@ import * as footage from '../footage/actions';
 import * as members from '../members/actions';
 import * as payroll from '../payroll/actions';
 import * as personalData from '../personal-data/actions';
+import * as places from '../places/actions';
 import * as planning from '../planning/actions';
 import * as projects from '../projects/actions';
 import * as releases from '../releases/actions';
@@ -20,6 +22,7 @@ import * as shoots from '../shoots/actions';
 import * as spending from '../spending/actions';
 import * as takes from '../takes/actions';
 import * as timeCards from '../time-cards/actions';
+import * as weather from '../weather/actions';
 import * as wrap from '../wrap/actions';
 import { batch } from './batch';
 import { retime, undo } from './take-back';
@@ -30,6 +33,7 @@ const all = {
   undo,
   ...arranging,
   ...announcements,
+  ...attachments,
   ...bookings,
   ...budget,
   ...callsheet,
@@ -38,6 +42,7 @@ const all = {
   ...footage,
   ...payroll,
   ...personalData,
+  ...places,
   ...planning,
   ...projects,
   ...releases,
@@ -49,6 +54,7 @@ const all = {
   ...shoots,
   ...spending,
   ...takes,
+  ...weather,
   ...wrap,
 };
 

@@ -1,4 +1,5 @@
 import { announcementReceipts } from '../announcements/receipt';
+import { attachments } from '../attachments/attachment';
 import { clientAgreements } from '../budget/agreement';
 import { budgetCategories } from '../budget/category';
 import { budgetChanges } from '../budget/change';
@@ -44,12 +45,14 @@ import { dayBudgets, projectCategories } from '../spending/project-category';
 import { takes } from '../takes/take';
 import { delays } from '../time-cards/delay';
 import { incidents } from '../time-cards/incident';
+import { weatherForecasts } from '../weather/weather-forecast';
 import { heldActions } from '../wrap/held-action';
 import { wrapReports } from '../wrap/wrap-report';
 
 /** A line here gives an entity its database collection, its sync and its table on every device. */
 export const COLLECTIONS = {
   announcementReceipts,
+  attachments,
   blocks,
   bookings,
   budgetCategories,
@@ -97,6 +100,7 @@ export const COLLECTIONS = {
   takes,
   ticks,
   timeCards,
+  weatherForecasts,
   workspaces,
   wrapReports,
 };

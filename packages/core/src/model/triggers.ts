@@ -5,6 +5,9 @@ import { fixCeremonies } from '../coverage/ceremony';
 import { copyAttendance, rememberShooters } from '../coverage/roster-triggers';
 import { tellShooters } from '../coverage/tell-shooters';
 import { deriveMatches } from '../footage/derive-matches';
+import { dropOldPins, dropOldProjectPins } from '../places/drop-old-pins';
+import { followFirstScenes, followMakeUpMinutes } from '../projects/cast-calls';
+import { keepCastStatuses } from '../projects/cast-statuses';
 import { followBilling, takeBilling } from '../projects/follow-billing';
 import { followPeopleAndLocations, followScenes } from '../projects/follow-project';
 import { indexDay, tidyAfterScenes } from '../projects/index-day';
@@ -54,7 +57,9 @@ export const TRIGGERS: readonly Trigger[] = [
   fitCarriedBlocks,
   followCrewCall,
   joinProject,
+  dropOldPins,
   linkLocations,
+  dropOldProjectPins,
   linkPeople,
   linkScenes,
   followMainLocation,
@@ -71,6 +76,9 @@ export const TRIGGERS: readonly Trigger[] = [
   indexDay,
   handBackLateScenes,
   followPeopleAndLocations,
+  followFirstScenes,
+  followMakeUpMinutes,
+  keepCastStatuses,
   numberDays,
   takeBilling,
   followBilling,

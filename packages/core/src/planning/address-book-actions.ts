@@ -10,7 +10,7 @@ import { Id, type StoredRecord } from '../records/fields';
 import { pick } from '../records/lists';
 import { type Matcher, pairUp } from '../records/pair-up';
 import type { Workspace } from '../records/scopes';
-import { LocationFields } from '../shoots/location';
+import { LocationFields, withPin } from '../shoots/location';
 import { SAME_PLACE } from '../shoots/same-place';
 import { ContactFields } from './address-book';
 
@@ -49,7 +49,7 @@ export const addPlace = defineWorkspaceAction({
   ...WITH_ADDRESS_BOOK,
   args: LocationFields.extend({ id: Id }),
   describe: (_, { name }) => `Add ${name} to the address book`,
-  apply: (workspace, place) => void workspace.places.add(place),
+  apply: (workspace, place) => void workspace.places.add(withPin(place)),
 });
 
 export const editPlace = defineEdit({
@@ -59,6 +59,7 @@ export const editPlace = defineEdit({
   collection: 'places',
   fields: LocationFields,
   name: ({ name }) => name,
+  follow: (workspace, { before, after }) => void workspace.places.put(withPin(after, before)),
 });
 
 export const removePlace = defineWorkspaceAction({

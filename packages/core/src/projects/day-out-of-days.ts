@@ -28,7 +28,7 @@ export interface CastDays {
 }
 
 /** A hold is a shoot day between their first and last. With `dropDays`, a gap of that many calendar days is not one. */
-function codesFor(
+export function codesFor(
   days: readonly ProjectDay[],
   works: readonly boolean[],
   dropDays = Number.POSITIVE_INFINITY,
@@ -73,7 +73,7 @@ export function dayOutOfDays(project: Project): { days: ProjectDay[]; cast: Cast
 }
 
 /** What the codes that these people have mean. */
-export function dayOutOfDaysKey(cast: readonly CastDays[]): string {
+export function dayOutOfDaysKey(cast: readonly Pick<CastDays, 'codes'>[]): string {
   const used = new Set(cast.flatMap(({ codes }) => codes));
   return line(...Object.entries(DAY_CODE_LABELS).map(([code, label]) => used.has(code) && `${code}: ${label}`));
 }

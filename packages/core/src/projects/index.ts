@@ -1,3 +1,4 @@
+export { castStatuses } from './cast-statuses';
 export { charactersIn, charactersNamed, partsOf, peopleIn, sceneDetails } from './casting';
 export * from './day-out-of-days';
 export * from './listed-projects';

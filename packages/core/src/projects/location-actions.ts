@@ -4,6 +4,7 @@ import { STAFF } from '../members/roles';
 import { Id } from '../records/fields';
 import { orderAfter } from '../records/order';
 import { ProjectLocationFields } from '../scenes/project-location';
+import { withPin } from '../shoots/location';
 import { maySetRates } from './rates';
 
 export const addProjectLocation = defineProjectAction({
@@ -13,7 +14,7 @@ export const addProjectLocation = defineProjectAction({
   args: ProjectLocationFields.extend({ id: Id }),
   describe: (_, { name }) => `Add ${name}`,
   apply: ({ projectLocations }, location) =>
-    void projectLocations.add({ ...location, order: orderAfter(projectLocations.all()) }),
+    void projectLocations.add({ ...withPin(location), order: orderAfter(projectLocations.all()) }),
 });
 
 export const editProjectLocation = defineEdit({
@@ -24,7 +25,8 @@ export const editProjectLocation = defineEdit({
   collection: 'projectLocations',
   fields: ProjectLocationFields,
   name: ({ name }) => name,
-  follow: (project, { after }) => void project.projectLocations.update(after.id, { fromDay: undefined }),
+  follow: (project, { before, after }) =>
+    void project.projectLocations.put({ ...withPin(after, before), fromDay: undefined }),
 });
 
 export const removeProjectLocation = defineProjectAction({

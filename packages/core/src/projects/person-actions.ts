@@ -52,7 +52,11 @@ function replace(project: MutableProject, { before, after }: PersonEdit, context
   for (const day of toCome) {
     const [booking] = day.bookings.where('personId', before.id);
     if (booking)
-      book({ day, project }, person, pick(booking, ['order', 'callTime', 'locationId', 'makeUpTime', 'onSetTime']));
+      book(
+        { day, project },
+        person,
+        pick(booking, ['order', 'callTime', 'locationId', 'makeUpTime', 'onSetTime', 'followsSchedule']),
+      );
   }
   unbook(
     before,

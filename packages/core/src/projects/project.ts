@@ -60,6 +60,9 @@ export const DetailFields = Billing.extend({
     .describe('Cast are dropped, and not paid, over a gap of this many days or more.'),
   minutesPerPage: wholeNumber(1, 1440).optional().describe('The pace that gives a new scene its minutes.'),
   moveMinutes: Minutes.optional().describe('How long a company move takes.'),
+  makeUpMinutes: Minutes.optional().describe(
+    'How long before their first scene the cast are called. The default is 60.',
+  ),
   generalNote: Note.optional(),
   safetyNote: Note.optional(),
   radioNote: Note.optional(),

@@ -55,7 +55,7 @@ export function book({ day, project }: Within, person: Person, fields: Partial<B
   // Derived, so that two phones which each need them make the same booking.
   const id = deriveId(day.shoot.id, person.id, 'booking');
   const booking = day.bookings.put({
-    ...defaultBooking(day),
+    ...defaultBooking(day, fields),
     ...asBooked(person, day.shoot),
     ...fields,
     id,

@@ -102,6 +102,10 @@ export function plannedEnd({ plannedStart, plannedMinutes }: Block): string {
   return minutesLater(plannedStart, plannedMinutes);
 }
 
+export function isExterior({ setting }: Pick<Block, 'setting'>): boolean {
+  return setting?.includes('EXT') === true;
+}
+
 export function isRunning(block: Block): boolean {
   return block.actualStart !== undefined && block.actualEnd === undefined;
 }

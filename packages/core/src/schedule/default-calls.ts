@@ -20,7 +20,9 @@ export const followCrewCall = defineTrigger({
     const was = moved.find(
       ({ id, order }) => id === opening?.id && (opening.type === 'crew_call' || order === opening.order),
     );
-    for (const { id, checkedInAt } of was ? day.bookings.where('callTime', was.plannedStart) : [])
-      if (!checkedInAt) day.bookings.update(id, { callTime });
+    for (const { id, checkedInAt, followsSchedule, onSetTime } of was
+      ? day.bookings.where('callTime', was.plannedStart)
+      : [])
+      if (!checkedInAt && !(followsSchedule && onSetTime)) day.bookings.update(id, { callTime });
   },
 });

@@ -6,7 +6,7 @@ import { PRODUCERS, STAFF } from '../members/roles';
 import { Id } from '../records/fields';
 import { noSuchProject } from '../records/refusal';
 import { keepFigures } from './currency';
-import { LocationFields } from './location';
+import { LocationFields, withPin } from './location';
 import { movePlan } from './move-plan';
 import { whyKept } from './removal';
 import { ShootFields } from './shoot';
@@ -98,7 +98,7 @@ export const addLocation = defineAction({
   args: LocationFields.extend({ id: Id }),
   describe: (_, { name }) => `Add ${name}`,
   apply(day, location) {
-    day.locations.add(location);
+    day.locations.add(withPin(location));
     if (!day.shoot.mainLocationId) day.shoots.update(day.shoot.id, { mainLocationId: location.id });
   },
 });
@@ -109,6 +109,7 @@ export const editLocation = defineEdit({
   collection: 'locations',
   fields: LocationFields,
   name: ({ name }) => name,
+  follow: (day, { before, after }) => void day.locations.put(withPin(after, before)),
 });
 
 export const removeLocation = defineAction({

@@ -3,6 +3,8 @@ export { describeCurrencyChange } from './currency';
 export * from './location';
 export * from './move-plan';
 export * from './next-day';
+export * from './pin';
+export * from './read-address';
 export * from './removal';
 export * from './same-place';
 export * from './same-project';

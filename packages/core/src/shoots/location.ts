@@ -1,18 +1,26 @@
 import { z } from 'zod';
+import { sameValue } from '../actions/field-changes';
 import { defineCollection } from '../records/collection';
-import { Id, Name, numberBetween, Phone, recordFields, ShortText } from '../records/fields';
+import { Flag, Id, Name, Phone, recordFields, ShortText } from '../records/fields';
 import { wellFormed } from '../text';
+import { Pin, pinOf } from './pin';
+import { readAddress } from './read-address';
 
 export const LocationFields = z.object({
   name: Name,
   address: ShortText.optional(),
-  lat: numberBetween(-90, 90).optional(),
-  lng: numberBetween(-180, 180).optional(),
+  ...Pin.partial().shape,
   onSiteContactName: Name.optional(),
   onSiteContactPhone: Phone.optional(),
   parking: ShortText.optional(),
   hospital: ShortText.optional(),
+  lookUp: z
+    .object({ address: ShortText, match: ShortText.optional() })
+    .optional()
+    .describe('The address that was searched for, and what was found. That pin goes when the address changes.'),
+  exactPin: Flag.optional().describe('The pin came from a map link, so maps open at it and not at the address.'),
 });
+export type LocationFields = z.infer<typeof LocationFields>;
 
 export const Location = LocationFields.extend({
   ...recordFields,
@@ -25,9 +33,27 @@ export const Location = LocationFields.extend({
 });
 export type Location = z.infer<typeof Location>;
 
+export const NO_PIN = { lat: undefined, lng: undefined, lookUp: undefined, exactPin: undefined };
+
+/** A map link in the address becomes the pin. Typing another address over it must not leave people sent to that pin. */
+export function withPin<Place extends LocationFields>(after: Place, before?: Place): Place {
+  const repinned = !sameValue(pinOf(before), pinOf(after));
+  if (after.address !== before?.address) {
+    const { pin, words = before?.address } = readAddress(after.address ?? '');
+    if (pin) return { ...after, ...NO_PIN, ...pin, exactPin: true, address: words && readAddress(words).words };
+    if (before?.address && before.exactPin && !repinned) return { ...after, ...NO_PIN };
+  }
+  if (!before || !repinned) return after;
+  return { ...after, exactPin: undefined, ...(sameValue(before.lookUp, after.lookUp) && { lookUp: undefined }) };
+}
+
+const SHORT_MAP_LINK = /^https:\/\/(?:maps\.app\.goo\.gl|goo\.gl\/maps|maps\.apple\/p|osm\.org\/go)\/\S+$/;
+
 /** A link that opens the phone's map app, or a map in the browser. */
-export function mapLink({ address, lat, lng }: Location): string | undefined {
-  const query = address || (lat !== undefined && lng !== undefined ? `${lat},${lng}` : undefined);
+export function mapLink({ address = '', exactPin, ...place }: Partial<LocationFields>): string | undefined {
+  if (SHORT_MAP_LINK.test(address)) return address;
+  const pin = pinOf(place);
+  const query = pin && (exactPin || !address) ? `${pin.lat},${pin.lng}` : address || undefined;
   return query && `https://www.google.com/maps/search/?api=1&query=${encodeURIComponent(wellFormed(query))}`;
 }
 

@@ -16,7 +16,8 @@ export function calendarType(personal: PersonalCall): string {
  */
 export function calendarFile(personal: PersonalCall, organizer?: { name: string; email: string }): string {
   const { settings, day, booking, send, revision, url } = personal;
-  const { callTime, wrapTime } = send.call;
+  const { callTime, pickUpTime, wrapTime } = send.call;
+  const clock = paperClock(settings, day.shoot);
   const parking = reportingPlace(personal)?.parking;
   const calendar = new ICalCalendar({ prodId: '//Shootday//Callsheet//EN', method: methodOf(personal) });
   calendar.createEvent({
@@ -28,7 +29,12 @@ export function calendarFile(personal: PersonalCall, organizer?: { name: string;
     status: send.call.off ? ICalEventStatus.CANCELLED : null,
     summary: line(send.call.off && 'Cancelled', day.shoot.title, whoseCall(booking)),
     location: placeLine(send.call) || null,
-    description: [`Call ${paperClock(settings, day.shoot)(callTime)}, set time`, parking && `Parking: ${parking}`, url]
+    description: [
+      `Call ${clock(callTime)}, local time on set`,
+      pickUpTime && `Pick-up ${clock(pickUpTime)}`,
+      parking && `Parking: ${parking}`,
+      url,
+    ]
       .filter(Boolean)
       .join('\n'),
     organizer: organizer && { name: organizer.name, email: organizer.email },

@@ -5,6 +5,7 @@ import {
   callChanges,
   callDate,
   DO_NOT_COME,
+  forecastLines,
   type PersonalCall,
   placeLine,
   reportingPlace,
@@ -52,25 +53,30 @@ function standingCallMail(personal: PersonalCall, kind: CallMailKind): MailConte
     news.length > 0 && { facts: [[`New in revision ${revision.number}`, news.join('\n')]] },
     {
       facts: [
+        ['Pick-up', clock(call.pickUpTime)],
         ['Where', placeLine(call)],
         ['Parking', place?.parking],
         ['Make-up', clock(call.makeUpTime)],
         ['On set', clock(call.onSetTime)],
         ['For', line(booking.personName, booking.role)],
         ['Scenes', sceneLinesOf(day, booking).join('\n')],
+        ['Files on your page', personal.attachments.map(({ name }) => name).join('\n')],
       ],
     },
     kind === 'reminder' && 'We have not heard from you yet. Please let us know that you have this.',
     kind === 'test' && {
       alert: 'This is a test, sent only to you. In the real mail, the button opens that person’s page.',
     },
-    !!confirmedAt && 'Your time and place are the same, so your confirmation stands.',
+    !!confirmedAt && 'Your time and place are the same, so you need not confirm again.',
     !!declinedAt && 'You told us that you can’t make it. If that has changed, say so on your page.',
     { button: confirmedAt || declinedAt ? 'View my call' : 'View and confirm my call', url },
     {
       facts: [
         ['Wrap', clock(call.wrapTime)],
-        ['Weather', callsheetNote(day, 'weather')],
+        [
+          'Weather',
+          [callsheetNote(day, 'weather'), ...forecastLines(personal, revision.weather)].filter(Boolean).join('\n'),
+        ],
         ['Safety', callsheetNote(day, 'safety')],
         ['Notes', callsheetNote(day, 'general')],
         ['Questions', whomToAsk(personal)],

@@ -7,6 +7,8 @@ import {
   clockChangeNote,
   type DayProgress,
   dayLabel,
+  dayWeather,
+  fileText,
   formatDate,
   isolate,
   keyContacts,
@@ -24,13 +26,14 @@ import {
   callChanges,
   callDate,
   DO_NOT_COME,
+  forecastLines,
   type PersonalCall,
   reportingPlace,
   whoseCall,
   whyOff,
 } from './personal-call';
 import { revisionChanges } from './revision-changes';
-import { whereabouts } from './schedule-sections';
+import { isMealOrMove, whereabouts } from './schedule-sections';
 
 const CSS = `
 .figure { font-size: 60px; letter-spacing: -1.5px; }
@@ -100,6 +103,27 @@ function whomToRing(personal: PersonalCall): Content {
   ];
 }
 
+function attachmentRows({ attachments, url }: PersonalCall): Content {
+  return attachments.map(
+    ({ id, name, file }) =>
+      html`<a class="row" href="${url}/attachments/${id}"><span>${name}<small>${fileText(file)}</small></span><u>Open</u></a>`,
+  );
+}
+
+/** The forecast that they were sent, and the latest for the same places and hours if it says something else. */
+function weather(personal: PersonalCall, { weatherForecasts }: DayProgress): Content {
+  const { day, revision } = personal;
+  const sent = forecastLines(personal, revision.weather);
+  const latest = forecastLines(personal, dayWeather({ ...day, weatherForecasts }));
+  const forecast = ([text, credit]: string[], lead?: Content): Content =>
+    text && html`<p>${lead}${text}<br><small class="soft">${credit}</small></p>`;
+  return [
+    paragraph(callsheetNote(day, 'weather')),
+    forecast(sent),
+    latest[0] !== sent[0] && forecast(latest, html`<b>Latest:</b> `),
+  ];
+}
+
 function shotRows({ day, shots = [] }: PersonalCall): Content {
   return shots.map(({ label, blockId, people, description, mustGet, status }) => {
     const block = day.blocks.get(blockId);
@@ -117,9 +141,11 @@ function schedule({ settings, day }: PersonalCall, { status, now, runningTimes }
     const [start, planned] = [clock(startOf(block)), clock(block.plannedStart)];
     const current = block.id === runningTimes.currentId;
     const detail = line(whereabouts(day, block), start !== planned && `Planned ${planned}`);
-    return html`<div class="row ${current && 'now'}"><time>${start}</time><span>${numberedTitle(block)}<small>${detail}</small></span>${current && html`<b>Now</b>`}</div>`;
+    return html`<div class="row ${current && 'now'}"><time>${start}</time><span>${isMealOrMove(block) ? html`<b>${numberedTitle(block)}</b>` : numberedTitle(block)}<small>${detail}</small></span>${current && html`<b>Now</b>`}</div>`;
   });
-  const note = live && html`<p class="soft">As of ${clock(now)}. Your call stands unless we send you a new one.</p>`;
+  const note =
+    live &&
+    html`<p class="soft">As of ${clock(now)}. Your own call time does not change unless we send you a new one.</p>`;
   return html`<section id="schedule"><h2>${live ? 'Live schedule' : 'Schedule'}</h2>${note}${rows}</section>`;
 }
 
@@ -142,12 +168,19 @@ function announcementPanels({ announcements, url }: PersonalCall): Content {
 
 function standingCall(personal: PersonalCall, progress: DayProgress): Content {
   const { settings, day, send, revision, url } = personal;
-  const { place, makeUpTime, onSetTime } = send.call;
+  const { place, pickUpTime, makeUpTime, onSetTime } = send.call;
   const clock = paperClock(settings, day.shoot);
   const changes = callChanges(personal);
   return [
     refreshed('summary', [
-      paragraph(line(place, makeUpTime && `Make-up ${clock(makeUpTime)}`, onSetTime && `On set ${clock(onSetTime)}`)),
+      paragraph(
+        line(
+          place,
+          pickUpTime && `Pick-up ${clock(pickUpTime)}`,
+          makeUpTime && `Make-up ${clock(makeUpTime)}`,
+          onSetTime && `On set ${clock(onSetTime)}`,
+        ),
+      ),
       changes.length > 0 && html`<p class="panel"><b>Changed.</b> ${changes.join(' ')}</p>`,
     ]),
     answerSoFar(personal),
@@ -156,12 +189,14 @@ function standingCall(personal: PersonalCall, progress: DayProgress): Content {
       messageSection(personal),
       section(`New in revision ${revision.number}`, revisionChanges(personal).map(paragraph)),
       section('Scenes', sceneLinesOf(day, personal.booking).map(paragraph)),
+      section('Files for you', attachmentRows(personal)),
       section('Where to go', directions(personal)),
       section('Your shots', shotRows(personal)),
-      section('Whom to ring', whomToRing(personal)),
+      section('Who to ring', whomToRing(personal)),
       section('Clock change', paragraph(clockChangeNote(day))),
       schedule(personal, progress),
-      (['weather', 'general', 'safety'] as const).map((kind) =>
+      section(CALLSHEET_NOTE_LABELS.weather, weather(personal, progress)),
+      (['general', 'safety'] as const).map((kind) =>
         section(CALLSHEET_NOTE_LABELS[kind], paragraph(callsheetNote(day, kind))),
       ),
       section('Nearest hospital', paragraph(reportingPlace(personal)?.hospital)),
@@ -179,7 +214,7 @@ function cancelledCall(personal: PersonalCall, { status }: DayProgress): Content
     send.confirmedAt
       ? html`<p class="panel good" role="status">✓ We know that you have seen this. Thank you.</p>`
       : status !== 'locked' && answerForm(personal, 'confirm', html`<button>I have seen this</button>`),
-    refreshed('details', [messageSection(personal), section('Whom to ring', whomToRing(personal))]),
+    refreshed('details', [messageSection(personal), section('Who to ring', whomToRing(personal))]),
     html`<a class="button quiet" href="${url}/calendar">Take it off my calendar</a>`,
   ];
 }

@@ -1,24 +1,32 @@
 import {
   CALLSHEET_NOTE_LABELS,
+  type CallsheetCopy,
   type CallsheetNoteKind,
   type CallsheetRevision,
+  type CastStatus,
   callsheetNote,
   clockChangeNote,
   type Day,
   dateIn,
   dayLabel,
   daylight,
+  dayWeather,
   formatDate,
   generalCall,
   groupBy,
+  isForEveryone,
   keyContacts,
   type Location,
   line,
   lunchCount,
   mapLink,
+  notesOn,
+  orderedAttachments,
+  orderedLocations,
   type Shoot,
-  sortBy,
   type WorkspaceSettings,
+  weatherCredit,
+  weatherText,
   workBlocks,
 } from '@shootday/core';
 import {
@@ -32,7 +40,7 @@ import {
   paperwork,
   tableSection,
 } from '../layout';
-import { castSections, crewSection } from './people-sections';
+import { castSections, clientSection, crewSection } from './people-sections';
 import { whyOff } from './personal-call';
 import { elementsSection, nextDaySection, scheduleSection } from './schedule-sections';
 
@@ -41,6 +49,10 @@ export interface CallsheetSource {
   day: Day;
   /** Without one, the sheet says that it is a draft. */
   revision?: CallsheetRevision;
+  /** A draft's. A revision has its own. */
+  statuses?: CastStatus[];
+  /** The default is the crew's. */
+  copy?: CallsheetCopy;
   nextDay?: Day;
   /** A data URI, since iOS prints no image from a file. */
   logo?: string;
@@ -58,41 +70,61 @@ const CSS = `
 .sheet .call .time { font-size: 30px; font-weight: 700; line-height: 1.15; }
 .sheet a { text-decoration: underline; }
 .sheet .date { font-size: 8px; white-space: nowrap; }
+.sheet .key { margin-top: 2px; font-size: 8px; }
+.sheet .banner td { background: #dcdcdc; font-weight: 700; padding-top: 4px; padding-bottom: 4px; }
+.sheet .banner b { font-weight: 700; }
 .sheet .notes { margin-top: 6px; }
 .sheet .notes td { padding: 4px 7px; }
 .sheet td.department { background: #f3f3f3; font-weight: 700; }
 `;
 
-export function callsheetTitle(shoot: Shoot, revision?: CallsheetRevision): string {
+const kindOf = (copy?: CallsheetCopy): string => (copy === 'client' ? 'Client’s callsheet' : 'Callsheet');
+
+export function callsheetTitle(shoot: Shoot, revision?: CallsheetRevision, copy?: CallsheetCopy): string {
   const edition = revision ? (revision.number > 1 ? `, revision ${revision.number}` : '') : ', draft';
-  return `Callsheet: ${shoot.title}, ${formatDate(shoot.date)}${edition}`;
+  return `${kindOf(copy)}: ${shoot.title}, ${formatDate(shoot.date)}${edition}`;
 }
 
-function heading({ settings, day: { shoot }, revision, logo }: CallsheetSource): Html {
+function heading({ settings, day: { shoot }, revision, logo, copy }: CallsheetSource): Html {
   const issued = revision
     ? `Revision ${revision.number} · ${formatDate(dateIn(revision.issuedAt, shoot.timeZone), 'short')}, ${paperClock(settings, shoot)(revision.issuedAt)}`
     : 'Draft, not yet sent';
   const detail = html`<b>${formatDate(shoot.date, 'long')}</b><br>${issued}`;
-  return html`<div class="brand">${logo && html`<img src="${logo}" alt="">`}${masthead(settings.name, shoot, line('Callsheet', dayLabel(shoot)), detail)}</div>`;
+  return html`<div class="brand">${logo && html`<img src="${logo}" alt="">`}${masthead(settings.name, shoot, line(kindOf(copy), dayLabel(shoot)), detail)}</div>`;
 }
 
 const pair = (name: Content, value: string | undefined): Content =>
   value !== '' && html`<div class="pair"><span>${name}</span><b>${value}</b></div>`;
 
-function topBoxes({ settings, day }: CallsheetSource): Html {
+function weatherBox({ settings, day, revision }: CallsheetSource): Content {
+  const clock = paperClock(settings, day.shoot);
+  const { sunrise, sunset } = daylight(day);
+  const note = callsheetNote(day, 'weather');
+  const weather = revision ? revision.weather : dayWeather(day);
+  const forecast =
+    weather &&
+    html`<p>${weatherText(settings, weather, clock)}</p><p class="key">${weatherCredit(day.shoot, weather, clock)}</p>`;
+  return (
+    Boolean(sunrise ?? sunset ?? weather ?? note) &&
+    html`<td style="width:${weather ? 25 : 19}%"><p class="label">${note || weather ? 'Weather' : 'Sun'}</p>${pair('Sunrise', clock(sunrise))}${pair('Sunset', clock(sunset))}${forecast}${fitsWeatherBox(note) && html`<p>${multiline(note)}</p>`}</td>`
+  );
+}
+
+const fitsWeatherBox = (note: string): boolean => note.length <= 160 && note.split('\n').length <= 6;
+
+function topBoxes(source: CallsheetSource): Html {
+  const { settings, day, copy } = source;
   const clock = paperClock(settings, day.shoot);
   const startOf = (type: string): string => clock(workBlocks(day).find((block) => block.type === type)?.plannedStart);
-  const { sunrise, sunset } = daylight(day);
   const contacts = keyContacts(day).map(({ role, personName, phone }) => pair(line(role, personName), phone));
-  const weather = callsheetNote(day, 'weather');
   const [call, advice] = day.shoot.calledOff
     ? ['Off', whyOff(day.shoot)]
     : [clock(generalCall(day)) || '–', 'Check your own call below'];
   return html`<table class="top"><tbody><tr>
-    ${contacts.length > 0 && html`<td style="width:39%"><p class="label">Key contacts</p>${contacts}</td>`}
+    ${contacts.length > 0 && html`<td style="width:37%"><p class="label">Key contacts</p>${contacts}</td>`}
     <td class="call"><p class="label">General call</p><p class="time">${call}</p><p>${advice}</p></td>
-    <td style="width:18%"><p class="label">The day</p>${pair('First shot', startOf('scene'))}${pair('Lunch', startOf('lunch'))}${pair('Wrap', clock(day.shoot.wrapTime))}${pair('Lunch count', String(lunchCount(day)))}</td>
-    ${Boolean(sunrise ?? sunset ?? weather) && html`<td style="width:19%"><p class="label">${weather ? 'Weather' : 'Sun'}</p>${pair('Sunrise', clock(sunrise))}${pair('Sunset', clock(sunset))}<p>${multiline(weather)}</p></td>`}
+    <td style="width:16%"><p class="label">The day</p>${pair('First shot', startOf('scene'))}${pair('Lunch', startOf('lunch'))}${pair('Wrap', clock(day.shoot.wrapTime))}${copy !== 'client' && pair('Lunch count', String(lunchCount(day)))}</td>
+    ${weatherBox(source)}
   </tr></tbody></table>`;
 }
 
@@ -104,7 +136,7 @@ function noteBoxes(notes: [label: string, text: string][]): Content {
     text && fitsABox(text) ? [html`<td><p class="label">${label}</p><p>${multiline(text)}</p></td>`] : [],
   );
   return [
-    cells.length > 0 && html`<table class="notes"><tbody><tr>${cells}</tr></tbody></table>`,
+    cells.length > 0 && html`<div class="notes together"><table><tbody><tr>${cells}</tr></tbody></table></div>`,
     notes.map(([label, text]) => !fitsABox(text) && html`<h2>${label}</h2><p class="long">${multiline(text)}</p>`),
   ];
 }
@@ -140,25 +172,28 @@ function locationSection(locations: readonly Location[]): Content {
 
 /** The one template behind the planner's preview, the server's PDF and the phone's. */
 export function callsheetPaperwork(source: CallsheetSource): Paperwork {
-  const { settings, day, revision, nextDay } = source;
+  const { settings, day, revision, nextDay, copy = 'crew' } = source;
   const { shoot } = day;
-  const note = (kind: CallsheetNoteKind): [string, string] => [CALLSHEET_NOTE_LABELS[kind], callsheetNote(day, kind)];
-  const locations = sortBy(
-    day.locations.all(),
-    ({ id }) => (id === shoot.mainLocationId ? 0 : 1),
-    ({ name }) => name,
-  );
+  const note = (kind: CallsheetNoteKind): [string, string] => [
+    CALLSHEET_NOTE_LABELS[kind],
+    notesOn(copy).includes(kind) ? callsheetNote(day, kind) : '',
+  ];
+  const locations = orderedLocations(day);
+  const attached = orderedAttachments(day)
+    .filter(isForEveryone)
+    .map(({ name }) => name);
   const body = [
     heading(source),
     topBoxes(source),
     noteBoxes([['Nearest hospital', hospitals(locations)], note('safety')]),
     noteBoxes([['Clock change', clockChangeNote(day) ?? ''], note('general')]),
+    !fitsWeatherBox(callsheetNote(day, 'weather')) && noteBoxes([note('weather')]),
     locationSection(locations),
     scheduleSection(settings, day),
-    castSections(settings, day),
-    elementsSection(day),
-    crewSection(settings, day),
-    noteBoxes([note('departments'), note('radio')]),
+    castSections(settings, day, copy, (revision ? revision.castStatuses : source.statuses) ?? []),
+    clientSection(settings, day),
+    copy === 'crew' && [elementsSection(day), crewSection(settings, day)],
+    noteBoxes([note('departments'), note('radio'), ['Files on your page', attached.join('\n')]]),
     nextDay && nextDaySection(settings, nextDay),
     noteBoxes([note('nextDay')]),
   ];

@@ -1,11 +1,15 @@
 import {
   type Booking,
   blockTitle,
+  type CallsheetCopy,
+  type CastStatus,
   type Day,
+  dayOutOfDaysKey,
   departmentOf,
   groupBy,
   isBackground,
   orderedBookings,
+  sortBy,
   type WorkspaceSettings,
   workBlocks,
 } from '@shootday/core';
@@ -18,32 +22,81 @@ function elsewhere(day: Day, { locationId }: Booking): string | undefined {
   return locationId === day.shoot.mainLocationId ? undefined : day.locations.get(locationId)?.name;
 }
 
-export function castSections(settings: WorkspaceSettings, day: Day): Content {
+/** An actor who is on hold has a line and no booking. */
+interface CastLine extends Partial<CastStatus> {
+  booking?: Booking;
+}
+
+function castLines(day: Day, statuses: readonly CastStatus[]): CastLine[] {
+  const booked = castList(day).map((booking) => {
+    const { code } = statuses.find(({ number }) => number === booking.castNumber) ?? {};
+    return { booking, code, number: booking.castNumber, character: booking.role };
+  });
+  const held = statuses.filter(({ code, number }) => code === 'H' && !booked.some((each) => each.number === number));
+  return sortBy<CastLine>([...booked, ...held], ({ number = 0 }) => number);
+}
+
+function callColumns(settings: WorkspaceSettings, day: Day, copy: CallsheetCopy): Column<Booking>[] {
   const clock = sheetTime(settings, day.shoot);
   const blocks = workBlocks(day);
-  const cast = castList(day);
   const scenesOf = (booking: Booking): string =>
     blocks.flatMap((block) => (appearsIn(booking, block) ? [block.sceneNumber || blockTitle(block)] : [])).join(', ');
-  const calls: Column<Booking>[] = [
-    { head: 'Scenes', width: 7, optional: true, cell: scenesOf },
-    { head: 'Report to', width: 3, optional: true, cell: (booking) => elsewhere(day, booking) },
-    { head: 'Call', width: 2.2, cell: ({ callTime }) => html`<b>${clock(callTime)}</b>` },
-    { head: 'Make-up', width: 2.2, optional: true, cell: ({ makeUpTime }) => clock(makeUpTime) },
-    { head: 'On set', width: 2.2, optional: true, cell: ({ onSetTime }) => clock(onSetTime) },
-  ];
+  const forCrew = copy === 'crew';
   return [
-    tableSection('Cast', cast, [
-      { head: '#', width: 0.9, cell: ({ castNumber }) => castNumber },
-      { head: 'Name', width: 5, cell: printedName },
-      { head: 'Character', width: 4, optional: true, cell: ({ role }) => role },
-      ...calls,
+    { head: 'Scenes', width: 5, optional: true, cell: scenesOf },
+    { head: 'Report to', width: 3, optional: true, cell: (booking) => elsewhere(day, booking) },
+    { head: 'Pick-up', width: 2.4, optional: true, cell: ({ pickUpTime }) => forCrew && clock(pickUpTime) },
+    { head: 'Call', width: 2.4, cell: ({ callTime }) => html`<b>${clock(callTime)}</b>` },
+    { head: 'Make-up', width: 2.4, optional: true, cell: ({ makeUpTime }) => forCrew && clock(makeUpTime) },
+    { head: 'On set', width: 2.4, optional: true, cell: ({ onSetTime }) => clock(onSetTime) },
+  ];
+}
+
+/** Hold days are a matter of pay, so the client's copy has no statuses. */
+export function castSections(
+  settings: WorkspaceSettings,
+  day: Day,
+  copy: CallsheetCopy,
+  statuses: readonly CastStatus[],
+): Content {
+  const calls = callColumns(settings, day, copy);
+  const lines = castLines(day, copy === 'crew' ? statuses : []);
+  const key = dayOutOfDaysKey(lines.map(({ code = '' }) => ({ codes: [code] })));
+  return [
+    tableSection('Cast', lines, [
+      { head: '#', width: 0.9, cell: ({ number }) => number },
+      { head: 'Name', width: 5, cell: ({ booking }) => (booking ? printedName(booking) : 'Not called today') },
+      { head: 'Character', width: 4, optional: true, cell: ({ character }) => character },
+      { head: 'Status', width: 1.9, optional: true, cell: ({ code }) => code },
+      ...calls.map((column) => ({ ...column, cell: ({ booking }: CastLine) => booking && column.cell(booking) })),
     ]),
-    tableSection('Background', orderedBookings(day).filter(isBackground), [
+    key && html`<p class="key">${key}</p>`,
+    tableSection('Background', copy === 'crew' ? orderedBookings(day).filter(isBackground) : [], [
       { head: 'Name', width: 5, cell: printedName },
       { head: 'As', width: 4, optional: true, cell: ({ role }) => role },
       ...calls,
     ]),
   ];
+}
+
+function plainList(heading: string, settings: WorkspaceSettings, day: Day, people: readonly Booking[]): Content {
+  const clock = sheetTime(settings, day.shoot);
+  return tableSection(heading, people, [
+    { head: 'Role', width: 5, optional: true, cell: ({ role }) => role },
+    { head: 'Name', width: 5, cell: printedName },
+    { head: 'Report to', width: 3, optional: true, cell: (booking) => elsewhere(day, booking) },
+    { head: 'Pick-up', width: 2.2, optional: true, cell: ({ pickUpTime }) => clock(pickUpTime) },
+    { head: 'Call', width: 2.2, cell: ({ callTime }) => html`<b>${clock(callTime)}</b>` },
+  ]);
+}
+
+export function clientSection(settings: WorkspaceSettings, day: Day): Content {
+  return plainList(
+    'Client and agency',
+    settings,
+    day,
+    orderedBookings(day).filter(({ isClient, isTalent }) => isClient && !isTalent),
+  );
 }
 
 /** A department's heading, or one of its people. */
@@ -76,24 +129,18 @@ function crewColumns(crew: readonly Booking[]): CrewLine[][] {
 /** Crew by department, two columns to a page, as the back of a callsheet has them. */
 export function crewSection(settings: WorkspaceSettings, day: Day): Content {
   const clock = sheetTime(settings, day.shoot);
-  const crew = orderedBookings(day).filter(({ isTalent }) => !isTalent);
+  const crew = orderedBookings(day).filter(({ isTalent, isClient }) => !isTalent && !isClient);
   if (crew.length === 0) return null;
 
   function cells(entry: CrewLine | undefined): Html {
     if (entry === undefined) return html`<td colspan="3"></td>`;
     if (typeof entry === 'string') return html`<td colspan="3" class="department">${entry}</td>`;
     const place = elsewhere(day, entry);
-    return html`<td>${entry.role}</td><td>${printedName(entry)}${place && ` (at ${place})`}</td><td><b>${clock(entry.callTime)}</b></td>`;
+    return html`<td>${entry.role}</td><td>${printedName(entry)}${place && ` (at ${place})`}${entry.pickUpTime && html` (pick-up ${clock(entry.pickUpTime)})`}</td><td><b>${clock(entry.callTime)}</b></td>`;
   }
 
-  if (crew.every(({ department }) => !department) && crew.length <= LINES_IN_ONE_COLUMN) {
-    return tableSection('Crew', crew, [
-      { head: 'Role', width: 5, optional: true, cell: ({ role }) => role },
-      { head: 'Name', width: 5, cell: printedName },
-      { head: 'Report to', width: 3, optional: true, cell: (booking) => elsewhere(day, booking) },
-      { head: 'Call', width: 2.2, cell: ({ callTime }) => html`<b>${clock(callTime)}</b>` },
-    ]);
-  }
+  if (crew.every(({ department }) => !department) && crew.length <= LINES_IN_ONE_COLUMN)
+    return plainList('Crew', settings, day, crew);
 
   const columns = crewColumns(crew);
   const pages = [...groupBy(columns, (column) => Math.floor(columns.indexOf(column) / 2)).values()];

@@ -1,10 +1,13 @@
 import {
+  type Attachment,
   type Booking,
   type Call,
+  type CallsheetCopy,
   type CallsheetMessage,
   type CallsheetRevision,
   type CallsheetSend,
   type Day,
+  type DayWeather,
   dateIn,
   formatDate,
   isMinor,
@@ -13,6 +16,8 @@ import {
   type Shoot,
   type Shot,
   type WorkspaceSettings,
+  weatherCredit,
+  weatherText,
 } from '@shootday/core';
 import { paperClock } from '../layout';
 
@@ -27,7 +32,9 @@ export interface PersonalCall {
   previousDay?: Day;
   booking: Booking;
   send: Pick<CallsheetSend, 'call' | 'sequence'> & Partial<CallsheetSend>;
-  revision: Pick<CallsheetRevision, 'number' | 'issuedAt'>;
+  revision: Pick<CallsheetRevision, 'number' | 'issuedAt' | 'weather'>;
+  copy: CallsheetCopy;
+  attachments: Attachment[];
   /** Those sent to them, the latest first. */
   messages: Pick<CallsheetMessage, 'id' | 'text'>[];
   /** Those of them that they have yet to acknowledge. */
@@ -80,4 +87,9 @@ export function callChanges(personal: PersonalCall): string[] {
     placeLine(was) !== placeLine(call) &&
       `The place was ${placeLine(was) || 'not set'}, and is now ${placeLine(call) || 'not set'}.`,
   ].filter((change) => change !== false);
+}
+
+export function forecastLines({ settings, day }: PersonalCall, weather: DayWeather | undefined): string[] {
+  const clock = paperClock(settings, day.shoot);
+  return weather ? [weatherText(settings, weather, clock), weatherCredit(day.shoot, weather, clock)] : [];
 }

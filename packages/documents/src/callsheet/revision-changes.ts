@@ -1,7 +1,7 @@
 import {
+  attachmentsFor,
   type Booking,
   CALLSHEET_NOTE_LABELS,
-  CallsheetNoteKind,
   callsheetNote,
   type Day,
   dayLabel,
@@ -9,6 +9,7 @@ import {
   type Location,
   line,
   mapLink,
+  notesOn,
   sameValue,
   workBlocks,
 } from '@shootday/core';
@@ -24,7 +25,7 @@ function placeFacts(place: Location): Record<string, string | undefined> {
   return {
     Name: place.name,
     Address: place.address,
-    Map: place.address ? undefined : mapLink(place),
+    Map: place.address && !place.exactPin ? undefined : mapLink(place),
     Parking: place.parking,
     'On-site contact': line(place.onSiteContactName, place.onSiteContactPhone),
     'Nearest hospital': place.hospital,
@@ -32,7 +33,14 @@ function placeFacts(place: Location): Record<string, string | undefined> {
 }
 
 /** What this revision says that the last one which reached them did not, apart from their own time and place. */
-export function revisionChanges({ settings, day, previousDay: was, booking }: PersonalCall): string[] {
+export function revisionChanges({
+  settings,
+  day,
+  previousDay: was,
+  booking,
+  copy,
+  attachments,
+}: PersonalCall): string[] {
   if (!was) return [];
   const clock = paperClock(settings, day.shoot);
   const changes: string[] = [];
@@ -49,11 +57,15 @@ export function revisionChanges({ settings, day, previousDay: was, booking }: Pe
       .flatMap(({ order: _, phone: __, keyContact: ___, ...other }) => (other.id === booking.id ? [] : other));
 
   const own = was.bookings.get(booking.id);
+  time('Pick-up', own?.pickUpTime, booking.pickUpTime);
   time('Make-up', own?.makeUpTime, booking.makeUpTime);
   time('On set', own?.onSetTime, booking.onSetTime);
   time('Wrap', was.shoot.wrapTime, day.shoot.wrapTime);
-  for (const kind of CallsheetNoteKind.options)
+  for (const kind of notesOn(copy))
     text(CALLSHEET_NOTE_LABELS[kind], callsheetNote(was, kind), callsheetNote(day, kind));
+  const had = own ? attachmentsFor(was, own) : [];
+  for (const { id, name } of attachments)
+    if (!had.some((other) => other.id === id)) changes.push(`New attachment: ${name}`);
   text('Key contacts', contactsOf(was), contactsOf(day));
   for (const place of day.locations.all()) {
     const before = was.locations.get(place.id);
@@ -67,6 +79,7 @@ export function revisionChanges({ settings, day, previousDay: was, booking }: Pe
   text('Booked as', line(own?.personName, own?.role), line(booking.personName, booking.role));
   if (!sameValue(own?.blockIds, booking.blockIds)) changes.push('The scenes for this call have changed.');
   if (!sameValue(workBlocks(was), workBlocks(day))) changes.push('The schedule has changed.');
-  if (!sameValue(others(was), others(day))) changes.push('Other people’s calls or bookings have changed.');
+  if (copy === 'crew' && !sameValue(others(was), others(day)))
+    changes.push('Other people’s calls or bookings have changed.');
   return changes;
 }

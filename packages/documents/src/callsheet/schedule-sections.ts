@@ -3,6 +3,7 @@ import {
   blockTitle,
   carriedFrom,
   contactOf,
+  count,
   type Day,
   dayLabel,
   ELEMENT_LABELS,
@@ -14,9 +15,11 @@ import {
   isBackground,
   line,
   orderedBlocks,
+  pagesText,
   placeOf,
   sum,
   type WorkspaceSettings,
+  zoneName,
 } from '@shootday/core';
 import { type Column, type Content, html, multiline, paperClock, tableSection } from '../layout';
 import { appearsIn, castList } from './cast';
@@ -29,6 +32,23 @@ export function whereabouts(day: Day, block: Block): string {
   if (block.type !== 'travel') return place ?? '';
   const contact = contactOf(day, block);
   return line(place && `To ${place}`, contact?.name, contact?.phone);
+}
+
+export const isMealOrMove = ({ type }: Block): boolean => type === 'lunch' || type === 'travel';
+
+function castColumn(day: Day): Column<Block> {
+  const cast = castList(day);
+  const background = day.bookings.all().filter(isBackground);
+  function cell(block: Block): string {
+    const numbers = cast.flatMap((booking) => (appearsIn(booking, block) ? [booking.castNumber] : []));
+    const { cast: characters = [], castNumbers } = block;
+    const unbooked = characters.filter((_, index) =>
+      castNumbers ? !numbers.includes(castNumbers[index]) : numbers.length === 0,
+    );
+    const extras = background.filter((booking) => appearsIn(booking, block)).length;
+    return line([...numbers, ...unbooked].join(', '), extras > 0 && count(extras, 'extra'));
+  }
+  return { head: 'Cast', width: 3.5, optional: true, cell };
 }
 
 function sceneColumns(settings: WorkspaceSettings, day: Day): Column<Block>[] {
@@ -46,28 +66,15 @@ function sceneColumns(settings: WorkspaceSettings, day: Day): Column<Block>[] {
     { head: 'D/N', width: 2, optional: true, cell: ({ timeOfDay }) => timeOfDay },
     { head: 'Pages', width: 1.7, optional: true, cell: ({ pageEighths }) => !!pageEighths && formatPages(pageEighths) },
     { head: 'Where', width: 5, optional: true, cell: (block) => whereabouts(day, block) },
+    castColumn(day),
   ];
 }
 
 export function scheduleSection(settings: WorkspaceSettings, day: Day): Content {
   const blocks = orderedBlocks(day);
-  const cast = castList(day);
-  const background = day.bookings.all().filter(isBackground);
-  function castIn(block: Block): string {
-    const numbers = cast.flatMap((booking) => (appearsIn(booking, block) ? [booking.castNumber] : []));
-    const { cast: characters = [], castNumbers } = block;
-    const unbooked = characters.filter((_, index) =>
-      castNumbers ? !numbers.includes(castNumbers[index]) : numbers.length === 0,
-    );
-    const extras = background.filter((booking) => appearsIn(booking, block)).length;
-    return line([...numbers, ...unbooked].join(', '), extras > 0 && `${extras} BG`);
-  }
   const eighths = sum(blocks, ({ pageEighths = 0 }) => pageEighths);
-  const zone = `${day.shoot.timeZone.replace(/.*\//, '').replaceAll('_', ' ')} time`;
-  return tableSection(line('Schedule', zone, eighths > 0 && `${formatPages(eighths)} pages`), blocks, [
-    ...sceneColumns(settings, day),
-    { head: 'Cast', width: 3.5, optional: true, cell: castIn },
-  ]);
+  const heading = line('Schedule', zoneName(day.shoot.timeZone), eighths > 0 && pagesText(eighths));
+  return tableSection(heading, blocks, sceneColumns(settings, day), (block) => isMealOrMove(block) && 'banner');
 }
 
 export function elementsSection(day: Day): Content {
@@ -79,7 +86,7 @@ export function elementsSection(day: Day): Content {
       .map(([name, uses]) => `${name} (${uses.map(({ scene }) => scene).join(', ')})`)
       .join(' · ');
   return tableSection(
-    'Elements, with their scenes',
+    'What the scenes need (scene numbers in brackets)',
     [...groupBy(needs, ({ kind }) => kind)],
     [
       { head: 'Department', width: 1, cell: ([kind]) => html`<b>${ELEMENT_LABELS[kind]}</b>` },

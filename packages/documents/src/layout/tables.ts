@@ -10,6 +10,8 @@ export interface Column<Row> {
   optional?: boolean;
 }
 
+type ClassOf<Row> = (row: NoInfer<Row>) => string | false;
+
 /** A cell that may be taller than a page is set so that it can break between lines. */
 function breakable(content: Content): Html {
   const cell = html`${content}`;
@@ -25,7 +27,11 @@ export function columnsInUse<Row>(rows: readonly Row[], columns: readonly Column
 }
 
 /** A ruled table whose head repeats on each page. */
-export function table<Row>(rows: readonly Row[], allColumns: readonly Column<NoInfer<Row>>[]): Html {
+export function table<Row>(
+  rows: readonly Row[],
+  allColumns: readonly Column<NoInfer<Row>>[],
+  classOf?: ClassOf<Row>,
+): Html {
   const columns = columnsInUse(rows, allColumns);
   const whole = columns.reduce((total, { width }) => total + width, 0);
   const align = ({ right }: Column<Row>): Content => right && html` class="right"`;
@@ -34,7 +40,8 @@ export function table<Row>(rows: readonly Row[], allColumns: readonly Column<NoI
       html`<th${align(column)} style="width:${((100 * column.width) / whole).toFixed(2)}%">${column.head}</th>`,
   );
   const body = rows.map(
-    (row) => html`<tr>${columns.map((column) => html`<td${align(column)}>${breakable(column.cell(row))}</td>`)}</tr>`,
+    (row) =>
+      html`<tr${classOf?.(row) && html` class="${classOf(row)}"`}>${columns.map((column) => html`<td${align(column)}>${breakable(column.cell(row))}</td>`)}</tr>`,
   );
   return html`<table><thead><tr>${heads}</tr></thead><tbody>${body}</tbody></table>`;
 }
@@ -51,10 +58,11 @@ export function tableSection<Row>(
   heading: string,
   rows: readonly Row[],
   columns: readonly Column<NoInfer<Row>>[],
+  classOf?: ClassOf<Row>,
 ): Content {
   return (
     rows.length > 0 &&
-    html`<div class="${rows.length <= ROWS_KEPT_TOGETHER ? 'together' : 'running'}"><h2>${heading}</h2>${table(rows, columns)}</div>`
+    html`<div class="${rows.length <= ROWS_KEPT_TOGETHER ? 'together' : 'running'}"><h2>${heading}</h2>${table(rows, columns, classOf)}</div>`
   );
 }
 

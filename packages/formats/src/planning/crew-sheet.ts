@@ -38,6 +38,7 @@ export function crewSheet(day: Day, workspace?: Workspace): PlanSheet {
   const rows = bookings.map((booking) =>
     rowOf(booking, columns, {
       callTime: clock(booking.callTime),
+      pickUpTime: clock(booking.pickUpTime),
       makeUpTime: clock(booking.makeUpTime),
       onSetTime: clock(booking.onSetTime),
       hardOut: clock(booking.hardOut),
@@ -96,6 +97,7 @@ export function crewSheet(day: Day, workspace?: Workspace): PlanSheet {
           guardianEmail: values.guardianEmail === undefined ? guardian?.email : values.guardianEmail,
           guardianPhone: values.guardianPhone === undefined ? guardian?.phone : values.guardianPhone,
           callTime: given(values.callTime, time) ?? undefined,
+          pickUpTime: given(values.pickUpTime, time),
           makeUpTime: given(values.makeUpTime, time),
           onSetTime: given(values.onSetTime, time),
           hardOut: given(values.hardOut, time),
@@ -104,6 +106,8 @@ export function crewSheet(day: Day, workspace?: Workspace): PlanSheet {
         };
         const saving = saveSteps('booking', id, booking, !day.bookings.get(id) && { ...known, order: end + index });
         steps.push(...saving.map((each) => (corrects ? { ...each, type: 'booking.correct' } : each)));
+        if (values.callTime === null && !fromFile && day.bookings.get(id))
+          steps.push(step('booking.resetCall', { id }));
       }
       const ids = edits.map(({ id }) => id);
       if (workspace && ids.length > 0 && ids.length <= MAX_REMEMBERED)

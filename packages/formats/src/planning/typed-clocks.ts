@@ -6,7 +6,7 @@ import type { PlanSheet, RowEdit } from './plan-sheet';
 
 type TypedRow = RowEdit & { text(field: string): string };
 
-const CALLS = ['plannedStart', 'callTime', 'makeUpTime', 'onSetTime'];
+const CALLS = ['plannedStart', 'callTime', 'pickUpTime', 'makeUpTime', 'onSetTime'];
 
 /** Puts each bare time, such as "1:00", in its half of the day. A start follows the row above, as it does in a file. */
 export function placeBareClocks(day: Day, { columns, rows }: PlanSheet, typed: readonly TypedRow[]): void {

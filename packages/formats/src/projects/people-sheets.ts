@@ -111,7 +111,12 @@ export function projectCrewSheet(source: ProjectSource): PlanSheet {
 /** The characters, each with who plays it. */
 export function castSheet(source: ProjectSource): PlanSheet {
   const { workspace, project } = source;
-  const columns = [...retitled('role', 'Character'), ...retitled('personName', 'Actor'), ...ownColumns(source)];
+  const columns = [
+    ...retitled('role', 'Character'),
+    ...retitled('personName', 'Actor'),
+    ...ownColumns(source),
+    ...crewColumns('makeUpMinutes'),
+  ];
   return {
     ...sheetBasics(source),
     kind: 'crew',

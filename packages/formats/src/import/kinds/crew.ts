@@ -102,7 +102,7 @@ export const crew: KindRules = {
       values.personName = name && !VACANT.test(name) ? name : undefined;
       values.email ??= email;
       values.phone ??= values.otherPhone ?? phone;
-      for (const field of ['callTime', 'makeUpTime', 'onSetTime']) askIfAfternoon(sheet, line, field);
+      for (const field of ['callTime', 'pickUpTime', 'makeUpTime', 'onSetTime']) askIfAfternoon(sheet, line, field);
       askIfAfternoon(sheet, line, 'hardOut', '10:00');
       values.department ??= section && inSentenceCase(section);
       if (isCastList || isOnCamera(String(values.department))) values.isTalent ??= true;

@@ -3,7 +3,7 @@ import { flag, minorFlag, talentFlag } from '../flag-cells';
 import { BIRTH } from '../minors';
 import { age } from '../number-cells';
 import { email, list, phone, text } from '../text-cells';
-import { clock } from '../time-cells';
+import { clock, length } from '../time-cells';
 import { GUARDIAN, THIRD_PARTY } from '../trade-words';
 import { ANY_NOTES, columnsOf, importOnly, NOTES, PHONE } from './shared';
 import * as translations from './translations';
@@ -50,8 +50,10 @@ export const crew = columnsOf(BookingFields.shape, translations.CREW, {
   isTalent: ['Talent', talentFlag, 'is cast, on camera, cast/crew, crew/cast, type'],
   scenes: ['Scenes', list, 'scene, sc, blocks'],
   location: ['Reports to', text, 'report to, call location, location', { rule: Name }],
+  pickUpTime: ['Pick-up', clock, 'pickup time, pu, p/u'],
   makeUpTime: ['Make-up', clock, 'hmu, h/mu, mu, hair and makeup, hair/makeup, hmu call, makeup call, hmw, mu/wd'],
   onSetTime: ['On set', clock, 'set call, ready, ready on set, set'],
+  makeUpMinutes: ['Make-up takes', length, 'makeup minutes, hmu minutes, makeup length'],
   hardOut: ['Hard out', clock, 'must leave, must leave by, leaves by, out by'],
   keyContact: ['Key contact', flag, 'hod'],
   isMinor: ['Minor', minorFlag, 'child, under 18', { like: /\bminor\b|under (the age of )?1[68]/ }],

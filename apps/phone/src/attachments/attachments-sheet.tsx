@@ -1,0 +1,81 @@
+import { printSides } from '@shootday/client';
+import { useClient, useLive, useTask } from '@shootday/client/react';
+import {
+  ATTACHMENT_TEXT,
+  type Attachment,
+  attachmentName,
+  audienceText,
+  DocumentRef,
+  fileText,
+  line,
+  orderedAttachments,
+  PDF,
+  sidesOf,
+} from '@shootday/core';
+import FileText from 'lucide-react-native/icons/file-text';
+import Picture from 'lucide-react-native/icons/image';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import type { ReactNode } from 'react';
+import { Button, Callout, Row, Sheet, Stack, Text, useSheets } from '../kit';
+import { pickFile } from '../platform/pick-file';
+import { useDay, useDaysProject, useMay } from '../shoots/shoot-context';
+import { useAct } from '../sync/use-act';
+import { AttachmentSheet } from './attachment-sheet';
+
+function AttachmentRow({ attachment }: { attachment: Attachment }): ReactNode {
+  const { open } = useSheets();
+  const { id, name, file } = attachment;
+  const isHere = useLive(({ files }) => files.holds(file));
+  return (
+    <Row
+      icon={file.contentType === PDF ? FileText : Picture}
+      title={name}
+      detail={line(fileText(file), audienceText(useDay(), attachment))}
+      onPress={() => open(<AttachmentSheet id={id} />)}
+    >
+      <Text kind="small" colour={isHere ? 'green' : 'amber'}>
+        {isHere ? 'Opens with no signal' : 'Not on this phone yet'}
+      </Text>
+    </Row>
+  );
+}
+
+export function AttachmentsSheet(): ReactNode {
+  const client = useClient();
+  const day = useDay();
+  const act = useAct();
+  const { busy, error, run } = useTask();
+  const mayAttach = useMay('attachment.add');
+  const hasSides = sidesOf(day, useDaysProject()).length > 0;
+  const attach = (name: string, file: DocumentRef): Promise<boolean> =>
+    act('attachment.add', { id: client.newId(), name, file }, { stay: true });
+  async function attachFile(): Promise<void> {
+    const picked = await pickFile(DocumentRef.shape.contentType.options);
+    if (!picked) return;
+    const { name, type, bytes } = picked;
+    await attach(
+      attachmentName(name),
+      await (type === PDF ? client.files.addPdf(bytes) : client.files.add(bytes, type)),
+    );
+  }
+  return (
+    <Sheet title={ATTACHMENT_TEXT.title} detail={ATTACHMENT_TEXT.about}>
+      {orderedAttachments(day).map((attachment) => (
+        <AttachmentRow key={attachment.id} attachment={attachment} />
+      ))}
+      {mayAttach && (
+        <Stack padded>
+          <Callout colour="red">{error}</Callout>
+          <Button icon={Paperclip} label={ATTACHMENT_TEXT.attach} onPress={() => void run(attachFile)} />
+          {hasSides && (
+            <Button
+              label={ATTACHMENT_TEXT.attachSides}
+              disabled={busy}
+              onPress={() => run(async () => attach('Sides', await printSides(client, day.shoot.id)))}
+            />
+          )}
+        </Stack>
+      )}
+    </Sheet>
+  );
+}

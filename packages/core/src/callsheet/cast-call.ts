@@ -1,0 +1,53 @@
+import type { Booking } from '../check-in/booking';
+import { sortBy } from '../records/lists';
+import type { Day } from '../records/scopes';
+import { numberedTitle } from '../scenes/scene-line';
+import type { Block } from '../schedule/block';
+import { formatMinutes, minutesBetween, minutesLater } from '../time';
+import { sendOf } from './personal-call';
+
+export const USUAL_MAKE_UP_MINUTES = 60;
+
+export function firstSceneOf(day: Day, { isTalent, blockIds = [] }: Booking): Block | undefined {
+  const blocks = isTalent ? blockIds.flatMap((id) => day.blocks.get(id) ?? []) : [];
+  return sortBy(
+    blocks.filter(({ movedTo, actualStart }) => !movedTo || actualStart),
+    ({ plannedStart }) => plannedStart,
+  )[0];
+}
+
+/** Once someone may have been told their call, it stays. */
+export function callFollows(day: Day, { id, followsSchedule, checkedInAt, onSetTime }: Booking): boolean {
+  const { status } = day.shoot;
+  return (
+    !!followsSchedule && !checkedInAt && !sendOf(day, id) && (status === 'planned' || (status === 'live' && !onSetTime))
+  );
+}
+
+export function timesMovedBy(
+  { callTime, pickUpTime, makeUpTime, onSetTime }: Booking,
+  minutes: number,
+): Partial<Booking> {
+  return {
+    callTime: minutesLater(callTime, minutes),
+    pickUpTime: pickUpTime && minutesLater(pickUpTime, minutes),
+    makeUpTime: makeUpTime && minutesLater(makeUpTime, minutes),
+    onSetTime: onSetTime && minutesLater(onSetTime, minutes),
+  };
+}
+
+export function isCalledTooLate(day: Day, booking: Booking): boolean {
+  const { callTime, checkedInAt } = booking;
+  return !checkedInAt && callTime > (firstSceneOf(day, booking)?.plannedStart ?? callTime);
+}
+
+/** How an actor's call stands to their first scene. */
+export function castCallText(day: Day, booking: Booking): string | undefined {
+  const first = firstSceneOf(day, booking);
+  if (!first) return undefined;
+  const lead = minutesBetween(booking.callTime, first.plannedStart);
+  const stands = `${formatMinutes(Math.abs(lead))} ${lead < 0 ? 'after' : 'before'} ${numberedTitle(first)} starts.`;
+  return callFollows(day, booking)
+    ? `${stands} It follows the schedule until you type over it or send it.`
+    : `${stands} Clear it to count back from that scene.`;
+}

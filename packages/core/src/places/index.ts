@@ -1,0 +1,2 @@
+export * from './look-ups';
+export * from './screen-text';
