@@ -58,7 +58,7 @@ test('rain counts only over an exterior that is still to shoot, at its own place
   forecast(shoot, [9], DINER);
   expect(wet()).toEqual([]);
   forecast(shoot, [10, 11]);
-  expect(rainText(wet(), 0, shoot.clock)).toBe('Rain from 10:00 on 4 Porch');
+  expect(rainText(wet(), 0, shoot.clock)).toBe('Rain from 10:00 on scene 4 Porch');
   expect(wet('11:00')).toEqual([]);
   shoot.act('shoot.edit', { id: shoot.id, set: { date: '2026-10-19' } });
   expect([wet(), dayWeather(shoot.day)]).toEqual([[], undefined]);
@@ -105,9 +105,7 @@ test('no swap moves a pinned scene, or the exterior into more rain or onto a day
   for (const day of [shoot, film.days[2]]) forecast(day, [7, 8, 9, 10]);
   film.act('scene.edit', { id: idOf('8'), set: { pinned: true } });
   film.act('person.edit', { id: idOf('Ava'), set: { unavailable: ['2026-10-16'] } });
-  expect(covers()).toMatchObject([
-    { scene: { title: 'Booth' }, catches: ['Luis is not on this day yet.', 'Diner is not on this day yet.'] },
-  ]);
+  expect(covers()).toMatchObject([{ scene: { title: 'Booth' }, catches: ['Not on this day yet: Luis, Diner.'] }]);
 });
 
 test('an exterior that is under way gives way to an interior of the same day, and keeps its shots', () => {

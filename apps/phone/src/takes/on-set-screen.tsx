@@ -54,7 +54,7 @@ export function OnSetScreen(): ReactNode {
       header={
         <>
           <DeadlineLine />
-          <RainLine />
+          {!compact && <RainLine />}
         </>
       }
       toastOnTop={room < TIGHT_HEIGHT}

@@ -17,6 +17,7 @@ import { StoredImage } from '../files/stored-image';
 import { BAR_GROWTH, HStack, LITTLE_GROWTH, SPACE, Stack, Tag, Text, TextGrowth } from '../kit';
 import { UnsignedNote } from '../releases/unsigned-note';
 import { useClock, useDay } from '../shoots/shoot-context';
+import { RainButton } from '../weather/rain-line';
 import { Countdown } from './countdown';
 import { SlateButtons } from './slate-buttons';
 
@@ -101,6 +102,7 @@ export function Slate(props: SlateProps): ReactNode {
                 {shot?.mustGet && <Tag label="Must get" colour="amber" />}
               </HStack>
             </Stack>
+            {compact && <RainButton />}
             <SlateButtons shooting={shot !== undefined} compact={compact} />
           </HStack>
         </TextGrowth>

@@ -2,9 +2,9 @@ import { useNow } from '@shootday/client/react';
 import { rainText, wetScenes } from '@shootday/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
-import type { ReactNode } from 'react';
-import { Icon, Press, SPACE, TARGET, Text, themedStyles, useSheets } from '../kit';
-import { useClock, useFromDay } from '../shoots/shoot-context';
+import { type ReactNode, useMemo } from 'react';
+import { Button, Icon, Press, SPACE, TARGET, Text, themedStyles, useSheets } from '../kit';
+import { useClock, useDay } from '../shoots/shoot-context';
 import { CoverSheet } from './cover-sheet';
 
 const useStyles = themedStyles((theme) => ({
@@ -19,12 +19,32 @@ const useStyles = themedStyles((theme) => ({
   words: { flex: 1 },
 }));
 
-export function RainLine(): ReactNode {
-  const styles = useStyles();
+function useRainText(): string | undefined {
   const now = useNow();
   const clock = useClock();
+  const day = useDay();
+  return rainText(
+    useMemo(() => wetScenes(day, now), [day, now]),
+    now,
+    clock,
+  );
+}
+
+/** For a screen that has no room for the line. */
+export function RainButton(): ReactNode {
   const { open } = useSheets();
-  const text = useFromDay((day) => rainText(wetScenes(day, now), now, clock));
+  const text = useRainText();
+  return (
+    !!text && (
+      <Button iconOnly icon={CloudRain} kind="solid" colour="amber" label={text} onPress={() => open(<CoverSheet />)} />
+    )
+  );
+}
+
+export function RainLine(): ReactNode {
+  const styles = useStyles();
+  const { open } = useSheets();
+  const text = useRainText();
   if (!text) return null;
   return (
     <Press pressed="dimmed" onPress={() => open(<CoverSheet />)} style={styles.line}>

@@ -56,7 +56,7 @@ export function LocationsView(): ReactNode {
       <LookUpNotes lookUp={lookUp} />
       {locations.size > 0 && (
         <Section title="On the map">
-          <SimpleGrid cols={{ base: 1, md: 2, xl: 3 }} style={{ alignItems: 'start' }}>
+          <SimpleGrid cols={{ base: 1, md: 2 }} style={{ alignItems: 'start' }}>
             <LocationPanels finding={lookUp.busy} />
             <WeatherPanel />
           </SimpleGrid>

@@ -3,12 +3,11 @@ import { useClient, useProject, useShoots } from '@shootday/client/react';
 import {
   type Booking,
   callFollows,
-  castCallText,
   count,
   type Day,
   doubleBookings,
-  isCalledTooLate,
   isMinor,
+  lateCallWarning,
   line,
   neighbouringShoots,
   typedOverQuestion,
@@ -27,14 +26,12 @@ import { useDaySheet } from './use-sheet';
 
 const CLASHES_LISTED = 3;
 
+const isCounted = (day: Day, booking: Booking): boolean => !!booking.onSetTime && callFollows(day, booking);
+
 function callNote(day: Day, booking: Booking): CellNote | undefined {
-  const message = castCallText(day, booking);
-  if (!message) return undefined;
-  return {
-    message,
-    hint: callFollows(day, booking) ? 'auto' : undefined,
-    tone: isCalledTooLate(day, booking) ? 'warning' : undefined,
-  };
+  const late = lateCallWarning(day, booking);
+  if (late) return { tone: 'warning', message: `${late} Clear it to count back from that scene.` };
+  return isCounted(day, booking) ? { hint: 'auto' } : undefined;
 }
 
 export function PeopleView(): ReactNode {
@@ -81,6 +78,8 @@ export function PeopleView(): ReactNode {
           count(people.length, 'person', 'people'),
           `${people.filter(({ isTalent }) => isTalent).length} talent`,
           minors > 0 && count(minors, 'minor'),
+          people.some((booking) => isCounted(day, booking)) &&
+            'An “auto” call follows that person’s first scene, until you type over it or send it',
         )}
         tools={() => <AddressBookButton live={live} book={contactSheet} />}
       />

@@ -61,7 +61,7 @@ function CoverSets({ wet, onSwap }: { wet: WetScene; onSwap(): void }): ReactNod
 
 function BestCover({ wet }: { wet: WetScene }): ReactNode {
   const [best] = useCoverSets(useDay(), wet);
-  return best && `${sceneName(best.scene)} is indoors, and could be swapped in.`;
+  return best && `You could swap in an interior: ${sceneName(best.scene)}.`;
 }
 
 export function RainNote(): ReactNode {

@@ -1,6 +1,7 @@
 import type { Step } from '../actions/envelope';
 import { type ArgsOf, step } from '../actions/step';
 import { sendOf } from '../callsheet/personal-call';
+import { naming } from '../callsheet/warnings';
 import { peopleIn } from '../projects/casting';
 import { projectDayName } from '../projects/project';
 import { scenesToPull } from '../projects/scenes-to-pull';
@@ -22,6 +23,8 @@ export interface CoverSet {
   effect: string;
   /** What the swap would still need. */
   catches: string[];
+  /** How many people and places it would bring to the day. */
+  newcomers?: number;
   swap: ArgsOf<'batch'>;
 }
 
@@ -62,11 +65,13 @@ function onTheSameDay({ day, project, now }: WetDay, wet: Block, exterior: Scene
       .filter(({ id, followsSchedule }) => !followsSchedule || sendOf(day, id) || day.shoot.status === 'live')
       .filter(({ callTime }) => toMs(callTime) > Math.max(now, Math.min(start, wetSlot.start)));
     const catches = [
-      ...(placeOf(day, block) === placeOf(day, wet)
-        ? []
-        : [`It is at ${placeOf(day, block)?.name ?? 'another place'}, so the company must move.`]),
-      ...calledLater.map(({ personName }) => `${personName} needs an earlier call.`),
-    ];
+      placeOf(day, block) !== placeOf(day, wet) &&
+        `It is at ${placeOf(day, block)?.name ?? 'another place'}, so the company must move.`,
+      naming(
+        'An earlier call is needed for',
+        calledLater.map(({ personName }) => personName),
+      ),
+    ].filter((each) => each !== false);
     return isUntouched(wet)
       ? {
           scene,
@@ -120,10 +125,11 @@ function fromElsewhere(situation: WetDay, wet: Block, exterior: Scene): CoverSet
         ? `${sceneName(exterior)} takes its place on ${projectDayName(there)}.`
         : `It has no day yet. ${sceneName(exterior)} then waits for one.`,
       catches: [
-        ...missing.map((name) => `${name} is not on this day yet.`),
-        ...(longer > 0 ? [`It takes ${formatMinutes(longer)} longer.`] : []),
-        ...(there?.sent ? ['That day’s callsheet has gone out.'] : []),
-      ],
+        naming('Not on this day yet:', missing),
+        longer > 0 && `It takes ${formatMinutes(longer)} longer.`,
+        there?.sent === true && 'That day’s callsheet has gone out.',
+      ].filter((each) => each !== false),
+      newcomers: missing.length,
       swap: swapOf(scene, exterior, [
         step('scene.move', { id: scene.id, toShootId: shootId, fromShootId }, shootId),
         step(
@@ -139,12 +145,16 @@ function fromElsewhere(situation: WetDay, wet: Block, exterior: Scene): CoverSet
 
 const MAX_OFFERED = 3;
 
-/** The interiors that could take a wet exterior's place, those with the fewest catches first. */
+/** The interiors that could take a wet exterior's place, the least trouble first. */
 export function coverSets(situation: WetDay, wet: Block): CoverSet[] {
   const exterior = situation.project.scenes.get(wet.sceneId);
   if (!exterior) return [];
   const all = [...onTheSameDay(situation, wet, exterior), ...fromElsewhere(situation, wet, exterior)];
-  return sortBy(all, ({ catches }) => catches.length).slice(0, MAX_OFFERED);
+  return sortBy(
+    all,
+    ({ newcomers = 0 }) => newcomers,
+    ({ catches }) => catches.length,
+  ).slice(0, MAX_OFFERED);
 }
 
 export const COVER_TEXT = {

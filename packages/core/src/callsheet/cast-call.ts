@@ -36,18 +36,8 @@ export function timesMovedBy(
   };
 }
 
-export function isCalledTooLate(day: Day, booking: Booking): boolean {
-  const { callTime, checkedInAt } = booking;
-  return !checkedInAt && callTime > (firstSceneOf(day, booking)?.plannedStart ?? callTime);
-}
-
-/** How an actor's call stands to their first scene. */
-export function castCallText(day: Day, booking: Booking): string | undefined {
+export function lateCallWarning(day: Day, booking: Booking): string | undefined {
   const first = firstSceneOf(day, booking);
-  if (!first) return undefined;
-  const lead = minutesBetween(booking.callTime, first.plannedStart);
-  const stands = `${formatMinutes(Math.abs(lead))} ${lead < 0 ? 'after' : 'before'} ${numberedTitle(first)} starts.`;
-  return callFollows(day, booking)
-    ? `${stands} It follows the schedule until you type over it or send it.`
-    : `${stands} Clear it to count back from that scene.`;
+  if (!first || booking.checkedInAt || booking.callTime <= first.plannedStart) return undefined;
+  return `This call is ${formatMinutes(minutesBetween(first.plannedStart, booking.callTime))} after ${numberedTitle(first)} starts.`;
 }

@@ -2,7 +2,7 @@ import type { Day } from '../records/scopes';
 import { generalCall } from '../schedule/day-time';
 import { type CallsheetSend, textFailure } from './callsheet-send';
 import { needsCancelling, strandedCalls } from './cancellations';
-import { isCalledTooLate } from './cast-call';
+import { lateCallWarning } from './cast-call';
 import { keyContacts } from './printed';
 import { recipients } from './recipients';
 
@@ -20,7 +20,7 @@ export function callsheetWarnings(day: Day): string[] {
   const people = recipients(day);
   const unreachable = people.flatMap(({ booking, email, textTo }) => (email || textTo ? [] : [booking.personName]));
   const afterWrap = people.flatMap(({ booking, call }) => (call.callTime < call.wrapTime ? [] : [booking.personName]));
-  const tooLate = people.flatMap(({ booking }) => (isCalledTooLate(day, booking) ? booking.personName : []));
+  const tooLate = people.flatMap(({ booking }) => (lateCallWarning(day, booking) ? booking.personName : []));
   const removed = strandedCalls(day);
   const removedWith = (test: (send: CallsheetSend) => unknown): string[] =>
     removed.filter(test).flatMap(({ personName, to }) => personName ?? to ?? []);

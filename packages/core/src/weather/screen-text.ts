@@ -58,12 +58,12 @@ export function weatherCredit(
   return `Forecast by ${source}, ${formatDate(dateIn(issuedAt, timeZone), 'short')}, ${clock(issuedAt)}`;
 }
 
-/** "Rain from 14:00 on 7 Picnic, +1 scene". */
+/** "Rain from 14:00 on scene 7 Picnic and 1 other exterior". */
 export function rainText([first, ...others]: readonly WetScene[], now: number, clock: Clock): string | undefined {
   if (!first) return undefined;
   const { sky, start, end } = first.spell;
   const when = toMs(start) > now ? `from ${clock(start)}` : `forecast until ${clock(end)}`;
-  return `${SKY_LABELS[sky]} ${when} on ${numberedTitle(first.block)}${others.length > 0 ? `, +${count(others.length, 'scene')}` : ''}`;
+  return `${SKY_LABELS[sky]} ${when} on ${first.block.sceneNumber ? 'scene ' : ''}${numberedTitle(first.block)}${others.length > 0 ? ` and ${count(others.length, 'other exterior')}` : ''}`;
 }
 
 export function whyNoWeather({ lookUps }: WorkspaceSettings, { shoot, locations }: Day, now: number): string {
