@@ -35,6 +35,8 @@ const SUBJECTS = [
   'payroll',
   'spending',
   'wrap',
+  'readiness',
+  'search',
   'personal-data',
   'restore',
 ];

@@ -63,12 +63,34 @@ async function phones(open: Open): Promise<Sharp> {
   return sharp({ create: { ...size, channels: 4, background: 'transparent' } }).composite(screens);
 }
 
-async function planner(open: Open): Promise<Sharp> {
-  const page = await open('/plan/', { viewport: DESK });
-  await page.getByRole('link', { name: 'Morning Kite' }).first().click();
-  await page.mouse.move(0, 0);
-  return framed(await pictureOf(page, 'Basement'), 12);
+function planner(
+  shows: string,
+  go?: (page: Page) => Promise<void>,
+  colorScheme?: 'dark',
+): (open: Open) => Promise<Sharp> {
+  return async (open) => {
+    const page = await open('/plan/', { viewport: DESK, colorScheme });
+    await go?.(page);
+    await page.mouse.move(0, 0);
+    return framed(await pictureOf(page, shows), 12);
+  };
 }
+
+const PICTURES = {
+  phone: phones,
+  home: planner('Needs you'),
+  planner: planner('Basement', (page) =>
+    page.getByRole('main').getByRole('link', { name: 'Morning Kite' }).first().click(),
+  ),
+  stripboard: planner(
+    'Unscheduled',
+    async (page) => {
+      await page.getByRole('navigation').getByRole('link', { name: 'The Last Ferry' }).click();
+      await page.getByRole('tab', { name: 'Schedule' }).click();
+    },
+    'dark',
+  ),
+};
 
 const [data, port] = await Promise.all([mkdtemp(join(tmpdir(), 'shootday-')), getPort({ host: '127.0.0.1' })]);
 const baseURL = `http://localhost:${port}`;
@@ -101,7 +123,7 @@ try {
     return page;
   };
   await mkdir(FOLDER, { recursive: true });
-  for (const [name, draw] of Object.entries({ planner, phone: phones })) {
+  for (const [name, draw] of Object.entries(PICTURES)) {
     const { size } = await (await draw(open)).png({ palette: true }).toFile(`${FOLDER}/${name}.png`);
     console.log(`${FOLDER}/${name}.png, ${Math.round(size / 1000)} KB`);
   }

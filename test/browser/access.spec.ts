@@ -155,21 +155,31 @@ test('axe finds nothing serious in the planner, and the keyboard alone reaches e
     await expect(page.locator('.mantine-Loader-root:visible')).toHaveCount(0);
     await audit(page, name);
   }
-  async function auditTabs(wanted = /./) {
-    await enter(page.getByRole('tab', { selected: true }));
-    for (const tab of await page.getByRole('tab').all()) {
+  async function auditTabs(wanted = /./, row = 0) {
+    const tabs = page.getByRole('tablist').nth(row);
+    await enter(tabs.getByRole('tab', { selected: true }));
+    for (const tab of await tabs.getByRole('tab').all()) {
       await page.keyboard.press('Enter');
       await expect(tab).toHaveAttribute('aria-selected', 'true');
-      if (wanted.test(await tab.innerText())) await auditView(page.url());
+      if (await tab.getAttribute('title')) {
+        await auditTabs(wanted, row + 1);
+        await page.keyboard.press('Shift+Tab');
+      } else if (wanted.test(await tab.innerText())) await auditView(page.url());
       await page.keyboard.press('ArrowRight');
     }
   }
   async function follow(name) {
     await page.goto('/plan/');
-    await enter(page.getByRole('link', { name }).first());
+    await expect(page.getByText('Needs you')).toBeVisible();
+    await enter(
+      page
+        .getByRole(/Kite|wedding/.test(name) ? 'main' : 'navigation')
+        .getByRole('link', { name })
+        .first(),
+    );
   }
 
-  for (const name of ['Projects', 'Members', 'Settings']) {
+  for (const name of ['Home', 'Projects', 'Members', 'Settings']) {
     await follow(name);
     await auditView(name);
   }
@@ -178,10 +188,17 @@ test('axe finds nothing serious in the planner, and the keyboard alone reaches e
     ['Address book'],
     ['Releases'],
     ['Morning Kite'],
-    ['wedding', /Cover|Board/],
+    ['The Last Ferry'],
+    ['wedding', /Cover/],
   ]) {
     await follow(name);
     await auditTabs(tabs);
+  }
+  for (const name of ['Live board', 'History', 'Details']) {
+    await enter(button(page, /^More$/));
+    await page.getByRole('menuitem', { name }).press('Enter');
+    await expect(page.getByRole('menu')).toBeHidden();
+    await auditView(name);
   }
 
   await page.setViewportSize({ width: 768, height: 1024 });

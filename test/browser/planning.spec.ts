@@ -153,7 +153,7 @@ test('a day becomes a project, its scenes move among its days, and an archived d
   await openTab(desk, 'Calendar');
   await expectAccessible(desk);
 
-  await desk.getByRole('link', { name: 'Pickups' }).click();
+  await desk.getByRole('main').getByRole('link', { name: 'Pickups' }).click();
   await openTab(desk, 'Details');
   await tap(desk, 'Archive this shoot');
   await expect(button(onSet, 'Pickups')).toBeHidden();

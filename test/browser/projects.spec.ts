@@ -66,5 +66,5 @@ test('a producer adds days, books crew on them all, recasts, and invites an AD t
   await tap(desk, 'Invite');
   await site.mailTo('freelance@example.test');
   const theirs = await planner('freelance@example.test', 'shoots');
-  await expect(theirs.getByRole('link', { name: /Ferry|Soap|Address book/ })).toHaveCount(7);
+  await expect(theirs.getByRole('link', { name: /Ferry|Soap|Address book/ })).toHaveText(Array(8).fill(/Ferry/));
 });

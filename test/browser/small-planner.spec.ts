@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { button, expect, PHONE, test } from '../support/browser-test';
+import { button, expect, openTab, PHONE, test } from '../support/browser-test';
 import { expectAccessible, gridLines } from '../support/planner-steps';
 import { THREE_BLOCKS } from '../support/plans';
 
@@ -48,9 +48,9 @@ test('on a phone, the planner’s views fit, a grid keeps its names in view, and
   await page.keyboard.press('Enter');
   await expect.poll(() => gridLines(page, 'Schedule', 'Start')).toEqual(['09:00', '09:45', '10:45']);
 
-  for (const tab of await page.getByRole('tab').all()) {
-    await tab.tap();
-    await expect(tab).toHaveAttribute('aria-selected', 'true');
+  for (const name of [...(await page.getByRole('tab').allInnerTexts()), 'History', 'Details']) {
+    await openTab(page, name);
+    await expect(page.getByRole('tab', { name })).toHaveAttribute('aria-selected', 'true');
     expect(await misfits(page), page.url()).toEqual([]);
   }
   await button(page, 'Menu').tap();
@@ -59,4 +59,7 @@ test('on a phone, the planner’s views fit, a grid keeps its names in view, and
   await expect(page.getByRole('heading', { name: 'Members' })).toBeFocused();
   expect(await misfits(page)).toEqual([]);
   await expectAccessible(page);
+  await page.goto('/plan/');
+  await expect(button(page, /to do/)).toBeVisible();
+  expect(await misfits(page)).toEqual([]);
 });

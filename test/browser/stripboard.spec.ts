@@ -41,7 +41,10 @@ test('a 25-scene script becomes five days with cast booked and a callsheet ready
   await expect(text(desk, /^Saves .* over script order/)).toBeVisible();
   await tap(desk, 'Apply this plan');
   await expect(desk.getByRole('listbox', { name: /^Day/ }).getByRole('option')).toHaveCount(25);
-  await desk.getByRole('link', { name: /^Day 1/ }).click();
+  await desk
+    .getByRole('main')
+    .getByRole('link', { name: /^Day 1/ })
+    .click();
   await openTab(desk, 'Callsheet');
   await expect(desk.frameLocator('iframe').locator('body')).toContainText(/Ava|Marcus|Luis/);
   expect(Number(await desk.evaluate('sessionStorage.clicks'))).toBeLessThan(25);

@@ -53,7 +53,7 @@ test('a new currency and a removal ask first, the crew are told, and Archive bri
   await tap(desk, 'Call off and remove');
   await site.mailTo('ida@example.test', /called off|cancelled/i);
   await desk.reload();
-  await expect(text(desk, 'No shoots yet')).toBeVisible();
+  await expect(button(desk, 'New shoot')).toBeVisible();
   await openTab(desk, 'Archive');
   await tap(desk, 'Restore');
   await openTab(desk, 'List');

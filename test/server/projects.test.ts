@@ -222,3 +222,23 @@ test('a scene’s text is in the sides, and its elements on the callsheet and th
   );
   expect(await read('ad', '/shooting-schedule.csv')).toContain('3,2026-10-14,7,,Booth,,4,60,Diner,,Eli,spoon,,,');
 });
+
+test('a search finds scenes, cast, crew and places as they are now, with no rate', async ({ site }) => {
+  await withFilm(site);
+  const search = async (words) =>
+    (await site.call('ad', 'GET', `/search?search=${encodeURIComponent(words)}`)).body.found;
+  const names = async (words) => (await search(words)).map(({ kind, name }) => `${kind} ${name}`);
+  expect(await search('NÖRA')).toEqual([
+    { kind: 'cast', id: idOf('Nora'), projectId: PROJECT_ID, name: 'Ava', detail: 'Nora · ava@example.test' },
+  ]);
+  expect(await Promise.all(['11 bed', 'gaffer', 'diner', '.*', ' '].map(names))).toEqual([
+    ['scene 11 Bedroom'],
+    ['person Gus'],
+    ['location Diner'],
+    [],
+    [],
+  ]);
+  await site.act('person.edit', { id: idOf('Gus'), set: { name: 'Gustaw Żółć' } }, { projectId: PROJECT_ID });
+  await site.act('scene.remove', { id: idOf('9') }, { projectId: PROJECT_ID });
+  expect([await names('zolc'), await names('back door')]).toEqual([['person Gustaw Żółć'], []]);
+});

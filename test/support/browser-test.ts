@@ -138,8 +138,13 @@ export function text(scope, content) {
   return scope.getByText(content).filter({ visible: true });
 }
 
-export function openTab(page, name) {
-  return page.getByRole('tab', { name }).click();
+/** In the planner a view may be under another tab, or in a menu, whose tooltip then lists it. */
+export async function openTab(page, name) {
+  const view = page.getByRole('tab', { name }).or(page.getByRole('menuitem', { name }));
+  const holder = page.locator('[role=tab], [aria-haspopup=menu]').and(page.getByTitle(name));
+  await view.or(holder).first().waitFor();
+  if (!(await view.isVisible()) && (await holder.isVisible())) await holder.click();
+  await view.click();
 }
 
 export function choose(scope, name) {

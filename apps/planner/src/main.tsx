@@ -1,6 +1,8 @@
 import '@shootday/client/no-eval';
 import '@mantine/core/styles.css';
 import '@mantine/notifications/styles.css';
+import '@fontsource-variable/archivo/wght.css';
+import './kit/type.css';
 import './kit/focus.css';
 import './kit/narrow.css';
 import './kit/touch.css';

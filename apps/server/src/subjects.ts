@@ -15,6 +15,7 @@ import { push } from './push';
 import { releases } from './releases';
 import { samples } from './samples';
 import { schedule } from './schedule';
+import { search } from './search';
 import type { Subject } from './services';
 import { spending } from './spending';
 import { sync } from './sync';
@@ -39,6 +40,7 @@ export const SUBJECTS: readonly Subject[] = [
   releases,
   samples,
   schedule,
+  search,
   spending,
   sync,
   texts,

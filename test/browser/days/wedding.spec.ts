@@ -41,7 +41,7 @@ test('four shooters cover a wedding’s 120 shots around a fixed ceremony, with 
   await createShoot(desk, { title: 'Noor and Kit', date: '2026-10-14', call: '13:30', wrap: '19:00', type: 'Event' });
   await importFile(desk, 'Schedule', SCHEDULE);
   await importFile(desk, 'Shots', SHOTS);
-  await openTab(desk, 'Board');
+  await openTab(desk, 'Live board');
 
   const lead = await phone('producer');
   await tap(lead, 'Noor and Kit');

@@ -36,7 +36,7 @@ export const ROUTES = {
     GET /shoots/:id/stopped-texts  GET /look-ups  POST /shoots/:id/look-ups
     GET /shoots/:id/locations/:locationId/matches  GET /shoots/:id/locations/:locationId/hospitals
     GET /shoots/:id/deadlines  GET /shoots/:id/history  GET /shoots/:id/schedule/pdf  GET /shoots/:id/shot-list/pdf
-    GET /projects/:id  GET /projects/:id/stripboard
+    GET /projects/:id  GET /projects/:id/stripboard  GET /search
     GET /projects/:id/day-out-of-days.pdf  GET /projects/:id/day-out-of-days.csv
     GET /projects/:id/one-liner.pdf  GET /projects/:id/one-liner.csv  POST /projects/:id/arrangements
     GET /projects/:id/shooting-schedule.pdf  GET /projects/:id/shooting-schedule.csv  GET /shoots/:id/sides/pdf

@@ -29,7 +29,7 @@
   height: 30px;
   padding: 0 8px;
   overflow: hidden;
-  background: #1c2027;
+  background: light-dark(#1c2027, #363b44);
   color: #fff;
   font-size: var(--mantine-font-size-xs);
   white-space: nowrap;
@@ -58,9 +58,9 @@
   align-items: center;
   min-height: 28px;
   padding: 0 8px;
-  border: 1px solid #aeb4bf;
+  border: 1px solid var(--strip-rule);
   border-top: 0;
-  color: #14171c;
+  color: var(--on-strip);
   font-size: 13px;
   font-variant-numeric: tabular-nums;
   user-select: none;
@@ -106,7 +106,7 @@
 .group {
   margin: 0;
   padding: 6px 8px 2px;
-  border-bottom: 1px solid #aeb4bf;
+  border-bottom: 1px solid var(--strip-rule);
   color: var(--mantine-color-dimmed);
   font-size: var(--mantine-font-size-xs);
 }

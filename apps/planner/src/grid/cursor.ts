@@ -21,6 +21,8 @@ export interface Cursor {
   goOn(column: number): void;
   /** Selects up to this cell, from the selection's corner or else from the given one. */
   extend(row: number, column: number, corner?: { row?: number; column: number }): void;
+  /** Adds a row to the selection, or takes it out. The selected columns stay as they are. */
+  toggle(row: number): void;
 }
 
 const clamp = (value: number, length: number): number => Math.max(0, Math.min(value, length - 1));
@@ -63,6 +65,16 @@ export function cursorOf({ rowIds, columns, adding }: GridProps, state: GridStat
     goAcross: (toColumn) => update({ columnKey: keyAt(toColumn), selection: undefined }),
     goOn: (toColumn) =>
       update((from) => placed(from, from.nextRowId ?? rows[clamp(index < 0 ? row : row + 1, rows.length)], toColumn)),
+    toggle(toRow) {
+      const id = rows[toRow] ?? '';
+      const ids = rows.filter((each) => saved.has(each) && chosen.has(each) !== (each === id));
+      const last = ids.includes(id) ? id : ids.at(-1);
+      if (last)
+        update((from) => ({
+          ...placed(from, last, column),
+          selection: { rowIds: ids, rowId: last, columnKey: keyAt(cornerColumn) },
+        }));
+    },
     extend(toRow, toColumn, corner) {
       const anchor = rows.indexOf(selection?.rowId ?? '');
       const start = clamp(corner?.row ?? (anchor < 0 ? row : anchor), rows.length);

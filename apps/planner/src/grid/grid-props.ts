@@ -35,6 +35,11 @@ export interface CellNote {
   message?: string;
 }
 
+export interface GridSort {
+  key: string;
+  direction: 'ascending' | 'descending';
+}
+
 export interface GridProps {
   label: string;
   columns: readonly GridColumn[];
@@ -46,6 +51,11 @@ export interface GridProps {
   note?(rowId: string, column: GridColumn): CellNote | undefined;
   /** The row that has taken the place of one that went, which the cursor then follows. */
   successorOf?(rowId: string): string | undefined;
+  /** The colour behind a row's number. */
+  rowColour?(rowId: string): string | undefined;
+  sort?: GridSort;
+  /** With it, a heading can be clicked. */
+  onSort?(columnKey: string): void;
   rowNumber?(rowId: string): number;
   /** Throw at once to refuse what was typed, and the cell stays open. Otherwise resolve when it is saved. */
   onEdit(edits: CellEdit[], typed?: string): Promise<unknown> | undefined;

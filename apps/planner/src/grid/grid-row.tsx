@@ -23,8 +23,13 @@ export interface GridRowProps {
 }
 
 /** The button is held, and went down on a cell rather than on a row's number. */
-function isDragSelecting({ buttons, currentTarget }: MouseEvent): boolean {
-  return buttons === 1 && Boolean(currentTarget.closest('tbody')?.querySelector('td:active'));
+function isDragSelecting({ buttons, ctrlKey, metaKey, currentTarget }: MouseEvent): boolean {
+  return buttons === 1 && !ctrlKey && !metaKey && Boolean(currentTarget.closest('tbody')?.querySelector('td:active'));
+}
+
+/** Until the grid has the focus, its cursor is only on the first row by default, which nobody chose. */
+function addsToSelection({ ctrlKey, metaKey, currentTarget }: MouseEvent): boolean {
+  return (ctrlKey || metaKey) && Boolean(currentTarget.closest('table:focus-within'));
 }
 
 export function GridRow({ grid, row, top, cursor, editing, drag, cellId, editor }: GridRowProps): ReactNode {
@@ -33,11 +38,15 @@ export function GridRow({ grid, row, top, cursor, editing, drag, cellId, editor 
   const inRange = range.rowIds.has(id);
   const current = id === cursor.rowId;
   const saved = cursor.saved.has(id);
+  const colour = grid.rowColour?.(id);
   const prompt = id === cursor.blankId ? grid.adding?.prompt : undefined;
 
-  function selectRow({ shiftKey }: MouseEvent): void {
-    if (!editing.commit() || (inRange && range.rowIds.size > 1 && !shiftKey)) return;
-    cursor.extend(row, 0, { row: shiftKey ? undefined : row, column: grid.columns.length - 1 });
+  function selectRow(event: MouseEvent): void {
+    const { shiftKey } = event;
+    if (!editing.commit()) return;
+    if (addsToSelection(event)) cursor.toggle(row);
+    else if (shiftKey || !inRange || range.rowIds.size === 1)
+      cursor.extend(row, 0, { row: shiftKey ? undefined : row, column: grid.columns.length - 1 });
   }
   function press(event: MouseEvent, index: number, column: GridColumn): void {
     const { target, currentTarget, shiftKey, detail: clicks } = event;
@@ -50,9 +59,12 @@ export function GridRow({ grid, row, top, cursor, editing, drag, cellId, editor 
       editing.open();
       return;
     }
-    if (shiftKey) cursor.extend(row, index);
-    else cursor.go(row, index);
-    if (!shiftKey && (target as Element).closest(`.${styles.box}`)) void attempt(() => editing.toggle([id], column));
+    if (addsToSelection(event)) cursor.toggle(row);
+    else if (shiftKey) cursor.extend(row, index);
+    else {
+      cursor.go(row, index);
+      if ((target as Element).closest(`.${styles.box}`)) void attempt(() => editing.toggle([id], column));
+    }
   }
 
   // The row listens for its cells, so that a cell is drawn again only when it looks different.
@@ -75,7 +87,13 @@ export function GridRow({ grid, row, top, cursor, editing, drag, cellId, editor 
       onDoubleClick={inCell((_event, _index, { look }) => !editor && look !== 'flag' && editing.open())}
       {...drag.target(row)}
     >
-      <th scope="row" data-current={inRange || undefined} onMouseDown={selectRow} {...drag.handle(row)}>
+      <th
+        scope="row"
+        style={colour ? { background: colour, color: 'var(--on-strip)' } : undefined}
+        data-current={inRange || undefined}
+        onMouseDown={selectRow}
+        {...drag.handle(row)}
+      >
         {prompt ? '+' : (grid.rowNumber?.(id) ?? row + 1)}
       </th>
       <RowCells

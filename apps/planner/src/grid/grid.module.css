@@ -119,6 +119,15 @@
   font-weight: 400;
 }
 
+.grid th[data-sorts] {
+  gap: 2px;
+  cursor: pointer;
+}
+
+.grid th:is([data-sorts]:hover, [aria-sort]) {
+  color: var(--mantine-color-anchor);
+}
+
 .grid th[draggable="true"] {
   cursor: grab;
 }

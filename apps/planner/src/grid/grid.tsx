@@ -15,6 +15,7 @@ import { cursorOf } from './cursor';
 import { editingOf } from './editing';
 import styles from './grid.module.css';
 import { GridBody, ROW_HEIGHT } from './grid-body';
+import { GridHead } from './grid-head';
 import type { GridColumn, GridProps } from './grid-props';
 import { keyHandler } from './keys';
 import { useGridState } from './use-grid-state';
@@ -25,7 +26,7 @@ const minWidthOf = ({ width, naming }: GridColumn): string => `min(${width}px, $
 
 /** A spreadsheet's way of working on cells of text. */
 export function Grid(props: GridProps): ReactNode {
-  const { label, columns, readOnly, reveal, toolbar } = props;
+  const { label, columns, readOnly, reveal, toolbar, sort, onSort } = props;
   const id = useId();
   const table = useRef<HTMLTableElement>(null);
   const [state, update] = useGridState(props);
@@ -129,16 +130,7 @@ export function Grid(props: GridProps): ReactNode {
           else if (cursor.lost && relatedTarget && !target.contains(relatedTarget)) cursor.go(0, cursor.column);
         }}
       >
-        <thead>
-          <tr aria-rowindex={1}>
-            <th scope="col">#</th>
-            {columns.map(({ key, title, header, look, naming }) => (
-              <th key={key} scope="col" data-look={look} data-naming={naming || undefined}>
-                {header ?? title}
-              </th>
-            ))}
-          </tr>
-        </thead>
+        <GridHead columns={columns} sort={sort} onSort={onSort && ((key) => editing.commit() && onSort(key))} />
         <GridBody grid={props} {...{ cursor, editing, drag, cellId, editor }} />
       </table>
     </>

@@ -23,6 +23,8 @@ export const KEY_HELP = [
   ['Enter or F2', 'Correct a cell'],
   ['Space', 'Tick or untick'],
   ['Shift + arrows', 'Select'],
+  ['Ctrl + click', 'Add a row to the selection, or take it out'],
+  ['Alt + Enter', 'Sort by this column, or click its heading'],
   ['Ctrl + C, X, V', 'Copy, cut and paste, also from a spreadsheet'],
   ['Ctrl + D', 'Fill down'],
   ['Alt + ↑ ↓', 'Move rows, or drag them by their number'],
@@ -101,6 +103,7 @@ export function keyHandler(
     } else if (step) move([step[0] * reach, step[1] * reach], shiftKey);
     else if (control) return command(key.toLowerCase());
     else if (key === 'Tab') return !escaped && tab(shiftKey);
+    else if (key === 'Enter' && altKey) props.onSort?.(props.columns[column]?.key ?? '');
     else if (key === 'Enter' && runStart !== column) cursor.goOn(runStart);
     else if (key === 'Enter' || key === 'F2') editing.open();
     else if (key === 'Delete' || key === 'Backspace') editing.clear();

@@ -1,6 +1,8 @@
-import { Group, Stack, Text, Title, type TitleProps } from '@mantine/core';
+import { Box, Flex, Group, Stack, Text, Title, type TitleProps } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
 import type { ReactNode } from 'react';
+import slate from './slate.module.css';
+import { StripPicture } from './strip-picture';
 
 interface PageProps {
   title: string;
@@ -26,7 +28,7 @@ export function PageTitle({ children, ...props }: TitleProps & { children: strin
 
 export function Page({ title, about, actions, children }: PageProps): ReactNode {
   return (
-    <Stack w="100%" maw={1100} mx="auto" p="lg">
+    <Stack w="100%" maw={1200} mx="auto" p="lg">
       <Group justify="space-between">
         <div>
           <PageTitle>{title}</PageTitle>
@@ -46,13 +48,26 @@ export function Page({ title, about, actions, children }: PageProps): ReactNode 
 /** A page for someone who is not signed in yet. */
 export function SignedOutPage({ title, about, children }: Omit<PageProps, 'actions'>): ReactNode {
   return (
-    <Stack component="main" maw={460} mx="auto" p="lg" pt="10vh">
-      <img src="/app/icon.svg" alt="" width={48} height={48} />
-      <div>
-        <Title>{title}</Title>
-        <Text c="dimmed">{about}</Text>
-      </div>
-      {children}
-    </Stack>
+    <Flex mih="100dvh">
+      <Box component="aside" className={slate.slate} visibleFrom="md" w="38%" style={{ '--stick': '36px' }}>
+        <Stack m="auto" p="xl" maw={440} gap="xl">
+          <Text fz={34} fw={800} lh={1.15}>
+            From the script to the wrap report, with or without signal.
+          </Text>
+          <StripPicture />
+        </Stack>
+      </Box>
+      <Stack component="main" w="100%" maw={460} mx="auto" p="lg" pt="10vh">
+        <Group gap="sm" fz="xl" fw={800}>
+          <img src="/app/icon.svg" alt="" width={40} height={40} />
+          Shootday
+        </Group>
+        <div>
+          <Title>{title}</Title>
+          <Text c="dimmed">{about}</Text>
+        </div>
+        {children}
+      </Stack>
+    </Flex>
   );
 }

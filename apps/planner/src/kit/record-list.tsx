@@ -24,7 +24,7 @@ const NARROWEST = 110;
 export function RecordList<Row extends { id: string }>({ rows, columns, empty }: RecordListProps<Row>): ReactNode {
   if (rows.length === 0) return empty && <Text c="dimmed">{empty}</Text>;
   return (
-    <Table.ScrollContainer type="native" minWidth={0}>
+    <Table.ScrollContainer minWidth={0}>
       <Table className="stacked" tabularNums style={{ overflowWrap: 'anywhere' }}>
         <Table.Thead>
           <Table.Tr>

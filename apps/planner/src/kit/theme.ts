@@ -4,9 +4,22 @@ import type { Tone } from '@shootday/core';
 const DIALOG = { title: { fontWeight: 700, lineHeight: 1.25 } };
 
 export const theme = createTheme({
+  black: '#0b0d10',
   primaryColor: 'accent',
   primaryShade: { light: 7, dark: 6 },
   colors: {
+    dark: [
+      '#e6e8ec',
+      '#c3c8d1',
+      '#aab0bb',
+      '#737a87',
+      '#363b44',
+      '#2a2e36',
+      '#1e2127',
+      '#131519',
+      '#0e1013',
+      '#08090b',
+    ],
     accent: [
       '#e9efff',
       '#d3deff',
@@ -47,22 +60,26 @@ export const theme = createTheme({
   },
   respectReducedMotion: true,
   defaultRadius: 'sm',
-  fontFamily: 'system-ui, sans-serif',
-  headings: { sizes: { h1: { fontSize: '1.5rem' }, h2: { fontSize: '1.125rem' }, h3: { fontSize: '1rem' } } },
+  fontFamily: '"Archivo Variable", system-ui, sans-serif',
+  headings: {
+    sizes: { h1: { fontSize: '1.625rem', fontWeight: '800' }, h2: { fontSize: '1.125rem' }, h3: { fontSize: '1rem' } },
+  },
   components: {
     CloseButton: { defaultProps: { 'aria-label': 'Close' } },
     Drawer: { styles: DIALOG },
     // A stray click would lose what was typed in it.
     Modal: { styles: DIALOG, defaultProps: { closeOnClickOutside: false } },
+    // Safari scrolls only what can take the focus.
+    TableScrollContainer: { defaultProps: { type: 'native', tabIndex: 0 } },
     Menu: { defaultProps: { withInitialFocusPlaceholder: false } },
   },
 });
 
 // Mantine's own greys fall short of a 4.5 contrast.
 export const cssVariables: CSSVariablesResolver = () => ({
-  variables: {},
+  variables: { '--slate': '#0b0d10', '--on-strip': '#14171c', '--strip-rule': '#aeb4bf' },
   light: { '--mantine-color-dimmed': '#4b515c', '--mantine-color-placeholder': '#6b717c', '--panel': '#f2f3f5' },
-  dark: { '--mantine-color-dimmed': '#aab0bb', '--mantine-color-placeholder': '#9aa0ab', '--panel': '#2e2e2e' },
+  dark: { '--mantine-color-dimmed': '#aab0bb', '--mantine-color-placeholder': '#9aa0ab', '--panel': '#1e2127' },
 });
 
 export const TONE_COLOURS: Record<Tone, string | undefined> = {

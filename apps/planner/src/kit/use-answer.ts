@@ -6,6 +6,8 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 interface Reply<Answer> {
   answer?: Answer;
   error?: string;
+  /** The path that the answer is to. */
+  to?: string;
 }
 
 /**
@@ -14,7 +16,7 @@ interface Reply<Answer> {
  */
 export function useAnswer<Answer>(path: string | undefined, freshFor?: number): Reply<Answer> & { askAgain(): void } {
   const { api } = useClient();
-  const [reply, setReply] = useState<Reply<Answer> & { to?: string }>();
+  const [reply, setReply] = useState<Reply<Answer>>();
   const latest = useRef<unknown>(undefined);
   const askAgain = useCallback(() => {
     const asked = path ? api.get<Answer>(path) : Promise.resolve(undefined);

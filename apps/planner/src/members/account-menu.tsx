@@ -1,11 +1,18 @@
-import { Button, Menu, Text } from '@mantine/core';
+import { Button, type MantineColorScheme, Menu, Text, useMantineColorScheme } from '@mantine/core';
 import { unsentCount } from '@shootday/client';
 import { useAccount, useClient, useLive, useWorkspace } from '@shootday/client/react';
 import { SIGN_IN_NEEDS_SIGNAL, SIGN_IN_TEXT } from '@shootday/core';
-import { ChevronDown } from 'lucide-react';
+import { Check, ChevronDown } from 'lucide-react';
 import type { ReactNode } from 'react';
 
+const THEMES: [MantineColorScheme, string][] = [
+  ['auto', 'As this computer has it'],
+  ['light', 'Light'],
+  ['dark', 'Dark'],
+];
+
 export function AccountMenu(): ReactNode {
+  const { colorScheme, setColorScheme } = useMantineColorScheme({ keepTransitions: true });
   const { enter, signOut } = useAccount();
   const { session, actor } = useClient();
   const name = useWorkspace()?.members.get(actor.id)?.name;
@@ -26,6 +33,18 @@ export function AccountMenu(): ReactNode {
             Switch to {workspaceName}
           </Menu.Item>
         ))}
+        <Menu.Divider />
+        <Menu.Label>Theme</Menu.Label>
+        {THEMES.map(([scheme, label]) => (
+          <Menu.Item
+            key={scheme}
+            rightSection={scheme === colorScheme && <Check size={14} role="img" aria-label="Chosen" />}
+            onClick={() => setColorScheme(scheme)}
+          >
+            {label}
+          </Menu.Item>
+        ))}
+        <Menu.Divider />
         <Menu.Item onClick={signOut}>
           {SIGN_IN_TEXT.signOut}
           {offline && (

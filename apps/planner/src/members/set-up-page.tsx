@@ -36,7 +36,7 @@ export function SetUpPage(): ReactNode {
   const form = useSchemaForm(Typed, { name: '', ownerName: '', email: '', samples: true, ...localeDefaults() });
   async function create(settings: Omit<NewWorkspace, 'link'>): Promise<void> {
     await enter(await createWorkspace(location.origin, { ...settings, link }));
-    navigate('/shoots', { replace: true });
+    navigate('/home', { replace: true });
   }
   return (
     <SignedOutPage
@@ -62,7 +62,7 @@ export function SetUpPage(): ReactNode {
           {offersSamples && (
             <Checkbox
               label="Add sample shoots"
-              description="A commercial and a wedding, both under way. You can remove them in Settings."
+              description="A commercial, a short film and a wedding, all under way. You can remove them in Settings."
               {...form.getInputProps('samples', { type: 'checkbox' })}
             />
           )}

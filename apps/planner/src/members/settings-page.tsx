@@ -1,5 +1,4 @@
 import { Button, Checkbox, Group, Stack, Text, Title } from '@mantine/core';
-import { useClient, useServerInfo, useShoots, useTask } from '@shootday/client/react';
 import { type ArgsOf, type LookUpHosts, PLACES_TEXT, type WorkspaceSettings } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { ImageField } from '../files/image-field';
@@ -9,27 +8,25 @@ import { SavedInput } from '../kit/saved-input';
 import { CountrySelect, CurrencySelect, PaperSelect, TimeZoneSelect } from '../kit/selects';
 import { useAnswer } from '../kit/use-answer';
 import { useAct, useDispatch } from '../sync/use-act';
+import { useSamples } from './use-samples';
 import { useLoadedWorkspace } from './workspace-context';
 
 function Samples(): ReactNode {
-  const client = useClient();
-  const present = useShoots().some(({ sample }) => sample);
-  const { busy, error, run } = useTask();
-  const ask = (method: 'post' | 'delete'): Promise<void> =>
-    run(() => client.api[method]('samples').then(() => client.refresh()));
+  const { offered, present, busy, error, add, remove } = useSamples();
+  if (!offered) return null;
   return (
     <Stack gap="xs">
       <Title order={2}>Sample shoots</Title>
       <Text size="sm" c="dimmed">
-        An invented commercial and wedding to try things on. Resetting discards what was done on them, and starts them
-        again at this moment.
+        An invented commercial, short film and wedding to try things on. Resetting discards what was done on them, and
+        starts them again at this moment.
       </Text>
       <Group>
-        <Button variant="default" loading={busy} onClick={() => ask('post')}>
+        <Button variant="default" loading={busy} onClick={add}>
           {present ? 'Reset the samples' : 'Add the samples'}
         </Button>
         {present && (
-          <Button variant="default" disabled={busy} onClick={() => ask('delete')}>
+          <Button variant="default" disabled={busy} onClick={remove}>
             Remove the samples
           </Button>
         )}
@@ -85,7 +82,7 @@ export function SettingsPage(): ReactNode {
             onChange={({ target }) => edit({ lookUps: target.checked })}
           />
         </Stack>
-        {useServerInfo(location.origin)?.samples && <Samples />}
+        <Samples />
       </Stack>
     </Page>
   );

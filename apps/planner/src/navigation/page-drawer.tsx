@@ -1,29 +1,35 @@
-import { ActionIcon, Divider, Drawer, Stack } from '@mantine/core';
+import { ActionIcon, Drawer, Group } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { Menu } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { AccountMenu } from '../members/account-menu';
 import { PhoneLinkButton } from '../members/phone-link-button';
-import { PageLinks } from './page-links';
+import { SideBar } from './side-bar';
 
-/** What the top bar has no room for on a phone or tablet. */
+const COLUMN = { display: 'flex', flexDirection: 'column' } as const;
+
+/** What a phone or tablet has no room for. */
 export function PageDrawer(): ReactNode {
   const [opened, { open, close }] = useDisclosure();
   return (
     <>
-      <ActionIcon hiddenFrom="md" variant="subtle" color="gray" size="lg" aria-label="Menu" onClick={open}>
+      <ActionIcon hiddenFrom="lg" variant="subtle" color="gray" size="lg" aria-label="Menu" onClick={open}>
         <Menu />
       </ActionIcon>
       {/* Returning the focus would take it from the new page's title. */}
-      <Drawer title="Menu" size={300} opened={opened} returnFocus={false} onClose={close}>
-        <Stack component="nav" gap={2}>
-          <PageLinks size="md" px="xs" justify="start" onClick={close} />
-        </Stack>
-        <Divider my="sm" />
-        <Stack gap={2} align="start">
+      <Drawer
+        title="Menu"
+        size={300}
+        styles={{ content: COLUMN, body: { ...COLUMN, flex: 1, minHeight: 0, padding: 0 } }}
+        opened={opened}
+        returnFocus={false}
+        onClose={close}
+      >
+        <SideBar flex={1} onClick={close} />
+        <Group hiddenFrom="sm" gap={2} p="xs">
           <PhoneLinkButton />
           <AccountMenu />
-        </Stack>
+        </Group>
       </Drawer>
     </>
   );

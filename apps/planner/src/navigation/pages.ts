@@ -1,6 +1,8 @@
 import { useLive } from '@shootday/client/react';
 import { type ActorRole, hasAddressBook, OWNERS, STAFF } from '@shootday/core';
+import { BookUser, CalendarDays, Clapperboard, House, type LucideIcon, Settings, Signature, Users } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { HomePage } from '../home/home-page';
 import { MembersPage } from '../members/members-page';
 import { SettingsPage } from '../members/settings-page';
 import { AddressBookPage } from '../planning/address-book-page';
@@ -11,18 +13,22 @@ import { ShootListPage } from '../shoots/shoot-list-page';
 interface WorkspacePage {
   path: string;
   title: string;
+  icon: LucideIcon;
+  /** It stands at the foot of the side bar. */
+  foot?: true;
   shownTo: readonly ActorRole[];
   component(): ReactNode;
 }
 
-/** In the order of the top bar. */
+/** In the order of the side bar. */
 const PAGES: WorkspacePage[] = [
-  { path: '/shoots', title: 'Shoots', shownTo: STAFF, component: ShootListPage },
-  { path: '/projects', title: 'Projects', shownTo: STAFF, component: ProjectsPage },
-  { path: '/address-book', title: 'Address book', shownTo: STAFF, component: AddressBookPage },
-  { path: '/releases', title: 'Releases', shownTo: STAFF, component: ReleasesPage },
-  { path: '/members', title: 'Members', shownTo: STAFF, component: MembersPage },
-  { path: '/settings', title: 'Settings', shownTo: OWNERS, component: SettingsPage },
+  { path: '/home', title: 'Home', icon: House, shownTo: STAFF, component: HomePage },
+  { path: '/shoots', title: 'Shoots', icon: CalendarDays, shownTo: STAFF, component: ShootListPage },
+  { path: '/projects', title: 'Projects', icon: Clapperboard, shownTo: STAFF, component: ProjectsPage },
+  { path: '/address-book', title: 'Address book', icon: BookUser, shownTo: STAFF, component: AddressBookPage },
+  { path: '/releases', title: 'Releases', icon: Signature, shownTo: STAFF, component: ReleasesPage },
+  { path: '/members', title: 'Members', icon: Users, foot: true, shownTo: STAFF, component: MembersPage },
+  { path: '/settings', title: 'Settings', icon: Settings, foot: true, shownTo: OWNERS, component: SettingsPage },
 ];
 
 export function usePages(): WorkspacePage[] {

@@ -21,7 +21,7 @@ function SignedIn(): ReactNode {
         {pages.map(({ path, component }) => (
           <Route key={path} path={`${path}/*?`} component={component} />
         ))}
-        <Redirect to="/shoots" replace />
+        <Redirect to="/home" replace />
       </Switch>
     </Shell>
   );

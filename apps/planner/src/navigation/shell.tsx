@@ -1,4 +1,4 @@
-import { Box, Center, Flex, Group, Loader, Text } from '@mantine/core';
+import { Box, Center, Flex, Group, Loader } from '@mantine/core';
 import { useWorkspace } from '@shootday/client/react';
 import { type ReactNode, useLayoutEffect, useRef } from 'react';
 import { useLocation } from 'wouter';
@@ -7,10 +7,11 @@ import { StrandedTexts } from '../kit/stranded-texts';
 import { AccountMenu } from '../members/account-menu';
 import { PhoneLinkButton } from '../members/phone-link-button';
 import { WorkspaceContext } from '../members/workspace-context';
+import { Search } from '../search/search';
 import { SyncStatus } from '../sync/sync-status';
 import { UndoButton } from '../sync/undo-button';
 import { PageDrawer } from './page-drawer';
-import { PageLinks } from './page-links';
+import { SideBar } from './side-bar';
 
 export function Shell({ children }: { children: ReactNode }): ReactNode {
   const workspace = useWorkspace();
@@ -20,43 +21,39 @@ export function Shell({ children }: { children: ReactNode }): ReactNode {
     if (location) main.current?.scrollTo(0, 0);
   }, [location]);
   return (
-    <Flex direction="column" h="100dvh">
-      <Flex
-        component="header"
-        align="center"
-        wrap={{ md: 'wrap' }}
-        px={{ base: 4, md: 'lg' }}
-        py={{ base: 2, md: 8 }}
-        gap={{ base: 4, md: 'xs' }}
-        bg="var(--panel)"
-      >
-        <PageDrawer />
-        <Box component="img" visibleFrom="md" src="/app/icon.svg" alt="" w={26} h={26} />
-        <Text fw={700} mr={{ md: 'md' }} maw={{ md: 220 }} flex={{ base: 1, md: 'none' }} truncate>
-          {workspace?.settings.name}
-        </Text>
-        <Group component="nav" visibleFrom="md" gap={2} mr="auto">
-          <PageLinks size="compact-sm" />
-        </Group>
-        <SyncStatus />
-        <UndoButton />
-        <Group visibleFrom="md" gap="xs">
-          <PhoneLinkButton />
-          <AccountMenu />
-        </Group>
+    <Flex h="100dvh">
+      <SideBar visibleFrom="lg" w={232} />
+      <Flex direction="column" flex={1} miw={0}>
+        <Flex
+          component="header"
+          align="center"
+          px={{ base: 4, lg: 'lg' }}
+          py={{ base: 2, lg: 6 }}
+          gap={{ base: 4, md: 'xs' }}
+          bg="var(--panel)"
+        >
+          <PageDrawer />
+          <Search />
+          <SyncStatus />
+          <UndoButton />
+          <Group visibleFrom="sm" gap="xs" wrap="nowrap">
+            <PhoneLinkButton />
+            <AccountMenu />
+          </Group>
+        </Flex>
+        <StrandedTexts />
+        <Box component="main" ref={main} flex={1} mih={0} style={{ overflow: 'auto' }}>
+          {workspace ? (
+            <WorkspaceContext value={workspace}>
+              <ContainFaults>{children}</ContainFaults>
+            </WorkspaceContext>
+          ) : (
+            <Center h="100%">
+              <Loader role="status" aria-label="Fetching the workspace" />
+            </Center>
+          )}
+        </Box>
       </Flex>
-      <StrandedTexts />
-      <Box component="main" ref={main} flex={1} mih={0} style={{ overflow: 'auto' }}>
-        {workspace ? (
-          <WorkspaceContext value={workspace}>
-            <ContainFaults>{children}</ContainFaults>
-          </WorkspaceContext>
-        ) : (
-          <Center h="100%">
-            <Loader role="status" aria-label="Fetching the workspace" />
-          </Center>
-        )}
-      </Box>
     </Flex>
   );
 }

@@ -1,9 +1,10 @@
-import { Group, Stack, Text } from '@mantine/core';
-import { useProject } from '@shootday/client/react';
+import { Anchor, Group, Stack, Text } from '@mantine/core';
+import { useProject, useSituation } from '@shootday/client/react';
 import {
   carriedFrom,
   count,
   daylight,
+  describeRisk,
   findPlanProblems,
   formatMinutes,
   formatPages,
@@ -11,10 +12,12 @@ import {
   type PlanProblem,
   plannedEnd,
   planTotals,
+  planWarnings,
   sidesOf,
 } from '@shootday/core';
 import { TriangleAlert } from 'lucide-react';
 import { type ReactNode, useMemo } from 'react';
+import { Link } from 'wouter';
 import type { CellNote } from '../grid/grid-props';
 import { UnneededCast } from '../projects/unneeded-cast';
 import { UnscheduledButton } from '../projects/unscheduled-button';
@@ -23,21 +26,35 @@ import { WrapInput } from '../shoots/wrap-input';
 import { MoveMenu } from './move-menu';
 import { PrintButton } from './print-button';
 import { SheetGrid } from './sheet-grid';
+import { colourOfBlock } from './strip-colour';
 import { Timeline } from './timeline';
 import { useDaySheet } from './use-sheet';
 
 const PROBLEMS_LISTED = 6;
 
-function PlanProblemList({ planProblems }: { planProblems: readonly PlanProblem[] }): ReactNode {
+function ProblemList({
+  planProblems,
+  deadlines,
+}: {
+  planProblems: readonly PlanProblem[];
+  deadlines: string[];
+}): ReactNode {
+  const { id } = useDay().shoot;
+  const problems = [...deadlines.map((message) => ({ blockId: '', kind: 'deadline', message })), ...planProblems];
   return (
     <Group role="status" gap="0 16px" mih={22} fz="sm" c="dimmed">
-      {planProblems.length === 0 && 'No gaps or overlaps, and every block has time for its shots.'}
-      {planProblems.slice(0, PROBLEMS_LISTED).map(({ blockId, kind, message }) => (
+      {problems.length === 0 && 'No gaps or overlaps, and no deadline is at risk.'}
+      {problems.slice(0, PROBLEMS_LISTED).map(({ blockId, kind, message }) => (
         <Text key={blockId + message} inherit c={kind === 'gap' ? undefined : 'amber'}>
           {kind !== 'gap' && <TriangleAlert size={13} />} {message}
         </Text>
       ))}
-      {planProblems.length > PROBLEMS_LISTED && `And ${planProblems.length - PROBLEMS_LISTED} more.`}
+      {problems.length > PROBLEMS_LISTED && `And ${problems.length - PROBLEMS_LISTED} more.`}
+      {deadlines.length > 0 && (
+        <Anchor component={Link} href={`/shoots/${id}/deadlines`} inherit underline="always">
+          See the deadlines
+        </Anchor>
+      )}
     </Group>
   );
 }
@@ -50,6 +67,17 @@ export function ScheduleView(): ReactNode {
   const { scenes, pageEighths, minutes } = planTotals([day]);
   const hasSides = sidesOf(day, useProject(day.shoot.projectId)).length > 0;
   const { sunrise, sunset } = daylight(day);
+  const seen = useSituation(day);
+  const unmet =
+    seen?.outlook.prospects.filter(
+      (prospect) =>
+        (prospect.state === 'missed' || seen.outlook.unrecorded.includes(prospect)) &&
+        !seen.outlook.atRisk.includes(prospect),
+    ) ?? [];
+  const deadlines = [
+    ...(seen ? planWarnings(seen.situation.day, seen.outlook, clock) : []),
+    ...unmet.map((prospect) => `${describeRisk(prospect, clock)}.`),
+  ];
 
   function note(id: string, field: string): CellNote | undefined {
     const block = day.blocks.get(id);
@@ -67,8 +95,8 @@ export function ScheduleView(): ReactNode {
     <Stack h="100%" gap="xs">
       <Group align="start" wrap="nowrap">
         <Stack gap={4} flex={1} miw={0}>
-          <Timeline planProblems={planProblems} />
-          {minutes > 0 && <PlanProblemList planProblems={planProblems} />}
+          <Timeline planProblems={planProblems} atRisk={seen?.outlook.atRisk} />
+          {scenes + planProblems.length > 0 && <ProblemList {...{ planProblems, deadlines }} />}
         </Stack>
         <div style={{ width: 96 }}>
           <WrapInput />
@@ -79,13 +107,12 @@ export function ScheduleView(): ReactNode {
         noun={['block']}
         live={live}
         note={note}
+        rowColour={(id) => colourOfBlock(day, id)}
         summary={line(
           count(scenes, 'scene'),
           pageEighths > 0 && `${formatPages(pageEighths)} pages`,
           `${formatMinutes(minutes)} planned`,
-          sunrise
-            ? `Sunrise ${clock(sunrise)}, sunset ${clock(sunset)}`
-            : 'A location’s latitude and longitude add the daylight',
+          sunrise ? `Sunrise ${clock(sunrise)}, sunset ${clock(sunset)}` : 'Pin a location to see the daylight',
         )}
         tools={(ids) => (
           <>

@@ -41,13 +41,27 @@ const WIDTHS: Record<string, number> = {
   type: 96,
   unavailable: 220,
   kind: 104,
+  mustEndBy: 100,
   dayRate: 104,
   dayFee: 104,
 };
 
 /** A pin comes from the address or a map link, so no grid asks for one. Files still carry it. */
-export const isTyped = ({ field }: Column): boolean => field !== 'lat' && field !== 'lng';
+const isTyped = ({ field }: Column): boolean => field !== 'lat' && field !== 'lng';
 
+const FILM_FIELDS = [
+  'sceneNumber',
+  'setting',
+  'timeOfDay',
+  'pageEighths',
+  'cast',
+  'size',
+  'movement',
+  'makeUpTime',
+  'makeUpMinutes',
+  'pickUpTime',
+  'onSetTime',
+];
 const MULTILINE_FIELDS = ['address', 'hospital', 'notes', 'parking'];
 
 /** The fields that name a row, and so cannot be blank. */
@@ -65,7 +79,7 @@ export function columnWidth({ field, type }: Column): number {
   return WIDTHS[field] ?? USUAL_WIDTHS[type.look];
 }
 
-export function gridColumn(sheet: PlanSheet, column: Column): GridColumn {
+function gridColumn(sheet: PlanSheet, column: Column): GridColumn {
   const { field, title, type } = column;
   return {
     key: field,
@@ -78,6 +92,18 @@ export function gridColumn(sheet: PlanSheet, column: Column): GridColumn {
     list: type.look === 'list',
     multiline: MULTILINE_FIELDS.includes(field),
   };
+}
+
+/** An event has none of a film's columns, unless a file has put something in one. */
+export function gridColumns(sheet: PlanSheet): GridColumn[] {
+  const isShown = ({ field }: Column): boolean =>
+    sheet.day?.shoot.type !== 'event' ||
+    !FILM_FIELDS.includes(field) ||
+    sheet.rows.some((row) => String(row[field] || ''));
+  return sheet.columns
+    .filter(isTyped)
+    .filter(isShown)
+    .map((column) => gridColumn(sheet, column));
 }
 
 /** A value as this device shows it: money with its symbol, and times in its 12- or 24-hour format. */

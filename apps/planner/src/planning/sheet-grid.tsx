@@ -2,10 +2,10 @@ import { Group, Popover, Stack, Table, Text, TextInput } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
 import { saveFile } from '@shootday/client/browser';
 import { useClient } from '@shootday/client/react';
-import { count, line, Refusal, type Step, searchable } from '@shootday/core';
+import { count, idsOf, line, Refusal, type Step } from '@shootday/core';
 import { fileName } from '@shootday/documents';
 import { exportSheet, headingCount, type PlanSheet, type RowEdit, readEdits } from '@shootday/formats';
-import { BetweenHorizontalStart, Download, Keyboard, Search, Trash2, Upload } from 'lucide-react';
+import { BetweenHorizontalStart, Download, Keyboard, Search, Trash2, Upload, X } from 'lucide-react';
 import { type ReactNode, useMemo, useState } from 'react';
 import { Grid } from '../grid/grid';
 import type { CellNote, GridColumn, GridProps } from '../grid/grid-props';
@@ -14,8 +14,11 @@ import type ImportDialog from '../import/import-dialog';
 import { ToolButton } from '../kit/tool-button';
 import { BY_TOUCH } from '../kit/touch';
 import { strandText } from '../kit/unsaved-text';
+import { useLinkRequest } from '../kit/use-link-request';
 import { attempt } from '../sync/use-act';
-import { gridColumn, isTyped, NAMING_FIELDS, shownText } from './sheet-cells';
+import { gridColumns, NAMING_FIELDS, shownText } from './sheet-cells';
+import { nextSort } from './sort-rows';
+import { useListedRows } from './use-listed-rows';
 import type { LiveSheet } from './use-sheet';
 
 // The readers weigh more than the grids, and most visits import nothing.
@@ -25,7 +28,7 @@ async function fetchImportDialog(): Promise<typeof ImportDialog> {
   return fetched.default;
 }
 
-interface SheetGridProps extends Pick<GridProps, 'successorOf'> {
+interface SheetGridProps extends Pick<GridProps, 'successorOf' | 'rowColour'> {
   title: string;
   noun: [one: string, many?: string];
   live: LiveSheet;
@@ -72,35 +75,24 @@ export function SheetGrid({
   review,
   beforeImport,
   successorOf,
+  rowColour,
 }: SheetGridProps): ReactNode {
   const { sheet, locked } = live;
   const client = useClient();
-  const [query, setQuery] = useState('');
-  // A row that stops matching as it is edited stays, so that its next cell can be typed.
-  const [editedWhileFound, setEditedWhileFound] = useState<string[]>([]);
+  const { rowIds, query, find, keep, sort, setSort } = useListedRows(sheet, lists, extra?.[2]);
   const [importing, setImporting] = useState<{ Dialog: typeof ImportDialog; pasted?: string[][] }>();
   const startImport = (pasted?: string[][]): Promise<boolean> =>
     attempt(
       async () =>
         (!beforeImport || (await beforeImport())) && setImporting({ Dialog: await fetchImportDialog(), pasted }),
     );
+  useLinkRequest('import', () => locked || startImport());
   const newId = (): string => client.newId();
 
   const rows = useMemo(() => new Map(sheet.rows.map((row) => [row.id, row])), [sheet]);
   const fields = useMemo(() => new Map(sheet.columns.map((column) => [column.field, column])), [sheet]);
-  const columns = useMemo(() => sheet.columns.filter(isTyped).map((column) => gridColumn(sheet, column)), [sheet]);
-  const search = useMemo(() => {
-    const listed = sheet.rows.filter(({ id, type }) => type !== 'wrap' && (lists?.(id) ?? true));
-    return searchable(listed, ({ id: _, ...row }) =>
-      Object.values(row)
-        .filter((value) => typeof value !== 'boolean')
-        .join(' '),
-    );
-  }, [sheet, lists]);
-  const rowIds = useMemo(() => {
-    const shown = new Set([...search(query).map(({ id }) => id), ...editedWhileFound]);
-    return [...rows.keys()].filter((id) => shown.has(id));
-  }, [search, query, rows, editedWhileFound]);
+  const columns = useMemo(() => gridColumns(sheet), [sheet]);
+  const shownColumns = extra ? columns.toSpliced(extra[0], 0, extra[1]) : columns;
 
   function named(ids: readonly string[], values: RowEdit['values'] = {}): string {
     const row = { ...values, ...rows.get(ids[0] ?? '') };
@@ -121,11 +113,8 @@ export function SheetGrid({
       sheet,
       cells.map((cell) => ({ ...cell, field: cell.column.key })),
     );
-    if (query) setEditedWhileFound((ids) => [...ids, ...edits.map(({ id }) => id)]);
-    const subject = named(
-      edits.map(({ id }) => id),
-      edits[0]?.values,
-    );
+    keep(idsOf(edits));
+    const subject = named(idsOf(edits), edits[0]?.values);
     const titles = [...new Set(cells.map(({ column }) => column.title))].join(', ');
     const words = edits.some(({ id }) => rows.has(id)) ? `Edit ${subject}: ${titles}` : `Add ${subject}`;
     return attempt(() => live.change(words, (now) => review?.(write(now, edits)) ?? write(now, edits))).then(
@@ -136,13 +125,17 @@ export function SheetGrid({
     onMove: (ids, beforeId) => change(`Move ${named(ids)}`, (now) => now.move?.(ids, beforeId) ?? []),
     onInsert: (id, beforeId) => change(`Insert a ${noun[0]}`, (now) => now.insert?.(id, beforeId) ?? []),
   };
-  const canArrange = sheet.move && !locked && !query;
+  const canArrange = sheet.move && !locked && !query && !sort;
 
   const toolbar: GridProps['toolbar'] = (selected, act) => (
     <Group gap={6}>
       <Group className="strip" gap={6}>
         {!locked && (
-          <ToolButton icon={Upload} variant="filled" onClick={() => startImport()}>
+          <ToolButton
+            icon={Upload}
+            variant={sheet.rows.every(({ type }) => type === 'wrap' || type === 'crew_call') ? 'filled' : 'default'}
+            onClick={() => startImport()}
+          >
             Import
           </ToolButton>
         )}
@@ -165,6 +158,11 @@ export function SheetGrid({
             Remove {selected.length > 1 ? `${selected.length} rows` : 'row'}
           </ToolButton>
         )}
+        {sort && (
+          <ToolButton icon={X} variant="light" onClick={() => setSort(undefined)}>
+            Sorted by {shownColumns.find(({ key }) => key === sort.key)?.title}
+          </ToolButton>
+        )}
       </Group>
       <TextInput
         type="search"
@@ -175,10 +173,7 @@ export function SheetGrid({
         placeholder="Find"
         leftSection={<Search size={14} />}
         value={query}
-        onChange={({ target }) => {
-          setQuery(target.value);
-          setEditedWhileFound([]);
-        }}
+        onChange={({ target }) => find(target.value)}
       />
     </Group>
   );
@@ -187,7 +182,10 @@ export function SheetGrid({
     <Stack gap={8} mih={0} mah="100%">
       <Grid
         label={title}
-        columns={extra ? columns.toSpliced(extra[0], 0, extra[1]) : columns}
+        columns={shownColumns}
+        sort={sort}
+        onSort={(key) => setSort(nextSort(sort, key))}
+        rowColour={rowColour}
         rowIds={rowIds}
         readOnly={locked}
         keepsTyping

@@ -1,23 +1,22 @@
-import { Modal, UnstyledButton } from '@mantine/core';
+import { UnstyledButton } from '@mantine/core';
 import { carriedFrom, count, formatMinutes, isLost, line, SHOT_STATUS_LABELS, sum } from '@shootday/core';
 import { ImagePlus } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
-import { ImageField } from '../files/image-field';
 import { StoredImage } from '../files/stored-image';
 import type { GridColumn } from '../grid/grid-props';
 import { useDay } from '../shoots/day-context';
-import { useDispatch } from '../sync/use-act';
+import { ShotDialog } from '../storyboard/shot-dialog';
 import { MoveMenu } from './move-menu';
 import { PrintButton } from './print-button';
 import { SheetGrid } from './sheet-grid';
+import { colourOfBlock } from './strip-colour';
 import { useDaySheet } from './use-sheet';
 
 export function ShotsView(): ReactNode {
-  const { shots } = useDay();
-  const dispatch = useDispatch();
+  const day = useDay();
+  const { shots } = day;
   const live = useDaySheet('shots');
   const [framedId, setFramedId] = useState<string>();
-  const framed = shots.get(framedId);
   const planned = shots.all().filter((shot) => !isLost(shot));
 
   function frameOf(id: string): ReactNode {
@@ -50,6 +49,7 @@ export function ShotsView(): ReactNode {
         title="Shots"
         noun={['shot']}
         live={live}
+        rowColour={(id) => colourOfBlock(day, shots.get(id)?.blockId)}
         extra={[live.sheet.columns.findIndex(({ field }) => field === 'size'), frame]}
         summary={line(
           count(planned.length, 'shot'),
@@ -69,20 +69,7 @@ export function ShotsView(): ReactNode {
           </>
         )}
       />
-      <Modal
-        title={line(framed?.label, framed?.description)}
-        opened={framed !== undefined}
-        onClose={() => setFramedId(undefined)}
-      >
-        {framed && (
-          <ImageField
-            label="Storyboard frame"
-            file={framed.image}
-            disabled={live.locked}
-            onChange={(image) => dispatch('shot.edit', { id: framed.id, set: { image: image ?? null } })}
-          />
-        )}
-      </Modal>
+      <ShotDialog shotId={framedId} onClose={() => setFramedId(undefined)} />
     </>
   );
 }

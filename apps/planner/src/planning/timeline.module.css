@@ -44,15 +44,45 @@
 
 .block {
   border-right: 1px solid var(--mantine-color-body);
-  background: var(--mantine-color-default-border);
-  color: var(--mantine-color-bright);
+  background: #4b515c;
+  color: #fff;
   line-height: 30px;
   text-indent: 5px;
 }
 
 .block[data-type="scene"] {
-  background: var(--mantine-primary-color-filled);
-  color: white;
+  box-shadow: inset 0 0 0 1px var(--strip-rule);
+  color: var(--on-strip);
+  font-weight: 600;
+}
+
+.now {
+  top: -4px;
+  box-sizing: content-box;
+  width: 2px;
+  padding-bottom: 8px;
+  background: var(--mantine-color-accent-5);
+}
+
+.lane > .due {
+  top: -4px;
+  width: 12px;
+  height: 11px;
+  margin-left: -6px;
+  background: var(--mantine-color-red-5);
+  clip-path: polygon(0 0, 100% 0, 50% 100%);
+}
+
+.timeline[data-compact] .block {
+  background: #8b909a;
+}
+
+.timeline[data-compact] > :not(.blocks) {
+  display: none;
+}
+
+.timeline[data-compact] > .blocks {
+  height: 18px;
 }
 
 .problem {

@@ -1,27 +1,40 @@
+import { useNow } from '@shootday/client/react';
 import {
-  blockTitle,
   clockIn,
   daylight,
+  describeRisk,
   HOUR,
   line,
   MINUTE,
   type Moment,
+  numberedTitle,
   type PlanProblem,
+  type Prospect,
   plannedEnd,
+  sceneLine,
   toMs,
   workBlocks,
 } from '@shootday/core';
 import type { CSSProperties, ReactNode } from 'react';
 import { useClock, useDay } from '../shoots/day-context';
+import { colourOfBlock } from './strip-colour';
 import styles from './timeline.module.css';
 
 const MAX_HOURS = 36;
 
+interface TimelineProps {
+  planProblems?: readonly PlanProblem[];
+  atRisk?: readonly Prospect[];
+  /** Only the blocks, without their titles. */
+  compact?: true;
+}
+
 /** The planned day from left to right, under its daylight, with what does not fit drawn on top. */
-export function Timeline({ planProblems }: { planProblems: readonly PlanProblem[] }): ReactNode {
+export function Timeline({ planProblems = [], atRisk = [], compact }: TimelineProps): ReactNode {
+  const now = useNow();
   const day = useDay();
   const clock = useClock();
-  const { wrapTime, timeZone } = day.shoot;
+  const { wrapTime, timeZone, status } = day.shoot;
   const planned = workBlocks(day);
   if (planned.length === 0) return null;
 
@@ -53,7 +66,12 @@ export function Timeline({ planProblems }: { planProblems: readonly PlanProblem[
   }
 
   return (
-    <div role="img" aria-label={`Timeline, ${clock(first)} to ${clock(last)}`} className={styles.timeline}>
+    <div
+      role="img"
+      aria-label={`Timeline, ${clock(first)} to ${clock(last)}`}
+      className={styles.timeline}
+      data-compact={compact}
+    >
       <div className={styles.lane}>
         {marks.map((hour) => (
           <span key={hour} className={styles.hour} style={{ left: `${share(hour)}%` }}>
@@ -73,10 +91,14 @@ export function Timeline({ planProblems }: { planProblems: readonly PlanProblem[
             key={block.id}
             className={styles.block}
             data-type={block.type}
-            style={span(block.plannedStart, plannedEnd(block))}
-            title={line(blockTitle(block), `${clock(block.plannedStart)}–${clock(plannedEnd(block))}`)}
+            style={{ ...span(block.plannedStart, plannedEnd(block)), background: colourOfBlock(day, block.id) }}
+            title={line(
+              numberedTitle(block),
+              sceneLine(block),
+              `${clock(block.plannedStart)}–${clock(plannedEnd(block))}`,
+            )}
           >
-            {blockTitle(block)}
+            {!compact && numberedTitle(block)}
           </span>
         ))}
         {planProblems.map((problem) => (
@@ -88,8 +110,19 @@ export function Timeline({ planProblems }: { planProblems: readonly PlanProblem[
           />
         ))}
         <span className={styles.wrap} style={{ left: `${share(wrapTime)}%` }}>
-          {last === toMs(wrapTime) && 'Wrap'}
+          {!compact && last === toMs(wrapTime) && 'Wrap'}
         </span>
+        {atRisk.map((prospect) => (
+          <span
+            key={prospect.deadline.id}
+            className={styles.due}
+            style={{ left: `${share(prospect.dueAt)}%` }}
+            title={describeRisk(prospect, clock)}
+          />
+        ))}
+        {status === 'live' && (
+          <span className={styles.now} style={{ left: `${share(now)}%` }} title={`Now, ${clock(now)}`} />
+        )}
       </div>
     </div>
   );

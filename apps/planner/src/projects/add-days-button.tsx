@@ -96,11 +96,11 @@ function AddDaysForm({ onDone }: { onDone(): void }): ReactNode {
   );
 }
 
-export function AddDaysButton(): ReactNode {
+export function AddDaysButton({ isNextStep }: { isNextStep: boolean }): ReactNode {
   const [opened, { open, close }] = useDisclosure();
   return (
     <>
-      <Button leftSection={<Plus size={16} />} flex="none" onClick={open}>
+      <Button variant={isNextStep ? 'filled' : 'default'} leftSection={<Plus size={16} />} flex="none" onClick={open}>
         Add days
       </Button>
       <Modal title="Add days" opened={opened} onClose={close}>

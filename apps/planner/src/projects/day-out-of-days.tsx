@@ -19,7 +19,7 @@ export function DayOutOfDays(): ReactNode {
     return <Section title="Day out of days" about="Give your scenes a cast, and each actor’s days show here." />;
   return (
     <Section title="Day out of days" about={dayOutOfDaysKey(cast)} actions={<PaperButtons paper="day-out-of-days" />}>
-      <Table.ScrollContainer minWidth={0} type="native" tabIndex={0}>
+      <Table.ScrollContainer minWidth={0}>
         <Table tabularNums withColumnBorders withTableBorder verticalSpacing={4} w="auto">
           <Table.Thead>
             <Table.Tr>

@@ -59,7 +59,7 @@ export function ProjectDays(): ReactNode {
     ));
   }
   return (
-    <Table.ScrollContainer minWidth={0} type="native">
+    <Table.ScrollContainer minWidth={0}>
       <Table className="stacked" miw={{ sm: 760 }} tabularNums verticalSpacing="xs">
         <Table.Thead bg="var(--panel)">
           <Table.Tr>

@@ -5,7 +5,7 @@ import { type ReactNode, useEffect } from 'react';
 import { Stripboard } from '../arranging/stripboard';
 import { ProjectBudget } from '../budget/project-budget';
 import { PageTitle } from '../kit/page';
-import { TabbedPage, type View } from '../kit/tabbed-page';
+import { TabbedPage, type View, type ViewGroup } from '../kit/tabbed-page';
 import { Calendar } from '../planning/calendar';
 import { MissingScope } from '../sync/missing-scope';
 import { ScopeContext } from '../sync/use-act';
@@ -23,17 +23,27 @@ function ProjectCalendar(): ReactNode {
   return <Calendar shoots={useProjectShoots()} />;
 }
 
-const VIEWS: View[] = [
+const TABS: (View | ViewGroup)[] = [
   { path: 'overview', title: 'Overview', component: Overview },
   { path: 'scenes', title: 'Scenes', component: () => <SceneGrid /> },
-  { path: 'stripboard', title: 'Stripboard', component: Stripboard },
-  { path: 'cast', title: 'Cast', component: CastGrid },
-  { path: 'crew', title: 'Crew', component: CrewGrid },
-  { path: 'bookings', title: 'Bookings', component: BookingGrid },
+  {
+    title: 'Schedule',
+    views: [
+      { path: 'stripboard', title: 'Stripboard', component: Stripboard },
+      { path: 'days', title: 'Days', component: ProjectDays },
+      { path: 'calendar', title: 'Calendar', component: ProjectCalendar },
+    ],
+  },
+  {
+    title: 'People',
+    views: [
+      { path: 'cast', title: 'Cast', component: CastGrid },
+      { path: 'crew', title: 'Crew', component: CrewGrid },
+      { path: 'bookings', title: 'Bookings', component: BookingGrid },
+    ],
+  },
   { path: 'locations', title: 'Locations', component: LocationGrid },
-  { path: 'days', title: 'Days', component: ProjectDays },
   { path: 'budget', title: 'Budget', component: ProjectBudget },
-  { path: 'calendar', title: 'Calendar', component: ProjectCalendar },
   { path: 'details', title: 'Details', component: DetailsView },
 ];
 
@@ -47,7 +57,7 @@ export function ProjectPage({ id, name, view }: { id: string; name: string; view
   return (
     <ScopeContext value={scope}>
       <ProjectContext value={project}>
-        <TabbedPage base={`/projects/${id}`} views={VIEWS} view={view}>
+        <TabbedPage base={`/projects/${id}`} tabs={TABS} view={view}>
           <Group justify="space-between" wrap="nowrap" px="lg" pt={{ base: 'xs', sm: 'md' }} pb="xs">
             <div>
               <PageTitle lineClamp={2} fz={{ base: 'h2', sm: 'h1' }}>
@@ -57,7 +67,7 @@ export function ProjectPage({ id, name, view }: { id: string; name: string; view
                 {line(project.details.client, projectSpan(shoots))}
               </Text>
             </div>
-            <AddDaysButton />
+            <AddDaysButton isNextStep={shoots.length === 0 && project.scenes.size > 0} />
           </Group>
         </TabbedPage>
       </ProjectContext>

@@ -1,34 +1,12 @@
-import { Anchor, Button, Group, Table, Text, TextInput } from '@mantine/core';
-import { useClient, useShoots } from '@shootday/client/react';
-import { listedProjects, ProjectFields, projectSpan, shootsOfProject } from '@shootday/core';
+import { Anchor, Table, Text } from '@mantine/core';
+import { useShoots } from '@shootday/client/react';
+import { listedProjects, projectSpan, shootsOfProject } from '@shootday/core';
 import type { ReactNode } from 'react';
-import { Link, useLocation, useRoute } from 'wouter';
-import { useSchemaForm } from '../kit/form';
+import { Link, useRoute } from 'wouter';
 import { Page } from '../kit/page';
 import { useLoadedWorkspace } from '../members/workspace-context';
-import { useAct } from '../sync/use-act';
+import { NewProjectForm } from './new-project-form';
 import { ProjectPage } from './project-page';
-
-function NewProjectForm(): ReactNode {
-  const client = useClient();
-  const act = useAct();
-  const [, navigate] = useLocation();
-  const form = useSchemaForm(ProjectFields, { name: '' });
-  async function create(name: string): Promise<void> {
-    const id = client.newId();
-    if (await act('project.add', { id, name })) navigate(`/projects/${id}/scenes`);
-  }
-  return (
-    <form noValidate onSubmit={form.onSubmit(({ name }) => create(name))}>
-      <Group gap="xs" align="start" wrap="nowrap">
-        <TextInput aria-label="Name of a new project" placeholder="Name" {...form.getInputProps('name')} />
-        <Button type="submit" flex="none">
-          New project
-        </Button>
-      </Group>
-    </form>
-  );
-}
 
 export function ProjectsPage(): ReactNode {
   const workspace = useLoadedWorkspace();

@@ -9,6 +9,7 @@ import type { CellNote, GridColumn } from '../grid/grid-props';
 import { ToolButton } from '../kit/tool-button';
 import { DayMenu } from '../planning/day-menu';
 import { SheetGrid } from '../planning/sheet-grid';
+import { colourOfScene } from '../planning/strip-colour';
 import { ScriptDrawer } from '../scenes/script-drawer';
 import { attempt } from '../sync/use-act';
 import { useOpenProject, useProjectSheet } from './project-context';
@@ -50,6 +51,7 @@ export function SceneGrid({ shootId, lists }: SceneGridProps): ReactNode {
         title={lists ? 'Unscheduled scenes' : 'Scenes'}
         noun={['scene']}
         {...{ live, lists, note }}
+        rowColour={(id) => colourOfScene(scenes.get(id))}
         extra={[2, STANDING, standing]}
         summary={sceneCountText(
           countScenes(scenes.all().filter(({ id, omitted }) => !omitted && (lists?.(id) ?? true))),

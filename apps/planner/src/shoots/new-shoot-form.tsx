@@ -1,19 +1,23 @@
-import { Button, Group, Modal, NativeSelect, Radio, Stack, TextInput } from '@mantine/core';
+import { Button, type ButtonProps, Group, Modal, NativeSelect, Radio, Stack, TextInput } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useClient, useShoots, useTask } from '@shootday/client/react';
 import {
+  clockIn,
   dateIn,
   formatDate,
   isSameTitle,
   latestDaysOfProjects,
   likelyCallAndWrap,
   line,
+  minutesLater,
   projectScope,
   ShootFields,
   shootsOfProject,
   step,
+  sum,
   TypedReadings,
 } from '@shootday/core';
+import { DAY_TEMPLATES, templateSteps } from '@shootday/formats';
 import { Plus } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useLocation } from 'wouter';
@@ -30,7 +34,19 @@ const NewShoot = ShootFields.pick({ title: true, date: true, type: true }).exten
   wrap: TypedReadings,
 });
 
-function NewShootForm(): ReactNode {
+export const FROM_A_FILE = 'A timeline or callsheet that I have';
+const BLANK = 'A blank day';
+
+/** The type and hours that a starting point suggests. */
+function shapeOf(start: string): Pick<z.input<typeof NewShoot>, 'type' | 'call' | 'wrap'> {
+  const { type = 'production', call = '07:00', blocks } = DAY_TEMPLATES[start] ?? {};
+  const minutes = blocks ? sum(blocks, ({ plannedMinutes }) => plannedMinutes) : 11 * 60;
+  const wrap = clockIn(minutesLater(`2000-01-01T${call}:00Z`, minutes), 'UTC');
+  return { type, call: shownClock(call), wrap: shownClock(wrap) };
+}
+
+function NewShootForm({ firstStart = BLANK }: { firstStart?: string }): ReactNode {
+  const [start, setStart] = useState(firstStart);
   const client = useClient();
   const [, navigate] = useLocation();
   const { settings } = useLoadedWorkspace();
@@ -39,14 +55,13 @@ function NewShootForm(): ReactNode {
   const form = useSchemaForm(NewShoot, {
     title: '',
     date: dateIn(client.now(), settings.timeZone),
-    type: 'production',
-    call: shownClock('07:00'),
-    wrap: shownClock('18:00'),
+    ...shapeOf(firstStart),
   });
   const [chosenId, choose] = useState<string>();
+  const template = DAY_TEMPLATES[start];
   const recent = latestDaysOfProjects(shoots, form.values);
   const follows = recent.find(({ id, title }) =>
-    chosenId === undefined ? isSameTitle(title, form.values.title) : id === chosenId,
+    chosenId === undefined ? !template && isSameTitle(title, form.values.title) : id === chosenId,
   );
   useDays(shootsOfProject(shoots, follows?.projectId ?? '').slice(-1));
   const [chosenZone, chooseZone] = useState<string | null>(null);
@@ -66,15 +81,33 @@ function NewShootForm(): ReactNode {
         ]
       : [
           step('shoot.create', { ...shoot, wrapTime }),
-          step('block.add', { id: client.newId(), type: 'crew_call', plannedStart: callTime }),
+          ...(template
+            ? templateSteps(template, callTime, () => client.newId())
+            : [step('block.add', { id: client.newId(), type: 'crew_call', plannedStart: callTime })]),
         ];
     await client.dispatch(step('batch', { summary: `Create ${shoot.title}`, actions }, shootId));
-    navigate(`/shoots/${shootId}/schedule`);
+    navigate(`/shoots/${shootId}/schedule${start === FROM_A_FILE ? '?import' : ''}`);
+  }
+  function startFrom(chosen: string): void {
+    const { type, ...hours } = shapeOf(chosen);
+    const { call, wrap } = shapeOf(start);
+    const areHoursTyped = form.values.call !== call || form.values.wrap !== wrap;
+    if (chosen in DAY_TEMPLATES) {
+      form.setValues({ type, ...(!areHoursTyped && hours) });
+      choose(undefined);
+    }
+    setStart(chosen);
   }
   return (
     <form noValidate onSubmit={form.onSubmit((shoot) => run(() => create(shoot)))}>
       <Stack>
         <TextInput label="Title" data-autofocus {...form.getInputProps('title')} />
+        <NativeSelect
+          label="Start from"
+          data={[BLANK, FROM_A_FILE, { group: 'Templates', items: Object.keys(DAY_TEMPLATES) }]}
+          value={start}
+          onChange={({ target }) => startFrom(target.value)}
+        />
         <Radio.Group label="Type" {...form.getInputProps('type')}>
           <Group grow align="start" mt={4}>
             <Radio value="production" label="Production" description="One shot at a time, with takes" />
@@ -86,7 +119,7 @@ function NewShootForm(): ReactNode {
           <TextInput label="Call" flex={1} {...form.getInputProps('call')} />
           <TextInput label="Wrap" flex={1} {...form.getInputProps('wrap')} />
         </Group>
-        {recent.length > 0 && (
+        {recent.length > 0 && !template && (
           <NativeSelect
             label="Next day of"
             description="It starts with that project’s crew, notes, limits and usual shape."
@@ -106,15 +139,15 @@ function NewShootForm(): ReactNode {
   );
 }
 
-export function NewShootButton(): ReactNode {
+export function NewShootButton({ start, children, ...button }: ButtonProps & { start?: string }): ReactNode {
   const [creating, { open, close }] = useDisclosure();
   return (
     <>
-      <Button leftSection={<Plus size={16} />} onClick={open}>
-        New shoot
+      <Button leftSection={!children && <Plus size={16} />} onClick={open} {...button}>
+        {children ?? 'New shoot'}
       </Button>
       <Modal title="New shoot" opened={creating} onClose={close}>
-        <NewShootForm />
+        <NewShootForm firstStart={start} />
       </Modal>
     </>
   );

@@ -1,28 +1,19 @@
-import { Anchor, Button, Table, Tabs, Text } from '@mantine/core';
+import { Button, Table, Tabs, Text } from '@mantine/core';
 import { useClient, useNow, useShoots } from '@shootday/client/react';
-import {
-  dayLabel,
-  formatDate,
-  groupBy,
-  line,
-  SHOOT_TYPE_LABELS,
-  type Shoot,
-  shootsBySection,
-  sortBy,
-  step,
-} from '@shootday/core';
+import { formatDate, groupBy, type Shoot, shootsBySection, sortBy, step } from '@shootday/core';
 import type { ReactNode } from 'react';
-import { Link, useSearchParams } from 'wouter';
+import { useSearchParams } from 'wouter';
+import { StartingPoints } from '../home/starting-points';
 import { Page } from '../kit/page';
-import { useLoadedWorkspace } from '../members/workspace-context';
 import { Calendar } from '../planning/calendar';
 import { attempt } from '../sync/use-act';
 import { NewShootButton } from './new-shoot-form';
+import { ShootLink, useShootLine } from './shoot-link';
 import { StatusBadge } from './status-badge';
 
 function ShootRows({ heading, shoots }: { heading: string; shoots: readonly Shoot[] }): ReactNode {
   const client = useClient();
-  const { projects } = useLoadedWorkspace();
+  const shootLine = useShootLine();
   return (
     <Table.Tbody>
       <Table.Tr bg="var(--panel)">
@@ -34,22 +25,10 @@ function ShootRows({ heading, shoots }: { heading: string; shoots: readonly Shoo
         <Table.Tr key={shoot.id}>
           <Table.Td w={{ sm: 160 }}>{formatDate(shoot.date)}</Table.Td>
           <Table.Td data-line="first">
-            <Anchor
-              component={Link}
-              href={`/shoots/${shoot.id}/schedule`}
-              fw={600}
-              style={{ overflowWrap: 'anywhere' }}
-            >
-              {shoot.title}
-            </Anchor>
+            <ShootLink shoot={shoot} />
           </Table.Td>
           <Table.Td c="dimmed" miw={{ sm: 180 }}>
-            {line(
-              SHOOT_TYPE_LABELS[shoot.type],
-              projects.get(shoot.projectId)?.name !== shoot.title && projects.get(shoot.projectId)?.name,
-              dayLabel(shoot),
-              shoot.sample && 'Sample',
-            )}
+            {shootLine(shoot)}
           </Table.Td>
           <Table.Td w={{ sm: 110 }} data-line="beside">
             {shoot.archived ? (
@@ -87,9 +66,7 @@ export function ShootListPage(): ReactNode {
           <Tabs.Tab value="archive">Archive</Tabs.Tab>
         </Tabs.List>
         <Tabs.Panel value="list">
-          {sections.length === 0 && (
-            <Text c="dimmed">No shoots yet. Create one, then type its schedule or load your own files.</Text>
-          )}
+          {sections.length === 0 && <StartingPoints />}
           <Table className="stacked" verticalSpacing="sm">
             {sections.map(({ section, shoots: listed }) => (
               <ShootRows key={section} heading={section} shoots={listed} />

@@ -1,0 +1,86 @@
+import { keyContacts } from '../callsheet/printed';
+import { callsheetSummary } from '../callsheet/summary';
+import { outlook } from '../deadlines/outlook';
+import { findPlanProblems } from '../planning/plan-problems';
+import type { Day } from '../records/scopes';
+import { count } from '../text';
+
+export interface ChecklistItem {
+  title: string;
+  /** The planner's view of the day in which it is done. */
+  view: string;
+  /** What is still to do. Without it, the item is done. */
+  todo?: string;
+  /** Its view has no rows yet. */
+  isEmpty?: boolean;
+}
+
+const people = (number: number): string => count(number, 'person', 'people');
+
+/** "Diner", or "Diner and 2 more". */
+function firstOf([first, ...others]: readonly string[]): string | undefined {
+  return others.length > 0 ? `${first} and ${others.length} more` : first;
+}
+
+/** What a day needs before it can be shot, in the order of the work. None of it blocks anything. */
+export function dayChecklist(situation: Parameters<typeof outlook>[0]): ChecklistItem[] {
+  const day: Day = situation.day;
+  const sheet = callsheetSummary(day);
+  const item = (title: string, view: string, ...todos: (string | false | undefined)[]): ChecklistItem => ({
+    title,
+    view,
+    todo: todos.find(Boolean) || undefined,
+  });
+  const list = (title: string, view: string, { length }: readonly unknown[], add: string): ChecklistItem => ({
+    ...item(title, view, length === 0 && add),
+    isEmpty: length === 0,
+  });
+  const lacking = (field: 'address' | 'hospital'): string | undefined =>
+    firstOf(day.locations.all().flatMap((location) => (location[field] ? [] : location.name)));
+
+  const scenes = day.blocks.where('type', 'scene');
+  const clashes = findPlanProblems(day).filter(({ kind }) => kind !== 'gap').length + outlook(situation).atRisk.length;
+  const unreachable = firstOf(
+    sheet.people.flatMap(({ booking, email, textTo }) => (email || textTo ? [] : booking.personName)),
+  );
+  const unconfirmed = sheet.people.length - sheet.confirmed;
+  const [unaddressed, unprotected] = [lacking('address'), lacking('hospital')];
+  return [
+    list('Schedule', 'schedule', scenes, day.shoot.type === 'event' ? 'Add the timeline' : 'Add the scenes'),
+    list('People', 'people', sheet.people, 'Add the people'),
+    list('Locations', 'locations', day.locations.all(), 'Add a location'),
+    item(
+      'Address and hospital',
+      'locations',
+      day.locations.size === 0 && 'Give an address and the nearest hospital',
+      unaddressed && `Give the address of ${unaddressed}`,
+      unprotected && `Name the nearest hospital to ${unprotected}`,
+    ),
+    item(
+      'Contacts',
+      'people',
+      unreachable && `Give an email or phone for ${unreachable}`,
+      !keyContacts(day).some(({ phone }) => phone) && 'Tick a key contact who has a phone',
+    ),
+    item(
+      'Timing',
+      'schedule',
+      clashes > 0 && `Fix ${count(clashes, 'timing problem')}`,
+      scenes.length === 0 && 'Check the timing',
+    ),
+    item(
+      'Callsheet',
+      'callsheet',
+      !sheet.latest && sheet.sendTitle,
+      sheet.isDraft && 'Send the changes to the callsheet',
+      sheet.reach.affected > 0 && `Send the callsheet to ${people(sheet.reach.affected)}`,
+    ),
+    list('Shots', 'shots', day.shots.all(), 'Add the shots'),
+    item(
+      'Confirmations',
+      'callsheet',
+      !sheet.latest && 'Get everyone to confirm',
+      unconfirmed > 0 && `Get ${people(unconfirmed)} to confirm`,
+    ),
+  ];
+}

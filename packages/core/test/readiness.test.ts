@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { THREE_BLOCKS } from '../../../test/support/plans';
+import { rehearse, situationOf } from '../../../test/support/rehearsal';
+import { rehearseShortFilm } from '../../../test/support/short-film';
+import { DAY, dayChecklist, toMs, waitingOnDay, waitingOnProject } from '../src';
+
+function plannedDay() {
+  const rehearsal = rehearse();
+  const shoot = rehearsal.plan({ ...THREE_BLOCKS, people: [['Edda', '09:00', { email: 'edda@example.test' }]] });
+  return {
+    shoot,
+    left: () =>
+      dayChecklist(situationOf(rehearsal, shoot, '06:00')).flatMap(({ todo, view }) =>
+        todo ? `${view}: ${todo}` : [],
+      ),
+    waiting: (role, now = toMs(shoot.time('06:00'))) =>
+      waitingOnDay(shoot.day, shoot.project, role, now).map(({ text }) => text),
+  };
+}
+
+test('the checklist empties as the day is planned, and fills again when a sent plan changes', () => {
+  const { shoot, left } = plannedDay();
+  const id = randomUUID();
+  shoot.act('location.add', { id, name: 'Mill', address: '1 Mill Lane' });
+  expect(left()).toEqual([
+    'locations: Name the nearest hospital to Mill',
+    'people: Tick a key contact who has a phone',
+    'callsheet: Send the callsheet',
+    'callsheet: Get everyone to confirm',
+  ]);
+  shoot.act('location.edit', { id, set: { hospital: 'General' } });
+  shoot.act('booking.edit', { id: shoot.person('Edda').id, set: { keyContact: true, phone: '+1 213 555 0100' } });
+  shoot.act('callsheet.send', {});
+  expect(left()).toEqual(['callsheet: Get 1 person to confirm']);
+  shoot.act('block.edit', { id: shoot.block('Kitchen').id, set: { plannedMinutes: 70 } });
+  expect(left().slice(0, 2)).toEqual([
+    expect.stringMatching(/^schedule: Fix/),
+    'callsheet: Send the changes to the callsheet',
+  ]);
+});
+
+test('an unsent callsheet waits from the eve, and money and the lock wait for a producer alone', () => {
+  const { shoot, waiting } = plannedDay();
+  expect([waiting('ad', toMs(shoot.time('06:00')) - DAY), waiting('ad')]).toEqual([
+    [],
+    ['The callsheet has not been sent'],
+  ]);
+  const categoryId = randomUUID();
+  shoot.act('budgetCategory.add', { id: categoryId, name: 'Food', planned: 1 }, { by: 'producer' });
+  shoot.act('budgetChange.request', { id: randomUUID(), categoryId, amount: 5000, reason: 'Tea', payer: 'client' });
+  shoot.act('block.start', { id: shoot.block('Kitchen').id }, { at: '09:00' });
+  const night = toMs(shoot.time('22:00'));
+  expect([waiting('ad', night), waiting('producer', night)]).toEqual([
+    [],
+    ['Approve or reject $50.00 for “Tea”', 'Lock the day, to send its wrap report'],
+  ]);
+});
+
+test('scenes that a locked day did not shoot wait for a new day', () => {
+  const film = rehearseShortFilm();
+  film.days[1].act('shoot.lock', { overrideWarnings: true }, { by: 'producer', at: '18:00' });
+  expect(waitingOnProject(film.project, 'ad', toMs(film.days[1].time('19:00')))).toEqual([
+    { view: 'stripboard', text: '3 unshot scenes need a new day' },
+  ]);
+});
