@@ -1,4 +1,4 @@
-import { expect, openTab, tap, test, text } from '../support/browser-test';
+import { button, expect, openTab, tap, test, text } from '../support/browser-test';
 import { gridLines, paste } from '../support/planner-steps';
 import { THREE_BLOCKS } from '../support/plans';
 
@@ -66,7 +66,7 @@ test('an AD has no Settings, a bare curfew is in the evening, and a removed shoo
 }) => {
   const shoot = await site.plan(THREE_BLOCKS);
   const pull = () => site.call('producer', 'GET', `/shoots/${shoot.id}`);
-  await expect(await planner('ad', 'settings')).toHaveURL(/shoots$/);
+  await expect(await planner('ad', 'settings')).toHaveURL(/home$/);
 
   const desk = await planner('producer', `shoots/${shoot.id}/deadlines`);
   await desk.getByRole('textbox', { name: 'Not after' }).first().fill('7');

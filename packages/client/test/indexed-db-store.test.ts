@@ -3,6 +3,7 @@ import { openIndexedDbStore } from '@shootday/client/browser';
 import { forceCloseDatabase } from 'fake-indexeddb';
 import { openDB } from 'idb';
 import { expect, test, vi } from 'vitest';
+import { abortUncommitted } from '../src/browser/indexed-db-store';
 import { storeContract } from './store-contract';
 
 storeContract({ test, expect }, openIndexedDbStore);
@@ -39,4 +40,15 @@ test('when the browser drops the connection, the next saves reconnect, and each 
 
   await store.close();
   await expect(count()).rejects.toThrow();
+});
+
+test('a save that is under way as the page is left starts again, and is made once', async () => {
+  const store = await openIndexedDbStore('left');
+  let runs = 0;
+  await store.transact(async (tx) => {
+    await tx.put('a', `run ${++runs}`, runs);
+    if (runs === 1) abortUncommitted();
+    await tx.get('a', 'other');
+  });
+  expect(await store.transact((tx) => tx.list('a'))).toEqual([2]);
 });

@@ -2,7 +2,7 @@ import { button, choose, downloaded, expect, openTab, tap, test, text } from '..
 import { addressOf, attachmentOf, pageOf } from '../../support/callsheets';
 import { pdfText } from '../../support/pdf';
 import { checkInEveryone, lockTheDay, shootOneTake } from '../../support/phone-steps';
-import { createShoot, csvFile, importFile } from '../../support/planner-steps';
+import { acceptImport, createShoot, csvFile, importFile, previewFile } from '../../support/planner-steps';
 import { MEMBERS, referenceFile } from '../../support/plans';
 import { drawOn, shownLink } from '../../support/signing';
 
@@ -26,7 +26,9 @@ async function planBothDays(desk) {
   await desk.getByRole('link', { name: 'Shoots' }).first().click();
   await createShoot(desk, { title: 'Morning Kite', date: '2026-10-15', wrap: '17:30' });
   await expect(text(desk, 'Day 2 of 2')).toBeVisible();
-  await importFile(desk, 'Schedule', referenceFile('day-2-schedule'));
+  await previewFile(desk, referenceFile('day-2-schedule'));
+  await tap(desk, 'The same');
+  await acceptImport(desk);
   await importFile(desk, 'Shots', referenceFile('day-2-shots'));
 }
 

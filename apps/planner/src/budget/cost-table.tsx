@@ -83,7 +83,7 @@ export function CostTable({
           right: true,
           cell: (row: TableRow) => amount(row, figure),
         })),
-        { head: 'Spent of actual', line: 'last', width: '28%', cell: (row) => row.kind !== 'total' && bar(row) },
+        { head: 'Share spent', line: 'last', width: '28%', cell: (row) => row.kind !== 'total' && bar(row) },
       ]}
     />
   );

@@ -25,7 +25,7 @@ function Prospects(): ReactNode {
         { head: 'Due', width: 90, cell: ({ dueAt }) => clock(dueAt) },
         { head: 'Heading for', width: 100, cell: ({ at }) => clock(at) },
         {
-          head: 'Slack',
+          head: 'Time to spare',
           cell: ({ left }) => (
             <Text span inherit fw={600} c={TONE_COLOURS[left.tone]}>
               {left.text}
@@ -54,22 +54,22 @@ export function DeadlinesView(): ReactNode {
         <Stack>
           <Title order={2}>Limits</Title>
           <PresetPicker />
-          <SimpleGrid cols={{ base: 2, lg: 4 }}>
-            <RuleInput field="firstMealMinutes" label="First meal within" />
-            <RuleInput field="nextMealMinutes" label="Next meal within" />
-            <RuleInput field="graceMinutes" label="Grace" />
-            <RuleInput field="restMinutes" label="Rest between days" />
+          <SimpleGrid cols={2}>
+            <RuleInput field="firstMealMinutes" label="First meal within" about="Of crew call" />
+            <RuleInput field="nextMealMinutes" label="Next meal within" about="Of the last one’s end" />
+            <RuleInput field="graceMinutes" label="Grace" about="A meal may be this late" />
+            <RuleInput field="restMinutes" label="Rest between days" about="From wrap to next call" />
           </SimpleGrid>
           <Title order={2}>Rates</Title>
           <Text size="sm" c="dimmed" mt={-12}>
             Your own figures, for estimates. Without them, the phone shows minutes alone.
           </Text>
           <SimpleGrid cols={{ base: 2, sm: 3 }} style={{ alignItems: 'end' }}>
-            <RuleInput field="mealRate" label="Late meal, a head" />
-            <RuleInput field="mealPeriodMinutes" label="Late meal, for each started" />
-            <RuleInput field="mealHeads" label="Heads" placeholder="Everyone booked" />
-            <RuleInput field="overtimeRate" label="Overtime, whole crew" />
-            <RuleInput field="overtimePeriodMinutes" label="Overtime, for each started" />
+            <RuleInput field="mealRate" label="Late meal, a head" about="The penalty for each person" />
+            <RuleInput field="mealPeriodMinutes" label="Penalty period" about="It is paid again for each one begun" />
+            <RuleInput field="mealHeads" label="Heads" about="How many people get it" placeholder="Everyone booked" />
+            <RuleInput field="overtimeRate" label="Overtime, whole crew" about="The cost of one period after wrap" />
+            <RuleInput field="overtimePeriodMinutes" label="Overtime period" about="Each one begun counts in full" />
           </SimpleGrid>
           <FillOvertimeRate />
           <Title order={2}>Minors</Title>

@@ -54,7 +54,7 @@ export function MinorsLimits(): ReactNode {
         </Group>
       ))}
       <Group align="end" justify="space-between">
-        <RuleInput field="minorMealMinutes" label="A meal on top of that" />
+        <RuleInput field="minorMealMinutes" label="Meal time" about="It does not count towards those hours" />
         <Button
           variant="default"
           onClick={() => attempt(() => save([...bands, { ...last, fromAge: Math.floor(last.fromAge) + 1 }]))}

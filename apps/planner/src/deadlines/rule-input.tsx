@@ -41,10 +41,12 @@ function notation(
 export function RuleInput({
   field,
   label,
+  about,
   placeholder = 'None',
 }: {
   field: NumberField;
   label: string;
+  about?: string;
   placeholder?: string;
 }): ReactNode {
   const day = useDay();
@@ -56,6 +58,12 @@ export function RuleInput({
     return dispatch('deadlines.edit', { id: day.shoot.id, set: { [field]: read ?? null } });
   }
   return (
-    <SavedInput label={label} placeholder={placeholder} value={value === undefined ? '' : show(value)} onSave={save} />
+    <SavedInput
+      label={label}
+      description={about}
+      placeholder={placeholder}
+      value={value === undefined ? '' : show(value)}
+      onSave={save}
+    />
   );
 }

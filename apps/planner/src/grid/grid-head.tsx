@@ -15,7 +15,9 @@ export function GridHead({ columns, sort, onSort }: Pick<GridProps, 'columns' | 
             aria-sort={sort?.key === key ? sort.direction : undefined}
             data-look={look}
             data-naming={naming || undefined}
-            {...(onSort && !picture && { 'data-sorts': true, onClick: () => onSort(key) })}
+            data-sorts={(onSort && !picture) || undefined}
+            // With a click handler, a phone would give the heading taps that are meant for the row below.
+            onMouseDown={({ button }) => button === 0 && !picture && onSort?.(key)}
           >
             {header ?? title}
             {sort?.key === key && <Arrow size={13} />}

@@ -124,7 +124,7 @@
   cursor: pointer;
 }
 
-.grid th:is([data-sorts]:hover, [aria-sort]) {
+.grid th[aria-sort] {
   color: var(--mantine-color-anchor);
 }
 

@@ -35,7 +35,7 @@ export function PairQuestions({ rows, choices, onChoose }: Asking & { rows: RowI
     <Question
       // biome-ignore lint/suspicious/noArrayIndexKey: the next question takes this one's place, and keeps the focus
       key={index}
-      message={`“${rowName(row.values)}” may be “${rowName(row.likely?.known ?? {})}”, which the file lacks.`}
+      message={`Is “${rowName(row.values)}” in the file the same as “${rowName(row.likely?.known ?? {})}”, which is already here?`}
     >
       <AnswerButton onClick={() => decide([row], true)}>The same</AnswerButton>
       <AnswerButton onClick={() => decide([row], false)}>Keep both</AnswerButton>

@@ -6,6 +6,6 @@ export const WorkspaceContext = createContext<Workspace | undefined>(undefined);
 /** The workspace's records, which every page within the shell has. */
 export function useLoadedWorkspace(): Workspace {
   const workspace = use(WorkspaceContext);
-  if (!workspace) throw new Error('useLoadedOffice is for pages within the shell.');
+  if (!workspace) throw new Error('useLoadedWorkspace is for pages within the shell.');
   return workspace;
 }

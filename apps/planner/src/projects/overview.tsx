@@ -34,7 +34,7 @@ function OwedScenes({ scenes }: { scenes: readonly Scene[] }): ReactNode {
   const about =
     scenes.length > MAX_OWED_LISTED
       ? `The first ${MAX_OWED_LISTED}. The rest are under Scenes.`
-      : 'Their days went by without them.';
+      : 'Their days went by, and they were not shot. Each needs a new day.';
   return (
     <Section
       title="Owed"
@@ -104,7 +104,7 @@ export function Overview(): ReactNode {
       <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="xl">
         <OwedScenes scenes={byState.get('owed') ?? []} />
         <Section
-          title="Not signed"
+          title="Releases not signed"
           about={
             unsigned.length === 0
               ? 'Nobody who is booked lacks a release.'

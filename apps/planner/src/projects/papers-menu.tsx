@@ -29,7 +29,7 @@ export function PapersMenu(): ReactNode {
   return (
     <Popover position="bottom-start" shadow="md" trapFocus returnFocus>
       <Popover.Target>
-        <ToolButton icon={Printer}>Papers</ToolButton>
+        <ToolButton icon={Printer}>Print or export</ToolButton>
       </Popover.Target>
       <Popover.Dropdown>
         <Stack gap="xs">

@@ -41,7 +41,7 @@ export function SceneGrid({ shootId, lists }: SceneGridProps): ReactNode {
   function note(id: string, field: string): CellNote | undefined {
     const scene = scenes.get(id);
     if (field === STANDING.key && scene && sceneState(project, scene, now) === 'owed')
-      return { tone: 'warning', message: 'Its day went by without it.' };
+      return { tone: 'warning', message: 'Its day went by, and it was not shot.' };
     const shots = field === 'sceneLabel' && sceneShots.where('sceneId', id).length;
     return shots ? { hint: count(shots, 'shot') } : undefined;
   }

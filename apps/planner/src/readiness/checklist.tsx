@@ -75,7 +75,8 @@ export function NextStepButton({ from }: { from?: string }): ReactNode {
       component={Link}
       href={`/shoots/${id}/${next.view}`}
       size="xs"
-      maw="100%"
+      maw={380}
+      visibleFrom="sm"
       variant={from ? (here.some(({ isEmpty }) => isEmpty) ? 'default' : 'filled') : 'subtle'}
       rightSection={<ArrowRight size={14} />}
     >

@@ -128,6 +128,7 @@ function UnsignedTalent(): ReactNode {
         mayInvite &&
         reachable.length > 1 && (
           <DialogButton
+            variant="filled"
             label="Send links to all"
             title={`Send ${links}?`}
             confirm={`Send ${links}`}

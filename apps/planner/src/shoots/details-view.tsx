@@ -26,12 +26,12 @@ export function DetailsView(): ReactNode {
           <Group grow align="start">
             <WrapInput />
             <SavedInput
-              label="Day"
+              label="Day number"
               value={shoot.dayNumber?.toString()}
               onSave={(text) => edit({ dayNumber: numberIn(text) })}
             />
             <SavedInput
-              label="Of days"
+              label="Days in all"
               value={shoot.dayCount?.toString()}
               onSave={(text) => edit({ dayCount: numberIn(text) })}
             />

@@ -1,5 +1,5 @@
 import type { Platform } from '../react/platform';
-import { openIndexedDbStore } from './indexed-db-store';
+import { abortUncommitted, openIndexedDbStore } from './indexed-db-store';
 import { keepUpdated } from './keep-updated';
 
 // The planner and the phone app share one origin, so one sign-in serves both.
@@ -21,6 +21,8 @@ export const browserPlatform: Platform = {
   openStore(name) {
     // Otherwise a browser that is short of space may clear the queue.
     void navigator.storage?.persist?.();
+    // Safari freezes a page that is left. A transaction of its own would keep the next page out of the store for good.
+    addEventListener('pagehide', abortUncommitted);
     return openIndexedDbStore(name);
   },
   // `randomUUID` is missing over plain HTTP on a LAN. This is not.

@@ -10,6 +10,14 @@ const wholeBucket = (bucket: string): IDBKeyRange => IDBKeyRange.bound([bucket],
 // iOS ends the process behind IndexedDB while a page is in the background. These are what the page then gets.
 const CONNECTION_LOST = ['UnknownError', 'InvalidStateError', 'AbortError'];
 
+const uncommitted = new Set<{ abort(): void }>();
+
+/** Each runs again from its start, as after a lost connection. */
+export function abortUncommitted(): void {
+  for (const transaction of uncommitted) transaction.abort();
+  uncommitted.clear();
+}
+
 function connect(name: string): Promise<IDBPDatabase> {
   return openDB(name, FORMAT, { upgrade: (upgrading) => void upgrading.createObjectStore(OBJECT_STORE) }).catch(
     (error: Error) => {
@@ -21,6 +29,7 @@ function connect(name: string): Promise<IDBPDatabase> {
 async function transact<T>(connection: Promise<IDBPDatabase>, work: (tx: StoreTransaction) => Promise<T>): Promise<T> {
   const transaction = (await connection).transaction(OBJECT_STORE, 'readwrite', { durability: 'strict' });
   const { store, done } = transaction;
+  uncommitted.add(transaction);
   // Requests run in order, so a write is not waited for until the end. That saves a tap a round trip.
   const writes: Promise<unknown>[] = [];
   async function write(request: Promise<unknown>): Promise<void> {
@@ -35,10 +44,11 @@ async function transact<T>(connection: Promise<IDBPDatabase>, work: (tx: StoreTr
     clear: async (bucket) => write(store.delete(wholeBucket(bucket))),
   })
     .catch((error: unknown) => {
-      if (!transaction.error) transaction.abort();
+      if (uncommitted.delete(transaction) && !transaction.error) transaction.abort();
       throw error;
     })
     .then(async (result) => {
+      uncommitted.delete(transaction);
       transaction.commit();
       await Promise.all(writes);
       return result;
