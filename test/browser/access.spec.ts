@@ -76,12 +76,14 @@ test('axe finds nothing serious on a production’s phone screens', async ({ dev
     Callsheet: ['Move calls', 'Notes', 'Notices', 'Kaia Farrowby', 'PDF', 'Remind unopened', 'Send'],
     Releases: ['Neighbour', 'Someone on camera', 'Show QR', 'New release'],
     Budget: ['+$500', 'Approve', 'Request a change'],
-    'On Set': ['Take 2', 'More'],
+    'On Set': ['Take 2', 'More', 'Cameras and sound'],
   })) {
     await openTab(page, tab);
     await auditWithSheets(page, tab, openers);
   }
-  await tap(page, 'Shot list');
+  for (const name of ['Cameras and sound', 'Show the slate']) await tap(page, name);
+  await audit(page, 'Slate');
+  for (const name of ['Close the slate', 'Shot list']) await tap(page, name);
   await auditWithSheets(page, 'Shot list', ['2A']);
 });
 

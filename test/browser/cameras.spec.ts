@@ -7,28 +7,27 @@ test('a camera and a recorder count with Roll, and the slate shows the take', as
   const page = await phone('ad', `shoots/${shoot.id}/on-set`);
   const sheet = page.getByRole('dialog');
   const noSound = page.getByRole('checkbox', { name: 'No sound' });
-  const counters = button(page, 'Cameras and sound');
   await tap(page, 'More');
-  await expect(noSound.or(counters)).toHaveCount(0);
+  await expect(noSound.or(button(page, 'Cameras and sound'))).toHaveCount(0);
   for (const name of ['Cameras and slate', 'Add a camera', /^Add$/, 'Cameras and sound', 'Add a camera'])
     await tap(page, name);
   await choose(sheet, 'Sound recorder');
   for (const name of [/^Add$/, 'Roll take 1', 'Cut']) await tap(page, name);
   await noSound.click();
-  await expect(counters).toContainText('A001C002 · 1AT02');
+  await expect(text(page, 'A001C002 · 1AT02')).toBeVisible();
 
   await tap(page, 'Take 1');
   await expect(button(sheet, 'Sound: did not roll')).toBeVisible();
   await tap(sheet, 'Camera A: A001C001');
   await sheet.getByLabel('Clip').fill('A003C007');
   await tap(sheet, 'Save');
-  await expect(counters).toContainText('A003C008');
+  await expect(text(page, 'A003C008')).toBeVisible();
   await tap(page, 'Cameras and sound');
   await tap(sheet, 'New card in Camera A');
 
-  await tap(page, 'Slate');
+  for (const name of ['Cameras and sound', 'Show the slate']) await tap(page, name);
   await expect(text(page, /^09:0\d:\d\d$/)).toBeVisible();
   await expect(text(page, 'A004C001 · 1AT02')).toBeVisible();
   for (const name of ['Roll take 2', 'Cut', 'Close the slate']) await tap(page, name);
-  await expect(counters).toContainText('A004C002 · 1AT03');
+  await expect(text(page, 'A004C002 · 1AT03')).toBeVisible();
 });

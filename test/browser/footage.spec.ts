@@ -86,7 +86,7 @@ test('cards dropped on a locked day are read in the browser, matched, corrected 
   await expectAccessible(page);
 
   await page.getByLabel('Folder of cards').setInputFiles(card(''));
-  await expect(text(page, 'Every approved take has its clips.')).toBeVisible();
+  await expect(text(page, 'Every approved take has a clip.')).toBeVisible();
   await expect.poll(async () => (await shoot.day()).clips.size).toBe(21);
 
   await button(column('No take'), /^A001C006/).dragTo(column('1B take 1'));

@@ -10,11 +10,17 @@ async function ffmpeg(path, seconds, ...options) {
 }
 
 /** A MOV, MP4 or MXF, by the path's ending. */
-export function makeClip(path, { seconds, stamp, rate = '25', timecode, reel, picture = 'color=s=64x48' }) {
+export function makeClip(path, { seconds, stamp, rate = '25', timecode, reel, large = false }) {
   return ffmpeg(
     path,
     seconds,
-    ['-f', 'lavfi', '-i', `${picture}:r=${rate}`, ...SILENCE],
+    [
+      '-f',
+      'lavfi',
+      '-i',
+      large ? `color=gray:s=640x360:r=${rate},noise=alls=60:allf=t` : `color=s=64x48:r=${rate}`,
+      ...SILENCE,
+    ],
     /mp4$/i.test(path) ? ['-c:v', 'mpeg4', '-c:a', 'aac'] : ['-c:v', 'mpeg2video', '-q:v', '2', '-c:a', 'pcm_s16le'],
     ['-timecode', timecode, '-metadata', `creation_time=${stamp}`],
     reel ? ['-metadata:s:v:0', `reel_name=${reel}`] : [],

@@ -8,6 +8,7 @@ import {
   timecodeToFrames,
   toIso,
   toMs,
+  unexplainedGaps,
 } from '@shootday/core';
 import { expect, test } from 'vitest';
 import { footageDay, logTakes, scoreMatches } from '../../../test/support/footage-days';
@@ -95,7 +96,7 @@ test.each([
 test.each([
   ['a test roll and a missed take', UNEVEN, [UNEVEN[0], [70, 5], ...UNEVEN.slice(2)], 4321, '1 - 3 4 5'],
   ['a clip with only the start of its take', UNEVEN, UNEVEN.with(3, [505, 20]), 4321, '1 2 3 4? 5'],
-  ['a clip that ran through two takes', UNEVEN, UNEVEN.toSpliced(2, 2, [410, 160]), 0, '1 2 4? 5'],
+  ['a clip that ran through two takes', UNEVEN, UNEVEN.toSpliced(2, 2, [410, 160]), 0, '1 2 3? 5'],
   ['one clip by a right clock', [UNEVEN[0]], [UNEVEN[0]], 0, '1'],
   ['one clip by a wrong clock', [UNEVEN[0]], [UNEVEN[0]], 4321, '1?'],
   ['three clips by a wrong clock', UNEVEN.slice(0, 3), UNEVEN.slice(0, 3), 4321, '1 2 3'],
@@ -170,6 +171,15 @@ test('it says what each approved take lacks', () => {
   shoot.act('camera.correctTake', { id: deriveId('B'), takeId: takeId(4) });
   shoot.act('take.flag', { id: takeId(4), flag: 'noSound' });
   expect(missing()).toEqual([]);
+});
+
+test('a camera that nobody set up may have sat out, and that is said', () => {
+  const { shoot, drop, missing } = smallDay();
+  shoot.act('take.approve', { id: takeId(5) });
+  drop(UNEVEN);
+  drop(UNEVEN.slice(0, 4), 0, 'B');
+  expect(missing()).toEqual([]);
+  expect(unexplainedGaps(shoot.day, cameraTracks(shoot.day))).toMatchObject([{ camera: 'B', takes: [{ number: 5 }] }]);
 });
 
 test('after the lock, clips are added, matched, removed and brought back, and nothing else changes', () => {

@@ -63,7 +63,7 @@ export const NO_MEMBER_SENDS = `
   person.eraseFromDay person.eraseFromWorkspace shoot.forgetSample shoot.markSample
   release.attachPdf release.noteMail release.rejectSignature release.resume release.signByLink
   callsheet.recordTestFailure member.noteInvitation restore.apply restore.hold
-  wrapReport.fail wrapReport.attachPdfs wrapReport.noteDelivery`.match(/\S+/g);
+  clip.matchAll wrapReport.fail wrapReport.attachPdfs wrapReport.noteDelivery`.match(/\S+/g);
 
 /**
  * Each action under those who may send it, with arguments that apply. `ids` are the day's records and `workspace` the

@@ -19,7 +19,7 @@ const CLOCK_ERRORS: Record<string, number> = { A: 4 * MINUTE, B: 7 * MINUTE - 3 
 
 export function setUpCameras(shoot: SampleShoot): void {
   for (const name of ['A', 'B']) shoot.act('camera.add', { id: randomUUID(), name, firstClip: `${name}001C001` });
-  shoot.act('camera.add', { id: randomUUID(), name: 'Sound', sound: true });
+  shoot.act('camera.add', { id: randomUUID(), name: 'Sound', sound: true, card: 'S001' });
 }
 
 /** The cards were read at 11:10. Camera B's second is still in the camera, so an approved take lacks a clip. */

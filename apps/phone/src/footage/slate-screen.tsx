@@ -24,9 +24,10 @@ import { useStayAwake } from '../takes/stay-awake';
 const useStyles = themedStyles((theme) => ({
   screen: { padding: SPACE.s },
   board: { flex: 1, borderWidth: 2, borderColor: theme.ink },
-  row: { flex: 1, flexDirection: 'row' },
+  row: { flex: 1.6, flexDirection: 'row' },
   box: { flex: 1, borderWidth: 2, borderColor: theme.ink, padding: SPACE.s, overflow: 'hidden' },
   room: { flex: 1 },
+  roll: { width: 160 },
   centred: { justifyContent: 'center' },
 }));
 
@@ -82,6 +83,11 @@ export function SlateScreen({ navigation }: ShootScreen<'Slate'>): ReactNode {
   const rolling = openTake(day);
   useStayAwake();
   const take = <Box label="Take" value={shot ? String(rolling?.number ?? nextTakeNumber(day, shot.id)) : '–'} />;
+  const roll = shot && mayRoll && (
+    <PressSubject value={shot.id}>
+      <RollButton huge={!wide} shot={shot} />
+    </PressSubject>
+  );
   return (
     <Stack grow style={styles.screen} onLayout={({ nativeEvent: { layout } }) => setWide(layout.width > layout.height)}>
       <HStack>
@@ -91,6 +97,7 @@ export function SlateScreen({ navigation }: ShootScreen<'Slate'>): ReactNode {
           </Text>
           <Text kind="strong">{formatDate(shoot.date)}</Text>
         </Stack>
+        {wide && <View style={styles.roll}>{roll}</View>}
         <Button label="Close the slate" icon={X} iconOnly onPress={navigation.goBack} />
       </HStack>
       <View style={styles.board}>
@@ -103,16 +110,12 @@ export function SlateScreen({ navigation }: ShootScreen<'Slate'>): ReactNode {
         <TimeOfDay timeZone={shoot.timeZone} />
       </View>
       {shot && day.cameras.size > 0 && (
-        <Text kind={wide ? 'title' : 'strong'} align="center" numberOfLines={2}>
+        <Text kind="strong" align="center" numberOfLines={2}>
           {line(slatedClips(day, shot), ...(rolling ? takeFlags(rolling) : []))}
         </Text>
       )}
       {failed && <Toast />}
-      {shot && mayRoll && (
-        <PressSubject value={shot.id}>
-          <RollButton huge={!wide} shot={shot} />
-        </PressSubject>
-      )}
+      {!wide && roll}
     </Stack>
   );
 }

@@ -20,7 +20,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import History from 'lucide-react-native/icons/rotate-ccw';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
-import { CameraBar } from '../footage/camera-bar';
 import { CamerasSheet } from '../footage/cameras-sheet';
 import { Button, ButtonRow, HStack, Sheet, Stack, useSheets } from '../kit';
 import { AddShotSheet } from '../schedule/add-shot-sheet';
@@ -31,6 +30,7 @@ import { ShotSheet } from '../schedule/shot-sheet';
 import { useDay } from '../shoots/shoot-context';
 import { RecentChangesSheet } from '../sync/take-back';
 import { useAct } from '../sync/use-act';
+import { FlagButtons } from './flag-buttons';
 import { RollButton } from './roll-button';
 import { TakeSheet } from './take-sheet';
 import { VerdictButtons } from './verdict-buttons';
@@ -111,19 +111,23 @@ export function ShotControls({
   block,
   shot,
   nextShot,
-  compact,
+  withFlags,
 }: {
   block: Block;
   shot: Shot;
   nextShot: Shot | undefined;
-  compact: boolean;
+  withFlags: boolean;
 }): ReactNode {
   'use memo';
   const day = useDay();
   const take = openTake(day) ?? takesOf(day, shot.id).pop();
   return (
     <>
-      {day.cameras.size > 0 && <CameraBar shot={shot} take={take} compact={compact} />}
+      {withFlags && (
+        <HStack>
+          <FlagButtons take={take} />
+        </HStack>
+      )}
       <HStack>
         {take ? <LastTake take={take} /> : <Stack grow />}
         <VerdictButtons take={take} />

@@ -18,7 +18,9 @@ const TALL_HEIGHT = 1000;
 const ROOMY_HEIGHT = 740;
 // On a shorter phone there is no room for the toast below the countdown.
 const TIGHT_HEIGHT = 660;
-const CAMERA_ROW_HEIGHT = 56;
+// On a shorter screen the flags would push out the countdown, so they are only in the take's sheet.
+const FLAGS_HEIGHT = 620;
+const FLAGS_ROW = 56;
 
 export function OnSetScreen(): ReactNode {
   'use memo';
@@ -45,8 +47,8 @@ export function OnSetScreen(): ReactNode {
     );
   }
 
-  const short = height / fontScale < ROOMY_HEIGHT;
-  const room = height / fontScale - (day.cameras.size > 0 ? CAMERA_ROW_HEIGHT * (short ? 1 : 2) : 0);
+  const withCameras = day.cameras.size > 0 && height >= FLAGS_HEIGHT;
+  const room = height / fontScale - (withCameras ? FLAGS_ROW : 0);
   const compact = room < ROOMY_HEIGHT;
   const next = nextShot ? line(nextShot.label, nextShot.description) : nextBlock ? blockTitle(nextBlock) : 'Wrap';
   return (
@@ -71,7 +73,7 @@ export function OnSetScreen(): ReactNode {
             <Callout>{WRAP_TEXT.locked}</Callout>
           ) : shot ? (
             <PressSubject value={shot.id}>
-              <ShotControls block={block} shot={shot} nextShot={nextShot} compact={short} />
+              <ShotControls block={block} shot={shot} nextShot={nextShot} withFlags={withCameras} />
             </PressSubject>
           ) : (
             <PressSubject value={block.id}>
@@ -81,7 +83,7 @@ export function OnSetScreen(): ReactNode {
         </TextGrowth>
       }
     >
-      <Slate block={block} shot={shot} compact={compact} />
+      <Slate block={block} shot={shot} compact={compact} withClips={withCameras} />
       {shot && tall && <LatestTakes shotId={shot.id} />}
     </Screen>
   );

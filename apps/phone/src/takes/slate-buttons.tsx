@@ -1,8 +1,10 @@
 import { useSituation } from '@shootday/client/react';
-import { blockTitle, mealToBreakFor, openTake } from '@shootday/core';
+import { blockTitle, FOOTAGE_TEXT, mealToBreakFor, openTake } from '@shootday/core';
 import ListVideo from 'lucide-react-native/icons/list-video';
+import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
-import { Button } from '../kit';
+import { CamerasSheet } from '../footage/cameras-sheet';
+import { Button, useSheets } from '../kit';
 import { useGo } from '../navigation/use-go';
 import { useDay, useMay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
@@ -13,7 +15,9 @@ export function SlateButtons({ shooting, compact }: { shooting: boolean; compact
   const day = useDay();
   const act = useAct();
   const go = useGo();
+  const { open } = useSheets();
   const mayChange = useMay('block.start');
+  const hasCameras = mayChange && day.cameras.size > 0;
   const seen = useSituation(day);
   const meal = shooting && mayChange && seen ? mealToBreakFor(seen.situation, seen.outlook) : undefined;
   return (
@@ -26,10 +30,13 @@ export function SlateButtons({ shooting, compact }: { shooting: boolean; compact
           onPress={() => act('block.start', { id: meal.id })}
         />
       )}
+      {hasCameras && (
+        <Button label={FOOTAGE_TEXT.cameras} icon={Video} iconOnly onPress={() => open(<CamerasSheet />)} />
+      )}
       <Button
         label="Shot list"
         icon={ListVideo}
-        iconOnly={compact || meal !== undefined}
+        iconOnly={compact || hasCameras || meal !== undefined}
         onPress={() => go('ShotList')}
       />
     </>

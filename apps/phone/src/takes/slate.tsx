@@ -9,6 +9,7 @@ import {
   placeOf,
   type Shot,
   shotsOf,
+  slatedClips,
   timeLeft,
 } from '@shootday/core';
 import type { ReactNode } from 'react';
@@ -40,6 +41,7 @@ interface SlateProps {
   shot: Shot | undefined;
   /** Hides the less important lines, on a short screen. */
   compact: boolean;
+  withClips: boolean;
 }
 
 function TimeInHand({ block, shot, compact }: SlateProps): ReactNode {
@@ -114,6 +116,11 @@ export function Slate(props: SlateProps): ReactNode {
         )}
         <TextGrowth value={LITTLE_GROWTH}>
           <TimeInHand {...props} />
+          {shot && props.withClips && (
+            <Text kind="smallStrong" colour="soft" align="center" numberOfLines={compact ? 1 : 2}>
+              {slatedClips(day, shot)}
+            </Text>
+          )}
           {shot && <UnsignedNote shotId={shot.id} />}
         </TextGrowth>
       </Stack>

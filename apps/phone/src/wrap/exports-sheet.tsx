@@ -1,5 +1,5 @@
 import { useClient } from '@shootday/client/react';
-import { DAY_EXPORT_NAMES, DAY_EXPORTS, type DayExport, exportFormat } from '@shootday/core';
+import { DAY_EXPORTS, type DayExport, exportFormat, FOOTAGE_EXPORTS, type FootageExport } from '@shootday/core';
 import { exportFileName } from '@shootday/documents';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
@@ -11,19 +11,24 @@ import { useAttempt } from '../sync/take-back';
 export function ExportsSheet(): ReactNode {
   const client = useClient();
   const shoot = useFromDay((day) => day.shoot);
+  const hasClips = useFromDay((day) => day.clips.size > 0);
+  const titles = Object.entries({ ...DAY_EXPORTS, ...(hasClips && FOOTAGE_EXPORTS) }) as [
+    DayExport | FootageExport,
+    string,
+  ][];
   const attempt = useAttempt();
-  async function share(name: DayExport): Promise<void> {
+  async function share(name: DayExport | FootageExport): Promise<void> {
     await client.flush();
     const bytes = await client.api.getBytes(`shoots/${shoot.id}/exports/${name}`);
     await presentFile(bytes, exportFileName(shoot, name), 'share', exportFormat(name).contentType);
   }
   return (
     <Sheet title="Export">
-      {DAY_EXPORT_NAMES.map((name) => (
+      {titles.map(([name, title]) => (
         <Row
           key={name}
           icon={Share}
-          title={DAY_EXPORTS[name]}
+          title={title}
           trailing={<Tag label={exportFormat(name).extension} />}
           onPress={() => attempt(() => share(name))}
         />

@@ -45,7 +45,9 @@ export function CardDrop({ children }: { children: ReactNode }): ReactNode {
       const result = await readCards(files, day.shoot, stop.current.signal, (done, total) =>
         setProgress({ done, total }),
       );
-      if (result.clips.length > 0) await dispatch('clip.addMany', { clips: result.clips });
+      // A card that is read again stays with the camera that it was given.
+      const clips = result.clips.map((clip) => ({ ...clip, camera: day.clips.get(clip.id)?.camera ?? clip.camera }));
+      if (clips.length > 0) await dispatch('clip.addMany', { clips });
       setReading(result);
     });
 

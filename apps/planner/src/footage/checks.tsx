@@ -1,5 +1,6 @@
 import { Alert, Anchor, Button, Group, Text } from '@mantine/core';
 import {
+  type CameraTrack,
   cameraTitle,
   count,
   formatStopwatch,
@@ -10,8 +11,9 @@ import {
   takeLength,
   takeName,
   takeVerdict,
+  unexplainedGaps,
 } from '@shootday/core';
-import { CircleCheck, OctagonX } from 'lucide-react';
+import { CircleCheck, OctagonX, TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { RecordList, TwoLines } from '../kit/record-list';
 import { Section } from '../kit/section';
@@ -31,7 +33,7 @@ export function ApprovedTakes({ missing, onOpen }: Opens & { missing: readonly M
   if (approved === 0) return null;
   if (missing.length === 0)
     return (
-      <Alert role="status" color="green" icon={<CircleCheck />} title="Every approved take has its clips.">
+      <Alert role="status" color="green" icon={<CircleCheck />} title="Every approved take has a clip.">
         That says the files are there. It does not check that a copy is whole.
       </Alert>
     );
@@ -61,6 +63,21 @@ export function ApprovedTakes({ missing, onOpen }: Opens & { missing: readonly M
   );
 }
 
+export function Gaps({ tracks }: { tracks: readonly CameraTrack[] }): ReactNode {
+  const day = useDay();
+  return unexplainedGaps(day, tracks).map(({ camera, takes }) => (
+    <Alert
+      key={camera}
+      role="status"
+      color="amber"
+      icon={<TriangleAlert />}
+      title={`${cameraTitle(camera)} has no clip of ${count(takes.length, 'approved take')}. Ask whether it sat out.`}
+    >
+      {takes.map((take) => takeName(day, take)).join(', ')}
+    </Alert>
+  ));
+}
+
 export function Offers({ onOpen }: Opens): ReactNode {
   const day = useDay();
   const clock = useClock();
@@ -73,7 +90,7 @@ export function Offers({ onOpen }: Opens): ReactNode {
   return (
     <Section
       title={count(offers.length, 'doubtful match', 'doubtful matches')}
-      about="None is in an export until you accept it. Accepting one may settle that camera’s others."
+      about="No export gives them a take until you accept it. Accepting one may settle that camera’s others."
     >
       <RecordList
         rows={sortBy(offers, ({ take }) => take.rolledAt).slice(0, MAX_OFFERS)}

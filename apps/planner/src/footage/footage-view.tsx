@@ -4,7 +4,7 @@ import { useDay } from '../shoots/day-context';
 import { CamerasSection } from './cameras-section';
 import { CardDrop } from './card-drop';
 import { CardsSection } from './cards-section';
-import { ApprovedTakes, Offers } from './checks';
+import { ApprovedTakes, Gaps, Offers } from './checks';
 import { ClipDialog } from './clip-dialog';
 import { EditorExports } from './editor-exports';
 import { Timeline } from './timeline';
@@ -18,6 +18,7 @@ function Clips(): ReactNode {
   return (
     <>
       <ApprovedTakes missing={missing} onOpen={open} />
+      <Gaps tracks={tracks} />
       <Timeline tracks={tracks} missing={missing} onOpen={open} />
       <Offers onOpen={open} />
       <EditorExports />

@@ -17,10 +17,11 @@
   grid-auto-flow: column;
   grid-template-rows: repeat(var(--lanes), auto);
   width: max-content;
-  min-width: 100%;
 }
 
 .scroller {
+  width: fit-content;
+  max-width: 100%;
   overflow-x: auto;
   border: 1px solid var(--mantine-color-default-border);
   border-radius: var(--mantine-radius-md);

@@ -6,8 +6,10 @@ import { IdParams } from '../http/params';
 import type { Subject } from '../services';
 import { readableProject } from '../sync/pulls';
 import { FootageQuery, textExport } from './exports';
+import { matchLateTakes } from './match-job';
 
 export const footage: Subject = {
+  jobs: () => [matchLateTakes],
   routes(app) {
     app.get(
       '/projects/:id/exports/:file',

@@ -11,6 +11,7 @@ import { count, fold } from '../text';
 import { instantOfWallTime } from '../time';
 import { cameraTitle } from './camera';
 import { type Clip, ClipFields, MAX_CLIPS } from './clip';
+import { applyMatches } from './derive-matches';
 
 const TOO_MANY = `must be at most ${MAX_CLIPS}`;
 const Ids = z.object({ ids: z.array(Id).max(MAX_CLIPS, TOO_MANY) });
@@ -92,4 +93,13 @@ export const matchClip = defineAction({
     if (takeId) day.takes.require(takeId);
     day.clips.update(id, { chosen: asChosen(takeId) });
   },
+});
+
+export const matchAllClips = defineAction({
+  type: 'clip.matchAll',
+  allowed: ['system'],
+  afterLock: true,
+  args: z.object({}),
+  describe: () => 'Match the clips again',
+  apply: applyMatches,
 });

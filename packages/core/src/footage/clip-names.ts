@@ -12,7 +12,7 @@ export function reelIn(name: string): string | undefined {
   return REEL_NAME.exec(name)?.[1]?.toUpperCase();
 }
 
-/** The same for a name as it is typed and as the file has it: a1c2 apart from its zeros, date and extension. */
+/** The same for a name as it is typed and as its file has it, whatever its case, zeros, date or extension. */
 export function clipKey(name: string): string {
   const [, , letter, reel, , clip] = REEL_NAME.exec(name) ?? [];
   return (letter ? `${letter}${reel}C${clip}` : withoutExtension(name))

@@ -11,10 +11,11 @@ export interface CameraClock {
 
 /** The errors that are tried lie this far apart. */
 export const CLOCK_STEP = 4;
-const BIN = 2 * CLOCK_STEP;
+/** The votes for one clock fall within this of each other. */
+const WINDOW = 3 * CLOCK_STEP;
 const RECORDINGS_IN_A_RUN = 16;
-const CLOCKS_FOR_A_RUN = 2;
-const CLOCKS_FOR_THE_DAY = 24;
+const WINDOWS_FOR_THE_DAY = 12;
+const LIKELY_LENGTH = 0.7;
 const ZONE_STEP = 1800;
 export const DAY_SECONDS = 86_400;
 
@@ -42,25 +43,48 @@ export function lengthEvidence({ seconds, known }: Recording, takes: readonly Ta
   return densities.map((density, index) => (takes[index]?.estimated ? 1 : 0.03 + density / byChance));
 }
 
-/** Votes by twice the bin of the error, plus one for a clock that stamps the end. */
-type Votes = Map<number, number>;
-
-function addVote(votes: Votes, key: number, weight: number): void {
-  votes.set(key, (votes.get(key) ?? 0) + weight);
+/** Where the windows with the most votes begin. */
+function fullestWindows(votes: readonly number[], wanted: number): number[] {
+  const sorted = Float64Array.from(votes).sort();
+  let end = 0;
+  const counts = sorted.map((vote, index) => {
+    while ((sorted[end] ?? Number.POSITIVE_INFINITY) <= vote + WINDOW) end++;
+    return end - index;
+  });
+  const found: number[] = [];
+  for (let size = counts.reduce((most, each) => Math.max(most, each), 0); size > 0; size--) {
+    for (let at = counts.indexOf(size); at >= 0; at = counts.indexOf(size, at + 1)) {
+      const start = sorted[at] ?? 0;
+      if (found.every((other) => Math.abs(other - start) > WINDOW)) found.push(start);
+      if (found.length === wanted) return found;
+    }
+  }
+  return found;
 }
 
-const clockOf = (key: number): CameraClock => ({ error: Math.floor(key / 2) * BIN, stampsEnd: key % 2 !== 0 });
-
-/** Each bin counts with the next, since the votes for one clock may fall on both sides of an edge. */
-function mostVoted(votes: Votes, wanted: number): number[] {
-  const best: { key: number; score: number }[] = [];
-  for (const [key, own] of votes) {
-    const score = own + (votes.get(key + 2) ?? 0);
-    if (score <= (best[wanted - 1]?.score ?? 0)) continue;
-    best.push({ key, score });
-    best.sort((a, b) => b.score - a.score).splice(wanted);
-  }
-  return best.map(({ key }) => key);
+function likelyErrors(
+  recordings: readonly Recording[],
+  takes: readonly TakeSpan[],
+  evidence: readonly number[][],
+  stampsEnd: boolean,
+): number[] {
+  const votes: number[] = [];
+  // A clock that is right is always tried.
+  const windows = [-WINDOW, 0];
+  let runBegan = 0;
+  recordings.forEach((recording, row) => {
+    const shown = startOnSet(recording, { error: 0, stampsEnd });
+    takes.forEach((take, index) => {
+      if ((evidence[row]?.[index] ?? 0) > LIKELY_LENGTH) votes.push(shown - take.start);
+    });
+    if ((row + 1) % RECORDINGS_IN_A_RUN > 0 && row + 1 < recordings.length) return;
+    windows.push(...fullestWindows(votes.slice(runBegan), 1));
+    runBegan = votes.length;
+  });
+  const steps = [...windows, ...fullestWindows(votes, WINDOWS_FOR_THE_DAY)].flatMap((start) =>
+    [0, 1, 2, 3].map((step) => Math.round(start / CLOCK_STEP) + step),
+  );
+  return sortBy([...new Set(steps)], (step) => step).map((step) => step * CLOCK_STEP);
 }
 
 /**
@@ -72,32 +96,7 @@ export function candidateClocks(
   takes: readonly TakeSpan[],
   evidence: readonly number[][],
 ): CameraClock[] {
-  const ofDay: Votes = new Map();
-  // A clock that is right is always tried.
-  const keys = [-2, -1];
-  for (let first = 0; first < recordings.length; first += RECORDINGS_IN_A_RUN) {
-    const ofRun: Votes = new Map();
-    recordings.slice(first, first + RECORDINGS_IN_A_RUN).forEach(({ stamp, seconds }, offset) => {
-      takes.forEach(({ start }, index) => {
-        const weight = Math.min(evidence[first + offset]?.[index] ?? 0, 3);
-        if (weight < 0.4) return;
-        addVote(ofRun, 2 * Math.floor((stamp - start) / BIN), weight);
-        addVote(ofRun, 2 * Math.floor((stamp - seconds - start) / BIN) + 1, weight);
-      });
-    });
-    keys.push(...mostVoted(ofRun, CLOCKS_FOR_A_RUN));
-    for (const [key, weight] of ofRun) addVote(ofDay, key, weight);
-  }
-  keys.push(...mostVoted(ofDay, CLOCKS_FOR_THE_DAY));
-
-  const clocks = keys
-    .map(clockOf)
-    .flatMap(({ error, stampsEnd }) =>
-      [0, 1, 2, 3, 4].map((step) => ({ error: error + step * CLOCK_STEP, stampsEnd })),
-    );
-  return sortBy(
-    [...new Map(clocks.map((clock) => [clock.error + Number(clock.stampsEnd), clock])).values()],
-    ({ stampsEnd }) => Number(stampsEnd),
-    ({ error }) => error,
+  return [false, true].flatMap((stampsEnd) =>
+    likelyErrors(recordings, takes, evidence, stampsEnd).map((error) => ({ error, stampsEnd })),
   );
 }

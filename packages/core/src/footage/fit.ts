@@ -67,10 +67,14 @@ export function sureTake(clip: Span, takes: readonly TakeSpan[]): TakeSpan | und
   return extra <= USUAL_EXTRA && likelihood(clip, best) > CLEARLY * likelihood(clip, rival) ? best : undefined;
 }
 
-/** The take that a clip shares most time with, if that is half of the shorter of them. */
+/** Of the takes that share half their time or the clip's, the one that it began with. Slow motion outlasts its take. */
 export function likeliestTake(clip: Span, takes: readonly TakeSpan[]): TakeSpan | undefined {
   const sharing = takes.filter((take) => overlap(clip, take) >= Math.min(clip.seconds, take.seconds) / 2);
-  return sortBy(sharing, (take) => -overlap(clip, take))[0];
+  return sortBy(
+    sharing,
+    (take) => Number(Math.abs(clip.start - take.start) > EARLY),
+    (take) => -overlap(clip, take),
+  )[0];
 }
 
 export function median(values: readonly number[]): number | undefined {

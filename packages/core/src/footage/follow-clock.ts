@@ -44,15 +44,15 @@ function normalised(weights: number[]): number[] {
 
 /** Passes some of each clock's weight to the clocks one step from it. */
 function drifted(weights: number[], clocks: readonly CameraClock[], elapsed: number): number[] {
-  const share = Math.min(0.3, 0.01 + elapsed / 6000);
-  const after = [...weights];
+  const share = Math.min(0.25, 0.01 + elapsed / 6000);
+  // Each gives up the same, whether or not its neighbours are being tried, so that none gains by standing alone.
+  const after = weights.map((weight, state) => (state < clocks.length ? weight * (1 - 2 * share) : weight));
   for (let index = 1; index < clocks.length; index++) {
     const lower = clocks[index - 1]!;
     const higher = clocks[index]!;
     if (higher.error - lower.error !== CLOCK_STEP || higher.stampsEnd !== lower.stampsEnd) continue;
-    const flow = share * (weights[index]! - weights[index - 1]!);
-    after[index - 1]! += flow;
-    after[index]! -= flow;
+    after[index - 1]! += share * weights[index]!;
+    after[index]! += share * weights[index - 1]!;
   }
   return after;
 }

@@ -2,6 +2,7 @@ export * from './camera';
 export * from './clip';
 export { reelIn, withoutExtension } from './clip-names';
 export * from './counters';
+export { matchClipsJob } from './derive-matches';
 export * from './screen-text';
 export { takesInOrderRolled } from './spans';
 export * from './take-clips';

@@ -91,3 +91,15 @@ export function missingFootage(day: Day, tracks: readonly CameraTrack[]): Missin
     return { take, lacks, mayBeIn: [...mayBeIn] };
   });
 }
+
+/** The approved takes that a camera has no clip of, where it was not set up, so that nobody said whether it rolled. */
+export function unexplainedGaps(day: Day, tracks: readonly CameraTrack[]): { camera: string; takes: Take[] }[] {
+  if (day.cameras.all().some(({ sound }) => !sound)) return [];
+  const approved = takesInOrderRolled(day).filter(
+    (take) => take.approved && clipsOfTake(day, take).some(({ sound }) => !sound),
+  );
+  return tracks.flatMap(({ camera, clock, clips }) => {
+    const takes = approved.filter((take) => !clipsOfTake(day, take).some((clip) => clip.camera === camera));
+    return clock && !clips[0]?.clip.sound && takes.length > 0 ? { camera, takes } : [];
+  });
+}

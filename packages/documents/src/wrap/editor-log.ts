@@ -44,6 +44,8 @@ export function editorLogPaperwork({ settings }: Workspace, day: Day): Paperwork
   const { shots, takes, owed } = editorLog(day);
   const marked = ({ take }: LoggedTake, text: Content): Content =>
     take.approved && text ? html`<b>${text}</b>` : text;
+  const clipsOf = ({ take }: LoggedTake): string =>
+    line(clipNames(day, take).join(', '), clipsOfTake(day, take)[0]?.timecode);
   const opensShot = new Set(takes.filter(({ shot }, index) => shot !== takes[index - 1]?.shot));
   const shotColumns: Column<LoggedShot>[] = [
     { head: 'Scene', width: 2, cell: ({ scene }) => scene },
@@ -64,18 +66,12 @@ export function editorLogPaperwork({ settings }: Workspace, day: Day): Paperwork
       { head: 'Scene', width: 2, cell: (row) => opensShot.has(row) && row.scene },
       {
         head: 'Shot',
-        width: 4.5,
+        width: 3.6,
         cell: (row) => html`<b>${row.shot.label}</b> ${opensShot.has(row) && row.shot.description}`,
       },
       { head: 'Take', width: 0.9, right: true, cell: (row) => marked(row, row.take.number) },
       { head: 'Verdict', width: 1.7, cell: (row) => marked(row, takeVerdict(row.take)) },
-      {
-        head: 'Clips',
-        width: day.clips.size > 0 ? 4.6 : 2.4,
-        optional: true,
-        cell: (row) => marked(row, clipNames(day, row.take).join(', ')),
-      },
-      { head: 'Timecode', width: 2.3, optional: true, cell: ({ take }) => clipsOfTake(day, take)[0]?.timecode },
+      { head: 'Clips', width: 3.8, optional: true, cell: (row) => marked(row, clipsOf(row)) },
       { head: 'Phone time', width: 1.7, cell: ({ take }) => clock(take.rolledAt) },
       {
         head: 'Length',
@@ -83,7 +79,7 @@ export function editorLogPaperwork({ settings }: Workspace, day: Day): Paperwork
         right: true,
         cell: ({ take }) => take.cutAt && formatStopwatch(takeLength(take, 0)),
       },
-      { head: 'Notes', width: 3.5, optional: true, cell: ({ notes }) => notes },
+      { head: 'Notes', width: 3, optional: true, cell: ({ notes }) => notes },
     ]),
     tableSection(
       'Done, with no takes logged',

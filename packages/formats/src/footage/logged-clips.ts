@@ -142,13 +142,20 @@ function inScriptOrder(clips: readonly LoggedClip[]): LoggedClip[] {
   );
 }
 
+/** A card that stayed in its camera overnight is read on both days, and each clip is of a take on only one. */
+function eachFileOnce(clips: readonly LoggedClip[]): LoggedClip[] {
+  const copies = groupBy(clips, (clip) => (clip.file ? [clip.camera, clip.name, clip.file.startedAt].join() : clip));
+  const kept = new Set([...copies.values()].map((same) => same.find(({ logged }) => logged) ?? same[0]));
+  return clips.filter((clip) => clip.logged || kept.has(clip));
+}
+
 /** `frameRate` serves where no clip gives one. */
 export function loggedFootage(title: string, days: readonly Day[], frameRate: number): Footage {
   const rate = commonestRate(
     days.flatMap((day) => day.clips.all()),
     frameRate,
   );
-  return { title, rate, clips: inScriptOrder(days.flatMap((day) => clipsOfDay(day, rate))) };
+  return { title, rate, clips: inScriptOrder(eachFileOnce(days.flatMap((day) => clipsOfDay(day, rate)))) };
 }
 
 export const startTimecode = ({ start, rate }: LoggedClip): string => framesToTimecode(start, rate);

@@ -9,6 +9,8 @@ interface Item {
   /** Of its master clip and its file. */
   number: number;
   start: number;
+  /** Its place among the clips of each of its tracks, from 1. */
+  placeOn(track: number): number;
   frames: number;
   /** The file is described where it first stands, and named by its id after that. */
   file?: XmlElement;
@@ -33,21 +35,31 @@ function pictureOf(rate: TimecodeRate, file: LoggedClip['file']): XmlElement {
 
 function fileOf(clip: LoggedClip, options: XmlOptions): XmlElement {
   const { file, rate, reel, channels } = clip;
-  const audio = { samplecharacteristics: { samplerate: file?.sampleRate ?? 48_000 }, channelcount: channels };
+  const audio = upTo(channels).map((sourcechannel) => ({
+    samplecharacteristics: { depth: 16, samplerate: file?.sampleRate ?? 48_000 },
+    channelcount: 1,
+    layout: 'mono',
+    audiochannel: { sourcechannel, channellabel: 'discrete' },
+  }));
   return {
     name: file?.name ?? clip.name,
     pathurl: file && `file://localhost${urlPath(clip, options)}`,
     rate: rateOf(rate),
     duration: clip.frames,
     timecode: { ...timecodeOf(clip.start, rate), reel: reel && { name: reel } },
-    media: { video: clip.sound ? undefined : pictureOf(rate, file), audio: channels > 0 ? audio : undefined },
+    media: { video: clip.sound ? undefined : pictureOf(rate, file), audio },
   };
 }
 
 /** Track 0 is the picture, and the others are its channels of sound. */
 const tracksOf = ({ sound, channels }: LoggedClip): number[] => [...(sound ? [] : [0]), ...upTo(channels)];
+const trackOf = (track: number): XmlElement => ({ mediatype: track > 0 ? 'audio' : 'video', trackindex: track || 1 });
 
-function clipItem({ id, clip, number, start, frames, file }: Item, track: number, rate: TimecodeRate): XmlElement {
+function clipItem(
+  { id, clip, number, start, frames, placeOn, file }: Item,
+  track: number,
+  rate: TimecodeRate,
+): XmlElement {
   const tracks = tracksOf(clip);
   return {
     '@id': `${id}-${track}`,
@@ -60,8 +72,11 @@ function clipItem({ id, clip, number, start, frames, file }: Item, track: number
     in: 0,
     out: frames,
     file: { '@id': `file-${number}`, ...(track === tracks[0] && file) },
-    sourcetrack: track > 0 ? { mediatype: 'audio', trackindex: track } : undefined,
-    link: tracks.length > 1 ? tracks.map((other) => ({ linkclipref: `${id}-${other}` })) : undefined,
+    sourcetrack: track > 0 ? trackOf(track) : undefined,
+    link:
+      tracks.length > 1
+        ? tracks.map((other) => ({ linkclipref: `${id}-${other}`, ...trackOf(other), clipindex: placeOn(other) }))
+        : undefined,
   };
 }
 
@@ -85,7 +100,10 @@ function masterClip(clip: LoggedClip, number: number, options: XmlOptions): XmlE
     name,
     duration: frames,
     rate: rateOf(rate),
-    media: mediaOf([{ id: `clipitem-${number}`, clip, number, start: 0, frames, file: fileOf(clip, options) }], rate),
+    media: mediaOf(
+      [{ id: `clipitem-${number}`, clip, number, start: 0, frames, placeOn: () => 1, file: fileOf(clip, options) }],
+      rate,
+    ),
     logginginfo: logged && {
       description: logged.shot.description,
       scene: clip.scene,
@@ -102,10 +120,12 @@ export function writePremiereXml(footage: Footage, options: XmlOptions): string 
   const numbers = new Map(clips.map((clip, index) => [clip, index + 1]));
   const numberOf = (clip: LoggedClip): number => numbers.get(clip) ?? 0;
   let duration = 0;
-  const approved = approvedPictures(footage).map((clip): Item => {
+  const approved = approvedPictures(footage).map((clip, index, all): Item => {
+    const placeOn = (track: number): number =>
+      all.slice(0, index + 1).filter(({ channels }) => channels >= track).length;
     const [number, frames] = [numberOf(clip), framesAt(clip, rate)];
     duration += frames;
-    return { id: `approved-${number}`, clip, number, start: duration - frames, frames };
+    return { id: `approved-${number}`, clip, number, start: duration - frames, frames, placeOn };
   });
   const bin = [...sceneBins(footage)].map(([name, inBin]) => ({
     name,

@@ -27,6 +27,9 @@ export interface CardFile {
   path: string;
 }
 
+/** Two cameras may write files of one name, size and time, so some of what is in a file goes into its id. */
+const SAMPLE_BYTES = 1024;
+
 const asName = (text: string | undefined): string | undefined => text?.trim().slice(0, 200) || undefined;
 
 /** A MOV's date claims to be UTC, and an MXF's or a WAV's has no zone. The matcher copes with either being untrue. */
@@ -83,10 +86,9 @@ export async function readClip(
   { file, path }: CardFile,
   shoot: Pick<Shoot, 'id' | 'timeZone'>,
 ): Promise<ClipFields> {
-  const { media } = await mediaInfo.analyzeData(
-    file.size,
-    async (size, offset) => new Uint8Array(await file.slice(offset, offset + size).arrayBuffer()),
-  );
+  const read = async (size: number, offset: number): Promise<Uint8Array> =>
+    new Uint8Array(await file.slice(offset, offset + size).arrayBuffer());
+  const { media } = await mediaInfo.analyzeData(file.size, read);
   const tracks = <Kind extends Track>(kind: Kind['@type']): Kind[] =>
     (media?.track ?? []).filter((track): track is Kind => track['@type'] === kind);
   const [general] = tracks<GeneralTrack>('General');
@@ -101,7 +103,7 @@ export async function readClip(
   const stamp = recordedAt(general, shoot.timeZone);
   return validate(ClipFields, {
     ...own,
-    id: deriveId(shoot.id, camera, file.name, file.size, stamp ?? ''),
+    id: deriveId(shoot.id, file.name, file.size, stamp ?? '', ...(await read(SAMPLE_BYTES, Math.floor(file.size / 2)))),
     name: file.name,
     camera: asName(camera),
     card: asName(card),
