@@ -2,7 +2,7 @@ import '@shootday/client/no-eval';
 import '@mantine/core/styles.css';
 import '@mantine/notifications/styles.css';
 import '@fontsource-variable/archivo/wght.css';
-import './kit/type.css';
+import './kit/base.css';
 import './kit/focus.css';
 import './kit/narrow.css';
 import './kit/touch.css';

@@ -4,7 +4,7 @@
   height: 100%;
   padding-bottom: 10px;
   overflow-y: auto;
-  border-right: 1px solid light-dark(var(--slate), #2a2e36);
+  border-right: 1px solid #2a2e36;
   font-size: var(--mantine-font-size-sm);
 }
 

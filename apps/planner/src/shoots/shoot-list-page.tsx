@@ -1,7 +1,7 @@
 import { Button, Table, Tabs, Text } from '@mantine/core';
 import { useClient, useNow, useShoots } from '@shootday/client/react';
 import { formatDate, groupBy, type Shoot, shootsBySection, sortBy, step } from '@shootday/core';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useSearchParams } from 'wouter';
 import { StartingPoints } from '../home/starting-points';
 import { Page } from '../kit/page';
@@ -11,8 +11,11 @@ import { NewShootButton } from './new-shoot-form';
 import { ShootLink, useShootLine } from './shoot-link';
 import { StatusBadge } from './status-badge';
 
+const LISTED_AT_FIRST = 30;
+
 function ShootRows({ heading, shoots }: { heading: string; shoots: readonly Shoot[] }): ReactNode {
   const client = useClient();
+  const [listed, setListed] = useState(LISTED_AT_FIRST);
   const shootLine = useShootLine();
   return (
     <Table.Tbody>
@@ -21,7 +24,7 @@ function ShootRows({ heading, shoots }: { heading: string; shoots: readonly Shoo
           {heading}
         </Table.Th>
       </Table.Tr>
-      {shoots.map((shoot) => (
+      {shoots.slice(0, listed).map((shoot) => (
         <Table.Tr key={shoot.id}>
           <Table.Td w={{ sm: 160 }}>{formatDate(shoot.date)}</Table.Td>
           <Table.Td data-line="first">
@@ -45,6 +48,15 @@ function ShootRows({ heading, shoots }: { heading: string; shoots: readonly Shoo
           </Table.Td>
         </Table.Tr>
       ))}
+      {shoots.length > listed && (
+        <Table.Tr>
+          <Table.Td colSpan={4}>
+            <Button variant="default" size="xs" onClick={() => setListed(listed + 100)}>
+              Show more ({shoots.length - listed})
+            </Button>
+          </Table.Td>
+        </Table.Tr>
+      )}
     </Table.Tbody>
   );
 }
