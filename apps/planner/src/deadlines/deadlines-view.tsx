@@ -25,7 +25,7 @@ function Prospects(): ReactNode {
         { head: 'Due', width: 90, cell: ({ dueAt }) => clock(dueAt) },
         { head: 'Heading for', width: 100, cell: ({ at }) => clock(at) },
         {
-          head: 'Time to spare',
+          head: 'How it stands',
           cell: ({ left }) => (
             <Text span inherit fw={600} c={TONE_COLOURS[left.tone]}>
               {left.text}
@@ -64,12 +64,12 @@ export function DeadlinesView(): ReactNode {
           <Text size="sm" c="dimmed" mt={-12}>
             Your own figures, for estimates. Without them, the phone shows minutes alone.
           </Text>
-          <SimpleGrid cols={{ base: 2, sm: 3 }} style={{ alignItems: 'end' }}>
+          <SimpleGrid cols={2} style={{ alignItems: 'end' }}>
+            <RuleInput field="overtimeRate" label="Overtime, whole crew" about="The cost of one period after wrap" />
+            <RuleInput field="overtimePeriodMinutes" label="Overtime period" about="Each one begun counts in full" />
             <RuleInput field="mealRate" label="Late meal, a head" about="The penalty for each person" />
             <RuleInput field="mealPeriodMinutes" label="Penalty period" about="It is paid again for each one begun" />
             <RuleInput field="mealHeads" label="Heads" about="How many people get it" placeholder="Everyone booked" />
-            <RuleInput field="overtimeRate" label="Overtime, whole crew" about="The cost of one period after wrap" />
-            <RuleInput field="overtimePeriodMinutes" label="Overtime period" about="Each one begun counts in full" />
           </SimpleGrid>
           <FillOvertimeRate />
           <Title order={2}>Minors</Title>

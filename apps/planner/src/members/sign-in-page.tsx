@@ -21,7 +21,7 @@ export function SignInPage(): ReactNode {
   }
   return (
     <SignedOutPage
-      title="Sign in to Shootday"
+      title="Sign in"
       about={
         link
           ? 'This link signs you in on this browser.'

@@ -1,10 +1,9 @@
-import { Anchor, SimpleGrid, Stack, Table, Text } from '@mantine/core';
+import { Anchor, Group, SimpleGrid, Stack, Table, Text } from '@mantine/core';
 import { useNow } from '@shootday/client/react';
 import {
   countScenes,
   formatMinutes,
   groupBy,
-  line,
   projectDayName,
   realPace,
   type Scene,
@@ -22,11 +21,13 @@ import { ArrangeButton } from '../arranging/arrange-button';
 import { Figures } from '../kit/figures';
 import { Section } from '../kit/section';
 import { DayMenu } from '../planning/day-menu';
+import { colourOfScene } from '../planning/strip-colour';
 import { useAct } from '../sync/use-act';
 import { DayOutOfDays } from './day-out-of-days';
 import { useOpenProject } from './project-context';
 
 const MAX_OWED_LISTED = 20;
+const STRIP = { padding: '1px 8px', border: '1px solid var(--strip-rule)', color: 'var(--on-strip)', fontSize: 13 };
 
 function OwedScenes({ scenes }: { scenes: readonly Scene[] }): ReactNode {
   const project = useOpenProject();
@@ -34,7 +35,7 @@ function OwedScenes({ scenes }: { scenes: readonly Scene[] }): ReactNode {
   const about =
     scenes.length > MAX_OWED_LISTED
       ? `The first ${MAX_OWED_LISTED}. The rest are under Scenes.`
-      : 'Their days went by, and they were not shot. Each needs a new day.';
+      : 'Not shot on their day. Each needs a new one.';
   return (
     <Section
       title="Owed"
@@ -117,7 +118,7 @@ export function Overview(): ReactNode {
       <DayOutOfDays />
       <Section
         title="Scenes by day"
-        about={days.length === 0 ? 'Add days, then schedule scenes on them under Scenes.' : undefined}
+        about={days.length === 0 ? 'Add days, then schedule scenes on them under Schedule.' : undefined}
       >
         <Table className="stacked" tabularNums>
           <Table.Tbody>
@@ -129,7 +130,14 @@ export function Overview(): ReactNode {
                   </Anchor>
                 </Table.Td>
                 <Table.Td>
-                  {line(day.off && 'Called off', ...strips.map(({ scene }) => sceneName(scene))) || 'No scenes yet'}
+                  <Group gap={4}>
+                    {day.off ? 'Called off' : strips.length === 0 && 'No scenes yet'}
+                    {strips.map(({ key, scene }) => (
+                      <span key={key} style={{ ...STRIP, background: colourOfScene(scene) }}>
+                        <b>{sceneName(scene)}</b> {scene.setting} {scene.timeOfDay}
+                      </span>
+                    ))}
+                  </Group>
                 </Table.Td>
                 <Table.Td c="dimmed" align="right" style={{ whiteSpace: 'nowrap' }}>
                   {sceneCountText({ scenes: strips.length, pageEighths })}

@@ -1,7 +1,9 @@
-import { Group, Text } from '@mantine/core';
+import { Button, Group, Text } from '@mantine/core';
 import { useClient, useProject, useShoots } from '@shootday/client/react';
 import { line, projectScope, projectSpan, shootsOfProject } from '@shootday/core';
+import { ArrowRight } from 'lucide-react';
 import { type ReactNode, useEffect } from 'react';
+import { Link } from 'wouter';
 import { Stripboard } from '../arranging/stripboard';
 import { ProjectBudget } from '../budget/project-budget';
 import { PageTitle } from '../kit/page';
@@ -67,7 +69,19 @@ export function ProjectPage({ id, name, view }: { id: string; name: string; view
                 {line(project.details.client, projectSpan(shoots))}
               </Text>
             </div>
-            <AddDaysButton isNextStep={shoots.length === 0 && project.scenes.size > 0} />
+            <Group gap="xs" justify="end" flex="none">
+              <AddDaysButton isNextStep={shoots.length === 0 && project.scenes.size > 0} />
+              {shoots.length > 0 && project.scenes.size > 0 && project.strips.size === 0 && view !== 'stripboard' && (
+                <Button
+                  component={Link}
+                  href={`/projects/${id}/stripboard`}
+                  visibleFrom="sm"
+                  rightSection={<ArrowRight size={16} />}
+                >
+                  Next: Put the scenes on days
+                </Button>
+              )}
+            </Group>
           </Group>
         </TabbedPage>
       </ProjectContext>
