@@ -51,6 +51,8 @@ export class ActionRun {
   jobs: Job[] = [];
   notices: Notice[] = [];
   private readonly workingCopies = new Map<string, WorkingCopy>();
+  /** Most triggers watch none of these collections, and are passed over at once. */
+  private readonly written = new Set<string>();
   private deriving = false;
 
   constructor(
@@ -182,7 +184,7 @@ export class ActionRun {
     this.deriving = true;
     try {
       for (const trigger of this.model.triggers) {
-        if (trigger.perAction && !last) continue;
+        if ((trigger.perAction && !last) || !trigger.on.some((name) => this.written.has(name))) continue;
         for (const workingCopy of [...this.workingCopies.values()]) {
           const changes: Change[] = [];
           for (const change of trigger.perAction ? workingCopy.changes() : workingCopy.recent.values())
@@ -202,6 +204,7 @@ export class ActionRun {
     if (known) return known;
     const workingCopy = this.world.workingCopy(scope);
     workingCopy.isDeriving = () => this.deriving;
+    workingCopy.written = this.written;
     this.workingCopies.set(scope, workingCopy);
     return workingCopy;
   }

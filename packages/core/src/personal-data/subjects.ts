@@ -2,6 +2,7 @@ import type { Outcome } from '../actions/context';
 import type { Envelope } from '../actions/envelope';
 import type { FieldChange } from '../actions/field-changes';
 import { IDENTIFYING_FIELDS, identifiersOf } from '../people/identifiers';
+import type { AnyRecord } from '../records/fields';
 import type { CollectionName } from '../records/model-types';
 import type { Tables } from '../records/scopes';
 
@@ -52,11 +53,15 @@ function idsIn(value: unknown): string[] {
 /** The people whom an action changed or named, directly or through a record such as their check-in. */
 export function subjectsOf({ args }: Envelope, outcome: Outcome, scopes: readonly Tables[]): string[] {
   const named = [...new Set(idsIn(args))];
-  const records = scopes.flatMap((tables) =>
-    Object.values(tables).flatMap((table) => (table.size > 0 ? named.map((id) => table.getEvenRemoved(id)) : [])),
-  );
+  const records: AnyRecord[] = [];
+  for (const tables of scopes)
+    for (const table of Object.values(tables))
+      for (const id of table.size > 0 ? named : []) {
+        const record = table.getEvenRemoved(id);
+        if (record) records.push(record);
+      }
   // A refusal may name whoever got there first.
-  const linked = idsIn(outcome.refusal ? records : records.map((record) => record?.bookingId));
+  const linked = idsIn(outcome.refusal ? records : records.map(({ bookingId }) => bookingId));
   const holdsPerson = (id: string): boolean =>
     scopes.some((tables) => HOLD_PEOPLE.some((name) => tables[name].getEvenRemoved(id)));
   return [

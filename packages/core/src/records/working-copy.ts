@@ -51,6 +51,8 @@ export class WorkingCopy {
   readonly recent = new Map<string, Change>();
   /** Whether a trigger is the one writing. The running action sets it. */
   isDeriving: () => boolean = () => false;
+  /** It gains each collection that is written. The running action sets it. */
+  written = new Set<string>();
 
   constructor(
     private readonly scope: string,
@@ -64,13 +66,7 @@ export class WorkingCopy {
         collection,
         () => tables[name],
         (record, before) => this.write(name, record, before),
-        (after) =>
-          this.recent.set(`${name}/${after.id}`, {
-            scope,
-            collection: name,
-            before: { ...after, removed: true },
-            after,
-          }),
+        (after) => this.noteRecent({ scope, collection: name, before: { ...after, removed: true }, after }),
       );
       tables[name] = table;
       editors[name] = editor;
@@ -115,8 +111,13 @@ export class WorkingCopy {
     const write: Change = { scope: this.scope, collection, before, after };
     const earlier = this.pending.get(key) ?? write;
     this.pending.set(key, { ...earlier, after, derived: this.derivedAfter(earlier, write) });
-    this.recent.set(key, { ...(this.recent.get(key) ?? write), after });
+    this.noteRecent({ ...(this.recent.get(key) ?? write), after });
     this.tables[collection].set(after.id, after);
+  }
+
+  private noteRecent(change: Change): void {
+    this.recent.set(`${change.collection}/${change.after.id}`, change);
+    this.written.add(change.collection);
   }
 
   private derivedAfter({ before: original, derived }: Change, { before, after }: Change): Change['derived'] {
