@@ -64,4 +64,16 @@ test('a file that is attached for one person is on their page, and opens on the 
   await tap(ad, /Risks/);
   const [download] = await Promise.all([ad.waitForEvent('download'), tap(ad, 'View')]);
   expect(await readFile(await download.path())).toEqual(buffer);
+
+  await tap(ad, 'Close');
+  await tap(ad, '1 file');
+  const [chooser] = await Promise.all([ad.waitForEvent('filechooser'), tap(ad, 'Attach a file')]);
+  await chooser.setFiles({ name: 'scan.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.7 permit') });
+  await tap(ad, 'scan');
+  await tap(ad, 'Rename');
+  await ad.getByLabel('Name', { exact: true }).fill('Permit');
+  await ad.getByRole('checkbox', { name: 'Crew' }).click();
+  await tap(ad, 'Save the attachment');
+  await ad.context().setOffline(false);
+  await expect(desk.getByRole('region', { name: 'Attachments' })).toContainText(/Tom.*For 1 person.*Crew.*For 5 people/);
 });

@@ -131,3 +131,19 @@ test('a time after midnight has its date, and emoji print', async ({ site }) => 
   expect(text.match(/\d\d:\d\d(?=[^:]*Thu 15 Oct)/g)).toEqual(['00:30', '04:00', '00:20', '00:15']);
   expect(text).toContain('🎬');
 });
+
+test('a title with no spaces stays on the page, and a box of notes never splits', async ({ site }) => {
+  const shoot = await site.plan({ ...FIVE_CALLS, title: 'Ж'.repeat(200) });
+  const lines = (word, length) => Array.from({ length }, (_, index) => `${word} ${index}`).join('\n');
+  await shoot.act('callsheet.note', { kind: 'departments', text: lines('Art', 12) });
+  const found = new Set();
+  for (const length of [1, 8, 14, 20]) {
+    await shoot.act('callsheet.note', { kind: 'safety', text: lines('Rule', length) });
+    const pages = pdfPages(await staffPdf(site, shoot));
+    const index = pages.findIndex((page) => page.includes('DEPARTMENT NOTES'));
+    found.add(index);
+    expect(pages[index].match(/Art \d+/g)).toHaveLength(12);
+    expect(pages[0].split('GENERAL CALL')[0].match(/Ж/g)).toHaveLength(200);
+  }
+  expect([...found]).toEqual([0, 1]);
+});

@@ -29,6 +29,11 @@ test.for([
   expect([reading.pin, reading.words]).toEqual([expected, words]);
 });
 
+test('a short link that was shared with its name opens as it is, and no other link does', () => {
+  expect(mapLink({ address: 'Barn\nhttps://maps.app.goo.gl/abc123' })).toBe('https://maps.app.goo.gl/abc123');
+  expect(mapLink({ address: 'Barn https://example.test/barn' })).toMatch(/google.*query=Barn$/);
+});
+
 function house() {
   const shoot = rehearse().plan(FIVE_CALLS);
   const place = () => shoot.day.locations.all()[0];

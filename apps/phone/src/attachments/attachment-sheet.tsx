@@ -1,6 +1,8 @@
+import { useEdit } from '../sync/use-edit';
 import { useClient, useTask } from '@shootday/client/react';
 import {
   type Attachment,
+  AttachmentFields,
   audienceEdit,
   audienceText,
   bytesOfDataUri,
@@ -16,32 +18,38 @@ import Eye from 'lucide-react-native/icons/eye';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
 import { StoredImage } from '../files/stored-image';
-import { Button, ButtonRow, Callout, SearchField, Sheet, Stack, TickBox, useSheets } from '../kit';
+import { Button, ButtonRow, Callout, FormField, useSchemaForm, SearchField, Sheet, Stack, TickBox, useSheets } from '../kit';
 import { type PdfUse, presentFile } from '../platform/pdf';
 import { useDay, useMay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 
 const MAX_LISTED = 20;
+const Named = AttachmentFields.pick({ name: true });
 
 const toggled = (list: string[], item: string, on: boolean): string[] =>
   on ? [...list, item] : list.filter((each) => each !== item);
 
-function AudienceSheet({ attachment }: { attachment: Attachment }): ReactNode {
+function EditSheet({ attachment }: { attachment: Attachment }): ReactNode {
   const day = useDay();
   const act = useAct();
   const [departments, setDepartments] = useState(attachment.departments ?? []);
   const [bookingIds, setBookingIds] = useState(attachment.bookingIds?.filter((id) => day.bookings.get(id)) ?? []);
   const [query, setQuery] = useState('');
   const people = searchable(orderedBookings(day), ({ personName, role }) => line(personName, role))(query);
-  const save = (): Promise<boolean> =>
-    act('attachment.edit', { id: attachment.id, set: audienceEdit(departments, bookingIds) });
+  const form = useSchemaForm(Named, { name: attachment.name });
+  const edit = useEdit(attachment);
+  const save = form.handleSubmit(({ name }) =>
+    edit.save({ ...audienceEdit(departments, bookingIds), name }, (set) => act('attachment.edit', { id: attachment.id, set })),
+  );
   return (
     <Sheet
-      title={`Who gets ${attachment.name}`}
-      detail="Tick departments or people. With none ticked, everyone gets it."
-      footer={<Button kind="solid" label="Save who gets it" onPress={save} />}
+      title="Edit the attachment"
+      warning={edit.warning}
+      footer={<Button kind="solid" label="Save the attachment" onPress={save} />}
     >
-      <Stack padded gap="none">
+      <Stack padded gap="xs">
+        <FormField form={form} name="name" label="Name" />
+        <Callout>Tick the departments or people who get it. With none ticked, everyone does.</Callout>
         {departmentChoices(day, attachment).map((name) => (
           <TickBox
             key={name}
@@ -93,7 +101,7 @@ export function AttachmentSheet({ id }: { id: string }): ReactNode {
           <Button grow icon={Share} label="Share" disabled={busy} onPress={() => present('share')} />
         </ButtonRow>
         {mayChange && (
-          <Button label="Choose who gets it" onPress={() => open(<AudienceSheet attachment={attachment} />)} />
+          <Button label="Rename, or choose who gets it" onPress={() => open(<EditSheet attachment={attachment} />)} />
         )}
         <Button
           kind="quiet"

@@ -51,9 +51,10 @@ const SHORT_MAP_LINK = /^https:\/\/(?:maps\.app\.goo\.gl|goo\.gl\/maps|maps\.app
 
 /** A link that opens the phone's map app, or a map in the browser. */
 export function mapLink({ address = '', exactPin, ...place }: Partial<LocationFields>): string | undefined {
-  if (SHORT_MAP_LINK.test(address)) return address;
+  const { words, link = '' } = readAddress(address);
+  if (SHORT_MAP_LINK.test(link)) return link;
   const pin = pinOf(place);
-  const query = pin && (exactPin || !address) ? `${pin.lat},${pin.lng}` : address || undefined;
+  const query = pin && (exactPin || !address) ? `${pin.lat},${pin.lng}` : words || address || undefined;
   return query && `https://www.google.com/maps/search/?api=1&query=${encodeURIComponent(wellFormed(query))}`;
 }
 
