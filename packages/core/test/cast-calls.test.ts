@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { callsheetWarnings, castStatuses, currentRevision, latestRevision } from '@shootday/core';
+import { attachmentsFor, callsheetWarnings, castStatuses, currentRevision, latestRevision } from '@shootday/core';
 import { expect, test } from 'vitest';
 import { idOf, PROJECT_ID, rehearseShortFilm } from '../../../test/support/short-film';
 
@@ -75,6 +75,17 @@ test('calls go on following after the whole day is moved, and on its duplicate',
   const copy = film.rehearsal.open(scope);
   copy.act('block.edit', { id: copy.block('Booth').id, set: { plannedStart: copy.time('14:00') } });
   expect([timeOf(), copy.clock(copy.person('Luis').callTime)]).toEqual(['09:00', '13:00']);
+});
+
+test('a merge keeps a typed call, and the other booking’s attachment', () => {
+  const { shoot, edit, timeOf } = lateScene();
+  const [{ id }, otherId] = [shoot.person('Luis'), randomUUID()];
+  edit({ callTime: shoot.time('10:00') });
+  shoot.act('booking.add', { id: otherId, personName: 'Lewis' });
+  const file = { sha256: 'a'.repeat(64), contentType: 'application/pdf', size: 1 };
+  shoot.act('attachment.add', { id: randomUUID(), name: 'Sides', file, bookingIds: [otherId] });
+  shoot.act('booking.merge', { id, otherId });
+  expect([timeOf(), attachmentsFor(shoot.day, shoot.person('Luis')).length]).toEqual(['10:00', 1]);
 });
 
 test('statuses are the day out of days’, one an actor, and another day’s change makes no revision', () => {

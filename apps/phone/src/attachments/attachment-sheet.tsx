@@ -1,4 +1,3 @@
-import { useEdit } from '../sync/use-edit';
 import { useClient, useTask } from '@shootday/client/react';
 import {
   type Attachment,
@@ -18,10 +17,22 @@ import Eye from 'lucide-react-native/icons/eye';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
 import { StoredImage } from '../files/stored-image';
-import { Button, ButtonRow, Callout, FormField, useSchemaForm, SearchField, Sheet, Stack, TickBox, useSheets } from '../kit';
+import {
+  Button,
+  ButtonRow,
+  Callout,
+  FormField,
+  SearchField,
+  Sheet,
+  Stack,
+  TickBox,
+  useSchemaForm,
+  useSheets,
+} from '../kit';
 import { type PdfUse, presentFile } from '../platform/pdf';
 import { useDay, useMay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
+import { useEdit } from '../sync/use-edit';
 
 const MAX_LISTED = 20;
 const Named = AttachmentFields.pick({ name: true });
@@ -39,7 +50,9 @@ function EditSheet({ attachment }: { attachment: Attachment }): ReactNode {
   const form = useSchemaForm(Named, { name: attachment.name });
   const edit = useEdit(attachment);
   const save = form.handleSubmit(({ name }) =>
-    edit.save({ ...audienceEdit(departments, bookingIds), name }, (set) => act('attachment.edit', { id: attachment.id, set })),
+    edit.save({ ...audienceEdit(departments, bookingIds), name }, (set) =>
+      act('attachment.edit', { id: attachment.id, set }),
+    ),
   );
   return (
     <Sheet

@@ -27,12 +27,16 @@ export const mergeBookings = defineAction({
     day.bookings.put({
       ...other,
       ...kept,
+      followsSchedule: kept.followsSchedule,
       isTalent: kept.isTalent || other.isTalent,
       ...(isMinor(other) && { isMinor: true }),
       ...(blockIds.length > 0 && { blockIds }),
     });
     for (const checkIn of checkInsOf(day, other.id))
       day.checkIns.put({ ...checkIn, id: newId(checkIn.id), bookingId: kept.id });
+    for (const { id: attachmentId, bookingIds } of day.attachments.all())
+      if (bookingIds?.includes(other.id))
+        day.attachments.update(attachmentId, { bookingIds: including(bookingIds, kept.id) });
     run({ type: 'booking.remove', args: { id: other.id } });
   },
 });
