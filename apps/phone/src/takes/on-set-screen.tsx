@@ -7,7 +7,6 @@ import { Button, Callout, Empty, LITTLE_GROWTH, PressSubject, Screen, Text, Text
 import { useGo } from '../navigation/use-go';
 import { NothingScheduled } from '../schedule/nothing-scheduled';
 import { useDay, useMay } from '../shoots/shoot-context';
-import { RainLine } from '../weather/rain-line';
 import { LatestTakes } from './latest-takes';
 import { PlainBlockControls, ShotControls } from './on-set-controls';
 import { Slate } from './slate';
@@ -53,12 +52,7 @@ export function OnSetScreen(): ReactNode {
   const next = nextShot ? line(nextShot.label, nextShot.description) : nextBlock ? blockTitle(nextBlock) : 'Wrap';
   return (
     <Screen
-      header={
-        <>
-          <DeadlineLine />
-          {!compact && <RainLine />}
-        </>
-      }
+      header={<DeadlineLine />}
       toastOnTop={room < TIGHT_HEIGHT}
       underToast={
         compact ? undefined : (

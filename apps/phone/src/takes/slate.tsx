@@ -104,7 +104,7 @@ export function Slate(props: SlateProps): ReactNode {
                 {shot?.mustGet && <Tag label="Must get" colour="amber" />}
               </HStack>
             </Stack>
-            {compact && <RainButton />}
+            <RainButton compact={compact} />
             <SlateButtons shooting={shot !== undefined} compact={compact} />
           </HStack>
         </TextGrowth>

@@ -1,5 +1,5 @@
 import { useNow } from '@shootday/client/react';
-import { rainText, wetScenes } from '@shootday/core';
+import { rainText, SKY_LABELS, toMs, type WetSpell, wetScenes } from '@shootday/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import { type ReactNode, useMemo } from 'react';
@@ -19,32 +19,30 @@ const useStyles = themedStyles((theme) => ({
   words: { flex: 1 },
 }));
 
-function useRainText(): string | undefined {
+function useRain(): { text?: string; spell?: WetSpell; now: number } {
   const now = useNow();
   const clock = useClock();
   const day = useDay();
-  return rainText(
-    useMemo(() => wetScenes(day, now), [day, now]),
-    now,
-    clock,
-  );
+  const wet = useMemo(() => wetScenes(day, now), [day, now]);
+  return { now, text: rainText(wet, now, clock), spell: wet[0]?.spell };
 }
 
-/** For a screen that has no room for the line. */
-export function RainButton(): ReactNode {
+/** On Set has no height to spare, so there it stands among the slate's buttons. */
+export function RainButton({ compact }: { compact: boolean }): ReactNode {
+  const clock = useClock();
   const { open } = useSheets();
-  const text = useRainText();
-  return (
-    !!text && (
-      <Button iconOnly icon={CloudRain} kind="solid" colour="amber" label={text} onPress={() => open(<CoverSheet />)} />
-    )
-  );
+  const { text, spell, now } = useRain();
+  if (!text || !spell) return null;
+  const look = compact
+    ? { iconOnly: true, icon: CloudRain, label: text }
+    : { label: SKY_LABELS[spell.sky], note: toMs(spell.start) > now ? clock(spell.start) : 'due now', spoken: text };
+  return <Button {...look} colour="amber" noteColour="amber" onPress={() => open(<CoverSheet />)} />;
 }
 
 export function RainLine(): ReactNode {
   const styles = useStyles();
   const { open } = useSheets();
-  const text = useRainText();
+  const { text } = useRain();
   if (!text) return null;
   return (
     <Press pressed="dimmed" onPress={() => open(<CoverSheet />)} style={styles.line}>

@@ -1,4 +1,4 @@
-import { Group, Stack, Text } from '@mantine/core';
+import { Box, Stack, Text } from '@mantine/core';
 import { useNow } from '@shootday/client/react';
 import {
   CALLSHEET_NOTE_LABELS,
@@ -50,7 +50,14 @@ function Hours(): ReactNode {
   const { settings } = useLoadedWorkspace();
   const { sunrise = 0, sunset = Number.POSITIVE_INFINITY } = daylight(day);
   return (
-    <Group component="ol" aria-label="Hour by hour" gap="4px 0" m={0} p={0}>
+    <Box
+      component="ol"
+      aria-label="Hour by hour"
+      display="grid"
+      m={0}
+      p={0}
+      style={{ gridTemplateColumns: 'repeat(auto-fit, minmax(32px, 1fr))' }}
+    >
       {workingWeather(day).map((period) => {
         const { start, end, sky, high } = period;
         const isDark = Date.parse(end) <= sunrise || Date.parse(start) >= sunset;
@@ -60,14 +67,14 @@ function Hours(): ReactNode {
           c: 'var(--mantine-color-accent-light-color)',
         };
         return (
-          <Stack component="li" key={start} flex="1 0 32px" align="center" gap={2} py={4} fz={11} {...wet}>
+          <Stack component="li" key={start} align="center" gap={2} py={4} fz={11} {...wet}>
             {clock(start).replace(/:00\s?/, '')}
             <Icon size={18} role="img" aria-label={SKY_LABELS[sky]} />
             <b>{degreesIn(settings, high)}°</b>
           </Stack>
         );
       })}
-    </Group>
+    </Box>
   );
 }
 
