@@ -89,7 +89,7 @@ test('cards dropped on a locked day are read in the browser, matched, corrected 
   await expect(text(page, 'Every approved take has a clip.')).toBeVisible();
   await expect.poll(async () => (await shoot.day()).clips.size).toBe(21);
 
-  await button(column('No take'), /^A001C006/).dragTo(column('1B take 1'));
+  await button(column('No take'), /^A001C006/).dragTo(text(page, '1B take 1'));
   await expect(button(column('1B take 1'), /^A001C006/)).toContainText('By hand');
   await expect(text(page, '1 doubtful match')).toBeVisible();
   await tap(column('1B take 1'), /^A001C006/);

@@ -81,6 +81,16 @@ test('hands the system one silent late alert, which follows an extension and a r
   expect(selectionAsync).toHaveBeenCalled();
 });
 
+test('counts a camera’s clips, and shows the slate', async () => {
+  render(<App />);
+  await tap('On Set', 'tab');
+  for (const name of ['More', 'Cameras and slate', /^Add a camera/, 'Add']) await tap(name);
+  await screen.findByText('A001C001');
+  for (const name of ['Cameras and sound', 'Show the slate']) await tap(name);
+  expect(await screen.findByText(/^\d\d:\d\d:\d\d$/)).toBeTruthy();
+  await tap('Close the slate');
+});
+
 test('draws every tab', async () => {
   render(<App />);
   for (const name of [/^Schedule/, /^Callsheet/, /^Releases/, /^Budget/]) {

@@ -20,6 +20,7 @@ import {
 import type { AudioTrack, GeneralTrack, MediaInfo, OtherTrack, Track, VideoTrack } from 'mediainfo.js';
 import { cardAndCamera } from './cards';
 import { readRecorderNotes } from './ixml';
+import { readBytes, readTracks } from './read-tracks';
 
 export interface CardFile {
   file: File;
@@ -86,11 +87,9 @@ export async function readClip(
   { file, path }: CardFile,
   shoot: Pick<Shoot, 'id' | 'timeZone'>,
 ): Promise<ClipFields> {
-  const read = async (size: number, offset: number): Promise<Uint8Array> =>
-    new Uint8Array(await file.slice(offset, offset + size).arrayBuffer());
-  const { media } = await mediaInfo.analyzeData(file.size, read);
+  const all = await readTracks(mediaInfo, file);
   const tracks = <Kind extends Track>(kind: Kind['@type']): Kind[] =>
-    (media?.track ?? []).filter((track): track is Kind => track['@type'] === kind);
+    all.filter((track): track is Kind => track['@type'] === kind);
   const [general] = tracks<GeneralTrack>('General');
   const [video] = tracks<VideoTrack>('Video');
   const audio = tracks<AudioTrack>('Audio');
@@ -103,7 +102,13 @@ export async function readClip(
   const stamp = recordedAt(general, shoot.timeZone);
   return validate(ClipFields, {
     ...own,
-    id: deriveId(shoot.id, file.name, file.size, stamp ?? '', ...(await read(SAMPLE_BYTES, Math.floor(file.size / 2)))),
+    id: deriveId(
+      shoot.id,
+      file.name,
+      file.size,
+      stamp ?? '',
+      ...(await readBytes(file, Math.floor(file.size / 2), SAMPLE_BYTES)),
+    ),
     name: file.name,
     camera: asName(camera),
     card: asName(card),
