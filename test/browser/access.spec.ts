@@ -73,7 +73,18 @@ test('axe finds nothing serious on a production’s phone screens', async ({ dev
   }
   for (const [tab, openers] of Object.entries({
     Schedule: ['Greta leaves', 'Save the day'],
-    Callsheet: ['Move calls', 'Notes', 'Notices', 'Kaia Farrowby', 'PDF', 'Remind unopened', 'Send'],
+    Callsheet: [
+      'Map, weather',
+      '1 file',
+      'Call off the day',
+      'Move calls',
+      'Notes',
+      'Notices',
+      'Kaia Farrowby',
+      'PDF',
+      'Remind unopened',
+      'Send',
+    ],
     Releases: ['Neighbour', 'Someone on camera', 'Show QR', 'New release'],
     Budget: ['+$500', 'Approve', 'Request a change'],
     'On Set': ['Take 2', 'More', 'Cameras and sound'],
