@@ -60,8 +60,9 @@ export function CheckInScreen(): ReactNode {
     });
 
   const { booked, present, late } = headcount(day, now);
-  const twice = bookings.find((booking) => duplicateOf(day, booking));
-  const add = (): void => open(<AddPersonSheet name={people.length === 0 ? query : ''} />);
+  const twice = useMemo(() => day.bookings.all().find((booking) => duplicateOf(day, booking)), [day]);
+  const unlisted = people.length === 0 ? query : '';
+  const add = (): void => open(<AddPersonSheet name={unlisted} />);
   return (
     <Screen
       header={

@@ -32,6 +32,7 @@ export const PeopleList = memo(function PeopleList({ ids, search, now }: PeopleL
     <List
       items={ids}
       search={search}
+      rowHeight={83}
       keyOf={(id) => id}
       draw={(item) => <Person id={item} now={now} />}
       empty={

@@ -70,7 +70,7 @@ export function MyShots({ workspace, shooterId }: { workspace: Workspace; shoote
     const title = block && blockTitle(block);
     if ('shots' in item) return <TickBlockButton title={title ?? 'this block'} shots={item.shots} />;
     return 'shot' in item ? (
-      <ShotCard open={item} scene={title} atRisk={inDanger.has(item)} />
+      <ShotCard shot={item.shot} lastChance={item.lastChance} scene={title} atRisk={inDanger.has(item)} />
     ) : (
       <EventShotRow shot={item} detail={title} />
     );

@@ -1,7 +1,7 @@
 import { allowedMinutes, COMMON_TEXT, formatMinutes, line, type OpenShot } from '@shootday/core';
 import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { StoredImage } from '../files/stored-image';
 import { Button, HStack, SPACE, Stack, Tag, Text, themedStyles, useSheets } from '../kit';
@@ -20,15 +20,14 @@ const useStyles = themedStyles((theme) => ({
   picture: { width: 112, height: 84 },
 }));
 
-interface ShotCardProps {
-  open: OpenShot;
+interface ShotCardProps extends Pick<OpenShot, 'shot' | 'lastChance'> {
   scene?: string;
   /** In list order, the shooter would reach it after its last chance. */
   atRisk: boolean;
 }
 
 /** One of a shooter's next shots, large enough to read with a camera in the other hand. */
-export function ShotCard({ open: { shot, lastChance }, scene, atRisk }: ShotCardProps): ReactNode {
+export const ShotCard = memo(function ShotCard({ shot, lastChance, scene, atRisk }: ShotCardProps): ReactNode {
   'use memo';
   const styles = useStyles();
   const clock = useClock();
@@ -71,4 +70,4 @@ export function ShotCard({ open: { shot, lastChance }, scene, atRisk }: ShotCard
       </HStack>
     </Stack>
   );
-}
+});

@@ -8,7 +8,7 @@ import { Button, Choice, HStack, Screen, SearchField, SPACE, Stack, usePane, use
 import { useOpenedItem } from '../navigation/use-opened-item';
 import { useParamOnce } from '../navigation/use-param-once';
 import { NoticesButton } from '../outbox/notices-button';
-import { useDay, useMay } from '../shoots/shoot-context';
+import { useFromDay, useMay } from '../shoots/shoot-context';
 import { AllShots } from './all-shots';
 import { EventShotSheet } from './event-shot-sheet';
 import { UNASSIGNED } from './lane-row';
@@ -21,10 +21,10 @@ type View = 'mine' | 'team' | 'all';
 
 function Shots({ workspace }: { workspace: Workspace }): ReactNode {
   'use memo';
-  const day = useDay();
   const { open } = useSheets();
   const me = useLive(({ actor }) => actor.id);
   const isShooter = useLive(({ actor }) => actor.role === 'shooter');
+  const shoots = useFromDay((day) => holdsACamera(workspace, day, me));
   const mayAdd = useMay('shot.add');
   const mayReassign = useMay('shot.assignMany');
   const [chosen, choose] = useState<View>(isShooter ? 'mine' : 'team');
@@ -35,7 +35,7 @@ function Shots({ workspace }: { workspace: Workspace }): ReactNode {
   const teamIsBeside = usePane() === 'main';
   const view = teamIsBeside && chosen === 'team' ? 'all' : chosen;
   const views = {
-    ...(holdsACamera(workspace, day, me) && { mine: 'My shots' }),
+    ...(shoots && { mine: 'My shots' }),
     ...(!teamIsBeside && { team: 'Team' }),
     all: 'All shots',
   };
@@ -51,9 +51,9 @@ function Shots({ workspace }: { workspace: Workspace }): ReactNode {
 
   const mayChoose = Object.keys(views).some((other) => other !== view);
   const maySelect = mayReassign && view === 'all';
-  const shownLane = laneId
-    ? coverage(workspace, day).lanes.find(({ shooterId }) => (shooterId ?? UNASSIGNED) === laneId)
-    : undefined;
+  const laneDay = useFromDay((day) => (laneId ? day : undefined));
+  const shownLane =
+    laneDay && coverage(workspace, laneDay).lanes.find(({ shooterId }) => (shooterId ?? UNASSIGNED) === laneId);
   const filter = shownLane ? (
     <Button
       icon={X}

@@ -1,4 +1,3 @@
-import { useSituation } from '@shootday/client/react';
 import { type Advice, advice, type Tone } from '@shootday/core';
 import Timer from 'lucide-react-native/icons/timer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -19,10 +18,11 @@ import {
   useSheets,
   useTheme,
 } from '../kit';
-import { useClock, useDay, useMay } from '../shoots/shoot-context';
+import { useClock, useMay } from '../shoots/shoot-context';
 import { DeadlinesSheet } from './deadlines-sheet';
 import { RecordSheet } from './record-sheet';
 import { RescueSheet } from './rescue-sheet';
+import { useDaySituation } from './situation';
 
 const GROUNDS: Record<Tone, keyof Theme> = { late: 'redWash', 'at risk': 'amberWash', good: 'panel', neutral: 'panel' };
 
@@ -40,7 +40,7 @@ function Line(): ReactNode {
   const theme = useTheme();
   const clock = useClock();
   const { open } = useSheets();
-  const seen = useSituation(useDay());
+  const seen = useDaySituation();
   const tightest = seen && advice(seen.situation.day, seen.outlook, seen.situation.now, clock);
   const { text, tone, toRecord }: Advice = tightest ?? { text: 'No deadline is ahead', tone: 'neutral' };
   return (

@@ -1,16 +1,16 @@
-import { useSituation } from '@shootday/client/react';
 import { deadlineText, describeEstimate, describeSlack, describeTimes, line } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { Button, Row, Sheet, Text, TONE_COLOURS, useSheets } from '../kit';
 import { useClock, useDay } from '../shoots/shoot-context';
 import { RecordSheet } from './record-sheet';
 import { RescueSheet } from './rescue-sheet';
+import { useDaySituation } from './situation';
 
 export function DeadlinesSheet(): ReactNode {
   const day = useDay();
   const clock = useClock();
   const { open } = useSheets();
-  const { prospects = [], atRisk = [], cost = 0 } = useSituation(day)?.outlook ?? {};
+  const { prospects = [], atRisk = [], cost = 0 } = useDaySituation()?.outlook ?? {};
   const live = day.shoot.status === 'live';
   return (
     <Sheet

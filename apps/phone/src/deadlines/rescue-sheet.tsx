@@ -1,4 +1,3 @@
-import { useSituation } from '@shootday/client/react';
 import {
   type ActionType,
   describeConsequence,
@@ -11,8 +10,9 @@ import {
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useMemo, useState } from 'react';
 import { Button, Callout, Empty, SectionHeading, Sheet, Stack, Text, TONE_COLOURS } from '../kit';
-import { useClock, useDay } from '../shoots/shoot-context';
+import { useClock } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
+import { useDaySituation } from './situation';
 
 const NOT_ENOUGH = 'No plan meets every deadline. This one comes closest.';
 const NOTHING_TO_CUT =
@@ -71,7 +71,7 @@ function Offer({
 
 /** The plans follow the day for as long as the sheet is open. If they change, they must be looked at again before one is applied. */
 export function RescueSheet(): ReactNode {
-  const seen = useSituation(useDay());
+  const seen = useDaySituation();
   const { plans = [], lastResorts = [] } = useMemo(() => seen && rescue(seen.situation, seen.outlook), [seen]) ?? {};
   const offered = JSON.stringify([...plans, ...lastResorts].map(({ step }) => step));
   const [read, setRead] = useState(offered);

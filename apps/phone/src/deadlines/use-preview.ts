@@ -1,4 +1,3 @@
-import { useSituation } from '@shootday/client/react';
 import {
   type Consequence,
   consequenceOf,
@@ -10,11 +9,11 @@ import {
 } from '@shootday/core';
 import { useMemo } from 'react';
 import { type ButtonProps, TONE_COLOURS } from '../kit';
-import { useDay } from '../shoots/shoot-context';
+import { useDaySituation } from './situation';
 
 /** What a step would break or save, before it is taken. */
 export function usePreview(stepFor: (situation: Situation) => Step | undefined): Consequence | undefined {
-  const seen = useSituation(useDay());
+  const seen = useDaySituation();
   // The step is a new object on each render, so it is compared by content.
   const stepJson = seen && JSON.stringify(stepFor(seen.situation));
   return useMemo(

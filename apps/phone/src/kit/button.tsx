@@ -74,6 +74,24 @@ export function Button(props: ButtonProps): ReactNode {
       )}
     </>
   );
+  // As one element it keeps its identity, so a new `onPress` alone redraws nothing.
+  const content = (
+    <>
+      {' '}
+      {note ? <View style={styles.line}>{firstLine}</View> : firstLine}
+      {!!note && (
+        <Text
+          kind="smallStrong"
+          colour={kind === 'solid' ? ink : (props.noteColour ?? 'soft')}
+          align="center"
+          numberOfLines={props.tall ? 3 : 2}
+          style={styles.note}
+        >
+          {note}
+        </Text>
+      )}
+    </>
+  );
   return (
     <Press
       role={selected === undefined ? 'button' : 'checkbox'}
@@ -94,18 +112,7 @@ export function Button(props: ButtonProps): ReactNode {
         disabled && styles.disabled,
       ]}
     >
-      {note ? <View style={styles.line}>{firstLine}</View> : firstLine}
-      {!!note && (
-        <Text
-          kind="smallStrong"
-          colour={kind === 'solid' ? ink : (props.noteColour ?? 'soft')}
-          align="center"
-          numberOfLines={props.tall ? 3 : 2}
-          style={styles.note}
-        >
-          {note}
-        </Text>
-      )}
+      {content}
     </Press>
   );
 }

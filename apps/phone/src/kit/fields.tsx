@@ -134,6 +134,24 @@ export function TickBox({ label, value, onChange, disabled }: Controlled<boolean
   );
 }
 
+function Option({ label, chosen, onPress }: { label?: string; chosen: boolean; onPress(): void }): ReactNode {
+  'use memo';
+  const styles = useStyles();
+  return (
+    <Press
+      role="radio"
+      aria-checked={chosen}
+      pressed="dimmed"
+      onPress={onPress}
+      style={[styles.choice, chosen && styles.chosen]}
+    >
+      <Text kind="smallStrong" align="center" colour={chosen ? 'ground' : 'ink'}>
+        {label}
+      </Text>
+    </Press>
+  );
+}
+
 /** One of a few. `options` gives each value its label. */
 export function Choice<Value extends string>({
   label,
@@ -145,22 +163,10 @@ export function Choice<Value extends string>({
   options: Partial<Record<Value, string>>;
 }): ReactNode {
   'use memo';
-  const styles = useStyles();
   return (
     <HStack wrap gap="xs" role="radiogroup" aria-label={label}>
       {(Object.keys(options) as Value[]).map((option) => (
-        <Press
-          key={option}
-          role="radio"
-          aria-checked={option === value}
-          pressed="dimmed"
-          onPress={() => onChange(option)}
-          style={[styles.choice, option === value && styles.chosen]}
-        >
-          <Text kind="smallStrong" align="center" colour={option === value ? 'ground' : 'ink'}>
-            {options[option]}
-          </Text>
-        </Press>
+        <Option key={option} label={options[option]} chosen={option === value} onPress={() => onChange(option)} />
       ))}
     </HStack>
   );

@@ -11,6 +11,8 @@ export interface ListProps<Item> {
   search?: string;
   /** The index of the row that is at the top when it opens. */
   opensAt?: number;
+  /** The usual height of a row, by which the browser build knows how many to draw at first. */
+  rowHeight?: number;
   header?: ReactElement;
   footer?: ReactElement | null;
   empty?: ReactElement;

@@ -73,19 +73,19 @@ interface RowsProps<Item> extends ListProps<Item> {
 
 /** Scrolling renders only this, and of its rows only those that come into view. */
 function Rows<Item>(props: RowsProps<Item>): ReactNode {
-  const { items, keyOf, draw, opensAt = 0, scroller, headerHeight } = props;
+  const { items, keyOf, draw, opensAt = 0, rowHeight = USUAL_HEIGHT, scroller, headerHeight } = props;
   const [rangeExtractor] = useState(steadyRange);
   const rows = useVirtualizer({
     count: items.length,
     getScrollElement: () => scroller,
     getItemKey: useRowKeys(props),
-    estimateSize: () => USUAL_HEIGHT,
+    estimateSize: () => rowHeight,
     overscan: ROWS_BEYOND_VIEW,
     rangeExtractor,
     // Spare rows beyond the view cover the next frame, so React need not render synchronously.
     useFlushSync: false,
     scrollMargin: headerHeight,
-    initialOffset: opensAt * USUAL_HEIGHT,
+    initialOffset: opensAt * rowHeight,
     // A hidden screen has no size. It keeps its rows, so that going back finds them as they were.
     useCachedMeasurements: !use(InView),
     observeElementRect: (list, resize) => observeElementRect(list, (box) => box.height > 0 && resize(box)),

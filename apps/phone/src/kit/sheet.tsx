@@ -20,17 +20,24 @@ export interface Sheets {
 
 function sheetsShownBy(show: (sheet: ReactNode) => void, setClosing: (closing: boolean) => void): Sheets {
   let opened = 0;
+  let isOpen = false;
+  function close(): void {
+    isOpen = false;
+    show(undefined);
+  }
   return {
     open(sheet) {
       opened++;
+      isOpen = true;
       show(sheet);
     },
-    close: () => show(undefined),
+    close,
     async closeAfter(work) {
+      if (!isOpen) return work;
       const before = opened;
       setClosing(true);
       const result = await work.finally(() => setClosing(false));
-      if (opened === before) show(undefined);
+      if (opened === before) close();
       return result;
     },
   };

@@ -4,6 +4,7 @@ import { STAFF } from '@shootday/core';
 import { type ReactNode, useEffect } from 'react';
 import { AnnouncementBanner } from '../announcements/announcement-banner';
 import { CheckInScreen } from '../check-in/check-in-screen';
+import { SituationProvider } from '../deadlines/situation';
 import { SlateScreen } from '../footage/slate-screen';
 import { SheetHost } from '../kit';
 import { SigningScreen } from '../releases/signing-screen';
@@ -30,23 +31,25 @@ export function ShootNavigator({ route }: RootScreen<'Shoot'>): ReactNode {
 
   return (
     <ShootContext key={shootId} value={shootId}>
-      <SheetHost pinned={<CutBar />}>
-        <ShootStrip />
-        <Stack.Navigator screenOptions={{ headerShown: false }} layout={inShootPanes} screenLayout={screenLayout}>
-          <Stack.Screen name="Tabs" getComponent={() => ShootTabs} />
-          <Stack.Screen name="Block" getComponent={() => BlockScreen} />
-          {staff && (
-            <>
-              <Stack.Screen name="CheckIn" getComponent={() => CheckInScreen} />
-              <Stack.Screen name="ShotList" getComponent={() => ShotListScreen} />
-              <Stack.Screen name="Signing" getComponent={() => SigningScreen} options={{ gestureEnabled: false }} />
-              <Stack.Screen name="Slate" getComponent={() => SlateScreen} />
-              <Stack.Screen name="Wrap" getComponent={() => WrapScreen} />
-            </>
-          )}
-        </Stack.Navigator>
-        <AnnouncementBanner />
-      </SheetHost>
+      <SituationProvider>
+        <SheetHost pinned={<CutBar />}>
+          <ShootStrip />
+          <Stack.Navigator screenOptions={{ headerShown: false }} layout={inShootPanes} screenLayout={screenLayout}>
+            <Stack.Screen name="Tabs" getComponent={() => ShootTabs} />
+            <Stack.Screen name="Block" getComponent={() => BlockScreen} />
+            {staff && (
+              <>
+                <Stack.Screen name="CheckIn" getComponent={() => CheckInScreen} />
+                <Stack.Screen name="ShotList" getComponent={() => ShotListScreen} />
+                <Stack.Screen name="Signing" getComponent={() => SigningScreen} options={{ gestureEnabled: false }} />
+                <Stack.Screen name="Slate" getComponent={() => SlateScreen} />
+                <Stack.Screen name="Wrap" getComponent={() => WrapScreen} />
+              </>
+            )}
+          </Stack.Navigator>
+          <AnnouncementBanner />
+        </SheetHost>
+      </SituationProvider>
     </ShootContext>
   );
 }

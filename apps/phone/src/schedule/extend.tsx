@@ -44,6 +44,7 @@ interface ExtendButtonProps {
 }
 
 export function ExtendButton({ target, minutes, repeats = true }: ExtendButtonProps): ReactNode {
+  'use memo';
   const extend = useExtend(target);
   const preview = usePreview(() => extension(target, minutes));
   return (

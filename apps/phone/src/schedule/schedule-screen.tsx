@@ -42,6 +42,7 @@ export function ScheduleScreen(): ReactNode {
       <List
         items={slots}
         opensAt={opensAt}
+        rowHeight={120}
         footer={
           <>
             {slots.length <= 1 && <NothingScheduled />}

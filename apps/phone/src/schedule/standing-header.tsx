@@ -1,9 +1,10 @@
-import { useNow, useSituation } from '@shootday/client/react';
+import { useNow } from '@shootday/client/react';
 import { describePlannedWrap, type Standing, standing } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useDaySituation } from '../deadlines/situation';
 import { BackButton, HStack, SPACE, Stack, Text, TONE_COLOURS, themedStyles, useWindowShape } from '../kit';
-import { useClock, useDay } from '../shoots/shoot-context';
+import { useClock, useFromDay } from '../shoots/shoot-context';
 import { useLateWarning } from './use-late-warning';
 
 const useStyles = themedStyles((theme) => ({
@@ -72,13 +73,13 @@ function CauseLine({ projection, forecast, cause }: Standing): ReactNode {
 export function StandingHeader(): ReactNode {
   'use memo';
   const styles = useStyles();
-  const day = useDay();
   const clock = useClock();
   const shape = useWindowShape();
   const tablet = shape === 'tablet';
   const now = useNow();
-  const seen = useSituation(day);
-  const stands = seen ? standing(seen.situation.day, now, seen.outlook) : standing(day, now);
+  const seen = useDaySituation();
+  const day = useFromDay((latest) => seen?.situation.day ?? latest);
+  const stands = standing(day, now, seen?.outlook);
   const { projection } = stands;
   const cause = <CauseLine {...stands} />;
   const small = { align: 'right', maxFontSizeMultiplier: 1 } as const;

@@ -1,8 +1,8 @@
-import { useSituation } from '@shootday/client/react';
 import { blockTitle, FOOTAGE_TEXT, mealToBreakFor, openTake } from '@shootday/core';
 import ListVideo from 'lucide-react-native/icons/list-video';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
+import { useDaySituation } from '../deadlines/situation';
 import { CamerasSheet } from '../footage/cameras-sheet';
 import { Button, useSheets } from '../kit';
 import { useGo } from '../navigation/use-go';
@@ -18,7 +18,7 @@ export function SlateButtons({ shooting, compact }: { shooting: boolean; compact
   const { open } = useSheets();
   const mayChange = useMay('block.start');
   const hasCameras = mayChange && day.cameras.size > 0;
-  const seen = useSituation(day);
+  const seen = useDaySituation();
   const meal = shooting && mayChange && seen ? mealToBreakFor(seen.situation, seen.outlook) : undefined;
   return (
     <>
