@@ -134,3 +134,26 @@ test('an AD adds, reorders and drops shots, and does a later scene next', async 
   await expect(button(page, '10:05 10:00 Street')).toBeVisible();
   await expect(button(page, '11:05 11:00 Garden')).toBeVisible();
 });
+
+test('a small phone shows a must-get’s whole name and its countdown, and on its side a list keeps its height', async ({
+  site,
+  phone,
+}) => {
+  const name = 'Grandmother opens the letter and reads it aloud';
+  const shoot = await site.plan({
+    blocks: [
+      ['09:00', 60, 'Kitchen', { shots: [[name, 30, { mustGet: true, description: 'A slow push in. '.repeat(12) }]] }],
+    ],
+    people: [['Ines'], ['Tomas'], ['Wren']],
+  });
+  const upright = { width: 360, height: 640 };
+  const page = await phone('ad', `shoots/${shoot.id}/on-set`, { viewport: upright, screen: upright });
+  const heading = page.getByRole('heading', { name });
+  await expect(heading).toBeInViewport({ ratio: 1 });
+  expect(await heading.evaluate((shown) => shown.scrollWidth - shown.clientWidth)).toBe(0);
+  await expect(page.getByRole('timer')).toBeInViewport({ ratio: 1 });
+
+  const sideways = { width: 640, height: 360 };
+  const turned = await phone('ad', `shoots/${shoot.id}/check-in`, { viewport: sideways, screen: sideways });
+  await expect(button(turned, 'Wren')).toBeInViewport({ ratio: 1 });
+});
