@@ -10,7 +10,7 @@ test('a tablet keeps On Set beside every screen, except while a stranger signs',
   site.setTime(shoot.time('09:00'));
   const page = await phone('ad', `shoots/${shoot.id}/on-set`, TABLET);
   await tap(page, 'Roll take 1');
-  await expect(button(page, /Kitchen Scene/)).toContainText('Now');
+  await expect(button(page, /Kitchen .*Scene/)).toContainText('Now');
   await tap(page, 'Check-in');
   await tap(page, 'Ines Park');
   await expect(page.getByRole('status')).toHaveText([/Ines Park/]);
