@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { startCommand } from '../support/command';
 import { startPostOffice } from '../support/site';
+import { startSmsStandIn } from '../support/sms-providers';
 import { until } from '../support/until';
 import { adminCommand, lastingPort, startReplicaSet } from './replica-set';
 import { startSwitchboard } from './switchboard';
@@ -27,7 +28,10 @@ export async function startFragileSite(folder, commandOptions) {
   await mkdir(disk, { recursive: true });
   await mount(disk);
 
+  const sms = await startSmsStandIn(url);
   const env = {
+    SMS_URL: sms.accountUrl(),
+    SMS_FROM: '+12135550199',
     MONGODB_URL: `mongodb://${set.hosts}/shootday?replicaSet=set`,
     SMTP_URL: `smtp://127.0.0.1:${mailLine.port}`,
     MAIL_FROM: 'shoots@example.test',
@@ -52,11 +56,13 @@ export async function startFragileSite(folder, commandOptions) {
       front.cut();
       front.losesReplies = false;
     },
-    async 'stopped SMTP'() {
+    async 'stopped mail and texts'() {
+      sms.refuse = () => sms.tooMany;
       mailLine.open = false;
       mailLine.cut();
       await sleep(OUTAGE_MS);
       mailLine.open = true;
+      sms.refuse = () => undefined;
     },
     async 'failed disk writes'() {
       await mount('/dev/null');
@@ -67,8 +73,8 @@ export async function startFragileSite(folder, commandOptions) {
 
   async function stop() {
     await Promise.all(apis.map((api) => api.stop('SIGKILL')));
-    for (const board of [front, mailLine]) board.close();
+    for (const board of [front, mailLine, sms]) board.close();
     await Promise.all([set.stop(), post.close()]);
   }
-  return { url, post, faults, stop, databaseUrl: env.MONGODB_URL, setUpLink: apis[0].setUpLink.split('=')[1] };
+  return { url, post, sms, faults, stop, databaseUrl: env.MONGODB_URL, setUpLink: apis[0].setUpLink.split('=')[1] };
 }

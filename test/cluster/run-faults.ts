@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { Client, createWorkspace } from '@shootday/client';
-import { dateIn, step, sum } from '@shootday/core';
+import { costsOf, dateIn, step, sum } from '@shootday/core';
 import { connectDatabase } from '@shootday/server';
 import fc from 'fast-check';
 import sharp from 'sharp';
@@ -15,6 +15,7 @@ import { startFragileSite } from './fragile-site';
 
 const DEVICES = 6;
 const SHOOTS = 8;
+const PROJECT_ID = randomUUID();
 const MAX_WAITING = 100;
 // At least this many for each round of faults, or a slow machine would never get through them.
 const ACTIONS_A_ROUND = 1500;
@@ -42,6 +43,7 @@ async function work(client, device, shootIds, choices, pause, done) {
       (await makeMove(client, shootId, 'tally', choice));
     done.actions.push(receipt.action.id);
     if (receipt.action.type === 'block.extend') done.tallies[device] += 1;
+    if (receipt.action.type === 'expense.add') done.expenses.push(receipt.action.id);
     if (turn % Math.ceil(choices.length / 8) !== 0) continue;
 
     const image = await client.files.add(await picture(number), 'image/png');
@@ -52,7 +54,10 @@ async function work(client, device, shootIds, choices, pause, done) {
     ]);
     const id = await plan(client, {
       date: '2190-01-01',
-      people,
+      people: [
+        ...people,
+        ['texted', '09:00', { phone: `+121355501${device}${Math.floor((8 * turn) / choices.length)}` }],
+      ],
       blocks: [['09:00', 60, 'Scene', { shots: [['1A', 10, { image }]] }]],
     });
     await client.dispatch(step('callsheet.send', {}, id));
@@ -60,7 +65,7 @@ async function work(client, device, shootIds, choices, pause, done) {
   }
 }
 
-async function audit(site, clients, witness, shootIds, { actions, tallies, mailings }) {
+async function audit(site, clients, witness, shootIds, { actions, tallies, mailings, expenses }) {
   const problems = [];
   const database = await connectDatabase(site.databaseUrl);
   await until(
@@ -92,18 +97,29 @@ async function audit(site, clients, witness, shootIds, { actions, tallies, maili
       problems.push(`Device ${device} made ${tallies[device]} extensions, and ${counted} were applied.`);
     if (!shootIds.every((id) => isDeepStrictEqual(recordsOf(client.day(id)), recordsOf(witness.day(id)))))
       problems.push(`Device ${device} differs from the server.`);
+    if (costsOf(client.project(PROJECT_ID)).total.spent !== 100 * expenses.length)
+      problems.push(`Device ${device} does not have each expense once.`);
   }
   for (const id of mailings) {
     const { bookings, callsheetSends, shots } = (await witness.api.get(`shoots/${id}`)).records;
     await witness.files.uri(shots[0].image, id).catch(() => problems.push('A file is missing.'));
     for (const booking of bookings) {
-      const arrived = site.post.mails.some(({ to }) => to.value[0].address === booking.email);
+      const arrived =
+        site.post.mails.some(({ to }) => to.value[0].address === booking.email) ||
+        site.sms.texts.some(({ to }) => to === booking.phone);
       const failed = callsheetSends.some(({ bookingId, failure }) => bookingId === booking.id && failure);
-      if (booking.personName === 'kept' ? !arrived : !failed)
-        problems.push(`A mail to “${booking.personName}” was neither sent nor shown as failed.`);
+      if (booking.personName === 'refused' ? !failed : !arrived)
+        problems.push(`The call to “${booking.personName}” was neither sent nor shown as failed.`);
     }
   }
-  return { problems, refused: shown.size, files: mailings.length, mails: 2 * mailings.length };
+  return {
+    problems,
+    refused: shown.size,
+    files: mailings.length,
+    mails: 2 * mailings.length,
+    texts: site.sms.texts.length,
+    expenses: expenses.length,
+  };
 }
 
 /** Drives real clients while each part of the site is broken in turn. `problems` lists every promise that was not kept. */
@@ -121,14 +137,17 @@ export async function runFaults({ folder, actions, seed, commandOptions }) {
     const open = () => Client.open({ session, store: memoryStore(), randomBytes });
     const planner = await open();
     await planner.flush();
+    await planner.dispatch(step('project.add', { id: PROJECT_ID, name: 'Eight days' }));
     const shootIds = [];
     while (shootIds.length < SHOOTS)
-      shootIds.push(await plan(planner, busyDay(DEVICES, { date: dateIn(Date.now(), COMPANY.timeZone) })));
+      shootIds.push(
+        await plan(planner, busyDay(DEVICES, { projectId: PROJECT_ID, date: dateIn(Date.now(), COMPANY.timeZone) })),
+      );
     await planner.flush();
     while (clients.length < DEVICES) clients.push(await open());
     for (const client of clients) await client.flush().then(() => client.connect((url) => new WebSocket(url)));
 
-    const done = { actions: [], tallies: clients.map(() => 0), mailings: [] };
+    const done = { actions: [], tallies: clients.map(() => 0), mailings: [], expenses: [] };
     const share = Math.ceil(actions / DEVICES);
     // A short run is paced, so that it lasts through every kind of fault.
     const pause = Math.floor(15_000 / share);

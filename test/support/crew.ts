@@ -1,4 +1,14 @@
-import { onSet, openTake, orderedBookings, orderedShots, Refusal, sortBy, step, workBlocks } from '@shootday/core';
+import {
+  categoryChoices,
+  onSet,
+  openTake,
+  orderedBookings,
+  orderedShots,
+  Refusal,
+  sortBy,
+  step,
+  workBlocks,
+} from '@shootday/core';
 import { upTo } from './up-to';
 
 /** A day for simulated crews. Each device alone extends its own tally block, so a lost or doubled action shows there. */
@@ -41,11 +51,24 @@ export const MOVES = {
   describe: ({ day, number }) => ['shot.edit', { id: shot(day, number % 2), set: { description: `Idea ${number}` } }],
   add: ({ day, number, id }) => [
     'shot.add',
-    { id, label: `X${number}`, blockId: day.blocks.where('sceneLabel', `Scene ${number % 3}`)[0].id },
+    { id, label: `X${number}`, blockId: day.blocks.where('sceneLabel', `Scene ${number % 3}`)[0]?.id },
   ],
   drop: ({ day, number }) => ['shot.drop', { id: shot(day, number) }],
   remove: ({ day, number }) => ['shot.remove', { id: shot(day, number) }],
   carry: ({ day, number, tomorrow }) => ['shot.carryOver', { id: shot(day, number), toShootId: tomorrow }],
+  moveScene: ({ day, number, tomorrow }) => [
+    'plan.moveScenes',
+    { ids: [nth(day.blocks.where('type', 'scene'), number)], toShootId: tomorrow },
+  ],
+  flag: ({ day, number }) => ['take.flag', { id: take(day, number), flag: 'pickup', on: number % 3 > 0 }],
+  clip({ day, number, id }) {
+    const startedAt = day.takes.get(take(day, number))?.rolledAt;
+    return ['clip.addMany', { clips: [{ id, name: `A001C${number % 50}`, camera: 'A', startedAt, seconds: 5 }] }];
+  },
+  spend: ({ day, project, id }) => [
+    'expense.add',
+    { id, categoryId: categoryChoices(day, project)[0].id, amount: 100 },
+  ],
   checkIn: ({ day, number }) => ['booking.checkIn', { id: nth(orderedBookings(day), number) }],
   cancelCheckIn: ({ day, number }) => ['booking.cancelCheckIn', { id: nth(orderedBookings(day), number) }],
   unbook: ({ day, number }) => ['booking.remove', { id: nth(orderedBookings(day), number) }],
@@ -57,13 +80,22 @@ export function unlessRefused(error) {
 }
 
 export function makeMove(client, shootId, move, choice) {
-  const [type, args] = MOVES[move]({ ...choice, day: client.day(shootId), id: client.newId() });
+  const day = client.day(shootId);
+  const [type, args] = MOVES[move]({
+    ...choice,
+    day,
+    project: client.project(day.shoot.projectId),
+    id: client.newId(),
+  });
   return client.dispatch(step(type, args, shootId)).catch(unlessRefused);
 }
 
 /** A day's records in a form that can be compared. */
 export function recordsOf(day) {
   return Object.fromEntries(
-    ['shoots', 'blocks', 'shots', 'takes', 'bookings'].map((name) => [name, sortBy(day[name].all(), ({ id }) => id)]),
+    ['shoots', 'blocks', 'shots', 'takes', 'bookings', 'clips'].map((name) => [
+      name,
+      sortBy(day[name].all(), ({ id }) => id),
+    ]),
   );
 }

@@ -84,15 +84,15 @@ const MAKERS = {
 export const PROVIDERS = Object.keys(MAKERS);
 
 /**
- * Gives a site a text provider on loopback. `refuse(request)` may give a reply in place of taking a text, and
+ * A text provider on loopback. `refuse(request)` may give a reply in place of taking a text, and
  * `afterTaking(text)` one in place of saying that it was taken.
  */
-export async function startSmsProvider(site, name = 'Twilio') {
+export async function startSmsStandIn(siteUrl, name = 'Twilio') {
   const standIn = {
     texts: [],
     refuse: () => undefined,
     afterTaking: () => undefined,
-    eventsUrl: `${site.url}/texts/events`,
+    eventsUrl: `${siteUrl}/texts/events`,
   };
   Object.assign(
     standIn,
@@ -103,11 +103,16 @@ export async function startSmsProvider(site, name = 'Twilio') {
       return [401, { code: 20003, message: 'Authenticate' }];
     return standIn.refuse(String(bytes)) || standIn.answer(request, bytes);
   });
+  const accountUrl = (password = SECRET) => url.replace('//', `//${ACCOUNT}:${encodeURIComponent(password)}@`);
+  return Object.assign(standIn, { close, accountUrl });
+}
+
+/** Gives a site that provider. */
+export async function startSmsProvider(site, name) {
+  const standIn = await startSmsStandIn(site.url, name);
   Object.assign(standIn, {
-    close,
-    async connect({ password = SECRET, timeout } = {}) {
-      const account = url.replace('//', `//${ACCOUNT}:${encodeURIComponent(password)}@`);
-      const sms = standIn.adapter({ url: account, eventsUrl: standIn.eventsUrl, timeout });
+    async connect({ password, timeout } = {}) {
+      const sms = standIn.adapter({ url: standIn.accountUrl(password), eventsUrl: standIn.eventsUrl, timeout });
       site.options.sms = sms;
       site.server.services.sms = sms;
       await tellWorkspacesOfProvider(site.server.services);

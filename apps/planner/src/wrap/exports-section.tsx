@@ -1,7 +1,8 @@
-import { Group, NativeSelect } from '@mantine/core';
+import { Button, Group, NativeSelect } from '@mantine/core';
 import { DAY_EXPORT_NAMES, DAY_EXPORTS, exportFormat, FRAME_RATES, USUAL_FRAME_RATE } from '@shootday/core';
 import { exportFileName } from '@shootday/documents';
 import { type ReactNode, useState } from 'react';
+import { Link } from 'wouter';
 import { DownloadButton } from '../files/download-button';
 import { Section } from '../kit/section';
 import { useDay } from '../shoots/day-context';
@@ -13,6 +14,13 @@ export function ExportsSection(): ReactNode {
     <Section
       title="Exports"
       about={clips.size > 0 ? undefined : 'The editor’s log has no camera timecode until the cards are read.'}
+      actions={
+        shoot.type === 'production' && (
+          <Button component={Link} href={`/shoots/${shoot.id}/footage`} variant="default" size="xs">
+            Match the footage to takes
+          </Button>
+        )
+      }
     >
       <Group gap="xs">
         {DAY_EXPORT_NAMES.map((name) => (
