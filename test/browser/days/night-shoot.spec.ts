@@ -82,7 +82,7 @@ test('a New York night crosses midnight and the clock change, and a phone comes 
   await tap(ad, 'End scene');
   await lockTheDay(producer);
   const first = pdfText(attachmentOf(await site.mailTo(MEMBERS.owner.email, /Wrap report/), '.pdf'));
-  expect(first).toMatch(/clocks go back.*Rooftop +00:30–02:30 +00:30–02:40.*The last train +Not shot/s);
+  expect(first).toMatch(/clocks go back.*Rooftop +Plan +00:30–02:30\s+Actual +00:30–02:40.*The last train +Not shot/s);
 
   await waitUntil('2026-11-01T04:30:00-05:00');
   await ad.context().setOffline(false);
