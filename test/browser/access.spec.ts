@@ -63,7 +63,7 @@ test('axe finds nothing serious on a production’s phone screens', async ({ dev
   await page.goto('/app/shoots');
   await tap(page, /Day 1/);
   for (const [screen, openers] of [
-    [/Basement Scene/, ['4C', 'Add a shot']],
+    [/Basement .*Scene/, ['4C', 'Add a shot']],
     ['Check-in', ['More for', 'Add a person', 'Check people out']],
     ['Wrap the day', ['Export', 'Note a delay', 'Note an incident', 'Preview', 'Lock day']],
   ]) {

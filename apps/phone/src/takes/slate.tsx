@@ -81,10 +81,21 @@ export function Slate(props: SlateProps): ReactNode {
   const about = shot
     ? line(shot.description, shot.size, shot.movement, shot.lens)
     : line(placeOf(day, block)?.name, block.notes);
+  // A long name takes the whole width, above the buttons.
+  const isLong = name.length > LONG_NAME;
+  const title = (
+    <HStack wrap style={styles.name}>
+      <Text kind={isLong ? 'strong' : 'title'} role="heading" style={styles.label}>
+        {name}
+      </Text>
+      {shot?.mustGet && <Tag label="Must get" colour="amber" />}
+    </HStack>
+  );
   return (
     <View style={styles.slate}>
       <ScrollView style={styles.words} alwaysBounceVertical={false}>
         <TextGrowth value={compact ? LITTLE_GROWTH : BAR_GROWTH}>
+          {isLong && title}
           <HStack>
             <Stack grow gap="none">
               <HStack accessible gap="none">
@@ -97,12 +108,7 @@ export function Slate(props: SlateProps): ReactNode {
                   </Text>
                 )}
               </HStack>
-              <HStack wrap style={styles.name}>
-                <Text kind={name.length > LONG_NAME ? 'strong' : 'title'} role="heading" style={styles.label}>
-                  {name}
-                </Text>
-                {shot?.mustGet && <Tag label="Must get" colour="amber" />}
-              </HStack>
+              {!isLong && title}
             </Stack>
             <RainButton compact={compact} />
             <SlateButtons shooting={shot !== undefined} compact={compact} />

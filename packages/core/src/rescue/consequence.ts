@@ -46,7 +46,7 @@ export function consequenceOf(
 }
 
 /** `brief` fits a small button. `full` leaves nothing out. */
-export function describeConsequence({ situation, outlook: after, worse, better, cost, minutesLater }: Consequence): {
+export function describeConsequence({ situation, worse, better, cost, minutesLater }: Consequence): {
   brief: string;
   full: string;
   tone: Tone;
@@ -64,8 +64,7 @@ export function describeConsequence({ situation, outlook: after, worse, better, 
     ...(eased.length > 0 ? [`Better, but still: ${eased.join('; ')}`] : []),
   ];
   const gain = `Gains ${formatMinutes(-minutesLater)}`;
-  const harmless = after.atRisk.length > 0 ? 'Nothing new at risk' : 'Nothing at risk';
-  const [first = minutesLater < 0 ? gain : harmless, ...others] = effects;
+  const [first = minutesLater < 0 ? gain : 'Nothing new at risk', ...others] = effects;
   return {
     brief: [
       worse.length + saved.length === 0 && minutesLater < 0 ? gain : first,

@@ -32,7 +32,8 @@ export function dayCostParts(workspace: Workspace, project: Project, day: Day): 
   const { actual, left } = costsOf(project).total;
   return [
     { label: parts.length > 0 ? 'The day cost' : 'The day’s plan with its approved changes', figure: money(figure) },
-    planned !== 0 && `${against} the day’s plan of ${money(planned)}.`,
+    planned !== 0 &&
+      `${against} the day’s plan of ${money(planned)}${parts.length > 0 && doubts.length > 0 ? ', so far' : ''}.`,
     {
       facts: [
         ...parts.map(([label, amount]) => [label, money(amount)] as const),

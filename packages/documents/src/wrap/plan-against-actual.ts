@@ -28,7 +28,7 @@ export const CHART_CSS = `
 .sheet th .track { height: 11px; }
 .sheet .track div { position: absolute; }
 .sheet .track .grid { top: -1px; height: 28px; border-left: 0.5px solid #aaa; }
-.sheet .track .due { top: -1px; height: 28px; border-left: 1.5px solid #000; }
+.sheet .track .due { top: -1px; height: 28px; border-left: 2px solid #000; }
 .sheet .track .planned { top: 2px; height: 10px; border: 0.8px solid #000; background: #fff; }
 .sheet .track .actual { top: 14px; border-top: 10px solid #000; }
 .sheet .track .hour { top: 0; width: 40px; margin-left: -20px; text-align: center; }

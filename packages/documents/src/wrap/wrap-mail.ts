@@ -31,8 +31,8 @@ export function wrapMail(
   const { headline, times, scenes, money, owed } = reportSummary({ workspace, day, clock }, copy, report.progress);
   const summary: (MailPart | false)[] = [
     headline,
-    ...(project ? dayCostParts(workspace, project, day) : []),
     { facts: [...times, ...scenes, ...money] },
+    ...(project ? dayCostParts(workspace, project, day) : []),
     owed.length > 0 && { alert: 'Still owed' },
     owed.length > 0 && { facts: owed },
   ];
