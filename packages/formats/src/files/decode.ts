@@ -2,7 +2,7 @@ import { groupBy, sortBy } from '@shootday/core';
 import { Buffer } from 'buffer';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
-import type { CharsetDoubt } from './table';
+import { type CharsetDoubt, withLineFeeds } from './table';
 import { unreadable } from './unreadable';
 
 const UNICODE = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be'];
@@ -38,7 +38,7 @@ export function charsetOf(bytes: Uint8Array): string | undefined {
 export function decode(bytes: Uint8Array, charset = charsetOf(bytes)): string {
   if (!charset || !iconv.encodingExists(charset))
     throw unreadable(charset && `in an unknown character set, ${charset}`);
-  return iconv.decode(Buffer.from(bytes), charset).replace(/\r{1,2}\n|\r/g, '\n');
+  return withLineFeeds(iconv.decode(Buffer.from(bytes), charset));
 }
 
 const accentedWords = (bytes: Uint8Array, charset: string): string[] =>
@@ -46,7 +46,7 @@ const accentedWords = (bytes: Uint8Array, charset: string): string[] =>
 
 /** How each character set spells the accented words of a file that is not Unicode, the likeliest first. */
 export function charsetDoubt(bytes: Uint8Array, guess: string): CharsetDoubt | undefined {
-  const guessed = /^(utf|ascii)/i.test(guess) ? [] : accentedWords(bytes, guess);
+  const guessed = guess.toLowerCase().startsWith('utf') ? [] : accentedWords(bytes, guess);
   if (guessed.length === 0) return undefined;
   const spellings = Object.entries(CHARSETS).map(([charset, name]) => ({
     charset,

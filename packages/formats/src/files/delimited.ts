@@ -2,7 +2,7 @@ import { groupBy, Refusal, sortBy } from '@shootday/core';
 import Papa from 'papaparse';
 import { unguard } from '../export/write-csv';
 import { checkExtent, HEADER_DEPTH } from './limits';
-import { cleanCell, type Table } from './table';
+import { cleanCell, type Table, withLineFeeds } from './table';
 
 const SEPARATORS = ['\t', ';', ',', '|'];
 /** Notion puts a page's address after each name that links to it. */
@@ -68,7 +68,7 @@ export function readDelimited(source: string): Table {
 
 /** The cells that a spreadsheet put on the clipboard. */
 export function readPasted(clipboard: string): string[][] {
-  const text = clipboard.replace(/\r\n?/g, '\n').replace(/\n$/, '');
+  const text = withLineFeeds(clipboard).replace(/\n$/, '');
   const { data, errors } = Papa.parse<string[]>(text, { delimiter: '\t', newline: '\n' });
   const rows = errors.length > 0 || !text ? text.split('\n').map((line) => line.split('\t')) : data;
   checkExtent(rows.length);

@@ -56,6 +56,8 @@ export interface Table {
   charsetDoubt?: CharsetDoubt;
 }
 
+export const withLineFeeds = (text: string): string => text.replace(/\r{1,2}\n|\r/g, '\n');
+
 /** Without the outer spaces and invisible marks that come along when text is copied. */
 export function cleanCell(cell: string): string {
   if (!/[^ -~]/.test(cell)) return cell.trim();

@@ -43,6 +43,8 @@ function propertiesOf(card: string): Property[] {
   });
 }
 
+const componentsOf = (value: string): string[] => value.split(/(?<!\\);/);
+
 function rowOf(card: string): string[] {
   const properties = propertiesOf(card);
   const best = (wanted: string, ...merits: ((property: Property) => boolean)[]): string =>
@@ -51,18 +53,18 @@ function rowOf(card: string): string[] {
       ...merits.map((merit) => (property: Property) => (merit(property) ? 0 : 1)),
     )[0]?.value ?? '';
   const marked =
-    (pattern: RegExp) =>
+    (...types: string[]) =>
     ({ parameters }: Property): boolean =>
-      pattern.test(parameters);
+      types.some((type) => parameters.includes(type));
 
-  const [family, given] = best('N').split(/(?<!\\);/);
-  const [company = '', department = ''] = best('ORG').split(/(?<!\\);/);
+  const [family, given] = componentsOf(best('N'));
+  const [company = '', department = ''] = componentsOf(best('ORG'));
   return [
     best('FN') || [given, family].filter(Boolean).join(' ') || company,
     best('TITLE') || best('ROLE'),
     department,
-    best('EMAIL', ({ value }) => value.includes('@'), marked(/PREF/)),
-    best('TEL', marked(/CELL|IPHONE|MOBILE/), marked(/^(?!.*(FAX|PAGER))/), marked(/PREF/)),
+    best('EMAIL', ({ value }) => value.includes('@'), marked('PREF')),
+    best('TEL', marked('CELL', 'IPHONE', 'MOBILE'), (number) => !marked('FAX', 'PAGER')(number), marked('PREF')),
   ].map((value) => cleanCell(value.replace(/\\n/gi, ' ').replace(/\\(.)/g, '$1')));
 }
 

@@ -101,9 +101,9 @@ export function readSheetParts(files: Unzipped): SheetParts[] {
   const sheets = new Map(paths.map((path) => [fileName(path), partsOf(part(path), formats)]));
   const links = childrenOf(part('xl/_rels/workbook.xml.rels'), 'Relationships');
 
-  return childrenOf(part('xl/workbook.xml'), 'sheets').flatMap(({ id, state = '' }) => {
+  return childrenOf(part('xl/workbook.xml'), 'sheets').flatMap(({ id, state = 'visible' }) => {
     const link = links.find(({ Id, Type }) => Id === id && Type?.endsWith('/worksheet'));
     const sheet = sheets.get(fileName(link?.Target ?? ''));
-    return sheet ? { ...sheet, hidden: /hidden/i.test(state) } : [];
+    return sheet ? { ...sheet, hidden: state !== 'visible' } : [];
   });
 }

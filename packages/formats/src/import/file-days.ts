@@ -2,8 +2,8 @@ import { groupBy, orderedDays, type Project, projectScope, type Step, step } fro
 import { nameKey } from '../planning/scene-names';
 import type { SheetRow } from '../sheets/column';
 import { datesNear } from '../sheets/date-cells';
-
-const DAY_NUMBER = /\b(?:day|(?:dreh)?tag|jour|d[ií]a) ?#?(\d+)(?: of \d+)?/i;
+import { DAY_NUMBER } from '../sheets/dates';
+import { hasDigit } from '../sheets/words';
 
 /** The date that a file's "Day 2" or "Sat 12 June" stands for. Nothing, where it could be more than one. */
 export function dateOfDay(name: string, project: Project, near: string): string | undefined {
@@ -12,7 +12,7 @@ export function dateOfDay(name: string, project: Project, near: string): string 
     .replace(label, '')
     .replace(/[,–—:()]| - /g, ' ')
     .trim();
-  if (!/\d/.test(rest)) return number ? orderedDays(project)[Number(number) - 1]?.date : undefined;
+  if (!hasDigit(rest)) return number ? orderedDays(project)[Number(number) - 1]?.date : undefined;
   const dates = datesNear(near).reader({ heading: '', currency: '', texts: [] })(rest);
   return Array.isArray(dates) && dates.length === 1 ? dates[0] : undefined;
 }

@@ -1,9 +1,10 @@
 import { groupBy } from '@shootday/core';
 import { SHEETS } from '../sheets/sheets';
+import { oneOf } from '../sheets/words';
 import { cellKey } from './reading';
 import type { Line, Worksheet } from './worksheet';
 
-const DITTO = /^(["”„〃]|'')$/;
+const isDitto = oneOf(`", ”, „, 〃, ''`);
 /** Merged over several rows, these belong to the rows together, as do amounts and lengths. */
 const NOT_FOR_EACH = ['plannedStart', 'end', 'personName', 'firstName', 'lastName'];
 
@@ -27,7 +28,7 @@ export function fillDown({ kind, lines, mapping, options, table, headerRow }: Wo
   }
   for (const [place, line] of lines.entries())
     for (const [index, cell] of line.cells.entries())
-      if (place > 0 && mapping[index] && DITTO.test(cell)) fill(line, index, lines[place - 1]?.cells[index] || cell);
+      if (place > 0 && mapping[index] && isDitto(cell ?? '')) fill(line, index, lines[place - 1]?.cells[index] || cell);
 }
 
 /**

@@ -1,21 +1,23 @@
 import type { Table } from '../files/table';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
 import { ADULT, CREW_ROLE, MINOR } from '../sheets/trade-words';
+import type { TextTest } from '../sheets/words';
+import { hasLetter, oneOf } from '../sheets/words';
 import type { Mapping } from './reading';
 import { most, samplesBelow } from './samples';
 
-const GIVEAWAYS: [RegExp, string[]][] = [
+const GIVEAWAYS: [RegExp | TextTest, string[]][] = [
   [/@[^\s@]+\./, ['email']],
   [new RegExp(`^(${MINOR}|${ADULT})$`, 'i'), ['isMinor']],
   [/^\d\d?([:h]\d\d|\s*[ap]m?$)/i, ['callTime', 'plannedStart', 'end']],
   [/^(?!\d{4}-\d\d-\d\d$)[\d\s()+.-]{9,}$/, ['phone', 'onSiteContactPhone', 'planned']],
-  [/^(INT|EXT|I\/E)[./EXT]*$/i, ['setting']],
-  [/^(day|night|dawn|dusk|morning|evening|d|n)$/i, ['timeOfDay']],
+  [oneOf('int, ext, int., ext., i/e, int/ext, int./ext.'), ['setting']],
+  [oneOf('day, night, dawn, dusk, morning, evening, d, n'), ['timeOfDay']],
   [/\d\/8\b|\bpgs\b/, ['pageEighths']],
   [/^\d\d?(, \d\d?)+$/, ['cast']],
   [/^\W{0,2}[\d.,\s]+(\W|min|h)?$/, ['planned', 'label', 'plannedMinutes']],
   [CREW_ROLE, ['role', 'name', 'label', 'description', 'sceneLabel']],
-  [/\p{L}/u, ['personName', 'role', 'name', 'address', 'label', 'description', 'sceneLabel', 'notes']],
+  [hasLetter, ['personName', 'role', 'name', 'address', 'label', 'description', 'sceneLabel', 'notes']],
 ];
 
 /** The fields that a column could be, by its cells alone. */
@@ -25,7 +27,7 @@ export function couldHold(table: Table, headerRow: number, index: number): strin
   // "1300" or "13.00" alone could be any number, but not below "0700".
   const areClocks = texts.some((text) => /^0[5-9]\.?[0-5][05]$/.test(text));
   const shapes = areClocks ? texts.map((text) => text.replace(/^(\d\d)\.?(\d\d)$/, '$1:$2')) : texts;
-  return GIVEAWAYS.find(([pattern]) => most(shapes, (text) => pattern.test(text)))?.[1] ?? [];
+  return GIVEAWAYS.find(([sign]) => most(shapes, sign instanceof RegExp ? (text) => sign.test(text) : sign))?.[1] ?? [];
 }
 
 /** For cells with no headings that are known: a first guess from what they hold, for a person to confirm. */

@@ -1,8 +1,10 @@
 import { isBare } from '@shootday/core';
 import { SHEETS } from '../sheets/sheets';
+import { squash } from '../sheets/text-cells';
+import { oneOf } from '../sheets/words';
 import type { Line, Worksheet } from './worksheet';
 
-const HALF = /^[ap]\.?m\.?$/i;
+const isHalf = oneOf('am, pm, a.m., p.m., a.m, p.m');
 
 /** Joins a column that holds only AM and PM to the times that it stands beside. */
 export function joinHalfDays(sheet: Worksheet): void {
@@ -12,8 +14,8 @@ export function joinHalfDays(sheet: Worksheet): void {
   const clocks = [...mapping.keys()].filter((index) => isClock(mapping[index]));
   const halves = [...mapping.keys()].filter(
     (index) =>
-      lines.every(({ cells }) => HALF.test(cells[index] ?? '') || !/\p{L}|\d/u.test(cells[index] ?? '')) &&
-      lines.some(({ cells }) => HALF.test(cells[index] ?? '')),
+      lines.every(({ cells }) => isHalf(cells[index] ?? '') || !squash(cells[index] ?? '')) &&
+      lines.some(({ cells }) => isHalf(cells[index] ?? '')),
   );
   const hour = (line: Line, field: string): number => Number.parseInt(sheet.text(line, field), 10) % 12;
 
@@ -27,7 +29,7 @@ export function joinHalfDays(sheet: Worksheet): void {
       // One AM or PM cannot hold for both ends of a row that passes noon, so the rows around it decide.
       const passesNoon = isShared && hour(line, 'end') < hour(line, 'plannedStart');
       line.cells = [...line.cells];
-      if (isBare(time.replace(/(?<=:\d\d):00$/, '')) && HALF.test(said) && !passesNoon)
+      if (isBare(time.replace(/(?<=:\d\d):00$/, '')) && isHalf(said) && !passesNoon)
         line.cells[clock] = `${time} ${said}`;
       if (said && !mapping[half]) line.cells[half] = '';
     }

@@ -1,7 +1,8 @@
 import type { Table } from '../files/table';
 import { BY_A_WORD, candidatesFor, isHeadingWord } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
-import { CREW_ROLE, PARTICULAR } from '../sheets/trade-words';
+import { CREW_ROLE, isParticular } from '../sheets/trade-words';
+import { oneOf } from '../sheets/words';
 import { readTypedCrew } from '../typed/crew';
 import { BARE_NAME, entryIn } from '../typed/crew-line';
 import { typedLine } from '../typed/lines';
@@ -18,8 +19,9 @@ const MAX_LABEL_WORDS = 4;
 const LABEL_END = /:\s*|\n| [-–—] /;
 const PLACE_FIELDS = ['name', 'address', 'onSiteContactName', 'parking', 'hospital'];
 
+const isTooGeneral = oneOf('name, title, set');
 const placeField = (label: string): string | undefined =>
-  /^(name|title|set)$/i.test(label)
+  isTooGeneral(label)
     ? undefined
     : candidatesFor(label.replace(/\d/g, ''), 0, 'locations').find(
         ({ column, distance }) => distance < BY_A_WORD || column.field !== 'onSiteContactName',
@@ -28,7 +30,7 @@ const placeField = (label: string): string | undefined =>
 function labelOf(cell: string): string | undefined {
   const [label = ''] = cell.split(LABEL_END, 1);
   if (!label || label.split(' ').length > MAX_LABEL_WORDS) return undefined;
-  const isKnown = CREW_ROLE.test(label) || PARTICULAR.test(label) || isHeadingWord(label) || placeField(label);
+  const isKnown = CREW_ROLE.test(label) || isParticular(label) || isHeadingWord(label) || placeField(label);
   return isKnown || cell === `${label}:` ? label : undefined;
 }
 

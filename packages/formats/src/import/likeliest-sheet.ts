@@ -1,5 +1,6 @@
 import type { Table } from '../files/table';
 import type { SheetKind } from '../sheets/sheets';
+import { mentions } from '../sheets/words';
 import { findHeaderRow } from './header';
 import { mapColumns } from './map-columns';
 import { wholeOf } from './regions';
@@ -7,13 +8,13 @@ import { kindOf } from './table-kind';
 
 /** A fitting name counts as much as this many headings. */
 const NAMED_MERIT = 3;
-const SHEET_NAMES: Record<SheetKind, RegExp> = {
-  crew: /crew|cast|people|contact/i,
-  shots: /shot/i,
-  schedule: /schedule|rundown|timeline|run of|running order/i,
-  budget: /budget|top ?sheet/i,
-  locations: /location/i,
-  script: /scene|script|breakdown/i,
+const SHEET_NAMES: Record<SheetKind, string> = {
+  crew: 'crew, cast, people, contact',
+  shots: 'shot',
+  schedule: 'schedule, rundown, timeline, run of, running order',
+  budget: 'budget, topsheet, top sheet',
+  locations: 'location',
+  script: 'scene, script, breakdown',
 };
 
 /** The sheet of a workbook that looks most like this kind, and then each that looks nearly as much like it. */
@@ -24,7 +25,7 @@ export function likeliestSheets(tables: readonly Table[], kind: SheetKind): numb
     const named = mapColumns(table, kind, headerRow).filter(Boolean).length;
     if (table.rows.length <= headerRow + 1) return -1;
     if (table.hidden) return Math.min(named, 0.5);
-    return named + (named > 0 && SHEET_NAMES[kind].test(table.name ?? '') ? NAMED_MERIT : 0);
+    return named + (named > 0 && mentions(SHEET_NAMES[kind])(table.name ?? '') ? NAMED_MERIT : 0);
   });
   const highest = Math.max(...merits);
   const best = merits.indexOf(highest);

@@ -3,6 +3,7 @@ import { distance } from 'fastest-levenshtein';
 import type { PlanRow } from '../planning/plan-sheet';
 import type { SheetRow } from '../sheets/column';
 import type { SheetKind } from '../sheets/sheets';
+import { digitsOf } from '../sheets/words';
 
 /** Comparing every spelling with every other is too slow beyond this many pairs. */
 const MAX_COMPARISONS = 100_000;
@@ -15,7 +16,7 @@ const same = (field: string): Matcher<SheetRow> => ({ key: (row) => Boolean(row[
 
 /** "Room 1" is no misspelling of "Room 2". */
 function isMisspelling(a: string, b: string): boolean {
-  return distance(a, b) <= Math.max(a.length, b.length) * MAX_SLIP && a.replace(/\D/g, '') === b.replace(/\D/g, '');
+  return distance(a, b) <= Math.max(a.length, b.length) * MAX_SLIP && digitsOf(a) === digitsOf(b);
 }
 
 const extendsName = (a: string, b: string): boolean => ` ${a} `.includes(` ${b} `) || ` ${b} `.includes(` ${a} `);
@@ -26,7 +27,7 @@ const sharesAWord = (a: SheetRow, b: SheetRow): boolean =>
 
 /** What a row keeps when its name is rewritten, or when it moves. */
 const LIKENESSES: Record<SheetKind, Matcher<SheetRow>[]> = {
-  crew: [same('email'), { key: ({ phone }) => textOf(phone).replace(/\D/g, '').slice(-7) }],
+  crew: [same('email'), { key: ({ phone }) => digitsOf(textOf(phone)).slice(-7) }],
   shots: [
     same('description'),
     { ...same('label'), provided: (a, b) => (!a.description || !b.description) && nameOf(a).length > 1 },

@@ -1,16 +1,21 @@
 import { sortBy } from '@shootday/core';
 import type { Table } from '../files/table';
 import { Doubt } from '../sheets/cell-type';
-import { WHOLE_DATE } from '../sheets/dates';
+import { wholeDateIn } from '../sheets/dates';
 import { type Candidate, candidatesFor, spelling } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
-import { cardIn, phone } from '../sheets/text-cells';
+import { cardIn, phone, squash } from '../sheets/text-cells';
 import { IN_SECONDS } from '../sheets/time-cells';
-import { CAMERA_MOVE, CREW_ROLE } from '../sheets/trade-words';
+import { CREW_ROLE, isCameraMove } from '../sheets/trade-words';
+import { mentions, oneOf } from '../sheets/words';
 import { headingsAt } from './header';
 import type { Mapping } from './reading';
 import { most, samplesBelow } from './samples';
 
+const headsDuration = mentions('dur, length');
+const headsVendors = oneOf('vendor, vendors, supplier, suppliers');
+const headsMovement = mentions('mov, mot, mouv, cameramo, bewegung, kamerabewegung');
+const isHonorific = oneOf('mr, mrs, ms, miss, mx, dr, prof');
 const isCode = (text: string): boolean => /^\S{0,3}\d\S{0,4}$/.test(text);
 
 /** Under "Contact", each cell may give a name and then how to reach them. */
@@ -24,7 +29,7 @@ function fitsHeading({ column, distance }: Candidate, heading: string, texts: st
   if (kind === 'shots' && column.field === 'plannedMinutes' && distance > 0)
     if (
       IN_SECONDS.test(heading) ||
-      (/dur|length/i.test(heading) && most(texts, (text) => /^0?:0\d$/.test(text))) ||
+      (headsDuration(heading) && most(texts, (text) => /^0?:0\d$/.test(text))) ||
       most(texts, (text) => /\d\s*(s|secs?|seconds?|[ap]m)$|^(0?[6-9]|1\d):\d\d(:00)?$|^0?0:00:\d\d/i.test(text))
     )
       return false;
@@ -36,21 +41,19 @@ function fitsHeading({ column, distance }: Candidate, heading: string, texts: st
       most(texts, isCode) || (!/^scene(?!number)/.test(spelling(heading)) && texts.every(({ length }) => length <= 20))
     );
   if (column.field === 'sceneLabel' && kind !== 'shots' && distance > 1) return !most(texts, isCode);
-  if (column.field === 'role' && most(texts, (text) => /^(mr|mrs|ms|miss|mx|dr|prof)\.?$/i.test(text))) return false;
+  if (column.field === 'role' && most(texts, (text) => isHonorific(squash(text)))) return false;
   // "Grade" may head jobs, or years at school.
   if (column.field === 'role' && spelling(heading) === 'grade') return most(texts, (text) => !isCode(text));
   // "Vendor" may head their trades or their firms.
-  if (column.field === 'role' && /^(vendor|supplier)s?$/.test(spelling(heading)))
-    return most(texts, (text) => CREW_ROLE.test(text));
+  if (column.field === 'role' && headsVendors(spelling(heading))) return most(texts, (text) => CREW_ROLE.test(text));
   // A birthday is often noted without its year, and "Born" may head places.
-  if (column.field === 'birthDate' && /^(birthday|born)$/.test(spelling(heading)))
-    return most(texts, (text) => new RegExp(WHOLE_DATE, 'i').test(text));
-  if (column.field === 'label' && /^est/i.test(heading)) return false;
+  if (column.field === 'birthDate' && ['birthday', 'born'].includes(spelling(heading)))
+    return most(texts, (text) => Boolean(wholeDateIn(text)));
+  if (column.field === 'label' && spelling(heading).startsWith('est')) return false;
   // "Frame" may head a storyboard's numbers, or sizes.
   if (column.field === 'label' && spelling(heading) === 'frame') return most(texts, isCode);
   // "Camera" may head how it moves, or which one it is.
-  if (column.field === 'movement' && distance > 0 && !/mo[vtu]|bewegung/i.test(heading))
-    return most(texts, (text) => CAMERA_MOVE.test(text));
+  if (column.field === 'movement' && !headsMovement(heading)) return most(texts, isCameraMove);
   // "Contact" may head names, addresses or numbers.
   if (spelling(heading).includes('contact') && (column.type === phone || column.field === 'personName'))
     return most(texts, (text) => !text.includes('@') && /\d{2}/.test(text) === (column.type === phone));

@@ -4,6 +4,7 @@ import { BLANK, Doubt } from '../sheets/cell-type';
 import { type Column, cellReader, describeDoubt } from '../sheets/column';
 import { LINE_COLUMNS } from '../sheets/columns/budget';
 import { KIND_TITLES, SHEETS, type SheetKind } from '../sheets/sheets';
+import { isDash, isPlaceholder, oneOf } from '../sheets/words';
 import { fillDown } from './fill-down';
 import { joinHalfDays } from './half-days';
 import { KIND_RULES } from './kind-rules';
@@ -19,11 +20,10 @@ import { type ReadOptions, Worksheet } from './worksheet';
 
 export { columnLetters } from './worksheet';
 
-const NOTHING = /^([-–—.]+|none|null)$/i;
-const DASH = /^[-–—]+$/;
 /** These name other records, so a dash means blank here and must not create a place or scene. */
 const LINKS = ['location', 'sceneNumber'];
-const NOT_YET = /^(tb[acd]|\?+|n\/?a|nan|unknown|unassigned|[on]\/c|w\/n|on call|no call|off|hold|will notify)$/i;
+const isNothing = oneOf('none, null');
+const isWithheld = oneOf('na, nan, unknown, unassigned, o/c, n/c, w/n, on call, no call, off, hold, will notify');
 const FORMULA_ERROR =
   /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!|ERROR!|NV|BEZUG!|WERT!|VALEUR!|¡VALOR!|##+)$/;
 
@@ -37,10 +37,10 @@ function readColumn(sheet: Worksheet, column: Column): void {
   const read = cellReader(column, { heading: sheet.heading(field), currency, texts, numbers: sheet.table.numbers });
   for (const [index, line] of sheet.lines.entries()) {
     const text = texts[index] ?? '';
-    if ((LINKS.includes(field) && DASH.test(text)) || type.blanks?.test(text)) continue;
-    if (!text || (!type.takesAnyText && (NOTHING.test(text) || NOT_YET.test(text)))) {
+    if ((LINKS.includes(field) && isDash(text)) || type.blanks?.test(text)) continue;
+    if (!text || (!type.takesAnyText && (isNothing(text) || isPlaceholder(text) || isWithheld(text)))) {
       if (type.look === 'flag') line.values[field] = false;
-      if (NOT_YET.test(text)) sheet.note(line, field, describeDoubt(text, 'is read as a blank'));
+      if (text && !isNothing(text) && !isDash(text)) sheet.note(line, field, describeDoubt(text, 'is read as a blank'));
       continue;
     }
     const value = FORMULA_ERROR.test(text) ? new Doubt('is a spreadsheet’s error') : read(text);

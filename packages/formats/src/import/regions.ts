@@ -2,7 +2,7 @@ import type { Region, Table } from '../files/table';
 import { headingCount, holdsData, isHeaderOfAnyKind, isHeadingWord, KINDS } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
-import { PARTICULAR, THIRD_PARTY } from '../sheets/trade-words';
+import { isParticular, THIRD_PARTY } from '../sheets/trade-words';
 import { isLabelledRow, isTwoTier } from './header';
 import { figureColumns, isTelling, most } from './samples';
 import { kindOf } from './table-kind';
@@ -54,7 +54,7 @@ function isHeaderAt(rows: string[][], at: number, isInTable: boolean): boolean {
   if (isInTable && textsOf(rows[at - 1]).length > 1) return texts.length > 2 && isHeaderOfAnyKind(cells, 0.7);
   const runs = cells.join('\t').split('\t\t');
   if (isHeaderOfAnyKind(cells) || runs.some((run) => isHeaderOfAnyKind(run.split('\t')))) return true;
-  return figures.length > 0 && !PARTICULAR.test(texts[0] ?? '') && figures.every((column) => isWords(cells[column]));
+  return figures.length > 0 && !isParticular(texts[0] ?? '') && figures.every((column) => isWords(cells[column]));
 }
 
 /** Whether rows below a gap are no part of the table above: they have words where it has figures, or other labels. */
@@ -63,7 +63,7 @@ function isForeign(block: string[][], above: string[][]): boolean {
   const labels = block.map((cells) => textsOf(cells)[0] ?? '');
   if (block.length < 2 || block.some((cells) => figures.some((column) => isFigure(cells[column] ?? '')))) return false;
   return (
-    most(labels, (label) => PARTICULAR.test(label)) || block.every((cells) => figures.some((at) => isWords(cells[at])))
+    most(labels, (label) => isParticular(label)) || block.every((cells) => figures.some((at) => isWords(cells[at])))
   );
 }
 

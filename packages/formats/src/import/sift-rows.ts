@@ -1,6 +1,7 @@
 import { describeDoubt } from '../sheets/column';
 import { isHeaderOfAnyKind } from '../sheets/headings';
 import { isShouted } from '../sheets/text-cells';
+import { hasDigit, hasLetter, oneOf } from '../sheets/words';
 import type { KindRules, Line, Worksheet } from './worksheet';
 
 const TOTAL = '(?:(?:grand|sub|sous)[ -]?)?(?:totals?|sum|summe|zwischensumme|gesamt(?:summe|betrag|kosten)?)';
@@ -12,7 +13,7 @@ export const NAMED_TOTAL = new RegExp(String.raw`^${TOTAL}\b|\b${TOTAL}:?$`, 'i'
 export const REMARK =
   /^(#\s|\/\/|\*|(notes?|source)\b(?! \w)|(exported|generated|printed|updated|last updated|page \d+|end of (report|list|file))\b|\(?\d+ rows)/i;
 
-const STRUCK = /^(omit(ted)?|cancell?ed|released|declined|dropped|(not |un)available)$/i;
+const isStruck = oneOf('omit, omitted, canceled, cancelled, released, declined, dropped, not available, unavailable');
 
 /** The only text in a row. A merged cell may repeat it across the columns. */
 export function loneText({ cells }: Pick<Line, 'cells'>): string | undefined {
@@ -23,8 +24,8 @@ export function loneText({ cells }: Pick<Line, 'cells'>): string | undefined {
 /** "Total", or "Camera, Subtotal". Someone called Wai Sum has more to their row. */
 export function isBareTotal({ cells }: Line): boolean {
   if (!cells.some((cell) => BARE_TOTAL.test(cell)) || cells.some((cell) => cell?.includes('@'))) return false;
-  const [first = '', second = '', ...rest] = cells.filter((cell) => /\p{L}/u.test(cell));
-  return BARE_TOTAL.test(first) || (BARE_TOTAL.test(second) && rest.every((cell) => /\d/.test(cell)));
+  const [first = '', second = '', ...rest] = cells.filter(hasLetter);
+  return BARE_TOTAL.test(first) || (BARE_TOTAL.test(second) && rest.every(hasDigit));
 }
 
 /** In capitals or ending in a colon, where the column's other cells are not. */
@@ -90,7 +91,7 @@ export function siftRows(sheet: Worksheet, rules: KindRules): void {
 export function askAboutStruckRows(sheet: Worksheet): void {
   for (const line of sheet.lines.filter((each) => !sheet.isWanted(each))) {
     const at = line.cells.findIndex(
-      (cell, index) => STRUCK.test(cell) && [undefined, 'description', 'sceneLabel'].includes(sheet.mapping[index]),
+      (cell, index) => isStruck(cell ?? '') && [undefined, 'description', 'sceneLabel'].includes(sheet.mapping[index]),
     );
     if (at < 0) continue;
     sheet.ask(line, at, describeDoubt(line.cells[at] ?? '', 'may mean that the row no longer counts'), [

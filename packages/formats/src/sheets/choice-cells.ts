@@ -2,8 +2,10 @@ import { PERSON_KIND_LABELS } from '@shootday/core';
 import { type CellType, Doubt, offerOf } from './cell-type';
 import { squash } from './text-cells';
 
-/** One of a few values, each with its label and a pattern for its other spellings, squashed. */
-function choice(options: readonly (readonly [value: string, label: string, spellings: RegExp])[]): CellType {
+/** One of a few values, each with its label and its spellings, squashed. A few also go by a part of the text. */
+function choice(
+  options: readonly (readonly [value: string, label: string, spellings: string, part?: RegExp])[],
+): CellType {
   const choices = options.map(([, label]) => label);
   const unknown = new Doubt(`is not one of ${choices.join(', ')}`, choices.map(offerOf));
   return {
@@ -12,30 +14,37 @@ function choice(options: readonly (readonly [value: string, label: string, spell
     write: (value) => options.find(([known]) => known === value)?.[1] ?? String(value),
     reader: () => (cell) => {
       const squashed = squash(cell);
-      return options.find(([, , spellings]) => spellings.test(squashed))?.[0] ?? unknown;
+      return (
+        options.find(
+          ([, , spellings, part]) => spellings.split(', ').includes(squashed) || part?.test(squashed),
+        )?.[0] ?? unknown
+      );
     },
   };
 }
 
 export const blockType = choice([
-  ['scene', 'Scene', /^(scenes?|shoot(ing)?|shot|filming)$/],
+  ['scene', 'Scene', 'scene, scenes, shoot, shooting, shot, filming'],
   [
     'setup',
     'Setup',
-    /setup|^(prep|prelight|rig(ging)?|load(in|out)|getin|strike|packdown|lighting|rehearsals?|blocking|aufbau|installation|montaje)$/,
+    'prep, prelight, rig, rigging, loadin, loadout, getin, strike, packdown, lighting, rehearsal, rehearsals, blocking, aufbau, installation, montaje',
+    /setup/,
   ],
-  ['crew_call', 'Crew call', /^((general)?crew|unit|general)?call(time)?$|^crewarriv(al|es?)$/],
-  ['talent_call', 'Talent call', /^(talent|cast|artiste?s?|actors?)(call(time)?|arriv(al|es?))$/],
-  ['lunch', 'Lunch', /^(crew)?lunch|^(meal(break)?|mittag(essen|spause)?|dejeuner|almuerzo|comida)$/],
+  ['crew_call', 'Crew call', 'crewarrival, crewarrive, crewarrives', /^((general)?crew|unit|general)?call(time)?$/],
+  ['talent_call', 'Talent call', 'talentcall', /^(talent|cast|artiste?s?|actors?)(call(time)?|arriv(al|es?))$/],
+  ['lunch', 'Lunch', 'meal, mealbreak, mittag, mittagessen, mittagspause, dejeuner, almuerzo, comida', /^(crew)?lunch/],
   [
     'travel',
     'Travel',
-    /^((travel|drive)(to.*|time|back(to.*)?|home)?|(co|company|unit|location)move.*|move|umzug|motivwechsel|deplacement|traslado)$/,
+    'move, umzug, motivwechsel, deplacement, traslado',
+    /^((travel|drive)(to.*|time|back(to.*)?|home)?|(co|company|unit|location)move.*)$/,
   ],
   [
     'wrap',
     'Wrap',
-    /^(est(imated)?|crew|unit|day|camera|thatsa)?wrap(time)?$|^(endof(day|coverage)|(photo(graphy)?)?coverageends|taillights|drehschluss)$/,
+    'endofday, endofcoverage, coverageends, photocoverageends, photographycoverageends, taillights, drehschluss',
+    /^(est(imated)?|crew|unit|day|camera|thatsa)?wrap(time)?$/,
   ],
 ]);
 
@@ -52,14 +61,14 @@ export function typeFromTitle(title: unknown, mayBeWrap = false): string {
 }
 
 export const personKind = choice([
-  ['crew', PERSON_KIND_LABELS.crew, /^crew$/],
-  ['cast', PERSON_KIND_LABELS.cast, /^(cast|talent|actor)$/],
-  ['background', PERSON_KIND_LABELS.background, /^(background|bg|extras?)$/],
-  ['client', PERSON_KIND_LABELS.client, /^(client|agency)$/],
+  ['crew', PERSON_KIND_LABELS.crew, 'crew'],
+  ['cast', PERSON_KIND_LABELS.cast, 'cast, talent, actor'],
+  ['background', PERSON_KIND_LABELS.background, 'background, bg, extra, extras'],
+  ['client', PERSON_KIND_LABELS.client, 'client, agency'],
 ]);
 
 export const setting = choice([
-  ['INT', 'INT', /^(i|int|interior|interieur|inside|indoors?|innen)$/],
-  ['EXT', 'EXT', /^(e|ext|est|exterior|exterieur|outside|outdoors?|aussen)$/],
-  ['INT/EXT', 'INT/EXT', /^(ie|ei|intext|extint|interiorexterior|both)$/],
+  ['INT', 'INT', 'i, int, interior, interieur, inside, indoor, indoors, innen'],
+  ['EXT', 'EXT', 'e, ext, est, exterior, exterieur, outside, outdoor, outdoors, aussen'],
+  ['INT/EXT', 'INT/EXT', 'ie, ei, intext, extint, interiorexterior, both'],
 ]);

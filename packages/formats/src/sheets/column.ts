@@ -16,6 +16,8 @@ export interface Column {
   aliases: string;
   /** A last resort, for a heading that is none of those. */
   like?: RegExp;
+  /** The same, where any one of these words is enough. */
+  keywords?: string[];
   /** The record's own rule for the value. */
   rule?: Rule;
   /** Files have it, but it is folded into another field, so no grid shows it. */

@@ -1,6 +1,7 @@
 import { daysBetween, daysLater, formatDate, sortBy } from '@shootday/core';
 import { type CellType, Doubt } from './cell-type';
 import { meaningsOfDate } from './dates';
+import { isWholeNumber } from './words';
 
 const MAX_DAYS_IN_A_RANGE = 366;
 const spell = (date: string): string => formatDate(date, 'plain');
@@ -28,7 +29,7 @@ function readRange(text: string, near: string): string[] | Doubt {
   const [from = '', to = from] = text.split(/\s+(?:to|until|-)\s+|\s*[–—]\s*|(?<=^\d\d?)-(?=\d\d? \p{L})/iu);
   const last = readDate(to, near);
   if (last instanceof Doubt) return last;
-  const first = readDate(/^\d\d?$/.test(from) ? `${last.slice(0, 8)}${from}` : from, last);
+  const first = readDate(isWholeNumber(from) && from.length <= 2 ? `${last.slice(0, 8)}${from}` : from, last);
   if (first instanceof Doubt) return first;
   const length = daysBetween(first, last) + 1;
   if (length < 1 || length > MAX_DAYS_IN_A_RANGE) return new Doubt('must end after it starts, and within a year');

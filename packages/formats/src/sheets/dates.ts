@@ -1,4 +1,5 @@
 import { fold, toIso } from '@shootday/core';
+import { once } from './once';
 
 /** In English, German, French and Spanish, without accents. */
 const MONTHS = [
@@ -29,6 +30,20 @@ export const WHOLE_DATE = String.raw`(?<![\w+]|\d[./-])(?:${[
   `${DAY}${GAP}${MONTH}${GAP}${YEAR}`,
   `${MONTH}${GAP}${DAY}[ ,./-]{1,2}${YEAR}`,
 ].join('|')})(?![./:-]?\d)`;
+
+const A_WHOLE_DATE = new RegExp(WHOLE_DATE, 'i');
+
+export const wholeDateIn = (text: string): string | undefined => A_WHOLE_DATE.exec(text)?.[0];
+
+export const DAY_NUMBER = /\b(?:day|(?:dreh)?tag|jour|d[ií]a)[ #]{0,3}(\d+)(?: of \d+)?/i;
+
+const weekdaysIn = once((locale: string) => {
+  const { format } = new Intl.DateTimeFormat(locale, { weekday: 'long' });
+  return Array.from({ length: 7 }, (_, day) => fold(format(new Date(2000, 0, day))));
+});
+
+export const isWeekday = (word: string): boolean =>
+  ['en', 'de', 'fr', 'es'].some((locale) => weekdaysIn(locale).includes(fold(word)));
 
 /** As YYYY-MM-DD. The two differ for "3/4/15", and one is missing for "25/3/15". */
 export interface DateMeanings {

@@ -4,16 +4,19 @@ import type { Column } from './column';
 import { SHEETS, type SheetKind } from './sheets';
 import { squash } from './text-cells';
 import { THIRD_PARTY } from './trade-words';
+import { wordsOf } from './words';
 
 const FILLER =
   /\(.*?\)|\[.*?]|#|\bn°|\b(of (the )?(shot|scene|event|activity|work|item)$|no|nr|num|number|est|estimated|planned|scheduled|timer|primary|value|1|in (?=min|hour)|mins?|minutes|hours|usd|eur|gbp|netto|ht)\b/g;
 /** Matches a bracket that says whose detail a column holds, as in "Phone (agent)". */
 const WHOSE = new RegExp(String.raw`\(((?:${THIRD_PARTY})[\w/]*)(?: contact)?\)`);
 /** What a row is, which exports put before each heading: "Venue city", "Session start". */
-const SUBJECTS: Partial<Record<SheetKind, RegExp>> = {
-  crew: /^(crew( member)?|talent|actor|staff|employee|vendor|volunteer|speaker|(student|child|kid|minor)s?) /,
-  schedule: /^(event|session|talk|activity|segment) /,
-  locations: /^(venue|location|site|place) /,
+const SUBJECTS: Partial<Record<SheetKind, string[]>> = {
+  crew: 'crew member, crew, talent, actor, staff, employee, vendor, volunteer, speaker, student, students, child, childs, kid, kids, minor, minors'.split(
+    ', ',
+  ),
+  schedule: ['event', 'session', 'talk', 'activity', 'segment'],
+  locations: ['venue', 'location', 'site', 'place'],
 };
 export const spelling = (heading: string): string => squash(heading.replace(/#|№|\bn°|\b(no|nr|num)\b/gi, 'number'));
 
@@ -41,15 +44,18 @@ export function candidatesFor(heading: string, index: number, kind: SheetKind): 
     .replaceAll('_', ' ')
     .replace(WHOSE, ' $1');
   const lean = words.replace(FILLER, ' ');
-  const cores = [lean.replace(SUBJECTS[kind] ?? '', ''), lean.replace(/ names?$/, '')];
+  const subject = SUBJECTS[kind]?.find((each) => lean.startsWith(`${each} `));
+  const cores = [lean.slice(subject?.length), lean.replace(/ names?$/, '')];
   // As written, then without filler, then each half of "Role / Position" and the core of "Speaker name".
   const forms = [words, lean, ...lean.split(/[/&]| or /), ...cores].map(spelling);
+  const parts = wordsOf(words);
   const exact = SHEETS[kind].filter((column) => spellingsOf(column).includes(forms[0] ?? ''));
   return (exact.length > 0 ? exact : SHEETS[kind]).flatMap((column) => {
     const places = forms.map((form) => spellingsOf(column).indexOf(form));
     const form = places.findIndex((place) => place >= 0);
     if (form >= 0) return [{ column, index, distance: (places[form] ?? 0) + ([0, 0.5][form] ?? 50) }];
-    return column.like?.test(words) && words.split(' ').length < 8 ? [{ column, index, distance: BY_A_WORD }] : [];
+    const isLike = column.like?.test(words) || column.keywords?.some((word) => parts.includes(word));
+    return isLike && words.split(' ').length < 8 ? [{ column, index, distance: BY_A_WORD }] : [];
   });
 }
 

@@ -3,6 +3,7 @@ import { describeDoubt } from './column';
 import { WHOLE_DATE } from './dates';
 import { yearsOf } from './number-cells';
 import { CREW_ROLE, MINOR } from './trade-words';
+import { digitsOf, hasDigit, hasLetter } from './words';
 
 /** An American callsheet marks a minor with “(K)”. */
 const WORD = String.raw`${MINOR}|(?<=\()k(?:id)?(?=\))`;
@@ -42,16 +43,18 @@ function readAsides(row: PersonRow, field: string, isNumbered: boolean): void {
   const asides = asidesIn(text, field, isNumbered);
   if (asides.length === 0) return;
   const figure = asides.find((aside) => /^(age|\d)/i.test(aside));
-  const age = figure ? yearsOf(Number(/\d+/.exec(figure)), /month/i.test(figure)) : undefined;
+  const age = figure ? yearsOf(Number(digitsOf(figure)), figure.toLowerCase().includes('month')) : undefined;
   if (Number(age) >= 18) return;
   // A column that is filled in outranks an aside, which also lets an export import back unchanged.
-  const stated = row.text('isMinor') ? 'isMinor' : ['birthDate', 'age'].find((each) => /\d/.test(row.text(each)));
+  const stated = row.text('isMinor') ? 'isMinor' : ['birthDate', 'age'].find((each) => hasDigit(row.text(each)));
   if (stated) {
     if (!values.isMinor) row.note?.(stated, describeDoubt(text, 'suggests a minor, but this cell is followed'));
     return;
   }
   // A bare figure may be a count or a cast number, and an age or a child in a role or a note may be someone else.
-  const isPlain = asides.some((aside) => (field === 'personName' ? /\p{L}/u : /^(?!child$)\p{L}/iu).test(aside));
+  const isPlain = asides.some((aside) =>
+    field === 'personName' ? hasLetter(aside) : /^(?!child$)\p{L}/iu.test(aside),
+  );
   if (!isPlain && !values.isMinor && !(row.confirm?.(field, age) ?? field === 'personName')) return;
   if (isPlain && !values.isMinor) row.note?.(field, describeDoubt(text, 'marks them as a minor'));
   values.isMinor = true;

@@ -1,6 +1,7 @@
 import { type DecimalMark, decimalMarksOf, formatMoney, formatPages, parseMoney, plainAmount } from '@shootday/core';
 import { type CellType, Doubt, type Offer, offerOf } from './cell-type';
 import { ADULT, ROUGHLY } from './trade-words';
+import { isWholeNumber } from './words';
 
 const decimal = (text: string): number => Number(text.replace(',', '.').replace(/[−–]/, '-'));
 
@@ -82,7 +83,7 @@ export const pages: CellType = {
   write: (value) => formatPages(Number(value)),
   reader({ heading, texts }) {
     const areCounted = /eighths|8ths/i.test(heading) && !texts.some((cell) => /\d[/.,]\d|[¼-¾⅛-⅞]/.test(cell));
-    return (cell) => (areCounted && /^\d+$/.test(cell) ? Number(cell) : eighthsIn(cell));
+    return (cell) => (areCounted && isWholeNumber(cell) ? Number(cell) : eighthsIn(cell));
   },
 };
 

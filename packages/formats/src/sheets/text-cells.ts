@@ -1,10 +1,10 @@
-import { fold } from '@shootday/core';
 import { type CellType, Doubt, offerOf } from './cell-type';
 import { WHOLE_DATE } from './dates';
+import { wordsOf } from './words';
 
 /** Letters and digits only, so that "E-mail:" and "email" compare equal. */
 export function squash(text: string): string {
-  return fold(text).replace(/[^\p{L}\p{N}]/gu, '');
+  return wordsOf(text).join('');
 }
 
 export function isShouted(text: string): boolean {

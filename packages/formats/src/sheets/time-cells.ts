@@ -2,6 +2,7 @@ import { count, formatMinutes, parseClock, parseMinutes, twoDigits } from '@shoo
 import { type CellType, Doubt, offerOf } from './cell-type';
 import { MONTH } from './dates';
 import { ROUGHLY } from './trade-words';
+import { isWholeNumber } from './words';
 
 export const DAY_MINUTES = 24 * 60;
 export const HALF_DAY = 12 * 60;
@@ -93,23 +94,27 @@ export const clock: CellType = {
 };
 
 export const IN_SECONDS = /\b(s|secs?|seconds?)\b/i;
+
+/** Where a heading names the unit of its lengths. */
+export function minutesPerUnit(heading: string): number | undefined {
+  const words = heading.replaceAll('_', ' ').toLowerCase();
+  if (words.includes('min')) return 1;
+  if (/\b(h|hrs?|hours?)\b(?!:)/.test(words)) return 60;
+  return IN_SECONDS.test(words) ? 1 / 60 : undefined;
+}
+
 export const MINUTES_AND_SECONDS = /^(\d{1,3}):([0-5]\d)$/;
 
 export const length: CellType = {
   look: 'figure',
   write: String,
   reader({ heading, texts }) {
-    const words = heading.replaceAll('_', ' ');
-    const unit = /min/i.test(words)
-      ? 1
-      : /\b(h|hrs?|hours?)\b(?!:)/i.test(words)
-        ? 60
-        : IN_SECONDS.test(words) && 1 / 60;
+    const unit = minutesPerUnit(heading);
     // Nothing on a schedule lasts "30:00" hours.
     const stopwatch =
       /(?<!h:)\bm+:ss/i.test(heading) || texts.some((cell) => Number(MINUTES_AND_SECONDS.exec(cell)?.[1]) > 12);
     return (cell) => {
-      const number = /^\d+$/.test(cell) ? Number(cell) : bareDecimal(cell);
+      const number = isWholeNumber(cell) ? Number(cell) : bareDecimal(cell);
       if (number === undefined) {
         const [, minutes, seconds] = (stopwatch && MINUTES_AND_SECONDS.exec(cell)) || [];
         if (minutes) return Math.round(Number(minutes) + Number(seconds) / 60);

@@ -1,3 +1,4 @@
+import { mentions, oneOf, wordsOf } from './words';
 /** Enough of the trade's jobs to tell a column of roles from one of names. "Camera pans" is none. */
 export const CREW_ROLE =
   /\b(director|producer|manager|coordinator|supervisor|assistant|operator|designer|stylist|artist|editor|mixer|recordist|planner|officiant|caterer|pilot|\w+graph(er|y)|op|shooter|gaffer|grip|electrician|spark|runner|driver|medic|florist|camera|sound|audio|boom|lighting|make-?up|hair|wardrobe|props|catering|do?p|a[cd]|pa|dit|dj|h?mua?)\b(?![ '’][a-z])/i;
@@ -13,14 +14,18 @@ export const ROUGHLY = String.raw`(?:~|c\.|(?:about|around|approx|ca(?!\$)|est)(
 
 export const SHOT_SIZE =
   /^(wide|medium|mid|close|extreme|long|full|insert|two[ -]shot|[emv]?(cu|ws|ls)|ms|2s|ots|pov)\b/i;
-export const CAMERA_MOVE = /\b(static|lock|push|pull|pan|tilt|track|dolly|hand-?held|zoom|crane|orbit|gimbal)/i;
+export const isCameraMove = mentions(
+  'static, lock, push, pull, pan, tilt, track, dolly, handheld, hand held, zoom, crane, orbit, gimbal',
+);
 export const SCENE_HEAD = /^(scene|sc\.?|int\.|ext\.)\s/i;
 
 /** A shot with no number goes by its description, up to this length. */
 export const MAX_SHOT_NAME_LENGTH = 60;
 
+const namesAParticular = oneOf(
+  'where, when, location, venue, address, parking, hospital, nearest hospital, weather, sunrise, sunset, wifi, wi fi, project, production, job, title, note, notes, lunch',
+);
 /** The day's particulars, which a mail or a call sheet gives in the same form as "Gaffer: Ida Moss". */
-export const PARTICULAR =
-  /^(where|when|location|venue|address|parking|(nearest )?hospital|weather|sunrise|sunset|wi-?fi|project|production|job|title|notes?|lunch):?$/i;
+export const isParticular = (label: string): boolean => namesAParticular(wordsOf(label).join(' '));
 
 export const STREET = /^\d+[a-z]?,? \p{L}{3}/u;

@@ -1,13 +1,14 @@
 import { BORN_ON } from '../sheets/minors';
 import { PHONE_NUMBER } from '../sheets/text-cells';
-import { CREW_ROLE, PARTICULAR } from '../sheets/trade-words';
+import { CREW_ROLE, isParticular } from '../sheets/trade-words';
+import { oneOf } from '../sheets/words';
 import { DASH } from './lines';
 
 export const BARE_NAME = /^\p{Lu}\p{Ll}[^\s:]*( (?:\p{Ll}{2,3} )*\p{Lu}[^\s:]*){1,3}( \(.*\))?$/u;
 /** What makes a time or a figure something other than a call: "leaves at 3pm", "scene 2A", "$12.50". */
 const NO_CALL = String.raw`\p{Sc}|\d[:.]|\b(?:until|till?|by|before|after|(?:leav|wrap|finish)\w*|out|off|scenes?|sc\.?|stage|room)(?: at| @|:)? `;
 export const CALL_HEAD = /^(crew|unit|general)? ?(call( time)?)?$/i;
-const MAIL_HEADER = /^(from|to|cc|subject|date|sent)$/i;
+const isMailHeader = oneOf('from, to, cc, subject, date, sent');
 /** These are known by their shape, wherever in the line they stand. */
 export const DETAILS = {
   email: /(?:\be(?:-?mail:?|:) )?(?<![^\s<(,;:/])([^\s<>(),;:/@]+@[^\s<>(),;/]*\w)/i,
@@ -67,9 +68,9 @@ export const hasRole = ({ texts }: Entry): boolean => texts.some((text) => CREW_
 /** "Gaffer: Ida Moss" is a person, and "Location: The Mill" or a sentence is not. */
 export function isPerson(entry: Entry): boolean {
   const [first, second] = entry.texts;
-  if (MAIL_HEADER.test(first) || (first && CALL_HEAD.test(first + second)) || first.split(' ').length > 6) return false;
+  if (isMailHeader(first) || (first && CALL_HEAD.test(first + second)) || first.split(' ').length > 6) return false;
   if (isReachable(entry) || entry.details.birthDate) return true;
   const [name = '', more = entry.details.callTime] = first.split(', ');
   if (!second) return BARE_NAME.test(name) && Boolean(more);
-  return !entry.hasColon || hasRole(entry) || (BARE_NAME.test(second) && !PARTICULAR.test(first));
+  return !entry.hasColon || hasRole(entry) || (BARE_NAME.test(second) && !isParticular(first));
 }

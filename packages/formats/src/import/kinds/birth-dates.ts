@@ -4,6 +4,7 @@ import { describeDoubt } from '../../sheets/column';
 import { type DateMeanings, meaningsOfDate } from '../../sheets/dates';
 import { BORN_ON } from '../../sheets/minors';
 import { yearsOf } from '../../sheets/number-cells';
+import { isWholeNumber } from '../../sheets/words';
 import type { Answer } from '../reading';
 import type { Line, Worksheet } from '../worksheet';
 
@@ -55,7 +56,7 @@ function ordersOf(births: Birth[], heading: string): Order[] {
 }
 
 function ageOf({ written, meanings }: Birth, orders: Order[], date: string): number | undefined | Doubt {
-  if (/^\d{5}$/.test(written)) {
+  if (isWholeNumber(written) && written.length === 5) {
     const meant = spell(daysLater(SPREADSHEET_DAY_ZERO, Number(written)));
     return new Doubt(`is a number, which a spreadsheet makes of ${meant}`, [offerOf(meant)]);
   }

@@ -1,5 +1,6 @@
-import { fold, sum } from '@shootday/core';
+import { sum } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
+import { hasDigit, opensWith } from '../../sheets/words';
 import type { Mapping } from '../reading';
 import { most, samplesBelow } from '../samples';
 import type { Line, Worksheet } from '../worksheet';
@@ -7,7 +8,8 @@ import type { Line, Worksheet } from '../worksheet';
 const DAYS = ['prepDays', 'periods', 'wrapDays'];
 const FACTORS = ['quantity', ...DAYS, 'rate'];
 /** Beside a quantity, these head the price of one as often as the line's total. */
-const EACH_OR_ALL = /^(cost|kosten|cout|coste)\b/;
+const mayBeForOne = opensWith('cost, kosten, cout, coste');
+const isAmount = opensWith('amount, amounts, amt');
 
 const withoutFactors = (mapping: Mapping): Mapping =>
   mapping.map((field) => (FACTORS.includes(field ?? '') ? undefined : field));
@@ -56,9 +58,9 @@ export function findFactors(mapping: Mapping, headings: string[], lines: readonl
   const at = mapping.indexOf('planned');
   const total = headings[at];
   // Film budgets count days under "Amount", and then give the rate.
-  if (/^am(oun)?t/i.test(total ?? '') && at < mapping.indexOf('rate') && !mapping.includes('periods'))
+  if (isAmount(total ?? '') && at < mapping.indexOf('rate') && !mapping.includes('periods'))
     return mapping.with(at, 'periods');
-  if (lines.some(({ cells }) => !cells[at] && /\d/.test(cells[mapping.indexOf('rate')] ?? ''))) return mapping;
+  if (lines.some(({ cells }) => !cells[at] && hasDigit(cells[mapping.indexOf('rate')] ?? ''))) return mapping;
   // A line's own total outranks what it was worked out from.
-  return total && (mapping.includes('rate') || !EACH_OR_ALL.test(fold(total))) ? withoutFactors(mapping) : mapping;
+  return total && (mapping.includes('rate') || !mayBeForOne(total)) ? withoutFactors(mapping) : mapping;
 }

@@ -2,6 +2,7 @@ import { fold, formatMoney, parseMoney, sortBy } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
 import { candidatesFor, spelling } from '../../sheets/headings';
 import { isFigure } from '../../sheets/text-cells';
+import { currencySignIn, oneOf, opensWith } from '../../sheets/words';
 import { carryGroups } from '../fill-down';
 import { offersFor, readingFrom } from '../review-columns';
 import { NAMED_TOTAL, standsOut } from '../sift-rows';
@@ -10,12 +11,13 @@ import { describeLines } from './budget-lines';
 import { findFactors, multiplyRates } from './budget-rates';
 import { leaveOutTotals } from './budget-totals';
 
-const INCOME = /^(income|revenues?|funding|money in)\b/i;
+const isIncome = opensWith('income, revenue, revenues, funding, money in');
+const isSpending = oneOf('expenses, costs');
 
 /** Nothing is converted, so a second currency would be added up as if it were the first. */
 function checkCurrencies(sheet: Worksheet): void {
   const field = sheet.has('planned') ? 'planned' : 'rate';
-  const signOf = (line: Line): string => /\p{Sc}/u.exec(sheet.text(line, field))?.[0] ?? '';
+  const signOf = (line: Line): string => currencySignIn(sheet.text(line, field));
   const signs = [...new Set(sheet.lines.map(signOf))].filter(Boolean);
   const foreign = signs.filter((sign) => !formatMoney(0, sheet.currency).includes(sign));
   if (signs.length === 1 && foreign.length === 1)
@@ -63,7 +65,7 @@ function isPlainlyTheAmount(sheet: Worksheet): boolean {
 }
 
 function askAboutIncome(sheet: Worksheet): void {
-  const lines = sheet.lines.filter(({ section = '' }) => INCOME.test(section));
+  const lines = sheet.lines.filter(({ section = '' }) => isIncome(section));
   const message = `The rows under “${lines[0]?.section}” may be money coming in, and not costs.`;
   if (lines.length > 0) sheet.askOnce('income', message, 'They are costs', [sheet.omitting(lines, 'Leave them out')]);
 }
@@ -96,19 +98,19 @@ export const budget: KindRules = {
   names: ['name'],
   telling: ['planned', 'rate'],
   checksTotals: true,
-  isFirstSection: (title) => INCOME.test(title),
+  isFirstSection: isIncome,
   worthOf: ({ cells }, place, { currency }) =>
     place !== 'within' &&
     !cells.some((cell) => NAMED_TOTAL.test(cell)) &&
     // Above the table, a figure with no sign is a date or a job's number.
-    cells.some((cell) => parseMoney(cell.slice(0, 40), currency) && (place === 'below' || /\p{Sc}/u.test(cell))) &&
+    cells.some((cell) => parseMoney(cell.slice(0, 40), currency) && (place === 'below' || currencySignIn(cell))) &&
     'an amount',
   adjust: findFactors,
   isSection: (text, field, sheet) =>
     field !== 'planned' &&
     field !== 'rate' &&
     sheet.has('planned', 'rate') &&
-    (field !== 'name' || standsOut(text, field, sheet) || INCOME.test(text) || /^(expenses|costs)$/i.test(text)),
+    (field !== 'name' || standsOut(text, field, sheet) || isIncome(text) || isSpending(text)),
   finish(sheet) {
     if (sheet.has('name') && !sheet.has('planned', 'rate') && sheet.mapping.length > 1 && !sheet.options.mapping) {
       const answer = { label: 'Import the names alone', mapping: sheet.mapping };

@@ -1,6 +1,6 @@
 import { groupBy } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
-import { CREW_ROLE, MINOR, PARTICULAR, STREET } from '../../sheets/trade-words';
+import { CREW_ROLE, isParticular, MINOR, STREET } from '../../sheets/trade-words';
 import { BARE_NAME, entryIn } from '../../typed/crew-line';
 import { textOfRow } from '../left-out';
 import { offersFor } from '../review-columns';
@@ -104,5 +104,5 @@ export function namesSomeone(row: LooseRow, isInATable: boolean): boolean {
   const hasName = all.some((text) => BARE_NAME.test(text) && !CREW_ROLE.test(text));
   const hasMore =
     details.email || all.some((text) => CREW_ROLE.test(text)) || (isInATable && (details.phone || all.length > 1));
-  return hasName && Boolean(hasMore) && !PARTICULAR.test(texts[0]);
+  return hasName && Boolean(hasMore) && !isParticular(texts[0]);
 }

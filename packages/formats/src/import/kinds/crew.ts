@@ -1,5 +1,6 @@
 import { fold } from '@shootday/core';
-import { ADDRESS, cardIn, isShouted, PHONE_NUMBER } from '../../sheets/text-cells';
+import { ADDRESS, cardIn, isShouted, PHONE_NUMBER, squash } from '../../sheets/text-cells';
+import { hasDigit, isPlaceholder, mentions } from '../../sheets/words';
 import { carryGroups } from '../fill-down';
 import { loneText, standsOut } from '../sift-rows';
 import type { KindRules, Line, Worksheet } from '../worksheet';
@@ -11,7 +12,7 @@ const DEPARTMENT =
   /^(?:(?:production|direction|directing|camera|electrics?|electrical|lighting|grips?|g ?& ?e|sound|audio|art|props|wardrobe|costumes?|hair|make-? ?up|hmu|locations?|transport(ation)?|catering|stunts|[vs]fx|post|video|photo(graphy)?|client|agency|cast|talent|background|extras|crew|other|department|dept|team|and|produktion|regie|kamera|licht|ton|maske|kostum|image|son|realisation|produccion|direccion|camara|sonido|arte)\b[\s,&/.+-]*)+$/i;
 const ON_CAMERA =
   /(^|[/&,] ?| and )((main|principal|supporting) )?(cast|talent|actors?|artiste?s|background|extras|models|performers|principals)($| ?[/&,]| and )/i;
-const VACANT = /^(tb[acdh]|n\/a|vacant|[-–—?]+)$/i;
+const headsCast = mentions('character, actor, artist, performer, talent, cast');
 const NAME_FIELDS = ['personName', 'firstName', 'lastName'];
 
 const isOnCamera = (group: string): boolean =>
@@ -76,19 +77,19 @@ export const crew: KindRules = {
   wanted: ['callTime', 'isMinor'],
   // On a cast list, "Talent" heads the names.
   adjust(mapping, headings) {
-    const talent = headings.findIndex((heading, index) => /^talent\W*$/i.test(heading) && !mapping[index]);
+    const talent = headings.findIndex((heading, index) => squash(heading) === 'talent' && !mapping[index]);
     return talent < 0 || mapping.includes('personName') ? mapping : mapping.with(talent, 'personName');
   },
   isSection(text, field, sheet) {
-    if (/[\d@]/.test(text) || text.length > 60) return false;
+    if (hasDigit(text) || text.includes('@') || text.length > 60) return false;
     return !field || field === 'department' || DEPARTMENT.test(fold(text)) || standsOut(text, field, sheet);
   },
   isFirstSection: isOnCamera,
   worthOf: (row, place) => namesSomeone(row, place !== 'above') && 'a name',
   finish(sheet) {
     const nameField = NAME_FIELDS.find((field) => sheet.has(field)) ?? '';
-    const isCastList = /character|actor|artist|performer|talent|^cast/.test(
-      fold(`${sheet.heading('personName')} ${sheet.heading('role')}`),
+    const isCastList = [sheet.heading('personName'), sheet.heading('role')].some(
+      (heading) => headsCast(heading) && !fold(heading).includes('crew'),
     );
     const isSurnameFirst = /(last|surname).*first/i.test(sheet.heading('personName'));
     carryGroups(sheet, 'department');
@@ -99,7 +100,7 @@ export const crew: KindRules = {
       const full = fullName(line) ?? '';
       const written = isSurnameFirst ? full.replace(/^([^,]+), ?([^,(]*[^,( ])/, '$2 $1') : full;
       const { name = written, email, phone } = cardIn(written) ?? {};
-      values.personName = name && !VACANT.test(name) ? name : undefined;
+      values.personName = name && !isPlaceholder(name) ? name : undefined;
       values.email ??= email;
       values.phone ??= values.otherPhone ?? phone;
       for (const field of ['callTime', 'pickUpTime', 'makeUpTime', 'onSetTime']) askIfAfternoon(sheet, line, field);

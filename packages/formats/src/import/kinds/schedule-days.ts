@@ -1,21 +1,24 @@
 import { groupBy, sortBy } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
-import { MONTH, WHOLE_DATE } from '../../sheets/dates';
+import { DAY_NUMBER, isWeekday, MONTH, wholeDateIn } from '../../sheets/dates';
 import { minuteOfDay, minutesOn, splitDate } from '../../sheets/time-cells';
+import { opensWith, wordsOf } from '../../sheets/words';
 import type { Line, Worksheet } from '../worksheet';
 import { TIME_FIELDS } from './schedule-times';
 
 const DAY_HEADINGS = [
   /^\W*((shoot(ing)? )?day|(dreh)?tag|jour|d[ií]a)\s*#?(\d|(one|two|three|four|five)\b)/i,
-  /^((advance|tomorrow)\b|(mon|tues|wednes|thurs|fri|satur|sun)day\b|(mon|tue|wed|thu|fri|sat|sun)[., ]+(\w+ )?\d)/i,
-  /^((mon|diens|donners|frei|sams|sonn)tag|mittwoch|(lun|mar|mercre|jeu|vendre|same)di|dimanche)\b/i,
-  /^(lunes|martes|mi[eé]rcoles|jueves|viernes|s[aá]bado|domingo)\b/i,
+  /^(mon|tue|wed|thu|fri|sat|sun)[., ]+(\w+ )?\d/i,
   new RegExp(String.raw`^(\d+([./-])\d+\2\d+(?![.:]\d)|${MONTH}\.? \d|\d\d?(st|nd|rd|th|\.)?[ -]${MONTH}\b)`, 'i'),
 ];
 export const DAY_BREAK = /^\W*end (of )?(shoot(ing)? )?day\b/i;
+const looksAhead = opensWith('advance, tomorrow, tomorrows');
 const MAX_NIGHT_GAP = 5 * 60;
 
-export const marksADay = (text: string): boolean => [...DAY_HEADINGS, DAY_BREAK].some((pattern) => pattern.test(text));
+export const marksADay = (text: string): boolean =>
+  isWeekday(wordsOf(text)[0] ?? '') ||
+  looksAhead(text) ||
+  [...DAY_HEADINGS, DAY_BREAK].some((pattern) => pattern.test(text));
 
 /** A stripboard marks where each day ends, not where it starts. */
 function numberDays({ lines, dropped }: Worksheet): void {
@@ -23,8 +26,8 @@ function numberDays({ lines, dropped }: Worksheet): void {
   for (const line of breaks.length > 0 ? lines : []) {
     const before = breaks.filter(({ row }) => row < line.row).length;
     const text = breaks[before]?.cells.join(' ') ?? '';
-    const [number = before + 1] = /(?<=day\W{0,3})\d+/i.exec(text.slice(0, 25)) ?? [];
-    line.section = [`Day ${number}`, ...(new RegExp(WHOLE_DATE, 'i').exec(text) ?? [])].join(', ');
+    const [, number = before + 1] = DAY_NUMBER.exec(text.slice(0, 25)) ?? [];
+    line.section = [`Day ${number}`, wholeDateIn(text)].filter(Boolean).join(', ');
   }
 }
 

@@ -2,6 +2,7 @@ import { parseClock } from '@shootday/core';
 import { blockType, typeFromTitle } from '../../sheets/choice-cells';
 import { describeDoubt } from '../../sheets/column';
 import { candidatesFor } from '../../sheets/headings';
+import { hasLetter, isWholeNumber, oneOf } from '../../sheets/words';
 import type { Mapping } from '../reading';
 import { NAMED_TOTAL } from '../sift-rows';
 import type { KindRules, Line, Worksheet } from '../worksheet';
@@ -11,6 +12,7 @@ import { inferTimes, TIME_FIELDS } from './schedule-times';
 import { joinSynopses, nameCast } from './script';
 
 const MAX_TITLE_LENGTH = 120;
+const isTickBox = oneOf('true, false');
 
 /** A file's own kinds of block, such as "Keynote", need no decision: the title or "Scene" stands in. */
 function inferTypes(sheet: Worksheet, days: Line[][]): void {
@@ -34,8 +36,7 @@ function borrowTitles(sheet: Worksheet): void {
   for (const line of sheet.lines) {
     if (!line.values.plannedStart || schedule.names.some((field) => sheet.text(line, field))) continue;
     const spare = line.cells.find(
-      (cell, index) =>
-        /\p{L}/u.test(cell) && !/^(true|false)$/i.test(cell) && (sheet.mapping[index] ?? 'notes') === 'notes',
+      (cell, index) => hasLetter(cell) && !isTickBox(cell) && (sheet.mapping[index] ?? 'notes') === 'notes',
     );
     if (!spare) continue;
     line.values.sceneLabel = spare.slice(0, 200);
@@ -48,7 +49,7 @@ function borrowTitles(sheet: Worksheet): void {
 function findEnds(mapping: Mapping, headings: string[], lines: readonly Line[]): Mapping {
   const start = mapping.indexOf('plannedStart');
   const holdsTimes = (index: number): boolean =>
-    lines.slice(0, 20).some(({ cells }) => /\D/.test(cells[index] ?? '') && parseClock(cells[index] ?? ''));
+    lines.slice(0, 20).some(({ cells }) => !isWholeNumber(cells[index] ?? '') && parseClock(cells[index] ?? ''));
   const end = [start + 1, start + 2].find(
     (index) => headings[start + 1] === '' && headings[index] === '' && holdsTimes(index),
   );

@@ -1,4 +1,5 @@
 import { typeFromTitle } from '../../sheets/choice-cells';
+import { squash } from '../../sheets/text-cells';
 import type { KindRules, Line, Worksheet } from '../worksheet';
 import { marksADay } from './schedule-days';
 
@@ -57,7 +58,7 @@ export const script: KindRules = {
     joinSynopses(sheet);
     sheet.leaveOut((line) => {
       const heading = sheet.text(line, 'sceneLabel');
-      return heading ? /^\W*omit(ted)?\W*$/i.test(heading) && 'the scene is omitted' : 'it has no heading';
+      return heading ? ['omit', 'omitted'].includes(squash(heading)) && 'the scene is omitted' : 'it has no heading';
     });
     for (const { values } of sheet.lines) {
       const heading = String(values.sceneLabel ?? '');

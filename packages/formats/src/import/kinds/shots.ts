@@ -4,14 +4,16 @@ import { typeFromTitle } from '../../sheets/choice-cells';
 import { describeDoubt } from '../../sheets/column';
 import { MONTH } from '../../sheets/dates';
 import { spelling } from '../../sheets/headings';
-import { DAY_MINUTES, HALF_DAY, minuteOfDay, minutesOn } from '../../sheets/time-cells';
+import { DAY_MINUTES, HALF_DAY, minuteOfDay, minutesOn, minutesPerUnit } from '../../sheets/time-cells';
 import { MAX_SHOT_NAME_LENGTH, SCENE_HEAD, SHOT_SIZE } from '../../sheets/trade-words';
+import { hasDigit, isWholeNumber, oneOf } from '../../sheets/words';
 import type { Mapping } from '../reading';
 import { loneText, standsOut } from '../sift-rows';
 import type { KindRules, Line, Worksheet } from '../worksheet';
 
 const MAX_LIKELY_SHOT = 6 * 60;
 const LEADING_TIMES = /^\d\d?:\d\d[-–]\d\d?:\d\d\W+(?=\w)/;
+const headsNumbers = oneOf('number, id, shotnumber, shotid');
 const SCENE_PARTS = ['episode', 'sequence', 'sceneLabel'];
 const DATE = new RegExp(String.raw`^(20\d\d-\d\d-\d\d|\d\d?-${MONTH})$`, 'i');
 
@@ -23,7 +25,7 @@ function isGrouped({ lines }: Worksheet): boolean {
   return heads[0] === 0 && heads.length > 1 && heads.every((index) => isFull(index + 1));
 }
 
-const isCode = (label: string): boolean => label.length < 12 && /\d/.test(label);
+const isCode = (label: string): boolean => label.length < 12 && hasDigit(label);
 
 function isAmongCodes(sheet: Worksheet, field: string): boolean {
   const top = sheet.lines.slice(0, 20);
@@ -33,9 +35,7 @@ function isAmongCodes(sheet: Worksheet, field: string): boolean {
 /** Beside a column of numbers, "Shot" may head the sizes or the descriptions. */
 function findSizes(mapping: Mapping, headings: string[], lines: readonly Line[]): Mapping {
   const label = mapping.indexOf('label');
-  const number = headings.findIndex(
-    (heading, index) => !mapping[index] && /^(shot )?(#|no\.?|number|id)$/i.test(heading),
-  );
+  const number = headings.findIndex((heading, index) => !mapping[index] && headsNumbers(spelling(heading)));
   const sizes = lines.filter(({ cells }) => SHOT_SIZE.test(cells[label] ?? ''));
   const codes = lines.filter(({ cells }) => isCode(cells[label] ?? ''));
   const isShotNumber = spelling(headings[number] ?? '').startsWith('shot') && codes.length * 2 < lines.length;
@@ -51,14 +51,14 @@ function withoutSpareTimes(mapping: Mapping, headings: string[]): Mapping {
   const isSpan = length === undefined && mapping.includes('start') && mapping.includes('end');
   const spare = [
     ...(isSpan ? [] : ['start', 'end']),
-    ...(isSpan || /total/i.test(length ?? '') ? ['setupMinutes'] : []),
+    ...(isSpan || spelling(length ?? '').includes('total') ? ['setupMinutes'] : []),
   ];
   return mapping.map((field) => (spare.includes(field ?? '') ? undefined : field));
 }
 
 /** A template numbers more rows than anyone fills. */
 function leaveOutSpareRows(sheet: Worksheet): void {
-  const last = sheet.lines.findLast((line) => !/^\d+$/.test(loneText(line) ?? '') || sheet.text(line, 'sceneLabel'));
+  const last = sheet.lines.findLast((line) => !isWholeNumber(loneText(line) ?? '') || sheet.text(line, 'sceneLabel'));
   if (last && sheet.has('description')) sheet.leaveOut(({ row }) => row > last.row && 'it has only a number');
 }
 
@@ -87,7 +87,7 @@ function checkLengths(sheet: Worksheet): void {
   const heading = sheet.heading('plannedMinutes');
   const total = sum(lines, ({ values }) => Number(values.plannedMinutes ?? 0));
   const areBare =
-    !/min|hour/i.test(heading) && lines.every((line) => !Number.isNaN(Number(sheet.text(line, 'plannedMinutes'))));
+    !minutesPerUnit(heading) && lines.every((line) => !Number.isNaN(Number(sheet.text(line, 'plannedMinutes'))));
   const countsFrames = headings.some((each) => /frames|\w frame$|frame (in|out)|fps/i.test(each));
   if (!heading || !total || !areBare || !(countsFrames || total > DAY_MINUTES)) return;
   sheet.askOnce(

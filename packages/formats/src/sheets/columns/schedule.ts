@@ -12,7 +12,7 @@ export const schedule = columnsOf(BlockFields.shape, translations.SCHEDULE, {
     'Start',
     clock,
     'start time, time start, starts, starts at, time, time slot, slot, from, begin, begins, call time, call, when, time in, in',
-    { like: /\b(start|begin)/ },
+    { keywords: ['start', 'starts', 'starting', 'startzeit', 'begin', 'begins', 'beginning', 'beginn'] },
   ],
   end: [
     'End',

@@ -8,7 +8,7 @@ type Entry = [
   title: string,
   type: CellType,
   aliases: string,
-  more?: Pick<Column, 'like' | 'importOnly' | 'repeats' | 'rule'>,
+  more?: Pick<Column, 'like' | 'keywords' | 'importOnly' | 'repeats' | 'rule'>,
 ];
 
 export function columnsOf(
