@@ -93,7 +93,7 @@ test('shootday read prints rows and problems in any zone, and exits 1 only for a
   expect(await read(referenceFile('budget'), 'budget')).toMatchObject({
     exitCode: 0,
     problems: [],
-    rows: { 0: { name: 'Crew', planned: 2880000 } },
+    rows: { 0: { name: 'Crew', planned: 2880000, lines: [{ planned: 2880000 }] } },
   });
   expect(await read(join(folder, 'crew.csv'), 'crew', '--date', '2024-04-26')).toMatchObject({
     exitCode: 1,

@@ -1,5 +1,5 @@
 import { readFile, stat } from 'node:fs/promises';
-import { CalendarDate, Currency, messageOf, Refusal } from '@shootday/core';
+import { CalendarDate, Currency, fold, groupBy, messageOf, Refusal, sum } from '@shootday/core';
 import {
   checkFileSize,
   columnLetters,
@@ -18,9 +18,25 @@ interface ReadOptions {
   charset?: string;
 }
 
+interface Category {
+  name: SheetRow[string];
+  planned?: number;
+  lines: SheetRow[];
+}
+
 interface Report {
-  rows: SheetRow[];
+  rows: (SheetRow | Category)[];
   problems: (Pick<Problem, 'severity' | 'message' | 'row'> & { column?: string; options?: string[] })[];
+}
+
+function categoriesOf(lines: SheetRow[]): Category[] {
+  return [...groupBy(lines, (line) => (line.name ? fold(String(line.name)) : line)).values()].map((own) => ({
+    name: own[0]?.name,
+    planned: own.some(({ planned }) => planned !== undefined)
+      ? sum(own, ({ planned = 0 }) => Number(planned))
+      : undefined,
+    lines: own.map(({ name: _, ...line }) => line),
+  }));
 }
 
 async function report(file: string, { as: kind, sheet, currency, date, charset }: ReadOptions): Promise<Report> {
@@ -56,7 +72,7 @@ async function report(file: string, { as: kind, sheet, currency, date, charset }
     problems.unshift({ severity: 'note', message, answers: [] });
   }
   return {
-    rows,
+    rows: kind === 'budget' ? categoriesOf(rows) : rows,
     problems: problems.map(({ severity, row, column, heading, message, answers }) => ({
       severity,
       row: row === undefined || table?.holds ? row : row + 1,

@@ -13,7 +13,7 @@ Total,,,,,,3480`;
 test('a budget keeps its lines as imported, and neither the file again nor its export changes them', () => {
   const shoot = rehearse().plan();
   const stepsFor = (text) =>
-    importSteps(shoot.day, readFile(new TextEncoder().encode(text), 'budget', { keepLines: true }), {
+    importSteps(shoot.day, readFile(new TextEncoder().encode(text), 'budget'), {
       newId: randomUUID,
     });
   shoot.act('batch', { actions: stepsFor(ESTIMATE) }, { by: 'producer' });

@@ -6,10 +6,9 @@ import {
   projectCrewSheet,
   projectLocationSheet,
   readEdits,
-  readTable,
+  readInto,
   sceneSheet,
   stepsToImport,
-  withOwnColumns,
 } from '@shootday/formats';
 import { expect, test } from 'vitest';
 import { idOf, rehearseShortFilm } from '../../../test/support/short-film';
@@ -20,7 +19,7 @@ const sheetOf = (film, open, seesRates = true) =>
 async function load(film, open, text) {
   const sheet = sheetOf(film, open);
   const [table] = await openFile(new TextEncoder().encode(text), sheet.kind);
-  const reading = withOwnColumns(sheet, table, readTable(table, sheet.kind, sheet));
+  const reading = readInto(sheet, table);
   return film.act('batch', { actions: stepsToImport(sheet, reading, { newId }) });
 }
 

@@ -42,12 +42,11 @@ test('tomorrow’s scenes are not taken for today’s', () => {
   expect(other.answer('Import that too').rows).toHaveLength(3);
 });
 
-test('people who are named above the table are offered, and one who is in both is one', () => {
-  const crew = read('crew', `Director,Kit Ray,555 0103\nDP,Ida Moss,ida@example.test\n\n${CREW}`).answer(
-    'Import that too',
-  );
+test('people who are named above the table are taken, and one who is in both is one', () => {
+  const crew = read('crew', `Director,Kit Ray,555 0103\nDP,Ida Moss,ida@example.test\n\n${CREW}`);
   expect(crew.questions).toEqual([]);
   expect(crew.rows).toMatchObject([{ phone: '555 0101', email: 'ida@example.test' }, {}, { personName: 'Kit Ray' }]);
+  expect(read('crew', `Camera,Arri Alexa\n\n${CREW}`).questions[0]).toContain('There may be more for People');
 });
 
 test('a second sheet of people is asked about', async () => {

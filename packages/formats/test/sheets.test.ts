@@ -145,17 +145,18 @@ describe('a shot list', () => {
   });
 });
 
-test('a budget sums a category’s lines and leaves its totals out', () => {
+test('a budget keeps its lines and leaves its totals out', () => {
   const budget = read(
     'budget',
     'Budget\nCategory,Item,Estimate,Actual\nCrew,DP,900,1\nCrew,Gaffer,600,1\nCrew total,,1500,2\nArt,Kite,40,1\n,,1540,',
   );
   expect(budget.rows).toEqual([
-    { name: 'Crew', planned: 150000 },
-    { name: 'Art', planned: 4000 },
+    { name: 'Crew', description: 'DP', planned: 90000 },
+    { name: 'Crew', description: 'Gaffer', planned: 60000 },
+    { name: 'Art', description: 'Kite', planned: 4000 },
   ]);
-  expect(budget.questions).toEqual([]);
-  expect(budget.notes).toHaveLength(4);
+  expect(budget.questions).toEqual(['1 column is left out: Actual, which has amounts.']);
+  expect(budget.notes).toHaveLength(3);
 });
 
 test('a cost that only sounds like a total is asked about', () => {

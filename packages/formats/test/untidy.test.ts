@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { read } from './reading';
+import { expectToReadAs, read } from './reading';
 
-/** Each case is an untidy file, and the clean one that it must read as with no question asked. */
+/** Each case is an untidy file, and the clean one that it must read as. A third text is the one column that is asked about. */
 const SAME = {
   crew: {
     'a header in two rows': [
@@ -49,9 +49,13 @@ const SAME = {
       'Shot\nNote from the groom\nNote: bring tape',
       'Shot,Done\nNote from the groom,no',
     ],
-    'estimates beside short headings': ['SC.,SH.,Est. Setup,Est. Shoot\n1,2,10,15', 'Scene,Shot,Minutes\n1,2,15'],
+    'estimates beside short headings': [
+      'SC.,SH.,Est. Setup,Est. Shoot\n1,2,10,15',
+      'Scene,Shot,Minutes\n1,2,15',
+      'Est. Setup',
+    ],
     'sizes under “Shot”': ['No.,Shot\n1,Wide\n2,Close-up', 'Shot,Size\n1,Wide\n2,Close-up'],
-    'seconds on screen': ['Shot,Duration\n1,00:00:05', 'Shot\n1'],
+    'seconds on screen': ['Shot,Duration\n1,00:00:05', 'Shot\n1', 'Duration'],
   },
   schedule: {
     Spanish: ['Hora de inicio;Duración;Actividad\n9:00;1,5 horas;Patio', 'Start,Minutes,Title\n09:00,90,Patio'],
@@ -85,12 +89,13 @@ const SAME = {
     'breaks named in another column': [
       'Start,Format,Title\n09:00,Talk,Kites\n10:00,Coffee,',
       'Start,Title\n09:00,Kites\n10:00,Coffee',
+      'Format',
     ],
   },
   budget: {
     'categories written once': [
       'Category,Item,Estimate\nCamera,Body,$1.5k\n,Lens,300\nArt,Kite,20',
-      'Category,Planned\nCamera,1800\nArt,20',
+      'Category,Planned\nCamera,1500\nCamera,300\nArt,20',
     ],
     'quantities, days and rates': [
       'Item,Qty,Days,Rate\nRadios,10,3,15\nFlyers,"1,000",,0.10',
@@ -123,12 +128,7 @@ const SAME = {
 };
 
 describe.each(Object.entries(SAME))('%s', (kind, cases) => {
-  test.each(Object.entries(cases))('%s', (_, [untidy, clean]) => {
-    const { rows, questions } = read(kind, untidy);
-    expect(questions).toEqual([]);
-    expect(rows).not.toEqual([]);
-    expect(rows).toEqual(read(kind, clean).rows);
-  });
+  test.each(Object.entries(cases))('%s', (_, [untidy, clean, spare]) => expectToReadAs(kind, untidy, clean, spare));
 });
 
 test('a timeline typed in a mail', () => {

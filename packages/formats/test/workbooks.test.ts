@@ -30,7 +30,9 @@ test('a merged amount counts once', async () => {
     [merged('Camera'), 'Body', merged(800)],
     [null, 'Lens', null],
   ];
-  expect((await readBook('budget', { Budget })).rows).toEqual([{ name: 'Camera', planned: 80000 }]);
+  expect((await readBook('budget', { Budget })).rows).toEqual([
+    { name: 'Camera', description: 'Body', planned: 80000 },
+  ]);
 });
 
 test('shots 1.10 and 007 keep the zeros that their format shows', async () => {
@@ -58,7 +60,7 @@ test.each([
   ).toMatchObject({ messages });
 });
 
-test('a hidden sheet is passed over, and a hidden row is pointed out', async () => {
+test('a hidden sheet is passed over, and a hidden row is asked about', async () => {
   const crew = await readBook(
     'crew',
     { 'Old crew': [['Name'], ['Jo']], Final: [['Name'], ['Ida']] },
@@ -69,7 +71,7 @@ test('a hidden sheet is passed over, and a hidden row is pointed out', async () 
   );
   expect(crew).toEqual({
     rows: [{ personName: 'Ida' }],
-    messages: ['Row 2: It is read, though the workbook hides it.'],
+    messages: ['The workbook hides 1 row: row 2, “Ida”.'],
   });
 });
 

@@ -20,7 +20,7 @@ export async function addBudget({ dayOne, dayTwo }: SampleShoots): Promise<void>
   for (const shoot of [dayOne, dayTwo]) {
     const actions = importSteps(
       shoot.day,
-      readFile(new TextEncoder().encode(shoot === dayOne ? budgetLines : budget), 'budget', { keepLines: true }),
+      readFile(new TextEncoder().encode(shoot === dayOne ? budgetLines : budget), 'budget'),
       {
         newId: randomUUID,
       },

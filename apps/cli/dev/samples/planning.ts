@@ -1,14 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { step } from '@shootday/core';
-import {
-  daySheet,
-  openFile,
-  type PlanSheet,
-  readTable,
-  sceneSheet,
-  stepsToImport,
-  withOwnColumns,
-} from '@shootday/formats';
+import { daySheet, openFile, type PlanSheet, readInto, sceneSheet, stepsToImport } from '@shootday/formats';
 import { keepDrawing, type Storage } from '@shootday/server';
 import type { SampleShoots, Script } from './script';
 import { STORYBOARD } from './storyboard';
@@ -46,7 +38,7 @@ EXT. HILLTOP - DUSK #8#
 
 export async function load(script: Script, scope: string, name: string, sheet: PlanSheet, text: string): Promise<void> {
   const [table = { rows: [] }] = await openFile(new TextEncoder().encode(text), sheet.kind);
-  const reading = withOwnColumns(sheet, table, readTable(table, sheet.kind));
+  const reading = readInto(sheet, table);
   const actions = stepsToImport(sheet, reading, { newId: randomUUID });
   script.play(script.member('producer'), step('batch', { summary: `Import ${name}`, actions }, scope));
 }

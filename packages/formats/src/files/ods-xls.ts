@@ -3,6 +3,7 @@ import { strFromU8, strToU8, zipSync } from 'fflate';
 import { readOds as readOdsBook, type Workbook } from 'hucre/ods';
 import { readXls as readXlsBook } from 'hucre/xlsx';
 import { unpack } from './file-type';
+import { type Hiding, hiddenInOds, hiddenInXls } from './hidden-rows';
 import { checkExtent, HEADER_DEPTH } from './limits';
 import { sheetTable } from './sheet-table';
 import type { Table } from './table';
@@ -13,8 +14,8 @@ const ROW_WRAPPER = /<\/?table:table-(?:header-rows|row-group|rows)\b[^>]*>/g;
 /** A column or row that is formatted to the sheet's edge would be laid out as millions of empty cells. */
 const TO_THE_EDGE = / table:number-(?:rows|columns)-repeated="(?:[5-9]\d\d|\d{4,})"/g;
 
-function tablesOf({ sheets }: Workbook): Table[] {
-  return sheets.map(({ name, rows: sparse, merges = [] }) => {
+function tablesOf({ sheets }: Workbook, hiding: Hiding[]): Table[] {
+  return sheets.map(({ name, rows: sparse, merges = [] }, index) => {
     const rows = Array.from(sparse, (cells = []) => Array.from(cells, (cell = null) => cell));
     const widths = rows.map((cells) => cells.findLastIndex((cell) => cell !== null) + 1);
     const [height, width] = [widths.findLastIndex(Boolean) + 1, widths.reduce((a, b) => Math.max(a, b), 0)];
@@ -27,6 +28,7 @@ function tablesOf({ sheets }: Workbook): Table[] {
       }),
     );
     return sheetTable(name, data, {
+      ...hiding[index],
       merges: merges.flatMap(({ startRow: row, startCol: column, endRow: lastRow }) =>
         lastRow > row ? { row, column, lastRow } : [],
       ),
@@ -36,10 +38,13 @@ function tablesOf({ sheets }: Workbook): Table[] {
 
 export async function readOds(bytes: Uint8Array): Promise<Table[]> {
   const { 'content.xml': content = new Uint8Array(), ...files } = unpack(bytes);
-  const plain = strToU8(strFromU8(content).replace(ROW_WRAPPER, '').replace(TO_THE_EDGE, ''));
-  return tablesOf(await readOdsBook(zipSync({ ...files, 'content.xml': plain }, { level: 0 })));
+  const plain = strFromU8(content).replace(ROW_WRAPPER, '').replace(TO_THE_EDGE, '');
+  return tablesOf(
+    await readOdsBook(zipSync({ ...files, 'content.xml': strToU8(plain) }, { level: 0 })),
+    hiddenInOds(plain),
+  );
 }
 
 export async function readXls(bytes: Uint8Array): Promise<Table[]> {
-  return tablesOf(await readXlsBook(bytes));
+  return tablesOf(await readXlsBook(bytes), hiddenInXls(bytes));
 }

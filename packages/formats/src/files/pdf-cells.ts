@@ -18,6 +18,8 @@ export interface Piece {
   /** Some of its letters are printed over others, as accents may be, and so may be misread. */
   overprints?: boolean;
   wraps?: Wrap[];
+  /** It is merged down, over rows whose baselines are no lower than this. */
+  reach?: number;
   /** What a tagged PDF says that it is part of. */
   row?: object;
   cell?: object;
@@ -100,6 +102,28 @@ function stacksOf(phrases: Piece[], leading: number): Piece[][] {
 
 const isLevel = (a: Piece, b: Piece): boolean => a.top <= b.bottom + 1 && a.bottom >= b.top - 1;
 
+/** A cell that is merged down is printed beside its middle or last row, but is written with its first. This gives that row. */
+function firstRowOf(cell: Piece, before: Piece, next: Piece): number | undefined {
+  const isBelow = (other: Piece): boolean => cell.top - other.bottom >= other.size * SAME_BASELINE;
+  if (next.left >= cell.right) {
+    const isNextParagraph = isLevel(before, next) && before.right > cell.left;
+    return before.top <= next.bottom + 1 && isBelow(next) && !isNextParagraph ? next.top : undefined;
+  }
+  const endsRow = cell.left > before.right && next.right < cell.left && next.top > before.bottom + 1;
+  const drop = cell.top - before.top;
+  const isBetweenRows = drop < cell.size && Math.abs(next.top - cell.top - drop) < 1;
+  return endsRow && isBelow(before) && (next.top <= cell.top + 1 || isBetweenRows) ? before.top : undefined;
+}
+
+function withMergedCellsRaised(stacks: Piece[][]): Piece[][] {
+  const cells = stacks.map(wholeCell);
+  return stacks.map((stack, index) => {
+    const [before, cell, next] = [cells[index - 1], cells[index], cells[index + 1]];
+    const y = before && cell && next && firstRowOf(cell, before, next);
+    return cell && y ? [{ ...cell, y, top: y, bottom: y, reach: cell.top + cell.bottom - y }] : stack;
+  });
+}
+
 /** Lines that open a row are one cell from the height at which the next cell starts. Any above that are titles. */
 function asFirstCell(stack: Piece[], following: Piece[]): Piece[] {
   const [next] = following;
@@ -137,7 +161,7 @@ export function cellsOf(pieces: Piece[]): Piece[] {
     const y = rows.length === 1 ? rows[0] : stack.every((line) => rowAt(line.y)) ? undefined : anchored;
     return y === undefined ? undefined : { ...whole, y };
   }
-  const stacks = stacksOf(phrasesOf(pieces), MAX_LEADING);
+  const stacks = withMergedCellsRaised(stacksOf(phrasesOf(pieces), MAX_LEADING));
   for (const [index, written] of stacks.entries()) {
     const following = stacks[index + 1] ?? [];
     for (const stack of opensNextRow(written, cells.at(-1), following[0])

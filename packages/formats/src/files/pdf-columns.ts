@@ -22,6 +22,8 @@ const FIGURE_THEN_WORDS = /^(\W?\d[\d.,:/-]*(?: [AP]M)?) (\p{L}.*)/su;
 /** As a share of the type's size. */
 const DIGIT_WIDTH = 0.5;
 
+const CELL_PADDING_POINTS = 4;
+
 const isOneValue = (text: string): boolean =>
   text.length < 30 && !/ [A-Z]$/.test(text) && Boolean(parseMinutes(text) ?? parseClock(text) ?? splitRange(text));
 
@@ -78,6 +80,8 @@ function joinMisaligned(columns: Span[], lines: readonly PrintedLine[], headings
     const holdsFigures = own.every(({ cells }) => under(cells, column).every(({ text }) => isFigure(text)));
     const [home] = sortBy(
       free,
+      // Figures that almost touch the next heading are set against the right edge of their own cells.
+      (other) => Number(holdsFigures && other.left > column.left && other.left - column.right < CELL_PADDING_POINTS),
       (other) => Math.min(2, filledBy.get(other)?.size ?? 0),
       (other) => (holdsFigures ? other.left : -overlap(column, other)),
     );

@@ -1,4 +1,5 @@
-import { ADDRESS, PHONE_NUMBER } from '../sheets/text-cells';
+import { ADDRESS, isShouted, PHONE_NUMBER } from '../sheets/text-cells';
+import { oneOf, startsInLowerCase } from '../sheets/words';
 import type { Piece, Wrap } from './pdf-cells';
 import { type Span, spaceNear } from './pdf-columns';
 import type { CellDoubt } from './table';
@@ -9,6 +10,9 @@ export type Row = ((Piece & { doubt?: CellDoubt }) | undefined)[];
 const PADDING = 1;
 const WIDE_LETTER = 0.75;
 
+const SPARE_LETTERS = 20;
+
+const isBullet = oneOf('•, ◦, ▪, *, -');
 const isAddress = (text: string): boolean => text.match(ADDRESS)?.[0] === text;
 const isContact = (text: string): boolean => isAddress(text) || text.match(PHONE_NUMBER)?.[0] === text;
 
@@ -34,9 +38,16 @@ function settleWraps(cell: Piece, edge: number): NonNullable<Row[number]> {
 
   const closedUp = rejoined((wrap, above) => (isFilled(wrap, above) ? '' : ' '));
   if (isAddress(closedUp) && !lines.slice(1).some(isAddress)) return { ...cell, text: closedUp };
-  const asWritten = ({ right }: Wrap, _: string, below: string): string => {
+  const asWritten = ({ right }: Wrap, above: string, below: string): string => {
     const [word = ''] = below.split(' ');
-    return isCapital(word[0]) && right + (word.length + 1) * size * WIDE_LETTER < edge ? '\n' : ' ';
+    // A sentence that goes on in lower case takes more to show that.
+    const letters = word.length + (startsInLowerCase(word) ? SPARE_LETTERS : 1);
+    const hadRoom = right + letters * size * WIDE_LETTER < edge;
+    return hadRoom ||
+      isBullet(word) ||
+      (above.includes(' ') && isShouted(above) && below !== below.toUpperCase() && isCapital(word[0]))
+      ? '\n'
+      : ' ';
   };
   const alternative = rejoined((wrap, above, below) => {
     const goesOn = isCapital(below[0]?.toUpperCase()) && isCapital(below[0]) === isCapital(above.at(-1));
@@ -66,10 +77,12 @@ function partAtEdges(row: Row, columns: readonly Span[]): Row {
   return parted;
 }
 
-/** Settles what only the edges of a table's columns can tell about its texts. */
-export function withinEdges(rows: readonly Row[], columns: readonly Span[]): Row[] {
+/** Settles what only the edges of a table's columns can tell about its texts. The last may reach to `margin`. */
+export function withinEdges(rows: readonly Row[], columns: readonly Span[], margin = 0): Row[] {
   const isInTable = (row: Row): boolean => row.filter(Boolean).length > 1;
-  const edges = columns.map((_, index) => edgeOf(rows.filter(isInTable), columns, index));
+  const edges = columns.map((_, index) =>
+    Math.max(edgeOf(rows.filter(isInTable), columns, index), index === columns.length - 1 ? margin : 0),
+  );
   return rows.map((row) =>
     isInTable(row)
       ? partAtEdges(row, columns).map((cell, index) =>

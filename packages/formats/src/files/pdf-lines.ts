@@ -14,6 +14,7 @@ export interface PrintedLine {
 }
 
 export interface PrintedPage {
+  width: number;
   height: number;
   lines: PrintedLine[];
 }

@@ -31,8 +31,8 @@ function scriptLine(line: PrintedLine, above?: PrintedLine): ScriptLine[] {
   return [{ text, left: body[0].left, number: number?.replace('.', ''), opens: opensParagraph(line, above) }];
 }
 
-/** A screenplay's elements differ only in their indents. */
-function elementsOf(lines: ScriptLine[], capitalsHead: boolean): ScriptElement[] {
+/** A screenplay's elements differ only in their indents. Where those show no speech, it stands right under its cue. */
+function elementsOf(lines: ScriptLine[], capitalsHead: boolean, isFlush = false): ScriptElement[] {
   const sluglines = lines.filter(({ text }) => sceneHeadingIn(text));
   const [margin = 0] =
     sortBy([...groupBy(sluglines, ({ left }) => Math.round(left))], ([, alike]) => -alike.length)[0] ?? [];
@@ -42,16 +42,20 @@ function elementsOf(lines: ScriptLine[], capitalsHead: boolean): ScriptElement[]
     const isAlone = opens && next?.opens !== false;
     const mayHead = Boolean(number) || (capitalsHead && isAlone && isCue(text, Infinity));
     const heading = indent < DIALOGUE_INDENT && sceneHeadingIn(text, mayHead && isShouted(text));
-    const isSpoken = indent > DIALOGUE_INDENT && (last?.type === 'character' || (last?.type === 'dialogue' && !opens));
+    const isSpoken =
+      (isFlush || indent > DIALOGUE_INDENT) && (last?.type === 'character' || (last?.type === 'dialogue' && !opens));
     const speechFollows = next && next.left - margin > DIALOGUE_INDENT && !(next.opens && isCue(next.text));
-    const names = !isSpoken && indent > CUE_INDENT && isCue(text) && speechFollows;
+    const names =
+      !isSpoken && isCue(text) && (isFlush ? opens && next?.opens === false : indent > CUE_INDENT && speechFollows);
     const type = names ? 'character' : isSpoken ? 'dialogue' : 'action';
     if (heading) elements.push({ ...heading, number: number ?? heading.number });
     else if (opens || !last || !(last.type === type || (last.type === 'heading' && !names && isShouted(text))))
       elements.push({ type, text });
     else last.text += (isSpoken && (text.startsWith('(') || last.text.endsWith(')')) ? '\n' : ' ') + text;
   }
-  return elements;
+  return isFlush || elements.some(({ type }) => type === 'character')
+    ? elements
+    : elementsOf(lines, capitalsHead, true);
 }
 
 /** Two speeches side by side, as one after the other. */

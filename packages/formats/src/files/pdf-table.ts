@@ -1,10 +1,11 @@
 import { isHeaderOfAnyKind } from '../sheets/headings';
-import { isFigure } from '../sheets/text-cells';
+import { isFigure, squash } from '../sheets/text-cells';
+import { hasDigit, startsInLowerCase } from '../sheets/words';
 import { joined, MAX_LEADING, type Piece, SOLID } from './pdf-cells';
 import { columnsOf, partFigures, partHeadings, placed, type Span, under } from './pdf-columns';
 import { type Row, withinEdges } from './pdf-edges';
 import type { PrintedLine } from './pdf-lines';
-import type { Table } from './table';
+import type { Merge, Table } from './table';
 
 /** A line, with its distance below the last in sizes of its type. The first on a page is infinitely far. */
 type SpacedLine = PrintedLine & { gap: number };
@@ -19,6 +20,9 @@ interface Block {
 const BLANK_LINE = 1.45;
 const RECENT_LINES = 12;
 const INDENT_POINTS = 12;
+const MARGIN_POINTS = 90;
+/** As a share of the type's size. */
+const LETTER_WIDTH = 0.6;
 const JOINED_SCRIPTS = /[\p{sc=Arabic}\p{Mc}]/u;
 
 const median = (numbers: number[]): number => numbers.toSorted((a, b) => a - b)[(numbers.length - 1) >> 1] ?? 0;
@@ -71,6 +75,21 @@ function continues(above: Row, row: Row, gap: number, usual: number): boolean {
   return usual < SOLID && !isFull(row) && !row[0] && row.every((cell, at) => !cell || (above[at] && !hasFigure(cell)));
 }
 
+/** Whether a line is the rest of a paragraph that ran into the page's margin. */
+function runsOn(above: Piece, { text, size, paragraph }: Piece, margin: number): boolean {
+  const [word = ''] = text.split(' ');
+  if (paragraph !== above.paragraph || above.right + word.length * size * LETTER_WIDTH < margin) return false;
+  return (
+    Boolean(paragraph) ||
+    startsInLowerCase(word) ||
+    (squash(word) !== '' && !hasDigit(word) && !word.endsWith(':') && endsMidSentence(above.text))
+  );
+}
+
+const endsMidSentence = (text: string): boolean =>
+  text.endsWith(',') ||
+  (startsInLowerCase(text.slice(text.lastIndexOf(' ') + 1)) && !text.includes('@') && !text.endsWith('.'));
+
 /** Headings that are not the usual ones are still words, in a line as full as any below. */
 function likelyHeadings(lines: SpacedLine[]): Span[] | undefined {
   const { cells = [] } = lines.find((line) => line.cells.length > 1) ?? {};
@@ -78,7 +97,7 @@ function likelyHeadings(lines: SpacedLine[]): Span[] | undefined {
   return isFullest && !cells.some(({ text }) => isFigure(text)) ? cells : undefined;
 }
 
-function rowsOf({ lines, headings = likelyHeadings(lines) }: Block, usualGap: number): Row[] {
+function rowsOf({ lines, headings = likelyHeadings(lines) }: Block, usualGap: number, margin: number): Row[] {
   const parted = lines.map((line) => ({
     ...line,
     cells: line.cells.some((cell) => headings?.includes(cell))
@@ -99,21 +118,51 @@ function rowsOf({ lines, headings = likelyHeadings(lines) }: Block, usualGap: nu
       for (const [at, cell] of row.entries()) if (cell) above[at] = above[at] ? joined(above[at], cell) : cell;
       continue;
     }
+    const last = above?.findLast(Boolean);
+    const [text, beside] = row.filter((cell) => cell !== undefined);
+    if (
+      above &&
+      last &&
+      text &&
+      !beside &&
+      !isRow &&
+      !lines[index - 1]?.isRow &&
+      gap < MAX_LEADING &&
+      runsOn(last, text, margin)
+    ) {
+      above[above.indexOf(last)] = { ...joined(last, text), wraps: [] };
+      continue;
+    }
     isProse ||= index > lastFull + 2 || (index > lastFull && gap > usual * 1.1);
     if (index === 0 || (!isRow && Number.isFinite(gap) && gap > (usual || usualGap) * BLANK_LINE)) rows.push([]);
     rows.push(row);
   }
-  return withinEdges(rows, columns);
+  // Lines with no padding between them are paragraphs with tabs, which wrap only at the page's margin.
+  return withinEdges(rows, columns, usual < SOLID ? margin : 0);
+}
+
+function mergesIn(rows: Row[]): Merge[] {
+  return rows.flatMap((cells, row) =>
+    cells.flatMap((cell, column) => {
+      if (!cell?.reach) return [];
+      const { y, reach, size } = cell;
+      const isCovered = (other: Row = []): boolean =>
+        !other[column] && other.some((beside) => beside && beside.top > y && beside.top < reach + size / 2);
+      let lastRow = row;
+      while (isCovered(rows[lastRow + 1])) lastRow++;
+      return lastRow > row ? { row, column, lastRow } : [];
+    }),
+  );
 }
 
 /** Printed pages as the rows of one sheet, with a blank row wherever the layout changes. */
-export function printedTable(pages: PrintedLine[][]): Table {
+export function printedTable(pages: PrintedLine[][], width: number): Table {
   const lines = pages.flatMap((page) =>
     page.map((line, at) => ({ ...line, gap: (line.top - (page[at - 1]?.bottom ?? -Infinity)) / line.size })),
   );
   const usualGap = median(lines.map(({ gap }) => gap));
   const rows = blocksOf(lines, usualGap)
-    .flatMap((block) => rowsOf(block, usualGap))
+    .flatMap((block) => rowsOf(block, usualGap, width - MARGIN_POINTS))
     .slice(1);
   const [shaky, ...more] = rows.flat().filter((cell) => cell && (cell.overprints || JOINED_SCRIPTS.test(cell.text)));
   const examples = [shaky, ...more.slice(0, 4)].map((cell) => `“${cell?.text.slice(0, 40)}”`).join(', ');
@@ -121,6 +170,7 @@ export function printedTable(pages: PrintedLine[][]): Table {
     doubts: shaky && [`A PDF may misspell joined or stacked letters. Check ${examples}.`],
     cellDoubts: new Map(rows.flat().flatMap((cell) => (cell?.doubt ? [[cell.text, cell.doubt]] : []))),
     rows: rows.map((row) => row.map((cell) => cell?.text ?? '')),
+    merges: mergesIn(rows),
     indents: rows.map((row) => Math.round((row.find(Boolean)?.left ?? 0) / INDENT_POINTS)),
   };
 }

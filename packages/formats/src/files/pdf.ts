@@ -54,7 +54,7 @@ function respell(spans: Piece[][], texts: (string | undefined)[]): void {
 }
 
 async function readPage(page: PDFPageProxy, actualTexts: ActualTexts): Promise<PrintedPage> {
-  const { transform, height } = page.getViewport({ scale: 1 });
+  const { transform, width, height } = page.getViewport({ scale: 1 });
   const tags = collectTags(await page.getStructTree(), {}, new Map());
   const marks: (Tags | undefined)[] = [];
   const pieces: Piece[] = [];
@@ -100,7 +100,7 @@ async function readPage(page: PDFPageProxy, actualTexts: ActualTexts): Promise<P
     }
   page.cleanup();
   if (spans.length > 0) respell(spans, await actualTexts(page.pageNumber));
-  return { height, lines: linesOf(pieces.filter(({ text }) => text)) };
+  return { width, height, lines: linesOf(pieces.filter(({ text }) => text)) };
 }
 
 /** Takes a PDF's text only. Nothing in it is drawn or run. */
@@ -130,7 +130,7 @@ export async function readPdf(bytes: Uint8Array, kind: SheetKind, { onProgress }
   if (blank.length === pages.length) throw pictureOnly('a scan');
   const body = withoutRunningLines(pages);
   const texts = body.flat().map(({ cells }) => cells.map(({ text }) => text));
-  const tables = isScreenplay(texts, kind) ? readPrintedScreenplay(body) : [printedTable(body)];
+  const tables = isScreenplay(texts, kind) ? readPrintedScreenplay(body) : [printedTable(body, pages[0]?.width ?? 0)];
   checkExtent((tables[0]?.rows.filter(({ length }) => length > 0).length ?? 0) - HEADER_DEPTH);
   if (blank.length === 0) return tables;
   const doubt = `There is no text to read on page ${blank.slice(0, 10).join(', ')}. It may be a scan.`;

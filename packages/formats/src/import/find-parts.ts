@@ -1,14 +1,16 @@
-import { sortBy, sum } from '@shootday/core';
+import { fold, sortBy, sum } from '@shootday/core';
 import { HEADER_DEPTH } from '../files/limits';
 import type { Region, Table } from '../files/table';
 import { headingCount, KINDS } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
+import { mentions } from '../sheets/words';
 import { readTyped } from '../typed/read-typed';
 import { guessColumns } from './guess-columns';
 import { findHeaderRow } from './header';
 import { readLabelled } from './labelled-lines';
 import { likeliestSheets } from './likeliest-sheet';
 import { cropped, findRegions, wholeOf } from './regions';
+import { loneText } from './sift-rows';
 import { fitOf, kindOf } from './table-kind';
 import type { LooseRow } from './worksheet';
 
@@ -29,6 +31,7 @@ export interface Part {
 const MAX_REGIONS = 200;
 /** A second table of these may be tomorrow's, or the income, or the same costs in more detail. */
 const ONE_AT_A_TIME: SheetKind[] = ['schedule', 'budget'];
+const isKeyRole = mentions('director, producer, manager, coordinator, 1st ad, 2nd ad, dp, dop, photographer');
 
 function looseRows({ rows }: Table, regions: Region[]): LooseRow[] {
   return regions.flatMap(({ top, bottom, left, right }) =>
@@ -39,11 +42,33 @@ function looseRows({ rows }: Table, regions: Region[]): LooseRow[] {
   );
 }
 
+/** The rows that are in no table, and the lone lines that stand over or under a table of another kind. */
+function rowsAround(table: Table, unknown: Region[], parts: Part[], kind: SheetKind): LooseRow[] {
+  const others = parts.flatMap((part) => (part.kind === kind ? [] : part.region));
+  const lone = looseRows(table, others).filter((row) => loneText(row)?.includes(':'));
+  return sortBy([...looseRows(table, unknown), ...lone], ({ row }) => row);
+}
+
+/** "Camera: Arri Alexa" is nobody, and a name that a table gives with another role may be one person or two. */
+function areSurelyCrew({ rows }: Table, parts: Part[]): boolean {
+  const listed = parts.flatMap(({ kind, table }) => (kind === 'crew' ? table.rows : []));
+  return rows.every(
+    ([name = '', role = '', ...details]) =>
+      (isKeyRole(role) || details.slice(0, -1).some(Boolean)) &&
+      listed.every((cells) => !cells.includes(name) || cells.map(fold).includes(fold(role))),
+  );
+}
+
 /** A document's paragraphs, or a sheet with a line in each row, read as a typed list. */
 function asTypedLines(table: Table, loose: LooseRow[], kind: SheetKind): Table | undefined {
   const lines = table.rows.map(() => '');
-  for (const { row, cells } of loose)
-    lines[row] = ' '.repeat(table.indents?.[row] ?? 0) + cells.filter(Boolean).join(' - ').replaceAll('\n', ' - ');
+  for (const { row, cells } of loose) {
+    const indent = ' '.repeat(table.indents?.[row] ?? 0);
+    const texts = cells.filter(Boolean);
+    // The lines under a block's title are its details.
+    const lineBreak = (at: number): string => (kind === 'schedule' && at === texts.length - 1 ? `\n${indent} ` : ' - ');
+    lines[row] = indent + texts.map((text, at) => text.replaceAll('\n', lineBreak(at))).join(' - ');
+  }
   const wide = loose.filter(({ cells }) => cells.filter(Boolean).length > 2);
   const typed = wide.length * 4 < loose.length ? readTyped(lines.join('\n'), kind) : undefined;
   return typed?.typed && { ...typed, name: table.name, numbers: table.numbers };
@@ -86,16 +111,17 @@ function partsOfSheet(table: Table, sheet: number, asked: SheetKind): Part[] {
       : [];
   });
   let unknown = regions.filter((region) => !parts.some((part) => part.region === region));
-  const named = new Set<number>();
+  let restOf = (row: LooseRow): LooseRow => row;
   const labelled = KINDS.flatMap((kind): Part[] => {
-    const found = readLabelled(looseRows(table, unknown).slice(0, HEADER_DEPTH), kind);
+    const found = readLabelled(rowsAround(table, unknown, parts, kind).slice(0, HEADER_DEPTH), kind);
     const hasTable = parts.some((part) => part.kind === kind);
-    if (!found || (kind === asked && kind === 'crew' && !hasTable)) return [];
-    if (kind === asked) for (const row of found.rows) named.add(row);
+    // With one person to a row and no table, it is a typed list.
+    if (!found || (kind === asked && kind === 'crew' && !hasTable && new Set(found.rows).size === found.rows.length))
+      return [];
+    if (kind === asked) restOf = found.restOf;
     const region = { ...whole, top: Math.min(...found.rows), bottom: Math.max(...found.rows) };
-    return [
-      { kind, sheet, region, table: found.table, taken: kind === asked && hasTable ? undefined : kind === asked },
-    ];
+    const isSure = !hasTable || (kind === 'crew' && areSurelyCrew(found.table, parts));
+    return [{ kind, sheet, region, table: found.table, taken: kind === asked && (isSure || undefined) }];
   });
   if (![...parts, ...labelled].some(({ kind }) => kind === asked)) {
     const [read, used] = lastResort(table, regions, unknown, asked);
@@ -108,7 +134,13 @@ function partsOfSheet(table: Table, sheet: number, asked: SheetKind): Part[] {
   }
 
   return sortBy([...parts, ...labelled], ({ kind }) => (kind === asked ? 0 : 1)).map((part, index) => {
-    if (index === 0) return { ...part, loose: looseRows(table, unknown).filter(({ row }) => !named.has(row)) };
+    if (index === 0)
+      return {
+        ...part,
+        loose: rowsAround(table, unknown, parts, asked)
+          .map(restOf)
+          .filter(({ cells }) => cells.some(Boolean)),
+      };
     return part.taken && ONE_AT_A_TIME.includes(asked) ? { ...part, taken: undefined } : part;
   });
 }

@@ -1,11 +1,13 @@
 import type { Table } from '../files/table';
 import { BY_A_WORD, candidatesFor, isHeadingWord } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
+import { isShouted, squash } from '../sheets/text-cells';
 import { CREW_ROLE, isParticular } from '../sheets/trade-words';
-import { oneOf } from '../sheets/words';
+import { hasLetter, oneOf, opensWith, wordsOf } from '../sheets/words';
 import { readTypedCrew } from '../typed/crew';
 import { BARE_NAME, entryIn } from '../typed/crew-line';
 import { typedLine } from '../typed/lines';
+import { cellKey } from './reading';
 import type { LooseRow } from './worksheet';
 
 /** "Director: Ida Moss" in one cell, or a label with its value beside or below it. */
@@ -16,16 +18,20 @@ interface Labelled {
 }
 
 const MAX_LABEL_WORDS = 4;
+const MAX_LINES_BELOW = 4;
 const LABEL_END = /:\s*|\n| [-–—] /;
 const PLACE_FIELDS = ['name', 'address', 'onSiteContactName', 'parking', 'hospital'];
 
 const isTooGeneral = oneOf('name, title, set');
+const isUnitBase = opensWith('unit base, basecamp, base camp');
 const placeField = (label: string): string | undefined =>
   isTooGeneral(label)
     ? undefined
-    : candidatesFor(label.replace(/\d/g, ''), 0, 'locations').find(
-        ({ column, distance }) => distance < BY_A_WORD || column.field !== 'onSiteContactName',
-      )?.column.field;
+    : isUnitBase(label)
+      ? 'parking'
+      : candidatesFor(label.replace(/\d/g, ''), 0, 'locations').find(
+          ({ column, distance }) => distance < BY_A_WORD || column.field !== 'onSiteContactName',
+        )?.column.field;
 
 function labelOf(cell: string): string | undefined {
   const [label = ''] = cell.split(LABEL_END, 1);
@@ -34,30 +40,54 @@ function labelOf(cell: string): string | undefined {
   return isKnown || cell === `${label}:` ? label : undefined;
 }
 
+/** "Street" and "St Mary’s Hospital" could be labels too. Next to one that has no value yet, they are that value. */
+function isSurelyALabel(cell: string, neighbour: string): boolean {
+  const label = labelOf(cell);
+  if (!label) return false;
+  const words = wordsOf(label).filter(hasLetter);
+  const isUsual = isParticular(words.join(' ')) || (isHeadingWord(label) && isParticular(words.at(-1) ?? ''));
+  return isUsual || cell.startsWith(`${label}:`) || CREW_ROLE.test(label) || (isShouted(label) && isShouted(neighbour));
+}
+
 function labelledIn(rows: readonly LooseRow[]): Labelled[] {
-  const untilLabel = (cells: string[]): string[] =>
-    cells.slice(
+  const values = new Set<string>();
+  function valueAmong(cells: { key: string; text: string }[], label: string): string {
+    const isLabel = (text: string, at: number): unknown => (at === 0 ? isSurelyALabel(text, label) : labelOf(text));
+    const own = cells.slice(
       0,
-      [...cells, ''].findIndex((cell) => !cell || labelOf(cell)),
+      [...cells, { text: '' }].findIndex(({ text }, at) => !text || isLabel(text, at)),
     );
+    for (const { key } of own) values.add(key);
+    return own.map(({ text }) => text).join('\n');
+  }
   return rows.flatMap(({ row, cells }, place) =>
     cells.flatMap((cell, column) => {
       // One cell may hold a label on each of its lines.
-      const paragraphs = cell.split(/\n(?=[^\n:\d]{2,30}:)/);
+      const paragraphs = values.has(cellKey(row, column)) ? [] : cell.split(/\n(?=[^\n:\d]{2,30}:)/);
       return paragraphs.flatMap((text) => {
         const label = labelOf(text);
         if (!label) return [];
-        const beside = untilLabel(cells.slice(column + 1).filter(Boolean));
-        const below = rows
-          .slice(place + 1, place + 5)
-          .map((next, at) => (next.row === row + at + 1 && next.cells[column]) || '');
+        const beside = cells.flatMap((next, at) => (at > column && next ? { key: cellKey(row, at), text: next } : []));
+        const below = rows.slice(place + 1, place + 1 + MAX_LINES_BELOW).map((next, at) => ({
+          key: cellKey(next.row, column),
+          text: (next.row === row + at + 1 && next.cells[column]) || '',
+        }));
         const value =
-          text.slice(label.length).replace(LABEL_END, '') || beside.join('\n') || untilLabel(below).join('\n');
+          text.slice(label.length).replace(LABEL_END, '') || valueAmong(beside, label) || valueAmong(below, label);
         return value ? { row, label, value } : [];
       });
     }),
   );
 }
+
+/** What these rows give for one of a location's fields, such as each "Nearest hospital: …". */
+export function labelledAs(field: string, rows: readonly LooseRow[]): string[] {
+  return labelledIn(rows).flatMap((each) => (placeField(each.label) === field ? detailOf(each) : []));
+}
+
+/** A unit base is where people park, and keeps its label to say so. */
+const detailOf = ({ label, value }: Labelled): string =>
+  (isUnitBase(label) ? `${label}: ` : '') + value.replaceAll('\n', ', ');
 
 function peopleIn(labelled: Labelled[]): [Labelled[], Table | undefined] {
   const lineOf = ({ label, value }: Labelled): string => `${label}: ${value.replaceAll('\n', ' - ')}`;
@@ -70,22 +100,44 @@ function peopleIn(labelled: Labelled[]): [Labelled[], Table | undefined] {
 function placesIn(labelled: Labelled[]): [Labelled[], Table | undefined] {
   const used = labelled.filter(({ label }) => PLACE_FIELDS.includes(placeField(label) ?? ''));
   const places: Record<string, string>[] = [];
-  for (const { label, value } of used) {
-    const [field = '', last] = [placeField(label), places.at(-1)];
+  for (const each of used) {
+    const [field = '', last] = [placeField(each.label), places.at(-1)];
+    const value = field === 'name' ? each.value : detailOf(each);
     if (!last || (last[field] && (field === 'name' || field === 'address'))) places.push({ [field]: value });
-    else last[field] ??= field === 'name' ? value : value.replaceAll('\n', ', ');
+    else last[field] = last[field] ? `${last[field]}; ${value}` : value;
   }
+  // A call sheet's only hospital serves all its locations.
+  const [hospital, another] = places.flatMap((place) => place.hospital ?? []);
   const rows = places.flatMap((place) => {
     const [name, ...rest] = (place.name ?? place.address)?.split(/\n|, /) ?? [];
-    const whole: Record<string, string | undefined> = { address: rest.join(', '), ...place, name };
+    const whole: Record<string, string | undefined> = {
+      address: rest.join(', '),
+      hospital: another ? undefined : hospital,
+      ...place,
+      name,
+    };
     return name ? [PLACE_FIELDS.map((field) => whole[field] ?? '')] : [];
   });
   return [used, rows.length > 0 ? { rows, typed: { fields: PLACE_FIELDS } } : undefined];
 }
 
-/** The people or the locations that a call sheet names outside its tables, with the rows that name them. */
-export function readLabelled(rows: readonly LooseRow[], kind: SheetKind): { table: Table; rows: number[] } | undefined {
+interface LabelledTable {
+  table: Table;
+  /** Those that its labels are in. */
+  rows: number[];
+  /** A row without the lines that were read. */
+  restOf(row: LooseRow): LooseRow;
+}
+
+/** The people or the locations that a call sheet names outside its tables. */
+export function readLabelled(rows: readonly LooseRow[], kind: SheetKind): LabelledTable | undefined {
   if (kind !== 'crew' && kind !== 'locations') return undefined;
   const [used, table] = (kind === 'crew' ? peopleIn : placesIn)(labelledIn(rows));
-  return table && { table, rows: used.map(({ row }) => row) };
+  function restOf({ row, cells }: LooseRow): LooseRow {
+    const near = used.filter((each) => row >= each.row && row <= each.row + MAX_LINES_BELOW);
+    const isUnread = (line: string): boolean =>
+      !near.some(({ label, value }) => squash(label + value).includes(squash(line)));
+    return { row, cells: cells.map((cell) => cell.split('\n').filter(isUnread).join('\n')) };
+  }
+  return table && { table, rows: used.map(({ row }) => row), restOf };
 }

@@ -1,9 +1,12 @@
+import { HEADER_DEPTH } from '../files/limits';
 import type { Table } from '../files/table';
 import type { SheetKind } from '../sheets/sheets';
 import { mentions } from '../sheets/words';
+import { clocksIn, contactsIn, hasAmount } from './facts';
 import { findHeaderRow } from './header';
 import { mapColumns } from './map-columns';
 import { wholeOf } from './regions';
+import { most } from './samples';
 import { kindOf } from './table-kind';
 
 /** A fitting name counts as much as this many headings. */
@@ -17,7 +20,14 @@ const SHEET_NAMES: Record<SheetKind, string> = {
   script: 'scene, script, breakdown',
 };
 
-/** The sheet of a workbook that looks most like this kind, and then each that looks nearly as much like it. */
+/** What most rows have on a sheet of this kind, whatever its headings. */
+const SIGNS: Partial<Record<SheetKind, (text: string) => unknown>> = {
+  crew: (text) => contactsIn(text)[0],
+  schedule: (text) => clocksIn(text)[0],
+  budget: hasAmount,
+};
+
+/** The sheet of a workbook that looks most like this kind, and then each other that may hold more of it. */
 export function likeliestSheets(tables: readonly Table[], kind: SheetKind): number[] {
   if (tables.length < 2) return [0];
   const merits = tables.map((table) => {
@@ -27,11 +37,15 @@ export function likeliestSheets(tables: readonly Table[], kind: SheetKind): numb
     if (table.hidden) return Math.min(named, 0.5);
     return named + (named > 0 && mentions(SHEET_NAMES[kind])(table.name ?? '') ? NAMED_MERIT : 0);
   });
-  const highest = Math.max(...merits);
-  const best = merits.indexOf(highest);
-  const isRival = (table: Table, index: number): boolean =>
-    index !== best &&
-    (merits[index] ?? 0) > Math.max(1, highest - NAMED_MERIT) &&
-    kindOf(table, wholeOf(table), kind) === kind;
+  const best = merits.indexOf(Math.max(...merits));
+  function isRival(table: Table, index: number): boolean {
+    if (index === best || table.hidden || (merits[index] ?? 0) < 0) return false;
+    const holds = kindOf(table, wholeOf(table), kind);
+    const rows = table.rows
+      .slice(0, HEADER_DEPTH)
+      .map((cells) => cells.join('\t'))
+      .filter((text) => text.trim());
+    return holds ? holds === kind : rows.length > 1 && most(rows, (text) => Boolean(SIGNS[kind]?.(text)));
+  }
   return [best, ...tables.flatMap((table, index) => (isRival(table, index) ? index : []))];
 }

@@ -1,19 +1,25 @@
 import { cleanCell, type Table } from '../files/table';
 import type { PlanSheet } from '../planning/plan-sheet';
 import { BLANK, Doubt } from '../sheets/cell-type';
-import { cellReader, describeDoubt } from '../sheets/column';
+import { type Column, cellReader, describeDoubt } from '../sheets/column';
 import { spelling, spellingsOf } from '../sheets/headings';
 import { SHEETS } from '../sheets/sheets';
+import { readTable } from './read-table';
 import { type Corrections, cellKey, type Problem, type Reading } from './reading';
+import type { ReadOptions } from './worksheet';
 
-/** Adds the columns that a project's sheet has and a day's lacks, such as a rate. */
-export function withOwnColumns(sheet: PlanSheet, table: Table, reading: Reading, { cells }: Corrections = {}): Reading {
+/** The columns that a project's sheet has and a day's lacks, such as a rate. */
+const ownColumns = ({ columns, kind }: PlanSheet): Column[] =>
+  columns.filter(({ field }) => !SHEETS[kind].some((usual) => usual.field === field));
+
+const isHeadedAs = (column: Column, heading: string): boolean =>
+  heading !== '' && spellingsOf(column).includes(spelling(heading));
+
+function withOwnColumns(sheet: PlanSheet, table: Table, reading: Reading, { cells }: Corrections): Reading {
   const rows = reading.rows.map((row) => ({ ...row }));
   let { problems } = reading;
-  for (const own of sheet.columns.filter(({ field }) => !SHEETS[sheet.kind].some((usual) => usual.field === field))) {
-    const column = reading.headings.findIndex(
-      (heading, index) => heading && !reading.mapping[index] && spellingsOf(own).includes(spelling(heading)),
-    );
+  for (const own of ownColumns(sheet)) {
+    const column = reading.headings.findIndex((heading, index) => !reading.mapping[index] && isHeadedAs(own, heading));
     const heading = reading.headings[column];
     if (!heading) continue;
     const texts = reading.sources.map(
@@ -50,4 +56,16 @@ export function withOwnColumns(sheet: PlanSheet, table: Table, reading: Reading,
     problems = [...problems.filter((problem) => problem.column !== column), ...doubts, note];
   }
   return { ...reading, rows, problems };
+}
+
+/** As `readTable`, with the columns that only this sheet has. */
+export function readInto(sheet: PlanSheet, table: Table, options: ReadOptions = {}): Reading {
+  const isReadLater = (heading: string): boolean => ownColumns(sheet).some((column) => isHeadedAs(column, heading));
+  const { kind, currency, date, check } = sheet;
+  return withOwnColumns(
+    sheet,
+    table,
+    readTable(table, kind, { ...options, currency, date, check, isReadLater }),
+    options,
+  );
 }

@@ -5,9 +5,8 @@ import { KIND_TITLES, type SheetKind } from '../sheets/sheets';
 import { arrangeDays, dateOfDay } from './file-days';
 import type { Part } from './find-parts';
 import { type Decisions, missingRows, planImport, type RowImport, stepsOfPlan } from './import-steps';
-import { withOwnColumns } from './own-columns';
-import { castNumbersIn, type FileChoices, joinReadings } from './read-parts';
-import { readTable } from './read-table';
+import { readInto } from './own-columns';
+import { type FileChoices, joinReadings, numberedIn } from './read-parts';
 import type { Corrections, KnownMappings, Reading } from './reading';
 
 /** All that a person has decided about an import. */
@@ -58,7 +57,7 @@ export function planFile(parts: readonly Part[], choices: ImportChoices, destina
   const outcomes = new Map<unknown, RowImport['outcome']>();
   const [imports, days]: [SheetImport[], FilePlan['days']] = [[], []];
   const [written, unwritten]: [Step[], SheetImport[]] = [[], []];
-  const characters = castNumbersIn(parts);
+  const numbered = numberedIn(parts);
 
   // A preview of one sheet needs no steps, and they are slow to make for a long list.
   function steps(): Step[] {
@@ -99,21 +98,14 @@ export function planFile(parts: readonly Part[], choices: ImportChoices, destina
     );
     if (own.length === 0) continue;
     const sheet = sheetOf(kind);
-    const { currency, date, check } = sheet;
     const [first, ...others] = own.map(([index, { table, loose }]) => {
-      const corrections = choices.corrections?.[index];
-      const options = {
-        ...corrections,
-        currency,
-        date,
-        check,
+      const reading = readInto(sheet, table, {
+        ...choices.corrections?.[index],
+        ...numbered,
         loose,
-        characters,
         allDays,
         knownMappings,
-        keepLines: true,
-      };
-      const reading = withOwnColumns(sheet, table, readTable(table, kind, options), corrections);
+      });
       readings.set(index, reading);
       return reading;
     });

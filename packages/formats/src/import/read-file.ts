@@ -2,7 +2,7 @@ import { openText } from '../files/open-text';
 import type { Table } from '../files/table';
 import { KIND_TITLES, type SheetKind } from '../sheets/sheets';
 import { findParts } from './find-parts';
-import { castNumbersIn, type FileChoices, fileQuestions, joinReadings, placeOfPart } from './read-parts';
+import { type FileChoices, fileQuestions, joinReadings, numberedIn, placeOfPart } from './read-parts';
 import { readTable } from './read-table';
 import type { Problem, Reading } from './reading';
 import type { ReadOptions } from './worksheet';
@@ -16,8 +16,8 @@ export function readTables(
   options: Options = {},
 ): Reading & { sheet: number } {
   const parts = findParts(tables, kind, options.sheet);
-  const { currency, date, check, keepLines } = options;
-  const shared = { currency, date, check, keepLines, characters: castNumbersIn(parts) };
+  const { currency, date, check } = options;
+  const shared = { currency, date, check, ...numberedIn(parts) };
   const [first, ...others] = parts.filter(
     (part, index) => part.kind === kind && (options.taken?.[index] ?? part.taken),
   );

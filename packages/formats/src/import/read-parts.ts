@@ -62,9 +62,9 @@ export function fileQuestions(
   return questions;
 }
 
-/** A call sheet numbers its characters in the cast's table, and its scenes give only the numbers. */
-export function castNumbersIn(parts: readonly Part[]): ReadOptions['characters'] {
-  if (!parts.some(({ kind }) => kind === 'schedule' || kind === 'script')) return undefined;
+/** A call sheet numbers its characters and its locations, and its scenes give only the numbers. */
+export function numberedIn(parts: readonly Part[]): Pick<ReadOptions, 'characters' | 'places'> {
+  if (!parts.some(({ kind }) => kind === 'schedule' || kind === 'script')) return {};
   const characters = new Map<string, string>();
   for (const { table } of parts.filter(({ kind }) => kind === 'crew')) {
     const { rows, sources } = readTable(table, 'crew');
@@ -73,7 +73,11 @@ export function castNumbersIn(parts: readonly Part[]): ReadOptions['characters']
       if (isTalent && role && number) characters.set(String(number), String(role));
     }
   }
-  return characters;
+  const listed = parts.find(({ kind }) => kind === 'locations');
+  return {
+    characters,
+    places: listed && readTable(listed.table, 'locations').rows.map(({ name }) => String(name ?? '')),
+  };
 }
 
 /** A call sheet may name its director at the top, and again in the crew's table. */

@@ -9,12 +9,14 @@ import { fillDown } from './fill-down';
 import { joinHalfDays } from './half-days';
 import { KIND_RULES } from './kind-rules';
 import { askAboutLeftOut } from './left-out';
+import { askAboutMisfits } from './misfits';
 import { questionsIn, type Reading } from './reading';
 import { wholeOf } from './regions';
 import { reviewColumns } from './review-columns';
 import { readSecondLines } from './second-lines';
 import { askAboutStruckRows, siftRows } from './sift-rows';
-import { askAboutCells, askAboutStrays } from './source-doubts';
+import { askAboutCells, askAboutHiddenRows, askAboutStrays } from './source-doubts';
+import { notesOf } from './spare-notes';
 import { fitOf, kindOf } from './table-kind';
 import { type ReadOptions, Worksheet } from './worksheet';
 
@@ -30,7 +32,15 @@ const FORMULA_ERROR =
 function readColumn(sheet: Worksheet, column: Column): void {
   const { field, type } = column;
   const { currency, options } = sheet;
-  const written = sheet.lines.map((line) => sheet.text(line, field));
+  const written =
+    field === 'notes'
+      ? notesOf(
+          sheet.lines.map(({ cells }) => cells),
+          sheet.mapping,
+          sheet.headings,
+          sheet.kind,
+        )
+      : sheet.lines.map((line) => sheet.text(line, field));
   // Some programs write every whole number as "4.0".
   const arePadded = type.takesAnyText && written.every((text) => /^(\d+\.0)?$/.test(text));
   const texts = arePadded ? written.map((text) => text.slice(0, -2)) : written;
@@ -95,15 +105,17 @@ export function readTable(table: Table, asked: SheetKind, options: ReadOptions =
   for (const column of SHEETS[kind]) if (sheet.has(column.field)) readColumn(sheet, column);
   kindRules.finish(sheet);
   askAboutStrays(sheet);
-  if (!table.holds) askAboutStruckRows(sheet);
+  askAboutHiddenRows(sheet);
+  if (!table.holds) {
+    askAboutStruckRows(sheet);
+    askAboutMisfits(sheet);
+  }
   if (sheet.has(...kindRules.names)) askAboutLeftOut(sheet, kindRules);
   if (sheet.lines.length === 0 && questionsIn(sheet).length === 0 && !options.rows)
     sheet.aboutFile('question', `No row could be read for ${KIND_TITLES[kind]}.`);
-  for (const line of sheet.lines)
-    if (table.hiddenRows?.has(line.row)) sheet.note(line, undefined, 'It is read, though the workbook hides it.');
 
   const fields = [...SHEETS[kind].flatMap(({ field, importOnly }) => (importOnly ? [] : field)), 'set', 'day'];
-  if (kind === 'budget' && options.keepLines) fields.push(...LINE_COLUMNS.map(({ field }) => field));
+  if (kind === 'budget') fields.push(...LINE_COLUMNS.map(({ field }) => field));
   return {
     kind,
     headerRow: sheet.headerRow,

@@ -2,14 +2,15 @@ import type { Region, Table } from '../files/table';
 import { headingCount, holdsData, isHeaderOfAnyKind, isHeadingWord, KINDS } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
-import { isParticular, THIRD_PARTY } from '../sheets/trade-words';
+import { isParticular, namesAThirdParty } from '../sheets/trade-words';
+import { hasDigit } from '../sheets/words';
+import { clocksIn } from './facts';
 import { isLabelledRow, isTwoTier } from './header';
 import { figureColumns, isTelling, most } from './samples';
 import { kindOf } from './table-kind';
 
 /** How many rows are enough to tell a table's shape. */
 const SAMPLE_ROWS = 20;
-const NAMES_A_THIRD_PARTY = new RegExp(THIRD_PARTY, 'i');
 
 const textsOf = (cells: readonly string[] = []): string[] => [...new Set(cells)].filter(Boolean);
 const keyOf = (cells: readonly string[] = []): string => cells.join('\t').trimEnd().toLowerCase();
@@ -57,10 +58,14 @@ function isHeaderAt(rows: string[][], at: number, isInTable: boolean): boolean {
   return figures.length > 0 && !isParticular(texts[0] ?? '') && figures.every((column) => isWords(cells[column]));
 }
 
-/** Whether rows below a gap are no part of the table above: they have words where it has figures, or other labels. */
+/** Whether rows below a gap are no part of the table above: its words and figures change places, or the labels differ. */
 function isForeign(block: string[][], above: string[][]): boolean {
   const figures = figureColumns(above);
   const labels = block.map((cells) => textsOf(cells)[0] ?? '');
+  const isOfWords = (column: number): boolean =>
+    !above.some((cells) => hasDigit(cells[column] ?? '')) && above.some((cells) => isWords(cells[column]));
+  const isOfTimes = (column: number): boolean => block.filter((cells) => clocksIn(cells[column] ?? '')[0]).length > 1;
+  if (figureColumns(block).some((column) => isOfWords(column) && isOfTimes(column))) return true;
   if (block.length < 2 || block.some((cells) => figures.some((column) => isFigure(cells[column] ?? '')))) return false;
   return (
     most(labels, (label) => isParticular(label)) || block.every((cells) => figures.some((at) => isWords(cells[at])))
@@ -119,7 +124,7 @@ function atGutter(
     const samples = sides.map((side) => rowsOf(table, side, SAMPLE_ROWS));
     if (!samples[1]?.some(([cell]) => cell)) continue;
     const [left, right] = [textsOf(header.slice(0, column)), textsOf(header.slice(column))];
-    if (right.length > 1 && NAMES_A_THIRD_PARTY.test(right.join())) continue;
+    if (right.length > 1 && namesAThirdParty(right.join())) continue;
     if (left.some((text) => right.includes(text)) && isWords(rows[headerAt + 1]?.[column + 1])) return sides;
 
     const [leftAt = -1, rightAt = -1] = samples.map((sample) => sample.findIndex((cells) => isHeaderOfAnyKind(cells)));
@@ -149,7 +154,7 @@ export function findRegions(table: Table, asked: SheetKind, region = wholeOf(tab
       if (headerAt !== undefined && (at === headerAt + 1 || keyOf(rows[at]) === keyOf(rows[headerAt]))) continue;
       closeBefore(startOf(rows, at));
       const [rest, below] = [{ ...region, top: region.top + start }, rows.slice(start)];
-      const sides = NAMES_A_THIRD_PARTY.test(rows[at - 1]?.slice(1).join() ?? '')
+      const sides = namesAThirdParty(rows[at - 1]?.slice(1).join() ?? '')
         ? undefined
         : (asTwins(rest, below, at - start) ?? atGutter(table, rest, below, at - start, asked));
       if (sides) {

@@ -2,27 +2,34 @@ import { SHEETS } from '../sheets/sheets';
 import { couldHold } from './guess-columns';
 import type { Answer } from './reading';
 import { isTelling } from './samples';
+import { passingOver } from './unread-columns';
 import { columnLetters, type KindRules, type Worksheet } from './worksheet';
 
 const MAX_OFFERS = 6;
 
-const nameOf = ({ headings }: Worksheet, index: number): string => headings[index] || `column ${columnLetters(index)}`;
-const titleOf = ({ kind }: Worksheet, field: string): string | undefined =>
+export const nameOf = ({ headings }: Worksheet, index: number): string =>
+  headings[index] || `column ${columnLetters(index)}`;
+export const titleOf = ({ kind }: Worksheet, field: string): string | undefined =>
   SHEETS[kind].find((column) => column.field === field)?.title;
 
-/** The answer that reads a field from this column, and from no other. */
-export function readingFrom(sheet: Worksheet, index: number, field: string): Answer {
+/** For each of these columns, the answer that reads a field from it and passes the others over. */
+export function readingFrom(sheet: Worksheet, indexes: number[], field: string): Answer[] {
   const others = sheet.mapping.map((each) => (each === field ? undefined : each));
-  return { label: `Use ${nameOf(sheet, index)}`, mapping: others.with(index, field) };
+  const confirmed = passingOver(indexes);
+  return indexes.map((index) => ({
+    label: `Use ${nameOf(sheet, index)}`,
+    mapping: others.with(index, field),
+    confirmed,
+  }));
 }
 
 /** An answer for each unread column whose cells have the look of this field. */
 export function offersFor(sheet: Worksheet, field: string): Answer[] {
   const { mapping, table, headerRow } = sheet;
-  return [...mapping.keys()]
-    .filter((index) => !mapping[index] && couldHold(table, headerRow, index).includes(field))
-    .slice(0, MAX_OFFERS)
-    .map((index) => readingFrom(sheet, index, field));
+  const fitting = [...mapping.keys()].filter(
+    (index) => !mapping[index] && couldHold(table, headerRow, index).includes(field),
+  );
+  return readingFrom(sheet, fitting.slice(0, MAX_OFFERS), field);
 }
 
 function askForMissing(sheet: Worksheet, { names, wanted = [] }: KindRules): void {
@@ -37,8 +44,14 @@ function askForMissing(sheet: Worksheet, { names, wanted = [] }: KindRules): voi
   else if (!sheet.has(...names)) sheet.aboutFile('question', missing(name), offersFor(sheet, name));
   else
     for (const field of wanted.filter((each) => !sheet.has(each) && !options.without?.includes(each))) {
-      const offers = offersFor(sheet, field);
-      const none = { label: 'The file has none', without: [...(options.without ?? []), field] };
+      // A cast list's make-up times stand in for its calls.
+      const offers =
+        field === 'callTime' && sheet.has('makeUpTime') && sheet.has('pickUpTime') ? [] : offersFor(sheet, field);
+      const none = {
+        label: 'The file has none',
+        without: [...(options.without ?? []), field],
+        confirmed: offers[0]?.confirmed,
+      };
       if (offers.length > 0) sheet.aboutFile('question', missing(field), [...offers, none]);
     }
 }
@@ -70,8 +83,10 @@ export function reviewColumns(sheet: Worksheet, kindRules: KindRules): void {
     (field, index) =>
       !field && sheet.headings[index] === '' && sheet.headings[index - 1] && isMostlyFilled(sheet, index),
   );
-  if (sheet.table.indents && lost > 0 && !sheet.options.mapping)
+  if (sheet.table.indents && lost > 0 && !sheet.options.mapping) {
+    sheet.unmatched.delete(lost);
     sheet.askOnce('no heading', `Column ${columnLetters(lost)} has no heading. Say what it holds.`, 'Do not read it');
+  }
   if (unread.length > 0) sheet.aboutFile('note', `These columns are not read: ${unread.join(', ')}.`);
   for (const field of sheet.headerRow < 0 ? [] : [...kindRules.names, ...(kindRules.wanted ?? [])])
     askAboutEmptyColumn(sheet, field);

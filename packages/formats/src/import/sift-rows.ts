@@ -1,7 +1,7 @@
 import { describeDoubt } from '../sheets/column';
 import { isHeaderOfAnyKind } from '../sheets/headings';
 import { isShouted } from '../sheets/text-cells';
-import { hasDigit, hasLetter, oneOf } from '../sheets/words';
+import { hasDigit, hasLetter, oneOf, opensWith } from '../sheets/words';
 import type { KindRules, Line, Worksheet } from './worksheet';
 
 const TOTAL = '(?:(?:grand|sub|sous)[ -]?)?(?:totals?|sum|summe|zwischensumme|gesamt(?:summe|betrag|kosten)?)';
@@ -10,8 +10,11 @@ const BARE_TOTAL = new RegExp(
   'i',
 );
 export const NAMED_TOTAL = new RegExp(String.raw`^${TOTAL}\b|\b${TOTAL}:?$`, 'i');
-export const REMARK =
-  /^(#\s|\/\/|\*|(notes?|source)\b(?! \w)|(exported|generated|printed|updated|last updated|page \d+|end of (report|list|file))\b|\(?\d+ rows)/i;
+export const REMARK = /^(#\s|\/\/|\*|(notes?|source)\b(?! \w)|page \d+\b|\(?\d+ rows)/i;
+/** What a program adds to a list that it writes. */
+export const isStamp = opensWith(
+  'exported, generated, printed, updated, last updated, end of report, end of list, end of file',
+);
 
 const isStruck = oneOf('omit, omitted, canceled, cancelled, released, declined, dropped, not available, unavailable');
 
@@ -70,11 +73,12 @@ export function siftRows(sheet: Worksheet, rules: KindRules): void {
   sheet.setAside((line) => {
     if (!rules.checksTotals && isBareTotal(line)) return 'it is a total';
     const text = loneText(line);
-    if (text && REMARK.test(text)) return 'it is a remark';
+    if (text && isStamp(text)) return 'it is a remark';
     if (text && isShouted(text) && isHeaderOfAnyKind(text.split(' '), 0.7) && text.split(' ').length > 3)
       return 'it is a row of headings';
     return rules.otherRow?.(line, sheet);
   });
+  sheet.leaveOut((line) => REMARK.test(loneText(line) ?? '') && 'it is a remark');
   findSections(sheet, rules, titles);
 
   for (const line of headings.length > 0 ? sheet.lines : []) {

@@ -1,7 +1,11 @@
 import { count } from '@shootday/core';
 import { describeDoubt } from '../sheets/column';
+import { wordsOf } from '../sheets/words';
 import { quoteRows } from './left-out';
-import type { Worksheet } from './worksheet';
+import { loneText } from './sift-rows';
+import type { Line, Worksheet } from './worksheet';
+
+const MAX_NAME_WORDS = 4;
 
 /** Asks about the cells that the file's reader was unsure of, in the columns that are imported. */
 export function askAboutCells(sheet: Worksheet): void {
@@ -17,16 +21,36 @@ export function askAboutCells(sheet: Worksheet): void {
     }
 }
 
-/** Asks once about the typed lines that may be no part of the list. */
+function askWhetherToImport(
+  sheet: Worksheet,
+  doubt: string,
+  isInDoubt: (line: Line) => boolean,
+  describe: (rows: string) => string,
+): void {
+  const lines = sheet.lines.filter((line) => isInDoubt(line) && !sheet.isWanted(line));
+  const them = lines.length > 1 ? 'them' : 'it';
+  if (lines.length > 0)
+    sheet.askOnce(doubt, `${describe(count(lines.length, 'row'))}: ${quoteRows(lines)}.`, `Import ${them}`, [
+      sheet.omitting(lines, `Leave ${them} out`),
+    ]);
+}
+
+/** Asks once about the typed lines that may be no part of the list, and the lone texts among a table's full rows. */
 export function askAboutStrays(sheet: Worksheet): void {
-  const rows = new Set(sheet.table.strays);
-  const strays = sheet.lines.filter((line) => rows.has(line.row) && !sheet.isWanted(line));
-  const them = strays.length > 1 ? 'them' : 'it';
-  if (strays.length > 0)
-    sheet.askOnce(
-      'strays',
-      `${count(strays.length, 'row')} may be no part of the list: ${quoteRows(strays)}.`,
-      `Import ${them}`,
-      [sheet.omitting(strays, `Leave ${them} out`)],
-    );
+  const { kind, lines, table } = sheet;
+  const rows = new Set(table.strays);
+  const full = lines.filter(({ cells }) => cells.filter(Boolean).length > 2);
+  const isFilledIn = !table.typed && !table.holds && kind !== 'schedule' && full.length * 2 >= lines.length;
+  function isStray(line: Line): boolean {
+    const text = isFilledIn && loneText(line);
+    if (!text) return rows.has(line.row);
+    const isBelow = table.rows.slice(full.at(-1)?.row, line.row).some((cells) => !cells.some(Boolean));
+    return isBelow || text.includes(': ') || wordsOf(text).length > MAX_NAME_WORDS;
+  }
+  askWhetherToImport(sheet, 'strays', isStray, (some) => `${some} may be no part of the list`);
+}
+
+export function askAboutHiddenRows(sheet: Worksheet): void {
+  const isHidden = ({ row }: Line): boolean => Boolean(sheet.table.hiddenRows?.has(row));
+  askWhetherToImport(sheet, 'hidden', isHidden, (some) => `The workbook hides ${some}`);
 }

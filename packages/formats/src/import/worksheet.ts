@@ -17,6 +17,7 @@ import {
   type Mapping,
   type Problem,
 } from './reading';
+import { withSpareNotes } from './spare-notes';
 
 /** A row of a sheet that is in none of its tables. */
 export interface LooseRow {
@@ -31,8 +32,10 @@ export interface ReadOptions extends Corrections {
   characters?: ReadonlyMap<string, string>;
   /** Reads every day of a schedule, and does not ask which. */
   allDays?: boolean;
-  /** Keeps a budget's lines, and does not add up each category's. */
-  keepLines?: boolean;
+  /** The file's locations in order, for a schedule that gives only their numbers. */
+  places?: readonly string[];
+  /** Whether the caller reads the column with this heading itself. */
+  isReadLater?(heading: string): boolean;
   /** The default is US dollars. */
   currency?: string;
   /** The day on which ages are counted. The default is today. */
@@ -89,6 +92,8 @@ export class Worksheet {
   readonly date: string;
   /** No heading was known, so the cells alone gave the mapping. */
   readonly isGuessed: boolean;
+  /** The columns that are not read because no heading matched them, and not by a person's choice. */
+  readonly unmatched: Set<number>;
   lines: Line[];
   /** The rows that were left out for want of something, and not as totals or repeats. */
   readonly dropped: Line[] = [];
@@ -122,13 +127,29 @@ export class Worksheet {
     if (known && !options.mapping)
       this.aboutFile('note', 'The columns are read as you last set them for these headings.');
     this.options = { ...options, mapping: chosen };
-    this.isGuessed = !chosen && headingCount(this.headings, kind) === 0;
+    const isHeaded = headingCount(this.headings, kind) > 0;
+    const matched = isHeaded ? adjust(mapColumns(table, kind, headerRow), this.headings, this.lines) : undefined;
+    const withNotes = matched && withSpareNotes(matched, table, kind, headerRow);
+    const isFree = (index: number): boolean => !matched?.[index] && !options.isReadLater?.(this.headings[index] ?? '');
+    this.isGuessed = !chosen && !isHeaded;
     const found =
       chosen ??
-      (this.isGuessed
-        ? (table.typed?.fields ?? guessColumns(table, kind, headerRow, width))
-        : adjust(mapColumns(table, kind, headerRow), this.headings, this.lines));
+      withNotes?.map((field, index) => (isFree(index) ? field : matched?.[index])) ??
+      table.typed?.fields ??
+      guessColumns(table, kind, headerRow, width);
     this.mapping = Array.from({ length: Math.max(width, chosen?.length ?? 0) }, (_, index) => found[index]);
+    this.unmatched = new Set(
+      [...this.mapping.keys()].filter((index) => matched && !known && isFree(index) && !found[index]),
+    );
+  }
+
+  /** The rows above its headings, and those of its sheet that are in no table. */
+  rowsOutside(): LooseRow[] {
+    const above = this.table.rows.slice(0, Math.max(0, this.headerRow));
+    return [
+      ...above.flatMap((cells, row) => (cells.some(Boolean) ? { row, cells } : [])),
+      ...(this.options.loose ?? []),
+    ];
   }
 
   has(...fields: string[]): boolean {

@@ -8,6 +8,8 @@ export const ADULT = String.raw`adult|(?:18|21) ?\+|over[ -]?(?:18|21)`;
 export const GUARDIAN = String.raw`parent|guardian|chaperone|\b(?:mother|father|m[ou]m|dad)s?\b`;
 /** Those whose details a list may give beside a person's own. */
 export const THIRD_PARTY = String.raw`${GUARDIAN}|agen[tc]|emergency|\bkin\b|manager`;
+const A_THIRD_PARTY = new RegExp(THIRD_PARTY, 'i');
+export const namesAThirdParty = (text: string): boolean => A_THIRD_PARTY.test(text);
 
 /** It may stand before a time, a length or an amount, and does not change it. */
 export const ROUGHLY = String.raw`(?:~|c\.|(?:about|around|approx|ca(?!\$)|est)(?![a-z])\.?) ?`;
@@ -23,7 +25,7 @@ export const SCENE_HEAD = /^(scene|sc\.?|int\.|ext\.)\s/i;
 export const MAX_SHOT_NAME_LENGTH = 60;
 
 const namesAParticular = oneOf(
-  'where, when, location, venue, address, parking, hospital, nearest hospital, weather, sunrise, sunset, wifi, wi fi, project, production, job, title, note, notes, lunch',
+  'where, when, location, venue, address, parking, hospital, nearest hospital, weather, sunrise, sunset, wifi, wi fi, project, production, job, title, note, notes, lunch, wrap',
 );
 /** The day's particulars, which a mail or a call sheet gives in the same form as "Gaffer: Ida Moss". */
 export const isParticular = (label: string): boolean => namesAParticular(wordsOf(label).join(' '));

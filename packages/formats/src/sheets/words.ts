@@ -5,6 +5,7 @@ export type TextTest = (text: string) => boolean;
 export const digitsOf = (text: string): string => text.replace(/\D/g, '');
 export const hasDigit: TextTest = (text) => /\d/.test(text);
 export const hasLetter: TextTest = (text) => /\p{L}/u.test(text);
+export const startsInLowerCase: TextTest = ([first = '']) => first !== first.toUpperCase();
 export const isWholeNumber: TextTest = (text) => text !== '' && digitsOf(text) === text;
 export const currencySignIn = (text: string): string => /\p{Sc}/u.exec(text)?.[0] ?? '';
 
@@ -43,3 +44,4 @@ export const isDash: TextTest = (text) => /^[-–—.]+$/.test(text);
 const isToBeConfirmed = oneOf('tba, tbc, tbd, tbh, n/a, vacant, ?, ??, ???, ????');
 /** It stands where a value is not known yet. */
 export const isPlaceholder: TextTest = (text) => isToBeConfirmed(text) || isDash(text);
+export const isTickBox = oneOf('true, false');

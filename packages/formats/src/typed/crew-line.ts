@@ -6,7 +6,7 @@ import { DASH } from './lines';
 
 export const BARE_NAME = /^\p{Lu}\p{Ll}[^\s:]*( (?:\p{Ll}{2,3} )*\p{Lu}[^\s:]*){1,3}( \(.*\))?$/u;
 /** What makes a time or a figure something other than a call: "leaves at 3pm", "scene 2A", "$12.50". */
-const NO_CALL = String.raw`\p{Sc}|\d[:.]|\b(?:until|till?|by|before|after|(?:leav|wrap|finish)\w*|out|off|scenes?|sc\.?|stage|room)(?: at| @|:)? `;
+const NO_CALL = String.raw`\p{Sc}|\d[:.]|\d{3}[ -]|\b(?:until|till?|by|before|after|(?:leav|wrap|finish)\w*|out|off|scenes?|sc\.?|stage|room)(?: at| @|:)? `;
 export const CALL_HEAD = /^(crew|unit|general)? ?(call( time)?)?$/i;
 const isMailHeader = oneOf('from, to, cc, subject, date, sent');
 /** These are known by their shape, wherever in the line they stand. */
@@ -15,7 +15,7 @@ export const DETAILS = {
   birthDate: BORN_ON,
   phone: new RegExp(String.raw`(?:\b(?:(?:phone|tel|cell|mobile|mob|ph)[.:]?|[cmpt]:) ?)?(${PHONE_NUMBER})`, 'i'),
   callTime: new RegExp(
-    String.raw`(?:(?:\b(?:call(?: time)?|in at|arrives|arriving|at):?|@) ?){0,2}\b(?=\d)(?<!${NO_CALL})(\d\d?(?:[:.h]\d\d)? ?[ap](?:\.?m\b\.?|\b)|\d\d?[:.h]\d\d(?!\.?\d)|0\d{3}\b)`,
+    String.raw`(?:(?:\b(?:call(?: time)?|in at|arrives|arriving|at):?|@) ?){0,2}\b(?=\d)(?<!${NO_CALL})(\d\d?(?:[:.h]\d\d)? ?[ap](?:\.?m\b\.?|\b)|\d\d?[:.h]\d\d(?::00)?(?!\.?\d)|0\d{3}\b)`,
     'iu',
   ),
 };

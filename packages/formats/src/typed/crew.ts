@@ -70,6 +70,13 @@ function timelineRows(lines: TypedLine[], entries: (Entry | undefined)[]): numbe
   return [...lines.keys()].filter((row) => !sure[row] && [row - 1, row, row + 1].some(isEvent));
 }
 
+/** "Lookbook - Spring Line" has the shape of a person too, but no role or contact, and stands apart above the list. */
+function titleRows(entries: (Entry | undefined)[]): number[] {
+  const first = entries.findIndex((entry) => entry && (isReachable(entry) || hasRole(entry)));
+  const gap = entries.findLastIndex((entry, row) => !entry && row < first);
+  return [...entries.keys()].filter((row) => row < gap && entries[row]);
+}
+
 /** "Ida Moss - Gaffer - 555 0101", or "Gaffer: Ida Moss (ida@example.com)". */
 export function readTypedCrew(lines: TypedLine[]): Table | undefined {
   const texts = gatherCards(lines);
@@ -107,7 +114,7 @@ export function readTypedCrew(lines: TypedLine[]): Table | undefined {
   const doubt = isSure ? undefined : 'No role is one of the trade’s usual ones. Check which column holds the names.';
   return {
     rows,
-    strays: timelineRows(lines, entries),
+    strays: [...titleRows(entries), ...timelineRows(lines, entries)],
     typed: { fields: ['personName', 'role', ...Object.keys(DETAILS), 'notes'], doubt },
   };
 }

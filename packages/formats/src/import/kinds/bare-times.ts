@@ -38,10 +38,8 @@ function inferOpening(sheet: Worksheet, line: Line, timed: Line[]): number {
     sheet.note(line, 'plannedStart', describeDoubt(text, cause));
     return start + HALF_DAY;
   }
-  const passesNoon = timed.some((each) => startOf(each) < start);
-  if (!sure && !passesNoon && clockAt(start) >= EARLIEST_LIKELY && clockAt(start) < SURE_MORNING)
-    sheet.note(line, 'plannedStart', describeDoubt(text, 'is read as morning. For an evening, add PM to it'));
-  askIfAfternoon(sheet, line, 'plannedStart');
+  const passesNoon = timed.some((each) => startOf(each) < start || each.values.type === 'wrap');
+  askIfAfternoon(sheet, line, 'plannedStart', sure || passesNoon ? EARLIEST_LIKELY : SURE_MORNING);
   return start;
 }
 

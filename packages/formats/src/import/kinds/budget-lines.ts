@@ -11,7 +11,7 @@ function fieldOf(heading: string, index: number, texts: string[]): string | unde
   const holdsWords = most(texts, (text) => /^\p{L}/u.test(text));
   if (holdsWords && UNITS.includes(spelling(heading))) return 'unit';
   const fields = candidatesFor(heading, index, 'budget').map(({ column }) => column.field);
-  if (holdsWords) return fields.includes('name') ? 'description' : undefined;
+  if (holdsWords) return fields.includes('name') || spelling(heading).startsWith('detail') ? 'description' : undefined;
   return fields.find((field) => LINE_COLUMNS.some((column) => column.field === field));
 }
 
@@ -25,6 +25,7 @@ export function describeLines(sheet: Worksheet): void {
     const column = LINE_COLUMNS.find((each) => each.field === field && !filled.has(field));
     if (!column) continue;
     filled.add(column.field);
+    sheet.unmatched.delete(index);
     const read = cellReader(column, { heading, currency, texts });
     sheet.problems = sheet.problems.filter((problem) => problem.column !== index || problem.severity !== 'note');
     for (const line of lines) {

@@ -1,5 +1,7 @@
 import { formatMoney, sum } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
+import { mentions } from '../../sheets/words';
+import { quoteRows } from '../left-out';
 import { type Answer, questionsIn } from '../reading';
 import { offersFor } from '../review-columns';
 import { isBareTotal, NAMED_TOTAL, standsOut } from '../sift-rows';
@@ -8,6 +10,7 @@ import type { Line, Worksheet } from '../worksheet';
 const BALANCE =
   /^((budget|amount|funds|total) )?(remaining|remainder|left( over| to spend)?|balance( due)?|difference|variance|(over|under|over ?\/ ?\(?under\)?))( budget| funds)?:?$/i;
 
+const isSubtotal = mentions('sub, sous, zwischen');
 const asCost = ({ row }: Line): Answer => ({ label: 'It is a cost', rows: { [row]: true } });
 const amountOf = ({ values }: Line): number => Number(values.planned ?? 0);
 /** After a category, "Total B" says which page of the estimate its amount comes from. */
@@ -75,11 +78,14 @@ export function leaveOutTotals(sheet: Worksheet): void {
   let running = 0;
   const passed = new Set([running]);
   const unmet: string[] = [];
+  let grandTotal: Line | undefined;
   sheet.setAside((line) => {
     const { name } = line.values;
     const addsUp = ROUNDING.some((error) => passed.has(running - amountOf(line) + error));
     if (isBareTotal(line)) {
       const [stated, found] = [amountOf(line), running].map((amount) => formatMoney(amount, sheet.currency));
+      const isOfAll = running !== 0 && running === amountOf(line) && !isSubtotal(line.cells.join(' '));
+      grandTotal = isOfAll ? line : undefined;
       // A total may also stand above its rows.
       if (!addsUp && running !== 0)
         unmet.push(`Row ${line.row + 1} gives a total of ${stated}, but the rows above add up to ${found}.`);
@@ -95,6 +101,7 @@ export function leaveOutTotals(sheet: Worksheet): void {
     }
     const total = totalIn(line);
     const alone = !name && line.cells.filter(Boolean).length === 1;
+    if (total && addsUp) grandTotal = undefined;
     if ((total || alone) && addsUp) return 'it is a total';
     if (total) {
       const cause = 'looks like a total, but the rows above do not add up to it';
@@ -103,6 +110,13 @@ export function leaveOutTotals(sheet: Worksheet): void {
     passed.add(running);
     return undefined;
   });
+  const after = sheet.lines.filter(
+    (line) => grandTotal && line.row > grandTotal.row && amountOf(line) && !sheet.isWanted(line),
+  );
+  if (after[0])
+    sheet.askOnce('after total', `The file’s total does not count ${quoteRows(after)}.`, 'Add to it', [
+      sheet.omitting(after, 'Stop at the total'),
+    ]);
   // Another question's answer may yet make it add up.
   if (unmet[0] && questionsIn(sheet).length === 0)
     sheet.askOnce('totals', unmet[0], 'The rows are right', offersFor(sheet, 'planned'));

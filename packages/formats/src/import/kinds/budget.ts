@@ -1,11 +1,14 @@
-import { fold, formatMoney, parseMoney, sortBy } from '@shootday/core';
+import { formatMoney, parseMoney, sortBy } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
 import { candidatesFor, spelling } from '../../sheets/headings';
 import { isFigure } from '../../sheets/text-cells';
-import { currencySignIn, oneOf, opensWith } from '../../sheets/words';
+import { currencySignIn, hasLetter, oneOf, opensWith } from '../../sheets/words';
 import { carryGroups } from '../fill-down';
+import type { Mapping } from '../reading';
 import { offersFor, readingFrom } from '../review-columns';
+import { most } from '../samples';
 import { NAMED_TOTAL, standsOut } from '../sift-rows';
+import { passingOver } from '../unread-columns';
 import type { KindRules, Line, Worksheet } from '../worksheet';
 import { describeLines } from './budget-lines';
 import { findFactors, multiplyRates } from './budget-rates';
@@ -51,7 +54,7 @@ function askAboutRivals(sheet: Worksheet): void {
       sheet.note(line, 'planned', 'It is blank, though the row has other figures.');
     return;
   }
-  const answers = sortBy([chosen, ...rivals], Number).map((index) => readingFrom(sheet, index, 'planned'));
+  const answers = readingFrom(sheet, sortBy([chosen, ...rivals], Number), 'planned');
   sheet.aboutFile('question', `${answers.length} columns could give “Planned”. Choose one.`, answers);
 }
 
@@ -70,28 +73,26 @@ function askAboutIncome(sheet: Worksheet): void {
   if (lines.length > 0) sheet.askOnce('income', message, 'They are costs', [sheet.omitting(lines, 'Leave them out')]);
 }
 
-function addUpCategories(sheet: Worksheet): void {
-  const categories = new Map<string, Line>();
+function askForCategories(sheet: Worksheet): void {
   let above = 'Other';
-  sheet.lines = sheet.lines.filter((line) => {
-    const { name, planned = 0 } = line.values;
-    if (!name) {
-      const own = line.cells
-        .filter((cell, index) => sheet.mapping[index] !== 'planned' && /^\p{L}{3}.{0,40}$/u.test(cell))
-        .slice(0, 1);
-      sheet.ask(line, 'name', 'The amount has no category.', [
-        ...own.map((text) => sheet.retyping(line, 'name', text)),
-        sheet.retyping(line, 'name', above, 'The one above'),
-      ]);
-      return true;
-    }
-    above = String(name);
-    const first = !sheet.options.keepLines && categories.get(fold(above));
-    if (!first) return categories.set(fold(above), line);
-    first.values.planned = Number(first.values.planned ?? 0) + Number(planned);
-    if (sheet.text(line, 'name')) sheet.note(line, 'name', `Added to “${first.values.name}” in row ${first.row + 1}.`);
-    return false;
-  });
+  for (const line of sheet.lines) {
+    above = String(line.values.name ?? above);
+    if (line.values.name) continue;
+    const own = line.cells.filter(
+      (cell, index) => sheet.mapping[index] !== 'planned' && /^\p{L}{3}.{0,40}$/u.test(cell),
+    );
+    sheet.ask(line, 'name', 'The amount has no category.', [
+      ...own.slice(0, 1).map((text) => sheet.retyping(line, 'name', text)),
+      sheet.retyping(line, 'name', above, 'The one above'),
+    ]);
+  }
+}
+
+/** A template often leaves the corner over its categories blank. */
+function findNames(mapping: Mapping, headings: string[], lines: readonly Line[]): Mapping {
+  const corner = headings.findIndex(Boolean) - 1;
+  const texts = lines.map(({ cells }) => cells[corner] ?? '');
+  return corner < 0 || mapping.includes('name') || !most(texts, hasLetter) ? mapping : mapping.with(corner, 'name');
 }
 
 export const budget: KindRules = {
@@ -100,12 +101,11 @@ export const budget: KindRules = {
   checksTotals: true,
   isFirstSection: isIncome,
   worthOf: ({ cells }, place, { currency }) =>
-    place !== 'within' &&
     !cells.some((cell) => NAMED_TOTAL.test(cell)) &&
-    // Above the table, a figure with no sign is a date or a job's number.
+    // In a title, a figure with no sign is a date or a job's number.
     cells.some((cell) => parseMoney(cell.slice(0, 40), currency) && (place === 'below' || currencySignIn(cell))) &&
     'an amount',
-  adjust: findFactors,
+  adjust: (mapping, headings, lines) => findFactors(findNames(mapping, headings, lines), headings, lines),
   isSection: (text, field, sheet) =>
     field !== 'planned' &&
     field !== 'rate' &&
@@ -113,7 +113,11 @@ export const budget: KindRules = {
     (field !== 'name' || standsOut(text, field, sheet) || isIncome(text) || isSpending(text)),
   finish(sheet) {
     if (sheet.has('name') && !sheet.has('planned', 'rate') && sheet.mapping.length > 1 && !sheet.options.mapping) {
-      const answer = { label: 'Import the names alone', mapping: sheet.mapping };
+      const answer = {
+        label: 'Import the names alone',
+        mapping: sheet.mapping,
+        confirmed: passingOver([...sheet.unmatched]),
+      };
       sheet.aboutFile('question', 'No column was found for “Planned”. Choose one.', [
         ...offersFor(sheet, 'planned'),
         answer,
@@ -125,7 +129,7 @@ export const budget: KindRules = {
     checkCurrencies(sheet);
     carryGroups(sheet, 'name');
     askAboutIncome(sheet);
-    addUpCategories(sheet);
-    if (sheet.options.keepLines) describeLines(sheet);
+    askForCategories(sheet);
+    describeLines(sheet);
   },
 };

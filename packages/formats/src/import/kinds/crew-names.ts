@@ -2,6 +2,7 @@ import { groupBy } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
 import { CREW_ROLE, isParticular, MINOR, STREET } from '../../sheets/trade-words';
 import { BARE_NAME, entryIn } from '../../typed/crew-line';
+import { isName } from '../facts';
 import { textOfRow } from '../left-out';
 import { offersFor } from '../review-columns';
 import type { Line, LooseRow, Worksheet } from '../worksheet';
@@ -73,11 +74,13 @@ export function checkNames(sheet: Worksheet, field: string): void {
     sheet.ask(line, field, message, [sheet.confirming(line, field, 'Keep it'), ...offers]);
 }
 
-/** An actor may well be called Driver and play Mae Jones, so only the crew are asked about. */
+/** An actor may well be called Driver and play Mae Jones, so is asked about only where a typed list's other names are full. */
 export function askIfSwapped(sheet: Worksheet): void {
-  for (const line of sheet.lines.filter(({ values }) => !values.isTalent)) {
+  const fullNames = sheet.table.typed ? sheet.lines.filter(({ values }) => isName(`${values.personName}`)) : [];
+  for (const line of sheet.lines) {
     const [name, role] = [sheet.text(line, 'personName'), sheet.text(line, 'role')];
-    if (!CREW_ROLE.test(name) || CREW_ROLE.test(role) || !BARE_NAME.test(role)) continue;
+    const isOdd = !name.includes(' ') && fullNames.length * 2 > sheet.lines.length;
+    if (!(isOdd || (CREW_ROLE.test(name) && !line.values.isTalent)) || !isName(role)) continue;
     const cells = { ...sheet.retyping(line, 'personName', role).cells, ...sheet.retyping(line, 'role', name).cells };
     sheet.ask(line, 'personName', describeDoubt(name, `may be the role, and “${role}” the name`), [
       { label: 'Swap them', cells },
@@ -103,6 +106,6 @@ export function namesSomeone(row: LooseRow, isInATable: boolean): boolean {
   const all = [...texts, ...notes.split(' - ')].filter(Boolean);
   const hasName = all.some((text) => BARE_NAME.test(text) && !CREW_ROLE.test(text));
   const hasMore =
-    details.email || all.some((text) => CREW_ROLE.test(text)) || (isInATable && (details.phone || all.length > 1));
+    details.email || details.phone || all.some((text) => CREW_ROLE.test(text)) || (isInATable && all.length > 1);
   return hasName && Boolean(hasMore) && !isParticular(texts[0]);
 }

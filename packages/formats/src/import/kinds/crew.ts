@@ -1,9 +1,13 @@
-import { fold } from '@shootday/core';
+import { fold, parseClock } from '@shootday/core';
 import { ADDRESS, cardIn, isShouted, PHONE_NUMBER, squash } from '../../sheets/text-cells';
+import { isParticular } from '../../sheets/trade-words';
 import { hasDigit, isPlaceholder, mentions } from '../../sheets/words';
+import { entryIn } from '../../typed/crew-line';
+import { clocksIn, contactsIn, hasName } from '../facts';
 import { carryGroups } from '../fill-down';
+import { interrupts, textOfRow } from '../left-out';
 import { loneText, standsOut } from '../sift-rows';
-import type { KindRules, Line, Worksheet } from '../worksheet';
+import type { KindRules, Line, LooseRow, Worksheet } from '../worksheet';
 import { askIfAfternoon } from './bare-times';
 import { CHILDREN, inferMinors } from './crew-minors';
 import { askAboutDates, askIfSwapped, checkNames, namesSomeone, splitLists } from './crew-names';
@@ -72,6 +76,18 @@ function leaveOutRepeats(sheet: Worksheet): void {
   });
 }
 
+function worthOf(row: LooseRow, place: string, sheet: Worksheet): string | false {
+  const { lines, table } = sheet;
+  if (namesSomeone(row, place !== 'above')) return 'a name';
+  const text = textOfRow(row);
+  if (place === 'above' || isParticular(entryIn(text.slice(0, 300)).texts[0])) return false;
+  if (contactsIn(text).length > 0) return 'a contact';
+  if (table.typed && hasName(text) && interrupts(row, sheet)) return 'a name';
+  const isCall = (time: string): boolean => lines.some(({ values }) => values.callTime === parseClock(time));
+  const isAmid = row.row > (lines[0]?.row ?? 0) && row.row < (lines.at(-1)?.row ?? 0);
+  return Boolean(table.typed) && isAmid && !clocksIn(text).every(isCall) && 'a time';
+}
+
 export const crew: KindRules = {
   names: NAME_FIELDS,
   wanted: ['callTime', 'isMinor'],
@@ -85,7 +101,7 @@ export const crew: KindRules = {
     return !field || field === 'department' || DEPARTMENT.test(fold(text)) || standsOut(text, field, sheet);
   },
   isFirstSection: isOnCamera,
-  worthOf: (row, place) => namesSomeone(row, place !== 'above') && 'a name',
+  worthOf,
   finish(sheet) {
     const nameField = NAME_FIELDS.find((field) => sheet.has(field)) ?? '';
     const isCastList = [sheet.heading('personName'), sheet.heading('role')].some(

@@ -1,6 +1,11 @@
+import { sortBy } from '@shootday/core';
+import { HEADER_DEPTH } from '../../files/limits';
+import { wholeDateIn } from '../../sheets/dates';
 import { PHONE_NUMBER } from '../../sheets/text-cells';
 import { STREET } from '../../sheets/trade-words';
-import type { KindRules, Line } from '../worksheet';
+import { labelledAs } from '../labelled-lines';
+import { loneText } from '../sift-rows';
+import type { KindRules, Line, Worksheet } from '../worksheet';
 
 const NAME_AND_NUMBER = new RegExp(String.raw`^(\p{L}[^\d+]{0,100}?)[\s,:/·–—-]{1,3}(${PHONE_NUMBER})$`, 'u');
 
@@ -16,12 +21,38 @@ function splitAddress({ values }: Line): void {
   if (address.length > 0) Object.assign(values, { name, address: address.join('\n') });
 }
 
+/** A call sheet gives these on lines of their own, around its table of locations. */
+const SHARED = ['hospital', 'parking'];
+
+function applyLabelledLines(sheet: Worksheet): void {
+  const isLabelled = (line: Line): boolean =>
+    Boolean(loneText(line)) && SHARED.some((field) => labelledAs(field, [line]).length > 0);
+  sheet.leaveOut((line) => isLabelled(line) && 'it is about the locations beside it');
+  const around = sortBy([...sheet.rowsOutside(), ...sheet.dropped], ({ row }) => row).slice(0, HEADER_DEPTH);
+  for (const field of SHARED) {
+    const texts = labelledAs(field, around);
+    if (sheet.lines.length === 1 || (field === 'hospital' && texts.length === 1))
+      for (const { values } of sheet.lines) values[field] ??= texts.join('; ') || undefined;
+  }
+}
+
 export const locations: KindRules = {
   names: ['name'],
   telling: ['address', 'city', 'postcode', 'parking', 'hospital', 'lat', 'coordinates'],
-  worthOf: ({ cells }, place) => place === 'below' && cells.some((cell) => STREET.test(cell)) && 'an address',
+  worthOf(row, place, { lines }) {
+    const isKept = (field: string): boolean =>
+      labelledAs(field, [row]).every((text) => lines.some(({ values }) => String(values[field]).includes(text)));
+    if (SHARED.some((field) => labelledAs(field, [row]).length > 0))
+      return !SHARED.every(isKept) && 'a hospital or parking';
+    return (
+      place !== 'above' &&
+      row.cells.some((cell) => cell.split(/[,:] /).some((part) => STREET.test(part) && !wholeDateIn(part))) &&
+      'an address'
+    );
+  },
   otherRow: (line, sheet) => Boolean(sheet.table.typed) && !sheet.text(line, 'name') && 'it has no address',
   finish(sheet) {
+    applyLabelledLines(sheet);
     for (const line of sheet.lines) {
       if (!sheet.has('address')) splitAddress(line);
       const { name, address, addressLine, city, region, postcode, coordinates } = line.values;

@@ -1,9 +1,9 @@
 import { formatMinutes, parseClock, sum } from '@shootday/core';
 import { DAY_MINUTES, HALF_DAY, splitDate, timesAmong } from '../../sheets/time-cells';
 import { textOfRow } from '../left-out';
-import { REMARK } from '../sift-rows';
+import { isStamp } from '../sift-rows';
 import type { Line, LooseRow, Worksheet } from '../worksheet';
-import { marksADay } from './schedule-days';
+import { DAY_BREAK, marksADay } from './schedule-days';
 import { TIME_FIELDS } from './schedule-times';
 
 const TIMING = [...TIME_FIELDS, 'pageEighths', 'fixed', 'mustEndBy', 'endsBySunset', 'shortestMinutes'];
@@ -12,11 +12,12 @@ const SUN = /sun(rise|set)\W*\d\S*( [ap]m)?/gi;
 /** Whether a row has a time that the schedule lacks. A title's date stamp and sunrise are no part of one. */
 export function hasOtherTime(row: LooseRow, isInTable: boolean, { lines }: Worksheet): boolean {
   const text = textOfRow(row).slice(0, 500);
-  if (isInTable)
-    return (
-      timesAmong(text).some(({ length }) => length > 2) && !(marksADay(text) && row.cells.filter(Boolean).length === 1)
-    );
-  if (REMARK.test(text) || row.cells.every((cell) => !cell || splitDate(cell).date)) return false;
+  const headsADay = marksADay(text) && row.cells.filter(Boolean).length === 1;
+  if (isInTable && !headsADay) return timesAmong(text).some(({ length }) => length > 2);
+  // A day's heading matters only if that day is imported.
+  if (isInTable && (DAY_BREAK.test(text) || !lines.some(({ section }) => section && text.includes(section))))
+    return false;
+  if (isStamp(text) || row.cells.every((cell) => !cell || splitDate(cell).date)) return false;
   const isKnown = (time: string): boolean => lines.some(({ values }) => values.plannedStart === parseClock(time));
   return timesAmong(text.replace(SUN, '')).some((time) => time.length > 2 && !isKnown(time));
 }

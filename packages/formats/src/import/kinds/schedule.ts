@@ -2,7 +2,8 @@ import { parseClock } from '@shootday/core';
 import { blockType, typeFromTitle } from '../../sheets/choice-cells';
 import { describeDoubt } from '../../sheets/column';
 import { candidatesFor } from '../../sheets/headings';
-import { hasLetter, isWholeNumber, oneOf } from '../../sheets/words';
+import { hasDigit, hasLetter, isTickBox, isWholeNumber, mentions, wordsOf } from '../../sheets/words';
+import { interrupts, textOfRow } from '../left-out';
 import type { Mapping } from '../reading';
 import { NAMED_TOTAL } from '../sift-rows';
 import type { KindRules, Line, Worksheet } from '../worksheet';
@@ -12,7 +13,7 @@ import { inferTimes, TIME_FIELDS } from './schedule-times';
 import { joinSynopses, nameCast } from './script';
 
 const MAX_TITLE_LENGTH = 120;
-const isTickBox = oneOf('true, false');
+const headsNotes = mentions('note, comment, remark');
 
 /** A file's own kinds of block, such as "Keynote", need no decision: the title or "Scene" stands in. */
 function inferTypes(sheet: Worksheet, days: Line[][]): void {
@@ -28,6 +29,15 @@ function inferTypes(sheet: Worksheet, days: Line[][]): void {
       if (written) sheet.note(line, 'type', describeDoubt(written, `is read as ${blockType.write(values.type, '')}`));
       values.sceneLabel ??= written.slice(0, 200) || (values.sceneNumber && `Scene ${values.sceneNumber}`);
     }
+  }
+}
+
+/** "Lunch" that is merged across a row stands in its first column, which may be that of the scenes' numbers. */
+function readBanners({ lines }: Worksheet): void {
+  for (const { values } of lines) {
+    const words = wordsOf(String(values.sceneNumber ?? '')).filter((word) => word.length > 3 && !hasDigit(word));
+    if (!values.sceneLabel && words.length > 0)
+      Object.assign(values, { sceneLabel: values.sceneNumber, sceneNumber: undefined });
   }
 }
 
@@ -64,7 +74,7 @@ function findTitles(mapping: Mapping, headings: string[], lines: readonly Line[]
   );
   const areShort = lines.every(({ cells }) => (cells[notes] ?? '').length <= MAX_TITLE_LENGTH);
   if (!couldBe || !areShort || mapping.includes('sceneLabel')) return mapping;
-  const other = headings.findIndex((heading, index) => !mapping[index] && /note|comment|remark/i.test(heading));
+  const other = headings.findIndex((heading, index) => !mapping[index] && headsNotes(heading));
   return mapping.map((field, index) => (index === notes ? 'sceneLabel' : index === other ? 'notes' : field));
 }
 
@@ -80,7 +90,9 @@ export const schedule: KindRules = {
     'it is a total',
   isSection: marksADay,
   isFirstSection: marksADay,
-  worthOf: (row, place, sheet) => hasOtherTime(row, place === 'within', sheet) && 'a time',
+  worthOf: (row, place, sheet) =>
+    (hasOtherTime(row, place === 'within', sheet) && 'a time') ||
+    (place === 'within' && !marksADay(textOfRow(row)) && interrupts(row, sheet) && 'a title'),
   finish(sheet) {
     const isTimed = (line: Line): boolean =>
       TIME_FIELDS.some((field) => /\d|noon|midnight|^tb/i.test(sheet.text(line, field)));
@@ -88,6 +100,7 @@ export const schedule: KindRules = {
     sheet.leaveOut(
       ({ cells }) => DAY_BREAK.test(cells.find(Boolean) ?? '') && !sheet.has('plannedStart') && 'it ends a day',
     );
+    readBanners(sheet);
     joinSynopses(sheet);
     borrowTitles(sheet);
     sheet.leaveOut((line) => {
@@ -103,6 +116,8 @@ export const schedule: KindRules = {
     const days = chooseDays(sheet);
     inferTypes(sheet, days);
     nameCast(sheet);
+    for (const { values } of sheet.lines)
+      values.location = sheet.options.places?.[Number(values.location) - 1] || values.location;
     for (const lines of days) {
       inferTimes(sheet, lines);
       checkDay(sheet, lines);

@@ -7,6 +7,7 @@ import { spelling } from '../../sheets/headings';
 import { DAY_MINUTES, HALF_DAY, minuteOfDay, minutesOn, minutesPerUnit } from '../../sheets/time-cells';
 import { MAX_SHOT_NAME_LENGTH, SCENE_HEAD, SHOT_SIZE } from '../../sheets/trade-words';
 import { hasDigit, isWholeNumber, oneOf } from '../../sheets/words';
+import { interrupts } from '../left-out';
 import type { Mapping } from '../reading';
 import { loneText, standsOut } from '../sift-rows';
 import type { KindRules, Line, Worksheet } from '../worksheet';
@@ -137,7 +138,10 @@ export const shots: KindRules = {
     );
   },
   isFirstSection: (title) => SCENE_HEAD.test(title),
-  worthOf: ({ cells }, place) => place === 'below' && cells.filter(Boolean).length > 2 && 'a name',
+  worthOf(row, place, sheet) {
+    const filled = new Set(row.cells.filter(Boolean)).size;
+    return (place === 'within' ? filled > 1 && interrupts(row, sheet) : place === 'below' && filled > 2) && 'a name';
+  },
   finish(sheet) {
     const above: Record<string, unknown> = {};
     const counts = new Map<unknown, number>();

@@ -5,7 +5,11 @@ import { columnsOf, importOnly, PHONE } from './shared';
 import * as translations from './translations';
 
 export const locations = columnsOf(LocationFields.shape, translations.LOCATIONS, {
-  name: ['Name', text, 'location, location name, place, venue, venue name, site, set, title'],
+  name: [
+    'Name',
+    text,
+    'location, location name, set location, shoot location, shooting location, filming location, place, venue, venue name, site, set, title',
+  ],
   address: [
     'Address',
     text,

@@ -18,7 +18,7 @@ export const schedule = columnsOf(BlockFields.shape, translations.SCHEDULE, {
     'End',
     clock,
     'end time, time end, ends, ends at, finish, finish time, until, to, stop, time out, out',
-    { importOnly },
+    { importOnly, keywords: ['end', 'ends', 'finish', 'finishes'] },
   ],
   plannedMinutes: [
     'Minutes',
@@ -33,7 +33,12 @@ export const schedule = columnsOf(BlockFields.shape, translations.SCHEDULE, {
     { like: /title|activity|description|program|happening|^set-?up$/ },
   ],
   type: ['Type', blockType, 'block type, kind, category'],
-  location: ['Location', text, 'place, venue, where, loc, room, hall', { rule: Name, like: /location$/ }],
+  location: [
+    'Location',
+    text,
+    'place, venue, where, loc, room, hall, stage, space, area',
+    { rule: Name, like: /location$/ },
+  ],
   sceneNumber: ['Scene no.', text, 'scene #, sc, scene, scenes, cue, #'],
   ...SCENE_DETAILS,
   fixed: ['Fixed', flag, 'fixed time, hard start'],

@@ -1,0 +1,32 @@
+import { ADDRESS, PHONE_NUMBER } from '../sheets/text-cells';
+import { splitDate, timesAmong } from '../sheets/time-cells';
+import { CREW_ROLE } from '../sheets/trade-words';
+import { currencySignIn, hasDigit, isWholeNumber } from '../sheets/words';
+import { BARE_NAME } from '../typed/crew-line';
+
+const PHONE_NUMBERS = new RegExp(PHONE_NUMBER, 'g');
+/** It bounds the time that the patterns can take. */
+const MAX_LENGTH = 500;
+
+export const emailsIn = (text: string): string[] => text.slice(0, MAX_LENGTH).match(ADDRESS) ?? [];
+export const phonesIn = (text: string): string[] =>
+  text.slice(0, MAX_LENGTH).replace(ADDRESS, '').match(PHONE_NUMBERS) ?? [];
+export const contactsIn = (text: string): string[] => [...emailsIn(text), ...phonesIn(text)];
+
+/** Times of day. Scene 12A is none, and nor is the stamp of when a row was saved. */
+export function clocksIn(text: string): string[] {
+  if (splitDate(text).date) return [];
+  return timesAmong(text.slice(0, MAX_LENGTH))
+    .filter(({ length }) => length > 2)
+    .filter((time) => !isWholeNumber(time.slice(0, -1)));
+}
+
+export const hasAmount = (text: string): boolean => Boolean(currencySignIn(text)) && hasDigit(text);
+export const isName = (text: string): boolean => text.length < 60 && BARE_NAME.test(text) && !CREW_ROLE.test(text);
+
+export function hasName(text: string): boolean {
+  return text
+    .slice(0, MAX_LENGTH)
+    .split(' ')
+    .some((word, at, words) => isName(`${word} ${words[at + 1] ?? ''}`));
+}

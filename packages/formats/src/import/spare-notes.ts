@@ -1,0 +1,48 @@
+import type { Table } from '../files/table';
+import { BY_A_WORD, candidatesFor } from '../sheets/headings';
+import { SHEETS, type SheetKind } from '../sheets/sheets';
+import { hasLetter, mentions } from '../sheets/words';
+import { headingsAt } from './header';
+import type { Mapping } from './reading';
+import { most, samplesBelow } from './samples';
+
+/** A second column for one of these still says something about its row. */
+const WORDY_FIELDS = ['notes', 'description', 'sceneLabel', 'role', 'cast', 'people', 'location'];
+const headsDetails = mentions(
+  'who, people, lead, owner, responsible, participants, featuring, angle, gear, equipment, audio, sound, props, lighting, wardrobe',
+);
+
+/** Gives Notes the columns of words that the trade knows, and that have no field left: Description beside Notes, Who, Angle. */
+export function withSpareNotes(mapping: Mapping, table: Table, kind: SheetKind, headerRow: number): Mapping {
+  // A scene's notes are its synopsis.
+  if (kind === 'script' || !SHEETS[kind].some(({ field }) => field === 'notes')) return mapping;
+  const headings = headingsAt(table, kind, headerRow);
+  return mapping.map((field, index) => {
+    if (field) return field;
+    const heading = headings[index] ?? '';
+    const isSecond = candidatesFor(heading, index, kind).some(
+      ({ column, distance }) =>
+        WORDY_FIELDS.includes(column.field) && mapping.includes(column.field) && distance < BY_A_WORD,
+    );
+    const texts = isSecond || (kind !== 'crew' && headsDetails(heading)) ? samplesBelow(table, headerRow, index) : [];
+    return texts.some(({ length }) => length > (isSecond ? 4 : 1)) && most(texts, hasLetter) ? 'notes' : undefined;
+  });
+}
+
+/** Each row's notes from all their columns. Those that are not headed as notes say what they are. */
+export function notesOf(
+  rows: readonly string[][],
+  mapping: Mapping,
+  headings: readonly string[],
+  kind: SheetKind,
+): string[] {
+  const columns = mapping.flatMap((field, index) => {
+    if (field !== 'notes') return [];
+    const heading = headings[index] ?? '';
+    const isNotes = !heading || candidatesFor(heading, index, kind).some(({ column }) => column.field === field);
+    return { index, label: isNotes ? '' : `${heading}: ` };
+  });
+  return rows.map((cells) =>
+    columns.flatMap(({ index, label }) => (cells[index] ? label + cells[index] : [])).join('\n'),
+  );
+}

@@ -1,0 +1,130 @@
+import { readFile } from 'node:fs/promises';
+import { describe, expect, test } from 'vitest';
+import { docx, pdf, printed } from '../../../test/support/documents';
+import { read, readAny, workbook } from './reading';
+
+/** These were saved by LibreOffice. */
+const saved = (name) => readFile(new URL(`fixtures/${name}`, import.meta.url));
+const cellsOf = (text) => text.split('\n').map((row) => row.split('|'));
+
+// biome-ignore format: a case to a line
+test.each([
+  ['crew', 'Name,Role,Reach at\nIda,DP,ida@example.test', 'Reach at, which has emails', 'Import it', 'email', ['ida@example.test']],
+  ['crew', 'Name,Role,Mum\nIda,Kid,555 010 0101', 'can go into Notes', 'Import it', 'notes', ['Mum: 555 010 0101']],
+  ['crew', 'Name,Role,Call,Wrap,Notes\nIda,DP,07:00,18:00,Vegan', 'Wrap, which has times', 'Import it', 'notes', ['Wrap: 18:00\nVegan']],
+  ['crew', 'Name,Role,Pay\nIda,DP,$700', 'Pay, which has amounts', 'Leave it out', 'notes', [undefined]],
+  ['crew', 'Name,Hat\nIda,Wrangler\nJo,Greens', 'Hat, which has words', 'Import it', 'notes', ['Hat: Wrangler', 'Hat: Greens']],
+  ['crew', 'Name,Call\nIda,10:00 - 12:00', 'No field is free for row 2, “12:00”', 'Leave it out', 'callTime', ['10:00']],
+  ['crew', 'Name,Mobile,Office\nIda,555 010 0101,555 010 0199', '“555 010 0199”', 'Leave it out', 'phone', ['555 010 0101']],
+  ['crew', 'Name,Phone\nIda,555 010 0101 or 555 010 0199', 'more than one number', '555 010 0199', 'phone', ['555 010 0199']],
+  ['crew', 'Name,Role\nIda,DP\nJo,07:30', 'may belong in another column', 'It is right', 'role', ['DP', '07:30']],
+  ['crew', 'Name,Role,Call\nIda,DP,7am\nJo,AC,7am\n\nWalkie channels', 'no part of the list', 'Leave it out', 'personName', ['Ida', 'Jo']],
+  ['crew', 'DP: Ida Moss\nGaffer: Jo Penn\nPia Roth (sound) arrives at 9', 'has a name', 'Leave it out', 'role', ['DP', 'Gaffer']],
+  ['schedule', '4pm Vows\nAfter dinner – Speeches\n10pm Cars', 'has a title', 'Import it', 'sceneLabel', ['Vows', 'After dinner – Speeches', 'Cars']],
+  ['schedule', '11am Dress; 11:30 AM – Florist\n4pm Vows', 'may be two rows', 'It is right', 'plannedStart', ['11:00', '16:00']],
+  ['schedule', 'Time,Item\n09:00,Doors\n* Lunch moves to 13:30', 'has a time', 'Leave it out', 'sceneLabel', ['Doors']],
+  ['schedule', 'Sc,Set,Pgs\nDay 1 - Crew call 7:00 AM\n4,Barn,2/8', 'has a time', 'Leave it out', 'sceneLabel', ['Barn']],
+  ['schedule', '5.45 Guests seated\n7.30 Mains', 'could be 17:45', 'Afternoon', 'plannedStart', ['17:45', '19:30']],
+  ['crew', 'Lookbook - Spring Line\n\nDP - Ida Moss - 555 010 0101\nGaffer - Jo Penn - 555 010 0102', 'no part of the list', 'Leave it out', 'role', ['DP', 'Gaffer']],
+  ['shots', 'Sz,Shot,Description\n1,A,Kettle\n1,B,Cup\n2,A,Porch', 'Sz, which has numbers', 'Import it', 'sceneLabel', ['1', '1', '2']],
+  ['budget', 'Item,Cost\nDay,3200\nAlbum,950\nTotal,4150\nDeposit,1000', 'does not count row 5', 'Stop at the total', 'name', ['Day', 'Album']],
+])('%s case %# loses nothing unasked, and takes one answer', (kind, file, cause, label, field, values) => {
+  const reading = read(kind, file);
+  expect(reading.questions).toEqual([expect.stringContaining(cause)]);
+  expect(reading.answer(label).questions).toEqual([]);
+  expect(reading.answer(label).column(field)).toEqual(values);
+});
+
+test('a column that a person chose not to read is not asked about', () => {
+  expect(read('crew', 'Name,Phone\nIda,555 010 0101', { mapping: ['personName'] }).questions).toEqual([]);
+});
+
+test('Who, and a second column of words, go into the notes', () => {
+  const day = read('schedule', 'Time,Event,Description,Who,Notes\n4pm,Vows,By the lake,Everyone,No flash');
+  expect(day).toMatchObject({ questions: [], rows: [{ notes: 'By the lake\nWho: Everyone\nNo flash' }] });
+});
+
+test('a sheet of contacts is asked about, whatever its headings', async () => {
+  const file = workbook({ Crew: cellsOf('Name|Role\nIda|DP'), Vans: cellsOf('Driver|Reach at\nAl Roy|555 010 0300') });
+  expect((await readAny('crew', file)).questions).toEqual([expect.stringContaining('“Vans”')]);
+});
+
+test.each(['xls', 'ods'])(
+  'an %s workbook gives its times and merged cells, and asks about a hidden row',
+  async (type) => {
+    const crew = await readAny('crew', saved(`unit-list.${type}`));
+    expect(crew.questions).toEqual([expect.stringContaining('hides 1 row: row 6, “Sound - Boom - Sam Dunn')]);
+    expect(crew.answer('Leave it out').rows).toEqual([
+      { personName: 'Kai Winter', role: 'DP', department: 'Camera', callTime: '07:00' },
+      { personName: 'Noor Aziz', role: '1st AC', department: 'Camera', callTime: '06:45' },
+      { personName: 'Pia Röth', role: 'Mixer', department: 'Sound', callTime: '07:15' },
+    ]);
+  },
+);
+
+describe('a PDF', () => {
+  test('that is tagged gives its paragraphs, its wrapped cells and a cell merged across', async () => {
+    expect(await readAny('schedule', saved('tagged-schedule.pdf'))).toMatchObject({
+      questions: [],
+      rows: [
+        { sceneNumber: '12', sceneLabel: 'Cafe', notes: 'Ana meets Rob', location: 'Harbour' },
+        { sceneLabel: 'Rob runs the whole length of the quay' },
+        { plannedStart: '13:00', sceneLabel: 'LUNCH', type: 'lunch' },
+      ],
+    });
+  });
+
+  test('that is lined up with tabs keeps a detail line out of the title', async () => {
+    const lines = cellsOf(
+      '10:00 am|Hair and makeup\n|Bridal suite\n12:30 pm|First look\n1:00 pm|Portraits\n|cousins first\n3:00 pm|Vows',
+    );
+    const file = pdf(lines.flatMap((cells, line) => cells.map((text, at) => [40 + at * 80, 100 + line * 12, text])));
+    expect((await readAny('schedule', file)).rows.map(({ sceneLabel, notes }) => [sceneLabel, notes])).toEqual([
+      ['Hair and makeup', 'Bridal suite'],
+      ['First look', undefined],
+      ['Portraits', 'cousins first'],
+      ['Vows', undefined],
+    ]);
+  });
+
+  test('gives a merged cell to all its rows, though it is printed beside the last', async () => {
+    const texts = printed(100, [40, 100, 160], cellsOf('Scene|Shot|Description\n7|A|Kettle\n|B|Cup\n8|A|Porch'));
+    const file = pdf(texts.map(([x, y, text]) => [x, text === '7' ? y + 14 : y, text]));
+    expect((await readAny('shots', file)).column('sceneLabel')).toEqual(['7', '7', '8']);
+  });
+});
+
+describe('a call sheet', () => {
+  test('has values that could be labels', async () => {
+    const file = docx(
+      cellsOf('Location|The Mill, 1 Weir Rd\nParking|Street\nHospital|Leeds General Hospital\nWeather|Dry'),
+    );
+    expect((await readAny('locations', file)).rows).toEqual([
+      { name: 'The Mill', address: '1 Weir Rd', parking: 'Street', hospital: 'Leeds General Hospital' },
+    ]);
+  });
+
+  test('may set its people side by side, and one whose role is unknown is asked about', async () => {
+    const crew = await readAny(
+      'crew',
+      docx([['Director\nMara Quill', 'Producer\nBen Okafor', 'Manicurist\nLiv Berg\n555 010 0303']]),
+    );
+    expect(crew.column('personName')).toEqual(['Mara Quill', 'Ben Okafor']);
+    expect(crew.questions).toEqual([expect.stringContaining('“Manicurist Liv Berg')]);
+  });
+
+  const file = docx(
+    cellsOf('Location|Address\nThe Mill|1 Weir Rd\nThe Lock|7 Canal St'),
+    'Nearest hospital: St James’s, Beckett St',
+    cellsOf('Time|Set|Loc\n08:00|Yard|2\n10:00|Loft|1'),
+  );
+
+  test('gives its one hospital to each location', async () => {
+    const places = await readAny('locations', file);
+    expect([places.questions, places.column('hospital')]).toEqual([[], Array(2).fill('St James’s, Beckett St')]);
+  });
+
+  test('names the locations that its schedule numbers', async () => {
+    expect((await readAny('schedule', file)).column('location')).toEqual(['The Lock', 'The Mill']);
+  });
+});
