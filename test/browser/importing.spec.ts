@@ -40,6 +40,8 @@ test('a PDF call sheet fills a day in one go, a corrected list is paired with it
     .click({ modifiers: ['Shift'] });
   await tap(desk, 'Read the selected cells');
   await desk.getByLabel('Gig is read as').selectOption('Role');
+  await expect(desk.getByText('Fee, which has amounts')).toBeVisible();
+  await tap(desk, 'Leave it out');
   await tap(desk, 'The same');
   await text(desk, 'Changes').click();
   await desk.getByLabel('Remove Dov Acht').check();
@@ -49,6 +51,9 @@ test('a PDF call sheet fills a day in one go, a corrected list is paired with it
 
   await previewFile(desk, file(corrected));
   await expect(desk.getByLabel('Gig is read as')).toHaveValue('role');
+  await tap(desk, 'Another file');
+  await desk.getByLabel('File to import').setInputFiles('packages/formats/test/fixtures/unit-list.xls');
+  await expect(desk.getByText('The workbook hides 1 row')).toBeVisible();
   await desk.keyboard.press('Escape');
   await openTab(desk, 'Locations');
   await expectLines(desk, 'Locations', 'Name', 'Address').toEqual(['The Boathouse 48 Tanner St']);
