@@ -27,6 +27,9 @@ test.each([
   ['schedule', '5.45 Guests seated\n7.30 Mains', 'could be 17:45', 'Afternoon', 'plannedStart', ['17:45', '19:30']],
   ['crew', 'Lookbook - Spring Line\n\nDP - Ida Moss - 555 010 0101\nGaffer - Jo Penn - 555 010 0102', 'no part of the list', 'Leave it out', 'role', ['DP', 'Gaffer']],
   ['shots', 'Sz,Shot,Description\n1,A,Kettle\n1,B,Cup\n2,A,Porch', 'Sz, which has numbers', 'Import it', 'sceneLabel', ['1', '1', '2']],
+  ['schedule', 'Time,Event\n14:00,Vows\n15:00,Drinks\n\nRain plan\n14:00,Vows indoors', 'start again at row 6', 'Stop before it', 'sceneLabel', ['Vows', 'Drinks']],
+  ['crew', 'Character,Artist,Call\nMia,Zoe Lamb,16:00\nPassengers,,16:15', 'has a time', 'Leave it out', 'role', ['Mia']],
+  ['shots', 'SCENE 4\n4A\tWS\tStove\t35mm\n4B\tCU\tToast\t85mm\nSCENE 5\n5A\tMS\tGate\t50mm', 'No row of headings', 'The columns are right', 'sceneLabel', ['SCENE 4', 'SCENE 4', 'SCENE 5']],
   ['budget', 'Item,Cost\nDay,3200\nAlbum,950\nTotal,4150\nDeposit,1000', 'does not count row 5', 'Stop at the total', 'name', ['Day', 'Album']],
 ])('%s case %# loses nothing unasked, and takes one answer', (kind, file, cause, label, field, values) => {
   const reading = read(kind, file);
@@ -87,6 +90,12 @@ describe('a PDF', () => {
     ]);
   });
 
+  test('asks whether the blanks under a call are merged with it', async () => {
+    const file = pdf(printed(100, [40, 140, 240], cellsOf('Name|Role|Call\nIda|DP|07:00\nJo|AC|\nKit|Art|06:00')));
+    const crew = (await readAny('crew', file)).answer('Fill them from above');
+    expect([crew.questions, crew.column('callTime')]).toEqual([[], ['07:00', '07:00', '06:00']]);
+  });
+
   test('gives a merged cell to all its rows, though it is printed beside the last', async () => {
     const texts = printed(100, [40, 100, 160], cellsOf('Scene|Shot|Description\n7|A|Kettle\n|B|Cup\n8|A|Porch'));
     const file = pdf(texts.map(([x, y, text]) => [x, text === '7' ? y + 14 : y, text]));
@@ -95,6 +104,11 @@ describe('a PDF', () => {
 });
 
 describe('a call sheet', () => {
+  test('may list its crew under its cast’s headings', () => {
+    const people = read('crew', 'Character,Artist\nMia,Zoe Lamb\nCrew\nSound,Raj Nair');
+    expect(people.column('isTalent')).toEqual([true, undefined]);
+  });
+
   test('has values that could be labels', async () => {
     const file = docx(
       cellsOf('Location|The Mill, 1 Weir Rd\nParking|Street\nHospital|Leeds General Hospital\nWeather|Dry'),

@@ -171,6 +171,7 @@ export function printedTable(pages: PrintedLine[][], width: number): Table {
     cellDoubts: new Map(rows.flat().flatMap((cell) => (cell?.doubt ? [[cell.text, cell.doubt]] : []))),
     rows: rows.map((row) => row.map((cell) => cell?.text ?? '')),
     merges: mergesIn(rows),
+    isPrinted: true,
     indents: rows.map((row) => Math.round((row.find(Boolean)?.left ?? 0) / INDENT_POINTS)),
   };
 }

@@ -42,6 +42,8 @@ export interface Table {
   /** The texts that a workbook held as numbers. */
   numbers?: ReadonlySet<string>;
   merges?: readonly Merge[];
+  /** It was read from a printed page, which does not show all its merges. */
+  isPrinted?: boolean;
   /** The workbook does not show this sheet. */
   hidden?: boolean;
   hiddenRows?: ReadonlySet<number>;

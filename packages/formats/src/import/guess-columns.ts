@@ -1,8 +1,8 @@
 import type { Table } from '../files/table';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
-import { ADULT, CREW_ROLE, MINOR } from '../sheets/trade-words';
+import { ADULT, CREW_ROLE, MINOR, SHOT_SIZE } from '../sheets/trade-words';
 import type { TextTest } from '../sheets/words';
-import { hasLetter, oneOf } from '../sheets/words';
+import { hasDigit, hasLetter, isWholeNumber, oneOf, wordsOf } from '../sheets/words';
 import type { Mapping } from './reading';
 import { most, samplesBelow } from './samples';
 
@@ -20,6 +20,13 @@ const GIVEAWAYS: [RegExp | TextTest, string[]][] = [
   [hasLetter, ['personName', 'role', 'name', 'address', 'label', 'description', 'sceneLabel', 'notes']],
 ];
 
+/** In a shot list these come first, since "4A" is no time there. */
+const SHOT_GIVEAWAYS: Record<string, TextTest> = {
+  label: (text) => isWholeNumber(text.slice(0, -1)) && hasLetter(text),
+  size: (text) => SHOT_SIZE.test(text) && wordsOf(text).length < 4,
+  lens: (text) => hasDigit(text) && text.endsWith('mm'),
+};
+
 /** The fields that a column could be, by its cells alone. */
 export function couldHold(table: Table, headerRow: number, index: number): string[] {
   const texts = samplesBelow(table, headerRow, index);
@@ -35,7 +42,11 @@ export function guessColumns(table: Table, kind: SheetKind, headerRow: number, w
   const mapping: Mapping = [];
   const free = (field: string): boolean =>
     !mapping.includes(field) && SHEETS[kind].some((column) => column.field === field);
-  for (let index = 0; index < width; index++) mapping.push(couldHold(table, headerRow, index).find(free));
+  for (let index = 0; index < width; index++) {
+    const texts = kind === 'shots' ? samplesBelow(table, headerRow, index) : [];
+    const own = Object.entries(SHOT_GIVEAWAYS).flatMap(([field, fits]) => (texts[0] && most(texts, fits) ? field : []));
+    mapping.push([...own, ...couldHold(table, headerRow, index)].find(free));
+  }
   // Beside pages or INT and EXT, the first figures are the scene's number, and any later ones its cast's.
   if (!mapping.includes('pageEighths') && !mapping.includes('setting')) return mapping;
   const figures = [...mapping.keys()].filter((index) => couldHold(table, headerRow, index).includes('plannedMinutes'));

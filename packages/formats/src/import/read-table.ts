@@ -15,7 +15,7 @@ import { wholeOf } from './regions';
 import { reviewColumns } from './review-columns';
 import { readSecondLines } from './second-lines';
 import { askAboutStruckRows, siftRows } from './sift-rows';
-import { askAboutCells, askAboutHiddenRows, askAboutStrays } from './source-doubts';
+import { askAboutCells, askAboutHiddenRows, askAboutMerges, askAboutStrays } from './source-doubts';
 import { notesOf } from './spare-notes';
 import { fitOf, kindOf } from './table-kind';
 import { type ReadOptions, Worksheet } from './worksheet';
@@ -106,6 +106,7 @@ export function readTable(table: Table, asked: SheetKind, options: ReadOptions =
   kindRules.finish(sheet);
   askAboutStrays(sheet);
   askAboutHiddenRows(sheet);
+  askAboutMerges(sheet);
   if (!table.holds) {
     askAboutStruckRows(sheet);
     askAboutMisfits(sheet);

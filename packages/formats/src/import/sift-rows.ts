@@ -69,7 +69,11 @@ export function siftRows(sheet: Worksheet, rules: KindRules): void {
 
   const firstRow =
     sheet.headerRow < 0 && !table.typed ? (sheet.lines.slice(0, 4).find((line) => !loneText(line))?.row ?? 0) : 0;
-  sheet.leaveOut(({ row }) => row < firstRow && 'it is a title');
+  // The last line above the rows heads them, if others like it head the later ones.
+  const isHead = (line: Line): boolean => Boolean(rules.isSection) && isShouted(loneText(line) ?? '');
+  const hasHeads = sheet.lines.some((line) => line.row > firstRow && isHead(line));
+  const lastTitle = sheet.lines.findLast(({ row }) => row < firstRow);
+  sheet.leaveOut((line) => line.row < firstRow && !(hasHeads && line === lastTitle && isHead(line)) && 'it is a title');
   sheet.setAside((line) => {
     if (!rules.checksTotals && isBareTotal(line)) return 'it is a total';
     const text = loneText(line);

@@ -2,10 +2,13 @@ import { count } from '@shootday/core';
 import { describeDoubt } from '../sheets/column';
 import { wordsOf } from '../sheets/words';
 import { quoteRows } from './left-out';
+import { titleOf } from './review-columns';
 import { loneText } from './sift-rows';
 import type { Line, Worksheet } from './worksheet';
 
 const MAX_NAME_WORDS = 4;
+/** With how many blanks it takes to suggest that. */
+const OFTEN_MERGED = { callTime: 1, location: 2 };
 
 /** Asks about the cells that the file's reader was unsure of, in the columns that are imported. */
 export function askAboutCells(sheet: Worksheet): void {
@@ -53,4 +56,26 @@ export function askAboutStrays(sheet: Worksheet): void {
 export function askAboutHiddenRows(sheet: Worksheet): void {
   const isHidden = ({ row }: Line): boolean => Boolean(sheet.table.hiddenRows?.has(row));
   askWhetherToImport(sheet, 'hidden', isHidden, (some) => `The workbook hides ${some}`);
+}
+
+/** In print, a cell that is merged down leaves blanks under its text. Nobody who merges cells also repeats a value. */
+export function askAboutMerges(sheet: Worksheet): void {
+  const lines = sheet.table.isPrinted ? sheet.lines.filter(({ values }) => (values.type ?? 'scene') === 'scene') : [];
+  for (const [field, least] of Object.entries(OFTEN_MERGED)) {
+    const texts = lines.map((line) => sheet.text(line, field));
+    const written = texts.filter(Boolean);
+    if (!texts[0] || texts.length - written.length < least || written.some((text, at) => text === written[at - 1]))
+      continue;
+    let above = '';
+    const fills = lines.map((line, at) => {
+      above = texts[at] || above;
+      return sheet.retyping(line, field, above).cells;
+    });
+    sheet.askOnce(
+      `merged ${field}`,
+      `The blanks under ${titleOf(sheet, field)} may be merged with the cells above.`,
+      'They are blank',
+      [{ label: 'Fill them from above', cells: Object.assign({}, ...fills) }],
+    );
+  }
 }

@@ -39,11 +39,11 @@ function fullName({ values: { personName, firstName, middleName, lastName } }: L
 
 /** Under "Contact", one cell may hold an address, a number or both. */
 function splitContacts(sheet: Worksheet, email: string, phone: string): void {
-  if (sheet.has(email) === sheet.has(phone)) return;
-  const field = sheet.has(email) ? email : phone;
+  const field = sheet.has(phone) ? phone : email;
   const parted = new Set<number | undefined>();
   for (const line of sheet.lines) {
     const text = sheet.text(line, field);
+    if (field === phone && sheet.text(line, email)) continue;
     const [address, another] = text.toLowerCase().match(ADDRESS) ?? [];
     const rest = text.replace(ADDRESS, '');
     const number = rest.match(PHONE_NUMBER)?.[0];
@@ -85,7 +85,8 @@ function worthOf(row: LooseRow, place: string, sheet: Worksheet): string | false
   if (table.typed && hasName(text) && interrupts(row, sheet)) return 'a name';
   const isCall = (time: string): boolean => lines.some(({ values }) => values.callTime === parseClock(time));
   const isAmid = row.row > (lines[0]?.row ?? 0) && row.row < (lines.at(-1)?.row ?? 0);
-  return Boolean(table.typed) && isAmid && !clocksIn(text).every(isCall) && 'a time';
+  if (table.typed) return isAmid && !clocksIn(text).every(isCall) && 'a time';
+  return place === 'within' && !row.cells.some(isPlaceholder) && clocksIn(text).length > 0 && 'a time';
 }
 
 export const crew: KindRules = {
@@ -122,7 +123,8 @@ export const crew: KindRules = {
       for (const field of ['callTime', 'pickUpTime', 'makeUpTime', 'onSetTime']) askIfAfternoon(sheet, line, field);
       askIfAfternoon(sheet, line, 'hardOut', '10:00');
       values.department ??= section && inSentenceCase(section);
-      if (isCastList || isOnCamera(String(values.department))) values.isTalent ??= true;
+      const isCrew = section && DEPARTMENT.test(fold(section));
+      if ((isCastList && !isCrew) || isOnCamera(String(values.department))) values.isTalent ??= true;
     }
     inferMinors(sheet);
     callAtMakeUp(sheet);

@@ -1,6 +1,7 @@
 import { formatMinutes, parseClock, sum } from '@shootday/core';
-import { DAY_MINUTES, HALF_DAY, splitDate, timesAmong } from '../../sheets/time-cells';
-import { textOfRow } from '../left-out';
+import { DAY_MINUTES, HALF_DAY, minuteOfDay, minutesOn, splitDate, timesAmong } from '../../sheets/time-cells';
+import { quoteRows, textOfRow } from '../left-out';
+import { questionsIn } from '../reading';
 import { isStamp } from '../sift-rows';
 import type { Line, LooseRow, Worksheet } from '../worksheet';
 import { DAY_BREAK, marksADay } from './schedule-days';
@@ -22,10 +23,25 @@ export function hasOtherTime(row: LooseRow, isInTable: boolean, { lines }: Works
   return timesAmong(text.replace(SUN, '')).some((time) => time.length > 2 && !isKnown(time));
 }
 
+/** Where the clock goes back after a heading or a gap, the rest may be a rain plan or another unit. */
+function askAboutSecondRun(sheet: Worksheet, lines: readonly Line[]): void {
+  const startOf = ({ values }: Line): number => minuteOfDay(String(values.plannedStart));
+  const restart = lines.findIndex((line, at) => {
+    const above = lines[at - 1];
+    return above && line.row > above.row + 1 && minutesOn(startOf(above), startOf(line)) > HALF_DAY;
+  });
+  const line = lines[restart];
+  if (!line || line.values.type === 'wrap' || questionsIn(sheet).some(({ row }) => row === line.row)) return;
+  sheet.askOnce('second run', `The times start again at ${quoteRows([line])}.`, 'Import it all', [
+    sheet.omitting(lines.slice(restart), 'Stop before it'),
+  ]);
+}
+
 /** Asks about a day that has no times, or more than it can hold. A list of scenes with their pages needs no times. */
 export function checkDay(sheet: Worksheet, lines: readonly Line[]): void {
   if (lines.length === 0 || sheet.problems.some(({ severity, row }) => severity === 'question' && row === undefined))
     return;
+  askAboutSecondRun(sheet, lines);
   const lengths = lines.map(({ values }) => Number(values.plannedMinutes ?? 0));
   const total = sum(lengths, Number);
   // Rooms or units that run side by side may add up to more.
