@@ -96,6 +96,12 @@ describe('a PDF', () => {
     expect([crew.questions, crew.column('callTime')]).toEqual([[], ['07:00', '07:00', '06:00']]);
   });
 
+  test('parts a figure that is set right from the figure that follows it', async () => {
+    const rows = cellsOf('Scene|Set|Cast|Duration\n10|Bar|1,3|1:30\n11|Yard');
+    const file = pdf([...printed(100, [40, 100, 200, 260], rows), [252, 128, '1'], [260, 128, '0:30']]);
+    expect((await readAny('schedule', file)).rows[1]).toMatchObject({ cast: ['1'], plannedMinutes: 30 });
+  });
+
   test('gives a merged cell to all its rows, though it is printed beside the last', async () => {
     const texts = printed(100, [40, 100, 160], cellsOf('Scene|Shot|Description\n7|A|Kettle\n|B|Cup\n8|A|Porch'));
     const file = pdf(texts.map(([x, y, text]) => [x, text === '7' ? y + 14 : y, text]));

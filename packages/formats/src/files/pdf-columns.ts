@@ -43,6 +43,21 @@ export function partFigures(cells: Piece[], headings: readonly Span[]): Piece[] 
   });
 }
 
+/** The next cell may open with a figure too. The space between them then stands where its column is known to start. */
+export function partAtStarts(cells: Piece[], starts: readonly number[]): Piece[] {
+  return cells.flatMap((cell) => {
+    const space = cell.text.indexOf(' ');
+    const left = starts.find(
+      (start) => start > cell.left + 1 && start < cell.right && spaceNear(cell, start) === space,
+    );
+    if (!left || cell.wraps?.length || !isFigure(cell.text.slice(0, space))) return cell;
+    return [
+      { ...cell, text: cell.text.slice(0, space), right: left - 1 },
+      { ...cell, text: cell.text.slice(space + 1), left },
+    ];
+  });
+}
+
 /** The place of the space that stands about this far right in a text. */
 export function spaceNear({ text, left, right }: Piece, edge: number): number | undefined {
   const place = Math.round(((edge - left) / (right - left)) * text.length);

@@ -2,7 +2,7 @@ import { isHeaderOfAnyKind } from '../sheets/headings';
 import { isFigure, squash } from '../sheets/text-cells';
 import { hasDigit, startsInLowerCase } from '../sheets/words';
 import { joined, MAX_LEADING, type Piece, SOLID } from './pdf-cells';
-import { columnsOf, partFigures, partHeadings, placed, type Span, under } from './pdf-columns';
+import { columnsOf, partAtStarts, partFigures, partHeadings, placed, type Span, under } from './pdf-columns';
 import { type Row, withinEdges } from './pdf-edges';
 import type { PrintedLine } from './pdf-lines';
 import type { Merge, Table } from './table';
@@ -98,11 +98,19 @@ function likelyHeadings(lines: SpacedLine[]): Span[] | undefined {
 }
 
 function rowsOf({ lines, headings = likelyHeadings(lines) }: Block, usualGap: number, margin: number): Row[] {
+  // A heading that is level with a text below it is set against the left edge of its column.
+  const isSetLeft = (heading: Span): boolean =>
+    lines.some(({ cells }) =>
+      cells.some((cell) => !headings?.includes(cell) && Math.abs(cell.left - heading.left) < 0.1),
+    );
+  const starts = headings?.filter(isSetLeft).map(({ left }) => left) ?? [];
+  const mayLackOne = ({ cells, isRow }: SpacedLine): boolean =>
+    !isRow && cells.length > 2 && cells.length < (headings?.length ?? 0);
   const parted = lines.map((line) => ({
     ...line,
     cells: line.cells.some((cell) => headings?.includes(cell))
       ? partHeadings(line.cells, lines)
-      : partFigures(line.cells, headings ?? []),
+      : partFigures(partAtStarts(line.cells, mayLackOne(line) ? starts : []), headings ?? []),
   }));
   const columns = columnsOf(parted, headings);
   const printed = parted.map(({ cells }) => placed(cells, columns));
@@ -114,7 +122,8 @@ function rowsOf({ lines, headings = likelyHeadings(lines) }: Block, usualGap: nu
   for (const [index, row] of printed.entries()) {
     const [{ gap = 0, isRow = false } = {}, above] = [lines[index], rows.at(-1)];
     const mayWrap = !isProse && index >= firstFull && !isRow && !lines[index - 1]?.isRow;
-    if (above && mayWrap && continues(above, row, gap, usual)) {
+    const spills = row.some((cell, at) => cell && cell.right > (above?.[at + 1]?.left ?? Infinity));
+    if (above && mayWrap && !spills && continues(above, row, gap, usual)) {
       for (const [at, cell] of row.entries()) if (cell) above[at] = above[at] ? joined(above[at], cell) : cell;
       continue;
     }

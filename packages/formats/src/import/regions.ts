@@ -1,3 +1,4 @@
+import { parseClock } from '@shootday/core';
 import type { Region, Table } from '../files/table';
 import { headingCount, holdsData, isHeaderOfAnyKind, isHeadingWord, KINDS } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
@@ -14,6 +15,7 @@ const SAMPLE_ROWS = 20;
 
 const textsOf = (cells: readonly string[] = []): string[] => [...new Set(cells)].filter(Boolean);
 const keyOf = (cells: readonly string[] = []): string => cells.join('\t').trimEnd().toLowerCase();
+const isTime = (cell = ''): boolean => clocksIn(cell).length > 0 || (cell.length > 3 && Boolean(parseClock(cell)));
 const isWords = (cell = ''): boolean => isTelling(cell) && !isFigure(cell);
 
 export function wholeOf({ rows }: Table): Region {
@@ -64,7 +66,7 @@ function isForeign(block: string[][], above: string[][]): boolean {
   const labels = block.map((cells) => textsOf(cells)[0] ?? '');
   const isOfWords = (column: number): boolean =>
     !above.some((cells) => hasDigit(cells[column] ?? '')) && above.some((cells) => isWords(cells[column]));
-  const isOfTimes = (column: number): boolean => block.filter((cells) => clocksIn(cells[column] ?? '')[0]).length > 1;
+  const isOfTimes = (column: number): boolean => block.filter((cells) => isTime(cells[column])).length > 1;
   if (figureColumns(block).some((column) => isOfWords(column) && isOfTimes(column))) return true;
   if (block.length < 2 || block.some((cells) => figures.some((column) => isFigure(cells[column] ?? '')))) return false;
   return (

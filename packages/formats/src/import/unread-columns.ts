@@ -20,6 +20,7 @@ export interface UnreadColumn {
 const FIELDS: Partial<Record<string, string[]>> = {
   emails: ['email'],
   numbers: ['sceneLabel'],
+  words: ['description'],
   'phone numbers': ['phone', 'onSiteContactPhone'],
 };
 /** A list seldom lacks these, so where no heading names one, any column that is not read may be it. */

@@ -23,7 +23,7 @@ export const schedule = columnsOf(BlockFields.shape, translations.SCHEDULE, {
   plannedMinutes: [
     'Minutes',
     length,
-    `${LENGTH}, run time, running time, trt, rt, shoot time, shoot minutes, est shoot minutes, est time, estimated time, total time, hours, total`,
+    `${LENGTH}, run time, running time, trt, rt, shoot time, shoot minutes, est shoot minutes, est time, estimated time, total time, hours, total, est, estimate`,
     { like: ANY_LENGTH },
   ],
   sceneLabel: [
