@@ -110,6 +110,13 @@ describe('a PDF', () => {
 });
 
 describe('a call sheet', () => {
+  test('may give its schedule no headings, right under its crew', () => {
+    const sheet =
+      'Name,Role,Mobile,Call,Where\nAva,PD,555 0101,0630,Farm\nSam,Sound,555 0102,0700,Farm\n\n0630,Breakfast,Farm\n0700,Milking,Farm\n1300,Weighing,Store\n1700,Wrap,';
+    expect(read('crew', sheet).column('personName')).toEqual(['Ava', 'Sam']);
+    expect(read('schedule', sheet).column('sceneLabel')).toEqual(['Breakfast', 'Milking', 'Weighing', 'Wrap']);
+  });
+
   test('may list its crew under its cast’s headings', () => {
     const people = read('crew', 'Character,Artist\nMia,Zoe Lamb\nCrew\nSound,Raj Nair');
     expect(people.column('isTalent')).toEqual([true, undefined]);

@@ -142,7 +142,7 @@ function rowsOf({ lines, headings = likelyHeadings(lines) }: Block, usualGap: nu
       above[above.indexOf(last)] = { ...joined(last, text), wraps: [] };
       continue;
     }
-    isProse ||= index > lastFull + 2 || (index > lastFull && gap > usual * 1.1);
+    isProse ||= index > lastFull + 2 || (index > lastFull && (spills || gap > usual * 1.1));
     if (index === 0 || (!isRow && Number.isFinite(gap) && gap > (usual || usualGap) * BLANK_LINE)) rows.push([]);
     rows.push(row);
   }

@@ -84,8 +84,11 @@ function fitOfCells(table: Table, { top, bottom, left, right }: Region, kind: Sh
 /** What is read where no table has this kind's headings: labelled lines, a typed list, or the likeliest region. */
 function lastResort(table: Table, regions: Region[], unknown: Region[], kind: SheetKind): [Table, used: Region[]] {
   const mayBeTable = (each: Region): boolean => unknown.includes(each) && each.bottom - each.top > 2;
+  const hasUnheaded = unknown.some((each) => mayBeTable(each) && fitOfCells(table, each, kind) > 1);
   const [region = wholeOf(table)] = sortBy(
     regions,
+    // A table of another kind is the last choice.
+    (each) => Number(!unknown.includes(each) && hasUnheaded),
     (each) => (mayBeTable(each) ? 0 : 1) - Math.min(1.5, fitOf(table, each, kind)),
     (each) => (mayBeTable(each) ? -Math.max(0, fitOfCells(table, each, kind)) : 0),
     ({ top, bottom }) => top - bottom,

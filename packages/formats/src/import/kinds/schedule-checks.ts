@@ -20,7 +20,9 @@ export function hasOtherTime(row: LooseRow, isInTable: boolean, { lines }: Works
     return false;
   if (isStamp(text) || row.cells.every((cell) => !cell || splitDate(cell).date)) return false;
   const isKnown = (time: string): boolean => lines.some(({ values }) => values.plannedStart === parseClock(time));
-  return timesAmong(text.replace(SUN, '')).some((time) => time.length > 2 && !isKnown(time));
+  // "0630" is a time, where "1200" could be any number.
+  const military = row.cells.filter((cell) => cell?.length === 4 && cell.startsWith('0') && parseClock(cell));
+  return [...timesAmong(text.replace(SUN, '')), ...military].some((time) => time.length > 2 && !isKnown(time));
 }
 
 /** Where the clock goes back after a heading or a gap, the rest may be a rain plan or another unit. */
