@@ -92,7 +92,7 @@ test('the planner previews what is typed, stops a send for an unseen change, and
   await expect(preview).toContainText(/Draft.*Fog until ten/s);
 
   await tap(page, 'Send');
-  await expect(page.getByRole('dialog')).toContainText('Nobody has a number to ring');
+  await expect(page.getByRole('dialog')).toContainText('no phone number to ring');
   await shoot.act('callsheet.note', { kind: 'safety', text: 'Hard hats' });
   await tap(page, 'Use the new version');
   await tap(page, 'Send to 5 people');

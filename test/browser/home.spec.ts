@@ -14,6 +14,8 @@ test('an empty workspace leads, by its loud buttons alone, from a template to a 
   await expectAccessible(desk);
   await tap(desk, 'Wedding');
   await desk.getByLabel('Title').fill('Ana and Bo');
+  await site.act('project.add', { id: randomUUID(), name: 'A colleague’s film' });
+  await expect(desk.getByRole('link', { name: 'A colleague’s film' })).toBeVisible();
   await desk.getByLabel('Date').fill('2026-11-21');
   await tap(desk, 'Create shoot');
   await expect(text(desk, 'No gaps or overlaps, and no deadline is at risk.')).toBeVisible();

@@ -75,6 +75,7 @@ test('a file that is attached for one person is on their page, and opens on the 
   await ad.getByRole('checkbox', { name: 'Crew' }).click();
   await tap(ad, 'Save the attachment');
   await ad.context().setOffline(false);
+  await text(desk, 'On the sheet').click();
   await expect(desk.getByRole('region', { name: 'Attachments' })).toContainText(
     /Tom.*For 1 person.*Crew.*For 5 people/,
   );

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { button, expect, openTab, PHONE, test } from '../support/browser-test';
 import { expectAccessible, gridLines } from '../support/planner-steps';
 import { THREE_BLOCKS } from '../support/plans';
+import { PROJECT_ID, shortFilmSteps } from '../support/short-film';
 
 /** What scrolls sideways that should not, and the controls that are too small for a finger. */
 function misfits(page) {
@@ -62,4 +63,17 @@ test('on a phone, the planner’s views fit, a grid keeps its names in view, and
   await page.goto('/plan/');
   await expect(button(page, /to do/)).toBeVisible();
   expect(await misfits(page)).toEqual([]);
+});
+
+test('on a phone, a project’s five days fit beside its people', async ({ site, planner }) => {
+  await site.act('batch', { actions: shortFilmSteps() });
+  const page = await planner('owner', `projects/${PROJECT_ID}/bookings`, PHONE);
+  for (const name of ['Name', '16'])
+    await expect(page.getByRole('columnheader', { name })).toBeInViewport({ ratio: 0.9 });
+  expect(await misfits(page)).toEqual([]);
+  for (const name of ['Stripboard', 'Days', 'Locations']) {
+    await openTab(page, name);
+    await expect(page.getByRole('tab', { name })).toHaveAttribute('aria-selected', 'true');
+    expect(await misfits(page), name).toEqual([]);
+  }
 });

@@ -105,7 +105,7 @@ describe('sending', () => {
       'No address for Barn.',
       'The schedule is empty, so the sheet has no crew call.',
       'No email or phone for Ines.',
-      'Nobody has a number to ring. Make someone with a phone a key contact.',
+      'The sheet has no phone number to ring. Make someone with a phone a key contact.',
     ]);
   });
 });

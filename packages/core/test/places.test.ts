@@ -70,3 +70,37 @@ test('a found pin makes no revision, goes with its address, and is dropped if it
   edit({ address: '14 Example Terrace, Sampleton' });
   expect(place().lat).toBe(1);
 });
+
+test.for([
+  [{ address: '9 Other Road' }, undefined],
+  [{ address: '14 Example Terrace, Exampleville' }, undefined],
+  [{ address: 'https://maps.google.com/?q=39.7,-104.9' }, undefined],
+  [{ address: null }, undefined],
+  [{ lat: 39.7, lng: -104.9 }, undefined],
+  [{ address: '14, example terrace' }, 'General'],
+  [{ address: 'https://maps.google.com/?q=34.119,-118.301' }, 'General'],
+  [{ address: '9 Other Road', hospital: 'General' }, 'General'],
+  [{ name: 'Home' }, 'General'],
+])('after the edit %j, the hospital is %s', ([set, hospital]) => {
+  for (const scope of ['day', 'project']) {
+    const { shoot, place, edit, find } = house();
+    find();
+    edit({ hospital: 'General' });
+    const { actionId } =
+      scope === 'day' ? edit(set) : shoot.act('projectLocation.edit', { id: place().projectLocationId, set });
+    for (const each of [place(), ...shoot.project.projectLocations.all()])
+      expect([each.hospital, each.formerHospital]).toEqual([hospital, hospital ? undefined : 'General']);
+    shoot.act('undo', { actionId });
+    expect([place().hospital, place().formerHospital]).toEqual(['General', undefined]);
+  }
+});
+
+test('a hospital that was chosen with no signal does not land on a new address, and nor does a typed pin', () => {
+  const { shoot, place, edit } = house();
+  edit(pin);
+  const phone = shoot.phone('secondAd');
+  phone.act('location.edit', { id: place().id, set: { hospital: 'Near the old one' } }, '06:00');
+  edit({ address: '9 Other Road' });
+  expect(phone.sync()[0].refusal.message).toContain('“Address” was changed');
+  expect([place().hospital, place().lat]).toEqual([undefined, undefined]);
+});

@@ -174,6 +174,38 @@ describe('a day that is removed', () => {
     expect([film.project.sceneShots.size, film.stateOf('11')]).toEqual([0, 'scheduled']);
   });
 
+  test.each([
+    ['person.replace', { id: idOf('Luis'), set: { name: 'Zoe' } }],
+    ['person.replace', { id: idOf('Gus'), set: { name: 'Zoe' } }],
+    ['person.remove', { id: idOf('Luis') }],
+    ['person.merge', { id: idOf('Luis'), intoId: idOf('Ines') }],
+  ])('is restored as if it had been there for %s', (type, args) => {
+    const [film, untouched] = [rehearseShortFilm(), rehearseShortFilm()];
+    discard(film, 3);
+    for (const each of [film, untouched]) each.act(type, args);
+    film.days[3].act('shoot.restore');
+    expect(printed(film)).toEqual(printed(untouched));
+  });
+
+  test.each([false, true])('is restored with a part’s new actor and no spare character (typed in: %s)', (typedIn) => {
+    const film = rehearseShortFilm();
+    if (typedIn) typeZoeOver(film, 3, 'Luis');
+    discard(film, 3);
+    film.act('character.edit', { id: idOf('Eli'), set: { personId: idOf('Ines') } });
+    film.days[3].act('shoot.restore');
+    expect(castOf(film)).toEqual(['1 Nora: Ava', '2 Walt: Marcus', '3 Eli: Ines', '4 June: Ines']);
+    expect(printed(film).days[2].people).toEqual(['Gus undefined undefined', 'Ines ines@example.test 3']);
+  });
+
+  test('keeps someone who was replaced, and then booked on it again', () => {
+    const film = rehearseShortFilm();
+    film.act('person.replace', { id: idOf('Gus'), set: { name: 'Zoe' } });
+    film.act('person.book', { ids: [idOf('Gus')], shootIds: [DAY_IDS[2]] });
+    const before = printed(film);
+    undo(film, discard(film, 3));
+    expect(printed(film)).toEqual(before);
+  });
+
   test('hands back a scene that an undo returns to it', () => {
     const film = rehearseShortFilm();
     const move = film.move('11', 2);
@@ -229,4 +261,18 @@ describe('an AD who has lost a project', () => {
     first.act('shoot.setProject');
     expect(film.rehearsal.workspace.members.get(MEMBERS.ad.id).projectIds.map(projectScope)).not.toContain(scope);
   });
+});
+
+test('each set gets one location, or the one that its other scenes have, however many people ask', () => {
+  const film = rehearseShortFilm();
+  for (const title of ['FERRY - DECK', 'Ferry, hold', 'DINER - ROOF', 'Attic - stairs', 'DRIVE-IN'])
+    film.act('scene.add', { id: idOf(title), title });
+  for (const by of ['producer', 'ad']) film.act('projectLocation.addForSets', {}, by);
+  const { scenes, projectLocations } = film.project;
+  expect(projectLocations.size).toBe(4);
+  expect(
+    ['Ferry, hold', 'DINER - ROOF', 'Attic - stairs', 'DRIVE-IN'].map(
+      (title) => projectLocations.get(scenes.get(idOf(title)).locationId).name,
+    ),
+  ).toEqual(['FERRY', 'Diner', 'Miller House', 'DRIVE-IN']);
 });

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { THREE_BLOCKS } from '../../../test/support/plans';
 import { rehearse, situationOf } from '../../../test/support/rehearsal';
-import { rehearseShortFilm } from '../../../test/support/short-film';
-import { DAY, dayChecklist, toMs, waitingOnDay, waitingOnProject } from '../src';
+import { idOf, rehearseShortFilm } from '../../../test/support/short-film';
+import { callsheetWarnings, DAY, dayChecklist, sidesKey, toMs, waitingOnDay, waitingOnProject } from '../src';
 
 function plannedDay() {
   const rehearsal = rehearse();
@@ -63,4 +63,38 @@ test('scenes that a locked day did not shoot wait for a new day', () => {
   expect(waitingOnProject(film.project, 'ad', toMs(film.days[1].time('19:00')))).toEqual([
     { view: 'stripboard', text: '3 unshot scenes need a new day' },
   ]);
+});
+
+test.each([
+  ['scene.setScript', { id: idOf('1'), text: 'The kettle is cold.' }],
+  ['scene.edit', { id: idOf('1'), set: { number: '1A' } }],
+  ['scene.move', { id: idOf('4'), toShootId: null }],
+])('%s outdates attached sides, and new ones take their place and are owed to everyone', (type, args) => {
+  const film = rehearseShortFilm();
+  const shoot = film.days[1];
+  const file = { sha256: 'a'.repeat(64), contentType: 'application/pdf', size: 1 };
+  const attach = (name) =>
+    shoot.act('attachment.add', { id: randomUUID(), name, file, sidesKey: sidesKey(shoot.day, film.project) });
+  const waiting = () => waitingOnDay(shoot.day, film.project, 'ad', toMs(shoot.time('06:00'))).map(({ text }) => text);
+  for (const number of ['1', '4']) film.act('scene.setScript', { id: idOf(number), text: 'A kettle sings.' });
+  attach('Pages');
+  shoot.act('callsheet.send');
+  film.act('scene.setScript', { id: idOf('6'), text: 'Another day’s.' });
+  expect(waiting()).toEqual([]);
+  film.act(type, args);
+  expect(waiting()).toEqual(['The attached sides are out of date']);
+  expect(callsheetWarnings(shoot.day, film.project).at(-1)).toContain('since the sides were attached');
+  for (const _ of ['one person', 'another']) attach('Sides');
+  expect(shoot.day.attachments.all().map(({ name }) => name)).toEqual(['Pages']);
+  expect(waiting()).toEqual(['3 people have not been sent their current call']);
+});
+
+test('a part that nobody plays is on the checklist, and among the warnings before a send', () => {
+  const film = rehearseShortFilm();
+  const shoot = film.days[3];
+  film.act('person.remove', { id: idOf('Luis') });
+  expect(callsheetWarnings(shoot.day, film.project)).toContain('Nobody is cast as Eli.');
+  expect(dayChecklist(situationOf(film.rehearsal, shoot, '06:00'), film.project).map(({ todo }) => todo)).toContain(
+    'Add an actor for Eli',
+  );
 });

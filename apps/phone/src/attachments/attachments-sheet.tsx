@@ -1,6 +1,7 @@
 import { printSides } from '@shootday/client';
 import { useClient, useLive, useTask } from '@shootday/client/react';
 import {
+  type ArgsOf,
   ATTACHMENT_TEXT,
   type Attachment,
   attachmentName,
@@ -9,8 +10,9 @@ import {
   fileText,
   line,
   orderedAttachments,
+  outdatedSides,
   PDF,
-  sidesOf,
+  sidesLabel,
 } from '@shootday/core';
 import FileText from 'lucide-react-native/icons/file-text';
 import Picture from 'lucide-react-native/icons/image';
@@ -46,17 +48,15 @@ export function AttachmentsSheet(): ReactNode {
   const act = useAct();
   const { busy, error, run } = useTask();
   const mayAttach = useMay('attachment.add');
-  const hasSides = sidesOf(day, useDaysProject()).length > 0;
-  const attach = (name: string, file: DocumentRef): Promise<boolean> =>
-    act('attachment.add', { id: client.newId(), name, file }, { stay: true });
+  const project = useDaysProject();
+  const sidesButton = sidesLabel(day, project);
+  const attach = (args: ArgsOf<'attachment.add'>): Promise<boolean> => act('attachment.add', args, { stay: true });
   async function attachFile(): Promise<void> {
     const picked = await pickFile(DocumentRef.shape.contentType.options);
     if (!picked) return;
     const { name, type, bytes } = picked;
-    await attach(
-      attachmentName(name),
-      await (type === PDF ? client.files.addPdf(bytes) : client.files.add(bytes, type)),
-    );
+    const file = await (type === PDF ? client.files.addPdf(bytes) : client.files.add(bytes, type));
+    await attach({ id: client.newId(), name: attachmentName(name), file });
   }
   return (
     <Sheet title={ATTACHMENT_TEXT.title} detail={ATTACHMENT_TEXT.about}>
@@ -65,13 +65,14 @@ export function AttachmentsSheet(): ReactNode {
       ))}
       {mayAttach && (
         <Stack padded>
+          <Callout colour="amber">{outdatedSides(day, project) && ATTACHMENT_TEXT.outdatedSides}</Callout>
           <Callout colour="red">{error}</Callout>
           <Button icon={Paperclip} label={ATTACHMENT_TEXT.attach} onPress={() => void run(attachFile)} />
-          {hasSides && (
+          {sidesButton && (
             <Button
-              label={ATTACHMENT_TEXT.attachSides}
+              label={sidesButton}
               disabled={busy}
-              onPress={() => run(async () => attach('Sides', await printSides(client, day.shoot.id)))}
+              onPress={() => run(async () => attach(await printSides(client, day)))}
             />
           )}
         </Stack>

@@ -13,13 +13,14 @@ import { z } from 'zod';
 import { DeadlineWarnings } from '../deadlines/deadline-warnings';
 import { Button, Callout, Choice, FormField, Sheet, Stack, Text, useSchemaForm } from '../kit';
 import { LocalMailNote } from '../members/local-mail-note';
-import { useDay } from '../shoots/shoot-context';
+import { useDay, useDaysProject } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 
 const Covering = z.object({ message: orBlank(ShortText) });
 
 export function SendSheet(): ReactNode {
   const day = useDay();
+  const project = useDaysProject();
   const act = useAct();
   const form = useSchemaForm(Covering, { message: '' });
   const { summary, to, setTo, reach, readers, texts, changedMeanwhile, acceptChange, args } = useCallsheetSending(
@@ -49,7 +50,7 @@ export function SendSheet(): ReactNode {
     >
       <Stack padded gap="m">
         {choices && <Choice<Audience> label={CALLSHEET_TEXT.sendTo} value={to} onChange={setTo} options={choices} />}
-        <Callout colour="amber">{[...texts.doubts, ...callsheetWarnings(day)].join('\n')}</Callout>
+        <Callout colour="amber">{[...texts.doubts, ...callsheetWarnings(day, project)].join('\n')}</Callout>
         <DeadlineWarnings />
         <FormField form={form} name="message" label={CALLSHEET_TEXT.message} multiline />
         <Text kind="small" colour="soft">

@@ -105,7 +105,7 @@ export function PlaceSheet({ id, onDone }: { id?: string; onDone(): void }): Rea
   const client = useClient();
   const act = useAct();
   const location = useDay().locations.get(id);
-  const { address, hospital } = location ?? {};
+  const { address, hospital, formerHospital } = location ?? {};
   const form = useSchemaForm(Typed, { address: address ?? '', hospital: hospital ?? '' });
   const edit = useEdit({ address, hospital });
   const finish = (saved: boolean): boolean => {
@@ -131,6 +131,15 @@ export function PlaceSheet({ id, onDone }: { id?: string; onDone(): void }): Rea
       <Stack padded gap="m">
         <FormField form={form} name="address" label={PLACES_TEXT.address} multiline />
         <FormField form={form} name="hospital" label="Nearest hospital that takes emergencies" />
+        {formerHospital && !form.watch('hospital') && (
+          <>
+            <Callout colour="amber">{PLACES_TEXT.formerHospital(formerHospital)}</Callout>
+            <Button
+              label={PLACES_TEXT.keepHospital}
+              onPress={() => form.setValue('hospital', formerHospital, { shouldDirty: true })}
+            />
+          </>
+        )}
         {location && !form.formState.isDirty && <Searches {...{ location, onDone }} />}
       </Stack>
     </Sheet>

@@ -16,6 +16,7 @@ import type { ReactNode } from 'react';
 import { Problem } from '../kit/problem';
 import { ToolButton } from '../kit/tool-button';
 import { useLoadedWorkspace } from '../members/workspace-context';
+import { SetLocationsOffer } from '../projects/set-locations-offer';
 
 function Plans({ project, onDone }: { project: Project; onDone(): void }): ReactNode {
   const client = useClient();
@@ -25,6 +26,7 @@ function Plans({ project, onDone }: { project: Project; onDone(): void }): React
   const text = plan && arrangementText(plan, currencyOf(workspace, project));
   return (
     <Stack>
+      <SetLocationsOffer project={project} />
       {aims.length > 1 && (
         <SegmentedControl
           aria-label="Aim"

@@ -36,12 +36,17 @@ function effectText({ effect, dragging, currency }: DayBreakProps): string {
   );
 }
 
+function whyClosed({ off, status }: BoardDay['day']): string {
+  if (off) return 'Called off';
+  return status === 'locked' ? 'Wrapped' : 'In the past';
+}
+
 export function DayBreak(props: DayBreakProps): ReactNode {
   const { boardDay, effect } = props;
-  const { day, open } = boardDay;
-  const totals = dayBreakLine(boardDay);
+  const { day, open, strips } = boardDay;
+  const totals = open || strips.length > 0 ? dayBreakLine(boardDay) : undefined;
   const isForecast = Math.abs(toMs(day.start) - useNow(HOUR)) < FORECAST_DAYS * DAY;
-  const isGood = open && effect?.faults.length === 0 && effect.cost <= 0;
+  const isGood = open ? effect?.faults.length === 0 && effect.cost <= 0 : day.status === 'locked' && !day.off;
   return (
     <>
       <div className={styles.dayBreak}>
@@ -49,7 +54,7 @@ export function DayBreak(props: DayBreakProps): ReactNode {
           {projectDayName(day)}
         </Link>
         <span title={totals}>{totals}</span>
-        <strong data-good={isGood || undefined}>{open ? effectText(props) : day.off ? 'Called off' : 'Over'}</strong>
+        <strong data-good={isGood || undefined}>{open ? effectText(props) : whyClosed(day)}</strong>
       </div>
       {open && isForecast && <RainOnDay shootId={day.id} />}
     </>

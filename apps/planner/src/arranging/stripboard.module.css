@@ -53,7 +53,7 @@
 }
 .strip {
   display: grid;
-  grid-template-columns: 62px 96px minmax(0, 3fr) minmax(0, 1.4fr) minmax(0, 1fr) 44px 52px;
+  grid-template-columns: 54px 92px minmax(0, 4fr) minmax(0, 1.6fr) minmax(0, 1fr) 44px 52px;
   gap: 8px;
   align-items: center;
   min-height: 28px;
@@ -70,9 +70,9 @@
     min-height: 44px;
   }
 }
-@container (width < 560px) {
+@container (width < 620px) {
   .strip {
-    grid-template-columns: 46px 76px minmax(0, 3fr) minmax(0, 1fr) 36px 46px;
+    grid-template-columns: 40px 66px minmax(0, 4fr) minmax(0, 1fr) 36px 46px;
     gap: 4px;
     font-size: 12px;
   }

@@ -153,30 +153,32 @@ export function Stripboard(): ReactNode {
     <Stack h="100%" gap="xs">
       <OpenDays />
       <Group gap={6}>
-        <ArrangeButton project={project} variant="filled" />
-        <StripTools
-          strips={allStrips(board).filter(({ key }) => selection.keys.has(key))}
-          onChange={change}
-          onMove={(shootId) => move({ shootId })}
-          onRead={read}
-        />
-        <Menu position="bottom-start" shadow="md">
-          <Menu.Target>
-            <ToolButton icon={ArrowDownAZ}>Sort each day</ToolButton>
-          </Menu.Target>
-          <Menu.Dropdown>
-            {FACET_NAMES.map((facet) => (
-              <Menu.Item key={facet} onClick={() => sortDays(facet)}>
-                {facet}
-              </Menu.Item>
-            ))}
-          </Menu.Dropdown>
-        </Menu>
-        <PapersMenu />
+        <Group className="strip" gap={6}>
+          <ArrangeButton project={project} variant="filled" />
+          <StripTools
+            strips={allStrips(board).filter(({ key }) => selection.keys.has(key))}
+            onChange={change}
+            onMove={(shootId) => move({ shootId })}
+            onRead={read}
+          />
+          <Menu position="bottom-start" shadow="md">
+            <Menu.Target>
+              <ToolButton icon={ArrowDownAZ}>Sort each day</ToolButton>
+            </Menu.Target>
+            <Menu.Dropdown>
+              {FACET_NAMES.map((facet) => (
+                <Menu.Item key={facet} onClick={() => sortDays(facet)}>
+                  {facet}
+                </Menu.Item>
+              ))}
+            </Menu.Dropdown>
+          </Menu>
+          <PapersMenu />
+        </Group>
         <MultiSelect
           size="xs"
           ml="auto"
-          miw={170}
+          miw={{ base: '100%', sm: 160 }}
           aria-label="Filter"
           placeholder="Filter"
           searchable
@@ -184,16 +186,6 @@ export function Stripboard(): ReactNode {
           data={tags}
           value={chosenTags}
           onChange={chooseTags}
-        />
-        <NativeSelect
-          size="xs"
-          aria-label="Group the scenes that have no day"
-          data={[
-            { value: '', label: 'Script order' },
-            ...FACET_NAMES.map((value) => ({ value, label: `By ${value}` })),
-          ]}
-          value={grouping}
-          onChange={({ target }) => setGrouping(target.value as Facet)}
         />
       </Group>
       {/* biome-ignore lint/a11y/noStaticElementInteractions: it hears the events of the strips inside it */}
@@ -234,6 +226,19 @@ export function Stripboard(): ReactNode {
         </div>
         {/* biome-ignore lint/a11y/noNoninteractiveTabindex: it scrolls */}
         <section className={styles.column} aria-label="Scenes with no day" tabIndex={0}>
+          {board.owed.length + board.unscheduled.length > 1 && (
+            <NativeSelect
+              size="xs"
+              mb={6}
+              aria-label="Group the scenes that have no day"
+              data={[
+                { value: '', label: 'In script order' },
+                ...FACET_NAMES.map((value) => ({ value, label: `Grouped by ${value}` })),
+              ]}
+              value={grouping}
+              onChange={({ target }) => setGrouping(target.value as Facet)}
+            />
+          )}
           {waiting.map(([title, strips]) => (
             <div key={title} className={styles.day} data-day="">
               <div className={styles.dayBreak}>

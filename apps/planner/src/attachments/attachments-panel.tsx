@@ -18,7 +18,8 @@ import {
   line,
   orderedAttachments,
   orderedBookings,
-  sidesOf,
+  outdatedSides,
+  sidesLabel,
 } from '@shootday/core';
 import { fileName } from '@shootday/documents';
 import { Download, Paperclip, ScrollText, Trash2 } from 'lucide-react';
@@ -128,16 +129,16 @@ export function AttachmentsPanel(): ReactNode {
   const dispatch = useDispatch();
   const { busy, error, run } = useTask();
   const forgetChoice = useRef<() => void>(null);
-  const hasSides = sidesOf(day, useProject(day.shoot.projectId)).length > 0;
+  const project = useProject(day.shoot.projectId);
+  const [sidesButton, outdated] = [sidesLabel(day, project), outdatedSides(day, project)];
   const button = { size: 'xs', variant: 'default', disabled: !useMay('attachment.add') || busy };
-  const attach = (name: string, file: DocumentRef): Promise<unknown> =>
-    dispatch('attachment.add', { id: client.newId(), name, file });
   async function attachFiles(chosen: File[]): Promise<void> {
     forgetChoice.current?.();
     for (const each of chosen) {
       if (!DocumentRef.shape.contentType.safeParse(each.type).success)
         throw new Error(`${each.name} cannot be attached. Save it as a PDF, JPEG or PNG first.`);
-      await attach(attachmentName(each.name), await addDocument(client.files, each));
+      const file = await addDocument(client.files, each);
+      await dispatch('attachment.add', { id: client.newId(), name: attachmentName(each.name), file });
     }
   }
   return (
@@ -148,6 +149,11 @@ export function AttachmentsPanel(): ReactNode {
       {orderedAttachments(day).map((attachment) => (
         <AttachmentRow key={attachment.id} attachment={attachment} />
       ))}
+      {outdated && (
+        <Text size="sm" fw={600} c="amber">
+          {ATTACHMENT_TEXT.outdatedSides}
+        </Text>
+      )}
       <Group gap="xs">
         <FileButton
           multiple
@@ -161,13 +167,13 @@ export function AttachmentsPanel(): ReactNode {
             </Button>
           )}
         </FileButton>
-        {hasSides && (
+        {sidesButton && (
           <Button
             {...button}
             leftSection={<ScrollText size={14} />}
-            onClick={() => run(async () => attach('Sides', await printSides(client, day.shoot.id)))}
+            onClick={() => run(async () => dispatch('attachment.add', await printSides(client, day)))}
           >
-            {ATTACHMENT_TEXT.attachSides}
+            {sidesButton}
           </Button>
         )}
       </Group>

@@ -1,6 +1,6 @@
 import { Box, Flex, Group, Modal, Progress, SegmentedControl, Stack, Text, Title } from '@mantine/core';
-import { useLookUp } from '@shootday/client/react';
-import { callsheetSummary, line, lunchCount, PEOPLE_TEXT } from '@shootday/core';
+import { useLookUp, useProject } from '@shootday/client/react';
+import { callsheetSummary, line, lunchCount, outdatedSides, PEOPLE_TEXT } from '@shootday/core';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useDay } from '../shoots/day-context';
 import { DetailsForm } from './details-form';
@@ -15,7 +15,8 @@ export function CallsheetView(): ReactNode {
   const day = useDay();
   const summary = useMemo(() => callsheetSummary(day), [day]);
   const { people, latest, isDraft, headline, detail, progress, confirmed } = summary;
-  const [pane, setPane] = useState(latest ? 'people' : 'details');
+  const project = useProject(day.shoot.projectId);
+  const [pane, setPane] = useState<string>(() => (latest && !outdatedSides(day, project) ? 'people' : 'details'));
   const [dialog, show] = useState<Dialog>();
   const lookUp = useLookUp(day);
   return (
@@ -35,7 +36,7 @@ export function CallsheetView(): ReactNode {
               {line(detail, PEOPLE_TEXT.lunchFor(lunchCount(day)))}
             </Text>
           </Stack>
-          <Toolbar summary={summary} />
+          <Toolbar summary={summary} onSent={() => setPane('people')} />
         </Group>
         <UnsentMail />
         <Flex flex={{ md: 1 }} mih={0} gap="md" direction={{ base: 'column', md: 'row' }}>

@@ -20,7 +20,7 @@ import { useAct } from '../sync/use-act';
 import { useActAndClose } from './dialog';
 import { CallsheetWarnings } from './warnings';
 
-export function SendForm(): ReactNode {
+export function SendForm({ onSent }: { onSent?(): void }): ReactNode {
   const day = useDay();
   const act = useAct();
   const actAndClose = useActAndClose();
@@ -70,7 +70,10 @@ export function SendForm(): ReactNode {
             {CALLSHEET_TEXT.acceptChange}
           </Button>
         ) : (
-          <Button disabled={reach === 0} onClick={() => actAndClose('callsheet.send', args)}>
+          <Button
+            disabled={reach === 0}
+            onClick={async () => (await actAndClose('callsheet.send', args)) && onSent?.()}
+          >
             {sendLabel(reach)}
           </Button>
         )}

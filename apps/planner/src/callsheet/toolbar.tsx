@@ -1,6 +1,15 @@
 import { ActionIcon, Button, Group, Menu } from '@mantine/core';
 import { useNow } from '@shootday/client/react';
-import { ANNOUNCEMENT_TEXT, CALLSHEET_TEXT, type CallsheetSummary, count, mayRemind, slipOffer } from '@shootday/core';
+import {
+  ANNOUNCEMENT_TEXT,
+  CALLSHEET_TEXT,
+  type CallsheetSummary,
+  count,
+  mayRemind,
+  minutesBetween,
+  REMINDER_MINUTES,
+  slipOffer,
+} from '@shootday/core';
 import { BellRing, CalendarX, ClockArrowUp, Ellipsis, Megaphone, Send } from 'lucide-react';
 import { type ReactNode, use } from 'react';
 import { TellForm } from '../announcements/tell-form';
@@ -16,8 +25,10 @@ const loudIf = (isNext: boolean): string => (isNext ? 'filled' : 'default');
 /** The one loud button is the next step: to send what is new, or else to remind. */
 export function Toolbar({
   summary: { people, latest, isDraft, sendTitle, reach },
+  onSent,
 }: {
   summary: CallsheetSummary;
+  onSent(): void;
 }): ReactNode {
   const day = useDay();
   const act = useAct();
@@ -27,6 +38,7 @@ export function Toolbar({
   const [locked, calledOff] = [!useMay('callsheet.send'), day.shoot.calledOff !== undefined];
   const closed = locked || people.length + reach.everyone === 0;
   const hasNews = isDraft || reach.affected > 0;
+  const isJustSent = latest && minutesBetween(latest.issuedAt, now) < REMINDER_MINUTES;
   const opening = (title: string, content: ReactNode): object => ({ onClick: () => show({ title, content }) });
   return (
     <Group gap="xs">
@@ -50,7 +62,7 @@ export function Toolbar({
       </Button>
       {latest && (
         <Button
-          variant={loudIf(!hasNews && !calledOff && people.some((person) => mayRemind(person, now)))}
+          variant={loudIf(!hasNews && !calledOff && !isJustSent && people.some((person) => mayRemind(person, now)))}
           leftSection={<BellRing size={16} />}
           disabled={closed}
           {...opening(CALLSHEET_TEXT.remind, <RemindForm />)}
@@ -79,7 +91,7 @@ export function Toolbar({
             variant={loudIf(hasNews)}
             leftSection={<Send size={16} />}
             disabled={closed}
-            {...opening(sendTitle, <SendForm />)}
+            {...opening(sendTitle, <SendForm onSent={onSent} />)}
           >
             Send
           </Button>

@@ -1,4 +1,5 @@
-import { Alert } from '@mantine/core';
+import { Alert, List } from '@mantine/core';
+import { useProject } from '@shootday/client/react';
 import { callsheetWarnings } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { useDay } from '../shoots/day-context';
@@ -7,9 +8,11 @@ export function Warnings({ warnings }: { warnings: string[] }): ReactNode {
   return (
     warnings.length > 0 && (
       <Alert role="note" color="amber" title="Check before sending">
-        {warnings.map((warning) => (
-          <div key={warning}>{warning}</div>
-        ))}
+        <List size="sm" spacing={2}>
+          {warnings.map((warning) => (
+            <List.Item key={warning}>{warning}</List.Item>
+          ))}
+        </List>
       </Alert>
     )
   );
@@ -17,6 +20,7 @@ export function Warnings({ warnings }: { warnings: string[] }): ReactNode {
 
 export function CallsheetWarnings({ first = [] }: { first?: string[] }): ReactNode {
   const day = useDay();
+  const project = useProject(day.shoot.projectId);
   const nobody = day.bookings.size === 0 ? ['Nobody is booked yet. Add them under People.'] : [];
-  return <Warnings warnings={[...first, ...nobody, ...callsheetWarnings(day)]} />;
+  return <Warnings warnings={[...first, ...nobody, ...callsheetWarnings(day, project)]} />;
 }

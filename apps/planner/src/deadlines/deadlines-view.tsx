@@ -1,4 +1,4 @@
-import { Fieldset, SimpleGrid, Stack, Text, Title } from '@mantine/core';
+import { Fieldset, Group, SimpleGrid, Stack, Text, Title } from '@mantine/core';
 import { useSituation } from '@shootday/client/react';
 import { deadlineText, describeEstimate, describeSlack } from '@shootday/core';
 import type { ReactNode } from 'react';
@@ -21,8 +21,8 @@ function Prospects(): ReactNode {
       empty="Deadlines appear once the day has a schedule."
       rows={prospects.map((prospect, place) => ({ ...prospect, id: String(place), left: describeSlack(prospect) }))}
       columns={[
-        { head: 'Deadline', line: 'first', cell: ({ deadline }) => deadlineText(deadline).title },
-        { head: 'Due', width: 90, cell: ({ dueAt }) => clock(dueAt) },
+        { head: 'Deadline', width: '32%', line: 'first', cell: ({ deadline }) => deadlineText(deadline).title },
+        { head: 'Due', width: 80, cell: ({ dueAt }) => clock(dueAt) },
         { head: 'Heading for', width: 100, cell: ({ at }) => clock(at) },
         {
           head: 'How it stands',
@@ -40,8 +40,8 @@ function Prospects(): ReactNode {
 
 export function DeadlinesView(): ReactNode {
   return (
-    <SimpleGrid cols={{ base: 1, md: 2 }} spacing="xl" maw={1400}>
-      <Stack>
+    <Group align="start" gap="xl" maw={1400}>
+      <Stack flex="2 1 600px" miw={0}>
         <Title order={2}>This day</Title>
         <Prospects />
         <DeadlineWarnings />
@@ -50,7 +50,7 @@ export function DeadlinesView(): ReactNode {
           scenes, and anyone’s hard out. Deadlines warn, and never block.
         </Text>
       </Stack>
-      <Fieldset variant="unstyled" disabled={!useMay('deadlines.edit')}>
+      <Fieldset variant="unstyled" flex="1 1 340px" miw={0} disabled={!useMay('deadlines.edit')}>
         <Stack>
           <Title order={2}>Limits</Title>
           <PresetPicker />
@@ -76,6 +76,6 @@ export function DeadlinesView(): ReactNode {
           <MinorsLimits />
         </Stack>
       </Fieldset>
-    </SimpleGrid>
+    </Group>
   );
 }

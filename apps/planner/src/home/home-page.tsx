@@ -21,6 +21,7 @@ import { NewShootButton } from '../shoots/new-shoot-form';
 import { DayAhead } from './day-ahead';
 import { StartingPoints } from './starting-points';
 import { TodayCard } from './today-card';
+import { useHeldInForm } from './use-held-in-form';
 import { WaitingList } from './waiting-list';
 
 const MAX_TODAY = 12;
@@ -43,17 +44,21 @@ export function HomePage(): ReactNode {
   const unlisted = under('Today').length + under('Coming up').length - today.length - ahead.length;
   const days = useDays([...today, ...ahead, ...under('Earlier').slice(0, MAX_EARLIER)]);
 
-  if (shoots.length === 0 && listedProjects(workspace, shoots).length === 0)
+  const [{ isEmpty, isIdle }, onFocus] = useHeldInForm({
+    isEmpty: shoots.length === 0 && listedProjects(workspace, shoots).length === 0,
+    isIdle: [...today, ...ahead].every(({ sample }) => sample),
+  });
+
+  if (isEmpty)
     return (
       <Page
         title="What are you shooting?"
         about="Start from what you already have. All of it can be changed later."
         actions={<NewShootButton variant="default" />}
       >
-        <StartingPoints />
+        <StartingPoints onFocus={onFocus} />
       </Page>
     );
-  const isIdle = [...today, ...ahead].every(({ sample }) => sample);
   return (
     <Page
       title="Today"
@@ -87,7 +92,7 @@ export function HomePage(): ReactNode {
         )}
         {isIdle && (
           <Section title="Start your next shoot">
-            <StartingPoints />
+            <StartingPoints onFocus={onFocus} />
           </Section>
         )}
       </Stack>

@@ -3,7 +3,7 @@ import { useDisclosure } from '@mantine/hooks';
 import { useIsOneOf } from '@shootday/client/react';
 import { OWNERS } from '@shootday/core';
 import { DAY_TEMPLATES } from '@shootday/formats';
-import type { ReactNode } from 'react';
+import type { FocusEventHandler, ReactNode } from 'react';
 import { Problem } from '../kit/problem';
 import { StripPicture } from '../kit/strip-picture';
 import { useSamples } from '../members/use-samples';
@@ -36,12 +36,12 @@ function Card({
 }
 
 /** The ways into a first shoot. */
-export function StartingPoints(): ReactNode {
+export function StartingPoints({ onFocus }: { onFocus: FocusEventHandler }): ReactNode {
   const [naming, { open, close }] = useDisclosure();
   const samples = useSamples();
   const isOwner = useIsOneOf(OWNERS);
   return (
-    <SimpleGrid minColWidth={250} autoFlow="auto-fit">
+    <SimpleGrid minColWidth={250} autoFlow="auto-fit" onFocus={onFocus}>
       {useMay('project.add') && (
         <Card
           title="From a script"

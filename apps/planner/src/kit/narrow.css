@@ -37,6 +37,12 @@
   }
 }
 
+@media (width >= 48em) {
+  .stacked td[align="right"] {
+    white-space: nowrap;
+  }
+}
+
 @media (width < 48em) {
   body {
     --mantine-spacing-lg: 12px;

@@ -38,7 +38,7 @@ export function Page({ title, about, actions, children }: PageProps): ReactNode 
             </Text>
           )}
         </div>
-        <Group gap="xs">{actions}</Group>
+        {actions && <Group gap="xs">{actions}</Group>}
       </Group>
       {children}
     </Stack>

@@ -32,7 +32,7 @@ export function RecordList<Row extends { id: string }>({ rows, columns, empty }:
               <Table.Th
                 key={head}
                 w={width}
-                miw={typeof width === 'number' || right ? undefined : NARROWEST}
+                miw={right ? undefined : Math.min(typeof width === 'number' ? width : NARROWEST, NARROWEST)}
                 ta={right ? 'right' : undefined}
                 style={{ whiteSpace: 'nowrap' }}
               >
@@ -50,7 +50,6 @@ export function RecordList<Row extends { id: string }>({ rows, columns, empty }:
                   align={right ? 'right' : undefined}
                   data-head={line ? undefined : head}
                   data-line={line}
-                  style={right ? { whiteSpace: 'nowrap' } : undefined}
                 >
                   {cell(row)}
                 </Table.Td>

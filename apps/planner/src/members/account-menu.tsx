@@ -23,7 +23,9 @@ export function AccountMenu(): ReactNode {
     <Menu position="bottom-end" width={280}>
       <Menu.Target>
         <Button variant="subtle" color="gray" size="compact-sm" maw={200} rightSection={<ChevronDown size={16} />}>
-          {name ?? session.email}
+          <Text span inherit truncate lh="sm">
+            {name ?? session.email}
+          </Text>
         </Button>
       </Menu.Target>
       <Menu.Dropdown>

@@ -23,7 +23,7 @@ export function InviteForm({ projectIds }: Pick<Member, 'projectIds'>): ReactNod
         <TextInput label="Email" type="email" flex={2} miw={200} {...form.getInputProps('email')} />
         <TextInput label="Name" flex={2} miw={160} {...form.getInputProps('name')} />
         <NativeSelect label="Role" data={ROLE_OPTIONS} {...form.getInputProps('role')} />
-        <Button type="submit" mt={25}>
+        <Button type="submit" mt={{ sm: 25 }} w={{ base: '100%', sm: 'auto' }}>
           Invite
         </Button>
       </Group>

@@ -15,6 +15,7 @@ import {
 } from '@shootday/core';
 import { Hospital, MapPin } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { Offer } from '../callsheet/offer';
 import { Panel } from '../callsheet/panel';
 import { SavedInput } from '../kit/saved-input';
 import { useLoadedWorkspace } from '../members/workspace-context';
@@ -25,14 +26,16 @@ import { FoundPlaces } from './found-places';
 const ADDRESS_HINT = 'Type the address, or paste a link from a map';
 
 function LocationPanel({ location, finding }: { location: Location; finding: boolean }): ReactNode {
-  const { id, name, address, hospital } = location;
+  const { id, name, address, hospital, formerHospital } = location;
   const { shoot } = useDay();
   const { settings } = useLoadedWorkspace();
   const act = useAct();
   const dispatch = useDispatch();
-  const maySearch = useMay('location.edit') && settings.lookUps === true && pinOf(location) !== undefined;
+  const mayEdit = useMay('location.edit');
+  const maySearch = mayEdit && settings.lookUps === true && pinOf(location) !== undefined;
   const matches = usePlaceSearch(shoot.id, location, 'matches');
   const hospitals = usePlaceSearch(shoot.id, location, 'hospitals', maySearch && !hospital);
+  const confirm = (chosen: string): Promise<boolean> => act('location.edit', { id, set: { hospital: chosen } });
   return (
     <Panel title={name} icon={MapPin}>
       <Stack gap={4}>
@@ -80,6 +83,11 @@ function LocationPanel({ location, finding }: { location: Location; finding: boo
         value={hospital}
         onSave={(text) => dispatch('location.edit', { id, set: { hospital: text.trim() || null } })}
       />
+      {mayEdit && !hospital && formerHospital && (
+        <Offer label={PLACES_TEXT.keepHospital} onAccept={() => confirm(formerHospital).then(hospitals.close)}>
+          {PLACES_TEXT.formerHospital(formerHospital)}
+        </Offer>
+      )}
       {maySearch && !hospitals.places && (
         <Button
           size="xs"
@@ -98,7 +106,7 @@ function LocationPanel({ location, finding }: { location: Location; finding: boo
         whenNone={PLACES_TEXT.noHospitals}
         label={PLACES_TEXT.confirmHospital}
         detailOf={(place) => distanceText(settings, location, place)}
-        onChoose={({ label }) => act('location.edit', { id, set: { hospital: label } })}
+        onChoose={({ label }) => confirm(label)}
       />
     </Panel>
   );

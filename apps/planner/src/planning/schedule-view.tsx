@@ -1,4 +1,4 @@
-import { Anchor, Group, Stack, Text } from '@mantine/core';
+import { Anchor, Box, Group, Stack, Text } from '@mantine/core';
 import { useProject, useSituation } from '@shootday/client/react';
 import {
   carriedFrom,
@@ -94,14 +94,14 @@ export function ScheduleView(): ReactNode {
   return (
     <Stack h="100%" gap="xs">
       <Group align="start" wrap="nowrap">
-        <Stack gap={4} flex={1} miw={0}>
+        <Box flex={1} miw={0}>
           <Timeline planProblems={planProblems} atRisk={seen?.outlook.atRisk} />
-          {scenes + planProblems.length > 0 && <ProblemList {...{ planProblems, deadlines }} />}
-        </Stack>
-        <div style={{ width: 96 }}>
+        </Box>
+        <Box w={96}>
           <WrapInput />
-        </div>
+        </Box>
       </Group>
+      {scenes + planProblems.length > 0 && <ProblemList {...{ planProblems, deadlines }} />}
       <SheetGrid
         title="Schedule"
         noun={['block']}

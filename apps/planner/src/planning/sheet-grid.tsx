@@ -34,6 +34,8 @@ interface SheetGridProps extends Pick<GridProps, 'successorOf' | 'rowColour'> {
   live: LiveSheet;
   /** A line of totals below the grid. */
   summary?: string;
+  /** What stands there while it has no rows. */
+  whenEmpty?: string;
   note?(rowId: string, field: string): CellNote | undefined;
   /** A column of the view's own, and its place among the sheet's. */
   extra?: [place: number, column: GridColumn, text?: (rowId: string) => string];
@@ -51,7 +53,7 @@ function KeyHelp(): ReactNode {
   return (
     <Popover shadow="md" position="top-end">
       <Popover.Target>
-        <ToolButton icon={Keyboard} variant="subtle" color="gray">
+        <ToolButton icon={Keyboard} variant="subtle" color="gray" flex="none">
           Keys
         </ToolButton>
       </Popover.Target>
@@ -68,6 +70,7 @@ export function SheetGrid({
   noun,
   live,
   summary,
+  whenEmpty = 'Type in the blank row, paste cells from a spreadsheet, or import a file.',
   note,
   extra,
   lists,
@@ -212,9 +215,7 @@ export function SheetGrid({
       />
       <Group justify="space-between" gap="0 16px" wrap={BY_TOUCH ? 'wrap' : 'nowrap'}>
         <Text size="sm" c="dimmed">
-          {rowIds.length === 0 && !query && !locked
-            ? 'Type in the blank row, paste cells from a spreadsheet, or import a file.'
-            : (!query && summary) || count(rowIds.length, ...noun)}
+          {rowIds.length === 0 && !query && !locked ? whenEmpty : (!query && summary) || count(rowIds.length, ...noun)}
         </Text>
         {BY_TOUCH ? (
           <Text size="sm" c="dimmed">

@@ -86,7 +86,7 @@ function AddDaysForm({ onDone }: { onDone(): void }): ReactNode {
       </Chip.Group>
       <Text size="sm" c="dimmed">
         {lacking > 1 && `The scenes need about ${lacking} more days. `}Untick the days off. Each day starts with the
-        project’s crew, key contacts, standing notes, limits and usual shape.
+        project’s crew, key contacts and notes, and its usual call, lunch and wrap.
       </Text>
       <Problem>{error}</Problem>
       <Button disabled={dates.length === 0} loading={busy} onClick={() => run(add)}>

@@ -1,4 +1,5 @@
 import { Alert, Stack, Text } from '@mantine/core';
+import { useMediaQuery } from '@mantine/hooks';
 import { useClient, useShoots } from '@shootday/client/react';
 import {
   bookingWarnings,
@@ -6,6 +7,7 @@ import {
   formatDate,
   groupBy,
   orderedDays,
+  type ProjectDay,
   projectScope,
   type Step,
   sortBy,
@@ -21,11 +23,23 @@ import { useOpenProject } from './project-context';
 
 const ALL = 'all';
 const WARNINGS_LISTED = 3;
-const PERSON_COLUMNS: GridColumn[] = [
-  { key: 'name', title: 'Name', width: 180, readOnly: true, naming: true },
-  { key: 'role', title: 'Role', width: 160, readOnly: true },
-  { key: ALL, title: 'All days', width: 76, look: 'flag' },
-];
+
+/** A phone has only names and days of the month, so that a working week fits. */
+function columnsFor(days: readonly ProjectDay[], isNarrow: boolean): GridColumn[] {
+  const name: GridColumn = { key: 'name', title: 'Name', width: isNarrow ? 112 : 180, readOnly: true, naming: true };
+  const all: GridColumn = { key: ALL, title: 'All days', width: 76, look: 'flag' };
+  const ofDays = days.map(
+    ({ id, date, status }): GridColumn => ({
+      key: id,
+      ...(isNarrow ? { title: date.slice(-2), width: 44 } : { title: formatDate(date, 'short'), width: 96 }),
+      look: 'flag',
+      readOnly: status === 'locked',
+    }),
+  );
+  return isNarrow
+    ? [name, ...ofDays]
+    : [name, { key: 'role', title: 'Role', width: 160, readOnly: true }, all, ...ofDays];
+}
 
 function bookingSteps(cells: readonly CellEdit[]): Step[] {
   return [...groupBy(cells, ({ column }) => column.key)].flatMap(([key, ofOneDay]) =>
@@ -61,21 +75,8 @@ export function BookingGrid(): ReactNode {
       ).map(({ id }) => id),
     [people],
   );
-  const columns = useMemo(
-    () => [
-      ...PERSON_COLUMNS,
-      ...days.map(
-        ({ id, date, status }): GridColumn => ({
-          key: id,
-          title: formatDate(date, 'short'),
-          width: 96,
-          look: 'flag',
-          readOnly: status === 'locked',
-        }),
-      ),
-    ],
-    [days],
-  );
+  const isNarrow = useMediaQuery('(width < 48em)', undefined, { getInitialValueInEffect: false });
+  const columns = useMemo(() => columnsFor(days, isNarrow), [days, isNarrow]);
   if (people.size === 0 || days.length === 0)
     return <Text c="dimmed">Add days, and people under Crew. Then tick here who works which day.</Text>;
 

@@ -65,7 +65,7 @@ export function ProjectPage({ id, name, view }: { id: string; name: string; view
               <PageTitle lineClamp={2} fz={{ base: 'h2', sm: 'h1' }}>
                 {name}
               </PageTitle>
-              <Text size="sm" c="dimmed">
+              <Text fz={{ base: 'xs', sm: 'sm' }} c="dimmed">
                 {line(project.details.client, projectSpan(shoots))}
               </Text>
             </div>

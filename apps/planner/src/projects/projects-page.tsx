@@ -25,7 +25,9 @@ export function ProjectsPage(): ReactNode {
       actions={<NewProjectForm />}
     >
       {projects.length === 0 && (
-        <Text c="dimmed">No projects yet. Name one above, or duplicate a shoot to make its day 2.</Text>
+        <Text c="dimmed">
+          No projects yet. Name one above and import its script, or duplicate a shoot to make its day 2.
+        </Text>
       )}
       <SimpleGrid minColWidth={300}>
         {sortBy(projects, ({ id }) => -toMs(daysOf(id).at(-1)?.date ?? '9999-01-01')).map(({ id, name }) => (

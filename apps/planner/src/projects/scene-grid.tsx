@@ -50,6 +50,7 @@ export function SceneGrid({ shootId, lists }: SceneGridProps): ReactNode {
       <SheetGrid
         title={lists ? 'Unscheduled scenes' : 'Scenes'}
         noun={['scene']}
+        whenEmpty="Import the script, as a PDF, Final Draft, Fountain or Word file. Or type in the blank row."
         {...{ live, lists, note }}
         rowColour={(id) => colourOfScene(scenes.get(id))}
         extra={[2, STANDING, standing]}

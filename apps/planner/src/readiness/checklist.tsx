@@ -1,18 +1,21 @@
 import { Button, Menu, RingProgress } from '@mantine/core';
-import { useSituation } from '@shootday/client/react';
-import { type ChecklistItem, dayChecklist, memoize } from '@shootday/core';
+import { useAfterPaint, useProject, useSituation } from '@shootday/client/react';
+import { type ChecklistItem, dayChecklist } from '@shootday/core';
 import { ArrowRight, Circle, CircleCheck } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { Link } from 'wouter';
 import { useDay } from '../shoots/day-context';
-
-const checklistOf = memoize(dayChecklist);
 
 /** Empty once the day has begun, or is called off. */
 function useChecklist(): ChecklistItem[] {
   const day = useDay();
-  const seen = useSituation(day);
-  return seen && day.shoot.status === 'planned' && !day.shoot.calledOff ? checklistOf(seen.situation) : [];
+  const { status, calledOff, projectId } = day.shoot;
+  const situation = useSituation(day)?.situation;
+  const project = useAfterPaint(useProject(projectId));
+  return useMemo(
+    () => (situation && status === 'planned' && !calledOff ? dayChecklist(situation, project) : []),
+    [situation, project, status, calledOff],
+  );
 }
 
 /** How ready the day is. Each line leads to where it is done. */

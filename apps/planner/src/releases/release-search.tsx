@@ -40,6 +40,7 @@ export function ReleaseSearch(): ReactNode {
         columns={[
           {
             head: 'Name',
+            line: 'first',
             cell: ({ release }) => (
               <TwoLines
                 first={releaseName(release)}
@@ -61,9 +62,10 @@ export function ReleaseSearch(): ReactNode {
               />
             ),
           },
-          { head: 'Status', cell: ({ release }) => <StateCell release={release} /> },
+          { head: 'Status', line: 'beside', cell: ({ release }) => <StateCell release={release} /> },
           {
             head: 'Actions',
+            line: 'last',
             right: true,
             cell: ({ shoot, release }) => <SignedButtons shoot={shoot} release={release} onVoided={askAgain} />,
           },

@@ -22,7 +22,7 @@ export function ReleasesPage(): ReactNode {
   return (
     <Page
       title="Releases"
-      about={unread ? 'People are signing the starting terms. Have a lawyer read them.' : undefined}
+      about={unread ? 'People are signing the terms that came with Shootday. Have a lawyer read them.' : undefined}
       actions={
         <DownloadButton fileName="Shootday seal.cer" from={(api) => api.getBytes('releases/certificate')}>
           Sealing certificate

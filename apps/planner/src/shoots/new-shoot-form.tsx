@@ -122,7 +122,7 @@ function NewShootForm({ firstStart = BLANK }: { firstStart?: string }): ReactNod
         {recent.length > 0 && !template && (
           <NativeSelect
             label="Next day of"
-            description="It starts with that project’s crew, notes, limits and usual shape."
+            description="It starts with that project’s crew and notes, and its usual call, lunch and wrap."
             value={follows?.id ?? ''}
             onChange={({ target }) => choose(target.value)}
             data={[

@@ -4,6 +4,7 @@ import { formatDate, groupBy, type Shoot, shootsBySection, sortBy, step } from '
 import { type ReactNode, useState } from 'react';
 import { useSearchParams } from 'wouter';
 import { StartingPoints } from '../home/starting-points';
+import { useHeldInForm } from '../home/use-held-in-form';
 import { Page } from '../kit/page';
 import { Calendar } from '../planning/calendar';
 import { attempt } from '../sync/use-act';
@@ -68,6 +69,7 @@ export function ShootListPage(): ReactNode {
     shoots.filter(({ archived }) => archived),
     ({ date }) => date,
   ).reverse();
+  const [isEmpty, onFocus] = useHeldInForm(sections.length === 0);
   const [address, setAddress] = useSearchParams();
   return (
     <Page title="Shoots" actions={<NewShootButton />}>
@@ -78,7 +80,7 @@ export function ShootListPage(): ReactNode {
           <Tabs.Tab value="archive">Archive</Tabs.Tab>
         </Tabs.List>
         <Tabs.Panel value="list">
-          {sections.length === 0 && <StartingPoints />}
+          {isEmpty && <StartingPoints onFocus={onFocus} />}
           <Table className="stacked" verticalSpacing="sm">
             {sections.map(({ section, shoots: listed }) => (
               <ShootRows key={section} heading={section} shoots={listed} />

@@ -27,7 +27,7 @@ export function OvertimeSteps(): ReactNode {
   return (
     <SavedInput
       label="Overtime steps"
-      description="Times the hourly share of a day rate, once its hours are up, by the started quarter hour."
+      description="Hours beyond a day rate are paid at these multiples of the hourly rate, rounded up to 15 minutes."
       recordId={id}
       value={describeSteps(overtimeSteps)}
       onSave={(text) => save({ overtimeSteps: validate(orBlank(TypedSteps), text, 'Overtime steps') ?? null })}

@@ -29,6 +29,8 @@ interface EditRules<Type, C extends CollectionName, Fields> {
   /** The fields that a person may type. */
   fields: Fields;
   name(record: RecordOf<C>): string;
+  /** Other values that the edit rests on, so that a change to one of them is a conflict too. */
+  restsOn?(record: RecordOf<C>, set: Values): Values;
   /** What else must follow from the edit, or forbids it. */
   follow?(
     state: StateOf<C>,
@@ -49,7 +51,7 @@ export function editOf<Fields extends z.ZodObject>(
   return z.strictObject(Object.fromEntries(settable)) as never;
 }
 
-/** The `{id, set, was}` action of a collection. Only the fields in `set` can conflict. */
+/** The `{id, set, was}` action of a collection. The fields in `set` can conflict. */
 export function defineEdit<const Type extends string, C extends CollectionName, Fields extends z.ZodObject>(
   rules: EditRules<Type, C, Fields> & ScopeOf<C>,
 ): Action<Type, EditSchema<z.output<Fields>>> {
@@ -66,7 +68,10 @@ export function defineEdit<const Type extends string, C extends CollectionName, 
       const name = rules.name(editorOf(state, collection).require(id) as RecordOf<C>);
       return `Edit ${name}: ${Object.keys(set).map(fieldLabel).join(', ').toLowerCase()}`;
     },
-    seen: (state, { id, set }) => pick(editorOf(state, collection).require(id), Object.keys(set)),
+    seen(state, { id, set }) {
+      const record = editorOf(state, collection).require(id);
+      return { ...rules.restsOn?.(record as RecordOf<C>, set), ...pick(record, Object.keys(set)) };
+    },
     wants: ({ set }) => set,
     apply(state, { id, set }, context) {
       const editor = editorOf(state, collection);

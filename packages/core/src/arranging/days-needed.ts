@@ -27,5 +27,5 @@ export function daysNeeded({ work, days, moveMinutes }: Problem): number {
 
 export function daysNeededText(problem: Problem): string {
   const open = problem.days.filter((day) => day.open).length;
-  return `What is left needs about ${count(daysNeeded(problem), 'day')}, and ${count(open, 'is', 'are')} open.`;
+  return `The unshot scenes need about ${count(daysNeeded(problem), 'day')}. You have ${open} left.`;
 }

@@ -24,7 +24,7 @@ export function arrangementText(
   currency: string,
 ): ArrangementText {
   const amount = (cost: number): string =>
-    priced ? formatMoney(cost, currency, { short: true }) : count(cost, 'cast or location day');
+    priced ? formatMoney(cost, currency, { short: true }) : count(cost, 'paid day');
   const saving = figures.unplaced === otherwise.unplaced ? otherwise.cost - figures.cost : 0;
   const against = moved.every(({ strip }) => strip.shootId) ? '' : ' over script order';
   const arriving = new Set(moved.map(({ strip }) => strip));
@@ -41,7 +41,7 @@ export function arrangementText(
   return {
     headline: moved.length > 0 ? effect : 'Nothing better was found',
     detail: line(
-      priced ? `${amount(figures.cost)} for cast and locations` : amount(figures.cost),
+      `${amount(figures.cost)} for cast and locations`,
       count(figures.holdDays, 'hold day'),
       count(figures.moves, 'company move'),
     ),

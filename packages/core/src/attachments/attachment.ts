@@ -16,8 +16,15 @@ export const AttachmentFields = z.object({
   bookingIds: z.array(Id).max(10_000).optional(),
 });
 
+export const SidesKey = Id.describe('For sides, names the scenes and words that they were printed from.');
+
 /** A file that goes with the callsheet: sides, a map, a risk assessment. */
-export const Attachment = AttachmentFields.extend({ ...recordFields, order: z.int(), file: DocumentRef });
+export const Attachment = AttachmentFields.extend({
+  ...recordFields,
+  order: z.int(),
+  file: DocumentRef,
+  sidesKey: SidesKey.optional(),
+});
 export type Attachment = z.infer<typeof Attachment>;
 
 export const attachments = defineCollection({
@@ -48,9 +55,9 @@ export function attachmentsFor(day: Day, booking: Booking): Attachment[] {
   return orderedAttachments(day).filter((attachment) => isAttachedFor(attachment, booking));
 }
 
-/** The ids of those that are for this person, and not for everyone. */
+/** The ids of those that a send must reach this person with: their sides, and any that are not for everyone. */
 export function ownAttachmentIds(day: Day, booking: Booking): string[] {
-  return attachmentsFor(day, booking).flatMap((attachment) => (isForEveryone(attachment) ? [] : attachment.id));
+  return attachmentsFor(day, booking).flatMap((each) => (each.sidesKey || !isForEveryone(each) ? each.id : []));
 }
 
 /** The edit for a choice of departments and people. Choosing none means everyone. */

@@ -1,2 +1,3 @@
 export * from './attachment';
 export * from './screen-text';
+export * from './sides';

@@ -1,13 +1,17 @@
 import { type DocumentRef, PDF } from '../files/file-ref';
-import type { Day } from '../records/scopes';
+import type { Day, Project } from '../records/scopes';
+import { sidesOf } from '../scenes/script';
 import { count, isolate, line } from '../text';
 import { type Attachment, isForEveryone } from './attachment';
+import { attachedSides, outdatedSides } from './sides';
 
 export const ATTACHMENT_TEXT = {
   title: 'Attachments',
   about: 'Sides, a map or a risk assessment, as a PDF or an image. Each reaches people’s pages with the next send.',
   attach: 'Attach a file',
   attachSides: 'Attach this day’s sides',
+  updateSides: 'Update the sides',
+  outdatedSides: 'The script or the schedule has changed since the sides were attached.',
 } as const;
 
 /** "PDF · 1.2 MB". */
@@ -38,4 +42,11 @@ export function attachmentName(fileName: string): string {
       .slice(0, 200)
       .trim() || 'Attachment'
   );
+}
+
+/** What the button that prints the sides says. There is none while they are up to date, or no scene has a text. */
+export function sidesLabel(day: Day, project: Project | undefined): string | undefined {
+  if (sidesOf(day, project).length === 0) return undefined;
+  if (!attachedSides(day)) return ATTACHMENT_TEXT.attachSides;
+  return outdatedSides(day, project) && ATTACHMENT_TEXT.updateSides;
 }

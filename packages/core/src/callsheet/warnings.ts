@@ -1,9 +1,10 @@
-import type { Day } from '../records/scopes';
+import { ATTACHMENT_TEXT } from '../attachments/screen-text';
+import type { Day, Project } from '../records/scopes';
 import { generalCall } from '../schedule/day-time';
 import { type CallsheetSend, textFailure } from './callsheet-send';
 import { needsCancelling, strandedCalls } from './cancellations';
 import { lateCallWarning } from './cast-call';
-import { keyContacts } from './printed';
+import { callsheetGaps } from './gaps';
 import { recipients } from './recipients';
 
 const NAMED = 3;
@@ -14,11 +15,9 @@ export function naming(problem: string, names: readonly string[]): string | fals
 }
 
 /** What a careful 2nd AD would check before sending. None of it blocks a send. */
-export function callsheetWarnings(day: Day): string[] {
-  const lacking = (field: 'address' | 'hospital'): string[] =>
-    day.locations.all().flatMap((location) => (location[field] ? [] : [location.name]));
+export function callsheetWarnings(day: Day, project?: Project): string[] {
   const people = recipients(day);
-  const unreachable = people.flatMap(({ booking, email, textTo }) => (email || textTo ? [] : [booking.personName]));
+  const gaps = callsheetGaps(day, project, people);
   const afterWrap = people.flatMap(({ booking, call }) => (call.callTime < call.wrapTime ? [] : [booking.personName]));
   const tooLate = people.flatMap(({ booking }) => (lateCallWarning(day, booking) ? booking.personName : []));
   const removed = strandedCalls(day);
@@ -34,13 +33,14 @@ export function callsheetWarnings(day: Day): string[] {
       removedWith((send) => !(send.to ?? send.textTo) || (send.call.off && (send.failure ?? textFailure(send)))),
     ),
     !day.locations.get(day.shoot.mainLocationId) && 'There is no location yet, so the sheet cannot say where to go.',
-    naming('No nearest hospital for', lacking('hospital')),
-    naming('No address for', lacking('address')),
+    naming('No nearest hospital for', gaps.noHospital),
+    naming('No address for', gaps.noAddress),
     !generalCall(day) && 'The schedule is empty, so the sheet has no crew call.',
     naming('Called at or after wrap:', afterWrap),
     naming('Called after their first scene starts:', tooLate),
-    naming('No email or phone for', unreachable),
-    !keyContacts(day).some(({ phone }) => phone) &&
-      'Nobody has a number to ring. Make someone with a phone a key contact.',
+    naming('Nobody is cast as', gaps.uncast),
+    naming('No email or phone for', gaps.unreachable),
+    gaps.noKeyPhone && 'The sheet has no phone number to ring. Make someone with a phone a key contact.',
+    gaps.hasOutdatedSides && `${ATTACHMENT_TEXT.outdatedSides} Update them under ${ATTACHMENT_TEXT.title}.`,
   ].filter((warning) => warning !== false);
 }

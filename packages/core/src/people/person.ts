@@ -61,6 +61,8 @@ export const Person = PersonFields.extend({
   releasedOn: z.array(Id).optional(),
   /** So that erasing that person reaches this record too. */
   mergedIntoId: Id.optional(),
+  /** Who took over their days, until they are booked again. A day that is restored reads it. */
+  replacedById: Id.optional(),
 });
 export type Person = z.infer<typeof Person>;
 

@@ -17,6 +17,9 @@ export const PLACES_TEXT = {
   findHospitals: 'Find hospitals nearby',
   checkHospital: 'The map does not say which of these take emergencies. Ring one or check its site, then confirm it.',
   confirmHospital: 'It takes emergencies',
+  formerHospital: (hospital: string): string =>
+    `This location has changed, so its hospital is off the callsheet. It was ${hospital}.`,
+  keepHospital: 'It is still the nearest',
   noHospitals: 'The map has no hospital nearby. Type the nearest one.',
   chooseMatch: 'Choose the right one, or paste a map link as the address.',
   useMatch: 'Use this one',

@@ -10,7 +10,8 @@ import { Id, type StoredRecord } from '../records/fields';
 import { pick } from '../records/lists';
 import { type Matcher, pairUp } from '../records/pair-up';
 import type { Workspace } from '../records/scopes';
-import { LocationFields, withPin } from '../shoots/location';
+import { LocationFields } from '../shoots/location';
+import { placeOfHospital, relocated, withHospital, withPin } from '../shoots/relocate';
 import { SAME_PLACE } from '../shoots/same-place';
 import { ContactFields } from './address-book';
 
@@ -59,7 +60,8 @@ export const editPlace = defineEdit({
   collection: 'places',
   fields: LocationFields,
   name: ({ name }) => name,
-  follow: (workspace, { before, after }) => void workspace.places.put(withPin(after, before)),
+  restsOn: placeOfHospital,
+  follow: (workspace, edit) => void workspace.places.put(relocated(edit)),
 });
 
 export const removePlace = defineWorkspaceAction({
@@ -83,17 +85,21 @@ export const rememberInAddressBook = defineAction({
       entries: NoInfer<R>[],
       fields: (keyof R)[],
       matchers: readonly Matcher<NoInfer<R>>[],
+      follow: (after: R, before: R) => R = (after) => after,
     ): void {
       const known = pairUp(entries, book.all(), matchers);
       for (const entry of entries) {
         const given = fields.filter((field) => entry[field] !== undefined);
-        book.put({ ...(known.get(entry) ?? { id: newId(entry.id) }), ...pick(entry, given) } as R);
+        const before = known.get(entry) ?? ({ id: newId(entry.id) } as R);
+        book.put(follow({ ...before, ...pick(entry, given) }, before));
       }
     }
     const people = ids.flatMap((id) => day.bookings.get(id) ?? []);
     const reachable = people.filter(({ email, phone, guardianName }) => email || phone || guardianName);
     remember(workspace.contacts, reachable, ContactFields.keyof().options, SAME_PERSON);
     const findable = ids.flatMap((id) => day.locations.get(id) ?? []).filter(({ address }) => address);
-    remember(workspace.places, findable, LocationFields.keyof().options, SAME_PLACE);
+    remember(workspace.places, findable, LocationFields.keyof().options, SAME_PLACE, (after, before) =>
+      withHospital(after, before, after.hospital !== before.hospital),
+    );
   },
 });

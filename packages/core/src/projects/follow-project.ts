@@ -16,6 +16,7 @@ const NOT_SHOWN = [
   'shootIds',
   'order',
   'fromDay',
+  'replacedById',
   'dayRate',
   'rateHours',
   'dayFee',

@@ -2,6 +2,7 @@ export { castStatuses } from './cast-statuses';
 export { charactersIn, charactersNamed, partsOf, peopleIn, sceneDetails } from './casting';
 export * from './day-out-of-days';
 export * from './listed-projects';
+export { scenesWithoutLocation } from './master-sets';
 export * from './pace';
 export * from './project';
 export * from './recent-projects';

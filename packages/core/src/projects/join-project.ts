@@ -6,7 +6,7 @@ import { isOwnProject, standsAlone } from '../shoots/same-project';
 import type { Shoot } from '../shoots/shoot';
 import { forgetDay } from './index-day';
 import { openProject, unusedOwnProjectId } from './open-project';
-import { handBackScenes, reclaimScenes } from './removed-day';
+import { handBackScenes, reclaimPeople, reclaimScenes } from './removed-day';
 
 const isStanding = (shoot: Shoot | undefined): boolean => !!shoot && !shoot.removed && !shoot.discarded;
 const projectIdOf = (shoot: Shoot | undefined): string | undefined =>
@@ -50,7 +50,10 @@ export const joinProject = defineTrigger({
     if (makesOwn || (from !== to && context.actor.role === 'system')) openProject(to, context);
     if (from && from !== to) day.shoots.update(shoot.id, { dayNumber: undefined, dayCount: undefined });
     const rejoined = arrives && before?.projectId === to && context.project(to);
-    if (rejoined) reclaimScenes(day, rejoined, context);
+    if (rejoined) {
+      reclaimPeople(day, rejoined);
+      reclaimScenes(day, rejoined, context);
+    }
     if (before && (from !== to || before.type !== shoot.type)) relink(day, before.projectId === to);
     if (to === own && projects.get(own)?.name === before?.title && standsAlone(shoot))
       projects.update(to, { name: shoot.title });

@@ -79,6 +79,8 @@ export const linkPeople = defineDayInProjectTrigger(['bookings'], (within, chang
     )
       continue;
 
+    if (isNew && linked?.replacedById && !booking.checkedInAt)
+      project.people.update(linked.id, { replacedById: undefined });
     const person = linked ?? link(within, booking);
     const shown = isNew
       ? showPerson(within, day.bookings.update(booking.id, { personId: person.id }), person)

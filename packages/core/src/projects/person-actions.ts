@@ -13,7 +13,7 @@ import { count, fold, isSameName } from '../text';
 import { castBooking, handOver, handOverScenes, partsOf, retire } from './casting';
 import { changedValues, nextOrder } from './in-project';
 import { maySetRates } from './rates';
-import { book } from './show-on-day';
+import { book, HANDED_OVER } from './show-on-day';
 
 const nameOf = (project: MutableProject, id: string): string => project.people.require(id).name;
 
@@ -51,12 +51,7 @@ function replace(project: MutableProject, { before, after }: PersonEdit, context
     .filter((day) => !day.bookings.where('personId', before.id)[0]?.checkedInAt);
   for (const day of toCome) {
     const [booking] = day.bookings.where('personId', before.id);
-    if (booking)
-      book(
-        { day, project },
-        person,
-        pick(booking, ['order', 'callTime', 'locationId', 'makeUpTime', 'onSetTime', 'followsSchedule']),
-      );
+    if (booking) book({ day, project }, person, pick(booking, HANDED_OVER));
   }
   unbook(
     before,
@@ -64,6 +59,7 @@ function replace(project: MutableProject, { before, after }: PersonEdit, context
     context,
   );
   handOver(project, before.id, person.id);
+  project.people.update(before.id, { replacedById: person.id });
 }
 
 function correct(project: MutableProject, { before, after }: PersonEdit, { run }: ActionContext): void {

@@ -51,6 +51,9 @@ export function showPerson({ day, project }: Within, booking: Booking, person: P
   return shown;
 }
 
+/** What a booking passes to whoever takes it over. */
+export const HANDED_OVER = ['order', 'callTime', 'locationId', 'makeUpTime', 'onSetTime', 'followsSchedule'] as const;
+
 export function book({ day, project }: Within, person: Person, fields: Partial<Booking> = {}): Booking {
   // Derived, so that two phones which each need them make the same booking.
   const id = deriveId(day.shoot.id, person.id, 'booking');

@@ -1,8 +1,9 @@
-import { keyContacts } from '../callsheet/printed';
+import { ATTACHMENT_TEXT } from '../attachments/screen-text';
+import { callsheetGaps } from '../callsheet/gaps';
 import { callsheetSummary } from '../callsheet/summary';
 import { outlook } from '../deadlines/outlook';
 import { findPlanProblems } from '../planning/plan-problems';
-import type { Day } from '../records/scopes';
+import type { Project } from '../records/scopes';
 import { count } from '../text';
 
 export interface ChecklistItem {
@@ -17,15 +18,16 @@ export interface ChecklistItem {
 
 const people = (number: number): string => count(number, 'person', 'people');
 
-/** "Diner", or "Diner and 2 more". */
-function firstOf([first, ...others]: readonly string[]): string | undefined {
-  return others.length > 0 ? `${first} and ${others.length} more` : first;
+/** "Give the address of Diner and 2 more". */
+function forFirst(task: string, [first, ...others]: readonly string[]): string | undefined {
+  return first && `${task} ${first}${others.length > 0 ? ` and ${others.length} more` : ''}`;
 }
 
 /** What a day needs before it can be shot, in the order of the work. None of it blocks anything. */
-export function dayChecklist(situation: Parameters<typeof outlook>[0]): ChecklistItem[] {
-  const day: Day = situation.day;
+export function dayChecklist(situation: Parameters<typeof outlook>[0], project?: Project): ChecklistItem[] {
+  const { day } = situation;
   const sheet = callsheetSummary(day);
+  const gaps = callsheetGaps(day, project, sheet.people);
   const item = (title: string, view: string, ...todos: (string | false | undefined)[]): ChecklistItem => ({
     title,
     view,
@@ -35,16 +37,10 @@ export function dayChecklist(situation: Parameters<typeof outlook>[0]): Checklis
     ...item(title, view, length === 0 && add),
     isEmpty: length === 0,
   });
-  const lacking = (field: 'address' | 'hospital'): string | undefined =>
-    firstOf(day.locations.all().flatMap((location) => (location[field] ? [] : location.name)));
 
   const scenes = day.blocks.where('type', 'scene');
   const clashes = findPlanProblems(day).filter(({ kind }) => kind !== 'gap').length + outlook(situation).atRisk.length;
-  const unreachable = firstOf(
-    sheet.people.flatMap(({ booking, email, textTo }) => (email || textTo ? [] : booking.personName)),
-  );
   const unconfirmed = sheet.people.length - sheet.confirmed;
-  const [unaddressed, unprotected] = [lacking('address'), lacking('hospital')];
   return [
     list('Schedule', 'schedule', scenes, day.shoot.type === 'event' ? 'Add the timeline' : 'Add the scenes'),
     list('People', 'people', sheet.people, 'Add the people'),
@@ -53,14 +49,15 @@ export function dayChecklist(situation: Parameters<typeof outlook>[0]): Checklis
       'Address and hospital',
       'locations',
       day.locations.size === 0 && 'Give an address and the nearest hospital',
-      unaddressed && `Give the address of ${unaddressed}`,
-      unprotected && `Name the nearest hospital to ${unprotected}`,
+      forFirst('Give the address of', gaps.noAddress),
+      forFirst('Name the nearest hospital to', gaps.noHospital),
     ),
     item(
       'Contacts',
       'people',
-      unreachable && `Give an email or phone for ${unreachable}`,
-      !keyContacts(day).some(({ phone }) => phone) && 'Tick a key contact who has a phone',
+      forFirst('Add an actor for', gaps.uncast),
+      forFirst('Give an email or phone for', gaps.unreachable),
+      gaps.noKeyPhone && 'Tick a key contact who has a phone',
     ),
     item(
       'Timing',
@@ -71,6 +68,7 @@ export function dayChecklist(situation: Parameters<typeof outlook>[0]): Checklis
     item(
       'Callsheet',
       'callsheet',
+      gaps.hasOutdatedSides && ATTACHMENT_TEXT.updateSides,
       !sheet.latest && sheet.sendTitle,
       sheet.isDraft && 'Send the changes to the callsheet',
       sheet.reach.affected > 0 && `Send the callsheet to ${people(sheet.reach.affected)}`,

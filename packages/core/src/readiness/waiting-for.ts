@@ -1,3 +1,4 @@
+import { outdatedSides } from '../attachments/sides';
 import { callsheetSummary } from '../callsheet/summary';
 import { type ActorRole, PRODUCERS } from '../members/roles';
 import { formatMoney } from '../money';
@@ -27,7 +28,7 @@ function eachOrCount(texts: string[], many: string): string[] {
   return texts.length > MAX_NAMED ? [`${texts.length} ${many}`] : texts;
 }
 
-function aboutCalls(day: Day, now: number): WaitingItem[] {
+function aboutCalls(day: Day, project: Project | undefined, now: number): WaitingItem[] {
   const { people, latest, reach } = callsheetSummary(day);
   const { calledOff, wrapTime, status: dayStatus } = day.shoot;
   if (dayStatus === 'locked' || now > toMs(wrapTime)) return [];
@@ -35,6 +36,7 @@ function aboutCalls(day: Day, now: number): WaitingItem[] {
   const named = (wanted: string): string[] =>
     expected.flatMap(({ status, booking }) => (status === wanted ? booking.personName : []));
   const isDue = people.length > 0 && toMs(generalCall(day) ?? wrapTime) - now < DAY;
+  const sent = calledOff ? 'cancellation' : 'callsheet';
   const untold = count(reach.affected, 'person has', 'people have');
   return inView(
     'callsheet',
@@ -43,10 +45,11 @@ function aboutCalls(day: Day, now: number): WaitingItem[] {
       'people can’t make it',
     ),
     ...eachOrCount(
-      named('failed').map((name) => `The callsheet did not reach ${name}`),
-      'callsheets did not arrive',
+      named('failed').map((name) => `The ${sent} did not reach ${name}`),
+      `${sent}s did not arrive`,
     ),
     !latest && isDue && !calledOff && dayStatus === 'planned' && 'The callsheet has not been sent',
+    latest && outdatedSides(day, project) && 'The attached sides are out of date',
     latest &&
       reach.affected > 0 &&
       `${untold} not been ${calledOff ? 'told that the day is off' : 'sent their current call'}`,
@@ -57,7 +60,7 @@ function aboutCalls(day: Day, now: number): WaitingItem[] {
 export function waitingOnDay(day: Day, project: Project | undefined, role: ActorRole, now: number): WaitingItem[] {
   const { currency, status, wrapTime } = day.shoot;
   const forStaff = [
-    ...aboutCalls(day, now),
+    ...aboutCalls(day, project, now),
     ...inView('releases', ...disputedReleases(day).map((release) => `Say who signed as ${releaseName(release)}`)),
   ];
   if (!PRODUCERS.includes(role)) return forStaff;

@@ -6,8 +6,9 @@ import { PRODUCERS, STAFF } from '../members/roles';
 import { Id } from '../records/fields';
 import { noSuchProject } from '../records/refusal';
 import { keepFigures } from './currency';
-import { LocationFields, withPin } from './location';
+import { LocationFields } from './location';
 import { movePlan } from './move-plan';
+import { placeOfHospital, relocated, withPin } from './relocate';
 import { whyKept } from './removal';
 import { ShootFields } from './shoot';
 
@@ -109,7 +110,8 @@ export const editLocation = defineEdit({
   collection: 'locations',
   fields: LocationFields,
   name: ({ name }) => name,
-  follow: (day, { before, after }) => void day.locations.put(withPin(after, before)),
+  restsOn: placeOfHospital,
+  follow: (day, edit) => void day.locations.put(relocated(edit)),
 });
 
 export const removeLocation = defineAction({

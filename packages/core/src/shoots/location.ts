@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { sameValue } from '../actions/field-changes';
 import { defineCollection } from '../records/collection';
 import { Flag, Id, Name, Phone, recordFields, ShortText } from '../records/fields';
 import { wellFormed } from '../text';
@@ -14,6 +13,7 @@ export const LocationFields = z.object({
   onSiteContactPhone: Phone.optional(),
   parking: ShortText.optional(),
   hospital: ShortText.optional(),
+  formerHospital: ShortText.optional().describe('The hospital that it had before it moved. No callsheet prints it.'),
   lookUp: z
     .object({ address: ShortText, match: ShortText.optional() })
     .optional()
@@ -34,18 +34,6 @@ export const Location = LocationFields.extend({
 export type Location = z.infer<typeof Location>;
 
 export const NO_PIN = { lat: undefined, lng: undefined, lookUp: undefined, exactPin: undefined };
-
-/** A map link in the address becomes the pin. Typing another address over it must not leave people sent to that pin. */
-export function withPin<Place extends LocationFields>(after: Place, before?: Place): Place {
-  const repinned = !sameValue(pinOf(before), pinOf(after));
-  if (after.address !== before?.address) {
-    const { pin, words = before?.address } = readAddress(after.address ?? '');
-    if (pin) return { ...after, ...NO_PIN, ...pin, exactPin: true, address: words && readAddress(words).words };
-    if (before?.address && before.exactPin && !repinned) return { ...after, ...NO_PIN };
-  }
-  if (!before || !repinned) return after;
-  return { ...after, exactPin: undefined, ...(sameValue(before.lookUp, after.lookUp) && { lookUp: undefined }) };
-}
 
 const SHORT_MAP_LINK = /^https:\/\/(?:maps\.app\.goo\.gl|goo\.gl\/maps|maps\.apple\/p|osm\.org\/go)\/\S+$/;
 
