@@ -3,7 +3,7 @@ import { bytesOfDataUri } from '@shootday/core';
 import { addressOf, attachmentOf, emailOf, FIVE_CALLS, loadPage, pageOf } from '../support/callsheets';
 import { pdfText } from '../support/pdf';
 import { expect, test } from '../support/server-test';
-import { DAY_IDS, shortFilmSteps } from '../support/short-film';
+import { DAY_IDS, idOf, PROJECT_ID, shortFilmSteps } from '../support/short-film';
 
 const pdfAt = async (url) => pdfText(Buffer.from(await (await fetch(url)).arrayBuffer()));
 
@@ -39,6 +39,16 @@ test('the sheet has statuses, those on hold, pick-ups and the next day’s cast'
   expect(pdfText(attachmentOf(mail, '.pdf')).replace(/\s+/g, ' ')).toMatch(
     /1 Not called today Nora H .*3 Luis Eli SWF 7 06:05 06:30 07:30 .*NEXT DAY.*Counter.*Diner 1, 2/,
   );
+});
+
+test('the time that is left between two locations is printed as a company move', async ({ site }) => {
+  await site.act('batch', { actions: shortFilmSteps() });
+  const shootId = DAY_IDS[2];
+  await site.act('scene.move', { id: idOf('6'), toShootId: shootId }, { projectId: PROJECT_ID });
+  await site.act('schedule.orderScenes', { sceneIds: ['7', '6'].map(idOf) }, { shootId });
+  await site.act('callsheet.send', {}, { shootId });
+  const sheet = pdfText(attachmentOf(await site.mailTo(emailOf('Luis')), '.pdf')).replace(/\s+/g, ' ');
+  expect(sheet.match(/\S+ 1 h Company move To \w+/g)).toEqual(['08:30 1 h Company move To Miller']);
 });
 
 test('an attachment reaches only those it is for, with a send, and leaves their page when it is removed', async ({

@@ -1,4 +1,5 @@
-import { step } from '@shootday/core';
+import { randomUUID } from 'node:crypto';
+import { step, WORKSPACE } from '@shootday/core';
 import { describeShoot } from '../support/plans';
 import { expect, test } from '../support/server-test';
 
@@ -21,4 +22,16 @@ test('a project’s new day stays on screen when the socket brings its project b
   await patiently(() => desk.waiting).toEqual([]);
   await desk.flush();
   expect([...shown]).toEqual([2]);
+});
+
+test('a new project stays on screen when the workspace lists it before it is pulled', async ({ site, device }) => {
+  const desk = await device('producer');
+  const id = randomUUID();
+  await desk.dispatch(step('project.add', { id, name: 'The Last Ferry' }));
+  await site.send('producer', desk.waiting[0].action);
+  await desk.device.receive({ [WORKSPACE]: await desk.api.get(WORKSPACE) });
+  expect(desk.project(id)?.details.id).toBe(id);
+  await site.act('project.remove', { id });
+  await desk.flush();
+  expect(desk.project(id)).toBeUndefined();
 });

@@ -276,3 +276,12 @@ test('each set gets one location, or the one that its other scenes have, however
     ),
   ).toEqual(['FERRY', 'Diner', 'Miller House', 'DRIVE-IN']);
 });
+
+test('crew who were listed before there were any days are booked on the first ones', () => {
+  const { rehearsal } = rehearseShortFilm();
+  const [id, dayId] = [randomUUID(), randomUUID()];
+  rehearsal.act('project.add', { id, name: 'Another' });
+  rehearsal.act('person.add', { id: randomUUID(), name: 'Sol' }, { scope: projectScope(id) });
+  rehearsal.act('project.addDays', { days: [{ id: dayId, date: '2026-11-02' }] }, { scope: projectScope(id) });
+  expect(rehearsal.open(dayId).day.bookings.all()).toMatchObject([{ personName: 'Sol' }]);
+});

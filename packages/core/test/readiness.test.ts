@@ -98,3 +98,22 @@ test('a part that nobody plays is on the checklist, and among the warnings befor
     'Add an actor for Eli',
   );
 });
+
+test('a newcomer gets no day that was already shot, and need not be told of one that was already off', () => {
+  const film = rehearseShortFilm();
+  const [, first, second] = film.days;
+  first.act('block.start', { id: first.block('Kitchen').id }, { at: '08:00' });
+  second.act('callsheet.callOff', {}, { at: '05:00' });
+  second.act('person.replace', { id: idOf('Gus'), set: { name: 'Zoe' } }, { at: '06:00' });
+  expect(
+    [first, second].map(({ day }) => day.bookings.where('role', 'Gaffer').map(({ personName }) => personName)),
+  ).toEqual([['Gus'], ['Zoe']]);
+  expect(waitingOnDay(second.day, film.project, 'ad', toMs(second.time('06:00')))).toEqual([]);
+});
+
+test('a scene that moves up after the calls have gone names those who would still be in make-up', () => {
+  const shoot = rehearseShortFilm().days[3];
+  shoot.act('callsheet.send');
+  shoot.act('block.edit', { id: shoot.block('Booth').id, set: { plannedStart: shoot.time('07:10') } });
+  expect(callsheetWarnings(shoot.day)).toContain('Still in make-up when their first scene starts: Luis.');
+});

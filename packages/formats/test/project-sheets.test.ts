@@ -88,3 +88,13 @@ test.for([
     'could be 3 November 2026 or 11 March 2026',
   );
 });
+
+test.each([sceneSheet, castSheet, projectCrewSheet, projectLocationSheet])(
+  'a pasted row may be blank but for its first cell, in %o',
+  (open) => {
+    const film = rehearseShortFilm();
+    const { columns, rows } = sheetOf(film, open);
+    type(film, open, newId(), Object.fromEntries(columns.map(({ field }, index) => [field, index === 0 ? 'A' : ''])));
+    expect(sheetOf(film, open).rows).toHaveLength(rows.length + 1);
+  },
+);

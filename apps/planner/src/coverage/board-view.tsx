@@ -80,7 +80,7 @@ export function BoardView(): ReactNode {
             <p className="board-huge">{clock(now)}</p>
           </div>
           <div className="board-standing">
-            <p className="board-soft">{wrapLine(day.shoot, stands, clock)}</p>
+            <p className="board-soft">{wrapLine(day, stands, clock)}</p>
             <p className="board-huge" data-tone={offline ? 'at risk' : tone}>
               {offline ? 'Offline' : headline}
             </p>

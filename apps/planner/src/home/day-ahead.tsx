@@ -5,6 +5,7 @@ import { Timeline } from '../planning/timeline';
 import { ChecklistMenu, NextStepButton } from '../readiness/checklist';
 import { ShootLink, useShootLine } from '../shoots/shoot-link';
 import { StatusBadge } from '../shoots/status-badge';
+import { RainLine } from '../weather/rain-line';
 import styles from './home.module.css';
 import { WhenFetched } from './when-fetched';
 
@@ -29,6 +30,7 @@ export function DayAhead({ shoot }: { shoot: Shoot }): ReactNode {
             <Timeline compact />
           </Box>
           <ChecklistMenu />
+          <RainLine />
         </WhenFetched>
       )}
     </article>

@@ -19,6 +19,7 @@ import { useClock, useDay } from '../shoots/day-context';
 import { ShootLink, useShootLine } from '../shoots/shoot-link';
 import { StatusBadge } from '../shoots/status-badge';
 import { wrapLine } from '../shoots/wrap-line';
+import { RainLine } from '../weather/rain-line';
 import { WhenFetched } from './when-fetched';
 
 function Tally({ done, of, what }: { done: number; of: number; what: string }): ReactNode {
@@ -53,7 +54,7 @@ function WhereItStands(): ReactNode {
             {stands.headline}
           </Text>
           <Text size="sm" c="dimmed">
-            {line(running && `Now: ${numberedTitle(running)}`, wrapLine(day.shoot, stands, clock))}
+            {line(running && `Now: ${numberedTitle(running)}`, wrapLine(day, stands, clock))}
           </Text>
         </div>
         <ChecklistMenu />
@@ -63,6 +64,7 @@ function WhereItStands(): ReactNode {
           {describeRisk(risk, clock)}
         </Text>
       )}
+      <RainLine />
       <Stack gap="sm" mt="auto">
         <Timeline compact />
         <Group grow>
@@ -87,9 +89,13 @@ export function TodayCard({ shoot }: { shoot: Shoot }): ReactNode {
           </div>
           <StatusBadge shoot={shoot} />
         </Group>
-        <WhenFetched shootId={shoot.id}>
-          <WhereItStands />
-        </WhenFetched>
+        {shoot.calledOff ? (
+          <Text size="sm">{shoot.calledOff.reason}</Text>
+        ) : (
+          <WhenFetched shootId={shoot.id}>
+            <WhereItStands />
+          </WhenFetched>
+        )}
       </Stack>
     </Paper>
   );

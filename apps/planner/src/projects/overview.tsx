@@ -95,7 +95,7 @@ export function Overview(): ReactNode {
           ['Unscheduled', figure('unscheduled')],
         ]}
       />
-      {pace && (
+      {pace && pace.needed > 0 && (
         <Text c={pace.needed > pace.room ? 'amber' : undefined}>
           So far a page takes {formatMinutes(pace.minutesPerPage)}. At that pace the rest needs{' '}
           {formatMinutes(pace.needed)}, and the days that are left have {formatMinutes(pace.room)}:{' '}

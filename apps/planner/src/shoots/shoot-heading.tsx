@@ -100,7 +100,7 @@ export function ShootHeading({ view }: { view?: string }): ReactNode {
             {stands.headline}
           </Text>
           <Text size="sm" fz={SMALL} c="dimmed">
-            {wrapLine(shoot, stands, clock)}
+            {wrapLine(day, stands, clock)}
           </Text>
         </Box>
         <ChecklistMenu />

@@ -2,13 +2,16 @@ import {
   type Actor,
   type Envelope,
   emptyTables,
+  idOfScope,
   isShootScope,
   type Outcome,
   runAction,
   ScratchWorld,
   SHOOT_LIST,
+  scopeType,
   type Tables,
   type Trace,
+  WORKSPACE,
 } from '@shootday/core';
 import type { Replica } from './replica';
 import type { Waiting } from './waiting';
@@ -78,7 +81,13 @@ export class Replay {
     }
     // A new day's project can arrive first, and making the day then fails here. It stays as shown until it is pulled.
     for (const [scope, tables] of unpulled)
-      if (passedOver.has(scope) && !this.replicas.get(scope)) this.show(scope, tables);
+      if ((passedOver.has(scope) && !this.replicas.get(scope)) || this.isOnItsWay(scope)) this.show(scope, tables);
+  }
+
+  /** The workspace can list a new project, which settles the action that made it, before the project itself arrives. */
+  private isOnItsWay(scope: string): boolean {
+    const isListed = this.replicas.get(WORKSPACE)?.tables.projects.get(idOfScope(scope)) !== undefined;
+    return scopeType(scope) === 'project' && isListed && !this.tables(scope);
   }
 
   private show(scope: string, tables: Tables): void {

@@ -41,3 +41,10 @@ export function lateCallWarning(day: Day, booking: Booking): string | undefined 
   if (!first || booking.checkedInAt || booking.callTime <= first.plannedStart) return undefined;
   return `This call is ${formatMinutes(minutesBetween(first.plannedStart, booking.callTime))} after ${numberedTitle(first)} starts.`;
 }
+
+/** A call that was sent stays, though their first scene has since moved to before they are due on set. */
+export function isDueOnSetLate(day: Day, booking: Booking): boolean {
+  const { followsSchedule, checkedInAt, callTime, onSetTime = callTime } = booking;
+  const start = firstSceneOf(day, booking)?.plannedStart;
+  return !!followsSchedule && !checkedInAt && !!start && callTime <= start && start < onSetTime;
+}

@@ -3,7 +3,7 @@ import type { Day, Project } from '../records/scopes';
 import { generalCall } from '../schedule/day-time';
 import { type CallsheetSend, textFailure } from './callsheet-send';
 import { needsCancelling, strandedCalls } from './cancellations';
-import { lateCallWarning } from './cast-call';
+import { isDueOnSetLate, lateCallWarning } from './cast-call';
 import { callsheetGaps } from './gaps';
 import { recipients } from './recipients';
 
@@ -20,6 +20,7 @@ export function callsheetWarnings(day: Day, project?: Project): string[] {
   const gaps = callsheetGaps(day, project, people);
   const afterWrap = people.flatMap(({ booking, call }) => (call.callTime < call.wrapTime ? [] : [booking.personName]));
   const tooLate = people.flatMap(({ booking }) => (lateCallWarning(day, booking) ? booking.personName : []));
+  const inMakeUp = people.flatMap(({ booking }) => (isDueOnSetLate(day, booking) ? booking.personName : []));
   const removed = strandedCalls(day);
   const removedWith = (test: (send: CallsheetSend) => unknown): string[] =>
     removed.filter(test).flatMap(({ personName, to }) => personName ?? to ?? []);
@@ -38,6 +39,7 @@ export function callsheetWarnings(day: Day, project?: Project): string[] {
     !generalCall(day) && 'The schedule is empty, so the sheet has no crew call.',
     naming('Called at or after wrap:', afterWrap),
     naming('Called after their first scene starts:', tooLate),
+    naming('Still in make-up when their first scene starts:', inMakeUp),
     naming('Nobody is cast as', gaps.uncast),
     naming('No email or phone for', gaps.unreachable),
     gaps.noKeyPhone && 'The sheet has no phone number to ring. Make someone with a phone a key contact.',

@@ -1,6 +1,7 @@
 import { groupBy, sum } from '../records/lists';
 import type { Day } from '../records/scopes';
 import { blockTitle, plannedEnd } from '../schedule/block';
+import { moveBetween } from '../schedule/company-moves';
 import { daylight } from '../schedule/daylight';
 import { placeOf } from '../schedule/place';
 import { workBlocks } from '../schedule/running-order';
@@ -37,7 +38,8 @@ export function findPlanProblems(day: Day): PlanProblem[] {
     const previous = blocks[index - 1];
     if (previous) {
       const gap = minutesBetween(plannedEnd(previous), block.plannedStart);
-      note('gap', gap, (length) => `${length} free before ${title}.`);
+      const movesTo = day.locations.get(moveBetween(day, previous, block)?.locationId)?.name;
+      note('gap', gap, (length) => (movesTo ? `${length} to move to ${movesTo}.` : `${length} free before ${title}.`));
       note('overlap', -gap, (length) => `${blockTitle(previous)} runs ${length} into ${title}.`);
     }
     const excess = shotMinutes(day, block.id) - block.plannedMinutes - block.extraMinutes;

@@ -25,7 +25,7 @@ function regulars(project: Project): Person[] {
   const days = project.projectDays.size;
   return project.people
     .all()
-    .filter(({ everyDay, kind, shootIds }) => everyDay ?? (kind === 'crew' && shootIds?.length === days));
+    .filter(({ everyDay, kind, shootIds = [] }) => everyDay ?? (kind === 'crew' && shootIds.length === days));
 }
 
 /** The blocks that every day has: all before the first scene, and the meals. */

@@ -9,7 +9,9 @@ import { Flag, Id } from '../records/fields';
 import { idsOf, pick } from '../records/lists';
 import { Refusal } from '../records/refusal';
 import type { MutableProject } from '../records/working-copy';
+import type { Shoot } from '../shoots/shoot';
 import { count, fold, isSameName } from '../text';
+import { toMs } from '../time';
 import { castBooking, handOver, handOverScenes, partsOf, retire } from './casting';
 import { changedValues, nextOrder } from './in-project';
 import { maySetRates } from './rates';
@@ -37,6 +39,9 @@ function unbook(person: Person, shootIds: readonly string[], { openDays, run }: 
 
 type PersonEdit = { before: Person; after: Person };
 
+/** Not every crew checks in, or locks a day the same night. */
+const isOver = ({ status, wrapTime }: Shoot, at: string): boolean => status === 'live' && toMs(wrapTime) < toMs(at);
+
 /** The newcomer takes over the parts and the days still to come, and nothing else. */
 function replace(project: MutableProject, { before, after }: PersonEdit, context: ActionContext): void {
   project.people.put({ ...before, everyDay: undefined });
@@ -48,7 +53,7 @@ function replace(project: MutableProject, { before, after }: PersonEdit, context
   });
   const toCome = context
     .openDays(before.shootIds ?? [])
-    .filter((day) => !day.bookings.where('personId', before.id)[0]?.checkedInAt);
+    .filter((day) => !isOver(day.shoot, context.at) && !day.bookings.where('personId', before.id)[0]?.checkedInAt);
   for (const day of toCome) {
     const [booking] = day.bookings.where('personId', before.id);
     if (booking) book({ day, project }, person, pick(booking, HANDED_OVER));

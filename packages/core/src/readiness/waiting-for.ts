@@ -37,7 +37,9 @@ function aboutCalls(day: Day, project: Project | undefined, now: number): Waitin
     expected.flatMap(({ status, booking }) => (status === wanted ? booking.personName : []));
   const isDue = people.length > 0 && toMs(generalCall(day) ?? wrapTime) - now < DAY;
   const sent = calledOff ? 'cancellation' : 'callsheet';
-  const untold = count(reach.affected, 'person has', 'people have');
+  // Someone who was booked after the day was called off was never asked to come.
+  const toTell = reach.affected - (calledOff ? people.filter(({ send }) => !send).length : 0);
+  const untold = count(toTell, 'person has', 'people have');
   return inView(
     'callsheet',
     ...eachOrCount(
@@ -50,9 +52,7 @@ function aboutCalls(day: Day, project: Project | undefined, now: number): Waitin
     ),
     !latest && isDue && !calledOff && dayStatus === 'planned' && 'The callsheet has not been sent',
     latest && outdatedSides(day, project) && 'The attached sides are out of date',
-    latest &&
-      reach.affected > 0 &&
-      `${untold} not been ${calledOff ? 'told that the day is off' : 'sent their current call'}`,
+    latest && toTell > 0 && `${untold} not been ${calledOff ? 'told that the day is off' : 'sent their current call'}`,
   );
 }
 

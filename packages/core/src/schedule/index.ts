@@ -1,5 +1,6 @@
 export * from './bare-clock';
 export * from './block';
+export * from './company-moves';
 export * from './credit';
 export * from './day-time';
 export * from './daylight';

@@ -14,6 +14,7 @@ import {
   groupBy,
   isBackground,
   line,
+  moveBetween,
   orderedBlocks,
   pagesText,
   placeOf,
@@ -71,7 +72,9 @@ function sceneColumns(settings: WorkspaceSettings, day: Day): Column<Block>[] {
 }
 
 export function scheduleSection(settings: WorkspaceSettings, day: Day): Content {
-  const blocks = orderedBlocks(day);
+  const blocks = orderedBlocks(day).flatMap((block, at, all) =>
+    [moveBetween(day, all[at - 1], block) ?? [], block].flat(),
+  );
   const eighths = sum(blocks, ({ pageEighths = 0 }) => pageEighths);
   const heading = line('Schedule', zoneName(day.shoot.timeZone), eighths > 0 && pagesText(eighths));
   return tableSection(heading, blocks, sceneColumns(settings, day), (block) => isMealOrMove(block) && 'banner');

@@ -12,6 +12,7 @@ import {
   pick,
   type Step,
   sortBy,
+  withEmptyAs,
 } from '@shootday/core';
 import { SAME_PERSON_ROW, UNNAMED } from '../planning/crew-sheet';
 import {
@@ -62,7 +63,7 @@ function personWriter({ workspace, project }: ProjectSource): (id: string, value
         asPerson({
           isTalent: false,
           ...known,
-          ...(defined(pick(values, ['isTalent', 'role', 'department'])) as object),
+          ...(defined(withEmptyAs(undefined, pick(values, ['isTalent', 'role', 'department']))) as object),
         }),
       ),
     );
