@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { button, expect, openTab, tap, test, text } from '../support/browser-test';
 import { cell, expectAccessible, gridLines } from '../support/planner-steps';
 import { THREE_BLOCKS } from '../support/plans';
-import { DAY_IDS, shortFilmSteps } from '../support/short-film';
+import { DAY_IDS, idOf, PROJECT_ID, shortFilmSteps } from '../support/short-film';
 import { sidewaysPhoto } from '../support/signing';
 
 test('an empty workspace leads, by its loud buttons alone, from a template to a sent callsheet', async ({
@@ -71,6 +71,12 @@ test('home says what needs whom, and search reaches a project that this browser 
   await openTab(desk, 'Releases');
   await tap(desk, 'Next day');
   await expect(desk).toHaveURL(`/plan/shoots/${DAY_IDS[2]}/releases`);
+
+  await desk.getByRole('link', { name: 'Members' }).click();
+  await site.act('scene.edit', { id: idOf('6'), set: { title: 'Loft' } }, { projectId: PROJECT_ID });
+  await desk.keyboard.press('Control+k');
+  await desk.getByRole('dialog').getByLabel('Search projects').fill('attic');
+  await expect(text(desk, 'Nothing matches.')).toBeVisible();
 });
 
 test('shots are sorted, picked with Ctrl, and given many frames at once; a late lunch shows in Schedule', async ({

@@ -285,3 +285,18 @@ test('crew who were listed before there were any days are booked on the first on
   rehearsal.act('project.addDays', { days: [{ id: dayId, date: '2026-11-02' }] }, { scope: projectScope(id) });
   expect(rehearsal.open(dayId).day.bookings.all()).toMatchObject([{ personName: 'Sol' }]);
 });
+
+test('a project’s new name reaches the days that bore the old one, unless they are locked', () => {
+  const film = rehearseShortFilm();
+  const titles = () => [1, 2, 3].map((number) => film.days[number].day.shoot.title);
+  film.days[1].act('shoot.lock', { overrideWarnings: true }, { by: 'producer', at: '18:00' });
+  film.days[2].act('shoot.edit', { id: DAY_IDS[1], set: { title: 'Pickups' } });
+  const renaming = film.rehearsal.act(
+    'project.edit',
+    { id: PROJECT_ID, set: { name: 'Low Tide' } },
+    { by: 'producer' },
+  );
+  expect(titles()).toEqual(['The Last Ferry', 'Pickups', 'Low Tide']);
+  undo(film, renaming);
+  expect(titles()).toEqual(['The Last Ferry', 'Pickups', 'The Last Ferry']);
+});

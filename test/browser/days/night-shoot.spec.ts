@@ -117,7 +117,7 @@ test('a New York night crosses midnight and the clock change, and a phone comes 
   await expect(desk.getByRole('link', { name: 'Pickups' })).toBeVisible();
   await createShoot(desk, { title: 'Pickups', date: '2026-11-04', call: '19:00', wrap: '03:00' });
   await expect(text(desk, 'Day 2 of 2 · America/Toronto time')).toBeVisible();
-  await expect(text(desk, /planned 03:00|03:00, as planned/)).toBeVisible();
+  await expect(text(desk, /planned (for )?03:00|03:00, as planned/)).toBeVisible();
   await openTab(desk, 'Deadlines');
   await expect(desk.getByLabel('Overtime, whole crew')).toHaveValue('CA$900');
 });

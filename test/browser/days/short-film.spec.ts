@@ -1,10 +1,10 @@
-import { button, expect, openTab, tap, test, text } from '../support/browser-test';
-import { addressOf, attachmentOf, emailOf, pageOf } from '../support/callsheets';
-import { pdfText } from '../support/pdf';
-import { lockTheDay } from '../support/phone-steps';
-import { cell, gridLines, paste } from '../support/planner-steps';
-import { MEMBERS } from '../support/plans';
-import { screenplayPdf } from '../support/screenplay';
+import { button, expect, openTab, tap, test, text } from '../../support/browser-test';
+import { addressOf, attachmentOf, emailOf, pageOf } from '../../support/callsheets';
+import { pdfText } from '../../support/pdf';
+import { lockTheDay } from '../../support/phone-steps';
+import { cell, gridLines, paste } from '../../support/planner-steps';
+import { MEMBERS } from '../../support/plans';
+import { screenplayPdf } from '../../support/screenplay';
 
 const DRAFT = [
   ['1', 'INT. MILLER HOUSE - KITCHEN - DAY', ['NORA', 'WALT'], 'Who sold the boat?'],
@@ -29,7 +29,6 @@ const REVISION = [
 
 const onDay = (number, clock) => `2026-10-${14 + number}T${clock}:00-07:00`;
 const dayName = (number) => new RegExp(`^Day \\d · \\w+ ${14 + number} Oct`);
-const strip = (desk, name) => desk.getByRole('option', { name });
 const sideBar = (desk, name) => desk.getByRole('navigation').getByRole('link', { name }).click();
 
 async function openView(desk, place, view) {
@@ -131,6 +130,7 @@ test('a five-day short goes from a PDF script to its last wrap, through rain, a 
     await tap(ad, /^Marcus/);
     await tap(ad, 'Undo');
     await tap(ad, /^Ava/);
+    await expect(button(ad, /^Ava/)).toContainText(/In\s07:00/);
     await expect(text(ad, /^1 of 3 in/)).toBeVisible();
     await tap(ad, 'Back');
     await openTab(ad, 'On Set');
@@ -161,6 +161,7 @@ test('a five-day short goes from a PDF script to its last wrap, through rain, a 
     await openProject('Stripboard');
     await expect(text(desk, /Rain from .* DOCK/)).toBeVisible();
     await expect(text(desk, 'Wrapped')).toBeVisible();
+    await sideBar(desk, 'Home');
     await desk.getByRole('link', { name: /Rain from .* DOCK/ }).click();
     await tap(desk, 'More for this callsheet');
     await desk.getByRole('menuitem', { name: 'Call off the day' }).click();
@@ -201,7 +202,7 @@ test('a five-day short goes from a PDF script to its last wrap, through rain, a 
     await cell(desk, '3 High Street').click();
     await paste(desk, '30 Other Road');
     await openTab(desk, 'Stripboard');
-    await strip(desk, /HOLD/).click();
+    await desk.getByRole('option', { name: 'HOLD' }).click();
     await tap(desk, 'Move to');
     await desk.getByRole('menuitem', { name: '19 Oct' }).click();
     await sideBar(desk, 'Home');

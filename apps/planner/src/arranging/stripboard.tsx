@@ -178,7 +178,8 @@ export function Stripboard(): ReactNode {
         <MultiSelect
           size="xs"
           ml="auto"
-          miw={{ base: '100%', sm: 160 }}
+          flex="1 1 110px"
+          maw={{ sm: 320 }}
           aria-label="Filter"
           placeholder="Filter"
           searchable

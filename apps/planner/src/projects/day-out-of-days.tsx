@@ -47,7 +47,11 @@ export function DayOutOfDays(): ReactNode {
           <Table.Tbody ta="center">
             {cast.map(({ character, person, codes, workDays, holdDays, cost }) => (
               <Table.Tr key={character.id}>
-                <Table.Th scope="row" style={PINNED}>
+                <Table.Th
+                  scope="row"
+                  maw="min(280px, 40vw)"
+                  style={{ ...PINNED, overflow: 'hidden', textOverflow: 'ellipsis' }}
+                >
                   {character.number} {character.name}{' '}
                   <Text span size="sm" c="dimmed">
                     {person?.name ?? 'Not cast'}

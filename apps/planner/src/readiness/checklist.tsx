@@ -1,4 +1,4 @@
-import { Button, Menu, RingProgress } from '@mantine/core';
+import { Button, Menu, RingProgress, Text } from '@mantine/core';
 import { useAfterPaint, useProject, useSituation } from '@shootday/client/react';
 import { type ChecklistItem, dayChecklist } from '@shootday/core';
 import { ArrowRight, Circle, CircleCheck } from 'lucide-react';
@@ -78,12 +78,14 @@ export function NextStepButton({ from }: { from?: string }): ReactNode {
       component={Link}
       href={`/shoots/${id}/${next.view}`}
       size="xs"
-      maw={380}
+      maw={from ? 380 : 300}
       visibleFrom="sm"
       variant={from ? (here.some(({ isEmpty }) => isEmpty) ? 'default' : 'filled') : 'subtle'}
       rightSection={<ArrowRight size={14} />}
     >
-      Next: {next.todo}
+      <Text span inherit truncate lh="sm">
+        Next: {next.todo}
+      </Text>
     </Button>
   );
 }

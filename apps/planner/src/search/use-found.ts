@@ -27,7 +27,7 @@ const KINDS: Record<SearchResult['kind'], [heading: string, inProject: string, i
 
 const finding = (text: string): string => `?find=${encodeURIComponent(text)}`;
 
-/** What this browser holds is found at once, and with no connection. The server adds the other projects. */
+/** What this browser holds is found at once, and with no connection. The server searches every project. */
 export function useFound(workspace: Workspace, query: string): { found: Found[]; note?: string } {
   const client = useClient();
   const shoots = useShoots();
@@ -67,7 +67,11 @@ export function useFound(workspace: Workspace, query: string): { found: Found[];
         kind: 'Shoots',
         id: shoot.id,
         name: shoot.title,
-        detail: line(dayLabel(shoot), formatDate(shoot.date), shoot.archived && 'Archived'),
+        detail: line(
+          dayLabel(shoot),
+          formatDate(shoot.date),
+          shoot.archived && (shoot.discarded ? 'Removed' : 'Archived'),
+        ),
         href: `/shoots/${shoot.id}/schedule`,
       })),
       ...held.map(place),
@@ -84,9 +88,12 @@ export function useFound(workspace: Workspace, query: string): { found: Found[];
     return [searchAmong(entries), place] as const;
   }, [client, workspace, shoots]);
 
-  const both = [...searchHere(query), ...(answer?.found ?? []).map(placed)];
-  const found = searchAmong([...new Map(both.map((entry) => [entry.id, entry])).values()])(query);
   const isAnswered = asked === query && to === path;
+  // This browser's copy of a project that is not open may be old, so the server's answer replaces it.
+  const trustsServer = isAnswered && client.waiting.length === 0;
+  const here = searchHere(query).filter(({ where }) => !(where && trustsServer));
+  const both = [...here, ...(answer?.found ?? []).map(placed)];
+  const found = searchAmong([...new Map(both.map((entry) => [entry.id, entry])).values()])(query);
   const nothing = isAnswered ? 'Nothing matches.' : 'Searching…';
   return {
     found: found.map(({ where, detail, ...entry }) => ({ ...entry, detail: line(where, detail) })),

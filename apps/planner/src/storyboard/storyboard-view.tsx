@@ -99,6 +99,11 @@ export function StoryboardView(): ReactNode {
           )}
         </Group>
         <Problem>{error}</Problem>
+        {scenes.length === 0 && (
+          <Text c="dimmed" ta="center" py={64} px="md" bd="1px dashed var(--mantine-color-default-border)" bdrs="md">
+            No scenes yet. Add them under Schedule, and each of their shots gets a card here.
+          </Text>
+        )}
         {scenes.map(({ block, shots }) => (
           <section key={block.id} className={styles.scene} aria-label={numberedTitle(block)} data-block={block.id}>
             <h2 className={styles.strip} style={{ background: colourOfBlock(day, block.id) }}>

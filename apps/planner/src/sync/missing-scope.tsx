@@ -1,6 +1,6 @@
 import { Anchor, Text } from '@mantine/core';
 import { useIsSlow, useLive } from '@shootday/client/react';
-import { scopeType } from '@shootday/core';
+import { idOfScope, scopeType } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { Link } from 'wouter';
 import { Page } from '../kit/page';
@@ -10,12 +10,17 @@ export function MissingScope({ scope }: { scope: string }): ReactNode {
   const noun = scopeType(scope);
   const gone = useLive((client) => client.isGone(scope));
   const offline = useLive((client) => client.connection === 'offline');
+  const isListed = useLive((client) =>
+    noun === 'shoot'
+      ? client.shoots().some(({ id }) => id === scope)
+      : !!client.workspace()?.projects.get(idOfScope(scope)),
+  );
   const slow = useIsSlow();
-  if (gone)
+  if (gone || (offline && !isListed))
     return (
       <Page title={`This ${noun} is not there`}>
         <Text>
-          It may have been removed.{' '}
+          It may have been removed{gone ? '' : ' or undone, or made since this browser lost its connection'}.{' '}
           <Anchor component={Link} href="/shoots" underline="always">
             See all shoots
           </Anchor>

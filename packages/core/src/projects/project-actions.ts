@@ -40,6 +40,10 @@ export const editProject = defineEdit({
   fields: ProjectFields,
   name: ({ name }) => name,
   permits: isTheirs,
+  follow(_, { before, after }, { project, openDays }) {
+    for (const { shoot, shoots } of openDays(idsOf(project(after.id)?.projectDays.all() ?? [])))
+      if (shoot.title === before.name) shoots.update(shoot.id, { title: after.name });
+  },
 });
 
 /** Its open days follow, unless the choice was between the currencies that its days have. */
