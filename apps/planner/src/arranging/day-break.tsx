@@ -12,7 +12,8 @@ import {
   projectDayName,
   toMs,
 } from '@shootday/core';
-import type { ReactNode } from 'react';
+import { dequal } from 'dequal/lite';
+import { memo, type ReactNode } from 'react';
 import { Link } from 'wouter';
 import { RainOnDay } from '../weather/rain-note';
 import styles from './stripboard.module.css';
@@ -41,7 +42,7 @@ function whyClosed({ off, status }: BoardDay['day']): string {
   return status === 'locked' ? 'Wrapped' : 'In the past';
 }
 
-export function DayBreak(props: DayBreakProps): ReactNode {
+export const DayBreak = memo(function DayBreak(props: DayBreakProps): ReactNode {
   const { boardDay, effect } = props;
   const { day, open, strips } = boardDay;
   const totals = open || strips.length > 0 ? dayBreakLine(boardDay) : undefined;
@@ -59,4 +60,4 @@ export function DayBreak(props: DayBreakProps): ReactNode {
       {open && isForecast && <RainOnDay shootId={day.id} />}
     </>
   );
-}
+}, dequal);

@@ -22,6 +22,7 @@ import {
   type KeyboardEvent,
   type ReactNode,
   type SyntheticEvent,
+  startTransition,
   useEffect,
   useMemo,
   useRef,
@@ -59,6 +60,7 @@ function OpenDays(): ReactNode {
 export function Stripboard(): ReactNode {
   const act = useAct();
   const project = useOpenProject();
+  const { characters, projectLocations } = project;
   const now = useNow();
   const currency = currencyOf(useLoadedWorkspace(), project);
   const board = useMemo(() => stripboard(project, now), [project, now]);
@@ -146,7 +148,8 @@ export function Stripboard(): ReactNode {
   }
   function endDrag(): void {
     markDrop();
-    setDragged(NONE);
+    // Drawing the board for this alone would hold up the drop.
+    startTransition(() => setDragged(NONE));
   }
 
   return (
@@ -184,6 +187,7 @@ export function Stripboard(): ReactNode {
           placeholder="Filter"
           searchable
           limit={50}
+          comboboxProps={{ keepMounted: false }}
           data={tags}
           value={chosenTags}
           onChange={chooseTags}
@@ -221,7 +225,11 @@ export function Stripboard(): ReactNode {
                 dragging={dragged.size > 0}
                 currency={problem.priced ? currency : undefined}
               />
-              <Strips label={projectDayName(each.day)} strips={filtered(each.strips)} selection={selection} />
+              <Strips
+                label={projectDayName(each.day)}
+                strips={filtered(each.strips)}
+                {...{ selection, characters, projectLocations }}
+              />
             </div>
           ))}
         </div>
@@ -249,7 +257,11 @@ export function Stripboard(): ReactNode {
               {grouped(filtered(strips)).map(([name, group]) => (
                 <Fragment key={name}>
                   {grouping && <p className={styles.group}>{name || 'None'}</p>}
-                  <Strips label={`${title} ${name}`.trim()} strips={group} selection={selection} />
+                  <Strips
+                    label={`${title} ${name}`.trim()}
+                    strips={group}
+                    {...{ selection, characters, projectLocations }}
+                  />
                 </Fragment>
               ))}
             </div>

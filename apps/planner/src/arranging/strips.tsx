@@ -4,19 +4,21 @@ import {
   formatMinutes,
   formatPages,
   hasWorkLeft,
+  type Project,
   STRIP_COLOURS,
   stripColour,
 } from '@shootday/core';
+import { dequal } from 'dequal/lite';
 import { Check, Pin } from 'lucide-react';
 import { memo, type ReactNode } from 'react';
-import { useOpenProject } from '../projects/project-context';
 import styles from './stripboard.module.css';
 
 type StripProps = Omit<BoardStrip, 'key'> &
-  Record<'id' | 'cast' | 'location', string> &
+  Pick<Project, 'characters'> &
+  Record<'id' | 'location', string> &
   Record<'selected' | 'active', boolean>;
 
-const Strip = memo(function Strip({ id, scene, cast, location, selected, active, ...part }: StripProps): ReactNode {
+function Strip({ id, scene, characters, location, selected, active, ...part }: StripProps): ReactNode {
   return (
     <div
       role="option"
@@ -40,21 +42,39 @@ const Strip = memo(function Strip({ id, scene, cast, location, selected, active,
         <b>{scene.title}</b> {scene.synopsis}
       </span>
       <span className={styles.location}>{location}</span>
-      <span>{cast}</span>
+      <span>{castNumbersOf({ characters }, [{ scene }]).join(', ')}</span>
       <span>{part.pageEighths > 0 && formatPages(part.pageEighths)}</span>
       <span>{formatMinutes(part.minutes)}</span>
     </div>
   );
-});
+}
 
-interface StripsProps {
+interface StripsProps extends Pick<Project, 'characters' | 'projectLocations'> {
   label: string;
   strips: readonly BoardStrip[];
   selection: { keys: ReadonlySet<string>; active: string | undefined };
 }
 
-export function Strips({ label, strips, selection }: StripsProps): ReactNode {
-  const project = useOpenProject();
+/** The board is worked out afresh for each change, and most days come out as they were. */
+function lookAlike(one: StripsProps, other: StripsProps): boolean {
+  const shown = ({ label, strips, selection }: StripsProps): unknown => [
+    label,
+    strips.map((strip) => [strip, selection.keys.has(strip.key), selection.active === strip.key]),
+  ];
+  return (
+    one.characters === other.characters &&
+    one.projectLocations === other.projectLocations &&
+    dequal(shown(one), shown(other))
+  );
+}
+
+export const Strips = memo(function Strips({
+  label,
+  strips,
+  selection,
+  characters,
+  projectLocations,
+}: StripsProps): ReactNode {
   if (strips.length === 0) return <p className={styles.group}>No scenes</p>;
   return (
     <div role="listbox" aria-multiselectable aria-label={label}>
@@ -63,12 +83,12 @@ export function Strips({ label, strips, selection }: StripsProps): ReactNode {
           key={key}
           {...strip}
           id={key}
-          cast={castNumbersOf(project, [strip]).join(', ')}
-          location={project.projectLocations.get(strip.scene.locationId)?.name ?? ''}
+          characters={characters}
+          location={projectLocations.get(strip.scene.locationId)?.name ?? ''}
           selected={selection.keys.has(key)}
           active={selection.active === key}
         />
       ))}
     </div>
   );
-}
+}, lookAlike);

@@ -10,8 +10,9 @@ import {
   shootsOfProject,
   toIso,
 } from '@shootday/core';
+import { dequal } from 'dequal/lite';
 import { Film } from 'lucide-react';
-import { Fragment, type ReactNode, useMemo } from 'react';
+import { Fragment, memo, type ReactNode, useMemo } from 'react';
 import { Link, useLocation, useRoute } from 'wouter';
 import slate from '../kit/slate.module.css';
 import { usePages } from './pages';
@@ -40,7 +41,7 @@ function PageLinks({ foot }: { foot?: true }): ReactNode {
 }
 
 /** A link keeps the view that is open, so that one click shows the same thing on another day. */
-function DayLinks({ shoots }: { shoots: readonly Shoot[] }): ReactNode {
+const DayLinks = memo(function DayLinks({ shoots }: { shoots: readonly Shoot[] }): ReactNode {
   const [, open] = useRoute('/shoots/:id/:view?');
   return (
     <div className={styles.days}>
@@ -60,7 +61,7 @@ function DayLinks({ shoots }: { shoots: readonly Shoot[] }): ReactNode {
       ))}
     </div>
   );
-}
+}, dequal);
 
 /** The open project with its days, among those that are not over. */
 function ProjectLinks(): ReactNode {

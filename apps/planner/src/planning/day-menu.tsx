@@ -18,16 +18,7 @@ interface DayMenuProps {
   children?: ReactNode;
 }
 
-/** A choice among the days that can still take work. */
-export function DayMenu({
-  label,
-  projectId,
-  ownOnly,
-  exceptId,
-  disabled,
-  onChoose,
-  children,
-}: DayMenuProps): ReactNode {
+function DayItems({ projectId, ownOnly, exceptId, onChoose }: Omit<DayMenuProps, 'label' | 'disabled'>): ReactNode {
   const now = useNow();
   const open = useShoots().filter(
     (shoot) => shoot.id !== exceptId && isOpenDay(shoot) && (!ownOnly || shoot.projectId === projectId),
@@ -38,6 +29,16 @@ export function DayMenu({
     (shoot) => (sectionOf(shoot, now) === 'Earlier' ? 1 : 0),
     (shoot) => shoot.date,
   );
+  if (days.length === 0) return <Menu.Item disabled>No other day is open</Menu.Item>;
+  return days.map((shoot) => (
+    <Menu.Item key={shoot.id} onClick={() => onChoose(shoot.id)}>
+      {line(formatDate(shoot.date, 'short'), shoot.title, dayLabel(shoot))}
+    </Menu.Item>
+  ));
+}
+
+/** A choice among the days that can still take work. */
+export function DayMenu({ label, disabled, children, ...choice }: DayMenuProps): ReactNode {
   return (
     <Menu position="bottom-start" shadow="md">
       <Menu.Target>
@@ -47,12 +48,7 @@ export function DayMenu({
       </Menu.Target>
       <Menu.Dropdown mah="60vh" style={{ overflow: 'auto' }}>
         {children}
-        {days.map((shoot) => (
-          <Menu.Item key={shoot.id} onClick={() => onChoose(shoot.id)}>
-            {line(formatDate(shoot.date, 'short'), shoot.title, dayLabel(shoot))}
-          </Menu.Item>
-        ))}
-        {days.length === 0 && <Menu.Item disabled>No other day is open</Menu.Item>}
+        <DayItems {...choice} />
       </Menu.Dropdown>
     </Menu>
   );

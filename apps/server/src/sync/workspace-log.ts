@@ -15,6 +15,7 @@ import {
   type Workspace,
 } from '@shootday/core';
 import type { Collection } from 'mongodb';
+import pLimit from 'p-limit';
 import type { RecordDocument, WholeDatabase } from '../database/database';
 import type { CachedScope } from './cached-scope';
 import { Checkpointer } from './checkpointer';
@@ -32,6 +33,8 @@ export class WorkspaceLog {
   readonly cache: WorkspaceCache;
   readonly checkpointer: Checkpointer;
   private readonly committer: Committer;
+  private readonly oneQueryAtATime = pLimit(1);
+  private nextQuery: Promise<number> | undefined;
 
   constructor(
     readonly workspaceId: string,
@@ -86,9 +89,7 @@ export class WorkspaceLog {
 
   /** Takes in what other processes have committed, up to `version` if it is known. */
   async catchUp(version?: number): Promise<void> {
-    const { workspaceId } = this;
-    const last = { sort: { version: -1 }, projection: { _id: 0, version: 1 } } as const;
-    const latest = version ?? (await this.options.database.log.findOne({ workspaceId }, last))?.version ?? 0;
+    const latest = version ?? (await this.lastLogged());
     if (latest > this.version)
       await this.cache.inTurn(() => (latest > this.version ? this.cache.refresh() : undefined));
   }
@@ -109,5 +110,15 @@ export class WorkspaceLog {
     await this.committer.drain();
     // If the checkpoint fails, the rows stay in the log for the next process.
     await this.checkpointer.run().catch(() => undefined);
+  }
+
+  /** Callers share the next query. With one each, a burst of pulls would take every connection from the commits. */
+  private lastLogged(): Promise<number> {
+    this.nextQuery ??= this.oneQueryAtATime(async () => {
+      this.nextQuery = undefined;
+      const last = { sort: { version: -1 }, projection: { _id: 0, version: 1 } } as const;
+      return (await this.options.database.log.findOne({ workspaceId: this.workspaceId }, last))?.version ?? 0;
+    });
+    return this.nextQuery;
   }
 }

@@ -69,7 +69,10 @@ function stripsOf(project: Project, scene: Scene, now: number): BoardStrip[] {
   }));
 }
 
-export function castNumbersOf(project: Project, strips: readonly Pick<BoardStrip, 'scene'>[]): number[] {
+export function castNumbersOf(
+  project: Pick<Project, 'characters'>,
+  strips: readonly Pick<BoardStrip, 'scene'>[],
+): number[] {
   const numbers = strips.flatMap(({ scene }) => charactersIn(project, scene).map(({ number }) => number));
   return [...new Set(numbers)].sort((a, b) => a - b);
 }

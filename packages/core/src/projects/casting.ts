@@ -19,7 +19,7 @@ export function partsOf(project: Project, personId: string | undefined): Charact
   return personId ? sortBy(project.characters.where('personId', personId), ({ number }) => number) : [];
 }
 
-export function charactersIn(project: Project, { characterIds = [] }: Scene): Character[] {
+export function charactersIn(project: Pick<Project, 'characters'>, { characterIds = [] }: Scene): Character[] {
   return sortBy(
     characterIds.flatMap((id) => project.characters.get(id) ?? []),
     ({ number }) => number,

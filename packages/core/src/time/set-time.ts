@@ -72,6 +72,13 @@ const DATE_PATTERNS = {
   day: 'd',
 };
 
+const MAX_FORMATTED_DATES = 5000;
+// Lists show the same few dates again and again.
+const formattedDates = new Map<string, string>();
+
 export function formatDate(date: string, style: keyof typeof DATE_PATTERNS = 'medium'): string {
-  return format(parseISO(date), DATE_PATTERNS[style]);
+  const text = formattedDates.get(style + date) ?? format(parseISO(date), DATE_PATTERNS[style]);
+  if (formattedDates.size > MAX_FORMATTED_DATES) formattedDates.clear();
+  formattedDates.set(style + date, text);
+  return text;
 }
