@@ -1,8 +1,7 @@
-import { Box, Button, Group, SegmentedControl, Stack, Text } from '@mantine/core';
+import { Box, Group, SegmentedControl, Stack, Text } from '@mantine/core';
 import { useElementSize } from '@mantine/hooks';
 import { callsheetPdfUrl } from '@shootday/client';
-import { saveFile } from '@shootday/client/browser';
-import { useClient, useFileUri, useLive, useProject, useShoots, useTask } from '@shootday/client/react';
+import { useClient, useFileUri, useLive, useProject, useShoots } from '@shootday/client/react';
 import {
   CALLSHEET_COPY_LABELS,
   CallsheetCopy,
@@ -13,11 +12,10 @@ import {
 } from '@shootday/core';
 import { callsheetPaperwork, callsheetTitle, fileName, printable } from '@shootday/documents';
 import ky from 'ky';
-import { Download } from 'lucide-react';
 import { type ReactNode, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { DownloadButton } from '../files/download-button';
 import { useLoadedWorkspace } from '../members/workspace-context';
 import { useDay } from '../shoots/day-context';
-import { attempt } from '../sync/use-act';
 
 const PAPER_PIXELS = { letter: 816, a4: 794 };
 
@@ -78,23 +76,15 @@ function Page({ copy }: { copy: CallsheetCopy }): ReactNode {
 function PdfButton({ copy }: { copy: CallsheetCopy }): ReactNode {
   const client = useClient();
   const day = useDay();
-  const { busy, run } = useTask();
-  async function download(): Promise<void> {
-    const pdf = await ky(await callsheetPdfUrl(client, day.shoot.id, copy), { timeout: false }).blob();
-    saveFile(
-      new File([pdf], fileName(callsheetTitle(day.shoot, currentRevision(day), copy), 'pdf'), { type: pdf.type }),
+  async function fetchPdf(): Promise<Uint8Array<ArrayBuffer>> {
+    return new Uint8Array(
+      await ky(await callsheetPdfUrl(client, day.shoot.id, copy), { timeout: false }).arrayBuffer(),
     );
   }
   return (
-    <Button
-      variant="default"
-      size="xs"
-      leftSection={<Download size={14} />}
-      loading={busy}
-      onClick={() => run(() => attempt(download))}
-    >
+    <DownloadButton fileName={fileName(callsheetTitle(day.shoot, currentRevision(day), copy), 'pdf')} from={fetchPdf}>
       PDF
-    </Button>
+    </DownloadButton>
   );
 }
 
