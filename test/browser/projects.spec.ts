@@ -14,7 +14,7 @@ test('an AD with no signal moves a scene in three taps, and pulls another in', a
   await expect(button(onSet, 'Pull a scene in')).toBeVisible();
   await onSet.context().setOffline(true);
 
-  await tap(onSet, /Bedroom.*Scene 11.*1 3\/8 pages · Cast 1, 2/);
+  await tap(onSet, /11 Bedroom.*1 3\/8 pages · Cast 1, 2/);
   await tap(onSet, 'Move scene');
   await expect(button(onSet, /Day 3.*Books Ava, Marcus.*Adds Miller House/)).toBeVisible();
   await tap(onSet, 'Owed');
