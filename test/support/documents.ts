@@ -46,15 +46,27 @@ export function printed(top, lefts, rows) {
   });
 }
 
-/** A Word file. A text is a paragraph, and a list of rows a table. */
+/** A Word file. A text is a paragraph, and a list of rows a table. `{ heading }` is numbered as LibreOffice does it. */
 export function docx(...blocks) {
   const run = (text) => `<w:t xml:space="preserve">${escaped(text)}</w:t>`;
   const paragraph = (text) => `<w:p><w:r>${text.split('\t').map(run).join('<w:tab/>')}</w:r></w:p>`;
   const cell = (text) => `<w:tc>${text.split('\n').map(paragraph).join('')}</w:tc>`;
   const table = (rows) => `<w:tbl>${rows.map((cells) => `<w:tr>${cells.map(cell).join('')}</w:tr>`).join('')}</w:tbl>`;
-  const body = blocks.map((block) => (Array.isArray(block) ? table(block) : paragraph(block))).join('');
+  const outline = '<w:pPr><w:pStyle w:val="H2"/><w:numPr><w:ilvl w:val="1"/><w:numId w:val="1"/></w:numPr></w:pPr>';
+  const text = (block) => (block.heading ? `<w:p>${outline}<w:r>${run(block.heading)}</w:r></w:p>` : paragraph(block));
+  const body = blocks.map((block) => (Array.isArray(block) ? table(block) : text(block))).join('');
+  const part = (root, xml) =>
+    `<w:${root} xmlns:w="http://schemas.openxmlformats.org/wordprocessingml/2006/main">${xml}</w:${root}>`;
   return zipped({
-    'word/document.xml': `<w:document xmlns:w="http://schemas.openxmlformats.org/wordprocessingml/2006/main"><w:body>${body}</w:body></w:document>`,
+    'word/document.xml': part('document', `<w:body>${body}</w:body>`),
+    'word/styles.xml': part(
+      'styles',
+      '<w:style w:type="paragraph" w:styleId="H2"><w:name w:val="Heading 2"/></w:style>',
+    ),
+    'word/numbering.xml': part(
+      'numbering',
+      '<w:abstractNum w:abstractNumId="1"><w:lvl w:ilvl="1"><w:numFmt w:val="none"/></w:lvl></w:abstractNum><w:num w:numId="1"><w:abstractNumId w:val="1"/></w:num>',
+    ),
   });
 }
 

@@ -43,7 +43,7 @@ export function joined(first: Piece, next: Piece): Piece {
   const isBelow = next.top - first.bottom >= next.size * SAME_BASELINE;
   const space = (next.left - first.right) / next.size;
   const breaks = isBelow && (Math.abs(first.size - next.size) > 0.2 || first.paragraph !== next.paragraph);
-  const touches = isBelow ? /\p{L}-$/u.test(first.text) : space < MIN_SPACE;
+  const touches = isBelow ? /[\p{L}\d]-$/u.test(first.text) : space < MIN_SPACE;
   const texts = [first.text, next.text];
   if (!isBelow && texts.every((text) => RIGHT_TO_LEFT.test(text))) texts.reverse();
   const separator = breaks ? '\n' : touches ? '' : ' ';

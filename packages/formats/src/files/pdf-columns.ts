@@ -2,6 +2,7 @@ import { parseClock, parseMinutes, sortBy } from '@shootday/core';
 import { isHeadingWord } from '../sheets/headings';
 import { isFigure } from '../sheets/text-cells';
 import { splitRange } from '../sheets/time-cells';
+import { isWholeNumber } from '../sheets/words';
 import { joined, type Piece } from './pdf-cells';
 import type { PrintedLine } from './pdf-lines';
 
@@ -117,7 +118,10 @@ export function columnsOf(lines: readonly PrintedLine[], headings?: readonly Spa
       else if (!another) widen(column, { left, right });
     }
   const inOrder = sortBy(columns, ({ left }) => left);
-  return headings ? joinMisaligned(inOrder, lines, headings) : inOrder;
+  // With no headings, only whole numbers are taken to have strayed: a cast of "1" among those of "1, 2".
+  const texts = (): Span[] =>
+    lines.flatMap(({ cells }) => cells.filter(({ text }) => cells.length > 1 && !isWholeNumber(text)));
+  return joinMisaligned(inOrder, lines, headings ?? texts());
 }
 
 /** A line's texts, each in its column. */

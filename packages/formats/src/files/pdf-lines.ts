@@ -16,12 +16,16 @@ export interface PrintedLine {
 export interface PrintedPage {
   width: number;
   height: number;
+  pieces: Piece[];
   lines: PrintedLine[];
 }
 
 /** The share of a page, at its top and its foot, where running lines stand. */
 const MARGIN = 0.1;
 const PAGE_NUMBER = /\b(?:page|seite|p[aá]gina) \d+(?: ?(?:\/|\p{L}+) ?\d+)?|^\W*\d+(?: (?:\/|of) \d+)?\W*$/giu;
+
+export const isInMargin = (top: number, height: number): boolean =>
+  top < height * MARGIN || top > height * (1 - MARGIN);
 
 function onBaselines(pieces: Piece[]): Piece[][] {
   const lines: Piece[][] = [];
@@ -62,8 +66,8 @@ export function withoutRunningLines(pages: PrintedPage[]): PrintedLine[][] {
   const seen = new Set<string>();
   return pages.map(({ height, lines }) =>
     lines.filter((line, index) => {
-      const isInMargin = line.top < height * MARGIN || line.top > height * (1 - MARGIN);
-      if (!isInMargin || line.isRow || isHeaderOfAnyKind(line.cells.map(({ text }) => text))) return true;
+      if (!isInMargin(line.top, height) || line.isRow || isHeaderOfAnyKind(line.cells.map(({ text }) => text)))
+        return true;
       const text = textOfLine(line);
       const rest = text.replace(PAGE_NUMBER, '');
       const key = `${Math.round(line.top)} ${rest}`;

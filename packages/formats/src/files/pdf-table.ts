@@ -1,6 +1,6 @@
 import { isHeaderOfAnyKind } from '../sheets/headings';
 import { isFigure, squash } from '../sheets/text-cells';
-import { hasDigit, startsInLowerCase } from '../sheets/words';
+import { currencySignIn, hasDigit, startsInLowerCase } from '../sheets/words';
 import { joined, MAX_LEADING, type Piece, SOLID } from './pdf-cells';
 import { columnsOf, partAtStarts, partFigures, partHeadings, placed, type Span, under } from './pdf-columns';
 import { type Row, withinEdges } from './pdf-edges';
@@ -70,6 +70,22 @@ function rowGap(lines: SpacedLine[], rows: Row[]): number {
 function continues(above: Row, row: Row, gap: number, usual: number): boolean {
   const hasFigure = (cell?: Piece): boolean => isFigure(cell?.text ?? '');
   if (gap > MAX_LEADING || (isFull(row) && row.some((cell, at) => hasFigure(cell) && hasFigure(above[at]))))
+    return false;
+  // Rows differ in height. An amount never wraps, and nor does a whole row.
+  const isAmount = (cell?: Piece): boolean => hasFigure(cell) && Boolean(currencySignIn(cell?.text ?? ''));
+  if (row.some((cell, at) => isAmount(cell) && isAmount(above[at]))) return false;
+  const isWhole = row.filter(Boolean).length >= Math.max(3, row.some(hasFigure) ? 0 : above.filter(Boolean).length);
+  if (gap > SOLID && isFull(above) && isFull(row) && isWhole) return false;
+  // A heading may stand closer to its first row than the rows do to each other.
+  const [heading, beside] = above.filter((cell) => cell !== undefined);
+  const below = row[above.indexOf(heading)];
+  if (
+    heading &&
+    below &&
+    !beside &&
+    isFull(row) &&
+    (heading.size > below.size + 1 || (hasFigure(below) && !hasDigit(heading.text)))
+  )
     return false;
   if (gap < usual * 0.95) return true;
   return usual < SOLID && !isFull(row) && !row[0] && row.every((cell, at) => !cell || (above[at] && !hasFigure(cell)));

@@ -9,6 +9,7 @@ import { checkExtent, checkPageCount, HEADER_DEPTH } from './limits';
 import type { Piece } from './pdf-cells';
 import { linesOf, type PrintedPage, withoutRunningLines } from './pdf-lines';
 import { readPrintedScreenplay } from './pdf-screenplay';
+import { asSpreads } from './pdf-spreads';
 import { printedTable } from './pdf-table';
 import { isScreenplay } from './screenplay';
 import { cleanCell, type OpenOptions, type Table } from './table';
@@ -100,7 +101,21 @@ async function readPage(page: PDFPageProxy, actualTexts: ActualTexts): Promise<P
     }
   page.cleanup();
   if (spans.length > 0) respell(spans, await actualTexts(page.pageNumber));
-  return { width, height, lines: linesOf(pieces.filter(({ text }) => text)) };
+  const written = pieces.filter(({ text }) => text);
+  return { width, height, pieces: written, lines: linesOf(written) };
+}
+
+/** Pages that may belong side by side are given both ways, as two sheets. */
+function tablesOf(pages: PrintedPage[]): Table[] {
+  const tableOf = (own: PrintedPage[]): Table => printedTable(withoutRunningLines(own), own[0]?.width ?? 0);
+  const spreads = asSpreads(pages);
+  if (!spreads) return [tableOf(pages)];
+  const [wide, name] = [tableOf(spreads), 'Page by page'];
+  const doubt = `A table seems too wide for its page, so its pages are read side by side. If not, choose the sheet “${name}”.`;
+  return [
+    { ...wide, name: 'Side by side', doubts: [doubt, ...(wide.doubts ?? [])] },
+    { ...tableOf(pages), name, hidden: true },
+  ];
 }
 
 /** Takes a PDF's text only. Nothing in it is drawn or run. */
@@ -130,7 +145,7 @@ export async function readPdf(bytes: Uint8Array, kind: SheetKind, { onProgress }
   if (blank.length === pages.length) throw pictureOnly('a scan');
   const body = withoutRunningLines(pages);
   const texts = body.flat().map(({ cells }) => cells.map(({ text }) => text));
-  const tables = isScreenplay(texts, kind) ? readPrintedScreenplay(body) : [printedTable(body, pages[0]?.width ?? 0)];
+  const tables = isScreenplay(texts, kind) ? readPrintedScreenplay(body) : tablesOf(pages);
   checkExtent((tables[0]?.rows.filter(({ length }) => length > 0).length ?? 0) - HEADER_DEPTH);
   if (blank.length === 0) return tables;
   const doubt = `There is no text to read on page ${blank.slice(0, 10).join(', ')}. It may be a scan.`;

@@ -35,11 +35,15 @@ const holdsTable = ({ children = [] }: WordNode): boolean =>
   children.some((child) => child.type === 'table' || holdsTable(child));
 
 function addParagraph(page: Page, paragraph: WordNode): void {
-  const { numbering, styleName } = paragraph;
+  const style = paragraph.styleName?.toLowerCase();
+  const isHeading = style?.startsWith('heading');
+  if (isHeading && page.rows.at(-1)?.length) page.rows.push([]);
+  // LibreOffice numbers every heading, though it shows no number.
+  const numbering = isHeading ? undefined : paragraph.numbering;
   for (const [index, line] of textOf(paragraph).slice(0, -1).split('\n').entries()) {
     const text = cleanCell(line);
     page.indents[page.rows.length] = Number(numbering?.level ?? 0) + line.length - line.trimStart().length;
-    page.styles[page.rows.length] = styleName?.toLowerCase();
+    page.styles[page.rows.length] = style;
     page.rows.push(text ? `${numbering && index === 0 ? '• ' : ''}${text}`.split(GAP) : []);
   }
 }

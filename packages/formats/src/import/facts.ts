@@ -1,6 +1,7 @@
+import { wholeDateIn } from '../sheets/dates';
 import { ADDRESS, PHONE_NUMBER } from '../sheets/text-cells';
 import { splitDate, timesAmong } from '../sheets/time-cells';
-import { CREW_ROLE } from '../sheets/trade-words';
+import { CREW_ROLE, STREET } from '../sheets/trade-words';
 import { currencySignIn, hasDigit, isWholeNumber } from '../sheets/words';
 import { BARE_NAME } from '../typed/crew-line';
 
@@ -29,4 +30,8 @@ export function hasName(text: string): boolean {
     .slice(0, MAX_LENGTH)
     .split(' ')
     .some((word, at, words) => isName(`${word} ${words[at + 1] ?? ''}`));
+}
+
+export function hasStreet(text: string): boolean {
+  return text.split(/[,:] /).some((part) => STREET.test(part) && !wholeDateIn(part));
 }

@@ -5,11 +5,13 @@ import { headingCount, KINDS } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
 import { mentions } from '../sheets/words';
 import { readTyped } from '../typed/read-typed';
+import { hasStreet } from './facts';
 import { guessColumns } from './guess-columns';
 import { findHeaderRow } from './header';
+import { readKeyTimes } from './key-times';
 import { readLabelled } from './labelled-lines';
 import { likeliestSheets } from './likeliest-sheet';
-import { cropped, findRegions, wholeOf } from './regions';
+import { cropped, findRegions, sideBySide, wholeOf } from './regions';
 import { loneText } from './sift-rows';
 import { fitOf, kindOf } from './table-kind';
 import type { LooseRow } from './worksheet';
@@ -45,7 +47,7 @@ function looseRows({ rows }: Table, regions: Region[]): LooseRow[] {
 /** The rows that are in no table, and the lone lines that stand over or under a table of another kind. */
 function rowsAround(table: Table, unknown: Region[], parts: Part[], kind: SheetKind): LooseRow[] {
   const others = parts.flatMap((part) => (part.kind === kind ? [] : part.region));
-  const lone = looseRows(table, others).filter((row) => loneText(row)?.includes(':'));
+  const lone = looseRows(table, others).filter((row) => loneText(row)?.includes(':') || hasStreet(loneText(row) ?? ''));
   return sortBy([...looseRows(table, unknown), ...lone], ({ row }) => row);
 }
 
@@ -81,7 +83,7 @@ function fitOfCells(table: Table, { top, bottom, left, right }: Region, kind: Sh
   return sum(fields, (field) => (field ? 1 : -2));
 }
 
-/** What is read where no table has this kind's headings: labelled lines, a typed list, or the likeliest region. */
+/** What is read where no table has this kind's headings: a typed list, key times, or the likeliest region. */
 function lastResort(table: Table, regions: Region[], unknown: Region[], kind: SheetKind): [Table, used: Region[]] {
   const mayBeTable = (each: Region): boolean => unknown.includes(each) && each.bottom - each.top > 2;
   const hasUnheaded = unknown.some((each) => mayBeTable(each) && fitOfCells(table, each, kind) > 1);
@@ -98,6 +100,9 @@ function lastResort(table: Table, regions: Region[], unknown: Region[], kind: Sh
   const hasHeadings =
     unknown.includes(region) && headings.filter(Boolean).length > 1 && headingCount(headings, kind) > 0;
   const typed = hasHeadings ? undefined : asTypedLines(table, looseRows(table, unknown), kind);
+  const keyTimes =
+    kind === 'schedule' && !typed && !unknown.includes(region) && readKeyTimes(table, looseRows(table, unknown));
+  if (keyTimes) return [keyTimes, []];
   return typed && (unknown.includes(region) || !typed.typed?.doubt) ? [typed, unknown] : [likeliest, [region]];
 }
 
@@ -128,9 +133,17 @@ function partsOfSheet(table: Table, sheet: number, asked: SheetKind): Part[] {
   });
   if (![...parts, ...labelled].some(({ kind }) => kind === asked)) {
     const [read, used] = lastResort(table, regions, unknown, asked);
-    const region = { ...whole, ...used[0], bottom: used.at(-1)?.bottom ?? 0 };
+    const place = used[0] ? used : unknown;
+    const region = { ...whole, ...place[0], bottom: place.at(-1)?.bottom ?? 0 };
+    const sides = read.typed ? [region] : sideBySide(table, region);
     parts = [
-      { kind: asked, sheet, region, table: read, taken: true },
+      ...sides.map((side) => ({
+        kind: asked,
+        sheet,
+        region: side,
+        table: sides[1] ? cropped(table, side) : read,
+        taken: true,
+      })),
       ...parts.filter((part) => !used.includes(part.region)),
     ];
     unknown = unknown.filter((each) => !used.includes(each));

@@ -1,6 +1,6 @@
 import type { Table } from '../files/table';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
-import { ADULT, CREW_ROLE, MINOR, SHOT_SIZE } from '../sheets/trade-words';
+import { ADULT, CREW_ROLE, MINOR, NUMBERED_SCENE, SHOT_SIZE } from '../sheets/trade-words';
 import type { TextTest } from '../sheets/words';
 import { hasDigit, hasLetter, isWholeNumber, oneOf, wordsOf } from '../sheets/words';
 import type { Mapping } from './reading';
@@ -11,6 +11,7 @@ const GIVEAWAYS: [RegExp | TextTest, string[]][] = [
   [new RegExp(`^(${MINOR}|${ADULT})$`, 'i'), ['isMinor']],
   [/^\d\d?([:h]\d\d|\s*[ap]m?$)/i, ['callTime', 'plannedStart', 'end']],
   [/^(?!\d{4}-\d\d-\d\d$)[\d\s()+.-]{9,}$/, ['phone', 'onSiteContactPhone', 'planned']],
+  [NUMBERED_SCENE, ['sceneNumber', 'sceneLabel']],
   [oneOf('int, ext, int., ext., i/e, int/ext, int./ext.'), ['setting']],
   [oneOf('day, night, dawn, dusk, morning, evening, d, n'), ['timeOfDay']],
   [/\d\/8\b|\bpgs\b/, ['pageEighths']],

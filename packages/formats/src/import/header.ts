@@ -2,6 +2,7 @@ import { HEADER_DEPTH } from '../files/limits';
 import type { Table } from '../files/table';
 import { headingCount, holdsData, isHeadingWord, spelling, spellingsOf } from '../sheets/headings';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
+import { hasDigit } from '../sheets/words';
 import { figureColumns, isTelling } from './samples';
 
 /** Whether two rows make one header: both hold headings, and the lower splits a heading of the upper. */
@@ -32,12 +33,21 @@ function wordsOverFigures(rows: string[][]): number {
   return figures.length > 0 && figures.every((column) => isTelling(cells[column] ?? '')) ? row : -1;
 }
 
+/** Beside figures, "Sc. 4" is a value, "Shoot days:" a label, and "Day" a value if its column has it again. */
+function possibleHeadings(cells: string[], rows: string[][]): string[] {
+  if (!holdsData(cells)) return cells;
+  const others = rows.filter((other) => other.some((cell, index) => cell !== cells[index]));
+  return cells.map((cell, index) =>
+    cell.endsWith(':') || hasDigit(cell) || others.some((other) => other[index] === cell) ? '' : cell,
+  );
+}
+
 /** The first row that names the most fields, or −1. Of a header in two rows, it is the lower. */
 export function findHeaderRow({ rows, region }: Table, kind: SheetKind): number {
   const top = rows.slice(0, (region?.top ?? 0) + HEADER_DEPTH);
   const widest = Math.max(0, ...top.map((cells) => cells.filter(Boolean).length));
   const counts = top.map((cells) => {
-    const named = headingCount(cells, kind);
+    const named = headingCount(possibleHeadings(cells, top), kind);
     // One match may be a title such as "Budget", or a value that happens to be a heading's word.
     const alone = cells.filter(Boolean).length < Math.min(2, widest) || holdsData(cells);
     return (named === 1 && alone) || isLabelledRow(cells) ? 0 : named;

@@ -72,8 +72,11 @@ function labelledIn(rows: readonly LooseRow[]): Labelled[] {
           key: cellKey(next.row, column),
           text: (next.row === row + at + 1 && next.cells[column]) || '',
         }));
+        // Across blank cells, a label with its own value opens another box of the call sheet.
+        const isAnotherBox = !cells[column + 1] && beside[1] && labelOf(beside[0]?.text ?? '');
+        const [near = [], far = []] = isAnotherBox ? [below, beside] : [beside, below];
         const value =
-          text.slice(label.length).replace(LABEL_END, '') || valueAmong(beside, label) || valueAmong(below, label);
+          text.slice(label.length).replace(LABEL_END, '') || valueAmong(near, label) || valueAmong(far, label);
         return value ? { row, label, value } : [];
       });
     }),

@@ -68,11 +68,9 @@ function askAboutKind(sheet: Worksheet): void {
   const { table, kind } = sheet;
   const region = table.region ?? wholeOf(table);
   const other = !table.holds && !table.typed && !sheet.options.mapping && kindOf(table, region, kind);
-  if (
-    other &&
-    other !== kind &&
-    fitOf(table, region, other) > Math.max(1.5, sheet.mapping.filter(Boolean).length) * 1.4
-  )
+  // A crew's names would fit into any sheet's notes.
+  const read = sheet.mapping.filter((field) => field && !(field === 'notes' && other === 'crew'));
+  if (other && other !== kind && fitOf(table, region, other) > Math.max(1.5, read.length) * 1.4)
     sheet.askOnce(
       'kind',
       `These headings fit ${KIND_TITLES[other]} better than ${KIND_TITLES[kind]}.`,

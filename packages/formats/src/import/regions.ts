@@ -138,6 +138,22 @@ function atGutter(
   return undefined;
 }
 
+/** Lists with no headings stand side by side where a blank column parts two runs of columns of one shape. */
+export function sideBySide(table: Table, region: Region): Region[] {
+  const rows = rowsOf(table, region).filter((cells) => textsOf(cells).length > 1);
+  const isFilled = (column: number): boolean => rows.some((cells) => cells[column]);
+  const columns = [...Array(region.right - region.left + 1).keys()];
+  const first = columns.findIndex(isFilled);
+  const second = columns.findIndex((column) => column > first && isFilled(column) && !isFilled(column - 1));
+  const figures = figureColumns(rows);
+  const shapeFrom = (start: number): string =>
+    figures.flatMap((column) => (column >= start && column < start + second - first ? column - start : [])).join();
+  const hasWords = rows.some((cells) => cells.slice(second).some(isWords));
+  if (second < 0 || !hasWords || !shapeFrom(first) || shapeFrom(first) !== shapeFrom(second)) return [region];
+  const [left, right] = halves(region, second, region.bottom);
+  return [left, ...sideBySide(table, right)];
+}
+
 /** Splits a sheet into its tables and the text between them, by headings and by blank rows and columns. */
 export function findRegions(table: Table, asked: SheetKind, region = wholeOf(table)): Region[] {
   const rows = rowsOf(table, region);
@@ -166,7 +182,10 @@ export function findRegions(table: Table, asked: SheetKind, region = wholeOf(tab
       } else headerAt = at;
     } else if (headerAt !== undefined && !rows[at - 1]?.some(Boolean)) {
       const above = rows.slice(headerAt + 1, Math.min(at, headerAt + SAMPLE_ROWS));
-      if (above.some((cells) => textsOf(cells).length > 1) && isForeign(blockAt(rows, at), above)) closeBefore(at);
+      if (above.some((cells) => textsOf(cells).length > 1) && isForeign(blockAt(rows, at), above)) {
+        const top = startOf(rows, at);
+        closeBefore(rows[top - 1]?.some(Boolean) ? at : top);
+      }
     } else if (headerAt === undefined && textsOf(rows[at]).length > 1 && textsOf(rows[at - 1]).length < 2) {
       const above = rows.slice(Math.max(start, at - SAMPLE_ROWS), at).filter((cells) => textsOf(cells).length > 1);
       const top = startOf(rows, at);

@@ -32,6 +32,10 @@ export function offersFor(sheet: Worksheet, field: string): Answer[] {
   return readingFrom(sheet, fitting.slice(0, MAX_OFFERS), field);
 }
 
+/** Any column of words could give the names, so choosing one says nothing of the others. */
+const offersOfNames = (sheet: Worksheet, field: string): Answer[] =>
+  offersFor(sheet, field).map(({ label, mapping }) => ({ label, mapping }));
+
 function askForMissing(sheet: Worksheet, { names, wanted = [] }: KindRules): void {
   const { mapping, headerRow, options, table } = sheet;
   const [name = ''] = names;
@@ -41,7 +45,7 @@ function askForMissing(sheet: Worksheet, { names, wanted = [] }: KindRules): voi
     : `${headerRow < 0 ? 'No row of headings was found' : 'No heading is a usual one'}, such as “${titleOf(sheet, name)}”. Say what each column holds.`;
 
   if (sheet.isGuessed && doubt) sheet.aboutFile('question', doubt, [{ label: 'The columns are right', mapping }]);
-  else if (!sheet.has(...names)) sheet.aboutFile('question', missing(name), offersFor(sheet, name));
+  else if (!sheet.has(...names)) sheet.aboutFile('question', missing(name), offersOfNames(sheet, name));
   else
     for (const field of wanted.filter((each) => !sheet.has(each) && !options.without?.includes(each))) {
       // A cast list's make-up times stand in for its calls.
@@ -75,8 +79,9 @@ function askAboutEmptyColumn(sheet: Worksheet, field: string): void {
 /** Asks about the columns that a sheet needs and lacks, and says which of the file's are not read. */
 export function reviewColumns(sheet: Worksheet, kindRules: KindRules): void {
   askForMissing(sheet, kindRules);
+  const alsoRead = kindRules.alsoReads?.(sheet) ?? [];
   const unread = sheet.mapping.flatMap((field, index) =>
-    !field && sheet.lines.some(({ cells }) => cells[index]) ? nameOf(sheet, index) : [],
+    !field && !alsoRead.includes(index) && sheet.lines.some(({ cells }) => cells[index]) ? nameOf(sheet, index) : [],
   );
   // A document's columns are worked out from its layout, so one with no heading may have lost it.
   const lost = sheet.mapping.findIndex(

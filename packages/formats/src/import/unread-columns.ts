@@ -4,7 +4,7 @@ import { SHEETS, type SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
 import { namesAThirdParty } from '../sheets/trade-words';
 import { hasLetter, isTickBox, mentions } from '../sheets/words';
-import { clocksIn, emailsIn, hasAmount, isName, phonesIn } from './facts';
+import { clocksIn, emailsIn, hasAmount, hasName, hasStreet, isName, phonesIn } from './facts';
 import { isTelling, most } from './samples';
 import type { Worksheet } from './worksheet';
 
@@ -18,6 +18,7 @@ export interface UnreadColumn {
 }
 
 const FIELDS: Partial<Record<string, string[]>> = {
+  addresses: ['address'],
   emails: ['email'],
   numbers: ['sceneLabel'],
   words: ['description'],
@@ -51,6 +52,8 @@ function worthOf({ kind, headings, mapping, lines }: Worksheet, index: number, t
   if (texts.some(hasAmount) || (areFigures && (kind === 'budget' || heads('budget', 'planned', 'rate'))))
     return 'amounts';
   if (any(phonesIn)) return 'phone numbers';
+  // A beach or a park has no house number.
+  if (texts.filter((text) => hasStreet(text) && hasName(text)).length * 3 >= texts.length) return 'addresses';
   if (any(clocksIn) || (areFigures && headsTimes(heading))) return 'times';
   if (most(texts, (text) => text.length < 20 && text.includes('min') && Boolean(parseMinutes(text)))) return 'lengths';
   if (most(texts, (text) => text.split(', ').some(isName)) || (heads('crew', 'personName') && most(texts, hasLetter)))

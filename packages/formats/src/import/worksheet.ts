@@ -65,6 +65,8 @@ export interface KindRules {
   checksTotals?: boolean;
   /** Corrects the columns that were matched one by one, in view of each other. */
   adjust?(mapping: Mapping, headings: string[], lines: readonly Line[]): Mapping;
+  /** The columns that `finish` reads beside those of the mapping. */
+  alsoReads?(sheet: Worksheet): number[];
   /** Why a row is of another sort than this sheet lists. */
   otherRow?(line: Line, sheet: Worksheet): string | false;
   /** Whether a row with only this text heads a section. `field` is that of the column that it stands in. */

@@ -84,3 +84,8 @@ export function cardIn(cell: string): { name: string; email?: string; phone?: st
   const name = /^"?(\p{L}[^\d\n]{0,100}?)[\s"<(,;:/–—-]*$/u.exec(cell.slice(0, start))?.[1];
   return name && !squash(rest) ? { name, email: address?.toLowerCase(), phone: number } : undefined;
 }
+
+/** "CAMERA" as "Camera". Initials such as "HMU" stay. */
+export function inSentenceCase(section: string): string {
+  return isShouted(section) && /\p{L}{4}|^ART$/u.test(section) ? section[0] + section.slice(1).toLowerCase() : section;
+}

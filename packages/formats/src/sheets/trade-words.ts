@@ -4,6 +4,8 @@ export const CREW_ROLE =
   /\b(director|producer|manager|coordinator|supervisor|assistant|operator|designer|stylist|artist|editor|mixer|recordist|planner|officiant|caterer|pilot|\w+graph(er|y)|op|shooter|gaffer|grip|electrician|spark|runner|driver|medic|florist|camera|sound|audio|boom|lighting|make-?up|hair|wardrobe|props|catering|do?p|a[cd]|pa|dit|dj|h?mua?)\b(?![ '’][a-z])/i;
 
 export const MINOR = 'minor|child(?: actor| actress)?|under[ -]?(?:1[68]|age)|u18';
+/** A call sheet prints this in place of a child's name. */
+export const isWithheldName = oneOf('minor, (minor)');
 export const ADULT = String.raw`adult|(?:18|21) ?\+|over[ -]?(?:18|21)`;
 export const GUARDIAN = String.raw`parent|guardian|chaperone|\b(?:mother|father|m[ou]m|dad)s?\b`;
 /** Those whose details a list may give beside a person's own. */
@@ -19,13 +21,14 @@ export const SHOT_SIZE =
 export const isCameraMove = mentions(
   'static, lock, push, pull, pan, tilt, track, dolly, handheld, hand held, zoom, crane, orbit, gimbal',
 );
+export const NUMBERED_SCENE = /^sc(?:ene|\.)? ?(\d\S*)$/i;
 export const SCENE_HEAD = /^(scene|sc\.?|int\.|ext\.)\s/i;
 
 /** A shot with no number goes by its description, up to this length. */
 export const MAX_SHOT_NAME_LENGTH = 60;
 
 const namesAParticular = oneOf(
-  'where, when, location, venue, address, parking, hospital, nearest hospital, weather, sunrise, sunset, wifi, wi fi, project, production, job, title, note, notes, lunch, wrap',
+  'where, when, location, venue, address, parking, hospital, nearest hospital, nearest a e, weather, sunrise, sunset, wifi, wi fi, project, production, job, title, note, notes, lunch, wrap',
 );
 /** The day's particulars, which a mail or a call sheet gives in the same form as "Gaffer: Ida Moss". */
 export const isParticular = (label: string): boolean => namesAParticular(wordsOf(label).join(' '));

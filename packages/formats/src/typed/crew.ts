@@ -10,7 +10,9 @@ const ADDRESS_LIST = /^\s*(?:(?:to|cc): )?(?:[^<>@\n]{0,100}<[^\s<>@]+@[^\s<>@]+
 /** "PAs: Bo Li, Cy Oh" as a line for each. */
 function shareRole(line: string): string {
   const [role, ...names] = line.trimEnd().split(/: |,? (?:and|&|\+|\/) |, /);
-  return names.every((name) => BARE_NAME.test(name) && !CREW_ROLE.test(name))
+  // After one role, a lone comma may as well come before a firm.
+  const mayBeFirm = names.length === 2 && line.includes(names.join(', ')) && !role?.toLowerCase().endsWith('s');
+  return !mayBeFirm && names.every((name) => BARE_NAME.test(name) && !CREW_ROLE.test(name))
     ? names.map((name) => `${role}: ${name}`).join('\n')
     : line;
 }

@@ -1,13 +1,17 @@
 import { Doubt } from '../../sheets/cell-type';
-import { cellReader } from '../../sheets/column';
+import { type Column, cellReader } from '../../sheets/column';
 import { LINE_COLUMNS } from '../../sheets/columns/budget';
 import { candidatesFor, spelling } from '../../sheets/headings';
 import { most } from '../samples';
 import type { Worksheet } from '../worksheet';
+import { isAmount } from './budget-rates';
 
 const UNITS = ['unit', 'units', 'per', 'uom', 'einheit', 'unite', 'unidad'];
 
-function fieldOf(heading: string, index: number, texts: string[]): string | undefined {
+function fieldOf(headings: string[], index: number, texts: string[]): string | undefined {
+  const [heading = '', next = ''] = headings.slice(index);
+  // Film budgets count days under "Amount", and then give the unit.
+  if (isAmount(heading) && UNITS.includes(spelling(next))) return 'periods';
   const holdsWords = most(texts, (text) => /^\p{L}/u.test(text));
   if (holdsWords && UNITS.includes(spelling(heading))) return 'unit';
   const fields = candidatesFor(heading, index, 'budget').map(({ column }) => column.field);
@@ -15,16 +19,26 @@ function fieldOf(heading: string, index: number, texts: string[]): string | unde
   return fields.find((field) => LINE_COLUMNS.some((column) => column.field === field));
 }
 
-/** Adds what each line is and what its amount is made of, from the columns that the amount did not need. */
-export function describeLines(sheet: Worksheet): void {
-  const { headings, mapping, lines, currency } = sheet;
+/** By their places, the columns that describe a line, and that its amount did not need. */
+export function lineColumnsOf({ headings, mapping, lines }: Worksheet): Map<number, Column> {
+  const columns = new Map<number, Column>();
   const filled = new Set(mapping);
-  for (const [index, heading] of headings.entries()) {
+  for (const index of headings.keys()) {
     const texts = mapping[index] ? [] : lines.flatMap(({ cells }) => cells[index] || []);
-    const field = texts.length > 0 && fieldOf(heading, index, texts);
+    const field = texts.length > 0 && fieldOf(headings, index, texts);
     const column = LINE_COLUMNS.find((each) => each.field === field && !filled.has(field));
     if (!column) continue;
     filled.add(column.field);
+    columns.set(index, column);
+  }
+  return columns;
+}
+
+/** Adds what each line is and what its amount is made of. */
+export function describeLines(sheet: Worksheet): void {
+  const { headings, lines, currency } = sheet;
+  for (const [index, column] of lineColumnsOf(sheet)) {
+    const [heading = '', texts] = [headings[index], lines.flatMap(({ cells }) => cells[index] || [])];
     sheet.unmatched.delete(index);
     const read = cellReader(column, { heading, currency, texts });
     sheet.problems = sheet.problems.filter((problem) => problem.column !== index || problem.severity !== 'note');

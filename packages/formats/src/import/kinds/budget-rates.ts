@@ -9,7 +9,7 @@ const DAYS = ['prepDays', 'periods', 'wrapDays'];
 const FACTORS = ['quantity', ...DAYS, 'rate'];
 /** Beside a quantity, these head the price of one as often as the line's total. */
 const mayBeForOne = opensWith('cost, kosten, cout, coste');
-const isAmount = opensWith('amount, amounts, amt');
+export const isAmount = opensWith('amount, amounts, amt');
 
 const withoutFactors = (mapping: Mapping): Mapping =>
   mapping.map((field) => (FACTORS.includes(field ?? '') ? undefined : field));

@@ -93,12 +93,7 @@ export function leaveOutTotals(sheet: Worksheet): void {
     }
     if (!name && !sheet.text(line, 'planned') && !sheet.text(line, 'rate')) return 'it has no category and no amount';
     if (BALANCE.test(`${name}`)) return 'it is a balance, not a cost';
-    if (sheet.has('planned', 'rate') && !sheet.text(line, 'planned') && !sheet.text(line, 'rate')) {
-      if (sheet.table.typed) return 'it has no amount';
-      // An account's number may stand beside its head.
-      if (standsOut(`${name}`, 'name', sheet) && line.cells.findLast(Boolean) === name)
-        return `“${name}” heads the rows below it`;
-    }
+    if (sheet.table.typed && !sheet.text(line, 'planned') && !sheet.text(line, 'rate')) return 'it has no amount';
     const total = totalIn(line);
     const alone = !name && line.cells.filter(Boolean).length === 1;
     if (total && addsUp) grandTotal = undefined;

@@ -2,7 +2,7 @@ import { formatMoney, parseMoney, sortBy } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
 import { candidatesFor, spelling } from '../../sheets/headings';
 import { isFigure } from '../../sheets/text-cells';
-import { currencySignIn, hasLetter, oneOf, opensWith } from '../../sheets/words';
+import { currencySignIn, hasLetter } from '../../sheets/words';
 import { carryGroups } from '../fill-down';
 import type { Mapping } from '../reading';
 import { offersFor, readingFrom } from '../review-columns';
@@ -10,12 +10,10 @@ import { most } from '../samples';
 import { NAMED_TOTAL, standsOut } from '../sift-rows';
 import { passingOver } from '../unread-columns';
 import type { KindRules, Line, Worksheet } from '../worksheet';
-import { describeLines } from './budget-lines';
+import { describeLines, lineColumnsOf } from './budget-lines';
 import { findFactors, multiplyRates } from './budget-rates';
+import { groupBySection, isIncome, isSpending } from './budget-sections';
 import { leaveOutTotals } from './budget-totals';
-
-const isIncome = opensWith('income, revenue, revenues, funding, money in');
-const isSpending = oneOf('expenses, costs');
 
 /** Nothing is converted, so a second currency would be added up as if it were the first. */
 function checkCurrencies(sheet: Worksheet): void {
@@ -99,6 +97,7 @@ export const budget: KindRules = {
   names: ['name'],
   telling: ['planned', 'rate'],
   checksTotals: true,
+  alsoReads: (sheet) => [...lineColumnsOf(sheet).keys()],
   isFirstSection: isIncome,
   worthOf: ({ cells }, place, { currency }) =>
     !cells.some((cell) => NAMED_TOTAL.test(cell)) &&
@@ -125,11 +124,14 @@ export const budget: KindRules = {
     }
     multiplyRates(sheet);
     askAboutRivals(sheet);
+    const totals = new Set(sheet.lines.flatMap(({ row, values }) => (values.planned === undefined ? [] : row)));
     leaveOutTotals(sheet);
+    for (const { row } of sheet.lines) totals.delete(row);
     checkCurrencies(sheet);
     carryGroups(sheet, 'name');
     askAboutIncome(sheet);
     askForCategories(sheet);
     describeLines(sheet);
+    groupBySection(sheet, totals);
   },
 };

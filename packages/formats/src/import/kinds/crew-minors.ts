@@ -1,7 +1,7 @@
 import { isMinor } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
 import { markMinors } from '../../sheets/minors';
-import { MINOR } from '../../sheets/trade-words';
+import { isWithheldName, MINOR } from '../../sheets/trade-words';
 import type { Line, Worksheet } from '../worksheet';
 import { inferAges } from './birth-dates';
 
@@ -40,6 +40,10 @@ function confirmAge(sheet: Worksheet, line: Line, field: string, age: number | u
 export function inferMinors(sheet: Worksheet): void {
   inferAges(sheet);
   for (const { values } of sheet.lines) if (isMinor({ age: Number(values.age) })) values.isMinor = true;
+  // The file's own cell still tells, once a person has typed the name in.
+  const names = sheet.mapping.indexOf('personName');
+  for (const { row, values } of sheet.lines)
+    if (isWithheldName(sheet.table.rows[row]?.[names] ?? '')) values.isMinor = true;
   markMinors(
     sheet.lines.map((line) => ({
       values: line.values,

@@ -1,13 +1,17 @@
 import { groupBy } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
-import { CREW_ROLE, isParticular, MINOR, STREET } from '../../sheets/trade-words';
+import { squash } from '../../sheets/text-cells';
+import { CREW_ROLE, isParticular, isWithheldName, MINOR, STREET } from '../../sheets/trade-words';
 import { BARE_NAME, entryIn } from '../../typed/crew-line';
 import { isName } from '../facts';
 import { textOfRow } from '../left-out';
+import type { Answer } from '../reading';
 import { offersFor } from '../review-columns';
 import type { Line, LooseRow, Worksheet } from '../worksheet';
 
 const CAST_NUMBER = /^\d{1,3}\. ?(?=\p{L})/u;
+/** As in "Jr." or "ASC". */
+const MAX_SUFFIX_LETTERS = 3;
 const NOT_NAMES: [RegExp, string][] = [
   [/^\P{L}+$|^\d\d?[:.]\d\d/u, 'is a number, not a name'],
   [STREET, 'looks like an address, not a name'],
@@ -33,8 +37,17 @@ function shareOf({ values }: Line, place: number, people: number): Line['values'
   );
 }
 
+/** "Ida Moss, Moss Films" as a name and what follows it. */
+function firmIn(cell: string): [name: string, firm: string] | undefined {
+  const [name = '', firm, ...more] = cell.split(', ');
+  return firm && more.length === 0 && isName(name) && squash(firm).length > MAX_SUFFIX_LETTERS
+    ? [name, firm]
+    : undefined;
+}
+
 /** Gives each of the people in one cell a row. Unless each has a cast number, it asks first. */
 export function splitLists(sheet: Worksheet, field: string): void {
+  const isSurnameFirst = sheet.lines.some(({ values }) => String(values.personName).split(' ')[0]?.endsWith(','));
   sheet.lines = sheet.lines.flatMap((line) => {
     const cell = String(line.values.personName ?? '');
     const names = namesIn(cell);
@@ -44,11 +57,20 @@ export function splitLists(sheet: Worksheet, field: string): void {
         ...line,
         values: { ...shareOf(line, place, names.length), personName: name.replace(CAST_NUMBER, '') },
       }));
-    if (names.length > 1)
+    const [personName, firm] = firmIn(cell) ?? [];
+    const answers: Answer[] = [
+      ...(firm ? [{ label: 'Firms follow the names', confirmed: { firms: true as const } }] : []),
+      sheet.confirming(line, field, 'It is one name'),
+    ];
+    if (firm && sheet.isConfirmed('firms'))
+      Object.assign(line.values, { personName, notes: [firm, line.values.notes].filter(Boolean).join('\n') });
+    else if (names.length > 1)
       sheet.ask(line, field, describeDoubt(cell, `may be ${names.length} people`), [
         { label: 'A row for each', confirmed: { [doubt]: true } },
-        sheet.confirming(line, field, 'It is one name'),
+        ...answers,
       ]);
+    else if (firm && !isSurnameFirst && !sheet.table.holds)
+      sheet.ask(line, field, describeDoubt(cell, 'may be a name and a firm'), answers);
     else if (cell.includes('\n'))
       sheet.ask(
         line,
@@ -62,6 +84,14 @@ export function splitLists(sheet: Worksheet, field: string): void {
   });
 }
 
+function askForMinorsName(sheet: Worksheet, line: Line, field: string): void {
+  const role = sheet.text(line, 'role') || sheet.text(line, field);
+  sheet.ask(line, field, 'The file withholds this minor’s name. Type it in, or choose.', [
+    sheet.omitting([line], 'Leave them out'),
+    { ...sheet.retyping(line, field, role), ...sheet.confirming(line, field, `Call them ${role}`) },
+  ]);
+}
+
 export function checkNames(sheet: Worksheet, field: string): void {
   const doubts = sheet.lines.flatMap((line) => {
     const { personName, email, phone } = line.values;
@@ -71,7 +101,8 @@ export function checkNames(sheet: Worksheet, field: string): void {
   });
   const offers = doubts.length * 2 > sheet.lines.length ? offersFor(sheet, 'personName') : [];
   for (const { line, message } of doubts)
-    sheet.ask(line, field, message, [sheet.confirming(line, field, 'Keep it'), ...offers]);
+    if (offers.length === 0 && isWithheldName(sheet.text(line, field))) askForMinorsName(sheet, line, field);
+    else sheet.ask(line, field, message, [sheet.confirming(line, field, 'Keep it'), ...offers]);
 }
 
 /** An actor may well be called Driver and play Mae Jones, so is asked about only where a typed list's other names are full. */

@@ -1,5 +1,5 @@
 import { fold, parseClock } from '@shootday/core';
-import { ADDRESS, cardIn, isShouted, PHONE_NUMBER, squash } from '../../sheets/text-cells';
+import { ADDRESS, cardIn, inSentenceCase, PHONE_NUMBER, squash } from '../../sheets/text-cells';
 import { isParticular } from '../../sheets/trade-words';
 import { hasDigit, isPlaceholder, mentions } from '../../sheets/words';
 import { entryIn } from '../../typed/crew-line';
@@ -13,7 +13,7 @@ import { CHILDREN, inferMinors } from './crew-minors';
 import { askAboutDates, askIfSwapped, checkNames, namesSomeone, splitLists } from './crew-names';
 
 const DEPARTMENT =
-  /^(?:(?:production|direction|directing|camera|electrics?|electrical|lighting|grips?|g ?& ?e|sound|audio|art|props|wardrobe|costumes?|hair|make-? ?up|hmu|locations?|transport(ation)?|catering|stunts|[vs]fx|post|video|photo(graphy)?|client|agency|cast|talent|background|extras|crew|other|department|dept|team|and|produktion|regie|kamera|licht|ton|maske|kostum|image|son|realisation|produccion|direccion|camara|sonido|arte)\b[\s,&/.+-]*)+$/i;
+  /^(?:(?:production|direction|directing|camera|electrics?|electrical|lighting|grips?|g ?& ?e|sound|audio|art|props|wardrobe|costumes?|hair|make-? ?up|hmu|locations?|transport(ation)?|catering|stunts|[vs]fx|post|video|photo(graphy)?|client|agency|cast|talent|background|extras|crew|other|support|continued|department|dept|team|and|produktion|regie|kamera|licht|ton|maske|kostum|image|son|realisation|produccion|direccion|camara|sonido|arte)\b[\s,&/.+-]*)+$/i;
 const ON_CAMERA =
   /(^|[/&,] ?| and )((main|principal|supporting) )?(cast|talent|actors?|artiste?s|background|extras|models|performers|principals)($| ?[/&,]| and )/i;
 const headsCast = mentions('character, actor, artist, performer, talent, cast');
@@ -21,11 +21,6 @@ const NAME_FIELDS = ['personName', 'firstName', 'lastName'];
 
 const isOnCamera = (group: string): boolean =>
   (ON_CAMERA.test(group) || CHILDREN.test(group)) && !fold(group).includes('crew');
-
-/** "CAMERA" as "Camera". Initials such as "HMU" stay. */
-function inSentenceCase(section: string): string {
-  return isShouted(section) && /\p{L}{4}|^ART$/u.test(section) ? section[0] + section.slice(1).toLowerCase() : section;
-}
 
 function fullName({ values: { personName, firstName, middleName, lastName } }: Line): string | undefined {
   const join = (...parts: unknown[]): string | undefined => parts.filter(Boolean).join(' ') || undefined;
@@ -122,7 +117,7 @@ export const crew: KindRules = {
       values.phone ??= values.otherPhone ?? phone;
       for (const field of ['callTime', 'pickUpTime', 'makeUpTime', 'onSetTime']) askIfAfternoon(sheet, line, field);
       askIfAfternoon(sheet, line, 'hardOut', '10:00');
-      values.department ??= section && inSentenceCase(section);
+      values.department ??= section && inSentenceCase(section.replace(', continued', ''));
       const isCrew = section && DEPARTMENT.test(fold(section));
       if ((isCastList && !isCrew) || isOnCamera(String(values.department))) values.isTalent ??= true;
     }

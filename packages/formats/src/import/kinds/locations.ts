@@ -1,8 +1,7 @@
 import { sortBy } from '@shootday/core';
 import { HEADER_DEPTH } from '../../files/limits';
-import { wholeDateIn } from '../../sheets/dates';
 import { PHONE_NUMBER } from '../../sheets/text-cells';
-import { STREET } from '../../sheets/trade-words';
+import { hasStreet } from '../facts';
 import { labelledAs } from '../labelled-lines';
 import { loneText } from '../sift-rows';
 import type { KindRules, Line, Worksheet } from '../worksheet';
@@ -44,11 +43,7 @@ export const locations: KindRules = {
       labelledAs(field, [row]).every((text) => lines.some(({ values }) => String(values[field]).includes(text)));
     if (SHARED.some((field) => labelledAs(field, [row]).length > 0))
       return !SHARED.every(isKept) && 'a hospital or parking';
-    return (
-      place !== 'above' &&
-      row.cells.some((cell) => cell.split(/[,:] /).some((part) => STREET.test(part) && !wholeDateIn(part))) &&
-      'an address'
-    );
+    return place !== 'above' && row.cells.some(hasStreet) && 'an address';
   },
   otherRow: (line, sheet) => Boolean(sheet.table.typed) && !sheet.text(line, 'name') && 'it has no address',
   finish(sheet) {

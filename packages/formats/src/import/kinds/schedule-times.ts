@@ -14,6 +14,8 @@ import type { Line, Worksheet } from '../worksheet';
 import { startResolver } from './bare-times';
 
 export const TIME_FIELDS = ['plannedStart', 'end', 'plannedMinutes'];
+/** A call sheet may give no time between lunch and wrap. */
+const MAX_MEAL_MINUTES = 3 * 60;
 
 /** "5:00" is five minutes, not hours, where the next row starts five minutes later. */
 function inferStopwatch(sheet: Worksheet, lines: readonly Line[]): void {
@@ -99,7 +101,8 @@ export function inferTimes(sheet: Worksheet, lines: readonly Line[]): void {
       continue;
     const next = lines[index + 1]?.values.plannedStart;
     const untilNext = next ? minutesOn(minuteOfDay(String(plannedStart)), minuteOfDay(String(next))) : undefined;
-    if (untilNext !== undefined && untilNext <= HALF_DAY) line.values.plannedMinutes = untilNext;
+    if (untilNext !== undefined && untilNext <= (type === 'lunch' ? MAX_MEAL_MINUTES : HALF_DAY))
+      line.values.plannedMinutes = untilNext;
     else sheet.note(line, undefined, `It has no length. A new block is given ${USUAL_BLOCK_MINUTES} minutes.`);
   }
 }

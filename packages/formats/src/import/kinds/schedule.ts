@@ -2,6 +2,7 @@ import { parseClock } from '@shootday/core';
 import { blockType, typeFromTitle } from '../../sheets/choice-cells';
 import { describeDoubt } from '../../sheets/column';
 import { candidatesFor } from '../../sheets/headings';
+import { NUMBERED_SCENE } from '../../sheets/trade-words';
 import { hasDigit, hasLetter, isTickBox, isWholeNumber, mentions, wordsOf } from '../../sheets/words';
 import { interrupts, textOfRow } from '../left-out';
 import type { Mapping } from '../reading';
@@ -35,6 +36,7 @@ function inferTypes(sheet: Worksheet, days: Line[][]): void {
 /** "Lunch" that is merged across a row stands in its first column, which may be that of the scenes' numbers. */
 function readBanners({ lines }: Worksheet): void {
   for (const { values } of lines) {
+    values.sceneNumber = NUMBERED_SCENE.exec(String(values.sceneNumber))?.[1] ?? values.sceneNumber;
     const words = wordsOf(String(values.sceneNumber ?? '')).filter((word) => word.length > 3 && !hasDigit(word));
     if (!values.sceneLabel && words.length > 0)
       Object.assign(values, { sceneLabel: values.sceneNumber, sceneNumber: undefined });

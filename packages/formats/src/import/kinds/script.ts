@@ -26,8 +26,8 @@ export function nameCast({ lines, options: { characters } }: Worksheet): void {
 
 /** A call sheet gives each scene a second row, with its synopsis under its set. */
 export function joinSynopses(sheet: Worksheet): void {
-  // A document may also set it in the title's own cell.
-  for (const { values } of sheet.table.indents ? sheet.lines : []) {
+  // A document or a one-liner may also set it in the title's own cell.
+  for (const { values } of sheet.lines.filter((line) => sheet.table.indents || line.values.pageEighths)) {
     const [title, ...rest] = String(values.sceneLabel).split('\n');
     if (rest.length > 0)
       Object.assign(values, { sceneLabel: title, notes: [...rest, values.notes].filter(Boolean).join('\n') });
