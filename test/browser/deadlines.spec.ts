@@ -134,3 +134,23 @@ test('a setup ends on time, a scene breaks for lunch and goes on, and a minor’
   await tap(page, 'Save the time');
   await expect(header).toContainText('On time');
 });
+
+test('on a narrow phone, +5 and +10 show all of what they would break and cost', async ({ site, phone }) => {
+  const shoot = await site.plan({ wrap: '10:00', blocks: [['09:00', 60, 'Golden hour', { shots: [['9A', 60]] }]] });
+  const { block, shot } = await shoot.day();
+  await shoot.act('block.edit', { id: block('Golden hour').id, set: { mustEndBy: shoot.time('10:00') } });
+  await shoot.act('deadlines.edit', { id: shoot.id, set: { overtimeRate: 125_000 } });
+  site.setTime(shoot.time('09:00'));
+  await shoot.act('shot.start', { id: shot('9A').id });
+  const page = await phone('ad', `shoots/${shoot.id}/on-set`, { viewport: { width: 320, height: 568 } });
+  for (const minutes of [5, 10]) {
+    const control = button(page, `+${minutes}`);
+    await expect(control).toContainText(new RegExp(`Golden hour ends ${minutes}\\smin late\\s?est. \\+\\$1,250`));
+    const cutOff = await control.evaluate((element) =>
+      [...element.querySelectorAll('*')]
+        .filter((each) => each.scrollHeight > each.clientHeight + 4 || each.scrollWidth > each.clientWidth)
+        .map((each) => each.textContent),
+    );
+    expect(cutOff).toEqual([]);
+  }
+});

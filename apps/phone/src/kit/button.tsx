@@ -1,5 +1,5 @@
 import { type ReactNode, use } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ButtonsWrap } from './button-row';
 import { type Glyph, Icon } from './icon';
 import { Press } from './press';
@@ -20,7 +20,7 @@ export interface ButtonProps {
   note?: string;
   spokenNote?: string;
   noteColour?: Colour;
-  /** Keeps room for a note of three lines, so that it stays put as the note changes. */
+  /** Keeps room for a long note, so that it stays put as the note changes. */
   tall?: boolean;
   /** The height of Roll, for a tap made without looking. */
   huge?: boolean;
@@ -49,11 +49,34 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', gap: 6 },
   label: { flexShrink: 1 },
   note: { fontSize: 12, lineHeight: 14 },
+  narrowNote: { fontSize: 11, lineHeight: 11.5 },
   disabled: { opacity: 0.4 },
 });
 
 function Spinner({ colour }: { colour: Colour }): ReactNode {
   return <ActivityIndicator color={useTheme()[colour]} aria-hidden />;
+}
+
+/** On a narrower screen a tall button's note gets a fourth line in the same height. */
+const NARROW = 360;
+
+/** What follows a line break, such as a cost, keeps its line however long the words before it are. */
+function Note({ text, tall, colour }: { text: string; tall?: boolean; colour: Colour }): ReactNode {
+  const narrow = useWindowDimensions().width < NARROW && tall;
+  const parts = text.split('\n');
+  const spareLines = (narrow ? 4 : tall ? 3 : 2) - parts.length;
+  return parts.map((part, index) => (
+    <Text
+      key={part}
+      kind="smallStrong"
+      colour={colour}
+      align="center"
+      numberOfLines={index === 0 ? 1 + Math.max(0, spareLines) : 1}
+      style={narrow ? styles.narrowNote : styles.note}
+    >
+      {part}
+    </Text>
+  ));
 }
 
 export function Button(props: ButtonProps): ReactNode {
@@ -79,17 +102,7 @@ export function Button(props: ButtonProps): ReactNode {
     <>
       {' '}
       {note ? <View style={styles.line}>{firstLine}</View> : firstLine}
-      {!!note && (
-        <Text
-          kind="smallStrong"
-          colour={kind === 'solid' ? ink : (props.noteColour ?? 'soft')}
-          align="center"
-          numberOfLines={props.tall ? 3 : 2}
-          style={styles.note}
-        >
-          {note}
-        </Text>
-      )}
+      {!!note && <Note text={note} tall={props.tall} colour={kind === 'solid' ? ink : (props.noteColour ?? 'soft')} />}
     </>
   );
   return (
