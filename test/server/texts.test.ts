@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { recipients, releaseDetail, statusDetail, textsByHand } from '@shootday/core';
+import { filterRecipients, recipients, releaseDetail, statusDetail, textsByHand } from '@shootday/core';
 import { createWorkspace } from '@shootday/server';
 import { strFromU8, unzipSync } from 'fflate';
 import { describe } from 'vitest';
@@ -62,6 +62,7 @@ describe.for(PROVIDERS)('through %s', (name) => {
     const told = await noticesOf(site, 'ad');
     await sms.reply(TOM, 'Yes but I have no car', 'once');
     expect(await statuses(shoot)).toEqual(['confirmed', 'sent']);
+    expect(filterRecipients(recipients(await shoot.day()), 'problems')).toMatchObject([{ phone: '213.555.0102' }]);
     expect(told.map(({ title }) => title).sort()).toEqual(['1 of 2 confirmed their call', 'Tom replied']);
     expect([await noticesOf(site, 'ad'), await noticesOf(site, 'secondAd')]).toEqual([told, []]);
 

@@ -3,7 +3,7 @@ import { orderedBookings } from '../check-in/arrivals';
 import type { Booking } from '../check-in/booking';
 import { DELIVERY_LABELS } from '../deliveries/delivery';
 import { isSamePhone } from '../deliveries/phone-number';
-import { TEXTS_STOPPED } from '../deliveries/text-message';
+import { keywordOf, TEXTS_STOPPED } from '../deliveries/text-message';
 import type { Day } from '../records/scopes';
 import type { Tone } from '../text';
 import { line } from '../text';
@@ -133,9 +133,16 @@ export const RECIPIENT_FILTERS = {
 } satisfies Record<string, { label: string; statuses: CallStatus[] }>;
 export type RecipientFilter = keyof typeof RECIPIENT_FILTERS;
 
+/** They answered their text with something else, such as a question or STOP. */
+function repliedWithoutConfirming({ send }: CallRecipient): boolean {
+  return !!send?.reply && !send.confirmedAt && keywordOf(send.reply) !== 'start';
+}
+
 export function filterRecipients(people: readonly CallRecipient[], filter: RecipientFilter): CallRecipient[] {
   const statuses: CallStatus[] = RECIPIENT_FILTERS[filter].statuses;
-  return people.filter(({ status }) => statuses.includes(status));
+  return people.filter(
+    (person) => statuses.includes(person.status) || (filter === 'problems' && repliedWithoutConfirming(person)),
+  );
 }
 
 /** Each filter's label with its count: "Unopened 3". */

@@ -6,6 +6,8 @@ const GUEST_CSS = `
 * { box-sizing: border-box; }
 [hidden] { display: none !important; }
 body { margin: 0; background: var(--ground); color: var(--ink); font: 17px/1.45 system-ui, -apple-system, 'Segoe UI', sans-serif; font-variant-numeric: tabular-nums; overflow-wrap: anywhere; }
+/* A message that arrives at the top must not be scrolled past by a reload. */
+html, body { overflow-anchor: none; }
 main { max-width: 560px; margin: 0 auto; padding: 20px 16px 48px; }
 h1 { margin: 0 0 8px; font-size: 24px; line-height: 1.2; }
 h2 { margin: 28px 0 8px; font-size: 13px; letter-spacing: 0.8px; text-transform: uppercase; color: var(--soft); }

@@ -60,7 +60,7 @@ export function peopleSections({ day, clock }: ReportContext): Content {
         gap,
       ],
     ),
-    tableSection(`People: ${present} of ${cards.length} came${hours}`, cards, [
+    tableSection(`People: ${present} of ${cards.length} checked in${hours}`, cards, [
       name,
       { head: 'Role', width: 3.2, cell: ({ booking }) => booking.role ?? booking.department },
       ...times,
