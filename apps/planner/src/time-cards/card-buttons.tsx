@@ -2,6 +2,7 @@ import { Button, Text } from '@mantine/core';
 import { useProject } from '@shootday/client/react';
 import {
   cardRoute,
+  cardStanding,
   cardsToApprove,
   cardsToSend,
   count,
@@ -18,6 +19,7 @@ import { type ReactNode, useState } from 'react';
 import { ChoiceSelect } from '../kit/choice-select';
 import { DialogButton } from '../kit/dialog-button';
 import { FetchedLink } from '../kit/fetched-link';
+import { TONE_COLOURS } from '../kit/theme';
 import { LocalMailNote } from '../members/local-mail-note';
 import { useLoadedWorkspace } from '../members/workspace-context';
 import { useDay } from '../shoots/day-context';
@@ -90,6 +92,7 @@ export function CardButton({ card }: { card: TimeCard }): ReactNode {
   const act = useAct();
   const { field, ...approval } = useApproval([card]);
   const { id, booking, missing, record } = card;
+  const { label, tone } = cardStanding(card);
   const isDue = !missing && !isApproved(card);
   return (
     <DialogButton
@@ -99,6 +102,9 @@ export function CardButton({ card }: { card: TimeCard }): ReactNode {
       title={booking.personName}
       {...(isDue && approval)}
     >
+      <Text size="sm" fw={600} c={TONE_COLOURS[tone]}>
+        {label}
+      </Text>
       <Text size="sm" style={{ whiteSpace: 'pre-line' }}>
         {payLines(card)
           .map(([label, amount]) => `${label}: ${formatMoney(amount, currency)}`)
