@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { shooterIdOf } from '@shootday/core';
 import { emailOf } from '../support/callsheets';
 import { MEMBERS } from '../support/plans';
-import { BY_PHONE, expect, INES, linkIn, test } from '../support/texts-test';
+import { BY_PHONE, expect, INES, linkIn, noticesOf, test } from '../support/texts-test';
 
 async function withALane(site, fields = {}) {
   const shoot = await site.plan({
@@ -47,9 +47,13 @@ test('a booked person sees their shots on their page, cannot sign in until invit
   expect((await (await shootsFor(site, signedIn)).json()).shoots).toMatchObject([{ id: shoot.id }]);
   expect((await follow(site, url)).status).toBe(401);
 
+  await shoot.act('booking.correct', { id, set: { phone: '213.555.0101' } });
+  expect((await shootsFor(site, signedIn)).status).toBe(200);
   await shoot.act('booking.correct', { id, set: { phone: '213 555 0111' } });
-  await invite('text');
   expect((await shootsFor(site, signedIn)).status).toBe(401);
+  expect((await site.call(undefined, 'POST', '/auth/code', { phone: INES })).body.code).toBe('not_invited');
+  expect(await noticesOf(site, 'owner')).toMatchObject([{ title: 'A shooter needs a new invitation' }]);
+  await invite('text');
   expect((await follow(site, linkIn(await sms.latestTo('+12135550111')))).body.members).toMatchObject([
     { id: shooterId, role: 'shooter' },
   ]);
@@ -69,6 +73,19 @@ test('an invitation signs in by mail or by hand, and not once its member is remo
   await site.act('member.remove', { id: shooterId });
   await invite('hand');
   expect((await follow(site, second)).status).toBe(401);
+});
+
+test('an invitation to an email that is then corrected in the project lets nobody in', async ({ site }) => {
+  const { shoot, shooterId, invite } = await withALane(site, { email: emailOf('Inez') });
+  const linkTo = async (name) => /\S+#link=\S+/.exec((await site.mailTo(emailOf(name))).text)[0];
+  await invite('mail');
+  const strangers = await linkTo('Inez');
+  const id = (await shoot.day()).person('Ines').personId;
+  await shoot.act('person.correct', { id, set: { email: emailOf('Ines') } });
+  expect((await shootsFor(site, await follow(site, strangers))).status).toBe(401);
+  expect((await site.call(undefined, 'POST', '/auth/code', { email: emailOf('Inez') })).body.code).toBe('not_invited');
+  await invite('mail');
+  expect((await follow(site, await linkTo('Ines'))).body.members).toMatchObject([{ id: shooterId }]);
 });
 
 test('someone who became a member meanwhile takes over their lane', async ({ site }) => {

@@ -14,9 +14,10 @@ function seeded(seed) {
 /**
  * A made-up day, in seconds from its start, and what three devices recorded of it. Each has its own wrong clock and
  * habits, makes test rolls and misses takes, and camera B sits out for a while. Some takes were never logged.
- * `truth` has each clip's take.
+ * `truth` has each clip's take. On an `unruly` day a device that misses a take makes a test roll during it, and
+ * camera B shoots cutaways while it is out.
  */
-export function footageDay(seed, start, { length = 300, resetsClock = false } = {}) {
+export function footageDay(seed, start, { length = 300, resetsClock = false, unruly = false } = {}) {
   const between = seeded(seed);
   const shot = [];
   for (let at = 0, usual = 0; shot.length < length;) {
@@ -44,8 +45,15 @@ export function footageDay(seed, start, { length = 300, resetsClock = false } = 
     }
     for (const [index, { id, at, seconds }] of shot.entries()) {
       if (between() < 0.04) record(at - 19, at - between(12, 17));
-      if (between() < 0.03 || (index >= outFrom && index < outFrom + 0.25 * length)) continue;
-      record(at - lead - between(-1.5, 3), at + seconds + between(0, 4), id);
+      const [missed, out] = [between() < 0.03, index >= outFrom && index < outFrom + 0.25 * length];
+      if (!missed && !out) record(at - lead - between(-1.5, 3), at + seconds + between(0, 4), id);
+      else if (unruly) {
+        const from = at + between(-12, seconds);
+        const to = from + (out ? between(5, 60) : between(2, 10));
+        if (to > shot[index + 1]?.at - 19) continue;
+        // Nothing could tell one that starts and stops with the take from a clip of it.
+        if (Math.abs(from - at + lead + 1) > 6 || Math.abs(to - at - seconds - 2) > 6) record(from, to);
+      }
     }
     return own;
   });

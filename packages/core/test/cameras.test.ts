@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { clipNames, counterOf, slatedClips, takesInOrderRolled, takeVerdict } from '@shootday/core';
+import { clipNames, counterOf, editorLog, slatedClips, takesInOrderRolled, takeVerdict } from '@shootday/core';
 import { expect, test } from 'vitest';
 import { THREE_BLOCKS } from '../../../test/support/plans';
 import { rehearse } from '../../../test/support/rehearsal';
@@ -91,6 +91,41 @@ test('the next day carries on with the next cards', () => {
     { card: 'A002', clip: 'A002C001' },
     { card: '2', clip: undefined },
   ]);
+});
+
+test('two phones with no signal both carry on, and the second one’s change of card still counts', () => {
+  const { rehearsal, shoot, take } = withCameras(A);
+  take('09:00');
+  const next = rehearsal.plan({ date: '2026-10-15' });
+  const [first, second] = [next.phone('ad'), next.phone('secondAd')];
+  for (const phone of [first, second]) phone.act('camera.carryOn', { fromShootId: shoot.id }, '07:00');
+  second.act('camera.changeCard', { id: second.day.cameras.all()[0].id }, '11:00');
+  for (const phone of [first, second]) phone.sync();
+  expect(next.day.cameras.all().map((camera) => counterOf(next.day, camera).clip)).toEqual(['A003C001']);
+});
+
+test('a renamed shot’s earlier sound files keep their names, and the editor is told what the slate says', () => {
+  const { shoot, take, names } = withCameras(SOUND);
+  const { id } = shoot.shot('1A');
+  const notes = () => editorLog(shoot.day).takes.map((each) => each.notes);
+  shoot.act('take.cut', take('09:00'), { at: '09:01' });
+  const { actionId } = shoot.act('shot.edit', { id, set: { label: '7X' } });
+  shoot.act('take.roll', { id: randomUUID(), shotId: id }, { at: '09:02' });
+  expect([...names(), ...notes()]).toEqual(['1AT01', '7XT02', 'Slated as 1A', '']);
+  shoot.act('undo', { actionId });
+  expect([...names(), ...notes()]).toEqual(['1AT01', '7XT02', '', 'Slated as 7X']);
+});
+
+test.each([
+  ['carried', (shoot, toShootId) => ['shot.carryOver', { id: shoot.shot('1A').id, toShootId }]],
+  ['moved with its scene', (shoot, toShootId) => ['plan.moveScenes', { ids: [shoot.block('Kitchen').id], toShootId }]],
+])('a shot that is %s counts its takes on', (_, leaving) => {
+  const { rehearsal, shoot, take } = withCameras();
+  for (const at of ['09:00', '09:05']) shoot.act('take.cut', take(at), { at });
+  const next = rehearsal.plan({ date: '2026-10-15' });
+  shoot.act(...leaving(shoot, next.id), { at: '10:00' });
+  next.act('take.roll', { id: randomUUID(), shotId: next.shot('1A').id }, { at: '09:00' });
+  expect(next.day.takes.all()).toMatchObject([{ number: 3 }]);
 });
 
 test('approving another take leaves the earlier one as Hold, until that is undone', () => {

@@ -30,6 +30,12 @@ test.each([1, 2, 3, 4])('seeded day %i of 300 takes and three devices: 99 in 100
   expect(share).toBeGreaterThanOrEqual(0.99);
 });
 
+test.each([1, 2, 65])('on seeded day %i, no test roll or cutaway during a take is taken for it', (seed) => {
+  const { wrong, share } = seededDay(seed, { unruly: true });
+  expect(wrong).toBe(0);
+  expect(share).toBeGreaterThanOrEqual(0.99);
+});
+
 test.each([5, 20, 300])('another day’s cards match nothing, with %i takes', (length) => {
   expect(seededDay(1, { length }, 2)).toEqual({ wrong: 0, share: 0 });
 });
@@ -97,6 +103,15 @@ test.each([
   ['a test roll and a missed take', UNEVEN, [UNEVEN[0], [70, 5], ...UNEVEN.slice(2)], 4321, '1 - 3 4 5'],
   ['a clip with only the start of its take', UNEVEN, UNEVEN.with(3, [505, 20]), 4321, '1 2 3 4? 5'],
   ['a clip that ran through two takes', UNEVEN, UNEVEN.toSpliced(2, 2, [410, 160]), 0, '1 2 3? 5'],
+  [
+    'a test roll beside a short take that was missed',
+    UNEVEN.with(2, [410, 5]),
+    UNEVEN.with(2, [417, 4]),
+    0,
+    '1 2 3? 4 5',
+  ],
+  ['a cutaway that outlasts a take', UNEVEN, UNEVEN.with(2, [390, 60]), 0, '1 2 3? 4 5'],
+  ['Roll tapped late, and Cut tapped late', UNEVEN.with(1, [142, 33]).with(3, [505, 80]), UNEVEN, 0, '1 2 3 4 5'],
   ['one clip by a right clock', [UNEVEN[0]], [UNEVEN[0]], 0, '1'],
   ['one clip by a wrong clock', [UNEVEN[0]], [UNEVEN[0]], 4321, '1?'],
   ['three clips by a wrong clock', UNEVEN.slice(0, 3), UNEVEN.slice(0, 3), 4321, '1 2 3'],
@@ -173,6 +188,29 @@ test('it says what each approved take lacks', () => {
   expect(missing()).toEqual([]);
 });
 
+test('one camera’s missing clip is not sought among another’s', () => {
+  const { shoot, log, drop, missing } = smallDay([]);
+  for (const name of ['A', 'B']) shoot.act('camera.add', { id: deriveId(name), name, firstClip: `${name}001C001` });
+  log(UNEVEN);
+  shoot.act('take.approve', { id: takeId(5) });
+  shoot.act('camera.correctTake', { id: deriveId('B'), takeId: takeId(5) });
+  drop(UNEVEN.with(4, [880, 90]), 0, 'B');
+  expect(missing()).toMatchObject([{ lacks: ['Camera A (A001C005)'], mayBeIn: [] }]);
+});
+
+test('a clip from a camera that was said to be out is only offered, until that is taken back', () => {
+  const { shoot, log, drop, result } = smallDay([]);
+  const id = deriveId('A');
+  shoot.act('camera.add', { id, name: 'A', firstClip: 'A001C001' });
+  log(UNEVEN.with(2, [410, 9]));
+  const { actionId } = shoot.act('camera.sitOut', { id }, { at: '09:05' });
+  drop(UNEVEN.with(2, [410, 9]));
+  // Long clips that follow the takes show that nobody tapped Back in.
+  expect(result()).toBe('1 2 3? 4 5');
+  shoot.act('undo', { actionId });
+  expect(result()).toBe('1 2 3 4 5');
+});
+
 test('a camera that nobody set up may have sat out, and that is said', () => {
   const { shoot, drop, missing } = smallDay();
   shoot.act('take.approve', { id: takeId(5) });
@@ -194,6 +232,16 @@ test('after the lock, clips are added, matched, removed and brought back, and no
   expect(new Set(touched)).toEqual(new Set(['clips']));
   shoot.act('undo', { actionId: added.actionId });
   expect(shoot.day.clips.size).toBe(0);
+});
+
+test('a card is removed though someone else has removed one of its clips', () => {
+  const { shoot, drop, result } = smallDay();
+  const remove = (...numbers) => shoot.act('clip.removeMany', { ids: numbers.map((each) => deriveId('A', each)) });
+  drop(UNEVEN);
+  remove(5);
+  remove(4, 5);
+  expect(result()).toBe('1 2 3');
+  expect(() => remove(5)).toThrow('not there');
 });
 
 test('a time with no offset is set time, and a clip that cannot be is refused', () => {

@@ -65,6 +65,14 @@ test('having shots is not having the app, so an announcement does not count as s
   expect(people[0]).toMatchObject({ name: 'Ines', label: 'Failed' });
 });
 
+test('a number that is corrected in the project shows that an announcement went astray', () => {
+  const shoot = rehearse().plan({ ...WEDDING, people: [['Ines', '07:00', { phone: '+1 213 555 0110' }]] });
+  shoot.act('announcement.send', { text: 'Indoors' });
+  shoot.act('announcement.markTexted', { id: shoot.day.announcementReceipts.all()[0].id });
+  shoot.act('person.correct', { id: shoot.person('Ines').personId, set: { phone: '+1 213 555 0101' } });
+  expect(shoot.day.announcementReceipts.all()).toMatchObject([{ status: 'failed', misaddressed: true }]);
+});
+
 test('whoever shares a shot hears that it is a must-get, and that it is now first', () => {
   const shoot = rehearse().plan(WEDDING);
   const ids = ['1A', '1B'].map((label) => shoot.shot(label).id);

@@ -1,4 +1,3 @@
-import { useClient } from '@shootday/client/react';
 import {
   CAMERA_MAKERS,
   type Camera,
@@ -8,6 +7,7 @@ import {
   counterOf,
   FOOTAGE_TEXT,
   Name,
+  newCameraId,
   orBlank,
   reelIn,
   TypedCamera,
@@ -23,12 +23,11 @@ export const AS_ON_CAMERA = { autoCapitalize: 'characters', autoCorrect: false }
 
 export function AddCameraSheet(): ReactNode {
   const day = useDay();
-  const client = useClient();
   const act = useAct();
   const [maker, setMaker] = useState<CameraMaker>('cinema');
   const form = useSchemaForm(TypedCamera, usualCamera(day, maker));
   const add = form.handleSubmit((fields) =>
-    act('camera.add', { ...fields, id: client.newId(), sound: maker === 'sound' }),
+    act('camera.add', { ...fields, id: newCameraId(day, fields.name), sound: maker === 'sound' }),
   );
   function choose(chosen: CameraMaker): void {
     setMaker(chosen);
@@ -49,11 +48,13 @@ export function AddCameraSheet(): ReactNode {
 }
 
 const TypedCounter = z.object({ clip: orBlank(CountedName), card: Name });
+// A blank would leave a counter as it is.
+const NumberedCounter = TypedCounter.extend({ clip: CountedName });
 
 export function CounterSheet({ camera }: { camera: Camera }): ReactNode {
   const act = useAct();
   const { clip = '', card } = counterOf(useDay(), camera);
-  const form = useSchemaForm(TypedCounter, { clip, card });
+  const form = useSchemaForm(clip ? NumberedCounter : TypedCounter, { clip, card });
   const { id } = camera;
   const title = cameraTitle(camera.name);
   const save = form.handleSubmit((counter) => act('camera.setCounter', { ...counter, id }));

@@ -1,6 +1,6 @@
 import { Button, NativeSelect, TextInput } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { useClient, useEarlierCameras } from '@shootday/client/react';
+import { useEarlierCameras } from '@shootday/client/react';
 import {
   CAMERA_MAKERS,
   type CameraMaker,
@@ -8,6 +8,7 @@ import {
   counterLine,
   counterOf,
   FOOTAGE_TEXT,
+  newCameraId,
   orderedCameras,
   TypedCamera,
   usualCamera,
@@ -24,13 +25,14 @@ import { useAct, useDispatch, useMay } from '../sync/use-act';
 
 function AddCamera({ onClose }: { onClose(): void }): ReactNode {
   const day = useDay();
-  const client = useClient();
   const dispatch = useDispatch();
   const [maker, setMaker] = useState<CameraMaker>('cinema');
   const form = useSchemaForm(TypedCamera, usualCamera(day, maker));
-  const add = (): unknown =>
-    !form.validate().hasErrors &&
-    dispatch('camera.add', { ...form.getTransformedValues(), id: client.newId(), sound: maker === 'sound' });
+  function add(): unknown {
+    if (form.validate().hasErrors) return false;
+    const fields = form.getTransformedValues();
+    return dispatch('camera.add', { ...fields, id: newCameraId(day, fields.name), sound: maker === 'sound' });
+  }
   return (
     <ConfirmDialog opened title={FOOTAGE_TEXT.add} confirm="Add" onConfirm={add} onClose={onClose}>
       <NativeSelect

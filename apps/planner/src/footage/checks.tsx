@@ -128,6 +128,14 @@ export function Offers({ onOpen }: Opens): ReactNode {
                 >
                   Accept
                 </Button>
+                <Button
+                  size="xs"
+                  variant="default"
+                  aria-label={`Not a take: ${clip.name}`}
+                  onClick={() => act('clip.match', { id, takeId: null })}
+                >
+                  Not a take
+                </Button>
                 <Button size="xs" variant="default" aria-label={`Change ${clip.name}`} onClick={() => onOpen(id)}>
                   Change
                 </Button>

@@ -15,9 +15,12 @@ export function memberReachedAt({ members, settings }: Workspace, { email, phone
   ][0];
 }
 
+/** The id of the member who is made from a booking. */
+export const ownShooterId = ({ id, personId }: Booking): string => deriveId('shooter', personId ?? id);
+
 /** The id that a booked person's shots are given to, whether or not they are a member yet. */
 export function shooterIdOf(workspace: Workspace, booking: Booking): string {
-  const own = deriveId('shooter', booking.personId ?? booking.id);
+  const own = ownShooterId(booking);
   return (workspace.members.get(own) ?? memberReachedAt(workspace, booking))?.id ?? own;
 }
 

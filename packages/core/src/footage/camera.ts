@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { defineCollection } from '../records/collection';
 import { Flag, Id, Instant, Name, recordFields } from '../records/fields';
+import { deriveId } from '../records/ids';
 import { sortBy } from '../records/lists';
 import type { Day } from '../records/scopes';
 import { orBlank } from '../records/typed';
+import { fold } from '../text';
 
 export const CountedName = Name.regex(/\d/, 'must have a number in it, such as A001C001');
 
@@ -45,6 +47,13 @@ export const cameraChanges = defineCollection({
   schema: CameraChange,
   references: { cameraId: 'cameras' },
 });
+
+/** Two phones that each add one camera with no signal give it one id, so that what either then says of it holds. */
+export function newCameraId({ shoot, cameras }: Day, name: string): string {
+  let id = deriveId(shoot.id, 'camera', fold(name));
+  while (cameras.getEvenRemoved(id)) id = deriveId(id);
+  return id;
+}
 
 /** "Camera A", for a camera that goes by a letter. */
 export function cameraTitle(name: string): string {

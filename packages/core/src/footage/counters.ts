@@ -1,6 +1,7 @@
 import { sortBy } from '../records/lists';
 import { memoize, memoizeRows } from '../records/memoize';
 import type { Day } from '../records/scopes';
+import { slatedLabel } from '../takes/slate';
 import type { Take } from '../takes/take';
 import { twoDigits } from '../time';
 import { type Camera, type CameraChange, orderedCameras } from './camera';
@@ -91,7 +92,7 @@ export interface CountedClip {
 export function countedClips(day: Day, take: Take): CountedClip[] {
   return orderedCameras(day).flatMap((camera) => {
     const counter = counted(day, camera).byTake.get(take.id);
-    const name = counter?.clip ?? slateName(day.shots.get(take.shotId)?.label ?? '', take.number);
+    const name = counter?.clip ?? slateName(slatedLabel(day, take), take.number);
     return counter ? { camera, card: counter.card, name } : [];
   });
 }

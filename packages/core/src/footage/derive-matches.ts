@@ -8,7 +8,7 @@ import { matchClips } from './match-clips';
 import { spanOfTake } from './spans';
 import { cameraTracks } from './tracks';
 
-const MATCHED_FIELDS = ['rolledAt', 'cutAt', 'clips', 'removed'] as const;
+const MATCHED_FIELDS = ['rolledAt', 'cutAt', 'clips', 'noSound', 'wildTrack', 'removed'] as const;
 
 /** Cards may be read at lunch, and the afternoon's takes are not on them. */
 function mayBeOnCards(day: Day, take: Take | undefined): boolean {
@@ -19,8 +19,8 @@ function mayBeOnCards(day: Day, take: Take | undefined): boolean {
   return placed.length === 0 || placed.some(({ start, seconds }) => rolled <= start + seconds);
 }
 
-function matters(day: Day, { collection, before, after }: ChangeIn<'takes' | 'cameraChanges'>): boolean {
-  if (collection === 'cameraChanges') return after.takeId !== undefined;
+function matters(day: Day, { collection, before, after }: ChangeIn<'takes' | 'cameras' | 'cameraChanges'>): boolean {
+  if (collection !== 'takes') return true;
   const changed = MATCHED_FIELDS.filter((field) => !sameValue(before?.[field], after[field]));
   if (changed.includes('clips') || changed.includes('removed')) return true;
   return changed.length > 0 && (mayBeOnCards(day, after) || mayBeOnCards(day, before));
@@ -38,7 +38,7 @@ const MAX_PAIRS_AT_ONCE = 500;
 
 /** A take that syncs late or is corrected finds its clip, and one match by hand can settle a camera's other clips. */
 export const deriveMatches = defineTrigger({
-  on: ['clips', 'takes', 'cameraChanges'],
+  on: ['clips', 'takes', 'cameras', 'cameraChanges'],
   perAction: true,
   run(day, changes, context) {
     if (day.clips.size === 0 || !changes.some((change) => change.collection === 'clips' || matters(day, change)))

@@ -1,7 +1,8 @@
 import { groupBy } from '../records/lists';
 import type { Day } from '../records/scopes';
+import { slatedLabel } from '../takes/slate';
 import type { Take } from '../takes/take';
-import type { Clip } from './clip';
+import { type Clip, isFromCamera } from './clip';
 import { clipKey, isSamePattern } from './clip-names';
 import { countedClips, slateName, typedClips } from './counters';
 import { lengthDensity, type Recording, type TakeSpan } from './fit';
@@ -41,8 +42,8 @@ function indexBy<Item>(items: Iterable<Item>, keysOf: (item: Item) => string[]):
 
 /** A mixer types the shot as the slate has it, which may be with its scene's number before it. */
 function slateNames(day: Day, take: Take): string[] {
-  const { label = '', blockId } = day.shots.get(take.shotId) ?? {};
-  const scene = day.blocks.get(blockId)?.sceneNumber ?? '';
+  const label = slatedLabel(day, take);
+  const scene = day.blocks.get(day.shots.get(take.shotId)?.blockId)?.sceneNumber ?? '';
   return [label, label.startsWith(scene) ? label : `${scene} ${label}`].map((shot) => slateName(shot, take.number));
 }
 
@@ -61,8 +62,16 @@ function weigh({ seconds }: Files, byTime: TimeMatch | undefined, bySlate: TakeS
   return { offeredTakeId: (bySlate ?? byTime?.take)?.id };
 }
 
-function matchCamera(recordings: Files[], takes: TakeSpan[], slated: TakesByName, named: TakesByName): void {
-  const byTime = new Map(matchTimes(recordings, takes).map((match) => [match.recording, match]));
+/** Whether the set said that a clip's camera did not roll on a take. */
+function satOut(day: Day, clip: Clip | undefined, { id }: TakeSpan): boolean {
+  const camera = clip && day.cameras.all().find((each) => isFromCamera(clip, each));
+  const take = day.takes.get(id);
+  return !!camera && !!take && !countedClips(day, take).some((counted) => counted.camera === camera);
+}
+
+function matchCamera(day: Day, recordings: Files[], takes: TakeSpan[], slated: TakesByName, named: TakesByName): void {
+  const timed = matchTimes(recordings, takes, (take) => satOut(day, recordings[0]?.clips[0], take));
+  const byTime = new Map(timed.map((match) => [match.recording, match]));
   const open = recordings.filter(({ known, clips }) => !known && clips[0].chosen !== 'none');
   for (const each of open) each.match = weigh(each, byTime.get(each), slatedTake(each, slated));
 
@@ -117,7 +126,7 @@ export function matchClips(day: Day): Map<string, ClipMatch> {
     each.known = byHand ?? theOnly(ownKeys.flatMap((key) => typed.get(key) ?? []));
     if (each.known) each.match = { takeId: each.known.id, matchedBy: byHand ? 'hand' : 'name' };
   }
-  for (const recordings of cameras) matchCamera(recordings, spans, slated, named);
+  for (const recordings of cameras) matchCamera(day, recordings, spans, slated, named);
   yieldToTypedNames(day, all);
   return new Map(all.flatMap(({ clips, match }) => clips.map(({ id }) => [id, match])));
 }

@@ -2,6 +2,7 @@ import { groupBy, sortBy } from '../records/lists';
 import { clockDensity } from './clocks';
 import { CLEARLY, likeliestTake, likelihood, type Recording, type Span, sureTake, type TakeSpan } from './fit';
 import { followClock } from './follow-clock';
+import { coincidences } from './habits';
 
 /** The odds against a wrong clock at which a match is made and not offered. */
 const SURE_ODDS = 100;
@@ -38,18 +39,25 @@ function fitsElsewhere(matches: readonly TimeMatch[], takes: readonly TakeSpan[]
 }
 
 /** Matches one camera's recordings to takes by their starts and lengths alone. Both lists are in order of time. */
-export function matchTimes(recordings: readonly Recording[], takes: readonly TakeSpan[]): TimeMatch[] {
+export function matchTimes(
+  recordings: readonly Recording[],
+  takes: readonly TakeSpan[],
+  satOut: (take: TakeSpan) => boolean,
+): TimeMatch[] {
   if (takes.length === 0) return [];
   const placements = followClock(recordings, takes);
-  const matches = recordings.flatMap((recording, index) => {
+  const each = recordings.map((recording, index) => {
     const placement = placements[index];
-    if (!placement) return [];
+    if (!placement) return undefined;
     const clip = { start: placement.start, seconds: recording.seconds };
     const fitting = sureTake(clip, takes);
     const take = fitting ?? likeliestTake(clip, takes);
-    return take ? { recording, clip, take, sure: !!fitting && placement.confidence > 1 - 1 / SURE_ODDS } : [];
+    return take && { recording, clip, take, sure: !!fitting && placement.confidence > 1 - 1 / SURE_ODDS };
   });
+  const holding = each.map((match) => (match?.sure ? match : undefined));
+  for (const match of coincidences(holding, satOut)) match.sure = false;
 
+  const matches = each.filter((match) => match !== undefined);
   const sure = matches.filter((match) => match.sure);
   const ambiguous = fitsElsewhere(sure, takes);
   for (const [take, claims] of groupBy(sure, (match) => match.take)) {

@@ -88,7 +88,11 @@ export function missingFootage(day: Day, tracks: readonly CameraTrack[]): Missin
     const span = spanOfTake(take);
     const rolling = placed.filter((each) => each.clip.takeId !== take.id && overlap(each, span) > span.seconds / 2);
     const mayBeIn = new Set([...day.clips.where('offeredTakeId', take.id), ...rolling.map(({ clip }) => clip)]);
-    return { take, lacks, mayBeIn: [...mayBeIn] };
+    const unfound = unfoundClips(day, take, clipsOfTake(day, take)).map(({ camera }) => camera);
+    const settled = day.cameras.all().filter((camera) => !unfound.includes(camera));
+    const isSought = (clip: Clip): boolean =>
+      unfound.length < lacks.length || !settled.some((camera) => isFromCamera(clip, camera));
+    return { take, lacks, mayBeIn: [...mayBeIn].filter(isSought) };
   });
 }
 

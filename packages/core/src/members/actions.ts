@@ -7,6 +7,7 @@ import { Flag, Id, ShortText } from '../records/fields';
 import { Refusal } from '../records/refusal';
 import type { Workspace } from '../records/scopes';
 import type { MutableWorkspace } from '../records/working-copy';
+import { endEverySignIn } from './end-every-sign-in';
 import { authUserIdOf, type Member, MemberFields } from './member';
 import { EVERYONE, OWNERS } from './roles';
 import { sendInvitation } from './send-invitation';
@@ -142,15 +143,6 @@ export const removeMember = defineWorkspaceAction({
     requireAnOwner(workspace);
   },
 });
-
-function endEverySignIn(workspace: MutableWorkspace, id: string): void {
-  const { signInGeneration = 0 } = workspace.members.require(id);
-  workspace.members.update(id, {
-    signInGeneration: signInGeneration + 1,
-    endedSignInIds: undefined,
-    pushToken: undefined,
-  });
-}
 
 /** For a lost phone. */
 export const signOutMember = defineWorkspaceAction({

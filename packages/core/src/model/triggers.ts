@@ -4,6 +4,7 @@ import { deriveArrivals } from '../check-in/derive-arrivals';
 import { fixCeremonies } from '../coverage/ceremony';
 import { copyAttendance, rememberShooters } from '../coverage/roster-triggers';
 import { tellShooters } from '../coverage/tell-shooters';
+import { withdrawMisaddressedInvitations } from '../coverage/withdraw-invitations';
 import { deriveMatches } from '../footage/derive-matches';
 import { dropOldPins, dropOldProjectPins } from '../places/drop-old-pins';
 import { followFirstScenes, followMakeUpMinutes } from '../projects/cast-calls';
@@ -45,6 +46,7 @@ import {
   refuseApprovalsWithoutCards,
 } from '../spending/keep-the-books';
 import { followApproval } from '../takes/approval';
+import { keepSlates } from '../takes/keep-slates';
 import { countScenesAtLock } from '../wrap/count-scenes';
 
 export const TRIGGERS: readonly Trigger[] = [
@@ -52,6 +54,7 @@ export const TRIGGERS: readonly Trigger[] = [
   followApproval,
   deriveDone,
   stopLeftShots,
+  keepSlates,
   deriveMatches,
   syncCarriedCopies,
   fitCarriedBlocks,
@@ -71,11 +74,12 @@ export const TRIGGERS: readonly Trigger[] = [
   fixCeremonies,
   rememberShooters,
   copyAttendance,
-  failMisaddressedAnnouncements,
   deriveLive,
   indexDay,
   handBackLateScenes,
   followPeopleAndLocations,
+  withdrawMisaddressedInvitations,
+  failMisaddressedAnnouncements,
   followFirstScenes,
   followMakeUpMinutes,
   keepCastStatuses,

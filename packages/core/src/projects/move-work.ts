@@ -10,6 +10,7 @@ import { type Scene, TravellingShot } from '../scenes/scene';
 import { type Block, isRunning, isUntouched, plannedEnd } from '../schedule/block';
 import { closeBlock } from '../schedule/block-progress';
 import { copyPlace } from '../schedule/carried-block';
+import { lastTakeNumber } from '../schedule/last-take-number';
 import { nextFreeSlot } from '../schedule/next-free-slot';
 import { shotsOf, workBlocks } from '../schedule/running-order';
 import { remainingAssignees, type Shot } from '../schedule/shot';
@@ -47,7 +48,11 @@ export function takeShotsOff(
 }
 
 export function travelling(day: Day, shot: Shot): TravellingShot {
-  return { ...TravellingShot.parse(shot), carriedVia: shot.carriedFromShotId && (shot.carriedVia ?? day.shoot.id) };
+  return {
+    ...TravellingShot.parse(shot),
+    carriedVia: shot.carriedFromShotId && (shot.carriedVia ?? day.shoot.id),
+    earlierTakes: lastTakeNumber(day, shot.id),
+  };
 }
 
 /** Takes what is left of a block off its day. */

@@ -58,6 +58,7 @@ export const TravellingShot = Shot.pick({
   carriedFromShotId: true,
   carriedFromDate: true,
   carriedVia: true,
+  earlierTakes: true,
 }).extend(SceneShotFields.omit({ sceneId: true }).shape);
 export type TravellingShot = z.infer<typeof TravellingShot>;
 

@@ -7,6 +7,7 @@ import type { MutableDay } from '../records/working-copy';
 import { line } from '../text';
 import { formatDate } from '../time';
 import { blockForCarried } from './carried-block';
+import { lastTakeNumber } from './last-take-number';
 import { makeRoom } from './make-room';
 import { planOf, remainingAssignees, type Shot } from './shot';
 import { withdrawShot } from './withdraw-shot';
@@ -35,6 +36,7 @@ function land(day: MutableDay, shot: Shot, toShootId: string, context: ActionCon
     carriedFromShootId: day.shoot.id,
     carriedFromShotId: shot.id,
     carriedFromDate: day.shoot.date,
+    earlierTakes: lastTakeNumber(day, shot.id),
   });
   makeRoom(target, block.id, shot.plannedMinutes);
 }

@@ -72,6 +72,8 @@ export const Shot = ShotFields.extend({
   /** The shot that it is owed for. */
   carriedFromShotId: Id.optional(),
   carriedFromDate: CalendarDate.optional(),
+  /** The number of its last take on an earlier day, from which the slate counts on. */
+  earlierTakes: z.int().optional(),
 });
 export type Shot = z.infer<typeof Shot>;
 

@@ -1,5 +1,6 @@
 import { sortBy } from '../records/lists';
 import type { Day } from '../records/scopes';
+import { lastTakeNumber } from '../schedule/last-take-number';
 import { toMs } from '../time';
 import type { Take } from './take';
 
@@ -22,7 +23,12 @@ export function approvedTake(day: Day, shotId: string): Take | undefined {
 }
 
 export function nextTakeNumber(day: Day, shotId: string): number {
-  return (takesOf(day, shotId).pop()?.number ?? 0) + 1;
+  return (lastTakeNumber(day, shotId) ?? 0) + 1;
+}
+
+/** Its shot as the slate showed it. */
+export function slatedLabel(day: Day, { slatedAs, shotId }: Take): string {
+  return slatedAs ?? day.shots.get(shotId)?.label ?? '';
 }
 
 /** Two phones slated the same number. Neither is renumbered, because the number is on the slate. */

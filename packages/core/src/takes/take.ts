@@ -27,6 +27,8 @@ export const Take = TakeFields.extend({
   ...recordFields,
   shotId: Id,
   number: TakeNumber,
+  /** Its shot's label when it rolled, if that has changed since. */
+  slatedAs: Name.optional(),
   cutAt: Instant.optional(),
   approved: Flag,
   mark: TakeMark.optional(),

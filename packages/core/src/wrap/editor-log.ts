@@ -39,6 +39,7 @@ export function editorLog(day: Day): { shots: LoggedShot[]; takes: LoggedTake[];
       notes: plainLine(
         ...takeFlags(take),
         take.note,
+        take.slatedAs && `Slated as ${take.slatedAs}`,
         sharesNumber(day, take) && 'Number used twice',
         take.cutEstimated && 'Length estimated',
       ),

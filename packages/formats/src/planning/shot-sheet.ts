@@ -1,4 +1,5 @@
 import {
+  bookedWithoutLane,
   clockIn,
   type Day,
   fold,
@@ -9,6 +10,7 @@ import {
   orderedShots,
   reordered,
   type Step,
+  shooterIdOf,
   shooterName,
   step,
   sum,
@@ -25,8 +27,11 @@ import { nameKey, sceneNames } from './scene-names';
 /** Where a file's shots go when it names no scene. */
 const SCENELESS = 'Shots';
 
+/** With `bookingId`, they must be added as a shooter before they are given a shot. */
+type Shooter = Pick<Member, 'id' | 'name' | 'email' | 'role'> & { bookingId?: string };
+
 /** A member by name, by email, or by a first name that only one has. */
-function memberCalled(members: readonly Member[], text: string): Member | undefined {
+function memberCalled(members: readonly Shooter[], text: string): Shooter | undefined {
   const wanted = fold(text);
   const [byFirstName, namesake] = members.filter(({ name }) => fold(name).split(' ')[0] === wanted);
   return (
@@ -35,11 +40,18 @@ function memberCalled(members: readonly Member[], text: string): Member | undefi
 }
 
 /** A booked person is listed only on their own days, by their booking's name. */
-function possibleShooters(workspace: Workspace, day: Day): Member[] {
-  return workspace.members
+function possibleShooters(workspace: Workspace, day: Day): Shooter[] {
+  const members = workspace.members
     .all()
     .filter(({ id, uninvited }) => !uninvited || day.shoot.shooterIds?.includes(id))
     .map((member) => ({ ...member, name: shooterName(workspace, day, member.id) }));
+  const booked = (day.shoot.type === 'event' ? bookedWithoutLane(workspace, day) : [])
+    .filter(({ personName }) => !members.some(({ name }) => fold(name) === fold(personName)))
+    .map((booking): Shooter => {
+      const { id: bookingId, personName: name, email = name } = booking;
+      return { id: shooterIdOf(workspace, booking), name, email, role: 'shooter', bookingId };
+    });
+  return [...booked, ...members];
 }
 
 export function shotSheet(day: Day, workspace?: Workspace): PlanSheet {
@@ -77,12 +89,15 @@ export function shotSheet(day: Day, workspace?: Workspace): PlanSheet {
       if (field !== 'shooter' || memberCalled(members, String(value))) return undefined;
       const shooters = members.filter(({ role }) => role === 'shooter').slice(0, 6);
       return new Doubt(
-        'is not a member of this workspace',
+        day.shoot.type === 'event' ? 'is not a member, or booked on this day' : 'is not a member of this workspace',
         shooters.map(({ name, email }) => ({ label: name, text: email })),
       );
     },
     write(edits, { newId, fromFile, time = (clock) => timeOnDay(day, clock) }) {
-      const steps: Step[] = [];
+      const named = new Set(edits.map(({ values }) => values.shooter && memberCalled(members, String(values.shooter))));
+      const steps: Step[] = members
+        .filter((shooter) => shooter.bookingId && named.has(shooter))
+        .map(({ id, bookingId }) => step('shooter.add', { id, bookingId }));
       const usual = shots.at(-1)?.blockId ?? workBlocks(day).find(({ type }) => type === 'scene')?.id;
       const sceneOf = ({ id, values }: RowEdit): unknown =>
         values.sceneLabel ?? (day.shots.get(id) ? undefined : (!fromFile && scenes.byId.get(usual ?? '')) || SCENELESS);
