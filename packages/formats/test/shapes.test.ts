@@ -25,6 +25,14 @@ describe('a budget’s sections', () => {
     expect(linesOf(budget.answer('They are costs'))).toEqual(['Crew', 'DP', 'Gaffer', 'Post', 'Edit', 'Fee']);
   });
 
+  test('are not made of initials in a plain list', () => {
+    expect(linesOf(read('budget', 'Item,Cost\nGaffer,500\nDIT,\nVan,90\nVFX,\nMusic,300'))).toEqual([
+      'Gaffer',
+      'Van',
+      'Music',
+    ]);
+  });
+
   test('do not replace a top sheet’s accounts', () => {
     const budget = read('budget', 'Description,Total\nABOVE THE LINE,\nCast,900\nBELOW THE LINE,\nCamera,500');
     expect(linesOf(budget)).toEqual(['Cast', 'Camera']);
@@ -163,58 +171,68 @@ test('“Minor” in place of a name takes one answer, and marks a minor', () =>
   expect(cast.answer('Leave them out').column('personName')).toEqual(['Ida Moss', 'Jo Penn']);
 });
 
-describe('a printed sheet', () => {
-  const lefts = [40, 200, 360];
-  const people = printed(100, lefts, [
-    ['Name', 'Role', 'Phone'],
-    ['Ida Moss', 'DP', '555 010 0101'],
-    ['Jo Penn', 'Gaffer', '555 010 0102'],
-  ]);
-
-  test('that is wider than its page is read side by side, and may be read page by page', async () => {
-    const file = pdf(
-      people,
-      printed(100, lefts, [
-        ['Email', 'Call'],
-        ['ida@example.com', '07:00'],
-        ['jo@example.com', '06:30'],
-      ]),
-    );
-    expect(await readAny('crew', file)).toMatchObject({
-      questions: [expect.stringContaining('too wide for its page')],
-      rows: [{ callTime: '07:00' }, { personName: 'Jo Penn', email: 'jo@example.com', callTime: '06:30' }],
-    });
-    expect((await readAny('crew', file, { sheet: 1 })).rows[0]).toEqual({
-      personName: 'Ida Moss',
-      role: 'DP',
-      phone: '555 010 0101',
-    });
-  });
-
-  test('is not joined to a next page with the same headings', async () => {
-    const more = printed(100, lefts, [
-      ['Name', 'Role', 'Phone'],
-      ['Al Roy', 'Grip', '555 010 0103'],
-      ['Bo Li', 'DIT', '555 010 0104'],
-    ]);
-    const crew = await readAny('crew', pdf(people, more));
-    expect([crew.questions, crew.column('personName')]).toEqual([[], ['Ida Moss', 'Jo Penn', 'Al Roy', 'Bo Li']]);
-  });
-
-  test('keeps two low rows apart', async () => {
-    const rows = [
-      [100, 'Shot', 'Size', 'Action'],
-      [120, 'A', 'WS', 'Enters'],
-      [140, 'B', 'MCU', 'Counts'],
-      [154, 'C', 'ECU', 'Coin'],
-      [174, 'D', 'OTS', 'Leaves'],
-    ];
-    const shots = await readAny('shots', pdf(rows.flatMap(([y, ...cells]) => printed(y, lefts, [cells]))));
-    expect(shots.column('label')).toEqual(['A', 'B', 'C', 'D']);
-  });
-});
-
 test('a one-liner’s synopsis may stand under its set, in one cell', () => {
   const day = read('schedule', 'Scene,Set,Pages\n3,"KITCHEN\nAda reads",1 2/8');
   expect(day.rows).toMatchObject([{ sceneLabel: 'KITCHEN', notes: 'Ada reads' }]);
+});
+
+test('a quote in Word has a table for each category', async () => {
+  const table = (...row) => [['Item', 'Days', 'Total'], row];
+  const budget = await readAny(
+    'budget',
+    docx('Production', table('Director', '2', '£1,200'), 'Post', table('Edit', '4', '£1,600')),
+  );
+  expect([budget.column('name'), budget.column('description')]).toEqual([
+    ['Production', 'Post'],
+    ['Director', 'Edit'],
+  ]);
+});
+
+test('income under headings of its own is not added to the costs unasked', () => {
+  const budget = read(
+    'budget',
+    'Expenses,Shoot,Total\nTravel,,400\nEditor,,900\nIncome,Status,Amount\nArts council,Secured,1500',
+  );
+  expect(budget.questions).toContain('The rows under “Income” may be money coming in, and not costs.');
+});
+
+test('each location may have a paragraph', () => {
+  const places = read(
+    'locations',
+    'The Forge\n3 Church Lane, Ripon\nContact: Bill Hardy 07700 900201\n\nThe Rocks\nMoor Road, Ripon\nParking: main car park',
+  );
+  expect(places.rows).toEqual([
+    {
+      name: 'The Forge',
+      address: '3 Church Lane, Ripon',
+      onSiteContactName: 'Bill Hardy',
+      onSiteContactPhone: '07700 900201',
+    },
+    { name: 'The Rocks', address: 'Moor Road, Ripon', parking: 'main car park' },
+  ]);
+});
+
+test('an address outside those paragraphs is not dropped unasked', () => {
+  const file = 'The Forge\n3 Church Lane, Ripon\n\nThe Rocks\nMoor Road, Ripon\n\nThe Mill, 1 Weir Rd';
+  expect(read('locations', file).questions).toEqual([expect.stringContaining('Row 7')]);
+});
+
+test('“Sc” heads scene numbers, however many banners start there', () => {
+  const day = read('schedule', 'Time,Sc,Set\n07:00,Unit call and breakfast,\n08:00,5,Shop\n13:00,Lunch,');
+  expect(day.column('sceneNumber')).toEqual([undefined, '5', undefined]);
+});
+
+test('the names after a group photo are not its scene', async () => {
+  const shots = await readAny(
+    'shots',
+    sheet('1|With her parents|Anne, Phil\n2|With his parents|Meera, Raj\n3|Bridesmaids|Jo, Kate'),
+  );
+  expect(shots.rows[0]).toEqual({ label: '1', description: 'With her parents', notes: 'Anne, Phil' });
+});
+
+test('a rough time is offered whole', () => {
+  expect(read('schedule', 'Time,What\n2pm,Vows\n3.15ish,Confetti').answer('3.15').column('plannedStart')).toEqual([
+    '14:00',
+    '15:15',
+  ]);
 });

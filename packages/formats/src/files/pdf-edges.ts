@@ -1,5 +1,7 @@
 import { ADDRESS, isShouted, PHONE_NUMBER } from '../sheets/text-cells';
+import { CREW_ROLE } from '../sheets/trade-words';
 import { oneOf, startsInLowerCase } from '../sheets/words';
+import { BARE_NAME } from '../typed/crew-line';
 import type { Piece, Wrap } from './pdf-cells';
 import { type Span, spaceNear } from './pdf-columns';
 import type { CellDoubt } from './table';
@@ -69,8 +71,16 @@ function partAtEdges(row: Row, columns: readonly Span[]): Row {
       cell && !cell.cell && !cell.wraps?.length && !parted[index + 1] && cell.right > left && spaceNear(cell, left);
     if (!cell || !space) continue;
     const [own, rest] = [cell.text.slice(0, space), cell.text.slice(space + 1)];
-    if (isContact(own) || isContact(rest))
-      parted.splice(index, 2, { ...cell, text: own, right: left - 1 }, { ...cell, text: rest, left });
+    const isSure = isContact(own) || isContact(rest);
+    const doubt = isSure ? undefined : { cause: 'may be the end of the cell before it' };
+    if (
+      isSure ||
+      (CREW_ROLE.test(own) &&
+        BARE_NAME.test(rest) &&
+        !CREW_ROLE.test(rest) &&
+        row.filter(Boolean).length === columns.length - 1)
+    )
+      parted.splice(index, 2, { ...cell, text: own, right: left - 1 }, { ...cell, text: rest, left, doubt });
     else if (row.filter(Boolean).length === columns.length - 1)
       parted[index] = { ...cell, doubt: { cause: 'reaches into the next column, and may be two cells' } };
   }

@@ -39,7 +39,9 @@ function blocksOf(lines: SpacedLine[], usualGap: number): Block[] {
   for (const line of lines) {
     const block = blocks.at(-1);
     const above = block?.lines.at(-1);
-    const isSetOff = line.gap > usualGap * BLANK_LINE || (above?.cells.length === 1 && above.gap > MAX_LEADING);
+    // "13:00 Lunch" is two cells that touch.
+    const isTitle = above?.cells.length === 1 && !isFigure(above.cells[0]?.text.split(' ')[0] ?? '');
+    const isSetOff = line.gap > usualGap * BLANK_LINE || (isTitle && above.gap > MAX_LEADING);
     const isHeadings = isHeaderOfAnyKind(line.cells.map(({ text }) => text));
     const isUnderHeadings =
       above?.cells.some((cell) => block?.headings?.includes(cell)) && !line.cells.some(({ text }) => isFigure(text));
@@ -66,27 +68,29 @@ function rowGap(lines: SpacedLine[], rows: Row[]): number {
   );
 }
 
-/** Whether a line holds the rest of some wrapped cells of the row above. */
-function continues(above: Row, row: Row, gap: number, usual: number): boolean {
-  const hasFigure = (cell?: Piece): boolean => isFigure(cell?.text ?? '');
-  if (gap > MAX_LEADING || (isFull(row) && row.some((cell, at) => hasFigure(cell) && hasFigure(above[at]))))
-    return false;
-  // Rows differ in height. An amount never wraps, and nor does a whole row.
-  const isAmount = (cell?: Piece): boolean => hasFigure(cell) && Boolean(currencySignIn(cell?.text ?? ''));
-  if (row.some((cell, at) => isAmount(cell) && isAmount(above[at]))) return false;
-  const isWhole = row.filter(Boolean).length >= Math.max(3, row.some(hasFigure) ? 0 : above.filter(Boolean).length);
-  if (gap > SOLID && isFull(above) && isFull(row) && isWhole) return false;
-  // A heading may stand closer to its first row than the rows do to each other.
+const hasFigure = (cell?: Piece): boolean => isFigure(cell?.text ?? '');
+const isAmount = (cell?: Piece): boolean => hasFigure(cell) && Boolean(currencySignIn(cell?.text ?? ''));
+
+/** Rows differ in height, so a small gap proves little. A figure does not wrap, and nor does a whole row or a blank. */
+function isOwnRow(above: Row, row: Row, gap: number): boolean {
+  const areStacked = (is: (cell?: Piece) => boolean): boolean => row.some((cell, at) => is(cell) && is(above[at]));
+  if (gap <= SOLID) return areStacked(isFull(row) ? hasFigure : isAmount);
+  const least = Math.max(3, row.some(hasFigure) ? 0 : above.filter(Boolean).length);
+  const isWhole = isFull(above) && isFull(row) && row.filter(Boolean).length >= least;
+  return gap > MAX_LEADING || isWhole || areStacked(hasFigure) || !areStacked(Boolean);
+}
+
+/** A heading may stand closer to its first row than the rows do to each other. */
+function isHeadingOver(above: Row, row: Row): boolean {
   const [heading, beside] = above.filter((cell) => cell !== undefined);
   const below = row[above.indexOf(heading)];
-  if (
-    heading &&
-    below &&
-    !beside &&
-    isFull(row) &&
-    (heading.size > below.size + 1 || (hasFigure(below) && !hasDigit(heading.text)))
-  )
-    return false;
+  if (!heading || !below || beside || !isFull(row)) return false;
+  return heading.size > below.size + 1 || (hasFigure(below) && !hasDigit(heading.text));
+}
+
+/** Whether a line holds the rest of some wrapped cells of the row above. */
+function continues(above: Row, row: Row, gap: number, usual: number): boolean {
+  if (isOwnRow(above, row, gap) || isHeadingOver(above, row)) return false;
   if (gap < usual * 0.95) return true;
   return usual < SOLID && !isFull(row) && !row[0] && row.every((cell, at) => !cell || (above[at] && !hasFigure(cell)));
 }

@@ -46,7 +46,9 @@ export function guessColumns(table: Table, kind: SheetKind, headerRow: number, w
   for (let index = 0; index < width; index++) {
     const texts = kind === 'shots' ? samplesBelow(table, headerRow, index) : [];
     const own = Object.entries(SHOT_GIVEAWAYS).flatMap(([field, fits]) => (texts[0] && most(texts, fits) ? field : []));
-    mapping.push([...own, ...couldHold(table, headerRow, index)].find(free));
+    // A shot's scene stands before its description.
+    const isInOrder = (field: string): boolean => field !== 'sceneLabel' || !mapping.includes('description');
+    mapping.push([...own, ...couldHold(table, headerRow, index)].filter(isInOrder).find(free));
   }
   // Beside pages or INT and EXT, the first figures are the scene's number, and any later ones its cast's.
   if (!mapping.includes('pageEighths') && !mapping.includes('setting')) return mapping;

@@ -36,7 +36,7 @@ function fitsHeading({ column, distance }: Candidate, heading: string, texts: st
   // A start from zero is a shot's place in the finished film.
   if (kind === 'shots' && column.field === 'start')
     return most(texts, (text) => /^(0?[5-9]|[12]\d|[1-4])[:h]\d\d/.test(text)) && !/^0?0:/.test(texts[0] ?? '');
-  if (column.field === 'sceneNumber' && distance > 2)
+  if (column.field === 'sceneNumber' && distance > 2 && spelling(heading) !== 'sc')
     return (
       most(texts, isCode) || (!/^scene(?!number)/.test(spelling(heading)) && texts.every(({ length }) => length <= 20))
     );

@@ -64,7 +64,7 @@ const bareDecimal = (cell: string): number | undefined =>
 
 /** The times that stand among a text's words. */
 export function timesAmong(cell: string): string[] {
-  const inside = cell.match(/\b\d\d?(?:(?:[:.h]\d\d)? ?[ap]m?\b|[:h]\d\d|(?=-?ish))/gi) ?? [];
+  const inside = cell.match(/\b\d\d?(?:(?:[:.h]\d\d)? ?[ap]m?\b|[:h]\d\d|(?:\.\d\d)?(?=-?ish))/gi) ?? [];
   return [...new Set(inside)].filter(parseClock);
 }
 

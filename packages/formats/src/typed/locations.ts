@@ -1,10 +1,48 @@
 import type { Table } from '../files/table';
+import { DAY_NUMBER } from '../sheets/dates';
+import { candidatesFor } from '../sheets/headings';
+import { STREET } from '../sheets/trade-words';
 import { isMostlyList, type TypedLine } from './lines';
 
 const SHAPES = [/^(\D.*?)(?:[,:]| [-–—]) (\d+[a-z]? .*)/i, /^(.+?)(?:,| [-–—]) (.*\d.*)/, /^(.+?): (.*\d.*)/];
 
+const CARD_FIELDS = ['name', 'address', 'onSiteContactName', 'onSiteContactPhone', 'parking', 'hospital'];
+
+const isAddress = (text = ''): boolean => !text.includes(':') && (STREET.test(text) || text.includes(', '));
+const isName = (text = ''): boolean => text !== '' && !text.includes(':') && !isAddress(text) && !DAY_NUMBER.test(text);
+
+/** A paragraph for each place: its name, its address, and lines such as "Parking: village hall". */
+function readCards(lines: TypedLine[]): Table | undefined {
+  const texts = lines.map(({ text }) => text);
+  const opensCard = (row: number): boolean =>
+    isName(texts[row]) &&
+    isAddress(texts[row + 1]) &&
+    !isAddress(texts[row - 1]) &&
+    !SHAPES[0]?.test(texts[row + 1] ?? '');
+  // One such line alone may be the title of a list of addresses.
+  const starts = [...texts.keys()].filter(opensCard);
+  if (starts.length < 2 || !starts.some((row) => STREET.test(texts[row + 1] ?? ''))) return undefined;
+  let card: string[] | undefined;
+  const rows = texts.map((text, row) => {
+    if (opensCard(row) || !text) {
+      card = text ? CARD_FIELDS.map((field) => (field === 'name' ? text : '')) : undefined;
+      return card ?? [];
+    }
+    const [label = '', ...value] = text.includes(': ') ? text.split(': ') : ['Address', text];
+    const at = CARD_FIELDS.indexOf(candidatesFor(label, 0, 'locations')[0]?.column.field ?? '');
+    const isHead = opensCard(row + 1) && !text.includes(': ');
+    if (!card || at < 1 || isHead) return [...CARD_FIELDS.map(() => ''), text];
+    card[at] = [card[at], value.join(': ')].filter(Boolean).join(', ');
+    return [];
+  });
+  const fields = CARD_FIELDS.map((field, at) => (rows.some((cells) => cells[at]) ? field : undefined));
+  return { rows, typed: { fields } };
+}
+
 /** "The Mill, 1 Weir Rd, Leeds". */
 export function readTypedLocations(lines: TypedLine[]): Table | undefined {
+  const cards = readCards(lines);
+  if (cards) return cards;
   const entries = lines.map(({ text }) => SHAPES.map((shape) => shape.exec(text)?.slice(1)).find(Boolean));
   if (!isMostlyList(entries, lines)) return undefined;
   const start = entries.findIndex(Boolean);

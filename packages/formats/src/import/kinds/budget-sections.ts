@@ -44,14 +44,18 @@ export function groupBySection(sheet: Worksheet, totals: ReadonlySet<number>): v
   sheet.setAside((line) => plain.has(line) && `“${line.section}” heads the rows below it`);
 
   const sifted = sheet.dropped.filter((line) => line.section && loneText(line)?.includes(line.section));
-  const heads = sortBy([...plain, ...sifted], ({ row }) => row).filter(
+  // The first section's head may stand over the headings.
+  const title = { row: sheet.headerRow, cells: [], values: {}, section: sheet.lines[0]?.section };
+  const first = !title.section || sifted.some(({ section }) => section === title.section) ? [] : [title];
+  const heads = sortBy([...first, ...plain, ...sifted], ({ row }) => row).filter(
     ({ cells, section = '' }) =>
       cells.findIndex(Boolean) <= sheet.mapping.indexOf('name') && wordsOf(section).length <= MAX_HEAD_WORDS,
   );
   const categoryOf = ({ section = '' }: Line): string =>
     [isIncome, isSpending, isHalfOfTopSheet].some((is) => is(section)) ? '' : inSentenceCase(section);
-  // One head alone is a title.
-  if (heads.filter(categoryOf).length < 2 || headsCategories(sheet.heading('name'))) return;
+  // One head alone is a title. In a list that opens with none, "DIT" and "VFX" are costs with no amount yet.
+  const opensWithHead = sheet.lines.every(({ row, values }) => !values.planned || row > (heads[0]?.row ?? row));
+  if (!opensWithHead || heads.filter(categoryOf).length < 2 || headsCategories(sheet.heading('name'))) return;
 
   const starts = new Map(heads.map((head) => [head.row, categoryOf(head)]));
   const items = new Map(sheet.lines.map(({ row, values }) => [row, values]));

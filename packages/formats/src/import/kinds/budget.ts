@@ -2,7 +2,7 @@ import { formatMoney, parseMoney, sortBy } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
 import { candidatesFor, spelling } from '../../sheets/headings';
 import { isFigure } from '../../sheets/text-cells';
-import { currencySignIn, hasLetter } from '../../sheets/words';
+import { currencySignIn, hasDigit, hasLetter } from '../../sheets/words';
 import { carryGroups } from '../fill-down';
 import type { Mapping } from '../reading';
 import { offersFor, readingFrom } from '../review-columns';
@@ -65,6 +65,18 @@ function isPlainlyTheAmount(sheet: Worksheet): boolean {
   return heading === 'planned' || (counts && ['total', 'linetotal'].includes(heading));
 }
 
+/** The income may have headings of its own, such as "Income, Status, Amount". */
+function findIncome(sheet: Worksheet): void {
+  const heads = sheet.lines.filter(
+    ({ cells, values }) => !cells.some(hasDigit) && [isIncome, isSpending].some((is) => is(String(values.name))),
+  );
+  for (const line of heads[0] ? sheet.lines : []) {
+    const head = heads.findLast(({ row }) => row < line.row);
+    if (head && head.section === line.section && !heads.includes(line)) line.section = String(head.values.name);
+  }
+  sheet.setAside((line) => heads.includes(line) && 'it is a row of headings');
+}
+
 function askAboutIncome(sheet: Worksheet): void {
   const lines = sheet.lines.filter(({ section = '' }) => isIncome(section));
   const message = `The rows under “${lines[0]?.section}” may be money coming in, and not costs.`;
@@ -122,6 +134,7 @@ export const budget: KindRules = {
         answer,
       ]);
     }
+    findIncome(sheet);
     multiplyRates(sheet);
     askAboutRivals(sheet);
     const totals = new Set(sheet.lines.flatMap(({ row, values }) => (values.planned === undefined ? [] : row)));

@@ -1,7 +1,7 @@
 import { sortBy } from '@shootday/core';
 import { HEADER_DEPTH } from '../../files/limits';
 import { PHONE_NUMBER } from '../../sheets/text-cells';
-import { hasStreet } from '../facts';
+import { contactsIn, hasStreet } from '../facts';
 import { labelledAs } from '../labelled-lines';
 import { loneText } from '../sift-rows';
 import type { KindRules, Line, Worksheet } from '../worksheet';
@@ -45,7 +45,11 @@ export const locations: KindRules = {
       return !SHARED.every(isKept) && 'a hospital or parking';
     return place !== 'above' && row.cells.some(hasStreet) && 'an address';
   },
-  otherRow: (line, sheet) => Boolean(sheet.table.typed) && !sheet.text(line, 'name') && 'it has no address',
+  otherRow: (line, sheet) =>
+    Boolean(sheet.table.typed) &&
+    !sheet.text(line, 'name') &&
+    !line.cells.some((cell) => hasStreet(cell) || contactsIn(cell)[0]) &&
+    'it has no address',
   finish(sheet) {
     applyLabelledLines(sheet);
     for (const line of sheet.lines) {

@@ -34,13 +34,17 @@ function inferTypes(sheet: Worksheet, days: Line[][]): void {
 }
 
 /** "Lunch" that is merged across a row stands in its first column, which may be that of the scenes' numbers. */
-function readBanners({ lines }: Worksheet): void {
-  for (const { values } of lines) {
-    values.sceneNumber = NUMBERED_SCENE.exec(String(values.sceneNumber))?.[1] ?? values.sceneNumber;
-    const words = wordsOf(String(values.sceneNumber ?? '')).filter((word) => word.length > 3 && !hasDigit(word));
-    if (!values.sceneLabel && words.length > 0)
-      Object.assign(values, { sceneLabel: values.sceneNumber, sceneNumber: undefined });
+function readBanners(sheet: Worksheet): void {
+  const banners = new Set<number | undefined>();
+  for (const line of sheet.lines) {
+    const [{ values }, text] = [line, sheet.text(line, 'sceneNumber')];
+    values.sceneNumber &&= NUMBERED_SCENE.exec(text)?.[1] ?? values.sceneNumber;
+    if (values.sceneLabel || !wordsOf(text).some((word) => word.length > 3 && !hasDigit(word))) continue;
+    Object.assign(values, { sceneLabel: text.slice(0, 200), sceneNumber: undefined });
+    banners.add(line.row);
   }
+  const column = sheet.mapping.indexOf('sceneNumber');
+  sheet.problems = sheet.problems.filter((problem) => problem.column !== column || !banners.has(problem.row));
 }
 
 /** A conference often names its breaks in another column than its talks. */

@@ -29,7 +29,7 @@ export const schedule = columnsOf(BlockFields.shape, translations.SCHEDULE, {
   sceneLabel: [
     'Title',
     text,
-    'activity, scene name, scene title, scene heading, slugline, slug, heading, event, event name, session, session title, segment, task, item, agenda item, cue name, name, label, block, what, set, subject, topic, element, moment, scene, description, action',
+    'activity, scene name, scene title, scene heading, slugline, slug, heading, event, event name, session, session title, segment, task, item, agenda item, cue name, name, label, block, what, set, subject, topic, element, moment, scene, description, action, interviewee',
     { like: /title|activity|description|program|happening|^set-?up$/ },
   ],
   type: ['Type', blockType, 'block type, kind, category'],
