@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { button, expect, openTab, tap, test, text } from '../support/browser-test';
+import { CALL_SHEETS } from '../support/documents';
 import { cell, expectAccessible, gridLines } from '../support/planner-steps';
 import { THREE_BLOCKS } from '../support/plans';
 import { DAY_IDS, idOf, PROJECT_ID, shortFilmSteps } from '../support/short-film';
@@ -38,6 +39,20 @@ test('an empty workspace leads, by its loud buttons alone, from a template to a 
   await tap(desk, 'Send');
   await tap(desk.getByRole('dialog'), /^Send to/);
   expect((await site.mailTo('ines@example.test')).text).toMatch(/12:00.*Mill/s);
+});
+
+test('starting from a callsheet brings its people and locations with its schedule', async ({ planner }) => {
+  const desk = await planner('owner');
+  await tap(desk, 'Start from a file');
+  await desk.getByLabel('Title').fill('Harbour Soup');
+  await tap(desk, 'Create shoot');
+  const file = { name: 'callsheet.docx', mimeType: 'application/octet-stream', buffer: Buffer.from(CALL_SHEETS.DOCX) };
+  await desk.getByLabel('File to import').setInputFiles(file);
+  await tap(desk, 'Import 9 rows');
+  await openTab(desk, 'People');
+  await expect(cell(desk, 'Yara Stoll')).toBeVisible();
+  await openTab(desk, 'Locations');
+  await expect(cell(desk, '48 Tanner St')).toBeVisible();
 });
 
 test('home says what needs whom, and search reaches a project that this browser does not hold', async ({

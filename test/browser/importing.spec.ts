@@ -16,7 +16,9 @@ test('a PDF call sheet fills a day in one go, a corrected list is paired with it
   const desk = await planner('producer', `shoots/${(await site.plan()).id}/people`);
   const people = () => expectLines(desk, 'People', 'Name', 'Scenes');
   await previewFile(desk, file(CALL_SHEETS.PDF));
-  await tap(desk, 'Take all 5');
+  await expect(
+    desk.getByRole('group', { name: 'Tables in the file' }).getByRole('checkbox', { checked: true }),
+  ).toHaveCount(5);
   await text(desk, 'Whole file').click();
   await expectAccessible(desk);
   await tap(desk, 'Import 9 rows');

@@ -1,6 +1,6 @@
 import { useLocalStorage } from '@mantine/hooks';
 import { useClient, useProject, useShoots } from '@shootday/client/react';
-import { messageOf, shootsOfProject, step } from '@shootday/core';
+import { type Day, messageOf, shootsOfProject, step } from '@shootday/core';
 import {
   type Corrections,
   corrected,
@@ -22,6 +22,7 @@ import type { LiveSheet } from '../planning/use-sheet';
 import { useMay } from '../sync/use-act';
 
 const MAX_KNOWN_MAPPINGS = 100;
+const ON_A_CALLSHEET: Part['kind'][] = ['schedule', 'crew', 'locations'];
 
 interface Import {
   parts: Part[];
@@ -37,14 +38,33 @@ interface Import {
   save(summary: string): Promise<void>;
 }
 
+function isEmpty({ blocks, bookings, locations }: Day): boolean {
+  return blocks.where('type', 'scene').length + bookings.size + locations.size === 0;
+}
+
+/** Ticks each other table that its own grid's import would take. The rest, such as tomorrow's schedule, are asked about. */
+function withOthersTaken(tables: Table[], parts: Part[]): Part[] {
+  return parts.map((part) => {
+    if (part.taken !== false || !ON_A_CALLSHEET.includes(part.kind)) return part;
+    const { kind, sheet, region } = part;
+    const isSure = findParts(tables, kind, sheet).some(
+      (own) => own.taken && own.region.top === region.top && own.region.left === region.left,
+    );
+    return { ...part, taken: isSure || undefined };
+  });
+}
+
 /** A file on its way into a sheet, with all that a person has decided about it. */
 export function useImport(tables: Table[], { sheet, change }: LiveSheet, charset?: string): Import {
   const client = useClient();
   const mayBudget = useMay('budgetCategory.add');
-  const partsOf = (index?: number): Part[] =>
-    findParts(tables, sheet.kind, index).filter(
+  function partsOf(index?: number): Part[] {
+    const found = findParts(tables, sheet.kind, index).filter(
       ({ kind }) => kind === sheet.kind || (sheet.day && (kind !== 'budget' || mayBudget)),
     );
+    const fillsTheDay = sheet.day && isEmpty(sheet.day) && ON_A_CALLSHEET.includes(sheet.kind);
+    return fillsTheDay ? withOthersTaken(tables, found) : found;
+  }
   const [parts, setParts] = useState(partsOf);
   const [choices, setChoices] = useState<ImportChoices>({ charset });
   const [knownMappings, setKnownMappings] = useLocalStorage<KnownMappings>({
