@@ -29,6 +29,19 @@ test('check 04: approving take 3 takes the approval off take 2', async ({ site, 
     .toEqual([3]);
 });
 
+test('a scene with no shots goes by its number and title', async ({ site, phone }) => {
+  const shoot = await site.plan({
+    blocks: [
+      ['09:00', 60, 'Jetty', { sceneNumber: '12' }],
+      ['10:00', 60, 'Barn', { sceneNumber: '4A' }],
+    ],
+  });
+  site.setTime(shoot.time('09:00'));
+  const page = await phone('ad', `shoots/${shoot.id}/on-set`);
+  await expect(page.getByRole('heading', { name: '12 Jetty' })).toBeVisible();
+  await expect(text(page, 'Next: 4A Barn')).toBeVisible();
+});
+
 test('check 05: a ten-minute shot that runs for eleven alerts the AD and the producer once each', {
   tag: '@notifications',
 }, async ({ site, phone, waitUntil }) => {

@@ -1,4 +1,4 @@
-import { blockTitle, line, onSet, WRAP_TEXT, workBlocks } from '@shootday/core';
+import { line, numberedTitle, onSet, WRAP_TEXT, workBlocks } from '@shootday/core';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -49,7 +49,7 @@ export function OnSetScreen(): ReactNode {
   const withCameras = day.cameras.size > 0 && height >= FLAGS_HEIGHT;
   const room = height / fontScale - (withCameras ? FLAGS_ROW : 0);
   const compact = room < ROOMY_HEIGHT;
-  const next = nextShot ? line(nextShot.label, nextShot.description) : nextBlock ? blockTitle(nextBlock) : 'Wrap';
+  const next = nextShot ? line(nextShot.label, nextShot.description) : nextBlock ? numberedTitle(nextBlock) : 'Wrap';
   return (
     <Screen
       header={<DeadlineLine />}

@@ -6,6 +6,7 @@ import {
   formatMinutes,
   isLost,
   line,
+  numberedTitle,
   placeOf,
   type Shot,
   shotsOf,
@@ -77,7 +78,7 @@ export function Slate(props: SlateProps): ReactNode {
   const day = useDay();
   const shots = shotsOf(day, block.id).filter((other) => !isLost(other));
   const heading = shot ? blockTitle(block) : block.actualStart ? 'Now' : 'Up next';
-  const name = shot?.label ?? blockTitle(block);
+  const name = shot?.label ?? numberedTitle(block);
   const about = shot
     ? line(shot.description, shot.size, shot.movement, shot.lens)
     : line(placeOf(day, block)?.name, block.notes);
