@@ -5,13 +5,9 @@ import {
   asWorkspace,
   BRIEF_PULL_LENGTH,
   COMMON_SCOPES,
-  DAY,
   type Day,
   type Envelope,
   idFromBytes,
-  idOfScope,
-  isShootScope,
-  MAX_BYTES_PER_REQUEST,
   memoize,
   type Notice,
   OUTBOX,
@@ -20,10 +16,8 @@ import {
   Refusal,
   rowsOf,
   type Shoot,
-  STAFF,
   type Step,
   scopeOf,
-  stampedFields,
   type Tables,
   toIso,
   UPGRADES,
@@ -32,8 +26,9 @@ import {
   type Workspace,
 } from '@shootday/core';
 import { Api, NO_CONNECTION } from './api/api';
-import { Files, type WantedFile } from './files/files';
-import { History, type Receipt } from './history';
+import { Files } from './files/files';
+import { wantedFiles } from './files/wanted-files';
+import { History, type Receipt, receiptOf } from './history';
 import { membershipOf, type Session } from './members/session';
 import { discardDrafts } from './releases/signing-drafts';
 import { ShootList } from './shoots/shoot-list';
@@ -43,15 +38,15 @@ import { forgetAcknowledged } from './sync/acknowledged';
 import { followEpoch } from './sync/after-restore';
 import { type Clash, clashesIn, overruling } from './sync/apply-again';
 import { Device } from './sync/device';
+import { envelopeOf } from './sync/envelope';
 import type { SocketFactory } from './sync/live-socket';
 import type { NotApplied } from './sync/queue';
-import { storedScopes } from './sync/replica';
+import { ScopesInUse } from './sync/scopes-in-use';
 import { ServerClock } from './sync/server-clock';
 import { loadZoneTable } from './sync/server-zones';
 import { type Connection, SyncLoop } from './sync/sync-loop';
 import type { Waiting } from './sync/waiting';
 
-const PAST_SHOOTS_KEPT_MS = 30 * DAY;
 const NONE: readonly never[] = [];
 
 export interface ClientOptions {
@@ -84,9 +79,9 @@ export class Client {
   private readonly clock: ServerClock;
   private readonly device: Device;
   private readonly list: ShootList;
+  private readonly inUse: ScopesInUse;
   private readonly sync: SyncLoop;
   private readonly listeners = new Set<() => void>();
-  private readonly watched: string[] = [];
 
   private constructor(private readonly options: ClientOptions) {
     const { session, store, fetch, deviceNow = () => Date.now() } = options;
@@ -100,6 +95,7 @@ export class Client {
     this.api = new Api({ ...session, fetch, onServerTime });
     this.device = new Device(store, membershipOf(session), onChange);
     this.list = new ShootList(this.device);
+    this.inUse = new ScopesInUse(store, this.device, this.list, () => this.now());
     this.sync = new SyncLoop(
       {
         api: this.api,
@@ -107,17 +103,18 @@ export class Client {
         session,
         onChange,
         onServerTime,
-        wanted: () => [...COMMON_SCOPES, ...this.scopesInUse()],
+        wanted: () => [...COMMON_SCOPES, ...this.inUse.all()],
       },
       options.brief,
     );
+    const daysInUse = (): Day[] => this.shootsInUse().flatMap((id) => this.day(id) ?? []);
     this.files = new Files({
       store,
       api: this.api,
       onChange,
       now: () => this.now(),
       online: () => this.connection === 'online',
-      wanted: () => this.filesInUse(),
+      wanted: () => wantedFiles(this.workspace(), daysInUse()),
     });
   }
 
@@ -128,9 +125,9 @@ export class Client {
     await Promise.all([client.clock.load(), loadZoneTable(client.store)]);
     await followEpoch(client.store, membershipOf(client.session).epoch, client.now());
     await client.device.open();
-    await client.device.load(client.scopesInUse());
+    await client.device.load(client.inUse.all());
     await client.files.open();
-    await client.dropPastShoots();
+    await client.inUse.dropPast();
     return client;
   }
 
@@ -174,11 +171,11 @@ export class Client {
 
   /** Fetches a shoot's or a project's latest records, and follows them until the returned function is called. */
   watch(scope: string): () => void {
-    const scopes = this.withProjects([scope]);
-    this.watched.push(scope);
+    const scopes = this.inUse.withProjects([scope]);
+    const unwatch = this.inUse.watch(scope);
     void this.device.load(scopes);
     this.sync.nudge(scopes);
-    return () => void this.watched.splice(this.watched.indexOf(scope), 1);
+    return unwatch;
   }
 
   get connection(): Connection {
@@ -248,43 +245,8 @@ export class Client {
     return this.list.all();
   }
 
-  /** The shoots that are open, and those that must work offline without having been opened. */
   shootsInUse(): string[] {
-    return [...new Set([...this.watched.filter(isShootScope), ...this.list.keptReady(this.now())])];
-  }
-
-  /** They are fetched again when they are opened. */
-  private async dropPastShoots(): Promise<void> {
-    const since = toIso(this.now() - PAST_SHOOTS_KEPT_MS);
-    const queued = this.device.queue.waiting.flatMap(({ scopes }) => scopes);
-    const stored = await this.store.transact(storedScopes);
-    const recent = stored.filter((scope) => (this.list.get(scope)?.wrapTime ?? '') > since);
-    const kept = new Set([...COMMON_SCOPES, ...this.withProjects([...recent, ...queued])]);
-    const past = stored.filter(
-      (scope) => !kept.has(scope) && (isShootScope(scope) || this.list.hasDaysOnlyBefore(idOfScope(scope), since)),
-    );
-    if (past.length > 0) await this.device.erase(past);
-  }
-
-  private scopesInUse(): string[] {
-    return this.withProjects([...this.watched, ...this.shootsInUse()]);
-  }
-
-  /** Staff get a shoot's project with it, so that they can move its scenes with no signal. */
-  private withProjects(scopes: readonly string[]): string[] {
-    const projectIds = STAFF.includes(this.actor.role)
-      ? scopes.flatMap((id) => this.list.get(id)?.projectId ?? [])
-      : [];
-    return [...new Set([...projectIds.map(projectScope), ...scopes])];
-  }
-
-  private filesInUse(): WantedFile[] {
-    const logo = this.workspace()?.settings.logo;
-    const frames = this.shootsInUse().flatMap((shootId) =>
-      (this.day(shootId)?.shots.all() ?? NONE).flatMap(({ image }) => (image ? [{ file: image, shootId }] : [])),
-    );
-    const attached = this.shootsInUse().flatMap((shootId) => this.day(shootId)?.attachments.all() ?? NONE);
-    return [...(logo ? [{ file: logo }] : []), ...attached, ...frames];
+    return this.inUse.shoots();
   }
 
   /** Applies an action here at once and queues it for the server. It throws a `Refusal` if the action cannot apply. */
@@ -302,26 +264,16 @@ export class Client {
     return (shootId) => dayOf(tables(shootId));
   }
 
-  private async send({ type, args, shootId, projectId }: Step, id = this.newId()): Promise<Receipt> {
-    // Through JSON, so that the device runs exactly what the server will.
-    const json = JSON.stringify({ id, type, at: toIso(this.clock.stamp()), shootId, projectId, args });
-    if (json.length > MAX_BYTES_PER_REQUEST / 3)
-      throw new Refusal('too_large', 'That is too much for one change. Do it in smaller parts.');
-    const action: Envelope = JSON.parse(json);
+  private async send(step: Step, id = this.newId()): Promise<Receipt> {
+    const action = envelopeOf(step, id, this.clock.stamp());
     const { summary, trace } = await this.device.dispatch(action);
     this.sync.nudge();
-    const undoable = trace !== undefined && !trace.final && trace.changes.length > 0;
-    return {
-      action,
-      summary,
-      undoable,
-      timed: undoable && trace.changes.some((change) => stampedFields(change, action.at).length > 0),
-    };
+    return receiptOf(action, summary, trace);
   }
 
   /** "Apply mine again": the same change at its own time, over the values that stand now. */
   async applyAgain(entry: NotApplied): Promise<void> {
-    await this.device.load(this.withProjects([scopeOf(entry.action)]));
+    await this.device.load(this.inUse.withProjects([scopeOf(entry.action)]));
     const again = overruling(entry, this.newId());
     const { refusal, changes, jobs } = this.device.replay.tryOut(again, this.actor).outcome;
     if (!refusal && changes.length + jobs.length === 0)

@@ -1,4 +1,14 @@
-import { type Envelope, messageOf, Refusal, type Step, scopeOf, step, toMs } from '@shootday/core';
+import {
+  type Envelope,
+  messageOf,
+  Refusal,
+  type Step,
+  scopeOf,
+  stampedFields,
+  step,
+  type Trace,
+  toMs,
+} from '@shootday/core';
 
 const KEPT = 100;
 
@@ -9,6 +19,12 @@ export interface Receipt {
   undoable: boolean;
   /** It recorded when something happened, so that time can be corrected. */
   timed: boolean;
+}
+
+export function receiptOf(action: Envelope, summary: string, trace: Trace | undefined): Receipt {
+  const undoable = trace !== undefined && !trace.final && trace.changes.length > 0;
+  const timed = undoable && trace.changes.some((change) => stampedFields(change, action.at).length > 0);
+  return { action, summary, undoable, timed };
 }
 
 function naming({ summary }: Receipt, verb: string): (error: unknown) => never {
