@@ -30,8 +30,8 @@ async function stateOf(admin: Db): Promise<{ me?: string; isWritablePrimary?: bo
     .catch((error) => (error instanceof MongoNetworkError ? {} : Promise.reject(error)));
 }
 
-/** Transactions need a replica set, so it is one of a single node. Each step is safe to repeat after a start that was cut short. */
-async function lead(admin: Db, port: number): Promise<true> {
+/** Transactions need a replica set, so this makes a one-node set. It is safe to repeat after an interrupted start. */
+async function becomePrimary(admin: Db, port: number): Promise<true> {
   const config = { _id: NAME, version: 1, members: [{ _id: 0, host: `127.0.0.1:${port}` }] };
   for (let state = await stateOf(admin); !state.isWritablePrimary; state = await stateOf(admin)) {
     // A node that is in no set is new, or was last run on another port.
@@ -48,10 +48,10 @@ async function lead(admin: Db, port: number): Promise<true> {
 
 /** False if the database has another password. With no user yet, or with access control off, it takes this one. */
 export async function configure(port: number, password: string): Promise<boolean> {
-  const signedIn = asAdmin(urlOf(port, password), 120_000, (admin) => lead(admin, port));
+  const signedIn = asAdmin(urlOf(port, password), 120_000, (admin) => becomePrimary(admin, port));
   if (await signedIn.catch(ignoring('AuthenticationFailed'))) return true;
   const given = await asAdmin(urlOf(port), 10_000, async (admin) => {
-    await lead(admin, port);
+    await becomePrimary(admin, port);
     return admin
       .command({ createUser: NAME, pwd: password, roles: ['root'] })
       .catch((error) =>

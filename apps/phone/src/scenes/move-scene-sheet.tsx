@@ -8,7 +8,7 @@ import {
   numberedTitle,
   orderedDays,
   projectDayName,
-  releaseSteps,
+  standDownSteps,
   unfinishedShotsOf,
   workBlocks,
 } from '@shootday/core';
@@ -32,10 +32,10 @@ function DayRow({
   move: ArgsOf<'scene.move'>;
   onPress(): unknown;
 }): ReactNode {
-  const isHeld = useLive((client) => client.day(move.toShootId ?? '') !== undefined);
+  const isFetched = useLive((client) => client.day(move.toShootId ?? '') !== undefined);
   return (
     <Row title={title} onPress={onPress}>
-      {isHeld && <OnThatDay move={move} />}
+      {isFetched && <OnThatDay move={move} />}
     </Row>
   );
 }
@@ -62,11 +62,11 @@ export function MoveSceneSheet({ block }: { block: Block }): ReactNode {
   const left = unfinishedShotsOf(day, block.id).length;
 
   function move(toShootId: string | null): Promise<boolean> {
-    const release = (): void => void act('batch', { summary: `Let ${names} go`, actions: releaseSteps(freed) });
+    const standDown = (): void => void act('batch', { summary: `Let ${names} go`, actions: standDownSteps(freed) });
     return act(
       'scene.move',
       to(toShootId),
-      freed.length > 0 ? { followUp: { label: `Let ${freed.length} go`, onPress: release } } : {},
+      freed.length > 0 ? { followUp: { label: `Let ${freed.length} go`, onPress: standDown } } : {},
     );
   }
   return (

@@ -25,7 +25,7 @@ export function FileQuestions({
   ));
 }
 
-/** Asks of each new row that is like one which the file lacks whether the two are one. */
+/** A new row may be a known one that is spelt another way, so a person is asked. */
 export function PairQuestions({ rows, choices, onChoose }: Asking & { rows: RowImport[] }): ReactNode {
   const decide = (decided: RowImport[], areOne: boolean): void =>
     onChoose({

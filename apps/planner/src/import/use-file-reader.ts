@@ -6,7 +6,7 @@ import type { FileReply, FileRequest } from './file-worker';
 const NOT_FETCHED = 'The reader for this file could not be fetched. Check the connection, then try again.';
 const TOO_SLOW = `The file took over ${MAX_READ_SECONDS} seconds to read. Save only the part that you need.`;
 
-interface FileReader {
+interface WorkerReader {
   /** From 0 to 1, while a file is being read. */
   progress?: number;
   error?: string;
@@ -15,8 +15,8 @@ interface FileReader {
 }
 
 /** Reads one file at a time in a worker, so that a slow one holds nothing up and can be stopped. */
-export function useFileReader(): FileReader {
-  const [state, setState] = useState<Pick<FileReader, 'progress' | 'error'>>({});
+export function useFileReader(): WorkerReader {
+  const [state, setState] = useState<Pick<WorkerReader, 'progress' | 'error'>>({});
   const stop = useRef<() => void>(undefined);
   useEffect(() => () => stop.current?.(), []);
 

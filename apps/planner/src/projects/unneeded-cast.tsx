@@ -1,6 +1,6 @@
 import { Alert, Button, Group } from '@mantine/core';
 import { useProject } from '@shootday/client/react';
-import { castWithoutScenes, releaseSteps } from '@shootday/core';
+import { castWithoutScenes, standDownSteps } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { useDay } from '../shoots/day-context';
 import { useAct } from '../sync/use-act';
@@ -19,7 +19,7 @@ export function UnneededCast(): ReactNode {
         <Button
           variant="default"
           size="xs"
-          onClick={() => act('batch', { summary: `Release ${names}`, actions: releaseSteps(cast) })}
+          onClick={() => act('batch', { summary: `Release ${names}`, actions: standDownSteps(cast) })}
         >
           Take them off the day
         </Button>

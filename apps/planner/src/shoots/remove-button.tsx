@@ -62,7 +62,10 @@ export function DeleteShootButton(): ReactNode {
       confirm="Delete"
       onConfirm={() => dispatch('shoot.remove', {}).then(() => navigate('/shoots?view=archive'))}
     >
-      <Text size="sm">It leaves Archive, and its people’s links stop working.</Text>
+      <Text size="sm">
+        It leaves Archive, and its people’s links stop working. The server keeps their details until an owner erases
+        them.
+      </Text>
       {hasCallsOut(day) && <Problem>{STILL_COMING}</Problem>}
     </DialogButton>
   );

@@ -24,8 +24,8 @@ export const announcements: Subject = {
       '/a/:token',
       { config, schema: { summary: 'An announcement, for one person', params } },
       async (request, reply) => {
-        const { workspaceLog, day, told } = await openAnnouncement(services, request.params.token);
-        return sendPage(reply, announcementPage((await workspaceLog.workspace()).settings, day, told));
+        const { workspaceLog, day, sent } = await openAnnouncement(services, request.params.token);
+        return sendPage(reply, announcementPage((await workspaceLog.workspace()).settings, day, sent));
       },
     );
 
@@ -33,8 +33,8 @@ export const announcements: Subject = {
       '/a/:token',
       { config, schema: { summary: 'Acknowledges an announcement', returns: 303, params } },
       async (request, reply) => {
-        const { workspaceLog, day, told } = await openAnnouncement(services, request.params.token);
-        await acknowledge(workspaceLog, day.shoot.id, told.booking.id, told.message.id);
+        const { workspaceLog, day, sent } = await openAnnouncement(services, request.params.token);
+        await acknowledge(workspaceLog, day.shoot.id, sent.booking.id, sent.message.id);
         return reply.redirect(`/a/${encodeURIComponent(request.params.token)}`, 303);
       },
     );

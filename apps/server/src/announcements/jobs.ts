@@ -9,10 +9,10 @@ import {
   Refusal,
   reachOf,
   requireNumber,
+  type SentAnnouncement,
   SYSTEM,
+  sentAnnouncement,
   step,
-  type Told,
-  toldBy,
   toMs,
   type Workspace,
 } from '@shootday/core';
@@ -28,7 +28,7 @@ import { announcementUrl } from './links';
 interface Due {
   workspace: Workspace;
   day: Day;
-  told: Told;
+  sent: SentAnnouncement;
   address: string;
   url: string;
 }
@@ -46,13 +46,13 @@ export function announcementJobs(services: Services): JobHandler[] {
   ): Promise<Due | undefined> {
     const workspace = await workspaceLog.workspace();
     const day = await workspaceLog.day(shootId);
-    const told = toldBy(day, day.announcementReceipts.get(receiptId));
-    if (told?.receipt.by !== by || told.receipt.status !== 'waiting') return undefined;
-    if (services.clock() > toMs(told.message.sentAt) + ANNOUNCEMENT_FRESH_MS)
+    const sent = sentAnnouncement(day, day.announcementReceipts.get(receiptId));
+    if (sent?.receipt.by !== by || sent.receipt.status !== 'waiting') return undefined;
+    if (services.clock() > toMs(sent.message.sentAt) + ANNOUNCEMENT_FRESH_MS)
       throw new Refusal('expired', 'It was over six hours old, so it was not sent.');
-    const address = reachOf(day, told.booking)[by === 'text' ? 'phone' : 'email'];
+    const address = reachOf(day, sent.booking)[by === 'text' ? 'phone' : 'email'];
     if (!address) throw new Refusal('blocked', 'Their address was removed before it went.');
-    return { workspace, day, told, address, url: await announcementUrl(services, workspaceLog, shootId, receiptId) };
+    return { workspace, day, sent, address, url: await announcementUrl(services, workspaceLog, shootId, receiptId) };
   }
 
   return [
@@ -60,9 +60,9 @@ export function announcementJobs(services: Services): JobHandler[] {
       async prepare(job, workspaceLog) {
         const due = await dueBy('text', job, workspaceLog);
         if (!due) return undefined;
-        const { workspace, day, told, address, url } = due;
+        const { workspace, day, sent, address, url } = due;
         refuseSample(services, day.shoot);
-        const body = announcementSms(workspace.settings, day, told, url);
+        const body = announcementSms(workspace.settings, day, sent, url);
         return { to: requireNumber(address, workspace.settings.country), body, validMs: HOUR };
       },
       record: recordBy('text'),
@@ -77,10 +77,10 @@ export function announcementJobs(services: Services): JobHandler[] {
       async prepare(job, workspaceLog) {
         const due = await dueBy('mail', job, workspaceLog);
         if (!due) return undefined;
-        const { workspace, day, told, address: to, url } = due;
+        const { workspace, day, sent, address: to, url } = due;
         refuseSampleMail(services, day.shoot);
-        const replyTo = workspace.members.get(told.message.sentBy)?.email;
-        return { ...announcementMail(day, told, url), to, fromName: workspace.settings.name, replyTo };
+        const replyTo = workspace.members.get(sent.message.sentBy)?.email;
+        return { ...announcementMail(day, sent, url), to, fromName: workspace.settings.name, replyTo };
       },
       record: recordBy('mail'),
     }),

@@ -1,4 +1,4 @@
-import { DAY, type Day, Refusal, type Told, toldBy } from '@shootday/core';
+import { DAY, type Day, Refusal, type SentAnnouncement, sentAnnouncement } from '@shootday/core';
 import { openGuestLink } from '../links/guest-links';
 import { shortLink } from '../links/short-links';
 import type { Services } from '../services';
@@ -29,11 +29,11 @@ export function announcementUrl(
 export async function openAnnouncement(
   services: Services,
   token: string,
-): Promise<{ workspaceLog: WorkspaceLog; day: Day; told: Told }> {
+): Promise<{ workspaceLog: WorkspaceLog; day: Day; sent: SentAnnouncement }> {
   const { workspaceId, shootId, recordId } = openGuestLink(services, PURPOSE, token, ADVICE);
   const workspaceLog = await services.workspaceLogs.current(workspaceId);
   const day = await workspaceLog.day(shootId);
-  const told = toldBy(day, day.announcementReceipts.get(recordId));
-  if (!told || told.receipt.misaddressed) throw new Refusal('expired', ADVICE);
-  return { workspaceLog, day, told };
+  const sent = sentAnnouncement(day, day.announcementReceipts.get(recordId));
+  if (!sent || sent.receipt.misaddressed) throw new Refusal('expired', ADVICE);
+  return { workspaceLog, day, sent };
 }

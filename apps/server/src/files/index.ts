@@ -21,7 +21,7 @@ import { readableDay } from '../sync/pulls';
 import { imageTypeOf } from './clean-image';
 import { MAX_PIXELS } from './shrink-image';
 import { openUrl, SignedUrl, signReadUrl, signWriteUrl } from './signed-urls';
-import { blockUpload, keepDocument, sha256Of, uploadKey } from './uploads';
+import { barUpload, keepDocument, sha256Of, uploadKey } from './uploads';
 
 export { imageDataUri } from './uploads';
 
@@ -138,7 +138,7 @@ function transferRoutes(app: App, services: Services): void {
         throw new Refusal('invalid', 'The type, size or SHA-256 differs from the one that this address is for.');
 
       const kept = await keepDocument(services, workspaceId, body, file.contentType);
-      if (!kept) await blockUpload(services, workspaceId, file);
+      if (!kept) await barUpload(services, workspaceId, file);
       await resumeReleasesAwaiting(services, workspaceId, file);
       if (!kept)
         throw new Refusal(

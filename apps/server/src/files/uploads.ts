@@ -27,7 +27,7 @@ export async function isBarred({ storage }: WithStorage, workspaceId: string, fi
 }
 
 /** Removes an upload, and keeps a device that still holds it from bringing it back. */
-export async function blockUpload({ storage }: WithStorage, workspaceId: string, file: Named): Promise<void> {
+export async function barUpload({ storage }: WithStorage, workspaceId: string, file: Named): Promise<void> {
   await storage.create(barKey(workspaceId, file), new Uint8Array());
   await storage.remove(uploadKey(workspaceId, file));
 }

@@ -13,7 +13,7 @@ import {
 import pLimit from 'p-limit';
 import { revisionPdfKey } from '../callsheet/callsheet-pdf';
 import type { Database } from '../database/database';
-import { blockUpload } from '../files/uploads';
+import { barUpload } from '../files/uploads';
 import { releasePdfKey, releasesHolding } from '../releases/release-files';
 import type { Services } from '../services';
 import type { WorkspaceLog } from '../sync/workspace-log';
@@ -38,7 +38,7 @@ async function eraseUploads(services: Services, workspaceId: string, parts: Stor
   const others = (await releasesHolding(services, workspaceId, ...files)).filter(({ id }) => !ids.has(id));
   const shared = new Set(others.flatMap(filesOf).map(({ sha256 }) => sha256));
   const own = files.filter(({ sha256 }) => !shared.has(sha256));
-  await eachFile(own, (file) => blockUpload(services, workspaceId, file));
+  await eachFile(own, (file) => barUpload(services, workspaceId, file));
 }
 
 /** A callsheet is printed again, without them, when it is next asked for. */

@@ -2,7 +2,7 @@ import { HOUR, Instant, Percent, type Pin, type Sky, toIso, toMs, type WeatherPe
 import { z } from 'zod';
 import { type Asker, askService } from '../places/ask-service';
 
-const Outlook = z.object({
+const NextHours = z.object({
   summary: z.object({ symbol_code: z.string() }),
   // Outside the Nordic countries there is no chance of rain.
   details: z
@@ -15,8 +15,8 @@ const Entry = z.object({
   time: Instant,
   data: z.object({
     instant: z.object({ details: z.object({ air_temperature: z.number(), wind_speed: z.number() }) }),
-    next_1_hours: Outlook.optional(),
-    next_6_hours: Outlook.optional(),
+    next_1_hours: NextHours.optional(),
+    next_6_hours: NextHours.optional(),
   }),
 });
 type Entry = z.infer<typeof Entry>;

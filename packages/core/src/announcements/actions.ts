@@ -3,17 +3,23 @@ import type { ActionContext } from '../actions/context';
 import { defineAction, IdOnly } from '../actions/define-action';
 import { urgently } from '../actions/jobs';
 import { reachOf } from '../callsheet/personal-call';
-import { tellStaffOfSend } from '../callsheet/tell-of-problem';
+import { nameOn, tellStaffOfPerson, tellStaffOfSend } from '../callsheet/tell-staff';
 import type { Booking } from '../check-in/booking';
 import { bookingsOf } from '../coverage/availability';
 import { DeliveryState, supersedes } from '../deliveries/delivery';
 import { keywordOf } from '../deliveries/text-message';
-import { maySee, membersWith } from '../members/access';
+import { maySee } from '../members/access';
 import { EVERYONE, STAFF } from '../members/roles';
 import { Flag, Id, ShortText } from '../records/fields';
 import { idsOf } from '../records/lists';
 import type { MutableDay } from '../records/working-copy';
-import { type AnnouncementReceipt, AnnouncementText, announcementMailJob, announcementTextJob, Way } from './receipt';
+import {
+  AnnouncementChannel,
+  type AnnouncementReceipt,
+  AnnouncementText,
+  announcementMailJob,
+  announcementTextJob,
+} from './receipt';
 
 type Route = Pick<AnnouncementReceipt, 'by' | 'status' | 'reason'>;
 
@@ -113,7 +119,7 @@ export const recordAnnouncementDelivery = defineAction({
   type: 'announcement.recordDelivery',
   allowed: ['system'],
   afterLock: true,
-  args: DeliveryState.extend({ id: Id, by: Way }),
+  args: DeliveryState.extend({ id: Id, by: AnnouncementChannel }),
   describe: () => 'Record a message’s delivery',
   apply(day, { id, by, status, reason }, context) {
     const receipt = day.announcementReceipts.require(id);
@@ -140,20 +146,14 @@ export const recordAnnouncementReply = defineAction({
   afterLock: true,
   args: IdOnly.extend({ reply: ShortText, confirms: Flag }),
   describe: () => 'Record a reply to a text',
-  apply({ shoot, bookings, announcementReceipts }, { id, reply, confirms }, { at, workspace, notify }) {
-    const { bookingId, misaddressed, acknowledgedAt = at } = announcementReceipts.require(id);
+  apply(day, { id, reply, confirms }, context) {
+    const { bookings, announcementReceipts } = day;
+    const { bookingId, misaddressed, acknowledgedAt = context.at } = announcementReceipts.require(id);
     if (misaddressed) return;
     // Other words may be "Who is this?", or a phone's own answer while its owner drives.
     announcementReceipts.update(id, confirms ? { acknowledgedAt } : { reply });
     if (confirms) return;
-    const keyword = keywordOf(reply);
-    notify(idsOf(membersWith(workspace, STAFF, shoot)), {
-      kind: 'callsheet_problem',
-      replaces: id,
-      shootId: shoot.id,
-      subjectId: bookingId,
-      title: `${bookings.require(bookingId).personName.slice(0, 150)} ${keyword === 'stop' ? 'has stopped texts' : 'replied'}`,
-      body: reply,
-    });
+    const what = keywordOf(reply) === 'stop' ? 'has stopped texts' : 'replied';
+    tellStaffOfPerson(day, { id, bookingId }, `${nameOn(bookings.require(bookingId))} ${what}`, reply, context);
   },
 });

@@ -9,7 +9,7 @@ export const AnnouncementText = textUpTo(200).min(1, 'is required');
 
 export const ANNOUNCEMENT_FRESH_MS = 6 * HOUR;
 
-export const Way = oneOf(['text', 'mail', 'hand', 'app']);
+export const AnnouncementChannel = oneOf(['text', 'mail', 'hand', 'app']);
 
 /** What came of one announcement for one booked person. The announcement itself is one of the callsheet's messages. */
 export const AnnouncementReceipt = DeliveryState.extend({
@@ -17,7 +17,7 @@ export const AnnouncementReceipt = DeliveryState.extend({
   messageId: Id,
   bookingId: Id,
   /** `hand` is a text from a member's phone. */
-  by: Way.optional(),
+  by: AnnouncementChannel.optional(),
   acknowledgedAt: Instant.optional(),
   reply: ShortText.optional(),
   /** It went to an address that has since been corrected, so its link and any reply are a stranger's. */

@@ -21,14 +21,14 @@ export const ANNOUNCEMENT_TEXT = {
     people === undefined ? 'Tell everyone now' : `Tell ${count(people, 'person', 'people')}`,
 } as const;
 
-export interface Told {
+export interface SentAnnouncement {
   receipt: AnnouncementReceipt;
   booking: Booking;
   message: CallsheetMessage;
 }
 
 /** Nothing, once the message is withdrawn or the person is off the day. */
-export function toldBy(day: Day, receipt: AnnouncementReceipt | undefined): Told | undefined {
+export function sentAnnouncement(day: Day, receipt: AnnouncementReceipt | undefined): SentAnnouncement | undefined {
   const [booking, message] = [day.bookings.get(receipt?.bookingId), day.callsheetMessages.get(receipt?.messageId)];
   return receipt && booking && message && { receipt, booking, message };
 }
@@ -42,7 +42,7 @@ export function unacknowledged(day: Day, bookingId: string): CallsheetMessage[] 
 export function announcementSms(
   { textProvider }: WorkspaceSettings,
   { shoot }: Day,
-  { booking, message }: Told,
+  { booking, message }: SentAnnouncement,
   url: string | undefined,
 ): string {
   const ask = textProvider ? 'Reply YES if you got this. ' : 'Got it? ';
@@ -56,17 +56,19 @@ export function announcementSms(
   ]);
 }
 
-export function announcementsToTextByHand(day: Day): Told[] {
+export function announcementsToTextByHand(day: Day): SentAnnouncement[] {
   return day.announcementReceipts
     .where('by', 'hand')
-    .flatMap((receipt) => (receipt.status === 'waiting' && !receipt.acknowledgedAt && toldBy(day, receipt)) || []);
+    .flatMap(
+      (receipt) => (receipt.status === 'waiting' && !receipt.acknowledgedAt && sentAnnouncement(day, receipt)) || [],
+    );
 }
 
 export function announcementsByHand(settings: WorkspaceSettings, day: Day): HandText[] {
-  const announcements = announcementsToTextByHand(day).flatMap((told) => {
-    const [{ id }, booking] = [told.receipt, told.booking];
+  const announcements = announcementsToTextByHand(day).flatMap((sent) => {
+    const [{ id }, booking] = [sent.receipt, sent.booking];
     const { phone } = reachOf(day, booking);
-    const body: HandText['body'] = (url) => announcementSms(settings, day, told, url);
+    const body: HandText['body'] = (url) => announcementSms(settings, day, sent, url);
     return phone ? { id, name: booking.personName, phone, body, done: step('announcement.markTexted', { id }) } : [];
   });
   return sortBy(announcements, ({ name }) => name);
@@ -88,15 +90,17 @@ function standingOf({ acknowledgedAt, by, status }: AnnouncementReceipt): { labe
 
 /** Nothing, for a message that went with a callsheet. */
 export function acknowledgements(day: Day, messageId: string): Acknowledgements | undefined {
-  const told = day.announcementReceipts.where('messageId', messageId).flatMap((receipt) => toldBy(day, receipt) ?? []);
-  if (told.length === 0) return undefined;
+  const sent = day.announcementReceipts
+    .where('messageId', messageId)
+    .flatMap((receipt) => sentAnnouncement(day, receipt) ?? []);
+  if (sent.length === 0) return undefined;
   const inOrder = sortBy(
-    told,
+    sent,
     ({ receipt }) => Number(!!receipt.acknowledgedAt),
     ({ booking }) => booking.personName,
   );
   return {
-    headline: `${told.filter(({ receipt }) => receipt.acknowledgedAt).length} of ${told.length} got it`,
+    headline: `${sent.filter(({ receipt }) => receipt.acknowledgedAt).length} of ${sent.length} got it`,
     people: inOrder.map(({ receipt, booking }) => ({
       ...standingOf(receipt),
       id: booking.id,

@@ -120,7 +120,7 @@ export function arrangementStep(projectId: string, { days, moved }: Arrangement)
     ...moved.map(({ strip, to }) => ({ ...moveStep(strip, to?.id), projectId })),
     ...days.flatMap(({ day, strips, changed }) =>
       changed && day.status === 'planned'
-        ? [step('schedule.orderScenes', { sceneIds: sceneIdsOf(strips) }, day.id), step('cast.release', {}, day.id)]
+        ? [step('schedule.orderScenes', { sceneIds: sceneIdsOf(strips) }, day.id), step('cast.standDown', {}, day.id)]
         : [],
     ),
   ];

@@ -92,7 +92,7 @@ function stayingOn(project: Project, boardDay: BoardDay, now: number): BoardStri
   });
 }
 
-/** People are counting on it, whether they heard through Shootday or not. */
+/** Whether people have their calls. On a day that has begun they do, even if no callsheet went. */
 export const isCalled = ({ sent, status }: ProjectDay): boolean => sent ?? status !== 'planned';
 
 export function problemOf(project: Project, board: Board, now: number): Problem {

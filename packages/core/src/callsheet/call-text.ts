@@ -23,7 +23,11 @@ function leadOf({ call, reminder, previousCall, previousRevision, message }: Cal
   return previousRevision && !message ? 'New callsheet: ' : '';
 }
 
-export function wordCall({ twelveHour, textProvider }: WorkspaceSettings, shoot: Shoot, text: CallToText): string {
+export function composeCallText(
+  { twelveHour, textProvider }: WorkspaceSettings,
+  shoot: Shoot,
+  text: CallToText,
+): string {
   const { call, booking, message, confirmedAt, url } = text;
   const { timeZone } = shoot;
   const when = `${clockIn(call.callTime, timeZone, twelveHour)}, ${formatDate(dateIn(call.callTime, timeZone), 'short')}`;
@@ -53,7 +57,7 @@ export function wordCall({ twelveHour, textProvider }: WorkspaceSettings, shoot:
 export function callText(settings: WorkspaceSettings, today: Day, send: CallsheetSend, url?: string): string {
   const revision = revisionNumbered(today, send.revision);
   const day = (revision && dayAsIssued(today, revision)) ?? today;
-  return wordCall(settings, day.shoot, {
+  return composeCallText(settings, day.shoot, {
     ...send,
     booking: day.bookings.getEvenRemoved(send.bookingId),
     reminder: send.text?.reminder,

@@ -16,7 +16,7 @@ export function firstSceneOf(day: Day, { isTalent, blockIds = [] }: Booking): Bl
   )[0];
 }
 
-/** Once someone may have been told their call, it stays. */
+/** Whether their call still follows the schedule. It stops once they may have been told it. */
 export function callFollows(day: Day, { id, followsSchedule, checkedInAt, onSetTime }: Booking): boolean {
   const { status } = day.shoot;
   return (

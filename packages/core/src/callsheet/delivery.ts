@@ -2,13 +2,12 @@ import { z } from 'zod';
 import { defineAction } from '../actions/define-action';
 import { urgently } from '../actions/jobs';
 import { DeliveryState } from '../deliveries/delivery';
-import { membersWith } from '../members/access';
 import { STAFF } from '../members/roles';
 import { Email, Id, ShortText } from '../records/fields';
 import { pick } from '../records/lists';
 import { callMailJob, withMailStopped } from './callsheet-send';
 import { queueText } from './queue-text';
-import { nameOn, tellOfProblem, tellStaffOfSend } from './tell-of-problem';
+import { nameOn, tellStaff, tellStaffOfPerson, tellStaffOfSend } from './tell-staff';
 import { textToRetry, unsentMail } from './unsent-mail';
 
 export const recordDelivery = defineAction({
@@ -19,7 +18,6 @@ export const recordDelivery = defineAction({
   args: DeliveryState.partial().extend({ id: Id, mailId: Id }),
   describe: () => 'Record a callsheet’s delivery',
   apply(day, { id, mailId, status, reason: failure }, context) {
-    const { at, workspace, notify } = context;
     const send = day.callsheetSends.get(id);
     // They were erased while it was on its way.
     if (!send) return;
@@ -42,17 +40,13 @@ export const recordDelivery = defineAction({
     if (failure && day.bookings.get(bookingId)) tell('A callsheet did not go');
     // A removed person has no row to show the failure in, so staff get a notice.
     if (failure && call.off && !day.bookings.get(bookingId))
-      notify(
-        membersWith(workspace, STAFF, day.shoot).map((member) => member.id),
-        {
-          kind: 'callsheet_problem',
-          shootId: day.shoot.id,
-          title: 'A cancellation did not go',
-          body: `Tell ${personName} yourself that their call is off.`,
-        },
+      tellStaff(
+        day,
+        { title: 'A cancellation did not go', body: `Tell ${personName} yourself that their call is off.` },
+        context,
       );
     if (mailId === waitingMail)
-      day.callsheetSends.update(id, { waitingMail: undefined, failure, ...(!failure && { sentAt: at }) });
+      day.callsheetSends.update(id, { waitingMail: undefined, failure, ...(!failure && { sentAt: context.at }) });
     // A reminder that failed does not use up the half hour.
     else
       day.callsheetSends.update(id, {
@@ -74,7 +68,7 @@ export const recordBounce = defineAction({
     // The address was corrected meanwhile, or a newer mail is on its way.
     if (send?.to !== to || send.waitingMail) return;
     day.callsheetSends.update(id, { failure: reason });
-    tellOfProblem(day, send, `The mail to ${nameOn(send)} bounced`, reason, context);
+    tellStaffOfPerson(day, send, `The mail to ${nameOn(send)} bounced`, reason, context);
   },
 });
 

@@ -5,7 +5,7 @@ import { STAFF } from '../members/roles';
 import { Id, ShortText } from '../records/fields';
 import { Refusal } from '../records/refusal';
 import { withTextStopped } from './callsheet-send';
-import { nameOn, tellOfProblem, tellStaffOfSend } from './tell-of-problem';
+import { nameOn, tellStaffOfPerson, tellStaffOfSend } from './tell-staff';
 
 const OneText = IdOnly.extend({ textId: Id });
 
@@ -61,6 +61,12 @@ export const recordReply = defineAction({
       reply,
       ...(keyword && keyword !== 'yes' && { textsStopped: keyword === 'stop' || undefined }),
     });
-    tellOfProblem(day, send, `${nameOn(send)} ${keyword === 'stop' ? 'has stopped texts' : 'replied'}`, reply, context);
+    tellStaffOfPerson(
+      day,
+      send,
+      `${nameOn(send)} ${keyword === 'stop' ? 'has stopped texts' : 'replied'}`,
+      reply,
+      context,
+    );
   },
 });

@@ -8,7 +8,7 @@ import type { Day } from '../records/scopes';
 import { count } from '../text';
 import { clockIn, formatDate } from '../time';
 import { dayAsIssued } from './as-issued';
-import { wordCall } from './call-text';
+import { composeCallText } from './call-text';
 import { callsToCancel } from './cancellations';
 import { callOf } from './personal-call';
 import { latestRevision } from './printed';
@@ -54,7 +54,7 @@ export function textOutlook(
     const { doubt } = readPhone(textTo, settings.country);
     return doubt ? `${personName}: ${textTo} ${doubt}.` : [];
   });
-  const segments = sum(texts, (text) => segmentsOf(wordCall(settings, day.shoot, text)));
+  const segments = sum(texts, (text) => segmentsOf(composeCallText(settings, day.shoot, text)));
   const who = count(texts.length, 'person', 'people');
   const cost = settings.textProvider
     ? `Texting ${who} costs ${count(segments, 'text')}.`

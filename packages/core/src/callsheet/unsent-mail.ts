@@ -2,7 +2,7 @@ import type { Day } from '../records/scopes';
 import { count } from '../text';
 import { type CallsheetSend, textFailure } from './callsheet-send';
 import { recipientOf } from './recipients';
-import { nameOn } from './tell-of-problem';
+import { nameOn } from './tell-staff';
 import { naming } from './warnings';
 
 /** Why their text failed, if another may do better. One that is only held up is left to its job, which knows if it may have gone. */

@@ -14,7 +14,7 @@ export interface Progress {
   minute: number;
 }
 
-type Moment = Pick<Deadline, 'startOf' | 'endOf' | 'notBefore' | 'recorded'>;
+type Milestone = Pick<Deadline, 'startOf' | 'endOf' | 'notBefore' | 'recorded'>;
 
 /** A scene that is not running and has no shots left to get keeps nobody waiting. */
 export function isStruck(day: Day, block: Block): boolean {
@@ -22,13 +22,13 @@ export function isStruck(day: Day, block: Block): boolean {
   return !isRunning(block) && shots.length > 0 && !shots.some(isUnfinished);
 }
 
-export function startOfBlock({ remaining }: Progress, block: Block): Moment {
+export function startOfBlock({ remaining }: Progress, block: Block): Milestone {
   if (block.actualStart) return { notBefore: floorToMinute(block.actualStart), recorded: true };
   return remaining.includes(block) ? { startOf: remaining.indexOf(block) } : {};
 }
 
 /** The end of the work on these blocks, pickups included. Nothing, if all were struck with no work done. */
-export function endOfBlocks({ day, remaining, minute }: Progress, blocks: readonly Block[]): Moment | undefined {
+export function endOfBlocks({ day, remaining, minute }: Progress, blocks: readonly Block[]): Milestone | undefined {
   const notBefore = lastWorked(day, blocks, minute);
   const last = [...blocks]
     .reverse()
@@ -41,7 +41,7 @@ export function endOfBlocks({ day, remaining, minute }: Progress, blocks: readon
   };
 }
 
-export const endOfDay = memoize((progress: Progress): Moment => {
+export const endOfDay = memoize((progress: Progress): Milestone => {
   const { length } = progress.remaining;
   return { ...endOfBlocks(progress, workBlocks(progress.day)), endOf: undefined, startOf: length || undefined };
 });

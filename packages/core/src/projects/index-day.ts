@@ -27,7 +27,7 @@ interface OnDays {
 const withDay = (ids: string[] | undefined, shootId: string, isOn: boolean): string[] | undefined =>
   isOn === (ids?.includes(shootId) ?? false) ? ids : (isOn ? including : without)(ids, shootId);
 
-/** Returns whether the record went, which one that was only typed into a day does with its last day. */
+/** A record that was only typed into a day is removed with its last day. Returns whether it was. */
 function noteDay(
   editor: Editor<OnDays>,
   id: string | undefined,

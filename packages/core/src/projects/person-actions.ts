@@ -39,7 +39,7 @@ function unbook(person: Person, shootIds: readonly string[], { openDays, run }: 
 
 type PersonEdit = { before: Person; after: Person };
 
-/** Not every crew checks in, or locks a day the same night. */
+/** A live day past its wrap counts as worked, since not every crew checks in or locks the same night. */
 const isOver = ({ status, wrapTime }: Shoot, at: string): boolean => status === 'live' && toMs(wrapTime) < toMs(at);
 
 /** The newcomer takes over the parts and the days still to come, and nothing else. */

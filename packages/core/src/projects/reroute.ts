@@ -42,7 +42,7 @@ const asSceneFields = (values: unknown): Values | undefined =>
     ? Object.fromEntries(Object.entries(values).map(([field, value]) => [SCENE_FIELDS[field] ?? field, value]))
     : undefined;
 
-/** It comes back for the work that was done here, and lasts as long as that. */
+/** Restores a block that was moved away, since work on it was done on this day. */
 function reclaimBlock(day: MutableDay, block: Block | undefined, context: ActionContext): void {
   if (!block?.removed || !block.movedTo) return;
   const project = context.project(day.shoot.projectId);

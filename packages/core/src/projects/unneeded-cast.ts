@@ -25,7 +25,7 @@ export function castWithoutScenes(day: Day, project: Project): Booking[] {
 }
 
 /** Someone on set is checked out. Anyone else is taken off the day. */
-export function releaseSteps(bookings: readonly Booking[]): Step[] {
+export function standDownSteps(bookings: readonly Booking[]): Step[] {
   return bookings.map(({ id, checkedInAt }) =>
     checkedInAt ? { type: 'booking.checkOut', args: { ids: [id] } } : { type: 'booking.remove', args: { id } },
   );

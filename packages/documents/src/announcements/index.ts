@@ -1,7 +1,7 @@
-import { type Day, line, type Told, type WorkspaceSettings } from '@shootday/core';
+import { type Day, line, type SentAnnouncement, type WorkspaceSettings } from '@shootday/core';
 import { guestPage, html, type MailContent, mail, multiline, paperMoment } from '../layout';
 
-export function announcementMail({ shoot }: Day, { message: { text } }: Told, url: string): MailContent {
+export function announcementMail({ shoot }: Day, { message: { text } }: SentAnnouncement, url: string): MailContent {
   return mail(line(text, shoot.title), shoot.title, [
     { alert: text },
     { button: 'Let us know that you have this', url },
@@ -9,7 +9,11 @@ export function announcementMail({ shoot }: Day, { message: { text } }: Told, ur
 }
 
 /** It stands alone, since they may not have been sent the callsheet. */
-export function announcementPage(settings: WorkspaceSettings, { shoot }: Day, { message, receipt }: Told): string {
+export function announcementPage(
+  settings: WorkspaceSettings,
+  { shoot }: Day,
+  { message, receipt }: SentAnnouncement,
+): string {
   const body = [
     html`<p class="soft">${line(shoot.title, paperMoment(settings, shoot)(message.sentAt))}</p><h1>${multiline(message.text)}</h1>`,
     receipt.acknowledgedAt
