@@ -19,7 +19,6 @@ import {
   type Step,
   scopeOf,
   type Tables,
-  toIso,
   UPGRADES,
   type Upgrade,
   WORKSPACE,
@@ -258,8 +257,7 @@ export class Client {
 
   /** The days as an action would leave them. Dispatched with the same id, it gives their new records the same ids. */
   daysAfter(step: Step, id: string): (shootId: string) => Day | undefined {
-    const action = JSON.parse(JSON.stringify({ ...step, id, at: toIso(this.now()) }));
-    const { outcome, tables } = this.device.replay.tryOut(action, this.actor);
+    const { outcome, tables } = this.device.replay.tryOut(envelopeOf(step, id, this.now()), this.actor);
     if (outcome.refusal) throw outcome.refusal;
     return (shootId) => dayOf(tables(shootId));
   }
