@@ -34,7 +34,7 @@ export interface Shortening extends Sacrifice {
   cuts?: Cut;
 }
 
-interface Partial extends Sacrifice {
+interface CutsSoFar extends Sacrifice {
   /** Minutes off the block's length, and off what its shots still need. */
   off: number;
   offUnspent: number;
@@ -45,7 +45,7 @@ interface Partial extends Sacrifice {
 const A_LOST_SHOT = 1e6;
 const A_LOST_PLACE = 1e8;
 
-function keepIfBest(best: Map<number, Partial>, key: number, partial: Partial): void {
+function keepIfBest(best: Map<number, CutsSoFar>, key: number, partial: CutsSoFar): void {
   const rival = best.get(key);
   if (!rival || (partial.size - rival.size || partial.earliness - rival.earliness) < 0) best.set(key, partial);
 }
@@ -64,7 +64,7 @@ export function shorteningsOf(
 ): Shortening[] {
   const shots = unfinishedShotsOf(day, block.id);
   const running = isRunning(block);
-  let partials: Partial[] = [{ off: 0, offUnspent: 0, lost: 0, size: 0, earliness: 0 }];
+  let partials: CutsSoFar[] = [{ off: 0, offUnspent: 0, lost: 0, size: 0, earliness: 0 }];
 
   // Time that has been spent cannot be trimmed.
   const stillToRun =
@@ -87,9 +87,9 @@ export function shorteningsOf(
     if (leeway === 0 && !losable) continue;
     const place = shotsAfter + shots.length - index;
     const freed = shot.plannedMinutes + shot.extraMinutes - usedExtension(shot, minute);
-    const best = new Map<number, Partial>();
+    const best = new Map<number, CutsSoFar>();
     // Losing every shot strikes the block, so that way is kept apart from others of the same length.
-    const keep = (partial: Partial): void =>
+    const keep = (partial: CutsSoFar): void =>
       keepIfBest(
         best,
         partial.lost > index ? 0.5 : partial.off + (work.waitsForClock ? partial.offUnspent * 1e6 : 0),

@@ -3,6 +3,7 @@ import type { RecordOf } from '../records/model-types';
 import type { Day } from '../records/scopes';
 import { floorToMinute, laterOf } from '../time';
 import { type Block, realEnd } from './block';
+import { openTake } from './open-take';
 
 const lastTakes = memoize((takes: readonly RecordOf<'takes'>[]) => {
   const byShot = new Map<string, string>();
@@ -27,6 +28,6 @@ export function lastWorked(day: Day, blocks: readonly Block[], minute = 0): numb
 }
 
 export function isRollingIn(day: Day, blocks: readonly Block[]): boolean {
-  const rolling = day.shots.get(day.takes.where('cutAt', undefined)[0]?.shotId);
+  const rolling = day.shots.get(openTake(day)?.shotId);
   return rolling !== undefined && blocks.some(({ id }) => id === rolling.blockId);
 }
