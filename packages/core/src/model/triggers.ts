@@ -7,6 +7,7 @@ import { tellShooters } from '../coverage/tell-shooters';
 import { withdrawMisaddressedInvitations } from '../coverage/withdraw-invitations';
 import { deriveMatches } from '../footage/derive-matches';
 import { dropOldPins, dropOldProjectPins } from '../places/drop-old-pins';
+import { bringScripts } from '../projects/bring-scripts';
 import { followFirstScenes, followMakeUpMinutes } from '../projects/cast-calls';
 import { keepCastStatuses } from '../projects/cast-statuses';
 import { followBilling, takeBilling } from '../projects/follow-billing';
@@ -65,6 +66,7 @@ export const TRIGGERS: readonly Trigger[] = [
   dropOldProjectPins,
   linkPeople,
   linkScenes,
+  bringScripts,
   followMainLocation,
   castFromBookings,
   retireStandIns,

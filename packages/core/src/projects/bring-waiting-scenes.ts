@@ -33,5 +33,7 @@ export function bringWaitingScenes(from: Project, to: MutableProject): void {
       order: nextOrder(to),
     });
     for (const shot of shots) to.sceneShots.put(shot);
+    const script = from.sceneScripts.get(scene.id);
+    if (script) to.sceneScripts.put(script);
   }
 }

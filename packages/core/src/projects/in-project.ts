@@ -25,6 +25,15 @@ export function defineDayInProjectTrigger<C extends CollectionIn<'shoot'>>(
   });
 }
 
+/** The project that the day has just left, if it has. */
+export function formerProject(
+  { project, context }: DayInProject,
+  changes: readonly ChangeIn<CollectionIn<'shoot'>>[],
+): MutableProject | undefined {
+  const [id] = changes.flatMap(({ collection, before }) => (collection === 'shoots' && before?.projectId) || []);
+  return id === project.details.id ? undefined : context.project(id);
+}
+
 export function unlessRemoved<R extends StoredRecord>(record: R | undefined): R | undefined {
   return record?.removed ? undefined : record;
 }

@@ -2,7 +2,7 @@ import { defineProjectTrigger, defineTrigger } from '../actions/define-trigger';
 import { findOrAddCategory } from '../budget/find-category';
 import { timeCardId } from '../payroll/time-card';
 import { changeCurrency, hasSpending } from '../projects/change-currency';
-import { defineDayInProjectTrigger } from '../projects/in-project';
+import { defineDayInProjectTrigger, formerProject } from '../projects/in-project';
 import { currencyOf } from '../projects/project';
 import { pick } from '../records/lists';
 import { Refusal } from '../records/refusal';
@@ -70,9 +70,9 @@ export const keepPaidDays = defineTrigger({
 
 /** People who come to a project with their day bring their rates, unless they have one there. */
 export const bringRates = {
-  ...defineDayInProjectTrigger(['shoots', 'bookings'], ({ project, context }, changes) => {
-    const [fromId] = changes.flatMap(({ collection, before }) => (collection === 'shoots' && before?.projectId) || []);
-    const from = fromId === project.details.id ? undefined : context.project(fromId);
+  ...defineDayInProjectTrigger(['shoots', 'bookings'], (within, changes) => {
+    const { project, context } = within;
+    const from = formerProject(within, changes);
     if (!from || currencyOf(context.workspace, from) !== currencyOf(context.workspace, project)) return;
     for (const { collection, before, after } of changes) {
       if (collection !== 'bookings') continue;
@@ -85,9 +85,9 @@ export const bringRates = {
 };
 
 /** What was said of a day's cards goes with it to another project. */
-export const bringTimeCards = defineDayInProjectTrigger(['shoots'], ({ day, project, context }, [change]) => {
-  const fromId = change?.before?.projectId;
-  const from = fromId === project.details.id ? undefined : context.project(fromId);
+export const bringTimeCards = defineDayInProjectTrigger(['shoots'], (within, changes) => {
+  const { day, project } = within;
+  const from = formerProject(within, changes);
   for (const card of from?.timeCards.where('shootId', day.shoot.id) ?? []) {
     project.timeCards.put(card);
     from?.timeCards.remove(card.id);
