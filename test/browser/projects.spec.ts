@@ -68,3 +68,22 @@ test('a producer adds days, books crew on them all, recasts, and invites an AD t
   const theirs = await planner('freelance@example.test', 'shoots');
   await expect(theirs.getByRole('link', { name: /Ferry|Soap|Address book/ })).toHaveText(Array(8).fill(/Ferry/));
 });
+
+test('a project’s lengths are read as in a grid, and one that cannot be read clears nothing', async ({
+  site,
+  planner,
+}) => {
+  const { shoot } = await (await site.plan()).day();
+  const desk = await planner('producer', `projects/${shoot.projectId}/details`);
+  for (const label of ['Minutes for a company move', 'Minutes for make-up and wardrobe']) {
+    const field = desk.getByLabel(label);
+    await field.fill('1h30');
+    await field.press('Tab');
+    await expect(field).toHaveValue('90');
+    await field.fill('a while');
+    await field.press('Enter');
+    await expect(field).toHaveAccessibleDescription(/a length, such as/);
+    await field.press('Escape');
+    await expect(field).toHaveValue('90');
+  }
+});

@@ -1,4 +1,4 @@
-import { USUAL_MAKE_UP_MINUTES } from '@shootday/core';
+import { orBlank, TypedMinutes, USUAL_MAKE_UP_MINUTES, validate } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { SavedInput } from '../kit/saved-input';
 import { useOpenProject, useSaveDetails } from '../projects/project-context';
@@ -13,7 +13,7 @@ export function MakeUpInput(): ReactNode {
       placeholder={String(USUAL_MAKE_UP_MINUTES)}
       recordId={id}
       value={makeUpMinutes?.toString()}
-      onSave={(text) => save({ makeUpMinutes: text.trim() ? Number(text) : null })}
+      onSave={(text) => save({ makeUpMinutes: validate(orBlank(TypedMinutes), text, 'It') ?? null })}
     />
   );
 }

@@ -5,11 +5,15 @@ import {
   currencyOf,
   membersWith,
   OWNERS,
+  orBlank,
   PRODUCERS,
   presetsOf,
   STAFF,
+  TypedMinutes,
+  TypedNumber,
   USUAL_MINUTES_PER_PAGE,
   USUAL_MOVE_MINUTES,
+  validate,
 } from '@shootday/core';
 import type { ComponentProps, ReactNode } from 'react';
 import { MakeUpInput } from '../callsheet/make-up-input';
@@ -38,7 +42,8 @@ export function DetailsView(): ReactNode {
   ): Pick<ComponentProps<typeof SavedInput>, 'recordId' | 'value' | 'onSave'> => ({
     recordId: id,
     value: details[field]?.toString(),
-    onSave: (text) => save({ [field]: text.trim() ? Number(text) : null }),
+    onSave: (text) =>
+      save({ [field]: validate(orBlank(field === 'dropDays' ? TypedNumber : TypedMinutes), text, 'It') ?? null }),
   });
   const dayless = scenes
     .all()
