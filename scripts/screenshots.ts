@@ -22,10 +22,10 @@ const MOMENT = Date.parse(`${new Date().getFullYear() + 1}-10-14T11:40:00-07:00`
 const SET_THE_CLOCK = `const now = Date.now; Date.now = () => now() + ${MOMENT - Date.now()};`;
 
 const PHONE_SCREENS = [
-  { shoot: /Day 1/, tab: 'Schedule', shows: 'Basement' },
-  { shoot: /Day 1/, tab: 'On Set', shows: 'Roll take', colorScheme: 'dark' as const },
-  { shoot: /Day 1/, tab: 'Schedule', sheet: 'Save the day', shows: 'Best plan' },
-  { shoot: /Day 1/, tab: 'Callsheet', shows: 'Kaia Farrowby' },
+  { shoot: /Kite.*Day 1/, tab: 'Schedule', shows: 'Basement' },
+  { shoot: /Kite.*Day 1/, tab: 'On Set', shows: 'Roll take', colorScheme: 'dark' as const },
+  { shoot: /Kite.*Day 1/, tab: 'Schedule', sheet: 'Save the day', shows: 'Best plan' },
+  { shoot: /Kite.*Day 1/, tab: 'Callsheet', shows: 'Kaia Farrowby' },
   { shoot: /wedding/, tab: 'Shots', shows: 'Shooters' },
 ];
 

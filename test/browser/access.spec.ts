@@ -53,7 +53,7 @@ async function auditWithSheets(page, name, openers) {
 
 test('axe finds nothing serious on a production’s phone screens', async ({ device }) => {
   const page = await device('producer', '/app/', SMALL_PHONE);
-  await expect(button(page, /Day 1/)).toBeVisible();
+  await expect(button(page, /Kite.*Day 1/)).toBeVisible();
   await audit(page, 'Shoots');
   for (const screen of ['Settings', 'Your changes']) {
     await tap(page, screen);
@@ -61,7 +61,7 @@ test('axe finds nothing serious on a production’s phone screens', async ({ dev
     await audit(page, screen);
   }
   await page.goto('/app/shoots');
-  await tap(page, /Day 1/);
+  await tap(page, /Kite.*Day 1/);
   for (const [screen, openers] of [
     [/Basement .*Scene/, ['4C', 'Add a shot']],
     ['Check-in', ['More for', 'Add a person', 'Check people out']],
@@ -121,7 +121,7 @@ test('axe finds nothing serious on an event’s phone screens, or in signing in'
 test('axe finds nothing serious where people without an account read and sign', async ({ device }) => {
   const page = await device('producer', '/app/', SMALL_PHONE);
   const links = [];
-  await tap(page, /Day 1/);
+  await tap(page, /Kite.*Day 1/);
   for (const [tab, ...taps] of [
     ['Budget', '+$500', 'Ask the client'],
     ['Releases', 'Show QR'],
