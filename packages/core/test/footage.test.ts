@@ -30,7 +30,7 @@ test.each([1, 2, 3, 4])('seeded day %i of 300 takes and three devices: 99 in 100
   expect(share).toBeGreaterThanOrEqual(0.99);
 });
 
-test.each([1, 2, 65])('on seeded day %i, no test roll or cutaway during a take is taken for it', (seed) => {
+test.each([1, 65, 256])('on seeded day %i, no test roll or cutaway during a take is taken for it', (seed) => {
   const { wrong, share } = seededDay(seed, { unruly: true });
   expect(wrong).toBe(0);
   expect(share).toBeGreaterThanOrEqual(0.99);

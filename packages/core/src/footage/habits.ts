@@ -8,11 +8,14 @@ interface Pair {
 
 const LONGEST_TEST_ROLL = 15;
 const LEAST_TOLERANCE = 5;
-const MOST_TOLERANCE = 10;
-/** This many recordings of nothing in a row show that the camera was doing something else. */
-const RUN = 3;
-/** The share of the tolerance that a clip beside such a run may use. */
-const BESIDE_A_RUN = 0.6;
+const MOST_TOLERANCE = 15;
+/** A crew whose timing varies by more than this gets a wider tolerance. */
+const STEADY = 1.2;
+/** Where under half of this many recordings in a row fit a take, the camera was doing something else. */
+const RUN = 6;
+/** The shares of the tolerance that a clip may use beside such a run, and if it is as short as a test roll. */
+const BESIDE_A_RUN = 0.4;
+const IF_SHORT = 0.8;
 
 const startOffset = ({ clip, take }: Pair): number => clip.start - take.start;
 const extraLength = ({ clip, take }: Pair): number => clip.seconds - take.seconds;
@@ -22,7 +25,8 @@ const endOffset = (pair: Pair): number => startOffset(pair) + extraLength(pair);
 function strayingBy(pairs: readonly Pair[], offsetOf: (pair: Pair) => number): (pair: Pair) => number {
   const usual = median(pairs.map(offsetOf)) ?? 0;
   const deviation = (pair: Pair): number => Math.abs(offsetOf(pair) - usual);
-  const tolerance = Math.min(MOST_TOLERANCE, Math.max(LEAST_TOLERANCE, 4 * (median(pairs.map(deviation)) ?? 0)));
+  const unsteadiness = Math.max(0, (median(pairs.map(deviation)) ?? 0) - STEADY);
+  const tolerance = Math.min(MOST_TOLERANCE, LEAST_TOLERANCE + 7 * unsteadiness);
   return (pair) => deviation(pair) / tolerance;
 }
 
@@ -44,12 +48,13 @@ export function coincidences<Each extends Pair>(
   const fits = pairs.map((pair) => !!pair && Math.max(...straying(pair)) <= 1);
   return pairs.filter((pair, index): pair is Each => {
     if (!pair) return false;
-    const grounds = straying(pair).filter((share) => share <= 1).length - Number(satOut(pair.take));
     const short = pair.clip.seconds <= LONGEST_TEST_ROLL;
+    const grounds =
+      straying(pair).filter((share) => share <= (short ? IF_SHORT : 1)).length - Number(satOut(pair.take));
     if (grounds < 1 || (short && inLength(pair) > 1)) return true;
-    if (grounds === 1) return short || fits[index - 1] === false || fits[index + 1] === false;
+    if (grounds === 1 && (short || fits[index - 1] === false || fits[index + 1] === false)) return true;
     const sides = [fits.slice(Math.max(0, index - RUN), index), fits.slice(index + 1, index + 1 + RUN)];
-    const runs = sides.filter((side) => side.length === RUN && !side.includes(true)).length;
+    const runs = sides.filter((side) => side.length === RUN && side.filter(Boolean).length < RUN / 2).length;
     return runs === 2 || (runs === 1 && Math.max(...straying(pair)) > BESIDE_A_RUN);
   });
 }
