@@ -30,6 +30,30 @@ describe('a printed sheet', () => {
     });
   });
 
+  test('asks about the lines over a next page’s headings', async () => {
+    const more = printed(100, lefts, [
+      ['Morning Miles', '', 'Job 2711'],
+      ['Name', 'Role', 'Phone'],
+      ['Al Roy', 'Grip', '555 010 0103'],
+      ['Bo Li', 'DIT', '555 010 0104'],
+    ]);
+    const crew = await readAny('crew', pdf(people, more));
+    expect(crew.answer('Leave it out').column('personName')).toEqual(['Ida Moss', 'Jo Penn', 'Al Roy', 'Bo Li']);
+  });
+
+  test('has its amounts parted where they touch', async () => {
+    const page = printed(
+      100,
+      [40, 200, 250],
+      [
+        ['Item', 'Rate', 'Total'],
+        ['Editor', '$1,800.00 $3,600.00'],
+        ['Music', '$45.00', '$45.00'],
+      ],
+    );
+    expect((await readAny('budget', pdf(page))).column('planned')).toEqual([360000, 4500]);
+  });
+
   test('is not joined to a next page with the same headings', async () => {
     const more = printed(100, lefts, [
       ['Name', 'Role', 'Phone'],

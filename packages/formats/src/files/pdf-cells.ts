@@ -17,6 +17,8 @@ export interface Piece {
   size: number;
   /** Some of its letters are printed over others, as accents may be, and so may be misread. */
   overprints?: boolean;
+  /** It stands over its page's headings, where the page before left room for it. */
+  opensPage?: boolean;
   wraps?: Wrap[];
   /** It is merged down, over rows whose baselines are no lower than this. */
   reach?: number;

@@ -1,8 +1,8 @@
-import { parseClock, parseMinutes, sortBy } from '@shootday/core';
+import { parseClock, parseMinutes, sortBy, sum } from '@shootday/core';
 import { isHeadingWord } from '../sheets/headings';
 import { isFigure } from '../sheets/text-cells';
 import { splitRange } from '../sheets/time-cells';
-import { isWholeNumber } from '../sheets/words';
+import { currencySignIn, isWholeNumber } from '../sheets/words';
 import { joined, type Piece } from './pdf-cells';
 import type { PrintedLine } from './pdf-lines';
 
@@ -41,6 +41,21 @@ export function partFigures(cells: Piece[], headings: readonly Span[]): Piece[] 
       { ...cell, text: figure, right: edge - cell.size / 3 },
       { ...cell, text: words, left: Math.min(edge + cell.size, cell.right - 1) },
     ];
+  });
+}
+
+/** Counted in digits. */
+const widthOf = (text: string): number => sum([...text], (letter) => (' .,'.includes(letter) ? 0.5 : 1));
+
+/** An amount that fills its cell is only a space away from the figure before it. Its currency's sign shows the break. */
+export function partAmounts(cell: Piece): Piece[] {
+  const texts = cell.text.split(' ');
+  const areAmounts = texts.every((text, at) => isFigure(text) && (at === 0 || currencySignIn(text)));
+  if (texts.length < 2 || !areAmounts || cell.cell || cell.wraps?.length) return [cell];
+  const digit = (cell.right - cell.left) / widthOf(cell.text);
+  return texts.map((text, at) => {
+    const right = cell.left + widthOf(texts.slice(0, at + 1).join(' ')) * digit;
+    return { ...cell, text, left: right - widthOf(text) * digit, right };
   });
 }
 

@@ -63,7 +63,7 @@ function settleWraps(cell: Piece, edge: number): NonNullable<Row[number]> {
 }
 
 /** A text that fills its cell comes out of the PDF joined to the next cell's, with a space where the column starts. */
-function partAtEdges(row: Row, columns: readonly Span[]): Row {
+function partAtEdges(row: Row, columns: readonly Span[], rows: readonly Row[]): Row {
   const parted = [...row];
   for (const [index, { left }] of columns.slice(1).entries()) {
     const cell = parted[index];
@@ -71,7 +71,7 @@ function partAtEdges(row: Row, columns: readonly Span[]): Row {
       cell && !cell.cell && !cell.wraps?.length && !parted[index + 1] && cell.right > left && spaceNear(cell, left);
     if (!cell || !space) continue;
     const [own, rest] = [cell.text.slice(0, space), cell.text.slice(space + 1)];
-    const isSure = isContact(own) || isContact(rest);
+    const isSure = isContact(own) || isContact(rest) || rows.some((other) => other[index + 1]?.text === rest);
     const doubt = isSure ? undefined : { cause: 'may be the end of the cell before it' };
     if (
       isSure ||
@@ -95,7 +95,7 @@ export function withinEdges(rows: readonly Row[], columns: readonly Span[], marg
   );
   return rows.map((row) =>
     isInTable(row)
-      ? partAtEdges(row, columns).map((cell, index) =>
+      ? partAtEdges(row, columns, rows).map((cell, index) =>
           cell?.wraps?.length ? settleWraps(cell, edges[index] ?? 0) : cell,
         )
       : row,

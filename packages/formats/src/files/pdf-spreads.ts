@@ -1,3 +1,4 @@
+import { isHeaderOfAnyKind } from '../sheets/headings';
 import { isInMargin, linesOf, type PrintedLine, type PrintedPage } from './pdf-lines';
 
 /** It bounds the time that a file of many like pages can take. */
@@ -11,6 +12,7 @@ const bodyOf = ({ lines, height }: PrintedPage): PrintedLine[] =>
   lines.filter(
     ({ top, cells }, at) => cells.length > 1 || (at > 0 && at < lines.length - 1) || !isInMargin(top, height),
   );
+const endsEarly = (page: PrintedPage): boolean => (bodyOf(page).at(-1)?.bottom ?? 0) < page.height * FULL_HEIGHT;
 const isLevel = (a: PrintedLine, b: PrintedLine): boolean =>
   a.top < b.bottom + b.size * 0.7 && b.top < a.bottom + b.size * 0.7;
 const sharesABaseline = (a: PrintedLine, b: PrintedLine): boolean =>
@@ -43,6 +45,19 @@ function widened(page: PrintedPage, next: PrintedPage): PrintedPage {
   return { ...page, width: next.width + shift, pieces, lines: linesOf(pieces) };
 }
 
+/** A table goes on in the next page only once its own is full. Otherwise what opens that page may be a title. */
+export function withOpeningsMarked(pages: PrintedPage[]): PrintedPage[] {
+  return pages.map((page, index) => {
+    const before = pages[index - 1];
+    if (!before || !endsEarly(before)) return page;
+    const end = page.lines.findIndex(({ cells }) => isHeaderOfAnyKind(cells.map(({ text }) => text)));
+    const lines = page.lines.map((line, at) =>
+      at < end ? { ...line, cells: line.cells.map((cell) => ({ ...cell, opensPage: true })) } : line,
+    );
+    return { ...page, lines };
+  });
+}
+
 /**
  * A spreadsheet prints all the rows of the columns that fit, and then the other columns on further pages. This sets
  * those beside the first. It gives nothing where no page has that look.
@@ -51,7 +66,7 @@ export function asSpreads(pages: PrintedPage[]): PrintedPage[] | undefined {
   const runs: PrintedPage[][] = [[]];
   for (const page of pages) {
     runs.at(-1)?.push(page);
-    if ((bodyOf(page).at(-1)?.bottom ?? 0) < page.height * FULL_HEIGHT) runs.push([]);
+    if (endsEarly(page)) runs.push([]);
   }
   const joined: PrintedPage[][] = [];
   let start = 0;

@@ -2,7 +2,16 @@ import { isHeaderOfAnyKind } from '../sheets/headings';
 import { isFigure, squash } from '../sheets/text-cells';
 import { currencySignIn, hasDigit, startsInLowerCase } from '../sheets/words';
 import { joined, MAX_LEADING, type Piece, SOLID } from './pdf-cells';
-import { columnsOf, partAtStarts, partFigures, partHeadings, placed, type Span, under } from './pdf-columns';
+import {
+  columnsOf,
+  partAmounts,
+  partAtStarts,
+  partFigures,
+  partHeadings,
+  placed,
+  type Span,
+  under,
+} from './pdf-columns';
 import { type Row, withinEdges } from './pdf-edges';
 import type { PrintedLine } from './pdf-lines';
 import type { Merge, Table } from './table';
@@ -187,7 +196,11 @@ function mergesIn(rows: Row[]): Merge[] {
 /** Printed pages as the rows of one sheet, with a blank row wherever the layout changes. */
 export function printedTable(pages: PrintedLine[][], width: number): Table {
   const lines = pages.flatMap((page) =>
-    page.map((line, at) => ({ ...line, gap: (line.top - (page[at - 1]?.bottom ?? -Infinity)) / line.size })),
+    page.map((line, at) => ({
+      ...line,
+      cells: line.cells.flatMap(partAmounts),
+      gap: (line.top - (page[at - 1]?.bottom ?? -Infinity)) / line.size,
+    })),
   );
   const usualGap = median(lines.map(({ gap }) => gap));
   const rows = blocksOf(lines, usualGap)
@@ -200,6 +213,7 @@ export function printedTable(pages: PrintedLine[][], width: number): Table {
     cellDoubts: new Map(rows.flat().flatMap((cell) => (cell?.doubt ? [[cell.text, cell.doubt]] : []))),
     rows: rows.map((row) => row.map((cell) => cell?.text ?? '')),
     merges: mergesIn(rows),
+    strays: rows.flatMap((row, at) => (row.some((cell) => cell?.opensPage) ? at : [])),
     isPrinted: true,
     indents: rows.map((row) => Math.round((row.find(Boolean)?.left ?? 0) / INDENT_POINTS)),
   };

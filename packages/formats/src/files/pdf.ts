@@ -9,7 +9,7 @@ import { checkExtent, checkPageCount, HEADER_DEPTH } from './limits';
 import type { Piece } from './pdf-cells';
 import { linesOf, type PrintedPage, withoutRunningLines } from './pdf-lines';
 import { readPrintedScreenplay } from './pdf-screenplay';
-import { asSpreads } from './pdf-spreads';
+import { asSpreads, withOpeningsMarked } from './pdf-spreads';
 import { printedTable } from './pdf-table';
 import { isScreenplay } from './screenplay';
 import { cleanCell, type OpenOptions, type Table } from './table';
@@ -107,7 +107,8 @@ async function readPage(page: PDFPageProxy, actualTexts: ActualTexts): Promise<P
 
 /** Pages that may belong side by side are given both ways, as two sheets. */
 function tablesOf(pages: PrintedPage[]): Table[] {
-  const tableOf = (own: PrintedPage[]): Table => printedTable(withoutRunningLines(own), own[0]?.width ?? 0);
+  const tableOf = (own: PrintedPage[]): Table =>
+    printedTable(withoutRunningLines(withOpeningsMarked(own)), own[0]?.width ?? 0);
   const spreads = asSpreads(pages);
   if (!spreads) return [tableOf(pages)];
   const [wide, name] = [tableOf(spreads), 'Page by page'];

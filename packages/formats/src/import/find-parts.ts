@@ -1,7 +1,7 @@
 import { fold, sortBy, sum } from '@shootday/core';
 import { HEADER_DEPTH } from '../files/limits';
 import type { Region, Table } from '../files/table';
-import { headingCount, KINDS } from '../sheets/headings';
+import { candidatesFor, headingCount, holdsData, KINDS } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
 import { mentions } from '../sheets/words';
 import { readTyped } from '../typed/read-typed';
@@ -49,6 +49,16 @@ function rowsAround(table: Table, unknown: Region[], parts: Part[], kind: SheetK
   const others = parts.flatMap((part) => (part.kind === kind ? [] : part.region));
   const lone = looseRows(table, others).filter((row) => loneText(row)?.includes(':') || hasStreet(loneText(row) ?? ''));
   return sortBy([...looseRows(table, unknown), ...lone], ({ row }) => row);
+}
+
+/** A label has one address under it, and a column's heading has several. */
+function listsAddresses(table: Table, region: Region): boolean {
+  const rows = looseRows(table, [{ ...region, bottom: Math.min(region.bottom, region.top + HEADER_DEPTH) }]);
+  const [headings = [], ...below] = rows.flatMap((row) => (loneText(row) ? [] : [row.cells]));
+  const headsAddresses = (heading: string, index: number): boolean =>
+    candidatesFor(heading, index, 'locations').some(({ column }) => ['name', 'address'].includes(column.field)) &&
+    below.filter((cells) => hasStreet(cells[index] ?? '')).length > 1;
+  return !holdsData(headings) && headings.some(headsAddresses);
 }
 
 /** "Camera: Arri Alexa" is nobody, and a name that a table gives with another role may be one person or two. */
@@ -120,8 +130,9 @@ function partsOfSheet(table: Table, sheet: number, asked: SheetKind): Part[] {
   });
   let unknown = regions.filter((region) => !parts.some((part) => part.region === region));
   let restOf = (row: LooseRow): LooseRow => row;
+  const prose = unknown.filter((region) => !listsAddresses(table, region));
   const labelled = KINDS.flatMap((kind): Part[] => {
-    const found = readLabelled(rowsAround(table, unknown, parts, kind).slice(0, HEADER_DEPTH), kind);
+    const found = readLabelled(rowsAround(table, prose, parts, kind).slice(0, HEADER_DEPTH), kind);
     const hasTable = parts.some((part) => part.kind === kind);
     // With one person to a row and no table, it is a typed list.
     if (!found || (kind === asked && kind === 'crew' && !hasTable && new Set(found.rows).size === found.rows.length))

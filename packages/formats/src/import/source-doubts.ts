@@ -46,7 +46,8 @@ export function askAboutStrays(sheet: Worksheet): void {
   const isFilledIn = !table.typed && !table.holds && kind !== 'schedule' && full.length * 2 >= lines.length;
   function isStray(line: Line): boolean {
     const text = isFilledIn && loneText(line);
-    if (!text) return rows.has(line.row);
+    if (rows.has(line.row)) return true;
+    if (!text) return false;
     const isBelow = table.rows.slice(full.at(-1)?.row, line.row).some((cells) => !cells.some(Boolean));
     return isBelow || text.includes(': ') || wordsOf(text).length > MAX_NAME_WORDS;
   }

@@ -21,17 +21,16 @@ const FIELDS: Partial<Record<string, string[]>> = {
   addresses: ['address'],
   emails: ['email'],
   numbers: ['sceneLabel'],
-  words: ['description'],
+  words: ['description', 'detail'],
   'phone numbers': ['phone', 'onSiteContactPhone'],
 };
 /** A list seldom lacks these, so where no heading names one, any column that is not read may be it. */
-const USUAL: Record<SheetKind, string[]> = {
+const USUAL: Record<Exclude<SheetKind, 'budget'>, string[]> = {
   crew: ['role'],
   schedule: ['sceneLabel', 'location'],
   shots: ['sceneLabel', 'description'],
   script: ['cast', 'notes'],
   locations: ['address'],
-  budget: [],
 };
 const headsTimes = mentions('time, est, min, call');
 
@@ -62,14 +61,21 @@ function worthOf({ kind, headings, mapping, lines }: Worksheet, index: number, t
   if (lacksScenes && index < mapping.findIndex(Boolean) && texts.length < lines.length && most(texts, isFigure))
     return 'numbers';
   const areWords = heading && most(texts, (text) => text.length > 3 && !isFigure(text) && !isTickBox(text));
-  return areWords && texts.length > 1 && !USUAL[kind].every((field) => mapping.includes(field)) ? 'words' : undefined;
+  return areWords && texts.length > 1 ? 'words' : undefined;
+}
+
+/** Whether the rows lack what a column of words would give. A category's lines need something to tell them apart. */
+function lacksWords({ kind, mapping, lines }: Worksheet): boolean {
+  if (kind !== 'budget') return !USUAL[kind].every((field) => mapping.includes(field));
+  const bare = lines.flatMap(({ values }) => (values.description ? [] : [values.name]));
+  return new Set(bare).size < bare.length;
 }
 
 export function unreadColumns(sheet: Worksheet): UnreadColumn[] {
   const free = new Set(
     SHEETS[sheet.kind].map(({ field }) => field).filter((field) => field === 'notes' || !sheet.has(field)),
   );
-  return [...sheet.unmatched].flatMap((index) => {
+  const columns = [...sheet.unmatched].flatMap((index) => {
     const heading = sheet.headings[index] ?? '';
     if (sheet.isConfirmed(passedOver(index))) return [];
     const texts = [...new Set(sheet.lines.map(({ cells }) => cells[index] ?? ''))].filter(isTelling);
@@ -78,4 +84,6 @@ export function unreadColumns(sheet: Worksheet): UnreadColumn[] {
     const own = namesAThirdParty(heading) ? undefined : FIELDS[worth]?.find((field) => free.delete(field));
     return { index, worth, field: own ?? (free.has('notes') ? 'notes' : undefined) };
   });
+  // A question that named only some of the columns would suggest that the others are kept.
+  return lacksWords(sheet) || columns.some(({ worth }) => worth !== 'words') ? columns : [];
 }

@@ -6,6 +6,7 @@ import { most } from '../samples';
 import type { Worksheet } from '../worksheet';
 import { isAmount } from './budget-rates';
 
+const MAX_DESCRIPTION_LENGTH = 500;
 const UNITS = ['unit', 'units', 'per', 'uom', 'einheit', 'unite', 'unidad'];
 
 function fieldOf(headings: string[], index: number, texts: string[]): string | undefined {
@@ -34,6 +35,9 @@ export function lineColumnsOf({ headings, mapping, lines }: Worksheet): Map<numb
   return columns;
 }
 
+export const descriptionOf = (...parts: unknown[]): string =>
+  parts.filter(Boolean).join(' - ').slice(0, MAX_DESCRIPTION_LENGTH);
+
 /** Adds what each line is and what its amount is made of. */
 export function describeLines(sheet: Worksheet): void {
   const { headings, lines, currency } = sheet;
@@ -48,7 +52,9 @@ export function describeLines(sheet: Worksheet): void {
       else line.values[column.field] = value;
     }
   }
-  for (const { values } of lines)
+  for (const { values } of lines) {
+    if (values.detail) values.description = descriptionOf(values.description, values.detail);
     if (values.prepDays || values.wrapDays)
       values.periods = Number(values.prepDays ?? 0) + Number(values.periods ?? 0) + Number(values.wrapDays ?? 0);
+  }
 }

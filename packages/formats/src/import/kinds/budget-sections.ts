@@ -4,30 +4,16 @@ import { mentions, oneOf, opensWith, wordsOf } from '../../sheets/words';
 import { quoteRows } from '../left-out';
 import { loneText, standsOut } from '../sift-rows';
 import type { Line, Worksheet } from '../worksheet';
+import { descriptionOf, lineColumnsOf } from './budget-lines';
 
 const MAX_HEAD_WORDS = 6;
-const MAX_DESCRIPTION_LENGTH = 500;
 export const isIncome = opensWith('income, revenue, revenues, funding, money in');
 export const isSpending = oneOf('expenses, costs');
 const isHalfOfTopSheet = mentions('above the line, below the line');
 const headsCategories = mentions('categor, kategor, account, department, section, cost cent');
 
-/** An account's number may stand before it. */
-const hasOnlyAName = ({ cells, values }: Line): boolean =>
-  values.planned === undefined && cells.findLast(Boolean) === values.name;
-
-/** A name with no amount heads the rows below it, or is a cost that is not known yet. Unless the layout tells, it asks. */
-function plainHeads(sheet: Worksheet, totals: ReadonlySet<number>): Line[] {
-  const mayHead = (line: Line): boolean => hasOnlyAName(line) && !sheet.isWanted(line);
-  const lines = sheet.lines.filter(
-    (line, at) => mayHead(line) && !(at > 0 && mayHead(sheet.lines[at - 1] ?? line)) && sheet.lines[at + 1],
-  );
-  const marked = sheet.lines.filter((line) => mayHead(line) && standsOut(sheet.text(line, 'name'), 'name', sheet));
-  const firstCost = sheet.lines.find(({ values }) => values.planned !== undefined);
-  if (!sheet.has('planned', 'rate')) return [];
-  if (marked.length > 0 || lines.length < 2 || (lines[0]?.row ?? 0) > (firstCost?.row ?? 0)) return marked;
-  const isSetOff = ({ row }: Line): boolean => totals.has(row - 1) || !sheet.table.rows[row - 1]?.some(Boolean);
-  if (lines.slice(1).every(isSetOff) || sheet.isConfirmed('heads')) return lines;
+function askAboutHeads(sheet: Worksheet, lines: Line[]): Line[] {
+  if (lines.length === 0 || sheet.isConfirmed('heads')) return lines;
   sheet.askOnce(
     'no heads',
     `These have no amount, and may head the rows below: ${quoteRows(lines)}.`,
@@ -35,6 +21,42 @@ function plainHeads(sheet: Worksheet, totals: ReadonlySet<number>): Line[] {
     [{ label: 'They are headings', confirmed: { heads: true } }],
   );
   return [];
+}
+
+/** A name with no amount heads the rows below it, or is a cost that is not known yet. Unless the layout tells, it asks. */
+function plainHeads(sheet: Worksheet, totals: ReadonlySet<number>): Line[] {
+  if (!sheet.has('planned', 'rate')) return [];
+  const described = lineColumnsOf(sheet);
+  // An account's number may stand before its name.
+  const filledAfterName = ({ cells }: Line): number[] =>
+    cells.flatMap((cell, index) => (cell && index > sheet.mapping.indexOf('name') ? index : []));
+  const saysMore = (line: Line): boolean =>
+    filledAfterName(line).some((index) => sheet.mapping[index] || described.has(index));
+  const mayHead = (line: Line): boolean =>
+    line.values.planned === undefined &&
+    Boolean(sheet.text(line, 'name')) &&
+    !sheet.isWanted(line) &&
+    !['planned', 'rate'].some((field) => sheet.text(line, field)) &&
+    !(saysMore(line) && headsCategories(sheet.heading('name')));
+  const isSetOff = ({ row }: Line): boolean =>
+    row === sheet.headerRow + 1 || totals.has(row - 1) || !sheet.table.rows[row - 1]?.some(Boolean);
+  // A column that is filled all the way down says nothing of which rows are costs.
+  const isAlwaysFilled = sheet.mapping.map((_, index) => sheet.lines.every(({ cells }) => cells[index]));
+  const isSure = (line: Line): boolean =>
+    !saysMore(line) && (isSetOff(line) || filledAfterName(line).every((at) => isAlwaysFilled[at]));
+
+  const marked = sheet.lines.filter((line) => mayHead(line) && standsOut(sheet.text(line, 'name'), 'name', sheet));
+  const firstCost = sheet.lines.find(({ values }) => values.planned !== undefined);
+  const opensList = ([first]: Line[]): boolean => (first?.row ?? 0) <= (firstCost?.row ?? 0);
+  if (marked.length > 0) {
+    const doubtful = firstCost?.section || opensList(marked) ? marked.filter((line) => !isSure(line)) : [];
+    return [...marked.filter(isSure), ...askAboutHeads(sheet, doubtful)];
+  }
+  const lines = sheet.lines.filter(
+    (line, at) => mayHead(line) && !(at > 0 && mayHead(sheet.lines[at - 1] ?? line)) && sheet.lines[at + 1],
+  );
+  if (lines.length < 2 || !opensList(lines)) return [];
+  return lines.slice(1).every(isSetOff) && !lines.some(saysMore) ? lines : askAboutHeads(sheet, lines);
 }
 
 /** Makes each section a category, and the items under its head that category's lines. `totals` are rows. */
@@ -67,7 +89,7 @@ export function groupBySection(sheet: Worksheet, totals: ReadonlySet<number>): v
     category = starts.get(row) ?? (totals.has(row) || endsLast ? '' : category);
     const values = items.get(row);
     if (!category || !values?.name) continue;
-    values.description = [values.name, values.description].filter(Boolean).join(' - ').slice(0, MAX_DESCRIPTION_LENGTH);
+    values.description = descriptionOf(values.name, values.description);
     values.name = category;
   }
 }

@@ -102,7 +102,10 @@ function askForCategories(sheet: Worksheet): void {
 function findNames(mapping: Mapping, headings: string[], lines: readonly Line[]): Mapping {
   const corner = headings.findIndex(Boolean) - 1;
   const texts = lines.map(({ cells }) => cells[corner] ?? '');
-  return corner < 0 || mapping.includes('name') || !most(texts, hasLetter) ? mapping : mapping.with(corner, 'name');
+  if (mapping.includes('name')) return mapping;
+  if (corner >= 0 && most(texts, hasLetter)) return mapping.with(corner, 'name');
+  // The details may be the only names, so they are left free to be offered as those.
+  return mapping.map((field) => (field === 'detail' ? undefined : field));
 }
 
 export const budget: KindRules = {

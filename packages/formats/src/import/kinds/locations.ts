@@ -1,8 +1,10 @@
 import { sortBy } from '@shootday/core';
 import { HEADER_DEPTH } from '../../files/limits';
+import { spelling } from '../../sheets/headings';
 import { PHONE_NUMBER } from '../../sheets/text-cells';
 import { contactsIn, hasStreet } from '../facts';
 import { labelledAs } from '../labelled-lines';
+import type { Mapping } from '../reading';
 import { loneText } from '../sift-rows';
 import type { KindRules, Line, Worksheet } from '../worksheet';
 
@@ -35,8 +37,15 @@ function applyLabelledLines(sheet: Worksheet): void {
   }
 }
 
+/** Beside a column of addresses, "Where" heads the names. */
+function findNames(mapping: Mapping, headings: string[]): Mapping {
+  const at = headings.findIndex((heading, index) => !mapping[index] && spelling(heading) === 'where');
+  return at < 0 || mapping.includes('name') ? mapping : mapping.with(at, 'name');
+}
+
 export const locations: KindRules = {
   names: ['name'],
+  adjust: findNames,
   telling: ['address', 'city', 'postcode', 'parking', 'hospital', 'lat', 'coordinates'],
   worthOf(row, place, { lines }) {
     const isKept = (field: string): boolean =>

@@ -12,6 +12,7 @@ export const budget = columnsOf(BudgetCategoryFields.shape, translations.BUDGET,
     'budget category, cost category, cost centre, cost center, budget line, category name, account name, account title, account description, department, section, description, line item, item, expense, account, cost item, expense item, service, what, phase, role, vendor',
     { like: /categor|description|\b(costs|expenses|items)$/ },
   ],
+  detail: ['Detail', text, 'purpose', { importOnly }],
   quantity: [
     'Quantity',
     quantity,
