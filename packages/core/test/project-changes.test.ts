@@ -300,3 +300,14 @@ test('a project’s new name reaches the days that bore the old one, unless they
   undo(film, renaming);
   expect(titles()).toEqual(['The Last Ferry', 'Pickups', 'The Last Ferry']);
 });
+
+test('a day that wraps before lunch is given none', () => {
+  const film = rehearseShortFilm();
+  const [whole, half] = [randomUUID(), randomUUID()];
+  film.act('project.addDays', { days: [{ id: whole, date: '2026-10-19' }], lunch: true });
+  film.act('project.addDays', {
+    days: [{ id: half, date: '2026-10-20', wrapTime: '2026-10-20T18:00:00.000Z' }],
+    lunch: true,
+  });
+  expect([whole, half].map((id) => film.rehearsal.open(id).day.blocks.where('type', 'lunch').length)).toEqual([1, 0]);
+});

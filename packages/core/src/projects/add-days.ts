@@ -33,10 +33,12 @@ function copyShape(from: Day, day: MutableDay, sameTime: (instant: string) => st
   const blocks = workBlocks(from);
   const firstScene = blocks.findIndex(({ type }) => type === 'scene');
   for (const block of blocks.filter(({ type }, index) => type === 'lunch' || firstScene < 0 || index < firstScene)) {
+    const plannedStart = sameTime(block.originalStart ?? block.plannedStart);
+    if (plannedStart >= day.shoot.wrapTime) continue;
     day.blocks.add({
       ...pick(block, ['type', 'order', 'plannedMinutes', 'shortestMinutes']),
       id: newId(`${day.shoot.id}/${block.id}`),
-      plannedStart: sameTime(block.originalStart ?? block.plannedStart),
+      plannedStart,
       extraMinutes: 0,
     });
   }
@@ -65,11 +67,12 @@ function fillDay(
   if (from) copyShape(from, day, sameTime, context);
   if (workBlocks(day).length === 0)
     run('block.add', { id: context.newId(`${shootId}/call`), type: 'crew_call', plannedStart });
-  if (lunch && day.blocks.where('type', 'lunch').length === 0)
+  const lunchAt = minutesLater(plannedStart, 6 * 60);
+  if (lunch && lunchAt < day.shoot.wrapTime && day.blocks.where('type', 'lunch').length === 0)
     run('block.add', {
       id: context.newId(`${shootId}/lunch`),
       type: 'lunch',
-      plannedStart: minutesLater(plannedStart, 6 * 60),
+      plannedStart: lunchAt,
       plannedMinutes: 60,
     });
   for (const kind of ['general', 'safety', 'radio'] as const) {

@@ -47,7 +47,7 @@ export interface FilePlan {
 }
 
 /** Each may name what those before it add. */
-const ORDER: SheetKind[] = ['locations', 'script', 'schedule', 'shots', 'crew', 'budget'];
+const ORDER: SheetKind[] = ['locations', 'script', 'schedule', 'crew', 'shots', 'budget'];
 
 /** What importing a file's parts would do, all as one action. */
 export function planFile(parts: readonly Part[], choices: ImportChoices, destination: Destination): FilePlan {
