@@ -16,8 +16,16 @@ const SHARES: Record<Aim, number[]> = { cost: [0.1, 1, 0.04, 0.04, 0.03], change
 const STEPS_PER_SCENE = 12_000;
 const MAX_STEPS = 550_000;
 const STEPS_BETWEEN_PAUSES = 250;
-/** A small project settles quickly, and gains more from fresh starts. */
-const stepsPerRound = (scenes: number): number => Math.max(1000, 60 * scenes ** 2);
+const FEW_DAYS = 6;
+
+/** A project of a few days settles quickly, and gains more from fresh starts, so it gets many short rounds. */
+function searchLength(scenes: number, days: number): Record<'inAll' | 'perRound', number> {
+  const isShort = days <= FEW_DAYS;
+  return {
+    inAll: Math.min(MAX_STEPS, STEPS_PER_SCENE * scenes * (isShort ? Math.max(1, scenes / 12) : 1)),
+    perRound: Math.max(1000, 60 * scenes * (isShort ? days : scenes)),
+  };
+}
 
 /** Simulated annealing on one figure at a time. It may pass a limit or worsen an earlier figure on its way, at a price. */
 class Annealer {
@@ -132,10 +140,12 @@ export async function anneal(
 ): Promise<Record<'first' | 'best', Int32Array>> {
   const annealer = new Annealer(problem, RANKS[aim]);
   const first = annealer.best;
-  const scenes = problem.days.some(({ open }) => open) ? annealer.shuffler.movable.length : 0;
+  const days = problem.days.filter(({ open }) => open).length;
+  const scenes = days > 0 ? annealer.shuffler.movable.length : 0;
+  const { inAll, perRound } = searchLength(scenes, days);
   for (const [rank, share] of SHARES[aim].entries()) {
-    const steps = (share * Math.min(MAX_STEPS, STEPS_PER_SCENE * scenes)) / annealer.shuffler.effort;
-    const rounds = Math.ceil(steps / stepsPerRound(scenes));
+    const steps = (share * inAll) / annealer.shuffler.effort;
+    const rounds = Math.ceil(steps / perRound);
     const stages = steps / rounds / STEPS_BETWEEN_PAUSES;
     for (let round = 0; round < rounds; round++) {
       annealer.restart();

@@ -99,7 +99,7 @@ export class Shuffler {
     this.change[this.changeLength++] = day;
   }
 
-  /** Moves one scene, swaps two, or does either with all that share their locations. */
+  /** Moves one scene or swaps two: alone, with all that share their locations, or with another of their day. */
   private moveWork(): void {
     const { dayOf } = this.tally;
     const index = this.anyOf(this.movable);
@@ -121,10 +121,18 @@ export class Shuffler {
   private proposeWith(index: number, to: number, withLocation: boolean): void {
     const { work } = this.problem;
     const from = this.tally.dayOf[index]!;
-    if (!withLocation || from === NO_DAY) this.propose(index, to);
-    else
-      for (const other of this.onDay[from]!)
-        if (work[other]!.location === work[index]!.location) this.propose(other, to);
+    this.propose(index, to);
+    if (from === NO_DAY) return;
+    const day = this.onDay[from]!;
+    const isCrowded = day.length > 2 && this.movable.length > 2 * this.open.length;
+    if (withLocation) {
+      for (const other of day)
+        if (other !== index && work[other]!.location === work[index]!.location) this.propose(other, to);
+    } else if (isCrowded && this.random() < 0.2) {
+      // On full days, a long scene fits only in place of two short ones.
+      const other = this.anyOf(day);
+      if (other !== index) this.propose(other, to);
+    }
   }
 
   /** Reverses a run of days, or moves some from one end of it to the other. */
