@@ -3,7 +3,7 @@ import { pick } from '../records/lists';
 import type { ModelTypes } from '../records/model-types';
 import { noSuchProject, noSuchShoot, notAllowed, Refusal } from '../records/refusal';
 import { type Day, projectScope, WORKSPACE, type Workspace } from '../records/scopes';
-import type { Change, MutableDay, WorkingCopy } from '../records/working-copy';
+import type { Change, MutableDay, WorkingCopy, Writer } from '../records/working-copy';
 import { checkChange } from './check-change';
 import type { ActionContext, Actor, World } from './context';
 import type { Action } from './define-action';
@@ -51,9 +51,7 @@ export class ActionRun {
   jobs: Job[] = [];
   notices: Notice[] = [];
   private readonly workingCopies = new Map<string, WorkingCopy>();
-  /** Most triggers watch none of these collections, and are passed over at once. */
-  private readonly written = new Set<string>();
-  private deriving = false;
+  private readonly writer: Writer = { isTrigger: false, collections: new Set() };
 
   constructor(
     private readonly model: Model,
@@ -181,10 +179,10 @@ export class ActionRun {
   private runTriggers(actionContext: ActionContext, last: boolean): void {
     const undone = this.undoes.flatMap((actionId) => this.world.trace(actionId) ?? []);
     const context = { ...actionContext, announced: this.announced, undone };
-    this.deriving = true;
+    this.writer.isTrigger = true;
     try {
       for (const trigger of this.model.triggers) {
-        if ((trigger.perAction && !last) || !trigger.on.some((name) => this.written.has(name))) continue;
+        if ((trigger.perAction && !last) || !trigger.on.some((name) => this.writer.collections.has(name))) continue;
         for (const workingCopy of [...this.workingCopies.values()]) {
           const changes: Change[] = [];
           for (const change of trigger.perAction ? workingCopy.changes() : workingCopy.recent.values())
@@ -194,7 +192,7 @@ export class ActionRun {
         }
       }
     } finally {
-      this.deriving = false;
+      this.writer.isTrigger = false;
     }
     for (const workingCopy of this.workingCopies.values()) workingCopy.recent.clear();
   }
@@ -203,8 +201,7 @@ export class ActionRun {
     const known = this.workingCopies.get(scope);
     if (known) return known;
     const workingCopy = this.world.workingCopy(scope);
-    workingCopy.isDeriving = () => this.deriving;
-    workingCopy.written = this.written;
+    workingCopy.writer = this.writer;
     this.workingCopies.set(scope, workingCopy);
     return workingCopy;
   }

@@ -35,6 +35,13 @@ export interface Change {
   derived?: readonly string[];
 }
 
+/** All that a working copy knows of an action. The server caches copies, which must not keep whole commits alive. */
+export interface Writer {
+  isTrigger: boolean;
+  /** Those that it has written. Most triggers watch none of them, and are passed over at once. */
+  collections: Set<string>;
+}
+
 function changedFields(before: AnyRecord | undefined, after: AnyRecord): string[] {
   return Object.keys({ ...before, ...after }).filter((field) => before?.[field] !== after[field]);
 }
@@ -49,10 +56,8 @@ export class WorkingCopy {
   private readonly pending = new Map<string, Change>();
   /** What has changed since triggers last ran. */
   readonly recent = new Map<string, Change>();
-  /** Whether a trigger is the one writing. The running action sets it. */
-  isDeriving: () => boolean = () => false;
-  /** It gains each collection that is written. The running action sets it. */
-  written = new Set<string>();
+  /** The running action sets it. */
+  writer: Writer = { isTrigger: false, collections: new Set() };
 
   constructor(
     private readonly scope: string,
@@ -117,11 +122,11 @@ export class WorkingCopy {
 
   private noteRecent(change: Change): void {
     this.recent.set(`${change.collection}/${change.after.id}`, change);
-    this.written.add(change.collection);
+    this.writer.collections.add(change.collection);
   }
 
   private derivedAfter({ before: original, derived }: Change, { before, after }: Change): Change['derived'] {
-    if (!this.isDeriving()) return derived?.filter((field) => before?.[field] === after[field]);
+    if (!this.writer.isTrigger) return derived?.filter((field) => before?.[field] === after[field]);
     const untouched = changedFields(before, after).filter((field) => original?.[field] === before?.[field]);
     return [...(derived ?? []), ...untouched];
   }
