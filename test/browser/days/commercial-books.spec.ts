@@ -55,7 +55,8 @@ test('a two-day commercial with two cameras, petty cash and payroll, to the edit
   waitUntil,
 }, info) => {
   test.slow();
-  const at = (clock, date = DAY_1) => waitUntil(`${date}T${clock}:00-07:00`);
+  // Well into the minute, since a phone with no signal falls a little behind at each move of the clock.
+  const at = (clock, date = DAY_1) => waitUntil(`${date}T${clock}:12-07:00`);
   const desk = await planner('producer');
   const dayUrls = {};
 
@@ -263,7 +264,7 @@ test('a two-day commercial with two cameras, petty cash and payroll, to the edit
       ...['A003C003.mov 3A 3 Approved', 'B002C003.mov 3A 3 Approved'],
       'B001C005.mov',
     ]);
-    expect(String(await downloaded(desk, 'Avid'))).toMatch(/A002C001\tVA1\t10:3[67]:.*\tA002C001.mov\t25\tA\tA002\t/);
+    expect(String(await downloaded(desk, 'Avid'))).toMatch(/A002C001\tVA1\t10:37:.*\tA002C001.mov\t25\tA\tA002\t/);
   });
 
   await test.step('a time card is disputed, all are approved, and the books go to the accountant', async () => {

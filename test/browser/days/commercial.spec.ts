@@ -40,7 +40,7 @@ test('the commercial’s two days, from its files to the editor’s log', async 
   waitUntil,
 }) => {
   test.slow();
-  const at = (clock, date = '2026-10-14') => waitUntil(`${date}T${clock}:00-07:00`);
+  const at = (clock, date = '2026-10-14') => waitUntil(`${date}T${clock}:05-07:00`);
   const desk = await planner('producer');
   await planBothDays(desk);
   const [ad, producer] = [await phone('ad'), await phone('producer', '', { colorScheme: 'dark' })];

@@ -52,7 +52,7 @@ test('a wedding from a Word timeline, with three shooters who have only phone nu
   waitUntil,
 }) => {
   test.slow();
-  const at = (clock) => waitUntil(`2026-10-14T${clock}:00-07:00`);
+  const at = (clock) => waitUntil(`2026-10-14T${clock}:05-07:00`);
   const [sms, push] = [await startSmsProvider(site), await startPushServices()];
   site.server.services.push = push.services;
   const [desk, lead] = [await planner('owner', 'settings'), await phone('owner')];

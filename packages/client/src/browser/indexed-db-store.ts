@@ -43,8 +43,10 @@ async function transact<T>(connection: Promise<IDBPDatabase>, work: (tx: StoreTr
     delete: async (bucket, key) => write(store.delete([bucket, key])),
     clear: async (bucket) => write(store.delete(wholeBucket(bucket))),
   })
-    .catch((error: unknown) => {
-      if (uncommitted.delete(transaction) && !transaction.error) transaction.abort();
+    .catch(async (error: unknown) => {
+      // If it was aborted from outside, that is the cause to report.
+      if (!uncommitted.delete(transaction)) await done;
+      if (!transaction.error) transaction.abort();
       throw error;
     })
     .then(async (result) => {
