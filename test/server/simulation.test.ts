@@ -100,7 +100,7 @@ test('three phones and the planner end with the same day, and each action is app
       stopLooking();
       await client.close();
     }
-    for (const shoot of [today, tomorrow]) await shoot.act('shoot.remove', {}, { by: 'owner' });
+    for (const shoot of [today, tomorrow]) await shoot.act('shoot.archive', {}, { by: 'owner' });
   }
 
   await fc.assert(fc.asyncProperty(events, simulate), {

@@ -1,5 +1,5 @@
 import {
-  categoryChoices,
+  expenseCategories,
   onSet,
   openTake,
   orderedBookings,
@@ -65,9 +65,9 @@ export const MOVES = {
     const startedAt = day.takes.get(take(day, number))?.rolledAt;
     return ['clip.addMany', { clips: [{ id, name: `A001C${number % 50}`, camera: 'A', startedAt, seconds: 5 }] }];
   },
-  spend: ({ day, project, id }) => [
+  spend: ({ project, id }) => [
     'expense.add',
-    { id, categoryId: categoryChoices(day, project)[0].id, amount: 100 },
+    { id, categoryId: Object.keys(expenseCategories(project))[0], amount: 100 },
   ],
   checkIn: ({ day, number }) => ['booking.checkIn', { id: nth(orderedBookings(day), number) }],
   cancelCheckIn: ({ day, number }) => ['booking.cancelCheckIn', { id: nth(orderedBookings(day), number) }],

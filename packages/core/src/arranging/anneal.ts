@@ -1,6 +1,6 @@
 import { sum } from '../records/lists';
 import { NO_DAY, type Problem } from './problem';
-import { Shuffler } from './shuffler';
+import { FEW_DAYS, Shuffler } from './shuffler';
 import { Tally } from './tally';
 
 export type Aim = 'cost' | 'change';
@@ -16,7 +16,6 @@ const SHARES: Record<Aim, number[]> = { cost: [0.1, 1, 0.04, 0.04, 0.03], change
 const STEPS_PER_SCENE = 12_000;
 const MAX_STEPS = 550_000;
 const STEPS_BETWEEN_PAUSES = 250;
-const FEW_DAYS = 6;
 
 /** A project of a few days settles quickly, and gains more from fresh starts, so it gets many short rounds. */
 function searchLength(scenes: number, days: number): Record<'inAll' | 'perRound', number> {

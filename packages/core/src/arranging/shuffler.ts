@@ -2,6 +2,9 @@
 import { NO_DAY, type Problem } from './problem';
 import type { Tally } from './tally';
 
+/** Up to this many, filling each day well matters more than their order. */
+export const FEW_DAYS = 6;
+
 /** Makes the search's random changes, and takes each back if it is not wanted. The same problem gets the same ones. */
 export class Shuffler {
   readonly movable: number[];
@@ -124,11 +127,10 @@ export class Shuffler {
     this.propose(index, to);
     if (from === NO_DAY) return;
     const day = this.onDay[from]!;
-    const isCrowded = day.length > 2 && this.movable.length > 2 * this.open.length;
     if (withLocation) {
       for (const other of day)
         if (other !== index && work[other]!.location === work[index]!.location) this.propose(other, to);
-    } else if (isCrowded && this.random() < 0.2) {
+    } else if (day.length > 2 && this.open.length <= FEW_DAYS && this.random() < 0.2) {
       // On full days, a long scene fits only in place of two short ones.
       const other = this.anyOf(day);
       if (other !== index) this.propose(other, to);
