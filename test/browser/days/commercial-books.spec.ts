@@ -72,7 +72,8 @@ test('a two-day commercial with two cameras, petty cash and payroll, to the edit
       await desk.getByLabel(label).fill(value);
       await desk.keyboard.press('Enter');
     }
-    await desk.goto(`${dayUrls[DAY_1]}wrap`);
+    await tap(desk, 'Previous day');
+    await openTab(desk, 'Wrap');
     await tap(desk, 'Rates');
     for (const [name, rate] of Object.entries({ 'Gus Marlow': '617', 'Rue Okoye': '253', 'Greta Ashgrove': '411' })) {
       await desk.getByLabel(`${name}: day rate`).fill(rate);
