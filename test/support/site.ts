@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
@@ -49,7 +49,8 @@ export async function startSite({
     emptyDatabase(name),
     startPostOffice(),
     mkdtemp(join(tmpdir(), 'shootday-files-')),
-    getPort({ host: '127.0.0.1' }),
+    // Below the ports that the system gives to outgoing connections, one of which could take it before the server listens.
+    getPort({ host: '127.0.0.1', port: randomInt(11_000, 20_000) }),
   ]);
   let offset = toMs(now) - Date.now();
   const url = `http://127.0.0.1:${port}`;
