@@ -1,6 +1,5 @@
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { dateIn } from '@shootday/core';
 import { fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
@@ -64,8 +63,11 @@ test('signs and shares a release offline with camera and location denied, then u
   screen.unmount();
   render(<App />);
   await screen.findByText('Ines Okoro');
-  const sealed = async () =>
-    (await site.ask('call', 'ad', 'GET', `/shoots/${id}`)).body.records.releases?.[0].pdfSha256;
-  for (let tries = 0; tries < 100 && !(await sealed()); tries++) await sleep(300);
-  expect(await sealed()).toHaveLength(64);
+  await waitFor(
+    async () => {
+      const { body } = await site.ask('call', 'ad', 'GET', `/shoots/${id}`);
+      expect(body.records.releases).toMatchObject([{ pdfSha256: expect.stringMatching(/^[0-9a-f]{64}$/) }]);
+    },
+    { interval: 300 },
+  );
 });
