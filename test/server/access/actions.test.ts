@@ -3,8 +3,9 @@ import { ACTIONS, emptyTables, projectScope, runAction, ScratchWorld, step, toIs
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { MEMBERS } from '../../support/plans';
 import { startSite } from '../../support/site';
+import { actionTable, NO_MEMBER_SENDS, NOBODY_TYPES, WRAPPERS } from './action-table';
 import { everythingIn, FREELANCER, idsIn, OUTSIDER, REMOVED, stageProduction } from './production';
-import { actionTable, LETS_IN, NO_MEMBER_SENDS, NOBODY_TYPES, ROLES, WRAPPERS } from './who-may';
+import { LETS_IN, ROLES } from './roles';
 
 let site;
 let staged;

@@ -3,7 +3,7 @@ import { deriveId, projectScope, step } from '@shootday/core';
 import { createWorkspace } from '@shootday/server';
 import { COMPANY, MEMBERS } from '../../support/plans';
 import { signature, upload } from '../../support/signing';
-import { SCENES } from './who-may';
+import { SCENES } from './action-table';
 
 export const OUTSIDER = 'rival@example.test';
 /** A producer who has none of these projects. */

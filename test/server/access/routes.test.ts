@@ -4,7 +4,8 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { COMPANY, MEMBERS } from '../../support/plans';
 import { startSite } from '../../support/site';
 import { everythingIn, FREELANCER, idsIn, OUTSIDER, REMOVED, stageProduction } from './production';
-import { LETS_IN, ROLES, ROUTES } from './who-may';
+import { LETS_IN, ROLES } from './roles';
+import { ROUTES } from './route-table';
 
 let site;
 let staged;

@@ -5,7 +5,9 @@ import { pdfText } from '../../support/pdf';
 import { MEMBERS } from '../../support/plans';
 import { expect, test } from '../../support/server-test';
 import { signature, upload } from '../../support/signing';
-import { LETS_IN, MAIL, MAIL_JOBS, NOTICES, PAGES, ROUTES } from './who-may';
+import { LETS_IN } from './roles';
+import { ROUTES } from './route-table';
+import { MAIL, MAIL_JOBS, NOTICES, PAGES } from './told-table';
 
 const words = (text) => text.match(/\S+/g)?.sort() ?? [];
 

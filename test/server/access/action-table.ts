@@ -1,57 +1,8 @@
-// Written from the access rules, and never from the server's own tables: a new route, action, notice or mail must be added here.
+// Written from the access rules, and never from the server's own tables: a new action must be added here.
 
 import { deriveId, projectScope } from '@shootday/core';
 
 export const SCENES = [{ title: 'Vows', minutes: 5, shots: [{ label: 'Rings', plannedMinutes: 5, mustGet: true }] }];
-
-export const ROLES = { owner: 'owner', producer: 'producer', ad: 'ad', shooter: 'shooterA' };
-
-/** The roles that each heading of the tables lets in. */
-export const LETS_IN = {
-  owners: ['owner'],
-  producers: ['owner', 'producer'],
-  staff: ['owner', 'producer', 'ad'],
-  everyone: ['owner', 'producer', 'ad', 'shooter'],
-};
-
-export const ROUTES = {
-  anyone: `
-    GET /  GET /app  GET /app/*  GET /plan  GET /plan/*  GET /pages  GET /pages/*
-    GET /health  GET /openapi.json  POST /auth/code  POST /auth/token`,
-  linkHolders: `
-    POST /auth/sign-out  POST /workspaces  GET /live  GET /files/:token  PUT /files/:token  GET /callsheets/:token
-    GET /call/:token  POST /call/:token  POST /call/:token/opened  GET /call/:token/pdf  GET /call/:token/calendar
-    GET /r/:token  POST /r/:token  GET /sign/:token  POST /sign/:token
-    GET /o/:token  POST /o/:token  GET /o/:token/pdf  GET /card/:token  POST /card/:token
-    GET /call/:token/receipts  POST /call/:token/receipts  GET /t/:code  POST /texts/events
-    GET /a/:token  POST /a/:token  POST /call/:token/got-it  GET /call/:token/attachments/:attachmentId`,
-  everyone: `
-    POST /actions  POST /auth/phone-link  GET /presence  GET /workspace  GET /outbox  GET /time-zones
-    GET /shoots  GET /shoots/:id  GET /shoots/:id/schedule
-    GET /push/key  POST /push/device  POST /push/claims  POST /push/test`,
-  // A shooter reads no upload but the pictures of their own shoots' shots.
-  staff: `
-    POST /uploads  GET /uploads/:sha256  GET /budget-changes/:id/overage.pdf
-    GET /shoots/:id/callsheet/pdf  GET /shoots/:id/bookings/:bookingId/call-link  GET /shoots/:id/text-links
-    GET /shoots/:id/stopped-texts  GET /look-ups  POST /shoots/:id/look-ups
-    GET /shoots/:id/locations/:locationId/matches  GET /shoots/:id/locations/:locationId/hospitals
-    GET /shoots/:id/deadlines  GET /shoots/:id/history  GET /shoots/:id/schedule/pdf  GET /shoots/:id/shot-list/pdf
-    GET /projects/:id  GET /projects/:id/stripboard  GET /search
-    GET /projects/:id/day-out-of-days.pdf  GET /projects/:id/day-out-of-days.csv
-    GET /projects/:id/one-liner.pdf  GET /projects/:id/one-liner.csv  POST /projects/:id/arrangements
-    GET /projects/:id/shooting-schedule.pdf  GET /projects/:id/shooting-schedule.csv  GET /shoots/:id/sides/pdf
-    GET /projects/:id/budget  GET /shoots/:id/time-cards  GET /shoots/:id/time-cards.pdf  GET /shoots/:id/time-cards.csv
-    GET /releases  GET /releases/certificate  GET /shoots/:id/releases.zip
-    POST /shoots/:id/releases/:releaseId/qr  GET /shoots/:id/releases/:releaseId/pdf
-    GET /shoots/:id/wrap-preview.pdf  GET /shoots/:id/wrap-reports/:reportId/pdf  GET /shoots/:id/exports/:name
-    GET /projects/:id/exports/:file`,
-  producers: `
-    GET /projects/:id/books.zip  GET /shoots/:id/time-cards/:bookingId/link
-    POST /budget-changes/:id/decision  GET /budget-changes/:id/client-link  POST /shoots/:id/lock`,
-  owners: `
-    GET /personal-data  POST /personal-data/export  POST /personal-data/erase  POST /samples  DELETE /samples
-    POST /shoots/:id/shooters/:memberId/invitation-link`,
-};
 
 /** Only a guest's page or the server's own jobs send these. */
 export const NO_MEMBER_SENDS = `
@@ -265,50 +216,3 @@ export const NOBODY_TYPES = `
   correctsId notedBy witness signedAt receivedAt method ipAddress linkGeneration voidedBy erasedAt confirmedBy
   addedBy repaid corrections overageNumber clientMail isClient billing
   replacesId acceptedFor copyTo signatureKey guardianSignatureKey photoKey pdfKey pdfSha256`.match(/\S+/g);
-
-/** Each kind of notice, under the roles that may read it. One that was sent before a change of role follows the new role. */
-export const NOTICES = {
-  everyone: 'announcement shot_reassigned held_change_dismissed held_changes_applied',
-  staff: 'budget_change_decided budget_problem callsheet_confirmed callsheet_problem carry_changed release_problem',
-  producers: 'budget_change_pending change_held receipt_waiting report_problem time_card_disputed',
-  owners: 'invitation_problem',
-};
-
-const ON_THE_SHEET = 'sentNote keyContactPhone crewName talentName';
-
-/** The facts that each guest's page holds, with its PDF and calendar entry. It holds no other. */
-export const PAGES = {
-  ana: `${ON_THE_SHEET} messageToAll messageToAna newsForAna fileForAna`,
-  anasNews: 'newsForAna',
-  tom: `${ON_THE_SHEET} messageToAll`,
-  guardian: `${ON_THE_SHEET} messageToAll minorName`,
-  removed: '',
-  minorsCode: 'minorName',
-  minorsLink: 'minorName guardianName homeAddress',
-  client: 'clientsChange',
-  tomsCard: 'crewName',
-};
-
-const THE_REPORT = 'crewName talentName minorName guardianName walkOnName clientsChange ownChange payerNote';
-
-/** The facts in all the mail that reaches each address, with its attachments. No other address gets any. */
-export const MAIL = {
-  ana: PAGES.ana,
-  tom: PAGES.tom,
-  guardian: PAGES.guardian,
-  removed: PAGES.tom,
-  walkon: 'walkOnName',
-  client: 'clientsChange',
-  editor: '',
-  invited: '',
-  ad: `draftNote keyContactPhone crewName talentName fileForAna`,
-  owner: THE_REPORT,
-  // They were made a shooter between the requests and the lock.
-  producer: 'clientsChange ownChange payerNote',
-};
-
-/** The jobs that send that mail, and texts. */
-export const MAIL_JOBS = `
-  announcement.mail announcement.text budget.mail callsheet.mail callsheet.test callsheet.text
-  member.invitation member.invitationText overage.mail release.copy release.link release.text
-  timeCard.mail timeCard.text wrap.mail`.match(/\S+/g);
