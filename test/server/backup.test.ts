@@ -57,7 +57,9 @@ test('after a restore, a phone signs in again and brings back what it did since,
     /cannot be read as a backup.*Nothing was changed/,
   );
   expect((await command('restore', archive)).all).toContain('Add --replace');
-  expect((await command('restore', archive, '--replace')).all).toMatch(/before-restore.*\nRestored/);
+  expect((await command('restore', archive, '--replace')).all).toMatch(
+    /before-restore.*\nRestored.*under Members.*\(owner\)/s,
+  );
 
   const second = await startCommand(data);
   const stale = await fetch(`${second.url}/shoots`, { headers: { authorization: `Bearer ${phone.session.token}` } });

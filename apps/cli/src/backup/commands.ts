@@ -11,8 +11,9 @@ import { whoCanSignIn } from './restored-members';
 
 const AFTERWARDS = `Everyone must sign in again. Their devices then send back what they did since.
 Mail that may already have gone out is paused: “shootday mail send” sends it, and “shootday mail discard” marks it failed.`;
-const CHECK_MEMBERS =
-  'These people can sign in. If anyone has left or changed role since the backup, an owner must see to it again:';
+const CHECK_MEMBERS = `These people can sign in. Someone who was removed since the backup, or given a lesser role, may be among them.
+If so, an owner must sign in first and put that right in the planner, under Members. Until then, keep others from
+reaching the server: start it without --lan, or with its proxy stopped.`;
 
 export function backupCommand(path: string, options: DataOptions): Promise<void> {
   if (existsSync(path)) throw new Error(`${path} is already there. Choose another name.`);
