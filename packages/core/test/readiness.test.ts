@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { THREE_BLOCKS } from '../../../test/support/plans';
 import { rehearse, situationOf } from '../../../test/support/rehearsal';
 import { idOf, rehearseShortFilm } from '../../../test/support/short-film';
-import { callsheetWarnings, DAY, dayChecklist, sidesKey, toMs, waitingOnDay, waitingOnProject } from '../src';
+import { callsheetWarnings, DAY, dayChecklist, outlook, sidesKey, toMs, waitingOnDay, waitingOnProject } from '../src';
 
 function plannedDay() {
   const rehearsal = rehearse();
@@ -11,7 +11,7 @@ function plannedDay() {
   return {
     shoot,
     left: () =>
-      dayChecklist(situationOf(rehearsal, shoot, '06:00')).flatMap(({ todo, view }) =>
+      dayChecklist(shoot.day, outlook(situationOf(rehearsal, shoot, '06:00'))).flatMap(({ todo, view }) =>
         todo ? `${view}: ${todo}` : [],
       ),
     waiting: (role, now = toMs(shoot.time('06:00'))) =>
@@ -94,9 +94,9 @@ test('a part that nobody plays is on the checklist, and among the warnings befor
   const shoot = film.days[3];
   film.act('person.remove', { id: idOf('Luis') });
   expect(callsheetWarnings(shoot.day, film.project)).toContain('Nobody is cast as Eli.');
-  expect(dayChecklist(situationOf(film.rehearsal, shoot, '06:00'), film.project).map(({ todo }) => todo)).toContain(
-    'Add an actor for Eli',
-  );
+  expect(
+    dayChecklist(shoot.day, outlook(situationOf(film.rehearsal, shoot, '06:00')), film.project).map(({ todo }) => todo),
+  ).toContain('Add an actor for Eli');
 });
 
 test('a newcomer gets no day that was already shot, and need not be told of one that was already off', () => {

@@ -10,11 +10,11 @@ import { useDay } from '../shoots/day-context';
 function useChecklist(): ChecklistItem[] {
   const day = useDay();
   const { status, calledOff, projectId } = day.shoot;
-  const situation = useSituation(day)?.situation;
+  const seen = useSituation(day);
   const project = useAfterPaint(useProject(projectId));
   return useMemo(
-    () => (situation && status === 'planned' && !calledOff ? dayChecklist(situation, project) : []),
-    [situation, project, status, calledOff],
+    () => (seen && status === 'planned' && !calledOff ? dayChecklist(seen.situation.day, seen.outlook, project) : []),
+    [seen, project, status, calledOff],
   );
 }
 

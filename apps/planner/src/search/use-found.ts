@@ -1,6 +1,8 @@
 import { useDebouncedValue } from '@mantine/hooks';
+import { NO_CONNECTION } from '@shootday/client';
 import { useClient, useShoots } from '@shootday/client/react';
 import {
+  archiveLabel,
   dayLabel,
   formatDate,
   line,
@@ -32,7 +34,7 @@ export function useFound(workspace: Workspace, query: string): { found: Found[];
   const client = useClient();
   const shoots = useShoots();
   const [asked] = useDebouncedValue(query, 120);
-  const path = `search?${new URLSearchParams({ search: asked })}`;
+  const path = asked.trim() ? `search?${new URLSearchParams({ search: asked })}` : undefined;
   const { answer, error, to } = useAnswer<{ found: SearchResult[] }>(path);
 
   const [searchHere, placed] = useMemo(() => {
@@ -67,22 +69,16 @@ export function useFound(workspace: Workspace, query: string): { found: Found[];
         kind: 'Shoots',
         id: shoot.id,
         name: shoot.title,
-        detail: line(
-          dayLabel(shoot),
-          formatDate(shoot.date),
-          shoot.archived && (shoot.discarded ? 'Removed' : 'Archived'),
-        ),
+        detail: line(dayLabel(shoot), formatDate(shoot.date), archiveLabel(shoot)),
         href: `/shoots/${shoot.id}/schedule`,
       })),
       ...held.map(place),
       ...workspace.contacts.all().map(({ id, personName: name, role, email, phone }) => ({
         kind: 'Address book',
-        ...{
-          id: `contact/${id}`,
-          name,
-          detail: line(role, email, phone),
-          href: `/address-book/people${finding(name)}`,
-        },
+        id: `contact/${id}`,
+        name,
+        detail: line(role, email, phone),
+        href: `/address-book/people${finding(name)}`,
       })),
     ];
     return [searchAmong(entries), place] as const;
@@ -94,13 +90,13 @@ export function useFound(workspace: Workspace, query: string): { found: Found[];
   const here = searchHere(query).filter(({ where }) => !(where && trustsServer));
   const both = [...here, ...(answer?.found ?? []).map(placed)];
   const found = searchAmong([...new Map(both.map((entry) => [entry.id, entry])).values()])(query);
+  const partial =
+    error === NO_CONNECTION
+      ? 'With no connection, only the projects in this browser are searched.'
+      : `Only the projects in this browser are searched. ${error}`;
   const nothing = isAnswered ? 'Nothing matches.' : 'Searching…';
   return {
     found: found.map(({ where, detail, ...entry }) => ({ ...entry, detail: line(where, detail) })),
-    note: error
-      ? 'With no connection, only the projects in this browser are searched.'
-      : query.trim() && found.length === 0
-        ? nothing
-        : undefined,
+    note: error ? partial : query.trim() && found.length === 0 ? nothing : undefined,
   };
 }

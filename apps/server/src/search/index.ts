@@ -65,7 +65,6 @@ export const search: Subject = {
       },
       async ({ caller, query }) => {
         const { workspaceLog, member } = caller;
-        await workspaceLog.catchUp();
         const { workspaceId, version } = workspaceLog;
         const key = JSON.stringify([workspaceId, chosenProjectIds(member)]);
         const kept = prepared.get(key);

@@ -1,8 +1,9 @@
 import { ATTACHMENT_TEXT } from '../attachments/screen-text';
 import { callsheetGaps } from '../callsheet/gaps';
 import { callsheetSummary } from '../callsheet/summary';
-import { outlook } from '../deadlines/outlook';
+import type { Outlook } from '../deadlines';
 import { findPlanProblems } from '../planning/plan-problems';
+import type { Day } from '../records';
 import type { Project } from '../records/scopes';
 import { count } from '../text';
 
@@ -24,8 +25,7 @@ function forFirst(task: string, [first, ...others]: readonly string[]): string |
 }
 
 /** What a day needs before it can be shot, in the order of the work. None of it blocks anything. */
-export function dayChecklist(situation: Parameters<typeof outlook>[0], project?: Project): ChecklistItem[] {
-  const { day } = situation;
+export function dayChecklist(day: Day, { atRisk }: Outlook, project?: Project): ChecklistItem[] {
   const sheet = callsheetSummary(day);
   const gaps = callsheetGaps(day, project, sheet.people);
   const item = (title: string, view: string, ...todos: (string | false | undefined)[]): ChecklistItem => ({
@@ -39,7 +39,7 @@ export function dayChecklist(situation: Parameters<typeof outlook>[0], project?:
   });
 
   const scenes = day.blocks.where('type', 'scene');
-  const clashes = findPlanProblems(day).filter(({ kind }) => kind !== 'gap').length + outlook(situation).atRisk.length;
+  const clashes = findPlanProblems(day).filter(({ kind }) => kind !== 'gap').length + atRisk.length;
   const unconfirmed = sheet.people.length - sheet.confirmed;
   return [
     list('Schedule', 'schedule', scenes, day.shoot.type === 'event' ? 'Add the timeline' : 'Add the scenes'),

@@ -41,10 +41,7 @@ export function searchEntries(projectId: string, records: SearchedRecords): Sear
     id: string,
     name: string,
     ...detail: (string | undefined)[]
-  ): SearchResult => ({
-    ...{ kind, id, projectId, name },
-    detail: plainLine(...detail),
-  });
+  ): SearchResult => ({ kind, id, projectId, name, detail: plainLine(...detail) });
   return [
     ...scenes.map((scene) => entry('scene', scene.id, sceneName(scene), scene.omitted ? 'Omitted' : scene.synopsis)),
     ...characters.map(({ id, name, personId = '' }) => {

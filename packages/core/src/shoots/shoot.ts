@@ -95,6 +95,10 @@ export function shootStatusLabel({ status, calledOff }: Shoot): string {
   return calledOff && status !== 'locked' ? 'Called off' : SHOOT_STATUS_LABELS[status];
 }
 
+export function archiveLabel({ archived, discarded }: Shoot): string | undefined {
+  return archived && (discarded ? 'Removed' : 'Archived');
+}
+
 /** "Day 1 of 2". */
 export function dayLabel({ dayNumber, dayCount }: Shoot): string | undefined {
   return dayNumber === undefined ? undefined : `Day ${dayNumber}${dayCount ? ` of ${dayCount}` : ''}`;
