@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { MINUTE, SYSTEM, step } from '@shootday/core';
+import { COLLECTIONS, DAY, MINUTE, SYSTEM, step } from '@shootday/core';
 import sharp from 'sharp';
+import { z } from 'zod';
+import { FILE_FIELDS, sweepUploads } from '../../apps/server/src/files/in-use';
+import { uploadKey } from '../../apps/server/src/files/uploads';
+import { trimLogs } from '../../apps/server/src/planning/trim-log';
 import { COMPANY, MEMBERS, THREE_BLOCKS } from '../support/plans';
 import { expect, test } from '../support/server-test';
 import { dataUri, download, fileRef, sidewaysPhoto, signature, upload } from '../support/signing';
@@ -103,4 +107,55 @@ test('a file that cannot be sent holds up no other', async ({ device }) => {
   await files.add(await sidewaysPhoto(4000, 3000), 'image/jpeg');
   await files.send();
   expect([...files.waiting]).toEqual([stuck.sha256]);
+});
+
+test('a removed or replaced file cannot be read, and is deleted once no undo can bring it back', async ({ site }) => {
+  const { services } = site.server;
+  const [shoot, deleted, locked] = [await site.plan(THREE_BLOCKS), await site.plan(), await site.plan()];
+  const files = {};
+  for (const [seed, name] of ['removed', 'replaced', 'current', 'ofDeletedShoot', 'held', 'unnamed'].entries())
+    files[name] = await upload(site, await signature(seed));
+  async function thoseThat(holds) {
+    const answers = await Promise.all(Object.values(files).map(holds));
+    return Object.keys(files).filter((_, index) => answers[index]);
+  }
+  const readable = () =>
+    thoseThat(async ({ sha256 }) => (await site.call('owner', 'GET', `/uploads/${sha256}`)).body.url);
+  async function storedAfter(days) {
+    await services.workspaceLogs.of(site.workspaceId).checkpointer.run();
+    await trimLogs(site.database, site.now() + days * DAY);
+    await sweepUploads(services, Date.now() + 31 * DAY);
+    return thoseThat((file) => services.storage.read(uploadKey(site.workspaceId, file)));
+  }
+
+  const [id, shot] = [randomUUID(), (await shoot.day()).shot('1A')];
+  await shoot.act('attachment.add', { id, name: 'Map', file: files.removed });
+  const removal = await shoot.act('attachment.remove', { id });
+  for (const image of [files.replaced, files.current]) await shoot.act('shot.edit', { id: shot.id, set: { image } });
+  await deleted.act('attachment.add', { id, name: 'Map', file: files.ofDeletedShoot });
+  await deleted.act('shoot.remove', {}, { by: 'producer' });
+  await locked.act('shoot.lock', { overrideWarnings: true }, { by: 'producer' });
+  await site.send('ad', step('attachment.add', { id, name: 'Map', file: files.held }, locked.id));
+  expect(await readable()).toEqual(['current', 'unnamed']);
+
+  await shoot.act('undo', { actionId: removal.id });
+  await sweepUploads(services, Date.now() + 29 * DAY);
+  expect(await readable()).toEqual(['removed', 'current', 'unnamed']);
+
+  await shoot.act('attachment.remove', { id });
+  expect(await storedAfter(29)).toEqual(['removed', 'replaced', 'current', 'ofDeletedShoot', 'held']);
+  expect(await storedAfter(31)).toEqual(['current', 'held']);
+});
+
+test('the sweep knows each field that can name a file', () => {
+  const pathsIn = ({ properties = {}, items }) =>
+    items
+      ? pathsIn(items)
+      : Object.entries(properties).flatMap(([field, schema]) =>
+          field === 'sha256' ? field : pathsIn(schema).map((path) => `${field}.${path}`),
+        );
+  const fields = Object.entries(COLLECTIONS).flatMap(([name, { schema }]) =>
+    pathsIn(z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' })).map((path) => [name, path]),
+  );
+  expect(fields.sort()).toEqual([...FILE_FIELDS].sort());
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR } from '@shootday/core';
+import { sweepUploads } from './files/in-use';
 import { createApp, serveApi } from './http/app';
 import { closeApp } from './http/close-app';
 import { JobWorker } from './jobs/job-worker';
@@ -42,14 +43,15 @@ export async function startServer(options: ServerOptions): Promise<Server> {
     SUBJECTS.flatMap((subject) => subject.jobs?.(services) ?? []),
   );
 
-  const trimming = setInterval(
-    () => trimLogs(options.database, options.clock()).catch((err) => app.log.warn({ err }, 'could not trim the log')),
-    HOUR,
-  );
+  async function tidyUp(): Promise<void> {
+    await trimLogs(options.database, options.clock());
+    await sweepUploads(services);
+  }
+  const tidying = setInterval(() => tidyUp().catch((err) => app.log.warn({ err }, 'could not tidy up')), HOUR);
   let watches: (() => Promise<void>)[] = [];
 
   async function close(): Promise<void> {
-    clearInterval(trimming);
+    clearInterval(tidying);
     await closeApp(app);
     await Promise.all(watches.map((stop) => stop()));
     await jobs.stop();

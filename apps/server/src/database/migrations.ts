@@ -1,5 +1,6 @@
 import { collectionsIn } from '@shootday/core';
 import type { MongoServerError } from 'mongodb';
+import { FILE_FIELDS } from '../files/in-use';
 import { addDeliveries } from './add-deliveries';
 import { adoptOurDigits } from './currency-digits';
 import type { WholeDatabase } from './database';
@@ -60,5 +61,11 @@ export const MIGRATIONS: readonly Migration[] = [
           records(name).dropIndex('workspaceId_1_shootId_1').catch(unlessMissing),
         ),
       ]),
+  },
+  {
+    name: 'files by their hashes',
+    async up({ records }) {
+      for (const [name, path] of FILE_FIELDS) await records(name).createIndex({ [path]: 1 }, { sparse: true });
+    },
   },
 ];

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync, renameSync } from 'node:fs';
-import { link, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { link, mkdir, readdir, readFile, rm, stat, utimes, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Storage } from './storage';
 import { isStorageKey } from './storage-key';
@@ -33,15 +33,23 @@ export function diskStorage(directory: string): Storage {
       try {
         await writeFile(partial, bytes, { flush: true, mode: 0o600 });
         // Unlike a rename, a link fails where the name exists. Either way, no reader sees half a file.
-        return await link(partial, path).then(
+        const isNew = await link(partial, path).then(
           () => true,
           () => renameUnlessTaken(partial, path),
         );
+        if (!isNew) await utimes(path, new Date(), new Date());
+        return isNew;
       } finally {
         await rm(partial, { force: true });
       }
     },
     read: async (key) => readFile(pathOf(key)).catch(unless('ENOENT', undefined)),
     remove: async (key) => rm(pathOf(key), { force: true }),
+    async *list(folder) {
+      for (const name of await readdir(pathOf(folder)).catch(unless('ENOENT', []))) {
+        const found = await stat(join(pathOf(folder), name)).catch(unless('ENOENT', undefined));
+        if (found) yield { key: `${folder}/${name}`, storedAt: found.mtimeMs };
+      }
+    },
   };
 }

@@ -7,18 +7,17 @@ import {
   MAX_UPLOAD_BYTES,
   notAllowed,
   PDF,
-  PICTURE_FIELDS,
   Refusal,
   STAFF,
 } from '@shootday/core';
 import contentDisposition from 'content-disposition';
 import { z } from 'zod';
 import { TokenParams } from '../http/params';
-import { inTheirShoots } from '../members/chosen-projects';
 import { resumeReleasesAwaiting } from '../releases/release-files';
 import type { App, Caller, Services, Subject } from '../services';
 import { readableDay } from '../sync/pulls';
 import { imageTypeOf } from './clean-image';
+import { hashesToKeep, isInUse } from './in-use';
 import { MAX_PIXELS } from './shrink-image';
 import { openUrl, SignedUrl, signReadUrl, signWriteUrl } from './signed-urls';
 import { barUpload, keepDocument, sha256Of, uploadKey } from './uploads';
@@ -27,31 +26,15 @@ export { imageDataUri } from './uploads';
 
 const notThere = (): Refusal => new Refusal('not_found', 'That file is not there.');
 
-/** Staff with chosen projects read the logo and the files of those projects. */
-async function isInTheirProjects(caller: Caller, sha256: string): Promise<boolean> {
-  const { workspaceLog, member } = caller;
-  const [{ workspaceId }, chosen] = [workspaceLog, chosenProjectIds(member)];
-  if (!chosen || (await workspaceLog.workspace()).settings.logo?.sha256 === sha256) return true;
-  const holds = {
-    workspaceId,
-    $or: ['file', 'image', 'receipt', ...PICTURE_FIELDS].map((field) => ({ [`${field}.sha256`]: sha256 })),
-  };
-  const onShoots = { ...holds, ...(await inTheirShoots(caller)) };
-  const database = await workspaceLog.database();
-  const holders = await Promise.all([
-    ...(['attachments', 'shots', 'releases', 'budgetChanges'] as const).map((name) =>
-      database.records(name).findOne(onShoots),
-    ),
-    ...(['sceneShots', 'expenses'] as const).map((name) =>
-      database.records(name).findOne({ ...holds, projectId: { $in: chosen } }),
-    ),
-  ]);
-  return holders.some(Boolean);
+/** Those who have every project may also read back an upload that no record has named yet. */
+async function mayStaffRead({ workspaceLog, member }: Caller, sha256: string): Promise<boolean> {
+  const chosen = chosenProjectIds(member);
+  return (await isInUse(workspaceLog, sha256, chosen)) || (!chosen && !(await hashesToKeep(workspaceLog)).has(sha256));
 }
 
 /** A shooter may read the pictures of their own shoots' shots, and no other file. */
 async function mayRead(caller: Caller, sha256: string, shootId?: string): Promise<boolean> {
-  if (STAFF.includes(caller.member.role)) return isInTheirProjects(caller, sha256);
+  if (STAFF.includes(caller.member.role)) return mayStaffRead(caller, sha256);
   if (!shootId) return false;
   return (await readableDay(caller, shootId)).shots.all().some(({ image }) => image?.sha256 === sha256);
 }

@@ -13,11 +13,15 @@ export function sha256Of(content: Uint8Array | string): string {
   return createHash('sha256').update(content).digest('hex');
 }
 
+export const uploadsFolder = (workspaceId: string): string => `${workspaceId}/uploads`;
+
 /** An upload is kept under the hash of the bytes that were sent, so sending them again changes nothing. */
 export function uploadKey(workspaceId: string, { sha256, contentType }: Named): string {
   // A PDF has a key of its own, so that it is never opened as an image.
-  return `${workspaceId}/uploads/${sha256}${contentType === PDF ? '-pdf' : ''}`;
+  return `${uploadsFolder(workspaceId)}/${sha256}${contentType === PDF ? '-pdf' : ''}`;
 }
+
+export const hashOfUpload = (key: string): string | undefined => /\/([0-9a-f]{64})(-pdf)?$/.exec(key)?.[1];
 
 // An empty file that says that the upload will never be there: it was no image, or it has been erased.
 const barKey = (workspaceId: string, file: Named): string => `${uploadKey(workspaceId, file)}.barred`;
