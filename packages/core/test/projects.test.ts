@@ -13,6 +13,7 @@ import {
   previewSceneMove,
   rulesOf,
   scenesToPull,
+  sidesOf,
   talentWithoutRelease,
   termsFor,
   UPGRADES,
@@ -77,6 +78,27 @@ describe('a scene keeps its place, pages and cast', () => {
       2,
       '',
     ]);
+  });
+
+  test.each([
+    ['scene.move', { id: idOf('11') }],
+    ['shot.carryOver', { id: idOf('11A') }],
+    ['plan.moveShots', { ids: [idOf('11A')] }],
+  ])('with its text and props in another project, by %s', (type, args) => {
+    const film = rehearseShortFilm();
+    const other = film.rehearsal.plan({});
+    const texts = () => other.project.sceneScripts.all().map(({ text }) => text);
+    film.act('scene.setScript', { id: idOf('11'), text: 'Nora wakes.' });
+    film.act('scene.tag', { id: idOf('11'), kind: 'prop', name: 'Lamp' });
+    const from = film.days[1];
+    const { actionId } = from.act(type, { ...args, toShootId: other.id });
+    expect(sidesOf(other.day, other.project)).toMatchObject([
+      { text: 'Nora wakes.', block: { elements: [{ name: 'Lamp' }] } },
+    ]);
+    const undone = from.act('undo', { actionId });
+    expect(texts()).toEqual([]);
+    from.act('undo', { actionId: undone.actionId });
+    expect(texts()).toEqual(['Nora wakes.']);
   });
 });
 

@@ -1,5 +1,6 @@
 import {
   advice,
+  blockDueAt,
   consequenceOf,
   describeConsequence,
   describeForecast,
@@ -236,6 +237,27 @@ test('+10 on a shot that is 15 over means ten from now, and warns of the lunch t
   expect(shoot.at('12:15').preview('shot.extend', { id: shoot.shot('1B').id, minutes: 10 })).toBe('Lunch 5 min late');
   shoot.tap('shot.extend', '1B', '12:15', { minutes: 10 });
   expect([shoot.clock(lateAt(shoot.shot('1B'))), shoot.shot('1B').extraMinutes]).toEqual(['12:25', 10]);
+});
+
+test.each([
+  ['shot', '1B', '12:16', ['12:35', '12:26', '12:00', '12:26']],
+  ['shot', '1B', '12:40', ['12:50', '12:50', '12:00', '12:50']],
+  ['block', 'Kitchen', '12:16', ['12:35', '12:26', '12:00', '12:26']],
+])('the second +10 on a late %s, %s, counts from %s once the first is undone', (kind, name, at, expected) => {
+  const shoot = dayOf({ ...KITCHEN_DAY, wrap: '18:00', due: ['12:20', '18:00'] });
+  const due = () => shoot.clock(kind === 'shot' ? lateAt(shoot.shot(name)) : blockDueAt(shoot.day, shoot.block(name)));
+  shoot.tap('shot.start', '1A', '11:00');
+  shoot.tap('shot.moveOn', '1A', '11:20', { nextId: shoot.shot('1B').id });
+  const [first, second] = ['12:15', at].map((time) => shoot.tap(`${kind}.extend`, name, time, { minutes: 10 }));
+  const dues = [due()];
+  function undo({ actionId }) {
+    const undone = shoot.act('undo', { actionId });
+    dues.push(due());
+    return undone;
+  }
+  undo(first);
+  undo(undo(second));
+  expect(dues).toEqual(expected);
 });
 
 test('a block that began after a gap shows its real start, and later rows follow it', () => {

@@ -115,7 +115,8 @@ export function hadEffect({ type, args, at }, before, day, earlier) {
     const end = day.blocks.get((day.shots.get(record.shotId) ?? record).blockId)?.actualEnd;
     if (end && ((was.status === 'rolling' && record.status === 'todo') || record.cutAt === end)) return true;
     // Minutes add up, and another person's tick keeps a shot done.
-    const merges = (field) => /^(extra|excused)/.test(field) || derived.includes(field) || record.status === 'done';
+    const merges = (field) =>
+      /^(extraMinutes|breakMinutes|lateExtensions)$/.test(field) || derived.includes(field) || record.status === 'done';
     return Object.entries(was).every(
       ([field, value]) => merges(field) || JSON.stringify(record[field] ?? null) === JSON.stringify(value),
     );

@@ -5,6 +5,7 @@ import {
   groupBy,
   type PersonalRecord,
   Refusal,
+  ReportCopy,
   SYSTEM,
   step,
   toIso,
@@ -17,10 +18,12 @@ import { barUpload } from '../files/uploads';
 import { releasePdfKey, releasesHolding } from '../releases/release-files';
 import type { Services } from '../services';
 import type { WorkspaceLog } from '../sync/workspace-log';
+import { reportPdfKey } from '../wrap/report-pdf';
 import { deliveriesTo } from './deliveries';
 import { withDependents } from './dependents';
 import { redactLog, redactNotices } from './redact';
 import { type Redactions, redactionsFor } from './redactions';
+import { reportsNaming } from './reports';
 import { readParts, type StoredPart, wholeReleases } from './stored-parts';
 
 const MAX_FILES_AT_ONCE = 16;
@@ -41,8 +44,16 @@ async function eraseUploads(services: Services, workspaceId: string, parts: Stor
   await eachFile(own, (file) => barUpload(services, workspaceId, file));
 }
 
-/** A callsheet is printed again, without them, when it is next asked for. */
-async function erasePdfs({ storage }: Services, workspaceId: string, redactions: Redactions): Promise<void> {
+/** A callsheet or a wrap report is printed again, without them, when it is next asked for. */
+async function erasePdfs(
+  { storage }: Services,
+  workspaceId: string,
+  redactions: Redactions,
+  reports: StoredPart[],
+): Promise<void> {
+  await eachFile(reports, async ({ id, shootId = '' }) => {
+    for (const copy of ReportCopy.options) await storage.remove(reportPdfKey(workspaceId, shootId, id, copy));
+  });
   await eachFile([...redactions], async ([id, { collection, shootId, whole }]) => {
     if (!shootId || !whole) return;
     if (collection === 'releases') await storage.remove(releasePdfKey(workspaceId, shootId, id));
@@ -89,7 +100,8 @@ export async function erasePersonalData(
   if (member)
     throw new Refusal('blocked', `${member.document.name} is still a member. Remove them under Members first.`);
 
-  const redactions = await redactionsFor(database, workspaceId, parts);
+  const reports = await reportsNaming(database, workspaceId, parts);
+  const redactions = await redactionsFor(database, workspaceId, [...parts, ...reports]);
   const delivered = await deliveriesTo(
     database,
     workspaceId,
@@ -99,14 +111,14 @@ export async function erasePersonalData(
     const [reached] = await Promise.all([
       redactLog(database, workspaceLog, redactions, after),
       redactNotices(database, workspaceLog, redactions),
-      erasePdfs(services, workspaceId, redactions),
+      erasePdfs(services, workspaceId, redactions, reports),
       database.deliveries.deleteMany(delivered),
       eraseOutsideRecords(database, workspaceId, parts),
     ]);
     return reached;
   }
   const [reached] = await Promise.all([eraseTraces(), eraseUploads(services, workspaceId, parts)]);
-  await eraseRecords(services, workspaceLog, parts);
+  await eraseRecords(services, workspaceLog, [...parts, ...reports]);
   // Once more, for whatever was written or printed meanwhile.
   await eraseTraces(reached);
 }

@@ -18,6 +18,8 @@ const BOOKKEEPING = [
   'projectLocationId',
   'forScenes',
   'movedTo',
+  'lateExtensions',
+  'copyOf',
   'emailIsNewUntil',
   'releasedInProject',
   'isClient',

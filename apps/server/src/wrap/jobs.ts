@@ -6,7 +6,6 @@ import {
   PRODUCERS,
   Refusal,
   type ReportCopy,
-  reportKey,
   SYSTEM,
   step,
   wrapMailJob,
@@ -18,12 +17,13 @@ import { handleJob, type JobHandler } from '../jobs/job-handler';
 import { projectOf } from '../projects/project-of';
 import type { Services } from '../services';
 import { exportDay } from './day-exports';
+import { reportPdf } from './report-pdf';
 
 const SENT_ALONG: Partial<Record<ReportCopy, DayExport[]>> = {
   editor: ['editor-log.pdf', 'editor-log.csv', 'editor-log.ale'],
 };
 
-export function printWrapReport({ printer, storage }: Services): JobHandler {
+export function printWrapReport(services: Services): JobHandler {
   return handleJob(wrapReportJob, {
     async run({ shootId, reportId }, workspaceLog) {
       const workspace = await workspaceLog.workspace();
@@ -31,11 +31,8 @@ export function printWrapReport({ printer, storage }: Services): JobHandler {
       const report = day.wrapReports.get(reportId);
       if (!report || report.pdfKey) return;
       // Every copy is made now, wanted or not: later, the day may have been reopened.
-      async function file(copy: ReportCopy): Promise<string> {
-        const key = `${workspaceLog.workspaceId}/${shootId}/wrap-report-${reportId}-${copy}.pdf`;
-        await storage.create(key, (await printer.print('wrapReport', workspace, day, report, copy)).content);
-        return key;
-      }
+      const file = async (copy: ReportCopy): Promise<string> =>
+        (await reportPdf(services, workspace, day, report, copy)).key;
       const [pdfKey, clientPdfKey, editorPdfKey] = await Promise.all([file('full'), file('client'), file('editor')]);
       await workspaceLog.perform(
         SYSTEM,
@@ -54,14 +51,12 @@ export function mailWrapReport(services: Services): JobHandler {
       const workspace = await workspaceLog.workspace();
       const day = await workspaceLog.day(shootId);
       const report = day.wrapReports.get(reportId);
-      const key = report && reportKey(report, copy);
       const delivery = report?.deliveries.find((each) => each.to === to && each.copy === copy);
-      if (!key || delivery?.status !== 'waiting') return;
+      if (!report?.pdfKey || delivery?.status !== 'waiting') return;
       if (hasLeftStaff(workspace, day.shoot, delivery))
         throw new Refusal('blocked', 'They left the staff before it went.');
       const logs = await Promise.all((SENT_ALONG[copy] ?? []).map((name) => exportDay(services, workspace, day, name)));
-      const content = await services.storage.read(key);
-      if (!content) throw new Error('A wrap report’s PDF is missing from storage.');
+      const { content } = await reportPdf(services, workspace, day, report, copy);
       const seesPay = copy === 'full' && membersWith(workspace, PRODUCERS, day.shoot).some(({ email }) => email === to);
       const mail = wrapMail(workspace, day, report, copy, seesPay ? await projectOf(workspaceLog, day) : undefined);
       return {

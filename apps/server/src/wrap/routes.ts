@@ -9,7 +9,6 @@ import {
   PRODUCERS,
   Refusal,
   ReportCopy,
-  reportKey,
   STAFF,
   sceneProgress,
   step,
@@ -24,6 +23,7 @@ import { lastHeard } from '../members/presence';
 import type { App, Services } from '../services';
 import { readableProject } from '../sync/pulls';
 import { exportDay } from './day-exports';
+import { reportPdf } from './report-pdf';
 
 const WhichCopy = z.object({ copy: ReportCopy.default('full') });
 
@@ -92,8 +92,8 @@ export function wrapRoutes(app: App, services: Services): void {
     async ({ caller, params, query: { copy } }) => {
       const day = await caller.workspaceLog.day(params.id);
       const report = day.wrapReports.get(params.reportId);
-      const key = report && reportKey(report, copy);
-      if (!key) throw new Refusal('not_found', 'That report has no PDF yet.');
+      if (!report?.pdfKey) throw new Refusal('not_found', 'That report has no PDF yet.');
+      const { key } = await reportPdf(services, await caller.workspaceLog.workspace(), day, report, copy);
       return signReadUrl(services, {
         key,
         contentType: PDF,

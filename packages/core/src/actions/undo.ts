@@ -37,6 +37,21 @@ function isForgotten(context: ActionContext, change: FieldChange): boolean {
   );
 }
 
+function itemsNotIn(list: unknown, other: unknown): unknown[] {
+  const left = [list ?? []].flat();
+  for (const item of [other ?? []].flat()) {
+    const index = left.findIndex((each) => sameValue(each, item));
+    if (index >= 0) left.splice(index, 1);
+  }
+  return left;
+}
+
+/** A number or a list as it is now, less one change's own part in it. */
+function subtracted(now: unknown, before: unknown, after: unknown): unknown {
+  if (!Array.isArray(before ?? after)) return Number(now ?? 0) - Number(after) + Number(before);
+  return [...itemsNotIn(now, itemsNotIn(after, before)), ...itemsNotIn(before, after)];
+}
+
 function reverse(context: ActionContext, change: FieldChange): void {
   const { id, collection, before, after } = change;
   const editor = editorOf(stateOf(context, change), collection);
@@ -50,7 +65,7 @@ function reverse(context: ActionContext, change: FieldChange): void {
   const restored = !before ? { removed: true } : after.removed && record.removed ? { ...before } : pick(before, fields);
   for (const field of fields)
     if (!overwritten.includes(field) && !record.removed && !sameValue(record[field], after[field]))
-      restored[field] = Number(record[field] ?? 0) - Number(after[field]) + Number(before?.[field]);
+      restored[field] = subtracted(record[field], before?.[field], after[field]);
   editor.put({ ...record, ...withEmptyAs(undefined, restored) });
 }
 

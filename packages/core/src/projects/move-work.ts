@@ -146,7 +146,9 @@ export function landScene(
 export function copyScene(from: Project, scene: Scene, day: MutableDay, blockId: string): void {
   const cast = charactersIn(from, scene).map(({ name }) => name);
   const locationId = copyPlace(from.projectLocations.get(scene.locationId), day);
-  day.blocks.update(blockId, { ...sceneAsBlock(scene), sceneId: undefined, cast, locationId });
+  const { id: sceneId, elements } = scene;
+  const copyOf = { projectId: from.details.id, sceneId };
+  day.blocks.update(blockId, { ...sceneAsBlock(scene), sceneId: undefined, cast, elements, locationId, copyOf });
 }
 
 /** How long the part of a scene takes that has these shots, once another part has been shot or scheduled. */

@@ -34,7 +34,7 @@ export interface Collection<R extends StoredRecord, S extends ScopeKind = ScopeK
   problem?(record: R): string | undefined;
   /** What must hold across records. The engine checks each record that an action, undo or replay changes. */
   invariants?: Invariants<R, never>;
-  /** Numbers in which several people's changes add up, so undo subtracts its own part. */
+  /** Numbers and lists in which several people's changes add up, so undo subtracts its own part. */
   addsUp?: readonly (keyof R)[];
   /** The lock does not close it, so a change to it can be undone on a locked day. */
   afterLock?: boolean;

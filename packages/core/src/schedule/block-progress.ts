@@ -37,7 +37,7 @@ function closeOthers(day: MutableDay, starting: Block, at: string): void {
 /** Starts a block, or goes back into one that has ended. */
 export function openBlock(day: MutableDay, block: Block, at: string): void {
   if (isRunning(block)) return;
-  const { id, actualStart, actualEnd, excusedMinutes = 0 } = block;
+  const { id, actualStart, actualEnd, breakMinutes = 0 } = block;
 
   // A start that syncs late takes its place in the past, and leaves alone what began after it.
   const [overtakenAt] = workBlocks(day)
@@ -55,5 +55,5 @@ export function openBlock(day: MutableDay, block: Block, at: string): void {
   day.blocks.update(id, { resumedAt: at });
   // Shots keep their own time. A block without any goes on for what it had left.
   if (day.shots.where('blockId', id).length === 0)
-    day.blocks.update(id, { excusedMinutes: excusedMinutes + minutesBetween(actualEnd, at) });
+    day.blocks.update(id, { breakMinutes: breakMinutes + minutesBetween(actualEnd, at) });
 }

@@ -18,6 +18,7 @@ import { Refusal } from '../records/refusal';
 import type { Rows } from '../records/table';
 import { minutesLater } from '../time';
 import { SceneElements } from './element';
+import { LateExtensions } from './late-extensions';
 import type { Shot } from './shot';
 
 export const WORK_BLOCK_TYPES = ['crew_call', 'setup', 'talent_call', 'scene', 'lunch', 'travel'] as const;
@@ -56,6 +57,8 @@ export const Block = BlockFields.extend({
   type: oneOf([...WORK_BLOCK_TYPES, 'wrap']),
   /** The project's scene, which its number, title, pages, cast and place follow. */
   sceneId: Id.optional(),
+  /** The scene of another project that it was copied from. */
+  copyOf: z.object({ projectId: Id, sceneId: Id }).partial().optional(),
   /** The numbers of the characters in `cast`. */
   castNumbers: z.array(z.int()).optional(),
   elements: SceneElements.optional(),
@@ -66,8 +69,9 @@ export const Block = BlockFields.extend({
   /** Where what was left of it went: a shoot's id, or its project's scope. */
   movedTo: z.string().optional(),
   extraMinutes: z.int(),
-  /** Time that does not count against its length: a break, or how far over it already was when it was extended. */
-  excusedMinutes: z.int().optional(),
+  lateExtensions: LateExtensions.optional(),
+  /** Breaks, which do not count against its length. */
+  breakMinutes: z.int().optional(),
   /** When the set last went back into it. */
   resumedAt: Instant.optional(),
   /** Its end was taken from a later block's start with others skipped between, so no report prints it as fact. */
@@ -153,6 +157,6 @@ export const blocks = defineCollection({
     block.actualStart && block.actualEnd && block.actualEnd < block.actualStart
       ? `${blockTitle(block)} cannot end before it starts.`
       : undefined,
-  addsUp: ['extraMinutes', 'excusedMinutes'],
+  addsUp: ['extraMinutes', 'lateExtensions', 'breakMinutes'],
   invariants,
 });

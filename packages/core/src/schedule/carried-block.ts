@@ -11,7 +11,7 @@ import { type Block, blockTitle } from './block';
 import { nextFreeSlot } from './next-free-slot';
 import { placeOf } from './place';
 
-const SCENE_FIELDS = ['sceneNumber', 'setting', 'timeOfDay', 'cast', 'notes', 'endsBySunset'] as const;
+const SCENE_FIELDS = ['sceneNumber', 'setting', 'timeOfDay', 'cast', 'elements', 'notes', 'endsBySunset'] as const;
 
 /** The day's block for this scene, if it has one that has not ended. */
 export function openBlockOf(day: Day, sceneId: string | undefined): Block | undefined {
@@ -43,6 +43,7 @@ export function blockForCarried(from: Day, scene: Block, to: MutableDay): Block 
       ...nextFreeSlot(to),
       id,
       sceneId,
+      copyOf: scene.sceneId === sceneId ? undefined : { projectId: from.shoot.projectId, sceneId: scene.sceneId },
       type: 'scene',
       sceneLabel: blockTitle(scene),
       locationId: sceneId ? undefined : copyPlace(placeOf(from, scene), to),

@@ -1,4 +1,5 @@
 import { laterOf, MINUTE, SECOND, toMs } from '../time';
+import { excusedSeconds } from './late-extensions';
 import type { Shot } from './shot';
 
 export function allowedMinutes(shot: Shot): number {
@@ -21,7 +22,7 @@ export function timeSpent(shot: Shot, now: number): number {
 
 /** Milliseconds that it has left: negative once it is over. */
 export function timeLeft(shot: Shot, now: number): number {
-  return allowedMinutes(shot) * MINUTE + (shot.excusedSeconds ?? 0) * SECOND - timeSpent(shot, now);
+  return allowedMinutes(shot) * MINUTE + excusedSeconds(shot.lateExtensions) * SECOND - timeSpent(shot, now);
 }
 
 export function isOnTheClock({ clockStartedAt, clockStoppedAt }: Shot): boolean {

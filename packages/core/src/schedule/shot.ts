@@ -17,6 +17,7 @@ import {
 import { pick } from '../records/lists';
 import { Refusal } from '../records/refusal';
 import type { Workspace } from '../records/scopes';
+import { LateExtensions } from './late-extensions';
 
 export const USUAL_SHOT_MINUTES = 10;
 
@@ -46,8 +47,7 @@ export const Shot = ShotFields.extend({
   status: oneOf(['todo', 'rolling', 'done', 'carried_over', 'dropped']),
   /** Negative for a trim. */
   extraMinutes: z.int(),
-  /** How far over it already was when it was extended, so that the extension counts from that moment. */
-  excusedSeconds: z.int().optional(),
+  lateExtensions: LateExtensions.optional(),
   /** Its clock's latest run. Runs before that are summed in `earlierSeconds`. */
   clockStartedAt: Instant.optional(),
   clockStoppedAt: Instant.optional(),

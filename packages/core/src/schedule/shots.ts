@@ -43,6 +43,6 @@ export const shots = defineCollection({
     clockStartedAt && clockStoppedAt && clockStoppedAt < clockStartedAt
       ? `${label} cannot end before it starts.`
       : undefined,
-  addsUp: ['extraMinutes', 'excusedSeconds'],
+  addsUp: ['extraMinutes', 'lateExtensions'],
   invariants,
 });

@@ -1,7 +1,8 @@
 import { sum } from '../records/lists';
 import type { Day } from '../records/scopes';
-import { floorToMinute, MINUTE } from '../time';
+import { floorToMinute, MINUTE, SECOND } from '../time';
 import { type Block, isRunning, isUntouched } from './block';
+import { excusedSeconds } from './late-extensions';
 import { effectiveMinutes } from './projection';
 import { isUnfinished, type Shot } from './shot';
 import { unspentMinutes } from './shot-clock';
@@ -41,7 +42,9 @@ export function workloadOf(day: Day, block: Block, minute: number, leftBehind = 
     earliest: floorToMinute(block.plannedStart),
     start: start ? floorToMinute(start) : undefined,
     held,
-    length: (effectiveMinutes(day, block) + (block.excusedMinutes ?? 0)) * MINUTE,
+    length:
+      (effectiveMinutes(day, block) + (block.breakMinutes ?? 0)) * MINUTE +
+      excusedSeconds(block.lateExtensions) * SECOND,
     unspent,
     waitsForClock: toGet.length > 0 || isRunning(block),
   };
@@ -69,9 +72,13 @@ export function blockDueAt(day: Day, block: Block): number | undefined {
   return start + length;
 }
 
-/** How far past its time a running block is heading, counting the shots that it still has to get. */
-export function overrunMinutes(day: Day, block: Block, now: number): number {
+/** How far past its time a running block is heading, counting the shots that it still has to get. Negative if it is early. */
+export function minutesPastDue(day: Day, block: Block, now: number): number | undefined {
   const due = blockDueAt(day, block);
   const minute = floorToMinute(now);
-  return due === undefined ? 0 : Math.max(0, minute + workloadOf(day, block, minute).unspent - due) / MINUTE;
+  return due === undefined ? undefined : (minute + workloadOf(day, block, minute).unspent - due) / MINUTE;
+}
+
+export function overrunMinutes(day: Day, block: Block, now: number): number {
+  return Math.max(0, minutesPastDue(day, block, now) ?? 0);
 }
