@@ -1,16 +1,12 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { execa } from 'execa';
-import getPort from 'get-port';
 import { MongoClient } from 'mongodb';
 import { findMongod } from '../../apps/cli/src/mongod/find-mongod';
+import { freePort } from '../support/free-port';
 import { until } from '../support/until';
 
 export const inBackground = execa({ stdio: 'ignore', reject: false, killSignal: 'SIGKILL' });
-
-/** Below the range that the system hands to outgoing connections, so it is still free when a killed server comes back. */
-export const lastingPort = () =>
-  getPort({ host: '127.0.0.1', port: Array.from({ length: 50 }, () => 20_000 + Math.floor(Math.random() * 10_000)) });
 
 export async function adminCommand(host, command) {
   const client = new MongoClient(`mongodb://${host}/?directConnection=true`, { serverSelectionTimeoutMS: 500 });
@@ -25,7 +21,7 @@ export async function startReplicaSet(folder, name, size, flags = []) {
   const { path } = await findMongod();
   const nodes = [];
   for (let _id = 0; _id < size; _id++) {
-    const [port, dbpath] = [await lastingPort(), join(folder, `${name}-${_id}`)];
+    const [port, dbpath] = [await freePort(), join(folder, `${name}-${_id}`)];
     await mkdir(dbpath);
     const start = () =>
       inBackground`${path} --replSet ${name} --port ${port} --dbpath ${dbpath} --bind_ip 127.0.0.1 --nounixsocket --wiredTigerCacheSizeGB 0.25 ${flags}`;

@@ -103,6 +103,8 @@ async function audit(site, clients, witness, shootIds, { actions, tallies, maili
   for (const id of mailings) {
     const { bookings, callsheetSends, shots } = (await witness.api.get(`shoots/${id}`)).records;
     await witness.files.uri(shots[0].image, id).catch(() => problems.push('A file is missing.'));
+    if (!site.push.pushes.some(({ path }) => path.includes(id)))
+      problems.push('A refused mail’s notice was not pushed.');
     for (const booking of bookings) {
       const arrived =
         site.post.mails.some(({ to }) => to.value[0].address === booking.email) ||
@@ -118,13 +120,14 @@ async function audit(site, clients, witness, shootIds, { actions, tallies, maili
     files: mailings.length,
     mails: 2 * mailings.length,
     texts: site.sms.texts.length,
+    pushes: site.push.pushes.length,
     expenses: expenses.length,
   };
 }
 
 /** Drives real clients while each part of the site is broken in turn. `problems` lists every promise that was not kept. */
-export async function runFaults({ folder, actions, seed, commandOptions }) {
-  const site = await startFragileSite(folder, commandOptions);
+export async function runFaults({ folder, actions, seed, replacements }) {
+  const site = await startFragileSite(folder, replacements);
   site.post.answer = (address) => (address.startsWith('refused') ? 550 : undefined);
   const clients = [];
   try {
@@ -137,6 +140,8 @@ export async function runFaults({ folder, actions, seed, commandOptions }) {
     const open = () => Client.open({ session, store: memoryStore(), randomBytes });
     const planner = await open();
     await planner.flush();
+    const { publicKey } = await planner.api.get('push/key');
+    await planner.api.post('push/device', { subscription: site.push.subscription(publicKey, 'owner') });
     await planner.dispatch(step('project.add', { id: PROJECT_ID, name: 'Eight days' }));
     const shootIds = [];
     while (shootIds.length < SHOOTS)

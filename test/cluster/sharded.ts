@@ -1,18 +1,20 @@
 // Runs the server's tests on a cluster of two shards.
+
 import { rm } from 'node:fs/promises';
 import { connectDatabase, shardByWorkspace } from '@shootday/server';
 import { execa } from 'execa';
 import { findMongod } from '../../apps/cli/src/mongod/find-mongod';
 import { temporaryFolder } from '../support/command';
+import { freePort } from '../support/free-port';
 import { until } from '../support/until';
-import { adminCommand, inBackground, lastingPort, startReplicaSet } from './replica-set';
+import { adminCommand, inBackground, startReplicaSet } from './replica-set';
 
 const folder = await temporaryFolder();
 const [config, ...shards] = await Promise.all([
   startReplicaSet(folder, 'config', 1, ['--configsvr']),
   ...[0, 1].map((number) => startReplicaSet(folder, `shard${number}`, 1, ['--shardsvr'])),
 ]);
-const port = await lastingPort();
+const port = await freePort();
 const router = inBackground`${(await findMongod()).path.replace(/d$/, 's')} --configdb config/${config.hosts} --port ${port} --bind_ip 127.0.0.1 --nounixsocket`;
 try {
   for (const [number, { hosts }] of shards.entries())

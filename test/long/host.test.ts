@@ -1,13 +1,13 @@
 import { chmod, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import getPort from 'get-port';
 import { shootday, startCommand } from '../support/command';
+import { freePort } from '../support/free-port';
 import { expect, test } from '../support/server-test';
 
 const mongodPid = async (data) => Number(await readFile(join(data, 'database/mongod.lock'), 'utf8'));
 const tryToStart = async (data) =>
-  (await shootday(['start', '--data', data, '--port', String(await getPort({ host: '127.0.0.1' }))])).stderr;
+  (await shootday(['start', '--data', data, '--port', String(await freePort())])).stderr;
 
 test('a database that dies is started again, and while it cannot be, doctor says so and the server still stops', async ({
   folder: data,

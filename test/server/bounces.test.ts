@@ -1,13 +1,13 @@
 import { recipients } from '@shootday/core';
-import getPort from 'get-port';
 import imapkit from 'imapkit';
 import { readBounces } from '../../apps/server/src/mail/bounces';
 import { addressOf, emailOf, FIVE_CALLS } from '../support/callsheets';
+import { freePort } from '../support/free-port';
 import { test as base, expect } from '../support/server-test';
 
 const test = base.extend({
   async mailbox({ site }, use) {
-    const [server, port] = [imapkit(), await getPort({ host: '127.0.0.1' })];
+    const [server, port] = [imapkit(), await freePort()];
     await server.start(port, '127.0.0.1');
     await use({
       control: server.control,

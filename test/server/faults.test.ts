@@ -1,7 +1,7 @@
 import { runFaults } from '../cluster/run-faults';
 import { expect, test } from '../support/server-test';
 
-test('nothing is lost or doubled while servers, database, network, mail, texts and disk each fail', {
+test('nothing is lost or doubled while servers, database, network, mail, texts, push and disk each fail', {
   timeout: 600_000,
 }, async ({ folder }) => {
   const result = await runFaults({ folder, actions: 1200, seed: 7 });

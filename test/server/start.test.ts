@@ -2,8 +2,8 @@ import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
-import getPort from 'get-port';
 import { shootday, startCommand } from '../support/command';
+import { freePort } from '../support/free-port';
 import { expect, test } from '../support/server-test';
 
 const mongodRuns = async (data) => (await readFile(join(data, 'database/mongod.lock'), 'utf8')).trim() !== '';
@@ -47,12 +47,12 @@ test('a wrong setting is named', async ({ folder: data }) => {
 
 test('a public address is refused with the local inbox, and with the demo', async ({ folder: data }) => {
   const start = async (env, ...args) =>
-    (await shootday(['start', '--data', data, '--port', String(await getPort()), ...args], { env, timeout: 40_000 }))
+    (await shootday(['start', '--data', data, '--port', String(await freePort()), ...args], { env, timeout: 40_000 }))
       .stderr;
   const env = { PUBLIC_URL: 'https://shoots.example.com' };
   expect(await start(env)).toContain('A public server needs SMTP_URL');
   await (await startCommand(data, ['--demo'])).stop();
   expect(
-    await start({ ...env, SMTP_URL: `smtp://127.0.0.1:${await getPort()}`, MAIL_FROM: 'a@example.com' }),
+    await start({ ...env, SMTP_URL: `smtp://127.0.0.1:${await freePort()}`, MAIL_FROM: 'a@example.com' }),
   ).toContain('a database that --demo made');
 });

@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { Api, signIn } from '@shootday/client';
 import { execa } from 'execa';
-import getPort from 'get-port';
 import { startLocalLookUps } from '../../apps/cli/dev/look-ups/local-look-ups';
+import { freePort } from './free-port';
 
 export const temporaryFolder = () => mkdtemp(join(tmpdir(), 'shootday-'));
 
@@ -24,7 +24,7 @@ export function shootday(args, { root = '.', ...options } = {}) {
 
 /** Runs `shootday start` until it says where to go. */
 export async function startCommand(data, args = [], { port: given, ...options } = {}) {
-  const port = given ?? (await getPort({ host: '127.0.0.1' }));
+  const port = given ?? (await freePort());
   const running = shootday(['start', '--data', data, '--port', String(port), ...args], options);
   let printed = '';
   await new Promise((ready, fail) => {

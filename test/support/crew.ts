@@ -62,6 +62,8 @@ export const MOVES = {
   ],
   flag: ({ day, number }) => ['take.flag', { id: take(day, number), flag: 'pickup', on: number % 3 > 0 }],
   clip({ day, number, id }) {
+    // Real clips come by the card. Added singly, each has the whole day matched again, so a long run keeps few.
+    if (day.clips.size >= 20) return ['clip.removeMany', { ids: day.clips.all().map((clip) => clip.id) }];
     const startedAt = day.takes.get(take(day, number))?.rolledAt;
     return ['clip.addMany', { clips: [{ id, name: `A001C${number % 50}`, camera: 'A', startedAt, seconds: 5 }] }];
   },

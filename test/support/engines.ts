@@ -3,11 +3,11 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { execa } from 'execa';
-import getPort from 'get-port';
 import ky from 'ky';
 import puppeteer from 'puppeteer-core';
 import { glob } from 'tinyglobby';
 import { chromiumOnPath, firefoxOnPath, headlessShellOnPath } from '../../scripts/test-tools';
+import { freePort } from './free-port';
 import { until } from './until';
 
 // Playwright drives only its own builds of Firefox and WebKit. These are the system's, behind one small interface.
@@ -31,7 +31,7 @@ async function byPuppeteer(options) {
 }
 
 async function webKit() {
-  const [port, home] = [await getPort({ host: '127.0.0.1' }), await mkdtemp(join(tmpdir(), 'shootday-webkit-'))];
+  const [port, home] = [await freePort(), await mkdtemp(join(tmpdir(), 'shootday-webkit-'))];
   const screen = execa('Xvfb', ['-displayfd', '1', '-screen', '0', '1400x1100x24'], { reject: false });
   const [display] = await once(screen.stdout, 'data');
   const env = { DISPLAY: `:${Number(display)}`, HOME: home, WEBKIT_DISABLE_COMPOSITING_MODE: '1' };

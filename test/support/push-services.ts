@@ -64,15 +64,17 @@ export async function startPushServices() {
     close,
     /** The server's `push` option. */
     services: { isWebPushEndpoint: ({ origin }) => origin === url, expoUrl: `${url}/expo` },
-    /** What a browser's `pushManager.subscribe` would give a member. */
-    async subscribe(site, who, name = who) {
+    /** What a browser's `pushManager.subscribe` would give. */
+    subscription(serverKey, name) {
       const [path, curve, auth] = [`/push/${randomUUID()}`, createECDH('prime256v1'), randomBytes(16)];
-      browsers.set(path, { name, curve, auth, serverKey: (await site.call(who, 'GET', '/push/key')).body.publicKey });
+      browsers.set(path, { name, curve, auth, serverKey });
       return {
         endpoint: url + path,
         keys: { p256dh: curve.generateKeys('base64url'), auth: auth.toString('base64url') },
       };
     },
+    subscribe: async (site, who, name = who) =>
+      standIn.subscription((await site.call(who, 'GET', '/push/key')).body.publicKey, name),
     async register(site, who, name) {
       const subscription = await standIn.subscribe(site, who, name);
       await site.call(who, 'POST', '/push/device', { subscription });

@@ -1,8 +1,8 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Keys } from '@shootday/server';
-import getPort from 'get-port';
 import { startCommand } from './command';
+import { freePort } from './free-port';
 import { startSite } from './site';
 
 const SECRET = 'a secret for the tests';
@@ -14,7 +14,7 @@ export function startSiteForCommand(name) {
 
 /** Serves that site's database with `shootday start`. */
 export async function serveByCommand(site, folder, wantedPort, env = {}) {
-  const port = wantedPort ?? (await getPort({ host: '127.0.0.1' }));
+  const port = wantedPort ?? (await freePort());
   await mkdir(join(folder, 'keys'));
   await writeFile(join(folder, 'keys/server'), SECRET);
   return startCommand(folder, [], {

@@ -1,16 +1,16 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SYSTEM, step, toIso, toMs } from '@shootday/core';
 import { connectDatabase, diskStorage, Keys, smtpMailer, startServer } from '@shootday/server';
-import getPort from 'get-port';
 import { simpleParser } from 'mailparser';
 import { startSmtpSink } from '../../apps/cli/dev/inbox/smtp-sink';
 import { grantsFor } from '../../apps/server/src/members/grants';
 import { openSession } from '../../apps/server/src/members/sessions';
 import { Printer } from '../../apps/server/src/pdf/printer';
+import { freePort } from './free-port';
 import { startLookUps } from './look-ups';
 import { describeShoot, MEMBERS, named, workspaceSteps } from './plans';
 
@@ -49,8 +49,7 @@ export async function startSite({
     emptyDatabase(name),
     startPostOffice(),
     mkdtemp(join(tmpdir(), 'shootday-files-')),
-    // Below the ports that the system gives to outgoing connections, one of which could take it before the server listens.
-    getPort({ host: '127.0.0.1', port: randomInt(11_000, 20_000) }),
+    freePort(),
   ]);
   let offset = toMs(now) - Date.now();
   const url = `http://127.0.0.1:${port}`;
