@@ -40,7 +40,7 @@ export class Committer {
 
   submit(submission: Submission): Promise<ActionResult[]> {
     return new Promise((resolve, reject) => {
-      if (this.waiting.push({ ...submission, resolve, reject }) === 1)
+      if (this.waiting.push({ resolve, reject, ...submission }) === 1)
         void this.cache.inTurn(() => this.commitWaiting());
     });
   }

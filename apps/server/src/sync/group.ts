@@ -220,9 +220,9 @@ export class Group {
 
   /** An undo or a corrected time is about the same people as the action that it names. */
   private subjects(action: Envelope, outcome: Outcome): string[] | undefined {
-    const scopes = [...new Set([WORKSPACE, scopeOf(action)])].flatMap(
-      (scope) => this.start.scopes.get(scope)?.workingCopy.tables ?? [],
-    );
+    const scopes = [...new Set([WORKSPACE, scopeOf(action)])]
+      .map((scope) => this.start.scopes.get(scope)?.workingCopy.tables)
+      .filter((tables) => tables !== undefined);
     const { actionId } = action.args;
     const inherited = (typeof actionId === 'string' && this.earlier(actionId)?.subjects) || [];
     const subjects = new Set([...subjectsOf(action, outcome, scopes), ...inherited]);

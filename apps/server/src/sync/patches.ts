@@ -32,14 +32,14 @@ export function merged(patches: readonly Patch[]): Patch[] {
     const first = byRecord.get(key);
     byRecord.set(
       key,
-      first ? { ...first, version: patch.version, fields: { ...first.fields, ...patch.fields } } : patch,
+      first ? { ...first, version: patch.version, fields: Object.assign({}, first.fields, patch.fields) } : patch,
     );
   }
   return [...byRecord.values()];
 }
 
 export function toWrite(workspaceId: string, patch: Patch): AnyBulkWriteOperation<RecordDocument> {
-  const document = toDocument(workspaceId, { ...patch, record: patched(undefined, patch) });
+  const document = toDocument(workspaceId, { record: patched(undefined, patch), ...patch });
   if (patch.isNew) return { insertOne: { document } };
   const $unset = Object.fromEntries(
     Object.keys(patch.fields).flatMap((field) => (field in document ? [] : [[field, true] as const])),

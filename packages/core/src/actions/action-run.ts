@@ -178,7 +178,7 @@ export class ActionRun {
 
   private runTriggers(actionContext: ActionContext, last: boolean): void {
     const undone = this.undoes.flatMap((actionId) => this.world.trace(actionId) ?? []);
-    const context = { ...actionContext, announced: this.announced, undone };
+    const context = { announced: this.announced, undone, ...actionContext };
     this.writer.isTrigger = true;
     try {
       for (const trigger of this.model.triggers) {

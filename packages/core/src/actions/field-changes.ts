@@ -19,7 +19,7 @@ export interface FieldChange {
 }
 
 export function sameValue(a: unknown, b: unknown): boolean {
-  return dequal(a ?? null, b ?? null);
+  return a === b || dequal(a ?? null, b ?? null);
 }
 
 export function toFieldChange({ scope, collection, before, after, derived }: Change): FieldChange {

@@ -3,8 +3,10 @@ import type { Envelope } from '../actions/envelope';
 import type { FieldChange } from '../actions/field-changes';
 import { IDENTIFYING_FIELDS, identifiersOf } from '../people/identifiers';
 import type { AnyRecord } from '../records/fields';
+import { idsOf } from '../records/lists';
+import { memoize } from '../records/memoize';
 import type { CollectionName } from '../records/model-types';
-import type { Tables } from '../records/scopes';
+import { type Tables, tablesIn } from '../records/scopes';
 
 // A log row or a notice lists its subjects: the ids of the records that hold whoever it is about. Erasing goes by these.
 
@@ -50,23 +52,38 @@ function idsIn(value: unknown): string[] {
   return typeof value === 'object' && value !== null ? Object.values(value).flatMap(idsIn) : [];
 }
 
-/** The people whom an action changed or named, directly or through a record such as their check-in. */
-export function subjectsOf({ args }: Envelope, outcome: Outcome, scopes: readonly Tables[]): string[] {
-  const named = [...new Set(idsIn(args))];
+/** The collections whose records hold a person or point at one, as a check-in does. */
+const aboutPeople = memoize((tables: Tables) =>
+  tablesIn(tables)
+    .filter(([name, { collection }]) => HOLD_PEOPLE.includes(name) || collection.references?.bookingId)
+    .map(([name]) => name),
+);
+
+function recordsWith(
+  ids: readonly string[],
+  scopes: readonly Tables[],
+  namesIn: (tables: Tables) => readonly CollectionName[],
+): AnyRecord[] {
   const records: AnyRecord[] = [];
   for (const tables of scopes)
-    for (const table of Object.values(tables))
-      for (const id of table.size > 0 ? named : []) {
-        const record = table.getEvenRemoved(id);
+    for (const name of namesIn(tables))
+      for (const id of ids) {
+        const record = tables[name].getEvenRemoved(id);
         if (record) records.push(record);
       }
+  return records;
+}
+
+/** The people whom an action changed or named, directly or through a record such as their check-in. */
+export function subjectsOf({ args }: Envelope, { refusal, trace }: Outcome, scopes: readonly Tables[]): string[] {
+  const ids = [...new Set(idsIn(args))];
   // A refusal may name whoever got there first.
-  const linked = idsIn(outcome.refusal ? records : records.map(({ bookingId }) => bookingId));
-  const holdsPerson = (id: string): boolean =>
-    scopes.some((tables) => HOLD_PEOPLE.some((name) => tables[name].getEvenRemoved(id)));
+  const near = refusal
+    ? recordsWith(ids, scopes, (tables) => Object.keys(tables) as CollectionName[])
+    : recordsWith(ids, scopes, aboutPeople).map(({ id, bookingId }) => [id, bookingId]);
   return [
-    ...new Set([...named, ...linked].filter(holdsPerson)),
-    ...(outcome.trace?.changes.flatMap(subjectsOfChange) ?? []),
-    ...(outcome.refusal?.reasons ? [UNKNOWN_SUBJECT] : []),
+    ...idsOf(recordsWith([...new Set(idsIn(near))], scopes, () => HOLD_PEOPLE)),
+    ...(trace?.changes.flatMap(subjectsOfChange) ?? []),
+    ...(refusal?.reasons ? [UNKNOWN_SUBJECT] : []),
   ];
 }

@@ -42,6 +42,8 @@ export interface Writer {
   collections: Set<string>;
 }
 
+const keyOf = (collection: CollectionName, { id }: AnyRecord): string => `${collection}/${id}`;
+
 function changedFields(before: AnyRecord | undefined, after: AnyRecord): string[] {
   return Object.keys({ ...before, ...after }).filter((field) => before?.[field] !== after[field]);
 }
@@ -71,7 +73,8 @@ export class WorkingCopy {
         collection,
         () => tables[name],
         (record, before) => this.write(name, record, before),
-        (after) => this.noteRecent({ scope, collection: name, before: { ...after, removed: true }, after }),
+        (after) =>
+          this.noteRecent(keyOf(name, after), { scope, collection: name, before: { ...after, removed: true }, after }),
       );
       tables[name] = table;
       editors[name] = editor;
@@ -112,20 +115,25 @@ export class WorkingCopy {
       this.tables[collection] = this.tables[collection].copy();
       this.copied.add(collection);
     }
-    const key = `${collection}/${after.id}`;
-    const write: Change = { scope: this.scope, collection, before, after };
-    const earlier = this.pending.get(key) ?? write;
-    this.pending.set(key, { ...earlier, after, derived: this.derivedAfter(earlier, write) });
-    this.noteRecent({ ...(this.recent.get(key) ?? write), after });
+    const { scope } = this;
+    const key = keyOf(collection, after);
+    const earlier = this.pending.get(key) ?? { before };
+    const derived = this.derivedAfter(earlier, before, after);
+    this.pending.set(key, { scope, collection, before: earlier.before, after, derived });
+    this.noteRecent(key, { scope, collection, before: (this.recent.get(key) ?? { before }).before, after });
     this.tables[collection].set(after.id, after);
   }
 
-  private noteRecent(change: Change): void {
-    this.recent.set(`${change.collection}/${change.after.id}`, change);
+  private noteRecent(key: string, change: Change): void {
+    this.recent.set(key, change);
     this.writer.collections.add(change.collection);
   }
 
-  private derivedAfter({ before: original, derived }: Change, { before, after }: Change): Change['derived'] {
+  private derivedAfter(
+    { before: original, derived }: Pick<Change, 'before' | 'derived'>,
+    before: AnyRecord | undefined,
+    after: AnyRecord,
+  ): Change['derived'] {
     if (!this.writer.isTrigger) return derived?.filter((field) => before?.[field] === after[field]);
     const untouched = changedFields(before, after).filter((field) => original?.[field] === before?.[field]);
     return [...(derived ?? []), ...untouched];
