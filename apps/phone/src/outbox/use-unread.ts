@@ -1,12 +1,12 @@
 import { NoticeMarks } from '@shootday/client';
 import { useClient, useLive } from '@shootday/client/react';
-import { NOTICE_SCREENS, type Notice, type NoticeScreen, sortBy, toMs } from '@shootday/core';
+import { NOTICE_KINDS, type Notice, type NoticeScreen, sortBy, toMs } from '@shootday/core';
 import { useSyncExternalStore } from 'react';
 import { useShootId } from '../shoots/shoot-context';
 
 function useForScreen(screen: NoticeScreen, notices: readonly Notice[]): Notice[] {
   const shootId = useShootId();
-  return notices.filter((notice) => notice.shootId === shootId && NOTICE_SCREENS[notice.kind] === screen);
+  return notices.filter((notice) => notice.shootId === shootId && NOTICE_KINDS[notice.kind].screen === screen);
 }
 
 /** This shoot's notices for one of its screens, the latest first. */

@@ -1,10 +1,10 @@
 import {
   DEADLINE_STATES,
-  type Deadline,
   deadlineText,
   Id,
   Instant,
   idsOf,
+  keysOf,
   Money,
   outlook,
   RANK_OF,
@@ -22,7 +22,7 @@ const Deadlines = z.object({
     .array(
       z.object({
         id: z.string(),
-        kind: z.enum(Object.keys(RANK_OF) as Deadline['kind'][]),
+        kind: z.enum(keysOf(RANK_OF)),
         title: z.string(),
         bookingIds: z.array(Id).describe('Those whom it is about, unless that is everyone.'),
         due: Instant,

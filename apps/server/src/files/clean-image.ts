@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { type FileRef, MINUTE } from '@shootday/core';
+import { type FileRef, keysOf, MINUTE } from '@shootday/core';
 import pLimit from 'p-limit';
 import { MAX_SIDE, openImage, shrinkImage } from './shrink-image';
 
@@ -17,7 +17,7 @@ const MAGIC: Record<FileRef['contentType'], RegExp> = {
 /** What the first bytes say that it is. */
 export function imageTypeOf(bytes: Buffer): FileRef['contentType'] | undefined {
   const start = bytes.toString('hex', 0, 12);
-  return (Object.keys(MAGIC) as FileRef['contentType'][]).find((type) => MAGIC[type].test(start));
+  return keysOf(MAGIC).find((type) => MAGIC[type].test(start));
 }
 
 /** It throws if the process is killed for want of memory, which is no fault of the image. */

@@ -1,4 +1,4 @@
-import { DAY, type FieldChange, type HistoryEntry, PLAN_COLLECTIONS, pick, type Trace } from '@shootday/core';
+import { DAY, type FieldChange, type HistoryEntry, omit, PLAN_COLLECTIONS, type Trace } from '@shootday/core';
 import type { Database } from '../database/database';
 
 /** Longer than a device keeps actions to send back after a restore. */
@@ -32,13 +32,8 @@ const BOOKKEEPING = [
 ];
 
 function withoutBookkeeping(change: FieldChange): FieldChange {
-  const shown = (values: FieldChange['after']): FieldChange['after'] =>
-    pick(
-      values,
-      Object.keys(values).filter((field) => !BOOKKEEPING.includes(field)),
-    );
   const { before, after } = change;
-  return { ...change, before: before && shown(before), after: shown(after) };
+  return { ...change, before: before && omit(before, BOOKKEEPING), after: omit(after, BOOKKEEPING) };
 }
 
 function isOfThePlan(change: FieldChange): change is FieldChange & HistoryEntry['changes'][number] {

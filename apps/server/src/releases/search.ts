@@ -4,6 +4,7 @@ import {
   isOpenCode,
   MAX_RELEASES_FOUND,
   MINUTE,
+  RELEASE_SEARCH_FIELDS,
   type Release,
   releaseText,
   searchable,
@@ -17,19 +18,7 @@ import { toRecord } from '../sync/stored-records';
 
 type Found = FoundReleases['found'][number];
 
-const SEARCHED = [
-  'shootId',
-  'status',
-  'qrShownAt',
-  'createdAt',
-  'signerName',
-  'signerContact',
-  'guardianName',
-  'guardianContact',
-  'invitedEmail',
-  'description',
-  'address',
-];
+const SEARCHED = ['shootId', 'status', 'qrShownAt', 'createdAt', ...RELEASE_SEARCH_FIELDS];
 
 /** Every shoot by its id, removed ones too, since a release outlives its shoot. Removed samples are left out. */
 export async function shootHeadings(
@@ -63,7 +52,7 @@ async function scanReleases(caller: Caller, query: string): Promise<FoundRelease
     listed,
     (outline) => `${releaseText(outline)} ${shoots.get(outline.shootId)?.title}`,
   )(query);
-  const newest = sortBy(matches, ({ createdAt }) => createdAt).slice(-MAX_RELEASES_FOUND);
+  const newest = sortBy(matches, 'createdAt').slice(-MAX_RELEASES_FOUND);
 
   const documents = await releases
     .find(

@@ -1,6 +1,7 @@
 import {
   chosenProjectIds,
   groupBy,
+  keysOf,
   MAX_FOUND_OF_A_KIND,
   MINUTE,
   mayUseProject,
@@ -22,7 +23,7 @@ type Search = (query: string) => SearchResult[];
 /** It matches here and not in the database, so that "zolc" finds Żółć as it does in every other search. */
 async function prepareSearch({ workspaceLog, member }: Caller): Promise<Search> {
   const [database, workspace] = await Promise.all([workspaceLog.database(), workspaceLog.workspace()]);
-  const names = Object.keys(SEARCHED_FIELDS) as (keyof SearchedRecords)[];
+  const names = keysOf(SEARCHED_FIELDS);
   const lists = await Promise.all(
     names.map((name) =>
       database

@@ -50,6 +50,13 @@ export function defineAction<const Type extends string, Schema extends z.ZodType
   return { ...rules, scope: 'shoot' };
 }
 
+/** An action by which the server records what its own work on a shoot came to. No lock holds it. */
+export function defineSystemAction<const Type extends string, Schema extends z.ZodType>(
+  rules: Omit<ActionRules<Type, Schema, MutableDay>, 'allowed' | 'afterLock'>,
+): Action<Type, Schema> {
+  return defineAction({ ...rules, allowed: ['system'], afterLock: true });
+}
+
 /** An action on one project. Sent for a shoot, it is on that shoot's project. */
 export function defineProjectAction<const Type extends string, Schema extends z.ZodType>(
   rules: ActionRules<Type, Schema, MutableProject>,

@@ -1,13 +1,13 @@
 import { z } from 'zod';
+import { defineSystemAction } from '../actions';
 import type { ActionContext } from '../actions/context';
 import { defineAction, IdOnly } from '../actions/define-action';
 import { urgently } from '../actions/jobs';
 import { reachOf } from '../callsheet/personal-call';
-import { nameOn, tellStaffOfPerson, tellStaffOfSend } from '../callsheet/tell-staff';
+import { replyTitle, tellStaffOfPerson, tellStaffOfSend } from '../callsheet/tell-staff';
 import type { Booking } from '../check-in/booking';
 import { bookingsOf } from '../coverage/availability';
 import { DeliveryState, supersedes } from '../deliveries/delivery';
-import { keywordOf } from '../deliveries/text-message';
 import { maySee } from '../members/access';
 import { EVERYONE, STAFF } from '../members/roles';
 import { Flag, Id, ShortText } from '../records/fields';
@@ -115,10 +115,8 @@ export const markAnnouncementTexted = defineAction({
   },
 });
 
-export const recordAnnouncementDelivery = defineAction({
+export const recordAnnouncementDelivery = defineSystemAction({
   type: 'announcement.recordDelivery',
-  allowed: ['system'],
-  afterLock: true,
   args: DeliveryState.extend({ id: Id, by: AnnouncementChannel }),
   describe: () => 'Record a message’s delivery',
   apply(day, { id, by, status, reason }, context) {
@@ -140,10 +138,8 @@ export const recordAnnouncementDelivery = defineAction({
   },
 });
 
-export const recordAnnouncementReply = defineAction({
+export const recordAnnouncementReply = defineSystemAction({
   type: 'announcement.recordReply',
-  allowed: ['system'],
-  afterLock: true,
   args: IdOnly.extend({ reply: ShortText, confirms: Flag }),
   describe: () => 'Record a reply to a text',
   apply(day, { id, reply, confirms }, context) {
@@ -153,7 +149,6 @@ export const recordAnnouncementReply = defineAction({
     // Other words may be "Who is this?", or a phone's own answer while its owner drives.
     announcementReceipts.update(id, confirms ? { acknowledgedAt } : { reply });
     if (confirms) return;
-    const what = keywordOf(reply) === 'stop' ? 'has stopped texts' : 'replied';
-    tellStaffOfPerson(day, { id, bookingId }, `${nameOn(bookings.require(bookingId))} ${what}`, reply, context);
+    tellStaffOfPerson(day, { id, bookingId }, replyTitle(bookings.require(bookingId), reply), reply, context);
   },
 });

@@ -71,7 +71,7 @@ export function announcementsByHand(settings: WorkspaceSettings, day: Day): Hand
     const body: HandText['body'] = (url) => announcementSms(settings, day, sent, url);
     return phone ? { id, name: booking.personName, phone, body, done: step('announcement.markTexted', { id }) } : [];
   });
-  return sortBy(announcements, ({ name }) => name);
+  return sortBy(announcements, 'name');
 }
 
 const WAYS = { text: 'By text', mail: 'By mail', hand: 'From a phone', app: 'In the app' };

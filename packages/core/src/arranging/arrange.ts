@@ -60,11 +60,7 @@ function whyUnplaced(problem: Problem, tally: Tally, index: number): string {
       : [];
   });
   tally.put(index, NO_DAY);
-  const [nearest] = sortBy(
-    tries,
-    ({ isBarred }) => isBarred,
-    ({ excess }) => excess,
-  );
+  const [nearest] = sortBy(tries, 'isBarred', 'excess');
   if (nearest) return `Nearest is ${projectDayName(nearest.day)}: ${nearest.faults.join(', ')}.`;
   return problem.days.some(({ open }) => open) ? 'The last day began without its cast or location.' : 'No day is open.';
 }

@@ -37,7 +37,7 @@ interface WetDay {
 }
 
 function exchangeOn(project: Project, shootId: string, a: Scene, b: Scene): Step {
-  const strips = sortBy(project.strips.where('shootId', shootId).filter(hasWorkLeft), ({ order }) => order);
+  const strips = sortBy(project.strips.where('shootId', shootId).filter(hasWorkLeft), 'order');
   const sceneIds = strips.map(({ sceneId }) => (sceneId === a.id ? b.id : sceneId === b.id ? a.id : sceneId));
   return step('schedule.orderScenes', { sceneIds }, shootId);
 }

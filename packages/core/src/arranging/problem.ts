@@ -113,10 +113,10 @@ export function problemOf(project: Project, board: Board, now: number): Problem 
     };
   });
 
-  const characters = sortBy(project.characters.all(), ({ number }) => number);
+  const characters = sortBy(project.characters.all(), 'number');
   const extraIds = [...new Set(project.scenes.all().flatMap((scene) => scene.extraIds ?? []))].sort();
   const parts = [...characters, ...extraIds.map((id) => ({ id, personId: id, name: undefined }))];
-  const places = sortBy(project.projectLocations.all(), ({ id }) => id);
+  const places = sortBy(project.projectLocations.all(), 'id');
   const priced =
     places.some(({ dayFee }) => dayFee) || characters.some(({ personId }) => project.people.get(personId)?.dayRate);
   const cast = parts.map(({ name, personId }) => {

@@ -44,11 +44,7 @@ export function isAttachedFor(attachment: Attachment, booking: Booking): boolean
 }
 
 export function orderedAttachments(day: Day): Attachment[] {
-  return sortBy(
-    day.attachments.all(),
-    ({ order }) => order,
-    ({ id }) => id,
-  );
+  return sortBy(day.attachments.all(), 'order', 'id');
 }
 
 export function attachmentsFor(day: Day, booking: Booking): Attachment[] {

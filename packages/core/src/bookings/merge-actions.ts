@@ -20,8 +20,8 @@ export const mergeBookings = defineAction({
       [day.bookings.require(id), day.bookings.require(otherId)],
       (booking) => -day.releases.where('bookingId', booking.id).filter(({ status }) => status === 'signed').length,
       (booking) => -day.callsheetSends.where('bookingId', booking.id).length,
-      (booking) => booking.order,
-      (booking) => booking.id,
+      'order',
+      'id',
     ) as [Booking, Booking];
     const blockIds = [...new Set([...(kept.blockIds ?? []), ...(other.blockIds ?? [])])];
     day.bookings.put({

@@ -1,4 +1,5 @@
 import { defineAction, IdOnly } from '../actions/define-action';
+import { notifyAll } from '../members';
 import { memberName, membersWith } from '../members/access';
 import { PRODUCERS, STAFF } from '../members/roles';
 import { formatMoney } from '../money/money';
@@ -138,28 +139,24 @@ export const answerOverage = defineAction({
   final: true,
   args: ClientAnswer.extend({ id: Id, ipAddress: ShortText, browser: ShortText }),
   describe: (day, { id, name, answer }) => `${name} ${answer} ${about(day, day.budgetChanges.get(id))}`,
-  apply(day, answer, { at, workspace, notify }) {
+  apply(day, answer, context) {
     const { shoot } = day;
     const change = day.budgetChanges.require(answer.id);
     if (day.clientAgreements.get(change.id)) throw new Refusal('exists', 'This has already been answered.');
     if (!isOverage(day, change)) throw new Refusal('blocked', 'The production has withdrawn this.');
-    if (answer.words !== overageText(workspace.settings.name, shoot, change))
+    if (answer.words !== overageText(context.workspace.settings.name, shoot, change))
       throw new Refusal('conflict', 'The wording has changed. Please read it again.');
     const agreement = day.clientAgreements.add({
       ...answer,
       amount: change.amount,
       currency: shoot.currency,
-      answeredAt: at,
+      answeredAt: context.at,
     });
-    notify(
-      membersWith(workspace, PRODUCERS, shoot).map(({ id }) => id),
-      {
-        kind: 'budget_change_decided',
-        shootId: shoot.id,
-        subjectId: change.id,
-        title: agreementLabel(agreement),
-        body: about(day, change),
-      },
-    );
+    notifyAll(PRODUCERS, day, context, {
+      kind: 'budget_change_decided',
+      subjectId: change.id,
+      title: agreementLabel(agreement),
+      body: about(day, change),
+    });
   },
 });

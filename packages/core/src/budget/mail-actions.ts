@@ -1,3 +1,4 @@
+import { defineSystemAction } from '../actions';
 import { defineAction, IdOnly } from '../actions/define-action';
 import { DeliveryState, supersedes } from '../deliveries/delivery';
 import { PRODUCERS, STAFF } from '../members/roles';
@@ -7,10 +8,8 @@ import { budgetMailJob, budgetMailProblem, isMailOwed, overageMailJob } from './
 import { agencyProducerOf } from './overage';
 import { awaitsClient } from './totals';
 
-export const noteBudgetMail = defineAction({
+export const noteBudgetMail = defineSystemAction({
   type: 'budgetChange.noteMail',
-  allowed: ['system'],
-  afterLock: true,
   args: IdOnly.extend({ memberId: Id, mailId: Id.optional(), problem: ShortText.optional() }),
   describe: () => 'Mail a budget request',
   apply({ shoot, budgetChanges }, { id, ...mail }, { notify }) {
@@ -70,10 +69,8 @@ export const mailOverage = defineAction({
   },
 });
 
-export const noteOverageMail = defineAction({
+export const noteOverageMail = defineSystemAction({
   type: 'budgetChange.noteClientMail',
-  allowed: ['system'],
-  afterLock: true,
   args: DeliveryState.extend({ id: Id, mailId: Id }),
   describe: () => 'Mail an overage',
   apply({ budgetChanges }, { id, ...mail }) {

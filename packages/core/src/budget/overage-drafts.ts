@@ -22,7 +22,7 @@ export function overageDraft(
 
 /** Client delays that have been neither submitted nor discarded. They block nothing. */
 export function overageDrafts(day: Day): ReturnType<typeof overageDraft>[] {
-  return sortBy(day.delays.where('reason', 'client'), ({ at }) => at)
+  return sortBy(day.delays.where('reason', 'client'), 'at')
     .filter(({ id, notCharged }) => !notCharged && !day.budgetChanges.get(id))
     .map((delay) => overageDraft(day, delay));
 }

@@ -22,7 +22,7 @@ export function overagesSoFar(
 
 /** Those of the client's and the agency's people who can be mailed. */
 export function clientContacts(project: Project | undefined): Person[] {
-  return sortBy(project?.people.where('kind', 'client').filter(({ email }) => email) ?? [], ({ order }) => order);
+  return sortBy(project?.people.where('kind', 'client').filter(({ email }) => email) ?? [], 'order');
 }
 
 export function agencyProducerOf(project: Project | undefined): Person | undefined {

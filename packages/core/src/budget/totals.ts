@@ -63,11 +63,7 @@ export function budgetOf(day: Day, changes: readonly BudgetChange[] = day.budget
         declined,
       };
     }),
-    changes: sortBy(
-      changes,
-      ({ requestedAt }) => requestedAt,
-      ({ id }) => id,
-    ),
+    changes: sortBy(changes, 'requestedAt', 'id'),
   };
 }
 

@@ -1,10 +1,8 @@
-import type { ActionContext } from '../actions/context';
 import { defineAction, IdAndWas, IdOnly } from '../actions/define-action';
-import { membersWith } from '../members/access';
+import { notifyAll } from '../members';
 import { STAFF } from '../members/roles';
 import type { NoticeContent } from '../outbox/notice';
 import { Refusal } from '../records/refusal';
-import type { Day } from '../records/scopes';
 import type { MutableDay } from '../records/working-copy';
 import { line } from '../text';
 import { callKey, sameTimeAndPlace } from './call';
@@ -22,7 +20,6 @@ function noticeOf(
       kind: 'callsheet_problem',
       title: `${personName} ${declinedAt ? 'can’t make it' : `is running ${lateMinutes} min late`}`,
       body: line(message, role, title),
-      shootId,
       subjectId: bookingId,
       replaces: bookingId,
     };
@@ -32,16 +29,8 @@ function noticeOf(
     kind: 'callsheet_confirmed',
     title: `${confirmed.length} of ${day.bookings.size} ${call.off ? 'know not to come' : 'confirmed their call'}`,
     body: line(`Latest: ${personName}`, title),
-    shootId,
     replaces: shootId,
   };
-}
-
-function tellStaff({ shoot }: Day, { workspace, notify }: ActionContext, notice: NoticeContent): void {
-  notify(
-    membersWith(workspace, STAFF, shoot).map(({ id }) => id),
-    notice,
-  );
 }
 
 function recipientName(day: MutableDay, sendId: string): string {
@@ -88,7 +77,7 @@ export const answerCall = defineAction({
       openedAt: before.openedAt ?? at,
       failure: undefined,
     });
-    tellStaff(day, context, noticeOf(day, send));
+    notifyAll(STAFF, day, context, noticeOf(day, send));
   },
 });
 

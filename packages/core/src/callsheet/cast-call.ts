@@ -12,7 +12,7 @@ export function firstSceneOf(day: Day, { isTalent, blockIds = [] }: Booking): Bl
   const blocks = isTalent ? blockIds.flatMap((id) => day.blocks.get(id) ?? []) : [];
   return sortBy(
     blocks.filter(({ movedTo, actualStart }) => !movedTo || actualStart),
-    ({ plannedStart }) => plannedStart,
+    'plannedStart',
   )[0];
 }
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { defineSystemAction } from '../actions';
 import { defineAction } from '../actions/define-action';
 import { urgently } from '../actions/jobs';
 import { DeliveryState } from '../deliveries/delivery';
@@ -10,10 +11,8 @@ import { queueText } from './queue-text';
 import { nameOn, tellStaff, tellStaffOfPerson, tellStaffOfSend } from './tell-staff';
 import { textToRetry, unsentMail } from './unsent-mail';
 
-export const recordDelivery = defineAction({
+export const recordDelivery = defineSystemAction({
   type: 'callsheet.recordDelivery',
-  allowed: ['system'],
-  afterLock: true,
   // It has no status if it was out of date when its turn came.
   args: DeliveryState.partial().extend({ id: Id, mailId: Id }),
   describe: () => 'Record a callsheet’s delivery',
@@ -57,10 +56,8 @@ export const recordDelivery = defineAction({
 });
 
 /** A mail that the mail server took has come back. */
-export const recordBounce = defineAction({
+export const recordBounce = defineSystemAction({
   type: 'callsheet.recordBounce',
-  allowed: ['system'],
-  afterLock: true,
   args: z.object({ id: Id, to: Email, reason: ShortText.default('It bounced.') }),
   describe: () => 'Record a callsheet’s bounce',
   apply(day, { id, to, reason }, context) {
@@ -93,10 +90,8 @@ export const retryCallsheet = defineAction({
   },
 });
 
-export const recordTestFailure = defineAction({
+export const recordTestFailure = defineSystemAction({
   type: 'callsheet.recordTestFailure',
-  allowed: ['system'],
-  afterLock: true,
   args: z.object({ memberId: Id, reason: ShortText }),
   describe: () => 'Record a test callsheet’s failure',
   apply: ({ shoot }, { memberId, reason }, { notify }) =>

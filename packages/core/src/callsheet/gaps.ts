@@ -1,6 +1,6 @@
 import { outdatedSides } from '../attachments/sides';
 import type { Day, Project } from '../records/scopes';
-import { hasWorkLeft, progressOf } from '../scenes/scene-state';
+import { isStillToShoot } from '../scenes';
 import { workBlocks } from '../schedule/running-order';
 import { keyContacts } from './printed';
 import type { CallRecipient } from './recipients';
@@ -22,7 +22,7 @@ function uncastOn(day: Day, project: Project): string[] {
     const { characterIds = [] } = project.scenes.get(block.sceneId) ?? {};
     // A name that was only typed into a day's Cast column may be a dog or a hand.
     const parts = uncast.filter(({ id, fromDay }) => !fromDay && characterIds.includes(id));
-    return parts.length > 0 && hasWorkLeft({ progress: progressOf(day, block) }) ? parts : [];
+    return parts.length > 0 && isStillToShoot(day, block) ? parts : [];
   });
   return [...new Set(needed)].map(({ name }) => name);
 }

@@ -1,14 +1,9 @@
 import { z } from 'zod';
+import { keysOf } from '../records';
 import { defineCollection } from '../records/collection';
 import { Note, oneOf, recordFields } from '../records/fields';
 
-export const CallsheetNoteKind = oneOf(['weather', 'safety', 'general', 'departments', 'radio', 'nextDay']);
-export type CallsheetNoteKind = z.infer<typeof CallsheetNoteKind>;
-
-/** A part of the callsheet that someone types, where the rest comes from the plan. */
-export const CallsheetNote = z.object({ ...recordFields, kind: CallsheetNoteKind, text: Note });
-
-export const CALLSHEET_NOTE_LABELS: Record<CallsheetNoteKind, string> = {
+export const CALLSHEET_NOTE_LABELS = {
   weather: 'Weather',
   safety: 'Safety',
   general: 'Notes for everyone',
@@ -16,6 +11,11 @@ export const CALLSHEET_NOTE_LABELS: Record<CallsheetNoteKind, string> = {
   radio: 'Radio channels',
   nextDay: 'Next day',
 };
+export const CallsheetNoteKind = oneOf(keysOf(CALLSHEET_NOTE_LABELS));
+export type CallsheetNoteKind = z.infer<typeof CallsheetNoteKind>;
+
+/** A part of the callsheet that someone types, where the rest comes from the plan. */
+export const CallsheetNote = z.object({ ...recordFields, kind: CallsheetNoteKind, text: Note });
 
 export const callsheetNotes = defineCollection({
   scope: 'shoot',

@@ -40,9 +40,7 @@ export function printedRecords(day: Day, locations = day.locations.all()): strin
   return JSON.stringify({
     shoots: [pick(day.shoot, PRINTED.shoot)],
     callsheetNotes: CallsheetNoteKind.options.map((kind) => ({ id: kind, kind, text: callsheetNote(day, kind) })),
-    locations: sortBy(locations, ({ id }) => id).map((location) =>
-      pick(location, ['id', ...LocationFields.keyof().options]),
-    ),
+    locations: sortBy(locations, 'id').map((location) => pick(location, ['id', ...LocationFields.keyof().options])),
     blocks: orderedBlocks(day).map((block, order) => ({ ...pick(block, [...PRINTED.block, ...PRINTED.scene]), order })),
     bookings: orderedBookings(day).map((booking, order) => ({
       ...pick(booking, [...PRINTED.person, ...PRINTED.call]),

@@ -4,6 +4,7 @@ import type { Booking } from '../check-in/booking';
 import { DELIVERY_LABELS } from '../deliveries/delivery';
 import { isSamePhone } from '../deliveries/phone-number';
 import { keywordOf, TEXTS_STOPPED } from '../deliveries/text-message';
+import { keysOf } from '../records';
 import type { Day } from '../records/scopes';
 import type { Tone } from '../text';
 import { line } from '../text';
@@ -125,7 +126,7 @@ export function mayRemind(person: CallRecipient, now: Moment): boolean {
 }
 
 export const RECIPIENT_FILTERS = {
-  all: { label: 'All', statuses: Object.keys(CALL_STATUSES) as CallStatus[] },
+  all: { label: 'All', statuses: keysOf(CALL_STATUSES) },
   problems: { label: 'Needs you', statuses: ['unsent', 'changed', 'no_contact', 'to_text', 'failed', 'declined'] },
   unopened: { label: 'Unopened', statuses: ['waiting', 'sent'] },
   opened: { label: 'Opened', statuses: ['opened'] },

@@ -5,11 +5,7 @@ import type { CallsheetMessage } from './message';
 
 /** Those that are not withdrawn, the latest first. */
 export function sentMessages(day: Day): CallsheetMessage[] {
-  return sortBy(
-    day.callsheetMessages.all(),
-    ({ sentAt }) => sentAt,
-    ({ id }) => id,
-  ).reverse();
+  return sortBy(day.callsheetMessages.all(), 'sentAt', 'id').reverse();
 }
 
 export function messagesTo(day: Day, bookingId: string): CallsheetMessage[] {

@@ -12,7 +12,7 @@ export function notYetIn(day: Day, now: number): Booking[] {
   const expected = day.bookings.all().filter((booking) => !booking.checkedInAt && !booking.absent);
   return sortBy(
     expected.filter(({ callTime }) => toMs(callTime) > now),
-    ({ callTime }) => callTime,
+    'callTime',
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ActionContext } from '../actions/context';
-import { membersWith } from '../members/access';
+import { keywordOf } from '../deliveries';
+import { notifyAll } from '../members';
 import { STAFF } from '../members/roles';
-import { idsOf } from '../records/lists';
+import type { NoticeContent } from '../outbox';
 import type { Day } from '../records/scopes';
 import type { CallsheetSend } from './callsheet-send';
 
@@ -10,10 +11,8 @@ export function nameOn({ personName = 'someone' }: Pick<CallsheetSend, 'personNa
   return personName.slice(0, 150);
 }
 
-type ProblemNotice = Omit<Parameters<ActionContext['notify']>[1], 'kind' | 'shootId'>;
-
-export function tellStaff({ shoot }: Day, notice: ProblemNotice, { workspace, notify }: ActionContext): void {
-  notify(idsOf(membersWith(workspace, STAFF, shoot)), { kind: 'callsheet_problem', shootId: shoot.id, ...notice });
+export function tellStaff(day: Day, notice: Omit<NoticeContent, 'kind'>, context: ActionContext): void {
+  notifyAll(STAFF, day, context, { kind: 'callsheet_problem', ...notice });
 }
 
 /** It replaces any earlier notice about the same send or receipt. */
@@ -30,4 +29,8 @@ export function tellStaffOfPerson(
 /** One notice a shoot, however many of a send's mails or texts it is about. */
 export function tellStaffOfSend(day: Day, title: string, context: ActionContext): void {
   tellStaff(day, { replaces: day.shoot.id, title, body: day.shoot.title }, context);
+}
+
+export function replyTitle(person: Pick<CallsheetSend, 'personName'>, reply: string): string {
+  return `${nameOn(person)} ${keywordOf(reply) === 'stop' ? 'has stopped texts' : 'replied'}`;
 }

@@ -1,3 +1,4 @@
+import { defineSystemAction } from '../actions';
 import { defineAction, IdOnly } from '../actions/define-action';
 import { DeliveryState, supersedes } from '../deliveries/delivery';
 import { keywordOf, TEXTS_STOPPED } from '../deliveries/text-message';
@@ -5,14 +6,12 @@ import { STAFF } from '../members/roles';
 import { Id, ShortText } from '../records/fields';
 import { Refusal } from '../records/refusal';
 import { withTextStopped } from './callsheet-send';
-import { nameOn, tellStaffOfPerson, tellStaffOfSend } from './tell-staff';
+import { nameOn, replyTitle, tellStaffOfPerson, tellStaffOfSend } from './tell-staff';
 
 const OneText = IdOnly.extend({ textId: Id });
 
-export const recordText = defineAction({
+export const recordText = defineSystemAction({
   type: 'callsheet.recordText',
-  allowed: ['system'],
-  afterLock: true,
   // It has no status if it was out of date when its turn came.
   args: OneText.extend(DeliveryState.partial().shape),
   describe: () => 'Record a text’s delivery',
@@ -49,10 +48,8 @@ export const markTexted = defineAction({
   },
 });
 
-export const recordReply = defineAction({
+export const recordReply = defineSystemAction({
   type: 'callsheet.recordReply',
-  allowed: ['system'],
-  afterLock: true,
   args: IdOnly.extend({ reply: ShortText }),
   describe: () => 'Record a reply to a text',
   apply(day, { id, reply }, context) {
@@ -61,12 +58,6 @@ export const recordReply = defineAction({
       reply,
       ...(keyword && keyword !== 'yes' && { textsStopped: keyword === 'stop' || undefined }),
     });
-    tellStaffOfPerson(
-      day,
-      send,
-      `${nameOn(send)} ${keyword === 'stop' ? 'has stopped texts' : 'replied'}`,
-      reply,
-      context,
-    );
+    tellStaffOfPerson(day, send, replyTitle(send, reply), reply, context);
   },
 });

@@ -73,7 +73,7 @@ export function groupChatMessage({ twelveHour }: WorkspaceSettings, today: Day):
   const { title, date, timeZone, calledOff } = day.shoot;
   const heading = `${title}, ${formatDate(date, 'short')}`;
   if (calledOff) return `${heading} is CALLED OFF. Do not come. ${calledOff.reason ?? ''}`.trim();
-  const people = sortBy(orderedBookings(day), ({ callTime }) => callTime);
+  const people = sortBy(orderedBookings(day), 'callTime');
   const places = groupBy(people, (booking) => {
     const { place, address } = callOf(day, booking);
     return [place, address].filter(Boolean).join(', ');

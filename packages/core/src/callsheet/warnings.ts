@@ -1,6 +1,7 @@
 import { ATTACHMENT_TEXT } from '../attachments/screen-text';
 import type { Day, Project } from '../records/scopes';
 import { generalCall } from '../schedule/day-time';
+import { firstFew } from '../text';
 import { type CallsheetSend, textFailure } from './callsheet-send';
 import { needsCancelling, strandedCalls } from './cancellations';
 import { isDueOnSetLate, lateCallWarning } from './cast-call';
@@ -10,8 +11,7 @@ import { recipients } from './recipients';
 const NAMED = 3;
 
 export function naming(problem: string, names: readonly string[]): string | false {
-  const more = names.length > NAMED ? ` and ${names.length - NAMED} more` : '';
-  return names.length > 0 && `${problem} ${names.slice(0, NAMED).join(', ')}${more}.`;
+  return names.length > 0 && `${problem} ${firstFew(names, NAMED)}.`;
 }
 
 /** What a careful 2nd AD would check before sending. None of it blocks a send. */

@@ -12,11 +12,7 @@ export function checkInsOf(day: Day, bookingId: string): (CheckIn & { at: string
 
 /** In the order of the crew list. */
 export function orderedBookings(day: Day): Booking[] {
-  return sortBy(
-    day.bookings.all(),
-    (booking) => booking.order,
-    (booking) => booking.id,
-  );
+  return sortBy(day.bookings.all(), 'order', 'id');
 }
 
 /** Everyone booked eats, whether or not they are in yet. */

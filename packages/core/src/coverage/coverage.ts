@@ -1,7 +1,8 @@
 import type { Actor } from '../actions/context';
 import { memberName } from '../members/access';
 import type { Member } from '../members/member';
-import { groupBy, sortBy, sum } from '../records/lists';
+import { groupByEach } from '../records';
+import { sortBy, sum } from '../records/lists';
 import type { Day, Workspace } from '../records/scopes';
 import { shootersOf } from '../schedule/credit';
 import { orderedShots } from '../schedule/running-order';
@@ -68,24 +69,19 @@ export function shooterNames(workspace: Workspace, day: Day, shot: Shot): string
 
 export function coverage(workspace: Workspace, day: Day): Coverage {
   const shots = orderedShots(day).filter((shot) => !isLost(shot));
-  const credits = shots.flatMap((shot) => shootersOf(workspace, day, shot).map((shooterId) => ({ shooterId, shot })));
-  const shares = groupBy(credits, ({ shooterId }) => shooterId);
+  const shares = groupByEach(shots, (shot) => shootersOf(workspace, day, shot));
   for (const { id } of workspace.members.all())
     if (!shares.has(id) && isOnTheTeam(workspace, day, id)) shares.set(id, []);
   const lanes = [...shares].map(
     ([shooterId, share]): Lane => ({
       shooterId,
       name: shooterName(workspace, day, shooterId),
-      ...tallyShots(share.map(({ shot }) => shot)),
+      ...tallyShots(share),
     }),
   );
   return {
     ...tallyShots(shots),
-    lanes: sortBy(
-      lanes,
-      ({ shooterId }) => (shooterId ? 0 : 1),
-      ({ name }) => name,
-    ),
+    lanes: sortBy(lanes, ({ shooterId }) => (shooterId ? 0 : 1), 'name'),
   };
 }
 
@@ -96,7 +92,7 @@ export function membersWithoutLane(workspace: Workspace, lanes: readonly Lane[])
       .all()
       .filter(({ id, uninvited }) => !uninvited && !lanes.some(({ shooterId }) => shooterId === id)),
     ({ role }) => (role === 'shooter' ? 0 : 1),
-    ({ name }) => name,
+    'name',
   );
 }
 

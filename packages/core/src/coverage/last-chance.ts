@@ -1,6 +1,7 @@
 import type { Step } from '../actions/envelope';
 import { type ArgsOf, step } from '../actions/step';
-import { groupBy, sortBy } from '../records/lists';
+import { groupByEach } from '../records';
+import { sortBy } from '../records/lists';
 import type { Day, Workspace } from '../records/scopes';
 import { assigneesOf, type Shot } from '../schedule/shot';
 import { floorToMinute, MINUTE, type Moment } from '../time';
@@ -31,21 +32,14 @@ const UNASSIGNED_WARNING_MS = 30 * MINUTE;
 type Queues = (shooterId: string) => Availability & { queue: OpenShot[] };
 
 function queuesOf(workspace: Workspace, day: Day, all: readonly OpenShot[], now: number): Queues {
-  const shares = all.flatMap((open) =>
-    open.leftBehind ? [] : assigneesOf(open.shot).map((shooterId) => ({ shooterId, open })),
-  );
-  const queues = new Map(
-    [...groupBy(shares, ({ shooterId }) => shooterId)].map(([id, own]) => [id, own.map(({ open }) => open)]),
-  );
+  const queues = groupByEach(all, ({ leftBehind, shot }) => (leftBehind ? [] : assigneesOf(shot)));
   return (shooterId) => ({ ...availabilityOf(workspace, day, shooterId, now), queue: queues.get(shooterId) ?? [] });
 }
 
 function missedIn(queue: readonly OpenShot[], from: number): OpenShot[] {
-  let free = from;
-  return queue.filter((open) => {
-    free = finishTime(free, open);
-    return open.shot.mustGet && free > open.lastChance;
-  });
+  return [...finishTimes(queue, from)].flatMap(([open, end]) =>
+    open.shot.mustGet && end > open.lastChance ? open : [],
+  );
 }
 
 /**
@@ -81,11 +75,7 @@ function giveAway(open: OpenShot, expectedAt: number, lanes: readonly Lane[], qu
     const end = from === undefined ? undefined : savedAt(open, expectedAt, queue, after, from);
     return end === undefined ? [] : [{ shooterId, name, minutesLeft, end }];
   });
-  const [best] = sortBy(
-    able,
-    ({ end }) => end,
-    ({ minutesLeft }) => minutesLeft,
-  );
+  const [best] = sortBy(able, 'end', 'minutesLeft');
   return (
     best && rescueBy(`Give to ${best.name}`, open, step('shot.assign', { id: open.shot.id, shooterId: best.shooterId }))
   );
@@ -144,11 +134,7 @@ export function mustGetRisks(workspace: Workspace, day: Day, moment: number): Mu
     const rescue = giveAway(open, asItIs, lanes, queues) ?? shootFirst(open, asItIs, queues);
     return { shot, lastChance, passed: false, expectedAt, away: shot.shooterId && queues(shot.shooterId).away, rescue };
   });
-  return sortBy(
-    risks,
-    ({ passed, rescue }) => (rescue ? 0 : passed ? 2 : 1),
-    ({ lastChance }) => lastChance,
-  );
+  return sortBy(risks, ({ passed, rescue }) => (rescue ? 0 : passed ? 2 : 1), 'lastChance');
 }
 
 export function describeMustGetRisk(

@@ -2,16 +2,10 @@ import type { ShotListFields } from './shot-list';
 
 type Scene = ShotListFields['scenes'][number];
 
-const must = (label: string, plannedMinutes: number): Scene['shots'][number] => ({
-  label,
-  plannedMinutes,
-  mustGet: true,
-});
-const nice = (label: string, plannedMinutes: number): Scene['shots'][number] => ({
-  label,
-  plannedMinutes,
-  mustGet: false,
-});
+type ListedShot = Scene['shots'][number];
+
+const must = (label: string, plannedMinutes: number): ListedShot => ({ label, plannedMinutes, mustGet: true });
+const nice = (label: string, plannedMinutes: number): ListedShot => ({ label, plannedMinutes, mustGet: false });
 const scene = (title: string, minutes: number, shots: Scene['shots']): Scene => ({ title, minutes, shots });
 
 const WEDDING = [

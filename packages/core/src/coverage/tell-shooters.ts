@@ -1,3 +1,4 @@
+import type { ChangeIn } from '../actions/define-trigger';
 import { defineTrigger } from '../actions/define-trigger';
 import { groupBy, sortBy } from '../records/lists';
 import type { Day, Workspace } from '../records/scopes';
@@ -7,11 +8,6 @@ import { shotNames } from '../schedule/shot-labels';
 import { line } from '../text';
 import { toMs } from '../time';
 import { nameAmongShooters } from './coverage';
-
-interface ShotChange {
-  before: Shot | undefined;
-  after: Shot;
-}
 
 /** One thing that a shooter must hear of. `heading` is followed by the shots' names. */
 interface News {
@@ -23,7 +19,7 @@ interface News {
 const GAINED = 'Now yours';
 const isOwed = (shot: Shot | undefined): boolean => shot !== undefined && !shot.removed && isUnfinished(shot);
 
-function newsOf(workspace: Workspace, day: Day, { before, after: shot }: ShotChange): News[] {
+function newsOf(workspace: Workspace, day: Day, { before, after: shot }: ChangeIn<'shots'>): News[] {
   const to = (shooterIds: string[], heading: string): News[] =>
     shooterIds.map((shooterId) => ({ shooterId, heading, shot }));
   const { status, removed } = shot;
@@ -36,7 +32,7 @@ function newsOf(workspace: Workspace, day: Day, { before, after: shot }: ShotCha
 }
 
 /** Tells each shooter whose next shot in a block is another one, now that shots were put in a new order. */
-function newsOfOrder(day: Day, changes: readonly ShotChange[]): News[] {
+function newsOfOrder(day: Day, changes: readonly ChangeIn<'shots'>[]): News[] {
   const moved = changes.filter(
     ({ before, after }) => before?.blockId === after.blockId && before.order !== after.order,
   );
@@ -46,7 +42,7 @@ function newsOfOrder(day: Day, changes: readonly ShotChange[]): News[] {
     const owed = day.shots.where('blockId', blockId).filter(isUnfinished);
     return [...new Set(owed.flatMap(assigneesOf))].flatMap((shooterId) => {
       const shots = owed.filter((shot) => assigneesOf(shot).includes(shooterId));
-      const [shot] = sortBy(shots, ({ order }) => order);
+      const [shot] = sortBy(shots, 'order');
       const [wasFirst] = sortBy(shots, ({ id, order }) => orderBefore.get(id) ?? order);
       return shot && shot !== wasFirst ? [{ shooterId, heading: 'Shoot first', shot }] : [];
     });

@@ -66,6 +66,6 @@ export function advice(day: Day, outlook: Outlook, now: number, clock: ShowClock
       ...endLimit(remaining, place, prospect, clock),
       ...tapLimit(prospect, place, minute, clock),
     ]);
-  const [tightest] = sortBy(limits, ({ by }) => by);
+  const [tightest] = sortBy(limits, 'by');
   return tightest && { text: tightest.text, tone: tightest.spare <= TIGHT_MINUTES * MINUTE ? 'at risk' : 'neutral' };
 }

@@ -9,11 +9,7 @@ export interface Alert extends PhoneMessage {
   dueAt: number;
 }
 
-interface Watched {
-  day: Day;
-  nextDay?: Day;
-  now: number;
-}
+type Watched = Parameters<typeof outlook>[0];
 
 function lateAlerts({ shoot, shots }: Day): Alert[] {
   return shots.where('status', 'rolling').map((shot) => ({

@@ -6,6 +6,7 @@ import { generalCall } from '../schedule/day-time';
 import { daylight } from '../schedule/daylight';
 import { placeOf } from '../schedule/place';
 import { workBlocks } from '../schedule/running-order';
+import type { Moment } from '../time';
 import { DAY, floorToMinute, MINUTE, nextInstantAt } from '../time';
 import type { Deadline } from './deadline';
 import { mealDeadlines } from './meals';
@@ -16,7 +17,7 @@ import type { AgeBand, DeadlineRules } from './rules';
 export function ageBandOf({ ageBands }: Pick<DeadlineRules, 'ageBands'>, age: number): AgeBand | undefined {
   return sortBy(
     ageBands.filter(({ fromAge }) => fromAge <= age),
-    ({ fromAge }) => fromAge,
+    'fromAge',
   ).pop();
 }
 
@@ -39,6 +40,10 @@ function minorsLimit(
     : Math.min(latest, arrival + (band.onSiteMinutes + (rules.minorMealMinutes ?? 0)) * MINUTE);
 }
 
+function about(kind: Deadline['kind'], recordId: string, due: Moment): Pick<Deadline, 'id' | 'kind' | 'due'> {
+  return { id: `${kind}/${recordId}`, kind, due: floorToMinute(due) };
+}
+
 function departures(progress: Progress, booking: Booking, rules: DeadlineRules): Deadline[] {
   const { day, minute } = progress;
   const { id, personName: name, blockIds, hardOut, checkedInAt, checkedOutAt } = booking;
@@ -52,17 +57,9 @@ function departures(progress: Progress, booking: Booking, rules: DeadlineRules):
     // Once the day is locked, nobody knows how long they stayed.
     const onTheClock = checkedInAt && day.shoot.status === 'live' ? { notBefore: minute } : undefined;
     const leaving = left ?? { ...finish, ...onTheClock, recorded: false, awaits: { bookingId: id } };
-    deadlines.push({ ...leaving, id: `minor/${id}`, kind: 'minor', name, people: [booking], due: limit });
+    deadlines.push({ ...leaving, ...about('minor', id, limit), name, people: [booking] });
   }
-  if (hardOut && finish)
-    deadlines.push({
-      ...finish,
-      id: `hard_out/${id}`,
-      kind: 'hard_out',
-      name,
-      people: [booking],
-      due: floorToMinute(hardOut),
-    });
+  if (hardOut && finish) deadlines.push({ ...finish, ...about('hard_out', id, hardOut), name, people: [booking] });
   return deadlines;
 }
 
@@ -74,10 +71,9 @@ function blockTimes(progress: Progress, block: Block): Deadline[] {
   const end = (mustEndBy || sunset) && endOfBlocks(progress, [block]);
   const start = fixed && startOfBlock(progress, block);
   const deadlines: Deadline[] = [];
-  if (start) deadlines.push({ ...start, id: `fixed/${id}`, kind: 'fixed', name, due: floorToMinute(plannedStart) });
-  if (end && mustEndBy)
-    deadlines.push({ ...end, id: `must_end/${id}`, kind: 'must_end', name, due: floorToMinute(mustEndBy) });
-  if (end && sunset) deadlines.push({ ...end, id: `light/${id}`, kind: 'light', name, due: sunset });
+  if (start) deadlines.push({ ...start, ...about('fixed', id, plannedStart), name });
+  if (end && mustEndBy) deadlines.push({ ...end, ...about('must_end', id, mustEndBy), name });
+  if (end && sunset) deadlines.push({ ...end, ...about('light', id, sunset), name });
   return deadlines;
 }
 

@@ -54,7 +54,7 @@ export function mealDeadlines(progress: Progress, rules: DeadlineRules): Deadlin
 
     const hungry = ({ absent, hadBreakfast, callTime, checkedOutAt }: Booking): boolean =>
       !absent && !hadBreakfast && !(checkedOutAt && toMs(checkedOutAt) <= toMs(callTime) + allowed);
-    const early = sortBy(day.bookings.all().filter(hasEarlyCall(day)).filter(hungry), ({ order }) => order);
+    const early = sortBy(day.bookings.all().filter(hasEarlyCall(day)).filter(hungry), 'order');
     const ownCalls = [...groupBy(early, ({ callTime }) => floorToMinute(callTime))].map(([ownCall, people]) => ({
       ...deadline,
       id: `${deadline.id}/${ownCall}`,

@@ -106,7 +106,7 @@ export function gravestFirst(prospects: readonly Prospect[]): Prospect[] {
     ({ deadline, state, minutesOver }) => (minutesOver > 0 || (state === 'unrecorded' && deadline.awaits) ? 0 : 1),
     ({ deadline }) => RANKS.indexOf(RANK_OF[deadline.kind]),
     ({ cost }) => -cost,
-    ({ dueAt }) => dueAt,
+    'dueAt',
   );
 }
 

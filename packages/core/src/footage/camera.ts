@@ -61,9 +61,5 @@ export function cameraTitle(name: string): string {
 }
 
 export function orderedCameras(day: Day): Camera[] {
-  return sortBy(
-    day.cameras.all(),
-    ({ sound }) => Number(!!sound),
-    ({ name }) => name,
-  );
+  return sortBy(day.cameras.all(), ({ sound }) => Number(!!sound), 'name');
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { defineSystemAction } from '../actions';
 import { defineAction, IdAndWas } from '../actions/define-action';
 import { validate } from '../actions/validate';
 import { STAFF } from '../members/roles';
@@ -101,10 +102,8 @@ export const matchClip = defineAction({
   },
 });
 
-export const matchAllClips = defineAction({
+export const matchAllClips = defineSystemAction({
   type: 'clip.matchAll',
-  allowed: ['system'],
-  afterLock: true,
   args: z.object({}),
   describe: () => 'Match the clips again',
   apply: applyMatches,

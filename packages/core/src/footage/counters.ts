@@ -43,7 +43,7 @@ function count(camera: Camera, takes: readonly Take[], allChanges: readonly Came
     [joining, ...changes.filter(({ takeId }) => !takeId), ...takes],
     (event) => ('rolledAt' in event ? event.rolledAt : (event.at ?? '')),
     (event) => ('rolledAt' in event ? event.number : 0),
-    ({ id }) => id,
+    'id',
   );
   const byTake = new Map<string, Counter>();
   let next: Counter = { card: camera.card ?? '1', clip: camera.firstClip, sittingOut: true };

@@ -1,3 +1,4 @@
+import { groupByEach } from '../records';
 import { groupBy } from '../records/lists';
 import type { Day } from '../records/scopes';
 import { slatedLabel } from '../takes/slate';
@@ -32,12 +33,6 @@ function asRecordings(clips: readonly Clip[]): Files[] {
     keys: [...new Set(files.map(({ name }) => clipKey(name)))],
     match: {},
   }));
-}
-
-function indexBy<Item>(items: Iterable<Item>, keysOf: (item: Item) => string[]): Map<string, Item[]> {
-  const index = new Map<string, Item[]>();
-  for (const item of items) for (const key of new Set(keysOf(item))) index.set(key, [...(index.get(key) ?? []), item]);
-  return index;
 }
 
 /** A mixer types the shot as the slate has it, which may be with its scene's number before it. */
@@ -110,14 +105,14 @@ export function matchClips(day: Day): Map<string, ClipMatch> {
   const takes = new Map(takesInOrderRolled(day).map((take) => [spanOfTake(take), take]));
   const spans = [...takes.keys()];
   const byName = (namesOf: (take: Take) => string[]): TakesByName =>
-    indexBy(spans, (span) => namesOf(takes.get(span) as Take).map(clipKey));
+    groupByEach(spans, (span) => namesOf(takes.get(span) as Take).map(clipKey));
   const typed = byName((take) => typedClips(day, take));
   const slated = byName((take) => slateNames(day, take));
   const named = byName((take) => [...typedClips(day, take), ...countedClips(day, take).map(({ name }) => name)]);
 
   const cameras = [...clipsByCamera(day).values()].map(asRecordings);
   const all = cameras.flat();
-  const namesakes = indexBy(all, ({ keys }) => keys);
+  const namesakes = groupByEach(all, ({ keys }) => keys);
   for (const each of all) {
     const { chosen } = each.clips[0];
     const byHand = chosen ? spans.find(({ id }) => id === chosen) : undefined;

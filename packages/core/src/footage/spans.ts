@@ -13,23 +13,14 @@ export function spanOfTake(take: Take): TakeSpan {
 }
 
 export function takesInOrderRolled(day: Day): Take[] {
-  return sortBy(
-    day.takes.all(),
-    ({ rolledAt }) => rolledAt,
-    ({ id }) => id,
-  );
+  return sortBy(day.takes.all(), 'rolledAt', 'id');
 }
 
 export const recordingOf = ({ startedAt, seconds }: Clip): Recording => ({ stamp: toMs(startedAt) / SECOND, seconds });
 
 /** Each camera's clips in order of time. Sound comes last. */
 export function clipsByCamera(day: Day): Map<string, Clip[]> {
-  const inOrder = sortBy(
-    day.clips.all(),
-    ({ startedAt }) => startedAt,
-    ({ name }) => name,
-    ({ id }) => id,
-  );
+  const inOrder = sortBy(day.clips.all(), 'startedAt', 'name', 'id');
   return new Map(
     sortBy(
       [...groupBy(inOrder, ({ camera }) => camera)],

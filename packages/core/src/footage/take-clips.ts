@@ -11,12 +11,7 @@ import type { CameraTrack } from './tracks';
 
 /** The clips that are matched to a take. Sound comes last. */
 export function clipsOfTake(day: Day, take: Take): Clip[] {
-  return sortBy(
-    day.clips.where('takeId', take.id),
-    ({ sound }) => Number(!!sound),
-    ({ camera }) => camera,
-    ({ name }) => name,
-  );
+  return sortBy(day.clips.where('takeId', take.id), ({ sound }) => Number(!!sound), 'camera', 'name');
 }
 
 /** What the counters expect of a take, and no card has shown. */

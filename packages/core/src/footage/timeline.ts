@@ -29,5 +29,5 @@ export function footageTimeline(day: Day, tracks: readonly CameraTrack[]): Foota
     at: Math.round(start * SECOND),
     clips: [clip],
   }));
-  return sortBy<FootageColumn>([...takes, ...strays], ({ at }) => at);
+  return sortBy<FootageColumn>([...takes, ...strays], 'at');
 }

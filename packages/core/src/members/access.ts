@@ -1,4 +1,7 @@
+import type { ActionContext } from '../actions';
 import type { Actor } from '../actions/context';
+import type { ModelTypes } from '../records';
+import { idsOf } from '../records';
 import type { Day, Workspace } from '../records/scopes';
 import type { Member } from './member';
 import type { ActorRole, Role } from './roles';
@@ -62,4 +65,14 @@ export function membersWith(
 
 export function memberName(workspace: Workspace, id: string | undefined): string {
   return workspace.members.get(id)?.name ?? 'A former member';
+}
+
+/** Puts a notice about a shoot in the outboxes of its staff of these roles. */
+export function notifyAll(
+  roles: readonly ActorRole[],
+  { shoot }: Day,
+  { workspace, notify }: ActionContext,
+  content: ModelTypes['noticeContent'],
+): void {
+  notify(idsOf(membersWith(workspace, roles, shoot)), { ...content, shootId: shoot.id });
 }

@@ -3,6 +3,7 @@ import { defineWorkspaceAction, IdOnly } from '../actions/define-action';
 import { defineEdit } from '../actions/define-edit';
 import { DeliveryState } from '../deliveries/delivery';
 import { requireNumber } from '../deliveries/phone-number';
+import { idsOf } from '../records';
 import { Flag, Id, ShortText } from '../records/fields';
 import { Refusal } from '../records/refusal';
 import type { Workspace } from '../records/scopes';
@@ -106,15 +107,12 @@ export const noteInvitation = defineWorkspaceAction({
     if (invitationId !== mailId) return;
     members.update(id, { invitationProblem: problem });
     if (problem && problem.status !== invitationProblem?.status)
-      notify(
-        members.where('role', 'owner').map((owner) => owner.id),
-        {
-          kind: 'invitation_problem',
-          replaces: 'invitations',
-          title: 'An invitation has not gone',
-          body: 'See why in the planner, under Members.',
-        },
-      );
+      notify(idsOf(members.where('role', 'owner')), {
+        kind: 'invitation_problem',
+        replaces: 'invitations',
+        title: 'An invitation has not gone',
+        body: 'See why in the planner, under Members.',
+      });
   },
 });
 

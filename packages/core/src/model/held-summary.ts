@@ -30,11 +30,7 @@ function makersOf(day: MutableDay, { args }: Envelope, earlier: readonly HeldAct
 export function summaryAfterHeld(world: World, action: Envelope, options: RunOptions): string | undefined {
   const trial = new ActionRun(MODEL, world, options);
   const day = trial.context(action, options.actor).day(action.shootId ?? '', { evenLocked: true });
-  const makers = makersOf(
-    day,
-    action,
-    sortBy(day.heldActions.where('status', 'held'), ({ order }) => order),
-  );
+  const makers = makersOf(day, action, sortBy(day.heldActions.where('status', 'held'), 'order'));
   if (makers.length === 0) return undefined;
   try {
     day.shoots.update(day.shoot.id, { status: 'live' });

@@ -1,4 +1,5 @@
 import type { View } from '../members/access';
+import { omit } from '../records';
 import type { AnyRecord } from '../records/fields';
 import { pick } from '../records/lists';
 import type { CollectionName } from '../records/model-types';
@@ -14,9 +15,5 @@ export function recordInView(view: View, name: CollectionName, record: AnyRecord
   const { shooterSees = [], serverOnly = [], producersOnly = [] } = collectionNamed(name);
   if (view === 'shooter' && shooterSees !== 'all') return pick(record, shooterSees) as AnyRecord;
   const hidden = view === 'producer' ? serverOnly : serverOnly.concat(producersOnly);
-  if (hidden.length === 0) return record;
-  return pick(
-    record,
-    Object.keys(record).filter((field) => !hidden.includes(field)),
-  ) as AnyRecord;
+  return hidden.length > 0 ? omit(record, hidden) : record;
 }

@@ -1,4 +1,4 @@
+export * from './kinds';
 export * from './notice';
 export * from './notice-message';
 export { pushNoticesJob } from './push-notices';
-export * from './readers';

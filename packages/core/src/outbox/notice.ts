@@ -1,28 +1,14 @@
 import { z } from 'zod';
+import type { Role } from '../members';
+import { keysOf } from '../records';
 import { defineCollection } from '../records/collection';
 import { Id, Instant, Name, oneOf, recordFields, ShortText } from '../records/fields';
+import { NOTICE_KINDS } from './kinds';
 
 export const Notice = z.object({
   ...recordFields,
   memberId: Id,
-  kind: oneOf([
-    'announcement',
-    'budget_change_pending',
-    'budget_change_decided',
-    'budget_problem',
-    'callsheet_confirmed',
-    'callsheet_problem',
-    'carry_changed',
-    'change_held',
-    'held_change_dismissed',
-    'held_changes_applied',
-    'invitation_problem',
-    'receipt_waiting',
-    'release_problem',
-    'report_problem',
-    'shot_reassigned',
-    'time_card_disputed',
-  ]),
+  kind: oneOf(keysOf(NOTICE_KINDS)),
   title: Name,
   body: ShortText,
   shootId: Id.optional(),
@@ -53,4 +39,11 @@ export const notices = defineCollection({
 /** The notice that a held action was dismissed. */
 export function dismissalOf(outbox: readonly Notice[], actionId: string): Notice | undefined {
   return outbox.find(({ kind, subjectId }) => kind === 'held_change_dismissed' && subjectId === actionId);
+}
+
+/** What a member may read of their own notice, in the role that they have now. */
+export function noticeAsReadBy(role: Role, notice: Notice): Notice | undefined {
+  if (!NOTICE_KINDS[notice.kind].readers.includes(role)) return undefined;
+  const quotesStaffWork = notice.kind === 'held_change_dismissed' && !notice.fitForShooter;
+  return role === 'shooter' && quotesStaffWork ? { ...notice, body: '' } : notice;
 }

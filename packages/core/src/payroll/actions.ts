@@ -1,14 +1,14 @@
 import { z } from 'zod';
+import { defineSystemAction } from '../actions';
 import type { ActionContext } from '../actions/context';
 import { defineAction, IdOnly } from '../actions/define-action';
 import { findOrAddCategory } from '../budget/find-category';
 import { BookingIds } from '../check-in/booking';
 import { rulesOf } from '../deadlines/presets';
 import { DeliveryState, supersedes } from '../deliveries/delivery';
-import { membersWith } from '../members/access';
+import { notifyAll } from '../members';
 import { PRODUCERS } from '../members/roles';
 import { Id } from '../records/fields';
-import { idsOf } from '../records/lists';
 import { noSuchProject, Refusal } from '../records/refusal';
 import type { Day } from '../records/scopes';
 import type { MutableProject } from '../records/working-copy';
@@ -68,10 +68,8 @@ export const sendTimeCards = defineAction({
   },
 });
 
-export const recordTimeCardDelivery = defineAction({
+export const recordTimeCardDelivery = defineSystemAction({
   type: 'timeCard.recordDelivery',
-  allowed: ['system'],
-  afterLock: true,
   args: DeliveryState.extend({ id: Id, deliveryId: Id }),
   describe: () => 'Send a time card',
   apply(day, { id, ...delivery }, context) {
@@ -96,10 +94,9 @@ export const answerTimeCard = defineAction({
     if (reply.answer === 'disputed' && !reply.message) throw new Refusal('invalid', 'Please say what is wrong.');
     note(day, context, id, { reply: { ...reply, at: context.at } });
     if (reply.answer === 'disputed')
-      context.notify(idsOf(membersWith(context.workspace, PRODUCERS, day.shoot)), {
+      notifyAll(PRODUCERS, day, context, {
         kind: 'time_card_disputed',
         replaces: id,
-        shootId: day.shoot.id,
         title: 'A time card is disputed',
         body: card.booking.personName,
       });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { BookingFields } from '../check-in/booking';
+import { pick } from '../records';
 import { defineCollection } from '../records/collection';
 import { CalendarDate, Flag, Id, Name, numberBetween, oneOf, recordFields, wholeNumber } from '../records/fields';
 
@@ -25,20 +26,8 @@ export const OWN_DETAILS = [
 /** What a day starts from, and may change for itself. */
 export const USUAL_POSITION = ['role', 'department', 'keyContact'] as const;
 
-export const PersonFields = BookingFields.pick({
-  role: true,
-  department: true,
-  keyContact: true,
-  email: true,
-  phone: true,
-  reachBy: true,
-  makeUpMinutes: true,
-  isMinor: true,
-  age: true,
-  guardianName: true,
-  guardianEmail: true,
-  guardianPhone: true,
-}).extend({
+export const PersonFields = z.object({
+  ...pick(BookingFields.shape, [...USUAL_POSITION, ...OWN_DETAILS]),
   name: Name,
   kind: oneOf(['crew', 'cast', 'background', 'client']),
   birthDate: CalendarDate.optional().describe('A minor’s. It gives their age on each day.'),
@@ -51,14 +40,19 @@ export const PersonFields = BookingFields.pick({
 /** On a record that was made by typing into a day. It goes with its last day, unless the project has taken it up. */
 export const FromDay = z.literal(true).optional();
 
-export const Person = PersonFields.extend({
+/** What a project keeps of the days that have a person or a location. */
+export const OnDays = z.object({
   ...recordFields,
   order: z.int(),
   fromDay: FromDay,
-  /** The days that they are booked on. */
   shootIds: z.array(Id).optional(),
-  /** The days that hold a release of theirs for the whole project. */
+  /** The days that hold its release for the whole project. */
   releasedOn: z.array(Id).optional(),
+});
+export type OnDays = z.infer<typeof OnDays>;
+
+export const Person = PersonFields.extend({
+  ...OnDays.shape,
   /** So that erasing that person reaches this record too. */
   mergedIntoId: Id.optional(),
   /** Who took over their days, until they are booked again. A day that is restored reads it. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { defineAction, defineWorkspaceAction } from '../actions/define-action';
+import { defineSystemAction } from '../actions';
+import { defineWorkspaceAction } from '../actions/define-action';
 import { callsheetKey, currentRevision, printedRecords } from '../callsheet/printed';
 import { timeCardId } from '../payroll/time-card';
 import { GUARDIAN_FIELDS, identifiersOf, MAILED_FIELDS, mentions } from '../people/identifiers';
@@ -98,10 +99,8 @@ function eraseHeldActions({ heldActions }: MutableDay, erasures: readonly Erasur
   }
 }
 
-export const eraseFromDay = defineAction({
+export const eraseFromDay = defineSystemAction({
   type: 'person.eraseFromDay',
-  allowed: ['system'],
-  afterLock: true,
   // A removed shoot still holds its records.
   missingShoot: 'creates',
   args: Erasures,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { keysOf } from '../records';
 import { Email, Id, oneOf } from '../records/fields';
 
 /** The collections in which an owner finds a person, each with what a list calls it. */
@@ -21,7 +22,7 @@ export const ERASED_SUMMARY = 'A change about an erased person';
 export const MAX_PERSONAL_RECORDS = 500;
 
 export const PersonalRecord = z.object({
-  collection: oneOf(Object.keys(PERSONAL_COLLECTIONS) as PersonalCollection[]),
+  collection: oneOf(keysOf(PERSONAL_COLLECTIONS)),
   id: Id,
   shootId: Id.optional(),
   projectId: Id.optional(),

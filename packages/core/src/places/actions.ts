@@ -1,11 +1,10 @@
-import { defineAction, IdOnly } from '../actions/define-action';
+import { defineSystemAction } from '../actions';
+import { IdOnly } from '../actions/define-action';
 import { ShortText } from '../records/fields';
 import { addressToFind, FoundPlace } from './look-ups';
 
-export const recordLookUp = defineAction({
+export const recordLookUp = defineSystemAction({
   type: 'location.recordLookUp',
-  allowed: ['system'],
-  afterLock: true,
   args: IdOnly.extend({ address: ShortText, found: FoundPlace.optional() }),
   describe: (day, { id }) => `Find ${day.locations.get(id)?.name ?? 'a location'} on the map`,
   apply({ shoot, locations }, { id, address, found }) {

@@ -31,11 +31,7 @@ export function addressToFind(location: Location): string | undefined {
 
 /** The main one first. */
 export function orderedLocations({ shoot, locations }: Day): Location[] {
-  return sortBy(
-    locations.all(),
-    ({ id }) => Number(id !== shoot.mainLocationId),
-    ({ name }) => name,
-  );
+  return sortBy(locations.all(), ({ id }) => Number(id !== shoot.mainLocationId), 'name');
 }
 
 /** A new location that is named after the first part of its address. */

@@ -1,11 +1,9 @@
 import { z } from 'zod';
-import { defineAction } from '../actions/define-action';
+import { defineSystemAction } from '../actions';
 
 /** What a sample shoot put in the workspace leaves with it. Its addresses are invented, so nothing real has them. */
-export const forgetSample = defineAction({
+export const forgetSample = defineSystemAction({
   type: 'shoot.forgetSample',
-  allowed: ['system'],
-  afterLock: true,
   args: z.object({}),
   describe: () => 'Take a sample out of the address book and the projects',
   apply({ shoot, bookings, locations }, _, { workspace: { contacts, places, projects } }) {

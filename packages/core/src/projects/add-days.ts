@@ -107,7 +107,7 @@ export const addDays = defineProjectAction({
     const from = last && context.day(last.id, { evenLocked: true });
     const usual = { ...context.workspace.settings, ...from?.shoot, ...details };
     const { name } = context.workspace.projects.require(details.id);
-    const crew = sortBy(regulars(project), ({ order }) => order);
+    const crew = sortBy(regulars(project), 'order');
     for (const { id, date, callTime, title = name, type = usual.type, timeZone = usual.timeZone, wrapTime } of days) {
       const usualWrap = from
         ? keepClockTime(from.shoot.wrapTime, from.shoot, { date, timeZone })

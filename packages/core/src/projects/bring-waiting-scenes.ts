@@ -18,7 +18,7 @@ function bringPlace({ projectLocations }: MutableProject, place: ProjectLocation
 
 /** A one-day shoot's project goes when the day joins another, so what it still has to shoot goes along. */
 export function bringWaitingScenes(from: Project, to: MutableProject): void {
-  for (const scene of sortBy(from.scenes.all(), ({ order }) => order)) {
+  for (const scene of sortBy(from.scenes.all(), 'order')) {
     const strips = from.strips.where('sceneId', scene.id);
     const shots = from.sceneShots.where('sceneId', scene.id);
     if (strips.some(hasWorkLeft) || (strips.length > 0 && shots.length === 0)) continue;

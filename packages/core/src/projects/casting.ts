@@ -12,17 +12,17 @@ import type { DayInProject } from './in-project';
 const foldedName = ({ name }: Character): string => fold(name);
 
 export function charactersNamed(project: Project, name: string | undefined): Character[] {
-  return name ? sortBy(project.characters.whereKey(foldedName, fold(name)), ({ number }) => number) : [];
+  return name ? sortBy(project.characters.whereKey(foldedName, fold(name)), 'number') : [];
 }
 
 export function partsOf(project: Project, personId: string | undefined): Character[] {
-  return personId ? sortBy(project.characters.where('personId', personId), ({ number }) => number) : [];
+  return personId ? sortBy(project.characters.where('personId', personId), 'number') : [];
 }
 
 export function charactersIn(project: Pick<Project, 'characters'>, { characterIds = [] }: Scene): Character[] {
   return sortBy(
     characterIds.flatMap((id) => project.characters.get(id) ?? []),
-    ({ number }) => number,
+    'number',
   );
 }
 

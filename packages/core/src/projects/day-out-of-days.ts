@@ -50,7 +50,7 @@ export function dayOutOfDays(project: Project): { days: ProjectDay[]; cast: Cast
       : project.strips.where('shootId', id).filter(({ progress }) => progress !== 'moved' && progress !== 'dropped');
     return new Set(strips.flatMap(({ sceneId }) => project.scenes.get(sceneId)?.characterIds ?? []));
   });
-  const cast = sortBy(project.characters.all(), ({ number }) => number).map((character): CastDays => {
+  const cast = sortBy(project.characters.all(), 'number').map((character): CastDays => {
     const person = project.people.get(character.personId);
     // Someone who was called for a day that has begun has worked it, whatever became of their scene.
     const works = days.map(

@@ -1,5 +1,6 @@
 import type { ChangeIn } from '../actions/define-trigger';
 import { rulesOf } from '../deadlines/presets';
+import type { OnDays } from '../people';
 import type { Editor } from '../records/editor';
 import { deriveId } from '../records/ids';
 import { including, pick, sum, without } from '../records/lists';
@@ -17,19 +18,12 @@ import { dropUnneeded } from './show-on-day';
 
 // The project keeps what it must know of each day, so that nobody has to open sixty days to see where it stands.
 
-interface OnDays {
-  id: string;
-  fromDay?: true;
-  shootIds?: string[];
-  releasedOn?: string[];
-}
-
 const withDay = (ids: string[] | undefined, shootId: string, isOn: boolean): string[] | undefined =>
   isOn === (ids?.includes(shootId) ?? false) ? ids : (isOn ? including : without)(ids, shootId);
 
 /** A record that was only typed into a day is removed with its last day. Returns whether it was. */
 function noteDay(
-  editor: Editor<OnDays>,
+  editor: Pick<Editor<OnDays>, 'get' | 'update' | 'remove'>,
   id: string | undefined,
   shootId: string,
   isOn: boolean,
@@ -55,7 +49,7 @@ function notePerson(
   isOn: boolean,
   isReleased: boolean,
 ): void {
-  if (!noteDay(project.people as unknown as Editor<OnDays>, personId, shootId, isOn, isReleased)) return;
+  if (!noteDay(project.people, personId, shootId, isOn, isReleased)) return;
   for (const part of partsOf(project, personId)) {
     if (part.fromDay && scenesWith(project, part.id).length === 0) project.characters.remove(part.id);
     else project.characters.update(part.id, { personId: undefined });
@@ -82,13 +76,7 @@ function indexLocation({ day, project }: DayInProject, projectLocationId: string
       release.status === 'signed' && coversProject(release) && (named?.id ?? day.shoot.mainLocationId) === location?.id
     );
   });
-  noteDay(
-    project.projectLocations as unknown as Editor<OnDays>,
-    projectLocationId,
-    day.shoot.id,
-    location !== undefined,
-    signed,
-  );
+  noteDay(project.projectLocations, projectLocationId, day.shoot.id, location !== undefined, signed);
 }
 
 function dropStrip(project: MutableProject, id: string, wasMoved: boolean): void {
@@ -125,7 +113,7 @@ export function forgetDay(project: MutableProject, shootId: string, movesAway: b
   const wasOn = ({ shootIds }: OnDays): boolean | undefined => shootIds?.includes(shootId);
   for (const { id } of project.people.all().filter(wasOn)) notePerson(project, id, shootId, false, false);
   for (const { id } of project.projectLocations.all().filter(wasOn))
-    noteDay(project.projectLocations as unknown as Editor<OnDays>, id, shootId, false, false);
+    noteDay(project.projectLocations, id, shootId, false, false);
 }
 
 export const tidyAfterScenes = defineDayInProjectTrigger(['blocks'], ({ day, context }, changes) => {

@@ -86,11 +86,7 @@ export const linkPeople = defineDayInProjectTrigger(['bookings'], (within, chang
       ? showPerson(within, day.bookings.update(booking.id, { personId: person.id }), person)
       : booking;
     castBooking(within, shown, before);
-    showPerson(
-      within,
-      day.bookings.require(booking.id),
-      project.people.require(person.id),
-      project.people.require(person.id),
-    );
+    const current = project.people.require(person.id);
+    showPerson(within, day.bookings.require(booking.id), current, current);
   }
 });

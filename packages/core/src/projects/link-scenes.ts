@@ -1,3 +1,4 @@
+import { pick } from '../records';
 import { deriveId } from '../records/ids';
 import { defined, idsOf, including, without } from '../records/lists';
 import type { Scene } from '../scenes/scene';
@@ -19,23 +20,14 @@ import { showScene } from './show-on-day';
 const foldedNumber = ({ number = '' }: Scene): string => fold(number);
 const foldedTitle = ({ title = '' }: Scene): string => fold(title);
 
-const blockAsScene = ({
-  sceneNumber,
-  sceneLabel,
-  notes,
-  setting,
-  timeOfDay,
-  pageEighths,
-  endsBySunset,
-}: Block): Partial<Scene> => ({
-  number: sceneNumber || undefined,
-  title: sceneLabel,
-  synopsis: notes,
-  setting,
-  timeOfDay,
-  pageEighths,
-  endsBySunset,
+const blockAsScene = (block: Block): Partial<Scene> => ({
+  ...pick(block, ['setting', 'timeOfDay', 'pageEighths', 'endsBySunset']),
+  number: block.sceneNumber || undefined,
+  title: block.sceneLabel,
+  synopsis: block.notes,
 });
+
+const SLOT_FIELDS = ['id', 'type', 'order', 'plannedStart', 'plannedMinutes', 'extraMinutes', 'sceneId'] as const;
 
 /** A number names a scene unless the titles differ, since some days each count from 1. A title alone names one that has no day. */
 function match(within: DayInProject, { id, sceneId, sceneNumber, sceneLabel = '' }: Block): Scene | undefined {
@@ -114,20 +106,10 @@ export const linkScenes = defineDayInProjectTrigger(['blocks'], (within, changes
     }
     // The block shows its old scene, so only what was just typed says which the new one is.
     const typed =
-      staysLinked && !linked.fromDay ? { ...pickTimes(block), ...changedValues(staysLinked, block) } : block;
+      staysLinked && !linked.fromDay ? { ...pick(block, SLOT_FIELDS), ...changedValues(staysLinked, block) } : block;
     const scene = linked && !staysLinked ? linked : link(within, typed);
     showScene(within, day.blocks.update(block.id, { sceneId: scene.id }), scene, before?.personIds ?? []);
   }
-});
-
-const pickTimes = ({ id, type, order, plannedStart, plannedMinutes, extraMinutes, sceneId }: Block): Block => ({
-  id,
-  type,
-  order,
-  plannedStart,
-  plannedMinutes,
-  extraMinutes,
-  sceneId,
 });
 
 /** A block with no location is at the day's main one, so its scene follows that. */

@@ -3,6 +3,7 @@ import type { ActionContext } from '../actions/context';
 import { defineAction, defineProjectAction, IdOnly } from '../actions/define-action';
 import { STAFF } from '../members/roles';
 import { reflow } from '../planning/reflow';
+import { pick } from '../records';
 import { Flag, Id } from '../records/fields';
 import { groupBy } from '../records/lists';
 import { noSuchProject, Refusal } from '../records/refusal';
@@ -151,16 +152,8 @@ export const moveBlocks = defineAction({
       if (scene || !toShootId) continue;
       const [target, before] = [context.day(toShootId), workBlocks(day)];
       const { id } = blockForCarried(day, block, target);
-      const { type, plannedMinutes, pageEighths, shortestMinutes, sceneLabel } = block;
-      if (leavesWhole(day, block))
-        target.blocks.update(id, {
-          type,
-          plannedMinutes,
-          pageEighths,
-          shortestMinutes,
-          sceneLabel,
-          holdsCarried: undefined,
-        });
+      const own = pick(block, ['type', 'plannedMinutes', 'pageEighths', 'shortestMinutes', 'sceneLabel']);
+      if (leavesWhole(day, block)) target.blocks.update(id, { ...own, holdsCarried: undefined });
       landShots(target, id, takeBlockOff(day, block, toShootId, context), context);
       reflow(day, before);
     }

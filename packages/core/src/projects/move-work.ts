@@ -66,7 +66,7 @@ export function takeBlockOff(day: MutableDay, block: Block, to: string, context:
 
 /** The scene's shots that are on no day. */
 export function takeWaitingShots(project: MutableProject, sceneId: string, to: string): TravellingShot[] {
-  return sortBy(project.sceneShots.where('sceneId', sceneId), ({ order }) => order).map((shot) =>
+  return sortBy(project.sceneShots.where('sceneId', sceneId), 'order').map((shot) =>
     TravellingShot.parse(project.sceneShots.put({ ...shot, movedTo: to, removed: true })),
   );
 }

@@ -1,5 +1,5 @@
 import { projectScope } from '../records/scopes';
-import { hasWorkLeft, progressOf } from '../scenes/scene-state';
+import { isStillToShoot } from '../scenes';
 import { unfinishedShotsOf, workBlocks } from '../schedule/running-order';
 import { isUnfinished } from '../schedule/shot';
 import { type DayInProject, defineDayInProjectTrigger } from './in-project';
@@ -11,7 +11,7 @@ function owe({ day, project }: DayInProject): void {
   for (const block of workBlocks(day)) {
     const { id, sceneId } = block;
     const shots = unfinishedShotsOf(day, id).filter((shot) => !shot.movedTo);
-    if (!sceneId || !hasWorkLeft({ progress: progressOf(day, block) })) continue;
+    if (!sceneId || !isStillToShoot(day, block)) continue;
     for (const shot of shots) day.shots.update(shot.id, { movedTo });
     keepWaiting(
       project,

@@ -5,6 +5,7 @@ import { defineEdit } from '../actions/define-edit';
 import { hasNewContacts } from '../bookings/typed-over';
 import { PRODUCERS, STAFF } from '../members/roles';
 import { OWN_DETAILS, type Person, PersonFields, USUAL_POSITION } from '../people/person';
+import type { Day } from '../records';
 import { Flag, Id } from '../records/fields';
 import { idsOf, pick } from '../records/lists';
 import { Refusal } from '../records/refusal';
@@ -31,8 +32,8 @@ export const addPerson = defineProjectAction({
   },
 });
 
-function unbook(person: Person, shootIds: readonly string[], { openDays, run }: ActionContext): void {
-  for (const day of openDays(shootIds))
+function unbook(person: Person, days: readonly Day[], { run }: ActionContext): void {
+  for (const day of days)
     for (const { id } of day.bookings.where('personId', person.id))
       run({ type: 'booking.remove', shootId: day.shoot.id, args: { id } });
 }
@@ -58,11 +59,7 @@ function replace(project: MutableProject, { before, after }: PersonEdit, context
     const [booking] = day.bookings.where('personId', before.id);
     if (booking) book({ day, project }, person, pick(booking, HANDED_OVER));
   }
-  unbook(
-    before,
-    toCome.map(({ shoot }) => shoot.id),
-    context,
-  );
+  unbook(before, toCome, context);
   handOver(project, before.id, person.id);
   project.people.update(before.id, { replacedById: person.id });
 }
@@ -108,15 +105,14 @@ export const removePerson = defineProjectAction({
   describe: (project, { id }) => `Remove ${nameOf(project, id)}`,
   apply(project, { id }, context) {
     const person = project.people.require(id);
-    const worked = context
-      .openDays(person.shootIds ?? [])
-      .find((day) => day.bookings.where('personId', id)[0]?.checkedInAt);
+    const days = context.openDays(person.shootIds ?? []);
+    const worked = days.find((day) => day.bookings.where('personId', id)[0]?.checkedInAt);
     if (worked)
       throw new Refusal(
         'blocked',
         `${person.name} has checked in on ${worked.shoot.title}. Take them off the other days instead.`,
       );
-    unbook(person, person.shootIds ?? [], context);
+    unbook(person, days, context);
     handOver(project, id);
     project.people.remove(id);
   },
@@ -137,12 +133,7 @@ export const bookPeople = defineProjectAction({
     const days = context.openDays(shootIds ?? idsOf(project.projectDays.all()));
     for (const shootId of shootIds ?? []) context.day(shootId);
     for (const person of ids.map((id) => project.people.update(id, { fromDay: undefined }))) {
-      if (!booked)
-        unbook(
-          person,
-          days.map(({ shoot }) => shoot.id),
-          context,
-        );
+      if (!booked) unbook(person, days, context);
       else
         for (const day of days)
           if (day.bookings.where('personId', person.id).length === 0) book({ day, project }, person);

@@ -118,12 +118,7 @@ export type ProjectDay = z.infer<typeof ProjectDay>;
 export const projectDays = defineCollection({ scope: 'project', noun: 'day', schema: ProjectDay });
 
 export function orderedDays(project: { projectDays: Rows<ProjectDay> }): ProjectDay[] {
-  return sortBy(
-    project.projectDays.all(),
-    ({ date }) => date,
-    ({ wrapTime }) => wrapTime,
-    ({ id }) => id,
-  );
+  return sortBy(project.projectDays.all(), 'date', 'wrapTime', 'id');
 }
 
 /** The date of a moment where the project is shot. */
@@ -140,7 +135,7 @@ export function projectDayName({ dayNumber, date }: Pick<ProjectDay, 'dayNumber'
 export function shootsOfProject(shoots: readonly Shoot[], projectId: string): Shoot[] {
   return sortBy(
     shoots.filter((shoot) => shoot.projectId === projectId && !shoot.discarded),
-    ({ date }) => date,
+    'date',
     ({ dayNumber = 0 }) => dayNumber,
   );
 }

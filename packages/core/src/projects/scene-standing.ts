@@ -10,6 +10,6 @@ export function sceneStanding(project: Project, scene: Scene, now: number): stri
   const days = project.strips
     .where('sceneId', scene.id)
     .flatMap(({ shootId, progress }) => (progress !== 'moved' && project.projectDays.get(shootId)) || []);
-  const numbers = new Set(sortBy(days, ({ date }) => date).map(({ dayNumber = 1 }) => dayNumber));
+  const numbers = new Set(sortBy(days, 'date').map(({ dayNumber = 1 }) => dayNumber));
   return line(state !== 'scheduled' && SCENE_STATE_LABELS[state], numbers.size > 0 && `Day ${[...numbers].join(', ')}`);
 }

@@ -8,9 +8,9 @@ import { OWN_DETAILS, type Person, USUAL_POSITION } from '../people/person';
 import { deriveId } from '../records/ids';
 import { idsOf, including, pick, sortBy, without } from '../records/lists';
 import type { MutableDay } from '../records/working-copy';
+import { isStillToShoot } from '../scenes';
 import type { ProjectLocation } from '../scenes/project-location';
 import type { Scene } from '../scenes/scene';
-import { hasWorkLeft, progressOf } from '../scenes/scene-state';
 import type { Block } from '../schedule/block';
 import { placeOf } from '../schedule/place';
 import { type Location, LocationFields } from '../shoots/location';
@@ -114,8 +114,7 @@ export function showScene(within: Within, block: Block, scene: Scene, hadIds = b
       day.bookings.update(booking.id, {
         blockIds: inRunningOrder(day, (needed ? including : without)(booking.blockIds, block.id)),
       });
-    else if (needed && hasWorkLeft({ progress: progressOf(day, block) }))
-      book(within, project.people.require(personId), { forScenes: true });
+    else if (needed && isStillToShoot(day, block)) book(within, project.people.require(personId), { forScenes: true });
   }
 }
 

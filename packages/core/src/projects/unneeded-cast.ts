@@ -1,12 +1,12 @@
 import type { Step } from '../actions/envelope';
 import type { Booking } from '../check-in/booking';
 import type { Day, Project } from '../records/scopes';
-import { hasWorkLeft, progressOf } from '../scenes/scene-state';
+import { isStillToShoot } from '../scenes';
 import { partsOf, scenesWith } from './casting';
 
 /** Those of these people who are still expected or on set, and have nothing left to shoot on the day. */
 export function noLongerNeeded(day: Day, personIds: readonly string[] = []): Booking[] {
-  const blocks = day.blocks.all().filter((block) => hasWorkLeft({ progress: progressOf(day, block) }));
+  const blocks = day.blocks.all().filter((block) => isStillToShoot(day, block));
   return personIds
     .flatMap((personId) => day.bookings.where('personId', personId))
     .filter(

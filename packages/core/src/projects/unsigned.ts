@@ -7,6 +7,6 @@ export function unsignedPeople({ people }: Project): Person[] {
   const talent = [...people.where('kind', 'cast'), ...people.where('kind', 'background')];
   return sortBy(
     talent.filter(({ shootIds, releasedOn }) => shootIds && !releasedOn),
-    ({ order }) => order,
+    'order',
   );
 }

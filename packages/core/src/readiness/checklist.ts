@@ -5,7 +5,7 @@ import type { Outlook } from '../deadlines';
 import { findPlanProblems } from '../planning/plan-problems';
 import type { Day } from '../records';
 import type { Project } from '../records/scopes';
-import { count } from '../text';
+import { count, firstFew } from '../text';
 
 export interface ChecklistItem {
   title: string;
@@ -20,8 +20,8 @@ export interface ChecklistItem {
 const people = (number: number): string => count(number, 'person', 'people');
 
 /** "Give the address of Diner and 2 more". */
-function forFirst(task: string, [first, ...others]: readonly string[]): string | undefined {
-  return first && `${task} ${first}${others.length > 0 ? ` and ${others.length} more` : ''}`;
+function forFirst(task: string, names: readonly string[]): string | undefined {
+  return names[0] && `${task} ${firstFew(names, 1)}`;
 }
 
 /** What a day needs before it can be shot, in the order of the work. None of it blocks anything. */

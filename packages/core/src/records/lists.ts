@@ -4,12 +4,17 @@ export function sum<T>(items: readonly T[], amountOf: (item: T) => number): numb
   return total;
 }
 
+/** A function of an item, or the name of one of its fields. */
+type SortKey<T> =
+  | ((item: T) => string | number)
+  | { [F in keyof T & string]: T[F] extends string | number ? F : never }[keyof T & string];
+
 /** A sorted copy. Later keys break ties. */
-export function sortBy<T>(items: readonly T[], ...keys: ((item: T) => string | number)[]): T[] {
+export function sortBy<T>(items: readonly T[], ...keys: SortKey<T>[]): T[] {
   return [...items].sort((a, b) => {
     for (const key of keys) {
-      const left = key(a);
-      const right = key(b);
+      const left = typeof key === 'function' ? key(a) : a[key];
+      const right = typeof key === 'function' ? key(b) : b[key];
       if (left !== right) return left < right ? -1 : 1;
     }
     return 0;
@@ -26,6 +31,20 @@ export function groupBy<T, K>(items: Iterable<T>, keyOf: (item: T) => K): Map<K,
     else groups.set(key, [item]);
   }
   return groups;
+}
+
+/** Likewise, for items that may each be in several groups. */
+export function groupByEach<T, K>(items: Iterable<T>, groupsOf: (item: T) => Iterable<K>): Map<K, T[]> {
+  const groups = new Map<K, T[]>();
+  for (const item of items)
+    for (const key of new Set(groupsOf(item))) if (!groups.get(key)?.push(item)) groups.set(key, [item]);
+  return groups;
+}
+
+export const keysOf = <T extends object>(table: T): (keyof T & string)[] => Object.keys(table) as (keyof T & string)[];
+
+export function omit<T extends object>(record: T, fields: readonly string[]): T {
+  return Object.fromEntries(Object.entries(record).filter(([field]) => !fields.includes(field))) as T;
 }
 
 export function pick<T extends object, K extends keyof T>(record: T, fields: readonly K[]): Pick<T, K> {

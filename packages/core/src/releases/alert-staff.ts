@@ -1,5 +1,5 @@
 import type { ActionContext } from '../actions/context';
-import { membersWith } from '../members/access';
+import { notifyAll } from '../members';
 import { STAFF } from '../members/roles';
 import type { Day } from '../records/scopes';
 import type { Release } from './release';
@@ -7,18 +7,14 @@ import type { Release } from './release';
 export function alertStaff(
   day: Day,
   { id, problem = '' }: Pick<Release, 'id' | 'problem'>,
-  { workspace, notify }: ActionContext,
+  context: ActionContext,
 ): void {
-  notify(
-    membersWith(workspace, STAFF, day.shoot).map((member) => member.id),
-    {
-      kind: 'release_problem',
-      replaces: id,
-      shootId: day.shoot.id,
-      subjectId: id,
-      // No name, since a notice shows on a locked screen.
-      title: 'A release needs attention',
-      body: problem,
-    },
-  );
+  notifyAll(STAFF, day, context, {
+    kind: 'release_problem',
+    replaces: id,
+    subjectId: id,
+    // No name, since a notice shows on a locked screen.
+    title: 'A release needs attention',
+    body: problem,
+  });
 }

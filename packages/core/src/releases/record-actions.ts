@@ -1,13 +1,13 @@
+import { defineSystemAction } from '../actions';
 import { defineAction, IdAndWas, IdOnly } from '../actions/define-action';
 import { DeliveryState } from '../deliveries/delivery';
 import { STAFF } from '../members/roles';
+import { pick } from '../records';
 import { Email, Flag, Instant, oneOf, ShortText } from '../records/fields';
 import { Refusal } from '../records/refusal';
 import { alertStaff } from './alert-staff';
 import { Evidence, ReleaseFiles, releaseCopyJob, releaseEmail, releaseName, sealReleaseJob } from './release';
 import { disputedBooking } from './signer';
-
-const JOB_RESULT = { allowed: ['system'], afterLock: true } as const;
 
 export const voidRelease = defineAction({
   type: 'release.void',
@@ -17,22 +17,13 @@ export const voidRelease = defineAction({
   args: IdOnly.extend({ reason: ShortText.min(1, 'is required') }),
   describe: (day, { id }) => `Void the release of ${releaseName(day.releases.require(id))}`,
   apply(day, { id, reason }, { actor, now, newId }) {
-    const { status, kind, isMinor, signerName, description, takeId } = day.releases.require(id);
-    if (status !== 'signed') throw new Refusal('blocked', 'Only a signed release can be voided.');
+    const release = day.releases.require(id);
+    const signer = pick(release, ['kind', 'isMinor', 'signerName', 'description', 'takeId']);
+    if (release.status !== 'signed') throw new Refusal('blocked', 'Only a signed release can be voided.');
     day.releases.update(id, { status: 'void', voidedAt: now, voidedBy: actor.id, voidReason: reason });
     // They are still in the take.
-    if (takeId && day.shoot.status !== 'locked')
-      day.releases.add({
-        id: newId('again'),
-        kind,
-        isMinor,
-        signerName,
-        description,
-        takeId,
-        status: 'pending',
-        method: 'on_device',
-        createdAt: now,
-      });
+    if (signer.takeId && day.shoot.status !== 'locked')
+      day.releases.add({ ...signer, id: newId('again'), status: 'pending', method: 'on_device', createdAt: now });
   },
 });
 
@@ -77,16 +68,14 @@ export const sendReleaseCopy = defineAction({
   },
 });
 
-export const resumeRelease = defineAction({
-  ...JOB_RESULT,
+export const resumeRelease = defineSystemAction({
   type: 'release.resume',
   args: IdOnly,
   describe: () => 'Take in a release’s file',
   apply: (day, { id }, { enqueue }) => enqueue(sealReleaseJob, { shootId: day.shoot.id, releaseId: id }),
 });
 
-export const attachReleasePdf = defineAction({
-  ...JOB_RESULT,
+export const attachReleasePdf = defineSystemAction({
   type: 'release.attachPdf',
   args: IdOnly.extend(ReleaseFiles.shape),
   describe: () => 'File a release’s PDF',
@@ -99,8 +88,7 @@ export const attachReleasePdf = defineAction({
 });
 
 /** An empty or unreadable signature puts the release back to pending. */
-export const rejectSignature = defineAction({
-  ...JOB_RESULT,
+export const rejectSignature = defineSystemAction({
   type: 'release.rejectSignature',
   args: IdOnly.extend({ receivedAt: Instant }),
   describe: () => 'Refuse an empty signature',
@@ -118,8 +106,7 @@ export const rejectSignature = defineAction({
   },
 });
 
-export const noteReleaseMail = defineAction({
-  ...JOB_RESULT,
+export const noteReleaseMail = defineSystemAction({
   type: 'release.noteMail',
   args: IdOnly.extend({
     mail: oneOf(['link', 'copy']),
@@ -152,10 +139,8 @@ export const noteReleaseMail = defineAction({
   },
 });
 
-export const noteReleaseReply = defineAction({
+export const noteReleaseReply = defineSystemAction({
   type: 'release.noteReply',
-  allowed: ['system'],
-  afterLock: true,
   args: IdOnly.extend({ reply: ShortText }),
   describe: () => 'Record a reply to a text',
   apply(day, { id, reply }, context) {

@@ -22,17 +22,17 @@ export const FoundReleases = z.object({
 export type FoundReleases = z.infer<typeof FoundReleases>;
 
 /** What a release is found by. */
+export const RELEASE_SEARCH_FIELDS = [
+  'signerName',
+  'signerContact',
+  'guardianName',
+  'guardianContact',
+  'invitedEmail',
+  'invitedPhone',
+  'description',
+  'address',
+] as const;
+
 export function releaseText(release: Partial<Release>): string {
-  const { signerName, signerContact, guardianName, guardianContact, invitedEmail, invitedPhone, description, address } =
-    release;
-  return [
-    signerName,
-    signerContact,
-    guardianName,
-    guardianContact,
-    invitedEmail,
-    invitedPhone,
-    description,
-    address,
-  ].join(' ');
+  return RELEASE_SEARCH_FIELDS.map((field) => release[field]).join(' ');
 }

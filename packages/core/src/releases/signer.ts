@@ -1,4 +1,5 @@
 import { type Booking, isMinor } from '../check-in/booking';
+import { keysOf } from '../records';
 import type { Day } from '../records/scopes';
 import { isolate, isSameName } from '../text';
 import type { Release, SignerFields } from './release';
@@ -97,7 +98,7 @@ export function signingProblems(
 }
 
 export function describeSigningProblems(problems: SigningProblems): string[] {
-  return (Object.keys(SIGNING_LABELS) as SigningField[]).flatMap((field) =>
+  return keysOf(SIGNING_LABELS).flatMap((field) =>
     problems[field] ? `${SIGNING_LABELS[field]} ${problems[field]}.` : [],
   );
 }

@@ -45,7 +45,7 @@ export function listedReleases(day: Day): Release[] {
   return sortBy(
     day.releases.all().filter((release) => !isOpenCode(release)),
     ({ signedAt, createdAt }) => signedAt ?? createdAt,
-    ({ id }) => id,
+    'id',
   );
 }
 

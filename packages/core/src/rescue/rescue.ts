@@ -94,7 +94,7 @@ function* proposals(situation: Situation, { prospects }: Outlook): Generator<Pro
   for (let made = 0; made < MAX_PLANS; made++) {
     const cuts = bestCuts(shortenings, deadlines, since, minute);
     if (cuts.length > 0) yield proposalFrom(situation, cuts);
-    const longest = sortBy(lostIn(cuts), ({ plannedMinutes }) => plannedMinutes).pop();
+    const longest = sortBy(lostIn(cuts), 'plannedMinutes').pop();
     if (!longest) return;
     spared.add(longest.id);
     for (const [place, block] of blocks.entries())

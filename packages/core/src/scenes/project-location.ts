@@ -1,7 +1,7 @@
-import { z } from 'zod';
-import { Dates, DayRate, FromDay } from '../people/person';
+import type { z } from 'zod';
+import { OnDays } from '../people';
+import { Dates, DayRate } from '../people/person';
 import { defineCollection } from '../records/collection';
-import { Id, recordFields } from '../records/fields';
 import { LocationFields } from '../shoots/location';
 
 export const ProjectLocationFields = LocationFields.extend({
@@ -9,15 +9,7 @@ export const ProjectLocationFields = LocationFields.extend({
   dayFee: DayRate.optional(),
 });
 
-export const ProjectLocation = ProjectLocationFields.extend({
-  ...recordFields,
-  order: z.int(),
-  fromDay: FromDay,
-  /** The days that have it. */
-  shootIds: z.array(Id).optional(),
-  /** The days that hold a release for it for the whole project. */
-  releasedOn: z.array(Id).optional(),
-});
+export const ProjectLocation = ProjectLocationFields.extend(OnDays.shape);
 export type ProjectLocation = z.infer<typeof ProjectLocation>;
 
 export const projectLocations = defineCollection({

@@ -36,6 +36,8 @@ export function hasWorkLeft({ progress }: Pick<Strip, 'progress'>): boolean {
   return progress === 'to_shoot' || progress === 'begun';
 }
 
+export const isStillToShoot = (day: Day, block: Block): boolean => hasWorkLeft({ progress: progressOf(day, block) });
+
 /** A day that is neither over nor called off. One that nobody locked is over a day after its wrap. */
 export function isStillToCome(project: Project, shootId: string, now: number): boolean {
   const day = project.projectDays.get(shootId);
@@ -66,7 +68,7 @@ export function sceneState(project: Project, scene: Scene, now: number): SceneSt
 }
 
 export function orderedScenes(project: Project): Scene[] {
-  return sortBy(project.scenes.all(), ({ order }) => order);
+  return sortBy(project.scenes.all(), 'order');
 }
 
 const SceneCount = z.object({ scenes: z.int(), pageEighths: z.int() });

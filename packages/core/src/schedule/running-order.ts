@@ -5,13 +5,7 @@ import { type Block, isRunning } from './block';
 import { isUnfinished, type Shot } from './shot';
 
 const inOrder = memoize((blocks: readonly Block[]) =>
-  sortBy(
-    blocks,
-    (block) => (block.type === 'wrap' ? 1 : 0),
-    (block) => block.order,
-    (block) => block.plannedStart,
-    (block) => block.id,
-  ),
+  sortBy(blocks, (block) => (block.type === 'wrap' ? 1 : 0), 'order', 'plannedStart', 'id'),
 );
 
 /** Every block in running order. The wrap block is always last. */
@@ -29,11 +23,7 @@ export function runningBlock(day: Day): Block | undefined {
 }
 
 export function shotsOf(day: Day, blockId: string): Shot[] {
-  return sortBy(
-    day.shots.where('blockId', blockId),
-    (shot) => shot.order,
-    (shot) => shot.id,
-  );
+  return sortBy(day.shots.where('blockId', blockId), 'order', 'id');
 }
 
 export function orderedShots(day: Day): Shot[] {

@@ -25,7 +25,7 @@ export function shootsBySection(shoots: readonly Shoot[], now: number): { sectio
       groups.get(section) ?? [],
       (shoot) => (section === 'Today' && shoot.status === 'live' ? 0 : 1),
       (shoot) => toMs(shoot.date) * (section === 'Earlier' ? -1 : 1),
-      (shoot) => shoot.title,
+      'title',
     ),
   }));
 }
@@ -42,6 +42,6 @@ export function carryTargets(shoots: readonly Shoot[], from: Shoot): Shoot[] {
     open,
     (shoot) => (shoot.date > from.date && shoot.type === from.type ? 0 : 1),
     (shoot) => (shoot.projectId === from.projectId ? 0 : 1),
-    (shoot) => shoot.date,
+    'date',
   );
 }

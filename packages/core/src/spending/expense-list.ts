@@ -9,13 +9,7 @@ import { formatDate } from '../time';
 import { type Expense, PAYMENT_LABELS } from './expense';
 import { personName } from './float';
 
-const oldestFirst = (expenses: readonly Expense[]): Expense[] =>
-  sortBy(
-    expenses,
-    ({ date }) => date,
-    ({ addedAt }) => addedAt,
-    ({ id }) => id,
-  );
+const oldestFirst = (expenses: readonly Expense[]): Expense[] => sortBy(expenses, 'date', 'addedAt', 'id');
 
 export const orderedExpenses = memoizeRows(oldestFirst);
 

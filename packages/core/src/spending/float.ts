@@ -48,7 +48,7 @@ export const personName = ({ people }: Project, id: string | undefined): string 
 export const totalOf = (entries: readonly { amount: number }[]): number => sum(entries, ({ amount }) => amount);
 
 export function floatStatement(project: Project, { id, personId, amount, at }: z.infer<typeof Float>): FloatStatement {
-  const later = sortBy(project.floatTransfers.where('floatId', id), (transfer) => transfer.at);
+  const later = sortBy(project.floatTransfers.where('floatId', id), 'at');
   const transfers = [
     { id, amount, at, label: 'Handed out' },
     ...later.map((transfer) => ({ ...transfer, label: transfer.amount > 0 ? 'Topped up' : 'Returned' })),
@@ -68,11 +68,7 @@ export function floatStatement(project: Project, { id, personId, amount, at }: z
 }
 
 export function floatStatements(project: Project): FloatStatement[] {
-  return sortBy(
-    project.floats.all(),
-    ({ at }) => at,
-    ({ id }) => id,
-  ).map((float) => floatStatement(project, float));
+  return sortBy(project.floats.all(), 'at', 'id').map((float) => floatStatement(project, float));
 }
 
 export interface Debt {
@@ -94,7 +90,7 @@ export function owedOutOfPocket(project: Project): Debt[] {
     amount: sum(receipts, ({ amount, repaid = 0 }) => amount - repaid),
     receipts,
   }));
-  return sortBy(debts, ({ name }) => name);
+  return sortBy(debts, 'name');
 }
 
 /** It names the amounts that the producer saw, so that a correction meanwhile stays owed. */

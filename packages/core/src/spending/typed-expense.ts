@@ -37,9 +37,7 @@ export function paymentChoices(project: Project): Choices {
 
 export function payerChoices({ people }: Project): Choices {
   const staff = people.all().filter(({ kind }) => kind !== 'client');
-  return Object.fromEntries(
-    sortBy(staff, ({ name }) => name).map(({ id, name, role }) => [id, role ? `${name}, ${role}` : name]),
-  );
+  return Object.fromEntries(sortBy(staff, 'name').map(({ id, name, role }) => [id, role ? `${name}, ${role}` : name]));
 }
 
 export type TypedExpense = Record<'amount' | 'categoryId' | 'date' | 'payment', string> &

@@ -5,12 +5,7 @@ import { toMs } from '../time';
 import type { Take } from './take';
 
 export function takesOf(day: Day, shotId: string): Take[] {
-  return sortBy(
-    day.takes.where('shotId', shotId),
-    (take) => take.number,
-    (take) => take.rolledAt,
-    (take) => take.id,
-  );
+  return sortBy(day.takes.where('shotId', shotId), 'number', 'rolledAt', 'id');
 }
 
 /** "4A take 2". */

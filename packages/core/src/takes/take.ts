@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { keysOf } from '../records';
 import { defineCollection, type Invariants } from '../records/collection';
 import { Flag, Id, Instant, Name, Note, oneOf, recordFields, wholeNumber } from '../records/fields';
 import type { Rows } from '../records/table';
@@ -13,15 +14,14 @@ export const TakeFields = z.object({
 
 export const TakeNumber = wholeNumber(1, 9999);
 export const TakeMark = oneOf(['hold', 'no_good']);
-export const TakeFlag = oneOf(['noSound', 'wildTrack', 'pickup', 'falseStart']);
-export type TakeFlag = z.infer<typeof TakeFlag>;
-
-export const TAKE_FLAGS: Record<TakeFlag, string> = {
+export const TAKE_FLAGS = {
   noSound: 'No sound',
   wildTrack: 'Wild track',
   pickup: 'Pickup',
   falseStart: 'False start',
 };
+export const TakeFlag = oneOf(keysOf(TAKE_FLAGS));
+export type TakeFlag = z.infer<typeof TakeFlag>;
 
 export const Take = TakeFields.extend({
   ...recordFields,

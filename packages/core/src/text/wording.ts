@@ -3,6 +3,11 @@ export function count(number: number, one: string, many = `${one}s`): string {
   return `${number} ${number === 1 ? one : many}`;
 }
 
+/** "Ana, Tom and 2 more". */
+export function firstFew(names: readonly string[], most: number): string {
+  return names.slice(0, most).join(', ') + (names.length > most ? ` and ${names.length - most} more` : '');
+}
+
 const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
 
 /** Keeps a right-to-left name from reordering the text around it. */

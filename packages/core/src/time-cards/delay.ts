@@ -1,24 +1,11 @@
 import { z } from 'zod';
+import { keysOf } from '../records';
 import { defineCollection } from '../records/collection';
 import { Id, Instant, Money, oneOf, recordFields, ShortText, wholeNumber } from '../records/fields';
 import { orBlank, TypedMinutes } from '../records/typed';
 import { formatMinutes } from '../time';
 
-export const DelayReason = oneOf([
-  'camera',
-  'lighting',
-  'sound',
-  'art',
-  'wardrobe',
-  'talent',
-  'client',
-  'weather',
-  'location',
-  'other',
-]);
-export type DelayReason = z.infer<typeof DelayReason>;
-
-export const DELAY_REASON_LABELS: Record<DelayReason, string> = {
+export const DELAY_REASON_LABELS = {
   camera: 'Camera',
   lighting: 'Lighting',
   sound: 'Sound',
@@ -30,6 +17,8 @@ export const DELAY_REASON_LABELS: Record<DelayReason, string> = {
   location: 'Location',
   other: 'Other',
 };
+export const DelayReason = oneOf(keysOf(DELAY_REASON_LABELS));
+export type DelayReason = z.infer<typeof DelayReason>;
 
 export const DelayFields = z.object({
   minutes: wholeNumber(1, 1440),

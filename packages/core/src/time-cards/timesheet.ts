@@ -32,7 +32,7 @@ function crewMeals(day: Day): { start: string; end?: string }[] {
     start: actualStart ?? plannedStart,
     end: actualStart && !endInferred ? actualEnd : undefined,
   }));
-  return sortBy(meals, ({ start }) => start);
+  return sortBy(meals, 'start');
 }
 
 export function hoursOf(day: Day, booking: Booking): Hours {

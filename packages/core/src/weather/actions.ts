@@ -1,11 +1,9 @@
-import { defineAction } from '../actions/define-action';
+import { defineSystemAction } from '../actions';
 import { deriveId } from '../records/ids';
 import { WeatherForecast, weatherAt } from './weather-forecast';
 
-export const recordWeather = defineAction({
+export const recordWeather = defineSystemAction({
   type: 'weather.record',
-  allowed: ['system'],
-  afterLock: true,
   args: WeatherForecast,
   describe: () => 'Fetch the weather forecast',
   apply(day, fetched, { at }) {

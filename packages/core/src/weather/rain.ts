@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { sortBy } from '../records/lists';
 import type { Day } from '../records/scopes';
-import { hasWorkLeft, progressOf } from '../scenes/scene-state';
+import { isStillToShoot } from '../scenes';
 import { type Block, isExterior } from '../schedule/block';
 import { forecast } from '../schedule/forecast';
 import { placeOf } from '../schedule/place';
@@ -50,8 +50,7 @@ export function wetScenes(day: Day, now: number): WetScene[] {
   const { status, calledOff } = day.shoot;
   if (day.weatherForecasts.size === 0 || status === 'locked' || calledOff) return [];
   const ahead = forecast(day, now).slots.filter(
-    ({ block, end, over }) =>
-      isExterior(block) && !over && end >= floorToMinute(now) && hasWorkLeft({ progress: progressOf(day, block) }),
+    ({ block, end, over }) => isExterior(block) && !over && end >= floorToMinute(now) && isStillToShoot(day, block),
   );
   return sortBy(ahead, ({ start, resumesAt = start }) => resumesAt).flatMap(
     ({ block, start, resumesAt = start, end }) => {

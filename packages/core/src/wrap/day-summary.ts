@@ -1,6 +1,6 @@
 import { sum } from '../records/lists';
 import type { Day } from '../records/scopes';
-import { hasWorkLeft, progressOf } from '../scenes/scene-state';
+import { isStillToShoot } from '../scenes';
 import { type Block, realEnd } from '../schedule/block';
 import { generalCall } from '../schedule/day-time';
 import { orderedShots, workBlocks } from '../schedule/running-order';
@@ -72,7 +72,7 @@ export function daySummary(day: Day): DaySummary {
 /** The scenes that would have work left if the day ended now. */
 export function unshotScenes(day: Day): Block[] {
   const asLocked = { ...day, shoot: { ...day.shoot, status: 'locked' as const } };
-  return workBlocks(day).filter((block) => block.sceneId && hasWorkLeft({ progress: progressOf(asLocked, block) }));
+  return workBlocks(day).filter((block) => block.sceneId && isStillToShoot(asLocked, block));
 }
 
 /** The six times that head a report, as `clock` writes them. */

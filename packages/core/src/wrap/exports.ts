@@ -1,3 +1,5 @@
+import { keysOf } from '../records';
+
 /** What can be taken from a day as it stands, by the name in `GET /shoots/:id/exports/:name`. */
 export const DAY_EXPORTS = {
   'editor-log.pdf': 'Editor’s log',
@@ -8,7 +10,7 @@ export const DAY_EXPORTS = {
   'budget-changes.csv': 'Budget changes',
 };
 export type DayExport = keyof typeof DAY_EXPORTS;
-export const DAY_EXPORT_NAMES = Object.keys(DAY_EXPORTS) as DayExport[];
+export const DAY_EXPORT_NAMES = keysOf(DAY_EXPORTS);
 
 /** The clips with their takes, for each editing program. A project has these too, for all its days. */
 export const FOOTAGE_EXPORTS = {
@@ -18,7 +20,7 @@ export const FOOTAGE_EXPORTS = {
   'final-cut.fcpxml': 'Final Cut',
 };
 export type FootageExport = keyof typeof FOOTAGE_EXPORTS;
-export const FOOTAGE_EXPORT_NAMES = Object.keys(FOOTAGE_EXPORTS) as FootageExport[];
+export const FOOTAGE_EXPORT_NAMES = keysOf(FOOTAGE_EXPORTS);
 
 const CONTENT_TYPES = {
   pdf: 'application/pdf',

@@ -1,13 +1,12 @@
+import { defineSystemAction } from '../actions';
 import { defineAction, IdOnly } from '../actions/define-action';
-import { membersWith } from '../members/access';
+import { notifyAll } from '../members';
 import { PRODUCERS } from '../members/roles';
 import { Flag } from '../records/fields';
 import { Refusal } from '../records/refusal';
 import type { MutableDay } from '../records/working-copy';
 import { waitingDelivery } from './report-readers';
 import { Recipient, ReportDelivery, ReportFiles, wrapMailJob } from './wrap-report';
-
-const JOB_RESULT = { allowed: ['system'], afterLock: true } as const;
 
 const keyOf = ({ copy, to }: Recipient): string => `${copy} ${to}`;
 
@@ -33,8 +32,7 @@ export const sendWrapReport = defineAction({
   },
 });
 
-export const attachReportPdfs = defineAction({
-  ...JOB_RESULT,
+export const attachReportPdfs = defineSystemAction({
   type: 'wrapReport.attachPdfs',
   args: IdOnly.extend(ReportFiles.shape),
   describe: () => 'File the wrap report',
@@ -45,33 +43,27 @@ export const attachReportPdfs = defineAction({
   },
 });
 
-export const failWrapReport = defineAction({
-  ...JOB_RESULT,
+export const failWrapReport = defineSystemAction({
   type: 'wrapReport.fail',
   args: IdOnly,
   describe: () => 'Give up on the wrap report',
   apply: (day, { id }) => void day.wrapReports.update(id, { failed: true }),
 });
 
-export const noteDelivery = defineAction({
-  ...JOB_RESULT,
+export const noteDelivery = defineSystemAction({
   type: 'wrapReport.noteDelivery',
   args: IdOnly.extend({ ...ReportDelivery.shape, bounced: Flag.optional() }),
   describe: () => 'Mail the wrap report',
-  apply(day, { id, bounced, ...outcome }, { workspace, notify }) {
+  apply(day, { id, bounced, ...outcome }, context) {
     const delivery = day.wrapReports.require(id).deliveries.find((each) => keyOf(each) === keyOf(outcome));
     if (!delivery || (delivery.status === 'sent') !== !!bounced) return;
     putDelivery(day, id, { ...outcome, ...(delivery.memberId && { memberId: delivery.memberId }) });
     if (outcome.status === 'failed' || (outcome.status === 'waiting' && !delivery.reason))
-      notify(
-        membersWith(workspace, PRODUCERS, day.shoot).map((member) => member.id),
-        {
-          kind: 'report_problem',
-          replaces: id,
-          shootId: day.shoot.id,
-          title: 'A wrap report has not gone',
-          body: day.shoot.title,
-        },
-      );
+      notifyAll(PRODUCERS, day, context, {
+        kind: 'report_problem',
+        replaces: id,
+        title: 'A wrap report has not gone',
+        body: day.shoot.title,
+      });
   },
 });

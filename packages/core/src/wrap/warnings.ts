@@ -17,7 +17,7 @@ import { orderedShots } from '../schedule/running-order';
 import { isUnfinished } from '../schedule/shot';
 import { standsAlone } from '../shoots/same-project';
 import type { Shoot } from '../shoots/shoot';
-import { count } from '../text';
+import { count, firstFew } from '../text';
 import { DAY, formatDate, formatMinutes, minutesBetween, toMs } from '../time';
 import { stillOnSite } from '../time-cards/timesheet';
 import { unshotScenes } from './day-summary';
@@ -59,10 +59,7 @@ export interface Heard {
   lastHeard: ReadonlyMap<string, string>;
 }
 
-function named(names: readonly string[]): string {
-  const more = names.length - MAX_NAMED;
-  return names.slice(0, MAX_NAMED).join(', ') + (more > 0 ? ` and ${more} more` : '');
-}
+const named = (names: readonly string[]): string => firstFew(names, MAX_NAMED);
 
 /** Members whose device had this day and has since gone silent, so may hold changes. */
 function quietMembers(day: Day, { workspace, actorId, now, lastHeard }: Heard): string[] {

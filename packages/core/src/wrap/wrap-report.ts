@@ -1,18 +1,18 @@
 import { z } from 'zod';
 import { jobKind, mailKind } from '../actions/jobs';
 import { DeliveryState } from '../deliveries/delivery';
+import { keysOf } from '../records';
 import { defineCollection } from '../records/collection';
 import { Email, Id, Instant, oneOf, recordFields } from '../records/fields';
 import { SceneProgress } from '../scenes/scene-state';
 
-export const ReportCopy = oneOf(['full', 'client', 'editor']);
-export type ReportCopy = z.infer<typeof ReportCopy>;
-
-export const REPORT_COPY_LABELS: Record<ReportCopy, string> = {
+export const REPORT_COPY_LABELS = {
   full: 'Whole report',
   client: 'Client’s copy',
   editor: 'Editor’s copy',
 };
+export const ReportCopy = oneOf(keysOf(REPORT_COPY_LABELS));
+export type ReportCopy = z.infer<typeof ReportCopy>;
 
 export const Recipient = z.object({ to: Email, copy: ReportCopy });
 export type Recipient = z.infer<typeof Recipient>;
