@@ -1,6 +1,6 @@
 import { createHmac, randomUUID } from 'node:crypto';
 import { androidGateway, twilio } from '@shootday/server';
-import { tellWorkspacesOfProvider } from '../../apps/server/src/texts';
+import { tellWorkspacesOfProvider } from '../../apps/server/src/texts/start-up';
 import { startLoopback } from './loopback';
 
 export const ACCOUNT = `AC${'1'.repeat(32)}`;

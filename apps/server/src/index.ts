@@ -8,6 +8,7 @@ export type { Storage } from './files/storage';
 export { isStorageKey } from './files/storage-key';
 export { keepDrawing } from './files/uploads';
 export { countPausedMail, decidePausedMail, pauseMail, retryMail } from './jobs/paused-mail';
+export { repeat } from './jobs/repeat';
 export { withMailbox } from './mail/bounces';
 export type { Mail, Mailer } from './mail/mailer';
 export { smtpMailer } from './mail/smtp-mailer';

@@ -1,16 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR } from '@shootday/core';
+import * as allJobs from './all-jobs';
 import { sweepUploads } from './files/in-use';
 import { createApp, serveApi } from './http/app';
 import { closeApp } from './http/close-app';
 import { JobWorker } from './jobs/job-worker';
 import { repeat } from './jobs/repeat';
+import { watchForBounces } from './mail/bounces';
 import { Printer } from './pdf/printer';
+import { lookUpComingDays } from './places/look-up-day';
 import { trimLogs } from './planning/trim-log';
+import { pushDueAlerts } from './push/watch-alerts';
 import type { App, ServerOptions, Services } from './services';
-import { SUBJECTS } from './subjects';
 import { WorkspaceLogs } from './sync/workspace-logs';
-import { tellWorkspacesOfProvider } from './texts';
+import { listenForTexts, tellWorkspacesOfProvider } from './texts/start-up';
+
+/** They look for what no action announces. Each runs again after the milliseconds that it returns. */
+const WATCHES = [watchForBounces, lookUpComingDays, pushDueAlerts, listenForTexts];
 
 export interface Server {
   app: App;
@@ -38,10 +44,8 @@ export async function startServer(options: ServerOptions): Promise<Server> {
       return jobs;
     },
   };
-  const jobs: JobWorker = new JobWorker(
-    services,
-    SUBJECTS.flatMap((subject) => subject.jobs?.(services) ?? []),
-  );
+  const handlers = Object.values(allJobs).flatMap((handlersOf) => handlersOf(services));
+  const jobs: JobWorker = new JobWorker(services, handlers);
 
   async function tidyUp(): Promise<void> {
     await trimLogs(options.database, options.clock());
@@ -59,7 +63,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   }
 
   try {
-    await serveApi(app, services, SUBJECTS);
+    await serveApi(app, services);
     await tellWorkspacesOfProvider(services);
     await app.listen({ host: options.host, port: options.port });
   } catch (error) {
@@ -69,6 +73,6 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   workspaceLogs.followOtherProcesses();
   jobs.start();
   const onFault = (err: unknown): void => app.log.warn({ err }, 'a watch failed');
-  watches = SUBJECTS.flatMap(({ watch }) => (watch ? repeat(() => watch(services), onFault) : []));
+  watches = WATCHES.map((watch) => repeat(() => watch(services), onFault));
   return { app, services, jobs, close };
 }

@@ -9,7 +9,7 @@ import type {
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Database, WholeDatabase } from './database/database';
 import type { Storage } from './files/storage';
-import type { JobHandler, JobQueue } from './jobs/job-handler';
+import type { JobQueue } from './jobs/job-handler';
 import type { Mailer } from './mail/mailer';
 import type { Grants } from './members/grants';
 import type { Keys } from './members/keys';
@@ -75,11 +75,3 @@ export type App = FastifyInstance<
   FastifyBaseLogger,
   ZodTypeProvider
 >;
-
-/** What one subject adds to the server. Its actions need nothing here. */
-export interface Subject {
-  routes?(app: App, services: Services): void;
-  jobs?(services: Services): JobHandler[];
-  /** Looks for what no action announces. It runs again after the milliseconds that it returns. */
-  watch?(services: Services): Promise<number>;
-}

@@ -2,8 +2,8 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@shootday/core';
+import { repeat } from '@shootday/server';
 import getPort from 'get-port';
 import { MongoNetworkError } from 'mongodb';
 import type { DataFolder } from '../data-folder';
@@ -110,24 +110,20 @@ export function keepMongodRunning(
   report: (what: string, err?: unknown) => void,
 ): () => Promise<void> {
   const port = Number(folder.read('mongod-port'));
-  const stopping = new AbortController();
-  const rest = (time: number): Promise<boolean> => sleep(time, true, { signal: stopping.signal }).catch(() => false);
   let replacement: Mongod | undefined;
-
-  const watching = (async () => {
-    for (let pause = SECOND; await rest(pause);) {
-      if (await isListening(port)) continue;
-      report('the database has stopped, and is being started again');
-      replacement = await launch({ folder, builtDir: import.meta.dirname, port }).catch((err) => {
-        report('the database could not be started again', err);
-        return undefined;
-      });
-      pause = replacement ? SECOND : Math.min(2 * pause, 30 * SECOND);
-    }
-  })();
+  let pause = SECOND;
+  async function restartIfStopped(): Promise<number> {
+    if (await isListening(port)) return SECOND;
+    report('the database has stopped, and is being started again');
+    replacement = await launch({ folder, builtDir: import.meta.dirname, port }).catch(
+      (err) => void report('the database could not be started again', err),
+    );
+    pause = replacement ? SECOND : Math.min(2 * pause, 30 * SECOND);
+    return pause;
+  }
+  const stopWatching = repeat(restartIfStopped, (err) => report('the database could not be watched', err));
   return async () => {
-    stopping.abort();
-    await watching;
+    await stopWatching();
     await replacement?.stop();
   };
 }

@@ -14,24 +14,15 @@ import {
   sentAnnouncement,
   step,
   toMs,
-  type Workspace,
 } from '@shootday/core';
 import { announcementMail } from '@shootday/documents';
-import { handleDelivery } from '../deliveries/handle-delivery';
+import { handleDayDelivery } from '../deliveries/handle-delivery';
 import type { JobHandler } from '../jobs/job-handler';
+import { shortLink } from '../links/short-links';
 import { refuseSampleMail } from '../mail/sample-mail';
 import type { Services } from '../services';
-import type { WorkspaceLog } from '../sync/workspace-log';
 import { refuseSample } from '../texts/refuse-sample';
-import { announcementUrl } from './links';
-
-interface Due {
-  workspace: Workspace;
-  day: Day;
-  sent: SentAnnouncement;
-  address: string;
-  url: string;
-}
+import { ANNOUNCEMENT, announcementLink } from './links';
 
 function recordBy(by: 'text' | 'mail'): JobHandler<AnnouncementJob>['record'] {
   return ({ shootId, receiptId: id }, workspaceLog, { status, reason }) =>
@@ -39,31 +30,26 @@ function recordBy(by: 'text' | 'mail'): JobHandler<AnnouncementJob>['record'] {
 }
 
 export function announcementJobs(services: Services): JobHandler[] {
-  async function dueBy(
-    by: 'text' | 'mail',
-    { shootId, receiptId }: AnnouncementJob,
-    workspaceLog: WorkspaceLog,
-  ): Promise<Due | undefined> {
-    const workspace = await workspaceLog.workspace();
-    const day = await workspaceLog.day(shootId);
+  function dueBy(by: 'text' | 'mail', day: Day, receiptId: string): (SentAnnouncement & { to: string }) | undefined {
     const sent = sentAnnouncement(day, day.announcementReceipts.get(receiptId));
     if (sent?.receipt.by !== by || sent.receipt.status !== 'waiting') return undefined;
     if (services.clock() > toMs(sent.message.sentAt) + ANNOUNCEMENT_FRESH_MS)
       throw new Refusal('expired', 'It was over six hours old, so it was not sent.');
     const address = reachOf(day, sent.booking)[by === 'text' ? 'phone' : 'email'];
     if (!address) throw new Refusal('blocked', 'Their address was removed before it went.');
-    return { workspace, day, sent, address, url: await announcementUrl(services, workspaceLog, shootId, receiptId) };
+    return { ...sent, to: address };
   }
 
   return [
-    handleDelivery(services, announcementTextJob, {
-      async prepare(job, workspaceLog) {
-        const due = await dueBy('text', job, workspaceLog);
-        if (!due) return undefined;
-        const { workspace, day, sent, address, url } = due;
+    handleDayDelivery(services, announcementTextJob, {
+      async prepare({ receiptId }, opened) {
+        const { workspace, day } = opened;
+        const sent = dueBy('text', day, receiptId);
+        if (!sent) return undefined;
         refuseSample(services, day.shoot);
+        const url = await shortLink(services, ANNOUNCEMENT, announcementLink(services, opened, sent));
         const body = announcementSms(workspace.settings, day, sent, url);
-        return { to: requireNumber(address, workspace.settings.country), body, validMs: HOUR };
+        return { to: requireNumber(sent.to, workspace.settings.country), body, validMs: HOUR };
       },
       record: recordBy('text'),
       reply: ({ shootId, receiptId: id }, workspaceLog, reply) =>
@@ -73,14 +59,15 @@ export function announcementJobs(services: Services): JobHandler[] {
           reply.id,
         ),
     }),
-    handleDelivery(services, announcementMailJob, {
-      async prepare(job, workspaceLog) {
-        const due = await dueBy('mail', job, workspaceLog);
-        if (!due) return undefined;
-        const { workspace, day, sent, address: to, url } = due;
+    handleDayDelivery(services, announcementMailJob, {
+      async prepare({ receiptId }, opened) {
+        const { workspace, day } = opened;
+        const sent = dueBy('mail', day, receiptId);
+        if (!sent) return undefined;
         refuseSampleMail(services, day.shoot);
+        const url = await shortLink(services, ANNOUNCEMENT, announcementLink(services, opened, sent));
         const replyTo = workspace.members.get(sent.message.sentBy)?.email;
-        return { ...announcementMail(day, sent, url), to, fromName: workspace.settings.name, replyTo };
+        return { ...announcementMail(day, sent, url), to: sent.to, fromName: workspace.settings.name, replyTo };
       },
       record: recordBy('mail'),
     }),

@@ -1,6 +1,6 @@
 import { type BudgetMail, budgetMailJob, isMailOwed, membersWith, PRODUCERS, SYSTEM, step } from '@shootday/core';
 import { budgetChangeMail } from '@shootday/documents';
-import { handleDelivery } from '../deliveries/handle-delivery';
+import { handleDayDelivery } from '../deliveries/handle-delivery';
 import type { JobHandler } from '../jobs/job-handler';
 import type { Services } from '../services';
 import type { WorkspaceLog } from '../sync/workspace-log';
@@ -20,10 +20,8 @@ async function record(
 /** Not every producer has push, so they are told by mail too. */
 export function mailPendingChange(services: Services): JobHandler {
   const { localMail } = services;
-  return handleDelivery(services, budgetMailJob, {
-    async prepare(job, workspaceLog) {
-      const workspace = await workspaceLog.workspace();
-      const day = await workspaceLog.day(job.shootId);
+  return handleDayDelivery(services, budgetMailJob, {
+    async prepare(job, { workspaceLog, workspace, day }) {
       const change = day.budgetChanges.get(job.changeId);
       const producer = membersWith(workspace, PRODUCERS, day.shoot).find(({ id }) => id === job.memberId);
       if (!change || !isMailOwed(change, job) || (day.shoot.sample && !localMail)) return;

@@ -1,6 +1,6 @@
 import { awaitsClient, overageMailJob, Refusal, SYSTEM, step } from '@shootday/core';
 import { overageMail } from '@shootday/documents';
-import { handleDelivery } from '../deliveries/handle-delivery';
+import { handleDayDelivery } from '../deliveries/handle-delivery';
 import type { JobHandler } from '../jobs/job-handler';
 import { refuseSampleMail } from '../mail/sample-mail';
 import { projectOf } from '../projects/project-of';
@@ -8,10 +8,9 @@ import type { Services } from '../services';
 import { overageLink } from './overage-routes';
 
 export function mailOverage(services: Services): JobHandler {
-  return handleDelivery(services, overageMailJob, {
-    async prepare({ shootId, changeId, personId, mailId }, workspaceLog) {
-      const workspace = await workspaceLog.workspace();
-      const day = await workspaceLog.day(shootId);
+  return handleDayDelivery(services, overageMailJob, {
+    async prepare({ changeId, personId, mailId }, opened) {
+      const { workspaceLog, workspace, day } = opened;
       const change = day.budgetChanges.get(changeId);
       if (change?.clientMail?.mailId !== mailId || change.clientMail.status !== 'waiting') return;
       refuseSampleMail(services, day.shoot);
@@ -19,9 +18,8 @@ export function mailOverage(services: Services): JobHandler {
       const to = project?.people.get(personId)?.email;
       if (!to) throw new Refusal('blocked', 'They no longer have an email address.');
       if (!awaitsClient(day, change)) throw new Refusal('blocked', 'It was answered or withdrawn before it went.');
-      const { url } = overageLink(services, { workspaceId: workspaceLog.workspaceId, shootId, recordId: changeId });
       return {
-        ...overageMail({ workspace, project, day, change }, url),
+        ...overageMail({ workspace, project, day, change }, overageLink(services, opened, changeId).url),
         to,
         fromName: workspace.settings.name,
         replyTo: workspace.members.get(change.decidedBy ?? change.requestedBy)?.email,

@@ -1,66 +1,43 @@
-import { ClientAnswer, DAY, isOverage, REFUSAL_STATUS, Refusal, step, toIso, validate } from '@shootday/core';
+import { ClientAnswer, DAY, isOverage, PDF, REFUSAL_STATUS, Refusal, step, toIso, validate } from '@shootday/core';
 import { type Overage, overagePage } from '@shootday/documents';
-import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
-import { sendFile } from '../files/send-file';
 import { TokenParams } from '../http/params';
 import { sendPage } from '../http/send-page';
+import type { GuestLink } from '../links/guest';
 import { guestOf, originOf } from '../links/guest';
-import { type GuestLink, openGuestLink, signGuestLink } from '../links/guest-links';
+import type { LinkKind, OpenedLink } from '../links/guest-links';
+import { guestUrl, linkTo, openLink } from '../links/guest-links';
 import { countUse, type Limit } from '../members/limits';
 import { projectOf } from '../projects/project-of';
 import type { App, Services } from '../services';
+import type { OpenedDay } from '../shoots/open-day';
 
-const PURPOSE = 'overage';
+const OVERAGE: LinkKind = { path: '/o', purpose: 'overage', advice: 'Ask the producer for a new link.' };
 const LIFETIME_MS = 14 * DAY;
 const USES: Limit = { name: 'overage uses', max: 30, minutes: 10, message: 'That was too many tries.' };
 
-export function overageLink(
-  services: Services,
-  opens: Omit<GuestLink, 'generation' | 'expiresAt'>,
-): { url: string; expiresAt: string } {
-  const expiresAt = services.clock() + LIFETIME_MS;
-  return {
-    url: `${services.publicUrl}/o/${signGuestLink(services, PURPOSE, { ...opens, generation: 0, expiresAt })}`,
-    expiresAt: toIso(expiresAt),
-  };
-}
-
-export async function sendOverage(
-  reply: FastifyReply,
-  { printer }: Services,
-  { workspace, project, day, change }: Overage,
-): Promise<FastifyReply> {
-  return sendFile(reply, await printer.print('overage', workspace, project, day, change));
+export function overageLink(services: Services, opened: OpenedDay, id: string): { url: string; expiresAt: string } {
+  const link = linkTo(opened, id, services.clock() + LIFETIME_MS);
+  return { url: guestUrl(services, OVERAGE, link), expiresAt: toIso(link.expiresAt) };
 }
 
 async function open(
   services: Services,
   token: string,
-): Promise<Overage & { link: GuestLink; path: string; held: boolean }> {
-  const link = openGuestLink(services, PURPOSE, token, 'Ask the producer for a new link.');
-  const workspaceLog = await services.workspaceLogs.current(link.workspaceId);
-  const workspace = await workspaceLog.workspace();
-  const day = await workspaceLog.day(link.shootId);
+): Promise<Overage & OpenedLink & { path: string; held: boolean }> {
+  const opened = await openLink(services, OVERAGE, token);
+  const { link, workspaceLog, day } = opened;
   const change = day.budgetChanges.get(link.recordId);
   if (!change || !isOverage(day, change))
     throw new Refusal('expired', 'The production has withdrawn this item. You need do nothing.');
   const held = day.heldActions.where('status', 'held').some(({ actor }) => actor.id === change.id);
-  return {
-    workspace,
-    project: await projectOf(workspaceLog, day),
-    day,
-    change,
-    link,
-    held,
-    path: `/o/${encodeURIComponent(token)}`,
-  };
+  const path = `/o/${encodeURIComponent(token)}`;
+  return { ...opened, project: await projectOf(workspaceLog, day), change, held, path };
 }
 
 export function overageRoutes(app: App, services: Services): void {
   const config = { access: 'link', page: true } as const;
-  const count = (link: GuestLink): Promise<void> =>
-    countUse(services.database, services.clock(), USES, `${link.workspaceId}/${link.recordId}`);
+  const count = (link: GuestLink): Promise<void> => countUse(services, USES, `${link.workspaceId}/${link.recordId}`);
 
   app.get(
     '/o/:token',
@@ -86,14 +63,12 @@ export function overageRoutes(app: App, services: Services): void {
     },
     async (request, reply) => {
       const opened = await open(services, request.params.token);
-      const { day, change, link, path, held } = opened;
+      const { workspaceLog, day, change, link, path, held } = opened;
       if (held || day.clientAgreements.get(change.id)) return reply.redirect(path, 303);
       await count(link);
       try {
         const answer = { ...validate(ClientAnswer, request.body), ...originOf(request), id: change.id };
-        await services.workspaceLogs
-          .of(link.workspaceId)
-          .perform(guestOf(link), step('budgetChange.answer', answer, link.shootId));
+        await workspaceLog.perform(guestOf(link), step('budgetChange.answer', answer, link.shootId));
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
         const state = { path, typedName: request.body.name, problem: error.message };
@@ -107,11 +82,11 @@ export function overageRoutes(app: App, services: Services): void {
 
   app.get(
     '/o/:token/pdf',
-    { config, schema: { summary: 'The client’s copy', returns: ['application/pdf'], params: TokenParams } },
-    async ({ params }, reply) => {
-      const opened = await open(services, params.token);
-      await count(opened.link);
-      return sendOverage(reply, services, opened);
+    { config, schema: { summary: 'The client’s copy', returns: [PDF], params: TokenParams } },
+    async ({ params }) => {
+      const { link, workspace, project, day, change } = await open(services, params.token);
+      await count(link);
+      return services.printer.print('overage', workspace, project, day, change);
     },
   );
 }

@@ -2,26 +2,26 @@ import {
   ActionResult,
   alreadyDecided,
   type BudgetChange,
-  type Day,
   Decision,
   Instant,
   isOverage,
   memberName,
+  PDF,
   PRODUCERS,
   Refusal,
   STAFF,
   step,
-  type Workspace,
 } from '@shootday/core';
 import { z } from 'zod';
 import { IdParams } from '../http/params';
 import { projectOf } from '../projects/project-of';
 import type { App, Caller, Services } from '../services';
+import type { OpenedDay } from '../shoots/open-day';
 import { readableDay } from '../sync/pulls';
-import { overageLink, sendOverage } from './overage-routes';
+import { overageLink } from './overage-routes';
 
 export function budgetRoutes(app: App, services: Services): void {
-  async function find(caller: Caller, id: string): Promise<{ workspace: Workspace; day: Day; change: BudgetChange }> {
+  async function find(caller: Caller, id: string): Promise<OpenedDay & { change: BudgetChange }> {
     const { workspaceLog } = caller;
     const stored = await (await workspaceLog.records('budgetChanges')).findOne({
       workspaceId: workspaceLog.workspaceId,
@@ -31,7 +31,7 @@ export function budgetRoutes(app: App, services: Services): void {
     const day = stored?.shootId ? await readableDay(caller, stored.shootId) : undefined;
     const change = day?.budgetChanges.get(id);
     if (!day || !change) throw new Refusal('not_found', 'That budget change is not there.');
-    return { workspace, day, change };
+    return { workspaceLog, workspace, day, change };
   }
 
   app.post(
@@ -66,14 +66,10 @@ export function budgetRoutes(app: App, services: Services): void {
       },
     },
     async ({ caller, params }) => {
-      const { day, change } = await find(caller, params.id);
-      if (!isOverage(day, change))
+      const found = await find(caller, params.id);
+      if (!isOverage(found.day, found.change))
         throw new Refusal('blocked', 'The client is not being asked to pay for that change.');
-      return overageLink(services, {
-        workspaceId: caller.workspaceLog.workspaceId,
-        shootId: day.shoot.id,
-        recordId: change.id,
-      });
+      return overageLink(services, found, params.id);
     },
   );
 
@@ -83,15 +79,15 @@ export function budgetRoutes(app: App, services: Services): void {
       config: { access: STAFF },
       schema: {
         summary: 'A change that the client pays, with their answer',
-        returns: ['application/pdf'],
+        returns: [PDF],
         refuses: ['blocked'],
         params: IdParams,
       },
     },
-    async ({ caller, params }, reply) => {
-      const found = await find(caller, params.id);
-      if (found.change.payer !== 'client') throw new Refusal('blocked', 'The client does not pay for that change.');
-      return sendOverage(reply, services, { ...found, project: await projectOf(caller.workspaceLog, found.day) });
+    async ({ caller, params }) => {
+      const { workspaceLog, workspace, day, change } = await find(caller, params.id);
+      if (change.payer !== 'client') throw new Refusal('blocked', 'The client does not pay for that change.');
+      return services.printer.print('overage', workspace, await projectOf(workspaceLog, day), day, change);
     },
   );
 }

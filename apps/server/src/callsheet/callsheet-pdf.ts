@@ -1,7 +1,7 @@
 import { type CallsheetCopy, type CallsheetRevision, castStatuses, dayAsIssued, PDF, type Shoot } from '@shootday/core';
 import { callsheetTitle, fileName } from '@shootday/documents';
-import { imageDataUri } from '../files';
 import type { NamedFile } from '../files/send-file';
+import { imageDataUri, readUpload } from '../files/uploads';
 import { projectOf } from '../projects/project-of';
 import type { Services } from '../services';
 import { nextDayOf } from '../shoots/next-day';
@@ -16,7 +16,7 @@ export async function printCallsheet(
   copy: CallsheetCopy,
 ): Promise<NamedFile> {
   const { settings } = await workspaceLog.workspace();
-  const logo = await imageDataUri(services, workspaceLog.workspaceId, settings.logo);
+  const logo = imageDataUri(await readUpload(services, workspaceLog.workspaceId, settings.logo));
   const today = await workspaceLog.day(shoot.id);
   const day = (revision && dayAsIssued(today, revision)) ?? today;
   const nextDay = await nextDayOf(workspaceLog, { ...today.shoot, ...day.shoot });

@@ -1,9 +1,8 @@
-import { type Actor, CallAnswer, DocumentRef, Id, Refusal, step } from '@shootday/core';
+import { type Actor, CallAnswer, DocumentRef, Id, PDF, Refusal, step } from '@shootday/core';
 import { callPage, removedCallPage } from '@shootday/documents';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { attachedFile } from '../attachments/attached-file';
-import { sendFile } from '../files/send-file';
 import { TokenParams } from '../http/params';
 import { sendPage } from '../http/send-page';
 import { countUse, type Limit } from '../members/limits';
@@ -20,7 +19,7 @@ const AnswerForm = CallAnswer.extend({ minutes: z.coerce.number('must be a numbe
 const guestOf = ({ booking }: OpenedCall): Actor => ({ id: booking.id, role: 'guest' });
 
 /** Mail scanners fetch every link, so only a POST changes anything. */
-export function guestRoutes(app: App, services: Services): void {
+export function callRoutes(app: App, services: Services): void {
   const config = { access: 'link', page: true } as const;
   const params = TokenParams;
 
@@ -53,7 +52,7 @@ export function guestRoutes(app: App, services: Services): void {
     },
     async (request, reply) => {
       const call = await openCall(services, request.params.token);
-      await countUse(services.database, services.clock(), ANSWERS, `${call.workspaceLog.workspaceId}/${call.send.id}`);
+      await countUse(services, ANSWERS, `${call.workspaceLog.workspaceId}/${call.send.id}`);
       const answer = step('callsheet.answer', { ...request.body, id: call.send.id }, call.day.shoot.id);
       try {
         await call.workspaceLog.perform(guestOf(call), answer);
@@ -77,11 +76,10 @@ export function guestRoutes(app: App, services: Services): void {
         body: CallAnswer.pick({ saw: true }),
       },
     },
-    async (request, reply) => {
+    async (request) => {
       const call = await openCall(services, request.params.token);
       const opened = step('callsheet.markOpened', { ...request.body, id: call.send.id }, call.day.shoot.id);
       if (!call.send.openedAt) await call.workspaceLog.perform(guestOf(call), opened);
-      return reply.code(204).send();
     },
   );
 
@@ -89,13 +87,13 @@ export function guestRoutes(app: App, services: Services): void {
     '/call/:token/pdf',
     {
       config,
-      schema: { summary: 'The PDF of the revision that they were sent', returns: ['application/pdf'], params },
+      schema: { summary: 'The PDF of the revision that they were sent', returns: [PDF], params },
     },
-    async (request, reply) => {
+    async (request) => {
       const { workspaceLog, day, send, revision, copy } = await openCall(services, request.params.token);
       // A cancellation can be someone's first mail, and must not give them a draft of the sheet.
       if (send.call.off) throw new Refusal('expired', 'This call is cancelled, so it has no callsheet.');
-      return sendFile(reply, await revisionPdf(services, workspaceLog, day.shoot, revision, copy));
+      return revisionPdf(services, workspaceLog, day.shoot, revision, copy);
     },
   );
 
@@ -109,20 +107,20 @@ export function guestRoutes(app: App, services: Services): void {
         params: params.extend({ attachmentId: Id }),
       },
     },
-    async (request, reply) => {
+    async (request) => {
       const { workspaceLog, attachments } = await openCall(services, request.params.token);
       const attachment = attachments.find(({ id }) => id === request.params.attachmentId);
       if (!attachment) throw new Refusal('not_found', 'This file is no longer attached to your callsheet.');
-      return sendFile(reply, await attachedFile(services, workspaceLog.workspaceId, attachment));
+      return attachedFile(services, workspaceLog.workspaceId, attachment);
     },
   );
 
   app.get(
     '/call/:token/calendar',
     { config, schema: { summary: 'One person’s call as a calendar entry', returns: ['text/calendar'], params } },
-    async (request, reply) => {
+    async (request) => {
       const call = await openCall(services, request.params.token);
-      return sendFile(reply, calendarAttachment({ ...call, url: services.publicUrl + call.url }, call.sender));
+      return calendarAttachment({ ...call, url: services.publicUrl + call.url }, call.sender);
     },
   );
 }

@@ -23,13 +23,14 @@ import {
   toIso,
 } from '@shootday/core';
 import { calendarFile, calendarType, callMail, type MailContent, type PersonalCall } from '@shootday/documents';
-import { handleDelivery } from '../deliveries/handle-delivery';
+import { handleDayDelivery } from '../deliveries/handle-delivery';
 import type { NamedFile } from '../files/send-file';
 import { handleJob, type JobHandler } from '../jobs/job-handler';
+import { guestUrl } from '../links/guest-links';
 import type { Mail } from '../mail/mailer';
 import { refuseSampleMail } from '../mail/sample-mail';
 import type { Services } from '../services';
-import { callUrl } from './call-link';
+import { CALL, callLink } from './call-link';
 import { printCallsheet, revisionPdf } from './callsheet-pdf';
 import { type SentCall, sentCall } from './sent-call';
 
@@ -69,16 +70,16 @@ function isObsolete(day: Day, send: CallsheetSend): boolean {
 
 /** One person's callsheet, reminder or cancellation. */
 export function mailCall(services: Services): JobHandler {
-  return handleDelivery(services, callMailJob, {
-    async prepare(job, workspaceLog) {
+  return handleDayDelivery(services, callMailJob, {
+    async prepare(job, opened) {
       const { shootId, sendId: id, mailId } = job;
-      const workspace = await workspaceLog.workspace();
+      const { workspaceLog, workspace } = opened;
       function dueOn(day: Day): SentCall | undefined {
         const send = awaiting(day, job);
-        return send && sentCall(workspace, day, send, callUrl(services, workspaceLog, shootId, send));
+        return send && sentCall(workspace, day, send, guestUrl(services, CALL, callLink(services, opened, send)));
       }
 
-      const due = dueOn(await workspaceLog.day(shootId));
+      const due = dueOn(opened.day);
       if (!due) return;
       const pdf = due.send.call.off
         ? undefined
@@ -123,10 +124,9 @@ export function printRevision(services: Services): JobHandler {
 
 /** The sender's own call, or else the first person's, with no link that could answer for anyone. */
 export function mailTest(services: Services): JobHandler {
-  return handleDelivery(services, callsheetTestJob, {
-    async prepare({ shootId, memberId, message }, workspaceLog) {
-      const { settings, members } = await workspaceLog.workspace();
-      const day = await workspaceLog.day(shootId);
+  return handleDayDelivery(services, callsheetTestJob, {
+    async prepare({ shootId, memberId, message }, { workspaceLog, workspace, day }) {
+      const { settings, members } = workspace;
       const member = members.get(memberId);
       if (!member) return;
       const [model] = [...day.bookings.where('email', member.email), ...orderedBookings(day)];

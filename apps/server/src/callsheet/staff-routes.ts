@@ -1,16 +1,17 @@
-import { CallsheetCopy, currentRevision, Id, MINUTE, Refusal, STAFF, sendOf } from '@shootday/core';
+import { CallsheetCopy, currentRevision, Id, MINUTE, PDF, Refusal, STAFF, sendOf } from '@shootday/core';
 import { z } from 'zod';
-import { sendFile } from '../files/send-file';
 import { SignedUrl } from '../files/signed-urls';
 import { IdParams, TokenParams } from '../http/params';
-import { openGuestLink, signGuestLink } from '../links/guest-links';
+import type { LinkKind } from '../links/guest-links';
+import { guestPath, guestUrl, linkTo, openLink } from '../links/guest-links';
 import type { App, Services } from '../services';
-import { callUrl } from './call-link';
+import { openDay } from '../shoots/open-day';
+import { CALL, callLink } from './call-link';
 import { printCallsheet, revisionPdf } from './callsheet-pdf';
 
-const PURPOSE = 'callsheet pdf';
+const SHEET: LinkKind = { path: '/callsheets', purpose: 'callsheet pdf', advice: 'Open the PDF again from the app.' };
 
-export function staffRoutes(app: App, services: Services): void {
+export function callsheetRoutes(app: App, services: Services): void {
   const config = { access: STAFF };
 
   // The URL names the shoot and not a stored file, so that looking at a draft leaves nothing on disk.
@@ -21,10 +22,8 @@ export function staffRoutes(app: App, services: Services): void {
       schema: { summary: 'A signed URL for the callsheet’s PDF', params: IdParams, response: { 200: SignedUrl } },
     },
     async ({ caller: { workspaceLog }, params }) => {
-      const { id } = (await workspaceLog.day(params.id)).shoot;
-      const expiresAt = services.clock() + 10 * MINUTE;
-      const link = { workspaceId: workspaceLog.workspaceId, shootId: id, recordId: id, generation: 0, expiresAt };
-      return { url: `/callsheets/${signGuestLink(services, PURPOSE, link)}` };
+      const link = linkTo(await openDay(workspaceLog, params.id), params.id, services.clock() + 10 * MINUTE);
+      return { url: guestPath(services, SHEET, link) };
     },
   );
 
@@ -34,26 +33,18 @@ export function staffRoutes(app: App, services: Services): void {
       config: { access: 'link' },
       schema: {
         summary: 'The callsheet as it was sent, or as a draft if it has changed since',
-        returns: ['application/pdf'],
+        returns: [PDF],
         refuses: ['expired'],
         params: TokenParams,
         querystring: z.object({ copy: CallsheetCopy.default('crew') }),
       },
     },
-    async ({ params, query: { copy } }, reply) => {
-      const { workspaceId, shootId } = openGuestLink(
-        services,
-        PURPOSE,
-        params.token,
-        'Open the PDF again from the app.',
-      );
-      const workspaceLog = await services.workspaceLogs.current(workspaceId);
-      const day = await workspaceLog.day(shootId);
+    async ({ params, query: { copy } }) => {
+      const { workspaceLog, day } = await openLink(services, SHEET, params.token);
       const revision = currentRevision(day);
-      const pdf = revision
+      return revision
         ? revisionPdf(services, workspaceLog, day.shoot, revision, copy)
         : printCallsheet(services, workspaceLog, day.shoot, undefined, copy);
-      return sendFile(reply, await pdf);
     },
   );
 
@@ -68,9 +59,10 @@ export function staffRoutes(app: App, services: Services): void {
       },
     },
     async ({ caller: { workspaceLog }, params }) => {
-      const send = sendOf(await workspaceLog.day(params.id), params.bookingId);
+      const opened = await openDay(workspaceLog, params.id);
+      const send = sendOf(opened.day, params.bookingId);
       if (!send) throw new Refusal('not_found', 'They have no page until they have been sent the callsheet.');
-      return { url: callUrl(services, workspaceLog, params.id, send) };
+      return { url: guestUrl(services, CALL, callLink(services, opened, send)) };
     },
   );
 }

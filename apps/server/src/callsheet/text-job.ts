@@ -9,20 +9,20 @@ import {
   step,
   wentElsewhere,
 } from '@shootday/core';
-import { handleDelivery } from '../deliveries/handle-delivery';
+import { handleDayDelivery } from '../deliveries/handle-delivery';
 import type { JobHandler } from '../jobs/job-handler';
+import { shortLink } from '../links/short-links';
 import type { Services } from '../services';
 import { refuseSample } from '../texts/refuse-sample';
-import { shortCallUrl } from './call-link';
+import { CALL, callLink } from './call-link';
 
 const VALID_MS = 4 * HOUR;
 
 /** One person's call, change, reminder or cancellation. */
 export function textCall(services: Services): JobHandler {
-  return handleDelivery(services, callTextJob, {
-    async prepare({ shootId, sendId: id, textId }, workspaceLog) {
-      const { settings } = await workspaceLog.workspace();
-      const day = await workspaceLog.day(shootId);
+  return handleDayDelivery(services, callTextJob, {
+    async prepare({ shootId, sendId: id, textId }, opened) {
+      const { workspaceLog, workspace, day } = opened;
       const send = day.callsheetSends.get(id);
       if (!send?.textTo || send.text?.id !== textId || send.text.status !== 'waiting') return undefined;
       if (isTextObsolete(day, send)) {
@@ -30,9 +30,9 @@ export function textCall(services: Services): JobHandler {
         return undefined;
       }
       refuseSample(services, day.shoot);
-      const to = requireNumber(send.textTo, settings.country);
-      const url = await shortCallUrl(services, workspaceLog, shootId, send);
-      return { to, body: callText(settings, day, send, url), validMs: VALID_MS };
+      const to = requireNumber(send.textTo, workspace.settings.country);
+      const url = await shortLink(services, CALL, callLink(services, opened, send));
+      return { to, body: callText(workspace.settings, day, send, url), validMs: VALID_MS };
     },
 
     record: ({ shootId, sendId: id, textId }, workspaceLog, { status, reason }) =>

@@ -9,6 +9,7 @@ import type {
   SignIn,
 } from '@shootday/core';
 import type { Binary, Collection, Db, MongoClient } from 'mongodb';
+import type { GuestLink } from '../links/guest';
 
 /** A record as stored. `shootId` is its scope, where it belongs to a shoot. */
 export type RecordDocument = AnyRecord & {
@@ -87,15 +88,10 @@ export interface DeliveryDocument extends Pick<JobDocument, '_id' | 'workspaceId
 }
 
 /** What a texted link stands for: a guest's link, not yet signed. */
-export interface ShortLinkDocument {
+export interface ShortLinkDocument extends GuestLink {
   _id: string;
   path: string;
   purpose: string;
-  workspaceId: string;
-  shootId: string;
-  recordId: string;
-  generation: number;
-  expiresAt: number;
   createdAt: Date;
 }
 

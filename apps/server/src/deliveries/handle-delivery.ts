@@ -5,6 +5,8 @@ import { sendMail } from '../mail/send-mail';
 import { type ExpoPush, sendExpoPush } from '../push/expo-push';
 import { sendWebPush, type WebPush } from '../push/web-push';
 import type { Services } from '../services';
+import type { OpenedDay } from '../shoots/open-day';
+import { openDay } from '../shoots/open-day';
 import type { WorkspaceLog } from '../sync/workspace-log';
 import { sendText, type Text } from '../texts/send-text';
 import { type Delivery, deliveryOf } from './tracking';
@@ -46,5 +48,21 @@ export function handleDelivery<Payload, On extends Channel>(
       const outcome = await ADAPTERS[kind.lane](services, message, deliveryOf(services, workspaceLog, job));
       await record?.(payload, workspaceLog, outcome);
     },
+  });
+}
+
+interface DayDeliveryHandler<Payload, Message> extends Omit<DeliveryHandler<Payload, Message>, 'prepare'> {
+  prepare(payload: Payload, opened: OpenedDay): Promise<Message | undefined>;
+}
+
+/** A delivery that is about one shoot. */
+export function handleDayDelivery<Payload extends { shootId: string }, On extends Channel>(
+  services: Services,
+  kind: DeliveryKind<Payload, On>,
+  handler: DayDeliveryHandler<Payload, Messages[On]>,
+): JobHandler {
+  return handleDelivery(services, kind, {
+    ...handler,
+    prepare: async (payload, workspaceLog) => handler.prepare(payload, await openDay(workspaceLog, payload.shootId)),
   });
 }

@@ -10,11 +10,21 @@ export interface NamedFile {
   content: Buffer;
 }
 
-export function sendFile(
-  reply: FastifyReply,
-  { filename, contentType, content }: Omit<NamedFile, 'content'> & { content: Buffer | Readable },
-): FastifyReply {
-  return reply.type(contentType).header('content-disposition', contentDisposition(filename)).send(content);
+export interface Download {
+  filename?: string;
+  contentType: string;
+  content: Buffer | Readable | string;
+  /** A browser shows it, and does not save it. */
+  inline?: true;
+}
+
+export function sendFile(reply: FastifyReply, { filename, contentType, content, inline }: Download): FastifyReply {
+  const disposition = contentDisposition(filename, { type: inline ? 'inline' : 'attachment' });
+  return reply.type(contentType).header('content-disposition', disposition).send(content);
+}
+
+export function textFile(filename: string, mediaType: string, text: string): NamedFile {
+  return { filename, contentType: `${mediaType}; charset=utf-8`, content: Buffer.from(text) };
 }
 
 /** A file in an archive: some text, some bytes, or what is stored under a key. */
@@ -41,7 +51,7 @@ async function* zipChunks(storage: Storage, entries: ZipEntries): AsyncGenerator
   yield* chunks;
 }
 
-export function sendZip(reply: FastifyReply, storage: Storage, filename: string, entries: ZipEntries): FastifyReply {
+export function zipFile(storage: Storage, filename: string, entries: ZipEntries): Download {
   const content = Readable.from(zipChunks(storage, entries), { objectMode: false });
-  return sendFile(reply, { filename, contentType: 'application/zip', content });
+  return { filename, contentType: 'application/zip', content };
 }

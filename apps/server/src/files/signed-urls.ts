@@ -16,7 +16,7 @@ interface Grants {
   write: { workspaceId: string; file: DocumentRef };
 }
 
-async function signUrl<Use extends keyof Grants>(
+export async function signUrl<Use extends keyof Grants>(
   { keys, clock }: Services,
   use: Use,
   grant: Grants[Use],
@@ -26,14 +26,6 @@ async function signUrl<Use extends keyof Grants>(
     .setExpirationTime(new Date(clock() + LIFETIME_MS))
     .sign(keys.for(`file ${use}`));
   return { url: `/files/${token}` };
-}
-
-export function signReadUrl(services: Services, grant: Grants['read']): Promise<SignedUrl> {
-  return signUrl(services, 'read', grant);
-}
-
-export function signWriteUrl(services: Services, grant: Grants['write']): Promise<SignedUrl> {
-  return signUrl(services, 'write', grant);
 }
 
 export async function openUrl<Use extends keyof Grants>(

@@ -1,13 +1,11 @@
 import { createHash } from 'node:crypto';
 import { type DocumentRef, type FileRef, isPdf, PDF } from '@shootday/core';
+import type { Services } from '../services';
 import { cleanImage, imageTypeOf } from './clean-image';
 import { openImage } from './shrink-image';
-import type { Storage } from './storage';
 
 type Named = Pick<DocumentRef, 'sha256'> & Partial<DocumentRef>;
-interface WithStorage {
-  storage: Storage;
-}
+type WithStorage = Pick<Services, 'storage'>;
 
 export function sha256Of(content: Uint8Array | string): string {
   return createHash('sha256').update(content).digest('hex');
@@ -37,11 +35,7 @@ export async function barUpload({ storage }: WithStorage, workspaceId: string, f
 }
 
 /** Stores the cleaned image, or nothing if the bytes are not one. */
-export async function keepUpload(
-  services: WithStorage & { builtDir: string },
-  workspaceId: string,
-  bytes: Buffer,
-): Promise<FileRef | undefined> {
+export async function keepUpload(services: Services, workspaceId: string, bytes: Buffer): Promise<FileRef | undefined> {
   const named = { sha256: sha256Of(bytes) };
   const contentType = imageTypeOf(bytes);
   const clean = await cleanImage(bytes, services.builtDir);
@@ -52,7 +46,7 @@ export async function keepUpload(
 
 /** Stores an image as `keepUpload` does, and a PDF as it came. */
 export async function keepDocument(
-  services: WithStorage & { builtDir: string },
+  services: Services,
   workspaceId: string,
   bytes: Buffer,
   contentType: string | undefined,
@@ -77,23 +71,22 @@ export async function keepDrawing(
   return file;
 }
 
-/** An upload for a PDF or a page. Nothing, until it has arrived. */
-export async function imageDataUri(
+/** Nothing, until it has arrived. */
+export async function readUpload(
   { storage }: WithStorage,
   workspaceId: string,
-  file: FileRef | undefined,
-): Promise<string | undefined> {
-  const bytes = file && (await storage.read(uploadKey(workspaceId, file)));
+  file?: Named,
+): Promise<Buffer | undefined> {
+  return file && storage.read(uploadKey(workspaceId, file));
+}
+
+/** An image for a PDF or a page. */
+export function imageDataUri(bytes: Buffer | undefined): string | undefined {
   return bytes && `data:${imageTypeOf(bytes)};base64,${bytes.toString('base64')}`;
 }
 
 /** The same as a JPEG that prints well an inch wide, for a document that holds hundreds. */
-export async function thumbnailDataUri(
-  { storage }: WithStorage,
-  workspaceId: string,
-  file: FileRef | undefined,
-): Promise<string | undefined> {
-  const bytes = file && (await storage.read(uploadKey(workspaceId, file)));
+export async function thumbnailDataUri(bytes: Buffer | undefined): Promise<string | undefined> {
   if (!bytes) return undefined;
   const image = (await openImage(bytes)).resize(256, 144, { fit: 'inside', withoutEnlargement: true });
   const jpeg = await image.flatten({ background: 'white' }).jpeg({ quality: 75 }).toBuffer();

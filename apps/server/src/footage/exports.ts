@@ -1,6 +1,5 @@
-import { type DayExport, exportFormat, type FootageExport, FRAME_RATES, oneOf, textUpTo } from '@shootday/core';
+import { FRAME_RATES, oneOf, textUpTo } from '@shootday/core';
 import { z } from 'zod';
-import type { NamedFile } from '../files/send-file';
 
 export const FootageQuery = z.object({
   fps: oneOf(FRAME_RATES).optional().describe('The frame rate where no clip gives one. The default is 24.'),
@@ -8,7 +7,3 @@ export const FootageQuery = z.object({
   tape: oneOf(['name', 'reel']).optional().describe('An ALE gets a Tape column, with each clip’s name or reel.'),
   folder: textUpTo(500).optional().describe('For XML: where the cards’ folders are on the editor’s computer.'),
 });
-
-export function textExport(name: DayExport | FootageExport, filename: string, text: string): NamedFile {
-  return { filename, contentType: `${exportFormat(name).contentType}; charset=utf-8`, content: Buffer.from(text) };
-}

@@ -13,7 +13,8 @@ import {
 } from '@shootday/core';
 import Fastify from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import type { App, ServerOptions, Services, Subject } from '../services';
+import * as allRoutes from '../all-routes';
+import type { App, ServerOptions, Services } from '../services';
 import { guardRoutes } from './access';
 import { serveApps } from './apps';
 import { readBodies, SMALL_BODY_BYTES } from './bodies';
@@ -21,6 +22,7 @@ import { answerErrors, validateWithZod } from './errors';
 import { loggerOptions } from './logging';
 import { documentApi } from './openapi';
 import { requireProtocol } from './protocol';
+import { replyAsDeclared } from './route-replies';
 import { sendSecurityHeaders } from './security-headers';
 
 export function createApp({ logLevel, publicUrl }: ServerOptions): App {
@@ -35,7 +37,7 @@ export function createApp({ logLevel, publicUrl }: ServerOptions): App {
   }).withTypeProvider<ZodTypeProvider>();
 }
 
-export async function serveApi(app: App, services: Services, subjects: readonly Subject[]): Promise<void> {
+export async function serveApi(app: App, services: Services): Promise<void> {
   const { publicUrl, localMail, samples, database, clock } = services;
   validateWithZod(app);
   answerErrors(app);
@@ -55,6 +57,7 @@ export async function serveApi(app: App, services: Services, subjects: readonly 
   await app.register(async (api: App) => {
     api.addHook('onRequest', async ({ headers }) => requireProtocol(headers[PROTOCOL_HEADER]));
     guardRoutes(api, services);
+    api.addHook('onRoute', replyAsDeclared);
     api.addHook('onSend', (_, reply, payload, done) => {
       reply
         .header(PROTOCOL_HEADER, PROTOCOL)
@@ -80,6 +83,6 @@ export async function serveApi(app: App, services: Services, subjects: readonly 
         };
       },
     );
-    for (const subject of subjects) subject.routes?.(api, services);
+    for (const addRoutes of Object.values(allRoutes)) addRoutes(api, services);
   });
 }

@@ -2,6 +2,8 @@ import { STATUS_CODES } from 'node:http';
 import { ErrorReply, groupBy, REFUSAL_STATUS, type RefusalCode } from '@shootday/core';
 import type { RouteOptions } from 'fastify';
 import { z } from 'zod';
+import type { Download } from '../files/send-file';
+import { sendFile } from '../files/send-file';
 
 declare module 'fastify' {
   interface FastifySchema {
@@ -47,4 +49,14 @@ export function otherReplies(route: RouteOptions): Record<number, object> {
   for (const [status, codes] of groupBy(refusalsOf(route), (code) => REFUSAL_STATUS[code]))
     replies[status] = { description: codes.join(', '), content: page ? PAGE : ERROR };
   return replies;
+}
+
+/** A route that `returns` a file has its handler return a `Download`, and one that `returns` 204, nothing. */
+export function replyAsDeclared(route: RouteOptions): void {
+  const { handler, schema: { returns } = {} } = route;
+  if (returns !== 204 && !Array.isArray(returns)) return;
+  route.handler = async function (request, reply) {
+    const file = await handler.call(this, request, reply);
+    return returns === 204 ? reply.code(204).send() : sendFile(reply, file as Download);
+  };
 }

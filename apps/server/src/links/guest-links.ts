@@ -1,14 +1,20 @@
 import { timingSafeEqual } from 'node:crypto';
 import { Refusal, SECOND } from '@shootday/core';
 import type { Services } from '../services';
+import type { OpenedDay } from '../shoots/open-day';
+import { openDay } from '../shoots/open-day';
+import type { GuestLink } from './guest';
 
-/** What a guest's token opens: one record, until it expires or the record's generation moves on. */
-export interface GuestLink {
-  workspaceId: string;
-  shootId: string;
-  recordId: string;
-  generation: number;
-  expiresAt: number;
+export interface LinkKind {
+  path: string;
+  /** A token of one purpose never passes for another. */
+  purpose: string;
+  /** What the guest can do about a link that does not work. */
+  advice: string;
+}
+
+export function linkTo({ workspace, day }: OpenedDay, recordId: string, expiresAt: number, generation = 0): GuestLink {
+  return { workspaceId: workspace.settings.id, shootId: day.shoot.id, recordId, generation, expiresAt };
 }
 
 // Packed as bytes, not as a JWT, to keep a QR code coarse enough to scan from a phone in the sun.
@@ -31,7 +37,7 @@ function capitalsMask(id: string): Buffer {
 }
 
 /** A token is signed when it is needed, so it stands in no record, job or log. */
-export function signGuestLink({ keys }: Pick<Services, 'keys'>, purpose: string, link: GuestLink): string {
+export function guestPath({ keys }: Services, { path, purpose }: Omit<LinkKind, 'advice'>, link: GuestLink): string {
   const ids = [link.workspaceId, link.shootId, link.recordId];
   const body = Buffer.concat([Buffer.alloc(BODY_BYTES), ...(ids.some(isMixedCase) ? ids.map(capitalsMask) : [])]);
   body.write(ids.join('').replaceAll('-', ''), 'hex');
@@ -39,16 +45,15 @@ export function signGuestLink({ keys }: Pick<Services, 'keys'>, purpose: string,
   body[CASE_AT] = ids.reduce((bits, id, index) => bits | (Number(/[A-F]/.test(id)) << index), 0);
   body.writeUIntBE(link.generation, GENERATION_AT, 3);
   body.writeUIntBE(Math.ceil(link.expiresAt / SECOND), EXPIRY_AT, 5);
-  return Buffer.concat([body, keys.hash(`guest ${purpose}`, body).subarray(0, SEAL_BYTES)]).toString('base64url');
+  const seal = keys.hash(`guest ${purpose}`, body).subarray(0, SEAL_BYTES);
+  return `${path}/${Buffer.concat([body, seal]).toString('base64url')}`;
 }
 
-/** `advice` tells the guest what to do about a link that does not work. The caller checks the generation. */
-export function openGuestLink(
-  { keys, clock }: Pick<Services, 'keys' | 'clock'>,
-  purpose: string,
-  token: string,
-  advice: string,
-): GuestLink {
+export function guestUrl(services: Services, kind: LinkKind, link: GuestLink): string {
+  return services.publicUrl + guestPath(services, kind, link);
+}
+
+function readToken({ keys, clock }: Services, { purpose, advice }: LinkKind, token: string): GuestLink {
   const bytes = Buffer.from(token, 'base64url');
   const body = bytes.subarray(0, -SEAL_BYTES);
   const seal = keys.hash(`guest ${purpose}`, body).subarray(0, SEAL_BYTES);
@@ -72,4 +77,14 @@ export function openGuestLink(
     generation: body.readUIntBE(GENERATION_AT, 3),
     expiresAt,
   };
+}
+
+export interface OpenedLink extends OpenedDay {
+  link: GuestLink;
+}
+
+/** The caller checks the generation. */
+export async function openLink(services: Services, kind: LinkKind, token: string): Promise<OpenedLink> {
+  const link = readToken(services, kind, token);
+  return { link, ...(await openDay(await services.workspaceLogs.current(link.workspaceId), link.shootId)) };
 }

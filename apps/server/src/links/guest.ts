@@ -1,6 +1,14 @@
 import type { Actor } from '@shootday/core';
 import type { FastifyRequest } from 'fastify';
-import type { GuestLink } from './guest-links';
+
+/** What a guest's token opens: one record, until it expires or the record's generation moves on. */
+export interface GuestLink {
+  workspaceId: string;
+  shootId: string;
+  recordId: string;
+  generation: number;
+  expiresAt: number;
+}
 
 /** A guest is known only by the record that their link opens. */
 export function guestOf({ recordId }: GuestLink): Actor {
@@ -8,9 +16,6 @@ export function guestOf({ recordId }: GuestLink): Actor {
 }
 
 /** Where a guest's answer came from, for the record. */
-export function originOf({ ip, headers }: Pick<FastifyRequest, 'ip' | 'headers'>): {
-  ipAddress: string;
-  browser: string;
-} {
+export function originOf({ ip, headers }: FastifyRequest): Record<'ipAddress' | 'browser', string> {
   return { ipAddress: ip.slice(0, 100), browser: (headers['user-agent'] ?? 'Not given').slice(0, 500) };
 }

@@ -1,7 +1,7 @@
 import { DAY, MINUTE, SECOND } from '@shootday/core';
 import { ImapFlow, type MailboxObject } from 'imapflow';
 import { reportDelivery } from '../deliveries/tracking';
-import type { Services, Subject } from '../services';
+import type { Services } from '../services';
 import { readBounce } from './read-bounce';
 import { needsTls } from './smtp-mailer';
 
@@ -72,9 +72,7 @@ export function readBounces(services: Services, url: string): Promise<void> {
   });
 }
 
-export const bounces: Subject = {
-  async watch(services) {
-    if (services.imapUrl) await readBounces(services, services.imapUrl);
-    return LOOK_EVERY_MS;
-  },
-};
+export async function watchForBounces(services: Services): Promise<number> {
+  if (services.imapUrl) await readBounces(services, services.imapUrl);
+  return LOOK_EVERY_MS;
+}

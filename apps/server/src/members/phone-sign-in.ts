@@ -40,12 +40,7 @@ export async function textCode(
   code: string,
 ): Promise<void> {
   const [workspaceId = ''] = Object.keys(grants);
-  await countUse(
-    services.database,
-    services.clock(),
-    TEXTED_CODES,
-    services.keys.hash('sign-in', number).toString('base64url'),
-  );
+  await countUse(services, TEXTED_CODES, services.keys.hash('sign-in', number).toString('base64url'));
   await sendText(
     services,
     {

@@ -23,7 +23,7 @@ export function signInRoutes(app: App, services: Services): void {
         body: CodeRequest,
       },
     },
-    async ({ body, log }, reply) => {
+    async ({ body, log }) => {
       function refuse(err: unknown): never {
         if (err instanceof Refusal) throw err;
         log.error({ err }, 'could not send a sign-in code');
@@ -40,7 +40,6 @@ export function signInRoutes(app: App, services: Services): void {
         const { code } = await signIns.request(identity.email, identity.grants);
         await textCode(services, identity, code).catch(refuse);
       }
-      return reply.code(204).send();
     },
   );
 
@@ -86,9 +85,8 @@ export function signInRoutes(app: App, services: Services): void {
         refuses: ['unauthorized'],
       },
     },
-    async (request, reply) => {
+    async (request) => {
       await endSession(services, bearerToken(request));
-      return reply.code(204).send();
     },
   );
 }

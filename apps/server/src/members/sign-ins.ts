@@ -27,6 +27,8 @@ const WRONG_FROM_A_NETWORK: Limit = {
   message: 'Too many wrong tries came from this network. The link in a new mail still works.',
 };
 
+type Proof = { code: string; link: string };
+
 /** What a code or link proves. */
 export interface Identity {
   email: string;
@@ -40,19 +42,14 @@ export class SignIns {
   constructor(private readonly options: Pick<Services, 'database' | 'keys' | 'clock'>) {}
 
   /** For a member who asks. By mail, it opens all their workspaces. */
-  async request(email: string, only?: Grants): Promise<{ code: string; link: string }> {
-    const { database, clock } = this.options;
-    const grants = only ?? (await grantsFor(database, email));
-    await countUse(database, clock(), SENDS, this.hash(email));
+  async request(email: string, only?: Grants): Promise<Proof> {
+    const grants = only ?? (await grantsFor(this.options.database, email));
+    await countUse(this.options, SENDS, this.hash(email));
     return this.create('sign-in', SIGN_IN_MINUTES * MINUTE, { email, grants });
   }
 
   /** For a member whom the caller vouches for: someone already signed in, or the server's operator. */
-  async issue({
-    email,
-    grants,
-    parentId,
-  }: Partial<Identity> & { email: string }): Promise<{ code: string; link: string }> {
+  async issue({ email, grants, parentId }: Partial<Identity> & { email: string }): Promise<Proof> {
     const identity = { email, parentId, grants: grants ?? (await grantsFor(this.options.database, email)) };
     await forgetUses(this.options.database, [TRIES], this.hash(email));
     return this.create('sign-in', SIGN_IN_MINUTES * MINUTE, identity);
@@ -64,22 +61,18 @@ export class SignIns {
   }
 
   /** Spends a code or a link, and returns what it proves. */
-  async spend(
-    { email, code, link }: { email?: string; code?: string; link?: string },
-    networkAddress: string,
-  ): Promise<Identity> {
-    const { database, clock } = this.options;
+  async spend({ email, code, link }: Partial<Proof> & { email?: string }, networkAddress: string): Promise<Identity> {
     const network = this.hash(networkAddress);
     if (link === undefined) {
-      await requireUsesLeft(database, clock(), WRONG_FROM_A_NETWORK, network);
-      await countUse(database, clock(), TRIES, this.hash(email ?? ''));
+      await requireUsesLeft(this.options, WRONG_FROM_A_NETWORK, network);
+      await countUse(this.options, TRIES, this.hash(email ?? ''));
     }
     const spent = await this.take(
       'sign-in',
       link === undefined ? { email, codeHash: this.hash(`${email} ${code}`) } : { linkHash: this.hash(link) },
     );
     if (!spent?.email) {
-      await countUse(database, clock(), WRONG_FROM_A_NETWORK, network);
+      await countUse(this.options, WRONG_FROM_A_NETWORK, network);
       throw new Refusal(
         'unauthorized',
         link === undefined
@@ -87,7 +80,7 @@ export class SignIns {
           : 'That link has been used or has expired. Ask for a new code.',
       );
     }
-    await forgetUses(database, [SENDS, TRIES], this.hash(spent.email));
+    await forgetUses(this.options.database, [SENDS, TRIES], this.hash(spent.email));
     return { email: spent.email, grants: spent.grants ?? {}, parentId: spent.parentId };
   }
 
@@ -102,11 +95,7 @@ export class SignIns {
     }
   }
 
-  private async create(
-    purpose: SignInDocument['purpose'],
-    lifetime: number,
-    identity?: Identity,
-  ): Promise<{ code: string; link: string }> {
+  private async create(purpose: SignInDocument['purpose'], lifetime: number, identity?: Identity): Promise<Proof> {
     const { database, clock } = this.options;
     const code = String(randomInt(100_000_000)).padStart(8, '0');
     const link = randomBytes(24).toString('base64url');

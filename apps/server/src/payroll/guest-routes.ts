@@ -10,7 +10,7 @@ import { openCard } from './card-link';
 
 const ANSWERS: Limit = { name: 'time card answers', max: 30, minutes: 10, message: 'That was too many answers.' };
 
-export function guestRoutes(app: App, services: Services): void {
+export function ownCardRoutes(app: App, services: Services): void {
   const config = { access: 'link', page: true } as const;
 
   app.get(
@@ -33,15 +33,11 @@ export function guestRoutes(app: App, services: Services): void {
       },
     },
     async ({ params: { token }, body }, reply) => {
-      const { link } = await openCard(services, token);
-      await countUse(services.database, services.clock(), ANSWERS, `${link.workspaceId}/${link.recordId}`);
+      const { link, workspaceLog } = await openCard(services, token);
+      await countUse(services, ANSWERS, `${link.workspaceId}/${link.recordId}`);
       try {
-        await services.workspaceLogs
-          .of(link.workspaceId)
-          .perform(
-            guestOf(link),
-            step('timeCard.answer', { ...validate(CardAnswer, body), id: link.recordId }, link.shootId),
-          );
+        const answer = { ...validate(CardAnswer, body), id: link.recordId };
+        await workspaceLog.perform(guestOf(link), step('timeCard.answer', answer, link.shootId));
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
         const page = timeCardPage(await openCard(services, token), { problem: error.message, typed: body.message });

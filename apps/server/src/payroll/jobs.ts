@@ -9,11 +9,11 @@ import {
   timeCardTextJob,
 } from '@shootday/core';
 import { type OwnCard, timeCardMail, timeCardSms } from '@shootday/documents';
-import { handleDelivery } from '../deliveries/handle-delivery';
+import { handleDayDelivery } from '../deliveries/handle-delivery';
 import type { JobHandler } from '../jobs/job-handler';
 import { refuseSampleMail } from '../mail/sample-mail';
 import type { Services } from '../services';
-import type { WorkspaceLog } from '../sync/workspace-log';
+import type { OpenedDay } from '../shoots/open-day';
 import { refuseSample } from '../texts/refuse-sample';
 import { cardUrl, ownCard } from './card-link';
 
@@ -26,31 +26,31 @@ const record: JobHandler<TimeCardJob>['record'] = (
 export function timeCardJobs(services: Services): JobHandler[] {
   async function dueTo(
     address: 'email' | 'phone',
-    { shootId, bookingId, deliveryId }: TimeCardJob,
-    workspaceLog: WorkspaceLog,
+    { bookingId, deliveryId }: TimeCardJob,
+    opened: OpenedDay,
   ): Promise<(OwnCard & { to: string; url: string }) | undefined> {
-    const own = await ownCard(workspaceLog, shootId, bookingId);
+    const own = await ownCard(opened, bookingId);
     const { delivery } = own?.card.record ?? {};
     if (!own || delivery?.deliveryId !== deliveryId || delivery.status !== 'waiting') return undefined;
     const to = own.card.address[address];
     if (!to) throw new Refusal('blocked', 'Their address was removed before it went.');
-    return { ...own, to, url: cardUrl(services, workspaceLog, own.day, own.card) };
+    return { ...own, to, url: cardUrl(services, opened, own.card) };
   }
 
   return [
-    handleDelivery(services, timeCardMailJob, {
+    handleDayDelivery(services, timeCardMailJob, {
       record,
-      async prepare(job, workspaceLog) {
-        const due = await dueTo('email', job, workspaceLog);
+      async prepare(job, opened) {
+        const due = await dueTo('email', job, opened);
         if (!due) return undefined;
         refuseSampleMail(services, due.day.shoot);
         return { ...timeCardMail(due, due.url), to: due.to, fromName: due.settings.name };
       },
     }),
-    handleDelivery(services, timeCardTextJob, {
+    handleDayDelivery(services, timeCardTextJob, {
       record,
-      async prepare(job, workspaceLog) {
-        const due = await dueTo('phone', job, workspaceLog);
+      async prepare(job, opened) {
+        const due = await dueTo('phone', job, opened);
         if (!due) return undefined;
         refuseSample(services, due.day.shoot);
         return { to: requireNumber(due.to, due.settings.country), body: timeCardSms(due, due.url), validMs: 8 * HOUR };

@@ -16,9 +16,11 @@ import {
 import { fileName } from '@shootday/documents';
 import { payrollCsv } from '@shootday/formats';
 import { z } from 'zod';
-import { sendFile } from '../files/send-file';
+import { textFile } from '../files/send-file';
 import { IdParams } from '../http/params';
 import type { App, Caller, Services } from '../services';
+import type { OpenedDay } from '../shoots/open-day';
+import { openDay } from '../shoots/open-day';
 import { readableDay, readableProject } from '../sync/pulls';
 import { cardUrl, previousDay } from './card-link';
 
@@ -50,17 +52,17 @@ const describeCard = (card: TimeCard): z.infer<typeof Card> => ({
   key: card.key,
 });
 
-async function open(
-  caller: Caller,
-  shootId: string,
-): Promise<{ project: Project; day: Day; previous?: Day; cards: TimeCard[] }> {
+type OpenedCards = OpenedDay & { project: Project; previous?: Day; cards: TimeCard[] };
+
+async function open(caller: Caller, shootId: string): Promise<OpenedCards> {
   const day = await readableDay(caller, shootId);
   const project = await readableProject(caller, day.shoot.projectId ?? '');
   const previous = await previousDay(caller.workspaceLog, project, day);
-  return { project, day, previous, cards: timeCardsOf(day, project, previous) };
+  const opened = await openDay(caller.workspaceLog, shootId);
+  return { ...opened, project, previous, cards: timeCardsOf(day, project, previous) };
 }
 
-export function staffRoutes(app: App, services: Services): void {
+export function timeCardRoutes(app: App, services: Services): void {
   const config = { access: STAFF };
 
   app.get(
@@ -79,25 +81,22 @@ export function staffRoutes(app: App, services: Services): void {
   app.get(
     '/shoots/:id/time-cards.pdf',
     { config, schema: { summary: 'The day’s time cards, as a PDF', returns: [PDF], params: IdParams } },
-    async ({ caller, params }, reply) => {
-      const { project, day, previous } = await open(caller, params.id);
-      return sendFile(
-        reply,
-        await services.printer.print('timeCards', await caller.workspaceLog.workspace(), project, day, previous),
-      );
+    async ({ caller, params }) => {
+      const { workspace, project, day, previous } = await open(caller, params.id);
+      return services.printer.print('timeCards', workspace, project, day, previous);
     },
   );
 
   app.get(
     '/shoots/:id/time-cards.csv',
     { config, schema: { summary: 'The day’s time cards, for payroll', returns: ['text/csv'], params: IdParams } },
-    async ({ caller, params }, reply) => {
+    async ({ caller, params }) => {
       const { day, cards } = await open(caller, params.id);
-      return sendFile(reply, {
-        filename: fileName(`Payroll ${day.shoot.title} ${day.shoot.date}`, 'csv'),
-        contentType: 'text/csv; charset=utf-8',
-        content: Buffer.from(payrollCsv([{ day, cards }])),
-      });
+      return textFile(
+        fileName(`Payroll ${day.shoot.title} ${day.shoot.date}`, 'csv'),
+        'text/csv',
+        payrollCsv([{ day, cards }]),
+      );
     },
   );
 
@@ -112,10 +111,10 @@ export function staffRoutes(app: App, services: Services): void {
       },
     },
     async ({ caller, params }) => {
-      const { day, cards } = await open(caller, params.id);
-      const card = cards.find(({ id }) => id === params.bookingId);
+      const opened = await open(caller, params.id);
+      const card = opened.cards.find(({ id }) => id === params.bookingId);
       if (!card) throw new Refusal('not_found', 'That person has no time card on this day.');
-      return { url: cardUrl(services, caller.workspaceLog, day, card) };
+      return { url: cardUrl(services, opened, card) };
     },
   );
 }

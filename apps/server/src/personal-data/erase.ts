@@ -45,21 +45,17 @@ async function eraseUploads(services: Services, workspaceId: string, parts: Stor
 }
 
 /** A callsheet or a wrap report is printed again, without them, when it is next asked for. */
-async function erasePdfs(
-  { storage }: Services,
-  workspaceId: string,
-  redactions: Redactions,
-  reports: StoredPart[],
-): Promise<void> {
-  await eachFile(reports, async ({ id, shootId = '' }) => {
-    for (const copy of ReportCopy.options) await storage.remove(reportPdfKey(workspaceId, shootId, id, copy));
-  });
-  await eachFile([...redactions], async ([id, { collection, shootId, whole }]) => {
-    if (!shootId || !whole) return;
-    if (collection === 'releases') await storage.remove(releasePdfKey(workspaceId, shootId, id));
+function pdfsHolding(workspaceId: string, redactions: Redactions, reports: StoredPart[]): string[] {
+  const keys = reports.flatMap(({ id, shootId = '' }) =>
+    ReportCopy.options.map((copy) => reportPdfKey(workspaceId, shootId, id, copy)),
+  );
+  for (const [id, { collection, shootId, whole }] of redactions) {
+    if (!shootId || !whole) continue;
+    if (collection === 'releases') keys.push(releasePdfKey(workspaceId, shootId, id));
     if (collection === 'callsheetRevisions')
-      for (const copy of CallsheetCopy.options) await storage.remove(revisionPdfKey(workspaceId, shootId, id, copy));
-  });
+      keys.push(...CallsheetCopy.options.map((copy) => revisionPdfKey(workspaceId, shootId, id, copy)));
+  }
+  return keys;
 }
 
 async function eraseRecords({ clock }: Services, workspaceLog: WorkspaceLog, parts: StoredPart[]): Promise<void> {
@@ -102,16 +98,12 @@ export async function erasePersonalData(
 
   const reports = await reportsNaming(database, workspaceId, parts);
   const redactions = await redactionsFor(database, workspaceId, [...parts, ...reports]);
-  const delivered = await deliveriesTo(
-    database,
-    workspaceId,
-    [...redactions.values()].flatMap(({ identifiers }) => [...identifiers]),
-  );
+  const delivered = await deliveriesTo(database, workspaceId, [...redactions.values()]);
   async function eraseTraces(after?: number): Promise<number> {
     const [reached] = await Promise.all([
       redactLog(database, workspaceLog, redactions, after),
       redactNotices(database, workspaceLog, redactions),
-      erasePdfs(services, workspaceId, redactions, reports),
+      eachFile(pdfsHolding(workspaceId, redactions, reports), services.storage.remove),
       database.deliveries.deleteMany(delivered),
       eraseOutsideRecords(database, workspaceId, parts),
     ]);

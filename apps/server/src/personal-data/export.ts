@@ -41,13 +41,7 @@ export async function exportPersonalData(
 
   const entries: ZipEntry[] = [{ path: 'Records.json', text: JSON.stringify(held, null, 2) }];
   const deliveries = await database.deliveries
-    .find(
-      await deliveriesTo(
-        database,
-        workspaceId,
-        parts.flatMap(({ identifiers }) => identifiers),
-      ),
-    )
+    .find(await deliveriesTo(database, workspaceId, parts))
     .map(({ channel, to, kind, status, createdAt }) => ({ channel, to, kind, status, createdAt }))
     .toArray();
   if (deliveries.length > 0) entries.push({ path: 'Deliveries.json', text: JSON.stringify(deliveries, null, 2) });

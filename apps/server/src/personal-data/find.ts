@@ -13,17 +13,16 @@ import {
   MAX_PERSONAL_RECORDS,
   mentions,
   NAME_FIELDS,
-  type PersonalCollection,
   personalRecordKey,
   personSearch,
 } from '@shootday/core';
-import type { Filter } from 'mongodb';
 import type { RecordDocument, WholeDatabase } from '../database/database';
 import { shootHeadings } from '../releases/search';
-import { partsOf, type StoredPart } from './stored-parts';
+import type { Query } from './stored-parts';
+import { findParts, partOf, type StoredPart } from './stored-parts';
 
 /** Removed records and removed shoots count too: they are still held. */
-const SEARCHED: [PersonalCollection, Filter<RecordDocument>?][] = [
+const SEARCHED: Query[] = [
   ['releases'],
   ['bookings'],
   ['people', { name: { $ne: ERASED_NAME } }],
@@ -36,21 +35,19 @@ const SEARCHED: [PersonalCollection, Filter<RecordDocument>?][] = [
 ];
 const FIELDS_READ = [
   ...IDENTIFYING_FIELDS,
-  ...[
-    'id',
-    'shootId',
-    'projectId',
-    'personId',
-    'removed',
-    'role',
-    'status',
-    'isMinor',
-    'age',
-    'bookingId',
-    'acceptedFor',
-    'actionJson',
-    'deliveries',
-  ],
+  'id',
+  'shootId',
+  'projectId',
+  'personId',
+  'removed',
+  'role',
+  'status',
+  'isMinor',
+  'age',
+  'bookingId',
+  'acceptedFor',
+  'actionJson',
+  'deliveries',
 ];
 
 /** With a caution, it is offered apart, and erased only if the owner picks it out. */
@@ -108,14 +105,14 @@ function messagesNaming(
       .flatMap((each) => (/[@\d]/.test(each) ? fold(each) : fold(each).split(/[\s,]+/)))
       .filter((word) => word.length > 1);
   return messages.flatMap((document): Match | [] => {
-    const { id, shootId, removed } = document;
+    const { shootId, removed } = document;
     const text = String(document.text);
     const named = mentions(fold(text.replace(/['’]s\b/g, '')), byShoot.get(shootId)?.flatMap(wordsOf) ?? []);
     if (!named && !isSought([text])) return [];
     const caution = removed
       ? 'It may name them. It has been withdrawn.'
       : 'It may name them. Erasing it withdraws it from everyone’s page.';
-    return { collection: 'callsheetMessages', id, shootId, document, identifiers: [text], caution };
+    return { ...partOf('callsheetMessages', document, [text]), caution };
   });
 }
 
@@ -125,23 +122,13 @@ export async function findPersonalData(
   query: string,
 ): Promise<FoundPersonalData> {
   const projection = Object.fromEntries(FIELDS_READ.map((field) => [field, 1]));
-  const [shoots, messages, ...lists] = await Promise.all([
+  const [shoots, messages, parts] = await Promise.all([
     shootHeadings(database, workspaceId),
     database.records('callsheetMessages').find({ workspaceId }).toArray(),
-    ...SEARCHED.map(([collection, filter]) =>
-      database
-        .records(collection)
-        .find({ ...filter, workspaceId }, { projection })
-        .map((document) => ({ collection, document }))
-        .toArray(),
-    ),
+    findParts(database, workspaceId, SEARCHED, projection),
   ]);
   const isReal = ({ shootId }: RecordDocument): boolean => !shootId || shoots.has(shootId);
-  const everything = await partsOf(
-    database,
-    workspaceId,
-    lists.flat().filter(({ document }) => isReal(document)),
-  );
+  const everything = parts.filter(({ document }) => isReal(document));
 
   const isSought = personSearch(query);
   const sought = everything.filter(({ identifiers }) => isSought(identifiers));

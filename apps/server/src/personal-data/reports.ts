@@ -2,6 +2,7 @@ import type { PersonalCollection } from '@shootday/core';
 import type { WholeDatabase } from '../database/database';
 import { earlierDetails } from './earlier-details';
 import type { StoredPart } from './stored-parts';
+import { partOf } from './stored-parts';
 
 const PRINTED: readonly PersonalCollection[] = ['bookings', 'releases', 'clientAgreements', 'members'];
 
@@ -24,9 +25,6 @@ export async function reportsNaming(
   return database
     .records('wrapReports')
     .find({ workspaceId, shootId: { $in: [...namesByShoot.keys()] } })
-    .map((document): StoredPart => {
-      const { id, shootId = '' } = document;
-      return { collection: 'wrapReports', id, shootId, document, identifiers: namesByShoot.get(shootId) ?? [] };
-    })
+    .map((report) => partOf('wrapReports', report, namesByShoot.get(report.shootId ?? '') ?? []))
     .toArray();
 }

@@ -1,6 +1,6 @@
 import { FoundPersonalData, MAX_PERSONAL_RECORDS, OWNERS, PersonalRecord, textUpTo } from '@shootday/core';
 import { z } from 'zod';
-import { sendZip } from '../files/send-file';
+import { zipFile } from '../files/send-file';
 import { MEGABYTE } from '../http/bodies';
 import type { App, Services } from '../services';
 import { erasePersonalData } from './erase';
@@ -39,9 +39,8 @@ export function personalDataRoutes(app: App, services: Services): void {
       bodyLimit: MEGABYTE,
       schema: { summary: 'A ZIP of these records and their files', returns: ['application/zip'], body: Chosen },
     },
-    async ({ caller, body }, reply) =>
-      sendZip(
-        reply,
+    async ({ caller, body }) =>
+      zipFile(
         services.storage,
         'Personal data.zip',
         await exportPersonalData(services, caller.workspaceLog, body.records),
@@ -60,9 +59,8 @@ export function personalDataRoutes(app: App, services: Services): void {
         body: Chosen,
       },
     },
-    async ({ caller, body }, reply) => {
+    async ({ caller, body }) => {
       await erasePersonalData(services, caller.workspaceLog, body.records);
-      return reply.code(204).send();
     },
   );
 }

@@ -1,3 +1,4 @@
+import type { PersonalCollection } from '@shootday/core';
 import {
   type Booking,
   groupBy,
@@ -9,10 +10,12 @@ import {
   ownIdentifiers,
   type PersonalRecord,
   personalRecordKey,
+  pick,
   type Release,
   type ReportDelivery,
   scopeOf,
 } from '@shootday/core';
+import type { Document, Filter } from 'mongodb';
 import type { RecordDocument, WholeDatabase } from '../database/database';
 import { documentIdIn } from '../sync/stored-records';
 import { earlierDetails } from './earlier-details';
@@ -23,12 +26,27 @@ export interface StoredPart extends PersonalRecord {
   identifiers: string[];
 }
 
-/** Splits records into the people whom they hold: their own, a guardian, and anyone who was typed over. */
-export async function partsOf(
+export function partOf(collection: PersonalCollection, document: RecordDocument, identifiers: string[]): StoredPart {
+  return { ...pick(document, ['id', 'shootId', 'projectId']), collection, document, identifiers };
+}
+
+export type Query = [PersonalCollection, Filter<RecordDocument>?];
+
+/** Reads records, and splits each into the people whom it holds: its own, a guardian, and anyone who was typed over. */
+export async function findParts(
   database: WholeDatabase,
   workspaceId: string,
-  records: readonly Pick<StoredPart, 'collection' | 'document'>[],
+  queries: readonly Query[],
+  projection?: Document,
 ): Promise<StoredPart[]> {
+  const reads = queries.map(([collection, filter]) =>
+    database
+      .records(collection)
+      .find({ ...filter, workspaceId }, { projection })
+      .map((document) => ({ collection, document }))
+      .toArray(),
+  );
+  const records = (await Promise.all(reads)).flat();
   const minorIds = records.flatMap(({ collection, document }) =>
     collection === 'bookings' && isMinor(document as Partial<Booking>) ? document.id : [],
   );
@@ -42,27 +60,19 @@ export async function partsOf(
   const guardianAddresses = new Map(minorsSends.map(({ bookingId, to }) => [bookingId, to as string | undefined]));
 
   return records.flatMap(({ collection, document }): StoredPart[] => {
-    const { id, shootId, projectId } = document;
-    const record = { collection, id, shootId, projectId, document };
-    if (collection === 'heldActions')
-      return [{ ...record, identifiers: heldIdentifiers(document as unknown as HeldAction) }];
+    const { id } = document;
+    const about = (identifiers: string[]): StoredPart => partOf(collection, document, identifiers);
+    if (collection === 'heldActions') return [about(heldIdentifiers(document as unknown as HeldAction))];
     if (collection === 'wrapReports') {
       const readers = new Set((document.deliveries as ReportDelivery[]).map(({ to }) => to));
-      return [...readers].map((email) => ({ ...record, email, identifiers: [email] }));
+      return [...readers].map((email) => ({ ...about([email]), email }));
     }
     const current = identifiersOf(document);
-    const parts: StoredPart[] = [
-      {
-        ...record,
-        part: 'guardian',
-        identifiers: guardianIdentifiers(document).concat(guardianAddresses.get(id) ?? []),
-      },
-      { ...record, part: 'earlier', identifiers: (earlier.get(id) ?? []).filter((each) => !current.includes(each)) },
+    const others: StoredPart[] = [
+      { ...about(guardianIdentifiers(document).concat(guardianAddresses.get(id) ?? [])), part: 'guardian' },
+      { ...about((earlier.get(id) ?? []).filter((each) => !current.includes(each))), part: 'earlier' },
     ];
-    return [
-      { ...record, identifiers: ownIdentifiers(document) },
-      ...parts.filter(({ identifiers }) => identifiers.length > 0),
-    ];
+    return [about(ownIdentifiers(document)), ...others.filter(({ identifiers }) => identifiers.length > 0)];
   });
 }
 
@@ -72,17 +82,12 @@ export async function readParts(
   workspaceId: string,
   wanted: readonly PersonalRecord[],
 ): Promise<StoredPart[]> {
-  const reads = [...groupBy(wanted, ({ collection }) => collection)].map(([collection, records]) => {
+  const queries = [...groupBy(wanted, ({ collection }) => collection)].map(([collection, records]): Query => {
     const $in = records.map((record) => documentIdIn(workspaceId, scopeOf(record), record.id));
-    return database
-      .records(collection)
-      .find({ workspaceId, _id: { $in } })
-      .map((document) => ({ collection, document }))
-      .toArray();
+    return [collection, { _id: { $in } }];
   });
   const keys = new Set(wanted.map(personalRecordKey));
-  const parts = await partsOf(database, workspaceId, (await Promise.all(reads)).flat());
-  return parts.filter((part) => keys.has(personalRecordKey(part)));
+  return (await findParts(database, workspaceId, queries)).filter((part) => keys.has(personalRecordKey(part)));
 }
 
 export function wholeReleases(parts: readonly StoredPart[]): (Release & { shootId: string })[] {

@@ -31,7 +31,7 @@ export async function askService<Body>(
 ): Promise<{ body: Body; headers: Headers }> {
   if (!(await workspaceLog.workspace()).settings.lookUps)
     throw new Refusal('blocked', 'Look-ups are off. The workspace’s owner can turn them on.');
-  await countUse(services.database, services.clock(), LOOK_UPS, workspaceLog.workspaceId);
+  await countUse(services, LOOK_UPS, workspaceLog.workspaceId);
   // MET Norway refuses a caller that does not say who it is.
   const headers = { 'user-agent': `Shootday ${new URL(services.publicUrl).origin}` };
   const reply = await callProvider(service, url, { method: 'get', searchParams, headers, timeout: TIMEOUT_MS }).catch(

@@ -49,13 +49,12 @@ export function pushRoutes(app: App, services: Services): void {
       config,
       schema: { summary: 'Pushes to this device for as long as it is signed in', returns: 204, body: PushTarget },
     },
-    async ({ caller, body }, reply) => {
+    async ({ caller, body }) => {
       const { member, workspaceLog } = caller;
       if (body.subscription) checkSubscription(services, body.subscription);
       await registerDevice(database, caller, body);
       if (body.expoToken && body.expoToken !== member.pushToken)
         await workspaceLog.perform(member, step('member.setPushToken', { pushToken: body.expoToken }));
-      return reply.code(204).send();
     },
   );
 
@@ -90,7 +89,7 @@ export function pushRoutes(app: App, services: Services): void {
     async ({ caller: { signIn, workspaceLog } }) => {
       const device = await database.pushDevices.findOne({ _id: signIn.id });
       if (!device) return { problem: 'This device is not registered for push.' };
-      await countUse(database, services.clock(), TESTS, signIn.id);
+      await countUse(services, TESTS, signIn.id);
       const { subscription, expoToken = '' } = device.target;
       const push = { deviceId: signIn.id, message: TEST, ttlSeconds: 60 };
       try {

@@ -22,7 +22,7 @@ import {
 import { signingPage } from '@shootday/documents';
 import { z } from 'zod';
 import { cleanImage } from '../files/clean-image';
-import { keepUpload, sha256Of, uploadKey } from '../files/uploads';
+import { keepUpload, readUpload, sha256Of } from '../files/uploads';
 import { TokenParams } from '../http/params';
 import { sendPage } from '../http/send-page';
 import { guestOf, originOf } from '../links/guest';
@@ -74,7 +74,7 @@ async function keepFiles(
   const brought: FileRef[] = [];
   for (const field of PICTURE_FIELDS) {
     const bytes = bytesOf(body[field]);
-    const known = await services.storage.read(uploadKey(workspaceId, { sha256: sha256Of(bytes) }));
+    const known = await readUpload(services, workspaceId, { sha256: sha256Of(bytes) });
     const file = await keepUpload(services, workspaceId, bytes);
     files[field] = file;
     if (file && !known) brought.push(file);
@@ -113,7 +113,7 @@ function serveWay(app: App, services: Services, way: SigningWay): void {
       // Before the body, so that nobody without a link can make the server take one in.
       async onRequest({ params }) {
         const { link } = await openSigning(services, way, params.token);
-        await countUse(services.database, services.clock(), TRIES, `${link.workspaceId}/${link.recordId}`);
+        await countUse(services, TRIES, `${link.workspaceId}/${link.recordId}`);
       },
       schema: {
         summary: 'Signs the release, and spends the link',
@@ -144,7 +144,7 @@ function serveWay(app: App, services: Services, way: SigningWay): void {
   );
 }
 
-export function guestRoutes(app: App, services: Services): void {
+export function signingRoutes(app: App, services: Services): void {
   serveWay(app, services, 'qr');
   serveWay(app, services, 'link');
 }

@@ -1,5 +1,4 @@
 import {
-  linkExpiry,
   PDF,
   Refusal,
   type Release,
@@ -12,12 +11,13 @@ import {
   type Workspace,
 } from '@shootday/core';
 import { fileName, releaseCopyMail, releaseLinkMail, releaseTitle } from '@shootday/documents';
-import { handleDelivery } from '../deliveries/handle-delivery';
+import { handleDayDelivery } from '../deliveries/handle-delivery';
 import type { DeliveryOutcome, JobHandler } from '../jobs/job-handler';
+import { guestUrl } from '../links/guest-links';
 import type { Mail } from '../mail/mailer';
 import type { Services } from '../services';
 import type { WorkspaceLog } from '../sync/workspace-log';
-import { signingUrl } from './signing-links';
+import { SIGNING_WAYS, signingLink } from './signing-links';
 
 async function note(
   workspaceLog: WorkspaceLog,
@@ -38,32 +38,15 @@ function refuseInvented({ localMail }: Services, { sample }: Shoot, to: string):
 }
 
 export function mailReleaseLink(services: Services): JobHandler {
-  return handleDelivery(services, releaseLinkJob, {
-    async prepare(job, workspaceLog) {
-      const { shootId, releaseId, generation } = job;
-      const workspace = await workspaceLog.workspace();
-      const { shoot, releases } = await workspaceLog.day(shootId);
-      const release = releases.get(releaseId);
-      if (
-        release?.status !== 'pending' ||
-        release.linkGeneration !== generation ||
-        !release.invitedEmail ||
-        release.invitedAt
-      )
-        return;
-      refuseInvented(services, shoot, release.invitedEmail);
-      const url = signingUrl(services, 'link', {
-        workspaceId: workspaceLog.workspaceId,
-        shootId,
-        recordId: releaseId,
-        generation,
-        expiresAt: linkExpiry(shoot),
-      });
-      return {
-        ...releaseLinkMail(workspace, shoot, release, url),
-        ...senderOf(workspace, release),
-        to: release.invitedEmail,
-      };
+  return handleDayDelivery(services, releaseLinkJob, {
+    async prepare({ releaseId, generation }, opened) {
+      const { workspace, day } = opened;
+      const release = day.releases.get(releaseId);
+      const to = release?.invitedEmail;
+      if (!to || release.status !== 'pending' || release.linkGeneration !== generation || release.invitedAt) return;
+      refuseInvented(services, day.shoot, to);
+      const url = guestUrl(services, SIGNING_WAYS.link, signingLink(opened, release));
+      return { ...releaseLinkMail(workspace, day.shoot, release, url), ...senderOf(workspace, release), to };
     },
     record: (job, workspaceLog, outcome) => note(workspaceLog, job, 'link', outcome),
   });
@@ -71,10 +54,8 @@ export function mailReleaseLink(services: Services): JobHandler {
 
 export function mailReleaseCopy(services: Services): JobHandler {
   const { storage } = services;
-  return handleDelivery(services, releaseCopyJob, {
-    async prepare(job, workspaceLog) {
-      const workspace = await workspaceLog.workspace();
-      const { shoot, releases } = await workspaceLog.day(job.shootId);
+  return handleDayDelivery(services, releaseCopyJob, {
+    async prepare(job, { workspace, day: { shoot, releases } }) {
       const release = releases.get(job.releaseId);
       const to = release && releaseEmail(release);
       if (!to || !release.pdfKey || release.copySentAt) return;

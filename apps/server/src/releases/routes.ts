@@ -18,13 +18,15 @@ import {
 import { fileName, releaseTitle } from '@shootday/documents';
 import { releaseLogCsv } from '@shootday/formats';
 import { z } from 'zod';
-import { sendFile, sendZip } from '../files/send-file';
-import { SignedUrl, signReadUrl } from '../files/signed-urls';
+import { zipFile } from '../files/send-file';
+import { SignedUrl, signUrl } from '../files/signed-urls';
 import { IdParams } from '../http/params';
+import { guestUrl, linkTo } from '../links/guest-links';
 import { certificateOf, installationSeal } from '../pdf/installation-seal';
 import type { App, Services } from '../services';
+import { openDay } from '../shoots/open-day';
 import { searchReleases } from './search';
-import { signingUrl } from './signing-links';
+import { SIGNING_WAYS } from './signing-links';
 
 const ReleaseParams = IdParams.extend({ releaseId: Id });
 
@@ -44,12 +46,12 @@ export function releaseRoutes(app: App, services: Services): void {
       },
     },
     async ({ caller: { workspaceLog, member }, params: { id: shootId, releaseId }, body }) => {
-      if ((await workspaceLog.day(shootId)).shoot.status === 'locked')
+      const opened = await openDay(workspaceLog, shootId);
+      if (opened.day.shoot.status === 'locked')
         throw new Refusal('locked', 'This day is locked, so it takes no new releases.');
       await workspaceLog.perform(member, step('release.showQr', { ...body, id: releaseId }, shootId));
-      const expiresAt = services.clock() + QR_LIFETIME_MS;
-      const link = { workspaceId: workspaceLog.workspaceId, shootId, recordId: releaseId, generation: 0, expiresAt };
-      return { url: signingUrl(services, 'qr', link), expiresAt: toIso(expiresAt) };
+      const link = linkTo(opened, releaseId, services.clock() + QR_LIFETIME_MS);
+      return { url: guestUrl(services, SIGNING_WAYS.qr, link), expiresAt: toIso(link.expiresAt) };
     },
   );
 
@@ -69,7 +71,7 @@ export function releaseRoutes(app: App, services: Services): void {
       const release = rowsOf(tables, 'releases').get(params.releaseId);
       if (!release?.pdfKey) throw new Refusal('not_found', 'That release has no sealed PDF.');
       const title = releaseTitle({ title: String(tables.shoots.getEvenRemoved(params.id)?.title) }, release);
-      return signReadUrl(services, { key: release.pdfKey, contentType: PDF, fileName: fileName(title, 'pdf') });
+      return signUrl(services, 'read', { key: release.pdfKey, contentType: PDF, fileName: fileName(title, 'pdf') });
     },
   );
 
@@ -83,7 +85,7 @@ export function releaseRoutes(app: App, services: Services): void {
         params: IdParams,
       },
     },
-    async ({ caller, params }, reply) => {
+    async ({ caller, params }) => {
       const day = await caller.workspaceLog.day(params.id);
       const filed = listedReleases(day).flatMap((release) => {
         const name = fileName(releaseName(release), `${release.id.slice(0, 8)}.pdf`);
@@ -95,7 +97,7 @@ export function releaseRoutes(app: App, services: Services): void {
         path: 'Release log.csv',
         text: releaseLogCsv(day, new Map(filed.map(({ id, path }) => [id, path]))),
       };
-      return sendZip(reply, services.storage, fileName(`Releases ${day.shoot.title} ${day.shoot.date}`, 'zip'), [
+      return zipFile(services.storage, fileName(`Releases ${day.shoot.title} ${day.shoot.date}`, 'zip'), [
         log,
         ...filed,
       ]);
@@ -124,11 +126,10 @@ export function releaseRoutes(app: App, services: Services): void {
         returns: ['application/pkix-cert'],
       },
     },
-    async (_, reply) =>
-      sendFile(reply, {
-        filename: 'Shootday seal.cer',
-        contentType: 'application/pkix-cert',
-        content: certificateOf(await installationSeal(services)),
-      }),
+    async () => ({
+      filename: 'Shootday seal.cer',
+      contentType: 'application/pkix-cert',
+      content: certificateOf(await installationSeal(services)),
+    }),
   );
 }

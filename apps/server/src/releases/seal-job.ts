@@ -1,5 +1,5 @@
 import { type FileRef, filesOf, type Release, SYSTEM, sealReleaseJob, step } from '@shootday/core';
-import { imageDataUri, isBarred, sha256Of, uploadKey } from '../files/uploads';
+import { imageDataUri, isBarred, readUpload, sha256Of, uploadKey } from '../files/uploads';
 import { handleJob, type JobHandler } from '../jobs/job-handler';
 import { certificateOf, installationSeal } from '../pdf/installation-seal';
 import type { Services } from '../services';
@@ -13,7 +13,7 @@ async function inspectFiles(
 ): Promise<'good' | 'awaited' | 'unsigned'> {
   let verdict: 'good' | 'awaited' = 'good';
   for (const file of filesOf(release)) {
-    const image = await services.storage.read(uploadKey(workspaceId, file));
+    const image = await readUpload(services, workspaceId, file);
     if (!image && !(await isBarred(services, workspaceId, file))) verdict = 'awaited';
     else if (file !== release.photo && (await checkSignature(image))) return 'unsigned';
   }
@@ -40,9 +40,9 @@ export function sealRelease(services: Services): JobHandler {
       if (verdict !== 'good') return;
 
       const images = {
-        signature: await imageDataUri(services, workspaceId, release.signature),
-        guardianSignature: await imageDataUri(services, workspaceId, release.guardianSignature),
-        photo: await imageDataUri(services, workspaceId, release.photo),
+        signature: imageDataUri(await readUpload(services, workspaceId, release.signature)),
+        guardianSignature: imageDataUri(await readUpload(services, workspaceId, release.guardianSignature)),
+        photo: imageDataUri(await readUpload(services, workspaceId, release.photo)),
       };
       const seal = await installationSeal(services);
       const audit = { termsSha256: sha256Of(release.terms), certificateSha256: sha256Of(certificateOf(seal)) };

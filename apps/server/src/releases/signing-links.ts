@@ -1,45 +1,32 @@
-import { type Day, linkExpiry, Refusal, type Release, type Shoot, type Workspace } from '@shootday/core';
-import { type GuestLink, openGuestLink, signGuestLink } from '../links/guest-links';
-import { shortLink } from '../links/short-links';
+import { linkExpiry, Refusal, type Release } from '@shootday/core';
+import type { GuestLink } from '../links/guest';
+import type { OpenedLink } from '../links/guest-links';
+import { linkTo, openLink } from '../links/guest-links';
 import type { Services } from '../services';
-import type { WorkspaceLog } from '../sync/workspace-log';
+import type { OpenedDay } from '../shoots/open-day';
 
 /** The QR code's path is short, to keep the code coarse. */
 export const SIGNING_WAYS = {
-  qr: { path: '/r', advice: 'Ask the crew to show you a new code.' },
-  link: { path: '/sign', advice: 'Reply to the mail that it came in, and ask for a new link.' },
+  qr: { path: '/r', purpose: 'release qr', advice: 'Ask the crew to show you a new code.' },
+  link: {
+    path: '/sign',
+    purpose: 'release link',
+    advice: 'Reply to the mail that it came in, and ask for a new link.',
+  },
 };
 export type SigningWay = keyof typeof SIGNING_WAYS;
 
-export function signingUrl(services: Services, way: SigningWay, link: GuestLink): string {
-  return `${services.publicUrl}${SIGNING_WAYS[way].path}/${signGuestLink(services, `release ${way}`, link)}`;
+/** The link that is mailed or texted. */
+export function signingLink(opened: OpenedDay, { id, linkGeneration }: Release): GuestLink {
+  return linkTo(opened, id, linkExpiry(opened.day.shoot), linkGeneration);
 }
 
-export function shortSigningUrl(
-  services: Services,
-  { workspaceId }: WorkspaceLog,
-  shoot: Shoot,
-  { id: recordId, linkGeneration: generation = 0 }: Release,
-): Promise<string> {
-  const link = { workspaceId, shootId: shoot.id, recordId, generation, expiresAt: linkExpiry(shoot) };
-  return shortLink(services, { ...link, path: SIGNING_WAYS.link.path, purpose: 'release link' });
-}
-
-export interface OpenedSigning {
-  link: GuestLink;
-  workspaceLog: WorkspaceLog;
-  workspace: Workspace;
-  day: Day;
-  release: Release;
-}
+export type OpenedSigning = OpenedLink & { release: Release };
 
 /** It spends nothing: only a completed signature does. */
 export async function openSigning(services: Services, way: SigningWay, token: string): Promise<OpenedSigning> {
   const { advice } = SIGNING_WAYS[way];
-  const link = openGuestLink(services, `release ${way}`, token, advice);
-  const workspaceLog = await services.workspaceLogs.current(link.workspaceId);
-  const workspace = await workspaceLog.workspace();
-  const day = await workspaceLog.day(link.shootId);
+  const { link, workspaceLog, workspace, day } = await openLink(services, SIGNING_WAYS[way], token);
   const release = day.releases.get(link.recordId);
   if (release && release.status !== 'pending')
     throw new Refusal(

@@ -1,22 +1,23 @@
 import { HOUR, releaseLinkText, releaseTextJob, requireNumber, SYSTEM, step } from '@shootday/core';
-import { handleDelivery } from '../deliveries/handle-delivery';
+import { handleDayDelivery } from '../deliveries/handle-delivery';
 import type { JobHandler } from '../jobs/job-handler';
+import { shortLink } from '../links/short-links';
 import type { Services } from '../services';
 import { refuseSample } from '../texts/refuse-sample';
-import { shortSigningUrl } from './signing-links';
+import { SIGNING_WAYS, signingLink } from './signing-links';
 
 export function textReleaseLink(services: Services): JobHandler {
-  return handleDelivery(services, releaseTextJob, {
-    async prepare({ shootId, releaseId, generation }, workspaceLog) {
-      const workspace = await workspaceLog.workspace();
-      const { shoot, releases } = await workspaceLog.day(shootId);
+  return handleDayDelivery(services, releaseTextJob, {
+    async prepare({ releaseId, generation }, opened) {
+      const { settings } = opened.workspace;
+      const { shoot, releases } = opened.day;
       const release = releases.get(releaseId);
       if (release?.status !== 'pending' || release.linkGeneration !== generation || !release.invitedPhone)
         return undefined;
       refuseSample(services, shoot);
-      const to = requireNumber(release.invitedPhone, workspace.settings.country);
-      const url = await shortSigningUrl(services, workspaceLog, shoot, release);
-      return { to, body: releaseLinkText(workspace.settings, shoot, release, url), validMs: 10 * HOUR };
+      const to = requireNumber(release.invitedPhone, settings.country);
+      const url = await shortLink(services, SIGNING_WAYS.link, signingLink(opened, release));
+      return { to, body: releaseLinkText(settings, shoot, release, url), validMs: 10 * HOUR };
     },
     async record({ shootId, releaseId: id, generation }, workspaceLog, { status: outcome, reason }) {
       if ((await workspaceLog.day(shootId)).releases.get(id)?.linkGeneration === generation)

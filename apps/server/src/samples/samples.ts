@@ -27,7 +27,9 @@ export async function addSamples(
     throw new Error(`The sample action ${actions[failed]?.type} was refused: ${results[failed]?.[0]?.message}`);
 }
 
-export async function removeSamples(workspaceLog: WorkspaceLog, shootIds: string[]): Promise<void> {
+export async function removeSamples(workspaceLog: WorkspaceLog): Promise<void> {
+  const standing = { workspaceId: workspaceLog.workspaceId, sample: true, removed: { $exists: false } };
+  const shootIds = await (await workspaceLog.records('shoots')).distinct('id', standing);
   const { members } = await workspaceLog.workspace();
   const actions = [
     ...shootIds.map((id) => step('shoot.remove', {}, id)),

@@ -77,7 +77,7 @@ export function receiptRoutes(app: App, services: Services): void {
       // Before the body, so that nobody without a link can make the server take one in.
       async onRequest({ params }) {
         const { workspaceLog, booking } = await open(services, params.token);
-        await countUse(services.database, services.clock(), RECEIPTS, `${workspaceLog.workspaceId}/${booking.id}`);
+        await countUse(services, RECEIPTS, `${workspaceLog.workspaceId}/${booking.id}`);
       },
       schema: {
         summary: 'Sends one receipt, whose image or PDF is the body',
@@ -86,7 +86,7 @@ export function receiptRoutes(app: App, services: Services): void {
         querystring: ReceiptFields,
       },
     },
-    async ({ params, query, headers, body }, reply) => {
+    async ({ params, query, headers, body }) => {
       const { workspaceLog, booking, day, project, personId, currency } = await open(services, params.token);
       const fields = validate(
         z.object({ id: Id, amount: typedCash(currency), note: orBlank(ShortText), floatId: orBlank(Id) }),
@@ -102,7 +102,6 @@ export function receiptRoutes(app: App, services: Services): void {
           { id: booking.id, role: 'guest' },
           step('expense.send', { ...fields, personId, receipt }, day.shoot.id),
         );
-      return reply.code(204).send();
     },
   );
 }

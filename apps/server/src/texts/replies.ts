@@ -38,7 +38,7 @@ export async function takeReply(services: Services, { messageId, from, body }: I
 
   const latest = texts.find(({ kind }) => services.jobs.handlerOf(kind)?.reply);
   if (!latest) return;
-  await countUse(services.database, services.clock(), REPLIES, latest._id);
+  await countUse(services, REPLIES, latest._id);
   const workspaceLog = await services.workspaceLogs.current(latest.workspaceId);
   // An OK to a time card must not confirm an earlier call. Nobody answers a sign-in code, which has no handler.
   const confirms = keyword === 'yes' && latest === texts.find(({ kind }) => services.jobs.handlerOf(kind));

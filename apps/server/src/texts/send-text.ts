@@ -20,12 +20,10 @@ const USUAL_DAILY_CAP = 1000;
 // Each of them may have reached the phone, and the bill.
 const MAX_UNANSWERED = 3;
 
-function countAgainstCap(
-  { database, clock, dailyTextCap: max = USUAL_DAILY_CAP }: Services,
-  body: string,
-): Promise<void> {
+function countAgainstCap(services: Services, body: string): Promise<void> {
+  const max = services.dailyTextCap ?? USUAL_DAILY_CAP;
   const cap = { name: 'texts', max, minutes: 24 * 60, message: `The server’s cap of ${max} texts a day is used up.` };
-  return countUse(database, clock(), cap, 'all', segmentsOf(body));
+  return countUse(services, cap, 'all', segmentsOf(body));
 }
 
 /**

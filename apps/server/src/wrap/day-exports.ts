@@ -1,4 +1,5 @@
 import type { Day, DayExport, FootageExport, Workspace } from '@shootday/core';
+import { exportFormat } from '@shootday/core';
 import { exportFileName } from '@shootday/documents';
 import {
   budgetChangesCsv,
@@ -9,8 +10,9 @@ import {
   writeFootage,
 } from '@shootday/formats';
 import type { NamedFile } from '../files/send-file';
-import { textExport } from '../footage/exports';
+import { textFile } from '../files/send-file';
 import type { Services } from '../services';
+import type { OpenedDay } from '../shoots/open-day';
 
 type Spreadsheet = Exclude<DayExport, 'editor-log.pdf' | FootageExport>;
 
@@ -25,8 +27,7 @@ const isSpreadsheet = (name: string): name is Spreadsheet => name in SPREADSHEET
 
 export async function exportDay(
   { printer }: Services,
-  workspace: Workspace,
-  day: Day,
+  { workspace, day }: OpenedDay,
   name: DayExport | FootageExport,
   options: FootageOptions = {},
 ): Promise<NamedFile> {
@@ -35,5 +36,5 @@ export async function exportDay(
   const text = isSpreadsheet(name)
     ? SPREADSHEETS[name](workspace, day)
     : writeFootage(name, `${day.shoot.title} ${day.shoot.date}`, [day], options);
-  return textExport(name, filename, text);
+  return textFile(filename, exportFormat(name).contentType, text);
 }

@@ -12,7 +12,7 @@ import {
   wrapReportJob,
 } from '@shootday/core';
 import { fileName, wrapMail } from '@shootday/documents';
-import { handleDelivery } from '../deliveries/handle-delivery';
+import { handleDayDelivery } from '../deliveries/handle-delivery';
 import { handleJob, type JobHandler } from '../jobs/job-handler';
 import { projectOf } from '../projects/project-of';
 import type { Services } from '../services';
@@ -46,16 +46,15 @@ export function printWrapReport(services: Services): JobHandler {
 }
 
 export function mailWrapReport(services: Services): JobHandler {
-  return handleDelivery(services, wrapMailJob, {
-    async prepare({ shootId, reportId, to, copy }, workspaceLog) {
-      const workspace = await workspaceLog.workspace();
-      const day = await workspaceLog.day(shootId);
+  return handleDayDelivery(services, wrapMailJob, {
+    async prepare({ reportId, to, copy }, opened) {
+      const { workspaceLog, workspace, day } = opened;
       const report = day.wrapReports.get(reportId);
       const delivery = report?.deliveries.find((each) => each.to === to && each.copy === copy);
       if (!report?.pdfKey || delivery?.status !== 'waiting') return;
       if (hasLeftStaff(workspace, day.shoot, delivery))
         throw new Refusal('blocked', 'They left the staff before it went.');
-      const logs = await Promise.all((SENT_ALONG[copy] ?? []).map((name) => exportDay(services, workspace, day, name)));
+      const logs = await Promise.all((SENT_ALONG[copy] ?? []).map((name) => exportDay(services, opened, name)));
       const { content } = await reportPdf(services, workspace, day, report, copy);
       const seesPay = copy === 'full' && membersWith(workspace, PRODUCERS, day.shoot).some(({ email }) => email === to);
       const mail = wrapMail(workspace, day, report, copy, seesPay ? await projectOf(workspaceLog, day) : undefined);

@@ -15,12 +15,12 @@ import {
 } from '@shootday/core';
 import { fileName, wrapReportTitle } from '@shootday/documents';
 import { z } from 'zod';
-import { sendFile } from '../files/send-file';
-import { SignedUrl, signReadUrl } from '../files/signed-urls';
+import { SignedUrl, signUrl } from '../files/signed-urls';
 import { FootageQuery } from '../footage/exports';
 import { IdParams } from '../http/params';
 import { lastHeard } from '../members/presence';
 import type { App, Services } from '../services';
+import { openDay } from '../shoots/open-day';
 import { readableProject } from '../sync/pulls';
 import { exportDay } from './day-exports';
 import { reportPdf } from './report-pdf';
@@ -41,14 +41,9 @@ export function wrapRoutes(app: App, services: Services): void {
       },
     },
     async ({ caller: { workspaceLog, member }, params, body }) => {
-      const heard = (await lastHeard(services, workspaceLog.workspaceId)).map(({ memberId, lastHeardAt }) => [
-        memberId,
-        lastHeardAt,
-      ]);
-      return workspaceLog.perform(
-        member,
-        step('shoot.lock', { ...body, lastHeard: Object.fromEntries(heard) }, params.id),
-      );
+      const members = await lastHeard(services, workspaceLog.workspaceId);
+      const heard = Object.fromEntries(members.map(({ memberId, lastHeardAt }) => [memberId, lastHeardAt]));
+      return workspaceLog.perform(member, step('shoot.lock', { ...body, lastHeard: heard }, params.id));
     },
   );
 
@@ -58,23 +53,16 @@ export function wrapRoutes(app: App, services: Services): void {
       config: { access: STAFF },
       schema: {
         summary: 'The wrap report as the day stands',
-        returns: ['application/pdf'],
+        returns: [PDF],
         params: IdParams,
         querystring: WhichCopy,
       },
     },
-    async ({ caller, params, query }, reply) => {
-      const { workspaceLog } = caller;
-      const [workspace, day] = [await workspaceLog.workspace(), await workspaceLog.day(params.id)];
-      const progress = sceneProgress(
-        await readableProject(caller, day.shoot.projectId ?? ''),
-        params.id,
-        services.clock(),
-      );
-      return sendFile(
-        reply,
-        await services.printer.print('wrapReport', workspace, day, undefined, query.copy, progress),
-      );
+    async ({ caller, params, query }) => {
+      const { workspace, day } = await openDay(caller.workspaceLog, params.id);
+      const project = await readableProject(caller, day.shoot.projectId ?? '');
+      const progress = sceneProgress(project, params.id, services.clock());
+      return services.printer.print('wrapReport', workspace, day, undefined, query.copy, progress);
     },
   );
 
@@ -94,7 +82,7 @@ export function wrapRoutes(app: App, services: Services): void {
       const report = day.wrapReports.get(params.reportId);
       if (!report?.pdfKey) throw new Refusal('not_found', 'That report has no PDF yet.');
       const { key } = await reportPdf(services, await caller.workspaceLog.workspace(), day, report, copy);
-      return signReadUrl(services, {
+      return signUrl(services, 'read', {
         key,
         contentType: PDF,
         fileName: fileName(wrapReportTitle(day.shoot, report, copy), 'pdf'),
@@ -108,21 +96,12 @@ export function wrapRoutes(app: App, services: Services): void {
       config: { access: STAFF },
       schema: {
         summary: 'The editor’s log, the clips, the timesheet or the budget, as the day stands',
-        returns: ['application/pdf', 'text/csv', 'text/plain', 'application/xml'],
+        returns: [PDF, 'text/csv', 'text/plain', 'application/xml'],
         params: IdParams.extend({ name: oneOf([...new Set([...DAY_EXPORT_NAMES, ...FOOTAGE_EXPORT_NAMES])]) }),
         querystring: FootageQuery,
       },
     },
-    async ({ caller: { workspaceLog }, params, query }, reply) =>
-      sendFile(
-        reply,
-        await exportDay(
-          services,
-          await workspaceLog.workspace(),
-          await workspaceLog.day(params.id),
-          params.name,
-          query,
-        ),
-      ),
+    async ({ caller: { workspaceLog }, params, query }) =>
+      exportDay(services, await openDay(workspaceLog, params.id), params.name, query),
   );
 }

@@ -16,7 +16,7 @@ import {
 } from '@shootday/core';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
-import type { Caller, Subject } from '../services';
+import type { App, Caller } from '../services';
 
 type Search = (query: string) => SearchResult[];
 
@@ -46,33 +46,31 @@ async function prepareSearch({ workspaceLog, member }: Caller): Promise<Search> 
   );
 }
 
-export const search: Subject = {
-  routes(app) {
-    // Someone who is typing asks several times a second.
-    const prepared = new LRUCache<string, { version: number; search: Search }>({
-      max: 8,
-      ttl: MINUTE,
-      ttlAutopurge: true,
-    });
-    app.get(
-      '/search',
-      {
-        config: { access: STAFF },
-        schema: {
-          summary: `Finds scenes, cast, crew and locations in every project: at most ${MAX_FOUND_OF_A_KIND} of each`,
-          querystring: z.object({ search: textUpTo(200).default('') }),
-          response: { 200: z.object({ found: z.array(SearchResult) }) },
-        },
+export function searchRoute(app: App): void {
+  // Someone who is typing asks several times a second.
+  const prepared = new LRUCache<string, { version: number; search: Search }>({
+    max: 8,
+    ttl: MINUTE,
+    ttlAutopurge: true,
+  });
+  app.get(
+    '/search',
+    {
+      config: { access: STAFF },
+      schema: {
+        summary: `Finds scenes, cast, crew and locations in every project: at most ${MAX_FOUND_OF_A_KIND} of each`,
+        querystring: z.object({ search: textUpTo(200).default('') }),
+        response: { 200: z.object({ found: z.array(SearchResult) }) },
       },
-      async ({ caller, query }) => {
-        const { workspaceLog, member } = caller;
-        const { workspaceId, version } = workspaceLog;
-        const key = JSON.stringify([workspaceId, chosenProjectIds(member)]);
-        const kept = prepared.get(key);
-        const search = kept?.version === version ? kept.search : await prepareSearch(caller);
-        prepared.set(key, { version, search });
-        return { found: search(query.search) };
-      },
-    );
-  },
-};
+    },
+    async ({ caller, query }) => {
+      const { workspaceLog, member } = caller;
+      const { workspaceId, version } = workspaceLog;
+      const key = JSON.stringify([workspaceId, chosenProjectIds(member)]);
+      const kept = prepared.get(key);
+      const search = kept?.version === version ? kept.search : await prepareSearch(caller);
+      prepared.set(key, { version, search });
+      return { found: search(query.search) };
+    },
+  );
+}

@@ -10,19 +10,16 @@ import {
   Refusal,
   STAFF,
 } from '@shootday/core';
-import contentDisposition from 'content-disposition';
 import { z } from 'zod';
 import { TokenParams } from '../http/params';
 import { resumeReleasesAwaiting } from '../releases/release-files';
-import type { App, Caller, Services, Subject } from '../services';
+import type { App, Caller, Services } from '../services';
 import { readableDay } from '../sync/pulls';
 import { imageTypeOf } from './clean-image';
 import { hashesToKeep, isInUse } from './in-use';
 import { MAX_PIXELS } from './shrink-image';
-import { openUrl, SignedUrl, signReadUrl, signWriteUrl } from './signed-urls';
+import { openUrl, SignedUrl, signUrl } from './signed-urls';
 import { barUpload, keepDocument, sha256Of, uploadKey } from './uploads';
-
-export { imageDataUri } from './uploads';
 
 const notThere = (): Refusal => new Refusal('not_found', 'That file is not there.');
 
@@ -39,14 +36,14 @@ async function mayRead(caller: Caller, sha256: string, shootId?: string): Promis
   return (await readableDay(caller, shootId)).shots.all().some(({ image }) => image?.sha256 === sha256);
 }
 
-function grantRoutes(app: App, services: Services): void {
+export function fileRoutes(app: App, services: Services): void {
   app.post(
     '/uploads',
     {
       config: { access: STAFF },
       schema: { summary: 'A signed URL to PUT one image or PDF to', body: DocumentRef, response: { 200: SignedUrl } },
     },
-    ({ caller, body }) => signWriteUrl(services, { workspaceId: caller.workspaceLog.workspaceId, file: body }),
+    ({ caller, body }) => signUrl(services, 'write', { workspaceId: caller.workspaceLog.workspaceId, file: body }),
   );
 
   app.get(
@@ -66,14 +63,13 @@ function grantRoutes(app: App, services: Services): void {
         const key = uploadKey(caller.workspaceLog.workspaceId, { ...params, contentType: stated });
         const bytes = await services.storage.read(key);
         const contentType = bytes && (stated ?? imageTypeOf(bytes));
-        if (contentType) return signReadUrl(services, { key, contentType, fileName: contentType.replace('/', '.') });
+        if (contentType)
+          return signUrl(services, 'read', { key, contentType, fileName: contentType.replace('/', '.') });
       }
       throw notThere();
     },
   );
-}
 
-function transferRoutes(app: App, services: Services): void {
   app.addContentTypeParser(DocumentRef.shape.contentType.options, { parseAs: 'buffer' }, (_, body, done) =>
     done(null, body),
   );
@@ -89,14 +85,11 @@ function transferRoutes(app: App, services: Services): void {
         params: TokenParams,
       },
     },
-    async ({ params }, reply) => {
+    async ({ params }) => {
       const { key, contentType, fileName } = await openUrl(services, 'read', params.token);
       const bytes = await services.storage.read(key);
       if (!bytes) throw notThere();
-      return reply
-        .type(contentType)
-        .header('content-disposition', contentDisposition(fileName, { type: 'inline' }))
-        .send(bytes);
+      return { filename: fileName, contentType, content: bytes, inline: true };
     },
   );
 
@@ -114,7 +107,7 @@ function transferRoutes(app: App, services: Services): void {
         params: TokenParams,
       },
     },
-    async ({ params, headers, body }, reply) => {
+    async ({ params, headers, body }) => {
       const { workspaceId, file } = await openUrl(services, 'write', params.token);
       const sameKind = Buffer.isBuffer(body) && headers['content-type'] === file.contentType;
       if (!sameKind || body.length !== file.size || sha256Of(body) !== file.sha256)
@@ -128,14 +121,6 @@ function transferRoutes(app: App, services: Services): void {
           'blocked',
           `That file is not a PDF or a whole JPEG, PNG or WebP image of at most ${MAX_PIXELS / 1e6} megapixels, or it has been erased.`,
         );
-      return reply.code(204).send();
     },
   );
 }
-
-export const files: Subject = {
-  routes(app, services) {
-    grantRoutes(app, services);
-    transferRoutes(app, services);
-  },
-};

@@ -12,9 +12,9 @@ import {
   STAFF,
 } from '@shootday/core';
 import { IdParams } from '../http/params';
-import type { App, Services, Subject } from '../services';
+import type { App, Services } from '../services';
 import { type Asker, asProblem } from './ask-service';
-import { lookUpComingDays, lookUpDay } from './look-up-day';
+import { lookUpDay } from './look-up-day';
 import { addressesAt, findAddress, hospitalsNear } from './photon';
 
 const notPinned = ({ name }: Location): Refusal =>
@@ -38,7 +38,7 @@ const LISTS = [
   ['hospitals', 'The hospitals nearest to a location', hospitalsOf],
 ] as const;
 
-function routes(app: App, services: Services): void {
+export function placeRoutes(app: App, services: Services): void {
   const config = { access: STAFF };
   const { placesUrl, weatherUrl } = services.lookUps;
   const hosts = { places: new URL(placesUrl).hostname, weather: new URL(weatherUrl).hostname };
@@ -81,5 +81,3 @@ function routes(app: App, services: Services): void {
       },
     );
 }
-
-export const places: Subject = { routes, watch: lookUpComingDays };

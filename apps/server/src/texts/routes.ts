@@ -1,23 +1,23 @@
 import {
   announcementsToTextByHand,
-  DAY,
   notAllowed,
   reachOf,
   readPhone,
   releasesToTextByHand,
   STAFF,
-  SYSTEM,
   sendsToTextByHand,
-  step,
 } from '@shootday/core';
 import { z } from 'zod';
-import { announcementUrl } from '../announcements/links';
-import { shortCallUrl } from '../callsheet/call-link';
+import { ANNOUNCEMENT, announcementLink } from '../announcements/links';
+import { CALL, callLink } from '../callsheet/call-link';
 import { reportDelivery, unlessRefused } from '../deliveries/tracking';
 import { IdParams } from '../http/params';
-import { shortLinkRoute } from '../links/short-links';
-import { shortSigningUrl } from '../releases/signing-links';
-import type { App, Services, Subject } from '../services';
+import type { GuestLink } from '../links/guest';
+import type { LinkKind } from '../links/guest-links';
+import { shortLink } from '../links/short-links';
+import { SIGNING_WAYS, signingLink } from '../releases/signing-links';
+import type { App, Services } from '../services';
+import { openDay } from '../shoots/open-day';
 import { haveOptedOut } from './opt-outs';
 import { takeReply } from './replies';
 import { TEXT_EVENTS_PATH } from './sms-provider';
@@ -36,18 +36,20 @@ function eventsRoute(app: App, services: Services): void {
         refuses: ['forbidden'],
       },
     },
-    async ({ url, headers, body }, reply) => {
+    async ({ url, headers, body }) => {
       if (!services.sms?.hear) throw notAllowed();
       const event = services.sms.hear({ query: url.replace(/^[^?]*/, ''), headers, body: String(body ?? '') });
       if (event && 'deliveryId' in event) await reportDelivery(services, event.deliveryId, event.state);
       else if (event) await takeReply(services, event).catch(unlessRefused);
       // Twilio wants TwiML in answer to a reply, and the gateway looks only at the status.
-      return reply.type('text/xml').send('<Response/>');
+      return { contentType: 'text/xml', content: '<Response/>', inline: true };
     },
   );
 }
 
-function linksRoute(app: App, services: Services): void {
+export function textRoutes(app: App, services: Services): void {
+  void app.register(async (own: App) => eventsRoute(own, services));
+
   app.get(
     '/shoots/:id/text-links',
     {
@@ -59,25 +61,21 @@ function linksRoute(app: App, services: Services): void {
       },
     },
     async ({ caller: { workspaceLog }, params }) => {
-      const day = await workspaceLog.day(params.id);
-      const calls = sendsToTextByHand(day).map(async (send) => [
-        send.id,
-        await shortCallUrl(services, workspaceLog, params.id, send),
+      const opened = await openDay(workspaceLog, params.id);
+      const { day } = opened;
+      const entry = async (kind: LinkKind, link: GuestLink): Promise<string[]> => [
+        link.recordId,
+        await shortLink(services, kind, link),
+      ];
+      const urls = await Promise.all([
+        ...sendsToTextByHand(day).map((send) => entry(CALL, callLink(services, opened, send))),
+        ...announcementsToTextByHand(day).map((sent) => entry(ANNOUNCEMENT, announcementLink(services, opened, sent))),
+        ...releasesToTextByHand(day).map((release) => entry(SIGNING_WAYS.link, signingLink(opened, release))),
       ]);
-      const announcements = announcementsToTextByHand(day).map(async ({ receipt: { id } }) => [
-        id,
-        await announcementUrl(services, workspaceLog, params.id, id),
-      ]);
-      const releases = releasesToTextByHand(day).map(async (release) => [
-        release.id,
-        await shortSigningUrl(services, workspaceLog, day.shoot, release),
-      ]);
-      return { urls: Object.fromEntries(await Promise.all([...calls, ...announcements, ...releases])) };
+      return { urls: Object.fromEntries(urls) };
     },
   );
-}
 
-function stoppedRoute(app: App, services: Services): void {
   app.get(
     '/shoots/:id/stopped-texts',
     {
@@ -98,24 +96,3 @@ function stoppedRoute(app: App, services: Services): void {
     },
   );
 }
-
-/** Rules run on devices too, so each workspace's own record says whether the server has a provider. */
-export async function tellWorkspacesOfProvider({ database, workspaceLogs, sms }: Services): Promise<void> {
-  for (const workspaceId of await database
-    .records('workspaces')
-    .distinct('workspaceId', { textProvider: { $exists: !sms } }))
-    await workspaceLogs.of(workspaceId).perform(SYSTEM, step('workspace.noteTextProvider', { present: !!sms }));
-}
-
-export const texts: Subject = {
-  routes(app, services) {
-    void app.register(async (own: App) => eventsRoute(own, services));
-    linksRoute(app, services);
-    stoppedRoute(app, services);
-    shortLinkRoute(app, services);
-  },
-  async watch({ sms }) {
-    await sms?.listen?.();
-    return DAY;
-  },
-};

@@ -1,0 +1,35 @@
+// Each adds its routes to the API. An action needs none.
+
+export { announcementRoutes } from './announcements/routes';
+export { overageRoutes } from './budget/overage-routes';
+export { budgetRoutes } from './budget/routes';
+export { callRoutes } from './callsheet/guest-routes';
+export { callsheetRoutes } from './callsheet/staff-routes';
+export { deadlinesRoute } from './deadlines/route';
+export { fileRoutes } from './files/routes';
+export { footageRoute } from './footage/route';
+export { shortLinkRoute } from './links/short-links';
+export { invitationRoute } from './members/invitation';
+export { presenceRoute } from './members/presence';
+export { signInRoutes } from './members/sign-in-routes';
+export { workspaceRoute } from './members/workspace-route';
+export { ownCardRoutes } from './payroll/guest-routes';
+export { timeCardRoutes } from './payroll/staff-routes';
+export { personalDataRoutes } from './personal-data/routes';
+export { placeRoutes } from './places/routes';
+export { historyRoute } from './planning/history-route';
+export { dayPaperRoutes } from './planning/paper-routes';
+export { projectPaperRoutes } from './projects/paper-routes';
+export { projectRoutes } from './projects/routes';
+export { pushRoutes } from './push/routes';
+export { signingRoutes } from './releases/guest-routes';
+export { releaseRoutes } from './releases/routes';
+export { sampleRoutes } from './samples/routes';
+export { scheduleRoute } from './schedule/route';
+export { searchRoute } from './search/route';
+export { receiptRoutes } from './spending/receipt-routes';
+export { spendingRoutes } from './spending/routes';
+export { liveRoute } from './sync/live-route';
+export { syncRoutes } from './sync/routes';
+export { textRoutes } from './texts/routes';
+export { wrapRoutes } from './wrap/routes';
