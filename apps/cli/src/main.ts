@@ -12,12 +12,13 @@ function portNumber(text: string): number {
 const data = new Option('--data <dir>', 'the folder that holds the database, files and keys').env('SHOOTDAY_DATA');
 const program = new Command('shootday').description('Runs a film or event shoot day from a phone.').version(version);
 
+function dataCommand(usage: string, description: string): Command {
+  return program.command(usage).description(description).addOption(data);
+}
+
 // Each command loads its own code, so that a quick one does not wait for the server's.
-program
-  .command('start')
-  .description('serve the API, the planner and the phone app')
+dataCommand('start', 'serve the API, the planner and the phone app')
   .addOption(new Option('--port <port>', 'the port to serve on').argParser(portNumber).default(4700))
-  .addOption(data)
   .option('--lan', 'let other devices on this network connect')
   .option('--new-keys', 'go on with new keys if the data folder has lost its own')
   .option('--demo', 'use a separate data folder, filled with sample shoots and members')
@@ -37,49 +38,33 @@ program
   .option('--date <date>', 'the day of the shoot, on which ages are counted (default: today)')
   .action(async (file, options) => (await import('./read')).read(file, options));
 
-program
-  .command('workspace')
-  .description('print a one-time link that creates another workspace')
-  .addOption(data)
-  .action(async (options) => (await import('./members')).printWorkspaceLink(options));
+dataCommand('workspace', 'print a one-time link that creates another workspace').action(async (options) =>
+  (await import('./members')).printWorkspaceLink(options),
+);
 
-program
-  .command('code <email>')
-  .description('print a sign-in code for a member, for when mail is down')
-  .addOption(data)
-  .action(async (email, options) => (await import('./members')).printCode(email, options));
+dataCommand('code <email>', 'print a sign-in code for a member, for when mail is down').action(async (email, options) =>
+  (await import('./members')).printCode(email, options),
+);
 
-program
-  .command('backup <file>')
-  .description('write the database, files and keys to one archive, while the server runs or not')
-  .addOption(data)
-  .action(async (file, options) => (await import('./backup/commands')).backupCommand(file, options));
+dataCommand('backup <file>', 'write the database, files and keys to one archive, while the server runs or not').action(
+  async (file, options) => (await import('./backup/commands')).backupCommand(file, options),
+);
 
-program
-  .command('restore <file>')
-  .description('put a backup back, with the server stopped')
-  .addOption(data)
+dataCommand('restore <file>', 'put a backup back, with the server stopped')
   .option('--replace', 'overwrite what is there, after backing it up')
   .action(async (file, options) => (await import('./backup/commands')).restoreCommand(file, options));
 
-program
-  .command('mail')
-  .description('send or discard the mail that a restore paused, or retry what the mail server put off')
+dataCommand('mail', 'send or discard the mail that a restore paused, or retry what the mail server put off')
   .addArgument(new Argument('<verdict>').choices(['send', 'discard', 'retry']))
-  .addOption(data)
   .action(async (verdict, options) => (await import('./backup/commands')).mailCommand(verdict, options));
 
-program
-  .command('doctor')
-  .description('check the database, disk, mail, public address, backups and zone table')
-  .addOption(data)
-  .action(async (options) => (await import('./doctor')).doctor(options));
+dataCommand('doctor', 'check the database, disk, mail, public address, backups and zone table').action(
+  async (options) => (await import('./doctor')).doctor(options),
+);
 
-program
-  .command('shard')
-  .description('shard the database of MONGODB_URL by workspace')
-  .addOption(data)
-  .action(async () => (await import('./shard')).shard());
+dataCommand('shard', 'shard the database of MONGODB_URL by workspace').action(async () =>
+  (await import('./shard')).shard(),
+);
 
 try {
   await program.parseAsync();

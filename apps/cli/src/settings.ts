@@ -53,21 +53,13 @@ const Settings = z
     EXPO_ACCESS_TOKEN: z.string().optional(),
     LOG_LEVEL: oneOf(['error', 'warn', 'info', 'debug']).default('warn'),
   })
-  .refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, {
-    path: ['MAIL_FROM'],
-    error: 'is required with SMTP_URL',
-  })
-  .refine(({ SMTP_URL, PUBLIC_URL }) => !SMTP_URL || PUBLIC_URL, {
-    path: ['PUBLIC_URL'],
-    error: 'is required with SMTP_URL, for the links in mail',
-  })
-  .refine(({ SMS_URL = '', SMS_FROM }) => !isTwilio(SMS_URL) || SMS_FROM, {
-    path: ['SMS_FROM'],
-    error: 'is required with Twilio',
-  })
-  .refine(({ SMS_URL, PUBLIC_URL }) => !SMS_URL || PUBLIC_URL, {
-    path: ['PUBLIC_URL'],
-    error: 'is required with SMS_URL, for the links in texts',
+  .superRefine(({ SMTP_URL, MAIL_FROM, SMS_URL = '', SMS_FROM, PUBLIC_URL }, context) => {
+    const missing = (name: string, why: string): void =>
+      context.addIssue({ code: 'custom', path: [name], message: `is required with ${why}` });
+    if (SMTP_URL && !MAIL_FROM) missing('MAIL_FROM', 'SMTP_URL');
+    if (SMTP_URL && !PUBLIC_URL) missing('PUBLIC_URL', 'SMTP_URL, for the links in mail');
+    if (isTwilio(SMS_URL) && !SMS_FROM) missing('SMS_FROM', 'Twilio');
+    if (SMS_URL && !PUBLIC_URL) missing('PUBLIC_URL', 'SMS_URL, for the links in texts');
   });
 
 export type Settings = z.infer<typeof Settings>;

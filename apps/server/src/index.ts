@@ -1,5 +1,5 @@
 export { connectDatabase } from './database/connect';
-export type { Database, WholeDatabase } from './database/database';
+export { type Database, NOT_REMOVED, type WholeDatabase } from './database/database';
 export { DATABASE_FORMAT, formatOf, migrate } from './database/migrate';
 export { shardByWorkspace } from './database/shard';
 export { DeliveryFailure } from './deliveries/delivery-failure';

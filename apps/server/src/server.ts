@@ -18,6 +18,12 @@ import { listenForTexts, tellWorkspacesOfProvider } from './texts/start-up';
 /** They look for what no action announces. Each runs again after the milliseconds that it returns. */
 const WATCHES = [watchForBounces, lookUpComingDays, pushDueAlerts, listenForTexts];
 
+async function tidyUp(services: Services): Promise<number> {
+  await trimLogs(services.database, services.clock());
+  await sweepUploads(services);
+  return HOUR;
+}
+
 export interface Server {
   app: App;
   services: Services;
@@ -47,15 +53,9 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   const handlers = Object.values(allJobs).flatMap((handlersOf) => handlersOf(services));
   const jobs: JobWorker = new JobWorker(services, handlers);
 
-  async function tidyUp(): Promise<void> {
-    await trimLogs(options.database, options.clock());
-    await sweepUploads(services);
-  }
-  const tidying = setInterval(() => tidyUp().catch((err) => app.log.warn({ err }, 'could not tidy up')), HOUR);
   let watches: (() => Promise<void>)[] = [];
 
   async function close(): Promise<void> {
-    clearInterval(tidying);
     await closeApp(app);
     await Promise.all(watches.map((stop) => stop()));
     await jobs.stop();
@@ -74,5 +74,6 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   jobs.start();
   const onFault = (err: unknown): void => app.log.warn({ err }, 'a watch failed');
   watches = WATCHES.map((watch) => repeat(() => watch(services), onFault));
+  watches.push(repeat(() => tidyUp(services), onFault, HOUR));
   return { app, services, jobs, close };
 }

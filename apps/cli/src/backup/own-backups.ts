@@ -1,5 +1,6 @@
 import { mkdir, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import { DAY, HOUR, MINUTE, messageOf, toIso } from '@shootday/core';
+import { NOT_REMOVED, repeat } from '@shootday/server';
 import type { DataFolder } from '../data-folder';
 import { backUp, type Source } from './back-up';
 
@@ -43,7 +44,7 @@ async function occasionDue({ folder, database }: Source, now: number): Promise<O
   if (now - (await lastBackupAt(folder, ['daily'])) > DAY - HOUR) return 'daily';
   if (now - (await lastBackupAt(folder)) < HOUR) return undefined;
   // No device can send back what a guest signed. A day that nobody locked stops counting a day after its wrap.
-  const live = { status: 'live', removed: { $exists: false }, wrapTime: { $gt: toIso(now - DAY) } };
+  const live = { status: 'live', ...NOT_REMOVED, wrapTime: { $gt: toIso(now - DAY) } };
   return (await database.records('shoots').findOne(live)) ? 'hourly' : undefined;
 }
 
@@ -67,14 +68,5 @@ export function backupSchedule(source: Source, onFailure: (error: unknown) => vo
 /** It looks each minute, since a laptop is not on at any set hour. The returned function stops it. */
 export function keepBackingUp(source: Source, onFailure: (error: unknown) => void): () => Promise<void> {
   const backUpIfDue = backupSchedule(source, onFailure);
-  let running: Promise<void> | undefined;
-  const timer = setInterval(() => {
-    running ??= backUpIfDue(Date.now()).finally(() => {
-      running = undefined;
-    });
-  }, MINUTE);
-  return async () => {
-    clearInterval(timer);
-    await running;
-  };
+  return repeat(() => backUpIfDue(Date.now()).then(() => MINUTE), onFailure, MINUTE);
 }

@@ -121,7 +121,7 @@ export function keepMongodRunning(
     pause = replacement ? SECOND : Math.min(2 * pause, 30 * SECOND);
     return pause;
   }
-  const stopWatching = repeat(restartIfStopped, (err) => report('the database could not be watched', err));
+  const stopWatching = repeat(restartIfStopped, (err) => report('the database could not be watched', err), SECOND);
   return async () => {
     await stopWatching();
     await replacement?.stop();

@@ -19,9 +19,8 @@ import { announcementMail } from '@shootday/documents';
 import { handleDayDelivery } from '../deliveries/handle-delivery';
 import type { JobHandler } from '../jobs/job-handler';
 import { shortLink } from '../links/short-links';
-import { refuseSampleMail } from '../mail/sample-mail';
+import { refuseSampleMail, refuseSampleText } from '../samples/refuse';
 import type { Services } from '../services';
-import { refuseSample } from '../texts/refuse-sample';
 import { ANNOUNCEMENT, announcementLink } from './links';
 
 function recordBy(by: 'text' | 'mail'): JobHandler<AnnouncementJob>['record'] {
@@ -46,7 +45,7 @@ export function announcementJobs(services: Services): JobHandler[] {
         const { workspace, day } = opened;
         const sent = dueBy('text', day, receiptId);
         if (!sent) return undefined;
-        refuseSample(services, day.shoot);
+        refuseSampleText(services, day.shoot);
         const url = await shortLink(services, ANNOUNCEMENT, announcementLink(services, opened, sent));
         const body = announcementSms(workspace.settings, day, sent, url);
         return { to: requireNumber(sent.to, workspace.settings.country), body, validMs: HOUR };

@@ -2,8 +2,8 @@ import { awaitsClient, overageMailJob, Refusal, SYSTEM, step } from '@shootday/c
 import { overageMail } from '@shootday/documents';
 import { handleDayDelivery } from '../deliveries/handle-delivery';
 import type { JobHandler } from '../jobs/job-handler';
-import { refuseSampleMail } from '../mail/sample-mail';
 import { projectOf } from '../projects/project-of';
+import { refuseSampleMail } from '../samples/refuse';
 import type { Services } from '../services';
 import { overageLink } from './overage-routes';
 

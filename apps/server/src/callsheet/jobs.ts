@@ -28,7 +28,7 @@ import type { NamedFile } from '../files/send-file';
 import { handleJob, type JobHandler } from '../jobs/job-handler';
 import { guestUrl } from '../links/guest-links';
 import type { Mail } from '../mail/mailer';
-import { refuseSampleMail } from '../mail/sample-mail';
+import { refuseSampleMail } from '../samples/refuse';
 import type { Services } from '../services';
 import { CALL, callLink } from './call-link';
 import { printCallsheet, revisionPdf } from './callsheet-pdf';

@@ -12,8 +12,8 @@ import {
 import { handleDayDelivery } from '../deliveries/handle-delivery';
 import type { JobHandler } from '../jobs/job-handler';
 import { shortLink } from '../links/short-links';
+import { refuseSampleText } from '../samples/refuse';
 import type { Services } from '../services';
-import { refuseSample } from '../texts/refuse-sample';
 import { CALL, callLink } from './call-link';
 
 const VALID_MS = 4 * HOUR;
@@ -29,7 +29,7 @@ export function textCall(services: Services): JobHandler {
         await workspaceLog.perform(SYSTEM, step('callsheet.recordText', { id, textId }, shootId));
         return undefined;
       }
-      refuseSample(services, day.shoot);
+      refuseSampleText(services, day.shoot);
       const to = requireNumber(send.textTo, workspace.settings.country);
       const url = await shortLink(services, CALL, callLink(services, opened, send));
       return { to, body: callText(workspace.settings, day, send, url), validMs: VALID_MS };

@@ -20,7 +20,9 @@ export type RecordDocument = AnyRecord & {
   version: number;
 };
 
-/** One a workspace. */
+export const NOT_REMOVED = { removed: { $exists: false } };
+
+/** Each workspace has one. */
 export interface CounterDocument {
   _id: string;
   workspaceId: string;
@@ -38,7 +40,7 @@ export interface CounterDocument {
   trimmedTo?: number;
 }
 
-/** One an action. Both its id and its version are unique, so a repeat or a stale process cannot write. */
+/** Each action has one. Both its id and its version are unique, so a repeat or a stale process cannot write. */
 export interface LogDocument {
   _id: string;
   workspaceId: string;

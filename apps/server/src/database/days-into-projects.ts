@@ -15,9 +15,9 @@ import {
 import { documentIdIn, toDocument } from '../sync/stored-records';
 import { WorkspaceLog } from '../sync/workspace-log';
 import type { CounterDocument, WholeDatabase } from './database';
+import { NOT_REMOVED } from './database';
 
 const LOOSE_SCENES = deriveId('unscheduled scenes');
-const standing = { removed: { $exists: false } };
 
 /** Runs a step once, however often the migration is begun. */
 type Once = (key: string, step: Step) => Promise<unknown>;
@@ -26,7 +26,7 @@ async function openProjects(
   { records }: WholeDatabase,
   { workspaceId, version }: CounterDocument,
 ): Promise<Set<unknown>> {
-  const ids = await records('projects').distinct('id', { workspaceId, ...standing });
+  const ids = await records('projects').distinct('id', { workspaceId, ...NOT_REMOVED });
   for (const id of ids) {
     const { _id, ...details } = toDocument(workspaceId, { scope: projectScope(id), record: { id }, version });
     await records('projectDetails').updateOne({ _id, workspaceId }, { $setOnInsert: details }, { upsert: true });
@@ -73,7 +73,7 @@ export async function moveDaysIntoProjects(database: WholeDatabase): Promise<voi
   const options = { database, clock: Date.now, log: { error: fail, warn() {} }, onJobs() {}, writer: randomUUID() };
   const pile = database.db.collection<AnyRecord>('unscheduledScenes');
   for (const counter of await database.counters.find().toArray()) {
-    const mine = { workspaceId: counter.workspaceId, ...standing };
+    const mine = { workspaceId: counter.workspaceId, ...NOT_REMOVED };
     const projectIds = await openProjects(database, counter);
     const projectOf = ({ projectId }: AnyRecord): string | undefined =>
       projectIds.has(projectId) ? String(projectId) : undefined;

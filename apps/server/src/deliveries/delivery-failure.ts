@@ -1,3 +1,5 @@
+import { Refusal } from '@shootday/core';
+
 export const MAX_REASON_LENGTH = 300;
 
 /** What every channel throws when a message did not go. */
@@ -18,4 +20,13 @@ export class DeliveryFailure extends Error {
   get reason(): string {
     return this.#reason;
   }
+}
+
+/** Trying again would not help. Its record may have been removed or erased, or the provider has said no. */
+export function isFinal(error: unknown): boolean {
+  return error instanceof DeliveryFailure ? error.refused : error instanceof Refusal && error.code !== 'unavailable';
+}
+
+export function ignoreIfFinal(error: unknown): void {
+  if (!isFinal(error)) throw error;
 }

@@ -1,8 +1,8 @@
-import { type DeliveryState, Refusal, statusesBefore } from '@shootday/core';
+import { type DeliveryState, statusesBefore } from '@shootday/core';
 import type { DeliveryDocument, JobDocument } from '../database/database';
 import type { Services } from '../services';
 import type { WorkspaceLog } from '../sync/workspace-log';
-import { MAX_REASON_LENGTH } from './delivery-failure';
+import { ignoreIfFinal, MAX_REASON_LENGTH } from './delivery-failure';
 
 export type Delivery = Pick<DeliveryDocument, '_id' | 'workspaceId' | 'kind' | 'payload'>;
 
@@ -17,11 +17,6 @@ export function deliveryOf({ keys }: Services, { cache }: WorkspaceLog, job: Job
   };
 }
 
-/** Its record may have been removed or erased since. */
-export function unlessRefused(error: unknown): void {
-  if (!(error instanceof Refusal) || error.code === 'unavailable') throw error;
-}
-
 /** Takes what a provider says of a mail or text after it has left. It is safe to repeat, and the order does not matter. */
 export async function reportDelivery(services: Services, _id: string, state: DeliveryState): Promise<void> {
   const { status } = state;
@@ -34,6 +29,6 @@ export async function reportDelivery(services: Services, _id: string, state: Del
   await services.jobs
     .handlerOf(kind)
     ?.record?.(payload as never, workspaceLog, { status, reason, to })
-    .catch(unlessRefused);
+    .catch(ignoreIfFinal);
   await services.database.deliveries.updateOne({ _id, status: { $in: statusesBefore(status) } }, { $set: { status } });
 }

@@ -1,5 +1,6 @@
 import type { CollectionName } from '@shootday/core';
 import { DAY } from '@shootday/core';
+import { NOT_REMOVED } from '../database/database';
 import type { Services } from '../services';
 import type { WorkspaceLog } from '../sync/workspace-log';
 import { hashOfUpload, uploadsFolder } from './uploads';
@@ -20,9 +21,8 @@ export const FILE_FIELDS: readonly [collection: CollectionName, path: string][] 
 /** Whether a record names the file now, in one of these projects or else in any. */
 export async function isInUse(workspaceLog: WorkspaceLog, sha256: string, projectIds?: string[]): Promise<boolean> {
   const { workspaceId } = workspaceLog;
-  const standing = { removed: { $exists: false } };
   for (const [name, path] of FILE_FIELDS) {
-    const holders = (await workspaceLog.records(name)).find({ workspaceId, [path]: sha256, ...standing });
+    const holders = (await workspaceLog.records(name)).find({ workspaceId, [path]: sha256, ...NOT_REMOVED });
     for await (const { shootId, projectId } of holders) {
       if (name === 'workspaces') return true;
       const home = shootId

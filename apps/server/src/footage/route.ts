@@ -1,10 +1,10 @@
-import { exportFormat, FOOTAGE_EXPORT_NAMES, oneOf, orderedDays, STAFF } from '@shootday/core';
+import { exportFormat, FOOTAGE_EXPORT_NAMES, oneOf, STAFF } from '@shootday/core';
 import { exportFileName } from '@shootday/documents';
 import { writeFootage } from '@shootday/formats';
 import { textFile } from '../files/send-file';
 import { IdParams } from '../http/params';
+import { openProject } from '../projects/project-of';
 import type { App } from '../services';
-import { readableProject } from '../sync/pulls';
 import { FootageQuery } from './exports';
 
 export function footageRoute(app: App): void {
@@ -20,14 +20,11 @@ export function footageRoute(app: App): void {
       },
     },
     async ({ caller, params: { id, file }, query }) => {
-      const { workspaceLog } = caller;
-      const project = await readableProject(caller, id);
-      const days = await Promise.all(orderedDays(project).map((day) => workspaceLog.day(day.id)));
-      const title = (await workspaceLog.workspace()).projects.get(id)?.name ?? '';
+      const { name, days } = await openProject(caller, id);
       return textFile(
-        exportFileName(title, file),
+        exportFileName(name, file),
         exportFormat(file).contentType,
-        writeFootage(file, title, days, query),
+        writeFootage(file, name, days, query),
       );
     },
   );

@@ -8,14 +8,14 @@ const MAX_GAP_MS = 20;
 /** Spaces jobs out while the thread is busy, so that a crew's callsheets never crowd out live changes. */
 export function givingWay(): () => Promise<void> {
   const inTurn = pLimit(1);
-  let lastProject = performance.eventLoopUtilization();
+  let lastTurn = performance.eventLoopUtilization();
   function needsRest(): boolean {
-    const { idle, active } = performance.eventLoopUtilization(lastProject);
+    const { idle, active } = performance.eventLoopUtilization(lastTurn);
     return idle <= active && idle + active < MAX_GAP_MS;
   }
   return () =>
     inTurn(async () => {
       while (needsRest()) await sleep(REST_MS);
-      lastProject = performance.eventLoopUtilization();
+      lastTurn = performance.eventLoopUtilization();
     });
 }

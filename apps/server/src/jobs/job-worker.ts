@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { type Job, MINUTE, messageOf, Refusal, SECOND } from '@shootday/core';
 import type { JobDocument } from '../database/database';
-import { DeliveryFailure, MAX_REASON_LENGTH } from '../deliveries/delivery-failure';
+import { DeliveryFailure, ignoreIfFinal, isFinal, MAX_REASON_LENGTH } from '../deliveries/delivery-failure';
 import type { Services } from '../services';
 import { givingWay } from './giving-way';
 import type { JobHandler, JobQueue } from './job-handler';
@@ -15,16 +15,6 @@ const POLL_MS = SECOND;
 // With the backoff below, a job is tried for about a day.
 const MAX_ATTEMPTS = 300;
 const backoff = (attempts: number): number => Math.min(5 * MINUTE, SECOND * 2 ** (attempts - 1));
-
-function isFinal(error: unknown): boolean {
-  return (
-    (error instanceof Refusal && error.code !== 'unavailable') || (error instanceof DeliveryFailure && error.refused)
-  );
-}
-
-function unlessFinal(error: unknown): void {
-  if (!isFinal(error)) throw error;
-}
 
 /** Leases jobs from the database and runs them. A job whose process died is taken again when its lease ends. */
 export class JobWorker implements JobQueue {
@@ -142,12 +132,12 @@ export class JobWorker implements JobQueue {
       if (!isFinal(err) && attempts < MAX_ATTEMPTS) {
         // The reason may change, so it is noted again, ever more seldom.
         if (err instanceof DeliveryFailure && Number.isInteger(Math.log2(attempts)))
-          await handler?.record?.(payload as never, workspaceLog, { status: 'waiting', reason }).catch(unlessFinal);
+          await handler?.record?.(payload as never, workspaceLog, { status: 'waiting', reason }).catch(ignoreIfFinal);
         throw err;
       }
       this.services.log.warn({ kind, attempts }, 'job given up');
-      await handler?.record?.(payload as never, workspaceLog, { status: 'failed', reason }).catch(unlessFinal);
-      await handler?.giveUp?.(payload as never, workspaceLog).catch(unlessFinal);
+      await handler?.record?.(payload as never, workspaceLog, { status: 'failed', reason }).catch(ignoreIfFinal);
+      await handler?.giveUp?.(payload as never, workspaceLog).catch(ignoreIfFinal);
     }
   }
 }

@@ -1,5 +1,6 @@
 import { type Member, NOT_INVITED, Refusal } from '@shootday/core';
 import type { Database } from '../database/database';
+import { NOT_REMOVED } from '../database/database';
 
 /** By workspace, the stamp that a membership had when a sign-in began. The sign-in lasts there while the stamp does. */
 export type Grants = Record<string, string>;
@@ -18,7 +19,7 @@ type Membership = Member & { workspaceId: string; stamp: string };
 export async function membershipsOf({ records, counters }: Database, email: string): Promise<Membership[]> {
   const members = await records('members')
     .find<Member & { workspaceId: string }>(
-      { email, removed: { $exists: false }, uninvited: { $exists: false } },
+      { email, ...NOT_REMOVED, uninvited: { $exists: false } },
       { sort: { _id: 1 } },
     )
     .toArray();

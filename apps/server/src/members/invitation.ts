@@ -18,9 +18,9 @@ import { z } from 'zod';
 import { handleDelivery } from '../deliveries/handle-delivery';
 import { IdParams } from '../http/params';
 import type { DeliveryOutcome, JobHandler } from '../jobs/job-handler';
+import { refuseSampleText } from '../samples/refuse';
 import type { App, Services } from '../services';
 import type { WorkspaceLog } from '../sync/workspace-log';
-import { refuseSample } from '../texts/refuse-sample';
 import { grantsFor } from './grants';
 import { SignIns } from './sign-ins';
 
@@ -82,7 +82,7 @@ export function invitationJobs(services: Services): JobHandler[] {
         const member = await inviteeOf(job, workspaceLog);
         if (!member) return undefined;
         if (!member.phone) throw new Refusal('blocked', 'They have no email or phone.');
-        if (job.shootId) refuseSample(services, (await workspaceLog.day(job.shootId)).shoot);
+        if (job.shootId) refuseSampleText(services, (await workspaceLog.day(job.shootId)).shoot);
         const url = await invitationUrl(services, workspaceLog, member, job.shootId);
         return {
           to: member.phone,

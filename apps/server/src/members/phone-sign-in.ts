@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isWayToWrite, type Member, MINUTE, NOT_INVITED, pick, Refusal, SIGN_IN_MINUTES } from '@shootday/core';
+import { NOT_REMOVED } from '../database/database';
 import type { Services } from '../services';
 import { sendText } from '../texts/send-text';
 import { grantsFor } from './grants';
@@ -20,10 +21,7 @@ export async function identityOfPhone({ database }: Services, typed: string): Pr
   const ending = new RegExp(`${typed.replace(/\D/g, '').slice(-DIGITS_SOUGHT).padStart(DIGITS_SOUGHT, 'x')}$`);
   const alike = await database
     .records('members')
-    .find<Member & { phone: string; workspaceId: string }>(
-      { phone: ending, removed: { $exists: false } },
-      { sort: { _id: 1 } },
-    )
+    .find<Member & { phone: string; workspaceId: string }>({ phone: ending, ...NOT_REMOVED }, { sort: { _id: 1 } })
     .toArray();
   const member = alike.find(({ phone }) => isWayToWrite(typed, phone));
   if (!member) throw new Refusal('not_invited', NOT_INVITED);

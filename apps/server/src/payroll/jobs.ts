@@ -11,10 +11,9 @@ import {
 import { type OwnCard, timeCardMail, timeCardSms } from '@shootday/documents';
 import { handleDayDelivery } from '../deliveries/handle-delivery';
 import type { JobHandler } from '../jobs/job-handler';
-import { refuseSampleMail } from '../mail/sample-mail';
+import { refuseSampleMail, refuseSampleText } from '../samples/refuse';
 import type { Services } from '../services';
 import type { OpenedDay } from '../shoots/open-day';
-import { refuseSample } from '../texts/refuse-sample';
 import { cardUrl, ownCard } from './card-link';
 
 const record: JobHandler<TimeCardJob>['record'] = (
@@ -52,7 +51,7 @@ export function timeCardJobs(services: Services): JobHandler[] {
       async prepare(job, opened) {
         const due = await dueTo('phone', job, opened);
         if (!due) return undefined;
-        refuseSample(services, due.day.shoot);
+        refuseSampleText(services, due.day.shoot);
         return { to: requireNumber(due.to, due.settings.country), body: timeCardSms(due, due.url), validMs: 8 * HOUR };
       },
     }),

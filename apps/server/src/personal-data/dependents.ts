@@ -1,5 +1,6 @@
 import { groupBy, idsOf, type ReportDelivery } from '@shootday/core';
 import type { WholeDatabase } from '../database/database';
+import { NOT_REMOVED } from '../database/database';
 import { findParts, partOf, type StoredPart } from './stored-parts';
 
 /** The project's person goes with the last of their bookings, and a part of them with the same part of any. */
@@ -11,7 +12,7 @@ async function peopleOf(database: WholeDatabase, workspaceId: string, chosen: St
     findParts(database, workspaceId, [['people', { id: { $in } }]]),
     database
       .records('bookings')
-      .distinct('personId', { workspaceId, personId: { $in }, _id: { $nin }, removed: { $exists: false } }),
+      .distinct('personId', { workspaceId, personId: { $in }, _id: { $nin }, ...NOT_REMOVED }),
   ]);
   return parts.filter(
     ({ id, part }) =>

@@ -1,4 +1,5 @@
 import { addressToFind, DAY, daysLater, FORECAST_DAYS, MINUTE, SYSTEM, step, toIso } from '@shootday/core';
+import { NOT_REMOVED } from '../database/database';
 import type { Services } from '../services';
 import { refreshWeather } from '../weather/refresh-weather';
 import { type Asker, asProblem } from './ask-service';
@@ -37,7 +38,7 @@ export async function lookUpComingDays(services: Services): Promise<number> {
     date: { $lte: daysLater(toIso(clock()).slice(0, 10), FORECAST_DAYS) },
     archived: { $exists: false },
     sample: { $exists: false },
-    removed: { $exists: false },
+    ...NOT_REMOVED,
   };
   for (const workspaceId of await database.records('workspaces').distinct('workspaceId', { lookUps: true })) {
     const workspaceLog = await workspaceLogs.current(workspaceId);

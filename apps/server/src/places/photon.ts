@@ -37,17 +37,11 @@ async function ask(
   const url = `${asker.services.lookUps.placesUrl}/${path}`;
   const schema = z.object({ features: z.array(Feature) });
   const { body } = await askService(asker, { service: 'The map service', url, searchParams, schema });
-  const places = body.features.flatMap(
-    ({
-      geometry: {
-        coordinates: [lng, lat],
-      },
-      properties,
-    }) => {
-      const label = [...new Set(partsOf(properties))].filter(Boolean).join(', ');
-      return (label && FoundPlace.safeParse({ lat, lng, label }).data) || [];
-    },
-  );
+  const places = body.features.flatMap(({ geometry, properties }) => {
+    const [lng, lat] = geometry.coordinates;
+    const label = [...new Set(partsOf(properties))].filter(Boolean).join(', ');
+    return (label && FoundPlace.safeParse({ lat, lng, label }).data) || [];
+  });
   return places.filter((place, index) => places.findIndex(({ label }) => label === place.label) === index);
 }
 

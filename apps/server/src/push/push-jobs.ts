@@ -24,6 +24,7 @@ import {
   urgently,
 } from '@shootday/core';
 import type { PushDeviceDocument } from '../database/database';
+import { NOT_REMOVED } from '../database/database';
 import { handleDelivery } from '../deliveries/handle-delivery';
 import { type DeliveryOutcome, handleJob, type JobHandler } from '../jobs/job-handler';
 import type { Services } from '../services';
@@ -90,7 +91,7 @@ async function mayHearOf(workspaceLog: WorkspaceLog, member: Member, shootId: st
 async function readNotices(workspaceLog: WorkspaceLog, memberIds: string[], ids: string[]): Promise<Notice[]> {
   const { workspaceId } = workspaceLog;
   return (await workspaceLog.records('notices'))
-    .find<Notice>({ workspaceId, memberId: { $in: memberIds }, id: { $in: ids }, removed: { $exists: false } })
+    .find<Notice>({ workspaceId, memberId: { $in: memberIds }, id: { $in: ids }, ...NOT_REMOVED })
     .toArray();
 }
 
@@ -149,11 +150,8 @@ export function pushJobs(services: Services): JobHandler[] {
       async run({ memberIds, noticeIds }, workspaceLog) {
         const { workspaceId } = workspaceLog;
         const { members } = await workspaceLog.workspace();
-        const devices = await devicesOf(
-          database,
-          workspaceId,
-          memberIds.flatMap((id) => members.get(id) ?? []),
-        );
+        const readers = memberIds.flatMap((id) => members.get(id) ?? []);
+        const devices = await devicesOf(database, workspaceId, readers);
         if (devices.length === 0) return;
         const pushes = (await readNotices(workspaceLog, memberIds, noticeIds)).flatMap((notice) =>
           devices

@@ -1,5 +1,6 @@
 import { DAY, membersWith, SECOND, STAFF, toIso } from '@shootday/core';
-import { unlessRefused } from '../deliveries/tracking';
+import { NOT_REMOVED } from '../database/database';
+import { ignoreIfFinal } from '../deliveries/delivery-failure';
 import type { Services } from '../services';
 import { devicesOf } from './devices';
 import { enqueuePushes, freshAlerts } from './push-jobs';
@@ -30,12 +31,12 @@ async function pushDay(services: Services, workspaceId: string, shootId: string)
 export async function pushDueAlerts(services: Services): Promise<number> {
   const { database, clock } = services;
   // A day that nobody locked stays live for good.
-  const live = { status: 'live', wrapTime: { $gt: toIso(clock() - DAY) }, removed: { $exists: false } };
+  const live = { status: 'live', wrapTime: { $gt: toIso(clock() - DAY) }, ...NOT_REMOVED };
   const later: number[] = [];
   for (const workspaceId of await database.pushDevices.distinct('workspaceId')) {
     const shoots = await services.workspaceLogs.of(workspaceId).records('shoots');
     for (const id of await shoots.distinct('id', { workspaceId, ...live }))
-      later.push(...((await pushDay(services, workspaceId, id).catch(unlessRefused)) ?? []));
+      later.push(...((await pushDay(services, workspaceId, id).catch(ignoreIfFinal)) ?? []));
   }
   return Math.min(LOOK_EVERY_MS, ...later.map((dueAt) => dueAt + APP_GOES_FIRST_MS - clock()));
 }

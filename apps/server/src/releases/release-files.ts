@@ -20,7 +20,7 @@ export async function releasesHolding(
   const workspaceLog = await workspaceLogs.current(workspaceId);
   return (await workspaceLog.records('releases'))
     .find({ workspaceId, $or })
-    .project<Holder>({ id: 1, shootId: 1, pdfKey: 1, signature: 1, guardianSignature: 1, photo: 1 })
+    .project<Holder>(['id', 'shootId', 'pdfKey', ...PICTURE_FIELDS])
     .toArray();
 }
 

@@ -1,4 +1,5 @@
-import { type FileRef, filesOf, type Release, SYSTEM, sealReleaseJob, step } from '@shootday/core';
+import type { PictureField } from '@shootday/core';
+import { type FileRef, filesOf, PICTURE_FIELDS, type Release, SYSTEM, sealReleaseJob, step } from '@shootday/core';
 import { imageDataUri, isBarred, readUpload, sha256Of, uploadKey } from '../files/uploads';
 import { handleJob, type JobHandler } from '../jobs/job-handler';
 import { certificateOf, installationSeal } from '../pdf/installation-seal';
@@ -39,11 +40,9 @@ export function sealRelease(services: Services): JobHandler {
         );
       if (verdict !== 'good') return;
 
-      const images = {
-        signature: imageDataUri(await readUpload(services, workspaceId, release.signature)),
-        guardianSignature: imageDataUri(await readUpload(services, workspaceId, release.guardianSignature)),
-        photo: imageDataUri(await readUpload(services, workspaceId, release.photo)),
-      };
+      const images: Partial<Record<PictureField, string>> = {};
+      for (const field of PICTURE_FIELDS)
+        images[field] = imageDataUri(await readUpload(services, workspaceId, release[field]));
       const seal = await installationSeal(services);
       const audit = { termsSha256: sha256Of(release.terms), certificateSha256: sha256Of(certificateOf(seal)) };
       const { content } = await printer.print('release', settings, shoot, release, images, audit);

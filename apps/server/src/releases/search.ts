@@ -12,6 +12,7 @@ import {
 } from '@shootday/core';
 import { LRUCache } from 'lru-cache';
 import type { WholeDatabase } from '../database/database';
+import { NOT_REMOVED } from '../database/database';
 import { inTheirShoots } from '../members/chosen-projects';
 import type { Caller } from '../services';
 import { toRecord } from '../sync/stored-records';
@@ -40,10 +41,8 @@ async function scanReleases(caller: Caller, query: string): Promise<FoundRelease
   const releases = database.records('releases');
   const [outlines, shoots] = await Promise.all([
     releases
-      .find({ workspaceId, removed: { $exists: false }, ...(await inTheirShoots(caller)) })
-      .project<Partial<Release> & { _id: string; shootId: string; createdAt: string }>(
-        Object.fromEntries(SEARCHED.map((field) => [field, 1])),
-      )
+      .find({ workspaceId, ...NOT_REMOVED, ...(await inTheirShoots(caller)) })
+      .project<Partial<Release> & { _id: string; shootId: string; createdAt: string }>(SEARCHED)
       .toArray(),
     shootHeadings(database, workspaceId),
   ]);

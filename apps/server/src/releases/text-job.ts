@@ -2,8 +2,8 @@ import { HOUR, releaseLinkText, releaseTextJob, requireNumber, SYSTEM, step } fr
 import { handleDayDelivery } from '../deliveries/handle-delivery';
 import type { JobHandler } from '../jobs/job-handler';
 import { shortLink } from '../links/short-links';
+import { refuseSampleText } from '../samples/refuse';
 import type { Services } from '../services';
-import { refuseSample } from '../texts/refuse-sample';
 import { SIGNING_WAYS, signingLink } from './signing-links';
 
 export function textReleaseLink(services: Services): JobHandler {
@@ -14,7 +14,7 @@ export function textReleaseLink(services: Services): JobHandler {
       const release = releases.get(releaseId);
       if (release?.status !== 'pending' || release.linkGeneration !== generation || !release.invitedPhone)
         return undefined;
-      refuseSample(services, shoot);
+      refuseSampleText(services, shoot);
       const to = requireNumber(release.invitedPhone, settings.country);
       const url = await shortLink(services, SIGNING_WAYS.link, signingLink(opened, release));
       return { to, body: releaseLinkText(settings, shoot, release, url), validMs: 10 * HOUR };

@@ -1,4 +1,5 @@
 import { type Actor, type Envelope, Refusal, SYSTEM, step, type Workspace } from '@shootday/core';
+import { NOT_REMOVED } from '../database/database';
 import type { Storage } from '../files/storage';
 import type { WorkspaceLog } from '../sync/workspace-log';
 
@@ -28,7 +29,7 @@ export async function addSamples(
 }
 
 export async function removeSamples(workspaceLog: WorkspaceLog): Promise<void> {
-  const standing = { workspaceId: workspaceLog.workspaceId, sample: true, removed: { $exists: false } };
+  const standing = { workspaceId: workspaceLog.workspaceId, sample: true, ...NOT_REMOVED };
   const shootIds = await (await workspaceLog.records('shoots')).distinct('id', standing);
   const { members } = await workspaceLog.workspace();
   const actions = [

@@ -16,6 +16,7 @@ import {
 } from '@shootday/core';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
+import { NOT_REMOVED } from '../database/database';
 import type { App, Caller } from '../services';
 
 type Search = (query: string) => SearchResult[];
@@ -28,7 +29,7 @@ async function prepareSearch({ workspaceLog, member }: Caller): Promise<Search> 
     names.map((name) =>
       database
         .records(name)
-        .find({ workspaceId: workspaceLog.workspaceId, removed: { $exists: false } })
+        .find({ workspaceId: workspaceLog.workspaceId, ...NOT_REMOVED })
         .project<{ projectId: string; version: number }>(['projectId', 'version', ...SEARCHED_FIELDS[name]])
         .toArray(),
     ),

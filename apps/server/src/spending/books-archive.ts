@@ -1,38 +1,24 @@
 import {
   currencyOf,
   type Day,
-  orderedDays,
   orderedExpenses,
   owedOutOfPocket,
   PDF,
-  type Project,
   previousShootId,
   timeCardsOf,
-  type Workspace,
 } from '@shootday/core';
 import { fileName } from '@shootday/documents';
 import { costSheets, expensesCsv, type NumberedExpense, payrollCsv } from '@shootday/formats';
 import { imageTypeOf } from '../files/clean-image';
 import type { ZipEntry } from '../files/send-file';
 import { uploadKey } from '../files/uploads';
+import type { OpenedProject } from '../projects/project-of';
 import type { Services } from '../services';
-import type { WorkspaceLog } from '../sync/workspace-log';
 import { costWorkbook } from './cost-workbook';
-
-interface Books {
-  workspace: Workspace;
-  project: Project;
-  days: Day[];
-}
-
-export async function openBooks(workspaceLog: WorkspaceLog, project: Project): Promise<Books> {
-  const days = await Promise.all(orderedDays(project).map(({ id }) => workspaceLog.day(id)));
-  return { workspace: await workspaceLog.workspace(), project, days };
-}
 
 async function* receiptsAndTheirList(
   { storage }: Services,
-  { workspace, project }: Books,
+  { workspace, project }: OpenedProject,
   expenses: readonly NumberedExpense[],
 ): AsyncGenerator<ZipEntry> {
   const listed: NumberedExpense[] = [];
@@ -47,7 +33,10 @@ async function* receiptsAndTheirList(
   yield { path: 'Expenses.csv', text: expensesCsv(workspace, project, listed) };
 }
 
-async function* timeCards({ printer }: Services, { workspace, project, days }: Books): AsyncGenerator<ZipEntry> {
+async function* timeCards(
+  { printer }: Services,
+  { workspace, project, days }: OpenedProject,
+): AsyncGenerator<ZipEntry> {
   const before = ({ shoot }: Day): Day | undefined =>
     days.find((day) => day.shoot.id === previousShootId(project, shoot.id));
   for (const [index, day] of days.entries()) {
@@ -62,7 +51,7 @@ async function* timeCards({ printer }: Services, { workspace, project, days }: B
 }
 
 /** All that an accountant needs to close a project. Each file is made as the download reaches it. */
-export async function* booksArchive(services: Services, books: Books): AsyncGenerator<ZipEntry> {
+export async function* booksArchive(services: Services, books: OpenedProject): AsyncGenerator<ZipEntry> {
   const { printer, clock } = services;
   const { workspace, project, days } = books;
   const expenses = orderedExpenses(project.expenses)

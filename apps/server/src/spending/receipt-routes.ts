@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
   currencyOf,
-  type Day,
   Id,
   MAX_UPLOAD_BYTES,
   orBlank,
@@ -21,6 +20,7 @@ import { sendPage } from '../http/send-page';
 import { countUse, type Limit } from '../members/limits';
 import { projectOf } from '../projects/project-of';
 import type { App, Services } from '../services';
+import { openDay } from '../shoots/open-day';
 
 const RECEIPTS: Limit = { name: 'receipts', max: 40, minutes: 60, message: 'That was too many receipts at once.' };
 
@@ -31,28 +31,15 @@ const ReceiptFields = z.object({
   floatId: z.string().optional(),
 });
 
-interface Sender extends Pick<OpenedCall, 'workspaceLog' | 'url' | 'booking'> {
-  day: Day;
-  project: Project;
-  personId: string;
-  currency: string;
-}
+type Sender = OpenedCall & { project: Project; personId: string; currency: string };
 
 async function open(services: Services, token: string): Promise<Sender> {
-  const { workspaceLog, url, booking, sendsReceipts, day: asSent } = await openCall(services, token);
-  const day = await workspaceLog.day(asSent.shoot.id);
+  const call = await openCall(services, token);
+  const { workspaceLog, workspace, day } = await openDay(call.workspaceLog, call.day.shoot.id);
   const project = await projectOf(workspaceLog, day);
-  const personId = day.bookings.get(booking.id)?.personId;
-  if (!sendsReceipts || !project || !personId) throw new Refusal('not_found', 'This page takes no receipts.');
-  return {
-    workspaceLog,
-    url,
-    booking,
-    day,
-    project,
-    personId,
-    currency: currencyOf(await workspaceLog.workspace(), project),
-  };
+  const personId = day.bookings.get(call.booking.id)?.personId;
+  if (!call.sendsReceipts || !project || !personId) throw new Refusal('not_found', 'This page takes no receipts.');
+  return { ...call, day, project, personId, currency: currencyOf(workspace, project) };
 }
 
 /** Someone with no account sends receipts from the page of their call. */

@@ -15,9 +15,10 @@ import { fileName } from '@shootday/documents';
 import { z } from 'zod';
 import { zipFile } from '../files/send-file';
 import { IdParams } from '../http/params';
+import { openProject } from '../projects/project-of';
 import type { App, Services } from '../services';
 import { readableProject } from '../sync/pulls';
-import { booksArchive, openBooks } from './books-archive';
+import { booksArchive } from './books-archive';
 
 const Rows = z.array(
   z.object({
@@ -74,9 +75,8 @@ export function spendingRoutes(app: App, services: Services): void {
       },
     },
     async ({ caller, params }) => {
-      const books = await openBooks(caller.workspaceLog, await readableProject(caller, params.id));
-      const name = fileName(`Books ${books.workspace.projects.get(params.id)?.name}`, 'zip');
-      return zipFile(services.storage, name, booksArchive(services, books));
+      const books = await openProject(caller, params.id);
+      return zipFile(services.storage, fileName(`Books ${books.name}`, 'zip'), booksArchive(services, books));
     },
   );
 }

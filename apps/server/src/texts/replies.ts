@@ -1,6 +1,6 @@
 import { deriveId, keywordOf } from '@shootday/core';
 import type { DeliveryDocument } from '../database/database';
-import { unlessRefused } from '../deliveries/tracking';
+import { ignoreIfFinal } from '../deliveries/delivery-failure';
 import { countUse, type Limit } from '../members/limits';
 import type { Services } from '../services';
 import { setOptedOut } from './opt-outs';
@@ -52,6 +52,6 @@ export async function takeReply(services: Services, { messageId, from, body }: I
     await services.jobs
       .handlerOf(text.kind)
       ?.reply?.(text.payload as never, workspaceLog, reply)
-      .catch(unlessRefused);
+      .catch(ignoreIfFinal);
   }
 }

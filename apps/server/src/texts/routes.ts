@@ -10,7 +10,8 @@ import {
 import { z } from 'zod';
 import { ANNOUNCEMENT, announcementLink } from '../announcements/links';
 import { CALL, callLink } from '../callsheet/call-link';
-import { reportDelivery, unlessRefused } from '../deliveries/tracking';
+import { ignoreIfFinal } from '../deliveries/delivery-failure';
+import { reportDelivery } from '../deliveries/tracking';
 import { IdParams } from '../http/params';
 import type { GuestLink } from '../links/guest';
 import type { LinkKind } from '../links/guest-links';
@@ -40,7 +41,7 @@ function eventsRoute(app: App, services: Services): void {
       if (!services.sms?.hear) throw notAllowed();
       const event = services.sms.hear({ query: url.replace(/^[^?]*/, ''), headers, body: String(body ?? '') });
       if (event && 'deliveryId' in event) await reportDelivery(services, event.deliveryId, event.state);
-      else if (event) await takeReply(services, event).catch(unlessRefused);
+      else if (event) await takeReply(services, event).catch(ignoreIfFinal);
       // Twilio wants TwiML in answer to a reply, and the gateway looks only at the status.
       return { contentType: 'text/xml', content: '<Response/>', inline: true };
     },

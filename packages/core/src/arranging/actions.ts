@@ -6,9 +6,9 @@ import { landScene, takeShotsOff } from '../projects/move-work';
 import { USUAL_MOVE_MINUTES } from '../projects/project';
 import { castWithoutScenes, standDownSteps } from '../projects/unneeded-cast';
 import { Id } from '../records/fields';
-import { sum } from '../records/lists';
 import { Refusal } from '../records/refusal';
 import { sceneName } from '../scenes/scene';
+import { plannedMinutesOf } from '../schedule';
 import { isUntouched } from '../schedule/block';
 import { unfinishedShotsOf, workBlocks } from '../schedule/running-order';
 import { layOut } from './lay-out';
@@ -56,8 +56,7 @@ export const splitScene = defineProjectAction({
 
     const shots = unfinishedShotsOf(day, block.id);
     const later = shots.slice(Math.ceil(shots.length / 2));
-    const minutesOf = (some: typeof shots): number => sum(some, ({ plannedMinutes }) => plannedMinutes);
-    const minutes = Math.round(block.plannedMinutes * (minutesOf(later) / minutesOf(shots) || 0.5));
+    const minutes = Math.round(block.plannedMinutes * (plannedMinutesOf(later) / plannedMinutesOf(shots) || 0.5));
     const before = workBlocks(day);
     const part = day.blocks.update(block.id, {
       isPart: true,

@@ -2,6 +2,7 @@ import type { Project } from '../records/scopes';
 import type { Scene } from '../scenes/scene';
 import { isExterior } from '../schedule/block';
 import { sunAt } from '../schedule/daylight';
+import { pinOf } from '../shoots';
 import type { Shoot } from '../shoots/shoot';
 import { fold } from '../text';
 import { instantAt, toMs } from '../time';
@@ -28,9 +29,7 @@ export function sunOn(
   { date, timeZone }: Pick<Shoot, 'date' | 'timeZone'>,
 ): { sunrise: number; sunset: number } {
   const at = (clock: string): string => instantAt(date, clock, timeZone);
-  const { lat, lng } =
-    project.projectLocations.all().find((place) => place.lat !== undefined && place.lng !== undefined) ?? {};
-  const { sunrise = toMs(at('06:00')), sunset = toMs(at('19:00')) } =
-    lat === undefined || lng === undefined ? {} : sunAt(at('12:00'), lat, lng);
+  const pin = project.projectLocations.all().map(pinOf).find(Boolean);
+  const { sunrise = toMs(at('06:00')), sunset = toMs(at('19:00')) } = pin ? sunAt(at('12:00'), pin.lat, pin.lng) : {};
   return { sunrise, sunset };
 }

@@ -54,27 +54,28 @@ export interface TypedOverQuestion {
   answers: { type: `${'booking' | 'person'}.${'correct' | 'replace'}`; label: string; detail: string }[];
 }
 
-export const CORRECTION_OR_REPLACEMENT = 'A correction or a replacement?';
+export function correctionOrReplacement(
+  record: 'booking' | 'person',
+  former: string,
+  effects: Record<'correct' | 'replace', string>,
+): TypedOverQuestion {
+  return {
+    title: 'A correction or a replacement?',
+    answers: [
+      { type: `${record}.correct`, label: 'Correct the name', detail: effects.correct },
+      { type: `${record}.replace`, label: `Replace ${former}`, detail: effects.replace },
+    ],
+  };
+}
 
 /** What a screen asks before it saves an edit that may have put someone else in a row. */
 export function typedOverQuestion(day: Day, id: string, set: Record<string, unknown>): TypedOverQuestion | undefined {
   const before = day.bookings.get(id);
   const after = before && { ...before, ...withEmptyAs(undefined, set) };
   if (!after || !mayBeSomeoneElse(day, before, after)) return undefined;
-  const [former, typed] = [asLastSent(day, before).personName, after.personName].map(isolate);
-  return {
-    title: CORRECTION_OR_REPLACEMENT,
-    answers: [
-      {
-        type: 'booking.correct',
-        label: 'Correct the name',
-        detail: `${former} and ${typed} are the same person. Their answer, link, check-in and release stand.`,
-      },
-      {
-        type: 'booking.replace',
-        label: `Replace ${former}`,
-        detail: `${former} is taken off the day: their link ends now, and the next send cancels their call. ${typed} takes over the role and call, and nothing else.`,
-      },
-    ],
-  };
+  const [former, typed] = [isolate(asLastSent(day, before).personName), isolate(after.personName)];
+  return correctionOrReplacement('booking', former, {
+    correct: `${former} and ${typed} are the same person. Their answer, link, check-in and release stand.`,
+    replace: `${former} is taken off the day: their link ends now, and the next send cancels their call. ${typed} takes over the role and call, and nothing else.`,
+  });
 }

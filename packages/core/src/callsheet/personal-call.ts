@@ -1,20 +1,14 @@
 import { type Booking, isMinor } from '../check-in/booking';
 import { isSamePhone } from '../deliveries/phone-number';
+import { defined } from '../records';
 import type { Day } from '../records/scopes';
 import type { Call } from './call';
 import type { CallsheetSend } from './callsheet-send';
 
 function plannedCall(day: Day, { callTime, pickUpTime, makeUpTime, onSetTime, locationId }: Booking): Call {
-  const location = day.locations.get(locationId ?? day.shoot.mainLocationId);
-  return {
-    callTime,
-    wrapTime: day.shoot.wrapTime,
-    ...(pickUpTime && { pickUpTime }),
-    ...(makeUpTime && { makeUpTime }),
-    ...(onSetTime && { onSetTime }),
-    ...(location && { locationId: location.id, place: location.name }),
-    ...(location?.address && { address: location.address }),
-  };
+  const { id, name: place, address } = day.locations.get(locationId ?? day.shoot.mainLocationId) ?? {};
+  const where = { locationId: id, place, address: address || undefined };
+  return { callTime, wrapTime: day.shoot.wrapTime, ...defined({ pickUpTime, makeUpTime, onSetTime, ...where }) };
 }
 
 export function callOf(day: Day, booking: Booking): Call {

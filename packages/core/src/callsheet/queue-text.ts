@@ -1,5 +1,6 @@
 import type { ActionContext } from '../actions/context';
 import { urgently } from '../actions/jobs';
+import { defined } from '../records';
 import type { MutableDay } from '../records/working-copy';
 import { callKey } from './call';
 import { type CallsheetSend, callTextJob } from './callsheet-send';
@@ -15,19 +16,9 @@ export function queueText(
 ): void {
   const { textTo, call, generation } = day.callsheetSends.require(sendId);
   const id = context.newId('text');
-  const byHand = context.workspace.settings.textProvider ? undefined : true;
-  day.callsheetSends.update(sendId, {
-    text: textTo
-      ? {
-          ...(reminder && { reminder }),
-          ...(messageId && { messageId }),
-          id,
-          status: 'waiting',
-          queuedAt: context.at,
-          ...(byHand && { byHand }),
-        }
-      : undefined,
-  });
+  const byHand = context.workspace.settings.textProvider ? undefined : (true as const);
+  const text = { ...defined({ reminder, messageId, byHand }), id, status: 'waiting', queuedAt: context.at } as const;
+  day.callsheetSends.update(sendId, { text: textTo ? text : undefined });
   if (textTo && !byHand)
     context.enqueue(call.off ? urgently(callTextJob) : callTextJob, {
       shootId: day.shoot.id,

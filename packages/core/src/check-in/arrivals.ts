@@ -1,3 +1,4 @@
+import { defineTrigger } from '../actions/define-trigger';
 import { uncancelled } from '../records/facts';
 import { sortBy } from '../records/lists';
 import type { Day } from '../records/scopes';
@@ -33,3 +34,18 @@ export function headcount(day: Day, now: number): { booked: number; present: num
     late: bookings.filter((booking) => minutesOverdue(day, booking, now) > 0).length,
   };
 }
+
+/** The earliest check-in holds, and outranks a mark of absence for as long as it stands. */
+export const deriveArrivals = defineTrigger({
+  on: ['checkIns', 'bookings'],
+  run(day, changes) {
+    for (const { collection, after } of changes) {
+      const booking = day.bookings.get(collection === 'checkIns' ? after.bookingId : after.id);
+      if (!booking) continue;
+      const checkedInAt = checkInsOf(day, booking.id)[0]?.at;
+      const absent = checkedInAt ? undefined : booking.markedAbsent;
+      if (checkedInAt !== booking.checkedInAt || absent !== booking.absent)
+        day.bookings.update(booking.id, { checkedInAt, absent });
+    }
+  },
+});

@@ -1,8 +1,8 @@
 import { defineAction, IdOnly } from '../actions/define-action';
 import { readPhone, requireNumber } from '../deliveries/phone-number';
+import { sendInvitation } from '../members/invitation';
 import { authUserIdOf, mailAddressOf } from '../members/member';
 import { OWNERS } from '../members/roles';
-import { sendInvitation } from '../members/send-invitation';
 import { oneOf } from '../records/fields';
 import { including, without } from '../records/lists';
 import { Refusal } from '../records/refusal';

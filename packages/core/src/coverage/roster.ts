@@ -1,5 +1,5 @@
 import { defineAction, IdOnly } from '../actions/define-action';
-import { authUserIdOf, placeholderEmail } from '../members/member';
+import { uninvitedIdentity } from '../members';
 import { STAFF } from '../members/roles';
 import { Flag, Id } from '../records/fields';
 import { including, without } from '../records/lists';
@@ -18,16 +18,13 @@ function addBooked(workspace: MutableWorkspace, day: MutableDay, id: string, boo
   const known = workspace.members.getEvenRemoved(id);
   const personIds = including(known?.personIds, booking.personId ?? bookingId);
   if (known && !known.removed) return void workspace.members.update(id, { personIds });
-  const email = placeholderEmail(id);
   workspace.members.put({
     id,
-    email,
+    ...uninvitedIdentity(id),
     personIds,
     // Every member sees this name, whatever their projects. The real one stays on the booking.
     name: `Crew ${id.slice(0, 4).toUpperCase()}`,
     role: 'shooter',
-    authUserId: authUserIdOf(email),
-    uninvited: true,
     // The sign-ins of someone who was removed must stay ended.
     ...(known && { signInGeneration: (known.signInGeneration ?? 0) + 1 }),
     ...(day.shoot.sample && { sample: true }),

@@ -1,8 +1,9 @@
 import { defineTrigger } from '../actions/define-trigger';
 import type { Booking } from '../check-in/booking';
 import { readPhone } from '../deliveries/phone-number';
+import { uninvitedIdentity } from '../members';
 import { endEverySignIn } from '../members/end-every-sign-in';
-import { authUserIdOf, type Member, placeholderEmail } from '../members/member';
+import type { Member } from '../members/member';
 import { idsOf } from '../records/lists';
 import type { Workspace } from '../records/scopes';
 import { ownShooterId } from './booked-shooters';
@@ -22,12 +23,9 @@ export const withdrawMisaddressedInvitations = defineTrigger({
       const member = workspace.members.get(ownShooterId(after));
       if (!before || after.removed || after.erasedAt || member?.role !== 'shooter' || member.uninvited) continue;
       if (!lostAnAddress(workspace, member, before, after)) continue;
-      const email = placeholderEmail(member.id);
       endEverySignIn(workspace, member.id);
       workspace.members.update(member.id, {
-        uninvited: true,
-        email,
-        authUserId: authUserIdOf(email),
+        ...uninvitedIdentity(member.id),
         phone: undefined,
         invitationId: undefined,
         invitationProblem: undefined,

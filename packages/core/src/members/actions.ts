@@ -9,9 +9,9 @@ import { Refusal } from '../records/refusal';
 import type { Workspace } from '../records/scopes';
 import type { MutableWorkspace } from '../records/working-copy';
 import { endEverySignIn } from './end-every-sign-in';
+import { sendInvitation } from './invitation';
 import { authUserIdOf, type Member, MemberFields } from './member';
 import { EVERYONE, OWNERS } from './roles';
-import { sendInvitation } from './send-invitation';
 import { WorkspaceFields } from './workspace';
 
 function requireAnOwner(workspace: Workspace): void {

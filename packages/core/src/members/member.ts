@@ -45,9 +45,10 @@ export function authUserIdOf(email: string): string {
 // A reserved domain, to which no mail can go.
 const NO_EMAIL = '@no-email.invalid';
 
-/** Sign-ins are kept by address, so a member who has none is given this. */
-export function placeholderEmail(memberId: string): string {
-  return memberId.toLowerCase() + NO_EMAIL;
+/** Sign-ins are kept by address, so a member who cannot sign in is given one that no mail reaches. */
+export function uninvitedIdentity(memberId: string): Pick<Member, 'email' | 'authUserId' | 'uninvited'> {
+  const email = memberId.toLowerCase() + NO_EMAIL;
+  return { email, authUserId: authUserIdOf(email), uninvited: true };
 }
 
 export function mailAddressOf({ email }: { email?: string }): string | undefined {

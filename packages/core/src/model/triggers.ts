@@ -1,6 +1,6 @@
 import type { Trigger } from '../actions/define-trigger';
 import { failMisaddressedAnnouncements } from '../announcements/follow-corrections';
-import { deriveArrivals } from '../check-in/derive-arrivals';
+import { deriveArrivals } from '../check-in/arrivals';
 import { fixCeremonies } from '../coverage/ceremony';
 import { copyAttendance, rememberShooters } from '../coverage/roster-triggers';
 import { tellShooters } from '../coverage/tell-shooters';
@@ -25,7 +25,7 @@ import { syncCarriedCopies } from '../schedule/carried-copy';
 import { followCrewCall } from '../schedule/default-calls';
 import { deriveDone } from '../schedule/derive-done';
 import { deriveLive } from '../schedule/going-live';
-import { stopLeftShots } from '../schedule/stop-left-shots';
+import { stopLeftShots } from '../schedule/stop-shot';
 import {
   followCategories,
   forgetBudget,

@@ -10,9 +10,8 @@ import { Id, type StoredRecord } from '../records/fields';
 import { pick } from '../records/lists';
 import { type Matcher, pairUp } from '../records/pair-up';
 import type { Workspace } from '../records/scopes';
-import { LocationFields } from '../shoots/location';
+import { LocationFields, SAME_PLACE } from '../shoots/location';
 import { placeOfHospital, relocated, withHospital, withPin } from '../shoots/relocate';
-import { SAME_PLACE } from '../shoots/same-place';
 import { ContactFields } from './address-book';
 
 const WITH_ADDRESS_BOOK = {

@@ -1,5 +1,6 @@
-import { groupBy, sum } from '../records/lists';
+import { groupBy } from '../records/lists';
 import type { Day } from '../records/scopes';
+import { plannedMinutesOf } from '../schedule';
 import { blockTitle, plannedEnd } from '../schedule/block';
 import { moveBetween } from '../schedule/company-moves';
 import { daylight } from '../schedule/daylight';
@@ -20,7 +21,7 @@ export interface PlanProblem {
 export function shotMinutes(day: Day, blockId: string): number {
   const shots = day.shots.where('blockId', blockId).filter((shot) => !isLost(shot));
   const queues = groupBy(shots, ({ shooterId }) => day.shoot.type === 'event' && shooterId);
-  return Math.max(0, ...[...queues.values()].map((queue) => sum(queue, (shot) => shot.plannedMinutes)));
+  return Math.max(0, ...[...queues.values()].map((queue) => plannedMinutesOf(queue)));
 }
 
 export function findPlanProblems(day: Day): PlanProblem[] {

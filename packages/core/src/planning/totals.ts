@@ -1,5 +1,6 @@
 import { sum } from '../records/lists';
 import type { Day } from '../records/scopes';
+import { plannedMinutesOf } from '../schedule';
 import { isLost } from '../schedule/shot';
 
 export type PlanTotals = Record<'scenes' | 'pageEighths' | 'shots' | 'shotsDone' | 'minutes' | 'bookings', number>;
@@ -13,7 +14,7 @@ export function planTotals(days: readonly Day[]): PlanTotals {
     pageEighths: sum(blocks, (block) => block.pageEighths ?? 0),
     shots: shots.length,
     shotsDone: shots.filter(({ status }) => status === 'done').length,
-    minutes: sum(blocks, (block) => block.plannedMinutes),
+    minutes: plannedMinutesOf(blocks),
     bookings: sum(days, (day) => day.bookings.size),
   };
 }

@@ -3,11 +3,12 @@ import { rulesOf } from '../deadlines/presets';
 import type { OnDays } from '../people';
 import type { Editor } from '../records/editor';
 import { deriveId } from '../records/ids';
-import { including, pick, sum, without } from '../records/lists';
+import { including, pick, without } from '../records/lists';
 import type { MutableProject } from '../records/working-copy';
 import { isSignedBy } from '../releases/signer';
 import { coversProject } from '../releases/terms-in-force';
 import { hasWorkLeft, progressOf } from '../scenes/scene-state';
+import { plannedMinutesOf } from '../schedule';
 import { nextFreeSlot } from '../schedule/next-free-slot';
 import { workBlocks } from '../schedule/running-order';
 import { fold } from '../text';
@@ -135,10 +136,7 @@ function indexShoot({ day, project }: DayInProject): void {
     off: shoot.calledOff && true,
     sent: day.callsheetRevisions.size > 0 || undefined,
     start,
-    room:
-      shoot.type === 'event'
-        ? 0
-        : minutesBetween(start, shoot.wrapTime) - sum(others, ({ plannedMinutes }) => plannedMinutes),
+    room: shoot.type === 'event' ? 0 : minutesBetween(start, shoot.wrapTime) - plannedMinutesOf(others),
     moves: others.filter(({ type }) => type === 'travel').length,
     ageBands: rulesOf(day).ageBands,
   });

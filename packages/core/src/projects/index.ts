@@ -5,7 +5,6 @@ export * from './listed-projects';
 export { scenesWithoutLocation } from './master-sets';
 export * from './pace';
 export * from './project';
-export * from './recent-projects';
 export * from './scene-standing';
 export * from './scenes-to-pull';
 export { sceneAsBlock } from './show-on-day';

@@ -3,8 +3,7 @@ import { defined, pick } from '../records/lists';
 import { orderAfter } from '../records/order';
 import { pairUp } from '../records/pair-up';
 import type { ProjectLocation } from '../scenes/project-location';
-import { type Location, LocationFields } from '../shoots/location';
-import { SAME_PLACE } from '../shoots/same-place';
+import { type Location, LocationFields, SAME_PLACE } from '../shoots/location';
 import {
   agree,
   changedValues,
@@ -23,12 +22,8 @@ function match(within: DayInProject, location: Location): ProjectLocation | unde
     .all()
     .filter(({ id }) => day.locations.where('projectLocationId', id).length === 0)
     .filter((place) => !isUnattended(within) || agree(pick(location, FIELDS), place));
-  const [found] = pairUp<Location, ProjectLocation>(
-    [location],
-    free,
-    isUnattended(within) ? SAME_PLACE.slice(0, 1) : SAME_PLACE,
-  ).values();
-  return found;
+  const ways = isUnattended(within) ? SAME_PLACE.slice(0, 1) : SAME_PLACE;
+  return pairUp<Location, ProjectLocation>([location], free, ways).get(location);
 }
 
 /** A location that is typed into a day is found or made in the project, and a correction reaches the project's. */

@@ -35,12 +35,8 @@ function match(within: DayInProject, booking: Booking): Person | undefined {
     .filter(({ id }) => day.bookings.where('personId', id).length === 0)
     .filter((person) => !isUnattended(within) || agree(pick(booking, OWN_DETAILS), person))
     .map(asEntry);
-  const [found] = pairUp(
-    [pick(booking, ['personName', 'role', 'email', 'phone'])],
-    free,
-    isUnattended(within) ? SURELY_SAME_PERSON : SAME_PERSON,
-  ).values();
-  return people.get(found?.id);
+  const entry = pick(booking, ['personName', 'role', 'email', 'phone']);
+  return people.get(pairUp([entry], free, isUnattended(within) ? SURELY_SAME_PERSON : SAME_PERSON).get(entry)?.id);
 }
 
 function link(within: DayInProject, booking: Booking): Person {

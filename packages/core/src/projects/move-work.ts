@@ -1,12 +1,13 @@
 import type { ActionContext } from '../actions/context';
 import { shotMinutes } from '../planning/plan-problems';
 import { reflow } from '../planning/reflow';
-import { sortBy, sum } from '../records/lists';
+import { sortBy } from '../records/lists';
 import { orderAfter } from '../records/order';
 import { Refusal } from '../records/refusal';
 import type { Day, Project } from '../records/scopes';
 import type { MutableDay, MutableProject } from '../records/working-copy';
 import { type Scene, TravellingShot } from '../scenes/scene';
+import { plannedMinutesOf, unfinishedShotsOf } from '../schedule';
 import { type Block, isRunning, isUntouched, plannedEnd } from '../schedule/block';
 import { closeBlock } from '../schedule/block-progress';
 import { copyPlace } from '../schedule/carried-block';
@@ -59,7 +60,7 @@ export function travelling(day: Day, shot: Shot): TravellingShot {
 export function takeBlockOff(day: MutableDay, block: Block, to: string, context: ActionContext): TravellingShot[] {
   const whole = leavesWhole(day, block);
   if (isRunning(block)) closeBlock(day, block, context.at);
-  const left = shotsOf(day, block.id).filter(({ status }) => status === 'todo' || status === 'rolling');
+  const left = unfinishedShotsOf(day, block.id);
   day.blocks.update(block.id, { movedTo: to, removed: whole || undefined });
   return takeShotsOff(day, left, to, !whole, context);
 }
@@ -153,11 +154,5 @@ export function copyScene(from: Project, scene: Scene, day: MutableDay, blockId:
 
 /** How long the part of a scene takes that has these shots, once another part has been shot or scheduled. */
 export function minutesOfPart(scene: Scene, shots: readonly TravellingShot[]): number {
-  return (
-    Math.min(
-      24 * 60,
-      sum(shots, ({ plannedMinutes }) => plannedMinutes),
-    ) ||
-    (scene.waitingMinutes ?? scene.minutes)
-  );
+  return Math.min(24 * 60, plannedMinutesOf(shots)) || (scene.waitingMinutes ?? scene.minutes);
 }

@@ -1,5 +1,6 @@
 import type { Values } from '../actions/field-changes';
-import { CORRECTION_OR_REPLACEMENT, type TypedOverQuestion } from '../bookings/typed-over';
+import { correctionOrReplacement } from '../bookings';
+import type { TypedOverQuestion } from '../bookings/typed-over';
 import type { Project } from '../records/scopes';
 import { isolate, isSameName } from '../text';
 
@@ -7,20 +8,9 @@ import { isolate, isSameName } from '../text';
 export function typedOverPerson(project: Project, id: string, { name }: Values): TypedOverQuestion | undefined {
   const person = project.people.get(id);
   if (!person?.shootIds || typeof name !== 'string' || isSameName(person.name, name)) return undefined;
-  const [former, typed] = [person.name, name].map(isolate);
-  return {
-    title: CORRECTION_OR_REPLACEMENT,
-    answers: [
-      {
-        type: 'person.correct',
-        label: 'Correct the name',
-        detail: `${former} and ${typed} are the same person. Every day that is not locked follows.`,
-      },
-      {
-        type: 'person.replace',
-        label: `Replace ${former}`,
-        detail: `${typed} takes over the role and the days still to come, and nothing else. ${former} keeps the days already worked.`,
-      },
-    ],
-  };
+  const [former, typed] = [isolate(person.name), isolate(name)];
+  return correctionOrReplacement('person', former, {
+    correct: `${former} and ${typed} are the same person. Every day that is not locked follows.`,
+    replace: `${typed} takes over the role and the days still to come, and nothing else. ${former} keeps the days already worked.`,
+  });
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CalendarDate, Id, Name, TimeZone } from '../records/fields';
+import { Shoot } from '../shoots';
 import { Release } from './release';
 
 export const MAX_RELEASES_FOUND = 200;
@@ -9,13 +9,7 @@ export const FoundReleases = z.object({
   found: z.array(
     z.object({
       release: Release.omit({ terms: true }),
-      shoot: z.object({
-        id: Id,
-        title: Name,
-        date: CalendarDate,
-        timeZone: TimeZone,
-        removed: z.literal(true).optional(),
-      }),
+      shoot: Shoot.pick({ id: true, title: true, date: true, timeZone: true, removed: true }),
     }),
   ),
 });

@@ -1,7 +1,9 @@
 import { step } from '../actions/step';
+import type { Prospect } from '../deadlines';
 import type { Deadline } from '../deadlines/deadline';
 import { type Outlook, outlook } from '../deadlines/outlook';
 import type { ShowClock } from '../deadlines/wording';
+import { idsOf } from '../records';
 import { sortBy, sum } from '../records/lists';
 import { type Block, blockTitle } from '../schedule/block';
 import { forecastMinute } from '../schedule/forecast';
@@ -49,21 +51,14 @@ function proposalFrom({ day, nextDay }: Situation, cuts: readonly Cut[]): Propos
     const length = shot ? allowedMinutes(shot) : effectiveMinutes(day, block);
     changes.push(`Trim ${shot?.label ?? blockTitle(block)} by ${minutes} min, to ${length - minutes} min`);
   }
-  return {
-    changes,
-    step: step('shoot.rescue', {
-      loseShotIds: lost.map(({ id }) => id),
-      toShootId: nextDay?.shoot.id,
-      shotTrims,
-      blockTrims,
-    }),
-  };
+  const args = { loseShotIds: idsOf(lost), toShootId: nextDay?.shoot.id, shotTrims, blockTrims };
+  return { changes, step: step('shoot.rescue', args) };
 }
 
 /** Leaves out what no plan can change, since each deadline that is left widens the search. */
-function atStake(deadlines: Deadline[], shortenings: Shortening[][]): Deadline[] {
+function atStake(prospects: Prospect[], shortenings: Shortening[][]): Deadline[] {
   const canBeStruck = (place: number): boolean => shortenings[place]?.some(({ struck }) => struck) ?? false;
-  return deadlines.map((deadline) => {
+  return prospects.map(({ deadline }) => {
     const lastCertain = deadline.endOf?.filter((place) => !canBeStruck(place)).pop() ?? 0;
     return { ...deadline, endOf: deadline.endOf?.filter((place) => place >= lastCertain) };
   });
@@ -86,10 +81,7 @@ function* proposals(situation: Situation, { prospects }: Outlook): Generator<Pro
       spared,
     );
   const shortenings = blocks.map(shorten);
-  const deadlines = atStake(
-    prospects.map(({ deadline }) => deadline),
-    shortenings,
-  );
+  const deadlines = atStake(prospects, shortenings);
 
   for (let made = 0; made < MAX_PLANS; made++) {
     const cuts = bestCuts(shortenings, deadlines, since, minute);

@@ -1,15 +1,15 @@
 import { defineTrigger } from '../actions/define-trigger';
 import { SAME_PERSON } from '../check-in/same-person';
 import { deriveId } from '../records/ids';
-import { including, pick, sum } from '../records/lists';
+import { including, pick } from '../records/lists';
 import { pairUp } from '../records/pair-up';
 import type { Day } from '../records/scopes';
 import type { MutableDay } from '../records/working-copy';
-import { type Location, LocationFields } from '../shoots/location';
-import { SAME_PLACE } from '../shoots/same-place';
+import { type Location, LocationFields, SAME_PLACE } from '../shoots/location';
 import { type Block, blockTitle } from './block';
 import { nextFreeSlot } from './next-free-slot';
 import { placeOf } from './place';
+import { plannedMinutesOf } from './shot';
 
 const SCENE_FIELDS = ['sceneNumber', 'setting', 'timeOfDay', 'cast', 'elements', 'notes', 'endsBySunset'] as const;
 
@@ -72,7 +72,7 @@ export const fitCarriedBlocks = defineTrigger({
       if (shots.length === 0 && !block.actualStart) day.blocks.remove(block.id);
       else
         day.blocks.update(block.id, {
-          plannedMinutes: sum(shots, (shot) => shot.plannedMinutes),
+          plannedMinutes: plannedMinutesOf(shots),
           carriedFromDates: dates.length > 0 ? dates : undefined,
         });
     }

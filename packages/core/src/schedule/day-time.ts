@@ -1,13 +1,16 @@
 import { sortBy } from '../records/lists';
 import type { Day } from '../records/scopes';
 import { clockChange, daysLater, formatMinutes, HOUR, instantAt, type Moment, toMs } from '../time';
+import type { Block } from './block';
 import { workBlocks } from './running-order';
 
-/** The crew call, or else the start of the first block. */
-export function generalCall(day: Day): string | undefined {
+/** The crew call, or else the first block. */
+export function openingBlock(day: Day): Block | undefined {
   const blocks = workBlocks(day);
-  return (blocks.find(({ type }) => type === 'crew_call') ?? blocks[0])?.plannedStart;
+  return blocks.find(({ type }) => type === 'crew_call') ?? blocks[0];
 }
+
+export const generalCall = (day: Day): string | undefined => openingBlock(day)?.plannedStart;
 
 /** Without this, three hours from 00:30 to 02:30 read as a mistake. */
 export function clockChangeNote(day: Day, until: Moment = day.shoot.wrapTime): string | undefined {

@@ -1,5 +1,6 @@
 import { getTimes } from 'suncalc';
 import type { Day } from '../records/scopes';
+import { pinOf } from '../shoots';
 import type { Location } from '../shoots/location';
 import { instantAt, MINUTE } from '../time';
 
@@ -25,9 +26,6 @@ export function sunAt(noon: string, lat: number, lng: number): Daylight {
 /** The sun on the shoot's date: at this place if it has coordinates, or else at the main location or any other that has. */
 export function daylight(day: Day, place?: Location): Daylight {
   const { date, timeZone, mainLocationId } = day.shoot;
-  for (const location of [place, day.locations.get(mainLocationId), ...day.locations.all()]) {
-    if (location?.lat !== undefined && location.lng !== undefined)
-      return sunAt(instantAt(date, '12:00', timeZone), location.lat, location.lng);
-  }
-  return {};
+  const pin = [place, day.locations.get(mainLocationId), ...day.locations.all()].map(pinOf).find(Boolean);
+  return pin ? sunAt(instantAt(date, '12:00', timeZone), pin.lat, pin.lng) : {};
 }

@@ -1,6 +1,5 @@
 import { defineTrigger } from '../actions/define-trigger';
-import { generalCall } from './day-time';
-import { workBlocks } from './running-order';
+import { openingBlock } from './day-time';
 
 /** Those who are called with the crew, and are not yet in, follow the crew call. */
 export const followCrewCall = defineTrigger({
@@ -13,16 +12,11 @@ export const followCrewCall = defineTrigger({
     const movesCalls = changes.some(
       ({ collection, before, after }) => collection === 'bookings' && before && before.callTime !== after.callTime,
     );
-    const callTime = moved.length > 0 && !movesCalls && generalCall(day);
-    if (!callTime) return;
-    const blocks = workBlocks(day);
-    const opening = blocks.find(({ type }) => type === 'crew_call') ?? blocks[0];
-    const was = moved.find(
-      ({ id, order }) => id === opening?.id && (opening.type === 'crew_call' || order === opening.order),
-    );
-    for (const { id, checkedInAt, followsSchedule, onSetTime } of was
-      ? day.bookings.where('callTime', was.plannedStart)
-      : [])
-      if (!checkedInAt && !(followsSchedule && onSetTime)) day.bookings.update(id, { callTime });
+    const opening = moved.length > 0 && !movesCalls && openingBlock(day);
+    if (!opening) return;
+    const was = moved.find(({ id }) => id === opening.id);
+    if (!was || (opening.type !== 'crew_call' && was.order !== opening.order)) return;
+    for (const { id, checkedInAt, followsSchedule, onSetTime } of day.bookings.where('callTime', was.plannedStart))
+      if (!checkedInAt && !(followsSchedule && onSetTime)) day.bookings.update(id, { callTime: opening.plannedStart });
   },
 });

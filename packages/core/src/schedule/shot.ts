@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { FileRef } from '../files/file-ref';
+import { sum } from '../records';
 import {
   CalendarDate,
   Flag,
@@ -84,6 +85,9 @@ export const SHOT_STATUS_LABELS: Record<Shot['status'], string> = {
   carried_over: 'Carried over',
   dropped: 'Dropped',
 };
+
+export const plannedMinutesOf = (work: readonly { plannedMinutes: number }[]): number =>
+  sum(work, (each) => each.plannedMinutes);
 
 /** What was planned for a shot, without what became of it. */
 export function planOf(shot: Shot): z.infer<typeof ShotFields> {

@@ -1,3 +1,4 @@
+import { defineTrigger } from '../actions/define-trigger';
 import type { MutableDay } from '../records/working-copy';
 import { toMs } from '../time';
 import type { Shot } from './shot';
@@ -15,3 +16,14 @@ export function stopShot(day: MutableDay, shot: Shot, at: string, fields: Partia
 export function loseShot(day: MutableDay, shot: Shot, at: string, fields: Partial<Shot>): void {
   day.shots.update(shot.id, { extraMinutes: usedExtension(stopShot(day, shot, at, fields), toMs(at)) });
 }
+
+/** An undo may restart a shot's clock after its block has ended. It then ran only until that end. */
+export const stopLeftShots = defineTrigger({
+  on: ['shots'],
+  run(day) {
+    for (const shot of day.shots.where('status', 'rolling')) {
+      const end = day.blocks.get(shot.blockId)?.actualEnd;
+      if (end && (shot.clockStartedAt ?? end) < end) stopShot(day, shot, end, { status: 'todo' });
+    }
+  },
+});

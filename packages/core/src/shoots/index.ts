@@ -6,7 +6,6 @@ export * from './next-day';
 export * from './pin';
 export * from './read-address';
 export * from './removal';
-export * from './same-place';
 export * from './same-project';
 export * from './shoot';
 export * from './shoot-list';

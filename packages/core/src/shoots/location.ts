@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import type { Matcher } from '../records';
 import { defineCollection } from '../records/collection';
 import { Flag, Id, Name, Phone, recordFields, ShortText } from '../records/fields';
-import { wellFormed } from '../text';
+import { fold, wellFormed } from '../text';
 import { Pin, pinOf } from './pin';
 import { readAddress } from './read-address';
 
@@ -57,3 +58,9 @@ export const locations = defineCollection({
   duplicated: { part: 'locations', fields: [...LocationFields.keyof().options, 'projectLocationId'] },
   shooterSees: 'all',
 });
+
+/** Every production has a "House", so the name counts only where the addresses do not differ. */
+export const SAME_PLACE: readonly Matcher<Pick<Location, 'name' | 'address'>>[] = [
+  { key: ({ name, address = '' }) => fold(`${name} ${address}`) },
+  { key: ({ name }) => fold(name), provided: (a, b) => !a.address || !b.address },
+];
