@@ -186,6 +186,8 @@ test('releases are found across shoots, voided after the lock, and downloaded wi
 
   const { found } = (await site.call('ad', 'GET', '/releases?search=zolc')).body;
   expect(found.map((row) => row.shoot.title)).toEqual(['Other', 'Test shoot']);
+  await other.act('release.invite', { id: randomUUID(), phone: '+12135550142' });
+  expect((await site.call('ad', 'GET', '/releases?search=5550142')).body.total).toBe(1);
   const archive = unzipSync(await download(site, 'ad', `/shoots/${shoot.id}/releases.zip`));
   const path = `Łukasz Żółć.${kept.id.slice(0, 8)}.pdf`;
   expect(Object.keys(archive)).toEqual(['Release log.csv', path, `Void/=Ines.${wrong.id.slice(0, 8)}.pdf`]);
