@@ -5,7 +5,6 @@ import {
   groupBy,
   type PersonalRecord,
   Refusal,
-  ReportCopy,
   SYSTEM,
   step,
   toIso,
@@ -18,12 +17,10 @@ import { barUpload } from '../files/uploads';
 import { releasePdfKey, releasesHolding } from '../releases/release-files';
 import type { Services } from '../services';
 import type { WorkspaceLog } from '../sync/workspace-log';
-import { reportPdfKey } from '../wrap/report-pdf';
 import { deliveriesTo } from './deliveries';
 import { withDependents } from './dependents';
 import { redactLog, redactNotices } from './redact';
 import { type Redactions, redactionsFor } from './redactions';
-import { reportsNaming } from './reports';
 import { readParts, type StoredPart, wholeReleases } from './stored-parts';
 
 const MAX_FILES_AT_ONCE = 16;
@@ -44,11 +41,9 @@ async function eraseUploads(services: Services, workspaceId: string, parts: Stor
   await eachFile(own, (file) => barUpload(services, workspaceId, file));
 }
 
-/** A callsheet or a wrap report is printed again, without them, when it is next asked for. */
-function pdfsHolding(workspaceId: string, redactions: Redactions, reports: StoredPart[]): string[] {
-  const keys = reports.flatMap(({ id, shootId = '' }) =>
-    ReportCopy.options.map((copy) => reportPdfKey(workspaceId, shootId, id, copy)),
-  );
+/** A callsheet is printed again, without them, when it is next asked for. */
+function pdfsHolding(workspaceId: string, redactions: Redactions): string[] {
+  const keys: string[] = [];
   for (const [id, { collection, shootId, whole }] of redactions) {
     if (!shootId || !whole) continue;
     if (collection === 'releases') keys.push(releasePdfKey(workspaceId, shootId, id));
@@ -96,21 +91,20 @@ export async function erasePersonalData(
   if (member)
     throw new Refusal('blocked', `${member.document.name} is still a member. Remove them under Members first.`);
 
-  const reports = await reportsNaming(database, workspaceId, parts);
-  const redactions = await redactionsFor(database, workspaceId, [...parts, ...reports]);
+  const redactions = await redactionsFor(database, workspaceId, parts);
   const delivered = await deliveriesTo(database, workspaceId, [...redactions.values()]);
   async function eraseTraces(after?: number): Promise<number> {
     const [reached] = await Promise.all([
       redactLog(database, workspaceLog, redactions, after),
       redactNotices(database, workspaceLog, redactions),
-      eachFile(pdfsHolding(workspaceId, redactions, reports), services.storage.remove),
+      eachFile(pdfsHolding(workspaceId, redactions), services.storage.remove),
       database.deliveries.deleteMany(delivered),
       eraseOutsideRecords(database, workspaceId, parts),
     ]);
     return reached;
   }
   const [reached] = await Promise.all([eraseTraces(), eraseUploads(services, workspaceId, parts)]);
-  await eraseRecords(services, workspaceLog, [...parts, ...reports]);
+  await eraseRecords(services, workspaceLog, parts);
   // Once more, for whatever was written or printed meanwhile.
   await eraseTraces(reached);
 }

@@ -6,6 +6,7 @@ import {
   PRODUCERS,
   Refusal,
   type ReportCopy,
+  reportKey,
   SYSTEM,
   step,
   wrapMailJob,
@@ -17,13 +18,12 @@ import { handleJob, type JobHandler } from '../jobs/job-handler';
 import { projectOf } from '../projects/project-of';
 import type { Services } from '../services';
 import { exportDay } from './day-exports';
-import { reportPdf } from './report-pdf';
 
 const SENT_ALONG: Partial<Record<ReportCopy, DayExport[]>> = {
   editor: ['editor-log.pdf', 'editor-log.csv', 'editor-log.ale'],
 };
 
-export function printWrapReport(services: Services): JobHandler {
+export function printWrapReport({ printer, storage }: Services): JobHandler {
   return handleJob(wrapReportJob, {
     async run({ shootId, reportId }, workspaceLog) {
       const workspace = await workspaceLog.workspace();
@@ -31,8 +31,11 @@ export function printWrapReport(services: Services): JobHandler {
       const report = day.wrapReports.get(reportId);
       if (!report || report.pdfKey) return;
       // Every copy is made now, wanted or not: later, the day may have been reopened.
-      const file = async (copy: ReportCopy): Promise<string> =>
-        (await reportPdf(services, workspace, day, report, copy)).key;
+      async function file(copy: ReportCopy): Promise<string> {
+        const key = `${workspaceLog.workspaceId}/${shootId}/wrap-report-${reportId}-${copy}.pdf`;
+        await storage.create(key, (await printer.print('wrapReport', workspace, day, report, copy)).content);
+        return key;
+      }
       const [pdfKey, clientPdfKey, editorPdfKey] = await Promise.all([file('full'), file('client'), file('editor')]);
       await workspaceLog.perform(
         SYSTEM,
@@ -50,12 +53,14 @@ export function mailWrapReport(services: Services): JobHandler {
     async prepare({ reportId, to, copy }, opened) {
       const { workspaceLog, workspace, day } = opened;
       const report = day.wrapReports.get(reportId);
+      const key = report && reportKey(report, copy);
       const delivery = report?.deliveries.find((each) => each.to === to && each.copy === copy);
-      if (!report?.pdfKey || delivery?.status !== 'waiting') return;
+      if (!key || delivery?.status !== 'waiting') return;
       if (hasLeftStaff(workspace, day.shoot, delivery))
         throw new Refusal('blocked', 'They left the staff before it went.');
       const logs = await Promise.all((SENT_ALONG[copy] ?? []).map((name) => exportDay(services, opened, name)));
-      const { content } = await reportPdf(services, workspace, day, report, copy);
+      const content = await services.storage.read(key);
+      if (!content) throw new Error('A wrap report’s PDF is missing from storage.');
       const seesPay = copy === 'full' && membersWith(workspace, PRODUCERS, day.shoot).some(({ email }) => email === to);
       const mail = wrapMail(workspace, day, report, copy, seesPay ? await projectOf(workspaceLog, day) : undefined);
       return {

@@ -9,6 +9,7 @@ import {
   PRODUCERS,
   Refusal,
   ReportCopy,
+  reportKey,
   STAFF,
   sceneProgress,
   step,
@@ -23,7 +24,6 @@ import type { App, Services } from '../services';
 import { openDay } from '../shoots/open-day';
 import { readableProject } from '../sync/pulls';
 import { exportDay } from './day-exports';
-import { reportPdf } from './report-pdf';
 
 const WhichCopy = z.object({ copy: ReportCopy.default('full') });
 
@@ -80,8 +80,8 @@ export function wrapRoutes(app: App, services: Services): void {
     async ({ caller, params, query: { copy } }) => {
       const day = await caller.workspaceLog.day(params.id);
       const report = day.wrapReports.get(params.reportId);
-      if (!report?.pdfKey) throw new Refusal('not_found', 'That report has no PDF yet.');
-      const { key } = await reportPdf(services, await caller.workspaceLog.workspace(), day, report, copy);
+      const key = report && reportKey(report, copy);
+      if (!key) throw new Refusal('not_found', 'That report has no PDF yet.');
       return signUrl(services, 'read', {
         key,
         contentType: PDF,

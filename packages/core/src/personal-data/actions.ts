@@ -53,19 +53,6 @@ function eraseCardReplies(project: MutableProject | undefined, shootId: string, 
   }
 }
 
-/** With an email, they are one of its readers. Otherwise it may name them. */
-function eraseFromReport({ wrapReports }: MutableDay, { id, email, identifiers }: Erasure, erasedAt: string): void {
-  const { deliveries, sentTo, overrides } = wrapReports.require(id);
-  const redacted = (warning: string): string =>
-    mentions(warning, identifiers) ? 'A warning that named an erased person.' : warning;
-  wrapReports.update(
-    id,
-    email
-      ? { deliveries: deliveries.filter(({ to }) => to !== email), sentTo: sentTo.filter((to) => to !== email) }
-      : { overrides: overrides.map(redacted), erasedAt },
-  );
-}
-
 const ERASERS: Partial<Record<PersonalCollection, (day: MutableDay, erasure: Erasure, now: string) => void>> = {
   bookings: eraseBooking,
   releases: (day, { id }, erasedAt) =>
@@ -77,7 +64,13 @@ const ERASERS: Partial<Record<PersonalCollection, (day: MutableDay, erasure: Era
       browser: '',
     }),
   callsheetMessages: (day, { id }) => eraseMessage(day, id),
-  wrapReports: eraseFromReport,
+  wrapReports({ wrapReports }, { id, email }) {
+    const { deliveries, sentTo } = wrapReports.require(id);
+    wrapReports.update(id, {
+      deliveries: deliveries.filter(({ to }) => to !== email),
+      sentTo: sentTo.filter((to) => to !== email),
+    });
+  },
 };
 
 /** A held batch keeps its steps about other people. */

@@ -40,10 +40,12 @@ export const WrapReport = z.object({
   sentTo: z.array(Email),
   /** The server gave up making its PDFs. */
   failed: z.literal(true).optional(),
-  /** Someone whom it may name was erased, and its first PDFs with them. */
-  erasedAt: Instant.optional(),
 });
 export type WrapReport = z.infer<typeof WrapReport>;
+
+export function reportKey({ pdfKey, clientPdfKey, editorPdfKey }: WrapReport, copy: ReportCopy): string | undefined {
+  return { full: pdfKey, client: clientPdfKey, editor: editorPdfKey }[copy];
+}
 
 export const wrapReportJob = jobKind<{ shootId: string; reportId: string }>('wrap.report');
 export const wrapMailJob = mailKind<Recipient & { shootId: string; reportId: string }>('wrap.mail');

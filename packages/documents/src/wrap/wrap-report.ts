@@ -59,8 +59,7 @@ function provenance({ workspace, day }: ReportContext, report: WrapReport | unde
   if (!report) return `A preview: the day may still change. ${zone}`;
   const replaces =
     report.number > 1 ? ` The day was reopened after report ${report.number - 1}, and this one replaces it.` : '';
-  const erased = report.erasedAt ? ' Printed again after a person’s data was erased.' : '';
-  return `Locked ${paperMoment(workspace.settings, shoot)(report.lockedAt)} by ${isolate(memberName(workspace, report.lockedBy))}.${replaces}${erased} ${zone}`;
+  return `Locked ${paperMoment(workspace.settings, shoot)(report.lockedAt)} by ${isolate(memberName(workspace, report.lockedBy))}.${replaces} ${zone}`;
 }
 
 function summarySections({ headline, times, scenes, shots, money, owed }: ReportSummary): Content {
