@@ -1,8 +1,7 @@
 import { DAY, MINUTE, SECOND } from '@shootday/core';
-import { ImapFlow, type MailboxObject } from 'imapflow';
+import type { ImapFlow, MailboxObject } from 'imapflow';
 import { reportDelivery } from '../deliveries/tracking';
 import type { Services } from '../services';
-import { readBounce } from './read-bounce';
 import { needsTls } from './smtp-mailer';
 
 const LOOK_EVERY_MS = MINUTE;
@@ -18,7 +17,9 @@ export async function withMailbox<Result>(
 ): Promise<Result> {
   const { protocol, hostname, port, username, password, pathname } = new URL(url);
   const secure = protocol === 'imaps:';
-  const client = new ImapFlow({
+  // The mail libraries are large, and most servers have no mailbox to read.
+  const imap = await import('imapflow');
+  const client = new imap.ImapFlow({
     host: hostname,
     port: Number(port) || (secure ? 993 : 143),
     secure,
@@ -45,7 +46,8 @@ export async function withMailbox<Result>(
   }
 }
 
-export function readBounces(services: Services, url: string): Promise<void> {
+export async function readBounces(services: Services, url: string): Promise<void> {
+  const { readBounce } = await import('./read-bounce');
   const { mailboxes } = services.database;
   const { host, username } = new URL(url);
   return withMailbox(url, async (client, { path, uidValidity }) => {

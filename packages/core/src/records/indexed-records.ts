@@ -15,11 +15,12 @@ function insert<R extends StoredRecord>(index: Index<R>, value: unknown, record:
 
 /** Records by id, and by any key that has been asked for. An index is built on first use and then kept current. */
 export class IndexedRecords<R extends StoredRecord> {
-  private readonly indexes = new Map<unknown, Index<R>>();
+  private indexes: Map<unknown, Index<R>> | undefined;
 
   constructor(readonly byId = new Map<string, R>()) {}
 
   where(key: IndexKey<R>, value: unknown): R[] {
+    this.indexes ??= new Map();
     let index = this.indexes.get(key);
     if (!index) {
       index = new Map();
@@ -33,7 +34,7 @@ export class IndexedRecords<R extends StoredRecord> {
   set(id: string, record: R | undefined): void {
     const before = this.byId.get(id);
     const after = record?.removed ? undefined : record;
-    for (const [anyKey, index] of this.indexes) {
+    for (const [anyKey, index] of this.indexes ?? []) {
       const key = anyKey as IndexKey<R>;
       if (before && (!after || keyValue(before, key) !== keyValue(after, key)))
         index.get(keyValue(before, key))?.delete(id);

@@ -19,6 +19,7 @@ import type { Rows } from '../records/table';
 import { minutesLater } from '../time';
 import { SceneElements } from './element';
 import { LateExtensions } from './late-extensions';
+import { uncutTakes } from './open-take';
 import type { Shot } from './shot';
 
 export const WORK_BLOCK_TYPES = ['crew_call', 'setup', 'talent_call', 'scene', 'lunch', 'travel'] as const;
@@ -134,7 +135,7 @@ const invariants: Invariants<
 > = {
   startedWhileShooting(block, day) {
     if (!isUntouched(block)) return undefined;
-    const onCamera = day.takes.where('cutAt', undefined).flatMap(({ shotId }) => day.shots.get(shotId) ?? []);
+    const onCamera = uncutTakes(day).flatMap(({ shotId }) => day.shots.get(shotId) ?? []);
     const shot = [...day.shots.where('status', 'rolling'), ...onCamera].find(({ blockId }) => blockId === block.id);
     return shot && `${shot.label} is being shot now, so ${blockTitle(block)} has started.`;
   },

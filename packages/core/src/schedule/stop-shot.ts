@@ -1,12 +1,13 @@
 import { defineTrigger } from '../actions/define-trigger';
 import type { MutableDay } from '../records/working-copy';
 import { toMs } from '../time';
+import { uncutTakes } from './open-take';
 import type { Shot } from './shot';
 import { clockStoppedBy, usedExtension } from './shot-clock';
 
 /** Stops a shot's clock, keeping the time spent, and cuts its open take. */
 export function stopShot(day: MutableDay, shot: Shot, at: string, fields: Partial<Shot>): Shot {
-  for (const take of day.takes.where('cutAt', undefined)) {
+  for (const take of uncutTakes(day)) {
     if (take.shotId === shot.id && take.rolledAt <= at) day.takes.update(take.id, { cutAt: at, cutEstimated: true });
   }
   return day.shots.update(shot.id, { clockStoppedAt: clockStoppedBy(shot, at), ...fields });

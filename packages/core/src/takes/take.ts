@@ -3,6 +3,7 @@ import { keysOf } from '../records';
 import { defineCollection, type Invariants } from '../records/collection';
 import { Flag, Id, Instant, Name, Note, oneOf, recordFields, wholeNumber } from '../records/fields';
 import type { Rows } from '../records/table';
+import { uncutTakes } from '../schedule/open-take';
 
 export const TakeFields = z.object({
   note: Note.optional(),
@@ -51,7 +52,7 @@ export function takeFlags(take: Take): string[] {
 
 const invariants: Invariants<Take, { takes: Rows<Take> }> = {
   oneOpen(take, day) {
-    const other = take.cutAt ? undefined : day.takes.where('cutAt', undefined).find(({ id }) => id !== take.id);
+    const other = take.cutAt ? undefined : uncutTakes(day).find(({ id }) => id !== take.id);
     return other && `Take ${other.number} is rolling now, and one take rolls at a time.`;
   },
   soundOrPicture: ({ number, noSound, wildTrack }) =>
