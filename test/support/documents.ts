@@ -4,7 +4,7 @@ const escaped = (text) => String(text).replaceAll('&', '&amp;').replaceAll('<', 
 const zipped = (files) =>
   Buffer.from(zipSync(Object.fromEntries(Object.entries(files).map(([name, text]) => [name, strToU8(text)]))));
 
-/** A PDF in 10-point Courier. Each page is a list of `[x, y, text, actualText?]`, in points from the top left. */
+/** A PDF in 10-point Courier. A page lists drawing commands and `[x, y, text, actualText?]`, in points from the top left. */
 export function pdf(...pages) {
   const objects = [
     '<< /Type /Catalog /Pages 2 0 R >>',
@@ -12,7 +12,9 @@ export function pdf(...pages) {
     '<< /Type /Font /Subtype /Type1 /BaseFont /Courier /Encoding /WinAnsiEncoding >>',
     ...pages.flatMap((texts, page) => {
       const content = texts
-        .map(([x, y, text, actual]) => {
+        .map((item) => {
+          if (typeof item === 'string') return item;
+          const [x, y, text, actual] = item;
           const drawn = `BT /F 10 Tf ${x} ${792 - y} Td (${text.replace(/[()\\]/g, '\\$&')}) Tj ET`;
           const hex = actual && Buffer.from(actual, 'utf16le').swap16().toString('hex');
           return hex ? `/Span <</ActualText <feff${hex}>>> BDC ${drawn} EMC` : drawn;

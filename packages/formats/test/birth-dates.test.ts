@@ -61,7 +61,10 @@ test('a date that contradicts an age is asked about, and one that makes an adult
 });
 
 test('a birthday with no year is not read', () => {
-  expect(cast('Name,Birthday\nIda,27 April')).toMatchObject({ rows: [{ personName: 'Ida' }], questions: [] });
+  expect(cast('Name,Birthday\nIda,27 April')).toMatchObject({
+    rows: [{ personName: 'Ida' }],
+    questions: [expect.stringContaining('left out: Birthday')],
+  });
 });
 
 test('a workbook’s date cell is read, and one that lost its format is offered', async () => {

@@ -18,7 +18,7 @@ test.each([
   ['schedule', 'Title,Length\nOpener,900\nTalk,1200', 'more than a day', 'They are right', 'plannedMinutes', [900, 1200]],
   ['schedule', '2pm Dress\n3pm Vows\nCars leave around 9:30pm from the gate', '1 row that has a time is left out', 'Leave it out', 'sceneLabel', ['Dress', 'Vows']],
   ['schedule', 'Name,Role,Phone,Email,Call\nIda,DP,1,,07:00', 'fit People better', 'Import it here', 'sceneLabel', ['Ida']],
-  ['shots', 'Shot,First frame,Last frame,Duration\n10,1,96,96', 'may count frames', 'Do not read Duration', 'plannedMinutes', [undefined]],
+  ['shots', 'Shot,First frame,Duration\n10,1,96', 'may count frames', 'Do not read Duration', 'plannedMinutes', [undefined]],
   ['shots', 'Shot,Description,Script\nA,,Warm the wax.', 'is mostly blank', 'Use Script', 'description', ['Warm the wax.']],
 ])('%s: %j is asked about', (kind, file, cause, answer, field, values) => {
   const reading = read(kind, file);

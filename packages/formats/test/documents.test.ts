@@ -98,7 +98,7 @@ test('a one-liner has no headings, and ends each day with its date', async () =>
     'schedule',
     pdf(printed(100, [40, 80, 130, 300, 370, 470], [['One line schedule'], ...strips])),
   );
-  expect(board.answer('The columns are right').answer('Only Day 1, May 3, 2027').rows).toMatchObject([
+  expect(board.answer('Only Day 1, May 3, 2027').rows).toMatchObject([
     { sceneNumber: '4', setting: 'INT', sceneLabel: 'BARN', pageEighths: 10, cast: ['1', '2'] },
     { sceneNumber: '7', timeOfDay: 'Night' },
   ]);
@@ -146,7 +146,7 @@ describe('a screenplay', () => {
   });
 });
 
-test('a page with no text among others is asked about', async () => {
+test('a page with only a picture is asked about, and an empty one is not', async () => {
   const file = pdf(
     printed(
       100,
@@ -156,9 +156,10 @@ test('a page with no text among others is asked about', async () => {
         ['Ida Moss', 'DP'],
       ],
     ),
+    ['q 612 0 0 792 0 0 cm BI /W 1 /H 1 /BPC 8 /CS /G ID x EI Q'],
     [],
   );
-  expect((await readAny('crew', file)).questions).toEqual([expect.stringContaining('no text to read on page 2')]);
+  expect((await readAny('crew', file)).questions).toEqual([expect.stringContaining('no text to read on page 2.')]);
 });
 
 const compound = (stream) => Buffer.concat([Buffer.from('d0cf11e0', 'hex'), Buffer.from(stream, 'utf16le')]);

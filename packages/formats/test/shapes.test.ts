@@ -68,7 +68,8 @@ describe('a row is no row of headings', () => {
 
 test('choosing the column of titles drops no other column unasked', () => {
   const day = read('schedule', 'Time,Bride,Groom\n8am,Hair,Breakfast\n1pm,Dress on,Greet guests').answer('Use Bride');
-  expect(day.answer('Import it').column('notes')).toEqual(['Groom: Breakfast', 'Groom: Greet guests']);
+  expect(day.questions).toEqual([]);
+  expect(day.column('notes')).toEqual(['Groom: Breakfast', 'Groom: Greet guests']);
 });
 
 test('addresses under any heading are offered as addresses', () => {

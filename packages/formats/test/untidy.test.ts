@@ -88,8 +88,7 @@ const SAME = {
     ],
     'breaks named in another column': [
       'Start,Format,Title\n09:00,Talk,Kites\n10:00,Coffee,',
-      'Start,Title\n09:00,Kites\n10:00,Coffee',
-      'Format',
+      'Start,Title,Notes\n09:00,Kites,Format: Talk\n10:00,Coffee,',
     ],
   },
   budget: {
@@ -114,6 +113,7 @@ const SAME = {
     German: [
       'Bezeichnung;Menge;Einzelpreis;Gesamt\nLicht;pauschal;;1.200,00 €\nSumme netto;;;1.200,00 €',
       'Category,Planned\nLicht,1200',
+      'Menge',
     ],
   },
   locations: {

@@ -19,10 +19,13 @@ export interface Piece {
   overprints?: boolean;
   /** It stands over its page's headings, where the page before left room for it. */
   opensPage?: boolean;
+  /** The file places it anew, with no space written before it. After a gap, it is another cell. */
+  opensText?: boolean;
   wraps?: Wrap[];
   /** It is merged down, over rows whose baselines are no lower than this. */
   reach?: number;
   /** What a tagged PDF says that it is part of. */
+  table?: object;
   row?: object;
   cell?: object;
   paragraph?: object;
@@ -31,6 +34,7 @@ export interface Piece {
 // As shares of the type's size.
 const MIN_SPACE = 0.12;
 const MAX_SPACE = 0.7;
+const MAX_BULLET_GAP = 2;
 export const SAME_BASELINE = 0.35;
 /** The lines of one wrapped cell are no farther apart than this. */
 export const MAX_LEADING = 1.6;
@@ -69,14 +73,17 @@ export function wholeCell(pieces: Piece[]): Piece {
 }
 
 /** Joins each piece to the one before it, where no more than a space parts them. */
-function phrasesOf(pieces: Piece[]): Piece[] {
+export function phrasesOf(pieces: Piece[]): Piece[] {
   const phrases: Piece[] = [];
   for (const piece of pieces) {
     const last = phrases.at(-1);
     if (!last || Math.abs(piece.y - last.y) >= piece.size * SAME_BASELINE) phrases.push(piece);
     // Some programs make type bold by printing it twice.
     else if (last.text.endsWith(piece.text) && Math.abs(last.right - piece.right) < 1) continue;
-    else if (piece.left < last.left || piece.left - last.right > piece.size * MAX_SPACE) phrases.push(piece);
+    else if (last.text === '•' && piece.left > last.left && piece.left - last.right < piece.size * MAX_BULLET_GAP)
+      phrases.splice(-1, 1, joined(last, piece));
+    else if (piece.left < last.left || piece.left - last.right > piece.size * (piece.opensText ? MIN_SPACE : MAX_SPACE))
+      phrases.push(piece);
     // A spreadsheet hides the end of a long text under the next cell, but still writes it.
     else if (last.right - piece.left > piece.size / 2 && piece.text.length > 2 && last.text.length > 8)
       phrases.splice(-1, 1, { ...last, right: piece.left - 1 }, piece);

@@ -1,8 +1,6 @@
-import { parseClock, parseMinutes, sortBy, sum } from '@shootday/core';
-import { isHeadingWord } from '../sheets/headings';
+import { sortBy } from '@shootday/core';
 import { isFigure } from '../sheets/text-cells';
-import { splitRange } from '../sheets/time-cells';
-import { currencySignIn, isWholeNumber } from '../sheets/words';
+import { isWholeNumber } from '../sheets/words';
 import { joined, type Piece } from './pdf-cells';
 import type { PrintedLine } from './pdf-lines';
 
@@ -19,80 +17,7 @@ function widen(column: Span, { left, right }: Span): void {
   Object.assign(column, { left: Math.min(column.left, left), right: Math.max(column.right, right) });
 }
 
-const FIGURE_THEN_WORDS = /^(\W?\d[\d.,:/-]*(?: [AP]M)?) (\p{L}.*)/su;
-/** As a share of the type's size. */
-const DIGIT_WIDTH = 0.5;
-
 const CELL_PADDING_POINTS = 4;
-
-const isOneValue = (text: string): boolean =>
-  text.length < 30 && !/ [A-Z]$/.test(text) && Boolean(parseMinutes(text) ?? parseClock(text) ?? splitRange(text));
-
-/** A spreadsheet sets figures to the right, so that less than a space parts one from the next cell's words. */
-export function partFigures(cells: Piece[], headings: readonly Span[]): Piece[] {
-  return cells.flatMap((cell, index) => {
-    const [, figure = '', words] = (!isOneValue(cell.text) && FIGURE_THEN_WORDS.exec(cell.text)) || [];
-    const heading = headings.findLast(({ left }) => left <= cell.left + 1);
-    const edge = cell.left + figure.length * cell.size * DIGIT_WIDTH;
-    if (!words || !heading || cells.length >= headings.length || heading === headings.at(-1)) return cell;
-    const isSetRight = cell.left - heading.left > 1 && edge > heading.right - cell.size;
-    if (!isSetRight || (cells[index - 1]?.right ?? 0) > heading.left) return cell;
-    return [
-      { ...cell, text: figure, right: edge - cell.size / 3 },
-      { ...cell, text: words, left: Math.min(edge + cell.size, cell.right - 1) },
-    ];
-  });
-}
-
-/** Counted in digits. */
-const widthOf = (text: string): number => sum([...text], (letter) => (' .,'.includes(letter) ? 0.5 : 1));
-
-/** An amount that fills its cell is only a space away from the figure before it. Its currency's sign shows the break. */
-export function partAmounts(cell: Piece): Piece[] {
-  const texts = cell.text.split(' ');
-  const areAmounts = texts.every((text, at) => isFigure(text) && (at === 0 || currencySignIn(text)));
-  if (texts.length < 2 || !areAmounts || cell.cell || cell.wraps?.length) return [cell];
-  const digit = (cell.right - cell.left) / widthOf(cell.text);
-  return texts.map((text, at) => {
-    const right = cell.left + widthOf(texts.slice(0, at + 1).join(' ')) * digit;
-    return { ...cell, text, left: right - widthOf(text) * digit, right };
-  });
-}
-
-/** The next cell may open with a figure too. The space between them then stands where its column is known to start. */
-export function partAtStarts(cells: Piece[], starts: readonly number[]): Piece[] {
-  return cells.flatMap((cell) => {
-    const space = cell.text.indexOf(' ');
-    const left = starts.find(
-      (start) => start > cell.left + 1 && start < cell.right && spaceNear(cell, start) === space,
-    );
-    if (!left || cell.wraps?.length || !isFigure(cell.text.slice(0, space))) return cell;
-    return [
-      { ...cell, text: cell.text.slice(0, space), right: left - 1 },
-      { ...cell, text: cell.text.slice(space + 1), left },
-    ];
-  });
-}
-
-/** The place of the space that stands about this far right in a text. */
-export function spaceNear({ text, left, right }: Piece, edge: number): number | undefined {
-  const place = Math.round(((edge - left) / (right - left)) * text.length);
-  return [-1, 0, -2, 1].map((offset) => place + offset).find((at) => text[at] === ' ');
-}
-
-/** A heading that fills its cell runs into the next. It is parted at the space where the rows below start a column. */
-export function partHeadings(headings: Piece[], lines: readonly PrintedLine[]): Piece[] {
-  return headings.flatMap((heading) => {
-    const { text } = heading;
-    const [, next] = lines.map(({ cells }) => under(cells, heading)).find(({ length }) => length === 2) ?? [];
-    const space = next && spaceNear(heading, next.left);
-    if (!next || !space || !isHeadingWord(text.slice(space))) return heading;
-    return [
-      { ...heading, text: text.slice(0, space), right: next.left - 1 },
-      { ...heading, text: text.slice(space + 1), left: next.left },
-    ];
-  });
-}
 
 /** A heading may be centred, and figures set to the right, so that one column's texts never overlap. */
 function joinMisaligned(columns: Span[], lines: readonly PrintedLine[], headings: readonly Span[]): Span[] {

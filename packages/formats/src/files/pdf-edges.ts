@@ -1,9 +1,7 @@
-import { ADDRESS, isShouted, PHONE_NUMBER } from '../sheets/text-cells';
-import { CREW_ROLE } from '../sheets/trade-words';
+import { ADDRESS, isShouted } from '../sheets/text-cells';
 import { oneOf, startsInLowerCase } from '../sheets/words';
-import { BARE_NAME } from '../typed/crew-line';
 import type { Piece, Wrap } from './pdf-cells';
-import { type Span, spaceNear } from './pdf-columns';
+import type { Span } from './pdf-columns';
 import type { CellDoubt } from './table';
 
 export type Row = ((Piece & { doubt?: CellDoubt }) | undefined)[];
@@ -16,7 +14,6 @@ const SPARE_LETTERS = 20;
 
 const isBullet = oneOf('•, ◦, ▪, *, -');
 const isAddress = (text: string): boolean => text.match(ADDRESS)?.[0] === text;
-const isContact = (text: string): boolean => isAddress(text) || text.match(PHONE_NUMBER)?.[0] === text;
 
 /** How far right a column's text may reach. Only a neighbour that is set to the left shows where its own cells start. */
 function edgeOf(rows: readonly Row[], columns: readonly Span[], index: number): number {
@@ -62,31 +59,6 @@ function settleWraps(cell: Piece, edge: number): NonNullable<Row[number]> {
   return { ...cell, text: settled, doubt: alternative === settled ? undefined : { cause, alternative } };
 }
 
-/** A text that fills its cell comes out of the PDF joined to the next cell's, with a space where the column starts. */
-function partAtEdges(row: Row, columns: readonly Span[], rows: readonly Row[]): Row {
-  const parted = [...row];
-  for (const [index, { left }] of columns.slice(1).entries()) {
-    const cell = parted[index];
-    const space =
-      cell && !cell.cell && !cell.wraps?.length && !parted[index + 1] && cell.right > left && spaceNear(cell, left);
-    if (!cell || !space) continue;
-    const [own, rest] = [cell.text.slice(0, space), cell.text.slice(space + 1)];
-    const isSure = isContact(own) || isContact(rest) || rows.some((other) => other[index + 1]?.text === rest);
-    const doubt = isSure ? undefined : { cause: 'may be the end of the cell before it' };
-    if (
-      isSure ||
-      (CREW_ROLE.test(own) &&
-        BARE_NAME.test(rest) &&
-        !CREW_ROLE.test(rest) &&
-        row.filter(Boolean).length === columns.length - 1)
-    )
-      parted.splice(index, 2, { ...cell, text: own, right: left - 1 }, { ...cell, text: rest, left, doubt });
-    else if (row.filter(Boolean).length === columns.length - 1)
-      parted[index] = { ...cell, doubt: { cause: 'reaches into the next column, and may be two cells' } };
-  }
-  return parted;
-}
-
 /** Settles what only the edges of a table's columns can tell about its texts. The last may reach to `margin`. */
 export function withinEdges(rows: readonly Row[], columns: readonly Span[], margin = 0): Row[] {
   const isInTable = (row: Row): boolean => row.filter(Boolean).length > 1;
@@ -95,9 +67,7 @@ export function withinEdges(rows: readonly Row[], columns: readonly Span[], marg
   );
   return rows.map((row) =>
     isInTable(row)
-      ? partAtEdges(row, columns, rows).map((cell, index) =>
-          cell?.wraps?.length ? settleWraps(cell, edges[index] ?? 0) : cell,
-        )
+      ? row.map((cell, index) => (cell?.wraps?.length ? settleWraps(cell, edges[index] ?? 0) : cell))
       : row,
   );
 }

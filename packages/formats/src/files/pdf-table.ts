@@ -2,16 +2,7 @@ import { isHeaderOfAnyKind } from '../sheets/headings';
 import { isFigure, squash } from '../sheets/text-cells';
 import { currencySignIn, hasDigit, startsInLowerCase } from '../sheets/words';
 import { joined, MAX_LEADING, type Piece, SOLID } from './pdf-cells';
-import {
-  columnsOf,
-  partAmounts,
-  partAtStarts,
-  partFigures,
-  partHeadings,
-  placed,
-  type Span,
-  under,
-} from './pdf-columns';
+import { columnsOf, placed, type Span, under } from './pdf-columns';
 import { type Row, withinEdges } from './pdf-edges';
 import type { PrintedLine } from './pdf-lines';
 import type { Merge, Table } from './table';
@@ -127,22 +118,8 @@ function likelyHeadings(lines: SpacedLine[]): Span[] | undefined {
 }
 
 function rowsOf({ lines, headings = likelyHeadings(lines) }: Block, usualGap: number, margin: number): Row[] {
-  // A heading that is level with a text below it is set against the left edge of its column.
-  const isSetLeft = (heading: Span): boolean =>
-    lines.some(({ cells }) =>
-      cells.some((cell) => !headings?.includes(cell) && Math.abs(cell.left - heading.left) < 0.1),
-    );
-  const starts = headings?.filter(isSetLeft).map(({ left }) => left) ?? [];
-  const mayLackOne = ({ cells, isRow }: SpacedLine): boolean =>
-    !isRow && cells.length > 2 && cells.length < (headings?.length ?? 0);
-  const parted = lines.map((line) => ({
-    ...line,
-    cells: line.cells.some((cell) => headings?.includes(cell))
-      ? partHeadings(line.cells, lines)
-      : partFigures(partAtStarts(line.cells, mayLackOne(line) ? starts : []), headings ?? []),
-  }));
-  const columns = columnsOf(parted, headings);
-  const printed = parted.map(({ cells }) => placed(cells, columns));
+  const columns = columnsOf(lines, headings);
+  const printed = lines.map(({ cells }) => placed(cells, columns));
   const usual = rowGap(lines, printed);
   const [firstFull, lastFull] = [printed.findIndex(isFull), printed.findLastIndex(isFull)];
   const rows: Row[] = [];
@@ -172,7 +149,8 @@ function rowsOf({ lines, headings = likelyHeadings(lines) }: Block, usualGap: nu
       continue;
     }
     isProse ||= index > lastFull + 2 || (index > lastFull && (spills || gap > usual * 1.1));
-    if (index === 0 || (!isRow && Number.isFinite(gap) && gap > (usual || usualGap) * BLANK_LINE)) rows.push([]);
+    const isInTable = isRow && !(lines[index - 1]?.isRow && text?.table !== last?.table);
+    if (index === 0 || (!isInTable && Number.isFinite(gap) && gap > (usual || usualGap) * BLANK_LINE)) rows.push([]);
     rows.push(row);
   }
   // Lines with no padding between them are paragraphs with tabs, which wrap only at the page's margin.
@@ -183,9 +161,10 @@ function mergesIn(rows: Row[]): Merge[] {
   return rows.flatMap((cells, row) =>
     cells.flatMap((cell, column) => {
       if (!cell?.reach) return [];
-      const { y, reach, size } = cell;
+      const { reach, size } = cell;
+      const top = Math.min(...cells.map((each) => each?.top ?? Infinity));
       const isCovered = (other: Row = []): boolean =>
-        !other[column] && other.some((beside) => beside && beside.top > y && beside.top < reach + size / 2);
+        !other[column] && other.some((beside) => beside && beside.top > top && beside.top < reach + size / 2);
       let lastRow = row;
       while (isCovered(rows[lastRow + 1])) lastRow++;
       return lastRow > row ? { row, column, lastRow } : [];
@@ -198,7 +177,6 @@ export function printedTable(pages: PrintedLine[][], width: number): Table {
   const lines = pages.flatMap((page) =>
     page.map((line, at) => ({
       ...line,
-      cells: line.cells.flatMap(partAmounts),
       gap: (line.top - (page[at - 1]?.bottom ?? -Infinity)) / line.size,
     })),
   );

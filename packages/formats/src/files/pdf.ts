@@ -7,7 +7,9 @@ import type { StructTreeNode, TextContent } from 'pdfjs-dist/types/src/display/a
 import type { SheetKind } from '../sheets/sheets';
 import { checkExtent, checkPageCount, HEADER_DEPTH } from './limits';
 import type { Piece } from './pdf-cells';
+import { cellSplitter, type Drawing, drawingOf } from './pdf-drawing';
 import { linesOf, type PrintedPage, withoutRunningLines } from './pdf-lines';
+import { tagRuledCells } from './pdf-rules';
 import { readPrintedScreenplay } from './pdf-screenplay';
 import { asSpreads, withOpeningsMarked } from './pdf-spreads';
 import { printedTable } from './pdf-table';
@@ -15,9 +17,9 @@ import { isScreenplay } from './screenplay';
 import { cleanCell, type OpenOptions, type Table } from './table';
 import { lockedFile, pictureOnly } from './unreadable';
 
-type Tags = Pick<Piece, 'row' | 'cell' | 'paragraph'>;
+type Tags = Pick<Piece, 'table' | 'row' | 'cell' | 'paragraph'>;
 
-const TAGS: Partial<Record<string, keyof Tags>> = { TR: 'row', TD: 'cell', TH: 'cell', P: 'paragraph' };
+const TAGS: Partial<Record<string, keyof Tags>> = { Table: 'table', TR: 'row', TD: 'cell', TH: 'cell', P: 'paragraph' };
 
 /** For each piece of marked content in a tagged PDF, the table row and cell that it belongs to. */
 function collectTags(node: StructTreeNode | null, above: Tags, found: Map<string, Tags>): Map<string, Tags> {
@@ -54,9 +56,10 @@ function respell(spans: Piece[][], texts: (string | undefined)[]): void {
   }
 }
 
-async function readPage(page: PDFPageProxy, actualTexts: ActualTexts): Promise<PrintedPage> {
+async function readPage(page: PDFPageProxy, drawing: Drawing, actualTexts: ActualTexts): Promise<PrintedPage> {
   const { transform, width, height } = page.getViewport({ scale: 1 });
   const tags = collectTags(await page.getStructTree(), {}, new Map());
+  const split = cellSplitter(drawing);
   const marks: (Tags | undefined)[] = [];
   const pieces: Piece[] = [];
   const spans: Piece[][] = [];
@@ -77,7 +80,7 @@ async function readPage(page: PDFPageProxy, actualTexts: ActualTexts): Promise<P
           lastInSpan.right = Math.min(lastInSpan.right, left);
         // Slanted or upright text is a watermark or a label in the margin.
         if (!text || Math.abs(slope) >= across / 10) continue;
-        const piece = {
+        const parts = split({
           text,
           left,
           right: left + item.width,
@@ -86,9 +89,9 @@ async function readPage(page: PDFPageProxy, actualTexts: ActualTexts): Promise<P
           bottom: y,
           size: Math.abs(size),
           ...marks.findLast(Boolean),
-        };
-        pieces.push(piece);
-        openSpans.findLast(Boolean)?.push(piece);
+        });
+        pieces.push(...parts);
+        openSpans.findLast(Boolean)?.push(...parts);
       } else if (item.type === 'endMarkedContent') {
         marks.pop();
         openSpans.pop();
@@ -102,6 +105,7 @@ async function readPage(page: PDFPageProxy, actualTexts: ActualTexts): Promise<P
   page.cleanup();
   if (spans.length > 0) respell(spans, await actualTexts(page.pageNumber));
   const written = pieces.filter(({ text }) => text);
+  tagRuledCells(written, drawing.rules);
   return { width, height, pieces: written, lines: linesOf(written) };
 }
 
@@ -125,15 +129,20 @@ export async function readPdf(bytes: Uint8Array, kind: SheetKind, { onProgress }
     data: new Uint8Array(bytes),
     isEvalSupported: false,
     disableFontFace: true,
+    maxImageSize: 0,
     verbosity: 0,
   });
   const pages: PrintedPage[] = [];
+  const scanned: number[] = [];
   const actualTexts = actualTextsOf(bytes);
   try {
     const document = await task.promise;
     checkPageCount(document.numPages);
     while (pages.length < document.numPages) {
-      pages.push(await readPage(await document.getPage(pages.length + 1), actualTexts));
+      const page = await document.getPage(pages.length + 1);
+      const drawing = await drawingOf(page);
+      pages.push(await readPage(page, drawing, actualTexts));
+      if (!drawing.isBlank && !pages.at(-1)?.lines[0]) scanned.push(pages.length);
       onProgress?.(pages.length / document.numPages);
     }
   } catch (error) {
@@ -142,13 +151,12 @@ export async function readPdf(bytes: Uint8Array, kind: SheetKind, { onProgress }
     await task.destroy();
   }
 
-  const blank = pages.flatMap(({ lines }, index) => (lines.length === 0 ? index + 1 : []));
-  if (blank.length === pages.length) throw pictureOnly('a scan');
+  if (!pages.some(({ lines }) => lines[0])) throw pictureOnly('a scan');
   const body = withoutRunningLines(pages);
   const texts = body.flat().map(({ cells }) => cells.map(({ text }) => text));
   const tables = isScreenplay(texts, kind) ? readPrintedScreenplay(body) : tablesOf(pages);
   checkExtent((tables[0]?.rows.filter(({ length }) => length > 0).length ?? 0) - HEADER_DEPTH);
-  if (blank.length === 0) return tables;
-  const doubt = `There is no text to read on page ${blank.slice(0, 10).join(', ')}. It may be a scan.`;
+  if (scanned.length === 0) return tables;
+  const doubt = `There is no text to read on page ${scanned.slice(0, 10).join(', ')}. It may be a scan.`;
   return tables.map((table) => ({ ...table, doubts: [...(table.doubts ?? []), doubt] }));
 }

@@ -1,4 +1,5 @@
 import { wholeDateIn } from '../sheets/dates';
+import type { SheetKind } from '../sheets/sheets';
 import { ADDRESS, PHONE_NUMBER } from '../sheets/text-cells';
 import { splitDate, timesAmong } from '../sheets/time-cells';
 import { CREW_ROLE, STREET } from '../sheets/trade-words';
@@ -35,3 +36,11 @@ export function hasName(text: string): boolean {
 export function hasStreet(text: string): boolean {
   return text.split(/[,:] /).some((part) => STREET.test(part) && !wholeDateIn(part));
 }
+
+/** What most rows have on a sheet of this kind, whatever its headings. */
+export const SIGNS: Partial<Record<SheetKind, (text: string) => unknown>> = {
+  crew: (text) => contactsIn(text)[0],
+  schedule: (text) => clocksIn(text)[0],
+  budget: hasAmount,
+  locations: (text) => text.split('\t').some(hasStreet),
+};

@@ -48,7 +48,7 @@ export function carryGroups(sheet: Worksheet, field: string): void {
     const above = sheet.lines[place - 1]?.values[field];
     // "Discount" under the rates is no part of the group above.
     const isAlike = line.cells.some((cell, index) => isWords(cell) && wordy.has(index));
-    if (!above || sheet.text(line, field) || !isAlike) continue;
+    if (!above || line.values[field] || sheet.text(line, field) || !isAlike) continue;
     line.values[field] = above;
     sheet.note(line, field, `The blank is read as “${above}”, from the row above.`);
   }

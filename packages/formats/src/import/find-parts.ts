@@ -3,17 +3,19 @@ import { HEADER_DEPTH } from '../files/limits';
 import type { Region, Table } from '../files/table';
 import { candidatesFor, headingCount, holdsData, KINDS } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
+import { CREW_ROLE } from '../sheets/trade-words';
 import { mentions } from '../sheets/words';
 import { readTyped } from '../typed/read-typed';
-import { hasStreet } from './facts';
+import { contactsIn, hasStreet, phonesIn, SIGNS } from './facts';
 import { guessColumns } from './guess-columns';
 import { findHeaderRow } from './header';
 import { readKeyTimes } from './key-times';
-import { readLabelled } from './labelled-lines';
+import { labelOf, readLabelled } from './labelled-lines';
 import { likeliestSheets } from './likeliest-sheet';
 import { cropped, findRegions, sideBySide, wholeOf } from './regions';
 import { loneText } from './sift-rows';
 import { fitOf, kindOf } from './table-kind';
+import { readTurned } from './turned';
 import type { LooseRow } from './worksheet';
 
 /** One table of a file. */
@@ -51,13 +53,16 @@ function rowsAround(table: Table, unknown: Region[], parts: Part[], kind: SheetK
   return sortBy([...looseRows(table, unknown), ...lone], ({ row }) => row);
 }
 
-/** A label has one address under it, and a column's heading has several. */
+/** A label has one address under it or other labels, and a column's heading has several places. */
 function listsAddresses(table: Table, region: Region): boolean {
   const rows = looseRows(table, [{ ...region, bottom: Math.min(region.bottom, region.top + HEADER_DEPTH) }]);
   const [headings = [], ...below] = rows.flatMap((row) => (loneText(row) ? [] : [row.cells]));
   const headsAddresses = (heading: string, index: number): boolean =>
     candidatesFor(heading, index, 'locations').some(({ column }) => ['name', 'address'].includes(column.field)) &&
-    below.filter((cells) => hasStreet(cells[index] ?? '')).length > 1;
+    (below.filter((cells) => hasStreet(cells[index] ?? '')).length > 1 ||
+      (below.length > 1 &&
+        headings.filter(Boolean).length > 2 &&
+        below.every(({ [index]: cell }) => cell && !labelOf(cell))));
   return !holdsData(headings) && headings.some(headsAddresses);
 }
 
@@ -81,8 +86,15 @@ function asTypedLines(table: Table, loose: LooseRow[], kind: SheetKind): Table |
     const lineBreak = (at: number): string => (kind === 'schedule' && at === texts.length - 1 ? `\n${indent} ` : ' - ');
     lines[row] = indent + texts.map((text, at) => text.replaceAll('\n', lineBreak(at))).join(' - ');
   }
-  const wide = loose.filter(({ cells }) => cells.filter(Boolean).length > 2);
-  const typed = wide.length * 4 < loose.length ? readTyped(lines.join('\n'), kind) : undefined;
+  const holdsLists = (cells: string[]): boolean =>
+    kind === 'shots' && cells.filter((cell) => cell.includes('\n')).length > 1;
+  const wide = loose.filter(({ cells }) => cells.filter(Boolean).length > 2 || holdsLists(cells));
+  // A long name pushes the rest of a tabbed line along, and its columns then mean nothing.
+  const phones = loose.map(({ cells }) =>
+    cells.flatMap((cell, at) => (kind === 'crew' && phonesIn(cell)[0] ? at : [])),
+  );
+  const isRagged = table.indents && new Set(phones.flat()).size > 1 && phones.every(({ length }) => length < 2);
+  const typed = isRagged || wide.length * 4 < loose.length ? readTyped(lines.join('\n'), kind) : undefined;
   return typed?.typed && { ...typed, name: table.name, numbers: table.numbers };
 }
 
@@ -97,8 +109,16 @@ function fitOfCells(table: Table, { top, bottom, left, right }: Region, kind: Sh
 function lastResort(table: Table, regions: Region[], unknown: Region[], kind: SheetKind): [Table, used: Region[]] {
   const mayBeTable = (each: Region): boolean => unknown.includes(each) && each.bottom - each.top > 2;
   const hasUnheaded = unknown.some((each) => mayBeTable(each) && fitOfCells(table, each, kind) > 1);
+  const signsIn = (each: Region): number =>
+    looseRows(table, [each])
+      .slice(0, HEADER_DEPTH)
+      .filter(({ cells }) => SIGNS[kind]?.(cells.join('\t'))).length;
+  // Vendors with their fees are people, and a budget too.
+  const priced = kind === 'budget' && regions.find((each) => !unknown.includes(each) && fitOf(table, each, kind) > 1);
+  if (priced) return [regions.length > 1 ? cropped(table, priced) : table, [priced]];
   const [region = wholeOf(table)] = sortBy(
     regions,
+    (each) => Number(signsIn(each) < 2 && fitOf(table, each, kind) <= 1 && fitOfCells(table, each, kind) <= 1),
     // A table of another kind is the last choice.
     (each) => Number(!unknown.includes(each) && hasUnheaded),
     (each) => (mayBeTable(each) ? 0 : 1) - Math.min(1.5, fitOf(table, each, kind)),
@@ -116,8 +136,21 @@ function lastResort(table: Table, regions: Region[], unknown: Region[], kind: Sh
   return typed && (unknown.includes(region) || !typed.typed?.doubt) ? [typed, unknown] : [likeliest, [region]];
 }
 
+/** A timeline among a document's paragraphs, for an import into another grid to offer. */
+function timelineIn(table: Table, sheet: number, prose: Region[]): Part[] {
+  const typed = table.indents && asTypedLines(table, looseRows(table, prose), 'schedule');
+  const timed =
+    typed?.rows.flatMap(([time, title = ''], row) =>
+      time && !CREW_ROLE.test(title) && !contactsIn(title)[0] ? row : [],
+    ) ?? [];
+  const region = { ...wholeOf(table), top: timed[0] ?? 0, bottom: timed.at(-1) ?? 0 };
+  return typed && timed.length > 2 ? [{ kind: 'schedule', sheet, region, table: typed, taken: false }] : [];
+}
+
 function partsOfSheet(table: Table, sheet: number, asked: SheetKind): Part[] {
   const whole = wholeOf(table);
+  const turned = table.holds || table.typed ? undefined : readTurned(table, asked);
+  if (turned) return [{ kind: asked, sheet, taken: true, ...turned }];
   const regions = table.holds || table.typed ? [] : findRegions(table, asked);
   if (regions.length === 0 || regions.length > MAX_REGIONS)
     return [{ kind: asked, sheet, region: whole, table, taken: true }];
@@ -159,6 +192,9 @@ function partsOfSheet(table: Table, sheet: number, asked: SheetKind): Part[] {
     ];
     unknown = unknown.filter((each) => !used.includes(each));
   }
+
+  if (asked !== 'schedule' && !parts.some(({ kind }) => kind === 'schedule'))
+    parts.push(...timelineIn(table, sheet, prose));
 
   return sortBy([...parts, ...labelled], ({ kind }) => (kind === asked ? 0 : 1)).map((part, index) => {
     if (index === 0)

@@ -3,6 +3,7 @@ import { SHEETS, type SheetKind } from '../sheets/sheets';
 import { ADULT, CREW_ROLE, MINOR, NUMBERED_SCENE, SHOT_SIZE } from '../sheets/trade-words';
 import type { TextTest } from '../sheets/words';
 import { hasDigit, hasLetter, isWholeNumber, oneOf, wordsOf } from '../sheets/words';
+import { isName } from './facts';
 import type { Mapping } from './reading';
 import { most, samplesBelow } from './samples';
 
@@ -18,7 +19,10 @@ const GIVEAWAYS: [RegExp | TextTest, string[]][] = [
   [/^\d\d?(, \d\d?)+$/, ['cast']],
   [/^\W{0,2}[\d.,\s]+(\W|min|h)?$/, ['planned', 'label', 'plannedMinutes']],
   [CREW_ROLE, ['role', 'name', 'label', 'description', 'sceneLabel']],
-  [hasLetter, ['personName', 'role', 'name', 'address', 'label', 'description', 'sceneLabel', 'notes']],
+  [
+    hasLetter,
+    ['personName', 'role', 'name', 'address', 'onSiteContactName', 'label', 'description', 'sceneLabel', 'notes'],
+  ],
 ];
 
 /** In a shot list these come first, since "4A" is no time there. */
@@ -50,9 +54,33 @@ export function guessColumns(table: Table, kind: SheetKind, headerRow: number, w
     const isInOrder = (field: string): boolean => field !== 'sceneLabel' || !mapping.includes('description');
     mapping.push([...own, ...couldHold(table, headerRow, index)].filter(isInOrder).find(free));
   }
+  // A line's amount follows what it was worked out from.
+  const amounts = mapping.findLastIndex(
+    (_, index) => kind === 'budget' && couldHold(table, headerRow, index).includes('planned'),
+  );
+  if (amounts >= 0)
+    return mapping.map((field, index) => (index === amounts ? 'planned' : field === 'planned' ? undefined : field));
   // Beside pages or INT and EXT, the first figures are the scene's number, and any later ones its cast's.
   if (!mapping.includes('pageEighths') && !mapping.includes('setting')) return mapping;
   const figures = [...mapping.keys()].filter((index) => couldHold(table, headerRow, index).includes('plannedMinutes'));
   const fields = ['sceneNumber', 'cast'].filter(free);
   return mapping.map((field, index) => (figures.includes(index) ? fields[figures.indexOf(index)] : field));
+}
+
+/** Whether a table with no headings can be read only one way: a stripboard, costs, or people with roles and contacts. */
+export function isSureGuess(table: Table, mapping: Mapping): boolean {
+  const columns = mapping.map((_, index) => samplesBelow(table, -1, index));
+  const textsOf = (field: string): string[] => columns[mapping.indexOf(field)] ?? [];
+  const hasOnly = (...fields: string[]): boolean =>
+    mapping.every((field = '', index) => fields.includes(field) || !columns[index]?.[0]);
+  if (mapping.includes('setting') && mapping.includes('pageEighths'))
+    return hasOnly('sceneNumber', 'setting', 'sceneLabel', 'timeOfDay', 'pageEighths', 'cast', 'notes');
+  if (mapping.includes('planned')) return hasOnly('name', 'planned') && mapping.includes('name');
+  return (
+    hasOnly('personName', 'role', 'phone', 'email') &&
+    ['phone', 'email'].some((field) => mapping.includes(field)) &&
+    textsOf('personName').every(isName) &&
+    mapping.includes('role') &&
+    most(textsOf('role'), (text) => CREW_ROLE.test(text))
+  );
 }

@@ -1,12 +1,14 @@
+import { sortBy } from '@shootday/core';
 import type { Table } from '../files/table';
 import { BY_A_WORD, candidatesFor, isHeadingWord } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
-import { isShouted, squash } from '../sheets/text-cells';
+import { cardIn, isShouted, squash } from '../sheets/text-cells';
 import { CREW_ROLE, isParticular } from '../sheets/trade-words';
 import { hasLetter, oneOf, opensWith, wordsOf } from '../sheets/words';
 import { readTypedCrew } from '../typed/crew';
 import { BARE_NAME, entryIn } from '../typed/crew-line';
 import { typedLine } from '../typed/lines';
+import { isName } from './facts';
 import { cellKey } from './reading';
 import type { LooseRow } from './worksheet';
 
@@ -20,7 +22,7 @@ interface Labelled {
 const MAX_LABEL_WORDS = 4;
 const MAX_LINES_BELOW = 4;
 const LABEL_END = /:\s*|\n| [-–—] /;
-const PLACE_FIELDS = ['name', 'address', 'onSiteContactName', 'parking', 'hospital'];
+const PLACE_FIELDS = ['name', 'address', 'onSiteContactName', 'onSiteContactPhone', 'parking', 'hospital'];
 
 const isTooGeneral = oneOf('name, title, set');
 const isUnitBase = opensWith('unit base, basecamp, base camp');
@@ -33,11 +35,14 @@ const placeField = (label: string): string | undefined =>
           ({ column, distance }) => distance < BY_A_WORD || column.field !== 'onSiteContactName',
         )?.column.field;
 
-function labelOf(cell: string): string | undefined {
+/** Whatever stands over a name and its contacts is that person's role. */
+const isCard = (text: string): boolean => isName(cardIn(text.trim())?.name ?? '');
+
+export function labelOf(cell: string): string | undefined {
   const [label = ''] = cell.split(LABEL_END, 1);
   if (!label || label.split(' ').length > MAX_LABEL_WORDS) return undefined;
   const isKnown = CREW_ROLE.test(label) || isParticular(label) || isHeadingWord(label) || placeField(label);
-  return isKnown || cell === `${label}:` ? label : undefined;
+  return isKnown || cell === `${label}:` || isCard(cell.slice(label.length + 1)) ? label : undefined;
 }
 
 /** "Street" and "St Mary’s Hospital" could be labels too. Next to one that has no value yet, they are that value. */
@@ -95,13 +100,35 @@ const detailOf = ({ label, value }: Labelled): string =>
 function peopleIn(labelled: Labelled[]): [Labelled[], Table | undefined] {
   const lineOf = ({ label, value }: Labelled): string => `${label}: ${value.replaceAll('\n', ' - ')}`;
   const people = labelled.filter(
-    (each) => CREW_ROLE.test(each.label) && BARE_NAME.test(entryIn(lineOf(each)).texts[1]),
+    (each) =>
+      (CREW_ROLE.test(each.label) || (isCard(each.value) && !placeField(each.label) && !isParticular(each.label))) &&
+      BARE_NAME.test(entryIn(lineOf(each)).texts[1]),
   );
-  return [people, people.length > 0 ? readTypedCrew(people.map(lineOf).map(typedLine)) : undefined];
+  const table = people.length > 0 ? readTypedCrew(people.map(lineOf).map(typedLine)) : undefined;
+  return [people, table?.typed && { rows: table.rows, typed: { fields: table.typed.fields } }];
+}
+
+/** The heading just above an "Address:" is the name of that place. */
+function withHeadingsAsNames(labelled: Labelled[], rows: readonly LooseRow[]): Labelled[] {
+  const places = labelled.filter(({ label }) => placeField(label) === 'address');
+  // Over the only address, it is the document's title.
+  if (places.length < 2 || labelled.some(({ label }) => placeField(label) === 'name')) return labelled;
+  const names = places.flatMap((place, at) => {
+    const above = rows.findLast(({ row }) => row < place.row && !labelled.some((each) => each.row === row));
+    const value = above && above.row > (places[at - 1]?.row ?? -1) && typedLine(above.cells.join(' ')).text;
+    return value ? { row: above.row, label: `Location ${at + 1}`, value } : [];
+  });
+  return sortBy([...names, ...labelled], ({ row }) => row);
 }
 
 function placesIn(labelled: Labelled[]): [Labelled[], Table | undefined] {
-  const used = labelled.filter(({ label }) => PLACE_FIELDS.includes(placeField(label) ?? ''));
+  const fields = labelled.map(({ label }) => placeField(label) ?? '');
+  // Any other phone may be the production office's.
+  const used = labelled.filter((_, at) =>
+    fields[at] === 'onSiteContactPhone'
+      ? fields[at - 1] === 'onSiteContactName'
+      : PLACE_FIELDS.includes(fields[at] ?? ''),
+  );
   const places: Record<string, string>[] = [];
   for (const each of used) {
     const [field = '', last] = [placeField(each.label), places.at(-1)];
@@ -135,12 +162,20 @@ interface LabelledTable {
 /** The people or the locations that a call sheet names outside its tables. */
 export function readLabelled(rows: readonly LooseRow[], kind: SheetKind): LabelledTable | undefined {
   if (kind !== 'crew' && kind !== 'locations') return undefined;
-  const [used, table] = (kind === 'crew' ? peopleIn : placesIn)(labelledIn(rows));
+  const [used, table] =
+    kind === 'crew' ? peopleIn(labelledIn(rows)) : placesIn(withHeadingsAsNames(labelledIn(rows), rows));
   function restOf({ row, cells }: LooseRow): LooseRow {
     const near = used.filter((each) => row >= each.row && row <= each.row + MAX_LINES_BELOW);
     const isUnread = (line: string): boolean =>
       !near.some(({ label, value }) => squash(label + value).includes(squash(line)));
-    return { row, cells: cells.map((cell) => cell.split('\n').filter(isUnread).join('\n')) };
+    // What stands between two places is about one of them.
+    const isStray =
+      kind === 'locations' &&
+      Boolean(table?.rows[1]) &&
+      near.length > 0 &&
+      row < (used.at(-1)?.row ?? 0) &&
+      cells.filter(Boolean).length < 3;
+    return { row, isStray, cells: cells.map((cell) => cell.split('\n').filter(isUnread).join('\n')) };
   }
   return table && { table, rows: used.map(({ row }) => row), restOf };
 }

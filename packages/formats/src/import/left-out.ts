@@ -6,10 +6,11 @@ import { DASH } from '../typed/lines';
 import { clocksIn, contactsIn } from './facts';
 import { type Answer, questionsIn } from './reading';
 import { nameOf, titleOf } from './review-columns';
-import { REMARK } from './sift-rows';
+import { loneText, REMARK } from './sift-rows';
 import { passingOver, type UnreadColumn, unreadColumns } from './unread-columns';
-import type { KindRules, LooseRow, Worksheet } from './worksheet';
+import type { KindRules, Line, LooseRow, Worksheet } from './worksheet';
 
+const AS_NOTES = 'as notes';
 const MAX_QUOTED = 3;
 const MAX_NAMED = 8;
 const MAX_HEAD_WORDS = 5;
@@ -33,7 +34,9 @@ export function interrupts({ row, cells }: LooseRow, { lines, table, mapping }: 
   const [text = '', ...more] = new Set(cells.filter(Boolean));
   if (row < (lines[0]?.row ?? Infinity) || row > (lines.at(-1)?.row ?? 0) + 1 || REMARK.test(text)) return false;
   if (more.length > 0) return [text, ...more].some((cell) => hasLetter(cell) && cell.length > 5);
-  const isSetOff = !table.rows[row - 1]?.some(Boolean) || cells.indexOf(text) <= mapping.findIndex(Boolean);
+  const isSetIn = (table.indents?.[row] ?? 0) > (table.indents?.[row - 1] ?? 0);
+  const isSetOff =
+    !table.rows[row - 1]?.some(Boolean) || (cells.indexOf(text) <= mapping.findIndex(Boolean) && !isSetIn);
   const isShort = wordsOf(text).length <= MAX_HEAD_WORDS && !DASH.test(text);
   return hasLetter(text) && !(isShouted(text) || text.endsWith(':') || (isSetOff && isShort));
 }
@@ -43,7 +46,9 @@ function doubtfulRows(sheet: Worksheet, { worthOf }: KindRules): (LooseRow & { w
   const inside = new Set<LooseRow>(dropped);
   return sortBy([...sheet.rowsOutside(), ...dropped], ({ row }) => row).flatMap((line) => {
     const isInside = inside.has(line);
-    const worth = worthOf?.(line, isInside ? 'within' : line.row < headerRow ? 'above' : 'below', sheet);
+    const worth =
+      worthOf?.(line, isInside ? 'within' : line.row < headerRow ? 'above' : 'below', sheet) ||
+      (line.isStray && 'other text');
     return worth ? { ...line, worth, isInside } : [];
   });
 }
@@ -68,6 +73,9 @@ function cutFromCells(sheet: Worksheet): LooseRow[] {
   });
 }
 
+const lineAbove = ({ lines }: Worksheet, { row }: LooseRow): Line | undefined =>
+  lines.findLast((line) => line.row < row);
+
 function describeColumn(sheet: Worksheet, { index, worth, field }: UnreadColumn): string {
   return `${nameOf(sheet, index)}, which has ${worth}${field ? ` and can go into ${titleOf(sheet, field)}` : ''}`;
 }
@@ -81,10 +89,17 @@ export function askAboutLeftOut(sheet: Worksheet, rules: KindRules): void {
   if (below[0])
     sheet.aboutFile('note', `Left out: ${count(below.length, 'row')} outside the table, from ${quote(below[0])}.`);
 
-  // Another question's answer may yet read a column.
-  const isMapped = !questionsIn(sheet).some(({ answers }) => answers.some(({ mapping }) => mapping));
+  for (const remark of sheet.isConfirmed(AS_NOTES) ? doubtfulRows(sheet, rules) : []) {
+    const { values } = (remark.isInside && lineAbove(sheet, remark)) || {};
+    if (values) values.notes = [values.notes, textOfRow(remark)].filter(Boolean).join('\n');
+  }
+
+  const offered = questionsIn(sheet).flatMap(({ answers }) =>
+    answers.flatMap(({ mapping }) => (mapping ? [mapping] : [])),
+  );
   const rows = sheet.isConfirmed('left out') ? [] : doubtfulRows(sheet, rules);
-  const columns = isMapped ? unreadColumns(sheet) : [];
+  // Another question's answer may yet read a column.
+  const columns = unreadColumns(sheet).filter(({ index }) => !offered.some((mapping) => mapping[index]));
   const cut = cutFromCells(sheet);
   const total = rows.length + columns.length + cut.length;
   if (total === 0) return;
@@ -102,26 +117,28 @@ export function askAboutLeftOut(sheet: Worksheet, rules: KindRules): void {
   if (rows[0]) confirmed['left out'] = true;
   if (cut[0]) confirmed.cut = true;
   const [inside, placed] = [rows.filter(({ isInside }) => isInside), columns.filter(({ field }) => field)];
-  const importable = inside.length + placed.length;
-  const importing: Answer = {
-    label: `Import ${
-      importable === total
-        ? them
-        : inside[0]
-          ? 'those in the table'
-          : placed
-              .map(({ index }) => nameOf(sheet, index))
-              .join(', ')
-              .slice(0, MAX_QUOTE_LENGTH)
-    }`,
-    rows: Object.fromEntries(inside.map(({ row }) => [row, true])),
-    ...(placed[0] && {
-      mapping: sheet.mapping.map((field, at) => field ?? placed.find(({ index }) => index === at)?.field),
-    }),
+  const importingColumns: Answer = {
+    label: `Import ${placed
+      .map(({ index }) => nameOf(sheet, index))
+      .join(', ')
+      .slice(0, MAX_QUOTE_LENGTH)}`,
+    mapping: sheet.mapping.map((field, at) => field ?? placed.find(({ index }) => index === at)?.field),
     confirmed,
   };
-  sheet.aboutFile('question', message.filter(Boolean).join(' '), [
-    ...(importable > 0 ? [importing] : []),
-    { label: `Leave ${them} out`, confirmed },
-  ]);
+  const importingRows: Answer = {
+    label: `Import ${inside.length < rows.length ? 'those in the table' : inside[1] ? 'the rows' : 'the row'}`,
+    rows: Object.fromEntries(inside.map(({ row }) => [row, true])),
+    confirmed,
+  };
+  const some = [...(inside[0] ? [importingRows] : []), ...(placed[0] ? [importingColumns] : [])];
+  const all = {
+    ...some[0],
+    ...some[1],
+    label: inside.length + placed.length === total ? `Import ${them}` : some[1] ? 'Import both' : '',
+  };
+  const answers = all.label ? [all, ...(some[1] ? some : [])] : some;
+  const hasNotes = SHEETS[sheet.kind].some(({ field }) => field === 'notes');
+  if (hasNotes && inside.some((line) => loneText(line) && lineAbove(sheet, line)))
+    answers.push({ label: 'Add to the notes above', confirmed: { ...confirmed, [AS_NOTES]: true } });
+  sheet.askToCheck(message.filter(Boolean).join(' '), [...answers, { label: `Leave ${them} out`, confirmed }]);
 }

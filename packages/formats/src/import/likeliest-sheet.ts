@@ -2,7 +2,7 @@ import { HEADER_DEPTH } from '../files/limits';
 import type { Table } from '../files/table';
 import type { SheetKind } from '../sheets/sheets';
 import { mentions } from '../sheets/words';
-import { clocksIn, contactsIn, hasAmount } from './facts';
+import { SIGNS } from './facts';
 import { findHeaderRow } from './header';
 import { mapColumns } from './map-columns';
 import { wholeOf } from './regions';
@@ -20,13 +20,6 @@ const SHEET_NAMES: Record<SheetKind, string> = {
   script: 'scene, script, breakdown',
 };
 
-/** What most rows have on a sheet of this kind, whatever its headings. */
-const SIGNS: Partial<Record<SheetKind, (text: string) => unknown>> = {
-  crew: (text) => contactsIn(text)[0],
-  schedule: (text) => clocksIn(text)[0],
-  budget: hasAmount,
-};
-
 /** The sheet of a workbook that looks most like this kind, and then each other that may hold more of it. */
 export function likeliestSheets(tables: readonly Table[], kind: SheetKind): number[] {
   if (tables.length < 2) return [0];
@@ -35,6 +28,10 @@ export function likeliestSheets(tables: readonly Table[], kind: SheetKind): numb
     const named = mapColumns(table, kind, headerRow).filter(Boolean).length;
     if (table.rows.length <= headerRow + 1) return -1;
     if (table.hidden) return Math.min(named, 0.5);
+    // "Name" and "Call" would make a crew list pass for a schedule.
+    const other = kindOf(table, wholeOf(table), kind) ?? kind;
+    if (other !== kind && findHeaderRow(table, other) === headerRow && !mentions(SHEET_NAMES[kind])(table.name ?? ''))
+      return Math.min(named, 0.9);
     return named + (named > 0 && mentions(SHEET_NAMES[kind])(table.name ?? '') ? NAMED_MERIT : 0);
   });
   const best = merits.indexOf(Math.max(...merits));

@@ -7,7 +7,8 @@ import type { SheetKind } from '../sheets/sheets';
 import { cardIn, phone, squash } from '../sheets/text-cells';
 import { IN_SECONDS } from '../sheets/time-cells';
 import { CREW_ROLE, isCameraMove } from '../sheets/trade-words';
-import { mentions, oneOf } from '../sheets/words';
+import { hasDigit, mentions, oneOf } from '../sheets/words';
+import { phonesIn } from './facts';
 import { headingsAt } from './header';
 import type { Mapping } from './reading';
 import { most, samplesBelow } from './samples';
@@ -42,6 +43,8 @@ function fitsHeading({ column, distance }: Candidate, heading: string, texts: st
     );
   if (column.field === 'sceneLabel' && kind !== 'shots' && distance > 1) return !most(texts, isCode);
   if (column.field === 'role' && most(texts, (text) => isHonorific(squash(text)))) return false;
+  if (column.type === phone && spelling(heading) === 'number') return most(texts, (text) => Boolean(phonesIn(text)[0]));
+  if (column.field === 'timeOfDay' && spelling(heading).endsWith('time')) return !texts.some(hasDigit);
   // "Grade" may head jobs, or years at school.
   if (column.field === 'role' && spelling(heading) === 'grade') return most(texts, (text) => !isCode(text));
   // "Vendor" may head their trades or their firms.

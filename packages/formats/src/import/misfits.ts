@@ -1,12 +1,15 @@
 import { parseClock } from '@shootday/core';
+import { BLANK } from '../sheets/cell-type';
 import { describeDoubt } from '../sheets/column';
 import { once } from '../sheets/once';
 import { SHEETS } from '../sheets/sheets';
 import { phone } from '../sheets/text-cells';
 import { digitsOf, hasDigit } from '../sheets/words';
 import { clocksIn, contactsIn, hasAmount, hasName, isName, phonesIn } from './facts';
+import { rowName } from './import-steps';
+import { quoteRows } from './left-out';
 import { cellKey, questionsIn } from './reading';
-import type { Worksheet } from './worksheet';
+import type { KindRules, Worksheet } from './worksheet';
 
 const MAX_PHONE_DIGITS = 15;
 /** These hold a few words, and never a time or a contact. */
@@ -25,6 +28,12 @@ function misfitOf(sheet: Worksheet, field: string, isPhone: boolean, text: strin
   }
   if (field === 'notes' && sheet.kind === 'crew' && sheet.table.typed)
     return hasName(text) && contactsIn(text).length > 0 && 'may be another person';
+  // An American postcode has nine figures.
+  if (field === 'address')
+    return (
+      contactsIn(text).some((contact) => contact.includes('@') || digitsOf(contact).length > 9) &&
+      'has a phone number or an email in it'
+    );
   if (!LABELS.includes(field) || !(hasDigit(text) || text.includes('@'))) return false;
   if (isClock) return 'is a time, and may belong in another column';
   if (field !== 'sceneNumber' && field !== 'sceneLabel' && contactsIn(text).length > 0)
@@ -33,7 +42,7 @@ function misfitOf(sheet: Worksheet, field: string, isPhone: boolean, text: strin
   return (
     sheet.kind === 'schedule' &&
     field === 'sceneLabel' &&
-    NEXT_ENTRY.test(text) &&
+    (NEXT_ENTRY.test(text) || text.startsWith(`${clocksIn(text)[0]} `)) &&
     'has another time in it, and may be two rows'
   );
 }
@@ -51,8 +60,21 @@ export function askAboutMisfits(sheet: Worksheet): void {
       const numbers = type === phone ? phonesIn(text).filter((number) => number !== text) : [];
       sheet.ask(line, field, describeDoubt(text, cause), [
         ...numbers.map((number) => sheet.retyping(line, field, number)),
+        ...(type === phone ? [sheet.retyping(line, field, BLANK.text, BLANK.label)] : []),
         sheet.confirming(line, field, 'It is right'),
       ]);
     }
   }
+}
+
+/** Any text can be cut into rows, so what is read from lines and labels must show that it is right. */
+export function askAboutOddRows(sheet: Worksheet, { looksRight }: KindRules): void {
+  if (!sheet.table.typed || !looksRight || sheet.isConfirmed('odd rows')) return;
+  const asked = new Set(questionsIn(sheet).map(({ row }) => row));
+  const odd = sheet.lines.filter(({ row, values }) => !asked.has(row) && !looksRight(values));
+  if (odd[0])
+    sheet.askToCheck(
+      `The text has no headings, so check ${quoteRows(odd.map(({ row, values }) => ({ row, cells: [rowName(values)] })))}.`,
+      [{ label: 'It is read right', confirmed: { 'odd rows': true } }],
+    );
 }

@@ -4,18 +4,20 @@ import { BLANK, Doubt } from '../sheets/cell-type';
 import { type Column, cellReader, describeDoubt } from '../sheets/column';
 import { LINE_COLUMNS } from '../sheets/columns/budget';
 import { KIND_TITLES, SHEETS, type SheetKind } from '../sheets/sheets';
+import { isFigure } from '../sheets/text-cells';
 import { isDash, isPlaceholder, oneOf } from '../sheets/words';
+import { readAsLists, SEPARATE_LISTS } from './column-lists';
 import { fillDown } from './fill-down';
 import { joinHalfDays } from './half-days';
 import { KIND_RULES } from './kind-rules';
 import { askAboutLeftOut } from './left-out';
-import { askAboutMisfits } from './misfits';
-import { questionsIn, type Reading } from './reading';
+import { askAboutMisfits, askAboutOddRows } from './misfits';
+import { questionsIn, type Reading, withQuestionsJoined } from './reading';
 import { wholeOf } from './regions';
 import { reviewColumns } from './review-columns';
 import { readSecondLines } from './second-lines';
 import { askAboutStruckRows, siftRows } from './sift-rows';
-import { askAboutCells, askAboutHiddenRows, askAboutMerges, askAboutStrays } from './source-doubts';
+import { askAboutCells, askAboutHiddenRows, askAboutMerges, leaveOutStrays } from './source-doubts';
 import { notesOf } from './spare-notes';
 import { fitOf, kindOf } from './table-kind';
 import { type ReadOptions, Worksheet } from './worksheet';
@@ -25,7 +27,9 @@ export { columnLetters } from './worksheet';
 /** These name other records, so a dash means blank here and must not create a place or scene. */
 const LINKS = ['location', 'sceneNumber'];
 const isNothing = oneOf('none, null');
-const isWithheld = oneOf('na, nan, unknown, unassigned, o/c, n/c, w/n, on call, no call, off, hold, will notify');
+const isWithheld = oneOf(
+  'na, nan, unknown, unassigned, o/c, n/c, w/n, on call, no call, off, hold, will notify, self, self drive, self-drive, s/d, o/t, own transport',
+);
 const FORMULA_ERROR =
   /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!|ERROR!|NV|BEZUG!|WERT!|VALEUR!|¡VALOR!|##+)$/;
 
@@ -70,6 +74,8 @@ function askAboutKind(sheet: Worksheet): void {
   const other = !table.holds && !table.typed && !sheet.options.mapping && kindOf(table, region, kind);
   // A crew's names would fit into any sheet's notes.
   const read = sheet.mapping.filter((field) => field && !(field === 'notes' && other === 'crew'));
+  // Whatever else a table lists, its amounts make it a budget.
+  if (kind === 'budget' && sheet.lines.some((line) => isFigure(sheet.text(line, 'planned')))) return;
   if (other && other !== kind && fitOf(table, region, other) > Math.max(1.5, read.length) * 1.4)
     sheet.askOnce(
       'kind',
@@ -92,7 +98,11 @@ export function readTable(table: Table, asked: SheetKind, options: ReadOptions =
       'question',
       `The file has no ${kind === 'script' ? 'scenes, which start like “INT. KITCHEN - DAY”' : 'rows'}.`,
     );
+  if (sheet.isConfirmed(SEPARATE_LISTS)) readAsLists(sheet);
+  kindRules.prepare?.(sheet);
   siftRows(sheet, kindRules);
+  const strays = new Set(table.strays);
+  sheet.doubt(({ row }) => strays.has(row));
   fillDown(sheet);
   joinHalfDays(sheet);
   reviewColumns(sheet, kindRules);
@@ -102,12 +112,13 @@ export function readTable(table: Table, asked: SheetKind, options: ReadOptions =
   if (!sheet.has(...kindRules.names)) sheet.lines = [];
   for (const column of SHEETS[kind]) if (sheet.has(column.field)) readColumn(sheet, column);
   kindRules.finish(sheet);
-  askAboutStrays(sheet);
+  leaveOutStrays(sheet);
   askAboutHiddenRows(sheet);
   askAboutMerges(sheet);
   if (!table.holds) {
     askAboutStruckRows(sheet);
     askAboutMisfits(sheet);
+    askAboutOddRows(sheet, kindRules);
   }
   if (sheet.has(...kindRules.names)) askAboutLeftOut(sheet, kindRules);
   if (sheet.lines.length === 0 && questionsIn(sheet).length === 0 && !options.rows)
@@ -125,6 +136,6 @@ export function readTable(table: Table, asked: SheetKind, options: ReadOptions =
     ),
     hasDays: sheet.hasDays,
     sources: sheet.lines.map(({ row }) => row),
-    problems: sortBy(sheet.problems, ({ row = -1 }) => row),
+    problems: sortBy(withQuestionsJoined(sheet.problems), ({ row = -1 }) => row),
   };
 }

@@ -51,6 +51,7 @@ export interface Problem {
   /** That of its column. */
   heading?: string;
   answers: Answer[];
+  mayJoin?: boolean;
 }
 
 export interface Reading {
@@ -69,4 +70,18 @@ export interface Reading {
 
 export function questionsIn({ problems }: Pick<Reading, 'problems'>): Problem[] {
   return problems.filter(({ severity }) => severity === 'question');
+}
+
+/** A question that only asks for a look joins another about the same table, whose answers then settle both. */
+export function withQuestionsJoined(problems: Problem[]): Problem[] {
+  const general = questionsIn({ problems }).filter(
+    ({ answers, column }) => answers[0] && (column === undefined || answers[0].rows),
+  );
+  const main = general.find(({ mayJoin }) => !mayJoin) ?? general[0];
+  const joined = general.filter((each) => each === main || each.mayJoin);
+  if (!main || joined.length < 2) return problems;
+  const settled = joined.flatMap((each): Corrections[] => (each === main ? [] : each.answers)).reduce(corrected);
+  const answers = main.answers.map((answer) => ({ ...corrected(settled, answer), label: answer.label }));
+  const question = { ...main, message: joined.map(({ message }) => message).join(' '), answers };
+  return problems.flatMap((each) => (each === main ? question : joined.includes(each) ? [] : each));
 }

@@ -98,15 +98,19 @@ function halves(region: Region, column: number, bottom: number): [Region, Region
 /** "Role, Name, Role, Name" is one list in two columns. */
 function asTwins(region: Region, rows: string[][], headerAt: number): [Region, Region] | undefined {
   const cells = rows[headerAt] ?? [];
-  const [filled, first] = [cells.filter(Boolean), cells.findIndex(Boolean)];
-  const period = filled.indexOf(filled[0] ?? '', 1);
-  if (period < 2 || filled.length % period > 0 || filled.some((text, at) => text !== filled[at % period]))
+  const columns = cells.flatMap((cell, column) => (cell ? column : []));
+  const filled = cells.filter(Boolean);
+  // Each list's first heading may be its own department.
+  const period = filled.indexOf(filled[1] ?? '', 2) - 1;
+  const differs = (text: string, at: number): boolean =>
+    text !== filled[at % period] && (at % period > 0 || (isHeadingWord(text) && period < 3));
+  if (period < 2 || filled.length % period > 0 || filled.some(differs) || namesAThirdParty(filled[period] ?? ''))
     return undefined;
   const end = rows.findIndex(
     (other, at) => at > headerAt && keyOf(other) !== keyOf(cells) && isHeaderAt(rows, at, true),
   );
   const height = end < 0 ? rows.length : Math.max(headerAt + 1, startOf(rows, end));
-  return halves(region, cells.indexOf(cells[first] ?? '', first + 1), region.top + height - 1);
+  return halves(region, columns[period] ?? 0, region.top + height - 1);
 }
 
 /** A blank column parts two tables, and not the columns of one, where each side has headings that stand alone. */
@@ -193,7 +197,11 @@ export function findRegions(table: Table, asked: SheetKind, region = wholeOf(tab
       // A row of words that stands alone may be this table's own headings.
       const isHeaded =
         textsOf(rows[last - 1]).length < 2 && ![holdsData, isLabelledRow].some((is) => is(rows[last] ?? []));
-      const isAnother = above.some(isLabelledRow) || differInShape(blockAt(rows, at), above);
+      const areLabelled = (block: string[][]): boolean => block.some((cells) => textsOf(cells)[0]?.endsWith(':'));
+      const isAnother =
+        above.some(isLabelledRow) ||
+        (areLabelled(above) && !areLabelled(blockAt(rows, at))) ||
+        differInShape(blockAt(rows, at), above);
       if (isAnother && !isHeaded && !rows[top - 1]?.some(Boolean)) closeBefore(top);
     }
   }

@@ -1,8 +1,10 @@
 import { SHEETS } from '../sheets/sheets';
-import { couldHold } from './guess-columns';
+import { mayBeLists, SEPARATE_LISTS } from './column-lists';
+import { couldHold, isSureGuess } from './guess-columns';
+import { marksADay } from './kinds/schedule-days';
 import type { Answer } from './reading';
 import { isTelling } from './samples';
-import { passingOver } from './unread-columns';
+import { keepRemarks, passingOver } from './unread-columns';
 import { columnLetters, type KindRules, type Worksheet } from './worksheet';
 
 const MAX_OFFERS = 6;
@@ -36,6 +38,26 @@ export function offersFor(sheet: Worksheet, field: string): Answer[] {
 const offersOfNames = (sheet: Worksheet, field: string): Answer[] =>
   offersFor(sheet, field).map(({ label, mapping }) => ({ label, mapping }));
 
+function takeOffer(sheet: Worksheet, offer?: Answer): void {
+  Object.assign(sheet.mapping, offer?.mapping);
+  for (const index of sheet.unmatched) if (sheet.mapping[index]) sheet.unmatched.delete(index);
+}
+
+/** A schedule may have a column for each room or team, which all count, or one for each day. */
+function askAboutTracks(sheet: Worksheet, offers: Answer[]): void {
+  const columns = offers.map(({ mapping }) => mapping?.indexOf('sceneLabel') ?? 0);
+  const areDays = columns.some((index) => marksADay(nameOf(sheet, index)));
+  const answers = offers.map((offer) => ({
+    ...offer,
+    mapping: offer.mapping?.map((field, index) => field ?? (columns.includes(index) && !areDays ? 'notes' : undefined)),
+  }));
+  const message = areDays
+    ? 'Each day has a column. Choose one.'
+    : 'Choose the column for “Title”. The others go into Notes, and give the title where it is blank.';
+  sheet.aboutFile('question', message, answers);
+  takeOffer(sheet, answers[0]);
+}
+
 function askForMissing(sheet: Worksheet, { names, wanted = [] }: KindRules): void {
   const { mapping, headerRow, options, table } = sheet;
   const [name = ''] = names;
@@ -44,7 +66,15 @@ function askForMissing(sheet: Worksheet, { names, wanted = [] }: KindRules): voi
     ? table.typed.doubt
     : `${headerRow < 0 ? 'No row of headings was found' : 'No heading is a usual one'}, such as “${titleOf(sheet, name)}”. Say what each column holds.`;
 
-  if (sheet.isGuessed && doubt) sheet.aboutFile('question', doubt, [{ label: 'The columns are right', mapping }]);
+  const lists: Answer[] = mayBeLists(sheet)
+    ? [{ label: 'Each column is a list of shots', mapping, confirmed: { [SEPARATE_LISTS]: true } }]
+    : [];
+  const tracks = sheet.has('plannedStart') && !sheet.has(...names) && !options.mapping ? offersFor(sheet, name) : [];
+
+  if (sheet.isGuessed && doubt && (table.typed || headerRow >= 0 || !isSureGuess(table, mapping)))
+    sheet.askToCheck(doubt, [{ label: 'The columns are right', mapping }, ...lists]);
+  else if (tracks[1]) askAboutTracks(sheet, tracks);
+  else if (tracks[0]) takeOffer(sheet, tracks[0]);
   else if (!sheet.has(...names)) sheet.aboutFile('question', missing(name), offersOfNames(sheet, name));
   else
     for (const field of wanted.filter((each) => !sheet.has(each) && !options.without?.includes(each))) {
@@ -78,6 +108,7 @@ function askAboutEmptyColumn(sheet: Worksheet, field: string): void {
 
 /** Asks about the columns that a sheet needs and lacks, and says which of the file's are not read. */
 export function reviewColumns(sheet: Worksheet, kindRules: KindRules): void {
+  keepRemarks(sheet);
   askForMissing(sheet, kindRules);
   const alsoRead = kindRules.alsoReads?.(sheet) ?? [];
   const unread = sheet.mapping.flatMap((field, index) =>

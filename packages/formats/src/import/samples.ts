@@ -1,9 +1,13 @@
 import type { Table } from '../files/table';
 import { isFigure } from '../sheets/text-cells';
+import { isTickBox } from '../sheets/words';
 
 /** Not a blank, a dash or "TBC". */
 export const isTelling = (text: string): boolean =>
   /[\p{L}\p{N}\p{S}]/u.test(text) && !/^(tb[acd]|#?n\/?a|[a-z]\/[a-z]|off|#.*!)$/i.test(text);
+
+/** Words, and more than a yes or a no. */
+export const saysSomething = (text: string): boolean => text.length > 3 && !isFigure(text) && !isTickBox(text);
 
 /** The first cells of a column that say something of what it holds. */
 export function samplesBelow({ rows }: Table, headerRow: number, index: number): string[] {

@@ -37,6 +37,14 @@ export function standsOut(text: string, field: string, sheet: Worksheet): boolea
   return text.endsWith(':') || (isShouted(text) && sheet.lines.slice(0, 50).some(quiet));
 }
 
+/** A list that opens with a bare name, and has well-filled rows under each such name. */
+export function isGrouped({ lines }: Worksheet): boolean {
+  const top = lines.slice(Math.max(0, lines.findIndex((line) => !loneText(line)) - 1)).slice(0, 21);
+  const heads = top.slice(0, 20).flatMap((line, index) => (loneText(line) ? index : []));
+  const isFull = (index: number): boolean => (top[index]?.cells.filter(Boolean).length ?? 0) > 2;
+  return heads[0] === 0 && heads.length > 1 && heads.every((index) => isFull(index + 1));
+}
+
 /** Gives each row its section. `titles` are the rows just above a repeat of the headings. */
 function findSections(sheet: Worksheet, { isSection, isFirstSection }: KindRules, titles: Set<Line>): void {
   const { table, headerRow } = sheet;
@@ -51,7 +59,8 @@ function findSections(sheet: Worksheet, { isSection, isFirstSection }: KindRules
     if (text && (titles.has(line) || isSection(text, sheet.mapping[line.cells.indexOf(text)], sheet))) {
       section = plain(text);
       heads.set(line, `“${section}” heads the rows below it`);
-    }
+    } else if (text && table.typed && sheet.kind === 'crew' && !table.rows[line.row - 1]?.some(Boolean))
+      section = undefined;
     line.section = section;
   }
   sheet.leaveOut((line) => heads.get(line));
@@ -64,14 +73,29 @@ export function siftRows(sheet: Worksheet, rules: KindRules): void {
   const repeatsHeader = (line?: Line): boolean => line?.cells.filter(Boolean).join().toLowerCase() === header;
   const isRule = ({ cells }: Line): boolean => cells.every((cell) => /^([-=_*:\s]*|```\w*)$/.test(cell ?? ''));
   const titles = new Set(sheet.lines.filter((_, at) => repeatsHeader(sheet.lines[at + 1])));
+  // "SOUND, Name, Call" repeats the headings, with its section in place of the first.
+  const [, ...later] = headings.filter(Boolean);
+  for (const line of later.length > 1 ? sheet.lines : []) {
+    const [head, ...rest] = line.cells.filter(Boolean);
+    if (rest.join() !== later.join() || repeatsHeader(line)) continue;
+    line.cells = line.cells.map((cell) => (cell === head ? cell : ''));
+    titles.add(line);
+  }
   sheet.lines = sheet.lines.filter((line) => options.rows?.[line.row] ?? !(isRule(line) || repeatsHeader(line)));
   if (table.holds) return;
 
   const firstRow =
     sheet.headerRow < 0 && !table.typed ? (sheet.lines.slice(0, 4).find((line) => !loneText(line))?.row ?? 0) : 0;
   // The last line above the rows heads them, if others like it head the later ones.
-  const isHead = (line: Line): boolean => Boolean(rules.isSection) && isShouted(loneText(line) ?? '');
-  const hasHeads = sheet.lines.some((line) => line.row > firstRow && isHead(line));
+  function isHead(line: Line): boolean {
+    const text = loneText(line);
+    return Boolean(
+      text &&
+        rules.isSection &&
+        (isShouted(text) || rules.isSection(text, sheet.mapping[line.cells.indexOf(text)], sheet)),
+    );
+  }
+  const hasHeads = firstRow > 0 && sheet.lines.some((line) => line.row > firstRow && isHead(line));
   const lastTitle = sheet.lines.findLast(({ row }) => row < firstRow);
   sheet.leaveOut((line) => line.row < firstRow && !(hasHeads && line === lastTitle && isHead(line)) && 'it is a title');
   sheet.setAside((line) => {
@@ -99,7 +123,8 @@ export function siftRows(sheet: Worksheet, rules: KindRules): void {
 export function askAboutStruckRows(sheet: Worksheet): void {
   for (const line of sheet.lines.filter((each) => !sheet.isWanted(each))) {
     const at = line.cells.findIndex(
-      (cell, index) => isStruck(cell ?? '') && [undefined, 'description', 'sceneLabel'].includes(sheet.mapping[index]),
+      (cell, index) =>
+        isStruck(cell ?? '') && [undefined, 'description', 'sceneLabel', 'notes'].includes(sheet.mapping[index]),
     );
     if (at < 0) continue;
     sheet.ask(line, at, describeDoubt(line.cells[at] ?? '', 'may mean that the row no longer counts'), [

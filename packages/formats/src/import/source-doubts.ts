@@ -1,6 +1,7 @@
 import { count } from '@shootday/core';
 import { describeDoubt } from '../sheets/column';
 import { wordsOf } from '../sheets/words';
+import { isName } from './facts';
 import { quoteRows } from './left-out';
 import { titleOf } from './review-columns';
 import { loneText } from './sift-rows';
@@ -24,39 +25,37 @@ export function askAboutCells(sheet: Worksheet): void {
     }
 }
 
-function askWhetherToImport(
-  sheet: Worksheet,
-  doubt: string,
-  isInDoubt: (line: Line) => boolean,
-  describe: (rows: string) => string,
-): void {
-  const lines = sheet.lines.filter((line) => isInDoubt(line) && !sheet.isWanted(line));
-  const them = lines.length > 1 ? 'them' : 'it';
-  if (lines.length > 0)
-    sheet.askOnce(doubt, `${describe(count(lines.length, 'row'))}: ${quoteRows(lines)}.`, `Import ${them}`, [
-      sheet.omitting(lines, `Leave ${them} out`),
-    ]);
-}
-
-/** Asks once about the typed lines that may be no part of the list, and the lone texts among a table's full rows. */
-export function askAboutStrays(sheet: Worksheet): void {
+/** Leaves out the lone texts among a table's full rows, unless they have the look of a row that is yet to be filled in. */
+export function leaveOutStrays(sheet: Worksheet): void {
   const { kind, lines, table } = sheet;
-  const rows = new Set(table.strays);
-  const full = lines.filter(({ cells }) => cells.filter(Boolean).length > 2);
-  const isFilledIn = !table.typed && !table.holds && kind !== 'schedule' && full.length * 2 >= lines.length;
-  function isStray(line: Line): boolean {
-    const text = isFilledIn && loneText(line);
-    if (rows.has(line.row)) return true;
+  const full = lines.filter(({ cells }) => cells.filter(Boolean).length > (kind === 'budget' ? 1 : 2));
+  if (table.typed || table.holds || kind === 'schedule' || full.length * 2 < lines.length) return;
+  const isBelow = ({ row }: Line): boolean =>
+    table.rows.slice(full.at(-1)?.row, row).some((cells) => !cells.some(Boolean));
+  const isSentence = (line: Line): boolean => wordsOf(loneText(line) ?? '').length > MAX_NAME_WORDS;
+  // A quote ends with its terms.
+  sheet.leaveOut(
+    (line) =>
+      kind === 'budget' && isSentence(line) && (isBelow(line) || loneText(line)?.endsWith('.')) && 'it is a remark',
+  );
+  sheet.doubt((line) => {
+    const text = loneText(line);
     if (!text) return false;
-    const isBelow = table.rows.slice(full.at(-1)?.row, line.row).some((cells) => !cells.some(Boolean));
-    return isBelow || text.includes(': ') || wordsOf(text).length > MAX_NAME_WORDS;
-  }
-  askWhetherToImport(sheet, 'strays', isStray, (some) => `${some} may be no part of the list`);
+    const isOdd = kind === 'crew' && !isName(text) && full.some(({ values }) => isName(String(values.personName)));
+    return isOdd || isBelow(line) || text.includes(': ') || isSentence(line);
+  });
 }
 
 export function askAboutHiddenRows(sheet: Worksheet): void {
-  const isHidden = ({ row }: Line): boolean => Boolean(sheet.table.hiddenRows?.has(row));
-  askWhetherToImport(sheet, 'hidden', isHidden, (some) => `The workbook hides ${some}`);
+  const lines = sheet.lines.filter((line) => sheet.table.hiddenRows?.has(line.row) && !sheet.isWanted(line));
+  const them = lines.length > 1 ? 'them' : 'it';
+  if (lines.length > 0)
+    sheet.askOnce(
+      'hidden',
+      `The workbook hides ${count(lines.length, 'row')}: ${quoteRows(lines)}.`,
+      `Import ${them}`,
+      [sheet.omitting(lines, `Leave ${them} out`)],
+    );
 }
 
 /** In print, a cell that is merged down leaves blanks under its text. Nobody who merges cells also repeats a value. */

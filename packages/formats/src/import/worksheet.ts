@@ -23,6 +23,8 @@ import { withSpareNotes } from './spare-notes';
 export interface LooseRow {
   row: number;
   cells: string[];
+  /** It stands with the list, and is asked about whatever it holds. */
+  isStray?: boolean;
 }
 
 export interface ReadOptions extends Corrections {
@@ -45,9 +47,7 @@ export interface ReadOptions extends Corrections {
 }
 
 /** A row of the table on its way to becoming a row of the sheet. */
-export interface Line {
-  row: number;
-  cells: string[];
+export interface Line extends LooseRow {
   values: SheetRow;
   /** The section row that it stands under. */
   section?: string;
@@ -65,6 +65,8 @@ export interface KindRules {
   checksTotals?: boolean;
   /** Corrects the columns that were matched one by one, in view of each other. */
   adjust?(mapping: Mapping, headings: string[], lines: readonly Line[]): Mapping;
+  /** Moves what stands in another column than its field's, before any cell is read. */
+  prepare?(sheet: Worksheet): void;
   /** The columns that `finish` reads beside those of the mapping. */
   alsoReads?(sheet: Worksheet): number[];
   /** Why a row is of another sort than this sheet lists. */
@@ -75,6 +77,8 @@ export interface KindRules {
   isFirstSection?(title: string): boolean;
   /** What a row that is not imported has that should not be lost unasked, such as "a time". */
   worthOf?(row: LooseRow, place: 'above' | 'within' | 'below', sheet: Worksheet): string | false;
+  /** Whether a row has the look of this kind's. With no headings to vouch for it, one that lacks it is asked about. */
+  looksRight?(values: SheetRow): boolean;
   /** Settles what spans cells or rows, once each cell has been read. */
   finish(sheet: Worksheet): void;
 }
@@ -141,7 +145,7 @@ export class Worksheet {
       guessColumns(table, kind, headerRow, width);
     this.mapping = Array.from({ length: Math.max(width, chosen?.length ?? 0) }, (_, index) => found[index]);
     this.unmatched = new Set(
-      [...this.mapping.keys()].filter((index) => matched && !known && isFree(index) && !found[index]),
+      [...this.mapping.keys()].filter((index) => !table.typed && !known && isFree(index) && !found[index]),
     );
   }
 
@@ -187,6 +191,11 @@ export class Worksheet {
     this.problems.push({ severity, message, answers });
   }
 
+  /** With only one answer, it asks for no more than a look, and may join another question. */
+  askToCheck(message: string, answers: Answer[]): void {
+    this.problems.push({ severity: 'question', message, answers, mayJoin: answers.length === 1 });
+  }
+
   isConfirmed(doubt: string): boolean {
     return Boolean(this.options.confirmed?.[doubt]);
   }
@@ -203,6 +212,12 @@ export class Worksheet {
     this.setAside(reasonFor);
     const kept = new Set(this.lines);
     for (const line of before) if (!kept.has(line)) this.dropped.push(line);
+  }
+
+  /** As `leaveOut`, for rows that are always asked about. */
+  doubt(isStray: (line: Line) => boolean): void {
+    for (const line of this.lines) line.isStray = isStray(line);
+    this.leaveOut((line) => line.isStray && 'it may be no part of the list');
   }
 
   /** Leaves out each row for which there is a reason, and says so. */

@@ -1,7 +1,7 @@
-import { mentions, oneOf, wordsOf } from './words';
+import { hasLetter, mentions, oneOf, opensWith, wordsOf } from './words';
 /** Enough of the trade's jobs to tell a column of roles from one of names. "Camera pans" is none. */
 export const CREW_ROLE =
-  /\b(director|producer|manager|coordinator|supervisor|assistant|operator|designer|stylist|artist|editor|mixer|recordist|planner|officiant|caterer|pilot|\w+graph(er|y)|op|shooter|gaffer|grip|electrician|spark|runner|driver|medic|florist|camera|sound|audio|boom|lighting|make-?up|hair|wardrobe|props|catering|do?p|a[cd]|pa|dit|dj|h?mua?)\b(?![ '’][a-z])/i;
+  /\b(director|producer|manager|coordinator|supervisor|assistant|operator|designer|stylist|artist|editor|mixer|recordist|planner|officiant|caterer|pilot|\w+graph(er|y)|op|shooter|gaffer|grip|electrician|spark|runner|driver|medic|florist|celebrant|best man|(?:maid|matron) of hono\w+|bridesmaid|groomsman|usher|camera|sound|audio|boom|lighting|make-?up|hair|wardrobe|props|catering|do?p|a[cd]|pa|dit|dj|h?mua?)\b(?![ '’][a-z])/i;
 
 export const MINOR = 'minor|child(?: actor| actress)?|under[ -]?(?:1[68]|age)|u18';
 /** A call sheet prints this in place of a child's name. */
@@ -31,6 +31,16 @@ const namesAParticular = oneOf(
   'where, when, location, venue, address, parking, hospital, nearest hospital, nearest a e, weather, sunrise, sunset, wifi, wi fi, project, production, job, title, note, notes, lunch, wrap',
 );
 /** The day's particulars, which a mail or a call sheet gives in the same form as "Gaffer: Ida Moss". */
-export const isParticular = (label: string): boolean => namesAParticular(wordsOf(label).join(' '));
+export const isParticular = (label: string): boolean =>
+  namesAParticular(wordsOf(label).filter(hasLetter).join(' ')) || isReference(label);
+/** Its figures may be as many as a phone's. */
+export const isReference = opensWith(
+  'job no, job number, job ref, job code, invoice, po number, po no, ref, reference, booking ref, order, permit no, permit number, policy, account no, account number',
+);
+
+export const isFirm = (text: string): boolean => text.includes(' & ') || wordsOf(text).some(isWordOfFirm);
+const isWordOfFirm = oneOf(
+  'the, co, company, ltd, llc, inc, gmbh, studio, studios, events, weddings, films, photo, photography, media, productions, bakery, cakes, catering, kitchen, flowers, floral, florals, rentals, entertainment, beauty, salon, hotel, estate, barn',
+);
 
 export const STREET = /^\d+[a-z]?,? \p{L}{3}/u;

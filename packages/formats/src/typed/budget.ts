@@ -6,7 +6,7 @@ import { isMostlyList, type TypedLine } from './lines';
 const SHAPES = [
   /^(?<amount>\p{Sc} ?\d[\d.,]*k?|\d[\d.,]* ?\p{Sc})(?: [-–—]|:| for)? (?<name>\p{L}.*)/u,
   new RegExp(
-    String.raw`^(?<name>\P{Sc}+?)(?::| [-–—]| ?\.{2,}| ?…) ?(?:.*= ?)?(?<amount>(?:${ROUGHLY})?\p{Sc}? ?\d.*|tb[acd])$`,
+    String.raw`^(?<name>(?:[^\p{Sc}(]|\([^()]*\))+?)(?::| [-–—]| ?\.{2,}| ?…) ?(?:.*= ?)?(?<amount>(?:${ROUGHLY})?\p{Sc}? ?\d.*|tb[acd])$`,
     'iu',
   ),
   // A sum that was not worked out, "2 days x $800", stays whole and is asked about.

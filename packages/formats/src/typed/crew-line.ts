@@ -33,12 +33,15 @@ function textsIn(rest: string): string[] {
   const split = (separator: RegExp): string[] =>
     rest
       .split(separator)
-      .map((part) => part.replace(/^[\s,/–—-]+|[\s,/:–—-]+$/g, ''))
+      .map((part) => part.replace(/^[\s,/·–—-]+|[\s,/:·–—-]+$/g, ''))
       .filter((part) => /[\p{L}\d?]/u.test(part));
   const [first = '', ...others] = split(new RegExp(`${DASH.source}|: |(?<=[\\p{L})]) as (?=[\\p{Lu}"“])|\n`, 'u'));
   // A comma or a bracket may be part of a name: "Moss, Ida", "Mia Lund (9)".
   const parts = split(/, | \/ |\n| \((?=[^()]+\)[\s,-]*$)|\)(?=[\s,-]*$)/);
-  return others.length === 0 && parts.some((part) => CREW_ROLE.test(part)) ? parts : [first, ...others];
+  const hasRoleInFirst = CREW_ROLE.test(first) && BARE_NAME.test(parts[0] ?? '') && !CREW_ROLE.test(parts[0] ?? '');
+  return hasRoleInFirst || (others.length === 0 && parts.some((part) => CREW_ROLE.test(part)))
+    ? parts
+    : [first, ...others];
 }
 
 /** Text that was copied from a PDF has only a space between its cells: "Key Grip Bea Tollan". */
@@ -69,6 +72,7 @@ export const hasRole = ({ texts }: Entry): boolean => texts.some((text) => CREW_
 export function isPerson(entry: Entry): boolean {
   const [first, second] = entry.texts;
   if (isMailHeader(first) || (first && CALL_HEAD.test(first + second)) || first.split(' ').length > 6) return false;
+  if (isParticular(first) && !BARE_NAME.test(second)) return false;
   if (isReachable(entry) || entry.details.birthDate) return true;
   const [name = '', more = entry.details.callTime] = first.split(', ');
   if (!second) return BARE_NAME.test(name) && Boolean(more);

@@ -1,6 +1,8 @@
 import type { Table } from '../files/table';
 import { headingCount } from '../sheets/headings';
 import { CREW_ROLE } from '../sheets/trade-words';
+import { startsInLowerCase } from '../sheets/words';
+import { gatherCards } from './crew-cards';
 import { BARE_NAME, CALL_HEAD, DETAILS, type Entry, entryIn, hasRole, isPerson, isReachable } from './crew-line';
 import { isMostlyList, type TypedLine } from './lines';
 import { opensWithTime } from './schedule';
@@ -21,20 +23,6 @@ function shareRole(line: string): string {
 export function onePersonALine(text: string): string {
   if (ADDRESS_LIST.test(text)) return text.replace(/^\s*(to|cc): |"/gi, '').replace(/>[,;]\s*/g, '>\n');
   return text.replace(/^[^|:\n]{1,60}: .{1,500}$/gm, (line) => shareRole(line.replaceAll(' | ', ' - ')));
-}
-
-/** A person's role, phone and email may each have a line, as under a signature. They go up to the name's. */
-function gatherCards(lines: TypedLine[]): string[] {
-  const texts = lines.map(({ text }) => text);
-  for (let row = texts.length - 1; row > 0; row--) {
-    const [entry, above = ''] = [entryIn(texts[row] ?? ''), texts[row - 1]];
-    const [first, second] = entry.texts;
-    const lacksName = !first || (!second && hasRole(entry) && BARE_NAME.test(above));
-    if (!above || !(isReachable(entry) || entry.details.birthDate) || !lacksName) continue;
-    if (Object.entries(entryIn(above).details).every(([field, detail]) => !detail || !entry.details[field]))
-      texts.splice(row - 1, 2, `${above} - ${texts[row]}`, '');
-  }
-  return texts;
 }
 
 /** A call on a line of its own holds for the people below it, in a list that opens with one. */
@@ -59,7 +47,9 @@ function lean(entries: Entry[], pattern: RegExp): number {
 /** A line that can be read only one way keeps its own order, whatever that of the others. */
 function hasRoleFirst(first: string, second: string): boolean | undefined {
   const areInOrder = (role: string, name: string): boolean =>
-    CREW_ROLE.test(role) && !BARE_NAME.test(role) && BARE_NAME.test(name);
+    CREW_ROLE.test(role) &&
+    !BARE_NAME.test(role) &&
+    (BARE_NAME.test(name) || !(name.includes(' ') || CREW_ROLE.test(name) || startsInLowerCase(name)));
   return areInOrder(first, second) || (areInOrder(second, first) ? false : undefined);
 }
 
@@ -81,7 +71,7 @@ function titleRows(entries: (Entry | undefined)[]): number[] {
 
 /** "Ida Moss - Gaffer - 555 0101", or "Gaffer: Ida Moss (ida@example.com)". */
 export function readTypedCrew(lines: TypedLine[]): Table | undefined {
-  const texts = gatherCards(lines);
+  const { texts, isSure: areCardsSure } = gatherCards(lines);
   const written = texts.map(entryIn);
   applyCallsBelow(written);
   const entries = written.map((entry) => (isPerson(entry) ? entry : undefined));
@@ -112,11 +102,21 @@ export function readTypedCrew(lines: TypedLine[]): Table | undefined {
     // A sentence such as "Here is the crew:" loses its colon, or it would be read as a department.
     return ['', '', '', '', '', text.split(' ').length > 2 ? text.replace(/:$/, '') : text];
   });
-  const isSure = people.some(hasRole) || people.every((entry) => !entry.texts[1]);
-  const doubt = isSure ? undefined : 'No role is one of the trade’s usual ones. Check which column holds the names.';
+  const isSure = areCardsSure && (people.some(hasRole) || people.every((entry) => !entry.texts[1]));
+  const doubt = isSure ? undefined : 'The names are hard to tell from the roles. Check which column holds the names.';
+  const timeline = timelineRows(lines, entries);
+  const events = timeline.filter((row) => written[row]?.details.callTime);
+  // A run of times is the day's schedule, unless it could be a list of calls.
+  const isSchedule =
+    events.length > 2 &&
+    events.filter((row) => BARE_NAME.test(written[row]?.texts[0] ?? '')).length * 2 < events.length;
+  if (isSchedule) for (const row of timeline) rows[row] = ['', '', '', '', '', texts[row] ?? ''];
+  // Among people who can all be reached, a bare name may be a firm or a heading.
+  const bare =
+    people.length > 2 && people.every(isReachable) ? [...rows.keys()].filter((row) => rows[row]?.length === 1) : [];
   return {
     rows,
-    strays: [...titleRows(entries), ...timelineRows(lines, entries)],
+    strays: [...titleRows(entries), ...(isSchedule ? [] : timeline), ...bare],
     typed: { fields: ['personName', 'role', ...Object.keys(DETAILS), 'notes'], doubt },
   };
 }

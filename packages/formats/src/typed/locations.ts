@@ -49,6 +49,7 @@ export function readTypedLocations(lines: TypedLine[]): Table | undefined {
   const isRemark = (text: string, row: number): boolean => row < start || /[,:!]$/.test(text);
   return {
     rows: lines.map(({ text }, row) => entries[row] ?? (isRemark(text, row) ? ['', '', text] : [text])),
+    strays: lines.flatMap(({ text }, row) => (!entries[row] && row > start && text.endsWith('.') ? row : [])),
     typed: { fields: ['name', 'address'] },
   };
 }

@@ -9,7 +9,7 @@ const TO = ' ?(?:[-–—]|to|until|till|bis) ?';
 const SPAN = String.raw`(?:${ROUGHLY})?(?:(?:${TIME}|\d\d?)${TO}${TIME}|${TIME}(?:[-–]\d\d?(?![\d:.]))?)(?: onwards?| sharp)?`;
 const JOINT = '(?:[:,] +| ?[-–—=]+>? *| +)';
 const TIME_FIRST = new RegExp(
-  String.raw`^[[(]?(?<time>${SPAN})[\])]?(?::?$|${JOINT}(?![ap]\.?m\b|uhr|to \d)(?<title>.+))`,
+  String.raw`^(?:at |from |ab |[[(])?(?<time>${SPAN})[\])]?(?::?$|${JOINT}(?![ap]\.?m\b|uhr|to \d)(?<title>.+))`,
   'iu',
 );
 const TIME_LAST = new RegExp(

@@ -93,7 +93,6 @@ export function leaveOutTotals(sheet: Worksheet): void {
     }
     if (!name && !sheet.text(line, 'planned') && !sheet.text(line, 'rate')) return 'it has no category and no amount';
     if (BALANCE.test(`${name}`)) return 'it is a balance, not a cost';
-    if (sheet.table.typed && !sheet.text(line, 'planned') && !sheet.text(line, 'rate')) return 'it has no amount';
     const total = totalIn(line);
     const alone = !name && line.cells.filter(Boolean).length === 1;
     if (total && addsUp) grandTotal = undefined;

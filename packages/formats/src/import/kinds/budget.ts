@@ -2,7 +2,10 @@ import { formatMoney, parseMoney, sortBy } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
 import { candidatesFor, spelling } from '../../sheets/headings';
 import { isFigure } from '../../sheets/text-cells';
-import { currencySignIn, hasDigit, hasLetter } from '../../sheets/words';
+import { isReference } from '../../sheets/trade-words';
+import { currencySignIn, hasDigit, hasLetter, oneOf } from '../../sheets/words';
+import { DASH } from '../../typed/lines';
+import { hasAmount } from '../facts';
 import { carryGroups } from '../fill-down';
 import type { Mapping } from '../reading';
 import { offersFor, readingFrom } from '../review-columns';
@@ -14,6 +17,8 @@ import { describeLines, lineColumnsOf } from './budget-lines';
 import { findFactors, multiplyRates } from './budget-rates';
 import { groupBySection, isIncome, isSpending } from './budget-sections';
 import { leaveOutTotals } from './budget-totals';
+
+const isParticularOfQuote = oneOf('date, phone, tel, quote, estimate, job, days, shoot days, guests, budget');
 
 /** Nothing is converted, so a second currency would be added up as if it were the first. */
 function checkCurrencies(sheet: Worksheet): void {
@@ -38,8 +43,9 @@ function askAboutRivals(sheet: Worksheet): void {
   const hasFigure = ({ cells }: Line, index: number): boolean =>
     Boolean(parseMoney(cells[index] ?? '', sheet.currency));
   const blank = lines.filter(({ values }) => values.name && values.planned === undefined);
+  const described = lineColumnsOf(sheet);
   const rivals = [...mapping.keys()].filter((index) => {
-    if (mapping[index] || index < mapping.indexOf('name')) return false;
+    if (mapping[index] || index < mapping.indexOf('name') || described.has(index)) return false;
     const fields = candidatesFor(headings[index] ?? '', index, 'budget').map(({ column }) => column.field);
     const differs = lines.some((line) => hasFigure(line, index) && line.cells[index] !== line.cells[chosen]);
     const fillsGaps = blank.filter((line) => hasFigure(line, index)).length * 2 >= lines.length;
@@ -83,6 +89,20 @@ function askAboutIncome(sheet: Worksheet): void {
   if (lines.length > 0) sheet.askOnce('income', message, 'They are costs', [sheet.omitting(lines, 'Leave them out')]);
 }
 
+/** A category with no amount of its own holds for the amounts below it that have none. */
+function carryHeads(sheet: Worksheet): void {
+  const heads = new Set<Line>();
+  let head: Line | undefined;
+  for (const line of sheet.lines) {
+    if (line.values.name) head = sheet.text(line, 'planned') || sheet.text(line, 'rate') ? undefined : line;
+    else if (head && line.cells.some(hasLetter)) {
+      line.values.name = head.values.name;
+      if (head.cells.filter(hasLetter).length === 1) heads.add(head);
+    }
+  }
+  sheet.setAside((line) => heads.has(line) && `“${line.values.name}” heads the rows below it`);
+}
+
 function askForCategories(sheet: Worksheet): void {
   let above = 'Other';
   for (const line of sheet.lines) {
@@ -95,6 +115,29 @@ function askForCategories(sheet: Worksheet): void {
       ...own.slice(0, 1).map((text) => sheet.retyping(line, 'name', text)),
       sheet.retyping(line, 'name', above, 'The one above'),
     ]);
+  }
+}
+
+/** A typed line with no amount is no cost. Just above one, it may head a section. */
+function leaveOutProse(sheet: Worksheet, keepsHeads: boolean): void {
+  const isCost = (line?: Line): boolean => Boolean(line && (sheet.text(line, 'planned') || sheet.text(line, 'rate')));
+  const heads = new Set(
+    sheet.lines.filter((line, at) => keepsHeads && !DASH.test(sheet.text(line, 'name')) && isCost(sheet.lines[at + 1])),
+  );
+  if (sheet.table.typed) sheet.leaveOut((line) => !isCost(line) && !heads.has(line) && 'it has no amount');
+}
+
+/** Tax and totals are often merged across the first columns, or set in a narrower table of their own. */
+function alignAmounts({ table, lines, mapping }: Worksheet): void {
+  const [names, amounts] = [mapping.indexOf('name'), mapping.indexOf('planned')];
+  const gap = table.rows.findIndex((cells, row) => row > (lines[0]?.row ?? 0) && !cells.some(Boolean));
+  for (const line of Math.min(names, amounts) >= 0 ? lines : []) {
+    const [name = '', amount = '', more] = line.cells.filter(Boolean).flatMap((cell) => cell.split(': '));
+    const isAstray = line.cells[amounts]
+      ? line.cells.indexOf(name) < names
+      : table.indents && gap > 0 && line.row > gap;
+    if (isAstray && !more && !isFigure(name) && isFigure(amount))
+      line.cells = mapping.map((_, index) => (index === names ? name : index === amounts ? amount : ''));
   }
 }
 
@@ -112,12 +155,19 @@ export const budget: KindRules = {
   names: ['name'],
   telling: ['planned', 'rate'],
   checksTotals: true,
+  looksRight: ({ name = '', description = name }) =>
+    !isReference(String(description)) && !isParticularOfQuote(String(description)),
+  prepare: alignAmounts,
   alsoReads: (sheet) => [...lineColumnsOf(sheet).keys()],
   isFirstSection: isIncome,
   worthOf: ({ cells }, place, { currency }) =>
     !cells.some((cell) => NAMED_TOTAL.test(cell)) &&
     // In a title, a figure with no sign is a date or a job's number.
-    cells.some((cell) => parseMoney(cell.slice(0, 40), currency) && (place === 'below' || currencySignIn(cell))) &&
+    cells.some((cell) =>
+      parseMoney(cell.slice(0, 40), currency)
+        ? place === 'below' || currencySignIn(cell)
+        : place !== 'above' && hasAmount(cell),
+    ) &&
     'an amount',
   adjust: (mapping, headings, lines) => findFactors(findNames(mapping, headings, lines), headings, lines),
   isSection: (text, field, sheet) =>
@@ -138,16 +188,19 @@ export const budget: KindRules = {
       ]);
     }
     findIncome(sheet);
+    leaveOutProse(sheet, true);
     multiplyRates(sheet);
     askAboutRivals(sheet);
     const totals = new Set(sheet.lines.flatMap(({ row, values }) => (values.planned === undefined ? [] : row)));
     leaveOutTotals(sheet);
     for (const { row } of sheet.lines) totals.delete(row);
     checkCurrencies(sheet);
+    carryHeads(sheet);
     carryGroups(sheet, 'name');
     askAboutIncome(sheet);
     askForCategories(sheet);
     describeLines(sheet);
     groupBySection(sheet, totals);
+    leaveOutProse(sheet, false);
   },
 };

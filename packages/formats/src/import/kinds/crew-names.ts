@@ -1,7 +1,9 @@
 import { groupBy } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
+import { isHeadingWord } from '../../sheets/headings';
 import { squash } from '../../sheets/text-cells';
 import { CREW_ROLE, isParticular, isWithheldName, MINOR, STREET } from '../../sheets/trade-words';
+import { hasDigit, startsInLowerCase } from '../../sheets/words';
 import { BARE_NAME, entryIn } from '../../typed/crew-line';
 import { isName } from '../facts';
 import { textOfRow } from '../left-out';
@@ -92,11 +94,20 @@ function askForMinorsName(sheet: Worksheet, line: Line, field: string): void {
   ]);
 }
 
+/** No heading vouches for a typed line's name, so it must look like the list's others. */
+function isOddName(name: string, areCapitalised: boolean): boolean {
+  const [bare = ''] = name.split(' (');
+  return hasDigit(bare) || bare.includes(':') || isHeadingWord(bare) || (areCapitalised && startsInLowerCase(bare));
+}
+
 export function checkNames(sheet: Worksheet, field: string): void {
+  const areCapitalised = sheet.lines.some(({ values }) => isName(String(values.personName)));
   const doubts = sheet.lines.flatMap((line) => {
     const { personName, email, phone } = line.values;
     const isOwn = personName && personName !== email && personName !== phone;
-    const cause = isOwn && NOT_NAMES.find(([shape]) => shape.test(String(personName)))?.[1];
+    const isOdd = sheet.table.typed && isOddName(String(personName), areCapitalised);
+    const cause =
+      isOwn && (NOT_NAMES.find(([shape]) => shape.test(String(personName)))?.[1] ?? (isOdd && 'may not be a name'));
     return cause ? { line, message: describeDoubt(String(personName), cause) } : [];
   });
   const offers = doubts.length * 2 > sheet.lines.length ? offersFor(sheet, 'personName') : [];

@@ -1,12 +1,13 @@
 import { fold, parseClock } from '@shootday/core';
 import { ADDRESS, cardIn, inSentenceCase, PHONE_NUMBER, squash } from '../../sheets/text-cells';
-import { isParticular } from '../../sheets/trade-words';
-import { hasDigit, isPlaceholder, mentions } from '../../sheets/words';
+import { CREW_ROLE, isFirm, isParticular } from '../../sheets/trade-words';
+import { hasDigit, isPlaceholder, mentions, oneOf } from '../../sheets/words';
 import { entryIn } from '../../typed/crew-line';
-import { clocksIn, contactsIn, hasName } from '../facts';
+import { clocksIn, contactsIn, hasName, hasStreet, isName } from '../facts';
 import { carryGroups } from '../fill-down';
 import { interrupts, textOfRow } from '../left-out';
-import { loneText, standsOut } from '../sift-rows';
+import type { Mapping } from '../reading';
+import { isGrouped, loneText, standsOut } from '../sift-rows';
 import type { KindRules, Line, LooseRow, Worksheet } from '../worksheet';
 import { askIfAfternoon } from './bare-times';
 import { CHILDREN, inferMinors } from './crew-minors';
@@ -17,6 +18,7 @@ const DEPARTMENT =
 const ON_CAMERA =
   /(^|[/&,] ?| and )((main|principal|supporting) )?(cast|talent|actors?|artiste?s|background|extras|models|performers|principals)($| ?[/&,]| and )/i;
 const headsCast = mentions('character, actor, artist, performer, talent, cast');
+const isLabel = oneOf('name, contact, role, phone, tel, cell, mobile, email, address, company, agent, agency');
 const NAME_FIELDS = ['personName', 'firstName', 'lastName'];
 
 const isOnCamera = (group: string): boolean =>
@@ -84,35 +86,70 @@ function worthOf(row: LooseRow, place: string, sheet: Worksheet): string | false
   return place === 'within' && !row.cells.some(isPlaceholder) && clocksIn(text).length > 0 && 'a time';
 }
 
+/** On a call sheet, each department's name heads its roles. */
+function findRoles(mapping: Mapping, headings: string[]): Mapping {
+  const at = headings.findIndex((heading, index) => !mapping[index] && DEPARTMENT.test(fold(heading)));
+  return at < 0 || mapping.includes('role') || mapping[at + 1] !== 'personName' ? mapping : mapping.with(at, 'role');
+}
+
+/** "Details" may head nothing but phones and emails. */
+function findContacts(mapping: Mapping, lines: readonly Line[]): Mapping {
+  const at = mapping.indexOf('notes');
+  const texts = lines.flatMap(({ cells }) => cells[at] || []);
+  const areContacts = texts[0] && texts.every((text) => squash(contactsIn(text).join()).length === squash(text).length);
+  return areContacts && !mapping.includes('phone') ? mapping.with(at, 'phone') : mapping;
+}
+
+/** With no column for it, a role may follow the name: "Ida Moss (DP)". */
+function splitRole({ values }: Line): void {
+  const {
+    texts: [name, role],
+    notes,
+  } = entryIn(String(values.personName).slice(0, 300));
+  if (!notes && isName(name) && CREW_ROLE.test(role) && !isFirm(role))
+    Object.assign(values, { personName: name, role });
+}
+
 export const crew: KindRules = {
   names: NAME_FIELDS,
   wanted: ['callTime', 'isMinor'],
-  // On a cast list, "Talent" heads the names.
-  adjust(mapping, headings) {
+  adjust(matched, headings, lines) {
+    const mapping = findContacts(findRoles(matched, headings), lines);
+    // On a cast list, "Talent" heads the names.
     const talent = headings.findIndex((heading, index) => squash(heading) === 'talent' && !mapping[index]);
     return talent < 0 || mapping.includes('personName') ? mapping : mapping.with(talent, 'personName');
   },
   isSection(text, field, sheet) {
-    if (hasDigit(text) || text.includes('@') || text.length > 60) return false;
-    return !field || field === 'department' || DEPARTMENT.test(fold(text)) || standsOut(text, field, sheet);
+    if ((hasDigit(text) && field !== 'department') || text.includes('@') || text.length > 60) return false;
+    return (
+      !field ||
+      field === 'department' ||
+      DEPARTMENT.test(fold(text)) ||
+      standsOut(text, field, sheet) ||
+      (!sheet.table.typed && isGrouped(sheet))
+    );
   },
   isFirstSection: isOnCamera,
   worthOf,
+  looksRight: ({ personName = '', role = '' }) =>
+    !isFirm(String(personName).split(' (')[0] ?? '') && !isLabel(String(role)) && !hasStreet(String(role)),
   finish(sheet) {
     const nameField = NAME_FIELDS.find((field) => sheet.has(field)) ?? '';
     const isCastList = [sheet.heading('personName'), sheet.heading('role')].some(
       (heading) => headsCast(heading) && !fold(heading).includes('crew'),
     );
     const isSurnameFirst = /(last|surname).*first/i.test(sheet.heading('personName'));
+    const firstSection = DEPARTMENT.test(fold(sheet.heading('role'))) ? sheet.heading('role') : undefined;
     carryGroups(sheet, 'department');
     splitContacts(sheet, 'email', 'phone');
     splitContacts(sheet, 'guardianEmail', 'guardianPhone');
     for (const line of sheet.lines) {
-      const { values, section } = line;
+      const { values, section = firstSection } = line;
       const full = fullName(line) ?? '';
       const written = isSurnameFirst ? full.replace(/^([^,]+), ?([^,(]*[^,( ])/, '$2 $1') : full;
       const { name = written, email, phone } = cardIn(written) ?? {};
       values.personName = name && !isPlaceholder(name) ? name : undefined;
+      if (!sheet.has('role') && CREW_ROLE.test(name)) splitRole(line);
       values.email ??= email;
       values.phone ??= values.otherPhone ?? phone;
       for (const field of ['callTime', 'pickUpTime', 'makeUpTime', 'onSetTime']) askIfAfternoon(sheet, line, field);

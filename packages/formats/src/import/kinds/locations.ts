@@ -1,19 +1,24 @@
 import { sortBy } from '@shootday/core';
 import { HEADER_DEPTH } from '../../files/limits';
-import { spelling } from '../../sheets/headings';
-import { PHONE_NUMBER } from '../../sheets/text-cells';
-import { contactsIn, hasStreet } from '../facts';
+import { isHeadingWord, spelling } from '../../sheets/headings';
+import { hasDigit } from '../../sheets/words';
+import { entryIn } from '../../typed/crew-line';
+import { clocksIn, contactsIn, hasStreet, phonesIn } from '../facts';
 import { labelledAs } from '../labelled-lines';
 import type { Mapping } from '../reading';
 import { loneText } from '../sift-rows';
 import type { KindRules, Line, Worksheet } from '../worksheet';
 
-const NAME_AND_NUMBER = new RegExp(String.raw`^(\p{L}[^\d+]{0,100}?)[\s,:/·–—-]{1,3}(${PHONE_NUMBER})$`, 'u');
-
 /** One column often gives both who to call and their number. */
 function splitContact({ values }: Line): void {
-  const [, name, number] = NAME_AND_NUMBER.exec(String(values.onSiteContactName ?? values.onSiteContactPhone)) ?? [];
-  if (number) Object.assign(values, { onSiteContactName: name, onSiteContactPhone: number });
+  const text = String(values.onSiteContactName ?? values.onSiteContactPhone ?? '');
+  if (phonesIn(text).length !== 1 || clocksIn(text)[0]) return;
+  const { texts, notes, details } = entryIn(text);
+  if (texts[0])
+    Object.assign(values, {
+      onSiteContactName: [...texts, notes, details.email].filter(Boolean).join(', '),
+      onSiteContactPhone: details.phone,
+    });
 }
 
 /** A call sheet sets the address under the name. */
@@ -54,6 +59,12 @@ export const locations: KindRules = {
       return !SHARED.every(isKept) && 'a hospital or parking';
     return place !== 'above' && row.cells.some(hasStreet) && 'an address';
   },
+  looksRight: ({ name = '', address = '' }) =>
+    (hasDigit(String(address)) || String(address).includes(',')) &&
+    !String(address).startsWith(String(name)) &&
+    !String(name).includes(':') &&
+    !isHeadingWord(String(name)),
+  isSection: (text, field, { table }) => !field && !table.typed && !text.includes(':'),
   otherRow: (line, sheet) =>
     Boolean(sheet.table.typed) &&
     !sheet.text(line, 'name') &&
@@ -73,7 +84,7 @@ export const locations: KindRules = {
         line.values.lat ??= Number(coordinates[0]);
         line.values.lng ??= Number(coordinates[1]);
       }
-      if (sheet.has('onSiteContactName') !== sheet.has('onSiteContactPhone')) splitContact(line);
+      if (!line.values.onSiteContactName || !line.values.onSiteContactPhone) splitContact(line);
       if (!name) sheet.ask(line, 'name', 'The location has no name.');
     }
   },

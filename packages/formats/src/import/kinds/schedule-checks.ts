@@ -1,5 +1,6 @@
 import { formatMinutes, parseClock, sum } from '@shootday/core';
 import { DAY_MINUTES, HALF_DAY, minuteOfDay, minutesOn, splitDate, timesAmong } from '../../sheets/time-cells';
+import { contactsIn, isName } from '../facts';
 import { quoteRows, textOfRow } from '../left-out';
 import { questionsIn } from '../reading';
 import { isStamp } from '../sift-rows';
@@ -8,17 +9,29 @@ import { DAY_BREAK, marksADay } from './schedule-days';
 import { TIME_FIELDS } from './schedule-times';
 
 const TIMING = [...TIME_FIELDS, 'pageEighths', 'fixed', 'mustEndBy', 'endsBySunset', 'shortestMinutes'];
-const SUN = /sun(rise|set)\W*\d\S*( [ap]m)?/gi;
+const SUN = /sun(rise|set)(?: is)?(?: at)?\W*\d\S*( [ap]m)?/gi;
 
 /** Whether a row has a time that the schedule lacks. A title's date stamp and sunrise are no part of one. */
-export function hasOtherTime(row: LooseRow, isInTable: boolean, { lines }: Worksheet): boolean {
+export function hasOtherTime(row: LooseRow, isInTable: boolean, { lines, table }: Worksheet): boolean {
   const text = textOfRow(row).slice(0, 500);
   const headsADay = marksADay(text) && row.cells.filter(Boolean).length === 1;
-  if (isInTable && !headsADay) return timesAmong(text).some(({ length }) => length > 2);
+  const isPreamble = table.typed && row.row < (lines[0]?.row ?? 0);
+  if (isInTable && !headsADay && !isPreamble)
+    return timesAmong(table.typed ? text.replace(SUN, '') : text).some(({ length }) => length > 2);
   // A day's heading matters only if that day is imported.
-  if (isInTable && (DAY_BREAK.test(text) || !lines.some(({ section }) => section && text.includes(section))))
+  if (
+    isInTable &&
+    headsADay &&
+    (DAY_BREAK.test(text) || !lines.some(({ section }) => section && text.includes(section)))
+  )
     return false;
-  if (isStamp(text) || row.cells.every((cell) => !cell || splitDate(cell).date)) return false;
+  // Beside a phone, a time is that person's call.
+  if (
+    isStamp(text) ||
+    (row.cells.some(isName) && contactsIn(text)[0]) ||
+    row.cells.every((cell) => !cell || splitDate(cell).date)
+  )
+    return false;
   const isKnown = (time: string): boolean => lines.some(({ values }) => values.plannedStart === parseClock(time));
   // "0630" is a time, where "1200" could be any number.
   const military = row.cells.filter((cell) => cell?.length === 4 && cell.startsWith('0') && parseClock(cell));

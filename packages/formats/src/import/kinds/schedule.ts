@@ -1,12 +1,15 @@
 import { parseClock } from '@shootday/core';
 import { blockType, typeFromTitle } from '../../sheets/choice-cells';
 import { describeDoubt } from '../../sheets/column';
+import { wholeDateIn } from '../../sheets/dates';
 import { candidatesFor } from '../../sheets/headings';
 import { NUMBERED_SCENE } from '../../sheets/trade-words';
 import { hasDigit, hasLetter, isTickBox, isWholeNumber, mentions, wordsOf } from '../../sheets/words';
+import { clocksIn, contactsIn } from '../facts';
 import { interrupts, textOfRow } from '../left-out';
 import type { Mapping } from '../reading';
-import { NAMED_TOTAL } from '../sift-rows';
+import { saysSomething } from '../samples';
+import { loneText, NAMED_TOTAL } from '../sift-rows';
 import type { KindRules, Line, Worksheet } from '../worksheet';
 import { checkDay, hasOtherTime } from './schedule-checks';
 import { chooseDays, DAY_BREAK, marksADay } from './schedule-days';
@@ -51,10 +54,15 @@ function readBanners(sheet: Worksheet): void {
 function borrowTitles(sheet: Worksheet): void {
   for (const line of sheet.lines) {
     if (!line.values.plannedStart || schedule.names.some((field) => sheet.text(line, field))) continue;
-    const spare = line.cells.find(
-      (cell, index) => hasLetter(cell) && !isTickBox(cell) && (sheet.mapping[index] ?? 'notes') === 'notes',
+    const isAlone = line.cells.filter(saysSomething).length === 1;
+    const spare = line.cells.find((cell, index) =>
+      isAlone
+        ? saysSomething(cell)
+        : hasLetter(cell) && !isTickBox(cell) && (sheet.mapping[index] ?? 'notes') === 'notes',
     );
     if (!spare) continue;
+    const field = sheet.mapping[line.cells.indexOf(spare)];
+    if (field && isAlone) line.values[field] = undefined;
     line.values.sceneLabel = spare.slice(0, 200);
     if (line.values.notes === line.values.sceneLabel) line.values.notes = undefined;
     sheet.note(line, 'sceneLabel', describeDoubt(spare, 'stands in for the missing title'));
@@ -84,10 +92,34 @@ function findTitles(mapping: Mapping, headings: string[], lines: readonly Line[]
   return mapping.map((field, index) => (index === notes ? 'sceneLabel' : index === other ? 'notes' : field));
 }
 
+/** A sentence that a person has chosen to import starts at the time in it. */
+function timeSentences(sheet: Worksheet): void {
+  const column = sheet.mapping.indexOf('plannedStart');
+  for (const line of sheet.lines.filter((each) => column >= 0 && sheet.isWanted(each) && sheet.table.typed))
+    line.cells = Object.assign([...line.cells], {
+      [column]: line.cells[column] || (clocksIn(textOfRow(line))[0] ?? ''),
+    });
+}
+
+/** A title that is merged down over slots of time is one block, which lasts until the next. */
+function joinSlots(sheet: Worksheet): void {
+  const merges = sheet.table.merges?.filter(({ column }) => sheet.mapping[column] === 'sceneLabel') ?? [];
+  sheet.setAside((line) => {
+    const isSlot = merges[0] && line !== sheet.lines.at(-1) && parseClock(loneText(line) ?? '');
+    return (
+      isSlot && merges.some(({ row, lastRow }) => line.row > row && line.row <= lastRow) && 'the block above goes on'
+    );
+  });
+}
+
 export const schedule: KindRules = {
   names: ['sceneLabel', 'type', 'sceneNumber'],
   telling: [...TIME_FIELDS, 'pageEighths', 'setting', 'timeOfDay'],
   wanted: ['plannedStart'],
+  prepare(sheet) {
+    joinSlots(sheet);
+    timeSentences(sheet);
+  },
   adjust: (mapping, headings, lines) => findTitles(findEnds(mapping, headings, lines), headings, lines),
   otherRow: (line, sheet) =>
     !sheet.text(line, 'plannedStart') &&
@@ -96,6 +128,7 @@ export const schedule: KindRules = {
     'it is a total',
   isSection: marksADay,
   isFirstSection: marksADay,
+  looksRight: ({ sceneLabel = '' }) => !contactsIn(String(sceneLabel))[0] && !wholeDateIn(String(sceneLabel)),
   worthOf: (row, place, sheet) =>
     (hasOtherTime(row, place === 'within', sheet) && 'a time') ||
     (place === 'within' && !marksADay(textOfRow(row)) && interrupts(row, sheet) && 'a title'),

@@ -5,11 +5,11 @@ import { describeDoubt } from '../../sheets/column';
 import { MONTH } from '../../sheets/dates';
 import { spelling } from '../../sheets/headings';
 import { DAY_MINUTES, HALF_DAY, minuteOfDay, minutesOn, minutesPerUnit } from '../../sheets/time-cells';
-import { MAX_SHOT_NAME_LENGTH, SCENE_HEAD, SHOT_SIZE } from '../../sheets/trade-words';
+import { MAX_SHOT_NAME_LENGTH, NUMBERED_SCENE, SCENE_HEAD, SHOT_SIZE } from '../../sheets/trade-words';
 import { hasDigit, isWholeNumber, oneOf } from '../../sheets/words';
 import { interrupts } from '../left-out';
 import type { Mapping } from '../reading';
-import { loneText, standsOut } from '../sift-rows';
+import { isGrouped, loneText, standsOut } from '../sift-rows';
 import type { KindRules, Line, Worksheet } from '../worksheet';
 
 const MAX_LIKELY_SHOT = 6 * 60;
@@ -17,14 +17,6 @@ const LEADING_TIMES = /^\d\d?:\d\d[-–]\d\d?:\d\d\W+(?=\w)/;
 const headsNumbers = oneOf('number, id, shotnumber, shotid');
 const SCENE_PARTS = ['episode', 'sequence', 'sceneLabel'];
 const DATE = new RegExp(String.raw`^(20\d\d-\d\d-\d\d|\d\d?-${MONTH})$`, 'i');
-
-/** A list that opens with a bare name, and has well-filled rows under each such name. */
-function isGrouped({ lines }: Worksheet): boolean {
-  const top = lines.slice(0, 20);
-  const heads = top.flatMap((line, index) => (loneText(line) ? index : []));
-  const isFull = (index: number): boolean => (lines[index]?.cells.filter(Boolean).length ?? 0) > 2;
-  return heads[0] === 0 && heads.length > 1 && heads.every((index) => isFull(index + 1));
-}
 
 const isCode = (label: string): boolean => label.length < 12 && hasDigit(label);
 
@@ -119,7 +111,17 @@ function checkLabels(sheet: Worksheet): void {
   }
 }
 
+/** A scene's head may have its number in one cell and its heading in another. */
+function joinHeads(sheet: Worksheet): void {
+  for (const line of sheet.lines.every((each) => NUMBERED_SCENE.test(sheet.text(each, 'label'))) ? [] : sheet.lines) {
+    const [label, texts] = [sheet.text(line, 'label'), [...new Set(line.cells)].filter(Boolean)];
+    if (NUMBERED_SCENE.test(label) && texts.length < 4)
+      line.cells = line.cells.map((cell) => (cell === label ? texts.join(' - ') : ''));
+  }
+}
+
 export const shots: KindRules = {
+  prepare: joinHeads,
   names: ['label', 'description'],
   adjust: (mapping, headings, lines) => findSizes(withoutSpareTimes(mapping, headings), headings, lines),
   otherRow(line, sheet) {

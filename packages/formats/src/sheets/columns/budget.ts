@@ -9,7 +9,7 @@ export const budget = columnsOf(BudgetCategoryFields.shape, translations.BUDGET,
   name: [
     'Category',
     text,
-    'budget category, cost category, cost centre, cost center, budget line, category name, account name, account title, account description, department, section, description, line item, item, expense, account, cost item, expense item, service, what, phase, role, vendor',
+    'budget category, cost category, cost centre, cost center, budget line, category name, account name, account title, account description, department, section, description, line item, item, expense, account, cost item, expense item, service, what, phase, role, vendor, line',
     { like: /categor|description|\b(costs|expenses|items)$/ },
   ],
   detail: ['Detail', text, 'purpose', { importOnly }],
@@ -31,7 +31,7 @@ export const budget = columnsOf(BudgetCategoryFields.shape, translations.BUDGET,
   planned: [
     'Planned',
     money,
-    'plan, budget, budgeted, allocated, allocation, planned amount, planned cost, budget amount, estimate, estimated, estimated total, estimated cost, projected cost, projected, total, total cost, line total, subtotal, amount, cost, fee, quote, quoted, bid',
+    'plan, budget, budgeted, allocated, allocation, planned amount, planned cost, budget amount, estimate, estimated, estimated total, estimated cost, projected cost, projected, total, total cost, line total, subtotal, amount, cost, fee, quote, quoted, bid, net, gross, how much',
     { like: /^(?!.*(actual|remain|left|variance)).*(budget|estimate|total)/ },
   ],
 });

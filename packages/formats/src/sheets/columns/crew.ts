@@ -9,7 +9,7 @@ import { ANY_NOTES, columnsOf, importOnly, NOTES, PHONE } from './shared';
 import * as translations from './translations';
 
 const CONTACT = 'contact, contact info, contact details';
-const A_PHONE = String.raw`phone|\b(?:cell|mobile|tel|whats ?app)\b|best number`;
+const A_PHONE = String.raw`phone|\b(?:cell|mobile|tel|whats ?app)\b|best number|^number$`;
 
 /** A heading with one of these words that is about the person, or about their guardian. */
 const own = (words: string): RegExp =>

@@ -8,7 +8,7 @@ export const locations = columnsOf(LocationFields.shape, translations.LOCATIONS,
   name: [
     'Name',
     text,
-    'location, location name, set location, shoot location, shooting location, filming location, actual location, place, venue, venue name, site, spot, set, title',
+    'location, location name, set location, shoot location, shooting location, filming location, actual location, place, venue, venue name, site, spot, studio, set, title',
   ],
   address: [
     'Address',

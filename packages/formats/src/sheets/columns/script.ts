@@ -8,6 +8,7 @@ export const script = columnsOf(BlockFields.shape, translations.SCRIPT, {
   sceneNumber: ['Scene no.', text, 'scene #, sc, scene, #'],
   sceneLabel: ['Heading', text, 'scene heading, slugline, slug, set, title, location, scene'],
   ...SCENE_DETAILS,
+  timeOfDay: ['D/N', text, `${SCENE_DETAILS.timeOfDay?.[2]}, time`],
   plannedMinutes: ['Minutes', length, 'shoot time, shoot minutes, est shoot minutes, est time, estimated time'],
   notes: ['Synopsis', text, `description, summary, ${NOTES}`],
 });

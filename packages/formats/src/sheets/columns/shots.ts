@@ -17,12 +17,12 @@ export const shots = columnsOf(ShotFields.shape, translations.SHOTS, {
   label: [
     'Shot',
     text,
-    'shot id, shot name, shot code, shot title, shot needed, shots needed, scene/shot, sh, slate, name, title, code, photo, #, id, setup, group, grouping, combination, picture, pose, board, panel, frame',
+    'shot id, shot name, shot code, shot title, shot needed, shots needed, scene/shot, sh, slate, name, title, code, photo, #, id, setup, group, grouping, combination, picture, pose, board, panel, frame, sku',
   ],
   description: [
     'Description',
     text,
-    'shot description, desc, action, subject action, visual, visuals, content, subject, what',
+    'shot description, desc, action, subject action, visual, visuals, video, content, subject, what, product',
     { keywords: ['description', 'descriptions', 'action'] },
   ],
   plannedMinutes: [

@@ -7,10 +7,10 @@ const PHONE =
 const LENGTH = 'dauer, duree, duracion';
 const SET = 'motiv, decor, decorado';
 const SCENE: Translations = {
-  sceneNumber: 'szene, bild, sequence, escena, secuencia',
+  sceneNumber: 'szene, bild, sequence, escena, secuencia, seq',
   setting: 'i/a, innen/aussen',
   timeOfDay: 'tag/nacht, stimmung, effet, jour/nuit, dia/noche',
-  pageEighths: 'seiten, paginas',
+  pageEighths: 'seiten, paginas, pags',
   cast: 'rollen, darsteller, personnages, comediens, personajes, actores, reparto',
 };
 
@@ -58,7 +58,7 @@ export const BUDGET: Translations = {
   name: 'kategorie, bezeichnung, posten, leistung, beschreibung, position, categorie, poste, designation, libelle, categoria, partida, concepto',
   quantity: 'menge, anzahl, quantite, qte, cantidad',
   periods: 'tage, jours, dias',
-  rate: 'einzelpreis, tagessatz, preis, prix unitaire, tarif, prix, precio unitario, precio',
+  rate: 'einzelpreis, tagessatz, preis, prix unitaire, pu, tarif, prix, precio unitario, precio',
   planned: 'geplant, gesamt, gesamtpreis, betrag, summe, kosten, prevu, montant, cout, presupuesto, importe, coste',
 };
 
