@@ -14,6 +14,7 @@ export function readAsLists(sheet: Worksheet): void {
   const head = sheet.lines.find((line) => !loneText(line));
   const below = sheet.lines.filter(({ row }) => row > (head?.row ?? 0));
   sheet.mapping.fill(undefined).splice(0, 2, 'sceneLabel', 'description');
+  sheet.unmatched.clear();
   sheet.lines = (head?.cells ?? []).flatMap((scene, column) =>
     below.flatMap(({ row, cells }) =>
       (cells[column] ?? '')

@@ -69,6 +69,7 @@ function askForMissing(sheet: Worksheet, { names, wanted = [] }: KindRules): voi
   const lists: Answer[] = mayBeLists(sheet)
     ? [{ label: 'Each column is a list of shots', mapping, confirmed: { [SEPARATE_LISTS]: true } }]
     : [];
+  if (sheet.isGuessed && lists[0]) sheet.unmatched.clear();
   const tracks = sheet.has('plannedStart') && !sheet.has(...names) && !options.mapping ? offersFor(sheet, name) : [];
 
   if (sheet.isGuessed && doubt && (table.typed || headerRow >= 0 || !isSureGuess(table, mapping)))
