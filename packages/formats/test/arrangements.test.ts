@@ -19,6 +19,10 @@ test.each([
   ['locations', 'one place down the page', 'Venue,Oak Barn\nAddress,4 Mill Lane\nTown,Frome\nPhone,555 010 0101', 'Name;Address;Phone\nOak Barn;4 Mill Lane, Frome;555 010 0101'],
   ['budget', 'a row for each category', 'Category,Item,Cost\nVenue,,\n,Hire,600\nMusic,,\n,DJ,80', 'Category,Planned\nVenue,600\nMusic,80'],
   ['budget', 'tax merged across', 'Qty,Description,Total\n2,Albums,300\nTax,,60\nTotal,,360', 'Category,Planned\nAlbums,300\nTax,60'],
+  ['budget', 'totals in its heads', 'Venue - $900\n- Hire: $700\n- Chairs: $200\nPhoto - $420\n- Day: $350\n- Album: $70\nTotal: $1,320', 'Category,Planned\nVenue,700\nVenue,200\nPhoto,350\nPhoto,70'],
+  ['budget', 'a remark after an amount', 'Photos 3,200\nVideo 2,800 (deposit 500 paid)\nBand 900', 'Category,Planned\nPhotos,3200\nVideo,2800\nBand,900'],
+  ['crew', 'an email under each phone', 'Name,Role,Contact\nIda,DP,555 010 0101\n,,ida@example.com', 'Name,Role,Phone,Email\nIda,DP,555 010 0101,ida@example.com'],
+  ['crew', 'two lists that touch', 'Ida Moss,DP,555 010 0101,Al Roy,Grip,555 010 0103\nJo Penn,AC,555 010 0102,Bo Li,PA,555 010 0104', 'Name,Role,Phone\nIda Moss,DP,555 010 0101\nJo Penn,AC,555 010 0102\nAl Roy,Grip,555 010 0103\nBo Li,PA,555 010 0104'],
   ['shots', 'heads in two cells', 'Shot,Size,Description\nScene 4,,Barn\n4A,WS,Master', 'Scene,Shot,Size,Description\nScene 4 - Barn,4A,WS,Master'],
   ['schedule', 'a column of remarks', 'Start,Title,AV cue\n6pm,Doors,Music\n7pm,Welcome,Mic 1', 'Start,Title,Notes\n6pm,Doors,AV cue: Music\n7pm,Welcome,AV cue: Mic 1'],
 ])('%s with %s reads as a clean file does', (kind, _, written, clean) => {
@@ -28,6 +32,8 @@ test.each([
 // biome-ignore format: one case to a line
 test.each([
   ['crew', 'Name,Role,Diet\nIda,DP,Vegan\nJo,AC,', 'Diet', 'Import it', 'notes', ['Diet: Vegan', undefined]],
+  ['crew', 'Name,Phone\nBridal Party,\nIda Moss,555 0101\nClose Family,\nJo Penn,555 0102', 'Bridal Party', 'Leave them out', 'personName', ['Ida Moss', 'Jo Penn']],
+  ['budget', 'Photos 3,200\nDJ 900 - 1,100', 'DJ 900', 'It is read right', 'planned', [320000, 110000]],
   ['schedule', 'Hora,Esc.,Decorado\n8:00,3,Cocina\n9:00,5,Calle', 'Esc.', 'Import it', 'sceneNumber', ['3', '5']],
   ['schedule', '1pm Formals\nGran will need a chair for this\n2pm Vows', 'Gran', 'Add to the notes above', 'notes', ['Gran will need a chair for this', undefined]],
   ['schedule', 'Time,Monday,Tuesday\n8am,Office,Dock\n9am,Lab,Roof', 'Each day', 'Use Tuesday', 'sceneLabel', ['Dock', 'Roof']],
@@ -69,6 +75,21 @@ describe('a Word file', () => {
     const places = await readAny('locations', file);
     expect(places.column('name')).toEqual(['The Mill', 'The Barn']);
     expect(places.questions).toEqual([expect.stringContaining('Fee: $500')]);
+  });
+
+  test('may have only a title over each table', async () => {
+    const file = docx(
+      [
+        ['Date', 'Friday', 'Crew call', '05:45'],
+        ['Sunrise', '06:08', 'Sunset', '20:12'],
+      ],
+      'Schedule',
+      [
+        ['0545', 'Meet'],
+        ['0900', 'Interview'],
+      ],
+    );
+    expect((await readAny('schedule', file)).column('sceneLabel')).toEqual(['Meet', 'Interview']);
   });
 
   test('offers its timeline to an import of its people', async () => {

@@ -30,7 +30,7 @@ test.each([
 // biome-ignore format: a case to a line
 test.each([
   ['budget', 'Item,Amount\nCrew,45\nVan,5\nNet,50\nVAT,10\nTotal incl. VAT,60', 'name', ['Crew', 'Van', 'VAT']],
-  ['budget', 'Item,Amount\nAbove,50\nDirector,30\nCast,20\nBelow,26\nCrew,20\nFood,6\nTotal,76', 'name', ['Director', 'Cast', 'Crew', 'Food']],
+  ['budget', 'Item,Amount\nAbove,50\nDirector,30\nCast,20\nBelow,26\nCrew,20\nFood,6\nTotal,76', 'name', ['Above', 'Above', 'Below', 'Below']],
   ['budget', 'Item,Amount\nCrew,30\nVan,20\nKit,50\nTotal,100', 'name', ['Crew', 'Van', 'Kit']],
   ['budget', 'Category,Item,Cost\nArt,Kite,4\n\nLocation,Parking,\nFood,Tea,9', 'name', ['Art', 'Location', 'Food']],
   ['crew', 'Role,Name\nCAST & CREW,\nDP,Ida\nTALENT / GUESTS,\nBaker,Jo', 'isTalent', [undefined, true]],

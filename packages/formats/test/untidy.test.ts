@@ -108,7 +108,7 @@ const SAME = {
     'amounts in thousands': ['Category,Budget ($000s)\nCrew,12', 'Category,Planned\nCrew,12000'],
     'totals above their lines': [
       'Description,Total\nCAMERA,800\nDIT,500\nLens,300\nSOUND,400\nMixer,400\nTOTAL,1200',
-      'Category,Planned\nDIT,500\nLens,300\nMixer,400',
+      'Category,Planned\nCamera,500\nCamera,300\nSound,400',
     ],
     German: [
       'Bezeichnung;Menge;Einzelpreis;Gesamt\nLicht;pauschal;;1.200,00 €\nSumme netto;;;1.200,00 €',

@@ -14,7 +14,7 @@ import { labelOf, readLabelled } from './labelled-lines';
 import { likeliestSheets } from './likeliest-sheet';
 import { cropped, findRegions, sideBySide, wholeOf } from './regions';
 import { loneText } from './sift-rows';
-import { fitOf, kindOf } from './table-kind';
+import { fitOf, kindOf, kindOfTitle } from './table-kind';
 import { readTurned } from './turned';
 import type { LooseRow } from './worksheet';
 
@@ -118,6 +118,7 @@ function lastResort(table: Table, regions: Region[], unknown: Region[], kind: Sh
   if (priced) return [regions.length > 1 ? cropped(table, priced) : table, [priced]];
   const [region = wholeOf(table)] = sortBy(
     regions,
+    (each) => Number(kindOfTitle(table.rows[each.top]) !== kind || !unknown.includes(each) || each.top === each.bottom),
     (each) => Number(signsIn(each) < 2 && fitOf(table, each, kind) <= 1 && fitOfCells(table, each, kind) <= 1),
     // A table of another kind is the last choice.
     (each) => Number(!unknown.includes(each) && hasUnheaded),

@@ -47,11 +47,13 @@ export function guessColumns(table: Table, kind: SheetKind, headerRow: number, w
   const mapping: Mapping = [];
   const free = (field: string): boolean =>
     !mapping.includes(field) && SHEETS[kind].some((column) => column.field === field);
+  const roles = [...Array(width).keys()].find((index) => couldHold(table, headerRow, index)[0] === 'role');
   for (let index = 0; index < width; index++) {
     const texts = kind === 'shots' ? samplesBelow(table, headerRow, index) : [];
     const own = Object.entries(SHOT_GIVEAWAYS).flatMap(([field, fits]) => (texts[0] && most(texts, fits) ? field : []));
     // A shot's scene stands before its description.
-    const isInOrder = (field: string): boolean => field !== 'sceneLabel' || !mapping.includes('description');
+    const isInOrder = (field: string): boolean =>
+      field === 'role' ? index === (roles ?? index) : field !== 'sceneLabel' || !mapping.includes('description');
     mapping.push([...own, ...couldHold(table, headerRow, index)].filter(isInOrder).find(free));
   }
   // A line's amount follows what it was worked out from.
@@ -67,7 +69,7 @@ export function guessColumns(table: Table, kind: SheetKind, headerRow: number, w
   return mapping.map((field, index) => (figures.includes(index) ? fields[figures.indexOf(index)] : field));
 }
 
-/** Whether a table with no headings can be read only one way: a stripboard, costs, or people with roles and contacts. */
+/** Whether a table with no headings can be read only one way: a stripboard, a timeline, costs, or people with roles and contacts. */
 export function isSureGuess(table: Table, mapping: Mapping): boolean {
   const columns = mapping.map((_, index) => samplesBelow(table, -1, index));
   const textsOf = (field: string): string[] => columns[mapping.indexOf(field)] ?? [];
@@ -75,6 +77,7 @@ export function isSureGuess(table: Table, mapping: Mapping): boolean {
     mapping.every((field = '', index) => fields.includes(field) || !columns[index]?.[0]);
   if (mapping.includes('setting') && mapping.includes('pageEighths'))
     return hasOnly('sceneNumber', 'setting', 'sceneLabel', 'timeOfDay', 'pageEighths', 'cast', 'notes');
+  if (mapping.includes('plannedStart')) return hasOnly('plannedStart', 'sceneLabel') && mapping.includes('sceneLabel');
   if (mapping.includes('planned')) return hasOnly('name', 'planned') && mapping.includes('name');
   return (
     hasOnly('personName', 'role', 'phone', 'email') &&

@@ -4,10 +4,10 @@ import { BY_A_WORD, candidatesFor, isHeadingWord } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
 import { cardIn, isShouted, squash } from '../sheets/text-cells';
 import { CREW_ROLE, isParticular } from '../sheets/trade-words';
-import { hasLetter, oneOf, opensWith, wordsOf } from '../sheets/words';
+import { hasDigit, hasLetter, oneOf, opensWith, wordsOf } from '../sheets/words';
 import { readTypedCrew } from '../typed/crew';
 import { BARE_NAME, entryIn } from '../typed/crew-line';
-import { typedLine } from '../typed/lines';
+import { DASH, typedLine } from '../typed/lines';
 import { isName } from './facts';
 import { cellKey } from './reading';
 import type { LooseRow } from './worksheet';
@@ -122,7 +122,10 @@ function withHeadingsAsNames(labelled: Labelled[], rows: readonly LooseRow[]): L
 }
 
 function placesIn(labelled: Labelled[]): [Labelled[], Table | undefined] {
-  const fields = labelled.map(({ label }) => placeField(label) ?? '');
+  // "Addresses for Saturday" heads a list, with a whole address in each line.
+  const isList = (value: string): boolean =>
+    value.split('\n').filter((line) => DASH.test(line) && hasDigit(line)).length > 1;
+  const fields = labelled.map(({ label, value }) => (!isList(value) && placeField(label)) || '');
   // Any other phone may be the production office's.
   const used = labelled.filter((_, at) =>
     fields[at] === 'onSiteContactPhone'

@@ -56,6 +56,10 @@ export function fileQuestions(
       `There may be more for ${KIND_TITLES[open[0][1].kind]} in ${places.join('; ')}${open.length > MAX_NAMED ? ' and elsewhere' : ''}.`,
       [
         { label: 'Import that too', taken: deciding(true) },
+        ...(open[1] ? open.slice(0, MAX_NAMED) : []).map(([index], at) => ({
+          label: `Add only ${places[at]}`,
+          taken: { ...deciding(false), [index]: true },
+        })),
         { label: 'Leave that out', taken: deciding(false) },
       ],
     );

@@ -28,7 +28,7 @@ export { columnLetters } from './worksheet';
 const LINKS = ['location', 'sceneNumber'];
 const isNothing = oneOf('none, null');
 const isWithheld = oneOf(
-  'na, nan, unknown, unassigned, o/c, n/c, w/n, on call, no call, off, hold, will notify, self, self drive, self-drive, s/d, o/t, own transport',
+  'na, nan, unknown, unassigned, o/c, n/c, w/n, on call, no call, off, hold, will notify, self, self drive, self-drive, s/d, o/t, own transport, free, in kind, included, waived',
 );
 const FORMULA_ERROR =
   /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!|ERROR!|NV|BEZUG!|WERT!|VALEUR!|¡VALOR!|##+)$/;

@@ -6,9 +6,10 @@ import { isFigure } from '../sheets/text-cells';
 import { isParticular, namesAThirdParty } from '../sheets/trade-words';
 import { hasDigit } from '../sheets/words';
 import { clocksIn } from './facts';
+import { couldHold } from './guess-columns';
 import { isLabelledRow, isTwoTier } from './header';
 import { figureColumns, isTelling, most } from './samples';
-import { kindOf } from './table-kind';
+import { kindOf, kindOfTitle } from './table-kind';
 
 /** How many rows are enough to tell a table's shape. */
 const SAMPLE_ROWS = 20;
@@ -142,13 +143,18 @@ function atGutter(
   return undefined;
 }
 
-/** Lists with no headings stand side by side where a blank column parts two runs of columns of one shape. */
+/** Lists with no headings stand side by side where two runs of columns have one shape. */
 export function sideBySide(table: Table, region: Region): Region[] {
   const rows = rowsOf(table, region).filter((cells) => textsOf(cells).length > 1);
   const isFilled = (column: number): boolean => rows.some((cells) => cells[column]);
   const columns = [...Array(region.right - region.left + 1).keys()];
   const first = columns.findIndex(isFilled);
-  const second = columns.findIndex((column) => column > first && isFilled(column) && !isFilled(column - 1));
+  const looks = columns.filter(isFilled).map((column) => couldHold({ rows }, -1, column).join());
+  const half = looks.length / 2;
+  const repeats = half > 1 && looks.every((look, at) => look === looks[at % half]);
+  const second = columns.findIndex(
+    (column) => column > first && isFilled(column) && (!isFilled(column - 1) || (repeats && column === first + half)),
+  );
   const figures = figureColumns(rows);
   const shapeFrom = (start: number): string =>
     figures.flatMap((column) => (column >= start && column < start + second - first ? column - start : [])).join();
@@ -156,6 +162,12 @@ export function sideBySide(table: Table, region: Region): Region[] {
   if (second < 0 || !hasWords || !shapeFrom(first) || shapeFrom(first) !== shapeFrom(second)) return [region];
   const [left, right] = halves(region, second, region.bottom);
   return [left, ...sideBySide(table, right)];
+}
+
+/** "Locations" is also a department of a crew, and "Crew" a section of a budget. */
+function opensAnother(cells: string[] | undefined, asked: SheetKind, isInTable: boolean): boolean {
+  const kind = kindOfTitle(cells);
+  return kind === 'schedule' || (Boolean(kind) && !isInTable && ['schedule', 'locations'].includes(asked));
 }
 
 /** Splits a sheet into its tables and the text between them, by headings and by blank rows and columns. */
@@ -184,6 +196,8 @@ export function findRegions(table: Table, asked: SheetKind, region = wholeOf(tab
         at = sides[0].bottom - region.top;
         start = at + 1;
       } else headerAt = at;
+    } else if (opensAnother(rows[at], asked, headerAt !== undefined)) {
+      closeBefore(at);
     } else if (headerAt !== undefined && !rows[at - 1]?.some(Boolean)) {
       const above = rows.slice(headerAt + 1, Math.min(at, headerAt + SAMPLE_ROWS));
       if (above.some((cells) => textsOf(cells).length > 1) && isForeign(blockAt(rows, at), above)) {

@@ -1,7 +1,7 @@
 import { count } from '@shootday/core';
 import { describeDoubt } from '../sheets/column';
 import { wordsOf } from '../sheets/words';
-import { isName } from './facts';
+import { hasName, isName } from './facts';
 import { quoteRows } from './left-out';
 import { titleOf } from './review-columns';
 import { loneText } from './sift-rows';
@@ -28,7 +28,9 @@ export function askAboutCells(sheet: Worksheet): void {
 /** Leaves out the lone texts among a table's full rows, unless they have the look of a row that is yet to be filled in. */
 export function leaveOutStrays(sheet: Worksheet): void {
   const { kind, lines, table } = sheet;
-  const full = lines.filter(({ cells }) => cells.filter(Boolean).length > (kind === 'budget' ? 1 : 2));
+  const full = lines.filter(
+    ({ cells }) => cells.filter(Boolean).length > (kind === 'budget' || sheet.mapping.length < 3 ? 1 : 2),
+  );
   if (table.typed || table.holds || kind === 'schedule' || full.length * 2 < lines.length) return;
   const isBelow = ({ row }: Line): boolean =>
     table.rows.slice(full.at(-1)?.row, row).some((cells) => !cells.some(Boolean));
@@ -41,7 +43,11 @@ export function leaveOutStrays(sheet: Worksheet): void {
   sheet.doubt((line) => {
     const text = loneText(line);
     if (!text) return false;
-    const isOdd = kind === 'crew' && !isName(text) && full.some(({ values }) => isName(String(values.personName)));
+    // In a list that opens with one, a name with nothing beside it may head a group.
+    const mayHead = lines[0] !== full[0] && full.some(({ row }) => row === line.row + 1);
+    const isOdd =
+      kind === 'crew' &&
+      (mayHead || (!hasName(text.replace('\n', ' ')) && full.some(({ values }) => isName(String(values.personName)))));
     return isOdd || isBelow(line) || text.includes(': ') || isSentence(line);
   });
 }

@@ -1,8 +1,10 @@
+import { isFigure } from '../sheets/text-cells';
 import { sortBy, sum } from '@shootday/core';
 import { HEADER_DEPTH } from '../files/limits';
 import type { Region, Table } from '../files/table';
 import { candidatesFor, headingCount, holdsData, isHeaderOfAnyKind, KINDS } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
+import { oneOf, type TextTest } from '../sheets/words';
 import { findHeaderRow, headingsAt } from './header';
 import { KIND_RULES } from './kind-rules';
 import { mapColumns } from './map-columns';
@@ -28,6 +30,12 @@ export function fitOf({ rows }: Table, { top, bottom, left, right }: Region, kin
   });
 }
 
+/** Under its title, each row has a time and what happens then. */
+function isTimeline({ rows }: Table, { top, bottom }: Region): boolean {
+  const below = rows.slice(top + 1, bottom + 1).map((cells) => cells.filter(Boolean));
+  return kindOfTitle(rows[top]) === 'schedule' && bottom > top && below.every(([time, title]) => !time || (title && isFigure(time)));
+}
+
 /** What a region's headings say that it lists. Among others, it must open with them, or it is only text. */
 export function kindOf(table: Table, region: Region, asked: SheetKind, isAmongOthers = false): SheetKind | undefined {
   const { top, bottom, left, right } = region;
@@ -36,8 +44,8 @@ export function kindOf(table: Table, region: Region, asked: SheetKind, isAmongOt
     !holdsData(cells) &&
     (isHeaderOfAnyKind(cells) ||
       (!cells.some((cell) => cell.endsWith(':')) &&
-        headingCount(cells, asked) * 2 > Math.max(2, cells.filter(Boolean).length)));
-  if (isAmongOthers && !opening.some(mayBeHeadings)) return undefined;
+        headingCount(cells, asked) * 2 >= Math.max(4, cells.filter(Boolean).length)));
+  if (isAmongOthers && !opening.some(mayBeHeadings)) return asked !== 'schedule' && isTimeline(table, region) ? 'schedule' : undefined;
   // A list of scenes is a script only where one is asked for.
   const fits = KINDS.filter((kind) => kind !== (asked === 'script' ? 'schedule' : 'script')).map((kind) => ({
     kind,
@@ -45,4 +53,16 @@ export function kindOf(table: Table, region: Region, asked: SheetKind, isAmongOt
   }));
   const [best] = sortBy(fits, ({ kind, fit }) => -fit * (kind === asked ? BENEFIT_OF_THE_DOUBT : 1));
   return best && best.fit > 1 ? best.kind : undefined;
+}
+
+const TITLES: Partial<Record<SheetKind, TextTest>> = {
+  crew: oneOf('crew, contacts, key contacts, team, vendors, suppliers'),
+  schedule: oneOf('schedule, shooting schedule, timeline, timings, running order, run of show, itinerary'),
+  locations: oneOf('locations, venues, addresses'),
+};
+
+/** What a row that is only a title, such as "Schedule", says is below it. */
+export function kindOfTitle(cells: readonly string[] = []): SheetKind | undefined {
+  const [title, more] = cells.filter(Boolean);
+  return title && !more ? KINDS.find((kind) => TITLES[kind]?.(title.replace(':', ''))) : undefined;
 }

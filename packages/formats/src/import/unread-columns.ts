@@ -107,7 +107,13 @@ const REMARKS = ['words', 'names', 'codes', 'numbers'];
 export function keepRemarks(sheet: Worksheet): void {
   if (sheet.options.mapping || !MAIN_FIELDS[sheet.kind]?.every((field) => sheet.has(field))) return;
   for (const { index, worth, field } of unreadColumns(sheet)) {
-    if (field !== 'notes' || !REMARKS.includes(worth)) continue;
+    // Beyond a column with no heading, it may belong to another list.
+    if (
+      sheet.headings.slice(sheet.mapping.findIndex(Boolean), index).includes('') ||
+      field !== 'notes' ||
+      !REMARKS.includes(worth)
+    )
+      continue;
     sheet.mapping[index] = field;
     sheet.unmatched.delete(index);
   }

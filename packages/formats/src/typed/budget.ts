@@ -21,7 +21,11 @@ const REMARK = /(?<=\d\S{0,2}) \((?!.*\b(?:each|per|x)\b)[^()]*\)$/;
 /** "Crew: $4,500", "Catering ... 350" or "$800 location". */
 export function readTypedBudget(lines: TypedLine[]): Table | undefined {
   const entries = lines.map(({ text }) =>
-    NUMBERED_TITLE.test(text) ? undefined : SHAPES.map((shape) => shape.exec(text)?.groups).find(Boolean),
+    NUMBERED_TITLE.test(text)
+      ? undefined
+      : [text, text.replace(REMARK, '')]
+          .flatMap((each) => SHAPES.map((shape) => shape.exec(each)?.groups))
+          .find(Boolean),
   );
   const amounts = entries.map((entry) => /\p{Sc}|\d[\d.,k]/u.test(entry?.amount ?? ''));
   if (!isMostlyList(amounts, lines)) return undefined;

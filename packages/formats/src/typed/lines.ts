@@ -5,7 +5,7 @@ const PICTURES = /^(?:(?![⭐★])\p{Extended_Pictographic}|\p{Emoji_Modifier}|\
 const MARKDOWN = /^#{1,4} +|\*\*(?=\S)|(?<=[^\s*])\*\*/g;
 const CHAT_BOLD = /^\*([^\s*][^*]*)(?<! )\*/;
 
-export const DASH = / -+ | ?[.…_]{4,} ?|(?<!\d) ?[–—] ?| ?[–—] ?(?!\d)/;
+export const DASH = / -+ |(?: ?[.…_]){4,} ?|(?<!\d) ?[–—] ?| ?[–—] ?(?!\d)/;
 
 export interface TypedLine {
   /** Without its bullet, number or emoji. */

@@ -56,6 +56,12 @@ function findSubtotals(sheet: Worksheet): void {
   const guesses = [heads, sumsAmong(costs, -1, () => 2), sumsAmong(costs, 1, () => 1)];
   const proven = guesses.find((lines) => lines.length > 0 && stated.includes(all - sum(lines, amountOf)));
   const sure = new Set(proven ?? (heads.length > 1 && heads.every(isHead) ? heads : []));
+  // A total over its rows is also their section's head.
+  for (const line of proven === guesses[1] ? [] : [...sure].filter((each) => !sheet.isWanted(each))) {
+    line.section = sheet.text(line, 'name');
+    line.cells = line.cells.map((cell) => (cell === line.section ? cell : ''));
+    sheet.dropped.push(line);
+  }
   sheet.setAside((line) => sure.has(line) && 'it is the total of the rows beside it');
   if (sure.size > 0) return;
   // Heads that cover all the other rows are no chance.

@@ -1,9 +1,9 @@
 import { formatMoney, parseMoney, sortBy } from '@shootday/core';
-import { describeDoubt } from '../../sheets/column';
+import { describeDoubt, type SheetRow } from '../../sheets/column';
 import { candidatesFor, spelling } from '../../sheets/headings';
 import { isFigure } from '../../sheets/text-cells';
 import { isReference } from '../../sheets/trade-words';
-import { currencySignIn, hasDigit, hasLetter, oneOf } from '../../sheets/words';
+import { currencySignIn, digitsOf, hasDigit, hasLetter, oneOf } from '../../sheets/words';
 import { DASH } from '../../typed/lines';
 import { hasAmount } from '../facts';
 import { carryGroups } from '../fill-down';
@@ -12,7 +12,7 @@ import { offersFor, readingFrom } from '../review-columns';
 import { most } from '../samples';
 import { NAMED_TOTAL, standsOut } from '../sift-rows';
 import { passingOver } from '../unread-columns';
-import type { KindRules, Line, Worksheet } from '../worksheet';
+import type { KindRules, Line, LooseRow, Worksheet } from '../worksheet';
 import { describeLines, lineColumnsOf } from './budget-lines';
 import { findFactors, multiplyRates } from './budget-rates';
 import { groupBySection, isIncome, isSpending } from './budget-sections';
@@ -145,30 +145,51 @@ function alignAmounts({ table, lines, mapping }: Worksheet): void {
 function findNames(mapping: Mapping, headings: string[], lines: readonly Line[]): Mapping {
   const corner = headings.findIndex(Boolean) - 1;
   const texts = lines.map(({ cells }) => cells[corner] ?? '');
-  if (mapping.includes('name')) return mapping;
+  const at = mapping.indexOf('name');
+  const holdsWords = (index: number): boolean =>
+    most(
+      lines.map(({ cells }) => cells[index] ?? ''),
+      hasLetter,
+    );
+  // One heading may stand over the lines' numbers and their names.
+  const areNumbered =
+    headings[at + 1] === '' && holdsWords(at + 1) && lines.every(({ cells }) => !hasLetter(cells[at] ?? ''));
+  if (at >= 0) return areNumbered ? mapping.with(at, undefined).with(at + 1, 'name') : mapping;
   if (corner >= 0 && most(texts, hasLetter)) return mapping.with(corner, 'name');
   // The details may be the only names, so they are left free to be offered as those.
   return mapping.map((field) => (field === 'detail' ? undefined : field));
+}
+
+function worthOf({ cells, row }: LooseRow, place: string, { currency, lines, table }: Worksheet): string | false {
+  const isInList = table.typed && row >= (lines[0]?.row ?? 0) && row <= (lines.at(-1)?.row ?? 0) + 1;
+  // In a title, a figure with no sign is a date or a job's number.
+  const holdsAmount = (cell: string): unknown =>
+    parseMoney(cell.slice(0, 40), currency)
+      ? place === 'below' || currencySignIn(cell)
+      : (place !== 'above' && hasAmount(cell)) || (isInList && digitsOf(cell).length > 1);
+  return !cells.some((cell) => NAMED_TOTAL.test(cell)) && cells.some(holdsAmount) && 'an amount';
+}
+
+/** "DJ 900 - 1,100" is a range, and "Guests: 120" no cost. */
+function looksRight({ name = '', description = name }: SheetRow): boolean {
+  const text = String(description);
+  const last = text.split(' ').at(-1) ?? '';
+  return (
+    !isReference(text) &&
+    !isParticularOfQuote(text) &&
+    !(isFigure(last) && digitsOf(last).length > 2 && !last.endsWith(')'))
+  );
 }
 
 export const budget: KindRules = {
   names: ['name'],
   telling: ['planned', 'rate'],
   checksTotals: true,
-  looksRight: ({ name = '', description = name }) =>
-    !isReference(String(description)) && !isParticularOfQuote(String(description)),
+  looksRight,
   prepare: alignAmounts,
   alsoReads: (sheet) => [...lineColumnsOf(sheet).keys()],
   isFirstSection: isIncome,
-  worthOf: ({ cells }, place, { currency }) =>
-    !cells.some((cell) => NAMED_TOTAL.test(cell)) &&
-    // In a title, a figure with no sign is a date or a job's number.
-    cells.some((cell) =>
-      parseMoney(cell.slice(0, 40), currency)
-        ? place === 'below' || currencySignIn(cell)
-        : place !== 'above' && hasAmount(cell),
-    ) &&
-    'an amount',
+  worthOf,
   adjust: (mapping, headings, lines) => findFactors(findNames(mapping, headings, lines), headings, lines),
   isSection: (text, field, sheet) =>
     field !== 'planned' &&

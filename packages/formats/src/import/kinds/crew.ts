@@ -62,6 +62,18 @@ function callAtMakeUp(sheet: Worksheet): void {
   for (const { values } of sheet.lines) values.callTime = values.makeUpTime;
 }
 
+/** A person's email may stand in a row of its own, under their phone. */
+function joinSecondRows(sheet: Worksheet): void {
+  const byRow = new Map(sheet.lines.map((line) => [line.row, line]));
+  sheet.setAside(({ row, cells, values }) => {
+    const [above, field] = [byRow.get(row - 1), values.email ? 'email' : 'phone'];
+    const isUnder = loneText({ cells }) && above?.cells[cells.findIndex(Boolean)] && !(values.email && values.phone);
+    if (!isUnder || values.personName || !values[field] || !above.values.personName || above.values[field]) return false;
+    above.values[field] = values[field];
+    return `it is read as ${above.values.personName}’s ${field}`;
+  });
+}
+
 function leaveOutRepeats(sheet: Worksheet): void {
   const seen = new Set<string>();
   sheet.lines = sheet.lines.filter((line) => {
@@ -158,6 +170,7 @@ export const crew: KindRules = {
       const isCrew = section && DEPARTMENT.test(fold(section));
       if ((isCastList && !isCrew) || isOnCamera(String(values.department))) values.isTalent ??= true;
     }
+    joinSecondRows(sheet);
     inferMinors(sheet);
     callAtMakeUp(sheet);
     sheet.leaveOut((line) => {

@@ -87,5 +87,12 @@ export const locations: KindRules = {
       if (!line.values.onSiteContactName || !line.values.onSiteContactPhone) splitContact(line);
       if (!name) sheet.ask(line, 'name', 'The location has no name.');
     }
+    // Among a page's tables, any with a Name column would pass.
+    if (
+      sheet.table.region &&
+      sheet.heading('name').toLowerCase() === 'name' &&
+      !sheet.lines.some(({ values }) => values.address || values.lat)
+    )
+      sheet.askOnce('no addresses', 'No row has an address, so these may not be places.', 'They are places');
   },
 };

@@ -52,7 +52,8 @@ function withoutSpareTimes(mapping: Mapping, headings: string[]): Mapping {
 /** A template numbers more rows than anyone fills. */
 function leaveOutSpareRows(sheet: Worksheet): void {
   const last = sheet.lines.findLast((line) => !isWholeNumber(loneText(line) ?? '') || sheet.text(line, 'sceneLabel'));
-  if (last && sheet.has('description')) sheet.leaveOut(({ row }) => row > last.row && 'it has only a number');
+  if (last && sheet.has('description'))
+    sheet.leaveOut((line) => line.row > last.row && loneText(line) && 'it has only a number');
 }
 
 function inferLengths(sheet: Worksheet): void {

@@ -9,7 +9,7 @@ export const budget = columnsOf(BudgetCategoryFields.shape, translations.BUDGET,
   name: [
     'Category',
     text,
-    'budget category, cost category, cost centre, cost center, budget line, category name, account name, account title, account description, department, section, description, line item, item, expense, account, cost item, expense item, service, what, phase, role, vendor, line',
+    'budget category, cost category, cost centre, cost center, budget line, category name, account name, account title, account description, department, section, description, line item, item, expense, account, cost item, expense item, service, what, phase, role, vendor, line, task',
     { like: /categor|description|\b(costs|expenses|items)$/ },
   ],
   detail: ['Detail', text, 'purpose', { importOnly }],
@@ -25,7 +25,7 @@ export const budget = columnsOf(BudgetCategoryFields.shape, translations.BUDGET,
   rate: [
     'Rate',
     money,
-    'day rate, daily rate, unit price, unit cost, price each, cost each, price',
+    'day rate, daily rate, hourly rate, unit price, unit cost, price each, cost each, price',
     { importOnly, like: /(cost|price|rate) per/ },
   ],
   planned: [
