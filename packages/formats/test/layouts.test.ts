@@ -59,9 +59,11 @@ test('a call sheet’s tables need no headings, and its labelled particulars hea
     'Running order',
     table('8:00-9:00|Load in', '9:00-12:30|Looks'),
   );
-  const confirmed = async (kind) => (await readAny(kind, file)).answer('The columns are right');
-  expect((await confirmed('crew')).column('personName')).toEqual(['Ines Duarte', 'Wren Abbot']);
-  expect((await confirmed('schedule')).times).toEqual(['08:00/60', '09:00/210']);
+  expect((await readAny('crew', file)).answer('The columns are right').column('personName')).toEqual([
+    'Ines Duarte',
+    'Wren Abbot',
+  ]);
+  expect((await readAny('schedule', file)).times).toEqual(['08:00/60', '09:00/210']);
   expect((await readAny('locations', file)).rows).toEqual([
     { name: 'Loft 9', address: '220 Mill St', hospital: 'St Anne, 15 Weir Rd' },
   ]);

@@ -89,11 +89,14 @@ function asTypedLines(table: Table, loose: LooseRow[], kind: SheetKind): Table |
   const holdsLists = (cells: string[]): boolean =>
     kind === 'shots' && cells.filter((cell) => cell.includes('\n')).length > 1;
   const wide = loose.filter(({ cells }) => cells.filter(Boolean).length > 2 || holdsLists(cells));
-  // A long name pushes the rest of a tabbed line along, and its columns then mean nothing.
+  // Columns mean nothing where a long name pushes a tabbed line along, or where most lines are prose.
   const phones = loose.map(({ cells }) =>
     cells.flatMap((cell, at) => (kind === 'crew' && phonesIn(cell)[0] ? at : [])),
   );
-  const isRagged = table.indents && new Set(phones.flat()).size > 1 && phones.every(({ length }) => length < 2);
+  const isRagged =
+    table.indents &&
+    (new Set(phones.flat()).size > 1 || (kind === 'crew' && wide.length * 2 < loose.length)) &&
+    phones.every(({ length }) => length < 2);
   const typed = isRagged || wide.length * 4 < loose.length ? readTyped(lines.join('\n'), kind) : undefined;
   return typed?.typed && { ...typed, name: table.name, numbers: table.numbers };
 }

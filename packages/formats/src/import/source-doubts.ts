@@ -40,14 +40,18 @@ export function leaveOutStrays(sheet: Worksheet): void {
     (line) =>
       kind === 'budget' && isSentence(line) && (isBelow(line) || loneText(line)?.endsWith('.')) && 'it is a remark',
   );
+  // In a list that opens with one, the names with nothing beside them may head groups.
+  const heads = new Set(
+    lines.filter((line, at) => loneText(line) && lines[at + 1] && !loneText(lines[at + 1] ?? line)),
+  );
+  const mayBeGrouped = heads.size > 1 && [...heads][0] === lines[0];
   sheet.doubt((line) => {
     const text = loneText(line);
     if (!text) return false;
-    // In a list that opens with one, a name with nothing beside it may head a group.
-    const mayHead = lines[0] !== full[0] && full.some(({ row }) => row === line.row + 1);
     const isOdd =
       kind === 'crew' &&
-      (mayHead || (!hasName(text.replace('\n', ' ')) && full.some(({ values }) => isName(String(values.personName)))));
+      ((mayBeGrouped && heads.has(line)) ||
+        (!hasName(text.replace('\n', ' ')) && full.some(({ values }) => isName(String(values.personName)))));
     return isOdd || isBelow(line) || text.includes(': ') || isSentence(line);
   });
 }

@@ -1,9 +1,9 @@
-import { isFigure } from '../sheets/text-cells';
 import { sortBy, sum } from '@shootday/core';
 import { HEADER_DEPTH } from '../files/limits';
 import type { Region, Table } from '../files/table';
 import { candidatesFor, headingCount, holdsData, isHeaderOfAnyKind, KINDS } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
+import { isFigure } from '../sheets/text-cells';
 import { oneOf, type TextTest } from '../sheets/words';
 import { findHeaderRow, headingsAt } from './header';
 import { KIND_RULES } from './kind-rules';
@@ -33,7 +33,11 @@ export function fitOf({ rows }: Table, { top, bottom, left, right }: Region, kin
 /** Under its title, each row has a time and what happens then. */
 function isTimeline({ rows }: Table, { top, bottom }: Region): boolean {
   const below = rows.slice(top + 1, bottom + 1).map((cells) => cells.filter(Boolean));
-  return kindOfTitle(rows[top]) === 'schedule' && bottom > top && below.every(([time, title]) => !time || (title && isFigure(time)));
+  return (
+    kindOfTitle(rows[top]) === 'schedule' &&
+    bottom > top &&
+    below.every(([time, title]) => !time || (title && isFigure(time)))
+  );
 }
 
 /** What a region's headings say that it lists. Among others, it must open with them, or it is only text. */
@@ -45,7 +49,8 @@ export function kindOf(table: Table, region: Region, asked: SheetKind, isAmongOt
     (isHeaderOfAnyKind(cells) ||
       (!cells.some((cell) => cell.endsWith(':')) &&
         headingCount(cells, asked) * 2 >= Math.max(4, cells.filter(Boolean).length)));
-  if (isAmongOthers && !opening.some(mayBeHeadings)) return asked !== 'schedule' && isTimeline(table, region) ? 'schedule' : undefined;
+  if (isAmongOthers && !opening.some(mayBeHeadings))
+    return asked !== 'schedule' && isTimeline(table, region) ? 'schedule' : undefined;
   // A list of scenes is a script only where one is asked for.
   const fits = KINDS.filter((kind) => kind !== (asked === 'script' ? 'schedule' : 'script')).map((kind) => ({
     kind,

@@ -68,7 +68,8 @@ function joinSecondRows(sheet: Worksheet): void {
   sheet.setAside(({ row, cells, values }) => {
     const [above, field] = [byRow.get(row - 1), values.email ? 'email' : 'phone'];
     const isUnder = loneText({ cells }) && above?.cells[cells.findIndex(Boolean)] && !(values.email && values.phone);
-    if (!isUnder || values.personName || !values[field] || !above.values.personName || above.values[field]) return false;
+    if (!isUnder || values.personName || !values[field] || !above.values.personName || above.values[field])
+      return false;
     above.values[field] = values[field];
     return `it is read as ${above.values.personName}’s ${field}`;
   });
