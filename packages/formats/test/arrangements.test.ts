@@ -23,6 +23,10 @@ test.each([
   ['budget', 'a remark after an amount', 'Photos 3,200\nVideo 2,800 (deposit 500 paid)\nBand 900', 'Category,Planned\nPhotos,3200\nVideo,2800\nBand,900'],
   ['crew', 'an email under each phone', 'Name,Role,Contact\nIda,DP,555 010 0101\n,,ida@example.com', 'Name,Role,Phone,Email\nIda,DP,555 010 0101,ida@example.com'],
   ['crew', 'two lists that touch', 'Ida Moss,DP,555 010 0101,Al Roy,Grip,555 010 0103\nJo Penn,AC,555 010 0102,Bo Li,PA,555 010 0104', 'Name,Role,Phone\nIda Moss,DP,555 010 0101\nJo Penn,AC,555 010 0102\nAl Roy,Grip,555 010 0103\nBo Li,PA,555 010 0104'],
+  ['shots', 'notes under numbers', '1. Bottle\n- Backlit\n2. Pour', 'Shot,Notes\nBottle,Backlit\nPour,'],
+  ['schedule', 'a colon after a bare hour', '1:30pm-2: Formals\n3pm: Vows', 'Start,Minutes,Title\n13:30,30,Formals\n15:00,,Vows'],
+  ['locations', 'a contact under each', 'CEREMONY\nThe Mill, 1 Weir Rd\nAl Day 555 010 0101\nPARTY\nThe Barn, 2 Oak Ave', 'Name,Address,Contact,Phone\nThe Mill,1 Weir Rd,Al Day,555 010 0101\nThe Barn,2 Oak Ave,,'],
+  ['crew', 'firms before the names', 'Florist: Stem & Co - Ida Moss - 555 010 0101\nCake: Sugar Bakery - Jo Penn - 555 010 0102', VENDORS],
   ['shots', 'heads in two cells', 'Shot,Size,Description\nScene 4,,Barn\n4A,WS,Master', 'Scene,Shot,Size,Description\nScene 4 - Barn,4A,WS,Master'],
   ['schedule', 'a column of remarks', 'Start,Title,AV cue\n6pm,Doors,Music\n7pm,Welcome,Mic 1', 'Start,Title,Notes\n6pm,Doors,AV cue: Music\n7pm,Welcome,AV cue: Mic 1'],
 ])('%s with %s reads as a clean file does', (kind, _, written, clean) => {
@@ -34,6 +38,7 @@ test.each([
   ['crew', 'Name,Role,Diet\nIda,DP,Vegan\nJo,AC,', 'Diet', 'Import it', 'notes', ['Diet: Vegan', undefined]],
   ['crew', 'Name,Phone\nBridal Party,\nIda Moss,555 0101\nClose Family,\nJo Penn,555 0102', 'Bridal Party', 'Leave them out', 'personName', ['Ida Moss', 'Jo Penn']],
   ['budget', 'Photos 3,200\nDJ 900 - 1,100', 'DJ 900', 'It is read right', 'planned', [320000, 110000]],
+  ['budget', 'Item,Cost\nVenue,900\nHire,700\nChairs,200\nAttire,50\nDress,40\nSuit,10', 'sum of the rows', 'They are totals', 'name', ['Venue', 'Venue', 'Attire', 'Attire']],
   ['schedule', 'Hora,Esc.,Decorado\n8:00,3,Cocina\n9:00,5,Calle', 'Esc.', 'Import it', 'sceneNumber', ['3', '5']],
   ['schedule', '1pm Formals\nGran will need a chair for this\n2pm Vows', 'Gran', 'Add to the notes above', 'notes', ['Gran will need a chair for this', undefined]],
   ['schedule', 'Time,Monday,Tuesday\n8am,Office,Dock\n9am,Lab,Roof', 'Each day', 'Use Tuesday', 'sceneLabel', ['Dock', 'Roof']],
@@ -90,6 +95,11 @@ describe('a Word file', () => {
       ],
     );
     expect((await readAny('schedule', file)).column('sceneLabel')).toEqual(['Meet', 'Interview']);
+  });
+
+  test('may list its people in one cell, and each keeps their own phone', async () => {
+    const file = docx([['Director: Ida Moss\n1st AD: Jo Penn 555 010 0102', 'Crew call\n7:00']]);
+    expect((await readAny('crew', file)).column('phone')).toEqual([undefined, '555 010 0102']);
   });
 
   test('offers its timeline to an import of its people', async () => {

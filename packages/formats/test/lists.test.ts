@@ -98,7 +98,7 @@ test.each([
   ['budget', 'Item,Rate,Sessions\nStudio,500,3', 'worked out without Sessions'],
   ['crew', 'Name,Status\nNell,Adult\nPia,Minor', 'No column was found for “Minor”'],
   ['budget', 'Item,Low estimate,High estimate\nCrew,4000,6000', '2 columns could give “Planned”'],
-  ['budget', 'Crew: $300\nKit: $150\nVan: $50\nAll in: $500', 'may be their total'],
+  ['budget', 'Crew: $300\nKit: $150\nVan: $50\nAll in: $500', 'sum of the rows above'],
   ['budget', 'Item,Rate,Amount\nVan,40,80\n,Discount,(20)', 'has no category'],
   ['crew', 'Name,Status\nIda,Booked\nJo,Released', 'Row 3, Status: “Released” may mean'],
   ['shots', 'Shot,Start,End\n1,10:30,10:15', 'makes the shot 11 h 45 long'],

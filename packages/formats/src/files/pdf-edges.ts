@@ -1,4 +1,5 @@
 import { ADDRESS, isShouted } from '../sheets/text-cells';
+import { CREW_ROLE, isParticular } from '../sheets/trade-words';
 import { oneOf, startsInLowerCase } from '../sheets/words';
 import type { Piece, Wrap } from './pdf-cells';
 import type { Span } from './pdf-columns';
@@ -42,7 +43,11 @@ function settleWraps(cell: Piece, edge: number): NonNullable<Row[number]> {
     // A sentence that goes on in lower case takes more to show that.
     const letters = word.length + (startsInLowerCase(word) ? SPARE_LETTERS : 1);
     const hadRoom = right + letters * size * WIDE_LETTER < edge;
+    const [label = '', value] = below.split(': ');
     return hadRoom ||
+      (value &&
+        !startsInLowerCase(word) &&
+        (CREW_ROLE.test(label) || isParticular(label) || lines[0]?.includes(': '))) ||
       isBullet(word) ||
       (above.includes(' ') && isShouted(above) && below !== below.toUpperCase() && isCapital(word[0]))
       ? '\n'

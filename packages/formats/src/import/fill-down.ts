@@ -18,7 +18,11 @@ function fill(line: Line, column: number, text = ''): void {
 export function fillDown({ kind, lines, mapping, options, table, headerRow }: Worksheet): void {
   for (const [index, merges] of groupBy(table.merges ?? [], ({ column }) => column)) {
     const column = SHEETS[kind].find(({ field }) => field === mapping[index]);
-    if (!column || NOT_FOR_EACH.includes(column.field) || ['money', 'figure'].includes(column.type.look)) continue;
+    // With no lengths to follow on by, what shares a start begins together.
+    const isShared =
+      column?.field === 'plannedStart' && !mapping.includes('plannedMinutes') && !mapping.includes('pageEighths');
+    if (!column || (NOT_FOR_EACH.includes(column.field) && !isShared) || ['money', 'figure'].includes(column.type.look))
+      continue;
     const lastRows = new Map(merges.map(({ row, lastRow }) => [row, lastRow]));
     let [text, until] = ['', headerRow];
     for (const line of lines) {

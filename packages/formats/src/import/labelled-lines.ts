@@ -68,7 +68,7 @@ function labelledIn(rows: readonly LooseRow[]): Labelled[] {
   return rows.flatMap(({ row, cells }, place) =>
     cells.flatMap((cell, column) => {
       // One cell may hold a label on each of its lines.
-      const paragraphs = values.has(cellKey(row, column)) ? [] : cell.split(/\n(?=[^\n:\d]{2,30}:)/);
+      const paragraphs = values.has(cellKey(row, column)) ? [] : cell.split(/\n(?=[^\n:]{1,29}[^\n:\d]:)/);
       return paragraphs.flatMap((text) => {
         const label = labelOf(text);
         if (!label) return [];

@@ -4,6 +4,7 @@ import { describeDoubt } from '../sheets/column';
 import { once } from '../sheets/once';
 import { SHEETS } from '../sheets/sheets';
 import { phone } from '../sheets/text-cells';
+import { CREW_ROLE } from '../sheets/trade-words';
 import { digitsOf, hasDigit } from '../sheets/words';
 import { clocksIn, contactsIn, hasAmount, hasName, isName, phonesIn } from './facts';
 import { rowName } from './import-steps';
@@ -26,8 +27,13 @@ function misfitOf(sheet: Worksheet, field: string, isPhone: boolean, text: strin
     if (isClock || (isName(text) && !hasDigit(text))) return 'is not a phone number';
     return digitsOf(number).length > MAX_PHONE_DIGITS && 'may be more than one number';
   }
-  if (field === 'notes' && sheet.kind === 'crew' && sheet.table.typed)
-    return hasName(text) && contactsIn(text).length > 0 && 'may be another person';
+  if (field === 'notes' && sheet.kind === 'crew' && sheet.table.typed) {
+    const [first = '', second = ''] = text.split(' - ');
+    return (
+      ((hasName(text) && contactsIn(text).length > 0) || (CREW_ROLE.test(first) && isName(second))) &&
+      'may be another person'
+    );
+  }
   // An American postcode has nine figures.
   if (field === 'address')
     return (

@@ -1,4 +1,5 @@
 import { cleanCell } from '../files/table';
+import { hasDigit } from '../sheets/words';
 
 const BULLET = /^(?:[-–—*+>] +|[•·◦▪●○☐☑✓✔] *|\d{1,3}[.)] +|[a-z]\) +|\[[ x]?] *)+/i;
 const PICTURES = /^(?:(?![⭐★])\p{Extended_Pictographic}|\p{Emoji_Modifier}|\u200d|\ufe0f| )+/u;
@@ -11,6 +12,7 @@ export interface TypedLine {
   /** Without its bullet, number or emoji. */
   text: string;
   isListed: boolean;
+  isNumbered: boolean;
   indent: number;
 }
 
@@ -19,13 +21,17 @@ export function typedLine(line: string): TypedLine {
   return {
     text: plain.replace(BULLET, '').replace(PICTURES, ''),
     isListed: BULLET.test(plain),
+    isNumbered: hasDigit(BULLET.exec(plain)?.[0] ?? ''),
     indent: line.length - line.trimStart().length,
   };
 }
 
 /** Whether a line is set in, or bulleted, under another. */
 export function isNestedUnder(line: TypedLine, above: TypedLine): boolean {
-  return Boolean(line.text) && (line.indent > above.indent || (line.isListed && !above.isListed));
+  return (
+    Boolean(line.text) &&
+    (line.indent > above.indent || (line.isListed && (!above.isListed || (above.isNumbered && !line.isNumbered))))
+  );
 }
 
 /** Whether enough lines have a list's shape for the rest to be greetings, heads and remarks. */

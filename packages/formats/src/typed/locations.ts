@@ -1,6 +1,7 @@
 import type { Table } from '../files/table';
 import { DAY_NUMBER } from '../sheets/dates';
 import { candidatesFor } from '../sheets/headings';
+import { cardIn, isShouted } from '../sheets/text-cells';
 import { STREET } from '../sheets/trade-words';
 import { isMostlyList, type TypedLine } from './lines';
 
@@ -46,10 +47,16 @@ export function readTypedLocations(lines: TypedLine[]): Table | undefined {
   const entries = lines.map(({ text }) => SHAPES.map((shape) => shape.exec(text)?.slice(1)).find(Boolean));
   if (!isMostlyList(entries, lines)) return undefined;
   const start = entries.findIndex(Boolean);
-  const isRemark = (text: string, row: number): boolean => row < start || /[,:!]$/.test(text);
+  const isRemark = (text: string, row: number): boolean =>
+    row < start || (isShouted(text) && Boolean(entries[row + 1])) || /[,:!]$/.test(text);
+  const rows = lines.map(({ text }, row) => entries[row] ?? (isRemark(text, row) ? ['', '', '', text] : [text]));
+  // A name and a number under a place are its contact.
+  for (const [row, { text }] of lines.entries())
+    if (entries[row - 1] && rows[row - 1]?.length === 2 && cardIn(text))
+      rows.splice(row - 1, 2, [...(rows[row - 1] ?? []), text], []);
   return {
-    rows: lines.map(({ text }, row) => entries[row] ?? (isRemark(text, row) ? ['', '', text] : [text])),
+    rows,
     strays: lines.flatMap(({ text }, row) => (!entries[row] && row > start && text.endsWith('.') ? row : [])),
-    typed: { fields: ['name', 'address'] },
+    typed: { fields: ['name', 'address', 'onSiteContactName'] },
   };
 }

@@ -6,7 +6,7 @@ import { isMostlyList, isNestedUnder, type TypedLine } from './lines';
 const HALF = String.raw`(?: ?[ap]\.?m\b\.?|[ap]\b)`;
 const TIME = String.raw`(?:(?:12(?::00)? )?(?:noon|midnight)\b|\d\d?(?:[:.h]\d\d(?:${HALF}| uhr)?|${HALF}|h\b| uhr|(?=-?ish))(?:-?ish)?|[0-2]\d[0-5][05]\b)`;
 const TO = ' ?(?:[-–—]|to|until|till|bis) ?';
-const SPAN = String.raw`(?:${ROUGHLY})?(?:(?:${TIME}|\d\d?)${TO}${TIME}|${TIME}(?:[-–]\d\d?(?![\d:.]))?)(?: onwards?| sharp)?`;
+const SPAN = String.raw`(?:${ROUGHLY})?(?:(?:${TIME}|\d\d?)${TO}${TIME}|${TIME}(?:[-–]\d\d?(?![:.]?\d))?)(?: onwards?| sharp)?`;
 const JOINT = '(?:[:,] +| ?[-–—=]+>? *| +)';
 const TIME_FIRST = new RegExp(
   String.raw`^(?:at |from |ab |[[(])?(?<time>${SPAN})[\])]?(?::?$|${JOINT}(?![ap]\.?m\b|uhr|to \d)(?<title>.+))`,

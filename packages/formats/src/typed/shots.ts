@@ -3,7 +3,7 @@ import { headingCount } from '../sheets/headings';
 import { isShouted } from '../sheets/text-cells';
 import { MAX_SHOT_NAME_LENGTH, SCENE_HEAD, SHOT_SIZE } from '../sheets/trade-words';
 import { splitLength } from './lengths';
-import { DASH, isMostlyList, isNestedUnder, type TypedLine } from './lines';
+import { DASH, isMostlyList, isNestedUnder, type TypedLine, typedLine } from './lines';
 
 /** A bare number needs its dash or colon, since "3 bridesmaids" starts with one too. */
 const NUMBERED =
@@ -40,16 +40,38 @@ function cellsOf(line: string, place: number, hasNumbers: boolean): string[] {
   return ['', label, label === description ? '' : description, size, length, MUST_GET.test(line) ? 'yes' : ''];
 }
 
+/** Bullets under numbers are the shots of numbered scenes. If one number has none, they are notes on numbered shots. */
+function withBulletsAsNotes(written: TypedLine[]): (TypedLine & { notes?: string })[] {
+  const isBullet = (line?: TypedLine): boolean => Boolean(line?.isListed && !line.isNumbered);
+  if (
+    written.every(
+      (line, row) =>
+        !line.isNumbered || isBullet(written[row + 1]) || (!written[row + 1]?.text && isBullet(written[row + 2])),
+    )
+  )
+    return written;
+  let shot: (TypedLine & { notes?: string }) | undefined;
+  return written.map((line) => {
+    if (!shot || !isBullet(line)) {
+      shot = line.isNumbered ? { ...line } : undefined;
+      return shot ?? line;
+    }
+    shot.notes = [shot.notes, line.text].filter(Boolean).join('\n');
+    return typedLine('');
+  });
+}
+
 /** A checklist under heads, or "3A - WS - Dad opens the door (15 min)". */
-export function readTypedShots(lines: TypedLine[]): Table | undefined {
+export function readTypedShots(written: TypedLine[]): Table | undefined {
+  const lines = withBulletsAsNotes(written);
   const hasMarks = isMostlyList(lines.map(isMarked), lines);
   if (headingCount([lines.find(({ text }) => text)?.text ?? ''], 'shots') > 0 && !hasMarks) return undefined;
   const heads = findHeads(lines, hasMarks);
   const shots = lines.filter(({ text }, row) => text && !heads[row]);
   const hasNumbers = shots.filter(({ text }) => NUMBERED.test(text)).length * 2 > shots.length;
   let place = 0;
-  const rows = lines.map(({ text }, row) => {
-    if (!heads[row]) return text ? cellsOf(text, ++place, hasNumbers) : [];
+  const rows = lines.map(({ text, notes = '' }, row) => {
+    if (!heads[row]) return text ? [...cellsOf(text, ++place, hasNumbers), notes] : [];
     const next = lines[row + 1]?.text ? row + 1 : row + 2;
     const isTitle = SCENE_HEAD.test(text) || text.split(' ').length <= MAX_HEAD_WORDS;
     if (!isTitle || heads[next] || !lines[next]?.text) return ['', '', '', '', '', '', text];

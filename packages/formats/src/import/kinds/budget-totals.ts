@@ -55,15 +55,6 @@ function findSubtotals(sheet: Worksheet): void {
   const heads = sumsAmong(costs, 1, (line) => (isHead(line) ? 1 : 2));
   const guesses = [heads, sumsAmong(costs, -1, () => 2), sumsAmong(costs, 1, () => 1)];
   const proven = guesses.find((lines) => lines.length > 0 && stated.includes(all - sum(lines, amountOf)));
-  const sure = new Set(proven ?? (heads.length > 1 && heads.every(isHead) ? heads : []));
-  // A total over its rows is also their section's head.
-  for (const line of proven === guesses[1] ? [] : [...sure].filter((each) => !sheet.isWanted(each))) {
-    line.section = sheet.text(line, 'name');
-    line.cells = line.cells.map((cell) => (cell === line.section ? cell : ''));
-    sheet.dropped.push(line);
-  }
-  sheet.setAside((line) => sure.has(line) && 'it is the total of the rows beside it');
-  if (sure.size > 0) return;
   // Heads that cover all the other rows are no chance.
   const above =
     sum(heads, amountOf) * 2 === all && costs.length > 3
@@ -73,9 +64,30 @@ function findSubtotals(sheet: Worksheet): void {
     costs.length > 3
       ? costs.filter((line, at) => at > 2 && at < MAX_GROUP && sum(costs.slice(0, at), amountOf) === amountOf(line))
       : [];
-  for (const [side, lines] of Object.entries({ below: above, above: last }))
-    for (const line of lines.filter((each) => !sheet.isWanted(each)))
-      sheet.ask(line, 'planned', `It is the sum of the rows ${side}, so it may be their total.`, [asCost(line)]);
+  const likely = [...above.toReversed(), ...last].filter((line) => !sheet.isWanted(line));
+  const sure = new Set(
+    proven ?? (heads.length > 1 && heads.every(isHead) ? heads : sheet.isConfirmed('subtotals') ? likely : []),
+  );
+  // A total over its rows is also their section's head.
+  for (const line of proven === guesses[1] ? [] : sure) {
+    if (sheet.isWanted(line) || last.includes(line)) continue;
+    line.section = sheet.text(line, 'name');
+    line.cells = line.cells.map((cell) => (cell === line.section ? cell : ''));
+    sheet.dropped.push(line);
+  }
+  sheet.setAside((line) => sure.has(line) && 'it is the total of the rows beside it');
+  if (sure.size === 0 && likely[0])
+    sheet.aboutFile(
+      'question',
+      `Each of these is the sum of the rows ${above[0] ? 'below' : 'above'} it: ${quoteRows(likely)}.`,
+      [
+        { label: likely[1] ? 'They are totals' : 'It is a total', confirmed: { subtotals: true } },
+        {
+          label: likely[1] ? 'They are costs' : 'It is a cost',
+          rows: Object.fromEntries(likely.map(({ row }) => [row, true])),
+        },
+      ],
+    );
 }
 
 /** "Crew total", or an amount alone, is a total if the rows just above add up to it. "Total station hire" is not. */

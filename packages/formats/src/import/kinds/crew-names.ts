@@ -2,7 +2,7 @@ import { groupBy } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
 import { isHeadingWord } from '../../sheets/headings';
 import { squash } from '../../sheets/text-cells';
-import { CREW_ROLE, isParticular, isWithheldName, MINOR, STREET } from '../../sheets/trade-words';
+import { CREW_ROLE, isFirm, isParticular, isWithheldName, MINOR, STREET } from '../../sheets/trade-words';
 import { hasDigit, startsInLowerCase } from '../../sheets/words';
 import { BARE_NAME, entryIn } from '../../typed/crew-line';
 import { isName } from '../facts';
@@ -150,4 +150,13 @@ export function namesSomeone(row: LooseRow, isInATable: boolean): boolean {
   const hasMore =
     details.email || details.phone || all.some((text) => CREW_ROLE.test(text)) || (isInATable && all.length > 1);
   return hasName && Boolean(hasMore) && !isParticular(texts[0]);
+}
+
+export const isPersonsName = (text: unknown = ''): boolean => isName(String(text)) && !isFirm(String(text));
+
+/** "Florist: Stem & Co - Ida Moss". One firm that stands before its person shows the order of a typed list. */
+export function putPeopleBeforeFirms({ lines, table }: Worksheet): void {
+  const named = table.typed ? lines.filter(({ values }) => isPersonsName(values.notes)) : [];
+  if (!named.some(({ values }) => isFirm(String(values.personName)))) return;
+  for (const { values } of named) Object.assign(values, { personName: values.notes, notes: values.personName });
 }

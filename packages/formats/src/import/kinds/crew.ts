@@ -11,7 +11,15 @@ import { isGrouped, loneText, standsOut } from '../sift-rows';
 import type { KindRules, Line, LooseRow, Worksheet } from '../worksheet';
 import { askIfAfternoon } from './bare-times';
 import { CHILDREN, inferMinors } from './crew-minors';
-import { askAboutDates, askIfSwapped, checkNames, namesSomeone, splitLists } from './crew-names';
+import {
+  askAboutDates,
+  askIfSwapped,
+  checkNames,
+  isPersonsName,
+  namesSomeone,
+  putPeopleBeforeFirms,
+  splitLists,
+} from './crew-names';
 
 const DEPARTMENT =
   /^(?:(?:production|direction|directing|camera|electrics?|electrical|lighting|grips?|g ?& ?e|sound|audio|art|props|wardrobe|costumes?|hair|make-? ?up|hmu|locations?|transport(ation)?|catering|stunts|[vs]fx|post|video|photo(graphy)?|client|agency|cast|talent|background|extras|crew|other|support|continued|department|dept|team|and|produktion|regie|kamera|licht|ton|maske|kostum|image|son|realisation|produccion|direccion|camara|sonido|arte)\b[\s,&/.+-]*)+$/i;
@@ -144,8 +152,11 @@ export const crew: KindRules = {
   },
   isFirstSection: isOnCamera,
   worthOf,
-  looksRight: ({ personName = '', role = '' }) =>
-    !isFirm(String(personName).split(' (')[0] ?? '') && !isLabel(String(role)) && !hasStreet(String(role)),
+  looksRight: ({ personName = '', role = '', notes }) =>
+    !isPersonsName(notes) &&
+    !isFirm(String(personName).split(' (')[0] ?? '') &&
+    !isLabel(String(role)) &&
+    !hasStreet(String(role)),
   finish(sheet) {
     const nameField = NAME_FIELDS.find((field) => sheet.has(field)) ?? '';
     const isCastList = [sheet.heading('personName'), sheet.heading('role')].some(
@@ -172,6 +183,7 @@ export const crew: KindRules = {
       if ((isCastList && !isCrew) || isOnCamera(String(values.department))) values.isTalent ??= true;
     }
     joinSecondRows(sheet);
+    putPeopleBeforeFirms(sheet);
     inferMinors(sheet);
     callAtMakeUp(sheet);
     sheet.leaveOut((line) => {
