@@ -39,6 +39,7 @@ test.each([
   ['crew', 'Name,Phone\nBridal Party,\nIda Moss,555 0101\nClose Family,\nJo Penn,555 0102', 'Bridal Party', 'Leave them out', 'personName', ['Ida Moss', 'Jo Penn']],
   ['budget', 'Photos 3,200\nDJ 900 - 1,100', 'DJ 900', 'It is read right', 'planned', [320000, 110000]],
   ['budget', 'Item,Cost\nVenue,900\nHire,700\nChairs,200\nAttire,50\nDress,40\nSuit,10', 'sum of the rows', 'They are totals', 'name', ['Venue', 'Venue', 'Attire', 'Attire']],
+  ['locations', 'Name,Address,Hire\nMill,1 Weir Rd,400\nBarn,2 Oak Ave,600', 'Hire', 'Leave it out', 'name', ['Mill', 'Barn']],
   ['schedule', 'Hora,Esc.,Decorado\n8:00,3,Cocina\n9:00,5,Calle', 'Esc.', 'Import it', 'sceneNumber', ['3', '5']],
   ['schedule', '1pm Formals\nGran will need a chair for this\n2pm Vows', 'Gran', 'Add to the notes above', 'notes', ['Gran will need a chair for this', undefined]],
   ['schedule', 'Time,Monday,Tuesday\n8am,Office,Dock\n9am,Lab,Roof', 'Each day', 'Use Tuesday', 'sceneLabel', ['Dock', 'Roof']],

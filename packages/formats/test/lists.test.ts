@@ -56,7 +56,7 @@ test.each([
   ['shots', 'a storyboard’s seconds', 'Frame,Visual,Dur.\n1,Sun,:03\n2,Apple,:02', 'Shot,Description\n1,Sun\n2,Apple', 'Dur.'],
   ['shots', 'bodies under “Camera”', 'Shot,Camera\n1,A Cam', 'Shot\n1', 'Camera'],
   ['budget', 'days of prep', 'Position,# of People,Prep Days,Shoot Days,Day Rate\nPA,3,1,2,$250', 'Category,Planned\nPA,2250'],
-  ['crew', 'a school’s headings', 'Student First Name,Student Last Name,Grade\nPia,Holt,4th', 'Name\nPia Holt'],
+  ['crew', 'a school’s headings', 'Student First Name,Student Last Name,Grade\nPia,Holt,4th', 'Name\nPia Holt', 'Grade'],
   ['crew', 'a K in a cast number', 'ID,Actor,Fee\n1,Nell,2k\n2K,Pia,1k', 'Actor\nNell\nPia (minor)', 'Fee'],
   ['crew', 'a section of minors', 'Name,Role\nMINORS,\nPia,Meg', 'Name,Role,Department,Talent\nPia (minor),Meg,Minors,yes'],
   ['crew', 'numbers and addresses in one column', 'Name,Phone / Email\nIda,555-010-0101 / ida@example.test\nJo,555-010-0102', 'Name,Phone,Email\nIda,555-010-0101,ida@example.test\nJo,555-010-0102,'],
@@ -77,9 +77,12 @@ test.each([
 
 test('columns of times that no heading explains are offered as the call', () => {
   const reading = read('crew', 'Name,Day 1 Call,Day 2 Call,Locker\nIda,07:00,08:00,700');
-  expect(reading.questions).toEqual(['No column was found for “Call”. Choose one.']);
+  expect(reading.questions).toEqual([
+    'No column was found for “Call”. Choose one.',
+    expect.stringContaining('left out: Locker'),
+  ]);
   expect(reading.answer('Use Day 2 Call').column('callTime')).toEqual(['08:00']);
-  expect(reading.answer('The file has none').questions).toEqual([]);
+  expect(reading.answer('The file has none').answer('Leave it out').questions).toEqual([]);
 });
 
 test('a time or an amount among words is offered, never assumed', () => {

@@ -64,7 +64,7 @@ function worthOf({ kind, headings, mapping, lines }: Worksheet, index: number, t
   if (most(texts, saysSomething)) return 'words';
   // A budget numbers its accounts, and a cast list has codes for who starts and finishes.
   if (kind === 'budget' || kind === 'crew' || kind === 'locations')
-    return texts.some(saysSomething) ? 'words' : undefined;
+    return areFigures ? 'figures' : texts.some(saysSomething) ? 'words' : undefined;
   const lacksLengths =
     kind === 'schedule' && !['end', 'plannedMinutes', 'pageEighths'].some((field) => mapping.includes(field));
   if (lacksLengths && areFigures && texts.every((text) => Number(text) % 5 === 0)) return 'lengths';
