@@ -59,3 +59,23 @@ test('a box goes to the next page whole, with its heading', async () => {
     expect(pages.at(-1)).toMatch(/MONEY.*PLANNED.*\$900/s);
   }
 });
+
+test('a cell’s last line never prints over the next row', async () => {
+  const words = 'the old boiler room and a disused east staircase looking north'.split(' ');
+  const rows = Array.from({ length: 150 }, (_, row) =>
+    Array.from({ length: 6 + (row % 8) }, (_, at) => words[(row + at * (row % 7)) % words.length]).join(' '),
+  );
+  for (const width of [15, 15.13, 15.28]) {
+    const columns = [
+      { head: 'Set', width, cell: (text) => `START ${text} END` },
+      { head: 'Note', width: 100 - width, cell: () => '' },
+    ];
+    const input = await renderPdf(paperwork({ paper: 'a4' }, 'Table', table(rows, columns)), 'dist');
+    const { stdout } = await execa({ input })`pdftotext -bbox - -`;
+    const tops = (word) =>
+      [...stdout.matchAll(new RegExp(`yMin="([\\d.]+)"[^>]*>${word}<`, 'g'))].map(([, y]) => Number(y));
+    const [starts, ends] = ['START', 'END'].map(tops);
+    expect(ends).toHaveLength(rows.length);
+    expect(ends.filter((top, row) => Math.abs(starts[row + 1] - top) < 8)).toEqual([]);
+  }
+});

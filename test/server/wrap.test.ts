@@ -31,7 +31,7 @@ test('the report of the whole reference day has every figure, and the copies onl
     'On camera without a signed release: ',
     'Catering $2,000.00 $2,500.00 +$500.00',
     'Total $13,600.00 $13,750.00 +$150.00',
-    'Twelve more lunches +$500.00 client',
+    'Twelve more lunches +$500.00 Client',
     'Production $0.00 · Client +$500.00 · Vendor −$350.00',
     'Greta Ashgrove 7 Lev Oakhurst 08:00 08:00 16:28 1 h 8 h 28',
     'Director of photography 07:00 07:00 18:45 1 h 10.75',

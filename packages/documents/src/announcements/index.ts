@@ -15,7 +15,7 @@ export function announcementPage(
   { message, receipt }: SentAnnouncement,
 ): string {
   const body = [
-    html`<p class="soft">${line(shoot.title, paperMoment(settings, shoot)(message.sentAt))}</p><h1>${multiline(message.text)}</h1>`,
+    html`<p class="soft">${line(shoot.title, paperMoment(settings, shoot)(message.sentAt))}</p><h1 dir="auto">${multiline(message.text)}</h1>`,
     receipt.acknowledgedAt
       ? html`<p class="panel good" role="status">✓ We know that you have this. Thank you.</p>`
       : html`<form method="post"><button>Got it</button></form>`,

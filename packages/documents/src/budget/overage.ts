@@ -53,7 +53,7 @@ function priceRows({ project, day: { shoot }, change }: Overage): [label: string
   const rows = lines.map((each): [string, number] => [each.description, each.amount]);
   if (markupPercent) rows.push([`Markup, ${markupPercent}%`, priceOf(change).markup]);
   if (rows.length > 0) rows.push([`Total of ${overageName(change).toLowerCase()}`, amount]);
-  if (soFar !== undefined && overageNumber > 1) rows.push([`Running total, numbers 1 to ${overageNumber}`, soFar]);
+  if (soFar !== undefined && overageNumber > 1) rows.push([`Running total, overages 1 to ${overageNumber}`, soFar]);
   return rows.map(([label, figure]) => [label, formatMoney(figure, shoot.currency)]);
 }
 
@@ -98,6 +98,7 @@ export function overagePage(overage: Overage, state: OveragePageState): string {
 export function overageMail(overage: Overage, url: string): MailContent {
   const { workspace, project, day, change } = overage;
   return mail(overageTitle(day.shoot, change), day.shoot.title, [
+    `${isolate(workspace.settings.name)} asks you to agree to this extra cost.`,
     { label: overageName(change), figure: overageAsShown(workspace, day, change).amount },
     reasonForClient(day, change),
     { facts: priceRows(overage) },

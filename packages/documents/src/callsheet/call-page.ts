@@ -59,7 +59,7 @@ function answerSoFar({ send }: PersonalCall): Content {
   return send.confirmedAt && html`<p class="panel good" role="status">✓ Confirmed.${late || ' Thank you.'}</p>`;
 }
 
-const paragraph = (text: string | undefined): Content => text && html`<p>${multiline(text)}</p>`;
+const paragraph = (text: string | undefined): Content => text && html`<p dir="auto">${multiline(text)}</p>`;
 
 /** A plain form, so that answering needs no script. */
 function answerForm({ send }: PersonalCall, answer: string, fields: Content): Html {
@@ -140,7 +140,11 @@ function schedule({ settings, day }: PersonalCall, { status, now, runningTimes }
   const rows = (live ? sortBy(blocks, ({ type }) => Number(type === 'wrap'), startOf) : blocks).map((block) => {
     const [start, planned] = [clock(startOf(block)), clock(block.plannedStart)];
     const current = block.id === runningTimes.currentId;
-    const detail = line(whereabouts(day, block), start !== planned && `Planned ${planned}`);
+    const detail = line(
+      whereabouts(day, block),
+      start !== planned && `Planned ${planned}`,
+      live && block.type === 'wrap' && 'The planned time',
+    );
     return html`<div class="row ${current && 'now'}"><time>${start}</time><span>${isMealOrMove(block) ? html`<b>${numberedTitle(block)}</b>` : numberedTitle(block)}<small>${detail}</small></span>${current && html`<b>Now</b>`}</div>`;
   });
   const note =
@@ -162,7 +166,7 @@ function messageSection({ messages, announcements }: PersonalCall): Content {
 function announcementPanels({ announcements, url }: PersonalCall): Content {
   return announcements?.map(
     ({ id, text }) =>
-      html`<form class="panel" method="post" action="${url}/got-it"><input type="hidden" name="id" value="${id}"><b>${multiline(text)}</b><button>Got it</button></form>`,
+      html`<form class="panel" method="post" action="${url}/got-it"><input type="hidden" name="id" value="${id}"><p dir="auto"><b>${multiline(text)}</b></p><button>Got it</button></form>`,
   );
 }
 

@@ -71,8 +71,6 @@ const CSS = `
 .sheet a { text-decoration: underline; }
 .sheet .date { font-size: 8px; white-space: nowrap; }
 .sheet .key { margin-top: 2px; font-size: 8px; }
-.sheet .banner td { background: #dcdcdc; font-weight: 700; padding-top: 4px; padding-bottom: 4px; }
-.sheet .banner b { font-weight: 700; }
 .sheet .notes { margin-top: 6px; }
 .sheet .notes td { padding: 4px 7px; }
 .sheet td.department { background: #f3f3f3; font-weight: 700; }

@@ -16,6 +16,7 @@ a { color: var(--accent); }
 label { display: block; margin: 16px 0 4px; font-weight: 600; }
 input:not([type=checkbox], [type=radio]), select, textarea { width: 100%; min-height: 48px; padding: 10px 12px; border: 1px solid var(--soft); border-radius: 8px; background: var(--ground); color: inherit; font: inherit; }
 button, .button { display: block; width: 100%; min-height: 52px; margin: 12px 0 0; padding: 13px 16px; border: 0; border-radius: 8px; background: var(--accent); color: var(--on-accent); font: inherit; font-weight: 600; text-align: center; text-decoration: none; cursor: pointer; }
+::file-selector-button { margin-right: 12px; padding: 4px 12px; border: 0; border-radius: 6px; background: var(--panel); color: var(--ink); font: inherit; font-weight: 600; }
 button:active, .button:active { opacity: 0.7; }
 .quiet { background: var(--panel); color: var(--ink); }
 .soft { color: var(--soft); }

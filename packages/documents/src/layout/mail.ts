@@ -31,11 +31,11 @@ function asHtml(part: MailPart): Html {
     return html`<p style="margin:0;color:#555b66">${part.label}</p><p style="margin:0 0 16px;font-size:40px;font-weight:700;line-height:1.15">${part.figure}</p>`;
   }
   if ('facts' in part) {
-    const cell = 'padding:8px 16px 8px 0;border-top:1px solid #dcdfe4;vertical-align:top';
+    const cell = 'padding:8px 0 4px;border-top:1px solid #dcdfe4;vertical-align:top';
     const rows = part.facts.map(
       ([label, value]) =>
         value &&
-        html`<tr><td style="${cell};color:#555b66;width:30%">${label}</td><td style="${cell}">${multiline(value)}</td></tr>`,
+        html`<tr><td style="${cell};padding-right:12px;color:#555b66;width:32%;word-break:normal">${label}</td><td style="${cell}">${value.split('\n').map((text) => html`<p dir="auto" style="margin:0 0 4px">${text}</p>`)}</td></tr>`,
     );
     return html`<table role="presentation" style="width:100%;border-collapse:collapse;margin:0 0 16px">${rows}</table>`;
   }
@@ -43,7 +43,7 @@ function asHtml(part: MailPart): Html {
     return html`<p style="margin:0 0 16px"><a href="${part.url}" style="display:inline-block;padding:14px 24px;border-radius:8px;background:#1a47c9;color:#fff;font-weight:600;text-decoration:none">${part.button}</a></p>`;
   }
   if ('alert' in part)
-    return html`<p style="margin:0 0 16px;padding:12px 16px;border-radius:8px;background:#fff1d6;color:#5c3800;font-weight:600">${part.alert}</p>`;
+    return html`<p dir="auto" style="margin:0 0 16px;padding:12px 16px;border-radius:8px;background:#fff1d6;color:#5c3800;font-weight:600">${multiline(part.alert)}</p>`;
   if ('link' in part)
     return html`<p style="margin:0 0 16px"><a href="${part.url}" style="color:#1a47c9">${part.link}</a></p>`;
   return html`<p style="margin:0 0 16px;font-size:14px;color:#555b66">${part.small}</p>`;

@@ -20,6 +20,7 @@ export interface Paperwork {
 
 // Only what all three engines lay out alike: blocks, flex and fixed tables. Black on white, for a cheap printer.
 // The PDF engine breaks a page only where lines leave a gap, so long text is set more openly.
+// It measures text inside an exact border and draws it inside a rounded one, so borders are whole pixels.
 const PAPER_CSS = `
 .sheet, .sheet * { box-sizing: border-box; }
 .sheet { font-family: 'Noto Sans', system-ui, sans-serif; font-size: 10px; line-height: 1.3; color: #000; width: 100%; overflow-wrap: anywhere; }
@@ -29,8 +30,10 @@ const PAPER_CSS = `
 .sheet a { color: #000; }
 .sheet table { width: 100%; table-layout: fixed; border-collapse: collapse; font-size: 10px; }
 .sheet tr { break-inside: avoid; }
-.sheet th, .sheet td { border: 0.6px solid #000; padding: 2px 4px; text-align: left; vertical-align: top; overflow-wrap: anywhere; }
+.sheet th, .sheet td { border: 1px solid #000; padding: 2px 4px; text-align: left; vertical-align: top; overflow-wrap: anywhere; }
 .sheet th { background: #e8e8e8; font-size: 8px; font-weight: 700; text-transform: uppercase; letter-spacing: 0.3px; }
+.sheet .banner td { background: #dcdcdc; font-weight: 700; padding-top: 4px; padding-bottom: 4px; }
+.sheet .banner b { font-weight: 700; }
 .sheet .long { line-height: 1.5; }
 .sheet .right { text-align: right; }
 .sheet .new-page { break-before: page; }

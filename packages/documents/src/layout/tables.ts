@@ -1,7 +1,7 @@
 import { type Content, type Html, html } from './html';
 
 export interface Column<Row> {
-  head: string;
+  head: Content;
   /** Its share of the table's width, against the other columns'. */
   width: number;
   cell(row: Row): Content;

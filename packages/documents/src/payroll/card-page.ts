@@ -5,6 +5,7 @@ import {
   decimalHours,
   describeMeals,
   formatDate,
+  formatMinutes,
   formatMoney,
   isApproved,
   line,
@@ -22,6 +23,12 @@ export interface OwnCard {
   card: TimeCard;
 }
 
+/** Payroll counts in hundredths, and 5.43 would be read as 5 h 43. */
+function hoursWorked({ minutesWorked }: TimeCard): string {
+  const hours = decimalHours(minutesWorked);
+  return minutesWorked && minutesWorked % 60 > 0 ? `${hours} (${formatMinutes(minutesWorked)})` : hours;
+}
+
 function times({ settings, day, card }: OwnCard): [string, string][] {
   const clock = paperClock(settings, day.shoot);
   const { callTime, checkedInAt, checkedOutAt } = card.booking;
@@ -30,7 +37,7 @@ function times({ settings, day, card }: OwnCard): [string, string][] {
     In: clock(checkedInAt),
     Meals: describeMeals(card, clock),
     Out: clock(checkedOutAt),
-    'Hours worked': decimalHours(card.minutesWorked),
+    'Hours worked': hoursWorked(card),
     Notes: cardNotes(card),
   });
 }

@@ -33,9 +33,10 @@ export function timeCardsPaperwork(
   const pay = cards.some((card) => card.pay) && money(sum(cards, (card) => card.pay?.total ?? 0));
   const working = (card: TimeCard): Content =>
     payLines(card).map(([label, amount]) => html`<p>${label}: ${money(amount)}</p>`);
-  return paperwork(settings, `Time cards: ${shoot.title}, ${shoot.date}`, [
+  return paperwork(settings, `Time cards: ${shoot.title}, ${formatDate(shoot.date)}`, [
     masthead(settings.name, shoot, TIME_CARD_TEXT.title, line(formatDate(shoot.date, 'long'), dayLabel(shoot))),
     cards.length === 0 && html`<p>Nobody is booked.</p>`,
+    pay && html`<p>${TIME_CARD_TEXT.estimate}</p>`,
     tableSection(line(hours, pay), cards, [
       {
         head: 'Name',
@@ -57,6 +58,5 @@ export function timeCardsPaperwork(
       },
       { head: 'Status', width: 3.4, cell: (card) => line(cardStanding(card).label, cardNotes(card)) },
     ]),
-    pay && html`<p style="margin-top:3px">${TIME_CARD_TEXT.estimate}</p>`,
   ]);
 }

@@ -29,7 +29,7 @@ export function dayOutOfDaysPaperwork(workspace: Workspace, project: Project): P
   ];
   const dayColumns = days.map(
     ({ date, dayNumber }, index): Column<CastDays> => ({
-      head: `Day ${dayNumber ?? index + 1} ${formatDate(date, 'short')}`,
+      head: html`Day ${dayNumber ?? index + 1}<br>${formatDate(date, 'short')}`,
       width: 2,
       cell: ({ codes }) => codes[index],
     }),

@@ -22,6 +22,7 @@ import {
   type Workspace,
   workBlocks,
 } from '@shootday/core';
+import { isMealOrMove } from '../callsheet/schedule-sections';
 import {
   type Column,
   type Content,
@@ -62,36 +63,47 @@ export function schedulePaperwork(workspace: Workspace, day: Day): Paperwork {
       ['Pages', pageEighths ? formatPages(pageEighths) : ''],
       ['Shots', shots],
     ]),
-    tableSection('The day', orderedBlocks(day), [
-      { head: 'Start', width: 8, cell: (block) => html`<b>${clock(block.plannedStart)}</b>` },
-      { head: 'End', width: 8, cell: (block) => block.type !== 'wrap' && clock(plannedEnd(block)) },
-      { head: 'Sc.', width: 5, optional: true, cell: (block) => block.sceneNumber },
-      {
-        head: 'What',
-        width: 28,
-        cell(block) {
-          const kind = block.type !== 'scene' && BLOCK_TYPE_LABELS[block.type];
-          const terms = line(
-            kind !== blockTitle(block) && kind,
-            block.fixed && 'Fixed time',
-            block.mustEndBy && `Must end by ${clock(block.mustEndBy)}`,
-            block.endsBySunset && 'Must end by sunset',
-          );
-          return html`<p><b>${isolate(blockTitle(block))}</b></p>${[terms, block.notes].map((text) => text && html`<p>${multiline(text)}</p>`)}`;
+    tableSection(
+      'The day',
+      orderedBlocks(day),
+      [
+        { head: 'Start', width: 8, cell: (block) => html`<b>${clock(block.plannedStart)}</b>` },
+        { head: 'End', width: 8, cell: (block) => block.type !== 'wrap' && clock(plannedEnd(block)) },
+        { head: 'Sc.', width: 5, optional: true, cell: (block) => block.sceneNumber },
+        {
+          head: 'What',
+          width: 28,
+          cell(block) {
+            const kind = block.type !== 'scene' && BLOCK_TYPE_LABELS[block.type];
+            const terms = line(
+              kind !== blockTitle(block) && kind,
+              block.fixed && 'Fixed time',
+              block.mustEndBy && `Must end by ${clock(block.mustEndBy)}`,
+              block.endsBySunset && 'Must end by sunset',
+            );
+            return html`<p><b>${isolate(blockTitle(block))}</b></p>${[terms, block.notes].map((text) => text && html`<p>${multiline(text)}</p>`)}`;
+          },
         },
-      },
-      { head: 'I/E, D/N', width: 10, optional: true, cell: (block) => line(block.setting, block.timeOfDay) },
-      {
-        head: 'Pages',
-        width: 6,
-        optional: true,
-        right: true,
-        cell: (block) => !!block.pageEighths && formatPages(block.pageEighths),
-      },
-      { head: 'Cast', width: 18, optional: true, cell: (block) => castOf(block).map(isolate).join(', ') },
-      { head: 'Shots', width: 6, optional: true, right: true, cell: (block) => plannedShots(day, block).length || '' },
-      { head: 'Location', width: 13, optional: true, cell: (block) => placeOf(day, block)?.name },
-    ]),
+        { head: 'I/E, D/N', width: 10, optional: true, cell: (block) => line(block.setting, block.timeOfDay) },
+        {
+          head: 'Pages',
+          width: 6,
+          optional: true,
+          right: true,
+          cell: (block) => !!block.pageEighths && formatPages(block.pageEighths),
+        },
+        { head: 'Cast', width: 18, optional: true, cell: (block) => castOf(block).map(isolate).join(', ') },
+        {
+          head: 'Shots',
+          width: 6,
+          optional: true,
+          right: true,
+          cell: (block) => plannedShots(day, block).length || '',
+        },
+        { head: 'Location', width: 13, optional: true, cell: (block) => placeOf(day, block)?.name },
+      ],
+      (block) => isMealOrMove(block) && 'banner',
+    ),
   ]);
 }
 

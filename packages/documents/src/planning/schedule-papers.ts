@@ -3,8 +3,10 @@ import {
   type BoardStrip,
   castNumbersOf,
   charactersIn,
+  dateIn,
   dayBreakLine,
   elementLines,
+  formatDate,
   formatMinutes,
   formatPages,
   isolate,
@@ -42,8 +44,13 @@ export function projectPaper(
   ]);
 }
 
+/** A schedule is printed many times, and the crew must tell the latest. */
+const asOf = ({ settings }: Workspace, now: number): string => `As of ${formatDate(dateIn(now, settings.timeZone))}`;
+
 function byDay({ days, owed, unscheduled }: Board, columns: Column<BoardStrip>[]): Content {
-  const used = columnsInUse([...days.flatMap(({ strips }) => strips), ...owed, ...unscheduled], columns);
+  const strips = [...days.flatMap((each) => each.strips), ...owed, ...unscheduled];
+  if (strips.length === 0) return html`<p>The project has no scenes yet.</p>`;
+  const used = columnsInUse(strips, columns);
   return [
     days.map((each) => tableSection(line(projectDayName(each.day), dayBreakLine(each)), each.strips, used)),
     tableSection('Owed', owed, used),
@@ -87,7 +94,7 @@ export function oneLinerPaperwork(workspace: Workspace, project: Project, now: n
     optional: true,
     cell: (strip) => castNumbersOf(project, [strip]).join(', '),
   });
-  return projectPaper(workspace, project, 'One-liner', byDay(stripboard(project, now), columns));
+  return projectPaper(workspace, project, 'One-liner', byDay(stripboard(project, now), columns), asOf(workspace, now));
 }
 
 export function shootingSchedulePaperwork(workspace: Workspace, project: Project, now: number): Paperwork {
@@ -98,5 +105,11 @@ export function shootingSchedulePaperwork(workspace: Workspace, project: Project
     optional: true,
     cell: ({ scene }) => lines(charactersIn(project, scene).map(({ number, name }) => `${number} ${isolate(name)}`)),
   }).concat({ head: 'Elements', width: 6, optional: true, cell: ({ scene }) => lines(elementLines(scene.elements)) });
-  return projectPaper(workspace, project, 'Shooting schedule', byDay(stripboard(project, now), columns));
+  return projectPaper(
+    workspace,
+    project,
+    'Shooting schedule',
+    byDay(stripboard(project, now), columns),
+    asOf(workspace, now),
+  );
 }

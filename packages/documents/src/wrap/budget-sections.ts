@@ -10,6 +10,7 @@ import {
   isolate,
   line,
   memberName,
+  PAYER_LABELS,
   sum,
 } from '@shootday/core';
 import { type Column, type Content, html, tableSection } from '../layout';
@@ -22,7 +23,7 @@ function signed({ day }: ReportContext, amount: number): string {
 function changeColumns(context: ReportContext): Record<'reason' | 'amount' | 'client', Column<BudgetChange>> {
   return {
     reason: { head: 'Reason', width: 4, cell: ({ reason }) => reason },
-    amount: { head: 'Amount', width: 1.8, right: true, cell: ({ amount }) => signed(context, amount) },
+    amount: { head: 'Amount', width: 2.4, right: true, cell: ({ amount }) => signed(context, amount) },
     client: {
       head: 'Client’s answer',
       width: 2.6,
@@ -59,7 +60,7 @@ export function budgetSections(context: ReportContext): Content {
         { head: 'Category', width: 2, cell: (change) => categoryName(day, change) },
         reason,
         amount,
-        { head: 'Who pays', width: 2.2, cell: ({ payer, payerNote }) => line(payer, payerNote) },
+        { head: 'Who pays', width: 2.2, cell: ({ payer, payerNote }) => line(PAYER_LABELS[payer], payerNote) },
         client,
         { head: 'Asked by', width: 2, cell: ({ requestedBy }) => isolate(memberName(workspace, requestedBy)) },
         {

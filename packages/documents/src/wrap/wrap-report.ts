@@ -12,6 +12,7 @@ import {
   type Shoot,
   type Workspace,
   type WrapReport,
+  zoneName,
 } from '@shootday/core';
 import { coverageSection } from '../coverage/report-section';
 import { deadlinesSection } from '../deadlines/report-section';
@@ -55,7 +56,7 @@ export function wrapReportTitle(shoot: Shoot, report: WrapReport | undefined, co
 
 function provenance({ workspace, day }: ReportContext, report: WrapReport | undefined): string {
   const { shoot } = day;
-  const zone = `Times are local to the set (${shoot.timeZone}). ${clockChangeNote(day) ?? ''}`.trim();
+  const zone = `Times are local to the set (${zoneName(shoot.timeZone)}). ${clockChangeNote(day) ?? ''}`.trim();
   if (!report) return `A preview: the day may still change. ${zone}`;
   const replaces =
     report.number > 1 ? ` The day was reopened after report ${report.number - 1}, and this one replaces it.` : '';
