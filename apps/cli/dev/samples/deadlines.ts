@@ -6,10 +6,11 @@ const MINUTES_A_DEGREE = 4;
 /** The sample can be opened anywhere on any date, so its invented places are put where the sun sets at 18:20. */
 function placeUnderTheSunset(shoot: SampleShoot): void {
   const minutesLate = minutesBetween(shoot.time('18:20'), daylight(shoot.day).sunset ?? shoot.time('18:20'));
-  for (const { id, lng = 0 } of shoot.day.locations.all()) {
+  for (const { id, lng = 0, hospital } of shoot.day.locations.all()) {
     shoot.act('location.edit', {
       id,
-      set: { lng: Number((((lng + minutesLate / MINUTES_A_DEGREE + 540) % 360) - 180).toFixed(2)) },
+      // A location that moves loses its hospital, unless that is given again.
+      set: { hospital, lng: Number((((lng + minutesLate / MINUTES_A_DEGREE + 540) % 360) - 180).toFixed(2)) },
     });
   }
 }
