@@ -17,7 +17,7 @@ test('the planner’s focus stays where the work is when its control, row, dialo
   await expect(page.getByRole('grid')).toBeFocused();
 
   await openTab(page, 'Budget');
-  await press('Add the simple set');
+  await press('Add simple categories');
   for (const reason of ['Tape', 'Taxi']) {
     await press('Request a change');
     await expect(page.getByLabel('Amount')).toBeFocused();

@@ -4,6 +4,8 @@ import { expectAccessible, gridLines } from '../support/planner-steps';
 import { THREE_BLOCKS } from '../support/plans';
 import { PROJECT_ID, shortFilmSteps } from '../support/short-film';
 
+const LONG_WORD = 'Llanfair'.repeat(10);
+
 /** What scrolls sideways that should not, and the controls that are too small for a finger. */
 function misfits(page) {
   return page.evaluate(() => {
@@ -22,14 +24,18 @@ test('on a phone, the planner’s views fit, a grid keeps its names in view, and
   site,
   planner,
 }) => {
-  const shoot = await site.plan({ ...THREE_BLOCKS, people: [['Edda Northway']] });
+  const shoot = await site.plan({ ...THREE_BLOCKS, people: [[LONG_WORD]], locations: [{ name: LONG_WORD }] });
   const categoryId = randomUUID();
-  await shoot.act('budgetCategory.add', { id: categoryId, name: 'Catering', planned: 200_000 }, { by: 'producer' });
+  await shoot.act(
+    'budgetCategory.add',
+    { id: categoryId, name: 'Catering', planned: 98_765_432_100 },
+    { by: 'producer' },
+  );
   await shoot.act('budgetChange.request', {
     id: randomUUID(),
     categoryId,
     amount: 5000,
-    reason: 'Tea',
+    reason: LONG_WORD,
     payer: 'client',
   });
   const small = { ...PHONE, viewport: { width: 360, height: 740 }, reducedMotion: 'reduce' };

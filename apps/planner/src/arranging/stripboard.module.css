@@ -85,6 +85,9 @@
   text-overflow: ellipsis;
   white-space: nowrap;
 }
+.strip > :first-child {
+  white-space: normal;
+}
 .strip > :nth-last-child(-n + 2) {
   text-align: right;
 }

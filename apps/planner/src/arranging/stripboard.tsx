@@ -1,4 +1,4 @@
-import { Group, Menu, MultiSelect, NativeSelect, Stack, Text } from '@mantine/core';
+import { EmptyState, Group, Menu, MultiSelect, NativeSelect, Stack, Text } from '@mantine/core';
 import { useAfterPaint, useNow } from '@shootday/client/react';
 import {
   type BoardStrip,
@@ -15,7 +15,7 @@ import {
   stripboard,
   sum,
 } from '@shootday/core';
-import { ArrowDownAZ } from 'lucide-react';
+import { ArrowDownAZ, Rows3 } from 'lucide-react';
 import {
   type DragEvent,
   Fragment,
@@ -157,7 +157,7 @@ export function Stripboard(): ReactNode {
       <OpenDays />
       <Group gap={6}>
         <Group className="strip" gap={6}>
-          <ArrangeButton project={project} variant="filled" />
+          <ArrangeButton project={project} variant="filled" disabled={project.scenes.size === 0} />
           <StripTools
             strips={allStrips(board).filter(({ key }) => selection.keys.has(key))}
             onChange={change}
@@ -215,7 +215,11 @@ export function Stripboard(): ReactNode {
       >
         <div className={styles.column}>
           {board.days.length === 0 && (
-            <Text c="dimmed">Add days, then drag scenes onto them or let Shootday arrange them.</Text>
+            <EmptyState
+              icon={<Rows3 />}
+              title="No days to put scenes on"
+              description="Add days, then drag scenes onto them or let Shootday arrange them."
+            />
           )}
           {board.days.map((each, index) => (
             <div key={each.day.id} className={styles.day} data-day={each.open ? each.day.id : undefined}>

@@ -61,7 +61,7 @@ export function ChangeButtons({ change }: { change: BudgetChange }): ReactNode {
   });
   const decide = (decision: Decision): Promise<unknown> => dispatch('budgetChange.decide', { id, decision });
   return (
-    <Flex gap={6} justify={{ sm: 'end' }} wrap={{ base: 'wrap', lg: 'nowrap' }} miw={150}>
+    <Flex gap={6} justify={{ sm: 'end' }} wrap="wrap" miw={150}>
       {receipt && (
         <DialogButton label="Receipt" title={reason}>
           <StoredImage file={receipt} label={BUDGET_TEXT.receipt} style={{ width: '100%', minHeight: 200 }} />

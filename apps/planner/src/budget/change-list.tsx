@@ -73,7 +73,7 @@ export function ChangeList({ budget: { changes, waiting } }: { budget: Confirmed
         {
           head: 'Reason',
           line: 'first',
-          width: '35%',
+          width: '30%',
           cell: (change) => <TwoLines first={change.reason} second={history(change)} />,
         },
         { head: BUDGET_TEXT.payer, cell: payer },

@@ -83,7 +83,12 @@ export function CostTable({
           right: true,
           cell: (row: TableRow) => amount(row, figure),
         })),
-        { head: 'Share spent', line: 'last', width: '28%', cell: (row) => row.kind !== 'total' && bar(row) },
+        {
+          head: 'Share spent',
+          line: 'last',
+          width: figures.length > COST_FIGURES.length ? '16%' : '24%',
+          cell: (row) => row.kind !== 'total' && bar(row),
+        },
       ]}
     />
   );

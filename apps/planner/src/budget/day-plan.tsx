@@ -43,7 +43,7 @@ export function DayPlan(): ReactNode {
             variant="default"
             onClick={() => attempt(() => client.dispatch(step('budgetCategory.addStarterSet', { set }, shootId)))}
           >
-            Add the {STARTER_SETS[set].title} set
+            Add {STARTER_SETS[set].title} categories
           </Button>
         ))}
       {isOpenDay && offersProject && budgetOf(day).total.planned !== 0 && (

@@ -33,7 +33,7 @@ export function CallsheetView(): ReactNode {
               />
             )}
             <Text size="sm" c={latest && isDraft ? 'amber' : 'dimmed'}>
-              {line(detail, PEOPLE_TEXT.lunchFor(lunchCount(day)))}
+              {line(detail, !day.shoot.calledOff && lunchCount(day) > 0 && PEOPLE_TEXT.lunchFor(lunchCount(day)))}
             </Text>
           </Stack>
           <Toolbar summary={summary} onSent={() => setPane('people')} />

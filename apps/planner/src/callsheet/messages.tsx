@@ -44,7 +44,7 @@ export function MessageList(): ReactNode {
           <Text size="xs" c="dimmed">
             {CALLSHEET_TEXT.messageTo(describeReaders(day, bookingIds))}
           </Text>
-          <Text size="sm" style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>
+          <Text size="sm" dir="auto" style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>
             {text}
           </Text>
           <AcknowledgementList messageId={id} />

@@ -103,7 +103,7 @@ export function Toolbar({
             </Menu.Target>
             <Menu.Dropdown>
               <Menu.Item
-                color="red"
+                c="red"
                 leftSection={<CalendarX size={16} />}
                 {...opening(CALLSHEET_TEXT.callOff, <CallOffForm />)}
               >

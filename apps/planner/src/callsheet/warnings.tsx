@@ -21,6 +21,7 @@ export function Warnings({ warnings }: { warnings: string[] }): ReactNode {
 export function CallsheetWarnings({ first = [] }: { first?: string[] }): ReactNode {
   const day = useDay();
   const project = useProject(day.shoot.projectId);
+  if (day.shoot.status === 'locked') return null;
   const nobody = day.bookings.size === 0 ? ['Nobody is booked yet. Add them under People.'] : [];
   return <Warnings warnings={[...first, ...nobody, ...callsheetWarnings(day, project)]} />;
 }

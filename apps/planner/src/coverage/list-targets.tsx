@@ -2,7 +2,6 @@ import { Button, Group, NativeSelect, SimpleGrid, Stack, Text } from '@mantine/c
 import {
   blockTitle,
   COMMON_TEXT,
-  clockIn,
   count,
   likelyTargets,
   NEW_BLOCK,
@@ -12,7 +11,7 @@ import {
   workBlocks,
 } from '@shootday/core';
 import { type ReactNode, useState } from 'react';
-import { useDay } from '../shoots/day-context';
+import { useClock, useDay } from '../shoots/day-context';
 
 interface ListTargetsProps {
   list: ShotListFields;
@@ -23,12 +22,13 @@ interface ListTargetsProps {
 /** Asks which of the day's blocks each part of a shot list belongs to. */
 export function ListTargets({ list, onAdd, onBack }: ListTargetsProps): ReactNode {
   const day = useDay();
+  const clock = useClock();
   const [targets, setTargets] = useState(() => likelyTargets(day, list));
   const choices = [
     { value: '', label: 'Choose a block', disabled: true },
     ...workBlocks(day).map((block) => ({
       value: block.id,
-      label: `${clockIn(block.plannedStart, day.shoot.timeZone)} ${blockTitle(block)}`,
+      label: `${clock(block.plannedStart)} ${blockTitle(block)}`,
     })),
     { value: NEW_BLOCK, label: 'A new block, at the end' },
     { value: NO_BLOCK, label: 'Leave these out' },

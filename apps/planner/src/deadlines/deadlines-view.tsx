@@ -22,7 +22,7 @@ function Prospects(): ReactNode {
       rows={prospects.map((prospect, place) => ({ ...prospect, id: String(place), left: describeSlack(prospect) }))}
       columns={[
         { head: 'Deadline', width: '32%', line: 'first', cell: ({ deadline }) => deadlineText(deadline).title },
-        { head: 'Due', width: 80, cell: ({ dueAt }) => clock(dueAt) },
+        { head: 'Due', width: 100, cell: ({ dueAt }) => clock(dueAt) },
         { head: 'Heading for', width: 100, cell: ({ at }) => clock(at) },
         {
           head: 'How it stands',
@@ -60,7 +60,9 @@ export function DeadlinesView(): ReactNode {
             <RuleInput field="graceMinutes" label="Grace" about="A meal may be this late" />
             <RuleInput field="restMinutes" label="Rest between days" about="From wrap to next call" />
           </SimpleGrid>
-          <Title order={2}>Rates</Title>
+          <Title order={2} mt="md">
+            Rates
+          </Title>
           <Text size="sm" c="dimmed" mt={-12}>
             Your own figures, for estimates. Without them, the phone shows minutes alone.
           </Text>
@@ -72,7 +74,9 @@ export function DeadlinesView(): ReactNode {
             <RuleInput field="mealHeads" label="Heads" about="How many people get it" placeholder="Everyone booked" />
           </SimpleGrid>
           <FillOvertimeRate />
-          <Title order={2}>Minors</Title>
+          <Title order={2} mt="md">
+            Minors
+          </Title>
           <MinorsLimits />
         </Stack>
       </Fieldset>

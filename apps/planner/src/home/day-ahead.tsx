@@ -25,8 +25,10 @@ export function DayAhead({ shoot }: { shoot: Shoot }): ReactNode {
         <StatusBadge shoot={shoot} />
       ) : (
         <WhenFetched shootId={shoot.id}>
-          <NextStepButton />
-          <Box w={200} visibleFrom="md">
+          <Box w="28%" visibleFrom="sm">
+            <NextStepButton />
+          </Box>
+          <Box w="16%" visibleFrom="md">
             <Timeline compact />
           </Box>
           <ChecklistMenu />

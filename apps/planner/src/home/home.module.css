@@ -26,5 +26,25 @@
 }
 
 .picture > svg {
+  max-width: 100%;
   height: 100%;
+}
+
+/* One row, two columns or one, so that the fourth card never stands alone. */
+.startingPoints {
+  display: grid;
+  grid-auto-columns: minmax(0, 1fr);
+  gap: var(--mantine-spacing-md);
+}
+
+@media (36em <= width < 62em) {
+  .startingPoints {
+    grid-template-columns: 1fr 1fr;
+  }
+}
+
+@media (width >= 62em) {
+  .startingPoints {
+    grid-auto-flow: column;
+  }
 }

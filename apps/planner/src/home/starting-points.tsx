@@ -1,4 +1,4 @@
-import { Button, Group, Modal, Paper, SimpleGrid, Stack, Text, Title } from '@mantine/core';
+import { Box, Button, Group, Modal, Paper, Stack, Text, Title } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useIsOneOf } from '@shootday/client/react';
 import { OWNERS } from '@shootday/core';
@@ -41,7 +41,7 @@ export function StartingPoints({ onFocus }: { onFocus: FocusEventHandler }): Rea
   const samples = useSamples();
   const isOwner = useIsOneOf(OWNERS);
   return (
-    <SimpleGrid minColWidth={250} autoFlow="auto-fit" onFocus={onFocus}>
+    <Box className={styles.startingPoints} onFocus={onFocus}>
       {useMay('project.add') && (
         <Card
           title="From a script"
@@ -71,7 +71,7 @@ export function StartingPoints({ onFocus }: { onFocus: FocusEventHandler }): Rea
         picture={<StripPicture />}
       >
         {Object.keys(DAY_TEMPLATES).map((name) => (
-          <NewShootButton key={name} variant="light" px="sm" start={name}>
+          <NewShootButton key={name} variant="light" px={6} flex="1 0 40%" start={name}>
             {name}
           </NewShootButton>
         ))}
@@ -88,6 +88,6 @@ export function StartingPoints({ onFocus }: { onFocus: FocusEventHandler }): Rea
           <Problem>{samples.error}</Problem>
         </Card>
       )}
-    </SimpleGrid>
+    </Box>
   );
 }

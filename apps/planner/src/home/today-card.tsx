@@ -78,17 +78,17 @@ function WhereItStands(): ReactNode {
 
 export function TodayCard({ shoot }: { shoot: Shoot }): ReactNode {
   return (
-    <Paper component="article" withBorder radius="md" p="md" miw={0}>
+    <Paper component="article" withBorder radius="md" p="md" miw={0} style={{ overflowWrap: 'anywhere' }}>
       <Stack gap="sm" h="100%">
-        <Group justify="space-between" align="start" wrap="nowrap">
-          <div>
+        <div>
+          <Group justify="space-between" align="start" wrap="nowrap">
             <ShootLink shoot={shoot} />
-            <Text size="sm" c="dimmed">
-              {useShootLine()(shoot)}
-            </Text>
-          </div>
-          <StatusBadge shoot={shoot} />
-        </Group>
+            <StatusBadge shoot={shoot} />
+          </Group>
+          <Text size="sm" c="dimmed">
+            {useShootLine()(shoot)}
+          </Text>
+        </div>
         {shoot.calledOff ? (
           <Text size="sm">{shoot.calledOff.reason}</Text>
         ) : (

@@ -1,5 +1,6 @@
-import { SimpleGrid, Text } from '@mantine/core';
+import { Box, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
+import styles from './figures.module.css';
 
 /** A row of large figures, each under its label. */
 export function Figures({
@@ -8,17 +9,21 @@ export function Figures({
   of: readonly (readonly [label: string, figure: string | number, colour?: string])[];
 }): ReactNode {
   return (
-    <SimpleGrid component="dl" m={0} cols={{ base: 2, sm: of.length % 3 === 0 ? 3 : 4, md: Math.min(6, of.length) }}>
+    <Box
+      component="dl"
+      className={styles.figures}
+      style={{ '--columns': Math.min(6, of.length), '--tablet-columns': of.length % 3 === 0 ? 3 : 4 }}
+    >
       {of.map(([label, figure, colour]) => (
         <div key={label}>
           <Text component="dt" size="sm" c="dimmed">
             {label}
           </Text>
-          <Text component="dd" fz={22} fw={700} c={colour} style={{ fontVariantNumeric: 'tabular-nums' }}>
+          <Text component="dd" fz={22} fw={700} c={colour}>
             {figure === '' ? '–' : figure}
           </Text>
         </div>
       ))}
-    </SimpleGrid>
+    </Box>
   );
 }

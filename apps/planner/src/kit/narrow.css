@@ -48,6 +48,10 @@
     --mantine-spacing-lg: 12px;
   }
 
+  .mantine-List-root {
+    padding-left: 20px;
+  }
+
   .mantine-Modal-inner {
     --modal-x-offset: 8px;
     --modal-y-offset: 8px;
@@ -81,6 +85,7 @@
     flex-wrap: wrap;
     gap: 4px 16px;
     padding-block: 10px;
+    overflow-wrap: anywhere;
   }
 
   .stacked :is(td, th) {

@@ -14,7 +14,7 @@ interface RecordListProps<Row> {
   rows: readonly Row[];
   columns: readonly ListColumn<NoInfer<Row>>[];
   /** What stands in its place while there are no rows. */
-  empty?: string;
+  empty?: ReactNode;
 }
 
 // Text may break anywhere, so a column would otherwise shrink to a letter.
@@ -22,7 +22,14 @@ const NARROWEST = 110;
 
 /** A table to read and act on, where the planning grids are to type in. */
 export function RecordList<Row extends { id: string }>({ rows, columns, empty }: RecordListProps<Row>): ReactNode {
-  if (rows.length === 0) return empty && <Text c="dimmed">{empty}</Text>;
+  if (rows.length === 0)
+    return typeof empty === 'string' ? (
+      <Text size="sm" c="dimmed" p="sm" bg="var(--panel)" bdrs="sm">
+        {empty}
+      </Text>
+    ) : (
+      empty
+    );
   return (
     <Table.ScrollContainer minWidth={0}>
       <Table className="stacked" tabularNums style={{ overflowWrap: 'anywhere' }}>

@@ -55,7 +55,9 @@ function MoreMenu({ base, views }: { base: string; views: readonly View[] }): Re
           variant="subtle"
           color="gray"
           px="xs"
-          fw={500}
+          pb={3}
+          c="dimmed"
+          fz={15}
           flex="none"
           title={titlesOf(views)}
           rightSection={<ChevronDown size={14} />}

@@ -67,6 +67,7 @@ export const theme = createTheme({
   components: {
     CloseButton: { defaultProps: { 'aria-label': 'Close' } },
     Drawer: { styles: DIALOG },
+    EmptyState: { defaultProps: { variant: 'light', size: 'sm', py: 48 } },
     // A stray click would lose what was typed in it.
     Modal: { styles: DIALOG, defaultProps: { closeOnClickOutside: false } },
     // Safari scrolls only what can take the focus.
@@ -75,11 +76,16 @@ export const theme = createTheme({
   },
 });
 
-// Mantine's own greys fall short of a 4.5 contrast.
+// Mantine's own greys, and its error red in the dark, fall short of a 4.5 contrast.
 export const cssVariables: CSSVariablesResolver = () => ({
   variables: { '--slate': '#0b0d10', '--on-strip': '#14171c', '--strip-rule': '#aeb4bf' },
   light: { '--mantine-color-dimmed': '#4b515c', '--mantine-color-placeholder': '#6b717c', '--panel': '#f2f3f5' },
-  dark: { '--mantine-color-dimmed': '#aab0bb', '--mantine-color-placeholder': '#9aa0ab', '--panel': '#1e2127' },
+  dark: {
+    '--mantine-color-dimmed': '#aab0bb',
+    '--mantine-color-placeholder': '#9aa0ab',
+    '--mantine-color-error': '#ff8a80',
+    '--panel': '#1e2127',
+  },
 });
 
 export const TONE_COLOURS: Record<Tone, string | undefined> = {

@@ -29,7 +29,7 @@ function MemberRow({ member, editable }: { member: Member; editable: boolean }):
           </Text>
         )}
       </Table.Td>
-      <Table.Td>
+      <Table.Td data-head="Phone">
         {editable ? (
           <SavedInput
             labelHidden
@@ -78,7 +78,7 @@ function MemberRow({ member, editable }: { member: Member; editable: boolean }):
                 >
                   Sign out everywhere, for a lost phone
                 </Menu.Item>
-                <Menu.Item color="red" onClick={() => act('member.remove', { id })}>
+                <Menu.Item c="red" onClick={() => act('member.remove', { id })}>
                   Remove from the workspace
                 </Menu.Item>
               </Menu.Dropdown>

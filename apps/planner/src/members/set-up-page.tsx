@@ -5,13 +5,16 @@ import { Country, NewWorkspace } from '@shootday/core';
 import countryToCurrency from 'country-to-currency';
 import type { ReactNode } from 'react';
 import { useLocation } from 'wouter';
+import { z } from 'zod';
 import { useSchemaForm } from '../kit/form';
 import { SignedOutPage } from '../kit/page';
 import { Problem } from '../kit/problem';
 import { CountrySelect, CurrencySelect, PaperSelect, TimeZoneSelect } from '../kit/selects';
 import { useLinkPart } from './use-link-part';
 
-const Typed = NewWorkspace.omit({ link: true });
+const { name, ownerName, link: _, ...others } = NewWorkspace.shape;
+// An error names its field by the key, so these two are keyed as they are labelled.
+const Typed = z.object({ company: name, yourName: ownerName, ...others });
 const LETTER_COUNTRIES = ['US', 'CA', 'MX', 'PH', 'CL', 'CO'];
 
 function localeDefaults(): Pick<NewWorkspace, 'timeZone' | 'country' | 'currency' | 'paper' | 'twelveHour'> {
@@ -33,9 +36,9 @@ export function SetUpPage(): ReactNode {
   const link = useLinkPart('link') ?? '';
   const offersSamples = useServerInfo(location.origin)?.samples;
   const { busy, error, run } = useTask();
-  const form = useSchemaForm(Typed, { name: '', ownerName: '', email: '', samples: true, ...localeDefaults() });
-  async function create(settings: Omit<NewWorkspace, 'link'>): Promise<void> {
-    await enter(await createWorkspace(location.origin, { ...settings, link }));
+  const form = useSchemaForm(Typed, { company: '', yourName: '', email: '', samples: true, ...localeDefaults() });
+  async function create({ company, yourName, ...settings }: z.infer<typeof Typed>): Promise<void> {
+    await enter(await createWorkspace(location.origin, { ...settings, name: company, ownerName: yourName, link }));
     navigate('/home', { replace: true });
   }
   return (
@@ -49,9 +52,9 @@ export function SetUpPage(): ReactNode {
             label="Company"
             description="It heads your callsheets and reports."
             autoFocus
-            {...form.getInputProps('name')}
+            {...form.getInputProps('company')}
           />
-          <TextInput label="Your name" autoComplete="name" {...form.getInputProps('ownerName')} />
+          <TextInput label="Your name" autoComplete="name" {...form.getInputProps('yourName')} />
           <TextInput label="Your email" type="email" autoComplete="email" {...form.getInputProps('email')} />
           <TimeZoneSelect {...form.getInputProps('timeZone')} />
           <CountrySelect {...form.getInputProps('country')} />

@@ -1,4 +1,4 @@
-import { Box, type BoxProps } from '@mantine/core';
+import { Box, type BoxProps, Text } from '@mantine/core';
 import { useNow, useShoots, useWorkspace } from '@shootday/client/react';
 import {
   DAY,
@@ -99,7 +99,11 @@ function ProjectLinks(): ReactNode {
 export function SideBar(props: BoxProps & { onClick?(): void }): ReactNode {
   return (
     <Box component="nav" aria-label="Workspace" className={`${slate.slate} ${styles.bar}`} {...props}>
-      <p className={styles.company}>{useWorkspace()?.settings.name}</p>
+      <p className={styles.company}>
+        <Text span inherit lineClamp={3}>
+          {useWorkspace()?.settings.name}
+        </Text>
+      </p>
       <div>
         <PageLinks />
       </div>

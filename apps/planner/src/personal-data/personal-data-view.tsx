@@ -1,7 +1,8 @@
-import { Checkbox, Group, Stack, Text, TextInput } from '@mantine/core';
+import { Checkbox, EmptyState, Group, Stack, Text, TextInput } from '@mantine/core';
 import { useDebouncedValue, useSet } from '@mantine/hooks';
 import { useClient } from '@shootday/client/react';
 import { count, type FoundPersonalData, type FoundRecord, personalRecordKey, personalRecordKind } from '@shootday/core';
+import { UserSearch } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { DownloadButton } from '../files/download-button';
 import { DialogButton } from '../kit/dialog-button';
@@ -66,6 +67,13 @@ export function PersonalDataView(): ReactNode {
         onChange={({ target }) => setTyped(target.value)}
       />
       <Problem>{error}</Problem>
+      {!typed && (
+        <EmptyState
+          icon={<UserSearch />}
+          title="When someone asks about their data"
+          description="Find what every shoot holds on them, then export it or erase it."
+        />
+      )}
       {answer && found.length + related.length === 0 && <Text c="dimmed">Nothing is held that matches.</Text>}
       {found.length + related.length > 0 && (
         <Group gap="xs" justify="end">

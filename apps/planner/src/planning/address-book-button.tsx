@@ -57,7 +57,9 @@ function Picker({ live, book, onDone }: AddressBookProps & { onDone(): void }): 
           ))}
           <Text size="sm" c="dimmed">
             {found.length === 0 &&
-              'Nothing that is not already here. What you plan on any day is kept here for the next.'}
+              (query
+                ? 'Nothing matches.'
+                : 'There is nothing to add yet. The address book fills as you plan other shoots.')}
             {found.length > MAX_LISTED && `Type above to find ${found.length - MAX_LISTED} more.`}
           </Text>
         </Stack>

@@ -1,6 +1,16 @@
-import { ActionIcon, Anchor, Group, Stack, Table, Text, Title } from '@mantine/core';
+import { ActionIcon, Group, Stack, Table, Text, Title } from '@mantine/core';
 import { useNow } from '@shootday/client/react';
-import { dateIn, dayLabel, daysLater, formatDate, groupBy, line, type Shoot, sortBy } from '@shootday/core';
+import {
+  dateIn,
+  dayLabel,
+  daysLater,
+  formatDate,
+  groupBy,
+  line,
+  type Shoot,
+  shootStatusLabel,
+  sortBy,
+} from '@shootday/core';
 import { ChevronLeft, ChevronRight } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { Link } from 'wouter';
@@ -39,20 +49,17 @@ export function Calendar({ shoots }: { shoots: readonly Shoot[] }): ReactNode {
           {line(formatDate(date, 'day'), date === today && 'Today')}
         </Text>
         {byDate.get(date)?.map((shoot) => (
-          <Anchor
+          <Link
             key={shoot.id}
-            component={Link}
             href={`/shoots/${shoot.id}/schedule`}
-            display="block"
-            size="xs"
-            mt={2}
-            p={4}
-            bdrs="sm"
-            c="white"
-            bg="accent"
+            className={styles.shoot}
+            data-status={shoot.calledOff ? 'off' : shoot.status}
           >
-            {line(shoot.title, dayLabel(shoot))}
-          </Anchor>
+            <Text span inherit fw={600} lineClamp={2} title={shoot.title}>
+              {shoot.title}
+            </Text>
+            {line(dayLabel(shoot), (shoot.calledOff || shoot.status !== 'planned') && shootStatusLabel(shoot))}
+          </Link>
         ))}
       </Table.Td>
     );

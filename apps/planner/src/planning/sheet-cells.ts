@@ -46,6 +46,9 @@ const WIDTHS: Record<string, number> = {
   dayFee: 104,
 };
 
+/** An event's shots go by names, and a film's by numbers. */
+const EVENT_WIDTHS: Record<string, number> = { label: 230, description: 190 };
+
 /** A pin comes from the address or a map link, so no grid asks for one. Files still carry it. */
 const isTyped = ({ field }: Column): boolean => field !== 'lat' && field !== 'lng';
 
@@ -84,7 +87,7 @@ function gridColumn(sheet: PlanSheet, column: Column): GridColumn {
   return {
     key: field,
     title,
-    width: columnWidth(column),
+    width: (sheet.day?.shoot.type === 'event' && EVENT_WIDTHS[field]) || columnWidth(column),
     naming: field === namingField(sheet.columns.map((other) => other.field)),
     look: type.look === 'flag' ? 'flag' : type.look === 'figure' || type.look === 'money' ? 'figure' : undefined,
     suggestions: type.choices?.filter((choice) => choice !== 'Wrap') ?? sheet.names?.[field],

@@ -51,7 +51,7 @@ interface SheetGridProps extends Pick<GridProps, 'successorOf' | 'rowColour'> {
 
 function KeyHelp(): ReactNode {
   return (
-    <Popover shadow="md" position="top-end">
+    <Popover shadow="md" position="left-end">
       <Popover.Target>
         <ToolButton icon={Keyboard} variant="subtle" color="gray" flex="none">
           Keys
@@ -214,12 +214,12 @@ export function SheetGrid({
         {...(canArrange && arranging)}
       />
       <Group justify="space-between" gap="0 16px" wrap={BY_TOUCH ? 'wrap' : 'nowrap'}>
-        <Text size="sm" c="dimmed">
+        <Text size="sm" c="dimmed" miw={0}>
           {rowIds.length === 0 && !query && !locked ? whenEmpty : (!query && summary) || count(rowIds.length, ...noun)}
         </Text>
         {BY_TOUCH ? (
           <Text size="sm" c="dimmed">
-            Tap a cell twice to change it.
+            {!locked && 'Tap a cell twice to change it.'}
           </Text>
         ) : (
           <KeyHelp />

@@ -1,4 +1,4 @@
-import { Alert, Stack, Text } from '@mantine/core';
+import { Alert, EmptyState, Stack, Text } from '@mantine/core';
 import { useMediaQuery } from '@mantine/hooks';
 import { useClient, useShoots } from '@shootday/client/react';
 import {
@@ -13,6 +13,7 @@ import {
   sortBy,
   step,
 } from '@shootday/core';
+import { CalendarCheck } from 'lucide-react';
 import { type ReactNode, useMemo } from 'react';
 import { Grid } from '../grid/grid';
 import type { CellEdit, GridColumn } from '../grid/grid-props';
@@ -78,7 +79,13 @@ export function BookingGrid(): ReactNode {
   const isNarrow = useMediaQuery('(width < 48em)', undefined, { getInitialValueInEffect: false });
   const columns = useMemo(() => columnsFor(days, isNarrow), [days, isNarrow]);
   if (people.size === 0 || days.length === 0)
-    return <Text c="dimmed">Add days, and people under Crew. Then tick here who works which day.</Text>;
+    return (
+      <EmptyState
+        icon={<CalendarCheck />}
+        title="Nobody to book yet"
+        description="Add days, and people under Crew. Then tick here who works which day."
+      />
+    );
 
   function text(id: string, { key }: GridColumn): string {
     const { name = '', role = '', shootIds = [] } = people.get(id) ?? {};

@@ -130,8 +130,8 @@ export function DetailsView(): ReactNode {
         onConfirm={() => dispatch('project.remove', { id })}
       >
         <Text size="sm">
-          Each day stays, as a shoot of its own. Its budget, details and {count(dayless.length, 'scene')} with no day go
-          with the project.
+          Each day stays, as a shoot of its own. Its budget and details go with the project
+          {dayless.length > 0 && `, and ${count(dayless.length, 'scene')} with no day`}.
         </Text>
       </DialogButton>
     </Stack>

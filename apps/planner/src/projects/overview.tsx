@@ -1,4 +1,4 @@
-import { Anchor, Group, SimpleGrid, Stack, Table, Text } from '@mantine/core';
+import { Anchor, Button, EmptyState, Group, SimpleGrid, Stack, Table, Text } from '@mantine/core';
 import { useNow } from '@shootday/client/react';
 import {
   countScenes,
@@ -15,6 +15,7 @@ import {
   stripboard,
   unsignedPeople,
 } from '@shootday/core';
+import { ScrollText } from 'lucide-react';
 import { type ReactNode, useMemo } from 'react';
 import { Link } from 'wouter';
 import { ArrangeButton } from '../arranging/arrange-button';
@@ -85,6 +86,20 @@ export function Overview(): ReactNode {
     // A line that broke inside "9 3/8 pages" would be misread.
     return text.replace(/(\d) /g, '$1\u00a0');
   }
+  if (project.scenes.size + days.length === 0)
+    return (
+      <EmptyState
+        icon={<ScrollText />}
+        title="Start with the scenes"
+        description="Import the script, or type the scenes. This page then shows what is shot, what is owed and each actor’s days."
+      >
+        <EmptyState.Actions>
+          <Button component={Link} href={`/projects/${project.details.id}/scenes`}>
+            Add the scenes
+          </Button>
+        </EmptyState.Actions>
+      </EmptyState>
+    );
   return (
     <Stack gap="xl" maw={1200}>
       <Figures

@@ -24,7 +24,7 @@ export function ProjectCard({ id, name, shoots }: { id: string; name: string; sh
         </Anchor>
       </div>
       <Stack gap={6} p="md">
-        <Text size="sm">{shoots.length > 0 ? projectSpan(shoots) : 'No days yet'}</Text>
+        <Text size="sm">{projectSpan(shoots)}</Text>
         <Progress color="green.5" value={(100 * wrapped) / (days.length || 1)} aria-label="Days wrapped" />
         <Text size="sm" c="dimmed">
           {line(

@@ -1,4 +1,4 @@
-import { Anchor, Table, Text } from '@mantine/core';
+import { Anchor, EmptyState, Table } from '@mantine/core';
 import {
   budgetOf,
   type Day,
@@ -13,6 +13,7 @@ import {
   type Shoot,
   sum,
 } from '@shootday/core';
+import { CalendarDays } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'wouter';
 import { useDays } from '../planning/use-days';
@@ -49,7 +50,13 @@ export function ProjectDays(): ReactNode {
   const shoots = useProjectShoots();
   const days = useDays(shoots);
   if (shoots.length === 0)
-    return <Text c="dimmed">Add days, or choose this project in the Details of a shoot that you already have.</Text>;
+    return (
+      <EmptyState
+        icon={<CalendarDays />}
+        title="This project has no days"
+        description="Add days, or choose this project in the Details of a shoot that you already have."
+      />
+    );
   function figures(of: readonly Shoot[]): ReactNode {
     const loaded = days.filter(({ shoot }) => of.some(({ id }) => id === shoot.id));
     return Object.entries(FIGURES).map(([title, figure]) => (

@@ -1,6 +1,7 @@
-import { SimpleGrid, Text } from '@mantine/core';
+import { EmptyState, SimpleGrid } from '@mantine/core';
 import { useShoots } from '@shootday/client/react';
 import { groupBy, listedProjects, type Shoot, shootsOfProject, sortBy, toMs } from '@shootday/core';
+import { Clapperboard } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useRoute } from 'wouter';
 import { Page } from '../kit/page';
@@ -25,9 +26,11 @@ export function ProjectsPage(): ReactNode {
       actions={<NewProjectForm />}
     >
       {projects.length === 0 && (
-        <Text c="dimmed">
-          No projects yet. Name one above and import its script, or duplicate a shoot to make its day 2.
-        </Text>
+        <EmptyState
+          icon={<Clapperboard />}
+          title="No projects yet"
+          description="Name one above and import its script, or duplicate a shoot to make its day 2."
+        />
       )}
       <SimpleGrid minColWidth={300}>
         {sortBy(projects, ({ id }) => -toMs(daysOf(id).at(-1)?.date ?? '9999-01-01')).map(({ id, name }) => (

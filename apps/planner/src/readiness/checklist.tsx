@@ -26,7 +26,12 @@ export function ChecklistMenu(): ReactNode {
   const left = items.filter(({ todo }) => todo).length;
   const ring = [{ value: 100 - (100 * left) / items.length, color: 'green.5' }];
   return (
-    <Menu position="bottom-end" shadow="md" width={320}>
+    <Menu
+      position="bottom-end"
+      shadow="md"
+      width={320}
+      middlewares={{ flip: true, shift: { crossAxis: true, limiter: undefined } }}
+    >
       <Menu.Target>
         <Button
           variant="default"
@@ -78,7 +83,7 @@ export function NextStepButton({ from }: { from?: string }): ReactNode {
       component={Link}
       href={`/shoots/${id}/${next.view}`}
       size="xs"
-      maw={from ? 380 : 300}
+      maw={from ? 380 : '100%'}
       visibleFrom="sm"
       variant={from ? (here.some(({ isEmpty }) => isEmpty) ? 'default' : 'filled') : 'subtle'}
       rightSection={<ArrowRight size={14} />}

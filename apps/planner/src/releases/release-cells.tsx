@@ -2,7 +2,6 @@ import { Badge, Group, Text, TextInput } from '@mantine/core';
 import { performOnServer } from '@shootday/client';
 import { useClient } from '@shootday/client/react';
 import {
-  line,
   RELEASE_STATE_LABELS,
   type Release,
   type ReleaseState,
@@ -44,7 +43,20 @@ export function ContactCell({
 }: {
   release: Partial<Release>;
 }): ReactNode {
-  return <TwoLines first={signerContact} second={guardianName && line(`Guardian ${guardianName}`, guardianContact)} />;
+  return (
+    <TwoLines
+      first={signerContact}
+      second={
+        guardianName && (
+          <>
+            Guardian {guardianName}
+            <br />
+            {guardianContact}
+          </>
+        )
+      }
+    />
+  );
 }
 
 interface SignedButtonsProps {

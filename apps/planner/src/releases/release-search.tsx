@@ -1,7 +1,7 @@
-import { Anchor, Stack, Text, TextInput } from '@mantine/core';
+import { Anchor, EmptyState, Stack, Text, TextInput } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import { type FoundReleases, formatDate, line, RELEASE_TEXT, releaseName, SECOND } from '@shootday/core';
-import { Search } from 'lucide-react';
+import { Search, Signature } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { Link } from 'wouter';
 import { Problem } from '../kit/problem';
@@ -32,9 +32,15 @@ export function ReleaseSearch(): ReactNode {
       <RecordList
         empty={
           answer &&
-          (search
-            ? 'No release matches.'
-            : 'No releases yet. They are signed on set, from the phone app’s Releases tab.')
+          (search ? (
+            'No release matches.'
+          ) : (
+            <EmptyState
+              icon={<Signature />}
+              title="No releases yet"
+              description="They are signed on set, from the phone app’s Releases tab."
+            />
+          ))
         }
         rows={answer?.found.map((row) => ({ ...row, id: row.shoot.id + row.release.id })) ?? []}
         columns={[

@@ -1,4 +1,4 @@
-import { Alert, Button, Group, Stack, Text } from '@mantine/core';
+import { Alert, Button, EmptyState, Group, Stack, Text } from '@mantine/core';
 import { useClient } from '@shootday/client/react';
 import {
   copyAddress,
@@ -22,6 +22,7 @@ import {
   typedAddress,
 } from '@shootday/core';
 import { fileName } from '@shootday/documents';
+import { Signature } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { DownloadButton } from '../files/download-button';
 import { DialogButton } from '../kit/dialog-button';
@@ -183,7 +184,13 @@ export function ReleasesView(): ReactNode {
         actions={releases.length > 0 && archive}
       >
         <RecordList
-          empty="No releases yet. They are signed on set, from the phone app’s Releases tab. Anyone ticked as talent under People can be mailed a link from here."
+          empty={
+            <EmptyState
+              icon={<Signature />}
+              title="No releases yet"
+              description="They are signed on set, from the phone app’s Releases tab. Anyone ticked as talent under People can be mailed a link from here."
+            />
+          }
           rows={releases}
           columns={[
             {
@@ -195,6 +202,7 @@ export function ReleasesView(): ReactNode {
             { head: 'Contact', cell: (release) => <ContactCell release={release} /> },
             {
               head: 'Signed',
+              width: 120,
               cell: ({ signedAt, method }) =>
                 signedAt && <TwoLines first={clock(signedAt)} second={METHOD_LABELS[method]} />,
             },

@@ -51,6 +51,7 @@ function SceneScript({ scene: { id, elements = [] } }: { scene: Scene }): ReactN
         <Group gap={6}>
           {elements.map((element) => (
             <Pill
+              bg="var(--panel)"
               key={element.kind + element.name}
               withRemoveButton
               removeButtonProps={{ 'aria-label': `Untag ${element.name}`, 'aria-hidden': false, tabIndex: 0 }}

@@ -1,7 +1,7 @@
 import { Checkbox, Text } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
 import { useWorkspace } from '@shootday/client/react';
-import { callOffOutlook, hasCallsOut, step } from '@shootday/core';
+import { callOffOutlook, dayLabel, hasCallsOut, plainLine, step } from '@shootday/core';
 import { type ReactNode, useState } from 'react';
 import { useLocation } from 'wouter';
 import { Warnings } from '../callsheet/warnings';
@@ -17,7 +17,7 @@ export function RemoveShootButton(): ReactNode {
   const dispatch = useDispatch();
   const [, navigate] = useLocation();
   const [tellThem, setTellThem] = useState(true);
-  const { title } = day.shoot;
+  const title = plainLine(day.shoot.title, dayLabel(day.shoot));
   const settings = useWorkspace()?.settings;
   const callOff = hasCallsOut(day) ? callOffOutlook(day, settings) : undefined;
   const callsOff = callOff !== undefined && tellThem;

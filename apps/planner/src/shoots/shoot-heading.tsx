@@ -95,11 +95,11 @@ export function ShootHeading({ view }: { view?: string }): ReactNode {
         </Flex>
       </Box>
       <Flex flex="none" gap="md" align="center" justify="space-between">
-        <Box maw={{ sm: 215, md: 400 }} ta={{ sm: 'right' }}>
+        <Box maw={{ sm: 215, md: shoot.status === 'planned' ? 230 : 400, xl: 400 }} ta={{ sm: 'right' }}>
           <Text fw={700} size="xl" c={TONE_COLOURS[stands.tone]}>
             {stands.headline}
           </Text>
-          <Text size="sm" fz={SMALL} c="dimmed">
+          <Text size="sm" fz={SMALL} c="dimmed" lineClamp={4} style={{ overflowWrap: 'anywhere' }}>
             {wrapLine(day, stands, clock)}
           </Text>
         </Box>

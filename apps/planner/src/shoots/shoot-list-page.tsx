@@ -1,6 +1,7 @@
-import { Button, Table, Tabs, Text } from '@mantine/core';
+import { Button, EmptyState, Table, Tabs } from '@mantine/core';
 import { useClient, useNow, useShoots } from '@shootday/client/react';
 import { formatDate, groupBy, type Shoot, shootsBySection, sortBy, step } from '@shootday/core';
+import { Archive } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useSearchParams } from 'wouter';
 import { StartingPoints } from '../home/starting-points';
@@ -92,7 +93,11 @@ export function ShootListPage(): ReactNode {
         </Tabs.Panel>
         <Tabs.Panel value="archive">
           {archive.length === 0 ? (
-            <Text c="dimmed">Nothing is archived. Archive a shoot in its Details, to take it off the lists.</Text>
+            <EmptyState
+              icon={<Archive />}
+              title="Nothing is archived"
+              description="Archive a shoot in its Details, to take it off the lists."
+            />
           ) : (
             <Table className="stacked" verticalSpacing="sm">
               {[...groupBy(archive, ({ discarded }) => (discarded ? 'Removed' : 'Archived'))].map(

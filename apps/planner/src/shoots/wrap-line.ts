@@ -11,7 +11,7 @@ import {
 /** "Wrap 18:40, planned 18:30. Kitchen is 15 min over, so 18:55." A locked day gives only what was recorded. */
 export function wrapLine(day: Day, stands: Standing, clock: (moment: Moment) => string): string | undefined {
   const { shoot } = day;
-  if (shoot.calledOff) return undefined;
+  if (shoot.calledOff) return shoot.calledOff.reason;
   if (shoot.status === 'locked') {
     const { cameraWrap } = daySummary(day);
     return cameraWrap && `Camera wrap ${clock(cameraWrap)}, planned ${clock(shoot.wrapTime)}.`;

@@ -1,7 +1,7 @@
-import { FileButton, Group, Stack, Text } from '@mantine/core';
+import { EmptyState, FileButton, Group, Stack, Text } from '@mantine/core';
 import { FileRef, isLost, numberedTitle, orderedShots, sceneLine, shotsOf, step, workBlocks } from '@shootday/core';
 import type { FrameTarget } from '@shootday/formats';
-import { ImagePlus } from 'lucide-react';
+import { ImagePlus, Images } from 'lucide-react';
 import { type DragEvent, type KeyboardEvent, type ReactNode, type SyntheticEvent, useRef, useState } from 'react';
 import { Problem } from '../kit/problem';
 import { ToolButton } from '../kit/tool-button';
@@ -92,7 +92,7 @@ export function StoryboardView(): ReactNode {
           )}
           <PrintButton paper="shot-list" />
           {!live.locked && (
-            <Text size="sm" c="dimmed" ml="xs">
+            <Text size="sm" c="dimmed" flex="1 1 320px" ml={{ sm: 'xs' }}>
               Drop pictures here. One named after a shot, such as 2A.png, goes to it. The rest fill the empty cards,
               then make new shots.
             </Text>
@@ -100,9 +100,11 @@ export function StoryboardView(): ReactNode {
         </Group>
         <Problem>{error}</Problem>
         {scenes.length === 0 && (
-          <Text c="dimmed" ta="center" py={64} px="md" bd="1px dashed var(--mantine-color-default-border)" bdrs="md">
-            No scenes yet. Add them under Schedule, and each of their shots gets a card here.
-          </Text>
+          <EmptyState
+            icon={<Images />}
+            title="No scenes yet"
+            description="Add them under Schedule, and each of their shots gets a card here."
+          />
         )}
         {scenes.map(({ block, shots }) => (
           <section key={block.id} className={styles.scene} aria-label={numberedTitle(block)} data-block={block.id}>

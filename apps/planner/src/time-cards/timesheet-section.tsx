@@ -1,4 +1,4 @@
-import { Button, Group, Text } from '@mantine/core';
+import { Button, Checkbox, Group, Text } from '@mantine/core';
 import { useTimeCards } from '@shootday/client/react';
 import {
   cardNotes,
@@ -18,7 +18,6 @@ import { DownloadButton } from '../files/download-button';
 import { RecordList, TwoLines } from '../kit/record-list';
 import { Section } from '../kit/section';
 import { TONE_COLOURS } from '../kit/theme';
-import { TickBox } from '../kit/tick-box';
 import { InDaysProject } from '../projects/in-days-project';
 import { useClock, useDay } from '../shoots/day-context';
 import { useAct, useMay } from '../sync/use-act';
@@ -69,7 +68,7 @@ function Standing({ card }: { card: TimeCard }): ReactNode {
   const locked = !useMay('booking.markAbsent');
   if (!checkedInAt)
     return (
-      <TickBox
+      <Checkbox
         size="xs"
         label="Absent"
         aria-label={`${personName}: absent`}
@@ -124,14 +123,14 @@ export function TimesheetSection(): ReactNode {
           },
           { head: 'Call', width: 84, cell: ({ booking }) => clock(booking.callTime) },
           { head: 'In', width: 104, cell: ({ booking }) => <TimeCell booking={booking} field="checkedInAt" /> },
-          { head: TIME_CARD_TEXT.meals, width: 150, cell: (card) => <BreaksButton card={card} /> },
+          { head: TIME_CARD_TEXT.meals, cell: (card) => <BreaksButton card={card} /> },
           { head: 'Out', width: 104, cell: ({ booking }) => <TimeCell booking={booking} field="checkedOutAt" /> },
           {
             head: 'Hours',
             right: true,
             cell: (card) => <TwoLines first={decimalHours(card.minutesWorked)} second={overtime(card)} />,
           },
-          { head: 'Status', cell: (card) => <Standing card={card} /> },
+          { head: 'Status', width: 140, cell: (card) => <Standing card={card} /> },
           ...(seesPay
             ? [
                 {

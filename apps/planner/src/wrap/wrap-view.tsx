@@ -30,7 +30,7 @@ function FixLink({ warning: { kind, blockId } }: { warning: WrapWarning }): Reac
   if (blockId)
     return (
       <Anchor underline="always" href={`/app${shoot}/blocks/${blockId}`}>
-        Open the block
+        Open it in the phone app
       </Anchor>
     );
   if (kind === 'not_checked_in' || kind === 'not_checked_out')
@@ -58,9 +58,9 @@ function Checklist(): ReactNode {
       {checklist.map((warning) => {
         const { Shape, colour } = LOOKS[warning.weight];
         return (
-          <Group key={warning.kind} gap="xs" c={colour} wrap="nowrap">
-            <Shape size={18} style={{ flex: 'none' }} />
-            <Text>
+          <Group key={warning.kind} gap="xs" c={colour} wrap="nowrap" align="start">
+            <Shape size={18} style={{ flex: 'none', marginTop: 3 }} />
+            <Text miw={0}>
               {warning.message} <FixLink warning={warning} />
             </Text>
           </Group>

@@ -142,6 +142,7 @@ export function shootsOfProject(shoots: readonly Shoot[], projectId: string): Sh
 
 /** "2 days · Wed 14 Oct 2026 to Thu 15 Oct 2026", for shoots in date order. */
 export function projectSpan(shoots: readonly Shoot[]): string {
+  if (shoots.length === 0) return 'No days yet';
   const ends = new Set(
     [shoots[0], shoots[shoots.length - 1]].flatMap((shoot) => (shoot ? formatDate(shoot.date) : [])),
   );
