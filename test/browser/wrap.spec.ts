@@ -71,7 +71,7 @@ test('check 09 and check 11: a pending change blocks the lock, and once approved
 
   const { attachments } = await site.mailTo(MEMBERS.producer.email, /Wrap report/);
   expect(pdfText(attachments[0].content)).toMatch(
-    /20 min +Weather[\s\S]*Catering +Twelve more lunches +\+\$500\.00 +client[\s\S]*Ines .*12:00 +3\.00/,
+    /20 min +Weather[\s\S]*Catering +Twelve more lunches +\+\$500\.00 +Client[\s\S]*Ines .*12:00 +3\.00/,
   );
   await expect(button(producer, 'Wrap report 1')).toContainText('Sent to 3 of 3');
 });
