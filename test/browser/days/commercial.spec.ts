@@ -153,7 +153,7 @@ test('the commercial’s two days, from its files to the editor’s log', async 
     await at('18:30');
     await lockTheDay(producer);
     const report = pdfText(attachmentOf(await site.mailTo(MEMBERS.producer.email, /Wrap report.*14 Oct/), '.pdf'));
-    for (const fact of [/4C.*Carried over/, /\+\$1,000\.00 +client/, /Agreed by Vera/, /Greta Ashgrove/, /Ольга Конст/])
+    for (const fact of [/4C.*Carried over/, /\+\$1,000\.00 +Client/, /Agreed by Vera/, /Greta Ashgrove/, /Ольга Конст/])
       expect(report).toMatch(fact);
     await tap(producer, 'Export');
     expect(pdfText(await downloaded(producer, /Editor’s log pdf/i))).toMatch(/2A.*2B.*4A/s);
