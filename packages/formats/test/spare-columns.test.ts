@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { read } from './reading';
+import { read, readAny, workbook } from './reading';
 
 describe('a list of addresses with no usual heading for its names', () => {
   const rows = 'Prep,Hotel Emma,136 Grayson St,10am\nVows,Old Mission,807 Mission Rd,2pm';
@@ -40,5 +40,22 @@ describe('a budget’s sections', () => {
   test.each(['Notes', 'Vendor'])('are asked about where a head has words under %s', (heading) => {
     const text = `Item,Cost,${heading}\nCREW,,\nDP,900,\nGaffer,500,\nPOST,,Various\nEdit,700,\nGrade,350,`;
     expect(read('budget', text).answer('They are headings').column('name')).toEqual(grouped);
+  });
+});
+
+describe('a schedule’s column that goes into Notes unasked', () => {
+  test('holds for each row that it is merged over', async () => {
+    const Day = [
+      ['Start', 'Title', 'Backdrop'],
+      ['09:00', 'Bikes', { value: 'Green screen', rowSpan: 2 }],
+      ['10:00', 'Kites', null],
+      ['11:00', 'Packshot', 'White cove'],
+    ];
+    expect((await readAny('schedule', workbook({ Day }))).rows[1].notes).toBe('Backdrop: Green screen');
+  });
+
+  test('may name its shots', () => {
+    const day = read('schedule', 'Start,Scene,Shots,Title\n09:00,1,1A-1C,Bikes\n10:00,2,2A,Kites');
+    expect(day.column('notes')).toEqual(['Shots: 1A-1C', 'Shots: 2A']);
   });
 });

@@ -1,6 +1,7 @@
 import { Refusal } from '@shootday/core';
 import { XMLParser } from 'fast-xml-parser';
-import { type ScriptElement, sceneHeadingIn, screenplayTable } from './screenplay';
+import { sceneHeadingIn, screenplayTable } from './screenplay';
+import type { ScriptElement } from './script-element';
 import type { Table } from './table';
 
 interface Paragraphs {

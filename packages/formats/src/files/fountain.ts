@@ -1,5 +1,6 @@
 import { Fountain } from 'fountain-js';
-import { type ScriptElement, screenplayTable } from './screenplay';
+import { screenplayTable } from './screenplay';
+import type { ScriptElement } from './script-element';
 import type { Table } from './table';
 
 const NOTE = /^[ \t]*\[\[[^\]]{0,2000}]][ \t]*\n|[ \t]?\[\[[^\]]{0,2000}]]/gm;

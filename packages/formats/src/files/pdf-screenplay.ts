@@ -1,7 +1,9 @@
 import { count, groupBy, sortBy } from '@shootday/core';
 import { isShouted } from '../sheets/text-cells';
+import { speechIn } from './inline-speech';
 import { type PrintedLine, textOfLine } from './pdf-lines';
-import { isCue, SCENE_NUMBER, type ScriptElement, sceneHeadingIn, screenplayTable } from './screenplay';
+import { isCue, SCENE_NUMBER, sceneHeadingIn, screenplayTable } from './screenplay';
+import type { ScriptElement } from './script-element';
 import type { Table } from './table';
 
 interface ScriptLine {
@@ -51,7 +53,10 @@ function elementsOf(lines: ScriptLine[], capitalsHead: boolean, isFlush = false)
     if (heading) elements.push({ ...heading, number: number ?? heading.number });
     else if (opens || !last || !(last.type === type || (last.type === 'heading' && !names && isShouted(text))))
       elements.push({ type, text });
-    else last.text += (isSpoken && (text.startsWith('(') || last.text.endsWith(')')) ? '\n' : ' ') + text;
+    else {
+      const startsLine = isSpoken ? text.startsWith('(') || last.text.endsWith(')') : speechIn(text);
+      last.text += (startsLine ? '\n' : ' ') + text;
+    }
   }
   return isFlush || elements.some(({ type }) => type === 'character')
     ? elements

@@ -1,15 +1,8 @@
 import { formatPages, sum } from '@shootday/core';
 import type { SheetKind } from '../sheets/sheets';
+import { withInlineSpeech } from './inline-speech';
+import type { ScriptElement } from './script-element';
 import { cleanCell, type Table } from './table';
-
-/** One paragraph of a screenplay, whatever its file's format. */
-export interface ScriptElement {
-  type: 'heading' | 'action' | 'character' | 'dialogue' | 'synopsis';
-  text: string;
-  /** A heading's scene number and length, where the file has them. */
-  number?: string;
-  pages?: string;
-}
 
 interface Scene {
   heading: ScriptElement;
@@ -43,8 +36,9 @@ export function isCue(line: string, maxLength = MAX_CUE_LENGTH): boolean {
 export function isScreenplay(rows: readonly string[][], kind: SheetKind): boolean {
   const lines = rows.filter(({ length }) => length > 0);
   const headings = lines.filter((cells) => cells.length <= 3 && sceneHeadingIn(cells.join(' ')));
+  const isSpeech = ([first]: string[]): boolean => kind === 'script' && Boolean(first?.endsWith(':'));
   const inColumns = lines.filter(
-    (cells) => cells.filter((cell) => cell.length > 1 && !SCENE_NUMBER.test(cell)).length > 1,
+    (cells) => !isSpeech(cells) && cells.filter((cell) => cell.length > 1 && !SCENE_NUMBER.test(cell)).length > 1,
   );
   return (kind === 'script' || kind === 'schedule') && headings.length > 0 && inColumns.length * 6 < lines.length;
 }
@@ -94,7 +88,7 @@ function rowOf(scene: Scene): string[] {
 /** A row for each scene, with its text beside the rows. */
 export function screenplayTable(elements: readonly ScriptElement[]): Table {
   const scenes: Scene[] = [];
-  for (const element of elements) {
+  for (const element of withInlineSpeech(elements)) {
     const tidy = { ...element, text: cleanCell(element.text) };
     if (!tidy.text) continue;
     if (tidy.type === 'heading') scenes.push({ heading: tidy, body: [] });

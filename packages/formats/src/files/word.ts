@@ -3,7 +3,8 @@ import mammoth from 'mammoth';
 import type { SheetKind } from '../sheets/sheets';
 import { unpack } from './file-type';
 import { checkExtent, HEADER_DEPTH } from './limits';
-import { isCue, isScreenplay, type ScriptElement, sceneHeadingIn, screenplayTable } from './screenplay';
+import { isCue, isScreenplay, sceneHeadingIn, screenplayTable } from './screenplay';
+import type { ScriptElement } from './script-element';
 import { cleanCell, type Merge, type Table } from './table';
 import { pictureOnly } from './unreadable';
 

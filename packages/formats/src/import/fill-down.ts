@@ -14,10 +14,11 @@ function fill(line: Line, column: number, text = ''): void {
   line.cells = Object.assign([...line.cells], { [column]: text });
 }
 
-/** Gives each row the text that a merged cell or a ditto mark stands for. */
-export function fillDown({ kind, lines, mapping, options, table, headerRow }: Worksheet): void {
+/** Gives each row the text that a merged cell or a ditto mark stands for, in all columns or `only` these. */
+export function fillDown({ kind, lines, mapping, options, table, headerRow }: Worksheet, only?: number[]): void {
+  const fields = mapping.map((field, index) => (!only || only.includes(index) ? field : undefined));
   for (const [index, merges] of groupBy(table.merges ?? [], ({ column }) => column)) {
-    const column = SHEETS[kind].find(({ field }) => field === mapping[index]);
+    const column = SHEETS[kind].find(({ field }) => field === fields[index]);
     // With no lengths to follow on by, what shares a start begins together.
     const isShared =
       column?.field === 'plannedStart' && !mapping.includes('plannedMinutes') && !mapping.includes('pageEighths');
@@ -32,7 +33,7 @@ export function fillDown({ kind, lines, mapping, options, table, headerRow }: Wo
   }
   for (const [place, line] of lines.entries())
     for (const [index, cell] of line.cells.entries())
-      if (place > 0 && mapping[index] && isDitto(cell ?? '')) fill(line, index, lines[place - 1]?.cells[index] || cell);
+      if (place > 0 && fields[index] && isDitto(cell ?? '')) fill(line, index, lines[place - 1]?.cells[index] || cell);
 }
 
 /**

@@ -3,6 +3,7 @@ import type { Table } from '../files/table';
 import type { SheetRow } from '../sheets/column';
 import { KIND_TITLES } from '../sheets/sheets';
 import type { Part } from './find-parts';
+import { summaryRows } from './kinds/top-sheet';
 import { readTable } from './read-table';
 import type { Problem, Reading } from './reading';
 import { columnLetters, type ReadOptions } from './worksheet';
@@ -102,5 +103,14 @@ export function joinReadings([first, ...others]: [Reading, ...Reading[]]): Readi
       else rows.push(row);
     }
   }
-  return { ...first, rows, problems: [first, ...others].flatMap(({ problems }) => problems) };
+  const all = [first, ...others];
+  const problems = all.flatMap((each) => each.problems);
+  const sums = summaryRows(first.kind === 'budget' ? all.map((each) => each.rows) : []);
+  for (const { name } of sums)
+    problems.push({
+      severity: 'note',
+      message: `Left out: “${name}” is the total of another table’s lines.`,
+      answers: [],
+    });
+  return { ...first, rows: rows.filter((row) => !sums.has(row)), problems };
 }

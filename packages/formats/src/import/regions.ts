@@ -9,7 +9,7 @@ import { clocksIn } from './facts';
 import { couldHold } from './guess-columns';
 import { isLabelledRow, isTwoTier } from './header';
 import { figureColumns, isTelling, most } from './samples';
-import { kindOf, kindOfTitle } from './table-kind';
+import { kindOf, kindOfTitle, opensNextDay } from './table-kind';
 
 /** How many rows are enough to tell a table's shape. */
 const SAMPLE_ROWS = 20;
@@ -108,7 +108,8 @@ function asTwins(region: Region, rows: string[][], headerAt: number): [Region, R
   if (period < 2 || filled.length % period > 0 || filled.some(differs) || namesAThirdParty(filled[period] ?? ''))
     return undefined;
   const end = rows.findIndex(
-    (other, at) => at > headerAt && keyOf(other) !== keyOf(cells) && isHeaderAt(rows, at, true),
+    (other, at) =>
+      at > headerAt && (opensNextDay(other) || (keyOf(other) !== keyOf(cells) && isHeaderAt(rows, at, true))),
   );
   const height = end < 0 ? rows.length : Math.max(headerAt + 1, startOf(rows, end));
   return halves(region, columns[period] ?? 0, region.top + height - 1);
@@ -166,6 +167,7 @@ export function sideBySide(table: Table, region: Region): Region[] {
 
 /** "Locations" is also a department of a crew, and "Crew" a section of a budget. */
 function opensAnother(cells: string[] | undefined, asked: SheetKind, isInTable: boolean): boolean {
+  if (asked !== 'schedule' && opensNextDay(cells)) return true;
   const kind = kindOfTitle(cells);
   return kind === 'schedule' || (Boolean(kind) && !isInTable && ['schedule', 'locations'].includes(asked));
 }

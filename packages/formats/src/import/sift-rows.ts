@@ -39,7 +39,8 @@ export function standsOut(text: string, field: string, sheet: Worksheet): boolea
 
 /** A list that opens with a bare name, and has well-filled rows under each such name. */
 export function isGrouped({ lines }: Worksheet): boolean {
-  const top = lines.slice(Math.max(0, lines.findIndex((line) => !loneText(line)) - 1)).slice(0, 21);
+  const isRow = (line: Line): boolean => !loneText(line);
+  const top = lines.slice(Math.max(0, lines.findIndex(isRow) - 1), lines.findLastIndex(isRow) + 1).slice(0, 21);
   const heads = top.slice(0, 20).flatMap((line, index) => (loneText(line) ? index : []));
   const isFull = (index: number): boolean => (top[index]?.cells.filter(Boolean).length ?? 0) > 2;
   return heads[0] === 0 && heads.length > 1 && heads.every((index) => isFull(index + 1));

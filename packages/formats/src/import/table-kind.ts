@@ -4,7 +4,7 @@ import type { Region, Table } from '../files/table';
 import { candidatesFor, headingCount, holdsData, isHeaderOfAnyKind, KINDS } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
-import { oneOf, type TextTest } from '../sheets/words';
+import { oneOf, opensWith, type TextTest } from '../sheets/words';
 import { findHeaderRow, headingsAt } from './header';
 import { KIND_RULES } from './kind-rules';
 import { mapColumns } from './map-columns';
@@ -30,6 +30,10 @@ export function fitOf({ rows }: Table, { top, bottom, left, right }: Region, kin
   });
 }
 
+const namesNextDay = opensWith('advance schedule, advanced schedule, advance shooting schedule');
+/** A call sheet ends with the next day's scenes, often with no headings of their own. */
+export const opensNextDay = (cells: readonly string[] = []): boolean => namesNextDay(cells.find(Boolean) ?? '');
+
 /** Under its title, each row has a time and what happens then. */
 function isTimeline({ rows }: Table, { top, bottom }: Region): boolean {
   const below = rows.slice(top + 1, bottom + 1).map((cells) => cells.filter(Boolean));
@@ -49,8 +53,9 @@ export function kindOf(table: Table, region: Region, asked: SheetKind, isAmongOt
     (isHeaderOfAnyKind(cells) ||
       (!cells.some((cell) => cell.endsWith(':')) &&
         headingCount(cells, asked) * 2 >= Math.max(4, cells.filter(Boolean).length)));
+  const isNextDay = bottom > top && opensNextDay(opening[0]);
   if (isAmongOthers && !opening.some(mayBeHeadings))
-    return asked !== 'schedule' && isTimeline(table, region) ? 'schedule' : undefined;
+    return asked !== 'schedule' && (isNextDay || isTimeline(table, region)) ? 'schedule' : undefined;
   // A list of scenes is a script only where one is asked for.
   const fits = KINDS.filter((kind) => kind !== (asked === 'script' ? 'schedule' : 'script')).map((kind) => ({
     kind,

@@ -3,8 +3,9 @@ import { candidatesFor, spelling } from '../sheets/headings';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
 import { CREW_ROLE, namesAThirdParty } from '../sheets/trade-words';
-import { hasLetter, mentions, oneOf } from '../sheets/words';
+import { hasLetter, isWholeNumber, mentions, oneOf } from '../sheets/words';
 import { clocksIn, emailsIn, hasAmount, hasName, hasStreet, isName, phonesIn } from './facts';
+import { fillDown } from './fill-down';
 import { couldHold } from './guess-columns';
 import { isTelling, most, saysSomething } from './samples';
 import type { Worksheet } from './worksheet';
@@ -59,8 +60,11 @@ function worthOf({ kind, headings, mapping, lines }: Worksheet, index: number, t
     return 'names';
   // One text all the way down says nothing of any row, and nor does a count of the rows.
   const isConstant = lines.length > 1 && lines.every(({ cells }) => cells[index] === texts[0]);
-  const counts = texts.length === lines.length && texts.every((text, at) => Number.parseInt(text, 10) === at + 1);
-  if (isConstant || counts || (areFigures && spelling(heading) === 'shots') || texts.every(isYesOrNo)) return undefined;
+  const counts =
+    texts.length === lines.length &&
+    texts.every((text, at) => !hasLetter(text) && Number.parseInt(text, 10) === at + 1);
+  const countsShots = areFigures && spelling(heading) === 'shots' && texts.every(isWholeNumber);
+  if (isConstant || counts || countsShots || texts.every(isYesOrNo)) return undefined;
   if (most(texts, saysSomething)) return 'words';
   // A budget numbers its accounts, and a cast list has codes for who starts and finishes.
   if (kind === 'budget' || kind === 'crew' || kind === 'locations')
@@ -116,5 +120,6 @@ export function keepRemarks(sheet: Worksheet): void {
       continue;
     sheet.mapping[index] = field;
     sheet.unmatched.delete(index);
+    fillDown(sheet, [index]);
   }
 }

@@ -48,15 +48,18 @@ function plainHeads(sheet: Worksheet, totals: ReadonlySet<number>): Line[] {
   const marked = sheet.lines.filter((line) => mayHead(line) && standsOut(sheet.text(line, 'name'), 'name', sheet));
   const firstCost = sheet.lines.find(({ values }) => values.planned !== undefined);
   const opensList = ([first]: Line[]): boolean => (first?.row ?? 0) <= (firstCost?.row ?? 0);
-  if (marked.length > 0) {
-    const doubtful = firstCost?.section || opensList(marked) ? marked.filter((line) => !isSure(line)) : [];
+  if (marked.length > 0 && (firstCost?.section || opensList(marked))) {
+    const doubtful = marked.filter((line) => !isSure(line));
     return [...marked.filter(isSure), ...askAboutHeads(sheet, doubtful)];
   }
   const lines = sheet.lines.filter(
     (line, at) => mayHead(line) && !(at > 0 && mayHead(sheet.lines[at - 1] ?? line)) && sheet.lines[at + 1],
   );
-  if (lines.length < 2 || !opensList(lines)) return [];
-  return lines.slice(1).every(isSetOff) && !lines.some(saysMore) ? lines : askAboutHeads(sheet, lines);
+  if (lines.length < 2 || !opensList(lines)) return marked.filter(isSure);
+  // In an outline, 2 heads 2.1.
+  const numberAt = (row: number): string => sheet.table.rows[row]?.find(Boolean) ?? '';
+  const isOutline = lines.every(({ row }) => numberAt(row + 1).startsWith(`${Number(numberAt(row))}.`));
+  return (isOutline || lines.slice(1).every(isSetOff)) && !lines.some(saysMore) ? lines : askAboutHeads(sheet, lines);
 }
 
 /** Makes each section a category, and the items under its head that category's lines. `totals` are rows. */

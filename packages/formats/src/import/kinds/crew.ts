@@ -1,11 +1,11 @@
 import { fold, parseClock } from '@shootday/core';
 import { ADDRESS, cardIn, inSentenceCase, PHONE_NUMBER, squash } from '../../sheets/text-cells';
 import { CREW_ROLE, isFirm, isParticular } from '../../sheets/trade-words';
-import { hasDigit, isPlaceholder, mentions, oneOf } from '../../sheets/words';
+import { hasDigit, isPlaceholder, mentions, oneOf, wordsOf } from '../../sheets/words';
 import { entryIn } from '../../typed/crew-line';
 import { clocksIn, contactsIn, hasName, hasStreet, isName } from '../facts';
 import { carryGroups } from '../fill-down';
-import { interrupts, textOfRow } from '../left-out';
+import { interrupts, quoteRows, textOfRow } from '../left-out';
 import type { Mapping } from '../reading';
 import { isGrouped, loneText, standsOut } from '../sift-rows';
 import type { KindRules, Line, LooseRow, Worksheet } from '../worksheet';
@@ -27,6 +27,7 @@ const ON_CAMERA =
   /(^|[/&,] ?| and )((main|principal|supporting) )?(cast|talent|actors?|artiste?s|background|extras|models|performers|principals)($| ?[/&,]| and )/i;
 const headsCast = mentions('character, actor, artist, performer, talent, cast');
 const isLabel = oneOf('name, contact, role, phone, tel, cell, mobile, email, address, company, agent, agency');
+const MAX_HEAD_WORDS = 3;
 const NAME_FIELDS = ['personName', 'firstName', 'lastName'];
 
 const isOnCamera = (group: string): boolean =>
@@ -92,6 +93,31 @@ function leaveOutRepeats(sheet: Worksheet): void {
     sheet.note(line, undefined, `Left out: it repeats ${values.personName ?? 'an earlier one'}.`);
     return false;
   });
+}
+
+/** Among departments, a lone text that names nobody is another department or a position that is not filled. */
+function askAboutHeads(sheet: Worksheet): void {
+  const { lines, dropped, table } = sheet;
+  const columnOf = ({ cells }: Line): number => cells.findIndex(Boolean);
+  const columns = new Set(
+    dropped.filter((line) => line.section && loneText(line)?.includes(line.section)).map(columnOf),
+  );
+  const rows = new Set(lines.map(({ row }) => row));
+  const heads = dropped.filter((line) => {
+    const text = loneText(line) ?? '';
+    const isTitle = text && wordsOf(text).length <= MAX_HEAD_WORDS && !CREW_ROLE.test(text) && !isPlaceholder(text);
+    return isTitle && !text.includes(line.section ?? '') && columns.has(columnOf(line)) && rows.has(line.row + 1);
+  });
+  if (!heads[0] || table.typed || sheet.has('department')) return;
+  if (!sheet.isConfirmed('heads'))
+    sheet.askOnce('no heads', `A department may start at ${quoteRows(heads)}.`, 'It does not', [
+      { label: 'It does', confirmed: { heads: true } },
+    ]);
+  else
+    for (const line of lines) {
+      const head = heads.findLast(({ row, section }) => row < line.row && section === line.section);
+      if (head) line.values.department = loneText(head);
+    }
 }
 
 function worthOf(row: LooseRow, place: string, sheet: Worksheet): string | false {
@@ -191,6 +217,7 @@ export const crew: KindRules = {
       const text = sheet.table.typed && loneText(line);
       return !personName && !email && !phone && `${text ? `“${text}”` : 'it'} names nobody`;
     });
+    askAboutHeads(sheet);
     askAboutDates(sheet);
     splitLists(sheet, nameField);
     leaveOutRepeats(sheet);

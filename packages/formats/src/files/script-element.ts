@@ -1,0 +1,8 @@
+/** One paragraph of a screenplay, whatever its file's format. */
+export interface ScriptElement {
+  type: 'heading' | 'action' | 'character' | 'dialogue' | 'synopsis';
+  text: string;
+  /** A heading's scene number and length, where the file has them. */
+  number?: string;
+  pages?: string;
+}
