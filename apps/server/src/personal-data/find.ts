@@ -3,6 +3,7 @@ import {
   type FoundPersonalData,
   type FoundRecord,
   fold,
+  formatDate,
   groupBy,
   type HeldAction,
   heldSteps,
@@ -150,7 +151,7 @@ export async function findPersonalData(
     return {
       ...record,
       about: line(name, role, ...details).slice(0, 500),
-      shoot: shoot && line(shoot.title, shoot.date),
+      shoot: shoot && line(shoot.title, formatDate(shoot.date)),
       note,
     };
   }

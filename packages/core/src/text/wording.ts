@@ -5,7 +5,7 @@ export function count(number: number, one: string, many = `${one}s`): string {
 
 /** "Ana, Tom and 2 more". */
 export function firstFew(names: readonly string[], most: number): string {
-  return names.slice(0, most).join(', ') + (names.length > most ? ` and ${names.length - most} more` : '');
+  return names.slice(0, most).map(isolate).join(', ') + (names.length > most ? ` and ${names.length - most} more` : '');
 }
 
 const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
