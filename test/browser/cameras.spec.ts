@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { button, choose, expect, tap, test, text } from '../support/browser-test';
 import { THREE_BLOCKS } from '../support/plans';
 
@@ -30,4 +31,31 @@ test('a camera and a recorder count with Roll, and the slate shows the take', as
   await expect(text(page, 'A004C001 · 1AT02')).toBeVisible();
   for (const name of ['Roll take 2', 'Cut', 'Close the slate']) await tap(page, name);
   await expect(text(page, 'A004C002 · 1AT03')).toBeVisible();
+});
+
+test('a camera that is renamed keeps its takes and matched clips, and Undo puts it back', async ({ site, phone }) => {
+  const shoot = await site.plan(THREE_BLOCKS);
+  site.setTime(shoot.time('09:05'));
+  const [cameraId, takeId, clipId] = [randomUUID(), randomUUID(), randomUUID()];
+  await shoot.act('camera.add', { id: cameraId, name: 'A', firstClip: 'A001C001' }, { at: '08:50' });
+  await shoot.act('take.roll', { id: takeId, shotId: (await shoot.day()).shot('1A').id }, { at: '09:00' });
+  await shoot.act('take.cut', { id: takeId }, { at: '09:01' });
+  const clip = { id: clipId, name: 'A001C002.mov', camera: 'A', startedAt: shoot.time('09:00'), seconds: 60 };
+  await shoot.act('clip.addMany', { clips: [clip] });
+  await shoot.act('clip.match', { id: clipId, takeId });
+  async function saved() {
+    const { cameras, clips } = await shoot.day();
+    return [cameras.get(cameraId).name, clips.get(clipId).camera, clips.get(clipId).takeId];
+  }
+
+  const page = await phone('ad', `shoots/${shoot.id}/on-set`);
+  const sheet = page.getByRole('dialog');
+  for (const name of ['Cameras and sound', 'Correct Camera A', 'Rename Camera A']) await tap(page, name);
+  await sheet.getByLabel('Name', { exact: true }).fill('Drone');
+  for (const name of ['Save the name', 'Take 1']) await tap(page, name);
+  await expect(button(sheet, 'Drone: A001C001')).toBeVisible();
+  await expect.poll(saved).toEqual(['Drone', 'Drone', takeId]);
+
+  for (const name of ['Close', 'More', 'Your recent changes', 'Undo Rename Camera A']) await tap(page, name);
+  await expect.poll(saved).toEqual(['A', 'A', takeId]);
 });

@@ -6,18 +6,22 @@ import {
   cameraTitle,
   counterOf,
   FOOTAGE_TEXT,
+  idsOf,
+  isFromCamera,
   Name,
   newCameraId,
   orBlank,
   reelIn,
+  step,
   TypedCamera,
   usualCamera,
 } from '@shootday/core';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
-import { Button, Choice, FormField, Sheet, Stack, Text, useSchemaForm } from '../kit';
+import { Button, ButtonRow, Choice, FormField, Sheet, Stack, Text, useSchemaForm, useSheets } from '../kit';
 import { useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
+import { useEdit } from '../sync/use-edit';
 
 export const AS_ON_CAMERA = { autoCapitalize: 'characters', autoCorrect: false } as const;
 
@@ -47,12 +51,51 @@ export function AddCameraSheet(): ReactNode {
   );
 }
 
+const Renamed = TypedCamera.pick({ name: true });
+
+function RenameSheet({ camera }: { camera: Camera }): ReactNode {
+  const day = useDay();
+  const act = useAct();
+  const current = day.cameras.get(camera.id) ?? camera;
+  const form = useSchemaForm(Renamed, { name: camera.name });
+  const edit = useEdit({ name: current.name });
+  function rename(name: string): Promise<boolean> {
+    // A clip knows its camera by name, so the clips that have been read take the new one too.
+    const ids = idsOf(day.clips.all().filter((clip) => isFromCamera(clip, current)));
+    const actions = [step('camera.edit', { id: camera.id, set: { name } })];
+    if (ids.length > 0) actions.push(step('clip.setCamera', { ids, camera: name }));
+    return act('batch', { summary: `Rename ${cameraTitle(current.name)}`.slice(0, 200), actions });
+  }
+  const save = form.handleSubmit((typed) => edit.save(typed, () => rename(typed.name)));
+  return (
+    <Sheet
+      title={`Rename ${cameraTitle(camera.name)}`}
+      detail="Its takes and clips stay with it, and keep their own names."
+      warning={edit.warning}
+      footer={<Button kind="solid" label="Save the name" onPress={save} />}
+    >
+      <Stack padded>
+        <FormField
+          form={form}
+          name="name"
+          label="Name"
+          autoCorrect={false}
+          autoFocus
+          selectTextOnFocus
+          onSubmitEditing={save}
+        />
+      </Stack>
+    </Sheet>
+  );
+}
+
 const TypedCounter = z.object({ clip: orBlank(CountedName), card: Name });
 // A blank would leave a counter as it is.
 const NumberedCounter = TypedCounter.extend({ clip: CountedName });
 
 export function CounterSheet({ camera }: { camera: Camera }): ReactNode {
   const act = useAct();
+  const { open } = useSheets();
   const { clip = '', card } = counterOf(useDay(), camera);
   const form = useSchemaForm(clip ? NumberedCounter : TypedCounter, { clip, card });
   const { id } = camera;
@@ -67,7 +110,21 @@ export function CounterSheet({ camera }: { camera: Camera }): ReactNode {
       <Stack padded gap="m">
         <FormField form={form} name="clip" label="Next clip" {...AS_ON_CAMERA} />
         {!reelIn(clip) && <FormField form={form} name="card" label="Card" {...AS_ON_CAMERA} />}
-        <Button kind="quiet" colour="red" label={`Remove ${title}`} onPress={() => act('camera.remove', { id })} />
+        <ButtonRow>
+          <Button
+            grow
+            label="Rename"
+            spoken={`Rename ${title}`}
+            onPress={() => open(<RenameSheet camera={camera} />)}
+          />
+          <Button
+            grow
+            colour="red"
+            label="Remove"
+            spoken={`Remove ${title}`}
+            onPress={() => act('camera.remove', { id })}
+          />
+        </ButtonRow>
       </Stack>
     </Sheet>
   );
