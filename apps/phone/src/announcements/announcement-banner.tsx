@@ -2,7 +2,7 @@ import { NoticeMarks } from '@shootday/client';
 import { useClient } from '@shootday/client/react';
 import { DAY, toMs } from '@shootday/core';
 import type { ReactNode } from 'react';
-import { Button, HStack, SPACE, Stack, TARGET, Text, themedStyles } from '../kit';
+import { Button, HStack, SPACE, Stack, TARGET, Text, themedStyles, useWindowShape } from '../kit';
 import { useUnread } from '../outbox/use-unread';
 import { useAttempt } from '../sync/take-back';
 import { useAct } from '../sync/use-act';
@@ -13,13 +13,15 @@ const useStyles = themedStyles((theme) => ({
     top: 0,
     left: 0,
     right: 0,
-    minHeight: 2 * TARGET + SPACE.s,
     padding: SPACE.m,
     backgroundColor: theme.amberWash,
   },
+  // Each covers the strip and the header.
+  upright: { minHeight: 2 * TARGET + SPACE.s },
+  sideways: { minHeight: 2 * TARGET - SPACE.m },
 }));
 
-/** It lies over the top of any of the shoot's screens, so that nothing moves under a thumb when it arrives. */
+/** It lies over the top of the shoot's screens, so that nothing moves under a thumb when it arrives. */
 export function AnnouncementBanner(): ReactNode {
   const client = useClient();
   const act = useAct();
@@ -35,8 +37,10 @@ export function AnnouncementBanner(): ReactNode {
 }
 
 function Banner({ text, onAcknowledge }: { text: string; onAcknowledge(): unknown }): ReactNode {
+  const styles = useStyles();
+  const height = useWindowShape() === 'sideways' ? styles.sideways : styles.upright;
   return (
-    <HStack role="alert" style={useStyles().banner}>
+    <HStack role="alert" style={[styles.banner, height]}>
       <Stack grow>
         <Text kind="strong">{text}</Text>
       </Stack>

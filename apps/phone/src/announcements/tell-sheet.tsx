@@ -2,7 +2,7 @@ import { useAnnouncementAudience } from '@shootday/client/react';
 import { ANNOUNCEMENT_TEXT, AnnouncementText, including, line, orderedBookings, without } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { Button, Choice, FormField, Sheet, Stack, TickBox, useSchemaForm } from '../kit';
+import { Button, ChoiceField, FormField, Sheet, Stack, TickBox, useSchemaForm } from '../kit';
 import { LocalMailNote } from '../members/local-mail-note';
 import { useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
@@ -30,7 +30,7 @@ export function TellSheet(): ReactNode {
     >
       <Stack padded gap="m">
         <FormField form={form} name="message" label="Message" multiline autoFocus />
-        <Choice label={ANNOUNCEMENT_TEXT.whom} value={chosen} onChange={choose} options={options} />
+        <ChoiceField label={ANNOUNCEMENT_TEXT.whom} value={chosen} onChange={choose} options={options} />
         {picked && (
           <Stack gap="none">
             {orderedBookings(day).map(({ id, personName, role }) => (

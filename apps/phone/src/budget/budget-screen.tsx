@@ -49,7 +49,7 @@ function useChangeRows(): Record<'open' | 'decided', ReactElement[]> {
         pending !== 0 && `${money.signed(pending)} pending`,
         declined !== 0 && `${money.signed(declined)} declined`,
       )}
-      trailing={<Text kind="strong">{money.signed(approved)}</Text>}
+      tag={<Text kind="strong">{money.signed(approved)}</Text>}
     />
   ));
   return {

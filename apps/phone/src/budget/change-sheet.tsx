@@ -63,7 +63,9 @@ function ReverseSheet({ change }: { change: BudgetChange }): ReactNode {
     <Sheet
       title="Reverse the decision?"
       detail={reason}
-      footer={<Button kind="solid" label={`Add ${correction}`} onPress={() => act('budgetChange.reverse', { id })} />}
+      footer={
+        <Button kind="solid" label={`Reverse it: ${correction}`} onPress={() => act('budgetChange.reverse', { id })} />
+      }
     >
       <Stack padded>
         <Text>{BUDGET_TEXT.aboutReversing(correction)}</Text>
@@ -148,7 +150,7 @@ export function ChangeSheet({ id, confirming }: { id: string; confirming?: Decis
   const deciding = waiting.get(id) === 'decision';
   const decide = (decision: Decision): Promise<boolean> => act('budgetChange.decide', { id, decision });
   const buttons = (
-    <ButtonRow>
+    <ButtonRow long>
       {confirming !== 'approved' && (
         <Button
           grow

@@ -11,15 +11,16 @@ import type { Money } from './use-budget';
 const MAX_FIGURE_LENGTH = 12;
 const styles = StyleSheet.create({
   category: { paddingVertical: 10 },
-  first: { flexShrink: 1 },
-  last: { flexShrink: 0, marginLeft: 'auto' },
+  pair: { rowGap: 0 },
+  first: { maxWidth: '100%' },
+  last: { maxWidth: '100%', marginLeft: 'auto' },
 });
 
 const colourOf = (variance: number): Colour => (variance > 0 ? 'red' : variance < 0 ? 'green' : 'soft');
 
 function Spent({ figures: { actual, spent, left }, money }: { figures: CostFigures; money: Money }): ReactNode {
   return (
-    <HStack>
+    <HStack wrap style={styles.pair}>
       <Text kind="small" colour="soft" style={styles.first}>
         Spent {money.plain(spent)}
       </Text>
@@ -74,15 +75,15 @@ export function CategoryRow({
   return (
     <Stack padded gap="xs" style={styles.category}>
       <Stack gap="none" accessible role="group" aria-label={name}>
-        <HStack>
-          <Text kind="strong" numberOfLines={2} style={styles.first}>
+        <HStack wrap style={styles.pair}>
+          <Text kind="strong" style={styles.first}>
             {name}
           </Text>
           <Text kind="strong" style={styles.last}>
             {money.plain(actual)}
           </Text>
         </HStack>
-        <HStack>
+        <HStack wrap style={styles.pair}>
           <Text kind="small" colour="soft" style={styles.first}>
             {line(`Planned ${money.plain(planned)}`, pending !== 0 && `${money.signed(pending)} pending`)}
           </Text>

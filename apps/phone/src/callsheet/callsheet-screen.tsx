@@ -95,7 +95,7 @@ function Announcing(): ReactNode {
       <Button
         grow
         icon={MessageSquareText}
-        label={count(size, 'message')}
+        label={size > 0 ? count(size, 'message') : 'Messages'}
         spoken={`Messages, ${size}`}
         note={latest && acknowledgements(day, latest.id)?.headline}
         onPress={() => open(<MessagesSheet />)}
@@ -139,7 +139,9 @@ export function CallsheetScreen(): ReactNode {
               {detail}
             </Text>
           </Stack>
-          <Text kind="smallStrong">{PEOPLE_TEXT.lunchFor(lunchCount(day))}</Text>
+          {people.length > 0 && !day.shoot.calledOff && (
+            <Text kind="smallStrong">{PEOPLE_TEXT.lunchFor(lunchCount(day))}</Text>
+          )}
         </HStack>
       </Stack>
       <UnsentMail />

@@ -9,7 +9,7 @@ import {
   TypedCallMove,
 } from '@shootday/core';
 import type { ReactNode } from 'react';
-import { Button, ButtonRow, Choice, FormField, Sheet, Stack, Text, TickBox, useSchemaForm } from '../kit';
+import { Button, ButtonRow, Choice, ChoiceField, FormField, Sheet, Stack, Text, TickBox, useSchemaForm } from '../kit';
 import { LocalMailNote } from '../members/local-mail-note';
 import { useClock, useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
@@ -59,7 +59,7 @@ export function MoveCallsSheet(whose: WhoseCalls): ReactNode {
           {previewMove(day, bookingIds, moveBy(typed).minutes, clock)}
         </Text>
         {!only && (
-          <Choice
+          <ChoiceField
             label={CALLSHEET_TEXT.whoseCalls}
             value={chosen}
             onChange={(key) => choose({ chosen: key })}

@@ -19,7 +19,7 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { InviteRows } from '../coverage/invite-rows';
-import { Choice, Row, Sheet, Stack, Text, useSheets } from '../kit';
+import { ChoiceField, Row, Sheet, Stack, useSheets } from '../kit';
 import { useClock, useDay, useMay } from '../shoots/shoot-context';
 import { useAttempt } from '../sync/take-back';
 import { useAct } from '../sync/use-act';
@@ -98,8 +98,7 @@ export function RecipientSheet({ id }: { id: string }): ReactNode {
       {day.shoot.type === 'event' && <InviteRows booking={booking} />}
       {mayChange && !!phone && !!reachOf(day, booking).email && (
         <Stack padded>
-          <Text kind="smallStrong">{CALLSHEET_TEXT.reachBy}</Text>
-          <Choice
+          <ChoiceField
             label={CALLSHEET_TEXT.reachBy}
             value={booking.reachBy ?? 'mail'}
             options={CALLSHEET_TEXT.ways}

@@ -81,7 +81,10 @@ export function CheckInScreen(): ReactNode {
       }
       underToast={
         <Text colour={twice ? 'amber' : 'soft'} numberOfLines={2}>
-          {line(PEOPLE_TEXT.lunchFor(lunchCount(day)), twice && `${twice.personName} may be listed twice`)}
+          {line(
+            booked > 0 && PEOPLE_TEXT.lunchFor(lunchCount(day)),
+            twice && `${twice.personName} may be listed twice`,
+          )}
         </Text>
       }
       tools={

@@ -18,7 +18,7 @@ export function DuplicateRows({ booking }: { booking: Booking }): ReactNode {
         icon={Merge}
         colour="amber"
         title="Listed twice: make them one"
-        detail={line(`The other is called ${clock(other.callTime)}`, other.role, other.phone)}
+        detail={line(`The other’s call is ${clock(other.callTime)}`, other.role, other.phone)}
         onPress={() => act('booking.merge', pair)}
       />
       <Row icon={Users} title="They are two people" onPress={() => act('booking.keepApart', pair)} />

@@ -1,6 +1,6 @@
 import { type Booking, isMinor, pick, typedOverQuestion, type Values, withEmptyAs } from '@shootday/core';
 import type { ReactNode } from 'react';
-import { Button, Row, Sheet, useSchemaForm, useSheets } from '../kit';
+import { Button, Row, Sheet, Text, useSchemaForm, useSheets } from '../kit';
 import { useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 import { useEdit } from '../sync/use-edit';
@@ -21,7 +21,11 @@ export function EditPersonSheet({ booking }: { booking: Booking }): ReactNode {
     return open(
       <Sheet title={question.title}>
         {question.answers.map(({ type, label, detail }) => (
-          <Row key={type} title={label} detail={detail} onPress={() => act(type, edit)} />
+          <Row key={type} title={label} onPress={() => act(type, edit)}>
+            <Text kind="small" colour="soft">
+              {detail}
+            </Text>
+          </Row>
         ))}
       </Sheet>,
     );

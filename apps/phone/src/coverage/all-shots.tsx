@@ -17,6 +17,7 @@ import { type Dispatch, type ReactNode, type SetStateAction, useCallback, useDef
 import { Empty, List, SectionHeading } from '../kit';
 import { useClock, useDay } from '../shoots/shoot-context';
 import { EventShotRow } from './event-shot-row';
+import { NoShots } from './no-shots';
 
 type Selection = ReadonlySet<string> | undefined;
 
@@ -71,7 +72,7 @@ export function AllShots({ workspace, lane, query, selection, onSelect }: AllSho
           <EventShotRow shot={item} detail={whose(item)} selected={selection?.has(item.id)} onToggle={toggle} />
         )
       }
-      empty={<Empty icon={Camera} title={shots.length === 0 ? 'No shots yet.' : 'No shot matches.'} />}
+      empty={shots.length === 0 ? <NoShots /> : <Empty icon={Camera} title="No shot matches." />}
     />
   );
 }

@@ -13,7 +13,7 @@ const TEXT_HEIGHT = 104;
 
 const useStyles = themedStyles((theme) => ({
   row: { padding: SPACE.s, paddingLeft: SPACE.l, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: theme.rule },
-  title: { flexShrink: 1 },
+  title: { flex: 1, minWidth: 0 },
   move: { width: 120 },
 }));
 

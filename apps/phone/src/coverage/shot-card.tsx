@@ -10,6 +10,8 @@ import { useAct } from '../sync/use-act';
 import { EventShotSheet } from './event-shot-sheet';
 import { ShotBrief } from './shot-brief';
 
+const LONG_NAME = 40;
+
 const useStyles = themedStyles((theme) => ({
   card: {
     paddingHorizontal: SPACE.l,
@@ -17,6 +19,7 @@ const useStyles = themedStyles((theme) => ({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: theme.rule,
   },
+  scene: { maxWidth: '100%' },
   picture: { width: 112, height: 84 },
 }));
 
@@ -40,11 +43,11 @@ export const ShotCard = memo(function ShotCard({ shot, lastChance, scene, atRisk
       <HStack wrap gap="xs">
         {mustGet && <Tag label={`Must get by ${clock(lastChance)}`} colour="amber" />}
         {atRisk && <Tag label="At risk" colour="red" />}
-        <Text kind="small" colour="soft">
+        <Text kind="small" colour="soft" style={styles.scene}>
           {line(scene, formatMinutes(allowedMinutes(shot)))}
         </Text>
       </HStack>
-      <Text kind="title">{label}</Text>
+      <Text kind={label.length > LONG_NAME ? 'strong' : 'title'}>{label}</Text>
       <HStack>
         <Button
           grow

@@ -9,11 +9,11 @@ import {
   type Workspace,
   workLeft,
 } from '@shootday/core';
-import Camera from 'lucide-react-native/icons/camera';
 import { type ReactNode, useMemo } from 'react';
-import { Empty, Page, SectionHeading } from '../kit';
+import { Page, SectionHeading } from '../kit';
 import { useClock, useDay } from '../shoots/shoot-context';
 import { LaneRow } from './lane-row';
+import { NoShots } from './no-shots';
 import { RiskRow } from './risk-row';
 import { Scoreboard } from './scoreboard';
 
@@ -36,12 +36,16 @@ export function Team({ workspace, onShowLane }: TeamProps): ReactNode {
   return (
     <Page>
       <Scoreboard whole={whole} scene={scene} />
-      <SectionHeading
-        title={COVERAGE_TEXT.risks}
-        aside={others.length > 0 ? `${others.length} more below` : undefined}
-      />
-      <RiskRow key={mostUrgent?.shot.id} workspace={workspace} risk={mostUrgent} />
-      <SectionHeading title="Shooters" />
+      {lanes.length > 0 && (
+        <>
+          <SectionHeading
+            title={COVERAGE_TEXT.risks}
+            aside={others.length > 0 ? `${others.length} more below` : undefined}
+          />
+          <RiskRow key={mostUrgent?.shot.id} workspace={workspace} risk={mostUrgent} />
+          <SectionHeading title="Shooters" />
+        </>
+      )}
       {lanes.map((lane) => (
         <LaneRow
           key={lane.shooterId ?? ''}
@@ -58,9 +62,7 @@ export function Team({ workspace, onShowLane }: TeamProps): ReactNode {
           onPress={onShowLane}
         />
       ))}
-      {lanes.length === 0 && (
-        <Empty icon={Camera} title="No shots yet." hint="Add one here, or start from a shot list in the planner." />
-      )}
+      {whole.shots.length === 0 && <NoShots />}
       {others.length > 0 && <SectionHeading title="Also at risk" aside={String(others.length)} />}
       {others.map((risk) => (
         <RiskRow key={risk.shot.id} workspace={workspace} risk={risk} />

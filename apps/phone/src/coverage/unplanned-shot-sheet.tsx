@@ -13,7 +13,7 @@ import {
 } from '@shootday/core';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
-import { Button, Choice, FormField, FormTickBox, Sheet, Stack, useSchemaForm } from '../kit';
+import { Button, ChoiceField, FormField, FormTickBox, Sheet, Stack, useSchemaForm } from '../kit';
 import { useDay } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
 
@@ -49,7 +49,7 @@ export function UnplannedShotSheet({ workspace }: { workspace: Workspace }): Rea
           <FormTickBox form={form} name="got" label="Already got it" />
           <FormTickBox form={form} name="mustGet" label="Must get" />
         </Stack>
-        <Choice
+        <ChoiceField
           label="During"
           value={blockId}
           onChange={setBlockId}

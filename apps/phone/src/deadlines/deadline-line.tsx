@@ -41,6 +41,7 @@ function Line(): ReactNode {
   const clock = useClock();
   const { open } = useSheets();
   const seen = useDaySituation();
+  if (seen?.situation.day.shoot.calledOff) return null;
   const tightest = seen && advice(seen.situation.day, seen.outlook, seen.situation.now, clock);
   const { text, tone, toRecord }: Advice = tightest ?? { text: 'No deadline is ahead', tone: 'neutral' };
   return (

@@ -1,6 +1,7 @@
 import { deadlineText, describeEstimate, describeSlack, describeTimes, line } from '@shootday/core';
+import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { Button, Row, Sheet, Text, TONE_COLOURS, useSheets } from '../kit';
+import { Button, Empty, Row, Sheet, Text, TONE_COLOURS, useSheets } from '../kit';
 import { useClock, useDay } from '../shoots/shoot-context';
 import { RecordSheet } from './record-sheet';
 import { RescueSheet } from './rescue-sheet';
@@ -35,6 +36,13 @@ export function DeadlinesSheet(): ReactNode {
           />
         );
       })}
+      {prospects.length === 0 && (
+        <Empty
+          icon={Timer}
+          title="Nothing is due."
+          hint="Lunch, wrap, daylight and a minor’s hours show here while there is work before them."
+        />
+      )}
     </Sheet>
   );
 }

@@ -83,7 +83,7 @@ export function CamerasSheet(): ReactNode {
             onPress={() => act('camera.carryOn', { fromShootId: earlier.fromShootId }, { stay: true })}
           />
         )}
-        <ButtonRow>
+        <ButtonRow long>
           <Button grow icon={Plus} label="Add" spoken={FOOTAGE_TEXT.add} onPress={() => open(<AddCameraSheet />)} />
           <Button grow icon={Clapperboard} label="Show the slate" onPress={showSlate} />
         </ButtonRow>

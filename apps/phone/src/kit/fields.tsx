@@ -1,8 +1,9 @@
+import { pick, searchable } from '@shootday/core';
 import Search from 'lucide-react-native/icons/search';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, type Ref, use } from 'react';
+import { type ReactNode, type Ref, use, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { Button } from './button';
 import { Icon } from './icon';
@@ -33,7 +34,7 @@ const useStyles = themedStyles((theme) => ({
   searchIcon: { position: 'absolute', left: SPACE.m, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
   tick: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m, minHeight: TARGET },
-  tickLabel: { flex: 1, minWidth: 0 },
+  tickLabel: { flex: 1, minWidth: 0, paddingVertical: SPACE.xs },
   choice: {
     flexGrow: 1,
     minHeight: TARGET,
@@ -41,6 +42,7 @@ const useStyles = themedStyles((theme) => ({
     maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: 10,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS,
     backgroundColor: theme.panel,
   },
@@ -152,16 +154,13 @@ function Option({ label, chosen, onPress }: { label?: string; chosen: boolean; o
   );
 }
 
-/** One of a few. `options` gives each value its label. */
-export function Choice<Value extends string>({
-  label,
-  value,
-  onChange,
-  options,
-}: Omit<Controlled<Value>, 'value'> & {
+interface ChoiceProps<Value extends string> extends Omit<Controlled<Value>, 'value'> {
   value: Value | undefined;
   options: Partial<Record<Value, string>>;
-}): ReactNode {
+}
+
+/** One of a few. `options` gives each value its label. */
+export function Choice<Value extends string>({ label, value, onChange, options }: ChoiceProps<Value>): ReactNode {
   'use memo';
   return (
     <HStack wrap gap="xs" role="radiogroup" aria-label={label}>
@@ -169,5 +168,31 @@ export function Choice<Value extends string>({
         <Option key={option} label={options[option]} chosen={option === value} onPress={() => onChange(option)} />
       ))}
     </HStack>
+  );
+}
+
+const SEARCHED_FROM = 25;
+const MATCHES_SHOWN = 6;
+
+/** A choice under its label. One of many, such as a whole crew, is found by typing. */
+export function ChoiceField<Value extends string>({
+  error,
+  options,
+  ...choice
+}: ChoiceProps<Value> & { error?: string }): ReactNode {
+  const [query, setQuery] = useState('');
+  const all = Object.keys(options) as Value[];
+  const searched = all.length >= SEARCHED_FROM;
+  const matches = searched ? searchable(all, (option) => options[option] ?? '')(query).slice(0, MATCHES_SHOWN) : all;
+  const shown = all.filter((option) => option === choice.value || matches.includes(option));
+  return (
+    <Stack gap="xs">
+      <Text kind="smallStrong" colour={error ? 'red' : 'soft'} role={error ? 'alert' : undefined}>
+        {error ?? choice.label}
+      </Text>
+      {searched && <SearchField label={`Find among ${all.length}`} value={query} onChange={setQuery} />}
+      <Choice {...choice} options={pick(options, shown)} />
+      {searched && matches.length === 0 && <Text colour="soft">Nothing matches.</Text>}
+    </Stack>
   );
 }

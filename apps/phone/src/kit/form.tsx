@@ -10,10 +10,8 @@ import {
   useForm,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { Choice, Field, type FieldProps, TickBox } from './fields';
-import { Stack } from './layout';
+import { ChoiceField, Field, type FieldProps, TickBox } from './fields';
 import { useKeepsTyping } from './sheet';
-import { Text } from './text';
 
 export type Form<Typed extends FieldValues, Checked = FieldValues> = UseFormReturn<Typed, unknown, Checked>;
 
@@ -73,11 +71,12 @@ export function FormChoice<Typed extends FieldValues, Checked>({
     fieldState: { error },
   } = useController({ control: form.control, name });
   return (
-    <Stack gap="xs">
-      <Text kind="smallStrong" colour={error ? 'red' : 'soft'} role={error && 'alert'}>
-        {error ? `${label} is required.` : label}
-      </Text>
-      <Choice label={label} value={field.value} onChange={field.onChange} options={options} />
-    </Stack>
+    <ChoiceField
+      label={label}
+      error={error && `${label} is required.`}
+      value={field.value}
+      onChange={field.onChange}
+      options={options}
+    />
   );
 }

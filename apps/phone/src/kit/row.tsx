@@ -64,7 +64,8 @@ const useStyles = themedStyles((theme) => ({
     paddingVertical: SPACE.s,
     paddingHorizontal: SPACE.l,
   },
-  headingTitle: { flexShrink: 1 },
+  headingTitle: { flexShrink: 1, minWidth: 0 },
+  aside: { flexShrink: 0, maxWidth: '100%' },
 }));
 
 /** One ruled line of a list. */
@@ -137,7 +138,7 @@ export function SectionHeading({ title, aside }: { title: string; aside?: string
         {title}
       </Text>
       {!!aside && (
-        <Text kind="label" colour="soft">
+        <Text kind="label" colour="soft" style={styles.aside}>
           {aside}
         </Text>
       )}
@@ -150,7 +151,7 @@ export function Fact({ name, value, colour }: { name: string; value: string | nu
   return (
     <Row
       title={name}
-      trailing={
+      tag={
         <Text colour={colour} align="right">
           {value}
         </Text>

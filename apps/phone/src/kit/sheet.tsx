@@ -6,7 +6,7 @@ import { Button } from './button';
 import { HStack, Stack } from './layout';
 import { Press } from './press';
 import { BAR_GROWTH, Text, TextGrowth } from './text';
-import { RADIUS, READABLE_WIDTH, SPACE, themedStyles } from './theme';
+import { DARK, RADIUS, READABLE_WIDTH, SPACE, themedStyles } from './theme';
 import { Toast, useToast } from './toast';
 import { LargeText, useIsTablet, useWindowShape } from './window';
 
@@ -58,7 +58,7 @@ const useStyles = themedStyles((theme) => ({
     borderTopRightRadius: 2 * RADIUS,
     overflow: 'hidden',
     borderTopWidth: 1,
-    borderColor: theme.rule,
+    borderColor: theme === DARK ? theme.soft : theme.rule,
   },
   dialog: { borderRadius: 2 * RADIUS, borderWidth: 1, paddingBottom: SPACE.s },
   head: {
@@ -69,7 +69,14 @@ const useStyles = themedStyles((theme) => ({
   },
   body: { flexGrow: 0 },
   warning: { maxHeight: 110 },
-  foot: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
+  foot: {
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.s,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: theme.rule,
+    // It lies on the last row's rule, which would otherwise look doubled.
+    marginTop: -StyleSheet.hairlineWidth,
+  },
 }));
 
 /** One modal serves every sheet, because iOS cannot present one while it dismisses another. */
@@ -131,6 +138,9 @@ export function useKeepsTyping(typing: boolean): void {
   }, [setTyping, typing]);
 }
 
+const LONG_TITLE = 32;
+const LONG_HEADING = 140;
+
 interface SheetProps {
   title: string;
   detail?: string;
@@ -145,21 +155,17 @@ export function Sheet({ title, detail, children, footer, warning }: SheetProps):
   const styles = useStyles();
   const { close } = useSheets();
   const failed = useToast()?.failed;
-  // Sideways or with large text, a fixed heading would leave no room above the keyboard.
-  const headScrolls = useWindowShape() === 'sideways' || use(LargeText);
+  const large = use(LargeText);
+  // Sideways, with large text or with many words, a fixed heading would leave no room above the keyboard.
+  const headScrolls = useWindowShape() === 'sideways' || large || title.length + (detail?.length ?? 0) > LONG_HEADING;
   const head = (
     <HStack style={styles.head}>
       <Stack grow gap="none">
-        <Text
-          kind="title"
-          role="heading"
-          maxFontSizeMultiplier={BAR_GROWTH}
-          numberOfLines={headScrolls ? undefined : 3}
-        >
+        <Text kind={title.length > LONG_TITLE ? 'strong' : 'title'} role="heading" maxFontSizeMultiplier={BAR_GROWTH}>
           {title}
         </Text>
         {!!detail && (
-          <Text kind="small" colour="soft" numberOfLines={headScrolls ? undefined : 3}>
+          <Text kind="small" colour="soft">
             {detail}
           </Text>
         )}

@@ -7,7 +7,15 @@ const face = (
   lineHeight: number,
   fontWeight: TextStyle['fontWeight'],
   more?: TextStyle,
-): TextStyle => ({ fontSize, lineHeight, fontWeight, fontVariant: ['tabular-nums'], ...more });
+): TextStyle => ({
+  fontSize,
+  lineHeight,
+  fontWeight,
+  fontVariant: ['tabular-nums'],
+  // A sentence that starts with a Hebrew or Arabic name would otherwise be laid out backwards.
+  writingDirection: 'ltr',
+  ...more,
+});
 
 const KINDS = StyleSheet.create({
   clock: face(60, 64, '700', { letterSpacing: -1.5 }),

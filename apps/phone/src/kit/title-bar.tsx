@@ -14,6 +14,7 @@ const useStyles = themedStyles((theme) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: theme.rule,
   },
+  words: { paddingVertical: SPACE.xs, paddingRight: SPACE.xs },
   first: { paddingLeft: SPACE.l },
 }));
 
@@ -37,8 +38,8 @@ export function TitleBar({ title, detail, first, children }: TitleBarProps): Rea
   return (
     <HStack gap="none" style={[styles.bar, first && styles.first]}>
       {!first && <BackButton />}
-      <Stack grow gap="none">
-        <Text kind={detail ? 'strong' : 'title'} role="heading" maxFontSizeMultiplier={BAR_GROWTH} numberOfLines={1}>
+      <Stack grow gap="none" style={styles.words}>
+        <Text kind={detail ? 'strong' : 'title'} role="heading" maxFontSizeMultiplier={BAR_GROWTH} numberOfLines={2}>
           {title}
         </Text>
         {!!detail && (

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import {
   appearance,
   Button,
-  Choice,
+  ChoiceField,
   Icon,
   Page,
   Row,
@@ -61,7 +61,7 @@ export function SettingsScreen({ navigation }: RootScreen<'Settings'>): ReactNod
       <Page>
         <SectionHeading title="This phone" />
         <Stack padded>
-          <Choice
+          <ChoiceField
             label="Theme"
             value={usePreference(appearance)}
             onChange={appearance.set}

@@ -2,7 +2,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useClient, useIsOneOf, useLive } from '@shootday/client/react';
 import { STAFF } from '@shootday/core';
 import { type ReactNode, useEffect } from 'react';
-import { AnnouncementBanner } from '../announcements/announcement-banner';
 import { CheckInScreen } from '../check-in/check-in-screen';
 import { SituationProvider } from '../deadlines/situation';
 import { SlateScreen } from '../footage/slate-screen';
@@ -47,7 +46,6 @@ export function ShootNavigator({ route }: RootScreen<'Shoot'>): ReactNode {
               </>
             )}
           </Stack.Navigator>
-          <AnnouncementBanner />
         </SheetHost>
       </SituationProvider>
     </ShootContext>

@@ -2,6 +2,7 @@ import type { NavigationState } from '@react-navigation/native';
 import { useIsOneOf } from '@shootday/client/react';
 import { STAFF } from '@shootday/core';
 import type { ReactElement, ReactNode } from 'react';
+import { AnnouncementBanner } from '../announcements/announcement-banner';
 import { TeamPane } from '../coverage/team-pane';
 import { Panes, useIsTablet } from '../kit';
 import { StandingHeader } from '../schedule/standing-header';
@@ -26,5 +27,11 @@ function ShootPanes({ alone, children }: { alone: boolean; children: ReactNode }
 
 /** A navigator layout. On a tablet, what is happening now stays beside whichever screen is open. */
 export function inShootPanes({ state, children }: { state: NavigationState; children: ReactNode }): ReactElement {
-  return <ShootPanes alone={ALONE.includes(state.routes[state.index]?.name ?? '')}>{children}</ShootPanes>;
+  const screen = state.routes[state.index]?.name ?? '';
+  return (
+    <>
+      <ShootPanes alone={ALONE.includes(screen)}>{children}</ShootPanes>
+      {screen !== 'Signing' && <AnnouncementBanner />}
+    </>
+  );
 }

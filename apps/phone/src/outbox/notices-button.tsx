@@ -34,7 +34,13 @@ function NoticesSheet({ screen, fresh, ItemSheet }: NoticesSheetProps): ReactNod
           onPress={subjectId ? () => open(<ItemSheet id={subjectId} />) : undefined}
         />
       ))}
-      {notices.length === 0 && <Empty icon={Bell} title="No notices yet." />}
+      {notices.length === 0 && (
+        <Empty
+          icon={Bell}
+          title="No notices yet."
+          hint="When someone else does something that you should know of, it shows here."
+        />
+      )}
     </Sheet>
   );
 }

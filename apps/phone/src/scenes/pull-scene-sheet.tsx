@@ -91,7 +91,7 @@ export function PullSceneRow(): ReactNode {
   const shoot = useFromDay((day) => day.shoot);
   const project = useProject(shoot.projectId);
   const mayChange = useMay('scene.move');
-  if (!project || !mayChange || shoot.type === 'event') return null;
+  if (!project || !mayChange || shoot.type === 'event' || shoot.status === 'locked') return null;
   const here = project.strips.where('shootId', shoot.id).filter(({ progress }) => progress !== 'moved');
   if (project.scenes.size + project.sceneShots.size <= here.length) return null;
   return (

@@ -36,6 +36,7 @@ export function BlockControls({ block }: { block: Block }): ReactNode {
         <ExtendButton target={target} minutes={10} />
         <Button
           grow
+          tall
           label="Custom"
           spoken="Extend by a custom length"
           onPress={() => open(<ExtendSheet target={target} />)}

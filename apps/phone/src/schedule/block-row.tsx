@@ -1,5 +1,6 @@
 import {
   BLOCK_TYPE_LABELS,
+  type Block,
   carriedFrom,
   contactOf,
   count,
@@ -40,6 +41,11 @@ const useStyles = themedStyles((theme) => ({
   ring: { position: 'absolute', right: SPACE.xs, bottom: SPACE.xs },
 }));
 
+/** A block's kind is left out where its title says it, and a wedding has no scenes. */
+export function showsKind({ shoot }: Day, block: Block): boolean {
+  return BLOCK_TYPE_LABELS[block.type] !== numberedTitle(block) && !(shoot.type === 'event' && block.type === 'scene');
+}
+
 function shotLine({ shoot }: Day, shots: readonly Shot[]): string {
   if (shoot.type === 'event' && shots.length > EVENT_SHOTS_NAMED) {
     const left = shots.filter(({ status }) => status !== 'done');
@@ -60,16 +66,17 @@ export function BlockRow({ day, slot, byTheClock }: { day: Day; slot: Slot; byTh
   const styles = useStyles();
   const go = useGo();
   const clock = useClock();
-  const { block, over } = slot;
+  const { block } = slot;
+  const locked = day.shoot.status === 'locked';
+  const over = slot.over || locked;
   const { start: expected, resumesAt } = byTheClock;
   const title = numberedTitle(block);
-  const kind = BLOCK_TYPE_LABELS[block.type];
   const contact = contactOf(day, block);
   const { name: contactName = 'On-site contact', phone } = contact ?? {};
   const shots = shotsOf(day, block.id).filter((shot) => !isLost(shot));
   const start = clock(slot.start);
   const facts = line(
-    kind !== title && kind,
+    showsKind(day, block) && BLOCK_TYPE_LABELS[block.type],
     carriedFrom(block.carriedFromDates),
     block.type !== 'wrap' && formatMinutes(effectiveMinutes(day, block)),
     placeOf(day, block)?.name,
@@ -81,7 +88,7 @@ export function BlockRow({ day, slot, byTheClock }: { day: Day; slot: Slot; byTh
         tag={<BlockState day={day} slot={byTheClock} />}
         colour={over ? 'soft' : 'ink'}
         detail={sceneLine(block)}
-        current={isRunning(block)}
+        current={isRunning(block) && !locked}
         leading={
           <Stack gap="none" style={[!!facts && styles.times, { minWidth: start.length > 5 ? 78 : 48 }]}>
             <Text kind="strong" colour={over ? 'soft' : slipOf(slot) > 0 ? 'red' : 'ink'}>
@@ -96,7 +103,7 @@ export function BlockRow({ day, slot, byTheClock }: { day: Day; slot: Slot; byTh
         }
         onPress={() => go('Block', { blockId: block.id })}
       >
-        {(resumesAt !== undefined || expected > slot.start) && (
+        {!locked && (resumesAt !== undefined || expected > slot.start) && (
           <Text kind="smallStrong" colour="amber">
             {resumesAt ? `Continues at ${clock(resumesAt)}` : `Likely to start ${clock(expected)}`}
           </Text>

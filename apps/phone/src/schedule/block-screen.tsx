@@ -10,6 +10,7 @@ import { RollButton } from '../takes/roll-button';
 import { AddShotSheet } from './add-shot-sheet';
 import { BlockControls } from './block-controls';
 import { BlockPlace, BlockTimes } from './block-facts';
+import { showsKind } from './block-row';
 import { BlockState } from './block-state';
 import { ShotRow } from './shot-row';
 
@@ -37,7 +38,7 @@ export function BlockScreen({ route }: ShootScreen<'Block'>): ReactNode {
   const shots = shotsOf(day, block.id);
   const rolling = !besideOnSet && day.shots.get(openTake(day)?.shotId);
   const runnable = mayChange && block.type !== 'wrap';
-  const detail = line(numberedKind(block), sceneLine({ ...block, castNumbers: undefined }));
+  const detail = line(showsKind(day, block) && numberedKind(block), sceneLine({ ...block, castNumbers: undefined }));
   return (
     <Screen
       header={

@@ -4,9 +4,10 @@ import { Tag } from '../kit';
 
 /** Only a block whose work is on record reads "Done". */
 export function BlockState({ day, slot: { block, over, clashMinutes } }: { day: Day; slot: Slot }): ReactNode {
-  if (isRunning(block)) return <Tag label="Now" colour="accent" />;
+  const locked = day.shoot.status === 'locked';
+  if (isRunning(block) && !locked) return <Tag label="Now" colour="accent" />;
   if (block.movedTo) return <Tag label={block.actualStart ? 'Rest moved' : 'Moved'} />;
-  if (over || block.actualEnd) {
+  if (over || block.actualEnd || isRunning(block)) {
     const shots = shotsOf(day, block.id);
     const left = shots.filter(isUnfinished).length;
     if (left > 0) return <Tag label={`${count(left, 'shot')} left`} colour="amber" />;

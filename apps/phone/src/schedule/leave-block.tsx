@@ -34,23 +34,24 @@ function UnfinishedShotsSheet({ blockId, summary, leaving }: UnfinishedShotsProp
   const shots = unfinishedShotsOf(useDay(), blockId);
   const decide = (type: 'shot.finish' | 'shot.drop'): Promise<boolean> =>
     act('batch', { summary, actions: shots.map(({ id }) => step(type, { id })).concat(leaving ?? []) });
+  const them = shots.length === 1 ? 'it' : 'them';
   if (shots.length === 0) return <Sheet title={summary} detail="Its shots have all been settled meanwhile." />;
   return (
     <Sheet title={summary} detail={`What about ${shotNames(shots)}?`}>
-      <Row icon={Check} title="Done" detail="We got them." onPress={() => decide('shot.finish')} />
+      <Row icon={Check} title="Done" detail={`We got ${them}.`} onPress={() => decide('shot.finish')} />
       <Row
         icon={Clock}
         title="Later today"
-        detail="They stay in the day."
+        detail={`Keep ${them} in the day.`}
         onPress={() => open(<MoveShotsSheet shots={shots} leaving={leaving} />)}
       />
       <Row
         icon={CalendarArrowDown}
         title="Carry over"
-        detail="Shoot them on another day."
+        detail={`Shoot ${them} on another day.`}
         onPress={() => open(<CarryOverSheet shots={shots} leaving={leaving} />)}
       />
-      <Row icon={CircleOff} title="Drop" detail="We do without them." onPress={() => decide('shot.drop')} />
+      <Row icon={CircleOff} title="Drop" detail={`We do without ${them}.`} onPress={() => decide('shot.drop')} />
     </Sheet>
   );
 }

@@ -65,7 +65,8 @@ function Replanning({ shot }: { shot: Shot }): ReactNode {
         <Button
           grow
           icon={ArrowRightLeft}
-          label="Move to a block"
+          label="Move to…"
+          spoken="Move to a block"
           onPress={() => open(<MoveShotsSheet shots={[shot]} />)}
         />
         <Button grow icon={CircleOff} label="Drop" onPress={() => act('shot.drop', { id })} />

@@ -16,7 +16,7 @@ const useStyles = themedStyles((theme) => ({
   shrinks: { flexShrink: 1 },
   headline: { lineHeight: 42, maxHeight: 46, flexShrink: 0 },
   // It wraps to two lines on a narrow phone.
-  unit: { flexShrink: 1, alignSelf: 'flex-end', lineHeight: 16, paddingBottom: 5 },
+  unit: { flexShrink: 1, alignSelf: 'flex-end', lineHeight: 16, paddingBottom: 5, paddingRight: SPACE.s },
 }));
 
 function Headline({ headline, tone }: Pick<Standing, 'headline' | 'tone'>): ReactNode {

@@ -1,24 +1,25 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { membershipOf } from '@shootday/client';
-import { useClient, useLive, useNow, useShoots, useWorkspace } from '@shootday/client/react';
+import { useClient, useIsOneOf, useLive, useNow, useShoots, useWorkspace } from '@shootday/client/react';
 import {
   dayLabel,
   formatDate,
   line,
   SHOOT_TYPE_LABELS,
   type Shoot,
+  STAFF,
   shootStatusLabel,
   shootsBySection,
 } from '@shootday/core';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Settings from 'lucide-react-native/icons/settings';
 import { type ReactNode, useCallback, useDeferredValue } from 'react';
-import { StyleSheet } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import { Button, Callout, Empty, List, Row, Screen, SectionHeading, Stack, Tag, Text, TitleBar } from '../kit';
 import { InstallGuide } from '../members/install-guide';
 import { AskForNotifications } from '../members/notification-setting';
 import type { RootScreen } from '../navigation/routes';
-import { reopensOffline } from '../platform/device';
+import { inIosBrowserTab, reopensOffline } from '../platform/device';
 import { StatusStrip } from '../sync/status-strip';
 import { useAttempt } from '../sync/take-back';
 import { Fetching } from './fetching';
@@ -65,6 +66,20 @@ function EarlierShootsRow(): ReactNode {
   );
 }
 
+function NoShoots(): ReactNode {
+  const { api } = useClient();
+  const staff = useIsOneOf(STAFF);
+  return (
+    <Empty
+      icon={CalendarDays}
+      title="No shoots yet — shoots are created on the web."
+      hint={staff ? undefined : 'Each event that you are put on shows here.'}
+    >
+      {staff && <Button label="Open the planner" onPress={() => Linking.openURL(api.url('/plan/'))} />}
+    </Empty>
+  );
+}
+
 function ShootList({ navigation }: RootScreen<'Shoots'>): ReactNode {
   const client = useClient();
   const workspace = useWorkspace();
@@ -86,7 +101,7 @@ function ShootList({ navigation }: RootScreen<'Shoots'>): ReactNode {
             />
           </TitleBar>
         }
-        footer={reopensOffline ? <InstallGuide /> : <Callout>{PLAIN_HTTP}</Callout>}
+        footer={reopensOffline ? inIosBrowserTab && <InstallGuide /> : <Callout>{PLAIN_HTTP}</Callout>}
       >
         <List
           items={rows}
@@ -99,13 +114,7 @@ function ShootList({ navigation }: RootScreen<'Shoots'>): ReactNode {
               <ShootRow shoot={item} onPress={() => navigation.navigate('Shoot', { shootId: item.id })} />
             )
           }
-          empty={
-            workspace ? (
-              <Empty icon={CalendarDays} title="No shoots yet — shoots are created on the web." />
-            ) : (
-              <Fetching what="your shoots" />
-            )
-          }
+          empty={workspace ? <NoShoots /> : <Fetching what="your shoots" />}
           footer={
             <>
               <EarlierShootsRow />

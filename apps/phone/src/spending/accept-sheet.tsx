@@ -14,7 +14,7 @@ export function AcceptSheet({ project, expense }: { project: Project; expense: E
   const { id, amount, note, receipt } = expense;
   return (
     <Sheet
-      title={useProjectMoney().plain(amount)}
+      title={`A receipt for ${useProjectMoney().plain(amount)}`}
       detail={line(howPaid(project, expense), note)}
       footer={
         <ButtonRow>

@@ -37,7 +37,7 @@ function ExpenseRow({ project, expense }: { project: Project; expense: Expense }
     <Row
       title={title}
       detail={line(...details)}
-      trailing={<Text kind="strong">{useProjectMoney().plain(amount)}</Text>}
+      tag={<Text kind="strong">{useProjectMoney().plain(amount)}</Text>}
       onPress={() =>
         open(
           status === 'waiting' ? (
@@ -86,7 +86,7 @@ export function useSpendingRows(shootId: string | undefined): Record<'open' | 's
         `${plain(float.spent)} spent of ${plain(float.given)}`,
         float.balance < 0 && 'They are owed the rest',
       )}
-      trailing={<Text kind="strong">{plain(float.balance)}</Text>}
+      tag={<Text kind="strong">{plain(float.balance)}</Text>}
       onPress={producer ? () => open(<FloatSheet float={float} />) : undefined}
     />
   ));
@@ -105,7 +105,7 @@ export function useSpendingRows(shootId: string | undefined): Record<'open' | 's
       key={`owed ${debt.id}`}
       title={debt.name}
       detail={count(debt.receipts.length, 'receipt')}
-      trailing={<Text kind="strong">{plain(debt.amount)}</Text>}
+      tag={<Text kind="strong">{plain(debt.amount)}</Text>}
       onPress={producer ? () => open(<RepaySheet debt={debt} />) : undefined}
     />
   ));

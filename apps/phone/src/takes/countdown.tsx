@@ -1,17 +1,14 @@
 import { useNow } from '@shootday/client/react';
-import { formatStopwatch, MINUTE, SECOND, toMs } from '@shootday/core';
+import { formatStopwatch, MINUTE, SECOND } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { Text } from '../kit';
-import { useFromDay } from '../shoots/shoot-context';
 
 const NEARLY_OUT_MS = 5 * MINUTE;
 
 /** The one part of On Set that draws each second. */
 export function Countdown({ leftAt, small }: { leftAt(now: number): number; small: boolean }): ReactNode {
   'use memo';
-  const lockedAt = useFromDay(({ shoot }) => shoot.lockedAt);
-  const now = useNow(SECOND);
-  const left = leftAt(toMs(lockedAt ?? now));
+  const left = leftAt(useNow(SECOND));
   const colour = left < 0 ? 'red' : left < NEARLY_OUT_MS ? 'amber' : 'ink';
   return (
     <Text role="timer" kind={small ? 'figure' : 'clock'} colour={colour} align="center" numberOfLines={1}>

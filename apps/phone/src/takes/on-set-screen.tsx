@@ -1,9 +1,10 @@
 import { line, numberedTitle, onSet, WRAP_TEXT, workBlocks } from '@shootday/core';
 import Flag from 'lucide-react-native/icons/flag';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { DeadlineLine } from '../deadlines/deadline-line';
-import { Button, Callout, Empty, LITTLE_GROWTH, PressSubject, Screen, Text, TextGrowth, useIsTablet } from '../kit';
+import { Button, Empty, type Glyph, LITTLE_GROWTH, PressSubject, Screen, Text, TextGrowth, useIsTablet } from '../kit';
 import { useGo } from '../navigation/use-go';
 import { NothingScheduled } from '../schedule/nothing-scheduled';
 import { useDay, useMay } from '../shoots/shoot-context';
@@ -21,26 +22,38 @@ const TIGHT_HEIGHT = 660;
 const FLAGS_HEIGHT = 620;
 const FLAGS_ROW = 56;
 
+function DayOver({ icon, title, onward }: { icon: Glyph; title: string; onward: string }): ReactNode {
+  const go = useGo();
+  return (
+    <Empty icon={icon} title={title}>
+      <Button kind="solid" label={onward} onPress={() => go('Wrap')} />
+      <Button kind="quiet" label="Shot list" onPress={() => go('ShotList')} />
+    </Empty>
+  );
+}
+
 export function OnSetScreen(): ReactNode {
   'use memo';
   const day = useDay();
-  const go = useGo();
   const mayChange = useMay('take.roll');
   const { height, fontScale } = useWindowDimensions();
   const tall = useIsTablet() && height / fontScale >= TALL_HEIGHT;
   const { block, shot, nextShot, nextBlock } = onSet(day);
   useStayAwake();
 
+  if (!mayChange)
+    return (
+      <Screen>
+        <DayOver icon={Lock} title={WRAP_TEXT.locked} onward="See the wrap" />
+      </Screen>
+    );
   if (!block) {
     return (
       <Screen header={workBlocks(day).length > 0 && <DeadlineLine />}>
         {workBlocks(day).length === 0 ? (
           <NothingScheduled />
         ) : (
-          <Empty icon={Flag} title="That was the last block.">
-            <Button kind="solid" label="Wrap the day" onPress={() => go('Wrap')} />
-            <Button kind="quiet" label="Shot list" onPress={() => go('ShotList')} />
-          </Empty>
+          <DayOver icon={Flag} title="That was the last block." onward="Wrap the day" />
         )}
       </Screen>
     );
@@ -63,9 +76,7 @@ export function OnSetScreen(): ReactNode {
       }
       footer={
         <TextGrowth value={LITTLE_GROWTH}>
-          {!mayChange ? (
-            <Callout>{WRAP_TEXT.locked}</Callout>
-          ) : shot ? (
+          {shot ? (
             <PressSubject value={shot.id}>
               <ShotControls block={block} shot={shot} nextShot={nextShot} withFlags={withCameras} />
             </PressSubject>

@@ -52,7 +52,13 @@ export function ShotListScreen(): ReactNode {
         keyOf={({ id }) => id}
         kindOf={(row) => ('label' in row ? 'shot' : 'block')}
         draw={(item) => ('label' in item ? <ShotRow shot={item} /> : <SectionHeading title={numberedTitle(item)} />)}
-        empty={<Empty icon={ListVideo} title="No shots yet." hint="Plan them on the web, or add one here." />}
+        empty={
+          <Empty
+            icon={ListVideo}
+            title="No shots yet."
+            hint={mayChange && inHand ? 'Plan them on the web, or add one here.' : 'They are planned on the web.'}
+          />
+        }
       />
     </Screen>
   );

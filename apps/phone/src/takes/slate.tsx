@@ -30,8 +30,6 @@ const styles = StyleSheet.create({
   // Where room is short the words scroll, and the countdown stays.
   words: { flexGrow: 0 },
   label: { maxWidth: '100%' },
-  shrinks: { flexShrink: 1 },
-  keeps: { flexShrink: 0 },
   name: { rowGap: 0 },
   frame: { flex: 1, minHeight: 80, maxHeight: 320, marginTop: SPACE.s, backgroundColor: 'transparent' },
   middle: { flexGrow: 1, justifyContent: 'center' },
@@ -77,7 +75,8 @@ export function Slate(props: SlateProps): ReactNode {
   const { block, shot, compact } = props;
   const day = useDay();
   const shots = shotsOf(day, block.id).filter((other) => !isLost(other));
-  const heading = shot ? blockTitle(block) : block.actualStart ? 'Now' : 'Up next';
+  const position = `shot\u00a0${shots.findIndex(({ id }) => id === shot?.id) + 1}\u00a0of\u00a0${shots.length}`;
+  const heading = shot ? line(blockTitle(block), position) : block.actualStart ? 'Now' : 'Up next';
   const name = shot?.label ?? numberedTitle(block);
   const about = shot
     ? line(shot.description, shot.size, shot.movement, shot.lens)
@@ -99,16 +98,9 @@ export function Slate(props: SlateProps): ReactNode {
           {isLong && title}
           <HStack>
             <Stack grow gap="none">
-              <HStack accessible gap="none">
-                <Text kind="label" colour="soft" numberOfLines={1} style={styles.shrinks}>
-                  {heading}
-                </Text>
-                {shot && (
-                  <Text kind="label" colour="soft" style={styles.keeps}>
-                    {`\u00a0· shot ${shots.findIndex(({ id }) => id === shot.id) + 1} of ${shots.length}`}
-                  </Text>
-                )}
-              </HStack>
+              <Text kind="label" colour="soft" numberOfLines={compact ? 1 : 2}>
+                {heading}
+              </Text>
               {!isLong && title}
             </Stack>
             <RainButton compact={compact} />

@@ -8,7 +8,6 @@ import {
   takeLength,
   takeVerdict,
 } from '@shootday/core';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { Button, Row, Tag, Text, useSheets } from '../kit';
 import { useClock, useFromDay, useMay } from '../shoots/shoot-context';
@@ -29,17 +28,14 @@ export function TakeRow({ take }: { take: Take }): ReactNode {
     <Row
       title={`Take ${number}`}
       detail={line(clock(take.rolledAt), length, ...takeFlags(take), clips, take.note)}
-      trailing={
-        verdict && <Tag label={verdict} colour={approved ? 'green' : take.mark === 'hold' ? 'amber' : undefined} />
-      }
+      tag={verdict && <Tag label={verdict} colour={approved ? 'green' : take.mark === 'hold' ? 'amber' : undefined} />}
       onPress={mayChange ? () => open(<TakeSheet take={take} />) : undefined}
       controls={
         mayChange &&
         !approved && (
           <Button
-            label={`Approve take ${number}`}
-            icon={Check}
-            iconOnly
+            label="Approve"
+            spoken={`Approve take ${number}`}
             colour="green"
             onPress={() => act('take.approve', { id }, { stay: true })}
           />

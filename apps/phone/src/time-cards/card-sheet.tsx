@@ -18,7 +18,7 @@ import QrIcon from 'lucide-react-native/icons/qr-code';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useState } from 'react';
 import { useMoney } from '../budget/use-budget';
-import { Button, Fact, FormField, Row, Sheet, Stack, TickBox, useSchemaForm, useSheets } from '../kit';
+import { Button, Fact, FormField, Row, Sheet, Stack, Text, TickBox, useSchemaForm, useSheets } from '../kit';
 import { LinkCode } from '../links/link-code';
 import { useClock, useDay, useMay, useShootId } from '../shoots/shoot-context';
 import { useAct } from '../sync/use-act';
@@ -35,7 +35,10 @@ function BreaksSheet({ card }: { card: TimeCard }): ReactNode {
   return (
     <Sheet title={card.booking.personName} footer={<Button kind="solid" label="Save" onPress={save} />}>
       <Stack padded gap="m">
-        <FormField form={form} name="meals" label={TIME_CARD_TEXT.meals} placeholder={TIME_CARD_TEXT.aboutMeals} />
+        <FormField form={form} name="meals" label={TIME_CARD_TEXT.meals} />
+        <Text kind="small" colour="soft">
+          {TIME_CARD_TEXT.aboutMeals}
+        </Text>
         {isMinor(card.booking) && (
           <>
             <FormField form={form} name="schoolMinutes" label={TIME_CARD_TEXT.school} />

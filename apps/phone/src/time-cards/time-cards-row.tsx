@@ -30,7 +30,8 @@ const wantsAnAnswer = (card: TimeCard): boolean =>
 /** Mail and money take a second tap. */
 function ConfirmSheet({ type, cards }: { type: 'timeCard.send' | 'timeCard.approve'; cards: TimeCard[] }): ReactNode {
   const act = useAct();
-  const pay = useMoney().plain(sum(cards, (card) => card.pay?.total ?? 0));
+  const money = useMoney();
+  const pay = cards.some((card) => card.pay) ? money.plain(sum(cards, (card) => card.pay?.total ?? 0)) : 'the hours';
   const [title, detail, label] =
     type === 'timeCard.send'
       ? [TIME_CARD_TEXT.send(cards.length), TIME_CARD_TEXT.aboutSending, 'Send']
