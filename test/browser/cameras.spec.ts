@@ -56,6 +56,6 @@ test('a camera that is renamed keeps its takes and matched clips, and Undo puts 
   await expect(button(sheet, 'Drone: A001C001')).toBeVisible();
   await expect.poll(saved).toEqual(['Drone', 'Drone', takeId]);
 
-  for (const name of ['Close', 'More', 'Your recent changes', 'Undo Rename Camera A']) await tap(page, name);
+  for (const name of ['Close', 'More', 'Your recent changes', 'Undo Edit Camera A']) await tap(page, name);
   await expect.poll(saved).toEqual(['A', 'A', takeId]);
 });

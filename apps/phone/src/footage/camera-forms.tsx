@@ -6,13 +6,10 @@ import {
   cameraTitle,
   counterOf,
   FOOTAGE_TEXT,
-  idsOf,
-  isFromCamera,
   Name,
   newCameraId,
   orBlank,
   reelIn,
-  step,
   TypedCamera,
   usualCamera,
 } from '@shootday/core';
@@ -59,14 +56,7 @@ function RenameSheet({ camera }: { camera: Camera }): ReactNode {
   const current = day.cameras.get(camera.id) ?? camera;
   const form = useSchemaForm(Renamed, { name: camera.name });
   const edit = useEdit({ name: current.name });
-  function rename(name: string): Promise<boolean> {
-    // A clip knows its camera by name, so the clips that have been read take the new one too.
-    const ids = idsOf(day.clips.all().filter((clip) => isFromCamera(clip, current)));
-    const actions = [step('camera.edit', { id: camera.id, set: { name } })];
-    if (ids.length > 0) actions.push(step('clip.setCamera', { ids, camera: name }));
-    return act('batch', { summary: `Rename ${cameraTitle(current.name)}`.slice(0, 200), actions });
-  }
-  const save = form.handleSubmit((typed) => edit.save(typed, () => rename(typed.name)));
+  const save = form.handleSubmit((typed) => edit.save(typed, (set) => act('camera.edit', { id: camera.id, set })));
   return (
     <Sheet
       title={`Rename ${cameraTitle(camera.name)}`}

@@ -10,6 +10,7 @@ import type { MutableDay } from '../records/working-copy';
 import { takeName } from '../takes/slate';
 import { fold } from '../text';
 import { type Camera, CameraChange, CameraFields, CountedName, cameraTitle, newCameraId } from './camera';
+import { isFromCamera } from './clip';
 import { counterOf, onNextCard } from './counters';
 
 const titleOf = (day: MutableDay, id: string): string => cameraTitle(day.cameras.require(id).name);
@@ -56,7 +57,12 @@ export const editCamera = defineEdit({
   collection: 'cameras',
   fields: CameraFields.pick({ name: true }),
   name: ({ name }) => cameraTitle(name),
-  follow: (day, { after }) => refuseNamesake(day, after),
+  follow(day, { before, after }) {
+    refuseNamesake(day, after);
+    // A clip knows its camera by name.
+    for (const clip of day.clips.all())
+      if (isFromCamera(clip, before)) day.clips.update(clip.id, { camera: after.name });
+  },
 });
 
 export const removeCamera = defineAction({

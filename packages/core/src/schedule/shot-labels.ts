@@ -1,5 +1,5 @@
 import type { Day } from '../records/scopes';
-import { count } from '../text';
+import { count, isolate } from '../text';
 import type { Block } from './block';
 import { shotsOf } from './running-order';
 import type { Shot } from './shot';
@@ -29,5 +29,5 @@ export function nextShotLabel(day: Day, block: Block): string {
 
 /** "4B, 4C", or for many, "7 shots". */
 export function shotNames(shots: readonly Shot[]): string {
-  return shots.length > 3 ? count(shots.length, 'shot') : shots.map(({ label }) => label).join(', ');
+  return shots.length > 3 ? count(shots.length, 'shot') : shots.map(({ label }) => isolate(label)).join(', ');
 }
