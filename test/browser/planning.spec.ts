@@ -89,7 +89,7 @@ test('people are pasted, imported with a question answered, remembered, and noti
   await paste(desk, 'Ida Moss\tDP\t\tida@example.test\r\nJo Penn\tGrip\t\tjo@example.test\r\n');
   await people().toEqual(['Ida Moss DP 09:00', 'Jo Penn Grip 09:00']);
 
-  const buffer = Buffer.from('Crew\n\nName;Gig;Call\nCAMERA;;\nIda Moss;DP;7.5\n"Müller, Zoë";Gaffer;8ish', 'latin1');
+  const buffer = Buffer.from('Crew\n\nName;Gig;Call\nCAMERA;;\nIda Moss;DP;7.5\n"Müller, Zoë";Gaffer;early', 'latin1');
   await previewFile(desk, { name: 'crew.csv', mimeType: 'text/csv', buffer });
   await expect(button(desk, 'Import 2 rows')).toBeDisabled();
   await expectAccessible(desk);

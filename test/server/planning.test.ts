@@ -88,7 +88,7 @@ test('shootday read prints rows and problems in any zone, and exits 1 only for a
     const { exitCode, stdout } = await shootday(['read', file, '--as', kind, ...more], { env: { TZ: 'Asia/Kolkata' } });
     return { exitCode, ...JSON.parse(stdout) };
   };
-  await writeFile(join(folder, 'crew.csv'), 'Name,Call,DOB\nIda Moss,0.375,2015-04-27\nJo Penn,7ish');
+  await writeFile(join(folder, 'crew.csv'), 'Name,Call,DOB\nIda Moss,0.375,2015-04-27\nJo Penn,early');
 
   expect(await read(referenceFile('budget'), 'budget')).toMatchObject({
     exitCode: 0,

@@ -71,7 +71,7 @@ test('a workbook’s date cell is read, and one that lost its format is offered'
   const cell = { value: new Date('2015-04-27'), format: 'mm/dd/yy' };
   const [table] = await openFile(
     await workbook({
-      Cast: [
+      People: [
         ['Name', 'DOB'],
         ['Mia', cell],
       ],

@@ -52,7 +52,7 @@ describe('lengths', () => {
   });
 
   test('a shot’s seconds on screen are not its time to shoot', () => {
-    expect(lengths('Duration', '4s', '12 sec').notes).toEqual(['These columns are not read: Duration.']);
+    expect(lengths('Duration', '4s', '12 sec').column('plannedMinutes')).toEqual([undefined, undefined]);
   });
 });
 

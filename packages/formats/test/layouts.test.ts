@@ -72,7 +72,9 @@ test('a call sheet’s tables need no headings, and its labelled particulars hea
 test('a contact’s cell gives the name too, unless another column does', () => {
   const card = '"Kit Lowe\n555-201-0141\nkit@example.com"';
   const details = { phone: '555-201-0141', email: 'kit@example.com' };
-  expect(read('crew', `Company,Contact\nLowe Light,${card}`).rows).toEqual([{ personName: 'Kit Lowe', ...details }]);
+  expect(read('crew', `Company,Contact\nLowe Light,${card}`).rows).toEqual([
+    { personName: 'Kit Lowe', ...details, notes: 'Company: Lowe Light' },
+  ]);
   expect(read('crew', `Artist,Contact\nAl Roy,${card}`).rows).toMatchObject([{ personName: 'Al Roy', ...details }]);
   expect(read('crew', `First,Last,Contact\nAl,Roy,${card}`).column('personName')).toEqual(['Al Roy']);
 });

@@ -55,7 +55,7 @@ test('a second sheet of people is asked about', async () => {
       ['Name', 'Role'],
       ['Ida', 'DP'],
     ],
-    Cast: [
+    'Day 2': [
       ['Actor', 'Character'],
       ['Lu', 'Mother'],
     ],

@@ -26,7 +26,9 @@ describe('a crew list', () => {
   test('first and last names apart, with a phone that stays text', () => {
     const file =
       '"First Name";"Last Name";"Phone";"Role";"Position";"Emergency contact phone"\n"Ida";"Moss";"+33 6 01";"Artist";"Lead";"9"';
-    expect(read('crew', file).rows).toEqual([{ personName: 'Ida Moss', role: 'Artist', phone: '+33 6 01' }]);
+    expect(read('crew', file).rows).toEqual([
+      { personName: 'Ida Moss', role: 'Artist', phone: '+33 6 01', notes: 'Position: Lead' },
+    ]);
     expect(read('crew', 'Name;Vorname\nMoss;Ida').column('personName')).toEqual(['Ida Moss']);
   });
 
@@ -42,8 +44,8 @@ describe('a crew list', () => {
   test('an address book’s export: “Ms” is no job, and any phone beats none', () => {
     const file = 'Title,First Name,Business Phone,Mobile Phone\nMs,Ida,1,\nMr,Jo,2,3';
     expect(read('crew', file).rows).toEqual([
-      { personName: 'Ida', phone: '1' },
-      { personName: 'Jo', phone: '3' },
+      { personName: 'Ida', phone: '1', notes: 'Title: Ms' },
+      { personName: 'Jo', phone: '3', notes: 'Title: Mr\nBusiness Phone: 2' },
     ]);
   });
 
@@ -155,7 +157,7 @@ test('a budget keeps its lines and leaves its totals out', () => {
     { name: 'Crew', description: 'Gaffer', planned: 60000 },
     { name: 'Art', description: 'Kite', planned: 4000 },
   ]);
-  expect(budget.questions).toEqual(['1 column is left out: Actual, which has amounts.']);
+  expect(budget.questions).toEqual(['2 columns could give “Planned”. Choose one.']);
   expect(budget.notes).toHaveLength(3);
 });
 

@@ -18,14 +18,14 @@ describe('a list of addresses with no usual heading for its names', () => {
 });
 
 describe('an unread column of words', () => {
-  test('is offered where nothing tells a category’s lines apart', () => {
+  test('tells a category’s lines apart', () => {
     const budget = read('budget', 'For,Category,Amount\nPaint,Art,312\nSnacks,Food,188\nLumber,Art,45');
-    expect(budget.answer('Import it').column('description')).toEqual(['Paint', 'Snacks', 'Lumber']);
+    expect(budget.column('description')).toEqual(['For: Paint', 'For: Snacks', 'For: Lumber']);
   });
 
-  test('is named with the other columns that are left out', () => {
+  test('joins the others in Notes, if it is private and a person says so', () => {
     const crew = read('crew', 'Name,Role,Diet,Agent phone\nIda Moss,DP,no peanuts,555 010 0101\nJo Penn,Gaffer,vegan,');
-    expect(crew.answer('Import them').rows[0].notes).toBe('Diet: no peanuts\nAgent phone: 555 010 0101');
+    expect(crew.answer('Import it').rows[0].notes).toBe('Diet: no peanuts\nAgent phone: 555 010 0101');
   });
 });
 

@@ -47,7 +47,7 @@ const SAME = {
     ],
     'a shot that starts like a remark': [
       'Shot\nNote from the groom\nNote: bring tape',
-      'Shot,Done\nNote from the groom,no',
+      'Shot,Notes\nNote from the groom,Note: bring tape',
     ],
     'estimates beside short headings': [
       'SC.,SH.,Est. Setup,Est. Shoot\n1,2,10,15',

@@ -69,7 +69,7 @@ export function ImportPreview({
   );
   const missing = imports.flatMap((each) => each.missing);
   const removed = missing.filter(({ id }) => choices.removed?.includes(id)).length;
-  const aboutFile = fileQuestions(tables, parts, choices);
+  const aboutFile = [...fileQuestions(tables, parts, choices), ...(plan?.questions ?? [])];
   const aboutRows = sum([...(readings?.values() ?? [])], (each) => questionsIn(each).length);
   // A row may yet change, so it is paired only once it is read.
   const unpaired = aboutFile.length + aboutRows > 0 ? [] : rows.filter(({ likely }) => likely);

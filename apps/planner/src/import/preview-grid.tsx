@@ -2,6 +2,7 @@ import { NativeSelect, Stack, Text } from '@mantine/core';
 import {
   type Corrections,
   cellKey,
+  choosingField,
   cleanCell,
   columnLetters,
   questionsIn,
@@ -60,10 +61,7 @@ export function PreviewGrid({
 
   const columns = fields.map((column, index): GridColumn => {
     const title = reading.headings[index] || `Column ${columnLetters(index)}`;
-    const choose = (field: string): void =>
-      onCorrect({
-        mapping: mapping.map((other, at) => (at === index ? field || undefined : other === field ? undefined : other)),
-      });
+    const choose = (field: string): void => onCorrect(choosingField(mapping, index, field || undefined));
     const header = (
       <Stack key={title} gap={2} py={4} w="100%">
         <Text inherit truncate>

@@ -15,6 +15,7 @@ export interface Piece {
   top: number;
   bottom: number;
   size: number;
+  isBold?: boolean;
   /** Some of its letters are printed over others, as accents may be, and so may be misread. */
   overprints?: boolean;
   /** It stands over its page's headings, where the page before left room for it. */
@@ -64,6 +65,7 @@ export function joined(first: Piece, next: Piece): Piece {
     ],
     left: first.left,
     top: first.top,
+    isBold: first.isBold && next.isBold,
     overprints: first.overprints || next.overprints || (!isBelow && space < -0.25),
   };
 }

@@ -186,10 +186,14 @@ export function printedTable(pages: PrintedLine[][], width: number): Table {
     .slice(1);
   const [shaky, ...more] = rows.flat().filter((cell) => cell && (cell.overprints || JOINED_SCRIPTS.test(cell.text)));
   const examples = [shaky, ...more.slice(0, 4)].map((cell) => `“${cell?.text.slice(0, 40)}”`).join(', ');
+  const usualSize = median(lines.map(({ size }) => size));
   return {
     doubts: shaky && [`A PDF may misspell joined or stacked letters. Check ${examples}.`],
     cellDoubts: new Map(rows.flat().flatMap((cell) => (cell?.doubt ? [[cell.text, cell.doubt]] : []))),
     rows: rows.map((row) => row.map((cell) => cell?.text ?? '')),
+    emphasised: new Set(
+      rows.flat().flatMap((cell) => (cell && (cell.isBold || cell.size > usualSize + 1) ? cell.text : [])),
+    ),
     merges: mergesIn(rows),
     strays: rows.flatMap((row, at) => (row.some((cell) => cell?.opensPage) ? at : [])),
     isPrinted: true,

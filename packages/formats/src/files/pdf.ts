@@ -56,6 +56,10 @@ function respell(spans: Piece[][], texts: (string | undefined)[]): void {
   }
 }
 
+/** A page's fonts are known once its drawing has been read. */
+const isBoldFont = ({ commonObjs }: PDFPageProxy, id: string): boolean =>
+  commonObjs.has(id) && String(commonObjs.get(id).name).includes('Bold');
+
 async function readPage(page: PDFPageProxy, drawing: Drawing, actualTexts: ActualTexts): Promise<PrintedPage> {
   const { transform, width, height } = page.getViewport({ scale: 1 });
   const tags = collectTags(await page.getStructTree(), {}, new Map());
@@ -88,6 +92,7 @@ async function readPage(page: PDFPageProxy, drawing: Drawing, actualTexts: Actua
           top: y,
           bottom: y,
           size: Math.abs(size),
+          isBold: isBoldFont(page, item.fontName),
           ...marks.findLast(Boolean),
         });
         pieces.push(...parts);

@@ -23,7 +23,7 @@ function numberText(number: number, format?: string): string {
 export function sheetTable(
   name: string,
   data: unknown[][],
-  { faults = [], padded = [], ...layout }: Partial<SheetParts>,
+  { faults = [], padded = [], emphasised = [], ...layout }: Partial<SheetParts>,
 ): Table {
   const numbers = new Set<string>();
   // A date alone and its midnight are one value, so the rest of its column tells them apart.
@@ -47,5 +47,6 @@ export function sheetTable(
   }
   for (const { row, column, format } of padded) put(row, column, textOf(data[row]?.[column], column, format));
   for (const { row, column, text } of faults) put(row, column, text);
-  return { name, rows, numbers, ...layout };
+  const texts = emphasised.flatMap(({ row, column }) => rows[row]?.[column] || []);
+  return { name, rows, numbers, emphasised: new Set(texts), ...layout };
 }

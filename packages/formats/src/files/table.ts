@@ -1,7 +1,10 @@
-/** A cell that is merged down over the rows below it. */
-export interface Merge {
+export interface CellPlace {
   row: number;
   column: number;
+}
+
+/** A cell that is merged down over the rows below it. */
+export interface Merge extends CellPlace {
   lastRow: number;
 }
 
@@ -41,6 +44,8 @@ export interface Table {
   strays?: readonly number[];
   /** The texts that a workbook held as numbers. */
   numbers?: ReadonlySet<string>;
+  /** The texts that the file sets off: by bold or larger type, a heading's style, or a merge across columns. */
+  emphasised?: ReadonlySet<string>;
   merges?: readonly Merge[];
   /** It was read from a printed page, which does not show all its merges. */
   isPrinted?: boolean;

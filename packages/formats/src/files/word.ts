@@ -15,6 +15,7 @@ interface WordNode {
   children?: WordNode[];
   styleName?: string | null;
   numbering?: { level: string } | null;
+  isBold?: boolean;
   colSpan?: number;
   rowSpan?: number;
 }
@@ -22,6 +23,7 @@ interface WordNode {
 interface Page {
   rows: string[][];
   merges: Merge[];
+  emphasised: Set<string>;
   indents: number[];
   styles: (string | undefined)[];
 }
@@ -32,6 +34,8 @@ const GAP = /\s*\t\s*| {3,}/;
 
 const textOf = ({ type, value, children = [] }: WordNode): string =>
   (value ?? children.map(textOf).join('')) + (MARKS[type] ?? '');
+const isBold = (node: WordNode): boolean =>
+  node.type === 'run' ? node.isBold || !textOf(node).trim() : (node.children ?? []).every(isBold);
 const holdsTable = ({ children = [] }: WordNode): boolean =>
   children.some((child) => child.type === 'table' || holdsTable(child));
 
@@ -45,11 +49,12 @@ function addParagraph(page: Page, paragraph: WordNode): void {
     const text = cleanCell(line);
     page.indents[page.rows.length] = Number(numbering?.level ?? 0) + line.length - line.trimStart().length;
     page.styles[page.rows.length] = style;
+    if (isHeading || isBold(paragraph)) page.emphasised.add(text);
     page.rows.push(text ? `${numbering && index === 0 ? '• ' : ''}${text}`.split(GAP) : []);
   }
 }
 
-function addTable({ rows, merges }: Page, { children: tableRows = [] }: WordNode): void {
+function addTable({ rows, merges, emphasised }: Page, { children: tableRows = [] }: WordNode): void {
   const mergedUntil: number[] = [];
   if (rows.at(-1)?.length) rows.push([]);
   for (const { children: tableCells = [] } of tableRows) {
@@ -64,6 +69,7 @@ function addTable({ rows, merges }: Page, { children: tableRows = [] }: WordNode
         mergedUntil[cells.length] = lastRow;
         cells.push(spanned === 0 ? cleanCell(textOf(cell).replaceAll('\t', ' ')) : '');
       }
+      if (colSpan > 1 || isBold(cell)) emphasised.add(cells[column] ?? '');
     }
     rows.push(cells);
   }
@@ -91,7 +97,7 @@ function elementsOf({ rows, styles }: Page): ScriptElement[] {
 
 /** A Word file's paragraphs and tables, in order, as the rows of one sheet. */
 export async function readWord(bytes: Uint8Array, kind: SheetKind): Promise<Table[]> {
-  const page: Page = { rows: [], merges: [], indents: [], styles: [] };
+  const page: Page = { rows: [], merges: [], emphasised: new Set(), indents: [], styles: [] };
   const { buffer } = zipSync(unpack(bytes), { level: 0 });
   // The library takes `buffer` in Node, and `arrayBuffer` in a browser.
   const input = { buffer, arrayBuffer: buffer };
@@ -101,9 +107,9 @@ export async function readWord(bytes: Uint8Array, kind: SheetKind): Promise<Tabl
       return { ...document, children: [] };
     },
   });
-  const { rows, merges, indents } = page;
+  const { rows, merges, emphasised, indents } = page;
   if (!rows.some((cells) => cells.some(Boolean))) throw pictureOnly('an empty document or one of pictures');
   if (isScreenplay(rows, kind)) return [screenplayTable(elementsOf(page))];
   checkExtent(rows.filter(({ length }) => length > 0).length - HEADER_DEPTH);
-  return [{ rows, merges, indents }];
+  return [{ rows, merges, emphasised, indents }];
 }

@@ -2,13 +2,15 @@
 import { strFromU8, type Unzipped } from 'fflate';
 import { Parser } from 'saxen';
 import { checkExtent, HEADER_DEPTH } from './limits';
-import type { Merge } from './table';
+import type { CellPlace, Merge } from './table';
 
 /** What a sheet shows on screen that the XLSX reader does not pass on. Rows and columns count from 0. */
 export interface SheetParts {
   hidden: boolean;
   hiddenRows: Set<number>;
   merges: Merge[];
+  /** The cells that are bold, or merged across columns. */
+  emphasised: CellPlace[];
   /** Formulas that failed or were never worked out, which the reader gives as blanks. */
   faults: { row: number; column: number; text: string }[];
   /** Numbers whose format adds zeros, as shot 1.10 and scene 007 need. */
@@ -17,8 +19,15 @@ export interface SheetParts {
 
 type Attributes = Partial<Record<string, string>>;
 
+interface CellStyle {
+  /** Its number format, if that is only zeros. */
+  format?: string;
+  isBold?: boolean;
+}
+
 const BUILT_IN_FORMATS = [['2', '0.00']] as const;
 
+const isSet = (flag?: string): boolean => flag === '1' || flag === 'true';
 const fileName = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
 const localName = (name: string): string => name.slice(name.indexOf(':') + 1);
 
@@ -37,23 +46,45 @@ function childrenOf(xml: string, parent: string): Attributes[] {
   return children;
 }
 
-function placeOf(reference = ''): { row: number; column: number } {
+function placeOf(reference = ''): CellPlace {
   const [, letters = '', row] = /^([A-Z]+)(\d+)$/.exec(reference) ?? [];
   const column = [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
   return { row: Number(row) - 1, column: column - 1 };
 }
 
-/** For each cell style, its number format if that is only zeros. */
-function paddingFormats(styles: string): (string | undefined)[] {
+/** Whether each of a workbook's fonts is bold. */
+function boldFonts(styles: string): boolean[] {
+  const fonts: boolean[] = [];
+  new Parser()
+    .on('openTag', (name, attributes) => {
+      if (localName(name) === 'font') fonts.push(false);
+      else if (localName(name) === 'b') fonts.splice(-1, 1, isSet(attributes().val ?? '1'));
+    })
+    .parse(styles);
+  return fonts;
+}
+
+function cellStyles(styles: string): CellStyle[] {
   const formats = new Map<string | undefined, string>(BUILT_IN_FORMATS);
   for (const { numFmtId, formatCode = '' } of childrenOf(styles, 'numFmts'))
     if (/^0+\.?0+$/.test(formatCode)) formats.set(numFmtId, formatCode);
-  return childrenOf(styles, 'cellXfs').map(({ numFmtId }) => formats.get(numFmtId));
+  const fonts = boldFonts(styles);
+  return childrenOf(styles, 'cellXfs').map(({ numFmtId, fontId }) => ({
+    format: formats.get(numFmtId),
+    isBold: fonts[Number(fontId)],
+  }));
 }
 
 /** A sheet is read as a stream, since building its tree would take longer than the rest of the import. */
-function partsOf(xml: string, formats: (string | undefined)[]): SheetParts {
-  const parts: SheetParts = { hidden: false, hiddenRows: new Set(), merges: [], faults: [], padded: [] };
+function partsOf(xml: string, styles: CellStyle[]): SheetParts {
+  const parts: SheetParts = {
+    hidden: false,
+    hiddenRows: new Set(),
+    merges: [],
+    emphasised: [],
+    faults: [],
+    padded: [],
+  };
   let tag = '';
   let cell: Attributes = {};
   let content: Attributes | undefined;
@@ -64,10 +95,11 @@ function partsOf(xml: string, formats: (string | undefined)[]): SheetParts {
     else if (tag === 'f' || tag === 'v' || tag === 'is') content = { ...content, [tag]: '' };
     else if (tag === 'row') {
       const { hidden, r } = attributes();
-      if (hidden === '1' || hidden === 'true') parts.hiddenRows.add(Number(r) - 1);
+      if (isSet(hidden)) parts.hiddenRows.add(Number(r) - 1);
     } else if (tag === 'mergeCell') {
       const [first, last] = attributes().ref?.split(':').map(placeOf) ?? [];
       if (first && last && last.row > first.row) parts.merges.push({ ...first, lastRow: last.row });
+      if (first && last && last.column > first.column) parts.emphasised.push(first);
     }
   }
 
@@ -76,7 +108,8 @@ function partsOf(xml: string, formats: (string | undefined)[]): SheetParts {
     if (!content || localName(name) !== 'c') return;
     const place = placeOf(cell.r);
     checkExtent(place.row + 1 - HEADER_DEPTH, place.column + 1);
-    const format = formats[Number(cell.s)];
+    const { format, isBold } = styles[Number(cell.s)] ?? {};
+    if (isBold) parts.emphasised.push(place);
     const noResult = 'f' in content && !content.v && cell.t !== 'str' && cell.t !== 'inlineStr';
     if (cell.t === 'e' || noResult) parts.faults.push({ ...place, text: content.v || '#N/A' });
     else if (format) parts.padded.push({ ...place, format });
@@ -96,9 +129,9 @@ function partsOf(xml: string, formats: (string | undefined)[]): SheetParts {
  */
 export function readSheetParts(files: Unzipped): SheetParts[] {
   const part = (path: string): string => (files[path] ? strFromU8(files[path]) : '<missing/>');
-  const formats = paddingFormats(part('xl/styles.xml'));
+  const styles = cellStyles(part('xl/styles.xml'));
   const paths = Object.keys(files).filter((path) => /worksheets\/[^/]+\.xml$/.test(path));
-  const sheets = new Map(paths.map((path) => [fileName(path), partsOf(part(path), formats)]));
+  const sheets = new Map(paths.map((path) => [fileName(path), partsOf(part(path), styles)]));
   const links = childrenOf(part('xl/_rels/workbook.xml.rels'), 'Relationships');
 
   return childrenOf(part('xl/workbook.xml'), 'sheets').flatMap(({ id, state = 'visible' }) => {

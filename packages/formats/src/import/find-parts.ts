@@ -11,7 +11,7 @@ import { guessColumns } from './guess-columns';
 import { findHeaderRow } from './header';
 import { readKeyTimes } from './key-times';
 import { labelOf, readLabelled } from './labelled-lines';
-import { likeliestSheets } from './likeliest-sheet';
+import { likeliestSheets, namesAGroup } from './likeliest-sheet';
 import { cropped, findRegions, sideBySide, wholeOf } from './regions';
 import { loneText } from './sift-rows';
 import { fitOf, kindOf, kindOfTitle } from './table-kind';
@@ -98,7 +98,7 @@ function asTypedLines(table: Table, loose: LooseRow[], kind: SheetKind): Table |
     (new Set(phones.flat()).size > 1 || (kind === 'crew' && wide.length * 2 < loose.length)) &&
     phones.every(({ length }) => length < 2);
   const typed = isRagged || wide.length * 4 < loose.length ? readTyped(lines.join('\n'), kind) : undefined;
-  return typed?.typed && { ...typed, name: table.name, numbers: table.numbers };
+  return typed?.typed && { ...typed, name: table.name, numbers: table.numbers, emphasised: table.emphasised };
 }
 
 /** How well a region's cells alone suit a kind: the columns that could be its fields, less twice those that could not. */
@@ -214,9 +214,13 @@ function partsOfSheet(table: Table, sheet: number, asked: SheetKind): Part[] {
 
 /** The tables of one sheet, with those of the asked kind first. With no sheet named, its close rivals' are added. */
 export function findParts(tables: readonly Table[], asked: SheetKind, sheet?: number): Part[] {
-  return (sheet === undefined ? likeliestSheets(tables, asked) : [sheet]).flatMap((index, rank) => {
+  const sheets = sheet === undefined ? likeliestSheets(tables, asked) : [sheet];
+  const areOneList = asked === 'crew' && sheets.every((index) => namesAGroup(tables[index]?.name ?? ''));
+  return sheets.flatMap((index, rank) => {
     const parts = partsOfSheet(tables[index] ?? { rows: [] }, index, asked);
-    return rank === 0 ? parts : parts.flatMap((part) => (part.taken ? { ...part, taken: undefined } : []));
+    return rank === 0
+      ? parts
+      : parts.flatMap((part) => (part.taken ? { ...part, taken: areOneList || undefined } : []));
   });
 }
 

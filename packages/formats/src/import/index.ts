@@ -7,3 +7,4 @@ export * from './read-parts';
 export * from './read-table';
 export * from './reading';
 export { wholeOf } from './regions';
+export { choosingField } from './unread-columns';

@@ -30,7 +30,7 @@ const listed = <T>(all: readonly T[], describe: (each: T) => string, limit: numb
 export const quoteRows = (lines: readonly LooseRow[]): string => listed(lines, quote, MAX_QUOTED);
 
 /** Whether a dropped row stands among the imported ones, and has words that do not look like a heading. */
-export function interrupts({ row, cells }: LooseRow, { lines, table, mapping }: Worksheet): boolean {
+export function interrupts({ row, cells }: LooseRow, { lines, table, mapping, heads }: Worksheet): boolean {
   const [text = '', ...more] = new Set(cells.filter(Boolean));
   if (row < (lines[0]?.row ?? Infinity) || row > (lines.at(-1)?.row ?? 0) + 1 || REMARK.test(text)) return false;
   if (more.length > 0) return [text, ...more].some((cell) => hasLetter(cell) && cell.length > 5);
@@ -38,7 +38,7 @@ export function interrupts({ row, cells }: LooseRow, { lines, table, mapping }: 
   const isSetOff =
     !table.rows[row - 1]?.some(Boolean) || (cells.indexOf(text) <= mapping.findIndex(Boolean) && !isSetIn);
   const isShort = wordsOf(text).length <= MAX_HEAD_WORDS && !DASH.test(text);
-  return hasLetter(text) && !(isShouted(text) || text.endsWith(':') || (isSetOff && isShort));
+  return hasLetter(text) && !(heads.has(text) || isShouted(text) || text.endsWith(':') || (isSetOff && isShort));
 }
 
 function doubtfulRows(sheet: Worksheet, { worthOf }: KindRules): (LooseRow & { worth: string; isInside: boolean })[] {
@@ -73,7 +73,7 @@ function cutFromCells(sheet: Worksheet): LooseRow[] {
   });
 }
 
-const lineAbove = ({ lines }: Worksheet, { row }: LooseRow): Line | undefined =>
+export const lineAbove = ({ lines }: Worksheet, { row }: LooseRow): Line | undefined =>
   lines.findLast((line) => line.row < row);
 
 function describeColumn(sheet: Worksheet, { index, worth, field }: UnreadColumn): string {
@@ -94,12 +94,8 @@ export function askAboutLeftOut(sheet: Worksheet, rules: KindRules): void {
     if (values) values.notes = [values.notes, textOfRow(remark)].filter(Boolean).join('\n');
   }
 
-  const offered = questionsIn(sheet).flatMap(({ answers }) =>
-    answers.flatMap(({ mapping }) => (mapping ? [mapping] : [])),
-  );
   const rows = sheet.isConfirmed('left out') ? [] : doubtfulRows(sheet, rules);
-  // Another question's answer may yet read a column.
-  const columns = unreadColumns(sheet).filter(({ index }) => !offered.some((mapping) => mapping[index]));
+  const columns = unreadColumns(sheet);
   const cut = cutFromCells(sheet);
   const total = rows.length + columns.length + cut.length;
   if (total === 0) return;

@@ -77,7 +77,7 @@ export function askAboutMisfits(sheet: Worksheet): void {
 export function askAboutOddRows(sheet: Worksheet, { looksRight }: KindRules): void {
   if (!sheet.table.typed || !looksRight || sheet.isConfirmed('odd rows')) return;
   const asked = new Set(questionsIn(sheet).map(({ row }) => row));
-  const odd = sheet.lines.filter(({ row, values }) => !asked.has(row) && !looksRight(values));
+  const odd = sheet.lines.filter((line) => !asked.has(line.row) && !sheet.isWanted(line) && !looksRight(line.values));
   if (odd[0])
     sheet.askToCheck(
       `The text has no headings, so check ${quoteRows(odd.map(({ row, values }) => ({ row, cells: [rowName(values)] })))}.`,

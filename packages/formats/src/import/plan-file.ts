@@ -6,14 +6,12 @@ import { arrangeDays, dateOfDay } from './file-days';
 import type { Part } from './find-parts';
 import { type Decisions, missingRows, planImport, type RowImport, stepsOfPlan } from './import-steps';
 import { readInto } from './own-columns';
-import { type FileChoices, joinReadings, numberedIn } from './read-parts';
-import type { Corrections, KnownMappings, Reading } from './reading';
+import { type FileChoices, type FileQuestion, joinReadings, numberedIn, sharedQuestion } from './read-parts';
+import type { KnownMappings, Reading } from './reading';
 
 /** All that a person has decided about an import. */
 export interface ImportChoices extends FileChoices, Decisions {
   knownMappings?: KnownMappings;
-  /** By the part's place. */
-  corrections?: Record<number, Corrections>;
   /** The date of each of the file's days, where a person has given it. */
   dates?: Record<string, string>;
 }
@@ -39,6 +37,8 @@ export interface SheetImport {
 export interface FilePlan {
   /** Of each part that is imported, by its place. */
   readings: Map<number, Reading>;
+  /** Those that several parts share, and that are in none of their readings. */
+  questions: FileQuestion[];
   outcomeOf(part: number, row: number): RowImport['outcome'];
   imports: SheetImport[];
   /** The file's days, where all are imported. One with no date waits for a person to give it. */
@@ -119,5 +119,5 @@ export function planFile(parts: readonly Part[], choices: ImportChoices, destina
     // It is in no plan while its day has no date, or where an earlier table has the same person.
     return outcomes.get(row) ?? (row?.day ? 'new' : 'same');
   }
-  return { readings, outcomeOf, imports, days, steps };
+  return { readings, questions: sharedQuestion(readings, choices), outcomeOf, imports, days, steps };
 }

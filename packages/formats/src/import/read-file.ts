@@ -2,14 +2,14 @@ import { openText } from '../files/open-text';
 import type { Table } from '../files/table';
 import { KIND_TITLES, type SheetKind } from '../sheets/sheets';
 import { findParts } from './find-parts';
-import { type FileChoices, fileQuestions, joinReadings, numberedIn, placeOfPart } from './read-parts';
+import { type FileChoices, fileQuestions, joinReadings, numberedIn, placeOfPart, sharedQuestion } from './read-parts';
 import { readTable } from './read-table';
 import type { Problem, Reading } from './reading';
 import type { ReadOptions } from './worksheet';
 
 type Options = ReadOptions & FileChoices & { sheet?: number };
 
-/** All that an opened file has of one kind. Corrections apply to the first of its tables. */
+/** All that an opened file has of one kind. Corrections that name no part apply to the first of its tables. */
 export function readTables(
   tables: readonly Table[],
   kind: SheetKind,
@@ -18,13 +18,18 @@ export function readTables(
   const parts = findParts(tables, kind, options.sheet);
   const { currency, date, check } = options;
   const shared = { currency, date, check, ...numberedIn(parts) };
-  const [first, ...others] = parts.filter(
-    (part, index) => part.kind === kind && (options.taken?.[index] ?? part.taken),
+  const taken = [...parts.entries()].filter(
+    ([index, part]) => part.kind === kind && (options.taken?.[index] ?? part.taken),
   );
-  const reading = joinReadings([
-    readTable(first?.table ?? { rows: [] }, kind, { ...options, ...shared, loose: first?.loose }),
-    ...others.map(({ table }) => readTable(table, kind, shared)),
-  ]);
+  const readings = new Map(
+    taken.map(([index, { table, loose }], at) => [
+      index,
+      readTable(table, kind, { ...(at === 0 && options), ...options.corrections?.[index], ...shared, loose }),
+    ]),
+  );
+  const questions = [...fileQuestions(tables, parts, options), ...sharedQuestion(readings, options)];
+  const [first = readTable({ rows: [] }, kind, options), ...others] = readings.values();
+  const reading = joinReadings([first, ...others]);
   const notes = parts
     .filter((part) => part.kind !== kind)
     .map((part): Problem => {
@@ -33,8 +38,8 @@ export function readTables(
     });
   return {
     ...reading,
-    sheet: first?.sheet ?? 0,
-    problems: [...fileQuestions(tables, parts, options), ...reading.problems, ...notes],
+    sheet: taken[0]?.[1].sheet ?? 0,
+    problems: [...questions, ...reading.problems, ...notes],
   };
 }
 

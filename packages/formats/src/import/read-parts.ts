@@ -5,7 +5,7 @@ import { KIND_TITLES } from '../sheets/sheets';
 import type { Part } from './find-parts';
 import { summaryRows } from './kinds/top-sheet';
 import { readTable } from './read-table';
-import type { Problem, Reading } from './reading';
+import { type Corrections, corrected, type Problem, type Reading } from './reading';
 import { columnLetters, type ReadOptions } from './worksheet';
 
 /** What a person has decided about a file as a whole. */
@@ -17,6 +17,8 @@ export interface FileChoices {
   doubtsSeen?: boolean;
   /** Each day of a schedule goes to its own day of the project. */
   allDays?: boolean;
+  /** By the part's place. */
+  corrections?: Record<number, Corrections>;
 }
 
 export interface FileQuestion extends Problem {
@@ -24,6 +26,8 @@ export interface FileQuestion extends Problem {
 }
 
 const MAX_NAMED = 4;
+const PLURALS: Partial<Record<string, string>> = { 'Import it': 'Import them', 'Leave it out': 'Leave them out' };
+const inPlural = (label: string): string => PLURALS[label] ?? label;
 
 /** "Cast, rows 4–12". Its columns are named only where it does not start at the first. */
 export function placeOfPart({ region: { top, bottom, left, right }, sheet }: Part, tables: readonly Table[]): string {
@@ -65,6 +69,28 @@ export function fileQuestions(
       ],
     );
   return questions;
+}
+
+/** Takes out of several tables' readings the questions that only ask for a look, and makes them one. */
+export function sharedQuestion(readings: Map<number, Reading>, { corrections }: FileChoices): FileQuestion[] {
+  const asked = [...readings].flatMap(([part, reading]) => {
+    const question = reading.problems.find(({ asItStands }) => asItStands);
+    return question?.asItStands ? { part, reading, question, usual: question.asItStands } : [];
+  });
+  if (asked.length < 2) return [];
+  for (const { reading, question } of asked) reading.problems = reading.problems.filter((each) => each !== question);
+  const choosing = (label: string): FileQuestion['answers'][number] => {
+    const chosen = asked.map(({ part, question, usual }) => {
+      const { label: _, ...answer } = question.answers.find((each) => inPlural(each.label) === label) ?? usual;
+      return [part, corrected(corrections?.[part] ?? {}, answer)];
+    });
+    return { label, corrections: { ...corrections, ...Object.fromEntries(chosen) } };
+  };
+  const [usual = '', differs] = new Set(asked.map((each) => inPlural(each.usual.label)));
+  const changes = asked.flatMap((each) => each.question.answers.filter((answer) => answer !== each.usual));
+  const labels = new Set([...changes.map(({ label }) => inPlural(label)), differs ? 'Go on' : usual]);
+  const message = [...new Set(asked.map(({ question }) => question.message))].join(' ');
+  return [{ severity: 'question', message, answers: [...labels].map(choosing) }];
 }
 
 /** A call sheet numbers its characters and its locations, and its scenes give only the numbers. */

@@ -5,7 +5,7 @@ import { type Column, cellReader, describeDoubt } from '../sheets/column';
 import { LINE_COLUMNS } from '../sheets/columns/budget';
 import { KIND_TITLES, SHEETS, type SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
-import { isDash, isPlaceholder, oneOf } from '../sheets/words';
+import { hasDigit, isDash, isPlaceholder, mentions, oneOf } from '../sheets/words';
 import { readAsLists, SEPARATE_LISTS } from './column-lists';
 import { fillDown } from './fill-down';
 import { joinHalfDays } from './half-days';
@@ -14,11 +14,12 @@ import { askAboutLeftOut } from './left-out';
 import { askAboutMisfits, askAboutOddRows } from './misfits';
 import { questionsIn, type Reading, withQuestionsJoined } from './reading';
 import { wholeOf } from './regions';
+import { keepCells, keepLoneTexts, keepSections, readRoughTimes } from './remarks';
 import { reviewColumns } from './review-columns';
 import { readSecondLines } from './second-lines';
 import { askAboutStruckRows, siftRows } from './sift-rows';
 import { askAboutCells, askAboutHiddenRows, askAboutMerges, leaveOutStrays } from './source-doubts';
-import { notesOf } from './spare-notes';
+import { notesOf, takesRemarks } from './spare-notes';
 import { fitOf, kindOf } from './table-kind';
 import { type ReadOptions, Worksheet } from './worksheet';
 
@@ -28,7 +29,10 @@ export { columnLetters } from './worksheet';
 const LINKS = ['location', 'sceneNumber'];
 const isNothing = oneOf('none, null');
 const isWithheld = oneOf(
-  'na, nan, unknown, unassigned, o/c, n/c, w/n, on call, no call, off, hold, will notify, self, self drive, self-drive, s/d, o/t, own transport, free, in kind, included, waived',
+  'na, nan, unknown, unassigned, o/c, n/c, w/n, on call, no call, off, hold, will notify, self, self drive, self-drive, s/d, o/t, own transport',
+);
+const saysNoCost = mentions(
+  'free, gift, in kind, incl, waived, donat, borrow, sponsor, volunteer, no charge, foc, nil, tbc, tbd, tba, pending, awaiting',
 );
 const FORMULA_ERROR =
   /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!|ERROR!|NV|BEZUG!|WERT!|VALEUR!|¡VALOR!|##+)$/;
@@ -36,15 +40,14 @@ const FORMULA_ERROR =
 function readColumn(sheet: Worksheet, column: Column): void {
   const { field, type } = column;
   const { currency, options } = sheet;
-  const written =
-    field === 'notes'
-      ? notesOf(
-          sheet.lines.map(({ cells }) => cells),
-          sheet.mapping,
-          sheet.headings,
-          sheet.kind,
-        )
-      : sheet.lines.map((line) => sheet.text(line, field));
+  const written = takesRemarks(field)
+    ? notesOf(
+        sheet.lines.map(({ cells }) => cells),
+        sheet.mapping,
+        sheet.headings,
+        sheet.kind,
+      )
+    : sheet.lines.map((line) => sheet.text(line, field));
   // Some programs write every whole number as "4.0".
   const arePadded = type.takesAnyText && written.every((text) => /^(\d+\.0)?$/.test(text));
   const texts = arePadded ? written.map((text) => text.slice(0, -2)) : written;
@@ -52,7 +55,8 @@ function readColumn(sheet: Worksheet, column: Column): void {
   for (const [index, line] of sheet.lines.entries()) {
     const text = texts[index] ?? '';
     if ((LINKS.includes(field) && isDash(text)) || type.blanks?.test(text)) continue;
-    if (!text || (!type.takesAnyText && (isNothing(text) || isPlaceholder(text) || isWithheld(text)))) {
+    const isFree = type.look === 'money' && !hasDigit(text) && saysNoCost(text);
+    if (!text || isFree || (!type.takesAnyText && (isNothing(text) || isPlaceholder(text) || isWithheld(text)))) {
       if (type.look === 'flag') line.values[field] = false;
       if (text && !isNothing(text) && !isDash(text)) sheet.note(line, field, describeDoubt(text, 'is read as a blank'));
       continue;
@@ -73,7 +77,9 @@ function askAboutKind(sheet: Worksheet): void {
   const region = table.region ?? wholeOf(table);
   const other = !table.holds && !table.typed && !sheet.options.mapping && kindOf(table, region, kind);
   // A crew's names would fit into any sheet's notes.
-  const read = sheet.mapping.filter((field) => field && !(field === 'notes' && other === 'crew'));
+  const read = sheet.mapping.filter(
+    (field, index) => field && !sheet.unmatched.has(index) && !(field === 'notes' && other === 'crew'),
+  );
   // Whatever else a table lists, its amounts make it a budget.
   if (kind === 'budget' && sheet.lines.some((line) => isFigure(sheet.text(line, 'planned')))) return;
   if (other && other !== kind && fitOf(table, region, other) > Math.max(1.5, read.length) * 1.4)
@@ -104,6 +110,7 @@ export function readTable(table: Table, asked: SheetKind, options: ReadOptions =
   const strays = new Set(table.strays);
   sheet.doubt(({ row }) => strays.has(row));
   fillDown(sheet);
+  readRoughTimes(sheet);
   joinHalfDays(sheet);
   reviewColumns(sheet, kindRules);
   askAboutKind(sheet);
@@ -119,6 +126,9 @@ export function readTable(table: Table, asked: SheetKind, options: ReadOptions =
     askAboutStruckRows(sheet);
     askAboutMisfits(sheet);
     askAboutOddRows(sheet, kindRules);
+    keepCells(sheet);
+    keepSections(sheet);
+    keepLoneTexts(sheet, kindRules);
   }
   if (sheet.has(...kindRules.names)) askAboutLeftOut(sheet, kindRules);
   if (sheet.lines.length === 0 && questionsIn(sheet).length === 0 && !options.rows)

@@ -51,7 +51,8 @@ export interface Problem {
   /** That of its column. */
   heading?: string;
   answers: Answer[];
-  mayJoin?: boolean;
+  /** The answer that leaves the reading as it is, where the question asks for no more than a look. */
+  asItStands?: Answer;
 }
 
 export interface Reading {
@@ -72,16 +73,30 @@ export function questionsIn({ problems }: Pick<Reading, 'problems'>): Problem[] 
   return problems.filter(({ severity }) => severity === 'question');
 }
 
-/** A question that only asks for a look joins another about the same table, whose answers then settle both. */
+/**
+ * A question that only asks for a look joins another about the same table, whose answers then settle both. Its other
+ * answers stay on offer.
+ */
 export function withQuestionsJoined(problems: Problem[]): Problem[] {
   const general = questionsIn({ problems }).filter(
     ({ answers, column }) => answers[0] && (column === undefined || answers[0].rows),
   );
-  const main = general.find(({ mayJoin }) => !mayJoin) ?? general[0];
-  const joined = general.filter((each) => each === main || each.mayJoin);
-  if (!main || joined.length < 2) return problems;
-  const settled = joined.flatMap((each): Corrections[] => (each === main ? [] : each.answers)).reduce(corrected);
-  const answers = main.answers.map((answer) => ({ ...corrected(settled, answer), label: answer.label }));
-  const question = { ...main, message: joined.map(({ message }) => message).join(' '), answers };
-  return problems.flatMap((each) => (each === main ? question : joined.includes(each) ? [] : each));
+  const main = general.find(({ asItStands }) => !asItStands) ?? general.find(({ answers }) => answers[1]) ?? general[0];
+  const changesOf = ({ answers, asItStands }: Problem): Answer[] => answers.filter((answer) => answer !== asItStands);
+  const isTaken = ({ label }: Answer): unknown => main?.answers.some((answer) => answer.label === label);
+  const others = general.filter((each) => each !== main && each.asItStands && !changesOf(each).some(isTaken));
+  if (!main || others.length === 0) return problems;
+  const answers = [main, ...others].flatMap((own, _, all) => {
+    const rest = all.flatMap((each): Corrections[] => (each !== own && each.asItStands ? [each.asItStands] : []));
+    const settled = rest.reduce(corrected, {});
+    return (own === main ? own.answers : changesOf(own)).map((answer) => ({
+      ...corrected(settled, answer),
+      label: answer.label,
+    }));
+  });
+  const asItStands = answers.find(({ label }) => label === main.asItStands?.label);
+  const message = general.flatMap((each) => (each === main || others.includes(each) ? each.message : [])).join(' ');
+  return problems.flatMap((each) =>
+    each === main ? { ...main, message, answers, asItStands } : others.includes(each) ? [] : each,
+  );
 }

@@ -4,7 +4,7 @@ import { couldHold, isSureGuess } from './guess-columns';
 import { marksADay } from './kinds/schedule-days';
 import type { Answer } from './reading';
 import { isTelling } from './samples';
-import { keepRemarks, passingOver } from './unread-columns';
+import { keepColumns, passingOver } from './unread-columns';
 import { columnLetters, type KindRules, type Worksheet } from './worksheet';
 
 const MAX_OFFERS = 6;
@@ -27,9 +27,9 @@ export function readingFrom(sheet: Worksheet, indexes: number[], field: string):
 
 /** An answer for each unread column whose cells have the look of this field. */
 export function offersFor(sheet: Worksheet, field: string): Answer[] {
-  const { mapping, table, headerRow } = sheet;
+  const { mapping, table, headerRow, unmatched } = sheet;
   const fitting = [...mapping.keys()].filter(
-    (index) => !mapping[index] && couldHold(table, headerRow, index).includes(field),
+    (index) => (!mapping[index] || unmatched.has(index)) && couldHold(table, headerRow, index).includes(field),
   );
   return readingFrom(sheet, fitting.slice(0, MAX_OFFERS), field);
 }
@@ -66,6 +66,7 @@ function askForMissing(sheet: Worksheet, { names, wanted = [] }: KindRules): voi
     ? table.typed.doubt
     : `${headerRow < 0 ? 'No row of headings was found' : 'No heading is a usual one'}, such as “${titleOf(sheet, name)}”. Say what each column holds.`;
 
+  const right: Answer = { label: 'The columns are right', mapping };
   const lists: Answer[] = mayBeLists(sheet)
     ? [{ label: 'Each column is a list of shots', mapping, confirmed: { [SEPARATE_LISTS]: true } }]
     : [];
@@ -73,7 +74,7 @@ function askForMissing(sheet: Worksheet, { names, wanted = [] }: KindRules): voi
   const tracks = sheet.has('plannedStart') && !sheet.has(...names) && !options.mapping ? offersFor(sheet, name) : [];
 
   if (sheet.isGuessed && doubt && (table.typed || headerRow >= 0 || !isSureGuess(table, mapping)))
-    sheet.askToCheck(doubt, [{ label: 'The columns are right', mapping }, ...lists]);
+    sheet.askToCheck(doubt, [right, ...lists], right);
   else if (tracks[1]) askAboutTracks(sheet, tracks);
   else if (tracks[0]) takeOffer(sheet, tracks[0]);
   else if (!sheet.has(...names)) sheet.aboutFile('question', missing(name), offersOfNames(sheet, name));
@@ -109,12 +110,7 @@ function askAboutEmptyColumn(sheet: Worksheet, field: string): void {
 
 /** Asks about the columns that a sheet needs and lacks, and says which of the file's are not read. */
 export function reviewColumns(sheet: Worksheet, kindRules: KindRules): void {
-  keepRemarks(sheet);
   askForMissing(sheet, kindRules);
-  const alsoRead = kindRules.alsoReads?.(sheet) ?? [];
-  const unread = sheet.mapping.flatMap((field, index) =>
-    !field && !alsoRead.includes(index) && sheet.lines.some(({ cells }) => cells[index]) ? nameOf(sheet, index) : [],
-  );
   // A document's columns are worked out from its layout, so one with no heading may have lost it.
   const lost = sheet.mapping.findIndex(
     (field, index) =>
@@ -124,7 +120,12 @@ export function reviewColumns(sheet: Worksheet, kindRules: KindRules): void {
     sheet.unmatched.delete(lost);
     sheet.askOnce('no heading', `Column ${columnLetters(lost)} has no heading. Say what it holds.`, 'Do not read it');
   }
-  if (unread.length > 0) sheet.aboutFile('note', `These columns are not read: ${unread.join(', ')}.`);
   for (const field of sheet.headerRow < 0 ? [] : [...kindRules.names, ...(kindRules.wanted ?? [])])
     askAboutEmptyColumn(sheet, field);
+  const alsoRead = kindRules.alsoReads?.(sheet) ?? [];
+  if (sheet.has(...kindRules.names)) keepColumns(sheet, alsoRead);
+  const unread = sheet.mapping.flatMap((field, index) =>
+    !field && !alsoRead.includes(index) && sheet.lines.some(({ cells }) => cells[index]) ? nameOf(sheet, index) : [],
+  );
+  if (unread.length > 0) sheet.aboutFile('note', `These columns are not read: ${unread.join(', ')}.`);
 }

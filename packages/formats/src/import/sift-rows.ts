@@ -1,7 +1,7 @@
 import { describeDoubt } from '../sheets/column';
 import { isHeaderOfAnyKind } from '../sheets/headings';
 import { isShouted } from '../sheets/text-cells';
-import { hasDigit, hasLetter, oneOf, opensWith } from '../sheets/words';
+import { hasDigit, hasLetter, oneOf, opensWith, wordsOf } from '../sheets/words';
 import type { KindRules, Line, Worksheet } from './worksheet';
 
 const TOTAL = '(?:(?:grand|sub|sous)[ -]?)?(?:totals?|sum|summe|zwischensumme|gesamt(?:summe|betrag|kosten)?)';
@@ -16,6 +16,7 @@ export const isStamp = opensWith(
   'exported, generated, printed, updated, last updated, end of report, end of list, end of file',
 );
 
+const MAX_HEAD_WORDS = 6;
 const isStruck = oneOf('omit, omitted, canceled, cancelled, released, declined, dropped, not available, unavailable');
 
 /** The only text in a row. A merged cell may repeat it across the columns. */
@@ -31,14 +32,34 @@ export function isBareTotal({ cells }: Line): boolean {
   return BARE_TOTAL.test(first) || (BARE_TOTAL.test(second) && rest.every(hasDigit));
 }
 
-/** In capitals or ending in a colon, where the column's other cells are not. */
-export function standsOut(text: string, field: string, sheet: Worksheet): boolean {
-  const quiet = (line: Line): boolean => /\p{Ll}/u.test(sheet.text(line, field));
-  return text.endsWith(':') || (isShouted(text) && sheet.lines.slice(0, 50).some(quiet));
+export const isSentence = (text: string): boolean =>
+  wordsOf(text).length > ([...'.!?,'].some((mark) => text.endsWith(mark)) ? 0 : MAX_HEAD_WORDS);
+
+/** The texts that the file sets off from the rest of their column. Those over the first row alone are its title. */
+function markedHeads({ table: { emphasised }, lines, kind }: Worksheet): string[] {
+  const rows = lines.filter((line) => !loneText(line));
+  const isMarked = (text = ''): boolean => Boolean(emphasised?.has(text));
+  const plain = new Set(rows.flatMap(({ cells }) => cells.flatMap((cell, at) => (cell && !isMarked(cell) ? at : []))));
+  const used = new Set(rows.flatMap(({ cells }) => cells.flatMap((cell, at) => (cell ? at : []))));
+  const heads = lines.flatMap(({ row, cells }) => {
+    const at = cells.findIndex(hasLetter);
+    const text = cells[at] ?? '';
+    const isHead = isMarked(text) && (plain.has(at) || !used.has(at)) && !isSentence(text);
+    // A budget's head may have its subtotal beside it.
+    return isHead && (kind === 'budget' || loneText({ cells })) && row < (rows.at(-1)?.row ?? 0) ? { row, text } : [];
+  });
+  return heads.some(({ row }) => row > (rows[0]?.row ?? 0)) ? heads.map(({ text }) => text) : [];
 }
 
-/** A list that opens with a bare name, and has well-filled rows under each such name. */
-export function isGrouped({ lines }: Worksheet): boolean {
+/** Marked as a head by the file, or in capitals or ending in a colon, where the column's other cells are not. */
+export function standsOut(text: string, field: string, sheet: Worksheet): boolean {
+  const quiet = (line: Line): boolean => /\p{Ll}/u.test(sheet.text(line, field));
+  return sheet.heads.has(text) || text.endsWith(':') || (isShouted(text) && sheet.lines.slice(0, 50).some(quiet));
+}
+
+/** A list that opens with a bare name, has well-filled rows under each such name, and marks no heads. */
+export function isGrouped({ lines, heads: marked }: Worksheet): boolean {
+  if (marked.size > 0) return false;
   const isRow = (line: Line): boolean => !loneText(line);
   const top = lines.slice(Math.max(0, lines.findIndex(isRow) - 1), lines.findLastIndex(isRow) + 1).slice(0, 21);
   const heads = top.slice(0, 20).flatMap((line, index) => (loneText(line) ? index : []));
@@ -84,6 +105,7 @@ export function siftRows(sheet: Worksheet, rules: KindRules): void {
   }
   sheet.lines = sheet.lines.filter((line) => options.rows?.[line.row] ?? !(isRule(line) || repeatsHeader(line)));
   if (table.holds) return;
+  if (table.emphasised?.size) sheet.heads = new Set(markedHeads(sheet));
 
   const firstRow =
     sheet.headerRow < 0 && !table.typed ? (sheet.lines.slice(0, 4).find((line) => !loneText(line))?.row ?? 0) : 0;

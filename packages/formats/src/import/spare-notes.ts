@@ -1,7 +1,8 @@
+import { sortBy } from '@shootday/core';
 import type { Table } from '../files/table';
 import { BY_A_WORD, candidatesFor } from '../sheets/headings';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
-import { hasLetter, mentions } from '../sheets/words';
+import { hasLetter, isDash, mentions } from '../sheets/words';
 import { headingsAt } from './header';
 import type { Mapping } from './reading';
 import { most, samplesBelow } from './samples';
@@ -11,6 +12,10 @@ const WORDY_FIELDS = ['notes', 'description', 'sceneLabel', 'role', 'cast', 'peo
 const headsDetails = mentions(
   'who, people, lead, owner, responsible, participants, featuring, angle, gear, equipment, audio, sound, props, lighting, wardrobe',
 );
+
+export const headsNotes = mentions('note, comment, remark');
+/** Any number of columns may fill it. A budget's line has details in place of notes. */
+export const takesRemarks = (field?: string): boolean => field === 'notes' || field === 'detail';
 
 /** Gives Notes the columns of words that the trade knows, and that have no field left: Description beside Notes, Who, Angle. */
 export function withSpareNotes(mapping: Mapping, table: Table, kind: SheetKind, headerRow: number): Mapping {
@@ -29,6 +34,8 @@ export function withSpareNotes(mapping: Mapping, table: Table, kind: SheetKind, 
   });
 }
 
+export const labelFor = (heading: string): string => heading + ([':', '?'].includes(heading.slice(-1)) ? ' ' : ': ');
+
 /** Each row's notes from all their columns. Those that are not headed as notes say what they are. */
 export function notesOf(
   rows: readonly string[][],
@@ -37,12 +44,19 @@ export function notesOf(
   kind: SheetKind,
 ): string[] {
   const columns = mapping.flatMap((field, index) => {
-    if (field !== 'notes') return [];
+    if (!takesRemarks(field)) return [];
     const heading = headings[index] ?? '';
-    const isNotes = !heading || candidatesFor(heading, index, kind).some(({ column }) => column.field === field);
-    return { index, label: isNotes ? '' : `${heading}: ` };
+    const isNotes =
+      !heading ||
+      (kind === 'budget' && headsNotes(heading)) ||
+      candidatesFor(heading, index, kind).some(({ column }) => column.field === field);
+    return { index, label: isNotes ? '' : labelFor(heading) };
   });
+  // A note that opens with an age marks a minor, so a file's own notes come first.
+  const inOrder = sortBy(columns, ({ label }) => (label ? 1 : 0));
   return rows.map((cells) =>
-    columns.flatMap(({ index, label }) => (cells[index] ? label + cells[index] : [])).join('\n'),
+    inOrder
+      .flatMap(({ index, label }) => (cells[index] && !(label && isDash(cells[index])) ? label + cells[index] : []))
+      .join('\n'),
   );
 }

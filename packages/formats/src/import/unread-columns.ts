@@ -1,13 +1,17 @@
 import { parseMinutes, sortBy } from '@shootday/core';
-import { candidatesFor, spelling } from '../sheets/headings';
+import { candidatesFor } from '../sheets/headings';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
 import { CREW_ROLE, namesAThirdParty } from '../sheets/trade-words';
-import { hasLetter, isWholeNumber, mentions, oneOf } from '../sheets/words';
+import { hasLetter, mentions, oneOf } from '../sheets/words';
 import { clocksIn, emailsIn, hasAmount, hasName, hasStreet, isName, phonesIn } from './facts';
 import { fillDown } from './fill-down';
 import { couldHold } from './guess-columns';
+import { marksADay } from './kinds/schedule-days';
+import { headsPrivate, isPrivate } from './private-details';
+import { type Corrections, type Mapping, questionsIn } from './reading';
 import { isTelling, most, saysSomething } from './samples';
+import { takesRemarks } from './spare-notes';
 import type { Worksheet } from './worksheet';
 
 /** A column that is not imported, though it holds what should not be lost unasked. */
@@ -22,10 +26,11 @@ export interface UnreadColumn {
 const FIELDS: Partial<Record<string, string[]>> = {
   addresses: ['address'],
   emails: ['email'],
+  dates: ['date'],
   numbers: ['sceneNumber', 'sceneLabel'],
   lengths: ['plannedMinutes'],
   roles: ['role'],
-  words: ['description', 'detail'],
+  words: ['description'],
   'phone numbers': ['phone', 'onSiteContactPhone'],
 };
 /** The look of their cells is enough to offer a column for these. */
@@ -37,6 +42,12 @@ const headsTimes = mentions('time, est, min, call');
 export const passedOver = (index: number): string => `column ${index}`;
 export const passingOver = (indexes: number[]): Record<string, true> =>
   Object.fromEntries(indexes.map((index) => [passedOver(index), true]));
+
+/** A person gives a column its field, or with none, leaves it out. */
+export function choosingField(mapping: Mapping, index: number, field?: string): Corrections {
+  const others = mapping.map((other) => (other === field && !takesRemarks(field) ? undefined : other));
+  return { mapping: others.with(index, field), confirmed: passingOver(field ? [] : [index]) };
+}
 
 function worthOf({ kind, headings, mapping, lines }: Worksheet, index: number, texts: string[]): string | undefined {
   const heading = headings[index] ?? '';
@@ -50,6 +61,7 @@ function worthOf({ kind, headings, mapping, lines }: Worksheet, index: number, t
   if (texts.some(hasAmount) || (areFigures && (kind === 'budget' || heads('budget', 'planned', 'rate'))))
     return 'amounts';
   if (any(phonesIn)) return 'phone numbers';
+  if (kind === 'schedule' && !mapping.includes('date') && texts[1] && most(texts, marksADay)) return 'dates';
   // A beach or a park has no house number.
   if (texts.filter((text) => hasStreet(text) && hasName(text)).length * 3 >= texts.length) return 'addresses';
   if (most(texts, (text) => clocksIn(text).length > 0)) return 'times';
@@ -58,20 +70,20 @@ function worthOf({ kind, headings, mapping, lines }: Worksheet, index: number, t
   if (kind === 'crew' && texts.filter((text) => CREW_ROLE.test(text)).length * 3 >= texts.length) return 'roles';
   if (most(texts, (text) => text.split(', ').some(isName)) || (heads('crew', 'personName') && most(texts, hasLetter)))
     return 'names';
-  // One text all the way down says nothing of any row, and nor does a count of the rows.
   const isConstant = lines.length > 1 && lines.every(({ cells }) => cells[index] === texts[0]);
-  const counts =
-    texts.length === lines.length &&
-    texts.every((text, at) => !hasLetter(text) && Number.parseInt(text, 10) === at + 1);
-  const countsShots = areFigures && spelling(heading) === 'shots' && texts.every(isWholeNumber);
-  if (isConstant || counts || countsShots || texts.every(isYesOrNo)) return undefined;
+  const counts = texts.every((text, at) => !hasLetter(text) && Number.parseInt(text, 10) === at + 1);
+  // A count of the rows says nothing of any, and nor does one tick or date all the way down.
+  if ((counts && texts.length === lines.length) || (isConstant && !texts.some(saysSomething))) return undefined;
+  if (isConstant || texts.every(isYesOrNo) || (kind === 'shots' && heads(kind, 'movement'))) return 'codes';
   if (most(texts, saysSomething)) return 'words';
   // A budget numbers its accounts, and a cast list has codes for who starts and finishes.
   if (kind === 'budget' || kind === 'crew' || kind === 'locations')
-    return areFigures ? 'figures' : texts.some(saysSomething) ? 'words' : undefined;
+    return areFigures ? 'figures' : texts.some(saysSomething) ? 'words' : most(texts, isFigure) ? undefined : 'codes';
   const lacksLengths =
     kind === 'schedule' && !['end', 'plannedMinutes', 'pageEighths'].some((field) => mapping.includes(field));
   if (lacksLengths && areFigures && texts.every((text) => Number(text) % 5 === 0)) return 'lengths';
+  // Under "Item", a run of show numbers its rows, and has no scenes.
+  if (kind === 'schedule' && mapping.includes('plannedStart') && heads(kind, 'sceneLabel')) return 'codes';
   return most(texts, isFigure) && index < mapping.findIndex((field) => field && field !== 'plannedStart')
     ? 'numbers'
     : 'codes';
@@ -79,47 +91,67 @@ function worthOf({ kind, headings, mapping, lines }: Worksheet, index: number, t
 
 export function unreadColumns(sheet: Worksheet): UnreadColumn[] {
   const free = new Set(
-    SHEETS[sheet.kind].map(({ field }) => field).filter((field) => field === 'notes' || !sheet.has(field)),
+    SHEETS[sheet.kind].map(({ field }) => field).filter((field) => takesRemarks(field) || !sheet.has(field)),
   );
+  // Another question's answer may yet read a column.
+  const offered = questionsIn(sheet).flatMap(({ answers }) => answers.filter(({ mapping }) => mapping));
   const columns = [...sheet.unmatched]
     .filter((index) => sheet.headerRow < 0 || index < sheet.headings.length)
+    .filter((index) => ![sheet, ...offered].some(({ mapping }) => mapping?.[index]))
     .flatMap((index) => {
       const texts = [...new Set(sheet.lines.map(({ cells }) => cells[index] ?? ''))].filter(isTelling);
       const worth = texts.length > 0 && !sheet.isConfirmed(passedOver(index)) && worthOf(sheet, index, texts);
-      return worth ? { index, worth, size: texts.join('').length } : [];
+      return worth
+        ? { index, worth, size: texts.join('').length, repeats: texts.length * 1.5 < sheet.lines.length }
+        : [];
     });
   // Of two columns that could fill a field, the one that says more gets it.
-  const placed = sortBy(columns, ({ size }) => -size).map(({ index, worth }) => {
+  const placed = sortBy(columns, ({ size }) => -size).map(({ index, worth, repeats }) => {
     const fields = [
       ...couldHold(sheet.table, sheet.headerRow, index).filter((field) => DISTINCT.includes(field)),
-      ...(FIELDS[worth] ?? []),
+      // Words that repeat sort the rows, and describe none.
+      ...(worth === 'words' && repeats ? [] : (FIELDS[worth] ?? [])),
     ];
     const own = namesAThirdParty(sheet.headings[index] ?? '') ? undefined : fields.find((field) => free.delete(field));
-    return { index, worth, field: own ?? (free.has('notes') ? 'notes' : undefined) };
+    const isSpareAmount = sheet.kind === 'budget' && worth === 'amounts';
+    return { index, worth, field: own ?? (isSpareAmount ? undefined : [...free].find(takesRemarks)) };
   });
   return sortBy(placed, ({ index }) => index);
 }
 
-/** Once a table has these, its other columns can only be remarks on its rows. */
-const MAIN_FIELDS: Partial<Record<SheetKind, string[]>> = {
-  schedule: ['sceneLabel'],
-  shots: ['sceneLabel', 'description'],
-};
-/** Notes are printed for everyone, so fees and contacts go there only if a person says so. */
-const REMARKS = ['words', 'names', 'codes', 'numbers'];
+/** Any words can go into these and misread nothing. */
+const FREE_TEXT = ['notes', 'detail', 'description', 'role'];
+/** Only staff read a person's notes. The others are printed for everyone. */
+const CONTACTS = ['emails', 'phone numbers'];
+const REMARKS = ['words', 'names', 'roles', 'codes', 'numbers', 'lengths'];
 
-export function keepRemarks(sheet: Worksheet): void {
-  if (sheet.options.mapping || !MAIN_FIELDS[sheet.kind]?.every((field) => sheet.has(field))) return;
-  for (const { index, worth, field } of unreadColumns(sheet)) {
-    // Beyond a column with no heading, it may belong to another list.
-    if (
-      sheet.headings.slice(sheet.mapping.findIndex(Boolean), index).includes('') ||
-      field !== 'notes' ||
-      !REMARKS.includes(worth)
-    )
-      continue;
-    sheet.mapping[index] = field;
-    sheet.unmatched.delete(index);
-    fillDown(sheet, [index]);
+const suggestsAChild = mentions('minor, child, under 16, under 18, year old, years old, aged');
+
+function mayKeep(sheet: Worksheet, { index, worth, field = '' }: UnreadColumn): boolean {
+  const { kind, headings, mapping, lines } = sheet;
+  // Beyond a column with no heading, it may belong to another list.
+  const isApart = headings.some((text, at) => !text && !mapping[at] && at > mapping.findIndex(Boolean) && at < index);
+  if (!FREE_TEXT.includes(field) || isApart || (!headings[index] && field !== 'notes')) return false;
+  if (headsPrivate(headings[index] ?? '', kind) || lines.some(({ cells }) => isPrivate(cells[index] ?? '', kind)))
+    return false;
+  if (kind === 'crew' && lines.some(({ cells }) => suggestsAChild(cells[index] ?? ''))) return false;
+  if (kind === 'budget') return REMARKS.includes(worth);
+  // With no end to its blocks, a schedule's other times may be those.
+  if (worth === 'times')
+    return kind !== 'schedule' || (sheet.has('plannedStart') && sheet.has('end', 'plannedMinutes'));
+  // A second column of names, beside its own contacts, may be more people.
+  if (kind === 'crew' && candidatesFor(headings[index] ?? '', index, kind)[0]?.column.field === 'personName')
+    return false;
+  return REMARKS.includes(worth) || (kind === 'crew' && CONTACTS.includes(worth));
+}
+
+/** Keeps each column that no heading matched as a remark on its rows, but for those that `areRead` another way. */
+export function keepColumns(sheet: Worksheet, areRead: number[]): void {
+  // A scene's notes are its synopsis.
+  if (sheet.kind === 'script' || sheet.isGuessed || (sheet.kind === 'schedule' && !sheet.has('sceneLabel'))) return;
+  for (const column of unreadColumns(sheet)) {
+    if (areRead.includes(column.index) || !mayKeep(sheet, column)) continue;
+    sheet.mapping[column.index] = column.field;
+    fillDown(sheet, [column.index]);
   }
 }

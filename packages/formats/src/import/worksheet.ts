@@ -51,6 +51,8 @@ export interface Line extends LooseRow {
   values: SheetRow;
   /** The section row that it stands under. */
   section?: string;
+  /** By their columns, the cells as they were written, where some words were taken off. */
+  written?: Record<number, string>;
 }
 
 /** What sets one kind of sheet apart when it is read. */
@@ -98,13 +100,17 @@ export class Worksheet {
   readonly date: string;
   /** No heading was known, so the cells alone gave the mapping. */
   readonly isGuessed: boolean;
-  /** The columns that are not read because no heading matched them, and not by a person's choice. */
+  /** The columns that no heading matched, and that no person chose a field for. */
   readonly unmatched: Set<number>;
   lines: Line[];
   /** The rows that were left out for want of something, and not as totals or repeats. */
-  readonly dropped: Line[] = [];
+  dropped: Line[] = [];
+  /** The texts that the file itself marks as heads of rows. */
+  heads: ReadonlySet<string> = new Set();
   problems: Problem[] = [];
   hasDays = false;
+  /** The columns as their headings alone give them. */
+  private readonly matched: Mapping;
 
   constructor(
     readonly table: Table,
@@ -137,6 +143,7 @@ export class Worksheet {
     const matched = isHeaded ? adjust(mapColumns(table, kind, headerRow), this.headings, this.lines) : undefined;
     const withNotes = matched && withSpareNotes(matched, table, kind, headerRow);
     const isFree = (index: number): boolean => !matched?.[index] && !options.isReadLater?.(this.headings[index] ?? '');
+    this.matched = matched ?? [];
     this.isGuessed = !chosen && !isHeaded;
     const found =
       chosen ??
@@ -191,9 +198,9 @@ export class Worksheet {
     this.problems.push({ severity, message, answers });
   }
 
-  /** With only one answer, it asks for no more than a look, and may join another question. */
-  askToCheck(message: string, answers: Answer[]): void {
-    this.problems.push({ severity: 'question', message, answers, mayJoin: answers.length === 1 });
+  /** It asks for no more than a look, and may join another question. */
+  askToCheck(message: string, answers: Answer[], asItStands = answers.at(-1)): void {
+    this.problems.push({ severity: 'question', message, answers, asItStands });
   }
 
   isConfirmed(doubt: string): boolean {
@@ -246,12 +253,10 @@ export class Worksheet {
     if (typeof at !== 'string') return at;
     const first = this.mapping.indexOf(at);
     if (first < 0) return undefined;
-    return cells[first]
-      ? first
-      : Math.max(
-          first,
-          this.mapping.findIndex((field, index) => field === at && cells[index]),
-        );
+    if (this.mapping.lastIndexOf(at) === first) return first;
+    // Of several columns for one field, that which is headed as it comes first.
+    const filled = this.mapping.flatMap((field, index) => (field === at && cells[index] ? index : []));
+    return filled.find((index) => this.matched[index] === at) ?? filled[0] ?? first;
   }
 
   private report(

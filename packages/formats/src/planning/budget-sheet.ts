@@ -2,6 +2,12 @@ import { fold, linesOf, orderedCategories, type PlannedCategory, type Rows } fro
 import { LINE_COLUMNS } from '../sheets/columns/budget';
 import { gridColumns, type PlanSheet, removeSteps, rowOf, saveSteps } from './plan-sheet';
 
+/** An import adds remarks such as "Paid: no" to a description, and they may differ in the next file. */
+const withoutRemarks = (description: unknown = ''): string[] =>
+  String(description)
+    .split(' - ')
+    .filter((part) => !part.includes(': ') && !part.includes('? '));
+
 /** The budget lines of a day, or those for a whole project. */
 export function budgetSheet(categories: Rows<PlannedCategory>, currency: string): PlanSheet {
   const columns = [...gridColumns('budget'), ...LINE_COLUMNS];
@@ -18,6 +24,7 @@ export function budgetSheet(categories: Rows<PlannedCategory>, currency: string)
     matchers: [
       { key: ({ name, description, planned }) => keyOf(name, description, planned) },
       { key: ({ name, description }) => keyOf(name, description) },
+      { key: ({ name, description, planned }) => keyOf(name, withoutRemarks(description), planned) },
     ],
     names: { name: orderedCategories(categories).map(({ name }) => name) },
     write: (edits, { fromFile }) =>

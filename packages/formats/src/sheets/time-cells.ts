@@ -85,7 +85,9 @@ export const clock: CellType = {
       if (number > 20_000 || (number < 1 && (!written || numbers?.has(cell) || texts.some(isFraction))))
         return clockAt(number * DAY_MINUTES);
       const asMinutes = parseClock(number.toFixed(2));
-      if (asMinutes && number >= 1 && /[.,]\d\d$/.test(cell)) return asMinutes;
+      // Beside 9.15 or 9.45, 10.3 has only lost its zero.
+      const showsMinutes = (other: string): boolean => other.endsWith('.15') || other.endsWith('.45');
+      if (asMinutes && number >= 1 && (/[.,]\d\d$/.test(cell) || texts.some(showsMinutes))) return asMinutes;
       if (number >= 24) return notATime(cell);
       const meanings = [...new Set([asMinutes ?? [], clockAt(number * (number < 1 ? DAY_MINUTES : 60))].flat())];
       const offers = meanings.map(offerOf);

@@ -55,7 +55,7 @@ export function describeLines(sheet: Worksheet): void {
   for (const { values } of lines) {
     const [name, ...below] = String(values.name).split('\n');
     if (below[0]) Object.assign(values, { name, description: descriptionOf(...below, values.description) });
-    if (values.detail) values.description = descriptionOf(values.description, values.detail);
+    if (values.detail) values.description = descriptionOf(values.description, ...String(values.detail).split('\n'));
     if (values.prepDays || values.wrapDays)
       values.periods = Number(values.prepDays ?? 0) + Number(values.periods ?? 0) + Number(values.wrapDays ?? 0);
   }

@@ -31,7 +31,7 @@ function plainHeads(sheet: Worksheet, totals: ReadonlySet<number>): Line[] {
   const filledAfterName = ({ cells }: Line): number[] =>
     cells.flatMap((cell, index) => (cell && index > sheet.mapping.indexOf('name') ? index : []));
   const saysMore = (line: Line): boolean =>
-    filledAfterName(line).some((index) => sheet.mapping[index] || described.has(index));
+    filledAfterName(line).some((index) => (sheet.mapping[index] ?? 'detail') !== 'detail' || described.has(index));
   const mayHead = (line: Line): boolean =>
     line.values.planned === undefined &&
     Boolean(sheet.text(line, 'name')) &&

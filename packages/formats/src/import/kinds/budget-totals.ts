@@ -38,6 +38,21 @@ function sumsAmong(costs: Line[], step: 1 | -1, least: (line: Line) => number): 
   return sums;
 }
 
+/** The last amount is the total by any name, if it is set off and sums up the rest, or sums up their subtotals. */
+function grandTotalAmong(costs: Line[], sheet: Worksheet): Line | undefined {
+  const [rest, last] = [costs.slice(0, -1), costs.at(-1)];
+  if (!last || rest.length < 2 || sheet.isWanted(last)) return undefined;
+  const sumsUp = (lines: Line[], times = 1): boolean => sum(lines, amountOf) === times * amountOf(last);
+  const isSetOff = (line: Line): unknown => sheet.table.emphasised?.has(sheet.text(line, 'name'));
+  const hasSubtotals =
+    sumsUp(rest, 2) &&
+    ([1, -1] as const).some((step) => {
+      const sums = sumsAmong(rest, step, () => 1);
+      return sums.length > 1 && sums.length * 2 < rest.length && sumsUp(sums);
+    });
+  return (isSetOff(last) && !rest.every(isSetOff) && sumsUp(rest)) || hasSubtotals ? last : undefined;
+}
+
 /**
  * A subtotal may go by any name, above or below its rows. It is left out where that makes the rest add up to the
  * file's own total. With no total to go by it is asked about, since rows may add up to another by chance.
@@ -49,6 +64,9 @@ function findSubtotals(sheet: Worksheet): void {
     (line) => amountOf(line) && line.values.name && !isTotal(line) && !BALANCE.test(`${line.values.name}`),
   );
   const stated = sheet.lines.filter(isTotal).map(amountOf);
+  const grand = stated.includes(sum(costs, amountOf)) ? undefined : grandTotalAmong(costs, sheet);
+  if (grand) stated.push(amountOf(costs.pop() ?? grand));
+  sheet.setAside((line) => line === grand && 'it is a total');
   const all = sum(costs, amountOf);
   if (stated.includes(all) || sum(stated, Number) === all) return;
 

@@ -3,7 +3,7 @@ import { describeDoubt, type SheetRow } from '../../sheets/column';
 import { candidatesFor, spelling } from '../../sheets/headings';
 import { isFigure } from '../../sheets/text-cells';
 import { isReference } from '../../sheets/trade-words';
-import { currencySignIn, digitsOf, hasDigit, hasLetter, oneOf } from '../../sheets/words';
+import { currencySignIn, digitsOf, hasDigit, hasLetter, mentions, oneOf } from '../../sheets/words';
 import { DASH } from '../../typed/lines';
 import { hasAmount } from '../facts';
 import { carryGroups } from '../fill-down';
@@ -18,6 +18,7 @@ import { findFactors, multiplyRates } from './budget-rates';
 import { groupBySection, isIncome, isSpending } from './budget-sections';
 import { leaveOutTotals } from './budget-totals';
 
+const headsActuals = mentions('actual, spent, final');
 const isParticularOfQuote = oneOf('date, phone, tel, quote, estimate, job, days, shoot days, guests, budget');
 
 /** Nothing is converted, so a second currency would be added up as if it were the first. */
@@ -49,7 +50,10 @@ function askAboutRivals(sheet: Worksheet): void {
     const fields = candidatesFor(headings[index] ?? '', index, 'budget').map(({ column }) => column.field);
     const differs = lines.some((line) => hasFigure(line, index) && line.cells[index] !== line.cells[chosen]);
     const fillsGaps = blank.filter((line) => hasFigure(line, index)).length * 2 >= lines.length;
-    return differs && (fillsGaps || (fields.includes('planned') && !isPlainlyTheAmount(sheet)));
+    return (
+      differs &&
+      (fillsGaps || headsActuals(headings[index] ?? '') || (fields.includes('planned') && !isPlainlyTheAmount(sheet)))
+    );
   });
   if (rivals.length === 0) {
     for (const line of blank.filter(
@@ -59,7 +63,15 @@ function askAboutRivals(sheet: Worksheet): void {
     return;
   }
   const answers = readingFrom(sheet, sortBy([chosen, ...rivals], Number), 'planned');
-  sheet.aboutFile('question', `${answers.length} columns could give “Planned”. Choose one.`, answers);
+  const message = `${answers.length} columns could give “Planned”. Choose one.`;
+  // What was spent is seldom wanted as the plan.
+  if (rivals.every((index) => headsActuals(headings[index] ?? '')))
+    sheet.askToCheck(
+      message,
+      answers,
+      answers.find((answer) => answer.mapping?.[chosen]),
+    );
+  else sheet.aboutFile('question', message, answers);
 }
 
 /** It has the field's own title, or is a line's total beside a quantity. */

@@ -1,4 +1,5 @@
-import { fold, parseClock } from '@shootday/core';
+import { EARLIEST_LIKELY, fold, parseClock } from '@shootday/core';
+import { HEADER_DEPTH } from '../../files/limits';
 import { ADDRESS, cardIn, inSentenceCase, PHONE_NUMBER, squash } from '../../sheets/text-cells';
 import { CREW_ROLE, isFirm, isParticular } from '../../sheets/trade-words';
 import { hasDigit, isPlaceholder, mentions, oneOf, wordsOf } from '../../sheets/words';
@@ -7,7 +8,7 @@ import { clocksIn, contactsIn, hasName, hasStreet, isName } from '../facts';
 import { carryGroups } from '../fill-down';
 import { interrupts, quoteRows, textOfRow } from '../left-out';
 import type { Mapping } from '../reading';
-import { isGrouped, loneText, standsOut } from '../sift-rows';
+import { isGrouped, isSentence, loneText, standsOut } from '../sift-rows';
 import type { KindRules, Line, LooseRow, Worksheet } from '../worksheet';
 import { askIfAfternoon } from './bare-times';
 import { CHILDREN, inferMinors } from './crew-minors';
@@ -27,6 +28,10 @@ const ON_CAMERA =
   /(^|[/&,] ?| and )((main|principal|supporting) )?(cast|talent|actors?|artiste?s|background|extras|models|performers|principals)($| ?[/&,]| and )/i;
 const headsCast = mentions('character, actor, artist, performer, talent, cast');
 const isLabel = oneOf('name, contact, role, phone, tel, cell, mobile, email, address, company, agent, agency');
+const namesCrewCall = mentions('crew call, unit call, general call, call time');
+const namesAParty = oneOf('bridesmaids, groomsmen, ushers, family, wedding party, bridal party');
+/** As in " time: 10:30 p.m.", after the word "call". */
+const MAX_CALL_LENGTH = 20;
 const MAX_HEAD_WORDS = 3;
 const NAME_FIELDS = ['personName', 'firstName', 'lastName'];
 
@@ -71,6 +76,25 @@ function callAtMakeUp(sheet: Worksheet): void {
   for (const { values } of sheet.lines) values.callTime = values.makeUpTime;
 }
 
+/** A list with no calls of its own may give one for everyone above it. */
+function callTogether(sheet: Worksheet): void {
+  const above = [...sheet.rowsOutside(), ...sheet.dropped].filter(({ row }) => row < (sheet.lines[0]?.row ?? 0));
+  const texts = above.map(textOfRow).filter(namesCrewCall);
+  const [time = '', another] = texts.flatMap((text) =>
+    text
+      .toLowerCase()
+      .split('call')
+      .slice(1)
+      .flatMap((after) => clocksIn(after.slice(0, MAX_CALL_LENGTH))[0] ?? []),
+  );
+  const call = parseClock(time);
+  const hasOwn = (line: Line): unknown =>
+    sheet.text(line, 'callTime') || line.values.callTime || line.cells.some((cell) => clocksIn(cell)[0]);
+  if (!call || call < EARLIEST_LIKELY || another || sheet.lines.some(hasOwn)) return;
+  sheet.aboutFile('note', `With no calls in the list, each person is called at ${call}, which stands above it.`);
+  for (const { values } of sheet.lines) values.callTime = call;
+}
+
 /** A person's email may stand in a row of its own, under their phone. */
 function joinSecondRows(sheet: Worksheet): void {
   const byRow = new Map(sheet.lines.map((line) => [line.row, line]));
@@ -95,6 +119,10 @@ function leaveOutRepeats(sheet: Worksheet): void {
   });
 }
 
+/** Where the file marks its departments, an unmarked "Catering" is a position that is not filled. */
+const marksDepartments = ({ heads }: Worksheet): boolean =>
+  [...heads].filter((head) => !isOnCamera(head) && fold(head) !== 'crew').length > 1;
+
 /** Among departments, a lone text that names nobody is another department or a position that is not filled. */
 function askAboutHeads(sheet: Worksheet): void {
   const { lines, dropped, table } = sheet;
@@ -108,7 +136,7 @@ function askAboutHeads(sheet: Worksheet): void {
     const isTitle = text && wordsOf(text).length <= MAX_HEAD_WORDS && !CREW_ROLE.test(text) && !isPlaceholder(text);
     return isTitle && !text.includes(line.section ?? '') && columns.has(columnOf(line)) && rows.has(line.row + 1);
   });
-  if (!heads[0] || table.typed || sheet.has('department')) return;
+  if (!heads[0] || table.typed || sheet.has('department') || marksDepartments(sheet)) return;
   if (!sheet.isConfirmed('heads'))
     sheet.askOnce('no heads', `A department may start at ${quoteRows(heads)}.`, 'It does not', [
       { label: 'It does', confirmed: { heads: true } },
@@ -122,7 +150,8 @@ function askAboutHeads(sheet: Worksheet): void {
 
 function worthOf(row: LooseRow, place: string, sheet: Worksheet): string | false {
   const { lines, table } = sheet;
-  if (namesSomeone(row, place !== 'above')) return 'a name';
+  const isVacant = place === 'within' && isPlaceholder(row.cells[sheet.mapping.indexOf('personName')] ?? '');
+  if (!isVacant && namesSomeone(row, place !== 'above')) return 'a name';
   const text = textOfRow(row);
   if (place === 'above' || isParticular(entryIn(text.slice(0, 300)).texts[0])) return false;
   if (contactsIn(text).length > 0) return 'a contact';
@@ -131,6 +160,21 @@ function worthOf(row: LooseRow, place: string, sheet: Worksheet): string | false
   const isAmid = row.row > (lines[0]?.row ?? 0) && row.row < (lines.at(-1)?.row ?? 0);
   if (table.typed) return isAmid && !clocksIn(text).every(isCall) && 'a time';
   return place === 'within' && !row.cells.some(isPlaceholder) && clocksIn(text).length > 0 && 'a time';
+}
+
+/** In a typed list, a few words over each run of people: "Bridesmaids", "Family". */
+function typedHeads(sheet: Worksheet): string[] {
+  const heads = sheet.lines.slice(0, HEADER_DEPTH).flatMap((line, at, lines) => {
+    const [text, next] = [loneText(line) ?? '', lines[at + 1]];
+    const isShort =
+      text &&
+      !sheet.text(line, 'personName') &&
+      !sheet.text(line, 'role') &&
+      wordsOf(text).length <= MAX_HEAD_WORDS &&
+      !isSentence(text);
+    return isShort && next && sheet.text(next, 'personName') ? text : [];
+  });
+  return heads.length > 1 ? heads : [];
 }
 
 /** On a call sheet, each department's name heads its roles. */
@@ -167,16 +211,17 @@ export const crew: KindRules = {
     return talent < 0 || mapping.includes('personName') ? mapping : mapping.with(talent, 'personName');
   },
   isSection(text, field, sheet) {
+    if (sheet.heads.has(text) && !contactsIn(text)[0] && !clocksIn(text)[0]) return true;
     if ((hasDigit(text) && field !== 'department') || text.includes('@') || text.length > 60) return false;
     return (
       !field ||
       field === 'department' ||
-      DEPARTMENT.test(fold(text)) ||
+      (DEPARTMENT.test(fold(text)) && !(field === 'role' && marksDepartments(sheet))) ||
       standsOut(text, field, sheet) ||
-      (!sheet.table.typed && isGrouped(sheet))
+      (sheet.table.typed ? typedHeads(sheet).includes(text) : isGrouped(sheet))
     );
   },
-  isFirstSection: isOnCamera,
+  isFirstSection: (title) => isOnCamera(title) || namesAParty(title),
   worthOf,
   looksRight: ({ personName = '', role = '', notes }) =>
     !isPersonsName(notes) &&
@@ -185,9 +230,11 @@ export const crew: KindRules = {
     !hasStreet(String(role)),
   finish(sheet) {
     const nameField = NAME_FIELDS.find((field) => sheet.has(field)) ?? '';
-    const isCastList = [sheet.heading('personName'), sheet.heading('role')].some(
-      (heading) => headsCast(heading) && !fold(heading).includes('crew'),
-    );
+    const isCastList =
+      isOnCamera(sheet.table.name ?? '') ||
+      [sheet.heading('personName'), sheet.heading('role')].some(
+        (heading) => headsCast(heading) && !fold(heading).includes('crew'),
+      );
     const isSurnameFirst = /(last|surname).*first/i.test(sheet.heading('personName'));
     const firstSection = DEPARTMENT.test(fold(sheet.heading('role'))) ? sheet.heading('role') : undefined;
     carryGroups(sheet, 'department');
@@ -212,6 +259,7 @@ export const crew: KindRules = {
     putPeopleBeforeFirms(sheet);
     inferMinors(sheet);
     callAtMakeUp(sheet);
+    callTogether(sheet);
     sheet.leaveOut((line) => {
       const { personName, email, phone } = line.values;
       const text = sheet.table.typed && loneText(line);
@@ -224,7 +272,7 @@ export const crew: KindRules = {
     if (!sheet.table.holds) checkNames(sheet, nameField);
     askIfSwapped(sheet);
     for (const line of sheet.lines.filter(({ values }) => !values.personName)) {
-      const known = String(line.values.email ?? line.values.phone);
+      const known = String(line.values.email ?? line.values.phone ?? textOfRow(line));
       sheet.ask(line, nameField, `${known} has no name.`, [
         sheet.retyping(line, nameField, known, `Call them ${known}`),
       ]);

@@ -1,5 +1,6 @@
 import { sortBy } from '@shootday/core';
 import { HEADER_DEPTH } from '../../files/limits';
+import { DAY_NUMBER } from '../../sheets/dates';
 import { isHeadingWord, spelling } from '../../sheets/headings';
 import { hasDigit } from '../../sheets/words';
 import { entryIn } from '../../typed/crew-line';
@@ -64,7 +65,8 @@ export const locations: KindRules = {
     !String(address).startsWith(String(name)) &&
     !String(name).includes(':') &&
     !isHeadingWord(String(name)),
-  isSection: (text, field, { table }) => !field && !table.typed && !text.includes(':'),
+  isSection: (text, field, { table, heads }) =>
+    (!field || heads.has(text) || DAY_NUMBER.test(text)) && !table.typed && !text.includes(':'),
   otherRow: (line, sheet) =>
     Boolean(sheet.table.typed) &&
     !sheet.text(line, 'name') &&

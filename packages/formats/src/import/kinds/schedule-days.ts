@@ -75,7 +75,7 @@ export function chooseDays(sheet: Worksheet): Line[][] {
     line,
     at,
     describeDoubt(second[0], `is another day than ${first[0] ? `“${first[0]}”` : 'the rows above'}`),
-    [...answers, { label: 'It is all one day', confirmed: { 'one day': true } }],
+    [...answers, { label: 'It is all one day', confirmed: { 'one day': true, 'second run': true } }],
   );
   return [first[1]];
 }

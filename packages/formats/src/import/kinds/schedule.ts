@@ -4,12 +4,13 @@ import { describeDoubt } from '../../sheets/column';
 import { wholeDateIn } from '../../sheets/dates';
 import { candidatesFor } from '../../sheets/headings';
 import { NUMBERED_SCENE } from '../../sheets/trade-words';
-import { hasDigit, hasLetter, isTickBox, isWholeNumber, mentions, wordsOf } from '../../sheets/words';
+import { hasDigit, hasLetter, isTickBox, isWholeNumber, wordsOf } from '../../sheets/words';
 import { clocksIn, contactsIn } from '../facts';
 import { interrupts, textOfRow } from '../left-out';
 import type { Mapping } from '../reading';
 import { saysSomething } from '../samples';
 import { loneText, NAMED_TOTAL } from '../sift-rows';
+import { headsNotes } from '../spare-notes';
 import type { KindRules, Line, Worksheet } from '../worksheet';
 import { checkDay, hasOtherTime } from './schedule-checks';
 import { chooseDays, DAY_BREAK, marksADay } from './schedule-days';
@@ -17,7 +18,6 @@ import { inferTimes, TIME_FIELDS } from './schedule-times';
 import { joinSynopses, nameCast } from './script';
 
 const MAX_TITLE_LENGTH = 120;
-const headsNotes = mentions('note, comment, remark');
 
 /** A file's own kinds of block, such as "Keynote", need no decision: the title or "Scene" stands in. */
 function inferTypes(sheet: Worksheet, days: Line[][]): void {
@@ -161,6 +161,9 @@ export const schedule: KindRules = {
       inferTimes(sheet, lines);
       checkDay(sheet, lines);
     }
-    for (const { values } of sheet.lines) if (values.type === 'wrap') values.plannedMinutes = undefined;
+    for (const line of sheet.lines.filter(({ values }) => values.type === 'wrap')) {
+      if (line.values.plannedMinutes) sheet.note(line, undefined, 'It sets the day’s wrap, which has no length.');
+      line.values.plannedMinutes = undefined;
+    }
   },
 };
