@@ -40,7 +40,7 @@ test('a column that a person chose not to read is not asked about', () => {
 
 test('Who, and a second column of words, go into the notes', () => {
   const day = read('schedule', 'Time,Event,Description,Who,Notes\n4pm,Vows,By the lake,Everyone,No flash');
-  expect(day).toMatchObject({ questions: [], rows: [{ notes: 'By the lake\nWho: Everyone\nNo flash' }] });
+  expect(day).toMatchObject({ questions: [], rows: [{ notes: 'By the lake\nNo flash\nWho: Everyone' }] });
 });
 
 test('a sheet of contacts is asked about, whatever its headings', async () => {

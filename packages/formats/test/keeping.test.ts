@@ -131,3 +131,18 @@ test('tables of one kind share a question, and one answer settles them all', () 
   expect(crew.answer('Leave them out').questions).toEqual([]);
   expect(crew.answer('Import them').column('notes')).toEqual(['Diet: Vegan', undefined, 'Allergies: Nuts']);
 });
+
+test('bold that only stresses some rows makes no heads', async () => {
+  const names = async (kind, text, field) => (await readAny(kind, withBold(text))).column(field);
+  expect(await names('shots', 'Shot,Notes\nRings,macro\n*Kiss\nCake,early\n*Gran\nExit,late', 'label')).toHaveLength(5);
+  expect(await names('budget', 'Item,Cost\nVan,20\n*Permit\nLunch,15', 'name')).toEqual(['Van', 'Permit', 'Lunch']);
+  const crew = 'Name,Role\n*Ida Moss,DP\nJo Penn,AC\n*Al Roy\nBo Lind,Grip';
+  expect(await names('crew', crew, 'personName')).toEqual(['Ida Moss', 'Jo Penn', 'Al Roy', 'Bo Lind']);
+});
+
+test('days or lengths under an unknown heading are no remarks', () => {
+  const days = read('schedule', 'Time,What,Held on\n9am,Talks,Tuesday\n10am,Recap,Wednesday');
+  expect(days.answer('Only Wednesday').column('sceneLabel')).toEqual(['Recap']);
+  const lengths = read('schedule', 'Time,What,Allow\n9am,Talks,45m\n10am,Recap,20m');
+  expect(lengths.answer('Import it').times).toEqual(['09:00/45', '10:00/20']);
+});

@@ -1,3 +1,4 @@
+import { groupBy } from '@shootday/core';
 import { describeDoubt } from '../sheets/column';
 import { isHeaderOfAnyKind } from '../sheets/headings';
 import { isShouted } from '../sheets/text-cells';
@@ -35,20 +36,24 @@ export function isBareTotal({ cells }: Line): boolean {
 export const isSentence = (text: string): boolean =>
   wordsOf(text).length > ([...'.!?,'].some((mark) => text.endsWith(mark)) ? 0 : MAX_HEAD_WORDS);
 
-/** The texts that the file sets off from the rest of their column. Those over the first row alone are its title. */
+/** The texts that the file sets off from the rest of their column. Unless the rows open with one, that is only emphasis. */
 function markedHeads({ table: { emphasised }, lines, kind }: Worksheet): string[] {
-  const rows = lines.filter((line) => !loneText(line));
   const isMarked = (text = ''): boolean => Boolean(emphasised?.has(text));
-  const plain = new Set(rows.flatMap(({ cells }) => cells.flatMap((cell, at) => (cell && !isMarked(cell) ? at : []))));
-  const used = new Set(rows.flatMap(({ cells }) => cells.flatMap((cell, at) => (cell ? at : []))));
+  const full = lines.filter((line) => !loneText(line));
+  const columnsWith = (test: (cell: string) => unknown): Set<number> =>
+    new Set(full.flatMap(({ cells }) => cells.flatMap((cell, at) => (cell && test(cell) ? at : []))));
+  const [marked, plain] = [columnsWith(isMarked), columnsWith((cell) => !isMarked(cell))];
+  const [first, last] = [full[0]?.row ?? 0, full.at(-1)?.row ?? 0];
   const heads = lines.flatMap(({ row, cells }) => {
-    const at = cells.findIndex(hasLetter);
+    const [at, isLone] = [cells.findIndex(hasLetter), Boolean(loneText({ cells }))];
     const text = cells[at] ?? '';
-    const isHead = isMarked(text) && (plain.has(at) || !used.has(at)) && !isSentence(text);
     // A budget's head may have its subtotal beside it.
-    return isHead && (kind === 'budget' || loneText({ cells })) && row < (rows.at(-1)?.row ?? 0) ? { row, text } : [];
+    const differs = kind === 'budget' ? plain.has(at) || !marked.has(at) : isLone && !marked.has(at);
+    return isMarked(text) && differs && !isSentence(text) && row < last ? { row, text, isLone } : [];
   });
-  return heads.some(({ row }) => row > (rows[0]?.row ?? 0)) ? heads.map(({ text }) => text) : [];
+  return [...groupBy(heads, ({ isLone }) => isLone).values()]
+    .filter((alike) => alike.some(({ row }) => row <= first) && alike.some(({ row }) => row > first))
+    .flatMap((alike) => alike.map(({ text }) => text));
 }
 
 /** Marked as a head by the file, or in capitals or ending in a colon, where the column's other cells are not. */

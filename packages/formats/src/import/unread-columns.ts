@@ -36,6 +36,7 @@ const FIELDS: Partial<Record<string, string[]>> = {
 /** The look of their cells is enough to offer a column for these. */
 const DISTINCT = ['setting', 'timeOfDay', 'pageEighths', 'cast'];
 const isYesOrNo = oneOf('yes, no, y, n, x, true, false, ✓, ✔, ☐, ☑');
+const headsStory = mentions('story, script');
 const headsTimes = mentions('time, est, min, call');
 
 /** The name of the doubt about a column, which is confirmed once a person has passed it over. */
@@ -57,16 +58,20 @@ function worthOf({ kind, headings, mapping, lines }: Worksheet, index: number, t
   // Figures before the first column that is read only number the rows.
   const areFigures = most(texts, isFigure) && index > mapping.findIndex(Boolean);
 
+  // In a shot list, "2m" may be a distance and "4h" a shot.
+  const hasUnit = (text: string): boolean => (kind === 'schedule' ? hasLetter(text) : text.includes('min'));
+
   if (any(emailsIn)) return 'emails';
   if (texts.some(hasAmount) || (areFigures && (kind === 'budget' || heads('budget', 'planned', 'rate'))))
     return 'amounts';
   if (any(phonesIn)) return 'phone numbers';
-  if (kind === 'schedule' && !mapping.includes('date') && texts[1] && most(texts, marksADay)) return 'dates';
+  if (kind === 'schedule' && !mapping.includes('date') && texts[1] && most(texts, marksADay) && !headsStory(heading))
+    return 'dates';
   // A beach or a park has no house number.
   if (texts.filter((text) => hasStreet(text) && hasName(text)).length * 3 >= texts.length) return 'addresses';
   if (most(texts, (text) => clocksIn(text).length > 0)) return 'times';
   if (areFigures && headsTimes(heading)) return kind === 'shots' ? 'lengths' : 'times';
-  if (most(texts, (text) => text.length < 20 && text.includes('min') && Boolean(parseMinutes(text)))) return 'lengths';
+  if (most(texts, (text) => text.length < 20 && hasUnit(text) && Boolean(parseMinutes(text)))) return 'lengths';
   if (kind === 'crew' && texts.filter((text) => CREW_ROLE.test(text)).length * 3 >= texts.length) return 'roles';
   if (most(texts, (text) => text.split(', ').some(isName)) || (heads('crew', 'personName') && most(texts, hasLetter)))
     return 'names';
@@ -131,6 +136,8 @@ function mayKeep(sheet: Worksheet, { index, worth, field = '' }: UnreadColumn): 
   const { kind, headings, mapping, lines } = sheet;
   // Beyond a column with no heading, it may belong to another list.
   const isApart = headings.some((text, at) => !text && !mapping[at] && at > mapping.findIndex(Boolean) && at < index);
+  // Which of the days to import is asked anyway.
+  if (field === 'date') return true;
   if (!FREE_TEXT.includes(field) || isApart || (!headings[index] && field !== 'notes')) return false;
   if (headsPrivate(headings[index] ?? '', kind) || lines.some(({ cells }) => isPrivate(cells[index] ?? '', kind)))
     return false;
