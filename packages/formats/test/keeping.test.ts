@@ -146,3 +146,12 @@ test('days or lengths under an unknown heading are no remarks', () => {
   const lengths = read('schedule', 'Time,What,Allow\n9am,Talks,45m\n10am,Recap,20m');
   expect(lengths.answer('Import it').times).toEqual(['09:00/45', '10:00/20']);
 });
+
+test('a table is found among others, though most of its headings are its own', () => {
+  const file =
+    'Name,Role,Agency,Shirt,Hat\nIda Moss,DP,Northside,Large,Small\n\nActor,Character,Phone\nAl Roy,Dad,555 010 0101';
+  expect(read('crew', file)).toMatchObject({
+    questions: [],
+    rows: [{ personName: 'Ida Moss' }, { personName: 'Al Roy' }],
+  });
+});

@@ -25,6 +25,16 @@ export function isLabelledRow(cells: readonly string[]): boolean {
   );
 }
 
+/** A wide table may have few usual headings, but it opens with those. */
+export function opensWithHeadings(cells: readonly string[]): boolean {
+  const texts = cells.filter(Boolean);
+  return (
+    texts.length > 2 &&
+    !holdsData(texts) &&
+    texts.slice(0, 2).every((text) => isHeadingWord(text) && !text.endsWith(':'))
+  );
+}
+
 /** Headings in any language are words, over columns of which some hold figures. */
 function wordsOverFigures(rows: string[][]): number {
   const row = rows.findIndex((cells) => cells.filter(Boolean).length > 1);

@@ -7,7 +7,7 @@ import { isParticular, namesAThirdParty } from '../sheets/trade-words';
 import { hasDigit } from '../sheets/words';
 import { clocksIn } from './facts';
 import { couldHold } from './guess-columns';
-import { isLabelledRow, isTwoTier } from './header';
+import { isLabelledRow, isTwoTier, opensWithHeadings } from './header';
 import { figureColumns, isTelling, most } from './samples';
 import { kindOf, kindOfTitle, opensNextDay } from './table-kind';
 
@@ -56,6 +56,7 @@ function isHeaderAt(rows: string[][], at: number, isInTable: boolean): boolean {
   // "Location, Parking" is a cost with no amount yet, if the amounts below it would have no heading.
   if (figures.length > 0 && figures.every((column) => column > 0 && !cells[column])) return false;
   if (isInTable && textsOf(rows[at - 1]).length > 1) return texts.length > 2 && isHeaderOfAnyKind(cells, 0.7);
+  if (!isInTable && opensWithHeadings(cells)) return true;
   const runs = cells.join('\t').split('\t\t');
   if (isHeaderOfAnyKind(cells) || runs.some((run) => isHeaderOfAnyKind(run.split('\t')))) return true;
   return figures.length > 0 && !isParticular(texts[0] ?? '') && figures.every((column) => isWords(cells[column]));

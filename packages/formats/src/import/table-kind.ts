@@ -5,7 +5,7 @@ import { candidatesFor, headingCount, holdsData, isHeaderOfAnyKind, KINDS } from
 import type { SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
 import { oneOf, opensWith, type TextTest } from '../sheets/words';
-import { findHeaderRow, headingsAt } from './header';
+import { findHeaderRow, headingsAt, opensWithHeadings } from './header';
 import { KIND_RULES } from './kind-rules';
 import { mapColumns } from './map-columns';
 
@@ -51,6 +51,7 @@ export function kindOf(table: Table, region: Region, asked: SheetKind, isAmongOt
   const mayBeHeadings = (cells: string[]): boolean =>
     !holdsData(cells) &&
     (isHeaderOfAnyKind(cells) ||
+      opensWithHeadings(cells) ||
       (!cells.some((cell) => cell.endsWith(':')) &&
         headingCount(cells, asked) * 2 >= Math.max(4, cells.filter(Boolean).length)));
   const isNextDay = bottom > top && opensNextDay(opening[0]);

@@ -77,8 +77,9 @@ function worthOf({ kind, headings, mapping, lines }: Worksheet, index: number, t
     return 'names';
   const isConstant = lines.length > 1 && lines.every(({ cells }) => cells[index] === texts[0]);
   const counts = texts.every((text, at) => !hasLetter(text) && Number.parseInt(text, 10) === at + 1);
-  // A count of the rows says nothing of any, and nor does one tick or date all the way down.
-  if ((counts && texts.length === lines.length) || (isConstant && !texts.some(saysSomething))) return undefined;
+  // A count of the rows says nothing of any, nor does one tick all the way down. A place has no notes for one text.
+  if ((counts && texts.length === lines.length) || (isConstant && (kind === 'locations' || !texts.some(saysSomething))))
+    return undefined;
   if (isConstant || texts.every(isYesOrNo) || (kind === 'shots' && heads(kind, 'movement'))) return 'codes';
   if (most(texts, saysSomething)) return 'words';
   // A budget numbers its accounts, and a cast list has codes for who starts and finishes.
