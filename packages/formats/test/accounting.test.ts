@@ -19,7 +19,7 @@ test.each([
   ['schedule', '4pm Vows\nAfter dinner – Speeches\n10pm Cars', 'has a title', 'Import it', 'sceneLabel', ['Vows', 'After dinner – Speeches', 'Cars']],
   ['schedule', '11am Dress; 11:30 AM – Florist\n4pm Vows', 'may be two rows', 'It is right', 'plannedStart', ['11:00', '16:00']],
   ['schedule', 'Time,Item\n09:00,Doors\n* Lunch moves to 13:30', 'has a time', 'Leave it out', 'sceneLabel', ['Doors']],
-  ['schedule', 'Sc,Set,Pgs\nDay 1 - Crew call 7:00 AM\n4,Barn,2/8', 'has a time', 'Leave it out', 'sceneLabel', ['Barn']],
+  ['schedule', 'Sc,Set,Pgs\nDay 1 - Breakfast 7:00 AM\n4,Barn,2/8', 'has a time', 'Leave it out', 'sceneLabel', ['Barn']],
   ['schedule', '5.45 Guests seated\n7.30 Mains', 'could be 17:45', 'Afternoon', 'plannedStart', ['17:45', '19:30']],
   ['crew', 'Lookbook - Spring Line\n\nDP - Ida Moss - 555 010 0101\nGaffer - Jo Penn - 555 010 0102', 'is left out', 'Leave it out', 'role', ['DP', 'Gaffer']],
   ['shots', 'Sz,Shot,Description\n1,A,Kettle\n1,B,Cup\n2,A,Porch', 'Sz, which has numbers', 'Import it', 'sceneLabel', ['1', '1', '2']],

@@ -98,3 +98,15 @@ test.each([sceneSheet, castSheet, projectCrewSheet, projectLocationSheet])(
     expect(sheetOf(film, open).rows).toHaveLength(rows.length + 1);
   },
 );
+
+test('new characters keep a cast list’s numbers, where those are free', async () => {
+  const film = rehearseShortFilm();
+  await load(film, castSheet, '#,Character,Actor\n1,Baker,Ida Moss\n,Nurse,Jo Penn\n5,Pilot,Bo Tran\n10,Guard,Al Roy');
+  const added = film.project.characters.all().filter(({ number }) => number > 4);
+  expect(Object.fromEntries(added.map(({ name, number }) => [name, number]))).toEqual({
+    Pilot: 5,
+    Guard: 10,
+    Baker: 11,
+    Nurse: 12,
+  });
+});

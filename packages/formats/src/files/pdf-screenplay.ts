@@ -2,7 +2,7 @@ import { count, groupBy, sortBy } from '@shootday/core';
 import { isShouted } from '../sheets/text-cells';
 import { speechIn } from './inline-speech';
 import { type PrintedLine, textOfLine } from './pdf-lines';
-import { isCue, SCENE_NUMBER, sceneHeadingIn, screenplayTable } from './screenplay';
+import { isCue, namesSpeaker, SCENE_NUMBER, sceneHeadingIn, screenplayTable } from './screenplay';
 import type { ScriptElement } from './script-element';
 import type { Table } from './table';
 
@@ -33,22 +33,28 @@ function scriptLine(line: PrintedLine, above?: PrintedLine): ScriptLine[] {
   return [{ text, left: body[0].left, number: number?.replace('.', ''), opens: opensParagraph(line, above) }];
 }
 
+const usualLeft = (lines: ScriptLine[]): number | undefined =>
+  sortBy([...groupBy(lines, ({ left }) => Math.round(left))], ([, alike]) => -alike.length)[0]?.[0];
+
 /** A screenplay's elements differ only in their indents. Where those show no speech, it stands right under its cue. */
 function elementsOf(lines: ScriptLine[], capitalsHead: boolean, isFlush = false): ScriptElement[] {
-  const sluglines = lines.filter(({ text }) => sceneHeadingIn(text));
-  const [margin = 0] =
-    sortBy([...groupBy(sluglines, ({ left }) => Math.round(left))], ([, alike]) => -alike.length)[0] ?? [];
+  const headingMargin = usualLeft(lines.filter(({ text }) => sceneHeadingIn(text))) ?? 0;
+  // A scene number that is typed at the margin pushes its heading in from the action.
+  const openings = lines.filter((_, at) => sceneHeadingIn(lines[at - 1]?.text ?? ''));
+  const margin = usualLeft(openings.filter(({ left }) => Math.round(left) <= headingMargin)) ?? headingMargin;
   const elements: ScriptElement[] = [];
   for (const [index, { text, left, number, opens }] of lines.entries()) {
     const [last, next, indent] = [elements.at(-1), lines[index + 1], left - margin];
     const isAlone = opens && next?.opens !== false;
     const mayHead = Boolean(number) || (capitalsHead && isAlone && isCue(text, Infinity));
-    const heading = indent < DIALOGUE_INDENT && sceneHeadingIn(text, mayHead && isShouted(text));
+    const heading = left - headingMargin < DIALOGUE_INDENT && sceneHeadingIn(text, mayHead && isShouted(text));
     const isSpoken =
       (isFlush || indent > DIALOGUE_INDENT) && (last?.type === 'character' || (last?.type === 'dialogue' && !opens));
     const speechFollows = next && next.left - margin > DIALOGUE_INDENT && !(next.opens && isCue(next.text));
     const names =
-      !isSpoken && isCue(text) && (isFlush ? opens && next?.opens === false : indent > CUE_INDENT && speechFollows);
+      !isSpoken &&
+      namesSpeaker(text) &&
+      (isFlush ? opens && next?.opens === false : indent > CUE_INDENT && speechFollows);
     const type = names ? 'character' : isSpoken ? 'dialogue' : 'action';
     if (heading) elements.push({ ...heading, number: number ?? heading.number });
     else if (opens || !last || !(last.type === type || (last.type === 'heading' && !names && isShouted(text))))

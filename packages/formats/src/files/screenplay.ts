@@ -1,5 +1,6 @@
 import { formatPages, sum } from '@shootday/core';
 import type { SheetKind } from '../sheets/sheets';
+import { hasLetter, oneOf, opensWith } from '../sheets/words';
 import { withInlineSpeech } from './inline-speech';
 import type { ScriptElement } from './script-element';
 import { cleanCell, type Table } from './table';
@@ -18,10 +19,21 @@ const NUMBER = String.raw`[A-Z]{0,2}\d+[A-Z]{0,2}`;
 export const SCENE_NUMBER = new RegExp(`^${NUMBER}\\.?$`);
 const SLUGLINE = new RegExp(String.raw`^(?:(${NUMBER})\.? +)?((?:INT|EXT|I/E)[./ ][^\na-z]*)$`);
 const MAX_CUE_LENGTH = 40;
+const isSetting = oneOf('int., ext., int./ext., int/ext., int/ext, ext./int., i/e.');
+const isDirection = opensWith(
+  'insert, back to, angle on, close on, close up, closeup, wide on, intercut, montage, series of shots, flashback, end of, end flashback, end montage, the end',
+);
 
-/** "INT." or "EXT." in capitals opens a scene, whichever style its paragraph was given. */
+/** "Int. Kitchen - day", and not the end of a sentence about "ext. 204". */
+function isQuietHeading(line: string): boolean {
+  const [setting = '', set = ''] = line.split(' ').filter((word, at) => at > 0 || !SCENE_NUMBER.test(word));
+  return isSetting(setting) && (hasLetter(set) || setting !== 'ext.');
+}
+
+/** "INT." or "EXT." opens a scene, whichever style its paragraph was given. */
 export function sceneHeadingIn(line: string, isStyledAsOne = false): ScriptElement | undefined {
-  const [, number, text = isStyledAsOne ? line : ''] = SLUGLINE.exec(line) ?? [];
+  const [, number, text = isStyledAsOne ? line : ''] =
+    SLUGLINE.exec(!isStyledAsOne && isQuietHeading(line) ? line.toUpperCase() : line) ?? [];
   const isRepeated = number && text.endsWith(` ${number}`);
   return text ? { type: 'heading', number, text: isRepeated ? text.slice(0, -number.length) : text } : undefined;
 }
@@ -32,10 +44,15 @@ export function isCue(line: string, maxLength = MAX_CUE_LENGTH): boolean {
   return name.length <= maxLength && /^(?=.*\p{Lu})\P{Ll}*[^\p{Ll}.:!?)]$/u.test(name);
 }
 
+/** "INSERT - THE MAP" is set as a cue is, and names nobody. */
+export const namesSpeaker = (line: string): boolean => isCue(line) && !isDirection(line);
+
 /** A document with scene headings, and not laid out in columns as a schedule is. */
 export function isScreenplay(rows: readonly string[][], kind: SheetKind): boolean {
   const lines = rows.filter(({ length }) => length > 0);
-  const headings = lines.filter((cells) => cells.length <= 3 && sceneHeadingIn(cells.join(' ')));
+  // A typed schedule may also say "Int. kitchen".
+  const isHeading = (line: string): unknown => (kind === 'script' ? sceneHeadingIn(line) : SLUGLINE.test(line));
+  const headings = lines.filter((cells) => cells.length <= 3 && isHeading(cells.join(' ')));
   const isSpeech = ([first]: string[]): boolean => kind === 'script' && Boolean(first?.endsWith(':'));
   const inColumns = lines.filter(
     (cells) => !isSpeech(cells) && cells.filter((cell) => cell.length > 1 && !SCENE_NUMBER.test(cell)).length > 1,

@@ -3,7 +3,7 @@ import mammoth from 'mammoth';
 import type { SheetKind } from '../sheets/sheets';
 import { unpack } from './file-type';
 import { checkExtent, HEADER_DEPTH } from './limits';
-import { isCue, isScreenplay, sceneHeadingIn, screenplayTable } from './screenplay';
+import { isScreenplay, namesSpeaker, sceneHeadingIn, screenplayTable } from './screenplay';
 import type { ScriptElement } from './script-element';
 import { cleanCell, type Merge, type Table } from './table';
 import { pictureOnly } from './unreadable';
@@ -89,7 +89,7 @@ function elementsOf({ rows, styles }: Page): ScriptElement[] {
     const [text, style, next = []] = [cells.join(' '), styles[row], rows[row + 1]];
     const heading = sceneHeadingIn(style === 'scene heading' ? text.toUpperCase() : text, style === 'scene heading');
     const isSpoken = isSpeaking || style === 'dialogue' || style === 'parenthetical';
-    const names = style === 'character' || (style !== 'action' && !isSpoken && isCue(text) && next.length > 0);
+    const names = style === 'character' || (style !== 'action' && !isSpoken && namesSpeaker(text) && next.length > 0);
     isSpeaking = !heading && !sceneHeadingIn(next.join(' ')) && (names || (isSpoken && text.startsWith('(')));
     return heading ?? { text, type: names && isSpeaking ? 'character' : isSpoken ? 'dialogue' : 'action' };
   });

@@ -4,6 +4,7 @@ import { BLANK, Doubt } from '../sheets/cell-type';
 import { type Column, cellReader, describeDoubt } from '../sheets/column';
 import { spelling, spellingsOf } from '../sheets/headings';
 import { SHEETS } from '../sheets/sheets';
+import { isWholeNumber, wordsOf } from '../sheets/words';
 import { readTable } from './read-table';
 import { type Corrections, cellKey, type Problem, type Reading } from './reading';
 import type { ReadOptions } from './worksheet';
@@ -58,14 +59,22 @@ function withOwnColumns(sheet: PlanSheet, table: Table, reading: Reading, { cell
   return { ...reading, rows, problems };
 }
 
+/** "4", "4." or "#4", before the first column that is read. */
+function withCastNumbers(table: Table, reading: Reading): Reading {
+  const rows = reading.rows.map((row, index) => {
+    const cells = table.rows[reading.sources[index] ?? -1]?.slice(0, reading.mapping.findIndex(Boolean)) ?? [];
+    const [text = '', more] = wordsOf(cells.join(' '));
+    return isWholeNumber(text) && text.length <= 3 && Number(text) > 0 && !more
+      ? { ...row, castNumber: Number(text) }
+      : row;
+  });
+  return { ...reading, rows };
+}
+
 /** As `readTable`, with the columns that only this sheet has. */
 export function readInto(sheet: PlanSheet, table: Table, options: ReadOptions = {}): Reading {
   const isReadLater = (heading: string): boolean => ownColumns(sheet).some((column) => isHeadedAs(column, heading));
   const { kind, currency, date, check } = sheet;
-  return withOwnColumns(
-    sheet,
-    table,
-    readTable(table, kind, { ...options, currency, date, check, isReadLater }),
-    options,
-  );
+  const reading = readTable(table, kind, { ...options, currency, date, check, isReadLater });
+  return withOwnColumns(sheet, table, sheet.takesCastNumbers ? withCastNumbers(table, reading) : reading, options);
 }

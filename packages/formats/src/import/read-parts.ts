@@ -3,6 +3,7 @@ import type { Table } from '../files/table';
 import type { SheetRow } from '../sheets/column';
 import { KIND_TITLES } from '../sheets/sheets';
 import type { Part } from './find-parts';
+import { marksADay } from './kinds/schedule-days';
 import { summaryRows } from './kinds/top-sheet';
 import { readTable } from './read-table';
 import { type Corrections, corrected, type Problem, type Reading } from './reading';
@@ -56,9 +57,14 @@ export function fileQuestions(
     ...choices.taken,
     ...Object.fromEntries(open.map(([index]) => [index, taken])),
   });
+  const isOtherDay = ({ kind, sheet }: Part): boolean =>
+    kind === 'schedule' &&
+    marksADay(tables[sheet]?.name ?? '') &&
+    parts.some((part) => part.taken && part.sheet !== sheet);
+  const joinsDays = !choices.allDays && open.some(([, part]) => isOtherDay(part));
   if (open[0])
     ask(
-      `There may be more for ${KIND_TITLES[open[0][1].kind]} in ${places.join('; ')}${open.length > MAX_NAMED ? ' and elsewhere' : ''}.`,
+      `There may be more for ${KIND_TITLES[open[0][1].kind]} in ${places.join('; ')}${open.length > MAX_NAMED ? ' and elsewhere' : ''}.${joinsDays ? ' Importing that too puts another day’s rows into this one.' : ''}`,
       [
         { label: 'Import that too', taken: deciding(true) },
         ...(open[1] ? open.slice(0, MAX_NAMED) : []).map(([index], at) => ({

@@ -5,6 +5,7 @@ import {
   defined,
   fold,
   groupBy,
+  nextCastNumber,
   type Person,
   PersonFields,
   partsOf,
@@ -109,6 +110,17 @@ export function projectCrewSheet(source: ProjectSource): PlanSheet {
   };
 }
 
+/** A schedule names its cast by number, so new characters keep their file's. The rest come after them. */
+function castNumbersFor({ project }: ProjectSource, edits: readonly RowEdit[]): Map<string, number> {
+  const added = edits.filter(({ id }) => !project.characters.get(id));
+  const numbers = new Map<string, number>();
+  for (const [number, [first]] of groupBy(added, ({ values }) => Number(values.castNumber ?? 0)))
+    if (first && number && !project.characters.where('number', number)[0]) numbers.set(first.id, number);
+  let next = Math.max(nextCastNumber(project) - 1, ...numbers.values());
+  if (numbers.size > 0) for (const { id } of added) if (!numbers.has(id)) numbers.set(id, ++next);
+  return numbers;
+}
+
 /** The characters, each with who plays it. */
 export function castSheet(source: ProjectSource): PlanSheet {
   const { workspace, project } = source;
@@ -131,6 +143,7 @@ export function castSheet(source: ProjectSource): PlanSheet {
       ...SAME_PERSON_ROW.map((matcher) => ({ ...matcher, provided: (row: SheetRow) => !row.role })),
     ],
     identity: ['role'],
+    takesCastNumbers: true,
     names: {
       personName: [
         ...new Set([
@@ -143,6 +156,7 @@ export function castSheet(source: ProjectSource): PlanSheet {
       const write = personWriter(source);
       const named = groupBy(project.people.all(), ({ name }) => fold(name));
       const added = new Map<string, string>();
+      const numbers = castNumbersFor(source, edits);
       return edits.flatMap(({ id, values: { role, ...values } }) => {
         const character = project.characters.get(id);
         const name = fold(String(values.personName ?? ''));
@@ -161,7 +175,7 @@ export function castSheet(source: ProjectSource): PlanSheet {
             'character',
             id,
             { name: role, personId: personId === character?.personId ? undefined : personId },
-            !character && { name: 'New character' },
+            !character && defined({ name: 'New character', number: numbers.get(id) }),
           ),
         ];
       });

@@ -1,6 +1,7 @@
 import { PERSON_KIND_LABELS } from '@shootday/core';
 import { type CellType, Doubt, offerOf } from './cell-type';
 import { squash } from './text-cells';
+import { hasDigit, wordsOf } from './words';
 
 /** One of a few values, each with its label and its spellings, squashed. A few also go by a part of the text. */
 function choice(
@@ -52,10 +53,18 @@ const LEADING_TYPE = /^(?:(?:crew|unit|talent|cast) call|wrap)(?= ?[,:;(&+/–�
 // A word such as "Lunchbox" is not a meal.
 const NO_MEAL = /^lunch(?!time|break|eon)\p{L}/iu;
 
+/** "Set-up 2: Rooftop" is a camera position that is shot, and not the time to prepare one. */
+function isNumberedSetup(title: string): boolean {
+  const words = wordsOf(title);
+  const at = words.findIndex(hasDigit);
+  const [head = ''] = title.replace(' - ', ':').replace(' – ', ':').split(':');
+  return at > 0 && words.slice(0, at).join('') === 'setup' && wordsOf(head).length === at + 1;
+}
+
 /** What a block's title says that it is: "Company move" is travel. Only the last row of a file can be wrap. */
 export function typeFromTitle(title: unknown, mayBeWrap = false): string {
   const written = String(title ?? '');
-  if (NO_MEAL.test(written)) return 'scene';
+  if (NO_MEAL.test(written) || isNumberedSetup(written)) return 'scene';
   const type = blockType.reader({ heading: '', currency: '', texts: [] })(LEADING_TYPE.exec(written)?.[0] ?? written);
   return type instanceof Doubt || (type === 'wrap' && !mayBeWrap) ? 'scene' : String(type);
 }

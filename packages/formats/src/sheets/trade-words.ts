@@ -44,3 +44,5 @@ const isWordOfFirm = oneOf(
 );
 
 export const STREET = /^\d+[a-z]?,? \p{L}{3}/u;
+
+export const namesCrewCall = mentions('crew call, unit call, general call, call time');

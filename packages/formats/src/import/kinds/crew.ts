@@ -1,7 +1,7 @@
 import { EARLIEST_LIKELY, fold, parseClock } from '@shootday/core';
 import { HEADER_DEPTH } from '../../files/limits';
 import { ADDRESS, cardIn, inSentenceCase, PHONE_NUMBER, squash } from '../../sheets/text-cells';
-import { CREW_ROLE, isFirm, isParticular } from '../../sheets/trade-words';
+import { CREW_ROLE, isFirm, isParticular, namesCrewCall } from '../../sheets/trade-words';
 import { hasDigit, isPlaceholder, mentions, oneOf, wordsOf } from '../../sheets/words';
 import { entryIn } from '../../typed/crew-line';
 import { clocksIn, contactsIn, hasName, hasStreet, isName } from '../facts';
@@ -25,10 +25,9 @@ import {
 const DEPARTMENT =
   /^(?:(?:production|direction|directing|camera|electrics?|electrical|lighting|grips?|g ?& ?e|sound|audio|art|props|wardrobe|costumes?|hair|make-? ?up|hmu|locations?|transport(ation)?|catering|stunts|[vs]fx|post|video|photo(graphy)?|client|agency|cast|talent|background|extras|crew|other|support|continued|department|dept|team|and|produktion|regie|kamera|licht|ton|maske|kostum|image|son|realisation|produccion|direccion|camara|sonido|arte)\b[\s,&/.+-]*)+$/i;
 const ON_CAMERA =
-  /(^|[/&,] ?| and )((main|principal|supporting) )?(cast|talent|actors?|artiste?s|background|extras|models|performers|principals)($| ?[/&,]| and )/i;
+  /(^|[/&,] ?| and )((main|principal|supporting) )?(cast|talents?|actors?|artiste?s|background|extras|models|performers|principals)($| ?[/&,]| and )/i;
 const headsCast = mentions('character, actor, artist, performer, talent, cast');
 const isLabel = oneOf('name, contact, role, phone, tel, cell, mobile, email, address, company, agent, agency');
-const namesCrewCall = mentions('crew call, unit call, general call, call time');
 const namesAParty = oneOf('bridesmaids, groomsmen, ushers, family, wedding party, bridal party');
 /** As in " time: 10:30 p.m.", after the word "call". */
 const MAX_CALL_LENGTH = 20;

@@ -28,6 +28,22 @@ function splitAddress({ values }: Line): void {
   if (address.length > 0) Object.assign(values, { name, address: address.join('\n') });
 }
 
+/** Or it sets the address in the next row. A list that opens with an address, or has two in a row, is one of addresses. */
+function joinAddressRows(sheet: Worksheet): void {
+  const isAddress = (line: Line): boolean => hasStreet(sheet.text(line, 'name').split(',')[0] ?? '');
+  const pairs = sheet.lines.flatMap((line, at) => (isAddress(line) ? { line, above: sheet.lines[at - 1] } : []));
+  if (pairs.some(({ line, above }) => above?.row !== line.row - 1 || hasStreet(sheet.text(above, 'name')))) return;
+  for (const { line, above } of pairs)
+    for (const [field, value] of Object.entries(line.values)) {
+      if (!above || !value || above.values[field] === value) continue;
+      const first = above.values[field];
+      above.values[field] =
+        typeof first === 'string' ? [first, value].join(field === 'name' ? '\n' : ', ') : (first ?? value);
+    }
+  const joined = new Set(pairs.map(({ line }) => line));
+  sheet.setAside((line) => joined.has(line) && 'it is read as the address of the location above');
+}
+
 /** A call sheet gives these on lines of their own, around its table of locations. */
 const SHARED = ['hospital', 'parking'];
 
@@ -73,6 +89,7 @@ export const locations: KindRules = {
     !line.cells.some((cell) => hasStreet(cell) || contactsIn(cell)[0]) &&
     'it has no address',
   finish(sheet) {
+    if (!sheet.has('address')) joinAddressRows(sheet);
     applyLabelledLines(sheet);
     for (const line of sheet.lines) {
       if (!sheet.has('address')) splitAddress(line);

@@ -14,6 +14,7 @@ import type { Line, Worksheet } from '../worksheet';
 import { startResolver } from './bare-times';
 
 export const TIME_FIELDS = ['plannedStart', 'end', 'plannedMinutes'];
+export const NO_LENGTH = `It has no length. A new block is given ${USUAL_BLOCK_MINUTES} minutes.`;
 /** A call sheet may give no time between lunch and wrap. */
 const MAX_MEAL_MINUTES = 3 * 60;
 
@@ -103,6 +104,6 @@ export function inferTimes(sheet: Worksheet, lines: readonly Line[]): void {
     const untilNext = next ? minutesOn(minuteOfDay(String(plannedStart)), minuteOfDay(String(next))) : undefined;
     if (untilNext !== undefined && untilNext <= (type === 'lunch' ? MAX_MEAL_MINUTES : HALF_DAY))
       line.values.plannedMinutes = untilNext;
-    else sheet.note(line, undefined, `It has no length. A new block is given ${USUAL_BLOCK_MINUTES} minutes.`);
+    else sheet.note(line, undefined, NO_LENGTH);
   }
 }

@@ -1,10 +1,11 @@
-import { parseClock } from '@shootday/core';
+import { EARLIEST_LIKELY, parseClock, parseMinutes } from '@shootday/core';
 import { blockType, typeFromTitle } from '../../sheets/choice-cells';
 import { describeDoubt } from '../../sheets/column';
 import { wholeDateIn } from '../../sheets/dates';
 import { candidatesFor } from '../../sheets/headings';
-import { NUMBERED_SCENE } from '../../sheets/trade-words';
-import { hasDigit, hasLetter, isTickBox, isWholeNumber, wordsOf } from '../../sheets/words';
+import { timesAmong } from '../../sheets/time-cells';
+import { NUMBERED_SCENE, namesCrewCall } from '../../sheets/trade-words';
+import { hasDigit, hasLetter, isTickBox, isWholeNumber, mentions, oneOf, wordsOf } from '../../sheets/words';
 import { clocksIn, contactsIn } from '../facts';
 import { interrupts, textOfRow } from '../left-out';
 import type { Mapping } from '../reading';
@@ -14,10 +15,12 @@ import { headsNotes } from '../spare-notes';
 import type { KindRules, Line, Worksheet } from '../worksheet';
 import { checkDay, hasOtherTime } from './schedule-checks';
 import { chooseDays, DAY_BREAK, marksADay } from './schedule-days';
-import { inferTimes, TIME_FIELDS } from './schedule-times';
+import { inferTimes, NO_LENGTH, TIME_FIELDS } from './schedule-times';
 import { joinSynopses, nameCast } from './script';
 
 const MAX_TITLE_LENGTH = 120;
+const namesAnEvent = mentions('ceremony, reception, guest, speech, toast, first dance, cocktail, award, keynote');
+const isDinner = oneOf('dinner, dinner break, crew dinner, supper, supper break, evening meal');
 
 /** A file's own kinds of block, such as "Keynote", need no decision: the title or "Scene" stands in. */
 function inferTypes(sheet: Worksheet, days: Line[][]): void {
@@ -34,6 +37,43 @@ function inferTypes(sheet: Worksheet, days: Line[][]): void {
       values.sceneLabel ??= written.slice(0, 200) || (values.sceneNumber && `Scene ${values.sceneNumber}`);
     }
   }
+}
+
+/** A crew that is called late breaks for dinner in place of lunch. At an event, dinner is filmed. */
+function findLateMeal(sheet: Worksheet, lines: readonly Line[]): void {
+  const has = (type: string): boolean => lines.some(({ values }) => values.type === type);
+  const dinner = lines.find(({ values }) => isDinner(String(values.sceneLabel)) && !values.sceneNumber);
+  const isEvent = lines.some(({ values }) => namesAnEvent(String(values.sceneLabel)));
+  if (!dinner || isEvent || !has('crew_call') || has('lunch')) return;
+  dinner.values.type = 'lunch';
+  sheet.note(dinner, undefined, 'It is read as the crew’s meal.');
+}
+
+/** Between a stripboard's scenes, a meal or a move stands with no times. */
+const isBreak = (sheet: Worksheet, line: Line): boolean =>
+  !sheet.has('plannedStart', 'end') &&
+  !sheet.text(line, 'plannedMinutes') &&
+  ['lunch', 'travel'].includes(typeFromTitle(line.values.sceneLabel));
+
+/** Its title may end in its length: "LUNCH 1 HR". */
+function timeBreaks(sheet: Worksheet): void {
+  for (const line of sheet.lines.filter((each) => isBreak(sheet, each))) {
+    const words = String(line.values.sceneLabel).replace('(', '').replace(')', '').split(' ');
+    const length = words.slice(words.findIndex(hasDigit)).join(' ');
+    line.values.plannedMinutes = (hasLetter(length) && parseMinutes(length)) || undefined;
+    if (!line.values.plannedMinutes) sheet.note(line, undefined, NO_LENGTH);
+  }
+}
+
+/** A day with no starts of its own begins at the call in its heading. */
+function startAtCall(sheet: Worksheet, lines: readonly Line[]): void {
+  const [first] = lines;
+  if (!first?.section || !namesCrewCall(first.section) || sheet.has('plannedStart', 'end')) return;
+  const [time = '', another] = timesAmong(first.section);
+  const call = parseClock(time);
+  if (!call || call < EARLIEST_LIKELY || another) return;
+  first.values.plannedStart = call;
+  sheet.note(first, undefined, `It starts at ${call}, the call in the day’s heading.`);
 }
 
 /** "Lunch" that is merged across a row stands in its first column, which may be that of the scenes' numbers. */
@@ -146,7 +186,7 @@ export const schedule: KindRules = {
       const { sceneLabel, type, sceneNumber, pageEighths } = line.values;
       const written = line.cells.filter(Boolean);
       const unreadable = written.length > 1 && TIME_FIELDS.some((field) => sheet.text(line, field));
-      if (anyTimed && !isTimed(line) && !unreadable && !type && !pageEighths)
+      if (anyTimed && !isTimed(line) && !unreadable && !type && !pageEighths && !isBreak(sheet, line))
         return `“${sceneLabel ?? written[0]}” has no start, end or length`;
       return (
         !sceneLabel && !sceneNumber && !sheet.text(line, 'type') && !sheet.text(line, 'sceneLabel') && 'it has no title'
@@ -154,10 +194,13 @@ export const schedule: KindRules = {
     });
     const days = chooseDays(sheet);
     inferTypes(sheet, days);
+    if (anyTimed) timeBreaks(sheet);
     nameCast(sheet);
     for (const { values } of sheet.lines)
       values.location = sheet.options.places?.[Number(values.location) - 1] || values.location;
     for (const lines of days) {
+      if (!sheet.has('type')) findLateMeal(sheet, lines);
+      startAtCall(sheet, lines);
       inferTimes(sheet, lines);
       checkDay(sheet, lines);
     }

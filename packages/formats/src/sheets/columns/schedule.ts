@@ -11,7 +11,7 @@ export const schedule = columnsOf(BlockFields.shape, translations.SCHEDULE, {
   plannedStart: [
     'Start',
     clock,
-    'start time, time start, starts, starts at, time, time slot, slot, from, begin, begins, call time, call, when, time in, in',
+    'start time, time start, starts, starts at, time, timing, timings, time slot, slot, from, begin, begins, call time, call, when, time in, in',
     { keywords: ['start', 'starts', 'starting', 'startzeit', 'begin', 'begins', 'beginning', 'beginn'] },
   ],
   end: [
@@ -29,8 +29,8 @@ export const schedule = columnsOf(BlockFields.shape, translations.SCHEDULE, {
   sceneLabel: [
     'Title',
     text,
-    'activity, scene name, scene title, scene heading, slugline, slug, heading, event, event name, session, session title, segment, task, item, agenda item, cue name, name, label, block, what, set, subject, topic, element, moment, scene, description, action, interviewee',
-    { like: /title|activity|description|program|happening|^set-?up$/ },
+    'activity, scene name, scene title, scene heading, slugline, slug, heading, event, event name, session, session title, segment, task, item, agenda item, cue name, name, label, block, what, set, subject, topic, element, moment, scene, description, action, interviewee, function',
+    { like: /title|activity|description|program|happen|^set-?up$/ },
   ],
   type: ['Type', blockType, 'block type, kind, category'],
   location: [
