@@ -10,7 +10,8 @@ const CROWDED_HEADING =
 const HEADING_UNDER_TEXT =
   /(?<!\n)\n(?=[ \t]*(?:INT|EXT)[./][^\na-z]*$)|(?<= (?:TO|IN):)\n(?=(?:INT|EXT|[Ii]nt|[Ee]xt)\.)/gm;
 // A shooting script saved as text has its scene numbers in the margins.
-const NUMBERED_HEADING = /^[ \t]*(\d+[A-Z]?)\.?[ \t]+((?:INT|EXT|I\/E)[./ ].{0,200}?)(?:[ \t]+\1\.?)?[ \t]*$/gm;
+const NUMBERED_HEADING =
+  /^[ \t]*(\d+[A-Z]?)\.?[ \t]+((?:INT|EXT|I\/E|(?:Int|Ext)(?=\.))[./ ].{0,200}?)(?:[ \t]+\1\.?)?[ \t]*$/gm;
 
 const TYPES: Partial<Record<string, ScriptElement['type']>> = {
   scene_heading: 'heading',

@@ -6,6 +6,7 @@ import { isTabular, readDelimited } from './delimited';
 import { readFinalDraft } from './final-draft';
 import { readFountain } from './fountain';
 import { checkFileSize } from './limits';
+import { withBareNumbers } from './screenplay';
 import type { Table } from './table';
 import { unreadable } from './unreadable';
 import { readVcards } from './vcard';
@@ -24,7 +25,8 @@ function tableOf(text: string, kind: SheetKind): Table {
   const typed = readTyped(text, kind);
   // A typed shot list has scene headings too.
   if (kind === 'shots' && typed && !typed.typed?.doubt) return typed;
-  if ((TITLE_PAGE.test(start) || SCENE_HEADING.test(text)) && !isTabular(text)) return readFountain(text);
+  const script = kind === 'script' ? withBareNumbers(text) : text;
+  if ((TITLE_PAGE.test(start) || SCENE_HEADING.test(script)) && !isTabular(text)) return readFountain(script);
   return typed ?? readDelimited(text);
 }
 

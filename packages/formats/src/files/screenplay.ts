@@ -18,11 +18,15 @@ const DIALOGUE_WIDTH = 35;
 const NUMBER = String.raw`[A-Z]{0,2}\d+[A-Z]{0,2}`;
 export const SCENE_NUMBER = new RegExp(`^${NUMBER}\\.?$`);
 const SLUGLINE = new RegExp(String.raw`^(?:(${NUMBER})\.? +)?((?:INT|EXT|I/E)[./ ][^\na-z]*)$`);
+const SCENE_LABEL = new RegExp(String.raw`^sc(?:ene|\.)? ?(${NUMBER})[ .:–—-]+(?=(?:INT|EXT|I/E)[./ ])`, 'gim');
 const MAX_CUE_LENGTH = 40;
 const isSetting = oneOf('int., ext., int./ext., int/ext., int/ext, ext./int., i/e.');
 const isDirection = opensWith(
   'insert, back to, angle on, close on, close up, closeup, wide on, intercut, montage, series of shots, flashback, end of, end flashback, end montage, the end',
 );
+
+/** "SCENE 1: EXT. MARKET" as "1 EXT. MARKET". */
+export const withBareNumbers = (text: string): string => text.replace(SCENE_LABEL, '$1 ');
 
 /** "Int. Kitchen - day", and not the end of a sentence about "ext. 204". */
 function isQuietHeading(line: string): boolean {
@@ -32,8 +36,9 @@ function isQuietHeading(line: string): boolean {
 
 /** "INT." or "EXT." opens a scene, whichever style its paragraph was given. */
 export function sceneHeadingIn(line: string, isStyledAsOne = false): ScriptElement | undefined {
+  const bare = withBareNumbers(line);
   const [, number, text = isStyledAsOne ? line : ''] =
-    SLUGLINE.exec(!isStyledAsOne && isQuietHeading(line) ? line.toUpperCase() : line) ?? [];
+    SLUGLINE.exec(!isStyledAsOne && isQuietHeading(bare) ? bare.toUpperCase() : bare) ?? [];
   const isRepeated = number && text.endsWith(` ${number}`);
   return text ? { type: 'heading', number, text: isRepeated ? text.slice(0, -number.length) : text } : undefined;
 }

@@ -1,5 +1,5 @@
 import { typedLine } from '../typed/lines';
-import { figureColumns } from './samples';
+import { figureColumns, isTelling } from './samples';
 import { loneText } from './sift-rows';
 import type { Worksheet } from './worksheet';
 
@@ -22,4 +22,24 @@ export function readAsLists(sheet: Worksheet): void {
         .flatMap((text) => (text ? { row, cells: [scene, typedLine(text).text], values: {} } : [])),
     ),
   );
+}
+
+/** The name of the choice that a schedule's column has blocks of its own. */
+export const ownBlocks = (index: number): string => `blocks in column ${index}`;
+
+/** Makes a block of each cell under a room or a team. A cell alone in the first column may span them all. */
+export function readAsBlocks(sheet: Worksheet): void {
+  const columns = [...sheet.mapping.keys()].filter((index) => sheet.isConfirmed(ownBlocks(index)));
+  const first = sheet.mapping.indexOf('sceneLabel');
+  if (!columns.includes(first)) return;
+  sheet.lines = sheet.lines.flatMap((line) => {
+    const filled = columns.filter((index) => isTelling(line.cells[index] ?? ''));
+    if (filled.every((index) => line.cells[index] === line.cells[first])) return line;
+    const shared = line.cells.map((cell, index) => (columns.includes(index) ? '' : cell));
+    return filled.map((index) => {
+      const [title, ...details] = (line.cells[index] ?? '').split('\n');
+      const text = [`${title} (${sheet.headings[index]})`, ...details].join('\n');
+      return { ...line, cells: shared.with(first, text), values: {} };
+    });
+  });
 }

@@ -89,10 +89,10 @@ function asTypedLines(table: Table, loose: LooseRow[], kind: SheetKind): Table |
   const holdsLists = (cells: string[]): boolean =>
     kind === 'shots' && cells.filter((cell) => cell.includes('\n')).length > 1;
   const wide = loose.filter(({ cells }) => cells.filter(Boolean).length > 2 || holdsLists(cells));
+  // A letterhead's phone says nothing of the table below it.
+  const body = loose.filter((each) => !loneText(each) || each.row > (wide[0]?.row ?? -1));
   // Columns mean nothing where a long name pushes a tabbed line along, or where most lines are prose.
-  const phones = loose.map(({ cells }) =>
-    cells.flatMap((cell, at) => (kind === 'crew' && phonesIn(cell)[0] ? at : [])),
-  );
+  const phones = body.map(({ cells }) => cells.flatMap((cell, at) => (kind === 'crew' && phonesIn(cell)[0] ? at : [])));
   const isRagged =
     table.indents &&
     (new Set(phones.flat()).size > 1 || (kind === 'crew' && wide.length * 2 < loose.length)) &&

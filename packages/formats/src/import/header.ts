@@ -37,10 +37,15 @@ export function opensWithHeadings(cells: readonly string[]): boolean {
 
 /** Headings in any language are words, over columns of which some hold figures. */
 function wordsOverFigures(rows: string[][]): number {
-  const row = rows.findIndex((cells) => cells.filter(Boolean).length > 1);
+  const widths = rows.map((cells) => cells.filter(Boolean).length);
+  // A label and its value may stand above a wider table.
+  const least = widths.filter((width) => width > 3).length > widths.filter((width) => width === 2).length ? 3 : 2;
+  const row = widths.findIndex((width) => width >= least);
   const cells = rows[row] ?? [];
   const figures = holdsData(cells) ? [] : figureColumns(rows.slice(row + 1));
-  return figures.length > 0 && figures.every((column) => isTelling(cells[column] ?? '')) ? row : -1;
+  // The count of the rows may be headed by a sign, such as "#" or "S/N".
+  const headed = figures.length > 1 && cells[0] ? figures.filter((column) => column > 0) : figures;
+  return headed.length > 0 && headed.every((column) => isTelling(cells[column] ?? '')) ? row : -1;
 }
 
 /** Beside figures, "Sc. 4" is a value, "Shoot days:" a label, and "Day" a value if its column has it again. */

@@ -6,7 +6,7 @@ import { type Candidate, candidatesFor, spelling } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
 import { cardIn, phone, squash } from '../sheets/text-cells';
 import { IN_SECONDS } from '../sheets/time-cells';
-import { CREW_ROLE, isCameraMove } from '../sheets/trade-words';
+import { CREW_ROLE, isCameraMove, namesAThirdParty } from '../sheets/trade-words';
 import { hasDigit, mentions, oneOf } from '../sheets/words';
 import { phonesIn } from './facts';
 import { headingsAt } from './header';
@@ -70,9 +70,27 @@ function fitsHeading({ column, distance }: Candidate, heading: string, texts: st
   });
 }
 
+/** In "Name, Cell, Agent, Phone", the contacts that start again after the agent are the agent's. */
+function withOwners(headings: string[]): string[] {
+  const contacts = headings.map((heading, index) =>
+    candidatesFor(heading, index, 'crew')
+      .map(({ column }) => column.field)
+      .find((field) => field === 'phone' || field === 'email'),
+  );
+  const owners = contacts.map((contact, index) => (contact ? contacts.lastIndexOf(undefined, index) : -1));
+  const startsAgain = (owner: number): boolean =>
+    contacts.some((contact, index) => owners[index] === owner && contacts.indexOf(contact) < owner);
+  return headings.map((heading, index) => {
+    const owner = owners[index] ?? -1;
+    const party = headings[owner]?.split(' ').find(namesAThirdParty);
+    return party && startsAgain(owner) ? `${party} ${heading}` : heading;
+  });
+}
+
 /** Matches headings to fields, the surest first. */
 export function mapColumns(table: Table, kind: SheetKind, headerRow: number): Mapping {
-  const headings = headingsAt(table, kind, headerRow);
+  const written = headingsAt(table, kind, headerRow);
+  const headings = kind === 'crew' ? withOwners(written) : written;
   const mapping: Mapping = headings.map(() => undefined);
   const samples = headings.map((_, index) => samplesBelow(table, headerRow, index));
   const areCards = samples.map((texts) => kind === 'crew' && holdsCards(texts));

@@ -6,7 +6,7 @@ import { LINE_COLUMNS } from '../sheets/columns/budget';
 import { KIND_TITLES, SHEETS, type SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
 import { hasDigit, isDash, isPlaceholder, mentions, oneOf } from '../sheets/words';
-import { readAsLists, SEPARATE_LISTS } from './column-lists';
+import { readAsBlocks, readAsLists, SEPARATE_LISTS } from './column-lists';
 import { fillDown } from './fill-down';
 import { joinHalfDays } from './half-days';
 import { KIND_RULES } from './kind-rules';
@@ -110,6 +110,7 @@ export function readTable(table: Table, asked: SheetKind, options: ReadOptions =
   const strays = new Set(table.strays);
   sheet.doubt(({ row }) => strays.has(row));
   fillDown(sheet);
+  readAsBlocks(sheet);
   readRoughTimes(sheet);
   joinHalfDays(sheet);
   reviewColumns(sheet, kindRules);

@@ -1,5 +1,5 @@
 import { SHEETS } from '../sheets/sheets';
-import { mayBeLists, SEPARATE_LISTS } from './column-lists';
+import { mayBeLists, ownBlocks, SEPARATE_LISTS } from './column-lists';
 import { couldHold, isSureGuess } from './guess-columns';
 import { marksADay } from './kinds/schedule-days';
 import type { Answer } from './reading';
@@ -17,7 +17,8 @@ export const titleOf = ({ kind }: Worksheet, field: string): string | undefined 
 /** For each of these columns, the answer that reads a field from it and passes the others over. */
 export function readingFrom(sheet: Worksheet, indexes: number[], field: string): Answer[] {
   const others = sheet.mapping.map((each) => (each === field ? undefined : each));
-  const confirmed = passingOver(indexes);
+  const replaced = sheet.isGuessed && sheet.has(field) ? [sheet.mapping.indexOf(field)] : [];
+  const confirmed = passingOver([...indexes, ...replaced]);
   return indexes.map((index) => ({
     label: `Use ${nameOf(sheet, index)}`,
     mapping: others.with(index, field),
@@ -54,7 +55,13 @@ function askAboutTracks(sheet: Worksheet, offers: Answer[]): void {
   const message = areDays
     ? 'Each day has a column. Choose one.'
     : 'Choose the column for “Title”. The others go into Notes, and give the title where it is blank.';
-  sheet.aboutFile('question', message, answers);
+  const all: Answer = {
+    label: 'Each column has its own blocks',
+    mapping: offers[0]?.mapping,
+    confirmed: { ...passingOver(columns), ...Object.fromEntries(columns.map((index) => [ownBlocks(index), true])) },
+  };
+  const areNamed = columns.every((index) => sheet.headings[index]);
+  sheet.aboutFile('question', message, areDays || !areNamed ? answers : [...answers, all]);
   takeOffer(sheet, answers[0]);
 }
 
@@ -66,7 +73,8 @@ function askForMissing(sheet: Worksheet, { names, wanted = [] }: KindRules): voi
     ? table.typed.doubt
     : `${headerRow < 0 ? 'No row of headings was found' : 'No heading is a usual one'}, such as “${titleOf(sheet, name)}”. Say what each column holds.`;
 
-  const right: Answer = { label: 'The columns are right', mapping };
+  const amounts = sheet.isGuessed && sheet.has('planned') ? offersFor(sheet, 'planned') : [];
+  const right: Answer = { label: 'The columns are right', mapping, confirmed: amounts[0]?.confirmed };
   const lists: Answer[] = mayBeLists(sheet)
     ? [{ label: 'Each column is a list of shots', mapping, confirmed: { [SEPARATE_LISTS]: true } }]
     : [];
@@ -74,7 +82,7 @@ function askForMissing(sheet: Worksheet, { names, wanted = [] }: KindRules): voi
   const tracks = sheet.has('plannedStart') && !sheet.has(...names) && !options.mapping ? offersFor(sheet, name) : [];
 
   if (sheet.isGuessed && doubt && (table.typed || headerRow >= 0 || !isSureGuess(table, mapping)))
-    sheet.askToCheck(doubt, [right, ...lists], right);
+    sheet.askToCheck(doubt, [right, ...lists, ...amounts], right);
   else if (tracks[1]) askAboutTracks(sheet, tracks);
   else if (tracks[0]) takeOffer(sheet, tracks[0]);
   else if (!sheet.has(...names)) sheet.aboutFile('question', missing(name), offersOfNames(sheet, name));

@@ -78,7 +78,12 @@ function findSections(sheet: Worksheet, { isSection, isFirstSection }: KindRules
   const plain = (text: string): string => text.slice(0, 200).replace(/^[-=*—\s]+|[-=*—:\s]+$/g, '');
   const cells = table.rows.slice(0, Math.max(0, headerRow)).findLast((each) => each.some(Boolean)) ?? [];
   const title = loneText({ cells });
-  const hasTitles = sheet.lines.some((line) => titles.has(line) && loneText(line));
+  // The file's own title is longer than a section's, and further from the headings.
+  const isFilled = (row: number): boolean => Boolean(table.rows[row]?.some(Boolean));
+  const isApart = !isFilled(headerRow - 1) && wordsOf(title ?? '').length > 2;
+  const hasTitles = sheet.lines.some(
+    (line) => titles.has(line) && loneText(line) && !(isApart && isFilled(line.row + 1)),
+  );
   let section = title && isSection && (hasTitles || isFirstSection?.(title)) ? plain(title) : undefined;
   const heads = new Map<Line, string>();
   for (const line of sheet.lines) {

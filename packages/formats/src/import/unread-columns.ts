@@ -115,6 +115,8 @@ export function unreadColumns(sheet: Worksheet): UnreadColumn[] {
   const placed = sortBy(columns, ({ size }) => -size).map(({ index, worth, repeats }) => {
     const fields = [
       ...couldHold(sheet.table, sheet.headerRow, index).filter((field) => DISTINCT.includes(field)),
+      // A set's real name stands just before its street.
+      ...(worth === 'names' && sheet.mapping[index + 1] === 'address' ? ['addressStart'] : []),
       // Words that repeat sort the rows, and describe none.
       ...(worth === 'words' && repeats ? [] : (FIELDS[worth] ?? [])),
     ];

@@ -66,6 +66,9 @@ export function typeFromTitle(title: unknown, mayBeWrap = false): string {
   const written = String(title ?? '');
   if (NO_MEAL.test(written) || isNumberedSetup(written)) return 'scene';
   const type = blockType.reader({ heading: '', currency: '', texts: [] })(LEADING_TYPE.exec(written)?.[0] ?? written);
+  // "Shoot kitchen set-up" is filming, and "Shoot set-up" comes before it.
+  const [verb = '', next = ''] = wordsOf(written);
+  if (type === 'setup' && verb === 'shoot' && !next.startsWith('set')) return 'scene';
   return type instanceof Doubt || (type === 'wrap' && !mayBeWrap) ? 'scene' : String(type);
 }
 

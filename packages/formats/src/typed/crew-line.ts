@@ -15,7 +15,7 @@ export const DETAILS = {
   birthDate: BORN_ON,
   phone: new RegExp(String.raw`(?:\b(?:(?:phone|tel|cell|mobile|mob|ph)[.:]?|[cmpt]:) ?)?(${PHONE_NUMBER})`, 'i'),
   callTime: new RegExp(
-    String.raw`(?:(?:\b(?:call(?: time)?|in at|arrives|arriving|at):?|@) ?){0,2}\b(?=\d)(?<!${NO_CALL})(\d\d?(?:[:.h]\d\d)? ?[ap](?:\.?m\b\.?|\b)|\d\d?[:.h]\d\d(?::00)?(?!\.?\d)|0\d{3}\b)`,
+    String.raw`(?:(?:\b(?:call(?: time)?|in at|arrives|arriving|at):?|@) ?){0,2}\b(?=\d)(?<!${NO_CALL})(\d\d?(?:[:.h]\d\d)? ?[ap](?:\.?m\b\.?|\b)|\d\d?[:.h]\d\d(?::00)?(?!\.?\d)|0\d{3}\b(?![ /]?\d{3}|-\d{3}[ -]?\d{2}))`,
     'iu',
   ),
 };

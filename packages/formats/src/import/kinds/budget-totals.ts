@@ -1,6 +1,6 @@
 import { formatMoney, sum } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
-import { mentions } from '../../sheets/words';
+import { digitsOf, mentions } from '../../sheets/words';
 import { quoteRows } from '../left-out';
 import { type Answer, questionsIn } from '../reading';
 import { offersFor } from '../review-columns';
@@ -38,6 +38,13 @@ function sumsAmong(costs: Line[], step: 1 | -1, least: (line: Line) => number): 
   return sums;
 }
 
+/** Days and amounts may add up to a row by chance, but not three columns of different figures. */
+function addsUpAcross(rest: Line[], last: Line): boolean {
+  const figureIn = ({ cells }: Line, index: number): number => Number(digitsOf(cells[index] ?? ''));
+  const sums = last.cells.map((_, index) => sum(rest, (line) => figureIn(line, index)));
+  return rest.length > 2 && new Set(sums.filter((total, index) => total && total === figureIn(last, index))).size > 2;
+}
+
 /** The last amount is the total by any name, if it is set off and sums up the rest, or sums up their subtotals. */
 function grandTotalAmong(costs: Line[], sheet: Worksheet): Line | undefined {
   const [rest, last] = [costs.slice(0, -1), costs.at(-1)];
@@ -50,7 +57,8 @@ function grandTotalAmong(costs: Line[], sheet: Worksheet): Line | undefined {
       const sums = sumsAmong(rest, step, () => 1);
       return sums.length > 1 && sums.length * 2 < rest.length && sumsUp(sums);
     });
-  return (isSetOff(last) && !rest.every(isSetOff) && sumsUp(rest)) || hasSubtotals ? last : undefined;
+  const isLikely = (isSetOff(last) && !rest.every(isSetOff)) || addsUpAcross(rest, last);
+  return (isLikely && sumsUp(rest)) || hasSubtotals ? last : undefined;
 }
 
 /**

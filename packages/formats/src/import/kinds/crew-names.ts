@@ -3,11 +3,11 @@ import { describeDoubt } from '../../sheets/column';
 import { isHeadingWord } from '../../sheets/headings';
 import { squash } from '../../sheets/text-cells';
 import { CREW_ROLE, isFirm, isParticular, isWithheldName, MINOR, STREET } from '../../sheets/trade-words';
-import { hasDigit, startsInLowerCase } from '../../sheets/words';
+import { hasDigit, oneOf, startsInLowerCase, wordsOf } from '../../sheets/words';
 import { BARE_NAME, entryIn } from '../../typed/crew-line';
 import { isName } from '../facts';
 import { textOfRow } from '../left-out';
-import type { Answer } from '../reading';
+import type { Answer, Mapping } from '../reading';
 import { offersFor } from '../review-columns';
 import type { Line, LooseRow, Worksheet } from '../worksheet';
 
@@ -159,4 +159,20 @@ export function putPeopleBeforeFirms({ lines, table }: Worksheet): void {
   const named = table.typed ? lines.filter(({ values }) => isPersonsName(values.notes)) : [];
   if (!named.some(({ values }) => isFirm(String(values.personName)))) return;
   for (const { values } of named) Object.assign(values, { personName: values.notes, notes: values.personName });
+}
+
+const isParticle = oneOf(
+  'van, von, de, den, der, ten, ter, te, het, t, op, in, zu, da, di, do, dos, du, del, la, le, el, al',
+);
+
+/** Dutch lists give "van der" a column of its own, under any heading, so that they sort by the rest of the surname. */
+export function findParticles(mapping: Mapping, lines: readonly Line[]): Mapping {
+  const surname = mapping.indexOf('lastName');
+  const people = lines.filter(({ cells: { [surname]: name } }) => name && !isHeadingWord(name));
+  const at = mapping.findIndex((field, index) => {
+    const texts = field ? [] : people.flatMap(({ cells }) => cells[index] || []);
+    // "LA" and "DE" are places.
+    return texts.some(startsInLowerCase) && texts.flatMap(wordsOf).every(isParticle);
+  });
+  return at < 0 || mapping.includes('middleName') ? mapping : mapping.with(at, 'middleName');
 }

@@ -16,6 +16,7 @@ import {
   askAboutDates,
   askIfSwapped,
   checkNames,
+  findParticles,
   isPersonsName,
   namesSomeone,
   putPeopleBeforeFirms,
@@ -43,7 +44,7 @@ function fullName({ values: { personName, firstName, middleName, lastName } }: L
   // "Name" beside "Vorname" is the surname, and beside "Surname" the first name.
   const half = firstName && lastName ? undefined : (firstName ?? lastName);
   return half && !String(personName).includes(String(half))
-    ? join(firstName, personName, lastName)
+    ? join(firstName ?? personName, middleName, lastName ?? personName)
     : String(personName);
 }
 
@@ -204,7 +205,7 @@ export const crew: KindRules = {
   names: NAME_FIELDS,
   wanted: ['callTime', 'isMinor'],
   adjust(matched, headings, lines) {
-    const mapping = findContacts(findRoles(matched, headings), lines);
+    const mapping = findParticles(findContacts(findRoles(matched, headings), lines), lines);
     // On a cast list, "Talent" heads the names.
     const talent = headings.findIndex((heading, index) => squash(heading) === 'talent' && !mapping[index]);
     return talent < 0 || mapping.includes('personName') ? mapping : mapping.with(talent, 'personName');

@@ -93,9 +93,9 @@ export const locations: KindRules = {
     applyLabelledLines(sheet);
     for (const line of sheet.lines) {
       if (!sheet.has('address')) splitAddress(line);
-      const { name, address, addressLine, city, region, postcode, coordinates } = line.values;
+      const { name, addressStart, address, addressLine, city, region, postcode, coordinates } = line.values;
       line.values.address =
-        [address, addressLine, city, [region, postcode].filter(Boolean).join(' ')]
+        [addressStart, address, addressLine, city, [region, postcode].filter(Boolean).join(' ')]
           .filter(Boolean)
           .join(', ')
           .replace(/,? *\n\s*/g, ', ') || undefined;
