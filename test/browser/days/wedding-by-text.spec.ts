@@ -58,9 +58,10 @@ test('a wedding from a Word timeline, with three shooters who have only phone nu
   const [desk, lead] = [await planner('owner', 'settings'), await phone('owner')];
   const sheet = lead.getByRole('dialog');
   async function textTo(number, words) {
-    const find = () => sms.texts.findLast(({ to, body }) => to === number && words.test(body));
-    await expect.poll(find).toBeTruthy();
-    return find().body;
+    await expect
+      .poll(sms.sent)
+      .toContainEqual(expect.objectContaining({ to: number, body: expect.stringMatching(words) }));
+    return sms.texts.findLast(({ to, body }) => to === number && words.test(body)).body;
   }
   const follow = async (number, words) => guest(/http\S+/.exec(await textTo(number, words))[0]);
   async function allowPush(name, device) {
@@ -68,8 +69,10 @@ test('a wedding from a Word timeline, with three shooters who have only phone nu
     await push.register(site, members.find((member) => member.name === name).email, device);
   }
   async function invite(name, number) {
-    for (const label of [name, 'Invite to shoot, by text', 'Close']) await tap(lead, label);
+    for (const label of [name, 'Invite to shoot, by text']) await tap(lead, label);
+    await expect(sheet).toContainText('Their invitation is on its way.');
     const page = await follow(number, /#link=/);
+    await tap(lead, 'Close');
     await tap(page, 'Sign in');
     return page;
   }
