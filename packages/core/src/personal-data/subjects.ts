@@ -3,7 +3,7 @@ import type { Envelope } from '../actions/envelope';
 import type { FieldChange } from '../actions/field-changes';
 import { IDENTIFYING_FIELDS, identifiersOf } from '../people/identifiers';
 import type { AnyRecord } from '../records/fields';
-import { idsOf } from '../records/lists';
+import { idsOf, keysOf } from '../records/lists';
 import { memoize } from '../records/memoize';
 import type { CollectionName } from '../records/model-types';
 import { type Tables, tablesIn } from '../records/scopes';
@@ -79,7 +79,7 @@ export function subjectsOf({ args }: Envelope, { refusal, trace }: Outcome, scop
   const ids = [...new Set(idsIn(args))];
   // A refusal may name whoever got there first.
   const near = refusal
-    ? recordsWith(ids, scopes, (tables) => Object.keys(tables) as CollectionName[])
+    ? recordsWith(ids, scopes, keysOf)
     : recordsWith(ids, scopes, aboutPeople).map(({ id, bookingId }) => [id, bookingId]);
   return [
     ...idsOf(recordsWith([...new Set(idsIn(near))], scopes, () => HOLD_PEOPLE)),
