@@ -52,6 +52,7 @@ dataCommand('backup <file>', 'write the database, files and keys to one archive,
 
 dataCommand('restore <file>', 'put a backup back, with the server stopped')
   .option('--replace', 'overwrite what is there, after backing it up')
+  .option('--yes', 'let all the backup’s members sign in, without asking')
   .action(async (file, options) => (await import('./backup/commands')).restoreCommand(file, options));
 
 dataCommand('mail', 'send or discard the mail that a restore paused, or retry what the mail server put off')

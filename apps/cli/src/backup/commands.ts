@@ -8,6 +8,7 @@ import { backUp } from './back-up';
 import { keepBackup } from './own-backups';
 import { checkBackup, RESTORE_UNDER_WAY, restore } from './restore';
 import { whoCanSignIn } from './restored-members';
+import { askAtTerminal } from './review-members';
 
 const AFTERWARDS = `Everyone must sign in again. Their devices then send back what they did since.
 Mail that may already have gone out is paused: “shootday mail send” sends it, and “shootday mail discard” marks it failed.`;
@@ -25,7 +26,10 @@ export function backupCommand(path: string, options: DataOptions): Promise<void>
   });
 }
 
-export async function restoreCommand(path: string, options: DataOptions & { replace?: boolean }): Promise<void> {
+export async function restoreCommand(
+  path: string,
+  options: DataOptions & { replace?: boolean; yes?: boolean },
+): Promise<void> {
   const { madeAt } = await checkBackup(path);
   await withInstallation({ ...options, newKeys: true }, async (installation) => {
     const { database, folder } = installation;
@@ -38,9 +42,10 @@ export async function restoreCommand(path: string, options: DataOptions & { repl
         );
       console.log(`What was here is kept in ${await keepBackup(installation, 'before-restore')}`);
     }
-    await restore(installation, path);
+    const ask = process.stdin.isTTY && !options.yes ? askAtTerminal : undefined;
+    await restore(installation, path, ask);
     console.log(`Restored the backup of ${madeAt}.\n${AFTERWARDS}`);
-    console.log([CHECK_MEMBERS, ...(await whoCanSignIn(database))].join('\n'));
+    if (!ask) console.log([CHECK_MEMBERS, ...(await whoCanSignIn(database)).map(({ label }) => label)].join('\n  '));
   });
 }
 

@@ -5,7 +5,8 @@ import { DATABASE_FORMAT, isStorageKey, migrate, pauseMail } from '@shootday/ser
 import type { Installation } from '../installation';
 import { BACKUP_FORMAT, MANIFEST, type Manifest, readArchive, SERVER_KEY, STORED_FILE } from './archive';
 import { DATABASE_PART, documentsIn } from './database-parts';
-import { removeAgain, removedMembers } from './restored-members';
+import { allMembers, keepLostAccess } from './restored-members';
+import { type Ask, reviewMembers } from './review-members';
 
 /** While this file is in the data folder, the database is incomplete. */
 export const RESTORE_UNDER_WAY = 'restoring';
@@ -29,10 +30,10 @@ export async function checkBackup(path: string): Promise<Manifest> {
   return manifest;
 }
 
-/** Replaces all that an installation holds. */
-export async function restore({ database, folder, storage }: Installation, path: string): Promise<void> {
+/** Replaces all that an installation holds. With someone to `ask`, it is unfinished until they have checked the members. */
+export async function restore({ database, folder, storage }: Installation, path: string, ask?: Ask): Promise<void> {
   const { db } = database;
-  const removed = await removedMembers(database);
+  const members = await allMembers(database);
   folder.write(RESTORE_UNDER_WAY, resolve(path));
   // Emptied, not dropped, so that a cluster keeps its sharding. The files folder may be a mount.
   for (const collection of await db.collections()) await collection.deleteMany({});
@@ -49,7 +50,8 @@ export async function restore({ database, folder, storage }: Installation, path:
 
   await migrate(database);
   await database.counters.updateMany({}, [{ $set: { epoch: String(Date.now()), restoredAt: '$version' } }]);
-  await removeAgain(database, removed);
+  await keepLostAccess(database, members);
   await pauseMail(database);
+  if (ask) await reviewMembers(database, ask);
   await rm(folder.path(RESTORE_UNDER_WAY));
 }
