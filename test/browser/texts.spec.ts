@@ -24,8 +24,14 @@ test('with no provider, the phone texts each person in turn, and a message queue
   await tap(ad, 'Send to 2 people');
   await tap(ad, 'Text next person');
   await tap(ad, 'SMS');
+  await tap(ad, 'Not sent');
+  await expect(text(ad, '2 people left')).toBeVisible();
+  await ad.evaluate('opened.length = 0');
+  await tap(ad, 'SMS');
+  await tap(ad, 'I sent it');
   await expect(ad.getByRole('heading', { name: 'Text Tom' })).toBeVisible();
   await tap(ad, 'WhatsApp');
+  await tap(ad, 'I sent it');
   await expect(text(ad, 'Nobody is left to text.')).toBeVisible();
   expect(await ad.evaluate('opened')).toEqual([
     expect.stringMatching(/^sms:\+12135550101\?body=Test shoot: your call is 07:00.*\/t\/\w+$/),

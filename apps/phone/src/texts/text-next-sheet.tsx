@@ -31,15 +31,37 @@ export function GroupChatRow({ settings }: { settings: WorkspaceSettings }): Rea
   );
 }
 
+/** No messaging app says whether its message was sent. */
+function DidItGoSheet({ text: { name, done }, onAnswer }: { text: HandText; onAnswer(): void }): ReactNode {
+  const act = useAct();
+  async function record(): Promise<void> {
+    await act('batch', { summary: `Text ${name}`.slice(0, 200), actions: [done] }, { stay: true });
+    onAnswer();
+  }
+  return (
+    <Sheet
+      title={`Did you send it to ${name}?`}
+      detail="They stay on the list until you say so."
+      footer={
+        <ButtonRow>
+          <Button grow={1} label="Not sent" onPress={onAnswer} />
+          <Button grow={1} kind="solid" label="I sent it" onPress={record} />
+        </ButtonRow>
+      }
+    />
+  );
+}
+
 /** With no provider, texts go from this phone, one person at a time. */
 export function TextNextSheet({ settings }: { settings: WorkspaceSettings }): ReactNode {
   const day = useDay();
-  const act = useAct();
   const attempt = useAttempt();
+  const [opened, setOpened] = useState<HandText>();
   const [skipped, setSkipped] = useState<string[]>([]);
   const left = textsByHand(settings, day).filter(({ id }) => !skipped.includes(id));
   const { url, loading } = useTextLinks(day.shoot.id, left);
   const [next] = left;
+  if (opened) return <DidItGoSheet text={opened} onAnswer={() => setOpened(undefined)} />;
   if (!next)
     return (
       <Sheet title="Nobody is left to text." detail={skipped.length > 0 ? `You skipped ${skipped.length}.` : undefined}>
@@ -53,9 +75,8 @@ export function TextNextSheet({ settings }: { settings: WorkspaceSettings }): Re
     ? 'A link to sign needs a connection.'
     : 'With no connection, it goes without their link.';
   const { number, doubt } = readPhone(next.phone, settings.country);
-  async function send({ name, done }: HandText, openApp: () => Promise<unknown>): Promise<void> {
-    if (await attempt(openApp))
-      await act('batch', { summary: `Text ${name}`.slice(0, 200), actions: [done] }, { stay: true });
+  async function send(openApp: () => Promise<unknown>): Promise<void> {
+    if (await attempt(openApp)) setOpened(next);
   }
   return (
     <Sheet
@@ -68,7 +89,7 @@ export function TextNextSheet({ settings }: { settings: WorkspaceSettings }): Re
             grow={3}
             label="WhatsApp"
             disabled={waits || !number}
-            onPress={() => send(next, () => openWhatsApp(number ?? '', body))}
+            onPress={() => send(() => openWhatsApp(number ?? '', body))}
           />
           <Button
             grow={3}
@@ -76,7 +97,7 @@ export function TextNextSheet({ settings }: { settings: WorkspaceSettings }): Re
             icon={MessageSquare}
             label="SMS"
             disabled={waits}
-            onPress={() => send(next, () => openSms(number ?? next.phone, body))}
+            onPress={() => send(() => openSms(number ?? next.phone, body))}
           />
         </ButtonRow>
       }
