@@ -52,7 +52,7 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
-    ['expo-notifications', { icon: './assets/mark.png' }],
+    ['expo-notifications', { icon: './assets/mark.png', enableBackgroundRemoteNotifications: true }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: '#000000' }],
     'expo-sqlite',

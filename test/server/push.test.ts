@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { lateAt } from '@shootday/core';
 import { PUBLIC_PUSH_SERVICES } from '@shootday/server';
+import { cancelStaleAlerts } from '../../apps/server/src/push/cancel-alerts';
 import { pushDueAlerts } from '../../apps/server/src/push/watch-alerts';
 import { HANG } from '../support/loopback';
 import { MEMBERS, THREE_BLOCKS } from '../support/plans';
@@ -12,6 +14,7 @@ const test = base.extend({
     site.server.services.push = push.services;
     /** What has been pushed since it was last asked. */
     push.take = async () => {
+      await cancelStaleAlerts(site.server.services);
       await pushDueAlerts(site.server.services);
       await site.server.jobs.drain();
       return push.pushes.splice(0).sort((a, b) => a.to.localeCompare(b.to));
@@ -97,7 +100,8 @@ test('the late alert goes once to each of the staff, is moved by an extension, a
   const { shoot, id } = await rolling(site);
   const claim = async (who, body) => (await site.call(who, 'POST', '/push/claims', body)).body.pushed;
   const keys = [`late/${id}`];
-  await Promise.all([claim('secondAd', { claim: keys }), claim('ad', { claim: keys })]);
+  const claims = keys.map((key) => ({ key }));
+  await Promise.all([claim('secondAd', { claim: claims }), claim('ad', { claim: claims })]);
   await claim('ad', { release: keys });
   await shoot.act('shot.extend', { id, minutes: 5 });
   site.setTime(shoot.time('09:14'));
@@ -106,9 +110,44 @@ test('the late alert goes once to each of the staff, is moved by an extension, a
   expect(await push.take()).toMatchObject(
     ['ad', 'producer'].map((to) => ({ to, title: '1A is running late', ttl: 60 })),
   );
-  expect(await claim('ad', { claim: keys })).toEqual(keys);
+  expect(await claim('ad', { claim: claims })).toEqual(keys);
   await shoot.act('shot.extend', { id, minutes: 5 });
   site.setTime(shoot.time('09:22'));
+  expect(await push.take()).toEqual([]);
+});
+
+test('a sleeping phone’s own alert is cancelled when someone else extends or finishes the shot', async ({
+  site,
+  push,
+}) => {
+  await site.call('producer', 'POST', '/push/device', { expoToken: TOKEN });
+  const { shoot, id } = await rolling(site);
+  async function schedule(shotId) {
+    const [key, dueAt] = [`late/${shotId}`, lateAt((await shoot.day()).shots.get(shotId))];
+    await site.call('producer', 'POST', '/push/claims', { claim: [{ key, scheduled: { shootId: shoot.id, dueAt } }] });
+    return {
+      to: TOKEN,
+      data: { cancel: { id: key, dueAt } },
+      _contentAvailable: true,
+      priority: 'normal',
+      ttl: expect.any(Number),
+    };
+  }
+  const cancellation = await schedule(id);
+  expect(await push.take()).toEqual([]);
+  await shoot.act('shot.extend', { id, minutes: 5 });
+  // The server's own watch may have taken the claim, and not yet have queued its push.
+  await expect.poll(push.take).toEqual([cancellation]);
+  site.setTime(shoot.time('09:16'));
+  expect(await push.take()).toMatchObject([{ title: '1A is running late' }]);
+
+  const next = (await shoot.day()).shot('1B').id;
+  await shoot.act('shot.start', { id: next });
+  const last = await schedule(next);
+  expect(await push.take()).toEqual([]);
+  await shoot.act('shot.finish', { id: next });
+  await expect.poll(push.take).toEqual([last]);
+  site.setTime(shoot.time('09:37'));
   expect(await push.take()).toEqual([]);
 });
 

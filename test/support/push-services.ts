@@ -43,11 +43,13 @@ export async function startPushServices() {
     return [201];
   }
 
+  const ticketed = [];
   function ticket(message) {
     if (standIn.unregistered.has(message.to)) return gone;
-    return { status: 'ok', id: String(standIn.pushes.push(message) - 1) };
+    standIn.pushes.push(message);
+    return { status: 'ok', id: String(ticketed.push(message.to) - 1) };
   }
-  const receipt = (id) => [id, standIn.unregistered.has(standIn.pushes[id].to) ? gone : { status: 'ok' }];
+  const receipt = (id) => [id, standIn.unregistered.has(ticketed[id]) ? gone : { status: 'ok' }];
 
   const { url, close } = await startLoopback(async (request, bytes) => {
     standIn.requests.push(request);

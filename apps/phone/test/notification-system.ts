@@ -43,6 +43,11 @@ export function notificationSystem(state) {
       if (request.trigger?.date) state.scheduled.set(request.identifier, notification);
       else state.raised.push(notification);
     },
+    getAllScheduledNotificationsAsync: async () => [...state.scheduled.values()],
+    async registerTaskAsync(name) {
+      state.push = (data) =>
+        state.tasks.get(name)({ data: { notification: null, data: { dataString: JSON.stringify(data) } } });
+    },
     cancelScheduledNotificationAsync: async (identifier) => state.scheduled.delete(identifier),
     getLastNotificationResponse: () => null,
     addNotificationResponseReceivedListener: () => ({ remove() {} }),

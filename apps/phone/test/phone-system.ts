@@ -6,6 +6,7 @@ import { ExpoSQLite, startSqlite } from './native-sqlite';
 globalThis.phoneSystem = {
   keychain: new Map(),
   scheduled: new Map(),
+  tasks: new Map(),
   raised: [],
   asked: 0,
   allows: true,
@@ -46,6 +47,7 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+jest.mock('expo-task-manager', () => ({ defineTask: (name, task) => globalThis.phoneSystem.tasks.set(name, task) }));
 jest.mock('expo-notifications', () => require('./notification-system').notificationSystem(globalThis.phoneSystem));
 
 // Requests are built with React Native's own classes. Node carries them, in place of the fetch that Expo installs.

@@ -2,6 +2,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { notifier } from '../src/platform/notifications';
 import { presentFile } from '../src/platform/pdf';
+import '../src/platform/set-up';
 
 const LATE = { id: 'late', title: '4B is late', body: '', path: '/' };
 
@@ -19,6 +20,15 @@ test('an alert shows a banner and makes no sound', async () => {
   await notifier.later.schedule(LATE, 60_000);
   for (const alert of [phoneSystem.raised.pop(), phoneSystem.scheduled.get('late')])
     expect(alert).toMatchObject({ banner: true, audible: false });
+});
+
+test('a push cancels a scheduled alert, unless the app has moved it since', async () => {
+  await notifier.later.schedule({ ...LATE, dueAt: 2000 }, 60_000);
+  await phoneSystem.push({ path: 'settings' });
+  await phoneSystem.push({ cancel: { id: 'late', dueAt: 1000 } });
+  expect(phoneSystem.scheduled.has('late')).toBe(true);
+  await phoneSystem.push({ cancel: { id: 'late', dueAt: 2000 } });
+  expect(phoneSystem.scheduled.has('late')).toBe(false);
 });
 
 test('Android 7, which has no channels, stays silent too', async () => {

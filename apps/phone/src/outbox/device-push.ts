@@ -1,5 +1,5 @@
 import type { Client } from '@shootday/client';
-import { MAX_PUSH_CLAIMS, messageOf, SECOND } from '@shootday/core';
+import { MAX_PUSH_CLAIMS, messageOf, type PushClaim, SECOND } from '@shootday/core';
 import pLimit from 'p-limit';
 import { notifier } from '../platform/notifications';
 import { pushService } from '../platform/push';
@@ -11,8 +11,8 @@ const CLAIM_WITHIN_MS = 2 * SECOND;
 export class DevicePush {
   private static readonly all = new WeakMap<Client, DevicePush>();
   private readonly inTurn = pLimit(1);
-  /** What the server has yet to hear: true for a claim, and false for a release. */
-  private readonly unsent = new Map<string, boolean>();
+  /** What the server has yet to hear: a claim, or nothing for a release. */
+  private readonly unsent = new Map<string, PushClaim | undefined>();
   private registering: Promise<string | undefined> | undefined;
 
   private constructor(private readonly client: Client) {}
@@ -39,12 +39,12 @@ export class DevicePush {
   }
 
   /** Whether the app should show this message, since the server has not pushed it. */
-  async claim(key: string): Promise<boolean> {
-    return !(await this.tellServer([key, true])).includes(key);
+  async claim(key: string, scheduled?: PushClaim['scheduled']): Promise<boolean> {
+    return !(await this.tellServer([key, { key, scheduled }])).includes(key);
   }
 
   async release(key: string): Promise<void> {
-    await this.tellServer([key, false]);
+    await this.tellServer([key, undefined]);
   }
 
   private async register(): Promise<string | undefined> {
@@ -58,14 +58,14 @@ export class DevicePush {
   }
 
   /** Resolves to the claimed keys that the server had pushed already. */
-  private tellServer(news?: [key: string, claimed: boolean]): Promise<string[]> {
+  private tellServer(news?: [key: string, claim: PushClaim | undefined]): Promise<string[]> {
     return this.inTurn(async () => {
       if (pushService.obstacle) return [];
       if (news) this.unsent.set(...news);
       const keys = [...this.unsent.keys()].slice(-MAX_PUSH_CLAIMS);
       if (keys.length === 0 || this.client.connection === 'offline') return [];
       const claims = {
-        claim: keys.filter((key) => this.unsent.get(key)),
+        claim: keys.flatMap((key) => this.unsent.get(key) ?? []),
         release: keys.filter((key) => !this.unsent.get(key)),
       };
       const api = this.client.api.with({ deadline: CLAIM_WITHIN_MS });

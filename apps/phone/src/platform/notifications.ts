@@ -31,13 +31,13 @@ export async function openChannel(): Promise<void> {
 }
 
 async function schedule(
-  { id, title, body, path }: PhoneMessage,
+  { id, title, body, path, dueAt }: PhoneMessage & { dueAt?: number },
   trigger: Notifications.NotificationTriggerInput,
 ): Promise<void> {
   await openChannel();
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: needsSound(), data: { path } },
+    content: { title, body, sound: needsSound(), data: { path, dueAt } },
     trigger,
   });
 }

@@ -1,4 +1,4 @@
-import type { PhoneMessage, PushTarget } from '@shootday/core';
+import type { Alert, PhoneMessage, PushTarget } from '@shootday/core';
 
 export type Permission = 'granted' | 'denied' | 'undetermined';
 
@@ -9,7 +9,7 @@ export interface Notifier {
   raise(message: PhoneMessage): Promise<void>;
   /** Where the system can deliver a message later, with the app closed. */
   later?: {
-    schedule(message: PhoneMessage, delay: number): Promise<void>;
+    schedule(alert: Alert, delay: number): Promise<void>;
     cancel(id: string): Promise<void>;
   };
   onTap(listener: (path: string) => void): () => void;

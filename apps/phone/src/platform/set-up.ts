@@ -1,2 +1,2 @@
-// Only the browser build has anything to set up.
-export {};
+// The system may start the app only to run this task, so it is defined before any screen.
+import './cancel-alert-task';

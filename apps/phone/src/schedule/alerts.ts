@@ -42,14 +42,14 @@ export function watchAlerts(client: Client, notifier: Notifier): () => void {
       if (withdrawn || dueAt < now - REMEMBERED_MS) await client.store.transact((tx) => tx.delete(BUCKET, id));
     }
     for (const alert of alerts) {
-      const { id, dueAt } = alert;
+      const { id, shootId, dueAt } = alert;
       const before = handed.find((earlier) => earlier.id === id)?.dueAt;
       if (before === dueAt || (before !== undefined && before <= now) || (dueAt > now && !notifier.later)) continue;
       await client.store.transact((tx) =>
         tx.put(BUCKET, id, { id, dueAt: Math.max(dueAt, now) } satisfies ScheduledAlert),
       );
       await notifier.later?.cancel(id);
-      if (!(await push.claim(id))) continue;
+      if (!(await push.claim(id, dueAt > now ? { shootId, dueAt } : undefined))) continue;
       const delay = dueAt - client.now();
       await (delay > 0 ? notifier.later?.schedule(alert, delay) : notifier.raise(alert));
     }

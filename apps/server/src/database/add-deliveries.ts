@@ -23,6 +23,6 @@ export function addDeliveries({
     pushDevices.createIndexes([keptFor(90), { key: { workspaceId: 1, memberId: 1 } }, { key: { address: 1 } }]),
     shortLinks.createIndexes([keptFor(400)]),
     records('members').createIndex({ phone: 1 }, { sparse: true }),
-    pushClaims.createIndexes([keptFor(14)]),
+    pushClaims.createIndexes([keptFor(14), { key: { 'scheduled.dueAt': 1 }, sparse: true }]),
   ]);
 }

@@ -109,9 +109,19 @@ export interface PushDeviceDocument {
   createdAt: Date;
 }
 
+/** An alert that a phone's own system will show at `dueAt`. */
+export interface ScheduledAlert {
+  workspaceId: string;
+  shootId: string;
+  deviceId: string;
+  key: string;
+  dueAt: number;
+}
+
 export interface PushClaimDocument {
   _id: string;
   by: 'device' | 'server';
+  scheduled?: ScheduledAlert | null;
   createdAt: Date;
 }
 

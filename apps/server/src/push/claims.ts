@@ -12,10 +12,11 @@ export async function claim(
   deviceId: string,
   key: string,
   by: Claimant,
+  latest: Pick<PushClaimDocument, 'scheduled'> = {},
 ): Promise<Claimant | undefined> {
   const earlier = await pushClaims.findOneAndUpdate(
     { _id: claimId(deviceId, key) },
-    { $setOnInsert: { by, createdAt: new Date() } },
+    { $setOnInsert: { by, createdAt: new Date() }, $set: latest },
     { upsert: true, writeConcern: { w: 1, journal: false } },
   );
   return earlier?.by;

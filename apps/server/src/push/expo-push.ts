@@ -1,4 +1,4 @@
-import { jobKind, jobOf, MINUTE } from '@shootday/core';
+import { type AlertCancellation, jobKind, jobOf, MINUTE } from '@shootday/core';
 import { z } from 'zod';
 import { DeliveryFailure } from '../deliveries/delivery-failure';
 import { callProvider } from '../deliveries/provider-http';
@@ -6,7 +6,8 @@ import { type DeliveryOutcome, handleJob, type JobHandler } from '../jobs/job-ha
 import type { Services } from '../services';
 import type { Push } from './push-services';
 
-export interface ExpoPush extends Push {
+export interface ExpoPush extends Omit<Push, 'message'> {
+  message: Push['message'] | AlertCancellation;
   expoToken: string;
 }
 
@@ -40,22 +41,20 @@ async function check({ database }: Services, expoToken: string, ticket: z.infer<
   throw new DeliveryFailure(code, `Expo answered ${code}.`, code !== 'MessageRateExceeded');
 }
 
+function contentOf(message: ExpoPush['message']): object {
+  // Apple forbids high priority for a push that shows nothing, and Google demotes an app that sends many.
+  if ('cancel' in message) return { data: message, _contentAvailable: true, priority: 'normal' };
+  const { id, title, body, path } = message;
+  // With no `sound`, iOS stays quiet. On Android the app's channel does that.
+  return { title, body, data: { path }, priority: 'high', tag: id, channelId: 'silent' };
+}
+
 export async function sendExpoPush(
   services: Services,
-  { expoToken, message: { id, title, body, path }, ttlSeconds }: ExpoPush,
+  { expoToken, message, ttlSeconds }: ExpoPush,
   { workspaceId }: { workspaceId: string },
 ): Promise<DeliveryOutcome> {
-  const push = {
-    to: expoToken,
-    title,
-    body,
-    data: { path },
-    ttl: ttlSeconds,
-    priority: 'high',
-    tag: id,
-    // With no `sound`, iOS stays quiet. On Android the app's channel does that.
-    channelId: 'silent',
-  };
+  const push = { ...contentOf(message), to: expoToken, ttl: ttlSeconds };
   const [ticket] = await callExpo(services, 'send', [push], z.tuple([Ticket]));
   await check(services, expoToken, ticket);
   if (ticket.id)

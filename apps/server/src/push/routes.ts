@@ -68,10 +68,15 @@ export function pushRoutes(app: App, services: Services): void {
         response: { 200: z.object({ pushed: z.array(z.string()) }) },
       },
     },
-    async ({ caller: { signIn }, body }) => {
+    async ({ caller: { signIn, workspaceLog }, body }) => {
+      const device = { deviceId: signIn.id, workspaceId: workspaceLog.workspaceId };
       await release(database, signIn.id, body.release, 'device');
-      const earlier = await Promise.all(body.claim.map((key) => claim(database, signIn.id, key, 'device')));
-      return { pushed: body.claim.filter((_, index) => earlier[index] === 'server') };
+      const earlier = await Promise.all(
+        body.claim.map(({ key, scheduled }) =>
+          claim(database, signIn.id, key, 'device', { scheduled: scheduled ? { ...scheduled, ...device, key } : null }),
+        ),
+      );
+      return { pushed: body.claim.filter((_, index) => earlier[index] === 'server').map(({ key }) => key) };
     },
   );
 

@@ -6,6 +6,7 @@ import { outlook } from './outlook';
 import { deadlineText, describeRisk, type ShowClock } from './wording';
 
 export interface Alert extends PhoneMessage {
+  shootId: string;
   dueAt: number;
 }
 
@@ -14,6 +15,7 @@ type Watched = Parameters<typeof outlook>[0];
 function lateAlerts({ shoot, shots }: Day): Alert[] {
   return shots.where('status', 'rolling').map((shot) => ({
     id: `late/${shot.id}`,
+    shootId: shoot.id,
     dueAt: lateAt(shot) ?? 0,
     title: `${shot.label} is running late`,
     body: `It has used its ${formatMinutes(allowedMinutes(shot))} on ${shoot.title}.`,
@@ -26,6 +28,7 @@ function riskAlerts(watched: Watched, clock: ShowClock): Alert[] {
   const { id } = watched.day.shoot;
   return outlook(watched).atRisk.map((prospect) => ({
     id: `risk/${id}/${prospect.deadline.id}`,
+    shootId: id,
     dueAt: watched.now,
     title: `At risk: ${deadlineText(prospect.deadline).title}`,
     body: `${describeRisk(prospect, clock)}.`,

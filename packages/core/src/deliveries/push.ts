@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { textUpTo } from '../records/fields';
+import { Id, textUpTo } from '../records/fields';
 
 /** What a phone shows outside the app, whether the app raises it or the server pushes it. */
 export interface PhoneMessage {
@@ -36,10 +36,33 @@ export const PushTarget = z
 export type PushTarget = z.infer<typeof PushTarget>;
 
 export const MAX_PUSH_CLAIMS = 100;
-const ClaimKeys = z.array(textUpTo(500)).max(MAX_PUSH_CLAIMS, `must be at most ${MAX_PUSH_CLAIMS}`).default([]);
+const TOO_MANY_CLAIMS = `must be at most ${MAX_PUSH_CLAIMS}`;
+const ClaimKey = textUpTo(500);
+
+const PushClaim = z.object({
+  key: ClaimKey,
+  scheduled: z
+    .object({ shootId: Id, dueAt: z.number().describe('In milliseconds since 1970.') })
+    .optional()
+    .describe('For an alert that the phone shows later. The server cancels it if it moves or goes.'),
+});
+export type PushClaim = z.infer<typeof PushClaim>;
+
+/** A push that shows nothing, and cancels an alert that a sleeping app had scheduled for this time. */
+export interface AlertCancellation {
+  cancel: { id: string; dueAt: number };
+}
 
 /** A device and the server can both show a message. Whichever claims its key first does. */
 export const PushClaims = z.object({
-  claim: ClaimKeys.describe('The messages that this device shows itself.'),
-  release: ClaimKeys.describe('Those that it had claimed, and will not show after all.'),
+  claim: z
+    .array(PushClaim)
+    .max(MAX_PUSH_CLAIMS, TOO_MANY_CLAIMS)
+    .default([])
+    .describe('The messages that this device shows itself.'),
+  release: z
+    .array(ClaimKey)
+    .max(MAX_PUSH_CLAIMS, TOO_MANY_CLAIMS)
+    .default([])
+    .describe('Those that it had claimed, and will not show after all.'),
 });
