@@ -5,11 +5,14 @@ import { join } from 'node:path';
 import { Client } from '@shootday/client';
 import { openIndexedDbStore } from '@shootday/client/browser';
 import { HOUR, MINUTE, step, toIso } from '@shootday/core';
+import { MongoClient } from 'mongodb';
 import sharp from 'sharp';
 import { backUp } from '../../apps/cli/src/backup/back-up';
+import { backUpInOwnProcess } from '../../apps/cli/src/backup/in-own-process';
 import { backupSchedule } from '../../apps/cli/src/backup/own-backups';
-import { restore } from '../../apps/cli/src/backup/restore';
+import { checkBackup, restore } from '../../apps/cli/src/backup/restore';
 import { DataFolder } from '../../apps/cli/src/data-folder';
+import { reachMongod } from '../../apps/cli/src/mongod/managed-mongod';
 import { shootday, startCommand } from '../support/command';
 import { THREE_BLOCKS } from '../support/plans';
 import { expect, test } from '../support/server-test';
@@ -134,6 +137,24 @@ test('a collection of many parts comes back the same, types and all', async ({ s
   await restore(sourceOf(site, folder), join(folder, 'backup'));
   expect((await held()).equals(before)).toBe(true);
 });
+
+test('a running server’s backup is made by another process, which never upgrades the database under it', async ({
+  folder,
+}) => {
+  const source = { folder: new DataFolder({ data: join(folder, 'data') }) };
+  const backUpTo = (name) => backUpInOwnProcess(source, join(folder, name), 'dist');
+  const server = await startCommand(source.folder.root, ['--demo']);
+  const client = await MongoClient.connect((await reachMongod(source.folder)).url);
+  try {
+    await backUpTo('first');
+    expect(await checkBackup(join(folder, 'first'))).toHaveProperty('madeAt');
+    await client.db('shootday').collection('migrations').deleteOne({ name: 'deliveries' });
+    await expect(backUpTo('second')).rejects.toThrow('An older Shootday is still using it');
+  } finally {
+    await client.close();
+    await server.stop();
+  }
+}, 180_000);
 
 test('the daily backup is made once a day, and seven are kept', async ({ site, folder }) => {
   const backups = () => readdir(join(folder, 'backups'));

@@ -3,6 +3,7 @@ import { connectDatabase, diskStorage, Keys, SignIns, type Storage, type WholeDa
 import { SERVER_KEY } from './backup/archive';
 import { keepBackup } from './backup/own-backups';
 import { DataFolder, type DataOptions } from './data-folder';
+import { serverIn } from './folder-lock';
 import { LostKeys } from './lost-keys';
 import { reachMongod } from './mongod/managed-mongod';
 import { readSettings, type Settings } from './settings';
@@ -25,8 +26,10 @@ export async function withInstallation(
   const folder = new DataFolder(options);
   const storage = diskStorage(folder.path('files'));
   const managed = settings.MONGODB_URL ? undefined : await reachMongod(folder, import.meta.dirname, options.newKeys);
-  const beforeUpgrade =
-    managed && ((database: WholeDatabase) => keepBackup({ database, folder, storage }, 'before-upgrade'));
+  async function beforeUpgrade(database: WholeDatabase): Promise<void> {
+    if (await serverIn(folder)) throw new Error('An older Shootday is still using it. Stop that, and start this one.');
+    if (managed) await keepBackup({ database, folder, storage }, 'before-upgrade');
+  }
   let database: WholeDatabase | undefined;
   try {
     database = await connectDatabase(managed?.url ?? settings.MONGODB_URL ?? '', beforeUpgrade).catch((error) => {

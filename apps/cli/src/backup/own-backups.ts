@@ -3,6 +3,7 @@ import { DAY, HOUR, MINUTE, messageOf, toIso } from '@shootday/core';
 import { NOT_REMOVED, repeat } from '@shootday/server';
 import type { DataFolder } from '../data-folder';
 import { backUp, type Source } from './back-up';
+import { backUpInOwnProcess } from './in-own-process';
 
 const KEPT = { daily: 7, hourly: 3, 'before-upgrade': 3, 'before-restore': 3 };
 type Occasion = keyof typeof KEPT;
@@ -24,12 +25,12 @@ async function backupsOf(folder: DataFolder, occasion: Occasion, ending = '.tar.
 }
 
 /** Backs up into the data folder, and removes the oldest of its kind. Returns the new one's path. */
-export async function keepBackup(source: Source, occasion: Occasion): Promise<string> {
+export async function keepBackup(source: Source, occasion: Occasion, write = backUp): Promise<string> {
   const { folder } = source;
   for (const cutShort of await backupsOf(folder, occasion, '.partial')) await rm(cutShort);
   const older = await backupsOf(folder, occasion);
   const path = folder.path('backups', `${occasion}-${new Date().toISOString().replaceAll(':', '-')}.tar.gz`);
-  await backUp(source, path);
+  await write(source, path);
   await Promise.all(older.slice(KEPT[occasion] - 1).map((old) => rm(old)));
   return path;
 }
@@ -41,6 +42,7 @@ export async function lastBackupAt(folder: DataFolder, occasions: Occasion[] = [
 }
 
 async function occasionDue({ folder, database }: Source, now: number): Promise<Occasion | undefined> {
+  if (!(await database.counters.findOne())) return undefined;
   if (now - (await lastBackupAt(folder, ['daily'])) > DAY - HOUR) return 'daily';
   if (now - (await lastBackupAt(folder)) < HOUR) return undefined;
   // No device can send back what a guest signed. A day that nobody locked stops counting a day after its wrap.
@@ -49,13 +51,17 @@ async function occasionDue({ folder, database }: Source, now: number): Promise<O
 }
 
 /** Makes a backup whenever it is called and one is due, except soon after a failure. */
-export function backupSchedule(source: Source, onFailure: (error: unknown) => void): (now: number) => Promise<void> {
+export function backupSchedule(
+  source: Source,
+  onFailure: (error: unknown) => void,
+  write = backUp,
+): (now: number) => Promise<void> {
   let pausedUntil = 0;
   return async (now) => {
     if (now < pausedUntil) return;
     try {
       const occasion = await occasionDue(source, now);
-      if (occasion) await keepBackup(source, occasion);
+      if (occasion) await keepBackup(source, occasion, write);
       await rm(source.folder.path(BACKUP_FAILURE), { force: true });
     } catch (error) {
       pausedUntil = now + PAUSE_AFTER_FAILURE_MS;
@@ -67,6 +73,6 @@ export function backupSchedule(source: Source, onFailure: (error: unknown) => vo
 
 /** It looks each minute, since a laptop is not on at any set hour. The returned function stops it. */
 export function keepBackingUp(source: Source, onFailure: (error: unknown) => void): () => Promise<void> {
-  const backUpIfDue = backupSchedule(source, onFailure);
+  const backUpIfDue = backupSchedule(source, onFailure, backUpInOwnProcess);
   return repeat(() => backUpIfDue(Date.now()).then(() => MINUTE), onFailure, MINUTE);
 }
