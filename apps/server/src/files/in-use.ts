@@ -38,8 +38,8 @@ export async function isInUse(workspaceLog: WorkspaceLog, sha256: string, projec
 
 const hashesIn = (json: unknown): string[] => String(json).match(/[0-9a-f]{64}/g) ?? [];
 
-/** The hashes of the files that are in use, or that an undo or a held change could bring into use. */
-export async function hashesToKeep(workspaceLog: WorkspaceLog): Promise<Set<unknown>> {
+/** The hashes of the files that are in use, or that an undo or a held change could bring into use. `only` narrows the search. */
+export async function hashesToKeep(workspaceLog: WorkspaceLog, only?: string): Promise<Set<unknown>> {
   const { workspaceId } = workspaceLog;
   const { records, log, counters } = await workspaceLog.database();
   const { trimmedTo = 0 } = (await counters.findOne({ _id: workspaceId, workspaceId })) ?? {};
@@ -52,7 +52,7 @@ export async function hashesToKeep(workspaceLog: WorkspaceLog): Promise<Set<unkn
     ...FILE_FIELDS.map(([name, path]) =>
       records(name).distinct(path, {
         workspaceId,
-        [path]: { $exists: true },
+        [path]: only ?? { $exists: true },
         $nor: [longGone],
         ...(name !== 'releases' && homeStands),
       }),
@@ -62,7 +62,7 @@ export async function hashesToKeep(workspaceLog: WorkspaceLog): Promise<Set<unkn
       .map(({ actionJson }) => hashesIn(actionJson))
       .toArray(),
     log
-      .find({ workspaceId, version: { $gt: trimmedTo }, trace: /sha256/ })
+      .find({ workspaceId, version: { $gt: trimmedTo }, trace: { $regex: only ?? 'sha256' } })
       .map(({ trace }) => hashesIn(trace))
       .toArray(),
   ]);

@@ -26,7 +26,10 @@ const notThere = (): Refusal => new Refusal('not_found', 'That file is not there
 /** Those who have every project may also read back an upload that no record has named yet. */
 async function mayStaffRead({ workspaceLog, member }: Caller, sha256: string): Promise<boolean> {
   const chosen = chosenProjectIds(member);
-  return (await isInUse(workspaceLog, sha256, chosen)) || (!chosen && !(await hashesToKeep(workspaceLog)).has(sha256));
+  return (
+    (await isInUse(workspaceLog, sha256, chosen)) ||
+    (!chosen && !(await hashesToKeep(workspaceLog, sha256)).has(sha256))
+  );
 }
 
 /** A shooter may read the pictures of their own shoots' shots, and no other file. */
