@@ -90,12 +90,16 @@ export function liveRoute(app: App, services: Services): void {
       tellStale(viewer, await staleScopes(caller, viewer, cursors));
     }
 
-    const heartbeat = setInterval(() => {
-      if (!caller || !answered) return close();
-      answered = false;
-      socket.ping();
-      socket.send(HEARTBEAT);
-    }, HEARTBEAT_MS);
+    // After a restart every device connects at once, and their beats must not stay together.
+    const heartbeat = setInterval(
+      () => {
+        if (!caller || !answered) return close();
+        answered = false;
+        socket.ping();
+        socket.send(HEARTBEAT);
+      },
+      HEARTBEAT_MS * (1 + Math.random() / 5),
+    );
 
     // On any failure the device falls back to HTTP, which tells it what is wrong.
     socket.on('message', (bytes: Buffer) =>
