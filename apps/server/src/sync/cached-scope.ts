@@ -1,7 +1,7 @@
 import { emptyTables, type Tables, WorkingCopy } from '@shootday/core';
 import type { Versioned } from './stored-records';
 
-/** One scope in memory. Readers see `tables`, which change only after a commit. Actions run on `draft`. */
+/** One scope in memory. Readers see `tables`, which change only after a commit. Actions run on `workingCopy`. */
 export class CachedScope {
   readonly tables: Tables = emptyTables();
   /** The last version that changed it, which is what its cursor names. */

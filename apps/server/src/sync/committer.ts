@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { type ActionResult, ownProjectId, projectScope, rowsOf, WORKSPACE } from '@shootday/core';
 import { MongoServerError } from 'mongodb';
 import type { LogDocument, WholeDatabase } from '../database/database';
@@ -9,6 +10,7 @@ import { documentId } from './stored-records';
 import { busy, type WorkspaceCache } from './workspace-cache';
 
 const MAX_ACTIONS_PER_GROUP = 4000;
+const ROWS_PER_INSERT = 200;
 const MAX_TRIES = 50;
 const DUPLICATE_KEY = 11000;
 
@@ -105,9 +107,9 @@ export class Committer {
         now: options.clock(),
       });
       try {
-        const results = submissions.map((submission) => group.run(submission));
-        const rows = [...group.log.values()];
-        if (await this.append(rows)) {
+        const results = await this.runAndAppend(group, submissions);
+        if (results) {
+          const rows = [...group.log.values()];
           this.checkpointer.add(rows);
           cache.advance(group.version, [...group.records.values()], rows);
           return { results, rows };
@@ -124,6 +126,30 @@ export class Committer {
       }
     }
     throw busy();
+  }
+
+  /** Of a long queue, the database writes one part while the next is run. Nothing, if a part could not be appended. */
+  private async runAndAppend(group: Group, submissions: Submission[]): Promise<ActionResult[][] | undefined> {
+    const results: ActionResult[][] = [];
+    let appending = Promise.resolve(true);
+    try {
+      for (const { actor, signIn, actions } of submissions) {
+        const own: ActionResult[] = [];
+        for (let first = 0; first < actions.length; first += ROWS_PER_INSERT) {
+          if (group.unwritten.length >= ROWS_PER_INSERT) {
+            if (!(await appending)) return undefined;
+            appending = this.append(group.unwritten.splice(0));
+            // The driver sends nothing until this thread is free.
+            await Promise.race([appending, setImmediate()]);
+          }
+          own.push(...group.run({ actor, signIn, actions: actions.slice(first, first + ROWS_PER_INSERT) }));
+        }
+        results.push(own);
+      }
+      return (await appending) && (await this.append(group.unwritten)) ? results : undefined;
+    } finally {
+      await appending;
+    }
   }
 
   /**

@@ -83,6 +83,8 @@ export class Group {
   version: number;
   readonly records = new Map<string, Versioned>();
   readonly log = new Map<string, LogDocument>();
+  /** The rows of `log` that have not yet been taken for writing. */
+  readonly unwritten: LogDocument[] = [];
   private readonly scopeVersions = new Map<string, number>();
   private readonly now: string;
   private readonly sentBack: SentBackActions | undefined;
@@ -221,8 +223,8 @@ export class Group {
   /** An undo or a corrected time is about the same people as the action that it names. */
   private subjects(action: Envelope, outcome: Outcome): string[] | undefined {
     const scopes = [...new Set([WORKSPACE, scopeOf(action)])]
-      .map((scope) => this.start.scopes.get(scope)?.workingCopy.tables)
-      .filter((tables) => tables !== undefined);
+      .map((scope) => this.start.scopes.get(scope)?.workingCopy)
+      .filter((workingCopy) => workingCopy !== undefined);
     const { actionId } = action.args;
     const inherited = (typeof actionId === 'string' && this.earlier(actionId)?.subjects) || [];
     const subjects = new Set([...subjectsOf(action, outcome, scopes), ...inherited]);
@@ -235,18 +237,20 @@ export class Group {
 
   private logResult(
     result: ActionResult,
-    row: Pick<LogDocument, 'type' | 'actorId' | 'scopes' | 'subjects' | 'trace' | 'pending' | 'undoes'>,
+    fields: Pick<LogDocument, 'type' | 'actorId' | 'scopes' | 'subjects' | 'trace' | 'pending' | 'undoes'>,
   ): ActionResult {
     const { workspaceId, writer, now } = this.start;
-    this.log.set(result.id, {
+    const row: LogDocument = {
       _id: documentId(workspaceId, result.id),
       workspaceId,
       version: this.version,
       receivedAt: new Date(now),
       writer,
       result,
-      ...row,
-    });
+      ...fields,
+    };
+    this.log.set(result.id, row);
+    this.unwritten.push(row);
     return result;
   }
 

@@ -2,11 +2,14 @@ import type { Outcome } from '../actions/context';
 import type { Envelope } from '../actions/envelope';
 import type { FieldChange } from '../actions/field-changes';
 import { IDENTIFYING_FIELDS, identifiersOf } from '../people/identifiers';
+import type { AnyCollection } from '../records/collection';
 import type { AnyRecord } from '../records/fields';
-import { idsOf, keysOf } from '../records/lists';
+import { idsOf } from '../records/lists';
 import { memoize } from '../records/memoize';
 import type { CollectionName } from '../records/model-types';
-import { type Tables, tablesIn } from '../records/scopes';
+import { scopeType } from '../records/scopes';
+import type { Rows } from '../records/table';
+import { collectionsOf, type WorkingCopy } from '../records/working-copy';
 
 // A log row or a notice lists its subjects: the ids of the records that hold whoever it is about. Erasing goes by these.
 
@@ -47,42 +50,44 @@ export function subjectsOfChange(change: FieldChange): string[] {
 
 const ID_LENGTH = 36;
 
-function idsIn(value: unknown): string[] {
-  if (typeof value === 'string') return value.length === ID_LENGTH ? [value] : [];
-  return typeof value === 'object' && value !== null ? Object.values(value).flatMap(idsIn) : [];
+function idsIn(value: unknown, ids = new Set<string>()): Set<string> {
+  if (typeof value === 'string' && value.length === ID_LENGTH) ids.add(value);
+  if (typeof value === 'object' && value !== null) for (const inner of Object.values(value)) idsIn(inner, ids);
+  return ids;
 }
 
-/** The collections whose records hold a person or point at one, as a check-in does. */
-const aboutPeople = memoize((tables: Tables) =>
-  tablesIn(tables)
-    .filter(([name, { collection }]) => HOLD_PEOPLE.includes(name) || collection.references?.bookingId)
-    .map(([name]) => name),
-);
+type Collections = (workingCopy: WorkingCopy) => Rows<AnyRecord>[];
 
-function recordsWith(
-  ids: readonly string[],
-  scopes: readonly Tables[],
-  namesIn: (tables: Tables) => readonly CollectionName[],
-): AnyRecord[] {
+function collectionsWhere(test: (name: CollectionName, collection: AnyCollection) => unknown): Collections {
+  return memoize(({ scope, editors }: WorkingCopy) =>
+    collectionsOf(editors, scopeType(scope)).flatMap(([name, rows]) => (test(name, rows.collection) ? rows : [])),
+  );
+}
+
+const everyCollection = collectionsWhere(() => true);
+const holdingPeople = collectionsWhere((name) => HOLD_PEOPLE.includes(name));
+/** Also those that point at a person, as a check-in does. */
+const aboutPeople = collectionsWhere((name, { references }) => HOLD_PEOPLE.includes(name) || references?.bookingId);
+
+function recordsWith(ids: Set<string>, scopes: readonly WorkingCopy[], collections: Collections): AnyRecord[] {
   const records: AnyRecord[] = [];
-  for (const tables of scopes)
-    for (const name of namesIn(tables))
-      for (const id of ids) {
-        const record = tables[name].getEvenRemoved(id);
+  for (const id of ids)
+    for (const scope of scopes)
+      for (const rows of collections(scope)) {
+        const record = rows.getEvenRemoved(id);
         if (record) records.push(record);
       }
   return records;
 }
 
 /** The people whom an action changed or named, directly or through a record such as their check-in. */
-export function subjectsOf({ args }: Envelope, { refusal, trace }: Outcome, scopes: readonly Tables[]): string[] {
-  const ids = [...new Set(idsIn(args))];
+export function subjectsOf({ args }: Envelope, { refusal, trace }: Outcome, scopes: readonly WorkingCopy[]): string[] {
   // A refusal may name whoever got there first.
   const near = refusal
-    ? recordsWith(ids, scopes, keysOf)
-    : recordsWith(ids, scopes, aboutPeople).map(({ id, bookingId }) => [id, bookingId]);
+    ? recordsWith(idsIn(args), scopes, everyCollection)
+    : recordsWith(idsIn(args), scopes, aboutPeople).map(({ id, bookingId }) => [id, bookingId]);
   return [
-    ...idsOf(recordsWith([...new Set(idsIn(near))], scopes, () => HOLD_PEOPLE)),
+    ...idsOf(recordsWith(idsIn(near), scopes, holdingPeople)),
     ...(trace?.changes.flatMap(subjectsOfChange) ?? []),
     ...(refusal?.reasons ? [UNKNOWN_SUBJECT] : []),
   ];

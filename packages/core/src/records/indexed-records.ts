@@ -1,6 +1,7 @@
 import type { StoredRecord } from './fields';
 
-type Index<R> = Map<unknown, Map<string, R>>;
+/** Most values have one record, which is kept bare: a map for each would outweigh the records. */
+type Index<R> = Map<unknown, R | Map<string, R>>;
 
 /** A field, or a function of the record. A function is known by its identity, so it must be made once. */
 export type IndexKey<R> = keyof R | ((record: R) => unknown);
@@ -9,8 +10,15 @@ const keyValue = <R>(record: R, key: IndexKey<R>): unknown => (typeof key === 'f
 
 function insert<R extends StoredRecord>(index: Index<R>, value: unknown, record: R): void {
   const group = index.get(value);
-  if (group) group.set(record.id, record);
-  else index.set(value, new Map([[record.id, record]]));
+  if (group instanceof Map) group.set(record.id, record);
+  else if (!group || group.id === record.id) index.set(value, record);
+  else index.set(value, new Map<string, R>().set(group.id, group).set(record.id, record));
+}
+
+function remove<R>(index: Index<R>, value: unknown, id: string): void {
+  const group = index.get(value);
+  if (group instanceof Map) group.delete(id);
+  else index.delete(value);
 }
 
 /** Records by id, and by any key that has been asked for. An index is built on first use and then kept current. */
@@ -28,7 +36,8 @@ export class IndexedRecords<R extends StoredRecord> {
       this.indexes.set(key, index);
     }
     const group = index.get(value);
-    return group ? [...group.values()] : [];
+    if (group instanceof Map) return [...group.values()];
+    return group ? [group] : [];
   }
 
   set(id: string, record: R | undefined): void {
@@ -36,8 +45,8 @@ export class IndexedRecords<R extends StoredRecord> {
     const after = record?.removed ? undefined : record;
     for (const [anyKey, index] of this.indexes ?? []) {
       const key = anyKey as IndexKey<R>;
-      if (before && (!after || keyValue(before, key) !== keyValue(after, key)))
-        index.get(keyValue(before, key))?.delete(id);
+      if (before && !before.removed && (!after || keyValue(before, key) !== keyValue(after, key)))
+        remove(index, keyValue(before, key), id);
       if (after) insert(index, keyValue(after, key), after);
     }
     if (record) this.byId.set(id, record);

@@ -62,7 +62,7 @@ export class WorkingCopy {
   writer: Writer = { isTrigger: false, collections: new Set() };
 
   constructor(
-    private readonly scope: string,
+    readonly scope: string,
     base: Tables,
   ) {
     const tables = {} as Tables;
