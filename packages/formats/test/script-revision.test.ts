@@ -14,6 +14,10 @@ const SCENES = {
   ],
   cut: ['.OMITTED', ''],
   longBeach: ['EXT. BEACH - DAY', 'Mia drags a red kayak over wet stones towards the grey water.\n\n'.repeat(20)],
+  diner: ['INT. DINER - DAY', 'Steam.\n\nBO\nNext.'],
+  jetty: ['EXT. JETTY - DUSK', 'Gulls.\n\nDAD\nHome.'],
+  skyline: ['EXT. SKYLINE - DAY', ''],
+  harbour: ['EXT. HARBOUR - DAY', ''],
   pier: ['EXT. PIER - DUSK', 'Gulls.\n\nDAD\nHome.'],
 };
 
@@ -56,6 +60,28 @@ test('a revision is told from its words, so a renumbered or renamed scene keeps 
   });
   expect(await load('cafe', 'street', 'cove', 'pier')).toEqual(['Restored 4 PIER']);
 });
+
+test.each([true, false])(
+  'a short scene whose set is renamed keeps its day and shots (numbered: %s)',
+  async (numbered) => {
+    const { shoot, load } = draftsOf(numbered);
+    await load('cafe', 'beach', 'skyline', 'pier', 'cafe');
+    const { id } = orderedScenes(shoot.project).at(-1);
+    shoot.act('scene.move', { id, toShootId: shoot.id });
+    shoot.act('sceneShot.add', { id: randomUUID(), sceneId: id, label: 'A' });
+    expect(await load('diner', 'beach', 'skyline', 'jetty', 'diner')).toEqual([
+      'Changed 1 DINER',
+      'Changed 4 JETTY',
+      'Changed 5 DINER',
+    ]);
+    expect(shoot.block('DINER')).toMatchObject({ id: shoot.shot('A').blockId, sceneId: id, sceneNumber: '5' });
+    expect(await load('diner', 'beach', 'harbour', 'jetty', 'diner')).toEqual(['Changed 3 HARBOUR']);
+    expect(await load('diner', 'beach', 'harbour', 'jetty', 'street')).toEqual([
+      `Added ${numbered ? '5' : '4A'} STREET`,
+      'Omitted 5 DINER',
+    ]);
+  },
+);
 
 test('a script without numbers is numbered once, and a scene that is put in later takes a letter', async () => {
   const { shoot, load } = draftsOf(false);

@@ -1,4 +1,4 @@
-import { fold, type Scene, sortBy } from '@shootday/core';
+import { fold, groupBy, type Scene, sortBy } from '@shootday/core';
 
 export type WrittenScene = Pick<Scene, 'number' | 'title' | 'synopsis' | 'setting' | 'timeOfDay' | 'pageEighths'> & {
   cast: string[];
@@ -46,6 +46,51 @@ function score(written: Described<unknown>, known: Described<unknown>): number {
   return isSame ? 3 * (alike ?? 0) + Number(sameSet) + 0.3 * Number(sameLight) + 0.4 * Number(sameNumber) : 0;
 }
 
+const wordingOf = ({ words }: Described<unknown>): string => [...(words ?? [])].join(' ');
+
+/**
+ * Among the scenes that are left over, one with the same words under another set was renamed. A few words may be the same
+ * by chance, so it must also have kept its number or a neighbour, or be the only one with them on either side.
+ */
+function pairRenamed(
+  written: Described<WrittenScene>[],
+  known: Described<Scene>[],
+  pairs: Map<WrittenScene, Scene>,
+): void {
+  const current = known.filter(({ item, words }) => words && !item.omitted);
+  const taken = new Set(pairs.values());
+  const gone = groupBy(
+    current.filter(({ item }) => !taken.has(item)),
+    wordingOf,
+  );
+  const come = groupBy(
+    written.filter(({ item }) => !pairs.has(item)),
+    wordingOf,
+  );
+  function neighboursKept(one: Described<WrittenScene>, other: Described<Scene>): number {
+    return [-1, 1].filter((step) => {
+      const [beside, was] = [written[written.indexOf(one) + step], current[current.indexOf(other) + step]];
+      return beside && was ? pairs.get(beside.item) === was.item : !beside && !was;
+    }).length;
+  }
+  for (const [wording, alike] of come)
+    for (const one of alike) {
+      const others = gone.get(wording) ?? [];
+      const signsOf = (other: Described<Scene>): number =>
+        neighboursKept(one, other) +
+        Number(one.number !== undefined && one.number === other.number) +
+        Number(wording !== '' && alike.length === 1 && others.length === 1);
+      const [likeliest] = sortBy(
+        others.filter(({ item }) => !taken.has(item)),
+        (other) => -signsOf(other),
+      );
+      // A bare heading has no words to go by.
+      if (!likeliest || signsOf(likeliest) < (wording ? 1 : 2)) continue;
+      pairs.set(one.item, likeliest.item);
+      taken.add(likeliest.item);
+    }
+}
+
 /** Finds each written scene among the project's, the surest pairs first. */
 export function pairScenes(
   written: WrittenScene[],
@@ -53,13 +98,12 @@ export function pairScenes(
   textOf: (scene: Scene) => string | undefined,
 ): Map<WrittenScene, Scene> {
   const known = scenes.map((scene) => described(scene, textOf(scene)));
-  const candidates = written
-    .map((scene) => described(scene, scene.text))
-    .flatMap((one) =>
-      known
-        .map((other) => ({ one: one.item, other: other.item, score: score(one, other) }))
-        .filter((pair) => pair.score > 0),
-    );
+  const drafted = written.map((scene) => described(scene, scene.text));
+  const candidates = drafted.flatMap((one) =>
+    known
+      .map((other) => ({ one: one.item, other: other.item, score: score(one, other) }))
+      .filter((pair) => pair.score > 0),
+  );
   const pairs = new Map<WrittenScene, Scene>();
   const taken = new Set<Scene>();
   for (const { one, other } of sortBy(candidates, (pair) => -pair.score)) {
@@ -67,5 +111,6 @@ export function pairScenes(
     pairs.set(one, other);
     taken.add(other);
   }
+  pairRenamed(drafted, known, pairs);
   return pairs;
 }
