@@ -67,5 +67,5 @@ test('a shooter’s link to a staff screen opens their own tabs, and nobody sign
   await tap(page, 'Sign out anyway');
   await page.getByLabel('Email').clear();
   await tap(page, 'I have a code');
-  await expect(page.getByRole('alert')).toHaveText('Email is required.');
+  await expect(page.getByRole('alert')).toHaveText('Type your email address or your phone number.');
 });

@@ -6,8 +6,8 @@ import {
   Refusal,
   type ServerInfo,
   type SignedIn,
+  signInAddress,
   TokenRequest,
-  typedAddress,
   validate,
 } from '@shootday/core';
 import { Api } from '../api/api';
@@ -31,7 +31,7 @@ export function serverInfo(serverUrl: string): Promise<ServerInfo> {
 }
 
 export async function requestCode(serverUrl: string, address: string, app: 'phone' | 'planner'): Promise<void> {
-  await ask(new Api({ serverUrl }).post('auth/code', validate(CodeRequest, { ...typedAddress(address), app })));
+  await ask(new Api({ serverUrl }).post('auth/code', validate(CodeRequest, { ...signInAddress(address), app })));
 }
 
 export async function signIn(

@@ -1,4 +1,4 @@
-import { CodeRequest, mailAddressOf, typedAddress, validate } from '@shootday/core';
+import { mailAddressOf, signInAddress } from '@shootday/core';
 import { useState } from 'react';
 import { requestCode, signIn } from '../members/sign-in';
 import { useAccount } from './account';
@@ -33,14 +33,14 @@ export function useSignIn(app: 'phone' | 'planner', serverUrl: () => string, inv
         // A code is good only with its email and its server, and the next form has no field for either.
         if (asking) {
           serverUrl();
-          validate(CodeRequest, email.trim() ? typedAddress(email) : {});
+          signInAddress(email);
         }
         setAskingCode(asking);
       }),
     busy,
     error,
     sendCode: () => run(() => requestCode(serverUrl(), email, app).then(() => setAskingCode(true))),
-    enterCode: (code) => run(() => signIn(serverUrl(), { ...typedAddress(email), code }).then(enter)),
+    enterCode: (code) => run(() => signIn(serverUrl(), { ...signInAddress(email), code }).then(enter)),
     followLink: (link) => run(() => signIn(serverUrl(), { link }).then(enter)),
   };
 }

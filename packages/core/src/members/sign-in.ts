@@ -1,6 +1,8 @@
 import { z } from 'zod';
-import { Address } from '../deliveries/phone-number';
+import { validate } from '../actions/validate';
+import { Address, EmailOrPhone, typedAddress } from '../deliveries/phone-number';
 import { Email, Flag, Id, Name, oneOf, textUpTo } from '../records/fields';
+import { Refusal } from '../records/refusal';
 import { ROLES } from './roles';
 import { WorkspaceFields } from './workspace';
 
@@ -9,6 +11,8 @@ export const CANNOT_SIGN_IN = "Can't sign in right now, retry";
 export const SIGN_IN_NEEDS_SIGNAL =
   'There is no connection, and signing in again needs one. Until then you cannot open any shoot here.';
 export const SIGN_IN_MINUTES = 15;
+const TYPE_A_PHONE = 'Type your phone number in digits, such as +1 213 555 0100.';
+const TYPE_EITHER = 'Type your email address or your phone number.';
 
 export const SignInCode = textUpTo(20)
   .overwrite((code) => code.replace(/[\s-]/g, ''))
@@ -18,6 +22,13 @@ const LinkToken = textUpTo(200);
 export const CodeRequest = Address.extend({
   app: oneOf(['phone', 'planner']).optional().describe('Which app the mailed link opens.'),
 }).refine(({ email, phone }) => email ?? phone, { path: ['email'], error: 'is required' });
+
+/** What was typed into the sign-in field. Only text with an @ is taken to be meant as an email. */
+export function signInAddress(typed: string): Address {
+  if (!typed.includes('@') && !(/\d/.test(typed) && EmailOrPhone.safeParse(typed).success))
+    throw new Refusal('invalid', /^\s*[\d(+][^\p{L}]{3}/u.test(typed) ? TYPE_A_PHONE : TYPE_EITHER);
+  return validate(Address, typedAddress(typed));
+}
 
 export const TokenRequest = Address.extend({ code: SignInCode.optional(), link: LinkToken.optional() }).refine(
   ({ email, phone, code, link }) => link ?? ((email ?? phone) && code),
