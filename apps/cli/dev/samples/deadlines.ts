@@ -22,6 +22,9 @@ export async function addDeadlines({ dayOne, dayTwo }: SampleShoots): Promise<vo
   }
   placeUnderTheSunset(dayOne);
   dayOne.act('block.edit', { ...dayOne.block('Golden hour'), set: { endsBySunset: true } });
+  // The rolling shot overruns by the minute. These let a plan meet every deadline for another half an hour.
+  for (const [label, shortestMinutes] of Object.entries({ '4A': 20, '4B': 20, '7A': 35 }))
+    dayOne.act('shot.edit', { ...dayOne.shot(label), set: { shortestMinutes } });
   dayOne.act('booking.correctTimes', {
     ...dayOne.person('Greta Ashgrove'),
     set: { checkedInAt: dayOne.time('08:00') },
