@@ -1,6 +1,7 @@
 import {
   arrange,
   arrangementStep,
+  callFollows,
   dayOutOfDays,
   deriveId,
   problemOf,
@@ -11,11 +12,13 @@ import {
 } from '@shootday/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { ordersOf } from '../../../test/support/orders-of';
 import { rehearse } from '../../../test/support/rehearsal';
 import { upTo } from '../../../test/support/up-to';
 
 const DATES = ['2026-10-12', '2026-10-13', '2026-10-16'];
 const MINORS_MINUTES = 150;
+const MAKE_UP_MINUTES = 60;
 const id = (...parts) => deriveId('arranging', ...parts);
 const any = (...values) => fc.noBias(fc.constantFrom(...values));
 const exactly = (length, item) => fc.array(item, { minLength: length, maxLength: length });
@@ -87,7 +90,7 @@ function build({ priced, dropDays, days, cast, places, scenes }) {
       ...(day < 0 ? [] : [step('scene.move', { id: id('scene', n), toShootId: id('day', day) })]),
     ]),
     ...days.flatMap(({ sent }, n) => [
-      step('deadlines.edit', { id: id('day', n), set: { ageBands } }, id('day', n)),
+      step('deadlines.edit', { id: id('day', n), set: { ageBands, minorMealMinutes: MAKE_UP_MINUTES } }, id('day', n)),
       ...(sent ? [step('callsheet.send', {}, id('day', n))] : []),
     ]),
   ];
@@ -95,8 +98,52 @@ function build({ priced, dropDays, days, cast, places, scenes }) {
   return rehearsal;
 }
 
-/** A second, naive reading of the rules. The sun is up from 06:00 to 19:00, and the crew call takes half an hour. */
-function judge({ priced, dropDays = 99, days, cast, places, scenes }, dayOf) {
+// A second, naive reading of the rules. The sun is up from 06:00 to 19:00, and the crew call takes half an hour.
+
+const SUNSET = 19 * 60;
+
+/** `onSet` is when the minor is due there, if their call has gone out. Scenes that were only moved to a day run end to end. */
+function overrunIn(order, { call, hours }, onSet, isLaidOut) {
+  let [free, overrun] = [60 * call + 30, 0];
+  const withMinor = [];
+  for (const [n, { minutes, place, light, cast }] of order.entries()) {
+    if (isLaidOut && n > 0 && order[n - 1].place !== place) free += 60;
+    if (isLaidOut)
+      free = Math.max(free, light === 'NIGHT' && call + hours > 19 ? SUNSET : 0, cast.includes(0) ? (onSet ?? 0) : 0);
+    const lit = Math.max(0, Math.min(minutes, SUNSET - free));
+    overrun += { INT: 0, DAY: minutes - lit, NIGHT: lit }[light];
+    if (cast.includes(0)) withMinor.push(free, free + minutes);
+    free += minutes;
+  }
+  const due = onSet ?? withMinor[0];
+  const minors = [due - withMinor[0], withMinor.at(-1) - Math.min(23.5 * 60, due + MINORS_MINUTES)];
+  return (
+    overrun + sum([...minors.map((over) => 1000 * over), free - 60 * (call + hours)], (over) => Math.max(0, over || 0))
+  );
+}
+
+/** For a day and some scenes, the least overrun of all their orders. */
+function leastOverruns({ days, scenes }, rehearsal) {
+  const known = new Map();
+  const onSet = days.map((_, n) => {
+    const { day } = rehearsal.open(id('day', n));
+    const [booking] = day.bookings.where('personId', id('actor', 0));
+    return booking && !callFollows(day, booking)
+      ? (Date.parse(booking.onSetTime) - Date.parse(DATES[n])) / 60_000
+      : undefined;
+  });
+  function least(some, n) {
+    const stands = scenes.every((scene) => some.includes(scene) === (scene.day === n));
+    const laidOut = ordersOf(some).map((order) => overrunIn(order, days[n], onSet[n], true));
+    return Math.min(...laidOut, ...(stands ? [overrunIn(some, days[n], onSet[n], false)] : []));
+  }
+  return (some, n) => {
+    const key = [n, ...some.map((scene) => scenes.indexOf(scene))].join();
+    return known.get(key) ?? known.set(key, least(some, n)).get(key);
+  };
+}
+
+function judge({ priced, dropDays = 99, days, cast, places, scenes, leastOverrun }, dayOf) {
   const isFixed = ({ pinned, day }) => pinned && day >= 0;
   const onDay = days.map((_, day) => scenes.filter((_, n) => dayOf[n] === day));
   const minutesOf = (some) => sum(some, ({ minutes }) => minutes);
@@ -115,6 +162,7 @@ function judge({ priced, dropDays = 99, days, cast, places, scenes }, dayOf) {
   }
   const allowed =
     days.every((day, n) => excess(onDay[n], day) === excess(onDay[n].filter(isFixed), day)) &&
+    days.every((_, n) => leastOverrun(onDay[n], n) <= leastOverrun(onDay[n].filter(isFixed), n)) &&
     scenes.every((scene, n) =>
       isFixed(scene)
         ? dayOf[n] === scene.day
@@ -144,8 +192,9 @@ function judge({ priced, dropDays = 99, days, cast, places, scenes }, dayOf) {
 const byRank = (a, b) => a.map((figure, n) => figure - b[n]).find(Boolean) ?? 0;
 
 test('each plan is the best of every arrangement there is, and applying it gives what it said', async () => {
-  const property = fc.asyncProperty(films, any('cost', 'change'), async (film, aim) => {
-    const rehearsal = build(film);
+  const property = fc.asyncProperty(films, any('cost', 'change'), async (given, aim) => {
+    const rehearsal = build(given);
+    const film = { ...given, leastOverrun: leastOverruns(given, rehearsal) };
     const first = rehearsal.open(id('day', 0));
     const plan = await arrange(problemOf(first.project, stripboard(first.project, 0), 0), aim);
     const dayOf = ({ days }) =>

@@ -2,6 +2,7 @@ import {
   arrange,
   arrangementStep,
   arrangementText,
+  changesAnything,
   daysNeeded,
   dropEffects,
   moveStep,
@@ -101,6 +102,55 @@ test('scenes run end to end around lunch, and a night exterior waits for dark', 
       '19:00 1 Kitchen',
     ]);
   }
+});
+
+async function applyPlan(film, aim, now = 0) {
+  const arrangement = await arrange(problemOf(film.project, stripboard(film.project, now), now), aim);
+  film.act('batch', arrangementStep(PROJECT_ID, arrangement).args);
+  return arrangementText(arrangement, 'USD');
+}
+
+test('a day that only needs another order gets it, and pinned scenes that no order makes right are named', async () => {
+  const film = rehearseShortFilm();
+  const first = film.days[1];
+  first.act('shoot.edit', { id: first.id, set: { wrapTime: first.time('21:00') } });
+  edit(film, '9', { omitted: true });
+  edit(film, '1', { setting: 'EXT', timeOfDay: 'NIGHT' });
+  expect(dropEffects(problem(film), new Set())[0].faults).toEqual(['1 Kitchen is 1 h short of darkness']);
+  expect((await applyPlan(film, 'change')).headline).toBe('Changes the times of 1 day');
+  expect(plan(first)).toContain('19:00 1 Kitchen');
+  expect(changesAnything(await arrange(problem(film), 'change'))).toBe(false);
+
+  edit(film, '1', { minutes: 150, pinned: true });
+  const { sections } = arrangementText(await arrange(problem(film), 'change'), 'USD');
+  expect(sections[0]).toMatchObject({
+    title: 'Cannot be met',
+    lines: ['Day 1 · Mon 12 Oct: 30 min past wrap.', expect.stringContaining('pinned')],
+  });
+});
+
+test('a day under way takes an exterior only while there is light for it', async () => {
+  const film = rehearseShortFilm();
+  const first = film.days[1];
+  first.act('shoot.edit', { id: first.id, set: { wrapTime: first.time('23:00') } });
+  film.move('6', undefined);
+  edit(film, '6', { setting: 'EXT', timeOfDay: 'DAY' });
+  first.act('block.start', { id: first.block('Kitchen').id }, { at: '07:30' });
+  expect((await cheapestAt(film, '15:50')).today).toEqual(['1', '11', '4', '6']);
+  expect((await cheapestAt(film, '16:10')).today).toEqual(['1', '11', '4']);
+});
+
+test('a plan that is applied after its day has changed loses no block, and overlaps none', async () => {
+  const film = rehearseShortFilm();
+  const first = film.days[1];
+  const starts = [
+    { id: first.block('Crew call').id, start: first.time('07:00') },
+    { id: idOf('4'), start: first.time('07:30') },
+    { id: idOf('7'), start: first.time('08:00') },
+    { id: idOf('1'), start: first.time('08:15') },
+  ];
+  first.act('schedule.retime', { starts });
+  expect(plan(first)).toEqual(['07:00 Crew call', '07:30 4 Porch', '08:30 1 Kitchen', '09:30 11 Bedroom']);
 });
 
 test('a split scene shares its minutes, shots and pages, and is whole again when its parts meet', () => {

@@ -5,6 +5,7 @@ import {
   type ArgsOf,
   arrangementStep,
   arrangementText,
+  changesAnything,
   count,
   currencyOf,
   daysNeededText,
@@ -30,7 +31,9 @@ function ArrangeSheet({ opened }: { opened: Project }): ReactNode {
     <Sheet
       title={ARRANGE_THE_DAYS}
       detail={daysNeededText(problem)}
-      footer={<Button kind="solid" label="Apply this plan" disabled={!plan?.moved.length} onPress={apply} />}
+      footer={
+        <Button kind="solid" label="Apply this plan" disabled={!plan || !changesAnything(plan)} onPress={apply} />
+      }
     >
       <Stack padded gap="m">
         {aims.length > 1 && <Choice label="Aim" options={pick(AIM_LABELS, aims)} value={aim} onChange={setAim} />}

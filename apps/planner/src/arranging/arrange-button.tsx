@@ -7,6 +7,7 @@ import {
   ARRANGE_THE_DAYS,
   arrangementStep,
   arrangementText,
+  changesAnything,
   currencyOf,
   daysNeededText,
   type Project,
@@ -59,7 +60,7 @@ function Plans({ project, onDone }: { project: Project; onDone(): void }): React
           {daysNeededText(problem)}
         </Text>
         <Button
-          disabled={!plan?.moved.length}
+          disabled={!plan || !changesAnything(plan)}
           loading={busy}
           onClick={() => plan && run(() => client.dispatch(arrangementStep(project.details.id, plan)).then(onDone))}
         >

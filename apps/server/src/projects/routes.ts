@@ -31,6 +31,9 @@ const Plans = z.object({
     z.object({
       days: Days,
       unplaced: z.array(z.object({ sceneId: Id, reason: z.string() })),
+      unmet: z
+        .array(z.object({ shootId: Id, reason: z.string() }))
+        .describe('Limits that a day still passes, because of work that must stay on it.'),
       cost: Money.describe('Without rates, or for an AD, each cast or location day counts one.'),
       action: Step.describe('It applies the plan.'),
     }),
@@ -98,8 +101,11 @@ export function projectRoutes(app: App, services: Services): void {
       const problem = problemOf(project, stripboard(project, services.clock()), services.clock());
       const plan = await inTurn(() => arrange(problem, body.aim, () => setImmediate()));
       const unplaced = plan.unplaced.map(({ strip, reason }) => ({ sceneId: strip.scene.id, reason }));
+      const unmet = plan.days.flatMap(({ day, faults }) => faults.map((reason) => ({ shootId: day.id, reason })));
       return {
-        plans: [{ days: daysOf(plan), unplaced, cost: plan.figures.cost, action: arrangementStep(params.id, plan) }],
+        plans: [
+          { days: daysOf(plan), unplaced, unmet, cost: plan.figures.cost, action: arrangementStep(params.id, plan) },
+        ],
       };
     },
   );

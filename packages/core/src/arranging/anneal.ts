@@ -1,9 +1,12 @@
 import { sum } from '../records/lists';
+import type { Effort } from './find-order';
+import { OrderCheck } from './order-check';
 import { NO_DAY, type Problem } from './problem';
 import { FEW_DAYS, Shuffler } from './shuffler';
 import { Tally } from './tally';
 
 export type Aim = 'cost' | 'change';
+type Pause = () => Promise<void> | undefined;
 type Figure = 'unplaced' | 'cost' | 'moves' | 'unevenness' | 'callsChanged' | 'moved';
 
 const RANKS: Record<Aim, Figure[]> = {
@@ -16,6 +19,10 @@ const SHARES: Record<Aim, number[]> = { cost: [0.1, 1, 0.04, 0.04, 0.03], change
 const STEPS_PER_SCENE = 12_000;
 const MAX_STEPS = 550_000;
 const STEPS_BETWEEN_PAUSES = 250;
+/** Laying a scene out counts as this much of a step, so that tight days do not lengthen the search. */
+const STEPS_PER_TRY = 0.75;
+/** Where days must be laid out, that takes most of a round's steps. */
+const LONGER_ROUNDS = 5;
 
 /** A project of a few days settles quickly, and gains more from fresh starts, so it gets many short rounds. */
 function searchLength(scenes: number, days: number): Record<'inAll' | 'perRound', number> {
@@ -33,20 +40,25 @@ class Annealer {
   private bestFigures: number[];
   private readonly figures: number[];
   private readonly tally: Tally;
+  orders: OrderCheck;
   /** The size of a usual step in each figure. */
   private readonly scales: number[];
   private penalty = 1;
+  /** Before what laying out has used is taken off. */
+  private stepsLeft: number;
 
   constructor(
-    problem: Problem,
+    private readonly problem: Problem,
     private readonly ranks: Figure[],
   ) {
     const tally = new Tally(problem);
     const shuffler = new Shuffler(problem, tally);
+    const orders = new OrderCheck(problem, tally);
     const mean = (values: number[]): number => sum(values, Number) / values.filter(Boolean).length || 1;
     const minutes = mean(problem.work.map((work) => work.minutes));
     const cost = mean([...problem.cast.map(({ rate }) => rate), ...problem.fees]);
     this.tally = tally;
+    this.orders = orders;
     this.shuffler = shuffler;
     this.scales = ranks.map(
       (figure) =>
@@ -54,15 +66,14 @@ class Annealer {
     );
 
     // It starts from as much of today's schedule as is allowed, with the rest wherever it first fits.
-    function fits(index: number, day: number): boolean {
-      tally.put(index, day);
-      tally.recount();
-      return shuffler.allows(index, day) && tally.excess === 0;
-    }
     for (const index of shuffler.movable) tally.put(index, NO_DAY);
-    for (const index of shuffler.movable) [problem.work[index]?.day ?? NO_DAY, NO_DAY].some((day) => fits(index, day));
-    for (const index of shuffler.movable)
-      if (tally.dayOf[index] === NO_DAY) [...problem.days.keys(), NO_DAY].some((day) => fits(index, day));
+    for (const day of problem.days.keys()) {
+      const there = shuffler.movable.filter((index) => problem.work[index]?.day === day);
+      // A day that was timed by hand may be right only as a whole.
+      if (!this.place(there, day, 'thorough')) for (const index of there) this.place([index], day);
+    }
+    for (const index of shuffler.movable) this.placeAnywhere(index);
+    this.stepsLeft = STEPS_PER_TRY * orders.tries;
     this.best = tally.dayOf.slice();
     this.figures = ranks.map((figure) => tally[figure]);
     this.bestFigures = [...this.figures];
@@ -78,33 +89,68 @@ class Annealer {
   }
 
   search(rank: number, temperature: number): void {
-    const { shuffler } = this;
-    let breach = this.breach(rank);
+    const { shuffler, orders } = this;
+    let breach = this.breach(rank) + this.breachOf(orders.excess());
     let energy = this.energy(rank, breach);
-    let stepsInBreach = 0;
-    for (let step = 0; step < STEPS_BETWEEN_PAUSES; step++) {
+    let [steps, stepsInBreach] = [0, 0];
+    let chance: number | undefined;
+    function accepts(next: number): boolean {
+      if (next <= energy) return true;
+      chance ??= shuffler.random();
+      return chance < Math.exp((energy - next) / temperature);
+    }
+    this.stepsLeft += STEPS_BETWEEN_PAUSES;
+    for (; this.stepsLeft > STEPS_PER_TRY * orders.tries; steps++, this.stepsLeft--) {
       if (breach > 0) stepsInBreach++;
       if (!shuffler.shuffle()) continue;
-      const nextBreach = this.breach(rank);
-      const next = this.energy(rank, nextBreach);
+      chance = undefined;
+      let nextBreach = this.breach(rank);
       this.keepIfBest();
-      if (next > energy && shuffler.random() >= Math.exp((energy - next) / temperature)) {
-        shuffler.flip();
-      } else {
-        energy = next;
+      // Most changes fail on the totals, and their days are never laid out.
+      const passesTotals = accepts(this.energy(rank, nextBreach));
+      if (passesTotals) nextBreach += this.breachOf(orders.excess());
+      if (passesTotals && accepts(this.energy(rank, nextBreach))) {
+        energy = this.energy(rank, nextBreach);
         breach = nextBreach;
+      } else {
+        shuffler.flip();
       }
     }
-    this.penalty = Math.min(
-      1e6,
-      Math.max(0.5, this.penalty * (stepsInBreach > 0.9 * STEPS_BETWEEN_PAUSES ? 1.1 : 0.95)),
-    );
+    if (steps > 0)
+      this.penalty = Math.min(1e6, Math.max(0.5, this.penalty * (stepsInBreach > 0.9 * steps ? 1.1 : 0.95)));
   }
 
-  /** How far it is from keeping the limits and the earlier figures. It reads the figures as it goes. */
+  /** The search gives up on a day's order early, so work that it left out gets a thorough try. */
+  async placeLeftOver(pause: Pause): Promise<void> {
+    this.tally.putAll(this.best);
+    this.orders = new OrderCheck(this.problem, this.tally);
+    for (const index of this.shuffler.movable.filter((each) => this.best[each] === NO_DAY)) {
+      this.placeAnywhere(index, 'thorough');
+      await pause();
+    }
+    this.best = this.tally.dayOf.slice();
+  }
+
+  private placeAnywhere(index: number, effort?: Effort): void {
+    if (this.tally.dayOf[index] === NO_DAY) this.problem.days.some((_, day) => this.place([index], day, effort));
+  }
+
+  /** Puts work that has no day on this one, if all of it fits. */
+  private place(work: number[], day: number, effort?: Effort): boolean {
+    const { tally, shuffler, orders } = this;
+    if (!work.every((index) => shuffler.allows(index, day))) return false;
+    for (const index of work) tally.put(index, day);
+    tally.recount();
+    if (tally.excess === 0 && orders.excess(effort) === 0) return true;
+    for (const index of work) tally.put(index, NO_DAY);
+    tally.recount();
+    return false;
+  }
+
+  /** How far it is from keeping the days' totals and the earlier figures. It reads the figures as it goes. */
   private breach(rank: number): number {
     const { tally, ranks, figures, bestFigures, scales } = this;
-    let breach = tally.excess > 0 ? 0.2 + tally.excess / (scales[0] ?? 1) : 0;
+    let breach = this.breachOf(tally.excess);
     for (let index = 0; index < ranks.length; index++) {
       const figure = tally[ranks[index] ?? 'cost'];
       const over = figure - (bestFigures[index] ?? 0);
@@ -112,6 +158,10 @@ class Annealer {
       if (index < rank && over > 0) breach += 0.2 + over / (scales[index] ?? 1);
     }
     return breach;
+  }
+
+  private breachOf(minutes: number): number {
+    return minutes > 0 ? 0.2 + minutes / (this.scales[0] ?? 1) : 0;
   }
 
   private energy(rank: number, breach: number): number {
@@ -123,7 +173,7 @@ class Annealer {
     if (tally.excess > 0) return;
     let index = 0;
     while (index < figures.length - 1 && figures[index] === bestFigures[index]) index++;
-    if ((figures[index] ?? 0) >= (bestFigures[index] ?? 0)) return;
+    if ((figures[index] ?? 0) >= (bestFigures[index] ?? 0) || this.orders.excess() > 0) return;
     this.best = tally.dayOf.slice();
     this.bestFigures = [...figures];
   }
@@ -132,11 +182,7 @@ class Annealer {
 const [HOT, COLD] = [1.5, 0.06];
 
 /** The day of each piece of work. It calls `pause` every fraction of a millisecond, so that its caller can let other work in. */
-export async function anneal(
-  problem: Problem,
-  aim: Aim,
-  pause: () => Promise<void> | undefined,
-): Promise<Record<'first' | 'best', Int32Array>> {
+export async function anneal(problem: Problem, aim: Aim, pause: Pause): Promise<Record<'first' | 'best', Int32Array>> {
   const annealer = new Annealer(problem, RANKS[aim]);
   const first = annealer.best;
   const days = problem.days.filter(({ open }) => open).length;
@@ -144,7 +190,7 @@ export async function anneal(
   const { inAll, perRound } = searchLength(scenes, days);
   for (const [rank, share] of SHARES[aim].entries()) {
     const steps = (share * inAll) / annealer.shuffler.effort;
-    const rounds = Math.ceil(steps / perRound);
+    const rounds = Math.ceil(steps / perRound / (annealer.orders.hasDays ? LONGER_ROUNDS : 1));
     const stages = steps / rounds / STEPS_BETWEEN_PAUSES;
     for (let round = 0; round < rounds; round++) {
       annealer.restart();
@@ -155,5 +201,6 @@ export async function anneal(
       }
     }
   }
+  await annealer.placeLeftOver(pause);
   return { first, best: annealer.best };
 }

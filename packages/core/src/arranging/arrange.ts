@@ -1,19 +1,29 @@
 import type { Step } from '../actions/envelope';
 import { step } from '../actions/step';
 import { type ProjectDay, projectDayName } from '../projects/project';
-import { groupBy, sortBy, sum } from '../records/lists';
+import { sortBy, sum } from '../records/lists';
 import { projectScope } from '../records/scopes';
 import { type Aim, anneal } from './anneal';
-import { type BoardStrip, sceneIdsOf } from './board';
+import type { BoardStrip } from './board';
+import { DayPlanner } from './day-planner';
 import { faultsOn, holdDaysOf } from './drop-effects';
-import { NO_DAY, type Problem, type Work } from './problem';
+import { type Starts, startsOf } from './lay-out';
+import { NO_DAY, type Problem } from './problem';
 import { Tally } from './tally';
+import { isMove } from './timeline';
 
 export type { Aim };
 
 export interface Arrangement {
   aim: Aim;
-  days: { day: ProjectDay; strips: BoardStrip[]; changed: boolean }[];
+  days: {
+    day: ProjectDay;
+    strips: BoardStrip[];
+    /** Its new times, if it gets any. */
+    starts?: Starts;
+    /** The limits that it still passes, because of work that must stay on it. */
+    faults: string[];
+  }[];
   moved: { strip: BoardStrip; to?: ProjectDay }[];
   unplaced: { strip: BoardStrip; reason: string }[];
   /** Those who gain or lose a day that is under way, or whose calls have gone out. */
@@ -33,36 +43,42 @@ const figuresOf = (problem: Problem, tally: Tally): Figures => ({
   holdDays: holdDaysOf(problem, tally),
 });
 
-/** A location at a time. Minors and daylight come early, and darkness last. */
-function inShootingOrder({ cast }: Problem, work: Work[]): Work[] {
-  const lateness = (each: Work): number => {
-    if (each.light === 'darkness') return 100;
-    return each.cast.some((who) => cast[who]?.limits) ? -2 : -Number(each.light === 'daylight');
-  };
-  const locations = [...groupBy(work, ({ location }) => location).values()];
-  return sortBy(locations, (there) => sum(there, lateness)).flatMap((there) =>
-    sortBy(
-      there,
-      lateness,
-      ({ strip }) => strip.scene.title ?? '',
-      ({ strip }) => strip.scene.order,
-    ),
-  );
-}
-
 /** What stops it on the day where it comes nearest to fitting. */
-function whyUnplaced(problem: Problem, tally: Tally, index: number): string {
+function whyUnplaced(problem: Problem, tally: Tally, planners: DayPlanner[], index: number): string {
   const tries = problem.days.flatMap(({ day, open }, at) => {
+    const planner = planners[at];
+    if (!planner || !open || problem.work[index]?.tooLateFor.includes(at)) return [];
     tally.put(index, at);
     const isBarred = Number(problem.work[index]?.unavailable[at]?.length);
-    return open && !problem.work[index]?.tooLateFor.includes(at)
-      ? { day, isBarred, excess: sum(Object.values(tally.excessOn(at)), Number), faults: faultsOn(problem, tally, at) }
-      : [];
+    const excess = sum(Object.values(tally.excessOn(at)), Number);
+    return { day, planner, isBarred, excess, faults: faultsOn(problem, tally, at), work: tally.workOn(at) };
   });
   tally.put(index, NO_DAY);
-  const [nearest] = sortBy(tries, 'isBarred', 'excess');
-  if (nearest) return `Nearest is ${projectDayName(nearest.day)}: ${nearest.faults.join(', ')}.`;
-  return problem.days.some(({ open }) => open) ? 'The last day began without its cast or location.' : 'No day is open.';
+  const [nearest] = sortBy(tries, 'isBarred', 'excess', ({ excess, work }) => (excess > 0 ? 0 : work.length));
+  if (!nearest)
+    return problem.days.some(({ open }) => open)
+      ? 'The last day began without its cast or location.'
+      : 'No day is open.';
+  const { day, planner, faults, work } = nearest;
+  const reasons = faults.length > 0 ? faults : planner.faults(planner.plan(work, 'nearest').layout);
+  return `Nearest is ${projectDayName(day)}${reasons.length > 0 ? `: ${reasons.join(', ')}` : ''}.`;
+}
+
+function plannedDay(problem: Problem, tally: Tally, planner: DayPlanner, at: number): Arrangement['days'][number] {
+  const { day } = problem.days[at] as Problem['days'][number];
+  const work = tally.workOn(at);
+  const { layout, stands } = planner.plan(work, 'thorough');
+  return {
+    day,
+    strips: (stands ? work : planner.inRunningOrder(work, layout)).map(({ strip }) => strip),
+    starts: stands || day.status !== 'planned' ? undefined : startsOf(layout),
+    faults: planner.faults(layout),
+  };
+}
+
+function movesIn(strips: BoardStrip[]): number {
+  const places = strips.flatMap(({ scene }) => scene.locationId ?? []);
+  return places.filter((place, index) => isMove(places[index - 1], place)).length;
 }
 
 /** It changes nothing. The same problem always gives the same arrangement. */
@@ -77,30 +93,26 @@ export async function arrange(
   tally.putAll(first);
   const otherwise = figuresOf(problem, tally);
   tally.putAll(best);
+  const planners = days.map((_, at) => new DayPlanner(problem, at));
+  const planned = planners.map((planner, at) => plannedDay(problem, tally, planner, at));
+  const figures = { ...figuresOf(problem, tally), moves: sum(planned, ({ strips }) => movesIn(strips)) };
+  const toTell = cast.flatMap(({ name }, who) => (tally.isCallChanged(who) ? name : []));
+  const unplaced: Arrangement['unplaced'] = [];
+  for (const [index, { strip }] of work.entries()) {
+    if (best[index] !== NO_DAY) continue;
+    unplaced.push({ strip, reason: whyUnplaced(problem, tally, planners, index) });
+    await pause();
+  }
   return {
     aim,
     priced,
     otherwise,
-    figures: figuresOf(problem, tally),
-    toTell: cast.flatMap(({ name }, who) => (tally.isCallChanged(who) ? name : [])),
-    days: days.map(({ day }, at) => {
-      const there = work.filter((_, index) => best[index] === at);
-      const gains = there.some((each) => each.day !== at);
-      const ordered =
-        day.status === 'planned' && gains
-          ? inShootingOrder(problem, there)
-          : sortBy(there, (each) => Number(each.day !== at));
-      return {
-        day,
-        strips: ordered.map(({ strip }) => strip),
-        changed: work.some((each, index) => (each.day === at) !== (best[index] === at)),
-      };
-    }),
+    figures,
+    toTell,
+    unplaced,
+    days: planned,
     moved: work.flatMap(({ strip, day }, index) =>
       best[index] === day ? [] : { strip, to: days[best[index] ?? NO_DAY]?.day },
-    ),
-    unplaced: work.flatMap(({ strip }, index) =>
-      best[index] === NO_DAY ? { strip, reason: whyUnplaced(problem, tally, index) } : [],
     ),
   };
 }
@@ -110,14 +122,21 @@ export function moveStep({ scene, shootId, isPart }: BoardStrip, toShootId: stri
   return step('scene.move', { id: scene.id, fromShootId, toShootId: toShootId ?? null });
 }
 
+export function changesAnything({ moved, days }: Arrangement): boolean {
+  return moved.length > 0 || days.some(({ starts }) => starts);
+}
+
 /** One action, with one undo. */
 export function arrangementStep(projectId: string, { days, moved }: Arrangement): Step {
+  // A day under way takes scenes in the order that they arrive.
+  const inOrder = days.flatMap(({ strips }) => strips);
   const actions = [
-    ...moved.map(({ strip, to }) => ({ ...moveStep(strip, to?.id), projectId })),
-    ...days.flatMap(({ day, strips, changed }) =>
-      changed && day.status === 'planned'
-        ? [step('schedule.orderScenes', { sceneIds: sceneIdsOf(strips) }, day.id), step('cast.standDown', {}, day.id)]
-        : [],
+    ...sortBy(moved, ({ strip }) => inOrder.indexOf(strip)).map(({ strip, to }) => ({
+      ...moveStep(strip, to?.id),
+      projectId,
+    })),
+    ...days.flatMap(({ day, starts }) =>
+      starts ? [step('schedule.retime', { starts }, day.id), step('cast.standDown', {}, day.id)] : [],
     ),
   ];
   return step('batch', { summary: 'Arrange the days', actions }, projectScope(projectId));

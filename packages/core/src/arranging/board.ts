@@ -15,6 +15,7 @@ export interface BoardStrip {
   key: string;
   scene: Scene;
   shootId?: string;
+  blockId?: string;
   minutes: number;
   pageEighths: number;
   progress: Strip['progress'];
@@ -49,7 +50,7 @@ function stripsOf(project: Project, scene: Scene, now: number): BoardStrip[] {
   const waits =
     state !== 'omitted' &&
     (hasWaitingPart(project, scene) || ((state === 'owed' || state === 'unscheduled') && !all.some(hasWorkLeft)));
-  const parts: Pick<BoardStrip, 'shootId' | 'minutes' | 'progress'>[] = [
+  const parts: Pick<BoardStrip, 'shootId' | 'blockId' | 'minutes' | 'progress'>[] = [
     ...sortBy(all, ({ shootId }) => project.projectDays.get(shootId)?.date ?? ''),
     ...(waits
       ? [{ minutes: all.length > 0 ? minutesOfPart(scene, shots) : scene.minutes, progress: 'to_shoot' as const }]
@@ -58,10 +59,11 @@ function stripsOf(project: Project, scene: Scene, now: number): BoardStrip[] {
   const whole = sum(parts, ({ minutes }) => minutes) || 1;
   const eighthsUpTo = (end: number): number =>
     Math.round(((scene.pageEighths ?? 0) * sum(parts.slice(0, end), ({ minutes }) => minutes)) / whole);
-  return parts.map(({ shootId, minutes, progress }, index) => ({
+  return parts.map(({ shootId, blockId, minutes, progress }, index) => ({
     key: `${scene.id}/${index}`,
     scene,
     shootId,
+    blockId,
     minutes,
     progress,
     pageEighths: parts.length > 1 ? eighthsUpTo(index + 1) - eighthsUpTo(index) : (scene.pageEighths ?? 0),

@@ -1,9 +1,10 @@
 import { sum } from '../records/lists';
 import { formatMinutes } from '../time';
-import type { Problem } from './problem';
+import { DayPlanner } from './day-planner';
+import type { Problem, Work } from './problem';
 import { Tally } from './tally';
 
-/** The limits that a day passes as the tally has it, and who or what cannot be had. */
+/** The totals that a day passes as the tally has it, and who or what cannot be had. */
 export function faultsOn({ work, cast, days }: Problem, tally: Tally, day: number): string[] {
   const { room, daylight, darkness } = tally.excessOn(day);
   const missing = new Set(
@@ -20,6 +21,13 @@ export function faultsOn({ work, cast, days }: Problem, tally: Tally, day: numbe
         tally.minorsExcess(who, day) > 0 && `${formatMinutes(tally.minorsExcess(who, day))} past ${name}’s hours`,
     ),
   ].filter((fault) => fault !== false);
+}
+
+/** What is wrong with the day's times as they stand, or with this work on it, unless an order is soon found. */
+function faultsInTiming(problem: Problem, day: number, work: Work[] | false): string[] {
+  const planner = new DayPlanner(problem, day);
+  if (!work) return planner.faults();
+  return planner.orderMatters ? planner.faults(planner.plan(work, 'quick').layout) : [];
 }
 
 export function holdDaysOf({ cast, days }: Problem, tally: Tally): number {
@@ -43,8 +51,9 @@ export function dropEffects(problem: Problem, keys: ReadonlySet<string>): DropEf
   return problem.days.map((_, day) => {
     for (const index of dragged) tally.put(index, day);
     tally.recount();
+    const faults = faultsOn(problem, tally, day);
     return {
-      faults: faultsOn(problem, tally, day),
+      faults: faults.length > 0 ? faults : faultsInTiming(problem, day, dragged.length > 0 && tally.workOn(day)),
       holdDays: dragged.length > 0 ? holdDaysOf(problem, tally) - holdDays : 0,
       cost: tally.cost - cost,
     };

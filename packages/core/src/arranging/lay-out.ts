@@ -1,14 +1,21 @@
-import { rulesOf } from '../deadlines/presets';
+import { outlineOf } from '../projects/day-outline';
 import { sortBy } from '../records/lists';
+import type { Project } from '../records/scopes';
 import type { MutableDay } from '../records/working-copy';
 import { type Block, isUntouched, plannedEnd } from '../schedule/block';
 import { placeOf } from '../schedule/place';
 import { workBlocks } from '../schedule/running-order';
 import type { Location } from '../shoots/location';
-import { laterOf, minutesLater, toIso } from '../time';
-import { lightNeeded } from './light';
+import { laterOf, MINUTE, toIso } from '../time';
+import { dayShapeOf, isMovableScene } from './day-shape';
+import { type Layout, layOutInOrder, slotsOf } from './timeline';
 
-const USUAL_MINUTES_TO_LUNCH = 6 * 60;
+/** `id` is a block's, or a scene's. */
+export type Starts = { id: string; start: string }[];
+
+export function startsOf(layout: Layout): Starts {
+  return slotsOf(layout).map(({ item, start }) => ({ id: item.id, start: toIso(start * MINUTE) }));
+}
 
 /** The crew is called to where the first scene is, unless the main location was chosen apart from that or has gone out. */
 function followFirstScene(day: MutableDay, was: Block | undefined, first: Block | undefined): void {
@@ -36,73 +43,33 @@ function followCompany(day: MutableDay): void {
   }
 }
 
-/**
- * Runs the scenes that have not begun end to end in this order, with time for each company move. Lunch comes before the
- * scene that would make it late, an exterior waits for its light, and every other block stays at about its time.
- */
-export function layOut(
-  day: MutableDay,
-  sceneIds: readonly string[],
-  sun: { sunrise: number; sunset: number },
-  moveMinutes: number,
-): void {
+/** Gives the blocks that are ahead this order and these times. Any that are not named follow, and none overlaps the last. */
+export function retime(day: MutableDay, starts: Starts): void {
   const blocks = workBlocks(day);
-  const past = blocks.slice(0, blocks.map(isUntouched).lastIndexOf(false) + 1);
-  const ahead = blocks.slice(past.length);
-  const [first] = ahead;
-  if (!first) return;
-
-  const isScene = ({ sceneId, fixed }: Block): boolean => sceneId !== undefined && !fixed;
-  const scenes = sortBy(ahead.filter(isScene), ({ sceneId = '' }) =>
-    sceneIds.includes(sceneId) ? sceneIds.indexOf(sceneId) : sceneIds.length,
-  );
-  const lastBegun = past.filter(({ sceneId }) => sceneId).pop();
-  const hasMoved = past.slice(lastBegun && past.indexOf(lastBegun)).some(({ type }) => type === 'travel');
-  const afterMoves = scenes.filter((scene, index) => {
-    const previous = scenes[index - 1] ?? (hasMoved ? undefined : lastBegun);
-    return previous && placeOf(day, previous) !== placeOf(day, scene);
-  });
-  // Travel before the day's first scene is no company move.
-  const firstScene = blocks.findIndex(({ sceneId }) => sceneId);
-  const travels = ahead
-    .filter((block) => block.type === 'travel' && !block.fixed && blocks.indexOf(block) > firstScene)
-    .slice(0, afterMoves.length);
-  const others = ahead.filter((block) => !isScene(block) && !travels.includes(block));
-  const lunch = blocks.find(({ type }) => type === 'lunch');
-  const lunchDue = minutesLater(
-    (past[0] ?? first).plannedStart,
-    rulesOf(day).firstMealMinutes ?? USUAL_MINUTES_TO_LUNCH,
-  );
-  let { order, plannedStart: free } = first;
-  function put({ id, fixed, plannedStart }: Block, notBefore = free): void {
-    const start = fixed ? plannedStart : laterOf(free, notBefore);
-    free = laterOf(free, plannedEnd(day.blocks.update(id, { order: order++, plannedStart: start })));
+  const ahead = blocks.slice(blocks.map(isUntouched).lastIndexOf(false) + 1);
+  const places = new Map<string | undefined, number>(starts.map(({ id }, index) => [id, index]));
+  const placeIn = ({ id, sceneId }: Block): number => places.get(id) ?? places.get(sceneId) ?? starts.length;
+  let order = ahead[0]?.order ?? 0;
+  let free: string | undefined;
+  for (const block of sortBy(ahead, placeIn)) {
+    const wanted = starts[placeIn(block)]?.start ?? free ?? block.plannedStart;
+    const plannedStart = block.fixed ? block.plannedStart : laterOf(wanted, free ?? wanted);
+    const end = plannedEnd(day.blocks.update(block.id, { order: order++, plannedStart }));
+    free = laterOf(end, free ?? end);
   }
-  function goesBefore(other: Block, start: string, end: string): boolean {
-    if (other.fixed) return other.plannedStart < end;
-    return other === lunch ? lunchDue < end : other.plannedStart <= start;
-  }
-
-  for (const scene of scenes) {
-    const moves = afterMoves.includes(scene);
-    const travel = moves ? travels.shift() : undefined;
-    // The first scene's start already allows for a move before it.
-    const minutes = travel?.plannedMinutes ?? (moves && scene !== scenes[0] ? moveMinutes : 0);
-    const light = lightNeeded(scene);
-    const lit = light && toIso(light === 'daylight' ? sun.sunrise : sun.sunset);
-    const notBefore = lit && lit < day.shoot.wrapTime ? lit : free;
-    const start = (): string => laterOf(minutesLater(free, minutes), notBefore);
-    while (others[0] && goesBefore(others[0], start(), minutesLater(start(), scene.plannedMinutes)))
-      for (const other of others.splice(0, 1)) put(other);
-    if (travel) put(travel);
-    else free = minutesLater(free, minutes);
-    put(scene, notBefore);
-  }
-  for (const other of others) put(other, other === lunch && other.plannedStart > lunchDue ? free : other.plannedStart);
-  followFirstScene(
-    day,
-    blocks[firstScene],
-    workBlocks(day).find(({ sceneId }) => sceneId),
-  );
+  const isScene = ({ sceneId }: Block): boolean => sceneId !== undefined;
+  followFirstScene(day, blocks.find(isScene), workBlocks(day).find(isScene));
   followCompany(day);
+}
+
+/** Someone chose this order, so a scene does not wait for a call that was typed or sent. The callsheet warns of that. */
+export function layOut(day: MutableDay, project: Project, sceneIds: readonly string[]): void {
+  const [first] = workBlocks(day);
+  if (!first) return;
+  const shape = dayShapeOf(project, { ...day.shoot, start: first.plannedStart }, outlineOf(day));
+  const scenes = sortBy(shape.ahead.filter(isMovableScene), ({ id }) => {
+    const place = sceneIds.indexOf(day.blocks.get(id)?.sceneId ?? '');
+    return place < 0 ? sceneIds.length : place;
+  });
+  retime(day, startsOf(layOutInOrder(shape, scenes, false)));
 }

@@ -1,11 +1,11 @@
 import type { Project } from '../records/scopes';
 import type { Scene } from '../scenes/scene';
 import { isExterior } from '../schedule/block';
-import { sunAt } from '../schedule/daylight';
+import { type Daylight, sunAt } from '../schedule/daylight';
 import { pinOf } from '../shoots';
 import type { Shoot } from '../shoots/shoot';
 import { fold } from '../text';
-import { instantAt, toMs } from '../time';
+import { DAY, instantAt, MINUTE, type Moment, toMs } from '../time';
 
 type Heading = Pick<Scene, 'setting' | 'timeOfDay'>;
 
@@ -18,18 +18,60 @@ export function stripColour(scene: Heading): keyof typeof STRIP_COLOURS {
   return isExterior(scene) ? 'yellow' : 'white';
 }
 
-export function lightNeeded(scene: Heading): 'daylight' | 'darkness' | undefined {
+export type Light = 'daylight' | 'darkness';
+
+export function lightNeeded(scene: Heading): Light | undefined {
   if (!isExterior(scene)) return undefined;
   return isNight(scene) ? 'darkness' : 'daylight';
 }
 
-/** At the first location that has coordinates. Without one, the sun is taken to be up from 06:00 to 19:00. */
-export function sunOn(
+/** Below 0 for an exterior at dawn, and above it for one at dusk. */
+export function twilightOf(scene: Heading): number {
+  const time = isExterior(scene) ? fold(scene.timeOfDay ?? '') : '';
+  return Number(/dusk|sunset|evening|twilight|golden|magic/.test(time)) - Number(/dawn|sunrise/.test(time));
+}
+
+/** Laying out counts time in minutes since 1970. */
+export const inMinutes = (moment: Moment): number => (toMs(moment) / MINUTE) | 0;
+export const MINUTES_A_DAY = DAY / MINUTE;
+
+export type Sun = Record<'sunrise' | 'sunset', number>;
+
+/** At each location that has a pin. `usual` is the first of those, or with none, from 06:00 to 19:00. */
+export function sunsOn(
   project: Project,
   { date, timeZone }: Pick<Shoot, 'date' | 'timeZone'>,
-): { sunrise: number; sunset: number } {
-  const at = (clock: string): string => instantAt(date, clock, timeZone);
-  const pin = project.projectLocations.all().map(pinOf).find(Boolean);
-  const { sunrise = toMs(at('06:00')), sunset = toMs(at('19:00')) } = pin ? sunAt(at('12:00'), pin.lat, pin.lng) : {};
-  return { sunrise, sunset };
+): { usual: Sun; byPlace: Map<string | undefined, Sun> } {
+  const [morning = '', noon = '', evening = ''] = ['06:00', '12:00', '19:00'].map((clock) =>
+    instantAt(date, clock, timeZone),
+  );
+  const sunOf = ({ sunrise, sunset }: Daylight): Sun => ({
+    sunrise: inMinutes(sunrise ?? morning),
+    sunset: inMinutes(sunset ?? evening),
+  });
+  const pinned = project.projectLocations.all().flatMap((place) => {
+    const pin = pinOf(place);
+    return pin ? [[place.id, sunOf(sunAt(noon, pin.lat, pin.lng))] as const] : [];
+  });
+  return { usual: pinned[0]?.[1] ?? sunOf({}), byPlace: new Map(pinned) };
+}
+
+/** It counts the next morning too, for a night shoot. */
+function daylightBetween({ sunrise, sunset }: Sun, from: number, to: number): number {
+  const today = Math.min(to, sunset) - Math.max(from, sunrise);
+  const tomorrow = Math.min(to, sunset + MINUTES_A_DAY) - Math.max(from, sunrise + MINUTES_A_DAY);
+  return Math.max(0, today) + Math.max(0, tomorrow);
+}
+
+export function lightBetween(light: Light, sun: Sun, from: number, to: number): number {
+  const daylight = daylightBetween(sun, from, to);
+  return light === 'daylight' ? daylight : Math.max(0, to - from) - daylight;
+}
+
+/** When an exterior that is ready at `ready` has its light. It waits for none that comes after wrap. */
+export function whenLit(light: Light, { sunrise, sunset }: Sun, ready: number, minutes: number, wrap: number): number {
+  const isDay = light === 'daylight';
+  const start = isDay && sunrise < wrap ? Math.max(ready, sunrise) : ready;
+  const comesAgain = isDay ? sunrise + MINUTES_A_DAY : sunset;
+  return start + minutes > (isDay ? sunset : sunrise) && comesAgain < wrap ? Math.max(start, comesAgain) : start;
 }

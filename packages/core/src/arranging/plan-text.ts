@@ -28,24 +28,39 @@ export function arrangementText(
   const saving = figures.unplaced === otherwise.unplaced ? otherwise.cost - figures.cost : 0;
   const against = moved.every(({ strip }) => strip.shootId) ? '' : ' over script order';
   const arriving = new Set(moved.map(({ strip }) => strip));
-  const changes = days.flatMap(({ day, strips }) => {
+  const changes = days.flatMap(({ day, strips, starts }) => {
     const names = strips.filter((strip) => arriving.has(strip)).map(({ scene }) => sceneName(scene));
-    return names.length > 0 ? `${projectDayName(day)} gets ${names.join(', ')}` : [];
+    if (names.length > 0) return `${projectDayName(day)} gets ${names.join(', ')}`;
+    if (!starts || moved.some(({ strip }) => strip.shootId === day.id)) return [];
+    return line(`${projectDayName(day)} gets new times`, strips.map(({ scene }) => sceneName(scene)).join(', '));
   });
+  const unmet = days.flatMap(({ day, faults }) =>
+    faults.length > 0 ? `${projectDayName(day)}: ${faults.join(', ')}.` : [],
+  );
   const effect =
     saving === 0
       ? `Moves ${count(moved.length, 'scene')}`
       : saving > 0
         ? `Saves ${amount(saving)}${against}`
         : `Costs ${amount(-saving)} more`;
+  const inPlace =
+    changes.length > 0 ? `Changes the times of ${count(changes.length, 'day')}` : 'Nothing better was found';
   return {
-    headline: moved.length > 0 ? effect : 'Nothing better was found',
+    headline: moved.length > 0 ? effect : inPlace,
     detail: line(
       `${amount(figures.cost)} for cast and locations`,
       count(figures.holdDays, 'hold day'),
       count(figures.moves, 'company move'),
     ),
     sections: [
+      {
+        title: 'Cannot be met',
+        warns: true,
+        lines:
+          unmet.length > 0
+            ? [...unmet, 'A plan leaves pinned and split scenes, set times, and a day under way as they are.']
+            : [],
+      },
       {
         title: 'Does not fit',
         warns: true,

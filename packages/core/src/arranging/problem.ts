@@ -1,15 +1,14 @@
-import { isMinor } from '../check-in/booking';
-import { ageBandOf } from '../deadlines/list-deadlines';
-import { asBooked } from '../people/as-booked';
 import type { Person } from '../people/person';
 import { peopleIn } from '../projects/casting';
 import { type ProjectDay, USUAL_MOVE_MINUTES } from '../projects/project';
 import { sortBy, sum } from '../records/lists';
 import type { Project } from '../records/scopes';
 import type { Scene } from '../scenes/scene';
-import { DAY, instantAt, MINUTE, minutesBetween, toMs } from '../time';
+import { DAY, minutesBetween, toMs } from '../time';
 import type { Board, BoardDay, BoardStrip } from './board';
-import { lightNeeded, sunOn } from './light';
+import { type DayShape, dayShapeOf } from './day-shape';
+import { NEVER } from './hours';
+import { inMinutes, type Light, lightBetween, lightNeeded, twilightOf } from './light';
 
 // A project as numbers. Days, cast and locations are known by their places in these lists.
 
@@ -21,7 +20,8 @@ export interface Work {
   cast: number[];
   /** −1 for none. */
   location: number;
-  light: ReturnType<typeof lightNeeded>;
+  light: Light | undefined;
+  twilight: number;
   /** Where it is now. */
   day: number;
   fixed: boolean;
@@ -31,10 +31,16 @@ export interface Work {
   tooLateFor: number[];
 }
 
+interface ProblemDay extends Pick<BoardDay, 'day' | 'open'>, Record<'room' | Light | 'calendarDay', number> {
+  shape: DayShape;
+  /** The time now, if the day is under way. */
+  underWayAt: number | undefined;
+}
+
 export interface Problem {
   work: Work[];
-  days: (Pick<BoardDay, 'day' | 'open'> & Record<'room' | 'daylight' | 'darkness' | 'calendarDay', number>)[];
-  /** `limits` are a minor's minutes on each day, and `worked` the days that they were called for and have begun. */
+  days: ProblemDay[];
+  /** `limits` are the most minutes that they can shoot on each day, and `worked` the days that they were called for and have begun. */
   cast: { name: string; isCharacter: boolean; rate: number; limits?: number[]; worked: number[] }[];
   fees: number[];
   /** Without rates and fees, each day counts one. */
@@ -43,24 +49,10 @@ export interface Problem {
   dropDays: number;
 }
 
-/** The minutes of a day's hours that fall in a span, or in the same span on the next date. */
-function minutesWithin({ start, wrapTime }: ProjectDay, from: number, to: number): number {
-  const overlap = (shift: number): number =>
-    Math.max(0, Math.min(toMs(wrapTime), to + shift) - Math.max(toMs(start), from + shift));
-  return Math.round((overlap(0) + overlap(DAY)) / MINUTE);
-}
-
-function minorsMinutes(person: Person, day: ProjectDay): number {
-  const booked = asBooked(person, day);
-  const band = isMinor(booked) && ageBandOf(day, booked.age ?? 0);
-  if (!band) return Number.POSITIVE_INFINITY;
-  const [from = 0, to = 0] = [band.earliest, band.latest].map((clock) =>
-    toMs(instantAt(day.date, clock, day.timeZone)),
-  );
-  return Math.min(
-    booked.age === undefined ? Number.POSITIVE_INFINITY : band.onSiteMinutes,
-    minutesWithin(day, from, to > from ? to : to + DAY),
-  );
+function minutesOnSet({ id }: Person, { day, shape }: ProblemDay): number {
+  const hours = shape.hours.get(id);
+  if (!hours) return NEVER;
+  return Math.max(0, Math.min(hours.longest, hours.until - Math.max(hours.from, inMinutes(day.start))));
 }
 
 /** Live, or past the call that was sent, though no tap has come from the set. */
@@ -99,16 +91,18 @@ export function problemOf(project: Project, board: Board, now: number): Problem 
   const lastBegun = board.days.map(({ day }) => day.status !== 'planned').lastIndexOf(true);
   const days = board.days.map((boardDay) => {
     const { day, open } = boardDay;
-    const { sunrise, sunset } = sunOn(project, day);
-    const daylight = minutesWithin(day, sunrise, sunset);
-    const darkness = minutesBetween(day.start, day.wrapTime) - daylight;
+    const shape = dayShapeOf(project, day, day.outline);
+    const most = (light: Light): number =>
+      Math.max(...shape.suns.map((sun) => lightBetween(light, sun, inMinutes(day.start), shape.wrap)));
     const isPassed = day.date < (board.days[lastBegun]?.day.date ?? '');
     return {
       day,
       open: open && !isPassed,
       room: roomOf(boardDay, now),
-      daylight,
-      darkness,
+      daylight: most('daylight'),
+      darkness: most('darkness'),
+      shape,
+      underWayAt: isUnderWay(day, now) ? inMinutes(now) : undefined,
       calendarDay: toMs(day.date) / DAY,
     };
   });
@@ -121,13 +115,13 @@ export function problemOf(project: Project, board: Board, now: number): Problem 
     places.some(({ dayFee }) => dayFee) || characters.some(({ personId }) => project.people.get(personId)?.dayRate);
   const cast = parts.map(({ name, personId }) => {
     const person = project.people.get(personId);
-    const mayBeMinor = person && (person.birthDate || isMinor(person));
+    const isLimited = person && days.some(({ shape }) => shape.hours.has(person.id));
     const rate = priced ? (person?.dayRate ?? 0) : 1;
     return {
       name: person?.name ?? name ?? '',
       isCharacter: name !== undefined,
       rate: name ? rate : 0,
-      limits: mayBeMinor ? days.map(({ day }) => minorsMinutes(person, day)) : undefined,
+      limits: isLimited ? days.map((day) => minutesOnSet(person, day)) : undefined,
       worked: days.flatMap(({ day }, index) =>
         day.status !== 'planned' && !day.off && person?.shootIds?.includes(day.id) ? index : [],
       ),
@@ -140,6 +134,7 @@ export function problemOf(project: Project, board: Board, now: number): Problem 
   function workOf(strip: BoardStrip, day: number): Work {
     const { scene, minutes, progress, isPart } = strip;
     const needs = needsOf(project, scene);
+    const hasFixedTime = days[day]?.shape.ahead.some(({ id, fixed }) => fixed && id === strip.blockId) === true;
     const limited = needs.filter(({ unavailable }) => unavailable);
     // A day under way takes only work that has no day, and whose people and place it already has.
     const mayJoin = ({ day: { id } }: BoardDay): boolean =>
@@ -152,8 +147,11 @@ export function problemOf(project: Project, board: Board, now: number): Problem 
       ),
       location: indexOf.get(scene.locationId ?? '') ?? -1,
       light: lightNeeded(scene),
+      twilight: twilightOf(scene),
       day,
-      fixed: day !== NO_DAY && (scene.pinned === true || progress !== 'to_shoot' || isPart || staying.has(strip)),
+      fixed:
+        day !== NO_DAY &&
+        (scene.pinned === true || hasFixedTime || progress !== 'to_shoot' || isPart || staying.has(strip)),
       tooLateFor: underWay.flatMap((each) => (mayJoin(each) ? [] : board.days.indexOf(each))),
       unavailable: days.map(({ day: { date } }) =>
         limited.flatMap(({ name, unavailable }) => (unavailable?.includes(date) ? name : [])),

@@ -1,5 +1,6 @@
 // biome-ignore-all lint/style/noNonNullAssertion: every index is made from these lists, and this is the search's inner loop
-import { isCalled, NO_DAY, type Problem } from './problem';
+import { isCalled, NO_DAY, type Problem, type Work } from './problem';
+import { scramble } from './scramble';
 
 /** What a day has too much of. */
 export interface Excess {
@@ -14,6 +15,8 @@ const zeros = (length: number): Float64Array => new Float64Array(length);
 /** Where each piece of work is, with the figures that rank that arrangement. Moving one recounts only what it touches. */
 export class Tally {
   readonly dayOf: Int32Array;
+  /** For each day, a hash of which work is on it: the sum of a random number for each. */
+  readonly keys: Float64Array;
   /** The minutes by which days pass their limits, beyond what their fixed work already does. */
   excess = 0;
   unplaced = 0;
@@ -25,6 +28,7 @@ export class Tally {
   moved = 0;
 
   private readonly dayCount: number;
+  private readonly workKeys: number[];
   private readonly minors: number[];
   /** By cast or location, then by day. */
   private readonly scenes: Float64Array;
@@ -44,6 +48,8 @@ export class Tally {
     const { length } = days;
     this.dayCount = length;
     this.dayOf = new Int32Array(work.length).fill(NO_DAY);
+    this.keys = zeros(length);
+    this.workKeys = work.map((_, index) => scramble(2 * index + 1) * 2 ** 12 + (scramble(2 * index + 2) >>> 20));
     this.minors = cast.flatMap(({ limits }, index) => (limits ? index : []));
     this.scenes = zeros(cast.length * length);
     this.castMinutes = zeros(cast.length * length);
@@ -97,6 +103,14 @@ export class Tally {
       byCast.cost[who] = cost;
       byCast.changed[who] = changed;
     }
+  }
+
+  workOn(day: number): Work[] {
+    const { dayOf, problem } = this;
+    const work = [];
+    for (let index = dayOf.indexOf(day); index >= 0; index = dayOf.indexOf(day, index + 1))
+      work.push(problem.work[index]!);
+    return work;
   }
 
   excessOn(day: number): Excess {
@@ -169,6 +183,7 @@ export class Tally {
       this.unplaced += minutes || sign;
       return;
     }
+    this.keys[day]! += sign * this.workKeys[index]!;
     this.unevenness += minutes * (2 * byDay.minutes[day]! + minutes);
     byDay.minutes[day]! += minutes;
     if (work.light) (work.light === 'daylight' ? byDay.daylight : byDay.darkness)[day]! += minutes;

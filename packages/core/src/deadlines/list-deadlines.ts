@@ -22,7 +22,7 @@ export function ageBandOf({ ageBands }: Pick<DeadlineRules, 'ageBands'>, age: nu
 }
 
 /** The end of a minor's time on site or their latest hour, whichever is first. With no age, only the latest hour is known. */
-function minorsLimit(
+export function minorsLimit(
   day: Day,
   { age, callTime, checkedInAt = callTime }: Booking,
   rules: DeadlineRules,

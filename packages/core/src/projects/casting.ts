@@ -32,6 +32,15 @@ export function peopleIn(project: Project, scene: Scene): string[] {
   return [...new Set([...cast, ...(scene.extraIds ?? [])])].filter((id) => project.people.get(id));
 }
 
+export function isInAnyScene(project: Project, personId = ''): boolean {
+  const partIds = idsOf(partsOf(project, personId));
+  return project.scenes
+    .all()
+    .some(
+      ({ characterIds, extraIds }) => extraIds?.includes(personId) || characterIds?.some((id) => partIds.includes(id)),
+    );
+}
+
 export function scenesWith(project: Project, characterId: string): Scene[] {
   return project.scenes.all().filter(({ characterIds }) => characterIds?.includes(characterId));
 }

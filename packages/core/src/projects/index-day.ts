@@ -1,5 +1,4 @@
 import type { ChangeIn } from '../actions/define-trigger';
-import { rulesOf } from '../deadlines/presets';
 import type { OnDays } from '../people';
 import type { Editor } from '../records/editor';
 import { deriveId } from '../records/ids';
@@ -14,6 +13,7 @@ import { workBlocks } from '../schedule/running-order';
 import { fold } from '../text';
 import { minutesBetween } from '../time';
 import { partsOf, scenesWith } from './casting';
+import { hasLimitedHours, outlineOf } from './day-outline';
 import { type DayInProject, defineDayInProjectTrigger, unlessRemoved } from './in-project';
 import { dropUnneeded } from './show-on-day';
 
@@ -138,7 +138,7 @@ function indexShoot({ day, project }: DayInProject): void {
     start,
     room: shoot.type === 'event' ? 0 : minutesBetween(start, shoot.wrapTime) - plannedMinutesOf(others),
     moves: others.filter(({ type }) => type === 'travel').length,
-    ageBands: rulesOf(day).ageBands,
+    outline: shoot.type === 'event' ? undefined : outlineOf(day),
   });
 }
 
@@ -151,6 +151,7 @@ const INDEXED = [
   'releases',
   'deadlineRules',
   'callsheetRevisions',
+  'callsheetSends',
 ] as const;
 
 function index(within: DayInProject, { collection, before, after }: ChangeIn<(typeof INDEXED)[number]>): void {
@@ -180,7 +181,17 @@ function index(within: DayInProject, { collection, before, after }: ChangeIn<(ty
     for (const { projectLocationId } of day.locations.all()) indexLocation(within, projectLocationId);
 }
 
+function changesShoot(
+  { day }: DayInProject,
+  { collection, before, after }: ChangeIn<(typeof INDEXED)[number]>,
+): boolean {
+  if (collection === 'bookings') return hasLimitedHours(after) || (before !== undefined && hasLimitedHours(before));
+  if (collection !== 'callsheetSends') return collection !== 'shots';
+  const booking = day.bookings.get(after.bookingId);
+  return booking !== undefined && hasLimitedHours(booking);
+}
+
 export const indexDay = defineDayInProjectTrigger(INDEXED, (within, changes) => {
   for (const change of changes) index(within, change);
-  if (changes.some(({ collection }) => collection !== 'shots' && collection !== 'bookings')) indexShoot(within);
+  if (changes.some((change) => changesShoot(within, change))) indexShoot(within);
 });

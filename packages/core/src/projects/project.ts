@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { Limits } from '../deadlines/rules';
 import { defineCollection } from '../records/collection';
 import {
   Currency,
@@ -20,6 +19,7 @@ import type { Rows } from '../records/table';
 import { Billing, Shoot } from '../shoots/shoot';
 import { count, line } from '../text';
 import { dateIn, formatDate, type Moment } from '../time';
+import { DayOutline } from './day-outline';
 
 export const ProjectFields = z.object({ name: Name });
 
@@ -111,7 +111,8 @@ export const ProjectDay = Shoot.pick({
   room: z.int(),
   /** How many of those blocks are company moves. */
   moves: z.int(),
-  ageBands: Limits.shape.ageBands,
+  /** An event has none, since it takes no scenes. */
+  outline: DayOutline.optional(),
 });
 export type ProjectDay = z.infer<typeof ProjectDay>;
 

@@ -2,7 +2,7 @@ import type { Step } from '../actions/envelope';
 import type { Booking } from '../check-in/booking';
 import type { Day, Project } from '../records/scopes';
 import { isStillToShoot } from '../scenes';
-import { partsOf, scenesWith } from './casting';
+import { isInAnyScene } from './casting';
 
 /** Those of these people who are still expected or on set, and have nothing left to shoot on the day. */
 export function noLongerNeeded(day: Day, personIds: readonly string[] = []): Booking[] {
@@ -15,13 +15,11 @@ export function noLongerNeeded(day: Day, personIds: readonly string[] = []): Boo
     );
 }
 
-/** Cast whose scenes are all on other days, or on none. */
+/** Cast and background whose scenes are all on other days, or on none. */
 export function castWithoutScenes(day: Day, project: Project): Booking[] {
-  const hasScenes = ({ personId }: Booking): boolean =>
-    partsOf(project, personId).some(({ id }) => scenesWith(project, id).length > 0);
   return day.bookings
     .where('isTalent', true)
-    .filter((booking) => !booking.blockIds && !booking.checkedInAt && hasScenes(booking));
+    .filter((booking) => !booking.blockIds && !booking.checkedInAt && isInAnyScene(project, booking.personId));
 }
 
 /** Someone on set is checked out. Anyone else is taken off the day. */

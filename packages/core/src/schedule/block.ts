@@ -111,11 +111,11 @@ export function isExterior({ setting }: Pick<Block, 'setting'>): boolean {
   return setting?.includes('EXT') === true;
 }
 
-export function isRunning(block: Block): boolean {
+export function isRunning(block: z.infer<typeof BlockTimes>): boolean {
   return block.actualStart !== undefined && block.actualEnd === undefined;
 }
 
-export function isUntouched({ actualStart, actualEnd }: Block): boolean {
+export function isUntouched({ actualStart, actualEnd }: z.infer<typeof BlockTimes>): boolean {
   return !actualStart && !actualEnd;
 }
 

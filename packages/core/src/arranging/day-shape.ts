@@ -1,0 +1,110 @@
+import { peopleIn } from '../projects/casting';
+import type { DayOutline, OutlineBlock } from '../projects/day-outline';
+import { type ProjectDay, USUAL_MOVE_MINUTES } from '../projects/project';
+import type { Project } from '../records/scopes';
+import { type Scene, sceneName } from '../scenes/scene';
+import { BLOCK_TYPE_LABELS, type Block, isRunning, isUntouched } from '../schedule/block';
+import { type Hours, hoursOn, NEVER } from './hours';
+import { inMinutes, type Light, lightNeeded, type Sun, sunsOn } from './light';
+
+const USUAL_MINUTES_TO_LUNCH = 6 * 60;
+
+/** A block, or a scene that would become one, with all that decides its time. */
+export interface Item {
+  /** The block's, or else the scene's. */
+  id: string;
+  name: string;
+  type: Block['type'];
+  isScene: boolean;
+  minutes: number;
+  plannedStart: number;
+  fixed: boolean;
+  mustEndBy: number;
+  endsBySunset: boolean;
+  /** The project's location. A scene with none is shot wherever the company is. */
+  place: string | undefined;
+  sun: Sun | undefined;
+  light: Light | undefined;
+  people: Hours[];
+}
+
+/** What a day gives to any scenes that are laid out on it. */
+export interface DayShape {
+  /** When the blocks that are ahead start. */
+  start: number;
+  wrap: number;
+  /** The first meal, unless it has begun, and when it is due. */
+  lunch: Item | undefined;
+  lunchDue: number;
+  moveMinutes: number;
+  usualSun: Sun;
+  suns: Sun[];
+  /** Where the company is by then. */
+  place: string | undefined;
+  running: Item | undefined;
+  /** Scenes that the day has gone past without starting them. */
+  skipped: Item[];
+  ahead: Item[];
+  /** The travel blocks that can serve as company moves. */
+  travels: Item[];
+  hours: Map<string, Hours>;
+  /** A scene as it would arrive. */
+  itemFor(scene: Scene, minutes: number): Item;
+}
+
+const isLunch = ({ type }: Pick<Block, 'type'>): boolean => type === 'lunch';
+export const needs = ({ people }: Item, hours: Hours): boolean => people.length > 0 && people.includes(hours);
+export const isMovableScene = ({ isScene, fixed }: Item): boolean => isScene && !fixed;
+
+export function dayShapeOf(
+  project: Project,
+  day: Pick<ProjectDay, 'date' | 'timeZone' | 'wrapTime' | 'start'>,
+  outline: DayOutline = { blocks: [], people: [], ageBands: [] },
+): DayShape {
+  const { blocks, firstMealMinutes = USUAL_MINUTES_TO_LUNCH } = outline;
+  const { usual, byPlace } = sunsOn(project, day);
+  const hours = hoursOn(project, day, outline);
+  function itemOf({ id, type, sceneId, plannedStart, plannedMinutes, fixed, mustEndBy }: OutlineBlock): Item {
+    const scene = project.scenes.get(sceneId);
+    return {
+      id,
+      name: scene ? sceneName(scene) : BLOCK_TYPE_LABELS[type],
+      type,
+      isScene: sceneId !== undefined,
+      minutes: plannedMinutes,
+      plannedStart: inMinutes(plannedStart),
+      fixed: fixed === true,
+      mustEndBy: mustEndBy ? inMinutes(mustEndBy) : NEVER,
+      endsBySunset: scene?.endsBySunset === true,
+      place: scene?.locationId,
+      sun: byPlace.get(scene?.locationId),
+      light: scene && lightNeeded(scene),
+      people: scene && hours.size > 0 ? peopleIn(project, scene).flatMap((personId) => hours.get(personId) ?? []) : [],
+    };
+  }
+
+  const past = blocks.slice(0, blocks.map(isUntouched).lastIndexOf(false) + 1);
+  const ahead = blocks.slice(past.length).map(itemOf);
+  const lastBegun = past.filter(({ sceneId }) => sceneId).pop();
+  const hasMoved = past.slice(lastBegun && past.indexOf(lastBegun)).some(({ type }) => type === 'travel');
+  const running = past.find(isRunning);
+  // Travel before the day's first scene is no company move.
+  const followsAScene = (index: number): boolean => !!lastBegun || ahead.slice(0, index).some(({ isScene }) => isScene);
+  return {
+    start: ahead[0]?.plannedStart ?? inMinutes(day.start),
+    wrap: inMinutes(day.wrapTime),
+    lunch: past.some(isLunch) ? undefined : ahead.find(isLunch),
+    lunchDue: inMinutes(day.start) + firstMealMinutes,
+    moveMinutes: project.details.moveMinutes ?? USUAL_MOVE_MINUTES,
+    usualSun: usual,
+    suns: [...new Set([usual, ...byPlace.values()])],
+    place: hasMoved ? undefined : project.scenes.get(lastBegun?.sceneId)?.locationId,
+    running: running && itemOf({ ...running, plannedStart: running.actualStart ?? running.plannedStart }),
+    skipped: past.filter((block) => block.sceneId && isUntouched(block)).map(itemOf),
+    ahead,
+    travels: ahead.filter(({ type, fixed }, index) => type === 'travel' && !fixed && followsAScene(index)),
+    hours,
+    itemFor: ({ id }, plannedMinutes) =>
+      itemOf({ id, type: 'scene', sceneId: id, plannedStart: day.start, plannedMinutes }),
+  };
+}

@@ -1,0 +1,117 @@
+import { formatMinutes } from '../time';
+import { type Item, needs } from './day-shape';
+import { type Hours, NEVER } from './hours';
+import { type Light, lightBetween, MINUTES_A_DAY } from './light';
+import type { Layout, Slot, Timeline } from './timeline';
+
+const WORDING = {
+  daylight: (name: string, length: string) => `${name} is ${length} short of daylight`,
+  darkness: (name: string, length: string) => `${name} is ${length} short of darkness`,
+  sunset: (name: string, length: string) => `${name} ends ${length} after sunset`,
+  mustEnd: (name: string, length: string) => `${name} ends ${length} after it must`,
+  fixed: (name: string, length: string) => `${length} late for ${name}`,
+  early: (name: string, length: string) => `${length} before ${name}’s hours`,
+  late: (name: string, length: string) => `${length} past ${name}’s hours`,
+  wrap: (_: string, length: string) => `${length} past wrap`,
+};
+
+/** Returns the minutes that count against the day. */
+type Count = (minutes: number, kind: keyof typeof WORDING, name: string) => number;
+/** Where something must give, a person's hours give last. */
+const PERSONS_WEIGHT = 1000;
+const countSilently: Count = (minutes, kind) =>
+  Math.max(0, minutes) * (kind === 'early' || kind === 'late' ? PERSONS_WEIGHT : 1);
+
+function blockOverrun(timeline: Timeline, { start, clash }: Slot, item: Item, count: Count): number {
+  const { name, light, minutes, sun = timeline.sun } = item;
+  const end = start + minutes;
+  return (
+    count(clash, 'fixed', name) +
+    count(end - item.mustEndBy, 'mustEnd', name) +
+    (light ? count(minutes - lightBetween(light, sun, start, end), light, name) : 0) +
+    (item.endsBySunset && light !== 'daylight' ? count(end - sun.sunset, 'sunset', name) : 0)
+  );
+}
+
+/** The start of their first scene so far. */
+export function firstOnSet(hours: Hours, last: Slot): number {
+  let first = NEVER;
+  for (let slot: Slot | undefined = last; slot?.item; slot = slot.previous)
+    if (needs(slot.item, hours)) first = slot.start;
+  return first;
+}
+
+function lastOnSet(hours: Hours, last: Slot): number {
+  if (hours.staysToWrap) return last.free;
+  for (let slot: Slot | undefined = last; slot?.item; slot = slot.previous)
+    if (needs(slot.item, hours)) return slot.free;
+  return 0;
+}
+
+function personsOverrun({ timeline, last }: Layout, hours: Hours, left: readonly Item[], count: Count): number {
+  let toCome = 0;
+  let end = 0;
+  for (const item of left) {
+    if (!hours.staysToWrap && !needs(item, hours)) continue;
+    toCome += item.minutes;
+    end = Math.max(end, last.free + toCome, timeline.whenReady(item, last.free) + item.minutes);
+  }
+  end ||= lastOnSet(hours, last);
+  const first = firstOnSet(hours, last);
+  const over = Math.max(end - hours.until, Math.max(toCome, end - first) - hours.longest);
+  return count(hours.from - first, 'early', hours.name) + count(over, 'late', hours.name);
+}
+
+/** The soonest that the scenes which are left can end, or just those that need this light. */
+function soonestEnd({ timeline, last }: Layout, left: readonly Item[], light?: Light): number {
+  const places: string[] = [];
+  let minutes = 0;
+  let ready = NEVER;
+  for (const item of left) {
+    if (light && item.light !== light) continue;
+    minutes += item.minutes;
+    ready = Math.min(ready, timeline.whenReady(item, last.free));
+    if (item.place !== undefined && !places.includes(item.place)) places.push(item.place);
+  }
+  if (ready === NEVER) return light ? 0 : last.free;
+  const { shortestMove, others } = timeline;
+  const mustLeave = last.scenes > 0 && last.place !== undefined && places.length > 0 && !places.includes(last.place);
+  minutes += Math.max(0, places.length - 1) * shortestMove;
+  let end = last.free + minutes + (mustLeave ? shortestMove : 0);
+  for (let index = last.others; index < others.length; index++) {
+    const { item, latest } = others[index] as Timeline['others'][number];
+    if (!light || latest < end) end += item.minutes;
+  }
+  return Math.max(end, ready + minutes);
+}
+
+function runsOutOfDaylight(layout: Layout, left: readonly Item[]): boolean {
+  const { sun: usual, shape } = layout.timeline;
+  let latest = 0;
+  for (const { light, sun = usual } of left)
+    if (light === 'daylight') latest = Math.max(latest, sun.sunrise + MINUTES_A_DAY < shape.wrap ? NEVER : sun.sunset);
+  return latest > 0 && soonestEnd(layout, left, 'daylight') > latest;
+}
+
+/** The weighted minutes by which a day passes its limits. With scenes `left` to lay out, it is the least that it can come to. */
+export function overrunOf(layout: Layout, left: readonly Item[] = [], count = countSilently): number {
+  const { timeline, last } = layout;
+  const end = Math.max(soonestEnd(layout, left), soonestEnd(layout, left, 'darkness'));
+  let overrun = Number(runsOutOfDaylight(layout, left));
+  for (const hours of timeline.people) overrun += personsOverrun(layout, hours, left, count);
+  for (let slot: Slot | undefined = last; slot?.item; slot = slot.previous)
+    overrun += blockOverrun(timeline, slot, slot.item, count);
+  return overrun + count(end - timeline.shape.wrap, 'wrap', '');
+}
+
+/** Each limit that it passes, in words. */
+export function faultsOf(layout: Layout): string[] {
+  const faults = layout.timeline.people.flatMap(({ name, calledEarlyBy = 0 }) =>
+    calledEarlyBy > 0 ? `${name} is called ${formatMinutes(calledEarlyBy)} too early` : [],
+  );
+  overrunOf(layout, [], (minutes, kind, name) => {
+    if (minutes > 0) faults.push(WORDING[kind](name, formatMinutes(minutes)));
+    return 0;
+  });
+  return faults;
+}
