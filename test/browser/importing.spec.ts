@@ -3,7 +3,7 @@ import { zipSync } from 'fflate';
 import writeXlsx from 'write-excel-file/node';
 import { button, expect, openTab, tap, test, text } from '../support/browser-test';
 import { CALL_SHEETS, ods } from '../support/documents';
-import { acceptImport, expectAccessible, gridLines, previewFile } from '../support/planner-steps';
+import { acceptGuesses, acceptImport, expectAccessible, gridLines, previewFile } from '../support/planner-steps';
 
 const file = (content) => ({ name: 'file', mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
 const expectLines = (page, grid, ...titles) => expect.poll(() => gridLines(page, grid, ...titles));
@@ -21,6 +21,8 @@ test('a PDF call sheet fills a day in one go, a corrected list is paired with it
   ).toHaveCount(5);
   await text(desk, 'Whole file').click();
   await expectAccessible(desk);
+  await expect(button(desk, 'Import 9 rows')).toBeDisabled();
+  await acceptGuesses(desk);
   await tap(desk, 'Import 9 rows');
   await people().toEqual(['Suki Lorne Oars; Jetty', 'Al Roy Jetty', 'Yara Stoll', 'Dov Acht', 'Olu Marsh']);
 
@@ -42,8 +44,8 @@ test('a PDF call sheet fills a day in one go, a corrected list is paired with it
     .click({ modifiers: ['Shift'] });
   await tap(desk, 'Read the selected cells');
   await desk.getByLabel('Gig is read as').selectOption('Role');
-  await expect(desk.getByText('Fee, which has amounts')).toBeVisible();
-  await tap(desk, 'Leave it out');
+  await expect(desk.getByText('1 column is left out: Fee (“1”).')).toBeVisible();
+  await acceptGuesses(desk);
   await tap(desk, 'The same');
   await text(desk, 'Changes').click();
   await desk.getByLabel('Remove Dov Acht').check();

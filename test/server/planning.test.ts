@@ -99,8 +99,9 @@ test('shootday read prints rows and problems in any zone, and exits 1 only for a
     exitCode: 1,
     rows: [{ callTime: '09:00', age: 8 }, {}],
     problems: [
+      { severity: 'question', message: expect.stringContaining('“early”'), options: ['That is right', 'Ask me'] },
       { severity: 'note', row: 2 },
-      { severity: 'question', row: 3, column: 'Call' },
+      { severity: 'note', row: 3, column: 'Call' },
     ],
   });
   expect(await read(join(folder, 'none.csv'), 'crew')).toMatchObject({

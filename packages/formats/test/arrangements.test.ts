@@ -35,22 +35,21 @@ test.each([
 
 // biome-ignore format: one case to a line
 test.each([
-  ['crew', 'Name,Role,Diet\nIda,DP,Vegan\nJo,AC,', 'Diet', 'Import it', 'notes', ['Diet: Vegan', undefined]],
-  ['crew', 'Name,Phone\nBridal Party,\nIda Moss,555 0101\nClose Family,\nJo Penn,555 0102', 'Bridal Party', 'Leave them out', 'personName', ['Ida Moss', 'Jo Penn']],
-  ['budget', 'Photos 3,200\nDJ 900 - 1,100', 'DJ 900', 'It is read right', 'planned', [320000, 110000]],
-  ['budget', 'Item,Cost\nVenue,900\nHire,700\nChairs,200\nAttire,50\nDress,40\nSuit,10', 'sum of the rows', 'They are totals', 'name', ['Venue', 'Venue', 'Attire', 'Attire']],
-  ['locations', 'Name,Address,Hire\nMill,1 Weir Rd,400\nBarn,2 Oak Ave,600', 'Hire', 'Leave it out', 'name', ['Mill', 'Barn']],
-  ['schedule', 'Hora,Esc.,Decorado\n8:00,3,Cocina\n9:00,5,Calle', 'Esc.', 'Import it', 'sceneNumber', ['3', '5']],
+  ['crew', 'Name,Role,Diet\nIda,DP,Vegan\nJo,AC,', 'Diet', 'Put Diet in Notes', 'notes', ['Diet: Vegan', undefined]],
+  ['crew', 'Name,Phone\nBridal Party,\nIda Moss,555 0101\nClose Family,\nJo Penn,555 0102', 'Bridal Party', 'That is right', 'personName', ['Ida Moss', 'Jo Penn']],
+  ['budget', 'Photos 3,200\nDJ 900 - 1,100', 'DJ 900', 'That is right', 'planned', [320000, 110000]],
+  ['budget', 'Item,Cost\nVenue,900\nHire,700\nChairs,200\nAttire,50\nDress,40\nSuit,10', 'sum of the rows', 'That is right', 'name', ['Venue', 'Venue', 'Attire', 'Attire']],
+  ['locations', 'Name,Address,Hire\nMill,1 Weir Rd,400\nBarn,2 Oak Ave,600', 'Hire', 'That is right', 'name', ['Mill', 'Barn']],
+  ['schedule', 'Hora,Esc.,Decorado\n8:00,3,Cocina\n9:00,5,Calle', 'Esc.', 'That is right', 'sceneNumber', ['3', '5']],
   ['schedule', 'Time,Monday,Tuesday\n8am,Office,Dock\n9am,Lab,Roof', 'Each day', 'Use Tuesday', 'sceneLabel', ['Dock', 'Roof']],
   ['budget', 'Item,Net,VAT,Gross\nEdit,100,20,120\nMix,50,10,60', 'VAT', 'Use Gross', 'planned', [12000, 6000]],
-  ['budget', 'Crew\nDP: $900\nGear\nLights: $300', 'may head', 'They are headings', 'name', ['Crew', 'Gear']],
-  ['shots', 'Morning,Church,Party\nDress,Aisle,Cake\nShoes,,', 'No row of headings', 'Each column is a list of shots', 'sceneLabel', ['Morning', 'Morning', 'Church', 'Party']],
-  ['locations', 'Place,Area,Light\nThe Cove,Dorset,Dawn\nHigh Tor,Devon,Dusk', 'Area', 'Leave them out', 'name', ['The Cove', 'High Tor']],
-  ['locations', 'The Mill, 1 Weir Rd\nThe Barn, 2 Oak Ave\nBring boots', 'check row 3', 'It is read right', 'name', ['The Mill', 'The Barn', 'Bring boots']],
+  ['budget', 'Crew\nDP: $900\nGear\nLights: $300', '“Crew”; “Gear”', 'That is right', 'name', ['Crew', 'Gear']],
+  ['shots', 'Morning,Church,Party\nDress,Aisle,Cake\nShoes,,', 'With no headings', 'Each column is a list of shots', 'sceneLabel', ['Morning', 'Morning', 'Church', 'Party']],
+  ['locations', 'The Mill, 1 Weir Rd\nThe Barn, 2 Oak Ave\nBring boots', 'Row 3 is unlike', 'That is right', 'name', ['The Mill', 'The Barn', 'Bring boots']],
 ])('%s case %# asks once, and one answer settles it', (kind, written, asked, label, field, values) => {
   const reading = read(kind, written);
-  expect(reading.questions).toEqual([expect.stringContaining(asked)]);
-  expect(reading.answer(label).questions).toEqual([]);
+  expect(reading.asked).toEqual([expect.stringContaining(asked)]);
+  expect(reading.answer(label).asked).toEqual([]);
   expect(reading.answer(label).column(field)).toEqual(values);
 });
 
@@ -78,7 +77,7 @@ describe('a Word file', () => {
     );
     const places = await readAny('locations', file);
     expect(places.column('name')).toEqual(['The Mill', 'The Barn']);
-    expect(places.questions).toEqual([expect.stringContaining('Fee: $500')]);
+    expect(places.asked).toEqual([expect.stringContaining('Fee: $500')]);
   });
 
   test('may have only a title over each table', async () => {

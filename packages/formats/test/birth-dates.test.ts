@@ -63,7 +63,7 @@ test('a date that contradicts an age is asked about, and one that makes an adult
 test('a birthday with no year is not read', () => {
   expect(cast('Name,Birthday\nIda,27 April')).toMatchObject({
     rows: [{ personName: 'Ida' }],
-    questions: [expect.stringContaining('left out: Birthday')],
+    asked: [expect.stringContaining('left out: Birthday')],
   });
 });
 

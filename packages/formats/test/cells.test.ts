@@ -65,7 +65,9 @@ test('must-get', () => {
     false,
     false,
   ]);
-  expect(lengths('Must get', 'maybe').questions).toEqual(['Row 2, Must get: “maybe” is neither yes nor no.']);
+  expect(lengths('Must get', 'maybe').guesses).toEqual([
+    'Row 2, Must get: “maybe” is neither yes nor no. It is read as No.',
+  ]);
 });
 
 describe('amounts', () => {

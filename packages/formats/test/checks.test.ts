@@ -7,23 +7,23 @@ test.each([
   ['budget', 'Item,Amount\nCrew,45\nVan,6\nTotal,60', 'gives a total of $60.00, but the rows above add up to $51.00', 'The rows are right', 'planned', [4500, 600]],
   ['budget', 'Item,Estimate,Quote\nCrew,45,50', '2 columns could give', 'Use Quote', 'planned', [5000]],
   ['budget', 'Item,Qty,Rate,Line amount,Total\nDP,3,4,12,\nTax,,,9,\nVan,,,5,\nTotal,,,,26', '2 columns could give', 'Use Line amount', 'planned', [1200, 900, 500]],
-  ['budget', 'Item,Amount\nINCOME,\nGrant,90\nCOSTS,\nVan,6', 'may be money coming in', 'Leave them out', 'name', ['Van']],
-  ['budget', 'Voce,Spesa\nLuci,45\nAuto,6', 'No heading is a usual one', 'The columns are right', 'name', ['Luci', 'Auto']],
+  ['budget', 'Item,Amount\nINCOME,\nGrant,90\nCOSTS,\nVan,6', 'as money coming in', 'That is right', 'name', ['Van']],
+  ['budget', 'Voce,Spesa\nLuci,45\nAuto,6', 'No heading is a usual one', 'That is right', 'name', ['Luci', 'Auto']],
   ['crew', 'Name,Role\n48 Tanner St.,DP', 'looks like an address', 'Keep it', 'role', ['DP']],
   ['crew', 'Name,Role\nIda Moss,Child', 'may mean that they are a minor.', 'Not a minor', 'isMinor', [undefined]],
   ['crew', 'Name,Known as,Role\n1041,Ida Moss,DP', 'is a number', 'Use Known as', 'personName', ['Ida Moss']],
-  ['crew', 'Name,Role\n"Bo Li, Cy Oh",PA', 'may be 2 people', 'A row for each', 'personName', ['Bo Li', 'Cy Oh']],
+  ['crew', 'Name,Role\n"Bo Li, Cy Oh",PA', 'is read as 2 people', 'That is right', 'personName', ['Bo Li', 'Cy Oh']],
   ['crew', 'Shoot date,Cast\n3 May,"1.BO LI, 4.CY OH"\n3 May,1.BO LI\n4 May,2.AL ROY', 'listed for 2 dates', 'Only 3 May', 'personName', ['BO LI', 'CY OH']],
   ['schedule', 'Title,Location\nBarn,Farm', 'No row has a start', 'Import it with no times', 'sceneLabel', ['Barn']],
   ['schedule', 'Title,Length\nOpener,900\nTalk,1200', 'more than a day', 'They are right', 'plannedMinutes', [900, 1200]],
-  ['schedule', '2pm Dress\n3pm Vows\nCars leave around 9:30pm from the gate', '1 row that has a time is left out', 'Leave it out', 'sceneLabel', ['Dress', 'Vows']],
+  ['schedule', '2pm Dress\n3pm Vows\nCars leave around 9:30pm from the gate', 'Cars leave', 'That is right', 'sceneLabel', ['Dress', 'Vows']],
   ['schedule', 'Name,Role,Phone,Email,Call\nIda,DP,1,,07:00', 'fit People better', 'Import it here', 'sceneLabel', ['Ida']],
   ['shots', 'Shot,First frame,Duration\n10,1,96', 'may count frames', 'Do not read Duration', 'plannedMinutes', [undefined]],
   ['shots', 'Shot,Description,Script\nA,,Warm the wax.', 'is mostly blank', 'Use Script', 'description', ['Warm the wax.']],
 ])('%s: %j is asked about', (kind, file, cause, answer, field, values) => {
   const reading = read(kind, file);
-  expect(reading.questions).toEqual([expect.stringContaining(cause)]);
-  expect(reading.answer(answer).questions).toEqual([]);
+  expect(reading.asked).toEqual([expect.stringContaining(cause)]);
+  expect(reading.answer(answer).asked).toEqual([]);
   expect(reading.answer(answer).column(field)).toEqual(values);
 });
 

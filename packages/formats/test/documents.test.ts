@@ -141,8 +141,11 @@ describe('a screenplay', () => {
 
   test('whose headings often lack INT and EXT asks', async () => {
     const file = pdf(['INT. BARN', 'Dust.', 'THE YARD', 'Rain.'].map((text, line) => [108, 100 + line * 24, text]));
-    expect((await readAny('script', file)).questions).toEqual([expect.stringContaining('such as “THE YARD”')]);
-    expect((await readAny('script', file, { sheet: 1 })).column('set')).toEqual(['BARN', 'THE YARD']);
+    expect((await readAny('script', file)).asked).toEqual([expect.stringContaining('such as “THE YARD”')]);
+    expect((await readAny('script', file)).answer('All headings in capitals').column('set')).toEqual([
+      'BARN',
+      'THE YARD',
+    ]);
   });
 });
 
@@ -159,7 +162,7 @@ test('a page with only a picture is asked about, and an empty one is not', async
     ['q 612 0 0 792 0 0 cm BI /W 1 /H 1 /BPC 8 /CS /G ID x EI Q'],
     [],
   );
-  expect((await readAny('crew', file)).questions).toEqual([expect.stringContaining('no text to read on page 2.')]);
+  expect((await readAny('crew', file)).asked).toEqual([expect.stringContaining('no text to read on page 2.')]);
 });
 
 const compound = (stream) => Buffer.concat([Buffer.from('d0cf11e0', 'hex'), Buffer.from(stream, 'utf16le')]);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { blockTitle, orderedShots, workBlocks } from '@shootday/core';
+import { blockTitle, callsheetKey, orderedShots, recordInView, workBlocks } from '@shootday/core';
 import {
   contactSheet,
   daySheet,
@@ -163,4 +163,26 @@ test('a date of birth books a minor by the date of the shoot, and is stored nowh
   load(company, shoot, 'crew', 'Name,DOB\nMia Lund,2008-10-15');
   expect(shoot.person('Mia Lund')).toMatchObject({ isMinor: true, age: 17 });
   expect(JSON.stringify([shoot.day.bookings.all(), company.workspace.contacts.all()])).not.toContain('2008-10-15');
+});
+
+test('a location’s notes are exported, and reach neither a shooter nor the callsheet', () => {
+  const company = rehearse();
+  const shoot = company.plan({});
+  load(company, shoot, 'locations', 'Name,Address\nThe Mill,1 Weir Rd');
+  const printed = callsheetKey(shoot.day);
+  load(company, shoot, 'locations', 'Name,Address,Notes\nThe Mill,1 Weir Rd,Key under the mat');
+  const [mill] = shoot.day.locations.where('name', 'The Mill');
+  expect(exportSheet(daySheet('locations', shoot.day))).toContain('Key under the mat');
+  expect(recordInView('shooter', 'locations', mill)).toEqual({ ...mill, notes: undefined });
+  expect(callsheetKey(shoot.day)).toBe(printed);
+});
+
+test('the sample files and their exports need no review', () => {
+  const company = rehearse();
+  const shoot = company.plan({});
+  for (const kind of KINDS) {
+    const file = readFileSync(referenceFile(kind));
+    load(company, shoot, kind, file);
+    expect([file, exportSheet(daySheet(kind, shoot.day))].flatMap((each) => read(kind, each).asked)).toEqual([]);
+  }
 });

@@ -12,6 +12,8 @@ test.each([
   ['crew', 'Name,Role,Call,Wrap,Notes\nIda,DP,07:00,18:00,Own van', 'notes', ['Own van\nWrap: 18:00']],
   ['crew', 'Name,Hat,Drives?\nIda,Wrangler,yes\nJo,Greens,', 'notes', ['Hat: Wrangler\nDrives? yes', 'Hat: Greens']],
   ['crew', 'Name,Mobile,Office\nIda,555 010 0101,555 010 0199', 'notes', ['Office: 555 010 0199']],
+  ['crew', 'Name,Call\nIda,10:00 - 12:00', 'notes', ['Call: 10:00 - 12:00']],
+  ['locations', 'Place,Town,Light\nThe Cove,Lyme,Low sun\nHigh Tor,Bude,Flat', 'notes', ['Light: Low sun', 'Light: Flat']],
   ['crew', 'Name,Role,Call\nIda,DP,7am\nJo,Editor,O/C', 'notes', [undefined, 'Call: O/C']],
   ['crew', 'Name,Agency,Notes\nMia Lund,Small Stars,age 9\nJo Penn,Northside,', 'isMinor', [true, undefined]],
   ['crew', 'Bridesmaids\nIda Moss - 555 010 0101\nFamily\nJo Penn - 555 010 0102', 'department', ['Bridesmaids', 'Family']],
@@ -21,7 +23,7 @@ test.each([
   ['shots', 'Scene,Shot,Description\nINT. BARN - DAY,,\n4,A,Master\n4,B,Hands', 'notes', ['INT. BARN - DAY', undefined]],
   ['shots', 'Family:\n- Both mums\nNote: keep the dads apart.\nParty:\n- Cake', 'notes', ['Note: keep the dads apart.', undefined]],
   ['budget', 'Item,Vendor,Cost\nHall,,600\nCake,Sugar Loaf,gift!', 'description', [undefined, 'Sugar Loaf - Cost: gift!']],
-])('%s case %# keeps every word, and asks nothing', async (kind, file, field, values) => {
+])('%s case %# keeps every word', async (kind, file, field, values) => {
   const reading = read(kind, file);
   expect(reading.questions).toEqual([]);
   expect(reading.column(field)).toEqual(values);
@@ -45,7 +47,7 @@ test.each([
   ['shots', 'Shot,Description,Model fee\n1,Coat,300\n2,Hat,450', '450'],
 ])('%s case %# asks before a private detail goes into notes', (kind, file, detail) => {
   const reading = read(kind, file);
-  expect(reading.questions).toEqual([expect.stringContaining('left out')]);
+  expect(reading.asked).toEqual([expect.stringContaining('left out')]);
   expect(JSON.stringify(reading.rows)).not.toContain(detail);
 });
 
@@ -74,12 +76,12 @@ test('one answer settles the amount, the other columns and the total', () => {
     'budget',
     'Item,Estimate,Actual,Deposit\nHall,600,650,100\nCake,90,80,20\nTotal,690,730,120\nEach,345,365,',
   );
-  expect(budget.questions).toHaveLength(1);
-  expect(budget.answer('Stop at the total')).toMatchObject({
-    questions: [],
+  expect(budget.asked).toHaveLength(1);
+  expect(budget.answer('That is right')).toMatchObject({
+    asked: [],
     rows: [{ planned: 60000 }, { planned: 9000 }],
   });
-  expect(budget.answer('Use Actual').answer('Stop at the total').column('planned')).toEqual([65000, 8000]);
+  expect(budget.answer('Use Actual').column('planned')).toEqual([65000, 8000]);
 });
 
 // LibreOffice saved one list in each format. Only bold type tells its heads from its names.
@@ -127,9 +129,13 @@ test('tables of one kind share a question, and one answer settles them all', () 
     'crew',
     'Name,Role,Diet\nIda Moss,DP,Vegan\nJo Penn,AC,\n\nActor,Character,Phone,Allergies\nAl Roy,Dad,555 010 0101,Nuts',
   );
-  expect(crew.questions).toEqual([expect.stringMatching(/Diet.*Allergies/)]);
-  expect(crew.answer('Leave them out').questions).toEqual([]);
-  expect(crew.answer('Import them').column('notes')).toEqual(['Diet: Vegan', undefined, 'Allergies: Nuts']);
+  expect(crew.asked).toEqual([expect.stringMatching(/Diet.*Allergies/)]);
+  expect(crew.answer('That is right').asked).toEqual([]);
+  expect(crew.answer('Put Diet in Notes').answer('Put Allergies in Notes').column('notes')).toEqual([
+    'Diet: Vegan',
+    undefined,
+    'Allergies: Nuts',
+  ]);
 });
 
 test('bold that only stresses some rows makes no heads', async () => {
@@ -144,7 +150,7 @@ test('days or lengths under an unknown heading are no remarks', () => {
   const days = read('schedule', 'Time,What,Held on\n9am,Talks,Tuesday\n10am,Recap,Wednesday');
   expect(days.answer('Only Wednesday').column('sceneLabel')).toEqual(['Recap']);
   const lengths = read('schedule', 'Time,What,Allow\n9am,Talks,45m\n10am,Recap,20m');
-  expect(lengths.answer('Import it').times).toEqual(['09:00/45', '10:00/20']);
+  expect(lengths.times).toEqual(['09:00/45', '10:00/20']);
 });
 
 test('a table is found among others, though most of its headings are its own', () => {

@@ -19,7 +19,7 @@ describe('in a PDF', () => {
       ['Jo Penn', 'Script\nsupervisor', '', '08:00'],
     ];
     const crew = await readAny('crew', pdf(printed(100, [40, 120, 190, 272], rows)));
-    expect(crew.answer('It is right').questions).toEqual([]);
+    expect(crew.answer('That is right').asked).toEqual([]);
     expect(crew.answer('Cinematographer')).toMatchObject({
       questions: [],
       rows: [{ role: 'Cinematographer', email: 'ida.moss@example.com' }, { role: 'Script supervisor' }],
@@ -59,10 +59,7 @@ test('a call sheet’s tables need no headings, and its labelled particulars hea
     'Running order',
     table('8:00-9:00|Load in', '9:00-12:30|Looks'),
   );
-  expect((await readAny('crew', file)).answer('The columns are right').column('personName')).toEqual([
-    'Ines Duarte',
-    'Wren Abbot',
-  ]);
+  expect((await readAny('crew', file)).column('personName')).toEqual(['Ines Duarte', 'Wren Abbot']);
   expect((await readAny('schedule', file)).times).toEqual(['08:00/60', '09:00/210']);
   expect((await readAny('locations', file)).rows).toEqual([
     { name: 'Loft 9', address: '220 Mill St', hospital: 'St Anne, 15 Weir Rd' },
@@ -79,19 +76,19 @@ test('a contact’s cell gives the name too, unless another column does', () => 
   expect(read('crew', `First,Last,Contact\nAl,Roy,${card}`).column('personName')).toEqual(['Al Roy']);
 });
 
-test('a name’s second line is asked about, and people in one cell each keep their own phone', () => {
+test('a name’s second line is a note, and people in one cell each keep their own phone', () => {
   const crew = read('crew', 'Name,Phone\n"Bo Li\nCy Oh","555 0142\n555 0143"\n"Ida Moss\nVegan",');
-  expect(crew.answer('A row for each').answer('Ida Moss').rows).toEqual([
+  expect(crew.rows).toEqual([
     { personName: 'Bo Li', phone: '555 0142' },
     { personName: 'Cy Oh', phone: '555 0143' },
-    { personName: 'Ida Moss' },
+    { personName: 'Ida Moss', notes: 'Vegan' },
   ]);
 });
 
 describe('in typed lines', () => {
   test('a timeline above its vendors is not taken for people unasked', () => {
     const crew = read('crew', '2:30 - First Look\nCocktail Hour\n\nFlorist: Bea Marsh - 555-201-0142\nDJ: Omar Reyes');
-    expect(crew.answer('Leave them out')).toMatchObject({
+    expect(crew.answer('That is right')).toMatchObject({
       questions: [],
       rows: [{ personName: 'Bea Marsh' }, { personName: 'Omar Reyes' }],
     });
@@ -102,14 +99,8 @@ describe('in typed lines', () => {
       'crew',
       'Director - Ren Sol\nSound - Aya Noor\nGaffer - Al Roy\nAda Oka (DP)\nJo Penn - Key Grip',
     );
-    expect(crew.questions).toHaveLength(1);
-    expect(crew.answer('Swap them').column('personName')).toEqual([
-      'Ren Sol',
-      'Aya Noor',
-      'Al Roy',
-      'Ada Oka',
-      'Jo Penn',
-    ]);
+    expect(crew.guesses).toContainEqual(expect.stringContaining('“Key Grip” is read as the role'));
+    expect(crew.column('personName')).toEqual(['Ren Sol', 'Aya Noor', 'Al Roy', 'Ada Oka', 'Jo Penn']);
   });
 
   test('a bullet may have its time at either end', () => {

@@ -28,7 +28,7 @@ test.each([
   ['schedule', 'a running total', 'Start,TRT,Element\n09:00,40,Talk\n,40,Total running time', 'Start,Minutes,Title\n09:00,40,Talk'],
   ['budget', 'typed lines', 'Rough costs\nCrew: $4,500\nFood ... 350\n$80 van\nDP 2 days x $800 = $1,600\nTotal: $6,530', 'Category,Planned\nCrew,4500\nFood,350\nvan,80\nDP,1600'],
   ['budget', 'numbered heads and a balance', 'Acct,Description,Total\n1000,CREW,\n1001,Gaffer,~$700\n,Total,700\n,Remaining,300', 'Category,Planned\nGaffer,700'],
-  ['budget', 'a top sheet', ',PRODUCTION COSTS,,ESTIMATED\n1,Crew,Total B,900\n2,Grand Total,,900', 'Category,Planned\nCrew,900', 'column C'],
+  ['budget', 'a top sheet', ',PRODUCTION COSTS,,ESTIMATED\n1,Crew,Total B,900\n2,Grand Total,,900', 'Category,Planned\nCrew,900'],
   ['crew', 'a form’s questions', 'First and Last Name,Are you under 18?,Wardrobe notes\nMia,Yes,Jeans', 'Name,Minor,Notes\nMia,yes,Jeans'],
   ['shots', 'a subject beside the description', 'Shot,Subject,Description of shot\n1,Farm,Sunrise', 'Shot,Description\n1,Sunrise', 'Subject'],
   ['shots', 'nested bullets', '## Talks\n- [ ] CEO\n## B-roll\n- Lobby\n  - Logo\n- Roof', 'Scene,Shot\nTalks,CEO\nB-roll,Lobby\nB-roll,Logo\nB-roll,Roof'],
@@ -77,19 +77,16 @@ test.each([
 
 test('columns of times that no heading explains are offered as the call', () => {
   const reading = read('crew', 'Name,Day 1 Call,Day 2 Call,Locker\nIda,07:00,08:00,700');
-  expect(reading.questions).toEqual([
-    expect.stringContaining('No column was found for “Call”. Choose one. 1 column is left out: Locker'),
-  ]);
+  expect(reading.guesses).toEqual(['Call is read from Day 1 Call (“07:00”).', '1 column is left out: Locker (“700”).']);
   expect(reading.answer('Use Day 2 Call').column('callTime')).toEqual(['08:00']);
-  expect(reading.answer('The file has none').questions).toEqual([]);
+  expect(reading.answer('The file has none').asked).toEqual([]);
 });
 
-test('a time or an amount among words is offered, never assumed', () => {
-  expect(read('schedule', 'Time,What\n4:30 PM,Drinks\nafter 6pm,Dinner').answer('6pm').column('plannedStart')).toEqual([
-    '16:30',
-    '18:00',
-  ]);
-  expect(read('budget', 'Item,Cost\nAlbum,$600 + tax').answer('$600').column('planned')).toEqual([60000]);
+test('a time or an amount among words is a guess, unless it is the price of one', () => {
+  expect(
+    read('schedule', 'Time,What\n4:30 PM,Drinks\nafter 6pm,Dinner').answer('That is right').column('plannedStart'),
+  ).toEqual(['16:30', '18:00']);
+  expect(read('budget', 'Item,Cost\nAlbum,$600 + tax').answer('That is right').column('planned')).toEqual([60000]);
   expect(read('budget', 'DP 2 days @ $800\nVan: $90/day').questions).toHaveLength(2);
 });
 
@@ -102,11 +99,11 @@ test.each([
   ['budget', 'Item,Low estimate,High estimate\nCrew,4000,6000', '2 columns could give “Planned”'],
   ['budget', 'Crew: $300\nKit: $150\nVan: $50\nAll in: $500', 'sum of the rows above'],
   ['budget', 'Item,Rate,Amount\nVan,40,80\n,Discount,(20)', 'has no category'],
-  ['crew', 'Name,Status\nIda,Booked\nJo,Released', 'Row 3, Status: “Released” may mean'],
+  ['crew', 'Name,Status\nIda,Booked\nJo,Released', 'left out: row 3, “Jo - Released”'],
   ['shots', 'Shot,Start,End\n1,10:30,10:15', 'makes the shot 11 h 45 long'],
   ['crew', `Name,Email\nIda,${'a@'.repeat(5000)}`, 'is not an email address'],
-])('%s case %# is asked about, not guessed', (kind, file, cause) => {
-  expect(read(kind, file).questions.at(-1)).toContain(cause);
+])('%s case %# is put to a person', (kind, file, cause) => {
+  expect(read(kind, file).asked.at(-1)).toContain(cause);
 });
 
 test('numbered parts mark no minors', () => {
@@ -116,7 +113,7 @@ test('numbered parts mark no minors', () => {
 
 test('with no headings, 0700 is a time, and plain lines are shots once a person agrees', () => {
   expect(read('schedule', '0700\tDock\n1300\tPier').times[0]).toBe('07:00/360');
-  expect(read('shots', 'Bride, groom\nRings').answer('The columns are right').column('label')).toEqual([
+  expect(read('shots', 'Bride, groom\nRings').answer('That is right').column('label')).toEqual([
     'Bride, groom',
     'Rings',
   ]);

@@ -39,17 +39,17 @@ test('the title of a file is no department', () => {
   expect(read('crew', text).column('department')).toEqual([undefined, 'Agency']);
 });
 
-test('a budget with unknown headings offers each column of amounts, and finds its total', () => {
+test('a budget with unknown headings takes its largest amounts, and finds its total', () => {
   const text =
     'Our limit,9000\n\nThing,Hunch,Gone,To go\nHall,500,100,400\nBand,300,50,250\nCake,90,20,70\nThe lot,890,170,720';
-  const reading = read('budget', text).answer('Use Hunch');
+  const reading = read('budget', text).answer('That is right');
   expect(reading.questions).toEqual([]);
   expect(reading.column('planned')).toEqual([50000, 30000, 9000]);
 });
 
 test('the real name of a set can open its address', () => {
   const reading = read('locations', 'Set,Really,Address\nCottage,Marsh Farm,1 Creek Lane\nPub,Blue Anchor,2 Quay St');
-  expect(reading.answer('Import it').column('address')).toEqual(['Marsh Farm, 1 Creek Lane', 'Blue Anchor, 2 Quay St']);
+  expect(reading.column('address')).toEqual(['Marsh Farm, 1 Creek Lane', 'Blue Anchor, 2 Quay St']);
 });
 
 test.each(['SCENE 4: EXT. MILL - DAY', 'Scene 4 – Ext. Mill - day', 'SC. 4 EXT. MILL - DAY'])(

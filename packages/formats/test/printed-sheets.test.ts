@@ -20,10 +20,10 @@ describe('a printed sheet', () => {
       ]),
     );
     expect(await readAny('crew', file)).toMatchObject({
-      questions: [expect.stringContaining('too wide for its page')],
+      asked: [expect.stringContaining('too wide for its page')],
       rows: [{ callTime: '07:00' }, { personName: 'Jo Penn', email: 'jo@example.com', callTime: '06:30' }],
     });
-    expect((await readAny('crew', file, { sheet: 1 })).rows[0]).toEqual({
+    expect((await readAny('crew', file)).answer('Page by page').rows[0]).toEqual({
       personName: 'Ida Moss',
       role: 'DP',
       phone: '555 010 0101',
@@ -38,7 +38,7 @@ describe('a printed sheet', () => {
       ['Bo Li', 'DIT', '555 010 0104'],
     ]);
     const crew = await readAny('crew', pdf(people, more));
-    expect(crew.answer('Leave it out').column('personName')).toEqual(['Ida Moss', 'Jo Penn', 'Al Roy', 'Bo Li']);
+    expect(crew.answer('That is right').column('personName')).toEqual(['Ida Moss', 'Jo Penn', 'Al Roy', 'Bo Li']);
   });
 
   test('has its amounts parted where they touch', async () => {

@@ -110,3 +110,14 @@ test('new characters keep a cast list’s numbers, where those are free', async 
     Nurse: 12,
   });
 });
+
+test('a cast number that another character has is listed for review', async () => {
+  const sheet = sheetOf(rehearseShortFilm(), castSheet);
+  const [table] = await openFile(
+    new TextEncoder().encode('#,Character,Actor\n1,Ferryman,Al Roy\n40,Cook,Bo Li'),
+    'crew',
+  );
+  expect(readInto(sheet, table).guesses).toMatchObject([
+    { message: expect.stringMatching(/^Row 2: .+ has cast number 1, so Ferryman has another\.$/) },
+  ]);
+});

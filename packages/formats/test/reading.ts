@@ -17,27 +17,35 @@ export async function readAny(kind, file, options = {}) {
   return answerable((given) => readTables(tables, kind, given), options);
 }
 
-/** `answer(label)` reads it again, with the first question answered so. */
+/** `questions` are those with no safe default. `answer(label)` reads it again, after any answer of that label. */
 function answerable(readWith, options) {
   const reading = readWith(options);
-  const questions = questionsIn(reading);
+  const { guesses = [], answers = [] } = reading.problems.find(({ review }) => review)?.review ?? {};
+  const open = questionsIn(reading);
+  const offered = [
+    ...answers,
+    ...[...open.filter(({ review }) => !review), ...guesses].flatMap((each) => each.answers),
+  ];
   return {
     ...reading,
-    questions: questions.map(({ message }) => message),
+    questions: open.flatMap(({ message, review }) => (review ? (review.question ?? []) : message)),
+    guesses: guesses.map(({ message }) => message),
+    /** All that holds the import up. */
+    asked: open.map(({ message }) => message),
     notes: reading.problems.filter(({ severity }) => severity === 'note').map(({ message }) => message),
     column: (field) => reading.rows.map((row) => row[field]),
     times: reading.rows.map((row) => `${row.plannedStart}/${row.plannedMinutes}`),
     answer(label) {
-      const answer = questions[0].answers.find((offered) => offered.label === label);
-      if (!answer) throw new Error(`“${label}” is not among ${questions[0].answers.map((offered) => offered.label)}.`);
+      const answer = offered.find((each) => each.label === label);
+      if (!answer) throw new Error(`“${label}” is not among ${offered.map((each) => each.label)}.`);
       return answerable(readWith, corrected(options, answer));
     },
   };
 }
 
 /**
- * An untidy file gives the rows of a clean one. Its notes may also keep other cells, under their headings. It asks
- * nothing, unless about the column called `spare`, which must be either kept or asked about.
+ * An untidy file gives the rows of a clean one. Its notes may also keep other cells, under their headings. It needs
+ * no decision. The column called `spare` must be either kept or listed as left out.
  */
 export function expectToReadAs(kind, untidy, clean, spare) {
   const [reading, expected] = [read(kind, untidy), read(kind, clean)];
@@ -50,7 +58,8 @@ export function expectToReadAs(kind, untidy, clean, spare) {
       return kind === 'budget' ? [row.name, row.planned] : { ...row, lines };
     });
   const isAsked = spare && !JSON.stringify(reading.rows).includes(`${spare}: `);
-  expect(reading.questions).toEqual(isAsked ? [expect.stringContaining(`left out: ${spare}, which has`)] : []);
+  expect(reading.questions).toEqual([]);
+  if (isAsked) expect(reading.guesses).toContainEqual(expect.stringContaining(`${spare} (“`));
   expect(reading.rows).not.toEqual([]);
   expect(essentials(reading)).toEqual(essentials(expected));
 }

@@ -28,7 +28,7 @@ test('costs beside the income are read alone, once a person agrees', () => {
     'budget',
     'Money in,,,Money out,\nBacker,Amount,,Description,Amount\nFund,3000,,Tent,1200\n,,,Food,480',
   );
-  expect(budget.answer('Leave it out')).toMatchObject({
+  expect(budget.answer('That is right')).toMatchObject({
     questions: [],
     rows: [{ planned: 120000 }, { planned: 48000 }],
   });
@@ -38,7 +38,7 @@ test('tomorrow’s scenes are not taken for today’s', () => {
   const same = read('schedule', `${DAY}\n\nAdvance\nTime,Activity\n08:00,Lane`);
   expect(same.answer('Only the rows with no date').column('sceneLabel')).toEqual(['Barn', 'Pier']);
   const other = read('schedule', `${DAY}\n\nScene,Set,Pages\n9,Lane,2/8`);
-  expect(other.answer('Leave that out')).toMatchObject({ questions: [], rows: [{}, {}] });
+  expect(other.answer('That is right')).toMatchObject({ questions: [], rows: [{}, {}] });
   expect(other.answer('Import that too').rows).toHaveLength(3);
 });
 
@@ -46,7 +46,7 @@ test('people who are named above the table are taken, and one who is in both is 
   const crew = read('crew', `Director,Kit Ray,555 0103\nDP,Ida Moss,ida@example.test\n\n${CREW}`);
   expect(crew.questions).toEqual([]);
   expect(crew.rows).toMatchObject([{ phone: '555 0101', email: 'ida@example.test' }, {}, { personName: 'Kit Ray' }]);
-  expect(read('crew', `Camera,Arri Alexa\n\n${CREW}`).questions[0]).toContain('There may be more for People');
+  expect(read('crew', `Camera,Arri Alexa\n\n${CREW}`).guesses[0]).toContain('More for People is left out');
 });
 
 test('a second sheet of people is asked about', async () => {

@@ -13,8 +13,8 @@ describe('a department of an unknown name', () => {
 
   test('is asked about where the layout does not tell', () => {
     const crew = read('crew', list);
-    expect(crew.answer('It does').column('department')).toEqual(['Camera', 'Glam Squad']);
-    expect(crew.answer('It does not').column('department')).toEqual(['Camera', 'Camera']);
+    expect(crew.answer('“Glam Squad” heads the rows below').column('department')).toEqual(['Camera', 'Glam Squad']);
+    expect(crew.answer('That is right').column('department')).toEqual(['Camera', 'Camera']);
   });
 });
 
@@ -31,8 +31,7 @@ describe('a budget', () => {
   const grouped = ['Crew', 'Crew', 'Post', 'VAT'];
   const amounts = ({ rows }) => rows.map(({ name, planned }) => `${name} ${planned / 100}`).sort();
   const sheetOf = (text) => text.split('\n').map((line) => line.split(','));
-  const both = async (first, second) =>
-    (await readAny('budget', workbook({ First: sheetOf(first), Second: sheetOf(second) }))).answer('Import that too');
+  const both = (first, second) => readAny('budget', workbook({ First: sheetOf(first), Second: sheetOf(second) }));
 
   test('takes its sections from an outline’s numbers', () => {
     const budget = read(
@@ -43,12 +42,12 @@ describe('a budget', () => {
     expect(budget.questions).toEqual([]);
   });
 
-  test('asks about its sections, though a later row with no amount is in capitals', () => {
+  test('has its sections, though a later row with no amount is in capitals', () => {
     const budget = read(
       'budget',
       'Item,Cost,Paid\nCrew,,no\nEditor,900,no\nGaffer,500,no\nPost,,no\nGrade,700,no\nVAT,,no',
     );
-    expect(budget.answer('They are headings').column('name').slice(0, 3)).toEqual(grouped.slice(0, 3));
+    expect(budget.column('name').slice(0, 3)).toEqual(grouped.slice(0, 3));
   });
 
   test('counts a top sheet and its detail once', async () => {
@@ -59,6 +58,11 @@ describe('a budget', () => {
 
   test('counts the same cost on each of two days', async () => {
     const day = 'Category,Total\nCrew,1400\nFood,300';
-    expect(amounts(await both(day, day))).toEqual(['Crew 1400', 'Crew 1400', 'Food 300', 'Food 300']);
+    expect(amounts((await both(day, day)).answer('Import that too'))).toEqual([
+      'Crew 1400',
+      'Crew 1400',
+      'Food 300',
+      'Food 300',
+    ]);
   });
 });

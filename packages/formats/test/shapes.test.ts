@@ -21,8 +21,8 @@ describe('a budget’s sections', () => {
 
   test('are asked about where they could be costs with no amount yet', () => {
     const budget = read('budget', 'Item,Cost\nCrew,\nDP,900\nGaffer,500\nPost,\nEdit,700\n,\nFee,210');
-    expect(linesOf(budget.answer('They are headings'))).toEqual(grouped);
-    expect(linesOf(budget.answer('They are costs'))).toEqual(['Crew', 'DP', 'Gaffer', 'Post', 'Edit', 'Fee']);
+    expect(linesOf(budget.answer('That is right'))).toEqual(grouped);
+    expect(linesOf(budget.answer('They are rows'))).toEqual(['Crew', 'DP', 'Gaffer', 'Post', 'Edit', 'Fee']);
   });
 
   test('are not made of initials in a plain list', () => {
@@ -72,12 +72,12 @@ test('choosing the column of titles drops no other column unasked', () => {
   expect(day.column('notes')).toEqual(['Groom: Breakfast', 'Groom: Greet guests']);
 });
 
-test('addresses under any heading are offered as addresses', () => {
+test('addresses under any heading are read as addresses', () => {
   const places = read(
     'locations',
     'Spot,Found at,Parking\nTaco stand,"310 Main St, Salinas",Lot\nOld pier,Moss Landing,Kerb',
   );
-  expect(places.answer('Import it').column('address')).toEqual(['310 Main St, Salinas', 'Moss Landing']);
+  expect(places.column('address')).toEqual(['310 Main St, Salinas', 'Moss Landing']);
 });
 
 describe('a heading in a document', () => {
@@ -154,7 +154,7 @@ test('two lists with no headings may stand side by side', async () => {
 
 test('a vendor’s firm is no second person', () => {
   const crew = read('crew', 'Planner: Ida Moss, Moss Events\n555 010 0101\n\nCaterer: Jo Penn, Tavola\n555 010 0102');
-  expect(crew.answer('Firms follow the names')).toMatchObject({
+  expect(crew.answer('That is right')).toMatchObject({
     questions: [],
     rows: [
       { personName: 'Ida Moss', phone: '555 010 0101', notes: 'Moss Events' },
@@ -194,7 +194,8 @@ test('income under headings of its own is not added to the costs unasked', () =>
     'budget',
     'Expenses,Shoot,Total\nTravel,,400\nEditor,,900\nIncome,Status,Amount\nArts council,Secured,1500',
   );
-  expect(budget.questions).toContain('The rows under “Income” may be money coming in, and not costs.');
+  expect(budget.column('name')).toEqual(['Travel', 'Editor']);
+  expect(budget.answer('They are costs').rows).toHaveLength(3);
 });
 
 test('each location may have a paragraph', () => {
@@ -215,7 +216,7 @@ test('each location may have a paragraph', () => {
 
 test('an address outside those paragraphs is not dropped unasked', () => {
   const file = 'The Forge\n3 Church Lane, Ripon\n\nThe Rocks\nMoor Road, Ripon\n\nThe Mill, 1 Weir Rd';
-  expect(read('locations', file).questions).toEqual([expect.stringContaining('Row 7')]);
+  expect(read('locations', file).asked).toEqual([expect.stringContaining('left out: row 7')]);
 });
 
 test('“Sc” heads scene numbers, however many banners start there', () => {

@@ -27,15 +27,20 @@ describe('a crew list', () => {
     const file =
       '"First Name";"Last Name";"Phone";"Role";"Position";"Emergency contact phone"\n"Ida";"Moss";"+33 6 01";"Artist";"Lead";"9"';
     expect(read('crew', file).rows).toEqual([
-      { personName: 'Ida Moss', role: 'Artist', phone: '+33 6 01', notes: 'Position: Lead' },
+      {
+        personName: 'Ida Moss',
+        role: 'Artist',
+        phone: '+33 6 01',
+        notes: 'Position: Lead\nEmergency contact phone: 9',
+      },
     ]);
     expect(read('crew', 'Name;Vorname\nMoss;Ida').column('personName')).toEqual(['Ida Moss']);
   });
 
   test('with no headings, it guesses the columns and asks', () => {
     const crew = read('crew', 'Ida Moss\tGaffer\tida@example.test\t7:30');
-    expect(crew.questions[0]).toMatch(/^No row of headings/);
-    expect(crew.answer('The columns are right')).toMatchObject({
+    expect(crew.guesses[0]).toMatch(/^With no headings/);
+    expect(crew.answer('That is right')).toMatchObject({
       questions: [],
       rows: [{ personName: 'Ida Moss', role: 'Gaffer', callTime: '07:30' }],
     });
@@ -49,10 +54,11 @@ describe('a crew list', () => {
     ]);
   });
 
-  test('a call at “1:00” asks which half of the day', () => {
+  test('a call at “1:00” is guessed to be in the afternoon', () => {
     const crew = read('crew', 'Name,Call\nIda,7:00\nJo,1:00\nKit,01:00');
-    expect(crew.questions).toEqual(['Row 3, Call: “1:00” could be 13:00 or 01:00.']);
-    expect(crew.answer('Afternoon').column('callTime')).toEqual(['07:00', '13:00', '01:00']);
+    expect(crew.guesses).toEqual(['Row 3, Call: “1:00” is read as 13:00.']);
+    expect(crew.column('callTime')).toEqual(['07:00', '13:00', '01:00']);
+    expect(crew.answer('Morning').column('callTime')).toEqual(['07:00', '01:00', '01:00']);
   });
 
   test('a comma that was not quoted is noticed', () => {
@@ -153,12 +159,12 @@ test('a budget keeps its lines and leaves its totals out', () => {
     'Budget\nCategory,Item,Estimate,Actual\nCrew,DP,900,1\nCrew,Gaffer,600,1\nCrew total,,1500,2\nArt,Kite,40,1\n,,1540,',
   );
   expect(budget.rows).toEqual([
-    { name: 'Crew', description: 'DP', planned: 90000 },
-    { name: 'Crew', description: 'Gaffer', planned: 60000 },
-    { name: 'Art', description: 'Kite', planned: 4000 },
+    { name: 'Crew', description: 'DP - Actual: 1', planned: 90000 },
+    { name: 'Crew', description: 'Gaffer - Actual: 1', planned: 60000 },
+    { name: 'Art', description: 'Kite - Actual: 1', planned: 4000 },
   ]);
-  expect(budget.questions).toEqual(['2 columns could give “Planned”. Choose one.']);
-  expect(budget.notes).toHaveLength(3);
+  expect(budget.guesses).toEqual([expect.stringContaining('Planned is read from Estimate')]);
+  expect(budget.notes).toHaveLength(2);
 });
 
 test('a cost that only sounds like a total is asked about', () => {

@@ -70,7 +70,7 @@ describe('a schedule', () => {
       ['10:00', '11:00', 'Panel'],
     ];
     const { questions } = await readAny('schedule', workbook({ 'Mon 3 May': day, 'Tue 4 May': day }));
-    expect(questions).toEqual([expect.stringContaining('another day’s rows')]);
+    expect(questions).toEqual([expect.stringContaining('another day in “Tue 4 May”')]);
   });
 });
 

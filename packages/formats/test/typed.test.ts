@@ -97,7 +97,9 @@ test.each([
 });
 
 test('typed lines ask which text is the name where no role tells', () => {
-  expect(read('crew', 'Ida Moss - Nora - 555 0101\nJo Penn - Sam - 555 0102').questions).toHaveLength(1);
+  expect(
+    read('crew', 'Ida Moss - Nora - 555 0101\nJo Penn - Sam - 555 0102').answer('Swap names and roles').column('role'),
+  ).toEqual(['Ida Moss', 'Jo Penn']);
 });
 
 test('a dash inside a cell parts nothing', () => {

@@ -146,11 +146,11 @@ test.each(['June 1#', 'Drehtag #', '1#/06/2027', 'Sat 1# June'])('rows such as �
 
 test('on the 24-hour clock, a step back to 9:00 is not taken for the evening', () => {
   const rooms = read('schedule', 'Time,Session\n16:00,Closing\n9:00,Workshop\n10:00,Clinic');
-  expect(rooms.answer('Keep 09:00').column('plannedStart')).toEqual(['16:00', '09:00', '10:00']);
+  expect(rooms.answer('That is right').column('plannedStart')).toEqual(['16:00', '09:00', '10:00']);
 });
 
 test('what a spreadsheet turned into a date is asked about', () => {
-  expect(read('script', 'Scene,Set,Pages\n1,Pier,03-Aug').answer('3/8').column('pageEighths')).toEqual([3]);
+  expect(read('script', 'Scene,Set,Pages\n1,Pier,03-Aug').answer('That is right').column('pageEighths')).toEqual([3]);
   expect(read('shots', 'Shot\n01-Feb').questions[0]).toMatch(/^Row 2, Shot: “01-Feb” is a date/);
 });
 
@@ -163,7 +163,7 @@ test('a cost beside a quantity asks whether it is for one', () => {
 });
 
 test('a range of lengths offers its ends', () => {
-  expect(read('shots', 'Shot,Time\nRings,5-10 min').answer('10 min').column('plannedMinutes')).toEqual([10]);
+  expect(read('shots', 'Shot,Time\nRings,5-10 min').answer('5 min').column('plannedMinutes')).toEqual([5]);
 });
 
 test('a column with no heading is not dropped in silence', () => {

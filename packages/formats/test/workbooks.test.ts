@@ -63,7 +63,7 @@ test.each([
 test('a hidden sheet is passed over, and a hidden row is asked about', async () => {
   const crew = await readBook(
     'crew',
-    { 'Old crew': [['Name'], ['Jo']], Final: [['Name'], ['Ida']] },
+    { 'Old crew': [['Name'], ['Jo']], Final: [['Name'], ['Al'], ['Ida']] },
     {
       workbook: (xml) => xml.replace('name="Old crew"', '$& state="hidden"'),
       'worksheets/sheet2': (xml) => xml.replace('<row r="2"', '$& hidden="1"'),
@@ -71,7 +71,10 @@ test('a hidden sheet is passed over, and a hidden row is asked about', async () 
   );
   expect(crew).toEqual({
     rows: [{ personName: 'Ida' }],
-    messages: ['The workbook hides 1 row: row 2, “Ida”.'],
+    messages: [
+      'Check this: The workbook hides 1 row, which is left out: row 2, “Al”.',
+      'Row 2: Left out: it is hidden.',
+    ],
   });
 });
 

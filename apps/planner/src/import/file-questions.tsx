@@ -2,6 +2,7 @@ import { Group, Text, TextInput } from '@mantine/core';
 import { type FilePlan, type FileQuestion, type ImportChoices, type RowImport, rowName } from '@shootday/formats';
 import type { ReactNode } from 'react';
 import { AnswerButton, Question } from './question';
+import { FileAnswers, ReviewList, type ReviewListProps } from './review-list';
 
 const PAIRS_SHOWN = 3;
 
@@ -12,17 +13,17 @@ interface Asking {
 
 export function FileQuestions({
   questions,
-  onChoose,
-}: Pick<Asking, 'onChoose'> & { questions: FileQuestion[] }): ReactNode {
-  return questions.map(({ message, answers }) => (
-    <Question key={message} message={message}>
-      {answers.map(({ label, ...answer }) => (
-        <AnswerButton key={label} onClick={() => onChoose(answer)}>
-          {label}
-        </AnswerButton>
-      ))}
-    </Question>
-  ));
+  ...handlers
+}: Omit<ReviewListProps, 'review'> & { questions: FileQuestion[] }): ReactNode {
+  return questions.map(({ message, answers, review }) =>
+    review ? (
+      <ReviewList key="review" review={review} {...handlers} />
+    ) : (
+      <Question key={message} message={message}>
+        <FileAnswers answers={answers} onChoose={handlers.onChoose} />
+      </Question>
+    ),
+  );
 }
 
 /** A new row may be a known one that is spelt another way, so a person is asked. */

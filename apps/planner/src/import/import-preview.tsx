@@ -2,7 +2,7 @@ import { Button, Checkbox, Group, NativeSelect, SegmentedControl, Stack, Text } 
 import { notifications } from '@mantine/notifications';
 import { useProject, useTask } from '@shootday/client/react';
 import { count, groupBy, line, sum } from '@shootday/core';
-import { fileQuestions, HEADER_DEPTH, type ImportChoices, questionsIn, type Table } from '@shootday/formats';
+import { type Guess, HEADER_DEPTH, type ImportChoices, questionsIn, type Table } from '@shootday/formats';
 import { type ReactNode, useState } from 'react';
 import { Problem } from '../kit/problem';
 import type { LiveSheet } from '../planning/use-sheet';
@@ -69,7 +69,7 @@ export function ImportPreview({
   );
   const missing = imports.flatMap((each) => each.missing);
   const removed = missing.filter(({ id }) => choices.removed?.includes(id)).length;
-  const aboutFile = [...fileQuestions(tables, parts, choices), ...(plan?.questions ?? [])];
+  const aboutFile = questionsIn({ problems: plan?.questions ?? [] });
   const aboutRows = sum([...(readings?.values() ?? [])], (each) => questionsIn(each).length);
   // A row may yet change, so it is paired only once it is read.
   const unpaired = aboutFile.length + aboutRows > 0 ? [] : rows.filter(({ likely }) => likely);
@@ -86,7 +86,21 @@ export function ImportPreview({
     });
     onDone();
   }
-  const onChoose = (more: ImportChoices): void => (more.charset ? onCharset(more.charset) : choose(more));
+
+  function onChoose(more: ImportChoices): void {
+    if (more.charset) onCharset(more.charset);
+    else if (more.sheet === undefined) choose(more);
+    else {
+      chooseSheet(more.sheet, more.reviewed);
+      setPicked(undefined);
+    }
+  }
+
+  function show(cell: Guess['places'][number], inPart = index): void {
+    setPicked(inPart);
+    setView(ROWS);
+    setShown({ ...cell });
+  }
 
   if (source?.scripts && reading && project && aboutFile.length + aboutRows === 0)
     return (
@@ -120,10 +134,7 @@ export function ImportPreview({
             size="xs"
             data={tables.map((each, at) => ({ value: String(at), label: each.name ?? '' }))}
             value={part?.sheet}
-            onChange={({ target }) => {
-              chooseSheet(Number(target.value));
-              setPicked(undefined);
-            }}
+            onChange={({ target }) => onChoose({ sheet: Number(target.value) })}
           />
         )}
         {part && reading && view === ROWS && !part.table.holds && !part.table.typed && (
@@ -147,18 +158,9 @@ export function ImportPreview({
         )}
       </Group>
       <DayDates {...{ days, choices, onChoose }} />
-      <FileQuestions questions={aboutFile} onChoose={onChoose} />
+      <FileQuestions questions={plan?.questions ?? []} onChoose={onChoose} onShow={show} />
       <PairQuestions rows={unpaired} {...{ choices, onChoose }} />
-      {reading && (
-        <ProblemList
-          reading={reading}
-          onCorrect={(more) => correct(index, more)}
-          onShow={(cell) => {
-            setView(ROWS);
-            setShown(cell);
-          }}
-        />
-      )}
+      {reading && <ProblemList reading={reading} onCorrect={(more) => correct(index, more)} onShow={show} />}
       {view === CHANGES ? (
         <ChangeList imports={imports} removed={choices.removed ?? []} onRemove={(ids) => choose({ removed: ids })} />
       ) : view === ROWS && part && reading && plan ? (

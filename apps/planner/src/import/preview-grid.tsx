@@ -52,6 +52,10 @@ export function PreviewGrid({
     () => new Map(questionsIn(reading).map(({ row = -1, column = 0, message }) => [cellKey(row, column), message])),
     [reading],
   );
+  const guessed = useMemo(
+    () => new Set(reading.guesses.flatMap((guess) => guess.places.map(({ row, column = -1 }) => cellKey(row, column)))),
+    [reading],
+  );
   const reveal = useMemo(() => shown && { rowId: String(shown.row), columnKey: String(shown.column) }, [shown]);
   const inUse = useMemo(
     () => mapping.map((field, index) => field || table.rows.some((cells) => cells[index])),
@@ -95,12 +99,13 @@ export function PreviewGrid({
   }
 
   function note(id: string, column: GridColumn): CellNote | undefined {
-    const message = questions.get(cellKey(Number(id), Number(column.key)));
+    const key = cellKey(Number(id), Number(column.key));
+    const message = questions.get(key);
     const field = fields[Number(column.key)];
     const row = reading.rows[places.get(id) ?? -1];
     if (message) return { tone: 'question', message };
     if (!row || (!field && columns.includes(column))) return { tone: 'faded' };
-    if (!field || field.type.look === 'text' || field.type.look === 'list') return undefined;
+    if (!field || (['text', 'list'].includes(field.type.look) && !guessed.has(key))) return undefined;
     const understood = shownText(field, row[field.field], currency);
     return understood === text(id, column) ? undefined : { hint: understood };
   }

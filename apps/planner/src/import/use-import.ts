@@ -34,7 +34,7 @@ interface Import {
   choose(more: ImportChoices): void;
   correct(part: number, more: Corrections): void;
   mark(part: number, region: Region): void;
-  chooseSheet(sheet: number): void;
+  chooseSheet(sheet: number, reviewed?: string[]): void;
   save(summary: string): Promise<void>;
 }
 
@@ -42,15 +42,15 @@ function isEmpty({ blocks, bookings, locations }: Day): boolean {
   return blocks.where('type', 'scene').length + bookings.size + locations.size === 0;
 }
 
-/** Ticks each other table that its own grid's import would take. The rest, such as tomorrow's schedule, are asked about. */
+/** Ticks each other table that its own grid's import would take. The rest, such as tomorrow's schedule, are left out for review. */
 function withOthersTaken(tables: Table[], parts: Part[]): Part[] {
   return parts.map((part) => {
     if (part.taken !== false || !ON_A_CALLSHEET.includes(part.kind)) return part;
     const { kind, sheet, region } = part;
     const isSure = findParts(tables, kind, sheet).some(
-      (own) => own.taken && own.region.top === region.top && own.region.left === region.left,
+      (own) => own.taken && !own.isGuessed && own.region.top === region.top && own.region.left === region.left,
     );
-    return { ...part, taken: isSure || undefined };
+    return { ...part, taken: isSure, isGuessed: !isSure };
   });
 }
 
@@ -79,6 +79,7 @@ export function useImport(tables: Table[], { sheet, change }: LiveSheet, charset
 
   const planFor = (into: PlanSheet, actionId: string): FilePlan =>
     planFile(
+      tables,
       parts,
       { ...choices, knownMappings },
       {
@@ -113,9 +114,9 @@ export function useImport(tables: Table[], { sheet, change }: LiveSheet, charset
       setParts(parts.map((part, at) => (at === index ? markedPart(tables, part.kind, part.sheet, region) : part)));
       correcting(index, () => ({}));
     },
-    chooseSheet(index) {
+    chooseSheet(index, reviewed) {
       setParts(partsOf(index));
-      setChoices({ charset });
+      setChoices({ charset, reviewed });
     },
     async save(summary) {
       const actionId = client.newId();

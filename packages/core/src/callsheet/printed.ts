@@ -27,6 +27,7 @@ const PRINTED = {
     'calledOff',
     'billing',
   ],
+  location: ['id', ...LocationFields.omit({ notes: true }).keyof().options],
   block: ['id', 'type', 'plannedStart', 'plannedMinutes', 'locationId', 'sceneLabel', 'notes', 'carriedFromDates'],
   scene: ['sceneNumber', 'setting', 'timeOfDay', 'pageEighths', 'cast', 'castNumbers', 'elements'],
   person: ['id', 'personName', 'role', 'department', 'isTalent', 'blockIds', 'castNumber', 'isClient'],
@@ -40,7 +41,7 @@ export function printedRecords(day: Day, locations = day.locations.all()): strin
   return JSON.stringify({
     shoots: [pick(day.shoot, PRINTED.shoot)],
     callsheetNotes: CallsheetNoteKind.options.map((kind) => ({ id: kind, kind, text: callsheetNote(day, kind) })),
-    locations: sortBy(locations, 'id').map((location) => pick(location, ['id', ...LocationFields.keyof().options])),
+    locations: sortBy(locations, 'id').map((location) => pick(location, PRINTED.location)),
     blocks: orderedBlocks(day).map((block, order) => ({ ...pick(block, [...PRINTED.block, ...PRINTED.scene]), order })),
     bookings: orderedBookings(day).map((booking, order) => ({
       ...pick(booking, [...PRINTED.person, ...PRINTED.call]),

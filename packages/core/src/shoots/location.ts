@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Matcher } from '../records';
 import { defineCollection } from '../records/collection';
-import { Flag, Id, Name, Phone, recordFields, ShortText } from '../records/fields';
+import { Flag, Id, Name, Note, Phone, recordFields, ShortText } from '../records/fields';
 import { fold, wellFormed } from '../text';
 import { Pin, pinOf } from './pin';
 import { readAddress } from './read-address';
@@ -14,6 +14,7 @@ export const LocationFields = z.object({
   onSiteContactPhone: Phone.optional(),
   parking: ShortText.optional(),
   hospital: ShortText.optional(),
+  notes: Note.optional().describe('Only staff read them. No callsheet prints them.'),
   formerHospital: ShortText.optional().describe('The hospital that it had before it moved. No callsheet prints it.'),
   lookUp: z
     .object({ address: ShortText, match: ShortText.optional() })
@@ -56,7 +57,7 @@ export const locations = defineCollection({
   noun: 'location',
   schema: Location,
   duplicated: { part: 'locations', fields: [...LocationFields.keyof().options, 'projectLocationId'] },
-  shooterSees: 'all',
+  shooterSees: Location.omit({ notes: true }).keyof().options,
 });
 
 /** Every production has a "House", so the name counts only where the addresses do not differ. */

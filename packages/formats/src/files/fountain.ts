@@ -1,5 +1,5 @@
 import { Fountain } from 'fountain-js';
-import { screenplayTable } from './screenplay';
+import { typedScreenplay } from './screenplay';
 import type { ScriptElement } from './script-element';
 import type { Table } from './table';
 
@@ -31,7 +31,7 @@ export function readFountain(text: string): Table {
     .replace(NUMBERED_HEADING, '$2 #$1#')
     .replace(HEADING_UNDER_TEXT, '\n\n')
     .replace(CROWDED_HEADING, '$1\n');
-  return screenplayTable(
+  return typedScreenplay(
     new Fountain().parse(tidy, true).tokens.flatMap(({ type: token, text: content = '', scene_number: number }) => {
       const type = TYPES[token];
       const isLabel = type === 'heading' || type === 'character';

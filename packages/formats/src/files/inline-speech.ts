@@ -47,9 +47,34 @@ export function withInlineSpeech(elements: readonly ScriptElement[]): readonly S
       const speech = speechIn(line);
       if (speech && speakers.has(speech.name)) {
         last = { type: 'dialogue', text: speech.words };
-        parted.push({ type: 'character', text: speech.cue }, last);
+        parted.push({ type: 'character', text: speech.cue, isGuessed: true }, last);
       } else last.text += last.text ? `\n${line}` : line;
     }
     return parted;
+  });
+}
+
+/** In a script with few cues in capitals, names that recur on lines of their own show that such lines are its cues. */
+export function withQuietCues(elements: readonly ScriptElement[]): readonly ScriptElement[] {
+  function nameIn({ type, text }: ScriptElement): string {
+    const [name = ''] = (text.split('\n')[0] ?? '').split(' (');
+    const words = name.split(' ');
+    const isName = words.length <= 2 && !words.some(startsInLowerCase) && startsInLowerCase(name.slice(-1));
+    return type === 'action' && isName && !wordsOf(name).some(isDirection) ? name : '';
+  }
+  const quiet = new Set([...groupBy(elements, nameIn)].flatMap(([name, own]) => (name && own.length > 1 ? own : [])));
+  if (quiet.size <= elements.filter(({ type }) => type === 'character').length) return elements;
+  let isSpoken = false;
+  return elements.flatMap((element): ScriptElement[] => {
+    const isSpeech = isSpoken && element.type === 'action';
+    isSpoken = isSpeech ? element.text.startsWith('(') : Boolean(nameIn(element)) && !element.text.includes('\n');
+    if (isSpeech) return [{ ...element, type: 'dialogue' }];
+    const [cue = '', ...speech] = element.text.split('\n');
+    return nameIn(element)
+      ? [
+          { type: 'character', text: cue, isGuessed: true },
+          { type: 'dialogue', text: speech.join('\n') },
+        ]
+      : [element];
   });
 }

@@ -3,6 +3,7 @@ import type { SheetKind } from '../sheets/sheets';
 import { type FileType, fileTypeOf } from './file-type';
 import { checkFileSize } from './limits';
 import type { OpenOptions, Table } from './table';
+import { withAlternatives } from './table';
 import { unreadable } from './unreadable';
 
 type Reader = (bytes: Uint8Array, kind: SheetKind, options: OpenOptions) => Promise<Table[]> | Table[];
@@ -24,7 +25,7 @@ export async function openFile(bytes: Uint8Array, kind: SheetKind, options: Open
   const type = fileTypeOf(bytes);
   const read = await READERS[type]();
   try {
-    return await read(bytes, kind, options);
+    return (await read(bytes, kind, options)).flatMap(withAlternatives);
   } catch (error) {
     throw error instanceof Refusal ? error : unreadable(`damaged, or a kind of ${type} that is not read`);
   }

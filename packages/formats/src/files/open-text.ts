@@ -6,7 +6,7 @@ import { isTabular, readDelimited } from './delimited';
 import { readFinalDraft } from './final-draft';
 import { readFountain } from './fountain';
 import { checkFileSize } from './limits';
-import { withBareNumbers } from './screenplay';
+import { looseHeadingIn, withBareNumbers } from './screenplay';
 import type { Table } from './table';
 import { unreadable } from './unreadable';
 import { readVcards } from './vcard';
@@ -23,10 +23,11 @@ function tableOf(text: string, kind: SheetKind): Table {
   if (start.includes('<FinalDraft')) return readFinalDraft(text);
   if (/\0\0|^\s*(<\?xml|<!doctype|<html|\[?\s*\{\s*")/i.test(start)) throw unreadable();
   const typed = readTyped(text, kind);
-  // A typed shot list has scene headings too.
-  if (kind === 'shots' && typed && !typed.typed?.doubt) return typed;
+  // A typed shot list or one-liner has scene headings too.
+  if (typed && (kind === 'shots' ? !typed.typed?.doubt : typed.typed?.fields.includes('pageEighths'))) return typed;
   const script = kind === 'script' ? withBareNumbers(text) : text;
-  if ((TITLE_PAGE.test(start) || SCENE_HEADING.test(script)) && !isTabular(text)) return readFountain(script);
+  const hasScenes = SCENE_HEADING.test(script) || (kind === 'script' && start.split('\n').some(looseHeadingIn));
+  if ((TITLE_PAGE.test(start) || hasScenes) && !isTabular(text)) return readFountain(script);
   return typed ?? readDelimited(text);
 }
 

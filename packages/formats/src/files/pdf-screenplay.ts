@@ -2,9 +2,10 @@ import { count, groupBy, sortBy } from '@shootday/core';
 import { isShouted } from '../sheets/text-cells';
 import { speechIn } from './inline-speech';
 import { type PrintedLine, textOfLine } from './pdf-lines';
-import { isCue, namesSpeaker, SCENE_NUMBER, sceneHeadingIn, screenplayTable } from './screenplay';
+import { isCue, namesSpeaker, SCENE_NUMBER, sceneHeadingIn, screenplayTable, typedScreenplay } from './screenplay';
 import type { ScriptElement } from './script-element';
 import type { Table } from './table';
+import { withDoubt } from './table';
 
 interface ScriptLine {
   text: string;
@@ -58,7 +59,7 @@ function elementsOf(lines: ScriptLine[], capitalsHead: boolean, isFlush = false)
     const type = names ? 'character' : isSpoken ? 'dialogue' : 'action';
     if (heading) elements.push({ ...heading, number: number ?? heading.number });
     else if (opens || !last || !(last.type === type || (last.type === 'heading' && !names && isShouted(text))))
-      elements.push({ type, text });
+      elements.push({ type, text, isGuessed: isFlush });
     else {
       const startsLine = isSpoken ? text.startsWith('(') || last.text.endsWith(')') : speechIn(text);
       last.text += (startsLine ? '\n' : ' ') + text;
@@ -86,17 +87,13 @@ function inReadingOrder(page: PrintedLine[]): PrintedLine[] {
   });
 }
 
-/** Where many lines in capitals lack INT. or EXT., a second sheet takes them for scene headings too. */
-export function readPrintedScreenplay(pages: PrintedLine[][]): Table[] {
+/** Where many lines in capitals lack INT. or EXT., the alternative takes them for scene headings too. */
+export function readPrintedScreenplay(pages: PrintedLine[][]): Table {
   const lines = pages.map(inReadingOrder).flatMap((page) => page.flatMap((line, at) => scriptLine(line, page[at - 1])));
-  const [strict, loose] = [screenplayTable(elementsOf(lines, false)), screenplayTable(elementsOf(lines, true))];
+  const [strict, loose] = [typedScreenplay(elementsOf(lines, false)), screenplayTable(elementsOf(lines, true))];
   const more = loose.rows.length - strict.rows.length;
-  if (lines.some(({ number }) => number) || more * 5 < strict.rows.length) return [strict];
+  if (lines.some(({ number }) => number) || more * 5 < strict.rows.length) return strict;
   const example = loose.rows.find(([, heading], row) => heading !== strict.rows[row]?.[1])?.[1];
-  const name = 'All headings in capitals';
-  const doubt = `${count(more, 'line')} in capitals, such as “${example}”, may head scenes too. If so, choose the sheet “${name}”.`;
-  return [
-    { ...strict, name: 'INT. and EXT. headings', doubts: [doubt] },
-    { ...loose, name, hidden: true },
-  ];
+  const message = `No scene starts at ${count(more, 'line')} in capitals, such as “${example}”.`;
+  return withDoubt({ ...strict, name: 'Screenplay' }, message, { ...loose, name: 'All headings in capitals' });
 }

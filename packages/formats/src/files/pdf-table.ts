@@ -1,3 +1,4 @@
+import { DAY_NUMBER } from '../sheets/dates';
 import { isHeaderOfAnyKind } from '../sheets/headings';
 import { isFigure, squash } from '../sheets/text-cells';
 import { currencySignIn, hasDigit, startsInLowerCase } from '../sheets/words';
@@ -85,7 +86,7 @@ function isHeadingOver(above: Row, row: Row): boolean {
   const [heading, beside] = above.filter((cell) => cell !== undefined);
   const below = row[above.indexOf(heading)];
   if (!heading || !below || beside || !isFull(row)) return false;
-  return heading.size > below.size + 1 || (hasFigure(below) && !hasDigit(heading.text));
+  return heading.size > below.size + 1 || (hasFigure(below) && !hasDigit(heading.text.replace(DAY_NUMBER, '')));
 }
 
 /** Whether a line holds the rest of some wrapped cells of the row above. */
@@ -188,7 +189,7 @@ export function printedTable(pages: PrintedLine[][], width: number): Table {
   const examples = [shaky, ...more.slice(0, 4)].map((cell) => `“${cell?.text.slice(0, 40)}”`).join(', ');
   const usualSize = median(lines.map(({ size }) => size));
   return {
-    doubts: shaky && [`A PDF may misspell joined or stacked letters. Check ${examples}.`],
+    doubts: shaky && [{ message: `A PDF may misspell joined or stacked letters, as in ${examples}.` }],
     cellDoubts: new Map(rows.flat().flatMap((cell) => (cell?.doubt ? [[cell.text, cell.doubt]] : []))),
     rows: rows.map((row) => row.map((cell) => cell?.text ?? '')),
     emphasised: new Set(

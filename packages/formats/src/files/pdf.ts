@@ -1,4 +1,3 @@
-/// <reference path="./pdf-worker.d.ts" />
 // In Node, the library does not load without `@napi-rs/canvas`, which the root package therefore lists.
 import { getDocument, type PDFPageProxy, Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
 // With its worker's code loaded here, the library starts no worker of its own.
@@ -14,7 +13,7 @@ import { readPrintedScreenplay } from './pdf-screenplay';
 import { asSpreads, withOpeningsMarked } from './pdf-spreads';
 import { printedTable } from './pdf-table';
 import { isScreenplay } from './screenplay';
-import { cleanCell, type OpenOptions, type Table } from './table';
+import { cleanCell, type OpenOptions, type Table, withDoubt } from './table';
 import { lockedFile, pictureOnly } from './unreadable';
 
 type Tags = Pick<Piece, 'table' | 'row' | 'cell' | 'paragraph'>;
@@ -114,18 +113,13 @@ async function readPage(page: PDFPageProxy, drawing: Drawing, actualTexts: Actua
   return { width, height, pieces: written, lines: linesOf(written) };
 }
 
-/** Pages that may belong side by side are given both ways, as two sheets. */
-function tablesOf(pages: PrintedPage[]): Table[] {
+function tableOfPages(pages: PrintedPage[]): Table {
   const tableOf = (own: PrintedPage[]): Table =>
     printedTable(withoutRunningLines(withOpeningsMarked(own)), own[0]?.width ?? 0);
   const spreads = asSpreads(pages);
-  if (!spreads) return [tableOf(pages)];
-  const [wide, name] = [tableOf(spreads), 'Page by page'];
-  const doubt = `A table seems too wide for its page, so its pages are read side by side. If not, choose the sheet “${name}”.`;
-  return [
-    { ...wide, name: 'Side by side', doubts: [doubt, ...(wide.doubts ?? [])] },
-    { ...tableOf(pages), name, hidden: true },
-  ];
+  if (!spreads) return tableOf(pages);
+  const message = 'A table seems too wide for its page, so its pages are read side by side.';
+  return withDoubt({ ...tableOf(spreads), name: 'Side by side' }, message, { ...tableOf(pages), name: 'Page by page' });
 }
 
 /** Takes a PDF's text only. Nothing in it is drawn or run. */
@@ -159,9 +153,8 @@ export async function readPdf(bytes: Uint8Array, kind: SheetKind, { onProgress }
   if (!pages.some(({ lines }) => lines[0])) throw pictureOnly('a scan');
   const body = withoutRunningLines(pages);
   const texts = body.flat().map(({ cells }) => cells.map(({ text }) => text));
-  const tables = isScreenplay(texts, kind) ? readPrintedScreenplay(body) : tablesOf(pages);
-  checkExtent((tables[0]?.rows.filter(({ length }) => length > 0).length ?? 0) - HEADER_DEPTH);
-  if (scanned.length === 0) return tables;
-  const doubt = `There is no text to read on page ${scanned.slice(0, 10).join(', ')}. It may be a scan.`;
-  return tables.map((table) => ({ ...table, doubts: [...(table.doubts ?? []), doubt] }));
+  const table = isScreenplay(texts, kind) ? readPrintedScreenplay(body) : tableOfPages(pages);
+  checkExtent(table.rows.filter(({ length }) => length > 0).length - HEADER_DEPTH);
+  const message = `There is no text to read on page ${scanned.slice(0, 10).join(', ')}. It may be a scan.`;
+  return [scanned.length > 0 ? withDoubt(table, message) : table];
 }

@@ -1,9 +1,13 @@
-import { formatPages, sum } from '@shootday/core';
+import { count, formatPages, groupBy, sortBy, sum } from '@shootday/core';
 import type { SheetKind } from '../sheets/sheets';
-import { hasLetter, oneOf, opensWith } from '../sheets/words';
-import { withInlineSpeech } from './inline-speech';
+import { isShouted } from '../sheets/text-cells';
+import { isLight } from '../sheets/trade-words';
+import { hasLetter, oneOf, opensWith, startsInLowerCase } from '../sheets/words';
+import { DASH } from '../typed/lines';
+import { stripIn } from '../typed/one-liner';
+import { withInlineSpeech, withQuietCues } from './inline-speech';
 import type { ScriptElement } from './script-element';
-import { cleanCell, type Table } from './table';
+import { cleanCell, type Table, withDoubt } from './table';
 
 interface Scene {
   heading: ScriptElement;
@@ -15,14 +19,18 @@ const LINES_PER_PAGE = 55;
 const ACTION_WIDTH = 61;
 const DIALOGUE_WIDTH = 35;
 
-const NUMBER = String.raw`[A-Z]{0,2}\d+[A-Z]{0,2}`;
+const NUMBER = String.raw`[A-Z]{0,2}\d+(?:[/.-]\d+)?[A-Z]{0,2}`;
 export const SCENE_NUMBER = new RegExp(`^${NUMBER}\\.?$`);
 const SLUGLINE = new RegExp(String.raw`^(?:(${NUMBER})\.? +)?((?:INT|EXT|I/E)[./ ][^\na-z]*)$`);
 const SCENE_LABEL = new RegExp(String.raw`^sc(?:ene|\.)? ?(${NUMBER})[ .:–—-]+(?=(?:INT|EXT|I/E)[./ ])`, 'gim');
 const MAX_CUE_LENGTH = 40;
+const MAX_NAME_WORDS = 3;
+const MAX_HEADING_LENGTH = 90;
+const NUMBER_FIRST = new RegExp(String.raw`^(?:sc(?:ene|\.)? ?(${NUMBER})\b|(\d+[A-Z]?)[.)]? )[ .:–—-]*`, 'i');
+const spellsSetting = opensWith('int, ext, interior, exterior, interieur, exterieur, innen, aussen');
 const isSetting = oneOf('int., ext., int./ext., int/ext., int/ext, ext./int., i/e.');
 const isDirection = opensWith(
-  'insert, back to, angle on, close on, close up, closeup, wide on, intercut, montage, series of shots, flashback, end of, end flashback, end montage, the end',
+  'insert, later, moments later, super, title card, back to, angle on, close on, close up, closeup, wide on, intercut, montage, series of shots, flashback, end of, end flashback, end montage, the end',
 );
 
 /** "SCENE 1: EXT. MARKET" as "1 EXT. MARKET". */
@@ -43,6 +51,18 @@ export function sceneHeadingIn(line: string, isStyledAsOne = false): ScriptEleme
   return text ? { type: 'heading', number, text: isRepeated ? text.slice(0, -number.length) : text } : undefined;
 }
 
+/** "Scene 4: The pier", "INTERIOR BARN" or "KITCHEN - NIGHT". */
+export function looseHeadingIn(line: string): ScriptElement | undefined {
+  if (line.length > MAX_HEADING_LENGTH) return undefined;
+  const [opening = '', labelled, number = labelled] = NUMBER_FIRST.exec(line) ?? [];
+  const text = line.slice(opening.length) || line;
+  const [set, ...rest] = text.split(DASH);
+  const isSlugline = isShouted(text) && !isDirection(text) && (spellsSetting(text) || (set && rest.some(isLight)));
+  return (labelled && !startsInLowerCase(text)) || isSlugline
+    ? { type: 'heading', number, text: text.toUpperCase(), isGuessed: true }
+    : undefined;
+}
+
 /** A name in capitals, and no sentence or transition. */
 export function isCue(line: string, maxLength = MAX_CUE_LENGTH): boolean {
   const [name = ''] = line.split(' (');
@@ -50,13 +70,15 @@ export function isCue(line: string, maxLength = MAX_CUE_LENGTH): boolean {
 }
 
 /** "INSERT - THE MAP" is set as a cue is, and names nobody. */
-export const namesSpeaker = (line: string): boolean => isCue(line) && !isDirection(line);
+export const namesSpeaker = (line: string): boolean =>
+  isCue(line) && !isDirection(line) && (line.endsWith(')') || !line.includes(') '));
 
 /** A document with scene headings, and not laid out in columns as a schedule is. */
 export function isScreenplay(rows: readonly string[][], kind: SheetKind): boolean {
   const lines = rows.filter(({ length }) => length > 0);
   // A typed schedule may also say "Int. kitchen".
-  const isHeading = (line: string): unknown => (kind === 'script' ? sceneHeadingIn(line) : SLUGLINE.test(line));
+  const isHeading = (line: string): unknown =>
+    !stripIn(line) && (kind === 'script' ? (sceneHeadingIn(line) ?? looseHeadingIn(line)) : SLUGLINE.test(line));
   const headings = lines.filter((cells) => cells.length <= 3 && isHeading(cells.join(' ')));
   const isSpeech = ([first]: string[]): boolean => kind === 'script' && Boolean(first?.endsWith(':'));
   const inColumns = lines.filter(
@@ -116,9 +138,35 @@ export function screenplayTable(elements: readonly ScriptElement[]): Table {
     if (tidy.type === 'heading') scenes.push({ heading: tidy, body: [] });
     else scenes.at(-1)?.body.push(tidy);
   }
+  const cues = scenes.flatMap(({ body }) => body.filter(({ type }) => type === 'character'));
+  const speakers = sortBy([...groupBy(cues, ({ text }) => characterIn(text))], ([, own]) => own.length);
   return {
     holds: 'script',
+    guessedCast: speakers.flatMap(([name, own]) => (own.every(({ isGuessed }) => isGuessed) ? name : [])),
     rows: [['Scene no.', 'Heading', 'Pages', 'Cast', 'Synopsis'], ...scenes.map(rowOf)],
     scripts: ['', ...scenes.map(fountainOf)],
   };
+}
+
+/** A line that would not be a heading or a cue by its own words is put right, whatever its place on the page. */
+function reconsider(element: ScriptElement): ScriptElement[] {
+  const { type, text } = element;
+  const [first = '', ...rest] = text.split('\n');
+  const heading = (type === 'action' || type === 'character') && looseHeadingIn(first.trim());
+  if (heading) return [heading, { type: 'action', text: rest.join('\n') }];
+  if (type !== 'character') return [element];
+  const isOdd = characterIn(text).split(' ').length > MAX_NAME_WORDS || !isCue(characterIn(text));
+  return [isDirection(text) ? { type: 'action', text } : { ...element, isGuessed: element.isGuessed || isOdd }];
+}
+
+/** As `screenplayTable`, for a format that does not name its paragraphs' types. */
+export function typedScreenplay(written: readonly ScriptElement[]): Table {
+  const elements = withQuietCues(written).flatMap(reconsider);
+  const [first, ...more] = elements.filter(({ type, isGuessed }) => type === 'heading' && isGuessed);
+  if (!first) return screenplayTable(elements);
+  const message = `A scene starts at “${first.text}”${more[0] ? ` and ${count(more.length, 'line')} like it` : ''}, though no INT. or EXT. opens the line.`;
+  return withDoubt({ ...screenplayTable(elements), name: 'Screenplay' }, message, {
+    ...screenplayTable(written),
+    name: 'Only INT. and EXT. headings',
+  });
 }

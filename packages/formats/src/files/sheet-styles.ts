@@ -1,15 +1,19 @@
 /// <reference path="./saxen.d.ts" />
+
 import CFB from 'cfb';
 import { Parser } from 'saxen';
 import { MAX_COLUMNS } from './limits';
+import type { CellPlace } from './table';
 import type { SheetParts } from './xlsx-parts';
+import { sumsColumn } from './xlsx-parts';
 
-/** What each sheet of an ODS or XLS workbook hides or sets in bold, which their reader does not pass on. */
-export type SheetStyles = Pick<SheetParts, 'hidden' | 'hiddenRows' | 'emphasised'>;
+/** What each sheet of an ODS or XLS workbook hides, sets off or adds up, which their reader does not pass on. */
+export type SheetStyles = Pick<SheetParts, 'hidden' | 'hiddenRows' | 'emphasised' | 'fills' | 'sumRows'>;
 
 export function stylesInOds(content: string): SheetStyles[] {
   const sheets: SheetStyles[] = [];
   const [hidingStyles, boldStyles] = [new Set<string | undefined>(), new Set<string | undefined>()];
+  const fills = new Map<string | undefined, string | undefined>();
   let style: string | undefined;
   let [row, column] = [0, 0];
   let columnStyles: (string | undefined)[] = [];
@@ -18,9 +22,10 @@ export function stylesInOds(content: string): SheetStyles[] {
       if (name === 'style:style') style = attributes()['style:name'];
       else if (name === 'style:table-properties' && attributes()['table:display'] === 'false') hidingStyles.add(style);
       else if (name === 'style:text-properties' && attributes()['fo:font-weight'] === 'bold') boldStyles.add(style);
+      else if (name === 'style:table-cell-properties') fills.set(style, attributes()['fo:background-color']);
       else if (name === 'table:table') {
         const hidden = hidingStyles.has(attributes()['table:style-name']);
-        sheets.push({ hidden, hiddenRows: new Set(), emphasised: [] });
+        sheets.push({ hidden, hiddenRows: new Set(), emphasised: [], fills: [], sumRows: new Set() });
         [row, columnStyles] = [0, []];
       } else if (name === 'table:table-column') {
         const { 'table:default-cell-style-name': usual, 'table:number-columns-repeated': repeats = 1 } = attributes();
@@ -34,6 +39,9 @@ export function stylesInOds(content: string): SheetStyles[] {
       } else if (name === 'table:table-cell' || name === 'table:covered-table-cell') {
         const { 'table:style-name': own, 'table:number-columns-repeated': repeats = 1 } = attributes();
         if (boldStyles.has(own ?? columnStyles[column])) sheets.at(-1)?.emphasised.push({ row: row - 1, column });
+        const fill = fills.get(own ?? columnStyles[column]);
+        if (fill?.startsWith('#')) sheets.at(-1)?.fills.push({ row: row - 1, column, fill });
+        if (sumsColumn(attributes()['table:formula'] ?? '', column)) sheets.at(-1)?.sumRows.add(row - 1);
         column += Number(repeats);
       }
     })
@@ -47,7 +55,12 @@ const ROW = 0x208;
 const FONT = 0x31;
 const CELL_STYLE = 0xe0;
 const TEXT_CELL = 0xfd;
+const FORMULA = 0x06;
 const END = 0x0a;
+/** The tokens that may follow a range to add it up: the short form of SUM, and SUM with one argument. */
+const SUMS = [0x1019, 0x040122, 0x040142];
+const RANGE = 0x25;
+const RANGE_AND_SUM_BYTES = 13;
 const ZERO_HEIGHT = 0x20;
 const BOLD_WEIGHT = 700;
 /** No font has this number. */
@@ -65,6 +78,19 @@ export function stylesInXls(bytes: Uint8Array): SheetStyles[] {
     .map((font) => stream.getUint16(font + 6, true) >= BOLD_WEIGHT)
     .toSpliced(SKIPPED_FONT, 0, false);
   const styles = recordsFrom(0, CELL_STYLE).map((style) => areBold[stream.getUint16(style, true)]);
+  // A style has a pattern, which is 0 for none, and then that pattern's colour.
+  const fills = recordsFrom(0, CELL_STYLE).map((style) =>
+    stream.getUint8(style + 17) >> 2 ? String(stream.getUint8(style + 18) & 0x7f) : '',
+  );
+  const placeOf = (cell: number): CellPlace => ({
+    row: stream.getUint16(cell, true),
+    column: stream.getUint16(cell + 2, true),
+  });
+  const isSum = (cell: number): boolean =>
+    stream.getUint16(cell + 20, true) === RANGE_AND_SUM_BYTES &&
+    stream.getUint8(cell + 22) === RANGE &&
+    [27, 29].every((at) => stream.getUint8(cell + at) === placeOf(cell).column) &&
+    [stream.getUint16(cell + 31, true), stream.getUint32(cell + 31, true)].some((token) => SUMS.includes(token));
   return recordsFrom(0, SHEET).map((sheet) => ({
     hidden: (stream.getUint8(sheet + 4) & 3) > 0,
     hiddenRows: new Set(
@@ -74,6 +100,14 @@ export function stylesInXls(bytes: Uint8Array): SheetStyles[] {
     ),
     emphasised: recordsFrom(stream.getUint32(sheet, true), TEXT_CELL)
       .filter((cell) => styles[stream.getUint16(cell + 4, true)])
-      .map((cell) => ({ row: stream.getUint16(cell, true), column: stream.getUint16(cell + 2, true) })),
+      .map(placeOf),
+    fills: recordsFrom(stream.getUint32(sheet, true), TEXT_CELL)
+      .map((cell) => ({ ...placeOf(cell), fill: fills[stream.getUint16(cell + 4, true)] ?? '' }))
+      .filter(({ fill }) => fill),
+    sumRows: new Set(
+      recordsFrom(stream.getUint32(sheet, true), FORMULA)
+        .filter(isSum)
+        .map((cell) => placeOf(cell).row),
+    ),
   }));
 }

@@ -1,4 +1,6 @@
-import { DAY, MINUTE } from '@shootday/core';
+import { DAY, groupBy, MINUTE } from '@shootday/core';
+import { once } from '../sheets/once';
+import type { CellPlace } from './table';
 import { cleanCell, type Table } from './table';
 import type { SheetParts } from './xlsx-parts';
 
@@ -19,11 +21,22 @@ function numberText(number: number, format?: string): string {
   return [whole.padStart(before.length, '0'), fraction.padEnd(after.length, '0')].filter(Boolean).join('.');
 }
 
+/** A colour marks heads where it is mostly on rows with one text. Stripes and status colours are on full rows. */
+function colouredHeads(rows: string[][], fills: SheetParts['fills']): CellPlace[] {
+  const isLone = once((row: number) => rows[row]?.filter(Boolean).length === 1);
+  const written = fills.filter(({ row, column }) => rows[row]?.[column]);
+  return [...groupBy(written, ({ fill }) => fill).values()].flatMap((cells) => {
+    const full = new Set(cells.flatMap(({ row }) => (isLone(row) ? [] : row)));
+    const lone = cells.filter(({ row }) => isLone(row));
+    return lone.length >= full.size ? lone : [];
+  });
+}
+
 /** A workbook's sheet of values as text. */
 export function sheetTable(
   name: string,
   data: unknown[][],
-  { faults = [], padded = [], emphasised = [], ...layout }: Partial<SheetParts>,
+  { faults = [], padded = [], emphasised = [], fills = [], ...layout }: Partial<SheetParts>,
 ): Table {
   const numbers = new Set<string>();
   // A date alone and its midnight are one value, so the rest of its column tells them apart.
@@ -47,6 +60,6 @@ export function sheetTable(
   }
   for (const { row, column, format } of padded) put(row, column, textOf(data[row]?.[column], column, format));
   for (const { row, column, text } of faults) put(row, column, text);
-  const texts = emphasised.flatMap(({ row, column }) => rows[row]?.[column] || []);
+  const texts = emphasised.concat(colouredHeads(rows, fills)).flatMap(({ row, column }) => rows[row]?.[column] || []);
   return { name, rows, numbers, emphasised: new Set(texts), ...layout };
 }

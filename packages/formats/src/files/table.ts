@@ -34,8 +34,12 @@ export interface Table {
   /** A workbook's name for the sheet. */
   name?: string;
   rows: string[][];
+  /** What its rows stand under, in a workbook with a sheet for each scene or category. */
+  section?: string;
   /** For a screenplay, each row's scene as Fountain text, without its heading. */
   scripts?: string[];
+  /** Its speakers who are known only by the look of a line, those who say least first. */
+  guessedCast?: string[];
   /** What the format can only be. */
   holds?: 'crew' | 'script';
   /** Typed lines have no headings, but their shape says which field each column is, unless there is a doubt. */
@@ -44,9 +48,11 @@ export interface Table {
   strays?: readonly number[];
   /** The texts that a workbook held as numbers. */
   numbers?: ReadonlySet<string>;
-  /** The texts that the file sets off: by bold or larger type, a heading's style, or a merge across columns. */
+  /** The texts that the file sets off: by bold or larger type, a colour, a heading's style, or a merge across columns. */
   emphasised?: ReadonlySet<string>;
   merges?: readonly Merge[];
+  /** The rows in which a formula adds up its own column. */
+  sumRows?: ReadonlySet<number>;
   /** It was read from a printed page, which does not show all its merges. */
   isPrinted?: boolean;
   /** The workbook does not show this sheet. */
@@ -56,11 +62,28 @@ export interface Table {
   region?: Region;
   /** How far each row of a document is set in. */
   indents?: number[];
-  /** What a person must confirm about the way that it was read. */
-  doubts?: string[];
+  /** What a person must confirm about the way that it was read, with the named table that the other way gives. */
+  doubts?: { message: string; alternative?: Table }[];
   /** By the cell's text. */
   cellDoubts?: ReadonlyMap<string, CellDoubt>;
   charsetDoubt?: CharsetDoubt;
+}
+
+/** "A", "B", "AA", as a spreadsheet letters its columns. */
+export function columnLetters(index: number): string {
+  return (index >= 26 ? columnLetters(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));
+}
+
+export function withDoubt(table: Table, message: string, alternative?: Table): Table {
+  return { ...table, doubts: [...(table.doubts ?? []), { message, alternative }] };
+}
+
+/** A table, and each other way to read it as a hidden sheet. */
+export function withAlternatives(table: Table): Table[] {
+  return [
+    table,
+    ...(table.doubts ?? []).flatMap(({ alternative }) => (alternative ? { ...alternative, hidden: true } : [])),
+  ];
 }
 
 export const withLineFeeds = (text: string): string => text.replace(/\r{1,2}\n|\r/g, '\n');

@@ -3,7 +3,7 @@ import mammoth from 'mammoth';
 import type { SheetKind } from '../sheets/sheets';
 import { unpack } from './file-type';
 import { checkExtent, HEADER_DEPTH } from './limits';
-import { isScreenplay, namesSpeaker, sceneHeadingIn, screenplayTable } from './screenplay';
+import { isScreenplay, namesSpeaker, sceneHeadingIn, typedScreenplay } from './screenplay';
 import type { ScriptElement } from './script-element';
 import { cleanCell, type Merge, type Table } from './table';
 import { pictureOnly } from './unreadable';
@@ -91,7 +91,13 @@ function elementsOf({ rows, styles }: Page): ScriptElement[] {
     const isSpoken = isSpeaking || style === 'dialogue' || style === 'parenthetical';
     const names = style === 'character' || (style !== 'action' && !isSpoken && namesSpeaker(text) && next.length > 0);
     isSpeaking = !heading && !sceneHeadingIn(next.join(' ')) && (names || (isSpoken && text.startsWith('(')));
-    return heading ?? { text, type: names && isSpeaking ? 'character' : isSpoken ? 'dialogue' : 'action' };
+    return (
+      heading ?? {
+        text,
+        isGuessed: style !== 'character',
+        type: names && isSpeaking ? 'character' : isSpoken ? 'dialogue' : 'action',
+      }
+    );
   });
 }
 
@@ -109,7 +115,7 @@ export async function readWord(bytes: Uint8Array, kind: SheetKind): Promise<Tabl
   });
   const { rows, merges, emphasised, indents } = page;
   if (!rows.some((cells) => cells.some(Boolean))) throw pictureOnly('an empty document or one of pictures');
-  if (isScreenplay(rows, kind)) return [screenplayTable(elementsOf(page))];
+  if (isScreenplay(rows, kind)) return [typedScreenplay(elementsOf(page))];
   checkExtent(rows.filter(({ length }) => length > 0).length - HEADER_DEPTH);
   return [{ rows, merges, emphasised, indents }];
 }

@@ -1,8 +1,8 @@
-/// <reference path="./saxen.d.ts" />
 import { strFromU8, type Unzipped } from 'fflate';
 import { Parser } from 'saxen';
 import { checkExtent, HEADER_DEPTH } from './limits';
 import type { CellPlace, Merge } from './table';
+import { columnLetters } from './table';
 
 /** What a sheet shows on screen that the XLSX reader does not pass on. Rows and columns count from 0. */
 export interface SheetParts {
@@ -11,6 +11,10 @@ export interface SheetParts {
   merges: Merge[];
   /** The cells that are bold, or merged across columns. */
   emphasised: CellPlace[];
+  /** The cells that have a colour, each with a name for it. */
+  fills: (CellPlace & { fill: string })[];
+  /** The rows in which a formula adds up its own column. */
+  sumRows: Set<number>;
   /** Formulas that failed or were never worked out, which the reader gives as blanks. */
   faults: { row: number; column: number; text: string }[];
   /** Numbers whose format adds zeros, as shot 1.10 and scene 007 need. */
@@ -23,6 +27,7 @@ interface CellStyle {
   /** Its number format, if that is only zeros. */
   format?: string;
   isBold?: boolean;
+  fill?: string;
 }
 
 const BUILT_IN_FORMATS = [['2', '0.00']] as const;
@@ -52,6 +57,14 @@ function placeOf(reference = ''): CellPlace {
   return { row: Number(row) - 1, column: column - 1 };
 }
 
+/** Whether a formula, as XLSX or ODS writes it, does nothing but add up a run of this column's cells. */
+export function sumsColumn(formula: string, column: number): boolean {
+  return (
+    /^(?:of:=)?(?:SUM\(|SUBTOTAL\(\d+[,;])\[?\.?([A-Z]+)\d+:\.?\1\d+]?\)$/.exec(formula.replaceAll('$', ''))?.[1] ===
+    columnLetters(column)
+  );
+}
+
 /** Whether each of a workbook's fonts is bold. */
 function boldFonts(styles: string): boolean[] {
   const fonts: boolean[] = [];
@@ -69,7 +82,9 @@ function cellStyles(styles: string): CellStyle[] {
   for (const { numFmtId, formatCode = '' } of childrenOf(styles, 'numFmts'))
     if (/^0+\.?0+$/.test(formatCode)) formats.set(numFmtId, formatCode);
   const fonts = boldFonts(styles);
-  return childrenOf(styles, 'cellXfs').map(({ numFmtId, fontId }) => ({
+  return childrenOf(styles, 'cellXfs').map(({ numFmtId, fontId, fillId }) => ({
+    // Every workbook's first two fills are blank.
+    fill: Number(fillId) > 1 ? fillId : undefined,
     format: formats.get(numFmtId),
     isBold: fonts[Number(fontId)],
   }));
@@ -82,6 +97,8 @@ function partsOf(xml: string, styles: CellStyle[]): SheetParts {
     hiddenRows: new Set(),
     merges: [],
     emphasised: [],
+    fills: [],
+    sumRows: new Set(),
     faults: [],
     padded: [],
   };
@@ -108,15 +125,17 @@ function partsOf(xml: string, styles: CellStyle[]): SheetParts {
     if (!content || localName(name) !== 'c') return;
     const place = placeOf(cell.r);
     checkExtent(place.row + 1 - HEADER_DEPTH, place.column + 1);
-    const { format, isBold } = styles[Number(cell.s)] ?? {};
+    const { format, isBold, fill } = styles[Number(cell.s)] ?? {};
     if (isBold) parts.emphasised.push(place);
+    if (fill) parts.fills.push({ ...place, fill });
+    if (sumsColumn(content.f ?? '', place.column)) parts.sumRows.add(place.row);
     const noResult = 'f' in content && !content.v && cell.t !== 'str' && cell.t !== 'inlineStr';
     if (cell.t === 'e' || noResult) parts.faults.push({ ...place, text: content.v || '#N/A' });
     else if (format) parts.padded.push({ ...place, format });
   }
 
   function text(value: string): void {
-    if (content && tag === 'v') content.v = value;
+    if (content && (tag === 'v' || tag === 'f')) content[tag] = value;
   }
 
   new Parser().on('openTag', open).on('closeTag', close).on('text', text).parse(xml);

@@ -1,9 +1,11 @@
+import { groupBy } from '@shootday/core';
 import { typedLine } from '../typed/lines';
 import { figureColumns, isTelling } from './samples';
 import { loneText } from './sift-rows';
 import type { Worksheet } from './worksheet';
 
 export const SEPARATE_LISTS = 'lists';
+export const PANELS = 'panels';
 
 /** A photographer's checklist may have a column for each part of the day. */
 export const mayBeLists = ({ kind, mapping, lines, table }: Worksheet): boolean =>
@@ -22,6 +24,19 @@ export function readAsLists(sheet: Worksheet): void {
         .flatMap((text) => (text ? { row, cells: [scene, typedLine(text).text], values: {} } : [])),
     ),
   );
+}
+
+/** A storyboard's panels run across, each with its name over its caption. What repeats only holds a picture's place. */
+export function readAsPanels(sheet: Worksheet): void {
+  const panels = sheet.lines.flatMap(({ row, cells }) =>
+    loneText({ cells }) && !loneText({ cells })?.includes('\n') ? [] : cells.map((text) => ({ row, text })),
+  );
+  sheet.mapping.fill(undefined).splice(0, 2, 'label', 'description');
+  sheet.unmatched.clear();
+  sheet.lines = [...groupBy(panels, ({ text }) => text).values()].flatMap(([panel, again]) => {
+    const [label, ...caption] = panel?.text.split('\n') ?? [];
+    return panel && label && !again ? { row: panel.row, cells: [label, caption.join('\n')], values: {} } : [];
+  });
 }
 
 /** The name of the choice that a schedule's column has blocks of its own. */

@@ -1,8 +1,10 @@
 import { groupBy } from '@shootday/core';
+import { BLANK } from '../sheets/cell-type';
 import { SHEETS } from '../sheets/sheets';
 import { oneOf } from '../sheets/words';
+import type { Line } from './line';
 import { cellKey } from './reading';
-import type { Line, Worksheet } from './worksheet';
+import type { Worksheet } from './worksheet';
 
 const isDitto = oneOf(`", ”, „, 〃, ''`);
 /** Merged over several rows, these belong to the rows together, as do amounts and lengths. */
@@ -36,6 +38,9 @@ export function fillDown({ kind, lines, mapping, options, table, headerRow }: Wo
       if (place > 0 && fields[index] && isDitto(cell ?? '')) fill(line, index, lines[place - 1]?.cells[index] || cell);
 }
 
+export const assumeFromAbove = (sheet: Worksheet, line: Line, field: string, above: unknown): boolean =>
+  sheet.assumeAt(line, field, 'from above', `The blank is read as “${above}”, from the row above.`, BLANK.label);
+
 /**
  * A merged cell that was saved as CSV leaves a first column that names each group once, with blanks below. This gives
  * those rows their group, and says so.
@@ -52,9 +57,10 @@ export function carryGroups(sheet: Worksheet, field: string): void {
   for (const [place, line] of sheet.lines.entries()) {
     const above = sheet.lines[place - 1]?.values[field];
     // "Discount" under the rates is no part of the group above.
-    const isAlike = line.cells.some((cell, index) => isWords(cell) && wordy.has(index));
+    const isAlike =
+      (sheet.kind !== 'budget' || sheet.lines[place - 1]?.row === line.row - 1) &&
+      line.cells.some((cell, index) => isWords(cell) && wordy.has(index));
     if (!above || line.values[field] || sheet.text(line, field) || !isAlike) continue;
-    line.values[field] = above;
-    sheet.note(line, field, `The blank is read as “${above}”, from the row above.`);
+    if (assumeFromAbove(sheet, line, field, above)) line.values[field] = above;
   }
 }

@@ -10,13 +10,15 @@ import { contactsIn, hasStreet, phonesIn, SIGNS } from './facts';
 import { guessColumns } from './guess-columns';
 import { findHeaderRow } from './header';
 import { readKeyTimes } from './key-times';
+import { isIncome } from './kinds/budget-sections';
 import { labelOf, readLabelled } from './labelled-lines';
-import { likeliestSheets, namesAGroup } from './likeliest-sheet';
+import { likeliestSheets } from './likeliest-sheet';
+import type { LooseRow } from './line';
+import { areSectionsOfOne, belongsWith } from './other-sheets';
 import { cropped, findRegions, sideBySide, wholeOf } from './regions';
 import { loneText } from './sift-rows';
 import { fitOf, kindOf, kindOfTitle } from './table-kind';
 import { readTurned } from './turned';
-import type { LooseRow } from './worksheet';
 
 /** One table of a file. */
 export interface Part {
@@ -27,6 +29,8 @@ export interface Part {
   table: Table;
   /** Whether it is imported. Without this, a person must say. */
   taken?: boolean;
+  /** That is only a guess. */
+  isGuessed?: boolean;
   /** The sheet's rows that are in no part. Only the first part has them. */
   loose?: LooseRow[];
 }
@@ -36,6 +40,8 @@ const MAX_REGIONS = 200;
 /** A second table of these may be tomorrow's, or the income, or the same costs in more detail. */
 const ONE_AT_A_TIME: SheetKind[] = ['schedule', 'budget'];
 const isKeyRole = mentions('director, producer, manager, coordinator, 1st ad, 2nd ad, dp, dop, photographer');
+
+const listsIncome = ({ rows }: Table): boolean => rows.flat().filter(Boolean).slice(0, 2).some(isIncome);
 
 function looseRows({ rows }: Table, regions: Region[]): LooseRow[] {
   return regions.flatMap(({ top, bottom, left, right }) =>
@@ -134,8 +140,20 @@ function lastResort(table: Table, regions: Region[], unknown: Region[], kind: Sh
   const hasHeadings =
     unknown.includes(region) && headings.filter(Boolean).length > 1 && headingCount(headings, kind) > 0;
   const typed = hasHeadings ? undefined : asTypedLines(table, looseRows(table, unknown), kind);
+  const isOfAnotherKind =
+    !unknown.includes(region) ||
+    (!hasHeadings && fitOfCells(table, region, 'crew') > fitOfCells(table, region, kind) + 2);
   const keyTimes =
-    kind === 'schedule' && !typed && !unknown.includes(region) && readKeyTimes(table, looseRows(table, unknown));
+    kind === 'schedule' &&
+    !typed &&
+    isOfAnotherKind &&
+    readKeyTimes(
+      table,
+      looseRows(
+        table,
+        unknown.filter((each) => each !== region),
+      ),
+    );
   if (keyTimes) return [keyTimes, []];
   return typed && (unknown.includes(region) || !typed.typed?.doubt) ? [typed, unknown] : [likeliest, [region]];
 }
@@ -177,7 +195,16 @@ function partsOfSheet(table: Table, sheet: number, asked: SheetKind): Part[] {
     if (kind === asked) restOf = found.restOf;
     const region = { ...whole, top: Math.min(...found.rows), bottom: Math.max(...found.rows) };
     const isSure = !hasTable || (kind === 'crew' && areSurelyCrew(found.table, parts));
-    return [{ kind, sheet, region, table: found.table, taken: kind === asked && (isSure || undefined) }];
+    return [
+      {
+        kind,
+        sheet,
+        region,
+        table: found.table,
+        taken: kind === asked && isSure,
+        isGuessed: kind === asked && !isSure,
+      },
+    ];
   });
   if (![...parts, ...labelled].some(({ kind }) => kind === asked)) {
     const [read, used] = lastResort(table, regions, unknown, asked);
@@ -208,20 +235,29 @@ function partsOfSheet(table: Table, sheet: number, asked: SheetKind): Part[] {
           .map(restOf)
           .filter(({ cells }) => cells.some(Boolean)),
       };
-    return part.taken && ONE_AT_A_TIME.includes(asked) ? { ...part, taken: undefined } : part;
+    return part.taken && ONE_AT_A_TIME.includes(asked)
+      ? { ...part, taken: asked === 'budget' && !listsIncome(part.table), isGuessed: true }
+      : part;
   });
 }
 
 /** The tables of one sheet, with those of the asked kind first. With no sheet named, its close rivals' are added. */
 export function findParts(tables: readonly Table[], asked: SheetKind, sheet?: number): Part[] {
   const sheets = sheet === undefined ? likeliestSheets(tables, asked) : [sheet];
-  const areOneList = asked === 'crew' && sheets.every((index) => namesAGroup(tables[index]?.name ?? ''));
-  return sheets.flatMap((index, rank) => {
-    const parts = partsOfSheet(tables[index] ?? { rows: [] }, index, asked);
-    return rank === 0
-      ? parts
-      : parts.flatMap((part) => (part.taken ? { ...part, taken: areOneList || undefined } : []));
+  const [own = [], ...others] = sheets.map((index) => partsOfSheet(tables[index] ?? { rows: [] }, index, asked));
+  const [first = { rows: [] }] = own.map(({ table }) => table);
+  const rivals = others.flat().flatMap((part): Part[] => {
+    if (!part.taken) return [];
+    return [
+      asked === 'schedule'
+        ? { ...part, taken: undefined }
+        : { ...part, taken: belongsWith(first, part.table, asked), isGuessed: true },
+    ];
   });
+  const areSections = rivals.some(({ taken, table }) => taken && areSectionsOfOne(first, table, asked));
+  return [...own, ...rivals].map((part) =>
+    areSections && part.kind === asked ? { ...part, table: { ...part.table, section: part.table.name } } : part,
+  );
 }
 
 /** The table that a person has marked on a sheet. */

@@ -1,9 +1,10 @@
+import { fold, parseMoney, sortBy, sum } from '@shootday/core';
 import type { Table } from '../files/table';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
-import { ADULT, CREW_ROLE, MINOR, NUMBERED_SCENE, SHOT_SIZE } from '../sheets/trade-words';
+import { ADULT, CREW_ROLE, headsBalance, headsSpending, MINOR, NUMBERED_SCENE, SHOT_SIZE } from '../sheets/trade-words';
 import type { TextTest } from '../sheets/words';
 import { hasDigit, hasLetter, isWholeNumber, oneOf, wordsOf } from '../sheets/words';
-import { isName } from './facts';
+import { emailsIn, isName } from './facts';
 import type { Mapping } from './reading';
 import { most, samplesBelow } from './samples';
 
@@ -12,6 +13,7 @@ const GIVEAWAYS: [RegExp | TextTest, string[]][] = [
   [new RegExp(`^(${MINOR}|${ADULT})$`, 'i'), ['isMinor']],
   [/^\d\d?([:h]\d\d|\s*[ap]m?$)/i, ['callTime', 'plannedStart', 'end']],
   [/^(?!\d{4}-\d\d-\d\d$)[\d\s()+.-]{9,}$/, ['phone', 'onSiteContactPhone', 'planned']],
+  [/^(?:1?\d|2[0-3])\.[0-5][05]$/, ['callTime', 'plannedStart', 'end', 'planned', 'label']],
   [NUMBERED_SCENE, ['sceneNumber', 'sceneLabel']],
   [oneOf('int, ext, int., ext., i/e, int/ext, int./ext.'), ['setting']],
   [oneOf('day, night, dawn, dusk, morning, evening, d, n'), ['timeOfDay']],
@@ -32,34 +34,79 @@ const SHOT_GIVEAWAYS: Record<string, TextTest> = {
   lens: (text) => hasDigit(text) && text.endsWith('mm'),
 };
 
+export const joinsTimes = oneOf('to, until, till, bis');
+
 /** The fields that a column could be, by its cells alone. */
 export function couldHold(table: Table, headerRow: number, index: number): string[] {
   const texts = samplesBelow(table, headerRow, index);
-  if (texts.length === 0) return [];
+  if (texts.every(joinsTimes)) return [];
   // "1300" or "13.00" alone could be any number, but not below "0700".
   const areClocks = texts.some((text) => /^0[5-9]\.?[0-5][05]$/.test(text));
   const shapes = areClocks ? texts.map((text) => text.replace(/^(\d\d)\.?(\d\d)$/, '$1:$2')) : texts;
   return GIVEAWAYS.find(([sign]) => most(shapes, sign instanceof RegExp ? (text) => sign.test(text) : sign))?.[1] ?? [];
 }
 
+/** Where no column has whole names, two of single words that stand side by side are their halves. */
+function halvesOfNames(table: Table, headerRow: number, width: number): Mapping {
+  const columns = Array.from({ length: width }, (_, index) => samplesBelow(table, headerRow, index));
+  const isHalf = (texts: string[] = []): boolean =>
+    texts.length > 1 &&
+    new Set(texts).size * 2 > texts.length &&
+    texts.every((text) => !hasDigit(text) && !text.includes('@')) &&
+    most(texts, (text) => !text.includes(' ') && !CREW_ROLE.test(text) && text.length > 1);
+  const at = columns.findIndex((texts, index) => isHalf(texts) && isHalf(columns[index + 1]));
+  if (at < 0 || columns.some((texts) => texts[0] && most(texts, isName))) return [];
+  const emails = columns.flat().flatMap(emailsIn);
+  // Surnames are set in capitals and sorted by, and an email opens with the first name.
+  const [left = 0, right = 0] = columns
+    .slice(at, at + 2)
+    .map((texts) =>
+      sum(
+        [
+          texts.every((text) => text === text.toUpperCase()),
+          texts.join() === sortBy(texts, fold).join(),
+          !texts.some((text) => emails.some((email) => email.startsWith(fold(text)))),
+        ],
+        Number,
+      ),
+    );
+  return [...Array(at), ...(left > right ? ['lastName', 'firstName'] : ['firstName', 'lastName'])];
+}
+
+/** A line's amount follows its name, and is larger than what it was worked out from. */
+function likeliestAmounts(table: Table, headerRow: number, mapping: Mapping): number {
+  const names = mapping.indexOf('name');
+  const textsOf = (index: number): string[] => samplesBelow(table, headerRow, index);
+  const [best = -1] = sortBy(
+    [...mapping.keys()].filter((index) => couldHold(table, headerRow, index).includes('planned')),
+    (index) => Number([headsSpending, headsBalance].some((heads) => heads(table.rows[headerRow]?.[index] ?? ''))),
+    (index) => Number(index < names || textsOf(index).length * 2 <= textsOf(names).length),
+    (index) => -sum(textsOf(index), (text) => parseMoney(text.slice(0, 40), 'USD') ?? 0),
+    (index) => -index,
+  );
+  return best;
+}
+
 /** For cells with no headings that are known: a first guess from what they hold, for a person to confirm. */
 export function guessColumns(table: Table, kind: SheetKind, headerRow: number, width: number): Mapping {
   const mapping: Mapping = [];
   const free = (field: string): boolean =>
-    !mapping.includes(field) && SHEETS[kind].some((column) => column.field === field);
+    !mapping.includes(field) &&
+    !(field === 'personName' && halves.length > 0) &&
+    SHEETS[kind].some((column) => column.field === field);
   const roles = [...Array(width).keys()].find((index) => couldHold(table, headerRow, index)[0] === 'role');
+  const halves = kind === 'crew' ? halvesOfNames(table, headerRow, width) : [];
   for (let index = 0; index < width; index++) {
     const texts = kind === 'shots' ? samplesBelow(table, headerRow, index) : [];
     const own = Object.entries(SHOT_GIVEAWAYS).flatMap(([field, fits]) => (texts[0] && most(texts, fits) ? field : []));
     // A shot's scene stands before its description.
     const isInOrder = (field: string): boolean =>
       field === 'role' ? index === (roles ?? index) : field !== 'sceneLabel' || !mapping.includes('description');
-    mapping.push([...own, ...couldHold(table, headerRow, index)].filter(isInOrder).find(free));
+    mapping.push(halves[index] ?? [...own, ...couldHold(table, headerRow, index)].filter(isInOrder).find(free));
   }
-  // A line's amount follows what it was worked out from.
-  const amounts = mapping.findLastIndex(
-    (_, index) => kind === 'budget' && couldHold(table, headerRow, index).includes('planned'),
-  );
+  // Beside an empty corner, the headings are rooms or days.
+  if (mapping[0] === 'plannedStart' && table.rows[headerRow]?.[0] === '') return ['plannedStart'];
+  const amounts = kind === 'budget' ? likeliestAmounts(table, headerRow, mapping) : -1;
   if (amounts >= 0)
     return mapping.map((field, index) => (index === amounts ? 'planned' : field === 'planned' ? undefined : field));
   // Beside pages or INT and EXT, the first figures are the scene's number, and any later ones its cast's.
@@ -67,23 +114,4 @@ export function guessColumns(table: Table, kind: SheetKind, headerRow: number, w
   const figures = [...mapping.keys()].filter((index) => couldHold(table, headerRow, index).includes('plannedMinutes'));
   const fields = ['sceneNumber', 'cast'].filter(free);
   return mapping.map((field, index) => (figures.includes(index) ? fields[figures.indexOf(index)] : field));
-}
-
-/** Whether a table with no headings can be read only one way: a stripboard, a timeline, costs, or people with roles and contacts. */
-export function isSureGuess(table: Table, mapping: Mapping): boolean {
-  const columns = mapping.map((_, index) => samplesBelow(table, -1, index));
-  const textsOf = (field: string): string[] => columns[mapping.indexOf(field)] ?? [];
-  const hasOnly = (...fields: string[]): boolean =>
-    mapping.every((field = '', index) => fields.includes(field) || !columns[index]?.[0]);
-  if (mapping.includes('setting') && mapping.includes('pageEighths'))
-    return hasOnly('sceneNumber', 'setting', 'sceneLabel', 'timeOfDay', 'pageEighths', 'cast', 'notes');
-  if (mapping.includes('plannedStart')) return hasOnly('plannedStart', 'sceneLabel') && mapping.includes('sceneLabel');
-  if (mapping.includes('planned')) return hasOnly('name', 'planned') && mapping.includes('name');
-  return (
-    hasOnly('personName', 'role', 'phone', 'email') &&
-    ['phone', 'email'].some((field) => mapping.includes(field)) &&
-    textsOf('personName').every(isName) &&
-    mapping.includes('role') &&
-    most(textsOf('role'), (text) => CREW_ROLE.test(text))
-  );
 }

@@ -2,7 +2,8 @@ import { isBare } from '@shootday/core';
 import { SHEETS } from '../sheets/sheets';
 import { squash } from '../sheets/text-cells';
 import { oneOf } from '../sheets/words';
-import type { Line, Worksheet } from './worksheet';
+import type { Line } from './line';
+import type { Worksheet } from './worksheet';
 
 const isHalf = oneOf('am, pm, a.m., p.m., a.m, p.m');
 

@@ -1,19 +1,26 @@
 import { HEADER_DEPTH } from '../files/limits';
 import type { Table } from '../files/table';
+import { LINE_COLUMNS } from '../sheets/columns/budget';
 import { headingCount, holdsData, isHeadingWord, spelling, spellingsOf } from '../sheets/headings';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
-import { hasDigit } from '../sheets/words';
+import { currencySignIn, hasDigit, hasLetter, isPlaceholder } from '../sheets/words';
 import { figureColumns, isTelling } from './samples';
+
+const MIN_EXPORTED = 8;
 
 /** Whether two rows make one header: both hold headings, and the lower splits a heading of the upper. */
 export function isTwoTier(upper: readonly string[], lower: readonly string[], kind: SheetKind): boolean {
   const isHeadings = (cells: readonly string[], least: number): boolean =>
     !holdsData(cells) && cells.filter(Boolean).length > 1 && headingCount(cells, kind) >= least;
-  const splits = lower.some((cell, index) => cell && !upper[index]);
-  const isLabelled = upper.some((cell) => cell.endsWith(':'));
-  return (
-    splits && !isLabelled && isHeadings(upper, 1) && isHeadings(lower, Math.max(2, lower.filter(Boolean).length * 0.7))
-  );
+  const splits = lower.filter((cell, index) => cell && !upper[index] && index > upper.findIndex(Boolean)).length;
+  if (splits === 0 || upper.some((cell) => cell.endsWith(':'))) return false;
+  const texts = lower.filter(Boolean);
+  if (isHeadings(upper, 1) && isHeadings(lower, Math.max(2, texts.length * 0.7))) return true;
+  // With few usual words, the layout tells: headings span several columns, or both rows.
+  const spansBoth = !lower[upper.findIndex(Boolean)];
+  const areWords =
+    texts.filter((text) => hasDigit(text) || text.includes('@')).length * (spansBoth ? 9 : 3) < texts.length;
+  return splits > 1 && areWords && isHeadings(upper, 1) && (spansBoth || texts.filter(isHeadingWord).length > 1);
 }
 
 /** "Location, 48 Tanner St, Hospital, St Mary’s" is labels with their values, and heads no columns. */
@@ -36,16 +43,30 @@ export function opensWithHeadings(cells: readonly string[]): boolean {
 }
 
 /** Headings in any language are words, over columns of which some hold figures. */
+export function headsFigures(cells: readonly string[], below: string[][]): boolean {
+  const figures = holdsData(cells) ? [] : figureColumns(below);
+  // The first column may be headed by a sign, such as "#", or by nothing.
+  const headed =
+    figures.length > 1 || (!cells[0] && cells.filter(Boolean).length > 1)
+      ? figures.filter((column) => column > 0)
+      : figures;
+  return (
+    figures.length > 0 &&
+    headed.every((column) =>
+      hasLetter(cells[column] ?? '')
+        ? !isPlaceholder(cells[column] ?? '') && (figures[2] || isTelling(cells[column] ?? ''))
+        : currencySignIn(cells[column] ?? ''),
+    )
+  );
+}
+
 function wordsOverFigures(rows: string[][]): number {
   const widths = rows.map((cells) => cells.filter(Boolean).length);
-  // A label and its value may stand above a wider table.
-  const least = widths.filter((width) => width > 3).length > widths.filter((width) => width === 2).length ? 3 : 2;
+  const full = widths.filter((width) => width > 1).toSorted((a, b) => a - b);
+  // Labels with their values may stand above a wider table.
+  const least = Math.max(2, (full[full.length >> 1] ?? 0) * 0.7);
   const row = widths.findIndex((width) => width >= least);
-  const cells = rows[row] ?? [];
-  const figures = holdsData(cells) ? [] : figureColumns(rows.slice(row + 1));
-  // The count of the rows may be headed by a sign, such as "#" or "S/N".
-  const headed = figures.length > 1 && cells[0] ? figures.filter((column) => column > 0) : figures;
-  return headed.length > 0 && headed.every((column) => isTelling(cells[column] ?? '')) ? row : -1;
+  return headsFigures(rows[row] ?? [], rows.slice(row + 1)) ? row : -1;
 }
 
 /** Beside figures, "Sc. 4" is a value, "Shoot days:" a label, and "Day" a value if its column has it again. */
@@ -68,7 +89,9 @@ export function findHeaderRow({ rows, region }: Table, kind: SheetKind): number 
     return (named === 1 && alone) || isLabelledRow(cells) ? 0 : named;
   });
   const most = Math.max(0, ...counts);
-  if (most === 0) return wordsOverFigures(top);
+  // A label such as "Date" may be all that is known, over a table whose headings are its own.
+  const byLayout = most < 2 ? wordsOverFigures(top) : -1;
+  if (most === 0 || byLayout >= 0) return byLayout;
   const best = counts.findIndex((named, row) => named === most || (named > 2 && isHeader(top[row] ?? [], kind)));
   return isTwoTier(rows[best] ?? [], rows[best + 1] ?? [], kind) ? best + 1 : best;
 }
@@ -90,4 +113,10 @@ export function headingsAt({ rows }: Table, kind: SheetKind, headerRow: number):
     const both = `${group} ${lower[index]}`.trim();
     return SHEETS[kind].some((column) => spellingsOf(column).includes(spelling(both))) ? both : lower[index];
   });
+}
+
+/** An export has more of its grid's titles than anyone types by chance. */
+export function headsAnExport(headings: readonly string[], kind: SheetKind): boolean {
+  const columns = [...SHEETS[kind], ...(kind === 'budget' ? LINE_COLUMNS : [])].filter(({ importOnly }) => !importOnly);
+  return columns.filter(({ title }) => headings.includes(title)).length >= Math.min(columns.length, MIN_EXPORTED);
 }

@@ -1,3 +1,4 @@
+export * from './file-questions';
 export * from './find-parts';
 export * from './import-steps';
 export * from './own-columns';

@@ -2,7 +2,7 @@ import { parseClock, sortBy } from '@shootday/core';
 import type { Table } from '../files/table';
 import { hasDigit, hasLetter, opensWith, wordsOf } from '../sheets/words';
 import { clocksIn } from './facts';
-import type { LooseRow } from './worksheet';
+import type { LooseRow } from './line';
 
 const MAX_LABEL_WORDS = 4;
 const isSun = opensWith('sunrise, sunset');

@@ -1,16 +1,16 @@
-import { sortBy } from '@shootday/core';
+import { fold, sortBy } from '@shootday/core';
 import type { Table } from '../files/table';
 import { BY_A_WORD, candidatesFor, isHeadingWord } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
-import { cardIn, isShouted, squash } from '../sheets/text-cells';
+import { cardIn, isFigure, isShouted, squash } from '../sheets/text-cells';
 import { CREW_ROLE, isParticular } from '../sheets/trade-words';
 import { hasDigit, hasLetter, oneOf, opensWith, wordsOf } from '../sheets/words';
 import { readTypedCrew } from '../typed/crew';
 import { BARE_NAME, entryIn } from '../typed/crew-line';
 import { DASH, typedLine } from '../typed/lines';
-import { isName } from './facts';
+import { contactsIn, hasStreet, isName } from './facts';
+import type { LooseRow } from './line';
 import { cellKey } from './reading';
-import type { LooseRow } from './worksheet';
 
 /** "Director: Ida Moss" in one cell, or a label with its value beside or below it. */
 interface Labelled {
@@ -22,7 +22,7 @@ interface Labelled {
 const MAX_LABEL_WORDS = 4;
 const MAX_LINES_BELOW = 4;
 const LABEL_END = /:\s*|\n| [-–—] /;
-const PLACE_FIELDS = ['name', 'address', 'onSiteContactName', 'onSiteContactPhone', 'parking', 'hospital'];
+const PLACE_FIELDS = ['name', 'address', 'onSiteContactName', 'onSiteContactPhone', 'parking', 'hospital', 'notes'];
 
 const isTooGeneral = oneOf('name, title, set');
 const isUnitBase = opensWith('unit base, basecamp, base camp');
@@ -54,10 +54,19 @@ function isSurelyALabel(cell: string, neighbour: string): boolean {
   return isUsual || cell.startsWith(`${label}:`) || CREW_ROLE.test(label) || (isShouted(label) && isShouted(neighbour));
 }
 
+/** Boxes stand side by side, so a few words before a time are the next one's label. */
+const opensBox = (text: string, next = ''): boolean =>
+  !hasDigit(text) &&
+  !text.includes('@') &&
+  wordsOf(text).length <= MAX_LABEL_WORDS &&
+  isFigure(next) &&
+  !contactsIn(next)[0];
+
 function labelledIn(rows: readonly LooseRow[]): Labelled[] {
   const values = new Set<string>();
   function valueAmong(cells: { key: string; text: string }[], label: string): string {
-    const isLabel = (text: string, at: number): unknown => (at === 0 ? isSurelyALabel(text, label) : labelOf(text));
+    const isLabel = (text: string, at: number): unknown =>
+      at === 0 ? isSurelyALabel(text, label) : labelOf(text) || opensBox(text, cells[at + 1]?.text);
     const own = cells.slice(
       0,
       [...cells, { text: '' }].findIndex(({ text }, at) => !text || isLabel(text, at)),
@@ -82,7 +91,17 @@ function labelledIn(rows: readonly LooseRow[]): Labelled[] {
         const [near = [], far = []] = isAnotherBox ? [below, beside] : [beside, below];
         const value =
           text.slice(label.length).replace(LABEL_END, '') || valueAmong(near, label) || valueAmong(far, label);
-        return value ? { row, label, value } : [];
+        // In a narrow box, an address wraps into the row below.
+        const { text: next = '' } = below[0] ?? {};
+        const wraps =
+          placeField(label) &&
+          text.endsWith(value) &&
+          beside[0] &&
+          next.includes(',') &&
+          !labelOf(next) &&
+          !next.includes(':');
+        const isPlace = fold(label) === 'set' && hasStreet(value);
+        return value ? { row, label: isPlace ? 'Location' : label, value: wraps ? `${value} ${next}` : value } : [];
       });
     }),
   );
@@ -126,11 +145,12 @@ function placesIn(labelled: Labelled[]): [Labelled[], Table | undefined] {
   const isList = (value: string): boolean =>
     value.split('\n').filter((line) => DASH.test(line) && hasDigit(line)).length > 1;
   const fields = labelled.map(({ label, value }) => (!isList(value) && placeField(label)) || '');
-  // Any other phone may be the production office's.
+  // Any other phone may be the production office's, and the only note is about the whole day.
   const used = labelled.filter((_, at) =>
     fields[at] === 'onSiteContactPhone'
       ? fields[at - 1] === 'onSiteContactName'
-      : PLACE_FIELDS.includes(fields[at] ?? ''),
+      : PLACE_FIELDS.includes(fields[at] ?? '') &&
+        (fields[at] !== 'notes' || (fields[at - 1] && fields.indexOf('notes') < fields.lastIndexOf('notes'))),
   );
   const places: Record<string, string>[] = [];
   for (const each of used) {

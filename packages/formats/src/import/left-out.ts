@@ -1,33 +1,22 @@
-import { count, groupBy, sortBy } from '@shootday/core';
-import { SHEETS } from '../sheets/sheets';
-import { isShouted, squash } from '../sheets/text-cells';
+import { count, sortBy } from '@shootday/core';
+import { isShouted } from '../sheets/text-cells';
 import { hasLetter, wordsOf } from '../sheets/words';
 import { DASH } from '../typed/lines';
-import { clocksIn, contactsIn } from './facts';
-import { type Answer, questionsIn } from './reading';
-import { nameOf, titleOf } from './review-columns';
-import { loneText, REMARK } from './sift-rows';
-import { passingOver, type UnreadColumn, unreadColumns } from './unread-columns';
-import type { KindRules, Line, LooseRow, Worksheet } from './worksheet';
+import { lostWords, wordsIn } from './account-for-cells';
+import { marksADay } from './kinds/schedule-days';
+import type { Line, LooseRow } from './line';
+import { listed, nameOf, quoteColumn, quoted, quoteRows, textOfRow, titleOf } from './quoting';
+import type { Answer } from './reading';
+import { lineAbove } from './remarks';
+import { HEADED, takingAsHeads } from './review-heads';
+import { isSentence, loneText, REMARK } from './sift-rows';
+import { type UnreadColumn, unreadColumns } from './unread-columns';
+import type { KindRules, Worksheet } from './worksheet';
 
 const AS_NOTES = 'as notes';
-const MAX_QUOTED = 3;
 const MAX_NAMED = 8;
+const MAX_OFFERS = 3;
 const MAX_HEAD_WORDS = 5;
-const MAX_QUOTE_LENGTH = 50;
-
-export const textOfRow = ({ cells }: LooseRow): string =>
-  [...new Set(cells)].filter(Boolean).join(' - ').replaceAll('\n', ' ');
-
-function quote(line: LooseRow): string {
-  const text = textOfRow(line);
-  return `row ${line.row + 1}, “${text.length > MAX_QUOTE_LENGTH ? `${text.slice(0, MAX_QUOTE_LENGTH)}…` : text}”`;
-}
-
-const listed = <T>(all: readonly T[], describe: (each: T) => string, limit: number): string =>
-  all.slice(0, limit).map(describe).join('; ') + (all.length > limit ? '; and more' : '');
-
-export const quoteRows = (lines: readonly LooseRow[]): string => listed(lines, quote, MAX_QUOTED);
 
 /** Whether a dropped row stands among the imported ones, and has words that do not look like a heading. */
 export function interrupts({ row, cells }: LooseRow, { lines, table, mapping, heads }: Worksheet): boolean {
@@ -41,100 +30,86 @@ export function interrupts({ row, cells }: LooseRow, { lines, table, mapping, he
   return hasLetter(text) && !(heads.has(text) || isShouted(text) || text.endsWith(':') || (isSetOff && isShort));
 }
 
-function doubtfulRows(sheet: Worksheet, { worthOf }: KindRules): (LooseRow & { worth: string; isInside: boolean })[] {
-  const { headerRow, dropped } = sheet;
+const headOf = ({ section, cells }: Partial<Line>): string | undefined =>
+  cells?.find((cell) => cell && cell === section);
+
+/** Among a table's rows, any word that reached no field counts. Around it, only what the kind would miss. */
+function lostRows(sheet: Worksheet, { worthOf }: KindRules): (LooseRow & { isInside: boolean })[] {
+  const { headerRow, dropped, lines, table } = sheet;
   const inside = new Set<LooseRow>(dropped);
+  // With no headings, nothing shows where the list starts or ends, and only its first line is surely a title.
+  const top = headerRow < 0 ? table.rows.findIndex((cells) => cells.some(Boolean)) : headerRow;
+  const bottom = headerRow < 0 ? Infinity : (lines.at(-1)?.row ?? 0);
+  const isAmid = (line: LooseRow): boolean =>
+    inside.has(line) && line.row > top && (line.row < bottom || (line.row === bottom + 1 && !loneText(line)));
+  const kept = new Set(dropped.some(isAmid) ? lines.flatMap(wordsIn) : []);
+  const isLost = (text: string): boolean =>
+    !marksADay(text) && hasLetter(text) && lostWords(text, kept).some(hasLetter);
   return sortBy([...sheet.rowsOutside(), ...dropped], ({ row }) => row).flatMap((line) => {
     const isInside = inside.has(line);
-    const worth =
+    const counts =
+      line.isStray ||
       worthOf?.(line, isInside ? 'within' : line.row < headerRow ? 'above' : 'below', sheet) ||
-      (line.isStray && 'other text');
-    return worth ? { ...line, worth, isInside } : [];
+      (isAmid(line) && isLost(headOf(line) ?? textOfRow(line)));
+    return counts ? { ...line, isInside } : [];
   });
 }
 
-/** The contacts and times that an imported row's cells hold, and its values do not. */
-function cutFromCells(sheet: Worksheet): LooseRow[] {
-  const { kind, mapping, lines, table } = sheet;
-  if (table.holds || sheet.isConfirmed('cut')) return [];
-  const asked = new Set(questionsIn(sheet).map(({ row }) => row));
-  // A schedule's second time is its end.
-  const clocks = SHEETS[kind].flatMap(({ field, type }) => (type.look === 'clock' && kind !== 'schedule' ? field : []));
-  return [...groupBy(lines, ({ row }) => row)].flatMap(([row, made]) => {
-    const kept = made.flatMap(({ values: { otherPhone: _, ...values } }) => Object.values(values));
-    const isKept = (contact: string): boolean => squash(kept.join()).includes(squash(contact));
-    const cells = (made[0]?.cells ?? []).flatMap((cell, index) => {
-      const field = mapping[index];
-      if (!field || cell.length < 7 || kept.includes(cell)) return [];
-      if (clocks.includes(field)) return clocksIn(cell).slice(1);
-      return kind === 'crew' && field !== 'birthDate' ? contactsIn(cell).filter((contact) => !isKept(contact)) : [];
-    });
-    return cells.length > 0 && !asked.has(row) ? { row, cells } : [];
-  });
-}
-
-export const lineAbove = ({ lines }: Worksheet, { row }: LooseRow): Line | undefined =>
-  lines.findLast((line) => line.row < row);
-
-function describeColumn(sheet: Worksheet, { index, worth, field }: UnreadColumn): string {
-  return `${nameOf(sheet, index)}, which has ${worth}${field ? ` and can go into ${titleOf(sheet, field)}` : ''}`;
-}
-
-/**
- * Accounts for the source. Each time, name, contact or amount in it is imported, or else it is named in one question,
- * whether its row, its column or only its part of a cell was left out.
- */
-export function askAboutLeftOut(sheet: Worksheet, rules: KindRules): void {
+export function accountForRows(sheet: Worksheet, rules: KindRules): void {
   const below = sheet.options.loose?.filter(({ row }) => row >= sheet.headerRow) ?? [];
   if (below[0])
-    sheet.aboutFile('note', `Left out: ${count(below.length, 'row')} outside the table, from ${quote(below[0])}.`);
-
-  for (const remark of sheet.isConfirmed(AS_NOTES) ? doubtfulRows(sheet, rules) : []) {
-    const { values } = (remark.isInside && lineAbove(sheet, remark)) || {};
-    if (values) values.notes = [values.notes, textOfRow(remark)].filter(Boolean).join('\n');
+    sheet.aboutFile(
+      'note',
+      `Left out: ${count(below.length, 'row')} outside the table, from ${quoteRows([below[0]])}.`,
+    );
+  const rows = lostRows(sheet, rules);
+  const inside = rows.filter(({ isInside }) => isInside);
+  if (sheet.isConfirmed(AS_NOTES)) {
+    for (const remark of inside) {
+      const { values } = lineAbove(sheet, remark) ?? sheet.lines[0] ?? {};
+      if (values) values.notes = [values.notes, textOfRow(remark)].filter(Boolean).join('\n');
+    }
+    return;
   }
+  if (rows.length === 0) return;
+  const mayHead = (line: LooseRow): boolean =>
+    sheet.kind in HEADED &&
+    wordsOf(loneText(line) ?? '').length > 0 &&
+    !isSentence(textOfRow(line)) &&
+    !textOfRow(line).includes(': ') &&
+    line.row < (sheet.lines.at(-1)?.row ?? 0);
+  const answers: Answer[] = inside
+    .filter(mayHead)
+    .slice(0, MAX_OFFERS)
+    .map((line) => takingAsHeads([line], `${quoted(textOfRow(line))} heads the rows below`));
+  const importing = (lines: LooseRow[], label: string): Answer => ({
+    label,
+    rows: Object.fromEntries(lines.map(({ row }) => [row, true])),
+  });
+  if (inside[1]) answers.push(importing(inside, 'Import the rows'));
+  if (inside.length <= MAX_OFFERS)
+    answers.push(...inside.map((line) => importing([line], `Import row ${line.row + 1}`)));
+  if (titleOf(sheet, 'notes') && inside.some((line) => loneText(line) && lineAbove(sheet, line)))
+    answers.push({ label: 'Add to the notes above', confirmed: { [AS_NOTES]: true } });
+  sheet.guess('rows', `${count(rows.length, 'row')} ${rows[1] ? 'are' : 'is'} left out: ${quoteRows(rows)}.`, answers);
+}
 
-  const rows = sheet.isConfirmed('left out') ? [] : doubtfulRows(sheet, rules);
+export function accountForColumns(sheet: Worksheet): void {
   const columns = unreadColumns(sheet);
-  const cut = cutFromCells(sheet);
-  const total = rows.length + columns.length + cut.length;
-  if (total === 0) return;
-
-  const are = ({ length }: unknown[]): string => (length > 1 ? 'are' : 'is');
-  const message = [
-    rows[0] &&
-      `${count(rows.length, 'row')} that ${rows[1] ? 'have' : 'has'} ${[...new Set(rows.map(({ worth }) => worth))].join(' or ')} ${are(rows)} left out: ${quoteRows(rows)}.`,
-    columns[0] &&
-      `${count(columns.length, 'column')} ${are(columns)} left out: ${listed(columns, (column) => describeColumn(sheet, column), MAX_NAMED)}.`,
-    cut[0] && `No field is free for ${quoteRows(cut)}.`,
-  ];
-  const them = total > 1 ? 'them' : 'it';
-  const confirmed = passingOver(columns.map(({ index }) => index));
-  if (rows[0]) confirmed['left out'] = true;
-  if (cut[0]) confirmed.cut = true;
-  const [inside, placed] = [rows.filter(({ isInside }) => isInside), columns.filter(({ field }) => field)];
-  const importingColumns: Answer = {
-    label: `Import ${placed
-      .map(({ index }) => nameOf(sheet, index))
-      .join(', ')
-      .slice(0, MAX_QUOTE_LENGTH)}`,
-    mapping: sheet.mapping.map((field, at) => field ?? placed.find(({ index }) => index === at)?.field),
-    confirmed,
-  };
-  const importingRows: Answer = {
-    label: `Import ${inside.length < rows.length ? 'those in the table' : inside[1] ? 'the rows' : 'the row'}`,
-    rows: Object.fromEntries(inside.map(({ row }) => [row, true])),
-    confirmed,
-  };
-  const some = [...(inside[0] ? [importingRows] : []), ...(placed[0] ? [importingColumns] : [])];
-  const all = {
-    ...some[0],
-    ...some[1],
-    label: inside.length + placed.length === total ? `Import ${them}` : some[1] ? 'Import both' : '',
-  };
-  const answers = all.label ? [all, ...(some[1] ? some : [])] : some;
-  const hasNotes = SHEETS[sheet.kind].some(({ field }) => field === 'notes');
-  if (hasNotes && inside.some((line) => loneText(line) && lineAbove(sheet, line)))
-    answers.push({ label: 'Add to the notes above', confirmed: { ...confirmed, [AS_NOTES]: true } });
-  sheet.askToCheck(message.filter(Boolean).join(' '), [...answers, { label: `Leave ${them} out`, confirmed }]);
+  if (columns.length === 0) return;
+  const placed = columns.filter(({ field }) => field);
+  const importing = (own: UnreadColumn[], label: string): Answer => ({
+    label,
+    mapping: sheet.mapping.map((field, at) => field ?? own.find(({ index }) => index === at)?.field),
+  });
+  const answers = placed
+    .slice(0, MAX_OFFERS)
+    .map((column) =>
+      importing([column], `Put ${nameOf(sheet, column.index).slice(0, 30)} in ${titleOf(sheet, column.field)}`),
+    );
+  sheet.guess(
+    'columns',
+    `${count(columns.length, 'column')} ${columns[1] ? 'are' : 'is'} left out: ${listed(columns, ({ index }) => quoteColumn(sheet, index), MAX_NAMED)}.`,
+    placed[1] ? [...answers, importing(placed, 'Import the columns')] : answers,
+  );
 }

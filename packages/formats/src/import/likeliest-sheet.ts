@@ -1,7 +1,7 @@
 import { HEADER_DEPTH } from '../files/limits';
 import type { Table } from '../files/table';
 import type { SheetKind } from '../sheets/sheets';
-import { mentions, oneOf, wordsOf } from '../sheets/words';
+import { mentions } from '../sheets/words';
 import { SIGNS } from './facts';
 import { findHeaderRow } from './header';
 import { mapColumns } from './map-columns';
@@ -19,11 +19,6 @@ const SHEET_NAMES: Record<SheetKind, string> = {
   locations: 'location',
   script: 'scene, script, breakdown',
 };
-
-const isGroup = oneOf('crew, cast, talent, client, clients, agency, vendors, suppliers, contacts, family, list, and');
-
-/** "Crew" and "Cast" are parts of one list, where "Crew 2024" or "Guests" may not be wanted. */
-export const namesAGroup = (name: string): boolean => wordsOf(name).every(isGroup);
 
 /** The sheet of a workbook that looks most like this kind, and then each other that may hold more of it. */
 export function likeliestSheets(tables: readonly Table[], kind: SheetKind): number[] {

@@ -1,32 +1,48 @@
-import { parseClock } from '@shootday/core';
+import { groupBy, parseClock } from '@shootday/core';
 import { BLANK } from '../sheets/cell-type';
+import type { SheetRow } from '../sheets/column';
 import { describeDoubt } from '../sheets/column';
+import { headingCount, holdsData, isHeadingWord } from '../sheets/headings';
 import { once } from '../sheets/once';
 import { SHEETS } from '../sheets/sheets';
 import { phone } from '../sheets/text-cells';
 import { CREW_ROLE } from '../sheets/trade-words';
-import { digitsOf, hasDigit } from '../sheets/words';
+import { digitsOf, hasDigit, hasLetter, wordsOf } from '../sheets/words';
 import { clocksIn, contactsIn, hasAmount, hasName, isName, phonesIn } from './facts';
-import { rowName } from './import-steps';
-import { quoteRows } from './left-out';
+import type { Line } from './line';
+import { quoteCells, titleOf } from './quoting';
+import type { Mapping } from './reading';
 import { cellKey, questionsIn } from './reading';
+import { takesRemarks } from './spare-notes';
 import type { KindRules, Worksheet } from './worksheet';
 
 const MAX_PHONE_DIGITS = 15;
+const MIN_SIBLINGS = 3;
 /** These hold a few words, and never a time or a contact. */
 const LABELS = ['role', 'department', 'location', 'sceneLabel', 'sceneNumber', 'name', 'size', 'timeOfDay'];
 /** A time that opens another entry: "Vows 4:25 Recessional", and not "Doors at 7pm Sharp". */
 const NEXT_ENTRY =
   /^[^(]*\p{L}(?<!\b(?:at|by|from|until|till|to|before|after))[.,;]?\s+(?:[-–—] )?\d\d?(?::\d\d(?: ?[ap]m)?| ?[ap]m)[\s:–—-]+(?![ap]m\b)\p{L}{3}/iu;
 
-function misfitOf(sheet: Worksheet, field: string, isPhone: boolean, text: string): string | false {
+export function numbersIn(cell: string): string[] {
+  return (digitsOf(cell).length > MAX_PHONE_DIGITS ? cell.split('/') : [cell]).flatMap(phonesIn);
+}
+
+/** A phone is one number. Whatever else its cell says is then accounted for as any cut cell is. */
+export function tidyPhones({ kind, lines }: Worksheet): void {
+  for (const { field } of SHEETS[kind].filter(({ type, importOnly }) => type === phone && !importOnly))
+    for (const { values } of lines) {
+      const cell = String(values[field] ?? '');
+      if (!hasLetter(cell) && !cell.includes(':') && cell.length <= MAX_PHONE_DIGITS) continue;
+      const [first, second] = numbersIn(cell);
+      // A short number, such as "ext. 204", is still one.
+      if (!first) values[field] = hasDigit(cell) && !clocksIn(cell)[0] && !cell.includes('@') ? cell : undefined;
+      else if (second || hasLetter(cell)) values[field] = first;
+    }
+}
+
+function misfitOf(sheet: Worksheet, field: string, text: string): string | false {
   const isClock = text.length < 20 && clocksIn(text).length > 0 && Boolean(parseClock(text));
-  if (isPhone) {
-    // An extension follows an x.
-    const [number = ''] = text.split('x');
-    if (isClock || (isName(text) && !hasDigit(text))) return 'is not a phone number';
-    return digitsOf(number).length > MAX_PHONE_DIGITS && 'may be more than one number';
-  }
   if (field === 'notes' && sheet.kind === 'crew' && sheet.table.typed) {
     const [first = '', second = ''] = text.split(' - ');
     return (
@@ -41,6 +57,8 @@ function misfitOf(sheet: Worksheet, field: string, isPhone: boolean, text: strin
       'has a phone number or an email in it'
     );
   if (!LABELS.includes(field) || !(hasDigit(text) || text.includes('@'))) return false;
+  if (field === 'sceneNumber' && wordsOf(text).some((word) => word.length > 4 && !hasDigit(word)))
+    return 'has words in it';
   if (isClock) return 'is a time, and may belong in another column';
   if (field !== 'sceneNumber' && field !== 'sceneLabel' && contactsIn(text).length > 0)
     return 'has a phone number or an email in it';
@@ -54,33 +72,60 @@ function misfitOf(sheet: Worksheet, field: string, isPhone: boolean, text: strin
 }
 
 /** Cells that were joined or shifted on the way leave a value with the look of another field. */
-export function askAboutMisfits(sheet: Worksheet): void {
+export function reviewMisfits(sheet: Worksheet): void {
   const asked = new Set(questionsIn(sheet).map(({ row = -1, column = -1 }) => cellKey(row, column)));
-  for (const { field, type, importOnly } of SHEETS[sheet.kind]) {
+  for (const { field, importOnly } of SHEETS[sheet.kind]) {
     if (!sheet.has(field) || importOnly) continue;
-    const causeOf = once((text: string) => misfitOf(sheet, field, type === phone, text));
+    const causeOf = once((text: string) => misfitOf(sheet, field, text));
     for (const line of sheet.lines) {
       const { [field]: text, planned } = line.values;
       const cause = typeof text === 'string' && planned === undefined && causeOf(text);
       if (!cause || asked.has(cellKey(line.row, sheet.mapping.indexOf(field)))) continue;
-      const numbers = type === phone ? phonesIn(text).filter((number) => number !== text) : [];
-      sheet.ask(line, field, describeDoubt(text, cause), [
-        ...numbers.map((number) => sheet.retyping(line, field, number)),
-        ...(type === phone ? [sheet.retyping(line, field, BLANK.text, BLANK.label)] : []),
-        sheet.confirming(line, field, 'It is right'),
-      ]);
+      const message = `Row ${line.row + 1}: ${titleOf(sheet, field)} is read as written, though ${describeDoubt(text, cause)}`;
+      const answers = [
+        sheet.retyping(line, field, BLANK.text, BLANK.label),
+        sheet.omitting([line], 'Leave the row out'),
+      ];
+      sheet.guess(`${field} ${cause}`, message, answers, [{ row: line.row, column: sheet.mapping.indexOf(field) }]);
     }
   }
 }
 
-/** Any text can be cut into rows, so what is read from lines and labels must show that it is right. */
-export function askAboutOddRows(sheet: Worksheet, { looksRight }: KindRules): void {
-  if (!sheet.table.typed || !looksRight || sheet.isConfirmed('odd rows')) return;
+const mayBeHeadings = ({ kind, lines }: Worksheet, { cells }: Line): boolean =>
+  !holdsData(cells) &&
+  holdsData(lines.at(-1)?.cells ?? []) &&
+  cells.filter(isHeadingWord).length > 1 &&
+  headingCount(cells, kind) > 1;
+
+const isVouchedFor = ({ personName = '', address, description }: SheetRow): unknown =>
+  address || description || isName(String(personName));
+
+/** The rows that lack most of what all the others have. */
+function sparseAmong(lines: readonly Line[], mapping: Mapping): Set<Line> {
+  const blanks = mapping.flatMap((field, index) =>
+    field && !takesRemarks(field) ? [lines.filter(({ cells }) => !cells[index])] : [],
+  );
+  const usual = blanks.filter(({ length }) => length * MIN_SIBLINGS <= lines.length - length);
+  const lacking = [...groupBy(usual.flat(), (line) => line)];
+  return new Set(
+    lacking.flatMap(([line, { length }]) =>
+      length > 1 && length * 2 > usual.length && (length + 1 === usual.length || !isVouchedFor(line.values))
+        ? line
+        : [],
+    ),
+  );
+}
+
+/** A title, a remark or a row of headings can pass for a record, but it is unlike the others. */
+export function reviewOddRows(sheet: Worksheet, { looksRight }: KindRules): void {
   const asked = new Set(questionsIn(sheet).map(({ row }) => row));
-  const odd = sheet.lines.filter((line) => !asked.has(line.row) && !sheet.isWanted(line) && !looksRight(line.values));
-  if (odd[0])
-    sheet.askToCheck(
-      `The text has no headings, so check ${quoteRows(odd.map(({ row, values }) => ({ row, cells: [rowName(values)] })))}.`,
-      [{ label: 'It is read right', confirmed: { 'odd rows': true } }],
-    );
+  // A meal has no pages, and a flat fee no rate.
+  const sparse = sparseAmong(['budget', 'schedule'].includes(sheet.kind) ? [] : sheet.lines, sheet.mapping);
+  const isUnheaded = sheet.lines.length > 1 && (sheet.kind === 'budget' ? Boolean(sheet.table.typed) : sheet.isGuessed);
+  for (const line of sheet.lines) {
+    const isOdd = sparse.has(line) || (isUnheaded && looksRight?.(line.values) === false) || mayBeHeadings(sheet, line);
+    if (!isOdd || asked.has(line.row) || sheet.isWanted(line)) continue;
+    const message = `Row ${line.row + 1} is unlike the others, and is read as ${quoteCells(sheet, line)}.`;
+    sheet.guess('odd rows', message, [sheet.omitting([line], 'Leave the row out')], [{ row: line.row }]);
+  }
 }

@@ -1,13 +1,14 @@
+import { fold } from '@shootday/core';
 import { cleanCell, type Table } from '../files/table';
 import type { PlanSheet } from '../planning/plan-sheet';
 import { BLANK, Doubt } from '../sheets/cell-type';
 import { type Column, cellReader, describeDoubt } from '../sheets/column';
 import { spelling, spellingsOf } from '../sheets/headings';
 import { SHEETS } from '../sheets/sheets';
-import { isWholeNumber, wordsOf } from '../sheets/words';
+import { isWholeNumber, oneOf, wordsOf } from '../sheets/words';
 import { readTable } from './read-table';
-import { type Corrections, cellKey, type Problem, type Reading } from './reading';
-import type { ReadOptions } from './worksheet';
+import type { Guess, ReadOptions } from './reading';
+import { type Corrections, cellKey, foldGuesses, type Problem, type Reading } from './reading';
 
 /** The columns that a project's sheet has and a day's lacks, such as a rate. */
 const ownColumns = ({ columns, kind }: PlanSheet): Column[] =>
@@ -15,6 +16,8 @@ const ownColumns = ({ columns, kind }: PlanSheet): Column[] =>
 
 const isHeadedAs = (column: Column, heading: string): boolean =>
   heading !== '' && spellingsOf(column).includes(spelling(heading));
+
+const headsCastNumbers = oneOf('number, id, castnumber, castid');
 
 function withOwnColumns(sheet: PlanSheet, table: Table, reading: Reading, { cells }: Corrections): Reading {
   const rows = reading.rows.map((row) => ({ ...row }));
@@ -60,21 +63,40 @@ function withOwnColumns(sheet: PlanSheet, table: Table, reading: Reading, { cell
 }
 
 /** "4", "4." or "#4", before the first column that is read. */
-function withCastNumbers(table: Table, reading: Reading): Reading {
+function withCastNumbers(taken: ReadonlyMap<number, string>, table: Table, reading: Reading): Reading {
+  const guesses: Guess[] = [];
+  const holders = new Map(taken);
   const rows = reading.rows.map((row, index) => {
-    const cells = table.rows[reading.sources[index] ?? -1]?.slice(0, reading.mapping.findIndex(Boolean)) ?? [];
+    const source = reading.sources[index] ?? -1;
+    const cells = table.rows[source]?.slice(0, reading.mapping.findIndex(Boolean)) ?? [];
     const [text = '', more] = wordsOf(cells.join(' '));
-    return isWholeNumber(text) && text.length <= 3 && Number(text) > 0 && !more
-      ? { ...row, castNumber: Number(text) }
-      : row;
+    const [castNumber, name] = [Number(text), String(row.role ?? row.personName)];
+    if (!isWholeNumber(text) || text.length > 3 || castNumber === 0 || more) return row;
+    const holder = holders.get(castNumber) ?? name;
+    holders.set(castNumber, holder);
+    if (fold(holder) !== fold(name))
+      guesses.push({
+        name: 'cast numbers',
+        message: `Row ${source + 1}: ${holder} has cast number ${castNumber}, so ${name} has another.`,
+        places: [{ row: source }],
+        answers: [{ label: 'Leave the row out', rows: { [source]: false } }],
+      });
+    return { ...row, castNumber };
   });
-  return { ...reading, rows };
+  return { ...reading, rows, guesses: [...reading.guesses, ...foldGuesses(guesses)] };
 }
 
 /** As `readTable`, with the columns that only this sheet has. */
 export function readInto(sheet: PlanSheet, table: Table, options: ReadOptions = {}): Reading {
-  const isReadLater = (heading: string): boolean => ownColumns(sheet).some((column) => isHeadedAs(column, heading));
+  const isReadLater = (heading: string): boolean =>
+    ownColumns(sheet).some((column) => isHeadedAs(column, heading)) ||
+    (Boolean(sheet.castNumbers) && headsCastNumbers(spelling(heading)));
   const { kind, currency, date, check } = sheet;
   const reading = readTable(table, kind, { ...options, currency, date, check, isReadLater });
-  return withOwnColumns(sheet, table, sheet.takesCastNumbers ? withCastNumbers(table, reading) : reading, options);
+  return withOwnColumns(
+    sheet,
+    table,
+    sheet.castNumbers ? withCastNumbers(sheet.castNumbers, table, reading) : reading,
+    options,
+  );
 }

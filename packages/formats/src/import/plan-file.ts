@@ -1,12 +1,15 @@
 import { type Day, formatDate, groupBy, type Project, Refusal, type Step, type Workspace } from '@shootday/core';
+import type { Table } from '../files/table';
 import { daySheet } from '../planning/day-sheet';
 import type { PlanRow, PlanSheet } from '../planning/plan-sheet';
 import { KIND_TITLES, type SheetKind } from '../sheets/sheets';
 import { arrangeDays, dateOfDay } from './file-days';
+import type { FileChoices, FileQuestion } from './file-questions';
+import { fileQuestions } from './file-questions';
 import type { Part } from './find-parts';
 import { type Decisions, missingRows, planImport, type RowImport, stepsOfPlan } from './import-steps';
 import { readInto } from './own-columns';
-import { type FileChoices, type FileQuestion, joinReadings, numberedIn, sharedQuestion } from './read-parts';
+import { joinReadings, numberedIn } from './read-parts';
 import type { KnownMappings, Reading } from './reading';
 
 /** All that a person has decided about an import. */
@@ -37,7 +40,7 @@ export interface SheetImport {
 export interface FilePlan {
   /** Of each part that is imported, by its place. */
   readings: Map<number, Reading>;
-  /** Those that several parts share, and that are in none of their readings. */
+  /** Those about the file as a whole, which are in none of their readings. */
   questions: FileQuestion[];
   outcomeOf(part: number, row: number): RowImport['outcome'];
   imports: SheetImport[];
@@ -50,7 +53,12 @@ export interface FilePlan {
 const ORDER: SheetKind[] = ['locations', 'script', 'schedule', 'crew', 'shots', 'budget'];
 
 /** What importing a file's parts would do, all as one action. */
-export function planFile(parts: readonly Part[], choices: ImportChoices, destination: Destination): FilePlan {
+export function planFile(
+  tables: readonly Table[],
+  parts: readonly Part[],
+  choices: ImportChoices,
+  destination: Destination,
+): FilePlan {
   const { sheet: opened, workspace, project, newId, daysAfter } = destination;
   const { allDays, knownMappings } = choices;
   const readings = new Map<number, Reading>();
@@ -119,5 +127,5 @@ export function planFile(parts: readonly Part[], choices: ImportChoices, destina
     // It is in no plan while its day has no date, or where an earlier table has the same person.
     return outcomes.get(row) ?? (row?.day ? 'new' : 'same');
   }
-  return { readings, questions: sharedQuestion(readings, choices), outcomeOf, imports, days, steps };
+  return { readings, questions: fileQuestions({ tables, parts, readings }, choices), outcomeOf, imports, days, steps };
 }

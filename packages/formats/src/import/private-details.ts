@@ -22,6 +22,6 @@ export function isPrivate(text: string, kind: SheetKind): boolean {
   return (
     mentionsPrivate(text) ||
     hasAmount(text) ||
-    (kind === 'crew' ? hasStreet(text) && hasName(text) : contactsIn(text).length > 0)
+    (kind === 'crew' ? hasStreet(text) && hasName(text) : kind !== 'locations' && contactsIn(text).length > 0)
   );
 }

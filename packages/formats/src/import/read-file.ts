@@ -1,11 +1,14 @@
 import { openText } from '../files/open-text';
 import type { Table } from '../files/table';
+import { withAlternatives } from '../files/table';
 import { KIND_TITLES, type SheetKind } from '../sheets/sheets';
+import type { FileChoices } from './file-questions';
+import { fileQuestions, placeOfPart } from './file-questions';
 import { findParts } from './find-parts';
-import { type FileChoices, fileQuestions, joinReadings, numberedIn, placeOfPart, sharedQuestion } from './read-parts';
+import { joinReadings, numberedIn } from './read-parts';
 import { readTable } from './read-table';
-import type { Problem, Reading } from './reading';
-import type { ReadOptions } from './worksheet';
+import type { Problem, Reading, ReadOptions } from './reading';
+import { corrected } from './reading';
 
 type Options = ReadOptions & FileChoices & { sheet?: number };
 
@@ -24,10 +27,14 @@ export function readTables(
   const readings = new Map(
     taken.map(([index, { table, loose }], at) => [
       index,
-      readTable(table, kind, { ...(at === 0 && options), ...options.corrections?.[index], ...shared, loose }),
+      readTable(table, kind, {
+        ...corrected(at === 0 ? options : {}, options.corrections?.[index] ?? {}),
+        ...shared,
+        loose,
+      }),
     ]),
   );
-  const questions = [...fileQuestions(tables, parts, options), ...sharedQuestion(readings, options)];
+  const questions = fileQuestions({ tables, parts, readings }, options);
   const [first = readTable({ rows: [] }, kind, options), ...others] = readings.values();
   const reading = joinReadings([first, ...others]);
   const notes = parts
@@ -45,5 +52,5 @@ export function readTables(
 
 /** Reads a text file in one call. Other formats need `openFile`. */
 export function readFile(bytes: Uint8Array, kind: SheetKind, options: Options = {}): Reading {
-  return readTables([openText(bytes, kind, options.charset)], kind, options);
+  return readTables(withAlternatives(openText(bytes, kind, options.charset)), kind, options);
 }

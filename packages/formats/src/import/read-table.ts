@@ -6,24 +6,26 @@ import { LINE_COLUMNS } from '../sheets/columns/budget';
 import { KIND_TITLES, SHEETS, type SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
 import { hasDigit, isDash, isPlaceholder, mentions, oneOf } from '../sheets/words';
-import { readAsBlocks, readAsLists, SEPARATE_LISTS } from './column-lists';
+import { accountForCells } from './account-for-cells';
+import { PANELS, readAsBlocks, readAsLists, readAsPanels, SEPARATE_LISTS } from './column-lists';
 import { fillDown } from './fill-down';
 import { joinHalfDays } from './half-days';
 import { KIND_RULES } from './kind-rules';
-import { askAboutLeftOut } from './left-out';
-import { askAboutMisfits, askAboutOddRows } from './misfits';
-import { questionsIn, type Reading, withQuestionsJoined } from './reading';
+import { accountForColumns, accountForRows } from './left-out';
+import { rewrite } from './line';
+import { reviewMisfits, reviewOddRows, tidyPhones } from './misfits';
+import type { ReadOptions } from './reading';
+import { foldGuesses, questionsIn, type Reading } from './reading';
 import { wholeOf } from './regions';
-import { keepCells, keepLoneTexts, keepSections, readRoughTimes } from './remarks';
-import { reviewColumns } from './review-columns';
+import { keepLoneTexts, keepSections, readRoughTimes } from './remarks';
+import { guessNames, reviewColumns } from './review-columns';
+import { reviewHeads } from './review-heads';
 import { readSecondLines } from './second-lines';
-import { askAboutStruckRows, siftRows } from './sift-rows';
-import { askAboutCells, askAboutHiddenRows, askAboutMerges, leaveOutStrays } from './source-doubts';
+import { leaveOutStruckRows, loneText, siftRows } from './sift-rows';
+import { leaveOutHiddenRows, leaveOutStrays, reviewCells, reviewMerges } from './source-doubts';
 import { notesOf, takesRemarks } from './spare-notes';
 import { fitOf, kindOf } from './table-kind';
-import { type ReadOptions, Worksheet } from './worksheet';
-
-export { columnLetters } from './worksheet';
+import { Worksheet } from './worksheet';
 
 /** These name other records, so a dash means blank here and must not create a place or scene. */
 const LINKS = ['location', 'sceneNumber'];
@@ -65,9 +67,20 @@ function readColumn(sheet: Worksheet, column: Column): void {
     const doubt = value instanceof Doubt ? value : options.check?.(field, value);
     if (!(value instanceof Doubt) && !doubt) line.values[field] = value;
     if (!doubt) continue;
-    const offers = [...doubt.offers, BLANK];
-    const answers = offers.map((offer) => sheet.retyping(line, field, offer.text, offer.label));
-    sheet.ask(line, field, describeDoubt(text, doubt.cause), answers);
+    const { likely, cause } = doubt;
+    const answers = [...doubt.offers, BLANK].map((offer) => sheet.retyping(line, field, offer.text, offer.label));
+    const others = answers.filter(({ label }) => label !== likely?.label);
+    const guess = `${cause}. It is ${likely?.text ? `read as ${likely.label}` : 'left blank'}`;
+    if (
+      likely &&
+      !loneText(line) &&
+      sheet.assumeAt(line, field, likely.text ? 'reading' : 'blank', describeDoubt(text, guess), 'Ask me', others)
+    ) {
+      const meant = likely.text ? read(likely.text) : undefined;
+      if (!(meant instanceof Doubt)) line.values[field] = meant;
+      sheet.note(line, field, describeDoubt(text, guess));
+      rewrite(line, sheet.mapping.indexOf(field), likely.text);
+    } else sheet.ask(line, field, describeDoubt(text, cause), answers);
   }
 }
 
@@ -105,6 +118,8 @@ export function readTable(table: Table, asked: SheetKind, options: ReadOptions =
       `The file has no ${kind === 'script' ? 'scenes, which start like “INT. KITCHEN - DAY”' : 'rows'}.`,
     );
   if (sheet.isConfirmed(SEPARATE_LISTS)) readAsLists(sheet);
+  if (sheet.isConfirmed(PANELS)) readAsPanels(sheet);
+  guessNames(sheet, kindRules);
   kindRules.prepare?.(sheet);
   siftRows(sheet, kindRules);
   const strays = new Set(table.strays);
@@ -115,24 +130,33 @@ export function readTable(table: Table, asked: SheetKind, options: ReadOptions =
   joinHalfDays(sheet);
   reviewColumns(sheet, kindRules);
   askAboutKind(sheet);
-  askAboutCells(sheet);
+  reviewCells(sheet);
+  leaveOutHiddenRows(sheet);
   readSecondLines(sheet, kindRules);
   if (!sheet.has(...kindRules.names)) sheet.lines = [];
   for (const column of SHEETS[kind]) if (sheet.has(column.field)) readColumn(sheet, column);
   kindRules.finish(sheet);
   leaveOutStrays(sheet);
-  askAboutHiddenRows(sheet);
-  askAboutMerges(sheet);
+  reviewMerges(sheet);
+  if (!table.holds && !sheet.isExport) {
+    leaveOutStruckRows(sheet);
+    tidyPhones(sheet);
+    reviewMisfits(sheet);
+    reviewOddRows(sheet, kindRules);
+    kindRules.review?.(sheet);
+  }
   if (!table.holds) {
-    askAboutStruckRows(sheet);
-    askAboutMisfits(sheet);
-    askAboutOddRows(sheet, kindRules);
-    keepCells(sheet);
+    accountForCells(sheet);
+    reviewHeads(sheet);
     keepSections(sheet);
     keepLoneTexts(sheet, kindRules);
   }
-  if (sheet.has(...kindRules.names)) askAboutLeftOut(sheet, kindRules);
-  if (sheet.lines.length === 0 && questionsIn(sheet).length === 0 && !options.rows)
+  if (sheet.has(...kindRules.names)) {
+    accountForRows(sheet, kindRules);
+    accountForColumns(sheet);
+  }
+  sheet.setAside((line) => sheet.ofOtherDays.has(line) && 'it is another day’s');
+  if (sheet.lines.length === 0 && questionsIn(sheet).length === 0 && Object.keys(options.rows ?? {}).length === 0)
     sheet.aboutFile('question', `No row could be read for ${KIND_TITLES[kind]}.`);
 
   const fields = [...SHEETS[kind].flatMap(({ field, importOnly }) => (importOnly ? [] : field)), 'set', 'day'];
@@ -147,6 +171,7 @@ export function readTable(table: Table, asked: SheetKind, options: ReadOptions =
     ),
     hasDays: sheet.hasDays,
     sources: sheet.lines.map(({ row }) => row),
-    problems: sortBy(withQuestionsJoined(sheet.problems), ({ row = -1 }) => row),
+    problems: sortBy(sheet.problems, ({ row = -1 }) => row),
+    guesses: foldGuesses(sheet.guesses),
   };
 }

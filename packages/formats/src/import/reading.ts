@@ -1,5 +1,8 @@
+import { groupBy } from '@shootday/core';
+import type { Doubt, Value } from '../sheets/cell-type';
 import type { SheetRow } from '../sheets/column';
 import type { SheetKind } from '../sheets/sheets';
+import type { LooseRow } from './line';
 
 /** The field that each column of a table fills. */
 export type Mapping = (string | undefined)[];
@@ -21,8 +24,31 @@ export interface Corrections {
   cells?: Record<string, string>;
   /** What was questioned and is right as it stands: cells by `cellKey`, and other doubts by their names. */
   confirmed?: Record<string, true>;
+  /** The only one of a schedule's days that is imported. */
+  day?: string;
+  /** The guesses that were taken back, by their names. */
+  undone?: Record<string, true>;
   /** Whether a row is imported, whatever it looks like. */
   rows?: Record<number, boolean>;
+}
+
+export interface ReadOptions extends Corrections {
+  knownMappings?: KnownMappings;
+  loose?: readonly LooseRow[];
+  /** The character that each cast number stands for. */
+  characters?: ReadonlyMap<string, string>;
+  /** Reads every day of a schedule, and does not ask which. */
+  allDays?: boolean;
+  /** The file's locations in order, for a schedule that gives only their numbers. */
+  places?: readonly string[];
+  /** Whether the caller reads the column with this heading itself. */
+  isReadLater?(heading: string): boolean;
+  /** The default is US dollars. */
+  currency?: string;
+  /** The day on which ages are counted. The default is today. */
+  date?: string;
+  /** Why the shoot cannot take a value that reads well: a shooter who is no member, say. */
+  check?(field: string, value: Value): Doubt | undefined;
 }
 
 export const cellKey = (row: number, column: number): string => `${row}/${column}`;
@@ -33,6 +59,7 @@ export function corrected(earlier: Corrections, later: Corrections): Corrections
     ...later,
     cells: { ...earlier.cells, ...later.cells },
     confirmed: { ...earlier.confirmed, ...later.confirmed },
+    undone: { ...earlier.undone, ...later.undone },
     rows: { ...earlier.rows, ...later.rows },
   };
 }
@@ -51,9 +78,19 @@ export interface Problem {
   /** That of its column. */
   heading?: string;
   answers: Answer[];
-  /** The answer that leaves the reading as it is, where the question asks for no more than a look. */
-  asItStands?: Answer;
 }
+
+/** What was inferred, and not read. It holds in the reading, and each of its answers takes it back. */
+export interface Guess<Alternative = Answer> {
+  name: string;
+  /** It quotes the file. */
+  message: string;
+  /** The cells or rows that it is about. */
+  places: { row: number; column?: number }[];
+  answers: Alternative[];
+}
+
+const MAX_ROWS_NAMED = 4;
 
 export interface Reading {
   kind: SheetKind;
@@ -65,6 +102,7 @@ export interface Reading {
   /** For each of `rows`, the table's row that it came from. */
   sources: number[];
   problems: Problem[];
+  guesses: Guess[];
   /** It is a schedule of more than one day. */
   hasDays?: boolean;
 }
@@ -73,30 +111,23 @@ export function questionsIn({ problems }: Pick<Reading, 'problems'>): Problem[] 
   return problems.filter(({ severity }) => severity === 'question');
 }
 
-/**
- * A question that only asks for a look joins another about the same table, whose answers then settle both. Its other
- * answers stay on offer.
- */
-export function withQuestionsJoined(problems: Problem[]): Problem[] {
-  const general = questionsIn({ problems }).filter(
-    ({ answers, column }) => answers[0] && (column === undefined || answers[0].rows),
-  );
-  const main = general.find(({ asItStands }) => !asItStands) ?? general.find(({ answers }) => answers[1]) ?? general[0];
-  const changesOf = ({ answers, asItStands }: Problem): Answer[] => answers.filter((answer) => answer !== asItStands);
-  const isTaken = ({ label }: Answer): unknown => main?.answers.some((answer) => answer.label === label);
-  const others = general.filter((each) => each !== main && each.asItStands && !changesOf(each).some(isTaken));
-  if (!main || others.length === 0) return problems;
-  const answers = [main, ...others].flatMap((own, _, all) => {
-    const rest = all.flatMap((each): Corrections[] => (each !== own && each.asItStands ? [each.asItStands] : []));
-    const settled = rest.reduce(corrected, {});
-    return (own === main ? own.answers : changesOf(own)).map((answer) => ({
-      ...corrected(settled, answer),
-      label: answer.label,
-    }));
+/** The guesses of one name as one, which quotes the first. It has the answers that they all have. */
+export function foldGuesses(guesses: readonly Guess[]): Guess[] {
+  return [...groupBy(guesses, ({ name }) => name).values()].flatMap((alike) => {
+    const [first] = alike;
+    if (!first) return [];
+    const places = alike.flatMap((each) => each.places);
+    const [, ...rows] = new Set(places.map(({ row }) => row + 1));
+    const others =
+      rows.length > MAX_ROWS_NAMED ? `${rows.length} more rows` : `row${rows[1] ? 's' : ''} ${rows.join(', ')}`;
+    const answers = first.answers.flatMap((answer): Answer[] => {
+      const same = alike.flatMap((each) => each.answers.find(({ label }) => label === answer.label) ?? []);
+      const all = <T>(part: (each: Answer) => Record<string, T> | undefined): Record<string, T> =>
+        Object.fromEntries(same.flatMap((each) => Object.entries(part(each) ?? {})));
+      return same.length < alike.length
+        ? []
+        : [{ ...answer, cells: all((each) => each.cells), rows: all((each) => each.rows) }];
+    });
+    return { ...first, places, answers, message: first.message + (rows[0] ? ` Likewise ${others}.` : '') };
   });
-  const asItStands = answers.find(({ label }) => label === main.asItStands?.label);
-  const message = general.flatMap((each) => (each === main || others.includes(each) ? each.message : [])).join(' ');
-  return problems.flatMap((each) =>
-    each === main ? { ...main, message, answers, asItStands } : others.includes(each) ? [] : each,
-  );
 }

@@ -7,7 +7,7 @@ import { isParticular, namesAThirdParty } from '../sheets/trade-words';
 import { hasDigit } from '../sheets/words';
 import { clocksIn } from './facts';
 import { couldHold } from './guess-columns';
-import { isLabelledRow, isTwoTier, opensWithHeadings } from './header';
+import { headsFigures, isLabelledRow, isTwoTier, opensWithHeadings } from './header';
 import { figureColumns, isTelling, most } from './samples';
 import { kindOf, kindOfTitle, opensNextDay } from './table-kind';
 
@@ -47,11 +47,33 @@ function blockAt(rows: string[][], at: number): string[][] {
     .filter((cells) => textsOf(cells).length > 1);
 }
 
+/** Words over figures, in a column that held only words until here. */
+function changesShape(rows: string[][], at: number): boolean {
+  const below = blockAt(rows, at + 1).slice(0, 2);
+  const above = rows
+    .slice(Math.max(0, at - 4), at)
+    .filter((cells) => textsOf(cells).length > 1)
+    .slice(-2);
+  const turnsToFigures = (cell: string, column: number): boolean =>
+    Boolean(cell) &&
+    below.every((cells) => isFigure(cells[column] ?? '')) &&
+    above.every((cells) => isWords(cells[column]));
+  return (
+    below.length > 1 &&
+    above.length > 1 &&
+    above.every(holdsData) &&
+    Boolean(rows[at]?.some(turnsToFigures)) &&
+    headsFigures(rows[at] ?? [], below)
+  );
+}
+
 /** Amid a table's rows it takes plain headings to start another. After a gap or a title, the layout may show it. */
 function isHeaderAt(rows: string[][], at: number, isInTable: boolean): boolean {
   const cells = rows[at] ?? [];
   const texts = textsOf(cells);
-  if (texts.length < 2 || holdsData(texts) || !texts.some(isHeadingWord)) return false;
+  if (texts.length < 2 || holdsData(texts)) return false;
+  if (changesShape(rows, at)) return true;
+  if (!texts.some(isHeadingWord)) return false;
   const figures = isInTable ? figureColumns(blockAt(rows, at + 1)) : [];
   // "Location, Parking" is a cost with no amount yet, if the amounts below it would have no heading.
   if (figures.length > 0 && figures.every((column) => column > 0 && !cells[column])) return false;
@@ -59,7 +81,11 @@ function isHeaderAt(rows: string[][], at: number, isInTable: boolean): boolean {
   if (!isInTable && opensWithHeadings(cells)) return true;
   const runs = cells.join('\t').split('\t\t');
   if (isHeaderOfAnyKind(cells) || runs.some((run) => isHeaderOfAnyKind(run.split('\t')))) return true;
-  return figures.length > 0 && !isParticular(texts[0] ?? '') && figures.every((column) => isWords(cells[column]));
+  return (
+    figures.length > 0 &&
+    (!isParticular(texts[0] ?? '') || texts.filter(isHeadingWord).length > 1) &&
+    figures.every((column) => isWords(cells[column]))
+  );
 }
 
 /** Whether rows below a gap are no part of the table above: its words and figures change places, or the labels differ. */

@@ -1,32 +1,30 @@
 import { sortBy } from '@shootday/core';
 import { typeFromTitle } from '../sheets/choice-cells';
-import { describeDoubt } from '../sheets/column';
 import { SHEETS } from '../sheets/sheets';
-import { splitDate } from '../sheets/time-cells';
-import { hasDigit, hasLetter, oneOf, wordsOf } from '../sheets/words';
+import { hasDigit, hasLetter, wordsOf } from '../sheets/words';
 import { marksADay } from './kinds/schedule-days';
-import { lineAbove } from './left-out';
+import type { Line, LooseRow } from './line';
+import { rewrite } from './line';
 import { isPrivate } from './private-details';
-import { cellKey, questionsIn } from './reading';
+import { listed, quoted } from './quoting';
 import { isSentence, loneText, REMARK } from './sift-rows';
-import { labelFor } from './spare-notes';
-import type { KindRules, Line, Worksheet } from './worksheet';
+import type { KindRules, Worksheet } from './worksheet';
 
 const FIELDS: Partial<Record<Worksheet['kind'], [field: string, limit: number]>> = {
   crew: ['notes', 5000],
   schedule: ['notes', 5000],
   shots: ['notes', 5000],
+  locations: ['notes', 5000],
   budget: ['description', 500],
 };
 /** A list with more is not read right, and is asked about. */
 const MAX_LONE_TEXTS = 500;
-/** They are part of a time or an amount, or say that there is none. */
-const isUnit = oneOf(
-  'am, pm, a, p, m, h, k, n, na, nan, uhr, noon, midnight, midday, at, from, to, until, till, ab, von, bis, de, none, null, usd, us, eur, gbp, aud, cad, chf',
-);
+
+export const lineAbove = ({ lines }: Worksheet, { row }: LooseRow): Line | undefined =>
+  lines.findLast((line) => line.row < row);
 
 /** It says whether the row can hold the remark. A wrap has no notes. */
-function addRemark({ kind }: Worksheet, { values }: Line, remark: string): boolean {
+export function addRemark({ kind }: Worksheet, { values }: Line, remark: string): boolean {
   const [field, limit = 0] = FIELDS[kind] ?? [];
   if (!field || values.type === 'wrap' || isPrivate(remark, kind)) return false;
   const text = [values[field], remark].filter(Boolean).join(kind === 'budget' ? ' - ' : '\n');
@@ -41,27 +39,7 @@ export function readRoughTimes({ kind, mapping, lines }: Worksheet): void {
     for (const index of clocks) {
       const cell = line.cells[index] ?? '';
       if (!cell.includes('ish') || !hasDigit(cell) || cell.includes('nish')) continue;
-      line.written = { ...line.written, [index]: cell };
-      line.cells = line.cells.with(index, cell.replaceAll('-ish', '').replaceAll('ish', '').trim());
-    }
-}
-
-/** Keeps each cell that says more than its value does: "TBC" for a call, "gift" for an amount, a second phone. */
-export function keepCells(sheet: Worksheet): void {
-  const { kind, mapping, headings } = sheet;
-  const asked = new Set(questionsIn(sheet).map(({ row = -1, column = -1 }) => cellKey(row, column)));
-  const columns = mapping.map((field) => SHEETS[kind].find((column) => column.field === field));
-  for (const line of sheet.lines)
-    for (const [index, column] of columns.entries()) {
-      const cell = line.written?.[index] ?? line.cells[index];
-      if (!cell || !column || asked.has(cellKey(line.row, index))) continue;
-      const saysMore =
-        column.field === 'otherPhone'
-          ? hasDigit(cell) && !cell.includes(String(line.values.phone))
-          : ['clock', 'money'].includes(column.type.look) &&
-            hasLetter(cell) &&
-            wordsOf(splitDate(cell).time).some((word) => !hasDigit(word) && !isUnit(word));
-      if (saysMore || line.written?.[index]) addRemark(sheet, line, labelFor(headings[index] || column.title) + cell);
+      rewrite(line, index, cell.replaceAll('-ish', '').replaceAll('ish', '').trim());
     }
 }
 
@@ -69,10 +47,14 @@ export function keepCells(sheet: Worksheet): void {
 export function keepLoneTexts(sheet: Worksheet, { worthOf }: KindRules): void {
   const { kind, lines, table } = sheet;
   const [first, last] = [lines[0]?.row ?? Infinity, lines.at(-1)?.row ?? 0];
+  // The last row's details are set in under it.
+  let end = last;
+  while ((table.rows[end + 1] ?? []).findIndex(Boolean) > Math.max(0, sheet.mapping.findIndex(Boolean)) && !table.typed)
+    end++;
   const lone = sortBy(sheet.dropped, ({ row }) => row).filter((line) => {
     const text = loneText(line) ?? '';
     const isUsed = (line.section && text.includes(line.section)) || marksADay(text) || wordsOf(text)[0] === 'page';
-    return FIELDS[kind] && hasLetter(text) && !isUsed && line.row <= last + 1;
+    return FIELDS[kind] && hasLetter(text) && !isUsed && line.row <= Math.max(end, last + 1);
   });
   const isRemark = (text = ''): boolean => REMARK.test(text) || isSentence(text);
   const isHead = (line: Line): boolean =>
@@ -84,20 +66,27 @@ export function keepLoneTexts(sheet: Worksheet, { worthOf }: KindRules): void {
     const [text = '', worth] = [loneText(line), worthOf?.(line, 'within', sheet)];
     const heads = hasHeads && isHead(line);
     // A greeting opens or closes a list, and a time or a name may be a row of its own.
-    const isAmid = line.row > first && (line.row < last || REMARK.test(text) || worth);
-    if (!heads && !(isAmid && isRemark(text) && (!worth || worth === 'a title'))) continue;
+    const isAmid = line.row > first && (line.row <= end || REMARK.test(text) || worth);
+    const isDetail = kind === 'schedule' && line.row <= end;
+    if (!heads && !(isAmid && (isDetail || (isRemark(text) && (!worth || worth === 'a title'))))) continue;
     const [above, below] = [lineAbove(sheet, line), lines.find(({ row }) => row > line.row)];
     const isParted = (from = 0, to = 0): boolean =>
       table.rows.slice(from + 1, to).some((cells, at) => cells.some(Boolean) && !kept.has(from + 1 + at));
     if (heads && line.row < first && isParted(line.row, first)) continue;
     const home = heads || isParted(above?.row, line.row) ? below : above;
     if (!home) continue;
-    if (addRemark(sheet, home, text)) kept.set(line.row, describeDoubt(text, `is kept with row ${home.row + 1}`));
+    if (sheet.isUndone('remarks') || addRemark(sheet, home, text))
+      kept.set(line.row, `${quoted(text)} with row ${home.row + 1}`);
     else line.isStray ||= line.row < last && !heads;
   }
   sheet.dropped = sheet.dropped.filter(({ row }) => !kept.has(row));
   sheet.problems = sheet.problems.filter(({ row = -1 }) => !kept.has(row));
-  for (const line of lone) if (kept.has(line.row)) sheet.note(line, undefined, kept.get(line.row) ?? '');
+  const rows = Object.fromEntries([...kept.keys()].map((row) => [row, true]));
+  const [these, them] = kept.size > 1 ? ['These lines are kept as notes', 'them'] : ['A line is kept as a note', 'it'];
+  if (kept.size > 0)
+    sheet.assume('remarks', `${these}: ${listed([...kept.values()], String)}.`, `Leave ${them} out`, [
+      { label: `Import ${them} as ${kept.size > 1 ? 'rows' : 'a row'}`, rows },
+    ]);
 }
 
 /** Keeps a section's head with its first row, where no field took it: a scene's heading beside a column of its numbers. */

@@ -1,18 +1,17 @@
-import { SHEETS } from '../sheets/sheets';
-import { mayBeLists, ownBlocks, SEPARATE_LISTS } from './column-lists';
-import { couldHold, isSureGuess } from './guess-columns';
+import { sortBy } from '@shootday/core';
+import { CREW_ROLE, isFirm } from '../sheets/trade-words';
+import { ownBlocks } from './column-lists';
+import { couldHold } from './guess-columns';
 import { marksADay } from './kinds/schedule-days';
+import { nameOf, quoteColumn, titleOf } from './quoting';
 import type { Answer } from './reading';
-import { isTelling } from './samples';
+import { reviewMapping } from './review-mapping';
+import { isTelling, samplesBelow } from './samples';
+import { loneText } from './sift-rows';
 import { keepColumns, passingOver } from './unread-columns';
-import { columnLetters, type KindRules, type Worksheet } from './worksheet';
+import type { KindRules, Worksheet } from './worksheet';
 
 const MAX_OFFERS = 6;
-
-export const nameOf = ({ headings }: Worksheet, index: number): string =>
-  headings[index] || `column ${columnLetters(index)}`;
-export const titleOf = ({ kind }: Worksheet, field: string): string | undefined =>
-  SHEETS[kind].find((column) => column.field === field)?.title;
 
 /** For each of these columns, the answer that reads a field from it and passes the others over. */
 export function readingFrom(sheet: Worksheet, indexes: number[], field: string): Answer[] {
@@ -65,38 +64,43 @@ function askAboutTracks(sheet: Worksheet, offers: Answer[]): void {
   takeOffer(sheet, answers[0]);
 }
 
+/** Reads a field from the first of these columns, and offers the others. */
+function takeLikeliest(sheet: Worksheet, field: string, [best, ...others]: Answer[], none: Answer[] = []): void {
+  if (!best) return;
+  takeOffer(sheet, best);
+  const message = `${titleOf(sheet, field)} is read from ${quoteColumn(sheet, sheet.mapping.indexOf(field))}.`;
+  sheet.guess(`column of ${field}`, message, [...others, ...none]);
+}
+
+/** Where no heading gives the names, the column with the most different ones does. Beside times, several are asked about. */
+export function guessNames(sheet: Worksheet, { names }: KindRules): void {
+  const [field = ''] = names;
+  if (sheet.has(...names) || sheet.options.mapping) return;
+  const offers = sortBy(offersOfNames(sheet, field), ({ mapping = [] }) => {
+    const texts = samplesBelow(sheet.table, sheet.headerRow, mapping.indexOf(field));
+    return -new Set(sheet.kind === 'crew' ? texts.filter((text) => !CREW_ROLE.test(text) && !isFirm(text)) : texts)
+      .size;
+  });
+  if (!(sheet.has('plannedStart') && offers[1]))
+    takeLikeliest(sheet, field, offers, [{ label: 'Choose another column', mapping: [...sheet.mapping] }]);
+}
+
 function askForMissing(sheet: Worksheet, { names, wanted = [] }: KindRules): void {
-  const { mapping, headerRow, options, table } = sheet;
+  const { options } = sheet;
   const [name = ''] = names;
   const missing = (field: string): string => `No column was found for “${titleOf(sheet, field)}”. Choose one.`;
-  const doubt = table.typed
-    ? table.typed.doubt
-    : `${headerRow < 0 ? 'No row of headings was found' : 'No heading is a usual one'}, such as “${titleOf(sheet, name)}”. Say what each column holds.`;
-
-  const amounts = sheet.isGuessed && sheet.has('planned') ? offersFor(sheet, 'planned') : [];
-  const right: Answer = { label: 'The columns are right', mapping, confirmed: amounts[0]?.confirmed };
-  const lists: Answer[] = mayBeLists(sheet)
-    ? [{ label: 'Each column is a list of shots', mapping, confirmed: { [SEPARATE_LISTS]: true } }]
-    : [];
-  if (sheet.isGuessed && lists[0]) sheet.unmatched.clear();
   const tracks = sheet.has('plannedStart') && !sheet.has(...names) && !options.mapping ? offersFor(sheet, name) : [];
-
-  if (sheet.isGuessed && doubt && (table.typed || headerRow >= 0 || !isSureGuess(table, mapping)))
-    sheet.askToCheck(doubt, [right, ...lists, ...amounts], right);
-  else if (tracks[1]) askAboutTracks(sheet, tracks);
-  else if (tracks[0]) takeOffer(sheet, tracks[0]);
+  if (tracks[1]) askAboutTracks(sheet, tracks);
   else if (!sheet.has(...names)) sheet.aboutFile('question', missing(name), offersOfNames(sheet, name));
   else
     for (const field of wanted.filter((each) => !sheet.has(each) && !options.without?.includes(each))) {
       // A cast list's make-up times stand in for its calls.
       const offers =
         field === 'callTime' && sheet.has('makeUpTime') && sheet.has('pickUpTime') ? [] : offersFor(sheet, field);
-      const none = {
-        label: 'The file has none',
-        without: [...(options.without ?? []), field],
-        confirmed: offers[0]?.confirmed,
-      };
-      if (offers.length > 0) sheet.aboutFile('question', missing(field), [...offers, none]);
+      const none = { label: 'The file has none', without: [...(options.without ?? []), field] };
+      if (field !== 'isMinor') takeLikeliest(sheet, field, offers, [none]);
+      else if (offers[0])
+        sheet.aboutFile('question', missing(field), [...offers, { ...none, confirmed: offers[0].confirmed }]);
     }
 }
 
@@ -108,7 +112,10 @@ function askAboutEmptyColumn(sheet: Worksheet, field: string): void {
   const { lines, mapping, options } = sheet;
   const filled = lines.filter((line) => sheet.text(line, field)).length;
   const offers = offersFor(sheet, field).filter((offer) => isMostlyFilled(sheet, offer.mapping?.indexOf(field) ?? -1));
-  if (options.mapping || !sheet.has(field) || filled * 4 >= lines.length || offers.length === 0) return;
+  // A budget's categories may each stand alone, over their lines.
+  const areHeads =
+    filled > 1 && sheet.kind === 'budget' && lines.every((line) => !sheet.text(line, field) || loneText(line));
+  if (options.mapping || areHeads || !sheet.has(field) || filled * 4 >= lines.length || offers.length === 0) return;
   sheet.aboutFile(
     'question',
     `${sheet.heading(field)} is mostly blank. Another column may give “${titleOf(sheet, field)}”.`,
@@ -119,19 +126,11 @@ function askAboutEmptyColumn(sheet: Worksheet, field: string): void {
 /** Asks about the columns that a sheet needs and lacks, and says which of the file's are not read. */
 export function reviewColumns(sheet: Worksheet, kindRules: KindRules): void {
   askForMissing(sheet, kindRules);
-  // A document's columns are worked out from its layout, so one with no heading may have lost it.
-  const lost = sheet.mapping.findIndex(
-    (field, index) =>
-      !field && sheet.headings[index] === '' && sheet.headings[index - 1] && isMostlyFilled(sheet, index),
-  );
-  if (sheet.table.indents && lost > 0 && !sheet.options.mapping) {
-    sheet.unmatched.delete(lost);
-    sheet.askOnce('no heading', `Column ${columnLetters(lost)} has no heading. Say what it holds.`, 'Do not read it');
-  }
   for (const field of sheet.headerRow < 0 ? [] : [...kindRules.names, ...(kindRules.wanted ?? [])])
     askAboutEmptyColumn(sheet, field);
   const alsoRead = kindRules.alsoReads?.(sheet) ?? [];
   if (sheet.has(...kindRules.names)) keepColumns(sheet, alsoRead);
+  if (!sheet.options.mapping && sheet.has(...kindRules.names)) reviewMapping(sheet, kindRules);
   const unread = sheet.mapping.flatMap((field, index) =>
     !field && !alsoRead.includes(index) && sheet.lines.some(({ cells }) => cells[index]) ? nameOf(sheet, index) : [],
   );

@@ -15,7 +15,9 @@ export function samplesBelow({ rows }: Table, headerRow: number, index: number):
   const sample = first < 0 ? [] : rows.slice(first, first + 60);
   // Among well-filled rows, a lone text is a title.
   const widths = sample.map((cells) => cells.filter(Boolean).length);
-  const hasTitles = widths.filter((width) => width > 2).length >= widths.filter((width) => width === 1).length;
+  const hasTitles =
+    widths.filter((width) => width > 3).length > 1 ||
+    widths.filter((width) => width > 2).length >= widths.filter((width) => width === 1).length;
   return sample
     .filter((_, at) => !hasTitles || widths[at] !== 1)
     .map((cells) => cells[index] ?? '')

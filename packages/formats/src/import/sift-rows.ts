@@ -3,7 +3,9 @@ import { describeDoubt } from '../sheets/column';
 import { isHeaderOfAnyKind } from '../sheets/headings';
 import { isShouted } from '../sheets/text-cells';
 import { hasDigit, hasLetter, oneOf, opensWith, wordsOf } from '../sheets/words';
-import type { KindRules, Line, Worksheet } from './worksheet';
+import type { Line } from './line';
+import { isIgnored, isTakenAsHead } from './review-heads';
+import type { KindRules, Worksheet } from './worksheet';
 
 const TOTAL = '(?:(?:grand|sub|sous)[ -]?)?(?:totals?|sum|summe|zwischensumme|gesamt(?:summe|betrag|kosten)?)';
 const BARE_TOTAL = new RegExp(
@@ -84,17 +86,27 @@ function findSections(sheet: Worksheet, { isSection, isFirstSection }: KindRules
   const hasTitles = sheet.lines.some(
     (line) => titles.has(line) && loneText(line) && !(isApart && isFilled(line.row + 1)),
   );
-  let section = title && isSection && (hasTitles || isFirstSection?.(title)) ? plain(title) : undefined;
+  const sectionOf = (text: string): string | undefined => (isIgnored(sheet, plain(text)) ? undefined : plain(text));
+  let section =
+    title && isSection && (hasTitles || isFirstSection?.(title))
+      ? sectionOf(title)
+      : table.section && sectionOf(table.section);
   const heads = new Map<Line, string>();
   for (const line of sheet.lines) {
     const text = isSection && !sheet.isWanted(line) && loneText(line);
-    if (text && (titles.has(line) || isSection(text, sheet.mapping[line.cells.indexOf(text)], sheet))) {
-      section = plain(text);
-      heads.set(line, `“${section}” heads the rows below it`);
+    if (
+      text &&
+      (titles.has(line) ||
+        isTakenAsHead(sheet, line) ||
+        isSection(text, sheet.mapping[line.cells.indexOf(text)], sheet))
+    ) {
+      section = sectionOf(text);
+      heads.set(line, `“${plain(text)}” heads the rows below it`);
     } else if (text && table.typed && sheet.kind === 'crew' && !table.rows[line.row - 1]?.some(Boolean))
       section = undefined;
     line.section = section;
   }
+  sheet.setAside((line) => heads.has(line) && !line.section && 'it is a title');
   sheet.leaveOut((line) => heads.get(line));
 }
 
@@ -153,15 +165,8 @@ export function siftRows(sheet: Worksheet, rules: KindRules): void {
 }
 
 /** A working list keeps the shots that were omitted, and the people who were let go. */
-export function askAboutStruckRows(sheet: Worksheet): void {
-  for (const line of sheet.lines.filter((each) => !sheet.isWanted(each))) {
-    const at = line.cells.findIndex(
-      (cell, index) =>
-        isStruck(cell ?? '') && [undefined, 'description', 'sceneLabel', 'notes'].includes(sheet.mapping[index]),
-    );
-    if (at < 0) continue;
-    sheet.ask(line, at, describeDoubt(line.cells[at] ?? '', 'may mean that the row no longer counts'), [
-      sheet.confirming(line, at, 'Import it'),
-    ]);
-  }
+export function leaveOutStruckRows(sheet: Worksheet): void {
+  const isFree = (index: number): boolean =>
+    [undefined, 'description', 'sceneLabel', 'notes', 'detail'].includes(sheet.mapping[index]);
+  sheet.doubt(({ cells }) => cells.some((cell, index) => isStruck(cell ?? '') && isFree(index)));
 }

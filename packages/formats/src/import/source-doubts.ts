@@ -1,27 +1,32 @@
 import { count } from '@shootday/core';
+import { BLANK } from '../sheets/cell-type';
 import { describeDoubt } from '../sheets/column';
 import { wordsOf } from '../sheets/words';
 import { hasName, isName } from './facts';
-import { quoteRows } from './left-out';
-import { titleOf } from './review-columns';
+import type { Line } from './line';
+import { quoteColumn, quoteRows } from './quoting';
+import { cellKey } from './reading';
 import { loneText } from './sift-rows';
-import type { Line, Worksheet } from './worksheet';
+import type { Worksheet } from './worksheet';
 
 const MAX_NAME_WORDS = 4;
 /** With how many blanks it takes to suggest that. */
 const OFTEN_MERGED = { callTime: 1, location: 2 };
 
-/** Asks about the cells that the file's reader was unsure of, in the columns that are imported. */
-export function askAboutCells(sheet: Worksheet): void {
+/** Lists the cells that the file's reader was unsure of, in the columns that are imported. */
+export function reviewCells(sheet: Worksheet): void {
   const { cellDoubts } = sheet.table;
-  for (const line of cellDoubts?.size ? sheet.lines : [])
-    for (const [column, text] of line.cells.entries()) {
-      const [field, doubt] = [sheet.mapping[column], cellDoubts?.get(text)];
-      if (!field || !doubt) continue;
-      sheet.ask(line, column, describeDoubt(text, doubt.cause), [
-        ...(doubt.alternative ? [sheet.retyping(line, field, doubt.alternative)] : []),
-        sheet.confirming(line, column, 'It is right'),
-      ]);
+  for (const { row, cells } of cellDoubts?.size ? sheet.lines : [])
+    for (const [column, text] of cells.entries()) {
+      const { cause, alternative } = cellDoubts?.get(text) ?? {};
+      if (!sheet.mapping[column] || !cause) continue;
+      const answer = { label: alternative ?? BLANK.label, cells: { [cellKey(row, column)]: alternative ?? '' } };
+      sheet.guess(
+        `${cause} ${alternative}`,
+        `Row ${row + 1}: ${describeDoubt(text, cause)}`,
+        [answer],
+        [{ row, column }],
+      );
     }
 }
 
@@ -56,20 +61,21 @@ export function leaveOutStrays(sheet: Worksheet): void {
   });
 }
 
-export function askAboutHiddenRows(sheet: Worksheet): void {
-  const lines = sheet.lines.filter((line) => sheet.table.hiddenRows?.has(line.row) && !sheet.isWanted(line));
-  const them = lines.length > 1 ? 'them' : 'it';
-  if (lines.length > 0)
-    sheet.askOnce(
-      'hidden',
-      `The workbook hides ${count(lines.length, 'row')}: ${quoteRows(lines)}.`,
-      `Import ${them}`,
-      [sheet.omitting(lines, `Leave ${them} out`)],
-    );
+/** A budget's hidden rows still count in its totals. */
+export function leaveOutHiddenRows(sheet: Worksheet): void {
+  const isHidden = (line: Line): boolean => Boolean(sheet.table.hiddenRows?.has(line.row)) && !sheet.isWanted(line);
+  const lines = sheet.lines.filter(isHidden);
+  if (lines.length === 0) return;
+  const [are, them] = lines[1] ? ['are', 'them'] : ['is', 'it'];
+  const message = (outcome: string): string =>
+    `The workbook hides ${count(lines.length, 'row')}, which ${are} ${outcome}: ${quoteRows(lines)}.`;
+  if (sheet.kind === 'budget') sheet.guess('hidden', message('imported'), [sheet.omitting(lines, `Leave ${them} out`)]);
+  else if (sheet.assume('hidden', message('left out'), `Import ${them}`))
+    sheet.setAside((line) => isHidden(line) && 'it is hidden');
 }
 
 /** In print, a cell that is merged down leaves blanks under its text. Nobody who merges cells also repeats a value. */
-export function askAboutMerges(sheet: Worksheet): void {
+export function reviewMerges(sheet: Worksheet): void {
   const lines = sheet.table.isPrinted ? sheet.lines.filter(({ values }) => (values.type ?? 'scene') === 'scene') : [];
   for (const [field, least] of Object.entries(OFTEN_MERGED)) {
     const texts = lines.map((line) => sheet.text(line, field));
@@ -81,10 +87,9 @@ export function askAboutMerges(sheet: Worksheet): void {
       above = texts[at] || above;
       return sheet.retyping(line, field, above).cells;
     });
-    sheet.askOnce(
+    sheet.guess(
       `merged ${field}`,
-      `The blanks under ${titleOf(sheet, field)} may be merged with the cells above.`,
-      'They are blank',
+      `The blanks under ${quoteColumn(sheet, sheet.mapping.indexOf(field))} stay blank, though they may be merged with the cells above.`,
       [{ label: 'Fill them from above', cells: Object.assign({}, ...fills) }],
     );
   }

@@ -1,7 +1,7 @@
 import { sortBy } from '@shootday/core';
 import type { Table } from '../files/table';
 import { BY_A_WORD, candidatesFor } from '../sheets/headings';
-import { SHEETS, type SheetKind } from '../sheets/sheets';
+import type { SheetKind } from '../sheets/sheets';
 import { hasLetter, isDash, mentions } from '../sheets/words';
 import { headingsAt } from './header';
 import type { Mapping } from './reading';
@@ -9,18 +9,20 @@ import { most, samplesBelow } from './samples';
 
 /** A second column for one of these still says something about its row. */
 const WORDY_FIELDS = ['notes', 'description', 'sceneLabel', 'role', 'cast', 'people', 'location'];
-const headsDetails = mentions(
+export const headsDetails = mentions(
   'who, people, lead, owner, responsible, participants, featuring, angle, gear, equipment, audio, sound, props, lighting, wardrobe',
 );
 
+export const headsAnAside = mentions(
+  'status, confirm, company, business, firm, org, timestamp, id, created, updated, modified, colour, color, web, link, url, responsab, led by, story, pronoun, shirt',
+);
 export const headsNotes = mentions('note, comment, remark');
 /** Any number of columns may fill it. A budget's line has details in place of notes. */
 export const takesRemarks = (field?: string): boolean => field === 'notes' || field === 'detail';
 
 /** Gives Notes the columns of words that the trade knows, and that have no field left: Description beside Notes, Who, Angle. */
 export function withSpareNotes(mapping: Mapping, table: Table, kind: SheetKind, headerRow: number): Mapping {
-  // A scene's notes are its synopsis.
-  if (kind === 'script' || !SHEETS[kind].some(({ field }) => field === 'notes')) return mapping;
+  if (kind === 'script' || kind === 'locations' || kind === 'budget') return mapping;
   const headings = headingsAt(table, kind, headerRow);
   return mapping.map((field, index) => {
     if (field) return field;

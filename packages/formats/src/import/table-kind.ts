@@ -5,7 +5,7 @@ import { candidatesFor, headingCount, holdsData, isHeaderOfAnyKind, KINDS } from
 import type { SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
 import { oneOf, opensWith, type TextTest } from '../sheets/words';
-import { findHeaderRow, headingsAt, opensWithHeadings } from './header';
+import { findHeaderRow, headingsAt, headsFigures, opensWithHeadings } from './header';
 import { KIND_RULES } from './kind-rules';
 import { mapColumns } from './map-columns';
 
@@ -44,6 +44,18 @@ function isTimeline({ rows }: Table, { top, bottom }: Region): boolean {
   );
 }
 
+/** Its names may go by any heading, where its other columns show people or times. */
+function kindWithoutNames({ rows }: Table, { top, bottom, left, right }: Region): SheetKind | undefined {
+  const sample = {
+    rows: rows.slice(top, Math.min(bottom, top + HEADER_DEPTH) + 1).map((cells) => cells.slice(left, right + 1)),
+  };
+  const headerRow = sample.rows.findIndex((cells) => cells.filter(Boolean).length > 1);
+  if (!headsFigures(sample.rows[headerRow] ?? [], sample.rows.slice(headerRow + 1))) return undefined;
+  const crew = mapColumns(sample, 'crew', headerRow);
+  if (crew.includes('role') && crew.filter((field) => field && field !== 'notes').length > 1) return 'crew';
+  return mapColumns(sample, 'schedule', headerRow)[0] === 'plannedStart' ? 'schedule' : undefined;
+}
+
 /** What a region's headings say that it lists. Among others, it must open with them, or it is only text. */
 export function kindOf(table: Table, region: Region, asked: SheetKind, isAmongOthers = false): SheetKind | undefined {
   const { top, bottom, left, right } = region;
@@ -56,14 +68,20 @@ export function kindOf(table: Table, region: Region, asked: SheetKind, isAmongOt
         headingCount(cells, asked) * 2 >= Math.max(4, cells.filter(Boolean).length)));
   const isNextDay = bottom > top && opensNextDay(opening[0]);
   if (isAmongOthers && !opening.some(mayBeHeadings))
-    return asked !== 'schedule' && (isNextDay || isTimeline(table, region)) ? 'schedule' : undefined;
+    return asked !== 'schedule' && (isNextDay || isTimeline(table, region))
+      ? 'schedule'
+      : kindWithoutNames(table, region);
   // A list of scenes is a script only where one is asked for.
   const fits = KINDS.filter((kind) => kind !== (asked === 'script' ? 'schedule' : 'script')).map((kind) => ({
     kind,
     fit: fitOf(table, region, kind),
   }));
   const [best] = sortBy(fits, ({ kind, fit }) => -fit * (kind === asked ? BENEFIT_OF_THE_DOUBT : 1));
-  return best && best.fit > 1 ? best.kind : undefined;
+  const { kind, fit = 0 } = best ?? {};
+  return (
+    (isAmongOthers && fit <= (kind === asked ? 1 : 1.5) && kindWithoutNames(table, region)) ||
+    (fit > 1 ? kind : undefined)
+  );
 }
 
 const TITLES: Partial<Record<SheetKind, TextTest>> = {

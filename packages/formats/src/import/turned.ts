@@ -1,16 +1,26 @@
-import { MAX_COLUMNS } from '../files/limits';
+import { HEADER_DEPTH, MAX_COLUMNS } from '../files/limits';
 import type { Region, Table } from '../files/table';
 import { headingCount, isHeadingWord } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
+import { isFigure } from '../sheets/text-cells';
 import { wordsOf } from '../sheets/words';
+import { clocksIn } from './facts';
+import type { LooseRow } from './line';
 import { wholeOf } from './regions';
 import { fitOf } from './table-kind';
-import type { LooseRow } from './worksheet';
 
 const MAX_LABEL_WORDS = 4;
 
 /** A table's rows, and the source's rows that they were made of. */
 type Turned = [rows: string[][], used: LooseRow[]];
+
+/** Only the first row has times, one over each column. */
+function hasTimesAcross(lines: LooseRow[]): boolean {
+  const [first = 0, ...others] = lines
+    .slice(0, HEADER_DEPTH)
+    .map(({ cells }) => cells.filter((cell) => isFigure(cell) && clocksIn(cell)[0]).length);
+  return first > 2 && others.length > 0 && others.every((times) => times === 0);
+}
 
 /** Headings down the first column, and a record in each of the others. */
 function fromColumns(lines: LooseRow[], kind: SheetKind): Turned | undefined {
@@ -21,6 +31,7 @@ function fromColumns(lines: LooseRow[], kind: SheetKind): Turned | undefined {
     cells.some(Boolean),
   );
   const [headings = [], ...records] = rows;
+  if (kind === 'schedule' && hasTimesAcross(used)) return [rows.with(0, headings.with(0, 'Start')), used];
   const named = headingCount(headings, kind);
   const hasOtherHeadings = [...records, ...used.map(({ cells }) => cells)].some(
     (cells) => headingCount(cells, kind) >= named,
@@ -66,7 +77,9 @@ export function readTurned(
 ): { table: Table; region: Region; loose: LooseRow[] } | undefined {
   const lines = source.rows.flatMap((cells, row) => (cells.some(Boolean) ? { row, cells } : []));
   const [rows, used] =
-    [fromColumns(lines, kind), fromForms(lines)].find((found) => found && fits(found[0], kind)) ?? [];
+    [fromColumns(lines, kind), fromForms(lines)].find(
+      (found) => found && (fits(found[0], kind) || (kind === 'schedule' && hasTimesAcross(found[1]))),
+    ) ?? [];
   if (!rows || !used) return undefined;
   const region = { ...wholeOf(source), top: used[0]?.row ?? 0, bottom: used.at(-1)?.row ?? 0 };
   const taken = new Set(used);

@@ -2,16 +2,16 @@ import { parseMinutes, sortBy } from '@shootday/core';
 import { candidatesFor } from '../sheets/headings';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
-import { CREW_ROLE, namesAThirdParty } from '../sheets/trade-words';
+import { CREW_ROLE, headsBalance, headsCast, headsSpending, namesAThirdParty } from '../sheets/trade-words';
 import { hasLetter, mentions, oneOf } from '../sheets/words';
-import { clocksIn, emailsIn, hasAmount, hasName, hasStreet, isName, phonesIn } from './facts';
+import { clocksIn, contactsIn, emailsIn, hasAmount, hasName, hasStreet, isName, phonesIn } from './facts';
 import { fillDown } from './fill-down';
-import { couldHold } from './guess-columns';
+import { couldHold, joinsTimes } from './guess-columns';
 import { marksADay } from './kinds/schedule-days';
 import { headsPrivate, isPrivate } from './private-details';
 import { type Corrections, type Mapping, questionsIn } from './reading';
-import { isTelling, most, saysSomething } from './samples';
-import { takesRemarks } from './spare-notes';
+import { isTelling, most, samplesBelow, saysSomething } from './samples';
+import { headsAnAside, takesRemarks } from './spare-notes';
 import type { Worksheet } from './worksheet';
 
 /** A column that is not imported, though it holds what should not be lost unasked. */
@@ -33,9 +33,10 @@ const FIELDS: Partial<Record<string, string[]>> = {
   words: ['description'],
   'phone numbers': ['phone', 'onSiteContactPhone'],
 };
+const MIN_PAY = 100;
 /** The look of their cells is enough to offer a column for these. */
 const DISTINCT = ['setting', 'timeOfDay', 'pageEighths', 'cast'];
-const isYesOrNo = oneOf('yes, no, y, n, x, true, false, ✓, ✔, ☐, ☑');
+export const isYesOrNo = oneOf('yes, no, y, n, x, true, false, ✓, ✔, ☐, ☑');
 const headsStory = mentions('story, script');
 const headsTimes = mentions('time, est, min, call');
 
@@ -46,7 +47,9 @@ export const passingOver = (indexes: number[]): Record<string, true> =>
 
 /** A person gives a column its field, or with none, leaves it out. */
 export function choosingField(mapping: Mapping, index: number, field?: string): Corrections {
-  const others = mapping.map((other) => (other === field && !takesRemarks(field) ? undefined : other));
+  const others = mapping.map((other) =>
+    other === field && !takesRemarks(field) && field !== 'share' ? undefined : other,
+  );
   return { mapping: others.with(index, field), confirmed: passingOver(field ? [] : [index]) };
 }
 
@@ -61,8 +64,12 @@ function worthOf({ kind, headings, mapping, lines }: Worksheet, index: number, t
   // In a shot list, "2m" may be a distance and "4h" a shot.
   const hasUnit = (text: string): boolean => (kind === 'schedule' ? hasLetter(text) : text.includes('min'));
 
+  const mayBePay =
+    (kind === 'crew' || kind === 'locations') &&
+    !any(phonesIn) &&
+    texts.some((text) => !text.startsWith('0') && Number(text.replaceAll(',', '')) >= MIN_PAY);
   if (any(emailsIn)) return 'emails';
-  if (texts.some(hasAmount) || (areFigures && (kind === 'budget' || heads('budget', 'planned', 'rate'))))
+  if (texts.some(hasAmount) || (areFigures && (kind === 'budget' || mayBePay || heads('budget', 'planned', 'rate'))))
     return 'amounts';
   if (any(phonesIn)) return 'phone numbers';
   if (kind === 'schedule' && !mapping.includes('date') && texts[1] && most(texts, marksADay) && !headsStory(heading))
@@ -76,15 +83,22 @@ function worthOf({ kind, headings, mapping, lines }: Worksheet, index: number, t
   if (most(texts, (text) => text.split(', ').some(isName)) || (heads('crew', 'personName') && most(texts, hasLetter)))
     return 'names';
   const isConstant = lines.length > 1 && lines.every(({ cells }) => cells[index] === texts[0]);
-  const counts = texts.every((text, at) => !hasLetter(text) && Number.parseInt(text, 10) === at + 1);
-  // A count of the rows says nothing of any, nor does one tick all the way down. A place has no notes for one text.
-  if ((counts && texts.length === lines.length) || (isConstant && (kind === 'locations' || !texts.some(saysSomething))))
+  const start = Number.parseInt(texts[0] ?? '', 10);
+  const counts =
+    lines.filter(({ cells }) => isTelling(cells[index] ?? '')).length === texts.length &&
+    texts.every((text, at) => Number(text) === at + Math.min(1, start));
+  const isCastList = kind === 'crew' && headings.some(headsCast);
+  // A count of the rows says nothing of any, nor does one tick all the way down.
+  if (
+    texts.every(joinsTimes) ||
+    (counts && !isCastList && (texts.length === lines.length || index < mapping.findIndex(Boolean))) ||
+    (isConstant && !texts.some(saysSomething))
+  )
     return undefined;
   if (isConstant || texts.every(isYesOrNo) || (kind === 'shots' && heads(kind, 'movement'))) return 'codes';
   if (most(texts, saysSomething)) return 'words';
-  // A budget numbers its accounts, and a cast list has codes for who starts and finishes.
   if (kind === 'budget' || kind === 'crew' || kind === 'locations')
-    return areFigures ? 'figures' : texts.some(saysSomething) ? 'words' : most(texts, isFigure) ? undefined : 'codes';
+    return areFigures ? 'figures' : texts.some(saysSomething) ? 'words' : most(texts, isFigure) ? 'keys' : 'codes';
   const lacksLengths =
     kind === 'schedule' && !['end', 'plannedMinutes', 'pageEighths'].some((field) => mapping.includes(field));
   if (lacksLengths && areFigures && texts.every((text) => Number(text) % 5 === 0)) return 'lengths';
@@ -93,6 +107,22 @@ function worthOf({ kind, headings, mapping, lines }: Worksheet, index: number, t
   return most(texts, isFigure) && index < mapping.findIndex((field) => field && field !== 'plannedStart')
     ? 'numbers'
     : 'codes';
+}
+
+/** In any language, a list of people gives what they do next to their names. */
+function mayBeRoles({ kind, mapping, headings, table, headerRow }: Worksheet, index: number, worth: string): boolean {
+  const isBesideName = [index - 1, index + 1].some((at) =>
+    ['personName', 'firstName', 'lastName'].includes(mapping[at] ?? ''),
+  );
+  const areWhole = most(samplesBelow(table, headerRow, mapping.indexOf('personName')), (text) => text.includes(' '));
+  return (
+    kind === 'crew' &&
+    worth === 'words' &&
+    isBesideName &&
+    areWhole &&
+    !headsAnAside(headings[index] ?? '') &&
+    !headsPrivate(headings[index] ?? '', kind)
+  );
 }
 
 export function unreadColumns(sheet: Worksheet): UnreadColumn[] {
@@ -117,21 +147,19 @@ export function unreadColumns(sheet: Worksheet): UnreadColumn[] {
       ...couldHold(sheet.table, sheet.headerRow, index).filter((field) => DISTINCT.includes(field)),
       // A set's real name stands just before its street.
       ...(worth === 'names' && sheet.mapping[index + 1] === 'address' ? ['addressStart'] : []),
+      ...(mayBeRoles(sheet, index, worth) ? ['role'] : []),
       // Words that repeat sort the rows, and describe none.
-      ...(worth === 'words' && repeats ? [] : (FIELDS[worth] ?? [])),
+      ...((worth === 'words' && repeats) ||
+      (['emails', 'phone numbers'].includes(worth) &&
+        !most(samplesBelow(sheet.table, sheet.headerRow, index), (text) => Boolean(contactsIn(text)[0])))
+        ? []
+        : (FIELDS[worth] ?? [])),
     ];
     const own = namesAThirdParty(sheet.headings[index] ?? '') ? undefined : fields.find((field) => free.delete(field));
-    const isSpareAmount = sheet.kind === 'budget' && worth === 'amounts';
-    return { index, worth, field: own ?? (isSpareAmount ? undefined : [...free].find(takesRemarks)) };
+    return { index, worth, field: own ?? [...free].find(takesRemarks) };
   });
   return sortBy(placed, ({ index }) => index);
 }
-
-/** Any words can go into these and misread nothing. */
-const FREE_TEXT = ['notes', 'detail', 'description', 'role'];
-/** Only staff read a person's notes. The others are printed for everyone. */
-const CONTACTS = ['emails', 'phone numbers'];
-const REMARKS = ['words', 'names', 'roles', 'codes', 'numbers', 'lengths'];
 
 const suggestsAChild = mentions('minor, child, under 16, under 18, year old, years old, aged');
 
@@ -141,24 +169,21 @@ function mayKeep(sheet: Worksheet, { index, worth, field = '' }: UnreadColumn): 
   const isApart = headings.some((text, at) => !text && !mapping[at] && at > mapping.findIndex(Boolean) && at < index);
   // Which of the days to import is asked anyway.
   if (field === 'date') return true;
-  if (!FREE_TEXT.includes(field) || isApart || (!headings[index] && field !== 'notes')) return false;
-  if (headsPrivate(headings[index] ?? '', kind) || lines.some(({ cells }) => isPrivate(cells[index] ?? '', kind)))
-    return false;
+  const heading = headings[index] ?? '';
+  if (!field || isApart || worth === 'keys') return false;
+  if (!takesRemarks(field) && field !== 'description') return true;
+  if (headsPrivate(heading, kind) || lines.some(({ cells }) => isPrivate(cells[index] ?? '', kind))) return false;
   if (kind === 'crew' && lines.some(({ cells }) => suggestsAChild(cells[index] ?? ''))) return false;
-  if (kind === 'budget') return REMARKS.includes(worth);
-  // With no end to its blocks, a schedule's other times may be those.
-  if (worth === 'times')
-    return kind !== 'schedule' || (sheet.has('plannedStart') && sheet.has('end', 'plannedMinutes'));
-  // A second column of names, beside its own contacts, may be more people.
-  if (kind === 'crew' && candidatesFor(headings[index] ?? '', index, kind)[0]?.column.field === 'personName')
-    return false;
-  return REMARKS.includes(worth) || (kind === 'crew' && CONTACTS.includes(worth));
+  return (
+    worth !== 'amounts' ||
+    (kind === 'budget' && sheet.has('planned', 'rate') && headsSpending(heading) && !headsBalance(heading))
+  );
 }
 
-/** Keeps each column that no heading matched as a remark on its rows, but for those that `areRead` another way. */
+/** Gives each column that no heading matched the field that its cells suit, or else Notes, but for those that `areRead` another way. */
 export function keepColumns(sheet: Worksheet, areRead: number[]): void {
   // A scene's notes are its synopsis.
-  if (sheet.kind === 'script' || sheet.isGuessed || (sheet.kind === 'schedule' && !sheet.has('sceneLabel'))) return;
+  if (sheet.kind === 'script' || (sheet.kind === 'schedule' && !sheet.has('sceneLabel'))) return;
   for (const column of unreadColumns(sheet)) {
     if (areRead.includes(column.index) || !mayKeep(sheet, column)) continue;
     sheet.mapping[column.index] = column.field;

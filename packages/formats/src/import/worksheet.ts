@@ -1,59 +1,17 @@
 import { dateIn } from '@shootday/core';
 import { checkExtent } from '../files/limits';
 import type { Table } from '../files/table';
-import type { Doubt, Value } from '../sheets/cell-type';
+import { columnLetters } from '../files/table';
 import type { SheetRow } from '../sheets/column';
 import { headingCount } from '../sheets/headings';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
 import { guessColumns } from './guess-columns';
-import { findHeaderRow, headingsAt } from './header';
+import { findHeaderRow, headingsAt, headsAnExport } from './header';
+import type { Line, LooseRow } from './line';
 import { mapColumns } from './map-columns';
-import {
-  type Answer,
-  type Corrections,
-  cellKey,
-  headingsKey,
-  type KnownMappings,
-  type Mapping,
-  type Problem,
-} from './reading';
+import type { Guess, ReadOptions } from './reading';
+import { type Answer, cellKey, headingsKey, type Mapping, type Problem } from './reading';
 import { withSpareNotes } from './spare-notes';
-
-/** A row of a sheet that is in none of its tables. */
-export interface LooseRow {
-  row: number;
-  cells: string[];
-  /** It stands with the list, and is asked about whatever it holds. */
-  isStray?: boolean;
-}
-
-export interface ReadOptions extends Corrections {
-  knownMappings?: KnownMappings;
-  loose?: readonly LooseRow[];
-  /** The character that each cast number stands for. */
-  characters?: ReadonlyMap<string, string>;
-  /** Reads every day of a schedule, and does not ask which. */
-  allDays?: boolean;
-  /** The file's locations in order, for a schedule that gives only their numbers. */
-  places?: readonly string[];
-  /** Whether the caller reads the column with this heading itself. */
-  isReadLater?(heading: string): boolean;
-  /** The default is US dollars. */
-  currency?: string;
-  /** The day on which ages are counted. The default is today. */
-  date?: string;
-  /** Why the shoot cannot take a value that reads well: a shooter who is no member, say. */
-  check?(field: string, value: Value): Doubt | undefined;
-}
-
-/** A row of the table on its way to becoming a row of the sheet. */
-export interface Line extends LooseRow {
-  values: SheetRow;
-  /** The section row that it stands under. */
-  section?: string;
-  /** By their columns, the cells as they were written, where some words were taken off. */
-  written?: Record<number, string>;
-}
 
 /** What sets one kind of sheet apart when it is read. */
 export interface KindRules {
@@ -79,15 +37,12 @@ export interface KindRules {
   isFirstSection?(title: string): boolean;
   /** What a row that is not imported has that should not be lost unasked, such as "a time". */
   worthOf?(row: LooseRow, place: 'above' | 'within' | 'below', sheet: Worksheet): string | false;
-  /** Whether a row has the look of this kind's. With no headings to vouch for it, one that lacks it is asked about. */
+  /** Whether a row has the look of this kind's. With no headings to vouch for it, one that lacks it is listed. */
   looksRight?(values: SheetRow): boolean;
   /** Settles what spans cells or rows, once each cell has been read. */
   finish(sheet: Worksheet): void;
-}
-
-/** "A", "B", "AA", as a spreadsheet letters its columns. */
-export function columnLetters(index: number): string {
-  return (index >= 26 ? columnLetters(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));
+  /** Lists its own guesses about the rows that are left. */
+  review?(sheet: Worksheet): void;
 }
 
 /** A table as it is being read, with all that there is to ask or say about it. */
@@ -100,6 +55,8 @@ export class Worksheet {
   readonly date: string;
   /** No heading was known, so the cells alone gave the mapping. */
   readonly isGuessed: boolean;
+  /** It has just the headings of an export, so its cells are as a person typed them. */
+  readonly isExport: boolean;
   /** The columns that no heading matched, and that no person chose a field for. */
   readonly unmatched: Set<number>;
   lines: Line[];
@@ -108,7 +65,10 @@ export class Worksheet {
   /** The texts that the file itself marks as heads of rows. */
   heads: ReadonlySet<string> = new Set();
   problems: Problem[] = [];
+  guesses: Guess[] = [];
   hasDays = false;
+  /** They are read with the rest, so that choosing a day changes no guess, and are left out last. */
+  ofOtherDays: ReadonlySet<Line> = new Set();
   /** The columns as their headings alone give them. */
   private readonly matched: Mapping;
 
@@ -144,6 +104,7 @@ export class Worksheet {
     const withNotes = matched && withSpareNotes(matched, table, kind, headerRow);
     const isFree = (index: number): boolean => !matched?.[index] && !options.isReadLater?.(this.headings[index] ?? '');
     this.matched = matched ?? [];
+    this.isExport = headsAnExport(this.headings, kind);
     this.isGuessed = !chosen && !isHeaded;
     const found =
       chosen ??
@@ -198,9 +159,34 @@ export class Worksheet {
     this.problems.push({ severity, message, answers });
   }
 
-  /** It asks for no more than a look, and may join another question. */
-  askToCheck(message: string, answers: Answer[], asItStands = answers.at(-1)): void {
-    this.problems.push({ severity: 'question', message, answers, asItStands });
+  /** Lists a guess for review. Its answers' own corrections take it back. */
+  guess(name: string, message: string, answers: Answer[], places: Guess['places'] = []): void {
+    this.guesses.push({ name, message, answers, places });
+  }
+
+  /** Whether to go on with a guess. If so it is listed, with an answer called `undo`. */
+  assume(name: string, message: string, undo: string, others: Answer[] = [], places?: Guess['places']): boolean {
+    if (this.isUndone(name)) return false;
+    this.guess(name, message, [...others, { label: undo, undone: { [name]: true } }], places);
+    return true;
+  }
+
+  /** As `assume`, about one row. The guesses of one name in one column are listed together. */
+  assumeAt(
+    line: Line,
+    at: string | number | undefined,
+    name: string,
+    cause: string,
+    undo: string,
+    others?: Answer[],
+  ): boolean {
+    const column = this.columnAt(line, at);
+    const message = `${this.placeOf(line, column)}: ${cause}`;
+    return this.assume(`${name} ${column}`, message, undo, others, [{ row: line.row, column }]);
+  }
+
+  isUndone(guess: string): boolean {
+    return Boolean(this.options.undone?.[guess]);
   }
 
   isConfirmed(doubt: string): boolean {
@@ -209,7 +195,7 @@ export class Worksheet {
 
   /** Asks about the table as a whole, until the answer called `label` confirms the doubt of this name. */
   askOnce(doubt: string, message: string, label: string, others: Answer[] = []): void {
-    if (!this.isConfirmed(doubt))
+    if (!this.isConfirmed(doubt) && !this.problems.some((problem) => problem.message === message))
       this.aboutFile('question', message, [...others, { label, confirmed: { [doubt]: true } }]);
   }
 
@@ -218,7 +204,9 @@ export class Worksheet {
     const before = this.lines;
     this.setAside(reasonFor);
     const kept = new Set(this.lines);
-    for (const line of before) if (!kept.has(line)) this.dropped.push(line);
+    for (const line of before)
+      if (!kept.has(line))
+        this.dropped.push(Object.assign(line, { cells: Object.assign([...line.cells], line.written) }));
   }
 
   /** As `leaveOut`, for rows that are always asked about. */
@@ -231,6 +219,7 @@ export class Worksheet {
   setAside(reasonFor: (line: Line) => string | false | undefined): void {
     const reasons = new Map(this.lines.map((line) => [line.row, !this.isWanted(line) && reasonFor(line)]));
     this.problems = this.problems.filter(({ row }) => row === undefined || !reasons.get(row));
+    this.guesses = this.guesses.filter(({ places: [place] }) => !place || !reasons.get(place.row));
     for (const line of this.lines)
       if (reasons.get(line.row)) this.note(line, undefined, `Left out: ${reasons.get(line.row)}.`);
     this.lines = this.lines.filter(({ row }) => !reasons.get(row));
@@ -259,26 +248,22 @@ export class Worksheet {
     return filled.find((index) => this.matched[index] === at) ?? filled[0] ?? first;
   }
 
+  private placeOf({ row }: Line, column: number | undefined): string {
+    const { holds } = this.table;
+    const place = holds ? `${holds === 'crew' ? 'Card' : 'Scene'} ${row}` : `Row ${row + 1}`;
+    if (column === undefined) return place;
+    const title = SHEETS[this.kind].find(({ field }) => field === this.mapping[column])?.title;
+    return `${place}, ${this.headings[column] || title || `column ${columnLetters(column)}`}`;
+  }
+
   private report(
     severity: Problem['severity'],
-    { row }: Line,
+    line: Line,
     column: number | undefined,
     cause: string,
     answers: Answer[],
   ): void {
-    const { holds } = this.table;
-    const place = [holds ? `${holds === 'crew' ? 'Card' : 'Scene'} ${row}` : `Row ${row + 1}`];
-    if (column !== undefined) {
-      const title = SHEETS[this.kind].find(({ field }) => field === this.mapping[column])?.title;
-      place.push(this.headings[column] || title || `column ${columnLetters(column)}`);
-    }
-    this.problems.push({
-      severity,
-      row,
-      column,
-      heading: this.headings[column ?? -1],
-      answers,
-      message: `${place.join(', ')}: ${cause}`,
-    });
+    const message = `${this.placeOf(line, column)}: ${cause}`;
+    this.problems.push({ severity, row: line.row, column, heading: this.headings[column ?? -1], answers, message });
   }
 }

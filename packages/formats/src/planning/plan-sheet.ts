@@ -36,8 +36,8 @@ export interface PlanSheet {
   rows: readonly PlanRow[];
   /** Rows that a file may update, though another grid lists them. */
   unlistedRows?: readonly PlanRow[];
-  /** A file's rows also bring the cast numbers that they open with. */
-  takesCastNumbers?: boolean;
+  /** Who has each cast number. With this, a file's rows bring the numbers that they open with. */
+  castNumbers?: ReadonlyMap<number, string>;
   /** How a file's row is known to be one of these. */
   matchers: readonly Matcher<SheetRow>[];
   /** Fields that only identify a row, so a file's other spelling of them is no change. */

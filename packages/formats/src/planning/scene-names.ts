@@ -35,6 +35,7 @@ export function sceneNames(day: Day): SceneNames {
       title,
       sceneNumber,
       sceneNumber && `${sceneNumber} ${title}`,
+      setting && `${setting}. ${title}`,
       setting && `${setting}. ${title} - ${timeOfDay}`,
     ];
     for (const name of others) if (name && !byName.has(nameKey(name))) byName.set(nameKey(name), block);

@@ -143,7 +143,7 @@ export function castSheet(source: ProjectSource): PlanSheet {
       ...SAME_PERSON_ROW.map((matcher) => ({ ...matcher, provided: (row: SheetRow) => !row.role })),
     ],
     identity: ['role'],
-    takesCastNumbers: true,
+    castNumbers: new Map(project.characters.all().map(({ number, name }) => [number, name])),
     names: {
       personName: [
         ...new Set([

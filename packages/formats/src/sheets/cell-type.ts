@@ -14,6 +14,8 @@ export class Doubt {
   constructor(
     readonly cause: string,
     readonly offers: Offer[] = [],
+    /** The best guess, where one is safe. */
+    readonly likely?: Offer,
   ) {}
 }
 

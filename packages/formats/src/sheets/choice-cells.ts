@@ -1,7 +1,7 @@
 import { PERSON_KIND_LABELS } from '@shootday/core';
 import { type CellType, Doubt, offerOf } from './cell-type';
-import { squash } from './text-cells';
-import { hasDigit, wordsOf } from './words';
+import { squash, text } from './text-cells';
+import { digitsOf, hasDigit, wordsOf } from './words';
 
 /** One of a few values, each with its label and its spellings, squashed. A few also go by a part of the text. */
 function choice(
@@ -81,6 +81,17 @@ export const personKind = choice([
 
 export const setting = choice([
   ['INT', 'INT', 'i, int, interior, interieur, inside, indoor, indoors, innen'],
-  ['EXT', 'EXT', 'e, ext, est, exterior, exterieur, outside, outdoor, outdoors, aussen'],
+  ['EXT', 'EXT', 'e, a, ext, est, exterior, exterieur, outside, outdoor, outdoors, aussen'],
   ['INT/EXT', 'INT/EXT', 'ie, ei, intext, extint, interiorexterior, both'],
 ]);
+
+const LIGHTS: Partial<Record<string, string>> = { D: 'DAY', T: 'DAY', J: 'DAY', N: 'NIGHT' };
+
+/** Any words, with a stripboard's initials spelt out. */
+export const timeOfDay: CellType = {
+  ...text,
+  reader: () => (cell) => {
+    const [light, storyDay] = [LIGHTS[cell.slice(0, 1).toUpperCase()], cell.slice(1)];
+    return light && storyDay === digitsOf(storyDay) ? `${light} ${storyDay}`.trim() : cell;
+  },
+};

@@ -17,6 +17,7 @@ const MONTHS = [
   'de[cz](?:ember|embre)?|dic(?:iembre)?',
 ];
 const MONTH_NAMES = MONTHS.map((names) => new RegExp(`^(?:${names})$`));
+export const isMonth = (word: string): boolean => MONTH_NAMES.some((names) => names.test(word));
 export const MONTH = `(?:${MONTHS.join('|')})`;
 
 const DAY = String.raw`\d\d?(?:st|nd|rd|th|er)?`;

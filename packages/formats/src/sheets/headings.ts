@@ -4,7 +4,7 @@ import type { Column } from './column';
 import { SHEETS, type SheetKind } from './sheets';
 import { squash } from './text-cells';
 import { THIRD_PARTY } from './trade-words';
-import { wordsOf } from './words';
+import { opensWith, wordsOf } from './words';
 
 const FILLER =
   /\(.*?\)|\[.*?]|#|\bn°|\b(of (the )?(shot|scene|event|activity|work|item)$|no|nr|num|number|est|estimated|planned|scheduled|timer|primary|value|1|in (?=min|hour)|mins?|minutes|hours|usd|eur|gbp|netto|ht)\b/g;
@@ -18,6 +18,9 @@ const SUBJECTS: Partial<Record<SheetKind, string[]>> = {
   schedule: ['event', 'session', 'talk', 'activity', 'segment'],
   locations: ['venue', 'location', 'site', 'place'],
 };
+/** "Est. time (h:m)" is a length, though "time" is all that is left without its filler. */
+const opensWithEstimate = opensWith('est time, estimated time');
+
 export const spelling = (heading: string): string => squash(heading.replace(/#|№|\bn°|\b(no|nr|num)\b/gi, 'number'));
 
 const spellings = new WeakMap<Column, string[]>();
@@ -30,6 +33,8 @@ export function spellingsOf(column: Column): string[] {
 
 /** The distance of a heading that is known only by a word in it. */
 export const BY_A_WORD = 100;
+/** And of one that is known by one of its halves. */
+export const BY_A_HALF = 50;
 
 export interface Candidate {
   column: Column;
@@ -47,13 +52,18 @@ export function candidatesFor(heading: string, index: number, kind: SheetKind): 
   const subject = SUBJECTS[kind]?.find((each) => lean.startsWith(`${each} `));
   const cores = [lean.slice(subject?.length), lean.replace(/ names?$/, '')];
   // As written, then without filler, then each half of "Role / Position" and the core of "Speaker name".
-  const forms = [words, lean, ...lean.split(/[/&]| or /), ...cores].map(spelling);
+  const forms = [
+    opensWithEstimate(words) ? (words.split('(')[0] ?? '') : words,
+    lean,
+    ...lean.split(/[/&]| or /),
+    ...cores,
+  ].map(spelling);
   const parts = wordsOf(words);
   const exact = SHEETS[kind].filter((column) => spellingsOf(column).includes(forms[0] ?? ''));
   return (exact.length > 0 ? exact : SHEETS[kind]).flatMap((column) => {
     const places = forms.map((form) => spellingsOf(column).indexOf(form));
     const form = places.findIndex((place) => place >= 0);
-    if (form >= 0) return [{ column, index, distance: (places[form] ?? 0) + ([0, 0.5][form] ?? 50) }];
+    if (form >= 0) return [{ column, index, distance: (places[form] ?? 0) + ([0, 0.5][form] ?? BY_A_HALF) }];
     const isLike = column.like?.test(words) || column.keywords?.some((word) => parts.includes(word));
     return isLike && words.split(' ').length < 8 ? [{ column, index, distance: BY_A_WORD }] : [];
   });

@@ -1,7 +1,7 @@
 import { type DecimalMark, decimalMarksOf, formatMoney, formatPages, parseMoney, plainAmount } from '@shootday/core';
-import { type CellType, Doubt, type Offer, offerOf } from './cell-type';
+import { BLANK, type CellType, Doubt, type Offer, offerOf } from './cell-type';
 import { ADULT, ROUGHLY } from './trade-words';
-import { isWholeNumber } from './words';
+import { isWholeNumber, mentions } from './words';
 
 const decimal = (text: string): number => Number(text.replace(',', '.').replace(/[−–]/, '-'));
 
@@ -67,7 +67,12 @@ const EIGHTHS_AS_DATE = /^(?:\d{4}-0([1-7])-08|\d{4}-08-0([1-7])|0?([1-7])[-. ]+
 
 function eighthsIn(cell: string): number | Doubt {
   const typed = EIGHTHS_AS_DATE.exec(cell)?.slice(1).find(Boolean);
-  if (typed) return new Doubt(`is a date, which a spreadsheet makes of ${typed}/8`, [offerOf(`${typed}/8`)]);
+  if (typed)
+    return new Doubt(
+      `is a date, which a spreadsheet makes of ${typed}/8`,
+      [offerOf(`${typed}/8`)],
+      offerOf(`${typed}/8`),
+    );
   const plain = cell
     .replace(/[¼-¾⅛-⅞]/, (fraction) => ` ${fraction.normalize('NFKD').replace('⁄', '/')}`)
     .replace(/(pages?|pgs?|pp?)\.?$/i, '')
@@ -88,7 +93,18 @@ export const pages: CellType = {
 };
 
 const HEDGE = new RegExp(String.raw`^${ROUGHLY}| \(?${ROUGHLY}\)?$`, 'i');
-const BEFORE_TAX = /^\p{Sc}?\d[\d.,]*(?= ?(?:\+|plus|inc|ex)\D*$)/iu;
+const isForOne = mentions('each, ea, per, pp, x, day, hour, hr, night, week, head');
+
+/** The only figure among some words is likely the amount, unless it is the price of one. */
+function notAnAmount(cell: string, currency: string): Doubt {
+  const figures = cell.match(/\p{Sc}?\d(?:[\d.,]*\d)?k?/gu) ?? [];
+  const offers = figures
+    .filter((figure) => parseMoney(figure, currency) !== undefined)
+    .slice(0, 2)
+    .map(offerOf);
+  const likely = figures.length === 0 ? BLANK : figures.length === 1 && !isForOne(cell) ? offers[0] : undefined;
+  return new Doubt('is not an amount, such as 1200.50', offers, likely);
+}
 
 export const money: CellType = {
   look: 'money',
@@ -102,8 +118,7 @@ export const money: CellType = {
       const amount = parseMoney(cell.replace(HEDGE, ''), currency, numbers?.has(cell) ? '.' : mark);
       if (amount !== undefined) return amount * scale;
       if (/^\p{Sc}?\s*-\s*\p{Sc}?$/u.test(cell)) return 0;
-      if (decimalMarksOf(cell).length < 2)
-        return new Doubt('is not an amount, such as 1200.50', cell.match(BEFORE_TAX)?.map(offerOf));
+      if (decimalMarksOf(cell).length < 2) return notAnAmount(cell, currency);
       const offer = (meant: DecimalMark): Offer => {
         const value = parseMoney(cell, currency, meant) ?? 0;
         return { label: formatMoney(value, currency), text: plainAmount(value, currency).replace('.', meant) };

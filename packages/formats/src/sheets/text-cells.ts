@@ -1,4 +1,4 @@
-import { type CellType, Doubt, offerOf } from './cell-type';
+import { BLANK, type CellType, Doubt, offerOf } from './cell-type';
 import { WHOLE_DATE } from './dates';
 import { wordsOf } from './words';
 
@@ -30,9 +30,9 @@ export const email: CellType = {
   write: String,
   reader: () => (cell) => {
     const [first, ...others] = new Set(mainOne(cell).toLowerCase().match(ADDRESS));
-    if (!first) return new Doubt('is not an email address');
+    if (!first) return new Doubt('is not an email address', [], cell.indexOf('@') > 0 ? undefined : BLANK);
     const offers = [first, ...others].map(offerOf);
-    return others.length === 0 ? first : new Doubt('holds more than one address', offers);
+    return others.length === 0 ? first : new Doubt('holds more than one address', offers, offers[0]);
   },
 };
 

@@ -1,8 +1,9 @@
 import { count, formatMinutes, parseClock, parseMinutes, twoDigits } from '@shootday/core';
-import { type CellType, Doubt, offerOf } from './cell-type';
+import type { Offer } from './cell-type';
+import { BLANK, type CellType, Doubt, offerOf } from './cell-type';
 import { MONTH } from './dates';
 import { ROUGHLY } from './trade-words';
-import { isWholeNumber } from './words';
+import { hasDigit, isWholeNumber, wordsOf } from './words';
 
 export const DAY_MINUTES = 24 * 60;
 export const HALF_DAY = 12 * 60;
@@ -25,7 +26,7 @@ const DATED =
   /^(.*\d.*?)(?:T|,?\s+(?:at\s+)?)(\d{1,2}:\d{2}(?::\d{2}(?:[.,]\d+)?)?(?:\s*[ap]\.?m\.?)?)(?:Z| ?\+\d\d:?\d\d| -\d{4}|-\d\d:?\d\d)?$/i;
 const DATE = new RegExp(String.raw`\d[./-]\d+[./-]\d|${MONTH}`, 'i');
 const ZONE = /\s\(?(?:[ECMP][SD]?T|UTC|GMT|BST|CES?T|MES?Z|AE[SD]T|IST)\)?$/;
-const LEAD_IN = new RegExp(String.raw`^(?:${ROUGHLY}|at|@|(?:from|ab|von|de)\s)`, 'i');
+const LEAD_IN = new RegExp(String.raw`^(?:${ROUGHLY}|at|@|12(?::00)? ?(?=noon|midnight)|(?:from|ab|von|de)\s)`, 'i');
 const OPEN_END = /(?:\+|\sonwards?|\ssharp|(?:[-–—]|\still?|\suntil)\s*(?:late|end|close|\?+|tb[acd])?)$/i;
 const ASIDE = /\s?\((?![ap]\.?m)[^\d()]*\)$|\*$/i;
 /** A night's schedule may count on past midnight: 25:30 is 01:30. */
@@ -68,7 +69,16 @@ export function timesAmong(cell: string): string[] {
   return [...new Set(inside)].filter(parseClock);
 }
 
-const notATime = (cell: string): Doubt => new Doubt('is not a time, such as 07:30', timesAmong(cell).map(offerOf));
+/** Words say that there is no value, where a figure may be a slip that a person can put right. */
+const blankIfWords = (cell: string): Offer | undefined =>
+  hasDigit(cell) && !wordsOf(cell).some((word) => word.length > 1 && !hasDigit(word) && !['am', 'pm'].includes(word))
+    ? undefined
+    : BLANK;
+
+function notATime(cell: string): Doubt {
+  const offers = timesAmong(cell).map(offerOf);
+  return new Doubt('is not a time, such as 07:30', offers, offers[0] ?? blankIfWords(cell));
+}
 
 export const clock: CellType = {
   look: 'clock',
@@ -91,7 +101,13 @@ export const clock: CellType = {
       if (number >= 24) return notATime(cell);
       const meanings = [...new Set([asMinutes ?? [], clockAt(number * (number < 1 ? DAY_MINUTES : 60))].flat())];
       const offers = meanings.map(offerOf);
-      return Number.isInteger(number) ? clockAt(number * 60) : new Doubt(`could be ${meanings.join(' or ')}`, offers);
+      return Number.isInteger(number)
+        ? clockAt(number * 60)
+        : new Doubt(
+            `could be ${meanings.join(' or ')}`,
+            offers,
+            asMinutes && number >= 1 && !cell.endsWith('5') ? offerOf(number.toFixed(2)) : undefined,
+          );
     },
 };
 
@@ -121,8 +137,12 @@ export const length: CellType = {
         const [, minutes, seconds] = (stopwatch && MINUTES_AND_SECONDS.exec(cell)) || [];
         if (minutes) return Math.round(Number(minutes) + Number(seconds) / 60);
         const [, least, most, unitText] = /^(\d+) ?(?:[-–]|to) ?(\d+)( ?[a-z.]*)$/i.exec(cell) ?? [];
-        if (most) return new Doubt('is a range', [offerOf(`${most}${unitText}`), offerOf(`${least}${unitText}`)]);
-        return parseMinutes(cell.replace(LEAD_IN, '')) ?? new Doubt('is not a length, such as 45 or 1h30');
+        const ends = [most, least].map((end) => offerOf(`${end}${unitText}`));
+        if (most) return new Doubt('is a range', ends, ends[0]);
+        return (
+          parseMinutes(cell.replace(LEAD_IN, '')) ??
+          new Doubt('is not a length, such as 45 or 1h30', [], blankIfWords(cell))
+        );
       }
       if (number < 1 && /[.,]\d{4}/.test(cell) && unit !== 60) return Math.round(number * DAY_MINUTES);
       if (unit || Number.isInteger(number) || number > 12) return Math.round(number * (unit || 1));

@@ -17,7 +17,7 @@ export const namesAThirdParty = (text: string): boolean => A_THIRD_PARTY.test(te
 export const ROUGHLY = String.raw`(?:~|c\.|(?:about|around|approx|ca(?!\$)|est)(?![a-z])\.?) ?`;
 
 export const SHOT_SIZE =
-  /^(wide|medium|mid|close|extreme|long|full|insert|two[ -]shot|[emv]?(cu|ws|ls)|ms|2s|ots|pov)\b/i;
+  /^(wide|tight|medium|mid|close|extreme|long|full|insert|two[ -]shot|[emv]?(cu|ws|ls)|ms|2s|ots|pov)\b/i;
 export const isCameraMove = mentions(
   'static, lock, push, pull, pan, tilt, track, dolly, handheld, hand held, zoom, crane, orbit, gimbal',
 );
@@ -46,3 +46,13 @@ const isWordOfFirm = oneOf(
 export const STREET = /^\d+[a-z]?,? \p{L}{3}/u;
 
 export const namesCrewCall = mentions('crew call, unit call, general call, call time');
+
+export const isLight = oneOf('day, night, morning, afternoon, evening, dawn, dusk');
+
+/** A budget's columns of what was spent, and of what is worked out from that. */
+export const headsSpending = mentions('actual, spent, final, paid, real, to date, committed, invoiced, deposit');
+export const headsBalance = mentions(
+  'varia, diff, left, remain, balance, over, under, owed, owing, due, outstanding, to pay',
+);
+
+export const headsCast = mentions('character, actor, artist, performer, talent, cast, darsteller, comedien');

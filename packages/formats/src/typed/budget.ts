@@ -1,9 +1,11 @@
 import type { Table } from '../files/table';
 import { MONTH } from '../sheets/dates';
 import { ROUGHLY } from '../sheets/trade-words';
+import { hasDigit } from '../sheets/words';
 import { isMostlyList, type TypedLine } from './lines';
 
 const SHAPES = [
+  /^(?<name>.*(?:@| x | at ).*?)(?::| [-–—]| ?\.{2,}) (?<amount>\p{Sc} ?\d[\d.,]*)$/u,
   /^(?<amount>\p{Sc} ?\d[\d.,]*k?|\d[\d.,]* ?\p{Sc})(?: [-–—]|:| for)? (?<name>\p{L}.*)/u,
   new RegExp(
     String.raw`^(?<name>(?:[^\p{Sc}(]|\([^()]*\))+?)(?::| [-–—]| ?\.{2,}| ?…) ?(?:.*= ?)?(?<amount>(?:${ROUGHLY})?\p{Sc}? ?\d.*|tb[acd])$`,
@@ -18,10 +20,13 @@ const NUMBERED_TITLE = new RegExp(
 );
 const REMARK = /(?<=\d\S{0,2}) \((?!.*\b(?:each|per|x)\b)[^()]*\)$/;
 
+/** "A $500 retainer holds your date." goes on after its figure. */
+const isProse = (text: string): boolean => text.endsWith('.') && !text.split(' ').slice(-3).some(hasDigit);
+
 /** "Crew: $4,500", "Catering ... 350" or "$800 location". */
 export function readTypedBudget(lines: TypedLine[]): Table | undefined {
   const entries = lines.map(({ text }) =>
-    NUMBERED_TITLE.test(text)
+    NUMBERED_TITLE.test(text) || isProse(text)
       ? undefined
       : [text, text.replace(REMARK, '')]
           .flatMap((each) => SHAPES.map((shape) => shape.exec(each)?.groups))
@@ -30,12 +35,13 @@ export function readTypedBudget(lines: TypedLine[]): Table | undefined {
   const amounts = entries.map((entry) => /\p{Sc}|\d[\d.,k]/u.test(entry?.amount ?? ''));
   if (!isMostlyList(amounts, lines)) return undefined;
   const split = lines.find(({ text }) => /\p{L} \d{1,3} \d{3}$/u.test(text));
-  const doubt = split && `“${split.text}” is read as one amount. If the name ends in a number, correct its cells.`;
+  const doubt = split && `“${split.text}” is read as one amount.`;
   return {
     rows: lines.map(({ text }, row) => [
       entries[row]?.name?.trim() ?? text,
       entries[row]?.amount?.replace(REMARK, '') ?? '',
+      (entries[row] && !entries[row].name?.endsWith(')') && REMARK.exec(text)?.[0].slice(2, -1)) || '',
     ]),
-    typed: { fields: ['name', 'planned'], doubt },
+    typed: { fields: ['name', 'planned', 'detail'], doubt },
   };
 }

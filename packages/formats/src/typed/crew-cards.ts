@@ -1,7 +1,7 @@
 import { groupBy, sortBy, sum } from '@shootday/core';
 import { isShouted } from '../sheets/text-cells';
 import { CREW_ROLE, isFirm } from '../sheets/trade-words';
-import { oneOf, wordsOf } from '../sheets/words';
+import { oneOf, startsInLowerCase, wordsOf } from '../sheets/words';
 import { BARE_NAME, entryIn, hasRole, isReachable } from './crew-line';
 import type { TypedLine } from './lines';
 
@@ -34,10 +34,14 @@ function gatherDetails(texts: string[]): void {
   }
 }
 
+/** "Mornings only.", and not "Stem & Co." */
+const endsASentence = (text: string): boolean => text.endsWith('.') && text.split(' ').some(startsInLowerCase);
+
 /** The rows of each run of bare texts that stands over a line of contacts. */
 function stacksIn(texts: string[]): number[][] {
   const entries = texts.map(entryIn);
-  const isBare = (row: number): boolean => Boolean(texts[row]) && entries[row]?.texts[0] === texts[row];
+  const isBare = (row: number): boolean =>
+    Boolean(texts[row]) && entries[row]?.texts[0] === texts[row] && !endsASentence(texts[row] ?? '');
   const stacks = entries.flatMap((entry, row) => {
     const stack: number[] = [];
     if (entry.texts[0] || !isReachable(entry)) return [];

@@ -4,7 +4,7 @@ import { CREW_ROLE } from '../sheets/trade-words';
 import { startsInLowerCase } from '../sheets/words';
 import { gatherCards } from './crew-cards';
 import { BARE_NAME, CALL_HEAD, DETAILS, type Entry, entryIn, hasRole, isPerson, isReachable } from './crew-line';
-import { isMostlyList, type TypedLine } from './lines';
+import { isMostlyList, type TypedLine, typedLine } from './lines';
 import { opensWithTime } from './schedule';
 
 const ADDRESS_LIST = /^\s*(?:(?:to|cc): )?(?:[^<>@\n]{0,100}<[^\s<>@]+@[^\s<>@]+>(?:[,;]\n?|\s*$)){2,}$/i;
@@ -77,7 +77,8 @@ export function readTypedCrew(lines: TypedLine[]): Table | undefined {
   const entries = written.map((entry) => (isPerson(entry) ? entry : undefined));
   const people = entries.filter((entry) => entry !== undefined);
   const isKnown = people.some((entry) => hasRole(entry) || Object.values(entry.details).some(Boolean));
-  if (!isMostlyList(people, lines) || (!isKnown && headingCount(texts.slice(0, 1), 'crew') > 0)) return undefined;
+  if (!isMostlyList(people, texts.map(typedLine)) || (!isKnown && headingCount(texts.slice(0, 1), 'crew') > 0))
+    return undefined;
 
   // One mail may give its crew as "Role: Name" and its cast as "Name - Part".
   const [afterDash, afterColon] = [false, true].map((hasColon) => {
@@ -103,7 +104,7 @@ export function readTypedCrew(lines: TypedLine[]): Table | undefined {
     return ['', '', '', '', '', text.split(' ').length > 2 ? text.replace(/:$/, '') : text];
   });
   const isSure = areCardsSure && (people.some(hasRole) || people.every((entry) => !entry.texts[1]));
-  const doubt = isSure ? undefined : 'The names are hard to tell from the roles. Check which column holds the names.';
+  const doubt = isSure ? undefined : 'The names are hard to tell from the roles.';
   const timeline = timelineRows(lines, entries);
   const events = timeline.filter((row) => written[row]?.details.callTime);
   // A run of times is the day's schedule, unless it could be a list of calls.

@@ -1,16 +1,25 @@
 import type { Table } from '../files/table';
+import { clocksIn, contactsIn, hasStreet } from '../import/facts';
 import { DAY_NUMBER } from '../sheets/dates';
 import { candidatesFor } from '../sheets/headings';
 import { cardIn, isShouted } from '../sheets/text-cells';
-import { STREET } from '../sheets/trade-words';
+import { CREW_ROLE, STREET } from '../sheets/trade-words';
+import { startsInLowerCase } from '../sheets/words';
 import { isMostlyList, type TypedLine } from './lines';
 
 const SHAPES = [/^(\D.*?)(?:[,:]| [-–—]) (\d+[a-z]? .*)/i, /^(.+?)(?:,| [-–—]) (.*\d.*)/, /^(.+?): (.*\d.*)/];
 
-const CARD_FIELDS = ['name', 'address', 'onSiteContactName', 'onSiteContactPhone', 'parking', 'hospital'];
+const CARD_FIELDS = ['name', 'address', 'onSiteContactName', 'onSiteContactPhone', 'parking', 'hospital', 'notes'];
 
 const isAddress = (text = ''): boolean => !text.includes(':') && (STREET.test(text) || text.includes(', '));
 const isName = (text = ''): boolean => text !== '' && !text.includes(':') && !isAddress(text) && !DAY_NUMBER.test(text);
+
+/** A day sheet lists its people and its times beside its places. */
+const isOfTheDay = (text = ''): boolean =>
+  !hasStreet(text) && !cardIn(text) && Boolean(clocksIn(text)[0] || (contactsIn(text)[0] && CREW_ROLE.test(text)));
+
+/** "Park on the street" is no line of an address. */
+const isDirection = (text: string): boolean => text.split(' ').filter(startsInLowerCase).length > 1;
 
 /** A paragraph for each place: its name, its address, and lines such as "Parking: village hall". */
 function readCards(lines: TypedLine[]): Table | undefined {
@@ -29,11 +38,14 @@ function readCards(lines: TypedLine[]): Table | undefined {
       card = text ? CARD_FIELDS.map((field) => (field === 'name' ? text : '')) : undefined;
       return card ?? [];
     }
-    const [label = '', ...value] = text.includes(': ') ? text.split(': ') : ['Address', text];
+    const [label = '', ...value] = text.includes(': ')
+      ? text.split(': ')
+      : [contactsIn(text)[0] ? 'Contact' : card?.[1] && isDirection(text) ? 'Notes' : 'Address', text];
     const at = CARD_FIELDS.indexOf(candidatesFor(label, 0, 'locations')[0]?.column.field ?? '');
-    const isHead = opensCard(row + 1) && !text.includes(': ');
-    if (!card || at < 1 || isHead) return [...CARD_FIELDS.map(() => ''), text];
-    card[at] = [card[at], value.join(': ')].filter(Boolean).join(', ');
+    const isHead = opensCard(row + 1) && !text.includes(': ') && !isDirection(text);
+    if (!card || isHead) return [...CARD_FIELDS.map(() => ''), text];
+    const [place, detail] = at < 1 ? [CARD_FIELDS.indexOf('notes'), text] : [at, value.join(': ')];
+    card[place] = [card[place], detail].filter(Boolean).join(', ');
     return [];
   });
   const fields = CARD_FIELDS.map((field, at) => (rows.some((cells) => cells[at]) ? field : undefined));
@@ -44,11 +56,23 @@ function readCards(lines: TypedLine[]): Table | undefined {
 export function readTypedLocations(lines: TypedLine[]): Table | undefined {
   const cards = readCards(lines);
   if (cards) return cards;
-  const entries = lines.map(({ text }) => SHAPES.map((shape) => shape.exec(text)?.slice(1)).find(Boolean));
-  if (!isMostlyList(entries, lines)) return undefined;
+  const entries = lines.map(({ text }) =>
+    isOfTheDay(text) ? undefined : SHAPES.map((shape) => shape.exec(text)?.slice(1)).find(Boolean),
+  );
+  if (
+    !isMostlyList(
+      entries,
+      lines.filter(({ text }) => !isOfTheDay(text)),
+    )
+  )
+    return undefined;
   const start = entries.findIndex(Boolean);
   const isRemark = (text: string, row: number): boolean =>
-    row < start || (isShouted(text) && Boolean(entries[row + 1])) || /[,:!]$/.test(text);
+    row < start ||
+    isOfTheDay(text) ||
+    isOfTheDay(lines[row + 1]?.text) ||
+    (isShouted(text) && Boolean(entries[row + 1])) ||
+    /[,:!]$/.test(text);
   const rows = lines.map(({ text }, row) => entries[row] ?? (isRemark(text, row) ? ['', '', '', text] : [text]));
   // A name and a number under a place are its contact.
   for (const [row, { text }] of lines.entries())

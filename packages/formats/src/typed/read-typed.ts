@@ -6,6 +6,7 @@ import { readTypedBudget } from './budget';
 import { onePersonALine, readTypedCrew } from './crew';
 import { DASH, type TypedLine, typedLine } from './lines';
 import { readTypedLocations } from './locations';
+import { readOneLiner } from './one-liner';
 import { readTypedSchedule } from './schedule';
 import { readTypedShots } from './shots';
 
@@ -34,11 +35,13 @@ export function readTyped(text: string, kind: SheetKind): Table | undefined {
   const top = prose.split('\n', HEADER_DEPTH).filter((line) => line.trim());
   if (top.some(({ length }) => length > MAX_LINE_LENGTH)) return undefined;
   if (top.filter((line) => SEPARATOR.test(line)).length * 2 > top.length) return undefined;
-  if (top.some((line) => namesColumns(line, /[\t,;|]/, kind))) return undefined;
+  if (top.some((line) => line.includes(',"') || namesColumns(line, /[\t,;|]/, kind))) return undefined;
 
   const written = prose.trimEnd().split('\n');
   checkExtent(written.filter(Boolean).length - HEADER_DEPTH);
   if (written.length > MAX_LINES || written.some(({ length }) => length > MAX_LINE_LENGTH)) return undefined;
+  const oneLiner = (kind === 'schedule' || kind === 'script') && readOneLiner(written);
+  if (oneLiner) return oneLiner;
   const lines = written.map(typedLine);
   const separator = [DASH, / {2,}/].find((each) => namesColumns(top[0] ?? '', each, kind));
   return separator ? { rows: lines.map((line) => line.text.split(separator)) } : READERS[kind]?.(lines);

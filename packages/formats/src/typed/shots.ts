@@ -80,9 +80,7 @@ export function readTypedShots(written: TypedLine[]): Table | undefined {
   });
   // With no star in the list, a blank says nothing, and must not clear what was marked in the planner.
   const mustGet = rows.some((cells) => cells[5]) ? 'mustGet' : undefined;
-  const doubt = hasMarks
-    ? undefined
-    : 'The text has no headings, bullets or shot numbers. Check that each line is a shot.';
+  const doubt = hasMarks ? undefined : 'No bullet or number marks the shots.';
   return {
     rows,
     typed: { fields: ['sceneLabel', 'label', 'description', 'size', 'plannedMinutes', mustGet, 'notes'], doubt },

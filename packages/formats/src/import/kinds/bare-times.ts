@@ -2,20 +2,28 @@ import { EARLIEST_LIKELY, isBare } from '@shootday/core';
 import { followsInOtherHalf, mayFollow } from '../../sheets/bare-starts';
 import { describeDoubt } from '../../sheets/column';
 import { clockAt, HALF_DAY, minuteOfDay, minutesOn } from '../../sheets/time-cells';
-import type { Line, Worksheet } from '../worksheet';
+import type { Line } from '../line';
+import type { Worksheet } from '../worksheet';
 
 /** From here on, a day that opens with a bare time surely opens in the morning. */
 const SURE_MORNING = '08:00';
+const LIKELY_MORNING = '06:00';
 
 /** People write "2:00" for the afternoon far more often than they call anyone at two at night. */
-export function askIfAfternoon(sheet: Worksheet, line: Line, field: string, earliestLikely = EARLIEST_LIKELY): void {
+export function guessHalfOfDay(
+  sheet: Worksheet,
+  line: Line,
+  field: string,
+  sureMorning = EARLIEST_LIKELY,
+  earliest = EARLIEST_LIKELY,
+): void {
   const [text, clock] = [sheet.text(line, field), line.values[field]?.toString()];
-  if (!clock || clock >= earliestLikely || !isBare(text)) return;
+  if (!clock || clock >= sureMorning || !isBare(text)) return;
   const afternoon = clockAt(minuteOfDay(clock) + HALF_DAY);
-  sheet.ask(line, field, describeDoubt(text, `could be ${afternoon} or ${clock}`), [
-    sheet.retyping(line, field, text.replace(/^[\d:.]+/, afternoon), 'Afternoon'),
-    sheet.confirming(line, field, 'Morning'),
-  ]);
+  const [likely, other, undo] = clock < earliest ? [afternoon, clock, 'Morning'] : [clock, afternoon, 'Afternoon'];
+  line.values[field] = sheet.assumeAt(line, field, undo, describeDoubt(text, `is read as ${likely}`), undo)
+    ? likely
+    : other;
 }
 
 const startOf = ({ values }: Line): number => minuteOfDay(String(values.plannedStart));
@@ -35,18 +43,21 @@ function inferOpening(sheet: Worksheet, line: Line, timed: Line[]): number {
     sure.values.type !== 'wrap'
   ) {
     const cause = `is read as ${clockAt(start + HALF_DAY)}, since ${clockAt(startOf(sure))} follows`;
-    sheet.note(line, 'plannedStart', describeDoubt(text, cause));
-    return start + HALF_DAY;
+    return sheet.assumeAt(line, 'plannedStart', 'opening', describeDoubt(text, cause), 'Morning')
+      ? start + HALF_DAY
+      : start;
   }
   const passesNoon = timed.some((each) => startOf(each) < start || each.values.type === 'wrap');
-  askIfAfternoon(sheet, line, 'plannedStart', sure || passesNoon ? EARLIEST_LIKELY : SURE_MORNING);
-  return start;
+  if (sure || passesNoon) guessHalfOfDay(sheet, line, 'plannedStart');
+  else guessHalfOfDay(sheet, line, 'plannedStart', SURE_MORNING, LIKELY_MORNING);
+  return startOf(line);
 }
 
 /** Puts each of a schedule's starts in its half of the day, given the start before it. */
 export function startResolver(sheet: Worksheet, lines: readonly Line[]): (line: Line, previous?: number) => number {
   const timed = lines.filter(({ values }) => values.plannedStart);
-  // As the file has them: an answer such as "Afternoon" retypes a cell on the 24-hour clock.
+  const rows = new Set(lines.map(({ row }) => row));
+  // As the file has them, since a person may retype one on the 24-hour clock.
   const cells = timed.map(({ row }) => sheet.table.rows[row]?.[sheet.mapping.indexOf('plannedStart')] ?? '');
   const has24Hours = cells.some((text) => /^(1[3-9]|2\d)[:.h]/.test(text));
   return (line, previous) => {
@@ -68,12 +79,12 @@ export function startResolver(sheet: Worksheet, lines: readonly Line[]): (line: 
       );
       return minuteOfDay(meant);
     }
-    if (start < previous && !isWrap) {
-      sheet.ask(line, 'plannedStart', describeDoubt(text, `comes before the row above. It may mean ${meant}`), [
-        sheet.retyping(line, 'plannedStart', meant),
-        sheet.confirming(line, 'plannedStart', `Keep ${clockAt(start)}`),
-      ]);
-    }
-    return start;
+    if (start >= previous || isWrap || sheet.isExport) return start;
+    // After a gap or a heading, the times may start again. A spreadsheet makes 1.3 of 1.30.
+    const follows =
+      !has24Hours && [text, `${text}0`].some(isBare) && (rows.has(line.row - 1) || Boolean(sheet.table.typed));
+    const [likely, other] = follows ? [meant, clockAt(start)] : [clockAt(start), meant];
+    const cause = describeDoubt(text, `follows ${clockAt(previous)}, and is read as ${likely}`);
+    return minuteOfDay(sheet.assumeAt(line, 'plannedStart', `order ${line.row}`, cause, other) ? likely : other);
   };
 }

@@ -5,8 +5,9 @@ import { type DateMeanings, meaningsOfDate } from '../../sheets/dates';
 import { BORN_ON } from '../../sheets/minors';
 import { yearsOf } from '../../sheets/number-cells';
 import { isWholeNumber } from '../../sheets/words';
+import type { Line } from '../line';
 import type { Answer } from '../reading';
-import type { Line, Worksheet } from '../worksheet';
+import type { Worksheet } from '../worksheet';
 
 type Order = keyof DateMeanings;
 

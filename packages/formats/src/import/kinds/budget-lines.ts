@@ -2,11 +2,18 @@ import { Doubt } from '../../sheets/cell-type';
 import { type Column, cellReader } from '../../sheets/column';
 import { LINE_COLUMNS } from '../../sheets/columns/budget';
 import { candidatesFor, spelling } from '../../sheets/headings';
+import { opensWith } from '../../sheets/words';
+import type { Line } from '../line';
+import { quoteRows } from '../quoting';
+import { takingAsHeads } from '../review-heads';
 import { most } from '../samples';
 import type { Worksheet } from '../worksheet';
 import { isAmount } from './budget-rates';
 
 const MAX_DESCRIPTION_LENGTH = 500;
+const mayBeNoCost = opensWith(
+  'vat, tax, sales tax, gst, hst, mwst, ust, zzgl, tva, iva, btw, deposit, paid, less, budget, max, grant, net',
+);
 const UNITS = ['unit', 'units', 'per', 'uom', 'einheit', 'unite', 'unidad'];
 
 function fieldOf(headings: string[], index: number, texts: string[]): string | undefined {
@@ -62,4 +69,21 @@ export function describeLines(sheet: Worksheet): void {
     if (values.prepDays || values.wrapDays)
       values.periods = Number(values.prepDays ?? 0) + Number(values.periods ?? 0) + Number(values.wrapDays ?? 0);
   }
+}
+
+/** No total can show whether a line with no amount is a cost, or whether tax or a deposit belongs in the plan. */
+export function reviewLines(sheet: Worksheet): void {
+  const lines = sheet.lines.filter((line) => !sheet.isWanted(line));
+  const isBlank = (line: Line): boolean =>
+    line.values.planned === undefined && !line.written && !sheet.text(line, 'planned');
+  const [blank, odd] = [lines.filter(isBlank), lines.filter((line) => mayBeNoCost(sheet.text(line, 'name')))];
+  if (blank[0] && blank.length < lines.length)
+    sheet.guess('no amounts', `Read as ${blank[1] ? 'costs' : 'a cost'} with no amount yet: ${quoteRows(blank)}.`, [
+      takingAsHeads(blank, blank[1] ? 'They are headings' : 'It is a heading'),
+      sheet.omitting(blank, blank[1] ? 'Leave them out' : 'Leave it out'),
+    ]);
+  const message = `Counted as ${odd[1] ? 'costs' : 'a cost'}: ${quoteRows(odd)}.`;
+  // The file's total has been checked with them in it.
+  if (odd[0] && !sheet.assume('no costs', message, odd[1] ? 'Leave them out' : 'Leave it out'))
+    sheet.setAside((line) => odd.includes(line) && 'it is no cost');
 }

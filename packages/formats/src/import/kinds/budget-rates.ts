@@ -1,14 +1,21 @@
 import { sum } from '@shootday/core';
+import { Doubt } from '../../sheets/cell-type';
 import { describeDoubt } from '../../sheets/column';
-import { hasDigit, opensWith } from '../../sheets/words';
+import { isMonth, wholeDateIn } from '../../sheets/dates';
+import { money } from '../../sheets/number-cells';
+import { hasDigit, opensWith, wordsOf } from '../../sheets/words';
+import type { Line } from '../line';
+import { listed, nameOf, quoteColumn } from '../quoting';
 import type { Mapping } from '../reading';
 import { most, samplesBelow } from '../samples';
-import type { Line, Worksheet } from '../worksheet';
+import { passingOver } from '../unread-columns';
+import type { Worksheet } from '../worksheet';
 
 const DAYS = ['prepDays', 'periods', 'wrapDays'];
 const FACTORS = ['quantity', ...DAYS, 'rate'];
 /** Beside a quantity, these head the price of one as often as the line's total. */
 const mayBeForOne = opensWith('cost, kosten, cout, coste');
+const namesPeriod = opensWith('week, wk, day, month, phase, year, q1, q2, q3, q4');
 export const isAmount = opensWith('amount, amounts, amt');
 
 const withoutFactors = (mapping: Mapping): Mapping =>
@@ -63,4 +70,37 @@ export function findFactors(mapping: Mapping, headings: string[], lines: readonl
   if (lines.some(({ cells }) => !cells[at] && hasDigit(cells[mapping.indexOf('rate')] ?? ''))) return mapping;
   // A line's own total outranks what it was worked out from.
   return total && (mapping.includes('rate') || !mayBeForOne(total)) ? withoutFactors(mapping) : mapping;
+}
+
+/** With no column for the amount, one for each month or week holds a part of it. */
+export function findShares(mapping: Mapping, headings: string[]): Mapping {
+  const isPeriod = (heading: string): boolean =>
+    (namesPeriod(heading) && hasDigit(heading)) || isMonth(wordsOf(heading)[0] ?? '') || Boolean(wholeDateIn(heading));
+  const shares = mapping.map((field, index) => (isPeriod(headings[index] ?? '') ? 'share' : field));
+  return shares.includes('planned') ||
+    shares.includes('rate') ||
+    shares.indexOf('share') === shares.lastIndexOf('share')
+    ? mapping
+    : shares;
+}
+
+export function addUpShares(sheet: Worksheet): void {
+  const { mapping, lines, currency, table } = sheet;
+  const columns = [...mapping.keys()].filter((index) => mapping[index] === 'share');
+  if (columns.length === 0) return;
+  const texts = lines.flatMap(({ cells }) => columns.flatMap((index) => cells[index] || []));
+  const read = money.reader({ heading: '', currency, texts, numbers: table.numbers });
+  for (const line of lines)
+    for (const index of columns.filter((each) => hasDigit(line.cells[each] ?? ''))) {
+      const cell = line.cells[index] ?? '';
+      const share = read(cell);
+      if (!(share instanceof Doubt)) line.values.planned = Number(line.values.planned ?? 0) + Number(share);
+      else if (cell !== sheet.text(line, 'share')) sheet.ask(line, index, describeDoubt(cell, share.cause));
+    }
+  const alone = columns.map((index) => ({
+    label: `Only ${nameOf(sheet, index)}`,
+    mapping: mapping.map((field, at) => (at === index ? 'planned' : field === 'share' ? undefined : field)),
+    confirmed: passingOver(columns),
+  }));
+  sheet.guess('shares', `Each amount is the sum of ${listed(columns, (index) => quoteColumn(sheet, index))}.`, alone);
 }

@@ -1,29 +1,26 @@
 import { sortBy } from '@shootday/core';
 import { inSentenceCase } from '../../sheets/text-cells';
-import { mentions, oneOf, opensWith, wordsOf } from '../../sheets/words';
-import { quoteRows } from '../left-out';
+import { hasDigit, mentions, oneOf, opensWith, wordsOf } from '../../sheets/words';
+import type { Line } from '../line';
+import { isIgnored, isTakenAsHead } from '../review-heads';
 import { loneText, standsOut } from '../sift-rows';
-import type { Line, Worksheet } from '../worksheet';
+import type { Worksheet } from '../worksheet';
 import { descriptionOf, lineColumnsOf } from './budget-lines';
 
 const MAX_HEAD_WORDS = 6;
-export const isIncome = opensWith('income, revenue, revenues, funding, money in');
+const opensWithIncome = opensWith('income, revenue, revenues, funding, financing, finance plan, sources of, money in');
+/** A section's number may come first. */
+export const isIncome = (text: string): boolean =>
+  opensWithIncome(
+    wordsOf(text)
+      .filter((word) => word.length > 1 && !hasDigit(word))
+      .join(' '),
+  );
 export const isSpending = oneOf('expenses, costs');
 const isHalfOfTopSheet = mentions('above the line, below the line');
 const headsCategories = mentions('categor, kategor, account, department, section, cost cent');
 
-function askAboutHeads(sheet: Worksheet, lines: Line[]): Line[] {
-  if (lines.length === 0 || sheet.isConfirmed('heads')) return lines;
-  sheet.askOnce(
-    'no heads',
-    `These have no amount, and may head the rows below: ${quoteRows(lines)}.`,
-    'They are costs',
-    [{ label: 'They are headings', confirmed: { heads: true } }],
-  );
-  return [];
-}
-
-/** A name with no amount heads the rows below it, or is a cost that is not known yet. Unless the layout tells, it asks. */
+/** A name with no amount heads the rows below it, or is a cost that is not known yet. The layout tells which is likelier. */
 function plainHeads(sheet: Worksheet, totals: ReadonlySet<number>): Line[] {
   if (!sheet.has('planned', 'rate')) return [];
   const described = lineColumnsOf(sheet);
@@ -48,10 +45,7 @@ function plainHeads(sheet: Worksheet, totals: ReadonlySet<number>): Line[] {
   const marked = sheet.lines.filter((line) => mayHead(line) && standsOut(sheet.text(line, 'name'), 'name', sheet));
   const firstCost = sheet.lines.find(({ values }) => values.planned !== undefined);
   const opensList = ([first]: Line[]): boolean => (first?.row ?? 0) <= (firstCost?.row ?? 0);
-  if (marked.length > 0 && (firstCost?.section || opensList(marked))) {
-    const doubtful = marked.filter((line) => !isSure(line));
-    return [...marked.filter(isSure), ...askAboutHeads(sheet, doubtful)];
-  }
+  if (marked.length > 0 && (firstCost?.section || opensList(marked))) return marked.filter(isSure);
   const lines = sheet.lines.filter(
     (line, at) => mayHead(line) && !(at > 0 && mayHead(sheet.lines[at - 1] ?? line)) && sheet.lines[at + 1],
   );
@@ -59,16 +53,22 @@ function plainHeads(sheet: Worksheet, totals: ReadonlySet<number>): Line[] {
   // In an outline, 2 heads 2.1.
   const numberAt = (row: number): string => sheet.table.rows[row]?.find(Boolean) ?? '';
   const isOutline = lines.every(({ row }) => numberAt(row + 1).startsWith(`${Number(numberAt(row))}.`));
-  return (isOutline || lines.slice(1).every(isSetOff)) && !lines.some(saysMore) ? lines : askAboutHeads(sheet, lines);
+  return (isOutline ||
+    lines.slice(1).every(isSetOff) ||
+    (lines.every(isSure) && !headsCategories(sheet.heading('name')))) &&
+    !lines.some(saysMore)
+    ? lines
+    : [];
 }
 
 /** Makes each section a category, and the items under its head that category's lines. `totals` are rows. */
 export function groupBySection(sheet: Worksheet, totals: ReadonlySet<number>): void {
-  const plain = new Set(plainHeads(sheet, totals));
+  const plain = new Set([...plainHeads(sheet, totals), ...sheet.lines.filter((line) => isTakenAsHead(sheet, line))]);
   for (const line of plain) line.section = sheet.text(line, 'name').split(':').join('');
-  sheet.setAside((line) => plain.has(line) && `“${line.section}” heads the rows below it`);
 
   const sifted = sheet.dropped.filter((line) => line.section && loneText(line)?.includes(line.section));
+  sheet.setAside((line) => plain.has(line) && isIgnored(sheet, line.section) && 'it is a title');
+  sheet.leaveOut((line) => plain.has(line) && `“${line.section}” heads the rows below it`);
   // The first section's head may stand over the headings.
   const title = { row: sheet.headerRow, cells: [], values: {}, section: sheet.lines[0]?.section };
   const first = !title.section || sifted.some(({ section }) => section === title.section) ? [] : [title];
@@ -77,21 +77,29 @@ export function groupBySection(sheet: Worksheet, totals: ReadonlySet<number>): v
       cells.findIndex(Boolean) <= sheet.mapping.indexOf('name') && wordsOf(section).length <= MAX_HEAD_WORDS,
   );
   const categoryOf = ({ section = '' }: Line): string =>
-    [isIncome, isSpending, isHalfOfTopSheet].some((is) => is(section)) ? '' : inSentenceCase(section);
+    isIgnored(sheet, section) || [isIncome, isSpending, isHalfOfTopSheet].some((is) => is(section))
+      ? ''
+      : inSentenceCase(section);
   // One head alone is a title. In a list that opens with none, "DIT" and "VFX" are costs with no amount yet.
   const opensWithHead = sheet.lines.every(({ row, values }) => !values.planned || row > (heads[0]?.row ?? row));
-  if (!opensWithHead || heads.filter(categoryOf).length < 2 || headsCategories(sheet.heading('name'))) return;
+  const areCategories =
+    opensWithHead &&
+    heads.filter(categoryOf).length > (sheet.table.section ? 0 : 1) &&
+    !headsCategories(sheet.heading('name'));
+  if (!(areCategories || heads.some((head) => isTakenAsHead(sheet, head)))) return;
 
   const starts = new Map(heads.map((head) => [head.row, categoryOf(head)]));
-  const items = new Map(sheet.lines.map(({ row, values }) => [row, values]));
+  const items = new Map(sheet.lines.map((line) => [line.row, line]));
   const lastHead = heads.at(-1)?.row ?? 0;
   let category = '';
   for (const [row, cells] of sheet.table.rows.entries()) {
     // A fee or a contingency stands apart, below the last section.
     const endsLast = row > lastHead && items.has(row - 1) && !cells.some(Boolean);
     category = starts.get(row) ?? (totals.has(row) || endsLast ? '' : category);
-    const values = items.get(row);
-    if (!category || !values?.name) continue;
+    const line = items.get(row);
+    if (!category || !line?.values.name) continue;
+    const { values } = line;
+    line.section = heads.findLast((head) => head.row < row)?.section;
     values.description = descriptionOf(values.name, values.description);
     values.name = category;
   }

@@ -1,11 +1,12 @@
 import { formatMoney, sum } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
 import { digitsOf, mentions } from '../../sheets/words';
-import { quoteRows } from '../left-out';
+import type { Line } from '../line';
+import { quoteRows } from '../quoting';
 import { type Answer, questionsIn } from '../reading';
 import { offersFor } from '../review-columns';
 import { isBareTotal, NAMED_TOTAL, standsOut } from '../sift-rows';
-import type { Line, Worksheet } from '../worksheet';
+import type { Worksheet } from '../worksheet';
 
 const BALANCE =
   /^((budget|amount|funds|total) )?(remaining|remainder|left( over| to spend)?|balance( due)?|difference|variance|(over|under|over ?\/ ?\(?under\)?))( budget| funds)?:?$/i;
@@ -16,6 +17,10 @@ const amountOf = ({ values }: Line): number => Number(values.planned ?? 0);
 /** After a category, "Total B" says which page of the estimate its amount comes from. */
 const totalIn = ({ cells, values: { name } }: Line): string | undefined =>
   cells.find((cell) => NAMED_TOTAL.test(cell) && (!name || cell === name || !/^totals? [a-z]\b/i.test(cell)));
+
+/** By its name, or by its formula. */
+const isSureTotal = ({ table }: Worksheet, line: Line): boolean =>
+  isBareTotal(line) || Boolean(table.sumRows?.has(line.row));
 
 /** How far a subtotal may lie from the first of its rows. */
 const MAX_GROUP = 200;
@@ -61,12 +66,29 @@ function grandTotalAmong(costs: Line[], sheet: Worksheet): Line | undefined {
   return (isLikely && sumsUp(rest)) || hasSubtotals ? last : undefined;
 }
 
+function makeHead(sheet: Worksheet, line: Line): void {
+  line.section = sheet.text(line, 'name');
+  line.cells = line.cells.map((cell) => (cell === line.section ? cell : ''));
+  sheet.dropped.push(line);
+}
+
+/** In a list that opens with a sum by formula, each such row heads those that it adds up. */
+function findSummingHeads(sheet: Worksheet): void {
+  const priced = sheet.lines.filter((line) => line.values.name && line.values.planned !== undefined && !totalIn(line));
+  const heads = new Set(
+    priced.slice(0, -1).filter((line) => sheet.table.sumRows?.has(line.row) && !sheet.isWanted(line)),
+  );
+  if (!priced[0] || !heads.has(priced[0])) return;
+  for (const line of heads) makeHead(sheet, line);
+  sheet.setAside((line) => heads.has(line) && 'it is the total of the rows beside it');
+}
+
 /**
  * A subtotal may go by any name, above or below its rows. It is left out where that makes the rest add up to the
- * file's own total. With no total to go by it is asked about, since rows may add up to another by chance.
+ * file's own total. With no total to go by it is a guess, since rows may add up to another by chance.
  */
 function findSubtotals(sheet: Worksheet): void {
-  const isTotal = (line: Line): boolean => isBareTotal(line) || Boolean(totalIn(line));
+  const isTotal = (line: Line): boolean => isSureTotal(sheet, line) || Boolean(totalIn(line));
   const isHead = (line: Line): boolean => standsOut(sheet.text(line, 'name'), 'name', sheet);
   const costs = sheet.lines.filter(
     (line) => amountOf(line) && line.values.name && !isTotal(line) && !BALANCE.test(`${line.values.name}`),
@@ -91,47 +113,40 @@ function findSubtotals(sheet: Worksheet): void {
       ? costs.filter((line, at) => at > 2 && at < MAX_GROUP && sum(costs.slice(0, at), amountOf) === amountOf(line))
       : [];
   const likely = [...above.toReversed(), ...last].filter((line) => !sheet.isWanted(line));
-  const sure = new Set(
-    proven ?? (heads.length > 1 && heads.every(isHead) ? heads : sheet.isConfirmed('subtotals') ? likely : []),
-  );
+  const message = `Left out as the sum of the rows ${above[0] ? 'below' : 'above'}: ${quoteRows(likely)}.`;
+  const guessed = (): Line[] =>
+    likely[0] && sheet.assume('subtotals', message, likely[1] ? 'They are costs' : 'It is a cost') ? likely : [];
+  const sure = new Set(proven ?? (heads.length > 1 && heads.every(isHead) ? heads : guessed()));
   // A total over its rows is also their section's head.
   for (const line of proven === guesses[1] ? [] : sure) {
     if (sheet.isWanted(line) || last.includes(line)) continue;
-    line.section = sheet.text(line, 'name');
-    line.cells = line.cells.map((cell) => (cell === line.section ? cell : ''));
-    sheet.dropped.push(line);
+    makeHead(sheet, line);
   }
   sheet.setAside((line) => sure.has(line) && 'it is the total of the rows beside it');
-  if (sure.size === 0 && likely[0])
-    sheet.aboutFile(
-      'question',
-      `Each of these is the sum of the rows ${above[0] ? 'below' : 'above'} it: ${quoteRows(likely)}.`,
-      [
-        { label: likely[1] ? 'They are totals' : 'It is a total', confirmed: { subtotals: true } },
-        {
-          label: likely[1] ? 'They are costs' : 'It is a cost',
-          rows: Object.fromEntries(likely.map(({ row }) => [row, true])),
-        },
-      ],
-    );
 }
 
 /** "Crew total", or an amount alone, is a total if the rows just above add up to it. "Total station hire" is not. */
 export function leaveOutTotals(sheet: Worksheet): void {
+  findSummingHeads(sheet);
   findSubtotals(sheet);
   let running = 0;
   const passed = new Set([running]);
   const unmet: string[] = [];
+  const lastTotal = sheet.lines.findLast((line) => isSureTotal(sheet, line));
   let grandTotal: Line | undefined;
   sheet.setAside((line) => {
     const { name } = line.values;
     const addsUp = ROUNDING.some((error) => passed.has(running - amountOf(line) + error));
-    if (isBareTotal(line)) {
+    if (isSureTotal(sheet, line)) {
       const [stated, found] = [amountOf(line), running].map((amount) => formatMoney(amount, sheet.currency));
-      const isOfAll = running !== 0 && running === amountOf(line) && !isSubtotal(line.cells.join(' '));
+      const isOfAll =
+        running !== 0 &&
+        running === amountOf(line) &&
+        !isSubtotal(line.cells.join(' ')) &&
+        (isBareTotal(line) || line === lastTotal);
       grandTotal = isOfAll ? line : undefined;
       // A total may also stand above its rows.
-      if (!addsUp && running !== 0)
+      if (!addsUp && running !== 0 && (isBareTotal(line) || line === sheet.lines.at(-1)))
         unmet.push(`Row ${line.row + 1} gives a total of ${stated}, but the rows above add up to ${found}.`);
       return 'it is a total';
     }
@@ -151,10 +166,11 @@ export function leaveOutTotals(sheet: Worksheet): void {
   const after = sheet.lines.filter(
     (line) => grandTotal && line.row > grandTotal.row && amountOf(line) && !sheet.isWanted(line),
   );
-  if (after[0])
-    sheet.askOnce('after total', `The file’s total does not count ${quoteRows(after)}.`, 'Add to it', [
-      sheet.omitting(after, 'Stop at the total'),
-    ]);
+  if (
+    after[0] &&
+    sheet.assume('after total', `Left out, as the file’s total does not count it: ${quoteRows(after)}.`, 'Add to it')
+  )
+    sheet.setAside((line) => after.includes(line) && 'it follows the total');
   // Another question's answer may yet make it add up.
   if (unmet[0] && questionsIn(sheet).length === 0)
     sheet.askOnce('totals', unmet[0], 'The rows are right', offersFor(sheet, 'planned'));

@@ -2,23 +2,24 @@ import { formatMoney, parseMoney, sortBy } from '@shootday/core';
 import { describeDoubt, type SheetRow } from '../../sheets/column';
 import { candidatesFor, spelling } from '../../sheets/headings';
 import { isFigure } from '../../sheets/text-cells';
-import { isReference } from '../../sheets/trade-words';
-import { currencySignIn, digitsOf, hasDigit, hasLetter, mentions, oneOf } from '../../sheets/words';
+import { headsBalance, headsSpending, isReference } from '../../sheets/trade-words';
+import { currencySignIn, digitsOf, hasDigit, hasLetter, oneOf } from '../../sheets/words';
 import { DASH } from '../../typed/lines';
 import { hasAmount } from '../facts';
-import { carryGroups } from '../fill-down';
+import { assumeFromAbove, carryGroups } from '../fill-down';
+import type { Line, LooseRow } from '../line';
+import { listed, quoteColumn, quoted, quoteRows } from '../quoting';
 import type { Mapping } from '../reading';
 import { offersFor, readingFrom } from '../review-columns';
 import { most } from '../samples';
 import { NAMED_TOTAL, standsOut } from '../sift-rows';
 import { passingOver } from '../unread-columns';
-import type { KindRules, Line, LooseRow, Worksheet } from '../worksheet';
-import { describeLines, lineColumnsOf } from './budget-lines';
-import { findFactors, multiplyRates } from './budget-rates';
+import type { KindRules, Worksheet } from '../worksheet';
+import { describeLines, lineColumnsOf, reviewLines } from './budget-lines';
+import { addUpShares, findFactors, findShares, multiplyRates } from './budget-rates';
 import { groupBySection, isIncome, isSpending } from './budget-sections';
 import { leaveOutTotals } from './budget-totals';
 
-const headsActuals = mentions('actual, spent, final');
 const isParticularOfQuote = oneOf('date, phone, tel, quote, estimate, job, days, shoot days, guests, budget');
 
 /** Nothing is converted, so a second currency would be added up as if it were the first. */
@@ -40,20 +41,20 @@ function checkCurrencies(sheet: Worksheet): void {
 function askAboutRivals(sheet: Worksheet): void {
   const { mapping, headings, lines, options } = sheet;
   const chosen = mapping.indexOf('planned');
-  if (options.mapping || chosen < 0) return;
+  if (options.mapping || sheet.isGuessed || chosen < 0) return;
   const hasFigure = ({ cells }: Line, index: number): boolean =>
     Boolean(parseMoney(cells[index] ?? '', sheet.currency));
   const blank = lines.filter(({ values }) => values.name && values.planned === undefined);
   const described = lineColumnsOf(sheet);
+  const isSpent = (index: number): boolean =>
+    headsSpending(headings[index] ?? '') && !headsBalance(headings[index] ?? '');
   const rivals = [...mapping.keys()].filter((index) => {
-    if (mapping[index] || index < mapping.indexOf('name') || described.has(index)) return false;
+    if ((mapping[index] ?? 'detail') !== 'detail' || index < mapping.indexOf('name') || described.has(index))
+      return false;
     const fields = candidatesFor(headings[index] ?? '', index, 'budget').map(({ column }) => column.field);
     const differs = lines.some((line) => hasFigure(line, index) && line.cells[index] !== line.cells[chosen]);
     const fillsGaps = blank.filter((line) => hasFigure(line, index)).length * 2 >= lines.length;
-    return (
-      differs &&
-      (fillsGaps || headsActuals(headings[index] ?? '') || (fields.includes('planned') && !isPlainlyTheAmount(sheet)))
-    );
+    return differs && (fillsGaps || isSpent(index) || (fields.includes('planned') && !isPlainlyTheAmount(sheet)));
   });
   if (rivals.length === 0) {
     for (const line of blank.filter(
@@ -65,11 +66,11 @@ function askAboutRivals(sheet: Worksheet): void {
   const answers = readingFrom(sheet, sortBy([chosen, ...rivals], Number), 'planned');
   const message = `${answers.length} columns could give “Planned”. Choose one.`;
   // What was spent is seldom wanted as the plan.
-  if (rivals.every((index) => headsActuals(headings[index] ?? '')))
-    sheet.askToCheck(
-      message,
-      answers,
-      answers.find((answer) => answer.mapping?.[chosen]),
+  if (rivals.every(isSpent) && blank.length * 2 < lines.length)
+    sheet.guess(
+      'column of planned',
+      `Planned is read from ${quoteColumn(sheet, chosen)}. Each line’s description keeps ${listed(rivals, (index) => quoteColumn(sheet, index))}.`,
+      answers.filter((answer) => !answer.mapping?.[chosen]),
     );
   else sheet.aboutFile('question', message, answers);
 }
@@ -95,19 +96,22 @@ function findIncome(sheet: Worksheet): void {
   sheet.setAside((line) => heads.includes(line) && 'it is a row of headings');
 }
 
-function askAboutIncome(sheet: Worksheet): void {
+function leaveOutIncome(sheet: Worksheet): void {
   const lines = sheet.lines.filter(({ section = '' }) => isIncome(section));
-  const message = `The rows under “${lines[0]?.section}” may be money coming in, and not costs.`;
-  if (lines.length > 0) sheet.askOnce('income', message, 'They are costs', [sheet.omitting(lines, 'Leave them out')]);
+  const message = `The rows under “${lines[0]?.section}” are left out as money coming in: ${quoteRows(lines)}.`;
+  if (lines[0] && sheet.assume('income', message, 'They are costs'))
+    sheet.setAside(({ section = '' }) => isIncome(section) && 'it is income');
 }
 
 /** A category with no amount of its own holds for the amounts below it that have none. */
-function carryHeads(sheet: Worksheet): void {
+function carryHeads(sheet: Worksheet, totals: ReadonlySet<number>): void {
   const heads = new Set<Line>();
   let head: Line | undefined;
   for (const line of sheet.lines) {
+    if (totals.has(line.row - 1)) head = undefined;
     if (line.values.name) head = sheet.text(line, 'planned') || sheet.text(line, 'rate') ? undefined : line;
     else if (head && line.cells.some(hasLetter)) {
+      if (!assumeFromAbove(sheet, line, 'name', head.values.name)) continue;
       line.values.name = head.values.name;
       if (head.cells.filter(hasLetter).length === 1) heads.add(head);
     }
@@ -115,7 +119,7 @@ function carryHeads(sheet: Worksheet): void {
   sheet.setAside((line) => heads.has(line) && `“${line.values.name}” heads the rows below it`);
 }
 
-function askForCategories(sheet: Worksheet): void {
+function guessCategories(sheet: Worksheet): void {
   let above = 'Other';
   for (const line of sheet.lines) {
     above = String(line.values.name ?? above);
@@ -123,10 +127,21 @@ function askForCategories(sheet: Worksheet): void {
     const own = line.cells.filter(
       (cell, index) => sheet.mapping[index] !== 'planned' && /^\p{L}{3}.{0,40}$/u.test(cell),
     );
-    sheet.ask(line, 'name', 'The amount has no category.', [
-      ...own.slice(0, 1).map((text) => sheet.retyping(line, 'name', text)),
-      sheet.retyping(line, 'name', above, 'The one above'),
-    ]);
+    const [likely = above] = own;
+    const answers = [sheet.retyping(line, 'name', above, 'The one above')];
+    const others = [...(own[0] ? answers : []), sheet.omitting([line], 'Leave the row out')];
+    if (
+      sheet.assumeAt(
+        line,
+        'name',
+        'unnamed',
+        `The amount has no category, and goes under ${quoted(likely)}.`,
+        'Ask me',
+        others,
+      )
+    )
+      line.values.name = likely;
+    else sheet.ask(line, 'name', 'The amount has no category.', answers);
   }
 }
 
@@ -189,27 +204,35 @@ function looksRight({ name = '', description = name }: SheetRow): boolean {
   return (
     !isReference(text) &&
     !isParticularOfQuote(text) &&
-    !(isFigure(last) && digitsOf(last).length > 2 && !last.endsWith(')'))
+    !(isFigure(last) && digitsOf(last).length > 2 && !last.endsWith(')') && !text.includes('@'))
   );
 }
 
 export const budget: KindRules = {
   names: ['name'],
-  telling: ['planned', 'rate'],
+  telling: ['planned', 'rate', 'share'],
   checksTotals: true,
   looksRight,
+  review: reviewLines,
   prepare: alignAmounts,
   alsoReads: (sheet) => [...lineColumnsOf(sheet).keys()],
   isFirstSection: isIncome,
   worthOf,
-  adjust: (mapping, headings, lines) => findFactors(findNames(mapping, headings, lines), headings, lines),
+  adjust: (mapping, headings, lines) =>
+    findShares(findFactors(findNames(mapping, headings, lines), headings, lines), headings),
   isSection: (text, field, sheet) =>
     field !== 'planned' &&
     field !== 'rate' &&
     sheet.has('planned', 'rate') &&
     (field !== 'name' || standsOut(text, field, sheet) || isIncome(text) || isSpending(text)),
   finish(sheet) {
-    if (sheet.has('name') && !sheet.has('planned', 'rate') && sheet.mapping.length > 1 && !sheet.options.mapping) {
+    addUpShares(sheet);
+    if (
+      sheet.has('name') &&
+      !sheet.has('planned', 'rate', 'share') &&
+      sheet.mapping.length > 1 &&
+      !sheet.options.mapping
+    ) {
       const answer = {
         label: 'Import the names alone',
         mapping: sheet.mapping,
@@ -228,10 +251,10 @@ export const budget: KindRules = {
     leaveOutTotals(sheet);
     for (const { row } of sheet.lines) totals.delete(row);
     checkCurrencies(sheet);
-    carryHeads(sheet);
+    carryHeads(sheet, totals);
     carryGroups(sheet, 'name');
-    askAboutIncome(sheet);
-    askForCategories(sheet);
+    leaveOutIncome(sheet);
+    guessCategories(sheet);
     describeLines(sheet);
     groupBySection(sheet, totals);
     leaveOutProse(sheet, false);

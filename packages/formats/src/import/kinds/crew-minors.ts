@@ -2,7 +2,8 @@ import { isMinor } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
 import { markMinors } from '../../sheets/minors';
 import { isWithheldName, MINOR } from '../../sheets/trade-words';
-import type { Line, Worksheet } from '../worksheet';
+import type { Line } from '../line';
+import type { Worksheet } from '../worksheet';
 import { inferAges } from './birth-dates';
 
 export const CHILDREN = new RegExp(`^(?:(?:${MINOR}|kid)s?|children)(?: cast| talent)?$`, 'i');

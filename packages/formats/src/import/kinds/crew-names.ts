@@ -3,13 +3,17 @@ import { describeDoubt } from '../../sheets/column';
 import { isHeadingWord } from '../../sheets/headings';
 import { squash } from '../../sheets/text-cells';
 import { CREW_ROLE, isFirm, isParticular, isWithheldName, MINOR, STREET } from '../../sheets/trade-words';
-import { hasDigit, oneOf, startsInLowerCase, wordsOf } from '../../sheets/words';
+import { hasDigit, hasLetter, isPlaceholder, mentions, oneOf, startsInLowerCase, wordsOf } from '../../sheets/words';
 import { BARE_NAME, entryIn } from '../../typed/crew-line';
-import { isName } from '../facts';
-import { textOfRow } from '../left-out';
-import type { Answer, Mapping } from '../reading';
+import { contactsIn, emailsIn, isName } from '../facts';
+import type { Line, LooseRow } from '../line';
+import { numbersIn } from '../misfits';
+import { quoted, textOfRow } from '../quoting';
+import type { Mapping } from '../reading';
 import { offersFor } from '../review-columns';
-import type { Line, LooseRow, Worksheet } from '../worksheet';
+import { saysSomething } from '../samples';
+import { isSentence, loneText } from '../sift-rows';
+import type { Worksheet } from '../worksheet';
 
 const CAST_NUMBER = /^\d{1,3}\. ?(?=\p{L})/u;
 /** As in "Jr." or "ASC". */
@@ -29,11 +33,21 @@ function namesIn(cell: string): string[] {
   return areWhole && names.length > 1 ? names.filter(Boolean) : [cell];
 }
 
-/** Beside names that stand one under another, a cell with as many lines has one for each. */
-function shareOf({ values }: Line, place: number, people: number): Line['values'] {
+/** Beside several names, a cell with as many lines or contacts has one for each. */
+function shareOf({ values, written }: Line, place: number, people: number): Line['values'] {
   return Object.fromEntries(
     Object.entries(values).map(([field, value]) => {
-      const lines = typeof value === 'string' ? value.split('\n') : [];
+      const contacts =
+        field === 'phone'
+          ? numbersIn(String(value))
+          : field === 'email'
+            ? emailsIn(
+                Object.values(written ?? {})
+                  .join(' ')
+                  .toLowerCase(),
+              )
+            : [];
+      const lines = contacts.length === people || typeof value !== 'string' ? contacts : value.split('\n');
       return [field, lines.length === people ? lines[place] : value];
     }),
   );
@@ -47,43 +61,57 @@ function firmIn(cell: string): [name: string, firm: string] | undefined {
     : undefined;
 }
 
-/** Gives each of the people in one cell a row. Unless each has a cast number, it asks first. */
+/** "Ida Moss (days 1-3)". A bare figure may be an age, which is asked about. */
+function asideIn(cell: string): [name: string, aside: string] | undefined {
+  const [name = '', aside = '', more] = cell.split(' (');
+  return aside.endsWith(')') && hasLetter(aside) && !more ? [name, aside.slice(0, -1)] : undefined;
+}
+
+/** Gives each of the people in one cell a row, and moves a firm, an aside or a second line from a name to the notes. */
 export function splitLists(sheet: Worksheet, field: string): void {
   const isSurnameFirst = sheet.lines.some(({ values }) => String(values.personName).split(' ')[0]?.endsWith(','));
+  if (sheet.isExport || sheet.table.holds) return;
   sheet.lines = sheet.lines.flatMap((line) => {
     const cell = String(line.values.personName ?? '');
     const names = namesIn(cell);
-    const doubt = `list ${line.row}`;
-    if (CAST_NUMBER.test(cell) || sheet.isConfirmed(doubt))
+    const arePeople =
+      names.length > 1 && names.every((name) => !isFirm(name) && !CREW_ROLE.test(name) && !hasDigit(name));
+    const cause = describeDoubt(cell.replaceAll('\n', ' / '), `is read as ${names.length} people`);
+    if (CAST_NUMBER.test(cell) || (arePeople && sheet.assumeAt(line, field, 'list', cause, 'It is one person')))
       return names.map((name, place) => ({
         ...line,
         values: { ...shareOf(line, place, names.length), personName: name.replace(CAST_NUMBER, '') },
       }));
-    const [personName, firm] = firmIn(cell) ?? [];
-    const answers: Answer[] = [
-      ...(firm ? [{ label: 'Firms follow the names', confirmed: { firms: true as const } }] : []),
-      sheet.confirming(line, field, 'It is one name'),
-    ];
-    if (firm && sheet.isConfirmed('firms'))
-      Object.assign(line.values, { personName, notes: [firm, line.values.notes].filter(Boolean).join('\n') });
-    else if (names.length > 1)
-      sheet.ask(line, field, describeDoubt(cell, `may be ${names.length} people`), [
-        { label: 'A row for each', confirmed: { [doubt]: true } },
-        ...answers,
-      ]);
-    else if (firm && !isSurnameFirst && !sheet.table.holds)
-      sheet.ask(line, field, describeDoubt(cell, 'may be a name and a firm'), answers);
-    else if (cell.includes('\n'))
-      sheet.ask(
-        line,
-        field,
-        describeDoubt(cell, 'has more lines than a name'),
-        [cell.slice(0, cell.indexOf('\n')), cell.replaceAll('\n', ' ')].map((name) =>
-          sheet.retyping(line, field, name),
-        ),
-      );
+    const [personName, ...rest] = (!isSurnameFirst && firmIn(cell)) || asideIn(cell) || cell.split('\n');
+    const moving = describeDoubt(rest.join(' '), `is taken off ${personName}’s name, and kept in Notes`);
+    if (rest[0] && sheet.assumeAt(line, field, 'firm', moving, 'It is all one name')) {
+      Object.assign(line.values, { personName, notes: [...rest, line.values.notes].filter(Boolean).join('\n') });
+      line.cells = line.cells.with(sheet.mapping.indexOf(field), personName ?? '');
+    }
     return line;
   });
+}
+
+const headsFirms = mentions('company, business, firm, organi');
+
+/** A row with a contact and no name goes by its firm or its role. */
+export function nameByOtherCells(sheet: Worksheet, field: string): void {
+  for (const line of sheet.lines.filter(({ values }) => !values.personName)) {
+    const texts = line.cells.filter(
+      (cell) => saysSomething(cell) && !isSentence(cell) && !contactsIn(cell)[0] && !isPlaceholder(cell),
+    );
+    const name =
+      line.cells.find((cell, at) => cell && headsFirms(sheet.headings[at] ?? '')) ??
+      texts.find(isFirm) ??
+      texts.find(isName) ??
+      texts.find((text) => text === line.values.role);
+    const others = [sheet.omitting([line], 'Leave the row out')];
+    if (
+      name &&
+      sheet.assumeAt(line, field, 'unnamed', `With no name, they are called ${quoted(name)}.`, 'Ask me', others)
+    )
+      line.values.personName = name;
+  }
 }
 
 function askForMinorsName(sheet: Worksheet, line: Line, field: string): void {
@@ -116,18 +144,17 @@ export function checkNames(sheet: Worksheet, field: string): void {
     else sheet.ask(line, field, message, [sheet.confirming(line, field, 'Keep it'), ...offers]);
 }
 
-/** An actor may well be called Driver and play Mae Jones, so is asked about only where a typed list's other names are full. */
-export function askIfSwapped(sheet: Worksheet): void {
+/** An actor may well be called Driver and play Mae Jones, so is swapped only where a typed list's other names are full. */
+export function swapNamesAndRoles(sheet: Worksheet): void {
+  if (sheet.isExport || (sheet.table.typed && sheet.mapping[0] === 'role')) return;
   const fullNames = sheet.table.typed ? sheet.lines.filter(({ values }) => isName(`${values.personName}`)) : [];
   for (const line of sheet.lines) {
     const [name, role] = [sheet.text(line, 'personName'), sheet.text(line, 'role')];
     const isOdd = !name.includes(' ') && fullNames.length * 2 > sheet.lines.length;
     if (!(isOdd || (CREW_ROLE.test(name) && !line.values.isTalent)) || !isName(role)) continue;
-    const cells = { ...sheet.retyping(line, 'personName', role).cells, ...sheet.retyping(line, 'role', name).cells };
-    sheet.ask(line, 'personName', describeDoubt(name, `may be the role, and “${role}” the name`), [
-      { label: 'Swap them', cells },
-      sheet.confirming(line, 'personName', 'Keep it'),
-    ]);
+    const cause = describeDoubt(name, `is read as the role, and “${role}” as the name`);
+    if (sheet.assumeAt(line, 'personName', 'swapped', cause, 'Do not swap them'))
+      Object.assign(line.values, { personName: role, role: name });
   }
 }
 
@@ -175,4 +202,33 @@ export function findParticles(mapping: Mapping, lines: readonly Line[]): Mapping
     return texts.some(startsInLowerCase) && texts.flatMap(wordsOf).every(isParticle);
   });
   return at < 0 || mapping.includes('middleName') ? mapping : mapping.with(at, 'middleName');
+}
+
+/** With no column for it, a role may follow the name: "Ida Moss (DP)". */
+export function splitRole({ values }: Line): void {
+  const {
+    texts: [name, role],
+    notes,
+  } = entryIn(String(values.personName).slice(0, 300));
+  if (!notes && isName(name) && CREW_ROLE.test(role) && !isFirm(role))
+    Object.assign(values, { personName: name, role });
+}
+
+/** Under "Name / Title". A printed page may have lost the line break between the two. */
+export function splitAfterName(line: Line): void {
+  splitRole(line);
+  const cell = String(line.values.personName ?? '');
+  const [separator, length] = cell.includes('\n') ? ['\n', 1] : [' ', 2];
+  const parts = cell.split(separator);
+  if (!line.values.role && parts[length])
+    Object.assign(line.values, { role: parts.splice(length).join(' '), personName: parts.join(' ') });
+}
+
+/** A typed line that was taken for nobody is split once a person says to import it. */
+export function splitWantedLines(sheet: Worksheet): void {
+  for (const line of sheet.table.typed ? sheet.lines : []) {
+    if (!sheet.isWanted(line) || !loneText(line) || sheet.text(line, 'personName')) continue;
+    const { texts, details, notes, hasColon } = entryIn(textOfRow(line).slice(0, 300));
+    line.cells = [...(hasColon && texts[1] ? texts.toReversed() : texts), ...Object.values(details), notes];
+  }
 }

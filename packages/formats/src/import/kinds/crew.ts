@@ -1,33 +1,39 @@
 import { EARLIEST_LIKELY, fold, parseClock } from '@shootday/core';
 import { HEADER_DEPTH } from '../../files/limits';
+import { BY_A_HALF, candidatesFor } from '../../sheets/headings';
 import { ADDRESS, cardIn, inSentenceCase, PHONE_NUMBER, squash } from '../../sheets/text-cells';
-import { CREW_ROLE, isFirm, isParticular, namesCrewCall } from '../../sheets/trade-words';
-import { hasDigit, isPlaceholder, mentions, oneOf, wordsOf } from '../../sheets/words';
+import { CREW_ROLE, headsCast, isFirm, isParticular, namesCrewCall } from '../../sheets/trade-words';
+import { hasDigit, isPlaceholder, oneOf, wordsOf } from '../../sheets/words';
 import { entryIn } from '../../typed/crew-line';
-import { clocksIn, contactsIn, hasName, hasStreet, isName } from '../facts';
+import { clocksIn, contactsIn, hasName, hasStreet } from '../facts';
 import { carryGroups } from '../fill-down';
-import { interrupts, quoteRows, textOfRow } from '../left-out';
+import { interrupts } from '../left-out';
+import type { Line, LooseRow } from '../line';
+import { textOfRow } from '../quoting';
 import type { Mapping } from '../reading';
 import { isGrouped, isSentence, loneText, standsOut } from '../sift-rows';
-import type { KindRules, Line, LooseRow, Worksheet } from '../worksheet';
-import { askIfAfternoon } from './bare-times';
+import type { KindRules, Worksheet } from '../worksheet';
+import { guessHalfOfDay } from './bare-times';
 import { CHILDREN, inferMinors } from './crew-minors';
 import {
   askAboutDates,
-  askIfSwapped,
   checkNames,
   findParticles,
   isPersonsName,
+  nameByOtherCells,
   namesSomeone,
   putPeopleBeforeFirms,
+  splitAfterName,
   splitLists,
+  splitRole,
+  splitWantedLines,
+  swapNamesAndRoles,
 } from './crew-names';
 
 const DEPARTMENT =
   /^(?:(?:production|direction|directing|camera|electrics?|electrical|lighting|grips?|g ?& ?e|sound|audio|art|props|wardrobe|costumes?|hair|make-? ?up|hmu|locations?|transport(ation)?|catering|stunts|[vs]fx|post|video|photo(graphy)?|client|agency|cast|talent|background|extras|crew|other|support|continued|department|dept|team|and|produktion|regie|kamera|licht|ton|maske|kostum|image|son|realisation|produccion|direccion|camara|sonido|arte)\b[\s,&/.+-]*)+$/i;
 const ON_CAMERA =
   /(^|[/&,] ?| and )((main|principal|supporting) )?(cast|talents?|actors?|artiste?s|background|extras|models|performers|principals)($| ?[/&,]| and )/i;
-const headsCast = mentions('character, actor, artist, performer, talent, cast');
 const isLabel = oneOf('name, contact, role, phone, tel, cell, mobile, email, address, company, agent, agency');
 const namesAParty = oneOf('bridesmaids, groomsmen, ushers, family, wedding party, bridal party');
 /** As in " time: 10:30 p.m.", after the word "call". */
@@ -51,29 +57,30 @@ function fullName({ values: { personName, firstName, middleName, lastName } }: L
 /** Under "Contact", one cell may hold an address, a number or both. */
 function splitContacts(sheet: Worksheet, email: string, phone: string): void {
   const field = sheet.has(phone) ? phone : email;
+  const column = sheet.mapping.indexOf(field);
   const parted = new Set<number | undefined>();
   for (const line of sheet.lines) {
-    const text = sheet.text(line, field);
+    const text = line.written?.[column] ?? sheet.text(line, field);
     if (field === phone && sheet.text(line, email)) continue;
     const [address, another] = text.toLowerCase().match(ADDRESS) ?? [];
     const rest = text.replace(ADDRESS, '');
     const number = rest.match(PHONE_NUMBER)?.[0];
     if (another || rest.includes('@') || !(field === email ? number : address)) continue;
     Object.assign(line.values, { [email]: address, [phone]: number });
+    line.cells = line.cells.with(column, text);
+    delete line.written?.[column];
     parted.add(line.row);
   }
-  const column = sheet.mapping.indexOf(field);
+  sheet.guesses = sheet.guesses.filter(({ places: [place] }) => place?.column !== column || !parted.has(place.row));
   sheet.problems = sheet.problems.filter((problem) => problem.column !== column || !parted.has(problem.row));
 }
 
 /** The crew's call would bring an actor in after their make-up, or a child hours before it. */
 function callAtMakeUp(sheet: Worksheet): void {
   if (sheet.has('callTime') || !sheet.lines.some(({ values }) => values.makeUpTime)) return;
-  sheet.aboutFile(
-    'note',
-    `With no call in the file, each person is called at their ${sheet.heading('makeUpTime')} time.`,
-  );
-  for (const { values } of sheet.lines) values.callTime = values.makeUpTime;
+  const message = `With no call in the file, each person is called at their ${sheet.heading('makeUpTime')} time.`;
+  if (sheet.assume('calls', message, 'Leave the calls blank'))
+    for (const { values } of sheet.lines) values.callTime = values.makeUpTime;
 }
 
 /** A list with no calls of its own may give one for everyone above it. */
@@ -91,8 +98,9 @@ function callTogether(sheet: Worksheet): void {
   const hasOwn = (line: Line): unknown =>
     sheet.text(line, 'callTime') || line.values.callTime || line.cells.some((cell) => clocksIn(cell)[0]);
   if (!call || call < EARLIEST_LIKELY || another || sheet.lines.some(hasOwn)) return;
-  sheet.aboutFile('note', `With no calls in the list, each person is called at ${call}, which stands above it.`);
-  for (const { values } of sheet.lines) values.callTime = call;
+  const message = `With no calls in the list, each person is called at ${call}, which stands above it.`;
+  if (sheet.assume('calls', message, 'Leave the calls blank'))
+    for (const { values } of sheet.lines) values.callTime = call;
 }
 
 /** A person's email may stand in a row of its own, under their phone. */
@@ -102,6 +110,16 @@ function joinSecondRows(sheet: Worksheet): void {
     const [above, field] = [byRow.get(row - 1), values.email ? 'email' : 'phone'];
     const isUnder = loneText({ cells }) && above?.cells[cells.findIndex(Boolean)] && !(values.email && values.phone);
     if (!isUnder || values.personName || !values[field] || !above.values.personName || above.values[field])
+      return false;
+    if (
+      !sheet.assumeAt(
+        above,
+        undefined,
+        'second rows',
+        `Its ${field}, ${values[field]}, is taken from the row below.`,
+        'Keep the rows apart',
+      )
+    )
       return false;
     above.values[field] = values[field];
     return `it is read as ${above.values.personName}’s ${field}`;
@@ -122,31 +140,6 @@ function leaveOutRepeats(sheet: Worksheet): void {
 /** Where the file marks its departments, an unmarked "Catering" is a position that is not filled. */
 const marksDepartments = ({ heads }: Worksheet): boolean =>
   [...heads].filter((head) => !isOnCamera(head) && fold(head) !== 'crew').length > 1;
-
-/** Among departments, a lone text that names nobody is another department or a position that is not filled. */
-function askAboutHeads(sheet: Worksheet): void {
-  const { lines, dropped, table } = sheet;
-  const columnOf = ({ cells }: Line): number => cells.findIndex(Boolean);
-  const columns = new Set(
-    dropped.filter((line) => line.section && loneText(line)?.includes(line.section)).map(columnOf),
-  );
-  const rows = new Set(lines.map(({ row }) => row));
-  const heads = dropped.filter((line) => {
-    const text = loneText(line) ?? '';
-    const isTitle = text && wordsOf(text).length <= MAX_HEAD_WORDS && !CREW_ROLE.test(text) && !isPlaceholder(text);
-    return isTitle && !text.includes(line.section ?? '') && columns.has(columnOf(line)) && rows.has(line.row + 1);
-  });
-  if (!heads[0] || table.typed || sheet.has('department') || marksDepartments(sheet)) return;
-  if (!sheet.isConfirmed('heads'))
-    sheet.askOnce('no heads', `A department may start at ${quoteRows(heads)}.`, 'It does not', [
-      { label: 'It does', confirmed: { heads: true } },
-    ]);
-  else
-    for (const line of lines) {
-      const head = heads.findLast(({ row, section }) => row < line.row && section === line.section);
-      if (head) line.values.department = loneText(head);
-    }
-}
 
 function worthOf(row: LooseRow, place: string, sheet: Worksheet): string | false {
   const { lines, table } = sheet;
@@ -191,18 +184,9 @@ function findContacts(mapping: Mapping, lines: readonly Line[]): Mapping {
   return areContacts && !mapping.includes('phone') ? mapping.with(at, 'phone') : mapping;
 }
 
-/** With no column for it, a role may follow the name: "Ida Moss (DP)". */
-function splitRole({ values }: Line): void {
-  const {
-    texts: [name, role],
-    notes,
-  } = entryIn(String(values.personName).slice(0, 300));
-  if (!notes && isName(name) && CREW_ROLE.test(role) && !isFirm(role))
-    Object.assign(values, { personName: name, role });
-}
-
 export const crew: KindRules = {
   names: NAME_FIELDS,
+  prepare: splitWantedLines,
   wanted: ['callTime', 'isMinor'],
   adjust(matched, headings, lines) {
     const mapping = findParticles(findContacts(findRoles(matched, headings), lines), lines);
@@ -236,21 +220,31 @@ export const crew: KindRules = {
         (heading) => headsCast(heading) && !fold(heading).includes('crew'),
       );
     const isSurnameFirst = /(last|surname).*first/i.test(sheet.heading('personName'));
-    const firstSection = DEPARTMENT.test(fold(sheet.heading('role'))) ? sheet.heading('role') : undefined;
+    const headsBoth =
+      !sheet.has('role') &&
+      candidatesFor(sheet.heading('personName'), 0, 'crew').some(
+        ({ column, distance }) => column.field === 'role' && distance >= BY_A_HALF,
+      );
+    const firstSection =
+      DEPARTMENT.test(fold(sheet.heading('role'))) && fold(sheet.heading('role')) !== 'post' && !sheet.isUndone('heads')
+        ? sheet.heading('role')
+        : undefined;
     carryGroups(sheet, 'department');
     splitContacts(sheet, 'email', 'phone');
     splitContacts(sheet, 'guardianEmail', 'guardianPhone');
     for (const line of sheet.lines) {
-      const { values, section = firstSection } = line;
+      line.section ??= firstSection;
+      const { values, section } = line;
       const full = fullName(line) ?? '';
       const written = isSurnameFirst ? full.replace(/^([^,]+), ?([^,(]*[^,( ])/, '$2 $1') : full;
       const { name = written, email, phone } = cardIn(written) ?? {};
       values.personName = name && !isPlaceholder(name) ? name : undefined;
-      if (!sheet.has('role') && CREW_ROLE.test(name)) splitRole(line);
+      if (headsBoth) splitAfterName(line);
+      else if (!sheet.has('role') && CREW_ROLE.test(name)) splitRole(line);
       values.email ??= email;
       values.phone ??= values.otherPhone ?? phone;
-      for (const field of ['callTime', 'pickUpTime', 'makeUpTime', 'onSetTime']) askIfAfternoon(sheet, line, field);
-      askIfAfternoon(sheet, line, 'hardOut', '10:00');
+      for (const field of ['callTime', 'pickUpTime', 'makeUpTime', 'onSetTime']) guessHalfOfDay(sheet, line, field);
+      guessHalfOfDay(sheet, line, 'hardOut', '10:00', '10:00');
       values.department ??= section && inSentenceCase(section.replace(', continued', ''));
       const isCrew = section && DEPARTMENT.test(fold(section));
       if ((isCastList && !isCrew) || isOnCamera(String(values.department))) values.isTalent ??= true;
@@ -265,12 +259,12 @@ export const crew: KindRules = {
       const text = sheet.table.typed && loneText(line);
       return !personName && !email && !phone && `${text ? `“${text}”` : 'it'} names nobody`;
     });
-    askAboutHeads(sheet);
+    nameByOtherCells(sheet, nameField);
     askAboutDates(sheet);
     splitLists(sheet, nameField);
     leaveOutRepeats(sheet);
     if (!sheet.table.holds) checkNames(sheet, nameField);
-    askIfSwapped(sheet);
+    swapNamesAndRoles(sheet);
     for (const line of sheet.lines.filter(({ values }) => !values.personName)) {
       const known = String(line.values.email ?? line.values.phone ?? textOfRow(line));
       sheet.ask(line, nameField, `${known} has no name.`, [

@@ -1,14 +1,17 @@
 import { sortBy } from '@shootday/core';
 import { HEADER_DEPTH } from '../../files/limits';
+import { BLANK } from '../../sheets/cell-type';
 import { DAY_NUMBER } from '../../sheets/dates';
 import { isHeadingWord, spelling } from '../../sheets/headings';
 import { hasDigit } from '../../sheets/words';
 import { entryIn } from '../../typed/crew-line';
-import { clocksIn, contactsIn, hasStreet, phonesIn } from '../facts';
+import { clocksIn, hasStreet, phonesIn } from '../facts';
 import { labelledAs } from '../labelled-lines';
+import type { Line } from '../line';
+import { listed, quoted, quoteRows, titleOf } from '../quoting';
 import type { Mapping } from '../reading';
 import { loneText } from '../sift-rows';
-import type { KindRules, Line, Worksheet } from '../worksheet';
+import type { KindRules, Worksheet } from '../worksheet';
 
 /** One column often gives both who to call and their number. */
 function splitContact({ values }: Line): void {
@@ -33,6 +36,8 @@ function joinAddressRows(sheet: Worksheet): void {
   const isAddress = (line: Line): boolean => hasStreet(sheet.text(line, 'name').split(',')[0] ?? '');
   const pairs = sheet.lines.flatMap((line, at) => (isAddress(line) ? { line, above: sheet.lines[at - 1] } : []));
   if (pairs.some(({ line, above }) => above?.row !== line.row - 1 || hasStreet(sheet.text(above, 'name')))) return;
+  const message = `These are read as the address of the row above: ${quoteRows(pairs.map(({ line }) => line))}.`;
+  if (!pairs[0] || !sheet.assume('second rows', message, 'Keep the rows apart')) return;
   for (const { line, above } of pairs)
     for (const [field, value] of Object.entries(line.values)) {
       if (!above || !value || above.values[field] === value) continue;
@@ -54,14 +59,20 @@ function applyLabelledLines(sheet: Worksheet): void {
   const around = sortBy([...sheet.rowsOutside(), ...sheet.dropped], ({ row }) => row).slice(0, HEADER_DEPTH);
   for (const field of SHARED) {
     const texts = labelledAs(field, around);
-    if (sheet.lines.length === 1 || (field === 'hospital' && texts.length === 1))
+    const isShared = texts[0] && (sheet.lines.length === 1 || (field === 'hospital' && texts.length === 1));
+    const message = `${titleOf(sheet, field)} is taken from outside the table: ${listed(texts, quoted)}.`;
+    if (
+      isShared &&
+      sheet.lines.some(({ values }) => !values[field]) &&
+      sheet.assume(`shared ${field}`, message, BLANK.label)
+    )
       for (const { values } of sheet.lines) values[field] ??= texts.join('; ') || undefined;
   }
 }
 
-/** Beside a column of addresses, "Where" heads the names. */
+/** With no other column for them, "Where" heads the names. */
 function findNames(mapping: Mapping, headings: string[]): Mapping {
-  const at = headings.findIndex((heading, index) => !mapping[index] && spelling(heading) === 'where');
+  const at = headings.findIndex((heading) => spelling(heading) === 'where');
   return at < 0 || mapping.includes('name') ? mapping : mapping.with(at, 'name');
 }
 
@@ -83,14 +94,10 @@ export const locations: KindRules = {
     !isHeadingWord(String(name)),
   isSection: (text, field, { table, heads }) =>
     (!field || heads.has(text) || DAY_NUMBER.test(text)) && !table.typed && !text.includes(':'),
-  otherRow: (line, sheet) =>
-    Boolean(sheet.table.typed) &&
-    !sheet.text(line, 'name') &&
-    !line.cells.some((cell) => hasStreet(cell) || contactsIn(cell)[0]) &&
-    'it has no address',
   finish(sheet) {
     if (!sheet.has('address')) joinAddressRows(sheet);
     applyLabelledLines(sheet);
+    if (sheet.table.typed) sheet.leaveOut(({ values }) => !values.name && 'it names no place');
     for (const line of sheet.lines) {
       if (!sheet.has('address')) splitAddress(line);
       const { name, addressStart, address, addressLine, city, region, postcode, coordinates } = line.values;

@@ -1,14 +1,15 @@
 import { formatMinutes, parseClock, sum } from '@shootday/core';
 import { DAY_MINUTES, HALF_DAY, minuteOfDay, minutesOn, splitDate, timesAmong } from '../../sheets/time-cells';
 import { contactsIn, isName } from '../facts';
-import { quoteRows, textOfRow } from '../left-out';
+import type { Line, LooseRow } from '../line';
+import { quoteRows, textOfRow } from '../quoting';
 import { questionsIn } from '../reading';
 import { isStamp } from '../sift-rows';
-import type { Line, LooseRow, Worksheet } from '../worksheet';
+import type { Worksheet } from '../worksheet';
 import { DAY_BREAK, marksADay } from './schedule-days';
 import { TIME_FIELDS } from './schedule-times';
 
-const TIMING = [...TIME_FIELDS, 'pageEighths', 'fixed', 'mustEndBy', 'endsBySunset', 'shortestMinutes'];
+const TIMING = [...TIME_FIELDS, 'pageEighths', 'setting', 'fixed', 'mustEndBy', 'endsBySunset', 'shortestMinutes'];
 const SUN = /sun(rise|set)(?: is)?(?: at)?\W*\d\S*( [ap]m)?/gi;
 
 /** Whether a row has a time that the schedule lacks. A title's date stamp and sunrise are no part of one. */
@@ -61,7 +62,7 @@ export function checkDay(sheet: Worksheet, lines: readonly Line[]): void {
   const total = sum(lengths, Number);
   // Rooms or units that run side by side may add up to more.
   const mayOverlap = lines.every((line, at) => sheet.text(line, 'plannedStart') && (lengths[at] ?? 0) <= HALF_DAY);
-  if (!lines.some((line) => TIMING.some((field) => sheet.text(line, field))))
+  if (!sheet.lines.some((line) => TIMING.some((field) => sheet.text(line, field))))
     sheet.askOnce(
       'no times',
       'No row has a start, an end or a length, so this may not be a schedule.',

@@ -3,11 +3,12 @@ import { describeDoubt } from '../../sheets/column';
 import { DAY_NUMBER, isWeekday, MONTH, wholeDateIn } from '../../sheets/dates';
 import { minuteOfDay, minutesOn, splitDate } from '../../sheets/time-cells';
 import { opensWith, wordsOf } from '../../sheets/words';
-import type { Line, Worksheet } from '../worksheet';
+import type { Line } from '../line';
+import type { Worksheet } from '../worksheet';
 import { TIME_FIELDS } from './schedule-times';
 
 const DAY_HEADINGS = [
-  /^\W*((shoot(ing)? )?day|(dreh)?tag|jour|d[ií]a)\s*#?(\d|(one|two|three|four|five)\b)/i,
+  /^\W*((shoot(ing)? )?day|(dreh)?tag|jour|d[ií]a)[\s#]*(\d|(one|two|three|four|five)\b)|^\d+\. (dreh)?tag\b/i,
   /^(mon|tue|wed|thu|fri|sat|sun)[., ]+(\w+ )?\d/i,
   new RegExp(String.raw`^(\d+([./-])\d+\2\d+(?![.:]\d)|${MONTH}\.? \d|\d\d?(st|nd|rd|th|\.)?[ -]${MONTH}\b)`, 'i'),
 ];
@@ -54,7 +55,7 @@ function daysIn(sheet: Worksheet): Map<string, Line[]> {
   });
 }
 
-/** The rows of each day that is read. Unless all are wanted, it asks which. */
+/** The rows of each day. Unless all are wanted, it asks which. */
 export function chooseDays(sheet: Worksheet): Line[][] {
   const days = daysIn(sheet);
   sheet.hasDays = days.size > 1;
@@ -66,10 +67,14 @@ export function chooseDays(sheet: Worksheet): Line[][] {
   const [first, second] = days;
   const line = second?.[1][0];
   if (!first || !line || sheet.isConfirmed('one day')) return [sheet.lines];
-  const answers = [...days].slice(0, 30).map(([name, lines]) => {
-    const others = [...days.values()].flatMap((other) => (other === lines ? [] : other));
-    return sheet.omitting(others, `Only ${name || 'the rows with no date'}`);
-  });
+  const { day } = sheet.options;
+  if (day !== undefined && days.has(day)) {
+    sheet.ofOtherDays = new Set([...days].flatMap(([name, lines]) => (name === day ? [] : lines)));
+    return [...days.values()];
+  }
+  const answers = [...days.keys()]
+    .slice(0, 30)
+    .map((name) => ({ label: `Only ${name || 'the rows with no date'}`, day: name }));
   const at = ['date', ...TIME_FIELDS].find((field) => sheet.text(line, field).includes(second[0]));
   sheet.ask(
     line,
@@ -77,5 +82,5 @@ export function chooseDays(sheet: Worksheet): Line[][] {
     describeDoubt(second[0], `is another day than ${first[0] ? `“${first[0]}”` : 'the rows above'}`),
     [...answers, { label: 'It is all one day', confirmed: { 'one day': true, 'second run': true } }],
   );
-  return [first[1]];
+  return [...days.values()];
 }

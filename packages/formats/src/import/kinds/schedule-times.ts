@@ -9,8 +9,11 @@ import {
   rangeParts,
   splitRange,
 } from '../../sheets/time-cells';
+import { assumeFromAbove } from '../fill-down';
+import type { Line } from '../line';
 import type { Answer } from '../reading';
-import type { Line, Worksheet } from '../worksheet';
+import { loneText } from '../sift-rows';
+import type { Worksheet } from '../worksheet';
 import { startResolver } from './bare-times';
 
 export const TIME_FIELDS = ['plannedStart', 'end', 'plannedMinutes'];
@@ -83,7 +86,12 @@ export function inferTimes(sheet: Worksheet, lines: readonly Line[]): void {
       values.plannedStart = clockAt(start);
       values.plannedMinutes = lengthToEnd(sheet, line, start);
       previous = minutesOn(0, start);
-    } else if (end !== undefined && !sheet.text(line, 'plannedStart') && line === firstToEnd) {
+    } else if (
+      end !== undefined &&
+      !sheet.text(line, 'plannedStart') &&
+      line === firstToEnd &&
+      lines[0] === sheet.lines.find((each) => !sheet.ofOtherDays.has(each))
+    ) {
       if (!sheet.has('plannedStart')) sheet.mapping.push('plannedStart');
       const offered = clockAt(end - USUAL_BLOCK_MINUTES);
       sheet.ask(
@@ -100,10 +108,29 @@ export function inferTimes(sheet: Worksheet, lines: readonly Line[]): void {
     const { plannedStart, plannedMinutes, type } = line.values;
     if (plannedMinutes !== undefined || type === 'wrap' || !plannedStart || sheet.text(line, 'plannedMinutes'))
       continue;
-    const next = lines[index + 1]?.values.plannedStart;
+    // One row may have given a block for each room.
+    const next = lines.slice(index, index + sheet.mapping.length + 1).find(({ row }) => row > line.row)
+      ?.values.plannedStart;
     const untilNext = next ? minutesOn(minuteOfDay(String(plannedStart)), minuteOfDay(String(next))) : undefined;
     if (untilNext !== undefined && untilNext <= (type === 'lunch' ? MAX_MEAL_MINUTES : HALF_DAY))
       line.values.plannedMinutes = untilNext;
     else sheet.note(line, undefined, NO_LENGTH);
+  }
+}
+
+/** Things that happen together have their time written once. */
+export function shareStarts(sheet: Worksheet): void {
+  // Among rows with lengths, one with none is a marker and no block.
+  if (sheet.has('end', 'plannedMinutes')) return;
+  const column = sheet.mapping.indexOf('plannedStart');
+  for (const [at, line] of sheet.lines.entries()) {
+    const above = sheet.lines[at - 1];
+    if (above?.row !== line.row - 1 || !above.values.plannedStart || !line.values.sceneLabel || loneText(line))
+      continue;
+    const isUntimed =
+      !line.written && !line.values.pageEighths && !TIME_FIELDS.some((field) => sheet.text(line, field));
+    if (!isUntimed || !assumeFromAbove(sheet, line, 'plannedStart', sheet.text(above, 'plannedStart'))) continue;
+    line.values.plannedStart = above.values.plannedStart;
+    line.cells = Object.assign([...line.cells], { [column]: above.cells[column] });
   }
 }

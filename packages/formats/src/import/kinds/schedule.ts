@@ -1,5 +1,6 @@
 import { EARLIEST_LIKELY, parseClock, parseMinutes } from '@shootday/core';
 import { blockType, typeFromTitle } from '../../sheets/choice-cells';
+import type { SheetRow } from '../../sheets/column';
 import { describeDoubt } from '../../sheets/column';
 import { wholeDateIn } from '../../sheets/dates';
 import { candidatesFor } from '../../sheets/headings';
@@ -7,20 +8,26 @@ import { timesAmong } from '../../sheets/time-cells';
 import { NUMBERED_SCENE, namesCrewCall } from '../../sheets/trade-words';
 import { hasDigit, hasLetter, isTickBox, isWholeNumber, mentions, oneOf, wordsOf } from '../../sheets/words';
 import { clocksIn, contactsIn } from '../facts';
-import { interrupts, textOfRow } from '../left-out';
+import { interrupts } from '../left-out';
+import type { Line } from '../line';
+import { textOfRow } from '../quoting';
 import type { Mapping } from '../reading';
 import { saysSomething } from '../samples';
 import { loneText, NAMED_TOTAL } from '../sift-rows';
 import { headsNotes } from '../spare-notes';
-import type { KindRules, Line, Worksheet } from '../worksheet';
+import type { KindRules, Worksheet } from '../worksheet';
 import { checkDay, hasOtherTime } from './schedule-checks';
 import { chooseDays, DAY_BREAK, marksADay } from './schedule-days';
-import { inferTimes, NO_LENGTH, TIME_FIELDS } from './schedule-times';
-import { joinSynopses, nameCast } from './script';
+import { inferTimes, NO_LENGTH, shareStarts, TIME_FIELDS } from './schedule-times';
+import { joinSynopses, nameCast, opensWithSetting, readHeading } from './script';
 
 const MAX_TITLE_LENGTH = 120;
 const namesAnEvent = mentions('ceremony, reception, guest, speech, toast, first dance, cocktail, award, keynote');
 const isDinner = oneOf('dinner, dinner break, crew dinner, supper, supper break, evening meal');
+
+/** One word among several gave the type, as in "Lunch rush in the kitchen". */
+const isWeakType = ({ type, sceneLabel }: SheetRow): boolean =>
+  (type === 'setup' || type === 'lunch') && (String(sceneLabel).split(' (')[0] ?? '').split(' ').length > 3;
 
 /** A file's own kinds of block, such as "Keynote", need no decision: the title or "Scene" stands in. */
 function inferTypes(sheet: Worksheet, days: Line[][]): void {
@@ -32,6 +39,17 @@ function inferTypes(sheet: Worksheet, days: Line[][]): void {
     if (!values.type) {
       values.type =
         values.setting || values.pageEighths ? 'scene' : typeFromTitle(values.sceneLabel, closing.has(line));
+      if (
+        isWeakType(values) &&
+        !sheet.assumeAt(
+          line,
+          'sceneLabel',
+          `type ${values.type}`,
+          describeDoubt(String(values.sceneLabel), `is read as ${blockType.write(values.type, '')}`),
+          'It is filmed',
+        )
+      )
+        values.type = 'scene';
       const written = sheet.text(line, 'type');
       if (written) sheet.note(line, 'type', describeDoubt(written, `is read as ${blockType.write(values.type, '')}`));
       values.sceneLabel ??= written.slice(0, 200) || (values.sceneNumber && `Scene ${values.sceneNumber}`);
@@ -45,8 +63,8 @@ function findLateMeal(sheet: Worksheet, lines: readonly Line[]): void {
   const dinner = lines.find(({ values }) => isDinner(String(values.sceneLabel)) && !values.sceneNumber);
   const isEvent = lines.some(({ values }) => namesAnEvent(String(values.sceneLabel)));
   if (!dinner || isEvent || !has('crew_call') || has('lunch')) return;
-  dinner.values.type = 'lunch';
-  sheet.note(dinner, undefined, 'It is read as the crew’s meal.');
+  const cause = describeDoubt(String(dinner.values.sceneLabel), 'is read as the crew’s meal');
+  if (sheet.assumeAt(dinner, 'sceneLabel', 'meal', cause, 'It is filmed')) dinner.values.type = 'lunch';
 }
 
 /** Between a stripboard's scenes, a meal or a move stands with no times. */
@@ -72,8 +90,10 @@ function startAtCall(sheet: Worksheet, lines: readonly Line[]): void {
   const [time = '', another] = timesAmong(first.section);
   const call = parseClock(time);
   if (!call || call < EARLIEST_LIKELY || another) return;
-  first.values.plannedStart = call;
-  sheet.note(first, undefined, `It starts at ${call}, the call in the day’s heading.`);
+  if (
+    sheet.assumeAt(first, undefined, 'call', `It starts at ${call}, the call in the day’s heading.`, 'Give it no start')
+  )
+    first.values.plannedStart = call;
 }
 
 /** "Lunch" that is merged across a row stands in its first column, which may be that of the scenes' numbers. */
@@ -100,12 +120,21 @@ function borrowTitles(sheet: Worksheet): void {
         ? saysSomething(cell)
         : hasLetter(cell) && !isTickBox(cell) && (sheet.mapping[index] ?? 'notes') === 'notes',
     );
-    if (!spare) continue;
+    if (
+      !spare ||
+      !sheet.assumeAt(
+        line,
+        'sceneLabel',
+        'title',
+        describeDoubt(spare, 'stands in for the missing title'),
+        'Leave the row out',
+      )
+    )
+      continue;
     const field = sheet.mapping[line.cells.indexOf(spare)];
     if (field && isAlone) line.values[field] = undefined;
     line.values.sceneLabel = spare.slice(0, 200);
     if (line.values.notes === line.values.sceneLabel) line.values.notes = undefined;
-    sheet.note(line, 'sceneLabel', describeDoubt(spare, 'stands in for the missing title'));
   }
 }
 
@@ -182,16 +211,19 @@ export const schedule: KindRules = {
     readBanners(sheet);
     joinSynopses(sheet);
     borrowTitles(sheet);
+    shareStarts(sheet);
     sheet.leaveOut((line) => {
       const { sceneLabel, type, sceneNumber, pageEighths } = line.values;
       const written = line.cells.filter(Boolean);
-      const unreadable = written.length > 1 && TIME_FIELDS.some((field) => sheet.text(line, field));
+      const unreadable = line.written || (written.length > 1 && TIME_FIELDS.some((field) => sheet.text(line, field)));
       if (anyTimed && !isTimed(line) && !unreadable && !type && !pageEighths && !isBreak(sheet, line))
         return `“${sceneLabel ?? written[0]}” has no start, end or length`;
       return (
         !sceneLabel && !sceneNumber && !sheet.text(line, 'type') && !sheet.text(line, 'sceneLabel') && 'it has no title'
       );
     });
+    if (!sheet.has('setting'))
+      for (const { values } of sheet.lines) if (opensWithSetting(values)) values.sceneLabel = readHeading(values);
     const days = chooseDays(sheet);
     inferTypes(sheet, days);
     if (anyTimed) timeBreaks(sheet);

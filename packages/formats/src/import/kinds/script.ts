@@ -1,9 +1,14 @@
+import { fold } from '@shootday/core';
 import { typeFromTitle } from '../../sheets/choice-cells';
-import { squash } from '../../sheets/text-cells';
-import type { KindRules, Line, Worksheet } from '../worksheet';
+import type { SheetRow } from '../../sheets/column';
+import { isShouted, squash } from '../../sheets/text-cells';
+import type { Line } from '../line';
+import { listed, quoted } from '../quoting';
+import type { KindRules, Worksheet } from '../worksheet';
 import { marksADay } from './schedule-days';
 
 const SETTING = /^(?:(INT\.?\s*[/-]\s*EXT|EXT\.?\s*[/-]\s*INT|I\.?\/E|E\/I)|(INT)|EXT|EST)\b[.\s:-]*/i;
+const MAX_SPEAKERS_NAMED = 6;
 const OWN_DETAILS = [
   'sceneNumber',
   'pageEighths',
@@ -15,7 +20,7 @@ const OWN_DETAILS = [
   'type',
 ];
 const TIME_OF_DAY =
-  /(?:\s+[-–—]+|\s*--|[.,])\s*((?:(?:early|late|next|that|the|same|moments?|minutes|a|few|mid|(?:mon|tues|wednes|thurs|fri|satur|sun)day)[ -]?)*(?:day|night|morning|afternoon|evening|noon|dawn|dusk|sunrise|sunset|twilight|magic hour|golden hour|continuous|later|same|same time|tag|nacht|morgen|abend|jour|nuit|matin|soir|d[ií]a|noche|tarde))\b\.?(?=\s*(?:$|[-–—([]))/i;
+  /(?:\s+[-–—]+|\s*--|[.,])\s*((?:(?:early|late|next|that|the|same|moments?|minutes|a|few|mid|(?:mon|tues|wednes|thurs|fri|satur|sun)day)[ -]?)*(?:day|night|morning|afternoon|evening|noon|dawn|dusk|sunrise|sunset|twilight|magic hour|golden hour|continuous|later|same|same time|tag|nacht|morgen|abend|jour|nuit|matin|soir|d[ií]a|noche|tarde))\b(?: \d\d?\b)?\.?(?: \d\d[:.]?\d\d)?(?=\s*(?:$|[-–—([]))/i;
 
 /** Puts each character's name for its number, where the file's cast list gives it. */
 export function nameCast({ lines, options: { characters } }: Worksheet): void {
@@ -43,10 +48,57 @@ export function joinSynopses(sheet: Worksheet): void {
       !(above.values.pageEighths || above.values.timeOfDay)
     )
       continue;
+    if (
+      !sheet.assumeAt(
+        above,
+        undefined,
+        'second rows',
+        `Its synopsis, ${quoted(text)}, is taken from the row below.`,
+        'Keep the rows apart',
+      )
+    )
+      continue;
     above.values.notes = [text, above.values.notes].filter(Boolean).join('\n');
     synopses.add(line);
   }
   sheet.setAside((line) => synopses.has(line) && 'it is read as the synopsis of the scene above');
+}
+
+/** "Int. barn" is a scene's heading, where "Est. wrap" and "Ext shots" are not. */
+export function opensWithSetting({ sceneLabel = '' }: SheetRow): boolean {
+  const [prefix = ''] = SETTING.exec(String(sceneLabel)) ?? [];
+  return (prefix.includes('.') || prefix.includes('/') || isShouted(prefix)) && squash(prefix) !== 'est';
+}
+
+/** Fills a scene's I/E and D/N from its heading, and gives the set. */
+export function readHeading(values: SheetRow): string {
+  const heading = String(values.sceneLabel ?? '');
+  const [prefix = '', both, inside] = SETTING.exec(heading) ?? [];
+  const [suffix = '', light = ''] = TIME_OF_DAY.exec(heading) ?? [];
+  if (prefix) values.setting ??= both ? 'INT/EXT' : inside ? 'INT' : 'EXT';
+  values.timeOfDay ??= light.toUpperCase() || undefined;
+  return (
+    heading
+      .slice(prefix.length)
+      .replace(fold(String(values.timeOfDay)) === fold(light) ? suffix : '', '')
+      .trim() || heading
+  );
+}
+
+function reviewCast(sheet: Worksheet): void {
+  const all = sheet.table.guessedCast ?? [];
+  const isDropped = (name: string): boolean => sheet.isUndone(`speaker ${name}`);
+  const names = all.filter((name) => !isDropped(name));
+  for (const { values } of sheet.lines)
+    if (Array.isArray(values.cast)) values.cast = values.cast.filter((name) => !isDropped(name));
+  if (names[0])
+    sheet.guess(
+      'cast',
+      `These are taken for speakers by the look of their lines: ${listed(names, quoted, MAX_SPEAKERS_NAMED)}.`,
+      names
+        .slice(0, MAX_SPEAKERS_NAMED)
+        .map((name) => ({ label: `Not ${name}`, undone: { [`speaker ${name}`]: true } })),
+    );
 }
 
 export const script: KindRules = {
@@ -56,17 +108,11 @@ export const script: KindRules = {
   finish(sheet) {
     nameCast(sheet);
     joinSynopses(sheet);
-    sheet.leaveOut((line) => {
-      const heading = sheet.text(line, 'sceneLabel');
-      return heading ? ['omit', 'omitted'].includes(squash(heading)) && 'the scene is omitted' : 'it has no heading';
-    });
-    for (const { values } of sheet.lines) {
-      const heading = String(values.sceneLabel ?? '');
-      const [prefix = '', both, inside] = SETTING.exec(heading) ?? [];
-      const [suffix = '', timeOfDay] = (!values.timeOfDay && TIME_OF_DAY.exec(heading)) || [];
-      if (prefix) values.setting ??= both ? 'INT/EXT' : inside ? 'INT' : 'EXT';
-      values.timeOfDay ??= timeOfDay?.toUpperCase();
-      values.set = heading.slice(prefix.length).replace(suffix, '').trim() || heading;
-    }
+    sheet.setAside(
+      (line) => ['omit', 'omitted'].includes(squash(sheet.text(line, 'sceneLabel'))) && 'the scene is omitted',
+    );
+    sheet.leaveOut((line) => !sheet.text(line, 'sceneLabel') && 'it has no heading');
+    for (const { values } of sheet.lines) values.set = readHeading(values);
+    reviewCast(sheet);
   },
 };

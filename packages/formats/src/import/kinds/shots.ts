@@ -7,10 +7,14 @@ import { spelling } from '../../sheets/headings';
 import { DAY_MINUTES, HALF_DAY, minuteOfDay, minutesOn, minutesPerUnit } from '../../sheets/time-cells';
 import { MAX_SHOT_NAME_LENGTH, NUMBERED_SCENE, SCENE_HEAD, SHOT_SIZE } from '../../sheets/trade-words';
 import { hasDigit, isWholeNumber, oneOf } from '../../sheets/words';
+import { assumeFromAbove } from '../fill-down';
 import { interrupts } from '../left-out';
+import type { Line } from '../line';
+import { quoted } from '../quoting';
 import type { Mapping } from '../reading';
+import { saysSomething } from '../samples';
 import { isGrouped, loneText, standsOut } from '../sift-rows';
-import type { KindRules, Line, Worksheet } from '../worksheet';
+import type { KindRules, Worksheet } from '../worksheet';
 
 const MAX_LIKELY_SHOT = 6 * 60;
 const LEADING_TIMES = /^\d\d?:\d\d[-–]\d\d?:\d\d\W+(?=\w)/;
@@ -32,10 +36,15 @@ function findSizes(mapping: Mapping, headings: string[], lines: readonly Line[])
   const sizes = lines.filter(({ cells }) => SHOT_SIZE.test(cells[label] ?? ''));
   const codes = lines.filter(({ cells }) => isCode(cells[label] ?? ''));
   const isShotNumber = spelling(headings[number] ?? '').startsWith('shot') && codes.length * 2 < lines.length;
-  const field = sizes.length * 2 > lines.length ? 'size' : isShotNumber && 'description';
-  return number < 0 || label < 0 || !field || mapping.includes(field)
-    ? mapping
-    : mapping.with(label, field).with(number, 'label');
+  const field = sizes[0] && sizes.length * 2 >= lines.length ? 'size' : isShotNumber && 'description';
+  if (label < 0 || !field || mapping.includes(field)) return mapping;
+  if (number >= 0) return mapping.with(label, field).with(number, 'label');
+  // With no numbers, a "Moment" that no two rows share is the shot.
+  const scene = mapping.includes('description') ? -1 : mapping.indexOf('sceneLabel');
+  const areShots =
+    lines.length > 1 &&
+    new Set(lines.map(({ cells }) => cells[scene] ?? '').filter(saysSomething)).size === lines.length;
+  return areShots ? mapping.with(label, field).with(scene, 'description') : mapping;
 }
 
 /** A total needs no set-up added, and a start and an end matter only as a pair that gives a missing length. */
@@ -152,7 +161,9 @@ export const shots: KindRules = {
       const { values, section } = line;
       // A scene is often written once, in a cell merged down over its shots.
       if (section !== sheet.lines[index - 1]?.section) above.sceneLabel = section?.replace(LEADING_TIMES, '');
-      for (const part of SCENE_PARTS) above[part] = values[part] ?? above[part];
+      const isCarried = (part: string): boolean =>
+        Boolean(above[part]) && (Boolean(section) || assumeFromAbove(sheet, line, part, above[part]));
+      for (const part of SCENE_PARTS) above[part] = values[part] ?? (isCarried(part) ? above[part] : undefined);
       values.sceneLabel = SCENE_PARTS.flatMap((part) => above[part] ?? []).join(' ') || undefined;
     }
     sheet.leaveOut((line) => !sheet.text(line, 'label') && !sheet.text(line, 'description') && 'it names no shot');
@@ -168,10 +179,12 @@ export const shots: KindRules = {
       if (sheet.text(line, 'label') || !values.description) continue;
       const description = String(values.description);
       const label = description.length <= MAX_SHOT_NAME_LENGTH ? description : String(place);
-      if (sheet.has('label'))
-        sheet.ask(line, 'label', 'The shot has no number or name.', [
-          sheet.retyping(line, 'label', label, `Call it “${label}”`),
-        ]);
+      const cause = `The shot has no number, and is called ${quoted(label)}.`;
+      if (
+        sheet.has('label') &&
+        !sheet.assumeAt(line, 'label', 'unnamed', cause, 'Ask me', [sheet.omitting([line], 'Leave the row out')])
+      )
+        sheet.ask(line, 'label', 'The shot has no number or name.');
       else Object.assign(values, { label, description: label === description ? undefined : description });
     }
   },

@@ -20,7 +20,7 @@ export const crew = columnsOf(BookingFields.shape, translations.CREW, {
   personName: [
     'Name',
     text,
-    'full name, crew member, crew name, person, contact name, actor, actor name, artist, artiste, performer, cast member, talent name, team member, staff name, employee, employee name, display name, who, crew, cast, contact person, point of contact, poc, contact, vendor name, last first, last name first name, model, interviewee, contributor, participant, guest, speaker, volunteer, staff, vendor, supplier, names',
+    'full name, crew member, crew name, person, contact name, actor, actor name, artist, artiste, performer, cast member, talent name, team member, staff name, employee, employee name, display name, who, crew, cast, contact person, point of contact, poc, contact, vendor name, last first, last name first name, model, interviewee, contributor, participant, guest, speaker, volunteer, staff, vendor, supplier, names, technician',
     { like: own(String.raw`(?:your|full|legal|and last|child\S*|kid\S*|minor\S*|student\S*) name|^name of`) },
   ],
   firstName: ['First name', text, 'first, given name, forename, fname', { importOnly, rule: Name }],
@@ -29,7 +29,7 @@ export const crew = columnsOf(BookingFields.shape, translations.CREW, {
   role: [
     'Role',
     text,
-    'position, job title, job, occupation, character, character name, crew role, title, function, credit, part, organization title, vendor type, service, playing, plays, as, grade, bg type, vendor, supplier, designation',
+    'position, job title, job, occupation, character, character name, crew role, title, function, credit, part, organization title, vendor type, service, playing, plays, as, grade, bg type, vendor, supplier, designation, post, pos, duty, relationship',
     { keywords: ['role', 'position'] },
   ],
   department: [
@@ -44,7 +44,7 @@ export const crew = columnsOf(BookingFields.shape, translations.CREW, {
   callTime: [
     'Call',
     clock,
-    'crew call, unit call, report, report time, arrival, arrival time, arrives, arrive, arriving, time in, load in, in, start, start time, time',
+    'crew call, unit call, report, report time, arrival, arrival time, arrives, arrive, arriving, time in, load in, on site, in, start, start time, time',
   ],
   workDate: ['Shoot date', text, 'shoot day', { importOnly }],
   isTalent: ['Talent', talentFlag, 'is cast, on camera, cast/crew, crew/cast, type'],

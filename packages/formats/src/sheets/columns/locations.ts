@@ -1,7 +1,7 @@
 import { LocationFields } from '@shootday/core';
 import { coordinates, degrees } from '../number-cells';
 import { phone, text } from '../text-cells';
-import { columnsOf, importOnly, PHONE } from './shared';
+import { ANY_NOTES, columnsOf, importOnly, NOTES, PHONE } from './shared';
 import * as translations from './translations';
 
 export const locations = columnsOf(LocationFields.shape, translations.LOCATIONS, {
@@ -38,4 +38,5 @@ export const locations = columnsOf(LocationFields.shape, translations.LOCATIONS,
     'coords, gps, gps coordinates, geolocation, lat/long, lat/lng, lat/lon, latitude/longitude',
     { importOnly },
   ],
+  notes: ['Notes', text, NOTES, { like: ANY_NOTES }],
 });

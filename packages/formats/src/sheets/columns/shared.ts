@@ -1,8 +1,8 @@
 import type { CellType } from '../cell-type';
-import { setting } from '../choice-cells';
+import { setting, timeOfDay } from '../choice-cells';
 import type { Column } from '../column';
 import { pages } from '../number-cells';
-import { list, text } from '../text-cells';
+import { list } from '../text-cells';
 
 type Entry = [
   title: string,
@@ -30,19 +30,19 @@ export function columnsOf(
 export const importOnly = true;
 export const NOTES = 'note, comments, comment, remarks, details, instructions';
 export const PHONE =
-  'mobile, cell, mobile phone, cell phone, phone, telephone, tel, ph, mob, contact number, contact no, contact phone, work phone, business phone, office phone, office, home phone';
+  'mobile, cell, mobile phone, cell phone, phone, telephone, tel, ph, mob, gsm, contact number, contact no, contact phone, work phone, business phone, office phone, office, home phone';
 export const LENGTH = 'mins, min, duration, length, dur, time needed, time required, time allowed';
 export const ANY_NOTES = /\b(notes|comments)\W*$/;
 export const ANY_LENGTH =
   /^(?!.*(actual|screen|clip|focal|edit|final)).*(how long|duration|length|\bmin(ute)?s\b|allotted)/;
 export const SCENE_DETAILS: Record<string, Entry> = {
   setting: ['I/E', setting, 'int/ext, interior/exterior, ext/int, int or ext'],
-  timeOfDay: ['D/N', text, 'day/night, time of day, tod, day or night'],
+  timeOfDay: ['D/N', timeOfDay, 'day/night, time of day, tod, day or night'],
   pageEighths: ['Pages', pages, 'pgs, page count, page length, script pages, pages eighths, page eighths, eighths, pp'],
   cast: [
     'Cast',
     list,
-    'characters, talent, actors, cast ids, cast id, speakers, speaker, presenters, presenter',
+    'characters, talent, actors, artistes, cast ids, cast id, speakers, speaker, presenters, presenter',
     { like: /^(cast|talent) (needed|required|involved|members)/ },
   ],
 };

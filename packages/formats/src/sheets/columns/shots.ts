@@ -22,7 +22,7 @@ export const shots = columnsOf(ShotFields.shape, translations.SHOTS, {
   description: [
     'Description',
     text,
-    'shot description, desc, action, subject action, visual, visuals, video, content, subject, what, product',
+    'shot description, desc, action, subject action, visual, visuals, video, content, brief, subject, what, product',
     { keywords: ['description', 'descriptions', 'action'] },
   ],
   plannedMinutes: [
@@ -53,7 +53,7 @@ export const shots = columnsOf(ShotFields.shape, translations.SHOTS, {
     { keywords: ['size', 'framing'] },
   ],
   movement: ['Movement', text, 'camera movement, camera move, move, motion, camera motion, camera'],
-  lens: ['Lens', text, 'focal length, focal', { keywords: ['lens'] }],
+  lens: ['Lens', text, 'focal length, focal, glass', { keywords: ['lens'] }],
   shooter: [
     'Shooter',
     onePerson,

@@ -1,29 +1,31 @@
-/** German, French and Spanish headings, by field and without accents. They rank after the English ones. */
+/** German, French and Spanish headings, and the commonest Dutch, Italian and Portuguese ones, by field and without accents. They rank after the English ones. */
 type Translations = Record<string, string>;
 
-const NOTES = 'bemerkung, bemerkungen, anmerkungen, notizen, remarques, commentaires, notas, observaciones';
+const NOTES =
+  'bemerkung, bemerkungen, anmerkungen, notizen, remarques, commentaires, notas, observaciones, opmerking, opmerkingen, observacoes';
 const PHONE =
-  'handy, handynummer, mobil, mobiltelefon, portable, telephone portable, telephone mobile, movil, telefono movil, celular, telefon, telefonnummer, telefon geschaftlich, telefono';
-const LENGTH = 'dauer, duree, duracion';
-const SET = 'motiv, decor, decorado';
+  'handy, handynummer, mobil, mobiltelefon, portable, telephone portable, telephone mobile, movil, telefono movil, celular, telefon, telefonnummer, telefon geschaftlich, telefono, telefoon, mobiel, cellulare, telefone';
+const LENGTH = 'dauer, duree, duracion, duur, durata, duracao';
+const SET = 'motiv, decor, decorado, ambiente';
 const SCENE: Translations = {
-  sceneNumber: 'szene, bild, sequence, escena, secuencia, seq',
+  sceneNumber: 'szene, bild, sequence, escena, secuencia, seq, scena, cena',
   setting: 'i/a, innen/aussen',
-  timeOfDay: 'tag/nacht, stimmung, effet, jour/nuit, dia/noche',
+  timeOfDay: 'tag/nacht, stimmung, effet, jour/nuit, dia/noche, t/n, j/n, luce',
   pageEighths: 'seiten, paginas, pags',
-  cast: 'rollen, darsteller, personnages, comediens, personajes, actores, reparto',
+  cast: 'rollen, darsteller, personnages, comediens, personajes, actores, reparto, personaggi, elenco',
 };
 
 export const CREW: Translations = {
-  personName: 'nom, nom complet, nombre, nombre completo, nombre y apellidos, nome, naam',
-  firstName: 'vorname, prenom',
-  lastName: 'nachname, nom de famille, apellido, apellidos',
-  role: 'funktion, rolle, poste, fonction, puesto, cargo, rol',
+  personName: 'nom, nom complet, nombre, nombre completo, nombre y apellidos, nome, naam, darsteller, comedien',
+  firstName: 'vorname, prenom, voornaam',
+  lastName: 'nachname, nom de famille, apellido, apellidos, achternaam, cognome, sobrenome',
+  role: 'funktion, rolle, poste, fonction, puesto, cargo, rol, functie, ruolo, funcao',
   department: 'abteilung, gewerk, departement, departamento',
   email: 'email adresse, courriel, adresse email, adresse mail, adresse de messagerie, correo, correo electronico',
   phone: PHONE,
   otherPhone: PHONE,
   callTime: 'arbeitsbeginn, beginn, uhrzeit, convocation, heure, citacion, llamado, hora',
+  pickUpTime: 'abholung',
   makeUpTime: 'maske, hmc, maquillage, maquillaje',
   onSetTime: 'drehfertig, pat',
   birthDate: 'geburtsdatum, geb datum, geboren, geboren am, date de naissance, ne le, nee le, fecha de nacimiento',
@@ -44,27 +46,27 @@ export const SHOTS: Translations = {
 
 export const SCHEDULE: Translations = {
   ...SCENE,
-  date: 'datum, drehtag, jour, fecha, dia',
+  date: 'datum, drehtag, jour, fecha, dia, data',
   plannedStart:
-    'beginn, von, zeit, uhrzeit, debut, heure de debut, heure, horaire, horaires, inicio, hora de inicio, hora, horario',
+    'beginn, von, zeit, uhrzeit, debut, heure de debut, heure, horaire, horaires, inicio, hora de inicio, hora, horario, tijd, ora, orario',
   end: 'ende, bis, fin, heure de fin, hora de fin',
   plannedMinutes: LENGTH,
-  sceneLabel: `titel, programm, programmpunkt, ablauf, was, titre, activite, titulo, actividad, ${SET}`,
-  location: 'ort, drehort, wo, raum, lieu, salle, lugar, localizacion, sala',
+  sceneLabel: `titel, programm, programmpunkt, ablauf, was, titre, activite, titulo, actividad, wat, activiteit, onderdeel, attivita, atividade, ${SET}`,
+  location: 'ort, drehort, wo, raum, lieu, salle, lugar, localizacion, sala, waar, locatie, luogo, local',
   notes: `${NOTES}, beschreibung, inhalt, resume, descripcion`,
 };
 
 export const BUDGET: Translations = {
-  name: 'kategorie, bezeichnung, posten, leistung, beschreibung, position, categorie, poste, designation, libelle, categoria, partida, concepto',
-  quantity: 'menge, anzahl, quantite, qte, cantidad',
+  name: 'kategorie, bezeichnung, posten, leistung, beschreibung, position, categorie, poste, designation, libelle, categoria, partida, rubro, concepto',
+  quantity: 'menge, anzahl, quantite, qte, cantidad, cant, aantal, quantita, qtd',
   periods: 'tage, jours, dias',
   rate: 'einzelpreis, tagessatz, preis, prix unitaire, pu, tarif, prix, precio unitario, precio',
   planned: 'geplant, gesamt, gesamtpreis, betrag, summe, kosten, prevu, montant, cout, presupuesto, importe, coste',
 };
 
 export const LOCATIONS: Translations = {
-  name: `drehort, lieu, nom, localizacion, lugar, nombre, ${SET}`,
-  address: 'adresse, anschrift, strasse, direccion',
+  name: `drehort, lieu, nom, localizacion, lugar, nombre, locatie, locacao, ${SET}`,
+  address: 'adresse, anschrift, strasse, direccion, adres, indirizzo, endereco',
   city: 'stadt, ort, ville, ciudad',
   postcode: 'plz, code postal, codigo postal, cp',
   onSiteContactName: 'ansprechpartner, kontakt, contacto',

@@ -1,0 +1,158 @@
+import type { Table } from '../files/table';
+import { columnLetters } from '../files/table';
+import { KIND_TITLES } from '../sheets/sheets';
+import type { Part } from './find-parts';
+import { listed, quoted, textOfRow } from './quoting';
+import type { Answer, Corrections, Guess, Problem, Reading } from './reading';
+import { corrected, questionsIn } from './reading';
+
+/** What a person has decided about a file as a whole. */
+export interface FileChoices {
+  /** The file must be opened again with it. */
+  charset?: string;
+  /** The parts must be found again on it. */
+  sheet?: number;
+  /** Whether each part is imported, by its place. */
+  taken?: Record<number, boolean>;
+  /** The names of the guesses in each review that was answered. */
+  reviewed?: string[];
+  /** Each day of a schedule goes to its own day of the project. */
+  allDays?: boolean;
+  /** By the part's place. */
+  corrections?: Record<number, Corrections>;
+}
+
+export type FileAnswer = FileChoices & { label: string };
+
+/** All of a file's guesses. Any answer to it accepts those that it does not correct. */
+export interface Review {
+  guesses: (Guess<FileAnswer> & { part?: number })[];
+  /** A question about a whole table, which is decided along with them. */
+  question?: string;
+  answers: FileAnswer[];
+}
+
+export interface FileQuestion extends Problem {
+  answers: FileAnswer[];
+  review?: Review;
+}
+
+interface OpenedFile {
+  tables: readonly Table[];
+  parts: readonly Part[];
+  /** Of each part that is imported, by its place. */
+  readings: ReadonlyMap<number, Reading>;
+}
+
+/** "Cast, rows 4–12". Its columns are named only where it does not start at the first. */
+export function placeOfPart({ region: { top, bottom, left, right }, sheet }: Part, tables: readonly Table[]): string {
+  const rows = top === bottom ? `row ${top + 1}` : `rows ${top + 1}–${bottom + 1}`;
+  const columns = left > 0 && `columns ${columnLetters(left)}–${columnLetters(right)}`;
+  return [tables.length > 1 && `“${tables[sheet]?.name}”`, rows, columns].filter(Boolean).join(', ');
+}
+
+/** A workbook may have a sheet for each day. */
+function askWhichSheet({ tables, parts }: OpenedFile, { taken, allDays }: FileChoices): FileQuestion | undefined {
+  const open = [...parts.entries()].filter(([index, part]) => (taken?.[index] ?? part.taken) === undefined);
+  if (open.length === 0) return undefined;
+  const deciding = (isTaken: boolean): FileChoices => ({
+    taken: { ...taken, ...Object.fromEntries(open.map(([index]) => [index, isTaken])) },
+  });
+  const only = (sheet = 0): string => `Only ${tables[sheet]?.name}`;
+  return {
+    severity: 'question',
+    message: `There may be another day in ${listed(open, ([, part]) => placeOfPart(part, tables))}.`,
+    answers: [
+      { label: only(parts[0]?.sheet), ...deciding(false) },
+      ...Array.from(new Set(open.map(([, { sheet }]) => sheet)), (sheet) => ({ label: only(sheet), sheet })),
+      { label: allDays ? 'Import them all' : 'It is all one day', ...deciding(true) },
+    ],
+  };
+}
+
+/** How the file was opened, and which of its tables belong to the list. */
+function guessesAboutFile({ tables, parts }: OpenedFile, { taken }: FileChoices): Review['guesses'] {
+  const opening = (tables[parts[0]?.sheet ?? 0]?.doubts ?? []).map(({ message, alternative }) => {
+    const sheet = tables.findIndex(({ name }) => name === alternative?.name);
+    return { name: message, message, answers: alternative?.name ? [{ label: alternative.name, sheet }] : [] };
+  });
+  const belonging = [...parts.entries()].flatMap(([index, part]) => {
+    if (!part.isGuessed || taken?.[index] !== undefined) return [];
+    const cells = part.table.rows.findLast((each) => each.filter(Boolean).length > 1) ?? [];
+    const place = `${placeOfPart(part, tables)}, with ${quoted(textOfRow({ cells }))}`;
+    return {
+      name: `part ${index}`,
+      message: `More for ${KIND_TITLES[part.kind]} is ${part.taken ? 'taken' : 'left out'}: ${place}.`,
+      answers: [
+        { label: part.taken ? 'Leave that out' : 'Import that too', taken: { ...taken, [index]: !part.taken } },
+      ],
+    };
+  });
+  return [...opening, ...belonging].map((guess) => ({ ...guess, places: [] }));
+}
+
+function inPart(part: number, answers: Answer[], { corrections }: FileChoices): FileAnswer[] {
+  return answers.map(({ label, ...answer }) => ({
+    label,
+    corrections: { ...corrections, [part]: corrected(corrections?.[part] ?? {}, answer) },
+  }));
+}
+
+/** Takes the first question about a whole table out of its reading. */
+function takeTableQuestion({ readings }: OpenedFile, choices: FileChoices): FileQuestion | undefined {
+  for (const [part, reading] of readings) {
+    const question = questionsIn(reading).find(
+      ({ answers, row }) =>
+        answers[0] && (row === undefined || answers[0].rows || answers.some(({ mapping, day }) => mapping ?? day)),
+    );
+    if (!question) continue;
+    reading.problems = reading.problems.filter((each) => each !== question);
+    return { ...question, answers: inPart(part, question.answers, choices) };
+  }
+  return undefined;
+}
+
+function reviewOf(
+  all: Review['guesses'],
+  question: FileQuestion | undefined,
+  { reviewed = [] }: FileChoices,
+): FileQuestion {
+  const fresh = all.flatMap(({ name }) => (reviewed.includes(name) ? [] : name));
+  const accepting = (answer: FileAnswer): FileAnswer => ({ ...answer, reviewed: [...reviewed, ...fresh] });
+  const guesses = all.map((guess) => ({ ...guess, answers: guess.answers.map(accepting) }));
+  const answers = (question?.answers ?? (fresh[0] ? [{ label: 'That is right' }] : [])).map(accepting);
+  const numbered = (text: string, at: number): string => (all[1] ? `(${at + 1}) ${text}` : text);
+  const items = guesses.map(({ message }, at) => numbered(message, at));
+  return {
+    severity: answers[0] ? 'question' : 'note',
+    message: [question?.message ?? [], all[1] ? 'Check these:' : 'Check this:', items].flat().join(' '),
+    answers: answers.concat(
+      guesses.flatMap((guess, at) => guess.answers.map((answer) => ({ ...answer, label: numbered(answer.label, at) }))),
+    ),
+    review: { guesses, question: question?.message, answers },
+  };
+}
+
+/** What is asked about a file as a whole. Once its review is answered, that stays as a note. */
+export function fileQuestions(file: OpenedFile, choices: FileChoices): FileQuestion[] {
+  const { charsetDoubt } = file.tables[file.parts[0]?.sheet ?? 0] ?? {};
+  const message = 'The file does not say which character set it uses. Which spelling is right?';
+  const charset: FileQuestion[] =
+    charsetDoubt && !choices.charset ? [{ severity: 'question', message, answers: charsetDoubt.choices }] : [];
+  const kinds = new Set(Array.from(file.readings.values(), ({ kind }) => kind));
+  const guesses = guessesAboutFile(file, choices).concat(
+    [...file.readings].flatMap(([part, reading]) =>
+      reading.guesses.map((guess) => ({
+        ...guess,
+        part,
+        name: `${part} ${guess.name}`,
+        message: kinds.size > 1 ? `${KIND_TITLES[reading.kind]}: ${guess.message}` : guess.message,
+        answers: inPart(part, guess.answers, choices),
+      })),
+    ),
+  );
+  const sheets = askWhichSheet(file, choices);
+  return charset.concat(
+    guesses[0] ? reviewOf(guesses, sheets ?? takeTableQuestion(file, choices), choices) : (sheets ?? []),
+  );
+}

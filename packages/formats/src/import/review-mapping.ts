@@ -1,0 +1,244 @@
+import { groupBy, sortBy } from '@shootday/core';
+import { HEADER_DEPTH } from '../files/limits';
+import { BY_A_WORD, candidatesFor } from '../sheets/headings';
+import type { SheetKind } from '../sheets/sheets';
+import { SHEETS } from '../sheets/sheets';
+import { isFigure } from '../sheets/text-cells';
+import { namesAThirdParty } from '../sheets/trade-words';
+import { hasLetter } from '../sheets/words';
+import { mayBeLists, PANELS, SEPARATE_LISTS } from './column-lists';
+import { clocksIn } from './facts';
+import { couldHold } from './guess-columns';
+import { listed, nameOf, quoteCells, quoteColumn, textOfRow, titleOf } from './quoting';
+import type { Answer } from './reading';
+import { cellKey, questionsIn } from './reading';
+import { HEADED } from './review-heads';
+import { most, samplesBelow } from './samples';
+import { loneText } from './sift-rows';
+import { headsAnAside, headsDetails, takesRemarks } from './spare-notes';
+import { isYesOrNo } from './unread-columns';
+import type { KindRules, Worksheet } from './worksheet';
+
+/** A wrong column for one of these makes a wrong record. */
+const VITAL = [
+  'personName',
+  'role',
+  'phone',
+  'email',
+  'callTime',
+  'plannedStart',
+  'plannedMinutes',
+  'sceneLabel',
+  'description',
+  'name',
+  'address',
+  'onSiteContactPhone',
+];
+/** Their cells have no look that would tell them from notes. */
+const PLAIN_WORDS: Partial<Record<SheetKind, string[]>> = {
+  crew: ['role'],
+  schedule: ['location'],
+  shots: ['sceneLabel', 'description'],
+  locations: ['address'],
+};
+
+const ANY_FIGURES = ['plannedMinutes', 'cast'];
+const MAX_OFFERS = 3;
+
+function swapping({ mapping }: Worksheet, one: number, other: number, label: string): Answer[] {
+  return Math.min(one, other) < 0
+    ? []
+    : [{ label, mapping: mapping.with(one, mapping[other]).with(other, mapping[one]) }];
+}
+
+/** Joins each typed line's cells again, in the column of its name. */
+function keepingWhole({ kind, mapping, lines }: Worksheet, field: string): Answer {
+  return {
+    label: 'Keep each line whole',
+    mapping: mapping.map((each) => (each === field || each === HEADED[kind] ? each : undefined)),
+    cells: Object.fromEntries(lines.map((line) => [cellKey(line.row, mapping.indexOf(field)), textOfRow(line)])),
+  };
+}
+
+function reviewUnheaded(sheet: Worksheet, { names }: KindRules): void {
+  const {
+    mapping,
+    table: { typed },
+    headerRow,
+    lines,
+  } = sheet;
+  const field = names.find((each) => sheet.has(each)) ?? '';
+  const [example] = sortBy(
+    lines.slice(0, HEADER_DEPTH).filter((line) => sheet.text(line, field)),
+    ({ cells }) => -cells.filter(Boolean).length,
+  );
+  if (!example) return;
+  const others = (own: string): Answer[] =>
+    [...mapping.keys()]
+      .filter((index) => mapping[index] !== own && couldHold(sheet.table, headerRow, index).includes(own))
+      .slice(0, MAX_OFFERS)
+      .flatMap((index) =>
+        swapping(sheet, mapping.indexOf(own), index, `${titleOf(sheet, own)} is in ${nameOf(sheet, index)}`),
+      );
+  const first = lines.find((line) => !loneText(line))?.row ?? example.row;
+  const answers: Answer[] = typed
+    ? [
+        ...swapping(sheet, mapping.indexOf('personName'), mapping.indexOf('role'), 'Swap names and roles'),
+        keepingWhole(sheet, field),
+      ]
+    : [
+        ...swapping(sheet, mapping.indexOf('firstName'), mapping.indexOf('lastName'), 'Swap first and last names'),
+        ...[field, 'planned'].flatMap(others),
+        ...ANY_FIGURES.flatMap((each) =>
+          sheet.has(each)
+            ? { label: `That is not ${titleOf(sheet, each)}`, mapping: mapping.with(mapping.indexOf(each), 'notes') }
+            : [],
+        ),
+        headerRow < 0
+          ? { label: `Row ${first + 1} is the headings`, headerRow: first }
+          : { label: `Import row ${headerRow + 1} too`, headerRow: -1 },
+      ];
+  if (mayBeLists(sheet))
+    answers.unshift(
+      { label: 'Each column is a list of shots', mapping, confirmed: { [SEPARATE_LISTS]: true } },
+      { label: 'Each cell is a shot', mapping, confirmed: { [PANELS]: true } },
+    );
+  const sources = mapping.flatMap((each, index) =>
+    each && !takesRemarks(each) ? `${titleOf(sheet, each)} from ${quoteColumn(sheet, index)}` : [],
+  );
+  const message =
+    headerRow < 0
+      ? `With no headings, each row is read like this: ${quoteCells(sheet, example)}.`
+      : `No heading is a usual one, so it reads ${sources.join(', ')}.`;
+  sheet.guess('no headings', [message, typed?.doubt ?? []].flat().join(' '), answers);
+}
+
+/** Whether a column only reached Notes or nothing, and its own heading did not put it there. */
+function isSpare({ mapping, headings, kind, table, headerRow }: Worksheet, index: number): boolean {
+  const [field, heading = ''] = [mapping[index], headings[index]];
+  const isNotes =
+    takesRemarks(field) && !candidatesFor(heading, index, kind).some(({ column }) => column.field === field);
+  return (
+    (!field || isNotes || field === 'otherPhone') &&
+    !namesAThirdParty(heading) &&
+    samplesBelow(table, headerRow, index).length > 0
+  );
+}
+
+function reviewRivals(sheet: Worksheet, index: number, spare: number[]): void {
+  const {
+    mapping: { [index]: field = '' },
+    headings,
+    kind,
+    table,
+    headerRow,
+  } = sheet;
+  const look = (at: number): string[] => couldHold(table, headerRow, at);
+  const lengthOf = (at: number): number => samplesBelow(table, headerRow, at).join('').length;
+  const saysMore = (at: number): boolean => lengthOf(at) > lengthOf(index) && !headsDetails(headings[at] ?? '');
+  const rivals = spare.filter(
+    (other) =>
+      (look(other).includes(field) || (field === 'phone' && sheet.mapping[other] === 'otherPhone')) &&
+      (['phone', 'email'].includes(field) ||
+        (field === 'description' && saysMore(other)) ||
+        candidatesFor(headings[other] ?? '', other, kind).some(({ column }) => column.field === field)),
+  );
+  if (rivals[0] !== undefined)
+    sheet.guess(
+      `column of ${field}`,
+      `${titleOf(sheet, field)} is read from ${quoteColumn(sheet, index)}, and not from ${listed(rivals, (other) => quoteColumn(sheet, other))}.`,
+      rivals.flatMap((other) => swapping(sheet, index, other, `Use ${nameOf(sheet, other)}`)),
+    );
+}
+
+/** The fields that a column in Notes could fill: one that the table otherwise lacks, or a part of the names beside it. */
+function otherFieldsOf(sheet: Worksheet, index: number): string[] {
+  const { mapping, headings, kind, table, headerRow, lines } = sheet;
+  const textsOf = (at: number): string[] => samplesBelow(table, headerRow, at);
+  const [heading = '', texts] = [headings[index], textsOf(index)];
+  if (!takesRemarks(mapping[index]) || headsDetails(heading) || headsAnAside(heading) || heading.endsWith('?'))
+    return [];
+  if (most(texts, (text) => clocksIn(text).length > 0))
+    return kind === 'schedule' && !sheet.has('plannedMinutes') ? ['end'] : [];
+  if (!most(texts, (text) => !isFigure(text) && !isYesOrNo(text) && text.length > 2)) return [];
+  const isHalfAName = (at: number): boolean =>
+    ['personName', 'firstName', 'lastName'].includes(mapping[at] ?? '') &&
+    most(textsOf(at), (text) => hasLetter(text) && !text.includes(' '));
+  const beside = [index - 1, index + 1].filter(isHalfAName).length;
+  const part = sheet.has('lastName') ? (beside > 1 ? 'middleName' : 'firstName') : 'lastName';
+  // A scene stands before its shots.
+  const mayBeScenes =
+    !lines[0]?.section &&
+    index < mapping.findLastIndex((field) => field === 'label' || field === 'description') &&
+    new Set(texts).size < lines.length;
+  return [...(beside ? [part] : []), ...(PLAIN_WORDS[kind] ?? [])].filter(
+    (field) => field !== 'sceneLabel' || mayBeScenes,
+  );
+}
+
+function reviewSpares(sheet: Worksheet, spare: number[]): void {
+  const options = spare.flatMap((index) => otherFieldsOf(sheet, index).map((field) => ({ field, index })));
+  for (const [field, own] of groupBy(options, (option) => option.field)) {
+    if (sheet.has(field)) continue;
+    sheet.guess(
+      `no ${field}`,
+      `No column is read as ${titleOf(sheet, field)}. Notes take ${listed(own, ({ index }) => quoteColumn(sheet, index), MAX_OFFERS)}.`,
+      own
+        .slice(0, MAX_OFFERS)
+        .map(({ index }) => ({ label: `Use ${nameOf(sheet, index)}`, mapping: sheet.mapping.with(index, field) })),
+    );
+  }
+}
+
+/** Words before a budget's items may be their categories. */
+function reviewCategories(sheet: Worksheet, [first = Infinity]: number[]): void {
+  const { mapping, table, headerRow } = sheet;
+  const names = mapping.indexOf('name');
+  if (first > names || mapping[first] !== 'detail' || !couldHold(table, headerRow, first).includes('name')) return;
+  sheet.guess(
+    'column of name',
+    `Category is read from ${quoteColumn(sheet, names)}, and not from ${quoteColumn(sheet, first)}.`,
+    [{ label: `Use ${nameOf(sheet, first)}`, mapping: mapping.with(first, 'name').with(names, undefined) }],
+  );
+}
+
+/** Its heading only has a usual word in it, and its cells could be anything. */
+function isLooselyNamed({ headings, mapping, kind }: Worksheet, index: number): boolean {
+  const match = candidatesFor(headings[index] ?? '', index, kind).find(({ column }) => column.field === mapping[index]);
+  return (
+    match?.distance === BY_A_WORD && (Boolean(match.column.type.takesAnyText) || match.column.type.look === 'clock')
+  );
+}
+
+/** Lists each column whose field was not given by one usual heading alone. */
+export function reviewMapping(sheet: Worksheet, rules: KindRules): void {
+  const { mapping, kind } = sheet;
+  if (sheet.isGuessed) {
+    if (questionsIn(sheet).every(({ answers }) => !answers[0]?.mapping)) reviewUnheaded(sheet, rules);
+    return;
+  }
+  const alsoRead = rules.alsoReads?.(sheet) ?? [];
+  const offered = questionsIn(sheet).flatMap(({ answers }) => answers);
+  const isOpen = (index: number): boolean =>
+    offered.some((answer) => answer.mapping?.[index] && answer.mapping[index] !== mapping[index]);
+  const columns = [...mapping.keys()].filter((index) => !alsoRead.includes(index) && !isOpen(index));
+  const spare = columns.filter((index) => isSpare(sheet, index));
+  reviewSpares(sheet, spare);
+  if (kind === 'budget') reviewCategories(sheet, spare);
+  for (const index of columns) {
+    const field = mapping[index];
+    if (
+      !field ||
+      takesRemarks(field) ||
+      ['otherPhone', 'share'].includes(field) ||
+      sheet.guesses.some(({ name }) => name === `column of ${field}`)
+    )
+      continue;
+    if (VITAL.includes(field)) reviewRivals(sheet, index, spare);
+    if (!sheet.unmatched.has(index) && !isLooselyNamed(sheet, index)) continue;
+    const notes = SHEETS[kind].find((column) => takesRemarks(column.field));
+    sheet.guess(`field of ${index}`, `${titleOf(sheet, field)} is read from ${quoteColumn(sheet, index)}.`, [
+      { label: `Put it in ${notes?.title}`, mapping: mapping.with(index, notes?.field) },
+    ]);
+  }
+}
