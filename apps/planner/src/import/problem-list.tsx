@@ -32,7 +32,9 @@ function forAll(alike: Problem[], label: string, place: number): Corrections {
 
 export function ProblemList({ reading, onCorrect, onShow }: ProblemListProps): ReactNode {
   const questions = questionsIn(reading);
-  const notes = reading.problems.filter(({ severity }) => severity === 'note');
+  const isInReview = (note: Problem): boolean =>
+    reading.guesses.some(({ message }) => message.startsWith(note.message));
+  const notes = reading.problems.filter((each) => each.severity === 'note' && !isInReview(each));
   return (
     <>
       {questions.slice(0, QUESTIONS_SHOWN).map((question, index) => {
