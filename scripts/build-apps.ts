@@ -25,7 +25,8 @@ export async function buildPhone(): Promise<void> {
   // Expo exports only into its own project.
   await run('expo', ['export', '--platform', 'web', '--output-dir', '.cache/web'], {
     cwd: 'apps/phone',
-    env: { WEB_BASE_URL: '/app' },
+    // With live bindings, each index file adds a getter for every name that it passes on.
+    env: { WEB_BASE_URL: '/app', EXPO_UNSTABLE_LIVE_BINDINGS: 'false' },
   });
   await rm('dist/app', { recursive: true, force: true });
   await rename('apps/phone/.cache/web', 'dist/app');

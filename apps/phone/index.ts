@@ -1,5 +1,4 @@
 import './src/platform/set-up';
-import { registerRootComponent } from 'expo';
-import { App } from './src/app';
-
-registerRootComponent(App);
+import './src/platform/start';
+// In a browser, the rules start up while the screens are still arriving.
+import '@shootday/core';

@@ -14,7 +14,13 @@
       html, body, #root { height: 100%; margin: 0; }
       body { overflow: hidden; overscroll-behavior: none; background: #000; -webkit-tap-highlight-color: transparent; }
       #root { display: flex; }
+      /* In the app's own typeface, which the browser then loads while it waits for the app. */
+      #root:empty::before {
+        content: "Shootday"; margin: auto; color: #aab0bb;
+        font: 700 24px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif;
+      }
     </style>
+    <script src="/app/load-locale.js" async></script>
   </head>
   <body>
     <noscript>Shootday needs JavaScript.</noscript>

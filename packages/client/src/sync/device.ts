@@ -53,8 +53,8 @@ export class Device {
   async load(scopes: readonly string[]): Promise<void> {
     if (scopes.every((scope) => this.replicas.has(scope))) return;
     await this.change(async (tx, replaced) => {
-      for (const scope of new Set(scopes))
-        if (!this.replicas.has(scope)) replaced.set(scope, await loadReplica(tx, scope));
+      const missing = [...new Set(scopes)].filter((scope) => !this.replicas.has(scope));
+      await Promise.all(missing.map(async (scope) => replaced.set(scope, await loadReplica(tx, scope))));
       return this.queue;
     });
   }

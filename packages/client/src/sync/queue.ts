@@ -24,7 +24,8 @@ export function homeScope({ action }: Waiting): string {
 }
 
 export async function loadQueue(tx: StoreTransaction): Promise<Queue> {
-  return { waiting: await tx.list(WAITING), notApplied: await tx.list(NOT_APPLIED) };
+  const [waiting, notApplied] = await Promise.all([tx.list<Waiting>(WAITING), tx.list<NotApplied>(NOT_APPLIED)]);
+  return { waiting, notApplied };
 }
 
 export async function rewriteQueue(
