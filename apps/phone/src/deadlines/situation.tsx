@@ -1,6 +1,7 @@
 import { useSituation } from '@shootday/client/react';
+import type { Day } from '@shootday/core';
 import { createContext, type ReactNode, use } from 'react';
-import { useDay } from '../shoots/shoot-context';
+import { useDay, useFromDay } from '../shoots/shoot-context';
 
 type SituationView = ReturnType<typeof useSituation>;
 
@@ -14,4 +15,10 @@ export function SituationProvider({ children }: { children: ReactNode }): ReactN
 /** The open shoot with its deadlines. */
 export function useDaySituation(): SituationView {
   return use(SituationContext);
+}
+
+/** The open shoot, a frame after each change, for what need not be part of a tap's own answer. */
+export function useDayAfterPaint(): Day {
+  const seen = useDaySituation();
+  return useFromDay((latest) => seen?.situation.day ?? latest);
 }

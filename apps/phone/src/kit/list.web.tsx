@@ -1,16 +1,7 @@
-import { InView } from '@shootday/client/react';
+import { InView, useAfterPaint } from '@shootday/client/react';
+import { keysOf } from '@shootday/core';
 import { defaultRangeExtractor, observeElementRect, type Range, useVirtualizer } from '@tanstack/react-virtual';
-import {
-  cloneElement,
-  memo,
-  type ReactNode,
-  type RefCallback,
-  use,
-  useCallback,
-  useLayoutEffect,
-  useMemo,
-  useState,
-} from 'react';
+import { cloneElement, memo, type ReactNode, use, useCallback, useLayoutEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import type { ListProps } from './list-props';
 import { PressSubject } from './press';
@@ -27,17 +18,18 @@ interface SlotProps<Item> extends Pick<ListProps<Item>, 'draw'> {
   item: Item;
   id: string;
   index: number;
-  measure: RefCallback<HTMLDivElement>;
+  /** While it is set, a row that is drawn stays as it was, and a new one is only a gap of this height. */
+  waitsAs: number | undefined;
 }
 
-function Slot<Item>({ item, id, index, draw, measure }: SlotProps<Item>): ReactNode {
-  return (
-    <div ref={measure} data-index={index} style={SLOT}>
-      <PressSubject value={id}>{draw(item, index)}</PressSubject>
-    </div>
-  );
+function Slot<Item>({ item, id, index, draw, waitsAs }: SlotProps<Item>): ReactNode {
+  if (waitsAs !== undefined) return <div style={{ height: waitsAs }} />;
+  return <PressSubject value={id}>{draw(item, index)}</PressSubject>;
 }
-const KeptSlot = memo(Slot) as typeof Slot;
+const KeptSlot = memo(
+  Slot,
+  (drawn, next) => next.waitsAs !== undefined || keysOf(next).every((name) => drawn[name] === next[name]),
+) as typeof Slot;
 
 /** Changes the range only when few spare rows are left, so that most frames of a scroll render nothing. */
 function steadyRange(): (range: Range) => number[] {
@@ -96,14 +88,22 @@ function Rows<Item>(props: RowsProps<Item>): ReactNode {
     if (scroller && opensAt > 0) rows.scrollToIndex(opensAt, { align: 'start' });
   }, [scroller]);
   const shown = rows.getVirtualItems();
+  // The spare rows follow a change by a frame, so that they never delay those in view.
+  const painted = useAfterPaint(scroller && items) === items;
+  const { startIndex = 0, endIndex = 0 } = rows.range ?? {};
   // Padding stands for the rows that are not drawn, so measuring those that are changes nothing on the page.
   const paddingTop = (shown[0]?.start ?? headerHeight) - headerHeight;
   const paddingBottom = rows.getTotalSize() + headerHeight - (shown[shown.length - 1]?.end ?? headerHeight);
   return (
     <div style={{ ...ROWS, paddingTop, paddingBottom }}>
-      {shown.map(({ key, index }) => {
+      {shown.map(({ key, index, size }) => {
         const item = items[index] as Item;
-        return <KeptSlot key={key} id={keyOf(item)} measure={rows.measureElement} {...{ item, index, draw }} />;
+        const waitsAs = !painted && (index < startIndex || index > endIndex) ? size : undefined;
+        return (
+          <div key={key} ref={rows.measureElement} data-index={index} style={SLOT}>
+            <KeptSlot id={keyOf(item)} {...{ item, index, draw, waitsAs }} />
+          </div>
+        );
       })}
     </div>
   );

@@ -34,6 +34,9 @@ const ALIGNS = StyleSheet.create({
   right: { textAlign: 'right' },
 });
 
+// Without it, a browser works out the direction again whenever the words change.
+const LEFT_TO_RIGHT = { dir: 'ltr' };
+
 export interface TextProps extends NativeTextProps {
   'aria-level'?: number;
   kind?: keyof typeof KINDS;
@@ -54,6 +57,7 @@ export function Text({ kind = 'body', colour = 'ink', align, style, ...props }: 
   return (
     <NativeText
       maxFontSizeMultiplier={growth}
+      {...LEFT_TO_RIGHT}
       {...props}
       style={[KINDS[kind], inks[colour], ALIGNS[align ?? 'left'], style]}
     />

@@ -39,6 +39,7 @@ function useNavigationTheme(): ReactNavigation.Theme {
 
 /** All that is behind sign-in. */
 export function Navigator(): ReactNode {
+  'use memo';
   const client = useClient();
   const container = useNavigationContainerRef();
   const [ready, setReady] = useState(false);

@@ -2,9 +2,9 @@ import { useNow } from '@shootday/client/react';
 import { describePlannedWrap, type Standing, standing } from '@shootday/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useDaySituation } from '../deadlines/situation';
+import { useDayAfterPaint, useDaySituation } from '../deadlines/situation';
 import { BackButton, HStack, SPACE, Stack, Text, TONE_COLOURS, themedStyles, useWindowShape } from '../kit';
-import { useClock, useFromDay } from '../shoots/shoot-context';
+import { useClock } from '../shoots/shoot-context';
 import { useLateWarning } from './use-late-warning';
 
 const useStyles = themedStyles((theme) => ({
@@ -78,7 +78,7 @@ export function StandingHeader(): ReactNode {
   const tablet = shape === 'tablet';
   const now = useNow();
   const seen = useDaySituation();
-  const day = useFromDay((latest) => seen?.situation.day ?? latest);
+  const day = useDayAfterPaint();
   const stands = standing(day, now, seen?.outlook);
   const { projection } = stands;
   const cause = <CauseLine {...stands} />;

@@ -3,8 +3,9 @@ import { rainText, SKY_LABELS, toMs, type WetSpell, wetScenes } from '@shootday/
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import { type ReactNode, useMemo } from 'react';
+import { useDayAfterPaint } from '../deadlines/situation';
 import { Button, Icon, Press, SPACE, TARGET, Text, themedStyles, useSheets } from '../kit';
-import { useClock, useDay } from '../shoots/shoot-context';
+import { useClock } from '../shoots/shoot-context';
 import { CoverSheet } from './cover-sheet';
 
 const useStyles = themedStyles((theme) => ({
@@ -22,7 +23,7 @@ const useStyles = themedStyles((theme) => ({
 function useRain(): { text?: string; spell?: WetSpell; now: number } {
   const now = useNow();
   const clock = useClock();
-  const day = useDay();
+  const day = useDayAfterPaint();
   const wet = useMemo(() => wetScenes(day, now), [day, now]);
   return { now, text: rainText(wet, now, clock), spell: wet[0]?.spell };
 }
