@@ -1,3 +1,4 @@
+import { memoize } from '@shootday/core';
 import type { GridProps } from './grid-props';
 import type { GridState, Update } from './state';
 
@@ -26,10 +27,11 @@ export interface Cursor {
 }
 
 const clamp = (value: number, length: number): number => Math.max(0, Math.min(value, length - 1));
+const setOf = memoize((ids: readonly string[]) => new Set(ids));
 
 export function cursorOf({ rowIds, columns, adding }: GridProps, state: GridState, update: Update): Cursor {
   const { rowId, selection } = state;
-  const saved = new Set(rowIds);
+  const saved = setOf(rowIds);
   const blankId = adding && state.blankId;
   const rows = [...rowIds];
   for (const { id, beforeId = '' } of state.added)

@@ -43,7 +43,8 @@ export const INITIAL_STATE: GridState = { lastIndex: 0, added: [], saving: 0 };
 export function selectedTexts({ columns, rowIds, text }: GridProps, state: GridState): Record<string, string> {
   const column = columns.find(({ key }) => key === state.columnKey);
   const selected = new Set(state.selection?.rowIds ?? [state.rowId]);
-  return Object.fromEntries(rowIds.flatMap((id) => (column && selected.has(id) ? [[id, text(id, column)]] : [])));
+  if (!column) return {};
+  return Object.fromEntries(rowIds.filter((id) => selected.has(id)).map((id) => [id, text(id, column)]));
 }
 
 function dueChange(props: GridProps, state: GridState): Partial<GridState> | undefined {

@@ -130,6 +130,20 @@ export function SheetGrid({
   };
   const canArrange = sheet.move && !locked && !query && !sort;
 
+  // Made here, so that the cursor's moves do not redraw it.
+  const findField = (
+    <TextInput
+      type="search"
+      size="xs"
+      ml="auto"
+      w={{ base: '100%', sm: 160 }}
+      aria-label={`Find in ${title}`}
+      placeholder="Find"
+      leftSection={<Search size={14} />}
+      value={query}
+      onChange={({ target }) => find(target.value)}
+    />
+  );
   const toolbar: GridProps['toolbar'] = (selected, act) => (
     <Group gap={6}>
       <Group className="strip" gap={6}>
@@ -158,7 +172,7 @@ export function SheetGrid({
         )}
         {!locked && (
           <ToolButton icon={Trash2} disabled={selected.length === 0} onClick={act.remove}>
-            Remove {selected.length > 1 ? `${selected.length} rows` : 'row'}
+            {selected.length > 1 ? `Remove ${selected.length} rows` : 'Remove row'}
           </ToolButton>
         )}
         {sort && (
@@ -167,17 +181,7 @@ export function SheetGrid({
           </ToolButton>
         )}
       </Group>
-      <TextInput
-        type="search"
-        size="xs"
-        ml="auto"
-        w={{ base: '100%', sm: 160 }}
-        aria-label={`Find in ${title}`}
-        placeholder="Find"
-        leftSection={<Search size={14} />}
-        value={query}
-        onChange={({ target }) => find(target.value)}
-      />
+      {findField}
     </Group>
   );
 
