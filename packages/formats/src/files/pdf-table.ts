@@ -124,8 +124,8 @@ function rowsOf({ lines, headings = likelyHeadings(lines) }: Block, usualGap: nu
   const usual = rowGap(lines, printed);
   const [firstFull, lastFull] = [printed.findIndex(isFull), printed.findLastIndex(isFull)];
   const rows: Row[] = [];
-  // What stands below a table is prose, whose lines are closer than the table's rows.
-  let isProse = usual === 0;
+  // What stands below a table or between ruled ones is prose, whose lines are closer than the table's rows.
+  let isProse = usual === 0 || printed.every((row, at) => !isFull(row) || lines[at]?.isRow);
   for (const [index, row] of printed.entries()) {
     const [{ gap = 0, isRow = false } = {}, above] = [lines[index], rows.at(-1)];
     const mayWrap = !isProse && index >= firstFull && !isRow && !lines[index - 1]?.isRow;

@@ -117,7 +117,7 @@ function reviewOf(
   question: FileQuestion | undefined,
   { reviewed = [] }: FileChoices,
 ): FileQuestion {
-  const fresh = all.flatMap(({ name }) => (reviewed.includes(name) ? [] : name));
+  const fresh = all.flatMap(({ name, isAccepted }) => (isAccepted || reviewed.includes(name) ? [] : name));
   const accepting = (answer: FileAnswer): FileAnswer => ({ ...answer, reviewed: [...reviewed, ...fresh] });
   const guesses = all.map((guess) => ({ ...guess, answers: guess.answers.map(accepting) }));
   const answers = (question?.answers ?? (fresh[0] ? [{ label: 'That is right' }] : [])).map(accepting);

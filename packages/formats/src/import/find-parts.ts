@@ -235,6 +235,8 @@ function partsOfSheet(table: Table, sheet: number, asked: SheetKind): Part[] {
           .map(restOf)
           .filter(({ cells }) => cells.some(Boolean)),
       };
+    // A table beside a budget may be more costs that were misjudged.
+    if (asked === 'budget' && part.kind !== asked && !part.table.typed) return { ...part, isGuessed: true };
     return part.taken && ONE_AT_A_TIME.includes(asked)
       ? { ...part, taken: asked === 'budget' && !listsIncome(part.table), isGuessed: true }
       : part;

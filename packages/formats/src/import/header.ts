@@ -3,10 +3,12 @@ import type { Table } from '../files/table';
 import { LINE_COLUMNS } from '../sheets/columns/budget';
 import { headingCount, holdsData, isHeadingWord, spelling, spellingsOf } from '../sheets/headings';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
-import { currencySignIn, hasDigit, hasLetter, isPlaceholder } from '../sheets/words';
+import { namesAThirdParty } from '../sheets/trade-words';
+import { currencySignIn, hasDigit, hasLetter, isPlaceholder, mentions } from '../sheets/words';
 import { figureColumns, isTelling } from './samples';
 
 const MIN_EXPORTED = 8;
+const headsContact = mentions('name, phone, tel, cell, mob, email, mail');
 
 /** Whether two rows make one header: both hold headings, and the lower splits a heading of the upper. */
 export function isTwoTier(upper: readonly string[], lower: readonly string[], kind: SheetKind): boolean {
@@ -111,6 +113,7 @@ export function headingsAt({ rows }: Table, kind: SheetKind, headerRow: number):
     group = upper[index] || group;
     if (!lower[index]) return upper[index] ?? '';
     const both = `${group} ${lower[index]}`.trim();
+    if (kind === 'crew' && namesAThirdParty(group) && headsContact(lower[index])) return both;
     return SHEETS[kind].some((column) => spellingsOf(column).includes(spelling(both))) ? both : lower[index];
   });
 }

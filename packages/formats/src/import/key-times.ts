@@ -1,11 +1,36 @@
-import { parseClock, sortBy } from '@shootday/core';
+import { EARLIEST_LIKELY, parseClock, sortBy } from '@shootday/core';
 import type { Table } from '../files/table';
+import { namesCrewCall } from '../sheets/trade-words';
 import { hasDigit, hasLetter, opensWith, wordsOf } from '../sheets/words';
 import { clocksIn } from './facts';
 import type { LooseRow } from './line';
+import { textOfRow } from './quoting';
+import type { Worksheet } from './worksheet';
 
 const MAX_LABEL_WORDS = 4;
+/** As in " time: 10:30 p.m.", after the word "call". */
+const MAX_CALL_LENGTH = 20;
 const isSun = opensWith('sunrise, sunset');
+
+/** The only crew call that stands above a table, with its time after its label or under it. */
+export function callAbove(sheet: Worksheet): { row: number; call: string } | undefined {
+  const above = [...sheet.rowsOutside(), ...sheet.dropped].filter(({ row }) => row < (sheet.lines[0]?.row ?? 0));
+  const [first, another] = above
+    .filter((each) => namesCrewCall(textOfRow(each)))
+    .flatMap(({ row, cells }) => {
+      const [, ...after] = textOfRow({ cells }).toLowerCase().split('call');
+      const beside = after.flatMap((text) => clocksIn(text.slice(0, MAX_CALL_LENGTH))[0] ?? []);
+      const under = above.find((next) => next.row === row + 1)?.cells[
+        cells.findIndex((cell) => cell && namesCrewCall(cell))
+      ];
+      return (beside[0] ? beside : [under ?? '']).map((time) => ({
+        row: beside[0] ? row : row + 1,
+        call: parseClock(time) ?? '',
+      }));
+    })
+    .filter(({ call }) => call);
+  return first && !another && first.call >= EARLIEST_LIKELY ? first : undefined;
+}
 
 /** The schedule of a call sheet that has no table for it: each label, such as "Lunch", with a time in the next cell. */
 export function readKeyTimes(table: Table, loose: readonly LooseRow[]): Table | undefined {

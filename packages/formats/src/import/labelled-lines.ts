@@ -51,7 +51,13 @@ function isSurelyALabel(cell: string, neighbour: string): boolean {
   if (!label) return false;
   const words = wordsOf(label).filter(hasLetter);
   const isUsual = isParticular(words.join(' ')) || (isHeadingWord(label) && isParticular(words.at(-1) ?? ''));
-  return isUsual || cell.startsWith(`${label}:`) || CREW_ROLE.test(label) || (isShouted(label) && isShouted(neighbour));
+  return (
+    isUsual ||
+    (cell === label && isUnitBase(label)) ||
+    cell.startsWith(`${label}:`) ||
+    CREW_ROLE.test(label) ||
+    (isShouted(label) && isShouted(neighbour))
+  );
 }
 
 /** Boxes stand side by side, so a few words before a time are the next one's label. */
@@ -89,8 +95,12 @@ function labelledIn(rows: readonly LooseRow[]): Labelled[] {
         // Across blank cells, a label with its own value opens another box of the call sheet.
         const isAnotherBox = !cells[column + 1] && beside[1] && labelOf(beside[0]?.text ?? '');
         const [near = [], far = []] = isAnotherBox ? [below, beside] : [beside, below];
+        // A box headed "Location" may open with a label of its own for the name.
+        const [inner = '', named] = rows[place + 1]?.cells.slice(column) ?? [];
+        const name =
+          !beside[0] && placeField(label) === 'name' && isTooGeneral(inner) && !labelOf(named ?? '') && named;
         const value =
-          text.slice(label.length).replace(LABEL_END, '') || valueAmong(near, label) || valueAmong(far, label);
+          text.slice(label.length).replace(LABEL_END, '') || name || valueAmong(near, label) || valueAmong(far, label);
         // In a narrow box, an address wraps into the row below.
         const { text: next = '' } = below[0] ?? {};
         const wraps =

@@ -9,7 +9,7 @@ import { fileQuestions } from './file-questions';
 import type { Part } from './find-parts';
 import { type Decisions, missingRows, planImport, type RowImport, stepsOfPlan } from './import-steps';
 import { readInto } from './own-columns';
-import { joinReadings, numberedIn } from './read-parts';
+import { joinReadings, numberedIn, rowsOfKind } from './read-parts';
 import type { KnownMappings, Reading } from './reading';
 
 /** All that a person has decided about an import. */
@@ -65,7 +65,7 @@ export function planFile(
   const outcomes = new Map<unknown, RowImport['outcome']>();
   const [imports, days]: [SheetImport[], FilePlan['days']] = [[], []];
   const [written, unwritten]: [Step[], SheetImport[]] = [[], []];
-  const numbered = numberedIn(parts);
+  const numbered = numberedIn(parts, tables);
 
   // A preview of one sheet needs no steps, and they are slow to make for a long list.
   function steps(): Step[] {
@@ -111,6 +111,7 @@ export function planFile(
         ...choices.corrections?.[index],
         ...numbered,
         loose,
+        earlier: rowsOfKind(readings, kind),
         allDays,
         knownMappings,
       });

@@ -5,7 +5,7 @@ import { KIND_TITLES, type SheetKind } from '../sheets/sheets';
 import type { FileChoices } from './file-questions';
 import { fileQuestions, placeOfPart } from './file-questions';
 import { findParts } from './find-parts';
-import { joinReadings, numberedIn } from './read-parts';
+import { joinReadings, numberedIn, rowsOfKind } from './read-parts';
 import { readTable } from './read-table';
 import type { Problem, Reading, ReadOptions } from './reading';
 import { corrected } from './reading';
@@ -20,20 +20,18 @@ export function readTables(
 ): Reading & { sheet: number } {
   const parts = findParts(tables, kind, options.sheet);
   const { currency, date, check } = options;
-  const shared = { currency, date, check, ...numberedIn(parts) };
+  const shared = { currency, date, check, ...numberedIn(parts, tables) };
   const taken = [...parts.entries()].filter(
     ([index, part]) => part.kind === kind && (options.taken?.[index] ?? part.taken),
   );
-  const readings = new Map(
-    taken.map(([index, { table, loose }], at) => [
+  const readings = new Map<number, Reading>();
+  for (const [index, { table, loose }] of taken) {
+    const corrections = corrected(readings.size === 0 ? options : {}, options.corrections?.[index] ?? {});
+    readings.set(
       index,
-      readTable(table, kind, {
-        ...corrected(at === 0 ? options : {}, options.corrections?.[index] ?? {}),
-        ...shared,
-        loose,
-      }),
-    ]),
-  );
+      readTable(table, kind, { ...corrections, ...shared, loose, earlier: rowsOfKind(readings, kind) }),
+    );
+  }
   const questions = fileQuestions({ tables, parts, readings }, options);
   const [first = readTable({ rows: [] }, kind, options), ...others] = readings.values();
   const reading = joinReadings([first, ...others]);

@@ -172,6 +172,9 @@ export function readTable(table: Table, asked: SheetKind, options: ReadOptions =
     hasDays: sheet.hasDays,
     sources: sheet.lines.map(({ row }) => row),
     problems: sortBy(sheet.problems, ({ row = -1 }) => row),
-    guesses: foldGuesses(sheet.guesses),
+    guesses: foldGuesses(sheet.guesses).map((guess) => ({
+      ...guess,
+      isAccepted: guess.places.length > 0 && guess.places.every(({ row }) => options.rows?.[row]),
+    })),
   };
 }

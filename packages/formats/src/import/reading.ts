@@ -37,6 +37,8 @@ export interface ReadOptions extends Corrections {
   loose?: readonly LooseRow[];
   /** The character that each cast number stands for. */
   characters?: ReadonlyMap<string, string>;
+  /** The rows of the file's earlier tables of this kind, which a budget's last total counts too. */
+  earlier?: readonly SheetRow[];
   /** Reads every day of a schedule, and does not ask which. */
   allDays?: boolean;
   /** The file's locations in order, for a schedule that gives only their numbers. */
@@ -88,6 +90,8 @@ export interface Guess<Alternative = Answer> {
   /** The cells or rows that it is about. */
   places: { row: number; column?: number }[];
   answers: Alternative[];
+  /** It follows from a row that a person chose to import, so it is listed but needs no answer. */
+  isAccepted?: boolean;
 }
 
 const MAX_ROWS_NAMED = 4;

@@ -55,7 +55,9 @@ function swapping({ mapping }: Worksheet, one: number, other: number, label: str
 function keepingWhole({ kind, mapping, lines }: Worksheet, field: string): Answer {
   return {
     label: 'Keep each line whole',
-    mapping: mapping.map((each) => (each === field || each === HEADED[kind] ? each : undefined)),
+    mapping: mapping.map((each) =>
+      [field, HEADED[kind], 'plannedStart', 'planned'].includes(each) ? each : undefined,
+    ),
     cells: Object.fromEntries(lines.map((line) => [cellKey(line.row, mapping.indexOf(field)), textOfRow(line)])),
   };
 }
@@ -136,12 +138,14 @@ function reviewRivals(sheet: Worksheet, index: number, spare: number[]): void {
   const look = (at: number): string[] => couldHold(table, headerRow, at);
   const lengthOf = (at: number): number => samplesBelow(table, headerRow, at).join('').length;
   const saysMore = (at: number): boolean => lengthOf(at) > lengthOf(index) && !headsDetails(headings[at] ?? '');
+  const isPlainlyNamed = field === 'description' && headings[index]?.toLowerCase() === field;
   const rivals = spare.filter(
     (other) =>
       (look(other).includes(field) || (field === 'phone' && sheet.mapping[other] === 'otherPhone')) &&
       (['phone', 'email'].includes(field) ||
         (field === 'description' && saysMore(other)) ||
-        candidatesFor(headings[other] ?? '', other, kind).some(({ column }) => column.field === field)),
+        (!isPlainlyNamed &&
+          candidatesFor(headings[other] ?? '', other, kind).some(({ column }) => column.field === field))),
   );
   if (rivals[0] !== undefined)
     sheet.guess(

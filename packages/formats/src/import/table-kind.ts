@@ -66,6 +66,10 @@ export function kindOf(table: Table, region: Region, asked: SheetKind, isAmongOt
       opensWithHeadings(cells) ||
       (!cells.some((cell) => cell.endsWith(':')) &&
         headingCount(cells, asked) * 2 >= Math.max(4, cells.filter(Boolean).length)));
+  // A bid heads each section's items with the section's own name.
+  const headsCosts = (cells: string[]): boolean =>
+    ['rate', 'planned'].every((field) => mapColumns({ rows: [cells] }, 'budget', 0).includes(field));
+  if (asked === 'budget' && isAmongOthers && opening.some(headsCosts)) return asked;
   const isNextDay = bottom > top && opensNextDay(opening[0]);
   if (isAmongOthers && !opening.some(mayBeHeadings))
     return asked !== 'schedule' && (isNextDay || isTimeline(table, region))

@@ -37,11 +37,20 @@ function gatherDetails(texts: string[]): void {
 /** "Mornings only.", and not "Stem & Co." */
 const endsASentence = (text: string): boolean => text.endsWith('.') && text.split(' ').some(startsInLowerCase);
 
+/** "Director / Producer". */
+const areRoles = (text: string): boolean =>
+  CREW_ROLE.test(text) &&
+  text.split(' / ').every((part) => (CREW_ROLE.test(part) || !part.includes(' ')) && entryIn(part).texts[0] === part);
+/** "CAMERA" or "Contributors". */
+const namesAGroup = (text: string): boolean => isShouted(text) || (text.endsWith('s') && !text.includes(' '));
+
 /** The rows of each run of bare texts that stands over a line of contacts. */
 function stacksIn(texts: string[]): number[][] {
   const entries = texts.map(entryIn);
   const isBare = (row: number): boolean =>
-    Boolean(texts[row]) && entries[row]?.texts[0] === texts[row] && !endsASentence(texts[row] ?? '');
+    Boolean(texts[row]) &&
+    (entries[row]?.texts[0] === texts[row] || areRoles(texts[row] ?? '')) &&
+    !endsASentence(texts[row] ?? '');
   const stacks = entries.flatMap((entry, row) => {
     const stack: number[] = [];
     if (entry.texts[0] || !isReachable(entry)) return [];
@@ -50,7 +59,7 @@ function stacksIn(texts: string[]): number[][] {
   });
   // A line more than the others have is a title or a department.
   const depth = sortBy(stacks, ({ length }) => length)[(stacks.length - 1) >> 1]?.length ?? 0;
-  const isWhole = ([top = 0]: number[]): boolean => texts[top - 1] === '' && !isShouted(texts[top] ?? '');
+  const isWhole = ([top = 0]: number[]): boolean => texts[top - 1] === '' && !namesAGroup(texts[top] ?? '');
   return stacks.map((stack) => (isWhole(stack) ? stack : stack.slice(-depth))).filter(({ length }) => length > 1);
 }
 

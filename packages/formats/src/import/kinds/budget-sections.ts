@@ -76,8 +76,9 @@ export function groupBySection(sheet: Worksheet, totals: ReadonlySet<number>): v
     ({ cells, section = '' }) =>
       cells.findIndex(Boolean) <= sheet.mapping.indexOf('name') && wordsOf(section).length <= MAX_HEAD_WORDS,
   );
+  const hasHalves = heads.filter(({ section = '' }) => isHalfOfTopSheet(section)).length > 1;
   const categoryOf = ({ section = '' }: Line): string =>
-    isIgnored(sheet, section) || [isIncome, isSpending, isHalfOfTopSheet].some((is) => is(section))
+    isIgnored(sheet, section) || isIncome(section) || isSpending(section) || (hasHalves && isHalfOfTopSheet(section))
       ? ''
       : inSentenceCase(section);
   // One head alone is a title. In a list that opens with none, "DIT" and "VFX" are costs with no amount yet.

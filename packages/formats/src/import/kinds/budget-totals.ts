@@ -130,7 +130,7 @@ export function leaveOutTotals(sheet: Worksheet): void {
   findSummingHeads(sheet);
   findSubtotals(sheet);
   let running = 0;
-  const passed = new Set([running]);
+  const passed = new Set([running, -sum(sheet.options.earlier ?? [], ({ planned }) => Number(planned ?? 0))]);
   const unmet: string[] = [];
   const lastTotal = sheet.lines.findLast((line) => isSureTotal(sheet, line));
   let grandTotal: Line | undefined;

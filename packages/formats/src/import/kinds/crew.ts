@@ -1,12 +1,13 @@
-import { EARLIEST_LIKELY, fold, parseClock } from '@shootday/core';
+import { fold, parseClock } from '@shootday/core';
 import { HEADER_DEPTH } from '../../files/limits';
 import { BY_A_HALF, candidatesFor } from '../../sheets/headings';
 import { ADDRESS, cardIn, inSentenceCase, PHONE_NUMBER, squash } from '../../sheets/text-cells';
-import { CREW_ROLE, headsCast, isFirm, isParticular, namesCrewCall } from '../../sheets/trade-words';
-import { hasDigit, isPlaceholder, oneOf, wordsOf } from '../../sheets/words';
+import { CREW_ROLE, headsCast, isFirm, isParticular } from '../../sheets/trade-words';
+import { hasDigit, isPlaceholder, mentions, oneOf, wordsOf } from '../../sheets/words';
 import { entryIn } from '../../typed/crew-line';
 import { clocksIn, contactsIn, hasName, hasStreet } from '../facts';
 import { carryGroups } from '../fill-down';
+import { callAbove } from '../key-times';
 import { interrupts } from '../left-out';
 import type { Line, LooseRow } from '../line';
 import { textOfRow } from '../quoting';
@@ -29,15 +30,15 @@ import {
   splitWantedLines,
   swapNamesAndRoles,
 } from './crew-names';
+import { leaveOutRepeats } from './crew-repeats';
 
 const DEPARTMENT =
   /^(?:(?:production|direction|directing|camera|electrics?|electrical|lighting|grips?|g ?& ?e|sound|audio|art|props|wardrobe|costumes?|hair|make-? ?up|hmu|locations?|transport(ation)?|catering|stunts|[vs]fx|post|video|photo(graphy)?|client|agency|cast|talent|background|extras|crew|other|support|continued|department|dept|team|and|produktion|regie|kamera|licht|ton|maske|kostum|image|son|realisation|produccion|direccion|camara|sonido|arte)\b[\s,&/.+-]*)+$/i;
 const ON_CAMERA =
-  /(^|[/&,] ?| and )((main|principal|supporting) )?(cast|talents?|actors?|artiste?s|background|extras|models|performers|principals)($| ?[/&,]| and )/i;
+  /(^|[/&,] ?| and )((main|principal|supporting) )?(cast|talents?|actors?|artiste?s|background|extras|models|performers|principals|on[ -]camera)($| ?[/&,]| and )/i;
 const isLabel = oneOf('name, contact, role, phone, tel, cell, mobile, email, address, company, agent, agency');
+const namesEveryone = mentions('crew, team');
 const namesAParty = oneOf('bridesmaids, groomsmen, ushers, family, wedding party, bridal party');
-/** As in " time: 10:30 p.m.", after the word "call". */
-const MAX_CALL_LENGTH = 20;
 const MAX_HEAD_WORDS = 3;
 const NAME_FIELDS = ['personName', 'firstName', 'lastName'];
 
@@ -85,19 +86,10 @@ function callAtMakeUp(sheet: Worksheet): void {
 
 /** A list with no calls of its own may give one for everyone above it. */
 function callTogether(sheet: Worksheet): void {
-  const above = [...sheet.rowsOutside(), ...sheet.dropped].filter(({ row }) => row < (sheet.lines[0]?.row ?? 0));
-  const texts = above.map(textOfRow).filter(namesCrewCall);
-  const [time = '', another] = texts.flatMap((text) =>
-    text
-      .toLowerCase()
-      .split('call')
-      .slice(1)
-      .flatMap((after) => clocksIn(after.slice(0, MAX_CALL_LENGTH))[0] ?? []),
-  );
-  const call = parseClock(time);
+  const { call } = callAbove(sheet) ?? {};
   const hasOwn = (line: Line): unknown =>
     sheet.text(line, 'callTime') || line.values.callTime || line.cells.some((cell) => clocksIn(cell)[0]);
-  if (!call || call < EARLIEST_LIKELY || another || sheet.lines.some(hasOwn)) return;
+  if (!call || sheet.lines.some(hasOwn)) return;
   const message = `With no calls in the list, each person is called at ${call}, which stands above it.`;
   if (sheet.assume('calls', message, 'Leave the calls blank'))
     for (const { values } of sheet.lines) values.callTime = call;
@@ -123,17 +115,6 @@ function joinSecondRows(sheet: Worksheet): void {
       return false;
     above.values[field] = values[field];
     return `it is read as ${above.values.personName}’s ${field}`;
-  });
-}
-
-function leaveOutRepeats(sheet: Worksheet): void {
-  const seen = new Set<string>();
-  sheet.lines = sheet.lines.filter((line) => {
-    const { workDate, ...values } = line.values;
-    const key = JSON.stringify(values);
-    if (!seen.has(key) || !(values.email || values.phone || workDate)) return seen.add(key);
-    sheet.note(line, undefined, `Left out: it repeats ${values.personName ?? 'an earlier one'}.`);
-    return false;
   });
 }
 
@@ -205,7 +186,8 @@ export const crew: KindRules = {
       (sheet.table.typed ? typedHeads(sheet).includes(text) : isGrouped(sheet))
     );
   },
-  isFirstSection: (title) => isOnCamera(title) || namesAParty(title),
+  isFirstSection: (title) =>
+    isOnCamera(title) || namesAParty(title) || (DEPARTMENT.test(fold(title)) && !namesEveryone(title)),
   worthOf,
   looksRight: ({ personName = '', role = '', notes }) =>
     !isPersonsName(notes) &&

@@ -80,9 +80,10 @@ export const locations: KindRules = {
   names: ['name'],
   adjust: findNames,
   telling: ['address', 'city', 'postcode', 'parking', 'hospital', 'lat', 'coordinates'],
-  worthOf(row, place, { lines }) {
+  worthOf(row, place, sheet) {
     const isKept = (field: string): boolean =>
-      labelledAs(field, [row]).every((text) => lines.some(({ values }) => String(values[field]).includes(text)));
+      sheet.isUndone(`shared ${field}`) ||
+      labelledAs(field, [row]).every((text) => sheet.lines.some(({ values }) => String(values[field]).includes(text)));
     if (SHARED.some((field) => labelledAs(field, [row]).length > 0))
       return !SHARED.every(isKept) && 'a hospital or parking';
     return place !== 'above' && row.cells.some(hasStreet) && 'an address';

@@ -28,7 +28,8 @@ function numberDays({ lines, dropped }: Worksheet): void {
     const before = breaks.filter(({ row }) => row < line.row).length;
     const text = breaks[before]?.cells.join(' ') ?? '';
     const [, number = before + 1] = DAY_NUMBER.exec(text.slice(0, 25)) ?? [];
-    line.section = [`Day ${number}`, wholeDateIn(text)].filter(Boolean).join(', ');
+    const heading = line.section && !DAY_BREAK.test(line.section) ? line.section : '';
+    line.section = [`Day ${number}`, wholeDateIn(text) || wholeDateIn(heading)].filter(Boolean).join(', ');
   }
 }
 

@@ -4,20 +4,22 @@ import type { SheetRow } from '../../sheets/column';
 import { describeDoubt } from '../../sheets/column';
 import { wholeDateIn } from '../../sheets/dates';
 import { candidatesFor } from '../../sheets/headings';
-import { timesAmong } from '../../sheets/time-cells';
+import { minuteOfDay, timesAmong } from '../../sheets/time-cells';
 import { NUMBERED_SCENE, namesCrewCall } from '../../sheets/trade-words';
 import { hasDigit, hasLetter, isTickBox, isWholeNumber, mentions, oneOf, wordsOf } from '../../sheets/words';
 import { clocksIn, contactsIn } from '../facts';
+import { callAbove } from '../key-times';
 import { interrupts } from '../left-out';
 import type { Line } from '../line';
 import { textOfRow } from '../quoting';
 import type { Mapping } from '../reading';
 import { saysSomething } from '../samples';
-import { loneText, NAMED_TOTAL } from '../sift-rows';
+import { NAMED_TOTAL } from '../sift-rows';
 import { headsNotes } from '../spare-notes';
 import type { KindRules, Worksheet } from '../worksheet';
 import { checkDay, hasOtherTime } from './schedule-checks';
 import { chooseDays, DAY_BREAK, marksADay } from './schedule-days';
+import { joinSlots } from './schedule-slots';
 import { inferTimes, NO_LENGTH, shareStarts, TIME_FIELDS } from './schedule-times';
 import { joinSynopses, nameCast, opensWithSetting, readHeading } from './script';
 
@@ -74,12 +76,12 @@ const isBreak = (sheet: Worksheet, line: Line): boolean =>
   ['lunch', 'travel'].includes(typeFromTitle(line.values.sceneLabel));
 
 /** Its title may end in its length: "LUNCH 1 HR". */
-function timeBreaks(sheet: Worksheet): void {
+function timeBreaks(sheet: Worksheet, anyTimed: boolean): void {
   for (const line of sheet.lines.filter((each) => isBreak(sheet, each))) {
     const words = String(line.values.sceneLabel).replace('(', '').replace(')', '').split(' ');
     const length = words.slice(words.findIndex(hasDigit)).join(' ');
     line.values.plannedMinutes = (hasLetter(length) && parseMinutes(length)) || undefined;
-    if (!line.values.plannedMinutes) sheet.note(line, undefined, NO_LENGTH);
+    if (anyTimed && !line.values.plannedMinutes) sheet.note(line, undefined, NO_LENGTH);
   }
 }
 
@@ -94,6 +96,18 @@ function startAtCall(sheet: Worksheet, lines: readonly Line[]): void {
     sheet.assumeAt(first, undefined, 'call', `It starts at ${call}, the call in the day’s heading.`, 'Give it no start')
   )
     first.values.plannedStart = call;
+}
+
+/** A call sheet gives the crew's call in a box above its schedule. */
+function addCrewCall(sheet: Worksheet): void {
+  const [first, found] = [sheet.lines[0]?.values, callAbove(sheet)];
+  if (!first || !found || sheet.hasDays || sheet.lines.some(({ values }) => values.type === 'crew_call')) return;
+  const { row, call } = found;
+  if (sheet.options.rows?.[row] === false || (first.plannedStart && String(first.plannedStart) <= call)) return;
+  if (!sheet.assume('crew call', `A crew call at ${call} is taken from row ${row + 1}.`, 'Leave the call out')) return;
+  const plannedMinutes = first.plannedStart ? minuteOfDay(String(first.plannedStart)) - minuteOfDay(call) : undefined;
+  const values = { type: 'crew_call', sceneLabel: 'Crew call', plannedStart: call, plannedMinutes, day: first.day };
+  sheet.lines.unshift({ row, cells: [], values });
 }
 
 /** "Lunch" that is merged across a row stands in its first column, which may be that of the scenes' numbers. */
@@ -112,30 +126,36 @@ function readBanners(sheet: Worksheet): void {
 
 /** A conference often names its breaks in another column than its talks. */
 function borrowTitles(sheet: Worksheet): void {
+  const unwanted = new Set<Line>();
   for (const line of sheet.lines) {
     if (!line.values.plannedStart || schedule.names.some((field) => sheet.text(line, field))) continue;
     const isAlone = line.cells.filter(saysSomething).length === 1;
-    const spare = line.cells.find((cell, index) =>
-      isAlone
-        ? saysSomething(cell)
-        : hasLetter(cell) && !isTickBox(cell) && (sheet.mapping[index] ?? 'notes') === 'notes',
+    const spare = line.cells.find(
+      (cell, index) =>
+        !marksADay(sheet.headings[index] ?? '') &&
+        (isAlone
+          ? saysSomething(cell)
+          : hasLetter(cell) && !isTickBox(cell) && (sheet.mapping[index] ?? 'notes') === 'notes'),
     );
+    if (!spare) continue;
+    const isBanner = isAlone && !spare.includes(' ') && ['lunch', 'wrap'].includes(typeFromTitle(spare, true));
     if (
-      !spare ||
+      !isBanner &&
       !sheet.assumeAt(
         line,
-        'sceneLabel',
+        undefined,
         'title',
-        describeDoubt(spare, 'stands in for the missing title'),
+        describeDoubt(spare, 'is read as the title, since that cell is blank'),
         'Leave the row out',
       )
     )
-      continue;
+      unwanted.add(line);
     const field = sheet.mapping[line.cells.indexOf(spare)];
     if (field && isAlone) line.values[field] = undefined;
     line.values.sceneLabel = spare.slice(0, 200);
     if (line.values.notes === line.values.sceneLabel) line.values.notes = undefined;
   }
+  sheet.setAside((line) => unwanted.has(line) && 'it has no title');
 }
 
 /** "Time" is often merged over a start and an end. */
@@ -170,17 +190,6 @@ function timeSentences(sheet: Worksheet): void {
     });
 }
 
-/** A title that is merged down over slots of time is one block, which lasts until the next. */
-function joinSlots(sheet: Worksheet): void {
-  const merges = sheet.table.merges?.filter(({ column }) => sheet.mapping[column] === 'sceneLabel') ?? [];
-  sheet.setAside((line) => {
-    const isSlot = merges[0] && line !== sheet.lines.at(-1) && parseClock(loneText(line) ?? '');
-    return (
-      isSlot && merges.some(({ row, lastRow }) => line.row > row && line.row <= lastRow) && 'the block above goes on'
-    );
-  });
-}
-
 export const schedule: KindRules = {
   names: ['sceneLabel', 'type', 'sceneNumber'],
   telling: [...TIME_FIELDS, 'pageEighths', 'setting', 'timeOfDay'],
@@ -199,11 +208,15 @@ export const schedule: KindRules = {
   isFirstSection: marksADay,
   looksRight: ({ sceneLabel = '' }) => !contactsIn(String(sceneLabel))[0] && !wholeDateIn(String(sceneLabel)),
   worthOf: (row, place, sheet) =>
-    (hasOtherTime(row, place === 'within', sheet) && 'a time') ||
+    (hasOtherTime(row, place === 'within', sheet) &&
+      !(sheet.isUndone('crew call') && callAbove(sheet)?.row === row.row) &&
+      'a time') ||
     (place === 'within' && !marksADay(textOfRow(row)) && interrupts(row, sheet) && 'a title'),
   finish(sheet) {
     const isTimed = (line: Line): boolean =>
       TIME_FIELDS.some((field) => /\d|noon|midnight|^tb/i.test(sheet.text(line, field)));
+    // Until a day is chosen, its column is not known in `prepare`.
+    joinSlots(sheet);
     const anyTimed = sheet.lines.some(isTimed);
     sheet.leaveOut(
       ({ cells }) => DAY_BREAK.test(cells.find(Boolean) ?? '') && !sheet.has('plannedStart') && 'it ends a day',
@@ -226,7 +239,7 @@ export const schedule: KindRules = {
       for (const { values } of sheet.lines) if (opensWithSetting(values)) values.sceneLabel = readHeading(values);
     const days = chooseDays(sheet);
     inferTypes(sheet, days);
-    if (anyTimed) timeBreaks(sheet);
+    timeBreaks(sheet, anyTimed);
     nameCast(sheet);
     for (const { values } of sheet.lines)
       values.location = sheet.options.places?.[Number(values.location) - 1] || values.location;
@@ -236,6 +249,7 @@ export const schedule: KindRules = {
       inferTimes(sheet, lines);
       checkDay(sheet, lines);
     }
+    addCrewCall(sheet);
     for (const line of sheet.lines.filter(({ values }) => values.type === 'wrap')) {
       if (line.values.plannedMinutes) sheet.note(line, undefined, 'It sets the day’s wrap, which has no length.');
       line.values.plannedMinutes = undefined;

@@ -5,6 +5,7 @@ import { isShouted, squash } from '../../sheets/text-cells';
 import type { Line } from '../line';
 import { listed, quoted } from '../quoting';
 import type { KindRules, Worksheet } from '../worksheet';
+import { joinBreakdowns } from './breakdowns';
 import { marksADay } from './schedule-days';
 
 const SETTING = /^(?:(INT\.?\s*[/-]\s*EXT|EXT\.?\s*[/-]\s*INT|I\.?\/E|E\/I)|(INT)|EXT|EST)\b[.\s:-]*/i;
@@ -62,6 +63,7 @@ export function joinSynopses(sheet: Worksheet): void {
     synopses.add(line);
   }
   sheet.setAside((line) => synopses.has(line) && 'it is read as the synopsis of the scene above');
+  if (!sheet.isExport && !sheet.table.holds) joinBreakdowns(sheet);
 }
 
 /** "Int. barn" is a scene's heading, where "Est. wrap" and "Ext shots" are not. */

@@ -1,0 +1,38 @@
+import { parseClock } from '@shootday/core';
+import { HALF_DAY, minuteOfDay, minutesOn } from '../../sheets/time-cells';
+import type { Line } from '../line';
+import { loneText } from '../sift-rows';
+import type { Worksheet } from '../worksheet';
+import { marksADay } from './schedule-days';
+
+/** Where each day has a column, keeps only the chosen day's cells and those merged across the days. */
+function keepChosenDay({ headings, mapping, lines, table }: Worksheet): boolean {
+  const days = headings.flatMap((heading, index) => (marksADay(heading) ? index : []));
+  const own = mapping.indexOf('sceneLabel');
+  if (days.length < 2 || !days.includes(own)) return false;
+  for (const line of lines) {
+    const [first = '', ...later] = days.map((index) => line.cells[index]);
+    line.cells = line.cells.map((cell, index) => (days.includes(index) && !mapping[index] ? '' : cell));
+    if (table.emphasised?.has(first) && !later.some(Boolean)) line.cells[own] = first;
+  }
+  return true;
+}
+
+/** A title that is merged down over slots of time is one block. It lasts until the next, or until a day's free slot. */
+export function joinSlots(sheet: Worksheet): void {
+  const isWeek = keepChosenDay(sheet);
+  const merges = sheet.table.merges?.filter(({ column }) => sheet.mapping[column] === 'sceneLabel') ?? [];
+  const startOf = (line: Line): number => minuteOfDay(parseClock(sheet.text(line, 'plannedStart')) ?? '');
+  let above: Line | undefined;
+  sheet.setAside((line) => {
+    if (!(isWeek || merges[0]) || loneText(line) !== sheet.text(line, 'plannedStart') || Number.isNaN(startOf(line))) {
+      above = line;
+      return false;
+    }
+    if (merges.some(({ row, lastRow }) => line.row > row && line.row <= lastRow))
+      return line !== sheet.lines.at(-1) && 'the block above goes on';
+    if (isWeek && above)
+      above.values.plannedMinutes ??= minutesOn(startOf(above), startOf(line)) % HALF_DAY || undefined;
+    return isWeek && 'the day has nothing then';
+  });
+}
