@@ -154,6 +154,14 @@ function faultsOf({ day }) {
   ];
 }
 
+/** How many meals, rests and adults' calls the day itself warns of. */
+function softMissesOf({ day }, next) {
+  const { atRisk } = outlook({ day, nextDay: next?.day, now: 0 });
+  const isLate = (booking) => !booking.age && (lateCallWarning(day, booking) || isDueOnSetLate(day, booking));
+  const deadlines = atRisk.filter(({ deadline: { kind, people } }) => kind === 'rest' || (kind === 'meal' && !people));
+  return deadlines.length + day.bookings.all().filter(isLate).length;
+}
+
 /** Tries every order through the real action, and takes each back. */
 function someOrderIsRight(shoot, sceneIds, first = []) {
   return ordersOf(sceneIds).some((order) => {
@@ -167,14 +175,16 @@ function someOrderIsRight(shoot, sceneIds, first = []) {
 }
 
 test('an applied plan keeps to the light, minors’ hours, fixed blocks and wrap, or has said that it cannot', async () => {
-  const seen = { named: 0, unplaced: 0 };
+  const seen = { named: 0, unplaced: 0, warned: 0 };
   const property = fc.asyncProperty(films, any('cost', 'change'), async (film, aim) => {
     const { rehearsal, shoots } = build(film);
     const plan = await arrange(problemOf(shoots[0].project, stripboard(shoots[0].project, 0), 0), aim);
     const named = arrangementText(plan, 'USD').sections.find(({ title }) => title === 'Cannot be met')?.lines ?? [];
     rehearsal.act('batch', arrangementStep(id(), plan).args);
 
-    for (const [n, { day, strips }] of plan.days.entries()) {
+    for (const [n, { day, strips, starts, warnings }] of plan.days.entries()) {
+      if (starts) expect(warnings).toHaveLength(softMissesOf(shoots[n], shoots[n + 1]));
+      seen.warned += warnings.length;
       const sceneIds = sceneIdsOf(strips);
       if (named.some((line) => line.startsWith(projectDayName(day)))) {
         seen.named++;
@@ -202,5 +212,5 @@ test('an applied plan keeps to the light, minors’ hours, fixed blocks and wrap
     numRuns: Number(process.env.SIMULATIONS ?? 30),
     endOnFailure: true,
   });
-  expect(Math.min(seen.named, seen.unplaced)).toBeGreaterThan(0);
+  expect(Math.min(...Object.values(seen))).toBeGreaterThan(0);
 });

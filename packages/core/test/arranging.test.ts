@@ -153,6 +153,86 @@ test('a plan that is applied after its day has changed loses no block, and overl
   expect(plan(first)).toEqual(['07:00 Crew call', '07:30 4 Porch', '08:30 1 Kitchen', '09:30 11 Bedroom']);
 });
 
+const moveCall = (shoot, clock) =>
+  shoot.act('block.edit', { id: shoot.block('Crew call').id, set: { plannedStart: shoot.time(clock) } });
+
+test.each([
+  ['a date moved', ({ days }) => days[2].act('shoot.edit', { id: days[2].id, set: { date: '2026-10-20' } })],
+  ['a crew call moved', ({ days }) => moveCall(days[2], '09:00')],
+  ['a day was called off', ({ days }) => days[1].act('callsheet.callOff', { reason: 'Rain' })],
+  ['a scene was pinned', (film) => edit(film, '8', { pinned: true })],
+  ['a scene was omitted', (film) => edit(film, '9', { omitted: true })],
+  ['another device applied it', (film, args) => film.act('batch', args)],
+])('a plan that arrives after %s is refused', async (_, meanwhile) => {
+  const film = rehearseShortFilm();
+  const { args } = arrangementStep(PROJECT_ID, await arrange(problem(film), 'cost'));
+  meanwhile(film, args);
+  expect(() => film.act('batch', args)).toThrow('has changed since this plan was made');
+});
+
+test('a plan still applies after a rename, and again after its undo', async () => {
+  const film = rehearseShortFilm();
+  const { args } = arrangementStep(PROJECT_ID, await arrange(problem(film), 'cost'));
+  edit(film, '8', { title: 'Bar' });
+  film.act('undo', { actionId: film.act('batch', args).actionId });
+  film.act('batch', args, 'ad');
+  expect(plan(film.days[1]).join()).toContain('8 Bar');
+});
+
+/** Day 1 keeps its three scenes, and may run until 23:00. */
+function longFirstDay(...meals) {
+  const film = rehearseShortFilm();
+  const first = film.days[1];
+  first.act('shoot.edit', { id: first.id, set: { wrapTime: first.time('23:00') } });
+  edit(film, '9', { omitted: true });
+  for (const clock of meals)
+    first.act('block.add', { id: idOf(clock), type: 'lunch', plannedStart: first.time(clock), plannedMinutes: 60 });
+  return { film, first };
+}
+const warningsIn = ({ sections }) => sections.find(({ title }) => title === 'Meals, rest and calls')?.lines;
+
+test('meals keep their times while a scene waits for dark, and the interiors do not wait with it', async () => {
+  const { film, first } = longFirstDay('13:00', '18:00');
+  edit(film, '1', { setting: 'EXT', timeOfDay: 'NIGHT' });
+  expect(warningsIn(await applyPlan(film, 'change'))).toBeUndefined();
+  expect(plan(first).slice(1)).toEqual([
+    '07:30 11 Bedroom',
+    '08:30 4 Porch',
+    '13:00 Lunch',
+    '18:00 Lunch',
+    '19:00 1 Kitchen',
+  ]);
+});
+
+test('a plan names the second meal and the rest that it cannot keep', async () => {
+  const { film } = longFirstDay('13:00');
+  edit(film, '4', { setting: 'EXT', timeOfDay: 'NIGHT', minutes: 150 });
+  expect(warningsIn(await applyPlan(film, 'change'))).toEqual([
+    'Day 1 · Mon 12 Oct: work goes on 1 h 30 after a meal is due, rest is 30 min short.',
+  ]);
+});
+
+test.each([
+  ['12:00', ['08:30 11 Bedroom', '09:30 4 Porch'], undefined],
+  [
+    '10:00',
+    ['07:30 4 Porch', '08:30 11 Bedroom'],
+    ['Day 1 · Mon 12 Oct: Ines is needed on set 2 h earlier than called.'],
+  ],
+])(
+  'with wrap at %s, a scene waits for an adult’s sent call, or the plan names them',
+  async (wrap, scenes, warnings) => {
+    const { film, first } = longFirstDay();
+    edit(film, '4', { characterIds: [idOf('June')], pinned: true });
+    edit(film, '1', { characterIds: [idOf('Eli')] });
+    first.act('callsheet.send');
+    first.act('shoot.edit', { id: first.id, set: { wrapTime: first.time(wrap) } });
+    film.act('person.edit', { id: idOf('Luis'), set: { unavailable: ['2026-10-12'] } });
+    expect(warningsIn(await applyPlan(film, 'change'))).toEqual(warnings);
+    expect(plan(first)).toEqual(['07:00 Crew call', ...scenes]);
+  },
+);
+
 test('a split scene shares its minutes, shots and pages, and is whole again when its parts meet', () => {
   const film = rehearseShortFilm();
   const [, first, second] = film.days;

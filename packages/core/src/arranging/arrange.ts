@@ -4,13 +4,15 @@ import { type ProjectDay, projectDayName } from '../projects/project';
 import { sortBy, sum } from '../records/lists';
 import { projectScope } from '../records/scopes';
 import { type Aim, anneal } from './anneal';
+import { dayAsSeen, sceneAsSeen } from './as-seen';
 import type { BoardStrip } from './board';
 import { DayPlanner } from './day-planner';
 import { faultsOn, holdDaysOf } from './drop-effects';
 import { type Starts, startsOf } from './lay-out';
 import { NO_DAY, type Problem } from './problem';
+import { warningsOf, withSoftLimits } from './soft-limits';
 import { Tally } from './tally';
-import { isMove } from './timeline';
+import { countMoves } from './timeline';
 
 export type { Aim };
 
@@ -23,6 +25,8 @@ export interface Arrangement {
     starts?: Starts;
     /** The limits that it still passes, because of work that must stay on it. */
     faults: string[];
+    /** The meals, rest and adults' calls that its new times miss. */
+    warnings: string[];
   }[];
   moved: { strip: BoardStrip; to?: ProjectDay }[];
   unplaced: { strip: BoardStrip; reason: string }[];
@@ -65,21 +69,21 @@ function whyUnplaced(problem: Problem, tally: Tally, planners: DayPlanner[], ind
 }
 
 function plannedDay(problem: Problem, tally: Tally, planner: DayPlanner, at: number): Arrangement['days'][number] {
-  const { day } = problem.days[at] as Problem['days'][number];
+  const { day, open, underWayAt } = problem.days[at] as Problem['days'][number];
   const work = tally.workOn(at);
-  const { layout, stands } = planner.plan(work, 'thorough');
+  const { layout: found, isUnchanged } = planner.plan(work, 'thorough');
+  const isRetimed = !isUnchanged && day.status === 'planned';
+  const layout = isRetimed && open && underWayAt === undefined ? withSoftLimits(found) : found;
   return {
     day,
-    strips: (stands ? work : planner.inRunningOrder(work, layout)).map(({ strip }) => strip),
-    starts: stands || day.status !== 'planned' ? undefined : startsOf(layout),
+    strips: (isUnchanged ? work : planner.inRunningOrder(work, layout)).map(({ strip }) => strip),
+    starts: isRetimed ? startsOf(layout) : undefined,
     faults: planner.faults(layout),
+    warnings: isRetimed ? warningsOf(layout) : [],
   };
 }
 
-function movesIn(strips: BoardStrip[]): number {
-  const places = strips.flatMap(({ scene }) => scene.locationId ?? []);
-  return places.filter((place, index) => isMove(places[index - 1], place)).length;
-}
+const movesIn = (strips: BoardStrip[]): number => countMoves(strips.map(({ scene }) => scene.locationId));
 
 /** It changes nothing. The same problem always gives the same arrangement. */
 export async function arrange(
@@ -94,7 +98,11 @@ export async function arrange(
   const otherwise = figuresOf(problem, tally);
   tally.putAll(best);
   const planners = days.map((_, at) => new DayPlanner(problem, at));
-  const planned = planners.map((planner, at) => plannedDay(problem, tally, planner, at));
+  const planned: Arrangement['days'] = [];
+  for (const [at, planner] of planners.entries()) {
+    planned.push(plannedDay(problem, tally, planner, at));
+    await pause();
+  }
   const figures = { ...figuresOf(problem, tally), moves: sum(planned, ({ strips }) => movesIn(strips)) };
   const toTell = cast.flatMap(({ name }, who) => (tally.isCallChanged(who) ? name : []));
   const unplaced: Arrangement['unplaced'] = [];
@@ -130,7 +138,13 @@ export function changesAnything({ moved, days }: Arrangement): boolean {
 export function arrangementStep(projectId: string, { days, moved }: Arrangement): Step {
   // A day under way takes scenes in the order that they arrive.
   const inOrder = days.flatMap(({ strips }) => strips);
+  const changed = days.filter(({ day, starts }) => starts || moved.some(({ to }) => to === day));
+  const seen = {
+    days: changed.map(({ day }) => dayAsSeen(day)),
+    scenes: moved.map(({ strip }) => sceneAsSeen(strip.scene)),
+  };
   const actions = [
+    step('project.checkUnchanged', seen, projectScope(projectId)),
     ...sortBy(moved, ({ strip }) => inOrder.indexOf(strip)).map(({ strip, to }) => ({
       ...moveStep(strip, to?.id),
       projectId,

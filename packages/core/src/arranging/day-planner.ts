@@ -1,20 +1,22 @@
 import { groupBy, sortBy, sum } from '../records/lists';
 import { hasWorkLeft } from '../scenes/scene-state';
 import { type DayShape, type Item, isMovableScene } from './day-shape';
-import { type Effort, OrderSearch } from './find-order';
-import { NEVER } from './hours';
+import { type Effort, findOrder } from './find-order';
 import { lightBetween } from './light';
+import { NEVER } from './minutes';
 import { faultsOf, overrunOf } from './overrun';
 import { isCalled, type Problem, type Work } from './problem';
-import { type Layout, put, slotsOf, Timeline } from './timeline';
+import { append, type Layout, slotsOf, Timeline } from './timeline';
+
+/** What draws a scene towards the end of its day, or below 0, the start. Dawn is the opposite of dusk. */
+const LATENESS = { limitedHours: -2, daylight: -1, dusk: 10, darkness: 100 };
 
 /** Some work, laid out on a day. */
 interface DayPlan {
   layout: Layout;
   /** The minutes by which it passes the day's limits, beyond what the work that must stay there already does. */
   excess: number;
-  /** The day is already just so. */
-  stands: boolean;
+  isUnchanged: boolean;
 }
 
 /** Finds the order and times in which one day can shoot a choice of the work. */
@@ -57,15 +59,15 @@ export class DayPlanner {
 
   /** A day that keeps its scenes also keeps its times, unless others are better. */
   plan(work: readonly Work[], effort: Effort): DayPlan {
-    const allowed = this.allowance();
+    const allowed = this.unavoidableOverrun();
     const layout = this.withoutRetiming(work);
-    const kept = layout && { layout, excess: Math.max(0, overrunOf(layout) - allowed), stands: this.isSame(work) };
+    const kept = layout && { layout, excess: Math.max(0, overrunOf(layout) - allowed), isUnchanged: this.isSame(work) };
     if (kept && (kept.excess === 0 || this.day.underWayAt !== undefined || !this.day.open)) return kept;
 
-    const search = new OrderSearch(this.shape, this.inPreferredOrder(work), allowed, effort);
+    const search = findOrder(this.shape, this.inPreferredOrder(work), { effort, allowed });
     const excess = Math.max(0, search.overrun - allowed);
     this.tries += search.tries;
-    return kept && kept.excess <= excess ? kept : { layout: search.best, excess, stands: false };
+    return kept && kept.excess <= excess ? kept : { layout: search.layout, excess, isUnchanged: false };
   }
 
   /** The limits that it passes, in words. Without a layout, it is the day as it stands. */
@@ -81,13 +83,13 @@ export class DayPlanner {
   }
 
   /** The overrun of the work that must stay, in its best order. */
-  private allowance(): number {
+  private unavoidableOverrun(): number {
     if (this.unavoidable === undefined) {
       const staying = this.present.filter(({ fixed }) => fixed);
       const kept = this.withoutRetiming(staying);
       const retimed =
         this.day.underWayAt === undefined
-          ? new OrderSearch(this.shape, this.inPreferredOrder(staying), 0, 'nearest').overrun
+          ? findOrder(this.shape, this.inPreferredOrder(staying), { effort: 'nearest' }).overrun
           : NEVER;
       this.unavoidable = Math.min(retimed, kept ? overrunOf(kept) : NEVER);
     }
@@ -129,9 +131,9 @@ export class DayPlanner {
     // With no tap from the set, the day is taken to be on time.
     const resumes = day.status === 'live' ? now : 0;
     let last = timeline.open(running?.plannedStart ?? start);
-    if (running) last = put(last, { ...running, minutes: Math.max(running.minutes, now - running.plannedStart) });
-    for (const item of staying) last = put(last, item, Math.max(resumes, item.plannedStart));
-    for (const item of scenes) if (!staying.includes(item)) last = put(last, item, now);
+    if (running) last = append(last, { ...running, minutes: Math.max(running.minutes, now - running.plannedStart) });
+    for (const item of staying) last = append(last, item, Math.max(resumes, item.plannedStart));
+    for (const item of scenes) if (!staying.includes(item)) last = append(last, item, now);
     return { timeline, last };
   }
 
@@ -142,8 +144,9 @@ export class DayPlanner {
   private inPreferredOrder(work: readonly Work[]): Item[] {
     const isNew = ({ day }: Work): boolean => day !== this.at;
     const lateness = (each: Work): number => {
-      if (each.light === 'darkness') return 100;
-      return 10 * each.twilight - (this.itemOf(each)?.people.length ? 2 : Number(each.light === 'daylight'));
+      if (each.light === 'darkness') return LATENESS.darkness;
+      const need = this.itemOf(each)?.people.length ? 'limitedHours' : each.light;
+      return each.twilight * LATENESS.dusk + (need ? LATENESS[need] : 0);
     };
     const byLocation = (some: readonly Work[]): Work[][] => [...groupBy(some, ({ location }) => location).values()];
     const first = isCalled(this.day.day) ? work.filter((each) => !isNew(each)) : [];

@@ -4,10 +4,18 @@ import { type ProjectDay, USUAL_MOVE_MINUTES } from '../projects/project';
 import type { Project } from '../records/scopes';
 import { type Scene, sceneName } from '../scenes/scene';
 import { BLOCK_TYPE_LABELS, type Block, isRunning, isUntouched } from '../schedule/block';
-import { type Hours, hoursOn, NEVER } from './hours';
-import { inMinutes, type Light, lightNeeded, type Sun, sunsOn } from './light';
+import { type Hours, hoursOn } from './hours';
+import { type Light, lightNeeded, type Sun, sunsOn, twilightOf } from './light';
+import { inMinutes, NEVER } from './minutes';
 
 const USUAL_MINUTES_TO_LUNCH = 6 * 60;
+const NO_OUTLINE: DayOutline = { blocks: [], people: [], ageBands: [] };
+
+/** An adult's call that was typed or sent. */
+export interface Call {
+  name: string;
+  onSet: number;
+}
 
 /** A block, or a scene that would become one, with all that decides its time. */
 export interface Item {
@@ -25,7 +33,10 @@ export interface Item {
   place: string | undefined;
   sun: Sun | undefined;
   light: Light | undefined;
+  twilight: number;
+  /** Those of its people whose hours are limited. */
   people: Hours[];
+  calls: Call[];
 }
 
 /** What a day gives to any scenes that are laid out on it. */
@@ -36,6 +47,10 @@ export interface DayShape {
   /** The first meal, unless it has begun, and when it is due. */
   lunch: Item | undefined;
   lunchDue: number;
+  /** As the day's deadlines have them, grace included. Each is `NEVER` if it is not watched. */
+  firstMealBy: number;
+  minutesBetweenMeals: number;
+  restFrom: number;
   moveMinutes: number;
   usualSun: Sun;
   suns: Sun[];
@@ -52,20 +67,32 @@ export interface DayShape {
   itemFor(scene: Scene, minutes: number): Item;
 }
 
-const isLunch = ({ type }: Pick<Block, 'type'>): boolean => type === 'lunch';
+export const isLunch = ({ type }: Pick<Block, 'type'>): boolean => type === 'lunch';
 export const needs = ({ people }: Item, hours: Hours): boolean => people.length > 0 && people.includes(hours);
 export const isMovableScene = ({ isScene, fixed }: Item): boolean => isScene && !fixed;
 
+function crewCallOf({ start, outline }: Pick<ProjectDay, 'start' | 'outline'>): number {
+  return inMinutes(outline?.blocks.find(({ type }) => type === 'crew_call')?.plannedStart ?? start);
+}
+
 export function dayShapeOf(
   project: Project,
-  day: Pick<ProjectDay, 'date' | 'timeZone' | 'wrapTime' | 'start'>,
-  outline: DayOutline = { blocks: [], people: [], ageBands: [] },
+  day: Pick<ProjectDay, 'date' | 'timeZone' | 'wrapTime' | 'start' | 'outline'>,
+  nextDay?: ProjectDay,
 ): DayShape {
-  const { blocks, firstMealMinutes = USUAL_MINUTES_TO_LUNCH } = outline;
+  const { outline = NO_OUTLINE } = day;
+  const { blocks, firstMealMinutes, nextMealMinutes, graceMinutes = 0, restMinutes } = outline;
+  const calls = new Map(
+    outline.calls?.map(({ personId, onSetTime }) => [
+      personId,
+      { name: project.people.get(personId)?.name ?? '', onSet: inMinutes(onSetTime) },
+    ]),
+  );
   const { usual, byPlace } = sunsOn(project, day);
   const hours = hoursOn(project, day, outline);
   function itemOf({ id, type, sceneId, plannedStart, plannedMinutes, fixed, mustEndBy }: OutlineBlock): Item {
     const scene = project.scenes.get(sceneId);
+    const personIds = scene && hours.size + calls.size > 0 ? peopleIn(project, scene) : [];
     return {
       id,
       name: scene ? sceneName(scene) : BLOCK_TYPE_LABELS[type],
@@ -79,7 +106,9 @@ export function dayShapeOf(
       place: scene?.locationId,
       sun: byPlace.get(scene?.locationId),
       light: scene && lightNeeded(scene),
-      people: scene && hours.size > 0 ? peopleIn(project, scene).flatMap((personId) => hours.get(personId) ?? []) : [],
+      twilight: scene ? twilightOf(scene) : 0,
+      people: personIds.flatMap((personId) => hours.get(personId) ?? []),
+      calls: personIds.flatMap((personId) => calls.get(personId) ?? []),
     };
   }
 
@@ -94,7 +123,10 @@ export function dayShapeOf(
     start: ahead[0]?.plannedStart ?? inMinutes(day.start),
     wrap: inMinutes(day.wrapTime),
     lunch: past.some(isLunch) ? undefined : ahead.find(isLunch),
-    lunchDue: inMinutes(day.start) + firstMealMinutes,
+    lunchDue: inMinutes(day.start) + (firstMealMinutes || USUAL_MINUTES_TO_LUNCH),
+    firstMealBy: firstMealMinutes ? crewCallOf(day) + firstMealMinutes + graceMinutes : NEVER,
+    minutesBetweenMeals: nextMealMinutes ? nextMealMinutes + graceMinutes : NEVER,
+    restFrom: nextDay && restMinutes ? crewCallOf(nextDay) - restMinutes : NEVER,
     moveMinutes: project.details.moveMinutes ?? USUAL_MOVE_MINUTES,
     usualSun: usual,
     suns: [...new Set([usual, ...byPlace.values()])],

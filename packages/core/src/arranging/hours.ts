@@ -9,10 +9,7 @@ import { memoizeRows } from '../records/memoize';
 import type { Project } from '../records/scopes';
 import type { Shoot } from '../shoots/shoot';
 import { instantAt, nextInstantAt } from '../time';
-import { inMinutes } from './light';
-
-/** Some 1,900 years of minutes. Infinity would take the search's sums out of small integers. */
-export const NEVER = 1e9;
+import { inMinutes, NEVER } from './minutes';
 
 /** When a minor, or someone with a hard out, can be on set. */
 export interface Hours {

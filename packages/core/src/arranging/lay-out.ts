@@ -66,10 +66,10 @@ export function retime(day: MutableDay, starts: Starts): void {
 export function layOut(day: MutableDay, project: Project, sceneIds: readonly string[]): void {
   const [first] = workBlocks(day);
   if (!first) return;
-  const shape = dayShapeOf(project, { ...day.shoot, start: first.plannedStart }, outlineOf(day));
+  const shape = dayShapeOf(project, { ...day.shoot, start: first.plannedStart, outline: outlineOf(day) });
   const scenes = sortBy(shape.ahead.filter(isMovableScene), ({ id }) => {
     const place = sceneIds.indexOf(day.blocks.get(id)?.sceneId ?? '');
     return place < 0 ? sceneIds.length : place;
   });
-  retime(day, startsOf(layOutInOrder(shape, scenes, false)));
+  retime(day, startsOf(layOutInOrder(shape, scenes, 'no calls')));
 }

@@ -5,7 +5,8 @@ import { type Daylight, sunAt } from '../schedule/daylight';
 import { pinOf } from '../shoots';
 import type { Shoot } from '../shoots/shoot';
 import { fold } from '../text';
-import { DAY, instantAt, MINUTE, type Moment, toMs } from '../time';
+import { instantAt } from '../time';
+import { inMinutes, MINUTES_A_DAY } from './minutes';
 
 type Heading = Pick<Scene, 'setting' | 'timeOfDay'>;
 
@@ -30,10 +31,6 @@ export function twilightOf(scene: Heading): number {
   const time = isExterior(scene) ? fold(scene.timeOfDay ?? '') : '';
   return Number(/dusk|sunset|evening|twilight|golden|magic/.test(time)) - Number(/dawn|sunrise/.test(time));
 }
-
-/** Laying out counts time in minutes since 1970. */
-export const inMinutes = (moment: Moment): number => (toMs(moment) / MINUTE) | 0;
-export const MINUTES_A_DAY = DAY / MINUTE;
 
 export type Sun = Record<'sunrise' | 'sunset', number>;
 

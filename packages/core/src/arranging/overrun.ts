@@ -1,7 +1,8 @@
 import { formatMinutes } from '../time';
 import { type Item, needs } from './day-shape';
-import { type Hours, NEVER } from './hours';
-import { type Light, lightBetween, MINUTES_A_DAY } from './light';
+import type { Hours } from './hours';
+import { type Light, lightBetween } from './light';
+import { MINUTES_A_DAY, NEVER } from './minutes';
 import type { Layout, Slot, Timeline } from './timeline';
 
 const WORDING = {
@@ -63,7 +64,7 @@ function personsOverrun({ timeline, last }: Layout, hours: Hours, left: readonly
 }
 
 /** The soonest that the scenes which are left can end, or just those that need this light. */
-function soonestEnd({ timeline, last }: Layout, left: readonly Item[], light?: Light): number {
+export function soonestEnd({ timeline, last }: Layout, left: readonly Item[], light?: Light): number {
   const places: string[] = [];
   let minutes = 0;
   let ready = NEVER;
@@ -75,10 +76,11 @@ function soonestEnd({ timeline, last }: Layout, left: readonly Item[], light?: L
   }
   if (ready === NEVER) return light ? 0 : last.free;
   const { shortestMove, others } = timeline;
-  const mustLeave = last.scenes > 0 && last.place !== undefined && places.length > 0 && !places.includes(last.place);
+  const mustLeave =
+    last.scenesPlaced > 0 && last.place !== undefined && places.length > 0 && !places.includes(last.place);
   minutes += Math.max(0, places.length - 1) * shortestMove;
   let end = last.free + minutes + (mustLeave ? shortestMove : 0);
-  for (let index = last.others; index < others.length; index++) {
+  for (let index = last.othersPlaced; index < others.length; index++) {
     const { item, latest } = others[index] as Timeline['others'][number];
     if (!light || latest < end) end += item.minutes;
   }

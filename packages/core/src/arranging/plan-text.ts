@@ -34,9 +34,9 @@ export function arrangementText(
     if (!starts || moved.some(({ strip }) => strip.shootId === day.id)) return [];
     return line(`${projectDayName(day)} gets new times`, strips.map(({ scene }) => sceneName(scene)).join(', '));
   });
-  const unmet = days.flatMap(({ day, faults }) =>
-    faults.length > 0 ? `${projectDayName(day)}: ${faults.join(', ')}.` : [],
-  );
+  const byDay = (list: 'faults' | 'warnings'): string[] =>
+    days.flatMap((each) => (each[list].length > 0 ? `${projectDayName(each.day)}: ${each[list].join(', ')}.` : []));
+  const unmet = byDay('faults');
   const effect =
     saving === 0
       ? `Moves ${count(moved.length, 'scene')}`
@@ -66,6 +66,7 @@ export function arrangementText(
         warns: true,
         lines: unplaced.map(({ strip, reason }) => `${sceneName(strip.scene)}. ${reason}`),
       },
+      { title: 'Meals, rest and calls', warns: true, lines: byDay('warnings') },
       {
         title: 'Must be told',
         warns: true,

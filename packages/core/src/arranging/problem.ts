@@ -7,8 +7,8 @@ import type { Scene } from '../scenes/scene';
 import { DAY, minutesBetween, toMs } from '../time';
 import type { Board, BoardDay, BoardStrip } from './board';
 import { type DayShape, dayShapeOf } from './day-shape';
-import { NEVER } from './hours';
-import { inMinutes, type Light, lightBetween, lightNeeded, twilightOf } from './light';
+import { type Light, lightBetween, lightNeeded, twilightOf } from './light';
+import { inMinutes, NEVER } from './minutes';
 
 // A project as numbers. Days, cast and locations are known by their places in these lists.
 
@@ -91,7 +91,8 @@ export function problemOf(project: Project, board: Board, now: number): Problem 
   const lastBegun = board.days.map(({ day }) => day.status !== 'planned').lastIndexOf(true);
   const days = board.days.map((boardDay) => {
     const { day, open } = boardDay;
-    const shape = dayShapeOf(project, day, day.outline);
+    const nextDay = board.days.find((later) => later.open && later.day.outline && later.day.date > day.date);
+    const shape = dayShapeOf(project, day, nextDay?.day);
     const most = (light: Light): number =>
       Math.max(...shape.suns.map((sun) => lightBetween(light, sun, inMinutes(day.start), shape.wrap)));
     const isPassed = day.date < (board.days[lastBegun]?.day.date ?? '');

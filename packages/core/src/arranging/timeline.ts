@@ -1,7 +1,8 @@
 import { sortBy } from '../records/lists';
 import { type DayShape, type Item, isMovableScene, needs } from './day-shape';
-import { type Hours, NEVER } from './hours';
+import type { Hours } from './hours';
 import { type Sun, whenLit } from './light';
+import { NEVER } from './minutes';
 
 // How scenes are laid out on a day. A drop writes these times, and the search tries them.
 
@@ -16,11 +17,13 @@ export interface Slot {
   place: string | undefined;
   /** For a fixed block, how late the company would get to it. */
   clash: number;
-  /** How many of each it has placed. */
-  scenes: number;
-  others: number;
-  travels: number;
+  scenesPlaced: number;
+  othersPlaced: number;
+  travelsPlaced: number;
 }
+
+/** Which of the calls that were typed or sent a scene waits for. */
+export type WaitsFor = 'no calls' | 'minors' | 'everyone';
 
 /** A block that scenes are laid out around. */
 interface Other {
@@ -32,23 +35,31 @@ interface Other {
   /** The next fixed scene's place, and when work anywhere else must end to get there. */
   nextPlace: string | undefined;
   leaveBy: number;
+  /** Its own minutes, and those of the others after it. */
+  minutesLeft: number;
 }
 
 export const isMove = (from: string | undefined, to: string | undefined): boolean =>
   from !== to && from !== undefined && to !== undefined;
+
+export function countMoves(places: readonly (string | undefined)[]): number {
+  const known = places.filter((place) => place !== undefined);
+  return known.filter((place, index) => isMove(known[index - 1], place)).length;
+}
 
 function othersOf({ ahead, lunch, lunchDue, moveMinutes }: DayShape, travels: readonly Item[]): Other[] {
   const items = ahead.filter((item) => !isMovableScene(item) && !travels.includes(item));
   const others: Other[] = [];
   for (const item of items.reverse()) {
     const { fixed, place, plannedStart, minutes } = item;
-    const { latest = NEVER, leaveBy = NEVER, nextPlace } = others[0] ?? {};
+    const { latest = NEVER, leaveBy = NEVER, minutesLeft = 0, nextPlace } = others[0] ?? {};
     others.unshift({
       item,
       dueAt: fixed || item === lunch ? NEVER : plannedStart,
       latest: fixed ? plannedStart : Math.min(latest - minutes, item === lunch ? lunchDue : NEVER),
       nextPlace: place ?? nextPlace,
       leaveBy: place ? plannedStart - moveMinutes : leaveBy - minutes,
+      minutesLeft: minutesLeft + minutes,
     });
   }
   return others;
@@ -57,6 +68,11 @@ function othersOf({ ahead, lunch, lunchDue, moveMinutes }: DayShape, travels: re
 function goesBefore({ dueAt, latest, nextPlace, leaveBy }: Other, scene: Item, start: number): boolean {
   const end = start + scene.minutes;
   return dueAt <= start || latest < end || (leaveBy < end && isMove(scene.place, nextPlace));
+}
+
+/** While a scene waits, a block before it comes as near to its own time as the wait allows. */
+function startWhileWaiting({ item, dueAt, latest, leaveBy, minutesLeft }: Other, waitEnds: number): number {
+  return Math.min(dueAt, latest, leaveBy, item.mustEndBy - item.minutes, waitEnds - minutesLeft);
 }
 
 /** Lays these scenes out on a day, one at a time, using so many of its travel blocks for company moves. */
@@ -72,7 +88,7 @@ export class Timeline {
     readonly shape: DayShape,
     scenes: readonly Item[],
     travelCount: number,
-    private readonly waitsForSettledCalls = true,
+    private readonly waitsFor: WaitsFor = 'minors',
   ) {
     this.travels = shape.travels.slice(0, travelCount);
     this.shortestMove = Math.min(shape.moveMinutes, ...this.travels.map(({ minutes }) => minutes));
@@ -93,51 +109,54 @@ export class Timeline {
       free: start,
       place,
       clash: 0,
-      scenes: 0,
-      others: 0,
-      travels: 0,
+      scenesPlaced: 0,
+      othersPlaced: 0,
+      travelsPlaced: 0,
     };
   }
 
   /** Adds a scene, after the blocks that are due, its company move, and any wait for its light or its minors. */
   add(from: Slot, scene: Item): Slot {
-    for (let last = from; ; last = this.addOther(last)) {
+    for (let last = from; ;) {
       const moves = isMove(last.place, scene.place);
-      const travel = moves ? this.travels[last.travels] : undefined;
+      const travel = moves ? this.travels[last.travelsPlaced] : undefined;
       // The first scene's start already allows for a move before it.
-      const moving = travel?.minutes ?? (moves && last.scenes > 0 ? this.shape.moveMinutes : 0);
+      const moving = travel?.minutes ?? (moves && last.scenesPlaced > 0 ? this.shape.moveMinutes : 0);
       const start = this.whenReady(scene, last.free + moving);
-      const other = this.others[last.others];
-      if (other && goesBefore(other, scene, start)) continue;
-      return put(travel ? { ...put(last, travel), travels: last.travels + 1 } : last, scene, start);
+      const other = this.others[last.othersPlaced];
+      if (other && goesBefore(other, scene, start))
+        last = this.addOther(last, startWhileWaiting(other, start - moving));
+      else
+        return append(travel ? { ...append(last, travel), travelsPlaced: last.travelsPlaced + 1 } : last, scene, start);
     }
   }
 
   /** Adds the blocks that are left, at about their times. */
   close(from: Slot): Slot {
     let last = from;
-    for (const { item, latest } of this.others.slice(from.others))
+    for (const { item, latest } of this.others.slice(from.othersPlaced))
       last = this.addOther(last, item.plannedStart > latest ? undefined : item.plannedStart);
     return last;
   }
 
-  whenReady({ people, light, sun = this.sun, minutes }: Item, free: number): number {
+  whenReady({ people, calls, light, sun = this.sun, minutes }: Item, free: number): number {
     let ready = free;
     for (const { from, isSettled } of people)
-      if (!isSettled || this.waitsForSettledCalls) ready = Math.max(ready, from);
+      if (!isSettled || this.waitsFor !== 'no calls') ready = Math.max(ready, from);
+    if (this.waitsFor === 'everyone') for (const { onSet } of calls) ready = Math.max(ready, onSet);
     return light ? whenLit(light, sun, ready, minutes, this.shape.wrap) : ready;
   }
 
   private addOther(last: Slot, notBefore?: number): Slot {
-    const { item } = this.others[last.others] as Other;
-    const slot = put(last, item, notBefore, isMove(last.place, item.place) ? this.shape.moveMinutes : 0);
-    slot.others++;
+    const { item } = this.others[last.othersPlaced] as Other;
+    const slot = append(last, item, notBefore, isMove(last.place, item.place) ? this.shape.moveMinutes : 0);
+    slot.othersPlaced++;
     return slot;
   }
 }
 
-export function put(previous: Slot, item: Item, notBefore = previous.free, moveMinutes = 0): Slot {
-  const { free, place, scenes, others, travels } = previous;
+export function append(previous: Slot, item: Item, notBefore = previous.free, moveMinutes = 0): Slot {
+  const { free, place, scenesPlaced, othersPlaced, travelsPlaced } = previous;
   const start = item.fixed ? item.plannedStart : Math.max(free, notBefore);
   return {
     item,
@@ -146,9 +165,9 @@ export function put(previous: Slot, item: Item, notBefore = previous.free, moveM
     free: Math.max(free, start + item.minutes),
     place: item.place ?? place,
     clash: item.fixed ? Math.max(0, free + moveMinutes - start) : 0,
-    scenes: scenes + Number(item.isScene),
-    others,
-    travels,
+    scenesPlaced: scenesPlaced + Number(item.isScene),
+    othersPlaced,
+    travelsPlaced,
   };
 }
 
@@ -170,10 +189,10 @@ export function slotsOf({ last }: Layout): { item: Item; start: number }[] {
  * Runs the scenes end to end in this order, with time for each company move. Lunch comes before the scene that would
  * make it late, and every other block stays at about its time, as does a travel block that no move needs.
  */
-export function layOutInOrder(shape: DayShape, scenes: readonly Item[], waitsForSettledCalls = true): Layout {
+export function layOutInOrder(shape: DayShape, scenes: readonly Item[], waitsFor?: WaitsFor): Layout {
   for (let travelCount = shape.travels.length; ; travelCount--) {
-    const timeline = new Timeline(shape, scenes, travelCount, waitsForSettledCalls);
+    const timeline = new Timeline(shape, scenes, travelCount, waitsFor);
     const last = timeline.close(scenes.reduce((slot, scene) => timeline.add(slot, scene), timeline.open()));
-    if (last.travels === travelCount) return { timeline, last };
+    if (last.travelsPlaced === travelCount) return { timeline, last };
   }
 }

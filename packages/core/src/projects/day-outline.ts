@@ -28,8 +28,18 @@ const BLOCK_FIELDS = OutlineBlock.keyof().options;
 // A change to one block outlines the whole day again.
 const outlineBlock = memoize((block: Block) => defined(pick(block, BLOCK_FIELDS)));
 
+const OutlineLimits = Limits.pick({
+  ageBands: true,
+  firstMealMinutes: true,
+  nextMealMinutes: true,
+  graceMinutes: true,
+  minorMealMinutes: true,
+  restMinutes: true,
+});
+const LIMIT_FIELDS = OutlineLimits.keyof().options;
+
 /** Enough of a day to lay scenes out on it without opening it. */
-export const DayOutline = Limits.pick({ ageBands: true, firstMealMinutes: true, minorMealMinutes: true }).extend({
+export const DayOutline = OutlineLimits.extend({
   blocks: z.array(OutlineBlock),
   /** Its minors, and those with a hard out. */
   people: z.array(
@@ -45,10 +55,21 @@ export const DayOutline = Limits.pick({ ageBands: true, firstMealMinutes: true, 
       hasNoScene: z.literal(true).optional(),
     }),
   ),
+  /** Adults' calls that were typed or sent, until the day begins. */
+  calls: z.array(z.object({ personId: Id, onSetTime: Instant })).optional(),
 });
 export type DayOutline = z.infer<typeof DayOutline>;
 
-export const hasLimitedHours = (booking: Booking): boolean => isMinor(booking) || booking.hardOut !== undefined;
+const hasLimitedHours = (booking: Booking): boolean => isMinor(booking) || booking.hardOut !== undefined;
+
+function isCalledAdult(day: Day, booking: Booking): boolean {
+  const { isTalent, blockIds } = booking;
+  return day.shoot.status === 'planned' && !!isTalent && !!blockIds && !isMinor(booking) && !callFollows(day, booking);
+}
+
+export function isOutlined(day: Day, booking: Booking | undefined): boolean {
+  return booking !== undefined && (hasLimitedHours(booking) || isCalledAdult(day, booking));
+}
 
 function personOf(day: Day, booking: Booking): Partial<DayOutline['people'][number]> {
   const { callTime, onSetTime = callTime, blockIds } = booking;
@@ -64,10 +85,19 @@ function personOf(day: Day, booking: Booking): Partial<DayOutline['people'][numb
 }
 
 export function outlineOf(day: Day): DayOutline {
-  const limited = day.bookings.all().filter((each) => each.personId && !each.absent && hasLimitedHours(each));
+  const outlined = sortBy(
+    day.bookings.all().filter((each) => each.personId && !each.absent && isOutlined(day, each)),
+    'id',
+  );
   return {
-    ...defined(pick(rulesOf(day), ['ageBands', 'firstMealMinutes', 'minorMealMinutes'])),
+    ...defined(pick(rulesOf(day), LIMIT_FIELDS)),
     blocks: workBlocks(day).map(outlineBlock),
-    people: sortBy(limited, 'id').map((booking) => personOf(day, booking)),
+    people: outlined.filter(hasLimitedHours).map((booking) => personOf(day, booking)),
+    calls: outlined
+      .filter((booking) => isCalledAdult(day, booking))
+      .map(({ personId, followsSchedule, callTime, onSetTime = callTime }) => ({
+        personId,
+        onSetTime: followsSchedule ? onSetTime : callTime,
+      })),
   } as DayOutline;
 }

@@ -13,7 +13,7 @@ import { workBlocks } from '../schedule/running-order';
 import { fold } from '../text';
 import { minutesBetween } from '../time';
 import { partsOf, scenesWith } from './casting';
-import { hasLimitedHours, outlineOf } from './day-outline';
+import { isOutlined, outlineOf } from './day-outline';
 import { type DayInProject, defineDayInProjectTrigger, unlessRemoved } from './in-project';
 import { dropUnneeded } from './show-on-day';
 
@@ -185,10 +185,9 @@ function changesShoot(
   { day }: DayInProject,
   { collection, before, after }: ChangeIn<(typeof INDEXED)[number]>,
 ): boolean {
-  if (collection === 'bookings') return hasLimitedHours(after) || (before !== undefined && hasLimitedHours(before));
+  if (collection === 'bookings') return isOutlined(day, after) || isOutlined(day, before);
   if (collection !== 'callsheetSends') return collection !== 'shots';
-  const booking = day.bookings.get(after.bookingId);
-  return booking !== undefined && hasLimitedHours(booking);
+  return (!before || before.removed !== after.removed) && isOutlined(day, day.bookings.get(after.bookingId));
 }
 
 export const indexDay = defineDayInProjectTrigger(INDEXED, (within, changes) => {
