@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { lateAt } from '@shootday/core';
 import { PUBLIC_PUSH_SERVICES } from '@shootday/server';
-import { cancelStaleAlerts } from '../../apps/server/src/push/cancel-alerts';
+import { changeStaleAlerts } from '../../apps/server/src/push/change-alerts';
 import { pushDueAlerts } from '../../apps/server/src/push/watch-alerts';
 import { HANG } from '../support/loopback';
 import { MEMBERS, THREE_BLOCKS } from '../support/plans';
@@ -14,7 +14,7 @@ const test = base.extend({
     site.server.services.push = push.services;
     /** What has been pushed since it was last asked. */
     push.take = async () => {
-      await cancelStaleAlerts(site.server.services);
+      await changeStaleAlerts(site.server.services);
       await pushDueAlerts(site.server.services);
       await site.server.jobs.drain();
       return push.pushes.splice(0).sort((a, b) => a.to.localeCompare(b.to));
@@ -116,7 +116,7 @@ test('the late alert goes once to each of the staff, is moved by an extension, a
   expect(await push.take()).toEqual([]);
 });
 
-test('a sleeping phone’s own alert is cancelled when someone else extends or finishes the shot', async ({
+test('a sleeping phone’s own alert is moved or cancelled with its shot, and the server adds no second', async ({
   site,
   push,
 }) => {
@@ -125,30 +125,45 @@ test('a sleeping phone’s own alert is cancelled when someone else extends or f
   async function schedule(shotId) {
     const [key, dueAt] = [`late/${shotId}`, lateAt((await shoot.day()).shots.get(shotId))];
     await site.call('producer', 'POST', '/push/claims', { claim: [{ key, scheduled: { shootId: shoot.id, dueAt } }] });
-    return {
+    return (minutesLater) => ({
       to: TOKEN,
-      data: { cancel: { id: key, dueAt } },
+      data: {
+        change: {
+          id: key,
+          claimedFor: dueAt,
+          to:
+            minutesLater === undefined
+              ? undefined
+              : { dueAt: dueAt + minutesLater * 60_000, body: expect.stringContaining(`${10 + minutesLater} min`) },
+        },
+      },
       _contentAvailable: true,
       priority: 'normal',
       ttl: expect.any(Number),
-    };
+    });
   }
-  const cancellation = await schedule(id);
+  const movedBy = await schedule(id);
   expect(await push.take()).toEqual([]);
+  const extension = await shoot.act('shot.extend', { id, minutes: 10 });
+  // The server's own watch may have changed the claim, and not yet have queued its push.
+  await expect.poll(push.take).toEqual([movedBy(10)]);
+  await site.act('undo', { actionId: extension.id }, { by: 'ad' });
+  await expect.poll(push.take).toEqual([movedBy(0)]);
   await shoot.act('shot.extend', { id, minutes: 5 });
-  // The server's own watch may have taken the claim, and not yet have queued its push.
-  await expect.poll(push.take).toEqual([cancellation]);
+  await expect.poll(push.take).toEqual([movedBy(5)]);
   site.setTime(shoot.time('09:16'));
-  expect(await push.take()).toMatchObject([{ title: '1A is running late' }]);
+  expect(await push.take()).toEqual([]);
 
   const next = (await shoot.day()).shot('1B').id;
   await shoot.act('shot.start', { id: next });
-  const last = await schedule(next);
+  const cancellation = (await schedule(next))();
   expect(await push.take()).toEqual([]);
-  await shoot.act('shot.finish', { id: next });
-  await expect.poll(push.take).toEqual([last]);
-  site.setTime(shoot.time('09:37'));
+  const finish = await shoot.act('shot.finish', { id: next });
+  await expect.poll(push.take).toEqual([cancellation]);
+  site.setTime(cancellation.data.change.claimedFor + 1000);
   expect(await push.take()).toEqual([]);
+  await site.act('undo', { actionId: finish.id }, { by: 'ad' });
+  await expect.poll(push.take).toMatchObject([{ title: '1B is running late', collapseId: `late/${next}` }]);
 });
 
 test('an alert that was held up is dropped once its shot is finished, and a deadline at risk is pushed once', async ({

@@ -4,7 +4,7 @@ import { notifier } from '../src/platform/notifications';
 import { presentFile } from '../src/platform/pdf';
 import '../src/platform/set-up';
 
-const LATE = { id: 'late', title: '4B is late', body: '', path: '/' };
+const LATE = { id: 'late', title: '4B is late', body: '', path: '/', dueAt: 2000 };
 
 test('a fresh install is asked once, and a refusal is respected', async () => {
   expect(await notifier.permission()).toBe('undetermined');
@@ -22,12 +22,20 @@ test('an alert shows a banner and makes no sound', async () => {
     expect(alert).toMatchObject({ banner: true, audible: false });
 });
 
-test('a push cancels a scheduled alert, unless the app has moved it since', async () => {
-  await notifier.later.schedule({ ...LATE, dueAt: 2000 }, 60_000);
+test('a push moves or cancels a scheduled alert, unless the app has moved it since', async () => {
+  const push = (claimedFor, to) => phoneSystem.push({ change: { id: 'late', claimedFor, to } });
+  await notifier.later.schedule(LATE, 60_000);
+  const { date } = phoneSystem.scheduled.get('late').trigger;
   await phoneSystem.push({ path: 'settings' });
-  await phoneSystem.push({ cancel: { id: 'late', dueAt: 1000 } });
-  expect(phoneSystem.scheduled.has('late')).toBe(true);
-  await phoneSystem.push({ cancel: { id: 'late', dueAt: 2000 } });
+  await push(1000);
+  await push(2000, { dueAt: 5000, body: 'Later' });
+  await push(2000, { dueAt: 9000, body: 'Later still' });
+  expect(phoneSystem.scheduled.get('late')).toMatchObject({
+    content: { title: LATE.title, body: 'Later still', data: { path: '/' } },
+    trigger: { date: date + 7000 },
+    audible: false,
+  });
+  await push(2000);
   expect(phoneSystem.scheduled.has('late')).toBe(false);
 });
 

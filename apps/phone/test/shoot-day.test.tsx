@@ -75,6 +75,12 @@ test('hands the system one silent late alert, which follows an extension and a r
   await screen.findByRole('button', { name: 'Cut' });
   expect(minutesToAlerts()).toEqual([15]);
 
+  // As if someone had finished the shot while the app slept, and undone that.
+  const [{ identifier: id, content }] = lateAlerts();
+  await phoneSystem.push({ change: { id, claimedFor: content.data.claimedFor } });
+  await restart();
+  await waitFor(() => expect(minutesToAlerts()).toEqual([15]));
+
   await tap('Cut');
   await tap('Approve', 'checkbox');
   await waitFor(() => expect(minutesToAlerts()).toEqual([]));

@@ -1,4 +1,4 @@
-import type { PhoneMessage } from '@shootday/core';
+import type { AlertChange, PhoneMessage } from '@shootday/core';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { Notifier } from './notifier';
@@ -6,6 +6,11 @@ import { readPreference, savePreference } from './preferences';
 
 const channelId = 'silent';
 const ASKED = 'asked-for-notifications';
+const CHANGES = 'alert-changes';
+const CHANGES_KEPT = 20;
+
+/** The time that the app gave an alert, and how far the phone's clock was ahead of the server's. */
+type Timing = Record<'claimedFor' | 'clockAhead', number>;
 
 // Android shows no banner for a notification without a sound. From Android 8, the channel keeps one with a sound quiet.
 const needsSound = (): boolean => Platform.OS === 'android' && Platform.Version >= 26;
@@ -31,15 +36,40 @@ export async function openChannel(): Promise<void> {
 }
 
 async function schedule(
-  { id, title, body, path, dueAt }: PhoneMessage & { dueAt?: number },
+  { id, title, body, path }: PhoneMessage,
   trigger: Notifications.NotificationTriggerInput,
+  timing?: Timing,
 ): Promise<void> {
   await openChannel();
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: needsSound(), data: { path, dueAt } },
+    content: { title, body, sound: needsSound(), data: { path, ...timing } },
     trigger,
   });
+}
+
+function scheduleFor(dueAt: number, message: PhoneMessage, timing: Timing): Promise<void> {
+  const date = dueAt + timing.clockAhead;
+  return schedule(message, { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId }, timing);
+}
+
+const readChanges = (): AlertChange[] => JSON.parse(readPreference(CHANGES) ?? '[]');
+
+function saveChange(id: string, change?: AlertChange): void {
+  const others = readChanges().filter((each) => each.id !== id);
+  savePreference(CHANGES, JSON.stringify(others.concat(change ?? []).slice(-CHANGES_KEPT)));
+}
+
+export async function changeAlert(change: AlertChange): Promise<void> {
+  const { id, claimedFor, to } = change;
+  const scheduled = await Notifications.getAllScheduledNotificationsAsync();
+  const { title, data } = scheduled.find(({ identifier }) => identifier === id)?.content ?? {};
+  // The app may have woken and moved the alert while this push was on its way.
+  if (data?.claimedFor !== claimedFor) return;
+  const timing = { claimedFor, clockAhead: Number(data.clockAhead) };
+  if (to) await scheduleFor(to.dueAt, { id, title: title ?? '', body: to.body, path: String(data.path) }, timing);
+  else await Notifications.cancelScheduledNotificationAsync(id);
+  saveChange(id, change);
 }
 
 export const notifier: Notifier = {
@@ -57,9 +87,13 @@ export const notifier: Notifier = {
   },
   raise: (message) => schedule(message, Platform.OS === 'android' ? { channelId } : null),
   later: {
-    schedule: (message, delay) =>
-      schedule(message, { type: Notifications.SchedulableTriggerInputTypes.DATE, date: Date.now() + delay, channelId }),
-    cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    schedule: (alert, delay) =>
+      scheduleFor(alert.dueAt, alert, { claimedFor: alert.dueAt, clockAhead: Date.now() + delay - alert.dueAt }),
+    async cancel(id) {
+      await Notifications.cancelScheduledNotificationAsync(id);
+      saveChange(id, undefined);
+    },
+    changeOf: (id) => readChanges().find((each) => each.id === id),
   },
   onTap(listener) {
     function open(response: Notifications.NotificationResponse | null): void {

@@ -1,4 +1,4 @@
-import type { Alert, PhoneMessage, PushTarget } from '@shootday/core';
+import type { Alert, AlertChange, PhoneMessage, PushTarget } from '@shootday/core';
 
 export type Permission = 'granted' | 'denied' | 'undetermined';
 
@@ -11,6 +11,8 @@ export interface Notifier {
   later?: {
     schedule(alert: Alert, delay: number): Promise<void>;
     cancel(id: string): Promise<void>;
+    /** What a push has done to it since the app last cancelled it. */
+    changeOf(id: string): AlertChange | undefined;
   };
   onTap(listener: (path: string) => void): () => void;
 }

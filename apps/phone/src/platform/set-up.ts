@@ -1,2 +1,2 @@
 // The system may start the app only to run this task, so it is defined before any screen.
-import './cancel-alert-task';
+import './change-alert-task';

@@ -30,11 +30,20 @@ export function watchAlerts(client: Client, notifier: Notifier): () => void {
     });
   }
 
+  /** A push may have moved or cancelled it while the app slept. Then it has not been shown, though its time has passed. */
+  function afterPushes({ id, dueAt }: ScheduledAlert, alerts: Alert[], now: number): ScheduledAlert {
+    const change = notifier.later?.changeOf(id);
+    // An app that has just woken would raise it from a day that is out of date.
+    const awaitsSync = dueAt <= now && alerts.some((alert) => alert.id === id && alert.dueAt === dueAt);
+    return { id, dueAt: !change || awaitsSync ? dueAt : (change.to?.dueAt ?? Number.POSITIVE_INFINITY) };
+  }
+
   async function reconcile(): Promise<void> {
     const now = client.now();
     const alerts = wanted(now);
     if (!debouncing) wakeIn(Math.min(MINUTE, ...alerts.map(({ dueAt }) => dueAt - now).filter((delay) => delay > 0)));
-    const handed = await client.store.transact((tx) => tx.list<ScheduledAlert>(BUCKET));
+    const stored = await client.store.transact((tx) => tx.list<ScheduledAlert>(BUCKET));
+    const handed = stored.map((each) => afterPushes(each, alerts, now));
 
     for (const { id, dueAt } of handed) {
       const withdrawn = dueAt > now && !alerts.some((alert) => alert.id === id);

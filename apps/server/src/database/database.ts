@@ -116,6 +116,8 @@ export interface ScheduledAlert {
   deviceId: string;
   key: string;
   dueAt: number;
+  /** The time that the app gave it, before any push moved it. */
+  claimedFor: number;
 }
 
 export interface PushClaimDocument {

@@ -88,6 +88,18 @@ async function mayHearOf(workspaceLog: WorkspaceLog, member: Member, shootId: st
   return day !== undefined && maySee(member, workspace, day);
 }
 
+/** Nothing, if it has gone or is not this member's to hear of. */
+export async function alertFor(
+  services: Services,
+  workspaceLog: WorkspaceLog,
+  member: Member,
+  shootId: string,
+  key: string,
+): Promise<Alert | undefined> {
+  if (!STAFF.includes(member.role) || !(await mayHearOf(workspaceLog, member, shootId))) return undefined;
+  return (await freshAlerts(services, workspaceLog, shootId)).find(({ id }) => id === key);
+}
+
 async function readNotices(workspaceLog: WorkspaceLog, memberIds: string[], ids: string[]): Promise<Notice[]> {
   const { workspaceId } = workspaceLog;
   return (await workspaceLog.records('notices'))
@@ -109,8 +121,7 @@ async function messageFor(
   job: PushJob,
 ): Promise<[message: PhoneMessage, ttl: number] | undefined> {
   if ('shootId' in job) {
-    if (!STAFF.includes(member.role) || !(await mayHearOf(workspaceLog, member, job.shootId))) return undefined;
-    const alert = (await freshAlerts(services, workspaceLog, job.shootId)).find(({ id }) => id === job.key);
+    const alert = await alertFor(services, workspaceLog, member, job.shootId, job.key);
     return alert && alert.dueAt <= services.clock() ? [alert, ALERT_WAITS_MS] : undefined;
   }
   const [stored] = await readNotices(workspaceLog, [member.id], [job.noticeId]);

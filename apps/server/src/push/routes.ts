@@ -73,7 +73,9 @@ export function pushRoutes(app: App, services: Services): void {
       await release(database, signIn.id, body.release, 'device');
       const earlier = await Promise.all(
         body.claim.map(({ key, scheduled }) =>
-          claim(database, signIn.id, key, 'device', { scheduled: scheduled ? { ...scheduled, ...device, key } : null }),
+          claim(database, signIn.id, key, 'device', {
+            scheduled: scheduled ? { ...scheduled, ...device, key, claimedFor: scheduled.dueAt } : null,
+          }),
         ),
       );
       return { pushed: body.claim.filter((_, index) => earlier[index] === 'server').map(({ key }) => key) };

@@ -1,6 +1,7 @@
 import type { PhoneMessage } from '../deliveries/push';
 import type { Day } from '../records/scopes';
 import { allowedMinutes, lateAt } from '../schedule';
+import { isolate } from '../text';
 import { formatMinutes } from '../time';
 import { outlook } from './outlook';
 import { deadlineText, describeRisk, type ShowClock } from './wording';
@@ -12,12 +13,15 @@ export interface Alert extends PhoneMessage {
 
 type Watched = Parameters<typeof outlook>[0];
 
+const LATE = 'late/';
+export const isLateAlert = ({ id }: Pick<PhoneMessage, 'id'>): boolean => id.startsWith(LATE);
+
 function lateAlerts({ shoot, shots }: Day): Alert[] {
   return shots.where('status', 'rolling').map((shot) => ({
-    id: `late/${shot.id}`,
+    id: LATE + shot.id,
     shootId: shoot.id,
     dueAt: lateAt(shot) ?? 0,
-    title: `${shot.label} is running late`,
+    title: `${isolate(shot.label)} is running late`,
     body: `It has used its ${formatMinutes(allowedMinutes(shot))} on ${shoot.title}.`,
     path: `shoots/${shoot.id}/${shoot.type === 'production' ? 'on-set' : `blocks/${shot.blockId}`}`,
   }));

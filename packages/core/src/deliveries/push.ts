@@ -44,13 +44,16 @@ const PushClaim = z.object({
   scheduled: z
     .object({ shootId: Id, dueAt: z.number().describe('In milliseconds since 1970.') })
     .optional()
-    .describe('For an alert that the phone shows later. The server cancels it if it moves or goes.'),
+    .describe('For an alert that the phone shows later. The server moves or cancels it as the day changes.'),
 });
 export type PushClaim = z.infer<typeof PushClaim>;
 
-/** A push that shows nothing, and cancels an alert that a sleeping app had scheduled for this time. */
-export interface AlertCancellation {
-  cancel: { id: string; dueAt: number };
+/** Moves or cancels the alert that a sleeping app had scheduled for `claimedFor`. Its push shows nothing. */
+export interface AlertChange {
+  id: string;
+  claimedFor: number;
+  /** Nothing, to cancel it. */
+  to?: { dueAt: number; body: string };
 }
 
 /** A device and the server can both show a message. Whichever claims its key first does. */
