@@ -1,4 +1,8 @@
 import { step } from '@shootday/core';
+import { startServer } from '@shootday/server';
+import { MongoNetworkError } from 'mongodb';
+import { vi } from 'vitest';
+import { freePort } from '../support/free-port';
 import { THREE_BLOCKS } from '../support/plans';
 import { expect, test } from '../support/server-test';
 import { upTo } from '../support/up-to';
@@ -53,4 +57,54 @@ test('one request of many actions applies each once, with repeats in it and anot
   );
   expect((await shoot.day()).block('Kitchen').extraMinutes).toBe(900);
   expect([(await shoot.day()).shoot.dayNumber, (await other.day()).shoot.dayNumber]).toEqual([2, 1]);
+});
+
+async function longQueues(site) {
+  const shoot = await site.plan(THREE_BLOCKS);
+  const { id } = (await shoot.day()).block('Kitchen');
+  const extend = () => ({
+    ...step('block.extend', { id, minutes: 1 }, shoot.id),
+    id: crypto.randomUUID(),
+    at: shoot.time('08:00'),
+  });
+  return { shoot, id, queueOf: (length) => upTo(length).map(extend) };
+}
+
+test('two servers that get long queues at once, with actions in common, apply each once', async ({ site }) => {
+  const { shoot, queueOf } = await longQueues(site);
+  const port = await freePort();
+  const second = await startServer({ ...site.options, port });
+  const headers = { authorization: `Bearer ${(await site.session('ad')).token}`, 'content-type': 'application/json' };
+  const shared = queueOf(300);
+  const replies = await Promise.all(
+    [site.url, `http://127.0.0.1:${port}`].map(async (url) => {
+      const body = JSON.stringify({ actions: [...queueOf(250), ...shared, ...queueOf(250)] });
+      return (await fetch(`${url}/actions`, { method: 'POST', headers, body })).json();
+    }),
+  );
+  await second.close();
+  expect(replies.map(({ results }) => results.filter(({ status }) => status === 'applied').length)).toEqual([800, 800]);
+  expect((await shoot.day()).block('Kitchen').extraMinutes).toBe(1300);
+});
+
+test('when the database fails between parts, viewers get the part that stands, and a retry adds the rest', async ({
+  site,
+  device,
+}) => {
+  const { shoot, id, queueOf } = await longQueues(site);
+  const viewer = await device('producer', { live: true });
+  viewer.watch(shoot.id);
+  const seen = () => viewer.day(shoot.id)?.blocks.get(id).extraMinutes;
+  await shoot.act('block.extend', { id, minutes: 1 });
+  await expect.poll(seen).toBe(1);
+  await site.mails();
+
+  const { log } = site.database;
+  const insert = log.insertMany.bind(log);
+  vi.spyOn(log, 'insertMany').mockImplementationOnce(insert).mockRejectedValueOnce(new MongoNetworkError('Lost'));
+  const actions = queueOf(700);
+  expect((await site.call('ad', 'POST', '/actions', { actions })).status).toBe(503);
+  await expect.poll(seen).toBe(201);
+  await site.call('ad', 'POST', '/actions', { actions });
+  await expect.poll(seen).toBe(701);
 });

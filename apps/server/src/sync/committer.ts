@@ -73,6 +73,9 @@ export class Committer {
     } catch (error) {
       this.cache.discardWorkingCopies();
       for (const { reject } of submissions) reject(error);
+      // Some rows may stand, and the change stream leaves out this process's own. Dismissed viewers pull afresh.
+      const { subscribers } = this.cache;
+      if (subscribers.size > 0) await this.cache.refresh().catch(() => subscribers.dismiss());
     }
   }
 
