@@ -8,11 +8,11 @@ import { replyTitle, tellStaffOfPerson, tellStaffOfSend } from '../callsheet/tel
 import type { Booking } from '../check-in/booking';
 import { bookingsOf } from '../coverage/availability';
 import { DeliveryState, supersedes } from '../deliveries/delivery';
-import { maySee } from '../members/access';
 import { EVERYONE, STAFF } from '../members/roles';
 import { Flag, Id, ShortText } from '../records/fields';
 import { idsOf } from '../records/lists';
 import type { MutableDay } from '../records/working-copy';
+import { membersOn, removeNotice, showNotice } from './notices';
 import {
   AnnouncementChannel,
   type AnnouncementReceipt,
@@ -50,10 +50,10 @@ export const announce = defineAction({
   }),
   describe: (_, { bookingIds }) => (bookingIds ? 'Tell some people' : 'Tell everyone'),
   apply(day, { text, bookingIds }, context) {
-    const { workspace, at, actor, newId, notify } = context;
+    const { workspace, at, actor, newId } = context;
     const chosen = new Set(bookingIds ?? idsOf(day.bookings.all()));
     const people = day.bookings.all().filter(({ id, erasedAt }) => chosen.has(id) && !erasedAt);
-    const { id: messageId } = day.callsheetMessages.add({
+    const message = day.callsheetMessages.add({
       id: newId('message'),
       text,
       bookingIds: idsOf(people),
@@ -61,20 +61,10 @@ export const announce = defineAction({
       sentBy: actor.id,
     });
 
-    const members = workspace.members
-      .all()
-      .filter((member) => !member.uninvited && maySee(member, workspace, day))
-      .map(({ id }) => ({ id, booked: idsOf(bookingsOf(workspace, day, id)) }))
-      .filter(({ booked }) => !bookingIds || booked.some((id) => chosen.has(id)));
-    notify(idsOf(members), {
-      kind: 'announcement',
-      replaces: messageId,
-      shootId: day.shoot.id,
-      subjectId: messageId,
-      // The title shows on a lock screen.
-      title: bookingIds ? 'A message for you' : text,
-      body: text,
-    });
+    const members = membersOn(workspace, day).filter(
+      ({ booked }) => !bookingIds || booked.some((id) => chosen.has(id)),
+    );
+    showNotice(day, message, idsOf(members), context, bookingIds ? undefined : text);
     for (const booking of people) {
       const member = members.find(({ booked }) => booked.includes(booking.id));
       const route =
@@ -83,12 +73,19 @@ export const announce = defineAction({
           : quickestWay(day, booking, !!member, context);
       queue(
         day,
-        day.announcementReceipts.add({ ...route, id: newId(booking.id), messageId, bookingId: booking.id }),
+        day.announcementReceipts.add({ ...route, id: newId(booking.id), messageId: message.id, bookingId: booking.id }),
         context,
       );
     }
   },
 });
+
+function gotIt(day: MutableDay, receipt: AnnouncementReceipt, context: ActionContext): void {
+  const { id, messageId, bookingId, acknowledgedAt = context.at } = receipt;
+  day.announcementReceipts.update(id, { acknowledgedAt });
+  const members = membersOn(context.workspace, day).filter(({ booked }) => booked.includes(bookingId));
+  removeNotice(messageId, idsOf(members), context);
+}
 
 export const acknowledge = defineAction({
   type: 'announcement.acknowledge',
@@ -97,11 +94,13 @@ export const acknowledge = defineAction({
   final: true,
   args: IdOnly.describe('The id is the message’s.'),
   describe: () => 'Got the message',
-  apply(day, { id }, { actor, workspace, at }) {
+  apply(day, { id }, context) {
+    const { actor, workspace } = context;
     const own = actor.role === 'guest' ? [actor.id] : idsOf(bookingsOf(workspace, day, actor.id));
     for (const receipt of own.flatMap((bookingId) => day.announcementReceipts.where('bookingId', bookingId)))
-      if (receipt.messageId === id)
-        day.announcementReceipts.update(receipt.id, { acknowledgedAt: receipt.acknowledgedAt ?? at });
+      if (receipt.messageId === id) gotIt(day, receipt, context);
+    // Staff who are not booked have a notice, and no receipt.
+    if (actor.role !== 'guest') removeNotice(id, [actor.id], context);
   },
 });
 
@@ -144,11 +143,12 @@ export const recordAnnouncementReply = defineSystemAction({
   describe: () => 'Record a reply to a text',
   apply(day, { id, reply, confirms }, context) {
     const { bookings, announcementReceipts } = day;
-    const { bookingId, misaddressed, acknowledgedAt = context.at } = announcementReceipts.require(id);
+    const receipt = announcementReceipts.require(id);
+    const { bookingId, misaddressed } = receipt;
     if (misaddressed) return;
     // Other words may be "Who is this?", or a phone's own answer while its owner drives.
-    announcementReceipts.update(id, confirms ? { acknowledgedAt } : { reply });
-    if (confirms) return;
+    if (confirms) return gotIt(day, receipt, context);
+    announcementReceipts.update(id, { reply });
     tellStaffOfPerson(day, { id, bookingId }, replyTitle(bookings.require(bookingId), reply), reply, context);
   },
 });

@@ -1,5 +1,6 @@
 import type { Trigger } from '../actions/define-trigger';
 import { failMisaddressedAnnouncements } from '../announcements/follow-corrections';
+import { followWithdrawnAnnouncements } from '../announcements/notices';
 import { deriveArrivals } from '../check-in/arrivals';
 import { fixCeremonies } from '../coverage/ceremony';
 import { copyAttendance, rememberShooters } from '../coverage/roster-triggers';
@@ -82,6 +83,7 @@ export const TRIGGERS: readonly Trigger[] = [
   followPeopleAndLocations,
   withdrawMisaddressedInvitations,
   failMisaddressedAnnouncements,
+  followWithdrawnAnnouncements,
   followFirstScenes,
   followMakeUpMinutes,
   keepCastStatuses,

@@ -23,7 +23,7 @@ export const Notice = z.object({
 export type Notice = z.infer<typeof Notice>;
 
 export interface NoticeContent
-  extends Pick<Notice, 'kind' | 'title' | 'body' | 'shootId' | 'subjectId' | 'fitForShooter'> {
+  extends Pick<Notice, 'kind' | 'title' | 'body' | 'shootId' | 'subjectId' | 'fitForShooter' | 'removed'> {
   /** Notices of one kind that share this key take each other's place, so that sixty confirmations make one. */
   replaces?: string;
 }
