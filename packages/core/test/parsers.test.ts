@@ -82,3 +82,7 @@ test('a phone number after a right-to-left name is kept apart from it', () => {
   expect(line('محمد علي', '+1 213 555 0180')).toBe('\u200e\u2068محمد علي\u2069 · +1 213 555 0180');
   expect(line('محمد علي', undefined)).toBe('محمد علي');
 });
+
+test('a sentence that starts with a right-to-left name still runs from the left', () => {
+  expect(line('דנה כהן is 5 min late', '07:00')).toBe('\u200e\u2068דנה כהן\u2069 is 5 min late · 07:00');
+});

@@ -1,5 +1,12 @@
-import { createContext, type ReactNode, use } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet, type TextStyle } from 'react-native';
+import { hasRightToLeft } from '@shootday/core';
+import { Children, createContext, type ReactNode, use } from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  Platform,
+  StyleSheet,
+  type TextStyle,
+} from 'react-native';
 import { type Colour, useInks } from './theme';
 
 const face = (
@@ -50,7 +57,14 @@ export const TextGrowth = createContext(1.8);
 export const BAR_GROWTH = 1.3;
 export const LITTLE_GROWTH = 1.1;
 
-export function Text({ kind = 'body', colour = 'ink', align, style, ...props }: TextProps): ReactNode {
+/** Android ignores `writingDirection` and goes by each paragraph's first letter, so a left-to-right mark is put first. */
+function fromTheLeft(children: ReactNode): ReactNode {
+  if (Platform.OS !== 'android') return children;
+  if (Array.isArray(children)) return Children.map(children, fromTheLeft);
+  return typeof children === 'string' && hasRightToLeft(children) ? children.replace(/^/gm, '\u200e') : children;
+}
+
+export function Text({ kind = 'body', colour = 'ink', align, style, children, ...props }: TextProps): ReactNode {
   const inks = useInks();
   // Figures are large already, and would push the controls off the screen.
   const growth = kind === 'clock' || kind === 'figure' ? LITTLE_GROWTH : use(TextGrowth);
@@ -60,6 +74,8 @@ export function Text({ kind = 'body', colour = 'ink', align, style, ...props }: 
       {...LEFT_TO_RIGHT}
       {...props}
       style={[KINDS[kind], inks[colour], ALIGNS[align ?? 'left'], style]}
-    />
+    >
+      {fromTheLeft(children)}
+    </NativeText>
   );
 }

@@ -1,7 +1,7 @@
 import type { PhoneMessage } from '../deliveries/push';
 import type { Day } from '../records/scopes';
 import { allowedMinutes, lateAt } from '../schedule';
-import { isolate } from '../text';
+import { isolate, isolateNames } from '../text';
 import { formatMinutes } from '../time';
 import { outlook } from './outlook';
 import { deadlineText, describeRisk, type ShowClock } from './wording';
@@ -35,7 +35,7 @@ function riskAlerts(watched: Watched, clock: ShowClock): Alert[] {
     shootId: id,
     dueAt: watched.now,
     title: `At risk: ${deadlineText(prospect.deadline).title}`,
-    body: `${describeRisk(prospect, clock)}.`,
+    body: isolateNames(`${describeRisk(prospect, clock)}.`),
     path: `shoots/${id}/schedule`,
   }));
 }

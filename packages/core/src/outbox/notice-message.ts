@@ -1,4 +1,5 @@
 import type { PhoneMessage } from '../deliveries/push';
+import { isolateNames } from '../text';
 import { HOUR, toMs } from '../time';
 import { NOTICE_KINDS } from './kinds';
 import type { Notice } from './notice';
@@ -16,7 +17,9 @@ function pathOf({ kind, shootId, subjectId }: Notice): string {
 /** A notice as it shows outside the app, where anyone nearby can read it. */
 export function noticeMessage(notice: Notice): PhoneMessage {
   const { id, kind, title, body } = notice;
-  return { id, title, body, path: pathOf(notice), ...NOTICE_KINDS[kind].onLockScreen };
+  // An announcement is all in its sender's words.
+  const shown = kind === 'announcement' ? { title, body } : { title: isolateNames(title), body: isolateNames(body) };
+  return { id, ...shown, path: pathOf(notice), ...NOTICE_KINDS[kind].onLockScreen };
 }
 
 /** A device shows each key once. A replaced notice has a new one, except that confirmations share one for an hour. */

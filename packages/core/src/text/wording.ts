@@ -9,10 +9,18 @@ export function firstFew(names: readonly string[], most: number): string {
 }
 
 const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
+const RIGHT_TO_LEFT_WORDS = /[\u0590-\u08ff]+(?:[\s,.'’"\u200c-]+[\u0590-\u08ff]+)*/g;
+
+export const hasRightToLeft = (text: string): boolean => RIGHT_TO_LEFT.test(text);
 
 /** Keeps a right-to-left name from reordering the text around it. */
 export function isolate(name: string): string {
   return RIGHT_TO_LEFT.test(name) ? `\u200e\u2068${name}\u2069` : name;
+}
+
+/** The same for text that may be an English sentence. One that starts with such a name would otherwise run from the right. */
+export function isolateNames(text: string): string {
+  return hasRightToLeft(text) && /[a-z]/i.test(text) ? text.replace(RIGHT_TO_LEFT_WORDS, isolate) : isolate(text);
 }
 
 type Part = string | false | undefined;
@@ -24,7 +32,7 @@ export function plainLine(...parts: Part[]): string {
 
 /** The same to show, so that a phone number after an Arabic name still reads from the left. */
 export function line(...parts: Part[]): string {
-  return plainLine(...(parts.filter(Boolean).length > 1 ? parts.map((part) => part && isolate(part)) : parts));
+  return plainLine(...(parts.filter(Boolean).length > 1 ? parts.map((part) => part && isolateNames(part)) : parts));
 }
 
 /** "plannedMinutes" as "Planned minutes". */
