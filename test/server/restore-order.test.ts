@@ -1,7 +1,9 @@
-import { join } from 'node:path';
+import { existsSync } from 'node:fs';
+import { join, relative } from 'node:path';
 import { lockDay, performOnServer } from '@shootday/client';
 import { step } from '@shootday/core';
 import { backUp } from '../../apps/cli/src/backup/back-up';
+import { keepBackup } from '../../apps/cli/src/backup/own-backups';
 import { restore } from '../../apps/cli/src/backup/restore';
 import { whoCanSignIn } from '../../apps/cli/src/backup/restored-members';
 import { DataFolder } from '../../apps/cli/src/data-folder';
@@ -129,6 +131,50 @@ test('a lesser role and fewer projects outlast a restore, and a greater role doe
   expect(await rolesIn(site)).toMatchObject({ [MEMBERS.producer.email]: 'shooter', [MEMBERS.secondAd.email]: 'ad' });
   expect((await site.call('ad', 'GET', `/shoots/${stage.shoot.id}`)).status).toBeOneOf([403, 404]);
   expect((await site.call('secondAd', 'GET', `/shoots/${stage.shoot.id}`)).status).toBe(200);
+});
+
+test('an owner who has handed over and left stays out, and so does a number that was corrected', async ({
+  site,
+  stage,
+}) => {
+  const { owner, producer, ad } = MEMBERS;
+  await site.act('member.edit', { id: ad.id, set: { phone: '+12135550101' } });
+  await stage.backUp();
+  await site.act('member.edit', { id: ad.id, set: { phone: '+12135550102' } });
+  await site.act('member.edit', { id: producer.id, set: { role: 'owner' } });
+  await site.act('member.remove', { id: owner.id }, { by: 'producer' });
+  await stage.restore();
+  const roles = await rolesIn(site);
+  expect([roles[owner.email], roles[producer.email]]).toEqual([undefined, 'owner']);
+  expect(await site.database.records('members').distinct('phone', { id: ad.id })).toEqual(['+12135550102']);
+  await site.act('member.edit', { id: ad.id, set: { role: 'producer' } }, { by: 'producer' });
+});
+
+test('someone who was erased since the backup is erased again', async ({ site, stage }) => {
+  const search = async () => (await site.call('owner', 'GET', '/personal-data?search=Quenby')).body.found;
+  await stage.shoot.act('booking.add', {
+    id: crypto.randomUUID(),
+    personName: 'Zia Quenby',
+    email: 'zia@example.test',
+  });
+  await stage.backUp();
+  expect((await site.call('owner', 'POST', '/personal-data/erase', { records: await search() })).status).toBe(204);
+  for (const _ of ['once', 'again']) {
+    await stage.restore();
+    await site.server.jobs.drain();
+    expect(await search()).toEqual([]);
+    expect(JSON.stringify(await site.database.log.find().toArray())).not.toContain('Quenby');
+  }
+});
+
+test('the backup before a restore never displaces the archive that is being restored', async ({ site, folder }) => {
+  const source = { database: site.database, storage: site.options.storage, folder: new DataFolder({ data: folder }) };
+  const kept = [];
+  for (const _ of [1, 2, 3]) kept.push(await keepBackup(source, 'before-restore'));
+  await keepBackup({ ...source, restoring: relative('.', kept[0]) }, 'before-restore');
+  expect(kept.map(existsSync)).toEqual([true, true, true]);
+  await keepBackup(source, 'before-restore');
+  expect(kept.map(existsSync)).toEqual([false, false, true]);
 });
 
 test('in an empty installation, the host says who has lost access before anyone can sign in', async ({

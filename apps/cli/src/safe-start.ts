@@ -5,7 +5,8 @@ import { isPublic } from './network';
 
 export async function refuseUnsafeStart({ settings, folder, database }: Installation, demo = false): Promise<void> {
   const unfinished = folder.read(RESTORE_UNDER_WAY);
-  if (unfinished) throw new Error(`A restore was cut short. Run it again: shootday restore ${unfinished}`);
+  if (unfinished)
+    throw new Error(`A restore was cut short. Run it again: shootday restore "${unfinished}" --data "${folder.root}"`);
   if (!settings.PUBLIC_URL || !isPublic(settings.PUBLIC_URL)) return;
   if (!settings.SMTP_URL)
     throw new Error(

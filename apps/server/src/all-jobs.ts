@@ -8,6 +8,7 @@ export { textCall } from './callsheet/text-job';
 export { matchLateTakes } from './footage/match-job';
 export { invitationJobs } from './members/invitation';
 export { timeCardJobs } from './payroll/jobs';
+export { eraseAgain } from './personal-data/erase-again';
 export { pushAlertChange } from './push/change-alerts';
 export { readExpoReceipt } from './push/expo-push';
 export { pushJobs } from './push/push-jobs';

@@ -15,6 +15,7 @@ export { smtpMailer } from './mail/smtp-mailer';
 export { Keys } from './members/keys';
 export { SignIns } from './members/sign-ins';
 export { createWorkspace } from './members/workspace-route';
+export { queueErasuresSince } from './personal-data/erase-again';
 export { type LookUpServices, PUBLIC_LOOK_UP_SERVICES } from './places/look-up-services';
 export { PUBLIC_PUSH_SERVICES } from './push/push-services';
 export { addSamples, type SampleAction, type SampleCast, type Samples } from './samples/samples';

@@ -10,6 +10,8 @@ export interface Source {
   database: WholeDatabase;
   folder: DataFolder;
   storage: Storage;
+  /** The path of an archive that is about to be restored. */
+  restoring?: string;
 }
 
 const MEGABYTE = 1e6;

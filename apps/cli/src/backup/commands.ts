@@ -31,7 +31,7 @@ export async function restoreCommand(
   options: DataOptions & { replace?: boolean; yes?: boolean },
 ): Promise<void> {
   const { madeAt } = await checkBackup(path);
-  await withInstallation({ ...options, newKeys: true }, async (installation) => {
+  await withInstallation({ ...options, newKeys: true, restoring: path }, async (installation) => {
     const { database, folder } = installation;
     if (await anyServerRuns(database))
       throw new Error('A Shootday server is using this database. Stop it, then restore.');
@@ -40,7 +40,9 @@ export async function restoreCommand(
         throw new Error(
           'This installation already holds a workspace. Add --replace to overwrite it, or restore into another folder with --data.',
         );
-      console.log(`What was here is kept in ${await keepBackup(installation, 'before-restore')}`);
+      console.log(
+        `What was here is kept in ${await keepBackup({ ...installation, restoring: path }, 'before-restore')}`,
+      );
     }
     const ask = process.stdin.isTTY && !options.yes ? askAtTerminal : undefined;
     await restore(installation, path, ask);

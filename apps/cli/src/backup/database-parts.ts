@@ -8,15 +8,15 @@ const DOCUMENTS_A_PART = 2000;
 
 /** Every collection as of one moment, whatever is written meanwhile. */
 export async function* databaseParts(database: WholeDatabase): AsyncGenerator<Entry> {
-  const { client, db, deliveries, limits, presence, pushClaims, pushDevices, servers, signIns } = database;
-  // They mean nothing once their time has passed, or a restore has ended every sign-in.
-  const fleeting = [deliveries, limits, presence, pushClaims, pushDevices, servers, signIns].map(
+  const { client, db, deliveries, erasures, limits, presence, pushClaims, pushDevices, servers, signIns } = database;
+  // They mean nothing once their time has passed, or a restore has ended every sign-in. Erasures outlast a restore.
+  const leftOut = [deliveries, erasures, limits, presence, pushClaims, pushDevices, servers, signIns].map(
     ({ collectionName }) => collectionName,
   );
   const session = client.startSession({ snapshot: true });
   try {
     for (const collection of await db.collections()) {
-      if (fleeting.includes(collection.collectionName)) continue;
+      if (leftOut.includes(collection.collectionName)) continue;
       // The read concern is named, because the client's own would outrank the session's.
       const options = { session, readConcern: 'snapshot', raw: true, batchSize: DOCUMENTS_A_PART } as const;
       const cursor = collection.find<Uint8Array>({}, options);

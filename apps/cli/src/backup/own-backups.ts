@@ -1,4 +1,4 @@
-import { mkdir, readdir, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, realpath, rm, stat, writeFile } from 'node:fs/promises';
 import { DAY, HOUR, MINUTE, messageOf, toIso } from '@shootday/core';
 import { NOT_REMOVED, repeat } from '@shootday/server';
 import type { DataFolder } from '../data-folder';
@@ -26,12 +26,13 @@ async function backupsOf(folder: DataFolder, occasion: Occasion, ending = '.tar.
 
 /** Backs up into the data folder, and removes the oldest of its kind. Returns the new one's path. */
 export async function keepBackup(source: Source, occasion: Occasion, write = backUp): Promise<string> {
-  const { folder } = source;
+  const { folder, restoring } = source;
   for (const cutShort of await backupsOf(folder, occasion, '.partial')) await rm(cutShort);
   const older = await backupsOf(folder, occasion);
   const path = folder.path('backups', `${occasion}-${new Date().toISOString().replaceAll(':', '-')}.tar.gz`);
   await write(source, path);
-  await Promise.all(older.slice(KEPT[occasion] - 1).map((old) => rm(old)));
+  const needed = restoring && (await realpath(restoring));
+  for (const old of older.slice(KEPT[occasion] - 1)) if ((await realpath(old)) !== needed) await rm(old);
   return path;
 }
 

@@ -1,8 +1,8 @@
-import { type Member, mailAddressOf, ROLES } from '@shootday/core';
+import { type Member, mailAddressOf, pick, ROLES, sortBy } from '@shootday/core';
 import type { WholeDatabase } from '@shootday/server';
 import { NOT_REMOVED } from '@shootday/server';
 
-export type StoredMember = Member & { _id: string; workspaceId: string };
+export type StoredMember = Member & { _id: string; workspaceId: string; version: number };
 export type Access = Partial<Pick<Member, 'role' | 'projectIds' | 'removed'>>;
 
 /** Those who were removed too. */
@@ -24,13 +24,35 @@ export async function setAccess(
   return true;
 }
 
-/** Access that was taken away since a backup stays away. */
+const SIGN_IN_FIELDS = ['email', 'authUserId', 'phone', 'uninvited'] as const;
+
+/** A number or an address that has been corrected may be a stranger's. */
+async function keepCorrections({ records }: WholeDatabase, latest: StoredMember): Promise<void> {
+  const $set = Object.fromEntries(
+    SIGN_IN_FIELDS.map((field) => [field, latest[field] ? { $literal: latest[field] } : '$$REMOVE']),
+  );
+  await records('members').updateOne(pick(latest, ['workspaceId', '_id']), [{ $set }]);
+}
+
+/** Access that was taken away since a backup stays away. If none of its owners is one still, today's take over. */
 export async function keepLostAccess(database: WholeDatabase, beforeRestore: StoredMember[]): Promise<void> {
-  const latest = new Map(beforeRestore.map((member) => [member._id, member]));
-  for (const restored of await allMembers(database)) {
-    const { role, projectIds, removed } = latest.get(restored._id) ?? restored;
-    const lesserRole = ROLES.findLast((each) => each === role || each === restored.role);
-    await setAccess(database, restored, { role: lesserRole, projectIds, removed });
+  const byId = new Map(beforeRestore.map((member) => [member._id, member]));
+  const ownersLast = sortBy(await allMembers(database), ({ role }) => Number(role === 'owner'));
+  for (const restored of ownersLast) {
+    const latest = byId.get(restored._id);
+    if (!latest || restored.removed) continue;
+    const { workspaceId, role, projectIds, removed } = latest;
+    if (!removed) await keepCorrections(database, latest);
+    const access = { role: ROLES.findLast((each) => each === role || each === restored.role), projectIds, removed };
+    if (await setAccess(database, restored, access)) continue;
+    const owners = beforeRestore.filter(
+      (each) => each.workspaceId === workspaceId && each.role === 'owner' && !each.removed,
+    );
+    for (const { _id, ...owner } of owners)
+      await database
+        .records('members')
+        .replaceOne({ workspaceId, _id }, { ...owner, version: restored.version }, { upsert: true });
+    await setAccess(database, restored, access);
   }
 }
 

@@ -1,5 +1,5 @@
 import { createInterface } from 'node:readline';
-import { ROLES } from '@shootday/core';
+import { mailAddressOf, ROLES } from '@shootday/core';
 import type { WholeDatabase } from '@shootday/server';
 import { type Access, setAccess, whoCanSignIn } from './restored-members';
 
@@ -34,6 +34,8 @@ export async function reviewMembers(database: WholeDatabase, ask: Ask): Promise<
     const access =
       chosen && ANSWERS.get(await answerTo(`${chosen.label} is now (${[...ANSWERS.keys()].join(', ')}): `));
     if (!access) problem = 'That is not one of the choices.\n';
+    else if (access.role && access.role !== 'shooter' && !mailAddressOf(chosen.member))
+      problem = 'Staff need an email address. Invite them with one afterwards.\n';
     else if (await setAccess(database, chosen.member, access)) problem = '';
     else problem = 'A workspace needs an owner. Make someone else an owner first.\n';
   }

@@ -24,6 +24,7 @@ export async function connectDatabase(
     jobs: db.collection('jobs'),
     deliveries: db.collection('deliveries'),
     mailboxes: db.collection('mailboxes'),
+    erasures: db.collection('erasures'),
     optOuts: db.collection('optOuts'),
     shortLinks: db.collection('shortLinks'),
     pushDevices: db.collection('pushDevices'),

@@ -5,6 +5,7 @@ import type {
   CollectionName,
   DeliveryStatus,
   Job,
+  PersonalRecord,
   PushTarget,
   SignIn,
 } from '@shootday/core';
@@ -161,6 +162,8 @@ export interface Database {
   deliveries: Collection<DeliveryDocument>;
   /** How far each mailbox has been read for bounces. */
   mailboxes: Collection<{ _id: string; lastUid: number }>;
+  /** Which records were erased, and when. A restore leaves these, so that it can erase them again. */
+  erasures: Collection<{ _id: string; workspaceId: string; at: Date; records: PersonalRecord[] }>;
   /** The numbers that have replied STOP. */
   optOuts: Collection<{ _id: string }>;
   shortLinks: Collection<ShortLinkDocument>;

@@ -4,6 +4,7 @@ import { zipFile } from '../files/send-file';
 import { MEGABYTE } from '../http/bodies';
 import type { App, Services } from '../services';
 import { erasePersonalData } from './erase';
+import { rememberErasure } from './erase-again';
 import { exportPersonalData } from './export';
 import { findPersonalData } from './find';
 
@@ -61,6 +62,7 @@ export function personalDataRoutes(app: App, services: Services): void {
     },
     async ({ caller, body }) => {
       await erasePersonalData(services, caller.workspaceLog, body.records);
+      await rememberErasure(services.database, caller.workspaceLog.workspaceId, body.records);
     },
   );
 }
