@@ -5,6 +5,7 @@ import { selectionAsync } from 'expo-haptics';
 import { setNotificationChannelAsync } from 'expo-notifications';
 import { Modal, Platform, ScrollView } from 'react-native';
 import { App } from '../src/app';
+import '../src/platform/set-up';
 import { startRemoteSite } from './remote-site';
 import { AD, followInvitation, phoneSystem, resize, tap } from './steps';
 

@@ -41,8 +41,10 @@ export const markTexted = defineAction({
   args: OneText.describe('The ids of the record in callsheetSends, and of its text.'),
   describe: (day, { id }) => `Text ${nameOn(day.callsheetSends.require(id))}`,
   apply(day, { id, textId }, { at, actor }) {
-    const { text, sentAt = at } = day.callsheetSends.require(id);
-    if (text?.id !== textId) throw new Refusal('conflict', 'They have been sent something newer, so text them again.');
+    const send = day.callsheetSends.require(id);
+    const { text, sentAt = at } = send;
+    if (text?.id !== textId)
+      throw new Refusal('conflict', `There is something newer for ${nameOn(send)}, so text them again.`);
     const { reason: _, ...kept } = text;
     day.callsheetSends.update(id, { sentAt, text: { ...kept, status: 'sent', byHand: true, textedBy: actor.id } });
   },
