@@ -45,7 +45,7 @@ const films = fc.record({
     fc.record({
       call: any(5, 7, 7, 11, 14),
       hours: any(8, 11, 13),
-      block: any(undefined, undefined, 'fixed', 'travel'),
+      block: any(undefined, undefined, 'fixed', 'travel', 'setup'),
       setTime: any(undefined, undefined, 'fixed scene', 'must end', 'hard out', 'visiting child'),
       sent: any(false, false, true),
     }),
@@ -71,7 +71,7 @@ function build({ firstDate, timeZone, places, lunch, days, scenes }) {
     id: id('block', n),
     plannedStart: at(n, call + 7),
     plannedMinutes: 40,
-    ...(kind === 'fixed' ? { type: 'setup', fixed: true } : { type: 'travel' }),
+    ...(kind === 'fixed' ? { type: 'setup', fixed: true } : { type: kind }),
   });
   const actions = [
     step('project.add', { id: id(), name: 'Film' }),

@@ -204,6 +204,20 @@ test('meals keep their times while a scene waits for dark, and the interiors do 
   ]);
 });
 
+test('a setup between scenes stays ahead of its scene', () => {
+  const { first } = longFirstDay();
+  first.act('block.add', {
+    id: idOf('rig'),
+    type: 'setup',
+    plannedStart: first.time('11:00'),
+    plannedMinutes: 30,
+  });
+  const ids = [first.block('Crew call').id, ...['1', '11', 'rig', '4'].map(idOf)];
+  first.act('schedule.retime', { starts: ids.map((id) => ({ id, start: first.time('07:00') })) });
+  first.act('schedule.orderScenes', { sceneIds: ['1', '4', '11'].map(idOf) });
+  expect(plan(first).slice(1)).toEqual(['07:30 1 Kitchen', '08:30 Setup', '09:00 4 Porch', '10:00 11 Bedroom']);
+});
+
 test('a plan names the second meal and the rest that it cannot keep', async () => {
   const { film } = longFirstDay('13:00');
   edit(film, '4', { setting: 'EXT', timeOfDay: 'NIGHT', minutes: 150 });

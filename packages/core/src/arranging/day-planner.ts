@@ -139,7 +139,7 @@ export class DayPlanner {
 
   /**
    * A location at a time. Minors and daylight come early, and darkness last. What stays keeps its order on a day that
-   * gains nothing, and comes first on one whose calls have gone out.
+   * gains nothing, and comes first on one whose calls have gone out or whose scenes have setups.
    */
   private inPreferredOrder(work: readonly Work[]): Item[] {
     const isNew = ({ day }: Work): boolean => day !== this.at;
@@ -149,7 +149,8 @@ export class DayPlanner {
       return each.twilight * LATENESS.dusk + (need ? LATENESS[need] : 0);
     };
     const byLocation = (some: readonly Work[]): Work[][] => [...groupBy(some, ({ location }) => location).values()];
-    const first = isCalled(this.day.day) ? work.filter((each) => !isNew(each)) : [];
+    const isSettled = isCalled(this.day.day) || this.shape.ahead.some(({ setup }) => setup);
+    const first = isSettled ? work.filter((each) => !isNew(each)) : [];
     const locations = byLocation(work.filter((each) => !first.includes(each)));
     const rest = sortBy(locations, (there) => sum(there, lateness)).flatMap((there) =>
       sortBy(

@@ -37,6 +37,8 @@ export interface Item {
   /** Those of its people whose hours are limited. */
   people: Hours[];
   calls: Call[];
+  /** The setup block just before it, which goes where it does. One before the day's first scene stays. */
+  setup?: Item;
 }
 
 /** What a day gives to any scenes that are laid out on it. */
@@ -119,6 +121,10 @@ export function dayShapeOf(
   const running = past.find(isRunning);
   // Travel before the day's first scene is no company move.
   const followsAScene = (index: number): boolean => !!lastBegun || ahead.slice(0, index).some(({ isScene }) => isScene);
+  for (const [index, item] of ahead.entries()) {
+    const before = ahead[index - 1];
+    if (isMovableScene(item) && before?.type === 'setup' && !before.fixed && followsAScene(index)) item.setup = before;
+  }
   return {
     start: ahead[0]?.plannedStart ?? inMinutes(day.start),
     wrap: inMinutes(day.wrapTime),

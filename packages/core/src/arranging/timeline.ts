@@ -47,8 +47,8 @@ export function countMoves(places: readonly (string | undefined)[]): number {
   return known.filter((place, index) => isMove(known[index - 1], place)).length;
 }
 
-function othersOf({ ahead, lunch, lunchDue, moveMinutes }: DayShape, travels: readonly Item[]): Other[] {
-  const items = ahead.filter((item) => !isMovableScene(item) && !travels.includes(item));
+function othersOf({ ahead, lunch, lunchDue, moveMinutes }: DayShape, withScenes: readonly Item[]): Other[] {
+  const items = ahead.filter((item) => !isMovableScene(item) && !withScenes.includes(item));
   const others: Other[] = [];
   for (const item of items.reverse()) {
     const { fixed, place, plannedStart, minutes } = item;
@@ -92,7 +92,10 @@ export class Timeline {
   ) {
     this.travels = shape.travels.slice(0, travelCount);
     this.shortestMove = Math.min(shape.moveMinutes, ...this.travels.map(({ minutes }) => minutes));
-    this.others = othersOf(shape, this.travels);
+    this.others = othersOf(shape, [
+      ...this.travels,
+      ...scenes.map(({ setup }) => setup).filter((setup) => setup !== undefined),
+    ]);
     const all = [...scenes, ...this.others.map(({ item }) => item), ...(shape.running ? [shape.running] : [])];
     this.sun = sortBy(all, ({ sun }) => sun?.sunset ?? NEVER)[0]?.sun ?? shape.usualSun;
     this.people = [...shape.hours.values()].filter(
@@ -115,19 +118,23 @@ export class Timeline {
     };
   }
 
-  /** Adds a scene, after the blocks that are due, its company move, and any wait for its light or its minors. */
+  /** Adds a scene, after the blocks that are due, its company move, its setup, and any wait for its light or its minors. */
   add(from: Slot, scene: Item): Slot {
     for (let last = from; ;) {
       const moves = isMove(last.place, scene.place);
       const travel = moves ? this.travels[last.travelsPlaced] : undefined;
       // The first scene's start already allows for a move before it.
       const moving = travel?.minutes ?? (moves && last.scenesPlaced > 0 ? this.shape.moveMinutes : 0);
-      const start = this.whenReady(scene, last.free + moving);
+      const preparing = moving + (scene.setup?.minutes ?? 0);
+      const start = this.whenReady(scene, last.free + preparing);
       const other = this.others[last.othersPlaced];
-      if (other && goesBefore(other, scene, start))
-        last = this.addOther(last, startWhileWaiting(other, start - moving));
-      else
-        return append(travel ? { ...append(last, travel), travelsPlaced: last.travelsPlaced + 1 } : last, scene, start);
+      if (other && goesBefore(other, scene, start)) {
+        last = this.addOther(last, startWhileWaiting(other, start - preparing));
+        continue;
+      }
+      if (travel) last = { ...append(last, travel), travelsPlaced: last.travelsPlaced + 1 };
+      if (scene.setup) last = append(last, scene.setup, start - scene.setup.minutes);
+      return append(last, scene, start);
     }
   }
 
