@@ -150,13 +150,14 @@ test('a wedding from a Word timeline, with three shooters who have only phone nu
     await tap(lead, 'Tell everyone now');
     await tap(ines, 'Got it');
     await textTo(WREN, /Ceremony moved indoors/);
+    await expect(button(wren, 'Got it')).toBeVisible();
     expect((await sms.sent()).filter(({ to }) => to === TOM)).toHaveLength(1);
     expect(new Set(push.pushes.map(({ to }) => to))).toEqual(new Set(['Ines’s phone']));
     await sms.reply(WREN, 'yes');
     await tap(lead, /2 of 3 got it/);
     await tap(sheet, 'To Ines Park');
     await expect(sheet).toContainText(/Tom Reed.*STOP/);
-    await tap(wren, 'Got it');
+    await expect(button(wren, 'Got it')).toHaveCount(0);
     await tom.reload();
     await expect(tom.getByText('Ceremony moved indoors')).toBeInViewport();
     await tap(tom, 'Got it');
