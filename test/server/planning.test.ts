@@ -99,7 +99,11 @@ test('shootday read prints rows and problems in any zone, and exits 1 only for a
     exitCode: 1,
     rows: [{ callTime: '09:00', age: 8 }, {}],
     problems: [
-      { severity: 'question', message: expect.stringContaining('“early”'), options: ['That is right', 'Ask me'] },
+      {
+        severity: 'question',
+        message: expect.stringContaining('“early”'),
+        options: ['That is right', 'Let me choose'],
+      },
       { severity: 'note', row: 2 },
       { severity: 'note', row: 3, column: 'Call' },
     ],

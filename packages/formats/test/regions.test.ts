@@ -46,7 +46,7 @@ test('people who are named above the table are taken, and one who is in both is 
   const crew = read('crew', `Director,Kit Ray,555 0103\nDP,Ida Moss,ida@example.test\n\n${CREW}`);
   expect(crew.questions).toEqual([]);
   expect(crew.rows).toMatchObject([{ phone: '555 0101', email: 'ida@example.test' }, {}, { personName: 'Kit Ray' }]);
-  expect(read('crew', `Camera,Arri Alexa\n\n${CREW}`).guesses[0]).toContain('More for People is left out');
+  expect(read('crew', `Camera,Arri Alexa\n\n${CREW}`).guesses[0]).toContain('Another table for People is left out');
 });
 
 test('a second sheet of people is asked about', async () => {

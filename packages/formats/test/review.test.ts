@@ -18,7 +18,7 @@ test.each([
 
 // biome-ignore format: a case to a line
 test.each([
-  ['crew', 'Name,Role\nCAMERA,\nIda Moss,DP\nSOUND,\nJo Penn,Mixer', '“CAMERA”; “SOUND”', 'department', ['Camera', 'Sound'], 'Ignore them', [undefined, undefined]],
+  ['crew', 'Name,Role\nBOAT,\nIda Moss,DP\nSHORE,\nJo Penn,Mixer', '“BOAT”; “SHORE”', 'department', ['Boat', 'Shore'], 'Ignore them', [undefined, undefined]],
   ['crew', 'Crew call 7:30 AM\nName,Role\nIda Moss,DP', 'called at 07:30', 'callTime', ['07:30'], 'Leave the calls blank', [undefined]],
   ['crew', 'Name,Mobile,Office\nIda Moss,555 010 0101,555 010 0199', 'and not from Office (“555 010 0199”)', 'phone', ['555 010 0101'], 'Use Office', ['555 010 0199']],
   ['crew', 'Name,Phone\nIda Moss,0803 555 0101/0701 555 0102', 'Notes keep the whole cell', 'phone', ['0803 555 0101'], 'Use the last number', ['0701 555 0102']],

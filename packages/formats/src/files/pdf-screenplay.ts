@@ -94,6 +94,6 @@ export function readPrintedScreenplay(pages: PrintedLine[][]): Table {
   const more = loose.rows.length - strict.rows.length;
   if (lines.some(({ number }) => number) || more * 5 < strict.rows.length) return strict;
   const example = loose.rows.find(([, heading], row) => heading !== strict.rows[row]?.[1])?.[1];
-  const message = `No scene starts at ${count(more, 'line')} in capitals, such as “${example}”.`;
+  const message = `Not read as scene headings: ${count(more, 'line')} in capitals, such as “${example}”.`;
   return withDoubt({ ...strict, name: 'Screenplay' }, message, { ...loose, name: 'All headings in capitals' });
 }

@@ -46,6 +46,8 @@ export interface Table {
   typed?: { fields: readonly (string | undefined)[]; doubt?: string };
   /** The rows that have a typed list's shape, but may belong to the text around it. */
   strays?: readonly number[];
+  /** The rows that a table of another kind reads whole. */
+  readElsewhere?: readonly number[];
   /** The texts that a workbook held as numbers. */
   numbers?: ReadonlySet<string>;
   /** The texts that the file sets off: by bold or larger type, a colour, a heading's style, or a merge across columns. */

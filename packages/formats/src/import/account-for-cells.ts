@@ -5,7 +5,7 @@ import { SHEETS } from '../sheets/sheets';
 import { phone } from '../sheets/text-cells';
 import { splitDate } from '../sheets/time-cells';
 import { hasDigit, hasLetter, isPlaceholder, oneOf, wordsOf } from '../sheets/words';
-import { clocksIn, contactsIn } from './facts';
+import { clocksIn, contactsIn, hasStreet } from './facts';
 import type { Line } from './line';
 import { numbersIn } from './misfits';
 import { isPrivate } from './private-details';
@@ -50,7 +50,12 @@ function accountForText(sheet: Worksheet, line: Line, index: number, { field, ty
   );
   const moved = pieces.filter(([other]) => !['department', 'sceneLabel', 'label', field].includes(other));
   const areContacts = pieces.every(([, value]) => contactsIn(String(value))[0] === value);
-  if (sheet.kind === 'budget' || !(isCut || (moved[0] && !areContacts))) return isCut;
+  // A synopsis under a scene's heading, a street under a name, and a phone after one.
+  const isEvident = ([other, value]: [string, unknown]): boolean =>
+    other === 'onSiteContactPhone' ||
+    (cell.endsWith(`\n${value}`) &&
+      (other === 'address' ? hasStreet(String(value)) : other === 'notes' && Boolean(values.setting)));
+  if (sheet.kind === 'budget' || (!isCut && (areContacts || moved.every(isEvident)))) return isCut;
   const reading = pieces[0] ? `is read as ${quoteFields(sheet, pieces)}` : `gives no ${titleOf(sheet, field)}`;
   const last = type === phone ? numbersIn(cell).slice(1).at(-1) : undefined;
   const others = last

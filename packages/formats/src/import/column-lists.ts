@@ -1,5 +1,6 @@
 import { groupBy } from '@shootday/core';
 import { typedLine } from '../typed/lines';
+import { minutesBetween } from './kinds/schedule-slots';
 import { figureColumns, isTelling } from './samples';
 import { loneText } from './sift-rows';
 import type { Worksheet } from './worksheet';
@@ -51,10 +52,20 @@ export function readAsBlocks(sheet: Worksheet): void {
     const filled = columns.filter((index) => isTelling(line.cells[index] ?? ''));
     if (filled.every((index) => line.cells[index] === line.cells[first])) return line;
     const shared = line.cells.map((cell, index) => (columns.includes(index) ? '' : cell));
-    return filled.map((index) => {
+    return filled.flatMap((index) => {
+      // A cell that is merged down is one block, which lasts until the slot after it.
+      const merge = sheet.table.merges?.find(
+        ({ row, lastRow, column }) => column === index && line.row >= row && line.row <= lastRow,
+      );
+      if (merge && line.row > merge.row) return [];
+      const next = merge && sheet.lines.find(({ row }) => row > merge.lastRow);
       const [title, ...details] = (line.cells[index] ?? '').split('\n');
       const text = [`${title} (${sheet.headings[index]})`, ...details].join('\n');
-      return { ...line, cells: shared.with(first, text), values: {} };
+      return {
+        ...line,
+        cells: shared.with(first, text),
+        values: { plannedMinutes: next && minutesBetween(sheet, line, next) },
+      };
     });
   });
 }

@@ -5,6 +5,7 @@ import type { Part } from './find-parts';
 import { listed, quoted, textOfRow } from './quoting';
 import type { Answer, Corrections, Guess, Problem, Reading } from './reading';
 import { corrected, questionsIn } from './reading';
+import { NAMED_TOTAL } from './sift-rows';
 
 /** What a person has decided about a file as a whole. */
 export interface FileChoices {
@@ -78,11 +79,14 @@ function guessesAboutFile({ tables, parts }: OpenedFile, { taken }: FileChoices)
   });
   const belonging = [...parts.entries()].flatMap(([index, part]) => {
     if (!part.isGuessed || taken?.[index] !== undefined) return [];
-    const cells = part.table.rows.findLast((each) => each.filter(Boolean).length > 1) ?? [];
+    const cells =
+      part.table.rows.findLast(
+        (each) => each.filter(Boolean).length > 1 && !each.some((cell) => NAMED_TOTAL.test(cell)),
+      ) ?? [];
     const place = `${placeOfPart(part, tables)}, with ${quoted(textOfRow({ cells }))}`;
     return {
       name: `part ${index}`,
-      message: `More for ${KIND_TITLES[part.kind]} is ${part.taken ? 'taken' : 'left out'}: ${place}.`,
+      message: `Another table for ${KIND_TITLES[part.kind]} is ${part.taken ? 'imported' : 'left out'}: ${place}.`,
       answers: [
         { label: part.taken ? 'Leave that out' : 'Import that too', taken: { ...taken, [index]: !part.taken } },
       ],

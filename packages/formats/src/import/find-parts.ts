@@ -12,12 +12,14 @@ import { findHeaderRow } from './header';
 import { readKeyTimes } from './key-times';
 import { isIncome } from './kinds/budget-sections';
 import { labelOf, readLabelled } from './labelled-lines';
+import { unreadLists } from './left-out';
 import { likeliestSheets } from './likeliest-sheet';
 import type { LooseRow } from './line';
+import { headOver, kindOfTitle } from './list-heads';
 import { areSectionsOfOne, belongsWith } from './other-sheets';
 import { cropped, findRegions, sideBySide, wholeOf } from './regions';
 import { loneText } from './sift-rows';
-import { fitOf, kindOf, kindOfTitle } from './table-kind';
+import { fitOf, kindOf } from './table-kind';
 import { readTurned } from './turned';
 
 /** One table of a file. */
@@ -31,7 +33,7 @@ export interface Part {
   taken?: boolean;
   /** That is only a guess. */
   isGuessed?: boolean;
-  /** The sheet's rows that are in no part. Only the first part has them. */
+  /** The sheet's rows that are in no part. Only the first part of each kind has them. */
   loose?: LooseRow[];
 }
 
@@ -184,7 +186,7 @@ function partsOfSheet(table: Table, sheet: number, asked: SheetKind): Part[] {
       : [];
   });
   let unknown = regions.filter((region) => !parts.some((part) => part.region === region));
-  let restOf = (row: LooseRow): LooseRow => row;
+  const rests = new Map<SheetKind, (row: LooseRow) => LooseRow>();
   const prose = unknown.filter((region) => !listsAddresses(table, region));
   const labelled = KINDS.flatMap((kind): Part[] => {
     const found = readLabelled(rowsAround(table, prose, parts, kind).slice(0, HEADER_DEPTH), kind);
@@ -192,7 +194,7 @@ function partsOfSheet(table: Table, sheet: number, asked: SheetKind): Part[] {
     // With one person to a row and no table, it is a typed list.
     if (!found || (kind === asked && kind === 'crew' && !hasTable && new Set(found.rows).size === found.rows.length))
       return [];
-    if (kind === asked) restOf = found.restOf;
+    rests.set(kind, found.restOf);
     const region = { ...whole, top: Math.min(...found.rows), bottom: Math.max(...found.rows) };
     const isSure = !hasTable || (kind === 'crew' && areSurelyCrew(found.table, parts));
     return [
@@ -227,20 +229,34 @@ function partsOfSheet(table: Table, sheet: number, asked: SheetKind): Part[] {
   if (asked !== 'schedule' && !parts.some(({ kind }) => kind === 'schedule'))
     parts.push(...timelineIn(table, sheet, prose));
 
-  return sortBy([...parts, ...labelled], ({ kind }) => (kind === asked ? 0 : 1)).map((part, index) => {
-    if (index === 0)
-      return {
-        ...part,
-        loose: rowsAround(table, unknown, parts, asked)
-          .map(restOf)
-          .filter(({ cells }) => cells.some(Boolean)),
-      };
-    // A table beside a budget may be more costs that were misjudged.
-    if (asked === 'budget' && part.kind !== asked && !part.table.typed) return { ...part, isGuessed: true };
-    return part.taken && ONE_AT_A_TIME.includes(asked)
-      ? { ...part, taken: asked === 'budget' && !listsIncome(part.table), isGuessed: true }
-      : part;
-  });
+  const lists = parts.filter((part) => part.kind === 'crew' && !part.table.typed);
+  for (const list of lists[1] ? lists : []) list.table = { ...list.table, section: headOver(table, list.region) };
+  const lacking = KINDS.filter((kind) => ![...parts, ...labelled].some((part) => part.kind === kind));
+
+  function withSurroundings(part: Part): Part {
+    const others = labelled.filter(({ kind }) => kind !== part.kind);
+    const readElsewhere = others.flatMap(({ kind, region }) =>
+      looseRows(table, [region]).flatMap((row) => (rests.get(kind)?.(row).cells.some(Boolean) ? [] : row.row)),
+    );
+    const loose = rowsAround(table, unknown, parts, part.kind)
+      .map((row) => rests.get(part.kind)?.(row) ?? row)
+      .filter(({ cells }) => cells.some(Boolean));
+    if (part.kind === asked) for (const row of unreadLists(loose, lacking)) row.isStray = true;
+    // A typed timeline was read from those very rows.
+    const isTimeline = part.kind !== asked && part.kind === 'schedule' && part.table.typed;
+    return { ...part, table: { ...part.table, readElsewhere }, loose: isTimeline ? [] : loose };
+  }
+
+  return sortBy([...parts, ...labelled], ({ kind }) => (kind === asked ? 0 : 1))
+    .map((part, _, all) => (part === all.find(({ kind }) => kind === part.kind) ? withSurroundings(part) : part))
+    .map((part, index) => {
+      if (index === 0) return part;
+      // A table beside a budget may be more costs that were misjudged.
+      if (asked === 'budget' && part.kind !== asked && !part.table.typed) return { ...part, isGuessed: true };
+      return part.taken && ONE_AT_A_TIME.includes(asked)
+        ? { ...part, taken: asked === 'budget' && !listsIncome(part.table), isGuessed: true }
+        : part;
+    });
 }
 
 /** The tables of one sheet, with those of the asked kind first. With no sheet named, its close rivals' are added. */

@@ -174,9 +174,9 @@ function placesIn(labelled: Labelled[]): [Labelled[], Table | undefined] {
   const rows = places.flatMap((place) => {
     const [name, ...rest] = (place.name ?? place.address)?.split(/\n|, /) ?? [];
     const whole: Record<string, string | undefined> = {
-      address: rest.join(', '),
       hospital: another ? undefined : hospital,
       ...place,
+      address: [...rest.filter((part) => !place.address?.includes(part)), place.address ?? []].flat().join(', '),
       name,
     };
     return name ? [PLACE_FIELDS.map((field) => whole[field] ?? '')] : [];

@@ -1,15 +1,20 @@
-import { count, sortBy } from '@shootday/core';
+import { count, groupBy, sortBy } from '@shootday/core';
+import { HEADER_DEPTH } from '../files/limits';
+import { wholeDateIn } from '../sheets/dates';
+import type { SheetKind } from '../sheets/sheets';
 import { isShouted } from '../sheets/text-cells';
 import { hasLetter, wordsOf } from '../sheets/words';
 import { DASH } from '../typed/lines';
 import { lostWords, wordsIn } from './account-for-cells';
+import { SIGNS } from './facts';
 import { marksADay } from './kinds/schedule-days';
 import type { Line, LooseRow } from './line';
+import { kindOfTitle } from './list-heads';
 import { listed, nameOf, quoteColumn, quoted, quoteRows, textOfRow, titleOf } from './quoting';
 import type { Answer } from './reading';
 import { lineAbove } from './remarks';
 import { HEADED, takingAsHeads } from './review-heads';
-import { isSentence, loneText, REMARK } from './sift-rows';
+import { isSentence, loneText, NAMED_TOTAL, REMARK } from './sift-rows';
 import { type UnreadColumn, unreadColumns } from './unread-columns';
 import type { KindRules, Worksheet } from './worksheet';
 
@@ -17,6 +22,7 @@ const AS_NOTES = 'as notes';
 const MAX_NAMED = 8;
 const MAX_OFFERS = 3;
 const MAX_HEAD_WORDS = 5;
+const MIN_LIST = 3;
 
 /** Whether a dropped row stands among the imported ones, and has words that do not look like a heading. */
 export function interrupts({ row, cells }: LooseRow, { lines, table, mapping, heads }: Worksheet): boolean {
@@ -33,6 +39,22 @@ export function interrupts({ row, cells }: LooseRow, { lines, table, mapping, he
 const headOf = ({ section, cells }: Partial<Line>): string | undefined =>
   cells?.find((cell) => cell && cell === section);
 
+/** The rows in no table that have a column of these kinds' times, contacts, amounts or addresses. */
+export function unreadLists(loose: LooseRow[], kinds: SheetKind[]): LooseRow[] {
+  const rows = loose.slice(0, HEADER_DEPTH).filter((line) => !loneText(line));
+  return kinds
+    .flatMap((kind) => [...groupBy(rows, ({ cells }) => cells.findIndex((cell) => cell && SIGNS[kind]?.(cell)))])
+    .flatMap(([column, alike]) => (column >= 0 && alike.length >= MIN_LIST ? alike : []));
+}
+
+/** "Schedule" or a date above the records, or a total below them. */
+function framesList(line: LooseRow, { lines }: Worksheet): boolean {
+  const [{ row, cells }, text = ''] = [line, loneText(line)];
+  if (row > (lines.at(-1)?.row ?? 0)) return NAMED_TOTAL.test(cells.find(Boolean) ?? '');
+  const isDateLine = wholeDateIn(text) && !Object.values(SIGNS).some((hasSign) => hasSign(text));
+  return row < (lines[0]?.row ?? 0) && Boolean(kindOfTitle(cells) || isDateLine);
+}
+
 /** Among a table's rows, any word that reached no field counts. Around it, only what the kind would miss. */
 function lostRows(sheet: Worksheet, { worthOf }: KindRules): (LooseRow & { isInside: boolean })[] {
   const { headerRow, dropped, lines, table } = sheet;
@@ -46,11 +68,12 @@ function lostRows(sheet: Worksheet, { worthOf }: KindRules): (LooseRow & { isIns
   const isLost = (text: string): boolean =>
     !marksADay(text) && hasLetter(text) && lostWords(text, kept).some(hasLetter);
   return sortBy([...sheet.rowsOutside(), ...dropped], ({ row }) => row).flatMap((line) => {
+    if (table.readElsewhere?.includes(line.row)) return [];
     const isInside = inside.has(line);
     const counts =
       line.isStray ||
       worthOf?.(line, isInside ? 'within' : line.row < headerRow ? 'above' : 'below', sheet) ||
-      (isAmid(line) && isLost(headOf(line) ?? textOfRow(line)));
+      (isAmid(line) && !framesList(line, sheet) && isLost(headOf(line) ?? textOfRow(line)));
     return counts ? { ...line, isInside } : [];
   });
 }

@@ -18,8 +18,10 @@ import type { ReadOptions } from './reading';
 import { foldGuesses, questionsIn, type Reading } from './reading';
 import { wholeOf } from './regions';
 import { keepLoneTexts, keepSections, readRoughTimes } from './remarks';
+import { checkResult } from './result-checks';
 import { guessNames, reviewColumns } from './review-columns';
 import { reviewHeads } from './review-heads';
+import { acceptPlainList } from './review-mapping';
 import { readSecondLines } from './second-lines';
 import { leaveOutStruckRows, loneText, siftRows } from './sift-rows';
 import { leaveOutHiddenRows, leaveOutStrays, reviewCells, reviewMerges } from './source-doubts';
@@ -74,7 +76,14 @@ function readColumn(sheet: Worksheet, column: Column): void {
     if (
       likely &&
       !loneText(line) &&
-      sheet.assumeAt(line, field, likely.text ? 'reading' : 'blank', describeDoubt(text, guess), 'Ask me', others)
+      sheet.assumeAt(
+        line,
+        field,
+        likely.text ? 'reading' : 'blank',
+        describeDoubt(text, guess),
+        'Let me choose',
+        others,
+      )
     ) {
       const meant = likely.text ? read(likely.text) : undefined;
       if (!(meant instanceof Doubt)) line.values[field] = meant;
@@ -144,10 +153,12 @@ export function readTable(table: Table, asked: SheetKind, options: ReadOptions =
     reviewMisfits(sheet);
     reviewOddRows(sheet, kindRules);
     kindRules.review?.(sheet);
+    checkResult(sheet);
+    acceptPlainList(sheet, kindRules);
   }
   if (!table.holds) {
     accountForCells(sheet);
-    reviewHeads(sheet);
+    reviewHeads(sheet, kindRules);
     keepSections(sheet);
     keepLoneTexts(sheet, kindRules);
   }

@@ -8,8 +8,10 @@ import { hasDigit } from '../sheets/words';
 import { clocksIn } from './facts';
 import { couldHold } from './guess-columns';
 import { headsFigures, isLabelledRow, isTwoTier, opensWithHeadings } from './header';
+import { kindOfTitle } from './list-heads';
 import { figureColumns, isTelling, most } from './samples';
-import { kindOf, kindOfTitle, opensNextDay } from './table-kind';
+import { NAMED_TOTAL } from './sift-rows';
+import { kindOf, opensNextDay } from './table-kind';
 
 /** How many rows are enough to tell a table's shape. */
 const SAMPLE_ROWS = 20;
@@ -74,7 +76,9 @@ function isHeaderAt(rows: string[][], at: number, isInTable: boolean): boolean {
   if (texts.length < 2 || holdsData(texts)) return false;
   if (changesShape(rows, at)) return true;
   if (!texts.some(isHeadingWord)) return false;
-  const figures = isInTable ? figureColumns(blockAt(rows, at + 1)) : [];
+  const figures = isInTable
+    ? figureColumns(blockAt(rows, at + 1).filter(([first = ''], place) => place === 0 || !NAMED_TOTAL.test(first)))
+    : [];
   // "Location, Parking" is a cost with no amount yet, if the amounts below it would have no heading.
   if (figures.length > 0 && figures.every((column) => column > 0 && !cells[column])) return false;
   if (isInTable && textsOf(rows[at - 1]).length > 1) return texts.length > 2 && isHeaderOfAnyKind(cells, 0.7);

@@ -5,7 +5,7 @@ import { SCENE_HEAD } from '../sheets/trade-words';
 import type { Line, LooseRow } from './line';
 import { listed, quoted, textOfRow, titleOf } from './quoting';
 import type { Answer } from './reading';
-import type { Worksheet } from './worksheet';
+import type { KindRules, Worksheet } from './worksheet';
 
 /** The field that a section's head fills. */
 export const HEADED: Partial<Record<SheetKind, string>> = { crew: 'department', shots: 'sceneLabel', budget: 'name' };
@@ -21,7 +21,7 @@ export function takingAsHeads(lines: readonly LooseRow[], label: string): Answer
 }
 
 /** Lists the lines that gave the rows below them a department, a scene or a category. */
-export function reviewHeads(sheet: Worksheet): void {
+export function reviewHeads(sheet: Worksheet, { isSureHead }: KindRules): void {
   const { kind, lines, dropped, headerRow } = sheet;
   const field = HEADED[kind] ?? '';
   const gives = ({ section, values }: Line): boolean => {
@@ -31,11 +31,13 @@ export function reviewHeads(sheet: Worksheet): void {
     );
   };
   const chosen = dropped.flatMap((line) => (isTakenAsHead(sheet, line) ? line.section : []));
-  const sections = [...groupBy(lines, ({ section = '' }) => section)].flatMap(([section, [first]]) =>
+  const groups = groupBy(lines, ({ section = '' }) => section);
+  const sections = [...groups].flatMap(([section, [first]]) =>
     first && gives(first) && !chosen.includes(section) ? section : [],
   );
   const [first, second] = sections;
-  if (!first) return;
+  const isSure = (section: string): unknown => isSureHead?.(section, groups.get(section) ?? [], sheet);
+  if (!first || (!groups.has('') && sections.every(isSure))) return;
   const heads = dropped.filter(
     (line) => line.section && sections.includes(line.section) && textOfRow(line).includes(line.section),
   );
@@ -50,7 +52,7 @@ export function reviewHeads(sheet: Worksheet): void {
     });
   sheet.assume(
     'heads',
-    `${second ? 'These lines give' : first === sheet.table.section ? 'The sheet’s name gives' : 'This line gives'} the ${titleOf(sheet, field)} of the rows below: ${listed(sections, quoted, MAX_NAMED)}.`,
+    `${second ? 'These lines give' : first === sheet.table.name ? 'The sheet’s name gives' : 'This line gives'} the ${titleOf(sheet, field)} of the rows below: ${listed(sections, quoted, MAX_NAMED)}.`,
     second ? 'Ignore them' : 'Ignore it',
     answers,
   );

@@ -4,11 +4,12 @@ import { BY_A_WORD, candidatesFor } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
 import { SHEETS } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
-import { namesAThirdParty } from '../sheets/trade-words';
-import { hasLetter } from '../sheets/words';
+import { CREW_ROLE, namesAThirdParty } from '../sheets/trade-words';
+import { hasLetter, mentions } from '../sheets/words';
 import { mayBeLists, PANELS, SEPARATE_LISTS } from './column-lists';
-import { clocksIn } from './facts';
+import { clocksIn, isName } from './facts';
 import { couldHold } from './guess-columns';
+import type { Line } from './line';
 import { listed, nameOf, quoteCells, quoteColumn, textOfRow, titleOf } from './quoting';
 import type { Answer } from './reading';
 import { cellKey, questionsIn } from './reading';
@@ -115,6 +116,15 @@ function reviewUnheaded(sheet: Worksheet, { names }: KindRules): void {
   sheet.guess('no headings', [message, typed?.doubt ?? []].flat().join(' '), answers);
 }
 
+/** A list needs no headings where each of its rows has a form that speaks for itself. */
+export function acceptPlainList(sheet: Worksheet, { isPlain, looksRight }: KindRules): void {
+  if (!sheet.isGuessed || sheet.headerRow >= 0 || sheet.table.typed?.doubt) return;
+  const retyped = new Set(Object.keys(sheet.options.cells ?? {}).map((key) => Number.parseInt(key, 10)));
+  const isDecided = (line: Line): boolean => sheet.isWanted(line) || retyped.has(line.row);
+  if (sheet.lines.every((line) => isDecided(line) || (isPlain?.(line, sheet) && looksRight?.(line.values) !== false)))
+    sheet.guesses = sheet.guesses.filter(({ name }) => name !== 'no headings');
+}
+
 /** Whether a column only reached Notes or nothing, and its own heading did not put it there. */
 function isSpare({ mapping, headings, kind, table, headerRow }: Worksheet, index: number): boolean {
   const [field, heading = ''] = [mapping[index], headings[index]];
@@ -175,7 +185,8 @@ function otherFieldsOf(sheet: Worksheet, index: number): string[] {
     !lines[0]?.section &&
     index < mapping.findLastIndex((field) => field === 'label' || field === 'description') &&
     new Set(texts).size < lines.length;
-  return [...(beside ? [part] : []), ...(PLAIN_WORDS[kind] ?? [])].filter(
+  const mayBeCast = kind === 'schedule' && most(texts, (text) => text.split(', ').every(isName));
+  return [...(beside ? [part] : []), ...(mayBeCast ? ['cast'] : []), ...(PLAIN_WORDS[kind] ?? [])].filter(
     (field) => field !== 'sceneLabel' || mayBeScenes,
   );
 }
@@ -214,6 +225,14 @@ function isLooselyNamed({ headings, mapping, kind }: Worksheet, index: number): 
   );
 }
 
+const asksOwnName = mentions('your name, your full name');
+
+function speaksForItself({ mapping, headings, table, headerRow }: Worksheet, index: number): boolean {
+  return mapping[index] === 'role'
+    ? most(samplesBelow(table, headerRow, index), (text) => CREW_ROLE.test(text))
+    : mapping[index] === 'personName' && asksOwnName(headings[index] ?? '');
+}
+
 /** Lists each column whose field was not given by one usual heading alone. */
 export function reviewMapping(sheet: Worksheet, rules: KindRules): void {
   const { mapping, kind } = sheet;
@@ -239,7 +258,7 @@ export function reviewMapping(sheet: Worksheet, rules: KindRules): void {
     )
       continue;
     if (VITAL.includes(field)) reviewRivals(sheet, index, spare);
-    if (!sheet.unmatched.has(index) && !isLooselyNamed(sheet, index)) continue;
+    if ((!sheet.unmatched.has(index) && !isLooselyNamed(sheet, index)) || speaksForItself(sheet, index)) continue;
     const notes = SHEETS[kind].find((column) => takesRemarks(column.field));
     sheet.guess(`field of ${index}`, `${titleOf(sheet, field)} is read from ${quoteColumn(sheet, index)}.`, [
       { label: `Put it in ${notes?.title}`, mapping: mapping.with(index, notes?.field) },

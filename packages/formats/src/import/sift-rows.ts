@@ -20,6 +20,7 @@ export const isStamp = opensWith(
 );
 
 const MAX_HEAD_WORDS = 6;
+const isEnding = opensWith('end of, end day');
 const isStruck = oneOf('omit, omitted, canceled, cancelled, released, declined, dropped, not available, unavailable');
 
 /** The only text in a row. A merged cell may repeat it across the columns. */
@@ -101,7 +102,7 @@ function findSections(sheet: Worksheet, { isSection, isFirstSection }: KindRules
         isSection(text, sheet.mapping[line.cells.indexOf(text)], sheet))
     ) {
       section = sectionOf(text);
-      heads.set(line, `“${plain(text)}” heads the rows below it`);
+      heads.set(line, `“${plain(text)}” ${isEnding(text) ? 'ends the rows above it' : 'heads the rows below it'}`);
     } else if (text && table.typed && sheet.kind === 'crew' && !table.rows[line.row - 1]?.some(Boolean))
       section = undefined;
     line.section = section;

@@ -2,7 +2,7 @@ import { sortBy } from '@shootday/core';
 import type { Table } from '../files/table';
 import { BY_A_WORD, candidatesFor } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
-import { hasLetter, isDash, mentions } from '../sheets/words';
+import { hasLetter, isDash, mentions, oneOf } from '../sheets/words';
 import { headingsAt } from './header';
 import type { Mapping } from './reading';
 import { most, samplesBelow } from './samples';
@@ -14,8 +14,9 @@ export const headsDetails = mentions(
 );
 
 export const headsAnAside = mentions(
-  'status, confirm, company, business, firm, org, timestamp, id, created, updated, modified, colour, color, web, link, url, responsab, led by, story, pronoun, shirt',
+  'status, confirm, company, business, firm, org, timestamp, id, created, updated, modified, colour, color, web, link, url, responsab, led by, story, pronoun, shirt, screen, lx, music',
 );
+const headsContributors = oneOf('contributor, contributors');
 export const headsNotes = mentions('note, comment, remark');
 /** Any number of columns may fill it. A budget's line has details in place of notes. */
 export const takesRemarks = (field?: string): boolean => field === 'notes' || field === 'detail';
@@ -27,6 +28,14 @@ export function withSpareNotes(mapping: Mapping, table: Table, kind: SheetKind, 
   return mapping.map((field, index) => {
     if (field) return field;
     const heading = headings[index] ?? '';
+    // With no other title, a schedule's contributors are its titles.
+    if (
+      kind === 'schedule' &&
+      headsContributors(heading) &&
+      mapping.includes('sceneLabel') &&
+      !mapping.includes('cast')
+    )
+      return 'cast';
     const isSecond = candidatesFor(heading, index, kind).some(
       ({ column, distance }) =>
         WORDY_FIELDS.includes(column.field) && mapping.includes(column.field) && distance < BY_A_WORD,

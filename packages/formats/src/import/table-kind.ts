@@ -4,9 +4,10 @@ import type { Region, Table } from '../files/table';
 import { candidatesFor, headingCount, holdsData, isHeaderOfAnyKind, KINDS } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
-import { oneOf, opensWith, type TextTest } from '../sheets/words';
+import { opensWith } from '../sheets/words';
 import { findHeaderRow, headingsAt, headsFigures, opensWithHeadings } from './header';
 import { KIND_RULES } from './kind-rules';
+import { kindOfTitle } from './list-heads';
 import { mapColumns } from './map-columns';
 
 /** A heading this far down a field's names counts for half. */
@@ -34,14 +35,13 @@ const namesNextDay = opensWith('advance schedule, advanced schedule, advance sho
 /** A call sheet ends with the next day's scenes, often with no headings of their own. */
 export const opensNextDay = (cells: readonly string[] = []): boolean => namesNextDay(cells.find(Boolean) ?? '');
 
-/** Under its title, each row has a time and what happens then. */
+/** Under its title, each row but a remark has a time and what happens then. */
 function isTimeline({ rows }: Table, { top, bottom }: Region): boolean {
-  const below = rows.slice(top + 1, bottom + 1).map((cells) => cells.filter(Boolean));
-  return (
-    kindOfTitle(rows[top]) === 'schedule' &&
-    bottom > top &&
-    below.every(([time, title]) => !time || (title && isFigure(time)))
-  );
+  const below = rows
+    .slice(top + 1, bottom + 1)
+    .map((cells) => cells.filter(Boolean))
+    .filter(([, title]) => title);
+  return kindOfTitle(rows[top]) === 'schedule' && below.length > 0 && below.every(([time = '']) => isFigure(time));
 }
 
 /** Its names may go by any heading, where its other columns show people or times. */
@@ -86,16 +86,4 @@ export function kindOf(table: Table, region: Region, asked: SheetKind, isAmongOt
     (isAmongOthers && fit <= (kind === asked ? 1 : 1.5) && kindWithoutNames(table, region)) ||
     (fit > 1 ? kind : undefined)
   );
-}
-
-const TITLES: Partial<Record<SheetKind, TextTest>> = {
-  crew: oneOf('crew, contacts, key contacts, team, vendors, suppliers'),
-  schedule: oneOf('schedule, shooting schedule, timeline, timings, running order, run of show, itinerary'),
-  locations: oneOf('locations, venues, addresses'),
-};
-
-/** What a row that is only a title, such as "Schedule", says is below it. */
-export function kindOfTitle(cells: readonly string[] = []): SheetKind | undefined {
-  const [title, more] = cells.filter(Boolean);
-  return title && !more ? KINDS.find((kind) => TITLES[kind]?.(title.replace(':', ''))) : undefined;
 }

@@ -2,7 +2,7 @@ import { parseMinutes, sortBy } from '@shootday/core';
 import { candidatesFor } from '../sheets/headings';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
-import { CREW_ROLE, headsBalance, headsCast, headsSpending, namesAThirdParty } from '../sheets/trade-words';
+import { CREW_ROLE, headsBalance, headsSpending, namesAThirdParty } from '../sheets/trade-words';
 import { hasLetter, mentions, oneOf } from '../sheets/words';
 import { clocksIn, contactsIn, emailsIn, hasAmount, hasName, hasStreet, isName, phonesIn } from './facts';
 import { fillDown } from './fill-down';
@@ -37,7 +37,8 @@ const MIN_PAY = 100;
 /** The look of their cells is enough to offer a column for these. */
 const DISTINCT = ['setting', 'timeOfDay', 'pageEighths', 'cast'];
 export const isYesOrNo = oneOf('yes, no, y, n, x, true, false, ✓, ✔, ☐, ☑');
-const headsStory = mentions('story, script');
+const headsReference = oneOf('acct, acct#, acct., acct no., code, pos., page');
+export const headsStory = mentions('story, script');
 const headsTimes = mentions('time, est, min, call');
 
 /** The name of the doubt about a column, which is confirmed once a person has passed it over. */
@@ -68,6 +69,15 @@ function worthOf({ kind, headings, mapping, lines }: Worksheet, index: number, t
     (kind === 'crew' || kind === 'locations') &&
     !any(phonesIn) &&
     texts.some((text) => !text.startsWith('0') && Number(text.replaceAll(',', '')) >= MIN_PAY);
+  // These say nothing that a record would miss.
+  if (heading === 'Timestamp' && kind === 'crew') return undefined;
+  if (
+    kind === 'budget' &&
+    mapping.includes('planned') &&
+    (headsReference(heading) || headsBalance(heading)) &&
+    most(texts, isFigure)
+  )
+    return undefined;
   if (any(emailsIn)) return 'emails';
   if (texts.some(hasAmount) || (areFigures && (kind === 'budget' || mayBePay || heads('budget', 'planned', 'rate'))))
     return 'amounts';
@@ -87,11 +97,10 @@ function worthOf({ kind, headings, mapping, lines }: Worksheet, index: number, t
   const counts =
     lines.filter(({ cells }) => isTelling(cells[index] ?? '')).length === texts.length &&
     texts.every((text, at) => Number(text) === at + Math.min(1, start));
-  const isCastList = kind === 'crew' && headings.some(headsCast);
   // A count of the rows says nothing of any, nor does one tick all the way down.
   if (
     texts.every(joinsTimes) ||
-    (counts && !isCastList && (texts.length === lines.length || index < mapping.findIndex(Boolean))) ||
+    (counts && (texts.length === lines.length || index < mapping.findIndex(Boolean))) ||
     (isConstant && !texts.some(saysSomething))
   )
     return undefined;

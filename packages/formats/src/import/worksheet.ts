@@ -39,6 +39,10 @@ export interface KindRules {
   worthOf?(row: LooseRow, place: 'above' | 'within' | 'below', sheet: Worksheet): string | false;
   /** Whether a row has the look of this kind's. With no headings to vouch for it, one that lacks it is listed. */
   looksRight?(values: SheetRow): boolean;
+  /** Whether a row can be read in only one way, even with no headings. */
+  isPlain?(line: Line, sheet: Worksheet): boolean;
+  /** Whether the file leaves no doubt that this text heads these rows. */
+  isSureHead?(text: string, lines: Line[], sheet: Worksheet): boolean;
   /** Settles what spans cells or rows, once each cell has been read. */
   finish(sheet: Worksheet): void;
   /** Lists its own guesses about the rows that are left. */

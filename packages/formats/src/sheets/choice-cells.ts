@@ -39,7 +39,7 @@ export const blockType = choice([
     'travel',
     'Travel',
     'move, umzug, motivwechsel, deplacement, traslado',
-    /^((travel|drive)(to.*|time|back(to.*)?|home)?|(co|company|unit|location)move.*)$/,
+    /^((travel|drive)(to.*|time|back(to.*)?|home)?|moveto.+|(co|company|unit|location)move.*)$/,
   ],
   [
     'wrap',

@@ -1,9 +1,10 @@
 import type { Table } from '../files/table';
 import { MONTH } from '../sheets/dates';
 import { ROUGHLY } from '../sheets/trade-words';
-import { hasDigit } from '../sheets/words';
+import { currencySignIn, hasDigit } from '../sheets/words';
 import { isMostlyList, type TypedLine } from './lines';
 
+const MAX_ENTRY_WORDS = 8;
 const SHAPES = [
   /^(?<name>.*(?:@| x | at ).*?)(?::| [-–—]| ?\.{2,}) (?<amount>\p{Sc} ?\d[\d.,]*)$/u,
   /^(?<amount>\p{Sc} ?\d[\d.,]*k?|\d[\d.,]* ?\p{Sc})(?: [-–—]|:| for)? (?<name>\p{L}.*)/u,
@@ -12,7 +13,7 @@ const SHAPES = [
     'iu',
   ),
   // A sum that was not worked out, "2 days x $800", stays whole and is asked about.
-  /^(?<name>.+?) (?:= ?|\d[^=]*= ?)?(?<amount>(?:\d+(?: ?\p{L}+)? ?[x×@] ?)?~?(?:\p{Sc} ?\d[^=]*|\d[\d., ]*(?:k| ?\p{Sc})?))$/u,
+  /^(?<name>.+?) (?:= ?|(?:[x×] )?\d[^=]*= ?)?(?<amount>(?:\d+(?: ?\p{L}+)? ?[x×@] ?)?~?(?:\p{Sc} ?\d[^=]*|\d[\d., ]*(?:k| ?\p{Sc})?))$/u,
 ];
 const NUMBERED_TITLE = new RegExp(
   String.raw`\b(?:budget|spring|summer|autumn|fall|winter|${MONTH})\b[^:\p{Sc}]* 20\d\d$|\p{L} \d$`,
@@ -21,7 +22,10 @@ const NUMBERED_TITLE = new RegExp(
 const REMARK = /(?<=\d\S{0,2}) \((?!.*\b(?:each|per|x)\b)[^()]*\)$/;
 
 /** "A $500 retainer holds your date." goes on after its figure. */
-const isProse = (text: string): boolean => text.endsWith('.') && !text.split(' ').slice(-3).some(hasDigit);
+function isProse(text: string): boolean {
+  const words = text.split(' ');
+  return text.endsWith('.') && !words.slice(words.length > MAX_ENTRY_WORDS ? -2 : -3).some(hasDigit);
+}
 
 /** "Crew: $4,500", "Catering ... 350" or "$800 location". */
 export function readTypedBudget(lines: TypedLine[]): Table | undefined {
@@ -35,7 +39,12 @@ export function readTypedBudget(lines: TypedLine[]): Table | undefined {
   const amounts = entries.map((entry) => /\p{Sc}|\d[\d.,k]/u.test(entry?.amount ?? ''));
   if (!isMostlyList(amounts, lines)) return undefined;
   const split = lines.find(({ text }) => /\p{L} \d{1,3} \d{3}$/u.test(text));
-  const doubt = split && `“${split.text}” is read as one amount.`;
+  const bare = lines.find(
+    ({ text }, row) => entries[row] && !currencySignIn(text) && ![':', '..', '…'].some((mark) => text.includes(mark)),
+  );
+  const doubt = split
+    ? `“${split.text}” is read as one amount.`
+    : bare && `Nothing marks the figure in “${bare.text}” as money.`;
   return {
     rows: lines.map(({ text }, row) => [
       entries[row]?.name?.trim() ?? text,

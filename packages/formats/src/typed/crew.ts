@@ -22,7 +22,11 @@ function shareRole(line: string): string {
 /** Parts a mail's recipients into lines, and takes the bars in "Gaffer: Ida | 555 0101" for dashes. */
 export function onePersonALine(text: string): string {
   if (ADDRESS_LIST.test(text)) return text.replace(/^\s*(to|cc): |"/gi, '').replace(/>[,;]\s*/g, '>\n');
-  return text.replace(/^[^|:\n]{1,60}: .{1,500}$/gm, (line) => shareRole(line.replaceAll(' | ', ' - ')));
+  return text
+    .replace(/^( {0,99}\w{2,20})s [-–—] (?=.{1,200} and )/gm, (opening, role) =>
+      CREW_ROLE.test(role) ? `${role}s: ` : opening,
+    )
+    .replace(/^[^|:\n]{1,60}: .{1,500}$/gm, (line) => shareRole(line.replaceAll(' | ', ' - ')));
 }
 
 /** A call on a line of its own holds for the people below it, in a list that opens with one. */

@@ -1,4 +1,4 @@
-import { formatMoney, parseMoney, sortBy } from '@shootday/core';
+import { fold, formatMoney, parseMoney, sortBy } from '@shootday/core';
 import { describeDoubt, type SheetRow } from '../../sheets/column';
 import { candidatesFor, spelling } from '../../sheets/headings';
 import { isFigure } from '../../sheets/text-cells';
@@ -136,7 +136,7 @@ function guessCategories(sheet: Worksheet): void {
         'name',
         'unnamed',
         `The amount has no category, and goes under ${quoted(likely)}.`,
-        'Ask me',
+        'Let me choose',
         others,
       )
     )
@@ -213,6 +213,15 @@ export const budget: KindRules = {
   telling: ['planned', 'rate', 'share'],
   checksTotals: true,
   looksRight,
+  isPlain: (line, sheet) =>
+    Boolean(sheet.table.typed) && line.values.planned !== undefined && !hasDigit(sheet.text(line, 'name')),
+  isSureHead: (text, lines, { heads, table }) =>
+    heads.has(text) ||
+    Boolean(
+      table.rows[(lines.at(-1)?.row ?? 0) + 1]?.some(
+        (cell) => NAMED_TOTAL.test(cell) && fold(cell).includes(fold(text)),
+      ),
+    ),
   review: reviewLines,
   prepare: alignAmounts,
   alsoReads: (sheet) => [...lineColumnsOf(sheet).keys()],

@@ -108,7 +108,7 @@ export function nameByOtherCells(sheet: Worksheet, field: string): void {
     const others = [sheet.omitting([line], 'Leave the row out')];
     if (
       name &&
-      sheet.assumeAt(line, field, 'unnamed', `With no name, they are called ${quoted(name)}.`, 'Ask me', others)
+      sheet.assumeAt(line, field, 'unnamed', `With no name, they are called ${quoted(name)}.`, 'Let me choose', others)
     )
       line.values.personName = name;
   }

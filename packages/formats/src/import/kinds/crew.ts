@@ -188,6 +188,9 @@ export const crew: KindRules = {
   },
   isFirstSection: (title) =>
     isOnCamera(title) || namesAParty(title) || (DEPARTMENT.test(fold(title)) && !namesEveryone(title)),
+  isSureHead: (text, _, sheet) => DEPARTMENT.test(fold(text)) && (!sheet.has('role') || standsOut(text, 'role', sheet)),
+  isPlain: ({ values: { personName, role = '', notes } }, { table }) =>
+    Boolean(table.typed) && !notes && isPersonsName(personName) && CREW_ROLE.test(String(role)),
   worthOf,
   looksRight: ({ personName = '', role = '', notes }) =>
     !isPersonsName(notes) &&

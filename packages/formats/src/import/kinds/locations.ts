@@ -88,6 +88,8 @@ export const locations: KindRules = {
       return !SHARED.every(isKept) && 'a hospital or parking';
     return place !== 'above' && row.cells.some(hasStreet) && 'an address';
   },
+  isPlain: ({ values: { address = '', notes } }, { table }) =>
+    Boolean(table.typed) && !notes && hasStreet(String(address)),
   looksRight: ({ name = '', address = '' }) =>
     (hasDigit(String(address)) || String(address).includes(',')) &&
     !String(address).startsWith(String(name)) &&

@@ -18,21 +18,29 @@ function keepChosenDay({ headings, mapping, lines, table }: Worksheet): boolean 
   return true;
 }
 
+const startOf = (sheet: Worksheet, line: Line): number =>
+  minuteOfDay(parseClock(sheet.text(line, 'plannedStart')) ?? '');
+
+export const minutesBetween = (sheet: Worksheet, from: Line, to: Line): number | undefined =>
+  minutesOn(startOf(sheet, from), startOf(sheet, to)) % HALF_DAY || undefined;
+
 /** A title that is merged down over slots of time is one block. It lasts until the next, or until a day's free slot. */
 export function joinSlots(sheet: Worksheet): void {
   const isWeek = keepChosenDay(sheet);
   const merges = sheet.table.merges?.filter(({ column }) => sheet.mapping[column] === 'sceneLabel') ?? [];
-  const startOf = (line: Line): number => minuteOfDay(parseClock(sheet.text(line, 'plannedStart')) ?? '');
   let above: Line | undefined;
   sheet.setAside((line) => {
-    if (!(isWeek || merges[0]) || loneText(line) !== sheet.text(line, 'plannedStart') || Number.isNaN(startOf(line))) {
+    if (
+      !(isWeek || merges[0]) ||
+      loneText(line) !== sheet.text(line, 'plannedStart') ||
+      Number.isNaN(startOf(sheet, line))
+    ) {
       above = line;
       return false;
     }
     if (merges.some(({ row, lastRow }) => line.row > row && line.row <= lastRow))
       return line !== sheet.lines.at(-1) && 'the block above goes on';
-    if (isWeek && above)
-      above.values.plannedMinutes ??= minutesOn(startOf(above), startOf(line)) % HALF_DAY || undefined;
+    if (isWeek && above) above.values.plannedMinutes ??= minutesBetween(sheet, above, line);
     return isWeek && 'the day has nothing then';
   });
 }

@@ -206,6 +206,12 @@ export const schedule: KindRules = {
     'it is a total',
   isSection: marksADay,
   isFirstSection: marksADay,
+  isPlain(line, sheet) {
+    const isTimed = clocksIn(sheet.text(line, 'plannedStart')).length > 0;
+    if (sheet.table.typed) return isTimed || Boolean(line.values.sceneNumber && line.values.setting);
+    const fields = sheet.mapping.filter((_, index) => line.cells[index]);
+    return isTimed && fields.every((field = '') => ['plannedStart', 'end', 'sceneLabel'].includes(field));
+  },
   looksRight: ({ sceneLabel = '' }) => !contactsIn(String(sceneLabel))[0] && !wholeDateIn(String(sceneLabel)),
   worthOf: (row, place, sheet) =>
     (hasOtherTime(row, place === 'within', sheet) &&

@@ -10,7 +10,7 @@ import { hasDigit, isWholeNumber, oneOf } from '../../sheets/words';
 import { assumeFromAbove } from '../fill-down';
 import { interrupts } from '../left-out';
 import type { Line } from '../line';
-import { quoted } from '../quoting';
+import { quoteColumn, quoted } from '../quoting';
 import type { Mapping } from '../reading';
 import { saysSomething } from '../samples';
 import { isGrouped, loneText, standsOut } from '../sift-rows';
@@ -130,6 +130,22 @@ function joinHeads(sheet: Worksheet): void {
   }
 }
 
+/** Where no two shots share a scene and none has a number, that column may hold both: "14/2". */
+function splitSceneCodes(sheet: Worksheet): void {
+  const { lines, mapping } = sheet;
+  const texts = lines.map((line) => sheet.text(line, 'sceneLabel'));
+  if (sheet.has('label') || lines.length < 3 || new Set(texts).size < lines.length || !texts.every(isCode)) return;
+  const column = quoteColumn(sheet, mapping.indexOf('sceneLabel'));
+  const codes = texts.map((text) => /^(\d+[A-Z]?)[/.-](\w+)$/.exec(text));
+  if (!codes.every(Boolean)) {
+    const answer = { label: 'They number the shots', mapping: mapping.with(mapping.indexOf('sceneLabel'), 'label') };
+    if (!texts.every(isWholeNumber))
+      sheet.guess('own scenes', `${column} gives each shot a scene of its own.`, [answer]);
+  } else if (sheet.assume('scene codes', `${column} is read as a scene and a shot’s number.`, 'It is only the scene'))
+    for (const [at, { values }] of lines.entries())
+      Object.assign(values, { sceneLabel: codes[at]?.[1], label: codes[at]?.[2] });
+}
+
 export const shots: KindRules = {
   prepare: joinHeads,
   names: ['label', 'description'],
@@ -154,7 +170,10 @@ export const shots: KindRules = {
     const filled = new Set(row.cells.filter(Boolean)).size;
     return (place === 'within' ? filled > 1 && interrupts(row, sheet) : place === 'below' && filled > 2) && 'a name';
   },
+  isSureHead: (text) => SCENE_HEAD.test(text),
+  isPlain: (_, { table }) => Boolean(table.typed),
   finish(sheet) {
+    splitSceneCodes(sheet);
     const above: Record<string, unknown> = {};
     const counts = new Map<unknown, number>();
     for (const [index, line] of sheet.lines.entries()) {
@@ -176,13 +195,13 @@ export const shots: KindRules = {
       const { values } = line;
       const place = (counts.get(values.sceneLabel) ?? 0) + 1;
       counts.set(values.sceneLabel, place);
-      if (sheet.text(line, 'label') || !values.description) continue;
+      if (sheet.text(line, 'label') || values.label || !values.description) continue;
       const description = String(values.description);
       const label = description.length <= MAX_SHOT_NAME_LENGTH ? description : String(place);
       const cause = `The shot has no number, and is called ${quoted(label)}.`;
       if (
         sheet.has('label') &&
-        !sheet.assumeAt(line, 'label', 'unnamed', cause, 'Ask me', [sheet.omitting([line], 'Leave the row out')])
+        !sheet.assumeAt(line, 'label', 'unnamed', cause, 'Let me choose', [sheet.omitting([line], 'Leave the row out')])
       )
         sheet.ask(line, 'label', 'The shot has no number or name.');
       else Object.assign(values, { label, description: label === description ? undefined : description });
