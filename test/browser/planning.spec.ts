@@ -2,7 +2,6 @@ import { readFile } from 'node:fs/promises';
 import { button, expect, openTab, tap, test, text } from '../support/browser-test';
 import { pdfText } from '../support/pdf';
 import {
-  acceptGuesses,
   acceptImport,
   cell,
   createShoot,
@@ -99,7 +98,6 @@ test('people are pasted, imported with a question answered, remembered, and noti
   await tap(desk, '07:30');
   await tap(desk, 'Show');
   await desk.keyboard.type('8a\n');
-  await acceptGuesses(desk);
   await acceptImport(desk);
   await people().toEqual(['Ida Moss DP 07:30', 'Jo Penn Grip 09:00', 'Müller, Zoë Gaffer 08:00']);
 

@@ -3,7 +3,7 @@ import { attachmentOf } from '../../support/callsheets';
 import { docx } from '../../support/documents';
 import { pdfText } from '../../support/pdf';
 import { lockTheDay } from '../../support/phone-steps';
-import { acceptGuesses, acceptImport, createShoot, previewFile } from '../../support/planner-steps';
+import { acceptImport, createShoot, previewFile } from '../../support/planner-steps';
 import { MEMBERS } from '../../support/plans';
 import { startPushServices } from '../../support/push-services';
 import { startSmsProvider } from '../../support/sms-providers';
@@ -85,7 +85,6 @@ test('a wedding from a Word timeline, with three shooters who have only phone nu
     const file = { name: 'Timeline.docx', mimeType: 'application/octet-stream', buffer: TIMELINE };
     await previewFile(desk, file);
     await tap(desk, 'Take all');
-    await acceptGuesses(desk);
     await acceptImport(desk);
     await openTab(desk, 'Coverage');
     for (const [name, shots] of Object.entries({ 'Ines Park': 4, 'Tom Reed': 3, 'Wren Daley': 3 }))
