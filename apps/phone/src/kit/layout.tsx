@@ -24,11 +24,6 @@ export function Stack({ gap = 's', grow, padded, style, ...props }: StackProps):
 }
 
 /** Children side by side. */
-export function HStack({ gap = 's', grow, padded, wrap, style, ...props }: StackProps & { wrap?: boolean }): ReactNode {
-  return (
-    <View
-      {...props}
-      style={[GAPS[gap], grow && styles.grow, padded && styles.padded, styles.across, wrap && styles.wrap, style]}
-    />
-  );
+export function HStack({ wrap, style, ...props }: StackProps & { wrap?: boolean }): ReactNode {
+  return <Stack {...props} style={[styles.across, wrap && styles.wrap, style]} />;
 }

@@ -41,9 +41,6 @@ const ALIGNS = StyleSheet.create({
   right: { textAlign: 'right' },
 });
 
-// Without it, a browser works out the direction again whenever the words change.
-const LEFT_TO_RIGHT = { dir: 'ltr' };
-
 export interface TextProps extends NativeTextProps {
   'aria-level'?: number;
   kind?: keyof typeof KINDS;
@@ -71,7 +68,6 @@ export function Text({ kind = 'body', colour = 'ink', align, style, children, ..
   return (
     <NativeText
       maxFontSizeMultiplier={growth}
-      {...LEFT_TO_RIGHT}
       {...props}
       style={[KINDS[kind], inks[colour], ALIGNS[align ?? 'left'], style]}
     >
