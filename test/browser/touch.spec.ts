@@ -53,11 +53,15 @@ test('a finger’s tap acts once, its drag only scrolls, and its long press is n
   await tap(page, 'Close');
 
   const { x, y } = await touch(button(page, /: Table 5$/));
+  await expect(button(page, /: Table 5$/)).toHaveCSS('opacity', '0.65');
   for (const distance of [20, 40, 60, 80, 100]) await finger('touchMove', { x, y: y - distance });
   await finger('touchEnd');
-  await page.getByLabel('Search shots or shooters').fill('Table 80');
+  await expect(button(page, /: Table 5$/)).toHaveCSS('opacity', '1');
+  const search = page.getByLabel('Search shots or shooters');
+  await search.fill('Table 80');
   await button(page, /: Table 80$/).tap();
   await expect.poll(done).toEqual(['Table 80']);
+  await expect(search).not.toBeFocused();
 });
 
 test('a press never acts on the person or shot that a sync or a search has moved under the finger', async ({
