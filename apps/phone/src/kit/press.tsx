@@ -1,7 +1,8 @@
 import { PressGuard } from '@shootday/client';
-import { createContext, type KeyboardEvent, type ReactNode, use, useLayoutEffect, useState } from 'react';
+import { createContext, type KeyboardEvent, type ReactNode, use, useRef } from 'react';
 import { type GestureResponderEvent, Pressable, type PressableProps, type ViewProps } from 'react-native';
 import { DIMMED, themedStyles } from './theme';
+import { useStableHandler } from './use-stable-handler';
 
 interface PressProps
   extends Pick<ViewProps, 'role' | 'style' | 'children' | 'aria-label' | 'aria-checked' | 'aria-selected'>,
@@ -16,6 +17,8 @@ interface PressProps
   onPress(): unknown;
   onLongPress?(): unknown;
 }
+
+type Handlers = Pick<PressProps, 'onPress' | 'onLongPress'>;
 
 /** The record that the controls inside act on. A press does nothing if it changes while the finger is down. */
 export const PressSubject = createContext('');
@@ -36,72 +39,46 @@ function isByPointer({ nativeEvent }: GestureResponderEvent): boolean {
   return Boolean(nativeEvent.changedTouches ?? ('pointerType' in nativeEvent && nativeEvent.pointerType));
 }
 
-type KeyEvent = GestureResponderEvent & Pick<KeyboardEvent, 'key'>;
-type Offer = Pick<PressProps, 'onPress' | 'onLongPress' | 'repeats' | 'disabled' | 'role'> & { name: string };
-
-/** Its handlers keep their identity and follow the latest offer, so that a new closure alone redraws nothing. */
-class PressHandlers {
-  private touched: Offer | undefined;
-
-  constructor(private offer: Offer) {}
-
-  follow(offer: Offer): void {
-    this.offer = offer;
-  }
-
-  private get asTouched(): Offer | undefined {
-    return this.touched?.name === this.offer.name ? this.touched : undefined;
-  }
-
-  readonly touch = (): void => {
-    this.touched = this.offer;
-  };
-
-  readonly release = (): void => {
-    this.touched = undefined;
-  };
-
-  readonly hold = (): void => void this.asTouched?.onLongPress?.();
-
-  readonly press = (event: GestureResponderEvent): void => {
-    const { name, repeats } = this.offer;
-    // A browser sends a finger's click to whatever is under it as it lifts, which may never have been touched.
-    const act = (isByPointer(event) ? this.asTouched : this.offer)?.onPress;
-    const area = event.currentTarget.getBoundingClientRect();
-    this.release();
-    if (act && guard.admits({ at: event.timeStamp, area, repeats: repeats ? name : undefined })) act();
-  };
-
-  // In a browser, Space presses only a button by itself, and not a tick box, choice or tab.
-  readonly keyDown = (event: KeyEvent): void => {
-    const { disabled, role = 'button' } = this.offer;
-    if (event.key !== ' ' || disabled || role === 'button') return;
-    event.preventDefault();
-    this.press(event);
-  };
-}
-
 /** Anything that can be tapped. It does what it offered when the finger came down, or nothing. */
 export function Press({ pressed: look, does, repeats, onPress, onLongPress, style, ...props }: PressProps): ReactNode {
   'use memo';
   const styles = useStyles();
-  const { disabled, role } = props;
-  const name = [use(PressSubject), does, props['aria-checked'], disabled].join('\n');
-  const offer = { name, onPress, onLongPress, repeats, disabled, role };
-  const [handlers] = useState(() => new PressHandlers(offer));
-  useLayoutEffect(() => handlers.follow(offer));
+  const offer = [use(PressSubject), does, props['aria-checked'], props.disabled].join('\n');
+  const touched = useRef<Handlers & { offer: string }>(undefined);
+  const asTouched = (): Handlers | undefined => (touched.current?.offer === offer ? touched.current : undefined);
+
+  const touch = useStableHandler(() => {
+    touched.current = { offer, onPress, onLongPress };
+  });
+  const release = useStableHandler(() => {
+    touched.current = undefined;
+  });
+  const hold = useStableHandler(() => asTouched()?.onLongPress?.());
+  const press = useStableHandler((event: GestureResponderEvent) => {
+    // A browser sends a finger's click to whatever is under it as it lifts, which may never have been touched.
+    const act = isByPointer(event) ? asTouched()?.onPress : onPress;
+    const area = event.currentTarget.getBoundingClientRect();
+    release();
+    if (act && guard.admits({ at: event.timeStamp, area, repeats: repeats ? offer : undefined })) act();
+  });
+  // In a browser, Space presses only a button by itself, and not a tick box, choice or tab.
+  const onKeyDown = useStableHandler((event: GestureResponderEvent & Pick<KeyboardEvent, 'key'>) => {
+    if (event.key !== ' ' || props.disabled || (props.role ?? 'button') === 'button') return;
+    event.preventDefault();
+    press(event);
+  });
 
   return (
     <Pressable
       role="button"
       // Android would click, which a microphone hears.
       android_disableSound
-      {...{ ...props, ...BROWSER_DELAYS, onKeyDown: handlers.keyDown }}
-      onTouchStart={handlers.touch}
-      onPointerDown={handlers.touch}
-      onPointerCancel={handlers.release}
-      onPress={handlers.press}
-      onLongPress={onLongPress && handlers.hold}
+      {...{ ...props, ...BROWSER_DELAYS, onKeyDown }}
+      onTouchStart={touch}
+      onPointerDown={touch}
+      onPointerCancel={release}
+      onPress={press}
+      onLongPress={onLongPress && hold}
       style={({ pressed }) => [style, pressed && look && styles[look]]}
     />
   );
