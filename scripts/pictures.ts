@@ -1,6 +1,7 @@
 import type { BrowserContextOptions, Locator, Page } from '@playwright/test';
 import { execa } from 'execa';
 import sharp from 'sharp';
+import { pressFaded } from './press-faded';
 
 /** A server with the sample shoots, as their producer sees it. */
 export interface Site {
@@ -26,6 +27,7 @@ async function pictureOf(page: Page, shows: string, part: Page | Locator = page)
   await page.getByText(shows).filter({ visible: true }).first().waitFor();
   await page.waitForLoadState('networkidle');
   await page.getByRole('img', { name: 'not on this phone yet' }).first().waitFor({ state: 'hidden' });
+  await pressFaded(page);
   const picture = await part.screenshot({ animations: 'disabled' });
   await page.close();
   return picture;

@@ -1,4 +1,5 @@
 import { test as base } from '@playwright/test';
+import { pressFaded } from '../../scripts/press-faded';
 import { button, choose, DESK, expect, openTab, PHONE, tap, text } from '../support/browser-test';
 import { startDemo } from '../support/demo';
 import { graveFaults } from '../support/planner-steps';
@@ -29,6 +30,7 @@ const SMALL_PHONE = { ...PHONE, viewport: { width: 320, height: 640 }, locale: '
 
 /** Every rule in the light theme, and in the dark one the only rules that a theme can break. */
 async function audit(page, name) {
+  await pressFaded(page);
   const faults = await graveFaults(page);
   await page.emulateMedia({ colorScheme: 'dark' });
   faults.push(...(await graveFaults(page, ['color-contrast', 'link-in-text-block'])).map((fault) => `Dark ${fault}`));

@@ -1,3 +1,4 @@
+import { pressFaded } from '../../scripts/press-faded';
 import { button, expect, openTab, tap, test } from '../support/browser-test';
 import { SMALL_WEDDING } from '../support/events';
 import { graveFaults } from '../support/planner-steps';
@@ -17,6 +18,7 @@ test('a tablet keeps On Set beside every screen, except while a stranger signs',
   await tap(page, 'Cut');
   await tap(page, 'Approve take 1');
   await expect.poll(async () => (await shoot.day()).shot('1A').status).toBe('done');
+  await pressFaded(page);
   expect(await graveFaults(page)).toEqual([]);
 
   await page.getByLabel('Search by name or role').fill('Tom');
