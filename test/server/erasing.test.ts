@@ -3,6 +3,7 @@ import { keepDraftsPruned, loadDrafts, saveDraft } from '@shootday/client';
 import {
   callsheetSummary,
   callsheetWarnings,
+  currentRevision,
   doubleBookings,
   duplicateOf,
   HOUR,
@@ -10,12 +11,13 @@ import {
   talentWithoutRelease,
   wrapWarnings,
 } from '@shootday/core';
+import { strFromU8, unzipSync } from 'fflate';
 import { openDB } from 'idb';
-import { addressOf, emailOf, FIVE_CALLS, loadPage, pageOf } from '../support/callsheets';
+import { addressOf, emailOf, FIVE_CALLS, HOUSE, loadPage, pageOf } from '../support/callsheets';
 import { pdfText } from '../support/pdf';
 import { MEMBERS, THREE_BLOCKS } from '../support/plans';
 import { expect, test } from '../support/server-test';
-import { idOf, PROJECT_ID, shortFilmSteps } from '../support/short-film';
+import { DAY_IDS, idOf, PROJECT_ID, shortFilmSteps } from '../support/short-film';
 import { download, signature, upload } from '../support/signing';
 
 const QUILLA = { personName: 'Quilla "Q" Brandt (Jr.)', email: 'quilla+set@example.test' };
@@ -29,13 +31,17 @@ async function erase(site, records) {
   expect(await site.call('owner', 'POST', '/personal-data/erase', { records })).toEqual({ status: 204, body: '' });
 }
 
-/** The collections that still hold a match. */
+/** The collections that still hold a match, and `files` if a stored callsheet does. */
 async function holding(site, pattern) {
   await site.server.services.workspaceLogs.of(site.workspaceId).checkpointer.run();
   const names = [];
   for (const collection of await site.database.db.collections())
     if (pattern.test(JSON.stringify(await collection.find().toArray()))) names.push(collection.collectionName);
-  return names.sort();
+  const { storage } = site.options;
+  for (const shootId of await site.database.records('shoots').distinct('id'))
+    for await (const { key } of storage.list(`${site.workspaceId}/${shootId}`))
+      if (/callsheet.*pdf$/.test(key) && pattern.test(pdfText(await storage.read(key)))) names.push('files');
+  return [...new Set(names)].sort();
 }
 
 async function sign(site, shoot, fields) {
@@ -262,4 +268,101 @@ test('erasing a project’s person or guardian reaches every day, and the record
   expect(await holding(site, /2018-03-04/)).toContain('people');
   await erase(site, (await find(site, 'ava@example.test')).found);
   expect(await holding(site, /\bAva\b|ava@|Smithers|2018-03-04/)).toEqual([]);
+});
+
+const HATTIE = { onSiteContactName: HOUSE.onSiteContactName, onSiteContactPhone: HOUSE.onSiteContactPhone };
+const ROSA = { onSiteContactName: 'Rosa Vane', onSiteContactPhone: '+1 213 555 0199' };
+const HATTIES = /Hattie|555 0180/;
+
+/** The short film, with Hattie at the house on its first two days. Both callsheets are sent, and the first day is locked. */
+async function filmWithContact(site) {
+  const editHouse = (set) =>
+    site.act('projectLocation.edit', { id: idOf('Miller House'), set }, { projectId: PROJECT_ID });
+  const dayOf = async (n) => (await site.server.services.workspaceLogs.current(site.workspaceId)).day(DAY_IDS[n]);
+  const houseOn = async (n) => (await dayOf(n)).locations.all()[0];
+  const on = (n, type, args) => site.act(type, args, { shootId: DAY_IDS[n] });
+  await site.act('batch', { actions: shortFilmSteps() });
+  await editHouse({ address: HOUSE.address, ...HATTIE });
+  for (const n of [0, 1]) await on(n, 'callsheet.send');
+  await site.mails();
+  await on(0, 'shoot.lock', { overrideWarnings: true });
+  return { editHouse, dayOf, houseOn, on };
+}
+
+test('an on-site contact goes from every copy of the location, and no callsheet or report changes', async ({
+  site,
+}) => {
+  const { editHouse, dayOf, houseOn, on } = await filmWithContact(site);
+  const page = pageOf((await site.mails()).findLast((mail) => addressOf(mail) === emailOf('Ava')));
+  const hold = (type, args) => site.send('ad', step(type, args, DAY_IDS[0]));
+  await on(1, 'addressBook.remember', { ids: [(await houseOn(1)).id] });
+  await hold('location.edit', { id: (await houseOn(0)).id, set: ROSA, was: HATTIE });
+  const barn = await hold('location.add', { id: randomUUID(), name: 'Barn', ...HATTIE });
+  const [reports, mailed] = [(await dayOf(0)).wrapReports.all(), (await site.mails()).length];
+  expect((await loadPage(page)).html).toMatch(HATTIES);
+  expect((await holding(site, HATTIES)).join(' ')).toBe(
+    'actionLog callsheetRevisions files heldActions locations places projectLocations',
+  );
+  expect(await find(site, 'miller house')).toEqual({ total: 0, found: [], related: [] });
+
+  const { found: records } = await find(site, '213-555-0180');
+  const archive = unzipSync(await download(site, 'owner', '/personal-data/export', { records }));
+  expect(JSON.parse(strFromU8(archive['Records.json'])).map(({ details }) => details)).toEqual(
+    Array(5).fill(Object.values(HATTIE)),
+  );
+  const lockedDayAndBook = records.filter(
+    ({ shootId, collection }) => shootId === DAY_IDS[0] || collection === 'places',
+  );
+  for (const _ of ['once', 'twice']) await erase(site, lockedDayAndBook);
+
+  expect([(await dayOf(0)).wrapReports.all(), (await site.mails()).length]).toEqual([reports, mailed]);
+  for (const n of [0, 1]) expect(currentRevision(await dayOf(n))).toMatchObject({ number: 1 });
+  for (const shown of [(await loadPage(page)).html, pdfText(await (await fetch(`${page}/pdf`)).arrayBuffer())])
+    expect([shown.includes('Miller House'), HATTIES.test(shown)]).toEqual([true, false]);
+  await on(0, 'shoot.reopen');
+  await on(0, 'heldAction.apply', { id: barn.id });
+  await editHouse({ parking: 'In the lane' });
+  expect(
+    (await dayOf(0)).locations
+      .all()
+      .map(({ name }) => name)
+      .sort(),
+  ).toEqual(['Barn', 'Miller House']);
+  expect([await holding(site, HATTIES), await holding(site, /Rosa Vane/)]).toEqual([[], ['heldActions']]);
+});
+
+test('a contact who was typed over goes from a locked day and old revisions, and the new one stays', async ({
+  site,
+}) => {
+  const { editHouse, dayOf, houseOn, on } = await filmWithContact(site);
+  await editHouse(ROSA);
+  await on(1, 'callsheet.send');
+  await site.mails();
+  const rosas = await find(site, 'rosa');
+  expect(kindsOf(rosas.related)).toEqual(['locations earlier', 'projectLocations earlier']);
+
+  const { found } = await find(site, 'hattie');
+  expect(kindsOf(found)).toEqual(['locations earlier', 'locations onSiteContact', 'projectLocations earlier']);
+  await erase(site, found);
+  expect([await holding(site, HATTIES), await find(site, 'rosa')]).toEqual([[], { ...rosas, related: [] }]);
+  expect([await houseOn(1), currentRevision(await dayOf(1))]).toMatchObject([ROSA, { number: 2 }]);
+});
+
+test('a contact who also signed for the location is erased with their release, and from a removed shoot', async ({
+  site,
+}) => {
+  const { dayOf, houseOn, on } = await filmWithContact(site);
+  const secondDay = { act: (type, args) => on(1, type, args) };
+  await sign(site, secondDay, {
+    kind: 'location',
+    terms: 'Today, and on the production’s other shoot days.',
+    signerName: 'Hattie Holt',
+    address: HOUSE.address,
+  });
+  await (await site.plan(FIVE_CALLS)).act('shoot.remove', {}, { by: 'owner' });
+  expect((await houseOn(1)).releasedInProject).toBe(true);
+
+  await erase(site, (await find(site, 'hattie')).found);
+  expect([await holding(site, HATTIES), (await houseOn(1)).releasedInProject]).toEqual([[], undefined]);
+  expect(currentRevision(await dayOf(1))).toMatchObject({ number: 1 });
 });

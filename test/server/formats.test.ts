@@ -99,44 +99,47 @@ test('a backup from a newer program is refused', async ({ folder }) => {
   await expect(checkBackup(path)).rejects.toThrow('made by a newer Shootday');
 });
 
-test('a person who was stored in format 2 can be erased, from its log and notices too', async ({ site, folder }) => {
-  const { database } = site;
-  await site.stop();
-  await restore(
-    { database, storage: site.options.storage, folder: new DataFolder({ data: folder }) },
-    join(FIXTURES, '2', 'backup.tar.gz'),
-  );
-  await site.startAgain();
-  const { email } = await database.records('members').findOne({ role: 'owner' });
-  async function holders() {
-    const names = [];
-    for (const collection of await database.db.collections())
-      if (JSON.stringify(await collection.find().toArray()).includes('Sami Juniper'))
-        names.push(collection.collectionName);
-    return names;
-  }
-  expect(await holders()).toEqual(expect.arrayContaining(['actionLog', 'bookings', 'callsheetRevisions', 'releases']));
-  const records = (await site.call(email, 'GET', '/personal-data?search=sami+juniper')).body.found;
-  await site.call(email, 'POST', '/personal-data/erase', { records });
-  expect(await holders()).toEqual([]);
-});
-
-test('the days of format 2 show their budgets in their project’s, in their own currency', async ({ site, folder }) => {
-  async function* inEuros() {
+/** Starts on format 2's backup with one collection's documents changed, and returns the owner's email. */
+async function startOnFormat2(site, folder, collection, change) {
+  async function* changed() {
     for await (const { name, bytes } of readArchive(join(FIXTURES, '2', 'backup.tar.gz'))) {
-      const shoots = name.startsWith('database/shoots/') && documentsIn(bytes);
-      yield {
-        name,
-        bytes: shoots ? Buffer.concat(shoots.map((shoot) => BSON.serialize({ ...shoot, currency: 'EUR' }))) : bytes,
-      };
+      const documents = name.startsWith(`database/${collection}/`) && documentsIn(bytes);
+      yield { name, bytes: documents ? Buffer.concat(documents.map((each) => BSON.serialize(change(each)))) : bytes };
     }
   }
   const [{ database }, path] = [site, join(folder, 'backup.tar.gz')];
-  await writeArchive(path, inEuros());
+  await writeArchive(path, changed());
   await site.stop();
   await restore({ database, storage: site.options.storage, folder: new DataFolder({ data: folder }) }, path);
   await site.startAgain();
-  const { email } = await database.records('members').findOne({ role: 'owner' });
+  return (await database.records('members').findOne({ role: 'owner' })).email;
+}
+
+test('people who were stored in format 2 can be erased, from its log and notices too', async ({ site, folder }) => {
+  const location = '"location":{"name":"Park","onSiteContactName":"Park office"},';
+  const email = await startOnFormat2(site, folder, 'actionLog', (row) =>
+    row.trace ? { ...row, trace: row.trace.replace(/"unscheduledScenes".*?"after":\{/, `$&${location}`) } : row,
+  );
+  async function holders(person) {
+    const names = [];
+    for (const collection of await site.database.db.collections())
+      if (JSON.stringify(await collection.find().toArray()).includes(person)) names.push(collection.collectionName);
+    return names;
+  }
+  for (const [search, ...own] of [
+    ['Sami Juniper', 'bookings', 'releases'],
+    ['Park office', 'locations', 'projectLocations'],
+  ]) {
+    expect(await holders(search)).toEqual(expect.arrayContaining(['actionLog', 'callsheetRevisions', ...own]));
+    const records = (await site.call(email, 'GET', `/personal-data?${new URLSearchParams({ search })}`)).body.found;
+    await site.call(email, 'POST', '/personal-data/erase', { records });
+    expect(await holders(search)).toEqual([]);
+  }
+});
+
+test('the days of format 2 show their budgets in their project’s, in their own currency', async ({ site, folder }) => {
+  const { database } = site;
+  const email = await startOnFormat2(site, folder, 'shoots', (shoot) => ({ ...shoot, currency: 'EUR' }));
   const planned = [];
   for (const projectId of await database.records('shoots').distinct('projectId')) {
     const shootId = { $in: await database.records('shoots').distinct('id', { projectId }) };

@@ -34,7 +34,7 @@ function FoundList({ records, isTicked, tick }: FoundListProps): ReactNode {
             />
           ),
         },
-        { head: 'Kind', width: 220, cell: ({ record }) => personalRecordKind(record) },
+        { head: 'Kind', width: 280, cell: ({ record }) => personalRecordKind(record) },
         { head: 'Shoot', width: '30%', cell: ({ record }) => record.shoot },
       ]}
     />

@@ -21,6 +21,12 @@ export async function addSubjects({ log, jobs, records }: WholeDatabase): Promis
     await jobs.deleteOne({ _id });
   }
 
+  // An unscheduled scene used to hold a copy of its location. That copy has no id, so no erasure could find its contact.
+  for await (const { _id, workspaceId, trace = '' } of log.find({ trace: /"collection":"unscheduledScenes"/ })) {
+    const without = JSON.stringify(JSON.parse(trace), (field, value) => (field === 'location' ? undefined : value));
+    await log.updateOne({ _id, workspaceId }, { $set: { trace: without } });
+  }
+
   const lacking = { subjects: { $exists: false } };
   const writes: AnyBulkWriteOperation<LogDocument>[] = [];
   for await (const row of log.find(lacking)) {

@@ -1,4 +1,4 @@
-import { groupBy, idsOf, type ReportDelivery } from '@shootday/core';
+import { groupBy, idsOf, personalRecordKey, type ReportDelivery } from '@shootday/core';
 import type { WholeDatabase } from '../database/database';
 import { NOT_REMOVED } from '../database/database';
 import { findParts, partOf, type StoredPart } from './stored-parts';
@@ -31,7 +31,30 @@ async function mergedInto(database: WholeDatabase, workspaceId: string, parts: S
   return [...merged, ...(await mergedInto(database, workspaceId, merged))];
 }
 
-/** Adds what is erased along with a person: their project's record, messages to them alone, and reports' readers. */
+/** A project and its days share a location, so an on-site contact goes from each copy that has the same details. */
+async function locationCopies(
+  database: WholeDatabase,
+  workspaceId: string,
+  chosen: StoredPart[],
+): Promise<StoredPart[]> {
+  const sharedId = ({ collection, id, document }: StoredPart): unknown =>
+    collection === 'projectLocations' ? id : collection === 'locations' && document.projectLocationId;
+  const partsByLocation = groupBy(chosen, sharedId);
+  const $in = [...partsByLocation.keys()].filter((id) => typeof id === 'string');
+  if ($in.length === 0) return [];
+  const copies = await findParts(database, workspaceId, [
+    ['projectLocations', { id: { $in } }],
+    ['locations', { projectLocationId: { $in } }],
+  ]);
+  const keys = new Set(chosen.map(personalRecordKey));
+  return copies.filter((copy) => {
+    const covers = ({ part, identifiers }: StoredPart): boolean =>
+      part === copy.part && copy.identifiers.every((each) => identifiers.includes(each));
+    return !keys.has(personalRecordKey(copy)) && partsByLocation.get(sharedId(copy))?.some(covers);
+  });
+}
+
+/** Adds what is erased along with a person: their project's records, messages to them alone, and reports' readers. */
 export async function withDependents(
   database: WholeDatabase,
   workspaceId: string,
@@ -55,6 +78,7 @@ export async function withDependents(
   return [
     ...own,
     ...(await mergedInto(database, workspaceId, own)),
+    ...(await locationCopies(database, workspaceId, chosen)),
     ...messages.map((message) => partOf('callsheetMessages', message, [])),
     ...reports.flatMap((report) =>
       (report.deliveries as ReportDelivery[])

@@ -3,6 +3,7 @@ import {
   CallsheetCopy,
   filesOf,
   groupBy,
+  isOnSiteContact,
   type PersonalRecord,
   Refusal,
   SYSTEM,
@@ -54,7 +55,8 @@ function pdfsHolding(workspaceId: string, redactions: Redactions): string[] {
 }
 
 async function eraseRecords({ clock }: Services, workspaceLog: WorkspaceLog, parts: StoredPart[]): Promise<void> {
-  const actions = [...groupBy(parts, ({ shootId }) => shootId)].map(([shootId, ofOneScope]) => {
+  const byShoot = groupBy(parts, (part) => (isOnSiteContact(part) ? undefined : part.shootId));
+  const actions = [...byShoot].map(([shootId, ofOneScope]) => {
     const records = ofOneScope.map(({ document: _, ...record }) => record);
     const erasure = step(shootId ? 'person.eraseFromDay' : 'person.eraseFromWorkspace', { records }, shootId);
     return { ...erasure, id: randomUUID(), at: toIso(clock()) };

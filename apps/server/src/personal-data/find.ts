@@ -9,11 +9,13 @@ import {
   heldSteps,
   IDENTIFYING_FIELDS,
   identifiersOf,
+  isOnSiteContact,
   isSameName,
   line,
   MAX_PERSONAL_RECORDS,
   mentions,
   NAME_FIELDS,
+  ON_SITE_CONTACT_FIELDS,
   personalRecordKey,
   personSearch,
 } from '@shootday/core';
@@ -28,6 +30,9 @@ const SEARCHED: Query[] = [
   ['bookings'],
   ['people', { name: { $ne: ERASED_NAME } }],
   ['contacts'],
+  ['locations'],
+  ['projectLocations'],
+  ['places'],
   ['clientAgreements'],
   ['members', { name: { $ne: ERASED_NAME } }],
   // One that was applied is erased with the record that it made.
@@ -36,6 +41,7 @@ const SEARCHED: Query[] = [
 ];
 const FIELDS_READ = [
   ...IDENTIFYING_FIELDS,
+  ...ON_SITE_CONTACT_FIELDS,
   'id',
   'shootId',
   'projectId',
@@ -56,6 +62,11 @@ type Match = StoredPart & { caution?: string };
 
 const nameIn = (document: RecordDocument): string => identifiersOf(document, NAME_FIELDS)[0] ?? 'this person';
 
+function whatStays(match: StoredPart): string {
+  const rest = isOnSiteContact(match) ? (match.document.name ?? 'the change') : `${nameIn(match.document)}’s record`;
+  return `Only these details go. The rest of ${rest} stays.`;
+}
+
 function withCaution(match: StoredPart, asGuardian: ReadonlySet<RecordDocument>): Match {
   const { collection, document, part } = match;
   // A search for a guardian often finds the child too, by their shared surname or address.
@@ -66,8 +77,10 @@ function withCaution(match: StoredPart, asGuardian: ReadonlySet<RecordDocument>)
   }
   if (collection === 'members' && !part && !document.removed)
     return { ...match, caution: 'Still a member. Remove them under Members before you erase this.' };
-  if (collection === 'heldActions' && heldSteps(document as unknown as HeldAction).length > 1)
-    return { ...match, caution: 'It has other steps too, and erasing it dismisses them all.' };
+  if (collection === 'heldActions' && heldSteps(document as unknown as HeldAction).length > 1) {
+    const effect = part ? 'takes the on-site contacts out of' : 'dismisses';
+    return { ...match, caution: `It has other steps too, and erasing it ${effect} them all.` };
+  }
   return match;
 }
 
@@ -92,6 +105,14 @@ function tiedTo(
     const same = namesOf(other).some((name) => names.some((known) => isSameName(name, known)));
     return same ? other : { ...other, caution: 'It is tied to a record above, but is in another name.' };
   });
+}
+
+/** What a location held before may be this contact's old number, or another person. */
+function earlierAtLocations(matches: readonly StoredPart[], everything: readonly StoredPart[]): Match[] {
+  const locations = new Set(matches.flatMap(({ part, document }) => (part === 'onSiteContact' ? document : [])));
+  return everything
+    .filter((other) => other.part === 'earlier' && locations.has(other.document) && !matches.includes(other))
+    .map((other) => ({ ...other, caution: `${other.document.name} had this before. It may be someone else’s.` }));
 }
 
 /** Typed text has no ids, so a message is only ever offered. */
@@ -137,17 +158,22 @@ export async function findPersonalData(
   const booked = new Set(sought.map(({ document, part }) => `${document.personId}/${part}`));
   const direct = sought.filter(({ id, part }) => !booked.has(`${id}/${part}`));
   const asGuardian = new Set(direct.flatMap(({ part, document }) => (part === 'guardian' ? document : [])));
-  const matches = [...direct.map((match) => withCaution(match, asGuardian)), ...tiedTo(direct, everything, asGuardian)];
+  const matches = [
+    ...direct.map((match) => withCaution(match, asGuardian)),
+    ...tiedTo(direct, everything, asGuardian),
+    ...earlierAtLocations(direct, everything),
+  ];
   const whole = new Set(matches.flatMap(({ caution, part, document }) => (caution || part ? [] : document)));
   const own = matches.filter(({ caution, part, document }) => !caution && !(part && whole.has(document)));
   const cautioned = new Map(matches.flatMap((match) => (match.caution ? [[personalRecordKey(match), match]] : [])));
   const related = [...cautioned.values(), ...messagesNaming(own, messages.filter(isReal), isSought)];
 
-  function listed({ document, identifiers, caution, ...record }: Match): FoundRecord {
+  function listed(match: Match): FoundRecord {
+    const { document, identifiers, caution, ...record } = match;
     const shoot = shoots.get(record.shootId ?? '');
     const role = !record.part && (document.role as string | undefined);
     const [name, ...details] = new Set(identifiers);
-    const note = caution ?? (record.part && `Only these details go. The rest of ${nameIn(document)}’s record stays.`);
+    const note = caution ?? (record.part && whatStays(match));
     return {
       ...record,
       about: line(name, role, ...details).slice(0, 500),

@@ -1,10 +1,26 @@
-import { type CollectionName, groupBy, identifiersOf, type Redaction, timeCardId } from '@shootday/core';
+import {
+  type CollectionName,
+  groupBy,
+  identifiersOf,
+  isOnSiteContact,
+  type Redaction,
+  timeCardId,
+} from '@shootday/core';
 import type { RecordDocument, WholeDatabase } from '../database/database';
 import { earlierDetails } from './earlier-details';
 import type { StoredPart } from './stored-parts';
 
 /** By a record's id. */
 export type Redactions = Map<string, Redaction & { shootId?: string }>;
+
+function isPrinted({ collection, part }: StoredPart): boolean {
+  return collection === 'locations' || (collection === 'bookings' && part !== 'guardian');
+}
+
+function isIn(actionJson: string, part: StoredPart): boolean {
+  const sought = isOnSiteContact(part) ? part.identifiers.map((each) => JSON.stringify(each)) : [part.id];
+  return sought.some((each) => actionJson.includes(each));
+}
 
 /** What must go from the log and from notices: about these records, and about the sends and revisions that copy them. */
 export async function redactionsFor(
@@ -62,11 +78,10 @@ export async function redactionsFor(
   for (const { collection, id, shootId = '' } of parts)
     if (collection === 'bookings') add('timeCards', { id: timeCardId(shootId, id) }, [], true);
   for (const revision of revisions)
-    if (onShootOf(revision).some(({ collection, part }) => collection === 'bookings' && part !== 'guardian'))
-      add('callsheetRevisions', revision, [], true);
+    if (onShootOf(revision).some(isPrinted)) add('callsheetRevisions', revision, [], true);
   for (const action of held)
-    for (const { id } of onShootOf(action))
-      if (String(action.actionJson).includes(id))
-        add('heldActions', action, redactions.get(id)?.identifiers ?? [], true);
+    for (const part of onShootOf(action))
+      if (isIn(String(action.actionJson), part))
+        add('heldActions', action, redactions.get(part.id)?.identifiers ?? [], true);
   return redactions;
 }

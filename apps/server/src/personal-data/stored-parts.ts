@@ -5,7 +5,10 @@ import {
   guardianIdentifiers,
   type HeldAction,
   heldIdentifiers,
+  heldOnSiteContacts,
+  holdsLocations,
   identifiersOf,
+  identifyingFieldsOf,
   isMinor,
   ownIdentifiers,
   type PersonalRecord,
@@ -32,7 +35,7 @@ export function partOf(collection: PersonalCollection, document: RecordDocument,
 
 export type Query = [PersonalCollection, Filter<RecordDocument>?];
 
-/** Reads records, and splits each into the people whom it holds: its own, a guardian, and anyone who was typed over. */
+/** Reads records, and splits each by person: its own, a guardian or on-site contact, and anyone who was typed over. */
 export async function findParts(
   database: WholeDatabase,
   workspaceId: string,
@@ -62,17 +65,23 @@ export async function findParts(
   return records.flatMap(({ collection, document }): StoredPart[] => {
     const { id } = document;
     const about = (identifiers: string[]): StoredPart => partOf(collection, document, identifiers);
-    if (collection === 'heldActions') return [about(heldIdentifiers(document as unknown as HeldAction))];
+    const partWith = (part: PersonalRecord['part'], identifiers: string[]): StoredPart[] =>
+      identifiers.length > 0 ? [{ ...about(identifiers), part }] : [];
+    if (collection === 'heldActions') {
+      const held = document as unknown as HeldAction;
+      return [about(heldIdentifiers(held)), ...partWith('onSiteContact', heldOnSiteContacts(held))];
+    }
     if (collection === 'wrapReports') {
       const readers = new Set((document.deliveries as ReportDelivery[]).map(({ to }) => to));
       return [...readers].map((email) => ({ ...about([email]), email }));
     }
-    const current = identifiersOf(document);
-    const others: StoredPart[] = [
-      { ...about(guardianIdentifiers(document).concat(guardianAddresses.get(id) ?? [])), part: 'guardian' },
-      { ...about((earlier.get(id) ?? []).filter((each) => !current.includes(each))), part: 'earlier' },
-    ];
-    return [about(ownIdentifiers(document)), ...others.filter(({ identifiers }) => identifiers.length > 0)];
+    const current = identifiersOf(document, identifyingFieldsOf(collection));
+    const typedOver = (earlier.get(id) ?? []).filter((each) => !current.includes(each));
+    const guardian = guardianIdentifiers(document).concat(guardianAddresses.get(id) ?? []);
+    const present = holdsLocations(collection)
+      ? partWith('onSiteContact', current)
+      : [about(ownIdentifiers(document)), ...partWith('guardian', guardian)];
+    return [...present, ...partWith('earlier', typedOver)];
   });
 }
 

@@ -8,6 +8,7 @@ export const GUARDIAN_FIELDS = ['guardianName', 'guardianEmail', 'guardianPhone'
 /** Where a release's mail went, which for a minor is to the guardian. */
 export const MAILED_FIELDS = ['invitedEmail', 'invitedPhone', 'copyTo'];
 export const IDENTIFYING_FIELDS = [...OWN_FIELDS, ...GUARDIAN_FIELDS, ...MAILED_FIELDS];
+export const ON_SITE_CONTACT_FIELDS = ['onSiteContactName', 'onSiteContactPhone'];
 
 /** The names and contact details in a record. */
 export function identifiersOf(record: Values | undefined, fields = IDENTIFYING_FIELDS): string[] {

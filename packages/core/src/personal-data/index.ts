@@ -1,4 +1,5 @@
 export * from './held-steps';
+export * from './on-site-contact';
 export * from './personal-record';
 export * from './redact-trace';
 export * from './subjects';

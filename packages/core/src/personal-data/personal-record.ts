@@ -13,10 +13,13 @@ const PERSONAL_COLLECTIONS = {
   heldActions: 'Held change',
   wrapReports: 'Reader of a report',
   callsheetMessages: 'Message',
+  locations: 'Location',
+  projectLocations: 'Project’s location',
+  places: 'Address book',
 };
 export type PersonalCollection = keyof typeof PERSONAL_COLLECTIONS;
 
-const PARTS = { guardian: 'as a guardian', earlier: 'since typed over' };
+const PARTS = { guardian: 'as a guardian', onSiteContact: 'as on-site contact', earlier: 'since typed over' };
 
 export const ERASED_SUMMARY = 'A change about an erased person';
 export const MAX_PERSONAL_RECORDS = 500;
@@ -26,9 +29,9 @@ export const PersonalRecord = z.object({
   id: Id,
   shootId: Id.optional(),
   projectId: Id.optional(),
-  part: oneOf(['guardian', 'earlier'])
+  part: oneOf(keysOf(PARTS))
     .optional()
-    .describe('Only the guardian’s details, or only details that were typed over. The rest of the record stays.'),
+    .describe('Only the guardian, the on-site contact, or details that were typed over. The rest of the record stays.'),
   email: Email.optional().describe('Which of a report’s readers.'),
 });
 export type PersonalRecord = z.infer<typeof PersonalRecord>;

@@ -1,7 +1,7 @@
 import type { Outcome } from '../actions/context';
 import type { Envelope } from '../actions/envelope';
 import type { FieldChange } from '../actions/field-changes';
-import { IDENTIFYING_FIELDS, identifiersOf } from '../people/identifiers';
+import { identifiersOf, ON_SITE_CONTACT_FIELDS } from '../people/identifiers';
 import type { AnyCollection } from '../records/collection';
 import type { AnyRecord } from '../records/fields';
 import { idsOf } from '../records/lists';
@@ -10,6 +10,7 @@ import type { CollectionName } from '../records/model-types';
 import { scopeType } from '../records/scopes';
 import type { Rows } from '../records/table';
 import { collectionsOf, type WorkingCopy } from '../records/working-copy';
+import { holdsLocations, identifyingFieldsOf } from './on-site-contact';
 
 // A log row or a notice lists its subjects: the ids of the records that hold whoever it is about. Erasing goes by these.
 
@@ -34,17 +35,23 @@ const HOLD_PEOPLE: readonly CollectionName[] = [
   'wrapReports',
 ];
 
+function isAboutPerson({ collection, before, after }: FieldChange): boolean {
+  if (!holdsLocations(collection)) return HOLD_PEOPLE.includes(collection);
+  return [before, after].some((values) => identifiersOf(values, ON_SITE_CONTACT_FIELDS).length > 0);
+}
+
 /** The names and contact details that a change overwrote. */
-export function typedOverIn({ collection, before, after }: FieldChange): string[] {
-  if (!before || !HOLD_PEOPLE.includes(collection)) return [];
+export function typedOverIn(change: FieldChange): string[] {
+  const { collection, before, after } = change;
+  if (!before || !isAboutPerson(change)) return [];
   return identifiersOf(
     before,
-    IDENTIFYING_FIELDS.filter((field) => field in after),
+    identifyingFieldsOf(collection).filter((field) => field in after),
   );
 }
 
 export function subjectsOfChange(change: FieldChange): string[] {
-  if (!HOLD_PEOPLE.includes(change.collection)) return [];
+  if (!isAboutPerson(change)) return [];
   return typedOverIn(change).length > 0 ? [change.id, TYPED_OVER_SUBJECT] : [change.id];
 }
 

@@ -1,3 +1,4 @@
+import { ON_SITE_CONTACT_FIELDS } from '../people/identifiers';
 import { deriveId } from '../records/ids';
 import { defined, pick } from '../records/lists';
 import { orderAfter } from '../records/order';
@@ -26,6 +27,11 @@ function match(within: DayInProject, location: Location): ProjectLocation | unde
   return pairUp<Location, ProjectLocation>([location], free, ways).get(location);
 }
 
+/** The server changes an on-site contact for no other reason. */
+function isErasure({ context }: DayInProject, changed: Partial<LocationFields>): boolean {
+  return context.actor.role === 'system' && ON_SITE_CONTACT_FIELDS.some((field) => field in changed);
+}
+
 /** A location that is typed into a day is found or made in the project, and a correction reaches the project's. */
 export const linkLocations = defineDayInProjectTrigger(['locations'], (within, changes) => {
   const {
@@ -35,9 +41,12 @@ export const linkLocations = defineDayInProjectTrigger(['locations'], (within, c
   for (const change of changes) {
     const [before, location] = [unlessRemoved(change.before), unlessRemoved(change.after)];
     if (!location) continue;
+    const changed = before && changedValues(pick(before, FIELDS), pick(location, FIELDS));
+    // A locked day may hold an earlier contact than the project, or a location that the project has removed.
+    if (changed && isErasure(within, changed)) continue;
     const linked = projectLocations.get(location.projectLocationId);
-    if (linked && before) {
-      projectLocations.update(linked.id, changedValues(pick(before, FIELDS), pick(location, FIELDS)));
+    if (linked && changed) {
+      projectLocations.update(linked.id, changed);
       continue;
     }
     const fresh = {
