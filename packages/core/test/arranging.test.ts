@@ -375,3 +375,27 @@ test('the second half of a scene is owed when its day is locked without it, unti
   second.act('shoot.reopen', {}, { at: '18:10', by: 'producer' });
   expect([film.stateOf('1'), stripboard(film.project, 0).owed]).toEqual(['part_shot', []]);
 });
+
+test.each(['cost', 'change'])(
+  'a plan for least %s leaves a locked day alone, and is applied and undone beside it',
+  async (aim) => {
+    const film = rehearseShortFilm();
+    const [, locked, ...open] = film.days;
+    locked.act('block.start', { id: locked.block('Kitchen').id }, { at: '07:30' });
+    locked.act('block.end', { id: locked.block('Kitchen').id }, { at: '08:30' });
+    locked.act('shoot.lock', { overrideWarnings: true, sendToMembers: [] }, { at: '18:00', by: 'producer' });
+    const now = Date.parse(locked.time('19:00'));
+    const owed = () => stripboard(film.project, now).owed.map(({ scene }) => scene.number);
+    const lockedRecords = () =>
+      ['shoots', 'blocks', 'shots', 'bookings', 'locations'].map((name) => locked.day[name].all());
+    const openDays = () => open.map((shoot) => [plan(shoot), booked(shoot)]);
+    const [lockedBefore, openBefore] = [lockedRecords(), openDays()];
+
+    const arrangement = await arrange(problemOf(film.project, stripboard(film.project, now), now), aim);
+    const { actionId } = film.act('batch', arrangementStep(PROJECT_ID, arrangement).args);
+    expect([lockedRecords(), owed()]).toEqual([lockedBefore, []]);
+    expect(['11', '4'].map(film.stateOf)).toEqual(['scheduled', 'scheduled']);
+    film.act('undo', { actionId });
+    expect([lockedRecords(), openDays(), owed()]).toEqual([lockedBefore, openBefore, ['11', '4']]);
+  },
+);

@@ -1,12 +1,12 @@
 import { sum } from '../records/lists';
 import type { Effort } from './find-order';
+import { FEW_DAYS, Neighbourhood } from './neighbourhood';
 import { OrderCheck } from './order-check';
 import { NO_DAY, type Problem } from './problem';
-import { FEW_DAYS, Shuffler } from './shuffler';
 import { Tally } from './tally';
 
 export type Aim = 'cost' | 'change';
-type Pause = () => Promise<void> | undefined;
+export type Pause = () => Promise<void> | undefined;
 type Figure = 'unplaced' | 'cost' | 'moves' | 'unevenness' | 'callsChanged' | 'moved';
 
 const RANKS: Record<Aim, Figure[]> = {
@@ -21,7 +21,7 @@ const MAX_STEPS = 550_000;
 const STEPS_BETWEEN_PAUSES = 250;
 /** Laying a scene out counts as this much of a step, so that tight days do not lengthen the search. */
 const STEPS_PER_TRY = 0.75;
-/** Where days must be laid out, that takes most of a round's steps. */
+/** Rounds are this many times longer where days must be laid out, since that uses most of their steps. */
 const LONGER_ROUNDS = 5;
 
 /** A project of a few days settles quickly, and gains more from fresh starts, so it gets many short rounds. */
@@ -33,10 +33,10 @@ function searchLength(scenes: number, days: number): Record<'inAll' | 'perRound'
   };
 }
 
-/** Simulated annealing on one figure at a time. It may pass a limit or worsen an earlier figure on its way, at a price. */
+/** Simulated annealing on one figure at a time. Passing a limit, or worsening a higher-ranked figure, has a penalty. */
 class Annealer {
   best: Int32Array;
-  readonly shuffler: Shuffler;
+  readonly neighbourhood: Neighbourhood;
   private bestFigures: number[];
   private readonly figures: number[];
   private readonly tally: Tally;
@@ -44,7 +44,7 @@ class Annealer {
   /** The size of a usual step in each figure. */
   private readonly scales: number[];
   private penalty = 1;
-  /** Before what laying out has used is taken off. */
+  /** The steps spent on laying out are not yet subtracted from it. */
   private stepsLeft: number;
 
   constructor(
@@ -52,27 +52,27 @@ class Annealer {
     private readonly ranks: Figure[],
   ) {
     const tally = new Tally(problem);
-    const shuffler = new Shuffler(problem, tally);
+    const neighbourhood = new Neighbourhood(problem, tally);
     const orders = new OrderCheck(problem, tally);
     const mean = (values: number[]): number => sum(values, Number) / values.filter(Boolean).length || 1;
     const minutes = mean(problem.work.map((work) => work.minutes));
     const cost = mean([...problem.cast.map(({ rate }) => rate), ...problem.fees]);
     this.tally = tally;
     this.orders = orders;
-    this.shuffler = shuffler;
+    this.neighbourhood = neighbourhood;
     this.scales = ranks.map(
       (figure) =>
         ({ unplaced: minutes, cost, moves: 1, unevenness: minutes ** 2, callsChanged: 0.5, moved: 0.5 })[figure],
     );
 
     // It starts from as much of today's schedule as is allowed, with the rest wherever it first fits.
-    for (const index of shuffler.movable) tally.put(index, NO_DAY);
+    for (const index of neighbourhood.movable) tally.put(index, NO_DAY);
     for (const day of problem.days.keys()) {
-      const there = shuffler.movable.filter((index) => problem.work[index]?.day === day);
+      const there = neighbourhood.movable.filter((index) => problem.work[index]?.day === day);
       // A day that was timed by hand may be right only as a whole.
       if (!this.place(there, day, 'thorough')) for (const index of there) this.place([index], day);
     }
-    for (const index of shuffler.movable) this.placeAnywhere(index);
+    for (const index of neighbourhood.movable) this.placeAnywhere(index);
     this.stepsLeft = STEPS_PER_TRY * orders.tries;
     this.best = tally.dayOf.slice();
     this.figures = ranks.map((figure) => tally[figure]);
@@ -84,47 +84,47 @@ class Annealer {
   }
 
   restart(): void {
-    this.shuffler.startFrom(this.best);
+    this.neighbourhood.startFrom(this.best);
     this.penalty = 3;
   }
 
   search(rank: number, temperature: number): void {
-    const { shuffler, orders } = this;
-    let breach = this.breach(rank) + this.breachOf(orders.excess());
-    let energy = this.energy(rank, breach);
-    let [steps, stepsInBreach] = [0, 0];
+    const { neighbourhood, orders } = this;
+    let violation = this.violation(rank) + this.violationOf(orders.excess());
+    let energy = this.energy(rank, violation);
+    let [steps, infeasibleSteps] = [0, 0];
     let chance: number | undefined;
     function accepts(next: number): boolean {
       if (next <= energy) return true;
-      chance ??= shuffler.random();
+      chance ??= neighbourhood.random();
       return chance < Math.exp((energy - next) / temperature);
     }
     this.stepsLeft += STEPS_BETWEEN_PAUSES;
     for (; this.stepsLeft > STEPS_PER_TRY * orders.tries; steps++, this.stepsLeft--) {
-      if (breach > 0) stepsInBreach++;
-      if (!shuffler.shuffle()) continue;
+      if (violation > 0) infeasibleSteps++;
+      if (!neighbourhood.changeAtRandom()) continue;
       chance = undefined;
-      let nextBreach = this.breach(rank);
+      let nextViolation = this.violation(rank);
       this.keepIfBest();
       // Most changes fail on the totals, and their days are never laid out.
-      const passesTotals = accepts(this.energy(rank, nextBreach));
-      if (passesTotals) nextBreach += this.breachOf(orders.excess());
-      if (passesTotals && accepts(this.energy(rank, nextBreach))) {
-        energy = this.energy(rank, nextBreach);
-        breach = nextBreach;
+      const passesTotals = accepts(this.energy(rank, nextViolation));
+      if (passesTotals) nextViolation += this.violationOf(orders.excess());
+      if (passesTotals && accepts(this.energy(rank, nextViolation))) {
+        energy = this.energy(rank, nextViolation);
+        violation = nextViolation;
       } else {
-        shuffler.flip();
+        neighbourhood.toggle();
       }
     }
     if (steps > 0)
-      this.penalty = Math.min(1e6, Math.max(0.5, this.penalty * (stepsInBreach > 0.9 * steps ? 1.1 : 0.95)));
+      this.penalty = Math.min(1e6, Math.max(0.5, this.penalty * (infeasibleSteps > 0.9 * steps ? 1.1 : 0.95)));
   }
 
   /** The search gives up on a day's order early, so work that it left out gets a thorough try. */
   async placeLeftOver(pause: Pause): Promise<void> {
     this.tally.putAll(this.best);
     this.orders = new OrderCheck(this.problem, this.tally);
-    for (const index of this.shuffler.movable.filter((each) => this.best[each] === NO_DAY)) {
+    for (const index of this.neighbourhood.movable.filter((each) => this.best[each] === NO_DAY)) {
       this.placeAnywhere(index, 'thorough');
       await pause();
     }
@@ -137,8 +137,8 @@ class Annealer {
 
   /** Puts work that has no day on this one, if all of it fits. */
   private place(work: number[], day: number, effort?: Effort): boolean {
-    const { tally, shuffler, orders } = this;
-    if (!work.every((index) => shuffler.allows(index, day))) return false;
+    const { tally, neighbourhood, orders } = this;
+    if (!work.every((index) => neighbourhood.allows(index, day))) return false;
     for (const index of work) tally.put(index, day);
     tally.recount();
     if (tally.excess === 0 && orders.excess(effort) === 0) return true;
@@ -147,25 +147,25 @@ class Annealer {
     return false;
   }
 
-  /** How far it is from keeping the days' totals and the earlier figures. It reads the figures as it goes. */
-  private breach(rank: number): number {
+  /** How far the days' totals pass their limits, and the higher-ranked figures their best. It also updates `figures`. */
+  private violation(rank: number): number {
     const { tally, ranks, figures, bestFigures, scales } = this;
-    let breach = this.breachOf(tally.excess);
+    let violation = this.violationOf(tally.excess);
     for (let index = 0; index < ranks.length; index++) {
       const figure = tally[ranks[index] ?? 'cost'];
       const over = figure - (bestFigures[index] ?? 0);
       figures[index] = figure;
-      if (index < rank && over > 0) breach += 0.2 + over / (scales[index] ?? 1);
+      if (index < rank && over > 0) violation += 0.2 + over / (scales[index] ?? 1);
     }
-    return breach;
+    return violation;
   }
 
-  private breachOf(minutes: number): number {
+  private violationOf(minutes: number): number {
     return minutes > 0 ? 0.2 + minutes / (this.scales[0] ?? 1) : 0;
   }
 
-  private energy(rank: number, breach: number): number {
-    return (this.figures[rank] ?? 0) / (this.scales[rank] ?? 1) + this.penalty * breach;
+  private energy(rank: number, violation: number): number {
+    return (this.figures[rank] ?? 0) / (this.scales[rank] ?? 1) + this.penalty * violation;
   }
 
   private keepIfBest(): void {
@@ -181,15 +181,15 @@ class Annealer {
 
 const [HOT, COLD] = [1.5, 0.06];
 
-/** The day of each piece of work. It calls `pause` every fraction of a millisecond, so that its caller can let other work in. */
+/** Each piece of work's day, at the start and in the best plan. It calls `pause` often, so that its caller can yield. */
 export async function anneal(problem: Problem, aim: Aim, pause: Pause): Promise<Record<'first' | 'best', Int32Array>> {
   const annealer = new Annealer(problem, RANKS[aim]);
   const first = annealer.best;
   const days = problem.days.filter(({ open }) => open).length;
-  const scenes = days > 0 ? annealer.shuffler.movable.length : 0;
+  const scenes = days > 0 ? annealer.neighbourhood.movable.length : 0;
   const { inAll, perRound } = searchLength(scenes, days);
   for (const [rank, share] of SHARES[aim].entries()) {
-    const steps = (share * inAll) / annealer.shuffler.effort;
+    const steps = (share * inAll) / annealer.neighbourhood.stepCost;
     const rounds = Math.ceil(steps / perRound / (annealer.orders.hasDays ? LONGER_ROUNDS : 1));
     const stages = steps / rounds / STEPS_BETWEEN_PAUSES;
     for (let round = 0; round < rounds; round++) {

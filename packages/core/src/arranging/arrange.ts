@@ -1,20 +1,15 @@
-import type { Step } from '../actions/envelope';
-import { step } from '../actions/step';
 import { type ProjectDay, projectDayName } from '../projects/project';
 import { sortBy, sum } from '../records/lists';
-import { projectScope } from '../records/scopes';
-import { type Aim, anneal } from './anneal';
-import { dayAsSeen, sceneAsSeen } from './as-seen';
+import { type Aim, anneal, type Pause } from './anneal';
 import type { BoardStrip } from './board';
 import { DayPlanner } from './day-planner';
-import { faultsOn, holdDaysOf } from './drop-effects';
-import { type Starts, startsOf } from './lay-out';
-import { NO_DAY, type Problem } from './problem';
+import { faultsInTotals } from './faults-in-totals';
+import { startsOf } from './lay-out';
+import { NO_DAY, type Problem, type ProblemDay } from './problem';
+import type { Starts } from './retime';
 import { warningsOf, withSoftLimits } from './soft-limits';
 import { Tally } from './tally';
 import { countMoves } from './timeline';
-
-export type { Aim };
 
 export interface Arrangement {
   aim: Aim;
@@ -35,30 +30,30 @@ export interface Arrangement {
   priced: boolean;
   figures: Figures;
   /** The schedule as it stands, with what has no day put in script order wherever it first fits. */
-  otherwise: Figures;
+  baseline: Figures;
 }
 
 type Figures = Record<'cost' | 'holdDays' | 'moves' | 'unplaced', number>;
 
-const figuresOf = (problem: Problem, tally: Tally): Figures => ({
+const figuresOf = (tally: Tally): Figures => ({
   cost: tally.cost,
   moves: tally.moves,
   unplaced: tally.unplaced,
-  holdDays: holdDaysOf(problem, tally),
+  holdDays: tally.holdDays(),
 });
 
 /** What stops it on the day where it comes nearest to fitting. */
 function whyUnplaced(problem: Problem, tally: Tally, planners: DayPlanner[], index: number): string {
-  const tries = problem.days.flatMap(({ day, open }, at) => {
+  const candidates = problem.days.flatMap(({ day, open }, at) => {
     const planner = planners[at];
     if (!planner || !open || problem.work[index]?.tooLateFor.includes(at)) return [];
     tally.put(index, at);
-    const isBarred = Number(problem.work[index]?.unavailable[at]?.length);
-    const excess = sum(Object.values(tally.excessOn(at)), Number);
-    return { day, planner, isBarred, excess, faults: faultsOn(problem, tally, at), work: tally.workOn(at) };
+    const unavailable = Number(problem.work[index]?.unavailable[at]?.length);
+    const excess = tally.totalExcessOn(at);
+    return { day, planner, unavailable, excess, faults: faultsInTotals(problem, tally, at), work: tally.workOn(at) };
   });
   tally.put(index, NO_DAY);
-  const [nearest] = sortBy(tries, 'isBarred', 'excess', ({ excess, work }) => (excess > 0 ? 0 : work.length));
+  const [nearest] = sortBy(candidates, 'unavailable', 'excess', ({ excess, work }) => (excess > 0 ? 0 : work.length));
   if (!nearest)
     return problem.days.some(({ open }) => open)
       ? 'The last day began without its cast or location.'
@@ -69,7 +64,7 @@ function whyUnplaced(problem: Problem, tally: Tally, planners: DayPlanner[], ind
 }
 
 function plannedDay(problem: Problem, tally: Tally, planner: DayPlanner, at: number): Arrangement['days'][number] {
-  const { day, open, underWayAt } = problem.days[at] as Problem['days'][number];
+  const { day, open, underWayAt } = problem.days[at] as ProblemDay;
   const work = tally.workOn(at);
   const { layout: found, isUnchanged } = planner.plan(work, 'thorough');
   const isRetimed = !isUnchanged && day.status === 'planned';
@@ -86,16 +81,12 @@ function plannedDay(problem: Problem, tally: Tally, planner: DayPlanner, at: num
 const movesIn = (strips: BoardStrip[]): number => countMoves(strips.map(({ scene }) => scene.locationId));
 
 /** It changes nothing. The same problem always gives the same arrangement. */
-export async function arrange(
-  problem: Problem,
-  aim: Aim,
-  pause: () => Promise<void> | undefined = () => undefined,
-): Promise<Arrangement> {
+export async function arrange(problem: Problem, aim: Aim, pause: Pause = () => undefined): Promise<Arrangement> {
   const { work, days, cast, priced } = problem;
   const { first, best } = await anneal(problem, aim, pause);
   const tally = new Tally(problem);
   tally.putAll(first);
-  const otherwise = figuresOf(problem, tally);
+  const baseline = figuresOf(tally);
   tally.putAll(best);
   const planners = days.map((_, at) => new DayPlanner(problem, at));
   const planned: Arrangement['days'] = [];
@@ -103,7 +94,7 @@ export async function arrange(
     planned.push(plannedDay(problem, tally, planner, at));
     await pause();
   }
-  const figures = { ...figuresOf(problem, tally), moves: sum(planned, ({ strips }) => movesIn(strips)) };
+  const figures = { ...figuresOf(tally), moves: sum(planned, ({ strips }) => movesIn(strips)) };
   const toTell = cast.flatMap(({ name }, who) => (tally.isCallChanged(who) ? name : []));
   const unplaced: Arrangement['unplaced'] = [];
   for (const [index, { strip }] of work.entries()) {
@@ -114,7 +105,7 @@ export async function arrange(
   return {
     aim,
     priced,
-    otherwise,
+    baseline,
     figures,
     toTell,
     unplaced,
@@ -123,35 +114,4 @@ export async function arrange(
       best[index] === day ? [] : { strip, to: days[best[index] ?? NO_DAY]?.day },
     ),
   };
-}
-
-export function moveStep({ scene, shootId, isPart }: BoardStrip, toShootId: string | undefined): Step {
-  const fromShootId = shootId ?? (isPart ? null : undefined);
-  return step('scene.move', { id: scene.id, fromShootId, toShootId: toShootId ?? null });
-}
-
-export function changesAnything({ moved, days }: Arrangement): boolean {
-  return moved.length > 0 || days.some(({ starts }) => starts);
-}
-
-/** One action, with one undo. */
-export function arrangementStep(projectId: string, { days, moved }: Arrangement): Step {
-  // A day under way takes scenes in the order that they arrive.
-  const inOrder = days.flatMap(({ strips }) => strips);
-  const changed = days.filter(({ day, starts }) => starts || moved.some(({ to }) => to === day));
-  const seen = {
-    days: changed.map(({ day }) => dayAsSeen(day)),
-    scenes: moved.map(({ strip }) => sceneAsSeen(strip.scene)),
-  };
-  const actions = [
-    step('project.checkUnchanged', seen, projectScope(projectId)),
-    ...sortBy(moved, ({ strip }) => inOrder.indexOf(strip)).map(({ strip, to }) => ({
-      ...moveStep(strip, to?.id),
-      projectId,
-    })),
-    ...days.flatMap(({ day, starts }) =>
-      starts ? [step('schedule.retime', { starts }, day.id), step('cast.standDown', {}, day.id)] : [],
-    ),
-  ];
-  return step('batch', { summary: 'Arrange the days', actions }, projectScope(projectId));
 }

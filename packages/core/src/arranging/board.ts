@@ -41,6 +41,8 @@ export interface Board {
   owed: BoardStrip[];
 }
 
+export const moveMinutesOf = ({ details }: Project): number => details.moveMinutes ?? USUAL_MOVE_MINUTES;
+
 function stripsOf(project: Project, scene: Scene, now: number): BoardStrip[] {
   const state = sceneState(project, scene, now);
   const all = project.strips
@@ -99,7 +101,7 @@ export function stripboard(project: Project, now: number): Board {
       strips,
       pageEighths: sum(strips, ({ pageEighths }) => pageEighths),
       minutes: sum(strips, ({ minutes }) => minutes),
-      room: day.room - Math.max(0, moves - day.moves) * (project.details.moveMinutes ?? USUAL_MOVE_MINUTES),
+      room: day.room - Math.max(0, moves - day.moves) * moveMinutesOf(project),
       moves,
       castNumbers: castNumbersOf(project, strips),
     };

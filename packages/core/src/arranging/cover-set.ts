@@ -2,7 +2,6 @@ import type { Step } from '../actions/envelope';
 import { type ArgsOf, step } from '../actions/step';
 import { sendOf } from '../callsheet/personal-call';
 import { naming } from '../callsheet/warnings';
-import { peopleIn } from '../projects/casting';
 import { projectDayName } from '../projects/project';
 import { scenesToPull } from '../projects/scenes-to-pull';
 import { sortBy } from '../records/lists';
@@ -15,6 +14,7 @@ import { placeOf } from '../schedule/place';
 import { formatMinutes, MINUTE, toMs } from '../time';
 import { wetSpellAt } from '../weather/rain';
 import { weatherAt } from '../weather/weather-forecast';
+import { isAvailable } from './availability';
 
 /** An interior that can be shot in place of a wet exterior. */
 export interface CoverSet {
@@ -88,12 +88,8 @@ function onTheSameDay({ day, project, now }: WetDay, wet: Block, exterior: Scene
   });
 }
 
-function isFreeOn(project: Project, scene: Scene, date: string): boolean {
-  const needs = [
-    project.projectLocations.get(scene.locationId),
-    ...peopleIn(project, scene).map((id) => project.people.get(id)),
-  ];
-  return !scene.pinned && !needs.some((need) => need?.unavailable?.includes(date));
+function canMoveTo(project: Project, scene: Scene, date: string): boolean {
+  return !scene.pinned && isAvailable(project, scene, date);
 }
 
 function isWetInPlaceOf(there: Day | undefined, interior: Scene, { day }: WetDay, wet: Block): boolean {
@@ -110,11 +106,11 @@ function fromElsewhere(situation: WetDay, wet: Block, exterior: Scene): CoverSet
   return (exterior.pinned ? [] : scenesToPull(day, project, now)).flatMap(({ scene, fromShootId, missing }) => {
     const there =
       fromShootId && isStillToCome(project, fromShootId, now) ? project.projectDays.get(fromShootId) : undefined;
-    if (scene.setting !== 'INT' || !isFreeOn(project, scene, date) || there?.status === 'live') return [];
+    if (scene.setting !== 'INT' || !canMoveTo(project, scene, date) || there?.status === 'live') return [];
     if (
       there &&
       (toMs(there.wrapTime) < now ||
-        !isFreeOn(project, exterior, there.date) ||
+        !canMoveTo(project, exterior, there.date) ||
         isWetInPlaceOf(dayOf(there.id), scene, situation, wet))
     )
       return [];

@@ -1,14 +1,14 @@
 import { groupBy, sortBy, sum } from '../records/lists';
 import { hasWorkLeft } from '../scenes/scene-state';
-import { type DayShape, type Item, isMovableScene } from './day-shape';
+import { type DayConstraints, type Item, isMovableScene } from './day-constraints';
 import { type Effort, findOrder } from './find-order';
 import { lightBetween } from './light';
 import { NEVER } from './minutes';
 import { faultsOf, overrunOf } from './overrun';
-import { isCalled, type Problem, type Work } from './problem';
+import { isCalled, type Problem, type ProblemDay, type Work } from './problem';
 import { append, type Layout, slotsOf, Timeline } from './timeline';
 
-/** What draws a scene towards the end of its day, or below 0, the start. Dawn is the opposite of dusk. */
+/** Sort weights: a positive one puts a scene later in its day, and a negative one earlier. Dawn is minus `dusk`. */
 const LATENESS = { limitedHours: -2, daylight: -1, dusk: 10, darkness: 100 };
 
 /** Some work, laid out on a day. */
@@ -23,8 +23,8 @@ interface DayPlan {
 export class DayPlanner {
   /** How many scenes it has laid out. */
   tries = 0;
-  private readonly day: Problem['days'][number];
-  private readonly shape: DayShape;
+  private readonly day: ProblemDay;
+  private readonly constraints: DayConstraints;
   private readonly present: Work[];
   private readonly items = new Map<Work, Item | undefined>();
   private unavoidable: number | undefined;
@@ -33,14 +33,14 @@ export class DayPlanner {
     private readonly problem: Problem,
     private readonly at: number,
   ) {
-    this.day = problem.days[at] as Problem['days'][number];
-    this.shape = this.day.shape;
+    this.day = problem.days[at] as ProblemDay;
+    this.constraints = this.day.constraints;
     this.present = problem.work.filter(({ day }) => day === at);
   }
 
   /** If not, any work that is within the day's totals fits in any order. */
   get orderMatters(): boolean {
-    const { start, wrap, ahead, hours, suns } = this.shape;
+    const { start, wrap, ahead, hours, suns } = this.constraints;
     const scarce = (['daylight', 'darkness'] as const).filter((light) =>
       suns.some((sun) => lightBetween(light, sun, start, wrap) < wrap - start),
     );
@@ -64,7 +64,7 @@ export class DayPlanner {
     const kept = layout && { layout, excess: Math.max(0, overrunOf(layout) - allowed), isUnchanged: this.isSame(work) };
     if (kept && (kept.excess === 0 || this.day.underWayAt !== undefined || !this.day.open)) return kept;
 
-    const search = findOrder(this.shape, this.inPreferredOrder(work), { effort, allowed });
+    const search = findOrder(this.constraints, this.inPreferredOrder(work), { effort, allowed });
     const excess = Math.max(0, search.overrun - allowed);
     this.tries += search.tries;
     return kept && kept.excess <= excess ? kept : { layout: search.layout, excess, isUnchanged: false };
@@ -85,11 +85,11 @@ export class DayPlanner {
   /** The overrun of the work that must stay, in its best order. */
   private unavoidableOverrun(): number {
     if (this.unavoidable === undefined) {
-      const staying = this.present.filter(({ fixed }) => fixed);
+      const staying = this.present.filter(({ mustStay }) => mustStay);
       const kept = this.withoutRetiming(staying);
       const retimed =
         this.day.underWayAt === undefined
-          ? findOrder(this.shape, this.inPreferredOrder(staying), { effort: 'nearest' }).overrun
+          ? findOrder(this.constraints, this.inPreferredOrder(staying), { effort: 'nearest' }).overrun
           : NEVER;
       this.unavoidable = Math.min(retimed, kept ? overrunOf(kept) : NEVER);
     }
@@ -100,22 +100,22 @@ export class DayPlanner {
     return work.length === this.present.length && work.every(({ day }) => day === this.at);
   }
 
-  /** Nothing, if the day must be laid out again. */
+  /** The layout that keeps the day's present times, or nothing if it needs new ones. */
   private withoutRetiming(work: readonly Work[]): Layout | undefined {
     if (this.day.underWayAt !== undefined) return this.asItStands(work);
     if (!this.isSame(work)) return undefined;
     const layout = this.asItStands(work);
     // A minor is called for their scene's planned start, which is wrong if the block before runs over it.
-    const isMiscalled = slotsOf(layout).some(({ item, start }) => item.people.length > 0 && start > item.plannedStart);
-    return isMiscalled && this.day.open ? undefined : layout;
+    const hasWrongCall = slotsOf(layout).some(({ item, start }) => item.people.length > 0 && start > item.plannedStart);
+    return hasWrongCall && this.day.open ? undefined : layout;
   }
 
   /** Nothing, for work that has begun or is over. */
   private itemOf(work: Work): Item | undefined {
     if (!this.items.has(work)) {
       const { strip, day, minutes } = work;
-      const here = [...this.shape.skipped, ...this.shape.ahead].find(({ id }) => id === strip.blockId);
-      const item = day === this.at ? here : this.shape.itemFor(strip.scene, minutes);
+      const here = [...this.constraints.skipped, ...this.constraints.ahead].find(({ id }) => id === strip.blockId);
+      const item = day === this.at ? here : this.constraints.itemFor(strip.scene, minutes);
       this.items.set(work, hasWorkLeft(strip) ? item : undefined);
     }
     return this.items.get(work);
@@ -123,10 +123,10 @@ export class DayPlanner {
 
   /** What stays keeps its order and times, as far as the clock allows, and what arrives follows it. */
   private asItStands(work: readonly Work[]): Layout {
-    const { running, skipped, ahead, start } = this.shape;
+    const { running, skipped, ahead, start } = this.constraints;
     const { underWayAt: now = 0, day } = this.day;
     const scenes = this.inPreferredOrder(work);
-    const timeline = new Timeline(this.shape, scenes, 0);
+    const timeline = new Timeline(this.constraints, scenes, 0);
     const staying = [...skipped, ...ahead].filter((item) => !isMovableScene(item) || scenes.includes(item));
     // With no tap from the set, the day is taken to be on time.
     const resumes = day.status === 'live' ? now : 0;
@@ -138,8 +138,8 @@ export class DayPlanner {
   }
 
   /**
-   * A location at a time. Minors and daylight come early, and darkness last. What stays keeps its order on a day that
-   * gains nothing, and comes first on one whose calls have gone out or whose scenes have setups.
+   * A day that gains no scene keeps its order. Any other is shot a location at a time, with minors and daylight early and
+   * darkness last. If its calls have gone out or its scenes have setups, the scenes that it already had come first.
    */
   private inPreferredOrder(work: readonly Work[]): Item[] {
     const isNew = ({ day }: Work): boolean => day !== this.at;
@@ -149,8 +149,8 @@ export class DayPlanner {
       return each.twilight * LATENESS.dusk + (need ? LATENESS[need] : 0);
     };
     const byLocation = (some: readonly Work[]): Work[][] => [...groupBy(some, ({ location }) => location).values()];
-    const isSettled = isCalled(this.day.day) || this.shape.ahead.some(({ setup }) => setup);
-    const first = isSettled ? work.filter((each) => !isNew(each)) : [];
+    const keepsOrder = isCalled(this.day.day) || this.constraints.ahead.some(({ setup }) => setup);
+    const first = keepsOrder ? work.filter((each) => !isNew(each)) : [];
     const locations = byLocation(work.filter((each) => !first.includes(each)));
     const rest = sortBy(locations, (there) => sum(there, lateness)).flatMap((there) =>
       sortBy(

@@ -1,7 +1,7 @@
 import { sortBy } from '../records/lists';
 import { hasWorkLeft } from '../scenes/scene-state';
 import { count } from '../text';
-import type { Problem } from './problem';
+import { NO_LOCATION, type Problem } from './problem';
 
 /** From 07:00 to 18:00, less the crew call and lunch. */
 const USUAL_ROOM = 570;
@@ -17,7 +17,7 @@ export function daysNeeded({ work, days, moveMinutes }: Problem): number {
     (each) => -each.minutes,
   )) {
     const withIt = (day: (typeof filled)[number]): number =>
-      day.minutes + minutes + (location < 0 || day.location === location ? 0 : moveMinutes);
+      day.minutes + minutes + (location === NO_LOCATION || day.location === location ? 0 : moveMinutes);
     const day = filled.find((each) => withIt(each) <= room);
     if (day) Object.assign(day, { minutes: withIt(day), location });
     else filled.push({ minutes, location });

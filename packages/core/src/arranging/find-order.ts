@@ -1,11 +1,11 @@
-import { type DayShape, type Item, needs } from './day-shape';
+import { type DayConstraints, type Item, needsPerson } from './day-constraints';
+import { hashInteger } from './hash-integer';
 import { firstOnSet, overrunOf } from './overrun';
-import { scramble } from './scramble';
 import { isMove, type Layout, layOutInOrder, Timeline, type WaitsFor } from './timeline';
 
 /**
- * A try lays out one scene. A quick search finds most orders that there are, and a thorough one can settle a usual day.
- * Where no order is right, those that keep the nearest go on to find the one that overruns least.
+ * A try lays out one scene. A quick search usually finds a valid order, and a thorough one can exhaust a usual day.
+ * With `keepsNearest`, a search that finds no valid order goes on to find the one that overruns least.
  */
 const EFFORTS = {
   quick: { maxTries: 120, keepsNearest: false },
@@ -19,19 +19,19 @@ interface Search {
   effort: Effort;
   /** It stops at an order that overruns by no more than this. */
   allowed?: number;
-  /** With scenes `left` to lay out, it must give the least that the overrun can come to. */
+  /** With scenes `left` to lay out, it must give a lower bound. */
   measure?(layout: Layout, left: readonly Item[]): number;
   waitsFor?: WaitsFor;
 }
 
 /** Branch and bound over the orders of a day's scenes, nearest to the given order first. */
 export function findOrder(
-  shape: DayShape,
+  constraints: DayConstraints,
   scenes: readonly Item[],
   { effort, allowed = 0, measure = overrunOf, waitsFor }: Search,
 ): { layout: Layout; overrun: number; tries: number } {
   const { maxTries, keepsNearest } = EFFORTS[effort];
-  const given = layOutInOrder(shape, scenes, waitsFor);
+  const given = layOutInOrder(constraints, scenes, waitsFor);
   const best = { layout: given, overrun: measure(given, []), tries: scenes.length };
   const isFinished = (): boolean => best.overrun <= allowed || best.tries > maxTries;
   if (isFinished()) return best;
@@ -39,19 +39,19 @@ export function findOrder(
   const seen = new Set<number>();
 
   function keepIfBest(): void {
-    const layout = layOutInOrder(shape, order, waitsFor);
+    const layout = layOutInOrder(constraints, order, waitsFor);
     const overrun = measure(layout, []);
     if (overrun < best.overrun) Object.assign(best, { layout, overrun });
   }
 
-  /** Another order of the same scenes has left the day, and the minors who have more to do, just as this one does. */
+  /** Whether another order of the scenes so far has reached the same state, so that this branch holds nothing new. */
   function isSeen({ timeline, last }: Layout, left: readonly Item[], least: number): boolean {
     const place = scenes.findIndex((scene) => scene.place === last.place);
     let key = 0;
-    for (const part of [last.free, last.othersPlaced, last.travelsPlaced, place, least]) key = scramble(key + part);
-    for (const scene of left) key = scramble(key + scenes.indexOf(scene));
+    for (const part of [last.free, last.othersPlaced, last.travelsPlaced, place, least]) key = hashInteger(key + part);
+    for (const scene of left) key = hashInteger(key + scenes.indexOf(scene));
     for (const hours of timeline.people)
-      if (left.some((scene) => needs(scene, hours))) key = scramble(key + firstOnSet(hours, last));
+      if (left.some((scene) => needsPerson(scene, hours))) key = hashInteger(key + firstOnSet(hours, last));
     return seen.size === seen.add(key | 0).size;
   }
 
@@ -77,8 +77,8 @@ export function findOrder(
   const hasMoves = scenes.some((one) => scenes.some((other) => isMove(one.place, other.place)));
   // The company goes back to a location only if nothing else will do.
   for (const mayReturn of hasMoves ? [false, true] : [true])
-    for (let travelCount = shape.travels.length; travelCount >= 0; travelCount--) {
-      const timeline = new Timeline(shape, scenes, travelCount, waitsFor);
+    for (let travelCount = constraints.travels.length; travelCount >= 0; travelCount--) {
+      const timeline = new Timeline(constraints, scenes, travelCount, waitsFor);
       seen.clear();
       extend({ timeline, last: timeline.open() }, scenes, mayReturn);
     }

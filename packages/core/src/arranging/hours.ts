@@ -19,7 +19,7 @@ export interface Hours {
   /** The most minutes from the start of their first scene to the end of their last. */
   longest: number;
   /** Their call was typed or sent, so it stays wherever their scenes go. */
-  isSettled?: boolean;
+  hasFixedCall?: boolean;
   /** How long that call is before a minor may start. No order can mend it. */
   calledEarlyBy?: number;
   /** They are on the day for no scene, so they stay until it ends. */
@@ -49,7 +49,7 @@ function hoursOf(project: Project, day: OnDate, outline: DayOutline, person: Per
       from: inMinutes(onSetTime ?? callTime),
       until: Math.min(out, inMinutes(limit)),
       longest: NEVER,
-      isSettled: true,
+      hasFixedCall: true,
       calledEarlyBy: inMinutes(earliest) - inMinutes(callTime),
       staysToWrap,
     };

@@ -1,9 +1,11 @@
+export type { Aim } from './anneal';
 export * from './arrange';
 export * from './board';
 export * from './cover-set';
 export * from './days-needed';
 export * from './drop-effects';
-export { STRIP_COLOURS, stripColour } from './light';
 export * from './plan-text';
 export * from './problem';
+export * from './steps';
+export * from './strip-colour';
 export { Tally } from './tally';

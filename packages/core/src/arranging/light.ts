@@ -8,16 +8,9 @@ import { fold } from '../text';
 import { instantAt } from '../time';
 import { inMinutes, MINUTES_A_DAY } from './minutes';
 
-type Heading = Pick<Scene, 'setting' | 'timeOfDay'>;
+export type Heading = Pick<Scene, 'setting' | 'timeOfDay'>;
 
-const isNight = ({ timeOfDay = '' }: Heading): boolean => /night|^n$|nacht|nuit|noche/.test(fold(timeOfDay));
-
-export const STRIP_COLOURS = { white: '#ffffff', yellow: '#fff1a8', blue: '#c5dcfa', green: '#c3e9c0' };
-
-export function stripColour(scene: Heading): keyof typeof STRIP_COLOURS {
-  if (isNight(scene)) return isExterior(scene) ? 'green' : 'blue';
-  return isExterior(scene) ? 'yellow' : 'white';
-}
+export const isNight = ({ timeOfDay = '' }: Heading): boolean => /night|^n$|nacht|nuit|noche/.test(fold(timeOfDay));
 
 export type Light = 'daylight' | 'darkness';
 
@@ -34,7 +27,7 @@ export function twilightOf(scene: Heading): number {
 
 export type Sun = Record<'sunrise' | 'sunset', number>;
 
-/** At each location that has a pin. `usual` is the first of those, or with none, from 06:00 to 19:00. */
+/** The sun's times at each location that has a pin. `usual` is the first one's, or else 06:00 and 19:00. */
 export function sunsOn(
   project: Project,
   { date, timeZone }: Pick<Shoot, 'date' | 'timeZone'>,
@@ -65,7 +58,7 @@ export function lightBetween(light: Light, sun: Sun, from: number, to: number): 
   return light === 'daylight' ? daylight : Math.max(0, to - from) - daylight;
 }
 
-/** When an exterior that is ready at `ready` has its light. It waits for none that comes after wrap. */
+/** The first time from `ready` at which an exterior has its light. It never waits for light that comes after wrap. */
 export function whenLit(light: Light, { sunrise, sunset }: Sun, ready: number, minutes: number, wrap: number): number {
   const isDay = light === 'daylight';
   const start = isDay && sunrise < wrap ? Math.max(ready, sunrise) : ready;

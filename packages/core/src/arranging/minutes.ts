@@ -4,5 +4,5 @@ import { DAY, MINUTE, type Moment, toMs } from '../time';
 export const inMinutes = (moment: Moment): number => (toMs(moment) / MINUTE) | 0;
 export const MINUTES_A_DAY = DAY / MINUTE;
 
-/** Some 1,900 years of minutes. Infinity would take the search's sums out of small integers. */
+/** About 1,900 years. Infinity would force the search's sums into slower floating point. */
 export const NEVER = 1e9;

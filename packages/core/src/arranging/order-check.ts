@@ -4,24 +4,30 @@ import type { Effort } from './find-order';
 import type { Problem } from './problem';
 import type { Tally } from './tally';
 
-const MAX_REMEMBERED = 200_000;
-/** More would stop the search from passing through such a day on its way to a better one. */
+const MAX_CACHED = 200_000;
+/** A larger penalty would keep the search from passing through a bad day on its way to a better plan. */
 const MAX_EXCESS = 180;
-/** So few make few enough different days to try each thoroughly. */
+/** With no more scenes than this, there is time to search each day's orders thoroughly. */
 const FEW_SCENES = 10;
 
 /** What the tally's totals cannot see: whether each day's work has an order that keeps its limits. */
 export class OrderCheck {
   /** How many scenes it has laid out. */
   tries = 0;
-  private readonly days: { at: number; planner: DayPlanner; known: Map<number, number>; key: number; excess: number }[];
+  private readonly days: {
+    at: number;
+    planner: DayPlanner;
+    cache: Map<number, number>;
+    hash: number;
+    excess: number;
+  }[];
 
   constructor(
     private readonly problem: Problem,
     private readonly tally: Tally,
   ) {
     this.days = problem.days
-      .map((_, at) => ({ at, planner: new DayPlanner(problem, at), known: new Map(), key: -1, excess: 0 }))
+      .map((_, at) => ({ at, planner: new DayPlanner(problem, at), cache: new Map(), hash: -1, excess: 0 }))
       .filter(({ planner }) => planner.orderMatters);
   }
 
@@ -33,22 +39,22 @@ export class OrderCheck {
   excess(effort: Effort = this.problem.work.length > FEW_SCENES ? 'quick' : 'thorough'): number {
     let total = 0;
     for (const day of this.days) {
-      const key = this.tally.keys[day.at]!;
-      if (key !== day.key) {
-        day.key = key;
-        day.excess = day.known.get(key) ?? this.layOut(day, effort);
+      const hash = this.tally.hashes[day.at]!;
+      if (hash !== day.hash) {
+        day.hash = hash;
+        day.excess = day.cache.get(hash) ?? this.layOut(day, effort);
       }
       total += day.excess;
     }
     return total;
   }
 
-  private layOut({ at, planner, known, key }: OrderCheck['days'][number], effort: Effort): number {
+  private layOut({ at, planner, cache, hash }: OrderCheck['days'][number], effort: Effort): number {
     const before = planner.tries;
     const excess = Math.min(MAX_EXCESS, planner.plan(this.tally.workOn(at), effort).excess);
     this.tries += planner.tries - before;
-    if (known.size * this.days.length > MAX_REMEMBERED) known.clear();
-    known.set(key, excess);
+    if (cache.size * this.days.length > MAX_CACHED) cache.clear();
+    cache.set(hash, excess);
     return excess;
   }
 }

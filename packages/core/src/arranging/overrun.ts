@@ -1,5 +1,5 @@
 import { formatMinutes } from '../time';
-import { type Item, needs } from './day-shape';
+import { type Item, needsPerson } from './day-constraints';
 import type { Hours } from './hours';
 import { type Light, lightBetween } from './light';
 import { MINUTES_A_DAY, NEVER } from './minutes';
@@ -17,20 +17,20 @@ const WORDING = {
 };
 
 /** Returns the minutes that count against the day. */
-type Count = (minutes: number, kind: keyof typeof WORDING, name: string) => number;
-/** Where something must give, a person's hours give last. */
+type Penalty = (minutes: number, kind: keyof typeof WORDING, name: string) => number;
+/** A person's hours outweigh every other limit. */
 const PERSONS_WEIGHT = 1000;
-const countSilently: Count = (minutes, kind) =>
+const weigh: Penalty = (minutes, kind) =>
   Math.max(0, minutes) * (kind === 'early' || kind === 'late' ? PERSONS_WEIGHT : 1);
 
-function blockOverrun(timeline: Timeline, { start, clash }: Slot, item: Item, count: Count): number {
+function blockOverrun(timeline: Timeline, { start, clash }: Slot, item: Item, penalty: Penalty): number {
   const { name, light, minutes, sun = timeline.sun } = item;
   const end = start + minutes;
   return (
-    count(clash, 'fixed', name) +
-    count(end - item.mustEndBy, 'mustEnd', name) +
-    (light ? count(minutes - lightBetween(light, sun, start, end), light, name) : 0) +
-    (item.endsBySunset && light !== 'daylight' ? count(end - sun.sunset, 'sunset', name) : 0)
+    penalty(clash, 'fixed', name) +
+    penalty(end - item.mustEndBy, 'mustEnd', name) +
+    (light ? penalty(minutes - lightBetween(light, sun, start, end), light, name) : 0) +
+    (item.endsBySunset && light !== 'daylight' ? penalty(end - sun.sunset, 'sunset', name) : 0)
   );
 }
 
@@ -38,29 +38,29 @@ function blockOverrun(timeline: Timeline, { start, clash }: Slot, item: Item, co
 export function firstOnSet(hours: Hours, last: Slot): number {
   let first = NEVER;
   for (let slot: Slot | undefined = last; slot?.item; slot = slot.previous)
-    if (needs(slot.item, hours)) first = slot.start;
+    if (needsPerson(slot.item, hours)) first = slot.start;
   return first;
 }
 
 function lastOnSet(hours: Hours, last: Slot): number {
   if (hours.staysToWrap) return last.free;
   for (let slot: Slot | undefined = last; slot?.item; slot = slot.previous)
-    if (needs(slot.item, hours)) return slot.free;
+    if (needsPerson(slot.item, hours)) return slot.free;
   return 0;
 }
 
-function personsOverrun({ timeline, last }: Layout, hours: Hours, left: readonly Item[], count: Count): number {
+function personsOverrun({ timeline, last }: Layout, hours: Hours, left: readonly Item[], penalty: Penalty): number {
   let toCome = 0;
   let end = 0;
   for (const item of left) {
-    if (!hours.staysToWrap && !needs(item, hours)) continue;
+    if (!hours.staysToWrap && !needsPerson(item, hours)) continue;
     toCome += item.minutes;
     end = Math.max(end, last.free + toCome, timeline.whenReady(item, last.free) + item.minutes);
   }
   end ||= lastOnSet(hours, last);
   const first = firstOnSet(hours, last);
   const over = Math.max(end - hours.until, Math.max(toCome, end - first) - hours.longest);
-  return count(hours.from - first, 'early', hours.name) + count(over, 'late', hours.name);
+  return penalty(hours.from - first, 'early', hours.name) + penalty(over, 'late', hours.name);
 }
 
 /** The soonest that the scenes which are left can end, or just those that need this light. */
@@ -88,22 +88,23 @@ export function soonestEnd({ timeline, last }: Layout, left: readonly Item[], li
 }
 
 function runsOutOfDaylight(layout: Layout, left: readonly Item[]): boolean {
-  const { sun: usual, shape } = layout.timeline;
+  const { sun: usual, constraints } = layout.timeline;
   let latest = 0;
   for (const { light, sun = usual } of left)
-    if (light === 'daylight') latest = Math.max(latest, sun.sunrise + MINUTES_A_DAY < shape.wrap ? NEVER : sun.sunset);
+    if (light === 'daylight')
+      latest = Math.max(latest, sun.sunrise + MINUTES_A_DAY < constraints.wrap ? NEVER : sun.sunset);
   return latest > 0 && soonestEnd(layout, left, 'daylight') > latest;
 }
 
-/** The weighted minutes by which a day passes its limits. With scenes `left` to lay out, it is the least that it can come to. */
-export function overrunOf(layout: Layout, left: readonly Item[] = [], count = countSilently): number {
+/** The weighted minutes by which a day passes its limits. With scenes `left` to lay out, it is a lower bound. */
+export function overrunOf(layout: Layout, left: readonly Item[] = [], penalty = weigh): number {
   const { timeline, last } = layout;
   const end = Math.max(soonestEnd(layout, left), soonestEnd(layout, left, 'darkness'));
   let overrun = Number(runsOutOfDaylight(layout, left));
-  for (const hours of timeline.people) overrun += personsOverrun(layout, hours, left, count);
+  for (const hours of timeline.people) overrun += personsOverrun(layout, hours, left, penalty);
   for (let slot: Slot | undefined = last; slot?.item; slot = slot.previous)
-    overrun += blockOverrun(timeline, slot, slot.item, count);
-  return overrun + count(end - timeline.shape.wrap, 'wrap', '');
+    overrun += blockOverrun(timeline, slot, slot.item, penalty);
+  return overrun + penalty(end - timeline.constraints.wrap, 'wrap', '');
 }
 
 /** Each limit that it passes, in words. */

@@ -2,7 +2,8 @@ import { formatMoney } from '../money/money';
 import { projectDayName } from '../projects/project';
 import { sceneName } from '../scenes/scene';
 import { count, line } from '../text';
-import type { Aim, Arrangement } from './arrange';
+import type { Aim } from './anneal';
+import type { Arrangement } from './arrange';
 import { isCalled, type Problem } from './problem';
 
 export const ARRANGE_THE_DAYS = 'Arrange the days';
@@ -20,12 +21,12 @@ export interface ArrangementText {
 }
 
 export function arrangementText(
-  { figures, otherwise, priced, moved, unplaced, toTell, days }: Arrangement,
+  { figures, baseline, priced, moved, unplaced, toTell, days }: Arrangement,
   currency: string,
 ): ArrangementText {
   const amount = (cost: number): string =>
     priced ? formatMoney(cost, currency, { short: true }) : count(cost, 'paid day');
-  const saving = figures.unplaced === otherwise.unplaced ? otherwise.cost - figures.cost : 0;
+  const saving = figures.unplaced === baseline.unplaced ? baseline.cost - figures.cost : 0;
   const against = moved.every(({ strip }) => strip.shootId) ? '' : ' over script order';
   const arriving = new Set(moved.map(({ strip }) => strip));
   const changes = days.flatMap(({ day, strips, starts }) => {

@@ -1,6 +1,6 @@
 import { sum } from '../records/lists';
 import { formatMinutes } from '../time';
-import { type Call, type Item, isLunch, isMovableScene } from './day-shape';
+import { type Call, type Item, isLunch, isMovableScene } from './day-constraints';
 import { findOrder } from './find-order';
 import { MINUTES_A_DAY, NEVER } from './minutes';
 import { overrunOf, soonestEnd } from './overrun';
@@ -21,10 +21,10 @@ interface Miss {
   name?: string;
 }
 
-/** With scenes `left` to lay out, those that are already certain. */
+/** With scenes `left` to lay out, it gives only the misses that are already certain. */
 function missesOf(layout: Layout, left: readonly Item[] = []): Miss[] {
   const { timeline, last } = layout;
-  const { firstMealBy, minutesBetweenMeals, restFrom } = timeline.shape;
+  const { firstMealBy, minutesBetweenMeals, restFrom } = timeline.constraints;
   const misses: Miss[] = [];
   const onSet = new Set<Call>();
   let mealBy = firstMealBy;
@@ -48,30 +48,30 @@ export function warningsOf(layout: Layout): string[] {
   return missesOf(layout).map(({ kind, minutes, name }) => WORDING[kind](formatMinutes(minutes), name));
 }
 
-/** Its company moves, and each time that a scene comes before one at dawn or after one at dusk. */
-function disorderOf(layout: Layout): number {
+/** One for each company move, and one for each scene that directly precedes a dawn scene or follows a dusk scene. */
+function orderPenalty(layout: Layout): number {
   const scenes = slotsOf(layout).flatMap(({ item }) => (item.isScene ? item : []));
   const twilights = scenes.flatMap(({ light, twilight }) => (light === 'darkness' ? [] : twilight));
   const outOfTurn = twilights.filter((twilight, index) => twilight < (twilights[index - 1] ?? twilight));
   return countMoves(scenes.map(({ place }) => place)) + outOfTurn.length;
 }
 
-/** The minutes missed, and between equals, the length of the day. */
+/** The minutes missed. The shorter day breaks a tie. */
 function scoreOf(layout: Layout, left: readonly Item[] = []): number {
   const missed = sum(missesOf(layout, left), ({ minutes }) => minutes);
-  return missed * MINUTES_A_DAY + soonestEnd(layout, left) - layout.timeline.shape.start;
+  return missed * MINUTES_A_DAY + soonestEnd(layout, left) - layout.timeline.constraints.start;
 }
 
 /** The same scenes, in the order and at the times that score best, and are no worse in any other way. */
 export function withSoftLimits(layout: Layout): Layout {
-  const [overrun, disorder] = [overrunOf(layout), disorderOf(layout)];
+  const [overrun, disorder] = [overrunOf(layout), orderPenalty(layout)];
   const measure = (each: Layout, left: readonly Item[]): number =>
-    overrunOf(each, left) > overrun || disorderOf(each) > disorder ? NEVER : scoreOf(each, left);
+    overrunOf(each, left) > overrun || orderPenalty(each) > disorder ? NEVER : scoreOf(each, left);
   const scenes = slotsOf(layout).flatMap(({ item }) => (isMovableScene(item) ? item : []));
   const waits: WaitsFor[] = scenes.some(({ calls }) => calls.length > 0) ? ['everyone', 'minors'] : ['minors'];
   let best = { layout, overrun: scoreOf(layout) };
   for (const waitsFor of waits) {
-    const found = findOrder(layout.timeline.shape, scenes, { effort: 'quickNearest', measure, waitsFor });
+    const found = findOrder(layout.timeline.constraints, scenes, { effort: 'quickNearest', measure, waitsFor });
     if (found.overrun < best.overrun) best = found;
   }
   return best.layout;

@@ -1,9 +1,10 @@
 // biome-ignore-all lint/style/noNonNullAssertion: every index is made from these lists, and this is the search's inner loop
-import { isCalled, NO_DAY, type Problem, type Work } from './problem';
-import { scramble } from './scramble';
+import { sum } from '../records/lists';
+import { hashInteger } from './hash-integer';
+import { isCalled, NO_DAY, NO_LOCATION, type Problem, type Work } from './problem';
 
 /** What a day has too much of. */
-export interface Excess {
+interface Excess {
   room: number;
   daylight: number;
   darkness: number;
@@ -16,8 +17,8 @@ const zeros = (length: number): Float64Array => new Float64Array(length);
 export class Tally {
   readonly dayOf: Int32Array;
   /** For each day, a hash of which work is on it: the sum of a random number for each. */
-  readonly keys: Float64Array;
-  /** The minutes by which days pass their limits, beyond what their fixed work already does. */
+  readonly hashes: Float64Array;
+  /** The minutes by which days pass their limits, beyond what the work that must stay already does. */
   excess = 0;
   unplaced = 0;
   cost = 0;
@@ -28,7 +29,7 @@ export class Tally {
   moved = 0;
 
   private readonly dayCount: number;
-  private readonly workKeys: number[];
+  private readonly workHashes: number[];
   private readonly minors: number[];
   /** By cast or location, then by day. */
   private readonly scenes: Float64Array;
@@ -37,7 +38,7 @@ export class Tally {
   private called: Float64Array | undefined;
   private readonly byDay: Record<'minutes' | 'daylight' | 'darkness' | 'locations' | 'excess', Float64Array>;
   private readonly byCast: Record<'cost' | 'changed', Float64Array>;
-  private readonly fixedExcess: number[];
+  private readonly unavoidableExcess: number[];
   /** How many days before each are not called off. */
   private readonly shootDaysBefore: number[] = [0];
   private readonly staleDays: number[] = [];
@@ -48,8 +49,10 @@ export class Tally {
     const { length } = days;
     this.dayCount = length;
     this.dayOf = new Int32Array(work.length).fill(NO_DAY);
-    this.keys = zeros(length);
-    this.workKeys = work.map((_, index) => scramble(2 * index + 1) * 2 ** 12 + (scramble(2 * index + 2) >>> 20));
+    this.hashes = zeros(length);
+    this.workHashes = work.map(
+      (_, index) => hashInteger(2 * index + 1) * 2 ** 12 + (hashInteger(2 * index + 2) >>> 20),
+    );
     this.minors = cast.flatMap(({ limits }, index) => (limits ? index : []));
     this.scenes = zeros(cast.length * length);
     this.castMinutes = zeros(cast.length * length);
@@ -69,8 +72,8 @@ export class Tally {
       this.staleCast.push(index);
     }
     for (const index of work.keys()) this.count(index, NO_DAY, 1);
-    for (const [index, { day, fixed }] of work.entries()) if (fixed) this.put(index, day);
-    this.fixedExcess = days.map((_, day) => this.totalExcessOn(day));
+    for (const [index, { day, mustStay }] of work.entries()) if (mustStay) this.put(index, day);
+    this.unavoidableExcess = days.map((_, day) => this.totalExcessOn(day));
     for (const [index, { day }] of work.entries()) this.put(index, day);
     if (days.some(({ day }) => isCalled(day))) this.called = this.scenes.slice();
     this.recount();
@@ -91,7 +94,7 @@ export class Tally {
   recount(): void {
     const { byDay, byCast } = this;
     for (let day = this.staleDays.pop(); day !== undefined; day = this.staleDays.pop()) {
-      const excess = this.totalExcessOn(day) - this.fixedExcess[day]!;
+      const excess = this.totalExcessOn(day) - this.unavoidableExcess[day]!;
       this.excess += excess - byDay.excess[day]!;
       byDay.excess[day] = excess;
     }
@@ -155,6 +158,13 @@ export class Tally {
     return paid;
   }
 
+  holdDays(): number {
+    const { cast, days } = this.problem;
+    return sum([...cast.entries()], ([who, { isCharacter }]) =>
+      isCharacter ? this.paidDays(who) - days.filter((_, day) => this.works(who, day)).length : 0,
+    );
+  }
+
   /** They gain or lose a day that is under way, or whose calls have gone out. */
   isCallChanged(who: number): boolean {
     const { called, dayCount, problem } = this;
@@ -168,7 +178,7 @@ export class Tally {
     return false;
   }
 
-  private totalExcessOn(day: number): number {
+  totalExcessOn(day: number): number {
     const { room, daylight, darkness, minors } = this.excessOn(day);
     return room + daylight + darkness + minors;
   }
@@ -183,7 +193,7 @@ export class Tally {
       this.unplaced += minutes || sign;
       return;
     }
-    this.keys[day]! += sign * this.workKeys[index]!;
+    this.hashes[day]! += sign * this.workHashes[index]!;
     this.unevenness += minutes * (2 * byDay.minutes[day]! + minutes);
     byDay.minutes[day]! += minutes;
     if (work.light) (work.light === 'daylight' ? byDay.daylight : byDay.darkness)[day]! += minutes;
@@ -194,7 +204,7 @@ export class Tally {
       this.castMinutes[at]! += minutes;
       if (this.scenes[at] === isFirstOrLast && !staleCast.includes(who)) staleCast.push(who);
     }
-    if (work.location < 0) return;
+    if (work.location === NO_LOCATION) return;
     const at = work.location * dayCount + day;
     this.atLocation[at]! += sign;
     if (this.atLocation[at] !== isFirstOrLast) return;

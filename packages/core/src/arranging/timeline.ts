@@ -1,10 +1,10 @@
 import { sortBy } from '../records/lists';
-import { type DayShape, type Item, isMovableScene, needs } from './day-shape';
+import { type DayConstraints, type Item, isMovableScene, needsPerson } from './day-constraints';
 import type { Hours } from './hours';
 import { type Sun, whenLit } from './light';
 import { NEVER } from './minutes';
 
-// How scenes are laid out on a day. A drop writes these times, and the search tries them.
+// How scenes get their times on a day, both when a strip is dropped and in the search.
 
 /** The end of a day that is laid out so far. Orders that start alike share their first slots. */
 export interface Slot {
@@ -26,7 +26,7 @@ export interface Slot {
 export type WaitsFor = 'no calls' | 'minors' | 'everyone';
 
 /** A block that scenes are laid out around. */
-interface Other {
+interface OtherBlock {
   item: Item;
   /** It goes before a scene that starts at this time or later. */
   dueAt: number;
@@ -47,9 +47,9 @@ export function countMoves(places: readonly (string | undefined)[]): number {
   return known.filter((place, index) => isMove(known[index - 1], place)).length;
 }
 
-function othersOf({ ahead, lunch, lunchDue, moveMinutes }: DayShape, withScenes: readonly Item[]): Other[] {
+function othersOf({ ahead, lunch, lunchDue, moveMinutes }: DayConstraints, withScenes: readonly Item[]): OtherBlock[] {
   const items = ahead.filter((item) => !isMovableScene(item) && !withScenes.includes(item));
-  const others: Other[] = [];
+  const others: OtherBlock[] = [];
   for (const item of items.reverse()) {
     const { fixed, place, plannedStart, minutes } = item;
     const { latest = NEVER, leaveBy = NEVER, minutesLeft = 0, nextPlace } = others[0] ?? {};
@@ -65,19 +65,19 @@ function othersOf({ ahead, lunch, lunchDue, moveMinutes }: DayShape, withScenes:
   return others;
 }
 
-function goesBefore({ dueAt, latest, nextPlace, leaveBy }: Other, scene: Item, start: number): boolean {
+function goesBefore({ dueAt, latest, nextPlace, leaveBy }: OtherBlock, scene: Item, start: number): boolean {
   const end = start + scene.minutes;
   return dueAt <= start || latest < end || (leaveBy < end && isMove(scene.place, nextPlace));
 }
 
 /** While a scene waits, a block before it comes as near to its own time as the wait allows. */
-function startWhileWaiting({ item, dueAt, latest, leaveBy, minutesLeft }: Other, waitEnds: number): number {
+function startWhileWaiting({ item, dueAt, latest, leaveBy, minutesLeft }: OtherBlock, waitEnds: number): number {
   return Math.min(dueAt, latest, leaveBy, item.mustEndBy - item.minutes, waitEnds - minutesLeft);
 }
 
-/** Lays these scenes out on a day, one at a time, using so many of its travel blocks for company moves. */
+/** Lays these scenes out on a day, one at a time, using `travelCount` of its travel blocks for company moves. */
 export class Timeline {
-  readonly others: Other[];
+  readonly others: OtherBlock[];
   readonly travels: Item[];
   /** For a location with no pin: of the day's other locations, the one where the sun sets first. */
   readonly sun: Sun;
@@ -85,26 +85,30 @@ export class Timeline {
   readonly shortestMove: number;
 
   constructor(
-    readonly shape: DayShape,
+    readonly constraints: DayConstraints,
     scenes: readonly Item[],
     travelCount: number,
     private readonly waitsFor: WaitsFor = 'minors',
   ) {
-    this.travels = shape.travels.slice(0, travelCount);
-    this.shortestMove = Math.min(shape.moveMinutes, ...this.travels.map(({ minutes }) => minutes));
-    this.others = othersOf(shape, [
+    this.travels = constraints.travels.slice(0, travelCount);
+    this.shortestMove = Math.min(constraints.moveMinutes, ...this.travels.map(({ minutes }) => minutes));
+    this.others = othersOf(constraints, [
       ...this.travels,
       ...scenes.map(({ setup }) => setup).filter((setup) => setup !== undefined),
     ]);
-    const all = [...scenes, ...this.others.map(({ item }) => item), ...(shape.running ? [shape.running] : [])];
-    this.sun = sortBy(all, ({ sun }) => sun?.sunset ?? NEVER)[0]?.sun ?? shape.usualSun;
-    this.people = [...shape.hours.values()].filter(
-      (hours) => hours.staysToWrap || all.some((item) => needs(item, hours)),
+    const all = [
+      ...scenes,
+      ...this.others.map(({ item }) => item),
+      ...(constraints.running ? [constraints.running] : []),
+    ];
+    this.sun = sortBy(all, ({ sun }) => sun?.sunset ?? NEVER)[0]?.sun ?? constraints.usualSun;
+    this.people = [...constraints.hours.values()].filter(
+      (hours) => hours.staysToWrap || all.some((item) => needsPerson(item, hours)),
     );
   }
 
-  open(start = this.shape.start): Slot {
-    const { place } = this.shape;
+  open(start = this.constraints.start): Slot {
+    const { place } = this.constraints;
     return {
       item: undefined,
       previous: undefined,
@@ -124,7 +128,7 @@ export class Timeline {
       const moves = isMove(last.place, scene.place);
       const travel = moves ? this.travels[last.travelsPlaced] : undefined;
       // The first scene's start already allows for a move before it.
-      const moving = travel?.minutes ?? (moves && last.scenesPlaced > 0 ? this.shape.moveMinutes : 0);
+      const moving = travel?.minutes ?? (moves && last.scenesPlaced > 0 ? this.constraints.moveMinutes : 0);
       const preparing = moving + (scene.setup?.minutes ?? 0);
       const start = this.whenReady(scene, last.free + preparing);
       const other = this.others[last.othersPlaced];
@@ -148,15 +152,15 @@ export class Timeline {
 
   whenReady({ people, calls, light, sun = this.sun, minutes }: Item, free: number): number {
     let ready = free;
-    for (const { from, isSettled } of people)
-      if (!isSettled || this.waitsFor !== 'no calls') ready = Math.max(ready, from);
+    for (const { from, hasFixedCall } of people)
+      if (!hasFixedCall || this.waitsFor !== 'no calls') ready = Math.max(ready, from);
     if (this.waitsFor === 'everyone') for (const { onSet } of calls) ready = Math.max(ready, onSet);
-    return light ? whenLit(light, sun, ready, minutes, this.shape.wrap) : ready;
+    return light ? whenLit(light, sun, ready, minutes, this.constraints.wrap) : ready;
   }
 
   private addOther(last: Slot, notBefore?: number): Slot {
-    const { item } = this.others[last.othersPlaced] as Other;
-    const slot = append(last, item, notBefore, isMove(last.place, item.place) ? this.shape.moveMinutes : 0);
+    const { item } = this.others[last.othersPlaced] as OtherBlock;
+    const slot = append(last, item, notBefore, isMove(last.place, item.place) ? this.constraints.moveMinutes : 0);
     slot.othersPlaced++;
     return slot;
   }
@@ -196,9 +200,9 @@ export function slotsOf({ last }: Layout): { item: Item; start: number }[] {
  * Runs the scenes end to end in this order, with time for each company move. Lunch comes before the scene that would
  * make it late, and every other block stays at about its time, as does a travel block that no move needs.
  */
-export function layOutInOrder(shape: DayShape, scenes: readonly Item[], waitsFor?: WaitsFor): Layout {
-  for (let travelCount = shape.travels.length; ; travelCount--) {
-    const timeline = new Timeline(shape, scenes, travelCount, waitsFor);
+export function layOutInOrder(constraints: DayConstraints, scenes: readonly Item[], waitsFor?: WaitsFor): Layout {
+  for (let travelCount = constraints.travels.length; ; travelCount--) {
+    const timeline = new Timeline(constraints, scenes, travelCount, waitsFor);
     const last = timeline.close(scenes.reduce((slot, scene) => timeline.add(slot, scene), timeline.open()));
     if (last.travelsPlaced === travelCount) return { timeline, last };
   }

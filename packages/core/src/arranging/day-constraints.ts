@@ -1,12 +1,14 @@
 import { peopleIn } from '../projects/casting';
 import type { DayOutline, OutlineBlock } from '../projects/day-outline';
-import { type ProjectDay, USUAL_MOVE_MINUTES } from '../projects/project';
+import type { ProjectDay } from '../projects/project';
 import type { Project } from '../records/scopes';
 import { type Scene, sceneName } from '../scenes/scene';
 import { BLOCK_TYPE_LABELS, type Block, isRunning, isUntouched } from '../schedule/block';
+import { moveMinutesOf } from './board';
 import { type Hours, hoursOn } from './hours';
 import { type Light, lightNeeded, type Sun, sunsOn, twilightOf } from './light';
 import { inMinutes, NEVER } from './minutes';
+import { firstAhead } from './under-way';
 
 const USUAL_MINUTES_TO_LUNCH = 6 * 60;
 const NO_OUTLINE: DayOutline = { blocks: [], people: [], ageBands: [] };
@@ -41,8 +43,8 @@ export interface Item {
   setup?: Item;
 }
 
-/** What a day gives to any scenes that are laid out on it. */
-export interface DayShape {
+/** A day's times, limits and other blocks, whichever scenes are laid out on it. */
+export interface DayConstraints {
   /** When the blocks that are ahead start. */
   start: number;
   wrap: number;
@@ -56,7 +58,7 @@ export interface DayShape {
   moveMinutes: number;
   usualSun: Sun;
   suns: Sun[];
-  /** Where the company is by then. */
+  /** Where the company is at `start`. */
   place: string | undefined;
   running: Item | undefined;
   /** Scenes that the day has gone past without starting them. */
@@ -65,23 +67,23 @@ export interface DayShape {
   /** The travel blocks that can serve as company moves. */
   travels: Item[];
   hours: Map<string, Hours>;
-  /** A scene as it would arrive. */
+  /** The item for a scene that is not on the day yet. */
   itemFor(scene: Scene, minutes: number): Item;
 }
 
 export const isLunch = ({ type }: Pick<Block, 'type'>): boolean => type === 'lunch';
-export const needs = ({ people }: Item, hours: Hours): boolean => people.length > 0 && people.includes(hours);
+export const needsPerson = ({ people }: Item, hours: Hours): boolean => people.length > 0 && people.includes(hours);
 export const isMovableScene = ({ isScene, fixed }: Item): boolean => isScene && !fixed;
 
 function crewCallOf({ start, outline }: Pick<ProjectDay, 'start' | 'outline'>): number {
   return inMinutes(outline?.blocks.find(({ type }) => type === 'crew_call')?.plannedStart ?? start);
 }
 
-export function dayShapeOf(
+export function constraintsOf(
   project: Project,
   day: Pick<ProjectDay, 'date' | 'timeZone' | 'wrapTime' | 'start' | 'outline'>,
   nextDay?: ProjectDay,
-): DayShape {
+): DayConstraints {
   const { outline = NO_OUTLINE } = day;
   const { blocks, firstMealMinutes, nextMealMinutes, graceMinutes = 0, restMinutes } = outline;
   const calls = new Map(
@@ -114,7 +116,7 @@ export function dayShapeOf(
     };
   }
 
-  const past = blocks.slice(0, blocks.map(isUntouched).lastIndexOf(false) + 1);
+  const past = blocks.slice(0, firstAhead(blocks));
   const ahead = blocks.slice(past.length).map(itemOf);
   const lastBegun = past.filter(({ sceneId }) => sceneId).pop();
   const hasMoved = past.slice(lastBegun && past.indexOf(lastBegun)).some(({ type }) => type === 'travel');
@@ -133,7 +135,7 @@ export function dayShapeOf(
     firstMealBy: firstMealMinutes ? crewCallOf(day) + firstMealMinutes + graceMinutes : NEVER,
     minutesBetweenMeals: nextMealMinutes ? nextMealMinutes + graceMinutes : NEVER,
     restFrom: nextDay && restMinutes ? crewCallOf(nextDay) - restMinutes : NEVER,
-    moveMinutes: project.details.moveMinutes ?? USUAL_MOVE_MINUTES,
+    moveMinutes: moveMinutesOf(project),
     usualSun: usual,
     suns: [...new Set([usual, ...byPlace.values()])],
     place: hasMoved ? undefined : project.scenes.get(lastBegun?.sceneId)?.locationId,

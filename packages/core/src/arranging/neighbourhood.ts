@@ -1,21 +1,21 @@
 // biome-ignore-all lint/style/noNonNullAssertion: every index is made from these lists, and this is the search's inner loop
-import { NO_DAY, type Problem } from './problem';
+import { NO_DAY, type Problem, type Work } from './problem';
 import type { Tally } from './tally';
 
 /** Up to this many, filling each day well matters more than their order. */
 export const FEW_DAYS = 6;
 
-/** Makes the search's random changes, and takes each back if it is not wanted. The same problem gets the same ones. */
-export class Shuffler {
+/** The annealer's random changes. The seed is fixed, so the same problem gets the same ones. */
+export class Neighbourhood {
   readonly movable: number[];
   private seed = 1;
   private readonly open: number[];
   /** The movable work on each day. */
   private readonly onDay: number[][];
-  /** For each piece of work, the others that share its location or one of its cast, once for each thing shared. */
+  /** For each piece of work, a list of all the work of each of its cast, and one of all the work at its location. */
   private readonly related: number[][][];
-  private readonly chanceOfDays: number;
-  /** The change in hand: each piece of work, followed by its other day. */
+  private readonly chanceOfReordering: number;
+  /** The latest change, as pairs: a piece of work, and the day that `toggle` will move it to. */
   private readonly change: number[] = [];
   private changeLength = 0;
 
@@ -24,11 +24,11 @@ export class Shuffler {
     private readonly tally: Tally,
   ) {
     const { work, days, cast, fees } = problem;
-    const having = (test: (each: Problem['work'][number]) => boolean): number[] =>
+    const having = (test: (each: Work) => boolean): number[] =>
       work.flatMap((each, index) => (test(each) ? index : []));
     const withCast = cast.map((_, who) => having((each) => each.cast.includes(who)));
     const atLocation = fees.map((_, location) => having((each) => each.location === location));
-    this.movable = having(({ fixed }) => !fixed);
+    this.movable = having(({ mustStay }) => !mustStay);
     this.open = days.flatMap(({ open }, day) => (open ? day : []));
     this.onDay = days.map(() => []);
     this.related = work.map((each) => [
@@ -36,12 +36,12 @@ export class Shuffler {
       atLocation[each.location] ?? this.movable,
     ]);
     // With one scene a day, the order of the days is the whole problem.
-    this.chanceOfDays = Math.min(0.8, 0.8 * (this.open.length / this.movable.length) ** 2.5);
+    this.chanceOfReordering = Math.min(0.8, 0.8 * (this.open.length / this.movable.length) ** 2.5);
   }
 
-  /** What a change takes to try, against one that only moves scenes. */
-  get effort(): number {
-    return 1 + 2.5 * this.chanceOfDays;
+  /** The mean time that a change takes, where moving scenes takes 1. */
+  get stepCost(): number {
+    return 1 + 2.5 * this.chanceOfReordering;
   }
 
   /** From 0 up to 1, by Marsaglia's xorshift. */
@@ -64,18 +64,18 @@ export class Shuffler {
   }
 
   /** False if it found nothing that it may change. */
-  shuffle(): boolean {
+  changeAtRandom(): boolean {
     this.changeLength = 0;
-    if (this.random() < this.chanceOfDays) this.reorderDays();
+    if (this.random() < this.chanceOfReordering) this.reorderDays();
     else this.moveWork();
     for (let at = 0; at < this.changeLength; at += 2)
       if (!this.allows(this.change[at]!, this.change[at + 1]!)) return false;
-    this.flip();
+    this.toggle();
     return this.changeLength > 0;
   }
 
-  /** Makes the change in hand, or takes it back. */
-  flip(): void {
+  /** Makes the latest change. Called again, it takes it back. */
+  toggle(): void {
     const { change, tally, onDay } = this;
     for (let at = 0; at < this.changeLength; at += 2) {
       const index = change[at]!;
@@ -107,13 +107,9 @@ export class Shuffler {
     const { dayOf } = this.tally;
     const index = this.anyOf(this.movable);
     const from = dayOf[index]!;
-    const whither = this.random();
+    const roll = this.random();
     const to =
-      whither < 0.02
-        ? NO_DAY
-        : whither < 0.3
-          ? this.anyOf(this.open)
-          : dayOf[this.anyOf(this.anyOf(this.related[index]!))]!;
+      roll < 0.02 ? NO_DAY : roll < 0.3 ? this.anyOf(this.open) : dayOf[this.anyOf(this.anyOf(this.related[index]!))]!;
     if (to === from) return;
     const withLocation = this.random() < 0.25;
     this.proposeWith(index, to, withLocation);

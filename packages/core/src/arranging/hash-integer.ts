@@ -1,5 +1,5 @@
 /** MurmurHash3's finaliser. */
-export function scramble(seed: number): number {
+export function hashInteger(seed: number): number {
   const once = Math.imul(seed ^ (seed >>> 16), 0x85ebca6b);
   const twice = Math.imul(once ^ (once >>> 13), 0xc2b2ae35);
   return (twice ^ (twice >>> 16)) >>> 0;
