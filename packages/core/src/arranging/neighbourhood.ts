@@ -14,6 +14,8 @@ export class Neighbourhood {
   private readonly onDay: number[][];
   /** For each piece of work, a list of all the work of each of its cast, and one of all the work at its location. */
   private readonly related: number[][][];
+  /** By piece of work, then by day. */
+  private readonly allowed: Uint8Array;
   private readonly chanceOfReordering: number;
   /** The latest change, as pairs: a piece of work, and the day that `toggle` will move it to. */
   private readonly change: number[] = [];
@@ -35,6 +37,11 @@ export class Neighbourhood {
       ...each.cast.map((who) => withCast[who]!),
       atLocation[each.location] ?? this.movable,
     ]);
+    this.allowed = Uint8Array.from(
+      work.flatMap(({ unavailable, tooLateFor }) =>
+        days.map(({ open }, day) => Number(open && unavailable[day]!.length === 0 && !tooLateFor.includes(day))),
+      ),
+    );
     // With one scene a day, the order of the days is the whole problem.
     this.chanceOfReordering = Math.min(0.8, 0.8 * (this.open.length / this.movable.length) ** 2.5);
   }
@@ -53,9 +60,7 @@ export class Neighbourhood {
   }
 
   allows(index: number, day: number): boolean {
-    if (day === NO_DAY) return true;
-    const { unavailable, tooLateFor } = this.problem.work[index]!;
-    return this.problem.days[day]!.open && unavailable[day]!.length === 0 && !tooLateFor.includes(day);
+    return day === NO_DAY || this.allowed[index * this.onDay.length + day] === 1;
   }
 
   startFrom(dayOf: Int32Array): void {

@@ -32,12 +32,15 @@ export class Tally {
   private readonly workHashes: number[];
   private readonly minors: number[];
   /** By cast or location, then by day. */
-  private readonly scenes: Float64Array;
-  private readonly castMinutes: Float64Array;
-  private readonly atLocation: Float64Array;
-  private called: Float64Array | undefined;
+  private readonly scenes: Int32Array;
+  private readonly castMinutes: Int32Array;
+  private readonly atLocation: Int32Array;
+  private called: Int32Array | undefined;
   private readonly byDay: Record<'minutes' | 'daylight' | 'darkness' | 'locations' | 'excess', Float64Array>;
   private readonly byCast: Record<'cost' | 'changed', Float64Array>;
+  /** By cast. They work on no day outside these, so `paidDays` need not look there. */
+  private readonly firstDay: Int32Array;
+  private readonly lastDay: Int32Array;
   private readonly unavoidableExcess: number[];
   /** How many days before each are not called off. */
   private readonly shootDaysBefore: number[] = [0];
@@ -54,9 +57,9 @@ export class Tally {
       (_, index) => hashInteger(2 * index + 1) * 2 ** 12 + (hashInteger(2 * index + 2) >>> 20),
     );
     this.minors = cast.flatMap(({ limits }, index) => (limits ? index : []));
-    this.scenes = zeros(cast.length * length);
-    this.castMinutes = zeros(cast.length * length);
-    this.atLocation = zeros(fees.length * length);
+    this.scenes = new Int32Array(cast.length * length);
+    this.castMinutes = new Int32Array(cast.length * length);
+    this.atLocation = new Int32Array(fees.length * length);
     this.byDay = {
       minutes: zeros(length),
       daylight: zeros(length),
@@ -65,6 +68,8 @@ export class Tally {
       excess: zeros(length),
     };
     this.byCast = { cost: zeros(cast.length), changed: zeros(cast.length) };
+    this.firstDay = new Int32Array(cast.length);
+    this.lastDay = new Int32Array(cast.length).fill(length - 1);
     for (const [index, { day }] of days.entries())
       this.shootDaysBefore.push(this.shootDaysBefore[index]! + Number(!day.off));
     for (const [index, { worked }] of cast.entries()) {
@@ -141,13 +146,15 @@ export class Tally {
 
   /** Work and hold days. */
   paidDays(who: number): number {
-    const { dayCount, shootDaysBefore } = this;
+    const { firstDay, lastDay, shootDaysBefore } = this;
     const { days, dropDays } = this.problem;
-    let first = 0;
-    let last = dayCount - 1;
-    while (first < dayCount && !this.works(who, first)) first++;
-    if (first === dayCount) return 0;
+    let first = firstDay[who]!;
+    let last = lastDay[who]!;
+    while (first <= last && !this.works(who, first)) first++;
+    if (first > last) return 0;
     while (!this.works(who, last)) last--;
+    firstDay[who] = first;
+    lastDay[who] = last;
     let paid = shootDaysBefore[last + 1]! - shootDaysBefore[first]!;
     for (let day = first + 1, previous = first; dropDays < Number.POSITIVE_INFINITY && day <= last; day++) {
       if (!this.works(who, day)) continue;
@@ -185,7 +192,7 @@ export class Tally {
 
   private count(index: number, day: number, sign: 1 | -1): void {
     const work = this.problem.work[index]!;
-    const { dayCount, byDay, staleDays, staleCast } = this;
+    const { dayCount, byDay, firstDay, lastDay, staleDays, staleCast } = this;
     const minutes = sign * work.minutes;
     const isFirstOrLast = sign > 0 ? 1 : 0;
     if (work.day !== NO_DAY && work.day !== day) this.moved += sign;
@@ -202,7 +209,10 @@ export class Tally {
       const at = who * dayCount + day;
       this.scenes[at]! += sign;
       this.castMinutes[at]! += minutes;
-      if (this.scenes[at] === isFirstOrLast && !staleCast.includes(who)) staleCast.push(who);
+      if (this.scenes[at] !== isFirstOrLast) continue;
+      if (day < firstDay[who]!) firstDay[who] = day;
+      if (day > lastDay[who]!) lastDay[who] = day;
+      if (!staleCast.includes(who)) staleCast.push(who);
     }
     if (work.location === NO_LOCATION) return;
     const at = work.location * dayCount + day;
