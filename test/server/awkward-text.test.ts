@@ -101,7 +101,7 @@ test('what people type stays text in pages, mail, PDFs, calendars, spreadsheets,
   });
   const found = async (search) =>
     (await site.call('owner', 'GET', `/personal-data?${new URLSearchParams({ search })}`)).body.total;
-  expect([await found(TEXT), await found('T.m|(zz')]).toEqual([3, 0]);
+  expect([await found(TEXT), await found('T.m|(zz')]).toEqual([5, 0]);
   expect((await site.call('owner', 'GET', '/personal-data?search[$ne]=')).status).toBe(400);
   expect((await site.send('owner', { ...step('booking.remove', { id }), shootId: { $ne: null } })).code).toBe(
     'invalid',

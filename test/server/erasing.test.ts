@@ -355,7 +355,7 @@ test('a contact who also signed for the location is erased with their release, a
   const secondDay = { act: (type, args) => on(1, type, args) };
   await sign(site, secondDay, {
     kind: 'location',
-    locationId: (await houseOn(1)).id,
+    terms: 'Today, and on the production’s other shoot days.',
     signerName: 'Hattie Holt',
     address: HOUSE.address,
   });
