@@ -112,7 +112,7 @@ test('“Above the line” with no other half is a category, and counts once', (
 });
 
 test('a row that a person imports needs no second answer', () => {
-  const reading = read('crew', 'Name,Role\nIda Moss,DP\nTBC,Boom op\nBo Tran,Gaffer').answer('Import row 3');
+  const reading = read('crew', 'Name,Role\nIda Moss,DP\nTBC,Boom op\nBo Tran,Gaffer', { rows: { 2: true } });
   expect(reading.guesses).toEqual([expect.stringContaining('they are called “Boom op”')]);
   expect(reading.asked).toEqual([]);
 });

@@ -74,7 +74,7 @@ test('sheets for crew and cast are one list', async () => {
 test('one answer settles the amount, the other columns and the total', () => {
   const budget = read(
     'budget',
-    'Item,Estimate,Actual,Deposit\nHall,600,650,100\nCake,90,80,20\nTotal,690,730,120\nEach,345,365,',
+    'Item,Quote,Actual,Deposit\nHall,600,650,100\nCake,90,80,20\nTotal,690,730,120\nEach,345,365,',
   );
   expect(budget.asked).toHaveLength(1);
   expect(budget.answer('That is right')).toMatchObject({

@@ -33,7 +33,7 @@ test.each([
   ['schedule', 'Time,What\n11:00,Lunch rush at the counter', 'is read as Lunch', 'type', ['lunch'], 'It is filmed', ['scene']],
   ['schedule', 'Time,What\n12.45,Pub\n1.3,Vows', 'Row 3, Time', 'plannedStart', ['12:45', '13:30'], '01:30', ['12:45', '01:30']],
   ['budget', 'Item,Jan,Feb,Mar\nEditor,100,200,\nStore,10,10,10', 'the sum of Jan (“100”)', 'planned', [30000, 3000], 'Only Feb', [20000, 1000]],
-  ['budget', 'Item,Budget,Cost to date\nEditor,900,450', 'keeps Cost to date (“450”)', 'description', ['Cost to date: 450'], 'Use Cost to date', [undefined]],
+  ['budget', 'Item,Amount,Cost to date\nEditor,900,450', 'keeps Cost to date (“450”)', 'description', ['Cost to date: 450'], 'Use Cost to date', [undefined]],
   ['budget', 'Item,Cost\nEdit,100\nVAT 20%,20\nTotal,120', 'Counted as a cost: row 3', 'name', ['Edit', 'VAT 20%'], 'Leave it out', ['Edit']],
   ['budget', 'Item,Cost\nVan,60\nExtras,\nFuel,20', 'with no amount yet: row 3', 'name', ['Van', 'Extras', 'Fuel'], 'It is a heading', ['Van', 'Extras']],
   ['budget', 'Pot,Item,Cost\nFood,Pizza,60\nKit,Lens,90', 'and not from Pot', 'name', ['Pizza', 'Lens'], 'Use Pot', ['Food', 'Kit']],
@@ -75,12 +75,12 @@ describe('a review', () => {
     expect(crew.answer('Use Office').asked).toEqual([expect.stringContaining('(reception)')]);
   });
 
-  test('is answered along with the day, and never along with a possible minor', () => {
+  test('is answered along with the day, or a possible minor, whom no other answer settles', () => {
     const days = read('schedule', 'Date,Time,What\n3 May,9am,Barn\n4 May,after 2pm,Pier');
     expect(days.asked).toEqual([expect.stringMatching(/another day.*“after 2pm”/)]);
     expect(days.answer('Only 4 May')).toMatchObject({ asked: [], rows: [{ plannedStart: '14:00' }] });
     const crew = read('crew', 'Name,Role,Call\nMia Lund (9),Daughter,2:00');
-    expect(crew.answer('That is right').asked).toEqual([expect.stringContaining('a minor')]);
+    expect(crew.answer('Morning').asked).toEqual([expect.stringContaining('a minor')]);
   });
 });
 

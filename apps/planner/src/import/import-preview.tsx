@@ -2,7 +2,7 @@ import { Button, Checkbox, Group, NativeSelect, SegmentedControl, Stack, Text } 
 import { notifications } from '@mantine/notifications';
 import { useProject, useTask } from '@shootday/client/react';
 import { count, groupBy, line, sum } from '@shootday/core';
-import { type Guess, HEADER_DEPTH, type ImportChoices, questionsIn, type Table } from '@shootday/formats';
+import { type Guess, HEADER_DEPTH, type ImportChoices, isPartTaken, questionsIn, type Table } from '@shootday/formats';
 import { type ReactNode, useState } from 'react';
 import { Problem } from '../kit/problem';
 import type { LiveSheet } from '../planning/use-sheet';
@@ -60,7 +60,7 @@ export function ImportPreview({
   const index = picked ?? asking ?? 0;
   const [part, reading] = [parts[index], readings?.get(index)];
   const source = tables[part?.sheet ?? 0];
-  const isTaken = (at: number): boolean => Boolean(choices.taken?.[at] ?? parts[at]?.taken);
+  const isTaken = (at: number): boolean => Boolean(parts[at] && isPartTaken(parts[at], at, choices));
 
   const rows = imports.flatMap((each) => each.plan);
   const outcomes = groupBy(rows, ({ outcome }) => outcome);

@@ -1,4 +1,4 @@
-import { groupBy } from '@shootday/core';
+import { groupBy, sortBy } from '@shootday/core';
 import { type Piece, phrasesOf } from './pdf-cells';
 
 /** In points, from the page's top left. */
@@ -21,6 +21,17 @@ function boxAround({ left, y, size }: Piece, rules: readonly Box[]): Box {
   for (const rule of rules.filter(({ top, bottom }) => top < middle && bottom > middle))
     if (rule.left < x) box.left = Math.max(box.left, rule.left);
     else box.right = Math.min(box.right, rule.left);
+  // A table may have no rule down an outer side, and then ends where the rule under the row does.
+  if (Number.isFinite(box.left) !== Number.isFinite(box.right)) {
+    const side = Number.isFinite(box.left) ? box.left : box.right;
+    const [under] = sortBy(
+      rules.filter(
+        (rule) => rule.top > middle && rule.left < Math.min(x, side) + 1.5 && rule.right > Math.max(x, side) - 1.5,
+      ),
+      ({ top }) => top,
+    );
+    if (under) Object.assign(box, side === box.left ? { right: under.right } : { left: under.left });
+  }
   // An underline does not reach the sides.
   for (const rule of rules.filter((each) => each.left < box.left + 1.5 && each.right > box.right - 1.5))
     if (rule.top < middle) box.top = Math.max(box.top, rule.top);

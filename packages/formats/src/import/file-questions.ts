@@ -2,6 +2,7 @@ import type { Table } from '../files/table';
 import { columnLetters } from '../files/table';
 import { KIND_TITLES } from '../sheets/sheets';
 import type { Part } from './find-parts';
+import { marksADay } from './kinds/schedule-days';
 import { listed, quoted, textOfRow } from './quoting';
 import type { Answer, Corrections, Guess, Problem, Reading } from './reading';
 import { corrected, questionsIn } from './reading';
@@ -53,8 +54,9 @@ export function placeOfPart({ region: { top, bottom, left, right }, sheet }: Par
 }
 
 /** A workbook may have a sheet for each day. */
-function askWhichSheet({ tables, parts }: OpenedFile, { taken, allDays }: FileChoices): FileQuestion | undefined {
-  const open = [...parts.entries()].filter(([index, part]) => (taken?.[index] ?? part.taken) === undefined);
+function askWhichSheet({ tables, parts }: OpenedFile, choices: FileChoices): FileQuestion | undefined {
+  const { taken, allDays } = choices;
+  const open = [...parts.entries()].filter(([index, part]) => isPartTaken(part, index, choices) === undefined);
   if (open.length === 0) return undefined;
   const deciding = (isTaken: boolean): FileChoices => ({
     taken: { ...taken, ...Object.fromEntries(open.map(([index]) => [index, isTaken])) },
@@ -70,6 +72,10 @@ function askWhichSheet({ tables, parts }: OpenedFile, { taken, allDays }: FileCh
     ],
   };
 }
+
+/** Whether a part is imported, or nothing while that is open. Filling a project's days takes each sheet that is named for one. */
+export const isPartTaken = ({ taken, table }: Part, index: number, choices: FileChoices): boolean | undefined =>
+  choices.taken?.[index] ?? taken ?? ((choices.allDays && marksADay(table.name ?? '')) || undefined);
 
 /** How the file was opened, and which of its tables belong to the list. */
 function guessesAboutFile({ tables, parts }: OpenedFile, { taken }: FileChoices): Review['guesses'] {
@@ -102,12 +108,19 @@ function inPart(part: number, answers: Answer[], { corrections }: FileChoices): 
   }));
 }
 
-/** Takes the first question about a whole table out of its reading. */
+/** Takes the first question about a whole table out of its reading, or a lone one such as whether someone is a minor. */
 function takeTableQuestion({ readings }: OpenedFile, choices: FileChoices): FileQuestion | undefined {
+  const isLone = [...readings.values()].flatMap(questionsIn).length === 1;
+  const isEitherOr = (answers: Answer[]): boolean =>
+    isLone && answers.length === 2 && answers.every(({ confirmed }) => confirmed);
   for (const [part, reading] of readings) {
     const question = questionsIn(reading).find(
       ({ answers, row }) =>
-        answers[0] && (row === undefined || answers[0].rows || answers.some(({ mapping, day }) => mapping ?? day)),
+        answers[0] &&
+        (row === undefined ||
+          isEitherOr(answers) ||
+          answers[0].rows ||
+          answers.some(({ mapping, day }) => mapping ?? day)),
     );
     if (!question) continue;
     reading.problems = reading.problems.filter((each) => each !== question);

@@ -1,7 +1,7 @@
 import { EARLIEST_LIKELY, parseClock, sortBy } from '@shootday/core';
 import type { Table } from '../files/table';
 import { namesCrewCall } from '../sheets/trade-words';
-import { hasDigit, hasLetter, opensWith, wordsOf } from '../sheets/words';
+import { hasDigit, hasLetter, oneOf, opensWith, wordsOf } from '../sheets/words';
 import { clocksIn } from './facts';
 import type { LooseRow } from './line';
 import { textOfRow } from './quoting';
@@ -10,26 +10,32 @@ import type { Worksheet } from './worksheet';
 const MAX_LABEL_WORDS = 4;
 /** As in " time: 10:30 p.m.", after the word "call". */
 const MAX_CALL_LENGTH = 20;
+const isFiller = oneOf('at, time, break, est, approx');
 const isSun = opensWith('sunrise, sunset');
 
-/** The only crew call that stands above a table, with its time after its label or under it. */
-export function callAbove(sheet: Worksheet): { row: number; call: string } | undefined {
+/** The only crew call, lunch or wrap that stands above a table, with its time after its label or under it. */
+export function timeAbove(
+  sheet: Worksheet,
+  word: 'call' | 'lunch' | 'wrap',
+): { row: number; time: string } | undefined {
+  const isLabel = (text: string): boolean => (word === 'call' ? namesCrewCall(text) : wordsOf(text).includes(word));
+  // In "Lunch TBC, wrap 17:00" the time is another label's.
+  const opensWithTime = (text: string): boolean =>
+    word === 'call' || hasDigit(wordsOf(text).find((each) => !isFiller(each)) ?? '');
   const above = [...sheet.rowsOutside(), ...sheet.dropped].filter(({ row }) => row < (sheet.lines[0]?.row ?? 0));
   const [first, another] = above
-    .filter((each) => namesCrewCall(textOfRow(each)))
+    .filter((each) => isLabel(textOfRow(each)))
     .flatMap(({ row, cells }) => {
-      const [, ...after] = textOfRow({ cells }).toLowerCase().split('call');
-      const beside = after.flatMap((text) => clocksIn(text.slice(0, MAX_CALL_LENGTH))[0] ?? []);
-      const under = above.find((next) => next.row === row + 1)?.cells[
-        cells.findIndex((cell) => cell && namesCrewCall(cell))
-      ];
+      const [, ...after] = textOfRow({ cells }).toLowerCase().split(word);
+      const beside = after.filter(opensWithTime).flatMap((text) => clocksIn(text.slice(0, MAX_CALL_LENGTH))[0] ?? []);
+      const under = above.find((next) => next.row === row + 1)?.cells[cells.findIndex((cell) => cell && isLabel(cell))];
       return (beside[0] ? beside : [under ?? '']).map((time) => ({
         row: beside[0] ? row : row + 1,
-        call: parseClock(time) ?? '',
+        time: parseClock(time) ?? '',
       }));
     })
-    .filter(({ call }) => call);
-  return first && !another && first.call >= EARLIEST_LIKELY ? first : undefined;
+    .filter(({ time }) => time);
+  return first && !another && first.time >= EARLIEST_LIKELY ? first : undefined;
 }
 
 /** The schedule of a call sheet that has no table for it: each label, such as "Lunch", with a time in the next cell. */

@@ -3,7 +3,8 @@ import { HEADER_DEPTH } from '../files/limits';
 import { wholeDateIn } from '../sheets/dates';
 import type { SheetKind } from '../sheets/sheets';
 import { isShouted } from '../sheets/text-cells';
-import { hasLetter, wordsOf } from '../sheets/words';
+import { CREW_ROLE } from '../sheets/trade-words';
+import { hasDigit, hasLetter, isPlaceholder, isWholeNumber, wordsOf } from '../sheets/words';
 import { DASH } from '../typed/lines';
 import { lostWords, wordsIn } from './account-for-cells';
 import { SIGNS } from './facts';
@@ -20,6 +21,7 @@ import type { KindRules, Worksheet } from './worksheet';
 
 const AS_NOTES = 'as notes';
 const MAX_NAMED = 8;
+const MAX_LONG_QUOTE = 200;
 const MAX_OFFERS = 3;
 const MAX_HEAD_WORDS = 5;
 const MIN_LIST = 3;
@@ -47,12 +49,25 @@ export function unreadLists(loose: LooseRow[], kinds: SheetKind[]): LooseRow[] {
     .flatMap(([column, alike]) => (column >= 0 && alike.length >= MIN_LIST ? alike : []));
 }
 
-/** "Schedule" or a date above the records, or a total below them. */
-function framesList(line: LooseRow, { lines }: Worksheet): boolean {
+/** "Schedule", a date or a greeting above the records, or a total or a sign-off below them. */
+function framesList(line: LooseRow, { lines, kind }: Worksheet): boolean {
   const [{ row, cells }, text = ''] = [line, loneText(line)];
-  if (row > (lines.at(-1)?.row ?? 0)) return NAMED_TOTAL.test(cells.find(Boolean) ?? '');
+  // A sentence may be a shot, a block or a place.
+  const isProse = ['crew', 'budget'].includes(kind) && isSentence(text) && !hasDigit(text) && !CREW_ROLE.test(text);
+  if (row > (lines.at(-1)?.row ?? 0)) return isProse || NAMED_TOTAL.test(cells.find(Boolean) ?? '');
   const isDateLine = wholeDateIn(text) && !Object.values(SIGNS).some((hasSign) => hasSign(text));
-  return row < (lines[0]?.row ?? 0) && Boolean(kindOfTitle(cells) || isDateLine);
+  return row < (lines[0]?.row ?? 0) && Boolean(kindOfTitle(cells) || isDateLine || isProse);
+}
+
+/** "Boom op, TBC" is a job that nobody has yet. */
+export const isVacancy = ({ cells }: LooseRow, { mapping }: Worksheet): boolean =>
+  isPlaceholder(cells[mapping.indexOf('personName')] ?? '');
+
+/** A figure alone in its row has come apart from a record, unless the rows beside it are numbered there too. */
+function isAstray({ row, cells }: LooseRow, imported: ReadonlyMap<number, Line>): boolean {
+  const column = cells.findIndex(hasDigit);
+  const beside = [row - 1, row + 1].flatMap((each) => imported.get(each) ?? []);
+  return isWholeNumber(loneText({ cells }) ?? '') && beside.some((line) => !hasDigit(line.cells[column] ?? ''));
 }
 
 /** Among a table's rows, any word that reached no field counts. Around it, only what the kind would miss. */
@@ -65,6 +80,7 @@ function lostRows(sheet: Worksheet, { worthOf }: KindRules): (LooseRow & { isIns
   const isAmid = (line: LooseRow): boolean =>
     inside.has(line) && line.row > top && (line.row < bottom || (line.row === bottom + 1 && !loneText(line)));
   const kept = new Set(dropped.some(isAmid) ? lines.flatMap(wordsIn) : []);
+  const imported = new Map(lines.map((line) => [line.row, line]));
   const isLost = (text: string): boolean =>
     !marksADay(text) && hasLetter(text) && lostWords(text, kept).some(hasLetter);
   return sortBy([...sheet.rowsOutside(), ...dropped], ({ row }) => row).flatMap((line) => {
@@ -73,9 +89,20 @@ function lostRows(sheet: Worksheet, { worthOf }: KindRules): (LooseRow & { isIns
     const counts =
       line.isStray ||
       worthOf?.(line, isInside ? 'within' : line.row < headerRow ? 'above' : 'below', sheet) ||
-      (isAmid(line) && !framesList(line, sheet) && isLost(headOf(line) ?? textOfRow(line)));
+      (isAmid(line) && isAstray(line, imported)) ||
+      (isAmid(line) && !framesList(line, sheet) && !isVacancy(line, sheet) && isLost(headOf(line) ?? textOfRow(line)));
     return counts ? { ...line, isInside } : [];
   });
+}
+
+/** A time, a contact or an amount is what makes a row matter, so a short quote or a short list must not hide it. */
+function quoteLost(rows: LooseRow[], { kind }: Worksheet): string {
+  const hasSign = (line: LooseRow): boolean => line.cells.some((cell) => cell && SIGNS[kind]?.(cell));
+  return listed(
+    rows.length > MAX_NAMED ? sortBy(rows, (line) => Number(!hasSign(line))) : rows,
+    (line) => `row ${line.row + 1}, ${quoted(textOfRow(line), hasSign(line) ? MAX_LONG_QUOTE : undefined)}`,
+    MAX_NAMED,
+  );
 }
 
 export function accountForRows(sheet: Worksheet, rules: KindRules): void {
@@ -114,7 +141,11 @@ export function accountForRows(sheet: Worksheet, rules: KindRules): void {
     answers.push(...inside.map((line) => importing([line], `Import row ${line.row + 1}`)));
   if (titleOf(sheet, 'notes') && inside.some((line) => loneText(line) && lineAbove(sheet, line)))
     answers.push({ label: 'Add to the notes above', confirmed: { [AS_NOTES]: true } });
-  sheet.guess('rows', `${count(rows.length, 'row')} ${rows[1] ? 'are' : 'is'} left out: ${quoteRows(rows)}.`, answers);
+  sheet.guess(
+    'rows',
+    `${count(rows.length, 'row')} ${rows[1] ? 'are' : 'is'} left out: ${quoteLost(rows, sheet)}.`,
+    answers,
+  );
 }
 
 export function accountForColumns(sheet: Worksheet): void {

@@ -5,7 +5,7 @@ import type { PlanRow, PlanSheet } from '../planning/plan-sheet';
 import { KIND_TITLES, type SheetKind } from '../sheets/sheets';
 import { arrangeDays, dateOfDay } from './file-days';
 import type { FileChoices, FileQuestion } from './file-questions';
-import { fileQuestions } from './file-questions';
+import { fileQuestions, isPartTaken } from './file-questions';
 import type { Part } from './find-parts';
 import { type Decisions, missingRows, planImport, type RowImport, stepsOfPlan } from './import-steps';
 import { readInto } from './own-columns';
@@ -101,9 +101,7 @@ export function planFile(
   }
 
   for (const kind of ORDER) {
-    const own = [...parts.entries()].filter(
-      ([index, part]) => part.kind === kind && (choices.taken?.[index] ?? part.taken),
-    );
+    const own = [...parts.entries()].filter(([index, part]) => part.kind === kind && isPartTaken(part, index, choices));
     if (own.length === 0) continue;
     const sheet = sheetOf(kind);
     const [first, ...others] = own.map(([index, { table, loose }]) => {

@@ -11,11 +11,14 @@ const MAX_FIELDS_SHOWN = 7;
 export const textOfRow = ({ cells }: Pick<LooseRow, 'cells'>): string =>
   [...new Set(cells)].filter(Boolean).join(' - ').replaceAll('\n', ' ');
 
-export const quoted = (text: string): string =>
-  `“${(text.length > MAX_QUOTE_LENGTH ? `${text.slice(0, MAX_QUOTE_LENGTH)}…` : text).replaceAll('\n', ' / ')}”`;
+export const quoted = (text: string, limit = MAX_QUOTE_LENGTH): string =>
+  `“${(text.length > limit ? `${text.slice(0, limit)}…` : text).replaceAll('\n', ' / ')}”`;
 
 export const listed = <T>(all: readonly T[], describe: (each: T) => string, limit = MAX_LISTED): string =>
-  all.slice(0, limit).map(describe).join('; ') + (all.length > limit ? `; and ${all.length - limit} more` : '');
+  all
+    .slice(0, limit)
+    .map((each) => describe(each))
+    .join('; ') + (all.length > limit ? `; and ${all.length - limit} more` : '');
 
 export const quoteRows = (lines: readonly LooseRow[]): string =>
   listed(lines, (line) => `row ${line.row + 1}, ${quoted(textOfRow(line))}`);

@@ -3,7 +3,7 @@ import type { Table } from '../files/table';
 import { withAlternatives } from '../files/table';
 import { KIND_TITLES, type SheetKind } from '../sheets/sheets';
 import type { FileChoices } from './file-questions';
-import { fileQuestions, placeOfPart } from './file-questions';
+import { fileQuestions, isPartTaken, placeOfPart } from './file-questions';
 import { findParts } from './find-parts';
 import { joinReadings, numberedIn, rowsOfKind } from './read-parts';
 import { readTable } from './read-table';
@@ -21,9 +21,7 @@ export function readTables(
   const parts = findParts(tables, kind, options.sheet);
   const { currency, date, check } = options;
   const shared = { currency, date, check, ...numberedIn(parts, tables) };
-  const taken = [...parts.entries()].filter(
-    ([index, part]) => part.kind === kind && (options.taken?.[index] ?? part.taken),
-  );
+  const taken = [...parts.entries()].filter(([index, part]) => part.kind === kind && isPartTaken(part, index, options));
   const readings = new Map<number, Reading>();
   for (const [index, { table, loose }] of taken) {
     const corrections = corrected(readings.size === 0 ? options : {}, options.corrections?.[index] ?? {});

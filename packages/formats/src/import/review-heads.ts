@@ -37,7 +37,9 @@ export function reviewHeads(sheet: Worksheet, { isSureHead }: KindRules): void {
   );
   const [first, second] = sections;
   const isSure = (section: string): unknown => isSureHead?.(section, groups.get(section) ?? [], sheet);
-  if (!first || (!groups.has('') && sections.every(isSure))) return;
+  // A budget's fee or tax stands below its last section.
+  const areAllHeaded = kind === 'budget' ? lines[0]?.section : !groups.has('');
+  if (!first || (areAllHeaded && sections.every(isSure))) return;
   const heads = dropped.filter(
     (line) => line.section && sections.includes(line.section) && textOfRow(line).includes(line.section),
   );

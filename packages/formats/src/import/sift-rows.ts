@@ -9,7 +9,7 @@ import type { KindRules, Worksheet } from './worksheet';
 
 const TOTAL = '(?:(?:grand|sub|sous)[ -]?)?(?:totals?|sum|summe|zwischensumme|gesamt(?:summe|betrag|kosten)?)';
 const BARE_TOTAL = new RegExp(
-  String.raw`^${TOTAL}(?: (?:crew|cast|people|shots|time|minutes|pages|rows|budget|costs?|netto|brutto|ht|ttc|general))?\s*(?::.*|[\d\s()]*)$`,
+  String.raw`^(?:${TOTAL}|headcount)(?: (?:crew|cast|people|shots|time|minutes|pages|rows|budget|costs?|netto|brutto|ht|ttc|general))?\s*(?::.*|[\d\s()]*)$`,
   'i',
 );
 export const NAMED_TOTAL = new RegExp(String.raw`^${TOTAL}\b|\b${TOTAL}:?$`, 'i');

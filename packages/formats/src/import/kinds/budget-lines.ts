@@ -24,9 +24,11 @@ function fieldOf(headings: string[], index: number, texts: string[]): string | u
   if (holdsWords && UNITS.includes(spelling(heading))) return 'unit';
   const fields = candidatesFor(heading, index, 'budget').map(({ column }) => column.field);
   if (holdsWords) return fields.includes('name') || spelling(heading).startsWith('detail') ? 'description' : undefined;
-  // Before a price, "Number" counts things. Elsewhere it numbers accounts.
-  const isBeforeRate = candidatesFor(next, index, 'budget').some(({ column }) => column.field === 'rate');
-  if (spelling(heading) === 'number' && isBeforeRate) return 'quantity';
+  // Before a price or days, "Number" counts things. Elsewhere it numbers accounts.
+  const isBeforeRate = candidatesFor(next, index, 'budget').some(({ column }) =>
+    ['rate', 'periods'].includes(column.field),
+  );
+  if (['number', 'no'].includes(spelling(heading)) && isBeforeRate) return 'quantity';
   return fields.find((field) => LINE_COLUMNS.some((column) => column.field === field));
 }
 

@@ -18,7 +18,7 @@ export const isIncome = (text: string): boolean =>
   );
 export const isSpending = oneOf('expenses, costs');
 const isHalfOfTopSheet = mentions('above the line, below the line');
-const headsCategories = mentions('categor, kategor, account, department, section, cost cent');
+export const headsCategories = mentions('categor, kategor, account, department, section, cost cent');
 
 /** A name with no amount heads the rows below it, or is a cost that is not known yet. The layout tells which is likelier. */
 function plainHeads(sheet: Worksheet, totals: ReadonlySet<number>): Line[] {

@@ -11,6 +11,7 @@ import type { Worksheet } from '../worksheet';
 const BALANCE =
   /^((budget|amount|funds|total) )?(remaining|remainder|left( over| to spend)?|balance( due)?|difference|variance|(over|under|over ?\/ ?\(?under\)?))( budget| funds)?:?$/i;
 
+const UNCOUNTED = 'Left out, as the file’s total does not count it';
 const isSubtotal = mentions('sub, sous, zwischen');
 const asCost = ({ row }: Line): Answer => ({ label: 'It is a cost', rows: { [row]: true } });
 const amountOf = ({ values }: Line): number => Number(values.planned ?? 0);
@@ -125,18 +126,37 @@ function findSubtotals(sheet: Worksheet): void {
   sheet.setAside((line) => sure.has(line) && 'it is the total of the rows beside it');
 }
 
+/** A list's only total, under its last cost. It counts every cost, and not just the last few. */
+function onlyTotal({ lines }: Worksheet): Line | undefined {
+  const [total, another] = lines.filter(totalIn);
+  const isOfAll = total && !another && isBareTotal(total) && !isSubtotal(total.cells.join(' '));
+  return isOfAll && total === lines.findLast(amountOf) ? total : undefined;
+}
+
+/** A list may open with the money that there is to spend. */
+function leaveOutOpening(sheet: Worksheet, total: Line): void {
+  const [first, ...rest] = sheet.lines.filter((line) => line !== total && amountOf(line));
+  if (!first || rest.length < 2 || sheet.isWanted(first) || sum(rest, amountOf) !== amountOf(total)) return;
+  if (sheet.assume('before total', `${UNCOUNTED}: ${quoteRows([first])}.`, 'Add to it'))
+    sheet.setAside((line) => line === first && 'the total does not count it');
+}
+
 /** "Crew total", or an amount alone, is a total if the rows just above add up to it. "Total station hire" is not. */
 export function leaveOutTotals(sheet: Worksheet): void {
   findSummingHeads(sheet);
+  const { length } = sheet.lines;
   findSubtotals(sheet);
+  const only = sheet.lines.length === length && !sheet.isUndone('before total') && onlyTotal(sheet);
+  if (only) leaveOutOpening(sheet, only);
   let running = 0;
-  const passed = new Set([running, -sum(sheet.options.earlier ?? [], ({ planned }) => Number(planned ?? 0))]);
+  const starts = new Set([running, -sum(sheet.options.earlier ?? [], ({ planned }) => Number(planned ?? 0))]);
+  const passed = new Set(starts);
   const unmet: string[] = [];
   const lastTotal = sheet.lines.findLast((line) => isSureTotal(sheet, line));
   let grandTotal: Line | undefined;
   sheet.setAside((line) => {
     const { name } = line.values;
-    const addsUp = ROUNDING.some((error) => passed.has(running - amountOf(line) + error));
+    const addsUp = ROUNDING.some((error) => (line === only ? starts : passed).has(running - amountOf(line) + error));
     if (isSureTotal(sheet, line)) {
       const [stated, found] = [amountOf(line), running].map((amount) => formatMoney(amount, sheet.currency));
       const isOfAll =
@@ -166,10 +186,7 @@ export function leaveOutTotals(sheet: Worksheet): void {
   const after = sheet.lines.filter(
     (line) => grandTotal && line.row > grandTotal.row && amountOf(line) && !sheet.isWanted(line),
   );
-  if (
-    after[0] &&
-    sheet.assume('after total', `Left out, as the file’s total does not count it: ${quoteRows(after)}.`, 'Add to it')
-  )
+  if (after[0] && sheet.assume('after total', `${UNCOUNTED}: ${quoteRows(after)}.`, 'Add to it'))
     sheet.setAside((line) => after.includes(line) && 'it follows the total');
   // Another question's answer may yet make it add up.
   if (unmet[0] && questionsIn(sheet).length === 0)

@@ -17,9 +17,12 @@ import { passingOver } from '../unread-columns';
 import type { KindRules, Worksheet } from '../worksheet';
 import { describeLines, lineColumnsOf, reviewLines } from './budget-lines';
 import { addUpShares, findFactors, findShares, multiplyRates } from './budget-rates';
-import { groupBySection, isIncome, isSpending } from './budget-sections';
+import { groupBySection, headsCategories, isIncome, isSpending } from './budget-sections';
 import { leaveOutTotals } from './budget-totals';
 
+const namesAPhase = oneOf('pre-production, production, filming, post-production');
+const headsPhases = oneOf('phase');
+const headsPlan = oneOf('budget, budgeted, estimate, estimated, plan, planned');
 const isParticularOfQuote = oneOf('date, phone, tel, quote, estimate, job, days, shoot days, guests, budget');
 
 /** Nothing is converted, so a second currency would be added up as if it were the first. */
@@ -64,15 +67,14 @@ function askAboutRivals(sheet: Worksheet): void {
     return;
   }
   const answers = readingFrom(sheet, sortBy([chosen, ...rivals], Number), 'planned');
-  const message = `${answers.length} columns could give “Planned”. Choose one.`;
+  const message = `Planned is read from ${quoteColumn(sheet, chosen)}. Each line’s description keeps ${listed(rivals, (index) => quoteColumn(sheet, index))}.`;
+  const others = answers.filter((answer) => !answer.mapping?.[chosen]);
   // What was spent is seldom wanted as the plan.
-  if (rivals.every(isSpent) && blank.length * 2 < lines.length)
-    sheet.guess(
-      'column of planned',
-      `Planned is read from ${quoteColumn(sheet, chosen)}. Each line’s description keeps ${listed(rivals, (index) => quoteColumn(sheet, index))}.`,
-      answers.filter((answer) => !answer.mapping?.[chosen]),
-    );
-  else sheet.aboutFile('question', message, answers);
+  if (!rivals.every(isSpent) || blank.length * 2 >= lines.length)
+    sheet.aboutFile('question', `${answers.length} columns could give “Planned”. Choose one.`, answers);
+  else if (headsPlan(sheet.heading('planned')) && !blank.some((line) => rivals.some((index) => hasFigure(line, index))))
+    sheet.aboutFile('note', message);
+  else sheet.guess('column of planned', message, others);
 }
 
 /** It has the field's own title, or is a line's total beside a quantity. */
@@ -181,6 +183,14 @@ function findNames(mapping: Mapping, headings: string[], lines: readonly Line[])
   // One heading may stand over the lines' numbers and their names.
   const areNumbered =
     headings[at + 1] === '' && holdsWords(at + 1) && lines.every(({ cells }) => !hasLetter(cells[at] ?? ''));
+  const phase = headings.findIndex(headsPhases);
+  if (
+    phase >= 0 &&
+    phase < at &&
+    !headsCategories(headings[at] ?? '') &&
+    lines.some(({ cells }) => hasLetter(cells[phase] ?? ''))
+  )
+    return mapping.with(at, undefined).with(phase, 'name');
   if (at >= 0) return areNumbered ? mapping.with(at, undefined).with(at + 1, 'name') : mapping;
   if (corner >= 0 && most(texts, hasLetter)) return mapping.with(corner, 'name');
   // The details may be the only names, so they are left free to be offered as those.
@@ -217,10 +227,9 @@ export const budget: KindRules = {
     Boolean(sheet.table.typed) && line.values.planned !== undefined && !hasDigit(sheet.text(line, 'name')),
   isSureHead: (text, lines, { heads, table }) =>
     heads.has(text) ||
-    Boolean(
-      table.rows[(lines.at(-1)?.row ?? 0) + 1]?.some(
-        (cell) => NAMED_TOTAL.test(cell) && fold(cell).includes(fold(text)),
-      ),
+    namesAPhase(text) ||
+    lines.some(({ row }) =>
+      table.rows[row + 1]?.some((cell) => NAMED_TOTAL.test(cell) && fold(cell).includes(fold(text))),
     ),
   review: reviewLines,
   prepare: alignAmounts,

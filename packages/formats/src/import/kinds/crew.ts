@@ -7,8 +7,8 @@ import { hasDigit, isPlaceholder, mentions, oneOf, wordsOf } from '../../sheets/
 import { entryIn } from '../../typed/crew-line';
 import { clocksIn, contactsIn, hasName, hasStreet } from '../facts';
 import { carryGroups } from '../fill-down';
-import { callAbove } from '../key-times';
-import { interrupts } from '../left-out';
+import { timeAbove } from '../key-times';
+import { interrupts, isVacancy } from '../left-out';
 import type { Line, LooseRow } from '../line';
 import { textOfRow } from '../quoting';
 import type { Mapping } from '../reading';
@@ -86,7 +86,7 @@ function callAtMakeUp(sheet: Worksheet): void {
 
 /** A list with no calls of its own may give one for everyone above it. */
 function callTogether(sheet: Worksheet): void {
-  const { call } = callAbove(sheet) ?? {};
+  const { time: call } = timeAbove(sheet, 'call') ?? {};
   const hasOwn = (line: Line): unknown =>
     sheet.text(line, 'callTime') || line.values.callTime || line.cells.some((cell) => clocksIn(cell)[0]);
   if (!call || sheet.lines.some(hasOwn)) return;
@@ -124,7 +124,7 @@ const marksDepartments = ({ heads }: Worksheet): boolean =>
 
 function worthOf(row: LooseRow, place: string, sheet: Worksheet): string | false {
   const { lines, table } = sheet;
-  const isVacant = place === 'within' && isPlaceholder(row.cells[sheet.mapping.indexOf('personName')] ?? '');
+  const isVacant = place === 'within' && isVacancy(row, sheet);
   if (!isVacant && namesSomeone(row, place !== 'above')) return 'a name';
   const text = textOfRow(row);
   if (place === 'above' || isParticular(entryIn(text.slice(0, 300)).texts[0])) return false;

@@ -23,14 +23,15 @@ export function hasOtherTime(row: LooseRow, isInTable: boolean, { lines, table }
   if (
     isInTable &&
     headsADay &&
-    (DAY_BREAK.test(text) || !lines.some(({ section }) => section && text.includes(section)))
+    (DAY_BREAK.test(text) ||
+      !lines.some(({ section, row: at }) => section && (text.includes(section) || at === row.row + 1)))
   )
     return false;
   // Beside a phone, a time is that person's call.
   if (
     isStamp(text) ||
     (row.cells.some(isName) && contactsIn(text)[0]) ||
-    row.cells.every((cell) => !cell || splitDate(cell).date)
+    row.cells.every((cell) => !cell || (splitDate(cell).date && !isInTable))
   )
     return false;
   const isKnown = (time: string): boolean => lines.some(({ values }) => values.plannedStart === parseClock(time));

@@ -1,14 +1,12 @@
-import { EARLIEST_LIKELY, parseClock, parseMinutes } from '@shootday/core';
+import { parseClock, parseMinutes } from '@shootday/core';
 import { blockType, typeFromTitle } from '../../sheets/choice-cells';
 import type { SheetRow } from '../../sheets/column';
 import { describeDoubt } from '../../sheets/column';
 import { wholeDateIn } from '../../sheets/dates';
 import { candidatesFor } from '../../sheets/headings';
-import { minuteOfDay, timesAmong } from '../../sheets/time-cells';
-import { NUMBERED_SCENE, namesCrewCall } from '../../sheets/trade-words';
+import { NUMBERED_SCENE } from '../../sheets/trade-words';
 import { hasDigit, hasLetter, isTickBox, isWholeNumber, mentions, oneOf, wordsOf } from '../../sheets/words';
 import { clocksIn, contactsIn } from '../facts';
-import { callAbove } from '../key-times';
 import { interrupts } from '../left-out';
 import type { Line } from '../line';
 import { textOfRow } from '../quoting';
@@ -19,6 +17,7 @@ import { headsNotes } from '../spare-notes';
 import type { KindRules, Worksheet } from '../worksheet';
 import { checkDay, hasOtherTime } from './schedule-checks';
 import { chooseDays, DAY_BREAK, marksADay } from './schedule-days';
+import { addCrewCall, addKeyTime, isDeclined, startAtCall } from './schedule-key-times';
 import { joinSlots } from './schedule-slots';
 import { inferTimes, NO_LENGTH, shareStarts, TIME_FIELDS } from './schedule-times';
 import { joinSynopses, nameCast, opensWithSetting, readHeading } from './script';
@@ -83,31 +82,6 @@ function timeBreaks(sheet: Worksheet, anyTimed: boolean): void {
     line.values.plannedMinutes = (hasLetter(length) && parseMinutes(length)) || undefined;
     if (anyTimed && !line.values.plannedMinutes) sheet.note(line, undefined, NO_LENGTH);
   }
-}
-
-/** A day with no starts of its own begins at the call in its heading. */
-function startAtCall(sheet: Worksheet, lines: readonly Line[]): void {
-  const [first] = lines;
-  if (!first?.section || !namesCrewCall(first.section) || sheet.has('plannedStart', 'end')) return;
-  const [time = '', another] = timesAmong(first.section);
-  const call = parseClock(time);
-  if (!call || call < EARLIEST_LIKELY || another) return;
-  if (
-    sheet.assumeAt(first, undefined, 'call', `It starts at ${call}, the call in the day’s heading.`, 'Give it no start')
-  )
-    first.values.plannedStart = call;
-}
-
-/** A call sheet gives the crew's call in a box above its schedule. */
-function addCrewCall(sheet: Worksheet): void {
-  const [first, found] = [sheet.lines[0]?.values, callAbove(sheet)];
-  if (!first || !found || sheet.hasDays || sheet.lines.some(({ values }) => values.type === 'crew_call')) return;
-  const { row, call } = found;
-  if (sheet.options.rows?.[row] === false || (first.plannedStart && String(first.plannedStart) <= call)) return;
-  if (!sheet.assume('crew call', `A crew call at ${call} is taken from row ${row + 1}.`, 'Leave the call out')) return;
-  const plannedMinutes = first.plannedStart ? minuteOfDay(String(first.plannedStart)) - minuteOfDay(call) : undefined;
-  const values = { type: 'crew_call', sceneLabel: 'Crew call', plannedStart: call, plannedMinutes, day: first.day };
-  sheet.lines.unshift({ row, cells: [], values });
 }
 
 /** "Lunch" that is merged across a row stands in its first column, which may be that of the scenes' numbers. */
@@ -214,9 +188,7 @@ export const schedule: KindRules = {
   },
   looksRight: ({ sceneLabel = '' }) => !contactsIn(String(sceneLabel))[0] && !wholeDateIn(String(sceneLabel)),
   worthOf: (row, place, sheet) =>
-    (hasOtherTime(row, place === 'within', sheet) &&
-      !(sheet.isUndone('crew call') && callAbove(sheet)?.row === row.row) &&
-      'a time') ||
+    (hasOtherTime(row, place === 'within', sheet) && !isDeclined(sheet, row) && 'a time') ||
     (place === 'within' && !marksADay(textOfRow(row)) && interrupts(row, sheet) && 'a title'),
   finish(sheet) {
     const isTimed = (line: Line): boolean =>
@@ -255,6 +227,8 @@ export const schedule: KindRules = {
       inferTimes(sheet, lines);
       checkDay(sheet, lines);
     }
+    addKeyTime(sheet, 'lunch');
+    addKeyTime(sheet, 'wrap');
     addCrewCall(sheet);
     for (const line of sheet.lines.filter(({ values }) => values.type === 'wrap')) {
       if (line.values.plannedMinutes) sheet.note(line, undefined, 'It sets the day’s wrap, which has no length.');

@@ -29,7 +29,12 @@ export const locations = columnsOf(LocationFields.shape, translations.LOCATIONS,
   ],
   onSiteContactPhone: ['Phone', phone, PHONE, { like: /^(?!.*(hospital|\ber\b|police)).*(phone|\bcell\b|mobile)/ }],
   parking: ['Parking', text, 'parking notes, crew parking', { keywords: ['parking'] }],
-  hospital: ['Hospital', text, 'nearest hospital, a&e, emergency room', { like: /hospital|\ber\b|a ?& ?e/ }],
+  hospital: [
+    'Hospital',
+    text,
+    'nearest hospital, nearest a&e, a&e, emergency room',
+    { like: /hospital|\ber\b|a ?& ?e/ },
+  ],
   lat: ['Latitude', degrees, 'gps lat'],
   lng: ['Longitude', degrees, 'lon, long'],
   coordinates: [
