@@ -75,9 +75,12 @@ test('a file with many dates fills a project’s days', async ({ site, planner }
   await acceptImport(desk);
   await previewFile(
     desk,
-    file('Date,Start,Minutes,Scene,Title\nDay 1,09:00,60,4,Barn\n20 Oct,08:00,90,7,Pier\n11/12/26,10:00,30,9,Lane'),
+    file(
+      'Date,Start,Minutes,Scene,Title\nDay 1,09:00,60,4,Barn\n,,,,Bring the long ladder.\n20 Oct,08:00,90,7,Pier\n11/12/26,10:00,30,9,Lane',
+    ),
   );
-  await desk.getByLabel('Fill the project’s days').check();
+  await button(desk, 'Fill the project’s days').click();
+  await expect(desk.getByLabel('Fill the project’s days')).toBeChecked();
   await expect(desk.getByLabel('20 Oct', { exact: true })).toHaveValue('2026-10-20');
   await expect(button(desk, /^Import \d/)).toBeDisabled();
   await desk.getByLabel('11/12/26').fill('2026-11-12');

@@ -44,6 +44,8 @@ interface OpenedFile {
   parts: readonly Part[];
   /** Of each part that is imported, by its place. */
   readings: ReadonlyMap<number, Reading>;
+  /** It is imported into a day of a project, whose other days it could fill. */
+  mayFillDays?: boolean;
 }
 
 /** "Cast, rows 4–12". Its columns are named only where it does not start at the first. */
@@ -53,8 +55,13 @@ export function placeOfPart({ region: { top, bottom, left, right }, sheet }: Par
   return [tables.length > 1 && `“${tables[sheet]?.name}”`, rows, columns].filter(Boolean).join(', ');
 }
 
+/** As an answer, it also accepts the review. */
+const fillingDays = ({ mayFillDays }: OpenedFile, { allDays }: FileChoices): FileAnswer[] =>
+  mayFillDays && !allDays ? [{ label: 'Fill the project’s days', allDays: true }] : [];
+
 /** A workbook may have a sheet for each day. */
-function askWhichSheet({ tables, parts }: OpenedFile, choices: FileChoices): FileQuestion | undefined {
+function askWhichSheet(file: OpenedFile, choices: FileChoices): FileQuestion | undefined {
+  const { tables, parts } = file;
   const { taken, allDays } = choices;
   const open = [...parts.entries()].filter(([index, part]) => isPartTaken(part, index, choices) === undefined);
   if (open.length === 0) return undefined;
@@ -69,6 +76,7 @@ function askWhichSheet({ tables, parts }: OpenedFile, choices: FileChoices): Fil
       { label: only(parts[0]?.sheet), ...deciding(false) },
       ...Array.from(new Set(open.map(([, { sheet }]) => sheet)), (sheet) => ({ label: only(sheet), sheet })),
       { label: allDays ? 'Import them all' : 'It is all one day', ...deciding(true) },
+      ...fillingDays(file, choices),
     ],
   };
 }
@@ -109,7 +117,8 @@ function inPart(part: number, answers: Answer[], { corrections }: FileChoices): 
 }
 
 /** Takes the first question about a whole table out of its reading, or a lone one such as whether someone is a minor. */
-function takeTableQuestion({ readings }: OpenedFile, choices: FileChoices): FileQuestion | undefined {
+function takeTableQuestion(file: OpenedFile, choices: FileChoices): FileQuestion | undefined {
+  const { readings } = file;
   const isLone = [...readings.values()].flatMap(questionsIn).length === 1;
   const isEitherOr = (answers: Answer[]): boolean =>
     isLone && answers.length === 2 && answers.every(({ confirmed }) => confirmed);
@@ -124,7 +133,8 @@ function takeTableQuestion({ readings }: OpenedFile, choices: FileChoices): File
     );
     if (!question) continue;
     reading.problems = reading.problems.filter((each) => each !== question);
-    return { ...question, answers: inPart(part, question.answers, choices) };
+    const filling = question.answers.some(({ day }) => day) ? fillingDays(file, choices) : [];
+    return { ...question, answers: [...inPart(part, question.answers, choices), ...filling] };
   }
   return undefined;
 }

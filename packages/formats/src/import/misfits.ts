@@ -6,8 +6,8 @@ import { headingCount, holdsData, isHeadingWord } from '../sheets/headings';
 import { once } from '../sheets/once';
 import { SHEETS } from '../sheets/sheets';
 import { phone } from '../sheets/text-cells';
-import { CREW_ROLE } from '../sheets/trade-words';
-import { digitsOf, hasDigit, hasLetter, wordsOf } from '../sheets/words';
+import { CREW_ROLE, isNoSceneNumber } from '../sheets/trade-words';
+import { digitsOf, hasDigit, hasLetter } from '../sheets/words';
 import { clocksIn, contactsIn, hasAmount, hasName, isName, phonesIn } from './facts';
 import type { Line } from './line';
 import { quoteCells, titleOf } from './quoting';
@@ -56,9 +56,8 @@ function misfitOf(sheet: Worksheet, field: string, text: string): string | false
       contactsIn(text).some((contact) => contact.includes('@') || digitsOf(contact).length > 9) &&
       'has a phone number or an email in it'
     );
+  if (field === 'sceneNumber' && isNoSceneNumber(text)) return 'has words in it';
   if (!LABELS.includes(field) || !(hasDigit(text) || text.includes('@'))) return false;
-  if (field === 'sceneNumber' && wordsOf(text).some((word) => word.length > 4 && !hasDigit(word)))
-    return 'has words in it';
   if (isClock) return 'is a time, and may belong in another column';
   if (field !== 'sceneNumber' && field !== 'sceneLabel' && contactsIn(text).length > 0)
     return 'has a phone number or an email in it';

@@ -126,5 +126,6 @@ export function planFile(
     // It is in no plan while its day has no date, or where an earlier table has the same person.
     return outcomes.get(row) ?? (row?.day ? 'new' : 'same');
   }
-  return { readings, questions: fileQuestions({ tables, parts, readings }, choices), outcomeOf, imports, days, steps };
+  const questions = fileQuestions({ tables, parts, readings, mayFillDays: Boolean(project && opened.day) }, choices);
+  return { readings, questions, outcomeOf, imports, days, steps };
 }

@@ -37,10 +37,11 @@ export function quoteColumn(sheet: Worksheet, index: number): string {
 
 /** Name “Ida Moss”, Role “DP”. */
 export function quoteFields(sheet: Worksheet, fields: [field: string | undefined, text: unknown][]): string {
+  // A typed budget's lines are items, and its heads give their categories.
+  const title = (field?: string): string | undefined =>
+    sheet.kind === 'budget' && sheet.table.typed && field === 'name' ? 'Item' : titleOf(sheet, field);
   return fields
-    .flatMap(([field, text]) =>
-      text && titleOf(sheet, field) ? `${titleOf(sheet, field)} ${quoted(String(text))}` : [],
-    )
+    .flatMap(([field, text]) => (text && title(field) ? `${title(field)} ${quoted(String(text))}` : []))
     .slice(0, MAX_FIELDS_SHOWN)
     .join(', ');
 }

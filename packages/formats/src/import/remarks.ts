@@ -5,6 +5,7 @@ import { hasDigit, hasLetter, wordsOf } from '../sheets/words';
 import { marksADay } from './kinds/schedule-days';
 import type { Line, LooseRow } from './line';
 import { rewrite } from './line';
+import { kindOfTitle } from './list-heads';
 import { isPrivate } from './private-details';
 import { listed, quoted } from './quoting';
 import { isSentence, loneText, REMARK } from './sift-rows';
@@ -19,6 +20,7 @@ const FIELDS: Partial<Record<Worksheet['kind'], [field: string, limit: number]>>
 };
 /** A list with more is not read right, and is asked about. */
 const MAX_LONE_TEXTS = 500;
+const MAX_BRIEF_WORDS = 2;
 
 export const lineAbove = ({ lines }: Worksheet, { row }: LooseRow): Line | undefined =>
   lines.findLast((line) => line.row < row);
@@ -57,8 +59,20 @@ export function keepLoneTexts(sheet: Worksheet, { worthOf }: KindRules): void {
     return FIELDS[kind] && hasLetter(text) && !isUsed && line.row <= Math.max(end, last + 1);
   });
   const isRemark = (text = ''): boolean => REMARK.test(text) || isSentence(text);
+  const isBrief = (text = ''): boolean => wordsOf(text).length <= MAX_BRIEF_WORDS && !hasDigit(text);
+  // Between a timeline's date and its first row, a few words are a head, and so are those like them.
+  const opensWithHead =
+    marksADay(
+      table.rows
+        .slice(0, first - 1)
+        .flat()
+        .findLast(Boolean) ?? '',
+    ) && lone.some((line) => line.row === first - 1 && isBrief(loneText(line)) && !kindOfTitle(line.cells));
   const isHead = (line: Line): boolean =>
-    kind === 'schedule' && line.row < last && !isRemark(loneText(line)) && !worthOf?.(line, 'within', sheet);
+    kind === 'schedule' &&
+    line.row < last &&
+    !isRemark(loneText(line)) &&
+    (!worthOf?.(line, 'within', sheet) || (opensWithHead && isBrief(loneText(line))));
   const hasHeads = lone.some((line) => line.row > first && isHead(line));
 
   const kept = new Map<number, string>();

@@ -1,6 +1,6 @@
 import { groupBy } from '@shootday/core';
 import { describeDoubt } from '../sheets/column';
-import { isHeaderOfAnyKind } from '../sheets/headings';
+import { isHeaderOfAnyKind, isHeadingWord } from '../sheets/headings';
 import { isShouted } from '../sheets/text-cells';
 import { hasDigit, hasLetter, oneOf, opensWith, wordsOf } from '../sheets/words';
 import type { Line } from './line';
@@ -76,7 +76,12 @@ export function isGrouped({ lines, heads: marked }: Worksheet): boolean {
 }
 
 /** Gives each row its section. `titles` are the rows just above a repeat of the headings. */
-function findSections(sheet: Worksheet, { isSection, isFirstSection }: KindRules, titles: Set<Line>): void {
+function findSections(
+  sheet: Worksheet,
+  { isSection, isFirstSection }: KindRules,
+  titles: Set<Line>,
+  opening?: string,
+): void {
   const { table, headerRow } = sheet;
   const plain = (text: string): string => text.slice(0, 200).replace(/^[-=*—\s]+|[-=*—:\s]+$/g, '');
   const cells = table.rows.slice(0, Math.max(0, headerRow)).findLast((each) => each.some(Boolean)) ?? [];
@@ -89,9 +94,7 @@ function findSections(sheet: Worksheet, { isSection, isFirstSection }: KindRules
   );
   const sectionOf = (text: string): string | undefined => (isIgnored(sheet, plain(text)) ? undefined : plain(text));
   let section =
-    title && isSection && (hasTitles || isFirstSection?.(title))
-      ? sectionOf(title)
-      : table.section && sectionOf(table.section);
+    title && isSection && (hasTitles || isFirstSection?.(title)) ? sectionOf(title) : opening && sectionOf(opening);
   const heads = new Map<Line, string>();
   for (const line of sheet.lines) {
     const text = isSection && !sheet.isWanted(line) && loneText(line);
@@ -118,13 +121,16 @@ export function siftRows(sheet: Worksheet, rules: KindRules): void {
   const repeatsHeader = (line?: Line): boolean => line?.cells.filter(Boolean).join().toLowerCase() === header;
   const isRule = ({ cells }: Line): boolean => cells.every((cell) => /^([-=_*:\s]*|```\w*)$/.test(cell ?? ''));
   const titles = new Set(sheet.lines.filter((_, at) => repeatsHeader(sheet.lines[at + 1])));
-  // "SOUND, Name, Call" repeats the headings, with its section in place of the first.
-  const [, ...later] = headings.filter(Boolean);
+  // "SOUND, Name, Call" repeats the headings, with its section in place of the first. A bid's sections also have letters.
+  const isWord = (cell: string): boolean => cell.length > 1;
+  const [first = '', ...later] = table.rows[sheet.headerRow]?.filter(isWord) ?? [];
+  let opening = table.section;
   for (const line of later.length > 1 ? sheet.lines : []) {
-    const [head, ...rest] = line.cells.filter(Boolean);
-    if (rest.join() !== later.join() || repeatsHeader(line)) continue;
+    const [head, ...rest] = line.cells.filter(isWord);
+    if (rest.join() !== later.join() || head === first) continue;
     line.cells = line.cells.map((cell) => (cell === head ? cell : ''));
     titles.add(line);
+    if (sheet.kind === 'budget' && !isHeadingWord(first)) opening = first;
   }
   sheet.lines = sheet.lines.filter((line) => options.rows?.[line.row] ?? !(isRule(line) || repeatsHeader(line)));
   if (table.holds) return;
@@ -153,7 +159,7 @@ export function siftRows(sheet: Worksheet, rules: KindRules): void {
     return rules.otherRow?.(line, sheet);
   });
   sheet.leaveOut((line) => REMARK.test(loneText(line) ?? '') && 'it is a remark');
-  findSections(sheet, rules, titles);
+  findSections(sheet, rules, titles, opening);
 
   for (const line of headings.length > 0 ? sheet.lines : []) {
     const extra = line.cells.findIndex((cell, index) => cell && index >= headings.length && !sheet.mapping[index]);

@@ -14,7 +14,7 @@ export const headsDetails = mentions(
 );
 
 export const headsAnAside = mentions(
-  'status, confirm, company, business, firm, org, timestamp, id, created, updated, modified, colour, color, web, link, url, responsab, led by, story, pronoun, shirt, screen, lx, music',
+  'status, confirm, company, business, firm, org, timestamp, id, created, updated, modified, colour, color, web, link, url, responsab, led by, story, pronoun, shirt, screen, lx, music, video, lights',
 );
 const headsContributors = oneOf('contributor, contributors');
 export const headsNotes = mentions('note, comment, remark');

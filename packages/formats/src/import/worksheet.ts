@@ -252,9 +252,9 @@ export class Worksheet {
     return filled.find((index) => this.matched[index] === at) ?? filled[0] ?? first;
   }
 
-  private placeOf({ row }: Line, column: number | undefined): string {
+  private placeOf({ row, values }: Line, column: number | undefined): string {
     const { holds } = this.table;
-    const place = holds ? `${holds === 'crew' ? 'Card' : 'Scene'} ${row}` : `Row ${row + 1}`;
+    const place = holds ? `${holds === 'crew' ? 'Card' : 'Scene'} ${values.sceneNumber ?? row}` : `Row ${row + 1}`;
     if (column === undefined) return place;
     const title = SHEETS[this.kind].find(({ field }) => field === this.mapping[column])?.title;
     return `${place}, ${this.headings[column] || title || `column ${columnLetters(column)}`}`;

@@ -29,12 +29,17 @@ export const blockType = choice([
   [
     'setup',
     'Setup',
-    'prep, prelight, rig, rigging, loadin, loadout, getin, strike, packdown, lighting, rehearsal, rehearsals, blocking, aufbau, installation, montaje',
+    'prep, prelight, rig, rigging, loadin, loadout, wrapout, getin, strike, packdown, lighting, rehearsal, rehearsals, blocking, aufbau, installation, montaje',
     /setup/,
   ],
   ['crew_call', 'Crew call', 'crewarrival, crewarrive, crewarrives', /^((general)?crew|unit|general)?call(time)?$/],
   ['talent_call', 'Talent call', 'talentcall', /^(talent|cast|artiste?s?|actors?)(call(time)?|arriv(al|es?))$/],
-  ['lunch', 'Lunch', 'meal, mealbreak, mittag, mittagessen, mittagspause, dejeuner, almuerzo, comida', /^(crew)?lunch/],
+  [
+    'lunch',
+    'Lunch',
+    'meal, mealbreak, hotmeal, crewmeal, mittag, mittagessen, mittagspause, dejeuner, almuerzo, comida',
+    /^(crew)?lunch/,
+  ],
   [
     'travel',
     'Travel',
@@ -49,7 +54,7 @@ export const blockType = choice([
   ],
 ]);
 
-const LEADING_TYPE = /^(?:(?:crew|unit|talent|cast) call|wrap)(?= ?[,:;(&+/–—]| - )/i;
+const LEADING_TYPE = /^(?:(?:crew|unit|talent|cast) call|wrap(?! at ))(?= ?[,:;(&+/–—]| - | at )/i;
 // A word such as "Lunchbox" is not a meal.
 const NO_MEAL = /^lunch(?!time|break|eon)\p{L}/iu;
 

@@ -1,4 +1,4 @@
-import { hasLetter, mentions, oneOf, opensWith, wordsOf } from './words';
+import { hasDigit, hasLetter, mentions, oneOf, opensWith, wordsOf } from './words';
 /** Enough of the trade's jobs to tell a column of roles from one of names. "Camera pans" is none. */
 export const CREW_ROLE =
   /\b(director|producer|manager|coordinator|supervisor|assistant|operator|designer|stylist|artist|editor|mixer|recordist|planner|officiant|caterer|pilot|\w+graph(er|y)|op|shooter|gaffer|grip|electrician|spark|runner|driver|medic|florist|celebrant|best man|(?:maid|matron) of hono\w+|bridesmaid|groomsman|usher|camera|sound|audio|boom|lighting|make-?up|hair|wardrobe|props|catering|do?p|a[cd]|pa|dit|dj|h?mua?)\b(?![ '’][a-z])/i;
@@ -22,6 +22,12 @@ export const isCameraMove = mentions(
   'static, lock, push, pull, pan, tilt, track, dolly, handheld, hand held, zoom, crane, orbit, gimbal',
 );
 export const NUMBERED_SCENE = /^sc(?:ene|\.)? ?(\d\S*)$/i;
+const standsAmongNumbers = oneOf('and, to, sc, pt, pts, part, cont, pu, ii, iii, iv, vi, vii, viii, ix');
+/** "Set up" and "Tea" are no scene's number, as "5 and 6" and "12 pt" are. */
+export const isNoSceneNumber = (text: string): boolean =>
+  wordsOf(text)
+    .filter((word) => word.length > 1 && !hasDigit(word) && !standsAmongNumbers(word))
+    .join('').length > 2;
 export const SCENE_HEAD = /^(scene|sc\.?|int\.|ext\.)\s/i;
 
 /** A shot with no number goes by its description, up to this length. */

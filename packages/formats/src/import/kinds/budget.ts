@@ -49,6 +49,9 @@ function askAboutRivals(sheet: Worksheet): void {
     Boolean(parseMoney(cells[index] ?? '', sheet.currency));
   const blank = lines.filter(({ values }) => values.name && values.planned === undefined);
   const described = lineColumnsOf(sheet);
+  // A bid has "Estimated" and "Actual" over two like sets of columns.
+  const groupOver = (index: number): string =>
+    sheet.table.rows[sheet.headerRow - 1]?.slice(chosen + 1, index + 1).findLast(Boolean) ?? '';
   const isSpent = (index: number): boolean =>
     headsSpending(headings[index] ?? '') && !headsBalance(headings[index] ?? '');
   const rivals = [...mapping.keys()].filter((index) => {
@@ -57,7 +60,8 @@ function askAboutRivals(sheet: Worksheet): void {
     const fields = candidatesFor(headings[index] ?? '', index, 'budget').map(({ column }) => column.field);
     const differs = lines.some((line) => hasFigure(line, index) && line.cells[index] !== line.cells[chosen]);
     const fillsGaps = blank.filter((line) => hasFigure(line, index)).length * 2 >= lines.length;
-    return differs && (fillsGaps || isSpent(index) || (fields.includes('planned') && !isPlainlyTheAmount(sheet)));
+    const mayBePlan = fields.includes('planned') && !isPlainlyTheAmount(sheet) && !headsSpending(groupOver(index));
+    return differs && (fillsGaps || isSpent(index) || mayBePlan);
   });
   if (rivals.length === 0) {
     for (const line of blank.filter(
@@ -214,7 +218,13 @@ function looksRight({ name = '', description = name }: SheetRow): boolean {
   return (
     !isReference(text) &&
     !isParticularOfQuote(text) &&
-    !(isFigure(last) && digitsOf(last).length > 2 && !last.endsWith(')') && !text.includes('@'))
+    !(
+      isFigure(last) &&
+      digitsOf(last).length > 2 &&
+      !last.endsWith(')') &&
+      !text.includes('@') &&
+      !text.endsWith(` at ${last}`)
+    )
   );
 }
 

@@ -4,8 +4,8 @@ import type { SheetRow } from '../../sheets/column';
 import { describeDoubt } from '../../sheets/column';
 import { wholeDateIn } from '../../sheets/dates';
 import { candidatesFor } from '../../sheets/headings';
-import { NUMBERED_SCENE } from '../../sheets/trade-words';
-import { hasDigit, hasLetter, isTickBox, isWholeNumber, mentions, oneOf, wordsOf } from '../../sheets/words';
+import { isNoSceneNumber, NUMBERED_SCENE } from '../../sheets/trade-words';
+import { hasDigit, hasLetter, isTickBox, isWholeNumber, mentions, oneOf } from '../../sheets/words';
 import { clocksIn, contactsIn } from '../facts';
 import { interrupts } from '../left-out';
 import type { Line } from '../line';
@@ -24,6 +24,7 @@ import { joinSynopses, nameCast, opensWithSetting, readHeading } from './script'
 
 const MAX_TITLE_LENGTH = 120;
 const namesAnEvent = mentions('ceremony, reception, guest, speech, toast, first dance, cocktail, award, keynote');
+const isNamedHour = oneOf('noon, midday, midnight');
 const isDinner = oneOf('dinner, dinner break, crew dinner, supper, supper break, evening meal');
 
 /** One word among several gave the type, as in "Lunch rush in the kitchen". */
@@ -90,7 +91,7 @@ function readBanners(sheet: Worksheet): void {
   for (const line of sheet.lines) {
     const [{ values }, text] = [line, sheet.text(line, 'sceneNumber')];
     values.sceneNumber &&= NUMBERED_SCENE.exec(text)?.[1] ?? values.sceneNumber;
-    if (values.sceneLabel || !wordsOf(text).some((word) => word.length > 3 && !hasDigit(word))) continue;
+    if (values.sceneLabel || !isNoSceneNumber(text)) continue;
     Object.assign(values, { sceneLabel: text.slice(0, 200), sceneNumber: undefined });
     banners.add(line.row);
   }
@@ -181,7 +182,8 @@ export const schedule: KindRules = {
   isSection: marksADay,
   isFirstSection: marksADay,
   isPlain(line, sheet) {
-    const isTimed = clocksIn(sheet.text(line, 'plannedStart')).length > 0;
+    const start = sheet.text(line, 'plannedStart');
+    const isTimed = clocksIn(start).length > 0 || isNamedHour(start);
     if (sheet.table.typed) return isTimed || Boolean(line.values.sceneNumber && line.values.setting);
     const fields = sheet.mapping.filter((_, index) => line.cells[index]);
     return isTimed && fields.every((field = '') => ['plannedStart', 'end', 'sceneLabel'].includes(field));

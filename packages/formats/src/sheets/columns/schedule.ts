@@ -11,13 +11,13 @@ export const schedule = columnsOf(BlockFields.shape, translations.SCHEDULE, {
   plannedStart: [
     'Start',
     clock,
-    'start time, time start, starts, starts at, time, timing, timings, time slot, slot, from, begin, begins, call time, call, when, time in, in, on',
+    'start time, time start, starts, starts at, time, timing, timings, time slot, slot, clock, from, begin, begins, call time, call, when, time in, in, on',
     { keywords: ['start', 'starts', 'starting', 'startzeit', 'begin', 'begins', 'beginning', 'beginn'] },
   ],
   end: [
     'End',
     clock,
-    'end time, time end, ends, ends at, finish, finish time, until, to, stop, time out, out, off',
+    'end time, time end, ends, ends at, finish, finish time, finish by, until, to, stop, time out, out, off',
     { importOnly, keywords: ['end', 'ends', 'finish', 'finishes'] },
   ],
   plannedMinutes: [
@@ -29,14 +29,14 @@ export const schedule = columnsOf(BlockFields.shape, translations.SCHEDULE, {
   sceneLabel: [
     'Title',
     text,
-    'activity, scene name, scene title, scene heading, slugline, slug, heading, event, event name, session, session title, segment, task, item, agenda item, cue name, name, label, block, what, set, scene setting, subject, topic, element, moment, scene, description, action, interviewee, function, artist, act',
+    'activity, scene name, scene title, scene heading, slugline, slug, heading, event, event name, session, session title, segment, task, item, agenda item, cue name, name, label, block, what, what’s happening, what happens, programme, set and description, set, scene setting, subject, topic, element, moment, scene, description, action, interviewee, function, artist, act',
     { like: /title|activity|description|program|happen|^set-?up$/ },
   ],
   type: ['Type', blockType, 'block type, kind, category'],
   location: [
     'Location',
     text,
-    'place, venue, where, loc, room, hall, stage, space, area',
+    'shoot location, place, venue, where, loc, room, hall, stage, space, area',
     { rule: Name, like: /location$/ },
   ],
   sceneNumber: ['Scene no.', text, 'scene #, sc, scene, scenes, cue, #'],

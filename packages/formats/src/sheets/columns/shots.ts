@@ -22,7 +22,7 @@ export const shots = columnsOf(ShotFields.shape, translations.SHOTS, {
   description: [
     'Description',
     text,
-    'shot description, desc, action, subject action, visual, visuals, video, content, brief, subject, what, product',
+    'shot description, desc, action, subject action, visual, visuals, video, content, brief, subject, what, what we see, product',
     { keywords: ['description', 'descriptions', 'action'] },
   ],
   plannedMinutes: [

@@ -1,0 +1,66 @@
+import { describe, expect, test } from 'vitest';
+import { read } from './reading';
+
+describe('words among the scenes’ numbers', () => {
+  test.each(['Set up', 'Tea', 'Get in', 'Rig cam 2'])('“%s” alone in its row is the title', (text) => {
+    const reading = read('schedule', `Time,Scene,Description\n9:00-9:45,${text},\n9:45-11:00,3,Kitchen`);
+    expect(reading.column('sceneLabel')).toEqual([text, 'Kitchen']);
+    expect(reading.column('sceneNumber')).toEqual([undefined, '3']);
+  });
+
+  test.each([
+    ['schedule', 'Start,Scene no.,Title\n09:00,Set up,All hands\n10:00,3,Kitchen'],
+    ['schedule', 'Start,Scene no.,Title\n09:00,Breakfast,At base\n10:00,3,Kitchen'],
+    ['script', 'Scene no.,Heading\nMove,To the pier\n3,INT. KITCHEN - DAY'],
+  ])('beside a title, they are named: %s %j', (kind, text) => {
+    expect(read(kind, text).guesses.join()).toContain('has words in it');
+  });
+
+  test.each(['5 and 6', '12 pt', 'A4', 'VIII'])('“%s” is a number', (number) => {
+    expect(read('schedule', `Start,Scene no.,Title\n09:00,${number},Yard\n10:00,3,Kitchen`)).toMatchObject({
+      asked: [],
+      rows: [{ sceneNumber: number }, {}],
+    });
+  });
+});
+
+test('a bid’s lettered sections are its categories, and its actuals are no rival to its estimates', () => {
+  const reading = read(
+    'budget',
+    `,,ESTIMATED,,,ACTUAL,
+A,PREP CREW,Days,Rate,Total,Days,Total
+1,Scout,2,500,1000,3,1500
+2,Coordinator,1,400,400,1,400
+B,EQUIPMENT,Days,Rate,Total,Days,Total
+9,Dolly,1,300,300,1,350`,
+  );
+  expect(reading.questions).toEqual([]);
+  expect(reading.rows).toMatchObject([
+    { name: 'Prep crew', description: 'Scout', planned: 100_000 },
+    { name: 'Prep crew', description: 'Coordinator', planned: 40_000 },
+    { name: 'Equipment', description: 'Dolly', planned: 30_000 },
+  ]);
+});
+
+test('a timeline that opens with a plain head keeps each head with the row below', () => {
+  const text =
+    'Saturday, May 22, 2027\nGetting ready\n11:00 Details\n12:00 Dress\nCeremony\n15:00 Vows\n16:00 Portraits';
+  expect(read('schedule', text).column('notes')).toEqual(['Getting ready', undefined, 'Ceremony', undefined]);
+});
+
+test('a typed day with a call at a place, noon and a wrap out needs no review', () => {
+  const reading = read('schedule', '7am Crew call at the mill\n8am Weir\nNoon Hot meal\n4pm Wrap out\n5pm Wrap');
+  expect(reading.asked).toEqual([]);
+  expect(reading.column('type')).toEqual(['crew_call', 'scene', 'lunch', 'setup', 'wrap']);
+});
+
+test('a typed budget’s example is called an item, and its rate makes it no odd row', () => {
+  expect(read('budget', 'Editor for 5 days at $250 - $1,250\nDrives - $300').guesses).toEqual([
+    expect.stringContaining('Item “Editor for 5 days at $250”'),
+  ]);
+});
+
+test('a note calls a scene by its own number', () => {
+  const { notes } = read('script', 'INT. BARN - DAY #7#\n\nHay.\n\n.OMITTED #8#\n\nEXT. YARD - DAY #9#\n\nMud.');
+  expect(notes).toEqual(['Scene 8: Left out: the scene is omitted.']);
+});
