@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { step } from '@shootday/core';
 import sharp from 'sharp';
 import { expect } from 'vitest';
@@ -9,8 +9,13 @@ import { upTo } from '../support/up-to';
 
 const onLinux = test.runIf(process.platform === 'linux');
 
-async function peakMegabytes({ command }) {
-  return Number(/VmHWM:\s+(\d+)/.exec(await readFile(`/proc/${command.pid}/status`, 'utf8'))[1]) / 1024;
+/** Of the API and the processes that it has running, the largest. */
+async function peakMegabytes({ command: { pid } }) {
+  const ids = (await readdir('/proc')).filter(Number);
+  const statuses = await Promise.all(ids.map((id) => readFile(`/proc/${id}/status`, 'utf8').catch(() => '')));
+  const peaks = statuses.flatMap((status) => status.match(`\\nP?Pid:\\s${pid}\\n[^]*VmHWM:\\s+(\\d+)`)?.[1] ?? []);
+  expect(peaks).not.toEqual([]);
+  return Math.max(...peaks) / 1024;
 }
 
 async function upload(site, bytes) {
@@ -21,7 +26,7 @@ async function upload(site, bytes) {
   return file;
 }
 
-onLinux('a shot list with 300 frames is under 15 MB, and the API under 600 MB', async ({ site }) => {
+onLinux('a shot list with 300 frames is under 15 MB, and each process under 600 MB', async ({ site }) => {
   const shoot = await site.plan({
     blocks: [['09:00', 300, 'Kitchen', { shots: upTo(300).map((at) => [`${at}A`, 1]) }]],
   });

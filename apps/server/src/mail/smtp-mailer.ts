@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@shootday/core';
 import { DeliveryFailure } from '../deliveries/delivery-failure';
-import { openThread } from '../thread';
+import { openWorker } from '../worker';
 import type { Account } from './mail-worker';
 import type { Mail, Mailer } from './mailer';
 import { isPermanent, type SmtpError } from './smtp-error';
@@ -25,7 +25,7 @@ export function smtpMailer(
 ): Mailer {
   const connections = Number(new URL(url).searchParams.get('maxConnections')) || USUAL_CONNECTIONS;
   // Between mails the thread must still hear its open connections.
-  const thread = openThread(builtDir, 'mail-worker.js', {
+  const thread = openWorker(builtDir, 'mail-worker.js', {
     workerData: { url, from, requireTls, connections } satisfies Account,
     concurrentTasksPerWorker: 1000,
     useAtomics: false,

@@ -1,6 +1,6 @@
 import { type AnyRecord, type CollectionName, collectionNamed, Table } from '@shootday/core';
 
-// A table's methods cannot cross to another thread, so it travels as its records. Removed ones stay behind: the same
+// A table's methods cannot cross to another process, so it travels as its records. Removed ones stay behind: the same
 // templates run on phones, which never have them.
 const PACKED = 'packed table';
 

@@ -19,6 +19,9 @@ import { unpackTables } from './packed-tables';
 import { renderPdf } from './render-pdf';
 import type { Seal, Sealing } from './seal';
 
+// The terminal signals the whole process group. The server ends this process once the work in hand is done.
+for (const signal of ['SIGINT', 'SIGHUP']) process.on(signal, () => undefined);
+
 const TEMPLATES = {
   callsheet: callsheetPaperwork,
   costReport: costReportPaperwork,

@@ -2,17 +2,22 @@ import { PDF } from '@shootday/core';
 import { fileName } from '@shootday/documents';
 import type Tinypool from 'tinypool';
 import type { NamedFile } from '../files/send-file';
-import { openThread } from '../thread';
+import { openWorker } from '../worker';
 import { packTables } from './packed-tables';
 import type { PrintOrder, Templates } from './pdf-worker';
 import type { Seal, Sealing } from './seal';
 
-/** Lays out and renders PDFs on a thread of their own: both are synchronous, and would stall every live update. */
+/** Lays out and renders PDFs in a process of their own: both are synchronous, and would stall every live update. */
 export class Printer {
-  private readonly thread: Tinypool;
+  private readonly worker: Tinypool;
 
   constructor(builtDir: string) {
-    this.thread = openThread(builtDir, 'pdf-worker.js');
+    this.worker = openWorker(builtDir, 'pdf-worker.js', {
+      runtime: 'child_process',
+      serialization: 'advanced',
+      // Otherwise compiling the renderer takes every core from the API.
+      execArgv: ['--v8-pool-size=1'],
+    });
   }
 
   /** It prints the records as they stand at this call. */
@@ -21,19 +26,19 @@ export class Printer {
     ...sources: Parameters<Templates[Name]>
   ): Promise<NamedFile> {
     const order: PrintOrder = { template, sources: sources.map(packTables) };
-    const { title, pdf } = await this.thread.run(order, { name: 'print' });
+    const { title, pdf } = await this.worker.run(order, { name: 'print' });
     return { filename: fileName(title, 'pdf'), contentType: PDF, content: Buffer.from(pdf) };
   }
 
   async seal(pdf: Buffer, sealing: Sealing): Promise<Buffer> {
-    return Buffer.from(await this.thread.run({ pdf, ...sealing }, { name: 'seal' }));
+    return Buffer.from(await this.worker.run({ pdf, ...sealing }, { name: 'seal' }));
   }
 
   makeSeal(now: number): Promise<Seal> {
-    return this.thread.run(now, { name: 'makeSeal' });
+    return this.worker.run(now, { name: 'makeSeal' });
   }
 
   close(): Promise<void> {
-    return this.thread.destroy();
+    return this.worker.destroy();
   }
 }
