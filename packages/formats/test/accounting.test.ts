@@ -9,7 +9,7 @@ const cellsOf = (text) => text.split('\n').map((row) => row.split('|'));
 
 // biome-ignore format: a case to a line
 test.each([
-  ['crew', 'Name,Role,Reach at\nIda,DP,ida@example.test', 'Email is read from Reach at', 'That is right', 'email', ['ida@example.test']],
+  ['crew', 'Name,Role,Write to\nIda,DP,ida@example.test', 'Email is read from Write to', 'That is right', 'email', ['ida@example.test']],
   ['crew', 'Name,Role,Pay\nIda,DP,$700', 'left out: Pay (“$700”)', 'That is right', 'notes', [undefined]],
   ['crew', 'Name,Phone\nIda,555 010 0101 or 555 010 0199', 'is read as Phone “555 010 0101”', 'Use the last number', 'phone', ['555 010 0199']],
   ['crew', 'Name,Role\nIda,DP\nJo,07:30', 'may belong in another column', 'That is right', 'role', ['DP', '07:30']],
@@ -43,7 +43,7 @@ test('Who, and a second column of words, go into the notes', () => {
 });
 
 test('a sheet of contacts is asked about, whatever its headings', async () => {
-  const file = workbook({ Crew: cellsOf('Name|Role\nIda|DP'), Vans: cellsOf('Driver|Reach at\nAl Roy|555 010 0300') });
+  const file = workbook({ Crew: cellsOf('Name|Role\nIda|DP'), Vans: cellsOf('Driver|Write to\nAl Roy|555 010 0300') });
   expect((await readAny('crew', file)).asked).toEqual([expect.stringContaining('“Vans”')]);
 });
 

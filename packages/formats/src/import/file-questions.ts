@@ -160,6 +160,18 @@ function reviewOf(
   };
 }
 
+/** A guess about columns that is accepted for one sheet holds for the others with its headings. */
+function isSettled(name: string, { headings }: Reading, { readings }: OpenedFile, { reviewed }: FileChoices): boolean {
+  if (
+    !headings.some(Boolean) ||
+    !['field of', 'column of', 'no cast', 'no location'].some((start) => name.startsWith(start))
+  )
+    return false;
+  return [...readings].some(
+    ([part, other]) => other.headings.join() === headings.join() && reviewed?.includes(`${part} ${name}`),
+  );
+}
+
 /** What is asked about a file as a whole. Once its review is answered, that stays as a note. */
 export function fileQuestions(file: OpenedFile, choices: FileChoices): FileQuestion[] {
   const { charsetDoubt } = file.tables[file.parts[0]?.sheet ?? 0] ?? {};
@@ -173,6 +185,7 @@ export function fileQuestions(file: OpenedFile, choices: FileChoices): FileQuest
         ...guess,
         part,
         name: `${part} ${guess.name}`,
+        isAccepted: guess.isAccepted || isSettled(guess.name, reading, file, choices),
         message: kinds.size > 1 ? `${KIND_TITLES[reading.kind]}: ${guess.message}` : guess.message,
         answers: inPart(part, guess.answers, choices),
       })),

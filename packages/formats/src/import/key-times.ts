@@ -22,7 +22,9 @@ export function timeAbove(
   // In "Lunch TBC, wrap 17:00" the time is another label's.
   const opensWithTime = (text: string): boolean =>
     word === 'call' || hasDigit(wordsOf(text).find((each) => !isFiller(each)) ?? '');
-  const above = [...sheet.rowsOutside(), ...sheet.dropped].filter(({ row }) => row < (sheet.lines[0]?.row ?? 0));
+  // A block that was added from up there has no cells.
+  const top = sheet.lines.find(({ cells }) => cells.length > 0)?.row ?? 0;
+  const above = [...sheet.rowsOutside(), ...sheet.dropped].filter(({ row }) => row < top);
   const [first, another] = above
     .filter((each) => isLabel(textOfRow(each)))
     .flatMap(({ row, cells }) => {

@@ -117,7 +117,7 @@ function sparseAmong(lines: readonly Line[], mapping: Mapping): Set<Line> {
 
 /** A title, a remark or a row of headings can pass for a record, but it is unlike the others. */
 export function reviewOddRows(sheet: Worksheet, { looksRight }: KindRules): void {
-  const asked = new Set(questionsIn(sheet).map(({ row }) => row));
+  const asked = new Set([...questionsIn(sheet).map(({ row }) => row), ...sheet.retypedRows()]);
   // A meal has no pages, and a flat fee no rate.
   const sparse = sparseAmong(['budget', 'schedule'].includes(sheet.kind) ? [] : sheet.lines, sheet.mapping);
   const isUnheaded = sheet.lines.length > 1 && (sheet.kind === 'budget' ? Boolean(sheet.table.typed) : sheet.isGuessed);

@@ -29,9 +29,10 @@ export const nameOf = ({ headings }: Worksheet, index: number): string =>
 export const titleOf = ({ kind }: Worksheet, field = ''): string | undefined =>
   SHEETS[kind].find((column) => column.field === field)?.title;
 
-/** A column's name, and one of its cells. */
-export function quoteColumn(sheet: Worksheet, index: number): string {
-  const [example] = samplesBelow(sheet.table, sheet.headerRow, index);
+/** A column's name, and one of its cells: if there is one, a cell that `shows` what is meant. */
+export function quoteColumn(sheet: Worksheet, index: number, shows: (text: string) => unknown = Boolean): string {
+  const texts = samplesBelow(sheet.table, sheet.headerRow, index);
+  const example = texts.find(shows) ?? texts[0];
   return nameOf(sheet, index) + (example ? ` (${quoted(example)})` : '');
 }
 

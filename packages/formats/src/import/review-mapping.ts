@@ -5,9 +5,9 @@ import type { SheetKind } from '../sheets/sheets';
 import { SHEETS } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
 import { CREW_ROLE, namesAThirdParty } from '../sheets/trade-words';
-import { hasLetter, mentions } from '../sheets/words';
+import { hasLetter, mentions, oneOf } from '../sheets/words';
 import { mayBeLists, PANELS, SEPARATE_LISTS } from './column-lists';
-import { clocksIn, isName } from './facts';
+import { clocksIn, emailsIn, hasName, isName } from './facts';
 import { couldHold } from './guess-columns';
 import type { Line } from './line';
 import { listed, nameOf, quoteCells, quoteColumn, textOfRow, titleOf } from './quoting';
@@ -119,7 +119,7 @@ function reviewUnheaded(sheet: Worksheet, { names }: KindRules): void {
 /** A list needs no headings where each of its rows has a form that speaks for itself. */
 export function acceptPlainList(sheet: Worksheet, { isPlain, looksRight }: KindRules): void {
   if (!sheet.isGuessed || sheet.headerRow >= 0 || sheet.table.typed?.doubt) return;
-  const retyped = new Set(Object.keys(sheet.options.cells ?? {}).map((key) => Number.parseInt(key, 10)));
+  const retyped = sheet.retypedRows();
   const isDecided = (line: Line): boolean => sheet.isWanted(line) || retyped.has(line.row);
   if (sheet.lines.every((line) => isDecided(line) || (isPlain?.(line, sheet) && looksRight?.(line.values) !== false)))
     sheet.guesses = sheet.guesses.filter(({ name }) => name !== 'no headings');
@@ -185,19 +185,33 @@ function otherFieldsOf(sheet: Worksheet, index: number): string[] {
     !lines[0]?.section &&
     index < mapping.findLastIndex((field) => field === 'label' || field === 'description') &&
     new Set(texts).size < lines.length;
-  const mayBeCast = kind === 'schedule' && most(texts, (text) => text.split(', ').every(isName));
-  return [...(beside ? [part] : []), ...(mayBeCast ? ['cast'] : []), ...(PLAIN_WORDS[kind] ?? [])].filter(
+  return [...(beside ? [part] : []), ...(PLAIN_WORDS[kind] ?? [])].filter(
     (field) => field !== 'sceneLabel' || mayBeScenes,
   );
 }
 
+const headsPeople = mentions('who, people, participants, featuring');
+const isEveryone = oneOf('all, everyone, crew, all crew, full crew');
+const headsOwners = mentions('lead, owner, responsib, responsab, crew, staff');
+
+/** Under any heading, whole names may be cast. Under "Who", so may anything but the crew's roles. */
+function mayBeCast({ kind, mapping, headings, table, headerRow }: Worksheet, index: number): boolean {
+  const [heading = '', texts] = [headings[index], samplesBelow(table, headerRow, index)];
+  if (kind !== 'schedule' || mapping[index] !== 'notes' || headsOwners(heading)) return false;
+  return headsPeople(heading)
+    ? texts.some((text) => !CREW_ROLE.test(text) && !isEveryone(text))
+    : most(texts, (text) => text.split(/ ?[,;&/(\n] ?| and /).some(isName));
+}
+
 function reviewSpares(sheet: Worksheet, spare: number[]): void {
-  const options = spare.flatMap((index) => otherFieldsOf(sheet, index).map((field) => ({ field, index })));
+  const options = spare.flatMap((index) =>
+    [...(mayBeCast(sheet, index) ? ['cast'] : []), ...otherFieldsOf(sheet, index)].map((field) => ({ field, index })),
+  );
   for (const [field, own] of groupBy(options, (option) => option.field)) {
     if (sheet.has(field)) continue;
     sheet.guess(
       `no ${field}`,
-      `No column is read as ${titleOf(sheet, field)}. Notes take ${listed(own, ({ index }) => quoteColumn(sheet, index), MAX_OFFERS)}.`,
+      `No column is read as ${titleOf(sheet, field)}. Notes take ${listed(own, ({ index }) => quoteColumn(sheet, index, field === 'cast' ? hasName : undefined), MAX_OFFERS)}.`,
       own
         .slice(0, MAX_OFFERS)
         .map(({ index }) => ({ label: `Use ${nameOf(sheet, index)}`, mapping: sheet.mapping.with(index, field) })),
@@ -225,12 +239,15 @@ function isLooselyNamed({ headings, mapping, kind }: Worksheet, index: number): 
   );
 }
 
+const asksHowToReach = mentions('reach');
 const asksOwnName = mentions('your name, your full name');
 
 function speaksForItself({ mapping, headings, table, headerRow }: Worksheet, index: number): boolean {
-  return mapping[index] === 'role'
-    ? most(samplesBelow(table, headerRow, index), (text) => CREW_ROLE.test(text))
-    : mapping[index] === 'personName' && asksOwnName(headings[index] ?? '');
+  const texts = samplesBelow(table, headerRow, index);
+  if (mapping[index] === 'role') return most(texts, (text) => CREW_ROLE.test(text));
+  if (mapping[index] === 'email')
+    return asksHowToReach(headings[index] ?? '') && texts.some((text) => emailsIn(text)[0]);
+  return mapping[index] === 'personName' && asksOwnName(headings[index] ?? '');
 }
 
 /** Lists each column whose field was not given by one usual heading alone. */
@@ -260,8 +277,10 @@ export function reviewMapping(sheet: Worksheet, rules: KindRules): void {
     if (VITAL.includes(field)) reviewRivals(sheet, index, spare);
     if ((!sheet.unmatched.has(index) && !isLooselyNamed(sheet, index)) || speaksForItself(sheet, index)) continue;
     const notes = SHEETS[kind].find((column) => takesRemarks(column.field));
-    sheet.guess(`field of ${index}`, `${titleOf(sheet, field)} is read from ${quoteColumn(sheet, index)}.`, [
-      { label: `Put it in ${notes?.title}`, mapping: mapping.with(index, notes?.field) },
-    ]);
+    sheet.guess(
+      `field of ${index}`,
+      `${titleOf(sheet, field)} is read from ${quoteColumn(sheet, index, (text) => field === 'email' && emailsIn(text)[0])}.`,
+      [{ label: `Put it in ${notes?.title}`, mapping: mapping.with(index, notes?.field) }],
+    );
   }
 }

@@ -14,9 +14,9 @@ export const headsDetails = mentions(
 );
 
 export const headsAnAside = mentions(
-  'status, confirm, company, business, firm, org, timestamp, id, created, updated, modified, colour, color, web, link, url, responsab, led by, story, pronoun, shirt, screen, lx, music, video, lights',
+  'status, confirm, company, business, firm, org, timestamp, id, created, updated, modified, colour, color, web, link, url, responsab, led by, story, pronoun, shirt, screen, lx, music, video, lights, look, playback',
 );
-const headsContributors = oneOf('contributor, contributors');
+const headsContributors = oneOf('contributor, contributors, interviewee, interviewees');
 export const headsNotes = mentions('note, comment, remark');
 /** Any number of columns may fill it. A budget's line has details in place of notes. */
 export const takesRemarks = (field?: string): boolean => field === 'notes' || field === 'detail';

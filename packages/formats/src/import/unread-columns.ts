@@ -37,6 +37,7 @@ const MIN_PAY = 100;
 /** The look of their cells is enough to offer a column for these. */
 const DISTINCT = ['setting', 'timeOfDay', 'pageEighths', 'cast'];
 export const isYesOrNo = oneOf('yes, no, y, n, x, true, false, ✓, ✔, ☐, ☑');
+const isTick = oneOf('y, x, ✓, ✔, ☑');
 const headsReference = oneOf('acct, acct#, acct., acct no., code, pos., page');
 export const headsStory = mentions('story, script');
 const headsTimes = mentions('time, est, min, call');
@@ -97,11 +98,11 @@ function worthOf({ kind, headings, mapping, lines }: Worksheet, index: number, t
   const counts =
     lines.filter(({ cells }) => isTelling(cells[index] ?? '')).length === texts.length &&
     texts.every((text, at) => Number(text) === at + Math.min(1, start));
-  // A count of the rows says nothing of any, nor does one tick all the way down.
+  // A count of the rows says nothing of any, nor does an empty box all the way down.
   if (
     texts.every(joinsTimes) ||
     (counts && (texts.length === lines.length || index < mapping.findIndex(Boolean))) ||
-    (isConstant && !texts.some(saysSomething))
+    (isConstant && !texts.some(saysSomething) && !(heading && texts.every(isTick)))
   )
     return undefined;
   if (isConstant || texts.every(isYesOrNo) || (kind === 'shots' && heads(kind, 'movement'))) return 'codes';
@@ -113,7 +114,8 @@ function worthOf({ kind, headings, mapping, lines }: Worksheet, index: number, t
   if (lacksLengths && areFigures && texts.every((text) => Number(text) % 5 === 0)) return 'lengths';
   // Under "Item", a run of show numbers its rows, and has no scenes.
   if (kind === 'schedule' && mapping.includes('plannedStart') && heads(kind, 'sceneLabel')) return 'codes';
-  return most(texts, isFigure) && index < mapping.findIndex((field) => field && field !== 'plannedStart')
+  return most(texts, isFigure) &&
+    index < mapping.findIndex((field) => field && !['plannedStart', 'plannedMinutes'].includes(field))
     ? 'numbers'
     : 'codes';
 }

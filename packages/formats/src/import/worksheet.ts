@@ -148,6 +148,11 @@ export class Worksheet {
     return this.options.rows?.[row] === true;
   }
 
+  /** The rows in which the person has changed a cell. */
+  retypedRows(): Set<number> {
+    return new Set(Object.keys(this.options.cells ?? {}).map((key) => Number.parseInt(key, 10)));
+  }
+
   /** `at` is a field, a column's place, or nothing for the whole row. */
   ask(line: Line, at: string | number | undefined, cause: string, answers: Answer[] = []): void {
     const column = this.columnAt(line, at);

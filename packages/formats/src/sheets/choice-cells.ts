@@ -1,7 +1,7 @@
 import { PERSON_KIND_LABELS } from '@shootday/core';
 import { type CellType, Doubt, offerOf } from './cell-type';
 import { squash, text } from './text-cells';
-import { digitsOf, hasDigit, wordsOf } from './words';
+import { digitsOf, hasDigit, oneOf, wordsOf } from './words';
 
 /** One of a few values, each with its label and its spellings, squashed. A few also go by a part of the text. */
 function choice(
@@ -29,15 +29,15 @@ export const blockType = choice([
   [
     'setup',
     'Setup',
-    'prep, prelight, rig, rigging, loadin, loadout, wrapout, getin, strike, packdown, lighting, rehearsal, rehearsals, blocking, aufbau, installation, montaje',
-    /setup/,
+    'prep, rig, derig, rigging, loadin, loadout, wrapout, getin, strike, packdown, lighting, rehearsal, rehearsals, blocking, aufbau, installation, montaje',
+    /setup|^prelight/,
   ],
   ['crew_call', 'Crew call', 'crewarrival, crewarrive, crewarrives', /^((general)?crew|unit|general)?call(time)?$/],
   ['talent_call', 'Talent call', 'talentcall', /^(talent|cast|artiste?s?|actors?)(call(time)?|arriv(al|es?))$/],
   [
     'lunch',
     'Lunch',
-    'meal, mealbreak, hotmeal, crewmeal, mittag, mittagessen, mittagspause, dejeuner, almuerzo, comida',
+    'meal, mealbreak, hotmeal, crewmeal, secondmeal, crewdinner, dinnerbreak, supperbreak, mittag, mittagessen, mittagspause, dejeuner, almuerzo, comida',
     /^(crew)?lunch/,
   ],
   [
@@ -55,6 +55,8 @@ export const blockType = choice([
 ]);
 
 const LEADING_TYPE = /^(?:(?:crew|unit|talent|cast) call|wrap(?! at ))(?= ?[,:;(&+/–—]| - | at )/i;
+/** It is not filmed, and must not count as a meal. */
+const isPause = oneOf('break, short break, tea break, coffee break, comfort break');
 // A word such as "Lunchbox" is not a meal.
 const NO_MEAL = /^lunch(?!time|break|eon)\p{L}/iu;
 
@@ -70,6 +72,7 @@ function isNumberedSetup(title: string): boolean {
 export function typeFromTitle(title: unknown, mayBeWrap = false): string {
   const written = String(title ?? '');
   if (NO_MEAL.test(written) || isNumberedSetup(written)) return 'scene';
+  if (isPause(written)) return 'setup';
   const type = blockType.reader({ heading: '', currency: '', texts: [] })(LEADING_TYPE.exec(written)?.[0] ?? written);
   // "Shoot kitchen set-up" is filming, and "Shoot set-up" comes before it.
   const [verb = '', next = ''] = wordsOf(written);

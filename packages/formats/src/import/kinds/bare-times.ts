@@ -83,6 +83,7 @@ export function startResolver(sheet: Worksheet, lines: readonly Line[]): (line: 
     // After a gap or a heading, the times may start again. A spreadsheet makes 1.3 of 1.30.
     const follows =
       !has24Hours && [text, `${text}0`].some(isBare) && (rows.has(line.row - 1) || Boolean(sheet.table.typed));
+    if (!follows && sheet.isConfirmed('one day')) return start;
     const [likely, other] = follows ? [meant, clockAt(start)] : [clockAt(start), meant];
     const cause = describeDoubt(text, `follows ${clockAt(previous)}, and is read as ${likely}`);
     return minuteOfDay(sheet.assumeAt(line, 'plannedStart', `order ${line.row}`, cause, other) ? likely : other);

@@ -2,8 +2,10 @@ import { groupBy, sortBy } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
 import { DAY_NUMBER, isWeekday, MONTH, wholeDateIn } from '../../sheets/dates';
 import { minuteOfDay, minutesOn, splitDate } from '../../sheets/time-cells';
-import { opensWith, wordsOf } from '../../sheets/words';
+import { hasDigit, mentions, opensWith, wordsOf } from '../../sheets/words';
+import { DASH } from '../../typed/lines';
 import type { Line } from '../line';
+import { quoted, textOfRow } from '../quoting';
 import type { Worksheet } from '../worksheet';
 import { TIME_FIELDS } from './schedule-times';
 
@@ -14,6 +16,7 @@ const DAY_HEADINGS = [
 ];
 export const DAY_BREAK = /^\W*end (of )?(shoot(ing)? )?day\b/i;
 const looksAhead = opensWith('advance, tomorrow, tomorrows');
+const datesADraft = mentions('revis, draft, version, issued, updated, printed, exported, as of');
 const MAX_NIGHT_GAP = 5 * 60;
 
 export const marksADay = (text: string): boolean =>
@@ -56,13 +59,42 @@ function daysIn(sheet: Worksheet): Map<string, Line[]> {
   });
 }
 
+/** A date among other text. With no year, it must stand apart, as in "Day 2 - Tue 16 Feb". */
+function dateAmong(text: string): string | undefined {
+  const parts = text.slice(0, 200).replace(DAY_NUMBER, '').split(DASH);
+  return wholeDateIn(text) ?? parts.map((part) => part.trim()).find((part) => hasDigit(part) && marksADay(part));
+}
+
+/** "Day 2" alone goes to the project's second day, whatever date the lines above it give. */
+function withDate(sheet: Worksheet, name: string, [first]: readonly Line[]): string {
+  if (!first || dateAmong(name)) return name;
+  const previous = sheet.lines.findLast(({ row }) => row < first.row)?.row ?? -1;
+  const above = sortBy([...sheet.rowsOutside(), ...sheet.dropped], ({ row }) => row)
+    .filter(({ row }) => row > previous && row < first.row)
+    .map((line) => ({ row: line.row, text: textOfRow(line) }));
+  const found = above.findLast(({ text }) => dateAmong(text) && !datesADraft(text) && !DAY_BREAK.test(text));
+  if (!found) return name;
+  const [{ row, text }, date = ''] = [found, dateAmong(found.text)];
+  const top = sheet.hasDays ? (above.findLast((each) => each.text.includes(name))?.row ?? sheet.headerRow) : 0;
+  const doubt = `date of ${name}`;
+  // Any other date may be that of the whole file.
+  if ((row >= top && (DAY_NUMBER.test(text) || marksADay(text))) || sheet.isConfirmed(doubt))
+    return [DAY_NUMBER.exec(name)?.[0], date].filter(Boolean).join(', ');
+  sheet.guess(doubt, `The day from row ${first.row + 1} is given no date, though ${quoted(date)} stands above it.`, [
+    { label: 'Use that date', confirmed: { [doubt]: true } },
+  ]);
+  return name;
+}
+
 /** The rows of each day. Unless all are wanted, it asks which. */
 export function chooseDays(sheet: Worksheet): Line[][] {
   const days = daysIn(sheet);
   sheet.hasDays = days.size > 1;
   if (sheet.options.allDays) {
-    for (const [name, lines] of days)
-      for (const { values } of lines) values.day = name || sheet.table.name || 'No date';
+    for (const [name, lines] of days) {
+      const day = withDate(sheet, name || sheet.table.name || '', lines) || 'No date';
+      for (const { values } of lines) values.day = day;
+    }
     return [...days.values()];
   }
   const [first, second] = days;

@@ -1,4 +1,4 @@
-import { EARLIEST_LIKELY, parseClock } from '@shootday/core';
+import { EARLIEST_LIKELY, parseClock, USUAL_BLOCK_MINUTES } from '@shootday/core';
 import { blockType } from '../../sheets/choice-cells';
 import { minuteOfDay, splitRange, timesAmong } from '../../sheets/time-cells';
 import { namesCrewCall } from '../../sheets/trade-words';
@@ -46,25 +46,44 @@ export function addCrewCall(sheet: Worksheet): void {
   sheet.lines.unshift({ row, cells: [], values });
 }
 
+/** Scenes with no starts follow on from the call. This is how many of them end by a time. */
+function countEndingBy(lines: readonly Line[], call: string, time: string): number {
+  let minute = minuteOfDay(call);
+  return lines.filter(({ values: { plannedStart, plannedMinutes = USUAL_BLOCK_MINUTES } }) => {
+    minute = (plannedStart ? minuteOfDay(String(plannedStart)) : minute) + Number(plannedMinutes);
+    return minute <= minuteOfDay(time);
+  }).length;
+}
+
 /** The same box gives lunch and wrap. Lunch ends the block before it, unless the file gives that a length of its own. */
 export function addKeyTime(sheet: Worksheet, type: 'lunch' | 'wrap'): void {
   const [{ lines }, found] = [sheet, timeAbove(sheet, type)];
-  if (!found || sheet.hasDays || lines.some(({ values }) => values.type === type || !values.plannedStart)) return;
+  if (!found || sheet.hasDays || lines.some(({ values }) => values.type === type)) return;
   const { row, time } = found;
+  if (sheet.options.rows?.[row] === false) return;
+  const sceneLabel = blockType.write(type, '');
+  const isTaken = (): boolean =>
+    sheet.assume(type, `${sceneLabel} at ${time} is taken from row ${row + 1}.`, `Leave ${type} out`);
+  const block = { type, sceneLabel, plannedStart: time, day: lines[0]?.values.day };
+  if (lines.some(({ values }) => !values.plannedStart)) {
+    const call = !sheet.has('plannedStart', 'end') && timeAbove(sheet, 'call');
+    const place = call && countEndingBy(lines, call.time, time);
+    if (place && (type === 'lunch' || place === lines.length) && isTaken())
+      lines.splice(place, 0, { row, cells: [], values: block });
+    return;
+  }
   const offsets = lines.map(({ values }) => minuteOfDay(String(values.plannedStart)) - minuteOfDay(time));
   const at = offsets.findLastIndex((offset) => offset <= 0);
   const [before, since, until] = [lines[at], -(offsets[at] ?? 0), offsets[at + 1]];
-  if (!before || !since || sheet.options.rows?.[row] === false || (type === 'wrap' && until)) return;
+  if (!before || !since || (type === 'wrap' && until)) return;
   const hasLength =
     ['end', 'plannedMinutes'].some((field) => sheet.text(before, field)) ||
     splitRange(sheet.text(before, 'plannedStart'));
   if (hasLength && Number(before.values.plannedMinutes) > since) return;
-  const sceneLabel = blockType.write(type, '');
-  if (!sheet.assume(type, `${sceneLabel} at ${time} is taken from row ${row + 1}.`, `Leave ${type} out`)) return;
+  if (!isTaken()) return;
   if (type === 'lunch' && !hasLength) before.values.plannedMinutes = since;
   const plannedMinutes = until && until <= MAX_LUNCH_MINUTES ? until : undefined;
-  const values = { type, sceneLabel, plannedStart: time, plannedMinutes, day: before.values.day };
-  lines.splice(at + 1, 0, { row, cells: [], values });
+  lines.splice(at + 1, 0, { row, cells: [], values: { ...block, plannedMinutes } });
 }
 
 /** A person has chosen to leave this row's time out. */

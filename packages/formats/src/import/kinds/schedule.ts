@@ -25,11 +25,14 @@ import { joinSynopses, nameCast, opensWithSetting, readHeading } from './script'
 const MAX_TITLE_LENGTH = 120;
 const namesAnEvent = mentions('ceremony, reception, guest, speech, toast, first dance, cocktail, award, keynote');
 const isNamedHour = oneOf('noon, midday, midnight');
-const isDinner = oneOf('dinner, dinner break, crew dinner, supper, supper break, evening meal');
+const isDinner = oneOf('dinner, supper, evening meal');
+const setsUp = mentions('and set up, set up in, set up at, set up for');
 
 /** One word among several gave the type, as in "Lunch rush in the kitchen". */
 const isWeakType = ({ type, sceneLabel }: SheetRow): boolean =>
-  (type === 'setup' || type === 'lunch') && (String(sceneLabel).split(' (')[0] ?? '').split(' ').length > 3;
+  (type === 'setup' || type === 'lunch') &&
+  (String(sceneLabel).split(' (')[0] ?? '').split(' ').length > 3 &&
+  !setsUp(String(sceneLabel));
 
 /** A file's own kinds of block, such as "Keynote", need no decision: the title or "Scene" stands in. */
 function inferTypes(sheet: Worksheet, days: Line[][]): void {
@@ -64,7 +67,7 @@ function findLateMeal(sheet: Worksheet, lines: readonly Line[]): void {
   const has = (type: string): boolean => lines.some(({ values }) => values.type === type);
   const dinner = lines.find(({ values }) => isDinner(String(values.sceneLabel)) && !values.sceneNumber);
   const isEvent = lines.some(({ values }) => namesAnEvent(String(values.sceneLabel)));
-  if (!dinner || isEvent || !has('crew_call') || has('lunch')) return;
+  if (!dinner || isEvent || !(has('crew_call') || has('setup')) || has('lunch')) return;
   const cause = describeDoubt(String(dinner.values.sceneLabel), 'is read as the crew’s meal');
   if (sheet.assumeAt(dinner, 'sceneLabel', 'meal', cause, 'It is filmed')) dinner.values.type = 'lunch';
 }

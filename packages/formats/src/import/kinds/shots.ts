@@ -180,8 +180,12 @@ export const shots: KindRules = {
       const { values, section } = line;
       // A scene is often written once, in a cell merged down over its shots.
       if (section !== sheet.lines[index - 1]?.section) above.sceneLabel = section?.replace(LEADING_TIMES, '');
+      // Shot 4B or 4.2 is surely in scene 4.
+      const label = sheet.text(line, 'label');
+      const isProven = (part: string): boolean =>
+        !isWholeNumber(label) && `${Number.parseInt(label, 10)}` === above[part];
       const isCarried = (part: string): boolean =>
-        Boolean(above[part]) && (Boolean(section) || assumeFromAbove(sheet, line, part, above[part]));
+        Boolean(above[part]) && (Boolean(section) || isProven(part) || assumeFromAbove(sheet, line, part, above[part]));
       for (const part of SCENE_PARTS) above[part] = values[part] ?? (isCarried(part) ? above[part] : undefined);
       values.sceneLabel = SCENE_PARTS.flatMap((part) => above[part] ?? []).join(' ') || undefined;
     }

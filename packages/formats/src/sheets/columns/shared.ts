@@ -31,7 +31,7 @@ export const importOnly = true;
 export const NOTES = 'note, comments, comment, remarks, details, instructions';
 export const PHONE =
   'mobile, cell, mobile phone, cell phone, phone, telephone, tel, ph, mob, gsm, contact number, contact no, contact phone, work phone, business phone, office phone, office, home phone';
-export const LENGTH = 'mins, min, duration, length, dur, time needed, time required, time allowed';
+export const LENGTH = 'mins, min, duration, length, dur, time needed, time required, time allowed, allow';
 export const ANY_NOTES = /\b(notes|comments)\W*$/;
 export const ANY_LENGTH =
   /^(?!.*(actual|screen|clip|focal|edit|final)).*(how long|duration|length|\bmin(ute)?s\b|allotted)/;
