@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { button, expect, openTab, tap, test, text } from '../support/browser-test';
 import { CALL_SHEETS } from '../support/documents';
-import { acceptGuesses, cell, expectAccessible, gridLines } from '../support/planner-steps';
+import { cell, expectAccessible, gridLines } from '../support/planner-steps';
 import { THREE_BLOCKS } from '../support/plans';
 import { DAY_IDS, idOf, PROJECT_ID, shortFilmSteps } from '../support/short-film';
 import { sidewaysPhoto } from '../support/signing';
@@ -48,7 +48,6 @@ test('starting from a callsheet brings its people and locations with its schedul
   await tap(desk, 'Create shoot');
   const file = { name: 'callsheet.docx', mimeType: 'application/octet-stream', buffer: Buffer.from(CALL_SHEETS.DOCX) };
   await desk.getByLabel('File to import').setInputFiles(file);
-  await acceptGuesses(desk);
   await tap(desk, 'Import 9 rows');
   await openTab(desk, 'People');
   await expect(cell(desk, 'Yara Stoll')).toBeVisible();

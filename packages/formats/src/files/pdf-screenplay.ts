@@ -91,9 +91,12 @@ function inReadingOrder(page: PrintedLine[]): PrintedLine[] {
 export function readPrintedScreenplay(pages: PrintedLine[][]): Table {
   const lines = pages.map(inReadingOrder).flatMap((page) => page.flatMap((line, at) => scriptLine(line, page[at - 1])));
   const [strict, loose] = [typedScreenplay(elementsOf(lines, false)), screenplayTable(elementsOf(lines, true))];
-  const more = loose.rows.length - strict.rows.length;
+  const [sure = [], all = []] = [strict, loose].map(({ rows }) =>
+    rows.flatMap(([, heading = '']) => (heading.endsWith('OMITTED') ? [] : heading)),
+  );
+  const more = all.length - sure.length;
   if (lines.some(({ number }) => number) || more * 5 < strict.rows.length) return strict;
-  const example = loose.rows.find(([, heading], row) => heading !== strict.rows[row]?.[1])?.[1];
+  const example = all.find((heading, row) => heading !== sure[row]);
   const message = `Not read as scene headings: ${count(more, 'line')} in capitals, such as “${example}”.`;
   return withDoubt({ ...strict, name: 'Screenplay' }, message, { ...loose, name: 'All headings in capitals' });
 }

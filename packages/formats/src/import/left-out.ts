@@ -1,10 +1,10 @@
-import { count, groupBy, sortBy } from '@shootday/core';
+import { count, groupBy, parseMoney, sortBy, sum } from '@shootday/core';
 import { HEADER_DEPTH } from '../files/limits';
 import { wholeDateIn } from '../sheets/dates';
 import type { SheetKind } from '../sheets/sheets';
 import { isShouted } from '../sheets/text-cells';
 import { CREW_ROLE } from '../sheets/trade-words';
-import { hasDigit, hasLetter, isPlaceholder, isWholeNumber, wordsOf } from '../sheets/words';
+import { hasDigit, hasLetter, isPlaceholder, isWholeNumber, mentions, oneOf, wordsOf } from '../sheets/words';
 import { DASH } from '../typed/lines';
 import { lostWords, wordsIn } from './account-for-cells';
 import { SIGNS } from './facts';
@@ -15,6 +15,7 @@ import { listed, nameOf, quoteColumn, quoted, quoteRows, textOfRow, titleOf } fr
 import type { Answer } from './reading';
 import { lineAbove } from './remarks';
 import { HEADED, takingAsHeads } from './review-heads';
+import { isTelling } from './samples';
 import { isSentence, loneText, NAMED_TOTAL, REMARK } from './sift-rows';
 import { type UnreadColumn, unreadColumns } from './unread-columns';
 import type { KindRules, Worksheet } from './worksheet';
@@ -59,6 +60,22 @@ function framesList(line: LooseRow, { lines, kind }: Worksheet): boolean {
   return row < (lines[0]?.row ?? 0) && Boolean(kindOfTitle(cells) || isDateLine || isProse);
 }
 
+const isWordForList = oneOf('team, crew, contacts, contributors, vendors');
+const saysWho = mentions('who is who, who to call');
+
+/** "Low Tide - field team" has the shape of a person, but it opens a list in which everyone else can be reached. */
+function isTypedTitle({ row, isStray }: LooseRow, top: number, { table, lines }: Worksheet): boolean {
+  const text = (isStray && row === top && table.typed?.lines?.[row]) || '';
+  return (
+    (saysWho(text) || isWordForList(wordsOf(text).at(-1) ?? '')) &&
+    lines.every(({ values }) => values.phone || values.email)
+  );
+}
+
+/** "Total staff: 4", under four people. */
+const isHeadCount = (line: LooseRow, { lines }: Worksheet): boolean =>
+  NAMED_TOTAL.test(textOfRow(line)) && textOfRow(line).endsWith(` ${lines.length}`);
+
 /** "Boom op, TBC" is a job that nobody has yet. */
 export const isVacancy = ({ cells }: LooseRow, { mapping }: Worksheet): boolean =>
   isPlaceholder(cells[mapping.indexOf('personName')] ?? '');
@@ -84,10 +101,10 @@ function lostRows(sheet: Worksheet, { worthOf }: KindRules): (LooseRow & { isIns
   const isLost = (text: string): boolean =>
     !marksADay(text) && hasLetter(text) && lostWords(text, kept).some(hasLetter);
   return sortBy([...sheet.rowsOutside(), ...dropped], ({ row }) => row).flatMap((line) => {
-    if (table.readElsewhere?.includes(line.row)) return [];
+    if (table.readElsewhere?.includes(line.row) || isTypedTitle(line, top, sheet)) return [];
     const isInside = inside.has(line);
     const counts =
-      line.isStray ||
+      (line.isStray && !isHeadCount(line, sheet)) ||
       worthOf?.(line, isInside ? 'within' : line.row < headerRow ? 'above' : 'below', sheet) ||
       (isAmid(line) && isAstray(line, imported)) ||
       (isAmid(line) && !framesList(line, sheet) && !isVacancy(line, sheet) && isLost(headOf(line) ?? textOfRow(line)));
@@ -96,11 +113,12 @@ function lostRows(sheet: Worksheet, { worthOf }: KindRules): (LooseRow & { isIns
 }
 
 /** A time, a contact or an amount is what makes a row matter, so a short quote or a short list must not hide it. */
-function quoteLost(rows: LooseRow[], { kind }: Worksheet): string {
+function quoteLost(rows: LooseRow[], { kind, table }: Worksheet): string {
   const hasSign = (line: LooseRow): boolean => line.cells.some((cell) => cell && SIGNS[kind]?.(cell));
   return listed(
     rows.length > MAX_NAMED ? sortBy(rows, (line) => Number(!hasSign(line))) : rows,
-    (line) => `row ${line.row + 1}, ${quoted(textOfRow(line), hasSign(line) ? MAX_LONG_QUOTE : undefined)}`,
+    (line) =>
+      `row ${line.row + 1}, ${quoted(table.typed?.lines?.[line.row] || textOfRow(line), hasSign(line) ? MAX_LONG_QUOTE : undefined)}`,
     MAX_NAMED,
   );
 }
@@ -148,9 +166,18 @@ export function accountForRows(sheet: Worksheet, rules: KindRules): void {
   );
 }
 
+/** "Prep", "Shoot" and "Post" lose nothing where they add up to each line's amount. */
+function areShares(columns: UnreadColumn[], { kind, lines, currency }: Worksheet): boolean {
+  const addsUp = ({ cells, values }: Line): boolean => {
+    const texts = columns.flatMap(({ index }) => cells[index] || []).filter(isTelling);
+    return !texts[0] || sum(texts, (text) => parseMoney(text, currency) ?? Number.NaN) === values.planned;
+  };
+  return kind === 'budget' && columns.length > 1 && lines.every(addsUp);
+}
+
 export function accountForColumns(sheet: Worksheet): void {
   const columns = unreadColumns(sheet);
-  if (columns.length === 0) return;
+  if (columns.length === 0 || areShares(columns, sheet)) return;
   const placed = columns.filter(({ field }) => field);
   const importing = (own: UnreadColumn[], label: string): Answer => ({
     label,

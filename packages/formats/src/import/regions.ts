@@ -1,10 +1,10 @@
 import { parseClock } from '@shootday/core';
 import type { Region, Table } from '../files/table';
-import { headingCount, holdsData, isHeaderOfAnyKind, isHeadingWord, KINDS } from '../sheets/headings';
+import { candidatesFor, headingCount, holdsData, isHeaderOfAnyKind, isHeadingWord, KINDS } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
 import { isParticular, namesAThirdParty } from '../sheets/trade-words';
-import { hasDigit } from '../sheets/words';
+import { hasDigit, mentions } from '../sheets/words';
 import { clocksIn } from './facts';
 import { couldHold } from './guess-columns';
 import { headsFigures, isLabelledRow, isTwoTier, opensWithHeadings } from './header';
@@ -127,6 +127,17 @@ function halves(region: Region, column: number, bottom: number): [Region, Region
   ];
 }
 
+const namesClients = mentions('client');
+
+/** The columns under "Agent" belong to the person beside them. Clients, or people with roles of their own, are another list. */
+function hasThirdPartyColumns(rows: string[][], headerAt: number): boolean {
+  const headsRoles = (heading: string, index: number): boolean =>
+    rows[headerAt]?.indexOf(heading) !== index &&
+    candidatesFor(heading, index, 'crew').some(({ column }) => column.field === 'role');
+  const banners = rows[headerAt - 1]?.slice(1) ?? [];
+  return banners.some((text) => namesAThirdParty(text) && !namesClients(text)) && !rows[headerAt]?.some(headsRoles);
+}
+
 /** "Role, Name, Role, Name" is one list in two columns. */
 function asTwins(region: Region, rows: string[][], headerAt: number): [Region, Region] | undefined {
   const cells = rows[headerAt] ?? [];
@@ -218,17 +229,18 @@ export function findRegions(table: Table, asked: SheetKind, region = wholeOf(tab
 
   for (let at = 0; at < rows.length; at++) {
     if (isHeaderAt(rows, at, headerAt !== undefined)) {
-      if (headerAt !== undefined && (at === headerAt + 1 || keyOf(rows[at]) === keyOf(rows[headerAt]))) continue;
-      closeBefore(startOf(rows, at));
+      if (headerAt !== undefined && keyOf(rows[at]) === keyOf(rows[headerAt])) continue;
+      // Under "Crew" and "Talent", only the lower tier of headings shows that there are two lists.
+      if (headerAt !== at - 1) closeBefore(startOf(rows, at));
       const [rest, below] = [{ ...region, top: region.top + start }, rows.slice(start)];
-      const sides = namesAThirdParty(rows[at - 1]?.slice(1).join() ?? '')
+      const sides = hasThirdPartyColumns(rows, at)
         ? undefined
         : (asTwins(rest, below, at - start) ?? atGutter(table, rest, below, at - start, asked));
       if (sides) {
         regions.push(...sides.flatMap((side) => findRegions(table, asked, side)));
         at = sides[0].bottom - region.top;
-        start = at + 1;
-      } else headerAt = at;
+        [start, headerAt] = [at + 1, undefined];
+      } else headerAt ??= at;
     } else if (opensAnother(rows[at], asked, headerAt !== undefined)) {
       closeBefore(at);
     } else if (headerAt !== undefined && !rows[at - 1]?.some(Boolean)) {

@@ -87,7 +87,10 @@ function reviewUnheaded(sheet: Worksheet, { names }: KindRules): void {
   const answers: Answer[] = typed
     ? [
         ...swapping(sheet, mapping.indexOf('personName'), mapping.indexOf('role'), 'Swap names and roles'),
-        keepingWhole(sheet, field),
+        // A line with a phone or an email in it is never just a name.
+        ...(lines.some((line) => sheet.text(line, 'phone') || sheet.text(line, 'email'))
+          ? []
+          : [keepingWhole(sheet, field)]),
       ]
     : [
         ...swapping(sheet, mapping.indexOf('firstName'), mapping.indexOf('lastName'), 'Swap first and last names'),
@@ -137,6 +140,9 @@ function isSpare({ mapping, headings, kind, table, headerRow }: Worksheet, index
   );
 }
 
+const headsPlaces = oneOf('location, location name, actual location');
+const headsSets = oneOf('set, scripted set, script set');
+
 function reviewRivals(sheet: Worksheet, index: number, spare: number[]): void {
   const {
     mapping: { [index]: field = '' },
@@ -149,8 +155,15 @@ function reviewRivals(sheet: Worksheet, index: number, spare: number[]): void {
   const lengthOf = (at: number): number => samplesBelow(table, headerRow, at).join('').length;
   const saysMore = (at: number): boolean => lengthOf(at) > lengthOf(index) && !headsDetails(headings[at] ?? '');
   const isPlainlyNamed = field === 'description' && headings[index]?.toLowerCase() === field;
+  // A set is the script's name for a location.
+  const isItsSet = (other: number): boolean =>
+    kind === 'locations' &&
+    sheet.has('address') &&
+    headsPlaces(headings[index] ?? '') &&
+    headsSets(headings[other] ?? '');
   const rivals = spare.filter(
     (other) =>
+      !isItsSet(other) &&
       (look(other).includes(field) || (field === 'phone' && sheet.mapping[other] === 'otherPhone')) &&
       (['phone', 'email'].includes(field) ||
         (field === 'description' && saysMore(other)) ||

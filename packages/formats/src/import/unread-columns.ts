@@ -40,6 +40,7 @@ export const isYesOrNo = oneOf('yes, no, y, n, x, true, false, ✓, ✔, ☐, �
 const isTick = oneOf('y, x, ✓, ✔, ☑');
 const headsReference = oneOf('acct, acct#, acct., acct no., code, pos., page');
 export const headsStory = mentions('story, script');
+const headsFrames = oneOf('frame, frames');
 const headsTimes = mentions('time, est, min, call');
 
 /** The name of the doubt about a column, which is confirmed once a person has passed it over. */
@@ -106,6 +107,9 @@ function worthOf({ kind, headings, mapping, lines }: Worksheet, index: number, t
   )
     return undefined;
   if (isConstant || texts.every(isYesOrNo) || (kind === 'shots' && heads(kind, 'movement'))) return 'codes';
+  // On a short day, banners such as "WRAP" may outnumber a storyboard's frames.
+  const titled = lines.flatMap(({ cells }) => (cells[mapping.indexOf('sceneLabel')] && cells[index]) || []);
+  if (kind === 'schedule' && headsFrames(heading) && titled[0] && most(titled, isFigure)) return 'numbers';
   if (most(texts, saysSomething)) return 'words';
   if (kind === 'budget' || kind === 'crew' || kind === 'locations')
     return areFigures ? 'figures' : texts.some(saysSomething) ? 'words' : most(texts, isFigure) ? 'keys' : 'codes';

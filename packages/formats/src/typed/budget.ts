@@ -1,7 +1,7 @@
 import type { Table } from '../files/table';
 import { MONTH } from '../sheets/dates';
 import { ROUGHLY } from '../sheets/trade-words';
-import { currencySignIn, hasDigit } from '../sheets/words';
+import { currencySignIn, hasDigit, hasLetter } from '../sheets/words';
 import { isMostlyList, type TypedLine } from './lines';
 
 const MAX_ENTRY_WORDS = 8;
@@ -27,6 +27,17 @@ function isProse(text: string): boolean {
   return text.endsWith('.') && !words.slice(words.length > MAX_ENTRY_WORDS ? -2 : -3).some(hasDigit);
 }
 
+/** How the amount was worked out, as in "2 days x $300 = $600", and a remark after it. */
+function detailIn(text: string, { name = '' }: Record<string, string>): string {
+  const rest = text.slice(text.indexOf(name) + name.length, Math.max(0, text.lastIndexOf('='))).split(' ');
+  const working = rest
+    .slice(rest.findIndex((word) => hasDigit(word) || hasLetter(word)))
+    .join(' ')
+    .trim();
+  const remark = !name.endsWith(')') && REMARK.exec(text)?.[0].slice(2, -1);
+  return [hasDigit(working) && working, remark].filter(Boolean).join(', ');
+}
+
 /** "Crew: $4,500", "Catering ... 350" or "$800 location". */
 export function readTypedBudget(lines: TypedLine[]): Table | undefined {
   const entries = lines.map(({ text }) =>
@@ -47,9 +58,9 @@ export function readTypedBudget(lines: TypedLine[]): Table | undefined {
     : bare && `Nothing marks the figure in “${bare.text}” as money.`;
   return {
     rows: lines.map(({ text }, row) => [
-      entries[row]?.name?.trim() ?? text,
+      entries[row]?.name?.trim().replace(/,$/, '') ?? text,
       entries[row]?.amount?.replace(REMARK, '') ?? '',
-      (entries[row] && !entries[row].name?.endsWith(')') && REMARK.exec(text)?.[0].slice(2, -1)) || '',
+      entries[row] ? detailIn(text, entries[row]) : '',
     ]),
     typed: { fields: ['name', 'planned', 'detail'], doubt },
   };

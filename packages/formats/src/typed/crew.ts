@@ -122,6 +122,6 @@ export function readTypedCrew(lines: TypedLine[]): Table | undefined {
   return {
     rows,
     strays: [...titleRows(entries), ...(isSchedule ? [] : timeline), ...bare],
-    typed: { fields: ['personName', 'role', ...Object.keys(DETAILS), 'notes'], doubt },
+    typed: { fields: ['personName', 'role', ...Object.keys(DETAILS), 'notes'], doubt, lines: texts },
   };
 }

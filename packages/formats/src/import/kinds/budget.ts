@@ -212,8 +212,13 @@ function worthOf({ cells, row }: LooseRow, place: string, { currency, lines, tab
 }
 
 /** "DJ 900 - 1,100" is a range, and "Guests: 120" no cost. */
-function looksRight({ name = '', description = name }: SheetRow): boolean {
-  const text = String(description);
+function looksRight({ name = '', description = name, detail = '' }: SheetRow): boolean {
+  // The rate in "2 days x $300" is no second amount.
+  const isWorking = String(detail).split(' ').some(isTimes);
+  const text = String(isWorking && description === detail ? name : description).replace(
+    isWorking ? ` - ${detail}` : '',
+    '',
+  );
   const last = text.split(' ').at(-1) ?? '';
   return (
     !isReference(text) &&
@@ -228,6 +233,9 @@ function looksRight({ name = '', description = name }: SheetRow): boolean {
   );
 }
 
+const isTimes = oneOf('x, ×, @, at');
+const isLettered = (text: string): boolean => /^[A-Z][.)] \S/.test(text);
+
 export const budget: KindRules = {
   names: ['name'],
   telling: ['planned', 'rate', 'share'],
@@ -238,6 +246,7 @@ export const budget: KindRules = {
   isSureHead: (text, lines, { heads, table }) =>
     heads.has(text) ||
     namesAPhase(text) ||
+    (isLettered(text) && !lines.some(({ cells }) => cells.some(isLettered))) ||
     lines.some(({ row }) =>
       table.rows[row + 1]?.some((cell) => NAMED_TOTAL.test(cell) && fold(cell).includes(fold(text))),
     ),

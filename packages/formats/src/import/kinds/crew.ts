@@ -165,6 +165,8 @@ function findContacts(mapping: Mapping, lines: readonly Line[]): Mapping {
   return areContacts && !mapping.includes('phone') ? mapping.with(at, 'phone') : mapping;
 }
 
+const standsOverHeadings = (text: string, { table, headerRow }: Worksheet): boolean =>
+  table.rows.slice(0, Math.max(0, headerRow)).some((cells) => cells.includes(text));
 const isGroup = oneOf('contributors, day players, bridesmaids, groomsmen, family');
 
 export const crew: KindRules = {
@@ -191,7 +193,8 @@ export const crew: KindRules = {
   isFirstSection: (title) =>
     isOnCamera(title) || namesAParty(title) || (DEPARTMENT.test(fold(title)) && !namesEveryone(title)),
   isSureHead: (text, _, sheet) =>
-    (DEPARTMENT.test(fold(text)) || isGroup(text)) && (!sheet.has('role') || standsOut(text, 'role', sheet)),
+    (DEPARTMENT.test(fold(text)) || isGroup(text)) &&
+    (!sheet.has('role') || standsOut(text, 'role', sheet) || standsOverHeadings(text, sheet)),
   isPlain: ({ values: { personName, role = '', notes } }, { table }) =>
     Boolean(table.typed) && !notes && isPersonsName(personName) && CREW_ROLE.test(String(role)),
   worthOf,
