@@ -18,6 +18,12 @@ import { THREE_BLOCKS } from '../support/plans';
 import { expect, test } from '../support/server-test';
 import { upTo } from '../support/up-to';
 
+/** Works on the database of a running `shootday start`. */
+async function inDatabase(data, work) {
+  const client = await MongoClient.connect((await reachMongod(new DataFolder({ data }))).url);
+  return work(client.db('shootday')).finally(() => client.close());
+}
+
 test('after a restore, a phone signs in again and brings back what it did since, with its mail paused', {
   timeout: 180_000,
 }, async ({ folder }) => {
@@ -38,6 +44,10 @@ test('after a restore, a phone signs in again and brings back what it did since,
   const [{ id }] = phone.day(shootId).shots.where('label', '4B');
   await phone.dispatch(step('shot.extend', { id, minutes: 5 }, shootId));
   await phone.refresh();
+  // The samples' own mail would be paused too.
+  await expect
+    .poll(() => inDatabase(data, (db) => db.collection('jobs').distinct('kind')), { timeout: 90_000, interval: 500 })
+    .toEqual([]);
   expect((await command('backup', archive)).all).toContain('Backed up');
 
   const image = await phone.files.add(
@@ -144,14 +154,12 @@ test('a running server’s backup is made by another process, which never upgrad
   const source = { folder: new DataFolder({ data: join(folder, 'data') }) };
   const backUpTo = (name) => backUpInOwnProcess(source, join(folder, name), 'dist');
   const server = await startCommand(source.folder.root, ['--demo']);
-  const client = await MongoClient.connect((await reachMongod(source.folder)).url);
   try {
     await backUpTo('first');
     expect(await checkBackup(join(folder, 'first'))).toHaveProperty('madeAt');
-    await client.db('shootday').collection('migrations').deleteOne({ name: 'deliveries' });
+    await inDatabase(source.folder.root, (db) => db.collection('migrations').deleteOne({ name: 'deliveries' }));
     await expect(backUpTo('second')).rejects.toThrow('An older Shootday is still using it');
   } finally {
-    await client.close();
     await server.stop();
   }
 }, 180_000);
