@@ -3,7 +3,7 @@ import { zipSync } from 'fflate';
 import writeXlsx from 'write-excel-file/node';
 import { button, expect, openTab, tap, test, text } from '../support/browser-test';
 import { CALL_SHEETS, ods } from '../support/documents';
-import { acceptGuesses, acceptImport, expectAccessible, gridLines, previewFile } from '../support/planner-steps';
+import { acceptImport, expectAccessible, gridLines, previewFile } from '../support/planner-steps';
 
 const file = (content) => ({ name: 'file', mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
 const expectLines = (page, grid, ...titles) => expect.poll(() => gridLines(page, grid, ...titles));
@@ -44,7 +44,9 @@ test('a PDF call sheet fills a day in one go, a corrected list is paired with it
   await desk.getByLabel('Gig is read as').selectOption('Role');
   await expect(desk.getByText('1 column is left out: Fee (“1”).')).toBeVisible();
   await expect(desk.getByRole('button', { name: /^Import \d+ row/ })).toBeDisabled();
-  await acceptGuesses(desk);
+  await button(desk, 'That is right').press('Space');
+  await expect(desk.getByRole('region', { name: 'How the file is read' })).toBeFocused();
+  await desk.keyboard.press('Space');
   await tap(desk, 'The same');
   await text(desk, 'Changes').click();
   await desk.getByLabel('Remove Dov Acht').check();

@@ -76,6 +76,7 @@ test.each(['Mo hides\nCast Members:\n1. Mo\n2. Al\nProps: Rope', 'Mo hides Cast 
 test.each(['CREW CALL 07:00,,', 'Tide Films,CREW CALL,\nDay 2,07:00,'])('a schedule takes the call in %j', (box) => {
   const reading = read('schedule', `${box}\n\nStart,Title,Minutes\n08:00,Barn,60`);
   expect(reading.rows[0]).toMatchObject({ type: 'crew_call', plannedStart: '07:00', plannedMinutes: 60 });
+  expect(reading.guesses).toEqual([expect.stringMatching(/from row \d, “CREW CALL (- )?07:00”/)]);
   expect(reading.answer('Leave the call out')).toMatchObject({ times: ['08:00/60'], asked: [] });
 });
 

@@ -77,7 +77,7 @@ describe('lunch and wrap above a schedule', () => {
 test('an opening amount that the total does not count is no cost', () => {
   const reading = read('budget', 'Category,Amount\nFrom the label,6000\nCrew,900\nGear,450\nTotal,1350');
   expect(reading.column('name')).toEqual(['Crew', 'Gear']);
-  expect(reading.answer('Add to it')).toMatchObject({ asked: [], rows: { length: 3 } });
+  expect(reading.answer('Import that too')).toMatchObject({ asked: [], rows: { length: 3 } });
 });
 
 test('filling a project’s days takes the sheets that are named for days, and asks about others', async () => {

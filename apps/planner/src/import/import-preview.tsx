@@ -120,47 +120,50 @@ export function ImportPreview({
           {...{ tables, parts, readings, isTaken }}
         />
       )}
-      <Group gap="sm" align="end">
-        <SegmentedControl
-          size="xs"
-          aria-label="View"
-          data={source?.holds || source?.typed ? [ROWS, CHANGES] : [ROWS, SOURCE, CHANGES]}
-          value={view}
-          onChange={setView}
-        />
-        {tables.length > 1 && (
-          <NativeSelect
-            label="Sheet"
+      {/* It takes the focus from an answer that goes. In the grid, a second key press would untick a row. */}
+      <Stack component="section" aria-label="How the file is read" gap="sm">
+        <Group gap="sm" align="end">
+          <SegmentedControl
             size="xs"
-            data={tables.map((each, at) => ({ value: String(at), label: each.name ?? '' }))}
-            value={part?.sheet}
-            onChange={({ target }) => onChoose({ sheet: Number(target.value) })}
+            aria-label="View"
+            data={source?.holds || source?.typed ? [ROWS, CHANGES] : [ROWS, SOURCE, CHANGES]}
+            value={view}
+            onChange={setView}
           />
-        )}
-        {part && reading && view === ROWS && !part.table.holds && !part.table.typed && (
-          <NativeSelect
-            label="Headings"
-            size="xs"
-            w={360}
-            maw="100%"
-            data={headerChoices(part.table)}
-            value={reading.headerRow}
-            onChange={({ target }) => correct(index, { headerRow: Number(target.value), mapping: undefined })}
-          />
-        )}
-        {hasDays && isInProject && (
-          <Checkbox
-            mb={6}
-            label="Fill the project’s days"
-            checked={Boolean(choices.allDays)}
-            onChange={({ target }) => choose({ allDays: target.checked })}
-          />
-        )}
-      </Group>
-      <DayDates {...{ days, choices, onChoose }} />
-      <FileQuestions questions={plan?.questions ?? []} onChoose={onChoose} onShow={show} />
-      <PairQuestions rows={unpaired} {...{ choices, onChoose }} />
-      {reading && <ProblemList reading={reading} onCorrect={(more) => correct(index, more)} onShow={show} />}
+          {tables.length > 1 && (
+            <NativeSelect
+              label="Sheet"
+              size="xs"
+              data={tables.map((each, at) => ({ value: String(at), label: each.name ?? '' }))}
+              value={part?.sheet}
+              onChange={({ target }) => onChoose({ sheet: Number(target.value) })}
+            />
+          )}
+          {part && reading && view === ROWS && !part.table.holds && !part.table.typed && (
+            <NativeSelect
+              label="Headings"
+              size="xs"
+              w={360}
+              maw="100%"
+              data={headerChoices(part.table)}
+              value={reading.headerRow}
+              onChange={({ target }) => correct(index, { headerRow: Number(target.value), mapping: undefined })}
+            />
+          )}
+          {hasDays && isInProject && (
+            <Checkbox
+              mb={6}
+              label="Fill the project’s days"
+              checked={Boolean(choices.allDays)}
+              onChange={({ target }) => choose({ allDays: target.checked })}
+            />
+          )}
+        </Group>
+        <DayDates {...{ days, choices, onChoose }} />
+        <FileQuestions questions={plan?.questions ?? []} onChoose={onChoose} onShow={show} />
+        <PairQuestions rows={unpaired} {...{ choices, onChoose }} />
+        {reading && <ProblemList reading={reading} onCorrect={(more) => correct(index, more)} onShow={show} />}
+      </Stack>
       {view === CHANGES ? (
         <ChangeList imports={imports} removed={choices.removed ?? []} onRemove={(ids) => choose({ removed: ids })} />
       ) : view === ROWS && part && reading && plan ? (

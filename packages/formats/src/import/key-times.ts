@@ -17,7 +17,7 @@ const isSun = opensWith('sunrise, sunset');
 export function timeAbove(
   sheet: Worksheet,
   word: 'call' | 'lunch' | 'wrap',
-): { row: number; time: string } | undefined {
+): (LooseRow & { time: string }) | undefined {
   const isLabel = (text: string): boolean => (word === 'call' ? namesCrewCall(text) : wordsOf(text).includes(word));
   // In "Lunch TBC, wrap 17:00" the time is another label's.
   const opensWithTime = (text: string): boolean =>
@@ -30,9 +30,11 @@ export function timeAbove(
     .flatMap(({ row, cells }) => {
       const [, ...after] = textOfRow({ cells }).toLowerCase().split(word);
       const beside = after.filter(opensWithTime).flatMap((text) => clocksIn(text.slice(0, MAX_CALL_LENGTH))[0] ?? []);
-      const under = above.find((next) => next.row === row + 1)?.cells[cells.findIndex((cell) => cell && isLabel(cell))];
+      const column = cells.findIndex((cell) => cell && isLabel(cell));
+      const under = above.find((next) => next.row === row + 1)?.cells[column];
       return (beside[0] ? beside : [under ?? '']).map((time) => ({
         row: beside[0] ? row : row + 1,
+        cells: beside[0] ? cells.slice(Math.max(0, column)) : [cells[column] ?? '', time],
         time: parseClock(time) ?? '',
       }));
     })

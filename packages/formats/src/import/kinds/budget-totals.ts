@@ -137,7 +137,7 @@ function onlyTotal({ lines }: Worksheet): Line | undefined {
 function leaveOutOpening(sheet: Worksheet, total: Line): void {
   const [first, ...rest] = sheet.lines.filter((line) => line !== total && amountOf(line));
   if (!first || rest.length < 2 || sheet.isWanted(first) || sum(rest, amountOf) !== amountOf(total)) return;
-  if (sheet.assume('before total', `${UNCOUNTED}: ${quoteRows([first])}.`, 'Add to it'))
+  if (sheet.assume('before total', `${UNCOUNTED}: ${quoteRows([first])}.`, 'Import that too'))
     sheet.setAside((line) => line === first && 'the total does not count it');
 }
 
@@ -186,7 +186,7 @@ export function leaveOutTotals(sheet: Worksheet): void {
   const after = sheet.lines.filter(
     (line) => grandTotal && line.row > grandTotal.row && amountOf(line) && !sheet.isWanted(line),
   );
-  if (after[0] && sheet.assume('after total', `${UNCOUNTED}: ${quoteRows(after)}.`, 'Add to it'))
+  if (after[0] && sheet.assume('after total', `${UNCOUNTED}: ${quoteRows(after)}.`, 'Import that too'))
     sheet.setAside((line) => after.includes(line) && 'it follows the total');
   // Another question's answer may yet make it add up.
   if (unmet[0] && questionsIn(sheet).length === 0)

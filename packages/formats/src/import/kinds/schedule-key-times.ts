@@ -5,7 +5,7 @@ import { namesCrewCall } from '../../sheets/trade-words';
 import { hasDigit, wordsOf } from '../../sheets/words';
 import { timeAbove } from '../key-times';
 import type { Line, LooseRow } from '../line';
-import { textOfRow } from '../quoting';
+import { quoteRows, textOfRow } from '../quoting';
 import type { Worksheet } from '../worksheet';
 import { marksADay } from './schedule-days';
 
@@ -40,7 +40,8 @@ export function addCrewCall(sheet: Worksheet): void {
   if (!first || !found || sheet.hasDays || sheet.lines.some(({ values }) => values.type === 'crew_call')) return;
   const { row, time: call } = found;
   if (sheet.options.rows?.[row] === false || (first.plannedStart && String(first.plannedStart) <= call)) return;
-  if (!sheet.assume('crew call', `A crew call at ${call} is taken from row ${row + 1}.`, 'Leave the call out')) return;
+  if (!sheet.assume('crew call', `A crew call at ${call} is taken from ${quoteRows([found])}.`, 'Leave the call out'))
+    return;
   const plannedMinutes = first.plannedStart ? minuteOfDay(String(first.plannedStart)) - minuteOfDay(call) : undefined;
   const values = { type: 'crew_call', sceneLabel: 'Crew call', plannedStart: call, plannedMinutes, day: first.day };
   sheet.lines.unshift({ row, cells: [], values });
@@ -63,7 +64,7 @@ export function addKeyTime(sheet: Worksheet, type: 'lunch' | 'wrap'): void {
   if (sheet.options.rows?.[row] === false) return;
   const sceneLabel = blockType.write(type, '');
   const isTaken = (): boolean =>
-    sheet.assume(type, `${sceneLabel} at ${time} is taken from row ${row + 1}.`, `Leave ${type} out`);
+    sheet.assume(type, `${sceneLabel} at ${time} is taken from ${quoteRows([found])}.`, `Leave ${type} out`);
   const block = { type, sceneLabel, plannedStart: time, day: lines[0]?.values.day };
   if (lines.some(({ values }) => !values.plannedStart)) {
     const call = !sheet.has('plannedStart', 'end') && timeAbove(sheet, 'call');
