@@ -70,14 +70,14 @@ test('a PDF call sheet fills a day in one go, a corrected list is paired with it
 test('a file with many dates fills a project’s days', async ({ site, planner }) => {
   const projectId = randomUUID();
   await site.act('project.add', { id: projectId, name: 'Kite' });
-  const shoot = await site.plan({ projectId });
+  const shoot = await site.plan({ projectId, people: [['Ida', '08:30']] });
   const desk = await planner('producer', `shoots/${shoot.id}/schedule`);
   await previewFile(desk, file('Date,Start,Minutes,Scene,Title\nDay 1,09:00,60,4,Barn\nDay 1,10:00,60,7,Pier'));
   await acceptImport(desk);
   await previewFile(
     desk,
     file(
-      'Date,Start,Minutes,Scene,Title\nDay 1,09:00,60,4,Barn\n,,,,Bring the long ladder.\n20 Oct,08:00,90,7,Pier\n11/12/26,10:00,30,9,Lane',
+      'Date,Start,Minutes,Scene,Title\nDay 1,09:00,60,4,Barn\n,,,,Bring the long ladder.\n20 Oct,08:00,90,7,Pier\n11/12/26,19:00,30,9,Lane',
     ),
   );
   await button(desk, 'Fill the project’s days').click();
@@ -89,6 +89,12 @@ test('a file with many dates fills a project’s days', async ({ site, planner }
   await expectLines(desk, 'Schedule', 'Start', 'Title').toEqual(['09:00 Barn']);
   await desk.goto(`/plan/projects/${projectId}/scenes`);
   await expectLines(desk, 'Scenes', 'Set', 'Status').toEqual(['Barn Day 1', 'Pier Day 2', 'Lane Day 3']);
+  const added = () => site.database.db.collection('shoots').findOne({ date: '2026-11-12' });
+  await expect.poll(added).not.toBeNull();
+  await desk.goto(`/plan/shoots/${(await added()).id}/schedule`);
+  await expectLines(desk, 'Schedule', 'Start', 'Title').toEqual(['19:00 Lane']);
+  await openTab(desk, 'People');
+  await expectLines(desk, 'People', 'Name', 'Call').toEqual(['Ida 18:30']);
 });
 
 test('a large workbook is read, each limit is told, and a reading can be cancelled or run out of time', async ({

@@ -46,6 +46,16 @@ describe('filling a project’s days', () => {
     expect(under('Mill film 16.02.2027').answer('Use that date').rows[0].day).toBe('16.02.2027');
   });
 
+  test('is an answer to which day, though there is nothing to review', () => {
+    const tables = [
+      { rows: ['Date,Start,Title', 'Day 1,09:00,Porch', 'Day 2,09:00,Yard'].map((row) => row.split(',')) },
+    ];
+    const parts = findParts(tables, 'schedule');
+    const readings = new Map([[0, readTable(parts[0].table, 'schedule')]]);
+    const [{ review, answers }] = fileQuestions({ tables, parts, readings, mayFillDays: true }, {});
+    expect([review, answers.at(-1).allDays]).toEqual([undefined, true]);
+  });
+
   test('asks once about the columns that the sheets share', () => {
     const rows = [
       ['Start', 'Board', 'Title'],

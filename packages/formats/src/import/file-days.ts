@@ -1,4 +1,4 @@
-import { groupBy, orderedDays, type Project, projectScope, type Step, step } from '@shootday/core';
+import { groupBy, instantAt, orderedDays, type Project, projectScope, type Step, step } from '@shootday/core';
 import { nameKey } from '../planning/scene-names';
 import type { SheetRow } from '../sheets/column';
 import { datesNear } from '../sheets/date-cells';
@@ -21,6 +21,7 @@ export function dateOfDay(name: string, project: Project, near: string): string 
 export function arrangeDays(
   project: Project,
   rowsByDate: ReadonlyMap<string, SheetRow[]>,
+  timeZone: string,
   newId: () => string,
 ): { shootIds: Map<string, string>; steps: Step[] } {
   const scope = projectScope(project.details.id);
@@ -28,7 +29,11 @@ export function arrangeDays(
   const shootIds = new Map(
     [...rowsByDate.keys()].map((date) => [date, days.find((day) => day.date === date)?.id ?? newId()]),
   );
-  const added = [...shootIds].flatMap(([date, id]) => (project.projectDays.get(id) ? [] : { id, date }));
+  const added = [...shootIds].flatMap(([date, id]) => {
+    const start = rowsByDate.get(date)?.[0]?.plannedStart;
+    const call = start ? { timeZone, callTime: instantAt(date, String(start), timeZone) } : {};
+    return project.projectDays.get(id) ? [] : { id, date, ...call };
+  });
   const listed = groupBy(
     [...rowsByDate].flatMap(([date, rows]) =>
       rows.map(({ sceneNumber }) => ({ sceneNumber, shootId: shootIds.get(date) })),

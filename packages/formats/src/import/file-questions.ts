@@ -116,6 +116,8 @@ function inPart(part: number, answers: Answer[], { corrections }: FileChoices): 
   }));
 }
 
+const asksWhichDay = ({ answers }: Problem): boolean => answers.some(({ day }) => day);
+
 /** Takes the first question about a whole table out of its reading, or a lone one such as whether someone is a minor. */
 function takeTableQuestion(file: OpenedFile, choices: FileChoices): FileQuestion | undefined {
   const { readings } = file;
@@ -133,7 +135,7 @@ function takeTableQuestion(file: OpenedFile, choices: FileChoices): FileQuestion
     );
     if (!question) continue;
     reading.problems = reading.problems.filter((each) => each !== question);
-    const filling = question.answers.some(({ day }) => day) ? fillingDays(file, choices) : [];
+    const filling = asksWhichDay(question) ? fillingDays(file, choices) : [];
     return { ...question, answers: [...inPart(part, question.answers, choices), ...filling] };
   }
   return undefined;
@@ -191,8 +193,8 @@ export function fileQuestions(file: OpenedFile, choices: FileChoices): FileQuest
       })),
     ),
   );
-  const sheets = askWhichSheet(file, choices);
-  return charset.concat(
-    guesses[0] ? reviewOf(guesses, sheets ?? takeTableQuestion(file, choices), choices) : (sheets ?? []),
-  );
+  const mayFill = file.mayFillDays && [...file.readings.values()].some((each) => questionsIn(each).some(asksWhichDay));
+  const question =
+    askWhichSheet(file, choices) ?? (guesses[0] || mayFill ? takeTableQuestion(file, choices) : undefined);
+  return charset.concat(guesses[0] ? reviewOf(guesses, question, choices) : (question ?? []));
 }

@@ -64,13 +64,13 @@ export function planFile(
   const readings = new Map<number, Reading>();
   const outcomes = new Map<unknown, RowImport['outcome']>();
   const [imports, days]: [SheetImport[], FilePlan['days']] = [[], []];
-  const [written, unwritten]: [Step[], SheetImport[]] = [[], []];
+  const [written, unwritten]: [Step[], (SheetImport & Decisions)[]] = [[], []];
   const numbered = numberedIn(parts, tables);
 
   // A preview of one sheet needs no steps, and they are slow to make for a long list.
   function steps(): Step[] {
-    for (const { sheet, plan } of unwritten.splice(0))
-      for (const each of stepsOfPlan(sheet, plan, { newId }, choices))
+    for (const { sheet, plan, removed } of unwritten.splice(0))
+      for (const each of stepsOfPlan(sheet, plan, { newId }, { removed }))
         written.push(sheet.day && days.length > 0 ? { shootId: sheet.day.shoot.id, ...each } : each);
     return written;
   }
@@ -78,25 +78,27 @@ export function planFile(
     if (!opened.day || (imports.length === 0 && kind === opened.kind)) return opened;
     return daySheet(kind, daysAfter(steps())(opened.day.shoot.id) ?? opened.day, workspace);
   }
-  function add(title: string, sheet: PlanSheet, reading: Reading): void {
+  function add(title: string, sheet: PlanSheet, reading: Reading, replacesAll = false): void {
     const plan = planImport(sheet, reading, newId, choices);
     for (const [index, { outcome }] of plan.entries()) outcomes.set(reading.rows[index], outcome);
     const planned = { title, sheet, plan, missing: missingRows(sheet, plan) };
-    imports.push(planned);
-    unwritten.push(planned);
+    imports.push(replacesAll ? { ...planned, missing: [] } : planned);
+    unwritten.push({ ...planned, removed: replacesAll ? planned.missing.map(({ id }) => id) : choices.removed });
   }
-  function addDays(reading: Reading, into: Project, near: string): void {
+  function addDays(reading: Reading, into: Project, { date: near, timeZone }: Day['shoot']): void {
     for (const name of new Set(reading.rows.map(({ day }) => String(day))))
       days.push({ name, date: choices.dates?.[name] ?? dateOfDay(name, into, near) });
     const byDate = groupBy(reading.rows, (row) => days.find(({ name }) => name === row.day)?.date ?? '');
     byDate.delete('');
-    const { shootIds, steps: arranging } = arrangeDays(into, byDate, newId);
+    const { shootIds, steps: arranging } = arrangeDays(into, byDate, into.details.timeZone ?? timeZone, newId);
     steps().push(...arranging);
     const dayAfter = daysAfter(written);
     for (const [date, rows] of byDate) {
       const day = dayAfter(shootIds.get(date) ?? '');
       if (!day) throw new Refusal('blocked', 'The project’s days are still being fetched. That needs a connection.');
-      add(formatDate(date, 'short'), daySheet('schedule', day, workspace), { ...reading, rows });
+      // A new day opens with the project's usual blocks, which give way to the file's own times.
+      const replacesAll = !into.projectDays.get(day.shoot.id) && Boolean(rows[0]?.plannedStart);
+      add(formatDate(date, 'short'), daySheet('schedule', day, workspace), { ...reading, rows }, replacesAll);
     }
   }
 
@@ -118,7 +120,7 @@ export function planFile(
     });
     if (!first) continue;
     const reading = joinReadings([first, ...others]);
-    if (allDays && kind === 'schedule' && project && opened.day) addDays(reading, project, opened.day.shoot.date);
+    if (allDays && kind === 'schedule' && project && opened.day) addDays(reading, project, opened.day.shoot);
     else add(KIND_TITLES[kind], sheet, reading);
   }
   function outcomeOf(part: number, place: number): RowImport['outcome'] {
