@@ -29,8 +29,6 @@ export async function previewFile(page, file) {
   await expect(page.getByRole('grid', { name: 'Preview' })).toBeVisible();
 }
 
-export const acceptGuesses = (page) => tap(page, 'That is right');
-
 export async function acceptImport(page) {
   await tap(page, /^Import \d+ row/);
   await expect(page.getByRole('grid', { name: 'Preview' })).toBeHidden();
