@@ -92,7 +92,7 @@ export function readPrintedScreenplay(pages: PrintedLine[][]): Table {
   const lines = pages.map(inReadingOrder).flatMap((page) => page.flatMap((line, at) => scriptLine(line, page[at - 1])));
   const [strict, loose] = [typedScreenplay(elementsOf(lines, false)), screenplayTable(elementsOf(lines, true))];
   const [sure = [], all = []] = [strict, loose].map(({ rows }) =>
-    rows.flatMap(([, heading = '']) => (heading.endsWith('OMITTED') ? [] : heading)),
+    rows.flatMap(([, heading = '']) => (heading.includes('OMITTED') ? [] : heading)),
   );
   const more = all.length - sure.length;
   if (lines.some(({ number }) => number) || more * 5 < strict.rows.length) return strict;

@@ -1,11 +1,12 @@
 import { count, formatPages, groupBy, sortBy, sum } from '@shootday/core';
 import type { SheetKind } from '../sheets/sheets';
 import { isShouted } from '../sheets/text-cells';
+import { timesAmong } from '../sheets/time-cells';
 import { isLight } from '../sheets/trade-words';
-import { hasLetter, oneOf, opensWith, startsInLowerCase } from '../sheets/words';
+import { hasDigit, hasLetter, oneOf, opensWith, startsInLowerCase } from '../sheets/words';
 import { DASH } from '../typed/lines';
 import { stripIn } from '../typed/one-liner';
-import { withInlineSpeech, withQuietCues } from './inline-speech';
+import { speechIn, withInlineSpeech, withQuietCues } from './inline-speech';
 import type { ScriptElement } from './script-element';
 import { cleanCell, type Table, withDoubt } from './table';
 
@@ -76,9 +77,15 @@ export const namesSpeaker = (line: string): boolean =>
 /** A document with scene headings, and not laid out in columns as a schedule is. */
 export function isScreenplay(rows: readonly string[][], kind: SheetKind): boolean {
   const lines = rows.filter(({ length }) => length > 0);
-  // A typed schedule may also say "Int. kitchen".
+  // A typed schedule may also say "Int. kitchen", but has more times than speeches.
+  const texts = lines.map((cells) => cells.join(' ').slice(0, MAX_HEADING_LENGTH));
+  const speeches = texts.filter((text) => namesSpeaker(speechIn(text)?.cue ?? text) && !hasDigit(text)).length;
+  const isScript =
+    kind === 'script' ||
+    (speeches * 5 > texts.length && texts.filter((text) => timesAmong(text)[0]).length * 4 < speeches);
   const isHeading = (line: string): unknown =>
-    !stripIn(line) && (kind === 'script' ? (sceneHeadingIn(line) ?? looseHeadingIn(line)) : SLUGLINE.test(line));
+    !stripIn(line) &&
+    (isScript ? (sceneHeadingIn(line) ?? (kind === 'script' && looseHeadingIn(line))) : SLUGLINE.test(line));
   const headings = lines.filter((cells) => cells.length <= 3 && isHeading(cells.join(' ')));
   const isSpeech = ([first]: string[]): boolean => kind === 'script' && Boolean(first?.endsWith(':'));
   const inColumns = lines.filter(

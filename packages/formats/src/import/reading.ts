@@ -47,7 +47,7 @@ export interface ReadOptions extends Corrections {
   isReadLater?(heading: string): boolean;
   /** The default is US dollars. */
   currency?: string;
-  /** The day on which ages are counted. The default is today. */
+  /** The day of the shoot. Without it, ages are counted today and a schedule's date is not checked. */
   date?: string;
   /** Why the shoot cannot take a value that reads well: a shooter who is no member, say. */
   check?(field: string, value: Value): Doubt | undefined;

@@ -30,7 +30,7 @@ export interface PlanSheet {
   currency: string;
   /** The day that it is part of. An address book has none. */
   day?: Day;
-  /** The day on which its people's ages are counted. */
+  /** The day of the shoot, for its people's ages and to check a file's own date. */
   date?: string;
   columns: readonly Column[];
   rows: readonly PlanRow[];

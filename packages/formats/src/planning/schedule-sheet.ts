@@ -65,6 +65,7 @@ export function scheduleSheet(day: Day, workspace?: Workspace): PlanSheet {
   const clock = once((instant: string | undefined) => instant && clockIn(instant, day.shoot.timeZone));
   return {
     kind: 'schedule',
+    date: day.shoot.date,
     currency: day.shoot.currency,
     columns,
     rows: orderedBlocks(day).map((block) =>

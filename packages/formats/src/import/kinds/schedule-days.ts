@@ -1,5 +1,6 @@
-import { groupBy, sortBy } from '@shootday/core';
+import { formatDate, groupBy, sortBy } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
+import { datesNear } from '../../sheets/date-cells';
 import { DAY_NUMBER, isWeekday, MONTH, wholeDateIn } from '../../sheets/dates';
 import { minuteOfDay, minutesOn, splitDate } from '../../sheets/time-cells';
 import { hasDigit, mentions, opensWith, wordsOf } from '../../sheets/words';
@@ -86,6 +87,19 @@ function withDate(sheet: Worksheet, name: string, [first]: readonly Line[]): str
   return name;
 }
 
+/** A file of one day goes into the day that is open, which may be the wrong one. */
+function checkDate(sheet: Worksheet, name = ''): void {
+  const { date } = sheet.options;
+  const [first] = sheet.lines;
+  if (!date || !first) return;
+  const above = [...sheet.rowsOutside(), ...sheet.dropped].filter(({ row }) => row < first.row).map(textOfRow);
+  const written = [name, ...above].flatMap((text) => (datesADraft(text) ? [] : (wholeDateIn(text) ?? [])));
+  const read = datesNear(date).reader({ heading: '', currency: '', texts: [] });
+  const dates = written.map((text) => read(text)).filter(Array.isArray);
+  if (written[0] && dates[0] && !dates.flat().includes(date))
+    sheet.guess('other date', `The file is dated ${quoted(written[0])}, and goes into ${formatDate(date)}.`, []);
+}
+
 /** The rows of each day. Unless all are wanted, it asks which. */
 export function chooseDays(sheet: Worksheet): Line[][] {
   const days = daysIn(sheet);
@@ -99,6 +113,7 @@ export function chooseDays(sheet: Worksheet): Line[][] {
   }
   const [first, second] = days;
   const line = second?.[1][0];
+  if (!line) checkDate(sheet, first?.[0]);
   if (!first || !line || sheet.isConfirmed('one day')) return [sheet.lines];
   const { day } = sheet.options;
   if (day !== undefined && days.has(day)) {

@@ -146,6 +146,13 @@ function splitSceneCodes(sheet: Worksheet): void {
       Object.assign(values, { sceneLabel: codes[at]?.[1], label: codes[at]?.[2] });
 }
 
+/** Under "Scene/Shot", a shot's number opens with its scene's. */
+function readScenesOfLabels(sheet: Worksheet): void {
+  if (sheet.has('sceneLabel') || !spelling(sheet.heading('label')).startsWith('sc')) return;
+  for (const line of sheet.lines.filter(({ section }) => !section))
+    line.values.sceneLabel = /^\d+(?:[A-Z]?(?= ?[/.-])|(?=[A-Z]))/i.exec(sheet.text(line, 'label'))?.[0];
+}
+
 export const shots: KindRules = {
   prepare: joinHeads,
   names: ['label', 'description'],
@@ -174,6 +181,7 @@ export const shots: KindRules = {
   isPlain: (_, { table }) => Boolean(table.typed),
   finish(sheet) {
     splitSceneCodes(sheet);
+    readScenesOfLabels(sheet);
     const above: Record<string, unknown> = {};
     const counts = new Map<unknown, number>();
     for (const [index, line] of sheet.lines.entries()) {
