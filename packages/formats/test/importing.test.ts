@@ -186,3 +186,13 @@ test('the sample files and their exports need no review', () => {
     expect([file, exportSheet(daySheet(kind, shoot.day))].flatMap((each) => read(kind, each).asked)).toEqual([]);
   }
 });
+
+test('shots under “Scene 3 - Shed” go to scene 3, or add it', () => {
+  const company = rehearse();
+  const shoot = company.plan({ blocks: [['09:00', 60, 'Tool shed', { sceneNumber: '3' }]] });
+  const file = 'Scene,Shot\nScene 3 - Shed,A\nScene 5 - Creek,B';
+  load(company, shoot, 'shots', file);
+  load(company, shoot, 'shots', file);
+  expect(workBlocks(shoot.day).map(blockTitle)).toEqual(['Tool shed', 'Scene 5 - Creek']);
+  expect(orderedShots(shoot.day).map(({ blockId }) => shoot.day.blocks.get(blockId).sceneNumber)).toEqual(['3', '5']);
+});

@@ -113,3 +113,9 @@ test('a day starts at the call after its date', () => {
   expect(read('schedule', text).column('plannedStart')).toEqual(['07:00', undefined]);
   expect(read('schedule', text.replace('Call', 'Meet')).asked.join()).toContain('Meet 7:00 AM');
 });
+
+test('a guardian’s cell gives their phone', () => {
+  expect(read('crew', 'Name,Age,Parent/guardian\nMia Lund,9,Dana Lund 0491 570 157').rows).toMatchObject([
+    { guardianName: 'Dana Lund', guardianPhone: '0491 570 157' },
+  ]);
+});

@@ -6,7 +6,7 @@ import { dateOfDay } from '../src/import/file-days';
 import { fileQuestions } from '../src/import/file-questions';
 import { findParts } from '../src/import/find-parts';
 import { readTable } from '../src/import/read-table';
-import { read } from './reading';
+import { read, readAny, workbook } from './reading';
 
 describe('people beside a schedule’s titles', () => {
   const withColumn = (heading, one, other) =>
@@ -124,4 +124,35 @@ test('a lunch among untimed scenes keeps its time on the day', () => {
 
 test.each(['Day 1, 2/16/27', 'Day 1, Tue 16 Feb'])('%s goes by its date, and not by its number', (name) => {
   expect(dateOfDay(name, undefined, '2027-02-01')).toBe('2027-02-16');
+});
+
+test.each([
+  ['Fri 14 May', '2027-05-14'],
+  ['Thu 14 May', '2026-05-14'],
+  ['Fri 14 May 2026', '2026-05-14'],
+  ['Wed 13 Oct', '2026-10-13'],
+])('in October 2026, %s is %s', (name, date) => {
+  expect(dateOfDay(name, undefined, '2026-10-14')).toBe(date);
+});
+
+test('a sheet that is named for a day takes the year from its title', async () => {
+  const day = (title) => [[title], ['Start', 'Title'], ['09:00', 'Barn']];
+  const dayUnder = async (title) =>
+    (await readAny('schedule', workbook({ '14 May': day(title) }), { allDays: true })).rows[0].day;
+  expect(await dayUnder('Promo - 14 May 2027')).toBe('14 May 2027');
+  expect(await dayUnder('Promo - 3 Dec 2026')).toBe('14 May');
+});
+
+test('a title gives its scene’s number, and offers its cast', () => {
+  const reading = read('schedule', '9:00 Sc 3 INT. SHED - DAY (Maud, Pip)\n11:00 Scene 4 rehearsal');
+  expect(reading.rows).toMatchObject([
+    { sceneNumber: '3', sceneLabel: 'SHED', setting: 'INT', timeOfDay: 'DAY', cast: ['Maud', 'Pip'] },
+    { sceneLabel: 'Scene 4 rehearsal' },
+  ]);
+  expect(reading.answer('That is no cast').rows[0].sceneLabel).toBe('SHED (Maud, Pip)');
+});
+
+test('“All” is no character', () => {
+  const { rows } = read('schedule', 'Start,Title,Presenter\n10:00,Welcome,Ida Moss\n10:30,Questions,All');
+  expect(rows).toMatchObject([{ cast: ['Ida Moss'] }, { cast: [], notes: 'Presenter: All' }]);
 });

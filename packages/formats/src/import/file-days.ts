@@ -1,9 +1,29 @@
-import { groupBy, instantAt, orderedDays, type Project, projectScope, type Step, step } from '@shootday/core';
+import {
+  daysBetween,
+  formatDate,
+  groupBy,
+  instantAt,
+  orderedDays,
+  type Project,
+  projectScope,
+  type Step,
+  step,
+} from '@shootday/core';
 import { nameKey } from '../planning/scene-names';
 import type { SheetRow } from '../sheets/column';
 import { datesNear } from '../sheets/date-cells';
-import { DAY_NUMBER } from '../sheets/dates';
-import { hasDigit } from '../sheets/words';
+import { DAY_NUMBER, wholeDateIn } from '../sheets/dates';
+import { hasDigit, wordsOf } from '../sheets/words';
+
+/** Within these, a wrong weekday is likelier than another year. */
+const RECENT_DAYS = 60;
+
+/** A date with no year, in a month gone by, is next year's if its weekday says so. */
+function byWeekday(date: string, weekday: string, near: string): string {
+  const next = `${Number(date.slice(0, 4)) + 1}${date.slice(4)}`;
+  const isPast = daysBetween(date, near) > RECENT_DAYS && !date.endsWith('02-29');
+  return isPast && weekday.startsWith(formatDate(next).slice(0, 3).toLowerCase()) ? next : date;
+}
 
 /** The date that a file's "Day 2" or "Sat 12 June" stands for. Nothing, where it could be more than one. */
 export function dateOfDay(name: string, project: Project, near: string): string | undefined {
@@ -14,7 +34,8 @@ export function dateOfDay(name: string, project: Project, near: string): string 
     .trim();
   if (!hasDigit(rest)) return number ? orderedDays(project)[Number(number) - 1]?.date : undefined;
   const dates = datesNear(near).reader({ heading: '', currency: '', texts: [] })(rest);
-  return Array.isArray(dates) && dates.length === 1 ? dates[0] : undefined;
+  const date = Array.isArray(dates) && dates.length === 1 ? dates[0] : undefined;
+  return date && !wholeDateIn(rest) ? byWeekday(date, wordsOf(rest)[0] ?? '', near) : date;
 }
 
 /** Finds or adds the project's day for each date, and moves there the scenes that the file gives by number. */

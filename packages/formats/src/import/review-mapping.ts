@@ -4,7 +4,7 @@ import { BY_A_WORD, candidatesFor } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
 import { SHEETS } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
-import { CREW_ROLE, namesAThirdParty } from '../sheets/trade-words';
+import { CREW_ROLE, isEveryone, namesAThirdParty } from '../sheets/trade-words';
 import { hasLetter, mentions, oneOf } from '../sheets/words';
 import { mayBeLists, PANELS, SEPARATE_LISTS } from './column-lists';
 import { clocksIn, emailsIn, hasName, isName } from './facts';
@@ -204,7 +204,6 @@ function otherFieldsOf(sheet: Worksheet, index: number): string[] {
 }
 
 const headsPeople = mentions('who, people, participants, featuring');
-const isEveryone = oneOf('all, everyone, crew, all crew, full crew');
 const headsOwners = mentions('lead, owner, responsib, responsab, crew, staff');
 
 /** Under any heading, whole names may be cast. Under "Who", so may anything but the crew's roles. */

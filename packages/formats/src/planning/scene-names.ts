@@ -1,4 +1,5 @@
 import { type Block, blockTitle, type Day, fold, groupBy, sortBy, workBlocks } from '@shootday/core';
+import { SCENE_TITLE } from '../sheets/trade-words';
 
 /** A scene's or a shot's name for matching. Spreadsheets drop leading zeros, so "001" is "1". */
 export function nameKey(name: unknown): string {
@@ -40,5 +41,8 @@ export function sceneNames(day: Day): SceneNames {
     ];
     for (const name of others) if (name && !byName.has(nameKey(name))) byName.set(nameKey(name), block);
   }
-  return { byId, find: (name) => byName.get(nameKey(name)) };
+  return {
+    byId,
+    find: (name) => byName.get(nameKey(name)) ?? byName.get(nameKey(SCENE_TITLE.exec(String(name))?.[1])),
+  };
 }

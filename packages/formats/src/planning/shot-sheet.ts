@@ -21,6 +21,7 @@ import {
 } from '@shootday/core';
 import { Doubt } from '../sheets/cell-type';
 import { DAY_MINUTES } from '../sheets/time-cells';
+import { SCENE_TITLE } from '../sheets/trade-words';
 import { given, gridColumns, type PlanSheet, type RowEdit, removeSteps, rowOf, saveSteps } from './plan-sheet';
 import { nameKey, sceneNames } from './scene-names';
 
@@ -109,7 +110,8 @@ export function shotSheet(day: Day, workspace?: Workspace): PlanSheet {
         if (blockId && !block) {
           const minutes = sum(group, ({ values }) => Number(values.plannedMinutes ?? USUAL_SHOT_MINUTES));
           const number = /^\d\S{0,9}$/.test(String(name)) ? String(name) : undefined;
-          const scene = { sceneLabel: number ? `Scene ${number}` : String(name), sceneNumber: number };
+          const sceneNumber = number ?? SCENE_TITLE.exec(String(name))?.[1];
+          const scene = { sceneLabel: number ? `Scene ${number}` : String(name), sceneNumber };
           steps.push(step('block.add', { ...scene, id: blockId, plannedMinutes: Math.min(minutes, DAY_MINUTES) }));
         }
         let order = orderAfter(day.shots.where('blockId', blockId ?? ''));

@@ -22,6 +22,9 @@ export const isCameraMove = mentions(
   'static, lock, push, pull, pan, tilt, track, dolly, handheld, hand held, zoom, crane, orbit, gimbal',
 );
 export const NUMBERED_SCENE = /^sc(?:ene|\.)? ?(\d\S*)$/i;
+/** "Sc 3 - Shed" gives its number and the rest. "Scene 3 - 5" and "Scene 3 and 4" are several. */
+export const SCENE_TITLE = /^sc(?:ene|\.)? ?(\d{1,4}[a-z]{0,2})[ .:–—-]{1,4}(?!and |to )(\p{L}.*)/isu;
+export const isEveryone = oneOf('all, everyone, crew, all crew, full crew');
 const standsAmongNumbers = oneOf('and, to, sc, pt, pts, part, cont, pu, ii, iii, iv, vi, vii, viii, ix');
 /** "Set up" and "Tea" are no scene's number, as "5 and 6" and "12 pt" are. */
 export const isNoSceneNumber = (text: string): boolean =>

@@ -2,6 +2,8 @@ import { isMinor } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
 import { markMinors } from '../../sheets/minors';
 import { isWithheldName, MINOR } from '../../sheets/trade-words';
+import { entryIn } from '../../typed/crew-line';
+import { contactsIn } from '../facts';
 import type { Line } from '../line';
 import type { Worksheet } from '../worksheet';
 import { inferAges } from './birth-dates';
@@ -37,6 +39,19 @@ function confirmAge(sheet: Worksheet, line: Line, field: string, age: number | u
   return undefined;
 }
 
+/** One column often gives both a guardian and how to reach them. */
+function splitGuardian({ values }: Line): void {
+  const text = String(values.guardianName ?? '');
+  if (values.guardianPhone || values.guardianEmail || !contactsIn(text)[0]) return;
+  const { texts, notes, details } = entryIn(text);
+  if (texts[0] && !details.callTime)
+    Object.assign(values, {
+      guardianName: [...texts, notes].filter(Boolean).join(', '),
+      guardianPhone: details.phone || undefined,
+      guardianEmail: details.email || undefined,
+    });
+}
+
 /** Marks each minor by the surest thing that the file says of them. */
 export function inferMinors(sheet: Worksheet): void {
   inferAges(sheet);
@@ -56,6 +71,7 @@ export function inferMinors(sheet: Worksheet): void {
   for (const line of sheet.lines) {
     const { values } = line;
     if (NO_GUARDIAN.test(sheet.text(line, 'guardianName'))) values.guardianName = undefined;
+    splitGuardian(line);
     const isKnown = sheet.has('isMinor') || values.isMinor || values.birthDate || values.age !== undefined;
     const sign = !isKnown && signOfChild(sheet, line);
     if (!sign) continue;

@@ -1,7 +1,7 @@
 import { formatDate, groupBy, sortBy } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
 import { datesNear } from '../../sheets/date-cells';
-import { DAY_NUMBER, isWeekday, MONTH, wholeDateIn } from '../../sheets/dates';
+import { DAY_NUMBER, isWeekday, MONTH, meaningsOfDate, wholeDateIn } from '../../sheets/dates';
 import { minuteOfDay, minutesOn, splitDate } from '../../sheets/time-cells';
 import { hasDigit, mentions, opensWith, wordsOf } from '../../sheets/words';
 import { DASH } from '../../typed/lines';
@@ -66,13 +66,25 @@ function dateAmong(text: string): string | undefined {
   return wholeDateIn(text) ?? parts.map((part) => part.trim()).find((part) => hasDigit(part) && marksADay(part));
 }
 
+const datesOf = (text: string): string[] => Object.values(meaningsOfDate(text, 2099)).filter(Boolean);
+
+/** A sheet named "Fri 14 May" may give the year only in its title. */
+function withYear(name: string, date: string, above: readonly { text: string }[]): string {
+  const whole = above
+    .flatMap(({ text }) => wholeDateIn(text) ?? [])
+    .find((text) => datesOf(text).some((each) => datesOf(`${date} ${each.slice(0, 4)}`).includes(each)));
+  return whole ? name.replace(date, whole) : name;
+}
+
 /** "Day 2" alone goes to the project's second day, whatever date the lines above it give. */
 function withDate(sheet: Worksheet, name: string, [first]: readonly Line[]): string {
-  if (!first || dateAmong(name)) return name;
+  if (!first || wholeDateIn(name)) return name;
   const previous = sheet.lines.findLast(({ row }) => row < first.row)?.row ?? -1;
   const above = sortBy([...sheet.rowsOutside(), ...sheet.dropped], ({ row }) => row)
     .filter(({ row }) => row > previous && row < first.row)
     .map((line) => ({ row: line.row, text: textOfRow(line) }));
+  const own = dateAmong(name);
+  if (own) return withYear(name, own, above);
   const found = above.findLast(({ text }) => dateAmong(text) && !datesADraft(text) && !DAY_BREAK.test(text));
   if (!found) return name;
   const [{ row, text }, date = ''] = [found, dateAmong(found.text)];

@@ -20,7 +20,7 @@ import { chooseDays, DAY_BREAK, marksADay } from './schedule-days';
 import { addCrewCall, addKeyTime, isDeclined, startAtCall } from './schedule-key-times';
 import { joinSlots } from './schedule-slots';
 import { inferTimes, NO_LENGTH, shareStarts, TIME_FIELDS } from './schedule-times';
-import { joinSynopses, nameCast, opensWithSetting, readHeading } from './script';
+import { joinSynopses, nameCast, noteEveryone, opensWithSetting, readHeading, splitSceneTitles } from './script';
 
 const MAX_TITLE_LENGTH = 120;
 const namesAnEvent = mentions('ceremony, reception, guest, speech, toast, first dance, cocktail, award, keynote');
@@ -218,12 +218,14 @@ export const schedule: KindRules = {
         !sceneLabel && !sceneNumber && !sheet.text(line, 'type') && !sheet.text(line, 'sceneLabel') && 'it has no title'
       );
     });
+    splitSceneTitles(sheet);
     if (!sheet.has('setting'))
       for (const { values } of sheet.lines) if (opensWithSetting(values)) values.sceneLabel = readHeading(values);
     const days = chooseDays(sheet);
     inferTypes(sheet, days);
     timeBreaks(sheet, anyTimed);
     nameCast(sheet);
+    noteEveryone(sheet);
     for (const { values } of sheet.lines)
       values.location = sheet.options.places?.[Number(values.location) - 1] || values.location;
     for (const lines of days) {

@@ -2,6 +2,7 @@ import { fold } from '@shootday/core';
 import { typeFromTitle } from '../../sheets/choice-cells';
 import type { SheetRow } from '../../sheets/column';
 import { isShouted, squash } from '../../sheets/text-cells';
+import { isEveryone, SCENE_TITLE } from '../../sheets/trade-words';
 import type { Line } from '../line';
 import { listed, quoted } from '../quoting';
 import type { KindRules, Worksheet } from '../worksheet';
@@ -85,6 +86,29 @@ export function readHeading(values: SheetRow): string {
       .replace(fold(String(values.timeOfDay)) === fold(light) ? suffix : '', '')
       .trim() || heading
   );
+}
+
+/** A title may hold a whole scene: "Sc 3 INT. SHED - DAY (Maud, Pip)". */
+export function splitSceneTitles(sheet: Worksheet): void {
+  for (const line of sheet.has('sceneNumber') ? [] : sheet.lines) {
+    const [, sceneNumber, sceneLabel = ''] = SCENE_TITLE.exec(String(line.values.sceneLabel)) ?? [];
+    if (!opensWithSetting({ sceneLabel })) continue;
+    Object.assign(line.values, { sceneNumber, sceneLabel });
+    const [, heading, names] = /^(.+) \((\p{Lu}[^()]*)\)$/u.exec(sceneLabel) ?? [];
+    if (!names || sheet.has('cast')) continue;
+    if (sheet.assumeAt(line, 'sceneLabel', 'cast in title', `${quoted(names)} is read as its cast.`, 'That is no cast'))
+      Object.assign(line.values, { sceneLabel: heading, cast: names.split(/, | & | and /) });
+  }
+}
+
+/** "All" would otherwise become a character. */
+export function noteEveryone(sheet: Worksheet): void {
+  for (const { values } of sheet.isExport ? [] : sheet.lines) {
+    if (!Array.isArray(values.cast) || !values.cast.some(isEveryone)) continue;
+    const note = `${sheet.heading('cast') || 'Cast'}: ${values.cast.join(', ')}`;
+    values.notes = [values.notes, note].filter(Boolean).join('\n');
+    values.cast = values.cast.filter((name) => !isEveryone(name));
+  }
 }
 
 function reviewCast(sheet: Worksheet): void {
