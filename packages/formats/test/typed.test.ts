@@ -186,3 +186,14 @@ test('a screenplay with no scene heading says so', () => {
 test('a weekday belongs to a scene’s time, not its set', () => {
   expect(read('script', 'INT. MILL - MONDAY NIGHT').rows[0]).toMatchObject({ set: 'MILL', timeOfDay: 'MONDAY NIGHT' });
 });
+
+test.each(['Discount -$200', 'Discount: -$200', 'Discount - -$200'])('%s keeps its sign, and says so', (line) => {
+  const { column, asked } = read('budget', `Filming - $2,400\nDrone - $350\n${line}`);
+  expect(column('planned')).toEqual([240000, 35000, -20000]);
+  expect(asked.join()).toContain('minus sign');
+});
+
+test('a fixer in brackets is a role', () => {
+  const { column } = read('crew', 'Rui Mota (fixer) +351 912 000 114\nZoe Hart (sound recordist) +44 7700 900115');
+  expect(column('role')).toEqual(['fixer', 'sound recordist']);
+});

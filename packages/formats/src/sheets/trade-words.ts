@@ -1,7 +1,7 @@
 import { hasDigit, hasLetter, mentions, oneOf, opensWith, wordsOf } from './words';
 /** Enough of the trade's jobs to tell a column of roles from one of names. "Camera pans" is none. */
 export const CREW_ROLE =
-  /\b(director|producer|manager|coordinator|supervisor|assistant|operator|designer|stylist|artist|editor|mixer|recordist|planner|officiant|caterer|pilot|\w+graph(er|y)|op|shooter|gaffer|grip|electrician|spark|runner|driver|medic|florist|celebrant|best man|(?:maid|matron) of hono\w+|bridesmaid|groomsman|usher|camera|sound|audio|boom|lighting|make-?up|hair|wardrobe|props|catering|do?p|a[cd]|pa|dit|dj|h?mua?)\b(?![ '’][a-z])/i;
+  /\b(director|producer|manager|coordinator|supervisor|assistant|operator|designer|stylist|artist|editor|mixer|recordist|planner|officiant|caterer|pilot|\w+graph(er|y)|op|shooter|gaffer|grip|electrician|spark|runner|fixer|driver|medic|florist|celebrant|best man|(?:maid|matron) of hono\w+|bridesmaid|groomsman|usher|camera|sound|audio|boom|lighting|make-?up|hair|wardrobe|props|catering|do?p|a[cd]|pa|dit|dj|h?mua?)\b(?![ '’][a-z])/i;
 
 export const MINOR = 'minor|child(?: actor| actress)?|under[ -]?(?:1[68]|age)|u18';
 /** A call sheet prints this in place of a child's name. */

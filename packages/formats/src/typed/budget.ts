@@ -8,12 +8,13 @@ const MAX_ENTRY_WORDS = 8;
 const SHAPES = [
   /^(?<name>.*(?:@| x | at ).*?)(?::| [-–—]| ?\.{2,}) (?<amount>\p{Sc} ?\d[\d.,]*)$/u,
   /^(?<amount>\p{Sc} ?\d[\d.,]*k?|\d[\d.,]* ?\p{Sc})(?: [-–—]|:| for)? (?<name>\p{L}.*)/u,
+  // A hyphen that touches only the figure is its sign: "Discount -$200".
   new RegExp(
-    String.raw`^(?<name>(?:[^\p{Sc}(]|\([^()]*\))+?)(?::| [-–—]| ?\.{2,}| ?…) ?(?:.*= ?)?(?<amount>(?:${ROUGHLY})?\p{Sc}? ?\d.*|tb[acd])$`,
+    String.raw`^(?<name>(?:[^\p{Sc}(]|\([^()]*\))+?)(?::| [–—]| -(?![\p{Sc}\d])| ?\.{2,}| ?…) ?(?:.*= ?)?(?<amount>(?:${ROUGHLY}|(?<= )-)?\p{Sc}? ?\d.*|tb[acd])$`,
     'iu',
   ),
   // A sum that was not worked out, "2 days x $800", stays whole and is asked about.
-  /^(?<name>.+?) (?:= ?|(?:[x×] )?\d[^=]*= ?)?(?<amount>(?:\d+(?: ?\p{L}+)? ?[x×@] ?)?~?(?:\p{Sc} ?\d[^=]*|\d[\d., ]*(?:k| ?\p{Sc})?))$/u,
+  /^(?<name>.+?) (?:= ?|(?:[x×] )?\d[^=]*= ?)?(?<amount>(?:\d+(?: ?\p{L}+)? ?[x×@] ?)?[~-]?(?:\p{Sc} ?\d[^=]*|\d[\d., ]*(?:k| ?\p{Sc})?))$/u,
 ];
 const NUMBERED_TITLE = new RegExp(
   String.raw`\b(?:budget|spring|summer|autumn|fall|winter|${MONTH})\b[^:\p{Sc}]* 20\d\d$|\p{L} \d$`,
@@ -53,9 +54,11 @@ export function readTypedBudget(lines: TypedLine[]): Table | undefined {
   const bare = lines.find(
     ({ text }, row) => entries[row] && !currencySignIn(text) && ![':', '..', '…'].some((mark) => text.includes(mark)),
   );
-  const doubt = split
-    ? `“${split.text}” is read as one amount.`
-    : bare && `Nothing marks the figure in “${bare.text}” as money.`;
+  const signed = lines.find((_, row) => entries[row]?.amount?.startsWith('-'));
+  const doubt =
+    (split && `“${split.text}” is read as one amount.`) ??
+    (signed && `The hyphen in “${signed.text}” is read as a minus sign.`) ??
+    (bare && `Nothing marks the figure in “${bare.text}” as money.`);
   return {
     rows: lines.map(({ text }, row) => [
       entries[row]?.name?.trim().replace(/,$/, '') ?? text,
