@@ -3,7 +3,7 @@ import { join, relative } from 'node:path';
 import { lockDay, performOnServer } from '@shootday/client';
 import { step } from '@shootday/core';
 import { backUp } from '../../apps/cli/src/backup/back-up';
-import { keepBackup } from '../../apps/cli/src/backup/own-backups';
+import { keepBackup, pruneBackups } from '../../apps/cli/src/backup/own-backups';
 import { restore } from '../../apps/cli/src/backup/restore';
 import { whoCanSignIn } from '../../apps/cli/src/backup/restored-members';
 import { DataFolder } from '../../apps/cli/src/data-folder';
@@ -170,11 +170,11 @@ test('someone who was erased since the backup is erased again', async ({ site, s
 test('the backup before a restore never displaces the archive that is being restored', async ({ site, folder }) => {
   const source = { database: site.database, storage: site.options.storage, folder: new DataFolder({ data: folder }) };
   const kept = [];
-  for (const _ of [1, 2, 3]) kept.push(await keepBackup(source, 'before-restore'));
-  await keepBackup({ ...source, restoring: relative('.', kept[0]) }, 'before-restore');
-  expect(kept.map(existsSync)).toEqual([true, true, true]);
-  await keepBackup(source, 'before-restore');
-  expect(kept.map(existsSync)).toEqual([false, false, true]);
+  for (const _ of [1, 2, 3, 4, 5]) kept.push(await keepBackup(source, 'before-restore'));
+  await pruneBackups(source.folder, relative('.', kept[0]));
+  expect(kept.map(existsSync)).toEqual([true, false, true, true, true]);
+  await pruneBackups(source.folder, kept[4]);
+  expect(kept.map(existsSync)).toEqual([false, false, true, true, true]);
 });
 
 test('in an empty installation, the host says who has lost access before anyone can sign in', async ({

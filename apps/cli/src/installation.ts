@@ -19,7 +19,7 @@ export interface Installation {
 
 /** Opens an installation's database, files and keys, whether or not its server is running. */
 export async function withInstallation(
-  { restoring, ...options }: DataOptions & { restoring?: string },
+  options: DataOptions,
   work: (installation: Installation) => Promise<void>,
 ): Promise<void> {
   const settings = readSettings();
@@ -28,7 +28,7 @@ export async function withInstallation(
   const managed = settings.MONGODB_URL ? undefined : await reachMongod(folder, import.meta.dirname, options.newKeys);
   async function beforeUpgrade(database: WholeDatabase): Promise<void> {
     if (await serverIn(folder)) throw new Error('An older Shootday is still using it. Stop that, and start this one.');
-    if (managed) await keepBackup({ database, folder, storage, restoring }, 'before-upgrade');
+    if (managed) await keepBackup({ database, folder, storage }, 'before-upgrade');
   }
   let database: WholeDatabase | undefined;
   try {

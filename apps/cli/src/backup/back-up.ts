@@ -10,8 +10,6 @@ export interface Source {
   database: WholeDatabase;
   folder: DataFolder;
   storage: Storage;
-  /** The path of an archive that is about to be restored. */
-  restoring?: string;
 }
 
 const MEGABYTE = 1e6;

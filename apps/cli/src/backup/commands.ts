@@ -5,7 +5,7 @@ import type { DataOptions } from '../data-folder';
 import { withInstallation } from '../installation';
 import { anyServerRuns } from '../running-servers';
 import { backUp } from './back-up';
-import { keepBackup } from './own-backups';
+import { keepBackup, pruneBackups } from './own-backups';
 import { checkBackup, RESTORE_UNDER_WAY, restore } from './restore';
 import { whoCanSignIn } from './restored-members';
 import { askAtTerminal } from './review-members';
@@ -31,7 +31,7 @@ export async function restoreCommand(
   options: DataOptions & { replace?: boolean; yes?: boolean },
 ): Promise<void> {
   const { madeAt } = await checkBackup(path);
-  await withInstallation({ ...options, newKeys: true, restoring: path }, async (installation) => {
+  await withInstallation({ ...options, newKeys: true }, async (installation) => {
     const { database, folder } = installation;
     if (await anyServerRuns(database))
       throw new Error('A Shootday server is using this database. Stop it, then restore.');
@@ -40,12 +40,11 @@ export async function restoreCommand(
         throw new Error(
           'This installation already holds a workspace. Add --replace to overwrite it, or restore into another folder with --data.',
         );
-      console.log(
-        `What was here is kept in ${await keepBackup({ ...installation, restoring: path }, 'before-restore')}`,
-      );
+      console.log(`What was here is kept in ${await keepBackup(installation, 'before-restore')}`);
     }
     const ask = process.stdin.isTTY && !options.yes ? askAtTerminal : undefined;
     await restore(installation, path, ask);
+    await pruneBackups(folder, path);
     console.log(`Restored the backup of ${madeAt}.\n${AFTERWARDS}`);
     if (!ask) console.log([CHECK_MEMBERS, ...(await whoCanSignIn(database)).map(({ label }) => label)].join('\n  '));
   });

@@ -1,5 +1,5 @@
 import { mkdir, readdir, realpath, rm, stat, writeFile } from 'node:fs/promises';
-import { DAY, HOUR, MINUTE, messageOf, toIso } from '@shootday/core';
+import { DAY, HOUR, keysOf, MINUTE, messageOf, toIso } from '@shootday/core';
 import { NOT_REMOVED, repeat } from '@shootday/server';
 import type { DataFolder } from '../data-folder';
 import { backUp, type Source } from './back-up';
@@ -24,16 +24,20 @@ async function backupsOf(folder: DataFolder, occasion: Occasion, ending = '.tar.
     .map((name) => folder.path('backups', name));
 }
 
-/** Backs up into the data folder, and removes the oldest of its kind. Returns the new one's path. */
+/** Backs up into the data folder, and returns the path. */
 export async function keepBackup(source: Source, occasion: Occasion, write = backUp): Promise<string> {
-  const { folder, restoring } = source;
+  const { folder } = source;
   for (const cutShort of await backupsOf(folder, occasion, '.partial')) await rm(cutShort);
-  const older = await backupsOf(folder, occasion);
   const path = folder.path('backups', `${occasion}-${new Date().toISOString().replaceAll(':', '-')}.tar.gz`);
   await write(source, path);
-  const needed = restoring && (await realpath(restoring));
-  for (const old of older.slice(KEPT[occasion] - 1)) if ((await realpath(old)) !== needed) await rm(old);
   return path;
+}
+
+/** Removes the oldest of each kind. `keepBackup` must not, since one of them may be about to be restored. */
+export async function pruneBackups(folder: DataFolder, spared: string): Promise<void> {
+  for (const occasion of keysOf(KEPT))
+    for (const old of (await backupsOf(folder, occasion)).slice(KEPT[occasion]))
+      if ((await realpath(old)) !== (await realpath(spared))) await rm(old);
 }
 
 /** When the newest of these kinds was made, or 0. */
@@ -62,7 +66,7 @@ export function backupSchedule(
     if (now < pausedUntil) return;
     try {
       const occasion = await occasionDue(source, now);
-      if (occasion) await keepBackup(source, occasion, write);
+      if (occasion) await pruneBackups(source.folder, await keepBackup(source, occasion, write));
       await rm(source.folder.path(BACKUP_FAILURE), { force: true });
     } catch (error) {
       pausedUntil = now + PAUSE_AFTER_FAILURE_MS;
