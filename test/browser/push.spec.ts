@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { pushDueAlerts } from '../../apps/server/src/push/watch-alerts';
+import { watchAlerts } from '../../apps/server/src/push/watch-alerts';
 import { expect, notificationsOf, PHONE, tap, test, text } from '../support/browser-test';
 import { THREE_BLOCKS } from '../support/plans';
 import { startPushServices } from '../support/push-services';
@@ -33,7 +33,7 @@ test('a push shows with the app’s page closed, and a late shot gives one alert
 
   /** Hands the browser what the server has pushed, and returns the titles. */
   async function deliver() {
-    await pushDueAlerts(site.server.services);
+    await watchAlerts(site.server.services);
     await site.server.jobs.drain();
     const [pushes, registrationId] = [push.pushes.splice(0), await registered];
     for (const message of pushes)

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { lateAt } from '@shootday/core';
 import { PUBLIC_PUSH_SERVICES } from '@shootday/server';
-import { changeStaleAlerts } from '../../apps/server/src/push/change-alerts';
-import { pushDueAlerts } from '../../apps/server/src/push/watch-alerts';
+import { watchAlerts } from '../../apps/server/src/push/watch-alerts';
 import { HANG } from '../support/loopback';
 import { MEMBERS, THREE_BLOCKS } from '../support/plans';
 import { startPushServices } from '../support/push-services';
@@ -14,8 +13,7 @@ const test = base.extend({
     site.server.services.push = push.services;
     /** What has been pushed since it was last asked. */
     push.take = async () => {
-      await changeStaleAlerts(site.server.services);
-      await pushDueAlerts(site.server.services);
+      await watchAlerts(site.server.services);
       await site.server.jobs.drain();
       return push.pushes.splice(0).sort((a, b) => a.to.localeCompare(b.to));
     };
@@ -164,6 +162,16 @@ test('a sleeping phone’s own alert is moved or cancelled with its shot, and th
   expect(await push.take()).toEqual([]);
   await site.act('undo', { actionId: finish.id }, { by: 'ad' });
   await expect.poll(push.take).toMatchObject([{ title: '1B is running late', collapseId: `late/${next}` }]);
+});
+
+test('the watch looks again 5 s before an alert is due, and 2 s after', async ({ site, push }) => {
+  await push.register(site, 'ad');
+  const { shoot, id } = await rolling(site);
+  const dueAt = lateAt((await shoot.day()).shots.get(id));
+  const waits = [];
+  for (const seconds of [-60, -8, -5, 2])
+    waits.push(await watchAlerts({ ...site.server.services, clock: () => dueAt + seconds * 1000 }));
+  expect(waits).toEqual([10_000, 3000, 7000, 10_000]);
 });
 
 test('an alert that was held up is dropped once its shot is finished, and a deadline at risk is pushed once', async ({

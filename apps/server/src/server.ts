@@ -10,14 +10,13 @@ import { watchForBounces } from './mail/bounces';
 import { Printer } from './pdf/printer';
 import { lookUpComingDays } from './places/look-up-day';
 import { trimLogs } from './planning/trim-log';
-import { changeStaleAlerts } from './push/change-alerts';
-import { pushDueAlerts } from './push/watch-alerts';
+import { watchAlerts } from './push/watch-alerts';
 import type { App, ServerOptions, Services } from './services';
 import { WorkspaceLogs } from './sync/workspace-logs';
 import { listenForTexts, tellWorkspacesOfProvider } from './texts/start-up';
 
 /** They look for what no action announces. Each runs again after the milliseconds that it returns. */
-const WATCHES = [watchForBounces, lookUpComingDays, pushDueAlerts, changeStaleAlerts, listenForTexts];
+const WATCHES = [watchForBounces, lookUpComingDays, watchAlerts, listenForTexts];
 
 async function tidyUp(services: Services): Promise<number> {
   await trimLogs(services.database, services.clock());

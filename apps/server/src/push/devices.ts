@@ -1,6 +1,7 @@
 import { isSignedOut, type Member, type PushTarget } from '@shootday/core';
 import type { Database, PushDeviceDocument } from '../database/database';
 import type { Caller } from '../services';
+import type { WorkspaceLog } from '../sync/workspace-log';
 
 /** A device is one sign-in. It hears from the workspace that it last had open. */
 export async function registerDevice(
@@ -28,4 +29,16 @@ export async function devicesOf(
   return devices.filter(({ memberId, signIn }) =>
     members.some((member) => member.id === memberId && !isSignedOut(member, signIn)),
   );
+}
+
+/** Where a device takes its pushes, and its member, if they are still signed in to this workspace. */
+export async function findDevice(
+  { pushDevices }: Database,
+  workspaceLog: WorkspaceLog,
+  deviceId: string,
+): Promise<PushTarget & { member?: Member }> {
+  const device = await pushDevices.findOne({ _id: deviceId });
+  const member = (await workspaceLog.workspace()).members.get(device?.memberId);
+  const isSignedIn = member && device?.workspaceId === workspaceLog.workspaceId && !isSignedOut(member, device.signIn);
+  return { ...device?.target, member: isSignedIn ? member : undefined };
 }

@@ -1,4 +1,4 @@
-import { type AlertChange, isLateAlert, jobKind, jobOf, MINUTE } from '@shootday/core';
+import { type AlertChange, jobKind, jobOf, MINUTE } from '@shootday/core';
 import { z } from 'zod';
 import { DeliveryFailure } from '../deliveries/delivery-failure';
 import { callProvider } from '../deliveries/provider-http';
@@ -44,10 +44,10 @@ async function check({ database }: Services, expoToken: string, ticket: z.infer<
 function contentOf(message: ExpoPush['message']): object {
   // Apple forbids high priority for a push that shows nothing, and Google demotes an app that sends many.
   if ('change' in message) return { data: message, _contentAvailable: true, priority: 'normal' };
-  const { id, title, body, path } = message;
+  const { id, title, body, path, scheduledAhead } = message;
   // On iOS this takes the place of the phone's own alert, as `tag` does on Android. Notices must not have one: Google
   // keeps only four such pushes for a phone with no signal.
-  const collapseId = isLateAlert(message) ? id : undefined;
+  const collapseId = scheduledAhead ? id : undefined;
   // With no `sound`, iOS stays quiet. On Android the app's channel does that.
   return { title, body, data: { path }, priority: 'high', tag: id, collapseId, channelId: 'silent' };
 }

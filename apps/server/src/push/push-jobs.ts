@@ -6,7 +6,6 @@ import {
   clockIn,
   type DeliveryKind,
   HOUR,
-  isSignedOut,
   jobOf,
   type Member,
   MINUTE,
@@ -31,7 +30,7 @@ import type { Services } from '../services';
 import { nextDayOf } from '../shoots/next-day';
 import type { WorkspaceLog } from '../sync/workspace-log';
 import { claim, claimId, release } from './claims';
-import { devicesOf } from './devices';
+import { devicesOf, findDevice } from './devices';
 import type { Push } from './push-services';
 
 type About = { noticeId: string } | { shootId: string };
@@ -136,9 +135,8 @@ export function pushJobs(services: Services): JobHandler[] {
 
   async function prepare(job: PushJob, workspaceLog: WorkspaceLog): Promise<(Push & PushTarget) | undefined> {
     const { deviceId, key } = job;
-    const device = await database.pushDevices.findOne({ _id: deviceId, workspaceId: workspaceLog.workspaceId });
-    const member = (await workspaceLog.workspace()).members.get(device?.memberId);
-    if (!device || !member || isSignedOut(member, device.signIn)) return undefined;
+    const { member, ...target } = await findDevice(database, workspaceLog, deviceId);
+    if (!member) return undefined;
     const due = await messageFor(services, workspaceLog, member, job);
     if (!due) {
       // A shot that was extended just in time may run late again.
@@ -146,9 +144,9 @@ export function pushJobs(services: Services): JobHandler[] {
       return undefined;
     }
     if ((await claim(database, deviceId, key, 'server')) === 'device') return undefined;
-    const [{ id, title, body, path }, ttl] = due;
-    const message = { id, title: title.slice(0, MAX_TITLE), body: body.slice(0, MAX_BODY), path };
-    return { ...device.target, deviceId, message, ttlSeconds: Math.ceil(ttl / SECOND) };
+    const [{ id, title, body, path, scheduledAhead }, ttl] = due;
+    const message = { id, title: title.slice(0, MAX_TITLE), body: body.slice(0, MAX_BODY), path, scheduledAhead };
+    return { ...target, deviceId, message, ttlSeconds: Math.ceil(ttl / SECOND) };
   }
 
   /** While a push is held up, the app may show the message itself. */

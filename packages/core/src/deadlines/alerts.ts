@@ -13,14 +13,12 @@ export interface Alert extends PhoneMessage {
 
 type Watched = Parameters<typeof outlook>[0];
 
-const LATE = 'late/';
-export const isLateAlert = ({ id }: Pick<PhoneMessage, 'id'>): boolean => id.startsWith(LATE);
-
 function lateAlerts({ shoot, shots }: Day): Alert[] {
   return shots.where('status', 'rolling').map((shot) => ({
-    id: LATE + shot.id,
+    id: `late/${shot.id}`,
     shootId: shoot.id,
     dueAt: lateAt(shot) ?? 0,
+    scheduledAhead: true,
     title: `${isolate(shot.label)} is running late`,
     body: `It has used its ${formatMinutes(allowedMinutes(shot))} on ${shoot.title}.`,
     path: `shoots/${shoot.id}/${shoot.type === 'production' ? 'on-set' : `blocks/${shot.blockId}`}`,

@@ -9,6 +9,8 @@ export interface PhoneMessage {
   body: string;
   /** The screen that a tap opens, as a path within the app. */
   path: string;
+  /** Its time is known beforehand, so a native app may have scheduled it too. */
+  scheduledAhead?: true;
 }
 
 function base64UrlOf(bytes: number): z.ZodString {
