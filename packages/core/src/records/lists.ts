@@ -21,23 +21,21 @@ export function sortBy<T>(items: readonly T[], ...keys: SortKey<T>[]): T[] {
   });
 }
 
+function addToGroup<T, K>(groups: Map<K, T[]>, key: K, item: T): void {
+  if (!groups.get(key)?.push(item)) groups.set(key, [item]);
+}
+
 /** Groups in the order that their keys first appear. Neither Node 20 nor Hermes has `Map.groupBy`. */
 export function groupBy<T, K>(items: Iterable<T>, keyOf: (item: T) => K): Map<K, T[]> {
   const groups = new Map<K, T[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
+  for (const item of items) addToGroup(groups, keyOf(item), item);
   return groups;
 }
 
 /** Likewise, for items that may each be in several groups. */
 export function groupByEach<T, K>(items: Iterable<T>, groupsOf: (item: T) => Iterable<K>): Map<K, T[]> {
   const groups = new Map<K, T[]>();
-  for (const item of items)
-    for (const key of new Set(groupsOf(item))) if (!groups.get(key)?.push(item)) groups.set(key, [item]);
+  for (const item of items) for (const key of new Set(groupsOf(item))) addToGroup(groups, key, item);
   return groups;
 }
 
