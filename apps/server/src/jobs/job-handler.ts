@@ -1,6 +1,7 @@
-import type { DeliveryState, Job, JobKind } from '@shootday/core';
+import type { DeliveryState, JobKind } from '@shootday/core';
 import type { JobDocument } from '../database/database';
 import type { WorkspaceLog } from '../sync/workspace-log';
+import type { NewJob } from './job-document';
 
 export interface DeliveryOutcome extends DeliveryState {
   /** Where it went, if it left the server. A failure with this set was reported later, as a bounce is. */
@@ -29,7 +30,7 @@ export interface JobHandler<Payload = never> {
 
 export interface JobQueue {
   /** For work that follows from no action. A job is left out if one with its `_id` is waiting. */
-  enqueue(workspaceId: string, jobs: readonly (Job & { _id?: string })[], delay?: number): Promise<void>;
+  enqueue(workspaceId: string, jobs: readonly NewJob[], delay?: number): Promise<void>;
   handlerOf(kind: string): JobHandler | undefined;
 }
 

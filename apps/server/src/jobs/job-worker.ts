@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { type Job, MINUTE, messageOf, Refusal, SECOND } from '@shootday/core';
 import type { JobDocument } from '../database/database';
 import { DeliveryFailure, ignoreIfFinal, isFinal, MAX_REASON_LENGTH } from '../deliveries/delivery-failure';
 import type { Services } from '../services';
 import { givingWay } from './giving-way';
+import { jobDocument, type NewJob } from './job-document';
 import type { JobHandler, JobQueue } from './job-handler';
 import { JobLane } from './job-lane';
 
@@ -57,16 +57,13 @@ export class JobWorker implements JobQueue {
     return this.handlers.get(kind);
   }
 
-  async enqueue(workspaceId: string, jobs: readonly (Job & { _id?: string })[], delay = 0): Promise<void> {
+  async enqueue(workspaceId: string, jobs: readonly NewJob[], delay = 0): Promise<void> {
     if (jobs.length === 0) return;
     const dueAt = new Date(this.services.clock() + delay);
+    const documents = jobs.map((job, position) => jobDocument(workspaceId, job, dueAt, position));
     await this.services.database.jobs.bulkWrite(
-      jobs.map(({ _id = randomUUID(), ...job }, position) => ({
-        updateOne: {
-          filter: { _id },
-          update: { $setOnInsert: { ...job, workspaceId, dueAt, position, attempts: 0 } },
-          upsert: true,
-        },
+      documents.map(({ _id, ...job }) => ({
+        updateOne: { filter: { _id }, update: { $setOnInsert: job }, upsert: true },
       })),
     );
     this.wake();

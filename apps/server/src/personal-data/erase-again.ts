@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { jobKind, jobOf, type PersonalRecord } from '@shootday/core';
 import type { Database } from '../database/database';
+import { jobDocument } from '../jobs/job-document';
 import { handleJob, type JobHandler } from '../jobs/job-handler';
 import type { Services } from '../services';
 import { erasePersonalData } from './erase';
@@ -25,14 +26,7 @@ export async function rememberErasure(
 export async function queueErasuresSince({ counters, erasures, jobs }: Database, madeAt: Date): Promise<void> {
   const restored = { workspaceId: { $in: await counters.distinct('workspaceId') }, at: { $gte: madeAt } };
   for await (const { workspaceId, records } of erasures.find(restored))
-    await jobs.insertOne({
-      ...jobOf(eraseAgainJob, { records }),
-      _id: randomUUID(),
-      workspaceId,
-      dueAt: new Date(0),
-      attempts: 0,
-      position: 0,
-    });
+    await jobs.insertOne(jobDocument(workspaceId, jobOf(eraseAgainJob, { records }), new Date(0)));
 }
 
 export function eraseAgain(services: Services): JobHandler {

@@ -27,7 +27,8 @@ import {
   type World,
   withEmptyAs,
 } from '@shootday/core';
-import type { JobDocument, LogDocument } from '../database/database';
+import type { LogDocument } from '../database/database';
+import { jobDocument } from '../jobs/job-document';
 import { PAUSED } from '../jobs/paused-mail';
 import type { CachedScope } from './cached-scope';
 import type { FirstOrder } from './first-order';
@@ -176,7 +177,7 @@ export class Group {
     const { status, refusal, changes, notices, jobs } = outcome;
     const subjects = this.subjects(action, outcome);
     // An erasure's trace would hold all that it took away.
-    const trace = action.type.startsWith('person.erase') ? undefined : outcome.trace;
+    const trace = outcome.erases ? undefined : outcome.trace;
     const untraced = trace ? [] : changes.map(toFieldChange);
     const { workspaceId, epoch, now } = this.start;
     const scopes = new Set<string>();
@@ -194,12 +195,12 @@ export class Group {
       untraced.push({ ...inOutbox, id: notice.id, before: {}, after: withEmptyAs(null, notice) });
       scopes.add(outboxOf(notice.memberId));
     }
-    const jobDocuments = jobs.map((job, index): JobDocument => {
+    const jobDocuments = jobs.map((job, index) => {
       // An action from before a restore may have sent its mail already.
       const dueAt =
         LANES_PAUSED_BY_RESTORE.includes(job.lane) && toMs(action.at) < Number(epoch) ? PAUSED : new Date(now);
       const _id = documentId(workspaceId, `${this.version}`, `${index}`);
-      return { ...job, _id, workspaceId, dueAt, attempts: 0, position: index };
+      return jobDocument(workspaceId, { ...job, _id }, dueAt, index);
     });
 
     for (const actionId of trace?.undoes ?? []) this.undone.add(actionId);

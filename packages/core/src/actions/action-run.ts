@@ -47,6 +47,7 @@ export class ActionRun {
   final = false;
   undoWith: Step | undefined;
   announced = false;
+  erases = false;
   undoes: string[] = [];
   jobs: Job[] = [];
   notices: Notice[] = [];
@@ -88,6 +89,7 @@ export class ActionRun {
     if (outermost && rules.undoWith) this.undoWith = { ...rules.undoWith(args), shootId: action.shootId };
     if (rules.final) this.final = true;
     if (rules.announced) this.announced = true;
+    if (rules.erases) this.erases = true;
     if (rules.seen && args.was) refuseConflict(args.was as Values, rules.seen(state, args), rules.wants?.(args));
     else if (rules.seen && this.options.onDevice) action.args.was = withEmptyAs(null, rules.seen(state, args));
 
@@ -178,7 +180,7 @@ export class ActionRun {
 
   private runTriggers(actionContext: ActionContext, last: boolean): void {
     const undone = this.undoes.flatMap((actionId) => this.world.trace(actionId) ?? []);
-    const context = { announced: this.announced, undone, ...actionContext };
+    const context = { announced: this.announced, erases: this.erases, undone, ...actionContext };
     this.writer.isTrigger = true;
     try {
       for (const trigger of this.model.triggers) {

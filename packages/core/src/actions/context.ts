@@ -30,6 +30,7 @@ export interface Outcome {
   refusal?: Refusal;
   /** Present when it was applied. */
   trace?: Trace;
+  erases?: boolean;
   changes: Change[];
   jobs: Job[];
   notices: ModelTypes['notice'][];

@@ -24,6 +24,8 @@ export interface ActionRules<Type extends string, Schema extends z.ZodType, Stat
   observed?(state: State, args: z.output<Schema>, context: ActionContext): Values;
   /** Those whom it concerns are told, even before the day. */
   announced?: boolean;
+  /** It erases a person's data, so the log keeps no trace of it. */
+  erases?: boolean;
   /** It cannot be undone: it sends mail, decides money, signs or locks. */
   final?: boolean;
   /** An action that undoes it, where restoring its fields would not be enough. */

@@ -9,6 +9,8 @@ export type ChangeIn<C extends CollectionName> = {
 export interface TriggerContext extends ActionContext {
   /** The action, or the one that it undoes, is meant to tell those whom it concerns. */
   readonly announced: boolean;
+  /** The action erases a person's data. */
+  readonly erases: boolean;
   /** What the action takes back. */
   readonly undone: readonly Trace[];
 }

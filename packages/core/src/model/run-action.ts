@@ -18,6 +18,7 @@ export function runAction(world: World, action: Envelope, options: RunOptions): 
     status,
     refusal,
     summary: run.summary ?? fieldLabel(action.type.replace('.', ' ')),
+    erases: run.erases,
     changes: run.keep(),
     jobs: [...run.jobs, ...pushNotices(run.notices)],
     notices: run.notices,

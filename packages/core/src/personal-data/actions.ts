@@ -141,6 +141,7 @@ export const eraseFromDay = defineSystemAction({
   // A removed shoot still holds its records.
   missingShoot: 'creates',
   args: Erasures,
+  erases: true,
   describe: () => 'Erase a person’s data',
   apply: (day, { records }, context) => eraseOnDay(day, records, context),
 });
@@ -163,6 +164,7 @@ export const eraseFromWorkspace = defineWorkspaceAction({
   type: 'person.eraseFromWorkspace',
   allowed: ['system'],
   args: Erasures,
+  erases: true,
   describe: () => 'Erase a person’s data',
   apply(workspace, { records }, context) {
     const { now, project: projectOf, day: dayOf } = context;

@@ -1,4 +1,3 @@
-import { ON_SITE_CONTACT_FIELDS } from '../people/identifiers';
 import { deriveId } from '../records/ids';
 import { defined, pick } from '../records/lists';
 import { orderAfter } from '../records/order';
@@ -27,13 +26,10 @@ function match(within: DayInProject, location: Location): ProjectLocation | unde
   return pairUp<Location, ProjectLocation>([location], free, ways).get(location);
 }
 
-/** The server changes an on-site contact for no other reason. */
-function isErasure({ context }: DayInProject, changed: Partial<LocationFields>): boolean {
-  return context.actor.role === 'system' && ON_SITE_CONTACT_FIELDS.some((field) => field in changed);
-}
-
 /** A location that is typed into a day is found or made in the project, and a correction reaches the project's. */
 export const linkLocations = defineDayInProjectTrigger(['locations'], (within, changes) => {
+  // An erasure reaches locked days, which may hold an earlier contact than the project, or a location that it has removed.
+  if (within.context.erases) return;
   const {
     day,
     project: { projectLocations },
@@ -42,8 +38,6 @@ export const linkLocations = defineDayInProjectTrigger(['locations'], (within, c
     const [before, location] = [unlessRemoved(change.before), unlessRemoved(change.after)];
     if (!location) continue;
     const changed = before && changedValues(pick(before, FIELDS), pick(location, FIELDS));
-    // A locked day may hold an earlier contact than the project, or a location that the project has removed.
-    if (changed && isErasure(within, changed)) continue;
     const linked = projectLocations.get(location.projectLocationId);
     if (linked && changed) {
       projectLocations.update(linked.id, changed);
