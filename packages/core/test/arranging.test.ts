@@ -399,3 +399,21 @@ test.each(['cost', 'change'])(
     expect([lockedRecords(), openDays(), owed()]).toEqual([lockedBefore, openBefore, ['11', '4']]);
   },
 );
+
+test('a tap on set tells the project how far the day has got, and does not log its outline again', () => {
+  const shoot = rehearseShortFilm().days[1];
+  const progress = () => shoot.project.projectDays.get(shoot.id).progress;
+  const blocks = workBlocks(shoot.day);
+  const [first, second] = blocks.filter(({ sceneId }) => sceneId);
+  const start = shoot.act('block.start', { id: first.id }, { at: '07:30' });
+  const before = progress();
+  const next = shoot.act('block.start', { id: second.id }, { at: '09:00' });
+  expect(progress()).toEqual({
+    blocksPast: blocks.indexOf(second) + 1,
+    skippedIds: [],
+    running: { id: second.id, actualStart: shoot.time('09:00') },
+  });
+  expect(JSON.stringify([start.trace, next.trace])).not.toContain('plannedStart');
+  shoot.act('undo', { actionId: next.actionId });
+  expect(progress()).toEqual(before);
+});

@@ -3,12 +3,11 @@ import type { DayOutline, OutlineBlock } from '../projects/day-outline';
 import type { ProjectDay } from '../projects/project';
 import type { Project } from '../records/scopes';
 import { type Scene, sceneName } from '../scenes/scene';
-import { BLOCK_TYPE_LABELS, type Block, isRunning, isUntouched } from '../schedule/block';
+import { BLOCK_TYPE_LABELS, type Block } from '../schedule/block';
 import { moveMinutesOf } from './board';
 import { type Hours, hoursOn } from './hours';
 import { type Light, lightNeeded, type Sun, sunsOn, twilightOf } from './light';
 import { inMinutes, NEVER } from './minutes';
-import { firstAhead } from './under-way';
 
 const USUAL_MINUTES_TO_LUNCH = 6 * 60;
 const NO_OUTLINE: DayOutline = { blocks: [], people: [], ageBands: [] };
@@ -81,10 +80,10 @@ function crewCallOf({ start, outline }: Pick<ProjectDay, 'start' | 'outline'>): 
 
 export function constraintsOf(
   project: Project,
-  day: Pick<ProjectDay, 'date' | 'timeZone' | 'wrapTime' | 'start' | 'outline'>,
+  day: Pick<ProjectDay, 'date' | 'timeZone' | 'wrapTime' | 'start' | 'outline' | 'progress'>,
   nextDay?: ProjectDay,
 ): DayConstraints {
-  const { outline = NO_OUTLINE } = day;
+  const { outline = NO_OUTLINE, progress } = day;
   const { blocks, firstMealMinutes, nextMealMinutes, graceMinutes = 0, restMinutes } = outline;
   const calls = new Map(
     outline.calls?.map(({ personId, onSetTime }) => [
@@ -116,11 +115,11 @@ export function constraintsOf(
     };
   }
 
-  const past = blocks.slice(0, firstAhead(blocks));
+  const past = blocks.slice(0, progress?.blocksPast ?? 0);
   const ahead = blocks.slice(past.length).map(itemOf);
   const lastBegun = past.filter(({ sceneId }) => sceneId).pop();
   const hasMoved = past.slice(lastBegun && past.indexOf(lastBegun)).some(({ type }) => type === 'travel');
-  const running = past.find(isRunning);
+  const running = past.find(({ id }) => id === progress?.running?.id);
   // Travel before the day's first scene is no company move.
   const followsAScene = (index: number): boolean => !!lastBegun || ahead.slice(0, index).some(({ isScene }) => isScene);
   for (const [index, item] of ahead.entries()) {
@@ -139,8 +138,8 @@ export function constraintsOf(
     usualSun: usual,
     suns: [...new Set([usual, ...byPlace.values()])],
     place: hasMoved ? undefined : project.scenes.get(lastBegun?.sceneId)?.locationId,
-    running: running && itemOf({ ...running, plannedStart: running.actualStart ?? running.plannedStart }),
-    skipped: past.filter((block) => block.sceneId && isUntouched(block)).map(itemOf),
+    running: running && itemOf({ ...running, plannedStart: progress?.running?.actualStart ?? running.plannedStart }),
+    skipped: past.filter(({ id }) => progress?.skippedIds.includes(id)).map(itemOf),
     ahead,
     travels: ahead.filter(({ type, fixed }, index) => type === 'travel' && !fixed && followsAScene(index)),
     hours,

@@ -1,4 +1,4 @@
-import { outlineOf } from '../projects/day-outline';
+import { dayProgressOf, outlineOf } from '../projects/day-outline';
 import { sortBy } from '../records/lists';
 import type { Project } from '../records/scopes';
 import type { MutableDay } from '../records/working-copy';
@@ -16,7 +16,12 @@ export function startsOf(layout: Layout): Starts {
 export function layOut(day: MutableDay, project: Project, sceneIds: readonly string[]): void {
   const [first] = workBlocks(day);
   if (!first) return;
-  const constraints = constraintsOf(project, { ...day.shoot, start: first.plannedStart, outline: outlineOf(day) });
+  const constraints = constraintsOf(project, {
+    ...day.shoot,
+    start: first.plannedStart,
+    outline: outlineOf(day),
+    progress: dayProgressOf(day),
+  });
   const scenes = sortBy(constraints.ahead.filter(isMovableScene), ({ id }) => {
     const position = sceneIds.indexOf(day.blocks.get(id)?.sceneId ?? '');
     return position < 0 ? sceneIds.length : position;

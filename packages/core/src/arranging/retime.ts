@@ -2,10 +2,9 @@ import { sortBy } from '../records/lists';
 import type { MutableDay } from '../records/working-copy';
 import { type Block, isUntouched, plannedEnd } from '../schedule/block';
 import { placeOf } from '../schedule/place';
-import { workBlocks } from '../schedule/running-order';
+import { firstAhead, workBlocks } from '../schedule/running-order';
 import type { Location } from '../shoots/location';
 import { laterOf } from '../time';
-import { firstAhead } from './under-way';
 
 /** `id` is a block's, or a scene's. */
 export type Starts = { id: string; start: string }[];

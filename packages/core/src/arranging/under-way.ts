@@ -1,15 +1,9 @@
 import type { ProjectDay } from '../projects/project';
 import { sum } from '../records/lists';
 import type { Project } from '../records/scopes';
-import { type Block, isUntouched } from '../schedule/block';
 import { minutesBetween, toMs } from '../time';
 import { isAvailable } from './availability';
 import type { BoardDay, BoardStrip } from './board';
-
-/** The index after the last block that has started or ended. */
-export function firstAhead(blocks: readonly Pick<Block, 'actualStart' | 'actualEnd'>[]): number {
-  return blocks.map(isUntouched).lastIndexOf(false) + 1;
-}
 
 /** Live, or past the call that was sent, though no tap has come from the set. */
 export function isUnderWay({ status, sent, start, wrapTime }: ProjectDay, now: number): boolean {

@@ -5,11 +5,11 @@ import { minorsLimit } from '../deadlines/list-deadlines';
 import { rulesOf } from '../deadlines/presets';
 import { Limits } from '../deadlines/rules';
 import { Id, Instant, Minutes } from '../records/fields';
-import { defined, pick, sortBy } from '../records/lists';
+import { defined, idsOf, pick, sortBy } from '../records/lists';
 import { memoize } from '../records/memoize';
 import type { Day } from '../records/scopes';
-import { Block } from '../schedule/block';
-import { workBlocks } from '../schedule/running-order';
+import { Block, isRunning, isUntouched } from '../schedule/block';
+import { firstAhead, workBlocks } from '../schedule/running-order';
 import { toIso } from '../time';
 
 const OutlineBlock = Block.pick({
@@ -20,13 +20,15 @@ const OutlineBlock = Block.pick({
   plannedMinutes: true,
   fixed: true,
   mustEndBy: true,
-  actualStart: true,
-  actualEnd: true,
 });
 export type OutlineBlock = z.infer<typeof OutlineBlock>;
 const BLOCK_FIELDS = OutlineBlock.keyof().options;
 // A change to one block outlines the whole day again.
 const outlineBlock = memoize((block: Block) => defined(pick(block, BLOCK_FIELDS)));
+
+export function changesOutline(before: Block | undefined, after: Block): boolean {
+  return [...BLOCK_FIELDS, 'order' as const, 'removed' as const].some((field) => before?.[field] !== after[field]);
+}
 
 const OutlineLimits = Limits.pick({
   ageBands: true,
@@ -100,4 +102,26 @@ export function outlineOf(day: Day): DayOutline {
         onSetTime: followsSchedule ? onSetTime : callTime,
       })),
   } as DayOutline;
+}
+
+/** How far a day has got. It is kept beside the outline, so that a tap on set does not write all of that again. */
+export const DayProgress = z.object({
+  /** How many blocks it has begun or gone past. */
+  blocksPast: z.int(),
+  /** Those of them that are scenes which nobody started. */
+  skippedIds: z.array(Id),
+  running: Block.pick({ id: true, actualStart: true }).optional(),
+});
+type DayProgress = z.infer<typeof DayProgress>;
+
+export function dayProgressOf(day: Day): DayProgress | undefined {
+  const blocks = workBlocks(day);
+  const past = blocks.slice(0, firstAhead(blocks));
+  if (past.length === 0) return undefined;
+  const running = past.find(isRunning);
+  return {
+    blocksPast: past.length,
+    skippedIds: idsOf(past.filter((block) => block.sceneId && isUntouched(block))),
+    ...(running && { running: pick(running, ['id', 'actualStart']) }),
+  };
 }

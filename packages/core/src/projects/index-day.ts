@@ -13,7 +13,7 @@ import { workBlocks } from '../schedule/running-order';
 import { fold } from '../text';
 import { minutesBetween } from '../time';
 import { partsOf, scenesWith } from './casting';
-import { isOutlined, outlineOf } from './day-outline';
+import { changesOutline, dayProgressOf, isOutlined, outlineOf } from './day-outline';
 import { type DayInProject, defineDayInProjectTrigger, unlessRemoved } from './in-project';
 import { dropUnneeded } from './show-on-day';
 
@@ -138,7 +138,7 @@ function indexShoot({ day, project }: DayInProject): void {
     start,
     room: shoot.type === 'event' ? 0 : minutesBetween(start, shoot.wrapTime) - plannedMinutesOf(others),
     moves: others.filter(({ type }) => type === 'travel').length,
-    outline: shoot.type === 'event' ? undefined : outlineOf(day),
+    ...(shoot.type !== 'event' && { outline: outlineOf(day), progress: dayProgressOf(day) }),
   });
 }
 
@@ -185,12 +185,16 @@ function changesShoot(
   { day }: DayInProject,
   { collection, before, after }: ChangeIn<(typeof INDEXED)[number]>,
 ): boolean {
+  if (collection === 'blocks') return changesOutline(before, after);
   if (collection === 'bookings') return isOutlined(day, after) || isOutlined(day, before);
   if (collection !== 'callsheetSends') return collection !== 'shots';
   return (!before || before.removed !== after.removed) && isOutlined(day, day.bookings.get(after.bookingId));
 }
 
 export const indexDay = defineDayInProjectTrigger(INDEXED, (within, changes) => {
+  const { day, project } = within;
   for (const change of changes) index(within, change);
   if (changes.some((change) => changesShoot(within, change))) indexShoot(within);
+  else if (changes.some(({ collection }) => collection === 'blocks') && project.projectDays.get(day.shoot.id)?.outline)
+    project.projectDays.update(day.shoot.id, { progress: dayProgressOf(day) });
 });

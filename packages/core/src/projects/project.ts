@@ -19,7 +19,7 @@ import type { Rows } from '../records/table';
 import { Billing, Shoot } from '../shoots/shoot';
 import { count, line } from '../text';
 import { dateIn, formatDate, type Moment } from '../time';
-import { DayOutline } from './day-outline';
+import { DayOutline, DayProgress } from './day-outline';
 
 export const ProjectFields = z.object({ name: Name });
 
@@ -111,8 +111,9 @@ export const ProjectDay = Shoot.pick({
   room: z.int(),
   /** How many of those blocks are company moves. */
   moves: z.int(),
-  /** An event has none, since it takes no scenes. */
+  /** An event has neither, since it takes no scenes. */
   outline: DayOutline.optional(),
+  progress: DayProgress.optional(),
 });
 export type ProjectDay = z.infer<typeof ProjectDay>;
 

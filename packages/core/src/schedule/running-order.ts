@@ -1,7 +1,7 @@
 import { sortBy } from '../records/lists';
 import { memoize } from '../records/memoize';
 import type { Day } from '../records/scopes';
-import { type Block, isRunning } from './block';
+import { type Block, isRunning, isUntouched } from './block';
 import { isUnfinished, type Shot } from './shot';
 
 const inOrder = memoize((blocks: readonly Block[]) =>
@@ -16,6 +16,11 @@ export function orderedBlocks(day: Day): Block[] {
 /** The blocks before wrap, in running order. */
 export function workBlocks(day: Day): Block[] {
   return orderedBlocks(day).filter(({ type }) => type !== 'wrap');
+}
+
+/** The index after the last block that has started or ended. */
+export function firstAhead(blocks: readonly Block[]): number {
+  return blocks.map(isUntouched).lastIndexOf(false) + 1;
 }
 
 export function runningBlock(day: Day): Block | undefined {
