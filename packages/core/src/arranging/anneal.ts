@@ -140,10 +140,8 @@ class Annealer {
     const { tally, neighbourhood, orders } = this;
     if (!work.every((index) => neighbourhood.allows(index, day))) return false;
     for (const index of work) tally.put(index, day);
-    tally.recount();
     if (tally.excess === 0 && orders.excess(effort) === 0) return true;
     for (const index of work) tally.put(index, NO_DAY);
-    tally.recount();
     return false;
   }
 

@@ -1,7 +1,9 @@
 import { peopleIn } from '../projects/casting';
 import type { DayOutline, OutlineBlock } from '../projects/day-outline';
 import type { ProjectDay } from '../projects/project';
+import { memoize } from '../records/memoize';
 import type { Project } from '../records/scopes';
+import type { ProjectLocation } from '../scenes/project-location';
 import { type Scene, sceneName } from '../scenes/scene';
 import { BLOCK_TYPE_LABELS, type Block } from '../schedule/block';
 import { moveMinutesOf } from './board';
@@ -30,8 +32,8 @@ export interface Item {
   fixed: boolean;
   mustEndBy: number;
   endsBySunset: boolean;
-  /** The project's location. A scene with none is shot wherever the company is. */
-  place: string | undefined;
+  /** A scene with none is shot wherever the company is. */
+  place: ProjectLocation | undefined;
   sun: Sun | undefined;
   light: Light | undefined;
   twilight: number;
@@ -58,7 +60,7 @@ export interface DayConstraints {
   usualSun: Sun;
   suns: Sun[];
   /** Where the company is at `start`. */
-  place: string | undefined;
+  place: ProjectLocation | undefined;
   running: Item | undefined;
   /** Scenes that the day has gone past without starting them. */
   skipped: Item[];
@@ -71,8 +73,16 @@ export interface DayConstraints {
 }
 
 export const isLunch = ({ type }: Pick<Block, 'type'>): boolean => type === 'lunch';
-export const needsPerson = ({ people }: Item, hours: Hours): boolean => people.length > 0 && people.includes(hours);
+// The search asks this more than anything, and `includes` is slower.
+export const needsPerson = ({ people }: Item, hours: Hours): boolean => people.some((each) => each === hours);
 export const isMovableScene = ({ isScene, fixed }: Item): boolean => isScene && !fixed;
+
+// The search asks this of every scene for every day.
+const headingOf = memoize((scene: Scene) => ({
+  name: sceneName(scene),
+  light: lightNeeded(scene),
+  twilight: twilightOf(scene),
+}));
 
 function crewCallOf({ start, outline }: Pick<ProjectDay, 'start' | 'outline'>): number {
   return inMinutes(outline?.blocks.find(({ type }) => type === 'crew_call')?.plannedStart ?? start);
@@ -96,9 +106,10 @@ export function constraintsOf(
   function itemOf({ id, type, sceneId, plannedStart, plannedMinutes, fixed, mustEndBy }: OutlineBlock): Item {
     const scene = project.scenes.get(sceneId);
     const personIds = scene && hours.size + calls.size > 0 ? peopleIn(project, scene) : [];
+    const { name = BLOCK_TYPE_LABELS[type], light, twilight = 0 } = scene ? headingOf(scene) : {};
     return {
       id,
-      name: scene ? sceneName(scene) : BLOCK_TYPE_LABELS[type],
+      name,
       type,
       isScene: sceneId !== undefined,
       minutes: plannedMinutes,
@@ -106,12 +117,12 @@ export function constraintsOf(
       fixed: fixed === true,
       mustEndBy: mustEndBy ? inMinutes(mustEndBy) : NEVER,
       endsBySunset: scene?.endsBySunset === true,
-      place: scene?.locationId,
+      place: project.projectLocations.get(scene?.locationId),
       sun: byPlace.get(scene?.locationId),
-      light: scene && lightNeeded(scene),
-      twilight: scene ? twilightOf(scene) : 0,
-      people: personIds.flatMap((personId) => hours.get(personId) ?? []),
-      calls: personIds.flatMap((personId) => calls.get(personId) ?? []),
+      light,
+      twilight,
+      people: personIds.map((personId) => hours.get(personId)).filter((each) => each !== undefined),
+      calls: personIds.map((personId) => calls.get(personId)).filter((each) => each !== undefined),
     };
   }
 
@@ -137,7 +148,7 @@ export function constraintsOf(
     moveMinutes: moveMinutesOf(project),
     usualSun: usual,
     suns: [...new Set([usual, ...byPlace.values()])],
-    place: hasMoved ? undefined : project.scenes.get(lastBegun?.sceneId)?.locationId,
+    place: hasMoved ? undefined : project.projectLocations.get(project.scenes.get(lastBegun?.sceneId)?.locationId),
     running: running && itemOf({ ...running, plannedStart: progress?.running?.actualStart ?? running.plannedStart }),
     skipped: past.filter(({ id }) => progress?.skippedIds.includes(id)).map(itemOf),
     ahead,

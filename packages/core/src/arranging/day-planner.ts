@@ -11,6 +11,8 @@ import { append, type Layout, slotsOf, Timeline } from './timeline';
 /** Sort weights: a positive one puts a scene later in its day, and a negative one earlier. Dawn is minus `dusk`. */
 const LATENESS = { limitedHours: -2, daylight: -1, dusk: 10, darkness: 100 };
 
+const byLocation = (work: readonly Work[]): Work[][] => [...groupBy(work, ({ location }) => location).values()];
+
 /** Some work, laid out on a day. */
 interface DayPlan {
   layout: Layout;
@@ -143,24 +145,32 @@ export class DayPlanner {
    */
   private inPreferredOrder(work: readonly Work[]): Item[] {
     const isNew = ({ day }: Work): boolean => day !== this.at;
+    const keepsOrder = isCalled(this.day.day) || this.constraints.ahead.some(({ setup }) => setup);
+    let ordered = work;
+    if (work.some(isNew))
+      ordered = keepsOrder
+        ? byLocation([...work.filter((each) => !isNew(each)), ...this.byLateness(work.filter(isNew))]).flat()
+        : this.byLateness(work);
+    return ordered.map((each) => this.itemOf(each)).filter((item): item is Item => item?.fixed === false);
+  }
+
+  private byLateness(work: readonly Work[]): Work[] {
     const lateness = (each: Work): number => {
       if (each.light === 'darkness') return LATENESS.darkness;
-      const need = this.itemOf(each)?.people.length ? 'limitedHours' : each.light;
-      return each.twilight * LATENESS.dusk + (need ? LATENESS[need] : 0);
+      const need = this.itemOf(each)?.people.length ? LATENESS.limitedHours : each.light ? LATENESS.daylight : 0;
+      return each.twilight * LATENESS.dusk + need;
     };
-    const byLocation = (some: readonly Work[]): Work[][] => [...groupBy(some, ({ location }) => location).values()];
-    const keepsOrder = isCalled(this.day.day) || this.constraints.ahead.some(({ setup }) => setup);
-    const first = keepsOrder ? work.filter((each) => !isNew(each)) : [];
-    const locations = byLocation(work.filter((each) => !first.includes(each)));
-    const rest = sortBy(locations, (there) => sum(there, lateness)).flatMap((there) =>
-      sortBy(
-        there,
-        lateness,
-        ({ strip }) => strip.scene.title ?? '',
-        ({ strip }) => strip.scene.order,
-      ),
-    );
-    const ordered = work.some(isNew) ? byLocation([...first, ...rest]).flat() : work;
-    return ordered.map((each) => this.itemOf(each)).filter((item): item is Item => item?.fixed === false);
+    const locations = byLocation(work).map((there) => ({ there, total: sum(there, lateness) }));
+    const ordered: Work[] = [];
+    for (const { there } of sortBy(locations, 'total'))
+      ordered.push(
+        ...sortBy(
+          there,
+          lateness,
+          ({ strip }) => strip.scene.title ?? '',
+          ({ strip }) => strip.scene.order,
+        ),
+      );
+    return ordered;
   }
 }

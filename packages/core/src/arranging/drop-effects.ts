@@ -24,7 +24,6 @@ export function dropEffects(problem: Problem, keys: ReadonlySet<string>): DropEf
   const dragged = problem.work.flatMap(({ strip }, index) => (keys.has(strip.key) ? index : []));
   return problem.days.map((_, day) => {
     for (const index of dragged) tally.put(index, day);
-    tally.recount();
     const faults = faultsInTotals(problem, tally, day);
     return {
       faults: faults.length > 0 ? faults : faultsInTiming(problem, day, dragged.length > 0 && tally.workOn(day)),

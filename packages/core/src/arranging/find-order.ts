@@ -20,7 +20,7 @@ interface Search {
   /** It stops at an order that overruns by no more than this. */
   allowed?: number;
   /** With scenes `left` to lay out, it must give a lower bound. */
-  measure?(layout: Layout, left: readonly Item[]): number;
+  measure?(layout: Layout, left: readonly Item[], enough?: number): number;
   waitsFor?: WaitsFor;
 }
 
@@ -52,13 +52,14 @@ export function findOrder(
     for (const scene of left) key = hashInteger(key + scenes.indexOf(scene));
     for (const hours of timeline.people)
       if (left.some((scene) => needsPerson(scene, hours))) key = hashInteger(key + firstOnSet(hours, last));
-    return seen.size === seen.add(key | 0).size;
+    return seen.size === seen.add(key).size;
   }
 
   function extend(layout: Layout, left: readonly Item[], mayReturn: boolean): void {
     const { timeline, last } = layout;
-    const least = measure(layout, left);
-    if (keepsNearest ? least >= best.overrun : least > allowed) return;
+    const tooMuch = keepsNearest ? best.overrun : allowed + 1;
+    const least = measure(layout, left, tooMuch);
+    if (least >= tooMuch) return;
     if (left.length === 0) keepIfBest();
     if (left.length > 1 && isSeen(layout, left, least)) return;
 

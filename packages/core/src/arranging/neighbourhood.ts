@@ -12,6 +12,8 @@ export class Neighbourhood {
   private readonly open: number[];
   /** The movable work on each day. */
   private readonly onDay: number[][];
+  /** Where each piece of work is in its day's list. */
+  private readonly positions: Int32Array;
   /** For each piece of work, a list of all the work of each of its cast, and one of all the work at its location. */
   private readonly related: number[][][];
   /** By piece of work, then by day. */
@@ -33,6 +35,7 @@ export class Neighbourhood {
     this.movable = having(({ mustStay }) => !mustStay);
     this.open = days.flatMap(({ open }, day) => (open ? day : []));
     this.onDay = days.map(() => []);
+    this.positions = new Int32Array(work.length);
     this.related = work.map((each) => [
       ...each.cast.map((who) => withCast[who]!),
       atLocation[each.location] ?? this.movable,
@@ -66,6 +69,7 @@ export class Neighbourhood {
   startFrom(dayOf: Int32Array): void {
     this.tally.putAll(dayOf);
     for (const day of this.open) this.onDay[day] = this.movable.filter((index) => dayOf[index] === day);
+    for (const day of this.onDay) for (const [position, index] of day.entries()) this.positions[index] = position;
   }
 
   /** False if it found nothing that it may change. */
@@ -81,21 +85,22 @@ export class Neighbourhood {
 
   /** Makes the latest change. Called again, it takes it back. */
   toggle(): void {
-    const { change, tally, onDay } = this;
+    const { change, tally, onDay, positions } = this;
     for (let at = 0; at < this.changeLength; at += 2) {
       const index = change[at]!;
       const to = change[at + 1]!;
       const from = tally.dayOf[index]!;
       if (from !== NO_DAY) {
         const left = onDay[from]!;
-        left[left.indexOf(index)] = left[left.length - 1]!;
+        const last = left[left.length - 1]!;
+        positions[last] = positions[index]!;
+        left[positions[last]] = last;
         left.pop();
       }
-      if (to !== NO_DAY) onDay[to]!.push(index);
+      if (to !== NO_DAY) positions[index] = onDay[to]!.push(index) - 1;
       tally.put(index, to);
       change[at + 1] = from;
     }
-    tally.recount();
   }
 
   private anyOf<Item>(list: readonly Item[]): Item {

@@ -63,22 +63,30 @@ function personsOverrun({ timeline, last }: Layout, hours: Hours, left: readonly
   return penalty(hours.from - first, 'early', hours.name) + penalty(over, 'late', hours.name);
 }
 
+function isFirstAtPlace(scenes: readonly Item[], index: number, light: Light | undefined): boolean {
+  for (let before = 0; before < index; before++)
+    if (scenes[before]?.place === scenes[index]?.place && (!light || scenes[before]?.light === light)) return false;
+  return true;
+}
+
 /** The soonest that the scenes which are left can end, or just those that need this light. */
 export function soonestEnd({ timeline, last }: Layout, left: readonly Item[], light?: Light): number {
-  const places: string[] = [];
+  let places = 0;
+  let mayStay = last.scenesPlaced === 0 || last.place === undefined;
   let minutes = 0;
   let ready = NEVER;
-  for (const item of left) {
+  for (let index = 0; index < left.length; index++) {
+    const item = left[index] as Item;
     if (light && item.light !== light) continue;
     minutes += item.minutes;
-    ready = Math.min(ready, timeline.whenReady(item, last.free));
-    if (item.place !== undefined && !places.includes(item.place)) places.push(item.place);
+    if (ready > last.free) ready = Math.min(ready, timeline.whenReady(item, last.free));
+    if (item.place && isFirstAtPlace(left, index, light)) places++;
+    mayStay ||= item.place === last.place;
   }
   if (ready === NEVER) return light ? 0 : last.free;
   const { shortestMove, others } = timeline;
-  const mustLeave =
-    last.scenesPlaced > 0 && last.place !== undefined && places.length > 0 && !places.includes(last.place);
-  minutes += Math.max(0, places.length - 1) * shortestMove;
+  const mustLeave = places > 0 && !mayStay;
+  minutes += Math.max(0, places - 1) * shortestMove;
   let end = last.free + minutes + (mustLeave ? shortestMove : 0);
   for (let index = last.othersPlaced; index < others.length; index++) {
     const { item, latest } = others[index] as Timeline['others'][number];
@@ -96,25 +104,37 @@ function runsOutOfDaylight(layout: Layout, left: readonly Item[]): boolean {
   return latest > 0 && soonestEnd(layout, left, 'daylight') > latest;
 }
 
-/** The weighted minutes by which a day passes its limits. With scenes `left` to lay out, it is a lower bound. */
-export function overrunOf(layout: Layout, left: readonly Item[] = [], penalty = weigh): number {
+function blocksOverrun(timeline: Timeline, slot: Slot | undefined): number {
+  if (!slot?.item) return 0;
+  slot.overrun ??= blockOverrun(timeline, slot, slot.item, weigh) + blocksOverrun(timeline, slot.previous);
+  return slot.overrun;
+}
+
+/**
+ * The weighted minutes by which a day passes its limits. With scenes `left` to lay out, it is a lower bound. It stops
+ * counting once it has reached `enough`.
+ */
+export function overrunOf(layout: Layout, left: readonly Item[] = [], enough = NEVER): number {
   const { timeline, last } = layout;
+  let overrun = blocksOverrun(timeline, last);
+  if (overrun < enough && runsOutOfDaylight(layout, left)) overrun++;
+  for (const hours of timeline.people) if (overrun < enough) overrun += personsOverrun(layout, hours, left, weigh);
+  if (overrun >= enough) return overrun;
   const end = Math.max(soonestEnd(layout, left), soonestEnd(layout, left, 'darkness'));
-  let overrun = Number(runsOutOfDaylight(layout, left));
-  for (const hours of timeline.people) overrun += personsOverrun(layout, hours, left, penalty);
-  for (let slot: Slot | undefined = last; slot?.item; slot = slot.previous)
-    overrun += blockOverrun(timeline, slot, slot.item, penalty);
-  return overrun + penalty(end - timeline.constraints.wrap, 'wrap', '');
+  return overrun + Math.max(0, end - timeline.constraints.wrap);
 }
 
 /** Each limit that it passes, in words. */
 export function faultsOf(layout: Layout): string[] {
-  const faults = layout.timeline.people.flatMap(({ name, calledEarlyBy = 0 }) =>
+  const { timeline, last } = layout;
+  const faults = timeline.people.flatMap(({ name, calledEarlyBy = 0 }) =>
     calledEarlyBy > 0 ? `${name} is called ${formatMinutes(calledEarlyBy)} too early` : [],
   );
-  overrunOf(layout, [], (minutes, kind, name) => {
-    if (minutes > 0) faults.push(WORDING[kind](name, formatMinutes(minutes)));
-    return 0;
-  });
+  const note: Penalty = (minutes, kind, name) =>
+    minutes > 0 ? faults.push(WORDING[kind](name, formatMinutes(minutes))) : 0;
+  for (const hours of timeline.people) personsOverrun(layout, hours, [], note);
+  for (let slot: Slot | undefined = last; slot?.item; slot = slot.previous)
+    blockOverrun(timeline, slot, slot.item, note);
+  note(last.free - timeline.constraints.wrap, 'wrap', '');
   return faults;
 }

@@ -1,17 +1,43 @@
 // biome-ignore-all lint/style/noNonNullAssertion: every index is made from these lists, and this is the search's inner loop
 import { sum } from '../records/lists';
 import { hashInteger } from './hash-integer';
-import { isCalled, NO_DAY, NO_LOCATION, type Problem, type Work } from './problem';
+import type { Light } from './light';
+import { isCalled, NO_DAY, type Problem, type Work } from './problem';
 
-/** What a day has too much of. */
-interface Excess {
-  room: number;
-  daylight: number;
-  darkness: number;
-  minors: number;
+type DayLimit = 'room' | Light;
+
+/** A limit's field holds the minutes that are left of it. */
+interface DayTally extends Record<DayLimit | 'minutes' | 'locations' | 'plannedMoves' | 'calendarDay', number> {
+  /** How many days are not called off, before it and up to its end. */
+  shootDaysBefore: number;
+  shootDaysAfter: number;
 }
 
-const zeros = (length: number): Float64Array => new Float64Array(length);
+/** Someone's call on a day changes if the count of their scenes leaves this range. */
+type CallRange = Record<'least' | 'most', number>;
+const isOutside = ({ least, most }: CallRange, scenes: number): boolean => scenes < least || scenes > most;
+
+interface CastTally {
+  rate: number;
+  /** By day. One that they have begun counts as a scene more. */
+  scenes: Int32Array;
+  /** By day, for someone whose hours are limited. */
+  minutesLeft: Int32Array | undefined;
+  /** With no day, `firstDay` is the number of days and `lastDay` is -1. */
+  firstDay: number;
+  lastDay: number;
+  /** By day, where calls have gone out. */
+  calls: (CallRange | undefined)[] | undefined;
+  callsChanged: number;
+}
+
+interface WorkTally extends Pick<Work, 'minutes' | 'light' | 'day'> {
+  hash: number;
+  cast: CastTally[];
+  location: { fee: number; scenes: Int32Array } | undefined;
+}
+
+const shortfall = (minutesLeft: number): number => Math.max(0, -minutesLeft);
 
 /** Where each piece of work is, with the figures that rank that arrangement. Moving one recounts only what it touches. */
 export class Tally {
@@ -28,89 +54,63 @@ export class Tally {
   callsChanged = 0;
   moved = 0;
 
-  private readonly dayCount: number;
-  private readonly workHashes: number[];
-  private readonly minors: number[];
-  /** By cast or location, then by day. */
-  private readonly scenes: Int32Array;
-  private readonly castMinutes: Int32Array;
-  private readonly atLocation: Int32Array;
-  private called: Int32Array | undefined;
-  private readonly byDay: Record<'minutes' | 'daylight' | 'darkness' | 'locations' | 'excess', Float64Array>;
-  private readonly byCast: Record<'cost' | 'changed', Float64Array>;
-  /** By cast. They work on no day outside these, so `paidDays` need not look there. */
-  private readonly firstDay: Int32Array;
-  private readonly lastDay: Int32Array;
-  private readonly unavoidableExcess: number[];
-  /** How many days before each are not called off. */
-  private readonly shootDaysBefore: number[] = [0];
-  private readonly staleDays: number[] = [];
-  private readonly staleCast: number[] = [];
+  private readonly days: DayTally[];
+  private readonly cast: CastTally[];
+  private readonly work: WorkTally[];
 
   constructor(private readonly problem: Problem) {
     const { work, days, cast, fees } = problem;
-    const { length } = days;
-    this.dayCount = length;
+    const locations = fees.map((fee) => ({ fee, scenes: new Int32Array(days.length) }));
+    let shootDays = 0;
     this.dayOf = new Int32Array(work.length).fill(NO_DAY);
-    this.hashes = zeros(length);
-    this.workHashes = work.map(
-      (_, index) => hashInteger(2 * index + 1) * 2 ** 12 + (hashInteger(2 * index + 2) >>> 20),
-    );
-    this.minors = cast.flatMap(({ limits }, index) => (limits ? index : []));
-    this.scenes = new Int32Array(cast.length * length);
-    this.castMinutes = new Int32Array(cast.length * length);
-    this.atLocation = new Int32Array(fees.length * length);
-    this.byDay = {
-      minutes: zeros(length),
-      daylight: zeros(length),
-      darkness: zeros(length),
-      locations: zeros(length),
-      excess: zeros(length),
-    };
-    this.byCast = { cost: zeros(cast.length), changed: zeros(cast.length) };
-    this.firstDay = new Int32Array(cast.length);
-    this.lastDay = new Int32Array(cast.length).fill(length - 1);
-    for (const [index, { day }] of days.entries())
-      this.shootDaysBefore.push(this.shootDaysBefore[index]! + Number(!day.off));
-    for (const [index, { worked }] of cast.entries()) {
-      for (const day of worked) this.scenes[index * length + day] = 1;
-      this.staleCast.push(index);
-    }
-    for (const index of work.keys()) this.count(index, NO_DAY, 1);
+    this.hashes = new Float64Array(days.length);
+    this.days = days.map(({ day, room, daylight, darkness, calendarDay }) => ({
+      room,
+      daylight,
+      darkness,
+      calendarDay,
+      minutes: 0,
+      locations: 0,
+      plannedMoves: day.moves,
+      shootDaysBefore: shootDays,
+      shootDaysAfter: day.off ? shootDays : ++shootDays,
+    }));
+    this.cast = cast.map(({ rate, limits }) => ({
+      rate,
+      scenes: new Int32Array(days.length),
+      minutesLeft: limits && Int32Array.from(limits),
+      firstDay: days.length,
+      lastDay: -1,
+      calls: undefined,
+      callsChanged: 0,
+    }));
+    this.work = work.map((each, index) => ({
+      minutes: each.minutes,
+      light: each.light,
+      day: each.day,
+      hash: (hashInteger(2 * index + 1) >>> 0) * 2 ** 12 + (hashInteger(2 * index + 2) >>> 20),
+      cast: each.cast.map((who) => this.cast[who]!),
+      location: locations[each.location],
+    }));
+
+    for (const [who, { worked }] of cast.entries())
+      for (const day of worked) this.countCast(this.cast[who]!, day, 0, 1);
+    for (const each of this.work) this.count(each, NO_DAY, 1);
     for (const [index, { day, mustStay }] of work.entries()) if (mustStay) this.put(index, day);
-    this.unavoidableExcess = days.map((_, day) => this.totalExcessOn(day));
+    this.excess = 0;
     for (const [index, { day }] of work.entries()) this.put(index, day);
-    if (days.some(({ day }) => isCalled(day))) this.called = this.scenes.slice();
-    this.recount();
+    if (days.some(({ day }) => isCalled(day))) this.noteCalls();
   }
 
-  /** Call `recount` before reading the figures. */
   put(index: number, day: number): void {
-    this.count(index, this.dayOf[index]!, -1);
-    this.count(index, day, 1);
+    const work = this.work[index]!;
+    this.count(work, this.dayOf[index]!, -1);
+    this.count(work, day, 1);
     this.dayOf[index] = day;
   }
 
   putAll(dayOf: ArrayLike<number>): void {
     for (const index of this.dayOf.keys()) this.put(index, dayOf[index]!);
-    this.recount();
-  }
-
-  recount(): void {
-    const { byDay, byCast } = this;
-    for (let day = this.staleDays.pop(); day !== undefined; day = this.staleDays.pop()) {
-      const excess = this.totalExcessOn(day) - this.unavoidableExcess[day]!;
-      this.excess += excess - byDay.excess[day]!;
-      byDay.excess[day] = excess;
-    }
-    for (let who = this.staleCast.pop(); who !== undefined; who = this.staleCast.pop()) {
-      const cost = this.paidDays(who) * this.problem.cast[who]!.rate;
-      const changed = Number(this.isCallChanged(who));
-      this.cost += cost - byCast.cost[who]!;
-      this.callsChanged += changed - byCast.changed[who]!;
-      byCast.cost[who] = cost;
-      byCast.changed[who] = changed;
-    }
   }
 
   workOn(day: number): Work[] {
@@ -121,105 +121,118 @@ export class Tally {
     return work;
   }
 
-  excessOn(day: number): Excess {
-    const { minutes, locations, daylight, darkness } = this.byDay;
-    const limits = this.problem.days[day]!;
-    const moving = Math.max(0, locations[day]! - 1 - limits.day.moves) * this.problem.moveMinutes;
-    let minors = 0;
-    for (const who of this.minors) minors += this.minorsExcess(who, day);
-    return {
-      room: Math.max(0, minutes[day]! + moving - limits.room),
-      daylight: Math.max(0, daylight[day]! - limits.daylight),
-      darkness: Math.max(0, darkness[day]! - limits.darkness),
-      minors,
-    };
+  excessOn(day: number): Record<DayLimit, number> {
+    const { room, daylight, darkness } = this.days[day]!;
+    return { room: shortfall(room), daylight: shortfall(daylight), darkness: shortfall(darkness) };
   }
 
   minorsExcess(who: number, day: number): number {
-    const { limits } = this.problem.cast[who]!;
-    return limits ? Math.max(0, this.castMinutes[who * this.dayCount + day]! - limits[day]!) : 0;
+    return shortfall(this.cast[who]!.minutesLeft?.[day] ?? 0);
   }
 
-  works(who: number, day: number): boolean {
-    return this.scenes[who * this.dayCount + day]! > 0;
-  }
-
-  /** Work and hold days. */
-  paidDays(who: number): number {
-    const { firstDay, lastDay, shootDaysBefore } = this;
-    const { days, dropDays } = this.problem;
-    let first = firstDay[who]!;
-    let last = lastDay[who]!;
-    while (first <= last && !this.works(who, first)) first++;
-    if (first > last) return 0;
-    while (!this.works(who, last)) last--;
-    firstDay[who] = first;
-    lastDay[who] = last;
-    let paid = shootDaysBefore[last + 1]! - shootDaysBefore[first]!;
-    for (let day = first + 1, previous = first; dropDays < Number.POSITIVE_INFINITY && day <= last; day++) {
-      if (!this.works(who, day)) continue;
-      if (days[day]!.calendarDay - days[previous]!.calendarDay > dropDays)
-        paid -= shootDaysBefore[day]! - shootDaysBefore[previous + 1]!;
-      previous = day;
-    }
-    return paid;
+  totalExcessOn(day: number): number {
+    const { room, daylight, darkness } = this.excessOn(day);
+    return room + daylight + darkness + sum([...this.cast.keys()], (who) => this.minorsExcess(who, day));
   }
 
   holdDays(): number {
-    const { cast, days } = this.problem;
-    return sum([...cast.entries()], ([who, { isCharacter }]) =>
-      isCharacter ? this.paidDays(who) - days.filter((_, day) => this.works(who, day)).length : 0,
-    );
+    let held = 0;
+    for (const [who, { scenes, firstDay, lastDay }] of this.cast.entries()) {
+      if (!this.problem.cast[who]!.isCharacter) continue;
+      for (let day = firstDay + 1, previous = firstDay; day <= lastDay; day++) {
+        if (!scenes[day]) continue;
+        held += this.heldBetween(previous, day);
+        previous = day;
+      }
+    }
+    return held;
   }
 
   /** They gain or lose a day that is under way, or whose calls have gone out. */
   isCallChanged(who: number): boolean {
-    const { called, dayCount, problem } = this;
-    for (let day = 0; called && day < dayCount; day++) {
-      const before = called[who * dayCount + day]!;
-      const after = this.scenes[who * dayCount + day]!;
-      if (before === after || !isCalled(problem.days[day]!.day)) continue;
-      // A day that they have begun counts one, even with no scene left on it.
-      if (before === 0 || after === Number(problem.cast[who]!.worked.includes(day))) return true;
-    }
-    return false;
+    return this.cast[who]!.callsChanged > 0;
   }
 
-  totalExcessOn(day: number): number {
-    const { room, daylight, darkness, minors } = this.excessOn(day);
-    return room + daylight + darkness + minors;
+  private noteCalls(): void {
+    const { days, cast } = this.problem;
+    for (const [who, member] of this.cast.entries())
+      member.calls = days.map(({ day }, at) => {
+        const scenes = member.scenes[at]!;
+        const least = Math.min(scenes, cast[who]!.worked.includes(at) ? 2 : 1);
+        return isCalled(day) ? { least, most: scenes && Number.POSITIVE_INFINITY } : undefined;
+      });
   }
 
-  private count(index: number, day: number, sign: 1 | -1): void {
-    const work = this.problem.work[index]!;
-    const { dayCount, byDay, firstDay, lastDay, staleDays, staleCast } = this;
+  /** The hold days between two days of someone's work. There are none if either is off the end of the schedule. */
+  private heldBetween(previous: number, next: number): number {
+    if (previous < 0 || next === this.days.length) return 0;
+    const from = this.days[previous]!;
+    const to = this.days[next]!;
+    return to.calendarDay - from.calendarDay > this.problem.dropDays ? 0 : to.shootDaysBefore - from.shootDaysAfter;
+  }
+
+  /** Returns what is left of a limit after these minutes. */
+  private spend(left: number, minutes: number): number {
+    this.excess += Math.min(0, left) - Math.min(0, left - minutes);
+    return left - minutes;
+  }
+
+  private count(work: WorkTally, at: number, sign: 1 | -1): void {
+    const { cast, location, light } = work;
     const minutes = sign * work.minutes;
-    const isFirstOrLast = sign > 0 ? 1 : 0;
-    if (work.day !== NO_DAY && work.day !== day) this.moved += sign;
-    if (day === NO_DAY) {
+    if (work.day !== NO_DAY && work.day !== at) this.moved += sign;
+    if (at === NO_DAY) {
       this.unplaced += minutes || sign;
       return;
     }
-    this.hashes[day]! += sign * this.workHashes[index]!;
-    this.unevenness += minutes * (2 * byDay.minutes[day]! + minutes);
-    byDay.minutes[day]! += minutes;
-    if (work.light) (work.light === 'daylight' ? byDay.daylight : byDay.darkness)[day]! += minutes;
-    if (!staleDays.includes(day)) staleDays.push(day);
-    for (const who of work.cast) {
-      const at = who * dayCount + day;
-      this.scenes[at]! += sign;
-      this.castMinutes[at]! += minutes;
-      if (this.scenes[at] !== isFirstOrLast) continue;
-      if (day < firstDay[who]!) firstDay[who] = day;
-      if (day > lastDay[who]!) lastDay[who] = day;
-      if (!staleCast.includes(who)) staleCast.push(who);
-    }
-    if (work.location === NO_LOCATION) return;
-    const at = work.location * dayCount + day;
-    this.atLocation[at]! += sign;
-    if (this.atLocation[at] !== isFirstOrLast) return;
-    byDay.locations[day]! += sign;
-    this.cost += sign * this.problem.fees[work.location]!;
-    if (byDay.locations[day] !== isFirstOrLast) this.moves += sign;
+    const day = this.days[at]!;
+    this.hashes[at]! += sign * work.hash;
+    this.unevenness += minutes * (2 * day.minutes + minutes);
+    day.minutes += minutes;
+    day.room = this.spend(day.room, minutes);
+    if (light === 'daylight') day.daylight = this.spend(day.daylight, minutes);
+    else if (light) day.darkness = this.spend(day.darkness, minutes);
+    for (let index = 0; index < cast.length; index++) this.countCast(cast[index]!, at, minutes, sign);
+
+    if (!location) return;
+    const isFirstOrLast = sign > 0 ? 1 : 0;
+    location.scenes[at]! += sign;
+    if (location.scenes[at] !== isFirstOrLast) return;
+    day.locations += sign;
+    this.cost += sign * location.fee;
+    const otherLocations = day.locations - isFirstOrLast;
+    if (otherLocations > 0) this.moves += sign;
+    if (otherLocations > day.plannedMoves) day.room = this.spend(day.room, sign * this.problem.moveMinutes);
+  }
+
+  private countCast(member: CastTally, day: number, minutes: number, sign: 1 | -1): void {
+    const { scenes, minutesLeft, calls } = member;
+    const before = scenes[day]!;
+    const after = before + sign;
+    scenes[day] = after;
+    if (minutesLeft) minutesLeft[day] = this.spend(minutesLeft[day]!, minutes);
+    // Between their first day and their last, they are paid whether or not they work.
+    const isHeld = member.firstDay < day && day < member.lastDay && this.problem.dropDays === Number.POSITIVE_INFINITY;
+    if (!isHeld && before + after === 1) this.countPaidDay(member, day, sign);
+
+    const call = calls?.[day];
+    if (!call) return;
+    this.callsChanged -= Math.sign(member.callsChanged);
+    member.callsChanged += Number(isOutside(call, after)) - Number(isOutside(call, before));
+    this.callsChanged += Math.sign(member.callsChanged);
+  }
+
+  /** They gain or lose a day of work, which changes the hold days on either side of it. */
+  private countPaidDay(member: CastTally, day: number, sign: 1 | -1): void {
+    const { scenes, firstDay, lastDay } = member;
+    const { shootDaysBefore, shootDaysAfter } = this.days[day]!;
+    let previous = day > firstDay ? Math.min(day - 1, lastDay) : -1;
+    let next = day < lastDay ? Math.max(day + 1, firstDay) : this.days.length;
+    while (previous > firstDay && !scenes[previous]) previous--;
+    while (next < lastDay && !scenes[next]) next++;
+    if (day <= firstDay) member.firstDay = sign > 0 ? day : next;
+    if (day >= lastDay) member.lastDay = sign > 0 ? day : previous;
+    const held = this.heldBetween(previous, day) + this.heldBetween(day, next) - this.heldBetween(previous, next);
+    this.cost += sign * member.rate * (shootDaysAfter - shootDaysBefore + held);
   }
 }

@@ -1,10 +1,11 @@
-import { sortBy } from '../records/lists';
 import { type DayConstraints, type Item, isMovableScene, needsPerson } from './day-constraints';
 import type { Hours } from './hours';
 import { type Sun, whenLit } from './light';
 import { NEVER } from './minutes';
 
 // How scenes get their times on a day, both when a strip is dropped and in the search.
+
+type Place = Item['place'];
 
 /** The end of a day that is laid out so far. Orders that start alike share their first slots. */
 export interface Slot {
@@ -14,12 +15,14 @@ export interface Slot {
   start: number;
   /** When the company is free again, and where. */
   free: number;
-  place: string | undefined;
+  place: Place;
   /** For a fixed block, how late the company would get to it. */
   clash: number;
   scenesPlaced: number;
   othersPlaced: number;
   travelsPlaced: number;
+  /** That of its block and those before it, once it has been asked for. */
+  overrun: number | undefined;
 }
 
 /** Which of the calls that were typed or sent a scene waits for. */
@@ -33,22 +36,27 @@ interface OtherBlock {
   /** If it started later, it or a block after it would be late. */
   latest: number;
   /** The next fixed scene's place, and when work anywhere else must end to get there. */
-  nextPlace: string | undefined;
+  nextPlace: Place;
   leaveBy: number;
   /** Its own minutes, and those of the others after it. */
   minutesLeft: number;
 }
 
-export const isMove = (from: string | undefined, to: string | undefined): boolean =>
-  from !== to && from !== undefined && to !== undefined;
+export const isMove = (from: Place, to: Place): boolean => from !== to && from !== undefined && to !== undefined;
 
-export function countMoves(places: readonly (string | undefined)[]): number {
+export function countMoves(places: readonly (Place | string)[]): number {
   const known = places.filter((place) => place !== undefined);
-  return known.filter((place, index) => isMove(known[index - 1], place)).length;
+  return known.filter((place, index) => index > 0 && known[index - 1] !== place).length;
 }
 
-function othersOf({ ahead, lunch, lunchDue, moveMinutes }: DayConstraints, withScenes: readonly Item[]): OtherBlock[] {
-  const items = ahead.filter((item) => !isMovableScene(item) && !withScenes.includes(item));
+function othersOf(
+  { ahead, lunch, lunchDue, moveMinutes }: DayConstraints,
+  scenes: readonly Item[],
+  travels: Item[],
+): OtherBlock[] {
+  const items = ahead.filter(
+    (item) => !isMovableScene(item) && !travels.includes(item) && !scenes.some(({ setup }) => setup === item),
+  );
   const others: OtherBlock[] = [];
   for (const item of items.reverse()) {
     const { fixed, place, plannedStart, minutes } = item;
@@ -75,6 +83,12 @@ function startWhileWaiting({ item, dueAt, latest, leaveBy, minutesLeft }: OtherB
   return Math.min(dueAt, latest, leaveBy, item.mustEndBy - item.minutes, waitEnds - minutesLeft);
 }
 
+function firstToSet(items: readonly Item[]): Sun | undefined {
+  let first: Sun | undefined;
+  for (const { sun } of items) if (sun && sun.sunset < (first?.sunset ?? NEVER)) first = sun;
+  return first;
+}
+
 /** Lays these scenes out on a day, one at a time, using `travelCount` of its travel blocks for company moves. */
 export class Timeline {
   readonly others: OtherBlock[];
@@ -92,16 +106,12 @@ export class Timeline {
   ) {
     this.travels = constraints.travels.slice(0, travelCount);
     this.shortestMove = Math.min(constraints.moveMinutes, ...this.travels.map(({ minutes }) => minutes));
-    this.others = othersOf(constraints, [
-      ...this.travels,
-      ...scenes.map(({ setup }) => setup).filter((setup) => setup !== undefined),
-    ]);
-    const all = [
-      ...scenes,
-      ...this.others.map(({ item }) => item),
-      ...(constraints.running ? [constraints.running] : []),
-    ];
-    this.sun = sortBy(all, ({ sun }) => sun?.sunset ?? NEVER)[0]?.sun ?? constraints.usualSun;
+    this.others = othersOf(constraints, scenes, this.travels);
+    const all = scenes.concat(
+      this.others.map(({ item }) => item),
+      constraints.running ?? [],
+    );
+    this.sun = firstToSet(all) ?? constraints.usualSun;
     this.people = [...constraints.hours.values()].filter(
       (hours) => hours.staysToWrap || all.some((item) => needsPerson(item, hours)),
     );
@@ -119,6 +129,7 @@ export class Timeline {
       scenesPlaced: 0,
       othersPlaced: 0,
       travelsPlaced: 0,
+      overrun: 0,
     };
   }
 
@@ -179,6 +190,7 @@ export function append(previous: Slot, item: Item, notBefore = previous.free, mo
     scenesPlaced: scenesPlaced + Number(item.isScene),
     othersPlaced,
     travelsPlaced,
+    overrun: undefined,
   };
 }
 
