@@ -74,6 +74,8 @@ test('a wedding from a Word timeline, with three shooters who have only phone nu
     const page = await follow(number, /#link=/);
     await tap(lead, 'Close');
     await tap(page, 'Sign in');
+    // If the clock jumped now, the request would time out with its link spent.
+    await expect(text(page, /0 of \d done/)).toBeVisible();
     return page;
   }
 
