@@ -15,8 +15,12 @@ export class Printer {
     this.worker = openWorker(builtDir, 'pdf-worker.js', {
       runtime: 'child_process',
       serialization: 'advanced',
-      // Otherwise compiling the renderer takes every core from the API.
-      execArgv: ['--v8-pool-size=1'],
+      execArgv: [
+        // Otherwise compiling the renderer takes every core from the API.
+        '--v8-pool-size=1',
+        // That one thread then optimises only the hottest functions, and so gets to them sooner.
+        '--wasm-tiering-budget=100000000',
+      ],
     });
   }
 
