@@ -11,6 +11,7 @@ import {
   step,
   WORKSPACE,
 } from '@shootday/core';
+import { daySheet, findParts, isNextDay, openFile, planFile } from '@shootday/formats';
 import { describeShoot, MEMBERS, named, workspaceSteps } from './plans';
 
 /** Records and traces in memory: the server's, or one phone's. */
@@ -111,6 +112,35 @@ export function rehearse(newId = randomUUID) {
       return asWorkspace(scopes.get(WORKSPACE));
     },
     act: (type, args, { by = 'owner', scope } = {}) => run(MEMBERS[by] ?? by, step(type, args, scope)),
+    /** Imports a file into an open day as the planner does, with every table of that day taken. */
+    async importInto(shoot, kind, file, choices = {}) {
+      const id = newId();
+      const batch = (actions) => asSent({ ...step('batch', { actions }, shoot.id), id, at: shoot.time('06:00') });
+      const tables = await openFile(Buffer.from(await file), kind);
+      const parts = findParts(tables, kind);
+      const taken = Object.fromEntries(
+        parts.flatMap((part, at) => (part.kind === kind || isNextDay(part) ? [] : [[at, true]])),
+      );
+      const workspace = asWorkspace(scopes.get(WORKSPACE));
+      const plan = planFile(
+        tables,
+        parts,
+        { taken, ...choices },
+        {
+          sheet: daySheet(kind, shoot.day, workspace),
+          workspace,
+          project: shoot.day.shoot.projectId && shoot.project,
+          newId,
+          daysAfter(actions) {
+            const copy = replica(new Map(scopes));
+            if (actions[0]) orThrow(copy.run(MEMBERS.producer, batch(actions)));
+            return (shootId) => asDay(copy.scopes.get(shootId));
+          },
+        },
+      );
+      if (plan.steps()[0]) orThrow(server.run(MEMBERS.producer, batch(plan.steps())));
+      return plan;
+    },
     /** A shoot that an action has made. */
     open: (id) => open({ ...describeShoot(asDay(scopes.get(id)).shoot), typed: [] }),
     plan: (description = {}) => open(describeShoot({ id: newId(), ...description })),

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { read } from './reading';
+import { pdf, printed } from '../../../test/support/documents';
+import { read, readAny } from './reading';
 
 describe('words among the scenes’ numbers', () => {
   test.each(['Set up', 'Tea', 'Get in', 'Rig cam 2'])('“%s” alone in its row is the title', (text) => {
@@ -63,4 +64,51 @@ test('a typed budget’s example is called an item, and its rate makes it no odd
 test('a note calls a scene by its own number', () => {
   const { notes } = read('script', 'INT. BARN - DAY #7#\n\nHay.\n\n.OMITTED #8#\n\nEXT. YARD - DAY #9#\n\nMud.');
   expect(notes).toEqual(['Scene 8: Left out: the scene is omitted.']);
+});
+
+test('a wrap with a length is listed, and may be the time to pack up', () => {
+  const reading = read('schedule', 'Start,End,Title\n17:00,18:00,Roof\n18:00,18:45,Wrap & gear check');
+  expect(reading.times).toEqual(['17:00/60', '18:00/undefined']);
+  expect(reading.answer('Wrap at its end').times).toEqual(['17:00/60', '18:00/45', '18:45/undefined']);
+});
+
+test('a length at the end of a title outranks the gap to the next start', () => {
+  expect(read('schedule', 'Start,Title\n20:50,Portraits (15 mins)\n21:30,Exit').times[0]).toBe('20:50/15');
+});
+
+test('scenes with no starts begin at the shooting call', () => {
+  const file =
+    'Crew call 7:30 AM,Shooting call 8:45 AM\n\nScene,Set,Pages,Cast\n4,Dock,1,Ida + Jo\n5,Shed,1,June & the Tides';
+  const reading = read('schedule', file);
+  expect(reading.times.slice(0, 2)).toEqual(['07:30/75', '08:45/undefined']);
+  expect(reading.column('cast').slice(1)).toEqual([['Ida', 'Jo'], ['June & the Tides']]);
+});
+
+test('a timed table of boards is a schedule, though it could be a shot list', () => {
+  const file =
+    'Sunset 7:03p\n\nFrom,To,Min,Board,Description,Talent,Notes\n08:15,09:00,45,1,Fridge,Mom,Dolly\n09:00,09:30,30,2,Cup,Mom,';
+  expect(read('schedule', file).times).toEqual(['08:15/45', '09:00/30']);
+});
+
+test.each(['5.45 approx', 'about 5:45', '5:45 onwards', '5:45 (ish)'])(
+  '%s after 4:00 in the afternoon is 17:45',
+  (time) => {
+    expect(read('schedule', `Time,Title\n12:30,Vows\n4:00,Meal\n${time},Speeches`).times[2]).toBe('17:45/undefined');
+  },
+);
+
+test('a title that is merged across its row is no length, and a page’s foot no block', async () => {
+  const rows = [
+    ['Time', 'Allow', 'Description'],
+    ['6:30A', 'CREW CALL', ''],
+    ['7:00A', '90 min', 'Kitchen'],
+    ['8:30A', '30 min', 'Derig and wrap'],
+  ];
+  const foot = [
+    [50, 760, 'By T. Moss'],
+    [150, 760, '|'],
+    [260, 760, 'v3'],
+  ];
+  const reading = await readAny('schedule', pdf([...printed(100, [50, 150, 260], rows), ...foot]));
+  expect(reading.column('type')).toEqual(['crew_call', 'scene', 'wrap']);
 });

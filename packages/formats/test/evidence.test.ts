@@ -39,7 +39,7 @@ describe('the result is checked', () => {
 
   test('names in the notes of a schedule with no cast', () => {
     const reading = read('schedule', 'Start,Title,Location,Witness\n09:00,Interview,Mill,Ida Moss');
-    expect(reading.answer('Use Witness').column('cast')).toEqual([['Ida Moss']]);
+    expect(reading.answer('Use Witness as Cast').column('cast')).toEqual([['Ida Moss']]);
   });
 
   test('a row that repeats another', () => {

@@ -16,3 +16,8 @@ test.each([
 test('a label is no speaker in a script with the usual cues', () => {
   expect(castOf('SIGN: Keep out.\n\nIDA\nWho is there?')).toEqual(['IDA']);
 });
+
+test('two who speak at once are no third character', () => {
+  const script = 'INT. BARN - DAY\n\nMAUD\nGo.\n\nPIP\nNo.\n\nEXT. YARD - DAY\n\nMAUD & PIP\nRun!';
+  expect(read('script', script).rows[1].cast).toEqual(['MAUD', 'PIP']);
+});

@@ -10,7 +10,7 @@ const lostIn = async (kind, text) => lostFrom(await openFile(bytesOf(text), kind
 test.each([
   ['crew', 'Name,Role,Agent\nIda,DP,555 010 0101', 'notes', ['Agent: 555 010 0101']],
   ['crew', 'Name,Role,Call,Wrap,Notes\nIda,DP,07:00,18:00,Own van', 'notes', ['Own van\nWrap: 18:00']],
-  ['crew', 'Name,Hat,Drives?\nIda,Wrangler,yes\nJo,Greens,', 'notes', ['Hat: Wrangler\nDrives? yes', 'Hat: Greens']],
+  ['crew', 'Name,Hat,Drives?\nIda,Snacks,yes\nJo,Greens,', 'notes', ['Hat: Snacks\nDrives? yes', 'Hat: Greens']],
   ['crew', 'Name,Mobile,Office\nIda,555 010 0101,555 010 0199', 'notes', ['Office: 555 010 0199']],
   ['crew', 'Name,Call\nIda,10:00 - 12:00', 'notes', ['Call: 10:00 - 12:00']],
   ['locations', 'Place,Town,Light\nThe Cove,Lyme,Low sun\nHigh Tor,Bude,Flat', 'notes', ['Light: Low sun', 'Light: Flat']],

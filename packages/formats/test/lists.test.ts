@@ -98,7 +98,7 @@ test.each([
   ['crew', 'Name,Status\nNell,Adult\nPia,Minor', 'No column was found for “Minor”'],
   ['budget', 'Item,Low estimate,High estimate\nCrew,4000,6000', '2 columns could give “Planned”'],
   ['budget', 'Crew: $300\nKit: $150\nVan: $50\nAll in: $500', 'sum of the rows above'],
-  ['budget', 'Item,Rate,Amount\nVan,40,80\n,Discount,(20)', 'has no category'],
+  ['budget', 'Item,Rate,Amount\nVan,40,80\n,10,(20)', 'has no category'],
   ['crew', 'Name,Status\nIda,Booked\nJo,Released', 'left out: row 3, “Jo - Released”'],
   ['shots', 'Shot,Start,End\n1,10:30,10:15', 'makes the shot 11 h 45 long'],
   ['crew', `Name,Email\nIda,${'a@'.repeat(5000)}`, 'is not an email address'],
@@ -131,4 +131,10 @@ test('a workbook’s midnight among other moments is a time', async () => {
     }),
   );
   expect(readTable(table, 'schedule').rows.map((row) => row.plannedStart)).toEqual(['22:00', '00:00']);
+});
+
+test('a numbered list of shots says that it leaves the numbers out, and can keep them', () => {
+  const reading = read('shots', '1. Wide of the barn\n2. ECU shell repair: tape, glue');
+  expect(reading.column('label')).toEqual(['Wide of the barn', 'ECU shell repair: tape, glue']);
+  expect(reading.answer('Number them').rows[0]).toEqual({ label: '1', description: 'Wide of the barn' });
 });

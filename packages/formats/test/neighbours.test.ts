@@ -70,7 +70,8 @@ test('each room of a programme can have its own blocks', () => {
   const text = 'Time,Hall A,Hall B\n09:00-09:45,Welcome,\n10:00-10:45,Lenses,Drones\n11:00-11:30,,Colour';
   const reading = read('schedule', text).answer('Each column has its own blocks');
   expect(reading.questions).toEqual([]);
-  expect(reading.column('sceneLabel')).toEqual(['Welcome', 'Lenses (Hall A)', 'Drones (Hall B)', 'Colour (Hall B)']);
+  expect(reading.column('sceneLabel')).toEqual(['Welcome', 'Lenses', 'Drones', 'Colour']);
+  expect(reading.column('location')).toEqual([undefined, 'Hall A', 'Hall B', 'Hall B']);
   expect(reading.times).toEqual(['09:00/45', '10:00/45', '10:00/45', '11:00/30']);
 });
 

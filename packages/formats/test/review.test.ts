@@ -25,7 +25,7 @@ test.each([
   ['crew', 'Name,Phone\nIda Moss,ask her agent', 'gives no Phone', 'phone', [undefined], 'Keep it whole', ['ask her agent']],
   ['crew', 'Name,Phone\nIda Moss (DP),555 010 0101', 'Name “Ida Moss”, Role “DP”', 'role', ['DP'], 'Keep it whole', [undefined]],
   ['crew', 'MOSS\tIda\tGaffer\nPENN\tJo\tRunner', 'Last name “MOSS”', 'personName', ['Ida MOSS', 'Jo PENN'], 'Swap first and last names', ['MOSS Ida', 'PENN Jo']],
-  ['crew', 'Name,Sukunimi,Role\nIda,Koski,DP\nJo,Laine,Gaffer', 'Notes take Sukunimi (“Koski”)', 'personName', ['Ida', 'Jo'], 'Use Sukunimi', ['Ida Koski', 'Jo Laine']],
+  ['crew', 'Name,Sukunimi,Role\nIda,Koski,DP\nJo,Laine,Gaffer', 'Notes take Sukunimi (“Koski”)', 'personName', ['Ida', 'Jo'], 'Use Sukunimi as Last name', ['Ida Koski', 'Jo Laine']],
   ['crew', 'Name,Role,Phone,Sat\nIda,DP,555 0101,x\nJo,AC,555 0102,x\nAl,PA,555 0103,\nIn all,,,2', 'Row 5 is unlike the others', 'personName', ['Ida', 'Jo', 'Al', 'In all'], 'Leave the row out', ['Ida', 'Jo', 'Al']],
   ['crew', 'Name,Role,Phone\nIda Moss,DP,555 010 0101\n,Caterer,555 010 0102', 'they are called “Caterer”', 'personName', ['Ida Moss', 'Caterer'], 'Leave the row out', ['Ida Moss']],
   ['shots', 'Scene,Shot\n4,A\n,B', 'from the row above', 'sceneLabel', ['4', '4'], 'Leave it blank', ['4', undefined]],

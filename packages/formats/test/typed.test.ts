@@ -124,7 +124,9 @@ test.each([
   ['Mia Lund', 'Child actor', undefined],
 ])('%s as %s is a minor, with a note', (name, role, age) => {
   const { rows, notes } = read('crew', `Name\tRole\n${name}\t${role}`);
-  expect(rows).toEqual([{ personName: 'Mia Lund', role, isMinor: true, age }]);
+  expect(rows).toEqual([
+    { personName: 'Mia Lund', role, isMinor: true, age, isTalent: role.endsWith('actor') || undefined },
+  ]);
   expect(notes).toEqual([expect.stringMatching(/^Row 2, (Name|Role): .* marks them as a minor/)]);
 });
 

@@ -63,7 +63,8 @@ export function DayDates({ days, choices, onChoose }: Asking & Pick<FilePlan, 'd
         />
       ))}
       <Text size="sm" c="dimmed">
-        Each needs its date. Days that the project lacks are added, and its numbered scenes move to theirs.
+        Each needs its date. Days that the project lacks are added, with its usual call and meals unless the file has
+        times. Numbered scenes move to their days.
       </Text>
     </Group>
   );

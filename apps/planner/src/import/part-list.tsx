@@ -1,6 +1,14 @@
 import { Button, Checkbox, Group } from '@mantine/core';
 import { count, line } from '@shootday/core';
-import { KIND_TITLES, type Part, placeOfPart, questionsIn, type Reading, type Table } from '@shootday/formats';
+import {
+  isNextDay,
+  KIND_TITLES,
+  type Part,
+  placeOfPart,
+  questionsIn,
+  type Reading,
+  type Table,
+} from '@shootday/formats';
 import type { ReactNode } from 'react';
 
 interface PartListProps {
@@ -16,6 +24,7 @@ interface PartListProps {
 
 /** The tables that were found in a file, each to be ticked and looked at. */
 export function PartList({ tables, parts, readings, isTaken, shown, onShow, onTake }: PartListProps): ReactNode {
+  const ofTheDay = parts.flatMap((part, index) => (isNextDay(part) ? [] : index));
   return (
     <Group role="group" aria-label="Tables in the file" gap="xs">
       {parts.map((part, index) => {
@@ -40,9 +49,13 @@ export function PartList({ tables, parts, readings, isTaken, shown, onShow, onTa
           </Group>
         );
       })}
-      {!parts.every((_, index) => isTaken(index)) && (
-        <Button size="compact-sm" variant="default" onClick={() => onTake({ ...parts.map(() => true) })}>
-          Take all {parts.length}
+      {!ofTheDay.every(isTaken) && (
+        <Button
+          size="compact-sm"
+          variant="default"
+          onClick={() => onTake(Object.fromEntries(ofTheDay.map((index) => [index, true])))}
+        >
+          Take all {ofTheDay.length}
         </Button>
       )}
     </Group>

@@ -47,10 +47,15 @@ function withOthersTaken(tables: Table[], parts: Part[]): Part[] {
   return parts.map((part) => {
     if (part.taken !== false || !ON_A_CALLSHEET.includes(part.kind)) return part;
     const { kind, sheet, region } = part;
-    const isSure = findParts(tables, kind, sheet).some(
-      (own) => own.taken && !own.isGuessed && own.region.top === region.top && own.region.left === region.left,
+    const own = findParts(tables, kind, sheet).find(
+      (each) =>
+        each.kind === kind &&
+        each.taken &&
+        each.region.top <= region.bottom &&
+        each.region.bottom >= region.top &&
+        each.region.left === region.left,
     );
-    return { ...part, taken: isSure, isGuessed: !isSure };
+    return { ...part, taken: Boolean(own), isGuessed: !own || own.isGuessed };
   });
 }
 
@@ -116,7 +121,7 @@ export function useImport(tables: Table[], { sheet, change }: LiveSheet, charset
     },
     chooseSheet(index, reviewed) {
       setParts(partsOf(index));
-      setChoices({ charset, reviewed });
+      setChoices({ charset, reviewed, sheet: index });
     },
     async save(summary) {
       const actionId = client.newId();

@@ -45,6 +45,9 @@ export function scenesWith(project: Project, characterId: string): Scene[] {
   return project.scenes.all().filter(({ characterIds }) => characterIds?.includes(characterId));
 }
 
+/** A schedule gave its number, and nothing has named it yet. */
+export const isUnnamedCharacter = ({ name, number }: Character): boolean => Number(name) === number;
+
 export function nextCastNumber(project: Project): number {
   return project.characters.all().reduce((last, { number }) => Math.max(last, number), 0) + 1;
 }
@@ -54,9 +57,8 @@ function addCharacterFromDay(
   project: MutableProject,
   key: string,
   name: string | undefined,
-  personId?: string,
+  { personId, number = nextCastNumber(project) }: Partial<Character>,
 ): Character {
-  const number = nextCastNumber(project);
   // Nobody's own name stands in for a part, since a part's name is printed for a minor too.
   return project.characters.put({
     id: deriveId(project.details.id, key, number),
@@ -67,7 +69,7 @@ function addCharacterFromDay(
   });
 }
 
-/** Characters as people type them, by name or number. One that is not known is made. */
+/** Characters as people type them, by name or number. One that is not known is made, and keeps a typed number. */
 export function characterIdsOf(
   project: MutableProject,
   cast: readonly string[] = [],
@@ -77,8 +79,9 @@ export function characterIdsOf(
   const ids = cast.flatMap((name) => {
     const named = charactersNamed(project, name);
     const kept = named.filter((character) => inScene.includes(character));
-    const [numbered] = /^\d+$/.test(name) ? project.characters.where('number', Number(name)) : [];
-    return kept.length > 0 ? idsOf(kept) : (named[0] ?? numbered ?? addCharacterFromDay(project, fold(name), name)).id;
+    const number = /^0*[1-9]\d{0,3}$/.test(name) ? Number(name) : undefined;
+    const [known] = [...named, ...(number ? project.characters.where('number', number) : [])];
+    return kept.length > 0 ? idsOf(kept) : (known ?? addCharacterFromDay(project, fold(name), name, { number })).id;
   });
   return ids.length > 0 ? [...new Set(ids)] : undefined;
 }
@@ -150,7 +153,7 @@ export function castBooking(
   if (free) project.characters.update(free.id, { personId });
   if (free && part) retire(project, part, free);
   else if (part) project.characters.update(part.id, { name: role ?? part.name });
-  else if (!free) addCharacterFromDay(project, personId, role, personId);
+  else if (!free) addCharacterFromDay(project, personId, role, { personId });
 
   const formerId = !before && booking.replacesId && day.bookings.getEvenRemoved(booking.replacesId)?.personId;
   if (formerId) handOverScenes(project, formerId, personId, [day.shoot.id]);

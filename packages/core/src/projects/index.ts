@@ -1,5 +1,13 @@
 export { castStatuses } from './cast-statuses';
-export { charactersIn, charactersNamed, nextCastNumber, partsOf, peopleIn, sceneDetails } from './casting';
+export {
+  charactersIn,
+  charactersNamed,
+  isUnnamedCharacter,
+  nextCastNumber,
+  partsOf,
+  peopleIn,
+  sceneDetails,
+} from './casting';
 export * from './day-out-of-days';
 export * from './listed-projects';
 export { scenesWithoutLocation } from './master-sets';

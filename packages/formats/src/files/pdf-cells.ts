@@ -18,8 +18,8 @@ export interface Piece {
   isBold?: boolean;
   /** Some of its letters are printed over others, as accents may be, and so may be misread. */
   overprints?: boolean;
-  /** It stands over its page's headings, where the page before left room for it. */
-  opensPage?: boolean;
+  /** It may be no part of a table: it is in the page's foot, or over its headings where the page before had room. */
+  isStray?: boolean;
   /** The file places it anew, with no space written before it. After a gap, it is another cell. */
   opensText?: boolean;
   wraps?: Wrap[];

@@ -33,7 +33,8 @@ function joinMisaligned(columns: Span[], lines: readonly PrintedLine[], headings
     const free = [columns[index - 1], columns[index + 1]].filter(
       (other): other is Span => !!other && isHeaded(other) && !own.some((line) => filledBy.get(other)?.has(line)),
     );
-    const holdsFigures = own.every(({ cells }) => under(cells, column).every(({ text }) => isFigure(text)));
+    const holdsFigures =
+      own.filter(({ cells }) => under(cells, column).every(({ text }) => isFigure(text))).length * 2 > own.length;
     const [home] = sortBy(
       free,
       // Figures that almost touch the next heading are set against the right edge of their own cells.

@@ -1,4 +1,4 @@
-import { ADDRESS, isShouted } from '../sheets/text-cells';
+import { ADDRESS, isFigure, isShouted } from '../sheets/text-cells';
 import { CREW_ROLE, isParticular } from '../sheets/trade-words';
 import { oneOf, startsInLowerCase } from '../sheets/words';
 import type { Piece, Wrap } from './pdf-cells';
@@ -38,11 +38,15 @@ function settleWraps(cell: Piece, edge: number): NonNullable<Row[number]> {
 
   const closedUp = rejoined((wrap, above) => (isFilled(wrap, above) ? '' : ' '));
   if (isAddress(closedUp) && !lines.slice(1).some(isAddress)) return { ...cell, text: closedUp };
-  const asWritten = ({ right }: Wrap, above: string, below: string): string => {
+  const asWritten = (wrap: Wrap, above: string, below: string): string => {
     const [word = ''] = below.split(' ');
+    // An email has no spaces, so a narrow cell breaks it anywhere.
+    const start = above.slice(above.lastIndexOf(' ') + 1);
+    const isCut = start.includes('@') && startsInLowerCase(word.replace('.', '')) && isAddress(start + word);
+    if (isCut && (!isAddress(start) || word.length < 2 || word.startsWith('.'))) return '';
     // A sentence that goes on in lower case takes more to show that.
     const letters = word.length + (startsInLowerCase(word) ? SPARE_LETTERS : 1);
-    const hadRoom = right + letters * size * WIDE_LETTER < edge;
+    const hadRoom = wrap.right + letters * size * WIDE_LETTER < edge;
     const [label = '', value] = below.split(': ');
     return hadRoom ||
       (value &&
@@ -62,6 +66,20 @@ function settleWraps(cell: Piece, edge: number): NonNullable<Row[number]> {
   const settled = rejoined(asWritten);
   const cause = 'may have a word that the PDF cut at the end of a line';
   return { ...cell, text: settled, doubt: alternative === settled ? undefined : { cause, alternative } };
+}
+
+/** A figure that is set to the right may touch the next cell, and leave its own column empty. */
+export function partFigures(rows: readonly Row[]): void {
+  const [headings = [], ...body] = rows.filter((row) => row.filter(Boolean).length > 2);
+  for (const index of headings.keys()) {
+    const opensWithFigure = (row: Row): boolean => isFigure(row[index + 1]?.text.split(' ').slice(0, -1)[0] ?? '');
+    if (!headings[index] || body.length < 3 || body.some((row) => row[index] || !opensWithFigure(row))) continue;
+    for (const row of body) {
+      const cell = row[index + 1];
+      const [text = '', ...rest] = cell?.text.split(' ') ?? [];
+      if (cell) row.splice(index, 2, { ...cell, text, wraps: [] }, { ...cell, text: rest.join(' '), wraps: [] });
+    }
+  }
 }
 
 /** Settles what only the edges of a table's columns can tell about its texts. The last may reach to `margin`. */

@@ -22,7 +22,9 @@ export interface PrintedPage {
 
 /** The share of a page, at its top and its foot, where running lines stand. */
 const MARGIN = 0.1;
-const PAGE_NUMBER = /\b(?:page|seite|p[aá]gina) \d+(?: ?(?:\/|\p{L}+) ?\d+)?|^\W*\d+(?: (?:\/|of) \d+)?\W*$/giu;
+/** In sizes of its type, how far a page's foot stands from the text above. */
+const FOOT_GAP = 3;
+const PAGE_NUMBER = /\b(?:page|seite|p[aá]gina|pg?\.) \d+(?: ?(?:\/|\p{L}+) ?\d+)?|^\W*\d+(?: (?:\/|of) \d+)?\W*$/giu;
 
 export const isInMargin = (top: number, height: number): boolean =>
   top < height * MARGIN || top > height * (1 - MARGIN);
@@ -61,17 +63,41 @@ export function linesOf(pieces: Piece[]): PrintedLine[] {
 
 export const textOfLine = ({ cells }: PrintedLine): string => cells.map(({ text }) => text).join(' ');
 
-/** Each page's lines, without page numbers and without the repeats of a running head or foot. */
+function withoutPageNumber(line: PrintedLine): string {
+  const cells = line.cells.filter(({ text }) => !(text.includes(' ') && !text.replace(PAGE_NUMBER, '')));
+  return textOfLine({ ...line, cells }).replace(PAGE_NUMBER, '');
+}
+
+const isHeadings = ({ cells }: PrintedLine): boolean => isHeaderOfAnyKind(cells.map(({ text }) => text));
+
+/** Each page's lines, without page numbers, a running foot, or the repeats of a running head. */
 export function withoutRunningLines(pages: PrintedPage[]): PrintedLine[][] {
-  const seen = new Set<string>();
+  const keyOf = (line: PrintedLine): string => `${Math.round(line.top)} ${withoutPageNumber(line)}`;
+  const feet = groupBy(
+    pages.flatMap(({ lines }) => lines.slice(1).slice(-1)),
+    keyOf,
+  );
+  const seen = new Set([...feet].flatMap(([key, alike]) => (alike[1] ? key : [])));
   return pages.map(({ height, lines }) =>
-    lines.filter((line, index) => {
-      if (!isInMargin(line.top, height) || line.isRow || isHeaderOfAnyKind(line.cells.map(({ text }) => text)))
-        return true;
-      const text = textOfLine(line);
-      const rest = text.replace(PAGE_NUMBER, '');
-      const key = `${Math.round(line.top)} ${rest}`;
-      return rest && !(rest !== text && index === lines.length - 1) && !seen.has(key) && seen.add(key);
+    lines.flatMap((line, index) => {
+      if (!isInMargin(line.top, height) || line.isRow || isHeadings(line)) return line;
+      const [rest, isLast] = [withoutPageNumber(line), index === lines.length - 1];
+      if (!rest || (isLast && rest !== textOfLine(line)) || seen.has(keyOf(line))) return [];
+      seen.add(keyOf(line));
+      const isFoot =
+        isLast && line.cells.length > 1 && line.top - (lines[index - 1]?.bottom ?? line.top) > line.size * FOOT_GAP;
+      return isFoot ? { ...line, cells: [{ ...wholeCell(line.cells), isStray: true }] } : line;
     }),
   );
+}
+
+/** A table that goes on from the page before opens the next with its headings again. */
+export function withoutRepeatedHeadings(pages: PrintedLine[][]): PrintedLine[][] {
+  let current: PrintedLine | undefined;
+  const keyOf = ({ cells }: PrintedLine): string => cells.map(({ text, left }) => text + Math.round(left)).join();
+  return pages.map((lines) => {
+    const repeats = current && lines[0] && keyOf(lines[0]) === keyOf(current);
+    current = lines.findLast(isHeadings) ?? current;
+    return repeats ? lines.slice(1) : lines;
+  });
 }

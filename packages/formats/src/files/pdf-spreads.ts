@@ -52,7 +52,7 @@ export function withOpeningsMarked(pages: PrintedPage[]): PrintedPage[] {
     if (!before || !endsEarly(before)) return page;
     const end = page.lines.findIndex(({ cells }) => isHeaderOfAnyKind(cells.map(({ text }) => text)));
     const lines = page.lines.map((line, at) =>
-      at < end ? { ...line, cells: line.cells.map((cell) => ({ ...cell, opensPage: true })) } : line,
+      at < end ? { ...line, cells: line.cells.map((cell) => ({ ...cell, isStray: true })) } : line,
     );
     return { ...page, lines };
   });

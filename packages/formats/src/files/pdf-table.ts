@@ -1,11 +1,11 @@
 import { DAY_NUMBER } from '../sheets/dates';
 import { isHeaderOfAnyKind } from '../sheets/headings';
-import { isFigure, squash } from '../sheets/text-cells';
+import { isFigure, isShouted, squash } from '../sheets/text-cells';
 import { currencySignIn, hasDigit, startsInLowerCase } from '../sheets/words';
 import { joined, MAX_LEADING, type Piece, SOLID } from './pdf-cells';
 import { columnsOf, placed, type Span, under } from './pdf-columns';
-import { type Row, withinEdges } from './pdf-edges';
-import type { PrintedLine } from './pdf-lines';
+import { partFigures, type Row, withinEdges } from './pdf-edges';
+import { type PrintedLine, withoutRepeatedHeadings } from './pdf-lines';
 import type { Merge, Table } from './table';
 
 /** A line, with its distance below the last in sizes of its type. The first on a page is infinitely far. */
@@ -78,20 +78,27 @@ function isOwnRow(above: Row, row: Row, gap: number): boolean {
   if (gap <= SOLID) return areStacked(isFull(row) ? hasFigure : isAmount);
   const least = Math.max(3, row.some(hasFigure) ? 0 : above.filter(Boolean).length);
   const isWhole = isFull(above) && isFull(row) && row.filter(Boolean).length >= least;
-  return gap > MAX_LEADING || isWhole || areStacked(hasFigure) || !areStacked(Boolean);
+  const isHead = Boolean(row[0]?.isBold) && row.filter(Boolean).length === 1;
+  return gap > MAX_LEADING || isHead || isWhole || areStacked(hasFigure) || !areStacked(Boolean);
 }
 
 /** A heading may stand closer to its first row than the rows do to each other. */
-function isHeadingOver(above: Row, row: Row): boolean {
+function isHeadingOver(above: Row, row: Row, gap: number): boolean {
   const [heading, beside] = above.filter((cell) => cell !== undefined);
   const below = row[above.indexOf(heading)];
   if (!heading || !below || beside || !isFull(row)) return false;
-  return heading.size > below.size + 1 || (hasFigure(below) && !hasDigit(heading.text.replace(DAY_NUMBER, '')));
+  const isSetOff =
+    gap > SOLID &&
+    ((heading.isBold && !below.isBold) ||
+      (isShouted(heading.text) && !isShouted(below.text) && !above.indexOf(heading)));
+  return (
+    isSetOff || heading.size > below.size + 1 || (hasFigure(below) && !hasDigit(heading.text.replace(DAY_NUMBER, '')))
+  );
 }
 
 /** Whether a line holds the rest of some wrapped cells of the row above. */
 function continues(above: Row, row: Row, gap: number, usual: number): boolean {
-  if (isOwnRow(above, row, gap) || isHeadingOver(above, row)) return false;
+  if (isOwnRow(above, row, gap) || isHeadingOver(above, row, gap)) return false;
   if (gap < usual * 0.95) return true;
   return usual < SOLID && !isFull(row) && !row[0] && row.every((cell, at) => !cell || (above[at] && !hasFigure(cell)));
 }
@@ -154,6 +161,7 @@ function rowsOf({ lines, headings = likelyHeadings(lines) }: Block, usualGap: nu
     if (index === 0 || (!isInTable && Number.isFinite(gap) && gap > (usual || usualGap) * BLANK_LINE)) rows.push([]);
     rows.push(row);
   }
+  if (headings) partFigures(rows);
   // Lines with no padding between them are paragraphs with tabs, which wrap only at the page's margin.
   return withinEdges(rows, columns, usual < SOLID ? margin : 0);
 }
@@ -175,7 +183,7 @@ function mergesIn(rows: Row[]): Merge[] {
 
 /** Printed pages as the rows of one sheet, with a blank row wherever the layout changes. */
 export function printedTable(pages: PrintedLine[][], width: number): Table {
-  const lines = pages.flatMap((page) =>
+  const lines = withoutRepeatedHeadings(pages).flatMap((page) =>
     page.map((line, at) => ({
       ...line,
       gap: (line.top - (page[at - 1]?.bottom ?? -Infinity)) / line.size,
@@ -196,7 +204,7 @@ export function printedTable(pages: PrintedLine[][], width: number): Table {
       rows.flat().flatMap((cell) => (cell && (cell.isBold || cell.size > usualSize + 1) ? cell.text : [])),
     ),
     merges: mergesIn(rows),
-    strays: rows.flatMap((row, at) => (row.some((cell) => cell?.opensPage) ? at : [])),
+    strays: rows.flatMap((row, at) => (row.some((cell) => cell?.isStray) ? at : [])),
     isPrinted: true,
     indents: rows.map((row) => Math.round((row.find(Boolean)?.left ?? 0) / INDENT_POINTS)),
   };

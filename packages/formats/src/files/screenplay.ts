@@ -121,12 +121,20 @@ function fountainOf({ body }: Scene): string {
     .trim();
 }
 
-function rowOf(scene: Scene): string[] {
+/** "MAUD & PIP" is two who speak at once, if each also speaks alone. */
+function speakersIn(name: string, known: ReadonlySet<string>): string[] {
+  const names = name.split(/ ?[&/+] ?| AND /);
+  return names.every((each) => known.has(each)) ? names : [name];
+}
+
+function rowOf(scene: Scene, known: ReadonlySet<string>): string[] {
   const { number = '', text, pages } = scene.heading;
   const texts = (wanted: ScriptElement['type']): string[] =>
     scene.body.flatMap((element) => (element.type === wanted ? element.text : []));
   // Two captions in a row, "SUPER: 1984", look like a cue and its speech.
-  const cast = [...new Set(texts('character').map(characterIn))].filter((name) => name && !name.includes(': '));
+  const cast = [...new Set(texts('character').flatMap((cue) => speakersIn(characterIn(cue), known)))].filter(
+    (name) => name && !name.includes(': '),
+  );
   return [
     number,
     text.replace(/\s+/g, ' '),
@@ -147,10 +155,13 @@ export function screenplayTable(elements: readonly ScriptElement[]): Table {
   }
   const cues = scenes.flatMap(({ body }) => body.filter(({ type }) => type === 'character'));
   const speakers = sortBy([...groupBy(cues, ({ text }) => characterIn(text))], ([, own]) => own.length);
+  const known = new Set(speakers.map(([name]) => name));
   return {
     holds: 'script',
-    guessedCast: speakers.flatMap(([name, own]) => (own.every(({ isGuessed }) => isGuessed) ? name : [])),
-    rows: [['Scene no.', 'Heading', 'Pages', 'Cast', 'Synopsis'], ...scenes.map(rowOf)],
+    guessedCast: speakers.flatMap(([name, own]) =>
+      own.every(({ isGuessed }) => isGuessed) && !speakersIn(name, known)[1] ? name : [],
+    ),
+    rows: [['Scene no.', 'Heading', 'Pages', 'Cast', 'Synopsis'], ...scenes.map((scene) => rowOf(scene, known))],
     scripts: ['', ...scenes.map(fountainOf)],
   };
 }

@@ -43,7 +43,7 @@ export interface Table {
   /** What the format can only be. */
   holds?: 'crew' | 'script';
   /** Typed lines have no headings, but their shape says which field each column is, unless there is a doubt. */
-  typed?: { fields: readonly (string | undefined)[]; doubt?: string; lines?: readonly string[] };
+  typed?: { fields: readonly (string | undefined)[]; doubt?: string; lines?: readonly string[]; isNumbered?: boolean };
   /** The rows that have a typed list's shape, but may belong to the text around it. */
   strays?: readonly number[];
   /** The rows that a table of another kind reads whole. */

@@ -14,7 +14,7 @@ interface WordNode {
   value?: string;
   children?: WordNode[];
   styleName?: string | null;
-  numbering?: { level: string } | null;
+  numbering?: { level: string; isOrdered: boolean } | null;
   isBold?: boolean;
   colSpan?: number;
   rowSpan?: number;
@@ -26,6 +26,8 @@ interface Page {
   emphasised: Set<string>;
   indents: number[];
   styles: (string | undefined)[];
+  /** How many paragraphs have been numbered. The library does not say where a list starts again. */
+  numbered: number;
 }
 
 const MARKS: Partial<Record<string, string>> = { tab: '\t', break: '\n', paragraph: '\n' };
@@ -45,12 +47,13 @@ function addParagraph(page: Page, paragraph: WordNode): void {
   if (isHeading && page.rows.at(-1)?.length) page.rows.push([]);
   // LibreOffice numbers every heading, though it shows no number.
   const numbering = isHeading ? undefined : paragraph.numbering;
+  const mark = numbering?.isOrdered && numbering.level === '0' ? `${++page.numbered}. ` : '• ';
   for (const [index, line] of textOf(paragraph).slice(0, -1).split('\n').entries()) {
     const text = cleanCell(line);
     page.indents[page.rows.length] = Number(numbering?.level ?? 0) + line.length - line.trimStart().length;
     page.styles[page.rows.length] = style;
     if (isHeading || isBold(paragraph)) page.emphasised.add(text);
-    page.rows.push(text ? `${numbering && index === 0 ? '• ' : ''}${text}`.split(GAP) : []);
+    page.rows.push(text ? `${numbering && index === 0 ? mark : ''}${text}`.split(GAP) : []);
   }
 }
 
@@ -103,7 +106,7 @@ function elementsOf({ rows, styles }: Page): ScriptElement[] {
 
 /** A Word file's paragraphs and tables, in order, as the rows of one sheet. */
 export async function readWord(bytes: Uint8Array, kind: SheetKind): Promise<Table[]> {
-  const page: Page = { rows: [], merges: [], emphasised: new Set(), indents: [], styles: [] };
+  const page: Page = { rows: [], merges: [], emphasised: new Set(), indents: [], styles: [], numbered: 0 };
   const { buffer } = zipSync(unpack(bytes), { level: 0 });
   // The library takes `buffer` in Node, and `arrayBuffer` in a browser.
   const input = { buffer, arrayBuffer: buffer };

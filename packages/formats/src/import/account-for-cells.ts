@@ -17,7 +17,7 @@ import type { Worksheet } from './worksheet';
 
 /** They are part of a value's form, or say that there is none. */
 const isFiller = oneOf(
-  'am, pm, a, p, m, h, k, n, i, e, na, nan, uhr, noon, midnight, midday, at, and, from, to, until, till, ab, von, bis, de, none, null, usd, us, eur, gbp, aud, cad, chf, tel, mailto, scene, sc, page, of, continued, 0',
+  'am, pm, a, p, m, h, k, n, i, e, na, nan, uhr, noon, midnight, midday, at, and, from, to, until, till, ab, von, bis, de, none, null, usd, us, eur, gbp, aud, cad, chf, nzd, zar, r, inr, rs, kr, tel, mailto, scene, sc, page, of, continued, 0',
 );
 /** These sort the rows or give an age, and no record keeps them. */
 const NOT_KEPT = ['birthDate', 'workDate', 'date'];

@@ -1,12 +1,15 @@
 import { groupBy } from '@shootday/core';
+import { typeFromTitle } from '../sheets/choice-cells';
+import { mentions } from '../sheets/words';
 import { typedLine } from '../typed/lines';
-import { minutesBetween } from './kinds/schedule-slots';
+import { minutesOfSlots } from './kinds/schedule-slots';
 import { figureColumns, isTelling } from './samples';
 import { loneText } from './sift-rows';
 import type { Worksheet } from './worksheet';
 
 export const SEPARATE_LISTS = 'lists';
 export const PANELS = 'panels';
+const headsRoom = mentions('stage, room, hall, studio, theat, auditorium, ballroom, tent');
 
 /** A photographer's checklist may have a column for each part of the day. */
 export const mayBeLists = ({ kind, mapping, lines, table }: Worksheet): boolean =>
@@ -48,9 +51,12 @@ export function readAsBlocks(sheet: Worksheet): void {
   const columns = [...sheet.mapping.keys()].filter((index) => sheet.isConfirmed(ownBlocks(index)));
   const first = sheet.mapping.indexOf('sceneLabel');
   if (!columns.includes(first)) return;
+  const areRooms = !sheet.has('location') && columns.some((index) => headsRoom(sheet.headings[index] ?? ''));
   sheet.lines = sheet.lines.flatMap((line) => {
     const filled = columns.filter((index) => isTelling(line.cells[index] ?? ''));
-    if (filled.every((index) => line.cells[index] === line.cells[first])) return line;
+    const own = line.cells[first] ?? '';
+    const spansAll = !sheet.table.emphasised || sheet.table.emphasised.has(own) || typeFromTitle(own, true) !== 'scene';
+    if (!filled.length || (filled.every((index) => line.cells[index] === own) && (spansAll || filled[1]))) return line;
     const shared = line.cells.map((cell, index) => (columns.includes(index) ? '' : cell));
     return filled.flatMap((index) => {
       // A cell that is merged down is one block, which lasts until the slot after it.
@@ -58,13 +64,16 @@ export function readAsBlocks(sheet: Worksheet): void {
         ({ row, lastRow, column }) => column === index && line.row >= row && line.row <= lastRow,
       );
       if (merge && line.row > merge.row) return [];
-      const next = merge && sheet.lines.find(({ row }) => row > merge.lastRow);
+
       const [title, ...details] = (line.cells[index] ?? '').split('\n');
-      const text = [`${title} (${sheet.headings[index]})`, ...details].join('\n');
+      const text = [areRooms ? title : `${title} (${sheet.headings[index]})`, ...details].join('\n');
       return {
         ...line,
         cells: shared.with(first, text),
-        values: { plannedMinutes: next && minutesBetween(sheet, line, next) },
+        values: {
+          location: areRooms ? sheet.headings[index] : undefined,
+          plannedMinutes: merge && minutesOfSlots(sheet, merge),
+        },
       };
     });
   });

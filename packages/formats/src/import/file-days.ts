@@ -12,7 +12,7 @@ import {
 import { nameKey } from '../planning/scene-names';
 import type { SheetRow } from '../sheets/column';
 import { datesNear } from '../sheets/date-cells';
-import { DAY_NUMBER, wholeDateIn } from '../sheets/dates';
+import { DAY_NUMBER, meaningsOfDate, wholeDateIn } from '../sheets/dates';
 import { hasDigit, wordsOf } from '../sheets/words';
 
 /** Within these, a wrong weekday is likelier than another year. */
@@ -25,17 +25,31 @@ function byWeekday(date: string, weekday: string, near: string): string {
   return isPast && weekday.startsWith(formatDate(next).slice(0, 3).toLowerCase()) ? next : date;
 }
 
-/** The date that a file's "Day 2" or "Sat 12 June" stands for. Nothing, where it could be more than one. */
-export function dateOfDay(name: string, project: Project, near: string): string | undefined {
+/** What a file's "Day 2" or "Sat 12 June" could be: day first, and then month first. */
+function meaningsOfDay(name: string, project: Project, near: string): (string | undefined)[] {
   const [label = '', number] = DAY_NUMBER.exec(name) ?? [];
   const rest = name
     .replace(label, '')
-    .replace(/[,–—:()]| - /g, ' ')
+    .replace(/[,–—:()\n]| - /g, ' ')
     .trim();
-  if (!hasDigit(rest)) return number ? orderedDays(project)[Number(number) - 1]?.date : undefined;
+  const whole = wholeDateIn(rest);
+  if (whole) return Object.values(meaningsOfDate(whole, Number(near.slice(0, 4)) + 10));
   const dates = datesNear(near).reader({ heading: '', currency: '', texts: [] })(rest);
-  const date = Array.isArray(dates) && dates.length === 1 ? dates[0] : undefined;
-  return date && !wholeDateIn(rest) ? byWeekday(date, wordsOf(rest)[0] ?? '', near) : date;
+  const [nearest, another] = Array.isArray(dates) ? dates : [];
+  const numbered = hasDigit(rest) ? undefined : orderedDays(project)[Number(number) - 1]?.date;
+  return Array(2).fill(nearest && !another ? byWeekday(nearest, wordsOf(rest)[0] ?? '', near) : numbered);
+}
+
+/** The date of each of a file's days. "9/8/27" has one only if another date, or the open day, shows the order. */
+export function datesOfDays(names: string[], project: Project, near: string): Map<string, string | undefined> {
+  const meanings = names.map((name) => meaningsOfDay(name, project, near));
+  const possible = [0, 1].filter((order) => meanings.every((dates) => dates[order] || !dates.some(Boolean)));
+  const [order, other] = possible[1]
+    ? possible.filter((each) => meanings.some((dates) => dates[each] === near))
+    : possible;
+  const dateOf = (dates: (string | undefined)[] = []): string | undefined =>
+    dates[0] === dates[1] ? dates[0] : other ? undefined : dates[order ?? -1];
+  return new Map(names.map((name, at) => [name, dateOf(meanings[at])]));
 }
 
 /** Finds or adds the project's day for each date, and moves there the scenes that the file gives by number. */

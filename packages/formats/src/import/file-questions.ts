@@ -1,11 +1,21 @@
+import { count } from '@shootday/core';
 import type { Table } from '../files/table';
 import { columnLetters } from '../files/table';
 import { KIND_TITLES } from '../sheets/sheets';
 import type { Part } from './find-parts';
 import { marksADay } from './kinds/schedule-days';
+import { mayHold } from './likeliest-sheet';
 import { listed, quoted, textOfRow } from './quoting';
-import type { Answer, Corrections, Guess, Problem, Reading } from './reading';
-import { corrected, questionsIn } from './reading';
+import {
+  type Answer,
+  type Corrections,
+  corrected,
+  type Guess,
+  headingsKey,
+  type Problem,
+  questionsIn,
+  type Reading,
+} from './reading';
 import { NAMED_TOTAL } from './sift-rows';
 
 /** What a person has decided about a file as a whole. */
@@ -39,11 +49,15 @@ export interface FileQuestion extends Problem {
   review?: Review;
 }
 
+const MAX_SHEETS_OFFERED = 4;
+
 interface OpenedFile {
   tables: readonly Table[];
   parts: readonly Part[];
   /** Of each part that is imported, by its place. */
   readings: ReadonlyMap<number, Reading>;
+  /** Of each part that may yet be imported. Their guesses are reviewed along with that question. */
+  undecided?: ReadonlyMap<number, Reading>;
   /** It is imported into a day of a project, whose other days it could fill. */
   mayFillDays?: boolean;
 }
@@ -76,7 +90,7 @@ function askWhichSheet(file: OpenedFile, choices: FileChoices): FileQuestion | u
       { label: only(parts[0]?.sheet), ...deciding(false) },
       ...Array.from(new Set(open.map(([, { sheet }]) => sheet)), (sheet) => ({ label: only(sheet), sheet })),
       { label: allDays ? 'Import them all' : 'It is all one day', ...deciding(true) },
-      ...fillingDays(file, choices),
+      ...fillingDays(file, choices).map((answer) => ({ ...answer, ...deciding(true) })),
     ],
   };
 }
@@ -86,7 +100,7 @@ export const isPartTaken = ({ taken, table }: Part, index: number, choices: File
   choices.taken?.[index] ?? taken ?? ((choices.allDays && marksADay(table.name ?? '')) || undefined);
 
 /** How the file was opened, and which of its tables belong to the list. */
-function guessesAboutFile({ tables, parts }: OpenedFile, { taken }: FileChoices): Review['guesses'] {
+function guessesAboutFile({ tables, parts }: OpenedFile, { taken, sheet: chosen }: FileChoices): Review['guesses'] {
   const opening = (tables[parts[0]?.sheet ?? 0]?.doubts ?? []).map(({ message, alternative }) => {
     const sheet = tables.findIndex(({ name }) => name === alternative?.name);
     return { name: message, message, answers: alternative?.name ? [{ label: alternative.name, sheet }] : [] };
@@ -106,14 +120,44 @@ function guessesAboutFile({ tables, parts }: OpenedFile, { taken }: FileChoices)
       ],
     };
   });
-  return [...opening, ...belonging].map((guess) => ({ ...guess, places: [] }));
+  const unread = tables.flatMap((table, sheet) =>
+    parts[0] && !parts.some((part) => part.sheet === sheet) && mayHold(table, parts[0].kind)
+      ? { name: table.name ?? '', sheet }
+      : [],
+  );
+  const sheets = {
+    name: 'sheets',
+    message: `${count(unread.length, 'sheet')} ${unread[1] ? 'are' : 'is'} left out: ${listed(unread, ({ name }) => quoted(name))}.`,
+    answers: unread.slice(0, MAX_SHEETS_OFFERED).map(({ name, sheet }) => ({ label: `Read ${name} instead`, sheet })),
+  };
+  return [...opening, ...belonging, ...(unread[0] && chosen === undefined ? [sheets] : [])].map((guess) => ({
+    ...guess,
+    places: [],
+  }));
 }
 
-function inPart(part: number, answers: Answer[], { corrections }: FileChoices): FileAnswer[] {
-  return answers.map(({ label, ...answer }) => ({
-    label,
-    corrections: { ...corrections, [part]: corrected(corrections?.[part] ?? {}, answer) },
-  }));
+const allReadings = ({ readings, undecided = new Map() }: OpenedFile): [number, Reading][] => [
+  ...readings,
+  ...undecided,
+];
+
+/** A part and those with the same headings. What is decided about the columns of one holds for them all. */
+function partsLike(part: number, file: OpenedFile): number[] {
+  const keys = new Map(
+    allReadings(file).map(([index, { kind, headings }]) => [
+      index,
+      headings.some(Boolean) ? headingsKey(kind, headings) : index,
+    ]),
+  );
+  return [...keys.keys()].filter((index) => keys.get(index) === keys.get(part));
+}
+
+function inPart(part: number, answers: Answer[], file: OpenedFile, { corrections }: FileChoices): FileAnswer[] {
+  return answers.map(({ label, ...answer }) => {
+    const parts = answer.mapping && !Object.keys(answer.cells ?? {})[0] ? partsLike(part, file) : [part];
+    const changed = parts.map((each) => [each, corrected(corrections?.[each] ?? {}, answer)]);
+    return { label, corrections: { ...corrections, ...Object.fromEntries(changed) } };
+  });
 }
 
 const asksWhichDay = ({ answers }: Problem): boolean => answers.some(({ day }) => day);
@@ -136,7 +180,7 @@ function takeTableQuestion(file: OpenedFile, choices: FileChoices): FileQuestion
     if (!question) continue;
     reading.problems = reading.problems.filter((each) => each !== question);
     const filling = asksWhichDay(question) ? fillingDays(file, choices) : [];
-    return { ...question, answers: [...inPart(part, question.answers, choices), ...filling] };
+    return { ...question, answers: [...inPart(part, question.answers, file, choices), ...filling] };
   }
   return undefined;
 }
@@ -162,16 +206,26 @@ function reviewOf(
   };
 }
 
-/** A guess about columns that is accepted for one sheet holds for the others with its headings. */
-function isSettled(name: string, { headings }: Reading, { readings }: OpenedFile, { reviewed }: FileChoices): boolean {
-  if (
-    !headings.some(Boolean) ||
-    !['field of', 'column of', 'no cast', 'no location'].some((start) => name.startsWith(start))
-  )
-    return false;
-  return [...readings].some(
-    ([part, other]) => other.headings.join() === headings.join() && reviewed?.includes(`${part} ${name}`),
-  );
+function guessesAboutParts(file: OpenedFile, choices: FileChoices): Review['guesses'] {
+  const all = allReadings(file);
+  const sheetOf = (part: number): string | undefined => file.tables[file.parts[part]?.sheet ?? 0]?.name;
+  const [kinds, sheets] = [new Set(all.map(([, { kind }]) => kind)), new Set(all.map(([part]) => sheetOf(part)))];
+  return all.flatMap(([part, { kind, guesses }]) => {
+    const [first] = partsLike(part, file);
+    const listed = all.flatMap(([index, other]) => (index === first && index !== part ? other.guesses : []));
+    const isRepeat = ({ name, answers }: Guess): boolean =>
+      answers.some(({ mapping }) => mapping) && listed.some((other) => other.name === name);
+    const place = [sheets.size > 1 && sheetOf(part), kinds.size > 1 && KIND_TITLES[kind]].filter(Boolean).join(', ');
+    return guesses
+      .filter((guess) => !isRepeat(guess))
+      .map((guess) => ({
+        ...guess,
+        part,
+        name: `${part} ${guess.name}`,
+        message: place ? `${place}: ${guess.message}` : guess.message,
+        answers: inPart(part, guess.answers, file, choices),
+      }));
+  });
 }
 
 /** What is asked about a file as a whole. Once its review is answered, that stays as a note. */
@@ -180,19 +234,7 @@ export function fileQuestions(file: OpenedFile, choices: FileChoices): FileQuest
   const message = 'The file does not say which character set it uses. Which spelling is right?';
   const charset: FileQuestion[] =
     charsetDoubt && !choices.charset ? [{ severity: 'question', message, answers: charsetDoubt.choices }] : [];
-  const kinds = new Set(Array.from(file.readings.values(), ({ kind }) => kind));
-  const guesses = guessesAboutFile(file, choices).concat(
-    [...file.readings].flatMap(([part, reading]) =>
-      reading.guesses.map((guess) => ({
-        ...guess,
-        part,
-        name: `${part} ${guess.name}`,
-        isAccepted: guess.isAccepted || isSettled(guess.name, reading, file, choices),
-        message: kinds.size > 1 ? `${KIND_TITLES[reading.kind]}: ${guess.message}` : guess.message,
-        answers: inPart(part, guess.answers, choices),
-      })),
-    ),
-  );
+  const guesses = [...guessesAboutFile(file, choices), ...guessesAboutParts(file, choices)];
   const mayFill = file.mayFillDays && [...file.readings.values()].some((each) => questionsIn(each).some(asksWhichDay));
   const question =
     askWhichSheet(file, choices) ?? (guesses[0] || mayFill ? takeTableQuestion(file, choices) : undefined);

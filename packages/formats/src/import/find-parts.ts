@@ -3,12 +3,13 @@ import { HEADER_DEPTH } from '../files/limits';
 import type { Region, Table } from '../files/table';
 import { candidatesFor, headingCount, holdsData, KINDS } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
+import { isFigure } from '../sheets/text-cells';
 import { CREW_ROLE } from '../sheets/trade-words';
-import { mentions } from '../sheets/words';
-import { readTyped } from '../typed/read-typed';
-import { contactsIn, hasStreet, phonesIn, SIGNS } from './facts';
+import { hasDigit, mentions } from '../sheets/words';
+import { asTypedLines } from './document-lines';
+import { clocksIn, contactsIn, hasStreet, SIGNS } from './facts';
 import { guessColumns } from './guess-columns';
-import { findHeaderRow } from './header';
+import { findHeaderRow, isLabelledRow } from './header';
 import { readKeyTimes } from './key-times';
 import { isIncome } from './kinds/budget-sections';
 import { labelOf, readLabelled } from './labelled-lines';
@@ -16,11 +17,11 @@ import { unreadLists } from './left-out';
 import { likeliestSheets } from './likeliest-sheet';
 import type { LooseRow } from './line';
 import { headOver, kindOfTitle } from './list-heads';
-import { areSectionsOfOne, belongsWith } from './other-sheets';
+import { areSectionsOfOne, belongsWith, mayBeAnotherDay } from './other-sheets';
 import { cropped, findRegions, sideBySide, wholeOf } from './regions';
 import { loneText } from './sift-rows';
-import { fitOf, kindOf } from './table-kind';
-import { readTurned } from './turned';
+import { fitOf, kindOf, opensNextDay } from './table-kind';
+import { readCardGrid, readTurned } from './turned';
 
 /** One table of a file. */
 export interface Part {
@@ -71,7 +72,7 @@ function listsAddresses(table: Table, region: Region): boolean {
       (below.length > 1 &&
         headings.filter(Boolean).length > 2 &&
         below.every(({ [index]: cell }) => cell && !labelOf(cell))));
-  return !holdsData(headings) && headings.some(headsAddresses);
+  return !holdsData(headings) && !headings.some((heading) => clocksIn(heading)[0]) && headings.some(headsAddresses);
 }
 
 /** "Camera: Arri Alexa" is nobody, and a name that a table gives with another role may be one person or two. */
@@ -82,31 +83,6 @@ function areSurelyCrew({ rows }: Table, parts: Part[]): boolean {
       (isKeyRole(role) || details.slice(0, -1).some(Boolean)) &&
       listed.every((cells) => !cells.includes(name) || cells.map(fold).includes(fold(role))),
   );
-}
-
-/** A document's paragraphs, or a sheet with a line in each row, read as a typed list. */
-function asTypedLines(table: Table, loose: LooseRow[], kind: SheetKind): Table | undefined {
-  const lines = table.rows.map(() => '');
-  for (const { row, cells } of loose) {
-    const indent = ' '.repeat(table.indents?.[row] ?? 0);
-    const texts = cells.filter(Boolean);
-    // The lines under a block's title are its details.
-    const lineBreak = (at: number): string => (kind === 'schedule' && at === texts.length - 1 ? `\n${indent} ` : ' - ');
-    lines[row] = indent + texts.map((text, at) => text.replaceAll('\n', lineBreak(at))).join(' - ');
-  }
-  const holdsLists = (cells: string[]): boolean =>
-    kind === 'shots' && cells.filter((cell) => cell.includes('\n')).length > 1;
-  const wide = loose.filter(({ cells }) => cells.filter(Boolean).length > 2 || holdsLists(cells));
-  // A letterhead's phone says nothing of the table below it.
-  const body = loose.filter((each) => !loneText(each) || each.row > (wide[0]?.row ?? -1));
-  // Columns mean nothing where a long name pushes a tabbed line along, or where most lines are prose.
-  const phones = body.map(({ cells }) => cells.flatMap((cell, at) => (kind === 'crew' && phonesIn(cell)[0] ? at : [])));
-  const isRagged =
-    table.indents &&
-    (new Set(phones.flat()).size > 1 || (kind === 'crew' && wide.length * 2 < loose.length)) &&
-    phones.every(({ length }) => length < 2);
-  const typed = isRagged || wide.length * 4 < loose.length ? readTyped(lines.join('\n'), kind) : undefined;
-  return typed?.typed && { ...typed, name: table.name, numbers: table.numbers, emphasised: table.emphasised };
 }
 
 /** How well a region's cells alone suit a kind: the columns that could be its fields, less twice those that could not. */
@@ -130,6 +106,8 @@ function lastResort(table: Table, regions: Region[], unknown: Region[], kind: Sh
   const [region = wholeOf(table)] = sortBy(
     regions,
     (each) => Number(kindOfTitle(table.rows[each.top]) !== kind || !unknown.includes(each) || each.top === each.bottom),
+    // A quote's optional extras are fewer than its costs.
+    (each) => (kind === 'budget' ? -signsIn(each) : 0),
     (each) => Number(signsIn(each) < 2 && fitOf(table, each, kind) <= 1 && fitOfCells(table, each, kind) <= 1),
     // A table of another kind is the last choice.
     (each) => Number(!unknown.includes(each) && hasUnheaded),
@@ -168,12 +146,17 @@ function timelineIn(table: Table, sheet: number, prose: Region[]): Part[] {
       time && !CREW_ROLE.test(title) && !contactsIn(title)[0] ? row : [],
     ) ?? [];
   const region = { ...wholeOf(table), top: timed[0] ?? 0, bottom: timed.at(-1) ?? 0 };
-  return typed && timed.length > 2 ? [{ kind: 'schedule', sheet, region, table: typed, taken: false }] : [];
+  return typed && new Set(timed.map((row) => typed.rows[row]?.[1])).size > 2
+    ? [{ kind: 'schedule', sheet, region, table: typed, taken: false }]
+    : [];
 }
 
 function partsOfSheet(table: Table, sheet: number, asked: SheetKind): Part[] {
   const whole = wholeOf(table);
-  const turned = table.holds || table.typed ? undefined : readTurned(table, asked);
+  const turned =
+    table.holds || table.typed
+      ? undefined
+      : (readTurned(table, asked) ?? (asked === 'crew' ? readCardGrid(table) : undefined));
   if (turned) return [{ kind: asked, sheet, taken: true, ...turned }];
   const regions = table.holds || table.typed ? [] : findRegions(table, asked);
   if (regions.length === 0 || regions.length > MAX_REGIONS)
@@ -188,8 +171,11 @@ function partsOfSheet(table: Table, sheet: number, asked: SheetKind): Part[] {
   let unknown = regions.filter((region) => !parts.some((part) => part.region === region));
   const rests = new Map<SheetKind, (row: LooseRow) => LooseRow>();
   const prose = unknown.filter((region) => !listsAddresses(table, region));
+  // "Place" among a table's headings labels no location.
+  const mayLabel = ({ cells }: LooseRow): boolean =>
+    asked === 'locations' || cells.some(hasDigit) || headingCount(cells, asked) < 3 || isLabelledRow(cells);
   const labelled = KINDS.flatMap((kind): Part[] => {
-    const found = readLabelled(rowsAround(table, prose, parts, kind).slice(0, HEADER_DEPTH), kind);
+    const found = readLabelled(rowsAround(table, prose, parts, kind).slice(0, HEADER_DEPTH).filter(mayLabel), kind);
     const hasTable = parts.some((part) => part.kind === kind);
     // With one person to a row and no table, it is a typed list.
     if (!found || (kind === asked && kind === 'crew' && !hasTable && new Set(found.rows).size === found.rows.length))
@@ -204,7 +190,8 @@ function partsOfSheet(table: Table, sheet: number, asked: SheetKind): Part[] {
         region,
         table: found.table,
         taken: kind === asked && isSure,
-        isGuessed: kind === asked && !isSure,
+        // A name with no contact and no call may be only a credit in the title.
+        isGuessed: kind === asked && (!isSure || (hasTable && !found.table.rows.flat().some(isFigure))),
       },
     ];
   });
@@ -267,7 +254,7 @@ export function findParts(tables: readonly Table[], asked: SheetKind, sheet?: nu
   const rivals = others.flat().flatMap((part): Part[] => {
     if (!part.taken) return [];
     return [
-      asked === 'schedule'
+      asked === 'schedule' && mayBeAnotherDay(first, part.table)
         ? { ...part, taken: undefined }
         : { ...part, taken: belongsWith(first, part.table, asked), isGuessed: true },
     ];
@@ -277,6 +264,9 @@ export function findParts(tables: readonly Table[], asked: SheetKind, sheet?: nu
     areSections && part.kind === asked ? { ...part, table: { ...part.table, section: part.table.name } } : part,
   );
 }
+
+/** A call sheet's advance schedule is no part of its day. */
+export const isNextDay = ({ table, region }: Part): boolean => opensNextDay(table.rows[region.top]);
 
 /** The table that a person has marked on a sheet. */
 export function markedPart(tables: readonly Table[], kind: SheetKind, sheet: number, region: Region): Part {

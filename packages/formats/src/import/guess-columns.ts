@@ -2,12 +2,13 @@ import { fold, parseMoney, sortBy, sum } from '@shootday/core';
 import type { Table } from '../files/table';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
 import { ADULT, CREW_ROLE, headsBalance, headsSpending, MINOR, NUMBERED_SCENE, SHOT_SIZE } from '../sheets/trade-words';
-import type { TextTest } from '../sheets/words';
-import { hasDigit, hasLetter, isWholeNumber, oneOf, wordsOf } from '../sheets/words';
+import { digitsOf, hasDigit, hasLetter, isWholeNumber, oneOf, type TextTest, wordsOf } from '../sheets/words';
 import { emailsIn, isName } from './facts';
 import type { Mapping } from './reading';
-import { most, samplesBelow } from './samples';
+import { most, samplesBelow, saysSomething } from './samples';
 
+const MIN_USUAL_ROLES = 0.25;
+const isTimeOfDay = oneOf('day, night, dawn, dusk, morning, evening, d, n');
 const GIVEAWAYS: [RegExp | TextTest, string[]][] = [
   [/@[^\s@]+\./, ['email']],
   [new RegExp(`^(${MINOR}|${ADULT})$`, 'i'), ['isMinor']],
@@ -16,7 +17,7 @@ const GIVEAWAYS: [RegExp | TextTest, string[]][] = [
   [/^(?:1?\d|2[0-3])\.[0-5][05]$/, ['callTime', 'plannedStart', 'end', 'planned', 'label']],
   [NUMBERED_SCENE, ['sceneNumber', 'sceneLabel']],
   [oneOf('int, ext, int., ext., i/e, int/ext, int./ext.'), ['setting']],
-  [oneOf('day, night, dawn, dusk, morning, evening, d, n'), ['timeOfDay']],
+  [(text) => isTimeOfDay(text.replace(digitsOf(text).slice(0, 2), '')), ['timeOfDay']],
   [/\d\/8\b|\bpgs\b/, ['pageEighths']],
   [/^\d\d?(, \d\d?)+$/, ['cast']],
   [/^\W{0,2}[\d.,\s]+(\W|min|h)?$/, ['planned', 'label', 'plannedMinutes']],
@@ -87,6 +88,16 @@ function likeliestAmounts(table: Table, headerRow: number, mapping: Mapping): nu
   return best;
 }
 
+/** Few of a crew's jobs may be usual ones, but none of its names is. */
+function likeliestRoles(table: Table, headerRow: number, width: number): number | undefined {
+  const shares = Array.from({ length: width }, (_, index) => {
+    const texts = samplesBelow(table, headerRow, index);
+    return texts.filter((text) => CREW_ROLE.test(text) && !text.includes('@')).length / Math.max(2, texts.length);
+  });
+  const best = Math.max(...shares);
+  return best >= MIN_USUAL_ROLES ? shares.findIndex((share) => share >= Math.min(best, 0.5)) : undefined;
+}
+
 /** For cells with no headings that are known: a first guess from what they hold, for a person to confirm. */
 export function guessColumns(table: Table, kind: SheetKind, headerRow: number, width: number): Mapping {
   const mapping: Mapping = [];
@@ -94,14 +105,16 @@ export function guessColumns(table: Table, kind: SheetKind, headerRow: number, w
     !mapping.includes(field) &&
     !(field === 'personName' && halves.length > 0) &&
     SHEETS[kind].some((column) => column.field === field);
-  const roles = [...Array(width).keys()].find((index) => couldHold(table, headerRow, index)[0] === 'role');
+  const roles = kind === 'crew' ? likeliestRoles(table, headerRow, width) : undefined;
   const halves = kind === 'crew' ? halvesOfNames(table, headerRow, width) : [];
   for (let index = 0; index < width; index++) {
     const texts = kind === 'shots' ? samplesBelow(table, headerRow, index) : [];
     const own = Object.entries(SHOT_GIVEAWAYS).flatMap(([field, fits]) => (texts[0] && most(texts, fits) ? field : []));
     // A shot's scene stands before its description.
     const isInOrder = (field: string): boolean =>
-      field === 'role' ? index === (roles ?? index) : field !== 'sceneLabel' || !mapping.includes('description');
+      roles !== undefined && (field === 'role' || index === roles)
+        ? field === 'role' && index === roles
+        : field !== 'sceneLabel' || !mapping.includes('description');
     mapping.push(halves[index] ?? [...own, ...couldHold(table, headerRow, index)].filter(isInOrder).find(free));
   }
   // Beside an empty corner, the headings are rooms or days.
@@ -113,5 +126,14 @@ export function guessColumns(table: Table, kind: SheetKind, headerRow: number, w
   if (!mapping.includes('pageEighths') && !mapping.includes('setting')) return mapping;
   const figures = [...mapping.keys()].filter((index) => couldHold(table, headerRow, index).includes('plannedMinutes'));
   const fields = ['sceneNumber', 'cast'].filter(free);
+  // Scenes share their locations, and never their synopses.
+  const places = mapping.findLastIndex((field = 'notes', index) => {
+    const texts = field === 'notes' ? samplesBelow(table, headerRow, index).filter(saysSomething) : [];
+    return (
+      new Set(texts).size < texts.length &&
+      texts.length * 2 > samplesBelow(table, headerRow, mapping.indexOf('sceneLabel')).length
+    );
+  });
+  if (places >= 0 && free('location')) mapping[places] = 'location';
   return mapping.map((field, index) => (figures.includes(index) ? fields[figures.indexOf(index)] : field));
 }

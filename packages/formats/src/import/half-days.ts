@@ -1,6 +1,6 @@
-import { isBare } from '@shootday/core';
 import { SHEETS } from '../sheets/sheets';
 import { squash } from '../sheets/text-cells';
+import { isBareTime } from '../sheets/time-cells';
 import { oneOf } from '../sheets/words';
 import type { Line } from './line';
 import type { Worksheet } from './worksheet';
@@ -30,7 +30,7 @@ export function joinHalfDays(sheet: Worksheet): void {
       // One AM or PM cannot hold for both ends of a row that passes noon, so the rows around it decide.
       const passesNoon = isShared && hour(line, 'end') < hour(line, 'plannedStart');
       line.cells = [...line.cells];
-      if (isBare(time.replace(/(?<=:\d\d):00$/, '')) && isHalf(said) && !passesNoon)
+      if (isBareTime(time.replace(/(?<=:\d\d):00$/, '')) && isHalf(said) && !passesNoon)
         line.cells[clock] = `${time} ${said}`;
       if (said && !mapping[half]) line.cells[half] = '';
     }

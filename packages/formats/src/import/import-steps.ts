@@ -78,7 +78,10 @@ export function planImport(
     const changed = sheet.columns.filter((column) => {
       const { field } = column;
       if (row[field] === undefined || field === assumed || (!other && sheet.identity?.includes(field))) return false;
-      return cellText(column, row[field], sheet.currency) !== cellText(column, known[field], sheet.currency);
+      const [now, before] = [row[field], known[field]].map((value) =>
+        cellText(column, Array.isArray(value) ? value.toSorted() : value, sheet.currency),
+      );
+      return now !== before;
     });
     const values = Object.fromEntries(changed.map(({ field }) => [field, row[field]]));
     return { id: known.id, values, known, corrects: pairs[pair], outcome: changed.length > 0 ? 'update' : 'same' };

@@ -1,7 +1,7 @@
 import { EARLIEST_LIKELY, parseClock, sortBy } from '@shootday/core';
 import type { Table } from '../files/table';
 import { namesCrewCall } from '../sheets/trade-words';
-import { hasDigit, hasLetter, oneOf, opensWith, wordsOf } from '../sheets/words';
+import { hasDigit, hasLetter, mentions, oneOf, opensWith, wordsOf } from '../sheets/words';
 import { clocksIn } from './facts';
 import type { LooseRow } from './line';
 import { textOfRow } from './quoting';
@@ -11,14 +11,18 @@ const MAX_LABEL_WORDS = 4;
 /** As in " time: 10:30 p.m.", after the word "call". */
 const MAX_CALL_LENGTH = 20;
 const isFiller = oneOf('at, time, break, est, approx');
+const isOfShooting = oneOf('shoot, shooting');
+const LABELS = {
+  call: namesCrewCall,
+  'first shot': mentions('shoot call, shooting call'),
+  lunch: (text: string) => wordsOf(text).includes('lunch'),
+  wrap: (text: string) => wordsOf(text).includes('wrap'),
+};
 const isSun = opensWith('sunrise, sunset');
 
 /** The only crew call, lunch or wrap that stands above a table, with its time after its label or under it. */
-export function timeAbove(
-  sheet: Worksheet,
-  word: 'call' | 'lunch' | 'wrap',
-): (LooseRow & { time: string }) | undefined {
-  const isLabel = (text: string): boolean => (word === 'call' ? namesCrewCall(text) : wordsOf(text).includes(word));
+export function timeAbove(sheet: Worksheet, key: keyof typeof LABELS): (LooseRow & { time: string }) | undefined {
+  const [word, isLabel] = [key === 'first shot' ? 'call' : key, LABELS[key]];
   // In "Lunch TBC, wrap 17:00" the time is another label's.
   const opensWithTime = (text: string): boolean =>
     word === 'call' || hasDigit(wordsOf(text).find((each) => !isFiller(each)) ?? '');
@@ -28,7 +32,10 @@ export function timeAbove(
   const [first, another] = above
     .filter((each) => isLabel(textOfRow(each)))
     .flatMap(({ row, cells }) => {
-      const [, ...after] = textOfRow({ cells }).toLowerCase().split(word);
+      const parts = textOfRow({ cells }).toLowerCase().split(word);
+      const after = parts
+        .slice(1)
+        .filter((_, at) => word !== 'call' || isOfShooting(wordsOf(parts[at] ?? '').at(-1) ?? '') === (key !== 'call'));
       const beside = after.filter(opensWithTime).flatMap((text) => clocksIn(text.slice(0, MAX_CALL_LENGTH))[0] ?? []);
       const column = cells.findIndex((cell) => cell && isLabel(cell));
       const under = above.find((next) => next.row === row + 1)?.cells[column];

@@ -22,6 +22,7 @@ interface Labelled {
 const MAX_LABEL_WORDS = 4;
 const MAX_LINES_BELOW = 4;
 const LABEL_END = /:\s*|\n| [-–—] /;
+const NEXT_LABEL = /\n(?=[^\n:]{1,29}[^\n:\d]:)|(?: [-–—|·/]|\.| ) +(?=(?:location|venue|site):)/i;
 const PLACE_FIELDS = ['name', 'address', 'onSiteContactName', 'onSiteContactPhone', 'parking', 'hospital', 'notes'];
 
 const isTooGeneral = oneOf('name, title, set');
@@ -83,7 +84,7 @@ function labelledIn(rows: readonly LooseRow[]): Labelled[] {
   return rows.flatMap(({ row, cells }, place) =>
     cells.flatMap((cell, column) => {
       // One cell may hold a label on each of its lines.
-      const paragraphs = values.has(cellKey(row, column)) ? [] : cell.split(/\n(?=[^\n:]{1,29}[^\n:\d]:)/);
+      const paragraphs = values.has(cellKey(row, column)) ? [] : cell.split(NEXT_LABEL);
       return paragraphs.flatMap((text) => {
         const label = labelOf(text);
         if (!label) return [];
@@ -124,7 +125,7 @@ export function labelledAs(field: string, rows: readonly LooseRow[]): string[] {
 
 /** A unit base is where people park, and keeps its label to say so. */
 const detailOf = ({ label, value }: Labelled): string =>
-  (isUnitBase(label) ? `${label}: ` : '') + value.replaceAll('\n', ', ');
+  (isUnitBase(label) ? `${label}: ` : '') + value.replaceAll(',\n', '\n').replaceAll('\n', ', ');
 
 function peopleIn(labelled: Labelled[]): [Labelled[], Table | undefined] {
   const lineOf = ({ label, value }: Labelled): string => `${label}: ${value.replaceAll('\n', ' - ')}`;
@@ -169,12 +170,16 @@ function placesIn(labelled: Labelled[]): [Labelled[], Table | undefined] {
     if (!last || (last[field] && (field === 'name' || field === 'address'))) places.push({ [field]: value });
     else last[field] = last[field] ? `${last[field]}; ${value}` : value;
   }
-  // A call sheet's only hospital serves all its locations.
+  // A call sheet's only hospital serves all its locations, and so does parking that follows them all.
   const [hospital, another] = places.flatMap((place) => place.hospital ?? []);
+  const parking = places.slice(0, -1).every((place) => Object.keys(place).length === 1)
+    ? places.at(-1)?.parking
+    : undefined;
   const rows = places.flatMap((place) => {
-    const [name, ...rest] = (place.name ?? place.address)?.split(/\n|, /) ?? [];
+    const [name, ...rest] = (place.name ?? place.address)?.split(/,?\n|, /) ?? [];
     const whole: Record<string, string | undefined> = {
       hospital: another ? undefined : hospital,
+      parking,
       ...place,
       address: [...rest.filter((part) => !place.address?.includes(part)), place.address ?? []].flat().join(', '),
       name,

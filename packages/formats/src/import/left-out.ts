@@ -61,11 +61,11 @@ function framesList(line: LooseRow, { lines, kind }: Worksheet): boolean {
 }
 
 const isWordForList = oneOf('team, crew, contacts, contributors, vendors');
-const saysWho = mentions('who is who, who to call');
+const saysWho = mentions('who is who, who s who, who to call');
 
 /** "Low Tide - field team" has the shape of a person, but it opens a list in which everyone else can be reached. */
-function isTypedTitle({ row, isStray }: LooseRow, top: number, { table, lines }: Worksheet): boolean {
-  const text = (isStray && row === top && table.typed?.lines?.[row]) || '';
+function isTypedTitle({ row }: LooseRow, top: number, { table, lines }: Worksheet): boolean {
+  const text = (row === top && table.typed?.lines?.[row]) || '';
   return (
     (saysWho(text) || isWordForList(wordsOf(text).at(-1) ?? '')) &&
     lines.every(({ values }) => values.phone || values.email)
@@ -96,13 +96,14 @@ function lostRows(sheet: Worksheet, { worthOf }: KindRules): (LooseRow & { isIns
   const bottom = headerRow < 0 ? Infinity : (lines.at(-1)?.row ?? 0);
   const isAmid = (line: LooseRow): boolean =>
     inside.has(line) && line.row > top && (line.row < bottom || (line.row === bottom + 1 && !loneText(line)));
-  const kept = new Set(dropped.some(isAmid) ? lines.flatMap(wordsIn) : []);
+  const kept = new Set(dropped.some((line) => isAmid(line) || headOf(line)) ? lines.flatMap(wordsIn) : []);
   const imported = new Map(lines.map((line) => [line.row, line]));
   const isLost = (text: string): boolean =>
     !marksADay(text) && hasLetter(text) && lostWords(text, kept).some(hasLetter);
   return sortBy([...sheet.rowsOutside(), ...dropped], ({ row }) => row).flatMap((line) => {
     if (table.readElsewhere?.includes(line.row) || isTypedTitle(line, top, sheet)) return [];
     const isInside = inside.has(line);
+    if (isInside && sheet.kind in HEADED && headOf(line) && !isLost(headOf(line) ?? '')) return [];
     const counts =
       (line.isStray && !isHeadCount(line, sheet)) ||
       worthOf?.(line, isInside ? 'within' : line.row < headerRow ? 'above' : 'below', sheet) ||

@@ -1,13 +1,15 @@
 import { HEADER_DEPTH } from '../files/limits';
 import type { Table } from '../files/table';
+import { KINDS } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
 import { mentions } from '../sheets/words';
 import { SIGNS } from './facts';
 import { findHeaderRow } from './header';
+import { isIncome } from './kinds/budget-sections';
 import { mapColumns } from './map-columns';
 import { wholeOf } from './regions';
 import { most } from './samples';
-import { kindOf } from './table-kind';
+import { fitOf, kindOf } from './table-kind';
 
 /** A fitting name counts as much as this many headings. */
 const NAMED_MERIT = 3;
@@ -27,7 +29,7 @@ export function likeliestSheets(tables: readonly Table[], kind: SheetKind): numb
     const headerRow = findHeaderRow(table, kind);
     const named = mapColumns(table, kind, headerRow).filter(Boolean).length;
     if (table.rows.length <= headerRow + 1) return -1;
-    if (table.hidden) return Math.min(named, 0.5);
+    if (table.hidden || isIncome(table.name ?? '')) return Math.min(named, 0.5);
     // "Name" and "Call" would make a crew list pass for a schedule.
     const other = kindOf(table, wholeOf(table), kind) ?? kind;
     if (other !== kind && findHeaderRow(table, other) === headerRow && !mentions(SHEET_NAMES[kind])(table.name ?? ''))
@@ -35,8 +37,10 @@ export function likeliestSheets(tables: readonly Table[], kind: SheetKind): numb
     return named + (named > 0 && mentions(SHEET_NAMES[kind])(table.name ?? '') ? NAMED_MERIT : 0);
   });
   const best = merits.indexOf(Math.max(...merits));
+  const headingsOf = (table: Table): string => table.rows[findHeaderRow(table, kind)]?.filter(Boolean).join() ?? '';
   function isRival(table: Table, index: number): boolean {
     if (index === best || table.hidden || (merits[index] ?? 0) < 0) return false;
+    if (headingsOf(table) && headingsOf(table) === headingsOf(tables[best] ?? table)) return true;
     const holds = kindOf(table, wholeOf(table), kind);
     const rows = table.rows
       .slice(0, HEADER_DEPTH)
@@ -45,4 +49,13 @@ export function likeliestSheets(tables: readonly Table[], kind: SheetKind): numb
     return holds ? holds === kind : rows.length > 1 && most(rows, (text) => Boolean(SIGNS[kind]?.(text)));
   }
   return [best, ...tables.flatMap((table, index) => (isRival(table, index) ? index : []))];
+}
+
+/** Whether a sheet has a table, and neither its name nor its headings say that it lists something else. */
+export function mayHold(table: Table, kind: SheetKind): boolean {
+  const { name = '', hidden, rows } = table;
+  const isNamed = (other: SheetKind): boolean => other !== kind && mentions(SHEET_NAMES[other])(name);
+  if (hidden || KINDS.some(isNamed) || rows.filter((cells) => cells.filter(Boolean).length > 1).length < 4)
+    return false;
+  return (kindOf(table, wholeOf(table), kind) ?? kind) === kind || fitOf(table, wholeOf(table), kind) > 1;
 }

@@ -6,9 +6,9 @@ import { type Candidate, candidatesFor, spelling } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
 import { cardIn, phone, squash } from '../sheets/text-cells';
 import { IN_SECONDS } from '../sheets/time-cells';
-import { CREW_ROLE, isCameraMove, namesAThirdParty } from '../sheets/trade-words';
+import { CREW_ROLE, isCameraMove, isHonorific, namesAThirdParty, SHOT_SIZE } from '../sheets/trade-words';
 import { hasDigit, mentions, oneOf } from '../sheets/words';
-import { phonesIn } from './facts';
+import { hasName, phonesIn } from './facts';
 import { headingsAt } from './header';
 import type { Mapping } from './reading';
 import { most, samplesBelow } from './samples';
@@ -16,7 +16,7 @@ import { most, samplesBelow } from './samples';
 const headsDuration = mentions('dur, length');
 const headsVendors = oneOf('vendor, vendors, supplier, suppliers');
 const headsMovement = mentions('mov, mot, mouv, cameramo, bewegung, kamerabewegung');
-const isHonorific = oneOf('mr, mrs, ms, miss, mx, dr, prof');
+
 const isCode = (text: string): boolean => /^\S{0,3}\d\S{0,4}$/.test(text);
 
 /** Under "Contact", each cell may give a name and then how to reach them. */
@@ -55,6 +55,8 @@ function fitsHeading({ column, distance }: Candidate, heading: string, texts: st
   if (column.field === 'label' && spelling(heading).startsWith('est')) return false;
   // "Frame" may head a storyboard's numbers, or sizes.
   if (column.field === 'label' && spelling(heading) === 'frame') return most(texts, isCode);
+  if (column.field === 'size' && spelling(heading) === 'frame')
+    return most(texts, (text) => SHOT_SIZE.test(text) && text.length < 16);
   // "Camera" may head how it moves, or which one it is.
   if (column.field === 'movement' && !headsMovement(heading)) return most(texts, isCameraMove);
   // "Contact" may head names, addresses or numbers.
@@ -97,17 +99,26 @@ export function mapColumns(table: Table, kind: SheetKind, headerRow: number): Ma
   const candidates = sortBy(
     headings.flatMap((heading, index) => candidatesFor(heading, index, kind)),
     ({ index, distance }) => (samples[index]?.length === 0 && distance > 0 ? 1 : 0),
+    // Under "Who", a list may say who each person is.
+    ({ column, index, distance }) =>
+      Number(column.field === 'personName' && distance > 1 && !areCards[index] && !most(samples[index] ?? [], hasName)),
     // A column of contacts is read as phones or emails only once it is known that another gives the names.
     ({ column, index }) => (column.field !== 'personName' && areCards[index] ? 1 : 0),
     ({ distance }) => distance,
   );
   const hasFirstNames = candidates.some(({ column }) => column.field === 'firstName');
+  const hasBothHalves = hasFirstNames && candidates.some(({ column }) => column.field === 'lastName');
   for (const candidate of candidates) {
     const { column, index } = candidate;
     if (mapping[index] || (!column.repeats && mapping.includes(column.field))) continue;
+    if (column.field === 'personName' && hasBothHalves && candidate.distance > 1) continue;
     const givesNames = column.field === 'personName' && areCards[index] && !hasFirstNames;
     if (givesNames || fitsHeading(candidate, headings[index] ?? '', samples[index] ?? [], kind))
       mapping[index] = column.field;
   }
-  return mapping;
+  // Under any heading, names with their contacts are the people, unless another column names those.
+  const cards = areCards.findIndex(
+    (is, index) => is && !namesAThirdParty(headings[index] ?? '') && mapping[index] !== 'notes',
+  );
+  return cards < 0 || hasFirstNames || mapping.includes('personName') ? mapping : mapping.with(cards, 'personName');
 }

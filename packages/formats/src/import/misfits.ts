@@ -13,6 +13,8 @@ import type { Line } from './line';
 import { quoteCells, titleOf } from './quoting';
 import type { Mapping } from './reading';
 import { cellKey, questionsIn } from './reading';
+import { HEADED, takingAsHeads } from './review-heads';
+import { loneText } from './sift-rows';
 import { takesRemarks } from './spare-notes';
 import type { KindRules, Worksheet } from './worksheet';
 
@@ -65,7 +67,7 @@ function misfitOf(sheet: Worksheet, field: string, text: string): string | false
   return (
     sheet.kind === 'schedule' &&
     field === 'sceneLabel' &&
-    (NEXT_ENTRY.test(text) || text.startsWith(`${clocksIn(text)[0]} `)) &&
+    (NEXT_ENTRY.test(text) || (text.startsWith(`${clocksIn(text)[0]} `) && !text.startsWith('9:16'))) &&
     'has another time in it, and may be two rows'
   );
 }
@@ -125,6 +127,7 @@ export function reviewOddRows(sheet: Worksheet, { looksRight }: KindRules): void
     const isOdd = sparse.has(line) || (isUnheaded && looksRight?.(line.values) === false) || mayBeHeadings(sheet, line);
     if (!isOdd || asked.has(line.row) || sheet.isWanted(line)) continue;
     const message = `Row ${line.row + 1} is unlike the others, and is read as ${quoteCells(sheet, line)}.`;
-    sheet.guess('odd rows', message, [sheet.omitting([line], 'Leave the row out')], [{ row: line.row }]);
+    const heading = sheet.kind in HEADED && loneText(line) ? [takingAsHeads([line], 'It heads the rows below')] : [];
+    sheet.guess('odd rows', message, [...heading, sheet.omitting([line], 'Leave the row out')], [{ row: line.row }]);
   }
 }

@@ -8,7 +8,7 @@ import { readTable } from './read-table';
 
 const isUnnamed = mentions('sheet, tabelle, feuil, hoja');
 const isSetApart = mentions(
-  'old, copy, backup, archive, draft, previous, last, example, sample, template, guest, rsvp, maybe, option, reject, income, funding, payment, 19, 20',
+  'old, copy, backup, archive, draft, previous, last, example, sample, template, guest, rsvp, hotel, room, flight, travel, parking, maybe, option, reject, income, funding, payment, 19, 20',
 );
 
 /** "Crew" and "Cast" are parts of one list, where "Crew 2024" or "Guests" may not be wanted. */
@@ -28,10 +28,16 @@ export function areSectionsOfOne(first: Table, other: Table, kind: SheetKind): b
 
 /** Whether another sheet's table is likely more of the same list, or the detail of a budget's top sheet. */
 export function belongsWith(first: Table, other: Table, kind: SheetKind): boolean {
-  if (namesAnotherList(other.name ?? '')) return false;
+  if (kind === 'schedule' || namesAnotherList(other.name ?? '')) return false;
   if (kind !== 'budget') return true;
   return (
     areSectionsOfOne(first, other, kind) ||
     summaryRows([first, other].map((table) => readTable(table, kind).rows)).size > 0
   );
+}
+
+/** A list of clips has lengths too, but none of a timed schedule's starts. */
+export function mayBeAnotherDay(first: Table, other: Table): boolean {
+  const isTimed = (table: Table): boolean => readTable(table, 'schedule').mapping.includes('plannedStart');
+  return marksADay(other.name ?? '') || isTimed(other) || !isTimed(first);
 }

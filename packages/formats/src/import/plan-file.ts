@@ -1,9 +1,23 @@
-import { type Day, formatDate, groupBy, type Project, Refusal, type Step, type Workspace } from '@shootday/core';
+import {
+  clockIn,
+  type Day,
+  formatDate,
+  groupBy,
+  minutesLater,
+  type Project,
+  Refusal,
+  type Step,
+  sortBy,
+  USUAL_BLOCK_MINUTES,
+  type Workspace,
+} from '@shootday/core';
 import type { Table } from '../files/table';
 import { daySheet } from '../planning/day-sheet';
 import type { PlanRow, PlanSheet } from '../planning/plan-sheet';
+import { startReader } from '../planning/schedule-sheet';
 import { KIND_TITLES, type SheetKind } from '../sheets/sheets';
-import { arrangeDays, dateOfDay } from './file-days';
+import { numberingSteps } from './cast-numbers';
+import { arrangeDays, datesOfDays } from './file-days';
 import type { FileChoices, FileQuestion } from './file-questions';
 import { fileQuestions, isPartTaken } from './file-questions';
 import type { Part } from './find-parts';
@@ -51,6 +65,21 @@ export interface FilePlan {
 
 /** Each may name what those before it add. */
 const ORDER: SheetKind[] = ['locations', 'script', 'schedule', 'crew', 'shots', 'budget'];
+const CAST_KINDS: SheetKind[] = ['script', 'schedule', 'crew'];
+
+/** A file that gives no wrap, and has a block that starts after the day's, moves the wrap to that block's end. */
+function withWrapAfter({ day }: PlanSheet, reading: Reading): Reading {
+  const timed = reading.rows.filter(({ plannedStart }) => plannedStart);
+  if (!day || !timed[0] || reading.rows.some(({ type }) => type === 'wrap')) return reading;
+  const startOf = startReader(day);
+  const blocks = timed.map(({ plannedStart, plannedMinutes = USUAL_BLOCK_MINUTES }) => {
+    const start = startOf(String(plannedStart), false);
+    return { start, end: minutesLater(start, Number(plannedMinutes)) };
+  });
+  const last = sortBy(blocks, 'end').findLast(({ start }) => start >= day.shoot.wrapTime);
+  if (!last) return reading;
+  return { ...reading, rows: [...reading.rows, { type: 'wrap', plannedStart: clockIn(last.end, day.shoot.timeZone) }] };
+}
 
 /** What importing a file's parts would do, all as one action. */
 export function planFile(
@@ -61,11 +90,13 @@ export function planFile(
 ): FilePlan {
   const { sheet: opened, workspace, project, newId, daysAfter } = destination;
   const { allDays, knownMappings } = choices;
-  const readings = new Map<number, Reading>();
+  const [readings, undecided] = [new Map<number, Reading>(), new Map<number, Reading>()];
   const outcomes = new Map<unknown, RowImport['outcome']>();
   const [imports, days]: [SheetImport[], FilePlan['days']] = [[], []];
   const [written, unwritten]: [Step[], (SheetImport & Decisions)[]] = [[], []];
   const numbered = numberedIn(parts, tables);
+  const takesCast = parts.some((part, index) => CAST_KINDS.includes(part.kind) && isPartTaken(part, index, choices));
+  if (project && numbered.characters && takesCast) written.push(...numberingSteps(project, numbered.characters, newId));
 
   // A preview of one sheet needs no steps, and they are slow to make for a long list.
   function steps(): Step[] {
@@ -78,16 +109,18 @@ export function planFile(
     if (!opened.day || (imports.length === 0 && kind === opened.kind)) return opened;
     return daySheet(kind, daysAfter(steps())(opened.day.shoot.id) ?? opened.day, workspace);
   }
-  function add(title: string, sheet: PlanSheet, reading: Reading, replacesAll = false): void {
-    const plan = planImport(sheet, reading, newId, choices);
+  function add(title: string, sheet: PlanSheet, reading: Reading, isNewDay = false): void {
+    const plan = planImport(sheet, withWrapAfter(sheet, reading), newId, choices);
     for (const [index, { outcome }] of plan.entries()) outcomes.set(reading.rows[index], outcome);
     const planned = { title, sheet, plan, missing: missingRows(sheet, plan) };
-    imports.push(replacesAll ? { ...planned, missing: [] } : planned);
+    // A new day opens with the project's usual blocks, which give way to the file's own times.
+    const replacesAll = isNewDay && reading.rows[0]?.plannedStart;
+    imports.push(isNewDay ? { ...planned, missing: [] } : planned);
     unwritten.push({ ...planned, removed: replacesAll ? planned.missing.map(({ id }) => id) : choices.removed });
   }
   function addDays(reading: Reading, into: Project, { date: near, timeZone }: Day['shoot']): void {
-    for (const name of new Set(reading.rows.map(({ day }) => String(day))))
-      days.push({ name, date: choices.dates?.[name] ?? dateOfDay(name, into, near) });
+    const names = [...new Set(reading.rows.map(({ day }) => String(day)))];
+    for (const [name, date] of datesOfDays(names, into, near)) days.push({ name, date: choices.dates?.[name] ?? date });
     const byDate = groupBy(reading.rows, (row) => days.find(({ name }) => name === row.day)?.date ?? '');
     byDate.delete('');
     const { shootIds, steps: arranging } = arrangeDays(into, byDate, into.details.timeZone ?? timeZone, newId);
@@ -96,27 +129,32 @@ export function planFile(
     for (const [date, rows] of byDate) {
       const day = dayAfter(shootIds.get(date) ?? '');
       if (!day) throw new Refusal('blocked', 'The project’s days are still being fetched. That needs a connection.');
-      // A new day opens with the project's usual blocks, which give way to the file's own times.
-      const replacesAll = !into.projectDays.get(day.shoot.id) && Boolean(rows[0]?.plannedStart);
-      add(formatDate(date, 'short'), daySheet('schedule', day, workspace), { ...reading, rows }, replacesAll);
+      add(
+        formatDate(date, 'short'),
+        daySheet('schedule', day, workspace),
+        { ...reading, rows },
+        !into.projectDays.get(day.shoot.id),
+      );
     }
   }
 
   for (const kind of ORDER) {
-    const own = [...parts.entries()].filter(([index, part]) => part.kind === kind && isPartTaken(part, index, choices));
+    const own = [...parts.entries()].filter(
+      ([index, part]) => part.kind === kind && isPartTaken(part, index, choices) !== false,
+    );
     if (own.length === 0) continue;
     const sheet = sheetOf(kind);
-    const [first, ...others] = own.map(([index, { table, loose }]) => {
-      const reading = readInto(sheet, table, {
+    const [first, ...others] = own.flatMap(([index, part]) => {
+      const reading = readInto(sheet, part.table, {
         ...choices.corrections?.[index],
         ...numbered,
-        loose,
+        loose: part.loose,
         earlier: rowsOfKind(readings, kind),
-        allDays,
+        allDays: allDays || (Boolean(project) && !isPartTaken(part, index, choices)),
         knownMappings,
       });
-      readings.set(index, reading);
-      return reading;
+      (isPartTaken(part, index, choices) ? readings : undecided).set(index, reading);
+      return readings.get(index) ?? [];
     });
     if (!first) continue;
     const reading = joinReadings([first, ...others]);
@@ -128,6 +166,9 @@ export function planFile(
     // It is in no plan while its day has no date, or where an earlier table has the same person.
     return outcomes.get(row) ?? (row?.day ? 'new' : 'same');
   }
-  const questions = fileQuestions({ tables, parts, readings, mayFillDays: Boolean(project && opened.day) }, choices);
+  const questions = fileQuestions(
+    { tables, parts, readings, undecided, mayFillDays: Boolean(project && opened.day) },
+    choices,
+  );
   return { readings, questions, outcomeOf, imports, days, steps };
 }

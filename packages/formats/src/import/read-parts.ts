@@ -1,40 +1,22 @@
 import { fold, groupBy } from '@shootday/core';
-import { HEADER_DEPTH } from '../files/limits';
 import type { Table } from '../files/table';
 import type { SheetRow } from '../sheets/column';
-import { isWholeNumber, oneOf } from '../sheets/words';
+import { castKeyOf } from './cast-numbers';
 import type { Part } from './find-parts';
 import { summaryRows } from './kinds/top-sheet';
 import { readTable } from './read-table';
 import type { Reading, ReadOptions } from './reading';
-
-const headsCharacters = oneOf('character, characters');
-
-/** A stripboard's key to its cast numbers, on a sheet of its own. */
-function castKeyIn({ rows }: Table): [number: string, character: string][] {
-  const top = rows.slice(0, HEADER_DEPTH).findIndex(([, heading = '']) => headsCharacters(heading));
-  const below = top < 0 ? [] : [...rows.slice(top + 1), []];
-  const end = below.findIndex(([number = '', character]) => !isWholeNumber(number) || !character);
-  return below.slice(0, end).map(([number = '', character = '']) => [number, character]);
-}
 
 /** A call sheet numbers its characters and its locations, and its scenes give only the numbers. */
 export function numberedIn(
   parts: readonly Part[],
   tables: readonly Table[],
 ): Pick<ReadOptions, 'characters' | 'places'> {
-  if (!parts.some(({ kind }) => kind === 'schedule' || kind === 'script')) return {};
-  const characters = new Map(tables.filter((_, sheet) => sheet !== parts[0]?.sheet).flatMap(castKeyIn));
-  for (const { table } of parts.filter(({ kind }) => kind === 'crew')) {
-    const { rows, sources } = readTable(table, 'crew');
-    for (const [index, { role, isTalent }] of rows.entries()) {
-      const number = Number.parseInt(table.rows[sources[index] ?? -1]?.find(Boolean) ?? '', 10);
-      if (isTalent && role && number) characters.set(String(number), String(role));
-    }
-  }
-  const listed = parts.find(({ kind }) => kind === 'locations');
+  const listed = parts.some(({ kind }) => kind === 'schedule')
+    ? parts.find(({ kind }) => kind === 'locations')
+    : undefined;
   return {
-    characters,
+    characters: castKeyOf(parts, tables),
     places: listed && readTable(listed.table, 'locations').rows.map(({ name }) => String(name ?? '')),
   };
 }

@@ -130,7 +130,14 @@ export function foldGuesses(guesses: readonly Guess[]): Guess[] {
         Object.fromEntries(same.flatMap((each) => Object.entries(part(each) ?? {})));
       return same.length < alike.length
         ? []
-        : [{ ...answer, cells: all((each) => each.cells), rows: all((each) => each.rows) }];
+        : [
+            {
+              ...answer,
+              cells: all((each) => each.cells),
+              rows: all((each) => each.rows),
+              confirmed: all((each) => each.confirmed),
+            },
+          ];
     });
     return { ...first, places, answers, message: first.message + (rows[0] ? ` Likewise ${others}.` : '') };
   });

@@ -5,13 +5,13 @@ import type { SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
 import { isParticular, namesAThirdParty } from '../sheets/trade-words';
 import { hasDigit, mentions } from '../sheets/words';
-import { clocksIn } from './facts';
+import { clocksIn, contactsIn } from './facts';
 import { couldHold } from './guess-columns';
 import { headsFigures, isLabelledRow, isTwoTier, opensWithHeadings } from './header';
 import { kindOfTitle } from './list-heads';
 import { figureColumns, isTelling, most } from './samples';
 import { NAMED_TOTAL } from './sift-rows';
-import { kindOf, opensNextDay } from './table-kind';
+import { isTimeline, kindOf, opensNextDay } from './table-kind';
 
 /** How many rows are enough to tell a table's shape. */
 const SAMPLE_ROWS = 20;
@@ -98,8 +98,9 @@ function isForeign(block: string[][], above: string[][]): boolean {
   const labels = block.map((cells) => textsOf(cells)[0] ?? '');
   const isOfWords = (column: number): boolean =>
     !above.some((cells) => hasDigit(cells[column] ?? '')) && above.some((cells) => isWords(cells[column]));
-  const isOfTimes = (column: number): boolean => block.filter((cells) => isTime(cells[column])).length > 1;
-  if (figureColumns(block).some((column) => isOfWords(column) && isOfTimes(column))) return true;
+  const isOfFigures = (column: number): boolean =>
+    block.filter(({ [column]: cell = '' }) => isTime(cell) || contactsIn(cell)[0]).length > 1;
+  if (figureColumns(block).some((column) => isOfWords(column) && isOfFigures(column))) return true;
   if (block.length < 2 || block.some((cells) => figures.some((column) => isFigure(cells[column] ?? '')))) return false;
   return (
     most(labels, (label) => isParticular(label)) || block.every((cells) => figures.some((at) => isWords(cells[at])))
@@ -174,7 +175,7 @@ function atGutter(
     const samples = sides.map((side) => rowsOf(table, side, SAMPLE_ROWS));
     if (!samples[1]?.some(([cell]) => cell)) continue;
     const [left, right] = [textsOf(header.slice(0, column)), textsOf(header.slice(column))];
-    if (right.length > 1 && namesAThirdParty(right.join())) continue;
+    if (right.length > 1 && namesAThirdParty(right[0] ?? '')) continue;
     if (left.some((text) => right.includes(text)) && isWords(rows[headerAt + 1]?.[column + 1])) return sides;
 
     const [leftAt = -1, rightAt = -1] = samples.map((sample) => sample.findIndex((cells) => isHeaderOfAnyKind(cells)));
@@ -214,6 +215,13 @@ function opensAnother(cells: string[] | undefined, asked: SheetKind, isInTable: 
   return kind === 'schedule' || (Boolean(kind) && !isInTable && ['schedule', 'locations'].includes(asked));
 }
 
+/** Any title opens a timeline, if times follow it and none came just before. */
+function opensTimeline(rows: string[][], at: number): boolean {
+  if (textsOf(rows[at]).length !== 1 || rows.slice(Math.max(0, at - 4), at).some((cells) => isTime(textsOf(cells)[0])))
+    return false;
+  return isTimeline([rows[at] ?? [], ...blockAt(rows, rows[at + 1]?.some(Boolean) ? at + 1 : at + 2)]);
+}
+
 /** Splits a sheet into its tables and the text between them, by headings and by blank rows and columns. */
 export function findRegions(table: Table, asked: SheetKind, region = wholeOf(table)): Region[] {
   const rows = rowsOf(table, region);
@@ -241,7 +249,7 @@ export function findRegions(table: Table, asked: SheetKind, region = wholeOf(tab
         at = sides[0].bottom - region.top;
         [start, headerAt] = [at + 1, undefined];
       } else headerAt ??= at;
-    } else if (opensAnother(rows[at], asked, headerAt !== undefined)) {
+    } else if (opensAnother(rows[at], asked, headerAt !== undefined) || (asked === 'crew' && opensTimeline(rows, at))) {
       closeBefore(at);
     } else if (headerAt !== undefined && !rows[at - 1]?.some(Boolean)) {
       const above = rows.slice(headerAt + 1, Math.min(at, headerAt + SAMPLE_ROWS));

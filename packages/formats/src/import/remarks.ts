@@ -114,7 +114,7 @@ export function keepSections(sheet: Worksheet): void {
       typeFromTitle(section, true) !== 'scene'
     )
       continue;
-    const kept = new Set([...wordsOf(Object.values(values).join(' ')), 'scene', 'sc', 'continued']);
+    const kept = new Set([...wordsOf(Object.values(values).join(' ')), 'scene', 'sc', 'continued', 'call']);
     if (wordsOf(section).some((word) => !kept.has(word) && !hasDigit(word))) addRemark(sheet, line, section);
   }
 }

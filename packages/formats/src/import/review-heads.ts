@@ -3,13 +3,13 @@ import type { SheetKind } from '../sheets/sheets';
 import { squash } from '../sheets/text-cells';
 import { SCENE_HEAD } from '../sheets/trade-words';
 import type { Line, LooseRow } from './line';
-import { listed, quoted, textOfRow, titleOf } from './quoting';
+import { listed, quoted, quoteRows, textOfRow, titleOf } from './quoting';
 import type { Answer } from './reading';
 import type { KindRules, Worksheet } from './worksheet';
 
 /** The field that a section's head fills. */
 export const HEADED: Partial<Record<SheetKind, string>> = { crew: 'department', shots: 'sceneLabel', budget: 'name' };
-const MAX_NAMED = 6;
+const MAX_NAMED = 12;
 
 export const isIgnored = (sheet: Worksheet, section = ''): boolean =>
   sheet.isUndone('heads') || sheet.isUndone(`head ${section}`);
@@ -43,6 +43,7 @@ export function reviewHeads(sheet: Worksheet, { isSureHead }: KindRules): void {
   const heads = dropped.filter(
     (line) => line.section && sections.includes(line.section) && textOfRow(line).includes(line.section),
   );
+  const unheaded = kind === 'budget' ? [] : lines.slice(lines.findIndex(gives)).filter(({ values }) => !values[field]);
   const mayBeTitle = second && !SCENE_HEAD.test(first) && (headerRow < 0 || heads[0]?.section !== first);
   const answers: Answer[] = mayBeTitle
     ? [{ label: `${quoted(first)} is only a title`, undone: { [`head ${first}`]: true } }]
@@ -54,7 +55,7 @@ export function reviewHeads(sheet: Worksheet, { isSureHead }: KindRules): void {
     });
   sheet.assume(
     'heads',
-    `${second ? 'These lines give' : first === sheet.table.name ? 'The sheet’s name gives' : 'This line gives'} the ${titleOf(sheet, field)} of the rows below: ${listed(sections, quoted, MAX_NAMED)}.`,
+    `${second ? 'These lines give' : first === sheet.table.name ? 'The sheet’s name gives' : 'This line gives'} the ${titleOf(sheet, field)} of the rows below: ${listed(sections, quoted, MAX_NAMED)}.${unheaded[0] ? ` None holds for ${quoteRows(unheaded)}.` : ''}`,
     second ? 'Ignore them' : 'Ignore it',
     answers,
   );

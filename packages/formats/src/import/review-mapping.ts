@@ -1,23 +1,21 @@
-import { groupBy, sortBy } from '@shootday/core';
+import { sortBy } from '@shootday/core';
 import { HEADER_DEPTH } from '../files/limits';
 import { BY_A_WORD, candidatesFor } from '../sheets/headings';
-import type { SheetKind } from '../sheets/sheets';
 import { SHEETS } from '../sheets/sheets';
-import { isFigure } from '../sheets/text-cells';
-import { CREW_ROLE, isEveryone, namesAThirdParty } from '../sheets/trade-words';
-import { hasLetter, mentions, oneOf } from '../sheets/words';
+import { CREW_ROLE, namesAThirdParty } from '../sheets/trade-words';
+import { mentions, oneOf } from '../sheets/words';
 import { mayBeLists, PANELS, SEPARATE_LISTS } from './column-lists';
-import { clocksIn, emailsIn, hasName, isName } from './facts';
+import { emailsIn } from './facts';
 import { couldHold } from './guess-columns';
 import type { Line } from './line';
 import { listed, nameOf, quoteCells, quoteColumn, textOfRow, titleOf } from './quoting';
 import type { Answer } from './reading';
 import { cellKey, questionsIn } from './reading';
 import { HEADED } from './review-heads';
+import { reviewSpares } from './review-spares';
 import { most, samplesBelow } from './samples';
 import { loneText } from './sift-rows';
-import { headsAnAside, headsDetails, takesRemarks } from './spare-notes';
-import { isYesOrNo } from './unread-columns';
+import { headsDetails, headsPeople, takesRemarks } from './spare-notes';
 import type { KindRules, Worksheet } from './worksheet';
 
 /** A wrong column for one of these makes a wrong record. */
@@ -35,15 +33,8 @@ const VITAL = [
   'address',
   'onSiteContactPhone',
 ];
-/** Their cells have no look that would tell them from notes. */
-const PLAIN_WORDS: Partial<Record<SheetKind, string[]>> = {
-  crew: ['role'],
-  schedule: ['location'],
-  shots: ['sceneLabel', 'description'],
-  locations: ['address'],
-};
-
-const ANY_FIGURES = ['plannedMinutes', 'cast'];
+/** Other columns often have the look of these. */
+const EASILY_MISTAKEN = ['plannedMinutes', 'cast', 'location'];
 const MAX_OFFERS = 3;
 
 function swapping({ mapping }: Worksheet, one: number, other: number, label: string): Answer[] {
@@ -95,7 +86,7 @@ function reviewUnheaded(sheet: Worksheet, { names }: KindRules): void {
     : [
         ...swapping(sheet, mapping.indexOf('firstName'), mapping.indexOf('lastName'), 'Swap first and last names'),
         ...[field, 'planned'].flatMap(others),
-        ...ANY_FIGURES.flatMap((each) =>
+        ...EASILY_MISTAKEN.flatMap((each) =>
           sheet.has(each)
             ? { label: `That is not ${titleOf(sheet, each)}`, mapping: mapping.with(mapping.indexOf(each), 'notes') }
             : [],
@@ -178,59 +169,6 @@ function reviewRivals(sheet: Worksheet, index: number, spare: number[]): void {
     );
 }
 
-/** The fields that a column in Notes could fill: one that the table otherwise lacks, or a part of the names beside it. */
-function otherFieldsOf(sheet: Worksheet, index: number): string[] {
-  const { mapping, headings, kind, table, headerRow, lines } = sheet;
-  const textsOf = (at: number): string[] => samplesBelow(table, headerRow, at);
-  const [heading = '', texts] = [headings[index], textsOf(index)];
-  if (!takesRemarks(mapping[index]) || headsDetails(heading) || headsAnAside(heading) || heading.endsWith('?'))
-    return [];
-  if (most(texts, (text) => clocksIn(text).length > 0))
-    return kind === 'schedule' && !sheet.has('plannedMinutes') ? ['end'] : [];
-  if (!most(texts, (text) => !isFigure(text) && !isYesOrNo(text) && text.length > 2)) return [];
-  const isHalfAName = (at: number): boolean =>
-    ['personName', 'firstName', 'lastName'].includes(mapping[at] ?? '') &&
-    most(textsOf(at), (text) => hasLetter(text) && !text.includes(' '));
-  const beside = [index - 1, index + 1].filter(isHalfAName).length;
-  const part = sheet.has('lastName') ? (beside > 1 ? 'middleName' : 'firstName') : 'lastName';
-  // A scene stands before its shots.
-  const mayBeScenes =
-    !lines[0]?.section &&
-    index < mapping.findLastIndex((field) => field === 'label' || field === 'description') &&
-    new Set(texts).size < lines.length;
-  return [...(beside ? [part] : []), ...(PLAIN_WORDS[kind] ?? [])].filter(
-    (field) => field !== 'sceneLabel' || mayBeScenes,
-  );
-}
-
-const headsPeople = mentions('who, people, participants, featuring');
-const headsOwners = mentions('lead, owner, responsib, responsab, crew, staff');
-
-/** Under any heading, whole names may be cast. Under "Who", so may anything but the crew's roles. */
-function mayBeCast({ kind, mapping, headings, table, headerRow }: Worksheet, index: number): boolean {
-  const [heading = '', texts] = [headings[index], samplesBelow(table, headerRow, index)];
-  if (kind !== 'schedule' || mapping[index] !== 'notes' || headsOwners(heading)) return false;
-  return headsPeople(heading)
-    ? texts.some((text) => !CREW_ROLE.test(text) && !isEveryone(text))
-    : most(texts, (text) => text.split(/ ?[,;&/(\n] ?| and /).some(isName));
-}
-
-function reviewSpares(sheet: Worksheet, spare: number[]): void {
-  const options = spare.flatMap((index) =>
-    [...(mayBeCast(sheet, index) ? ['cast'] : []), ...otherFieldsOf(sheet, index)].map((field) => ({ field, index })),
-  );
-  for (const [field, own] of groupBy(options, (option) => option.field)) {
-    if (sheet.has(field)) continue;
-    sheet.guess(
-      `no ${field}`,
-      `No column is read as ${titleOf(sheet, field)}. Notes take ${listed(own, ({ index }) => quoteColumn(sheet, index, field === 'cast' ? hasName : undefined), MAX_OFFERS)}.`,
-      own
-        .slice(0, MAX_OFFERS)
-        .map(({ index }) => ({ label: `Use ${nameOf(sheet, index)}`, mapping: sheet.mapping.with(index, field) })),
-    );
-  }
-}
-
 /** Words before a budget's items may be their categories. */
 function reviewCategories(sheet: Worksheet, [first = Infinity]: number[]): void {
   const { mapping, table, headerRow } = sheet;
@@ -246,6 +184,7 @@ function reviewCategories(sheet: Worksheet, [first = Infinity]: number[]): void 
 /** Its heading only has a usual word in it, and its cells could be anything. */
 function isLooselyNamed({ headings, mapping, kind }: Worksheet, index: number): boolean {
   const match = candidatesFor(headings[index] ?? '', index, kind).find(({ column }) => column.field === mapping[index]);
+  if (mapping[index] === 'cast' && !match) return headsPeople(headings[index] ?? '');
   return (
     match?.distance === BY_A_WORD && (Boolean(match.column.type.takesAnyText) || match.column.type.look === 'clock')
   );

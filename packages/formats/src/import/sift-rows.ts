@@ -1,8 +1,9 @@
 import { groupBy } from '@shootday/core';
 import { describeDoubt } from '../sheets/column';
 import { isHeaderOfAnyKind, isHeadingWord } from '../sheets/headings';
-import { isShouted } from '../sheets/text-cells';
+import { isFigure, isShouted } from '../sheets/text-cells';
 import { hasDigit, hasLetter, oneOf, opensWith, wordsOf } from '../sheets/words';
+import { hasAmount } from './facts';
 import type { Line } from './line';
 import { isIgnored, isTakenAsHead } from './review-heads';
 import type { KindRules, Worksheet } from './worksheet';
@@ -20,6 +21,7 @@ export const isStamp = opensWith(
 );
 
 const MAX_HEAD_WORDS = 6;
+const MAX_TITLES = 10;
 const isEnding = opensWith('end of, end day');
 const isStruck = oneOf('omit, omitted, canceled, cancelled, released, declined, dropped, not available, unavailable');
 
@@ -34,6 +36,12 @@ export function isBareTotal({ cells }: Line): boolean {
   if (!cells.some((cell) => BARE_TOTAL.test(cell)) || cells.some((cell) => cell?.includes('@'))) return false;
   const [first = '', second = '', ...rest] = cells.filter(hasLetter);
   return BARE_TOTAL.test(first) || (BARE_TOTAL.test(second) && rest.every(hasDigit));
+}
+
+/** "Total for catering, 19". */
+function isCount({ cells }: Line): boolean {
+  const [label = '', ...figures] = cells.filter(Boolean);
+  return wordsOf(label)[0] === 'total' && figures.every((cell) => isFigure(cell) && cell.length < 10);
 }
 
 export const isSentence = (text: string): boolean =>
@@ -52,7 +60,8 @@ function markedHeads({ table: { emphasised }, lines, kind }: Worksheet): string[
     const text = cells[at] ?? '';
     // A budget's head may have its subtotal beside it.
     const differs = kind === 'budget' ? plain.has(at) || !marked.has(at) : isLone && !marked.has(at);
-    return isMarked(text) && differs && !isSentence(text) && row < last ? { row, text, isLone } : [];
+    const isTitle = row === 0 && row + 2 < first;
+    return isMarked(text) && differs && !isTitle && !isSentence(text) && row < last ? { row, text, isLone } : [];
   });
   return [...groupBy(heads, ({ isLone }) => isLone).values()]
     .filter((alike) => alike.some(({ row }) => row <= first) && alike.some(({ row }) => row > first))
@@ -106,12 +115,31 @@ function findSections(
     ) {
       section = sectionOf(text);
       heads.set(line, `“${plain(text)}” ${isEnding(text) ? 'ends the rows above it' : 'heads the rows below it'}`);
-    } else if (text && table.typed && sheet.kind === 'crew' && !table.rows[line.row - 1]?.some(Boolean))
+    } else if (
+      text &&
+      table.typed &&
+      sheet.kind === 'crew' &&
+      !isSentence(text) &&
+      !table.rows[line.row - 1]?.some(Boolean)
+    )
       section = undefined;
     line.section = section;
   }
   sheet.setAside((line) => heads.has(line) && !line.section && 'it is a title');
   sheet.leaveOut((line) => heads.get(line));
+}
+
+/** With no headings, the rows start below the titles, and below a letterhead that is narrower than all of them. */
+function firstRecordOf(lines: readonly Line[]): number {
+  const rows = lines.slice(0, MAX_TITLES * 2).filter((line) => !loneText(line));
+  const widthOf = ({ cells }: Line): number => cells.filter(Boolean).length;
+  const isLetterhead = (line: Line): boolean =>
+    line.cells.some((cell) => cell.includes(': ') || cell.endsWith(':')) &&
+    rows.slice(-3).every((other) => widthOf(other) > widthOf(line));
+  const first = rows.find((line) => !isLetterhead(line));
+  return first && lines.indexOf(first) < (widthOf(first) > 2 || first.cells.some(hasAmount) ? MAX_TITLES : 4)
+    ? first.row
+    : 0;
 }
 
 /** Sets aside what is not a row of data: repeated headers, rules, totals, remarks and the heads of sections. */
@@ -136,8 +164,7 @@ export function siftRows(sheet: Worksheet, rules: KindRules): void {
   if (table.holds) return;
   if (table.emphasised?.size) sheet.heads = new Set(markedHeads(sheet));
 
-  const firstRow =
-    sheet.headerRow < 0 && !table.typed ? (sheet.lines.slice(0, 4).find((line) => !loneText(line))?.row ?? 0) : 0;
+  const firstRow = sheet.headerRow < 0 && !table.typed ? firstRecordOf(sheet.lines) : 0;
   // The last line above the rows heads them, if others like it head the later ones.
   function isHead(line: Line): boolean {
     const text = loneText(line);
@@ -148,10 +175,11 @@ export function siftRows(sheet: Worksheet, rules: KindRules): void {
     );
   }
   const hasHeads = firstRow > 0 && sheet.lines.some((line) => line.row > firstRow && isHead(line));
+  const lastRow = sheet.lines.findLast((line) => !loneText(line));
   const lastTitle = sheet.lines.findLast(({ row }) => row < firstRow);
   sheet.leaveOut((line) => line.row < firstRow && !(hasHeads && line === lastTitle && isHead(line)) && 'it is a title');
   sheet.setAside((line) => {
-    if (!rules.checksTotals && isBareTotal(line)) return 'it is a total';
+    if (!rules.checksTotals && (isBareTotal(line) || (line === lastRow && isCount(line)))) return 'it is a total';
     const text = loneText(line);
     if (text && isStamp(text)) return 'it is a remark';
     if (text && isShouted(text) && isHeaderOfAnyKind(text.split(' '), 0.7) && text.split(' ').length > 3)
@@ -159,6 +187,7 @@ export function siftRows(sheet: Worksheet, rules: KindRules): void {
     return rules.otherRow?.(line, sheet);
   });
   sheet.leaveOut((line) => REMARK.test(loneText(line) ?? '') && 'it is a remark');
+  sheet.leaveOut(({ cells }) => cells.every((cell) => !cell || cell.endsWith('___')) && 'it is a blank form');
   findSections(sheet, rules, titles, opening);
 
   for (const line of headings.length > 0 ? sheet.lines : []) {

@@ -36,7 +36,8 @@ export function leaveOutStrays(sheet: Worksheet): void {
   const full = lines.filter(
     ({ cells }) => cells.filter(Boolean).length > (kind === 'budget' || sheet.mapping.length < 3 ? 1 : 2),
   );
-  if (table.typed || table.holds || kind === 'schedule' || full.length * 2 < lines.length) return;
+  if (table.typed || table.holds || kind === 'schedule' || full.length * (kind === 'budget' ? 4 : 2) < lines.length)
+    return;
   const isBelow = ({ row }: Line): boolean =>
     table.rows.slice(full.at(-1)?.row, row).some((cells) => !cells.some(Boolean));
   const isSentence = (line: Line): boolean => wordsOf(loneText(line) ?? '').length > MAX_NAME_WORDS;

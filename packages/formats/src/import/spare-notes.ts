@@ -1,8 +1,10 @@
-import { sortBy } from '@shootday/core';
+import { parseClock, sortBy } from '@shootday/core';
 import type { Table } from '../files/table';
 import { BY_A_WORD, candidatesFor } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
-import { hasLetter, isDash, mentions, oneOf } from '../sheets/words';
+import { isEveryone } from '../sheets/trade-words';
+import { hasLetter, isDash, mentions } from '../sheets/words';
+import { isName } from './facts';
 import { headingsAt } from './header';
 import type { Mapping } from './reading';
 import { most, samplesBelow } from './samples';
@@ -10,13 +12,14 @@ import { most, samplesBelow } from './samples';
 /** A second column for one of these still says something about its row. */
 const WORDY_FIELDS = ['notes', 'description', 'sceneLabel', 'role', 'cast', 'people', 'location'];
 export const headsDetails = mentions(
-  'who, people, lead, owner, responsible, participants, featuring, angle, gear, equipment, audio, sound, props, lighting, wardrobe',
+  'who, people, lead, owner, responsible, participants, featuring, angle, kit, gear, equipment, audio, sound, props, lighting, wardrobe',
 );
 
 export const headsAnAside = mentions(
-  'status, confirm, company, business, firm, org, timestamp, id, created, updated, modified, colour, color, web, link, url, responsab, led by, story, pronoun, shirt, screen, lx, music, video, lights, look, playback',
+  'status, priority, confirm, company, business, firm, org, timestamp, id, created, updated, modified, colour, color, web, link, url, responsab, led by, story, pronoun, shirt, screen, lx, music, video, lights, look, playback',
 );
-const headsContributors = oneOf('contributor, contributors, interviewee, interviewees');
+const headsContributors = mentions('contributor, interviewee');
+export const headsPeople = mentions('who, with, people, participants, featuring, on stage, on camera, on screen');
 export const headsNotes = mentions('note, comment, remark');
 /** Any number of columns may fill it. A budget's line has details in place of notes. */
 export const takesRemarks = (field?: string): boolean => field === 'notes' || field === 'detail';
@@ -25,16 +28,22 @@ export const takesRemarks = (field?: string): boolean => field === 'notes' || fi
 export function withSpareNotes(mapping: Mapping, table: Table, kind: SheetKind, headerRow: number): Mapping {
   if (kind === 'script' || kind === 'locations' || kind === 'budget') return mapping;
   const headings = headingsAt(table, kind, headerRow);
+  const holdsNames = (index: number): boolean => {
+    const texts = samplesBelow(table, headerRow, index).filter((text) => !isEveryone(text));
+    return (
+      texts.length > 1 &&
+      texts.filter((text) => text.split(', ').every((name) => isName(name) && !isEveryone(name))).length * 2 >
+        texts.length
+    );
+  };
+  const cast = headings.findIndex(
+    (heading, index) => !mapping[index] && (headsContributors(heading) || (headsPeople(heading) && holdsNames(index))),
+  );
   return mapping.map((field, index) => {
     if (field) return field;
     const heading = headings[index] ?? '';
     // With no other title, a schedule's contributors are its titles.
-    if (
-      kind === 'schedule' &&
-      headsContributors(heading) &&
-      mapping.includes('sceneLabel') &&
-      !mapping.includes('cast')
-    )
+    if (kind === 'schedule' && index === cast && mapping.includes('sceneLabel') && !mapping.includes('cast'))
       return 'cast';
     const isSecond = candidatesFor(heading, index, kind).some(
       ({ column, distance }) =>
@@ -44,6 +53,10 @@ export function withSpareNotes(mapping: Mapping, table: Table, kind: SheetKind, 
     return texts.some(({ length }) => length > (isSecond ? 4 : 1)) && most(texts, hasLetter) ? 'notes' : undefined;
   });
 }
+
+/** A workbook's time of day is read with its seconds. */
+const withoutSeconds = (cell: string): string =>
+  cell === `${parseClock(cell.slice(0, 8))}:00` ? cell.slice(0, 5) : cell;
 
 export const labelFor = (heading: string): string => heading + ([':', '?'].includes(heading.slice(-1)) ? ' ' : ': ');
 
@@ -67,7 +80,9 @@ export function notesOf(
   const inOrder = sortBy(columns, ({ label }) => (label ? 1 : 0));
   return rows.map((cells) =>
     inOrder
-      .flatMap(({ index, label }) => (cells[index] && !(label && isDash(cells[index])) ? label + cells[index] : []))
+      .flatMap(({ index, label }) =>
+        cells[index] && !(label && isDash(cells[index])) ? label + withoutSeconds(cells[index]) : [],
+      )
       .join('\n'),
   );
 }

@@ -1,10 +1,12 @@
 import { sortBy, sum } from '@shootday/core';
 import { HEADER_DEPTH } from '../files/limits';
 import type { Region, Table } from '../files/table';
+import { typeFromTitle } from '../sheets/choice-cells';
 import { candidatesFor, headingCount, holdsData, isHeaderOfAnyKind, KINDS } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
 import { opensWith } from '../sheets/words';
+import { clocksIn, contactsIn } from './facts';
 import { findHeaderRow, headingsAt, headsFigures, opensWithHeadings } from './header';
 import { KIND_RULES } from './kind-rules';
 import { kindOfTitle } from './list-heads';
@@ -35,13 +37,13 @@ const namesNextDay = opensWith('advance schedule, advanced schedule, advance sho
 /** A call sheet ends with the next day's scenes, often with no headings of their own. */
 export const opensNextDay = (cells: readonly string[] = []): boolean => namesNextDay(cells.find(Boolean) ?? '');
 
-/** Under its title, each row but a remark has a time and what happens then. */
-function isTimeline({ rows }: Table, { top, bottom }: Region): boolean {
-  const below = rows
-    .slice(top + 1, bottom + 1)
-    .map((cells) => cells.filter(Boolean))
-    .filter(([, title]) => title);
-  return kindOfTitle(rows[top]) === 'schedule' && below.length > 0 && below.every(([time = '']) => isFigure(time));
+/** Each row but a remark has a time and what happens then. With no title that says so, it takes several, and no names. */
+export function isTimeline([first = [], ...rows]: string[][]): boolean {
+  const below = rows.map((cells) => cells.filter(Boolean)).filter(([, title]) => title);
+  if (kindOfTitle(first) === 'schedule') return below.length > 0 && below.every(([time = '']) => isFigure(time));
+  const isEvent = ([time = '', ...rest]: string[]): boolean =>
+    isFigure(time) && Boolean(clocksIn(time)[0]) && !contactsIn(rest.join())[0];
+  return below.length > 2 && below.every(isEvent) && below.some(([, title]) => typeFromTitle(title, true) !== 'scene');
 }
 
 /** Its names may go by any heading, where its other columns show people or times. */
@@ -54,6 +56,17 @@ function kindWithoutNames({ rows }: Table, { top, bottom, left, right }: Region)
   const crew = mapColumns(sample, 'crew', headerRow);
   if (crew.includes('role') && crew.filter((field) => field && field !== 'notes').length > 1) return 'crew';
   return mapColumns(sample, 'schedule', headerRow)[0] === 'plannedStart' ? 'schedule' : undefined;
+}
+
+function headsOwnFigures(cells: string[], kind: SheetKind): boolean {
+  const has = (as: SheetKind, ...fields: string[]): boolean =>
+    mapColumns({ rows: [cells] }, as, 0).some((field = '') => fields.includes(field));
+  return (
+    !holdsData(cells) &&
+    has(kind, 'plannedStart', 'planned') &&
+    headingCount(cells, kind) > 1 &&
+    !has('shots', 'size', 'lens', 'movement')
+  );
 }
 
 /** What a region's headings say that it lists. Among others, it must open with them, or it is only text. */
@@ -72,7 +85,7 @@ export function kindOf(table: Table, region: Region, asked: SheetKind, isAmongOt
   if (asked === 'budget' && isAmongOthers && opening.some(headsCosts)) return asked;
   const isNextDay = bottom > top && opensNextDay(opening[0]);
   if (isAmongOthers && !opening.some(mayBeHeadings))
-    return asked !== 'schedule' && (isNextDay || isTimeline(table, region))
+    return asked !== 'schedule' && (isNextDay || isTimeline(table.rows.slice(top, bottom + 1)))
       ? 'schedule'
       : kindWithoutNames(table, region);
   // A list of scenes is a script only where one is asked for.
@@ -80,7 +93,14 @@ export function kindOf(table: Table, region: Region, asked: SheetKind, isAmongOt
     kind,
     fit: fitOf(table, region, kind),
   }));
-  const [best] = sortBy(fits, ({ kind, fit }) => -fit * (kind === asked ? BENEFIT_OF_THE_DOUBT : 1));
+  // Any numbered list with descriptions could be one of shots. Its starts or its amounts say more.
+  const isTimedOrPriced = opening
+    .concat(table.rows.slice(top + 3, Math.min(bottom, top + 10)))
+    .some((cells) => headsOwnFigures(cells, asked));
+  const [best] = sortBy(
+    fits.filter(({ kind }) => kind !== 'shots' || !isTimedOrPriced),
+    ({ kind, fit }) => -fit * (kind === asked ? BENEFIT_OF_THE_DOUBT : 1),
+  );
   const { kind, fit = 0 } = best ?? {};
   return (
     (isAmongOthers && fit <= (kind === asked ? 1 : 1.5) && kindWithoutNames(table, region)) ||

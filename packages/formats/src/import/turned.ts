@@ -3,10 +3,12 @@ import type { Region, Table } from '../files/table';
 import { headingCount, isHeadingWord } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
-import { wordsOf } from '../sheets/words';
-import { clocksIn } from './facts';
+import { hasDigit, wordsOf } from '../sheets/words';
+import { readTyped } from '../typed/read-typed';
+import { clocksIn, contactsIn, hasName } from './facts';
 import type { LooseRow } from './line';
 import { wholeOf } from './regions';
+import { loneText } from './sift-rows';
 import { fitOf } from './table-kind';
 
 const MAX_LABEL_WORDS = 4;
@@ -88,4 +90,37 @@ export function readTurned(
     region,
     loose: lines.filter((line) => !taken.has(line)),
   };
+}
+
+/** People's cards may stand side by side, each down its own column. This gives their lines one card after another. */
+export function readCardGrid(source: Table): { table: Table; region: Region; loose: LooseRow[] } | undefined {
+  const lines = source.rows.flatMap((cells, row) => (cells.some(Boolean) ? { row, cells } : []));
+  const isContacts = ({ cells }: LooseRow): boolean => cells.every((cell) => !cell || contactsIn(cell)[0]);
+  const grid = lines.filter((line) => !loneText(line));
+  const isStacked = (cell: string): boolean => !cell || cell.includes('\n') || !hasName(cell);
+  if (grid.length > HEADER_DEPTH || !grid.some((line) => isContacts(line) && line.cells.every(isStacked)))
+    return undefined;
+
+  if (grid.filter(isContacts).length * 6 < grid.length) return undefined;
+  const top = grid[0]?.row ?? 0;
+  const used = lines.filter(
+    ({ row }) => row >= top && row <= Math.max(grid.at(-1)?.row ?? 0, lines.findLast(isContacts)?.row ?? 0),
+  );
+  const bands: LooseRow[][] = [[]];
+  for (const line of used) {
+    const opensCard = !line.cells.some(hasDigit) || line.cells.some((cell) => cell.includes('\n'));
+    if (opensCard && (!isContacts(line) || line.cells.some(hasName)) && bands.at(-1)?.some(isContacts)) bands.push([]);
+    bands.at(-1)?.push(line);
+  }
+  const columns = [...Array(wholeOf(source).right + 1).keys()];
+  const cards = bands.flatMap((band) => columns.map((at) => band.flatMap(({ cells }) => cells[at] || []).join('\n')));
+  const table = readTyped(cards.filter(Boolean).join('\n\n'), 'crew');
+  const region = { ...wholeOf(source), top, bottom: used.at(-1)?.row ?? 0 };
+  return (
+    table?.typed && {
+      table: { ...table, name: source.name, typed: { ...table.typed, lines: undefined } },
+      region,
+      loose: lines.filter((line) => !used.includes(line)),
+    }
+  );
 }

@@ -11,7 +11,7 @@ import { marksADay } from './kinds/schedule-days';
 import { headsPrivate, isPrivate } from './private-details';
 import { type Corrections, type Mapping, questionsIn } from './reading';
 import { isTelling, most, samplesBelow, saysSomething } from './samples';
-import { headsAnAside, takesRemarks } from './spare-notes';
+import { headsAnAside, headsPeople, takesRemarks } from './spare-notes';
 import type { Worksheet } from './worksheet';
 
 /** A column that is not imported, though it holds what should not be lost unasked. */
@@ -132,7 +132,7 @@ function mayBeRoles({ kind, mapping, headings, table, headerRow }: Worksheet, in
   const areWhole = most(samplesBelow(table, headerRow, mapping.indexOf('personName')), (text) => text.includes(' '));
   return (
     kind === 'crew' &&
-    worth === 'words' &&
+    (worth === 'words' || (worth === 'names' && headsPeople(headings[index] ?? ''))) &&
     isBesideName &&
     areWhole &&
     !headsAnAside(headings[index] ?? '') &&
@@ -159,9 +159,18 @@ export function unreadColumns(sheet: Worksheet): UnreadColumn[] {
   // Of two columns that could fill a field, the one that says more gets it.
   const placed = sortBy(columns, ({ size }) => -size).map(({ index, worth, repeats }) => {
     const fields = [
-      ...couldHold(sheet.table, sheet.headerRow, index).filter((field) => DISTINCT.includes(field)),
+      ...couldHold(sheet.table, sheet.headerRow, index).filter(
+        (field) => DISTINCT.includes(field) && !headsStory(sheet.headings[index] ?? ''),
+      ),
       // A set's real name stands just before its street.
       ...(worth === 'names' && sheet.mapping[index + 1] === 'address' ? ['addressStart'] : []),
+      ...(sheet.kind === 'crew' &&
+      repeats &&
+      index < sheet.mapping.findIndex(Boolean) &&
+      sheet.has('role') &&
+      ['words', 'roles'].includes(worth)
+        ? ['department']
+        : []),
       ...(mayBeRoles(sheet, index, worth) ? ['role'] : []),
       // Words that repeat sort the rows, and describe none.
       ...((worth === 'words' && repeats) ||

@@ -48,7 +48,7 @@ export const SAME_SCENE: readonly Matcher<SheetRow>[] = [
 ];
 
 /** Reads a file's starts in turn: one that steps back on the clock, yet follows within half a day, is after midnight. */
-function startReader(day: Day): (clock: string, isWrap: boolean) => string {
+export function startReader(day: Day): (clock: string, isWrap: boolean) => string {
   const { date, timeZone } = day.shoot;
   const instantsOf = once((clock: string) => [0, 1].map((days) => instantAt(daysLater(date, days), clock, timeZone)));
   let previous: string | undefined;

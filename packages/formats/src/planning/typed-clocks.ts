@@ -1,7 +1,7 @@
 import { clockReadings, type Day, likelyCall, likelyClock } from '@shootday/core';
 import { followsInOtherHalf } from '../sheets/bare-starts';
 import { typeFromTitle } from '../sheets/choice-cells';
-import { minuteOfDay } from '../sheets/time-cells';
+import { minuteOfDay, timeIn } from '../sheets/time-cells';
 import type { PlanSheet, RowEdit } from './plan-sheet';
 
 type TypedRow = RowEdit & { text(field: string): string };
@@ -16,7 +16,7 @@ export function placeBareClocks(day: Day, { columns, rows }: PlanSheet, typed: r
   let above = listed[(first < 0 ? listed.length : first) - 1]?.plannedStart;
   for (const { values, text } of typed) {
     for (const field of fields.filter((each) => values[each])) {
-      const readings = clockReadings(text(field), String(values[field]));
+      const readings = clockReadings(timeIn(text(field)), String(values[field]));
       const [literal, otherHalf] = readings;
       if (!otherHalf) continue;
       if (field === 'plannedStart' && above) {

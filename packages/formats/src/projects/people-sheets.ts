@@ -5,6 +5,7 @@ import {
   defined,
   fold,
   groupBy,
+  isUnnamedCharacter,
   nextCastNumber,
   type Person,
   PersonFields,
@@ -140,10 +141,13 @@ export function castSheet(source: ProjectSource): PlanSheet {
     }),
     matchers: [
       { key: ({ role }) => !!role && fold(String(role)) },
+      { key: ({ castNumber, role }) => String(castNumber ?? role), provided: ({ castNumber }) => Boolean(castNumber) },
       ...SAME_PERSON_ROW.map((matcher) => ({ ...matcher, provided: (row: SheetRow) => !row.role })),
     ],
-    identity: ['role'],
-    castNumbers: new Map(project.characters.all().map(({ number, name }) => [number, name])),
+    respell: (row) => ({ ...row, role: charactersNamed(project, row.role?.toString())[0]?.name ?? row.role }),
+    castNumbers: new Map(
+      project.characters.all().flatMap((each) => (isUnnamedCharacter(each) ? [] : [[each.number, each.name]])),
+    ),
     names: {
       personName: [
         ...new Set([

@@ -1,7 +1,7 @@
 import { PERSON_KIND_LABELS } from '@shootday/core';
 import { type CellType, Doubt, offerOf } from './cell-type';
 import { squash, text } from './text-cells';
-import { digitsOf, hasDigit, oneOf, wordsOf } from './words';
+import { digitsOf, hasDigit, hasLetter, oneOf, opensWith, wordsOf } from './words';
 
 /** One of a few values, each with its label and its spellings, squashed. A few also go by a part of the text. */
 function choice(
@@ -30,7 +30,7 @@ export const blockType = choice([
     'setup',
     'Setup',
     'prep, rig, derig, rigging, loadin, loadout, wrapout, getin, strike, packdown, lighting, rehearsal, rehearsals, blocking, aufbau, installation, montaje',
-    /setup|^prelight/,
+    /setup|^p?relight/,
   ],
   ['crew_call', 'Crew call', 'crewarrival, crewarrive, crewarrives', /^((general)?crew|unit|general)?call(time)?$/],
   ['talent_call', 'Talent call', 'talentcall', /^(talent|cast|artiste?s?|actors?)(call(time)?|arriv(al|es?))$/],
@@ -38,7 +38,7 @@ export const blockType = choice([
     'lunch',
     'Lunch',
     'meal, mealbreak, hotmeal, crewmeal, secondmeal, crewdinner, dinnerbreak, supperbreak, mittag, mittagessen, mittagspause, dejeuner, almuerzo, comida',
-    /^(crew)?lunch/,
+    /^(crew|late|early|packed|working|networking)?lunch/,
   ],
   [
     'travel',
@@ -49,21 +49,25 @@ export const blockType = choice([
   [
     'wrap',
     'Wrap',
-    'endofday, endofcoverage, coverageends, photocoverageends, photographycoverageends, taillights, drehschluss',
+    'endofday, endofcoverage, coverageends, photocoverageends, photographycoverageends, taillights, drehschluss, findejornada, findejournee, findetournage',
     /^(est(imated)?|crew|unit|day|camera|thatsa)?wrap(time)?$/,
   ],
 ]);
 
-const LEADING_TYPE = /^(?:(?:crew|unit|talent|cast) call|wrap(?! at ))(?= ?[,:;(&+/–—]| - | at )/i;
+const LEADING_TYPE =
+  /^(?:(?:crew|unit|talent|cast) call|(?:(?:camera|crew|unit) )?wrap(?! at | in ))(?= and | ?[,:;(&+/–—]| - | at | in )/i;
 /** It is not filmed, and must not count as a meal. */
-const isPause = oneOf('break, short break, tea break, coffee break, comfort break');
+const isPause = oneOf('break, short break, tea break, coffee break, comfort break, morning tea, smoko');
+export const opensWithRigging = opensWith(
+  'load in, load out, bump in, bump out, strike and, rig and, derig, de rig, pack down, pack up',
+);
 // A word such as "Lunchbox" is not a meal.
 const NO_MEAL = /^lunch(?!time|break|eon)\p{L}/iu;
 
 /** "Set-up 2: Rooftop" is a camera position that is shot, and not the time to prepare one. */
 function isNumberedSetup(title: string): boolean {
   const words = wordsOf(title);
-  const at = words.findIndex(hasDigit);
+  const at = words.findIndex((word) => hasDigit(word) || word.length === 1);
   const [head = ''] = title.replace(' - ', ':').replace(' – ', ':').split(':');
   return at > 0 && words.slice(0, at).join('') === 'setup' && wordsOf(head).length === at + 1;
 }
@@ -71,8 +75,14 @@ function isNumberedSetup(title: string): boolean {
 /** What a block's title says that it is: "Company move" is travel. Only the last row of a file can be wrap. */
 export function typeFromTitle(title: unknown, mayBeWrap = false): string {
   const written = String(title ?? '');
+  // A title may be given in two languages.
+  const [, second, third] = written.split(' / ');
+  if (second && !third && !second.includes(' ') && ['lunch', 'wrap'].includes(typeFromTitle(second, mayBeWrap)))
+    return typeFromTitle(second, mayBeWrap);
+  if (mayBeWrap && [' and wrap', ' & wrap', ' + wrap', ', wrap'].some((end) => written.toLowerCase().endsWith(end)))
+    return 'wrap';
   if (NO_MEAL.test(written) || isNumberedSetup(written)) return 'scene';
-  if (isPause(written)) return 'setup';
+  if (isPause(wordsOf(written).filter(hasLetter).join(' ')) || opensWithRigging(written)) return 'setup';
   const type = blockType.reader({ heading: '', currency: '', texts: [] })(LEADING_TYPE.exec(written)?.[0] ?? written);
   // "Shoot kitchen set-up" is filming, and "Shoot set-up" comes before it.
   const [verb = '', next = ''] = wordsOf(written);

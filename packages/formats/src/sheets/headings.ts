@@ -89,7 +89,8 @@ export function isHeadingWord(cell: string): boolean {
   return cell.length <= 40 && vocabulary.has(spelling(cell));
 }
 
-export const holdsData = (cells: readonly string[]): boolean => cells.some((cell) => /^\W?\d|@/.test(cell));
+export const holdsData = (cells: readonly string[]): boolean =>
+  cells.some((cell) => /^(?:\p{Sc} |\W)?\d|@/u.test(cell));
 
 /** Whether at least this share of a row's texts are the headings of one kind of sheet. */
 export function isHeaderOfAnyKind(cells: readonly string[], share = 0.5): boolean {

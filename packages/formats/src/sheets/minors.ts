@@ -7,7 +7,8 @@ import { digitsOf, hasDigit, hasLetter } from './words';
 
 /** An American callsheet marks a minor with “(K)”. */
 const WORD = String.raw`${MINOR}|(?<=\()k(?:id)?(?=\))`;
-const FIGURE = String.raw`\d\d?(?: ?(?:y|yrs?|years?|months?))?`;
+const FIGURE = String.raw`\d\d?(?: ?(?:y|yrs?|years?|months?|jahre|ans|años))?`;
+const BARE_FIGURE = new RegExp(`^${FIGURE}$`, 'i');
 const STATED = String.raw`\baged?:? ?${FIGURE}\b(?: old)?|\b\d\d?[ -]?(?:y[/.]?o\b\.?|(?:yr|year|month)s?[ -]old)`;
 /** A word or a figure counts only where it is set off, since "Kate Minor" and "Guard 2" say nothing of age. */
 const ASIDE = new RegExp(
@@ -31,8 +32,8 @@ function asidesIn(text: string, field: string, isNumbered: boolean): string[] {
   const mayBeAge = !isNumbered && field !== 'notes' && (field === 'personName' || !CREW_ROLE.test(text));
   return [...text.matchAll(ASIDE)]
     .filter(({ 0: aside, index }) => {
-      if (/^\d+( ?(y|yrs?|years?|months?))?$/i.test(aside)) return mayBeAge && index > 0;
-      return field === 'role' || (field === 'notes') === (index === 0);
+      if (BARE_FIGURE.test(aside)) return mayBeAge && index > 0;
+      return field === 'role' || (field === 'notes' ? index === 0 || aside.toLowerCase().startsWith('age') : index > 0);
     })
     .map(([aside]) => aside);
 }
@@ -53,7 +54,9 @@ function readAsides(row: PersonRow, field: string, isNumbered: boolean): void {
   }
   // A bare figure may be a count or a cast number, and an age or a child in a role or a note may be someone else.
   const isPlain = asides.some((aside) =>
-    field === 'personName' ? hasLetter(aside) : /^(?!child$)\p{L}/iu.test(aside),
+    field === 'personName'
+      ? hasLetter(aside)
+      : /^(?!child$)\p{L}/iu.test(aside) && (field === 'role' || text.startsWith(aside)),
   );
   if (!isPlain && !values.isMinor && !(row.confirm?.(field, age) ?? field === 'personName')) return;
   if (isPlain && !values.isMinor) row.note?.(field, describeDoubt(text, 'marks them as a minor'));

@@ -56,7 +56,8 @@ export const age: CellType = {
   blanks: new RegExp(`^(${ADULT})$`, 'i'),
   write: String,
   reader: () => (cell) => {
-    const [, figures, months] = /^(\d+(?:[.,]\d+)?)\s*(?:(m|mos?|months?)|y|yo|yrs?|years?)?( old)?$/i.exec(cell) ?? [];
+    const [, figures, months] =
+      /^(\d+(?:[.,]\d+)?)\s*(?:(m|mos?|mths?|months?)|y|yo|yrs?|years?)?( old)?$/i.exec(cell) ?? [];
     if (!figures) return new Doubt('is not an age, such as 7 or 18 months');
     return yearsOf(decimal(figures), Boolean(months));
   },

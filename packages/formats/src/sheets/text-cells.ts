@@ -1,6 +1,6 @@
 import { BLANK, type CellType, Doubt, offerOf } from './cell-type';
 import { WHOLE_DATE } from './dates';
-import { wordsOf } from './words';
+import { oneOf, wordsOf } from './words';
 
 /** Letters and digits only, so that "E-mail:" and "email" compare equal. */
 export function squash(text: string): string {
@@ -85,7 +85,14 @@ export function cardIn(cell: string): { name: string; email?: string; phone?: st
   return name && !squash(rest) ? { name, email: address?.toLowerCase(), phone: number } : undefined;
 }
 
+const isInitials = oneOf('hmu, hmc, vtr, vt, vfx, sfx, av, ad, dit, bts, lx, g&e, ob, uk, us');
+
 /** "CAMERA" as "Camera". Initials such as "HMU" stay. */
 export function inSentenceCase(section: string): string {
-  return isShouted(section) && /\p{L}{4}|^ART$/u.test(section) ? section[0] + section.slice(1).toLowerCase() : section;
+  return isShouted(section) && /\p{L}{4}|^ART$/u.test(section)
+    ? section
+        .split(' ')
+        .map((word, at) => (isInitials(word) ? word : word.slice(0, at ? 0 : 1) + word.slice(at ? 0 : 1).toLowerCase()))
+        .join(' ')
+    : section;
 }

@@ -1,4 +1,4 @@
-import { count, formatMinutes, parseClock, parseMinutes, twoDigits } from '@shootday/core';
+import { count, formatMinutes, isBare, parseClock, parseMinutes, twoDigits } from '@shootday/core';
 import type { Offer } from './cell-type';
 import { BLANK, type CellType, Doubt, offerOf } from './cell-type';
 import { MONTH } from './dates';
@@ -27,13 +27,13 @@ const DATED =
 const DATE = new RegExp(String.raw`\d[./-]\d+[./-]\d|${MONTH}`, 'i');
 const ZONE = /\s\(?(?:[ECMP][SD]?T|UTC|GMT|BST|CES?T|MES?Z|AE[SD]T|IST)\)?$/;
 const LEAD_IN = new RegExp(String.raw`^(?:${ROUGHLY}|at|@|12(?::00)? ?(?=noon|midnight)|(?:from|ab|von|de)\s)`, 'i');
-const OPEN_END = /(?:\+|\sonwards?|\ssharp|(?:[-–—]|\still?|\suntil)\s*(?:late|end|close|\?+|tb[acd])?)$/i;
+const OPEN_END = /(?:\+|\sonwards?|\ssharp|\sapprox\.?|(?:[-–—]|\still?|\suntil)\s*(?:late|end|close|\?+|tb[acd])?)$/i;
 const ASIDE = /\s?\((?![ap]\.?m)[^\d()]*\)$|\*$/i;
 /** A night's schedule may count on past midnight: 25:30 is 01:30. */
 const SMALL_HOURS = /(?<![\d:.])2[5-9](?=[:h]\d\d)/g;
 
 /** Without what stands around a time and does not change it: "from 9pm EST", "**9:00** - late". */
-const timeIn = (cell: string): string =>
+export const timeIn = (cell: string): string =>
   cell
     .replaceAll('**', '')
     .replace(ASIDE, '')
@@ -42,14 +42,19 @@ const timeIn = (cell: string): string =>
     .replace(OPEN_END, '')
     .replace(SMALL_HOURS, (hour) => twoDigits(Number(hour) - 24));
 
+/** It does not say which half of the day it is in: "2:00", "about 5.45". */
+export const isBareTime = (cell: string): boolean => isBare(timeIn(cell).trim());
+
 /** "01.04.2023 15:50:30" as its date, still as written, and its time. */
 export function splitDate(cell: string): { date?: string; time: string } {
   const [, date, time] = (cell.length < 60 && DATED.exec(cell.replace(ZONE, ''))) || [];
-  return date && time && DATE.test(date) ? { date, time } : { time: cell };
+  if (!date || !time || !DATE.test(date)) return { time: cell };
+  const start = ['→', '–', ' -'].some((mark) => date.endsWith(mark)) ? splitDate(date.slice(0, -1).trim()) : undefined;
+  return start?.date ? { date: start.date, time: `${start.time} – ${time}` } : { date, time };
 }
 
 export const rangeParts = (cell: string): string[] =>
-  timeIn(cell).split(/[-–—→]|\s(?:to|until|till|bis|à)\s|(?<=[\dh])\sa\s(?=\d)/i);
+  timeIn(splitDate(cell).time).split(/[-–—→]|\s(?:to|until|till|bis|à)\s|(?<=[\dh])\sa\s(?=\d)/i);
 
 /** "9:00 – 10:30" or "9-11am" as its two times. */
 export function splitRange(cell: string): [start: string, end: string] | undefined {

@@ -1,7 +1,7 @@
 import { hasDigit, hasLetter, mentions, oneOf, opensWith, wordsOf } from './words';
 /** Enough of the trade's jobs to tell a column of roles from one of names. "Camera pans" is none. */
 export const CREW_ROLE =
-  /\b(director|producer|manager|coordinator|supervisor|assistant|operator|designer|stylist|artist|editor|mixer|recordist|planner|officiant|caterer|pilot|\w+graph(er|y)|op|shooter|gaffer|grip|electrician|spark|runner|fixer|driver|medic|florist|celebrant|best man|(?:maid|matron) of hono\w+|bridesmaid|groomsman|usher|camera|sound|audio|boom|lighting|make-?up|hair|wardrobe|props|catering|do?p|a[cd]|pa|dit|dj|h?mua?)\b(?![ '’][a-z])/i;
+  /\b(director|producer|manager|co-?ordinator|supervisor|engineer|technician|researcher|trainee|accountant|decorator|wrangler|puller|best boy|steadicam|assistant|operator|designer|stylist|artist|editor|mixer|recordist|planner|officiant|caterer|pilot|\w+graph(er|y)|op|shooter|gaffer|grip|electrician|spark|runner|fixer|driver|medic|florist|celebrant|best man|(?:maid|matron) of hono\w+|bridesmaid|groomsman|usher|camera|sound|audio|boom|lighting|make-?up|hair|wardrobe|props|catering|do?p|a[cd]|pa|dit|dj|h?mua?)\b(?![ '’][a-z])/i;
 
 export const MINOR = 'minor|child(?: actor| actress)?|under[ -]?(?:1[68]|age)|u18';
 /** A call sheet prints this in place of a child's name. */
@@ -21,7 +21,7 @@ export const SHOT_SIZE =
 export const isCameraMove = mentions(
   'static, lock, push, pull, pan, tilt, track, dolly, handheld, hand held, zoom, crane, orbit, gimbal',
 );
-export const NUMBERED_SCENE = /^sc(?:ene|\.)? ?(\d\S*)$/i;
+export const NUMBERED_SCENE = /^sc(?:ene|\.)? ?((?:(?<=\W)[a-z])?\d\S*(?:(?<=,) \d\S*| pt)*)$/i;
 /** "Sc 3 - Shed" gives its number and the rest. "Scene 3 - 5" and "Scene 3 and 4" are several. */
 export const SCENE_TITLE = /^sc(?:ene|\.)? ?(\d{1,4}[a-z]{0,2})[ .:–—-]{1,4}(?!and |to )(\p{L}.*)/isu;
 export const isEveryone = oneOf('all, everyone, crew, all crew, full crew');
@@ -65,3 +65,5 @@ export const headsBalance = mentions(
 );
 
 export const headsCast = mentions('character, actor, artist, performer, talent, cast, darsteller, comedien');
+
+export const isHonorific = oneOf('mr, mrs, ms, miss, mx, dr, prof');

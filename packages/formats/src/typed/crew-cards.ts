@@ -27,8 +27,21 @@ function gatherDetails(texts: string[]): void {
       );
       continue;
     }
-    const lacksName = !first || (!second && hasRole(entry) && BARE_NAME.test(above));
-    if (!above || !(isReachable(entry) || entry.details.birthDate) || !lacksName) continue;
+    const isAside =
+      (startsInLowerCase(first) || first.startsWith('(')) &&
+      firm.texts.some((text) => BARE_NAME.test(text)) &&
+      !isReachable(firm);
+    const lacksName = !first || isAside || (!second && hasRole(entry) && BARE_NAME.test(above));
+    if (
+      !above ||
+      !(
+        isReachable(entry) ||
+        entry.details.birthDate ||
+        (entry.details.callTime && isReachable(firm) && !firm.texts[0])
+      ) ||
+      !lacksName
+    )
+      continue;
     if (Object.entries(entryIn(above).details).every(([field, detail]) => !detail || !entry.details[field]))
       texts.splice(row - 1, 2, `${above} - ${texts[row]}`, '');
   }

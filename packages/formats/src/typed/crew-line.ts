@@ -1,13 +1,14 @@
 import { BORN_ON } from '../sheets/minors';
 import { PHONE_NUMBER } from '../sheets/text-cells';
 import { CREW_ROLE, isParticular } from '../sheets/trade-words';
-import { oneOf } from '../sheets/words';
+import { hasDigit, oneOf, opensWith } from '../sheets/words';
 import { DASH } from './lines';
 
 export const BARE_NAME = /^\p{Lu}\p{Ll}[^\s:]*( (?:\p{Ll}{2,3} )*\p{Lu}[^\s:]*){1,3}( \(.*\))?$/u;
 /** What makes a time or a figure something other than a call: "leaves at 3pm", "scene 2A", "$12.50". */
 const NO_CALL = String.raw`\p{Sc}|\d[:.]|\d{3}[ -]|\b(?:until|till?|by|before|after|(?:leav|wrap|finish)\w*|out|off|scenes?|sc\.?|stage|room)(?: at| @|:)? `;
 export const CALL_HEAD = /^(crew|unit|general)? ?(call( time)?)?$/i;
+const isAboutPerson = opensWith('minor, child, kid, k, under, age, aged, she, he, they, tbc, tbd');
 const isMailHeader = oneOf('from, to, cc, subject, date, sent');
 /** These are known by their shape, wherever in the line they stand. */
 export const DETAILS = {
@@ -15,7 +16,7 @@ export const DETAILS = {
   birthDate: BORN_ON,
   phone: new RegExp(String.raw`(?:\b(?:(?:phone|tel|cell|mobile|mob|ph)[.:]?|[cmpt]:) ?)?(${PHONE_NUMBER})`, 'i'),
   callTime: new RegExp(
-    String.raw`(?:(?:\b(?:call(?: time)?|in at|arrives|arriving|at):?|@) ?){0,2}\b(?=\d)(?<!${NO_CALL})(\d\d?(?:[:.h]\d\d)? ?[ap](?:\.?m\b\.?|\b)|\d\d?[:.h]\d\d(?::00)?(?!\.?\d)|0\d{3}\b(?![ /]?\d{3}|-\d{3}[ -]?\d{2}))`,
+    String.raw`(?:(?:\b(?:call(?: time)?|in at|arrives|arriving|at):?|@) ?){0,2}\b(?=\d)(?<!${NO_CALL})(\d\d?(?:[:.h]\d\d)? ?[ap](?:\.?m\b\.?|\b)|\d\d?h\b|\d\d?[:.h]\d\d(?::00)?(?!\.?\d)|0\d{3}\b(?![ /]?\d{3}|-\d{3}[ -]?\d{2}))`,
     'iu',
   ),
 };
@@ -36,6 +37,18 @@ function textsIn(rest: string): string[] {
       .map((part) => part.replace(/^[\s,/·–—-]+|[\s,/:·–—-]+$/g, ''))
       .filter((part) => /[\p{L}\d?]/u.test(part));
   const [first = '', ...others] = split(new RegExp(`${DASH.source}|: |(?<=[\\p{L})]) as (?=[\\p{Lu}"“])|\n`, 'u'));
+  const [name = '', aside = ''] = first.split(' (');
+  const isRole =
+    CREW_ROLE.test(aside) ||
+    (rest.split('\n')[0]?.includes(others[0] ?? '\n') === false && !hasDigit(aside) && !isAboutPerson(aside));
+  if (
+    first.endsWith(')') &&
+    isRole &&
+    BARE_NAME.test(name) &&
+    ![name, ...others].some((text) => CREW_ROLE.test(text)) &&
+    rest.includes('\n')
+  )
+    return [name, aside.slice(0, -1), ...others];
   // A comma or a bracket may be part of a name: "Moss, Ida", "Mia Lund (9)".
   const parts = split(/, | \/ |\n| \((?=[^()]+\)[\s,-]*$)|\)(?=[\s,-]*$)/);
   const hasRoleInFirst = CREW_ROLE.test(first) && BARE_NAME.test(parts[0] ?? '') && !CREW_ROLE.test(parts[0] ?? '');
@@ -76,5 +89,13 @@ export function isPerson(entry: Entry): boolean {
   if (isReachable(entry) || entry.details.birthDate) return true;
   const [name = '', more = entry.details.callTime] = first.split(', ');
   if (!second) return BARE_NAME.test(name) && Boolean(more);
+  if (
+    !entry.texts.some((text) => BARE_NAME.test(text)) &&
+    !hasRole(entry) &&
+    (second.split(' ').length > 6 ||
+      [...'.!?'].some((mark) => second.endsWith(mark) && second.includes(' ')) ||
+      CALL_HEAD.test(second))
+  )
+    return false;
   return !entry.hasColon || hasRole(entry) || (BARE_NAME.test(second) && !isParticular(first));
 }

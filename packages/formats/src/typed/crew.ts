@@ -73,6 +73,9 @@ function titleRows(entries: (Entry | undefined)[]): number[] {
   return [...entries.keys()].filter((row) => row < gap && entries[row]);
 }
 
+/** The cells of a line that is no person. */
+export const asRemark = (text: string): string[] => ['', '', '', '', '', text];
+
 /** "Ida Moss - Gaffer - 555 0101", or "Gaffer: Ida Moss (ida@example.com)". */
 export function readTypedCrew(lines: TypedLine[]): Table | undefined {
   const { texts, isSure: areCardsSure } = gatherCards(lines);
@@ -105,7 +108,7 @@ export function readTypedCrew(lines: TypedLine[]): Table | undefined {
     }
     if (row > start && (signOff < 0 || row < signOff) && BARE_NAME.test(text)) return [text];
     // A sentence such as "Here is the crew:" loses its colon, or it would be read as a department.
-    return ['', '', '', '', '', text.split(' ').length > 2 ? text.replace(/:$/, '') : text];
+    return asRemark(text.split(' ').length > 2 ? text.replace(/:$/, '') : text);
   });
   const isSure = areCardsSure && (people.some(hasRole) || people.every((entry) => !entry.texts[1]));
   const doubt = isSure ? undefined : 'The names are hard to tell from the roles.';
@@ -115,7 +118,7 @@ export function readTypedCrew(lines: TypedLine[]): Table | undefined {
   const isSchedule =
     events.length > 2 &&
     events.filter((row) => BARE_NAME.test(written[row]?.texts[0] ?? '')).length * 2 < events.length;
-  if (isSchedule) for (const row of timeline) rows[row] = ['', '', '', '', '', texts[row] ?? ''];
+  if (isSchedule) for (const row of timeline) rows[row] = asRemark(texts[row] ?? '');
   // Among people who can all be reached, a bare name may be a firm or a heading.
   const bare =
     people.length > 2 && people.every(isReachable) ? [...rows.keys()].filter((row) => rows[row]?.length === 1) : [];

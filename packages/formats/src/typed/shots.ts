@@ -34,7 +34,10 @@ function cellsOf(line: string, place: number, hasNumbers: boolean): string[] {
   const [text, length] = splitLength(line.replace(MUST_GET, ''));
   const [, number, rest = text] = ((hasNumbers || SET_OFF.test(text)) && NUMBERED.exec(text)) || [];
   const [opening = '', ...more] = rest.split(new RegExp(`${DASH.source}|: `));
-  const size = more.length > 0 && opening.split(' ').length < 4 && SHOT_SIZE.test(opening) ? opening : '';
+  const size =
+    more.length > 0 && opening.split(' ').length < (rest.startsWith(`${opening}:`) ? 3 : 4) && SHOT_SIZE.test(opening)
+      ? opening
+      : '';
   const description = size ? more.join(' - ') : rest;
   const label = number ?? (description.length > MAX_SHOT_NAME_LENGTH ? String(place) : description);
   return ['', label, label === description ? '' : description, size, length, MUST_GET.test(line) ? 'yes' : ''];
@@ -83,6 +86,10 @@ export function readTypedShots(written: TypedLine[]): Table | undefined {
   const doubt = hasMarks ? undefined : 'No bullet or number marks the shots.';
   return {
     rows,
-    typed: { fields: ['sceneLabel', 'label', 'description', 'size', 'plannedMinutes', mustGet, 'notes'], doubt },
+    typed: {
+      fields: ['sceneLabel', 'label', 'description', 'size', 'plannedMinutes', mustGet, 'notes'],
+      doubt,
+      isNumbered: !hasNumbers && shots.some(({ isNumbered }) => isNumbered),
+    },
   };
 }

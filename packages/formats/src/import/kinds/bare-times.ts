@@ -1,7 +1,7 @@
-import { EARLIEST_LIKELY, isBare } from '@shootday/core';
+import { EARLIEST_LIKELY } from '@shootday/core';
 import { followsInOtherHalf, mayFollow } from '../../sheets/bare-starts';
 import { describeDoubt } from '../../sheets/column';
-import { clockAt, HALF_DAY, minuteOfDay, minutesOn } from '../../sheets/time-cells';
+import { clockAt, HALF_DAY, isBareTime, minuteOfDay, minutesOn } from '../../sheets/time-cells';
 import type { Line } from '../line';
 import type { Worksheet } from '../worksheet';
 
@@ -18,7 +18,7 @@ export function guessHalfOfDay(
   earliest = EARLIEST_LIKELY,
 ): void {
   const [text, clock] = [sheet.text(line, field), line.values[field]?.toString()];
-  if (!clock || clock >= sureMorning || !isBare(text)) return;
+  if (!clock || clock >= sureMorning || !isBareTime(text)) return;
   const afternoon = clockAt(minuteOfDay(clock) + HALF_DAY);
   const [likely, other, undo] = clock < earliest ? [afternoon, clock, 'Morning'] : [clock, afternoon, 'Afternoon'];
   line.values[field] = sheet.assumeAt(line, field, undo, describeDoubt(text, `is read as ${likely}`), undo)
@@ -31,8 +31,8 @@ const startOf = ({ values }: Line): number => minuteOfDay(String(values.plannedS
 /** The day's first start has none before it, so the first that says its half of the day places it. */
 function inferOpening(sheet: Worksheet, line: Line, timed: Line[]): number {
   const [text, start] = [sheet.text(line, 'plannedStart'), startOf(line)];
-  if (!isBare(text)) return start;
-  const place = timed.findIndex((each) => !isBare(sheet.text(each, 'plannedStart')));
+  if (!isBareTime(text)) return start;
+  const place = timed.findIndex((each) => !isBareTime(sheet.text(each, 'plannedStart')));
   const sure = timed[place];
   const fitsAfternoon = (each: Line): boolean =>
     startOf(each) >= start && sure !== undefined && startOf(each) + HALF_DAY <= startOf(sure);
@@ -82,7 +82,7 @@ export function startResolver(sheet: Worksheet, lines: readonly Line[]): (line: 
     if (start >= previous || isWrap || sheet.isExport) return start;
     // After a gap or a heading, the times may start again. A spreadsheet makes 1.3 of 1.30.
     const follows =
-      !has24Hours && [text, `${text}0`].some(isBare) && (rows.has(line.row - 1) || Boolean(sheet.table.typed));
+      !has24Hours && [text, `${text}0`].some(isBareTime) && (rows.has(line.row - 1) || Boolean(sheet.table.typed));
     if (!follows && sheet.isConfirmed('one day')) return start;
     const [likely, other] = follows ? [meant, clockAt(start)] : [clockAt(start), meant];
     const cause = describeDoubt(text, `follows ${clockAt(previous)}, and is read as ${likely}`);

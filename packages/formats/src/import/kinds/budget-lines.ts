@@ -1,8 +1,9 @@
+import { parseMoney } from '@shootday/core';
 import { Doubt } from '../../sheets/cell-type';
 import { type Column, cellReader } from '../../sheets/column';
 import { LINE_COLUMNS } from '../../sheets/columns/budget';
 import { candidatesFor, spelling } from '../../sheets/headings';
-import { opensWith } from '../../sheets/words';
+import { mentions, opensWith } from '../../sheets/words';
 import type { Line } from '../line';
 import { quoteRows } from '../quoting';
 import { takingAsHeads } from '../review-heads';
@@ -14,16 +15,17 @@ const MAX_DESCRIPTION_LENGTH = 500;
 const mayBeNoCost = opensWith(
   'vat, tax, sales tax, gst, hst, mwst, ust, zzgl, tva, iva, btw, deposit, paid, less, budget, max, grant, net',
 );
+const headsDescription = mentions('detail, includ, scope');
 const UNITS = ['unit', 'units', 'per', 'uom', 'einheit', 'unite', 'unidad'];
 
 function fieldOf(headings: string[], index: number, texts: string[]): string | undefined {
   const [heading = '', next = ''] = headings.slice(index);
   // Film budgets count days under "Amount", and then give the unit.
   if (isAmount(heading) && UNITS.includes(spelling(next))) return 'periods';
-  const holdsWords = most(texts, (text) => /^\p{L}/u.test(text));
+  const holdsWords = most(texts, (text) => /^\p{L}/u.test(text) && parseMoney(text.slice(0, 40), 'USD') === undefined);
   if (holdsWords && UNITS.includes(spelling(heading))) return 'unit';
   const fields = candidatesFor(heading, index, 'budget').map(({ column }) => column.field);
-  if (holdsWords) return fields.includes('name') || spelling(heading).startsWith('detail') ? 'description' : undefined;
+  if (holdsWords) return fields.includes('name') || headsDescription(heading) ? 'description' : undefined;
   // Before a price or days, "Number" counts things. Elsewhere it numbers accounts.
   const isBeforeRate = candidatesFor(next, index, 'budget').some(({ column }) =>
     ['rate', 'periods'].includes(column.field),
@@ -65,6 +67,7 @@ export function describeLines(sheet: Worksheet): void {
     }
   }
   for (const { values } of lines) {
+    if (!sheet.isExport && values.description === values.name) values.description = undefined;
     const [name, ...below] = String(values.name).split('\n');
     if (below[0]) Object.assign(values, { name, description: descriptionOf(...below, values.description) });
     if (values.detail) values.description = descriptionOf(values.description, ...String(values.detail).split('\n'));

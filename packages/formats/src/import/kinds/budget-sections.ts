@@ -77,8 +77,15 @@ export function groupBySection(sheet: Worksheet, totals: ReadonlySet<number>): v
       cells.findIndex(Boolean) <= sheet.mapping.indexOf('name') && wordsOf(section).length <= MAX_HEAD_WORDS,
   );
   const hasHalves = heads.filter(({ section = '' }) => isHalfOfTopSheet(section)).length > 1;
+  // Beside the income it is all the costs, and after other sections it is one more.
+  const isOneMore =
+    heads.findIndex(({ section = '' }) => isSpending(section)) > 1 &&
+    !heads.some(({ section = '' }) => isIncome(section));
   const categoryOf = ({ section = '' }: Line): string =>
-    isIgnored(sheet, section) || isIncome(section) || isSpending(section) || (hasHalves && isHalfOfTopSheet(section))
+    isIgnored(sheet, section) ||
+    isIncome(section) ||
+    (isSpending(section) && !isOneMore) ||
+    (hasHalves && isHalfOfTopSheet(section))
       ? ''
       : inSentenceCase(section);
   // One head alone is a title. In a list that opens with none, "DIT" and "VFX" are costs with no amount yet.
@@ -92,10 +99,12 @@ export function groupBySection(sheet: Worksheet, totals: ReadonlySet<number>): v
   const starts = new Map(heads.map((head) => [head.row, categoryOf(head)]));
   const items = new Map(sheet.lines.map((line) => [line.row, line]));
   const lastHead = heads.at(-1)?.row ?? 0;
+  const hasSubtotals =
+    [...totals].some((row) => row < lastHead) && [...totals].filter((row) => row > lastHead).length > 1;
   let category = '';
   for (const [row, cells] of sheet.table.rows.entries()) {
     // A fee or a contingency stands apart, below the last section.
-    const endsLast = row > lastHead && items.has(row - 1) && !cells.some(Boolean);
+    const endsLast = !hasSubtotals && row > lastHead && items.has(row - 1) && !cells.some(Boolean);
     category = starts.get(row) ?? (totals.has(row) || endsLast ? '' : category);
     const line = items.get(row);
     if (!category || !line?.values.name) continue;

@@ -1,10 +1,12 @@
 import { formatMoney, sum } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
-import { digitsOf, mentions } from '../../sheets/words';
+import { isFigure } from '../../sheets/text-cells';
+import { digitsOf, mentions, wordsOf } from '../../sheets/words';
 import type { Line } from '../line';
 import { quoteRows } from '../quoting';
 import { type Answer, questionsIn } from '../reading';
 import { offersFor } from '../review-columns';
+import { saysSomething } from '../samples';
 import { isBareTotal, NAMED_TOTAL, standsOut } from '../sift-rows';
 import type { Worksheet } from '../worksheet';
 
@@ -13,15 +15,23 @@ const BALANCE =
 
 const UNCOUNTED = 'Left out, as the file’s total does not count it';
 const isSubtotal = mentions('sub, sous, zwischen');
+const namesTheWhole = mentions('estimate, quote, budget, project, job, bid, overall, due');
 const asCost = ({ row }: Line): Answer => ({ label: 'It is a cost', rows: { [row]: true } });
 const amountOf = ({ values }: Line): number => Number(values.planned ?? 0);
+/** A total's label stands before its figure, so one that follows a named amount belongs to a table beside this one. */
+function ownCells(cells: string[]): string[] {
+  const amount = cells.findIndex((cell, at) => isFigure(cell) && cells.slice(0, at).some(saysSomething));
+  return amount < 0 ? cells : cells.map((cell, at) => (at > amount && !isFigure(cell) ? '' : cell));
+}
+
 /** After a category, "Total B" says which page of the estimate its amount comes from. */
 const totalIn = ({ cells, values: { name } }: Line): string | undefined =>
-  cells.find((cell) => NAMED_TOTAL.test(cell) && (!name || cell === name || !/^totals? [a-z]\b/i.test(cell)));
+  ownCells(cells).find((cell) => NAMED_TOTAL.test(cell) && (!name || cell === name || !/^totals? [a-z]\b/i.test(cell)));
 
 /** By its name, or by its formula. */
 const isSureTotal = ({ table }: Worksheet, line: Line): boolean =>
-  isBareTotal(line) || Boolean(table.sumRows?.has(line.row));
+  isBareTotal({ ...line, cells: ownCells(line.cells) }) ||
+  Boolean(table.sumRows?.has(line.row) && (totalIn(line) || !line.cells.some((cell) => NAMED_TOTAL.test(cell))));
 
 /** How far a subtotal may lie from the first of its rows. */
 const MAX_GROUP = 200;
@@ -173,12 +183,23 @@ export function leaveOutTotals(sheet: Worksheet): void {
     if (!name && !sheet.text(line, 'planned') && !sheet.text(line, 'rate')) return 'it has no category and no amount';
     if (BALANCE.test(`${name}`)) return 'it is a balance, not a cost';
     const total = totalIn(line);
-    const alone = !name && line.cells.filter(Boolean).length === 1;
-    if (total && addsUp) grandTotal = undefined;
-    if ((total || alone) && addsUp) return 'it is a total';
+    const alone =
+      !name && (line.cells.filter(Boolean).length === 1 || (passed.size > 4 && Math.abs(running - amountOf(line)) < 3));
+    if (total && addsUp)
+      grandTotal =
+        running === amountOf(line) &&
+        namesTheWhole(total) &&
+        !isSubtotal(total) &&
+        line === sheet.lines.findLast(totalIn)
+          ? line
+          : undefined;
+    // A top sheet ends with totals of its earlier sections.
+    const isOfARun =
+      total && wordsOf(total)[0] === 'total' && [...passed].some((from) => passed.has(from + amountOf(line)));
+    if (((total || alone) && addsUp) || isOfARun) return 'it is a total';
     if (total) {
       const cause = 'looks like a total, but the rows above do not add up to it';
-      sheet.ask(line, undefined, describeDoubt(total, cause), [asCost(line)]);
+      sheet.ask(line, undefined, describeDoubt(total, cause), [sheet.omitting([line], 'It is a total'), asCost(line)]);
     } else running += amountOf(line);
     passed.add(running);
     return undefined;

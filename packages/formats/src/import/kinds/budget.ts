@@ -1,28 +1,27 @@
-import { fold, formatMoney, parseMoney, sortBy } from '@shootday/core';
+import { fold, formatMoney, parseMoney } from '@shootday/core';
+import { HEADER_DEPTH } from '../../files/limits';
 import { describeDoubt, type SheetRow } from '../../sheets/column';
-import { candidatesFor, spelling } from '../../sheets/headings';
 import { isFigure } from '../../sheets/text-cells';
-import { headsBalance, headsSpending, isReference } from '../../sheets/trade-words';
+import { isReference } from '../../sheets/trade-words';
 import { currencySignIn, digitsOf, hasDigit, hasLetter, oneOf } from '../../sheets/words';
 import { DASH } from '../../typed/lines';
 import { hasAmount } from '../facts';
 import { assumeFromAbove, carryGroups } from '../fill-down';
 import type { Line, LooseRow } from '../line';
-import { listed, quoteColumn, quoted, quoteRows } from '../quoting';
-import type { Mapping } from '../reading';
-import { offersFor, readingFrom } from '../review-columns';
-import { most } from '../samples';
+import { quoted, quoteRows } from '../quoting';
+import { offersFor } from '../review-columns';
+import { figureColumns } from '../samples';
 import { NAMED_TOTAL, standsOut } from '../sift-rows';
 import { passingOver } from '../unread-columns';
 import type { KindRules, Worksheet } from '../worksheet';
+import { askAboutRivals, findAmounts, findNames, skipCodes } from './budget-columns';
 import { describeLines, lineColumnsOf, reviewLines } from './budget-lines';
 import { addUpShares, findFactors, findShares, multiplyRates } from './budget-rates';
-import { groupBySection, headsCategories, isIncome, isSpending } from './budget-sections';
+import { groupBySection, isIncome, isSpending } from './budget-sections';
 import { leaveOutTotals } from './budget-totals';
 
 const namesAPhase = oneOf('pre-production, production, filming, post-production');
-const headsPhases = oneOf('phase');
-const headsPlan = oneOf('budget, budgeted, estimate, estimated, plan, planned');
+
 const isParticularOfQuote = oneOf('date, phone, tel, quote, estimate, job, days, shoot days, guests, budget');
 
 /** Nothing is converted, so a second currency would be added up as if it were the first. */
@@ -38,56 +37,6 @@ function checkCurrencies(sheet: Worksheet): void {
       sheet.confirming(line, field, `Take it as ${sheet.currency}`),
     ]);
   }
-}
-
-/** "Low estimate" has no better claim than "High estimate", and a row's figure may stand in a column of its own. */
-function askAboutRivals(sheet: Worksheet): void {
-  const { mapping, headings, lines, options } = sheet;
-  const chosen = mapping.indexOf('planned');
-  if (options.mapping || sheet.isGuessed || chosen < 0) return;
-  const hasFigure = ({ cells }: Line, index: number): boolean =>
-    Boolean(parseMoney(cells[index] ?? '', sheet.currency));
-  const blank = lines.filter(({ values }) => values.name && values.planned === undefined);
-  const described = lineColumnsOf(sheet);
-  // A bid has "Estimated" and "Actual" over two like sets of columns.
-  const groupOver = (index: number): string =>
-    sheet.table.rows[sheet.headerRow - 1]?.slice(chosen + 1, index + 1).findLast(Boolean) ?? '';
-  const isSpent = (index: number): boolean =>
-    headsSpending(headings[index] ?? '') && !headsBalance(headings[index] ?? '');
-  const rivals = [...mapping.keys()].filter((index) => {
-    if ((mapping[index] ?? 'detail') !== 'detail' || index < mapping.indexOf('name') || described.has(index))
-      return false;
-    const fields = candidatesFor(headings[index] ?? '', index, 'budget').map(({ column }) => column.field);
-    const differs = lines.some((line) => hasFigure(line, index) && line.cells[index] !== line.cells[chosen]);
-    const fillsGaps = blank.filter((line) => hasFigure(line, index)).length * 2 >= lines.length;
-    const mayBePlan = fields.includes('planned') && !isPlainlyTheAmount(sheet) && !headsSpending(groupOver(index));
-    return differs && (fillsGaps || isSpent(index) || mayBePlan);
-  });
-  if (rivals.length === 0) {
-    for (const line of blank.filter(
-      ({ cells }) => !cells[chosen] && cells.some((cell, index) => !mapping[index] && isFigure(cell)),
-    ))
-      sheet.note(line, 'planned', 'It is blank, though the row has other figures.');
-    return;
-  }
-  const answers = readingFrom(sheet, sortBy([chosen, ...rivals], Number), 'planned');
-  const message = `Planned is read from ${quoteColumn(sheet, chosen)}. Each line’s description keeps ${listed(rivals, (index) => quoteColumn(sheet, index))}.`;
-  const others = answers.filter((answer) => !answer.mapping?.[chosen]);
-  // What was spent is seldom wanted as the plan.
-  if (!rivals.every(isSpent) || blank.length * 2 >= lines.length)
-    sheet.aboutFile('question', `${answers.length} columns could give “Planned”. Choose one.`, answers);
-  else if (headsPlan(sheet.heading('planned')) && !blank.some((line) => rivals.some((index) => hasFigure(line, index))))
-    sheet.aboutFile('note', message);
-  else sheet.guess('column of planned', message, others);
-}
-
-/** It has the field's own title, or is a line's total beside a quantity. */
-function isPlainlyTheAmount(sheet: Worksheet): boolean {
-  const heading = spelling(sheet.heading('planned'));
-  const counts = sheet.headings.some((each) =>
-    candidatesFor(each, 0, 'budget').some(({ column }) => column.type.look === 'figure'),
-  );
-  return heading === 'planned' || (counts && ['total', 'linetotal'].includes(heading));
 }
 
 /** The income may have headings of its own, such as "Income, Status, Amount". */
@@ -163,42 +112,16 @@ function leaveOutProse(sheet: Worksheet, keepsHeads: boolean): void {
 /** Tax and totals are often merged across the first columns, or set in a narrower table of their own. */
 function alignAmounts({ table, lines, mapping }: Worksheet): void {
   const [names, amounts] = [mapping.indexOf('name'), mapping.indexOf('planned')];
+  const figures = figureColumns(lines.slice(0, HEADER_DEPTH).map(({ cells }) => cells));
   const gap = table.rows.findIndex((cells, row) => row > (lines[0]?.row ?? 0) && !cells.some(Boolean));
   for (const line of Math.min(names, amounts) >= 0 ? lines : []) {
     const [name = '', amount = '', more] = line.cells.filter(Boolean).flatMap((cell) => cell.split(': '));
     const isAstray = line.cells[amounts]
-      ? line.cells.indexOf(name) < names
+      ? line.cells.indexOf(name) < names || (!line.cells[names] && figures.includes(line.cells.indexOf(name)))
       : table.indents && gap > 0 && line.row > gap;
     if (isAstray && !more && !isFigure(name) && isFigure(amount))
       line.cells = mapping.map((_, index) => (index === names ? name : index === amounts ? amount : ''));
   }
-}
-
-/** A template often leaves the corner over its categories blank. */
-function findNames(mapping: Mapping, headings: string[], lines: readonly Line[]): Mapping {
-  const corner = headings.findIndex(Boolean) - 1;
-  const texts = lines.map(({ cells }) => cells[corner] ?? '');
-  const at = mapping.indexOf('name');
-  const holdsWords = (index: number): boolean =>
-    most(
-      lines.map(({ cells }) => cells[index] ?? ''),
-      hasLetter,
-    );
-  // One heading may stand over the lines' numbers and their names.
-  const areNumbered =
-    headings[at + 1] === '' && holdsWords(at + 1) && lines.every(({ cells }) => !hasLetter(cells[at] ?? ''));
-  const phase = headings.findIndex(headsPhases);
-  if (
-    phase >= 0 &&
-    phase < at &&
-    !headsCategories(headings[at] ?? '') &&
-    lines.some(({ cells }) => hasLetter(cells[phase] ?? ''))
-  )
-    return mapping.with(at, undefined).with(phase, 'name');
-  if (at >= 0) return areNumbered ? mapping.with(at, undefined).with(at + 1, 'name') : mapping;
-  if (corner >= 0 && most(texts, hasLetter)) return mapping.with(corner, 'name');
-  // The details may be the only names, so they are left free to be offered as those.
-  return mapping.map((field) => (field === 'detail' ? undefined : field));
 }
 
 function worthOf({ cells, row }: LooseRow, place: string, { currency, lines, table }: Worksheet): string | false {
@@ -255,8 +178,10 @@ export const budget: KindRules = {
   alsoReads: (sheet) => [...lineColumnsOf(sheet).keys()],
   isFirstSection: isIncome,
   worthOf,
-  adjust: (mapping, headings, lines) =>
-    findShares(findFactors(findNames(mapping, headings, lines), headings, lines), headings),
+  adjust(matched, headings, lines) {
+    const mapping = findAmounts(skipCodes(findNames(matched, headings, lines), headings, lines), headings, lines);
+    return findShares(findFactors(mapping, headings, lines), headings);
+  },
   isSection: (text, field, sheet) =>
     field !== 'planned' &&
     field !== 'rate' &&

@@ -2,6 +2,7 @@ import { isMinor } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
 import { markMinors } from '../../sheets/minors';
 import { isWithheldName, MINOR } from '../../sheets/trade-words';
+import { opensWith } from '../../sheets/words';
 import { entryIn } from '../../typed/crew-line';
 import { contactsIn } from '../facts';
 import type { Line } from '../line';
@@ -11,10 +12,12 @@ import { inferAges } from './birth-dates';
 export const CHILDREN = new RegExp(`^(?:(?:${MINOR}|kid)s?|children)(?: cast| talent)?$`, 'i');
 /** An American callsheet adds a K to a minor's cast number. */
 const KID_NUMBER = /^\d{1,3} ?\(?k\)?$/i;
+const startsWithNo = opensWith('no, n, false');
 const NO_GUARDIAN = /^(\P{L}+$|(n\/?a|none|no|self|adult)\W*$|not )/iu;
 
 /** A list often shows who is a child without saying so. */
 function signOfChild({ mapping, headings }: Worksheet, { values, cells }: Line): string | undefined {
+  if (values.isAdult === false && startsWithNo(cells[mapping.indexOf('isAdult')] ?? '')) return 'They are not an adult';
   if (values.guardianName || values.guardianEmail || values.guardianPhone) return 'They have a guardian';
   if (CHILDREN.test(String(values.department))) return `They are listed under ${values.department}`;
   const number = cells.find(

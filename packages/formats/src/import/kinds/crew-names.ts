@@ -12,10 +12,10 @@ import { quoted, textOfRow } from '../quoting';
 import type { Mapping } from '../reading';
 import { offersFor } from '../review-columns';
 import { saysSomething } from '../samples';
-import { isSentence, loneText } from '../sift-rows';
+import { isSentence } from '../sift-rows';
 import type { Worksheet } from '../worksheet';
 
-const CAST_NUMBER = /^\d{1,3}\. ?(?=\p{L})/u;
+export const CAST_NUMBER = /^\d{1,3}\. ?(?=\p{L})/u;
 /** As in "Jr." or "ASC". */
 const MAX_SUFFIX_LETTERS = 3;
 const NOT_NAMES: [RegExp, string][] = [
@@ -70,12 +70,15 @@ function asideIn(cell: string): [name: string, aside: string] | undefined {
 /** Gives each of the people in one cell a row, and moves a firm, an aside or a second line from a name to the notes. */
 export function splitLists(sheet: Worksheet, field: string): void {
   const isSurnameFirst = sheet.lines.some(({ values }) => String(values.personName).split(' ')[0]?.endsWith(','));
+  const hasFirms = sheet.lines.some(({ values }) => isFirm(firmIn(String(values.personName))?.[1] ?? ''));
   if (sheet.isExport || sheet.table.holds) return;
   sheet.lines = sheet.lines.flatMap((line) => {
     const cell = String(line.values.personName ?? '');
     const names = namesIn(cell);
     const arePeople =
-      names.length > 1 && names.every((name) => !isFirm(name) && !CREW_ROLE.test(name) && !hasDigit(name));
+      names.length > 1 &&
+      !(hasFirms && firmIn(cell)) &&
+      names.every((name) => !isFirm(name) && !CREW_ROLE.test(name) && !hasDigit(name));
     const cause = describeDoubt(cell.replaceAll('\n', ' / '), `is read as ${names.length} people`);
     if (CAST_NUMBER.test(cell) || (arePeople && sheet.assumeAt(line, field, 'list', cause, 'It is one person')))
       return names.map((name, place) => ({
@@ -112,6 +115,16 @@ export function nameByOtherCells(sheet: Worksheet, field: string): void {
     )
       line.values.personName = name;
   }
+}
+
+/** Among names with capitals, "offer out" with no way to reach it says why a job is not filled. */
+export function leaveOutVacancies(sheet: Worksheet): void {
+  const named = sheet.lines.filter(({ values }) => isName(String(values.personName)));
+  if (sheet.isExport || sheet.table.holds || sheet.table.typed || named.length * 1.5 < sheet.lines.length) return;
+  sheet.doubt(({ values: { personName = '', phone, email } }) => {
+    const words = String(personName).split(' (')[0]?.split(' ') ?? [];
+    return !phone && !email && (startsInLowerCase(words.at(-1) ?? '') || words.some(isPlaceholder));
+  });
 }
 
 function askForMinorsName(sheet: Worksheet, line: Line, field: string): void {
@@ -222,13 +235,4 @@ export function splitAfterName(line: Line): void {
   const parts = cell.split(separator);
   if (!line.values.role && parts[length])
     Object.assign(line.values, { role: parts.splice(length).join(' '), personName: parts.join(' ') });
-}
-
-/** A typed line that was taken for nobody is split once a person says to import it. */
-export function splitWantedLines(sheet: Worksheet): void {
-  for (const line of sheet.table.typed ? sheet.lines : []) {
-    if (!sheet.isWanted(line) || !loneText(line) || sheet.text(line, 'personName')) continue;
-    const { texts, details, notes, hasColon } = entryIn(textOfRow(line).slice(0, 300));
-    line.cells = [...(hasColon && texts[1] ? texts.toReversed() : texts), ...Object.values(details), notes];
-  }
 }

@@ -2,12 +2,11 @@ import { fold, parseClock } from '@shootday/core';
 import { HEADER_DEPTH } from '../../files/limits';
 import { BY_A_HALF, candidatesFor } from '../../sheets/headings';
 import { ADDRESS, cardIn, inSentenceCase, PHONE_NUMBER, squash } from '../../sheets/text-cells';
-import { CREW_ROLE, headsCast, isFirm, isParticular } from '../../sheets/trade-words';
+import { CREW_ROLE, isFirm, isParticular } from '../../sheets/trade-words';
 import { hasDigit, isPlaceholder, mentions, oneOf, wordsOf } from '../../sheets/words';
 import { entryIn } from '../../typed/crew-line';
 import { clocksIn, contactsIn, hasName, hasStreet } from '../facts';
-import { carryGroups } from '../fill-down';
-import { timeAbove } from '../key-times';
+import { assumeFromAbove, carryGroups } from '../fill-down';
 import { interrupts, isVacancy } from '../left-out';
 import type { Line, LooseRow } from '../line';
 import { textOfRow } from '../quoting';
@@ -15,35 +14,35 @@ import type { Mapping } from '../reading';
 import { isGrouped, isSentence, loneText, standsOut } from '../sift-rows';
 import type { KindRules, Worksheet } from '../worksheet';
 import { guessHalfOfDay } from './bare-times';
-import { CHILDREN, inferMinors } from './crew-minors';
+import { callIn, inferCalls, reviewMissingCalls } from './crew-calls';
+import { placeTypedLines, splitWantedLines } from './crew-lines';
+import { inferMinors } from './crew-minors';
 import {
   askAboutDates,
   checkNames,
   findParticles,
   isPersonsName,
+  leaveOutVacancies,
   nameByOtherCells,
   namesSomeone,
   putPeopleBeforeFirms,
   splitAfterName,
   splitLists,
   splitRole,
-  splitWantedLines,
   swapNamesAndRoles,
 } from './crew-names';
 import { leaveOutRepeats } from './crew-repeats';
+import { guessTalent, isOnCamera, markTalent, tidyCharacters } from './crew-talent';
 
 const DEPARTMENT =
   /^(?:(?:production|direction|directing|camera|electrics?|electrical|lighting|grips?|g ?& ?e|sound|audio|art|props|wardrobe|costumes?|hair|make-? ?up|hmu|locations?|transport(ation)?|catering|stunts|[vs]fx|post|video|photo(graphy)?|client|agency|cast|talent|background|extras|crew|other|support|continued|department|dept|team|and|produktion|regie|kamera|licht|ton|maske|kostum|image|son|realisation|produccion|direccion|camara|sonido|arte)\b[\s,&/.+-]*)+$/i;
-const ON_CAMERA =
-  /(^|[/&,] ?| and )((main|principal|supporting) )?(cast|talents?|actors?|artiste?s|background|extras|models|performers|principals|on[ -]camera)($| ?[/&,]| and )/i;
+
 const isLabel = oneOf('name, contact, role, phone, tel, cell, mobile, email, address, company, agent, agency');
+
 const namesEveryone = mentions('crew, team');
 const namesAParty = oneOf('bridesmaids, groomsmen, ushers, family, wedding party, bridal party');
 const MAX_HEAD_WORDS = 3;
 const NAME_FIELDS = ['personName', 'firstName', 'lastName'];
-
-const isOnCamera = (group: string): boolean =>
-  (ON_CAMERA.test(group) || CHILDREN.test(group)) && !fold(group).includes('crew');
 
 function fullName({ values: { personName, firstName, middleName, lastName } }: Line): string | undefined {
   const join = (...parts: unknown[]): string | undefined => parts.filter(Boolean).join(' ') || undefined;
@@ -76,23 +75,18 @@ function splitContacts(sheet: Worksheet, email: string, phone: string): void {
   sheet.problems = sheet.problems.filter((problem) => problem.column !== column || !parted.has(problem.row));
 }
 
-/** The crew's call would bring an actor in after their make-up, or a child hours before it. */
-function callAtMakeUp(sheet: Worksheet): void {
-  if (sheet.has('callTime') || !sheet.lines.some(({ values }) => values.makeUpTime)) return;
-  const message = `With no call in the file, each person is called at their ${sheet.heading('makeUpTime')} time.`;
-  if (sheet.assume('calls', message, 'Leave the calls blank'))
-    for (const { values } of sheet.lines) values.callTime = values.makeUpTime;
-}
-
-/** A list with no calls of its own may give one for everyone above it. */
-function callTogether(sheet: Worksheet): void {
-  const { time: call } = timeAbove(sheet, 'call') ?? {};
-  const hasOwn = (line: Line): unknown =>
-    sheet.text(line, 'callTime') || line.values.callTime || line.cells.some((cell) => clocksIn(cell)[0]);
-  if (!call || sheet.lines.some(hasOwn)) return;
-  const message = `With no calls in the list, each person is called at ${call}, which stands above it.`;
-  if (sheet.assume('calls', message, 'Leave the calls blank'))
-    for (const { values } of sheet.lines) values.callTime = call;
+/** "Electricians" is written once, beside the first of them. */
+function shareRoles(sheet: Worksheet): void {
+  if (sheet.lines.filter(({ values }) => values.role).length * 2 < sheet.lines.length) return;
+  for (const [at, line] of sheet.lines.entries()) {
+    const above = sheet.lines[at - 1];
+    const role = above?.row === line.row - 1 && !line.values.isTalent && above.values.role;
+    const isBlank =
+      line.values.personName &&
+      !line.values.role &&
+      sheet.mapping.indexOf('role') < sheet.mapping.indexOf('personName');
+    if (role && isBlank && assumeFromAbove(sheet, line, 'role', role)) line.values.role = role;
+  }
 }
 
 /** A person's email may stand in a row of its own, under their phone. */
@@ -171,7 +165,10 @@ const isGroup = oneOf('contributors, day players, bridesmaids, groomsmen, family
 
 export const crew: KindRules = {
   names: NAME_FIELDS,
-  prepare: splitWantedLines,
+  prepare(sheet) {
+    splitWantedLines(sheet);
+    placeTypedLines(sheet);
+  },
   wanted: ['callTime', 'isMinor'],
   adjust(matched, headings, lines) {
     const mapping = findParticles(findContacts(findRoles(matched, headings), lines), lines);
@@ -180,7 +177,7 @@ export const crew: KindRules = {
     return talent < 0 || mapping.includes('personName') ? mapping : mapping.with(talent, 'personName');
   },
   isSection(text, field, sheet) {
-    if (sheet.heads.has(text) && !contactsIn(text)[0] && !clocksIn(text)[0]) return true;
+    if (sheet.heads.has(text) && !contactsIn(text)[0] && (!clocksIn(text)[0] || callIn(text))) return true;
     if ((hasDigit(text) && field !== 'department') || text.includes('@') || text.length > 60) return false;
     return (
       !field ||
@@ -189,6 +186,10 @@ export const crew: KindRules = {
       standsOut(text, field, sheet) ||
       (sheet.table.typed ? typedHeads(sheet).includes(text) : isGrouped(sheet))
     );
+  },
+  review(sheet) {
+    guessTalent(sheet);
+    reviewMissingCalls(sheet);
   },
   isFirstSection: (title) =>
     isOnCamera(title) || namesAParty(title) || (DEPARTMENT.test(fold(title)) && !namesEveryone(title)),
@@ -205,11 +206,6 @@ export const crew: KindRules = {
     !hasStreet(String(role)),
   finish(sheet) {
     const nameField = NAME_FIELDS.find((field) => sheet.has(field)) ?? '';
-    const isCastList =
-      isOnCamera(sheet.table.name ?? '') ||
-      [sheet.heading('personName'), sheet.heading('role')].some(
-        (heading) => headsCast(heading) && !fold(heading).includes('crew'),
-      );
     const isSurnameFirst = /(last|surname).*first/i.test(sheet.heading('personName'));
     const headsBoth =
       !sheet.has('role') &&
@@ -236,20 +232,22 @@ export const crew: KindRules = {
       values.phone ??= values.otherPhone ?? phone;
       for (const field of ['callTime', 'pickUpTime', 'makeUpTime', 'onSetTime']) guessHalfOfDay(sheet, line, field);
       guessHalfOfDay(sheet, line, 'hardOut', '10:00', '10:00');
-      values.department ??= section && inSentenceCase(section.replace(', continued', ''));
-      const isCrew = section && DEPARTMENT.test(fold(section));
-      if ((isCastList && !isCrew) || isOnCamera(String(values.department))) values.isTalent ??= true;
+      values.department ??=
+        section && inSentenceCase(callIn(section) ? entryIn(section).texts[0] : section.replace(', continued', ''));
     }
+    markTalent(sheet, (section) => DEPARTMENT.test(fold(section)));
+    shareRoles(sheet);
     joinSecondRows(sheet);
     putPeopleBeforeFirms(sheet);
     inferMinors(sheet);
-    callAtMakeUp(sheet);
-    callTogether(sheet);
+    tidyCharacters(sheet);
+    inferCalls(sheet);
     sheet.leaveOut((line) => {
       const { personName, email, phone } = line.values;
       const text = sheet.table.typed && loneText(line);
       return !personName && !email && !phone && `${text ? `“${text}”` : 'it'} names nobody`;
     });
+    leaveOutVacancies(sheet);
     nameByOtherCells(sheet, nameField);
     askAboutDates(sheet);
     splitLists(sheet, nameField);

@@ -3,7 +3,8 @@ import { HEADER_DEPTH } from '../../files/limits';
 import { BLANK } from '../../sheets/cell-type';
 import { DAY_NUMBER } from '../../sheets/dates';
 import { isHeadingWord, spelling } from '../../sheets/headings';
-import { hasDigit } from '../../sheets/words';
+import { STREET } from '../../sheets/trade-words';
+import { hasDigit, opensWith } from '../../sheets/words';
 import { entryIn } from '../../typed/crew-line';
 import { clocksIn, hasStreet, phonesIn } from '../facts';
 import { labelledAs } from '../labelled-lines';
@@ -27,7 +28,16 @@ function splitContact({ values }: Line): void {
 
 /** A call sheet sets the address under the name. */
 function splitAddress({ values }: Line): void {
-  const [name, ...address] = String(values.name).split('\n');
+  const words = String(values.name).split(' ');
+  // A printed page may have lost the line break before a street and its town.
+  const street = words.findIndex(
+    (_, at) => at > 1 && STREET.test(words.slice(at).join(' ')) && words.slice(at).join('').includes(','),
+  );
+  const text =
+    street < 0 || words.join().includes('\n')
+      ? words.join(' ')
+      : `${words.slice(0, street).join(' ')}\n${words.slice(street).join(' ')}`;
+  const [name, ...address] = text.replace(',\n', '\n').split('\n');
   if (address.length > 0) Object.assign(values, { name, address: address.join('\n') });
 }
 
@@ -51,10 +61,12 @@ function joinAddressRows(sheet: Worksheet): void {
 
 /** A call sheet gives these on lines of their own, around its table of locations. */
 const SHARED = ['hospital', 'parking'];
+const namesHospital = opensWith('nearest hospital, nearest a e, nearest er');
 
 function applyLabelledLines(sheet: Worksheet): void {
   const isLabelled = (line: Line): boolean =>
-    Boolean(loneText(line)) && SHARED.some((field) => labelledAs(field, [line]).length > 0);
+    Boolean(loneText(line) || namesHospital(sheet.text(line, 'name'))) &&
+    SHARED.some((field) => labelledAs(field, [line]).length > 0);
   sheet.leaveOut((line) => isLabelled(line) && 'it is about the locations beside it');
   const around = sortBy([...sheet.rowsOutside(), ...sheet.dropped], ({ row }) => row).slice(0, HEADER_DEPTH);
   for (const field of SHARED) {
@@ -76,9 +88,16 @@ function findNames(mapping: Mapping, headings: string[]): Mapping {
   return at < 0 || mapping.includes('name') ? mapping : mapping.with(at, 'name');
 }
 
+/** Whatever stands between a street and its postcode is part of the address. */
+function findAddressParts(mapping: Mapping, headings: string[]): Mapping {
+  const [street, end] = [mapping.indexOf('address'), mapping.indexOf('postcode')];
+  const at = mapping.findIndex((field, index) => !field && headings[index] && index > street && index < end);
+  return street < 0 || at < 0 || mapping.includes('addressLine') ? mapping : mapping.with(at, 'addressLine');
+}
+
 export const locations: KindRules = {
   names: ['name'],
-  adjust: findNames,
+  adjust: (mapping, headings) => findAddressParts(findNames(mapping, headings), headings),
   telling: ['address', 'city', 'postcode', 'parking', 'hospital', 'lat', 'coordinates'],
   worthOf(row, place, sheet) {
     const isKept = (field: string): boolean =>

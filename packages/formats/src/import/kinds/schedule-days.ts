@@ -86,7 +86,8 @@ function withDate(sheet: Worksheet, name: string, [first]: readonly Line[]): str
   const own = dateAmong(name);
   if (own) return withYear(name, own, above);
   const found = above.findLast(({ text }) => dateAmong(text) && !datesADraft(text) && !DAY_BREAK.test(text));
-  if (!found) return name;
+  const onTab = !sheet.hasDays && dateAmong(sheet.table.name ?? '');
+  if (!found) return onTab ? withYear(onTab, onTab, above) : name;
   const [{ row, text }, date = ''] = [found, dateAmong(found.text)];
   const top = sheet.hasDays ? (above.findLast((each) => each.text.includes(name))?.row ?? sheet.headerRow) : 0;
   const doubt = `date of ${name}`;
@@ -105,11 +106,13 @@ function checkDate(sheet: Worksheet, name = ''): void {
   const [first] = sheet.lines;
   if (!date || !first) return;
   const above = [...sheet.rowsOutside(), ...sheet.dropped].filter(({ row }) => row < first.row).map(textOfRow);
-  const written = [name, ...above].flatMap((text) => (datesADraft(text) ? [] : (wholeDateIn(text) ?? [])));
+  const written = [name, ...above].flatMap((text) => (datesADraft(text) ? [] : (dateAmong(text) ?? [])));
   const read = datesNear(date).reader({ heading: '', currency: '', texts: [] });
   const dates = written.map((text) => read(text)).filter(Array.isArray);
   if (written[0] && dates[0] && !dates.flat().includes(date))
-    sheet.guess('other date', `The file is dated ${quoted(written[0])}, and goes into ${formatDate(date)}.`, []);
+    sheet.guess('other date', `The file is dated ${quoted(written[0])}, and goes into ${formatDate(date)}.`, [
+      sheet.omitting(sheet.lines, 'Leave its rows out'),
+    ]);
 }
 
 /** The rows of each day. Unless all are wanted, it asks which. */

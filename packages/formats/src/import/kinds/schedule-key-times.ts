@@ -1,50 +1,117 @@
 import { EARLIEST_LIKELY, parseClock, USUAL_BLOCK_MINUTES } from '@shootday/core';
 import { blockType } from '../../sheets/choice-cells';
-import { minuteOfDay, splitRange, timesAmong } from '../../sheets/time-cells';
+import { wholeDateIn } from '../../sheets/dates';
+import { clockAt, minuteOfDay, splitRange, timesAmong } from '../../sheets/time-cells';
 import { namesCrewCall } from '../../sheets/trade-words';
 import { hasDigit, wordsOf } from '../../sheets/words';
 import { timeAbove } from '../key-times';
 import type { Line, LooseRow } from '../line';
 import { quoteRows, textOfRow } from '../quoting';
 import type { Worksheet } from '../worksheet';
-import { marksADay } from './schedule-days';
+import { DAY_BREAK, marksADay } from './schedule-days';
 
 const MAX_LUNCH_MINUTES = 90;
+const CLOCK = String.raw`(?:\d\d?[:.]?\d\d(?: ?[ap]m?\b)?|\d\d? ?[ap]m\b)`;
+const HOURS = new RegExp(String.raw`\b${CLOCK}(?: ?[-–] ?| to )${CLOCK}(?![\d-])`, 'i');
 
 /** After a date, a bare "Call" is the crew's. */
 const namesCall = (heading: string): boolean =>
   namesCrewCall(heading) ||
   wordsOf(heading).some((word, at, words) => word === 'call' && hasDigit(words[at - 1] ?? ''));
 
-/** A day with no starts of its own begins at the call in its heading. */
-export function startAtCall(sheet: Worksheet, lines: readonly Line[]): void {
-  const [first] = lines;
-  if (!first?.section) return;
+/** The nearest line above a day's first row that is no row of headings. */
+function headOf({ table, headings }: Worksheet, first: Line): LooseRow {
+  const row = table.rows.findLastIndex(
+    (cells, at) => at < first.row && cells.some(Boolean) && cells.join() !== headings.join(),
+  );
+  return { row, cells: table.rows[row] ?? [] };
+}
+
+/** The hours in a day's heading: "Day 2 - Tue 9 March - 0800-1900", or its call alone. */
+function hoursOf(sheet: Worksheet, first?: Line): (string | undefined)[] {
+  if (!first?.section || (sheet.has('plannedStart', 'end') && !sheet.hasDays)) return [];
   // Where a line ends each day, the section is only the day's number and date.
-  const above = textOfRow({ cells: sheet.table.rows[first.row - 1] ?? [] });
+  const above = textOfRow(headOf(sheet, first));
   const getsOwnBlock = !sheet.hasDays && namesCrewCall(above);
-  const heading = [first.section, marksADay(above) && !getsOwnBlock ? above : ''].find(namesCall);
-  if (!heading || sheet.has('plannedStart', 'end')) return;
-  const [time = '', another] = timesAmong(heading);
-  const call = parseClock(time);
-  if (!call || call < EARLIEST_LIKELY || another) return;
+  const headings = [first.section, marksADay(above) && !DAY_BREAK.test(above) && !getsOwnBlock ? above : ''];
+  const ranges = headings.flatMap((text) => HOURS.exec(text.replace(wholeDateIn(text) ?? '', ''))?.[0] ?? []);
+  const [, time = ''] = headings.find(namesCall)?.split(/call\D{0,12}/i) ?? [];
+  const times = timesAmong(headings.find(namesCall) ?? '');
+  return (
+    splitRange(ranges[0] ?? '') ?? [
+      parseClock((times.length === 1 ? times[0] : timesAmong(time)[0]) ?? time.slice(0, 4)),
+    ]
+  );
+}
+
+function insertCall(sheet: Worksheet, first: Line, { time: call, ...source }: LooseRow & { time: string }): void {
+  const [{ row }, { plannedStart, day }] = [source, first.values];
   if (
+    sheet.options.rows?.[row] === false ||
+    sheet.ofOtherDays.has(first) ||
+    (plannedStart && String(plannedStart) <= call)
+  )
+    return;
+  if (
+    !sheet.assume(
+      'crew call',
+      `A crew call at ${call} is taken from ${quoteRows([source])}.`,
+      'Leave the call out',
+      [],
+      [{ row }],
+    )
+  )
+    return;
+  const plannedMinutes = plannedStart ? minuteOfDay(String(plannedStart)) - minuteOfDay(call) : undefined;
+  const values = { type: 'crew_call', sceneLabel: 'Crew call', plannedStart: call, plannedMinutes, day };
+  sheet.lines.splice(sheet.lines.indexOf(first), 0, { row, cells: [], values });
+}
+
+/** Each day begins at the call in its heading. */
+export function startAtCall(sheet: Worksheet, [first]: readonly Line[]): void {
+  const [call] = hoursOf(sheet, first);
+  if (!first || !call || call < EARLIEST_LIKELY) return;
+  if (sheet.has('plannedStart', 'end')) insertCall(sheet, first, { ...headOf(sheet, first), time: call });
+  else if (
     sheet.assumeAt(first, undefined, 'call', `It starts at ${call}, the call in the day’s heading.`, 'Give it no start')
   )
     first.values.plannedStart = call;
 }
 
+export function endAtWrap(sheet: Worksheet, lines: readonly Line[]): void {
+  const [first, last] = [lines[0], lines.at(-1)];
+  const [, plannedStart] = hoursOf(sheet, first);
+  if (
+    !plannedStart ||
+    !first?.values.plannedStart ||
+    !last ||
+    last.values.type === 'wrap' ||
+    sheet.ofOtherDays.has(last)
+  )
+    return;
+  const values = { type: 'wrap', sceneLabel: 'Wrap', plannedStart, day: first.values.day };
+  sheet.lines.splice(sheet.lines.indexOf(last) + 1, 0, { row: headOf(sheet, first).row, cells: [], values });
+}
+
+/** Scenes with no starts begin at a call sheet's shooting call. */
+export function startAtFirstShot(sheet: Worksheet): void {
+  const [[first], found] = [sheet.lines, timeAbove(sheet, 'first shot')];
+  if (!first || !found || sheet.hasDays || sheet.has('plannedStart', 'end')) return;
+  if (
+    sheet.assume(
+      'first shot',
+      `The first scene starts at ${found.time}, from ${quoteRows([found])}.`,
+      'Give it no start',
+    )
+  )
+    first.values.plannedStart = found.time;
+}
+
 /** A call sheet gives the crew's call in a box above its schedule. */
 export function addCrewCall(sheet: Worksheet): void {
-  const [first, found] = [sheet.lines[0]?.values, timeAbove(sheet, 'call')];
-  if (!first || !found || sheet.hasDays || sheet.lines.some(({ values }) => values.type === 'crew_call')) return;
-  const { row, time: call } = found;
-  if (sheet.options.rows?.[row] === false || (first.plannedStart && String(first.plannedStart) <= call)) return;
-  if (!sheet.assume('crew call', `A crew call at ${call} is taken from ${quoteRows([found])}.`, 'Leave the call out'))
-    return;
-  const plannedMinutes = first.plannedStart ? minuteOfDay(String(first.plannedStart)) - minuteOfDay(call) : undefined;
-  const values = { type: 'crew_call', sceneLabel: 'Crew call', plannedStart: call, plannedMinutes, day: first.day };
-  sheet.lines.unshift({ row, cells: [], values });
+  const [first, found] = [sheet.lines[0], timeAbove(sheet, 'call')];
+  if (first && found && !sheet.hasDays && !sheet.lines.some(({ values }) => values.type === 'crew_call'))
+    insertCall(sheet, first, found);
 }
 
 /** Scenes with no starts follow on from the call. This is how many of them end by a time. */
@@ -92,3 +159,24 @@ export const isDeclined = (sheet: Worksheet, { row }: LooseRow): boolean =>
   (['call', 'lunch', 'wrap'] as const).some(
     (word) => sheet.isUndone(word === 'call' ? 'crew call' : word) && timeAbove(sheet, word)?.row === row,
   );
+
+/** A day's wrap is a moment. One that the file gives a length may be the time to pack up. */
+export function settleWraps(sheet: Worksheet): void {
+  sheet.lines = sheet.lines.flatMap((line) => {
+    const { type, plannedStart, plannedMinutes, day } = line.values;
+    if (type !== 'wrap') return line;
+    const cause = `It sets the day’s wrap to ${plannedStart}, and its ${plannedMinutes} minutes are left out.`;
+    if (
+      !plannedStart ||
+      !plannedMinutes ||
+      sheet.ofOtherDays.has(line) ||
+      sheet.assumeAt(line, undefined, 'long wrap', cause, 'Wrap at its end')
+    ) {
+      line.values.plannedMinutes = undefined;
+      return line;
+    }
+    line.values.type = 'setup';
+    const end = clockAt(minuteOfDay(String(plannedStart)) + Number(plannedMinutes));
+    return [line, { ...line, cells: [], values: { type, sceneLabel: 'Wrap', plannedStart: end, day } }];
+  });
+}

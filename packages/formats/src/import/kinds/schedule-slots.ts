@@ -1,4 +1,5 @@
-import { parseClock } from '@shootday/core';
+import { parseClock, sum } from '@shootday/core';
+import type { Merge } from '../../files/table';
 import { HALF_DAY, minuteOfDay, minutesOn } from '../../sheets/time-cells';
 import type { Line } from '../line';
 import { loneText } from '../sift-rows';
@@ -21,7 +22,16 @@ function keepChosenDay({ headings, mapping, lines, table }: Worksheet): boolean 
 const startOf = (sheet: Worksheet, line: Line): number =>
   minuteOfDay(parseClock(sheet.text(line, 'plannedStart')) ?? '');
 
-export const minutesBetween = (sheet: Worksheet, from: Line, to: Line): number | undefined =>
+/** A cell that is merged down lasts until the slot after it. The day's last slot is as long as the one before. */
+export function minutesOfSlots(sheet: Worksheet, { row, lastRow }: Merge): number | undefined {
+  const slot = (at: number): Line => ({ row: at, cells: sheet.table.rows[at] ?? [], values: {} });
+  const isTimed = (at: number): boolean => Boolean(parseClock(sheet.text(slot(at), 'plannedStart')));
+  if (isTimed(lastRow + 1)) return minutesBetween(sheet, slot(row), slot(lastRow + 1));
+  const lengths = [row, lastRow - 1].map((from) => minutesBetween(sheet, slot(from), slot(lastRow)) ?? 0);
+  return (isTimed(lastRow) && sum(lengths, Number)) || undefined;
+}
+
+const minutesBetween = (sheet: Worksheet, from: Line, to: Line): number | undefined =>
   minutesOn(startOf(sheet, from), startOf(sheet, to)) % HALF_DAY || undefined;
 
 /** A title that is merged down over slots of time is one block. It lasts until the next, or until a day's free slot. */

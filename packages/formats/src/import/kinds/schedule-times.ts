@@ -1,14 +1,16 @@
-import { count, formatMinutes, isBare, USUAL_BLOCK_MINUTES } from '@shootday/core';
+import { count, formatMinutes, parseMinutes, USUAL_BLOCK_MINUTES } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
 import {
   clockAt,
   HALF_DAY,
+  isBareTime,
   MINUTES_AND_SECONDS,
   minuteOfDay,
   minutesOn,
   rangeParts,
   splitRange,
 } from '../../sheets/time-cells';
+import { splitLength } from '../../typed/lengths';
 import { assumeFromAbove } from '../fill-down';
 import type { Line } from '../line';
 import type { Answer } from '../reading';
@@ -59,7 +61,7 @@ function lengthToEnd(sheet: Worksheet, line: Line, start: number): number | unde
     return given;
   }
   if (span <= HALF_DAY) return span;
-  if (isBare(rangeParts(text).at(-1)?.trim() ?? '')) return likely;
+  if (isBareTime(rangeParts(text).at(-1)?.trim() ?? '')) return likely;
   const asked = sheet.problems.length;
   const cause = `makes it ${formatMinutes(span)} long. It may mean ${clockAt(start + likely)}, which is ${count(likely, 'minute')}`;
   sheet.ask(line, field, describeDoubt(text, cause), [
@@ -108,6 +110,8 @@ export function inferTimes(sheet: Worksheet, lines: readonly Line[]): void {
     const { plannedStart, plannedMinutes, type } = line.values;
     if (plannedMinutes !== undefined || type === 'wrap' || !plannedStart || sheet.text(line, 'plannedMinutes'))
       continue;
+    line.values.plannedMinutes = parseMinutes(splitLength(String(line.values.sceneLabel))[1]);
+    if (line.values.plannedMinutes) continue;
     // One row may have given a block for each room.
     const next = lines.slice(index, index + sheet.mapping.length + 1).find(({ row }) => row > line.row)
       ?.values.plannedStart;

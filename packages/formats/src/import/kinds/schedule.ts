@@ -1,28 +1,35 @@
-import { parseClock, parseMinutes } from '@shootday/core';
-import { blockType, typeFromTitle } from '../../sheets/choice-cells';
+import { HEADER_DEPTH } from '../../files/limits';
+import { blockType, opensWithRigging, typeFromTitle } from '../../sheets/choice-cells';
 import type { SheetRow } from '../../sheets/column';
 import { describeDoubt } from '../../sheets/column';
 import { wholeDateIn } from '../../sheets/dates';
-import { candidatesFor } from '../../sheets/headings';
-import { isNoSceneNumber, NUMBERED_SCENE } from '../../sheets/trade-words';
-import { hasDigit, hasLetter, isTickBox, isWholeNumber, mentions, oneOf } from '../../sheets/words';
+import { hasLetter, isTickBox, mentions, oneOf } from '../../sheets/words';
+import { keyInRow } from '../cast-key';
 import { clocksIn, contactsIn } from '../facts';
 import { interrupts } from '../left-out';
 import type { Line } from '../line';
 import { textOfRow } from '../quoting';
-import type { Mapping } from '../reading';
 import { saysSomething } from '../samples';
-import { NAMED_TOTAL } from '../sift-rows';
-import { headsNotes } from '../spare-notes';
+import { loneText, NAMED_TOTAL } from '../sift-rows';
 import type { KindRules, Worksheet } from '../worksheet';
+import { isBreak, placeBanners, placeMergedTitles, readBanners, timeBreaks } from './schedule-banners';
 import { checkDay, hasOtherTime } from './schedule-checks';
+import { findDatedStarts, findEnds, findSets, findTitles } from './schedule-columns';
 import { chooseDays, DAY_BREAK, marksADay } from './schedule-days';
-import { addCrewCall, addKeyTime, isDeclined, startAtCall } from './schedule-key-times';
+import {
+  addCrewCall,
+  addKeyTime,
+  endAtWrap,
+  isDeclined,
+  settleWraps,
+  startAtCall,
+  startAtFirstShot,
+} from './schedule-key-times';
+import { inferPlaces, namePlaces } from './schedule-places';
 import { joinSlots } from './schedule-slots';
-import { inferTimes, NO_LENGTH, shareStarts, TIME_FIELDS } from './schedule-times';
+import { inferTimes, shareStarts, TIME_FIELDS } from './schedule-times';
 import { joinSynopses, nameCast, noteEveryone, opensWithSetting, readHeading, splitSceneTitles } from './script';
 
-const MAX_TITLE_LENGTH = 120;
 const namesAnEvent = mentions('ceremony, reception, guest, speech, toast, first dance, cocktail, award, keynote');
 const isNamedHour = oneOf('noon, midday, midnight');
 const isDinner = oneOf('dinner, supper, evening meal');
@@ -32,7 +39,8 @@ const setsUp = mentions('and set up, set up in, set up at, set up for');
 const isWeakType = ({ type, sceneLabel }: SheetRow): boolean =>
   (type === 'setup' || type === 'lunch') &&
   (String(sceneLabel).split(' (')[0] ?? '').split(' ').length > 3 &&
-  !setsUp(String(sceneLabel));
+  !setsUp(String(sceneLabel)) &&
+  !opensWithRigging(String(sceneLabel));
 
 /** A file's own kinds of block, such as "Keynote", need no decision: the title or "Scene" stands in. */
 function inferTypes(sheet: Worksheet, days: Line[][]): void {
@@ -72,36 +80,6 @@ function findLateMeal(sheet: Worksheet, lines: readonly Line[]): void {
   if (sheet.assumeAt(dinner, 'sceneLabel', 'meal', cause, 'It is filmed')) dinner.values.type = 'lunch';
 }
 
-/** Between a stripboard's scenes, a meal or a move stands with no times. */
-const isBreak = (sheet: Worksheet, line: Line): boolean =>
-  !sheet.has('plannedStart', 'end') &&
-  !sheet.text(line, 'plannedMinutes') &&
-  ['lunch', 'travel'].includes(typeFromTitle(line.values.sceneLabel));
-
-/** Its title may end in its length: "LUNCH 1 HR". */
-function timeBreaks(sheet: Worksheet, anyTimed: boolean): void {
-  for (const line of sheet.lines.filter((each) => isBreak(sheet, each))) {
-    const words = String(line.values.sceneLabel).replace('(', '').replace(')', '').split(' ');
-    const length = words.slice(words.findIndex(hasDigit)).join(' ');
-    line.values.plannedMinutes = (hasLetter(length) && parseMinutes(length)) || undefined;
-    if (anyTimed && !line.values.plannedMinutes) sheet.note(line, undefined, NO_LENGTH);
-  }
-}
-
-/** "Lunch" that is merged across a row stands in its first column, which may be that of the scenes' numbers. */
-function readBanners(sheet: Worksheet): void {
-  const banners = new Set<number | undefined>();
-  for (const line of sheet.lines) {
-    const [{ values }, text] = [line, sheet.text(line, 'sceneNumber')];
-    values.sceneNumber &&= NUMBERED_SCENE.exec(text)?.[1] ?? values.sceneNumber;
-    if (values.sceneLabel || !isNoSceneNumber(text)) continue;
-    Object.assign(values, { sceneLabel: text.slice(0, 200), sceneNumber: undefined });
-    banners.add(line.row);
-  }
-  const column = sheet.mapping.indexOf('sceneNumber');
-  sheet.problems = sheet.problems.filter((problem) => problem.column !== column || !banners.has(problem.row));
-}
-
 /** A conference often names its breaks in another column than its talks. */
 function borrowTitles(sheet: Worksheet): void {
   const unwanted = new Set<Line>();
@@ -136,29 +114,6 @@ function borrowTitles(sheet: Worksheet): void {
   sheet.setAside((line) => unwanted.has(line) && 'it has no title');
 }
 
-/** "Time" is often merged over a start and an end. */
-function findEnds(mapping: Mapping, headings: string[], lines: readonly Line[]): Mapping {
-  const start = mapping.indexOf('plannedStart');
-  const holdsTimes = (index: number): boolean =>
-    lines.slice(0, 20).some(({ cells }) => !isWholeNumber(cells[index] ?? '') && parseClock(cells[index] ?? ''));
-  const end = [start + 1, start + 2].find(
-    (index) => headings[start + 1] === '' && headings[index] === '' && holdsTimes(index),
-  );
-  return start < 0 || !end || mapping.includes('end') ? mapping : mapping.with(end, 'end');
-}
-
-/** "Description" holds the notes beside a title, and otherwise the titles, if it is short enough. */
-function findTitles(mapping: Mapping, headings: string[], lines: readonly Line[]): Mapping {
-  const notes = mapping.indexOf('notes');
-  const couldBe = candidatesFor(headings[notes] ?? '', notes, 'schedule').some(
-    ({ column }) => column.field === 'sceneLabel',
-  );
-  const areShort = lines.every(({ cells }) => (cells[notes] ?? '').length <= MAX_TITLE_LENGTH);
-  if (!couldBe || !areShort || mapping.includes('sceneLabel')) return mapping;
-  const other = headings.findIndex((heading, index) => !mapping[index] && headsNotes(heading));
-  return mapping.map((field, index) => (index === notes ? 'sceneLabel' : index === other ? 'notes' : field));
-}
-
 /** A sentence that a person has chosen to import starts at the time in it. */
 function timeSentences(sheet: Worksheet): void {
   const column = sheet.mapping.indexOf('plannedStart');
@@ -173,15 +128,18 @@ export const schedule: KindRules = {
   telling: [...TIME_FIELDS, 'pageEighths', 'setting', 'timeOfDay'],
   wanted: ['plannedStart'],
   prepare(sheet) {
+    placeBanners(sheet);
+    placeMergedTitles(sheet);
     joinSlots(sheet);
     timeSentences(sheet);
   },
-  adjust: (mapping, headings, lines) => findTitles(findEnds(mapping, headings, lines), headings, lines),
-  otherRow: (line, sheet) =>
-    !sheet.text(line, 'plannedStart') &&
-    (sheet.has('plannedStart') || line === sheet.lines.at(-1)) &&
-    NAMED_TOTAL.test(sheet.text(line, 'sceneLabel')) &&
-    'it is a total',
+  adjust: (mapping, headings, lines) =>
+    findSets(findTitles(findEnds(findDatedStarts(mapping, lines), headings, lines), headings, lines), headings),
+  otherRow(line, sheet) {
+    if (line.row < HEADER_DEPTH && keyInRow(line.cells)[0]) return 'it is the key to the cast’s numbers';
+    const mayBeTotal = !sheet.text(line, 'plannedStart') && (sheet.has('plannedStart') || line === sheet.lines.at(-1));
+    return mayBeTotal && NAMED_TOTAL.test(sheet.text(line, 'sceneLabel')) && 'it is a total';
+  },
   isSection: marksADay,
   isFirstSection: marksADay,
   isPlain(line, sheet) {
@@ -208,12 +166,22 @@ export const schedule: KindRules = {
     joinSynopses(sheet);
     borrowTitles(sheet);
     shareStarts(sheet);
+    const areStrips =
+      sheet.lines.filter(({ values }) => values.sceneNumber && values.sceneLabel).length * 2 > sheet.lines.length;
     sheet.leaveOut((line) => {
       const { sceneLabel, type, sceneNumber, pageEighths } = line.values;
       const written = line.cells.filter(Boolean);
       const unreadable = line.written || (written.length > 1 && TIME_FIELDS.some((field) => sheet.text(line, field)));
       if (anyTimed && !isTimed(line) && !unreadable && !type && !pageEighths && !isBreak(sheet, line))
         return `“${sceneLabel ?? written[0]}” has no start, end or length`;
+      if (
+        areStrips &&
+        loneText(line) &&
+        !sceneNumber &&
+        typeFromTitle(sceneLabel, true) === 'scene' &&
+        !opensWithSetting(line.values)
+      )
+        return 'it is no scene';
       return (
         !sceneLabel && !sceneNumber && !sheet.text(line, 'type') && !sheet.text(line, 'sceneLabel') && 'it has no title'
       );
@@ -226,20 +194,19 @@ export const schedule: KindRules = {
     timeBreaks(sheet, anyTimed);
     nameCast(sheet);
     noteEveryone(sheet);
-    for (const { values } of sheet.lines)
-      values.location = sheet.options.places?.[Number(values.location) - 1] || values.location;
+    namePlaces(sheet);
+    inferPlaces(sheet);
     for (const lines of days) {
       if (!sheet.has('type')) findLateMeal(sheet, lines);
       startAtCall(sheet, lines);
       inferTimes(sheet, lines);
       checkDay(sheet, lines);
+      endAtWrap(sheet, lines);
     }
+    startAtFirstShot(sheet);
     addKeyTime(sheet, 'lunch');
     addKeyTime(sheet, 'wrap');
     addCrewCall(sheet);
-    for (const line of sheet.lines.filter(({ values }) => values.type === 'wrap')) {
-      if (line.values.plannedMinutes) sheet.note(line, undefined, 'It sets the day’s wrap, which has no length.');
-      line.values.plannedMinutes = undefined;
-    }
+    settleWraps(sheet);
   },
 };

@@ -10,7 +10,7 @@ import { hasDigit, isWholeNumber, oneOf } from '../../sheets/words';
 import { assumeFromAbove } from '../fill-down';
 import { interrupts } from '../left-out';
 import type { Line } from '../line';
-import { quoteColumn, quoted } from '../quoting';
+import { quoteColumn, quoted, quoteRows } from '../quoting';
 import type { Mapping } from '../reading';
 import { saysSomething } from '../samples';
 import { isGrouped, loneText, standsOut } from '../sift-rows';
@@ -153,6 +153,17 @@ function readScenesOfLabels(sheet: Worksheet): void {
     line.values.sceneLabel = /^\d+(?:[A-Z]?(?= ?[/.-])|(?=[A-Z]))/i.exec(sheet.text(line, 'label'))?.[0];
 }
 
+/** A list's numbers change when a line is put in, so its shots are safer known by their words. */
+function reviewNumbering(sheet: Worksheet): void {
+  const message = `The list’s numbers are left out, and each shot goes by its words: ${quoteRows(sheet.lines.slice(0, 1))}.`;
+  if (!sheet.table.typed?.isNumbered || sheet.assume('numbers', message, 'Number them')) return;
+  for (const [at, line] of sheet.lines.entries()) {
+    const { values } = line;
+    Object.assign(values, { label: String(at + 1), description: values.description ?? values.label });
+    line.cells = line.cells.with(sheet.mapping.indexOf('label'), String(values.label));
+  }
+}
+
 export const shots: KindRules = {
   prepare: joinHeads,
   names: ['label', 'description'],
@@ -169,6 +180,7 @@ export const shots: KindRules = {
     if (field !== 'label' && field !== 'description') return true;
     return (
       SCENE_HEAD.test(text) ||
+      (sheet.heads.has(text) && text.includes(' ')) ||
       (!isCode(text) && (isAmongCodes(sheet, field) || standsOut(text, field, sheet) || isGrouped(sheet)))
     );
   },
@@ -178,6 +190,7 @@ export const shots: KindRules = {
     return (place === 'within' ? filled > 1 && interrupts(row, sheet) : place === 'below' && filled > 2) && 'a name';
   },
   isSureHead: (text) => SCENE_HEAD.test(text),
+  review: reviewNumbering,
   isPlain: (_, { table }) => Boolean(table.typed),
   finish(sheet) {
     splitSceneCodes(sheet);

@@ -9,7 +9,7 @@ export const budget = columnsOf(BudgetCategoryFields.shape, translations.BUDGET,
   name: [
     'Category',
     text,
-    'budget category, cost category, cost centre, cost center, budget line, category name, category description, account name, account title, account description, department, section, bucket, description, line item, item, expense, account, cost item, expense item, service, what, phase, role, vendor, line, task, particulars',
+    'budget category, cost category, cost centre, cost center, budget line, category name, category description, account name, account title, account description, department, section, bucket, description, line item, item, expense, account, cost item, expense item, service, what, phase, role, vendor, line, task, particulars, cost heading, heading, stage',
     { like: /categor|description|\b(costs|expenses|items)$/ },
   ],
   detail: ['Detail', text, 'purpose', { importOnly }],

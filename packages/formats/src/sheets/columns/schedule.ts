@@ -29,15 +29,15 @@ export const schedule = columnsOf(BlockFields.shape, translations.SCHEDULE, {
   sceneLabel: [
     'Title',
     text,
-    'activity, scene name, scene title, scene heading, slugline, slug, heading, event, event name, session, session title, segment, task, item, agenda item, cue name, name, label, block, what, what’s happening, what happens, programme, set and description, set, scene setting, subject, topic, element, moment, scene, description, action, interviewee, guest, function, artist, act',
-    { like: /title|activity|description|program|happen|^set-?up$/ },
+    'activity, scene name, scene title, scene heading, slugline, slug, heading, event, event name, session, session title, segment, task, item, agenda item, cue name, name, label, block, what, what’s happening, what happens, programme, set and description, set, scene setting, subject, topic, element, moment, sequence, story beat, beat, scene, description, action, content, interviewee, guest, function, artist, act',
+    { like: /title|activity|description|program|happen|^set-?up$|^what\b/ },
   ],
   type: ['Type', blockType, 'block type, kind, category'],
   location: [
     'Location',
     text,
     'shoot location, place, venue, where, loc, room, hall, stage, space, area',
-    { rule: Name, like: /location$/ },
+    { rule: Name, like: /location$|^where\b/ },
   ],
   sceneNumber: ['Scene no.', text, 'scene #, sc, scene, scenes, cue, #'],
   ...SCENE_DETAILS,

@@ -42,7 +42,7 @@ export const SCENE_DETAILS: Record<string, Entry> = {
   cast: [
     'Cast',
     list,
-    'characters, talent, actors, artistes, cast ids, cast id, speakers, speaker, presenters, presenter',
+    'characters, talent, actors, artistes, artists, models, model, cast ids, cast id, speakers, speaker, presenters, presenter',
     { like: /^(cast|talent) (needed|required|involved|members)/ },
   ],
 };

@@ -49,7 +49,7 @@ export const shots = columnsOf(ShotFields.shape, translations.SHOTS, {
   size: [
     'Size',
     text,
-    'shot size, framing, shot type, type of shot, frame size, type',
+    'shot size, framing, shot type, type of shot, frame size, frame, type',
     { keywords: ['size', 'framing'] },
   ],
   movement: ['Movement', text, 'camera movement, camera move, move, motion, camera motion, camera'],

@@ -12,7 +12,7 @@ const SCENE: Translations = {
   setting: 'i/a, innen/aussen',
   timeOfDay: 'tag/nacht, stimmung, effet, jour/nuit, dia/noche, t/n, j/n, luce',
   pageEighths: 'seiten, paginas, pags',
-  cast: 'rollen, darsteller, personnages, comediens, personajes, actores, reparto, personaggi, elenco',
+  cast: 'rollen, darsteller, personnages, comediens, personajes, actores, reparto, modelo, modelos, mannequin, mannequins, personaggi, elenco',
 };
 
 export const CREW: Translations = {
@@ -58,7 +58,7 @@ export const SCHEDULE: Translations = {
 
 export const BUDGET: Translations = {
   name: 'kategorie, bezeichnung, posten, leistung, beschreibung, position, categorie, poste, designation, libelle, categoria, partida, rubro, concepto',
-  quantity: 'menge, anzahl, quantite, qte, cantidad, cant, aantal, quantita, qtd',
+  quantity: 'menge, anzahl, quantite, qte, cantidad, cant, uds, unidades, aantal, quantita, qtd',
   periods: 'tage, jours, dias',
   rate: 'einzelpreis, tagessatz, preis, prix unitaire, pu, tarif, prix, precio unitario, precio',
   planned: 'geplant, gesamt, gesamtpreis, betrag, summe, kosten, prevu, montant, cout, presupuesto, importe, coste',

@@ -1,0 +1,60 @@
+import { parseClock } from '@shootday/core';
+import { candidatesFor, spelling } from '../../sheets/headings';
+import { splitDate } from '../../sheets/time-cells';
+import { isWholeNumber } from '../../sheets/words';
+import type { Line } from '../line';
+import type { Mapping } from '../reading';
+import { most, saysSomething } from '../samples';
+import { headsNotes } from '../spare-notes';
+
+const MAX_TITLE_LENGTH = 120;
+
+/** "Time" is often merged over a start and an end. */
+export function findEnds(mapping: Mapping, headings: string[], lines: readonly Line[]): Mapping {
+  const start = mapping.indexOf('plannedStart');
+  const holdsTimes = (index: number): boolean =>
+    lines.slice(0, 20).some(({ cells }) => !isWholeNumber(cells[index] ?? '') && parseClock(cells[index] ?? ''));
+  const end = [start + 1, start + 2].find(
+    (index) => headings[start + 1] === '' && headings[index] === '' && holdsTimes(index),
+  );
+  return start < 0 || !end || mapping.includes('end') ? mapping : mapping.with(end, 'end');
+}
+
+/** "Description" holds the notes beside a title, and otherwise the titles, if it is short enough. */
+export function findTitles(mapping: Mapping, headings: string[], lines: readonly Line[]): Mapping {
+  const set = mapping.indexOf('sceneLabel');
+  // With no script, a set is a place, and what is shot there is the title.
+  const isPlace =
+    spelling(headings[set] ?? '') === 'set' &&
+    !['location', 'sceneNumber', 'pageEighths', 'setting', 'timeOfDay'].some((field) => mapping.includes(field));
+  const isFree = (index: number): boolean =>
+    mapping[index] === 'notes' ||
+    (!mapping[index] &&
+      most(
+        lines.map(({ cells }) => cells[index] ?? ''),
+        saysSomething,
+      ));
+  const headed = headings.findLastIndex(
+    (heading, index) =>
+      isFree(index) && candidatesFor(heading, index, 'schedule').some(({ column }) => column.field === 'sceneLabel'),
+  );
+  const notes = headed < 0 && isPlace && !mapping[set - 1] && isFree(set - 1) ? set - 1 : headed;
+  const areShort = lines.every(({ cells }) => (cells[notes] ?? '').length <= MAX_TITLE_LENGTH);
+  if (notes < 0 || !areShort || (set >= 0 && !isPlace)) return mapping;
+  const other = headings.findIndex((heading, index) => !mapping[index] && headsNotes(heading));
+  const fields = { [notes]: 'sceneLabel', [other]: 'notes', [set]: 'location' };
+  return mapping.map((field, index) => fields[index] ?? field);
+}
+
+/** A calendar gives each time with its date. */
+export function findDatedStarts(mapping: Mapping, lines: readonly Line[]): Mapping {
+  const at = mapping.indexOf('date');
+  const hasTimes = !mapping.includes('plannedStart') && lines.some(({ cells }) => splitDate(cells[at] ?? '').date);
+  return hasTimes ? mapping.with(at, 'plannedStart') : mapping;
+}
+
+/** Beside a title of its own, a block's set is its place. */
+export function findSets(mapping: Mapping, headings: string[]): Mapping {
+  const at = headings.findIndex((heading, index) => !mapping[index] && spelling(heading) === 'set');
+  return at < 0 || mapping.includes('location') ? mapping : mapping.with(at, 'location');
+}

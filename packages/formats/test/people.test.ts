@@ -1,0 +1,204 @@
+import { describe, expect, test } from 'vitest';
+import { docx, pdf, printed } from '../../../test/support/documents';
+import { read, readAny } from './reading';
+
+const jobs = ({ rows }) =>
+  rows.map(({ personName, role, department }) => [personName, role, department].filter(Boolean).join(', '));
+
+describe('talent', () => {
+  test.each([
+    'Name,Role,Group\nIda Moss,DP,Camera\nBo Tran,Chef,Contributors',
+    'Name,Role\nIda Moss,Talent coordinator\nBo Tran,Host',
+    'Name,Role\nIda Moss,Model maker\nBo Tran,Hand model',
+  ])('is guessed, and can be taken back: %j', (file) => {
+    const reading = read('crew', file);
+    expect(reading.column('isTalent')).toEqual([undefined, true]);
+    expect(reading.answer('That is crew').column('isTalent')).toEqual([undefined, undefined]);
+  });
+
+  test('is guessed from a title, unless the roles are the crew’s', () => {
+    expect(read('crew', 'Speakers and presenters\nName,Role\nBo Tran,Chef').column('isTalent')).toEqual([true]);
+    expect(read('crew', 'Speakers and presenters\nName,Role\nBo Tran,Gaffer').column('isTalent')).toEqual([undefined]);
+  });
+
+  test('needs no question for an extra', () => {
+    const reading = read('crew', 'Name,Role\nBo Tran,Extra');
+    expect([reading.column('isTalent'), reading.asked]).toEqual([[true], []]);
+  });
+});
+
+test('a role may stand in brackets, and a head or a sentence is nobody', async () => {
+  const file = docx(
+    { heading: 'Our crew' },
+    'Ida Moss (sound recordist) – 555 010 0101 – joins Tuesday',
+    'Bo Tran (skipper) – 555 010 0102',
+    { heading: 'Guests (on camera)' },
+    'Al Roy (sea ranger) – al@example.test',
+    'Meals are at 5.30 in the tack room, so please do not be late.',
+  );
+  expect(jobs(await readAny('crew', file))).toEqual([
+    'Ida Moss, sound recordist, Our crew',
+    'Bo Tran, skipper, Our crew',
+    'Al Roy, sea ranger, Guests (on camera)',
+  ]);
+});
+
+test('an aside beside a phone stays with the person above', () => {
+  const reading = read('crew', 'Ida Moss - Director\n555-010-0101 (no email)\nBo Tran - Gaffer\nc/o mum 555-010-0102');
+  expect([reading.column('personName'), reading.column('phone')]).toEqual([
+    ['Ida Moss', 'Bo Tran'],
+    ['555-010-0101', '555-010-0102'],
+  ]);
+});
+
+test.each(['Preacher,offer out,', ',Total Pax,3'])('%j is nobody', (row) => {
+  const file = `Role,Name,Phone\nElectricians,Ida Moss,555 010 0101\n,Bo Tran,555 010 0102\nDP,Al Roy,555 010 0103\n${row}`;
+  expect(jobs(read('crew', file))).toEqual(['Ida Moss, Electricians', 'Bo Tran, Electricians', 'Al Roy, DP']);
+});
+
+test('names with their contacts are the people, under any heading', () => {
+  const file =
+    'Service,Company,On the day\nFlorist,Stem Co,"Ida Moss\n555 010 0101"\nCake,Crumb Ltd,"Bo Tran\n555 010 0102"';
+  expect(jobs(read('crew', file))).toEqual(['Ida Moss, Florist', 'Bo Tran, Cake']);
+});
+
+test('talent beside the crew is a list of its own, though it has their agency', () => {
+  const file = 'Role,Name,Call,,Name,Agency,Call\nDP,Ida Moss,07:00,,Al Roy,Form,09:00\nGaffer,Bo Tran,07:30,,,,';
+  expect(read('crew', file).column('callTime')).toEqual(['07:00', '07:30', '09:00']);
+});
+
+test('cards may stand side by side', async () => {
+  const cards = [
+    ['PRODUCER', 'STYLIST'],
+    ['Ida Moss', 'Bo Tran'],
+    ['555 010 0101', '555 010 0102'],
+    ['Call 7h', 'Call 08:30'],
+    ['GAFFER', 'MANICURIST'],
+    ['Al Roy', 'Cy Oh'],
+    ['555 010 0103', '555 010 0104'],
+  ];
+  const reading = await readAny('crew', docx(cards));
+  expect(jobs(reading)).toEqual(['Ida Moss, PRODUCER', 'Bo Tran, STYLIST', 'Al Roy, GAFFER', 'Cy Oh, MANICURIST']);
+  expect(reading.column('callTime').slice(0, 2)).toEqual(['07:00', '08:30']);
+});
+
+test('a crew with no headings is not read under those of the cast', async () => {
+  const cast = [
+    ['No.', 'Artist', 'Character', 'Call'],
+    ['1', 'Ida Moss', 'Dot', '08:00'],
+    ['2', 'Bo Tran', 'Len', '09:00'],
+  ];
+  const crew = [
+    ['Director', 'Al Roy', '555 010 0103'],
+    ['Gaffer', 'Cy Oh', '555 010 0104'],
+  ];
+  const reading = await readAny('crew', docx(cast, 'Everyone else', crew));
+  expect(jobs(reading)).toEqual(['Ida Moss, Dot', 'Bo Tran, Len', 'Al Roy, Director', 'Cy Oh, Gaffer']);
+});
+
+test('a printed list keeps its departments apart from its roles, and loses its letterhead and its foot', async () => {
+  const person = (y, ...cells) => printed(y, [50, 220, 340], [cells]);
+  const foot = (page) => [
+    [50, 760, 'Low Tide Ltd'],
+    [500, 760, `${page} / 2`],
+  ];
+  const file = pdf(
+    [
+      [50, 90, 'Office: The Mill'],
+      [400, 90, 'Tel: 555 010 0100'],
+      [50, 130, 'PRODUCTION'],
+      ...person(144, 'Producer', 'Ida Moss', '555 010 0101'),
+      ...person(160, 'Runner', 'Bo Tran', '555 010 0102'),
+      [50, 178, 'CAMERA'],
+      ...person(192, 'Focus puller', 'Al Roy', '555 010 0103'),
+      ...foot(1),
+    ],
+    [...person(100, 'Loader', 'Cy Oh', '555 010 0104'), ...foot(2)],
+  );
+  expect(jobs(await readAny('crew', file))).toEqual([
+    'Ida Moss, Producer, Production',
+    'Bo Tran, Runner, Production',
+    'Al Roy, Focus puller, Camera',
+    'Cy Oh, Loader, Camera',
+  ]);
+});
+
+test('a form’s “18 or over?” marks a minor, and an age among the notes is asked about', () => {
+  const form = read('crew', 'Name,Role,Are you 18 or over?\nIda Moss,DP,Yes\nBo Tran,Runner,No\nAl Roy,Grip,');
+  expect(form.column('isMinor')).toEqual([undefined, true, undefined]);
+  const noted = read('crew', 'Name,Notes\nBo Tran,"Team captain, aged 12"');
+  expect(noted.answer('A minor').rows[0]).toMatchObject({ isMinor: true, age: 12 });
+});
+
+test('words that repeat before the roles are departments, under any heading', () => {
+  const file =
+    'Area,Position,Name\nTruck,Director,Ida Moss\nTruck,Mixer,Bo Tran\nPitch,Operator,Al Roy\nPitch,Runner,Cy Oh\n,Total for catering,4';
+  expect(read('crew', file).column('department')).toEqual(['Truck', 'Truck', 'Pitch', 'Pitch']);
+});
+
+test('people who are typed under a table are read into its columns', async () => {
+  const table = [
+    ['Name', 'Role', 'Phone'],
+    ['Ida Moss', 'DP', '555 010 0101'],
+    ['Bo Tran', 'Gaffer', '555 010 0102'],
+  ];
+  const reading = await readAny('crew', docx(table, '• Al Roy, Safeguarding Lead – 555 010 0103'));
+  expect(reading.rows[2]).toEqual({ personName: 'Al Roy', role: 'Safeguarding Lead', phone: '555 010 0103' });
+});
+
+test('an email that a narrow cell cut before its last letter is whole', async () => {
+  const rows = [
+    ['Name', 'Contact', 'Role'],
+    ['Ida Moss', '555 010 0101\nimoss@example.co\nm', 'Gaffer'],
+    ['Bo Tran', '555 010 0102', 'Grip'],
+  ];
+  expect((await readAny('crew', pdf(printed(100, [50, 150, 258], rows)))).rows[0].email).toBe('imoss@example.com');
+});
+
+test('a vendor list may set each role in bold over its person, under heads of its own', async () => {
+  const card = (role, who, last) => [
+    { heading: role },
+    who,
+    `555 010 010${last} | ${last}@example.test`,
+    `Arrives ${last}:00 PM`,
+  ];
+  const file = docx(
+    { heading: 'Photo' },
+    ...card('Photographer', 'Ida Moss, Moss Photography', 1),
+    { heading: 'Everyone else' },
+    ...card('DJ', 'Bo Tran, Night Owl Sound', 2),
+    ...card('Cake', 'Al Roy', 3),
+    'Vendor meals are served at 6:45 in the barn.',
+  );
+  const reading = await readAny('crew', file);
+  expect(jobs(reading)).toEqual([
+    'Ida Moss, Photographer, Photo',
+    'Bo Tran, DJ, Everyone else',
+    'Al Roy, Cake, Everyone else',
+  ]);
+  expect(reading.column('callTime')).toEqual(['13:00', '14:00', '15:00']);
+});
+
+test('a head may give the call of those under it', async () => {
+  const file = docx(
+    { heading: 'Camera – 7:00am call' },
+    'DP\tIda Moss\t555 010 0101',
+    { heading: 'Glam – 8:30am call' },
+    'Stylist\tBo Tran\t555 010 0102',
+    'MUA\tAl Roy\t555 010 0103',
+  );
+  const { rows } = await readAny('crew', file);
+  expect(rows.map((row) => `${row.department} ${row.callTime}`)).toEqual(['Camera 07:00', 'Glam 08:30', 'Glam 08:30']);
+});
+
+test.each([
+  'Position,First,Last,Vendor\nSkipper,Ida,Moss,Staff\nCook,Bo,Tran,Freelance',
+  'Contributor,Who\nIda Moss,Skipper\nBo Tran,Cook',
+])('the names are the people’s own in %j', (file) => {
+  expect(jobs(read('crew', file))).toEqual(['Ida Moss, Skipper', 'Bo Tran, Cook']);
+});
+
+test('someone who is only on call is not called unasked', () => {
+  const reading = read('crew', 'Name,Call\nIda Moss,07:00\nBo Tran,O/C');
+  expect(reading.answer('Leave the row out').column('personName')).toEqual(['Ida Moss']);
+});

@@ -1,0 +1,92 @@
+import { expect, test } from 'vitest';
+import { docx, pdf, printed } from '../../../test/support/documents';
+import { read, readAny, workbook } from './reading';
+
+const costs = ({ rows }) => rows.map(({ name, planned }) => `${name} ${planned / 100}`);
+
+test('letters only label the categories, and a currency’s sign may head the amounts', () => {
+  const reading = read('budget', 'Section,Description,Original £,Revised £\nA,Casting,700,600\nB,Studio,900,950');
+  expect(costs(reading.answer('Use Revised £'))).toEqual(['Casting 600', 'Studio 950']);
+});
+
+test('Expenses after other sections is one more', () => {
+  const file = 'Item,Amount\nPREP,\nRecce,100\nSHOOT,\nCrew,900\nEXPENSES,\nParking,20';
+  expect(costs(read('budget', file))).toEqual(['Prep 100', 'Shoot 900', 'Expenses 20']);
+});
+
+test('the sum of all the rows above is no cost, by any name', () => {
+  const file = 'Category,Item,Amount\nCrew,DP,900\nCrew,AC,400\nKit,Lens,150\nFood,Lunch,70\n,Taxable base,1520';
+  expect(costs(read('budget', file))).toEqual(['Crew 900', 'Crew 400', 'Kit 150', 'Food 70']);
+});
+
+test('a printed quote is one table across its pages, with each quantity in its own column', async () => {
+  const headings = printed(100, [50, 80, 300, 380], [['Qty', 'Description', 'Rate', 'Total']]);
+  const items = [
+    ['8 Speaker', '$10', '$80'],
+    ['2 Screen', '$50', '$100'],
+    ['3 Camera', '$40', '$120'],
+  ];
+  const ending = [
+    ['Total', '$300'],
+    ['Due on signing', '$150'],
+  ];
+  const reading = await readAny(
+    'budget',
+    pdf([...headings, ...printed(114, [68, 300, 380], items)], [...headings, ...printed(114, [80, 380], ending)]),
+  );
+  expect([costs(reading), reading.column('quantity')]).toEqual([
+    ['Speaker 80', 'Screen 100', 'Camera 120'],
+    [8, 2, 3],
+  ]);
+});
+
+test('a cost report is read, and the finance plan beside it is named as left out', async () => {
+  const reading = await readAny(
+    'budget',
+    workbook({
+      Report: [
+        ['Code', 'Heading', 'Budget', 'Comment'],
+        ['A', 'Research', 600, 'closed'],
+        ['B', 'Crew', 900, 'rain'],
+      ],
+      'Finance plan': [
+        ['Source', 'Amount'],
+        ['Licence', 700],
+        ['Fund', 500],
+        ['Rebate', 300],
+      ],
+    }),
+  );
+  expect(costs(reading)).toEqual(['Research 600', 'Crew 900']);
+  expect(reading.guesses).toContain('1 sheet is left out: “Finance plan”.');
+});
+
+test('a letter’s first cost is no heading, and its greeting no cost', async () => {
+  const letter = [
+    'Moss Photo',
+    'Estimate 31',
+    'Leeds, 10 May',
+    'Client: Oska',
+    'Dear Carys,',
+    'Fee\t€ 2.750,00',
+    'Usage\t€ 1.800,00',
+    'Total\t€ 4.550,00',
+  ];
+  expect(costs(await readAny('budget', docx(...letter), { currency: 'EUR' }))).toEqual(['Fee 2750', 'Usage 1800']);
+});
+
+test.each([
+  'What,Cost,,Money in,\nCast,900,,Fund,1300\nCrew,400,,Total in,1300\nSpare,130\nTotal,1430',
+  'What,Cost\nCast,900\nCrew,400\nSpare,130\nTotal below the line,400\nGrand total,1430',
+  'What,Cost\nCast,900\nCrew,400\nSpare,130\nEstimate total,1430\nAdvance,715',
+])('only the costs are counted in %j', (file) => {
+  const reading = read('budget', file);
+  expect([costs(reading), reading.questions]).toEqual([['Cast 900', 'Crew 400', 'Spare 130'], []]);
+});
+
+test.each([
+  'Item,Qty,Rate,Amount\nCrew,2,450,900\nKit,1,400,400\n,,Discount,-100\n,,Total,1200',
+  'Summary of costs,Section,Estimated\nCrew,Total B,900\nKit,Totals C & D,400\nDiscount,,-100',
+])('each amount has its own name in %j', (file) => {
+  expect(costs(read('budget', file))).toEqual(['Crew 900', 'Kit 400', 'Discount -100']);
+});
