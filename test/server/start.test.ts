@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { readFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { shootday, startCommand } from '../support/command';
@@ -7,6 +7,9 @@ import { freePort } from '../support/free-port';
 import { expect, test } from '../support/server-test';
 
 const mongodRuns = async (data) => (await readFile(join(data, 'database/mongod.lock'), 'utf8')).trim() !== '';
+
+const workspace = (data) => shootday(['workspace', '--data', data]);
+const WORKED = { exitCode: 0, all: expect.stringContaining('/plan/setup#') };
 
 async function occupy(port = 0) {
   const server = createServer((socket) => socket.destroy()).listen(port, '127.0.0.1');
@@ -30,6 +33,29 @@ test('Ctrl-C stops the database too, and the data is there next time, even if it
   await second.stop('SIGKILL');
   await expect.poll(() => mongodRuns(data), { timeout: 40_000 }).toBe(false);
   squatter.close();
+});
+
+test('commands that start together on one folder all work, and only a second server is refused', {
+  timeout: 120_000,
+}, async ({ folder: data }) => {
+  const starting = Promise.allSettled([startCommand(data), startCommand(data)]);
+  const commands = await Promise.all([workspace(data), workspace(data)]);
+  const servers = await starting;
+  await Promise.all(servers.map(({ value }) => value?.stop('SIGKILL')));
+  // The killed server has left its claim behind, and its mongod is still stopping.
+  expect([...commands, await workspace(data)]).toMatchObject([WORKED, WORKED, WORKED]);
+  expect(servers.flatMap(({ reason }) => reason?.message ?? [])).toEqual([
+    expect.stringContaining('Another Shootday server'),
+  ]);
+});
+
+test('two folders whose databases want one port both start', { timeout: 120_000 }, async ({ folder }) => {
+  const [folders, port] = [[join(folder, 'one'), join(folder, 'other')], await freePort()];
+  for (const data of folders) {
+    await mkdir(data);
+    await writeFile(join(data, 'mongod-port'), String(port));
+  }
+  expect(await Promise.all(folders.map(workspace))).toMatchObject([WORKED, WORKED]);
 });
 
 test('a taken port is explained', async ({ folder: data }) => {

@@ -3,7 +3,7 @@ import { connectDatabase, diskStorage, Keys, SignIns, type Storage, type WholeDa
 import { SERVER_KEY } from './backup/archive';
 import { keepBackup } from './backup/own-backups';
 import { DataFolder, type DataOptions } from './data-folder';
-import { serverIn } from './folder-lock';
+import { lockFolder, serverIn } from './folder-lock';
 import { LostKeys } from './lost-keys';
 import { reachMongod } from './mongod/managed-mongod';
 import { readSettings, type Settings } from './settings';
@@ -19,12 +19,17 @@ export interface Installation {
 
 /** Opens an installation's database, files and keys, whether or not its server is running. */
 export async function withInstallation(
-  options: DataOptions,
+  options: DataOptions & { asServer?: boolean },
   work: (installation: Installation) => Promise<void>,
 ): Promise<void> {
   const settings = readSettings();
   const folder = new DataFolder(options);
   const storage = diskStorage(folder.path('files'));
+  const server = settings.MONGODB_URL ? undefined : await lockFolder(folder);
+  if (server && options.asServer)
+    throw new Error(
+      `Another Shootday server (process ${server}) is already using ${folder.root}. Stop it, or choose another folder with --data.`,
+    );
   const managed = settings.MONGODB_URL ? undefined : await reachMongod(folder, import.meta.dirname, options.newKeys);
   async function beforeUpgrade(database: WholeDatabase): Promise<void> {
     if (await serverIn(folder)) throw new Error('An older Shootday is still using it. Stop that, and start this one.');

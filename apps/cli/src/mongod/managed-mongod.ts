@@ -1,13 +1,15 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdirSync, statSync } from 'node:fs';
+import { createReadStream, mkdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@shootday/core';
 import { repeat } from '@shootday/server';
 import getPort from 'get-port';
 import { MongoNetworkError } from 'mongodb';
 import type { DataFolder } from '../data-folder';
-import { serverIn } from '../folder-lock';
+import { isAlive, serverIn } from '../folder-lock';
 import { LostKeys } from '../lost-keys';
 import { isListening } from '../network';
 import { findMongod, kernelAdvice } from './find-mongod';
@@ -26,11 +28,21 @@ interface Launch {
   open?: boolean;
 }
 
+/** The id of mongod's log entry "Waiting for connections". */
+const LISTENING = '"id":23016,';
+
+/** Another program took the port while mongod was starting. */
+class PortTaken extends Error {}
+
+const sizeOf = (path: string): number => statSync(path, { throwIfNoEntry: false })?.size ?? 0;
+
 async function launch({ folder, builtDir, port, open }: Launch): Promise<Mongod> {
   const binary = await findMongod(folder.read('mongod-series'));
   const password = folder.secret('database');
   const url = urlOf(port, password);
   const log = folder.path('mongod.log');
+  const logStart = sizeOf(log);
+  const logged = (): Promise<string> => text(createReadStream(log, { start: logStart })).catch(() => '');
   mkdirSync(folder.path('database'), { recursive: true, mode: 0o700 });
   if (!folder.read('mongod-series')) folder.write('mongod-series', binary.series);
   folder.secret('replica-set');
@@ -65,17 +77,30 @@ async function launch({ folder, builtDir, port, open }: Launch): Promise<Mongod>
     await exited;
   }
 
-  const failed = exited.then(([code]) => {
+  // Another folder's mongod may have taken the port first, and must not be given this folder's password.
+  async function configureOnceListening(): Promise<boolean> {
+    while (!(await logged()).includes(LISTENING)) await Promise.race([sleep(25), failed]);
+    return configure(port, password);
+  }
+
+  const failed = exited.then(async ([code]) => {
+    if ((await logged()).includes('Address already in use')) throw new PortTaken(`Port ${port} is already in use.`);
     const why = kernelAdvice(binary.series) ?? `Another Shootday may be using ${folder.root}.`;
     throw new Error(`The database did not start (exit code ${code}). ${why} Its log is ${log}`);
   });
   try {
-    if (!(await Promise.race([configure(port, password), failed]))) throw new LostKeys(folder);
+    if (!(await Promise.race([configureOnceListening(), failed]))) throw new LostKeys(folder);
   } catch (error) {
     await stop();
     throw error;
   }
   return { url, stop };
+}
+
+/** A killed command's mongod takes a moment to stop. After a power cut, the id in its lock may be another program's. */
+async function waitForLastMongod(folder: DataFolder): Promise<void> {
+  const giveUpAt = Date.now() + 10 * SECOND;
+  while (isAlive(Number(folder.read(join('database', 'mongod.lock')))) && Date.now() < giveUpAt) await sleep(50);
 }
 
 /** The data folder's own mongod: the one that is running, or one started for as long as this process needs it. */
@@ -84,24 +109,26 @@ export async function reachMongod(
   builtDir = import.meta.dirname,
   newKeys = false,
 ): Promise<Mongod> {
+  const server = await serverIn(folder);
+  if (!server) await waitForLastMongod(folder);
   const lastPort = Number(folder.read('mongod-port'));
   const url = urlOf(lastPort, folder.secret('database'));
   // mongod empties its lock file when it stops cleanly.
-  const mayRun = lastPort && statSync(folder.path('database', 'mongod.lock'), { throwIfNoEntry: false })?.size;
+  const mayRun = lastPort && sizeOf(folder.path('database', 'mongod.lock'));
   const answers = (): Promise<unknown> =>
     asAdmin(url, 3 * SECOND, (admin) => admin.command({ ping: 1 })).catch(() => false);
   if (mayRun && (await isListening(lastPort)) && (await answers())) return { url, stop: async () => undefined };
-  if (await serverIn(folder))
+  if (server)
     throw new Error(`The server is running, but its database does not answer. See ${folder.path('mongod.log')}`);
 
   const port = await getPort({ host: '127.0.0.1', port: lastPort || undefined });
-  const mongod = await launch({ folder, builtDir, port }).catch(async (error) => {
+  folder.write('mongod-port', String(port));
+  return launch({ folder, builtDir, port }).catch(async (error) => {
+    if (error instanceof PortTaken) return reachMongod(folder, builtDir, newKeys);
     if (!newKeys || !(error instanceof LostKeys)) throw error;
     await (await launch({ folder, builtDir, port, open: true })).stop();
     return launch({ folder, builtDir, port });
   });
-  folder.write('mongod-port', String(port));
-  return mongod;
 }
 
 /** Starts the folder's mongod again, on the same port, whenever it has died. The returned function stops both. */
