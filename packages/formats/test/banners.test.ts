@@ -112,3 +112,19 @@ test('a title that is merged across its row is no length, and a page’s foot no
   const reading = await readAny('schedule', pdf([...printed(100, [50, 150, 260], rows), ...foot]));
   expect(reading.column('type')).toEqual(['crew_call', 'scene', 'wrap']);
 });
+
+test('a template’s row numbers and spare rows are no scenes, and Nan is a name', () => {
+  const rows = [
+    '1,09:00,09:10,Doors,Nan',
+    '2,09:10,09:20,Talk,NaN',
+    '3,09:20,09:30,Close,',
+    '4,09:30,09:30,,',
+    '5,09:30,09:30,,',
+  ];
+  const reading = read('schedule', ['#,Start,End,Segment,Presenter', ...rows].join('\n'));
+  expect(reading.rows.map(({ sceneLabel, sceneNumber, cast }) => [sceneLabel, sceneNumber, cast].join())).toEqual([
+    'Doors,,Nan',
+    'Talk,,',
+    'Close,,',
+  ]);
+});

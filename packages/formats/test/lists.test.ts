@@ -138,3 +138,13 @@ test('a numbered list of shots says that it leaves the numbers out, and can keep
   expect(reading.column('label')).toEqual(['Wide of the barn', 'ECU shell repair: tape, glue']);
   expect(reading.answer('Number them').rows[0]).toEqual({ label: '1', description: 'Wide of the barn' });
 });
+
+test('a scene heads its shots, though a remark comes first', () => {
+  const file = 'Scene 3 - Slip\n3.1 Wide\n3.2 Rope\nScene 8 - Pub\nKeep it warm.\n8.1 Door\n8.2 Bar';
+  expect(read('shots', file).column('sceneLabel')).toEqual([
+    'Scene 3 - Slip',
+    'Scene 3 - Slip',
+    'Scene 8 - Pub',
+    'Scene 8 - Pub',
+  ]);
+});

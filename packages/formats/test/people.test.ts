@@ -202,3 +202,13 @@ test('someone who is only on call is not called unasked', () => {
   const reading = read('crew', 'Name,Call\nIda Moss,07:00\nBo Tran,O/C');
   expect(reading.answer('Leave the row out').column('personName')).toEqual(['Ida Moss']);
 });
+
+test('a list in which nobody has a crew’s job can be made talent', () => {
+  const file = ['Name,Role', ...['Ida', 'Bo', 'Al', 'Cy', 'Di'].map((name) => `${name} Moss,Shopper`)].join('\n');
+  expect(read('crew', file).answer('They are talent').column('isTalent')).toEqual(Array(5).fill(true));
+});
+
+test('a bracket that holds a phone is no part of the name', () => {
+  const { rows } = read('crew', 'Stylist - Ida Moss - 8am\nBo Tran (c/o Select Few, 555 010 0102) – call 8.15am');
+  expect(rows[1]).toEqual({ personName: 'Bo Tran', phone: '555 010 0102', callTime: '08:15', notes: 'c/o Select Few' });
+});

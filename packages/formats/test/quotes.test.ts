@@ -90,3 +90,18 @@ test.each([
 ])('each amount has its own name in %j', (file) => {
   expect(costs(read('budget', file))).toEqual(['Crew 900', 'Kit 400', 'Discount -100']);
 });
+
+test('a sum of the subtotals is no cost, and a closing total must count every row', () => {
+  const sections =
+    'Item,Amount\nDP,900\nAC,400\nGrip,300\nSubtotal,1600\nVan,70\nFood,50\nFuel,30\n[Add item],0\nSubtotal,150';
+  const reading = read('budget', `${sections}\nDirect costs,1750\nOverheads,175\nTotal,1925`);
+  expect([costs(reading).slice(5), reading.asked]).toEqual([['Fuel 30', 'Overheads 175'], []]);
+  expect(read('budget', `${sections}\nDirect costs,1700\nOverheads,175\nTotal,1875`).questions).toEqual([
+    expect.stringContaining('add up to $3,625.00'),
+  ]);
+});
+
+test('words before the items that hold for several are their categories', () => {
+  const file = 'Area,What,Cost\nCrew,DP,900\n,AC,400\n,Grip,300\nKit,Lens,150\n,Van,70';
+  expect(read('budget', file).column('name')).toEqual(['Crew', 'Crew', 'Crew', 'Kit', 'Kit']);
+});

@@ -1,5 +1,5 @@
 import { DAY_NUMBER } from '../sheets/dates';
-import { isHeaderOfAnyKind } from '../sheets/headings';
+import { isHeaderOfAnyKind, isHeadingWord } from '../sheets/headings';
 import { isFigure, isShouted, squash } from '../sheets/text-cells';
 import { currencySignIn, hasDigit, startsInLowerCase } from '../sheets/words';
 import { joined, MAX_LEADING, type Piece, SOLID } from './pdf-cells';
@@ -43,7 +43,13 @@ function blocksOf(lines: SpacedLine[], usualGap: number): Block[] {
     // "13:00 Lunch" is two cells that touch.
     const isTitle = above?.cells.length === 1 && !isFigure(above.cells[0]?.text.split(' ')[0] ?? '');
     const isSetOff = line.gap > usualGap * BLANK_LINE || (isTitle && above.gap > MAX_LEADING);
-    const isHeadings = isHeaderOfAnyKind(line.cells.map(({ text }) => text));
+    const texts = line.cells.map(({ text }) => text);
+    const areBoldWords =
+      texts.length > 2 &&
+      line.cells.every(({ isBold }) => isBold) &&
+      !texts.some(hasDigit) &&
+      texts.some(isHeadingWord);
+    const isHeadings = areBoldWords || isHeaderOfAnyKind(texts);
     const isUnderHeadings =
       above?.cells.some((cell) => block?.headings?.includes(cell)) && !line.cells.some(({ text }) => isFigure(text));
     if (block?.headings && isUnderHeadings && line.gap < (isHeadings ? MAX_LEADING : SOLID / 2)) {

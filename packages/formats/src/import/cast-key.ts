@@ -17,8 +17,10 @@ export function keyOnSheet({ rows }: Table): Numbered[] {
 
 /** A row such as "Cast: 1. Maud 2. Pip", with nothing else in it. */
 export function keyInRow(cells: readonly string[]): Numbered[] {
-  const [label = '', ...parts] = cells.join(' ').split(/(?:^|[\s,;|]+)(\d{1,3})(?:[.)]| ?[=–-]) ?(?=\p{Lu})/u);
+  const [label = '', ...parts] = cells.join(' ').split(/(?:^|[\s,;|]+)(\d{1,3})(?:[.)]| ?[=–-]| ) ?(?=\p{Lu})/u);
   const pairs = parts.flatMap((number, at): Numbered[] => (at % 2 ? [] : [[number, parts[at + 1]?.trim() ?? '']]));
-  const isKey = pairs.length > 1 && (!label.trim() || opensKey(label));
+  const isKey =
+    pairs.length > 1 &&
+    (opensKey(label) || (!label.trim() && pairs.every(([number]) => cells.join(' ').includes(`${number}. `))));
   return isKey && pairs.every(([, name]) => !hasDigit(name.slice(0, -1))) ? pairs : [];
 }

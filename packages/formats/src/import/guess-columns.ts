@@ -12,7 +12,7 @@ const isTimeOfDay = oneOf('day, night, dawn, dusk, morning, evening, d, n');
 const GIVEAWAYS: [RegExp | TextTest, string[]][] = [
   [/@[^\s@]+\./, ['email']],
   [new RegExp(`^(${MINOR}|${ADULT})$`, 'i'), ['isMinor']],
-  [/^\d\d?([:h]\d\d|\s*[ap]m?$)/i, ['callTime', 'plannedStart', 'end']],
+  [/^\d\d?([:h]\d\d|(\.\d\d)?\s*[ap]m\b|\s*[aph]$)/i, ['callTime', 'plannedStart', 'end']],
   [/^(?!\d{4}-\d\d-\d\d$)[\d\s()+.-]{9,}$/, ['phone', 'onSiteContactPhone', 'planned']],
   [/^(?:1?\d|2[0-3])\.[0-5][05]$/, ['callTime', 'plannedStart', 'end', 'planned', 'label']],
   [NUMBERED_SCENE, ['sceneNumber', 'sceneLabel']],

@@ -80,6 +80,12 @@ function possibleHeadings(cells: string[], rows: string[][]): string[] {
   );
 }
 
+/** A box of figures may stand apart, to the right of a table's headings. */
+function beforeGap(cells: string[]): string[] {
+  const gap = cells.findIndex((cell, at) => !cell && !cells[at + 1] && cells[at - 1] && cells[at - 2] && cells[at - 3]);
+  return gap < 0 ? cells : cells.slice(0, gap);
+}
+
 /** The first row that names the most fields, or −1. Of a header in two rows, it is the lower. */
 export function findHeaderRow({ rows, region }: Table, kind: SheetKind): number {
   const top = rows.slice(0, (region?.top ?? 0) + HEADER_DEPTH);
@@ -87,7 +93,7 @@ export function findHeaderRow({ rows, region }: Table, kind: SheetKind): number 
   const counts = top.map((cells) => {
     const named = headingCount(possibleHeadings(cells, top), kind);
     // One match may be a title such as "Budget", or a value that happens to be a heading's word.
-    const alone = cells.filter(Boolean).length < Math.min(2, widest) || holdsData(cells);
+    const alone = cells.filter(Boolean).length < Math.min(2, widest) || holdsData(beforeGap(cells));
     return (named === 1 && alone) || isLabelledRow(cells) ? 0 : named;
   });
   const most = Math.max(0, ...counts);

@@ -33,8 +33,10 @@ import { Worksheet } from './worksheet';
 const LINKS = ['location', 'sceneNumber'];
 const isNothing = oneOf('none, null');
 const isWithheld = oneOf(
-  'na, nan, unknown, unassigned, o/c, n/c, w/n, on call, no call, off, hold, will notify, self, self drive, self-drive, s/d, o/t, own transport',
+  'unknown, unassigned, o/c, n/c, w/n, on call, no call, off, hold, will notify, self, self drive, self-drive, s/d, o/t, own transport',
 );
+/** Programs write these. Nan and Na are names. */
+const NOT_A_VALUE = ['NaN', 'nan', 'NA', 'na'];
 const saysNoCost = mentions(
   'free, gift, in kind, incl, waived, donat, borrow, sponsor, volunteer, no charge, foc, nil, tbc, tbd, tba, pending, awaiting',
 );
@@ -58,9 +60,14 @@ function readColumn(sheet: Worksheet, column: Column): void {
   const read = cellReader(column, { heading: sheet.heading(field), currency, texts, numbers: sheet.table.numbers });
   for (const [index, line] of sheet.lines.entries()) {
     const text = texts[index] ?? '';
-    if ((LINKS.includes(field) && isDash(text)) || type.blanks?.test(text)) continue;
+    if ((LINKS.includes(field) && isPlaceholder(text) && (isDash(text) || !sheet.isExport)) || type.blanks?.test(text))
+      continue;
     const isFree = type.look === 'money' && !hasDigit(text) && saysNoCost(text);
-    if (!text || isFree || (!type.takesAnyText && (isNothing(text) || isPlaceholder(text) || isWithheld(text)))) {
+    if (
+      !text ||
+      isFree ||
+      (!type.takesAnyText && (isNothing(text) || isPlaceholder(text) || isWithheld(text) || NOT_A_VALUE.includes(text)))
+    ) {
       if (type.look === 'flag') line.values[field] = false;
       if (text && !isNothing(text) && !isDash(text)) sheet.note(line, field, describeDoubt(text, 'is read as a blank'));
       continue;

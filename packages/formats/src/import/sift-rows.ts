@@ -2,7 +2,7 @@ import { groupBy } from '@shootday/core';
 import { describeDoubt } from '../sheets/column';
 import { isHeaderOfAnyKind, isHeadingWord } from '../sheets/headings';
 import { isFigure, isShouted } from '../sheets/text-cells';
-import { hasDigit, hasLetter, oneOf, opensWith, wordsOf } from '../sheets/words';
+import { digitsOf, hasDigit, hasLetter, oneOf, opensWith, wordsOf } from '../sheets/words';
 import { hasAmount } from './facts';
 import type { Line } from './line';
 import { isIgnored, isTakenAsHead } from './review-heads';
@@ -42,6 +42,16 @@ export function isBareTotal({ cells }: Line): boolean {
 function isCount({ cells }: Line): boolean {
   const [label = '', ...figures] = cells.filter(Boolean);
   return wordsOf(label)[0] === 'total' && figures.every((cell) => isFigure(cell) && cell.length < 10);
+}
+
+/** A template's "[Add item]", or a form's line to sign on. */
+function isUnfilled({ cells }: Line): boolean {
+  const isPrompt = (cell = ''): boolean =>
+    cell.endsWith('___') || (cell.startsWith('[') && cell.indexOf(']') === cell.length - 1);
+  return (
+    cells.some((cell) => isPrompt(cell) && hasLetter(cell)) &&
+    cells.every((cell = '') => isPrompt(cell) || (!hasLetter(cell) && !Number(digitsOf(cell))))
+  );
 }
 
 export const isSentence = (text: string): boolean =>
@@ -187,7 +197,7 @@ export function siftRows(sheet: Worksheet, rules: KindRules): void {
     return rules.otherRow?.(line, sheet);
   });
   sheet.leaveOut((line) => REMARK.test(loneText(line) ?? '') && 'it is a remark');
-  sheet.leaveOut(({ cells }) => cells.every((cell) => !cell || cell.endsWith('___')) && 'it is a blank form');
+  sheet.setAside((line) => isUnfilled(line) && 'it is not filled in');
   findSections(sheet, rules, titles, opening);
 
   for (const line of headings.length > 0 ? sheet.lines : []) {

@@ -84,7 +84,14 @@ function worthOf({ kind, headings, mapping, lines }: Worksheet, index: number, t
   if (texts.some(hasAmount) || (areFigures && (kind === 'budget' || mayBePay || heads('budget', 'planned', 'rate'))))
     return 'amounts';
   if (any(phonesIn)) return 'phone numbers';
-  if (kind === 'schedule' && !mapping.includes('date') && texts[1] && most(texts, marksADay) && !headsStory(heading))
+  if (
+    kind === 'schedule' &&
+    !mapping.includes('date') &&
+    texts[1] &&
+    most(texts, marksADay) &&
+    !headsStory(heading) &&
+    !headsAnAside(heading)
+  )
     return 'dates';
   // A beach or a park has no house number.
   if (texts.filter((text) => hasStreet(text) && hasName(text)).length * 3 >= texts.length) return 'addresses';

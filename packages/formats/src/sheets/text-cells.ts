@@ -92,7 +92,12 @@ export function inSentenceCase(section: string): string {
   return isShouted(section) && /\p{L}{4}|^ART$/u.test(section)
     ? section
         .split(' ')
-        .map((word, at) => (isInitials(word) ? word : word.slice(0, at ? 0 : 1) + word.slice(at ? 0 : 1).toLowerCase()))
+        .map((word, at, words) => {
+          const kept = isInitials(word)
+            ? word.length
+            : Number(at === 0 || [...'.)-–:'].some((mark) => words[at - 1]?.endsWith(mark)));
+          return word.slice(0, kept) + word.slice(kept).toLowerCase();
+        })
         .join(' ')
     : section;
 }

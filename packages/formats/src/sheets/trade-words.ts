@@ -37,7 +37,7 @@ export const SCENE_HEAD = /^(scene|sc\.?|int\.|ext\.)\s/i;
 export const MAX_SHOT_NAME_LENGTH = 60;
 
 const namesAParticular = oneOf(
-  'where, when, location, venue, address, parking, hospital, nearest hospital, nearest a e, weather, sunrise, sunset, wifi, wi fi, project, production, job, title, note, notes, lunch, wrap',
+  'where, when, location, venue, address, parking, hospital, nearest hospital, nearest a e, weather, overnight, hotel, accommodation, sunrise, sunset, wifi, wi fi, project, production, job, title, note, notes, lunch, wrap',
 );
 /** The day's particulars, which a mail or a call sheet gives in the same form as "Gaffer: Ida Moss". */
 export const isParticular = (label: string): boolean =>

@@ -38,6 +38,9 @@ function textsIn(rest: string): string[] {
       .filter((part) => /[\p{L}\d?]/u.test(part));
   const [first = '', ...others] = split(new RegExp(`${DASH.source}|: |(?<=[\\p{L})]) as (?=[\\p{Lu}"“])|\n`, 'u'));
   const [name = '', aside = ''] = first.split(' (');
+  // The bracket held a contact too.
+  if (aside && !first.includes(')') && BARE_NAME.test(name))
+    return CREW_ROLE.test(aside) ? [name, aside, ...others] : [name, others[0] ?? '', aside, ...others.slice(1)];
   const isRole =
     CREW_ROLE.test(aside) ||
     (rest.split('\n')[0]?.includes(others[0] ?? '\n') === false && !hasDigit(aside) && !isAboutPerson(aside));

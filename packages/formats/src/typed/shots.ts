@@ -76,8 +76,9 @@ export function readTypedShots(written: TypedLine[]): Table | undefined {
   const rows = lines.map(({ text, notes = '' }, row) => {
     if (!heads[row]) return text ? [...cellsOf(text, ++place, hasNumbers), notes] : [];
     const next = lines[row + 1]?.text ? row + 1 : row + 2;
-    const isTitle = SCENE_HEAD.test(text) || text.split(' ').length <= MAX_HEAD_WORDS;
-    if (!isTitle || heads[next] || !lines[next]?.text) return ['', '', '', '', '', '', text];
+    const isTitle = SCENE_HEAD.test(text) || (text.split(' ').length <= MAX_HEAD_WORDS && !text.endsWith('.'));
+    const isOverProse = SCENE_HEAD.test(text) && !SCENE_HEAD.test(lines[next]?.text ?? '');
+    if (!isTitle || (heads[next] && !isOverProse) || !lines[next]?.text) return ['', '', '', '', '', '', text];
     place = 0;
     return [text];
   });

@@ -3,12 +3,15 @@ import { candidatesFor, headingCount, spelling } from '../../sheets/headings';
 import { isFigure } from '../../sheets/text-cells';
 import { headsBalance, headsSpending } from '../../sheets/trade-words';
 import { currencySignIn, hasDigit, hasLetter, oneOf } from '../../sheets/words';
+import { isName } from '../facts';
 import type { Line } from '../line';
 import { listed, quoteColumn } from '../quoting';
 import type { Mapping } from '../reading';
 import { readingFrom } from '../review-columns';
 import { most } from '../samples';
 import { NAMED_TOTAL } from '../sift-rows';
+import { headsAnAside } from '../spare-notes';
+import { isYesOrNo } from '../unread-columns';
 import type { Worksheet } from '../worksheet';
 import { lineColumnsOf } from './budget-lines';
 import { headsCategories } from './budget-sections';
@@ -81,7 +84,16 @@ export function findNames(mapping: Mapping, headings: string[], lines: readonly 
   // One heading may stand over the lines' numbers and their names.
   const areNumbered =
     headings[at + 1] === '' && holdsWords(at + 1) && lines.every(({ cells }) => !hasLetter(cells[at] ?? ''));
-  const phase = headings.findIndex(headsPhases);
+  // Words before the items that hold for several of them are their categories.
+  const groups = new Set(lines.flatMap(({ cells }) => (cells[at] && cells[at - 1]) || []));
+  const areGroups =
+    !mapping[at - 1] &&
+    headings[at - 1] &&
+    groups.size > 1 &&
+    groups.size * 1.5 < lines.length &&
+    [...groups].every((text) => !hasDigit(text) && text.length > 2 && !isName(text) && !isYesOrNo(text)) &&
+    !headsAnAside(headings[at - 1] ?? '');
+  const phase = areGroups ? at - 1 : headings.findIndex(headsPhases);
   if (
     phase >= 0 &&
     phase < at &&

@@ -17,6 +17,7 @@ export const isIncome = (text: string): boolean =>
       .join(' '),
   );
 export const isSpending = oneOf('expenses, costs');
+const isOfWholeBudget = mentions('discount, vat, gst, hst, sales tax');
 const isHalfOfTopSheet = mentions('above the line, below the line');
 export const headsCategories = mentions('categor, kategor, account, department, section, cost cent');
 
@@ -107,7 +108,12 @@ export function groupBySection(sheet: Worksheet, totals: ReadonlySet<number>): v
     const endsLast = !hasSubtotals && row > lastHead && items.has(row - 1) && !cells.some(Boolean);
     category = starts.get(row) ?? (totals.has(row) || endsLast ? '' : category);
     const line = items.get(row);
-    if (!category || !line?.values.name) continue;
+    if (
+      !category ||
+      !line?.values.name ||
+      (!hasSubtotals && row > lastHead + 1 && isOfWholeBudget(String(line.values.name)))
+    )
+      continue;
     const { values } = line;
     line.section = heads.findLast((head) => head.row < row)?.section;
     values.description = descriptionOf(values.name, values.description);

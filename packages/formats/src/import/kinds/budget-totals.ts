@@ -143,6 +143,16 @@ function onlyTotal({ lines }: Worksheet): Line | undefined {
   return isOfAll && total === lines.findLast(amountOf) ? total : undefined;
 }
 
+/** The total under a list's subtotals counts every cost too. */
+function closingTotal({ lines }: Worksheet): Line | undefined {
+  const totals = lines.filter(totalIn);
+  const last = totals.pop();
+  const areParts = totals.length > 1 && totals.every(({ cells }) => isSubtotal(cells.join(' ')));
+  return last && amountOf(last) && areParts && isBareTotal(last) && !isSubtotal(last.cells.join(' '))
+    ? last
+    : undefined;
+}
+
 /** A list may open with the money that there is to spend. */
 function leaveOutOpening(sheet: Worksheet, total: Line): void {
   const [first, ...rest] = sheet.lines.filter((line) => line !== total && amountOf(line));
@@ -163,10 +173,13 @@ export function leaveOutTotals(sheet: Worksheet): void {
   const passed = new Set(starts);
   const unmet: string[] = [];
   const lastTotal = sheet.lines.findLast((line) => isSureTotal(sheet, line));
+  const closing = closingTotal(sheet);
   let grandTotal: Line | undefined;
   sheet.setAside((line) => {
     const { name } = line.values;
-    const addsUp = ROUNDING.some((error) => (line === only ? starts : passed).has(running - amountOf(line) + error));
+    const addsUp = ROUNDING.some((error) =>
+      (line === only || line === closing ? starts : passed).has(running - amountOf(line) + error),
+    );
     if (isSureTotal(sheet, line)) {
       const [stated, found] = [amountOf(line), running].map((amount) => formatMoney(amount, sheet.currency));
       const isOfAll =
@@ -183,8 +196,11 @@ export function leaveOutTotals(sheet: Worksheet): void {
     if (!name && !sheet.text(line, 'planned') && !sheet.text(line, 'rate')) return 'it has no category and no amount';
     if (BALANCE.test(`${name}`)) return 'it is a balance, not a cost';
     const total = totalIn(line);
-    const alone =
-      !name && (line.cells.filter(Boolean).length === 1 || (passed.size > 4 && Math.abs(running - amountOf(line)) < 3));
+    const isSumSoFar =
+      passed.size > (name ? 6 : 4) &&
+      Math.abs(running - amountOf(line)) < 3 &&
+      (!name || line.row < (lastTotal?.row ?? 0));
+    const alone = isSumSoFar || (!name && line.cells.filter(Boolean).length === 1);
     if (total && addsUp)
       grandTotal =
         running === amountOf(line) &&

@@ -2,6 +2,7 @@ import { fold } from '@shootday/core';
 import { once } from '../../sheets/once';
 import { CREW_ROLE, headsCast } from '../../sheets/trade-words';
 import { mentions, oneOf, type TextTest, wordsOf } from '../../sheets/words';
+import type { Line } from '../line';
 import { listed } from '../quoting';
 import { loneText } from '../sift-rows';
 import type { Worksheet } from '../worksheet';
@@ -17,6 +18,7 @@ const alwaysAppears = oneOf('talent, cast, actor, actress, extra, model');
 const saysOnCamera = mentions('on camera, on screen, on air, day player, supporting artist');
 const saysCrew = mentions('crew, team, support, unit, staff, vendor, supplier');
 const MAX_NAMED = 6;
+const MIN_LIST = 5;
 const MAX_TITLE_ROWS = 6;
 
 export const isOnCamera = (group: string): boolean =>
@@ -43,8 +45,25 @@ export function markTalent(sheet: Worksheet, isDepartment: TextTest): void {
   const areCast = isCastList(sheet);
   for (const { values, section } of sheet.lines) {
     const isNamed = isOnCamera(String(values.department)) || (!sheet.table.holds && alwaysAppears(String(values.role)));
-    if (isNamed || (areCast && !(section && isDepartment(section)))) values.isTalent ??= true;
+    if (isNamed || (areCast && !(section && isDepartment(section) && fold(section) !== 'stunts')))
+      values.isTalent ??= true;
   }
+}
+
+/** People of whom none has a job in the crew may all be there to be filmed. */
+function offerTalent(sheet: Worksheet): void {
+  const { lines } = sheet;
+  const isSettled = ({ values: { isTalent, role = '', notes = '' } }: Line): boolean =>
+    isTalent !== undefined || CREW_ROLE.test(`${role}\n${notes}`);
+  if (lines.length < MIN_LIST || !sheet.has('role', 'age', 'guardianName') || lines.some(isSettled)) return;
+  if (
+    !sheet.assume(
+      'no talent',
+      'Nobody is marked as talent, though nobody has a usual job in the crew.',
+      'They are talent',
+    )
+  )
+    for (const { values } of lines) values.isTalent = true;
 }
 
 /** Any other sign of it is a guess: a role such as Host, a head such as Contributors, or the list's title. */
@@ -55,7 +74,9 @@ export function guessTalent(sheet: Worksheet): void {
     .flatMap((line) => (line.row < Math.min(headerRow, MAX_TITLE_ROWS) && loneText(line)) || []);
   const hasCrew = lines.filter(({ values }) => CREW_ROLE.test(String(values.role))).length * 3 > lines.length;
   const isTitled =
-    !hasCrew && !isCastList(sheet) && [table.name ?? '', sheet.heading('personName'), ...titles].some(suggestsTalent);
+    !hasCrew &&
+    !isCastList(sheet) &&
+    [table.name ?? '', sheet.heading('personName'), sheet.heading('role'), ...titles].some(suggestsTalent);
   const suggests = once(suggestsTalent);
   const likely = lines.filter(({ values: { isTalent, personName, role = '', department = '' } }) => {
     if (isTalent !== undefined || !personName || servesTalent(String(role))) return false;
@@ -64,6 +85,7 @@ export function guessTalent(sheet: Worksheet): void {
   const names = listed(likely, ({ values }) => [values.personName, values.role].filter(Boolean).join(', '), MAX_NAMED);
   if (likely[0] && sheet.assume('talent', `Marked as talent: ${names}.`, likely[1] ? 'They are crew' : 'That is crew'))
     for (const { values } of likely) values.isTalent = true;
+  if (!likely[0]) offerTalent(sheet);
 }
 
 /** A call sheet writes "3. Birdie (K)" for the character Birdie. */

@@ -1,16 +1,17 @@
 import { parseClock } from '@shootday/core';
 import { candidatesFor, spelling } from '../../sheets/headings';
 import { splitDate } from '../../sheets/time-cells';
-import { isWholeNumber } from '../../sheets/words';
+import { hasDigit, isWholeNumber, mentions } from '../../sheets/words';
 import type { Line } from '../line';
 import type { Mapping } from '../reading';
 import { most, saysSomething } from '../samples';
 import { headsNotes } from '../spare-notes';
 
 const MAX_TITLE_LENGTH = 120;
+const headsActions = mentions('action, activity');
 
 /** "Time" is often merged over a start and an end. */
-export function findEnds(mapping: Mapping, headings: string[], lines: readonly Line[]): Mapping {
+function findEnds(mapping: Mapping, headings: string[], lines: readonly Line[]): Mapping {
   const start = mapping.indexOf('plannedStart');
   const holdsTimes = (index: number): boolean =>
     lines.slice(0, 20).some(({ cells }) => !isWholeNumber(cells[index] ?? '') && parseClock(cells[index] ?? ''));
@@ -21,12 +22,13 @@ export function findEnds(mapping: Mapping, headings: string[], lines: readonly L
 }
 
 /** "Description" holds the notes beside a title, and otherwise the titles, if it is short enough. */
-export function findTitles(mapping: Mapping, headings: string[], lines: readonly Line[]): Mapping {
+function findTitles(mapping: Mapping, headings: string[], lines: readonly Line[]): Mapping {
   const set = mapping.indexOf('sceneLabel');
   // With no script, a set is a place, and what is shot there is the title.
   const isPlace =
     spelling(headings[set] ?? '') === 'set' &&
-    !['location', 'sceneNumber', 'pageEighths', 'setting', 'timeOfDay'].some((field) => mapping.includes(field));
+    (!mapping.includes('sceneNumber') || headings.some(headsActions)) &&
+    !['location', 'pageEighths', 'setting', 'timeOfDay'].some((field) => mapping.includes(field));
   const isFree = (index: number): boolean =>
     mapping[index] === 'notes' ||
     (!mapping[index] &&
@@ -47,14 +49,29 @@ export function findTitles(mapping: Mapping, headings: string[], lines: readonly
 }
 
 /** A calendar gives each time with its date. */
-export function findDatedStarts(mapping: Mapping, lines: readonly Line[]): Mapping {
+function findDatedStarts(mapping: Mapping, _: string[], lines: readonly Line[]): Mapping {
   const at = mapping.indexOf('date');
   const hasTimes = !mapping.includes('plannedStart') && lines.some(({ cells }) => splitDate(cells[at] ?? '').date);
   return hasTimes ? mapping.with(at, 'plannedStart') : mapping;
 }
 
 /** Beside a title of its own, a block's set is its place. */
-export function findSets(mapping: Mapping, headings: string[]): Mapping {
+function findSets(mapping: Mapping, headings: string[]): Mapping {
   const at = headings.findIndex((heading, index) => !mapping[index] && spelling(heading) === 'set');
   return at < 0 || mapping.includes('location') ? mapping : mapping.with(at, 'location');
+}
+
+/** Under "#", a run of show counts its rows, breaks and all. */
+function withoutRowNumbers(mapping: Mapping, headings: string[], lines: readonly Line[]): Mapping {
+  const at = mapping.indexOf('sceneNumber');
+  const timed = lines.filter(({ cells }) => hasDigit(cells[mapping.indexOf('plannedStart')] ?? ''));
+  const counts = timed.length > 3 && timed.every(({ cells }, place) => cells[at] === String(place + 1));
+  return counts && spelling(headings[at] ?? '') === 'number' && mapping.includes('sceneLabel')
+    ? mapping.with(at, undefined)
+    : mapping;
+}
+
+export function adjustColumns(matched: Mapping, headings: string[], lines: readonly Line[]): Mapping {
+  const steps = [findDatedStarts, findEnds, findTitles, findSets, withoutRowNumbers];
+  return steps.reduce((mapping, adjust) => adjust(mapping, headings, lines), matched);
 }

@@ -5,7 +5,7 @@ import { describeDoubt } from '../../sheets/column';
 import { wholeDateIn } from '../../sheets/dates';
 import { hasLetter, isTickBox, mentions, oneOf } from '../../sheets/words';
 import { keyInRow } from '../cast-key';
-import { clocksIn, contactsIn } from '../facts';
+import { clocksIn, contactsIn, hasName } from '../facts';
 import { interrupts } from '../left-out';
 import type { Line } from '../line';
 import { textOfRow } from '../quoting';
@@ -14,7 +14,7 @@ import { loneText, NAMED_TOTAL } from '../sift-rows';
 import type { KindRules, Worksheet } from '../worksheet';
 import { isBreak, placeBanners, placeMergedTitles, readBanners, timeBreaks } from './schedule-banners';
 import { checkDay, hasOtherTime } from './schedule-checks';
-import { findDatedStarts, findEnds, findSets, findTitles } from './schedule-columns';
+import { adjustColumns } from './schedule-columns';
 import { chooseDays, DAY_BREAK, marksADay } from './schedule-days';
 import {
   addCrewCall,
@@ -91,7 +91,9 @@ function borrowTitles(sheet: Worksheet): void {
         !marksADay(sheet.headings[index] ?? '') &&
         (isAlone
           ? saysSomething(cell)
-          : hasLetter(cell) && !isTickBox(cell) && (sheet.mapping[index] ?? 'notes') === 'notes'),
+          : hasLetter(cell) &&
+            !isTickBox(cell) &&
+            ((sheet.mapping[index] ?? 'notes') === 'notes' || (sheet.mapping[index] === 'cast' && !hasName(cell)))),
     );
     if (!spare) continue;
     const isBanner = isAlone && !spare.includes(' ') && ['lunch', 'wrap'].includes(typeFromTitle(spare, true));
@@ -107,7 +109,7 @@ function borrowTitles(sheet: Worksheet): void {
     )
       unwanted.add(line);
     const field = sheet.mapping[line.cells.indexOf(spare)];
-    if (field && isAlone) line.values[field] = undefined;
+    if (field && (isAlone || field === 'cast')) line.values[field] = undefined;
     line.values.sceneLabel = spare.slice(0, 200);
     if (line.values.notes === line.values.sceneLabel) line.values.notes = undefined;
   }
@@ -133,8 +135,7 @@ export const schedule: KindRules = {
     joinSlots(sheet);
     timeSentences(sheet);
   },
-  adjust: (mapping, headings, lines) =>
-    findSets(findTitles(findEnds(findDatedStarts(mapping, lines), headings, lines), headings, lines), headings),
+  adjust: adjustColumns,
   otherRow(line, sheet) {
     if (line.row < HEADER_DEPTH && keyInRow(line.cells)[0]) return 'it is the key to the cast’s numbers';
     const mayBeTotal = !sheet.text(line, 'plannedStart') && (sheet.has('plannedStart') || line === sheet.lines.at(-1));
@@ -172,6 +173,9 @@ export const schedule: KindRules = {
       const { sceneLabel, type, sceneNumber, pageEighths } = line.values;
       const written = line.cells.filter(Boolean);
       const unreadable = line.written || (written.length > 1 && TIME_FIELDS.some((field) => sheet.text(line, field)));
+      // A template's spare rows have only their numbers and formulas.
+      if (!written.some(hasLetter) && line.values.end && line.values.end === line.values.plannedStart)
+        return 'it is empty';
       if (anyTimed && !isTimed(line) && !unreadable && !type && !pageEighths && !isBreak(sheet, line))
         return `“${sceneLabel ?? written[0]}” has no start, end or length`;
       if (

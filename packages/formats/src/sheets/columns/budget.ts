@@ -16,7 +16,7 @@ export const budget = columnsOf(BudgetCategoryFields.shape, translations.BUDGET,
   quantity: [
     'Quantity',
     quantity,
-    'qty, x, count, nos',
+    'qty, x, count, nos, pers',
     { importOnly, keywords: ['people', 'persons', 'headcount', 'pax'] },
   ],
   periods: ['Days', quantity, 'shoot days, # of days, weeks, nights, hours, units', { importOnly }],
