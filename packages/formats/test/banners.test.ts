@@ -128,3 +128,29 @@ test('a template’s row numbers and spare rows are no scenes, and Nan is a name
     'Close,,',
   ]);
 });
+
+test('strips may be printed on two lines each, with labels in place of headings', () => {
+  const file =
+    '1. RUTH,2. SAM\n"Sheet #: 3\n1 2/8 pgs","Scenes:\n4","EXT\nDay","PORCH\nThe notice","1, 2"\n"Sheet #: 6\n4/8 pgs",Scenes: 30pt,INT Night,KITCHEN,2\nEnd of Shooting Day 1';
+  expect(read('schedule', file).rows).toEqual([
+    {
+      type: 'scene',
+      sceneNumber: '4',
+      sceneLabel: 'PORCH',
+      setting: 'EXT',
+      timeOfDay: 'Day',
+      pageEighths: 10,
+      cast: ['RUTH', 'SAM'],
+      notes: 'The notice',
+    },
+    {
+      type: 'scene',
+      sceneNumber: '30pt',
+      sceneLabel: 'KITCHEN',
+      setting: 'INT',
+      timeOfDay: 'Night',
+      pageEighths: 4,
+      cast: ['SAM'],
+    },
+  ]);
+});

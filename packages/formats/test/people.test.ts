@@ -212,3 +212,27 @@ test('a bracket that holds a phone is no part of the name', () => {
   const { rows } = read('crew', 'Stylist - Ida Moss - 8am\nBo Tran (c/o Select Few, 555 010 0102) – call 8.15am');
   expect(rows[1]).toEqual({ personName: 'Bo Tran', phone: '555 010 0102', callTime: '08:15', notes: 'c/o Select Few' });
 });
+
+test('a footnote may say who is a child, and a comment how old someone is', () => {
+  const starred = read(
+    'crew',
+    'Character,Actor\nMaud,Ida Moss\nPip,Bo Tran *\n* Child performer - licence applied for',
+  );
+  expect(starred.rows[1]).toMatchObject({ personName: 'Bo Tran', isMinor: true });
+  expect(read('crew', 'Name,Comments\nBo Tran,she is 17 so mum signs').answer('A minor').rows[0].age).toBe(17);
+});
+
+test('a time in brackets is no part of a phone, and a closing sentence is nobody', () => {
+  const { rows } = read(
+    'crew',
+    'DP: Ida Moss, 07700 900901\nGaffer: Bo Tran, 07700 900913 (8.30 please)\nWe still need one more driver, so do ask around.',
+  );
+  expect(rows.slice(1)).toMatchObject([{ phone: '07700 900913', callTime: '08:30' }]);
+});
+
+test('a call sheet’s crew may stand in two groups with no headings, each under its departments', () => {
+  const crew =
+    'PRODUCTION,,,CAMERA\n1st AD,Ida Moss,6:30 AM,DP,Bo Tran,7:00 AM\nKey PA,Al Roy,6:00 AM,1st AC,Cy Oh,6:45 AM\nWARDROBE,,,SOUND\nCostumer,Di Fox,6:45 AM,Mixer,Ed Lee,7:30 AM';
+  const people = jobs(read('crew', `Scene,Set,Pages\n4,Dock,1\n5,Shed,2\n\nCrew\n${crew}`));
+  expect([people[2], people[5]]).toEqual(['Di Fox, Costumer, Wardrobe', 'Ed Lee, Mixer, Sound']);
+});

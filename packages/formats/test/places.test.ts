@@ -26,3 +26,9 @@ test.each(['2', 'Loc 2', 'East Branch'])('a call sheet’s schedule may call its
   const file = `Location 1,"Bakery, 2 Mill St"\nLocation 2,"Lake East Branch, 4 Elm Rd"\n\nTime,Activity,Where\n09:00,Loans,${name}\n10:00,Ovens,Bakery`;
   expect(read('schedule', file).column('location')).toEqual(['Lake East Branch', 'Bakery']);
 });
+
+test('each numbered paragraph is a place', () => {
+  const file =
+    '1. Village Hall\n2 Church Street, Thornby\nKey in the box, by the door.\n2. Stan’s kitchen\nRose Cottage, 7 Back Lane\nContact: Mo Fry 01632 960377\n3. Footbridge\nBrook Close, Thornby';
+  expect(read('locations', file).column('name')).toEqual(['Village Hall', 'Stan’s kitchen', 'Footbridge']);
+});

@@ -6,7 +6,7 @@ import { cleanCell, type Table, withLineFeeds } from './table';
 
 const SEPARATORS = ['\t', ';', ',', '|'];
 /** Notion puts a page's address after each name that links to it. */
-const NOTION_LINK = / \(https:\/\/www\.notion\.so\/[^\s)]*\)/g;
+const NOTION_LINK = / \(https:\/\/[\w.-]*notion\.[\w.]+\/[^\s)]*\)/g;
 const LONG_TEXT = 2_000_000;
 
 /** The separator that gives the most rows of one width. Papa's own guess is misled by a title above the header. */

@@ -3,7 +3,7 @@ import type { SheetKind } from '../sheets/sheets';
 import { ADDRESS, PHONE_NUMBER } from '../sheets/text-cells';
 import { splitDate, timesAmong } from '../sheets/time-cells';
 import { CREW_ROLE, STREET } from '../sheets/trade-words';
-import { currencySignIn, hasDigit, isWholeNumber } from '../sheets/words';
+import { currencySignIn, hasDigit, isWholeNumber, startsInLowerCase, wordsOf } from '../sheets/words';
 import { BARE_NAME } from '../typed/crew-line';
 
 const PHONE_NUMBERS = new RegExp(PHONE_NUMBER, 'g');
@@ -44,3 +44,9 @@ export const SIGNS: Partial<Record<SheetKind, (text: string) => unknown>> = {
   budget: hasAmount,
   locations: (text) => text.split('\t').some(hasStreet),
 };
+
+/** "Ida", "Dr. Moss" or "Ida, Jo". */
+export const listsNames = (text: string): boolean =>
+  text
+    .split(/ ?[,;&/+(\n] ?| and /)
+    .some((name) => isName(name) || (!hasDigit(name) && wordsOf(name).length === 1 && !startsInLowerCase(name)));

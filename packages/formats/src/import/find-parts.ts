@@ -20,7 +20,8 @@ import { headOver, kindOfTitle } from './list-heads';
 import { areSectionsOfOne, belongsWith, mayBeAnotherDay } from './other-sheets';
 import { cropped, findRegions, sideBySide, wholeOf } from './regions';
 import { loneText } from './sift-rows';
-import { fitOf, kindOf, opensNextDay } from './table-kind';
+import { readStrips } from './strips';
+import { fitOf, kindOf, listsCrew, opensNextDay } from './table-kind';
 import { readCardGrid, readTurned } from './turned';
 
 /** One table of a file. */
@@ -158,12 +159,26 @@ function partsOfSheet(table: Table, sheet: number, asked: SheetKind): Part[] {
       ? undefined
       : (readTurned(table, asked) ?? (asked === 'crew' ? readCardGrid(table) : undefined));
   if (turned) return [{ kind: asked, sheet, taken: true, ...turned }];
+  const strips = !table.holds && (asked === 'schedule' || asked === 'script') && readStrips(table);
+  if (strips) return [{ kind: asked, sheet, region: whole, table: strips, taken: true }];
   const regions = table.holds || table.typed ? [] : findRegions(table, asked);
   if (regions.length === 0 || regions.length > MAX_REGIONS)
     return [{ kind: asked, sheet, region: whole, table, taken: true }];
 
   let parts = regions.flatMap((region): Part[] => {
     const kind = kindOf(table, region, asked, regions.length > 1);
+    const sides =
+      !kind && regions.length > 1 && listsCrew(table.rows.slice(region.top, region.bottom + 1))
+        ? sideBySide(table, region)
+        : [];
+    if (sides[1])
+      return sides.map((side) => ({
+        kind: 'crew',
+        sheet,
+        region: side,
+        table: cropped(table, side),
+        taken: asked === 'crew',
+      }));
     return kind
       ? [{ kind, sheet, region, table: regions.length > 1 ? cropped(table, region) : table, taken: kind === asked }]
       : [];

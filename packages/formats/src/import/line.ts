@@ -13,6 +13,8 @@ export interface Line extends LooseRow {
   values: SheetRow;
   /** The section row that it stands under. */
   section?: string;
+  /** What the star after its name refers to. */
+  footnote?: string;
   /** By their columns, the cells as they were written, where some words were taken off. */
   written?: Record<number, string>;
 }

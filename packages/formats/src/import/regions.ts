@@ -5,13 +5,13 @@ import type { SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
 import { isParticular, namesAThirdParty } from '../sheets/trade-words';
 import { hasDigit, mentions } from '../sheets/words';
-import { clocksIn, contactsIn } from './facts';
+import { clocksIn, contactsIn, isName } from './facts';
 import { couldHold } from './guess-columns';
 import { headsFigures, isLabelledRow, isTwoTier, opensWithHeadings } from './header';
 import { kindOfTitle } from './list-heads';
 import { figureColumns, isTelling, most } from './samples';
 import { NAMED_TOTAL } from './sift-rows';
-import { isTimeline, kindOf, opensNextDay } from './table-kind';
+import { isTimeline, kindOf, listsCrew, opensNextDay } from './table-kind';
 
 /** How many rows are enough to tell a table's shape. */
 const SAMPLE_ROWS = 20;
@@ -94,6 +94,7 @@ function isHeaderAt(rows: string[][], at: number, isInTable: boolean): boolean {
 
 /** Whether rows below a gap are no part of the table above: its words and figures change places, or the labels differ. */
 function isForeign(block: string[][], above: string[][]): boolean {
+  if (listsCrew(block) && !above.some((cells) => cells.some(isName))) return true;
   const figures = figureColumns(above);
   const labels = block.map((cells) => textsOf(cells)[0] ?? '');
   const isOfWords = (column: number): boolean =>
@@ -196,6 +197,7 @@ export function sideBySide(table: Table, region: Region): Region[] {
   const looks = columns.filter(isFilled).map((column) => couldHold({ rows }, -1, column).join());
   const half = looks.length / 2;
   const repeats = half > 1 && looks.every((look, at) => look === looks[at % half]);
+  if (repeats && half > 2 && listsCrew(rows)) return halves(region, columns.filter(isFilled)[half] ?? 0, region.bottom);
   const second = columns.findIndex(
     (column) => column > first && isFilled(column) && (!isFilled(column - 1) || (repeats && column === first + half)),
   );

@@ -1,6 +1,7 @@
 import { parseClock, parseMinutes } from '@shootday/core';
 import type { Value } from '../sheets/cell-type';
 import type { SheetKind } from '../sheets/sheets';
+import { splitDate } from '../sheets/time-cells';
 import { namesAThirdParty } from '../sheets/trade-words';
 import { clocksIn, emailsIn, phonesIn } from './facts';
 import { marksADay } from './kinds/schedule-days';
@@ -68,7 +69,9 @@ function reviewDays(sheet: Worksheet): void {
   for (const [index, field] of mapping.entries()) {
     if (field === 'timeOfDay' || field === 'date' || headsStory(headings[index] ?? '')) continue;
     const texts = new Set(
-      [...lines, ...dropped.filter(({ section }) => !section)].map(({ cells }) => cells[index] ?? ''),
+      [...lines, ...dropped.filter(({ section }) => !section)].map(
+        ({ cells: { [index]: cell = '' } }) => splitDate(cell).date ?? cell,
+      ),
     );
     const days = [...texts].filter((text) => marksADay(text) && !phonesIn(text)[0]);
     if (days[1])

@@ -2,7 +2,7 @@ import { sortBy } from '@shootday/core';
 import { HEADER_DEPTH } from '../files/limits';
 import { BY_A_WORD, candidatesFor } from '../sheets/headings';
 import { SHEETS } from '../sheets/sheets';
-import { CREW_ROLE, namesAThirdParty } from '../sheets/trade-words';
+import { CREW_ROLE, headsCategories, namesAThirdParty } from '../sheets/trade-words';
 import { mentions, oneOf } from '../sheets/words';
 import { mayBeLists, PANELS, SEPARATE_LISTS } from './column-lists';
 import { emailsIn } from './facts';
@@ -13,9 +13,9 @@ import type { Answer } from './reading';
 import { cellKey, questionsIn } from './reading';
 import { HEADED } from './review-heads';
 import { reviewSpares } from './review-spares';
-import { most, samplesBelow } from './samples';
+import { most, samplesBelow, saysSomething } from './samples';
 import { loneText } from './sift-rows';
-import { headsDetails, headsPeople, takesRemarks } from './spare-notes';
+import { headsAnAside, headsDetails, headsPeople, takesRemarks } from './spare-notes';
 import type { KindRules, Worksheet } from './worksheet';
 
 /** A wrong column for one of these makes a wrong record. */
@@ -169,11 +169,24 @@ function reviewRivals(sheet: Worksheet, index: number, spare: number[]): void {
     );
 }
 
-/** Words before a budget's items may be their categories. */
-function reviewCategories(sheet: Worksheet, [first = Infinity]: number[]): void {
+/** Words before a budget's items, or that several items share, may be their categories. */
+function reviewCategories(sheet: Worksheet, spare: number[]): void {
   const { mapping, table, headerRow } = sheet;
   const names = mapping.indexOf('name');
-  if (first > names || mapping[first] !== 'detail' || !couldHold(table, headerRow, first).includes('name')) return;
+  const variety = (index: number): number => new Set(samplesBelow(table, headerRow, index)).size;
+  const sorts = (index: number): boolean =>
+    !headsCategories(nameOf(sheet, names)) &&
+    variety(index) > 1 &&
+    variety(index) * 1.5 < variety(names) &&
+    samplesBelow(table, headerRow, index).filter(saysSomething).length * 1.2 > variety(names) &&
+    !headsAnAside(nameOf(sheet, index));
+  const first = spare.find(
+    (index) =>
+      mapping[index] === 'detail' &&
+      couldHold(table, headerRow, index).includes('name') &&
+      (index < names || sorts(index)),
+  );
+  if (first === undefined) return;
   sheet.guess(
     'column of name',
     `Category is read from ${quoteColumn(sheet, names)}, and not from ${quoteColumn(sheet, first)}.`,

@@ -2,8 +2,8 @@ import { groupBy } from '@shootday/core';
 import type { SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
 import { CREW_ROLE, isEveryone } from '../sheets/trade-words';
-import { hasDigit, hasLetter, mentions, startsInLowerCase, wordsOf } from '../sheets/words';
-import { clocksIn, hasName, isName } from './facts';
+import { hasDigit, hasLetter, mentions } from '../sheets/words';
+import { clocksIn, hasName, listsNames } from './facts';
 import { listed, nameOf, quoteColumn, titleOf } from './quoting';
 import { most, samplesBelow } from './samples';
 import { loneText } from './sift-rows';
@@ -60,12 +60,6 @@ function otherFieldsOf(sheet: Worksheet, index: number): string[] {
 }
 
 const headsOwners = mentions('lead, owner, responsib, responsab, crew, staff');
-
-/** "Ida", "Dr. Moss" or "Ida, Jo". */
-const listsNames = (text: string): boolean =>
-  text
-    .split(/ ?[,;&/+(\n] ?| and /)
-    .some((name) => isName(name) || (!hasDigit(name) && wordsOf(name).length === 1 && !startsInLowerCase(name)));
 
 /** Under any heading, names may be cast. Under "Who", so may anything but the crew's roles. */
 function mayBeCast({ kind, mapping, headings, table, headerRow }: Worksheet, index: number): boolean {

@@ -2,9 +2,9 @@ import { parseClock, sortBy } from '@shootday/core';
 import type { Table } from '../files/table';
 import { BY_A_WORD, candidatesFor } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
-import { isEveryone } from '../sheets/trade-words';
+import { CREW_ROLE, isEveryone } from '../sheets/trade-words';
 import { hasLetter, isDash, mentions } from '../sheets/words';
-import { isName } from './facts';
+import { listsNames } from './facts';
 import { headingsAt } from './header';
 import type { Mapping } from './reading';
 import { most, samplesBelow } from './samples';
@@ -31,9 +31,7 @@ export function withSpareNotes(mapping: Mapping, table: Table, kind: SheetKind, 
   const holdsNames = (index: number): boolean => {
     const texts = samplesBelow(table, headerRow, index).filter((text) => !isEveryone(text));
     return (
-      texts.length > 1 &&
-      texts.filter((text) => text.split(', ').every((name) => isName(name) && !isEveryone(name))).length * 2 >
-        texts.length
+      texts.length > 1 && texts.filter((text) => listsNames(text) && !CREW_ROLE.test(text)).length * 2 > texts.length
     );
   };
   const cast = headings.findIndex(

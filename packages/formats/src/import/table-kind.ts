@@ -5,8 +5,9 @@ import { typeFromTitle } from '../sheets/choice-cells';
 import { candidatesFor, headingCount, holdsData, isHeaderOfAnyKind, KINDS } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
+import { CREW_ROLE } from '../sheets/trade-words';
 import { opensWith } from '../sheets/words';
-import { clocksIn, contactsIn } from './facts';
+import { clocksIn, contactsIn, isName } from './facts';
 import { findHeaderRow, headingsAt, headsFigures, opensWithHeadings } from './header';
 import { KIND_RULES } from './kind-rules';
 import { kindOfTitle } from './list-heads';
@@ -106,4 +107,13 @@ export function kindOf(table: Table, region: Region, asked: SheetKind, isAmongOt
     (isAmongOthers && fit <= (kind === asked ? 1 : 1.5) && kindWithoutNames(table, region)) ||
     (fit > 1 ? kind : undefined)
   );
+}
+
+/** With no headings, most rows have a usual job, a name, and a call or a contact. */
+export function listsCrew(rows: string[][]): boolean {
+  const full = rows.slice(0, HEADER_DEPTH).filter((cells) => cells.filter(Boolean).length > 2);
+  const people = full.filter(
+    (cells) => cells.some((cell) => CREW_ROLE.test(cell)) && cells.some(isName) && cells.some(isFigure),
+  );
+  return people.length > 2 && people.length * 1.5 > full.length;
 }

@@ -2,7 +2,7 @@ import { parseMinutes, sortBy } from '@shootday/core';
 import { candidatesFor } from '../sheets/headings';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
-import { CREW_ROLE, headsBalance, headsSpending, namesAThirdParty } from '../sheets/trade-words';
+import { CREW_ROLE, headsBalance, headsSpending, namesAThirdParty, suggestsAChild } from '../sheets/trade-words';
 import { hasLetter, mentions, oneOf } from '../sheets/words';
 import { clocksIn, contactsIn, emailsIn, hasAmount, hasName, hasStreet, isName, phonesIn } from './facts';
 import { fillDown } from './fill-down';
@@ -37,6 +37,9 @@ const MIN_PAY = 100;
 /** The look of their cells is enough to offer a column for these. */
 const DISTINCT = ['setting', 'timeOfDay', 'pageEighths', 'cast'];
 export const isYesOrNo = oneOf('yes, no, y, n, x, true, false, ✓, ✔, ☐, ☑');
+const isGroupOfPeople = oneOf('crew, cast, talent, extra, extras, background, client, clients, vendor, vendors');
+const sortsPeople = (texts: string[]): boolean =>
+  new Set(texts.filter(isGroupOfPeople)).size > 1 && most(texts, isGroupOfPeople);
 const isTick = oneOf('y, x, ✓, ✔, ☑');
 const headsReference = oneOf('acct, acct#, acct., acct no., code, pos., page');
 export const headsStory = mentions('story, script');
@@ -178,6 +181,9 @@ export function unreadColumns(sheet: Worksheet): UnreadColumn[] {
       ['words', 'roles'].includes(worth)
         ? ['department']
         : []),
+      ...(sheet.kind === 'crew' && sortsPeople(samplesBelow(sheet.table, sheet.headerRow, index))
+        ? ['department']
+        : []),
       ...(mayBeRoles(sheet, index, worth) ? ['role'] : []),
       // Words that repeat sort the rows, and describe none.
       ...((worth === 'words' && repeats) ||
@@ -191,8 +197,6 @@ export function unreadColumns(sheet: Worksheet): UnreadColumn[] {
   });
   return sortBy(placed, ({ index }) => index);
 }
-
-const suggestsAChild = mentions('minor, child, under 16, under 18, year old, years old, aged');
 
 function mayKeep(sheet: Worksheet, { index, worth, field = '' }: UnreadColumn): boolean {
   const { kind, headings, mapping, lines } = sheet;

@@ -19,7 +19,7 @@ export function isFigure(cell: string): boolean {
 
 export const text: CellType = { look: 'text', takesAnyText: true, reader: () => (cell) => cell, write: String };
 
-export const PHONE_NUMBER = String.raw`(?!${WHOLE_DATE})(?:\+|\((?=\d{2,5}\))|\b)\d(?:[ ()./–-]{0,2}\d){6,19}(?![\d:]| ?[ap]m\b)(?: ?(?:x|ext)\.? ?\d+)?`;
+export const PHONE_NUMBER = String.raw`(?!${WHOLE_DATE})(?:\+|\((?=\d{2,5}\))|\b)\d(?:(?! \(\d\d?[.:ap ])[ ()./–-]{0,2}\d){6,19}(?![\d:]| ?[ap]m\b)(?: ?(?:x|ext)\.? ?\d+)?`;
 export const ADDRESS = /(?<![^\s<>(),;:/"])[^\s<>(),;:/"@]+@[^\s<>(),;:/"@]+\.[a-z]{2,}(?![\w@])/gi;
 
 /** Google Contacts joins a person's addresses or numbers with “:::”, the main one first. */

@@ -27,7 +27,8 @@ const DATED =
 const DATE = new RegExp(String.raw`\d[./-]\d+[./-]\d|${MONTH}`, 'i');
 const ZONE = /\s\(?(?:[ECMP][SD]?T|UTC|GMT|BST|CES?T|MES?Z|AE[SD]T|IST)\)?$/;
 const LEAD_IN = new RegExp(String.raw`^(?:${ROUGHLY}|at|@|12(?::00)? ?(?=noon|midnight)|(?:from|ab|von|de)\s)`, 'i');
-const OPEN_END = /(?:\+|\sonwards?|\ssharp|\sapprox\.?|(?:[-–—]|\still?|\suntil)\s*(?:late|end|close|\?+|tb[acd])?)$/i;
+const OPEN_END =
+  /(?:\+|\sonwards?|\ssharp|\sapprox\.?|\stb[cd]|(?:[-–—]|\still?|\suntil)\s*(?:late|end|close|\?+|tb[acd])?)$/i;
 const ASIDE = /\s?\((?![ap]\.?m)[^\d()]*\)$|\*$/i;
 /** A night's schedule may count on past midnight: 25:30 is 01:30. */
 const SMALL_HOURS = /(?<![\d:.])2[5-9](?=[:h]\d\d)/g;

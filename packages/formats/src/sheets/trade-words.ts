@@ -67,3 +67,7 @@ export const headsBalance = mentions(
 export const headsCast = mentions('character, actor, artist, performer, talent, cast, darsteller, comedien');
 
 export const isHonorific = oneOf('mr, mrs, ms, miss, mx, dr, prof');
+
+export const suggestsAChild = mentions('minor, child, under 16, under 18, year old, years old, aged');
+
+export const headsCategories = mentions('categor, kategor, account, department, section, cost cent');

@@ -1,7 +1,7 @@
 import { BORN_ON } from '../sheets/minors';
 import { PHONE_NUMBER } from '../sheets/text-cells';
 import { CREW_ROLE, isParticular } from '../sheets/trade-words';
-import { hasDigit, oneOf, opensWith } from '../sheets/words';
+import { hasDigit, oneOf, opensWith, startsInLowerCase } from '../sheets/words';
 import { DASH } from './lines';
 
 export const BARE_NAME = /^\p{Lu}\p{Ll}[^\s:]*( (?:\p{Ll}{2,3} )*\p{Lu}[^\s:]*){1,3}( \(.*\))?$/u;
@@ -78,7 +78,13 @@ export function entryIn(text: string): Entry {
     rest = rest.replace(shape, '\n');
   }
   const [first = '', second = '', ...notes] = partRole(textsIn(rest.replace(/[(<[][\s,/]+[)>\]]/g, '\n')), details);
-  return { texts: [first, second], details, notes: notes.join(' - '), hasColon: text.startsWith(`${first}:`) };
+  const isAside = second.startsWith('(') && !CREW_ROLE.test(second);
+  return {
+    texts: [first, isAside ? '' : second],
+    details,
+    notes: [isAside ? second : [], notes].flat().join(' - '),
+    hasColon: text.startsWith(`${first}:`),
+  };
 }
 
 export const isReachable = ({ details: { email, phone } }: Entry): boolean => Boolean(email || phone);
@@ -90,6 +96,7 @@ export function isPerson(entry: Entry): boolean {
   if (isMailHeader(first) || (first && CALL_HEAD.test(first + second)) || first.split(' ').length > 6) return false;
   if (isParticular(first) && !BARE_NAME.test(second)) return false;
   if (isReachable(entry) || entry.details.birthDate) return true;
+  if (first.split(' ').filter(startsInLowerCase).length > 3 && !BARE_NAME.test(second)) return false;
   const [name = '', more = entry.details.callTime] = first.split(', ');
   if (!second) return BARE_NAME.test(name) && Boolean(more);
   if (

@@ -24,11 +24,12 @@ const isDirection = (text: string): boolean => text.split(' ').filter(startsInLo
 /** A paragraph for each place: its name, its address, and lines such as "Parking: village hall". */
 function readCards(lines: TypedLine[]): Table | undefined {
   const texts = lines.map(({ text }) => text);
+  const isNumberedHead = (row: number): boolean => Boolean(lines[row]?.isNumbered && !lines[row + 1]?.isListed);
   const opensCard = (row: number): boolean =>
     isName(texts[row]) &&
     isAddress(texts[row + 1]) &&
-    !isAddress(texts[row - 1]) &&
-    !SHAPES[0]?.test(texts[row + 1] ?? '');
+    ((isNumberedHead(row) && !SHAPES[0]?.test(texts[row + 2]?.split(':').at(-1) ?? '')) ||
+      ((!isAddress(texts[row - 1]) || isDirection(texts[row - 1] ?? '')) && !SHAPES[0]?.test(texts[row + 1] ?? '')));
   // One such line alone may be the title of a list of addresses.
   const starts = [...texts.keys()].filter(opensCard);
   if (starts.length < 2 || !starts.some((row) => STREET.test(texts[row + 1] ?? ''))) return undefined;

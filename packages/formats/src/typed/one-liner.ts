@@ -5,7 +5,7 @@ import { isLight } from '../sheets/trade-words';
 import { isMostlyList, typedLine } from './lines';
 
 const OPENING = /^(?:sc(?:ene|\.)? ?)?(\d+[a-z]{0,2}(?: ?pt\b\.?)?)[\s.:)|–—-]+((?:int|ext|i\/e)\b.*)/i;
-const PAGES = /\b((?:\d\d? )?[1-7]\/8(?: ?(?:pgs?|pages?)\b\.?)?|\d\d? ?(?:pgs?|pages?)\b\.?)/i;
+export const PAGES = /\b((?:\d\d? )?[1-7]\/8(?: ?(?:pgs?|pages?)\b\.?)?|\d\d? ?(?:pgs?|pages?)\b\.?)/i;
 const WHOLE_PAGES = /(?<=\b(?:day|night|dawn|dusk|morning|evening)\b\D*) (\d\d?)\b/i;
 const CAST = /\bcast(?: ids?)?:? *([^|()–—]+?)(?= - |[|()–—]|$)|(?<![\w/])(\d\d?(?:, ?\d\d?)*)(?![\w/])/i;
 const EDGES = /^[\s|,;:()–—-]+|[\s|,;:(–—-]+$/g;

@@ -16,7 +16,7 @@ const TIME_LAST = new RegExp(
   String.raw`^(?<title>\p{L}.*?)(?: at | by | from | ?@ ?| ?\.{2,} ?| \(|${JOINT})(?<time>${SPAN})\)?(?<more>(?: [-–—(@]|,| at | in ).*)?\.?$`,
   'iu',
 );
-const HOUR_FIRST = new RegExp(String.raw`^(?<time>(?:1[0-2]|[1-9])(?:[-–]\d\d?)?)${JOINT}(?<title>\p{L}.*)`, 'u');
+const HOUR_FIRST = new RegExp(String.raw`^(?<time>(?:1[0-2]|[1-9])(?: ?[-–] ?\d\d?)?)${JOINT}(?<title>\p{L}.*)`, 'u');
 
 interface Entry {
   time: string;

@@ -84,7 +84,10 @@ export function readTypedShots(written: TypedLine[]): Table | undefined {
   });
   // With no star in the list, a blank says nothing, and must not clear what was marked in the planner.
   const mustGet = rows.some((cells) => cells[5]) ? 'mustGet' : undefined;
-  const doubt = hasMarks ? undefined : 'No bullet or number marks the shots.';
+  const starred = lines.find(({ text }) => text.endsWith('*'));
+  const doubt = hasMarks
+    ? starred && `The star in “${starred.text}” is read as must-get.`
+    : 'No bullet or number marks the shots.';
   return {
     rows,
     typed: {

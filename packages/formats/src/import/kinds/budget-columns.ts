@@ -1,7 +1,7 @@
 import { parseMoney, sortBy } from '@shootday/core';
 import { candidatesFor, headingCount, spelling } from '../../sheets/headings';
 import { isFigure } from '../../sheets/text-cells';
-import { headsBalance, headsSpending } from '../../sheets/trade-words';
+import { headsBalance, headsCategories, headsSpending } from '../../sheets/trade-words';
 import { currencySignIn, hasDigit, hasLetter, oneOf } from '../../sheets/words';
 import { isName } from '../facts';
 import type { Line } from '../line';
@@ -14,7 +14,6 @@ import { headsAnAside } from '../spare-notes';
 import { isYesOrNo } from '../unread-columns';
 import type { Worksheet } from '../worksheet';
 import { lineColumnsOf } from './budget-lines';
-import { headsCategories } from './budget-sections';
 
 const headsPhases = oneOf('phase');
 const headsPlan = oneOf('budget, budgeted, estimate, estimated, plan, planned');

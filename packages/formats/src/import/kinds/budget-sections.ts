@@ -1,5 +1,6 @@
 import { sortBy } from '@shootday/core';
 import { inSentenceCase } from '../../sheets/text-cells';
+import { headsCategories } from '../../sheets/trade-words';
 import { hasDigit, mentions, oneOf, opensWith, wordsOf } from '../../sheets/words';
 import type { Line } from '../line';
 import { isIgnored, isTakenAsHead } from '../review-heads';
@@ -19,7 +20,6 @@ export const isIncome = (text: string): boolean =>
 export const isSpending = oneOf('expenses, costs');
 const isOfWholeBudget = mentions('discount, vat, gst, hst, sales tax');
 const isHalfOfTopSheet = mentions('above the line, below the line');
-export const headsCategories = mentions('categor, kategor, account, department, section, cost cent');
 
 /** A name with no amount heads the rows below it, or is a cost that is not known yet. The layout tells which is likelier. */
 function plainHeads(sheet: Worksheet, totals: ReadonlySet<number>): Line[] {

@@ -4,6 +4,7 @@ import { entryIn } from '../../typed/crew-line';
 import { typedLine } from '../../typed/lines';
 import { contactsIn } from '../facts';
 import { quoted, textOfRow } from '../quoting';
+import { addRemark } from '../remarks';
 import { loneText } from '../sift-rows';
 import type { Worksheet } from '../worksheet';
 import { isPersonsName } from './crew-names';
@@ -30,5 +31,25 @@ export function placeTypedLines(sheet: Worksheet): void {
       continue;
     if (sheet.assumeAt(line, undefined, 'typed', `${quoted(text)} is read as a person.`, 'That is nobody'))
       line.cells = mapping.map((field = '') => textOf(field));
+  }
+}
+
+/** A star after a name refers to a line under the list, which then goes into that person's notes. */
+export function readFootnotes(sheet: Worksheet): void {
+  const texts = [...sheet.dropped, ...sheet.rowsOutside()].map(textOfRow);
+  const column = sheet.mapping.indexOf('personName');
+  for (const line of sheet.isExport ? [] : sheet.lines) {
+    const name = sheet.text(line, 'personName');
+    const mark = ['**', '*', '†'].find((each) => name.endsWith(each));
+    line.footnote =
+      mark &&
+      texts
+        .find((text) => text.startsWith(mark) && text[mark.length] !== '*')
+        ?.slice(mark.length)
+        .trim();
+    if (!mark || !line.footnote) continue;
+    line.values.personName = name.slice(0, -mark.length).trim();
+    line.cells = line.cells.with(column, line.values.personName);
+    addRemark(sheet, line, line.footnote);
   }
 }

@@ -1,11 +1,12 @@
 import { isMinor } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
 import { markMinors } from '../../sheets/minors';
-import { isWithheldName, MINOR } from '../../sheets/trade-words';
+import { isWithheldName, MINOR, suggestsAChild } from '../../sheets/trade-words';
 import { opensWith } from '../../sheets/words';
 import { entryIn } from '../../typed/crew-line';
 import { contactsIn } from '../facts';
 import type { Line } from '../line';
+import { quoted } from '../quoting';
 import type { Worksheet } from '../worksheet';
 import { inferAges } from './birth-dates';
 
@@ -13,12 +14,14 @@ export const CHILDREN = new RegExp(`^(?:(?:${MINOR}|kid)s?|children)(?: cast| ta
 /** An American callsheet adds a K to a minor's cast number. */
 const KID_NUMBER = /^\d{1,3} ?\(?k\)?$/i;
 const startsWithNo = opensWith('no, n, false');
+const STATED_AGE = /\b(?:s?he|who)(?: is|['’]s)(?: only)? (1[0-7]|\d)\b(?! ?(?:min|h|day|week|month|ft|['’]))/i;
 const NO_GUARDIAN = /^(\P{L}+$|(n\/?a|none|no|self|adult)\W*$|not )/iu;
 
 /** A list often shows who is a child without saying so. */
-function signOfChild({ mapping, headings }: Worksheet, { values, cells }: Line): string | undefined {
+function signOfChild({ mapping, headings }: Worksheet, { values, cells, footnote }: Line): string | undefined {
   if (values.isAdult === false && startsWithNo(cells[mapping.indexOf('isAdult')] ?? '')) return 'They are not an adult';
   if (values.guardianName || values.guardianEmail || values.guardianPhone) return 'They have a guardian';
+  if (footnote && suggestsAChild(footnote)) return `Their footnote says ${quoted(footnote)}`;
   if (CHILDREN.test(String(values.department))) return `They are listed under ${values.department}`;
   const number = cells.find(
     (cell, index) => !mapping[index] && KID_NUMBER.test(cell) && /^$|#|\b(id|no)\b/i.test(headings[index] ?? ''),
@@ -77,6 +80,9 @@ export function inferMinors(sheet: Worksheet): void {
     splitGuardian(line);
     const isKnown = sheet.has('isMinor') || values.isMinor || values.birthDate || values.age !== undefined;
     const sign = !isKnown && signOfChild(sheet, line);
+    const hint = !isKnown && !sign && !sheet.isExport && STATED_AGE.exec(String(values.notes));
+    if (hint && confirmAge(sheet, line, 'notes', Number(hint[1])))
+      Object.assign(values, { isMinor: true, age: Number(hint[1]) });
     if (!sign) continue;
     values.isMinor = true;
     sheet.note(line, undefined, `${sign}, so they are marked as a minor.`);

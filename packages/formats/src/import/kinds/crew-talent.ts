@@ -1,7 +1,7 @@
 import { fold } from '@shootday/core';
 import { once } from '../../sheets/once';
 import { CREW_ROLE, headsCast } from '../../sheets/trade-words';
-import { mentions, oneOf, type TextTest, wordsOf } from '../../sheets/words';
+import { mentions, oneOf, opensWith, type TextTest, wordsOf } from '../../sheets/words';
 import type { Line } from '../line';
 import { listed } from '../quoting';
 import { loneText } from '../sift-rows';
@@ -12,10 +12,12 @@ import { CAST_NUMBER } from './crew-names';
 const ON_CAMERA =
   /(^|[/&,] ?| and )((main|principal|supporting) )?(cast|talents?|actors?|artiste?s|background|extras|models|performers|principals|on[ -]camera)($| ?[/&,]| and )/i;
 const appears = oneOf(
-  'talent, extra, background, actor, actress, artiste, model, presenter, host, emcee, mc, anchor, reporter, commentator, pundit, contributor, interviewee, participant, speaker, keynote, panelist, panellist, moderator, performer, dancer, singer, musician, narrator, darsteller, comedien, comedienne, mannequin, modele, modelo',
+  'talent, extra, background, actor, actress, artiste, model, presenter, host, emcee, mc, anchor, reporter, commentator, pundit, contributor, interviewee, participant, speaker, keynote, panelist, panellist, moderator, performer, dancer, singer, musician, band, narrator, darsteller, comedien, comedienne, mannequin, modele, modelo',
 );
 const alwaysAppears = oneOf('talent, cast, actor, actress, extra, model');
 const saysOnCamera = mentions('on camera, on screen, on air, day player, supporting artist');
+const denies = opensWith('not, non, off');
+const headsConsent = mentions('consent, release');
 const saysCrew = mentions('crew, team, support, unit, staff, vendor, supplier');
 const MAX_NAMED = 6;
 const MIN_LIST = 5;
@@ -29,7 +31,7 @@ function suggestsTalent(text: string): boolean {
   const isNamed = words.some(
     (word) => word === 'cast' || appears(word) || (word.endsWith('s') && appears(word.slice(0, -1))),
   );
-  return saysOnCamera(text) || (isNamed && !saysCrew(text));
+  return !denies(text) && (saysOnCamera(text) || (isNamed && !saysCrew(text)));
 }
 
 const servesTalent = mentions('liaison, wrangler, maker, agent, agency, booker, runner, handler, support');
@@ -73,13 +75,22 @@ export function guessTalent(sheet: Worksheet): void {
     .rowsOutside()
     .flatMap((line) => (line.row < Math.min(headerRow, MAX_TITLE_ROWS) && loneText(line)) || []);
   const hasCrew = lines.filter(({ values }) => CREW_ROLE.test(String(values.role))).length * 3 > lines.length;
+  const signConsent =
+    sheet.headings.some(headsConsent) && lines.some(({ values }) => !CREW_ROLE.test(String(values.role)));
+  const signs = [table.name ?? '', sheet.heading('personName'), sheet.heading('role'), ...titles];
   const isTitled =
-    !hasCrew &&
     !isCastList(sheet) &&
-    [table.name ?? '', sheet.heading('personName'), sheet.heading('role'), ...titles].some(suggestsTalent);
+    ((!hasCrew && signs.some(suggestsTalent)) || (signConsent && !lines.some(({ values }) => values.isTalent)));
   const suggests = once(suggestsTalent);
   const likely = lines.filter(({ values: { isTalent, personName, role = '', department = '' } }) => {
-    if (isTalent !== undefined || !personName || servesTalent(String(role))) return false;
+    if (
+      isTalent !== undefined ||
+      !personName ||
+      servesTalent(String(role)) ||
+      denies(String(department)) ||
+      fold(String(department)) === 'crew'
+    )
+      return false;
     return suggests(String(department)) || isTitled || (suggests(String(role)) && !CREW_ROLE.test(String(role)));
   });
   const names = listed(likely, ({ values }) => [values.personName, values.role].filter(Boolean).join(', '), MAX_NAMED);

@@ -15,7 +15,7 @@ import { isGrouped, isSentence, loneText, standsOut } from '../sift-rows';
 import type { KindRules, Worksheet } from '../worksheet';
 import { guessHalfOfDay } from './bare-times';
 import { callIn, inferCalls, reviewMissingCalls } from './crew-calls';
-import { placeTypedLines, splitWantedLines } from './crew-lines';
+import { placeTypedLines, readFootnotes, splitWantedLines } from './crew-lines';
 import { inferMinors } from './crew-minors';
 import {
   askAboutDates,
@@ -216,6 +216,7 @@ export const crew: KindRules = {
       DEPARTMENT.test(fold(sheet.heading('role'))) && fold(sheet.heading('role')) !== 'post' && !sheet.isUndone('heads')
         ? sheet.heading('role')
         : undefined;
+    readFootnotes(sheet);
     carryGroups(sheet, 'department');
     splitContacts(sheet, 'email', 'phone');
     splitContacts(sheet, 'guardianEmail', 'guardianPhone');

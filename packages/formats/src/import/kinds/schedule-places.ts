@@ -27,7 +27,9 @@ export function inferPlaces(sheet: Worksheet): void {
   // "Ceremony - The Mill" heads a section as its title does the file, which no block follows.
   const afterDash = (line: LooseRow): string | undefined => {
     const [text = '', next] = [loneText(line), lines.some(({ row }) => row === line.row + 1)];
-    return next && table.emphasised?.has(text) && !marksADay(text) ? placeIn(text.replace(DASH, ' @ ')) : undefined;
+    const [, after = ''] = text.split(DASH);
+    const place = after.startsWith('at ') ? after.slice(3) : !marksADay(text) && after;
+    return next && table.emphasised?.has(text) && place ? placeIn(` @ ${place}`) : undefined;
   };
   const named = around
     .map((line) => ({ ...line, place: placeIn(loneText(line)) ?? afterDash(line) ?? '' }))

@@ -103,7 +103,7 @@ export function readHeading(values: SheetRow): string {
 export function splitSceneTitles(sheet: Worksheet): void {
   for (const line of sheet.has('sceneNumber') ? [] : sheet.lines) {
     const [, sceneNumber, sceneLabel = ''] = SCENE_TITLE.exec(String(line.values.sceneLabel)) ?? [];
-    if (!opensWithSetting({ sceneLabel })) continue;
+    if (!sceneNumber || startsInLowerCase(sceneLabel)) continue;
     Object.assign(line.values, { sceneNumber, sceneLabel });
     const [, heading, names] = /^(.+) \((\p{Lu}[^()]*)\)$/u.exec(sceneLabel) ?? [];
     if (!names || sheet.has('cast')) continue;

@@ -156,10 +156,19 @@ function readScenesOfLabels(sheet: Worksheet): void {
 /** A list's numbers change when a line is put in, so its shots are safer known by their words. */
 function reviewNumbering(sheet: Worksheet): void {
   const message = `The list’s numbers are left out, and each shot goes by its words: ${quoteRows(sheet.lines.slice(0, 1))}.`;
-  if (!sheet.table.typed?.isNumbered || sheet.assume('numbers', message, 'Number them')) return;
+  const isCounted = (line: Line, at: number): boolean =>
+    line.cells.some((cell, index) => !sheet.mapping[index] && cell === String(at + 1)) &&
+    !isCode(String(line.values.label));
+  const isNumbered = sheet.table.typed?.isNumbered || (sheet.lines.length > 2 && sheet.lines.every(isCounted));
+  if (!isNumbered || sheet.assume('numbers', message, 'Number them')) return;
   for (const [at, line] of sheet.lines.entries()) {
     const { values } = line;
-    Object.assign(values, { label: String(at + 1), description: values.description ?? values.label });
+    Object.assign(values, {
+      label: String(at + 1),
+      description: [isWholeNumber(String(values.label)) ? [] : values.label, values.description ?? []]
+        .flat()
+        .join(' - '),
+    });
     line.cells = line.cells.with(sheet.mapping.indexOf('label'), String(values.label));
   }
 }

@@ -33,7 +33,7 @@ export const budget = columnsOf(BudgetCategoryFields.shape, translations.BUDGET,
     'Planned',
     money,
     'plan, budget, budgeted, allocated, allocation, planned amount, planned cost, budget amount, estimate, estimated, estimated total, estimated cost, projected cost, projected, total, total cost, line total, extended, subtotal, sum, amount, cost, fee, quote, quoted, bid, net, gross, how much',
-    { like: /^(?!.*(actual|remain|left|variance)).*(budget|estimate|total)/ },
+    { like: /^(?!.*(actual|remain|left|variance)).*(budget|estimate|total|how much)/ },
   ],
 });
 
