@@ -24,7 +24,7 @@ function keyInList(table: Table): Numbered[] {
     const [first = ''] = (table.rows[row]?.find(Boolean) ?? '').split(' ');
     return clocksIn(first)[0] || digitsOf(first).length > 3 ? '' : digitsOf(first);
   };
-  if (table.rows.length > MAX_CAST) return [];
+  if (table.rows.length > MAX_CAST || !table.rows.some((_, row) => numberAt(row))) return [];
   const { rows, sources } = readTable(table, 'crew');
   return rows.flatMap(({ role, isTalent }, index): Numbered[] => {
     const number = Number(numberAt(sources[index]));

@@ -9,7 +9,7 @@ import { isIgnored, isTakenAsHead } from './review-heads';
 import type { KindRules, Worksheet } from './worksheet';
 
 const TOTAL = '(?:(?:grand|sub|sous)[ -]?)?(?:totals?|sum|summe|zwischensumme|gesamt(?:summe|betrag|kosten)?)';
-const BARE_TOTAL = new RegExp(
+export const BARE_TOTAL = new RegExp(
   String.raw`^(?:${TOTAL}|headcount)(?: (?:crew|cast|people|shots|time|minutes|pages|rows|budget|costs?|netto|brutto|ht|ttc|general))?\s*(?::.*|[\d\s()]*)$`,
   'i',
 );

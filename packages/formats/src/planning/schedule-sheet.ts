@@ -50,12 +50,14 @@ export const SAME_SCENE: readonly Matcher<SheetRow>[] = [
 /** Reads a file's starts in turn: one that steps back on the clock, yet follows within half a day, is after midnight. */
 export function startReader(day: Day): (clock: string, isWrap: boolean) => string {
   const { date, timeZone } = day.shoot;
-  const instantsOf = once((clock: string) => [0, 1].map((days) => instantAt(daysLater(date, days), clock, timeZone)));
+  const todayAt = once((clock: string) => instantAt(date, clock, timeZone));
+  const tomorrowAt = once((clock: string) => instantAt(daysLater(date, 1), clock, timeZone));
   let previous: string | undefined;
   return (clock, isWrap) => {
-    const [today = '', tomorrow = ''] = instantsOf(clock);
     if (!previous) previous = timeOnDay(day, clock);
-    else previous = today < previous && (isWrap || minutesBetween(previous, tomorrow) <= 12 * 60) ? tomorrow : today;
+    else if (todayAt(clock) < previous && (isWrap || minutesBetween(previous, tomorrowAt(clock)) <= 12 * 60))
+      previous = tomorrowAt(clock);
+    else previous = todayAt(clock);
     return previous;
   };
 }

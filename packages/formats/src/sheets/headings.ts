@@ -43,8 +43,22 @@ export interface Candidate {
   distance: number;
 }
 
+type Match = Omit<Candidate, 'index'>;
+
+const MAX_REMEMBERED = 5000;
+const remembered = new Map<string, Match[]>();
+
+/** Each heading is asked about many times, and again on each sheet of a workbook. */
 export function candidatesFor(heading: string, index: number, kind: SheetKind): Candidate[] {
   if (!heading || heading.length > 60) return [];
+  const key = `${kind} ${heading}`;
+  const matches = remembered.get(key) ?? matchesOf(heading, kind);
+  if (remembered.size > MAX_REMEMBERED) remembered.clear();
+  remembered.set(key, matches);
+  return matches.map(({ column, distance }) => ({ column, index, distance }));
+}
+
+function matchesOf(heading: string, kind: SheetKind): Match[] {
   const words = fold(heading.replace(/([a-z])([A-Z])/g, '$1 $2'))
     .replaceAll('_', ' ')
     .replace(WHOSE, ' $1');
@@ -63,9 +77,9 @@ export function candidatesFor(heading: string, index: number, kind: SheetKind): 
   return (exact.length > 0 ? exact : SHEETS[kind]).flatMap((column) => {
     const places = forms.map((form) => spellingsOf(column).indexOf(form));
     const form = places.findIndex((place) => place >= 0);
-    if (form >= 0) return [{ column, index, distance: (places[form] ?? 0) + ([0, 0.5][form] ?? BY_A_HALF) }];
+    if (form >= 0) return [{ column, distance: (places[form] ?? 0) + ([0, 0.5][form] ?? BY_A_HALF) }];
     const isLike = column.like?.test(words) || column.keywords?.some((word) => parts.includes(word));
-    return isLike && words.split(' ').length < 8 ? [{ column, index, distance: BY_A_WORD }] : [];
+    return isLike && words.split(' ').length < 8 ? [{ column, distance: BY_A_WORD }] : [];
   });
 }
 

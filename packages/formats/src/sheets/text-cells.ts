@@ -20,6 +20,7 @@ export function isFigure(cell: string): boolean {
 export const text: CellType = { look: 'text', takesAnyText: true, reader: () => (cell) => cell, write: String };
 
 export const PHONE_NUMBER = String.raw`(?!${WHOLE_DATE})(?:\+|\((?=\d{2,5}\))|\b)\d(?:(?! \(\d\d?[.:ap ])[ ()./–-]{0,2}\d){6,19}(?![\d:]| ?[ap]m\b)(?: ?(?:x|ext)\.? ?\d+)?`;
+const PHONE = new RegExp(PHONE_NUMBER);
 export const ADDRESS = /(?<![^\s<>(),;:/"])[^\s<>(),;:/"@]+@[^\s<>(),;:/"@]+\.[a-z]{2,}(?![\w@])/gi;
 
 /** Google Contacts joins a person's addresses or numbers with “:::”, the main one first. */
@@ -76,7 +77,7 @@ export const onePerson: CellType = {
 /** A name that is followed in its cell by a phone, an email or both, and by nothing else. */
 export function cardIn(cell: string): { name: string; email?: string; phone?: string } | undefined {
   const address = cell.match(ADDRESS)?.[0];
-  const number = cell.replace(ADDRESS, '').match(PHONE_NUMBER)?.[0];
+  const number = cell.replace(ADDRESS, '').match(PHONE)?.[0];
   const details = [address, number].filter((detail) => detail !== undefined);
   if (details.length === 0) return undefined;
   const start = Math.min(...details.map((detail) => cell.indexOf(detail)));

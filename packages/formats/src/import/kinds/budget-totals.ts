@@ -7,7 +7,7 @@ import { quoteRows } from '../quoting';
 import { type Answer, questionsIn } from '../reading';
 import { offersFor } from '../review-columns';
 import { saysSomething } from '../samples';
-import { isBareTotal, NAMED_TOTAL, standsOut } from '../sift-rows';
+import { BARE_TOTAL, isBareTotal, NAMED_TOTAL, standsOut } from '../sift-rows';
 import type { Worksheet } from '../worksheet';
 
 const BALANCE =
@@ -26,11 +26,14 @@ function ownCells(cells: string[]): string[] {
 
 /** After a category, "Total B" says which page of the estimate its amount comes from. */
 const totalIn = ({ cells, values: { name } }: Line): string | undefined =>
-  ownCells(cells).find((cell) => NAMED_TOTAL.test(cell) && (!name || cell === name || !/^totals? [a-z]\b/i.test(cell)));
+  cells.find(
+    (cell, at) =>
+      NAMED_TOTAL.test(cell) && ownCells(cells)[at] && (!name || cell === name || !/^totals? [a-z]\b/i.test(cell)),
+  );
 
 /** By its name, or by its formula. */
 const isSureTotal = ({ table }: Worksheet, line: Line): boolean =>
-  isBareTotal({ ...line, cells: ownCells(line.cells) }) ||
+  (line.cells.some((cell) => BARE_TOTAL.test(cell)) && isBareTotal({ ...line, cells: ownCells(line.cells) })) ||
   Boolean(table.sumRows?.has(line.row) && (totalIn(line) || !line.cells.some((cell) => NAMED_TOTAL.test(cell))));
 
 /** How far a subtotal may lie from the first of its rows. */
