@@ -69,6 +69,7 @@ test('a note calls a scene by its own number', () => {
 test('a wrap with a length is listed, and may be the time to pack up', () => {
   const reading = read('schedule', 'Start,End,Title\n17:00,18:00,Roof\n18:00,18:45,Wrap & gear check');
   expect(reading.times).toEqual(['17:00/60', '18:00/undefined']);
+  expect(reading.column('notes')).toEqual([undefined, 'Until 18:45']);
   expect(reading.answer('Wrap at its end').times).toEqual(['17:00/60', '18:00/45', '18:45/undefined']);
 });
 

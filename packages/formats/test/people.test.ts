@@ -236,3 +236,22 @@ test('a call sheet’s crew may stand in two groups with no headings, each under
   const people = jobs(read('crew', `Scene,Set,Pages\n4,Dock,1\n5,Shed,2\n\nCrew\n${crew}`));
   expect([people[2], people[5]]).toEqual(['Di Fox, Costumer, Wardrobe', 'Ed Lee, Mixer, Sound']);
 });
+
+test('a role in bold may stand over two people', async () => {
+  const file = docx(
+    ...[{ heading: 'Photographer' }, 'Ida Moss', '555 010 0101'],
+    ...[{ heading: 'Models' }, 'Bo Tran (Vista)', '555 010 0102', 'Al Roy (Vista)', '555 010 0103'],
+    ...[{ heading: 'Producer' }, 'Jo Penn', '555 010 0104'],
+  );
+  expect(jobs(await readAny('crew', file))).toEqual([
+    'Ida Moss, Photographer',
+    'Bo Tran, Models',
+    'Al Roy, Models',
+    'Jo Penn, Producer',
+  ]);
+});
+
+test('a second person in a typed line is named in the review', () => {
+  const file = 'DP: Ida Moss - 555 010 0101 - or Al Roy 555 010 0103\nGaffer: Bo Tran - 555 010 0102';
+  expect(read('crew', file).asked.join()).toContain('is in Ida Moss’s notes, and is not imported as a person');
+});

@@ -32,3 +32,23 @@ test('each numbered paragraph is a place', () => {
     '1. Village Hall\n2 Church Street, Thornby\nKey in the box, by the door.\n2. Stan’s kitchen\nRose Cottage, 7 Back Lane\nContact: Mo Fry 01632 960377\n3. Footbridge\nBrook Close, Thornby';
   expect(read('locations', file).column('name')).toEqual(['Village Hall', 'Stan’s kitchen', 'Footbridge']);
 });
+
+test('a column that names lunch too has the titles, and Set the places', () => {
+  const file = 'Slot,Look,Model,Set\n0930-1030,White dress,Ida,Cyc\n1030-1230,Knits,Bo,Window\n1230-1315,Lunch,,';
+  const reading = read('schedule', file);
+  expect(reading.column('sceneLabel')).toEqual(['White dress', 'Knits', 'Lunch']);
+  expect(reading.column('location')).toEqual(['Cyc', 'Window', undefined]);
+});
+
+test('with no headings, names that repeat after the titles are places', () => {
+  const rows = ['9:00,Meet,Scout hut', '10:00,Parade,High Street', '13:00,Sandwiches,Scout hut'];
+  expect(read('schedule', rows.join('\n')).column('location')).toEqual(['Scout hut', 'High Street', 'Scout hut']);
+  const unsure = read('schedule', rows.slice(0, 2).join('\n'));
+  expect(unsure.answer('The notes are locations').column('location')).toEqual(['Scout hut', 'High Street']);
+});
+
+test('the sun’s times after an address are no part of it', () => {
+  const file =
+    'Location: The Mill, 1 Weir Rd · Sunrise 7:01a / Sunset 6:58p\n\nTime\tActivity\n9:00\tDance\n10:00\tStills';
+  expect(read('locations', file).rows).toEqual([{ name: 'The Mill', address: '1 Weir Rd' }]);
+});

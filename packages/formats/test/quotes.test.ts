@@ -105,3 +105,11 @@ test('words before the items that hold for several are their categories', () => 
   const file = 'Area,What,Cost\nCrew,DP,900\n,AC,400\n,Grip,300\nKit,Lens,150\n,Van,70';
   expect(read('budget', file).column('name')).toEqual(['Crew', 'Crew', 'Crew', 'Kit', 'Kit']);
 });
+
+test('with no headings, letters label the sections, whose totals stand in a column of their own', () => {
+  const file =
+    ',Client: Hob Ltd,,\nA,FEES,,300\n,Creative fee,200,\n,Licence,100,\nB,CREW,,90\n,Assistant,50,\n,Producer,40,\n,Total,,390';
+  const reading = read('budget', file);
+  expect(reading.column('name')).toEqual(['Fees', 'Fees', 'Crew', 'Crew']);
+  expect(reading.column('planned')).toEqual([20_000, 10_000, 5000, 4000]);
+});

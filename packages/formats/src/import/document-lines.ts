@@ -3,10 +3,11 @@ import type { SheetKind } from '../sheets/sheets';
 import { CREW_ROLE } from '../sheets/trade-words';
 import { asRemark } from '../typed/crew';
 import { readTyped } from '../typed/read-typed';
-import { contactsIn, hasName, phonesIn } from './facts';
+import { contactsIn, hasName, isName, phonesIn } from './facts';
 import type { LooseRow } from './line';
 import { isSentence, loneText } from './sift-rows';
 
+const MAX_ROLE_LINES = 24;
 const MAX_CARD_LINES = 7;
 
 /** "Guests (on camera)" has the form of a person. In bold, over people who are not, it is a head. */
@@ -18,31 +19,51 @@ function restoreHeads({ rows }: Table, source: Table): void {
   for (const row of rows.keys()) if (boldIn(row) && rows[row]?.some(Boolean)) rows[row] = asRemark(boldIn(row) ?? '');
 }
 
-/** A vendor list sets each role in bold, over one person's lines. This puts all of each card on its first plain line. */
+/** Under "Models", a name between two contacts opens the next person's lines. */
+function cardStarts(details: string[]): number[] {
+  const contacts = details.map((text) => Boolean(contactsIn(text)[0]));
+  return [...details.keys()].filter(
+    (at) =>
+      at === 0 ||
+      (contacts[at - 1] && isName(details[at]?.split(' (')[0]?.trim() ?? '') && phonesIn(details[at + 1] ?? '')[0]),
+  );
+}
+
+function isOnePerson(details: string[]): boolean {
+  const contacts = details.filter((text) => contactsIn(text)[0]);
+  return (
+    details.length <= MAX_CARD_LINES &&
+    hasName(details[0] ?? '') &&
+    contacts.length > 0 &&
+    contacts.length < 4 &&
+    !contacts.slice(1).some(hasName)
+  );
+}
+
+/** A vendor list sets each role in bold, over a person's lines. This puts all of each card on its first plain line. */
 function joinCardsUnderRoles(lines: string[], { emphasised }: Table): void {
   const isBold = (text = ''): boolean => Boolean(emphasised?.has(text.trim()));
-  const cards = lines.flatMap((role, row) => {
-    const below = isBold(role) && !contactsIn(role)[0] ? [...lines.slice(row + 1, row + 1 + MAX_CARD_LINES), ''] : [];
-    const details = below.slice(
+  const cards = lines.flatMap((role, head) => {
+    const below = isBold(role) && !contactsIn(role)[0] ? [...lines.slice(head + 1, head + 1 + MAX_ROLE_LINES), ''] : [];
+    const all = below.slice(
       0,
       below.findIndex((text) => !text.trim() || isBold(text)),
     );
-    const contacts = details.flatMap((text, at) => (contactsIn(text)[0] ? at : []));
-    const isOnePerson =
-      contacts.length > 0 && contacts.length < 4 && contacts.slice(1).every((at) => !hasName(details[at] ?? ''));
-    return isOnePerson && hasName(details[0] ?? '') ? { row, role: role.trim(), details } : [];
+    const people = cardStarts(all).map((at, place, starts) => ({
+      head,
+      row: head + 1 + at,
+      role: role.trim(),
+      details: all.slice(at, starts[place + 1]),
+    }));
+    return people.every(({ details }) => isOnePerson(details)) ? people : [];
   });
   if (cards.length < 3 || cards.filter(({ role }) => CREW_ROLE.test(role)).length * 3 < cards.length) return;
-  for (const { row, role, details } of cards) {
+  for (const { head, row, role, details } of cards) {
     const own = details.filter((text) => !isSentence(text) || contactsIn(text)[0] || text === details[0]);
     const [name = '', ...rest] = own.map((text) => text.trim().replaceAll(' | ', ' - '));
     const card = `${role.replace(':', '')}: ${[name.replace(', ', ' - '), ...rest].join(' - ')}`;
-    lines.splice(
-      row,
-      details.length + 1,
-      '',
-      ...details.map((text, at) => (at === 0 ? card : own.includes(text) ? '' : text)),
-    );
+    lines[head] = '';
+    lines.splice(row, details.length, ...details.map((text, at) => (at === 0 ? card : own.includes(text) ? '' : text)));
   }
 }
 

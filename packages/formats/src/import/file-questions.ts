@@ -107,11 +107,10 @@ function guessesAboutFile({ tables, parts }: OpenedFile, { taken, sheet: chosen 
   });
   const belonging = [...parts.entries()].flatMap(([index, part]) => {
     if (!part.isGuessed || taken?.[index] !== undefined) return [];
-    const cells =
-      part.table.rows.findLast(
-        (each) => each.filter(Boolean).length > 1 && !each.some((cell) => NAMED_TOTAL.test(cell)),
-      ) ?? [];
-    const place = `${placeOfPart(part, tables)}, with ${quoted(textOfRow({ cells }))}`;
+    const cells = part.table.rows.findLast(
+      (each) => each.filter(Boolean).length > 1 && !each.some((cell) => NAMED_TOTAL.test(cell)),
+    );
+    const place = placeOfPart(part, tables) + (cells ? `, with ${quoted(textOfRow({ cells }))}` : '');
     return {
       name: `part ${index}`,
       message: `Another table for ${KIND_TITLES[part.kind]} is ${part.taken ? 'imported' : 'left out'}: ${place}.`,

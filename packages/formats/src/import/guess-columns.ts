@@ -1,13 +1,32 @@
 import { fold, parseMoney, sortBy, sum } from '@shootday/core';
 import type { Table } from '../files/table';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
-import { ADULT, CREW_ROLE, headsBalance, headsSpending, MINOR, NUMBERED_SCENE, SHOT_SIZE } from '../sheets/trade-words';
-import { digitsOf, hasDigit, hasLetter, isWholeNumber, oneOf, type TextTest, wordsOf } from '../sheets/words';
+import {
+  ADULT,
+  CREW_ROLE,
+  headsBalance,
+  headsSpending,
+  isEveryone,
+  MINOR,
+  NUMBERED_SCENE,
+  SHOT_SIZE,
+} from '../sheets/trade-words';
+import {
+  digitsOf,
+  hasDigit,
+  hasLetter,
+  isWholeNumber,
+  oneOf,
+  startsInLowerCase,
+  type TextTest,
+  wordsOf,
+} from '../sheets/words';
 import { emailsIn, isName } from './facts';
 import type { Mapping } from './reading';
 import { most, samplesBelow, saysSomething } from './samples';
 
 const MIN_USUAL_ROLES = 0.25;
+const MAX_PLACE_WORDS = 5;
 const isTimeOfDay = oneOf('day, night, dawn, dusk, morning, evening, d, n');
 const GIVEAWAYS: [RegExp | TextTest, string[]][] = [
   [/@[^\s@]+\./, ['email']],
@@ -40,7 +59,8 @@ export const joinsTimes = oneOf('to, until, till, bis');
 /** The fields that a column could be, by its cells alone. */
 export function couldHold(table: Table, headerRow: number, index: number): string[] {
   const texts = samplesBelow(table, headerRow, index);
-  if (texts.every(joinsTimes)) return [];
+  // Letters in their order only label the sections.
+  if (texts.every(joinsTimes) || (texts[1] && 'ABCDEFGHIJKLMNOPQRSTUVWXYZ'.startsWith(texts.join('')))) return [];
   // "1300" or "13.00" alone could be any number, but not below "0700".
   const areClocks = texts.some((text) => /^0[5-9]\.?[0-5][05]$/.test(text));
   const shapes = areClocks ? texts.map((text) => text.replace(/^(\d\d)\.?(\d\d)$/, '$1:$2')) : texts;
@@ -98,6 +118,13 @@ function likeliestRoles(table: Table, headerRow: number, width: number): number 
   return best >= MIN_USUAL_ROLES ? shares.findIndex((share) => share >= Math.min(best, 0.5)) : undefined;
 }
 
+const mayNamePlace = (text: string): boolean =>
+  wordsOf(text).length <= MAX_PLACE_WORDS &&
+  !startsInLowerCase(text) &&
+  !isEveryone(text) &&
+  !CREW_ROLE.test(text) &&
+  !text.includes(' & ');
+
 /** For cells with no headings that are known: a first guess from what they hold, for a person to confirm. */
 export function guessColumns(table: Table, kind: SheetKind, headerRow: number, width: number): Mapping {
   const mapping: Mapping = [];
@@ -122,18 +149,21 @@ export function guessColumns(table: Table, kind: SheetKind, headerRow: number, w
   const amounts = kind === 'budget' ? likeliestAmounts(table, headerRow, mapping) : -1;
   if (amounts >= 0)
     return mapping.map((field, index) => (index === amounts ? 'planned' : field === 'planned' ? undefined : field));
-  // Beside pages or INT and EXT, the first figures are the scene's number, and any later ones its cast's.
-  if (!mapping.includes('pageEighths') && !mapping.includes('setting')) return mapping;
-  const figures = [...mapping.keys()].filter((index) => couldHold(table, headerRow, index).includes('plannedMinutes'));
-  const fields = ['sceneNumber', 'cast'].filter(free);
-  // Scenes share their locations, and never their synopses.
+  const isOfScenes = mapping.includes('pageEighths') || mapping.includes('setting');
+  if (!isOfScenes && kind !== 'schedule') return mapping;
+  // Blocks share their locations, and never their synopses.
   const places = mapping.findLastIndex((field = 'notes', index) => {
     const texts = field === 'notes' ? samplesBelow(table, headerRow, index).filter(saysSomething) : [];
     return (
       new Set(texts).size < texts.length &&
+      (isOfScenes || texts.every(mayNamePlace)) &&
       texts.length * 2 > samplesBelow(table, headerRow, mapping.indexOf('sceneLabel')).length
     );
   });
   if (places >= 0 && free('location')) mapping[places] = 'location';
+  if (!isOfScenes) return mapping;
+  // Beside pages or INT and EXT, the first figures are the scene's number, and any later ones its cast's.
+  const figures = [...mapping.keys()].filter((index) => couldHold(table, headerRow, index).includes('plannedMinutes'));
+  const fields = ['sceneNumber', 'cast'].filter(free);
   return mapping.map((field, index) => (figures.includes(index) ? fields[figures.indexOf(index)] : field));
 }

@@ -22,7 +22,8 @@ interface Labelled {
 const MAX_LABEL_WORDS = 4;
 const MAX_LINES_BELOW = 4;
 const LABEL_END = /:\s*|\n| [-–—] /;
-const NEXT_LABEL = /\n(?=[^\n:]{1,29}[^\n:\d]:)|(?: [-–—|·/]|\.| ) +(?=(?:location|venue|site):)/i;
+const NEXT_LABEL =
+  /\n(?=[^\n:]{1,29}[^\n:\d]:)|(?: [-–—|·/]|\.| ) +(?=(?:location|venue|site|parking|weather|nearest hospital):|sun(?:rise|set):? \d)/i;
 const PLACE_FIELDS = ['name', 'address', 'onSiteContactName', 'onSiteContactPhone', 'parking', 'hospital', 'notes'];
 
 const isTooGeneral = oneOf('name, title, set');

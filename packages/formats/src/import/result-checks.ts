@@ -3,7 +3,7 @@ import type { Value } from '../sheets/cell-type';
 import type { SheetKind } from '../sheets/sheets';
 import { splitDate } from '../sheets/time-cells';
 import { namesAThirdParty } from '../sheets/trade-words';
-import { clocksIn, emailsIn, phonesIn } from './facts';
+import { clocksIn, contactsIn, emailsIn, hasName, phonesIn } from './facts';
 import { marksADay } from './kinds/schedule-days';
 import type { Line } from './line';
 import { listed, quoted, titleOf } from './quoting';
@@ -44,6 +44,22 @@ function reviewEmptyFields(sheet: Worksheet): void {
     }
 }
 
+/** A typed line's notes are whatever was left of it, and that may be somebody else. */
+function reviewPeopleInNotes(sheet: Worksheet): void {
+  for (const { row, values } of sheet.kind === 'crew' && sheet.table.typed ? sheet.lines : []) {
+    const other = String(values.notes ?? '')
+      .split('\n')
+      .find((text) => hasName(text) && contactsIn(text)[0] && !namesAThirdParty(text));
+    if (other)
+      sheet.guess(
+        'people in notes',
+        `Row ${row + 1}: ${quoted(other)} is in ${values.personName}’s notes, and is not imported as a person.`,
+        [],
+        [{ row }],
+      );
+  }
+}
+
 /** People are matched by name, and a schedule with no times may well have two like breaks. */
 function reviewRepeats(sheet: Worksheet): void {
   const firsts = new Map<string, Line>();
@@ -82,6 +98,7 @@ function reviewDays(sheet: Worksheet): void {
 /** Looks at the records alone, so that it also catches the misreading of a layout that no reader knows. */
 export function checkResult(sheet: Worksheet): void {
   reviewEmptyFields(sheet);
+  reviewPeopleInNotes(sheet);
   reviewRepeats(sheet);
   reviewDays(sheet);
 }

@@ -86,6 +86,9 @@ function reviewUnheaded(sheet: Worksheet, { names }: KindRules): void {
     : [
         ...swapping(sheet, mapping.indexOf('firstName'), mapping.indexOf('lastName'), 'Swap first and last names'),
         ...[field, 'planned'].flatMap(others),
+        ...(sheet.kind === 'schedule' && !sheet.has('location') && sheet.has('notes')
+          ? [{ label: 'The notes are locations', mapping: mapping.with(mapping.indexOf('notes'), 'location') }]
+          : []),
         ...EASILY_MISTAKEN.flatMap((each) =>
           sheet.has(each)
             ? { label: `That is not ${titleOf(sheet, each)}`, mapping: mapping.with(mapping.indexOf(each), 'notes') }

@@ -11,7 +11,7 @@ import { marksADay } from './kinds/schedule-days';
 import { headsPrivate, isPrivate } from './private-details';
 import { type Corrections, type Mapping, questionsIn } from './reading';
 import { isTelling, most, samplesBelow, saysSomething } from './samples';
-import { headsAnAside, headsPeople, takesRemarks } from './spare-notes';
+import { headsAnAside, headsNotes, headsPeople, takesRemarks } from './spare-notes';
 import type { Worksheet } from './worksheet';
 
 /** A column that is not imported, though it holds what should not be lost unasked. */
@@ -211,7 +211,9 @@ function mayKeep(sheet: Worksheet, { index, worth, field = '' }: UnreadColumn): 
   if (kind === 'crew' && lines.some(({ cells }) => suggestsAChild(cells[index] ?? ''))) return false;
   return (
     worth !== 'amounts' ||
-    (kind === 'budget' && sheet.has('planned', 'rate') && headsSpending(heading) && !headsBalance(heading))
+    (kind === 'budget' &&
+      sheet.has('planned', 'rate') &&
+      (headsNotes(heading) || (headsSpending(heading) && !headsBalance(heading))))
   );
 }
 

@@ -29,7 +29,7 @@ export const blockType = choice([
   [
     'setup',
     'Setup',
-    'prep, rig, derig, rigging, loadin, loadout, wrapout, getin, strike, packdown, lighting, rehearsal, rehearsals, blocking, aufbau, installation, montaje',
+    'prep, rig, derig, rigging, loadin, loadout, wrapout, getin, strike, reset, packdown, lighting, rehearsal, rehearsals, blocking, aufbau, installation, montaje',
     /setup|^p?relight/,
   ],
   ['crew_call', 'Crew call', 'crewarrival, crewarrive, crewarrives', /^((general)?crew|unit|general)?call(time)?$/],
@@ -37,13 +37,13 @@ export const blockType = choice([
   [
     'lunch',
     'Lunch',
-    'meal, mealbreak, hotmeal, crewmeal, secondmeal, crewdinner, dinnerbreak, supperbreak, mittag, mittagessen, mittagspause, dejeuner, almuerzo, comida',
-    /^(crew|late|early|packed|working|networking)?lunch/,
+    'meal, mealbreak, secondmeal, crewdinner, dinnerbreak, supperbreak, mittag, mittagessen, mittagspause, dejeuner, almuerzo, comida',
+    /^((crew|late|early|packed|working|networking)?lunch|(hot|crew)meal)/,
   ],
   [
     'travel',
     'Travel',
-    'move, umzug, motivwechsel, deplacement, traslado',
+    'move, moveinside, moveoutside, umzug, motivwechsel, deplacement, traslado',
     /^((travel|drive)(to.*|time|back(to.*)?|home)?|moveto.+|(co|company|unit|location)move.*)$/,
   ],
   [
@@ -59,7 +59,7 @@ const LEADING_TYPE =
 /** It is not filmed, and must not count as a meal. */
 const isPause = oneOf('break, short break, tea break, coffee break, comfort break, morning tea, smoko');
 export const opensWithRigging = opensWith(
-  'load in, load out, bump in, bump out, strike and, rig and, derig, de rig, pack down, pack up',
+  'load in, load out, bump in, bump out, strike and, rig and, derig, de rig, pack down, pack up, crew breakfast, load van, offload cards, move and relight',
 );
 // A word such as "Lunchbox" is not a meal.
 const NO_MEAL = /^lunch(?!time|break|eon)\p{L}/iu;

@@ -106,7 +106,13 @@ function leaveOutProse(sheet: Worksheet, keepsHeads: boolean): void {
   const heads = new Set(
     sheet.lines.filter((line, at) => keepsHeads && !DASH.test(sheet.text(line, 'name')) && isCost(sheet.lines[at + 1])),
   );
-  if (sheet.table.typed) sheet.leaveOut((line) => !isCost(line) && !heads.has(line) && 'it has no amount');
+  // With no headings, "Client: …" above the first cost is part of the letterhead.
+  const first = sheet.lines.find(isCost)?.row ?? 0;
+  const isProse = (line: Line): boolean =>
+    sheet.table.typed
+      ? !heads.has(line)
+      : sheet.headerRow < 0 && line.row < first && sheet.text(line, 'name').includes(': ');
+  sheet.leaveOut((line) => !isCost(line) && isProse(line) && 'it has no amount');
 }
 
 /** Tax and totals are often merged across the first columns, or set in a narrower table of their own. */
@@ -122,6 +128,14 @@ function alignAmounts({ table, lines, mapping }: Worksheet): void {
     if (isAstray && !more && !isFigure(name) && isFigure(amount))
       line.cells = mapping.map((_, index) => (index === names ? name : index === amounts ? amount : ''));
   }
+}
+
+/** An estimate may set its totals one column to the right of its items, with no heading to say so. */
+function alignTotals({ lines, mapping, headings }: Worksheet): void {
+  const at = mapping.indexOf('planned');
+  const totals = at < 0 || mapping[at + 1] || headings[at + 1] ? [] : lines.filter(({ cells }) => cells[at + 1]);
+  if (totals.some(({ cells }) => cells[at] || !isFigure(cells[at + 1] ?? ''))) return;
+  for (const line of totals) line.cells = line.cells.toSpliced(at, 2, line.cells[at + 1] ?? '', '');
 }
 
 function worthOf({ cells, row }: LooseRow, place: string, { currency, lines, table }: Worksheet): string | false {
@@ -174,7 +188,10 @@ export const budget: KindRules = {
       table.rows[row + 1]?.some((cell) => NAMED_TOTAL.test(cell) && fold(cell).includes(fold(text))),
     ),
   review: reviewLines,
-  prepare: alignAmounts,
+  prepare(sheet) {
+    alignTotals(sheet);
+    alignAmounts(sheet);
+  },
   alsoReads: (sheet) => [...lineColumnsOf(sheet).keys()],
   isFirstSection: isIncome,
   worthOf,

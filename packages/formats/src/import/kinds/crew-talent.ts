@@ -12,7 +12,7 @@ import { CAST_NUMBER } from './crew-names';
 const ON_CAMERA =
   /(^|[/&,] ?| and )((main|principal|supporting) )?(cast|talents?|actors?|artiste?s|background|extras|models|performers|principals|on[ -]camera)($| ?[/&,]| and )/i;
 const appears = oneOf(
-  'talent, extra, background, actor, actress, artiste, model, presenter, host, emcee, mc, anchor, reporter, commentator, pundit, contributor, interviewee, participant, speaker, keynote, panelist, panellist, moderator, performer, dancer, singer, musician, band, narrator, darsteller, comedien, comedienne, mannequin, modele, modelo',
+  'talent, extra, background, actor, actress, artiste, model, presenter, host, emcee, mc, anchor, reporter, commentator, pundit, contributor, interviewee, participant, speaker, keynote, panelist, panellist, moderator, performer, dancer, singer, musician, band, narrator, acting, starring, appearing, darsteller, comedien, comedienne, mannequin, modele, modelo',
 );
 const alwaysAppears = oneOf('talent, cast, actor, actress, extra, model');
 const saysOnCamera = mentions('on camera, on screen, on air, day player, supporting artist');

@@ -21,7 +21,7 @@ function splitContact({ values }: Line): void {
   const { texts, notes, details } = entryIn(text);
   if (texts[0])
     Object.assign(values, {
-      onSiteContactName: [...texts, notes, details.email].filter(Boolean).join(', '),
+      onSiteContactName: [...texts, notes, details.email].filter(Boolean).join(', ').replace(', . ', '. '),
       onSiteContactPhone: details.phone,
     });
 }

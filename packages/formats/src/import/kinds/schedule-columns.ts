@@ -40,7 +40,13 @@ function findTitles(mapping: Mapping, headings: string[], lines: readonly Line[]
     (heading, index) =>
       isFree(index) && candidatesFor(heading, index, 'schedule').some(({ column }) => column.field === 'sceneLabel'),
   );
-  const notes = headed < 0 && isPlace && !mapping[set - 1] && isFree(set - 1) ? set - 1 : headed;
+  // Lunch has a title, but no set.
+  const fillsGaps = (index: number): boolean =>
+    lines.some(({ cells }) => cells[index] && !cells[set]) && lines.every(({ cells }) => cells[index] || !cells[set]);
+  const unheaded = mapping.findLastIndex(
+    (field, index) => isPlace && !field && (index === set - 1 || fillsGaps(index)) && isFree(index),
+  );
+  const notes = headed < 0 ? unheaded : headed;
   const areShort = lines.every(({ cells }) => (cells[notes] ?? '').length <= MAX_TITLE_LENGTH);
   if (notes < 0 || !areShort || (set >= 0 && !isPlace)) return mapping;
   const other = headings.findIndex((heading, index) => !mapping[index] && headsNotes(heading));

@@ -165,18 +165,15 @@ export function settleWraps(sheet: Worksheet): void {
   sheet.lines = sheet.lines.flatMap((line) => {
     const { type, plannedStart, plannedMinutes, day } = line.values;
     if (type !== 'wrap') return line;
-    const cause = `It sets the day’s wrap to ${plannedStart}, and its ${plannedMinutes} minutes are left out.`;
-    if (
-      !plannedStart ||
-      !plannedMinutes ||
-      sheet.ofOtherDays.has(line) ||
-      sheet.assumeAt(line, undefined, 'long wrap', cause, 'Wrap at its end')
-    ) {
-      line.values.plannedMinutes = undefined;
+    line.values.plannedMinutes = undefined;
+    if (!plannedStart || !plannedMinutes || sheet.ofOtherDays.has(line)) return line;
+    const end = clockAt(minuteOfDay(String(plannedStart)) + Number(plannedMinutes));
+    const cause = `It sets the day’s wrap to ${plannedStart}. Its end, ${end}, is kept in Notes.`;
+    if (sheet.assumeAt(line, undefined, 'long wrap', cause, 'Wrap at its end')) {
+      line.values.notes = [`Until ${end}`, line.values.notes ?? []].flat().join('\n');
       return line;
     }
-    line.values.type = 'setup';
-    const end = clockAt(minuteOfDay(String(plannedStart)) + Number(plannedMinutes));
+    Object.assign(line.values, { type: 'setup', plannedMinutes });
     return [line, { ...line, cells: [], values: { type, sceneLabel: 'Wrap', plannedStart: end, day } }];
   });
 }

@@ -35,7 +35,7 @@ export const crew = columnsOf(BookingFields.shape, translations.CREW, {
   department: [
     'Department',
     text,
-    'dept, departments, team, section, group, category, organization department',
+    'dept, departments, team, business unit, division, section, group, category, organization department',
     { keywords: ['department', 'dept'] },
   ],
   email: [
