@@ -87,6 +87,11 @@ test('a file with many dates fills a project’s days', async ({ site, planner }
   await desk.getByLabel('11/12/26').fill('2026-11-12');
   await acceptImport(desk);
   await expectLines(desk, 'Schedule', 'Start', 'Title').toEqual(['09:00 Barn']);
+  await expect(desk.getByText('Saved', { exact: true })).toBeVisible();
+  await tap(desk, /^Undo/);
+  await expectLines(desk, 'Schedule', 'Start', 'Title').toEqual(['09:00 Barn', '10:00 Pier']);
+  await tap(desk, /^Redo/);
+  await expectLines(desk, 'Schedule', 'Start', 'Title').toEqual(['09:00 Barn']);
   await desk.goto(`/plan/projects/${projectId}/scenes`);
   await expectLines(desk, 'Scenes', 'Set', 'Status').toEqual(['Barn Day 1', 'Pier Day 2', 'Lane Day 3']);
   const added = () => site.database.db.collection('shoots').findOne({ date: '2026-11-12' });

@@ -155,3 +155,9 @@ test('strips may be printed on two lines each, with labels in place of headings'
     },
   ]);
 });
+
+test('a start that is not settled is listed', () => {
+  expect(read('schedule', 'Start,Minutes,Title\n15:00,60,Dive\nTBC,30,Music').guesses).toEqual([
+    'Row 3: “TBC” is no time, so it follows on at 16:00.',
+  ]);
+});

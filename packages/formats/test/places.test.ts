@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { read } from './reading';
+import { bytesOf, read, readAny } from './reading';
 
 test.each(['Suburb', 'Barrio'])('%s is part of an address', (heading) => {
   const file = `Location,Street address,${heading},State,Postcode\nMill,17 Weir Rd,Glen Ash,VIC,3150`;
@@ -51,4 +51,17 @@ test('the sun’s times after an address are no part of it', () => {
   const file =
     'Location: The Mill, 1 Weir Rd · Sunrise 7:01a / Sunset 6:58p\n\nTime\tActivity\n9:00\tDance\n10:00\tStills';
   expect(read('locations', file).rows).toEqual([{ name: 'The Mill', address: '1 Weir Rd' }]);
+});
+
+test('locations go by the numbers in their table, and not by their order', async () => {
+  const file =
+    '#,Location,Address\n,Unit base,9 Park Rd\n1,Old Mill,1 Weir Rd\n\nTime,Title,Location\n08:00,Barn,1\n09:00,Pier,Loc 1';
+  expect((await readAny('schedule', bytesOf(file))).column('location')).toEqual(['Old Mill', 'Old Mill']);
+});
+
+test('a schedule may stand beside the crew, below a location’s address', async () => {
+  const file = bytesOf(`LOCATION,,PARKING\nRise Bakery,,Lot behind\n"410 Elm St, Decatur"\n
+ROLE,NAME,CALL,,TIME,SCHEDULE\nDirector,Ida Moss,07:30,,07:30,Load in\nGaffer,Bo Tran,07:00,,09:00,Interview`);
+  expect((await readAny('schedule', file)).column('sceneLabel')).toEqual(['Load in', 'Interview']);
+  expect((await readAny('locations', file)).column('address')).toEqual(['410 Elm St, Decatur']);
 });

@@ -113,3 +113,15 @@ test('with no headings, letters label the sections, whose totals stand in a colu
   expect(reading.column('name')).toEqual(['Fees', 'Fees', 'Crew', 'Crew']);
   expect(reading.column('planned')).toEqual([20_000, 10_000, 5000, 4000]);
 });
+
+test('the amounts are still asked for once the categories are chosen', () => {
+  const rows = ['Drone,Crew,650,715', 'Assistant,Crew,350,385', 'Motel,Travel,560,616', 'Fuel,Travel,140,154'];
+  const reading = read('budget', ['What,Type,Before GST,After GST', ...rows].join('\n')).answer('Use Type');
+  expect(reading.answer('Use Before GST').column('planned')).toEqual([65_000, 35_000, 56_000, 14_000]);
+  expect(reading.answer('Import the names alone').asked).toEqual([]);
+});
+
+test('an item may have a colon and a figure of its own', () => {
+  const { rows } = read('budget', 'Pre-light - $1,200\nUsage: 2 years, Canada - $5,500');
+  expect(rows[1]).toMatchObject({ name: 'Usage: 2 years, Canada', planned: 550_000 });
+});

@@ -42,10 +42,13 @@ test('a cast list names the numbers that a schedule gave, in a day or in the pro
   await load('crew', '#,Character,Actor\n12,Maud,Ida Moss\n7,Pip,Bo Tran');
   expect(shoot.person('Ida Moss').blockIds).toEqual([shoot.block('Dock').id]);
   const sheet = castSheet({ workspace: rehearsal.workspace, project: shoot.project, today: '2027-03-01' });
-  const [table] = await openFile(bytesOf('#,Character,Actor\n2,Len,Al Roy\n12,MAUD,Ida Moss'), 'crew');
+  const [table] = await openFile(
+    bytesOf('Character,Actor\n2. Len,Al Roy\n12. MAUD,Ida Moss\n3rd Guard,Jo Penn'),
+    'crew',
+  );
   const actions = stepsToImport(sheet, readInto(sheet, table), { newId });
   rehearsal.act('batch', { actions }, { scope: projectScope(shoot.project.details.id) });
-  expect(cast()).toEqual(['1 1', '2 Len', '3 3', '7 Pip', '12 Maud']);
+  expect(cast()).toEqual(['1 1', '2 Len', '3 3', '7 Pip', '12 Maud', '13 3rd Guard']);
 });
 
 test('a key above the strips names the cast, and a second import changes nothing', async () => {
@@ -56,16 +59,19 @@ test('a key above the strips names the cast, and a second import changes nothing
   expect((await load('schedule', file)).steps()).toEqual([]);
 });
 
-test('a call sheet’s advance schedule and its footer stay out of the day', async () => {
-  const { load, days, cast } = newProject();
-  await load(
-    'crew',
-    `Scene,Set,Pages,Cast\n4,Dock,1,3\n5,Shed,1,3\n,No smoking near the barn.\n\nCharacter,Actor,Call\n3. Maud,Ida Moss,07:00\n
-ADVANCE SCHEDULE - Tuesday 9 March\nScene,Set,Pages,Cast\n9,Pier,1,3`,
-  );
-  expect(days()).toEqual([['2027-03-08', '08:00 Dock', '08:30 Shed', '18:00 Wrap']]);
-  expect(cast()).toEqual(['3 Maud']);
-});
+test.each(['ADVANCE SCHEDULE - Tuesday 9 March', 'NEXT DAY', 'DAY 2 - Tuesday 9 March - ADVANCE'])(
+  'a call sheet’s footer, and its scenes under %s, stay out of the day',
+  async (title) => {
+    const { load, days, cast } = newProject();
+    await load(
+      'crew',
+      `Scene,Set,Pages,Cast\n4,Dock,1,3\n5,Shed,1,3\n,No smoking near the barn.\n\nCharacter,Actor,Call\n3. Maud,Ida Moss,07:00\n
+${title}\nScene,Set,Pages,Cast\n9,Pier,1,3`,
+    );
+    expect(days()).toEqual([['2027-03-08', '08:00 Dock', '08:30 Shed', '18:00 Wrap']]);
+    expect(cast()).toEqual(['3 Maud']);
+  },
+);
 
 test('each day takes the hours in its heading', async () => {
   const { load, days } = newProject();
@@ -98,6 +104,7 @@ test.each([
   ['17:30,60,Toasts', '18:00 Wrap'],
   ['19:00,45,Toasts', '19:45 Wrap'],
   ['23:30,90,Party', '01:00 Wrap'],
+  ['17:00,300,Reception\n18:30,15,Cake', '22:00 Wrap'],
 ])('with no wrap in the file, %s leaves %s', async (row, wrap) => {
   const { load, days } = newProject();
   await load('schedule', `Start,Minutes,Title\n15:00,30,Vows\n${row}`);
@@ -155,4 +162,42 @@ test('a sheet for each day is reviewed once, and a corrected column holds for al
   const second = rehearsal.open(orderedDays(shoot.project)[1].id);
   expect(plan.questions.map(({ severity }) => severity)).toEqual(['note']);
   expect([second.block('Wide of Barn').cast, second.day.locations.all()[0].name]).toEqual([['Maud'], 'Barn']);
+});
+
+const answerIn = (plan, wanted) =>
+  plan.questions[0].review.guesses.flatMap(({ answers }) => answers).find(({ label }) => label === wanted);
+
+test('numbers with no key are read as the project’s, for review', async () => {
+  const [trial, { load, shoot }] = [newProject(), newProject()];
+  for (const each of [trial.load, load]) await each('schedule', 'Scene,Set,Pages,Cast\n4,Dock,1,Ruth');
+  const plan = await trial.load('schedule', STRIPS);
+  expect(plan.questions[0].message).toContain('Cast numbers are read as the project’s: 1 is Ruth.');
+  await load('schedule', STRIPS, answerIn(plan, 'Leave the cast out'));
+  expect([shoot.block('Dock').cast, shoot.block('Shed').cast]).toEqual([['Ruth'], undefined]);
+});
+
+test('a character that was renamed since the first import can keep its scenes', async () => {
+  const file = `Cast: 1. Maud,2. Pip,3. Old Len,12. Clerk\n\n${STRIPS}`;
+  async function renamed() {
+    const project = newProject();
+    await project.load('schedule', file);
+    const { characters, details } = project.shoot.project;
+    const [{ id }] = characters.where('number', 3);
+    project.rehearsal.act('character.edit', { id, set: { name: 'Leonard' } }, { scope: projectScope(details.id) });
+    return project;
+  }
+  const answer = answerIn(await (await renamed()).load('schedule', file), 'They are the same');
+  expect((await (await renamed()).load('schedule', file, answer)).steps()).toEqual([]);
+});
+
+test('of two devices that fill the same new day, the later one is refused', async () => {
+  const { load, shoot, rehearsal } = newProject();
+  const plan = await load('schedule', 'Date,Start,Title\n2027-03-08,09:00,Dive\n2027-03-09,09:00,Lab', {
+    allDays: true,
+  });
+  const { type, args } = plan.steps().find((each) => each.type === 'project.addDays');
+  const again = { ...args, days: args.days.map((day) => ({ ...day, id: newId() })) };
+  expect(() => rehearsal.act(type, again, { scope: projectScope(shoot.project.details.id) })).toThrow(
+    'has been given a day',
+  );
 });

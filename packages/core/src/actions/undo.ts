@@ -100,7 +100,10 @@ export function undoAction(context: ActionContext, actionId: string): void {
     context.run(trace.undoWith);
     return;
   }
-  const changes = trace.changes.filter((change) => ownFields(change).length > 0);
+  // A record that the action both added and removed leaves nothing to take back.
+  const changes = trace.changes.filter(
+    (change) => ownFields(change).length > 0 && (change.before || !change.after.removed),
+  );
   if (changes.some((change) => isForgotten(context, change))) return;
   // A shoot's own record comes back first and goes last, since its other records are reached through it.
   const rank = (change: FieldChange): number =>

@@ -48,6 +48,13 @@ export function scenesWith(project: Project, characterId: string): Scene[] {
 /** A schedule gave its number, and nothing has named it yet. */
 export const isUnnamedCharacter = ({ name, number }: Character): boolean => Number(name) === number;
 
+/** The name that each cast number stands for, where it has one. */
+export function castByNumber(project: Project): Map<number, string> {
+  return new Map(
+    project.characters.all().flatMap((each) => (isUnnamedCharacter(each) ? [] : [[each.number, each.name]])),
+  );
+}
+
 export function nextCastNumber(project: Project): number {
   return project.characters.all().reduce((last, { number }) => Math.max(last, number), 0) + 1;
 }

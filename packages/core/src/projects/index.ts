@@ -1,5 +1,6 @@
 export { castStatuses } from './cast-statuses';
 export {
+  castByNumber,
   charactersIn,
   charactersNamed,
   isUnnamedCharacter,

@@ -10,9 +10,8 @@ import {
   step,
 } from '@shootday/core';
 import type { Table } from '../files/table';
-import { digitsOf } from '../sheets/words';
 import { keyInRow, keyOnSheet, type Numbered } from './cast-key';
-import { clocksIn } from './facts';
+import { numberOfRow } from './facts';
 import type { Part } from './find-parts';
 import { readTable } from './read-table';
 
@@ -20,14 +19,10 @@ const MAX_CAST = 1000;
 
 /** A cast list opens each row with its number. */
 function keyInList(table: Table): Numbered[] {
-  const numberAt = (row = -1): string => {
-    const [first = ''] = (table.rows[row]?.find(Boolean) ?? '').split(' ');
-    return clocksIn(first)[0] || digitsOf(first).length > 3 ? '' : digitsOf(first);
-  };
-  if (table.rows.length > MAX_CAST || !table.rows.some((_, row) => numberAt(row))) return [];
+  if (table.rows.length > MAX_CAST || !table.rows.some((cells) => numberOfRow(cells))) return [];
   const { rows, sources } = readTable(table, 'crew');
   return rows.flatMap(({ role, isTalent }, index): Numbered[] => {
-    const number = Number(numberAt(sources[index]));
+    const number = numberOfRow(table.rows[sources[index] ?? -1]);
     return isTalent && role && number ? [[String(number), String(role)]] : [];
   });
 }

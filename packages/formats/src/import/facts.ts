@@ -3,7 +3,7 @@ import type { SheetKind } from '../sheets/sheets';
 import { ADDRESS, PHONE_NUMBER } from '../sheets/text-cells';
 import { splitDate, timesAmong } from '../sheets/time-cells';
 import { CREW_ROLE, STREET } from '../sheets/trade-words';
-import { currencySignIn, hasDigit, isWholeNumber, startsInLowerCase, wordsOf } from '../sheets/words';
+import { currencySignIn, digitsOf, hasDigit, isWholeNumber, oneOf, startsInLowerCase, wordsOf } from '../sheets/words';
 import { BARE_NAME } from '../typed/crew-line';
 
 const PHONE_NUMBERS = new RegExp(PHONE_NUMBER, 'g');
@@ -29,6 +29,7 @@ export const isName = (text: string): boolean => text.length < 60 && BARE_NAME.t
 export function hasName(text: string): boolean {
   return text
     .slice(0, MAX_LENGTH)
+    .replaceAll('\n', ' / ')
     .split(' ')
     .some((word, at, words) => isName(`${word} ${words[at + 1] ?? ''}`));
 }
@@ -50,3 +51,13 @@ export const listsNames = (text: string): boolean =>
   text
     .split(/ ?[,;&/+(\n] ?| and /)
     .some((name) => isName(name) || (!hasDigit(name) && wordsOf(name).length === 1 && !startsInLowerCase(name)));
+
+const endsARowNumber = oneOf('., ), :, k, k.');
+
+/** The number that a row of a list opens with: "4", "#4" or "4. Ruth", and not "2nd Guard" or "4 Weir Rd". */
+export function numberOfRow(cells: readonly string[] = []): number | undefined {
+  const [first = '', more] = (cells.find(Boolean) ?? '').replace('#', '').split(' ');
+  const digits = digitsOf(first);
+  const isNumber = first.startsWith(digits) && (first === digits ? !more : endsARowNumber(first.slice(digits.length)));
+  return (isNumber && digits.length < 4 && Number(digits)) || undefined;
+}

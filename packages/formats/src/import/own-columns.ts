@@ -5,7 +5,8 @@ import { BLANK, Doubt } from '../sheets/cell-type';
 import { type Column, cellReader, describeDoubt } from '../sheets/column';
 import { spelling, spellingsOf } from '../sheets/headings';
 import { SHEETS } from '../sheets/sheets';
-import { isWholeNumber, oneOf, wordsOf } from '../sheets/words';
+import { oneOf } from '../sheets/words';
+import { numberOfRow } from './facts';
 import { readTable } from './read-table';
 import type { Guess, ReadOptions } from './reading';
 import { type Corrections, cellKey, foldGuesses, type Problem, type Reading } from './reading';
@@ -62,16 +63,13 @@ function withOwnColumns(sheet: PlanSheet, table: Table, reading: Reading, { cell
   return { ...reading, rows, problems };
 }
 
-/** "4", "4." or "#4", before the first column that is read. */
 function withCastNumbers(taken: ReadonlyMap<number, string>, table: Table, reading: Reading): Reading {
   const guesses: Guess[] = [];
   const holders = new Map(taken);
   const rows = reading.rows.map((row, index) => {
     const source = reading.sources[index] ?? -1;
-    const cells = table.rows[source]?.slice(0, reading.mapping.findIndex(Boolean)) ?? [];
-    const [text = '', more] = wordsOf(cells.join(' '));
-    const [castNumber, name] = [Number(text), String(row.role ?? row.personName)];
-    if (!isWholeNumber(text) || text.length > 3 || castNumber === 0 || more) return row;
+    const [castNumber, name] = [numberOfRow(table.rows[source]), String(row.role ?? row.personName)];
+    if (!castNumber) return row;
     const holder = holders.get(castNumber) ?? name;
     holders.set(castNumber, holder);
     if (fold(holder) !== fold(name))
@@ -88,9 +86,11 @@ function withCastNumbers(taken: ReadonlyMap<number, string>, table: Table, readi
 
 /** As `readTable`, with the columns that only this sheet has. */
 export function readInto(sheet: PlanSheet, table: Table, options: ReadOptions = {}): Reading {
+  const readsCastNumbers =
+    sheet.kind === 'crew' && Boolean(sheet.castNumbers ?? (options.projectCast && options.characters?.size));
   const isReadLater = (heading: string): boolean =>
     ownColumns(sheet).some((column) => isHeadedAs(column, heading)) ||
-    (Boolean(sheet.castNumbers) && headsCastNumbers(spelling(heading)));
+    (readsCastNumbers && headsCastNumbers(spelling(heading)));
   const { kind, currency, date, check } = sheet;
   const reading = readTable(table, kind, { ...options, currency, date, check, isReadLater });
   return withOwnColumns(

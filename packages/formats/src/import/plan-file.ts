@@ -1,4 +1,5 @@
 import {
+  castByNumber,
   clockIn,
   type Day,
   formatDate,
@@ -67,18 +68,19 @@ export interface FilePlan {
 const ORDER: SheetKind[] = ['locations', 'script', 'schedule', 'crew', 'shots', 'budget'];
 const CAST_KINDS: SheetKind[] = ['script', 'schedule', 'crew'];
 
-/** A file that gives no wrap, and has a block that starts after the day's, moves the wrap to that block's end. */
-function withWrapAfter({ day }: PlanSheet, reading: Reading): Reading {
-  const timed = reading.rows.filter(({ plannedStart }) => plannedStart);
-  if (!day || !timed[0] || reading.rows.some(({ type }) => type === 'wrap')) return reading;
+/** A file that gives no wrap, and has a block that starts after the day's, moves the wrap to where its blocks end. */
+function laterWrap({ day, rows }: PlanSheet, plan: RowImport[]): RowImport | undefined {
+  const blocks = plan.map(({ known, values }) => ({ ...known, ...values }));
+  const known = rows.find(({ type }) => type === 'wrap');
+  if (!day || !known || blocks.some(({ type }) => type === 'wrap')) return undefined;
   const startOf = startReader(day);
-  const blocks = timed.map(({ plannedStart, plannedMinutes = USUAL_BLOCK_MINUTES }) => {
-    const start = startOf(String(plannedStart), false);
-    return { start, end: minutesLater(start, Number(plannedMinutes)) };
+  const times = blocks.flatMap(({ plannedStart, plannedMinutes = USUAL_BLOCK_MINUTES }) => {
+    const start = plannedStart && startOf(String(plannedStart), false);
+    return start ? { start, end: minutesLater(start, Number(plannedMinutes)) } : [];
   });
-  const last = sortBy(blocks, 'end').findLast(({ start }) => start >= day.shoot.wrapTime);
-  if (!last) return reading;
-  return { ...reading, rows: [...reading.rows, { type: 'wrap', plannedStart: clockIn(last.end, day.shoot.timeZone) }] };
+  const last = times.some(({ start }) => start >= day.shoot.wrapTime) && sortBy(times, 'end').at(-1);
+  if (!last) return undefined;
+  return { id: known.id, known, values: { plannedStart: clockIn(last.end, day.shoot.timeZone) }, outcome: 'update' };
 }
 
 /** What importing a file's parts would do, all as one action. */
@@ -94,7 +96,8 @@ export function planFile(
   const outcomes = new Map<unknown, RowImport['outcome']>();
   const [imports, days]: [SheetImport[], FilePlan['days']] = [[], []];
   const [written, unwritten]: [Step[], (SheetImport & Decisions)[]] = [[], []];
-  const numbered = numberedIn(parts, tables);
+  const numbered = { ...numberedIn(parts, tables), projectCast: project && castByNumber(project) };
+  const notes: FileQuestion[] = [];
   const takesCast = parts.some((part, index) => CAST_KINDS.includes(part.kind) && isPartTaken(part, index, choices));
   if (project && numbered.characters && takesCast) written.push(...numberingSteps(project, numbered.characters, newId));
 
@@ -110,8 +113,14 @@ export function planFile(
     return daySheet(kind, daysAfter(steps())(opened.day.shoot.id) ?? opened.day, workspace);
   }
   function add(title: string, sheet: PlanSheet, reading: Reading, isNewDay = false): void {
-    const plan = planImport(sheet, withWrapAfter(sheet, reading), newId, choices);
+    const plan = planImport(sheet, reading, newId, choices);
     for (const [index, { outcome }] of plan.entries()) outcomes.set(reading.rows[index], outcome);
+    const wrap = laterWrap(sheet, plan);
+    if (wrap) {
+      plan.push(wrap);
+      const message = `${title}: Wrap moves to ${wrap.values.plannedStart}, where the file’s blocks end.`;
+      notes.push({ severity: 'note', message, answers: [] });
+    }
     const planned = { title, sheet, plan, missing: missingRows(sheet, plan) };
     // A new day opens with the project's usual blocks, which give way to the file's own times.
     const replacesAll = isNewDay && reading.rows[0]?.plannedStart;
@@ -170,5 +179,5 @@ export function planFile(
     { tables, parts, readings, undecided, mayFillDays: Boolean(project && opened.day) },
     choices,
   );
-  return { readings, questions, outcomeOf, imports, days, steps };
+  return { readings, questions: [...questions, ...notes], outcomeOf, imports, days, steps };
 }

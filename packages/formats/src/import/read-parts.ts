@@ -2,10 +2,20 @@ import { fold, groupBy } from '@shootday/core';
 import type { Table } from '../files/table';
 import type { SheetRow } from '../sheets/column';
 import { castKeyOf } from './cast-numbers';
+import { numberOfRow } from './facts';
 import type { Part } from './find-parts';
+import { numberOfPlace } from './kinds/schedule-places';
 import { summaryRows } from './kinds/top-sheet';
 import { readTable } from './read-table';
 import type { Reading, ReadOptions } from './reading';
+
+/** They count from 1, unless the table numbers them itself. */
+function placesIn(table: Table): ReadOptions['places'] {
+  const { rows, sources } = readTable(table, 'locations');
+  const numbers = sources.map((row) => numberOfPlace(table.rows[row]?.find(Boolean)) ?? numberOfRow(table.rows[row]));
+  const areNumbered = numbers.some(Boolean);
+  return rows.map(({ name }, at) => ({ name: String(name ?? ''), number: areNumbered ? numbers[at] : at + 1 }));
+}
 
 /** A call sheet numbers its characters and its locations, and its scenes give only the numbers. */
 export function numberedIn(
@@ -17,7 +27,7 @@ export function numberedIn(
     : undefined;
   return {
     characters: castKeyOf(parts, tables),
-    places: listed && readTable(listed.table, 'locations').rows.map(({ name }) => String(name ?? '')),
+    places: listed && placesIn(listed.table),
   };
 }
 

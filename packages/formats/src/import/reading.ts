@@ -37,12 +37,14 @@ export interface ReadOptions extends Corrections {
   loose?: readonly LooseRow[];
   /** The character that each cast number stands for. */
   characters?: ReadonlyMap<string, string>;
+  /** The same, in the project that the file goes into. */
+  projectCast?: ReadonlyMap<number, string>;
   /** The rows of the file's earlier tables of this kind, which a budget's last total counts too. */
   earlier?: readonly SheetRow[];
   /** Reads every day of a schedule, and does not ask which. */
   allDays?: boolean;
-  /** The file's locations in order, for a schedule that gives only their numbers. */
-  places?: readonly string[];
+  /** The file's locations, for a schedule that gives only their numbers. */
+  places?: readonly { name: string; number?: number }[];
   /** Whether the caller reads the column with this heading itself. */
   isReadLater?(heading: string): boolean;
   /** The default is US dollars. */

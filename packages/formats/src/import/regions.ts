@@ -5,7 +5,7 @@ import type { SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
 import { isParticular, namesAThirdParty } from '../sheets/trade-words';
 import { hasDigit, mentions } from '../sheets/words';
-import { clocksIn, contactsIn, isName } from './facts';
+import { clocksIn, contactsIn, hasStreet, isName } from './facts';
 import { couldHold } from './guess-columns';
 import { headsFigures, isLabelledRow, isTwoTier, opensWithHeadings } from './header';
 import { kindOfTitle } from './list-heads';
@@ -119,7 +119,8 @@ function differInShape(block: string[][], above: string[][]): boolean {
 function startOf(rows: string[][], headerAt: number): number {
   if (KINDS.some((kind) => isTwoTier(rows[headerAt - 1] ?? [], rows[headerAt] ?? [], kind))) return headerAt - 1;
   const above = headerAt - (rows[headerAt - 1]?.some(Boolean) ? 1 : 2);
-  return textsOf(rows[above]).length === 1 ? above : headerAt;
+  const [title, more] = textsOf(rows[above]);
+  return title && !more && !hasStreet(title) ? above : headerAt;
 }
 
 function halves(region: Region, column: number, bottom: number): [Region, Region] {
@@ -183,7 +184,11 @@ function atGutter(
     const kinds = leftAt < 0 || rightAt < 0 ? [] : sides.flatMap((side) => kindOf(table, side, asked) ?? []);
     const repeatsAField = (kind: SheetKind): boolean =>
       headingCount(header, kind) < headingCount(left, kind) + headingCount(right, kind);
-    if (kinds.length === 2 && (leftAt !== rightAt || kinds.some(repeatsAField))) return sides;
+    if (
+      kinds.length === 2 &&
+      (leftAt !== rightAt || (kinds[0] === 'crew' && kinds[1] === 'schedule') || kinds.some(repeatsAField))
+    )
+      return sides;
   }
   return undefined;
 }

@@ -6,8 +6,9 @@ import { candidatesFor, headingCount, holdsData, isHeaderOfAnyKind, KINDS } from
 import type { SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
 import { CREW_ROLE } from '../sheets/trade-words';
-import { opensWith } from '../sheets/words';
-import { clocksIn, contactsIn, isName } from './facts';
+import { mentions, oneOf, opensWith, wordsOf } from '../sheets/words';
+import { DASH } from '../typed/lines';
+import { clocksIn, contactsIn, hasAmount, isName } from './facts';
 import { findHeaderRow, headingsAt, headsFigures, opensWithHeadings } from './header';
 import { KIND_RULES } from './kind-rules';
 import { kindOfTitle } from './list-heads';
@@ -34,9 +35,19 @@ export function fitOf({ rows }: Table, { top, bottom, left, right }: Region, kin
   });
 }
 
+const MAX_TITLE_WORDS = 9;
+const looksAhead = mentions('advance, next, tomorrow');
 const namesNextDay = opensWith('advance schedule, advanced schedule, advance shooting schedule');
+const meansNextDay = oneOf('advance, next day, next shoot day, tomorrow, tomorrow s schedule, tomorrow s scenes');
+
 /** A call sheet ends with the next day's scenes, often with no headings of their own. */
-export const opensNextDay = (cells: readonly string[] = []): boolean => namesNextDay(cells.find(Boolean) ?? '');
+export function opensNextDay(cells: readonly string[] = []): boolean {
+  const title = cells.find(Boolean) ?? '';
+  if (!looksAhead(title)) return false;
+  const isTitle = wordsOf(title).length <= MAX_TITLE_WORDS && !cells.some((cell) => isFigure(cell) || hasAmount(cell));
+  const parts = isTitle ? title.replace(':', ' - ').split(DASH) : [];
+  return namesNextDay(title) || parts.some((part) => meansNextDay(wordsOf(part).join(' ')));
+}
 
 /** Each row but a remark has a time and what happens then. With no title that says so, it takes several, and no names. */
 export function isTimeline([first = [], ...rows]: string[][]): boolean {

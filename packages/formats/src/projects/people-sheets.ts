@@ -1,11 +1,11 @@
 import {
   asPerson,
   ContactFields,
+  castByNumber,
   charactersNamed,
   defined,
   fold,
   groupBy,
-  isUnnamedCharacter,
   nextCastNumber,
   type Person,
   PersonFields,
@@ -145,9 +145,7 @@ export function castSheet(source: ProjectSource): PlanSheet {
       ...SAME_PERSON_ROW.map((matcher) => ({ ...matcher, provided: (row: SheetRow) => !row.role })),
     ],
     respell: (row) => ({ ...row, role: charactersNamed(project, row.role?.toString())[0]?.name ?? row.role }),
-    castNumbers: new Map(
-      project.characters.all().flatMap((each) => (isUnnamedCharacter(each) ? [] : [[each.number, each.name]])),
-    ),
+    castNumbers: castByNumber(project),
     names: {
       personName: [
         ...new Set([

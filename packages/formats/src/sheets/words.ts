@@ -41,7 +41,7 @@ export function mentions(list: string): TextTest {
 }
 
 export const isDash: TextTest = (text) => /^[-–—.]+$/.test(text);
-const isToBeConfirmed = oneOf('tba, tbc, tbd, tbh, n/a, vacant, open, still looking, ?, ??, ???, ????');
+export const isToBeConfirmed = oneOf('tba, tbc, tbd, tbh, n/a, vacant, open, still looking, ?, ??, ???, ????');
 /** It stands where a value is not known yet. */
 export const isPlaceholder: TextTest = (text) => isToBeConfirmed(text) || isDash(text);
 export const isTickBox = oneOf('true, false');

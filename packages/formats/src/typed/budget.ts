@@ -6,7 +6,7 @@ import { isMostlyList, type TypedLine } from './lines';
 
 const MAX_ENTRY_WORDS = 8;
 const SHAPES = [
-  /^(?<name>.*(?:@| x | at ).*?)(?::| [-–—]| ?\.{2,}) (?<amount>\p{Sc} ?\d[\d.,]*)$/u,
+  /^(?<name>.*(?:@| x | at ).*?|[^\p{Sc}:]*: [^\p{Sc}]*\p{L})(?::| [-–—]| ?\.{2,}) (?<amount>\p{Sc} ?\d[\d.,]*)$/u,
   /^(?<amount>\p{Sc} ?\d[\d.,]*k?|\d[\d.,]* ?\p{Sc})(?: [-–—]|:| for)? (?<name>\p{L}.*)/u,
   // A hyphen that touches only the figure is its sign: "Discount -$200".
   new RegExp(

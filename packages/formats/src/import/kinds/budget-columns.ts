@@ -7,11 +7,11 @@ import { isName } from '../facts';
 import type { Line } from '../line';
 import { listed, quoteColumn } from '../quoting';
 import type { Mapping } from '../reading';
-import { readingFrom } from '../review-columns';
+import { offersFor, readingFrom } from '../review-columns';
 import { most } from '../samples';
 import { NAMED_TOTAL } from '../sift-rows';
 import { headsAnAside } from '../spare-notes';
-import { isYesOrNo } from '../unread-columns';
+import { isYesOrNo, passedOver, passingOver } from '../unread-columns';
 import type { Worksheet } from '../worksheet';
 import { lineColumnsOf } from './budget-lines';
 
@@ -130,4 +130,20 @@ export function findAmounts(mapping: Mapping, headings: string[], lines: readonl
     return mapping.with(chosen, undefined).with(chosen - 1, 'planned');
   const at = headings.findLastIndex((heading, index) => !mapping[index] && currencySignIn(heading));
   return at < 0 || mapping.includes('planned') || mapping.includes('rate') ? mapping : mapping.with(at, 'planned');
+}
+
+export function askForAmounts(sheet: Worksheet): void {
+  if (!sheet.has('name') || sheet.has('planned', 'rate', 'share') || sheet.mapping.length < 2) return;
+  const offers = offersFor(sheet, 'planned');
+  const columns = offers.map(({ mapping = [] }) => mapping.indexOf('planned'));
+  // Choosing the categories says nothing of the amounts.
+  if (sheet.options.mapping && columns.every((index) => sheet.isConfirmed(passedOver(index)))) return;
+  sheet.aboutFile('question', 'No column was found for “Planned”. Choose one.', [
+    ...offers,
+    {
+      label: 'Import the names alone',
+      mapping: sheet.mapping,
+      confirmed: passingOver([...sheet.unmatched, ...columns]),
+    },
+  ]);
 }

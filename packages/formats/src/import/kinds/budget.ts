@@ -9,12 +9,10 @@ import { hasAmount } from '../facts';
 import { assumeFromAbove, carryGroups } from '../fill-down';
 import type { Line, LooseRow } from '../line';
 import { quoted, quoteRows } from '../quoting';
-import { offersFor } from '../review-columns';
 import { figureColumns } from '../samples';
 import { NAMED_TOTAL, standsOut } from '../sift-rows';
-import { passingOver } from '../unread-columns';
 import type { KindRules, Worksheet } from '../worksheet';
-import { askAboutRivals, findAmounts, findNames, skipCodes } from './budget-columns';
+import { askAboutRivals, askForAmounts, findAmounts, findNames, skipCodes } from './budget-columns';
 import { describeLines, lineColumnsOf, reviewLines } from './budget-lines';
 import { addUpShares, findFactors, findShares, multiplyRates } from './budget-rates';
 import { groupBySection, isIncome, isSpending } from './budget-sections';
@@ -206,22 +204,7 @@ export const budget: KindRules = {
     (field !== 'name' || standsOut(text, field, sheet) || isIncome(text) || isSpending(text)),
   finish(sheet) {
     addUpShares(sheet);
-    if (
-      sheet.has('name') &&
-      !sheet.has('planned', 'rate', 'share') &&
-      sheet.mapping.length > 1 &&
-      !sheet.options.mapping
-    ) {
-      const answer = {
-        label: 'Import the names alone',
-        mapping: sheet.mapping,
-        confirmed: passingOver([...sheet.unmatched]),
-      };
-      sheet.aboutFile('question', 'No column was found for “Planned”. Choose one.', [
-        ...offersFor(sheet, 'planned'),
-        answer,
-      ]);
-    }
+    askForAmounts(sheet);
     findIncome(sheet);
     leaveOutProse(sheet, true);
     multiplyRates(sheet);

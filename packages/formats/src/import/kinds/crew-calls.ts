@@ -1,6 +1,6 @@
 import { parseClock } from '@shootday/core';
 import { once } from '../../sheets/once';
-import { mentions, oneOf } from '../../sheets/words';
+import { isToBeConfirmed, mentions, oneOf } from '../../sheets/words';
 import { clocksIn } from '../facts';
 import { timeAbove } from '../key-times';
 import type { Line } from '../line';
@@ -48,7 +48,7 @@ function callBySection(sheet: Worksheet): void {
 export function reviewMissingCalls(sheet: Worksheet): void {
   for (const line of sheet.lines) {
     const [text, column] = [sheet.text(line, 'callTime'), sheet.mapping.indexOf('callTime')];
-    if (line.values.callTime || !withholdsCall(text)) continue;
+    if (line.values.callTime || !(withholdsCall(text) || isToBeConfirmed(text))) continue;
     const message = `Row ${line.row + 1}: ${quoted(text)} is no time, so someone new gets the crew’s call.`;
     sheet.guess('no call', message, [sheet.omitting([line], 'Leave the row out')], [{ row: line.row, column }]);
   }

@@ -94,9 +94,12 @@ export function guessTalent(sheet: Worksheet): void {
     return suggests(String(department)) || isTitled || (suggests(String(role)) && !CREW_ROLE.test(String(role)));
   });
   const names = listed(likely, ({ values }) => [values.personName, values.role].filter(Boolean).join(', '), MAX_NAMED);
-  if (likely[0] && sheet.assume('talent', `Marked as talent: ${names}.`, likely[1] ? 'They are crew' : 'That is crew'))
-    for (const { values } of likely) values.isTalent = true;
-  if (!likely[0]) offerTalent(sheet);
+  if (!likely[0]) {
+    offerTalent(sheet);
+    return;
+  }
+  const isTalent = sheet.assume('talent', `Marked as talent: ${names}.`, likely[1] ? 'They are crew' : 'That is crew');
+  for (const { values } of likely) values.isTalent = isTalent;
 }
 
 /** A call sheet writes "3. Birdie (K)" for the character Birdie. */

@@ -54,6 +54,12 @@ function findTitles(mapping: Mapping, headings: string[], lines: readonly Line[]
   return mapping.map((field, index) => fields[index] ?? field);
 }
 
+/** A lookbook's blocks go by their looks, where nothing else names them. */
+function findLooks(mapping: Mapping, headings: string[]): Mapping {
+  const at = headings.findIndex((heading) => spelling(heading) === 'look');
+  return at < 0 || mapping.includes('sceneLabel') ? mapping : mapping.with(at, 'sceneLabel');
+}
+
 /** A calendar gives each time with its date. */
 function findDatedStarts(mapping: Mapping, _: string[], lines: readonly Line[]): Mapping {
   const at = mapping.indexOf('date');
@@ -78,6 +84,6 @@ function withoutRowNumbers(mapping: Mapping, headings: string[], lines: readonly
 }
 
 export function adjustColumns(matched: Mapping, headings: string[], lines: readonly Line[]): Mapping {
-  const steps = [findDatedStarts, findEnds, findTitles, findSets, withoutRowNumbers];
+  const steps = [findDatedStarts, findEnds, findTitles, findLooks, findSets, withoutRowNumbers];
   return steps.reduce((mapping, adjust) => adjust(mapping, headings, lines), matched);
 }

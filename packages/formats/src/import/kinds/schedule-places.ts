@@ -53,13 +53,23 @@ export function inferPlaces(sheet: Worksheet): void {
 
 const isNumberLabel = oneOf('loc, location, l, venue, site, no');
 
+const wordsOfPlace = (text: string): string[] => wordsOf(text).filter((word) => !isNumberLabel(word) && word !== 'the');
+
+/** "2" or "Loc 2". */
+export function numberOfPlace(text = ''): number | undefined {
+  const words = wordsOfPlace(text).join();
+  return isWholeNumber(words) ? Number(words) : undefined;
+}
+
 /** A call sheet's schedule gives its locations by their numbers, or by a part of their names. */
 export function namePlaces(sheet: Worksheet): void {
   const { places = [] } = sheet.options;
   const placeOf = once((text: string): string | undefined => {
-    const words = wordsOf(text).filter((word) => !isNumberLabel(word) && word !== 'the');
-    const [named, another] = places.filter((place) => words[0] && words.every((word) => wordsOf(place).includes(word)));
-    return isWholeNumber(words.join()) ? places[Number(words[0]) - 1] : another ? undefined : named;
+    const [words, wanted] = [wordsOfPlace(text), numberOfPlace(text)];
+    const [place, another] = places.filter(({ name, number }) =>
+      wanted ? number === wanted : words[0] && words.every((word) => wordsOf(name).includes(word)),
+    );
+    return another ? undefined : place?.name;
   });
   for (const line of places[0] ? sheet.lines : []) {
     const place = placeOf(String(line.values.location ?? ''));

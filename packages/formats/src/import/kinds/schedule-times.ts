@@ -10,9 +10,11 @@ import {
   rangeParts,
   splitRange,
 } from '../../sheets/time-cells';
+import { isToBeConfirmed } from '../../sheets/words';
 import { splitLength } from '../../typed/lengths';
 import { assumeFromAbove } from '../fill-down';
 import type { Line } from '../line';
+import { quoted } from '../quoting';
 import type { Answer } from '../reading';
 import { loneText } from '../sift-rows';
 import type { Worksheet } from '../worksheet';
@@ -71,6 +73,14 @@ function lengthToEnd(sheet: Worksheet, line: Line, start: number): number | unde
   return sheet.problems.length > asked ? likely : span;
 }
 
+/** Every block has a start, even one that the file has yet to settle. */
+function reviewOpenStart(sheet: Worksheet, line: Line): void {
+  const text = sheet.text(line, 'plannedStart');
+  if (!isToBeConfirmed(text) || sheet.ofOtherDays.has(line)) return;
+  const message = `Row ${line.row + 1}: ${quoted(text)} is no time, so it follows on at ${line.values.plannedStart}.`;
+  sheet.guess('no start', message, [sheet.omitting([line], 'Leave the row out')], [{ row: line.row }]);
+}
+
 /** Gives each row a start and a length, from whichever of start, end and length the file has. A blank start follows on. */
 export function inferTimes(sheet: Worksheet, lines: readonly Line[]): void {
   inferStopwatch(sheet, lines);
@@ -88,6 +98,7 @@ export function inferTimes(sheet: Worksheet, lines: readonly Line[]): void {
       values.plannedStart = clockAt(start);
       values.plannedMinutes = lengthToEnd(sheet, line, start);
       previous = minutesOn(0, start);
+      reviewOpenStart(sheet, line);
     } else if (
       end !== undefined &&
       !sheet.text(line, 'plannedStart') &&

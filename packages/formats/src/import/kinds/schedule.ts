@@ -12,6 +12,7 @@ import { textOfRow } from '../quoting';
 import { saysSomething } from '../samples';
 import { loneText, NAMED_TOTAL } from '../sift-rows';
 import type { KindRules, Worksheet } from '../worksheet';
+import { nameCast } from './scene-cast';
 import { isBreak, placeBanners, placeMergedTitles, readBanners, timeBreaks } from './schedule-banners';
 import { checkDay, hasOtherTime } from './schedule-checks';
 import { adjustColumns } from './schedule-columns';
@@ -28,7 +29,7 @@ import {
 import { inferPlaces, namePlaces } from './schedule-places';
 import { joinSlots } from './schedule-slots';
 import { inferTimes, shareStarts, TIME_FIELDS } from './schedule-times';
-import { joinSynopses, nameCast, noteEveryone, opensWithSetting, readHeading, splitSceneTitles } from './script';
+import { joinSynopses, noteEveryone, opensWithSetting, readHeading, splitSceneTitles } from './script';
 
 const namesAnEvent = mentions('ceremony, reception, guest, speech, toast, first dance, cocktail, award, keynote');
 const isNamedHour = oneOf('noon, midday, midnight');

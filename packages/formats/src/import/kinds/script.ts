@@ -2,12 +2,13 @@ import { fold } from '@shootday/core';
 import { typeFromTitle } from '../../sheets/choice-cells';
 import type { SheetRow } from '../../sheets/column';
 import { isShouted, squash } from '../../sheets/text-cells';
-import { isEveryone, isHonorific, SCENE_TITLE } from '../../sheets/trade-words';
-import { startsInLowerCase, wordsOf } from '../../sheets/words';
+import { isEveryone, SCENE_TITLE } from '../../sheets/trade-words';
+import { startsInLowerCase } from '../../sheets/words';
 import type { Line } from '../line';
 import { listed, quoted } from '../quoting';
 import type { KindRules, Worksheet } from '../worksheet';
 import { joinBreakdowns } from './breakdowns';
+import { nameCast } from './scene-cast';
 import { marksADay } from './schedule-days';
 
 const SETTING = /^(?:(INT\.?\s*[/-]\s*EXT|EXT\.?\s*[/-]\s*INT|I\.?\/E|E\/I)|(INT)|EXT|EST)\b[.\s:-]*/i;
@@ -24,23 +25,6 @@ const OWN_DETAILS = [
 ];
 const TIME_OF_DAY =
   /(?:\s+[-–—]+|\s*--|[.,])\s*((?:(?:early|late|next|that|the|same|moments?|minutes|a|few|mid|(?:mon|tues|wednes|thurs|fri|satur|sun)day)[ -]?)*(?:day|night|morning|afternoon|evening|noon|dawn|dusk|sunrise|sunset|twilight|magic hour|golden hour|continuous|later|same|same time|tag|nacht|morgen|abend|jour|nuit|matin|soir|d[ií]a|noche|tarde))\b(?: \d\d?\b)?\.?(?: \d\d[:.]?\d\d)?(?=\s*(?:$|[-–—([]))/i;
-
-/** "Ida + Jo" is two, and "June & the Tides" one. */
-function namesJoinedIn(text: string): string[] {
-  const names = text.split(/ (?:[+&/]|and) /);
-  return names.some((name) => startsInLowerCase(name) || wordsOf(name).length > 3 || isHonorific(squash(name)))
-    ? [text]
-    : names;
-}
-
-/** Puts each character's name for its number, where the file's cast list gives it. */
-export function nameCast({ lines, isExport, table, options: { characters } }: Worksheet): void {
-  for (const { values } of lines)
-    if (Array.isArray(values.cast))
-      values.cast = values.cast
-        .flatMap((text) => (isExport || table.holds ? text : namesJoinedIn(text)))
-        .map((name) => characters?.get(name.split(' ')[0] ?? '') ?? name);
-}
 
 /** A call sheet gives each scene a second row, with its synopsis under its set. */
 export function joinSynopses(sheet: Worksheet): void {
