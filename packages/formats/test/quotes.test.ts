@@ -116,7 +116,9 @@ test('with no headings, letters label the sections, whose totals stand in a colu
 
 test('the amounts are still asked for once the categories are chosen', () => {
   const rows = ['Drone,Crew,650,715', 'Assistant,Crew,350,385', 'Motel,Travel,560,616', 'Fuel,Travel,140,154'];
-  const reading = read('budget', ['What,Type,Before GST,After GST', ...rows].join('\n')).answer('Use Type');
+  const reading = read('budget', ['What,Type,Before GST,After GST', ...rows].join('\n'), {
+    mapping: [undefined, 'name'],
+  });
   expect(reading.answer('Use Before GST').column('planned')).toEqual([65_000, 35_000, 56_000, 14_000]);
   expect(reading.answer('Import the names alone').asked).toEqual([]);
 });

@@ -14,7 +14,7 @@ const ON_CAMERA =
 const appears = oneOf(
   'talent, extra, background, actor, actress, artiste, model, presenter, host, emcee, mc, anchor, reporter, commentator, pundit, contributor, interviewee, participant, speaker, keynote, panelist, panellist, moderator, performer, dancer, singer, musician, band, narrator, acting, starring, appearing, darsteller, comedien, comedienne, mannequin, modele, modelo',
 );
-const alwaysAppears = oneOf('talent, cast, actor, actress, extra, model');
+const alwaysAppears = oneOf('talent, cast, actor, actress, extra, crowd, model');
 const saysOnCamera = mentions('on camera, on screen, on air, day player, supporting artist');
 const denies = opensWith('not, non, off');
 const headsConsent = mentions('consent, release');
