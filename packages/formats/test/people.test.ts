@@ -266,3 +266,18 @@ test('a call that is not settled is listed', () => {
     'Row 2: “TBC” is no time, so someone new gets the crew’s call.',
   ]);
 });
+
+test('a form may ask for the role in its own words', () => {
+  const form = (...answers) =>
+    read(
+      'crew',
+      [
+        'Name,Phone,What are you signing up as?',
+        ...['Ida Moss', 'Bo Tran', 'Al Roy', 'Jo Penn'].map(
+          (name, at) => `${name},555 010 010${at},${answers[at % 2]}`,
+        ),
+      ].join('\n'),
+    );
+  expect(jobs(form('Dancer', 'Skater')).slice(0, 2)).toEqual(['Ida Moss, Dancer', 'Bo Tran, Skater']);
+  expect(form('Marshal', 'Skater').guesses).toEqual([expect.stringContaining('No column is read as Role.')]);
+});

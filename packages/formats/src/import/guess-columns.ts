@@ -23,7 +23,7 @@ import {
 } from '../sheets/words';
 import { emailsIn, isName } from './facts';
 import type { Mapping } from './reading';
-import { most, samplesBelow, saysSomething } from './samples';
+import { areLettered, most, samplesBelow, saysSomething } from './samples';
 
 const MIN_USUAL_ROLES = 0.25;
 const MAX_PLACE_WORDS = 5;
@@ -59,8 +59,7 @@ export const joinsTimes = oneOf('to, until, till, bis');
 /** The fields that a column could be, by its cells alone. */
 export function couldHold(table: Table, headerRow: number, index: number): string[] {
   const texts = samplesBelow(table, headerRow, index);
-  // Letters in their order only label the sections.
-  if (texts.every(joinsTimes) || (texts[1] && 'ABCDEFGHIJKLMNOPQRSTUVWXYZ'.startsWith(texts.join('')))) return [];
+  if (texts.every(joinsTimes) || areLettered(texts)) return [];
   // "1300" or "13.00" alone could be any number, but not below "0700".
   const areClocks = texts.some((text) => /^0[5-9]\.?[0-5][05]$/.test(text));
   const shapes = areClocks ? texts.map((text) => text.replace(/^(\d\d)\.?(\d\d)$/, '$1:$2')) : texts;

@@ -114,12 +114,14 @@ function lostRows(sheet: Worksheet, { worthOf }: KindRules): (LooseRow & { isIns
 }
 
 /** A time, a contact or an amount is what makes a row matter, so a short quote or a short list must not hide it. */
-function quoteLost(rows: LooseRow[], { kind, table }: Worksheet): string {
+function quoteLost(rows: LooseRow[], { kind, table, lines }: Worksheet): string {
+  const placeOf = ({ row }: LooseRow): string =>
+    `${lines.some((line) => line.row === row) ? 'the rest of ' : ''}row ${row + 1}`;
   const hasSign = (line: LooseRow): boolean => line.cells.some((cell) => cell && SIGNS[kind]?.(cell));
   return listed(
     rows.length > MAX_NAMED ? sortBy(rows, (line) => Number(!hasSign(line))) : rows,
     (line) =>
-      `row ${line.row + 1}, ${quoted(table.typed?.lines?.[line.row] || textOfRow(line), hasSign(line) ? MAX_LONG_QUOTE : undefined)}`,
+      `${placeOf(line)}, ${quoted(table.typed?.lines?.[line.row] || textOfRow(line), hasSign(line) ? MAX_LONG_QUOTE : undefined)}`,
     MAX_NAMED,
   );
 }

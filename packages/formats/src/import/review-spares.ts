@@ -30,7 +30,8 @@ function otherFieldsOf(sheet: Worksheet, index: number): string[] {
     !takesRemarks(mapping[index]) ||
     (kind !== 'crew' && headsDetails(heading)) ||
     headsAnAside(heading) ||
-    heading.endsWith('?')
+    // A form's question may ask for a role, if it has a few set answers.
+    (heading.endsWith('?') && (kind !== 'crew' || new Set(texts).size * 2 > texts.length))
   )
     return [];
   if (most(texts, (text) => clocksIn(text).length > 0))

@@ -35,3 +35,7 @@ export function figureColumns(rows: string[][]): number[] {
     return texts.length > 0 && most(texts, isFigure);
   });
 }
+
+/** A, B, C: they only label the rows or the sections. */
+export const areLettered = (texts: readonly string[]): boolean =>
+  texts.length > 1 && texts[0] === 'A' && texts.every((text, at) => text.length === 1 && text > (texts[at - 1] ?? ''));

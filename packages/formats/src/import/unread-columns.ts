@@ -1,16 +1,18 @@
 import { parseMinutes, sortBy } from '@shootday/core';
 import { candidatesFor } from '../sheets/headings';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
+import { suggestsTalent } from '../sheets/talent-words';
 import { isFigure } from '../sheets/text-cells';
 import { CREW_ROLE, headsBalance, headsSpending, namesAThirdParty, suggestsAChild } from '../sheets/trade-words';
 import { hasLetter, mentions, oneOf } from '../sheets/words';
 import { clocksIn, contactsIn, emailsIn, hasAmount, hasName, hasStreet, isName, phonesIn } from './facts';
 import { fillDown } from './fill-down';
 import { couldHold, joinsTimes } from './guess-columns';
+
 import { marksADay } from './kinds/schedule-days';
 import { headsPrivate, isPrivate } from './private-details';
 import { type Corrections, type Mapping, questionsIn } from './reading';
-import { isTelling, most, samplesBelow, saysSomething } from './samples';
+import { areLettered, isTelling, most, samplesBelow, saysSomething } from './samples';
 import { headsAnAside, headsNotes, headsPeople, takesRemarks } from './spare-notes';
 import type { Worksheet } from './worksheet';
 
@@ -40,6 +42,7 @@ export const isYesOrNo = oneOf('yes, no, y, n, x, true, false, ✓, ✔, ☐, �
 const isGroupOfPeople = oneOf('crew, cast, talent, extra, extras, background, client, clients, vendor, vendors');
 const sortsPeople = (texts: string[]): boolean =>
   new Set(texts.filter(isGroupOfPeople)).size > 1 && most(texts, isGroupOfPeople);
+const isRole = (text: string): boolean => CREW_ROLE.test(text) || (text.split(' ').length < 3 && suggestsTalent(text));
 const isTick = oneOf('y, x, ✓, ✔, ☑');
 const headsReference = oneOf('acct, acct#, acct., acct no., code, pos., page');
 export const headsStory = mentions('story, script');
@@ -101,7 +104,7 @@ function worthOf({ kind, headings, mapping, lines }: Worksheet, index: number, t
   if (most(texts, (text) => clocksIn(text).length > 0)) return 'times';
   if (areFigures && headsTimes(heading)) return kind === 'shots' ? 'lengths' : 'times';
   if (most(texts, (text) => text.length < 20 && hasUnit(text) && Boolean(parseMinutes(text)))) return 'lengths';
-  if (kind === 'crew' && texts.filter((text) => CREW_ROLE.test(text)).length * 3 >= texts.length) return 'roles';
+  if (kind === 'crew' && texts.filter(isRole).length * 3 >= texts.length) return 'roles';
   if (most(texts, (text) => text.split(', ').some(isName)) || (heads('crew', 'personName') && most(texts, hasLetter)))
     return 'names';
   const isConstant = lines.length > 1 && lines.every(({ cells }) => cells[index] === texts[0]);
@@ -112,6 +115,7 @@ function worthOf({ kind, headings, mapping, lines }: Worksheet, index: number, t
   // A count of the rows says nothing of any, nor does an empty box all the way down.
   if (
     texts.every(joinsTimes) ||
+    (kind === 'budget' && areLettered(texts)) ||
     (counts && (texts.length === lines.length || index < mapping.findIndex(Boolean))) ||
     (isConstant && !texts.some(saysSomething) && !(heading && texts.every(isTick)))
   )

@@ -1,7 +1,8 @@
 import { fold } from '@shootday/core';
 import { once } from '../../sheets/once';
+import { denies, suggestsTalent } from '../../sheets/talent-words';
 import { CREW_ROLE, headsCast } from '../../sheets/trade-words';
-import { mentions, oneOf, opensWith, type TextTest, wordsOf } from '../../sheets/words';
+import { mentions, oneOf, type TextTest } from '../../sheets/words';
 import type { Line } from '../line';
 import { listed } from '../quoting';
 import { loneText } from '../sift-rows';
@@ -11,28 +12,14 @@ import { CAST_NUMBER } from './crew-names';
 
 const ON_CAMERA =
   /(^|[/&,] ?| and )((main|principal|supporting) )?(cast|talents?|actors?|artiste?s|background|extras|models|performers|principals|on[ -]camera)($| ?[/&,]| and )/i;
-const appears = oneOf(
-  'talent, extra, background, actor, actress, artiste, model, presenter, host, emcee, mc, anchor, reporter, commentator, pundit, contributor, interviewee, participant, speaker, keynote, panelist, panellist, moderator, performer, dancer, singer, musician, band, narrator, acting, starring, appearing, darsteller, comedien, comedienne, mannequin, modele, modelo',
-);
 const alwaysAppears = oneOf('talent, cast, actor, actress, extra, crowd, model');
-const saysOnCamera = mentions('on camera, on screen, on air, day player, supporting artist');
-const denies = opensWith('not, non, off');
 const headsConsent = mentions('consent, release');
-const saysCrew = mentions('crew, team, support, unit, staff, vendor, supplier');
 const MAX_NAMED = 6;
 const MIN_LIST = 5;
 const MAX_TITLE_ROWS = 6;
 
 export const isOnCamera = (group: string): boolean =>
   (ON_CAMERA.test(group) || CHILDREN.test(group)) && !fold(group).includes('crew');
-
-function suggestsTalent(text: string): boolean {
-  const words = wordsOf(text);
-  const isNamed = words.some(
-    (word) => word === 'cast' || appears(word) || (word.endsWith('s') && appears(word.slice(0, -1))),
-  );
-  return !denies(text) && (saysOnCamera(text) || (isNamed && !saysCrew(text)));
-}
 
 const servesTalent = mentions('liaison, wrangler, maker, agent, agency, booker, runner, handler, support');
 

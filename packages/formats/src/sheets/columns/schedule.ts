@@ -29,7 +29,7 @@ export const schedule = columnsOf(BlockFields.shape, translations.SCHEDULE, {
   sceneLabel: [
     'Title',
     text,
-    'activity, scene name, scene title, scene heading, slugline, slug, heading, event, event name, session, session title, segment, task, item, agenda item, cue name, name, label, block, what, what’s happening, what happens, programme, set and description, set, scene setting, subject, topic, element, moment, sequence, story beat, beat, scene, description, action, content, interviewee, guest, function, artist, act, schedule, agenda',
+    'activity, scene name, scene title, scene heading, slugline, slug, heading, event, event name, session, session title, segment, task, item, agenda item, cue name, name, label, block, what, what’s happening, what happens, programme, set and description, set, scene setting, subject, topic, element, moment, sequence, story beat, beat, scene, description, action, content, interviewee, guest, function, artist, act, schedule, agenda, plan',
     { like: /title|activity|description|program|happen|^set-?up$|^what\b/ },
   ],
   type: ['Type', blockType, 'block type, kind, category'],
