@@ -281,3 +281,9 @@ test('a form may ask for the role in its own words', () => {
   expect(jobs(form('Dancer', 'Skater')).slice(0, 2)).toEqual(['Ida Moss, Dancer', 'Bo Tran, Skater']);
   expect(form('Marshal', 'Skater').guesses).toEqual([expect.stringContaining('No column is read as Role.')]);
 });
+
+test('a title after a comma follows its name, though the crew’s roles come first', () => {
+  const file =
+    'Camera - Ida Moss - 555 010 0101\nSound - Bo Tran - 555 010 0102\nAl Roy, Managing Partner - call 9.30am';
+  expect(jobs(read('crew', file)).at(-1)).toBe('Al Roy, Managing Partner');
+});

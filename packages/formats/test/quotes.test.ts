@@ -127,3 +127,15 @@ test('an item may have a colon and a figure of its own', () => {
   const { rows } = read('budget', 'Pre-light - $1,200\nUsage: 2 years, Canada - $5,500');
   expect(rows[1]).toMatchObject({ name: 'Usage: 2 years, Canada', planned: 550_000 });
 });
+
+test.each(['TOTAL BID', 'Total', 'Amount due'])('direct costs above “%s” are no cost of their own', (last) => {
+  const section = (name, amounts) => [...amounts.map((amount) => `${name} hire,${amount}`), `${name} total,1000`];
+  for (const amounts of [
+    [110, 220, 290, 380],
+    [300, 700],
+  ]) {
+    const rows = [...section('Crew', amounts), ...section('Kit', amounts), 'Direct costs,2000', 'Fee,410'];
+    const planned = read('budget', ['Item,Estimate', ...rows, `${last},2410`].join('\n')).column('planned');
+    expect(planned).toEqual([...amounts, ...amounts, 410].map((amount) => amount * 100));
+  }
+});

@@ -73,8 +73,13 @@ function markedHeads({ table: { emphasised }, lines, kind }: Worksheet): string[
     const isTitle = row === 0 && row + 2 < first;
     return isMarked(text) && differs && !isTitle && !isSentence(text) && row < last ? { row, text, isLone } : [];
   });
+  // A list of people may open with its own team, and head only the others.
   return [...groupBy(heads, ({ isLone }) => isLone).values()]
-    .filter((alike) => alike.some(({ row }) => row <= first) && alike.some(({ row }) => row > first))
+    .filter(
+      (alike) =>
+        (alike.some(({ row }) => row <= first) || (kind === 'crew' && alike[1])) &&
+        alike.some(({ row }) => row > first),
+    )
     .flatMap((alike) => alike.map(({ text }) => text));
 }
 

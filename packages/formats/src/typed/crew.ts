@@ -102,7 +102,8 @@ export function readTypedCrew(lines: TypedLine[]): Table | undefined {
       const [first = '', second = ''] =
         hasRoles && !entry.texts[1] ? entry.texts[0].split(/, (?![^(]*\))(.+)/) : entry.texts;
       const nameIsSecond = second
-        ? (hasRoleFirst(first, second) ?? (entry.hasColon ? afterColon : afterDash))
+        ? (hasRoleFirst(first, second) ??
+          (entry.texts[1] ? (entry.hasColon ? afterColon : afterDash) : CREW_ROLE.test(first)))
         : hasRole(entry);
       return [...(nameIsSecond ? [second, first] : [first, second]), ...Object.values(entry.details), entry.notes];
     }

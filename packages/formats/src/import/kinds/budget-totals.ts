@@ -151,9 +151,9 @@ function closingTotal({ lines }: Worksheet): Line | undefined {
   const totals = lines.filter(totalIn);
   const last = totals.pop();
   const areParts = totals.length > 1 && totals.every(({ cells }) => isSubtotal(cells.join(' ')));
-  return last && amountOf(last) && areParts && isBareTotal(last) && !isSubtotal(last.cells.join(' '))
-    ? last
-    : undefined;
+  const isOfAll =
+    last && (isBareTotal(last) || namesTheWhole(totalIn(last) ?? '')) && !isSubtotal(last.cells.join(' '));
+  return isOfAll && amountOf(last) && areParts ? last : undefined;
 }
 
 /** A list may open with the money that there is to spend. */
@@ -162,6 +162,14 @@ function leaveOutOpening(sheet: Worksheet, total: Line): void {
   if (!first || rest.length < 2 || sheet.isWanted(first) || sum(rest, amountOf) !== amountOf(total)) return;
   if (sheet.assume('before total', `${UNCOUNTED}: ${quoteRows([first])}.`, 'Import that too'))
     sheet.setAside((line) => line === first && 'the total does not count it');
+}
+
+/** "Direct costs" adds up the subtotals above it, but after only a few rows that may be chance. */
+function guessesSum(sheet: Worksheet, line: Line): boolean {
+  const message = `Left out as the sum of the rows above: ${quoteRows([line])}.`;
+  return (
+    !sheet.isUndone('subtotals') && !sheet.isWanted(line) && sheet.assume(`sum ${line.row}`, message, 'It is a cost')
+  );
 }
 
 /** "Crew total", or an amount alone, is a total if the rows just above add up to it. "Total station hire" is not. */
@@ -176,6 +184,8 @@ export function leaveOutTotals(sheet: Worksheet): void {
   const passed = new Set(starts);
   const unmet: string[] = [];
   const lastTotal = sheet.lines.findLast((line) => isSureTotal(sheet, line));
+  const totals = sheet.lines.filter(totalIn);
+  const end = Math.max(lastTotal?.row ?? 0, totals.at(-1)?.row ?? 0);
   const closing = closingTotal(sheet);
   let grandTotal: Line | undefined;
   sheet.setAside((line) => {
@@ -199,10 +209,10 @@ export function leaveOutTotals(sheet: Worksheet): void {
     if (!name && !sheet.text(line, 'planned') && !sheet.text(line, 'rate')) return 'it has no category and no amount';
     if (BALANCE.test(`${name}`)) return 'it is a balance, not a cost';
     const total = totalIn(line);
+    const equalsRunning = passed.size > 2 && Math.abs(running - amountOf(line)) < 3;
+    const isProven = passed.size > (name ? 6 : 4) && (!name || line.row < end);
     const isSumSoFar =
-      passed.size > (name ? 6 : 4) &&
-      Math.abs(running - amountOf(line)) < 3 &&
-      (!name || line.row < (lastTotal?.row ?? 0));
+      equalsRunning && (isProven || (!total && line.row > (totals[1]?.row ?? Infinity) && guessesSum(sheet, line)));
     const alone = isSumSoFar || (!name && line.cells.filter(Boolean).length === 1);
     if (total && addsUp)
       grandTotal =
@@ -214,7 +224,10 @@ export function leaveOutTotals(sheet: Worksheet): void {
           : undefined;
     // A top sheet ends with totals of its earlier sections.
     const isOfARun =
-      total && wordsOf(total)[0] === 'total' && [...passed].some((from) => passed.has(from + amountOf(line)));
+      total &&
+      line !== closing &&
+      wordsOf(total)[0] === 'total' &&
+      [...passed].some((from) => passed.has(from + amountOf(line)));
     if (((total || alone) && addsUp) || isOfARun) return 'it is a total';
     if (total) {
       const cause = 'looks like a total, but the rows above do not add up to it';
