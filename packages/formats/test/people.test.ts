@@ -256,8 +256,8 @@ test('a second person in a typed line is named in the review', () => {
   expect(read('crew', file).asked.join()).toContain('is in Ida Moss’s notes, and is not imported as a person');
 });
 
-test('a name may stand over its title in one cell', () => {
-  const file = 'Name / Title,Cell\n"Ida Moss\nDirector",555 010 0101\n"Bo Tran\nGaffer",555 010 0102';
+test.each(['Name / Title', 'Name and role'])('under %s, a name may stand over its title in one cell', (heading) => {
+  const file = `${heading},Cell\n"Ida Moss\nDirector",555 010 0101\n"Bo Tran\nGaffer",555 010 0102`;
   expect(jobs(read('crew', file))).toEqual(['Ida Moss, Director', 'Bo Tran, Gaffer']);
 });
 

@@ -139,3 +139,8 @@ test.each(['TOTAL BID', 'Total', 'Amount due'])('direct costs above “%s” are
     expect(planned).toEqual([...amounts, ...amounts, 410].map((amount) => amount * 100));
   }
 });
+
+test('beside Days, Units counts things', () => {
+  const { rows } = read('budget', 'Item,Units,Days,Unit price,Total\nMics,8,2,85,1360');
+  expect(rows).toMatchObject([{ quantity: 8, periods: 2, planned: 136_000 }]);
+});

@@ -69,7 +69,7 @@ function matchesOf(heading: string, kind: SheetKind): Match[] {
   const forms = [
     opensWithEstimate(words) ? (words.split('(')[0] ?? '') : words,
     lean,
-    ...lean.split(/[/&]| or /),
+    ...lean.split(/[/&]| or | and /),
     ...cores,
   ].map(spelling);
   const parts = wordsOf(words);

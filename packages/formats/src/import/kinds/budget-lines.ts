@@ -31,6 +31,10 @@ function fieldOf(headings: string[], index: number, texts: string[]): string | u
     ['rate', 'periods'].includes(column.field),
   );
   if (['number', 'no'].includes(spelling(heading)) && isBeforeRate) return 'quantity';
+  // "Units" counts the days, unless another column does.
+  const countsDays = (other: string): boolean =>
+    other !== heading && candidatesFor(other, 0, 'budget').some(({ column }) => column.field === 'periods');
+  if (spelling(heading) === 'units' && headings.some(countsDays)) return 'quantity';
   return fields.find((field) => LINE_COLUMNS.some((column) => column.field === field));
 }
 
