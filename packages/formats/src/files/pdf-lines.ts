@@ -68,7 +68,7 @@ function withoutPageNumber(line: PrintedLine): string {
   return textOfLine({ ...line, cells }).replace(PAGE_NUMBER, '');
 }
 
-const isHeadings = ({ cells }: PrintedLine): boolean => isHeaderOfAnyKind(cells.map(({ text }) => text));
+export const isHeadings = ({ cells }: PrintedLine): boolean => isHeaderOfAnyKind(cells.map(({ text }) => text));
 
 /** Each page's lines, without page numbers, a running foot, or the repeats of a running head. */
 export function withoutRunningLines(pages: PrintedPage[]): PrintedLine[][] {

@@ -1,5 +1,4 @@
-import { isHeaderOfAnyKind } from '../sheets/headings';
-import { isInMargin, linesOf, type PrintedLine, type PrintedPage } from './pdf-lines';
+import { isHeadings, isInMargin, linesOf, type PrintedLine, type PrintedPage } from './pdf-lines';
 
 /** It bounds the time that a file of many like pages can take. */
 const MAX_PAGES_ACROSS = 6;
@@ -50,7 +49,7 @@ export function withOpeningsMarked(pages: PrintedPage[]): PrintedPage[] {
   return pages.map((page, index) => {
     const before = pages[index - 1];
     if (!before || !endsEarly(before)) return page;
-    const end = page.lines.findIndex(({ cells }) => isHeaderOfAnyKind(cells.map(({ text }) => text)));
+    const end = page.lines.findIndex(isHeadings);
     const lines = page.lines.map((line, at) =>
       at < end ? { ...line, cells: line.cells.map((cell) => ({ ...cell, isStray: true })) } : line,
     );

@@ -1,7 +1,7 @@
 import { fold, sortBy, sum } from '@shootday/core';
 import { HEADER_DEPTH } from '../files/limits';
 import type { Region, Table } from '../files/table';
-import { candidatesFor, headingCount, holdsData, KINDS } from '../sheets/headings';
+import { headingCount, headsField, holdsData, KINDS } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
 import { CREW_ROLE } from '../sheets/trade-words';
@@ -68,7 +68,7 @@ function listsAddresses(table: Table, region: Region): boolean {
   const rows = looseRows(table, [{ ...region, bottom: Math.min(region.bottom, region.top + HEADER_DEPTH) }]);
   const [headings = [], ...below] = rows.flatMap((row) => (loneText(row) ? [] : [row.cells]));
   const headsAddresses = (heading: string, index: number): boolean =>
-    candidatesFor(heading, index, 'locations').some(({ column }) => ['name', 'address'].includes(column.field)) &&
+    headsField(heading, 'locations', 'name', 'address') &&
     (below.filter((cells) => hasStreet(cells[index] ?? '')).length > 1 ||
       (below.length > 1 &&
         headings.filter(Boolean).length > 2 &&

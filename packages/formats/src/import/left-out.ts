@@ -4,7 +4,16 @@ import { wholeDateIn } from '../sheets/dates';
 import type { SheetKind } from '../sheets/sheets';
 import { isShouted } from '../sheets/text-cells';
 import { CREW_ROLE } from '../sheets/trade-words';
-import { hasDigit, hasLetter, isPlaceholder, isWholeNumber, mentions, oneOf, wordsOf } from '../sheets/words';
+import {
+  hasDigit,
+  hasLetter,
+  isPlaceholder,
+  isWholeNumber,
+  joinLines,
+  mentions,
+  oneOf,
+  wordsOf,
+} from '../sheets/words';
 import { DASH } from '../typed/lines';
 import { lostWords, wordsIn } from './account-for-cells';
 import { SIGNS } from './facts';
@@ -100,7 +109,7 @@ function lostRows(sheet: Worksheet, { worthOf }: KindRules): (LooseRow & { isIns
   const imported = new Map(lines.map((line) => [line.row, line]));
   const isLost = (text: string): boolean =>
     !marksADay(text) && hasLetter(text) && lostWords(text, kept).some(hasLetter);
-  return sortBy([...sheet.rowsOutside(), ...dropped], ({ row }) => row).flatMap((line) => {
+  return sheet.rowsLeftOut().flatMap((line) => {
     if (table.readElsewhere?.includes(line.row) || isTypedTitle(line, top, sheet)) return [];
     const isInside = inside.has(line);
     if (isInside && sheet.kind in HEADED && headOf(line) && !isLost(headOf(line) ?? '')) return [];
@@ -138,7 +147,7 @@ export function accountForRows(sheet: Worksheet, rules: KindRules): void {
   if (sheet.isConfirmed(AS_NOTES)) {
     for (const remark of inside) {
       const { values } = lineAbove(sheet, remark) ?? sheet.lines[0] ?? {};
-      if (values) values.notes = [values.notes, textOfRow(remark)].filter(Boolean).join('\n');
+      if (values) values.notes = joinLines(values.notes, textOfRow(remark));
     }
     return;
   }

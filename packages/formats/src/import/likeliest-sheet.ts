@@ -38,9 +38,10 @@ export function likeliestSheets(tables: readonly Table[], kind: SheetKind): numb
   });
   const best = merits.indexOf(Math.max(...merits));
   const headingsOf = (table: Table): string => table.rows[findHeaderRow(table, kind)]?.filter(Boolean).join() ?? '';
+  const bestHeadings = tables[1] && tables[best] && headingsOf(tables[best]);
   function isRival(table: Table, index: number): boolean {
     if (index === best || table.hidden || (merits[index] ?? 0) < 0) return false;
-    if (headingsOf(table) && headingsOf(table) === headingsOf(tables[best] ?? table)) return true;
+    if (bestHeadings && headingsOf(table) === bestHeadings) return true;
     const holds = kindOf(table, wholeOf(table), kind);
     const rows = table.rows
       .slice(0, HEADER_DEPTH)

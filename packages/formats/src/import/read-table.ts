@@ -5,6 +5,7 @@ import { type Column, cellReader, describeDoubt } from '../sheets/column';
 import { LINE_COLUMNS } from '../sheets/columns/budget';
 import { KIND_TITLES, SHEETS, type SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
+import { withholdsCall } from '../sheets/trade-words';
 import { hasDigit, isDash, isPlaceholder, mentions, oneOf } from '../sheets/words';
 import { accountForCells } from './account-for-cells';
 import { PANELS, readAsBlocks, readAsLists, readAsPanels, SEPARATE_LISTS } from './column-lists';
@@ -32,9 +33,8 @@ import { Worksheet } from './worksheet';
 /** These name other records, so a dash means blank here and must not create a place or scene. */
 const LINKS = ['location', 'sceneNumber'];
 const isNothing = oneOf('none, null');
-const isWithheld = oneOf(
-  'unknown, unassigned, o/c, n/c, w/n, on call, no call, off, hold, will notify, self, self drive, self-drive, s/d, o/t, own transport',
-);
+const givesNoValue = oneOf('unknown, unassigned, self, self drive, self-drive, s/d, o/t, own transport');
+const isWithheld = (text: string): boolean => givesNoValue(text) || withholdsCall(text);
 /** Programs write these. Nan and Na are names. */
 const NOT_A_VALUE = ['NaN', 'nan', 'NA', 'na'];
 const saysNoCost = mentions(

@@ -1,6 +1,6 @@
 import { parseClock } from '@shootday/core';
 import type { Region, Table } from '../files/table';
-import { candidatesFor, headingCount, holdsData, isHeaderOfAnyKind, isHeadingWord, KINDS } from '../sheets/headings';
+import { headingCount, headsField, holdsData, isHeaderOfAnyKind, isHeadingWord, KINDS } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
 import { isParticular, namesAThirdParty } from '../sheets/trade-words';
@@ -135,8 +135,7 @@ const namesClients = mentions('client');
 /** The columns under "Agent" belong to the person beside them. Clients, or people with roles of their own, are another list. */
 function hasThirdPartyColumns(rows: string[][], headerAt: number): boolean {
   const headsRoles = (heading: string, index: number): boolean =>
-    rows[headerAt]?.indexOf(heading) !== index &&
-    candidatesFor(heading, index, 'crew').some(({ column }) => column.field === 'role');
+    rows[headerAt]?.indexOf(heading) !== index && headsField(heading, 'crew', 'role');
   const banners = rows[headerAt - 1]?.slice(1) ?? [];
   return banners.some((text) => namesAThirdParty(text) && !namesClients(text)) && !rows[headerAt]?.some(headsRoles);
 }

@@ -1,6 +1,6 @@
 import { sortBy } from '@shootday/core';
 import { HEADER_DEPTH } from '../files/limits';
-import { BY_A_WORD, candidatesFor } from '../sheets/headings';
+import { BY_A_WORD, candidatesFor, headsField } from '../sheets/headings';
 import { SHEETS } from '../sheets/sheets';
 import { CREW_ROLE, headsCategories, namesAThirdParty } from '../sheets/trade-words';
 import { mentions, oneOf } from '../sheets/words';
@@ -125,8 +125,7 @@ export function acceptPlainList(sheet: Worksheet, { isPlain, looksRight }: KindR
 /** Whether a column only reached Notes or nothing, and its own heading did not put it there. */
 function isSpare({ mapping, headings, kind, table, headerRow }: Worksheet, index: number): boolean {
   const [field, heading = ''] = [mapping[index], headings[index]];
-  const isNotes =
-    takesRemarks(field) && !candidatesFor(heading, index, kind).some(({ column }) => column.field === field);
+  const isNotes = takesRemarks(field) && !headsField(heading, kind, field);
   return (
     (!field || isNotes || field === 'otherPhone') &&
     !namesAThirdParty(heading) &&
@@ -161,8 +160,7 @@ function reviewRivals(sheet: Worksheet, index: number, spare: number[]): void {
       (look(other).includes(field) || (field === 'phone' && sheet.mapping[other] === 'otherPhone')) &&
       (['phone', 'email'].includes(field) ||
         (field === 'description' && saysMore(other)) ||
-        (!isPlainlyNamed &&
-          candidatesFor(headings[other] ?? '', other, kind).some(({ column }) => column.field === field))),
+        (!isPlainlyNamed && headsField(headings[other], kind, field))),
   );
   if (rivals[0] !== undefined)
     sheet.guess(

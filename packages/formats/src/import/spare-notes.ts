@@ -1,6 +1,6 @@
 import { parseClock, sortBy } from '@shootday/core';
 import type { Table } from '../files/table';
-import { BY_A_WORD, candidatesFor } from '../sheets/headings';
+import { BY_A_WORD, candidatesFor, headsField } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
 import { CREW_ROLE, isEveryone } from '../sheets/trade-words';
 import { hasLetter, isDash, mentions } from '../sheets/words';
@@ -34,15 +34,16 @@ export function withSpareNotes(mapping: Mapping, table: Table, kind: SheetKind, 
       texts.length > 1 && texts.filter((text) => listsNames(text) && !CREW_ROLE.test(text)).length * 2 > texts.length
     );
   };
+  // With no other title, a schedule's contributors are its titles.
+  const lacksCast = kind === 'schedule' && mapping.includes('sceneLabel') && !mapping.includes('cast');
   const cast = headings.findIndex(
-    (heading, index) => !mapping[index] && (headsContributors(heading) || (headsPeople(heading) && holdsNames(index))),
+    (heading, index) =>
+      lacksCast && !mapping[index] && (headsContributors(heading) || (headsPeople(heading) && holdsNames(index))),
   );
   return mapping.map((field, index) => {
     if (field) return field;
+    if (index === cast) return 'cast';
     const heading = headings[index] ?? '';
-    // With no other title, a schedule's contributors are its titles.
-    if (kind === 'schedule' && index === cast && mapping.includes('sceneLabel') && !mapping.includes('cast'))
-      return 'cast';
     const isSecond = candidatesFor(heading, index, kind).some(
       ({ column, distance }) =>
         WORDY_FIELDS.includes(column.field) && mapping.includes(column.field) && distance < BY_A_WORD,
@@ -68,10 +69,7 @@ export function notesOf(
   const columns = mapping.flatMap((field, index) => {
     if (!takesRemarks(field)) return [];
     const heading = headings[index] ?? '';
-    const isNotes =
-      !heading ||
-      (kind === 'budget' && headsNotes(heading)) ||
-      candidatesFor(heading, index, kind).some(({ column }) => column.field === field);
+    const isNotes = !heading || (kind === 'budget' && headsNotes(heading)) || headsField(heading, kind, field);
     return { index, label: isNotes ? '' : labelFor(heading) };
   });
   // A note that opens with an age marks a minor, so a file's own notes come first.

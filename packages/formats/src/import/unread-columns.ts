@@ -1,5 +1,5 @@
 import { parseMinutes, sortBy } from '@shootday/core';
-import { candidatesFor } from '../sheets/headings';
+import { headsField } from '../sheets/headings';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
 import { suggestsTalent } from '../sheets/talent-words';
 import { isFigure } from '../sheets/text-cells';
@@ -64,8 +64,7 @@ export function choosingField(mapping: Mapping, index: number, field?: string): 
 
 function worthOf({ kind, headings, mapping, lines }: Worksheet, index: number, texts: string[]): string | undefined {
   const heading = headings[index] ?? '';
-  const heads = (other: SheetKind, ...fields: string[]): boolean =>
-    candidatesFor(heading, index, other).some(({ column }) => fields.includes(column.field));
+  const heads = (other: SheetKind, ...fields: string[]): boolean => headsField(heading, other, ...fields);
   const any = (find: (text: string) => string[]): boolean => texts.some((text) => find(text).length > 0);
   // Figures before the first column that is read only number the rows.
   const areFigures = most(texts, isFigure) && index > mapping.findIndex(Boolean);

@@ -1,4 +1,4 @@
-import { dateIn } from '@shootday/core';
+import { dateIn, sortBy } from '@shootday/core';
 import { checkExtent } from '../files/limits';
 import type { Table } from '../files/table';
 import { columnLetters } from '../files/table';
@@ -128,6 +128,11 @@ export class Worksheet {
       ...above.flatMap((cells, row) => (cells.some(Boolean) ? { row, cells } : [])),
       ...(this.options.loose ?? []),
     ];
+  }
+
+  /** Those outside it and those that were dropped, in the file's order. */
+  rowsLeftOut(): LooseRow[] {
+    return sortBy([...this.rowsOutside(), ...this.dropped], ({ row }) => row);
   }
 
   has(...fields: string[]): boolean {

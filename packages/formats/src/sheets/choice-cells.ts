@@ -77,8 +77,8 @@ export function typeFromTitle(title: unknown, mayBeWrap = false): string {
   const written = String(title ?? '');
   // A title may be given in two languages.
   const [, second, third] = written.split(' / ');
-  if (second && !third && !second.includes(' ') && ['lunch', 'wrap'].includes(typeFromTitle(second, mayBeWrap)))
-    return typeFromTitle(second, mayBeWrap);
+  const translated = second && !third && !second.includes(' ') && typeFromTitle(second, mayBeWrap);
+  if (translated === 'lunch' || translated === 'wrap') return translated;
   if (mayBeWrap && [' and wrap', ' & wrap', ' + wrap', ', wrap'].some((end) => written.toLowerCase().endsWith(end)))
     return 'wrap';
   if (NO_MEAL.test(written) || isNumberedSetup(written)) return 'scene';

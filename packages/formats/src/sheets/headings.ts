@@ -58,6 +58,11 @@ export function candidatesFor(heading: string, index: number, kind: SheetKind): 
   return matches.map(({ column, distance }) => ({ column, index, distance }));
 }
 
+/** Whether a heading could name one of these fields. */
+export function headsField(heading: string | undefined, kind: SheetKind, ...fields: (string | undefined)[]): boolean {
+  return candidatesFor(heading ?? '', 0, kind).some(({ column }) => fields.includes(column.field));
+}
+
 function matchesOf(heading: string, kind: SheetKind): Match[] {
   const words = fold(heading.replace(/([a-z])([A-Z])/g, '$1 $2'))
     .replaceAll('_', ' ')

@@ -71,3 +71,5 @@ export const isHonorific = oneOf('mr, mrs, ms, miss, mx, dr, prof');
 export const suggestsAChild = mentions('minor, child, under 16, under 18, year old, years old, aged');
 
 export const headsCategories = mentions('categor, kategor, account, department, section, cost cent');
+
+export const withholdsCall = oneOf('o/c, n/c, w/n, on call, no call, off, hold, will notify');

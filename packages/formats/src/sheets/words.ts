@@ -45,3 +45,6 @@ export const isToBeConfirmed = oneOf('tba, tbc, tbd, tbh, n/a, vacant, open, sti
 /** It stands where a value is not known yet. */
 export const isPlaceholder: TextTest = (text) => isToBeConfirmed(text) || isDash(text);
 export const isTickBox = oneOf('true, false');
+
+/** Those that are filled, each on its own line. */
+export const joinLines = (...texts: unknown[]): string => texts.filter(Boolean).join('\n');

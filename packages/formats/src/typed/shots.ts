@@ -2,6 +2,7 @@ import type { Table } from '../files/table';
 import { headingCount } from '../sheets/headings';
 import { isShouted } from '../sheets/text-cells';
 import { MAX_SHOT_NAME_LENGTH, SCENE_HEAD, SHOT_SIZE } from '../sheets/trade-words';
+import { joinLines } from '../sheets/words';
 import { splitLength } from './lengths';
 import { DASH, isMostlyList, isNestedUnder, type TypedLine, typedLine } from './lines';
 
@@ -59,7 +60,7 @@ function withBulletsAsNotes(written: TypedLine[]): (TypedLine & { notes?: string
       shot = line.isNumbered ? { ...line } : undefined;
       return shot ?? line;
     }
-    shot.notes = [shot.notes, line.text].filter(Boolean).join('\n');
+    shot.notes = joinLines(shot.notes, line.text);
     return typedLine('');
   });
 }

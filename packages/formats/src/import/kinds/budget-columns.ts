@@ -1,5 +1,5 @@
 import { parseMoney, sortBy } from '@shootday/core';
-import { candidatesFor, headingCount, spelling } from '../../sheets/headings';
+import { candidatesFor, headingCount, headsField, spelling } from '../../sheets/headings';
 import { isFigure } from '../../sheets/text-cells';
 import { headsBalance, headsCategories, headsSpending } from '../../sheets/trade-words';
 import { currencySignIn, hasDigit, hasLetter, oneOf } from '../../sheets/words';
@@ -114,7 +114,7 @@ export function skipCodes(mapping: Mapping, headings: string[], lines: readonly 
   if (totals.length * 2 > lines.length && !mapping[at - 1]) return mapping.with(at, 'detail').with(at - 1, 'name');
   const priced = lines.filter(({ cells }) => cells[at] && cells[at + 1] && cells.slice(at + 2).some(isFigure));
   const areCodes = priced[1] && priced.every(({ cells: { [at]: cell = '' } }) => cell.length < 2 || isFigure(cell));
-  const isNamed = candidatesFor(headings[at + 1] ?? '', 0, 'budget').some(({ column }) => column.field === 'name');
+  const isNamed = headsField(headings[at + 1], 'budget', 'name');
   return areCodes && isNamed ? mapping.with(at, undefined).with(at + 1, 'name') : mapping;
 }
 
@@ -125,7 +125,7 @@ export function findAmounts(mapping: Mapping, headings: string[], lines: readonl
   const isFuller =
     !mapping[chosen - 1] &&
     filled(chosen - 1) > filled(chosen) * 2 &&
-    candidatesFor(headings[chosen - 1] ?? '', 0, 'budget').some(({ column }) => column.field === 'planned');
+    headsField(headings[chosen - 1], 'budget', 'planned');
   if (isFuller && spelling(headings[chosen] ?? '').includes('total'))
     return mapping.with(chosen, undefined).with(chosen - 1, 'planned');
   const at = headings.findLastIndex((heading, index) => !mapping[index] && currencySignIn(heading));

@@ -2,7 +2,7 @@ import { parseMoney } from '@shootday/core';
 import { Doubt } from '../../sheets/cell-type';
 import { type Column, cellReader } from '../../sheets/column';
 import { LINE_COLUMNS } from '../../sheets/columns/budget';
-import { candidatesFor, spelling } from '../../sheets/headings';
+import { candidatesFor, headsField, spelling } from '../../sheets/headings';
 import { mentions, opensWith } from '../../sheets/words';
 import type { Line } from '../line';
 import { quoteRows } from '../quoting';
@@ -27,13 +27,10 @@ function fieldOf(headings: string[], index: number, texts: string[]): string | u
   const fields = candidatesFor(heading, index, 'budget').map(({ column }) => column.field);
   if (holdsWords) return fields.includes('name') || headsDescription(heading) ? 'description' : undefined;
   // Before a price or days, "Number" counts things. Elsewhere it numbers accounts.
-  const isBeforeRate = candidatesFor(next, index, 'budget').some(({ column }) =>
-    ['rate', 'periods'].includes(column.field),
-  );
+  const isBeforeRate = headsField(next, 'budget', 'rate', 'periods');
   if (['number', 'no'].includes(spelling(heading)) && isBeforeRate) return 'quantity';
   // "Units" counts the days, unless another column does.
-  const countsDays = (other: string): boolean =>
-    other !== heading && candidatesFor(other, 0, 'budget').some(({ column }) => column.field === 'periods');
+  const countsDays = (other: string): boolean => other !== heading && headsField(other, 'budget', 'periods');
   if (spelling(heading) === 'units' && headings.some(countsDays)) return 'quantity';
   return fields.find((field) => LINE_COLUMNS.some((column) => column.field === field));
 }

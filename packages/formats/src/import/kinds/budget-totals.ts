@@ -147,10 +147,9 @@ function onlyTotal({ lines }: Worksheet): Line | undefined {
 }
 
 /** The total under a list's subtotals counts every cost too. */
-function closingTotal({ lines }: Worksheet): Line | undefined {
-  const totals = lines.filter(totalIn);
-  const last = totals.pop();
-  const areParts = totals.length > 1 && totals.every(({ cells }) => isSubtotal(cells.join(' ')));
+function closingTotal(totals: Line[]): Line | undefined {
+  const [parts, last] = [totals.slice(0, -1), totals.at(-1)];
+  const areParts = parts.length > 1 && parts.every(({ cells }) => isSubtotal(cells.join(' ')));
   const isOfAll =
     last && (isBareTotal(last) || namesTheWhole(totalIn(last) ?? '')) && !isSubtotal(last.cells.join(' '));
   return isOfAll && amountOf(last) && areParts ? last : undefined;
@@ -186,7 +185,7 @@ export function leaveOutTotals(sheet: Worksheet): void {
   const lastTotal = sheet.lines.findLast((line) => isSureTotal(sheet, line));
   const totals = sheet.lines.filter(totalIn);
   const end = Math.max(lastTotal?.row ?? 0, totals.at(-1)?.row ?? 0);
-  const closing = closingTotal(sheet);
+  const closing = closingTotal(totals);
   let grandTotal: Line | undefined;
   sheet.setAside((line) => {
     const { name } = line.values;
@@ -216,10 +215,7 @@ export function leaveOutTotals(sheet: Worksheet): void {
     const alone = isSumSoFar || (!name && line.cells.filter(Boolean).length === 1);
     if (total && addsUp)
       grandTotal =
-        running === amountOf(line) &&
-        namesTheWhole(total) &&
-        !isSubtotal(total) &&
-        line === sheet.lines.findLast(totalIn)
+        running === amountOf(line) && namesTheWhole(total) && !isSubtotal(total) && line === totals.at(-1)
           ? line
           : undefined;
     // A top sheet ends with totals of its earlier sections.

@@ -1,13 +1,13 @@
 import { parseClock } from '@shootday/core';
 import { once } from '../../sheets/once';
-import { isToBeConfirmed, mentions, oneOf } from '../../sheets/words';
+import { withholdsCall } from '../../sheets/trade-words';
+import { isToBeConfirmed, mentions } from '../../sheets/words';
 import { clocksIn } from '../facts';
 import { timeAbove } from '../key-times';
 import type { Line } from '../line';
 import { quoted } from '../quoting';
 import type { Worksheet } from '../worksheet';
 
-const withholdsCall = oneOf('o/c, n/c, w/n, on call, no call, off, hold, will notify');
 const namesCall = mentions('call, arriv, on site, report');
 
 /** The crew's call would bring an actor in after their make-up, or a child hours before it. */

@@ -3,7 +3,16 @@ import { describeDoubt } from '../../sheets/column';
 import { isHeadingWord } from '../../sheets/headings';
 import { squash } from '../../sheets/text-cells';
 import { CREW_ROLE, isFirm, isParticular, isWithheldName, MINOR, STREET } from '../../sheets/trade-words';
-import { hasDigit, hasLetter, isPlaceholder, mentions, oneOf, startsInLowerCase, wordsOf } from '../../sheets/words';
+import {
+  hasDigit,
+  hasLetter,
+  isPlaceholder,
+  joinLines,
+  mentions,
+  oneOf,
+  startsInLowerCase,
+  wordsOf,
+} from '../../sheets/words';
 import { BARE_NAME, entryIn } from '../../typed/crew-line';
 import { contactsIn, emailsIn, isName } from '../facts';
 import type { Line, LooseRow } from '../line';
@@ -88,7 +97,7 @@ export function splitLists(sheet: Worksheet, field: string): void {
     const [personName, ...rest] = (!isSurnameFirst && firmIn(cell)) || asideIn(cell) || cell.split('\n');
     const moving = describeDoubt(rest.join(' '), `is taken off ${personName}’s name, and kept in Notes`);
     if (rest[0] && sheet.assumeAt(line, field, 'firm', moving, 'It is all one name')) {
-      Object.assign(line.values, { personName, notes: [...rest, line.values.notes].filter(Boolean).join('\n') });
+      Object.assign(line.values, { personName, notes: joinLines(...rest, line.values.notes) });
       line.cells = line.cells.with(sheet.mapping.indexOf(field), personName ?? '');
     }
     return line;

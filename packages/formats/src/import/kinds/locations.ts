@@ -1,4 +1,3 @@
-import { sortBy } from '@shootday/core';
 import { HEADER_DEPTH } from '../../files/limits';
 import { BLANK } from '../../sheets/cell-type';
 import { DAY_NUMBER } from '../../sheets/dates';
@@ -28,14 +27,15 @@ function splitContact({ values }: Line): void {
 
 /** A call sheet sets the address under the name. */
 function splitAddress({ values }: Line): void {
-  const words = String(values.name).split(' ');
+  const written = String(values.name);
+  const words = written.split(' ');
   // A printed page may have lost the line break before a street and its town.
   const street = words.findIndex(
     (_, at) => at > 1 && STREET.test(words.slice(at).join(' ')) && words.slice(at).join('').includes(','),
   );
   const text =
-    street < 0 || words.join().includes('\n')
-      ? words.join(' ')
+    street < 0 || written.includes('\n')
+      ? written
       : `${words.slice(0, street).join(' ')}\n${words.slice(street).join(' ')}`;
   const [name, ...address] = text.replace(',\n', '\n').split('\n');
   if (address.length > 0) Object.assign(values, { name, address: address.join('\n') });
@@ -68,7 +68,7 @@ function applyLabelledLines(sheet: Worksheet): void {
     Boolean(loneText(line) || namesHospital(sheet.text(line, 'name'))) &&
     SHARED.some((field) => labelledAs(field, [line]).length > 0);
   sheet.leaveOut((line) => isLabelled(line) && 'it is about the locations beside it');
-  const around = sortBy([...sheet.rowsOutside(), ...sheet.dropped], ({ row }) => row).slice(0, HEADER_DEPTH);
+  const around = sheet.rowsLeftOut().slice(0, HEADER_DEPTH);
   for (const field of SHARED) {
     const texts = labelledAs(field, around);
     const isShared = texts[0] && (sheet.lines.length === 1 || (field === 'hospital' && texts.length === 1));

@@ -1,5 +1,5 @@
 import { parseClock } from '@shootday/core';
-import { candidatesFor, spelling } from '../../sheets/headings';
+import { headsField, spelling } from '../../sheets/headings';
 import { splitDate } from '../../sheets/time-cells';
 import { hasDigit, isWholeNumber, mentions } from '../../sheets/words';
 import type { Line } from '../line';
@@ -37,8 +37,7 @@ function findTitles(mapping: Mapping, headings: string[], lines: readonly Line[]
         saysSomething,
       ));
   const headed = headings.findLastIndex(
-    (heading, index) =>
-      isFree(index) && candidatesFor(heading, index, 'schedule').some(({ column }) => column.field === 'sceneLabel'),
+    (heading, index) => isFree(index) && headsField(heading, 'schedule', 'sceneLabel'),
   );
   // Lunch has a title, but no set.
   const fillsGaps = (index: number): boolean =>

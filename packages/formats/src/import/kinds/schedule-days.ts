@@ -80,7 +80,8 @@ function withYear(name: string, date: string, above: readonly { text: string }[]
 function withDate(sheet: Worksheet, name: string, [first]: readonly Line[]): string {
   if (!first || wholeDateIn(name)) return name;
   const previous = sheet.lines.findLast(({ row }) => row < first.row)?.row ?? -1;
-  const above = sortBy([...sheet.rowsOutside(), ...sheet.dropped], ({ row }) => row)
+  const above = sheet
+    .rowsLeftOut()
     .filter(({ row }) => row > previous && row < first.row)
     .map((line) => ({ row: line.row, text: textOfRow(line) }));
   const own = dateAmong(name);

@@ -3,7 +3,7 @@ import { blockType } from '../../sheets/choice-cells';
 import { wholeDateIn } from '../../sheets/dates';
 import { clockAt, minuteOfDay, splitRange, timesAmong } from '../../sheets/time-cells';
 import { namesCrewCall } from '../../sheets/trade-words';
-import { hasDigit, wordsOf } from '../../sheets/words';
+import { hasDigit, joinLines, wordsOf } from '../../sheets/words';
 import { timeAbove } from '../key-times';
 import type { Line, LooseRow } from '../line';
 import { quoteRows, textOfRow } from '../quoting';
@@ -170,7 +170,7 @@ export function settleWraps(sheet: Worksheet): void {
     const end = clockAt(minuteOfDay(String(plannedStart)) + Number(plannedMinutes));
     const cause = `It sets the day’s wrap to ${plannedStart}. Its end, ${end}, is kept in Notes.`;
     if (sheet.assumeAt(line, undefined, 'long wrap', cause, 'Wrap at its end')) {
-      line.values.notes = [`Until ${end}`, line.values.notes ?? []].flat().join('\n');
+      line.values.notes = joinLines(`Until ${end}`, line.values.notes);
       return line;
     }
     Object.assign(line.values, { type: 'setup', plannedMinutes });

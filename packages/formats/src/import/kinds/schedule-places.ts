@@ -1,4 +1,3 @@
-import { sortBy } from '@shootday/core';
 import { HEADER_DEPTH } from '../../files/limits';
 import { once } from '../../sheets/once';
 import { isParticular } from '../../sheets/trade-words';
@@ -21,9 +20,9 @@ function placeIn(text = ''): string | undefined {
 
 /** With no column for it, a line under a block may give its place, or a head that of the blocks below: "Portraits @ The Mill". */
 export function inferPlaces(sheet: Worksheet): void {
-  const { lines, dropped, table } = sheet;
+  const { lines, table } = sheet;
   if (sheet.isExport || lines.some(({ values }) => values.location)) return;
-  const around = sortBy([...sheet.rowsOutside(), ...dropped], ({ row }) => row).slice(0, HEADER_DEPTH);
+  const around = sheet.rowsLeftOut().slice(0, HEADER_DEPTH);
   // "Ceremony - The Mill" heads a section as its title does the file, which no block follows.
   const afterDash = (line: LooseRow): string | undefined => {
     const [text = '', next] = [loneText(line), lines.some(({ row }) => row === line.row + 1)];

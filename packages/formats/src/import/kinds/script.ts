@@ -3,7 +3,7 @@ import { typeFromTitle } from '../../sheets/choice-cells';
 import type { SheetRow } from '../../sheets/column';
 import { isShouted, squash } from '../../sheets/text-cells';
 import { isEveryone, SCENE_TITLE } from '../../sheets/trade-words';
-import { startsInLowerCase } from '../../sheets/words';
+import { joinLines, startsInLowerCase } from '../../sheets/words';
 import type { Line } from '../line';
 import { listed, quoted } from '../quoting';
 import type { KindRules, Worksheet } from '../worksheet';
@@ -31,8 +31,7 @@ export function joinSynopses(sheet: Worksheet): void {
   // A document or a one-liner may also set it in the title's own cell.
   for (const { values } of sheet.lines.filter((line) => sheet.table.indents || line.values.pageEighths)) {
     const [title, ...rest] = String(values.sceneLabel).split('\n');
-    if (rest.length > 0)
-      Object.assign(values, { sceneLabel: title, notes: [...rest, values.notes].filter(Boolean).join('\n') });
+    if (rest.length > 0) Object.assign(values, { sceneLabel: title, notes: joinLines(...rest, values.notes) });
   }
   const synopses = new Set<Line>();
   for (const [index, line] of sheet.lines.entries()) {
@@ -55,7 +54,7 @@ export function joinSynopses(sheet: Worksheet): void {
       )
     )
       continue;
-    above.values.notes = [text, above.values.notes].filter(Boolean).join('\n');
+    above.values.notes = joinLines(text, above.values.notes);
     synopses.add(line);
   }
   sheet.setAside((line) => synopses.has(line) && 'it is read as the synopsis of the scene above');
@@ -101,7 +100,7 @@ export function noteEveryone(sheet: Worksheet): void {
   for (const { values } of sheet.isExport ? [] : sheet.lines) {
     if (!Array.isArray(values.cast) || !values.cast.some(isEveryone)) continue;
     const note = `${sheet.heading('cast') || 'Cast'}: ${values.cast.join(', ')}`;
-    values.notes = [values.notes, note].filter(Boolean).join('\n');
+    values.notes = joinLines(values.notes, note);
     values.cast = values.cast.every(isEveryone) ? undefined : values.cast.filter((name) => !isEveryone(name));
   }
 }
