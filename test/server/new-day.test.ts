@@ -1,37 +1,89 @@
 import { randomUUID } from 'node:crypto';
-import { step, WORKSPACE } from '@shootday/core';
+import { projectScope, step } from '@shootday/core';
 import { describeShoot } from '../support/plans';
-import { expect, test } from '../support/server-test';
+import { test as base, expect } from '../support/server-test';
 
-test('a project’s new day stays on screen when the socket brings its project before the day is pulled', async ({
-  site,
-  device,
-}) => {
-  await site.plan();
-  const desk = await device('producer', { live: true });
-  const patiently = (read) => expect.poll(read, { timeout: 20_000 });
-  await site.act('workspace.edit', { id: site.workspaceId, set: { name: 'Heard live' } });
-  await patiently(() => desk.workspace().settings.name).toBe('Heard live');
-
-  const date = '2026-10-15';
-  const { id, typed } = describeShoot({ date });
-  const actions = [...typed, step('shoot.setProject', { projectId: desk.shoots()[0].projectId })];
-  await desk.dispatch(step('batch', { actions }, id));
-  const shown = new Set();
-  desk.subscribe(() => shown.add(desk.day(id)?.shoot.dayNumber));
-  await patiently(() => desk.waiting).toEqual([]);
-  await desk.flush();
-  expect([...shown]).toEqual([2]);
+const test = base.extend({
+  shoot: async ({ site }, use) => use(await site.plan()),
+  /** A device whose socket is known to follow the shoot. */
+  async desk({ shoot, device }, use) {
+    const desk = await device('producer', { live: true });
+    await shoot.act('shoot.edit', { id: shoot.id, set: { title: 'Heard live' } });
+    await expect.poll(() => desk.day(shoot.id).shoot.title).toBe('Heard live');
+    await desk.flush();
+    await use(desk);
+  },
 });
 
-test('a new project stays on screen when the workspace lists it before it is pulled', async ({ site, device }) => {
-  const desk = await device('producer');
+/** Every value that is on screen from now until the device has synced. */
+async function shownUntilSynced(desk, read) {
+  const shown = new Set([read()]);
+  const stop = desk.subscribe(() => shown.add(read()));
+  await expect.poll(() => desk.waiting).toEqual([]);
+  await desk.flush();
+  stop();
+  return [...shown];
+}
+
+test('a project’s new day stays on screen when the socket brings its project before the day is pulled', async ({
+  desk,
+}) => {
+  const { id, typed } = describeShoot({ date: '2026-10-15' });
+  const actions = [...typed, step('shoot.setProject', { projectId: desk.shoots()[0].projectId })];
+  await desk.dispatch(step('batch', { actions }, id));
+  expect(await shownUntilSynced(desk, () => desk.day(id)?.shoot.dayNumber)).toEqual([2]);
+});
+
+test('a new project stays on screen when the workspace lists it before it is pulled', async ({ site, desk }) => {
   const id = randomUUID();
   await desk.dispatch(step('project.add', { id, name: 'The Last Ferry' }));
-  await site.send('producer', desk.waiting[0].action);
-  await desk.device.receive({ [WORKSPACE]: await desk.api.get(WORKSPACE) });
-  expect(desk.project(id)?.details.id).toBe(id);
+  expect(await shownUntilSynced(desk, () => desk.project(id)?.details.id)).toEqual([id]);
   await site.act('project.remove', { id });
   await desk.flush();
   expect(desk.project(id)).toBeUndefined();
+});
+
+test.for([
+  ['a coming day', 'a day', '2026-10-20', ({ id }) => id],
+  ['a past day', 'a day', '2026-09-01', ({ id }) => id],
+  ['a past day', 'its project', '2026-09-01', ({ projectId }) => projectScope(projectId)],
+  ['a past day', 'the workspace', '2026-09-01', () => undefined],
+])(
+  'adding %s from %s is shown throughout, and can be undone and redone again and again',
+  async ([, , date, scopeOf], { desk }) => {
+    const [first] = desk.shoots();
+    const id = randomUUID();
+    const actions = [step('project.addDays', { days: [{ id, date }] }, projectScope(first.projectId))];
+    const shown = () =>
+      `${desk.project(first.projectId).projectDays.size} days, ${desk.day(id)?.blocks.size ?? 0} blocks`;
+    await desk.dispatch(step('batch', { actions }, scopeOf(first)));
+    expect(await shownUntilSynced(desk, shown)).toEqual(['2 days, 2 blocks']);
+    await desk.history.undoLatest();
+    expect(await shownUntilSynced(desk, shown)).toEqual(['1 days, 0 blocks']);
+
+    for (const [move, days] of [
+      ['redo', 2],
+      ['undoLatest', 1],
+      ['redo', 2],
+    ]) {
+      await desk.history[move]();
+      await desk.flush();
+      expect(desk.shoots()).toHaveLength(days);
+    }
+    expect(desk.notApplied).toEqual([]);
+  },
+);
+
+test('deleting a shoot can be undone, redone and undone', async ({ shoot, desk }) => {
+  await desk.dispatch(step('shoot.remove', {}, shoot.id));
+  await desk.flush();
+  for (const [move, days] of [
+    ['undoLatest', 1],
+    ['redo', 0],
+    ['undoLatest', 1],
+  ]) {
+    await desk.history[move]();
+    await desk.flush();
+    expect(desk.shoots()).toHaveLength(days);
+  }
 });

@@ -17,13 +17,18 @@ import pLimit from 'p-limit';
 import type { Store, StoreTransaction } from '../store/store';
 import { dequeue, dismiss, enqueue, homeScope, loadQueue, type Queue, storeResults } from './queue';
 import { Replay } from './replay';
-import { advance, eraseReplica, loadReplica, type Replica, saveDelta, storedScopes } from './replica';
+import { advance, eraseReplica, follows, loadReplica, type Replica, saveDelta, storedScopes } from './replica';
+import type { Waiting } from './waiting';
 
 /** Replicas that a transaction replaces. `undefined` is a scope that the device does not hold. */
 type Replaced = Map<string, Replica | undefined>;
 
 const keysOf = ({ waiting, notApplied }: Queue): string =>
   [...waiting, { key: '|' }, ...notApplied].map(({ key }) => key).join();
+
+/** With some of its scopes stored and others not, an action could be neither replayed nor undone. */
+const isSplit = ({ scopes }: Waiting, received: ReadonlySet<string>): boolean =>
+  scopes.length > 1 && scopes.some((scope) => !received.has(scope));
 
 /** All that a device holds. Each change reaches the disk first and the screen second, one change at a time. */
 export class Device {
@@ -87,15 +92,27 @@ export class Device {
     });
   }
 
-  /** Stores deltas, and in the same transaction drops the actions that they include. Returns the scopes with a gap. */
-  async receive(deltas: Record<string, Delta>): Promise<string[]> {
+  /**
+   * Stores deltas and erases the scopes that are gone. In the same transaction it drops the actions that they include.
+   * Returns the scopes to pull again: those with a gap, or all of them if they include only a part of a queued action.
+   */
+  async receive(deltas: Record<string, Delta>, gone: readonly string[] = []): Promise<string[]> {
     const gaps: string[] = [];
-    await this.change(async (tx, replaced) => {
+    await this.change(async (tx, replaced, received) => {
+      for (const scope of [...gone, ...this.upToDateWith(deltas)]) received.add(scope);
+      const included = new Set(Object.values(deltas).flatMap((delta) => delta.settled));
+      if (this.queue.waiting.some((entry) => included.has(entry.action.id) && isSplit(entry, received))) {
+        gaps.push(...Object.keys(deltas), ...gone);
+        received.clear();
+        return this.queue;
+      }
+
+      let queue = await this.eraseSettled(tx, replaced, gone);
       const settled = new Map<string, number>();
       for (const [scope, delta] of Object.entries(deltas)) {
         const held = this.replicas.get(scope);
         if (held?.cursor === delta.cursor) continue;
-        const next = !delta.from || delta.from === held?.cursor ? advance(held, delta) : undefined;
+        const next = follows(held, delta) ? advance(held, delta) : undefined;
         if (next && (await saveDelta(tx, scope, delta, next))) {
           replaced.set(scope, next);
           for (const id of delta.settled) settled.set(`${scope}/${id}`, delta.version);
@@ -106,7 +123,7 @@ export class Device {
           if (next) replaced.set(scope, await loadReplica(tx, scope));
         }
       }
-      let queue = gaps.some((scope) => replaced.has(scope)) ? await loadQueue(tx) : this.queue;
+      if (gaps.some((scope) => replaced.has(scope))) queue = await loadQueue(tx);
       for (const { key, action } of queue.notApplied) {
         const held = deltas[action.shootId ?? '']?.records.heldActions?.find(({ id }) => id === action.id);
         if (held?.status === 'applied') queue = await dismiss(tx, queue, key);
@@ -141,10 +158,20 @@ export class Device {
 
   /** Removes server records: those of the given scopes, or all. Unsent actions and "Not applied" stay. */
   erase(scopes?: readonly string[]): Promise<void> {
-    return this.change(async (tx, replaced) => {
-      await this.eraseScopes(tx, replaced, scopes ?? (await storedScopes(tx)));
-      return dequeue(tx, this.queue, (entry) => entry.version !== undefined && replaced.has(homeScope(entry)));
+    return this.change(async (tx, replaced) => this.eraseSettled(tx, replaced, scopes ?? (await storedScopes(tx))));
+  }
+
+  private upToDateWith(deltas: Record<string, Delta>): string[] {
+    return Object.entries(deltas).flatMap(([scope, delta]) => {
+      const held = this.replicas.get(scope);
+      return follows(held, delta) || (held && held.version >= delta.version) ? scope : [];
     });
+  }
+
+  /** Erases scopes, with the actions on them that the server has applied. */
+  private async eraseSettled(tx: StoreTransaction, replaced: Replaced, scopes: readonly string[]): Promise<Queue> {
+    await this.eraseScopes(tx, replaced, scopes);
+    return dequeue(tx, this.queue, (entry) => entry.version !== undefined && replaced.has(homeScope(entry)));
   }
 
   private async eraseUnlisted(
@@ -167,15 +194,19 @@ export class Device {
     }
   }
 
-  private change(work: (tx: StoreTransaction, replaced: Replaced) => Promise<Queue>): Promise<void> {
+  private change(
+    work: (tx: StoreTransaction, replaced: Replaced, received: Set<string>) => Promise<Queue>,
+  ): Promise<void> {
     return this.inTurn(async () => {
       const replaced: Replaced = new Map();
+      const received = new Set<string>();
       const versionOf = (scope: string): number => (replaced.get(scope) ?? this.replicas.get(scope))?.version ?? -1;
       const queue = await this.store.transact(async (tx) =>
         dequeue(
           tx,
-          await work(tx, replaced),
-          (entry) => entry.version !== undefined && entry.version <= versionOf(homeScope(entry)),
+          await work(tx, replaced, received),
+          (entry) =>
+            entry.version !== undefined && entry.version <= versionOf(homeScope(entry)) && !isSplit(entry, received),
         ),
       );
       if (queue === this.queue && replaced.size === 0) return;

@@ -2,16 +2,13 @@ import {
   type Actor,
   type Envelope,
   emptyTables,
-  idOfScope,
   isShootScope,
   type Outcome,
   runAction,
   ScratchWorld,
   SHOOT_LIST,
-  scopeType,
   type Tables,
   type Trace,
-  WORKSPACE,
 } from '@shootday/core';
 import type { Replica } from './replica';
 import type { Waiting } from './waiting';
@@ -40,8 +37,6 @@ function replayed(world: ScratchWorld, action: Envelope, actor: Actor): Outcome 
 export class Replay {
   /** The scopes that the queue has changed. */
   readonly changed = new Map<string, Tables>();
-  /** Those of them that were never pulled, such as a shoot that was just made here. */
-  private unpulled = new Map<string, Tables>();
   private readonly traces = new Map<string, Trace>();
 
   constructor(private readonly replicas: ReadonlyMap<string, Replica | undefined>) {}
@@ -68,35 +63,17 @@ export class Replay {
 
   /** An action that no longer applies here is passed over. Only the server may refuse it. */
   rebuild(queue: readonly Waiting[], actor: Actor): void {
-    const { unpulled } = this;
-    const passedOver = new Set<string | undefined>();
-    this.unpulled = new Map();
     this.changed.clear();
     let current: Waiting | undefined;
     const world = this.world((actionId) => this.traces.get(actionId) ?? current?.target);
     for (current of queue) {
       const outcome = replayed(world, current.action, actor);
       if (outcome?.status === 'applied') this.adopt(world, current.action, outcome);
-      else passedOver.add(current.action.shootId);
     }
-    // A new day's project can arrive first, and making the day then fails here. It stays as shown until it is pulled.
-    for (const [scope, tables] of unpulled)
-      if ((passedOver.has(scope) && !this.replicas.get(scope)) || this.isOnItsWay(scope)) this.show(scope, tables);
-  }
-
-  /** The workspace can list a new project, which settles the action that made it, before the project itself arrives. */
-  private isOnItsWay(scope: string): boolean {
-    const isListed = this.replicas.get(WORKSPACE)?.tables.projects.get(idOfScope(scope)) !== undefined;
-    return scopeType(scope) === 'project' && isListed && !this.tables(scope);
-  }
-
-  private show(scope: string, tables: Tables): void {
-    this.changed.set(scope, tables);
-    if (!this.replicas.get(scope)) this.unpulled.set(scope, tables);
   }
 
   private adopt(world: ScratchWorld, action: Envelope, { changes, trace }: Outcome): void {
-    for (const { scope } of changes) this.show(scope, world.workingCopy(scope).tables);
+    for (const { scope } of changes) this.changed.set(scope, world.workingCopy(scope).tables);
     if (trace) this.traces.set(action.id, trace);
     if (this.traces.size > TRACES_KEPT) this.traces.delete(this.traces.keys().next().value ?? '');
   }

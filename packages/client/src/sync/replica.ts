@@ -41,6 +41,10 @@ function absorb(tables: Tables, { records, removed }: Delta, copy: boolean): voi
   }
 }
 
+export function follows(replica: Replica | undefined, { from }: Delta): boolean {
+  return !from || from === replica?.cursor;
+}
+
 /** A new replica. Tables that the delta leaves alone keep their identity. */
 export function advance(replica: Replica | undefined, delta: Delta): Replica {
   const tables = delta.from && replica ? { ...replica.tables } : emptyTables();

@@ -105,6 +105,5 @@ export async function pull(
   );
   // First, since a shoot may be in a zone that this app's own table lacks.
   await followZoneTable(api, device.store, zoneTable);
-  if (gone.length > 0) await device.erase(gone);
-  return { gaps: await device.receive(deltas), gone };
+  return { gaps: await device.receive(deltas, gone), gone };
 }
