@@ -26,6 +26,10 @@ export function clocksIn(text: string): string[] {
 export const hasAmount = (text: string): boolean => Boolean(currencySignIn(text)) && hasDigit(text);
 export const isName = (text: string): boolean => text.length < 60 && BARE_NAME.test(text) && !CREW_ROLE.test(text);
 
+export const isParticle = oneOf(
+  'van, von, de, den, der, ten, ter, te, het, t, op, in, zu, da, di, do, dos, du, del, la, le, el, al',
+);
+
 export function hasName(text: string): boolean {
   return text
     .slice(0, MAX_LENGTH)

@@ -19,12 +19,12 @@ export function isFigure(cell: string): boolean {
 
 export const text: CellType = { look: 'text', takesAnyText: true, reader: () => (cell) => cell, write: String };
 
-export const PHONE_NUMBER = String.raw`(?!${WHOLE_DATE})(?:\+|\((?=\d{2,5}\))|\b)\d(?:(?! \(\d\d?[.:ap ])[ ()./–-]{0,2}\d){6,19}(?![\d:]| ?[ap]m\b)(?: ?(?:x|ext)\.? ?\d+)?`;
+export const PHONE_NUMBER = String.raw`(?!${WHOLE_DATE})(?:\+|\((?=\d{2,5}\))|\b(?![1-9]\d?\)))\d(?:(?! \(\d\d?[.:ap ])[ ()./–-]{0,2}\d){6,19}(?![\d:]| ?[ap]m\b)(?: ?(?:x|ext)\.? ?\d+)?`;
 const PHONE = new RegExp(PHONE_NUMBER);
 export const ADDRESS = /(?<![^\s<>(),;:/"])[^\s<>(),;:/"@]+@[^\s<>(),;:/"@]+\.[a-z]{2,}(?![\w@])/gi;
 
 /** Google Contacts joins a person's addresses or numbers with “:::”, the main one first. */
-const mainOne = (cell: string): string => cell.replace(/ ?:::.*/s, '');
+const mainOne = (cell: string): string => cell.split(':::')[0]?.trimEnd() ?? '';
 
 export const email: CellType = {
   look: 'text',

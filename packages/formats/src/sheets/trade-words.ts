@@ -8,6 +8,9 @@ export const MINOR = 'minor|child(?: actor| actress)?|under[ -]?(?:1[68]|age)|u1
 export const isWithheldName = oneOf('minor, (minor)');
 export const ADULT = String.raw`adult|(?:18|21) ?\+|over[ -]?(?:18|21)`;
 export const GUARDIAN = String.raw`parent|guardian|chaperone|\b(?:mother|father|m[ou]m|dad)s?\b`;
+const RELATION = new RegExp(String.raw`\b(?:${GUARDIAN}|c/o)s?\b`, 'i');
+/** The word that says that someone looks after another. */
+export const relationIn = (text: string): RegExpExecArray | null => RELATION.exec(text);
 /** Those whose details a list may give beside a person's own. */
 export const THIRD_PARTY = String.raw`${GUARDIAN}|agen[tc]|emergency|\bkin\b|manager`;
 const A_THIRD_PARTY = new RegExp(THIRD_PARTY, 'i');

@@ -1,6 +1,6 @@
 import { BORN_ON } from '../sheets/minors';
 import { PHONE_NUMBER } from '../sheets/text-cells';
-import { CREW_ROLE, isParticular } from '../sheets/trade-words';
+import { CREW_ROLE, isParticular, relationIn, suggestsAChild } from '../sheets/trade-words';
 import { hasDigit, oneOf, opensWith, startsInLowerCase } from '../sheets/words';
 import { DASH } from './lines';
 
@@ -70,6 +70,13 @@ function partRole(texts: string[], { email, phone }: Entry['details']): string[]
   return found ? [...found, ...others] : texts;
 }
 
+/** A guardian may follow a child's age with no dash: "Mia Lund (age 9) c/o Ann Lund". */
+function partGuardian(text: string): string {
+  const child = text.slice(0, relationIn(text)?.index ?? 0);
+  const isWhole = child.endsWith(') ') || (child.endsWith(', ') && child.includes('(') === child.includes(')'));
+  return isWhole && (hasDigit(child) || suggestsAChild(child)) ? `${child}- ${text.slice(child.length)}` : text;
+}
+
 export function entryIn(text: string): Entry {
   let rest = text;
   const details: Entry['details'] = {};
@@ -77,7 +84,8 @@ export function entryIn(text: string): Entry {
     details[field] = shape.exec(rest)?.[1] ?? '';
     rest = rest.replace(shape, '\n');
   }
-  const [first = '', second = '', ...notes] = partRole(textsIn(rest.replace(/[(<[][\s,/]+[)>\]]/g, '\n')), details);
+  rest = partGuardian(rest).replace(/[(<[][\s,/]+[)>\]]/g, '\n');
+  const [first = '', second = '', ...notes] = partRole(textsIn(rest), details);
   const isAside = second.startsWith('(') && !CREW_ROLE.test(second);
   return {
     texts: [first, isAside ? '' : second],

@@ -3,12 +3,11 @@ import { describeDoubt } from '../../sheets/column';
 import { markMinors } from '../../sheets/minors';
 import { isWithheldName, MINOR, suggestsAChild } from '../../sheets/trade-words';
 import { opensWith } from '../../sheets/words';
-import { entryIn } from '../../typed/crew-line';
-import { contactsIn } from '../facts';
 import type { Line } from '../line';
 import { quoted } from '../quoting';
 import type { Worksheet } from '../worksheet';
 import { inferAges } from './birth-dates';
+import { fieldWithParent, moveToGuardian, splitGuardian } from './crew-guardians';
 
 export const CHILDREN = new RegExp(`^(?:(?:${MINOR}|kid)s?|children)(?: cast| talent)?$`, 'i');
 /** An American callsheet adds a K to a minor's cast number. */
@@ -45,19 +44,6 @@ function confirmAge(sheet: Worksheet, line: Line, field: string, age: number | u
   return undefined;
 }
 
-/** One column often gives both a guardian and how to reach them. */
-function splitGuardian({ values }: Line): void {
-  const text = String(values.guardianName ?? '');
-  if (values.guardianPhone || values.guardianEmail || !contactsIn(text)[0]) return;
-  const { texts, notes, details } = entryIn(text);
-  if (texts[0] && !details.callTime)
-    Object.assign(values, {
-      guardianName: [...texts, notes].filter(Boolean).join(', '),
-      guardianPhone: details.phone || undefined,
-      guardianEmail: details.email || undefined,
-    });
-}
-
 /** Marks each minor by the surest thing that the file says of them. */
 export function inferMinors(sheet: Worksheet): void {
   inferAges(sheet);
@@ -66,12 +52,16 @@ export function inferMinors(sheet: Worksheet): void {
   const names = sheet.mapping.indexOf('personName');
   for (const { row, values } of sheet.lines)
     if (isWithheldName(sheet.table.rows[row]?.[names] ?? '')) values.isMinor = true;
+  const asked = new Set<Line>();
   markMinors(
     sheet.lines.map((line) => ({
       values: line.values,
       text: (field) => sheet.text(line, field),
       note: (field, message) => sheet.note(line, field, message),
-      confirm: (field, age) => confirmAge(sheet, line, field, age),
+      confirm: (field, age) => {
+        asked.add(line);
+        return confirmAge(sheet, line, field, age);
+      },
     })),
   );
   for (const line of sheet.lines) {
@@ -83,8 +73,11 @@ export function inferMinors(sheet: Worksheet): void {
     const hint = !isKnown && !sign && !sheet.isExport && STATED_AGE.exec(String(values.notes));
     if (hint && confirmAge(sheet, line, 'notes', Number(hint[1])))
       Object.assign(values, { isMinor: true, age: Number(hint[1]) });
-    if (!sign) continue;
-    values.isMinor = true;
-    sheet.note(line, undefined, `${sign}, so they are marked as a minor.`);
+    if (sign) sheet.note(line, undefined, `${sign}, so they are marked as a minor.`);
+    const parent = !isKnown && !sign && !hint && !asked.has(line) && fieldWithParent(sheet, line);
+    const isConfirmed = Boolean(parent && confirmAge(sheet, line, parent, undefined));
+    if (sign || isConfirmed) values.isMinor = true;
+    // This comes last, or a guardian who is only a guess would make a minor.
+    if (values.isMinor) moveToGuardian(sheet, line, isConfirmed);
   }
 }

@@ -9,12 +9,11 @@ import {
   isPlaceholder,
   joinLines,
   mentions,
-  oneOf,
   startsInLowerCase,
   wordsOf,
 } from '../../sheets/words';
 import { BARE_NAME, entryIn } from '../../typed/crew-line';
-import { contactsIn, emailsIn, isName } from '../facts';
+import { contactsIn, emailsIn, isName, isParticle } from '../facts';
 import type { Line, LooseRow } from '../line';
 import { numbersIn } from '../misfits';
 import { quoted, textOfRow } from '../quoting';
@@ -209,10 +208,6 @@ export function putPeopleBeforeFirms({ lines, table }: Worksheet): void {
   if (!named.some(({ values }) => isFirm(String(values.personName)))) return;
   for (const { values } of named) Object.assign(values, { personName: values.notes, notes: values.personName });
 }
-
-const isParticle = oneOf(
-  'van, von, de, den, der, ten, ter, te, het, t, op, in, zu, da, di, do, dos, du, del, la, le, el, al',
-);
 
 /** Dutch lists give "van der" a column of its own, under any heading, so that they sort by the rest of the surname. */
 export function findParticles(mapping: Mapping, lines: readonly Line[]): Mapping {
