@@ -85,6 +85,13 @@ test.each([
   expect(reading.answer(label)).toMatchObject({ questions: [], rows: names.map((personName) => ({ personName })) });
 });
 
+test('a stray NUL does not make a short file UTF-16', () => {
+  const file = 'Name,Role\nZoë Müller\0,Gaffer\nJo Penn,Grip\n';
+  expect(read('crew', file)).toMatchObject({ asked: [], rows: [{ personName: 'Zoë Müller' }, { role: 'Grip' }] });
+  expect(() => read('crew', iconv.encode(file, 'windows-1252'))).toThrow('it has NUL');
+  expect(() => read('crew', iconv.encode('Name\nJo Penn', 'utf-16le'))).toThrow('UTF-16 with no byte order mark');
+});
+
 test('names that are rightly spelt raise no question', () => {
   const names =
     'Łukasz Żółć|JOÃO SÃO|Nguyễn Thị Ánh|Dara Ó Briain|Kai‘ulani|MILOŠ ŽÁK|Þórður|Jääskeläinen|Seán Ó hÓgáin|DeÁngelo Ray|约翰•史密斯|饰演“小明”|Eva ‚Anna‘ Roth|ƒ/2.8 Films';

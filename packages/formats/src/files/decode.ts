@@ -3,9 +3,10 @@ import { Buffer } from 'buffer';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import { type CharsetDoubt, withLineFeeds } from './table';
-import { unreadable } from './unreadable';
+import { notText, unreadable } from './unreadable';
 
-const UNICODE = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be'];
+/** UTF-16 counts only with its byte order mark. Without one, a single stray NUL in a short file would pass for it. */
+const UNICODE = ['utf-8', 'utf-8-sig', 'utf-16'];
 /** What Excel saves a plain CSV in. */
 const CHARSETS = {
   cp1252: 'Western',
@@ -36,8 +37,8 @@ export function charsetOf(bytes: Uint8Array): string | undefined {
 
 /** Bytes as text, with every line ending in a bare line feed. */
 export function decode(bytes: Uint8Array, charset = charsetOf(bytes)): string {
-  if (!charset || !iconv.encodingExists(charset))
-    throw unreadable(charset && `in an unknown character set, ${charset}`);
+  if (!charset) throw notText();
+  if (!iconv.encodingExists(charset)) throw unreadable(`in an unknown character set, ${charset}`);
   return withLineFeeds(iconv.decode(Buffer.from(bytes), charset));
 }
 

@@ -8,7 +8,7 @@ import { readFountain } from './fountain';
 import { checkFileSize } from './limits';
 import { looseHeadingIn, withBareNumbers } from './screenplay';
 import type { Table } from './table';
-import { unreadable } from './unreadable';
+import { notText, unreadable } from './unreadable';
 import { readVcards } from './vcard';
 
 /** A scene heading stands alone after a blank line or a transition. */
@@ -21,7 +21,8 @@ function tableOf(text: string, kind: SheetKind): Table {
   if (!text.trim()) throw new Refusal('invalid', 'The file is empty.');
   if (/^BEGIN:VCARD/im.test(start)) return readVcards(text);
   if (start.includes('<FinalDraft')) return readFinalDraft(text);
-  if (/\0\0|^\s*(<\?xml|<!doctype|<html|\[?\s*\{\s*")/i.test(start)) throw unreadable();
+  if (start.includes('\0\0')) throw notText();
+  if (/^\s*(<\?xml|<!doctype|<html|\[?\s*\{\s*")/i.test(start)) throw unreadable();
   const typed = readTyped(text, kind);
   // A typed shot list or one-liner has scene headings too.
   if (typed && (kind === 'shots' ? !typed.typed?.doubt : typed.typed?.fields.includes('pageEighths'))) return typed;
