@@ -92,7 +92,8 @@ export function readInto(sheet: PlanSheet, table: Table, options: ReadOptions = 
     ownColumns(sheet).some((column) => isHeadedAs(column, heading)) ||
     (readsCastNumbers && headsCastNumbers(spelling(heading)));
   const { kind, currency, date, check } = sheet;
-  const reading = readTable(table, kind, { ...options, currency, date, check, isReadLater });
+  const isEvent = sheet.day?.shoot.type === 'event';
+  const reading = readTable(table, kind, { ...options, currency, date, isEvent, check, isReadLater });
   return withOwnColumns(
     sheet,
     table,

@@ -51,6 +51,8 @@ export interface ReadOptions extends Corrections {
   currency?: string;
   /** The day of the shoot. Without it, ages are counted today and a schedule's date is not checked. */
   date?: string;
+  /** The shoot covers an event, at which breakfast and getting ready are filmed. */
+  isEvent?: boolean;
   /** Why the shoot cannot take a value that reads well: a shooter who is no member, say. */
   check?(field: string, value: Value): Doubt | undefined;
 }

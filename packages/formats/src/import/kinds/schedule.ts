@@ -1,9 +1,8 @@
 import { HEADER_DEPTH } from '../../files/limits';
-import { blockType, opensWithRigging, typeFromTitle } from '../../sheets/choice-cells';
-import type { SheetRow } from '../../sheets/column';
+import { typeFromTitle } from '../../sheets/choice-cells';
 import { describeDoubt } from '../../sheets/column';
 import { wholeDateIn } from '../../sheets/dates';
-import { hasLetter, isTickBox, mentions, oneOf } from '../../sheets/words';
+import { hasLetter, isTickBox, oneOf } from '../../sheets/words';
 import { keyInRow } from '../cast-key';
 import { clocksIn, contactsIn, hasName } from '../facts';
 import { interrupts } from '../left-out';
@@ -29,57 +28,10 @@ import {
 import { inferPlaces, namePlaces } from './schedule-places';
 import { joinSlots } from './schedule-slots';
 import { inferTimes, shareStarts, TIME_FIELDS } from './schedule-times';
+import { inferTypes } from './schedule-types';
 import { joinSynopses, noteEveryone, opensWithSetting, readHeading, splitSceneTitles } from './script';
 
-const namesAnEvent = mentions('ceremony, reception, guest, speech, toast, first dance, cocktail, award, keynote');
 const isNamedHour = oneOf('noon, midday, midnight');
-const isDinner = oneOf('dinner, supper, evening meal');
-const setsUp = mentions('and set up, set up in, set up at, set up for');
-
-/** One word among several gave the type, as in "Lunch rush in the kitchen". */
-const isWeakType = ({ type, sceneLabel }: SheetRow): boolean =>
-  (type === 'setup' || type === 'lunch') &&
-  (String(sceneLabel).split(' (')[0] ?? '').split(' ').length > 3 &&
-  !setsUp(String(sceneLabel)) &&
-  !opensWithRigging(String(sceneLabel));
-
-/** A file's own kinds of block, such as "Keynote", need no decision: the title or "Scene" stands in. */
-function inferTypes(sheet: Worksheet, days: Line[][]): void {
-  const closing = new Set(days.map((lines) => lines.at(-1)));
-  const column = sheet.mapping.indexOf('type');
-  sheet.problems = sheet.problems.filter((problem) => problem.column !== column);
-  for (const line of sheet.lines) {
-    const { values } = line;
-    if (!values.type) {
-      values.type =
-        values.setting || values.pageEighths ? 'scene' : typeFromTitle(values.sceneLabel, closing.has(line));
-      if (
-        isWeakType(values) &&
-        !sheet.assumeAt(
-          line,
-          'sceneLabel',
-          `type ${values.type}`,
-          describeDoubt(String(values.sceneLabel), `is read as ${blockType.write(values.type, '')}`),
-          'It is filmed',
-        )
-      )
-        values.type = 'scene';
-      const written = sheet.text(line, 'type');
-      if (written) sheet.note(line, 'type', describeDoubt(written, `is read as ${blockType.write(values.type, '')}`));
-      values.sceneLabel ??= written.slice(0, 200) || (values.sceneNumber && `Scene ${values.sceneNumber}`);
-    }
-  }
-}
-
-/** A crew that is called late breaks for dinner in place of lunch. At an event, dinner is filmed. */
-function findLateMeal(sheet: Worksheet, lines: readonly Line[]): void {
-  const has = (type: string): boolean => lines.some(({ values }) => values.type === type);
-  const dinner = lines.find(({ values }) => isDinner(String(values.sceneLabel)) && !values.sceneNumber);
-  const isEvent = lines.some(({ values }) => namesAnEvent(String(values.sceneLabel)));
-  if (!dinner || isEvent || !(has('crew_call') || has('setup')) || has('lunch')) return;
-  const cause = describeDoubt(String(dinner.values.sceneLabel), 'is read as the crew’s meal');
-  if (sheet.assumeAt(dinner, 'sceneLabel', 'meal', cause, 'It is filmed')) dinner.values.type = 'lunch';
-}
 
 /** A conference often names its breaks in another column than its talks. */
 function borrowTitles(sheet: Worksheet): void {
@@ -202,7 +154,6 @@ export const schedule: KindRules = {
     namePlaces(sheet);
     inferPlaces(sheet);
     for (const lines of days) {
-      if (!sheet.has('type')) findLateMeal(sheet, lines);
       startAtCall(sheet, lines);
       inferTimes(sheet, lines);
       checkDay(sheet, lines);
