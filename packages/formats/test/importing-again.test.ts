@@ -45,6 +45,13 @@ test('someone who is paired keeps their check-in, though both their name and the
   expect(shoot.person('John Smith')).toMatchObject({ id, checkedInAt: expect.any(String) });
 });
 
+test('a name with the surname first is the same person, or a likely pair if all else differs', () => {
+  const { plan, rows } = loaded('crew', 'Name,Role,Email\n"Moss, Ida",DP,ida@example.test');
+  expect(rows()).toMatchObject([{ personName: 'Moss, Ida' }]);
+  expect(plan('Name,Role\nIda Moss,Camera')[0].known).toEqual(rows()[0]);
+  expect(plan('Name,Role,Email\nIda Moss,Camera,moss@example.test')[0].likely?.known).toEqual(rows()[0]);
+});
+
 test('the next of some numbered rows is no likely pair', () => {
   expect(loaded('crew', 'Name,Role\nPasser-by 1,Extra').plan('Name,Role\nPasser-by 2,Extra')[0].likely).toBeUndefined();
 });

@@ -40,6 +40,14 @@ test('each of a project’s grids exports a file that imports back unchanged', a
     expect((await load(film, open, exportSheet(sheetOf(film, open)))).changes).toEqual([]);
 });
 
+test('a cast list finds an actor whom another list gave with the surname first', async () => {
+  const film = rehearseShortFilm();
+  await load(film, castSheet, 'Character,Actor\nFerry hand,"Moss, Ida"');
+  const { size } = film.project.people;
+  await load(film, castSheet, 'Character,Actor\nCook,Ida Moss');
+  expect(film.project.people.size).toBe(size);
+});
+
 test('a unit list brings rates and dates, casts its actors, and makes nobody twice', async () => {
   const film = rehearseShortFilm();
   await load(

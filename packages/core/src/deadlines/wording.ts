@@ -18,7 +18,12 @@ interface DeadlineText {
   late(by: string): string;
 }
 
-export const firstName = (name: string): string => name.split(' ')[0] ?? name;
+/** "Moss, Ida" and "van der Berg, Ida" give the surname first, and "Ida Moss, Jr." does not. */
+export function firstName(name: string): string {
+  const [before = '', after] = name.split(', ');
+  const isSurname = before.split(' ').filter((word) => word !== word.toLowerCase()).length < 2;
+  return (isSurname && after ? after : name).split(' ')[0] ?? name;
+}
 
 function mealText({ name, people: [first, ...others] = [] }: Deadline): DeadlineText {
   const who = first ? ` for ${first.personName}${others.length > 0 ? ` and ${others.length} more` : ''}` : '';

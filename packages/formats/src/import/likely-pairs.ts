@@ -1,4 +1,4 @@
-import { fold, type Matcher, pairUp } from '@shootday/core';
+import { fold, type Matcher, pairUp, personKey } from '@shootday/core';
 import { distance } from 'fastest-levenshtein';
 import type { PlanRow } from '../planning/plan-sheet';
 import type { SheetRow } from '../sheets/column';
@@ -27,7 +27,7 @@ const sharesAWord = (a: SheetRow, b: SheetRow): boolean =>
 
 /** What a row keeps when its name is rewritten, or when it moves. */
 const LIKENESSES: Record<SheetKind, Matcher<SheetRow>[]> = {
-  crew: [same('email'), { key: ({ phone }) => digitsOf(textOf(phone)).slice(-7) }],
+  crew: [{ key: personKey }, same('email'), { key: ({ phone }) => digitsOf(textOf(phone)).slice(-7) }],
   shots: [
     same('description'),
     { ...same('label'), provided: (a, b) => (!a.description || !b.description) && nameOf(a).length > 1 },

@@ -156,12 +156,12 @@ export function castSheet(source: ProjectSource): PlanSheet {
     },
     write(edits, { newId }) {
       const write = personWriter(source);
-      const named = groupBy(project.people.all(), ({ name }) => fold(name));
+      const named = groupBy(project.people.all(), ({ name }) => personKey({ personName: name }));
       const added = new Map<string, string>();
       const numbers = castNumbersFor(source, edits);
       return edits.flatMap(({ id, values: { role, ...values } }) => {
         const character = project.characters.get(id);
-        const name = fold(String(values.personName ?? ''));
+        const name = personKey({ personName: String(values.personName ?? '') });
         const [known, namesake] = named.get(name) ?? [];
         const isKnown = known && !namesake && (!values.email || !known.email || known.email === values.email);
         const earlierId = added.get(name);
