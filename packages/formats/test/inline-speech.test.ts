@@ -21,3 +21,20 @@ test('two who speak at once are no third character', () => {
   const script = 'INT. BARN - DAY\n\nMAUD\nGo.\n\nPIP\nNo.\n\nEXT. YARD - DAY\n\nMAUD & PIP\nRun!';
   expect(read('script', script).rows[1].cast).toEqual(['MAUD', 'PIP']);
 });
+
+test.each([
+  ['DAUGHTER & SON', ['DAUGHTER', 'SON']],
+  ['AL AND BO', ['AL', 'BO']],
+  ['AL/BO', ['AL', 'BO']],
+  ['AL, BO, AND CY', ['AL', 'BO', 'CY']],
+  ['MR. AND MRS. LUND', ['MR. LUND', 'MRS. LUND']],
+  ['GUARD 1 & 2', ['GUARD 1', 'GUARD 2']],
+])('%s, who never speak alone, are split for review', (cue, names) => {
+  const reading = read('script', `INT. MILL - DAY\n\n${cue}\nRun!`);
+  expect(reading.rows[0].cast).toEqual(names);
+  expect(reading.answer('It is one character')).toMatchObject({ asked: [], rows: [{ cast: [cue] }] });
+});
+
+test('initials are no two speakers', () => {
+  expect(castOf('R&B SINGER\nOne, two.\n\nA/V TECH\nLouder.')).toEqual(['R&B SINGER', 'A/V TECH']);
+});

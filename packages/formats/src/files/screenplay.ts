@@ -1,8 +1,8 @@
 import { count, formatPages, groupBy, sortBy, sum } from '@shootday/core';
 import type { SheetKind } from '../sheets/sheets';
-import { isShouted } from '../sheets/text-cells';
+import { isShouted, squash } from '../sheets/text-cells';
 import { timesAmong } from '../sheets/time-cells';
-import { isLight } from '../sheets/trade-words';
+import { isHonorific, isLight } from '../sheets/trade-words';
 import { hasDigit, hasLetter, oneOf, opensWith, startsInLowerCase } from '../sheets/words';
 import { DASH } from '../typed/lines';
 import { stripIn } from '../typed/one-liner';
@@ -121,9 +121,20 @@ function fountainOf({ body }: Scene): string {
     .trim();
 }
 
-/** "MAUD & PIP" is two who speak at once, if each also speaks alone. */
+/** Those who may share a cue. "MR. AND MRS. LUND" share their surname too, and "GUARD 1 & 2" their word. */
+export function namesInCue(cue: string): string[] {
+  const parts = cue.split(/ ?[&/+] ?|,? AND /);
+  const names = parts[1] ? parts.flatMap((part) => part.split(', ')).filter(Boolean) : [cue];
+  const [first = [], last = []] = [names[0], names.at(-1)].map((name) => name?.split(' '));
+  return names.map((name) => {
+    if (isHonorific(squash(name))) return [name, ...last.slice(1)].join(' ');
+    return hasLetter(name) ? name : [...first.slice(0, -1), name].join(' ');
+  });
+}
+
+/** "MAUD & PIP" is surely two who speak at once, if each also speaks alone. */
 function speakersIn(name: string, known: ReadonlySet<string>): string[] {
-  const names = name.split(/ ?[&/+] ?| AND /);
+  const names = namesInCue(name);
   return names.every((each) => known.has(each)) ? names : [name];
 }
 

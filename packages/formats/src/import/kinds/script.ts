@@ -1,6 +1,8 @@
 import { fold } from '@shootday/core';
+import { namesInCue } from '../../files/screenplay';
 import { typeFromTitle } from '../../sheets/choice-cells';
 import type { SheetRow } from '../../sheets/column';
+import { once } from '../../sheets/once';
 import { isShouted, squash } from '../../sheets/text-cells';
 import { isEveryone, SCENE_TITLE } from '../../sheets/trade-words';
 import { joinLines, startsInLowerCase } from '../../sheets/words';
@@ -121,6 +123,18 @@ function reviewCast(sheet: Worksheet): void {
     );
 }
 
+/** "AL AND BO" is likely two even if they never speak alone. "R&B SINGER" is one. */
+function splitSpeakers(sheet: Worksheet): void {
+  const split = once((cue: string): string[] => {
+    const names = namesInCue(cue);
+    const message = `${quoted(cue)} is read as ${names.length} characters: ${listed(names, quoted)}.`;
+    const areSeveral = names.length > 1 && names.every(({ length }) => length > 1);
+    return areSeveral && sheet.assume(`speakers ${cue}`, message, 'It is one character') ? names : [cue];
+  });
+  for (const { values } of sheet.lines)
+    if (Array.isArray(values.cast)) values.cast = [...new Set(values.cast.flatMap(split))];
+}
+
 export const script: KindRules = {
   names: ['sceneLabel'],
   telling: ['sceneNumber', 'pageEighths', 'setting', 'timeOfDay'],
@@ -134,5 +148,6 @@ export const script: KindRules = {
     sheet.leaveOut((line) => !sheet.text(line, 'sceneLabel') && 'it has no heading');
     for (const { values } of sheet.lines) values.set = readHeading(values);
     reviewCast(sheet);
+    if (sheet.table.holds) splitSpeakers(sheet);
   },
 };
