@@ -129,3 +129,12 @@ test('a large workbook is read, each limit is told, and a reading can be cancell
   await desk.clock.fastForward(60_000);
   await expect(desk.getByRole('dialog').getByRole('alert')).toContainText('took over 60 seconds');
 });
+
+test('choosing a character set keeps the answers given before it', async ({ planner }) => {
+  const desk = await planner('producer', 'address-book');
+  await previewFile(desk, file(Buffer.from('Name,Role,Phone\nPawe\xb3 Nowak,Grip,555 0101 or 555 0102', 'latin1')));
+  await tap(desk, 'Use the last number');
+  await tap(desk, 'Paweł (Central European)');
+  await acceptImport(desk);
+  await expectLines(desk, 'Contacts', 'Name', 'Phone').toEqual(['Paweł Nowak 555 0102']);
+});

@@ -1,5 +1,5 @@
 import { Button, FileButton, Modal, Paper, Progress, Stack, Text, Textarea } from '@mantine/core';
-import type { SheetKind, Table } from '@shootday/formats';
+import type { ImportChoices, SheetKind, Table } from '@shootday/formats';
 import { FileSpreadsheet } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { Problem } from '../kit/problem';
@@ -15,6 +15,13 @@ const FORMATS: Partial<Record<SheetKind, string>> = {
 };
 const PASTED = 'pasted text';
 
+interface Source {
+  name: string;
+  tables: Table[];
+  file?: File;
+  decided?: ImportChoices;
+}
+
 interface ImportDialogProps {
   title: string;
   live: LiveSheet;
@@ -23,15 +30,15 @@ interface ImportDialogProps {
 }
 
 export default function ImportDialog({ title, live, pasted, onClose }: ImportDialogProps): ReactNode {
-  const [source, setSource] = useState<{ name: string; tables: Table[]; file?: File; charset?: string } | undefined>(
-    pasted && { name: PASTED, tables: [{ rows: pasted }] },
-  );
+  const [source, setSource] = useState<Source | undefined>(pasted && { name: PASTED, tables: [{ rows: pasted }] });
   const [opener] = useState(document.activeElement);
   const { progress, error, read, cancel } = useFileReader();
 
-  function load(file: File | null | undefined, charset?: string): void {
+  function load(file: File | null | undefined, decided?: ImportChoices): void {
     if (file)
-      read({ file, kind: live.sheet.kind, charset }, (tables) => setSource({ name: file.name, tables, file, charset }));
+      read({ file, kind: live.sheet.kind, charset: decided?.charset }, (tables) =>
+        setSource({ name: file.name, tables, file, decided }),
+      );
   }
   function close(): void {
     onClose();
@@ -60,9 +67,9 @@ export default function ImportDialog({ title, live, pasted, onClose }: ImportDia
         <ImportPreview
           {...source}
           live={live}
-          onCharset={(charset) => {
+          onCharset={(decided) => {
             setSource(undefined);
-            load(source.file, charset);
+            load(source.file, decided);
           }}
           onBack={() => setSource(undefined)}
           onDone={close}

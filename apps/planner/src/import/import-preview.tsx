@@ -18,9 +18,10 @@ import { useImport } from './use-import';
 interface ImportPreviewProps {
   name: string;
   tables: Table[];
-  charset?: string;
+  decided?: ImportChoices;
   live: LiveSheet;
-  onCharset(charset: string): void;
+  /** Opens the file again in the chosen character set, and keeps the other choices. */
+  onCharset(decided: ImportChoices): void;
   onBack(): void;
   onDone(): void;
 }
@@ -38,7 +39,7 @@ function headerChoices({ rows, region }: Table): { value: string; label: string 
 export function ImportPreview({
   name,
   tables,
-  charset,
+  decided,
   live,
   onCharset,
   onBack,
@@ -47,7 +48,7 @@ export function ImportPreview({
   const { parts, choices, plan, refusal, isInProject, choose, correct, mark, chooseSheet, save } = useImport(
     tables,
     live,
-    charset,
+    decided,
   );
   const project = useProject(live.projectId);
   const { busy, error, run } = useTask();
@@ -88,7 +89,7 @@ export function ImportPreview({
   }
 
   function onChoose(more: ImportChoices): void {
-    if (more.charset) onCharset(more.charset);
+    if (more.charset) onCharset({ ...choices, ...more });
     else if (more.sheet === undefined) choose(more);
     else {
       chooseSheet(more.sheet, more.reviewed);

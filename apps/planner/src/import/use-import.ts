@@ -59,8 +59,12 @@ function withOthersTaken(tables: Table[], parts: Part[]): Part[] {
   });
 }
 
-/** A file on its way into a sheet, with all that a person has decided about it. */
-export function useImport(tables: Table[], { sheet, change }: LiveSheet, charset?: string): Import {
+function withRegions(tables: Table[], parts: Part[], regions: ImportChoices['regions'] = {}): Part[] {
+  return parts.map((part, at) => (regions[at] ? markedPart(tables, part.kind, part.sheet, regions[at]) : part));
+}
+
+/** A file on its way into a sheet, with all that a person has decided about it, also before it was opened again. */
+export function useImport(tables: Table[], { sheet, change }: LiveSheet, decided: ImportChoices = {}): Import {
   const client = useClient();
   const mayBudget = useMay('budgetCategory.add');
   function partsOf(index?: number): Part[] {
@@ -70,8 +74,8 @@ export function useImport(tables: Table[], { sheet, change }: LiveSheet, charset
     const fillsTheDay = sheet.day && isEmpty(sheet.day) && ON_A_CALLSHEET.includes(sheet.kind);
     return fillsTheDay ? withOthersTaken(tables, found) : found;
   }
-  const [parts, setParts] = useState(partsOf);
-  const [choices, setChoices] = useState<ImportChoices>({ charset });
+  const [parts, setParts] = useState(() => withRegions(tables, partsOf(decided.sheet), decided.regions));
+  const [choices, setChoices] = useState(decided);
   const [knownMappings, setKnownMappings] = useLocalStorage<KnownMappings>({
     key: 'shootday.import-mappings',
     defaultValue: {},
@@ -116,12 +120,13 @@ export function useImport(tables: Table[], { sheet, change }: LiveSheet, charset
     choose: (more) => setChoices((now) => ({ ...now, ...more })),
     correct: (part, more) => correcting(part, (earlier) => corrected(earlier, more)),
     mark(index, region) {
-      setParts(parts.map((part, at) => (at === index ? markedPart(tables, part.kind, part.sheet, region) : part)));
+      setParts(withRegions(tables, parts, { [index]: region }));
+      setChoices((now) => ({ ...now, regions: { ...now.regions, [index]: region } }));
       correcting(index, () => ({}));
     },
     chooseSheet(index, reviewed) {
       setParts(partsOf(index));
-      setChoices({ charset, reviewed, sheet: index });
+      setChoices({ charset: choices.charset, reviewed, sheet: index });
     },
     async save(summary) {
       const actionId = client.newId();

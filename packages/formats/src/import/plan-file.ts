@@ -12,7 +12,7 @@ import {
   USUAL_BLOCK_MINUTES,
   type Workspace,
 } from '@shootday/core';
-import type { Table } from '../files/table';
+import type { Region, Table } from '../files/table';
 import { daySheet } from '../planning/day-sheet';
 import type { PlanRow, PlanSheet } from '../planning/plan-sheet';
 import { startReader } from '../planning/schedule-sheet';
@@ -32,6 +32,8 @@ export interface ImportChoices extends FileChoices, Decisions {
   knownMappings?: KnownMappings;
   /** The date of each of the file's days, where a person has given it. */
   dates?: Record<string, string>;
+  /** The cells that a person selected in place of a part, by its place. */
+  regions?: Record<number, Region>;
 }
 
 /** Where a file is imported. */
