@@ -1,5 +1,5 @@
 import { randomUUID as newId } from 'node:crypto';
-import { orderedDays, projectScope, sortBy } from '@shootday/core';
+import { orderedDays, projectScope, sortBy, step } from '@shootday/core';
 import { castSheet, daySheet, openFile, readInto, stepsToImport } from '@shootday/formats';
 import { expect, test } from 'vitest';
 import { rehearse } from '../../../test/support/rehearsal';
@@ -197,7 +197,8 @@ test('of two devices that fill the same new day, the later one is refused', asyn
   });
   const { type, args } = plan.steps().find((each) => each.type === 'project.addDays');
   const again = { ...args, days: args.days.map((day) => ({ ...day, id: newId() })) };
-  expect(() => rehearsal.act(type, again, { scope: projectScope(shoot.project.details.id) })).toThrow(
+  const actions = [step(type, again), step('import.check', { seenIds: [] })];
+  expect(() => rehearsal.act('batch', { actions }, { scope: projectScope(shoot.project.details.id) })).toThrow(
     'has been given a day',
   );
 });

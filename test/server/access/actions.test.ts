@@ -103,7 +103,8 @@ test('a shooter can do nothing on a shoot that is not theirs, nor with what is a
 });
 
 test('a producer can change nothing of a project that is not theirs, nor the address book', async () => {
-  const ofTheWorkspace = /^(shoot.create|project.add|member.setPushToken|(releaseTerms|deadlinePreset|shotList)\..*)$/;
+  const ofTheWorkspace =
+    /^(shoot.create|project.add|import.check|member.setPushToken|(releaseTerms|deadlinePreset|shotList)\..*)$/;
   const attempts = rows().filter(({ type }) => !ofTheWorkspace.test(type));
   const { results } = await sendAll(
     FREELANCER,

@@ -50,6 +50,7 @@ export function RevisionPreview({
       step('scene.reorder', {
         ids: order.filter((id) => project.scenes.get(id) || taken.some((change) => change.id === id)),
       }),
+      step('import.check', {}),
     ];
     await client.dispatch(step('batch', { summary: `Import ${name}`, actions }, projectScope(project.details.id)));
     onDone();

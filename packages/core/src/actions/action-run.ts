@@ -139,6 +139,7 @@ export class ActionRun {
         const days = shootIds.map((shootId) => this.workingCopy(shootId).editors);
         return days.filter((day) => day.shoot && !this.model.lockOf(day));
       },
+      scopes: () => [...this.workingCopies.values()],
       run: (step) =>
         this.perform(
           {

@@ -65,6 +65,8 @@ export interface ActionContext {
   project(projectId: string | undefined, options?: { evenEmpty?: boolean }): MutableProject | undefined;
   /** Those of these shoots that are neither locked nor removed, whoever is acting. */
   openDays(shootIds: Iterable<string>): MutableDay[];
+  /** Those that this action has used so far, each with what it has changed there. */
+  scopes(): WorkingCopy[];
   /** Records that this action takes back an earlier one. Each can be taken back once. */
   markUndone(actionId: string, trace: Trace): void;
   /** Runs another action as part of this one. */

@@ -24,4 +24,5 @@ export * from '../time-cards/actions';
 export * from '../weather/actions';
 export * from '../wrap/actions';
 export * from './batch';
+export { checkImport } from './check-import';
 export * from './take-back';

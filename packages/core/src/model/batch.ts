@@ -5,6 +5,7 @@ import { EVERYONE } from '../members/roles';
 import { Note } from '../records/fields';
 import { Refusal } from '../records/refusal';
 import { count } from '../text';
+import { withImportAdvice } from './check-import';
 
 const MAX_STEPS = 25_000;
 
@@ -18,7 +19,11 @@ export const batch = defineWorkspaceAction({
   apply(_, { actions }, context) {
     for (const step of actions) {
       if (step.type === 'batch') throw new Refusal('invalid', 'A batch cannot hold another batch.');
-      context.run(step);
+      try {
+        context.run(step);
+      } catch (error) {
+        throw withImportAdvice(error, actions);
+      }
     }
   },
 });

@@ -6,7 +6,6 @@ import { STAFF } from '../members/roles';
 import type { Person } from '../people/person';
 import { CalendarDate, Flag, Id, Instant } from '../records/fields';
 import { pick, sortBy } from '../records/lists';
-import { Refusal } from '../records/refusal';
 import type { Day, Project } from '../records/scopes';
 import type { MutableDay, MutableProject } from '../records/working-copy';
 import { workBlocks } from '../schedule/running-order';
@@ -14,7 +13,6 @@ import { keepClockTime } from '../shoots/move-plan';
 import { ShootFields } from '../shoots/shoot';
 import { count } from '../text';
 import { instantAt, minutesBetween, minutesLater } from '../time';
-import { formatDate } from '../time/set-time';
 import { orderedDays } from './project';
 import { book } from './show-on-day';
 
@@ -101,14 +99,9 @@ export const addDays = defineProjectAction({
   args: z.object({
     days: z.array(NewDay).min(1, 'must name a date').max(200, 'must be at most 200'),
     lunch: Flag.optional().describe('A day that would have no lunch gets an hour’s.'),
-    freeDatesOnly: Flag.optional().describe('Refuses a date on which the project already shoots.'),
   }),
   describe: (_, { days }) => `Add ${count(days.length, 'day')}`,
-  apply(project, { days, lunch, freeDatesOnly }, context) {
-    const taken =
-      freeDatesOnly && orderedDays(project).find(({ date, off }) => !off && days.some((day) => day.date === date));
-    if (taken)
-      throw new Refusal('conflict', `The project has been given a day on ${formatDate(taken.date)} meanwhile.`);
+  apply(project, { days, lunch }, context) {
     const { details } = project;
     const last = orderedDays(project).pop();
     const from = last && context.day(last.id, { evenLocked: true });

@@ -28,3 +28,15 @@ export function pairUp<T, Known extends T>(
   }
   return pairs;
 }
+
+/** Every known entry that some incoming one could be paired with. */
+export function allAlike<T>(incoming: readonly T[], known: readonly T[], matchers: readonly Matcher<T>[]): T[] {
+  if (incoming.length === 0 || known.length === 0) return [];
+  const ways = matchers.map((matcher) => ({ ...matcher, byKey: groupBy(incoming, matcher.key) }));
+  return known.filter((other) =>
+    ways.some(({ key, provided, byKey }) => {
+      const wanted = key(other);
+      return wanted && byKey.get(wanted)?.some((entry) => provided?.(entry, other) ?? true);
+    }),
+  );
+}

@@ -84,9 +84,6 @@ export function arrangeDays(
   });
   return {
     shootIds,
-    steps: [
-      ...(added.length > 0 ? [step('project.addDays', { days: added, freeDatesOnly: true }, scope)] : []),
-      ...moves,
-    ],
+    steps: [...(added.length > 0 ? [step('project.addDays', { days: added }, scope)] : []), ...moves],
   };
 }

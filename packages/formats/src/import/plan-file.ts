@@ -9,6 +9,7 @@ import {
   Refusal,
   type Step,
   sortBy,
+  step,
   USUAL_BLOCK_MINUTES,
   type Workspace,
 } from '@shootday/core';
@@ -181,5 +182,6 @@ export function planFile(
     { tables, parts, readings, undecided, mayFillDays: Boolean(project && opened.day) },
     choices,
   );
-  return { readings, questions: [...questions, ...notes], outcomeOf, imports, days, steps };
+  const checkedSteps = (): Step[] => (steps().length > 0 ? [...written, step('import.check', {})] : []);
+  return { readings, questions: [...questions, ...notes], outcomeOf, imports, days, steps: checkedSteps };
 }
