@@ -2,6 +2,8 @@ import { once } from 'node:events';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
+import { backUp } from '../../apps/cli/src/backup/back-up';
+import { withInstallation } from '../../apps/cli/src/installation';
 import { shootday, startCommand } from '../support/command';
 import { freePort } from '../support/free-port';
 import { expect, test } from '../support/server-test';
@@ -33,6 +35,18 @@ test('Ctrl-C stops the database too, and the data is there next time, even if it
   await second.stop('SIGKILL');
   await expect.poll(() => mongodRuns(data), { timeout: 40_000 }).toBe(false);
   squatter.close();
+});
+
+test('a server that is stopped keeps its database up until a backup is done', async ({ folder: data }) => {
+  const server = await startCommand(data);
+  let stopping;
+  await withInstallation({ data }, async (installation) => {
+    stopping = server.stop();
+    await Promise.race([once(stopping.stderr, 'data'), stopping]);
+    await backUp(installation, join(data, 'backup.tar.gz'));
+  });
+  expect(await stopping).toMatchObject({ exitCode: 0, stderr: expect.stringContaining(`process ${process.pid}`) });
+  expect(await mongodRuns(data)).toBe(false);
 });
 
 test('commands that start together on one folder all work, and only a second server is refused', {

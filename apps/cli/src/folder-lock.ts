@@ -8,7 +8,7 @@ import { isListening } from './network';
 
 /** Holds the address of the server that is running. */
 const SERVER = 'server.lock';
-/** Holds an empty file, named by its address, for each process that has the folder or is asking for it. */
+/** Holds an empty file, named by its address, for each process that is using the folder or is asking for it. */
 const CLAIMS = 'claims';
 
 export function isAlive(pid: number): boolean {
@@ -26,6 +26,13 @@ async function openAddress(): Promise<string> {
   return `${process.pid} ${(listener.unref().address() as AddressInfo).port}`;
 }
 
+let opened: Promise<string> | undefined;
+
+function ownAddress(): Promise<string> {
+  opened ??= openAddress();
+  return opened;
+}
+
 async function otherProcessAt(address = ''): Promise<number | undefined> {
   const [pid, port] = address.split(' ').map(Number);
   return pid && port && pid !== process.pid && isAlive(pid) && (await isListening(port)) ? pid : undefined;
@@ -36,36 +43,44 @@ export function serverIn(folder: DataFolder): Promise<number | undefined> {
   return otherProcessAt(folder.read(SERVER));
 }
 
-async function otherClaimant(folder: DataFolder, own: string): Promise<number | undefined> {
+async function otherClaimant(folder: DataFolder): Promise<number | undefined> {
   for (const address of readdirSync(folder.path(CLAIMS))) {
     const pid = await otherProcessAt(address);
     if (pid) return pid;
-    if (address !== own) rmSync(folder.path(CLAIMS, address), { force: true });
+    if (address !== (await ownAddress())) rmSync(folder.path(CLAIMS, address), { force: true });
   }
   return undefined;
 }
 
-/** Waits for the folder, and holds it until this process ends. If a server shares it, gives that server's id instead. */
-export async function lockFolder(folder: DataFolder): Promise<number | undefined> {
-  const own = await openAddress();
-  const withdraw = (): void => rmSync(folder.path(CLAIMS, own), { force: true });
+function sayWaiting(folder: DataFolder, pid: number): void {
+  console.error(`Waiting for another Shootday (process ${pid}) that is using ${folder.root}…`);
+}
+
+/** Waits for the folder, and holds it until `release` or the end of this process. If a server shares it, gives that one's id. */
+export async function lockFolder(folder: DataFolder): Promise<{ server?: number; release(): void }> {
+  const claim = folder.path(CLAIMS, await ownAddress());
+  const release = (): void => rmSync(claim, { force: true });
   mkdirSync(folder.path(CLAIMS), { recursive: true });
-  process.once('exit', withdraw);
+  process.once('exit', release);
   for (let tries = 1; ; tries++) {
-    const server = await serverIn(folder);
-    if (server) return server;
     // Each claims before it looks, so two cannot both find themselves alone. The random pause breaks a tie.
-    writeFileSync(folder.path(CLAIMS, own), '');
-    const other = await otherClaimant(folder, own);
-    if (!other) return undefined;
-    withdraw();
-    if (tries === 50) console.error(`Waiting for another Shootday (process ${other}) that is using ${folder.root}…`);
+    writeFileSync(claim, '');
+    const server = await serverIn(folder);
+    const other = !server && (await otherClaimant(folder));
+    if (!other) return { server, release };
+    release();
+    if (tries === 50) sayWaiting(folder, other);
     await sleep(randomInt(50, 150));
   }
 }
 
-/** Lets other commands use this server's database, until the returned function is called. */
-export async function shareFolder(folder: DataFolder): Promise<() => void> {
-  folder.write(SERVER, await openAddress());
-  return () => rmSync(folder.path(SERVER), { force: true });
+/** Lets other commands use this server's database. The returned function admits no more, and waits for those at work. */
+export async function shareFolder(folder: DataFolder): Promise<() => Promise<void>> {
+  folder.write(SERVER, await ownAddress());
+  return async () => {
+    rmSync(folder.path(SERVER), { force: true });
+    const other = await otherClaimant(folder);
+    if (other) sayWaiting(folder, other);
+    while (await otherClaimant(folder)) await sleep(100);
+  };
 }

@@ -25,10 +25,10 @@ export async function withInstallation(
   const settings = readSettings();
   const folder = new DataFolder(options);
   const storage = diskStorage(folder.path('files'));
-  const server = settings.MONGODB_URL ? undefined : await lockFolder(folder);
-  if (server && options.asServer)
+  const lock = settings.MONGODB_URL ? undefined : await lockFolder(folder);
+  if (lock?.server && options.asServer)
     throw new Error(
-      `Another Shootday server (process ${server}) is already using ${folder.root}. Stop it, or choose another folder with --data.`,
+      `Another Shootday server (process ${lock.server}) is already using ${folder.root}. Stop it, or choose another folder with --data.`,
     );
   const managed = settings.MONGODB_URL ? undefined : await reachMongod(folder, import.meta.dirname, options.newKeys);
   async function beforeUpgrade(database: WholeDatabase): Promise<void> {
@@ -54,5 +54,6 @@ export async function withInstallation(
   } finally {
     await database?.client.close();
     await managed?.stop();
+    lock?.release();
   }
 }

@@ -30,6 +30,11 @@ function stopRequested(): Promise<unknown> {
   });
 }
 
+/** With the database or the mail server gone, the work in hand may never finish. All that was answered is on disk. */
+function exitIfStuck(): NodeJS.Timeout {
+  return setTimeout(() => process.exit(1), STOP_WITHIN_MS).unref();
+}
+
 export async function start(options: StartOptions): Promise<void> {
   const { port, lan, demo } = options;
   const host = lan ? '0.0.0.0' : '127.0.0.1';
@@ -106,12 +111,14 @@ export async function start(options: StartOptions): Promise<void> {
 
     await stopped;
     console.log('\nStopping…');
-    // With the database or the mail server gone, the work in hand may never finish. All that was answered is on disk.
-    setTimeout(() => process.exit(1), STOP_WITHIN_MS).unref();
+    const deadline = exitIfStuck();
     await server.close();
     await mailer.close();
     await Promise.all([inbox?.close(), stopBackups?.(), withdraw()]);
-    stopSharing?.();
+    // A backup from another terminal may need the database for minutes.
+    clearTimeout(deadline);
+    await stopSharing?.();
+    exitIfStuck();
     await database.client.close();
     await stopMongod?.();
   });
