@@ -5,8 +5,7 @@ import { chardet } from 'jschardet';
 import { type CharsetDoubt, withLineFeeds } from './table';
 import { notText, unreadable } from './unreadable';
 
-/** UTF-16 counts only with its byte order mark. Without one, a single stray NUL in a short file would pass for it. */
-const UNICODE = ['utf-8', 'utf-8-sig', 'utf-16'];
+const UNICODE = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be'];
 /** What Excel saves a plain CSV in. */
 const CHARSETS = {
   cp1252: 'Western',

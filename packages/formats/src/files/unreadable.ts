@@ -9,8 +9,7 @@ export function unreadable(
 
 export const lockedFile = (): Refusal => unreadable('locked with a password', 'Save a copy without one');
 
-export const notText = (): Refusal =>
-  unreadable('not a table of cells: it has NUL or other control bytes, or is UTF-16 with no byte order mark');
+export const notText = (): Refusal => unreadable('not a table of cells: it has NUL or other control bytes');
 
 export const pictureOnly = (what: string): Refusal =>
   unreadable(`${what}, with no text to read`, 'Ask for the file that it was made from, or type the rows in');
