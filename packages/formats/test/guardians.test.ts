@@ -64,3 +64,23 @@ test('a parent’s phone makes nobody a minor until a person says so', () => {
   const { rows, asked } = reading.answer('A minor');
   expect([rows[0].isMinor, contactsOf(rows[0]), asked]).toEqual([true, ',,,555 0101,', []]);
 });
+
+test.each(['Agent / Guardian', 'Parent or agent', 'Guardian/Manager'])(
+  'a column headed %s makes no adult a minor',
+  (heading) => {
+    const reading = read(
+      'crew',
+      `Name,${heading}\nIda Moss,Bo Tran 555 0102\nMia Lund (age 9),Parent: Ann Lund 555 0101`,
+    );
+    const [ida, mia] = reading.rows;
+    expect([ida.isMinor, contactsOf(ida), ida.notes]).toEqual([undefined, ',,,,', `${heading}: Bo Tran 555 0102`]);
+    expect([mia.isMinor, contactsOf(mia)]).toEqual([true, ',,Ann Lund,555 0101,']);
+    expect(reading.answer('They are minors').rows[0]).toMatchObject({ isMinor: true, guardianName: 'Bo Tran' });
+  },
+);
+
+test('a parent in such a column is asked about', () => {
+  const reading = read('crew', 'Name,Agent / Guardian\nMia Lund,Mum: Ann Lund 555 0101');
+  expect([reading.rows[0].isMinor, reading.questions]).toEqual([undefined, [expect.stringContaining('a minor')]]);
+  expect(reading.answer('A minor').rows[0]).toMatchObject({ isMinor: true, guardianPhone: '555 0101' });
+});

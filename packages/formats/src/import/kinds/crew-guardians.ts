@@ -1,5 +1,5 @@
 import { cardIn } from '../../sheets/text-cells';
-import { CREW_ROLE, relationIn } from '../../sheets/trade-words';
+import { CREW_ROLE, namesAThirdParty, relationIn } from '../../sheets/trade-words';
 import { joinLines } from '../../sheets/words';
 import { entryIn } from '../../typed/crew-line';
 import { contactsIn, emailsIn, phonesIn } from '../facts';
@@ -19,6 +19,14 @@ const CONTACTS = [
   { own: 'email', theirs: 'guardianEmail', find: (text: string): string[] => emailsIn(text.toLowerCase()) },
 ];
 
+/** The fields under a heading such as "Agent / Guardian", which adults fill in too. */
+export function sharedGuardianFields(sheet: Worksheet): string[] {
+  const namesAnother = (text: string): boolean => namesAThirdParty(text) && !relationIn(text);
+  return ['guardianName', 'guardianPhone', 'guardianEmail'].filter((field) =>
+    sheet.heading(field).toLowerCase().replace(' or ', '/').split('/').some(namesAnother),
+  );
+}
+
 /** One column often gives both a guardian and how to reach them. */
 export function splitGuardian({ values }: Line): void {
   const text = String(values.guardianName ?? '');
@@ -26,7 +34,7 @@ export function splitGuardian({ values }: Line): void {
   const { texts, notes, details } = entryIn(text);
   if (texts[0] && !details.callTime)
     Object.assign(values, {
-      guardianName: [...texts, notes].filter(Boolean).join(', '),
+      guardianName: (relationIn(texts[0]) && guardianIn(text)?.name) || [...texts, notes].filter(Boolean).join(', '),
       guardianPhone: details.phone || undefined,
       guardianEmail: details.email || undefined,
     });

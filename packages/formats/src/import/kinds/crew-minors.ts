@@ -1,13 +1,13 @@
-import { isMinor } from '@shootday/core';
+import { isMinor, pick } from '@shootday/core';
 import { describeDoubt } from '../../sheets/column';
 import { markMinors } from '../../sheets/minors';
-import { isWithheldName, MINOR, suggestsAChild } from '../../sheets/trade-words';
+import { isWithheldName, MINOR, relationIn, suggestsAChild } from '../../sheets/trade-words';
 import { opensWith } from '../../sheets/words';
 import type { Line } from '../line';
 import { quoted } from '../quoting';
 import type { Worksheet } from '../worksheet';
 import { inferAges } from './birth-dates';
-import { fieldWithParent, moveToGuardian, splitGuardian } from './crew-guardians';
+import { fieldWithParent, moveToGuardian, sharedGuardianFields, splitGuardian } from './crew-guardians';
 
 export const CHILDREN = new RegExp(`^(?:(?:${MINOR}|kid)s?|children)(?: cast| talent)?$`, 'i');
 /** An American callsheet adds a K to a minor's cast number. */
@@ -44,6 +44,15 @@ function confirmAge(sheet: Worksheet, line: Line, field: string, age: number | u
   return undefined;
 }
 
+/** A cell that may give an agent is a guardian's only if something else shows a minor. */
+function isGuardiansCell(sheet: Worksheet, line: Line, field: string, isKnown: boolean): boolean {
+  if (isKnown) return Boolean(line.values.isMinor);
+  if (signOfChild(sheet, line)) return true;
+  if (relationIn(sheet.text(line, field))) return Boolean(confirmAge(sheet, line, field, undefined));
+  const cause = `Nothing else says that ${line.values.personName} is a minor, so they get no guardian.`;
+  return !sheet.assumeAt(line, field, 'adult', cause, 'They are minors');
+}
+
 /** Marks each minor by the surest thing that the file says of them. */
 export function inferMinors(sheet: Worksheet): void {
   inferAges(sheet);
@@ -52,6 +61,11 @@ export function inferMinors(sheet: Worksheet): void {
   const names = sheet.mapping.indexOf('personName');
   for (const { row, values } of sheet.lines)
     if (isWithheldName(sheet.table.rows[row]?.[names] ?? '')) values.isMinor = true;
+  for (const line of sheet.lines)
+    if (NO_GUARDIAN.test(sheet.text(line, 'guardianName'))) line.values.guardianName = undefined;
+  const shared = sharedGuardianFields(sheet);
+  const setAside = new Map(sheet.lines.map((line) => [line, pick(line.values, shared)]));
+  for (const { values } of sheet.lines) for (const field of shared) values[field] = undefined;
   const asked = new Set<Line>();
   markMinors(
     sheet.lines.map((line) => ({
@@ -66,9 +80,10 @@ export function inferMinors(sheet: Worksheet): void {
   );
   for (const line of sheet.lines) {
     const { values } = line;
-    if (NO_GUARDIAN.test(sheet.text(line, 'guardianName'))) values.guardianName = undefined;
+    const isKnown = Boolean(sheet.has('isMinor') || values.isMinor || values.birthDate || values.age !== undefined);
+    const field = shared.find((each) => setAside.get(line)?.[each]);
+    if (field && isGuardiansCell(sheet, line, field, isKnown)) Object.assign(values, setAside.get(line));
     splitGuardian(line);
-    const isKnown = sheet.has('isMinor') || values.isMinor || values.birthDate || values.age !== undefined;
     const sign = !isKnown && signOfChild(sheet, line);
     const hint = !isKnown && !sign && !sheet.isExport && STATED_AGE.exec(String(values.notes));
     if (hint && confirmAge(sheet, line, 'notes', Number(hint[1])))
