@@ -63,6 +63,18 @@ test('a second sheet of people is asked about', async () => {
   expect((await readAny('crew', file)).answer('Import that too').column('personName')).toEqual(['Ida', 'Lu']);
 });
 
+test.each([
+  ['07.30 - 08.00 h', '10.30 - 12.30 h', '12.30 - 13.15 h'],
+  ['07.30 Uhr', '10.30 Uhr', '12.30 Uhr'],
+  ['7.30-8.00', '10.30-12.30', '12.30-13.15'],
+])('times such as %s under a crew list are a schedule of their own', (first, second, third) => {
+  const crew = 'Role,Name,Call\nDP,Ida Moss,07.30\nGaffer,Jo Penn,07.30\n1st AC,Al Roy,07.30';
+  const file = `${crew}\n\nTiming\n${first},Get-in\n${second},Barn\n${third},Lunch`;
+  expect(read('schedule', file).column('plannedStart')).toEqual(['07:30', '10:30', '12:30']);
+  expect(read('schedule', file).column('sceneLabel')).toEqual(['Get-in', 'Barn', 'Lunch']);
+  expect(read('crew', file).column('personName')).toEqual(['Ida Moss', 'Jo Penn', 'Al Roy']);
+});
+
 test('a person may mark other cells as the table', () => {
   const { table } = markedPart([openText(bytesOf(BESIDE), 'crew')], 'crew', 0, {
     top: 0,

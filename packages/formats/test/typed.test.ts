@@ -199,3 +199,8 @@ test('a fixer in brackets is a role', () => {
   const { column } = read('crew', 'Rui Mota (fixer) +351 912 000 114\nZoe Hart (sound recordist) +44 7700 900115');
   expect(column('role')).toEqual(['fixer', 'sound recordist']);
 });
+
+test('an h after a time is no part of the title, unless it is a word’s', () => {
+  const list = '07.30 h Get-in\n08:00 H & MU\n09:00 HR interview\n10:00 - 11:00 hrs: Barn';
+  expect(read('schedule', list).column('sceneLabel')).toEqual(['Get-in', 'H & MU', 'HR interview', 'Barn']);
+});

@@ -221,9 +221,11 @@ function opensAnother(cells: string[] | undefined, asked: SheetKind, isInTable: 
   return kind === 'schedule' || (Boolean(kind) && !isInTable && ['schedule', 'locations'].includes(asked));
 }
 
-/** Any title opens a timeline, if times follow it and none came just before. */
-function opensTimeline(rows: string[][], at: number): boolean {
-  if (textsOf(rows[at]).length !== 1 || rows.slice(Math.max(0, at - 4), at).some((cells) => isTime(textsOf(cells)[0])))
+/** Below people, any title opens a timeline, if times follow it and none came just before. */
+function opensTimeline(rows: string[][], at: number, asked: SheetKind): boolean {
+  if (textsOf(rows[at]).length !== 1) return false;
+  const above = rows.slice(Math.max(0, at - SAMPLE_ROWS), at);
+  if (above.slice(-4).some((cells) => isTime(textsOf(cells)[0])) || (asked !== 'crew' && !listsCrew(above)))
     return false;
   return isTimeline([rows[at] ?? [], ...blockAt(rows, rows[at + 1]?.some(Boolean) ? at + 1 : at + 2)]);
 }
@@ -255,7 +257,7 @@ export function findRegions(table: Table, asked: SheetKind, region = wholeOf(tab
         at = sides[0].bottom - region.top;
         [start, headerAt] = [at + 1, undefined];
       } else headerAt ??= at;
-    } else if (opensAnother(rows[at], asked, headerAt !== undefined) || (asked === 'crew' && opensTimeline(rows, at))) {
+    } else if (opensAnother(rows[at], asked, headerAt !== undefined) || opensTimeline(rows, at, asked)) {
       closeBefore(at);
     } else if (headerAt !== undefined && !rows[at - 1]?.some(Boolean)) {
       const above = rows.slice(headerAt + 1, Math.min(at, headerAt + SAMPLE_ROWS));

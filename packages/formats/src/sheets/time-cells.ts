@@ -69,10 +69,16 @@ export function splitRange(cell: string): [start: string, end: string] | undefin
 const bareDecimal = (cell: string): number | undefined =>
   /^\d*[.,]\d+$/.test(cell) ? Number(cell.replace(',', '.')) : undefined;
 
+/** With a point, only "07.30", "10.30 h" and "10.30 - 10.45" cannot be an amount or part of a date. */
+const DOTTED_TIME = String.raw`(?<![\d.,])(?:0\d\.\d\d(?![\d.])|\d\d\.\d\d(?= ?(?:h|uhr)\b)|\d\d?\.\d\d(?= ?[-–] ?\d\d?\.\d\d(?![\d.])))`;
+const TIMES = new RegExp(
+  String.raw`\b(?:\d\d?(?:(?:[:.h]\d\d)? ?[ap]m?\b|[:h]\d\d|(?:\.\d\d)?(?=-?ish))|${DOTTED_TIME})`,
+  'gi',
+);
+
 /** The times that stand among a text's words. */
 export function timesAmong(cell: string): string[] {
-  const inside = cell.match(/\b\d\d?(?:(?:[:.h]\d\d)? ?[ap]m?\b|[:h]\d\d|(?:\.\d\d)?(?=-?ish))/gi) ?? [];
-  return [...new Set(inside)].filter(parseClock);
+  return [...new Set(cell.match(TIMES))].filter(parseClock);
 }
 
 /** Words say that there is no value, where a figure may be a slip that a person can put right. */

@@ -4,7 +4,9 @@ import { splitLength } from './lengths';
 import { isMostlyList, isNestedUnder, type TypedLine } from './lines';
 
 const HALF = String.raw`(?: ?[ap]\.?m\b\.?|[ap]\b)`;
-const TIME = String.raw`(?:(?:12(?::00)? )?(?:noon|midnight)\b|\d\d?(?:[:.h]\d\d(?:${HALF}| uhr)?|${HALF}|h\b| uhr|(?=-?ish))(?:-?ish)?|[0-2]\d[0-5][05]\b)`;
+/** As in "07.30 h", and not in "07.30 H & MU". */
+const HOURS = String.raw` ?h(?:rs)?(?=$|[:,]|\s(?![&/+]))`;
+const TIME = String.raw`(?:(?:12(?::00)? )?(?:noon|midnight)\b|\d\d?(?:[:.h]\d\d(?:${HALF}| uhr|${HOURS})?|${HALF}|h\b| uhr|(?=-?ish))(?:-?ish)?|[0-2]\d[0-5][05]\b)`;
 const TO = ' ?(?:[-–—]|to|until|till|bis) ?';
 const SPAN = String.raw`(?:${ROUGHLY})?(?:(?:${TIME}|\d\d?)${TO}${TIME}|${TIME}(?:[-–]\d\d?(?![:.]?\d))?)(?: onwards?| sharp)?`;
 const JOINT = '(?:[:,] +| ?[-–—=]+>? *| +)';
