@@ -287,3 +287,9 @@ test('a title after a comma follows its name, though the crew’s roles come fir
     'Camera - Ida Moss - 555 010 0101\nSound - Bo Tran - 555 010 0102\nAl Roy, Managing Partner - call 9.30am';
   expect(jobs(read('crew', file)).at(-1)).toBe('Al Roy, Managing Partner');
 });
+
+test('an unfilled job that has a call is left out for review', () => {
+  const reading = read('crew', 'Name,Role,Call\nIda Moss,DP,07:00\nTBC,Driver,06:00\nJo Penn,Grip,07:00');
+  expect(reading.column('personName')).toEqual(['Ida Moss', 'Jo Penn']);
+  expect(reading.guesses).toEqual([expect.stringContaining('TBC - Driver - 06:00')]);
+});

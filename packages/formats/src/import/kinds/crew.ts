@@ -119,6 +119,7 @@ const marksDepartments = ({ heads }: Worksheet): boolean =>
 function worthOf(row: LooseRow, place: string, sheet: Worksheet): string | false {
   const { lines, table } = sheet;
   const isVacant = place === 'within' && isVacancy(row, sheet);
+  if (isVacant && hasDigit(row.cells[sheet.mapping.indexOf('callTime')] ?? '')) return 'a time';
   if (!isVacant && namesSomeone(row, place !== 'above')) return 'a name';
   const text = textOfRow(row);
   if (place === 'above' || isParticular(entryIn(text.slice(0, 300)).texts[0])) return false;
