@@ -52,6 +52,11 @@ test('a name with the surname first is the same person, or a likely pair if all 
   expect(plan('Name,Role,Email\nIda Moss,Camera,moss@example.test')[0].likely?.known).toEqual(rows()[0]);
 });
 
+test('a guardian who is listed with the surname first still gives their phone', () => {
+  const { rows } = loaded('crew', 'Name,Phone,Age,Guardian\n"Lund, Ann",555 0101,,\n"Lund, Mia",,9,Ann Lund');
+  expect(rows()[1].guardianPhone).toBe('555 0101');
+});
+
 test('the next of some numbered rows is no likely pair', () => {
   expect(loaded('crew', 'Name,Role\nPasser-by 1,Extra').plan('Name,Role\nPasser-by 2,Extra')[0].likely).toBeUndefined();
 });

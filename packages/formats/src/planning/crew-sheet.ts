@@ -2,12 +2,12 @@ import {
   ContactFields,
   clockIn,
   type Day,
-  fold,
   groupBy,
   isMinor,
   type Matcher,
   orderAfter,
   orderedBookings,
+  personKey,
   SAME_PERSON,
   type Step,
   step,
@@ -28,7 +28,7 @@ export const UNNAMED = { personName: 'To be named' };
 /** A longer list is a crowd. It would swamp the address book, which every staff phone downloads. */
 const MAX_REMEMBERED = 1000;
 
-const nameOf = ({ personName }: { personName?: unknown }): string => fold(String(personName));
+const nameOf = ({ personName }: { personName?: unknown }): string => personKey({ personName: String(personName) });
 
 export function crewSheet(day: Day, workspace?: Workspace): PlanSheet {
   const columns = gridColumns('crew');
@@ -89,7 +89,7 @@ export function crewSheet(day: Day, workspace?: Workspace): PlanSheet {
 
       for (const [index, { id, values, corrects }] of edits.entries()) {
         const { scenes: inScenes, location, ...fields } = values;
-        const [guardian] = (values.guardianName && people.get(fold(String(values.guardianName)))) || [];
+        const [guardian] = (values.guardianName && people.get(nameOf({ personName: values.guardianName }))) || [];
         const [contact, namesake] = (!values.email && !values.phone && contacts.get(nameOf(values))) || [];
         const known = contact && !namesake ? ContactFields.parse(contact) : UNNAMED;
         const booking = {
