@@ -130,6 +130,18 @@ test('equal rows that their author could see are kept, through Undo, Redo and re
   }
 });
 
+test('Redo doubles nothing after someone else has imported the file', async ({ site, device }) => {
+  const [first, second] = await twoPlanners({ site, device }, onDay('budget'));
+  await first.import(FILES.budget);
+  await first.client.history.undoLatest();
+  await sync(first, second);
+  await second.import(FILES.budget);
+  await first.client.history.redo();
+  await sync(second, first);
+  expect(first.sheet().rows).toHaveLength(2);
+  expect(first.client.notApplied).toMatchObject([IMPORT_AGAIN]);
+});
+
 test('namesakes may be typed on two devices at once', async ({ site, device }) => {
   const [first, second] = await twoPlanners({ site, device }, onDay('crew'));
   for (const planner of [first, second])

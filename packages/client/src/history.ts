@@ -1,5 +1,6 @@
 import {
   type Envelope,
+  importCheckIn,
   messageOf,
   Refusal,
   type Step,
@@ -19,12 +20,15 @@ export interface Receipt {
   undoable: boolean;
   /** It recorded when something happened, so that time can be corrected. */
   timed: boolean;
+  /** An import's check for doubled rows, which each redo must pass too. */
+  check?: Step;
 }
 
 export function receiptOf(action: Envelope, summary: string, trace: Trace | undefined): Receipt {
   const undoable = trace !== undefined && !trace.final && trace.changes.length > 0;
   const timed = undoable && trace.changes.some((change) => stampedFields(change, action.at).length > 0);
-  return { action, summary, undoable, timed };
+  const check = action.type === 'batch' ? importCheckIn(action.args.actions as Step[]) : undefined;
+  return { action, summary, undoable, timed, check };
 }
 
 function naming({ summary }: Receipt, verb: string): (error: unknown) => never {
@@ -88,9 +92,10 @@ export class History {
   }
 
   private async reverse(verb: 'Undo' | 'Redo', receipt: Receipt): Promise<Receipt> {
-    const { summary, action } = receipt;
-    const reversal = await this.afterCorrection(receipt, `${verb}: ${summary}`, step('undo', { actionId: action.id }));
-    return { ...reversal, summary };
+    const { summary, action, check } = receipt;
+    const steps = [step('undo', { actionId: action.id }), ...(check && verb === 'Redo' ? [check] : [])];
+    const reversal = await this.afterCorrection(receipt, `${verb}: ${summary}`, ...steps);
+    return { ...reversal, summary, check };
   }
 
   /** An action can only be reversed from the values that it wrote, so a correction of its time is reversed first. */

@@ -47,10 +47,15 @@ export const checkImport = defineWorkspaceAction({
   },
 });
 
+/** The check that ends a batch's steps, if they are an import's. */
+export function importCheckIn(steps: readonly Step[]): Step | undefined {
+  const last = steps.at(-1);
+  return last?.type === checkImport.type ? last : undefined;
+}
+
 /** Says what to do about an import that applied on its device, and that another change got ahead of. */
 export function withImportAdvice(error: unknown, steps: readonly Step[]): unknown {
-  const last = steps.at(-1);
-  const wasApplied = last?.type === checkImport.type && last.args.seenIds;
+  const wasApplied = importCheckIn(steps)?.args.seenIds;
   return wasApplied && error instanceof Refusal && OVERTAKEN.includes(error.code)
     ? new Refusal(error.code, `${error.message} Nothing was imported. Import the file again.`)
     : error;
