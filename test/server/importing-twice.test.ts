@@ -142,6 +142,57 @@ test('Redo doubles nothing after someone else has imported the file', async ({ s
   expect(first.client.notApplied).toMatchObject([IMPORT_AGAIN]);
 });
 
+test('an import can be redone though the project has a namesake of what followed from it', async ({ site, device }) => {
+  const [planner] = await twoPlanners({ site, device }, onDay('crew'));
+  await planner.import(['Name,Role,Talent', 'Ida Moss,Dancer,yes']);
+  await planner.import(['Name,Role,Talent', 'Bo Li,Dancer,yes']);
+  await planner.client.history.undoLatest();
+  await planner.client.history.redo();
+  await sync(planner);
+  expect([planner.source().day.bookings.where('role', 'Dancer').length, planner.client.notApplied]).toEqual([2, []]);
+});
+
+test('a second job is booked on a day that the device has not downloaded', async ({ site, device }) => {
+  const [planner] = await twoPlanners({ site, device }, GRIDS['a project’s crew']);
+  const projectId = planner.source().project.details.id;
+  await site.act('project.addDays', { days: [{ id: randomUUID(), date: '2026-09-01' }] }, { projectId });
+  await site.act('person.add', { id: randomUUID(), name: 'Ida Moss', role: 'Gaffer', everyDay: true }, { projectId });
+  await sync(planner);
+  await planner.import(['Name,Role,Every day', 'Ida Moss,Gaffer,yes', 'Ida Moss,Driver,yes']);
+  await sync(planner);
+  expect([planner.source().project.people.where('name', 'Ida Moss').length, planner.client.notApplied]).toEqual([
+    2,
+    [],
+  ]);
+});
+
+test.for([
+  ['schedule', 'Title,Start,Scene no.', 'Attic,10:00,4', 'Attic,10:00,'],
+  ['shots', 'Scene,Shot', 'Kitchen,9', 'Kitchen,009'],
+])('%s rows that the preview would match are not doubled', async ([kind, headings, one, alike], { site, device }) => {
+  const [first, second] = await twoPlanners({ site, device }, onDay(kind));
+  await first.import([headings, one]);
+  await second.import([headings, alike]);
+  await sync(first, second);
+  expect(second.client.notApplied).toMatchObject([IMPORT_AGAIN]);
+});
+
+test('two imports of one file that were held on a locked day cannot be applied together', async ({ site, device }) => {
+  const [first, second] = await twoPlanners({ site, device }, onDay('budget'));
+  const shootId = first.source().day.shoot.id;
+  for (const planner of [first, second]) await planner.import(FILES.budget);
+  await site.act('shoot.lock', { overrideWarnings: true }, { shootId });
+  await sync(first, second);
+  await site.mails();
+  await site.act('shoot.reopen', {}, { shootId });
+  await sync(first);
+  const actions = first
+    .source()
+    .day.heldActions.all()
+    .map(({ id }) => step('heldAction.apply', { id }));
+  expect(await site.send('owner', step('batch', { actions }, shootId))).toMatchObject(IMPORT_AGAIN);
+});
+
 test('namesakes may be typed on two devices at once', async ({ site, device }) => {
   const [first, second] = await twoPlanners({ site, device }, onDay('crew'));
   for (const planner of [first, second])

@@ -197,7 +197,10 @@ test('of two devices that fill the same new day, the later one is refused', asyn
   });
   const { type, args } = plan.steps().find((each) => each.type === 'project.addDays');
   const again = { ...args, days: args.days.map((day) => ({ ...day, id: newId() })) };
-  const actions = [step(type, again), step('import.check', { seenIds: [] })];
+  const actions = [
+    step(type, again),
+    step('import.check', { added: { projectDays: again.days.map(({ id }) => id) }, seenIds: [] }),
+  ];
   expect(() => rehearsal.act('batch', { actions }, { scope: projectScope(shoot.project.details.id) })).toThrow(
     'has been given a day',
   );

@@ -4,12 +4,12 @@ import { sceneAsBlock } from '../projects/show-on-day';
 import type { AnyRecord } from '../records/fields';
 import type { CollectionName, RecordOf } from '../records/model-types';
 import type { Matcher } from '../records/pair-up';
-import { type Block, blockTitle } from '../schedule/block';
+import { nameKey, SAME_SCENE } from '../schedule/same-scene';
 import { SAME_PLACE } from '../shoots/location';
 import { fold } from '../text';
 
 /** A collection as an import sees it: the rows that each record holds, and when two rows are one. */
-interface ImportedList<R = AnyRecord, Row = { id: string }> {
+export interface ImportedList<R = AnyRecord, Row = { id: string }> {
   rowsOf(record: R): Row[];
   /** What a message calls a row, where that is not a whole record. */
   noun?: string;
@@ -25,14 +25,7 @@ function list<C extends CollectionName, Row extends { id: string } = RecordOf<C>
   return [name, { rowsOf: (record: AnyRecord) => [record], ...rules } as ImportedList];
 }
 
-const keyOf = (...parts: unknown[]): string => fold(parts.join('\t'));
-
 const SAME_NAME: Matcher<{ name: string }>[] = [{ key: ({ name }) => fold(name) }];
-
-const SAME_HEADING_OR_NUMBER: Matcher<Partial<Block>>[] = [
-  { key: (row) => keyOf(blockTitle({ type: 'scene', ...row }), row.sceneNumber, row.setting, row.timeOfDay) },
-  { key: ({ sceneNumber }) => keyOf(sceneNumber) },
-];
 
 const BUDGET_LINES = {
   noun: 'budget line',
@@ -49,9 +42,9 @@ export const IMPORTED_LISTS: ReadonlyMap<CollectionName, ImportedList> = new Map
   list('locations', { matchers: SAME_NAME }),
   list('projectLocations', { matchers: SAME_NAME }),
   list('places', { matchers: SAME_PLACE }),
-  list('blocks', { matchers: SAME_HEADING_OR_NUMBER }),
-  list('scenes', { rowsOf: (scene) => [{ ...sceneAsBlock(scene), id: scene.id }], matchers: SAME_HEADING_OR_NUMBER }),
-  list('shots', { matchers: [{ key: ({ blockId, label }) => keyOf(blockId, label) }] }),
+  list('blocks', { matchers: SAME_SCENE }),
+  list('scenes', { rowsOf: (scene) => [{ ...sceneAsBlock(scene), id: scene.id }], matchers: SAME_SCENE }),
+  list('shots', { matchers: [{ key: ({ blockId, label }) => `${blockId}/${nameKey(label)}` }] }),
   list('budgetCategories', BUDGET_LINES),
   list('projectCategories', BUDGET_LINES),
   list('projectDays', { matchers: [{ key: ({ date, off }) => !off && date }], isIndex: true }),

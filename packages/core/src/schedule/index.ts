@@ -14,6 +14,7 @@ export * from './place';
 export * from './projection';
 export * from './remaining';
 export * from './running-order';
+export * from './same-scene';
 export * from './shot';
 export * from './shot-clock';
 export * from './shot-labels';

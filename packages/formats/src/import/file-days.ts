@@ -3,13 +3,13 @@ import {
   formatDate,
   groupBy,
   instantAt,
+  nameKey,
   orderedDays,
   type Project,
   projectScope,
   type Step,
   step,
 } from '@shootday/core';
-import { nameKey } from '../planning/scene-names';
 import type { SheetRow } from '../sheets/column';
 import { datesNear } from '../sheets/date-cells';
 import { DAY_NUMBER, meaningsOfDate, wholeDateIn } from '../sheets/dates';

@@ -1,7 +1,6 @@
-import { type Day, type Matcher, pairUp, plainLine, Refusal, type Step } from '@shootday/core';
+import { type Day, type Matcher, nameKey, pairUp, plainLine, Refusal, type Step } from '@shootday/core';
 import { daySheet } from '../planning/day-sheet';
 import type { PlanRow, PlanSheet, RowEdit, WriteOptions } from '../planning/plan-sheet';
-import { nameKey } from '../planning/scene-names';
 import { cellText, type SheetRow } from '../sheets/column';
 import { likelyPairs } from './likely-pairs';
 import { questionsIn, type Reading } from './reading';

@@ -1,5 +1,14 @@
-import { type Day, type FileRef, isLost, orderedShots, type Shot, type Step, step, workBlocks } from '@shootday/core';
-import { nameKey } from './scene-names';
+import {
+  type Day,
+  type FileRef,
+  isLost,
+  nameKey,
+  orderedShots,
+  type Shot,
+  type Step,
+  step,
+  workBlocks,
+} from '@shootday/core';
 
 export const MAX_FRAMES_AT_ONCE = 300;
 

@@ -1,13 +1,5 @@
-import { type Block, blockTitle, type Day, fold, groupBy, sortBy, workBlocks } from '@shootday/core';
+import { type Block, blockTitle, type Day, groupBy, nameKey, sortBy, workBlocks } from '@shootday/core';
 import { SCENE_TITLE } from '../sheets/trade-words';
-
-/** A scene's or a shot's name for matching. Spreadsheets drop leading zeros, so "001" is "1". */
-export function nameKey(name: unknown): string {
-  return fold(String(name ?? ''))
-    .replace(/^(scene|sc\.?)\s*(?=\d)/, '')
-    .replace(/(?<![\d.])0+(?=\d)/g, '')
-    .replace(/\s+/g, ' ');
-}
 
 export interface SceneNames {
   /** A name for each block that no other block has, by id. */

@@ -4,12 +4,12 @@ import {
   type Day,
   daysLater,
   instantAt,
-  type Matcher,
   minutesBetween,
   minutesLater,
   nextFreeSlot,
   orderedBlocks,
   Refusal,
+  SAME_SCENE,
   type Step,
   step,
   timeOnDay,
@@ -17,35 +17,12 @@ import {
   type Workspace,
   workBlocks,
 } from '@shootday/core';
-import { blockType, typeFromTitle } from '../sheets/choice-cells';
-import type { SheetRow } from '../sheets/column';
+import { typeFromTitle } from '../sheets/choice-cells';
 import { once } from '../sheets/once';
 import { locationFinder, locationNames } from './location-sheet';
 import { given, gridColumns, type PlanSheet, rowOf, saveSteps } from './plan-sheet';
-import { nameKey } from './scene-names';
-
-const titleKey = ({ sceneLabel, type = 'scene' }: SheetRow): string => nameKey(sceneLabel ?? blockType.write(type, ''));
-const agreeOn = (field: string, a: SheetRow, b: SheetRow): boolean =>
-  !a[field] || !b[field] || nameKey(a[field]) === nameKey(b[field]);
-const numbersAgree = (a: SheetRow, b: SheetRow): boolean => agreeOn('sceneNumber', a, b);
 
 export const TIMES_OF_DAY = ['DAY', 'NIGHT', 'DAWN', 'DUSK'];
-
-export const SAME_SCENE: readonly Matcher<SheetRow>[] = [
-  { key: ({ type }) => type === 'wrap' && type },
-  { key: (row) => `${titleKey(row)}/${nameKey(row.sceneNumber)}/${row.plannedStart}/${row.setting}/${row.timeOfDay}` },
-  {
-    key: (row) => `${titleKey(row)}/${nameKey(row.sceneNumber)}/${row.setting}/${row.timeOfDay}`,
-    provided: (_, known) => known.type !== 'wrap',
-  },
-  {
-    key: titleKey,
-    provided: (a, b) =>
-      b.type !== 'wrap' && numbersAgree(a, b) && agreeOn('setting', a, b) && agreeOn('timeOfDay', a, b),
-  },
-  { key: ({ sceneNumber }) => nameKey(sceneNumber) },
-  { key: ({ type }) => type === 'crew_call' && type },
-];
 
 /** Reads a file's starts in turn: one that steps back on the clock, yet follows within half a day, is after midnight. */
 export function startReader(day: Day): (clock: string, isWrap: boolean) => string {

@@ -5,6 +5,7 @@ import {
   fold,
   groupBy,
   type Member,
+  nameKey,
   nextShotLabel,
   orderAfter,
   orderedShots,
@@ -23,7 +24,7 @@ import { Doubt } from '../sheets/cell-type';
 import { DAY_MINUTES } from '../sheets/time-cells';
 import { SCENE_TITLE } from '../sheets/trade-words';
 import { given, gridColumns, type PlanSheet, type RowEdit, removeSteps, rowOf, saveSteps } from './plan-sheet';
-import { nameKey, sceneNames } from './scene-names';
+import { sceneNames } from './scene-names';
 
 /** Where a file's shots go when it names no scene. */
 const SCENELESS = 'Shots';

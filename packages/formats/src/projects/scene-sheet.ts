@@ -1,7 +1,7 @@
-import { charactersIn, Name, orderedScenes, type Scene, type Step, sceneAsBlock } from '@shootday/core';
+import { charactersIn, Name, orderedScenes, SAME_SCENE, type Scene, type Step, sceneAsBlock } from '@shootday/core';
 import { locationFinder } from '../planning/location-sheet';
 import { given, gridColumns, type PlanSheet, removeSteps, rowOf, saveSteps } from '../planning/plan-sheet';
-import { SAME_SCENE, TIMES_OF_DAY } from '../planning/schedule-sheet';
+import { TIMES_OF_DAY } from '../planning/schedule-sheet';
 import type { Column } from '../sheets/column';
 import { flag } from '../sheets/flag-cells';
 import { text } from '../sheets/text-cells';
