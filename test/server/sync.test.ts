@@ -148,3 +148,12 @@ test('a phone whose clock is hours out records set time', async ({ site, device 
   await phone.refresh();
   expect(shoot.clock((await shoot.day()).person('Ines').checkedInAt)).toBe('07:02');
 });
+
+test('an AD who is made a shooter goes on syncing, and loses the project', async ({ site, device }) => {
+  await site.plan();
+  const phone = await device('ad');
+  const [{ projectId }] = phone.shoots();
+  await site.act('member.edit', { id: phone.actor.id, set: { role: 'shooter' } });
+  await phone.refresh();
+  expect([phone.connection, phone.actor.role, phone.project(projectId)]).toEqual(['online', 'shooter', undefined]);
+});

@@ -72,7 +72,7 @@ export class Client {
   readonly store: Store;
   readonly files: Files;
   readonly history = new History(
-    (step) => this.send(step),
+    (step, reversesGuess) => this.send(step, undefined, reversesGuess),
     () => this.now(),
   );
   private readonly clock: ServerClock;
@@ -92,7 +92,7 @@ export class Client {
     this.clock = new ServerClock(store, deviceNow);
     const onServerTime = (time: number, roundTrip: number): void => this.clock.measure(time, roundTrip);
     this.api = new Api({ ...session, fetch, onServerTime });
-    this.device = new Device(store, membershipOf(session), onChange);
+    this.device = new Device(store, membershipOf(session), onChange, (scope) => this.inUse.isUnfollowed(scope));
     this.list = new ShootList(this.device);
     this.inUse = new ScopesInUse(store, this.device, this.list, () => this.now());
     this.sync = new SyncLoop(
@@ -262,11 +262,11 @@ export class Client {
     return (shootId) => dayOf(tables(shootId));
   }
 
-  private async send(step: Step, id = this.newId()): Promise<Receipt> {
+  private async send(step: Step, id = this.newId(), reversesGuess = false): Promise<Receipt> {
     const action = envelopeOf(step, id, this.clock.stamp());
-    const { summary, trace } = await this.device.dispatch(action);
+    const { summary, trace, isGuess } = await this.device.dispatch(action, reversesGuess);
     this.sync.nudge();
-    return receiptOf(action, summary, trace);
+    return { ...receiptOf(action, summary, trace), isGuess };
   }
 
   /** "Apply mine again": the same change at its own time, over the values that stand now. */

@@ -20,6 +20,8 @@ export interface Receipt {
   undoable: boolean;
   /** It recorded when something happened, so that time can be corrected. */
   timed: boolean;
+  /** The device lacked some of the records that it needed, so the server may have done it differently. */
+  isGuess?: boolean;
   /** An import's check for doubled rows, which each redo must pass too. */
   check?: Step;
 }
@@ -37,16 +39,22 @@ function naming({ summary }: Receipt, verb: string): (error: unknown) => never {
   };
 }
 
+/** An undo or a redo that changed nothing here is left to the server. */
+const summaryOf = ({ summary, undoable }: Receipt): string =>
+  undoable ? summary : `${summary}, once the server has it`;
+
 /** What this person did since the app opened and can still take back. */
 export class History {
   /** The latest first. */
   receipts: readonly Receipt[] = [];
   /** Each undo since the last change, under the summary of what it took back. The latest is last. */
   private undone: Receipt[] = [];
+  /** The last undo or redo was a guess, so the next may not find what it needs here either. */
+  private followsGuess = false;
   private readonly corrections = new WeakMap<Receipt, Receipt>();
 
   constructor(
-    private readonly send: (step: Step) => Promise<Receipt>,
+    private readonly send: (step: Step, reversesGuess?: boolean) => Promise<Receipt>,
     private readonly now: () => number,
   ) {}
 
@@ -54,30 +62,34 @@ export class History {
     if (!receipt.undoable) return;
     this.keep(receipt);
     this.undone = [];
+    this.followsGuess = false;
   }
 
   timeOf(receipt: Receipt): string {
     return String(this.corrections.get(receipt)?.action.args.to ?? receipt.action.at);
   }
 
-  async undo(receipt: Receipt): Promise<void> {
-    this.undone.push(await this.reverse('Undo', receipt));
+  async undo(receipt: Receipt): Promise<string> {
+    const undo = await this.reverse('Undo', receipt);
+    this.undone.push(undo);
     this.receipts = this.receipts.filter((other) => other !== receipt);
+    return summaryOf(undo);
   }
 
   /** Undoes the latest change, and gives its summary. One that is refused is forgotten, so that it blocks no earlier one. */
   async undoLatest(): Promise<string | undefined> {
     const [latest, ...earlier] = this.receipts;
     this.receipts = earlier;
-    if (latest) await this.undo(latest).catch(naming(latest, 'undone'));
-    return latest?.summary;
+    return latest && this.undo(latest).catch(naming(latest, 'undone'));
   }
 
   /** Takes the latest undo back, and gives the summary of what is done again. */
   async redo(): Promise<string | undefined> {
     const undo = this.undone.pop();
-    if (undo) this.keep(await this.reverse('Redo', undo).catch(naming(undo, 'redone')));
-    return undo?.summary;
+    if (!undo) return undefined;
+    const redo = await this.reverse('Redo', undo).catch(naming(undo, 'redone'));
+    this.keep(redo);
+    return summaryOf(redo);
   }
 
   async retime(receipt: Receipt, to: string): Promise<void> {
@@ -95,14 +107,18 @@ export class History {
     const { summary, action, check } = receipt;
     const steps = [step('undo', { actionId: action.id }), ...(check && verb === 'Redo' ? [check] : [])];
     const reversal = await this.afterCorrection(receipt, `${verb}: ${summary}`, ...steps);
-    return { ...reversal, summary, check };
+    this.followsGuess = reversal.isGuess || !reversal.undoable;
+    return { ...reversal, summary, check, isGuess: this.followsGuess };
   }
 
   /** An action can only be reversed from the values that it wrote, so a correction of its time is reversed first. */
   private async afterCorrection(receipt: Receipt, summary: string, ...steps: Step[]): Promise<Receipt> {
     const correction = this.corrections.get(receipt);
     const actions = correction ? [step('undo', { actionId: correction.action.id }), ...steps] : steps;
-    const sent = await this.send(step('batch', { summary, actions }, scopeOf(receipt.action)));
+    const sent = await this.send(
+      step('batch', { summary, actions }, scopeOf(receipt.action)),
+      receipt.isGuess || this.followsGuess,
+    );
     this.corrections.delete(receipt);
     return sent;
   }

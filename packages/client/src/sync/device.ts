@@ -15,7 +15,7 @@ import {
 } from '@shootday/core';
 import pLimit from 'p-limit';
 import type { Store, StoreTransaction } from '../store/store';
-import { dequeue, dismiss, enqueue, homeScope, loadQueue, type Queue, storeResults } from './queue';
+import { dequeue, dismiss, enqueue, homeScope, loadQueue, type Queue, storeResults, waitingOnDisk } from './queue';
 import { Replay } from './replay';
 import { advance, eraseReplica, follows, loadReplica, type Replica, saveDelta, storedScopes } from './replica';
 import type { Waiting } from './waiting';
@@ -41,6 +41,7 @@ export class Device {
     readonly store: Store,
     private readonly signedInAs: Actor,
     private readonly onChange: () => void,
+    private readonly isUnfollowed: (scope: string) => boolean,
   ) {}
 
   /** The role may have changed since sign-in. */
@@ -76,19 +77,27 @@ export class Device {
     });
   }
 
-  /** Throws the refusal of an action that cannot apply, and then nothing is queued. */
-  dispatch(action: Envelope): Promise<Outcome> {
+  /**
+   * Throws the refusal of an action that cannot apply, and then nothing is queued. One that reverses a guessed outcome is
+   * queued all the same, since only the server knows what there is to reverse.
+   */
+  dispatch(action: Envelope, reversesGuess = false): Promise<Outcome & { isGuess: boolean }> {
     return this.inTurn(async () => {
-      const { outcome, target, show } = this.replay.tryOut(action, this.actor);
-      if (outcome.refusal) throw outcome.refusal;
-      const scopes = [...new Set([scopeOf(action), ...outcome.changes.map(({ scope }) => scope)])];
+      const { outcome, target, scopes: used, show } = this.replay.tryOut(action, this.actor);
+      if (outcome.refusal && (!reversesGuess || outcome.refusal.code === 'locked')) throw outcome.refusal;
+      const unfollowed = used.filter(this.isUnfollowed);
+      const changed = new Set(
+        outcome.changes.flatMap(({ scope, collection }) => (collection === 'shoots' ? [scope, SHOOT_LIST] : scope)),
+      );
+      for (const scope of unfollowed) changed.delete(scope);
+      const scopes = [...changed.add(scopeOf(action))];
       const entry = await this.store.transact((tx) =>
         enqueue(tx, { action, summary: outcome.summary, scopes, target }),
       );
       this.queue = { ...this.queue, waiting: [...this.queue.waiting, entry] };
       show();
       this.onChange();
-      return outcome;
+      return { ...outcome, isGuess: reversesGuess || unfollowed.length > 0 };
     });
   }
 
@@ -101,7 +110,8 @@ export class Device {
     await this.change(async (tx, replaced, received) => {
       for (const scope of [...gone, ...this.upToDateWith(deltas)]) received.add(scope);
       const included = new Set(Object.values(deltas).flatMap((delta) => delta.settled));
-      if (this.queue.waiting.some((entry) => included.has(entry.action.id) && isSplit(entry, received))) {
+      const queued = await waitingOnDisk(tx, this.queue);
+      if (queued.some((entry) => included.has(entry.action.id) && isSplit(entry, received))) {
         gaps.push(...Object.keys(deltas), ...gone);
         received.clear();
         return this.queue;

@@ -38,8 +38,18 @@ export async function rewriteQueue(
   }
 }
 
+async function lastPosition(tx: StoreTransaction): Promise<number> {
+  return (await tx.get<number>('device', 'queued')) ?? 0;
+}
+
+/** With what another tab has added. The whole queue is read only if its newest entry is not known. */
+export async function waitingOnDisk(tx: StoreTransaction, { waiting }: Queue): Promise<readonly Waiting[]> {
+  const key = numberKey(await lastPosition(tx));
+  return key === waiting.at(-1)?.key ? waiting : tx.list<Waiting>(WAITING);
+}
+
 export async function enqueue(tx: StoreTransaction, entry: Omit<Waiting, 'key'>): Promise<Waiting> {
-  const position = ((await tx.get<number>('device', 'queued')) ?? 0) + 1;
+  const position = (await lastPosition(tx)) + 1;
   const waiting = { ...entry, key: numberKey(position) };
   await Promise.all([tx.put('device', 'queued', position), tx.put(WAITING, waiting.key, waiting)]);
   return waiting;

@@ -28,6 +28,11 @@ export class ScopesInUse {
     return [...new Set([...this.watched.filter(isShootScope), ...this.list.keptReady(this.now())])];
   }
 
+  /** The device has only this shoot's line in the list, or a copy that may be out of date. */
+  isUnfollowed(scope: string): boolean {
+    return this.list.get(scope) !== undefined && !this.shoots().includes(scope);
+  }
+
   all(): string[] {
     return this.withProjects([...this.watched, ...this.shoots()]);
   }

@@ -72,7 +72,7 @@ async function fetchDelta(
       query,
     );
   } catch (error) {
-    if (error instanceof Refusal && (error.code === 'not_found' || error.code === 'invalid')) return undefined;
+    if (error instanceof Refusal && ['not_found', 'invalid', 'forbidden'].includes(error.code)) return undefined;
     throw error;
   }
 }

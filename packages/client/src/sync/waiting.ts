@@ -5,7 +5,7 @@ export interface Waiting {
   key: string;
   action: Envelope;
   summary: string;
-  /** Every scope that it changed here. */
+  /** The scopes that it changed, less the shoots that the device does not follow. */
   scopes: string[];
   /** For an undo or a correction: what the earlier action did, since that one may have left the queue. */
   target?: Trace;

@@ -49,7 +49,6 @@ export class ActionRun {
   announced = false;
   erases = false;
   undoes: string[] = [];
-  leftToServer = false;
   jobs: Job[] = [];
   notices: Notice[] = [];
   private readonly workingCopies = new Map<string, WorkingCopy>();
@@ -117,12 +116,11 @@ export class ActionRun {
       workspace: this.workingCopy(WORKSPACE).editors,
       newId: (name) => deriveId(action.id, name),
       trace: (actionId) => this.world.trace(actionId),
-      markUndone: (actionId, { summary, announced = false, leftToServer = false }) => {
+      markUndone: (actionId, { summary, announced = false }) => {
         if (this.undoes.includes(actionId) || this.world.isUndone?.(actionId))
           throw new Refusal('blocked', `“${summary}” has already been undone.`);
         this.undoes.push(actionId);
         this.announced ||= announced;
-        this.leftToServer ||= leftToServer;
       },
       day: (shootId, { evenLocked, evenRemoved } = {}) => {
         const day = evenRemoved ? this.workingCopy(shootId).editors : this.open(shootId, actor);

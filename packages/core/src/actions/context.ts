@@ -21,8 +21,6 @@ export interface Trace {
   announced?: boolean;
   /** The actions that it took back. */
   undoes?: string[];
-  /** An undo that the device lacked the records for. Only the server knows what it changed. */
-  leftToServer?: boolean;
 }
 
 export interface Outcome {

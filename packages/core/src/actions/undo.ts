@@ -11,7 +11,7 @@ function ownTrace(context: ActionContext, actionId: string): Trace {
   if (!trace) throw new Refusal('not_found', 'That change was never applied.');
   if (trace.actor.id !== context.actor.id || trace.actor.role !== context.actor.role) throw notAllowed();
   if (trace.final) throw new Refusal('blocked', `“${trace.summary}” cannot be taken back.`);
-  if (!trace.leftToServer && trace.changes.every(({ after }) => Object.keys(after).length === 0))
+  if (trace.changes.every(({ after }) => Object.keys(after).length === 0))
     throw new Refusal('blocked', `Someone else had already done “${trace.summary}”, and that stands.`);
   return trace;
 }
@@ -95,17 +95,16 @@ function refuseOrphans(context: ActionContext, change: FieldChange): void {
 /** Reverses the fields that an action changed, provided that they still stand. */
 export function undoAction(context: ActionContext, actionId: string): void {
   const trace = ownTrace(context, actionId);
-  // A record that the action both added and removed leaves nothing to take back.
-  const changes = trace.changes.filter(
-    (change) => ownFields(change).length > 0 && (change.before || !change.after.removed),
-  );
-  const leftToServer = trace.leftToServer ?? changes.some((change) => isForgotten(context, change));
-  context.markUndone(actionId, { ...trace, leftToServer });
-  if (leftToServer) return;
+  context.markUndone(actionId, trace);
   if (trace.undoWith) {
     context.run(trace.undoWith);
     return;
   }
+  // A record that the action both added and removed leaves nothing to take back.
+  const changes = trace.changes.filter(
+    (change) => ownFields(change).length > 0 && (change.before || !change.after.removed),
+  );
+  if (changes.some((change) => isForgotten(context, change))) return;
   // A shoot's own record comes back first and goes last, since its other records are reached through it.
   const rank = (change: FieldChange): number =>
     !isOfShoot(context, change) ? 0 : change.before && !change.before.removed ? -1 : 1;

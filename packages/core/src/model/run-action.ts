@@ -37,7 +37,6 @@ export function runAction(world: World, action: Envelope, options: RunOptions): 
       undoWith: run.undoWith,
       announced: run.announced || undefined,
       undoes: run.undoes.length > 0 ? run.undoes : undefined,
-      leftToServer: run.leftToServer || undefined,
     };
     return applied;
   } catch (error) {

@@ -27,6 +27,7 @@ import { followCrewCall } from '../schedule/default-calls';
 import { deriveDone } from '../schedule/derive-done';
 import { deriveLive } from '../schedule/going-live';
 import { stopLeftShots } from '../schedule/stop-shot';
+import { keepDaysInUse } from '../shoots/removal';
 import {
   followCategories,
   forgetBudget,
@@ -92,6 +93,7 @@ export const TRIGGERS: readonly Trigger[] = [
   followBilling,
   keepDaysWithSpending,
   keepPaidDays,
+  keepDaysInUse,
   keepPaidBookings,
   keepPaidPeople,
   keepRepaidExpenses,

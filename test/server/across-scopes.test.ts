@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { projectScope, step } from '@shootday/core';
-import { describeShoot } from '../support/plans';
+import { describeShoot, THREE_BLOCKS } from '../support/plans';
 import { test as base, expect } from '../support/server-test';
+import { signature, upload } from '../support/signing';
 
 const test = base.extend({
-  shoot: async ({ site }, use) => use(await site.plan()),
+  shoot: async ({ site }, use) => use(await site.plan(THREE_BLOCKS)),
   /** A device whose socket is known to follow the shoot. */
   async desk({ shoot, device }, use) {
     const desk = await device('producer', { live: true });
@@ -24,6 +25,16 @@ async function shownUntilSynced(desk, read) {
   stop();
   return [...shown];
 }
+
+/** A past day, which no device follows. */
+async function addPastDay(site, { projectId }) {
+  const id = randomUUID();
+  await site.act('project.addDays', { days: [{ id, date: '2026-09-01' }] }, { projectId });
+  return id;
+}
+
+const moveScene = (client, { id }, toShootId) =>
+  client.dispatch(step('scene.move', { id: client.day(id).blocks.where('type', 'scene')[0].sceneId, toShootId }, id));
 
 test('a project’s new day stays on screen when the socket brings its project before the day is pulled', async ({
   desk,
@@ -86,4 +97,69 @@ test('deleting a shoot can be undone, redone and undone', async ({ shoot, desk }
     await desk.flush();
     expect(desk.shoots()).toHaveLength(days);
   }
+});
+
+test('an archived shoot stays so in the list', async ({ shoot, desk }) => {
+  await desk.dispatch(step('shoot.archive', {}, shoot.id));
+  expect(await shownUntilSynced(desk, () => desk.shoots()[0].archived)).toEqual([true]);
+});
+
+test('a move to a day that is not followed downloads nothing of it, and can be undone and redone', async ({
+  site,
+  shoot,
+  desk,
+}) => {
+  const pastId = await addPastDay(site, desk.shoots()[0]);
+  await desk.flush();
+  const strips = () => desk.project(desk.shoots()[0].projectId).strips.where('shootId', pastId).length;
+  for (const [act, moved] of [
+    [() => moveScene(desk, shoot, pastId), 1],
+    [() => desk.history.undoLatest(), 0],
+    [() => desk.history.redo(), 1],
+  ]) {
+    await act();
+    await desk.flush();
+    expect([strips(), desk.day(pastId), desk.notApplied]).toEqual([moved, undefined, []]);
+  }
+});
+
+test('a tab stores no part of an action that another tab has queued', async ({ site, shoot, device }) => {
+  const disk = randomUUID();
+  const [tab, other] = [await device('producer', { disk }), await device('producer', { disk })];
+  await moveScene(tab, shoot, null);
+  await site.send('producer', tab.waiting[0].action);
+  const delta = await other.api.get(`shoots/${shoot.id}`, { since: other.device.replicas.get(shoot.id).cursor });
+  expect(await other.device.receive({ [shoot.id]: delta })).toEqual([shoot.id]);
+});
+
+test.for([
+  ['has begun', (_, id) => ['booking.checkIn', { id }]],
+  ['People have been called', () => ['callsheet.send', {}]],
+  [
+    'signed releases',
+    async (site) => [
+      'release.sign',
+      {
+        id: randomUUID(),
+        terms: 'I agree.',
+        consent: true,
+        signerName: 'Ida',
+        signature: await upload(site, await signature()),
+      },
+    ],
+  ],
+])('no undo removes a day that is in use: %s', async ([reason, use], { site, desk }) => {
+  const [shootId, id] = [randomUUID(), randomUUID()];
+  const days = [{ id: shootId, date: '2026-10-14' }];
+  await desk.dispatch(step('project.addDays', { days }, projectScope(desk.shoots()[0].projectId)));
+  for (const move of ['undoLatest', 'redo']) {
+    await desk.history[move]();
+    await desk.flush();
+  }
+  await site.act('booking.add', { id, personName: 'Ida', email: 'ida@example.test' }, { shootId });
+  await site.act(...(await use(site, id)), { shootId });
+  expect(await desk.history.undoLatest()).toBe('Add 1 day, once the server has it');
+  await desk.flush();
+  expect(desk.notApplied).toMatchObject([{ message: expect.stringContaining(reason) }]);
+  expect(desk.shoots()).toHaveLength(2);
 });
