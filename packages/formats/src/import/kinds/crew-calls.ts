@@ -10,12 +10,17 @@ import type { Worksheet } from '../worksheet';
 
 const namesCall = mentions('call, arriv, on site, report');
 
-/** The crew's call would bring an actor in after their make-up, or a child hours before it. */
-function callAtMakeUp(sheet: Worksheet): void {
-  if (sheet.has('callTime') || !sheet.lines.some(({ values }) => values.makeUpTime)) return;
-  const message = `With no call in the file, each person is called at their ${sheet.heading('makeUpTime')} time.`;
+/** The nearest to a call comes first. */
+const OWN_TIMES = ['makeUpTime', 'onSetTime', 'pickUpTime'];
+
+/** The crew's call would bring an actor in after they are needed, or a child hours before. */
+function callAtOwnTime(sheet: Worksheet): void {
+  const fields = sheet.lines.map(({ values }) => OWN_TIMES.find((field) => values[field]));
+  const headings = OWN_TIMES.filter((field) => fields.includes(field)).map((field) => sheet.heading(field));
+  if (sheet.has('callTime') || headings.length === 0) return;
+  const message = `With no call in the file, each person is called at their ${headings.join(' or ')} time.`;
   if (sheet.assume('calls', message, 'Leave the calls blank'))
-    for (const { values } of sheet.lines) values.callTime = values.makeUpTime;
+    for (const [at, { values }] of sheet.lines.entries()) values.callTime = values[fields[at] ?? 'callTime'];
 }
 
 /** A list with no calls of its own may give one for everyone above it. */
@@ -56,7 +61,7 @@ export function reviewMissingCalls(sheet: Worksheet): void {
 
 /** Gives a call to those who have none in a cell of their own. */
 export function inferCalls(sheet: Worksheet): void {
-  callAtMakeUp(sheet);
+  callAtOwnTime(sheet);
   callBySection(sheet);
   callTogether(sheet);
 }

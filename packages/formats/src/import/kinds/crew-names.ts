@@ -125,13 +125,14 @@ export function nameByOtherCells(sheet: Worksheet, field: string): void {
   }
 }
 
-/** Among names with capitals, "offer out" with no way to reach it says why a job is not filled. */
-export function leaveOutVacancies(sheet: Worksheet): void {
+/** Among names with capitals, and with no way to reach it, "offer out" is a job that is not filled and "112" a number to ring. */
+export function leaveOutNonNames(sheet: Worksheet): void {
   const named = sheet.lines.filter(({ values }) => isName(String(values.personName)));
   if (sheet.isExport || sheet.table.holds || sheet.table.typed || named.length * 1.5 < sheet.lines.length) return;
   sheet.doubt(({ values: { personName = '', phone, email } }) => {
     const words = String(personName).split(' (')[0]?.split(' ') ?? [];
-    return !phone && !email && (startsInLowerCase(words.at(-1) ?? '') || words.some(isPlaceholder));
+    const isNumber = words.some(hasDigit) && !words.some(hasLetter);
+    return !phone && !email && (isNumber || startsInLowerCase(words.at(-1) ?? '') || words.some(isPlaceholder));
   });
 }
 

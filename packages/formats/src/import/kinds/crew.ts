@@ -22,7 +22,7 @@ import {
   checkNames,
   findParticles,
   isPersonsName,
-  leaveOutVacancies,
+  leaveOutNonNames,
   nameByOtherCells,
   namesSomeone,
   putPeopleBeforeFirms,
@@ -249,7 +249,7 @@ export const crew: KindRules = {
       const text = sheet.table.typed && loneText(line);
       return !personName && !email && !phone && `${text ? `“${text}”` : 'it'} names nobody`;
     });
-    leaveOutVacancies(sheet);
+    leaveOutNonNames(sheet);
     nameByOtherCells(sheet, nameField);
     askAboutDates(sheet);
     splitLists(sheet, nameField);
