@@ -12,7 +12,8 @@ import { guessColumns } from './guess-columns';
 import { findHeaderRow, isLabelledRow } from './header';
 import { readKeyTimes } from './key-times';
 import { isIncome } from './kinds/budget-sections';
-import { labelOf, readLabelled } from './labelled-lines';
+import { readLabelled } from './labelled-lines';
+import { labelOf } from './labels';
 import { unreadLists } from './left-out';
 import { likeliestSheets } from './likeliest-sheet';
 import type { LooseRow } from './line';
@@ -47,11 +48,11 @@ const isKeyRole = mentions('director, producer, manager, coordinator, 1st ad, 2n
 
 const listsIncome = ({ rows }: Table): boolean => rows.flat().filter(Boolean).slice(0, 2).some(isIncome);
 
-function looseRows({ rows }: Table, regions: Region[]): LooseRow[] {
+function looseRows({ rows, indents }: Table, regions: Region[]): LooseRow[] {
   return regions.flatMap(({ top, bottom, left, right }) =>
     rows
       .slice(top, bottom + 1)
-      .map((cells, at) => ({ row: top + at, cells: cells.slice(left, right + 1) }))
+      .map((cells, at) => ({ row: top + at, cells: cells.slice(left, right + 1), indent: indents?.[top + at] }))
       .filter(({ cells }) => cells.some(Boolean)),
   );
 }

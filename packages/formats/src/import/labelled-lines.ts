@@ -1,123 +1,16 @@
-import { fold, sortBy } from '@shootday/core';
+import { sortBy } from '@shootday/core';
 import type { Table } from '../files/table';
-import { BY_A_WORD, candidatesFor, isHeadingWord } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
-import { cardIn, isFigure, isShouted, squash } from '../sheets/text-cells';
+import { squash } from '../sheets/text-cells';
 import { CREW_ROLE, isParticular } from '../sheets/trade-words';
-import { hasDigit, hasLetter, oneOf, opensWith, wordsOf } from '../sheets/words';
+import { hasDigit } from '../sheets/words';
 import { readTypedCrew } from '../typed/crew';
 import { BARE_NAME, entryIn } from '../typed/crew-line';
 import { DASH, typedLine } from '../typed/lines';
-import { contactsIn, hasStreet, isName } from './facts';
+import { isCard, isUnitBase, type Labelled, labelledIn, MAX_LINES_BELOW, placeField } from './labels';
 import type { LooseRow } from './line';
-import { cellKey } from './reading';
 
-/** "Director: Ida Moss" in one cell, or a label with its value beside or below it. */
-interface Labelled {
-  row: number;
-  label: string;
-  value: string;
-}
-
-const MAX_LABEL_WORDS = 4;
-const MAX_LINES_BELOW = 4;
-const LABEL_END = /:\s*|\n| [-–—] /;
-const NEXT_LABEL =
-  /\n(?=[^\n:]{1,29}[^\n:\d]:)|(?: [-–—|·/]|\.| ) +(?=(?:location|venue|site|parking|weather|nearest hospital):|sun(?:rise|set):? \d)/i;
 const PLACE_FIELDS = ['name', 'address', 'onSiteContactName', 'onSiteContactPhone', 'parking', 'hospital', 'notes'];
-
-const isTooGeneral = oneOf('name, title, set');
-const isUnitBase = opensWith('unit base, basecamp, base camp');
-const placeField = (label: string): string | undefined =>
-  isTooGeneral(label)
-    ? undefined
-    : isUnitBase(label)
-      ? 'parking'
-      : candidatesFor(label.replace(/\d/g, ''), 0, 'locations').find(
-          ({ column, distance }) => distance < BY_A_WORD || column.field !== 'onSiteContactName',
-        )?.column.field;
-
-/** Whatever stands over a name and its contacts is that person's role. */
-const isCard = (text: string): boolean => isName(cardIn(text.trim())?.name ?? '');
-
-export function labelOf(cell: string): string | undefined {
-  const [label = ''] = cell.split(LABEL_END, 1);
-  if (!label || label.split(' ').length > MAX_LABEL_WORDS) return undefined;
-  const isKnown = CREW_ROLE.test(label) || isParticular(label) || isHeadingWord(label) || placeField(label);
-  return isKnown || cell === `${label}:` || isCard(cell.slice(label.length + 1)) ? label : undefined;
-}
-
-/** "Street" and "St Mary’s Hospital" could be labels too. Next to one that has no value yet, they are that value. */
-function isSurelyALabel(cell: string, neighbour: string): boolean {
-  const label = labelOf(cell);
-  if (!label) return false;
-  const words = wordsOf(label).filter(hasLetter);
-  const isUsual = isParticular(words.join(' ')) || (isHeadingWord(label) && isParticular(words.at(-1) ?? ''));
-  return (
-    isUsual ||
-    (cell === label && isUnitBase(label)) ||
-    cell.startsWith(`${label}:`) ||
-    CREW_ROLE.test(label) ||
-    (isShouted(label) && isShouted(neighbour))
-  );
-}
-
-/** Boxes stand side by side, so a few words before a time are the next one's label. */
-const opensBox = (text: string, next = ''): boolean =>
-  !hasDigit(text) &&
-  !text.includes('@') &&
-  wordsOf(text).length <= MAX_LABEL_WORDS &&
-  isFigure(next) &&
-  !contactsIn(next)[0];
-
-function labelledIn(rows: readonly LooseRow[]): Labelled[] {
-  const values = new Set<string>();
-  function valueAmong(cells: { key: string; text: string }[], label: string): string {
-    const isLabel = (text: string, at: number): unknown =>
-      at === 0 ? isSurelyALabel(text, label) : labelOf(text) || opensBox(text, cells[at + 1]?.text);
-    const own = cells.slice(
-      0,
-      [...cells, { text: '' }].findIndex(({ text }, at) => !text || isLabel(text, at)),
-    );
-    for (const { key } of own) values.add(key);
-    return own.map(({ text }) => text).join('\n');
-  }
-  return rows.flatMap(({ row, cells }, place) =>
-    cells.flatMap((cell, column) => {
-      // One cell may hold a label on each of its lines.
-      const paragraphs = values.has(cellKey(row, column)) ? [] : cell.split(NEXT_LABEL);
-      return paragraphs.flatMap((text) => {
-        const label = labelOf(text);
-        if (!label) return [];
-        const beside = cells.flatMap((next, at) => (at > column && next ? { key: cellKey(row, at), text: next } : []));
-        const below = rows.slice(place + 1, place + 1 + MAX_LINES_BELOW).map((next, at) => ({
-          key: cellKey(next.row, column),
-          text: (next.row === row + at + 1 && next.cells[column]) || '',
-        }));
-        // Across blank cells, a label with its own value opens another box of the call sheet.
-        const isAnotherBox = !cells[column + 1] && beside[1] && labelOf(beside[0]?.text ?? '');
-        const [near = [], far = []] = isAnotherBox ? [below, beside] : [beside, below];
-        // A box headed "Location" may open with a label of its own for the name.
-        const [inner = '', named] = rows[place + 1]?.cells.slice(column) ?? [];
-        const name =
-          !beside[0] && placeField(label) === 'name' && isTooGeneral(inner) && !labelOf(named ?? '') && named;
-        const value =
-          text.slice(label.length).replace(LABEL_END, '') || name || valueAmong(near, label) || valueAmong(far, label);
-        // In a narrow box, an address wraps into the row below.
-        const { text: next = '' } = below[0] ?? {};
-        const wraps =
-          placeField(label) &&
-          text.endsWith(value) &&
-          beside[0] &&
-          next.includes(',') &&
-          !labelOf(next) &&
-          !next.includes(':');
-        const isPlace = fold(label) === 'set' && hasStreet(value);
-        return value ? { row, label: isPlace ? 'Location' : label, value: wraps ? `${value} ${next}` : value } : [];
-      });
-    }),
-  );
-}
 
 /** What these rows give for one of a location's fields, such as each "Nearest hospital: …". */
 export function labelledAs(field: string, rows: readonly LooseRow[]): string[] {

@@ -4,6 +4,8 @@ import type { SheetRow } from '../sheets/column';
 export interface LooseRow {
   row: number;
   cells: string[];
+  /** How far a document sets it in. */
+  indent?: number;
   /** It stands with the list, and is asked about whatever it holds. */
   isStray?: boolean;
 }
