@@ -20,8 +20,10 @@ const LABELS = {
 };
 const isSun = opensWith('sunrise, sunset');
 
+export type KeyTime = LooseRow & { time: string };
+
 /** The only crew call, lunch or wrap that stands above a table, with its time after its label or under it. */
-export function timeAbove(sheet: Worksheet, key: keyof typeof LABELS): (LooseRow & { time: string }) | undefined {
+export function timeAbove(sheet: Worksheet, key: keyof typeof LABELS): KeyTime | undefined {
   const [word, isLabel] = [key === 'first shot' ? 'call' : key, LABELS[key]];
   // In "Lunch TBC, wrap 17:00" the time is another label's.
   const opensWithTime = (text: string): boolean =>

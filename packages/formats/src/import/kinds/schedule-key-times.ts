@@ -1,16 +1,19 @@
 import { EARLIEST_LIKELY, parseClock, USUAL_BLOCK_MINUTES } from '@shootday/core';
 import { blockType } from '../../sheets/choice-cells';
+import type { SheetRow } from '../../sheets/column';
 import { wholeDateIn } from '../../sheets/dates';
 import { clockAt, minuteOfDay, splitRange, timesAmong } from '../../sheets/time-cells';
 import { namesCrewCall } from '../../sheets/trade-words';
 import { hasDigit, joinLines, wordsOf } from '../../sheets/words';
-import { timeAbove } from '../key-times';
+import { type KeyTime, timeAbove } from '../key-times';
 import type { Line, LooseRow } from '../line';
-import { quoteRows, textOfRow } from '../quoting';
+import { quoted, quoteRows, textOfRow } from '../quoting';
 import type { Worksheet } from '../worksheet';
 import { DAY_BREAK, marksADay } from './schedule-days';
+import { isStrip } from './schedule-types';
 
 const MAX_LUNCH_MINUTES = 90;
+const MAX_PRE_CALL_MINUTES = 240;
 const CLOCK = String.raw`(?:\d\d?[:.]?\d\d(?: ?[ap]m?\b)?|\d\d? ?[ap]m\b)`;
 const HOURS = new RegExp(String.raw`\b${CLOCK}(?: ?[-–] ?| to )${CLOCK}(?![\d-])`, 'i');
 
@@ -44,27 +47,66 @@ function hoursOf(sheet: Worksheet, first?: Line): (string | undefined)[] {
   );
 }
 
-function insertCall(sheet: Worksheet, first: Line, { time: call, ...source }: LooseRow & { time: string }): void {
-  const [{ row }, { plannedStart, day }] = [source, first.values];
-  if (
-    sheet.options.rows?.[row] === false ||
-    sheet.ofOtherDays.has(first) ||
-    (plannedStart && String(plannedStart) <= call)
-  )
-    return;
-  if (
-    !sheet.assume(
-      'crew call',
-      `A crew call at ${call} is taken from ${quoteRows([source])}.`,
-      'Leave the call out',
-      [],
-      [{ row }],
-    )
-  )
-    return;
-  const plannedMinutes = plannedStart ? minuteOfDay(String(plannedStart)) - minuteOfDay(call) : undefined;
-  const values = { type: 'crew_call', sceneLabel: 'Crew call', plannedStart: call, plannedMinutes, day };
-  sheet.lines.splice(sheet.lines.indexOf(first), 0, { row, cells: [], values });
+/** The block for a crew call, unless a person has left it out. `effect` says what it does to the others. */
+function callBlock(sheet: Worksheet, { time, ...source }: KeyTime, more: SheetRow, effect = ''): Line | undefined {
+  const { row } = source;
+  const message = `A crew call at ${time} is taken from ${quoteRows([source])}.${effect}`;
+  if (sheet.options.rows?.[row] === false || !sheet.assume('crew call', message, 'Leave the call out', [], [{ row }]))
+    return undefined;
+  return { row, cells: [], values: { type: 'crew_call', sceneLabel: 'Crew call', plannedStart: time, ...more } };
+}
+
+function insertCall(sheet: Worksheet, first: Line, call: KeyTime): void {
+  const { plannedStart, day } = first.values;
+  if (sheet.ofOtherDays.has(first) || (plannedStart && String(plannedStart) <= call.time)) return;
+  const plannedMinutes = plannedStart ? minuteOfDay(String(plannedStart)) - minuteOfDay(call.time) : undefined;
+  const block = callBlock(sheet, call, { plannedMinutes, day });
+  if (block) sheet.lines.splice(sheet.lines.indexOf(first), 0, block);
+}
+
+/** Where a time falls among blocks that all have starts. */
+interface Slot {
+  /** The last block that starts by then, and its place. */
+  before: Line;
+  at: number;
+  /** The minutes since that block's start, and until the next one's. */
+  since: number;
+  until?: number;
+  /** The minutes that the block still runs, if the file gives it a length. */
+  left?: number;
+}
+
+function slotAt(sheet: Worksheet, time: string): Slot | undefined {
+  const offsets = sheet.lines.map(({ values }) => minuteOfDay(String(values.plannedStart)) - minuteOfDay(time));
+  const at = offsets.findLastIndex((offset) => offset <= 0);
+  const [before, since, until] = [sheet.lines[at], Math.abs(offsets[at] ?? 0), offsets[at + 1]];
+  if (!before) return undefined;
+  const hasLength =
+    ['end', 'plannedMinutes'].some((field) => sheet.text(before, field)) ||
+    splitRange(sheet.text(before, 'plannedStart'));
+  const left = hasLength ? Math.max(0, Number(before.values.plannedMinutes ?? 0) - since) : undefined;
+  return { before, at, since, until, left };
+}
+
+/** Riggers may start before the crew is called. The call then parts their block in two, so that nothing overlaps. */
+function insertAfterPreCall(sheet: Worksheet, call: KeyTime): void {
+  const { lines } = sheet;
+  const slot = lines.every(({ values }) => values.plannedStart) && slotAt(sheet, call.time);
+  if (!slot) return;
+  const { before, at, since, until, left } = slot;
+  const lead = minuteOfDay(call.time) - minuteOfDay(String(lines[0]?.values.plannedStart));
+  const place = since ? at + 1 : at;
+  if (lead <= 0 || lead > MAX_PRE_CALL_MINUTES || lines.slice(0, place).some(isStrip)) return;
+  const { values } = before;
+  const rest =
+    since && left
+      ? [{ ...before, cells: [], values: { ...values, plannedStart: call.time, plannedMinutes: left } }]
+      : [];
+  const effect = rest[0] && ` ${quoted(String(values.sceneLabel))} goes on after it, as a second block.`;
+  const block = callBlock(sheet, call, { plannedMinutes: since && !left ? until : 0, day: values.day }, effect);
+  if (!block) return;
+  if (since && left !== 0) values.plannedMinutes = since;
+  lines.splice(place, 0, block, ...rest);
 }
 
 /** Each day begins at the call in its heading. */
@@ -110,8 +152,9 @@ export function startAtFirstShot(sheet: Worksheet): void {
 /** A call sheet gives the crew's call in a box above its schedule. */
 export function addCrewCall(sheet: Worksheet): void {
   const [first, found] = [sheet.lines[0], timeAbove(sheet, 'call')];
-  if (first && found && !sheet.hasDays && !sheet.lines.some(({ values }) => values.type === 'crew_call'))
-    insertCall(sheet, first, found);
+  if (!first || !found || sheet.hasDays || sheet.lines.some(({ values }) => values.type === 'crew_call')) return;
+  if (String(first.values.plannedStart ?? found.time) < found.time) insertAfterPreCall(sheet, found);
+  else insertCall(sheet, first, found);
 }
 
 /** Scenes with no starts follow on from the call. This is how many of them end by a time. */
@@ -140,16 +183,11 @@ export function addKeyTime(sheet: Worksheet, type: 'lunch' | 'wrap'): void {
       lines.splice(place, 0, { row, cells: [], values: block });
     return;
   }
-  const offsets = lines.map(({ values }) => minuteOfDay(String(values.plannedStart)) - minuteOfDay(time));
-  const at = offsets.findLastIndex((offset) => offset <= 0);
-  const [before, since, until] = [lines[at], -(offsets[at] ?? 0), offsets[at + 1]];
-  if (!before || !since || (type === 'wrap' && until)) return;
-  const hasLength =
-    ['end', 'plannedMinutes'].some((field) => sheet.text(before, field)) ||
-    splitRange(sheet.text(before, 'plannedStart'));
-  if (hasLength && Number(before.values.plannedMinutes) > since) return;
-  if (!isTaken()) return;
-  if (type === 'lunch' && !hasLength) before.values.plannedMinutes = since;
+  const slot = slotAt(sheet, time);
+  if (!slot) return;
+  const { before, at, since, until, left } = slot;
+  if (!since || left || (type === 'wrap' && until) || !isTaken()) return;
+  if (type === 'lunch' && left === undefined) before.values.plannedMinutes = since;
   const plannedMinutes = until && until <= MAX_LUNCH_MINUTES ? until : undefined;
   lines.splice(at + 1, 0, { row, cells: [], values: { ...block, plannedMinutes } });
 }

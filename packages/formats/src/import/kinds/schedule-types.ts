@@ -25,7 +25,7 @@ const isWeakType = ({ type, sceneLabel }: SheetRow): boolean =>
   !setsUp(String(sceneLabel)) &&
   !opensWithRigging(String(sceneLabel));
 
-const isStrip = ({ values }: Line): boolean =>
+export const isStrip = ({ values }: Line): boolean =>
   Boolean(values.sceneNumber || values.setting || values.timeOfDay || values.pageEighths);
 const isCrewWork = ({ values }: Line): boolean => values.type === 'crew_call' || values.type === 'setup';
 const isOfAnEvent = ({ values }: Line): boolean => namesAnEvent(String(values.sceneLabel));
