@@ -38,13 +38,13 @@ export const blockType = choice([
     'lunch',
     'Lunch',
     'meal, mealbreak, secondmeal, crewdinner, dinnerbreak, supperbreak, mittag, mittagessen, mittagspause, dejeuner, almuerzo, comida',
-    /^((crew|late|early|packed|working|networking)?lunch|(hot|crew)meal)/,
+    /^((crew|late|early|packed|working|networking)?lunch|(hot|crew)meal|paus[ae](dejeuner|repas|almuerzo|comida|pranzo))/,
   ],
   [
     'travel',
     'Travel',
     'move, moveinside, moveoutside, umzug, motivwechsel, deplacement, traslado',
-    /^((travel|drive)(to.*|time|back(to.*)?|home)?|moveto.+|(co|company|unit|location)move.*)$/,
+    /^((travel|drive)(to.*|time|back(to.*)?|home)?|(moveto|deplacementvers).+|(co|company|unit|location)move.*)$/,
   ],
   [
     'wrap',

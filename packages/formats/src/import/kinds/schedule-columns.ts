@@ -1,14 +1,35 @@
 import { parseClock } from '@shootday/core';
+import { SET } from '../../sheets/columns/translations';
 import { headsField, spelling } from '../../sheets/headings';
 import { splitDate } from '../../sheets/time-cells';
-import { hasDigit, isWholeNumber, mentions } from '../../sheets/words';
+import { hasDigit, isWholeNumber, mentions, oneOf } from '../../sheets/words';
 import type { Line } from '../line';
+import { nameOf, quoteColumn } from '../quoting';
 import type { Mapping } from '../reading';
 import { most, saysSomething } from '../samples';
-import { headsNotes } from '../spare-notes';
+import { headsAnAside, headsDetails, headsNotes } from '../spare-notes';
+import type { Worksheet } from '../worksheet';
 
 const MAX_TITLE_LENGTH = 120;
+const MIN_SHARING = 1.25;
+const MIN_DISTINCT = 0.7;
 const headsActions = mentions('action, activity');
+const isWordForSet = oneOf(`set, ${SET}`);
+const headsSets = (heading = ''): boolean => isWordForSet(spelling(heading));
+/** With these, a set is a part of its scene's heading. */
+const isOfStrips = (mapping: Mapping): boolean =>
+  ['pageEighths', 'setting', 'timeOfDay'].some((field) => mapping.includes(field));
+
+const areShort = (lines: readonly Line[], index: number): boolean =>
+  lines.every(({ cells }) => (cells[index] ?? '').length <= MAX_TITLE_LENGTH);
+
+/** Whether the blocks share the texts of one column, as they do places, and each has its own in the other. */
+function tellsApart(lines: readonly Line[], shared: number, own: number): boolean {
+  const rows = lines.filter(({ cells }) => cells[shared]);
+  const variety = (index: number): number =>
+    new Set(rows.map(({ cells }) => cells[index] ?? '').filter(index === own ? saysSomething : Boolean)).size;
+  return variety(own) >= Math.max(variety(shared) * MIN_SHARING, rows.length * MIN_DISTINCT);
+}
 
 /** "Time" is often merged over a start and an end. */
 function findEnds(mapping: Mapping, headings: string[], lines: readonly Line[]): Mapping {
@@ -24,11 +45,6 @@ function findEnds(mapping: Mapping, headings: string[], lines: readonly Line[]):
 /** "Description" holds the notes beside a title, and otherwise the titles, if it is short enough. */
 function findTitles(mapping: Mapping, headings: string[], lines: readonly Line[]): Mapping {
   const set = mapping.indexOf('sceneLabel');
-  // With no script, a set is a place, and what is shot there is the title.
-  const isPlace =
-    spelling(headings[set] ?? '') === 'set' &&
-    (!mapping.includes('sceneNumber') || headings.some(headsActions)) &&
-    !['location', 'pageEighths', 'setting', 'timeOfDay'].some((field) => mapping.includes(field));
   const isFree = (index: number): boolean =>
     mapping[index] === 'notes' ||
     (!mapping[index] &&
@@ -42,12 +58,19 @@ function findTitles(mapping: Mapping, headings: string[], lines: readonly Line[]
   // Lunch has a title, but no set.
   const fillsGaps = (index: number): boolean =>
     lines.some(({ cells }) => cells[index] && !cells[set]) && lines.every(({ cells }) => cells[index] || !cells[set]);
+  // With no script, a set is a place, and what is shot there is the title.
+  const isPlace =
+    headsSets(headings[set]) &&
+    (!mapping.includes('sceneNumber') ||
+      headings.some(headsActions) ||
+      (fillsGaps(headed) && tellsApart(lines, set, headed))) &&
+    !mapping.includes('location') &&
+    !isOfStrips(mapping);
   const unheaded = mapping.findLastIndex(
     (field, index) => isPlace && !field && (index === set - 1 || fillsGaps(index)) && isFree(index),
   );
   const notes = headed < 0 ? unheaded : headed;
-  const areShort = lines.every(({ cells }) => (cells[notes] ?? '').length <= MAX_TITLE_LENGTH);
-  if (notes < 0 || !areShort || (set >= 0 && !isPlace)) return mapping;
+  if (notes < 0 || !areShort(lines, notes) || (set >= 0 && !isPlace)) return mapping;
   const other = headings.findIndex((heading, index) => !mapping[index] && headsNotes(heading));
   const fields = { [notes]: 'sceneLabel', [other]: 'notes', [set]: 'location' };
   return mapping.map((field, index) => fields[index] ?? field);
@@ -68,7 +91,7 @@ function findDatedStarts(mapping: Mapping, _: string[], lines: readonly Line[]):
 
 /** Beside a title of its own, a block's set is its place. */
 function findSets(mapping: Mapping, headings: string[]): Mapping {
-  const at = headings.findIndex((heading, index) => !mapping[index] && spelling(heading) === 'set');
+  const at = headings.findIndex((heading, index) => !mapping[index] && headsSets(heading));
   return at < 0 || mapping.includes('location') ? mapping : mapping.with(at, 'location');
 }
 
@@ -85,4 +108,26 @@ function withoutRowNumbers(mapping: Mapping, headings: string[], lines: readonly
 export function adjustColumns(matched: Mapping, headings: string[], lines: readonly Line[]): Mapping {
   const steps = [findDatedStarts, findEnds, findTitles, findLooks, findSets, withoutRowNumbers];
   return steps.reduce((mapping, adjust) => adjust(mapping, headings, lines), matched);
+}
+
+/** Under any headings, titles that repeat may be places, and a column in Notes the titles. */
+export function reviewTitles(sheet: Worksheet): void {
+  const { mapping, headings, lines, options, guesses } = sheet;
+  const [name, titles] = ['column of sceneLabel', mapping.indexOf('sceneLabel')];
+  const areHeadings = isOfStrips(mapping) || lines.some(({ values }) => values.setting);
+  if (options.mapping || sheet.table.typed || areHeadings || guesses.some((guess) => guess.name === name)) return;
+  const rival = mapping.findIndex(
+    (field, index) =>
+      field === 'notes' &&
+      ![headsNotes, headsDetails, headsAnAside].some((heads) => heads(headings[index] ?? '')) &&
+      areShort(lines, index) &&
+      tellsApart(lines, titles, index),
+  );
+  if (rival < 0) return;
+  sheet.guess(name, `Title is read from ${quoteColumn(sheet, titles)}, and not from ${quoteColumn(sheet, rival)}.`, [
+    {
+      label: `Use ${nameOf(sheet, rival)}`,
+      mapping: mapping.with(rival, 'sceneLabel').with(titles, sheet.has('location') ? 'notes' : 'location'),
+    },
+  ]);
 }

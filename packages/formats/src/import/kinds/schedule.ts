@@ -14,7 +14,7 @@ import type { KindRules, Worksheet } from '../worksheet';
 import { nameCast } from './scene-cast';
 import { isBreak, placeBanners, placeMergedTitles, readBanners, timeBreaks } from './schedule-banners';
 import { checkDay, hasOtherTime } from './schedule-checks';
-import { adjustColumns } from './schedule-columns';
+import { adjustColumns, reviewTitles } from './schedule-columns';
 import { chooseDays, DAY_BREAK, marksADay } from './schedule-days';
 import {
   addCrewCall,
@@ -89,6 +89,7 @@ export const schedule: KindRules = {
     timeSentences(sheet);
   },
   adjust: adjustColumns,
+  review: reviewTitles,
   otherRow(line, sheet) {
     if (line.row < HEADER_DEPTH && keyInRow(line.cells)[0]) return 'it is the key to the cast’s numbers';
     const mayBeTotal = !sheet.text(line, 'plannedStart') && (sheet.has('plannedStart') || line === sheet.lines.at(-1));

@@ -6,7 +6,8 @@ const NOTES =
 const PHONE =
   'handy, handynummer, mobil, mobiltelefon, portable, telephone portable, telephone mobile, movil, telefono movil, celular, telefon, telefonnummer, telefon geschaftlich, telefono, telefoon, mobiel, cellulare, telefone';
 const LENGTH = 'dauer, duree, duracion, duur, durata, duracao';
-const SET = 'motiv, decor, decorado, ambiente';
+export const SET = 'motiv, decor, decorado, ambiente';
+const DESCRIPTION = 'beschreibung, inhalt, resume, descripcion';
 const SCENE: Translations = {
   sceneNumber: 'szene, bild, sequence, escena, secuencia, seq, scena, cena',
   setting: 'i/a, innen/aussen',
@@ -51,9 +52,9 @@ export const SCHEDULE: Translations = {
     'beginn, von, zeit, uhrzeit, debut, heure de debut, heure, horaire, horaires, inicio, hora de inicio, hora, horario, tijd, ora, orario',
   end: 'ende, bis, fin, heure de fin, hora de fin',
   plannedMinutes: LENGTH,
-  sceneLabel: `titel, programm, programmpunkt, ablauf, was, titre, activite, titulo, actividad, wat, activiteit, onderdeel, attivita, atividade, ${SET}`,
+  sceneLabel: `titel, programm, programmpunkt, ablauf, was, titre, activite, titulo, actividad, wat, activiteit, onderdeel, attivita, atividade, ${SET}, ${DESCRIPTION}`,
   location: 'ort, drehort, wo, raum, lieu, salle, lugar, localizacion, sala, waar, locatie, luogo, local',
-  notes: `${NOTES}, beschreibung, inhalt, resume, descripcion`,
+  notes: `${NOTES}, ${DESCRIPTION}`,
 };
 
 export const BUDGET: Translations = {
