@@ -5,57 +5,25 @@ import { describeDoubt } from '../../sheets/column';
 import { MONTH } from '../../sheets/dates';
 import { spelling } from '../../sheets/headings';
 import { DAY_MINUTES, HALF_DAY, minuteOfDay, minutesOn, minutesPerUnit } from '../../sheets/time-cells';
-import { MAX_SHOT_NAME_LENGTH, NUMBERED_SCENE, SCENE_HEAD, SHOT_SIZE } from '../../sheets/trade-words';
-import { hasDigit, isWholeNumber, oneOf } from '../../sheets/words';
+import { MAX_SHOT_NAME_LENGTH, NUMBERED_SCENE, SCENE_HEAD } from '../../sheets/trade-words';
+import { isWholeNumber } from '../../sheets/words';
 import { assumeFromAbove } from '../fill-down';
 import { interrupts } from '../left-out';
 import type { Line } from '../line';
 import { quoteColumn, quoted, quoteRows } from '../quoting';
-import type { Mapping } from '../reading';
-import { saysSomething } from '../samples';
 import { isGrouped, loneText, standsOut } from '../sift-rows';
 import type { KindRules, Worksheet } from '../worksheet';
+import { adjustShotColumns, isCode } from './shot-columns';
+import { isTotal } from './shot-totals';
 
 const MAX_LIKELY_SHOT = 6 * 60;
 const LEADING_TIMES = /^\d\d?:\d\d[-–]\d\d?:\d\d\W+(?=\w)/;
-const headsNumbers = oneOf('number, id, shotnumber, shotid');
 const SCENE_PARTS = ['episode', 'sequence', 'sceneLabel'];
 const DATE = new RegExp(String.raw`^(20\d\d-\d\d-\d\d|\d\d?-${MONTH})$`, 'i');
-
-const isCode = (label: string): boolean => label.length < 12 && hasDigit(label);
 
 function isAmongCodes(sheet: Worksheet, field: string): boolean {
   const top = sheet.lines.slice(0, 20);
   return top.filter((line) => isCode(sheet.text(line, field))).length * 2 >= top.length;
-}
-
-/** Beside a column of numbers, "Shot" may head the sizes or the descriptions. */
-function findSizes(mapping: Mapping, headings: string[], lines: readonly Line[]): Mapping {
-  const label = mapping.indexOf('label');
-  const number = headings.findIndex((heading, index) => !mapping[index] && headsNumbers(spelling(heading)));
-  const sizes = lines.filter(({ cells }) => SHOT_SIZE.test(cells[label] ?? ''));
-  const codes = lines.filter(({ cells }) => isCode(cells[label] ?? ''));
-  const isShotNumber = spelling(headings[number] ?? '').startsWith('shot') && codes.length * 2 < lines.length;
-  const field = sizes[0] && sizes.length * 2 >= lines.length ? 'size' : isShotNumber && 'description';
-  if (label < 0 || !field || mapping.includes(field)) return mapping;
-  if (number >= 0) return mapping.with(label, field).with(number, 'label');
-  // With no numbers, a "Moment" that no two rows share is the shot.
-  const scene = mapping.includes('description') ? -1 : mapping.indexOf('sceneLabel');
-  const areShots =
-    lines.length > 1 &&
-    new Set(lines.map(({ cells }) => cells[scene] ?? '').filter(saysSomething)).size === lines.length;
-  return areShots ? mapping.with(label, field).with(scene, 'description') : mapping;
-}
-
-/** A total needs no set-up added, and a start and an end matter only as a pair that gives a missing length. */
-function withoutSpareTimes(mapping: Mapping, headings: string[]): Mapping {
-  const length = headings[mapping.indexOf('plannedMinutes')];
-  const isSpan = length === undefined && mapping.includes('start') && mapping.includes('end');
-  const spare = [
-    ...(isSpan ? [] : ['start', 'end']),
-    ...(isSpan || spelling(length ?? '').includes('total') ? ['setupMinutes'] : []),
-  ];
-  return mapping.map((field) => (spare.includes(field ?? '') ? undefined : field));
 }
 
 /** A template numbers more rows than anyone fills. */
@@ -176,8 +144,9 @@ function reviewNumbering(sheet: Worksheet): void {
 export const shots: KindRules = {
   prepare: joinHeads,
   names: ['label', 'description'],
-  adjust: (mapping, headings, lines) => findSizes(withoutSpareTimes(mapping, headings), headings, lines),
+  adjust: adjustShotColumns,
   otherRow(line, sheet) {
+    if (isTotal(line, sheet)) return 'it is a total';
     const [text, ...more] = new Set(line.cells.filter((cell) => /\p{L}{4}/u.test(cell) && !/^\d/.test(cell)));
     if (more.length > 0 || isCode(sheet.text(line, 'label'))) return false;
     // "Lunch" may as well be a shot, or a scene of an event, unless it interrupts a list of numbered shots.
