@@ -98,6 +98,18 @@ export function entryIn(text: string): Entry {
 export const isReachable = ({ details: { email, phone } }: Entry): boolean => Boolean(email || phone);
 export const hasRole = ({ texts }: Entry): boolean => texts.some((text) => CREW_ROLE.test(text));
 
+const endsSentence = (text: string): boolean => [...'.!?'].some((mark) => text.endsWith(mark));
+
+/** A sentence may mention a job, but no part of it is a name. */
+function isProse({ texts, notes }: Entry): boolean {
+  const parts = [...texts, ...notes.split(' - ')].filter(Boolean);
+  return (
+    endsSentence(parts.at(-1) ?? '') &&
+    !startsInLowerCase(texts[0]) &&
+    parts.every((part) => part.split(' ').some(startsInLowerCase) && !BARE_NAME.test(part))
+  );
+}
+
 /** "Gaffer: Ida Moss" is a person, and "Location: The Mill" or a sentence is not. */
 export function isPerson(entry: Entry): boolean {
   const [first, second] = entry.texts;
@@ -107,12 +119,11 @@ export function isPerson(entry: Entry): boolean {
   if (first.split(' ').filter(startsInLowerCase).length > 3 && !BARE_NAME.test(second)) return false;
   const [name = '', more = entry.details.callTime] = first.split(', ');
   if (!second) return BARE_NAME.test(name) && Boolean(more);
+  if (isProse(entry)) return false;
   if (
     !entry.texts.some((text) => BARE_NAME.test(text)) &&
     !hasRole(entry) &&
-    (second.split(' ').length > 6 ||
-      [...'.!?'].some((mark) => second.endsWith(mark) && second.includes(' ')) ||
-      CALL_HEAD.test(second))
+    (second.split(' ').length > 6 || (endsSentence(second) && second.includes(' ')) || CALL_HEAD.test(second))
   )
     return false;
   return !entry.hasColon || hasRole(entry) || (BARE_NAME.test(second) && !isParticular(first));

@@ -26,7 +26,7 @@ const OWN_DETAILS = [
   'type',
 ];
 const TIME_OF_DAY =
-  /(?:\s+[-–—]+|\s*--|[.,])\s*((?:(?:early|late|next|that|the|same|moments?|minutes|a|few|mid|(?:mon|tues|wednes|thurs|fri|satur|sun)day)[ -]?)*(?:day|night|morning|afternoon|evening|noon|dawn|dusk|sunrise|sunset|twilight|magic hour|golden hour|continuous|later|same|same time|tag|nacht|morgen|abend|jour|nuit|matin|soir|d[ií]a|noche|tarde))\b(?: \d\d?\b)?\.?(?: \d\d[:.]?\d\d)?(?=\s*(?:$|[-–—([]))/i;
+  /(?:\s+[-–—]+|\s*--|[.,])\s*((?:(?:early|late|next|that|the|same|moments?|minutes|a|few|mid|(?:mon|tues|wednes|thurs|fri|satur|sun)day)[ -]?)*(?:day|night|morning|afternoon|evening|noon|dawn|dusk|sunrise|sunset|twilight|magic hour|golden hour|continuous|later|same|same time|tag|nacht|morgen|abend|jour|nuit|matin|soir|d[ií]a|noche|tarde))\b(?: \d\d?\b)?\.?(?: \d\d[:.]?\d\d)?(?=\s*(?:$|[-–—([])|([.,]))/gi;
 
 /** A call sheet gives each scene a second row, with its synopsis under its set. */
 export function joinSynopses(sheet: Worksheet): void {
@@ -73,7 +73,9 @@ export function opensWithSetting({ sceneLabel = '' }: SheetRow): boolean {
 export function readHeading(values: SheetRow): string {
   const heading = String(values.sceneLabel ?? '');
   const [prefix = '', both, inside] = SETTING.exec(heading) ?? [];
-  const [suffix = '', light = ''] = TIME_OF_DAY.exec(heading) ?? [];
+  const lights = [...heading.matchAll(TIME_OF_DAY)];
+  // Before a stop or a comma it may be a part of the set, as in "MRS. DAY, KITCHEN - NIGHT".
+  const [suffix = '', light = ''] = lights.find(([, , stop]) => !stop) ?? lights[0] ?? [];
   if (prefix) values.setting ??= both ? 'INT/EXT' : inside ? 'INT' : 'EXT';
   values.timeOfDay ??= light.toUpperCase() || undefined;
   return (
