@@ -35,18 +35,11 @@ describe('a crew call after the first block’s start', () => {
     expect(day(table)).toMatchObject({ times, rows: [{}, { type: 'crew_call' }, {}] });
   });
 
-  test('parts the block that runs through it', () => {
-    const reading = day('Start,End,Title\n08:00,11:00,Pre-light\n11:00,12:00,Barn');
-    expect(reading.column('sceneLabel')).toEqual(['Pre-light', 'Crew call', 'Pre-light', 'Barn']);
-    expect(reading).toMatchObject({
-      times: ['08:00/30', '08:30/0', '08:30/150', '11:00/60'],
-      guesses: [expect.stringContaining('“Pre-light” goes on after it')],
-    });
-    expect(reading.answer('Leave the call out')).toMatchObject({ times: ['08:00/180', '11:00/60'], asked: [] });
-  });
-
-  test('is only named if a scene starts before it', () => {
-    expect(day('Start,Scene,Title\n08:00,4,Barn\n09:00,5,Yard')).toMatchObject({
+  test.each([
+    ['a scene starts before it', 'Start,Scene,Title\n08:00,4,Barn\n09:00,5,Yard'],
+    ['a block runs through it', 'Start,End,Title\n08:00,11:00,Pre-light\n11:00,12:00,Barn'],
+  ])('is only named if %s', (_, table) => {
+    expect(day(table)).toMatchObject({
       rows: { length: 2 },
       guesses: [expect.stringContaining('Crew call - 08:30')],
     });

@@ -47,10 +47,10 @@ function hoursOf(sheet: Worksheet, first?: Line): (string | undefined)[] {
   );
 }
 
-/** The block for a crew call, unless a person has left it out. `effect` says what it does to the others. */
-function callBlock(sheet: Worksheet, { time, ...source }: KeyTime, more: SheetRow, effect = ''): Line | undefined {
+/** The block for a crew call, unless a person has left it out. */
+function callBlock(sheet: Worksheet, { time, ...source }: KeyTime, more: SheetRow): Line | undefined {
   const { row } = source;
-  const message = `A crew call at ${time} is taken from ${quoteRows([source])}.${effect}`;
+  const message = `A crew call at ${time} is taken from ${quoteRows([source])}.`;
   if (sheet.options.rows?.[row] === false || !sheet.assume('crew call', message, 'Leave the call out', [], [{ row }]))
     return undefined;
   return { row, cells: [], values: { type: 'crew_call', sceneLabel: 'Crew call', plannedStart: time, ...more } };
@@ -88,7 +88,7 @@ function slotAt(sheet: Worksheet, time: string): Slot | undefined {
   return { before, at, since, until, left };
 }
 
-/** Riggers may start before the crew is called. The call then parts their block in two, so that nothing overlaps. */
+/** Riggers may start before the crew is called. */
 function insertAfterPreCall(sheet: Worksheet, call: KeyTime): void {
   const { lines } = sheet;
   const slot = lines.every(({ values }) => values.plannedStart) && slotAt(sheet, call.time);
@@ -96,17 +96,12 @@ function insertAfterPreCall(sheet: Worksheet, call: KeyTime): void {
   const { before, at, since, until, left } = slot;
   const lead = minuteOfDay(call.time) - minuteOfDay(String(lines[0]?.values.plannedStart));
   const place = since ? at + 1 : at;
-  if (lead <= 0 || lead > MAX_PRE_CALL_MINUTES || lines.slice(0, place).some(isStrip)) return;
+  if ((since && left) || lead <= 0 || lead > MAX_PRE_CALL_MINUTES || lines.slice(0, place).some(isStrip)) return;
   const { values } = before;
-  const rest =
-    since && left
-      ? [{ ...before, cells: [], values: { ...values, plannedStart: call.time, plannedMinutes: left } }]
-      : [];
-  const effect = rest[0] && ` ${quoted(String(values.sceneLabel))} goes on after it, as a second block.`;
-  const block = callBlock(sheet, call, { plannedMinutes: since && !left ? until : 0, day: values.day }, effect);
+  const block = callBlock(sheet, call, { plannedMinutes: since ? until : 0, day: values.day });
   if (!block) return;
-  if (since && left !== 0) values.plannedMinutes = since;
-  lines.splice(place, 0, block, ...rest);
+  if (since && left === undefined) values.plannedMinutes = since;
+  lines.splice(place, 0, block);
 }
 
 /** Each day begins at the call in its heading. */
