@@ -7,7 +7,7 @@ import { namesCrewCall } from '../../sheets/trade-words';
 import { hasDigit, joinLines, wordsOf } from '../../sheets/words';
 import { type KeyTime, timeAbove } from '../key-times';
 import type { Line, LooseRow } from '../line';
-import { quoted, quoteRows, textOfRow } from '../quoting';
+import { quoteRows, textOfRow } from '../quoting';
 import type { Worksheet } from '../worksheet';
 import { DAY_BREAK, marksADay } from './schedule-days';
 import { isStrip } from './schedule-types';
