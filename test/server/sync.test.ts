@@ -157,3 +157,19 @@ test('an AD who is made a shooter goes on syncing, and loses the project', async
   await phone.refresh();
   expect([phone.connection, phone.actor.role, phone.project(projectId)]).toEqual(['online', 'shooter', undefined]);
 });
+
+test('a block that was changed and removed comes back, though no pull ever held it', async ({ site, device }) => {
+  const shoot = await site.plan();
+  const desk = await device('producer');
+  const id = desk.newId();
+  await desk.dispatch(step('block.add', { id, sceneLabel: 'Barn', plannedStart: shoot.time('09:00') }, shoot.id));
+  const actions = [
+    step('block.edit', { id, set: { plannedStart: shoot.time('10:00') } }),
+    step('block.remove', { id }),
+  ];
+  await desk.dispatch(step('batch', { actions }, shoot.id));
+  await desk.flush();
+  await desk.history.undoLatest();
+  await desk.flush();
+  expect(desk.day(shoot.id).blocks.get(id).plannedStart).toBe(shoot.time('09:00'));
+});

@@ -59,10 +59,11 @@ function reverse(context: ActionContext, change: FieldChange): void {
   const record: AnyRecord = after.removed ? (editor.getEvenRemoved(id) ?? { id, removed: true }) : editor.require(id);
   const fields = ownFields(change).filter((field) => !onlyGrows.includes(field));
   const overwritten = fields.filter((field) => !before || !addsUp.includes(field));
-  refuseConflict(after, pick(record, overwritten), before);
+  // A device may hold an older copy of a removed record, or none, so it is not compared, and comes back whole.
+  const comesBack = after.removed && record.removed;
+  if (!comesBack) refuseConflict(after, pick(record, overwritten), before);
 
-  // A device may hold an older copy of a removed record, or none, so it comes back whole.
-  const restored = !before ? { removed: true } : after.removed && record.removed ? { ...before } : pick(before, fields);
+  const restored = !before ? { removed: true } : comesBack ? { ...before } : pick(before, fields);
   for (const field of fields)
     if (!overwritten.includes(field) && !record.removed && !sameValue(record[field], after[field]))
       restored[field] = subtracted(record[field], before?.[field], after[field]);
