@@ -134,6 +134,7 @@ test('a tab stores no part of an action that another tab has queued', async ({ s
 
 test.for([
   ['has begun', (_, id) => ['booking.checkIn', { id }]],
+  ['given scenes or shots', () => ['block.add', { id: randomUUID(), sceneLabel: 'Barn' }]],
   ['People have been called', () => ['callsheet.send', {}]],
   [
     'signed releases',
@@ -162,4 +163,5 @@ test.for([
   await desk.flush();
   expect(desk.notApplied).toMatchObject([{ message: expect.stringContaining(reason) }]);
   expect(desk.shoots()).toHaveLength(2);
+  await expect(desk.history.redo()).rejects.toThrow('The server did not apply it.');
 });

@@ -74,6 +74,7 @@ export class Client {
   readonly history = new History(
     (step, reversesGuess) => this.send(step, undefined, reversesGuess),
     () => this.now(),
+    (id) => this.notApplied.some(({ action, status }) => action.id === id && status === 'refused'),
   );
   private readonly clock: ServerClock;
   private readonly device: Device;

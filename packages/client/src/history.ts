@@ -49,20 +49,21 @@ export class History {
   receipts: readonly Receipt[] = [];
   /** Each undo since the last change, under the summary of what it took back. The latest is last. */
   private undone: Receipt[] = [];
-  /** The last undo or redo was a guess, so the next may not find what it needs here either. */
-  private followsGuess = false;
+  /** Then the next undo or redo may need records that have yet to arrive. */
+  private lastWasLeftToServer = false;
   private readonly corrections = new WeakMap<Receipt, Receipt>();
 
   constructor(
     private readonly send: (step: Step, reversesGuess?: boolean) => Promise<Receipt>,
     private readonly now: () => number,
+    private readonly wasRefused: (actionId: string) => boolean,
   ) {}
 
   record(receipt: Receipt): void {
     if (!receipt.undoable) return;
     this.keep(receipt);
     this.undone = [];
-    this.followsGuess = false;
+    this.lastWasLeftToServer = false;
   }
 
   timeOf(receipt: Receipt): string {
@@ -105,10 +106,11 @@ export class History {
 
   private async reverse(verb: 'Undo' | 'Redo', receipt: Receipt): Promise<Receipt> {
     const { summary, action, check } = receipt;
+    if (this.wasRefused(action.id)) throw new Refusal('not_found', 'The server did not apply it.');
     const steps = [step('undo', { actionId: action.id }), ...(check && verb === 'Redo' ? [check] : [])];
     const reversal = await this.afterCorrection(receipt, `${verb}: ${summary}`, ...steps);
-    this.followsGuess = reversal.isGuess || !reversal.undoable;
-    return { ...reversal, summary, check, isGuess: this.followsGuess };
+    this.lastWasLeftToServer = !reversal.undoable;
+    return { ...reversal, summary, check, isGuess: receipt.isGuess || reversal.isGuess || !reversal.undoable };
   }
 
   /** An action can only be reversed from the values that it wrote, so a correction of its time is reversed first. */
@@ -117,7 +119,7 @@ export class History {
     const actions = correction ? [step('undo', { actionId: correction.action.id }), ...steps] : steps;
     const sent = await this.send(
       step('batch', { summary, actions }, scopeOf(receipt.action)),
-      receipt.isGuess || this.followsGuess,
+      receipt.isGuess || this.lastWasLeftToServer,
     );
     this.corrections.delete(receipt);
     return sent;

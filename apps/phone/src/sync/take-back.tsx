@@ -32,8 +32,8 @@ export function useUndo(): (receipt: Receipt) => Promise<boolean> {
   return useCallback(
     (receipt) =>
       attempt(async () => {
-        await closeAfter(history.undo(receipt));
-        showToast({ message: `Undone: ${receipt.summary}` });
+        const summary = await closeAfter(history.undo(receipt));
+        showToast({ message: `Undone: ${summary}` });
       }),
     [history, closeAfter, showToast, attempt],
   );

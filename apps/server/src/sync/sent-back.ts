@@ -43,7 +43,8 @@ export class SentBackActions {
       // Only a shoot has a list of held changes, so here the author is told.
       if (trial.refusal || !(hasEffect(trial) || action.args.was)) return runAction(world, action, { actor, now });
       const refusal = new Refusal('conflict', OUT_OF_ORDER);
-      return { status: 'refused', refusal, summary: trial.summary, changes: [], jobs: [], notices: [] };
+      const { summary, used } = trial;
+      return { status: 'refused', refusal, summary, used, changes: [], jobs: [], notices: [] };
     }
     const held = { id: action.id, actionJson: JSON.stringify(action), actor, summary: trial.summary, sentBack };
     const holding = runAction(

@@ -83,21 +83,18 @@ export class Device {
    */
   dispatch(action: Envelope, reversesGuess = false): Promise<Outcome & { isGuess: boolean }> {
     return this.inTurn(async () => {
-      const { outcome, target, scopes: used, show } = this.replay.tryOut(action, this.actor);
+      const { outcome, target, show } = this.replay.tryOut(action, this.actor);
       if (outcome.refusal && (!reversesGuess || outcome.refusal.code === 'locked')) throw outcome.refusal;
-      const unfollowed = used.filter(this.isUnfollowed);
-      const changed = new Set(
-        outcome.changes.flatMap(({ scope, collection }) => (collection === 'shoots' ? [scope, SHOOT_LIST] : scope)),
-      );
-      for (const scope of unfollowed) changed.delete(scope);
-      const scopes = [...changed.add(scopeOf(action))];
+      const changed = new Set(outcome.changes.map(({ scope }) => scope));
+      if (outcome.changes.some(({ collection }) => collection === 'shoots')) changed.add(SHOOT_LIST);
+      const scopes = [...new Set([scopeOf(action), ...[...changed].filter((scope) => !this.isUnfollowed(scope))])];
       const entry = await this.store.transact((tx) =>
         enqueue(tx, { action, summary: outcome.summary, scopes, target }),
       );
       this.queue = { ...this.queue, waiting: [...this.queue.waiting, entry] };
       show();
       this.onChange();
-      return { ...outcome, isGuess: reversesGuess || unfollowed.length > 0 };
+      return { ...outcome, isGuess: [...outcome.used].some(this.isUnfollowed) };
     });
   }
 

@@ -19,8 +19,6 @@ export interface Trial {
   outcome: Outcome;
   /** The earlier action that it looked up, if it is an undo or a correction. */
   target?: Trace;
-  /** Those that it read or changed. */
-  scopes: string[];
   /** A scope as the action would leave it. */
   tables(scope: string): Tables;
   show(): void;
@@ -58,7 +56,6 @@ export class Replay {
     return {
       outcome,
       target,
-      scopes: [...world.workingCopies.keys()],
       tables: (scope) => world.workingCopy(scope).tables,
       show: () => this.adopt(world, action, outcome),
     };

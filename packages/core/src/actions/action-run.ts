@@ -51,6 +51,7 @@ export class ActionRun {
   undoes: string[] = [];
   jobs: Job[] = [];
   notices: Notice[] = [];
+  readonly used = new Set<string>();
   private readonly workingCopies = new Map<string, WorkingCopy>();
   private readonly writer: Writer = { isTrigger: false, collections: new Set() };
 
@@ -201,6 +202,7 @@ export class ActionRun {
   }
 
   private workingCopy(scope: string): WorkingCopy {
+    if (!this.writer.isTrigger) this.used.add(scope);
     const known = this.workingCopies.get(scope);
     if (known) return known;
     const workingCopy = this.world.workingCopy(scope);

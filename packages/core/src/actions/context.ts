@@ -32,6 +32,8 @@ export interface Outcome {
   trace?: Trace;
   erases?: boolean;
   changes: Change[];
+  /** The scopes that it read or changed itself, and not through a trigger. */
+  used: ReadonlySet<string>;
   jobs: Job[];
   notices: ModelTypes['notice'][];
 }

@@ -20,6 +20,7 @@ export function runAction(world: World, action: Envelope, options: RunOptions): 
     summary: run.summary ?? fieldLabel(action.type.replace('.', ' ')),
     erases: run.erases,
     changes: run.keep(),
+    used: run.used,
     jobs: [...run.jobs, ...pushNotices(run.notices)],
     notices: run.notices,
   });
