@@ -3,6 +3,7 @@ import type { Table } from '../files/table';
 import { columnLetters } from '../files/table';
 import { KIND_TITLES } from '../sheets/sheets';
 import type { Part } from './find-parts';
+import { reconcileTotals } from './kinds/reconcile-totals';
 import { marksADay } from './kinds/schedule-days';
 import { mayHold } from './likeliest-sheet';
 import { listed, quoted, textOfRow } from './quoting';
@@ -60,6 +61,9 @@ interface OpenedFile {
   undecided?: ReadonlyMap<number, Reading>;
   /** It is imported into a day of a project, whose other days it could fill. */
   mayFillDays?: boolean;
+  currency?: string;
+  /** What each part was read with, where that is more than the choices say. */
+  corrections?: FileChoices['corrections'];
 }
 
 /** "Cast, rows 4–12". Its columns are named only where it does not start at the first. */
@@ -229,6 +233,7 @@ function guessesAboutParts(file: OpenedFile, choices: FileChoices): Review['gues
 
 /** What is asked about a file as a whole. Once its review is answered, that stays as a note. */
 export function fileQuestions(file: OpenedFile, choices: FileChoices): FileQuestion[] {
+  reconcileTotals(file, file.corrections ?? choices.corrections);
   const { charsetDoubt } = file.tables[file.parts[0]?.sheet ?? 0] ?? {};
   const message = 'The file does not say which character set it uses. Which spelling is right?';
   const charset: FileQuestion[] =

@@ -1,7 +1,7 @@
 import { HEADER_DEPTH } from '../files/limits';
 import type { Table } from '../files/table';
 import { LINE_COLUMNS } from '../sheets/columns/budget';
-import { headingCount, holdsData, isHeadingWord, spelling, spellingsOf } from '../sheets/headings';
+import { headingCount, headsField, holdsData, isHeadingWord, spelling, spellingsOf } from '../sheets/headings';
 import { SHEETS, type SheetKind } from '../sheets/sheets';
 import { namesAThirdParty } from '../sheets/trade-words';
 import { currencySignIn, hasDigit, hasLetter, isPlaceholder, mentions } from '../sheets/words';
@@ -32,6 +32,20 @@ export function isLabelledRow(cells: readonly string[]): boolean {
   return (
     texts.length > 2 && alternates && texts.some((text) => text.split(' ').length > 2 && holdsData(text.split(' ')))
   );
+}
+
+const wordsAmong = (cells: readonly string[] = []): string[] => cells.filter((cell) => cell.length > 1);
+
+/**
+ * "SOUND, Name, Call" repeats the headings, with its section in place of the first. This gives the first text of each
+ * row. A bid's sections also have letters.
+ */
+export function sectionsOfRepeat(
+  headings?: readonly string[],
+  cells?: readonly string[],
+): [string, string] | undefined {
+  const [[first = '', ...later], [head = '', ...rest]] = [wordsAmong(headings), wordsAmong(cells)];
+  return later.length > 1 && head !== first && rest.join() === later.join() ? [first, head] : undefined;
 }
 
 /** A wide table may have few usual headings, but it opens with those. */
@@ -114,12 +128,14 @@ function isHeader(cells: readonly string[], kind: SheetKind): boolean {
 export function headingsAt({ rows }: Table, kind: SheetKind, headerRow: number): string[] {
   const [upper = [], lower = []] = [rows[headerRow - 1], rows[headerRow]];
   if (!isTwoTier(upper, lower, kind)) return lower;
+  const isAnothers = (text: string): boolean =>
+    kind === 'crew' ? namesAThirdParty(text) : headsField(text, kind, 'onSiteContactName', 'hospital');
   let group = '';
   return Array.from({ length: Math.max(upper.length, lower.length) }, (_, index) => {
     group = upper[index] || group;
     if (!lower[index]) return upper[index] ?? '';
     const both = `${group} ${lower[index]}`.trim();
-    if (kind === 'crew' && namesAThirdParty(group) && headsContact(lower[index])) return both;
+    if (isAnothers(group) && headsContact(lower[index])) return both;
     return SHEETS[kind].some((column) => spellingsOf(column).includes(spelling(both))) ? both : lower[index];
   });
 }

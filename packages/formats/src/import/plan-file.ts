@@ -179,7 +179,7 @@ export function planFile(
     return outcomes.get(row) ?? (row?.day ? 'new' : 'same');
   }
   const questions = fileQuestions(
-    { tables, parts, readings, undecided, mayFillDays: Boolean(project && opened.day) },
+    { tables, parts, readings, undecided, currency: opened.currency, mayFillDays: Boolean(project && opened.day) },
     choices,
   );
   const checkedSteps = (): Step[] => (steps().length > 0 ? [...written, step('import.check', {})] : []);

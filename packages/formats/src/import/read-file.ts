@@ -23,14 +23,15 @@ export function readTables(
   const shared = { currency, date, check, ...numberedIn(parts, tables) };
   const taken = [...parts.entries()].filter(([index, part]) => part.kind === kind && isPartTaken(part, index, options));
   const readings = new Map<number, Reading>();
+  const corrections = { ...options.corrections };
   for (const [index, { table, loose }] of taken) {
-    const corrections = corrected(readings.size === 0 ? options : {}, options.corrections?.[index] ?? {});
+    corrections[index] = corrected(readings.size === 0 ? options : {}, corrections[index] ?? {});
     readings.set(
       index,
-      readTable(table, kind, { ...corrections, ...shared, loose, earlier: rowsOfKind(readings, kind) }),
+      readTable(table, kind, { ...corrections[index], ...shared, loose, earlier: rowsOfKind(readings, kind) }),
     );
   }
-  const questions = fileQuestions({ tables, parts, readings }, options);
+  const questions = fileQuestions({ tables, parts, readings, currency, corrections }, options);
   const [first = readTable({ rows: [] }, kind, options), ...others] = readings.values();
   const reading = joinReadings([first, ...others]);
   const notes = parts

@@ -188,11 +188,12 @@ export function readTable(table: Table, asked: SheetKind, options: ReadOptions =
       Object.fromEntries(fields.filter((field) => values[field] !== undefined).map((field) => [field, values[field]])),
     ),
     hasDays: sheet.hasDays,
+    offTotal: sheet.offTotal,
     sources: sheet.lines.map(({ row }) => row),
     problems: sortBy(sheet.problems, ({ row = -1 }) => row),
     guesses: foldGuesses(sheet.guesses).map((guess) => ({
       ...guess,
-      isAccepted: guess.places.length > 0 && guess.places.every(({ row }) => options.rows?.[row]),
+      isAccepted: guess.isAccepted || (guess.places.length > 0 && guess.places.every(({ row }) => options.rows?.[row])),
     })),
   };
 }

@@ -94,7 +94,7 @@ export interface Guess<Alternative = Answer> {
   /** The cells or rows that it is about. */
   places: { row: number; column?: number }[];
   answers: Alternative[];
-  /** It follows from a row that a person chose to import, so it is listed but needs no answer. */
+  /** It is listed but needs no answer, as where it follows from a row that a person chose to import. */
   isAccepted?: boolean;
 }
 
@@ -113,6 +113,8 @@ export interface Reading {
   guesses: Guess[];
   /** It is a schedule of more than one day. */
   hasDays?: boolean;
+  /** How far a person's answers knowingly take a budget from its own total, as by leaving its tax out. */
+  offTotal?: number;
 }
 
 export function questionsIn({ problems }: Pick<Reading, 'problems'>): Problem[] {

@@ -7,7 +7,7 @@ import { isParticular, namesAThirdParty } from '../sheets/trade-words';
 import { hasDigit, mentions } from '../sheets/words';
 import { clocksIn, contactsIn, hasStreet, isName } from './facts';
 import { couldHold } from './guess-columns';
-import { headsFigures, isLabelledRow, isTwoTier, opensWithHeadings } from './header';
+import { headsFigures, isLabelledRow, isTwoTier, opensWithHeadings, sectionsOfRepeat } from './header';
 import { kindOfTitle } from './list-heads';
 import { figureColumns, isTelling, most } from './samples';
 import { NAMED_TOTAL } from './sift-rows';
@@ -246,6 +246,8 @@ export function findRegions(table: Table, asked: SheetKind, region = wholeOf(tab
   for (let at = 0; at < rows.length; at++) {
     if (isHeaderAt(rows, at, headerAt !== undefined)) {
       if (headerAt !== undefined && keyOf(rows[at]) === keyOf(rows[headerAt])) continue;
+      // A budget's last totals count all of its sections.
+      if (asked === 'budget' && sectionsOfRepeat(rows[headerAt ?? -1], rows[at])) continue;
       // Under "Crew" and "Talent", only the lower tier of headings shows that there are two lists.
       if (headerAt !== at - 1) closeBefore(startOf(rows, at));
       const [rest, below] = [{ ...region, top: region.top + start }, rows.slice(start)];

@@ -4,6 +4,7 @@ import { isHeaderOfAnyKind, isHeadingWord } from '../sheets/headings';
 import { isFigure, isShouted } from '../sheets/text-cells';
 import { digitsOf, hasDigit, hasLetter, oneOf, opensWith, wordsOf } from '../sheets/words';
 import { hasAmount } from './facts';
+import { sectionsOfRepeat } from './header';
 import type { Line } from './line';
 import { isIgnored, isTakenAsHead } from './review-heads';
 import type { KindRules, Worksheet } from './worksheet';
@@ -164,13 +165,10 @@ export function siftRows(sheet: Worksheet, rules: KindRules): void {
   const repeatsHeader = (line?: Line): boolean => line?.cells.filter(Boolean).join().toLowerCase() === header;
   const isRule = ({ cells }: Line): boolean => cells.every((cell) => /^([-=_*:\s]*|```\w*)$/.test(cell ?? ''));
   const titles = new Set(sheet.lines.filter((_, at) => repeatsHeader(sheet.lines[at + 1])));
-  // "SOUND, Name, Call" repeats the headings, with its section in place of the first. A bid's sections also have letters.
-  const isWord = (cell: string): boolean => cell.length > 1;
-  const [first = '', ...later] = table.rows[sheet.headerRow]?.filter(isWord) ?? [];
   let opening = table.section;
-  for (const line of later.length > 1 ? sheet.lines : []) {
-    const [head, ...rest] = line.cells.filter(isWord);
-    if (rest.join() !== later.join() || head === first) continue;
+  for (const line of sheet.lines) {
+    const [first, head] = sectionsOfRepeat(table.rows[sheet.headerRow], line.cells) ?? [];
+    if (!first) continue;
     line.cells = line.cells.map((cell) => (cell === head ? cell : ''));
     titles.add(line);
     if (sheet.kind === 'budget' && !isHeadingWord(first)) opening = first;

@@ -71,6 +71,7 @@ export class Worksheet {
   problems: Problem[] = [];
   guesses: Guess[] = [];
   hasDays = false;
+  offTotal = 0;
   /** They are read with the rest, so that choosing a day changes no guess, and are left out last. */
   ofOtherDays: ReadonlySet<Line> = new Set();
   /** The columns as their headings alone give them. */

@@ -1,4 +1,4 @@
-import { parseMoney } from '@shootday/core';
+import { parseMoney, sum } from '@shootday/core';
 import { Doubt } from '../../sheets/cell-type';
 import { type Column, cellReader } from '../../sheets/column';
 import { LINE_COLUMNS } from '../../sheets/columns/budget';
@@ -10,6 +10,7 @@ import { takingAsHeads } from '../review-heads';
 import { most } from '../samples';
 import type { Worksheet } from '../worksheet';
 import { isAmount } from './budget-rates';
+import { amountOf } from './budget-totals';
 
 const MAX_DESCRIPTION_LENGTH = 500;
 const mayBeNoCost = opensWith(
@@ -90,6 +91,7 @@ export function reviewLines(sheet: Worksheet): void {
     ]);
   const message = `Counted as ${odd[1] ? 'costs' : 'a cost'}: ${quoteRows(odd)}.`;
   // The file's total has been checked with them in it.
-  if (odd[0] && !sheet.assume('no costs', message, odd[1] ? 'Leave them out' : 'Leave it out'))
-    sheet.setAside((line) => odd.includes(line) && 'it is no cost');
+  if (!odd[0] || sheet.assume('no costs', message, odd[1] ? 'Leave them out' : 'Leave it out')) return;
+  sheet.setAside((line) => odd.includes(line) && 'it is no cost');
+  sheet.offTotal -= sum(odd, amountOf);
 }

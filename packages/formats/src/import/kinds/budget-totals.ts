@@ -10,14 +10,18 @@ import { saysSomething } from '../samples';
 import { BARE_TOTAL, isBareTotal, NAMED_TOTAL, standsOut } from '../sift-rows';
 import type { Worksheet } from '../worksheet';
 
-const BALANCE =
+export const BALANCE =
   /^((budget|amount|funds|total) )?(remaining|remainder|left( over| to spend)?|balance( due)?|difference|variance|(over|under|over ?\/ ?\(?under\)?))( budget| funds)?:?$/i;
 
+export const ROWS_ARE_RIGHT = 'The rows are right';
+/** An answer holds only for the two figures that were shown. */
+export const doubtAboutTotal = (stated: number, found: number): string => `total ${stated} ${found}`;
+
 const UNCOUNTED = 'Left out, as the file’s total does not count it';
-const isSubtotal = mentions('sub, sous, zwischen');
-const namesTheWhole = mentions('estimate, quote, budget, project, job, bid, overall, due');
+export const isSubtotal = mentions('sub, sous, zwischen, running total');
+export const namesTheWhole = mentions('estimate, quote, budget, project, job, bid, overall, due');
 const asCost = ({ row }: Line): Answer => ({ label: 'It is a cost', rows: { [row]: true } });
-const amountOf = ({ values }: Line): number => Number(values.planned ?? 0);
+export const amountOf = ({ values }: Line): number => Number(values.planned ?? 0);
 /** A total's label stands before its figure, so one that follows a named amount belongs to a table beside this one. */
 function ownCells(cells: string[]): string[] {
   const amount = cells.findIndex((cell, at) => isFigure(cell) && cells.slice(0, at).some(saysSomething));
@@ -39,7 +43,7 @@ const isSureTotal = ({ table }: Worksheet, line: Line): boolean =>
 /** How far a subtotal may lie from the first of its rows. */
 const MAX_GROUP = 200;
 /** Each row may have been rounded. */
-const ROUNDING = [0, 1, -1, 2, -2];
+export const ROUNDING = [0, 1, -1, 2, -2];
 
 /** The rows whose amount is that of at least `least` rows next to them, on the side that `step` gives. */
 function sumsAmong(costs: Line[], step: 1 | -1, least: (line: Line) => number): Line[] {
@@ -155,12 +159,17 @@ function closingTotal(totals: Line[]): Line | undefined {
   return isOfAll && amountOf(last) && areParts ? last : undefined;
 }
 
+function leaveOutUncounted(sheet: Worksheet, lines: Line[], guess: string, reason: string): void {
+  if (sheet.assume(guess, `${UNCOUNTED}: ${quoteRows(lines)}.`, 'Import that too'))
+    sheet.setAside((line) => lines.includes(line) && reason);
+  else sheet.offTotal += sum(lines, amountOf);
+}
+
 /** A list may open with the money that there is to spend. */
 function leaveOutOpening(sheet: Worksheet, total: Line): void {
   const [first, ...rest] = sheet.lines.filter((line) => line !== total && amountOf(line));
   if (!first || rest.length < 2 || sheet.isWanted(first) || sum(rest, amountOf) !== amountOf(total)) return;
-  if (sheet.assume('before total', `${UNCOUNTED}: ${quoteRows([first])}.`, 'Import that too'))
-    sheet.setAside((line) => line === first && 'the total does not count it');
+  leaveOutUncounted(sheet, [first], 'before total', 'the total does not count it');
 }
 
 /** "Direct costs" adds up the subtotals above it, but after only a few rows that may be chance. */
@@ -176,12 +185,13 @@ export function leaveOutTotals(sheet: Worksheet): void {
   findSummingHeads(sheet);
   const { length } = sheet.lines;
   findSubtotals(sheet);
-  const only = sheet.lines.length === length && !sheet.isUndone('before total') && onlyTotal(sheet);
-  if (only) leaveOutOpening(sheet, only);
+  const lone = sheet.lines.length === length && onlyTotal(sheet);
+  if (lone) leaveOutOpening(sheet, lone);
+  const only = !sheet.isUndone('before total') && lone;
   let running = 0;
   const starts = new Set([running, -sum(sheet.options.earlier ?? [], ({ planned }) => Number(planned ?? 0))]);
   const passed = new Set(starts);
-  const unmet: string[] = [];
+  const unmet: [doubt: string, message: string][] = [];
   const lastTotal = sheet.lines.findLast((line) => isSureTotal(sheet, line));
   const totals = sheet.lines.filter(totalIn);
   const end = Math.max(lastTotal?.row ?? 0, totals.at(-1)?.row ?? 0);
@@ -202,7 +212,10 @@ export function leaveOutTotals(sheet: Worksheet): void {
       grandTotal = isOfAll ? line : undefined;
       // A total may also stand above its rows.
       if (!addsUp && running !== 0 && (isBareTotal(line) || line === sheet.lines.at(-1)))
-        unmet.push(`Row ${line.row + 1} gives a total of ${stated}, but the rows above add up to ${found}.`);
+        unmet.push([
+          doubtAboutTotal(amountOf(line), running),
+          `Row ${line.row + 1} gives a total of ${stated}, but the rows above add up to ${found}.`,
+        ]);
       return 'it is a total';
     }
     if (!name && !sheet.text(line, 'planned') && !sheet.text(line, 'rate')) return 'it has no category and no amount';
@@ -235,9 +248,8 @@ export function leaveOutTotals(sheet: Worksheet): void {
   const after = sheet.lines.filter(
     (line) => grandTotal && line.row > grandTotal.row && amountOf(line) && !sheet.isWanted(line),
   );
-  if (after[0] && sheet.assume('after total', `${UNCOUNTED}: ${quoteRows(after)}.`, 'Import that too'))
-    sheet.setAside((line) => after.includes(line) && 'it follows the total');
+  if (after[0]) leaveOutUncounted(sheet, after, 'after total', 'it follows the total');
   // Another question's answer may yet make it add up.
   if (unmet[0] && questionsIn(sheet).length === 0)
-    sheet.askOnce('totals', unmet[0], 'The rows are right', offersFor(sheet, 'planned'));
+    sheet.askOnce(...unmet[0], ROWS_ARE_RIGHT, offersFor(sheet, 'planned'));
 }
