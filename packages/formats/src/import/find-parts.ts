@@ -4,10 +4,9 @@ import type { Region, Table } from '../files/table';
 import { headingCount, headsField, holdsData, KINDS } from '../sheets/headings';
 import type { SheetKind } from '../sheets/sheets';
 import { isFigure } from '../sheets/text-cells';
-import { CREW_ROLE } from '../sheets/trade-words';
 import { hasDigit, mentions } from '../sheets/words';
 import { asTypedLines } from './document-lines';
-import { clocksIn, contactsIn, hasStreet, SIGNS } from './facts';
+import { clocksIn, hasStreet, SIGNS } from './facts';
 import { guessColumns } from './guess-columns';
 import { findHeaderRow, isLabelledRow } from './header';
 import { readKeyTimes } from './key-times';
@@ -23,6 +22,7 @@ import { cropped, findRegions, sideBySide, wholeOf } from './regions';
 import { loneText } from './sift-rows';
 import { readStrips } from './strips';
 import { fitOf, kindOf, listsCrew, opensNextDay } from './table-kind';
+import { timelineIn, withoutPeople } from './timeline';
 import { readCardGrid, readTurned } from './turned';
 
 /** One table of a file. */
@@ -94,6 +94,12 @@ function fitOfCells(table: Table, { top, bottom, left, right }: Region, kind: Sh
   return sum(fields, (field) => (field ? 1 : -2));
 }
 
+/** "Client:, Acme, Job:, 2714" is labels with their values, and no list. */
+function isLetterhead(table: Table, region: Region): boolean {
+  const rows = looseRows(table, [region]).filter((row) => !loneText(row));
+  return rows.length > 0 && rows.every(({ cells }) => cells.filter((cell) => cell.endsWith(':')).length > 1);
+}
+
 /** What is read where no table has this kind's headings: a typed list, key times, or the likeliest region. */
 function lastResort(table: Table, regions: Region[], unknown: Region[], kind: SheetKind): [Table, used: Region[]] {
   const mayBeTable = (each: Region): boolean => unknown.includes(each) && each.bottom - each.top > 2;
@@ -108,6 +114,7 @@ function lastResort(table: Table, regions: Region[], unknown: Region[], kind: Sh
   const [region = wholeOf(table)] = sortBy(
     regions,
     (each) => Number(kindOfTitle(table.rows[each.top]) !== kind || !unknown.includes(each) || each.top === each.bottom),
+    (each) => Number(signsIn(each) < 2 && isLetterhead(table, each)),
     // A quote's optional extras are fewer than its costs.
     (each) => (kind === 'budget' ? -signsIn(each) : 0),
     (each) => Number(signsIn(each) < 2 && fitOf(table, each, kind) <= 1 && fitOfCells(table, each, kind) <= 1),
@@ -121,7 +128,8 @@ function lastResort(table: Table, regions: Region[], unknown: Region[], kind: Sh
   const headings = likeliest.rows[findHeaderRow(likeliest, kind)] ?? [];
   const hasHeadings =
     unknown.includes(region) && headings.filter(Boolean).length > 1 && headingCount(headings, kind) > 0;
-  const typed = hasHeadings ? undefined : asTypedLines(table, looseRows(table, unknown), kind);
+  const lines = looseRows(table, unknown);
+  const typed = hasHeadings ? undefined : asTypedLines(table, kind === 'schedule' ? withoutPeople(lines) : lines, kind);
   const isOfAnotherKind =
     !unknown.includes(region) ||
     (!hasHeadings && fitOfCells(table, region, 'crew') > fitOfCells(table, region, kind) + 2);
@@ -138,19 +146,6 @@ function lastResort(table: Table, regions: Region[], unknown: Region[], kind: Sh
     );
   if (keyTimes) return [keyTimes, []];
   return typed && (unknown.includes(region) || !typed.typed?.doubt) ? [typed, unknown] : [likeliest, [region]];
-}
-
-/** A timeline among a document's paragraphs, for an import into another grid to offer. */
-function timelineIn(table: Table, sheet: number, prose: Region[]): Part[] {
-  const typed = table.indents && asTypedLines(table, looseRows(table, prose), 'schedule');
-  const timed =
-    typed?.rows.flatMap(([time, title = ''], row) =>
-      time && !CREW_ROLE.test(title) && !contactsIn(title)[0] ? row : [],
-    ) ?? [];
-  const region = { ...wholeOf(table), top: timed[0] ?? 0, bottom: timed.at(-1) ?? 0 };
-  return typed && new Set(timed.map((row) => typed.rows[row]?.[1])).size > 2
-    ? [{ kind: 'schedule', sheet, region, table: typed, taken: false }]
-    : [];
 }
 
 function partsOfSheet(table: Table, sheet: number, asked: SheetKind): Part[] {
@@ -229,8 +224,9 @@ function partsOfSheet(table: Table, sheet: number, asked: SheetKind): Part[] {
     unknown = unknown.filter((each) => !used.includes(each));
   }
 
-  if (asked !== 'schedule' && !parts.some(({ kind }) => kind === 'schedule'))
-    parts.push(...timelineIn(table, sheet, prose));
+  const lacksSchedule = asked !== 'schedule' && !parts.some(({ kind }) => kind === 'schedule');
+  const timeline = lacksSchedule && timelineIn(table, withoutPeople(looseRows(table, prose), parts));
+  if (timeline) parts.push({ kind: 'schedule', sheet, ...timeline, taken: false });
 
   const lists = parts.filter((part) => part.kind === 'crew' && !part.table.typed);
   for (const list of lists[1] ? lists : []) list.table = { ...list.table, section: headOver(table, list.region) };

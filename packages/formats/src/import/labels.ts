@@ -1,4 +1,3 @@
-import { fold } from '@shootday/core';
 import { wholeDateIn } from '../sheets/dates';
 import { BY_A_WORD, candidatesFor, isHeadingWord } from '../sheets/headings';
 import { cardIn, isFigure, isShouted } from '../sheets/text-cells';
@@ -26,7 +25,10 @@ const LABEL_END = /:\s*|\n| [-–—] /;
 const NEXT_LABEL =
   /\n(?=[^\n:]{1,29}[^\n:\d]:)|(?: [-–—|·/]|\.| ) +(?=(?:location|venue|site|parking|weather|nearest hospital):|sun(?:rise|set):? \d)/i;
 
-const isTooGeneral = oneOf('name, title, set');
+/** A set may be the script's, and a spot the commercial, so these need a street to be places. */
+const mayLabelPlace = oneOf('set, spot');
+const labelsAnything = oneOf('name, title');
+const isTooGeneral = (label: string): boolean => labelsAnything(label) || mayLabelPlace(label);
 export const isUnitBase = opensWith('unit base, basecamp, base camp');
 export const placeField = (label: string): string | undefined =>
   isTooGeneral(label)
@@ -167,7 +169,7 @@ export function labelledIn(rows: readonly LooseRow[]): Labelled[] {
           next.includes(',') &&
           !labelOf(next) &&
           !next.includes(':');
-        const isPlace = fold(label) === 'set' && hasStreet(value);
+        const isPlace = mayLabelPlace(label) && hasStreet(value);
         return value ? { row, label: isPlace ? 'Location' : label, value: wraps ? `${value} ${next}` : value } : [];
       });
     }),

@@ -1,4 +1,5 @@
 import { parseClock } from '@shootday/core';
+import { typeFromTitle } from '../../sheets/choice-cells';
 import { SET } from '../../sheets/columns/translations';
 import { headsField, spelling } from '../../sheets/headings';
 import { splitDate } from '../../sheets/time-cells';
@@ -7,8 +8,10 @@ import type { Line } from '../line';
 import { nameOf, quoteColumn } from '../quoting';
 import type { Mapping } from '../reading';
 import { most, saysSomething } from '../samples';
-import { headsAnAside, headsDetails, headsNotes } from '../spare-notes';
+import { headsAnAside, headsDetails, headsNotes, notesOf } from '../spare-notes';
 import type { Worksheet } from '../worksheet';
+import { isPreparation, isStrip } from './schedule-types';
+import { opensWithSetting } from './script';
 
 const MAX_TITLE_LENGTH = 120;
 const MIN_SHARING = 1.25;
@@ -110,24 +113,55 @@ export function adjustColumns(matched: Mapping, headings: string[], lines: reado
   return steps.reduce((mapping, adjust) => adjust(mapping, headings, lines), matched);
 }
 
+/** The columns in Notes that could hold the titles. */
+const descriptionsIn = ({ mapping, headings }: Worksheet): number[] =>
+  [...mapping.keys()].filter(
+    (index) =>
+      mapping[index] === 'notes' &&
+      ![headsNotes, headsDetails, headsAnAside].some((heads) => heads(headings[index] ?? '')),
+  );
+
+/** Among strips, a row that is none goes by its description, and its set is its place. */
+export function titleOtherRows(sheet: Worksheet): void {
+  const { mapping, headings, lines, kind } = sheet;
+  const at = descriptionsIn(sheet).find((index) => headsField(headings[index], kind, 'sceneLabel', 'notes'));
+  if (at === undefined || !headsSets(sheet.heading('sceneLabel')) || !lines.some(isStrip)) return;
+  for (const { cells, values } of lines.filter((line) => !isStrip(line))) {
+    const [set, title] = [String(values.sceneLabel ?? ''), cells[at] ?? ''];
+    // A stripboard writes "LUNCH" where the set would be.
+    const isTitled = typeFromTitle(set, true) !== 'scene' || isPreparation(set) || opensWithSetting(values);
+    const isBlock = set || values.plannedStart;
+    if (isTitled || !isBlock || !saysSomething(title) || title.length > MAX_TITLE_LENGTH) continue;
+    values.sceneLabel = title;
+    values.location ??= set || undefined;
+    const spare = values.location === set ? undefined : 'notes';
+    const rest = mapping.with(at, undefined).with(mapping.indexOf('sceneLabel'), spare);
+    values.notes = notesOf([cells], rest, headings, kind)[0] || undefined;
+  }
+}
+
 /** Under any headings, titles that repeat may be places, and a column in Notes the titles. */
 export function reviewTitles(sheet: Worksheet): void {
-  const { mapping, headings, lines, options, guesses } = sheet;
+  const { mapping, lines, options, guesses } = sheet;
   const [name, titles] = ['column of sceneLabel', mapping.indexOf('sceneLabel')];
-  const areHeadings = isOfStrips(mapping) || lines.some(({ values }) => values.setting);
+  const areTimedSets =
+    sheet.has('plannedStart') && !lines.some(({ cells }) => opensWithSetting({ sceneLabel: cells[titles] }));
+  const areHeadings = !areTimedSets && (isOfStrips(mapping) || lines.some(({ values }) => values.setting));
   if (options.mapping || sheet.table.typed || areHeadings || guesses.some((guess) => guess.name === name)) return;
-  const rival = mapping.findIndex(
-    (field, index) =>
-      field === 'notes' &&
-      ![headsNotes, headsDetails, headsAnAside].some((heads) => heads(headings[index] ?? '')) &&
+  const rival = descriptionsIn(sheet).find(
+    (index) =>
       areShort(lines, index) &&
-      tellsApart(lines, titles, index),
+      [lines, lines.filter(isStrip)].some((rows) => rows[0] && tellsApart(rows, titles, index)),
   );
-  if (rival < 0) return;
-  sheet.guess(name, `Title is read from ${quoteColumn(sheet, titles)}, and not from ${quoteColumn(sheet, rival)}.`, [
-    {
-      label: `Use ${nameOf(sheet, rival)}`,
-      mapping: mapping.with(rival, 'sceneLabel').with(titles, sheet.has('location') ? 'notes' : 'location'),
-    },
-  ]);
+  if (rival === undefined) return;
+  const isTitle = (text: string): boolean => lines.some(({ values }) => values.sceneLabel === text);
+  const swapped = mapping.with(rival, 'sceneLabel').with(titles, sheet.has('location') ? 'notes' : 'location');
+  guesses.push({
+    name,
+    message: `Title is read from ${quoteColumn(sheet, titles, isTitle)}, and not from ${quoteColumn(sheet, rival, (text) => !isTitle(text))}.`,
+    places: [],
+    answers: [{ label: `Use ${nameOf(sheet, rival)}`, mapping: swapped }],
+    // Pages come from a script, whose scenes go by their sets.
+    isAccepted: sheet.has('pageEighths'),
+  });
 }

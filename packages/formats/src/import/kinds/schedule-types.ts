@@ -31,7 +31,7 @@ const isCrewWork = ({ values }: Line): boolean => values.type === 'crew_call' ||
 const isOfAnEvent = ({ values }: Line): boolean => namesAnEvent(String(values.sceneLabel));
 
 /** "Talent in HMU" and "Breakfast at base", and not "Breakfast in bed" or "Kitchen - Breakfast". */
-function isPreparation(title: string): boolean {
+export function isPreparation(title: string): boolean {
   const head = title.replace(':', ' - ').replace('(', ' - ').split(DASH)[0] ?? '';
   const other = wordsOf(head).find((word) => !isWordOfPreparation(word) && !hasDigit(word));
   return namesPreparation(head) && (!other || opensADetail(other));

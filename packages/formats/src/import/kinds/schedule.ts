@@ -14,7 +14,7 @@ import type { KindRules, Worksheet } from '../worksheet';
 import { nameCast } from './scene-cast';
 import { isBreak, placeBanners, placeMergedTitles, readBanners, timeBreaks } from './schedule-banners';
 import { checkDay, hasOtherTime } from './schedule-checks';
-import { adjustColumns, reviewTitles } from './schedule-columns';
+import { adjustColumns, reviewTitles, titleOtherRows } from './schedule-columns';
 import { chooseDays, DAY_BREAK, marksADay } from './schedule-days';
 import {
   addCrewCall,
@@ -119,6 +119,7 @@ export const schedule: KindRules = {
     );
     readBanners(sheet);
     joinSynopses(sheet);
+    titleOtherRows(sheet);
     borrowTitles(sheet);
     shareStarts(sheet);
     const areStrips =
