@@ -52,3 +52,18 @@ test.each([
 ])('the totals agree with the rows in %j', (text) => {
   expect(read('budget', text).questions).toEqual([]);
 });
+
+const amountsOf = ({ rows }) => rows.map(({ name, planned }) => `${name} ${planned / 100}`);
+const WITH_CONTINGENCY = ['Cast 1320', 'Cast 280', 'Post 1200', 'Post 700', 'Contingency 350'];
+
+test('heads that carry their totals are known beside a net and a grand total', () => {
+  const costs = 'Cast,1600\nLeads,1320\nDay players,280\nPost,1900\nEditor,1200\nMix,700';
+  const reading = read('budget', `Description,Total\n${costs}\nNet total,3500\nContingency,350\nTOTAL BUDGET,3850`);
+  expect([amountsOf(reading), reading.questions]).toEqual([WITH_CONTINGENCY, []]);
+});
+
+test('a row that a person calls a total ends its section', () => {
+  const costs = 'CAST,\nLeads,1320\nDay players,280\nPOST,\nEditor,1200\nMix,700';
+  const reading = read('budget', `Description,Total\n${costs}\nNet total,3400\nContingency,350`);
+  expect(amountsOf(reading.answer('It is a total'))).toEqual(WITH_CONTINGENCY);
+});

@@ -139,6 +139,14 @@ test('a numbered list of shots says that it leaves the numbers out, and can keep
   expect(reading.answer('Number them').rows[0]).toEqual({ label: '1', description: 'Wide of the barn' });
 });
 
+test.each(['', '.'])('so does a table that counts them as 1%s', (mark) => {
+  const rows = ['Boat leaves', 'Ida at the wheel', 'Sonar screen'].map((words, at) => `${at + 1}${mark},${words},20`);
+  expect(read('shots', ['No.,Shot,Minutes', ...rows].join('\n')).answer('Number them').rows[0]).toMatchObject({
+    label: '1',
+    description: 'Boat leaves',
+  });
+});
+
 test('a scene heads its shots, though a remark comes first', () => {
   const file = 'Scene 3 - Slip\n3.1 Wide\n3.2 Rope\nScene 8 - Pub\nKeep it warm.\n8.1 Door\n8.2 Bar';
   expect(read('shots', file).column('sceneLabel')).toEqual([

@@ -4,7 +4,7 @@ import { headsCategories } from '../../sheets/trade-words';
 import { hasDigit, mentions, oneOf, opensWith, wordsOf } from '../../sheets/words';
 import type { Line } from '../line';
 import { isIgnored, isTakenAsHead } from '../review-heads';
-import { loneText, standsOut } from '../sift-rows';
+import { loneText, NAMED_TOTAL, standsOut } from '../sift-rows';
 import type { Worksheet } from '../worksheet';
 import { descriptionOf, lineColumnsOf } from './budget-lines';
 
@@ -106,7 +106,10 @@ export function groupBySection(sheet: Worksheet, totals: ReadonlySet<number>): v
   for (const [row, cells] of sheet.table.rows.entries()) {
     // A fee or a contingency stands apart, below the last section.
     const endsLast = !hasSubtotals && row > lastHead && items.has(row - 1) && !cells.some(Boolean);
-    category = starts.get(row) ?? (totals.has(row) || endsLast ? '' : category);
+    // A total that a person left out ends its section too.
+    const isTotal =
+      totals.has(row) || (sheet.options.rows?.[row] === false && cells.some((cell) => NAMED_TOTAL.test(cell)));
+    category = starts.get(row) ?? (isTotal || endsLast ? '' : category);
     const line = items.get(row);
     if (
       !category ||

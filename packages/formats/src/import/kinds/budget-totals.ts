@@ -116,9 +116,11 @@ function findSubtotals(sheet: Worksheet): void {
   if (grand) stated.push(amountOf(costs.pop() ?? grand));
   sheet.setAside((line) => line === grand && 'it is a total');
   const all = sum(costs, amountOf);
-  if (stated.includes(all) || sum(stated, Number) === all) return;
-
   const heads = sumsAmong(costs, 1, (line) => (isHead(line) ? 1 : 2));
+  // A net and a grand total add up to the heads and their rows together, just as two sections' totals would.
+  const hasNetTotal = heads.length > 1 && stated.includes(sum(heads, amountOf));
+  if (stated.includes(all) || (sum(stated, Number) === all && !hasNetTotal)) return;
+
   const guesses = [heads, sumsAmong(costs, -1, () => 2), sumsAmong(costs, 1, () => 1)];
   const proven = guesses.find((lines) => lines.length > 0 && stated.includes(all - sum(lines, amountOf)));
   // Heads that cover all the other rows are no chance.

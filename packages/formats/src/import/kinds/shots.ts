@@ -7,6 +7,7 @@ import { spelling } from '../../sheets/headings';
 import { DAY_MINUTES, HALF_DAY, minuteOfDay, minutesOn, minutesPerUnit } from '../../sheets/time-cells';
 import { MAX_SHOT_NAME_LENGTH, NUMBERED_SCENE, SCENE_HEAD } from '../../sheets/trade-words';
 import { isWholeNumber } from '../../sheets/words';
+import { numberOfRow } from '../facts';
 import { assumeFromAbove } from '../fill-down';
 import { interrupts } from '../left-out';
 import type { Line } from '../line';
@@ -125,7 +126,7 @@ function readScenesOfLabels(sheet: Worksheet): void {
 function reviewNumbering(sheet: Worksheet): void {
   const message = `The list’s numbers are left out, and each shot goes by its words: ${quoteRows(sheet.lines.slice(0, 1))}.`;
   const isCounted = (line: Line, at: number): boolean =>
-    line.cells.some((cell, index) => !sheet.mapping[index] && cell === String(at + 1)) &&
+    line.cells.some((cell, index) => !sheet.mapping[index] && numberOfRow([cell]) === at + 1) &&
     !isCode(String(line.values.label));
   const isNumbered = sheet.table.typed?.isNumbered || (sheet.lines.length > 2 && sheet.lines.every(isCounted));
   if (!isNumbered || sheet.assume('numbers', message, 'Number them')) return;
