@@ -86,12 +86,15 @@ test('a device fetches shots’ pictures ahead, and forgets them at sign-out', a
   const image = await maker.files.add(bytes, 'image/png');
   await maker.dispatch(step('shot.edit', { id: (await shoot.day()).shot('1A').id, set: { image } }, shoot.id));
   await maker.refresh();
-  await maker.files.send();
 
   let signal = true;
   const viewer = await device('secondAd', {
     fetch: (request) => (signal ? fetch(request) : Promise.reject(new TypeError('offline'))),
   });
+  // It asks before the file is there, and soon asks again.
+  await viewer.files.fetchAhead();
+  await maker.files.send();
+  site.setTime(site.now() + 3000);
   await viewer.files.fetchAhead();
   signal = false;
   expect(await viewer.files.uri(image)).toBe(dataUri(bytes));

@@ -20,6 +20,17 @@ import { Uploads } from './uploads';
 const LOOK_AGAIN_MS = 3 * SECOND;
 const ASK_AGAIN_MS = MINUTE / 2;
 
+interface Retry {
+  failures: number;
+  at: number;
+}
+
+const AT_ONCE: Retry = { failures: 0, at: 0 };
+
+function backOff({ failures }: Retry, now: number): Retry {
+  return { failures: failures + 1, at: now + Math.min(ASK_AGAIN_MS, SECOND * 2 ** (failures + 1)) };
+}
+
 export interface WantedFile {
   file: DocumentRef;
   shootId?: string;
@@ -47,8 +58,8 @@ export class Files {
   private readonly downloads: Downloads;
   private readonly sending = pLimit(1);
   private readonly fetching = pLimit(1);
-  private readonly lastAsked = new Map<string, number>();
-  private retry = { failures: 0, at: 0 };
+  private readonly fetchRetries = new Map<string, Retry>();
+  private sendRetry = AT_ONCE;
   private timer: ReturnType<typeof setInterval> | undefined;
 
   constructor(private readonly options: FilesOptions) {
@@ -65,7 +76,7 @@ export class Files {
   /** From now on it sends and fetches by itself. */
   start(): void {
     this.timer ??= setInterval(() => {
-      if (this.sending.activeCount === 0 && this.options.now() >= this.retry.at) void this.send();
+      if (this.sending.activeCount === 0 && this.options.now() >= this.sendRetry.at) void this.send();
       if (this.fetching.activeCount === 0) void this.fetchAhead();
     }, LOOK_AGAIN_MS);
   }
@@ -121,8 +132,7 @@ export class Files {
     return this.sending(async () => {
       if (!online()) return;
       await this.uploads.send().catch(() => undefined);
-      const failures = this.waiting.size > 0 ? this.retry.failures + 1 : 0;
-      this.retry = { failures, at: failures && now() + Math.min(ASK_AGAIN_MS, SECOND * 2 ** failures) };
+      this.sendRetry = this.waiting.size > 0 ? backOff(this.sendRetry, now()) : AT_ONCE;
     });
   }
 
@@ -130,9 +140,9 @@ export class Files {
     const { wanted, online, now, onChange } = this.options;
     return this.fetching(async () => {
       for (const { file, shootId } of wanted()) {
-        const askedLately = now() - (this.lastAsked.get(file.sha256) ?? 0) < ASK_AGAIN_MS;
-        if (!online() || askedLately || this.downloads.has(file) || this.waiting.has(file.sha256)) continue;
-        this.lastAsked.set(file.sha256, now());
+        const retry = this.fetchRetries.get(file.sha256) ?? AT_ONCE;
+        if (!online() || now() < retry.at || this.holds(file)) continue;
+        this.fetchRetries.set(file.sha256, backOff(retry, now()));
         // Its own device may not have uploaded it yet.
         await this.downloads.fetch(file, shootId).then(onChange, () => undefined);
       }
