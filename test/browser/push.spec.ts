@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { watchAlerts } from '../../apps/server/src/push/watch-alerts';
-import { expect, notificationsOf, PHONE, tap, test, text } from '../support/browser-test';
+import { expect, notificationsOf, openSynced, PHONE, tap, test, text } from '../support/browser-test';
 import { THREE_BLOCKS } from '../support/plans';
 import { startPushServices } from '../support/push-services';
 
@@ -58,11 +58,8 @@ test('a push shows with the app’s page closed, and a late shot gives one alert
   expect(await deliver()).toEqual(['Push works']);
 
   await shoot.act('shot.start', { id: shot('1A').id });
-  // The last pull follows the socket's opening. One that the clock's jump cut off would put the app offline.
-  await Promise.all([
-    page.waitForEvent('websocket'),
-    page.goto(`/app/shoots/${shoot.id}/on-set`, { waitUntil: 'networkidle' }),
-  ]);
+  // A pull that the clock's jump cut off would put the app offline.
+  await openSynced(page, `/app/shoots/${shoot.id}/on-set`);
   await expect(page.getByRole('timer')).toContainText('left');
   await waitUntil(shoot.time('09:11'));
   await expect.poll(() => site.database.pushClaims.countDocuments()).toBe(1);

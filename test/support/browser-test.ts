@@ -120,6 +120,11 @@ export const test = base.extend({
     }),
 });
 
+/** Loads a page and lets its first sync end. The last pull follows the socket's opening. */
+export async function openSynced(page, path) {
+  await Promise.all([page.waitForEvent('websocket'), page.goto(path, { waitUntil: 'networkidle' })]);
+}
+
 /** A button whose name is, or starts with, this text. */
 export function button(scope, name) {
   return scope.getByRole('button', {

@@ -1,4 +1,4 @@
-import { button, expect, openTab, tap, test, text } from '../../support/browser-test';
+import { button, expect, openSynced, openTab, tap, test, text } from '../../support/browser-test';
 import { attachmentOf } from '../../support/callsheets';
 import { pdfText } from '../../support/pdf';
 import { checkInEveryone, lockTheDay, shootOneTake } from '../../support/phone-steps';
@@ -113,7 +113,7 @@ test('a New York night crosses midnight and the clock change, and a phone comes 
     currency: 'CAD',
   });
   await pickups.act('deadlines.edit', { id: pickups.id, set: { overtimeRate: 90_000 } });
-  await desk.goto('/plan/');
+  await openSynced(desk, '/plan/');
   await expect(desk.getByRole('link', { name: 'Pickups' })).toBeVisible();
   await createShoot(desk, { title: 'Pickups', date: '2026-11-04', call: '19:00', wrap: '03:00' });
   await expect(text(desk, 'Day 2 of 2 · America/Toronto time')).toBeVisible();

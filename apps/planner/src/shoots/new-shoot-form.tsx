@@ -71,6 +71,8 @@ function NewShootForm({ firstStart = BLANK }: { firstStart?: string }): ReactNod
     const shoot = { ...typed, timeZone };
     const { callTime, wrapTime } = likelyCallAndWrap(shoot, call, wrap);
     const shootId = client.newId();
+    // The list names a project a moment before it arrives.
+    if (follows && !client.project(follows.projectId)) await client.flush();
     const actions = follows?.projectId
       ? [
           step(
